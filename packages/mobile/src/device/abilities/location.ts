@@ -1,0 +1,49 @@
+// Location fixes, their permission, and staying alive for them during a shift.
+import type { Unsubscribe } from './system';
+
+export interface LocationPermission {
+  /** `granted` is all that the platform can give: see `worksInBackground`. */
+  status: 'granted' | 'foreground-only' | 'denied' | 'not-asked';
+  approximate: boolean;
+}
+
+export interface LocationFix {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  speedMps: number | null;
+  /** Milliseconds since 1970 by the device's clock. */
+  takenAt: number;
+}
+
+export type LocationFault = 'denied' | 'unavailable';
+
+export interface ShiftNotice {
+  title: string;
+  body: string;
+}
+
+export interface LocationService {
+  /** False in a browser, which gives fixes only while the page is in view. */
+  worksInBackground: boolean;
+  /** Never prompts. Ask again whenever the app returns to the front. */
+  checkPermission(): Promise<LocationPermission>;
+  requestForeground(): Promise<LocationPermission>;
+  /** Explain first. Asks for the foreground permission before it, if need be. */
+  requestBackground(): Promise<LocationPermission>;
+  /** Null in a browser, where a page cannot open them. */
+  openSettings: (() => Promise<void>) | null;
+  /** Every fix, a few seconds apart; the caller thins them. Goes on after `unavailable`. */
+  watch(
+    onFix: (fix: LocationFix) => void,
+    onFault: (fault: LocationFault) => void
+  ): Unsubscribe;
+  /** A background timer. iOS may pause it, so let fixes drive the same logic. */
+  tick(intervalMs: number, onTick: () => void): Unsubscribe;
+  /**
+   * Keeps the app running in the background under an on-shift notification.
+   * Call it again to change the text. Does nothing unless permission is `granted`.
+   */
+  keepRunning(notice: ShiftNotice): Promise<void>;
+  stopRunning(): Promise<void>;
+}

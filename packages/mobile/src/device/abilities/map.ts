@@ -1,0 +1,68 @@
+// What a map shows. Keep arrays' identity between renders: maps redraw on change.
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface MapPoint {
+  lat: number;
+  lng: number;
+}
+
+export interface MapMarker extends MapPoint {
+  colour: string;
+  /** Read aloud, and shown on hover. */
+  title: string;
+}
+
+export interface MapPin extends MapMarker {
+  id: string;
+  /** The stop's number, or empty. */
+  label: string;
+  /** `doubtful` marks an address that was only roughly found. */
+  look?: 'open' | 'done' | 'failed' | 'doubtful';
+}
+
+export interface MapDriver extends MapMarker {
+  id: string;
+  initials: string;
+  stale: boolean;
+}
+
+export interface MapLine {
+  id: string;
+  /** A route is the way ahead; a trail, drawn thinner, is where a van has been. */
+  kind: 'route' | 'trail';
+  colour: string;
+  points: readonly MapPoint[];
+  /** Drawn dashed. */
+  estimated?: boolean;
+}
+
+export interface MapInsets {
+  top?: number;
+  right?: number;
+  bottom?: number;
+  left?: number;
+}
+
+export interface MapViewProps {
+  scheme: 'light' | 'dark';
+  accessibilityLabel: string;
+  pins?: readonly MapPin[];
+  drivers?: readonly MapDriver[];
+  lines?: readonly MapLine[];
+  selectedIds?: readonly string[];
+  hoveredId?: string | null;
+  /** Frames the points once for each key, as soon as there are any. */
+  fit?: { key: string; points: readonly MapPoint[] };
+  /** Centres on the point whenever its coordinates change. */
+  focus?: MapPoint | null;
+  /** Edges covered by a sheet or bar, which `fit` and `focus` keep clear of. */
+  insets?: MapInsets;
+  draggablePin?: MapMarker | null;
+  onPinDragEnd?: (point: MapPoint) => void;
+  onPinPress?: (id: string) => void;
+  onPinHover?: (id: string | null) => void;
+  onDriverPress?: (id: string) => void;
+  onMapPress?: (point: MapPoint) => void;
+  /** The map fills its parent unless this says otherwise. */
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,38 @@
+// Storage, connectivity, hand-offs to other apps, and facts for diagnostics.
+import type { MapPoint } from './map';
+
+export type Unsubscribe = () => void;
+
+/** A write resolves once it is on disk. A failed read or write rejects. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface Connectivity {
+  /**
+   * Whether the device has a network: once soon after subscribing, then on
+   * each change. Only a request can tell whether the server answers.
+   */
+  subscribe(listener: (online: boolean) => void): Unsubscribe;
+}
+
+/** None rejects: false or `failed` means that nothing on the device could do it. */
+export interface Links {
+  navigate(destination: MapPoint): Promise<boolean>;
+  call(phone: string): Promise<boolean>;
+  copy(text: string): Promise<boolean>;
+  /** The share sheet, or the clipboard where there is none. */
+  share(text: string): Promise<'shared' | 'copied' | 'cancelled' | 'failed'>;
+}
+
+export interface DeviceInfo {
+  platform: 'ios' | 'android' | 'web';
+  model: string;
+  os: string;
+  appVersion: string;
+  /** From 0 to 1, or null where the platform does not say. */
+  batteryLevel: number | null;
+  charging: boolean | null;
+}

@@ -1,0 +1,51 @@
+// The views that each platform draws in its own way.
+import type { Ref } from 'react';
+
+/** Fills its parent, and scrolls through every page. */
+export interface PdfViewProps {
+  /** A stored file's name. */
+  name: string;
+  accessibilityLabel: string;
+  onLoad?: (pageCount: number) => void;
+  onError: () => void;
+}
+
+export interface SignaturePadHandle {
+  clear(): void;
+  /** Base64 of a PNG on white, for `files.savePng`. Null without strokes. */
+  exportPng(): Promise<string | null>;
+}
+
+/** Fills its parent. Always dark ink on white. */
+export interface SignaturePadProps {
+  ref: Ref<SignaturePadHandle>;
+  accessibilityLabel: string;
+  onStrokesChange: (hasStrokes: boolean) => void;
+}
+
+/** The input box alone: the caller draws its label and error. */
+export interface TimePickerProps {
+  /** 'HH:mm' for a time and 'YYYY-MM-DD' for a date, in no time zone. */
+  value: string | null;
+  /** Null when the field is emptied, which needs `clearable`. */
+  onChange: (value: string | null) => void;
+  accessibilityLabel: string;
+  clearable?: boolean;
+  invalid?: boolean;
+  disabled?: boolean;
+}
+
+export interface DatePickerProps extends TimePickerProps {
+  min?: string;
+  max?: string;
+}
+
+export interface CodeInputProps {
+  length: number;
+  /** Digits only, whatever was typed or pasted. */
+  value: string;
+  onChange: (code: string) => void;
+  accessibilityLabel: string;
+  invalid?: boolean;
+  autoFocus?: boolean;
+}

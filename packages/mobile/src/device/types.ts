@@ -1,0 +1,52 @@
+// Everything that the app asks of the phone or browser that it runs on.
+import type { ComponentType } from 'react';
+import type { Files, Pickers } from './abilities/files';
+import type { LocationService } from './abilities/location';
+import type { MapViewProps } from './abilities/map';
+import type { Notices, PushChannel } from './abilities/notices';
+import type {
+  Connectivity,
+  DeviceInfo,
+  KeyValueStore,
+  Links,
+} from './abilities/system';
+import type {
+  CodeInputProps,
+  DatePickerProps,
+  PdfViewProps,
+  SignaturePadProps,
+  TimePickerProps,
+} from './abilities/views';
+
+export type * from './abilities/files';
+export type * from './abilities/location';
+export type * from './abilities/map';
+export type * from './abilities/notices';
+export type * from './abilities/system';
+export type * from './abilities/views';
+
+export interface Device {
+  platform: DeviceInfo['platform'];
+  /** The page's origin. Null on a phone, where the driver supplies it. */
+  serverUrl: string | null;
+
+  MapView: ComponentType<MapViewProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  SignaturePad: ComponentType<SignaturePadProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+  CodeInput: ComponentType<CodeInputProps>;
+
+  location: LocationService;
+  files: Files;
+  pickers: Pickers;
+  connectivity: Connectivity;
+  notices: Notices;
+  links: Links;
+  storage: KeyValueStore;
+  /** For the session token: the keychain on a phone. */
+  secrets: KeyValueStore;
+  readInfo(): Promise<DeviceInfo>;
+
+  push?: PushChannel;
+}
