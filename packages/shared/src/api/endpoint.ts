@@ -1,0 +1,49 @@
+// One definition per API call: the server validates with it, the app is typed by it, and OpenAPI is made from it.
+import type { z } from 'zod';
+
+/**
+ * Who may call. `user` is anyone signed in, with or without an organisation.
+ * `dispatcher` includes admins. An API key counts as a dispatcher.
+ */
+export type Access =
+  'public' | 'user' | 'member' | 'driver' | 'dispatcher' | 'admin';
+
+export interface Endpoint {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** Below `/api`, with `:name` for each of `params`. */
+  path: string;
+  summary: string;
+  access: Access;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  /** JSON, or the form's other fields when there is an `upload`. */
+  body?: z.ZodType;
+  /** The call is multipart, with one file in the field `file`. */
+  upload?: { maxBytes: number };
+  /** The JSON answer. */
+  response?: z.ZodType;
+  /** The media type of an answer that is a file. */
+  produces?: string;
+  /** 200 by default, or 204 when nothing is answered. */
+  status?: number;
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E) => definition;
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller sends. */
+export type EndpointInput<E extends Endpoint> = {
+  [P in Part & keyof E]: z.input<E[P]>;
+};
+
+/** The same once validated, with defaults filled in. */
+export type ParsedInput<E extends Endpoint> = {
+  [P in Part & keyof E]: z.output<E[P]>;
+};
+
+export type EndpointOutput<E extends Endpoint> = E extends {
+  response: z.ZodType;
+}
+  ? z.output<E['response']>
+  : void;

@@ -1,0 +1,85 @@
+// Field rules that forms and the server share, with messages written for people.
+import { z } from 'zod';
+
+export const idSchema = z.guid('Use a UUID').toLowerCase();
+export const idParams = z.object({ id: idSchema });
+
+/** Trimmed text. PostgreSQL cannot store NUL or half of a surrogate pair. */
+export const text = (max: number) =>
+  z
+    .string('Enter some text')
+    .trim()
+    .max(max, `Use at most ${max} characters`)
+    .refine(
+      value => !/[\0\ud800-\udfff]/u.test(value),
+      'Remove the unreadable characters'
+    );
+
+export const requiredText = (max: number, message: string) =>
+  text(max).min(1, message);
+
+export const wholeNumber = (min: number, max: number) => {
+  const message = `Enter a whole number from ${min} to ${max}`;
+  return z.int(message).min(min, message).max(max, message);
+};
+
+export const emailSchema = z
+  .string('Enter an e-mail address')
+  .trim()
+  .toLowerCase()
+  .max(254, { error: 'That address is too long', abort: true })
+  .regex(z.regexes.html5Email, 'Enter an address such as name@example.com');
+
+const inThisCentury = (value: string) => value.startsWith('20');
+const YEAR_MESSAGE = 'Use a year from 2000 to 2099';
+
+/** A calendar day in the organisation's zone, as YYYY-MM-DD. */
+export const dateSchema = z.iso
+  .date({ error: 'Enter a date as YYYY-MM-DD', abort: true })
+  .refine(inThisCentury, YEAR_MESSAGE);
+
+/** A wall-clock time in the organisation's zone, as HH:mm. */
+export const clockTimeSchema = z.iso.time({
+  precision: -1,
+  error: 'Enter a time as HH:mm',
+});
+
+/** A moment by a phone's clock, which may be years out and must not cost the work that it stamps. */
+export const deviceInstantSchema = z.iso.datetime({
+  offset: true,
+  error: 'Enter an ISO 8601 time with its zone',
+  abort: true,
+});
+
+export const instantSchema = deviceInstantSchema.refine(
+  inThisCentury,
+  YEAR_MESSAGE
+);
+
+export const versionSchema = wholeNumber(0, 2_000_000_000);
+
+const degrees = (name: string, limit: number) => {
+  const message = `Enter a ${name} from -${limit} to ${limit}`;
+  return z.number(message).min(-limit, message).max(limit, message);
+};
+
+export const pointSchema = z.object({
+  lat: degrees('latitude', 90),
+  lng: degrees('longitude', 180),
+});
+export type Point = z.infer<typeof pointSchema>;
+
+export const addressSchema = requiredText(500, 'Enter an address');
+
+export const placeSchema = pointSchema.extend({ address: addressSchema });
+export type Place = z.infer<typeof placeSchema>;
+
+export const errorSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    /** A message for each field at fault, by its dotted path. */
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorSchema>;

@@ -1,0 +1,68 @@
+// All time-zone logic. Days are 'YYYY-MM-DD', clock times 'HH:mm', and the zone is always the organisation's.
+import { DateTime, IANAZone } from 'luxon';
+
+/** An ISO 8601 string, milliseconds since 1970, or a Date. */
+export type Instant = string | number | Date;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const locale = 'en-US';
+
+export const toMillis = (instant: Instant) => new Date(instant).getTime();
+export const toIso = (instant: Instant) => new Date(instant).toISOString();
+
+const zoned = (instant: Instant, zone: string) =>
+  DateTime.fromMillis(toMillis(instant), { zone, locale });
+
+// Newer engines also accept offsets such as +02:00, which know no daylight saving.
+export const isTimeZone = (name: string) =>
+  /^[a-z]/i.test(name) && IANAZone.isValidZone(name);
+
+export const dateIn = (instant: Instant, zone: string) =>
+  zoned(instant, zone).toFormat('yyyy-MM-dd');
+
+export const clockTimeIn = (instant: Instant, zone: string) =>
+  zoned(instant, zone).toFormat('HH:mm');
+
+/** The moment at which the zone's clocks show that day and time. */
+export const instantAt = (date: string, clockTime: string, zone: string) =>
+  toIso(DateTime.fromISO(`${date}T${clockTime}`, { zone }).toMillis());
+
+export const addDays = (date: string, days: number) =>
+  toIso(toMillis(date) + days * DAY_MS).slice(0, 10);
+
+export const daysBetween = (from: string, to: string) =>
+  (toMillis(to) - toMillis(from)) / DAY_MS;
+
+/** The same wall-clock time some days on, across any daylight-saving change. */
+export const shiftDays = (instant: Instant, days: number, zone: string) =>
+  toIso(zoned(instant, zone).plus({ days }).toMillis());
+
+/** The Monday of that day's week. */
+export const startOfWeek = (date: string) =>
+  addDays(date, 1 - zoned(date, 'utc').weekday);
+
+/** "Thu 7 Jan", or another of Luxon's formats. */
+export const formatDate = (date: string, format = 'ccc d LLL') =>
+  zoned(date, 'utc').toFormat(format);
+
+/** "7 Jan 2027, 14:05". */
+export const formatDateTime = (instant: Instant, zone: string) =>
+  zoned(instant, zone).toFormat('d LLL yyyy, HH:mm');
+
+/** "09:00–12:00", "From 09:00", "By 12:00", or null without a window. */
+export function formatWindow(
+  {
+    windowStart,
+    windowEnd,
+  }: { windowStart: Instant | null; windowEnd: Instant | null },
+  zone: string
+) {
+  const start = windowStart === null ? null : clockTimeIn(windowStart, zone);
+  const end = windowEnd === null ? null : clockTimeIn(windowEnd, zone);
+  if (start && end) return `${start}–${end}`;
+  if (start) return `From ${start}`;
+  return end && `By ${end}`;
+}

@@ -1,0 +1,40 @@
+// Distances, durations and sizes as people read them.
+export const DISTANCE_UNITS = ['km', 'mi'] as const;
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+
+/** Shown where nothing was measured, which is not the same as zero. */
+export const NO_DATA = '—';
+
+export const MEGABYTE = 1024 * 1024;
+
+const METRES_IN: Record<DistanceUnit, number> = { km: 1000, mi: 1609.344 };
+
+export const inUnit = (metres: number, unit: DistanceUnit) =>
+  metres / METRES_IN[unit];
+
+export function formatDistance(metres: number | null, unit: DistanceUnit) {
+  if (metres === null) return NO_DATA;
+  const value = inUnit(metres, unit);
+  return `${value < 100 ? value.toFixed(1) : formatCount(Math.round(value))} ${unit}`;
+}
+
+export function formatDuration(seconds: number | null) {
+  if (seconds === null) return NO_DATA;
+  if (seconds > 0 && seconds < 59.5) return `${Math.round(seconds)} s`;
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 60) return `${minutes} min`;
+  const hours = `${formatCount(Math.floor(minutes / 60))} h`;
+  return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
+}
+
+export const formatBytes = (bytes: number) =>
+  bytes < MEGABYTE
+    ? `${Math.ceil(bytes / 1024)} KB`
+    : `${Number((bytes / MEGABYTE).toFixed(1))} MB`;
+
+const grouped = new Intl.NumberFormat('en-GB');
+export const formatCount = (count: number) => grouped.format(count);
+
+/** "1 task", "1,200 tasks". */
+export const countOf = (count: number, noun: string, plural = `${noun}s`) =>
+  `${formatCount(count)} ${count === 1 ? noun : plural}`;
