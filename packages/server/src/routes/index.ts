@@ -1,0 +1,4 @@
+// Every route of the API.
+import { healthRoutes } from './health';
+
+export const apiRoutes = [...healthRoutes];
