@@ -1,0 +1,121 @@
+// Organisations and who belongs to them.
+import {
+  DISTANCE_UNITS,
+  INVITE_STATUSES,
+  ROLES,
+  VEHICLES,
+  type DiagnosticsReport,
+  type DriverProfile,
+  type Place,
+} from '@vanward/shared';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { changeSeq, instant } from './columns';
+
+export const organisations = pgTable('organisations', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  timezone: text().notNull(),
+  distanceUnit: text({ enum: DISTANCE_UNITS }).notNull(),
+  locationRetentionDays: integer().notNull().default(90),
+  mailTrackingLinks: boolean().notNull().default(false),
+  createdAt: instant().notNull(),
+  seq: changeSeq(),
+});
+
+export const orgReference = () =>
+  uuid()
+    .notNull()
+    .references(() => organisations.id);
+
+/** Apart from `organisations`, whose rows every foreign key check locks. */
+export const changeCounters = pgTable('change_counters', {
+  orgId: orgReference().primaryKey(),
+  seq: changeSeq(),
+});
+
+export const members = pgTable(
+  'members',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: orgReference(),
+    authUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    name: text().notNull(),
+    email: text().notNull(),
+    role: text({ enum: ROLES }).notNull(),
+    active: boolean().notNull().default(true),
+    leftAt: instant(),
+    welcomeFrom: text(),
+    colourIndex: integer().notNull(),
+    pushDeviceId: text(),
+    onShift: boolean().notNull().default(false),
+    vehicle: text({ enum: VEHICLES }).notNull().default('car'),
+    workHours: jsonb().$type<DriverProfile['workHours']>(),
+    workBreak: jsonb().$type<DriverProfile['workBreak']>(),
+    capacity: integer(),
+    startPlace: jsonb().$type<Place>(),
+    endPlace: jsonb().$type<Place>(),
+    seq: changeSeq(),
+  },
+  table => [
+    uniqueIndex('members_one_active_membership')
+      .on(table.authUserId)
+      .where(sql`${table.active}`),
+    uniqueIndex('members_user_org').on(table.authUserId, table.orgId),
+    index('members_changes').on(table.orgId, table.seq),
+  ]
+);
+
+export const memberReference = () => uuid().references(() => members.id);
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: orgReference(),
+    email: text().notNull(),
+    name: text(),
+    role: text({ enum: ROLES }).notNull(),
+    status: text({ enum: INVITE_STATUSES }).notNull().default('pending'),
+    invitedBy: memberReference().notNull(),
+    createdAt: instant().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [
+    uniqueIndex('invites_one_pending')
+      .on(table.email, table.orgId)
+      .where(sql`${table.status} = 'pending'`),
+    index('invites_org').on(table.orgId),
+  ]
+);
+
+export const apiKeys = pgTable(
+  'api_keys',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: orgReference(),
+    /** The admin who made it, in whose name it acts. */
+    memberId: memberReference().notNull(),
+    name: text().notNull(),
+    secretHash: text().notNull().unique('api_keys_secret'),
+    hint: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [index('api_keys_org').on(table.orgId)]
+);
+
+export const diagnostics = pgTable('diagnostics', {
+  memberId: memberReference().primaryKey(),
+  report: jsonb().$type<DiagnosticsReport>().notNull(),
+  reportedAt: instant().notNull(),
+});
