@@ -1,4 +1,5 @@
 // Every route of the API.
+import { apiKeyRoutes } from './apiKeys';
 import { healthRoutes } from './health';
 
-export const apiRoutes = [...healthRoutes];
+export const apiRoutes = [...apiKeyRoutes, ...healthRoutes];
