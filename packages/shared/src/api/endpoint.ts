@@ -18,6 +18,8 @@ export interface Endpoint {
   query?: z.ZodObject;
   /** JSON, or the form's other fields when there is an `upload`. */
   body?: z.ZodType;
+  /** For a JSON body that may pass the usual 2 MB. */
+  maxBodyBytes?: number;
   /** The call is multipart, with one file in the field `file`. */
   upload?: { maxBytes: number };
   /** The JSON answer. */

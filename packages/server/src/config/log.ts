@@ -1,0 +1,20 @@
+// Structured logs, one JSON object a line.
+import { pino, type Logger } from 'pino';
+
+export type Log = Logger;
+
+/** Query errors quote their parameters and rows, so only the root cause's own words are kept. */
+function describeError(error: unknown): unknown {
+  if (!(error instanceof Error)) return { message: String(error) };
+  if (error.cause instanceof Error) return describeError(error.cause);
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, code, message: error.message, stack: error.stack };
+}
+
+export const openLog = (level: string): Log =>
+  pino({
+    level,
+    serializers: { err: describeError },
+    formatters: { level: label => ({ level: label }) },
+    timestamp: pino.stdTimeFunctions.isoTime,
+  });

@@ -1,0 +1,29 @@
+// What the server is built from, and what every service is given.
+import type { Log } from './config/log';
+import type { Settings } from './config/settings';
+import type { Database } from './db/database';
+import type { JobQueue } from './jobs/queue';
+import type { FileStore } from './services/files/fileStore';
+import type { Limits } from './services/limits';
+import type { ChangeFeed } from './services/live/changeFeed';
+import type { MailChannel } from './services/mail/channels';
+
+export interface Clock {
+  now(): Date;
+}
+
+/** Handed in by an entry point. */
+export interface ServerParts {
+  settings: Settings;
+  log: Log;
+  clock: Clock;
+  db: Database;
+  mail: MailChannel;
+  files: FileStore;
+}
+
+export interface ServerContext extends ServerParts {
+  changes: ChangeFeed;
+  jobs: JobQueue;
+  limits: Limits;
+}

@@ -1,0 +1,71 @@
+// The connection pool, transactions and prepared statements.
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Log } from '../config/log';
+
+/** The pool, or one connection inside a transaction. */
+export type Queryable = NodePgDatabase;
+export type Database = Queryable & { $client: pg.Pool };
+
+const casing = 'snake_case';
+
+export function openDatabase(
+  settings: { DATABASE_URL: string; DATABASE_POOL_SIZE: number },
+  log: Log
+): Database {
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_POOL_SIZE,
+    application_name: 'vanward',
+    connectionTimeoutMillis: 15_000,
+    keepAlive: true,
+  });
+  // An unheard error from a cut connection would end the process, whether it is idle or in use.
+  const report = (err: Error) => log.warn({ err }, 'Database connection lost');
+  pool.on('connect', client => client.on('error', report));
+  pool.on('error', () => undefined);
+  return drizzle({ client: pool, casing });
+}
+
+function remembered<Key extends object, Value>(make: (key: Key) => Value) {
+  const made = new WeakMap<Key, Value>();
+  return (key: Key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key) as Value;
+  };
+}
+
+/**
+ * Builds a hot statement once for the pool and once for each connection:
+ * `const byId = prepared(db => db.select()….prepare('name'))`, then `byId(tx).execute({ id })`.
+ */
+export const prepared = <Statement>(build: (db: Queryable) => Statement) =>
+  remembered(build);
+
+const overConnection = remembered((client: pg.PoolClient): Queryable =>
+  drizzle({ client, casing })
+);
+
+/** Unlike `db.transaction`, hands out the same object for a connection each time, so `prepared` can reuse its work. */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (tx: Queryable) => Promise<Result>
+) {
+  const client = await db.$client.connect();
+  try {
+    const connection = overConnection(client);
+    return await connection.transaction(() => work(connection));
+  } finally {
+    client.release();
+  }
+}
+
+/** The row of a statement that always yields one. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}
+
+/** A connection outside the pool, for work that holds it for long. */
+export const ownConnection = (db: Database) =>
+  new pg.Client(db.$client.options);

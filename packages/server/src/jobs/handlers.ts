@@ -1,0 +1,16 @@
+// What each background job does.
+import type { ServerContext } from '../context';
+import { mailCode, sweepLapsedCodes } from '../services/accounts/codes';
+import { sweepIdleSessions } from '../services/accounts/sessions';
+import { sweepSpentBudgets } from '../services/limits';
+import type { JobHandlers } from './queue';
+
+export const jobHandlers = (context: ServerContext) =>
+  ({
+    'mail-code': ({ codeId }: { codeId: number }) => mailCode(context, codeId),
+    async sweep() {
+      await sweepLapsedCodes(context);
+      await sweepIdleSessions(context);
+      await sweepSpentBudgets(context.db);
+    },
+  }) as unknown as JobHandlers;

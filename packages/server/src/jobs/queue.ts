@@ -1,0 +1,83 @@
+// Background work on pg-boss: each job runs in one of the server processes, and again if it fails.
+import PgBoss from 'pg-boss';
+import type { Log } from '../config/log';
+import type { Database } from '../db/database';
+
+/** Jobs carry ids only, never a secret. */
+export interface JobData {
+  'mail-code': { codeId: number };
+  'mail-invite': { inviteId: string };
+  'mail-tracking-link': { orgId: string; taskId: string };
+  sweep: Record<string, never>;
+}
+export type JobName = keyof JobData;
+export type JobHandlers = {
+  [Name in JobName]: (data: JobData[Name]) => Promise<void>;
+};
+
+const FOR_HALF_A_DAY = {
+  retryLimit: 14,
+  retryDelay: 2,
+  retryBackoff: true,
+  expireInSeconds: 120,
+};
+
+const RETRIES: Record<JobName, PgBoss.SendOptions> = {
+  // Someone is waiting, and the code lasts only ten minutes.
+  'mail-code': { retryLimit: 120, retryDelay: 5, expireInSeconds: 60 },
+  'mail-invite': FOR_HALF_A_DAY,
+  'mail-tracking-link': FOR_HALF_A_DAY,
+  sweep: { retryLimit: 0, expireInMinutes: 55 },
+};
+
+const HOURLY = '17 * * * *';
+const BATCH_SIZE = 10;
+
+export async function openJobQueue(db: Database, log: Log) {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => db.$client.query(text, values) },
+  });
+  boss.on('error', err => log.warn({ err }, 'Background jobs interrupted'));
+  await boss.start();
+  const names = Object.keys(RETRIES) as JobName[];
+  for (const name of names) await boss.createQueue(name);
+  const workerIds = new Map<JobName, string>();
+
+  /** Saves waiting for the worker's next look at the queue. */
+  function nudge(name: JobName) {
+    const workerId = workerIds.get(name);
+    if (workerId) boss.notifyWorker(workerId);
+  }
+
+  async function startWorker<Name extends JobName>(
+    name: Name,
+    handlers: JobHandlers
+  ) {
+    const run = (job: PgBoss.Job<JobData[Name]>) =>
+      handlers[name](job.data).catch(async (err: unknown) => {
+        log.warn({ err, job: name }, 'A background job failed');
+        await boss.fail(name, job.id);
+      });
+    const runBatch = async (jobs: PgBoss.Job<JobData[Name]>[]) => {
+      await Promise.all(jobs.map(run));
+      nudge(name);
+    };
+    workerIds.set(
+      name,
+      await boss.work(name, { batchSize: BATCH_SIZE }, runBatch)
+    );
+  }
+
+  return {
+    async enqueue<Name extends JobName>(name: Name, data: JobData[Name]) {
+      await boss.send(name, data, RETRIES[name]);
+      nudge(name);
+    },
+    async work(handlers: JobHandlers) {
+      for (const name of names) await startWorker(name, handlers);
+      await boss.schedule('sweep', HOURLY, {}, RETRIES.sweep);
+    },
+    close: () => boss.stop({ timeout: 5000 }),
+  };
+}
+export type JobQueue = Awaited<ReturnType<typeof openJobQueue>>;

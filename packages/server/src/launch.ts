@@ -1,0 +1,64 @@
+// Starts a server from its parts, and stops it without dropping a request.
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import { buildApp } from './app';
+import { SetupError } from './config/settings';
+import type { ServerContext, ServerParts } from './context';
+import { jobHandlers } from './jobs/handlers';
+import { openJobQueue } from './jobs/queue';
+import { openLimits } from './services/limits';
+import { ChangeFeed } from './services/live/changeFeed';
+
+const DRAIN_MS = 10_000;
+// Longer than a proxy keeps an idle connection, or it would reuse one as we close it.
+const KEEP_ALIVE_MS = 125_000;
+
+async function drain(server: Server) {
+  const closeFinished = setInterval(() => server.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+  await once(server.close(), 'close');
+  clearInterval(closeFinished);
+  clearTimeout(deadline);
+}
+
+/** `site` answers whatever is not below /api. */
+export async function launchServer(
+  parts: ServerParts,
+  site: RequestHandler[] = []
+) {
+  const { db, log, settings } = parts;
+  const changes = new ChangeFeed(db, log);
+  const jobs = await openJobQueue(db, log);
+  const context: ServerContext = {
+    ...parts,
+    changes,
+    jobs,
+    limits: openLimits(db),
+  };
+  await changes.listen();
+  await jobs.work(jobHandlers(context));
+
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
+    buildApp(context, site)
+  );
+  server.listen({ port: settings.PORT, host: settings.HOST, backlog: 4096 });
+  await once(server, 'listening').catch((error: Error) => {
+    throw new SetupError(
+      `PORT ${settings.PORT} cannot be used: ${error.message}`
+    );
+  });
+
+  return {
+    context,
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      // Closing the feed answers the held polls.
+      await Promise.all([drain(server), changes.close()]);
+      await jobs.close();
+      await db.$client.end();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+// Lets a request in when its bearer token gives the access that the endpoint asks for.
+import type { Access, Role } from '@vanward/shared';
+import type { Request } from 'express';
+import type { ServerContext } from '../context';
+import { identifyCaller } from '../services/accounts/sessions';
+import type { Caller } from '../services/actor';
+import { ApiError } from '../services/errors';
+
+type SignedInAccess = Exclude<Access, 'public'>;
+
+const ALLOWED: Record<
+  Exclude<SignedInAccess, 'user'>,
+  { roles: Role[]; who: string }
+> = {
+  member: { roles: ['admin', 'dispatcher', 'driver'], who: 'a member' },
+  driver: { roles: ['driver'], who: 'a driver' },
+  dispatcher: { roles: ['admin', 'dispatcher'], who: 'a dispatcher' },
+  admin: { roles: ['admin'], who: 'an admin' },
+};
+
+function checkAccess({ user, actor }: Caller, access: SignedInAccess) {
+  if (access === 'user') {
+    if (!user)
+      throw new ApiError(403, 'forbidden', 'An API key cannot do that');
+    return;
+  }
+  if (!actor)
+    throw new ApiError(
+      403,
+      'no_organisation',
+      'Create or join an organisation first'
+    );
+  const { roles, who } = ALLOWED[access];
+  if (!roles.includes(actor.role))
+    throw new ApiError(403, 'forbidden', `Only ${who} can do that`);
+}
+
+export async function admitCaller(
+  context: ServerContext,
+  request: Request,
+  access: SignedInAccess
+) {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  const caller = token && (await identifyCaller(context, token));
+  if (!caller) throw new ApiError(401, 'unauthorised', 'Sign in to continue');
+  checkAccess(caller, access);
+  return caller;
+}

@@ -1,0 +1,92 @@
+// Reads a request's body and checks every part against its endpoint's schemas.
+import { promisify } from 'node:util';
+import { formatBytes, MEGABYTE, type Endpoint } from '@vanward/shared';
+import express, { type Request, type Response } from 'express';
+import multer from 'multer';
+import type { z } from 'zod';
+import { ApiError } from '../services/errors';
+
+const MAX_JSON_BYTES = 2 * MEGABYTE;
+const MAX_NAMED_FAULTS = 20;
+
+const tooLarge = (what: string, maxBytes: number) =>
+  new ApiError(
+    413,
+    'too_large',
+    `${what} is larger than the limit of ${formatBytes(maxBytes)}`
+  );
+
+function jsonReader(maxBytes: number) {
+  const read = promisify(express.json({ limit: maxBytes }));
+  return (request: Request, response: Response) =>
+    read(request, response).catch((error: { status?: number }) => {
+      if (error.status === 413) throw tooLarge('The request', maxBytes);
+      throw new ApiError(400, 'invalid', 'The request is not valid JSON');
+    });
+}
+
+function uploadReader(maxBytes: number) {
+  const limits = { fileSize: maxBytes, files: 1, fields: 20 };
+  const read = promisify(
+    multer({ limits, defParamCharset: 'utf8' }).single('file')
+  );
+  const malformed = () =>
+    new ApiError(
+      400,
+      'invalid',
+      'Send one file, as multipart form data in the field "file"'
+    );
+  return async (request: Request, response: Response) => {
+    await read(request, response).catch((error: { code?: string }) => {
+      throw error.code === 'LIMIT_FILE_SIZE'
+        ? tooLarge('This file', maxBytes)
+        : malformed();
+    });
+    if (!request.file) throw malformed();
+  };
+}
+
+function check(schema: z.ZodType, value: unknown) {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const faults = result.error.issues
+    .slice(0, MAX_NAMED_FAULTS)
+    .map(({ path, message }) => [path.join('.'), message] as const);
+  const summary = faults.map(([field, message]) =>
+    field ? `${field}: ${message}` : message
+  );
+  throw new ApiError(400, 'invalid', summary.join('; '), {
+    fields: Object.fromEntries(faults.toReversed()),
+  });
+}
+
+export function inputReader({
+  params,
+  query,
+  body,
+  upload,
+  maxBodyBytes = MAX_JSON_BYTES,
+}: Endpoint) {
+  const readBody = upload
+    ? uploadReader(upload.maxBytes)
+    : body && jsonReader(maxBodyBytes);
+  return async (request: Request, response: Response) => {
+    if (readBody) await readBody(request, response);
+    if (body && request.body === undefined) {
+      throw new ApiError(
+        400,
+        'invalid',
+        'Send a JSON body with Content-Type: application/json'
+      );
+    }
+    return {
+      params: params && check(params, request.params),
+      query: query && check(query, request.query),
+      body: body && check(body, request.body),
+      file: request.file && {
+        name: request.file.originalname,
+        bytes: request.file.buffer,
+      },
+    };
+  };
+}

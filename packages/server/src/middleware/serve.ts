@@ -1,0 +1,83 @@
+// Joins an endpoint's definition to its handler: access, rate limit, validation, then the answer.
+import type { Endpoint, EndpointOutput, ParsedInput } from '@vanward/shared';
+import type { Request, RequestHandler, Response } from 'express';
+import type { ServerContext } from '../context';
+import type { Actor, SignedInUser } from '../services/actor';
+import { admitCaller } from './access';
+import { inputReader } from './input';
+
+type Identity<E extends Endpoint> = E['access'] extends 'public'
+  ? unknown
+  : E['access'] extends 'user'
+    ? { user: SignedInUser; actor: Actor | null }
+    : { actor: Actor };
+
+type Upload<E extends Endpoint> = E extends { upload: object }
+  ? { file: { name: string; bytes: Buffer } }
+  : unknown;
+
+type Call<E extends Endpoint> = ParsedInput<E> &
+  Identity<E> &
+  Upload<E> & { context: ServerContext; request: Request; response: Response };
+
+export interface ApiRoute {
+  endpoint: Endpoint;
+  handler(call: never): unknown;
+}
+
+/** The handler returns the JSON answer; one whose endpoint `produces` a file sends it itself. */
+export const serve = <E extends Endpoint>(
+  endpoint: E,
+  handler: (call: Call<E>) => EndpointOutput<E> | Promise<EndpointOutput<E>>
+): ApiRoute => ({ endpoint, handler });
+
+/** Aborts when the caller hangs up, so that work for nobody can stop. */
+export function hangUpSignal(response: Response) {
+  const controller = new AbortController();
+  if (response.closed) controller.abort();
+  response.once('close', () => response.writableEnded || controller.abort());
+  return controller.signal;
+}
+
+export function handleRoute(
+  context: ServerContext,
+  { endpoint, handler }: ApiRoute
+): RequestHandler {
+  const readInput = inputReader(endpoint);
+  const {
+    access,
+    method,
+    path,
+    status = endpoint.response ? 200 : 204,
+  } = endpoint;
+  // Reads and drivers' routine uploads would drown the log.
+  const level = method === 'get' || access === 'driver' ? 'debug' : 'info';
+
+  return async (request, response) => {
+    const startedAt = performance.now();
+    response.setHeader('Cache-Control', 'no-store');
+    const caller =
+      access === 'public' ? null : await admitCaller(context, request, access);
+    await context.limits.requests.spend(caller?.limitKey ?? String(request.ip));
+    const input = await readInput(request, response);
+    const answer = await handler({
+      ...input,
+      ...caller,
+      context,
+      request,
+      response,
+    } as never);
+    if (!endpoint.produces) response.status(status).json(answer);
+    // The path's pattern, never the address itself, which may hold a secret.
+    context.log[level](
+      {
+        method,
+        path,
+        status: response.statusCode,
+        memberId: caller?.actor?.memberId,
+        ms: Math.round(performance.now() - startedAt),
+      },
+      'Request'
+    );
+  };
+}

@@ -1,0 +1,32 @@
+// The production entry: PostgreSQL by address, SMTP, the system clock and the built browser app.
+import { readSettings, serverSettings, SetupError } from './config/settings';
+import { launchServer } from './launch';
+import { serveWebApp } from './middleware/webApp';
+import { openParts } from './parts';
+import { WEB_APP_DIR } from './paths';
+
+async function main() {
+  const parts = await openParts(readSettings(serverSettings));
+  const { log, settings } = parts;
+  const server = await launchServer(parts, serveWebApp(WEB_APP_DIR));
+  log.info({ port: server.port, url: settings.PUBLIC_URL }, 'Vanward is ready');
+
+  // A fault in background work must not cut off every driver.
+  process.on('unhandledRejection', err =>
+    log.error({ err }, 'Unhandled fault')
+  );
+
+  await new Promise(signalled =>
+    process.on('SIGINT', signalled).on('SIGTERM', signalled)
+  );
+  log.info('Stopping');
+  await server.stop();
+}
+
+try {
+  await main();
+  process.exit(0);
+} catch (error) {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+}

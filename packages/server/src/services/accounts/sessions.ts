@@ -1,0 +1,137 @@
+// Sessions, and finding the caller behind a bearer token in one query.
+import { DAY_MS } from '@vanward/shared';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { prepared } from '../../db/database';
+import {
+  apiKeys,
+  changeCounters,
+  members,
+  organisations,
+  sessions,
+} from '../../db/schema';
+import type { Caller, SignedInUser } from '../actor';
+import { hashSecret, makeSecret } from '../secrets';
+
+/** Session tokens never hold a dot, so the two kinds cannot be mistaken. */
+export const API_KEY_PREFIX = 'vwk.';
+
+const IDLE_SESSION_MS = 90 * DAY_MS;
+
+const activeActors = prepared(db =>
+  db
+    .select({
+      memberId: members.id,
+      userId: members.authUserId,
+      orgId: members.orgId,
+      role: members.role,
+      timezone: organisations.timezone,
+      seq: changeCounters.seq,
+    })
+    .from(members)
+    .innerJoin(organisations, eq(organisations.id, members.orgId))
+    .innerJoin(changeCounters, eq(changeCounters.orgId, members.orgId))
+    .where(sql`${members.active}`)
+    .as('actors')
+);
+
+const actorFields = ({
+  memberId,
+  orgId,
+  role,
+  timezone,
+  seq,
+}: ReturnType<typeof activeActors>) => ({
+  memberId,
+  orgId,
+  role,
+  timezone,
+  seq,
+});
+
+const sessionByHash = prepared(db =>
+  db
+    .select({
+      userId: sessions.userId,
+      usedAt: sessions.usedAt,
+      actor: actorFields(activeActors(db)),
+    })
+    .from(sessions)
+    .leftJoin(activeActors(db), eq(activeActors(db).userId, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('hash')))
+    .prepare('session_by_hash')
+);
+
+const keyByHash = prepared(db =>
+  db
+    .select({ id: apiKeys.id, actor: actorFields(activeActors(db)) })
+    .from(apiKeys)
+    .innerJoin(
+      activeActors(db),
+      eq(activeActors(db).memberId, apiKeys.memberId)
+    )
+    .where(eq(apiKeys.secretHash, sql.placeholder('hash')))
+    .prepare('api_key_by_hash')
+);
+
+async function identifyKey(
+  { db }: ServerContext,
+  hash: string
+): Promise<Caller | null> {
+  const [key] = await keyByHash(db).execute({ hash });
+  if (!key) return null;
+  return {
+    user: null,
+    actor: { ...key.actor, role: 'dispatcher' },
+    limitKey: key.id,
+  };
+}
+
+async function identifySession(
+  { db, clock }: ServerContext,
+  hash: string
+): Promise<Caller | null> {
+  const [session] = await sessionByHash(db).execute({ hash });
+  if (!session) return null;
+  const now = clock.now();
+  const idleMs = now.getTime() - session.usedAt.getTime();
+  if (idleMs > IDLE_SESSION_MS) return null;
+  if (idleMs > DAY_MS) {
+    await db
+      .update(sessions)
+      .set({ usedAt: now })
+      .where(eq(sessions.tokenHash, hash));
+  }
+  return {
+    user: { id: session.userId, tokenHash: hash },
+    actor: session.actor,
+    limitKey: session.userId,
+  };
+}
+
+export function identifyCaller(context: ServerContext, token: string) {
+  const identify = token.startsWith(API_KEY_PREFIX)
+    ? identifyKey
+    : identifySession;
+  return identify(context, hashSecret(token));
+}
+
+export async function startSession(
+  { db, clock }: ServerContext,
+  userId: string
+) {
+  const token = makeSecret();
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashSecret(token), userId, usedAt: clock.now() });
+  return token;
+}
+
+export async function endSession({ db }: ServerContext, user: SignedInUser) {
+  await db.delete(sessions).where(eq(sessions.tokenHash, user.tokenHash));
+}
+
+export async function sweepIdleSessions({ db, clock }: ServerContext) {
+  const cutoff = new Date(clock.now().getTime() - IDLE_SESSION_MS);
+  await db.delete(sessions).where(lt(sessions.usedAt, cutoff));
+}

@@ -1,0 +1,8 @@
+// Whether this process can do its job.
+import { sql } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+
+export async function checkHealth({ db }: ServerContext) {
+  await db.execute(sql`select 1`);
+  return { product: 'vanward', status: 'ok' } as const;
+}

@@ -1,0 +1,92 @@
+// A real server for one test file, with its own database, data folder and SMTP mailbox.
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { RequestHandler } from 'express';
+import { dropDatabase, ensureDatabase } from '../../dev/localDatabase';
+import { openMailbox } from '../../dev/mailbox/mailbox';
+import {
+  readSettings,
+  serverSettings,
+} from '../../packages/server/src/config/settings';
+import type { ServerParts } from '../../packages/server/src/context';
+import { launchServer } from '../../packages/server/src/launch';
+import { openParts } from '../../packages/server/src/parts';
+import { apiClient } from './apiClient';
+
+/** Runs with real time, from wherever a test puts it. */
+function movableClock() {
+  let aheadMs = 0;
+  return {
+    now: () => new Date(Date.now() + aheadMs),
+    set(instant: string | number) {
+      aheadMs = new Date(instant).getTime() - Date.now();
+    },
+    advance(ms: number) {
+      aheadMs += ms;
+    },
+  };
+}
+
+/** Everything that a server needs around it, as the settings that name it. */
+export async function prepareSurroundings() {
+  const databaseName = `vanward_test_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = await ensureDatabase(databaseName);
+  const mailbox = await openMailbox();
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    DATABASE_POOL_SIZE: '4',
+    DATA_DIR: await mkdtemp(join(tmpdir(), 'vanward-')),
+    HOST: '127.0.0.1',
+    PORT: '0',
+    PUBLIC_URL: 'http://vanward.test',
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'dispatch@vanward.test',
+    LOG_LEVEL: 'error',
+  };
+  return {
+    mailbox,
+    environment,
+    async remove() {
+      await mailbox.close();
+      await dropDatabase(databaseName);
+      await rm(environment.DATA_DIR, { recursive: true, force: true });
+    },
+  };
+}
+
+interface TestServerOptions {
+  settings?: Record<string, string>;
+  /** Replaces some of the real parts. */
+  parts?(real: ServerParts): Partial<ServerParts>;
+  site?: RequestHandler[];
+}
+
+export async function startTestServer(options: TestServerOptions = {}) {
+  const surroundings = await prepareSurroundings();
+  const environment = { ...surroundings.environment, ...options.settings };
+  const clock = movableClock();
+  const real = await openParts(readSettings(serverSettings, environment));
+  const server = await launchServer(
+    { ...real, clock, ...options.parts?.(real) },
+    options.site
+  );
+  const url = `http://127.0.0.1:${server.port}`;
+  // Mailed links must lead here, and the port is known only now.
+  real.settings.PUBLIC_URL = options.settings?.PUBLIC_URL ?? url;
+  return {
+    url,
+    clock,
+    environment,
+    context: server.context,
+    mailbox: surroundings.mailbox,
+    /** A client with no token. */
+    nobody: apiClient(url),
+    async stop() {
+      await server.stop();
+      await surroundings.remove();
+    },
+  };
+}
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
