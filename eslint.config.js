@@ -1,0 +1,116 @@
+import js from '@eslint/js';
+import prettier from 'eslint-config-prettier';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/__tests__/**', 'test/**', 'packages/mobile/jest/**'];
+
+const forbid = (regex, message) => ({ regex, message });
+
+const standIns = forbid(
+  '^(\\.\\./)+(dev|test|bench)/',
+  'Nothing shipped imports dev, test or bench.'
+);
+const pathsIntoWorkspaces = forbid(
+  '^(\\.\\./)+(shared|planner|region|server|mobile)/src/',
+  'Import a workspace by its name.'
+);
+const anyWorkspace = forbid(
+  '^@vanward/',
+  'This package imports no other workspace.'
+);
+const theApp = forbid(
+  '^@vanward/mobile',
+  'The server does not import the app.'
+);
+const allButShared = forbid(
+  '^@vanward/(?!shared)',
+  'The app imports only shared.'
+);
+const database = forbid(
+  '(/db/|^drizzle-orm|^pg$)',
+  'Only services touch the database.'
+);
+const axios = forbid('^axios$', 'Only services use axios.');
+const adapters = forbid(
+  'device/(native|browser)',
+  'An entry point hands the device in.'
+);
+
+const restrictImports = (files, ...patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [standIns, pathsIntoWorkspaces, ...patterns] },
+    ],
+  },
+});
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.cache/',
+    '.data/',
+    'packages/mobile/{android,ios}/',
+    'playwright-report/',
+    'test-results/',
+  ]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  prettier,
+  {
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['packages/mobile/**/*.{ts,tsx}', 'dev/app/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    // React Native's tools load their configuration as CommonJS.
+    files: ['packages/mobile/*.config.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.jest },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  restrictImports('packages/{shared,planner,region}/**/*.ts', anyWorkspace),
+  restrictImports('packages/server/**/*.ts', theApp),
+  restrictImports(
+    'packages/server/src/{routes,middleware}/**/*.ts',
+    theApp,
+    database
+  ),
+  restrictImports('packages/mobile/**/*.{js,ts,tsx}', allButShared, axios),
+  restrictImports(
+    'packages/mobile/src/**/*.{ts,tsx}',
+    allButShared,
+    axios,
+    adapters
+  ),
+  restrictImports(
+    'packages/mobile/src/services/**/*.ts',
+    allButShared,
+    adapters
+  )
+);
