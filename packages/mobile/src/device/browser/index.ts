@@ -1,0 +1,37 @@
+// The device that the browser app runs on.
+import type { Device } from '../types';
+import { connectivity } from './connectivity';
+import { files } from './files';
+import { readInfo } from './info';
+import { links } from './links';
+import { location } from './location';
+import { notices } from './notices';
+import PdfPages from './pdf/PdfPages';
+import { pickers } from './pickers';
+import { createKeyValueStore } from './storage';
+import CodeCells from './views/CodeCells';
+import { DateInput, TimeInput } from './views/DateTimeInputs';
+import LazyMap from './views/LazyMap';
+import SignatureCanvas from './views/SignatureCanvas';
+
+export function createBrowserDevice(): Device {
+  return {
+    platform: 'web',
+    serverUrl: window.location.origin,
+    MapView: LazyMap,
+    PdfView: PdfPages,
+    SignaturePad: SignatureCanvas,
+    DatePicker: DateInput,
+    TimePicker: TimeInput,
+    CodeInput: CodeCells,
+    location,
+    files,
+    pickers,
+    connectivity,
+    notices,
+    links,
+    storage: createKeyValueStore('state'),
+    secrets: createKeyValueStore('secrets'),
+    readInfo,
+  };
+}

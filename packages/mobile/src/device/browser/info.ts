@@ -1,0 +1,28 @@
+// What the browser says about itself, for diagnostics.
+import Bowser from 'bowser';
+import { version } from '../../../package.json';
+import type { DeviceInfo } from '../types';
+
+/** Only Chromium's family has the Battery API. */
+interface BatteryNavigator extends Navigator {
+  getBattery?(): Promise<{ level: number; charging: boolean }>;
+}
+
+const words = (...parts: (string | undefined)[]) =>
+  parts.filter(Boolean).join(' ') || 'Unknown';
+
+export async function readInfo(): Promise<DeviceInfo> {
+  const { browser, os } = Bowser.parse(navigator.userAgent);
+  const battery = await (navigator as BatteryNavigator)
+    .getBattery?.()
+    .catch(() => null);
+  return {
+    platform: 'web',
+    model: words(browser.name, browser.version?.split('.')[0]),
+    // Browsers report a frozen system version, so it is left out.
+    os: words(os.name),
+    appVersion: version,
+    batteryLevel: battery?.level ?? null,
+    charging: battery?.charging ?? null,
+  };
+}

@@ -1,0 +1,41 @@
+// Hand-offs from the page to the maps app, the dialler and the clipboard.
+import { directionsUrl, telephoneUrl } from '../common/linkUrls';
+import type { Links } from '../types';
+
+/** A page is never told whether an app took the link. */
+function openApp(url: string) {
+  window.open(url, '_self');
+  return Promise.resolve(true);
+}
+
+async function copy(text: string) {
+  try {
+    await navigator.clipboard.writeText(text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const links: Links = {
+  navigate: destination =>
+    openApp(
+      directionsUrl(destination, navigator.userAgent.includes('Mac OS X'))
+    ),
+  call: phone => openApp(telephoneUrl(phone)),
+  copy,
+
+  async share(text) {
+    // At a desk, people expect the clipboard even where a share sheet exists.
+    if ('share' in navigator && matchMedia('(pointer: coarse)').matches) {
+      try {
+        await navigator.share({ text });
+        return 'shared';
+      } catch (error) {
+        if (error instanceof DOMException && error.name === 'AbortError')
+          return 'cancelled';
+      }
+    }
+    return (await copy(text)) ? 'copied' : 'failed';
+  },
+};

@@ -1,0 +1,86 @@
+// A stored PDF as a scrolling column of pages. pdf.js loads on first use.
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import type { PdfViewProps } from '../../types';
+import { readStored } from '../files';
+import PdfPage from './PdfPage';
+
+async function openStored(name: string) {
+  const [{ openPdf }, blob] = await Promise.all([
+    import('./openPdf'),
+    readStored(name),
+  ]);
+  return openPdf(await blob.arrayBuffer());
+}
+
+export default function PdfPages({
+  name,
+  accessibilityLabel,
+  onLoad,
+  onError,
+}: PdfViewProps) {
+  const { colours } = useTheme();
+  const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
+  const handleError = useEffectEvent(onError);
+  const handleOpen = useEffectEvent((opened: PDFDocumentProxy) => {
+    setPdf(opened);
+    onLoad?.(opened.numPages);
+  });
+
+  useEffect(() => {
+    let wanted = true;
+    const opening = openStored(name).catch(() => null);
+    void opening.then(opened => {
+      if (!wanted) return;
+      if (opened) handleOpen(opened);
+      else handleError();
+    });
+    return () => {
+      wanted = false;
+      setPdf(null);
+      void opening.then(opened => opened?.destroy());
+    };
+  }, [name]);
+
+  if (!pdf) {
+    return (
+      <ActivityIndicator
+        aria-label="Opening the document"
+        color={colours.link}
+        style={styles.fill}
+      />
+    );
+  }
+  return (
+    <ScrollView
+      role="document"
+      aria-label={accessibilityLabel}
+      tabIndex={0}
+      style={[styles.fill, { backgroundColor: colours.inset }]}
+      contentContainerStyle={styles.pages}
+    >
+      {Array.from({ length: pdf.numPages }, (_, index) => (
+        <PdfPage
+          key={index}
+          pdf={pdf}
+          pageNumber={index + 1}
+          onError={onError}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  pages: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 900,
+    padding: space.s,
+    gap: space.s,
+  },
+});

@@ -1,0 +1,32 @@
+// Durable storage in IndexedDB.
+import { createStore, del, get, set, type UseStore } from 'idb-keyval';
+import { FileError } from '../FileError';
+import type { KeyValueStore } from '../types';
+
+const TABLE = 'entries';
+
+/** Browsers confirm a write before it reaches the disk unless told to be strict. */
+export function openDatabase(name: string): UseStore {
+  const withTable = createStore(`vanward-${name}`, TABLE);
+  return (mode, run) =>
+    withTable('readonly', ({ transaction: { db } }) =>
+      run(
+        db.transaction(TABLE, mode, { durability: 'strict' }).objectStore(TABLE)
+      )
+    );
+}
+
+export function failStorage(cause: unknown): never {
+  const full =
+    cause instanceof DOMException && cause.name === 'QuotaExceededError';
+  throw new FileError(full ? 'disk-full' : 'storage', { cause });
+}
+
+export function createKeyValueStore(name: string): KeyValueStore {
+  const database = openDatabase(name);
+  return {
+    getItem: async key => (await get<string>(key, database)) ?? null,
+    setItem: (key, value) => set(key, value, database).catch(failStorage),
+    removeItem: key => del(key, database).catch(failStorage),
+  };
+}
