@@ -1,0 +1,61 @@
+// A form's field for a number. It holds null when empty, and NaN for what is no number.
+import { useId, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme/tokens';
+import { AppText, TextBox, type TextBoxProps } from '../ui';
+import FieldFrame from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+interface NumberFieldProps<Values extends FieldValues, Output>
+  extends FieldProps<Values, Output>, TextBoxProps {
+  /** Such as "min". */
+  unit?: string;
+}
+
+const toNumber = (text: string) => (text.trim() === '' ? null : Number(text));
+
+export default function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+  unit,
+  ...box
+}: NumberFieldProps<Values, Output>) {
+  const { ref, value, onChange, onBlur, invalid, frame } = useField({
+    control,
+    name,
+    hint,
+    label: box.label,
+  });
+  const noteId = useId();
+  const [typed, setTyped] = useState('');
+
+  const handleChangeText = (text: string) => {
+    setTyped(text);
+    onChange(toNumber(text));
+  };
+  return (
+    <FieldFrame {...frame} noteId={noteId}>
+      <TextBox
+        ref={ref}
+        inputMode="numeric"
+        value={Object.is(toNumber(typed), value) ? typed : String(value ?? '')}
+        invalid={invalid}
+        aria-describedby={invalid || hint ? noteId : undefined}
+        trailing={
+          !!unit && (
+            <AppText tone="neutral" style={styles.unit}>
+              {unit}
+            </AppText>
+          )
+        }
+        onChangeText={handleChangeText}
+        onBlur={onBlur}
+        {...box}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ unit: { paddingRight: space.l } });

@@ -1,0 +1,55 @@
+// A form checked by a shared schema, which also shows what the server refuses.
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { errorMessage } from '../../helpers/errorMessage';
+import { ApiError } from '../../services/ApiError';
+
+export function useZodForm<Values extends FieldValues, Output>(
+  schema: z.ZodType<Output, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+  onSubmit: (values: Output) => unknown
+) {
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+  });
+  const { isSubmitting, isDirty, errors } = form.formState;
+
+  function showFailure(error: unknown) {
+    const faults = Object.entries(
+      error instanceof ApiError ? error.fields : {}
+    ).filter(([name]) => get(form.getValues(), name) !== undefined);
+    for (const [name, message] of faults) {
+      form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+    }
+    if (faults.length === 0)
+      form.setError('root', { message: errorMessage(error) });
+  }
+
+  const checkAndSend = form.handleSubmit(async values => {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      showFailure(error);
+    }
+  });
+
+  return {
+    form,
+    control: form.control,
+    submit: () => {
+      if (!isSubmitting) void checkAndSend();
+    },
+    busy: isSubmitting,
+    dirty: isDirty,
+    /** A failure that belongs to no field. */
+    failure: errors.root?.message,
+  };
+}

@@ -1,0 +1,84 @@
+// A screen's title, between the way back and its actions.
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../../hooks/useWide';
+import { GUTTER, space, TARGET } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { AppText, IconButton } from '../ui';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export default function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  actions,
+}: ScreenHeaderProps) {
+  const { colours } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const padding = useWide() ? space.m : space.s;
+  return (
+    <View
+      style={[
+        styles.header,
+        {
+          paddingTop: top + padding,
+          paddingBottom: padding,
+          borderColor: colours.divider,
+        },
+      ]}
+    >
+      {onBack && (
+        <IconButton
+          icon={ArrowLeft}
+          label="Back"
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText variant="title" level={1} numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="detail" tone="neutral" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: GUTTER,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  back: { marginLeft: -space.m, marginRight: -space.xs },
+  titles: {
+    flexGrow: 1,
+    flexBasis: 110,
+    justifyContent: 'center',
+    minHeight: TARGET,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.s,
+  },
+});

@@ -1,0 +1,139 @@
+// A list beside the map on a desk, and in a sheet over the map on a phone.
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapInsets } from '../../../device/types';
+import { useWide } from '../../../hooks/useWide';
+import { space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import ActionBar from '../ActionBar';
+import SheetBackground from './SheetBackground';
+import SheetHandle from './SheetHandle';
+import { SHEET_SHARES, SHEET_STOPS, type SheetStop } from './sheetStops';
+
+export interface MapLayoutHandle {
+  /** Does nothing on a desk. */
+  moveSheet(stop: SheetStop): void;
+}
+
+interface MapLayoutProps {
+  ref?: Ref<MapLayoutHandle>;
+  /** Gets the edges that the overlay and the sheet cover. */
+  renderMap: (insets: MapInsets) => ReactNode;
+  /** Floats along the top of the map. */
+  overlay?: ReactNode;
+  /** Stays in view below the list, however low the sheet is. */
+  footer?: ReactNode;
+  /** Holds the sheet still, as while a row is dragged. */
+  locked?: boolean;
+  /** Anything fixed, then a `MapScrollView` or `MapList`. */
+  children: ReactNode;
+}
+
+const SNAP_POINTS = SHEET_SHARES.map(share => `${Math.round(share * 100)}%`);
+const HALF = SHEET_STOPS.indexOf('half');
+
+export default function MapLayout({
+  ref,
+  renderMap,
+  overlay,
+  footer,
+  locked,
+  children,
+}: MapLayoutProps) {
+  const { colours } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const wide = useWide();
+  const sheet = useRef<BottomSheet>(null);
+  const [stop, setStop] = useState(HALF);
+  const [height, setHeight] = useState(0);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+
+  useImperativeHandle(ref, () => ({
+    moveSheet: to => sheet.current?.snapToIndex(SHEET_STOPS.indexOf(to)),
+  }));
+
+  // A raised sheet leaves too little map to fit anything into.
+  const covered = wide ? 0 : (SHEET_SHARES[Math.min(stop, HALF)] ?? 0);
+  const insets = useMemo(
+    () => ({ top: overlayHeight, bottom: covered * height }),
+    [overlayHeight, covered, height]
+  );
+  const actionBar = footer && <ActionBar>{footer}</ActionBar>;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        wide && styles.beside,
+        { backgroundColor: colours.page },
+      ]}
+    >
+      {wide && (
+        <View style={[styles.panel, { borderColor: colours.divider }]}>
+          <View style={styles.fill}>{children}</View>
+          {actionBar}
+        </View>
+      )}
+      <View
+        style={styles.map}
+        // A screen that is covered by another measures as nothing.
+        onLayout={({ nativeEvent }) =>
+          setHeight(nativeEvent.layout.height || height)
+        }
+      >
+        {height > 0 && renderMap(insets)}
+        <View
+          style={[styles.overlay, { paddingTop: top + space.m }]}
+          onLayout={({ nativeEvent }) =>
+            setOverlayHeight(nativeEvent.layout.height || overlayHeight)
+          }
+        >
+          {overlay}
+        </View>
+        {!wide && (
+          <BottomSheet
+            ref={sheet}
+            index={HALF}
+            snapPoints={SNAP_POINTS}
+            enableDynamicSizing={false}
+            enableContentPanningGesture={!locked}
+            animateOnMount={false}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onChange={setStop}
+          >
+            {children}
+          </BottomSheet>
+        )}
+      </View>
+      {!wide && actionBar}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  panel: { width: 400, zIndex: 1, borderRightWidth: StyleSheet.hairlineWidth },
+  map: { flex: 1, overflow: 'hidden' },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    left: space.m,
+    right: space.m,
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,53 @@
+// Text in one of the theme's sizes and colours.
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { Tone } from '../../../theme/themes';
+import { font, typography, type FontWeight } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  /** `neutral` is secondary text and `info` is the link blue. */
+  tone?: Tone;
+  colour?: string;
+  weight?: FontWeight;
+  /** For figures that are compared. */
+  tabular?: boolean;
+  centred?: boolean;
+  /** Makes it a heading for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+export default function AppText({
+  variant = 'body',
+  tone,
+  colour,
+  weight,
+  tabular,
+  centred,
+  level,
+  style,
+  ...rest
+}: AppTextProps) {
+  const { colours, tones } = useTheme();
+  return (
+    <Text
+      role={level && 'heading'}
+      aria-level={level}
+      {...rest}
+      style={[
+        styles[variant],
+        { color: colour ?? (tone ? tones[tone].text : colours.text) },
+        weight && font(weight),
+        tabular && styles.tabular,
+        centred && styles.centred,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  tabular: { fontVariant: ['tabular-nums'] },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,12 @@
+// The hairline between rows.
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../../theme/useTheme';
+
+export default function Divider() {
+  const { colours } = useTheme();
+  return <View style={[styles.line, { backgroundColor: colours.divider }]} />;
+}
+
+const styles = StyleSheet.create({
+  line: { height: StyleSheet.hairlineWidth },
+});

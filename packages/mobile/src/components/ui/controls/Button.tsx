@@ -1,0 +1,86 @@
+// A labelled button.
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import {
+  CONTROL_HEIGHT,
+  radius,
+  shadows,
+  space,
+  TARGET,
+} from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppIcon, { type IconShape } from '../content/AppIcon';
+import AppText from '../content/AppText';
+import { buttonColours, type ButtonVariant } from './buttonColours';
+import PressArea, { type PressAreaProps } from './PressArea';
+
+interface ButtonProps extends Omit<PressAreaProps, 'onPress'> {
+  label: string;
+  onPress: () => unknown;
+  variant?: ButtonVariant;
+  icon?: IconShape;
+  /** For a screen's main action. */
+  large?: boolean;
+  /** Shows a spinner and ignores presses, but keeps the focus. */
+  busy?: boolean;
+}
+
+export default function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  large,
+  busy,
+  style,
+  ...rest
+}: ButtonProps) {
+  const { fill, ink } = buttonColours(useTheme())[variant];
+  return (
+    <PressArea
+      fill={fill}
+      aria-busy={busy}
+      dataSet={{ filled: fill }}
+      onPress={() => busy || onPress()}
+      {...rest}
+      style={[
+        styles.button,
+        large && styles.large,
+        variant === 'floating' && shadows.floating,
+        rest.disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={ink} />
+      ) : (
+        icon && <AppIcon icon={icon} size={18} colour={ink} />
+      )}
+      <AppText
+        variant={large ? 'heading' : 'row'}
+        weight={600}
+        colour={ink}
+        centred
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+    paddingHorizontal: space.l,
+    borderRadius: radius.control,
+  },
+  large: { minHeight: CONTROL_HEIGHT + space.xs },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,62 @@
+// A small rounded choice, inside a full-size target.
+import { StyleSheet, View } from 'react-native';
+import { radius, space, TARGET } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppIcon, { type IconShape } from '../content/AppIcon';
+import AppText from '../content/AppText';
+import PressArea from './PressArea';
+
+interface PillProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  icon?: IconShape;
+  role?: 'radio' | 'checkbox';
+}
+
+export default function Pill({
+  label,
+  selected,
+  onPress,
+  icon,
+  role = 'checkbox',
+}: PillProps) {
+  const { colours } = useTheme();
+  const ink = selected ? colours.onPrimary : colours.text;
+  const backgroundColor = selected ? colours.primary : colours.inset;
+  return (
+    <PressArea
+      role={role}
+      aria-checked={selected}
+      fill="transparent"
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.pill, { backgroundColor }]}>
+        {icon && <AppIcon icon={icon} size={16} colour={ink} />}
+        <AppText variant="label" colour={ink} numberOfLines={1}>
+          {label}
+        </AppText>
+      </View>
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    justifyContent: 'center',
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    borderRadius: radius.control,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: space.s,
+    paddingHorizontal: 14,
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,102 @@
+// The box in which text is typed, without a visible label.
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  CONTROL_HEIGHT,
+  radius,
+  space,
+  TARGET,
+  typography,
+} from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppIcon, { type IconShape } from '../content/AppIcon';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
+  /** What a screen reader says. */
+  label: string;
+  icon?: IconShape;
+  trailing?: ReactNode;
+  invalid?: boolean;
+  /** Filled rather than outlined, as for a search. */
+  quiet?: boolean;
+}
+
+export default function TextBox({
+  label,
+  icon,
+  trailing,
+  invalid,
+  quiet,
+  onFocus,
+  onBlur,
+  ...rest
+}: TextBoxProps) {
+  const { dark, colours, tones } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const resting = quiet ? colours.inset : colours.outline;
+  const valid = focused ? colours.link : resting;
+  const borderColor = invalid ? tones.trouble.text : valid;
+  const backgroundColor =
+    quiet || rest.readOnly ? colours.inset : colours.field;
+  return (
+    <View
+      style={[
+        styles.box,
+        { borderColor, backgroundColor },
+        icon && styles.withIcon,
+        focused && { boxShadow: `inset 0 0 0 1px ${borderColor}` },
+      ]}
+    >
+      {icon && <AppIcon icon={icon} size={18} />}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        dataSet={{ ringless: true }}
+        placeholderTextColor={colours.secondaryText}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        {...rest}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          icon && styles.afterIcon,
+          quiet && styles.quiet,
+          rest.multiline && styles.multiline,
+          { color: colours.text },
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  withIcon: { paddingLeft: space.m },
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    paddingHorizontal: 14,
+  },
+  afterIcon: { paddingLeft: space.s },
+  quiet: { minHeight: TARGET - 2 },
+  multiline: {
+    minHeight: 96,
+    paddingVertical: space.m,
+    textAlignVertical: 'top',
+  },
+});

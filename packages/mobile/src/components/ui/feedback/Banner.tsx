@@ -1,0 +1,92 @@
+// A tinted notice that stays in the page for as long as it is true.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Tone } from '../../../theme/themes';
+import { radius, space, TARGET } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppIcon, { type IconShape } from '../content/AppIcon';
+import AppText from '../content/AppText';
+import Button from '../controls/Button';
+import type { UiAction } from '../controls/choices';
+import IconButton from '../controls/IconButton';
+
+interface BannerProps {
+  message: string;
+  detail?: string;
+  tone?: Tone;
+  icon?: IconShape;
+  action?: UiAction;
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+const ICONS: Record<Tone, IconShape> = {
+  neutral: Info,
+  info: Info,
+  success: CircleCheck,
+  progress: TriangleAlert,
+  trouble: CircleAlert,
+};
+
+export default function Banner({
+  message,
+  detail,
+  tone = 'info',
+  icon,
+  action,
+  onDismiss,
+  style,
+}: BannerProps) {
+  const { tones } = useTheme();
+  return (
+    <View
+      role={tone === 'trouble' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
+    >
+      <View style={styles.icon}>
+        <AppIcon icon={icon ?? ICONS[tone]} tone={tone} size={18} />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <AppText variant="row">{message}</AppText>
+          {!!detail && (
+            <AppText variant="detail" tone="neutral">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {action && <Button variant="plain" {...action} style={styles.action} />}
+      </View>
+      {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    paddingLeft: space.m,
+    borderRadius: radius.control,
+  },
+  icon: { height: TARGET, justifyContent: 'center' },
+  body: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    paddingVertical: space.m,
+    paddingHorizontal: 10,
+  },
+  action: { paddingHorizontal: 10 },
+});

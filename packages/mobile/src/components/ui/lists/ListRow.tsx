@@ -1,0 +1,111 @@
+// One line of a list: a title above its detail, between optional ends.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../../theme/themes';
+import { CONTROL_HEIGHT, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppIcon, { type IconShape } from '../content/AppIcon';
+import AppText from '../content/AppText';
+import PressArea, { type PressAreaProps } from '../controls/PressArea';
+
+interface ListRowProps extends Omit<PressAreaProps, 'onPress' | 'children'> {
+  title: string;
+  detail?: string | null;
+  /** Quiet text at the end, such as a setting's value. */
+  value?: string;
+  icon?: IconShape;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron of a row that can be pressed. */
+  trailing?: ReactNode;
+  selected?: boolean;
+  /** Drops the side padding. */
+  flush?: boolean;
+  onPress?: () => unknown;
+}
+
+export default function ListRow({
+  title,
+  detail,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  selected,
+  flush,
+  onPress,
+  style,
+  ...rest
+}: ListRowProps) {
+  const { colours } = useTheme();
+  const rowStyle = [
+    styles.row,
+    flush && styles.flush,
+    rest.disabled && styles.disabled,
+    style,
+  ];
+  const content = (
+    <>
+      {leading ?? (icon && <AppIcon icon={icon} tone={tone} />)}
+      <View style={styles.words}>
+        <View style={styles.titles}>
+          <AppText variant="row" tone={tone}>
+            {title}
+          </AppText>
+          {!!detail && (
+            <AppText variant="detail" tone="neutral">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {!!value && (
+          <AppText tone="neutral" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined && onPress ? (
+        <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  const unselected = flush ? 'transparent' : undefined;
+  return (
+    <PressArea
+      {...rest}
+      fill={selected ? colours.selected : unselected}
+      onPress={() => onPress()}
+      style={rowStyle}
+    >
+      {content}
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: space.m,
+    paddingHorizontal: space.l,
+  },
+  flush: { paddingHorizontal: 0, paddingVertical: space.xs },
+  disabled: { opacity: 0.45 },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.m,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '100%' },
+});

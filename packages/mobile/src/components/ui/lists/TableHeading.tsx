@@ -1,0 +1,64 @@
+// The title of a table's column, which may sort by it.
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { StyleSheet, View } from 'react-native';
+import { space, TARGET } from '../../../theme/tokens';
+import AppIcon from '../content/AppIcon';
+import AppText from '../content/AppText';
+import PressArea from '../controls/PressArea';
+import { cellStyle, type ColumnHead, type TableSort } from './tableColumns';
+
+interface TableHeadingProps {
+  column: ColumnHead;
+  sort?: TableSort;
+  onSort?: (sort: TableSort) => void;
+}
+
+export default function TableHeading({
+  column,
+  sort,
+  onSort,
+}: TableHeadingProps) {
+  const { key, title, hideTitle, sortable } = column;
+  const direction = sort?.key === key ? sort.direction : undefined;
+  const ascending = direction === 'ascending';
+  const words = !hideTitle && (
+    <AppText variant="detail" weight={600} tone="neutral">
+      {title}
+    </AppText>
+  );
+  return (
+    <View
+      role="columnheader"
+      aria-label={title}
+      aria-sort={direction}
+      style={cellStyle(column)}
+    >
+      {sortable ? (
+        <PressArea
+          fill="transparent"
+          onPress={() =>
+            onSort?.({ key, direction: ascending ? 'descending' : 'ascending' })
+          }
+          style={styles.sorter}
+        >
+          {words}
+          {direction && (
+            <AppIcon icon={ascending ? ArrowUp : ArrowDown} size={14} />
+          )}
+        </PressArea>
+      ) : (
+        words
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sorter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: TARGET,
+  },
+});

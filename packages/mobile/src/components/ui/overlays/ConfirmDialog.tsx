@@ -1,0 +1,73 @@
+// A question that must be answered before something is done.
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GUTTER, radius, shadows, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppText from '../content/AppText';
+import Button from '../controls/Button';
+import Banner from '../feedback/Banner';
+import ModalLayer from './ModalLayer';
+import type { Question } from './overlayContext';
+import RisingView from './RisingView';
+
+interface ConfirmDialogProps extends Question {
+  onAnswer: (confirmed: boolean) => void;
+}
+
+export default function ConfirmDialog({
+  title,
+  message,
+  warning,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive,
+  onAnswer,
+}: ConfirmDialogProps) {
+  const { colours } = useTheme();
+  const handleCancel = () => onAnswer(false);
+  return (
+    <ModalLayer label={title} onClose={handleCancel} style={styles.layer}>
+      <RisingView style={[styles.dialog, { backgroundColor: colours.card }]}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText variant="title" level={2}>
+            {title}
+          </AppText>
+          <AppText tone="neutral">{message}</AppText>
+          {!!warning && <Banner tone="progress" message={warning} />}
+          <View style={styles.buttons}>
+            <Button
+              variant="secondary"
+              label={cancelLabel}
+              onPress={handleCancel}
+              style={styles.button}
+            />
+            <Button
+              variant={destructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+              style={styles.button}
+            />
+          </View>
+        </ScrollView>
+      </RisingView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { alignItems: 'center', justifyContent: 'center', padding: GUTTER },
+  dialog: {
+    ...shadows.overlay,
+    width: '100%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    borderRadius: radius.sheet,
+  },
+  content: { gap: space.m, padding: space.xl },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.m,
+    marginTop: space.m,
+  },
+  button: { flexGrow: 1, minWidth: 130 },
+});

@@ -1,0 +1,156 @@
+// A sheet from the bottom of a phone, and a dialog on a desk. It is open while it is mounted.
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../../../hooks/useWide';
+import { GUTTER, radius, shadows, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppText from '../content/AppText';
+import Button from '../controls/Button';
+import type { ButtonVariant } from '../controls/buttonColours';
+import type { UiAction } from '../controls/choices';
+import IconButton from '../controls/IconButton';
+import ModalLayer from './ModalLayer';
+import OverlayOutlet from './OverlayOutlet';
+import RisingView from './RisingView';
+import { useConfirmDiscard } from './useConfirmDiscard';
+
+interface FormSheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** The main button, which stays in view below the content. */
+  action?: UiAction & {
+    busy?: boolean;
+    disabled?: boolean;
+    variant?: ButtonVariant;
+  };
+  /** Asks before closing. */
+  dirty?: boolean;
+  /** The content scrolls and pads itself. */
+  bare?: boolean;
+  /** Of the dialog. */
+  width?: number;
+  children: ReactNode;
+}
+
+export default function FormSheet({
+  title,
+  subtitle,
+  onClose,
+  action,
+  dirty,
+  bare,
+  width = 480,
+  children,
+}: FormSheetProps) {
+  const { colours } = useTheme();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const confirmDiscard = useConfirmDiscard();
+
+  const handleClose = () => {
+    if (dirty) void confirmDiscard().then(discard => discard && onClose());
+    else onClose();
+  };
+  return (
+    <ModalLayer
+      label={title}
+      onClose={handleClose}
+      style={
+        wide
+          ? styles.centre
+          : [styles.bottom, { paddingTop: insets.top + space.xl }]
+      }
+    >
+      <RisingView
+        style={[
+          styles.surface,
+          wide
+            ? [styles.dialog, { maxWidth: width }]
+            : { paddingBottom: insets.bottom },
+          { backgroundColor: colours.card },
+        ]}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText variant="title" level={2} numberOfLines={2}>
+              {title}
+            </AppText>
+            {!!subtitle && <AppText tone="neutral">{subtitle}</AppText>}
+          </View>
+          <IconButton icon={X} label="Close" onPress={handleClose} />
+        </View>
+        {bare ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {action && (
+          <View
+            style={[
+              styles.footer,
+              wide && styles.wideFooter,
+              { borderColor: colours.divider },
+            ]}
+          >
+            {wide && (
+              <Button
+                variant="secondary"
+                label="Cancel"
+                onPress={handleClose}
+              />
+            )}
+            <Button large={!wide} {...action} />
+          </View>
+        )}
+      </RisingView>
+      <OverlayOutlet />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xxl,
+  },
+  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  surface: {
+    ...shadows.overlay,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 640,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  dialog: { borderRadius: radius.sheet },
+  header: {
+    flexDirection: 'row',
+    paddingTop: space.m,
+    paddingBottom: space.xs,
+    paddingLeft: GUTTER,
+    paddingRight: space.s,
+  },
+  titles: { flex: 1, gap: 2, paddingTop: 9 },
+  content: { gap: space.l, padding: GUTTER, paddingTop: space.m },
+  footer: {
+    gap: space.m,
+    paddingVertical: space.m,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  wideFooter: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    paddingVertical: space.l,
+  },
+});

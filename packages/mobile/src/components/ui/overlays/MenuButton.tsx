@@ -1,0 +1,87 @@
+// A button that opens a menu of actions.
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { Platform, ScrollView } from 'react-native';
+import type { IconShape } from '../content/AppIcon';
+import Button from '../controls/Button';
+import type { ButtonVariant } from '../controls/buttonColours';
+import type { UiAction } from '../controls/choices';
+import IconButton from '../controls/IconButton';
+import ListRow from '../lists/ListRow';
+import Popover from './Popover';
+import { useAnchor } from './useAnchor';
+
+export interface MenuItem extends UiAction {
+  detail?: string;
+  destructive?: boolean;
+  disabled?: boolean;
+}
+
+interface MenuButtonProps {
+  label: string;
+  /** `false` entries are left out, so that items can be conditional. */
+  items: readonly (MenuItem | false)[];
+  icon?: IconShape;
+  showLabel?: boolean;
+  variant?: ButtonVariant;
+  disabled?: boolean;
+}
+
+export default function MenuButton({
+  items,
+  icon = Ellipsis,
+  showLabel,
+  ...button
+}: MenuButtonProps) {
+  const { ref, anchor, open, close } = useAnchor();
+  const [chosen, setChosen] = useState<MenuItem | null>(null);
+  const Trigger = showLabel ? Button : IconButton;
+
+  const run = (item: MenuItem | null) => {
+    close();
+    setChosen(null);
+    item?.onPress();
+  };
+  // iOS presents no sheet or picker until the menu has gone.
+  const handleChoose = Platform.OS === 'ios' ? setChosen : run;
+  return (
+    <>
+      <Trigger
+        ref={ref}
+        icon={icon}
+        aria-haspopup="menu"
+        aria-expanded={!!anchor}
+        onPress={open}
+        {...button}
+      />
+      {anchor && (
+        <Popover
+          label={button.label}
+          anchor={anchor}
+          width={260}
+          visible={!chosen}
+          onDismiss={() => run(chosen)}
+          onClose={close}
+        >
+          <ScrollView role="menu">
+            {items
+              .filter(item => item !== false)
+              .map(item => (
+                <ListRow
+                  key={item.label}
+                  role="menuitem"
+                  title={item.label}
+                  detail={item.detail}
+                  icon={item.icon}
+                  tone={item.destructive ? 'trouble' : undefined}
+                  disabled={item.disabled}
+                  trailing={null}
+                  onPress={() => handleChoose(item)}
+                />
+              ))}
+          </ScrollView>
+        </Popover>
+      )}
+    </>
+  );
+}

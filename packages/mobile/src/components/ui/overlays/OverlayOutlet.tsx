@@ -1,0 +1,47 @@
+// Draws toasts and questions. Only the topmost sheet's outlet does, as iOS shows nothing from behind a modal.
+import { useContext, useEffect, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../../../hooks/useWide';
+import { space } from '../../../theme/tokens';
+import ConfirmDialog from './ConfirmDialog';
+import { OverlayStateContext, useOverlayActions } from './overlayContext';
+import ToastCard from './ToastCard';
+
+/** Clears a phone's header; the bottom belongs to the main action. */
+const BELOW_HEADER = 68;
+
+export default function OverlayOutlet() {
+  const id = useId();
+  const { claimOutlet } = useOverlayActions();
+  const { toasts, question, outletId } = useContext(OverlayStateContext);
+  const { top } = useSafeAreaInsets();
+  const wide = useWide();
+  useEffect(() => claimOutlet(id), [claimOutlet, id]);
+
+  if (outletId !== id) return null;
+  return (
+    <>
+      <View
+        style={[styles.toasts, wide ? styles.low : { top: top + BELOW_HEADER }]}
+      >
+        {toasts.map(toast => (
+          <ToastCard key={toast.message} toast={toast} />
+        ))}
+      </View>
+      {question && <ConfirmDialog {...question} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toasts: {
+    position: 'absolute',
+    left: space.m,
+    right: space.m,
+    alignItems: 'center',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  low: { bottom: space.xl },
+});

@@ -1,0 +1,62 @@
+// One toast, which leaves by itself unless the pointer rests on it.
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { darkTheme } from '../../../theme/themes';
+import { shadows, space } from '../../../theme/tokens';
+import { CurrentTheme, useTheme } from '../../../theme/useTheme';
+import Banner from '../feedback/Banner';
+import { useOverlayActions, type Toast } from './overlayContext';
+import RisingView from './RisingView';
+
+interface ToastCardProps {
+  toast: Toast;
+}
+
+const BRIEF_MS = 4000;
+const LONG_MS = 10_000;
+
+export default function ToastCard({ toast }: ToastCardProps) {
+  const { message, detail, tone = 'success', action } = toast;
+  const { dismissToast } = useOverlayActions();
+  const [held, setHeld] = useState(false);
+  const backgroundColor = darkTheme.colours[useTheme().dark ? 'inset' : 'page'];
+  const stay = action || tone !== 'success' ? LONG_MS : BRIEF_MS;
+
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(message),
+    [message]
+  );
+  useEffect(() => {
+    if (held) return;
+    const timer = setTimeout(() => dismissToast(toast), stay);
+    return () => clearTimeout(timer);
+  }, [dismissToast, held, stay, toast]);
+
+  const handleAction = () => {
+    dismissToast(toast);
+    action?.onPress();
+  };
+  return (
+    <RisingView
+      style={styles.place}
+      onPointerEnter={() => setHeld(true)}
+      onPointerLeave={() => setHeld(false)}
+    >
+      <CurrentTheme value={darkTheme}>
+        <Banner
+          message={message}
+          detail={detail}
+          tone={tone}
+          action={action && { ...action, onPress: handleAction }}
+          onDismiss={() => dismissToast(toast)}
+          style={[styles.toast, { backgroundColor }]}
+        />
+      </CurrentTheme>
+    </RisingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { width: '100%', maxWidth: 460 },
+  toast: { ...shadows.overlay, padding: space.xs, paddingLeft: space.l },
+});

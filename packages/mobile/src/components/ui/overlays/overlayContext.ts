@@ -1,0 +1,51 @@
+// How any screen raises a toast or asks a question.
+import { createContext, useContext } from 'react';
+import type { Tone } from '../../../theme/themes';
+import type { UiAction } from '../controls/choices';
+
+export interface Toast {
+  message: string;
+  detail?: string;
+  /** `success` by default. */
+  tone?: Tone;
+  action?: UiAction;
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Stands out below the message. */
+  warning?: string | null;
+  destructive?: boolean;
+}
+
+interface OverlayActions {
+  toast: (toast: Toast) => void;
+  dismissToast: (toast: Toast) => void;
+  confirm: (question: Question) => Promise<boolean>;
+  /** Makes an outlet the one that draws, until the returned function is called. */
+  claimOutlet: (id: string) => () => void;
+}
+
+export interface OverlayState {
+  toasts: Toast[];
+  question: (Question & { onAnswer: (confirmed: boolean) => void }) | null;
+  outletId?: string;
+}
+
+export const OverlayActionsContext = createContext<OverlayActions | null>(null);
+export const OverlayStateContext = createContext<OverlayState>({
+  toasts: [],
+  question: null,
+});
+
+export function useOverlayActions() {
+  const actions = useContext(OverlayActionsContext);
+  if (!actions) throw new Error('Overlays need an OverlayProvider above them.');
+  return actions;
+}
+
+export const useToast = () => useOverlayActions().toast;
+export const useConfirm = () => useOverlayActions().confirm;

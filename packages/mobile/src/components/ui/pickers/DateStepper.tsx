@@ -1,0 +1,111 @@
+// Steps through days or weeks, and opens a month to jump further.
+import { addDays, daysBetween, formatDate } from '@vanward/shared';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, shadows, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import AppText from '../content/AppText';
+import IconButton from '../controls/IconButton';
+import PressArea from '../controls/PressArea';
+import { useAnchor } from '../overlays/useAnchor';
+import MonthGrid from './MonthGrid';
+import PickerSurface from './PickerSurface';
+
+interface DateStepperProps {
+  value: string;
+  today: string;
+  onChange: (date: string) => void;
+  step?: 'day' | 'week';
+  /** Replaces the day's name, as for a week's range. */
+  title?: string;
+  /** Over a map. */
+  floating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const NEAR_DAYS: Record<number, string> = {
+  [-1]: 'Yesterday',
+  0: 'Today',
+  1: 'Tomorrow',
+};
+
+function nameDay(date: string, today: string) {
+  const near = NEAR_DAYS[daysBetween(today, date)];
+  if (near) return `${near}, ${formatDate(date, 'd LLL')}`;
+  const thisYear = date.slice(0, 4) === today.slice(0, 4);
+  return formatDate(date, thisYear ? undefined : 'd LLL yyyy');
+}
+
+export default function DateStepper({
+  value,
+  today,
+  onChange,
+  step = 'day',
+  title = nameDay(value, today),
+  floating,
+  style,
+}: DateStepperProps) {
+  const { colours } = useTheme();
+  const { ref, anchor, open, close } = useAnchor();
+  const days = step === 'week' ? 7 : 1;
+  const backgroundColor = floating ? colours.card : colours.inset;
+
+  const handlePick = (date: string) => {
+    close();
+    onChange(date);
+  };
+  return (
+    <View
+      ref={ref}
+      style={[
+        styles.stepper,
+        floating && shadows.floating,
+        { backgroundColor },
+        style,
+      ]}
+    >
+      <IconButton
+        icon={ChevronLeft}
+        label={`Previous ${step}`}
+        onPress={() => onChange(addDays(value, -days))}
+      />
+      <PressArea
+        aria-label={`${title}. Choose a date`}
+        aria-haspopup="dialog"
+        onPress={open}
+        style={styles.date}
+      >
+        <AppText variant="row" weight={600} centred numberOfLines={1}>
+          {title}
+        </AppText>
+      </PressArea>
+      <IconButton
+        icon={ChevronRight}
+        label={`Next ${step}`}
+        onPress={() => onChange(addDays(value, days))}
+      />
+      {anchor && (
+        <PickerSurface label="Choose a date" anchor={anchor} onClose={close}>
+          <MonthGrid value={value} today={today} onChange={handlePick} />
+        </PickerSurface>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    borderRadius: radius.control,
+  },
+  date: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 128,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+});

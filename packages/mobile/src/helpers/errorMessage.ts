@@ -1,0 +1,8 @@
+// Words for a failure that are fit to show.
+import { FileError } from '../device/FileError';
+import { ApiError } from '../services/ApiError';
+
+export const errorMessage = (error: unknown) =>
+  error instanceof ApiError || error instanceof FileError
+    ? error.message
+    : 'Something went wrong. Try again.';

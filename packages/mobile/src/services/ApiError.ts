@@ -1,0 +1,32 @@
+// The one error that any call to the server can end in.
+import { errorSchema } from '@vanward/shared';
+
+export class ApiError extends Error {
+  override name = 'ApiError';
+  /** 0 when no answer came. */
+  readonly status: number;
+  readonly code: string;
+  /** A message for each field at fault, by its dotted path. */
+  readonly fields: Record<string, string>;
+
+  /** Takes the server's answer, which a proxy may have replaced with anything. */
+  constructor(status: number, body?: unknown) {
+    const error = errorSchema.safeParse(body).data?.error;
+    super(
+      error?.message ??
+        (status === 0
+          ? 'The server could not be reached. Check your connection and try again.'
+          : 'The server could not answer. Try again in a moment.')
+    );
+    this.status = status;
+    this.code = error?.code ?? 'unreachable';
+    this.fields = error?.fields ?? {};
+  }
+
+  /** The same call may well succeed later. */
+  get retryable() {
+    return (
+      this.code === 'unreachable' || this.status === 429 || this.status >= 500
+    );
+  }
+}

@@ -1,0 +1,42 @@
+/* The little that React Native styles cannot say about a page. */
+@import '@fontsource/inter/400.css';
+@import '@fontsource/inter/500.css';
+@import '@fontsource/inter/600.css';
+@import '@fontsource/inter/700.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: var(--page);
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+}
+
+:focus-visible {
+  outline: 2px solid var(--focus);
+  outline-offset: -2px;
+}
+
+/* A text box draws the ring around its icons as well. */
+[data-ringless]:focus-visible {
+  outline: none;
+}
+
+/* On a filled control, the ring shows only from outside. */
+[data-filled]:focus-visible {
+  outline-offset: 2px;
+}
