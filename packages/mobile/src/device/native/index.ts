@@ -1,0 +1,45 @@
+// The device that the phone app runs on.
+import type { Device } from '../types';
+import { connectivity } from './connectivity';
+import { files } from './files';
+import { platform, readInfo } from './info';
+import { links } from './links';
+import { location } from './location';
+import GoogleMap from './map/GoogleMap';
+import SketchMap from './map/SketchMap';
+import { notices } from './notices';
+import { pickers } from './pickers';
+import { secrets, storage } from './storage';
+import CodeBoxes from './views/CodeBoxes';
+import { DateButton, TimeButton } from './views/DateTimeButtons';
+import PdfDocument from './views/PdfDocument';
+import SignatureWebView from './views/SignatureWebView';
+
+/** What MainActivity and AppDelegate pass to the root component. */
+export interface BuildSettings {
+  hasGoogleMapsKey?: boolean;
+}
+
+export function createNativeDevice({
+  hasGoogleMapsKey,
+}: BuildSettings): Device {
+  return {
+    platform,
+    serverUrl: null,
+    MapView: hasGoogleMapsKey ? GoogleMap : SketchMap,
+    PdfView: PdfDocument,
+    SignaturePad: SignatureWebView,
+    DatePicker: DateButton,
+    TimePicker: TimeButton,
+    CodeInput: CodeBoxes,
+    location,
+    files,
+    pickers,
+    connectivity,
+    notices,
+    links,
+    storage,
+    secrets,
+    readInfo,
+  };
+}

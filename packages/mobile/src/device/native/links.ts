@@ -1,0 +1,29 @@
+// Hand-offs to the maps app, the dialler, the clipboard and the share sheet.
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking, Platform, Share } from 'react-native';
+import { directionsUrl, telephoneUrl } from '../common/linkUrls';
+import type { Links } from '../types';
+
+const openApp = (url: string) =>
+  Linking.openURL(url).then(
+    () => true,
+    () => false
+  );
+
+export const links: Links = {
+  navigate: destination =>
+    openApp(directionsUrl(destination, Platform.OS === 'ios')),
+  call: phone => openApp(telephoneUrl(phone)),
+
+  copy(text) {
+    Clipboard.setString(text);
+    return Promise.resolve(true);
+  },
+
+  share: message =>
+    Share.share({ message }).then(
+      ({ action }) =>
+        action === Share.dismissedAction ? 'cancelled' : 'shared',
+      () => 'failed'
+    ),
+};

@@ -1,0 +1,139 @@
+// The Google street map. Mounting it in a build without a key crashes the app.
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, {
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type MapPressEvent,
+} from 'react-native-maps';
+import type { MapPoint, MapViewProps } from '../../types';
+import { FRAME_MARGIN, STREET_ZOOM } from './camera';
+import GoogleMarker from './GoogleMarker';
+import { DriverMark, lineLook, PinMark } from './marks';
+import { useFraming } from './useFraming';
+
+const CENTRE = { x: 0.5, y: 0.5 };
+
+/** About 150 m, so that framing a lone stop still shows its streets. */
+const SURROUNDINGS_DEGREES = 0.0015;
+
+const edges = (size: number) => ({
+  top: size,
+  right: size,
+  bottom: size,
+  left: size,
+});
+const toLatLng = ({ lat, lng }: MapPoint) => ({
+  latitude: lat,
+  longitude: lng,
+});
+const fromLatLng = ({ latitude, longitude }: LatLng) => ({
+  lat: latitude,
+  lng: longitude,
+});
+
+const withSurroundings = ({ lat, lng }: MapPoint) =>
+  [-SURROUNDINGS_DEGREES, SURROUNDINGS_DEGREES].map(offset =>
+    toLatLng({ lat: lat + offset, lng })
+  );
+
+export default function GoogleMap(props: MapViewProps) {
+  const { scheme, pins, drivers, lines, selectedIds, draggablePin, insets } =
+    props;
+  const mapRef = useRef<MapView>(null);
+  const [ready, setReady] = useState(false);
+
+  useFraming({
+    ready,
+    fit: props.fit,
+    focus: props.focus,
+    onFrame: points =>
+      mapRef.current?.fitToCoordinates(points.flatMap(withSurroundings), {
+        edgePadding: edges(FRAME_MARGIN),
+        animated: false,
+      }),
+    onCentre: point =>
+      mapRef.current?.animateCamera({
+        center: toLatLng(point),
+        zoom: STREET_ZOOM,
+      }),
+  });
+
+  function handlePress({ nativeEvent }: MapPressEvent) {
+    if (nativeEvent.action !== 'marker-press')
+      props.onMapPress?.(fromLatLng(nativeEvent.coordinate));
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      accessibilityLabel={props.accessibilityLabel}
+      userInterfaceStyle={scheme}
+      // Android throws if padding is set before the map exists.
+      mapPadding={ready ? { ...edges(0), ...insets } : undefined}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      onMapReady={() => setReady(true)}
+      onPress={handlePress}
+      style={[styles.map, props.style]}
+    >
+      {lines?.map(line => (
+        <Polyline
+          key={line.id}
+          coordinates={line.points.map(toLatLng)}
+          strokeColor={line.colour}
+          strokeWidth={lineLook(line).width}
+          lineDashPattern={lineLook(line).dashes}
+        />
+      ))}
+      {pins?.map(pin => {
+        const selected = selectedIds?.includes(pin.id);
+        return (
+          <GoogleMarker
+            key={[pin.id, pin.label, pin.colour, pin.look, selected].join()}
+            coordinate={toLatLng(pin)}
+            accessibilityLabel={pin.title}
+            zIndex={selected ? 2 : 0}
+            onPress={() => props.onPinPress?.(pin.id)}
+          >
+            <PinMark {...pin} selected={selected} />
+          </GoogleMarker>
+        );
+      })}
+      {drivers?.map(driver => (
+        <GoogleMarker
+          key={[driver.id, driver.initials, driver.colour, driver.stale].join()}
+          coordinate={toLatLng(driver)}
+          accessibilityLabel={driver.title}
+          anchor={CENTRE}
+          zIndex={1}
+          onPress={() => props.onDriverPress?.(driver.id)}
+        >
+          <DriverMark {...driver} />
+        </GoogleMarker>
+      ))}
+      {draggablePin && (
+        <GoogleMarker
+          key={draggablePin.colour}
+          draggable
+          coordinate={toLatLng(draggablePin)}
+          accessibilityLabel={draggablePin.title}
+          zIndex={3}
+          onDragEnd={({ nativeEvent }) =>
+            props.onPinDragEnd?.(fromLatLng(nativeEvent.coordinate))
+          }
+        >
+          <PinMark colour={draggablePin.colour} selected />
+        </GoogleMarker>
+      )}
+    </MapView>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+// The map of a build without a Google key: stops, routes and drivers to scale, with no streets.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useExclusiveGestures,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { useTheme } from '../../../theme/useTheme';
+import type { MapViewProps } from '../../types';
+import {
+  clearArea,
+  focused,
+  framing,
+  toPoint,
+  WHOLE_WORLD,
+  zoomed,
+} from './camera';
+import SketchGround from './SketchGround';
+import SketchMarkers from './SketchMarkers';
+import { useFraming } from './useFraming';
+
+export default function SketchMap(props: MapViewProps) {
+  const { accessibilityLabel, lines, fit, focus, insets, onMapPress, style } =
+    props;
+  const { colours } = useTheme();
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [camera, setCamera] = useState(WHOLE_WORLD);
+  const area = clearArea(size, insets);
+
+  useFraming({
+    ready: size.width > 0,
+    fit,
+    focus,
+    onFrame: points => setCamera(framing(points, area)),
+    onCentre: point => setCamera(now => focused(now, point, area)),
+  });
+
+  const pan = usePanGesture({
+    runOnJS: true,
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) =>
+      setCamera(now => ({ ...now, x: now.x + changeX, y: now.y + changeY })),
+  });
+  const pinch = usePinchGesture({
+    runOnJS: true,
+    onUpdate: ({ scaleChange, focalX, focalY }) =>
+      setCamera(now => zoomed(now, scaleChange, { x: focalX, y: focalY })),
+  });
+  const doubleTap = useTapGesture({
+    runOnJS: true,
+    numberOfTaps: 2,
+    onActivate: ({ x, y }) => setCamera(now => zoomed(now, 2, { x, y })),
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    onActivate: ({ x, y }) => onMapPress?.(toPoint(camera, { x, y })),
+  });
+  const moves = useSimultaneousGestures(pan, pinch);
+  const taps = useExclusiveGestures(doubleTap, tap);
+
+  return (
+    <GestureDetector gesture={moves}>
+      <View
+        aria-label={accessibilityLabel}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={[styles.map, { backgroundColor: colours.inset }, style]}
+      >
+        <GestureDetector gesture={taps}>
+          <View style={StyleSheet.absoluteFill}>
+            <SketchGround camera={camera} size={size} lines={lines} />
+          </View>
+        </GestureDetector>
+        <SketchMarkers {...props} camera={camera} size={size} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,120 @@
+// How pins, drivers and lines look on both of the phone's maps.
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { font } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import type { MapDriver, MapLine, MapPin } from '../../types';
+
+/** Fixed, because Android clips a marker that changes size. A pin's tip is at the bottom centre. */
+export const MARK_SIZE = 48;
+
+const PIN_OUTLINE = 'M24 47 L17.5 38.4 A14 14 0 1 1 30.5 38.4 Z';
+const ENLARGED = 'translate(24 47) scale(1.25) translate(-24 -47)';
+const SIGNS = {
+  done: 'M18 26.5 l4 4 l8 -9',
+  failed: 'M19.5 21.5 l9 9 m0 -9 l-9 9',
+};
+
+export const lineLook = ({ kind, estimated }: MapLine) => ({
+  width: kind === 'route' ? 4 : 2,
+  dashes: estimated ? [8, 8] : undefined,
+});
+
+interface PinMarkProps extends Pick<MapPin, 'colour' | 'look'> {
+  label?: string;
+  selected?: boolean;
+}
+
+export function PinMark({ colour, look, label, selected }: PinMarkProps) {
+  const { colours, tones } = useTheme();
+  const sign = look === 'done' || look === 'failed' ? SIGNS[look] : null;
+  const text = look === 'doubtful' ? `${label ?? ''}?` : label;
+  const [fill, ink] =
+    look === 'failed'
+      ? [tones.trouble.text, tones.trouble.tint]
+      : [colour, colours.onPrimary];
+
+  return (
+    <Svg width={MARK_SIZE} height={MARK_SIZE}>
+      <G
+        transform={selected ? ENLARGED : undefined}
+        opacity={look === 'done' && !selected ? 0.6 : 1}
+      >
+        <Path
+          d={PIN_OUTLINE}
+          fill={fill}
+          stroke={colours.onPrimary}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+        {sign && (
+          <Path
+            d={sign}
+            fill="none"
+            stroke={ink}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        )}
+        {!sign &&
+          (text ? (
+            <MarkLabel text={text} baseline={30.5} />
+          ) : (
+            <Circle cx={24} cy={26} r={4} fill={ink} />
+          ))}
+      </G>
+    </Svg>
+  );
+}
+
+export function DriverMark({ colour, initials, stale }: MapDriver) {
+  const { colours } = useTheme();
+  return (
+    <Svg width={MARK_SIZE} height={MARK_SIZE} opacity={stale ? 0.6 : 1}>
+      {!stale && (
+        <Rect
+          x={2}
+          y={2}
+          width={44}
+          height={44}
+          rx={15}
+          fill={colour}
+          opacity={0.25}
+        />
+      )}
+      <Rect
+        x={9}
+        y={9}
+        width={30}
+        height={30}
+        rx={9}
+        fill={colour}
+        stroke={colours.onPrimary}
+        strokeWidth={2}
+        strokeDasharray={stale ? [3, 3] : undefined}
+      />
+      <MarkLabel text={initials} baseline={28.5} />
+    </Svg>
+  );
+}
+
+interface MarkLabelProps {
+  text: string;
+  baseline: number;
+}
+
+function MarkLabel({ text, baseline }: MarkLabelProps) {
+  const { colours } = useTheme();
+  return (
+    <Text
+      x={MARK_SIZE / 2}
+      y={baseline}
+      textAnchor="middle"
+      fill={colours.onPrimary}
+      {...font(600)}
+      fontSize={text.length > 2 ? 11 : 13}
+    >
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,138 @@
+// The system's document picker, photo library and camera.
+import {
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerOptionsBase,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ErrorCode,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
+import { PERMISSIONS, request } from 'react-native-permissions';
+import {
+  CANCELLED,
+  PHOTO_MAX_PIXELS,
+  PHOTO_QUALITY,
+  picked,
+  UNREADABLE,
+} from '../common/picking';
+import type { PickedFile, Pickers, PickResult } from '../types';
+import { sizeOf, toPath } from './files/disk';
+import { isCancellation, toFileError } from './files/faults';
+
+const PHOTO_OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: PHOTO_MAX_PIXELS,
+  maxHeight: PHOTO_MAX_PIXELS,
+  // Below 1, iOS turns HEIC into real JPEG instead of only labelling it so.
+  quality: PHOTO_QUALITY,
+} as const;
+
+const PHOTO_FAULTS: Record<ErrorCode, PickResult> = {
+  permission: {
+    status: 'denied',
+    message:
+      'Vanward is not allowed to use the camera or photos. Allow it in your phone’s settings.',
+  },
+  camera_unavailable: {
+    status: 'failed',
+    message: 'The camera is not available. Choose a photo instead.',
+  },
+  others: {
+    status: 'failed',
+    message: 'The photo could not be added. Try again.',
+  },
+};
+
+function toFailure(error: unknown): PickResult {
+  if (isCancellation(error)) return CANCELLED;
+  const { code, message } = toFileError(error, 'storage');
+  return code === 'disk-full' ? { status: 'failed', message } : UNREADABLE;
+}
+
+/** Android lends a `content://` address, often with no name, type or size. */
+async function copyDocument({
+  uri,
+  name,
+  type,
+}: DocumentPickerResponse): Promise<PickedFile> {
+  const fileName = name ?? 'Document';
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  return {
+    fileName,
+    mime: type ?? 'application/octet-stream',
+    sizeBytes: await sizeOf(toPath(copy.localUri)),
+    uri: copy.localUri,
+  };
+}
+
+async function pickDocuments(
+  options: DocumentPickerOptionsBase,
+  wrongType: string
+): Promise<PickResult> {
+  try {
+    const documents = await pick(options);
+    if (
+      documents.some(({ type, hasRequestedType }) => type && !hasRequestedType)
+    ) {
+      return { status: 'failed', message: wrongType };
+    }
+    return picked(await Promise.all(documents.map(copyDocument)));
+  } catch (error) {
+    return toFailure(error);
+  }
+}
+
+const describePhoto = async ({
+  uri = '',
+  fileName,
+  type,
+}: Asset): Promise<PickedFile> => ({
+  fileName: fileName ?? 'Photo.jpg',
+  mime: !type || type === 'image/jpg' ? 'image/jpeg' : type,
+  sizeBytes: await sizeOf(toPath(uri)),
+  uri,
+});
+
+async function readPhotos({ errorCode, assets = [] }: ImagePickerResponse) {
+  if (errorCode) return PHOTO_FAULTS[errorCode];
+  return picked(await Promise.all(assets.map(describePhoto)));
+}
+
+async function takePhoto() {
+  // Once refused, iOS would open a black viewfinder. Android's camera app needs no permission.
+  const refused =
+    Platform.OS === 'ios' &&
+    (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked';
+  return refused
+    ? PHOTO_FAULTS.permission
+    : readPhotos(await launchCamera(PHOTO_OPTIONS));
+}
+
+export const pickers: Pickers = {
+  documents: () =>
+    pickDocuments(
+      { type: [types.pdf, types.images], allowMultiSelection: true },
+      'Choose a PDF or an image.'
+    ),
+  spreadsheet: () =>
+    pickDocuments(
+      { type: [types.csv, types.plainText, types.xlsx].flat() },
+      'Choose a CSV or Excel file.'
+    ),
+  images: () =>
+    launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: 0 })
+      .then(readPhotos)
+      .catch(toFailure),
+  camera: () => takePhoto().catch(toFailure),
+};

@@ -1,0 +1,135 @@
+// Date and time fields that open the system's pickers.
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { formatDate, toIso } from '@vanward/shared';
+import { useState } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { AppText, Button, FormSheet, PressArea } from '../../../components/ui';
+import { space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { useFieldBox } from '../../common/useFieldBox';
+import type { DatePickerProps, TimePickerProps } from '../../types';
+
+const noonOn = (day: string) => new Date(`${day}T12:00:00Z`);
+
+// The pickers run in UTC, so that what they show is the text itself, whatever the phone's zone.
+const MODES = {
+  date: {
+    placeholder: 'Choose a date',
+    toDate: (day: string | null) =>
+      noonOn(day ?? toIso(Date.now()).slice(0, 10)),
+    toText: (date: Date) => toIso(date).slice(0, 10),
+    describe: (day: string) => formatDate(day, 'ccc d LLL yyyy'),
+  },
+  time: {
+    placeholder: 'Choose a time',
+    toDate: (time: string | null) =>
+      new Date(`2000-01-01T${time ?? '09:00'}:00Z`),
+    toText: (date: Date) => toIso(date).slice(11, 16),
+    describe: (time: string) => time,
+  },
+};
+
+export function DateButton(props: DatePickerProps) {
+  return <PickerButton mode="date" {...props} />;
+}
+
+export function TimeButton(props: TimePickerProps) {
+  return <PickerButton mode="time" {...props} />;
+}
+
+interface PickerButtonProps extends DatePickerProps {
+  mode: keyof typeof MODES;
+}
+
+function PickerButton({
+  mode,
+  value,
+  onChange,
+  accessibilityLabel,
+  clearable,
+  invalid,
+  disabled,
+  min,
+  max,
+}: PickerButtonProps) {
+  const { colours, dark } = useTheme();
+  const { backgroundColor, ...box } = useFieldBox({ invalid, disabled });
+  const [draft, setDraft] = useState<Date | null>(null);
+  const { placeholder, toDate, toText, describe } = MODES[mode];
+  const text = value ? describe(value) : placeholder;
+  const options = {
+    mode,
+    timeZoneName: 'UTC',
+    minimumDate: min ? noonOn(min) : undefined,
+    maximumDate: max ? noonOn(max) : undefined,
+  };
+
+  function finish(date: Date | null) {
+    setDraft(null);
+    onChange(date && toText(date));
+  }
+
+  function handlePress() {
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios') return setDraft(toDate(value));
+    DateTimePickerAndroid.open({
+      ...options,
+      value: toDate(value),
+      is24Hour: true,
+      neutralButton: clearable ? { label: 'Clear' } : undefined,
+      onValueChange: (_, date) => finish(date),
+      onNeutralButtonPress: () => finish(null),
+    });
+  }
+
+  return (
+    <>
+      <PressArea
+        aria-label={`${accessibilityLabel}: ${text}`}
+        disabled={disabled}
+        fill={backgroundColor}
+        onPress={handlePress}
+        style={[box, styles.button]}
+      >
+        <AppText
+          variant="input"
+          tone={value && !disabled ? undefined : 'neutral'}
+        >
+          {text}
+        </AppText>
+      </PressArea>
+      {draft && (
+        <FormSheet
+          title={accessibilityLabel}
+          action={{ label: 'Done', onPress: () => finish(draft) }}
+          onClose={() => setDraft(null)}
+        >
+          <DateTimePicker
+            {...options}
+            value={draft}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            locale="en-GB"
+            themeVariant={dark ? 'dark' : 'light'}
+            accentColor={colours.link}
+            onValueChange={(_, date) => setDraft(date)}
+            style={styles.picker}
+          />
+          {clearable && (
+            <Button
+              variant="secondary"
+              label="Clear"
+              onPress={() => finish(null)}
+            />
+          )}
+        </FormSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { justifyContent: 'center', paddingHorizontal: space.m },
+  picker: { alignSelf: 'center' },
+});
