@@ -17,6 +17,7 @@ export * from './api/tasks';
 export * from './api/team';
 export * from './geo';
 export * from './messages';
+export * from './rules/metrics';
 export * from './rules/taskStates';
 export * from './time';
 export * from './units';

@@ -1,5 +1,8 @@
 // Every table.
 export * from './accounts';
 export * from './areas';
+export * from './files';
 export * from './locations';
 export * from './organisations';
+export * from './routes';
+export * from './tasks';
