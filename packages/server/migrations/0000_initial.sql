@@ -40,6 +40,45 @@ CREATE TABLE "areas" (
 	"imported_at" timestamp with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"org_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"file_name" text NOT NULL,
+	CONSTRAINT "documents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "proofs" (
+	"org_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"action_id" uuid,
+	"taken_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "proofs_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "location_points" (
+	"member_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy_m" double precision NOT NULL,
+	"speed_mps" double precision,
+	CONSTRAINT "location_points_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "positions" (
 	"member_id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid NOT NULL,
@@ -47,6 +86,19 @@ CREATE TABLE "positions" (
 	"lng" double precision NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"still_since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shift_changes" (
+	"member_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"on_shift" boolean NOT NULL,
+	CONSTRAINT "shift_changes_member_id_at_pk" PRIMARY KEY("member_id","at")
+);
+--> statement-breakpoint
+CREATE TABLE "trails" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"settled_until" timestamp (3) with time zone NOT NULL,
+	"erased_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "api_keys" (
@@ -116,9 +168,129 @@ CREATE TABLE "organisations" (
 	"seq" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"task_ids" uuid[] NOT NULL,
+	"version" integer NOT NULL,
+	"measured" boolean NOT NULL,
+	"distance_m" integer NOT NULL,
+	"duration_s" integer NOT NULL,
+	"polyline" text NOT NULL,
+	"legs" jsonb NOT NULL,
+	"estimated" boolean NOT NULL,
+	"optimised_at" timestamp (3) with time zone,
+	"seq" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "action_results" (
+	"member_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"message" text,
+	CONSTRAINT "action_results_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "drives" (
+	"org_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"distance_m" bigint,
+	CONSTRAINT "drives_org_id_task_id_driver_id_id_pk" PRIMARY KEY("org_id","task_id","driver_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "past_holdings" (
+	"org_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"from_version" integer NOT NULL,
+	"until_version" integer NOT NULL,
+	"seq" bigint NOT NULL,
+	"told_at" timestamp (3) with time zone,
+	CONSTRAINT "past_holdings_org_id_task_id_until_version_pk" PRIMARY KEY("org_id","task_id","until_version")
+);
+--> statement-breakpoint
+CREATE TABLE "task_events" (
+	"org_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"seq" bigint NOT NULL,
+	"ordinal" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"by_driver" boolean NOT NULL,
+	"from_state" text NOT NULL,
+	"to_state" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"recorded" boolean NOT NULL,
+	"reason" text,
+	"signer_name" text,
+	"lat" double precision,
+	"lng" double precision,
+	CONSTRAINT "task_events_org_id_task_id_seq_ordinal_pk" PRIMARY KEY("org_id","task_id","seq","ordinal")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"pin_source" text,
+	"date" date NOT NULL,
+	"window_start" timestamp (3) with time zone,
+	"window_end" timestamp (3) with time zone,
+	"duration_min" integer NOT NULL,
+	"load" integer NOT NULL,
+	"notes" text NOT NULL,
+	"reference" text,
+	"client_name" text,
+	"client_phone" text,
+	"client_email" text,
+	"driver_id" uuid,
+	"locked" boolean NOT NULL,
+	"signature_required" boolean NOT NULL,
+	"state" text NOT NULL,
+	"state_at" timestamp (3) with time zone NOT NULL,
+	"signature_key" uuid,
+	"signer_name" text,
+	"fail_reason" text,
+	"flags" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"retry_of_id" uuid,
+	"retried_as_id" uuid,
+	"version" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"seq" bigint NOT NULL,
+	"redated_seq" bigint DEFAULT 0 NOT NULL,
+	"held_since_version" integer DEFAULT 0 NOT NULL,
+	"signature_since_version" integer DEFAULT 0 NOT NULL,
+	"blocked_start" jsonb,
+	"completion_id" uuid,
+	"drive_seconds" bigint,
+	"load_seconds" bigint,
+	"distance_m" bigint,
+	"arrived_at" timestamp (3) with time zone,
+	"on_time" boolean,
+	CONSTRAINT "tasks_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proofs" ADD CONSTRAINT "proofs_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proofs" ADD CONSTRAINT "proofs_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trails" ADD CONSTRAINT "trails_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_counters" ADD CONSTRAINT "change_counters_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -127,13 +299,41 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organisations_id_fk" FOREIG
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_members_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_user_id_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "action_results" ADD CONSTRAINT "action_results_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drives" ADD CONSTRAINT "drives_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drives" ADD CONSTRAINT "drives_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_holdings" ADD CONSTRAINT "past_holdings_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_holdings" ADD CONSTRAINT "past_holdings_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_events" ADD CONSTRAINT "task_events_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_events" ADD CONSTRAINT "task_events_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "areas_one_current" ON "areas" USING btree ("current") WHERE "areas"."current";--> statement-breakpoint
+CREATE INDEX "documents_task" ON "documents" USING btree ("org_id","task_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_storage_key" ON "documents" USING btree ("storage_key");--> statement-breakpoint
+CREATE INDEX "proofs_task" ON "proofs" USING btree ("org_id","task_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "proofs_storage_key" ON "proofs" USING btree ("storage_key");--> statement-breakpoint
+CREATE INDEX "location_points_by_time" ON "location_points" USING btree ("member_id","at");--> statement-breakpoint
 CREATE INDEX "positions_org" ON "positions" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "api_keys_org" ON "api_keys" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_one_pending" ON "invites" USING btree ("email","org_id") WHERE "invites"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "invites_org" ON "invites" USING btree ("org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_membership" ON "members" USING btree ("auth_user_id") WHERE "members"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "members_user_org" ON "members" USING btree ("auth_user_id","org_id");--> statement-breakpoint
-CREATE INDEX "members_changes" ON "members" USING btree ("org_id","seq");
+CREATE INDEX "members_changes" ON "members" USING btree ("org_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "routes_driver_day" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint
+CREATE INDEX "routes_by_day" ON "routes" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "routes_changes" ON "routes" USING btree ("org_id","seq");--> statement-breakpoint
+CREATE INDEX "routes_unmeasured" ON "routes" USING btree ("org_id") WHERE not "routes"."measured";--> statement-breakpoint
+CREATE INDEX "drives_by_driver" ON "drives" USING btree ("driver_id","ended_at");--> statement-breakpoint
+CREATE INDEX "past_holdings_untold" ON "past_holdings" USING btree ("driver_id") WHERE "past_holdings"."told_at" is null;--> statement-breakpoint
+CREATE INDEX "task_events_driver_steps" ON "task_events" USING btree ("member_id","at") WHERE "task_events"."by_driver";--> statement-breakpoint
+CREATE INDEX "tasks_changes" ON "tasks" USING btree ("org_id","seq");--> statement-breakpoint
+CREATE INDEX "tasks_by_day" ON "tasks" USING btree ("org_id","date","driver_id","state","drive_seconds","load_seconds","distance_m","on_time");--> statement-breakpoint
+CREATE INDEX "tasks_by_driver" ON "tasks" USING btree ("driver_id","date") WHERE "tasks"."driver_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "tasks_one_under_way" ON "tasks" USING btree ("driver_id") WHERE "tasks"."state" in ('en_route', 'arrived', 'loading');--> statement-breakpoint
+CREATE UNIQUE INDEX "tasks_reference" ON "tasks" USING btree ("org_id","reference") WHERE "tasks"."reference" is not null and "tasks"."retry_of_id" is null;

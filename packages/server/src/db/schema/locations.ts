@@ -1,5 +1,12 @@
 // Where drivers are and were.
-import { doublePrecision, index, pgTable } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  pgTable,
+  primaryKey,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { memberReference, orgReference } from './organisations';
 
@@ -16,3 +23,41 @@ export const positions = pgTable(
   },
   table => [index('positions_org').on(table.orgId)]
 );
+
+/** A driver was on shift at a moment if their last change before it says so, in whatever order the changes came. */
+export const shiftChanges = pgTable(
+  'shift_changes',
+  {
+    memberId: memberReference().notNull(),
+    at: instant().notNull(),
+    onShift: boolean().notNull(),
+  },
+  table => [primaryKey({ columns: [table.memberId, table.at] })]
+);
+
+export const locationPoints = pgTable(
+  'location_points',
+  {
+    // A foreign key would cost a look-up for each point, and none is stored without a shift.
+    memberId: uuid().notNull(),
+    id: uuid().notNull(),
+    at: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyM: doublePrecision().notNull(),
+    speedMps: doublePrecision(),
+  },
+  table => [
+    primaryKey({ columns: [table.memberId, table.id] }),
+    index('location_points_by_time').on(table.memberId, table.at),
+  ]
+);
+
+/** One row a driver. Storing points and drawing conclusions from them both lock it, so neither misses the other. */
+export const trails = pgTable('trails', {
+  memberId: memberReference().primaryKey(),
+  /** A point from before this moment is late: a finished drive or shift may cover it. */
+  settledUntil: instant().notNull(),
+  /** Points from before this moment have been deleted. */
+  erasedUntil: instant(),
+});

@@ -1,0 +1,45 @@
+// Each driver's order of stops for a day.
+import type { RouteLeg } from '@vanward/shared';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { changeSeq, instant } from './columns';
+import { memberReference, orgReference } from './organisations';
+
+/** A route that loses its last stop stays, empty, so that polls report it. */
+export const routes = pgTable(
+  'routes',
+  {
+    id: uuid().primaryKey(),
+    orgId: orgReference(),
+    driverId: memberReference().notNull(),
+    date: date().notNull(),
+    taskIds: uuid().array().notNull(),
+    version: integer().notNull(),
+    measured: boolean().notNull(),
+    distanceM: integer().notNull(),
+    durationS: integer().notNull(),
+    polyline: text().notNull(),
+    legs: jsonb().$type<RouteLeg[]>().notNull(),
+    estimated: boolean().notNull(),
+    optimisedAt: instant(),
+    seq: changeSeq(),
+  },
+  table => [
+    uniqueIndex('routes_driver_day').on(table.driverId, table.date),
+    index('routes_by_day').on(table.orgId, table.date),
+    index('routes_changes').on(table.orgId, table.seq),
+    index('routes_unmeasured')
+      .on(table.orgId)
+      .where(sql`not ${table.measured}`),
+  ]
+);

@@ -1,0 +1,216 @@
+// Tasks, their history, and what is needed to settle a step that arrives late.
+import {
+  ACTION_STATUSES,
+  PIN_SOURCES,
+  TASK_STATES,
+  TASK_TYPES,
+  type TaskAction,
+  type TaskFlag,
+} from '@vanward/shared';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  doublePrecision,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { changeSeq, instant } from './columns';
+import { memberReference, orgReference } from './organisations';
+
+const figure = () => bigint({ mode: 'number' });
+
+/** Spelt out, so that a prepared statement can use the partial index. */
+export const isUnderWay = (state: AnyPgColumn) =>
+  sql`${state} in ('en_route', 'arrived', 'loading')`;
+
+/** Clients make the ids, so each is unique only within its organisation. */
+export const tasks = pgTable(
+  'tasks',
+  {
+    orgId: orgReference(),
+    id: uuid().notNull(),
+    title: text().notNull(),
+    type: text({ enum: TASK_TYPES }).notNull(),
+    address: text().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    pinSource: text({ enum: PIN_SOURCES }),
+    date: date().notNull(),
+    windowStart: instant(),
+    windowEnd: instant(),
+    durationMin: integer().notNull(),
+    load: integer().notNull(),
+    notes: text().notNull(),
+    reference: text(),
+    clientName: text(),
+    clientPhone: text(),
+    clientEmail: text(),
+    driverId: memberReference(),
+    locked: boolean().notNull(),
+    signatureRequired: boolean().notNull(),
+    state: text({ enum: TASK_STATES }).notNull(),
+    stateAt: instant().notNull(),
+    signatureKey: uuid(),
+    signerName: text(),
+    failReason: text(),
+    flags: jsonb().$type<TaskFlag[]>().notNull().default([]),
+    retryOfId: uuid(),
+    retriedAsId: uuid(),
+    version: integer().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    seq: changeSeq(),
+    /** The counter when its date last changed: only then can it have left a dispatcher's days. */
+    redatedSeq: changeSeq().default(0),
+    /** The version at which it last changed hands or was closed over its driver's head. */
+    heldSinceVersion: integer().notNull().default(0),
+    /** The version that first asked for a signature. */
+    signatureSinceVersion: integer().notNull().default(0),
+    /** A Start refused because another task was under way. The phone may have carried on regardless. */
+    blockedStart: jsonb().$type<TaskAction>(),
+    /** The action whose completion stands. */
+    completionId: uuid(),
+    driveSeconds: figure(),
+    loadSeconds: figure(),
+    distanceM: figure(),
+    arrivedAt: instant(),
+    /** Null without an arrival or a window's end. */
+    onTime: boolean(),
+  },
+  table => [
+    primaryKey({ columns: [table.orgId, table.id] }),
+    index('tasks_changes').on(table.orgId, table.seq),
+    // Carries the figures, so that a year of them is summed from the index alone.
+    index('tasks_by_day').on(
+      table.orgId,
+      table.date,
+      table.driverId,
+      table.state,
+      table.driveSeconds,
+      table.loadSeconds,
+      table.distanceM,
+      table.onTime
+    ),
+    index('tasks_by_driver')
+      .on(table.driverId, table.date)
+      .where(sql`${table.driverId} is not null`),
+    uniqueIndex('tasks_one_under_way')
+      .on(table.driverId)
+      .where(isUnderWay(table.state)),
+    uniqueIndex('tasks_reference')
+      .on(table.orgId, table.reference)
+      .where(
+        sql`${table.reference} is not null and ${table.retryOfId} is null`
+      ),
+  ]
+);
+
+export const taskColumns = () => ({
+  orgId: uuid().notNull(),
+  taskId: uuid().notNull(),
+});
+
+export const belongsToTask = (table: {
+  orgId: AnyPgColumn;
+  taskId: AnyPgColumn;
+}) =>
+  foreignKey({
+    columns: [table.orgId, table.taskId],
+    foreignColumns: [tasks.orgId, tasks.id],
+  });
+
+export const taskEvents = pgTable(
+  'task_events',
+  {
+    ...taskColumns(),
+    /** With `ordinal`, the order of receipt, which the times of taps need not follow. */
+    seq: changeSeq(),
+    ordinal: integer().notNull(),
+    id: uuid().notNull(),
+    memberId: memberReference().notNull(),
+    byDriver: boolean().notNull(),
+    fromState: text({ enum: TASK_STATES }).notNull(),
+    toState: text({ enum: TASK_STATES }).notNull(),
+    at: instant().notNull(),
+    receivedAt: instant().notNull(),
+    recorded: boolean().notNull(),
+    reason: text(),
+    signerName: text(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+  },
+  table => [
+    primaryKey({
+      columns: [table.orgId, table.taskId, table.seq, table.ordinal],
+    }),
+    belongsToTask(table),
+    index('task_events_driver_steps')
+      .on(table.memberId, table.at)
+      .where(sql`${table.byDriver}`),
+  ]
+);
+
+/** The versions through which a driver held a task that was then taken from them. */
+export const pastHoldings = pgTable(
+  'past_holdings',
+  {
+    ...taskColumns(),
+    driverId: memberReference().notNull(),
+    fromVersion: integer().notNull(),
+    /** The first version at which it was no longer theirs. */
+    untilVersion: integer().notNull(),
+    seq: changeSeq(),
+    /** When a poll first answered them with the news. */
+    toldAt: instant(),
+  },
+  table => [
+    primaryKey({ columns: [table.orgId, table.taskId, table.untilVersion] }),
+    belongsToTask(table),
+    index('past_holdings_untold')
+      .on(table.driverId)
+      .where(sql`${table.toldAt} is null`),
+  ]
+);
+
+/** The first answer to each action, given again if it is sent again. */
+export const actionResults = pgTable(
+  'action_results',
+  {
+    memberId: memberReference().notNull(),
+    id: uuid().notNull(),
+    status: text({ enum: ACTION_STATUSES }).notNull(),
+    message: text(),
+  },
+  table => [primaryKey({ columns: [table.memberId, table.id] })]
+);
+
+/** Each finished time en route. Its distance outlives the points that it came from. */
+export const drives = pgTable(
+  'drives',
+  {
+    ...taskColumns(),
+    /** The id of its Start. */
+    id: uuid().notNull(),
+    driverId: memberReference().notNull(),
+    startedAt: instant().notNull(),
+    endedAt: instant().notNull(),
+    distanceM: figure(),
+  },
+  table => [
+    primaryKey({
+      columns: [table.orgId, table.taskId, table.driverId, table.id],
+    }),
+    belongsToTask(table),
+    index('drives_by_driver').on(table.driverId, table.endedAt),
+  ]
+);
