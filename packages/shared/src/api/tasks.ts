@@ -26,6 +26,7 @@ export const PIN_SOURCES = ['house', 'street', 'place', 'manual'] as const;
 export const TASK_FLAGS = [
   'completed_after_cancel',
   'completed_after_reassign',
+  'completed_after_fail',
   'signature_missing',
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];

@@ -1,0 +1,95 @@
+// Puts right what was concluded before late points or a late shift change arrived.
+import {
+  and,
+  between,
+  desc,
+  eq,
+  gte,
+  lte,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import type { Queryable } from '../../db/database';
+import { drives, locationPoints, positions } from '../../db/schema';
+import type { OrgChange } from '../live/changeOrg';
+import { withFreshFigures } from '../tasks/figures';
+import { writeTasks } from '../tasks/save';
+import { loadTasks } from '../tasks/taskRows';
+
+/** A shift includes the moments at which it starts and ends. */
+export const wasOnShift = (
+  memberId: SQLWrapper | string,
+  at: SQLWrapper
+) => sql`coalesce((
+  select shift.on_shift from shift_changes shift
+  where shift.member_id = ${memberId} and shift.at <= ${at} and (shift.on_shift or shift.at < ${at})
+  order by shift.at desc limit 1), false)`;
+
+async function forgetOffShiftPosition(tx: Queryable, memberId: string) {
+  const [forgotten] = await tx
+    .delete(positions)
+    .where(
+      and(
+        eq(positions.memberId, memberId),
+        sql`not ${wasOnShift(memberId, positions.at)}`
+      )
+    )
+    .returning();
+  if (!forgotten) return;
+  const [last] = await tx
+    .select()
+    .from(locationPoints)
+    .where(eq(locationPoints.memberId, memberId))
+    .orderBy(desc(locationPoints.at))
+    .limit(1);
+  if (!last) return;
+  const { lat, lng, at } = last;
+  await tx
+    .insert(positions)
+    .values({ ...forgotten, lat, lng, at, stillSince: at });
+}
+
+/** Drops that period's off-shift points and measures its drives again. */
+export async function reviseTrail(
+  change: OrgChange,
+  memberId: string,
+  from: Date,
+  until: Date
+) {
+  const { tx, orgId, seq } = change;
+  const { rowCount } = await tx
+    .delete(locationPoints)
+    .where(
+      and(
+        eq(locationPoints.memberId, memberId),
+        between(locationPoints.at, from, until),
+        sql`not ${wasOnShift(memberId, locationPoints.at)}`
+      )
+    );
+  if (rowCount) await forgetOffShiftPosition(tx, memberId);
+
+  const driven = await tx
+    .select({ taskId: drives.taskId })
+    .from(drives)
+    .where(
+      and(
+        eq(drives.driverId, memberId),
+        gte(drives.endedAt, from),
+        lte(drives.startedAt, until)
+      )
+    );
+  if (driven.length === 0) return;
+  const stored = await loadTasks(
+    tx,
+    orgId,
+    driven.map(drive => drive.taskId)
+  );
+  const figured = await withFreshFigures(change, [...stored.values()]);
+  const changed = figured.filter(
+    task => task.distanceM !== stored.get(task.id)?.distanceM
+  );
+  await writeTasks(
+    tx,
+    changed.map(task => ({ ...task, seq }))
+  );
+}

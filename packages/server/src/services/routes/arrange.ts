@@ -1,0 +1,110 @@
+// Keeps routes in step with their tasks: each task with a driver is in exactly one.
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { OrgChange } from '../live/changeOrg';
+import {
+  loadRoutes,
+  routeKey,
+  writeRoutes,
+  type DriverDay,
+  type RouteRow,
+} from './routeRows';
+
+const NO_FIGURES = {
+  distanceM: 0,
+  durationS: 0,
+  polyline: '',
+  legs: [],
+  estimated: false,
+};
+
+/** Opens the routes of those days, to be rearranged in memory and saved together. */
+export async function openArrangement(
+  { tx, orgId, seq }: OrgChange,
+  days: DriverDay[]
+) {
+  const stored = new Map(
+    (await loadRoutes(tx, days)).map(row => [routeKey(row), row])
+  );
+  const drafts = new Map<
+    string,
+    { route: RouteRow; stops: Set<string>; outdated: boolean }
+  >();
+
+  function draftOf({ driverId, date }: DriverDay) {
+    if (!driverId) return null;
+    const key = routeKey({ driverId, date });
+    let draft = drafts.get(key);
+    if (!draft) {
+      const route = stored.get(key) ?? {
+        ...NO_FIGURES,
+        id: randomUUID(),
+        orgId,
+        driverId,
+        date,
+        taskIds: [],
+        version: 0,
+        measured: true,
+        optimisedAt: null,
+        seq,
+      };
+      draft = { route, stops: new Set(route.taskIds), outdated: false };
+      drafts.set(key, draft);
+    }
+    return draft;
+  }
+
+  return {
+    remove(day: DriverDay, taskId: string) {
+      draftOf(day)?.stops.delete(taskId);
+    },
+
+    /** Adds those not there yet. False if `beforeTaskId` is not in the route. */
+    insert(day: DriverDay, taskIds: string[], beforeTaskId?: string | null) {
+      const draft = draftOf(day);
+      if (!draft) return true;
+      if (!beforeTaskId) {
+        for (const id of taskIds) draft.stops.add(id);
+        return true;
+      }
+      if (!draft.stops.has(beforeTaskId)) return false;
+      const order = [...draft.stops];
+      draft.stops = new Set(
+        order.toSpliced(order.indexOf(beforeTaskId), 0, ...taskIds)
+      );
+      return true;
+    },
+
+    /** Its figures no longer hold, although its order may. */
+    outdate(day: DriverDay) {
+      const draft = draftOf(day);
+      if (draft) draft.outdated = true;
+    },
+
+    /** Gives every opened route as it now is, changed or not. */
+    async save() {
+      const changed: RouteRow[] = [];
+      for (const [key, { route, stops, outdated }] of drafts) {
+        const taskIds = [...stops];
+        const reordered = !isDeepStrictEqual(taskIds, route.taskIds);
+        if (!reordered && !outdated) continue;
+        const saved = {
+          ...route,
+          seq,
+          measured: false,
+          ...(reordered && {
+            taskIds,
+            version: route.version + 1,
+            optimisedAt: null,
+          }),
+          ...(taskIds.length === 0 && { ...NO_FIGURES, measured: true }),
+        };
+        changed.push(saved);
+        stored.set(key, saved);
+      }
+      await writeRoutes(tx, changed);
+      return [...stored.values()];
+    },
+  };
+}
+export type Arrangement = Awaited<ReturnType<typeof openArrangement>>;

@@ -1,0 +1,58 @@
+// Each task's events, in order of receipt.
+import { and, eq, sql } from 'drizzle-orm';
+import { isAnyOf, rowWriter } from '../../db/bulk';
+import { prepared, type Queryable } from '../../db/database';
+import { taskEvents } from '../../db/schema';
+import type { OrgChange } from '../live/changeOrg';
+
+export type EventRow = typeof taskEvents.$inferSelect;
+export type NewEvent = Omit<
+  EventRow,
+  'orgId' | 'seq' | 'ordinal' | 'receivedAt'
+>;
+
+const writeEvents = rowWriter(taskEvents);
+
+/** One change may write events several times. */
+const writtenCounts = new WeakMap<OrgChange, number>();
+
+export async function addEvents(change: OrgChange, events: NewEvent[]) {
+  const { tx, orgId, seq, now } = change;
+  const written = writtenCounts.get(change) ?? 0;
+  writtenCounts.set(change, written + events.length);
+  await writeEvents(
+    tx,
+    events.map((event, index) => ({
+      ...event,
+      orgId,
+      seq,
+      ordinal: written + index,
+      receivedAt: now,
+    }))
+  );
+}
+
+const eventsOfTasks = prepared(db =>
+  db
+    .select()
+    .from(taskEvents)
+    .where(
+      and(
+        eq(taskEvents.orgId, sql.placeholder('orgId')),
+        isAnyOf(taskEvents.taskId, 'taskIds')
+      )
+    )
+    .orderBy(taskEvents.seq, taskEvents.ordinal)
+    .prepare('events_of_tasks')
+);
+
+export async function loadHistories(
+  db: Queryable,
+  orgId: string,
+  taskIds: string[]
+) {
+  const histories = new Map(taskIds.map(id => [id, [] as EventRow[]]));
+  for (const event of await eventsOfTasks(db).execute({ orgId, taskIds }))
+    histories.get(event.taskId)?.push(event);
+  return histories;
+}

@@ -1,0 +1,104 @@
+// Reading task rows, who may see them, and the form in which the API shows them.
+import { addDays, dateIn, isActive, type Task } from '@vanward/shared';
+import { and, eq, sql } from 'drizzle-orm';
+import { isAnyOf } from '../../db/bulk';
+import { prepared, type Queryable } from '../../db/database';
+import { tasks } from '../../db/schema';
+import type { Actor } from '../actor';
+import { notFound } from '../errors';
+import { loadRoutes, routeKey, type RouteRow } from '../routes/routeRows';
+
+export type TaskRow = typeof tasks.$inferSelect;
+
+const tasksById = prepared(db =>
+  db
+    .select()
+    .from(tasks)
+    .where(
+      and(eq(tasks.orgId, sql.placeholder('orgId')), isAnyOf(tasks.id, 'ids'))
+    )
+    .prepare('tasks_by_id')
+);
+
+/** Those that exist, by id. */
+export async function loadTasks(db: Queryable, orgId: string, ids: string[]) {
+  const rows = await tasksById(db).execute({ orgId, ids });
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+export function requireTask(loaded: Map<string, TaskRow>, id: string) {
+  const task = loaded.get(id);
+  if (!task) throw notFound('task');
+  return task;
+}
+
+export const loadTask = async (db: Queryable, orgId: string, id: string) =>
+  requireTask(await loadTasks(db, orgId, [id]), id);
+
+/** The days that a driver may read. */
+export const daysAround = (today: string) => ({
+  from: addDays(today, -1),
+  to: addDays(today, 1),
+});
+
+export function mayRead(actor: Actor, task: TaskRow, now: Date) {
+  if (actor.role !== 'driver') return true;
+  if (task.driverId !== actor.memberId) return false;
+  const { from, to } = daysAround(dateIn(now, actor.timezone));
+  return isActive(task.state) || (from <= task.date && task.date <= to);
+}
+
+const showTask = (row: TaskRow, routeIndex: number | null): Task => ({
+  id: row.id,
+  orgId: row.orgId,
+  title: row.title,
+  type: row.type,
+  address: row.address,
+  lat: row.lat,
+  lng: row.lng,
+  pinSource: row.pinSource,
+  date: row.date,
+  windowStart: row.windowStart?.toISOString() ?? null,
+  windowEnd: row.windowEnd?.toISOString() ?? null,
+  durationMin: row.durationMin,
+  load: row.load,
+  notes: row.notes,
+  reference: row.reference,
+  clientName: row.clientName,
+  clientPhone: row.clientPhone,
+  clientEmail: row.clientEmail,
+  driverId: row.driverId,
+  routeIndex,
+  locked: row.locked,
+  state: row.state,
+  stateAt: row.stateAt.toISOString(),
+  signatureRequired: row.signatureRequired,
+  signatureKey: row.signatureKey,
+  signerName: row.signerName,
+  failReason: row.failReason,
+  flags: row.flags,
+  retryOfId: row.retryOfId,
+  retriedAsId: row.retriedAsId,
+  version: row.version,
+  createdAt: row.createdAt.toISOString(),
+  updatedAt: row.updatedAt.toISOString(),
+});
+
+/** Looks up each task's place in its route, unless that route is among `known`. */
+export async function showTasks(
+  db: Queryable,
+  rows: TaskRow[],
+  known: RouteRow[] = []
+) {
+  const knownKeys = new Set(known.map(routeKey));
+  const others = await loadRoutes(
+    db,
+    rows.filter(row => !knownKeys.has(routeKey(row)))
+  );
+  const places = new Map(
+    [...known, ...others].flatMap(route =>
+      route.taskIds.map((id, index) => [id, index] as const)
+    )
+  );
+  return rows.map(row => showTask(row, places.get(row.id) ?? null));
+}
