@@ -2,3 +2,4 @@
 export { ExtractError } from './osm/ExtractError';
 export { readFeatures } from './osm/readFeatures';
 export type { OsmFeature, Position, Tags } from './osm/types';
+export { readBlocks, type OsmElement } from './osm/blocks';
