@@ -15,6 +15,6 @@
   <body>
     <noscript>Vanward needs JavaScript. Turn it on, then reload.</noscript>
     <div id="root"></div>
-    <script type="module" src="./main.ts"></script>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -1,16 +1,18 @@
 // Draws the app into the page, on the device that an entry point hands in.
+import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import type { Device } from '../src/device/types';
 import PageTheme from './PageTheme';
 import './page.css';
 
-export function mountApp(device: Device) {
+export function mountApp(device: Device, additions?: ReactNode) {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page needs an element with the id "root".');
   createRoot(root).render(
     <App device={device}>
       <PageTheme />
+      {additions}
     </App>
   );
 }

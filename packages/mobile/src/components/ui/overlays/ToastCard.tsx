@@ -27,7 +27,7 @@ export default function ToastCard({ toast }: ToastCardProps) {
     [message]
   );
   useEffect(() => {
-    if (held) return;
+    if (held || toast.lasting) return;
     const timer = setTimeout(() => dismissToast(toast), stay);
     return () => clearTimeout(timer);
   }, [dismissToast, held, stay, toast]);

@@ -9,6 +9,8 @@ export interface Toast {
   /** `success` by default. */
   tone?: Tone;
   action?: UiAction;
+  /** Stays until it is dismissed. */
+  lasting?: boolean;
 }
 
 export interface Question {

@@ -1,0 +1,19 @@
+// Runs what a press asks for, and says in a toast how it went.
+import { useCallback } from 'react';
+import { useToast } from '../components/ui';
+import { errorMessage } from '../helpers/errorMessage';
+
+export function useAttempt() {
+  const toast = useToast();
+  return useCallback(
+    async (work: () => Promise<unknown>, done?: string) => {
+      try {
+        await work();
+        if (done) toast({ message: done });
+      } catch (error) {
+        toast({ message: errorMessage(error), tone: 'trouble' });
+      }
+    },
+    [toast]
+  );
+}

@@ -1,0 +1,92 @@
+// The dispatcher's screens, each loaded when first opened.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import MapIcon from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { lazy } from 'react';
+import type {
+  DispatcherStackParams,
+  DispatcherTabParams,
+} from './dispatcherRoutes';
+import { roleFrame } from './frame/roleFrame';
+
+const DispatchScreen = lazy(
+  () => import('../screens/dispatcher/dispatch/DispatchScreen')
+);
+const CalendarScreen = lazy(
+  () => import('../screens/dispatcher/calendar/CalendarScreen')
+);
+const AnalyticsScreen = lazy(
+  () => import('../screens/dispatcher/analytics/AnalyticsScreen')
+);
+const TeamScreen = lazy(() => import('../screens/dispatcher/team/TeamScreen'));
+const SettingsScreen = lazy(
+  () => import('../screens/dispatcher/settings/DispatcherSettingsScreen')
+);
+const TaskEditorScreen = lazy(
+  () => import('../screens/dispatcher/editor/TaskEditorScreen')
+);
+const TaskDetailScreen = lazy(
+  () => import('../screens/dispatcher/detail/TaskDetailScreen')
+);
+const PlanDayScreen = lazy(
+  () => import('../screens/dispatcher/plan/PlanDayScreen')
+);
+const ImportScreen = lazy(
+  () => import('../screens/dispatcher/import/ImportScreen')
+);
+
+const Stack = createNativeStackNavigator<DispatcherStackParams>();
+const Tab = createBottomTabNavigator<DispatcherTabParams>();
+
+const frame = roleFrame([
+  { name: 'Dispatch', icon: MapIcon },
+  { name: 'Calendar', icon: CalendarDays },
+  { name: 'Analytics', icon: ChartColumn },
+  { name: 'Team', icon: Users },
+  { name: 'Settings', icon: Settings },
+]);
+
+function DispatcherTabs() {
+  return (
+    <Tab.Navigator {...frame.tabs}>
+      <Tab.Screen name="Dispatch" component={DispatchScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
+      <Tab.Screen name="Team" component={TeamScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export default function DispatcherNavigator() {
+  return (
+    <Stack.Navigator {...frame.stack}>
+      <Stack.Screen name="Tabs" component={DispatcherTabs} />
+      <Stack.Screen
+        name="NewTask"
+        component={TaskEditorScreen}
+        options={{ title: 'New task' }}
+      />
+      <Stack.Screen
+        name="EditTask"
+        component={TaskEditorScreen}
+        options={{ title: 'Edit task' }}
+      />
+      <Stack.Screen
+        name="TaskDetail"
+        component={TaskDetailScreen}
+        options={{ title: 'Task' }}
+      />
+      <Stack.Screen
+        name="PlanDay"
+        component={PlanDayScreen}
+        options={{ title: 'Plan day' }}
+      />
+      <Stack.Screen name="Import" component={ImportScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,68 @@
+// Mounts the screens that suit who is signed in, and loads no other role's code.
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type DocumentTitleOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, useMemo } from 'react';
+import { useAppSelector } from '../store/hooks';
+import { selectAccount } from '../store/session/sessionSlice';
+import { useTheme } from '../theme/useTheme';
+import { plainStack } from './frame/plainStack';
+import { homeOf, type RootParams } from './rootRoutes';
+import { useLinking } from './useLinking';
+
+const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
+const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
+const TrackingScreen = lazy(() => import('../screens/tracking/TrackingScreen'));
+const DispatcherNavigator = lazy(() => import('./DispatcherNavigator'));
+const DriverNavigator = lazy(() => import('./DriverNavigator'));
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const HOMES = {
+  SignIn: (
+    <Stack.Screen
+      name="SignIn"
+      component={SignInScreen}
+      options={{ title: 'Sign in' }}
+    />
+  ),
+  Welcome: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
+  Dispatcher: (
+    <Stack.Screen name="Dispatcher" component={DispatcherNavigator} />
+  ),
+  Driver: <Stack.Screen name="Driver" component={DriverNavigator} />,
+};
+
+const documentTitle: DocumentTitleOptions = {
+  formatter: (options, route) =>
+    [options?.title ?? route?.name, 'Vanward'].filter(Boolean).join(' · '),
+};
+
+export default function RootNavigator() {
+  const home = useAppSelector(state => homeOf(selectAccount(state)));
+  const { dark, colours } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colours.page },
+    }),
+    [dark, colours]
+  );
+  return (
+    <NavigationContainer
+      key={home}
+      theme={theme}
+      documentTitle={documentTitle}
+      {...useLinking(home)}
+    >
+      <Stack.Navigator {...plainStack}>
+        {HOMES[home]}
+        <Stack.Screen name="Tracking" component={TrackingScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

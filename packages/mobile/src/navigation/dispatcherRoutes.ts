@@ -1,0 +1,59 @@
+// The dispatcher's screens: their parameters and addresses. Parameters come from URLs, so screens check them.
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+  PathConfig,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type DispatcherTabParams = {
+  Dispatch: { date?: string; taskId?: string; driverId?: string } | undefined;
+  Calendar: { date?: string; view?: string } | undefined;
+  Analytics: { from?: string; to?: string; driverId?: string } | undefined;
+  Team: { memberId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type DispatcherStackParams = {
+  Tabs: NavigatorScreenParams<DispatcherTabParams> | undefined;
+  NewTask:
+    | { date?: string; driverId?: string; start?: string; copyOf?: string }
+    | undefined;
+  EditTask: { taskId: string };
+  TaskDetail: { taskId: string };
+  PlanDay: { date?: string } | undefined;
+  Import: { date?: string } | undefined;
+};
+
+export type DispatcherScreenProps<Name extends keyof DispatcherStackParams> =
+  NativeStackScreenProps<DispatcherStackParams, Name>;
+
+export type DispatcherTabProps<Name extends keyof DispatcherTabParams> =
+  CompositeScreenProps<
+    BottomTabScreenProps<DispatcherTabParams, Name>,
+    DispatcherScreenProps<'Tabs'>
+  >;
+
+/** For `useNavigation`. */
+export type DispatcherNavigation = DispatcherScreenProps<'Tabs'>['navigation'];
+
+export const dispatcherPaths: PathConfig<DispatcherStackParams> = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Dispatch: 'dispatch',
+        Calendar: 'calendar',
+        Analytics: 'analytics',
+        Team: 'team',
+        Settings: 'settings',
+      },
+    },
+    NewTask: 'tasks/new',
+    EditTask: 'tasks/:taskId/edit',
+    TaskDetail: 'tasks/:taskId',
+    PlanDay: 'plan',
+    Import: 'import',
+  },
+};

@@ -1,0 +1,72 @@
+// One place to go, in the rail or the bottom tabs.
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  AppIcon,
+  AppText,
+  PressArea,
+  type IconShape,
+} from '../../components/ui';
+import { radius } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+
+export interface Destination {
+  /** The tab's route, which is also its label. */
+  name: string;
+  icon: IconShape;
+}
+
+interface DestinationLinkProps extends Destination {
+  current: boolean;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function DestinationLink({
+  name,
+  icon,
+  current,
+  onPress,
+  style,
+}: DestinationLinkProps) {
+  const { colours } = useTheme();
+  const tone = current ? 'info' : 'neutral';
+  return (
+    <PressArea
+      role="tab"
+      aria-selected={current}
+      onPress={onPress}
+      style={[styles.link, style]}
+    >
+      <View
+        style={[styles.icon, current && { backgroundColor: colours.selected }]}
+      >
+        <AppIcon icon={icon} size={21} tone={tone} />
+      </View>
+      <AppText
+        variant="caption"
+        weight={current ? 600 : 500}
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {name}
+      </AppText>
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: radius.control,
+  },
+  icon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 52,
+    height: 30,
+    borderRadius: radius.round,
+  },
+});

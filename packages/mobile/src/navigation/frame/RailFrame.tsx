@@ -1,0 +1,79 @@
+// The navigation rail beside every screen on a desk.
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandMark } from '../../components/ui';
+import { useWide } from '../../hooks/useWide';
+import { space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import DestinationLink, { type Destination } from './DestinationLink';
+
+interface RailFrameProps {
+  destinations: readonly Destination[];
+  current?: string;
+  onChoose: (name: string) => void;
+  children: ReactNode;
+}
+
+export default function RailFrame({
+  destinations,
+  current,
+  onChoose,
+  children,
+}: RailFrameProps) {
+  const { colours } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const wide = useWide();
+  return (
+    <GestureHandlerRootView
+      style={[styles.frame, { paddingLeft: left, paddingRight: right }]}
+    >
+      {wide && (
+        <View
+          role="navigation"
+          style={[
+            styles.rail,
+            {
+              paddingTop: top,
+              paddingBottom: bottom,
+              borderColor: colours.divider,
+            },
+          ]}
+        >
+          <View style={styles.mark}>
+            <BrandMark size={36} />
+          </View>
+          <ScrollView
+            role="tablist"
+            aria-label="Screens"
+            contentContainerStyle={styles.links}
+          >
+            {destinations.map(({ name, icon }, index) => (
+              <DestinationLink
+                key={name}
+                name={name}
+                icon={icon}
+                current={name === current}
+                onPress={() => onChoose(name)}
+                style={index === destinations.length - 1 && styles.last}
+              />
+            ))}
+          </ScrollView>
+        </View>
+      )}
+      <View role="main" style={styles.screen}>
+        {children}
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row' },
+  rail: { width: 80, borderRightWidth: StyleSheet.hairlineWidth },
+  mark: { alignItems: 'center', paddingVertical: space.l },
+  links: { flexGrow: 1, gap: space.s, padding: 6, paddingBottom: space.m },
+  last: { marginTop: 'auto' },
+  screen: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+// The props that give a role's stack and tabs their rail, bottom tabs and screen boundaries.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import BottomTabs from './BottomTabs';
+import type { Destination } from './DestinationLink';
+import { plainStack } from './plainStack';
+import RailFrame from './RailFrame';
+import TabScene from './TabScene';
+
+interface Wrapped {
+  children: ReactNode;
+}
+
+interface StackLayout extends Wrapped {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+}
+
+/** The stack's first screen must be `Tabs`, which holds the destinations. */
+export const roleFrame = (destinations: readonly Destination[]) => ({
+  stack: {
+    ...plainStack,
+    layout: ({ state, navigation, children }: StackLayout) => (
+      <RailFrame
+        destinations={destinations}
+        current={
+          getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ??
+          destinations[0]?.name
+        }
+        onChoose={screen =>
+          navigation.navigate('Tabs', { screen, merge: true }, { pop: true })
+        }
+      >
+        {children}
+      </RailFrame>
+    ),
+  },
+  tabs: {
+    screenOptions: plainStack.screenOptions,
+    backBehavior: 'fullHistory' as const,
+    screenLayout: ({ children }: Wrapped) => <TabScene>{children}</TabScene>,
+    tabBar: (props: BottomTabBarProps) => (
+      <BottomTabs {...props} destinations={destinations} />
+    ),
+  },
+});

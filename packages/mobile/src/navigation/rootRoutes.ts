@@ -1,0 +1,44 @@
+// The app's outermost screens, and which of them an account leads to.
+import type {
+  NavigatorScreenParams,
+  PathConfigMap,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Account } from '@vanward/shared';
+import {
+  dispatcherPaths,
+  type DispatcherStackParams,
+} from './dispatcherRoutes';
+import { driverPaths, type DriverStackParams } from './driverRoutes';
+
+export type RootParams = {
+  SignIn: { email?: string; link?: string; server?: string } | undefined;
+  Welcome: undefined;
+  Dispatcher: NavigatorScreenParams<DispatcherStackParams>;
+  Driver: NavigatorScreenParams<DriverStackParams>;
+  Tracking: { token: string };
+};
+
+export type RootScreenProps<Name extends keyof RootParams> =
+  NativeStackScreenProps<RootParams, Name>;
+
+export type Home = Exclude<keyof RootParams, 'Tracking'>;
+
+export function homeOf(account: Account | null): Home {
+  if (!account) return 'SignIn';
+  if (!account.member || account.welcomeFrom !== null) return 'Welcome';
+  return account.member.role === 'driver' ? 'Driver' : 'Dispatcher';
+}
+
+const HOME_PATHS = {
+  SignIn: { path: 'sign-in', alias: ['join'] },
+  Welcome: 'welcome',
+  Dispatcher: dispatcherPaths,
+  Driver: driverPaths,
+} satisfies PathConfigMap<RootParams>;
+
+/** Only one home's addresses exist at a time; any other address leads to that home. */
+export const pathsFor = (home: Home): PathConfigMap<RootParams> => ({
+  [home]: HOME_PATHS[home],
+  Tracking: 'track/:token',
+});

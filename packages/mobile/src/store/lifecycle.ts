@@ -1,0 +1,48 @@
+// Ties the store to the world while the app runs: the network, the foreground and the session.
+import { AppState } from 'react-native';
+import {
+  connectionLost,
+  foregroundChanged,
+  selectOffline,
+} from './connectionSlice';
+import { liveSlice } from './live/liveSlice';
+import { reloadRequested, startPolling } from './live/polling';
+import { queryCache } from './queryCache';
+import { selectMember, sessionSlice } from './session/sessionSlice';
+import { refreshAccount } from './session/sessionThunks';
+import type { AppThunk } from './types';
+
+export const startLifecycle =
+  (): AppThunk<() => void> =>
+  (dispatch, getState, { device, listen, slices }) => {
+    const noteForeground = () =>
+      dispatch(foregroundChanged(AppState.currentState !== 'background'));
+    noteForeground();
+    const appState = AppState.addEventListener('change', noteForeground);
+
+    const stops = [
+      () => appState.remove(),
+      dispatch(startPolling()),
+      device.connectivity.subscribe(online => {
+        if (!online) dispatch(connectionLost());
+        if (selectOffline(getState())) dispatch(reloadRequested());
+      }),
+      listen({
+        predicate: (_, state, before) =>
+          selectOffline(before) && !selectOffline(state),
+        effect: () => void dispatch(queryCache.internalActions.onOnline()),
+      }),
+      listen({
+        predicate: (_, state, before) =>
+          state.session.token !== before.session.token ||
+          selectMember(state)?.id !== selectMember(before)?.id,
+        async effect() {
+          dispatch(queryCache.util.resetApiState());
+          await Promise.allSettled([sessionSlice, liveSlice].map(slices.saved));
+        },
+      }),
+    ];
+    // Offline, the stored account serves.
+    dispatch(refreshAccount()).catch(() => undefined);
+    return () => stops.forEach(stop => stop());
+  };

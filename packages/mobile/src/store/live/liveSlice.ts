@@ -1,0 +1,129 @@
+// The server's data as last heard, by id. What has not changed keeps its identity.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type {
+  Member,
+  Position,
+  Proof,
+  Route,
+  Task,
+  TaskDocument,
+} from '@vanward/shared';
+import { changesReceived, sessionEnded, type DateRange } from '../events';
+import { snapshot } from '../snapshot';
+import { covers } from './dateRange';
+import { mergeRows, replaceRows, withoutRows, type Table } from './tables';
+
+export interface LiveState {
+  /** The member and role for whom this was read. */
+  owner: string | null;
+  /** The server's time of the last answer. */
+  syncedAt: string | null;
+  /** The dates that a dispatcher's screen asks for, and those that are held. */
+  wantedRange: DateRange | null;
+  range: DateRange | null;
+  tasks: Table<Task>;
+  routes: Table<Route>;
+  members: Table<Member>;
+  positions: Table<Position>;
+  documents: Table<TaskDocument>;
+  proofs: Table<Proof>;
+}
+
+const initialState: LiveState = {
+  owner: null,
+  syncedAt: null,
+  wantedRange: null,
+  range: null,
+  tasks: {},
+  routes: {},
+  members: {},
+  positions: {},
+  documents: {},
+  proofs: {},
+};
+
+interface Versioned {
+  id: string;
+  version: number;
+}
+
+const byId = ({ id }: { id: string }) => id;
+
+/** How far a row is ahead of the one held. */
+const lead = (row: Versioned, held: Table<Versioned>) =>
+  row.version - (held[row.id]?.version ?? -1);
+
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState,
+  reducers: {
+    ownerChanged: (state, { payload }: PayloadAction<string | null>) => ({
+      ...initialState,
+      owner: payload,
+      wantedRange: snapshot(state).wantedRange,
+    }),
+    rangeWanted(state, { payload }: PayloadAction<DateRange>) {
+      if (!covers(state.wantedRange, payload)) state.wantedRange = payload;
+    },
+    /** Shows the answer to a write without waiting for the poll. */
+    recordsReceived(
+      state,
+      {
+        payload: { tasks = [], routes = [] },
+      }: PayloadAction<{ tasks?: Task[]; routes?: Route[] }>
+    ) {
+      const held = snapshot(state);
+      if (!held.owner) return held;
+      return {
+        ...held,
+        tasks: mergeRows(
+          held.tasks,
+          tasks.filter(row => lead(row, held.tasks) > 0),
+          byId
+        ),
+        routes: mergeRows(
+          held.routes,
+          routes.filter(row => lead(row, held.routes) > 0),
+          byId
+        ),
+      };
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(changesReceived, (state, { payload: changes }) => {
+        const held = snapshot(state);
+        const apply = changes.full ? replaceRows : mergeRows;
+        // A write's own answer can overtake a poll that was read before it.
+        const current = <Row extends Versioned>(
+          rows: Row[],
+          table: Table<Row>
+        ) =>
+          apply(
+            table,
+            rows.filter(row => changes.full || lead(row, table) >= 0),
+            byId
+          );
+        return {
+          ...held,
+          syncedAt: changes.serverTime,
+          range: changes.range,
+          tasks: withoutRows(
+            current(changes.tasks, held.tasks),
+            changes.removedTaskIds
+          ),
+          routes: current(changes.routes, held.routes),
+          members: apply(held.members, changes.members, byId),
+          documents: apply(held.documents, changes.documents, byId),
+          proofs: apply(held.proofs, changes.proofs, byId),
+          positions: replaceRows(
+            held.positions,
+            changes.positions,
+            ({ memberId }) => memberId
+          ),
+        };
+      }),
+});
+
+export const { ownerChanged, rangeWanted, recordsReceived } = liveSlice.actions;

@@ -1,0 +1,78 @@
+// Builds the store on a device, and restores what it kept there.
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  type Middleware,
+} from '@reduxjs/toolkit';
+import type { Device } from '../device/types';
+import { createHttp } from '../services/http';
+import { connectionSlice } from './connectionSlice';
+import { sessionEnded } from './events';
+import { liveSlice } from './live/liveSlice';
+import { createSliceRegistry } from './persistence/sliceRegistry';
+import { preferencesSlice } from './preferencesSlice';
+import { queryCache } from './queryCache';
+import { serverChosen, sessionSlice } from './session/sessionSlice';
+import type { AppDispatch, AppStore, RootState, StoreParts } from './types';
+
+export async function openStore(device: Device) {
+  // The parts and the store need each other, so the parts are filled in second.
+  const parts = {} as StoreParts;
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreParts
+  >({ extra: parts });
+  const reducer = combineSlices(queryCache);
+  const store = configureStore({
+    reducer,
+    middleware: defaults =>
+      // Both checks walk the whole state on every action, which a busy day makes slow.
+      defaults({
+        thunk: { extraArgument: parts },
+        serializableCheck: false,
+        immutableCheck: false,
+      })
+        .prepend(listeners.middleware as Middleware)
+        .concat(queryCache.middleware),
+  }) as unknown as AppStore;
+
+  const slices = createSliceRegistry(store, reducer, device);
+  const http = createHttp({
+    files: device.files,
+    readSession: () => store.getState().session,
+    onUnauthorised: () => store.dispatch(sessionEnded({ byServer: true })),
+  });
+  Object.assign(parts, {
+    device,
+    http,
+    slices,
+    listen: listeners.startListening,
+  } satisfies StoreParts);
+
+  await Promise.all([
+    slices.addPersisted(sessionSlice, {
+      version: 1,
+      secret: true,
+      blacklist: ['expired'],
+    }),
+    slices.addPersisted(preferencesSlice, { version: 1 }),
+    slices.addPersisted(connectionSlice, {
+      version: 1,
+      whitelist: ['clockOffsetMs'],
+    }),
+    slices.addPersisted(liveSlice, {
+      version: 1,
+      blacklist: ['wantedRange'],
+      throttle: 100,
+    }),
+  ]);
+  if (
+    device.serverUrl &&
+    device.serverUrl !== store.getState().session.serverUrl
+  ) {
+    store.dispatch(serverChosen(device.serverUrl));
+  }
+  return store;
+}
