@@ -3,11 +3,14 @@ import type { ServerContext } from '../context';
 import { mailCode, sweepLapsedCodes } from '../services/accounts/codes';
 import { sweepIdleSessions } from '../services/accounts/sessions';
 import { sweepSpentBudgets } from '../services/limits';
+import { mailInvite } from '../services/team/invites';
 import type { JobHandlers } from './queue';
 
 export const jobHandlers = (context: ServerContext) =>
   ({
     'mail-code': ({ codeId }: { codeId: number }) => mailCode(context, codeId),
+    'mail-invite': ({ inviteId }: { inviteId: string }) =>
+      mailInvite(context, inviteId),
     async sweep() {
       await sweepLapsedCodes(context);
       await sweepIdleSessions(context);

@@ -1,0 +1,121 @@
+// A person's own account: reading it, changing it, leaving a firm and erasing it.
+import type { Account } from '@vanward/shared';
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { inTransaction } from '../../db/database';
+import {
+  diagnostics,
+  invites,
+  members,
+  signInCodes,
+  users,
+} from '../../db/schema';
+import type { Actor } from '../actor';
+import { conflict, notFound } from '../errors';
+import { changeOrg } from '../live/changeOrg';
+import { eraseLocations } from '../locations/erase';
+import { listOfferedInvites } from '../team/invites';
+import {
+  saveMember,
+  selectMembers,
+  type MemberChanges,
+} from '../team/memberRows';
+import { changeMembership } from '../team/membership';
+import { readOrganisation } from '../team/organisations';
+
+export async function readAccount(
+  context: ServerContext,
+  userId: string
+): Promise<Account> {
+  const { db } = context;
+  const isMembership = and(
+    eq(members.authUserId, userId),
+    eq(members.active, true)
+  );
+  const [user] = await db
+    .select({
+      email: users.email,
+      passwordHash: users.passwordHash,
+      welcomeFrom: members.welcomeFrom,
+    })
+    .from(users)
+    .leftJoin(members, isMembership)
+    .where(eq(users.id, userId));
+  if (!user) throw notFound('account');
+  const [member = null] = await selectMembers(db, isMembership);
+  return {
+    email: user.email,
+    hasPassword: user.passwordHash !== null,
+    welcomeFrom: user.welcomeFrom,
+    member,
+    organisation: member && (await readOrganisation(db, member.orgId)),
+    invites: member ? [] : await listOfferedInvites(context, userId),
+  };
+}
+
+function requireMembership(actor: Actor | null) {
+  if (!actor)
+    throw conflict('no_organisation', 'You are not in an organisation');
+  return actor;
+}
+
+export async function updateOwnMember(
+  context: ServerContext,
+  actor: Actor | null,
+  changes: MemberChanges
+) {
+  const { orgId, memberId } = requireMembership(actor);
+  await changeOrg(context, orgId, change =>
+    saveMember(change, memberId, changes)
+  );
+}
+
+export async function leaveOrganisation(
+  context: ServerContext,
+  actor: Actor | null
+) {
+  const { orgId, memberId } = requireMembership(actor);
+  await changeOrg(context, orgId, change =>
+    changeMembership(change, memberId, memberId, {
+      active: false,
+      leftAt: change.now,
+    })
+  );
+}
+
+/** The member rows stay, nameless, because task history and proof refer to them. */
+export async function eraseAccount(
+  context: ServerContext,
+  userId: string,
+  actor: Actor | null
+) {
+  const { db } = context;
+  if (actor) await leaveOrganisation(context, actor);
+  for (const { id, orgId } of await db
+    .select()
+    .from(members)
+    .where(eq(members.authUserId, userId))) {
+    await eraseLocations(db, id);
+    await db.delete(diagnostics).where(eq(diagnostics.memberId, id));
+    await changeOrg(context, orgId, change =>
+      saveMember(change, id, {
+        authUserId: null,
+        name: 'Former member',
+        email: '',
+        pushDeviceId: null,
+        startPlace: null,
+        endPlace: null,
+        leftAt: change.now,
+      })
+    );
+  }
+  await inTransaction(db, async tx => {
+    for (const { email } of await tx
+      .delete(users)
+      .where(eq(users.id, userId))
+      .returning()) {
+      await tx.delete(invites).where(eq(invites.email, email));
+      await tx.delete(signInCodes).where(eq(signInCodes.email, email));
+    }
+  });
+}

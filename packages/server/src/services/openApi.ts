@@ -1,0 +1,80 @@
+// The OpenAPI document, made from the same definitions that validate requests.
+import {
+  OpenApiGeneratorV31,
+  type RouteConfig,
+} from '@asteasolutions/zod-to-openapi';
+import { errorSchema, type Access, type Endpoint } from '@vanward/shared';
+import { z } from 'zod';
+
+const WHO_MAY_CALL: Record<Access, string> = {
+  public: 'Needs no token.',
+  user: 'For anyone signed in.',
+  member: 'For any member or API key.',
+  driver: 'For drivers.',
+  dispatcher: 'For dispatchers, admins and API keys.',
+  admin: 'For admins.',
+};
+
+const binary = z.string().meta({ format: 'binary' });
+const content = (mediaType: string, schema: z.ZodType) => ({
+  content: { [mediaType]: { schema } },
+});
+
+function describeBody({ body, upload }: Endpoint) {
+  if (!upload)
+    return body && { required: true, ...content('application/json', body) };
+  const form = z.object({
+    file: binary,
+    ...(body instanceof z.ZodObject && body.shape),
+  });
+  return { required: true, ...content('multipart/form-data', form) };
+}
+
+function describeAnswer({ response, produces, status }: Endpoint) {
+  const answer = response
+    ? content('application/json', response)
+    : produces && content(produces, binary);
+  return {
+    [status ?? (answer ? 200 : 204)]: { description: 'Done', ...answer },
+  };
+}
+
+const describeEndpoint = (endpoint: Endpoint): RouteConfig => ({
+  method: endpoint.method,
+  path: endpoint.path.replaceAll(/:(\w+)/g, '{$1}'),
+  summary: endpoint.summary,
+  description: WHO_MAY_CALL[endpoint.access],
+  security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
+  request: {
+    params: endpoint.params,
+    query: endpoint.query,
+    body: describeBody(endpoint),
+  },
+  responses: {
+    ...describeAnswer(endpoint),
+    default: {
+      description: 'Refused or failed',
+      ...content('application/json', errorSchema),
+    },
+  },
+});
+
+export function describeApi(endpoints: Endpoint[]) {
+  const generator = new OpenApiGeneratorV31([
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'bearer',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    ...endpoints.map(endpoint => ({
+      type: 'route' as const,
+      route: describeEndpoint(endpoint),
+    })),
+  ]);
+  return generator.generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Vanward', version: '1' },
+    servers: [{ url: '/api' }],
+  });
+}

@@ -1,0 +1,173 @@
+// Invites: made by an admin, mailed, then accepted, revoked or left to expire.
+import {
+  DAY_MS,
+  type Invite,
+  type ParsedInput,
+  type Role,
+  type teamApi,
+} from '@vanward/shared';
+import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { onlyRow } from '../../db/database';
+import { invites, members, organisations, users } from '../../db/schema';
+import type { Actor } from '../actor';
+import { invalidField, notFound } from '../errors';
+import { changeOrg } from '../live/changeOrg';
+import { composeMail } from '../mail/letter';
+import { joinOrganisation } from './membership';
+
+const LIFETIME_DAYS = 14;
+const AS_ROLE: Record<Role, string> = {
+  admin: 'an admin',
+  dispatcher: 'a dispatcher',
+  driver: 'a driver',
+};
+
+const isPending = eq(invites.status, 'pending');
+
+const presentInvite = ({
+  invitedBy: _invitedBy,
+  ...row
+}: typeof invites.$inferSelect): Invite => ({
+  ...row,
+  createdAt: row.createdAt.toISOString(),
+  expiresAt: row.expiresAt.toISOString(),
+});
+
+const selectOffers = ({ db, clock }: ServerContext, where: SQL | undefined) =>
+  db
+    .select({
+      invite: invites,
+      organisationName: organisations.name,
+      inviterName: members.name,
+    })
+    .from(invites)
+    .innerJoin(organisations, eq(organisations.id, invites.orgId))
+    .innerJoin(members, eq(members.id, invites.invitedBy))
+    .where(and(where, isPending, gt(invites.expiresAt, clock.now())))
+    .orderBy(desc(invites.createdAt));
+
+const isFor = ({ db }: ServerContext, userId: string) =>
+  eq(
+    invites.email,
+    db.select({ email: users.email }).from(users).where(eq(users.id, userId))
+  );
+
+export async function createInvite(
+  { db, clock, jobs, limits }: ServerContext,
+  { orgId, memberId }: Actor,
+  draft: ParsedInput<typeof teamApi.invite>['body']
+) {
+  const isMember = await db.$count(
+    members,
+    and(
+      eq(members.orgId, orgId),
+      eq(members.email, draft.email),
+      eq(members.active, true)
+    )
+  );
+  if (isMember) throw invalidField('email', 'They are already in your team');
+  await limits.invites.spend(orgId);
+
+  const createdAt = clock.now();
+  const terms = {
+    ...draft,
+    invitedBy: memberId,
+    createdAt,
+    expiresAt: new Date(createdAt.getTime() + LIFETIME_DAYS * DAY_MS),
+  };
+  const rows = await db
+    .insert(invites)
+    .values({ ...terms, orgId })
+    .onConflictDoUpdate({
+      target: [invites.email, invites.orgId],
+      targetWhere: isPending.inlineParams(),
+      set: terms,
+    })
+    .returning();
+  const invite = onlyRow(rows);
+  await jobs.enqueue('mail-invite', { inviteId: invite.id });
+  return presentInvite(invite);
+}
+
+export async function mailInvite(context: ServerContext, inviteId: string) {
+  const [offer] = await selectOffers(context, eq(invites.id, inviteId));
+  if (!offer) return;
+  const { invite, inviterName, organisationName } = offer;
+  const server = context.settings.PUBLIC_URL;
+  await context.mail.send(
+    composeMail({
+      to: invite.email,
+      subject: `Join ${organisationName} on Vanward`,
+      paragraphs: [
+        `${inviterName} has invited you to ${organisationName} as ${AS_ROLE[invite.role]}. Sign in with this e-mail address to join.`,
+        `In the phone app, your firm's server is ${server}`,
+      ],
+      action: {
+        label: 'Accept the invite',
+        url: `${server}/sign-in?${new URLSearchParams({ email: invite.email }).toString()}`,
+      },
+      footnote: `The invite lasts ${LIFETIME_DAYS} days. If you do not know this firm, ignore this mail.`,
+    })
+  );
+}
+
+export async function listInvites({ db }: ServerContext, { orgId }: Actor) {
+  const rows = await db
+    .select()
+    .from(invites)
+    .where(and(eq(invites.orgId, orgId), isPending))
+    .orderBy(desc(invites.createdAt));
+  return rows.map(presentInvite);
+}
+
+export async function revokeInvite(
+  { db }: ServerContext,
+  { orgId }: Actor,
+  inviteId: string
+) {
+  const { rowCount } = await db
+    .update(invites)
+    .set({ status: 'revoked' })
+    .where(and(eq(invites.orgId, orgId), eq(invites.id, inviteId), isPending));
+  if (!rowCount) throw notFound('invite');
+}
+
+export async function listOfferedInvites(
+  context: ServerContext,
+  userId: string
+) {
+  const offers = await selectOffers(context, isFor(context, userId));
+  return offers.map(({ invite: { id, role }, ...names }) => ({
+    id,
+    role,
+    ...names,
+  }));
+}
+
+/** Unless it was `chosen` by them, their first screen asks whether this is their firm. */
+export async function acceptInvite(
+  context: ServerContext,
+  userId: string,
+  inviteId: string,
+  { chosen }: { chosen: boolean }
+) {
+  const [offer] = await selectOffers(
+    context,
+    and(eq(invites.id, inviteId), isFor(context, userId))
+  );
+  if (!offer) throw notFound('invite');
+  const { orgId, role, name } = offer.invite;
+  await changeOrg(context, orgId, async change => {
+    const { rowCount } = await change.tx
+      .update(invites)
+      .set({ status: 'accepted' })
+      .where(and(eq(invites.id, inviteId), isPending));
+    if (!rowCount) throw notFound('invite');
+    await joinOrganisation(change, userId, {
+      role,
+      name,
+      welcomeFrom: chosen ? null : offer.inviterName,
+    });
+  });
+}

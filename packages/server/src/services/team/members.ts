@@ -1,0 +1,117 @@
+// The team as its dispatchers see it and its admins change it.
+import {
+  ACTIVE_STATES,
+  MAX_APP_ERRORS,
+  OPEN_STATES,
+  type DiagnosticsReport,
+  type TeamMember,
+} from '@vanward/shared';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { diagnostics, members, sessions, tasks } from '../../db/schema';
+import type { Actor } from '../actor';
+import { changeOrg } from '../live/changeOrg';
+import { readMember, selectMembers, type MemberChanges } from './memberRows';
+import { changeMembership } from './membership';
+
+export async function listTeam(
+  { db }: ServerContext,
+  { orgId }: Actor
+): Promise<TeamMember[]> {
+  const [team, reports, workloads] = await Promise.all([
+    selectMembers(db, eq(members.orgId, orgId)),
+    db
+      .select()
+      .from(diagnostics)
+      .where(
+        inArray(
+          diagnostics.memberId,
+          db
+            .select({ id: members.id })
+            .from(members)
+            .where(eq(members.orgId, orgId))
+        )
+      ),
+    db
+      .select({
+        driverId: tasks.driverId,
+        open: count(),
+        underWay: sql<boolean>`bool_or(${inArray(tasks.state, [...ACTIVE_STATES])})`,
+      })
+      .from(tasks)
+      .where(
+        and(eq(tasks.orgId, orgId), inArray(tasks.state, [...OPEN_STATES]))
+      )
+      .groupBy(tasks.driverId),
+  ]);
+  const reportOf = new Map(
+    reports.map(row => [
+      row.memberId,
+      { ...row.report, reportedAt: row.reportedAt.toISOString() },
+    ])
+  );
+  const workloadOf = new Map(workloads.map(row => [row.driverId, row]));
+
+  return team.map(member => {
+    const report = reportOf.get(member.id) ?? null;
+    const workload = workloadOf.get(member.id);
+    return {
+      ...member,
+      diagnostics: report,
+      openTaskCount: workload?.open ?? 0,
+      mayHoldUnsentWork: Boolean(
+        report?.unsentCount || member.onShift || workload?.underWay
+      ),
+    };
+  });
+}
+
+export const updateMember = (
+  context: ServerContext,
+  actor: Actor,
+  memberId: string,
+  changes: MemberChanges
+) =>
+  changeOrg(context, actor.orgId, async change => {
+    const before = await changeMembership(
+      change,
+      actor.memberId,
+      memberId,
+      changes
+    );
+    if (before.active && changes.active === false && before.authUserId) {
+      await change.tx
+        .delete(sessions)
+        .where(eq(sessions.userId, before.authUserId));
+    }
+    return readMember(change.tx, memberId);
+  });
+
+export async function saveDiagnostics(
+  { db, clock }: ServerContext,
+  { memberId }: Actor,
+  report: DiagnosticsReport
+) {
+  const [last] = await db
+    .select()
+    .from(diagnostics)
+    .where(eq(diagnostics.memberId, memberId));
+  // A report whose answer was lost comes again with the same errors.
+  const distinct = new Map(
+    [...(last?.report.errors ?? []), ...report.errors].map(error => [
+      error.at + error.message,
+      error,
+    ])
+  );
+  const row = {
+    report: {
+      ...report,
+      errors: [...distinct.values()].slice(-MAX_APP_ERRORS),
+    },
+    reportedAt: clock.now(),
+  };
+  await db
+    .insert(diagnostics)
+    .values({ memberId, ...row })
+    .onConflictDoUpdate({ target: diagnostics.memberId, set: row });
+}
