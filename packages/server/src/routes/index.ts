@@ -1,16 +1,26 @@
 // Every route of the API.
 import { accountRoutes } from './account';
+import { actionRoutes } from './actions';
 import { apiKeyRoutes } from './apiKeys';
 import { authRoutes } from './auth';
+import { changeRoutes } from './changes';
+import { fileRoutes } from './files';
 import { healthRoutes } from './health';
+import { locationRoutes } from './locations';
 import { organisationRoutes } from './organisations';
+import { taskRoutes } from './tasks';
 import { teamRoutes } from './team';
 
 export const apiRoutes = [
   ...accountRoutes,
+  ...actionRoutes,
   ...apiKeyRoutes,
   ...authRoutes,
+  ...changeRoutes,
+  ...fileRoutes,
   ...healthRoutes,
+  ...locationRoutes,
   ...organisationRoutes,
+  ...taskRoutes,
   ...teamRoutes,
 ];
