@@ -85,7 +85,9 @@ CREATE TABLE "positions" (
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
-	"still_since" timestamp (3) with time zone NOT NULL
+	"still_since" timestamp (3) with time zone NOT NULL,
+	"still_lat" double precision,
+	"still_lng" double precision
 );
 --> statement-breakpoint
 CREATE TABLE "shift_changes" (
@@ -314,7 +316,7 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "areas_one_current" ON "areas" USING btree ("current") WHERE "areas"."current";--> statement-breakpoint
 CREATE INDEX "documents_task" ON "documents" USING btree ("org_id","task_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "documents_storage_key" ON "documents" USING btree ("storage_key");--> statement-breakpoint
+CREATE INDEX "documents_storage_key" ON "documents" USING btree ("storage_key");--> statement-breakpoint
 CREATE INDEX "proofs_task" ON "proofs" USING btree ("org_id","task_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "proofs_storage_key" ON "proofs" USING btree ("storage_key");--> statement-breakpoint
 CREATE INDEX "location_points_by_time" ON "location_points" USING btree ("member_id","at");--> statement-breakpoint

@@ -30,7 +30,8 @@ export const documents = pgTable(
     primaryKey({ columns: [table.orgId, table.id] }),
     belongsToTask(table),
     index('documents_task').on(table.orgId, table.taskId),
-    uniqueIndex('documents_storage_key').on(table.storageKey),
+    // A task that is tried again shares its files with the first.
+    index('documents_storage_key').on(table.storageKey),
   ]
 );
 

@@ -20,6 +20,9 @@ export const positions = pgTable(
     lng: doublePrecision().notNull(),
     at: instant().notNull(),
     stillSince: instant().notNull(),
+    /** Where they came to rest. Judged from the last fix instead, a crawl would count as parked. */
+    stillLat: doublePrecision(),
+    stillLng: doublePrecision(),
   },
   table => [index('positions_org').on(table.orgId)]
 );
