@@ -1,0 +1,76 @@
+// A PDF or image over the whole screen. It is open while it is mounted.
+import Download from 'lucide-react-native/icons/download';
+import X from 'lucide-react-native/icons/x';
+import { fileApi } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '../../device/DeviceProvider';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useHttp } from '../../hooks/useHttp';
+import { selectOffline } from '../../store/connectionSlice';
+import { extensionOf, type ServerFile } from '../../store/fileCache';
+import { useAppSelector } from '../../store/hooks';
+import { useTheme } from '../../theme/useTheme';
+import ScreenHeader from '../layout/ScreenHeader';
+import { IconButton } from '../ui';
+import ModalLayer from '../ui/overlays/ModalLayer';
+import OverlayOutlet from '../ui/overlays/OverlayOutlet';
+import FileContent from './FileContent';
+import type { ViewableFile } from './useDeviceFile';
+
+interface FileViewerProps {
+  file: ViewableFile & { fileName?: string };
+  title: string;
+  onClose: () => void;
+}
+
+export default function FileViewer({ file, title, onClose }: FileViewerProps) {
+  const { colours } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { files } = useDevice();
+  const http = useHttp();
+  const attempt = useAttempt();
+  const offline = useAppSelector(selectOffline);
+
+  const handleSave = ({ storageKey, mime }: ServerFile) =>
+    attempt(() =>
+      files.handOver({
+        ...http.locate(fileApi.download, { params: { storageKey } }),
+        fileName: file.fileName ?? `${title}.${extensionOf(mime)}`,
+        mime,
+      })
+    );
+
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <View
+        style={[
+          styles.fill,
+          { backgroundColor: colours.page, paddingBottom: bottom },
+        ]}
+      >
+        <ScreenHeader
+          title={title}
+          actions={
+            <>
+              {'storageKey' in file && !offline && (
+                <IconButton
+                  icon={Download}
+                  label="Save a copy"
+                  onPress={() => handleSave(file)}
+                />
+              )}
+              <IconButton icon={X} label="Close" onPress={onClose} />
+            </>
+          }
+        />
+        <View style={[styles.fill, { backgroundColor: colours.inset }]}>
+          <FileContent file={file} title={title} />
+        </View>
+      </View>
+      <OverlayOutlet />
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
