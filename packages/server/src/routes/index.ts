@@ -5,6 +5,7 @@ import { apiKeyRoutes } from './apiKeys';
 import { authRoutes } from './auth';
 import { changeRoutes } from './changes';
 import { fileRoutes } from './files';
+import { geocodeRoutes } from './geocode';
 import { healthRoutes } from './health';
 import { locationRoutes } from './locations';
 import { organisationRoutes } from './organisations';
@@ -18,6 +19,7 @@ export const apiRoutes = [
   ...authRoutes,
   ...changeRoutes,
   ...fileRoutes,
+  ...geocodeRoutes,
   ...healthRoutes,
   ...locationRoutes,
   ...organisationRoutes,

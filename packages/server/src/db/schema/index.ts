@@ -1,5 +1,6 @@
 // Every table.
 export * from './accounts';
+export * from './addresses';
 export * from './areas';
 export * from './files';
 export * from './locations';
