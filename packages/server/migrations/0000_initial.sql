@@ -29,6 +29,73 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "address_entries" (
+	"area_id" integer NOT NULL,
+	"id" integer NOT NULL,
+	"kind" text NOT NULL,
+	"names" text[] NOT NULL,
+	"towns" text[] NOT NULL,
+	"postcodes" text[] NOT NULL,
+	"street" text,
+	"number" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"reach_m" integer NOT NULL,
+	CONSTRAINT "address_entries_area_id_id_pk" PRIMARY KEY("area_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "address_houses" (
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"area_id" integer NOT NULL,
+	"street_id" integer NOT NULL,
+	"value" integer NOT NULL,
+	"number" text NOT NULL,
+	"postcode" text
+);
+--> statement-breakpoint
+CREATE TABLE "address_profiles" (
+	"area_id" integer PRIMARY KEY NOT NULL,
+	"postcode_stems" text[] NOT NULL,
+	"states" text[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "address_shapes" (
+	"area_id" integer NOT NULL,
+	"street_id" integer NOT NULL,
+	"box" text NOT NULL,
+	"lines" text[] NOT NULL,
+	CONSTRAINT "address_shapes_street_id_area_id_pk" PRIMARY KEY("street_id","area_id")
+);
+--> statement-breakpoint
+CREATE TABLE "address_spellings" (
+	"area_id" integer NOT NULL,
+	"term" text NOT NULL,
+	"hashes" integer[] NOT NULL,
+	CONSTRAINT "address_spellings_term_area_id_pk" PRIMARY KEY("term","area_id")
+);
+--> statement-breakpoint
+CREATE TABLE "address_terms" (
+	"area_id" integer NOT NULL,
+	"entry_id" integer NOT NULL,
+	"lat" real NOT NULL,
+	"lng" real NOT NULL,
+	"shelf" smallint NOT NULL,
+	"term" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "remembered_pins" (
+	"org_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"corrects_key" text,
+	"opening" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "remembered_pins_org_id_key_pk" PRIMARY KEY("org_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "areas" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "areas_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"name" text NOT NULL,
@@ -285,6 +352,7 @@ CREATE TABLE "tasks" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remembered_pins" ADD CONSTRAINT "remembered_pins_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -314,6 +382,12 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_org_id_organisations_id_fk" FOREIGN KE
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","id");--> statement-breakpoint
+CREATE INDEX "address_houses_number" ON "address_houses" USING btree ("area_id","street_id","value");--> statement-breakpoint
+CREATE INDEX "address_shapes_box" ON "address_shapes" USING gist (("box"::box));--> statement-breakpoint
+CREATE INDEX "address_spellings_hashes" ON "address_spellings" USING gin ("hashes");--> statement-breakpoint
+CREATE INDEX "address_terms_lookup" ON "address_terms" USING btree ("area_id","shelf","term" text_pattern_ops,"entry_id","lat","lng");--> statement-breakpoint
+CREATE INDEX "remembered_pins_corrects" ON "remembered_pins" USING btree ("org_id","corrects_key");--> statement-breakpoint
+CREATE INDEX "remembered_pins_opening" ON "remembered_pins" USING btree ("org_id","opening" text_pattern_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "areas_one_current" ON "areas" USING btree ("current") WHERE "areas"."current";--> statement-breakpoint
 CREATE INDEX "documents_task" ON "documents" USING btree ("org_id","task_id");--> statement-breakpoint
 CREATE INDEX "documents_storage_key" ON "documents" USING btree ("storage_key");--> statement-breakpoint
