@@ -10,6 +10,7 @@ import { taskSchema } from './tasks';
 import { memberSchema } from './team';
 
 export const POLL_HOLD_MS = 5000;
+export const MAX_POLL_DAYS = 400;
 
 const changesSchema = z.object({
   /** Opaque. Send it with the next poll. */
@@ -44,7 +45,7 @@ export const changesApi = {
     access: 'member',
     query: z.object({
       cursor: text(200).optional(),
-      /** A dispatcher's first and last day; today by default. */
+      /** A dispatcher's first and last day, up to `MAX_POLL_DAYS` in all; today by default. */
       from: dateSchema.optional(),
       to: dateSchema.optional(),
       /** `false` answers at once even with nothing new. */

@@ -14,40 +14,68 @@ export interface Fix extends Point {
   at: Instant;
 }
 
-interface PathEnd<F> {
-  fix: F;
+/** The best path that ends at one fix. */
+interface Path {
+  fix: Fix;
   atMs: number;
-  length: number;
-  previous?: PathEnd<F>;
+  fixCount: number;
+  metres: number;
+  previous?: Path;
+}
+
+const isBetter = (path: Path, rival: Path) =>
+  path.fixCount === rival.fixCount
+    ? path.metres < rival.metres
+    : path.fixCount > rival.fixCount;
+
+function bestPathTo(fix: Fix, candidates: Path[]) {
+  const atMs = toMillis(fix.at);
+  let best: Path = { fix, atMs, fixCount: 1, metres: 0 };
+  for (const previous of candidates) {
+    const fixCount = previous.fixCount + 1;
+    if (fixCount < best.fixCount) continue;
+    const hopM = haversineM(previous.fix, fix);
+    if (hopM > (MAX_SPEED_MPS * (atMs - previous.atMs)) / 1000) continue;
+    const path = {
+      fix,
+      atMs,
+      fixCount,
+      metres: previous.metres + hopM,
+      previous,
+    };
+    if (isBetter(path, best)) best = path;
+  }
+  return best;
 }
 
 /**
- * The fixes to believe, from fixes in time order: the most that can be joined
- * without a jump. Judging each by the last one kept would let one bad fix,
- * if it came first, condemn all the good ones after it.
+ * Joins as many fixes as can be joined without a jump. Judging each by the last
+ * one kept would let a bad first fix condemn all the good ones after it.
  */
-export function believablePath<F extends Fix>(fixes: F[]): F[] {
-  const recent: PathEnd<F>[] = [];
-  let longest: PathEnd<F> | undefined;
+function bestPath(fixes: Fix[]) {
+  const recent: Path[] = [];
+  let best: Path | undefined;
   for (const fix of fixes) {
     if (fix.accuracyM > MAX_ACCURACY_M) continue;
-    const end: PathEnd<F> = { fix, atMs: toMillis(fix.at), length: 1 };
-    for (const earlier of longest ? [...recent, longest] : []) {
-      const reachM = (MAX_SPEED_MPS * (end.atMs - earlier.atMs)) / 1000;
-      if (
-        earlier.length >= end.length &&
-        haversineM(earlier.fix, fix) <= reachM
-      ) {
-        end.length = earlier.length + 1;
-        end.previous = earlier;
-      }
-    }
-    if (recent.unshift(end) > MAX_SKIPPED_FIXES) recent.pop();
-    if (end.length > (longest?.length ?? 0)) longest = end;
+    const path = bestPathTo(fix, best ? [best, ...recent] : []);
+    if (recent.unshift(path) > MAX_SKIPPED_FIXES) recent.pop();
+    if (!best || isBetter(path, best)) best = path;
   }
-  const path: F[] = [];
-  for (let end = longest; end; end = end.previous) path.push(end.fix);
-  return path.reverse();
+  return best;
+}
+
+/** The fixes to believe, from fixes in time order. */
+export function believablePath(fixes: Fix[]) {
+  const kept: Fix[] = [];
+  for (let path = bestPath(fixes); path; path = path.previous)
+    kept.push(path.fix);
+  return kept.reverse();
+}
+
+/** Null with fewer than two believable fixes. */
+export function distanceDrivenM(fixes: Fix[]) {
+  const path = bestPath(fixes);
+  return path?.previous ? Math.round(path.metres) : null;
 }
 
 /** Null, not 0, when there is nothing to add up. */
@@ -57,14 +85,6 @@ export function sumOfKnown(values: (number | null)[]) {
     ? Math.round(known.reduce((sum, value) => sum + value))
     : null;
 }
-
-export const distanceDrivenM = (fixes: Fix[]) =>
-  sumOfKnown(
-    believablePath(fixes).map((fix, index, path) => {
-      const previous = path[index - 1];
-      return previous ? haversineM(previous, fix) : null;
-    })
-  );
 
 export interface HistoryEntry {
   memberId: string;
@@ -93,9 +113,13 @@ function endOfSpell(
     entry => entry.byDriver && entry.memberId === start.memberId
   );
   const startedAgain = ownNext?.toState === 'en_route';
-  if (ownNext && !startedAgain) return ownNext;
-  if (!start.recorded) return later.find(entry => !entry.recorded);
-  if (startedAgain) return undefined;
+  if (!start.recorded) {
+    const carriedOn = ownNext?.recorded || ownNext?.toState === 'completed';
+    return carriedOn && !startedAgain
+      ? ownNext
+      : later.find(entry => !entry.recorded);
+  }
+  if (ownNext) return startedAgain ? undefined : ownNext;
   return history.find(
     entry =>
       !entry.byDriver &&

@@ -56,7 +56,7 @@ export async function reviseTrail(
   from: Date,
   until: Date
 ) {
-  const { tx, orgId, seq } = change;
+  const { tx, orgId, seq, now } = change;
   const { rowCount } = await tx
     .delete(locationPoints)
     .where(
@@ -90,6 +90,6 @@ export async function reviseTrail(
   );
   await writeTasks(
     tx,
-    changed.map(task => ({ ...task, seq }))
+    changed.map(task => ({ ...task, seq, updatedAt: now }))
   );
 }

@@ -10,6 +10,8 @@ import {
   type RouteRow,
 } from './routeRows';
 
+type Stop = DriverDay & { id: string };
+
 const NO_FIGURES = {
   distanceM: 0,
   durationS: 0,
@@ -55,22 +57,28 @@ export async function openArrangement(
   }
 
   return {
-    remove(day: DriverDay, taskId: string) {
-      draftOf(day)?.stops.delete(taskId);
+    remove(stop: Stop) {
+      draftOf(stop)?.stops.delete(stop.id);
     },
 
-    /** Adds those not there yet. False if `beforeTaskId` is not in the route. */
-    insert(day: DriverDay, taskIds: string[], beforeTaskId?: string | null) {
-      const draft = draftOf(day);
-      if (!draft) return true;
-      if (!beforeTaskId) {
-        for (const id of taskIds) draft.stops.add(id);
-        return true;
-      }
-      if (!draft.stops.has(beforeTaskId)) return false;
+    /**
+     * Puts each stop in its own route: in front of `beforeTaskId` where that
+     * route has it, else at the end. False if none of their routes has it.
+     */
+    insert(stops: Stop[], beforeTaskId?: string | null) {
+      for (const stop of stops) draftOf(stop)?.stops.add(stop.id);
+      if (!beforeTaskId || stops.every(stop => !stop.driverId)) return true;
+      const draft = stops
+        .map(draftOf)
+        .find(found => found?.stops.has(beforeTaskId));
+      if (!draft) return false;
+      const joining = stops
+        .filter(stop => draftOf(stop) === draft)
+        .map(stop => stop.id);
       const order = [...draft.stops];
+      // A set keeps the first of two equal ids.
       draft.stops = new Set(
-        order.toSpliced(order.indexOf(beforeTaskId), 0, ...taskIds)
+        order.toSpliced(order.indexOf(beforeTaskId), 0, ...joining)
       );
       return true;
     },

@@ -80,8 +80,8 @@ function stamp(edit: TaskEdit, byMemberId: string, seq: number): TaskRow {
 
 function followInRoutes(arrangement: Arrangement, { before, after }: TaskEdit) {
   if (!before || routeKey(before) !== routeKey(after)) {
-    if (before) arrangement.remove(before, before.id);
-    arrangement.insert(after, [after.id]);
+    if (before) arrangement.remove(before);
+    arrangement.insert([after]);
     return;
   }
   const pinMoved = before.lat !== after.lat || before.lng !== after.lng;
@@ -106,7 +106,7 @@ function idsToFigure(edits: TaskEdit[], events: NewEvent[]) {
   ]);
 }
 
-/** Writes tasks with their events, figures, holdings and routes. Gives the tasks, in order, and their routes old and new. */
+/** Writes tasks with their events, figures, holdings and routes. Gives the tasks by id, and their routes old and new. */
 export async function saveTasks(
   change: OrgChange,
   byMemberId: string,
@@ -160,5 +160,5 @@ export async function saveTasks(
       edits.flatMap(({ before, after }) => (before ? [before, after] : after))
     ));
   for (const edit of edits) followInRoutes(arrangement, edit);
-  return { rows: [...rows.values()], routes: await arrangement.save() };
+  return { rows, routes: await arrangement.save() };
 }

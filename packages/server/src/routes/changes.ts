@@ -1,0 +1,16 @@
+// The held poll.
+import { changesApi } from '@vanward/shared';
+import { admitCaller } from '../middleware/access';
+import { hangUpSignal, serve } from '../middleware/serve';
+import type { Actor } from '../services/actor';
+import { pollChanges } from '../services/live/poll';
+
+export const changeRoutes = [
+  serve(changesApi.poll, ({ context, actor, query, request, response }) =>
+    pollChanges(context, actor, query, {
+      readmit: async () =>
+        (await admitCaller(context, request, 'member')).actor as Actor,
+      hangUpSignal: () => hangUpSignal(response),
+    })
+  ),
+];

@@ -1,0 +1,134 @@
+// What a batch of actions needs to know, read once, and what it changes, gathered for one write.
+import type { ActionResult, Proof, TaskAction } from '@vanward/shared';
+import { and, eq, sql } from 'drizzle-orm';
+import { isAnyOf, rowWriter } from '../../db/bulk';
+import { onlyRow, prepared } from '../../db/database';
+import {
+  actionResults,
+  isUnderWay,
+  pastHoldings,
+  taskEvents,
+  tasks,
+} from '../../db/schema';
+import type { Actor } from '../actor';
+import { listProofs } from '../files/fileRows';
+import type { OrgChange } from '../live/changeOrg';
+import { loadHistories, type NewEvent } from '../tasks/history';
+import { saveTasks } from '../tasks/save';
+import { loadTasks, requireTask, type TaskRow } from '../tasks/taskRows';
+import type { Holding } from './settle';
+
+export interface Ledger {
+  stored: Map<string, TaskRow>;
+  /** As the actions so far have left them. */
+  tasks: Map<string, TaskRow>;
+  histories: Map<string, NewEvent[]>;
+  holdings: Holding[];
+  proofs: Proof[];
+  answers: Map<string, ActionResult>;
+  activeTaskId: string | null;
+  lastStepAt: Date | null;
+  newEvents: NewEvent[];
+  newAnswers: ActionResult[];
+}
+
+const member = sql.placeholder('memberId');
+
+const earlierAnswers = prepared(db =>
+  db
+    .select()
+    .from(actionResults)
+    .where(
+      and(eq(actionResults.memberId, member), isAnyOf(actionResults.id, 'ids'))
+    )
+    .prepare('earlier_answers')
+);
+
+const driverProgress = prepared(db =>
+  db
+    .select({
+      lastStepAt: sql`max(${taskEvents.at})`.mapWith(taskEvents.at),
+      activeTaskId: sql<
+        string | null
+      >`(select id from ${tasks} where ${and(eq(tasks.driverId, member), isUnderWay(tasks.state))})`,
+    })
+    .from(taskEvents)
+    .where(and(eq(taskEvents.memberId, member), sql`${taskEvents.byDriver}`))
+    .prepare('driver_progress')
+);
+
+const holdingsOfDriver = prepared(db =>
+  db
+    .select()
+    .from(pastHoldings)
+    .where(
+      and(
+        eq(pastHoldings.orgId, sql.placeholder('orgId')),
+        isAnyOf(pastHoldings.taskId, 'taskIds'),
+        eq(pastHoldings.driverId, member)
+      )
+    )
+    .prepare('holdings_of_driver')
+);
+
+export async function openLedger(
+  { tx, orgId }: OrgChange,
+  { memberId }: Actor,
+  actions: TaskAction[]
+): Promise<Ledger> {
+  const taskIds = [...new Set(actions.map(action => action.taskId))];
+  const stored = await loadTasks(tx, orgId, taskIds);
+  const answered = await earlierAnswers(tx).execute({
+    memberId,
+    ids: actions.map(action => action.id),
+  });
+  const anyChangedHands = actions.some(
+    action =>
+      action.version < (stored.get(action.taskId)?.heldSinceVersion ?? 0)
+  );
+  return {
+    ...onlyRow(await driverProgress(tx).execute({ memberId })),
+    stored,
+    tasks: new Map(stored),
+    histories: await loadHistories(tx, orgId, taskIds),
+    holdings: anyChangedHands
+      ? await holdingsOfDriver(tx).execute({ orgId, memberId, taskIds })
+      : [],
+    proofs: actions.some(action => action.type === 'complete')
+      ? await listProofs(tx, orgId, taskIds)
+      : [],
+    answers: new Map(
+      answered.map(({ id, status, message }) => [
+        id,
+        { id, status, message: message ?? undefined },
+      ])
+    ),
+    newEvents: [],
+    newAnswers: [],
+  };
+}
+
+const writeAnswers = rowWriter(actionResults);
+
+/** Gives every task of the batch as it now is, and the routes that were read on the way. */
+export async function saveLedger(
+  change: OrgChange,
+  { memberId }: Actor,
+  ledger: Ledger
+) {
+  const edits = [...ledger.stored.values()]
+    .map(before => ({ before, after: requireTask(ledger.tasks, before.id) }))
+    .filter(edit => edit.after !== edit.before);
+  const { rows, routes } = await saveTasks(change, memberId, edits, {
+    events: ledger.newEvents,
+  });
+  await writeAnswers(
+    change.tx,
+    ledger.newAnswers.map(answer => ({
+      ...answer,
+      memberId,
+      message: answer.message ?? null,
+    }))
+  );
+  return { rows: [...new Map([...ledger.stored, ...rows]).values()], routes };
+}

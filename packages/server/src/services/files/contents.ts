@@ -1,0 +1,89 @@
+// What an upload really is, judged by its bytes, and the form in which it is kept.
+import type { Proof } from '@vanward/shared';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { ApiError } from '../errors';
+
+export interface Contents {
+  bytes: Buffer;
+  mime: string;
+}
+
+const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+const MAX_MEGAPIXELS = 120;
+const MAX_IMAGE_SIDE = 4096;
+const MAX_NAME_LENGTH = 200;
+
+const unsupported = (message: string, cause?: unknown) =>
+  new ApiError(415, 'unsupported_type', message, { cause });
+
+async function typeAmong(bytes: Buffer, allowed: string[], otherwise: string) {
+  const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  if (!type || !allowed.includes(type.mime)) throw unsupported(otherwise);
+  return type;
+}
+
+/** The name ends as the bytes say, so that a saved copy never opens as something else. */
+function safeName(given: string, extension: string) {
+  const visible = given
+    .normalize()
+    .replaceAll(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '')
+    .trim();
+  const name =
+    Array.from(visible).slice(0, MAX_NAME_LENGTH).join('') || 'Document';
+  const endings = extension === 'jpg' ? ['.jpg', '.jpeg'] : [`.${extension}`];
+  return endings.some(ending => name.toLowerCase().endsWith(ending))
+    ? name
+    : `${name}.${extension}`;
+}
+
+export async function readDocument({
+  name,
+  bytes,
+}: {
+  name: string;
+  bytes: Buffer;
+}) {
+  const { mime, ext } = await typeAmong(
+    bytes,
+    ['application/pdf', ...IMAGE_TYPES],
+    'Attach a PDF, or a JPEG, PNG or WebP image'
+  );
+  return { bytes, mime, fileName: safeName(name, ext) };
+}
+
+/** Writing the image anew turns it upright and drops its EXIF, with the place where it was taken. */
+export async function readProofImage(
+  kind: Proof['kind'],
+  given: Buffer
+): Promise<Contents> {
+  const { mime } =
+    kind === 'signature'
+      ? await typeAmong(
+          given,
+          ['image/png'],
+          'Send the signature as a PNG image'
+        )
+      : await typeAmong(
+          given,
+          IMAGE_TYPES,
+          'Send the photo as a JPEG, PNG or WebP image'
+        );
+  const bytes = await sharp(given, {
+    failOn: 'truncated',
+    limitInputPixels: MAX_MEGAPIXELS * 1e6,
+  })
+    .autoOrient()
+    .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .toBuffer()
+    .catch((cause: unknown) => {
+      throw unsupported(
+        `This image is damaged, or has more than ${MAX_MEGAPIXELS} megapixels`,
+        cause
+      );
+    });
+  return { bytes, mime };
+}

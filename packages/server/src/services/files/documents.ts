@@ -1,0 +1,69 @@
+// Attaching documents to a task and removing them.
+import { randomUUID } from 'node:crypto';
+import { MAX_DOCUMENTS } from '@vanward/shared';
+import { and, eq, or } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { onlyRow } from '../../db/database';
+import { documents } from '../../db/schema';
+import type { Actor } from '../actor';
+import { ApiError, notFound } from '../errors';
+import { changeOrg } from '../live/changeOrg';
+import { loadTask } from '../tasks/taskRows';
+import { readDocument } from './contents';
+import { showDocument } from './fileRows';
+import { storeUpload, touchTask } from './upload';
+
+export async function attachDocument(
+  context: ServerContext,
+  actor: Actor,
+  taskId: string,
+  file: { name: string; bytes: Buffer },
+  id: string = randomUUID()
+) {
+  await loadTask(context.db, actor.orgId, taskId);
+  const { fileName, ...contents } = await readDocument(file);
+  const row = await storeUpload(context, actor, {
+    taskId,
+    contents,
+    async admit(db) {
+      const related = await db
+        .select()
+        .from(documents)
+        .where(
+          and(
+            eq(documents.orgId, actor.orgId),
+            or(eq(documents.id, id), eq(documents.taskId, taskId))
+          )
+        );
+      const earlier = related.find(document => document.id === id);
+      if (earlier || related.length < MAX_DOCUMENTS) return earlier;
+      throw new ApiError(
+        422,
+        'too_many_files',
+        `A task can have at most ${MAX_DOCUMENTS} documents`
+      );
+    },
+    insert: async ({ tx }, columns) =>
+      onlyRow(
+        await tx
+          .insert(documents)
+          .values({ ...columns, id, fileName })
+          .returning()
+      ),
+  });
+  return showDocument(row);
+}
+
+export const detachDocument = (
+  context: ServerContext,
+  { orgId }: Actor,
+  id: string
+) =>
+  changeOrg(context, orgId, async change => {
+    const [removed] = await change.tx
+      .delete(documents)
+      .where(and(eq(documents.orgId, orgId), eq(documents.id, id)))
+      .returning();
+    if (!removed) throw notFound('document');
+    await touchTask(change, removed.taskId);
+  });

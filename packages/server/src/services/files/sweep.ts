@@ -1,0 +1,31 @@
+// Deletes stored files that no document or proof names.
+import { DAY_MS, idSchema } from '@vanward/shared';
+import { inArray } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { documents, proofs } from '../../db/schema';
+
+const BATCH_SIZE = 1000;
+
+async function removeUnnamed({ db, files }: ServerContext, keys: string[]) {
+  const wholeKeys = keys.filter(key => idSchema.safeParse(key).success);
+  const namedIn = (table: typeof documents | typeof proofs) =>
+    db
+      .select({ key: table.storageKey })
+      .from(table)
+      .where(inArray(table.storageKey, wholeKeys));
+  const named = new Set(
+    (await namedIn(documents).union(namedIn(proofs))).map(row => row.key)
+  );
+  for (const key of keys) if (!named.has(key)) await files.remove(key);
+}
+
+/** Spares young files, whose rows may be about to be written. */
+export async function sweepOrphanedFiles(context: ServerContext) {
+  const cutoff = new Date(context.clock.now().getTime() - DAY_MS);
+  const batch: string[] = [];
+  for await (const key of context.files.keysOlderThan(cutoff)) {
+    if (batch.push(key) === BATCH_SIZE)
+      await removeUnnamed(context, batch.splice(0));
+  }
+  await removeUnnamed(context, batch);
+}

@@ -1,0 +1,85 @@
+// A dispatcher's days: whole at first, then only what changed.
+import { and, eq, gt, or, type SQL } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { prepared } from '../../db/database';
+import { members, routes, tasks } from '../../db/schema';
+import { inSnapshot } from '../../db/snapshot';
+import type { Actor } from '../actor';
+import { showRoute } from '../routes/routeRows';
+import { showTasks, type TaskRow } from '../tasks/taskRows';
+import { selectMembers } from '../team/memberRows';
+import { readOrganisation } from '../team/organisations';
+import type { Cursor } from './cursor';
+import {
+  isInDays,
+  isNewer,
+  isOfOrg,
+  NO_NEWS,
+  readHeadlines,
+  type Days,
+  type Reading,
+} from './news';
+
+const statements = (name: string, whichTasks?: SQL, whichRoutes?: SQL) =>
+  prepared(db => ({
+    tasks: db
+      .select()
+      .from(tasks)
+      .where(and(isOfOrg(tasks.orgId), whichTasks))
+      .prepare(`${name}_tasks`),
+    routes: db
+      .select()
+      .from(routes)
+      .where(and(isOfOrg(routes.orgId), isInDays(routes.date), whichRoutes))
+      .prepare(`${name}_routes`),
+  }));
+
+const whole = statements('board', isInDays(tasks.date));
+const changed = statements(
+  'changed',
+  and(isNewer(tasks.seq), or(isInDays(tasks.date), isNewer(tasks.redatedSeq))),
+  isNewer(routes.seq)
+);
+
+export const readDispatcherNews = (
+  context: ServerContext,
+  { orgId }: Actor,
+  days: Days,
+  cursor: Cursor | null
+) =>
+  inSnapshot(context.db, async (db): Promise<Reading> => {
+    const since = cursor?.seq ?? -1;
+    const { seq, membersChanged, organisationChanged } = await readHeadlines(
+      db,
+      orgId,
+      since
+    );
+    const select = (cursor ? changed : whole)(db);
+    const taskRows = await select.tasks.execute({ orgId, since, ...days });
+    const routeRows = await select.routes.execute({ orgId, since, ...days });
+    if (
+      taskRows.length + routeRows.length === 0 &&
+      !membersChanged &&
+      !organisationChanged
+    ) {
+      return { news: NO_NEWS, seq, taskCount: 0 };
+    }
+    const isShown = ({ date }: TaskRow) => days.from <= date && date <= days.to;
+    const news = {
+      ...NO_NEWS,
+      full: !cursor,
+      tasks: await showTasks(db, taskRows.filter(isShown), routeRows),
+      removedTaskIds: taskRows.filter(row => !isShown(row)).map(row => row.id),
+      routes: routeRows.map(showRoute),
+      members: membersChanged
+        ? await selectMembers(
+            db,
+            and(eq(members.orgId, orgId), gt(members.seq, since))
+          )
+        : [],
+      organisation: organisationChanged
+        ? await readOrganisation(db, orgId)
+        : null,
+    };
+    return { news, seq, taskCount: 0 };
+  });

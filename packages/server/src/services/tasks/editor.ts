@@ -1,0 +1,86 @@
+// One task at a time: creating it, changing it and trying it again.
+import { randomUUID } from 'node:crypto';
+import type { ParsedInput, taskApi, TaskDraft } from '@vanward/shared';
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { onlyRow } from '../../db/database';
+import { documents } from '../../db/schema';
+import type { Actor } from '../actor';
+import { conflict } from '../errors';
+import { changeOrg, type OrgChange } from '../live/changeOrg';
+import { freshRecord, nextVersion, onDate } from './edits';
+import { loadTasks, requireTask, showTasks } from './taskRows';
+import { applyEdits, createTasks, updateTasks, type TaskUpdate } from './write';
+
+export const createTask = (
+  context: ServerContext,
+  actor: Actor,
+  draft: TaskDraft
+) =>
+  changeOrg(context, actor.orgId, async change =>
+    onlyRow(await createTasks(change, actor, [draft]))
+  );
+
+export const updateTask = (
+  context: ServerContext,
+  actor: Actor,
+  update: TaskUpdate
+) =>
+  changeOrg(context, actor.orgId, async change =>
+    onlyRow(await updateTasks(change, actor, [update]))
+  );
+
+async function copyDocuments(
+  { tx, orgId }: OrgChange,
+  fromTaskId: string,
+  taskId: string
+) {
+  const attached = await tx
+    .select()
+    .from(documents)
+    .where(and(eq(documents.orgId, orgId), eq(documents.taskId, fromTaskId)));
+  if (attached.length === 0) return;
+  await tx
+    .insert(documents)
+    .values(attached.map(row => ({ ...row, id: randomUUID(), taskId })));
+}
+
+export const retryTask = (
+  context: ServerContext,
+  actor: Actor,
+  failedId: string,
+  { id, date, driverId = null }: ParsedInput<typeof taskApi.retry>['body']
+) =>
+  changeOrg(context, actor.orgId, async change => {
+    const stored = await loadTasks(change.tx, actor.orgId, [failedId, id]);
+    const failed = requireTask(stored, failedId);
+    const existing = stored.get(id);
+    if (existing?.retryOfId === failedId)
+      return onlyRow(await showTasks(change.tx, [existing]));
+    if (existing)
+      throw conflict('id_taken', 'Another task already has that id');
+    if (failed.state !== 'failed')
+      throw conflict('not_failed', 'Only a failed task can be tried again');
+    if (failed.retriedAsId)
+      throw conflict(
+        'already_retried',
+        'This task is already being tried again'
+      );
+
+    const retry = {
+      ...onDate(failed, date, actor.timezone),
+      ...freshRecord(change, driverId),
+      id,
+      retryOfId: failedId,
+      locked: failed.locked && driverId === failed.driverId,
+    };
+    const saved = await applyEdits(change, actor, [
+      { before: null, after: retry },
+      {
+        before: failed,
+        after: { ...nextVersion(failed, change.now), retriedAsId: id },
+      },
+    ]);
+    await copyDocuments(change, failedId, id);
+    return onlyRow(saved);
+  });
