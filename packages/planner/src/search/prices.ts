@@ -1,0 +1,30 @@
+// What the search minimises: cost, plus a price for each fault.
+import { overloadOf, type Solution } from './solution';
+
+export interface Prices {
+  /** For a second of time warp. */
+  warp: number;
+  /** For a unit of load over capacity. */
+  overload: number;
+  /** For a stop left out. */
+  absence: number;
+  /** For the square of a route's work. The sum of squares is least when work is even. */
+  unevenness: number;
+}
+
+/** So high that leaving a stop out is cheaper than the smallest fault. */
+export const FORBIDDEN = 1e30;
+
+export function priceOfRoute(
+  solution: Solution,
+  prices: Prices,
+  route: number
+) {
+  const work = solution.work[route]!;
+  return (
+    solution.cost[route]! +
+    prices.unevenness * work * work +
+    prices.warp * solution.warp[route]! +
+    prices.overload * overloadOf(solution, route)
+  );
+}
