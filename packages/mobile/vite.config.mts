@@ -26,7 +26,7 @@ const offline = VitePWA({
     ],
   },
   workbox: {
-    globPatterns: ['**/*.{html,js,mjs,css}', '**/inter-latin-*.woff2'],
+    globPatterns: ['**/*.{html,js,mjs,css,wasm,pfb}', '**/inter-latin-*.woff2'],
     navigateFallbackDenylist: [/^\/api\//],
     clientsClaim: true,
   },

@@ -1,9 +1,5 @@
 // Mounts the screens that suit who is signed in, and loads no other role's code.
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type DocumentTitleOptions,
-} from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, useMemo } from 'react';
 import { useAppSelector } from '../store/hooks';
@@ -36,10 +32,8 @@ const HOMES = {
   Driver: <Stack.Screen name="Driver" component={DriverNavigator} />,
 };
 
-const documentTitle: DocumentTitleOptions = {
-  formatter: (options, route) =>
-    [options?.title ?? route?.name, 'Vanward'].filter(Boolean).join(' · '),
-};
+// Its own titles miss screens that load lazily, so `ScreenBoundary` sets them.
+const documentTitle = { enabled: false };
 
 export default function RootNavigator() {
   const home = useAppSelector(state => homeOf(selectAccount(state)));

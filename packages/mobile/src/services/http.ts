@@ -8,7 +8,7 @@ import { ApiError } from './ApiError';
 interface HttpParts {
   files: Files;
   readSession: () => { serverUrl: string | null; token: string | null };
-  onUnauthorised: () => void;
+  onUnauthorised?: () => void;
 }
 
 export interface CallOptions {
@@ -51,7 +51,7 @@ export function createHttp({ files, readSession, onUnauthorised }: HttpParts) {
       const error = new ApiError(status, body);
       // Neither a proxy's own 401 nor a late answer to an earlier session ends this one.
       const ours = !error.retryable && token && token === readSession().token;
-      if (status === 401 && ours) onUnauthorised();
+      if (status === 401 && ours) onUnauthorised?.();
       throw error;
     }
     // A Wi-Fi login page answers 200 to anything.

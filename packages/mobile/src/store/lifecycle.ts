@@ -5,6 +5,7 @@ import {
   foregroundChanged,
   selectOffline,
 } from './connectionSlice';
+import { pruneFileCache } from './fileCache';
 import { liveSlice } from './live/liveSlice';
 import { reloadRequested, startPolling } from './live/polling';
 import { queryCache } from './queryCache';
@@ -38,10 +39,12 @@ export const startLifecycle =
           selectMember(state)?.id !== selectMember(before)?.id,
         async effect() {
           dispatch(queryCache.util.resetApiState());
+          void dispatch(pruneFileCache());
           await Promise.allSettled([sessionSlice, liveSlice].map(slices.saved));
         },
       }),
     ];
+    void dispatch(pruneFileCache());
     // Offline, the stored account serves.
     dispatch(refreshAccount()).catch(() => undefined);
     return () => stops.forEach(stop => stop());

@@ -1,8 +1,7 @@
 // The colours of the light and dark themes.
 export type Tone = 'neutral' | 'info' | 'success' | 'progress' | 'trouble';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+export type ThemePreference = 'system' | 'light' | 'dark';
 
 const lightColours = {
   page: '#FCFCFC',

@@ -1,18 +1,13 @@
 // One tab's screen. A browser would let the keyboard wander into those behind it.
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import ScreenBoundary from './ScreenBoundary';
+import ScreenBoundary, { type ScreenBoundaryProps } from './ScreenBoundary';
 
-interface TabSceneProps {
-  children: ReactNode;
-}
-
-export default function TabScene({ children }: TabSceneProps) {
+export default function TabScene(props: ScreenBoundaryProps) {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View style={hidden ? styles.hidden : styles.shown}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+      <ScreenBoundary {...props} />
     </View>
   );
 }

@@ -11,13 +11,11 @@ import BottomTabs from './BottomTabs';
 import type { Destination } from './DestinationLink';
 import { plainStack } from './plainStack';
 import RailFrame from './RailFrame';
+import type { ScreenBoundaryProps } from './ScreenBoundary';
 import TabScene from './TabScene';
 
-interface Wrapped {
+interface StackLayout {
   children: ReactNode;
-}
-
-interface StackLayout extends Wrapped {
   state: NavigationState;
   navigation: NavigationHelpers<ParamListBase>;
 }
@@ -44,7 +42,7 @@ export const roleFrame = (destinations: readonly Destination[]) => ({
   tabs: {
     screenOptions: plainStack.screenOptions,
     backBehavior: 'fullHistory' as const,
-    screenLayout: ({ children }: Wrapped) => <TabScene>{children}</TabScene>,
+    screenLayout: (props: ScreenBoundaryProps) => <TabScene {...props} />,
     tabBar: (props: BottomTabBarProps) => (
       <BottomTabs {...props} destinations={destinations} />
     ),

@@ -1,6 +1,60 @@
-// The Settings screen.
+// The settings that every member has. Each role adds its own sections.
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
 import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScreenSection from '../../components/layout/ScreenSection';
+import { Card, ListRow } from '../../components/ui';
+import { ROLE_WORDS } from '../../helpers/roles';
+import { useAccountExits, type ExitCare } from '../../hooks/useAccountExits';
+import { useMember, useOrganisation } from '../../hooks/useMembership';
+import AppearanceSection from './AppearanceSection';
+import ProfileSection from './ProfileSection';
 
-export default function SettingsScreen() {
-  return <ScreenFrame title="Settings" />;
+interface SettingsScreenProps extends ExitCare {
+  children?: ReactNode;
+}
+
+export default function SettingsScreen({
+  children,
+  ...care
+}: SettingsScreenProps) {
+  const { role } = useMember();
+  const { name } = useOrganisation();
+  const exits = useAccountExits(care);
+  return (
+    <ScreenFrame
+      title="Settings"
+      subtitle={`${ROLE_WORDS[role].label} at ${name}`}
+    >
+      <ProfileSection />
+      {children}
+      <AppearanceSection />
+      <ScreenSection title="Account">
+        <Card rows>
+          <ListRow
+            icon={LogOut}
+            title="Sign out"
+            trailing={null}
+            onPress={exits.signOut}
+          />
+          <ListRow
+            icon={DoorOpen}
+            tone="trouble"
+            title="Leave organisation"
+            trailing={null}
+            onPress={exits.leave}
+          />
+          <ListRow
+            icon={Trash}
+            tone="trouble"
+            title="Delete account"
+            trailing={null}
+            onPress={exits.erase}
+          />
+        </Card>
+      </ScreenSection>
+    </ScreenFrame>
+  );
 }

@@ -1,6 +1,80 @@
-// The Sign in screen.
-import ScreenFrame from '../../components/layout/ScreenFrame';
+// Signs in by mailed code, password or mailed link. A phone first asks for the server.
+import { useEffect, useState } from 'react';
+import { FailureBanner } from '../../components/forms';
+import { Banner, LoadingState } from '../../components/ui';
+import { useDevice } from '../../device/DeviceProvider';
+import { errorMessage } from '../../helpers/errorMessage';
+import type { RootScreenProps } from '../../navigation/rootRoutes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectServerUrl,
+  selectSessionExpired,
+} from '../../store/session/sessionSlice';
+import { signIn } from '../../store/session/sessionThunks';
+import AuthFrame from './AuthFrame';
+import CodeStep, { type MailedCode } from './CodeStep';
+import EmailForm from './EmailForm';
+import ServerCard from './ServerCard';
+import ServerStep from './ServerStep';
 
-export default function SignInScreen() {
-  return <ScreenFrame title="Sign in" />;
+export default function SignInScreen({
+  navigation,
+  route,
+}: RootScreenProps<'SignIn'>) {
+  const { email, link, server } = route.params ?? {};
+  const dispatch = useAppDispatch();
+  const choosesServer = useDevice().serverUrl === null;
+  const serverUrl = useAppSelector(selectServerUrl);
+  const expired = useAppSelector(selectSessionExpired);
+  const [mailed, setMailed] = useState<MailedCode | null>(null);
+  const [typedEmail, setTypedEmail] = useState<string>();
+  const [linkFailure, setLinkFailure] = useState<string>();
+
+  useEffect(() => {
+    if (!link) return;
+    dispatch(signIn({ link })).catch((error: unknown) => {
+      setLinkFailure(errorMessage(error));
+      navigation.setParams({ link: undefined });
+    });
+  }, [dispatch, link, navigation]);
+
+  // A link only suggests a server: the driver sees the address before anything is sent there.
+  if (!serverUrl || (choosesServer && server)) {
+    return (
+      <ServerStep
+        key={server}
+        suggestion={server ?? ''}
+        onConnected={() => navigation.setParams({ server: undefined })}
+      />
+    );
+  }
+  if (link) return <LoadingState label="Signing you in" />;
+  if (mailed) {
+    const handleBack = () => {
+      setTypedEmail(mailed.email);
+      setMailed(null);
+    };
+    return <CodeStep {...mailed} onBack={handleBack} />;
+  }
+  return (
+    <AuthFrame
+      title="Sign in"
+      intro="New here? The same step creates your account."
+    >
+      {expired && (
+        <Banner message="You were signed out. Sign in again to carry on." />
+      )}
+      <FailureBanner failure={linkFailure} />
+      <EmailForm
+        key={email}
+        initialEmail={typedEmail ?? email ?? ''}
+        onCodeMailed={setMailed}
+      />
+      <ServerCard
+        serverUrl={serverUrl}
+        invitedEmail={email}
+        onChange={() => navigation.setParams({ server: serverUrl })}
+      />
+    </AuthFrame>
+  );
 }

@@ -16,6 +16,7 @@ import { mergeRows, replaceRows, withoutRows, type Table } from './tables';
 export interface LiveState {
   /** The member and role for whom this was read. */
   owner: string | null;
+  cursor: string | null;
   /** The server's time of the last answer. */
   syncedAt: string | null;
   /** The dates that a dispatcher's screen asks for, and those that are held. */
@@ -31,6 +32,7 @@ export interface LiveState {
 
 const initialState: LiveState = {
   owner: null,
+  cursor: null,
   syncedAt: null,
   wantedRange: null,
   range: null,
@@ -107,6 +109,7 @@ export const liveSlice = createSlice({
           );
         return {
           ...held,
+          cursor: changes.cursor,
           syncedAt: changes.serverTime,
           range: changes.range,
           tasks: withoutRows(

@@ -1,6 +1,7 @@
 // Keeps the live data current with the held poll, while a member has the app in view.
 import { createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { changesApi, dateIn, POLL_HOLD_MS, toMillis } from '@vanward/shared';
+import { backoffMs } from '../../helpers/backoff';
 import { ApiError } from '../../services/ApiError';
 import {
   clockRead,
@@ -23,12 +24,6 @@ export const reloadRequested = createAction('live/reloadRequested');
 const SLOW_AFTER_MS = POLL_HOLD_MS + 3000;
 /** Lets a burst of changes arrive as one answer. */
 const PAUSE_MS = 50;
-const FIRST_RETRY_MS = 500;
-
-// Spread out, so that a restarted server does not meet every device at once.
-const retryDelay = (failures: number) =>
-  Math.min(FIRST_RETRY_MS * 2 ** failures, POLL_HOLD_MS) *
-  (1 - Math.random() / 4);
 
 function selectOwner(state: RootState) {
   const member = selectMember(state);
@@ -45,39 +40,42 @@ function rangeToPoll(state: RootState): DateRange | null {
   return state.live.wantedRange ?? { from: today, to: today };
 }
 
-async function pollOnce(
-  { dispatch, getState, extra, signal }: Listener,
-  range: DateRange | null,
-  cursor?: string
-) {
-  const slow = setTimeout(() => dispatch(connectionLost()), SLOW_AFTER_MS);
-  const sentAt = Date.now();
-  try {
-    // An answer that is not held takes the offline notice down sooner.
-    const query = {
-      ...range,
-      cursor,
-      hold: String(!selectOffline(getState())),
-    };
-    const changes = await extra.http.call(
-      changesApi.poll,
-      { query },
-      { signal }
-    );
-    if (signal.aborted) return cursor;
-    dispatch(
-      clockRead({
-        serverTime: toMillis(changes.serverTime),
-        sentAt,
-        receivedAt: Date.now(),
-      })
-    );
-    dispatch(changesReceived({ ...changes, range }));
+/** Reads the changes since a cursor, and gives the next. Without one, it reads everything at once. */
+const pollOnce =
+  (
+    range: DateRange | null,
+    cursor: string | undefined,
+    hold: boolean,
+    signal?: AbortSignal
+  ): AppThunk<Promise<string>> =>
+  async (dispatch, getState, { http }) => {
+    const owner = selectOwner(getState());
+    const slow = setTimeout(() => dispatch(connectionLost()), SLOW_AFTER_MS);
+    const query = { ...range, cursor, hold: String(hold) };
+    const sentAt = Date.now();
+    const changes = await http
+      .call(changesApi.poll, { query }, { signal })
+      .finally(() => clearTimeout(slow));
+    if (!signal?.aborted && owner === selectOwner(getState())) {
+      dispatch(
+        clockRead({
+          serverTime: toMillis(changes.serverTime),
+          sentAt,
+          receivedAt: Date.now(),
+        })
+      );
+      dispatch(changesReceived({ ...changes, range }));
+    }
     return changes.cursor;
-  } finally {
-    clearTimeout(slow);
-  }
-}
+  };
+
+/** One unheld poll, for while the app is out of view. It never rejects. */
+export const pollNow = (): AppThunk => async (dispatch, getState) => {
+  const { range, cursor } = getState().live;
+  await dispatch(pollOnce(range, cursor ?? undefined, false)).catch(() =>
+    dispatch(connectionLost())
+  );
+};
 
 async function pollUntilCancelled(listener: Listener) {
   const { dispatch, signal, delay } = listener;
@@ -86,7 +84,9 @@ async function pollUntilCancelled(listener: Listener) {
   let failures = 0;
   while (!signal.aborted) {
     try {
-      cursor = await pollOnce(listener, range, cursor);
+      // An answer that is not held takes the offline notice down sooner.
+      const hold = !selectOffline(listener.getState());
+      cursor = await dispatch(pollOnce(range, cursor, hold, signal));
       failures = 0;
     } catch (error) {
       if (signal.aborted) return;
@@ -97,7 +97,7 @@ async function pollUntilCancelled(listener: Listener) {
         dispatch(refreshAccount()).catch(() => undefined);
       }
     }
-    await delay(failures ? retryDelay(failures) : PAUSE_MS);
+    await delay(failures ? backoffMs(failures, POLL_HOLD_MS) : PAUSE_MS);
   }
 }
 

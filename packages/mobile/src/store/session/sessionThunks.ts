@@ -1,8 +1,28 @@
 // Signing in and out, and keeping the account current.
-import { accountApi, authApi, type Credentials } from '@vanward/shared';
+import {
+  accountApi,
+  authApi,
+  systemApi,
+  type Credentials,
+} from '@vanward/shared';
+import { createHttp } from '../../services/http';
 import { sessionEnded } from '../events';
 import type { AppThunk } from '../types';
-import { accountReceived, signedIn } from './sessionSlice';
+import { accountReceived, serverChosen, signedIn } from './sessionSlice';
+
+/** Adopts an address only if a Vanward server answers there. */
+export const connectTo =
+  (serverUrl: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, _, { device }) => {
+    const http = createHttp({
+      files: device.files,
+      readSession: () => ({ serverUrl, token: null }),
+    });
+    const health = await http.call(systemApi.health, {}).catch(() => null);
+    if (health?.product !== 'vanward') return false;
+    dispatch(serverChosen(serverUrl));
+    return true;
+  };
 
 export const signIn =
   (credentials: Credentials): AppThunk =>
@@ -13,10 +33,11 @@ export const signIn =
 export const refreshAccount =
   (): AppThunk =>
   async (dispatch, getState, { http }) => {
-    const { token } = getState().session;
-    if (!token) return;
+    const { session } = getState();
+    if (!session.token) return;
     const account = await http.call(accountApi.get, {});
-    if (token === getState().session.token) dispatch(accountReceived(account));
+    // Whatever changed the session meanwhile is newer than this answer.
+    if (session === getState().session) dispatch(accountReceived(account));
   };
 
 /** Works offline too: the token is forgotten whether or not the server hears. */

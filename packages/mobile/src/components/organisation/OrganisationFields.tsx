@@ -1,0 +1,74 @@
+// The fields for an organisation's name, time zone and unit.
+import type { organisationDraftSchema } from '@vanward/shared';
+import { rawTimeZones } from '@vvo/tzdb';
+import { useWatch, type Control, type Path } from 'react-hook-form';
+import type { z } from 'zod';
+import { SelectField, TextField } from '../forms';
+
+interface OrganisationFieldsProps<Values extends Draft, Output> {
+  control: Control<Values, unknown, Output>;
+  autoFocus?: boolean;
+  onSubmit: () => void;
+}
+
+type Draft = z.input<typeof organisationDraftSchema>;
+
+export const UNIT_NAMES = { km: 'Kilometres', mi: 'Miles' };
+const UNITS = Object.entries(UNIT_NAMES).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+export const zoneName = (zone: string) => zone.replaceAll('_', ' ');
+
+const ZONES = rawTimeZones
+  .map(({ name, countryName, mainCities }) => ({
+    value: name,
+    label: zoneName(name),
+    detail: [countryName, mainCities.join(', ')].filter(Boolean).join(' · '),
+  }))
+  .sort((a, b) => (a.value < b.value ? -1 : 1));
+
+/** The chosen zone comes first, even one that goes by an older name. */
+const zonesFrom = (chosen: string) => [
+  ZONES.find(({ value }) => value === chosen) ?? {
+    value: chosen,
+    label: zoneName(chosen),
+  },
+  ...ZONES.filter(({ value }) => value !== chosen),
+];
+
+export default function OrganisationFields<Values extends Draft, Output>({
+  control,
+  autoFocus,
+  onSubmit,
+}: OrganisationFieldsProps<Values, Output>) {
+  const field = (name: keyof Draft) => ({
+    control,
+    name: name as Path<Values>,
+  });
+  const zone = String(useWatch(field('timezone')));
+  return (
+    <>
+      <TextField
+        {...field('name')}
+        label="Organisation name"
+        autoComplete="organization"
+        autoFocus={autoFocus}
+        onSubmitEditing={onSubmit}
+      />
+      <SelectField
+        {...field('timezone')}
+        label="Time zone"
+        hint="Every date and time is shown in this zone, on every device."
+        options={zonesFrom(zone)}
+      />
+      <SelectField
+        {...field('distanceUnit')}
+        pills
+        label="Distance unit"
+        options={UNITS}
+      />
+    </>
+  );
+}

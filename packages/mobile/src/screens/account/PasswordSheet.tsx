@@ -1,0 +1,48 @@
+// Sets or changes the password.
+import { accountApi } from '@vanward/shared';
+import {
+  FailureBanner,
+  PasswordField,
+  useZodForm,
+} from '../../components/forms';
+import { FormSheet, useToast } from '../../components/ui';
+import { useAccountMutation } from '../../hooks/useAccountMutation';
+
+interface PasswordSheetProps {
+  title: string;
+  onClose: () => void;
+}
+
+export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
+  const toast = useToast();
+  const [setPassword] = useAccountMutation(accountApi.setPassword);
+  const { control, submit, busy, dirty, failure } = useZodForm(
+    accountApi.setPassword.body,
+    { password: '' },
+    async body => {
+      await setPassword({ body });
+      toast({ message: 'Your password is saved' });
+      onClose();
+    }
+  );
+  return (
+    <FormSheet
+      title={title}
+      subtitle="This signs you out on your other devices."
+      dirty={dirty}
+      action={{ label: 'Save', busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <PasswordField
+        control={control}
+        name="password"
+        label="New password"
+        hint="At least 10 characters. A mailed code always works too."
+        autoComplete="new-password"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <FailureBanner failure={failure} />
+    </FormSheet>
+  );
+}

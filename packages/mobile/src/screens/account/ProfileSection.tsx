@@ -1,0 +1,38 @@
+// Who is signed in, and their password.
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import ScreenSection from '../../components/layout/ScreenSection';
+import { Avatar, Card, ListRow } from '../../components/ui';
+import { useAccount, useMember } from '../../hooks/useMembership';
+import NameSheet from './NameSheet';
+import PasswordSheet from './PasswordSheet';
+
+export default function ProfileSection() {
+  const { email, hasPassword } = useAccount();
+  const member = useMember();
+  const [sheet, setSheet] = useState<'name' | 'password'>();
+  const passwordTitle = hasPassword ? 'Change password' : 'Set a password';
+  const handleClose = () => setSheet(undefined);
+  return (
+    <ScreenSection title="Profile">
+      <Card rows>
+        <ListRow
+          leading={<Avatar member={member} size={44} />}
+          title={member.name}
+          detail={email}
+          accessibilityHint="Changes your name"
+          onPress={() => setSheet('name')}
+        />
+        <ListRow
+          icon={KeyRound}
+          title={passwordTitle}
+          onPress={() => setSheet('password')}
+        />
+      </Card>
+      {sheet === 'name' && <NameSheet onClose={handleClose} />}
+      {sheet === 'password' && (
+        <PasswordSheet title={passwordTitle} onClose={handleClose} />
+      )}
+    </ScreenSection>
+  );
+}

@@ -1,0 +1,84 @@
+// Makes an API key, and shows its secret the one time that it can be shown.
+import { apiKeyApi, apiKeyDraftSchema } from '@vanward/shared';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import {
+  FailureBanner,
+  TextField,
+  useZodForm,
+} from '../../../components/forms';
+import {
+  Banner,
+  FormSheet,
+  IconButton,
+  TextBox,
+  useToast,
+} from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+
+interface ApiKeySheetProps {
+  onClose: () => void;
+}
+
+export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
+  const { links } = useDevice();
+  const toast = useToast();
+  const [create] = useApiMutation(apiKeyApi.create, apiKeyApi.list);
+  const [secret, setSecret] = useState<string>();
+  const { control, submit, busy, dirty, failure } = useZodForm(
+    apiKeyDraftSchema,
+    { name: '' },
+    async body => setSecret((await create({ body })).secret)
+  );
+
+  if (!secret) {
+    return (
+      <FormSheet
+        title="New API key"
+        dirty={dirty}
+        action={{ label: 'Create key', busy, onPress: submit }}
+        onClose={onClose}
+      >
+        <TextField
+          control={control}
+          name="name"
+          label="What it is for"
+          placeholder="Web shop"
+          autoFocus
+          onSubmitEditing={submit}
+        />
+        <FailureBanner failure={failure} />
+      </FormSheet>
+    );
+  }
+
+  const handleCopy = async () =>
+    toast(
+      (await links.copy(secret))
+        ? { message: 'Key copied' }
+        : { message: 'Select the key and copy it by hand', tone: 'trouble' }
+    );
+  return (
+    <FormSheet title="New API key" onClose={onClose}>
+      <Banner
+        tone="progress"
+        message="Copy this key now. It is never shown again."
+      />
+      <TextBox
+        label="API key"
+        value={secret}
+        readOnly
+        selectTextOnFocus
+        trailing={
+          <IconButton
+            icon={Copy}
+            variant="plain"
+            label="Copy key"
+            onPress={handleCopy}
+          />
+        }
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,77 @@
+// The keys with which the firm's own software calls the API.
+import { apiKeyApi, formatDateTime, type ApiKey } from '@vanward/shared';
+import KeySquare from 'lucide-react-native/icons/key-square';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import {
+  Button,
+  Card,
+  ErrorState,
+  ListRow,
+  useConfirm,
+} from '../../../components/ui';
+import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useOrganisation } from '../../../hooks/useMembership';
+import ApiKeySheet from './ApiKeySheet';
+
+export default function ApiKeysSection() {
+  const { timezone } = useOrganisation();
+  const { data, error, refetch } = useApiQuery(apiKeyApi.list, {});
+  const [revoke] = useApiMutation(apiKeyApi.revoke, apiKeyApi.list);
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const [creating, setCreating] = useState(false);
+
+  const handleRevoke = async ({ id, name }: ApiKey) => {
+    const sure = await confirm({
+      title: `Revoke “${name}”?`,
+      message: 'Software that uses this key stops working at once.',
+      confirmLabel: 'Revoke',
+      destructive: true,
+    });
+    if (sure) await attempt(() => revoke({ params: { id } }), 'Key revoked');
+  };
+  return (
+    <ScreenSection
+      title="API keys"
+      note="A key lets your own software do whatever a dispatcher can."
+    >
+      <Card rows>
+        {!data && error && (
+          <ErrorState
+            title="The keys could not be loaded"
+            error={error}
+            onRetry={refetch}
+          />
+        )}
+        {data?.keys.map(key => (
+          <ListRow
+            key={key.id}
+            icon={KeySquare}
+            title={key.name}
+            detail={`Ends in ${key.hint} · Made ${formatDateTime(key.createdAt, timezone)}`}
+            trailing={
+              <Button
+                variant="plain"
+                label="Revoke"
+                aria-label={`Revoke ${key.name}`}
+                onPress={() => handleRevoke(key)}
+              />
+            }
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          tone="info"
+          title="New API key"
+          trailing={null}
+          onPress={() => setCreating(true)}
+        />
+      </Card>
+      {creating && <ApiKeySheet onClose={() => setCreating(false)} />}
+    </ScreenSection>
+  );
+}

@@ -1,0 +1,69 @@
+// The settings that an admin makes for the whole organisation.
+import { countOf } from '@vanward/shared';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Globe from 'lucide-react-native/icons/globe';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useState } from 'react';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import {
+  UNIT_NAMES,
+  zoneName,
+} from '../../../components/organisation/OrganisationFields';
+import { Card, ListRow, SwitchRow } from '../../../components/ui';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useOrganisation } from '../../../hooks/useMembership';
+import OrganisationSheet from './OrganisationSheet';
+import RetentionSheet from './RetentionSheet';
+import { useOrganisationUpdate } from './useOrganisationUpdate';
+
+export default function OrganisationSection() {
+  const organisation = useOrganisation();
+  const update = useOrganisationUpdate();
+  const attempt = useAttempt();
+  const [sheet, setSheet] = useState<'basics' | 'retention'>();
+  const handleEdit = () => setSheet('basics');
+  const handleClose = () => setSheet(undefined);
+  return (
+    <ScreenSection title="Organisation">
+      <Card rows>
+        <ListRow
+          icon={Building2}
+          title="Name"
+          value={organisation.name}
+          onPress={handleEdit}
+        />
+        <ListRow
+          icon={Globe}
+          title="Time zone"
+          value={zoneName(organisation.timezone)}
+          onPress={handleEdit}
+        />
+        <ListRow
+          icon={Ruler}
+          title="Distance unit"
+          value={UNIT_NAMES[organisation.distanceUnit]}
+          onPress={handleEdit}
+        />
+        <ListRow
+          icon={MapPin}
+          title="Location history"
+          value={countOf(organisation.locationRetentionDays, 'day')}
+          onPress={() => setSheet('retention')}
+        />
+        <SwitchRow
+          icon={Mail}
+          label="Mail tracking links"
+          detail="A client with an e-mail address gets a link when the driver starts."
+          value={organisation.mailTrackingLinks}
+          onChange={mailTrackingLinks =>
+            attempt(() => update({ mailTrackingLinks }))
+          }
+        />
+      </Card>
+      {sheet === 'basics' && <OrganisationSheet onClose={handleClose} />}
+      {sheet === 'retention' && <RetentionSheet onClose={handleClose} />}
+    </ScreenSection>
+  );
+}

@@ -1,0 +1,57 @@
+// Changes how long drivers' location points are kept.
+import { countOf, organisationSettingsSchema } from '@vanward/shared';
+import {
+  FailureBanner,
+  NumberField,
+  useZodForm,
+} from '../../../components/forms';
+import { FormSheet, useConfirm } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useOrganisationUpdate } from './useOrganisationUpdate';
+
+interface RetentionSheetProps {
+  onClose: () => void;
+}
+
+const schema = organisationSettingsSchema.pick({ locationRetentionDays: true });
+
+export default function RetentionSheet({ onClose }: RetentionSheetProps) {
+  const organisation = useOrganisation();
+  const update = useOrganisationUpdate();
+  const confirm = useConfirm();
+  const { control, submit, busy, dirty, failure } = useZodForm(
+    schema,
+    organisation,
+    async body => {
+      const days = body.locationRetentionDays;
+      const agreed =
+        days >= organisation.locationRetentionDays ||
+        (await confirm({
+          title: 'Delete older locations?',
+          message: `Location points older than ${countOf(days, 'day')} will be deleted for good.`,
+          confirmLabel: 'Delete them',
+          destructive: true,
+        }));
+      if (agreed) await update(body).then(onClose);
+    }
+  );
+  return (
+    <FormSheet
+      title="Location history"
+      dirty={dirty}
+      action={{ label: 'Save', busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <NumberField
+        control={control}
+        name="locationRetentionDays"
+        label="Keep location points for"
+        unit="days"
+        hint="Older points are deleted. Each task keeps its times and distance."
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <FailureBanner failure={failure} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,137 @@
+// Signing in, and getting into an organisation.
+import type { Page } from '@playwright/test';
+import { codeIn, linkIn } from '../../dev/mailbox/mailbox';
+import { makeFirm, uniqueEmail } from '../support/firm';
+import { askForCode } from '../support/mail';
+import type { TestServer } from '../support/server';
+import { expect, expectAccessible, press, test } from './support/fixtures';
+
+const lastMailTo = ({ mailbox }: TestServer, email: string) =>
+  mailbox.mails.findLast(({ to }) => to === email)!;
+const codeBox = (page: Page) => page.getByRole('textbox', { name: 'Code' });
+
+async function signInByCode(page: Page, server: TestServer, email: string) {
+  await page.getByLabel('E-mail address').fill(email);
+  await press(page, 'Mail me a code');
+  await expect(codeBox(page)).toBeFocused();
+  await page.keyboard.type(codeIn(lastMailTo(server, email))!);
+}
+
+test('fresh account: a new user signs in, creates an organisation and finds Dispatch empty', async ({
+  page,
+  server,
+}) => {
+  await page.goto('/');
+  await expect(page).toHaveTitle('Sign in · Vanward');
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expectAccessible(page);
+  await signInByCode(page, server, uniqueEmail());
+
+  await expect(page).toHaveURL('/welcome');
+  await press(page, 'Create organisation');
+  await expect(page.getByRole('alert')).toHaveText('Enter a name');
+  await expectAccessible(page);
+  await page.getByLabel('Organisation name').fill('Fresh Freight');
+  await press(page, 'Time zone: Pacific/Auckland');
+  await page.getByRole('searchbox').fill('são paulo');
+  await page.getByRole('option', { name: 'America/Sao Paulo' }).click();
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  const created = page.waitForResponse('**/api/organisations');
+  await press(page, 'Create organisation');
+
+  expect(await (await created).json()).toMatchObject({
+    name: 'Fresh Freight',
+    timezone: 'America/Sao_Paulo',
+    distanceUnit: 'mi',
+  });
+  await expect(page).toHaveURL('/dispatch');
+  await expect(page.getByText('No tasks for this date')).toBeVisible();
+});
+
+test('a bad address and a wrong code are explained, and the right code still works', async ({
+  page,
+  server,
+  firm,
+}) => {
+  const { email } = firm.drivers[0]!;
+  await page.goto('/sign-in');
+  await page.getByLabel('E-mail address').fill('nobody');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('name@example.com');
+
+  await page.getByLabel('E-mail address').fill(email.toUpperCase());
+  await page.keyboard.press('Enter');
+  await expect(codeBox(page)).toBeVisible();
+  const code = codeIn(lastMailTo(server, email))!;
+  await codeBox(page).fill(code === '000000' ? '000001' : '000000');
+  await expect(page.getByRole('alert')).toContainText(/code/i);
+  await expectAccessible(page);
+  await codeBox(page).fill(code);
+  await expect(page).toHaveURL('/today');
+});
+
+test('a mailed link works only once', async ({ page, server }) => {
+  const { link } = await askForCode(server, uniqueEmail());
+  await server.nobody.post('/auth/sessions', { link }).expect(200);
+  await page.goto(`/sign-in?link=${link}`);
+  await expect(page.getByRole('alert')).toContainText(/link/i);
+  await expect(page).toHaveURL('/sign-in');
+});
+
+test('the address that was opened is shown after sign-in, and again after a reload', async ({
+  page,
+  server,
+  firm,
+}) => {
+  await page.goto('/team');
+  await signInByCode(page, server, firm.admin.email);
+  await expect(page.getByRole('heading', { name: 'Team' })).toBeVisible();
+  await expect(page).toHaveURL('/team');
+  await page.reload();
+  await expect(page).toHaveTitle('Team · Vanward');
+});
+
+test('an invite names the firm and the inviter, and can be turned down', async ({
+  page,
+  server,
+  firm,
+}) => {
+  const email = uniqueEmail();
+  await firm.admin.patch('/me', { name: 'Sample Owner' });
+  await firm.admin.post('/invites', { email, role: 'driver' }).expect(201);
+  await expect.poll(() => lastMailTo(server, email)).toBeDefined();
+  await page.goto(linkIn(lastMailTo(server, email))!);
+  await expect(page.getByLabel('E-mail address')).toHaveValue(email);
+  await signInByCode(page, server, email);
+
+  await expect(
+    page.getByRole('heading', { name: 'Welcome to Test Couriers' })
+  ).toBeVisible();
+  await expect(
+    page.getByText('Sample Owner invited you to join as a driver.')
+  ).toBeVisible();
+  await press(page, 'Not my firm');
+  await press(page, 'Leave');
+  await expect(
+    page.getByRole('heading', { name: 'Create your organisation' })
+  ).toBeVisible();
+});
+
+test('someone with several invites chooses one', async ({
+  page,
+  server,
+  firm,
+}) => {
+  const email = uniqueEmail();
+  const other = await makeFirm(server, { name: 'Other Vans', drivers: 0 });
+  await firm.admin.post('/invites', { email, role: 'dispatcher' });
+  await other.admin.post('/invites', { email, role: 'driver' });
+  await page.goto('/');
+  await signInByCode(page, server, email);
+
+  await expect(
+    page.getByRole('button', { name: 'Join Test Couriers' })
+  ).toBeVisible();
+  await press(page, 'Join Other Vans');
+  await expect(page).toHaveURL('/today');
+});

@@ -1,0 +1,94 @@
+// What browser tests start from: a real server, a fresh firm and signed-in pages.
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { Router } from 'express';
+import { serveWebApp } from '../../../packages/server/src/middleware/webApp';
+import { makeFirm, type Firm } from '../../support/firm';
+import { askForCode } from '../../support/mail';
+import { startTestServer, type TestServer } from '../../support/server';
+import { buildFolder, ensureBuilt, type AppEntry } from './appBuilds';
+
+export { expect };
+export * from './checks';
+
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+};
+
+interface Fixtures {
+  /** Choose `dev` with `test.use` for the stand-ins, such as the push channel. */
+  entry: AppEntry;
+  /** An admin and one driver, "Van 1". */
+  firm: Firm;
+  /** Opens a window of its own, signed in by the mailed link. */
+  openAs: (
+    person: { email: string },
+    options?: BrowserContextOptions
+  ) => Promise<Page>;
+  dispatcherPage: Page;
+  driverPage: Page;
+}
+
+/** One server serves both entries, and a cookie says which a window gets. */
+const bothEntries = () => [
+  Router().use(
+    (request, _, next) =>
+      next(
+        request.headers.cookie?.includes('entry=dev') ? undefined : 'router'
+      ),
+    serveWebApp(buildFolder('dev'))
+  ),
+  ...serveWebApp(buildFolder('shipped')),
+];
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startTestServer({ site: bothEntries() });
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: async ({ server }, provide) => {
+    await provide(server.url);
+    server.clock.set(Date.now());
+  },
+  entry: ['shipped', { option: true }],
+  firm: async ({ server }, provide) => provide(await makeFirm(server)),
+
+  openAs: async ({ browser, server, entry }, provide) => {
+    await ensureBuilt(entry);
+    const contexts: BrowserContext[] = [];
+    const uncaught: Error[] = [];
+    await provide(async ({ email }, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', failure => uncaught.push(failure.error()));
+      await context.addCookies([
+        { name: 'entry', value: entry, url: server.url },
+      ]);
+      const page = await context.newPage();
+      await page.goto(
+        `/sign-in?link=${(await askForCode(server, email)).link}`
+      );
+      await expect(
+        page.getByRole('tablist', { name: 'Screens' })
+      ).toBeVisible();
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    expect(uncaught, 'uncaught errors in the page').toEqual([]);
+  },
+  dispatcherPage: async ({ openAs, firm }, provide) =>
+    provide(await openAs(firm.admin)),
+  driverPage: async ({ openAs, firm }, provide) =>
+    provide(await openAs(firm.drivers[0]!, PHONE)),
+});
