@@ -9,6 +9,7 @@ import type {
   DeviceInfo,
   KeyValueStore,
   Links,
+  ListableStore,
 } from './abilities/system';
 import type {
   CodeInputProps,
@@ -43,7 +44,7 @@ export interface Device {
   connectivity: Connectivity;
   notices: Notices;
   links: Links;
-  storage: KeyValueStore;
+  storage: ListableStore;
   /** For the session token: the keychain on a phone. */
   secrets: KeyValueStore;
   readInfo(): Promise<DeviceInfo>;

@@ -10,6 +10,11 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
 }
 
+export interface ListableStore extends KeyValueStore {
+  /** The whole keys that start with the prefix, sorted. */
+  keys(prefix: string): Promise<string[]>;
+}
+
 export interface Connectivity {
   /**
    * Whether the device has a network: once soon after subscribing, then on

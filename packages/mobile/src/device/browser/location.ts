@@ -8,6 +8,8 @@ const STATUSES = {
   prompt: 'not-asked',
 } as const;
 
+const SILENCE_MS = 10_000;
+
 // Safari goes on reporting `prompt` after an answer that holds for this visit only.
 let lastAnswer: PermissionState = 'prompt';
 
@@ -33,6 +35,40 @@ async function requestPermission() {
   return checkPermission();
 }
 
+/** A parked browser's watch goes silent, but a new one always starts with a fix. */
+const watch: LocationService['watch'] = (onFix, onFault) => {
+  let silence: ReturnType<typeof setTimeout> | undefined;
+  let id = start();
+
+  function start(): number {
+    return navigator.geolocation.watchPosition(
+      ({ coords }) => {
+        restartIfSilent();
+        // An unchanged position keeps the time at which it was first found.
+        onFix(toFix({ coords, timestamp: Date.now() }));
+      },
+      error => {
+        if (toFault(error) !== 'denied') restartIfSilent();
+        onFault(toFault(error));
+      },
+      { enableHighAccuracy: true, maximumAge: 0 }
+    );
+  }
+
+  function restartIfSilent() {
+    clearTimeout(silence);
+    silence = setTimeout(() => {
+      navigator.geolocation.clearWatch(id);
+      id = start();
+    }, SILENCE_MS);
+  }
+
+  return () => {
+    clearTimeout(silence);
+    navigator.geolocation.clearWatch(id);
+  };
+};
+
 export const location: LocationService = {
   worksInBackground: false,
   checkPermission,
@@ -40,14 +76,7 @@ export const location: LocationService = {
   requestBackground: requestPermission,
   openSettings: null,
 
-  watch(onFix, onFault) {
-    const id = navigator.geolocation.watchPosition(
-      position => onFix(toFix(position)),
-      error => onFault(toFault(error)),
-      { enableHighAccuracy: true, maximumAge: 0 }
-    );
-    return () => navigator.geolocation.clearWatch(id);
-  },
+  watch,
 
   tick(intervalMs, onTick) {
     const id = setInterval(onTick, intervalMs);

@@ -1,7 +1,7 @@
 // Durable storage in IndexedDB.
-import { createStore, del, get, set, type UseStore } from 'idb-keyval';
+import { createStore, del, get, keys, set, type UseStore } from 'idb-keyval';
 import { FileError } from '../FileError';
-import type { KeyValueStore } from '../types';
+import type { ListableStore } from '../types';
 
 const TABLE = 'entries';
 
@@ -22,9 +22,11 @@ export function failStorage(cause: unknown): never {
   throw new FileError(full ? 'disk-full' : 'storage', { cause });
 }
 
-export function createKeyValueStore(name: string): KeyValueStore {
+export function createKeyValueStore(name: string): ListableStore {
   const database = openDatabase(name);
   return {
+    keys: async prefix =>
+      (await keys<string>(database)).filter(key => key.startsWith(prefix)),
     getItem: async key => (await get<string>(key, database)) ?? null,
     setItem: (key, value) => set(key, value, database).catch(failStorage),
     removeItem: key => del(key, database).catch(failStorage),

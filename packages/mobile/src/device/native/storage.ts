@@ -1,12 +1,14 @@
 // App state in AsyncStorage, and secrets in the keychain.
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
-import type { KeyValueStore } from '../types';
+import type { KeyValueStore, ListableStore } from '../types';
 import { failStorage } from './files/faults';
 
 const database = createAsyncStorage('vanward');
 
-export const storage: KeyValueStore = {
+export const storage: ListableStore = {
+  keys: async prefix =>
+    (await database.getAllKeys()).filter(key => key.startsWith(prefix)).sort(),
   getItem: key => database.getItem(key),
   setItem: (key, value) => database.setItem(key, value).catch(failStorage),
   removeItem: key => database.removeItem(key).catch(failStorage),
