@@ -9,6 +9,7 @@ import { geocodeRoutes } from './geocode';
 import { healthRoutes } from './health';
 import { locationRoutes } from './locations';
 import { organisationRoutes } from './organisations';
+import { regionRoutes } from './region';
 import { taskRoutes } from './tasks';
 import { teamRoutes } from './team';
 
@@ -23,6 +24,7 @@ export const apiRoutes = [
   ...healthRoutes,
   ...locationRoutes,
   ...organisationRoutes,
+  ...regionRoutes,
   ...taskRoutes,
   ...teamRoutes,
 ];
