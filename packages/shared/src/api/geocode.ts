@@ -9,6 +9,14 @@ const geocodeResultSchema = pointSchema.extend({
 });
 export type GeocodeResult = z.infer<typeof geocodeResultSchema>;
 
+/** What came of looking up a whole address. Only an `exact` pin needs no checking. */
+export interface GeocodeVerdict {
+  quality: 'exact' | 'approximate' | 'ambiguous' | 'none';
+  result: GeocodeResult | null;
+  /** The next best, without `result`. */
+  alternatives: GeocodeResult[];
+}
+
 export const geocodeApi = {
   search: endpoint({
     method: 'post',

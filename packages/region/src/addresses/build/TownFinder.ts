@@ -1,0 +1,111 @@
+// Says which town a point is in, where the map data leaves it out.
+import { ringContains } from '../../osm/rings';
+import { addTo, distinct, least } from '../lists';
+import { cornersAround, grid, metresBetween } from '../plane';
+import type { LatLng } from '../types';
+import type { Localities, Locality, Municipality } from './Localities';
+import type { AddressRecord } from './records';
+
+const BLOCKS = grid(0.002);
+const DISTRICTS = grid(0.05);
+/** A lone farm still belongs to a village some way off. */
+const REACHES = 4;
+
+function byDistrict<Item extends Locality>(items: Item[], reaches: number) {
+  const cells = new Map<number, Item[]>();
+  for (const item of items) {
+    for (const cell of DISTRICTS.covering(
+      cornersAround(item, item.reachM * reaches)
+    ))
+      addTo(cells, cell, item);
+  }
+  return (point: LatLng) =>
+    (cells.get(DISTRICTS.cellOf(point)) ?? []).filter(
+      item => metresBetween(item, point) <= item.reachM * reaches
+    );
+}
+
+const contains = ({ polygons }: Municipality, { lat, lng }: LatLng) =>
+  polygons.some(
+    rings => rings.filter(ring => ringContains(ring, [lng, lat])).length === 1
+  );
+
+/** The town that the addresses in each block of about 200 m give. */
+export class Neighbours {
+  private readonly votes = new Map<number, { town: string; lead: number }>();
+
+  add({ town, lat, lng }: AddressRecord): void {
+    if (!town) return;
+    const cell = BLOCKS.cellOf({ lat, lng });
+    const vote = this.votes.get(cell);
+    if (vote?.lead) vote.lead += vote.town === town ? 1 : -1;
+    else this.votes.set(cell, { town, lead: 1 });
+  }
+
+  townAt(point: LatLng): string | undefined {
+    const leads = new Map<string, number>();
+    for (const cell of BLOCKS.around(BLOCKS.cellOf(point))) {
+      const vote = this.votes.get(cell);
+      if (vote) leads.set(vote.town, (leads.get(vote.town) ?? 0) + vote.lead);
+    }
+    return least(leads, ([, lead]) => -lead)?.[0];
+  }
+}
+
+export class TownFinder {
+  private readonly municipalitiesNear;
+  private readonly settlementsNear;
+  private readonly homes = new Map<Locality, Municipality | undefined>();
+
+  constructor(
+    private readonly localities: Localities,
+    private readonly neighbours: Neighbours
+  ) {
+    this.municipalitiesNear = byDistrict(localities.municipalities, 1.1);
+    // An extract of part of a city may lack the point that marks the city.
+    const settlements = [
+      ...localities.settlements,
+      ...localities.postalTowns().filter(town => !this.municipalityAt(town)),
+    ];
+    this.settlementsNear = byDistrict(settlements, REACHES);
+    for (const settlement of settlements)
+      this.homes.set(settlement, this.municipalityAt(settlement));
+  }
+
+  /** The likeliest first. */
+  townsAt(point: LatLng): string[] {
+    const municipality = this.municipalityAt(point);
+    const remoteness = (settlement: Locality) =>
+      metresBetween(point, settlement) / settlement.reachM;
+    const settlements = this.settlementsNear(point)
+      .filter(settlement => this.homes.get(settlement) === municipality)
+      .sort((a, b) => remoteness(a) - remoteness(b))
+      .filter(
+        (settlement, rank) =>
+          rank === 0 || (rank < 3 && remoteness(settlement) < 1)
+      )
+      .map(({ names }) => names[0]!);
+    const nextDoor = this.neighbours.townAt(point);
+    if (!municipality) return distinct([nextDoor, ...settlements]);
+
+    const overTheBorder = this.municipalitiesNear(point).some(
+      other => other !== municipality && other.names[0] === nextDoor
+    );
+    const postal = settlements
+      .slice(0, 1)
+      .find(name => this.localities.isPostalTown(name));
+    return distinct([
+      overTheBorder ? undefined : nextDoor,
+      postal,
+      municipality.names[0],
+      settlements[0],
+    ]);
+  }
+
+  private municipalityAt(point: LatLng): Municipality | undefined {
+    const around = this.municipalitiesNear(point).filter(municipality =>
+      contains(municipality, point)
+    );
+    return least(around, ({ reachM }) => reachM);
+  }
+}

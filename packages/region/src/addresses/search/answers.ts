@@ -1,0 +1,153 @@
+// Joins readings to houses, ranks them and words them.
+import { metresBetween } from '../plane';
+import { numberKey, numberParts, numberValue } from '../text/houseNumbers';
+import { postcodeKey } from '../text/postcodes';
+import type { House, LatLng, Match } from '../types';
+import type { SearchScope } from './candidates';
+import {
+  COST,
+  HALF_DISTANCE_COST_M,
+  MAX_DISTANCE_COST,
+  REMEMBERED_BONUS,
+} from './costs';
+import { estimatePosition } from './estimate';
+import { labelOf, onlyPostcode } from './labels';
+import type { Reading } from './readings';
+import type { AddressStore } from './store';
+
+export interface Answer {
+  reading: Reading;
+  house?: House;
+  cost: number;
+}
+
+/** The number as typed, then the part of "3/12" or "12-14" that is most likely the house. */
+function numbersToTry({ entry, number, numberFirst }: Reading): string[] {
+  if (entry.kind !== 'street' || !number) return [];
+  const parts = numberParts(number);
+  if (parts.length < 2) return [number];
+  const [first = 0, second = 0] = parts.map(numberValue);
+  const flatFirst =
+    numberFirst && (number.includes('/') || second - first > 20);
+  return [number, parts.at(flatFirst ? -1 : 0)!];
+}
+
+function answersFor(reading: Reading, houses: House[]): Answer[] {
+  const numbers = numbersToTry(reading);
+  for (const number of numbers) {
+    const found = houses.filter(
+      house =>
+        house.streetId === reading.entry.id &&
+        numberKey(house.number) === numberKey(number)
+    );
+    if (found.length === 0) continue;
+    return found.map(house => {
+      const otherPostcode =
+        reading.postcode &&
+        house.postcode &&
+        postcodeKey(reading.postcode) !== postcodeKey(house.postcode);
+      const extra =
+        (number === reading.number ? 0 : COST.partOfNumber) +
+        (otherPostcode ? COST.nearbyPostcode : 0);
+      return { reading, house, cost: reading.cost + extra };
+    });
+  }
+  if (reading.onlyIfMapped) return [];
+  return [
+    {
+      reading,
+      cost: reading.cost + (numbers.length > 0 ? COST.unmappedNumber : 0),
+    },
+  ];
+}
+
+function rankOf({ reading, house, cost }: Answer, near: LatLng): number {
+  const metres = metresBetween(near, house ?? reading.entry);
+  // Once a town is named, nearness only breaks ties.
+  const weight = reading.placed ? COST.wording / 2 : MAX_DISTANCE_COST;
+  return cost + (weight * metres) / (metres + HALF_DISTANCE_COST_M);
+}
+
+/** Best first. */
+export async function rankAnswers(
+  readings: Reading[],
+  { store, near }: SearchScope
+): Promise<Answer[]> {
+  const houses = await store.houses(
+    readings.flatMap(reading =>
+      numbersToTry(reading).map(number => ({
+        streetId: reading.entry.id,
+        value: numberValue(number),
+      }))
+    )
+  );
+
+  return readings
+    .flatMap(reading => answersFor(reading, houses))
+    .sort((a, b) => rankOf(a, near) - rankOf(b, near));
+}
+
+async function positionOf(
+  { reading, house }: Answer,
+  store: AddressStore
+): Promise<LatLng> {
+  const number = numbersToTry(reading).at(-1);
+  if (house || !number) return house ?? reading.entry;
+  const probe = { streetId: reading.entry.id, value: numberValue(number) };
+  const [houses, lines] = await Promise.all([
+    store.housesAround([probe]),
+    store.lines([probe.streetId]),
+  ]);
+  return estimatePosition(probe.value, houses, lines) ?? reading.entry;
+}
+
+export async function toMatch(
+  answer: Answer,
+  { store, near }: SearchScope
+): Promise<Match> {
+  const { reading, house, cost } = answer;
+  const { entry, extras, span } = reading;
+  const asMapped =
+    house && numberKey(house.number) === numberKey(reading.number ?? '');
+  const number = asMapped ? house.number : (entry.number ?? reading.number);
+  const postcode =
+    house?.postcode ??
+    reading.postcode?.toUpperCase() ??
+    (house || !reading.number ? onlyPostcode(entry) : undefined);
+  const before = extras
+    .filter(({ start }) => start < span.start)
+    .map(({ text }) => text);
+  const after = extras
+    .filter(({ start }) => start > span.start)
+    .map(({ text }) => text);
+  const { lat, lng } = await positionOf(answer, store);
+  return {
+    label: [...before, labelOf(entry, { number, postcode, flats: after })].join(
+      ', '
+    ),
+    identity: labelOf(entry, { number }),
+    lat,
+    lng,
+    precision: house ? 'house' : entry.kind === 'street' ? 'street' : 'place',
+    understood: reading.understood,
+    pinpointed: Boolean(house) || entry.kind === 'place',
+    // Where no town is named, a number that happens to be mapped in one town does not rule out another.
+    cost: reading.placed ? cost : reading.cost,
+    rank: rankOf(answer, near),
+  };
+}
+
+/** The match as it would have been, had the map shown its door at this point. */
+export function withKnownDoor(match: Match, { lat, lng }: LatLng): Match {
+  const saved =
+    (match.precision === 'street' ? COST.unmappedNumber : 0) + REMEMBERED_BONUS;
+  return {
+    ...match,
+    lat,
+    lng,
+    precision: 'house',
+    pinpointed: true,
+    cost: match.cost - saved,
+    rank: match.rank - saved,
+  };
+}

@@ -1,0 +1,101 @@
+// Whether the towns, postcodes, states and countries that were typed agree with where an entry is.
+import { metresBetween } from '../plane';
+import { nameKey } from '../text/phrases';
+import { postcodeKey, postcodeStem } from '../text/postcodes';
+import type { AreaProfile, Entry } from '../types';
+import { COST } from './costs';
+import { overlap, type Query, type Span } from './query';
+
+/** Words of the query that name a locality. */
+export interface Mention {
+  span: Span;
+  locality: Entry;
+  cost: number;
+}
+
+/** A query, and what it says about where to look. */
+export interface Setting {
+  query: Query;
+  mentions: Mention[];
+  postcodes: Entry[];
+  profile: AreaProfile;
+}
+
+const reaches = (locality: Entry, entry: Entry) =>
+  metresBetween(locality, entry) <= locality.reachM + entry.reachM;
+
+/** Two towns of one name are at least this far apart. */
+const NAMESAKE_M = 30_000;
+
+function placingCost(locality: Entry, entry: Entry): number {
+  const key = nameKey(locality.names[0]!);
+  const rank = entry.towns.findIndex(town => nameKey(town) === key);
+  if (
+    rank >= 0 &&
+    metresBetween(locality, entry) < locality.reachM + NAMESAKE_M
+  )
+    return rank === 0 ? 0 : COST.otherTownName;
+  if (!reaches(locality, entry)) return Infinity;
+  return locality.kind === 'town' && entry.towns.length > 0
+    ? COST.neighbouringTown
+    : COST.otherTownName;
+}
+
+/** The mentions outside `name` that fit the entry, each with the cost of believing it. */
+export function mentionsFitting(
+  entry: Entry,
+  name: Span,
+  { mentions }: Setting
+): Mention[] {
+  const length = ({ span }: Mention) => span.end - span.start;
+  const fitting = mentions
+    .filter(({ span }) => !overlap(span, name))
+    .map(mention => ({
+      ...mention,
+      cost: mention.cost + placingCost(mention.locality, entry),
+    }))
+    // A town that is both misspelt and merely near is no evidence.
+    .filter(({ cost }) => cost < COST.neighbouringTown + COST.unfinished)
+    .sort(
+      (a, b) =>
+        Number(a.cost >= COST.typo) - Number(b.cost >= COST.typo) ||
+        length(b) - length(a) ||
+        a.cost - b.cost
+    );
+  const chosen: Mention[] = [];
+  for (const mention of fitting) {
+    if (!chosen.some(({ span }) => overlap(span, mention.span)))
+      chosen.push(mention);
+  }
+  return chosen;
+}
+
+export function postcodeCost(
+  postcode: string,
+  entry: Entry,
+  setting: Setting,
+  inTown: boolean
+): number {
+  const key = postcodeKey(postcode);
+  if (entry.postcodes.some(own => postcodeKey(own) === key)) return 0;
+  const plausible =
+    inTown || entry.postcodes.length === 0
+      ? COST.nearbyPostcode
+      : COST.otherPostcode;
+
+  const mapped = setting.postcodes.filter(({ names }) => names[0] === key);
+  if (mapped.some(district => reaches(district, entry))) return plausible;
+  if (mapped.length > 0) return inTown ? COST.otherPostcode : Infinity;
+
+  // Maps lack many postcodes, so an unknown one passes if it looks like the area's own.
+  const stem = postcodeStem(key);
+  const stems = setting.profile.postcodeStems;
+  if (stems.length === 0 || stems.includes(stem))
+    return inTown ? plausible : COST.otherPostcode;
+  const alike = stems.some(own =>
+    /\d/.test(stem)
+      ? own[0] === stem[0] && own.length === stem.length
+      : !/\d/.test(own)
+  );
+  return inTown && alike ? COST.otherPostcode : Infinity;
+}

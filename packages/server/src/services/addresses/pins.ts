@@ -1,0 +1,163 @@
+// Pins that an organisation placed by hand. They win over the map from then on.
+import { createHash } from 'node:crypto';
+import {
+  addressKey,
+  fold,
+  searchAddresses,
+  withKnownDoor,
+  type Match,
+} from '@vanward/region';
+import { haversineM, type Point } from '@vanward/shared';
+import { and, desc, eq, isNull, like, sql } from 'drizzle-orm';
+import { prepared, type Queryable } from '../../db/database';
+import { rememberedPins } from '../../db/schema';
+import { openScope } from './scope';
+
+type Pin = typeof rememberedPins.$inferSelect;
+
+export interface Search {
+  text: string;
+  matches: Match[];
+}
+
+const OPENING_LENGTH = 100;
+const MIN_TYPED = 4;
+const MAX_OFFERED = 3;
+/** A pin moved further than this from one of several answers may be meant for none of them. */
+const MAX_CORRECTION_M = 1_000;
+
+const keyOf = (address: string) =>
+  createHash('sha256').update(addressKey(address)).digest('base64url');
+const openingOf = (address: string) =>
+  [...fold(address)].slice(0, OPENING_LENGTH).join('');
+
+const pinsByKey = prepared(db => {
+  const keys = sql`any(${sql.placeholder('keys')})`;
+  return db
+    .select()
+    .from(rememberedPins)
+    .where(
+      and(
+        eq(rememberedPins.orgId, sql.placeholder('orgId')),
+        sql`(${rememberedPins.key} = ${keys} or ${rememberedPins.correctsKey} = ${keys})`
+      )
+    )
+    .orderBy(desc(rememberedPins.savedAt))
+    .prepare('pins_by_key');
+});
+
+/** The map's answer that a pin corrects, so that other ways of typing that address find the pin too. */
+async function answerCorrected(db: Queryable, address: string, point: Point) {
+  const scope = await openScope(db, point);
+  const [best, next] = scope
+    ? await searchAddresses(address, scope, false)
+    : [];
+  if (!best?.understood) return undefined;
+  const stoodAlone = !next || next.cost > best.cost;
+  return stoodAlone || haversineM(best, point) <= MAX_CORRECTION_M
+    ? best
+    : undefined;
+}
+
+/** Call it in the transaction that saves a task whose pin was placed by hand. */
+export async function rememberPin(
+  db: Queryable,
+  orgId: string,
+  address: string,
+  { lat, lng }: Point
+) {
+  const opening = openingOf(address);
+  if (!/\p{L}/u.test(opening)) return;
+  const corrected = await answerCorrected(db, address, { lat, lng });
+  const pin = {
+    address,
+    opening,
+    lat,
+    lng,
+    correctsKey: corrected ? keyOf(corrected.identity) : null,
+    savedAt: sql`clock_timestamp()`,
+  };
+  await db
+    .insert(rememberedPins)
+    .values({ orgId, key: keyOf(address), ...pin })
+    .onConflictDoUpdate({
+      target: [rememberedPins.orgId, rememberedPins.key],
+      set: pin,
+    });
+}
+
+const toMatch = ({ address, lat, lng }: Pin, label = address): Match => ({
+  label,
+  identity: address,
+  lat,
+  lng,
+  precision: 'house',
+  understood: true,
+  pinpointed: true,
+  cost: -Infinity,
+  rank: -Infinity,
+});
+
+function withPins(
+  { text, matches }: Search,
+  pinFor: (address: string) => Pin | undefined
+): Match[] {
+  const own = pinFor(text);
+  const corrected: Match[] = [];
+  const others: Match[] = [];
+  for (const match of matches) {
+    const pin = pinFor(match.identity);
+    if (!pin) others.push(match);
+    else if (pin === own) corrected.push(toMatch(pin, match.label));
+    else others.push(withKnownDoor(match, pin));
+  }
+  if (own && corrected.length === 0)
+    corrected.push(
+      toMatch(own, openingOf(text) === own.opening ? own.address : text)
+    );
+  return [...corrected.slice(0, 1), ...others.sort((a, b) => a.rank - b.rank)];
+}
+
+/** Each search's matches with the organisation's pins in place of the map's. */
+export async function applyPins(
+  db: Queryable,
+  orgId: string,
+  searches: Search[]
+): Promise<Match[][]> {
+  const addresses = searches.flatMap(({ text, matches }) => [
+    text,
+    ...matches.map(({ identity }) => identity),
+  ]);
+  const keys = new Map(addresses.map(address => [address, keyOf(address)]));
+  const pins = await pinsByKey(db).execute({ orgId, keys: [...keys.values()] });
+  const newest = (key?: string | null) =>
+    pins.find(pin => key && (pin.key === key || pin.correctsKey === key));
+  const pinFor = (address: string) => {
+    const pin = newest(keys.get(address));
+    return newest(pin?.correctsKey) ?? pin;
+  };
+  return searches.map(search => withPins(search, pinFor));
+}
+
+/** Remembered addresses that the map does not know, and that start with what has been typed so far. */
+export async function pinsStartingWith(
+  db: Queryable,
+  orgId: string,
+  typed: string
+): Promise<Match[]> {
+  const opening = openingOf(typed);
+  if (opening.length < MIN_TYPED) return [];
+  const pins = await db
+    .select()
+    .from(rememberedPins)
+    .where(
+      and(
+        eq(rememberedPins.orgId, orgId),
+        isNull(rememberedPins.correctsKey),
+        like(rememberedPins.opening, `${opening}_%`)
+      )
+    )
+    .orderBy(desc(rememberedPins.savedAt))
+    .limit(MAX_OFFERED);
+  return pins.map(pin => toMatch(pin));
+}
