@@ -52,3 +52,14 @@ export const poll = async (
       .query({ hold: false, ...query })
       .expect(200)
   ).body as Changes;
+
+/** Ten minutes' driving and five minutes' loading, all tapped at one version. */
+export const wholeStop = (
+  task: Pick<Task, 'id' | 'version'>,
+  ago: (minutes: number) => string
+) => [
+  tap(task, 'start', { at: ago(30) }),
+  tap(task, 'arrive', { at: ago(20) }),
+  tap(task, 'load', { at: ago(19) }),
+  tap(task, 'complete', { at: ago(14) }),
+];

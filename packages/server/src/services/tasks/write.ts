@@ -1,6 +1,7 @@
 // Creating and changing any number of tasks inside one change, in a fixed number of statements.
 import type { TaskDraft, TaskFields } from '@vanward/shared';
 import type { Actor } from '../actor';
+import { rememberPin } from '../addresses/pins';
 import type { OrgChange } from '../live/changeOrg';
 import { checkEdits } from './checks';
 import { newTask, nextVersion, staleTask, withFields } from './edits';
@@ -9,6 +10,16 @@ import { loadTasks, requireTask, showTasks } from './taskRows';
 
 /** Without a version it overwrites, and leaves a task alone if nothing differs. */
 export type TaskUpdate = Partial<TaskFields> & { id: string; version?: number };
+
+const PIN_FIELDS = ['address', 'lat', 'lng', 'pinSource'] as const;
+
+/** A second try only copies its pin, which may have been bettered since. */
+function placesPinByHand({ before, after }: TaskEdit) {
+  if (after.pinSource !== 'manual') return false;
+  return before
+    ? PIN_FIELDS.some(field => after[field] !== before[field])
+    : !after.retryOfId;
+}
 
 /** Saves the edits that change something, and gives every task in order. */
 export async function applyEdits(
@@ -19,6 +30,9 @@ export async function applyEdits(
   const real = edits.filter(edit => edit.after !== edit.before);
   await checkEdits(change, real);
   const { rows, routes } = await saveTasks(change, actor.memberId, real);
+  for (const { after } of real.filter(placesPinByHand)) {
+    await rememberPin(change.tx, change.orgId, after.address, after);
+  }
   return showTasks(
     change.tx,
     edits.map(({ after }) => rows.get(after.id) ?? after),

@@ -1,0 +1,228 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, type LocationPoint } from '@vanward/shared';
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { testWithFirm } from '../../../../../../test/support/eachFirm';
+import { makeFirm, type Person } from '../../../../../../test/support/firm';
+import type { TestServer } from '../../../../../../test/support/server';
+import {
+  act,
+  minutesBefore,
+  poll,
+  readTask,
+  tap,
+  wholeStop,
+} from '../../../../../../test/support/work';
+import { locationPoints } from '../../../db/schema';
+import { eraseLocations, sweepExpiredPoints } from '../erase';
+
+const test = testWithFirm();
+
+const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
+const point = (at: string, metresNorth = 0) => ({
+  id: randomUUID(),
+  at,
+  lat: 52 + metresNorth / METRES_PER_DEGREE,
+  lng: -1,
+  accuracyM: 8,
+});
+const send = (driver: Person, ...points: LocationPoint[]) =>
+  driver.post('/locations', { points }).expect(204);
+const shift = async (driver: Person, onShift: boolean, at: string) =>
+  (await driver.put('/shift', { onShift, at }).expect(200)).body;
+
+async function storedTimes({ context }: TestServer, driver: Person) {
+  const rows = await context.db
+    .select()
+    .from(locationPoints)
+    .where(eq(locationPoints.memberId, driver.id))
+    .orderBy(locationPoints.at);
+  return rows.map(row => row.at.toISOString());
+}
+
+test('only points taken on shift are stored, also once the shift is over', async ({
+  server,
+  ana,
+  ago,
+}) => {
+  await send(ana, point(ago(45)));
+  expect(await shift(ana, true, ago(50))).toMatchObject({
+    id: ana.id,
+    onShift: true,
+  });
+  await shift(ana, false, ago(40));
+  await send(ana, ...[51, 50, 44, 40, 39].map(minutes => point(ago(minutes))));
+  await send(ana);
+  expect(await storedTimes(server, ana)).toEqual([50, 44, 40].map(ago));
+});
+
+test('shift changes count by their time, not by their arrival', async ({
+  server,
+  ana,
+  ago,
+}) => {
+  await shift(ana, true, ago(50));
+  await send(ana, point(ago(45)), point(ago(35), 500));
+  expect(await shift(ana, false, ago(40))).toMatchObject({
+    onShift: false,
+    lastFixAt: ago(45),
+    lastLat: 52,
+  });
+  expect(await shift(ana, true, ago(50))).toMatchObject({ onShift: false });
+  expect(await storedTimes(server, ana)).toEqual([ago(45)]);
+});
+
+test('late, repeated and shuffled points give the figures of prompt ones', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+  ago,
+}) => {
+  const points = [31, 30, 27, 24, 20, 19].map((minutes, index) =>
+    point(ago(minutes), index * 500)
+  );
+  const [prompt, late] = [
+    await firm.addTask({ driverId: ana.id }),
+    await firm.addTask({ driverId: ben.id }),
+  ];
+  for (const driver of [ana, ben]) await shift(driver, true, ago(60));
+  await send(ana, ...points);
+  await act(ana, ...wholeStop(prompt, ago));
+  await act(ben, ...wholeStop(late, ago));
+  for (const index of [4, 0, 2, 5, 2, 3, 1])
+    await send(ben, points[index]!, points[index]!);
+  const [first, second] = [
+    await readTask(admin, prompt),
+    await readTask(admin, late),
+  ];
+  expect([first.metrics.distanceM, second.metrics.distanceM]).toEqual([
+    1500, 1500,
+  ]);
+  expect(second).toMatchObject({
+    version: first.version,
+    paths: [first.paths[0]],
+  });
+});
+
+test('points that race the arrival are counted', async ({ firm, ana, ago }) => {
+  await shift(ana, true, ago(100));
+  for (let minutes = 90; minutes > 0; minutes -= 6) {
+    const task = await firm.addTask({ driverId: ana.id });
+    const [from, until] = [ago(minutes), ago(minutes - 2)];
+    await act(ana, tap(task, 'start', { at: from }));
+    await Promise.all([
+      act(
+        ana,
+        tap(task, 'arrive', { at: until }),
+        tap(task, 'complete', { at: until })
+      ),
+      send(ana, point(from)).then(() => send(ana, point(until, 700))),
+    ]);
+    expect((await readTask(ana, task)).metrics.distanceM).toBe(700);
+  }
+});
+
+test('a drive under way shows its distance so far', async ({
+  firm,
+  ana,
+  ago,
+}) => {
+  const task = await firm.addTask({ driverId: ana.id });
+  await shift(ana, true, ago(10));
+  await act(ana, tap(task, 'start', { at: ago(5) }));
+  await send(ana, point(ago(4)), point(ago(3), 400));
+  expect((await readTask(ana, task)).metrics).toMatchObject({
+    driveSeconds: null,
+    distanceM: 400,
+  });
+});
+
+test('the position moves only forward in time, and never into the future', async ({
+  admin,
+  ana,
+  ago,
+}) => {
+  await shift(ana, true, ago(60));
+  const { cursor } = await poll(admin);
+  await send(ana, point(ago(5)));
+  await send(ana, point(ago(9), 900));
+  expect((await poll(admin, { cursor })).positions).toMatchObject([
+    { memberId: ana.id, lat: 52, at: ago(5) },
+  ]);
+  await send(ana, point(ago(-600)));
+  const { positions, serverTime } = await poll(admin, { cursor });
+  expect(ago(1) < positions[0]!.at && positions[0]!.at <= serverTime).toBe(
+    true
+  );
+});
+
+test('a parked van is told from a crawling one', async ({
+  admin,
+  ana,
+  ago,
+}) => {
+  const stillSince = async () => (await poll(admin)).positions[0]!.stillSince;
+  await shift(ana, true, ago(60));
+  await send(ana, point(ago(20), -500), point(ago(19)), point(ago(18), 5));
+  await send(ana, point(ago(17), 30));
+  expect(await stillSince()).toBe(ago(19));
+  await send(ana, point(ago(16), 60));
+  expect(await stillSince()).toBe(ago(16));
+  await send(ana, point(ago(15), 900), point(ago(14), 60));
+  expect(await stillSince()).toBe(ago(14));
+});
+
+test('a driver sees their own trail by shift, and when it goes', async ({
+  server,
+}) => {
+  server.clock.set('2027-06-01T12:00:00Z');
+  const ago = minutesBefore(server.clock.now());
+  const driver = (await makeFirm(server)).drivers[0]!;
+  for (const minutes of [50, 40, 30])
+    await shift(driver, minutes !== 40, ago(minutes));
+  await send(
+    driver,
+    ...[45, 44, 25, 24].map(minutes => point(ago(minutes), minutes * 10))
+  );
+  const { body } = await driver.get('/me/trail?date=2027-06-01').expect(200);
+  expect(body).toEqual({
+    paths: [expect.any(String), expect.any(String)],
+    pointCount: 4,
+    deletedOn: '2027-08-30',
+  });
+});
+
+test.for(['expire', 'are erased'])(
+  'figures stay when the points %s',
+  async (fate, { server, firm, admin, ana, ago }) => {
+    const task = await firm.addTask({ driverId: ana.id });
+    await admin
+      .patch('/organisation', { locationRetentionDays: 2 })
+      .expect(200);
+    await shift(ana, true, ago(60));
+    await send(ana, point(ago(29)), point(ago(25), 800));
+    await act(
+      ana,
+      tap(task, 'start', { at: ago(30) }),
+      tap(task, 'fail', { at: ago(20), reason: 'Shut' })
+    );
+    server.clock.advance(DAY_MS);
+    await sweepExpiredPoints(server.context);
+    expect(await storedTimes(server, ana)).toHaveLength(2);
+
+    server.clock.advance(DAY_MS);
+    await (fate === 'expire'
+      ? sweepExpiredPoints(server.context)
+      : eraseLocations(server.context.db, ana.id));
+    expect(await storedTimes(server, ana)).toEqual([]);
+    expect((await poll(admin)).positions).toEqual([]);
+    expect(await act(admin, tap(task, 'cancel', { version: 3 }))).toEqual([
+      'applied',
+    ]);
+    expect(await readTask(admin, task)).toMatchObject({
+      paths: [],
+      metrics: { driveSeconds: 600, distanceM: 800 },
+    });
+  }
+);
