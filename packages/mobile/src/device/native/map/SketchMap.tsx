@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
+  GestureHandlerRootView,
   useExclusiveGestures,
   usePanGesture,
   usePinchGesture,
@@ -63,20 +64,23 @@ export default function SketchMap(props: MapViewProps) {
   const taps = useExclusiveGestures(doubleTap, tap);
 
   return (
-    <GestureDetector gesture={moves}>
-      <View
-        aria-label={accessibilityLabel}
-        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        style={[styles.map, { backgroundColor: colours.inset }, style]}
-      >
-        <GestureDetector gesture={taps}>
-          <View style={StyleSheet.absoluteFill}>
-            <SketchGround camera={camera} size={size} lines={lines} />
-          </View>
-        </GestureDetector>
-        <SketchMarkers {...props} camera={camera} size={size} />
-      </View>
-    </GestureDetector>
+    // Its own root, since a map may sit in a modal or on the public tracking page.
+    <GestureHandlerRootView style={[styles.map, style]}>
+      <GestureDetector gesture={moves}>
+        <View
+          aria-label={accessibilityLabel}
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+          style={[styles.map, { backgroundColor: colours.inset }]}
+        >
+          <GestureDetector gesture={taps}>
+            <View style={StyleSheet.absoluteFill}>
+              <SketchGround camera={camera} size={size} lines={lines} />
+            </View>
+          </GestureDetector>
+          <SketchMarkers {...props} camera={camera} size={size} />
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 

@@ -1,6 +1,6 @@
 // The one-time code in react-native-otp-textinput's boxes, made to accept a paste.
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 import { useTheme } from '../../../theme/useTheme';
 import { codeStyles, digitsOf } from '../../common/codeCells';
@@ -49,7 +49,7 @@ export default function CodeBoxes({
       tintColor={colours.link}
       offTintColor={box.borderColor}
       containerStyle={codeStyles.row}
-      textInputStyle={StyleSheet.flatten([
+      textInputStyle={StyleSheet.flatten<TextStyle>([
         box,
         codeStyles.cell,
         codeStyles.digit,

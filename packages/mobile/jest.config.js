@@ -1,0 +1,46 @@
+// Runs each *.native.test file twice: as an iPhone and as an Android phone.
+const preset = require('@react-native/jest-preset');
+
+// These ship as ES modules or with JSX, so Babel has to read them.
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  '@formatjs',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'lucide',
+  'uuid',
+];
+
+const project = platform => ({
+  ...preset,
+  displayName: platform,
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.native.test.ts?(x)'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    ...preset.setupFiles,
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/jest/setup.ts',
+  ],
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+    ...preset.transform,
+  },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  // A first run compiles React Native inside the first test.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,30 @@
+// Every screen opens from its link on a phone, without an error.
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../jest/renderApp';
+import { admin, driver, task } from '../../jest/sampleDay';
+
+it.each([
+  ['SignInScreen', '/sign-in', undefined],
+  ['WelcomeScreen', '/welcome', null],
+  ['TrackingScreen', '/track/sample', undefined],
+  ['DispatchScreen', '/dispatch', admin],
+  ['TaskEditorScreen', '/tasks/new', admin],
+  ['TaskDetailScreen', `/tasks/${task.id}`, admin],
+  ['PlanDayScreen', '/plan', admin],
+  ['ImportScreen', '/import', admin],
+  ['CalendarScreen', '/calendar', admin],
+  ['AnalyticsScreen', '/analytics', admin],
+  ['TeamScreen', '/team', admin],
+  ['SettingsScreen', '/settings', admin],
+  ['TodayScreen', '/today', driver],
+  ['DriverTaskScreen', `/stops/${task.id}`, driver],
+  ['SignatureScreen', `/stops/${task.id}/sign`, driver],
+  ['SettingsScreen', '/settings', driver],
+])('%s opens at %s', async (name, path, member) => {
+  const logError = jest.spyOn(console, 'error');
+  await renderApp(path, { member });
+
+  expect(logError).not.toHaveBeenCalled();
+  const opened = screen.UNSAFE_root.find(({ type }) => type.name === name);
+  expect(opened.findAll(({ type }) => type === 'Text')).not.toHaveLength(0);
+});

@@ -1,0 +1,173 @@
+// The phone's own views, against their libraries' props and events.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { OverlayProvider } from '../../../components/ui';
+import GoogleMap from '../map/GoogleMap';
+import SketchMap from '../map/SketchMap';
+import CodeBoxes from '../views/CodeBoxes';
+import { DateButton, TimeButton } from '../views/DateTimeButtons';
+import PdfDocument from '../views/PdfDocument';
+import SignatureWebView from '../views/SignatureWebView';
+
+jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-blob-util', () => ({
+  fs: { dirs: { DocumentDir: '/App Data' } },
+}));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-signature-canvas', () => 'Pad');
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'Map',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'Picker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const propsOf = type => screen.UNSAFE_getByType(type).props;
+
+it('takes a typed, pasted or cleared code', () => {
+  const onChange = jest.fn();
+  function CodeForm() {
+    const [code, setCode] = useState('');
+    onChange.mockImplementation(setCode);
+    return (
+      <CodeBoxes
+        length={6}
+        value={code}
+        onChange={onChange}
+        accessibilityLabel="Code"
+      />
+    );
+  }
+  render(<CodeForm />);
+  const boxes = () => screen.getAllByLabelText('Code');
+  const shown = () => boxes().map(({ props }) => props.value);
+
+  fireEvent.changeText(boxes()[0], '9');
+  fireEvent.changeText(boxes()[1], '123456');
+  expect(onChange.mock.calls.flat()).toEqual(['9', '123456']);
+  expect(shown()).toEqual([...'123456']);
+
+  act(() => onChange(''));
+  expect(shown().join('')).toBe('');
+});
+
+it.each([
+  [DateButton, '2027-03-27', '2027-03-28T12:00:00Z', '2027-03-28'],
+  [TimeButton, '09:00', '2000-01-01T23:45:00Z', '23:45'],
+])(
+  '%p picks text that no time zone touches',
+  (Picker, value, picked, expected) => {
+    const onChange = jest.fn();
+    render(
+      <Picker value={value} onChange={onChange} accessibilityLabel="When" />,
+      { wrapper: OverlayProvider }
+    );
+    fireEvent.press(screen.getByRole('button', { name: /^When/ }));
+
+    const picker =
+      Platform.OS === 'ios'
+        ? propsOf('Picker')
+        : DateTimePickerAndroid.open.mock.calls[0][0];
+    act(() =>
+      picker.onValueChange(
+        { nativeEvent: { timestamp: Date.parse(picked), utcOffset: 0 } },
+        new Date(picked)
+      )
+    );
+    if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
+
+    expect(picker.timeZoneName).toBe('UTC');
+    expect(picker.value.toISOString()).toContain(value);
+    expect(onChange.mock.calls).toEqual([[expected]]);
+  }
+);
+
+it('exports a signature on white, and nothing from an empty pad', async () => {
+  const ref = createRef();
+  const onStrokesChange = jest.fn();
+  const pad = { readSignature: jest.fn(), clearSignature: jest.fn() };
+  render(<SignatureWebView ref={ref} onStrokesChange={onStrokesChange} />, {
+    createNodeMock: () => pad,
+  });
+  expect(propsOf('Pad').backgroundColor).toBe('white');
+
+  propsOf('Pad').onEnd();
+  pad.readSignature.mockImplementation(() =>
+    propsOf('Pad').onOK('data:image/png;base64,iVBOR')
+  );
+  expect(await ref.current.exportPng()).toBe('iVBOR');
+
+  ref.current.clear();
+  pad.readSignature.mockImplementation(propsOf('Pad').onEmpty);
+  expect(await ref.current.exportPng()).toBeNull();
+  expect(onStrokesChange.mock.calls.flat()).toEqual([true, false]);
+});
+
+it('opens a PDF from the disk only', () => {
+  render(<PdfDocument name="documents/a.pdf" />);
+  expect(propsOf('Pdf')).toMatchObject({
+    source: { uri: 'file:///App%20Data/files/documents/a.pdf' },
+    trustAllCerts: false,
+  });
+});
+
+describe('maps', () => {
+  const pin = {
+    id: 'a',
+    lat: 51.5,
+    lng: -0.1,
+    colour: 'blue',
+    label: '1',
+    title: 'Stop 1',
+  };
+  const day = key => ({
+    pins: [pin],
+    fit: { key, points: [pin] },
+    accessibilityLabel: 'Map',
+  });
+
+  it('Google frames the stops once for each key', () => {
+    const map = { fitToCoordinates: jest.fn() };
+    render(<GoogleMap {...day('Monday')} />, { createNodeMock: () => map });
+    expect(map.fitToCoordinates).not.toHaveBeenCalled();
+    act(() => propsOf('Map').onMapReady());
+    screen.rerender(<GoogleMap {...day('Monday')} />);
+    screen.rerender(<GoogleMap {...day('Tuesday')} />);
+    expect(map.fitToCoordinates).toHaveBeenCalledTimes(2);
+  });
+
+  it('Google reports where a pin was dropped', () => {
+    const onPinDragEnd = jest.fn();
+    render(<GoogleMap draggablePin={pin} onPinDragEnd={onPinDragEnd} />);
+    propsOf('Marker').onDragEnd({
+      nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
+    });
+    expect(onPinDragEnd).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+  });
+
+  it('the sketch centres a stop above the sheet, where it can be pressed', () => {
+    const onPinPress = jest.fn();
+    render(
+      <SketchMap
+        {...day('Monday')}
+        insets={{ bottom: 400 }}
+        onPinPress={onPinPress}
+      />
+    );
+    fireEvent(screen.getByLabelText('Map'), 'layout', {
+      nativeEvent: { layout: { width: 400, height: 800 } },
+    });
+
+    const stop = screen.getByRole('button', { name: 'Stop 1' });
+    expect(stop).toHaveStyle({ left: 200 - 24, top: 200 - 48 });
+    fireEvent.press(stop);
+    expect(onPinPress).toHaveBeenCalledWith('a');
+  });
+});
