@@ -1,0 +1,123 @@
+// Travel tables and legs on one road graph, remembering what it has been told.
+import polyline from '@mapbox/polyline';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import { metresBetween } from '../addresses/plane';
+import type { RoadEngine } from './engine/types';
+import { askLeg, askNearRoad, pointKey, type EncodedLeg } from './questions';
+import { TableCache } from './TableCache';
+import { emptyTable, fillTable, pickTable } from './tables';
+import type {
+  RoadLeg,
+  RoadPoint,
+  RoadVehicle,
+  TableOptions,
+  TravelTable,
+} from './types';
+
+const LEG_CACHE_BYTES = 48 * 1024 * 1024;
+const LEGS_AT_ONCE = 2;
+
+/** Leaves out points so far from the rest that the engine would refuse them all. */
+function withinSpan(points: RoadPoint[], spanM: number): RoadPoint[] {
+  const median = (axis: keyof RoadPoint) =>
+    Float64Array.from(points, point => point[axis]).sort()[points.length >> 1]!;
+  const middle = { lat: median('lat'), lng: median('lng') };
+  return points.filter(point => metresBetween(middle, point) < spanM * 0.45);
+}
+
+export class RoadNetwork {
+  private readonly tables = new TableCache();
+  private readonly nearRoad = new LRUCache<string, boolean>({ max: 100_000 });
+  private readonly knownLegs = new LRUCache<
+    string,
+    { leg: EncodedLeg | false },
+    { ends: RoadPoint[]; vehicle: RoadVehicle }
+  >({
+    maxSize: LEG_CACHE_BYTES,
+    sizeCalculation: ({ leg }) => 400 + (leg ? leg.shape.length : 0),
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context }) => ({
+      leg: await askLeg(this.engine, context.ends, context.vehicle),
+    }),
+  });
+
+  constructor(private readonly engine: RoadEngine) {}
+
+  /** A point with no road nearby has `NO_ROAD` even for the trip to itself. */
+  async table(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
+    options: TableOptions = {}
+  ): Promise<TravelTable> {
+    const usable = withinSpan(
+      await this.distinctNearRoad(points, vehicle),
+      this.engine.maxSpanM
+    );
+    const keys = usable.map(pointKey);
+    const table = emptyTable(usable.length);
+    const known = this.tables.prefill(table, keys, vehicle);
+    if (known.size < usable.length) {
+      await fillTable(
+        this.engine,
+        table,
+        { points: usable, known, vehicle },
+        options
+      );
+      this.tables.keep(table, keys, vehicle);
+    }
+    const rows = new Map(keys.map((key, row) => [key, row]));
+    return pickTable(
+      table,
+      points.map(point => rows.get(pointKey(point)))
+    );
+  }
+
+  /** From each point to the next; undefined where no road joins them. */
+  legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {
+    return pLimit(LEGS_AT_ONCE).map(points.slice(1), (to, index) =>
+      this.leg([points[index]!, to], vehicle)
+    );
+  }
+
+  close(): void {
+    this.engine.close();
+  }
+
+  private async leg(
+    ends: RoadPoint[],
+    vehicle: RoadVehicle
+  ): Promise<RoadLeg | undefined> {
+    const key = [vehicle, ...ends.map(pointKey)].join(' ');
+    const { leg } = await this.knownLegs.forceFetch(key, {
+      context: { ends, vehicle },
+    });
+    if (!leg) return undefined;
+    return {
+      distanceM: Math.round(leg.summary.length * 1000),
+      durationS: Math.floor(leg.summary.time),
+      path: polyline.decode(leg.shape, 6),
+    };
+  }
+
+  /** One point without a road would fail a whole matrix, so each is tried first. */
+  private async distinctNearRoad(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle
+  ) {
+    const keyOf = (point: RoadPoint) => `${vehicle} ${pointKey(point)}`;
+    const distinct = [
+      ...new Map(points.map(point => [keyOf(point), point])).values(),
+    ];
+    const untried = distinct.filter(
+      point => this.nearRoad.get(keyOf(point)) === undefined
+    );
+    if (untried.length > 0) {
+      const found = await askNearRoad(this.engine, untried, vehicle);
+      untried.forEach((point, index) =>
+        this.nearRoad.set(keyOf(point), found[index])
+      );
+    }
+    return distinct.filter(point => this.nearRoad.get(keyOf(point)));
+  }
+}

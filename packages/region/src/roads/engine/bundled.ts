@@ -1,0 +1,91 @@
+// The bundled engine, in child processes: a crash in one cannot take the server
+// with it, and a new area never meets a graph cached from the old one.
+import { fork } from 'node:child_process';
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
+import { MAX_PAIRS, MAX_SPAN_M } from './config';
+import type { EngineQuestion, EngineReply, RoadEngine } from './types';
+
+const WORKER = new URL('./road-engine.worker.ts', import.meta.url);
+const MAX_LANES = 8;
+const IDLE_MS = 15 * 60_000;
+
+/** From source, Node needs help to read TypeScript. */
+const execArgv = WORKER.pathname.endsWith('.js') ? [] : ['--import', 'tsx'];
+
+class EngineProcess {
+  private readonly child;
+  private waiting?: {
+    resolve(reply: EngineReply): void;
+    reject(error: Error): void;
+  };
+  private idleTimer?: NodeJS.Timeout;
+
+  constructor(folder: string, onExit: (engine: EngineProcess) => void) {
+    const fail = (error: Error) => {
+      onExit(this);
+      this.waiting?.reject(error);
+    };
+    this.child = fork(WORKER, [folder], { execArgv, cwd: new URL('.', WORKER) })
+      .on('message', (reply: EngineReply) => this.waiting?.resolve(reply))
+      .on('error', fail)
+      .on('exit', (code, signal) =>
+        fail(new Error(`The road engine stopped (${signal ?? code})`))
+      );
+  }
+
+  async ask(question: EngineQuestion) {
+    clearTimeout(this.idleTimer);
+    const reply = await new Promise<EngineReply>((resolve, reject) => {
+      this.waiting = { resolve, reject };
+      this.child.send(question);
+    });
+    this.waiting = undefined;
+    this.idleTimer = setTimeout(() => this.stop(), IDLE_MS).unref();
+    return reply;
+  }
+
+  stop() {
+    clearTimeout(this.idleTimer);
+    this.child.kill();
+  }
+}
+
+export function openBundledEngine(folder: string): RoadEngine {
+  const lanes = Math.min(availableParallelism(), MAX_LANES);
+  const inBulkLane = pLimit(lanes);
+  const inAnyLane = pLimit(lanes + 1);
+  let idle: EngineProcess[] = [];
+  let closed = false;
+
+  const start = () =>
+    new EngineProcess(folder, gone => {
+      idle = idle.filter(engine => engine !== gone);
+    });
+
+  async function askOf(engine: EngineProcess, question: EngineQuestion) {
+    const reply = await engine.ask(question);
+    if (closed) engine.stop();
+    else idle.push(engine);
+    return reply;
+  }
+
+  /** If the process dies, a fresh one gets one more try. */
+  const ask = (question: EngineQuestion) =>
+    inAnyLane(() =>
+      askOf(idle.pop() ?? start(), question).catch(() =>
+        askOf(start(), question)
+      )
+    );
+
+  return {
+    lanes,
+    maxPairs: MAX_PAIRS,
+    maxSpanM: MAX_SPAN_M,
+    ask: (question, bulk) => (bulk ? inBulkLane(ask, question) : ask(question)),
+    close() {
+      closed = true;
+      for (const engine of idle.splice(0)) engine.stop();
+    },
+  };
+}

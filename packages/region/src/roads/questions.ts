@@ -1,0 +1,108 @@
+// The three questions that we put to Valhalla, and the parts of its answers that we use.
+import type { EngineReply, RoadEngine } from './engine/types';
+import type { RoadPoint, RoadVehicle } from './types';
+
+/** A stop further than this from any road that the vehicle may use is off the roads. */
+const MAX_WALK_M = 500;
+const COSTINGS = {
+  car: { costing: 'auto' },
+  // A delivery lorry, in tonnes and metres. Valhalla's own truck is articulated.
+  truck: {
+    costing: 'truck',
+    weight: 7.49,
+    axle_load: 5,
+    height: 3.4,
+    width: 2.4,
+    length: 8,
+  },
+  bicycle: { costing: 'bicycle' },
+};
+/** Too far apart, unconnected regions, no road nearby, and no path. */
+const NO_WAY_CODES = [154, 170, 171, 442];
+
+export interface EncodedLeg {
+  /** Kilometres and seconds. */
+  summary: { length: number; time: number };
+  /** A polyline of precision 6. */
+  shape: string;
+}
+
+/** Seconds and kilometres, a row for each source. */
+interface MatrixAnswer {
+  durations: (number | null)[][];
+  distances: (number | null)[][];
+}
+
+/** Points within about 10 cm of each other count as one. */
+export const pointKey = ({ lat, lng }: RoadPoint) =>
+  `${lat.toFixed(6)},${lng.toFixed(6)}`;
+
+const clamp = (value: number, limit: number) =>
+  Math.max(-limit, Math.min(limit, value));
+
+/** Valhalla's grid of tiles ends just short of the poles and the date line. */
+const toLocation = ({ lat, lng }: RoadPoint) => ({
+  lat: clamp(lat, 89),
+  lon: clamp(lng, 179.9999),
+  search_cutoff: MAX_WALK_M,
+});
+
+function travelBy(vehicle: RoadVehicle) {
+  const { costing, ...size } = COSTINGS[vehicle];
+  // Valhalla would add ten minutes at every border, open or not.
+  return {
+    costing,
+    costing_options: { [costing]: { ...size, country_crossing_cost: 0 } },
+  };
+}
+
+function answerOf<Answer>(reply: EngineReply): Answer {
+  if ('answer' in reply) return reply.answer as Answer;
+  throw new Error(`The road engine refused: ${reply.refusal.message}`);
+}
+
+export async function askNearRoad(
+  engine: RoadEngine,
+  points: readonly RoadPoint[],
+  vehicle: RoadVehicle
+): Promise<boolean[]> {
+  const request = { ...travelBy(vehicle), locations: points.map(toLocation) };
+  const reply = await engine.ask({ action: 'locate', request });
+  return answerOf<{ edges: unknown[] | null }[]>(reply).map(({ edges }) =>
+    Boolean(edges?.length)
+  );
+}
+
+export async function askMatrix(
+  engine: RoadEngine,
+  block: { sources: RoadPoint[]; targets: RoadPoint[]; bulk: boolean },
+  vehicle: RoadVehicle
+): Promise<MatrixAnswer> {
+  const request = {
+    ...travelBy(vehicle),
+    sources: block.sources.map(toLocation),
+    targets: block.targets.map(toLocation),
+    verbose: false,
+  };
+  const reply = await engine.ask({ action: 'matrix', request }, block.bulk);
+  return answerOf<{ sources_to_targets: MatrixAnswer }>(reply)
+    .sources_to_targets;
+}
+
+/** Gives false where no road joins the two. */
+export async function askLeg(
+  engine: RoadEngine,
+  ends: readonly RoadPoint[],
+  vehicle: RoadVehicle
+): Promise<EncodedLeg | false> {
+  const request = {
+    ...travelBy(vehicle),
+    locations: ends.map(toLocation),
+    directions_type: 'none',
+  };
+  const reply = await engine.ask({ action: 'route', request });
+  if ('refusal' in reply && NO_WAY_CODES.includes(reply.refusal.code ?? 0))
+    return false;
+  const { trip } = answerOf<{ trip: { legs: [EncodedLeg] } }>(reply);
+  return trip.legs[0];
+}

@@ -1,0 +1,18 @@
+// Names the stops that the roads do not join to the rest.
+import { NO_ROAD, type TravelTable } from './types';
+
+/** The points outside the largest group that can all be driven to and back from. */
+export function findStranded({ size, seconds }: TravelTable): number[] {
+  const joined = (a: number, b: number) =>
+    seconds[a * size + b] !== NO_ROAD && seconds[b * size + a] !== NO_ROAD;
+  const all = Array.from({ length: size }, (_, index) => index);
+
+  const ungrouped = new Set(all);
+  let largest = new Set<number>();
+  for (const hub of ungrouped) {
+    const group = all.filter(other => joined(hub, other));
+    for (const member of group) ungrouped.delete(member);
+    if (group.length > largest.size) largest = new Set(group);
+  }
+  return all.filter(index => !largest.has(index));
+}

@@ -1,0 +1,86 @@
+// Turns what the road network knows into whole matrices and routes, with
+// straight lines, plainly marked, wherever it knows nothing.
+import polyline from '@mapbox/polyline';
+import {
+  emptyTable,
+  findStranded,
+  type RoadLeg,
+  type RoadNetwork,
+  type TableOptions,
+} from '@vanward/region';
+import type { MapArea, Point, Vehicle } from '@vanward/shared';
+import { estimateMissingTrips, straightLeg } from './estimates';
+import type { MeasuredRoute, TravelMatrix } from './types';
+
+export interface Coverage {
+  network?: RoadNetwork;
+  bounds?: MapArea['bounds'];
+}
+
+const contains = (
+  [west, south, east, north]: MapArea['bounds'],
+  { lat, lng }: Point
+) => lng >= west && lng <= east && lat >= south && lat <= north;
+
+/** Stops in a town that was never imported are not blamed for being off its roads. */
+function doubtsAbout(
+  { network, bounds }: Coverage,
+  points: readonly Point[],
+  stranded: number[]
+) {
+  const mapped =
+    stranded.length < points.length ||
+    points.some(point => bounds && contains(bounds, point));
+  return network && mapped
+    ? { offRoad: stranded, estimated: stranded.length * 2 >= points.length }
+    : { offRoad: [], estimated: points.length > 0 };
+}
+
+export async function measureMatrix(
+  coverage: Coverage,
+  points: readonly Point[],
+  vehicle: Vehicle,
+  options?: TableOptions
+): Promise<TravelMatrix> {
+  const table =
+    (await coverage.network?.table(points, vehicle, options)) ??
+    emptyTable(points.length);
+  const doubts = doubtsAbout(coverage, points, findStranded(table));
+  estimateMissingTrips(table, points, vehicle);
+  return { ...table, ...doubts };
+}
+
+/** A leg that fails does not say which end is at fault; a table does. */
+async function strandedOnRoute(
+  network: RoadNetwork,
+  points: readonly Point[],
+  legs: (RoadLeg | undefined)[],
+  vehicle: Vehicle
+) {
+  if (legs.length > 0 && legs.every(Boolean)) return [];
+  return findStranded(await network.table(points, vehicle));
+}
+
+export async function measureRoute(
+  coverage: Coverage,
+  points: readonly Point[],
+  vehicle: Vehicle
+): Promise<MeasuredRoute> {
+  const { network } = coverage;
+  const byRoad = (await network?.legs(points, vehicle)) ?? [];
+  const stranded = network
+    ? await strandedOnRoute(network, points, byRoad, vehicle)
+    : [];
+  const legs = points
+    .slice(1)
+    .map(
+      (to, index) => byRoad[index] ?? straightLeg(points[index]!, to, vehicle)
+    );
+  return {
+    legs: legs.map(({ distanceM, durationS }) => ({ distanceM, durationS })),
+    distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
+    durationS: legs.reduce((sum, leg) => sum + leg.durationS, 0),
+    polyline: polyline.encode(legs.flatMap(leg => leg.path)),
+    ...doubtsAbout(coverage, points, stranded),
+  };
+}
