@@ -7,6 +7,7 @@ import type { FileStore } from './services/files/fileStore';
 import type { Limits } from './services/limits';
 import type { ChangeFeed } from './services/live/changeFeed';
 import type { MailChannel } from './services/mail/channels';
+import type { Roads } from './services/roads/types';
 
 export interface Clock {
   now(): Date;
@@ -20,6 +21,7 @@ export interface ServerParts {
   db: Database;
   mail: MailChannel;
   files: FileStore;
+  roads: Roads;
 }
 
 export interface ServerContext extends ServerParts {

@@ -58,6 +58,7 @@ export async function launchServer(
       // Closing the feed answers the held polls.
       await Promise.all([drain(server), changes.close()]);
       await jobs.close();
+      parts.roads.close();
       await db.$client.end();
     },
   };

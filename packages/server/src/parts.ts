@@ -6,6 +6,7 @@ import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { openFileStore } from './services/files/fileStore';
 import { openSmtpChannel } from './services/mail/smtp';
+import { openRoads } from './services/roads/openRoads';
 
 export async function openParts(settings: Settings): Promise<ServerParts> {
   const log = openLog(settings.LOG_LEVEL);
@@ -19,6 +20,7 @@ export async function openParts(settings: Settings): Promise<ServerParts> {
     log,
     db,
     files,
+    roads: openRoads({ db, settings }),
     clock: { now: () => new Date() },
     mail: openSmtpChannel(settings.SMTP_URL, settings.MAIL_FROM),
   };

@@ -2,7 +2,9 @@
 import type { ServerContext } from '../context';
 import { mailCode, sweepLapsedCodes } from '../services/accounts/codes';
 import { sweepIdleSessions } from '../services/accounts/sessions';
+import { sweepOrphanedFiles } from '../services/files/sweep';
 import { sweepSpentBudgets } from '../services/limits';
+import { sweepExpiredPoints } from '../services/locations/erase';
 import { mailInvite } from '../services/team/invites';
 import type { JobHandlers } from './queue';
 
@@ -12,6 +14,8 @@ export const jobHandlers = (context: ServerContext) =>
     'mail-invite': ({ inviteId }: { inviteId: string }) =>
       mailInvite(context, inviteId),
     async sweep() {
+      await sweepExpiredPoints(context);
+      await sweepOrphanedFiles(context);
       await sweepLapsedCodes(context);
       await sweepIdleSessions(context);
       await sweepSpentBudgets(context.db);
