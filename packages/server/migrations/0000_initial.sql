@@ -408,8 +408,9 @@ CREATE INDEX "routes_unmeasured" ON "routes" USING btree ("org_id") WHERE not "r
 CREATE INDEX "drives_by_driver" ON "drives" USING btree ("driver_id","ended_at");--> statement-breakpoint
 CREATE INDEX "past_holdings_untold" ON "past_holdings" USING btree ("driver_id") WHERE "past_holdings"."told_at" is null;--> statement-breakpoint
 CREATE INDEX "task_events_driver_steps" ON "task_events" USING btree ("member_id","at") WHERE "task_events"."by_driver";--> statement-breakpoint
-CREATE INDEX "tasks_changes" ON "tasks" USING btree ("org_id","seq");--> statement-breakpoint
-CREATE INDEX "tasks_by_day" ON "tasks" USING btree ("org_id","date","driver_id","state","drive_seconds","load_seconds","distance_m","on_time");--> statement-breakpoint
+CREATE INDEX "tasks_changes" ON "tasks" USING btree ("org_id","seq") WHERE "tasks"."seq" is not null;--> statement-breakpoint
+CREATE INDEX "tasks_by_day" ON "tasks" USING btree ("org_id","date","driver_id","state","drive_seconds","load_seconds","distance_m","on_time") WHERE "tasks"."date" is not null;--> statement-breakpoint
+CREATE INDEX "tasks_open" ON "tasks" USING btree ("org_id","date") WHERE "tasks"."state" in ('unassigned', 'assigned') or "tasks"."state" in ('en_route', 'arrived', 'loading');--> statement-breakpoint
 CREATE INDEX "tasks_by_driver" ON "tasks" USING btree ("driver_id","date") WHERE "tasks"."driver_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "tasks_one_under_way" ON "tasks" USING btree ("driver_id") WHERE "tasks"."state" in ('en_route', 'arrived', 'loading');--> statement-breakpoint
 CREATE UNIQUE INDEX "tasks_reference" ON "tasks" USING btree ("org_id","reference") WHERE "tasks"."reference" is not null and "tasks"."retry_of_id" is null;

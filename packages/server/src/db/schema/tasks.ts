@@ -33,6 +33,12 @@ const figure = () => bigint({ mode: 'number' });
 export const isUnderWay = (state: AnyPgColumn) =>
   sql`${state} in ('en_route', 'arrived', 'loading')`;
 
+/**
+ * Always true, but keeps an index from queries that do not name the column.
+ * Planning on a nearly empty table, PostgreSQL would take it for look-ups by id.
+ */
+const askedFor = (column: AnyPgColumn) => sql`${column} is not null`;
+
 /** Clients make the ids, so each is unique only within its organisation. */
 export const tasks = pgTable(
   'tasks',
@@ -89,18 +95,27 @@ export const tasks = pgTable(
   },
   table => [
     primaryKey({ columns: [table.orgId, table.id] }),
-    index('tasks_changes').on(table.orgId, table.seq),
+    index('tasks_changes')
+      .on(table.orgId, table.seq)
+      .where(askedFor(table.seq)),
     // Carries the figures, so that a year of them is summed from the index alone.
-    index('tasks_by_day').on(
-      table.orgId,
-      table.date,
-      table.driverId,
-      table.state,
-      table.driveSeconds,
-      table.loadSeconds,
-      table.distanceM,
-      table.onTime
-    ),
+    index('tasks_by_day')
+      .on(
+        table.orgId,
+        table.date,
+        table.driverId,
+        table.state,
+        table.driveSeconds,
+        table.loadSeconds,
+        table.distanceM,
+        table.onTime
+      )
+      .where(askedFor(table.date)),
+    index('tasks_open')
+      .on(table.orgId, table.date)
+      .where(
+        sql`${table.state} in ('unassigned', 'assigned') or ${isUnderWay(table.state)}`
+      ),
     index('tasks_by_driver')
       .on(table.driverId, table.date)
       .where(sql`${table.driverId} is not null`),
