@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { act, poll, readTask, tap } from '../../../../../../test/support/work';
-import { tasks } from '../../../db/schema';
+import { rememberedPins, tasks } from '../../../db/schema';
 import { changeOrg } from '../../live/changeOrg';
 import { createTasks, updateTasks } from '../write';
 
@@ -128,19 +128,11 @@ test('a reference names one task in each organisation', async ({
   await (await makeFirm(server, { drivers: 0 })).addTask({ reference: 'A-1' });
 });
 
-test('a pin placed by hand is suggested the next time', async ({
-  firm,
-  admin,
-}) => {
-  await firm.addTask({
-    address: 'Hidden Barn',
-    lat: 52.5,
-    pinSource: 'manual',
-  });
-  const { body } = await admin
-    .post('/geocode', { query: 'hidden barn' })
-    .expect(200);
-  expect(body.results).toMatchObject([{ label: 'Hidden Barn', lat: 52.5 }]);
+test('only a pin placed by hand is remembered', async ({ server, firm }) => {
+  await firm.addTask({ address: 'Mill Lane', pinSource: 'street' });
+  await firm.addTask({ address: 'Old Barn', lat: 52.5, pinSource: 'manual' });
+  const pins = await server.context.db.select().from(rememberedPins);
+  expect(pins).toMatchObject([{ address: 'Old Barn', lat: 52.5 }]);
 });
 
 test('reassigning an active task returns it to assigned, with an event', async ({
