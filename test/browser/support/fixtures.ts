@@ -1,4 +1,5 @@
 // What browser tests start from: a real server, a fresh firm and signed-in pages.
+import { join } from 'node:path';
 import {
   test as base,
   expect,
@@ -7,7 +8,9 @@ import {
   type Page,
 } from '@playwright/test';
 import { Router } from 'express';
+import { sampleTown, writeSampleTown } from '../../../dev/town';
 import { serveWebApp } from '../../../packages/server/src/middleware/webApp';
+import { importArea } from '../../../packages/server/src/services/region/importArea';
 import { makeFirm, type Firm } from '../../support/firm';
 import { askForCode } from '../../support/mail';
 import { startTestServer, type TestServer } from '../../support/server';
@@ -36,6 +39,12 @@ interface Fixtures {
   driverPage: Page;
 }
 
+interface SharedFixtures {
+  server: TestServer;
+  /** The sample town, imported when a test first asks for it. It then stays. */
+  town: ReturnType<typeof sampleTown>;
+}
+
 /** One server serves both entries, and a cookie says which a window gets. */
 const bothEntries = () => [
   Router().use(
@@ -48,12 +57,21 @@ const bothEntries = () => [
   ...serveWebApp(buildFolder('shipped')),
 ];
 
-export const test = base.extend<Fixtures, { server: TestServer }>({
+export const test = base.extend<Fixtures, SharedFixtures>({
   server: [
     async ({ browserName: _ }, provide) => {
       const server = await startTestServer({ site: bothEntries() });
       await provide(server);
       await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  town: [
+    async ({ server }, provide) => {
+      const extract = join(server.environment.DATA_DIR, 'town.osm.pbf');
+      await writeSampleTown(extract);
+      await importArea(server.context, extract, () => undefined);
+      await provide(sampleTown());
     },
     { scope: 'worker', timeout: 120_000 },
   ],

@@ -1,6 +1,116 @@
-// The Team screen.
+// The organisation's members and invites.
+import { countOf, teamApi } from '@vanward/shared';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Van from 'lucide-react-native/icons/van';
+import { useState } from 'react';
+import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  SearchField,
+} from '../../../components/ui';
+import { searchFor } from '../../../helpers/search';
+import { useMember } from '../../../hooks/useMembership';
+import { useNow } from '../../../hooks/useNow';
+import { useWide } from '../../../hooks/useWide';
+import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
+import InviteSheet from './invites/InviteSheet';
+import PendingInvites from './invites/PendingInvites';
+import MemberSheet from './member/MemberSheet';
+import MemberList from './MemberList';
+import { inTeamOrder } from './memberStatus';
+import MemberTable from './MemberTable';
+import { useTeamQuery } from './useTeamQuery';
 
-export default function TeamScreen() {
-  return <ScreenFrame title="Team" />;
+const SEARCH_FROM = 12;
+
+export default function TeamScreen({
+  navigation,
+  route,
+}: DispatcherTabProps<'Team'>) {
+  const admin = useMember().role === 'admin';
+  const now = useNow();
+  const Members = useWide() ? MemberTable : MemberList;
+  const { data, error, refetch } = useTeamQuery(teamApi.list, {});
+  const [inviting, setInviting] = useState(false);
+  const [query, setQuery] = useState('');
+
+  if (!data) {
+    return (
+      <ScreenFrame title="Team">
+        {error ? (
+          <ErrorState
+            title="The team could not be loaded"
+            error={error}
+            onRetry={refetch}
+          />
+        ) : (
+          <LoadingState />
+        )}
+      </ScreenFrame>
+    );
+  }
+
+  const { members } = data;
+  const active = members.filter(member => member.active);
+  const matches = searchFor(query);
+  const found = inTeamOrder(
+    members.filter(({ name, email, role }) => matches(name, email, role))
+  );
+  const opened = members.find(({ id }) => id === route.params?.memberId);
+  const open = (memberId?: string) => navigation.setParams({ memberId });
+  const handleInvite = () => setInviting(true);
+
+  return (
+    <ScreenFrame
+      title="Team"
+      subtitle={`${countOf(active.length, 'member')} · ${active.filter(({ onShift }) => onShift).length} on shift`}
+      maxWidth={1360}
+      actions={
+        admin && (
+          <Button label="Invite" icon={UserPlus} onPress={handleInvite} />
+        )
+      }
+    >
+      <OfflineBanner />
+      {members.length >= SEARCH_FROM && (
+        <SearchField
+          label="Search the team"
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {found.length > 0 ? (
+        <Members members={found} now={now} onOpen={({ id }) => open(id)} />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title="Nobody matches"
+          message="Try part of a name, an e-mail address or a role."
+        />
+      )}
+      {admin && <PendingInvites now={now} />}
+      {admin && !active.some(({ role }) => role === 'driver') && (
+        <EmptyState
+          icon={Van}
+          title="No drivers yet"
+          message="Once an invited driver signs in, you can give them tasks."
+          action={{ label: 'Invite a driver', onPress: handleInvite }}
+        />
+      )}
+      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {opened && (
+        <MemberSheet
+          member={opened}
+          now={now}
+          editable={admin}
+          onClose={() => open()}
+        />
+      )}
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,30 @@
+// The members as rows, for a phone.
+import type { TeamMember } from '@vanward/shared';
+import { Avatar, Badge, Card, ListRow } from '../../../components/ui';
+import { ROLE_WORDS } from '../../../helpers/roles';
+import { diagnose, memberStatus } from './memberStatus';
+
+export interface MembersProps {
+  members: TeamMember[];
+  now: number;
+  onOpen: (member: TeamMember) => void;
+}
+
+export default function MemberList({ members, now, onOpen }: MembersProps) {
+  return (
+    <Card rows>
+      {members.map(member => (
+        <ListRow
+          key={member.id}
+          leading={<Avatar member={member} />}
+          title={member.name}
+          detail={
+            diagnose(member, now)?.message ?? ROLE_WORDS[member.role].label
+          }
+          trailing={<Badge {...memberStatus(member, now)} />}
+          onPress={() => onOpen(member)}
+        />
+      ))}
+    </Card>
+  );
+}

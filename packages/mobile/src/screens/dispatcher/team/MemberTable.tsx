@@ -1,0 +1,100 @@
+// The members as a table, for a desk.
+import { NO_DATA, type TeamMember } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Avatar,
+  Badge,
+  DataTable,
+  type TableColumn,
+} from '../../../components/ui';
+import { formatAge } from '../../../helpers/formatAge';
+import { ROLE_WORDS } from '../../../helpers/roles';
+import { space } from '../../../theme/tokens';
+import type { MembersProps } from './MemberList';
+import { diagnose, memberStatus } from './memberStatus';
+import { describeLimits, VEHICLE_LOOKS } from './profile/profileWords';
+
+const renderPerson = (member: TeamMember) => (
+  <View style={styles.person}>
+    <Avatar member={member} />
+    <View style={styles.names}>
+      <AppText variant="row" numberOfLines={1}>
+        {member.name}
+      </AppText>
+      <AppText variant="detail" tone="neutral" numberOfLines={1}>
+        {member.email}
+      </AppText>
+    </View>
+  </View>
+);
+
+const renderVehicle = (member: TeamMember) =>
+  member.role === 'driver' && (
+    <>
+      <AppText>{VEHICLE_LOOKS[member.vehicle].label}</AppText>
+      <AppText variant="detail" tone="neutral">
+        {describeLimits(member)}
+      </AppText>
+    </>
+  );
+
+function renderPosition(member: TeamMember, now: number) {
+  if (member.role !== 'driver') return null;
+  const trouble = diagnose(member, now);
+  return (
+    <>
+      <AppText>
+        {member.lastFixAt ? formatAge(member.lastFixAt, now) : NO_DATA}
+      </AppText>
+      {trouble && (
+        <AppText variant="detail" weight={500} tone="progress">
+          {trouble.message}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export default function MemberTable({ members, now, onOpen }: MembersProps) {
+  const columns: TableColumn<TeamMember>[] = [
+    { key: 'name', title: 'Name', flex: 1.3, render: renderPerson },
+    {
+      key: 'role',
+      title: 'Role',
+      width: 110,
+      render: ({ role }) => ROLE_WORDS[role].label,
+    },
+    {
+      key: 'status',
+      title: 'Status',
+      width: 130,
+      render: member => <Badge {...memberStatus(member, now)} />,
+    },
+    {
+      key: 'vehicle',
+      title: 'Vehicle and hours',
+      flex: 1.1,
+      render: renderVehicle,
+    },
+    {
+      key: 'position',
+      title: 'Last position',
+      render: member => renderPosition(member, now),
+    },
+  ];
+  return (
+    <DataTable
+      label="Members"
+      columns={columns}
+      rows={members}
+      rowKey={({ id }) => id}
+      onRowPress={onOpen}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  names: { flex: 1 },
+});

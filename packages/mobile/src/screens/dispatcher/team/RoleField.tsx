@@ -1,0 +1,20 @@
+// A form's choice of role, with what that role can do.
+import type { Role } from '@vanward/shared';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { SelectField, type FieldProps } from '../../../components/forms';
+import { ROLE_OPTIONS, ROLE_WORDS } from '../../../helpers/roles';
+
+export default function RoleField<Values extends FieldValues, Output>(
+  field: Omit<FieldProps<Values, Output>, 'label'>
+) {
+  const role: Role = useWatch(field);
+  return (
+    <SelectField
+      {...field}
+      pills
+      label="Role"
+      hint={ROLE_WORDS[role].duties}
+      options={ROLE_OPTIONS}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+// Invites someone by e-mail.
+import { inviteDraftSchema, memberNameSchema, teamApi } from '@vanward/shared';
+import { z } from 'zod';
+import {
+  FailureBanner,
+  TextField,
+  useZodForm,
+} from '../../../../components/forms';
+import { FormSheet, useToast } from '../../../../components/ui';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import RoleField from '../RoleField';
+
+interface InviteSheetProps {
+  onClose: () => void;
+}
+
+const schema = inviteDraftSchema.extend({
+  name: z
+    .string()
+    .transform(name => name.trim() || undefined)
+    .pipe(memberNameSchema.optional()),
+});
+
+export default function InviteSheet({ onClose }: InviteSheetProps) {
+  const toast = useToast();
+  const [invite] = useApiMutation(teamApi.invite, teamApi.listInvites);
+  const { control, submit, busy, dirty, failure } = useZodForm(
+    schema,
+    { email: '', name: '', role: 'driver' },
+    async body => {
+      await invite({ body });
+      toast({ message: `Invite sent to ${body.email}` });
+      onClose();
+    }
+  );
+  return (
+    <FormSheet
+      title="Invite someone"
+      subtitle="They get a mail with a link to sign in."
+      dirty={dirty}
+      action={{ label: 'Send invite', busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="email"
+        label="E-mail address"
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="off"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <TextField
+        control={control}
+        name="name"
+        label="Name (optional)"
+        autoComplete="off"
+        autoCapitalize="words"
+        onSubmitEditing={submit}
+      />
+      <RoleField control={control} name="role" />
+      <FailureBanner failure={failure} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,76 @@
+// Everything about one member, which an admin can change.
+import type { TeamMember } from '@vanward/shared';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState } from 'react';
+import {
+  Badge,
+  Banner,
+  Card,
+  FormSheet,
+  ListRow,
+} from '../../../../components/ui';
+import { ROLE_WORDS } from '../../../../helpers/roles';
+import { diagnose, memberStatus } from '../memberStatus';
+import ProfileSheet from '../profile/ProfileSheet';
+import { describeLimits, VEHICLE_LOOKS } from '../profile/profileWords';
+import AccessButton from './AccessButton';
+import PhoneSection from './PhoneSection';
+import RoleSheet from './RoleSheet';
+
+interface MemberSheetProps {
+  member: TeamMember;
+  now: number;
+  editable: boolean;
+  onClose: () => void;
+}
+
+export default function MemberSheet({
+  member,
+  now,
+  editable,
+  onClose,
+}: MemberSheetProps) {
+  const [editing, setEditing] = useState<'role' | 'profile'>();
+  const drives = member.role === 'driver';
+  const vehicle = VEHICLE_LOOKS[member.vehicle];
+  const trouble = diagnose(member, now);
+  const edit = (part: typeof editing) =>
+    editable && member.active ? () => setEditing(part) : undefined;
+  const handleEdited = () => setEditing(undefined);
+
+  return (
+    <FormSheet
+      title={member.name}
+      subtitle={member.email}
+      width={560}
+      onClose={onClose}
+    >
+      <Badge {...memberStatus(member, now)} />
+      {trouble && <Banner tone="progress" {...trouble} />}
+      <Card rows>
+        <ListRow
+          icon={UserRound}
+          title="Name and role"
+          detail={ROLE_WORDS[member.role].label}
+          onPress={edit('role')}
+        />
+        {drives && (
+          <ListRow
+            icon={vehicle.icon}
+            title="Vehicle and hours"
+            detail={`${vehicle.label} · ${describeLimits(member)}`}
+            onPress={edit('profile')}
+          />
+        )}
+      </Card>
+      {drives && <PhoneSection driver={member} now={now} />}
+      {editable && <AccessButton member={member} />}
+      {editing === 'role' && (
+        <RoleSheet member={member} onClose={handleEdited} />
+      )}
+      {editing === 'profile' && (
+        <ProfileSheet driver={member} onClose={handleEdited} />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,67 @@
+// Changes a member's name and role.
+import {
+  memberNameSchema,
+  roleSchema,
+  teamApi,
+  type TeamMember,
+} from '@vanward/shared';
+import { z } from 'zod';
+import {
+  FailureBanner,
+  TextField,
+  useZodForm,
+} from '../../../../components/forms';
+import { FormSheet } from '../../../../components/ui';
+import { ROLE_WORDS } from '../../../../helpers/roles';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import RoleField from '../RoleField';
+import { useStandDown } from './useStandDown';
+
+interface RoleSheetProps {
+  member: TeamMember;
+  onClose: () => void;
+}
+
+const schema = z.object({ name: memberNameSchema, role: roleSchema });
+
+export default function RoleSheet({ member, onClose }: RoleSheetProps) {
+  const { id, name, role } = member;
+  const [update] = useApiMutation(teamApi.update, teamApi.list);
+  const standDown = useStandDown(member);
+  const { control, submit, busy, dirty, failure } = useZodForm(
+    schema,
+    { name, role },
+    async body => {
+      const stopsDriving = role === 'driver' && body.role !== 'driver';
+      const title = `Make ${name} ${ROLE_WORDS[body.role].asOne}?`;
+      if (
+        stopsDriving &&
+        !(await standDown(
+          title,
+          'They will no longer have a route.',
+          'Change role'
+        ))
+      )
+        return;
+      await update({ params: { id }, body });
+      onClose();
+    }
+  );
+  return (
+    <FormSheet
+      title="Name and role"
+      dirty={dirty}
+      action={{ label: 'Save', busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        onSubmitEditing={submit}
+      />
+      <RoleField control={control} name="role" />
+      <FailureBanner failure={failure} />
+    </FormSheet>
+  );
+}

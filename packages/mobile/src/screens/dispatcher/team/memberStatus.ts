@@ -1,0 +1,70 @@
+// What a member is doing, and why a driver's van may have gone quiet.
+import { countOf, MINUTE_MS, toMillis, type TeamMember } from '@vanward/shared';
+import type { Tone } from '../../../theme/themes';
+
+/** Ten missed samples in a row. */
+const QUIET_AFTER_MS = 5 * MINUTE_MS;
+const LOW_BATTERY = 0.1;
+
+const isQuiet = ({ onShift, lastFixAt }: TeamMember, now: number) =>
+  onShift && (!lastFixAt || now - toMillis(lastFixAt) > QUIET_AFTER_MS);
+
+export function memberStatus(
+  member: TeamMember,
+  now: number
+): { label: string; tone: Tone } {
+  if (!member.active)
+    return { label: member.leftAt ? 'Left' : 'Deactivated', tone: 'neutral' };
+  if (member.role !== 'driver') return { label: 'Active', tone: 'info' };
+  if (isQuiet(member, now))
+    return { label: 'On shift, quiet', tone: 'progress' };
+  return member.onShift
+    ? { label: 'On shift', tone: 'success' }
+    : { label: 'Off shift', tone: 'info' };
+}
+
+/** The likeliest cause of trouble with a driver's phone, and what to do about it. */
+export function diagnose(member: TeamMember, now: number) {
+  if (!member.active || member.role !== 'driver') return null;
+  const { locationPermission, batteryLevel, unsentCount } =
+    member.diagnostics ?? {};
+  if (locationPermission === 'denied') {
+    return {
+      message: 'Location is turned off',
+      detail: 'Ask the driver to allow it, under Settings in the app.',
+    };
+  }
+  if (isQuiet(member, now)) {
+    if ((batteryLevel ?? 1) <= LOW_BATTERY) {
+      return {
+        message: 'The battery may be flat',
+        detail: 'It was nearly empty when the phone last reported.',
+      };
+    }
+    if (locationPermission === 'foreground_only') {
+      return {
+        message: 'Location stops in the background',
+        detail:
+          'Ask the driver to keep Vanward on screen, or to allow location all the time in the phone app.',
+      };
+    }
+    return {
+      message: 'No position is arriving',
+      detail:
+        'The phone may have no signal, or the app was closed. Work done meanwhile arrives when it reconnects.',
+    };
+  }
+  if (!unsentCount) return null;
+  return {
+    message: `${countOf(unsentCount, 'item')} waiting to be sent`,
+    detail: 'The phone keeps trying by itself.',
+  };
+}
+
+/** Those who work here come first, then by name. */
+export const inTeamOrder = (members: TeamMember[]) =>
+  [...members].sort(
+    (a, b) =>
+      Number(b.active) - Number(a.active) ||
+      a.name.localeCompare(b.name, 'en', { numeric: true })
+  );

@@ -1,0 +1,119 @@
+// Edits what route planning knows of a driver: vehicle, hours, break, capacity and places.
+import {
+  driverProfileSchema,
+  teamApi,
+  VEHICLES,
+  type Member,
+} from '@vanward/shared';
+import { useWatch } from 'react-hook-form';
+import {
+  FailureBanner,
+  FieldRow,
+  NumberField,
+  SelectField,
+  TimeField,
+  useZodForm,
+} from '../../../../components/forms';
+import { Divider, FormSheet, SwitchRow } from '../../../../components/ui';
+import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { VEHICLE_LOOKS } from './profileWords';
+
+interface ProfileSheetProps {
+  driver: Member;
+  onClose: () => void;
+}
+
+const VEHICLE_OPTIONS = VEHICLES.map(value => ({
+  value,
+  ...VEHICLE_LOOKS[value],
+}));
+const USUAL = {
+  workHours: { start: '08:00', end: '17:00' },
+  workBreak: { earliest: '12:00', latest: '13:30', minutes: 30 },
+};
+
+export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
+  const [update] = useApiMutation(teamApi.update, teamApi.list);
+  const { form, control, submit, busy, dirty, failure } = useZodForm(
+    driverProfileSchema,
+    driver,
+    body => update({ params: { id: driver.id }, body }).then(onClose)
+  );
+  const [hours, workBreak] = useWatch({
+    control,
+    name: ['workHours', 'workBreak'],
+  });
+  const toggle = (name: keyof typeof USUAL) => (on: boolean) =>
+    form.setValue(name, on ? USUAL[name] : null, { shouldDirty: true });
+
+  return (
+    <FormSheet
+      title="Vehicle and hours"
+      subtitle={driver.name}
+      width={560}
+      dirty={dirty}
+      action={{ label: 'Save', busy, onPress: submit }}
+      onClose={onClose}
+    >
+      <SelectField
+        control={control}
+        name="vehicle"
+        label="Vehicle"
+        pills
+        options={VEHICLE_OPTIONS}
+      />
+      <NumberField
+        control={control}
+        name="capacity"
+        label="Capacity"
+        placeholder="No limit"
+        hint="In the unit of your tasks’ loads, such as parcels or kilograms."
+      />
+      <Divider />
+      <SwitchRow
+        flush
+        label="Working hours"
+        value={!!hours}
+        onChange={toggle('workHours')}
+      />
+      {hours && (
+        <FieldRow>
+          <TimeField control={control} name="workHours.start" label="From" />
+          <TimeField
+            control={control}
+            name="workHours.end"
+            label="Until"
+            hint={hours.end <= hours.start ? 'On the next day' : undefined}
+          />
+        </FieldRow>
+      )}
+      <SwitchRow
+        flush
+        label="Break"
+        value={!!workBreak}
+        onChange={toggle('workBreak')}
+      />
+      {workBreak && (
+        <FieldRow>
+          <TimeField
+            control={control}
+            name="workBreak.earliest"
+            label="Earliest start"
+          />
+          <TimeField
+            control={control}
+            name="workBreak.latest"
+            label="Latest start"
+          />
+          <NumberField
+            control={control}
+            name="workBreak.minutes"
+            label="Length"
+            unit="min"
+          />
+        </FieldRow>
+      )}
+      <FailureBanner failure={failure} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,109 @@
+// A member's own settings, and an admin's for the organisation.
+import { apiClient } from '../support/apiClient';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  press,
+  test,
+} from './support/fixtures';
+
+test('a password set in Settings signs in, and the name and theme last', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: firm.admin.email }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Sample Owner');
+  await press(page, 'Save');
+  await press(page, 'Set a password');
+  await page.getByLabel('New password').fill('short');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Use at least 10 characters'
+  );
+  await page.getByLabel('New password').fill('a long enough phrase');
+  await press(page, 'Save');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await press(page, 'Sign out');
+
+  await press(page, 'Use a password instead');
+  await page.getByLabel('E-mail address').fill(firm.admin.email);
+  await page.getByLabel('Password').fill('not the right phrase');
+  await press(page, 'Sign in');
+  await expect(page.getByRole('alert')).toContainText('password');
+  await page.getByLabel('Password').fill('a long enough phrase');
+  await press(page, 'Sign in');
+  await expect(page).toHaveURL('/dispatch');
+
+  await openTab(page, 'Settings');
+  await expect(page).toHaveURL('/settings');
+  await page.reload();
+  await expect(page.getByText('Sample Owner')).toBeVisible();
+  await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
+});
+
+test("an admin changes the organisation's settings", async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  await openTab(page, 'Settings');
+  await press(page, /^Distance unit/);
+  await page.getByLabel('Organisation name').fill('Renamed Couriers');
+  await page.getByRole('radio', { name: 'Miles' }).click();
+  await press(page, 'Save');
+  await press(page, /^Location history/);
+  await page.getByLabel('Keep location points for').fill('30');
+  await press(page, 'Save');
+  await press(page, 'Delete them');
+  const mailing = page.getByRole('switch', { name: 'Mail tracking links' });
+  const checked = !firm.organisation.mailTrackingLinks;
+  await mailing.click();
+  await expect(mailing).toBeChecked({ checked });
+
+  expect((await firm.admin.get('/me')).body.organisation).toMatchObject({
+    name: 'Renamed Couriers',
+    distanceUnit: 'mi',
+    locationRetentionDays: 30,
+    mailTrackingLinks: checked,
+  });
+  await expectAccessible(page);
+});
+
+test('an API key works until it is revoked', async ({
+  dispatcherPage: page,
+  server,
+}) => {
+  await openTab(page, 'Settings');
+  await press(page, 'New API key');
+  await page.getByLabel('What it is for').fill('Web shop');
+  await press(page, 'Create key');
+  const shop = apiClient(
+    server.url,
+    await page.getByRole('textbox', { name: 'API key' }).inputValue()
+  );
+  await shop.get('/members').expect(200);
+
+  await press(page, 'Close');
+  await press(page, 'Revoke Web shop');
+  await press(page, 'Revoke');
+  await expect(page.getByText('Key revoked')).toBeVisible();
+  await shop.get('/members').expect(401);
+});
+
+test('the last admin cannot leave, but a driver can delete their account', async ({
+  dispatcherPage,
+  driverPage,
+  firm,
+}) => {
+  await openTab(dispatcherPage, 'Settings');
+  await press(dispatcherPage, 'Leave organisation');
+  await press(dispatcherPage, 'Leave');
+  await expect(dispatcherPage.getByRole('alert')).toContainText('admin');
+
+  await openTab(driverPage, 'Settings');
+  await press(driverPage, 'Delete account');
+  await press(driverPage.getByRole('dialog'), 'Delete account');
+  await expect(driverPage).toHaveURL('/sign-in');
+  await firm.drivers[0]!.get('/me').expect(401);
+});
