@@ -1,0 +1,83 @@
+// The sample firm and its members, made through the same services as any other.
+import { eq } from 'drizzle-orm';
+import type { Member, Place, Vehicle } from '@vanward/shared';
+import type { ServerContext } from '../../packages/server/src/context';
+import { members } from '../../packages/server/src/db/schema';
+import { setPassword } from '../../packages/server/src/services/accounts/passwords';
+import { identifyCaller } from '../../packages/server/src/services/accounts/sessions';
+import { openSession } from '../../packages/server/src/services/accounts/signIn';
+import type { Actor } from '../../packages/server/src/services/actor';
+import { createInvite } from '../../packages/server/src/services/team/invites';
+import { updateMember } from '../../packages/server/src/services/team/members';
+import { createOrganisation } from '../../packages/server/src/services/team/organisations';
+
+export const LOGINS = {
+  dispatcher: 'dispatcher@example.com',
+  driver: 'driver@example.com',
+  password: 'sample-password',
+};
+
+const DRIVERS: { name: string; email: string; vehicle: Vehicle }[] = [
+  { name: 'Your Van', email: LOGINS.driver, vehicle: 'car' },
+  { name: 'Parcel Van', email: 'parcel-van@example.com', vehicle: 'car' },
+  { name: 'Box Truck', email: 'box-truck@example.com', vehicle: 'truck' },
+  { name: 'Service Van', email: 'service-van@example.com', vehicle: 'car' },
+  { name: 'Cargo Bike', email: 'cargo-bike@example.com', vehicle: 'bicycle' },
+];
+
+export interface CrewMember {
+  token: string;
+  actor: Actor;
+  member: Member;
+}
+
+async function signInAs(context: ServerContext, email: string) {
+  const { token, member } = await openSession(context, email);
+  const caller = await identifyCaller(context, token);
+  return { token, member, user: caller!.user!, actor: caller!.actor };
+}
+
+async function foundFirm(context: ServerContext, depot: Place) {
+  const { user } = await signInAs(context, LOGINS.dispatcher);
+  const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  await createOrganisation(context, user.id, {
+    name: 'Sample Couriers',
+    timezone,
+    distanceUnit: 'km',
+  });
+  await setPassword(context, user, LOGINS.password);
+  const admin = (await signInAs(context, LOGINS.dispatcher)).actor!;
+
+  for (const { name, email, vehicle } of DRIVERS) {
+    await createInvite(context, admin, { name, email, role: 'driver' });
+    const driver = await signInAs(context, email);
+    await setPassword(context, driver.user, LOGINS.password);
+    await updateMember(context, admin, driver.member!.id, {
+      vehicle,
+      startPlace: depot,
+      welcomeFrom: null,
+    });
+  }
+}
+
+/** Leaves out whoever has since been deactivated or given another role. */
+export async function assembleCrew(context: ServerContext, depot: Place) {
+  const exists = await context.db.$count(
+    members,
+    eq(members.email, LOGINS.dispatcher)
+  );
+  if (!exists) await foundFirm(context, depot);
+
+  const crew: CrewMember[] = [];
+  for (const email of [
+    LOGINS.dispatcher,
+    ...DRIVERS.map(driver => driver.email),
+  ]) {
+    const { token, member, actor } = await signInAs(context, email);
+    if (member && actor) crew.push({ token, member, actor });
+  }
+  return {
+    dispatcher: crew.find(({ member }) => member.role !== 'driver'),
+    drivers: crew.filter(({ member }) => member.role === 'driver'),
+  };
+}

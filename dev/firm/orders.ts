@@ -1,0 +1,77 @@
+// Made-up orders.
+import { randomInt, randomUUID } from 'node:crypto';
+import { HOUR_MS, toIso, type Place, type TaskDraft } from '@vanward/shared';
+
+const JOBS = [
+  { title: 'Two parcels', type: 'delivery', durationMin: 3, load: 2 },
+  { title: 'Grocery boxes', type: 'delivery', durationMin: 5, load: 4 },
+  { title: 'Flowers', type: 'delivery', durationMin: 3, load: 1 },
+  { title: 'Printer paper', type: 'delivery', durationMin: 5, load: 6 },
+  { title: 'Office chairs', type: 'delivery', durationMin: 10, load: 8 },
+  { title: 'Coffee beans', type: 'delivery', durationMin: 4, load: 3 },
+  {
+    title: 'Prescription',
+    type: 'delivery',
+    durationMin: 4,
+    load: 1,
+    signatureRequired: true,
+  },
+  {
+    title: 'Laptop',
+    type: 'delivery',
+    durationMin: 5,
+    load: 1,
+    signatureRequired: true,
+  },
+  { title: 'Collect returns', type: 'pickup', durationMin: 5, load: 3 },
+  { title: 'Collect empty crates', type: 'pickup', durationMin: 6, load: 5 },
+  { title: 'Service the water cooler', type: 'service', durationMin: 15 },
+  {
+    title: 'Fit a card reader',
+    type: 'service',
+    durationMin: 12,
+    signatureRequired: true,
+  },
+] as const;
+
+const NOTES = [
+  '',
+  '',
+  '',
+  'Ring twice.',
+  'Use the side door.',
+  'Second floor, no lift.',
+  'Call five minutes ahead.',
+];
+const CLIENTS = [
+  'Bakery',
+  'Bookshop',
+  'Café',
+  'Clinic',
+  'Florist',
+  'Garage',
+  'Hotel',
+  'Household',
+  'School',
+  'Studio',
+];
+
+export const anyOf = <Item>(items: readonly Item[]) =>
+  items[randomInt(items.length)]!;
+
+export const makeOrder = (place: Place, date: string): TaskDraft => ({
+  id: randomUUID(),
+  ...place,
+  ...anyOf(JOBS),
+  date,
+  notes: anyOf(NOTES),
+  clientName: `Sample ${anyOf(CLIENTS)}`,
+  // Ofcom keeps this range for fiction.
+  clientPhone: `07700 900${randomInt(100, 1000)}`,
+});
+
+/** Two whole hours that hold the given moment. */
+export function windowAround(ms: number) {
+  const start = Math.floor((ms - HOUR_MS / 4) / HOUR_MS) * HOUR_MS;
+  return { windowStart: toIso(start), windowEnd: toIso(start + 2 * HOUR_MS) };
+}

@@ -1,0 +1,87 @@
+// How a made-up driver moves and what they leave behind.
+import { randomInt, randomUUID } from 'node:crypto';
+import polyline from '@mapbox/polyline';
+import {
+  haversineM,
+  toIso,
+  type ActionType,
+  type Point,
+  type Task,
+  type TaskAction,
+  type Vehicle,
+} from '@vanward/shared';
+import sharp from 'sharp';
+import type { Roads } from '../../packages/server/src/services/roads/types';
+import { anyOf } from '../firm/orders';
+
+/** Where the vehicle is after each `stepS` seconds on the road, ending at `to`. */
+export async function driveBetween(
+  roads: Roads,
+  from: Point,
+  to: Point,
+  vehicle: Vehicle,
+  stepS: number
+) {
+  const route = await roads.route([from, to], vehicle);
+  const strideM = Math.max(1, route.distanceM / (route.durationS || 1)) * stepS;
+  const points: Point[] = [];
+  let here = from;
+  let untilFixM = 0;
+  for (const [lat, lng] of polyline.decode(route.polyline)) {
+    const lengthM = haversineM(here, { lat, lng });
+    for (; untilFixM < lengthM; untilFixM += strideM) {
+      const share = untilFixM / lengthM;
+      points.push({
+        lat: here.lat + (lat - here.lat) * share,
+        lng: here.lng + (lng - here.lng) * share,
+      });
+    }
+    untilFixM -= lengthM;
+    here = { lat, lng };
+  }
+  return [...points, { lat: to.lat, lng: to.lng }];
+}
+
+export const fixAt = ({ lat, lng }: Point, ms: number) => ({
+  id: randomUUID(),
+  lat,
+  lng,
+  accuracyM: 8,
+  at: toIso(ms),
+});
+
+export const tapOn = (
+  task: Task,
+  type: ActionType,
+  ms: number
+): TaskAction => ({
+  id: randomUUID(),
+  taskId: task.id,
+  version: task.version,
+  type,
+  at: toIso(ms),
+});
+
+/** One stop in twenty-five fails. */
+export function lastTapOn(task: Task, ms: number): TaskAction {
+  if (randomInt(25) === 0) {
+    return {
+      ...tapOn(task, 'fail', ms),
+      reason: anyOf(['Nobody there', 'Refused by the client', 'No access']),
+    };
+  }
+  const signature = { proofId: randomUUID(), signerName: 'Sample Signer' };
+  return {
+    ...tapOn(task, 'complete', ms),
+    ...(task.signatureRequired && { signature }),
+  };
+}
+
+const SCRIBBLE = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="180">
+  <path d="M40 130C90 10 130 20 100 100S60 160 140 95s10 70 70 10 20 50 70-5 10 45 60 5 50 10 100-20" fill="none" stroke="black" stroke-width="4" stroke-linecap="round"/>
+</svg>`;
+
+export const SIGNATURE_PNG = await sharp(Buffer.from(SCRIBBLE))
+  .flatten({ background: 'white' })
+  .png()
+  .toBuffer();

@@ -1,0 +1,131 @@
+// A driver who works today's route in real time, through the same API as a phone.
+import { setTimeout as pause } from 'node:timers/promises';
+import {
+  dateIn,
+  isActive,
+  MINUTE_MS,
+  toIso,
+  toMillis,
+  type Changes,
+  type Point,
+  type Task,
+  type TaskAction,
+} from '@vanward/shared';
+import type { Roads } from '../../packages/server/src/services/roads/types';
+import type { CrewMember } from '../firm/crew';
+import {
+  driveBetween,
+  fixAt,
+  lastTapOn,
+  SIGNATURE_PNG,
+  tapOn,
+} from './driving';
+
+const TICK_S = 4;
+
+interface Simulation {
+  driver: CrewMember;
+  depot: Point;
+  roads: Roads;
+  port: number;
+  signal: AbortSignal;
+}
+
+function connect({ driver, port, signal }: Simulation) {
+  async function call(method: string, path: string, body?: object) {
+    const isJson = body && !(body instanceof FormData);
+    const response = await fetch(`http://127.0.0.1:${port}/api${path}`, {
+      method,
+      headers: {
+        authorization: `Bearer ${driver.token}`,
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
+      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    });
+    signal.throwIfAborted();
+    if (!response.ok) throw new Error(await response.text());
+    return response;
+  }
+  return {
+    read: async () => (await (await call('GET', '/changes')).json()) as Changes,
+    setShift: (onShift: boolean) =>
+      call('PUT', '/shift', { onShift, at: toIso(Date.now()) }),
+    report: (point: Point) =>
+      call('POST', '/locations', { points: [fixAt(point, Date.now())] }),
+    async send(action: TaskAction) {
+      await call('POST', '/actions', { actions: [action] });
+      if (!action.signature) return;
+      const form = new FormData();
+      const fields = {
+        id: action.signature.proofId,
+        kind: 'signature',
+        actionId: action.id,
+        takenAt: action.at,
+      };
+      for (const [name, value] of Object.entries(fields)) form.set(name, value);
+      form.set(
+        'file',
+        new Blob([new Uint8Array(SIGNATURE_PNG)]),
+        'signature.png'
+      );
+      await call('POST', `/tasks/${action.taskId}/proofs`, form);
+    },
+  };
+}
+
+export async function simulateDriver(simulation: Simulation) {
+  const { driver, depot, roads, signal } = simulation;
+  const { member, actor } = driver;
+  const phone = connect(simulation);
+  let here: Point = {
+    lat: member.lastLat ?? depot.lat,
+    lng: member.lastLng ?? depot.lng,
+  };
+  let drive: { taskId: string; ahead: Point[] } | undefined;
+
+  async function driveOn(task: Task) {
+    if (drive?.taskId !== task.id) {
+      drive = {
+        taskId: task.id,
+        ahead: await driveBetween(roads, here, task, member.vehicle, TICK_S),
+      };
+    }
+    const next = drive.ahead.shift();
+    if (next) here = next;
+    else await phone.send(tapOn(task, 'arrive', Date.now()));
+  }
+
+  async function workOn(task: Task) {
+    const now = Date.now();
+    if (task.state === 'assigned') await phone.send(tapOn(task, 'start', now));
+    else if (task.state === 'en_route') await driveOn(task);
+    else if (task.state === 'arrived')
+      await phone.send(tapOn(task, 'load', now));
+    else if (now - toMillis(task.stateAt) > task.durationMin * MINUTE_MS)
+      await phone.send(lastTapOn(task, now));
+  }
+
+  async function tick() {
+    // Tasks come in route order, so a dispatcher's changes are followed.
+    const { tasks, members } = await phone.read();
+    const today = dateIn(Date.now(), actor.timezone);
+    const task =
+      tasks.find(({ state }) => isActive(state)) ??
+      tasks.find(({ state, date }) => state === 'assigned' && date === today);
+    if (members[0]?.onShift !== Boolean(task))
+      await phone.setShift(Boolean(task));
+    if (!task) return;
+    await workOn(task);
+    await phone.report(here);
+  }
+
+  try {
+    for (;;) {
+      await tick();
+      await pause(TICK_S * 1000, undefined, { signal });
+    }
+  } catch (error) {
+    if (!signal.aborted)
+      console.warn(`${member.name} has stopped driving: ${String(error)}`);
+  }
+}
