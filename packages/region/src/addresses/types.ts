@@ -73,8 +73,10 @@ export interface FoundAddress extends LatLng {
 }
 
 export interface Match extends FoundAddress {
-  /** The label without flats and notes: the same however the address was typed. */
+  /** The label without its postcode, and so the same however the address was typed. */
   identity: string;
+  /** The same without flats and notes. */
+  building: string;
   /** Nothing in the text had to be corrected or completed. */
   understood: boolean;
   /** The point is a door or a building, not somewhere on a street or in a town. */

@@ -125,7 +125,8 @@ export async function toMatch(
     label: [...before, labelOf(entry, { number, postcode, flats: after })].join(
       ', '
     ),
-    identity: labelOf(entry, { number }),
+    identity: [...before, labelOf(entry, { number, flats: after })].join(', '),
+    building: labelOf(entry, { number }),
     lat,
     lng,
     precision: house ? 'house' : entry.kind === 'street' ? 'street' : 'place',

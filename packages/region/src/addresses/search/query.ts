@@ -20,10 +20,13 @@ export interface Span extends Phrase, Stretch {
 
 export interface Query {
   text: string;
+  /** Its end may be half typed. */
+  typing: boolean;
   spans: Span[];
   postcodeKeys: string[];
 }
 
+const MAX_LENGTH = 500;
 const MAX_TOKENS = 30;
 const MAX_NAME_TOKENS = 9;
 
@@ -32,6 +35,7 @@ export const overlap = (a: Stretch, b: Stretch) =>
 
 export const tidyQuery = (typed: string) =>
   typed
+    .slice(0, MAX_LENGTH)
     .normalize('NFC')
     .replace(/[\n\r\t|§¶]|;(?!\d)|(?<!\d) [-–] | [-–] (?!\d)/g, ',')
     .replace(/\p{Cf}/gu, '')
@@ -77,6 +81,7 @@ export function parseQuery(typed: string, typing: boolean): Query {
   ];
   return {
     text,
+    typing,
     spans,
     postcodeKeys: (text.match(POSSIBLE_POSTCODE) ?? [])
       .slice(0, MAX_TOKENS)

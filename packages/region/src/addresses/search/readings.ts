@@ -55,7 +55,7 @@ function remainderAround(
     query.spans.find(
       other => !overlap(other, span) && other.short === nameKey(street)
     );
-  return readRemainder(query.text, {
+  const remainder = readRemainder(query.text, {
     // A place's number stands beside its street.
     name: ownStreet || span,
     towns: [
@@ -66,11 +66,20 @@ function remainderAround(
       postcodes.some(({ names }) => names[0] === postcodeKey(text)),
     postcodesFirst,
   });
+  const isFinished = (text: string) =>
+    !query.typing ||
+    !query.text.endsWith(text) ||
+    !entry.postcodes.some(own => own !== text && own.startsWith(text));
+  return {
+    ...remainder,
+    postcodes: remainder.postcodes.filter(isFinished),
+    flats: remainder.flats.filter(({ text }) => isFinished(text)),
+  };
 }
 
-/** Leaves out what follows the town, which is a county or a country, and a postcode that is still being typed. */
+/** Leaves out what follows the town, which is a county or a country. */
 function worthKeeping(
-  { entry, span }: Supposition,
+  span: Span,
   mentions: Mention[],
   flats: Piece[],
   notes: Piece[]
@@ -80,14 +89,10 @@ function worthKeeping(
       mention.span.start > span.start ? mention.span.end : Infinity
     )
   );
-  const startsPostcode = ({ text, start }: Piece) =>
-    start > span.start &&
-    text.length > 1 &&
-    entry.postcodes.some(own => own.startsWith(text));
-  return [
-    ...flats.filter(flat => !startsPostcode(flat)),
-    ...notes.filter(({ start }) => start < townEnd),
-  ].sort((a, b) => a.start - b.start);
+
+  return [...flats, ...notes.filter(({ start }) => start < townEnd)].sort(
+    (a, b) => a.start - b.start
+  );
 }
 
 function read(supposition: Supposition, setting: Setting): Reading[] {
@@ -155,9 +160,12 @@ function read(supposition: Supposition, setting: Setting): Reading[] {
     numberFirst,
     onlyIfMapped: numberInDoubt,
     postcode: postcodes[0],
-    extras: worthKeeping(supposition, mentions, flats, notes),
+    extras: worthKeeping(span, mentions, flats, notes),
   };
-  return [reading, ...otherwise];
+  return [
+    reading,
+    ...otherwise.map(other => ({ ...other, cost: other.cost + COST.wording })),
+  ];
 }
 
 /** A town, district or postcode on its own. With anything unknown beside it, it is no answer. */

@@ -90,6 +90,7 @@ export async function searchAddresses(
         ...point,
         label,
         identity: label,
+        building: label,
         precision: 'place',
         understood: true,
         pinpointed: true,

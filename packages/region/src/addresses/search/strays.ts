@@ -16,7 +16,7 @@ interface Evidence {
 }
 
 const ADDRESSEE =
-  /^(?:c\/o|attn|fao)\b|. (?:ltd|limited|plc|llc|inc|corp|gmbh|bv|sarl|srl)$/i;
+  /^(?:c\/o|attn|fao)\b|. (?:ltd|limited|plc|llc|inc|corp|gmbh|ag|bv|sarl|srl)$/i;
 
 function judgeRegion(
   text: string,

@@ -70,8 +70,7 @@ function toFeature(
   row: number
 ): AddressFeature | undefined {
   // Published files have many rows for plots without an address or a position.
-  if (!cell('NUMBER') || !cell('STREET') || !(cell('LON') ?? cell('LAT')))
-    return undefined;
+  if (!REQUIRED.every(cell)) return undefined;
   // Files that were joined together repeat their header.
   if (cell('LON')?.toUpperCase() === 'LON') return undefined;
   const degrees = (name: string, limit: number) => {
@@ -102,7 +101,7 @@ export async function* readOpenAddresses(
 ): AsyncGenerator<AddressFeature[]> {
   try {
     const header = await openFile(file);
-    let batch: AddressFeature[] = [];
+    const batch: AddressFeature[] = [];
     let row = 0;
     for await (const cells of readRows(file, header)) {
       if (++row <= header.row) continue;
@@ -112,11 +111,12 @@ export async function* readOpenAddresses(
         name => cells[header.names.indexOf(name)]?.trim() || undefined,
         row
       );
-      if (feature && batch.push(feature) === ROWS_PER_BATCH) {
-        yield batch;
-        batch = [];
-      }
+      if (!feature) continue;
+      if (batch.length === ROWS_PER_BATCH) yield batch.splice(0);
+      batch.push(feature);
     }
+    if (batch.length === 0)
+      throw new Error('no row has a number, a street and a position.');
     yield batch;
   } catch (cause) {
     throw new ExtractError(

@@ -89,6 +89,7 @@ export async function rememberPin(
 const toMatch = ({ address, lat, lng }: Pin, label = address): Match => ({
   label,
   identity: address,
+  building: address,
   lat,
   lng,
   precision: 'house',
@@ -106,7 +107,10 @@ function withPins(
   const corrected: Match[] = [];
   const others: Match[] = [];
   for (const match of matches) {
-    const pin = pinFor(match.identity);
+    // A flat shares its building's pin, but a street's says nothing of the houses on it.
+    const pin =
+      pinFor(match.identity) ??
+      (/\d/.test(match.building) ? pinFor(match.building) : undefined);
     if (!pin) others.push(match);
     else if (pin === own) corrected.push(toMatch(pin, match.label));
     else others.push(withKnownDoor(match, pin));
@@ -126,9 +130,11 @@ export async function applyPins(
 ): Promise<Match[][]> {
   const addresses = searches.flatMap(({ text, matches }) => [
     text,
-    ...matches.map(({ identity }) => identity),
+    ...matches.flatMap(({ identity, building }) => [identity, building]),
   ]);
-  const keys = new Map(addresses.map(address => [address, keyOf(address)]));
+  const keys = new Map(
+    Array.from(new Set(addresses), address => [address, keyOf(address)])
+  );
   const pins = await pinsByKey(db).execute({ orgId, keys: [...keys.values()] });
   const newest = (key?: string | null) =>
     pins.find(pin => key && (pin.key === key || pin.correctsKey === key));

@@ -1,0 +1,109 @@
+// A few made-up towns in several countries, with one address for each rule.
+import type { AddressFeature, Tags } from '@vanward/region';
+import type { Point } from '@vanward/shared';
+
+export const ALDHAM = { lat: 52.2, lng: -1.2 };
+export const BRINTON = { lat: 52.3, lng: -1.2 };
+export const MUEHLAU = { lat: 50.5, lng: 10 };
+export const PORTVILLE = { lat: 39.5, lng: -77 };
+const BORGONE = { lat: 43, lng: 12 };
+
+export const east = ({ lat, lng }: Point, degrees: number) => ({
+  lat,
+  lng: lng + degrees,
+});
+export const north = ({ lat, lng }: Point, degrees: number) => ({
+  lat: lat + degrees,
+  lng,
+});
+
+const at = ({ lat, lng }: Point, tags: Tags): AddressFeature => ({
+  tags,
+  geometry: { kind: 'point', position: [lng, lat] },
+});
+
+export const house = (
+  point: Point,
+  street: string,
+  number: string,
+  town?: string,
+  postcode?: string
+) =>
+  at(point, {
+    'addr:street': street,
+    'addr:housenumber': number,
+    'addr:city': town,
+    'addr:postcode': postcode,
+  });
+
+const road = ({ lat, lng }: Point, name: string): AddressFeature => ({
+  tags: { highway: 'residential', name },
+  geometry: {
+    kind: 'line',
+    positions: [
+      [lng, lat],
+      [lng + 0.01, lat],
+    ],
+  },
+});
+
+function boundary({ lat, lng }: Point, name: string): AddressFeature {
+  const corners = [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+    [-1, -1],
+  ];
+  return {
+    tags: { boundary: 'administrative', admin_level: '8', name },
+    geometry: {
+      kind: 'area',
+      polygons: [[corners.map(([x, y]) => [lng + x * 0.03, lat + y * 0.03])]],
+    },
+  };
+}
+
+/** Houses stand about 20 m back from the road. */
+export const onHighStreet = (town: Point, degrees: number) =>
+  north(east(town, degrees), 0.0002);
+
+export const SMALL_AREA = [
+  at(ALDHAM, { place: 'town', name: 'Aldham' }),
+  road(ALDHAM, 'High Street'),
+  house(onHighStreet(ALDHAM, 0.001), 'High Street', '12', 'Aldham', 'ZZ1 1AA'),
+  house(onHighStreet(ALDHAM, 0.009), 'High Street', '92', 'Aldham', 'ZZ1 1AB'),
+  house(north(ALDHAM, 0.003), 'Old Mill Road', '3-7'),
+  house(north(ALDHAM, 0.005), "St John's Close", '1'),
+  road(north(ALDHAM, 0.007), 'Hill Lane'),
+  house(north(ALDHAM, 0.009), 'Mill Lane', '5'),
+  at(north(ALDHAM, -0.004), {
+    amenity: 'hospital',
+    name: 'Queen Mary Hospital',
+  }),
+
+  at(BRINTON, { place: 'village', name: 'Brinton' }),
+  road(BRINTON, 'High Street'),
+  house(onHighStreet(BRINTON, 0.001), 'High Street', '12'),
+
+  house(MUEHLAU, 'Schloßstraße', '5', 'Mühlau', '98765'),
+  house(north(MUEHLAU, 0.002), 'Schloßstraße', '5a', 'Mühlau', '98765'),
+  house(north(MUEHLAU, 0.02), 'Käthe-Müller-Straße', '8'),
+  boundary(MUEHLAU, 'Mühlau'),
+
+  at(PORTVILLE, { place: 'town', name: 'Portville', 'addr:state': 'MD' }),
+  house(PORTVILLE, 'East Pratt Street', '1200', 'Portville', '21999'),
+  house(
+    north(PORTVILLE, 0.004),
+    'North 5th Avenue',
+    '21999',
+    'Portville',
+    '21999'
+  ),
+
+  house(BORGONE, 'Via Giuseppe Garibaldi', '4', 'Borgone'),
+  house({ lat: 47, lng: 2 }, "Rue de l'Église", '12 bis', 'Saint-Aubin'),
+  house({ lat: 52, lng: 20 }, 'Adama Mickiewicza', '7', 'Łąkowo', '99-100'),
+  house({ lat: 52.1, lng: 5.5 }, 'Kerkstraat', '10', 'Oudewijk', '3999 AB'),
+  house({ lat: 42.5, lng: 25 }, 'улица Липа', '3', 'Горово'),
+];
