@@ -1,0 +1,54 @@
+// The matching addresses, below the box in which one is typed.
+import type { GeocodeResult } from '@vanward/shared';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ViewProps } from 'react-native';
+import { Badge, Card, LISTBOX_ROLE, ListRow } from '../ui';
+
+interface SuggestionListProps {
+  /** An option's id is this and its index. */
+  id: string;
+  results: GeocodeResult[];
+  activeIndex: number;
+  onChoose: (result: GeocodeResult) => void;
+}
+
+// A browser would move the focus out of the box, which closes the list before the click lands.
+const keepFocus = {
+  onMouseDown: (event: Event) => event.preventDefault(),
+} as ViewProps;
+
+export default function SuggestionList({
+  id,
+  results,
+  activeIndex,
+  onChoose,
+}: SuggestionListProps) {
+  return (
+    <Card
+      rows
+      id={id}
+      role={LISTBOX_ROLE}
+      aria-label="Suggestions"
+      {...keepFocus}
+    >
+      {results.map((result, index) => (
+        <ListRow
+          key={`${result.label} ${result.lat} ${result.lng}`}
+          id={`${id}${index}`}
+          role="option"
+          tabIndex={-1}
+          aria-selected={index === activeIndex}
+          selected={index === activeIndex}
+          icon={MapPin}
+          title={result.label}
+          trailing={
+            result.precision === 'street' && (
+              <Badge label="Approximate" tone="progress" />
+            )
+          }
+          onPress={() => onChoose(result)}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+// The card that follows the pointer, above it so that neither a finger nor the card hides the target.
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWatched } from '../../helpers/watched';
+import { radius, shadows, space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import type { DragController } from './DragController';
+
+export interface DragGhostProps<Item, Target> {
+  drag: DragController<Item, Target>;
+  /** The card's content. */
+  renderGhost: (item: Item, target: Target | null) => ReactNode;
+}
+
+const WIDTH = 248;
+/** Room for the tallest card, and for the navigation rail. */
+const MARGIN = 104;
+
+const within = (value: Animated.Value, least: number, most: number) => {
+  const range = [least, Math.max(least + 1, most)];
+  return value.interpolate({
+    inputRange: range,
+    outputRange: range,
+    extrapolate: 'clamp',
+  });
+};
+
+export default function DragGhost<Item, Target>({
+  drag,
+  renderGhost,
+}: DragGhostProps<Item, Target>) {
+  const { colours } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const { item, target, returning } = useWatched(drag.state, state => state);
+  const shown = item ?? returning;
+  if (!shown) return null;
+  const transform = [
+    { translateX: within(drag.ghost.x, 0, width - WIDTH - MARGIN) },
+    { translateY: within(drag.ghost.y, MARGIN, height) },
+  ];
+  return (
+    <Animated.View style={[styles.anchor, { transform }]}>
+      <View
+        role="status"
+        aria-label="Dragging"
+        style={[
+          styles.card,
+          { backgroundColor: colours.card, borderColor: colours.divider },
+        ]}
+      >
+        {renderGhost(shown, target)}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  card: {
+    ...shadows.floating,
+    position: 'absolute',
+    left: space.l,
+    bottom: space.l,
+    width: WIDTH,
+    gap: 2,
+    paddingVertical: space.s,
+    paddingHorizontal: space.m,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,66 @@
+// Lets its child be picked up: by a mouse at once, and on a phone after a long press.
+import { useRef, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import {
+  GestureDetector,
+  PointerType,
+  usePanGesture,
+} from 'react-native-gesture-handler';
+import type { DragController } from './DragController';
+
+interface DraggableProps<Item, Target> {
+  drag: DragController<Item, Target>;
+  /** Says what is picked up. */
+  onPickUp: () => Item;
+  /** A finger drags it at once. A browser has no other way by touch, as it decides on scrolling at the first contact. */
+  grip?: boolean;
+  disabled?: boolean;
+  /** A plain view, not a button. It must stay mounted until the drop. */
+  children: ReactElement;
+}
+
+const AT_ONCE = { minDistance: 4 };
+const AFTER_LONG_PRESS = { activateAfterLongPress: 250 };
+const inBrowser = Platform.OS === 'web';
+
+const spotOf = (event: { absoluteX: number; absoluteY: number }) => ({
+  x: event.absoluteX,
+  y: event.absoluteY,
+});
+
+export default function Draggable<Item, Target>({
+  drag,
+  onPickUp,
+  grip,
+  disabled,
+  children,
+}: DraggableProps<Item, Target>) {
+  const contact = useRef({ absoluteX: 0, absoluteY: 0, x: 0, y: 0 });
+  const gesture = usePanGesture({
+    ...(grip || inBrowser ? AT_ONCE : AFTER_LONG_PRESS),
+    enabled: !disabled,
+    disableReanimated: true,
+    maxPointers: 1,
+    activeCursor: 'grabbing',
+    onBegin: event => {
+      contact.current = event;
+    },
+    onActivate: event => {
+      const scrolling =
+        inBrowser && !grip && event.pointerType === PointerType.TOUCH;
+      if (scrolling) return;
+      drag.pickUp(onPickUp(), spotOf(contact.current), contact.current);
+      drag.moveTo(spotOf(event));
+    },
+    onUpdate: event => drag.moveTo(spotOf(event)),
+    onDeactivate: event => drag.release(event.canceled ? null : spotOf(event)),
+  });
+  return (
+    <GestureDetector
+      gesture={gesture}
+      touchAction={grip ? 'none' : 'manipulation'}
+    >
+      {children}
+    </GestureDetector>
+  );
+}

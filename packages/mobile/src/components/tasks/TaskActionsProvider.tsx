@@ -1,0 +1,105 @@
+// Carries out task actions, and holds their sheets, which must outlive the row that opened them.
+import { countOf, type Task } from '@vanward/shared';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useToday } from '../../hooks/useNow';
+import { useStableHandler } from '../../hooks/useStableHandler';
+import { cancelTasks } from '../../store/board/boardThunks';
+import { versioned } from '../../store/board/changes';
+import { selectOffline } from '../../store/connectionSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useConfirm, useToast } from '../ui';
+import AssignSheet from './AssignSheet';
+import BestDriverSheet from './BestDriverSheet';
+import ReorderSheet from './ReorderSheet';
+import RetrySheet from './RetrySheet';
+import { TaskActionsContext, type TaskSheetName } from './taskActions';
+import { dayAfter, nameTasks } from './taskWords';
+import { useBoardChanges } from './useBoardChanges';
+
+interface TaskActionsProviderProps {
+  children: ReactNode;
+}
+
+const SHEETS = {
+  assign: AssignSheet,
+  bestDriver: BestDriverSheet,
+  reorder: ReorderSheet,
+  retry: RetrySheet,
+};
+
+export default function TaskActionsProvider({
+  children,
+}: TaskActionsProviderProps) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const { change } = useBoardChanges();
+  const today = useToday();
+  const offline = useAppSelector(selectOffline);
+  const [sheet, setSheet] = useState<ReactNode>(null);
+
+  const openSheet = useStableHandler(
+    (name: TaskSheetName, [first, ...others]: readonly Task[]) => {
+      const Sheet = SHEETS[name];
+      if (first)
+        setSheet(
+          <Sheet tasks={[first, ...others]} onClose={() => setSheet(null)} />
+        );
+    }
+  );
+
+  const carry = useStableHandler((tasks: readonly Task[]) => {
+    const { date, name } = dayAfter(tasks[0]?.date ?? today, today);
+    const moves = tasks.map(task => ({
+      tasks: [versioned(task)],
+      driverId: task.driverId,
+      date,
+    }));
+    return change({ moves }, `Carried ${nameTasks(tasks)} to ${name}`);
+  });
+
+  const toggleLock = useStableHandler((task: Task) =>
+    change(
+      { task: versioned(task), fields: { locked: !task.locked } },
+      task.locked
+        ? `Unlocked ${nameTasks([task])}`
+        : `Plan day will leave ${nameTasks([task])} with its driver`
+    )
+  );
+
+  const cancel = useStableHandler(async (tasks: readonly Task[]) => {
+    const agreed = await confirm({
+      title: `Cancel ${nameTasks(tasks)}?`,
+      message: 'A cancelled task stays in the history, but cannot be reopened.',
+      confirmLabel: tasks.length === 1 ? 'Cancel task' : 'Cancel tasks',
+      cancelLabel: 'Keep',
+      destructive: true,
+    });
+    if (!agreed) return;
+    await attempt(async () => {
+      const refusals = await dispatch(cancelTasks(tasks));
+      toast(
+        refusals.length === 0
+          ? { message: `Cancelled ${nameTasks(tasks)}` }
+          : {
+              message: `${countOf(refusals.length, 'task')} could not be cancelled`,
+              detail: refusals[0],
+              tone: 'trouble',
+            }
+      );
+    });
+  });
+
+  const actions = useMemo(
+    () => ({ today, offline, openSheet, carry, toggleLock, cancel }),
+    [today, offline, openSheet, carry, toggleLock, cancel]
+  );
+  return (
+    <TaskActionsContext value={actions}>
+      {children}
+      {sheet}
+    </TaskActionsContext>
+  );
+}

@@ -1,0 +1,18 @@
+// Unassigned and the drivers, as the options of a choice.
+import { STATE_LABELS, type Member } from '@vanward/shared';
+import type { Option } from '../ui';
+import DriverMark from './DriverMark';
+
+export const driverName = (driver?: Member | null) =>
+  driver?.name ?? STATE_LABELS.unassigned;
+
+export const driverOptions = (
+  drivers: readonly Member[],
+  describe?: (driver: Member) => string
+): Option<string | null>[] =>
+  [null, ...drivers].map(driver => ({
+    value: driver?.id ?? null,
+    label: driverName(driver),
+    detail: driver ? describe?.(driver) : undefined,
+    leading: <DriverMark driver={driver} />,
+  }));

@@ -1,0 +1,12 @@
+// How tasks are named in the dispatcher's messages.
+import { addDays, countOf, formatDate, type Task } from '@vanward/shared';
+
+export const nameTasks = (tasks: readonly Task[]) =>
+  tasks.length === 1 ? `“${tasks[0]?.title}”` : countOf(tasks.length, 'task');
+
+/** The day to which unfinished work goes: the next one, but never one that is over. */
+export function dayAfter(date: string, today: string) {
+  if (date < today) return { date: today, name: 'today' };
+  const next = addDays(date, 1);
+  return { date: next, name: date === today ? 'tomorrow' : formatDate(next) };
+}
