@@ -1,11 +1,20 @@
-// The driver's screens.
+// The driver's screens. They load as one, since any may be needed offline.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import ScreenFrame from '../components/layout/ScreenFrame';
-import SettingsScreen from '../screens/account/SettingsScreen';
-import type { DriverStackParams, DriverTabParams } from './driverRoutes';
+import DutyGate from '../screens/driver/DutyGate';
+import DriverSettingsScreen from '../screens/driver/settings/DriverSettingsScreen';
+import SignatureScreen from '../screens/driver/signature/SignatureScreen';
+import DriverTaskScreen from '../screens/driver/task/DriverTaskScreen';
+import TodayScreen from '../screens/driver/today/TodayScreen';
+import { useAnnouncements } from '../screens/driver/useAnnouncements';
+import type {
+  DriverScreenProps,
+  DriverStackParams,
+  DriverTabParams,
+} from './driverRoutes';
 import { roleFrame } from './frame/roleFrame';
 
 const Stack = createNativeStackNavigator<DriverStackParams>();
@@ -16,21 +25,34 @@ const frame = roleFrame([
   { name: 'Settings', icon: Settings },
 ]);
 
-function DriverTabs() {
+function DriverTabs({ route }: DriverScreenProps<'Tabs'>) {
+  useAnnouncements(getFocusedRouteNameFromRoute(route) !== 'Settings');
   return (
     <Tab.Navigator {...frame.tabs}>
-      <Tab.Screen name="Today">
-        {() => <ScreenFrame title="Today" />}
-      </Tab.Screen>
-      <Tab.Screen name="Settings">{() => <SettingsScreen />}</Tab.Screen>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Settings" component={DriverSettingsScreen} />
     </Tab.Navigator>
   );
 }
 
 export default function DriverNavigator() {
   return (
-    <Stack.Navigator {...frame.stack}>
-      <Stack.Screen name="Tabs" component={DriverTabs} />
-    </Stack.Navigator>
+    <DutyGate>
+      <Stack.Navigator {...frame.stack}>
+        <Stack.Screen name="Tabs" component={DriverTabs} />
+        <Stack.Screen
+          name="DriverTask"
+          component={DriverTaskScreen}
+          getId={({ params }) => params.taskId}
+          options={{ title: 'Task' }}
+        />
+        {/* A stroke from the pad's edge must not swipe the screen away. */}
+        <Stack.Screen
+          name="Signature"
+          component={SignatureScreen}
+          options={{ gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </DutyGate>
   );
 }

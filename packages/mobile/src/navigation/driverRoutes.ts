@@ -3,7 +3,10 @@ import type {
   NavigatorScreenParams,
   PathConfig,
 } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type DriverTabParams = {
   Today: undefined;
@@ -18,6 +21,8 @@ export type DriverStackParams = {
 
 export type DriverScreenProps<Name extends keyof DriverStackParams> =
   NativeStackScreenProps<DriverStackParams, Name>;
+
+export type DriverNavigation = NativeStackNavigationProp<DriverStackParams>;
 
 export const driverPaths: PathConfig<DriverStackParams> = {
   initialRouteName: 'Tabs',

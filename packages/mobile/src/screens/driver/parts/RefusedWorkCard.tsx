@@ -1,0 +1,67 @@
+// One piece of work that the server refused, with the reason and what can be done about it.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { StoredImage } from '../../../components/files';
+import { Button, Card, ListRow, useConfirm } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useToday } from '../../../hooks/useNow';
+import { useAppDispatch } from '../../../store/hooks';
+import type { WorkEntry } from '../../../store/outbox/entries';
+import { discardRefused, resendRefused } from '../../../store/outbox/taps';
+import ButtonRow from './ButtonRow';
+import { workWords } from './workWords';
+
+interface RefusedWorkCardProps {
+  entry: WorkEntry;
+}
+
+export default function RefusedWorkCard({ entry }: RefusedWorkCardProps) {
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const { title, time } = workWords(
+    entry,
+    useToday(),
+    useOrganisation().timezone
+  );
+  const discard = () => dispatch(discardRefused(entry));
+
+  const handleDelete = async () => {
+    const question = {
+      title: `Delete this ${entry.kind}?`,
+      message: 'This device has the only copy.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    };
+    if (await confirm(question)) await discard();
+  };
+
+  return (
+    <Card>
+      <ListRow
+        flush
+        icon={CircleAlert}
+        tone="trouble"
+        title={title}
+        detail={`${time} · ${entry.refusal}`}
+      />
+      {'file' in entry ? (
+        <>
+          <StoredImage file={entry.file} label={title} />
+          <ButtonRow>
+            <Button
+              variant="dangerTinted"
+              label="Delete"
+              onPress={handleDelete}
+            />
+            <Button
+              variant="tinted"
+              label="Try again"
+              onPress={() => dispatch(resendRefused(entry))}
+            />
+          </ButtonRow>
+        </>
+      ) : (
+        <Button variant="secondary" label="Dismiss" onPress={discard} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+// What to know about a stop at a glance: its window, whether it is late, and what it needs.
+import {
+  countOf,
+  formatDate,
+  formatWindow,
+  isOpen,
+  toMillis,
+  type Task,
+} from '@vanward/shared';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Signature from 'lucide-react-native/icons/signature';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, AppText, type IconShape } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useNow, useToday } from '../../../hooks/useNow';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDocuments } from '../../../store/live/liveSelectors';
+import type { Tone } from '../../../theme/themes';
+import { space } from '../../../theme/tokens';
+
+interface TaskFactsProps {
+  task: Task;
+}
+
+interface Fact {
+  icon: IconShape;
+  label: string;
+  tone?: Tone;
+}
+
+export default function TaskFacts({ task }: TaskFactsProps) {
+  const now = useNow();
+  const today = useToday();
+  const window = formatWindow(task, useOrganisation().timezone) ?? 'Any time';
+  const documentCount = useAppSelector(selectDocuments).filter(
+    ({ taskId }) => taskId === task.id
+  ).length;
+  const onTheWay = task.state === 'assigned' || task.state === 'en_route';
+  const late =
+    onTheWay && task.windowEnd !== null && toMillis(task.windowEnd) < now;
+
+  const facts: Fact[] = [
+    late
+      ? { icon: Clock, label: `${window}, late`, tone: 'trouble' }
+      : { icon: Clock, label: window },
+  ];
+  if (task.date !== today)
+    facts.unshift({
+      icon: CalendarDays,
+      label: formatDate(task.date),
+      tone: 'progress',
+    });
+  if (task.signatureRequired && isOpen(task.state))
+    facts.push({ icon: Signature, label: 'Signature' });
+  if (documentCount > 0)
+    facts.push({ icon: Paperclip, label: countOf(documentCount, 'file') });
+
+  return (
+    <View style={styles.facts}>
+      {facts.map(({ icon, label, tone }) => (
+        <View key={label} style={styles.fact}>
+          <AppIcon icon={icon} tone={tone} size={16} />
+          <AppText variant="row" tone={tone}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.l,
+    rowGap: space.xs,
+  },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+});

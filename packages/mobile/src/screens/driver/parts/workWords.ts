@@ -1,0 +1,31 @@
+// How an entry of the outbox is named to the driver.
+import { dateIn, clockTimeIn, formatDateTime, STEPS } from '@vanward/shared';
+import Camera from 'lucide-react-native/icons/camera';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Power from 'lucide-react-native/icons/power';
+import Signature from 'lucide-react-native/icons/signature';
+import type { WorkEntry } from '../../../store/outbox/entries';
+
+const ICONS = {
+  step: CircleCheck,
+  signature: Signature,
+  photo: Camera,
+  shift: Power,
+};
+
+function titleOf(entry: WorkEntry) {
+  if (entry.kind === 'shift')
+    return entry.onShift ? 'Start of shift' : 'End of shift';
+  if (entry.kind === 'step')
+    return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
+  return `${entry.kind === 'photo' ? 'Photo' : 'Signature'}: ${entry.taskTitle}`;
+}
+
+export const workWords = (entry: WorkEntry, today: string, zone: string) => ({
+  icon: ICONS[entry.kind],
+  title: titleOf(entry),
+  time: (dateIn(entry.at, zone) === today ? clockTimeIn : formatDateTime)(
+    entry.at,
+    zone
+  ),
+});

@@ -1,0 +1,82 @@
+// Settings with the driver's own sections: location, their trail, and what the device sends.
+import { countOf } from '@vanward/shared';
+import Activity from 'lucide-react-native/icons/activity';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Footprints from 'lucide-react-native/icons/footprints';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import { useState } from 'react';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import { Card, ListRow } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import {
+  selectUnsentWarning,
+  selectUnsentWork,
+} from '../../../store/outbox/outboxSelectors';
+import { windDown } from '../../../store/shift/shiftThunks';
+import SettingsScreen from '../../account/SettingsScreen';
+import UnsentSheet from '../parts/UnsentSheet';
+import { useLocationAccess } from '../parts/useLocationAccess';
+import TrailSheet from './TrailSheet';
+
+export default function DriverSettingsScreen() {
+  const dispatch = useAppDispatch();
+  const { name, locationRetentionDays } = useOrganisation();
+  const access = useLocationAccess();
+  const unsentCount = useAppSelector(selectUnsentWork).length;
+  const unsentWarning = useAppSelector(selectUnsentWarning);
+  const [sheet, setSheet] = useState<'trail' | 'unsent'>();
+  const handleClose = () => setSheet(undefined);
+
+  return (
+    <SettingsScreen
+      unsentWarning={unsentWarning}
+      onBeforeSignOut={() => dispatch(windDown())}
+    >
+      <ScreenSection
+        title="Location"
+        note={`Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after ${countOf(locationRetentionDays, 'day')}.`}
+      >
+        <Card rows>
+          <ListRow
+            icon={MapPin}
+            title="Location permission"
+            value={access?.summary}
+            detail={access?.detail}
+          />
+          {access?.remedy && (
+            <ListRow
+              icon={Settings2}
+              tone="info"
+              title={access.remedy.label}
+              onPress={access.remedy.onPress}
+            />
+          )}
+          <ListRow
+            icon={Footprints}
+            title="Your trail"
+            onPress={() => setSheet('trail')}
+          />
+        </Card>
+      </ScreenSection>
+      <ScreenSection title="This device">
+        <Card rows>
+          <ListRow
+            icon={CloudUpload}
+            title="Unsent work"
+            value={unsentCount > 0 ? countOf(unsentCount, 'update') : 'None'}
+            onPress={() => setSheet('unsent')}
+          />
+          <ListRow
+            icon={Activity}
+            title="Diagnostics"
+            detail={`The app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work go to ${name}’s own server, linked to you. They help dispatch to tell why a van has gone quiet.`}
+          />
+        </Card>
+      </ScreenSection>
+      {sheet === 'trail' && <TrailSheet onClose={handleClose} />}
+      {sheet === 'unsent' && <UnsentSheet onClose={handleClose} />}
+    </SettingsScreen>
+  );
+}

@@ -1,0 +1,100 @@
+// Where the firm has a driver on record for a day, and when that is deleted.
+import { countOf, formatDate, locationApi } from '@vanward/shared';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  DateStepper,
+  EmptyState,
+  ErrorState,
+  FormSheet,
+  LoadingState,
+} from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import type { MapLine } from '../../../device/types';
+import { pathPoints } from '../../../helpers/pathPoints';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useMember } from '../../../hooks/useMembership';
+import { useToday } from '../../../hooks/useNow';
+import { driverColour } from '../../../theme/driverColours';
+import { radius } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+
+interface TrailSheetProps {
+  onClose: () => void;
+}
+
+export default function TrailSheet({ onClose }: TrailSheetProps) {
+  const { MapView } = useDevice();
+  const { dark } = useTheme();
+  const colour = driverColour(useMember().colourIndex);
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const {
+    data: trail,
+    error,
+    refetch,
+  } = useApiQuery(locationApi.trail, { query: { date } });
+
+  const lines = useMemo<MapLine[]>(
+    () =>
+      (trail?.paths ?? []).map((path, index) => ({
+        id: String(index),
+        kind: 'trail',
+        colour,
+        points: pathPoints(path),
+      })),
+    [trail, colour]
+  );
+  const fit = useMemo(
+    () => ({ key: date, points: lines.flatMap(({ points }) => points) }),
+    [date, lines]
+  );
+
+  function renderTrail() {
+    if (error)
+      return (
+        <ErrorState
+          title="Your trail could not be loaded"
+          error={error}
+          onRetry={refetch}
+        />
+      );
+    if (!trail) return <LoadingState />;
+    if (trail.pointCount === 0)
+      return (
+        <EmptyState
+          icon={Footprints}
+          tone="neutral"
+          title="Nothing is stored for this day"
+          message="A trail is recorded only while you are on shift."
+        />
+      );
+    return (
+      <MapView
+        accessibilityLabel="Map of your trail"
+        scheme={dark ? 'dark' : 'light'}
+        lines={lines}
+        fit={fit}
+      />
+    );
+  }
+
+  return (
+    <FormSheet title="Your trail" width={640} onClose={onClose}>
+      <DateStepper value={date} today={today} onChange={setDate} />
+      <View style={styles.map}>{renderTrail()}</View>
+      <AppText tone="neutral" centred style={styles.caption}>
+        {!!trail?.pointCount &&
+          `${countOf(trail.pointCount, 'point')}, to be deleted on ${formatDate(trail.deletedOn, 'd LLLL yyyy')}`}
+      </AppText>
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { minHeight: 340, overflow: 'hidden', borderRadius: radius.card },
+  // Keeps the day's arrows under the thumb from one day to the next.
+  caption: { minHeight: 20 },
+});

@@ -1,0 +1,161 @@
+// The full-screen pad on which a client signs, which completes the task.
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { signerNameSchema, type Task } from '@vanward/shared';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useEffect, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import {
+  FailureBanner,
+  TextField,
+  useZodForm,
+} from '../../../components/forms';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import {
+  AppText,
+  Button,
+  PillGroup,
+  useConfirmDiscard,
+} from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import type { SignaturePadHandle } from '../../../device/types';
+import { useAppDispatch } from '../../../store/hooks';
+import { TapError } from '../../../store/outbox/TapError';
+import { takeStep } from '../../../store/outbox/taps';
+import { lightTheme } from '../../../theme/themes';
+import { GUTTER, radius, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import ButtonRow from '../parts/ButtonRow';
+
+interface SignatureFormProps {
+  task: Task;
+}
+
+const schema = z.object({ signerName: signerNameSchema });
+
+export default function SignatureForm({ task }: SignatureFormProps) {
+  const { clientName } = task;
+  const { SignaturePad } = useDevice();
+  const { colours } = useTheme();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const confirmDiscard = useConfirmDiscard();
+  const pad = useRef<SignaturePadHandle>(null);
+  const [hasStrokes, setHasStrokes] = useState(false);
+  const [saved, setSaved] = useState(false);
+
+  const { form, control, submit, busy, failure } = useZodForm(
+    schema,
+    { signerName: '' },
+    async values => {
+      const pngBase64 = await pad.current?.exportPng();
+      if (!pngBase64)
+        throw new TapError(
+          'The signature could not be read. Clear the pad and sign again.'
+        );
+      await dispatch(
+        takeStep({
+          taskId: task.id,
+          type: 'complete',
+          signature: { ...values, pngBase64 },
+        })
+      );
+      setSaved(true);
+    }
+  );
+  const signerName = useWatch({ control, name: 'signerName' });
+  const named = signerName.trim() !== '';
+
+  usePreventRemove((hasStrokes || named) && !saved, ({ data }) => {
+    void confirmDiscard().then(
+      discard => discard && navigation.dispatch(data.action)
+    );
+  });
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  return (
+    <ScreenFrame
+      bare
+      title="Signature"
+      subtitle={`${task.title} · ${task.address}`}
+      onBack={() => navigation.goBack()}
+      footer={
+        <ButtonRow>
+          <Button
+            large
+            variant="secondary"
+            label="Clear"
+            disabled={!hasStrokes}
+            onPress={() => pad.current?.clear()}
+          />
+          <Button
+            large
+            label="Confirm"
+            disabled={!hasStrokes || !named}
+            busy={busy}
+            onPress={submit}
+          />
+        </ButtonRow>
+      }
+    >
+      <View style={styles.content}>
+        <TextField
+          control={control}
+          name="signerName"
+          label="Client name"
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+        {!!clientName && (
+          <PillGroup
+            label="Expected signer"
+            options={[
+              { value: clientName, label: clientName, icon: UserRound },
+            ]}
+            value={signerName}
+            onChange={name => form.setValue('signerName', name)}
+          />
+        )}
+        <FailureBanner failure={failure} />
+        <View style={[styles.pad, { borderColor: colours.outline }]}>
+          <SignaturePad
+            ref={pad}
+            accessibilityLabel="Signature pad"
+            onStrokesChange={setHasStrokes}
+          />
+          <View style={styles.line}>
+            <AppText colour={lightTheme.colours.secondaryText} centred>
+              Sign above to confirm that the work was done
+            </AppText>
+          </View>
+        </View>
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: space.m, padding: GUTTER, paddingVertical: space.l },
+  pad: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  // The pad is white in both themes.
+  line: {
+    position: 'absolute',
+    left: space.l,
+    right: space.l,
+    bottom: space.xl,
+    paddingTop: space.s,
+    borderTopWidth: 1,
+    borderColor: lightTheme.colours.handle,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,98 @@
+// A day's stops: the next one first, then those to come, then those that are finished.
+import {
+  countOf,
+  formatDate,
+  formatDistance,
+  formatDuration,
+  MESSAGES,
+  type DistanceUnit,
+} from '@vanward/shared';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import Coffee from 'lucide-react-native/icons/coffee';
+import { StyleSheet } from 'react-native';
+import MapScrollView from '../../../components/layout/map/MapScrollView';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  IconTile,
+  ListRow,
+} from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSyncedAt } from '../../../store/live/liveSelectors';
+import { space } from '../../../theme/tokens';
+import FirstLoadState from '../parts/FirstLoadState';
+import NextStopCard from './NextStopCard';
+import StopRow from './StopRow';
+import type { Day, Stop } from './useDay';
+
+interface StopListProps {
+  day: Day;
+  onOpen: (taskId: string) => void;
+}
+
+function summarise({ date, stops, route }: Day, unit: DistanceUnit) {
+  const parts = [formatDate(date), countOf(stops.length, 'stop')];
+  if (route?.measured && route.distanceM > 0) {
+    const drive = `${formatDistance(route.distanceM, unit)}, ${formatDuration(route.durationS)} of driving`;
+    parts.push(route.estimated ? `${drive} (straight-line estimate)` : drive);
+  }
+  return parts.join(' · ');
+}
+
+export default function StopList({ day, onOpen }: StopListProps) {
+  const { distanceUnit } = useOrganisation();
+  const loaded = useAppSelector(state => selectSyncedAt(state) !== null);
+  const { stops, next, later, finished } = day;
+
+  const section = (title: string, rows: Stop[]) =>
+    rows.length > 0 && (
+      <ScreenSection title={`${title} · ${rows.length}`}>
+        <Card rows>
+          {rows.map(stop => (
+            <StopRow key={stop.task.id} stop={stop} onOpen={onOpen} />
+          ))}
+        </Card>
+      </ScreenSection>
+    );
+
+  function renderLead() {
+    if (!loaded) return <FirstLoadState />;
+    if (next) return <NextStopCard stop={next} onOpen={onOpen} />;
+    if (stops.length === 0)
+      return (
+        <EmptyState
+          icon={Coffee}
+          title={MESSAGES.noTasks}
+          message="New work appears here as soon as dispatch assigns it."
+        />
+      );
+    return (
+      <ListRow
+        flush
+        leading={<IconTile icon={CircleCheckBig} tone="success" size={44} />}
+        title="That was the last stop"
+        detail="Open a finished stop if you have a photo to add."
+      />
+    );
+  }
+
+  return (
+    <MapScrollView contentContainerStyle={styles.list}>
+      {renderLead()}
+      {section('Later', later)}
+      {section('Finished', finished)}
+      {stops.length > 0 && (
+        <AppText variant="detail" tone="neutral" centred>
+          {summarise(day, distanceUnit)}
+        </AppText>
+      )}
+    </MapScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.l, padding: space.l, paddingBottom: space.xxl },
+});

@@ -1,0 +1,80 @@
+// The driver's day: the route on a map, and its stops in order with the next one ready to act on.
+import { useNavigation } from '@react-navigation/native';
+import { addDays } from '@vanward/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import MapLayout from '../../../components/layout/map/MapLayout';
+import { TabStrip } from '../../../components/ui';
+import { useToday } from '../../../hooks/useNow';
+import { useWide } from '../../../hooks/useWide';
+import type { DriverNavigation } from '../../../navigation/driverRoutes';
+import { dueTasks, selectMyTasks } from '../../../store/driver/driverSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import { space } from '../../../theme/tokens';
+import UnsentSheet from '../parts/UnsentSheet';
+import DayBanners from './DayBanners';
+import DayMap from './DayMap';
+import ShiftToggle from './ShiftToggle';
+import StopList from './StopList';
+import UnsentButton from './UnsentButton';
+import { useDay } from './useDay';
+
+export default function TodayScreen() {
+  const navigation = useNavigation<DriverNavigation>();
+  const wide = useWide();
+  const today = useToday();
+  const [daysAhead, setDaysAhead] = useState(0);
+  const [showingUnsent, setShowingUnsent] = useState(false);
+  const day = useDay(addDays(today, daysAhead));
+  const leftOpen = dueTasks(useAppSelector(selectMyTasks), today).filter(
+    ({ date }) => date === addDays(today, -1)
+  ).length;
+
+  const days = [
+    {
+      value: -1,
+      label: leftOpen > 0 ? `Yesterday (${leftOpen} open)` : 'Yesterday',
+    },
+    { value: 0, label: 'Today' },
+    { value: 1, label: 'Tomorrow' },
+  ];
+  const handleOpen = (taskId: string) =>
+    navigation.navigate('DriverTask', { taskId });
+  const handleShowUnsent = () => setShowingUnsent(true);
+
+  return (
+    <>
+      <MapLayout
+        renderMap={insets => (
+          <DayMap day={day} insets={insets} onOpen={handleOpen} />
+        )}
+        overlay={
+          <View style={styles.overlay}>
+            <View style={styles.controls}>
+              <ShiftToggle />
+              <UnsentButton onPress={handleShowUnsent} />
+            </View>
+            <DayBanners onReviewRefused={handleShowUnsent} />
+          </View>
+        }
+      >
+        <View style={wide && styles.wideTabs}>
+          <TabStrip
+            label="Day"
+            options={days}
+            value={daysAhead}
+            onChange={setDaysAhead}
+          />
+        </View>
+        <StopList day={day} onOpen={handleOpen} />
+      </MapLayout>
+      {showingUnsent && <UnsentSheet onClose={() => setShowingUnsent(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { maxWidth: 440, gap: space.s, pointerEvents: 'box-none' },
+  controls: { flexDirection: 'row', gap: space.s, pointerEvents: 'box-none' },
+  wideTabs: { paddingTop: space.m },
+});

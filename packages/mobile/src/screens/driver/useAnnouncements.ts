@@ -1,0 +1,31 @@
+// Brings news to a driver wherever they are in the app, and opens the task of a pressed notice.
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useToast } from '../../components/ui';
+import { useDevice } from '../../device/DeviceProvider';
+import type { DriverNavigation } from '../../navigation/driverRoutes';
+import { NEWS_TITLE, summariseNews } from '../../store/driver/routeNews';
+import { useAppSelector } from '../../store/hooks';
+import { selectNews } from '../../store/shift/shiftSlice';
+
+export function useAnnouncements(todayChosen: boolean) {
+  const { notices } = useDevice();
+  const navigation = useNavigation<DriverNavigation>();
+  const toast = useToast();
+  const news = useAppSelector(selectNews);
+  const announced = useRef(news);
+  // Today has a banner of its own.
+  const onToday = useIsFocused() && todayChosen;
+
+  useEffect(() => {
+    if (news !== announced.current && news.length > 0 && !onToday)
+      toast({ tone: 'info', message: NEWS_TITLE, detail: summariseNews(news) });
+    announced.current = news;
+  }, [news, onToday, toast]);
+
+  useEffect(
+    () =>
+      notices.onPress(taskId => navigation.navigate('DriverTask', { taskId })),
+    [notices, navigation]
+  );
+}

@@ -1,0 +1,31 @@
+// Fetches the documents of today's open tasks in route order, before the van loses its signal.
+import { changesReceived } from '../events';
+import { cacheFile, pruneFileCache } from '../fileCache';
+import { selectDocuments } from '../live/liveSelectors';
+import { dueTasks, selectMyTasks, serverToday } from './driverSelectors';
+import type { Duty } from './duty';
+import { tryEach } from './lane';
+
+export function downloadAhead({
+  dispatch,
+  getState,
+  signal,
+  onChange,
+  onEvent,
+  startLane,
+}: Duty) {
+  const lane = startLane(async () => {
+    await dispatch(pruneFileCache());
+    const state = getState();
+    const documents = dueTasks(
+      selectMyTasks(state),
+      serverToday(state)
+    ).flatMap(({ id }) =>
+      selectDocuments(state).filter(({ taskId }) => taskId === id)
+    );
+    await tryEach(documents, signal, document => dispatch(cacheFile(document)));
+    return false;
+  });
+  onChange(selectDocuments, lane.wake);
+  onEvent(changesReceived, ({ payload }) => payload.full && lane.nudge());
+}

@@ -1,0 +1,92 @@
+// What each part of a driver's background work is handed. All of it ends with their session.
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Unsubscribe } from '../../device/types';
+import { selectForeground, selectOffline } from '../connectionSlice';
+import { faultNoted } from '../shift/shiftSlice';
+import type { AppDispatch, RootState, StoreParts } from '../types';
+import { sendingRequested } from './driverEvents';
+import { openLane } from './lane';
+
+interface DutyParts extends StoreParts {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+  /** Whose outbox is open. */
+  owner: string;
+  signal: AbortSignal;
+}
+
+export function createDuty(parts: DutyParts) {
+  const { device, dispatch, getState, listen, signal } = parts;
+
+  const stops: Unsubscribe[] = [];
+  signal.addEventListener('abort', () => stops.forEach(stop => stop()));
+  const untilEnd = (stop: Unsubscribe) =>
+    signal.aborted ? stop() : void stops.push(stop);
+
+  function onChange<Value>(
+    select: (state: RootState) => Value,
+    react: (value: Value) => unknown
+  ) {
+    untilEnd(
+      listen({
+        predicate: (_, state, before) =>
+          !signal.aborted && select(state) !== select(before),
+        effect: () => void react(select(getState())),
+      })
+    );
+  }
+
+  function onEvent<Event extends UnknownAction>(
+    { match }: { match: (action: unknown) => action is Event },
+    react: (event: Event, before: RootState) => unknown
+  ) {
+    untilEnd(
+      listen({
+        predicate: match,
+        effect: (event, { getOriginalState }) =>
+          void react(event, getOriginalState()),
+      })
+    );
+  }
+
+  /** Keeps something going for as long as a condition holds. */
+  function during(
+    holds: (state: RootState) => boolean,
+    start: () => Unsubscribe
+  ) {
+    let stop: Unsubscribe | undefined;
+    const follow = (wanted: boolean) => {
+      stop?.();
+      stop = wanted ? start() : undefined;
+    };
+    onChange(holds, follow);
+    follow(holds(getState()));
+    untilEnd(() => follow(false));
+  }
+
+  const noteFault = (attempt: string) => (error: unknown) =>
+    void dispatch(faultNoted(`Could not ${attempt}: ${String(error)}`));
+
+  /** A lane that starts at once, and tries again whenever there is new hope of an answer. */
+  function startLane(workNext: () => Promise<boolean>) {
+    const lane = openLane(signal, workNext);
+    onChange(selectOffline, offline => offline || lane.wake());
+    onChange(selectForeground, foreground => foreground && lane.wake());
+    onEvent(sendingRequested, lane.wake);
+    untilEnd(device.connectivity.subscribe(online => online && lane.wake()));
+    lane.wake();
+    return lane;
+  }
+
+  return {
+    ...parts,
+    untilEnd,
+    onChange,
+    onEvent,
+    during,
+    noteFault,
+    startLane,
+  };
+}
+
+export type Duty = ReturnType<typeof createDuty>;

@@ -1,0 +1,76 @@
+// Hears of changes to the route, in the background too, and notes what they were.
+import { accountApi, dateIn } from '@vanward/shared';
+import type { PushChannel } from '../../device/types';
+import { selectForeground } from '../connectionSlice';
+import { changesReceived } from '../events';
+import { selectSyncedAt } from '../live/liveSelectors';
+import { pollNow } from '../live/polling';
+import { routeChanged } from '../shift/shiftSlice';
+import type { RootState } from '../types';
+import { shiftTicked } from './driverEvents';
+import { selectMyTasks, selectZone } from './driverSelectors';
+import type { Duty } from './duty';
+import { describeRouteChange } from './routeNews';
+
+function viewOf(state: RootState) {
+  const syncedAt = selectSyncedAt(state);
+  return (
+    syncedAt && {
+      tasks: selectMyTasks(state),
+      today: dateIn(syncedAt, selectZone(state)),
+    }
+  );
+}
+
+function registerForPush(
+  push: PushChannel,
+  { getState, http, signal, startLane, untilEnd }: Duty
+) {
+  let deviceId: string | null | undefined;
+  startLane(async () => {
+    const { serverUrl, token, account } = getState().session;
+    if (!serverUrl || !token) return false;
+    if (deviceId === undefined) {
+      const registration = await push.register({ serverUrl, token });
+      untilEnd(() => registration.unregister());
+      deviceId = registration.deviceId;
+    }
+    if (
+      deviceId &&
+      deviceId !== account?.member?.pushDeviceId &&
+      !signal.aborted
+    ) {
+      await http.call(accountApi.update, { body: { pushDeviceId: deviceId } });
+    }
+    return false;
+  });
+}
+
+export function followRoute(duty: Duty) {
+  const {
+    device: { push },
+    dispatch,
+    getState,
+    onEvent,
+    untilEnd,
+  } = duty;
+
+  onEvent(changesReceived, ({ payload }, stateBefore) => {
+    const before = payload.full && viewOf(stateBefore);
+    const after = before && viewOf(getState());
+    const news =
+      before && after
+        ? describeRouteChange(before, after, selectZone(getState()))
+        : [];
+    if (news.length > 0) dispatch(routeChanged(news));
+  });
+
+  // In the foreground, the held poll is already listening.
+  const catchUp = () =>
+    selectForeground(getState()) || void dispatch(pollNow());
+  onEvent(shiftTicked, catchUp);
+  if (push) {
+    untilEnd(push.onMessage(catchUp));
+    registerForPush(push, duty);
+  }
+}

@@ -1,0 +1,146 @@
+// Sends each kind of entry, and notes what the server made of it.
+import { actionApi, fileApi, locationApi } from '@vanward/shared';
+import { FileError } from '../../device/FileError';
+import { ApiError } from '../../services/ApiError';
+import { serverNow } from '../driver/driverSelectors';
+import type { Duty } from '../driver/duty';
+import { tryEach } from '../driver/lane';
+import { faultNoted } from '../shift/shiftSlice';
+import type {
+  OutboxEntry,
+  PointEntry,
+  ProofEntry,
+  ShiftEntry,
+  StepEntry,
+  WorkEntry,
+} from './entries';
+import { removeEntries, updateEntries } from './keeping';
+import { selectOutboxRestored, selectUnsentWork } from './outboxSelectors';
+
+const STEPS_A_CALL = 100;
+const POINTS_A_CALL = 250;
+
+/** These are about the session or the moment, and say nothing against the entry. */
+const PASSING_STATUSES = [401, 403, 408];
+
+const isForGood = (error: unknown): error is Error =>
+  error instanceof ApiError
+    ? !error.retryable && !PASSING_STATUSES.includes(error.status)
+    : error instanceof FileError && error.code === 'missing';
+
+export function createSenders({
+  dispatch,
+  getState,
+  http,
+  owner,
+  signal,
+}: Duty) {
+  const unsent = () =>
+    selectOutboxRestored(getState()) ? selectUnsentWork(getState()) : [];
+  const note = (...entries: WorkEntry[]) =>
+    dispatch(updateEntries(owner, entries));
+  const asSent = <Entry extends WorkEntry>(entry: Entry) => ({
+    ...entry,
+    sentAt: serverNow(getState()),
+  });
+
+  function refuse(entry: OutboxEntry, refusal: string) {
+    dispatch(faultNoted(`The server refused a ${entry.kind}: ${refusal}`));
+    return entry.kind === 'point'
+      ? dispatch(removeEntries(owner, [entry]))
+      : note({ ...entry, refusal });
+  }
+
+  /** Halves a batch that is refused as a whole, until only the entry at fault is. */
+  async function deliver<Entry extends OutboxEntry>(
+    batch: Entry[],
+    send: (batch: [Entry, ...Entry[]]) => Promise<void>
+  ) {
+    const [first, ...rest] = batch;
+    if (!first || signal.aborted) return false;
+    try {
+      await send([first, ...rest]);
+    } catch (error) {
+      if (!isForGood(error)) throw error;
+      if (rest.length === 0) await refuse(first, error.message);
+      else await deliver(batch.slice(0, batch.length / 2), send);
+    }
+    return true;
+  }
+
+  async function sendSteps(steps: StepEntry[]) {
+    const actions = steps.map(({ id, taskId, at, action }) => ({
+      id,
+      taskId,
+      at,
+      ...action,
+    }));
+    const { results, tasks } = await http.call(actionApi.send, {
+      body: { actions },
+    });
+    const settled = steps.map(step => {
+      const result = results.find(({ id }) => id === step.id);
+      if (!result) throw new ApiError(0);
+      return result.status === 'refused'
+        ? { ...step, refusal: result.message ?? 'The server refused it' }
+        : {
+            ...asSent(step),
+            heldAtVersion: tasks.find(({ id }) => id === step.taskId)?.version,
+          };
+    });
+    await note(...settled);
+  }
+
+  async function sendProof([proof]: [ProofEntry, ...ProofEntry[]]) {
+    const { id, kind, actionId, at: takenAt, taskId, file } = proof;
+    await http.upload(
+      fileApi.addProof,
+      { params: { id: taskId }, body: { id, kind, actionId, takenAt } },
+      { file }
+    );
+    await note(asSent(proof));
+  }
+
+  async function sendShiftChange([change]: [ShiftEntry, ...ShiftEntry[]]) {
+    await http.call(locationApi.setShift, {
+      body: { onShift: change.onShift, at: change.at },
+    });
+    await note(asSent(change));
+  }
+
+  async function sendPoints(batch: PointEntry[]) {
+    await http.call(locationApi.send, {
+      body: { points: batch.map(({ id, point }) => ({ id, ...point })) },
+    });
+    await dispatch(removeEntries(owner, batch));
+  }
+
+  return {
+    steps: () =>
+      deliver(
+        unsent()
+          .filter(entry => entry.kind === 'step')
+          .slice(0, STEPS_A_CALL),
+        sendSteps
+      ),
+
+    async proofs(kind: ProofEntry['kind']) {
+      const proofs = unsent().filter(
+        (entry): entry is ProofEntry => entry.kind === kind
+      );
+      await tryEach(proofs, signal, proof => deliver([proof], sendProof));
+      return proofs.length > 0;
+    },
+
+    /** The server drops points outside the shifts that it knows of, so those go first. */
+    trail() {
+      const change = unsent().find(entry => entry.kind === 'shift');
+      if (change) return deliver([change], sendShiftChange);
+      const { restored, points } = getState().outbox;
+      return deliver(
+        restored ? points.slice(0, POINTS_A_CALL) : [],
+        sendPoints
+      );
+    },
+  };
+}

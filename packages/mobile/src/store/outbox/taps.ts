@@ -1,0 +1,147 @@
+// What a driver's taps do to the outbox. Each rejects with a `TapError` when it was left undone.
+import {
+  isActive,
+  MINUTE_MS,
+  refuseStep,
+  toIso,
+  type ActionType,
+  type Task,
+} from '@vanward/shared';
+import { v4 as uuid } from 'uuid';
+import type { PickedFile } from '../../device/types';
+import { selectMyTasks, serverNow } from '../driver/driverSelectors';
+import { extensionOf } from '../fileCache';
+import type { AppThunk, RootState } from '../types';
+import type { ProofEntry, StepEntry, WorkEntry } from './entries';
+import {
+  keepEntries,
+  nextOrder,
+  removeEntries,
+  updateEntries,
+} from './keeping';
+import { TapError } from './TapError';
+
+export interface StepTap {
+  taskId: string;
+  type: ActionType;
+  reason?: string;
+  signature?: { signerName: string; pngBase64: string };
+}
+
+/** An older fix says little about where a step was taken. */
+const FRESH_FIX_MS = 2 * MINUTE_MS;
+
+const stamp = (state: RootState, task: Task) => ({
+  id: uuid(),
+  order: nextOrder(state),
+  at: toIso(serverNow(state)),
+  taskId: task.id,
+  taskTitle: task.title,
+});
+
+function proofEntry(
+  state: RootState,
+  task: Task,
+  kind: ProofEntry['kind'],
+  mime: string
+): ProofEntry {
+  const stamped = stamp(state, task);
+  return {
+    ...stamped,
+    kind,
+    file: { name: `proof/${stamped.id}.${extensionOf(mime)}`, mime },
+  };
+}
+
+function whereabouts({ shift: { lastFix } }: RootState) {
+  const fresh =
+    lastFix && Math.abs(Date.now() - lastFix.takenAt) < FRESH_FIX_MS;
+  return fresh ? { lat: lastFix.lat, lng: lastFix.lng } : {};
+}
+
+function taskThatAllows(
+  state: RootState,
+  { taskId, type, reason, signature }: StepTap
+) {
+  const tasks = selectMyTasks(state);
+  const task = tasks.find(({ id }) => id === taskId);
+  if (!task) throw new TapError('This task is no longer on your route');
+  const otherTaskActive = tasks.some(
+    other => other !== task && isActive(other.state)
+  );
+  const refusal = refuseStep({
+    type,
+    task,
+    by: 'driver',
+    otherTaskActive,
+    signed: !!signature,
+    reason,
+  });
+  if (refusal) throw new TapError(refusal.message);
+  return task;
+}
+
+/** Gives the step's id. */
+export const takeStep =
+  (tap: StepTap): AppThunk<Promise<string>> =>
+  async (dispatch, getState, { device }) => {
+    const { type, reason, signature } = tap;
+    const state = getState();
+    const task = taskThatAllows(state, tap);
+    const cursor = state.live.cursor ?? undefined;
+    const action = {
+      type,
+      reason,
+      version: task.version,
+      cursor,
+      ...whereabouts(state),
+    };
+    const step: StepEntry = { ...stamp(state, task), kind: 'step', action };
+    if (signature) {
+      const proof = {
+        ...proofEntry(state, task, 'signature', 'image/png'),
+        actionId: step.id,
+      };
+      step.action.signature = {
+        proofId: proof.id,
+        signerName: signature.signerName,
+      };
+      // The step is written last, so that a crash never leaves a completion without its signature.
+      await dispatch(
+        keepEntries([proof, step], () =>
+          device.files.savePng(proof.file.name, signature.pngBase64)
+        )
+      );
+    } else {
+      await dispatch(keepEntries([step]));
+    }
+    return step.id;
+  };
+
+/** Gives the photo's id. */
+export const addPhoto =
+  (task: Task, photo: PickedFile): AppThunk<Promise<string>> =>
+  async (dispatch, getState, { device }) => {
+    const proof = proofEntry(getState(), task, 'photo', photo.mime);
+    await dispatch(
+      keepEntries([proof], () =>
+        device.files.savePicked(proof.file.name, photo)
+      )
+    );
+    return proof.id;
+  };
+
+export const resendRefused =
+  (entry: WorkEntry): AppThunk =>
+  async (dispatch, getState) => {
+    const { owner } = getState().outbox;
+    if (owner)
+      await dispatch(updateEntries(owner, [{ ...entry, refusal: undefined }]));
+  };
+
+export const discardRefused =
+  (entry: WorkEntry): AppThunk =>
+  async (dispatch, getState) => {
+    const { owner } = getState().outbox;
+    if (owner) await dispatch(removeEntries(owner, [entry]));
+  };

@@ -1,0 +1,92 @@
+// Tells the server how this phone is doing, so that a dispatcher can tell why a van went quiet.
+import {
+  diagnosticsApi,
+  MINUTE_MS,
+  toIso,
+  type DiagnosticsReport,
+} from '@vanward/shared';
+import type { DeviceInfo, LocationPermission } from '../../device/types';
+import { selectClockOffset } from '../connectionSlice';
+import { shiftTicked } from '../driver/driverEvents';
+import type { Duty } from '../driver/duty';
+import { changesReceived, screenFailed } from '../events';
+import { selectUnsentWork } from '../outbox/outboxSelectors';
+import type { RootState } from '../types';
+import { hasElapsed } from './sampling';
+import { faultNoted, faultsReported } from './shiftSlice';
+
+const ROUTINE_MS = 5 * MINUTE_MS;
+
+const PERMISSIONS = {
+  granted: 'granted',
+  'foreground-only': 'foreground_only',
+  denied: 'denied',
+  'not-asked': 'not_asked',
+} as const;
+
+/** An error's text can hold anything, and the server takes only what it can store. */
+const storable = (text: string, length: number) =>
+  text.slice(0, length).replace(/[\0\ud800-\udfff]/gu, '');
+
+const selectStatus = ({ shift }: RootState) => shift.permission?.status;
+const selectUnsentCount = (state: RootState) =>
+  selectUnsentWork(state).filter(({ kind }) => kind !== 'shift').length;
+
+const reportOf = (
+  state: RootState,
+  info: DeviceInfo,
+  status: LocationPermission['status']
+): DiagnosticsReport => ({
+  appVersion: storable(info.appVersion, 40),
+  device: storable(`${info.model}, ${info.os}`, 200),
+  locationPermission: PERMISSIONS[status],
+  batteryLevel: info.batteryLevel,
+  unsentCount: selectUnsentCount(state),
+  errors: state.shift.faults.map(({ message, notedAt }) => ({
+    at: toIso(notedAt + selectClockOffset(state)),
+    message: storable(message, 500),
+  })),
+});
+
+export function reportDiagnostics({
+  device,
+  dispatch,
+  getState,
+  http,
+  signal,
+  onChange,
+  onEvent,
+  startLane,
+}: Duty) {
+  let last: { report: DiagnosticsReport; sentAt: number } | undefined;
+
+  function isDue(state: RootState, status: LocationPermission['status']) {
+    if (last?.report.locationPermission !== PERMISSIONS[status]) return true;
+    const unsent = selectUnsentCount(state);
+    if (last.report.unsentCount > 0 && unsent === 0) return true;
+    const troubled =
+      state.shift.faults.length > 0 || unsent !== last.report.unsentCount;
+    return hasElapsed(troubled ? MINUTE_MS : ROUTINE_MS, last.sentAt);
+  }
+
+  const lane = startLane(async () => {
+    const status = selectStatus(getState());
+    if (!status || !isDue(getState(), status)) return false;
+    const info = await device.readInfo();
+    if (signal.aborted) return false;
+    const state = getState();
+    const report = reportOf(state, info, status);
+    await http.call(diagnosticsApi.report, { body: report });
+    last = { report, sentAt: Date.now() };
+    dispatch(faultsReported(state.shift.faults));
+    return true;
+  });
+
+  onEvent(screenFailed, ({ payload }) =>
+    dispatch(faultNoted(`A screen failed: ${payload}`))
+  );
+  onEvent(shiftTicked, lane.nudge);
+  onEvent(changesReceived, lane.nudge);
+  onChange(selectStatus, lane.nudge);
+  onChange(selectUnsentCount, count => count === 0 && lane.nudge());
+}
