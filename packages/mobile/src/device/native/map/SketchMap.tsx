@@ -20,6 +20,7 @@ import {
   WHOLE_WORLD,
   zoomed,
 } from './camera';
+import DraggablePin from './DraggablePin';
 import SketchGround from './SketchGround';
 import SketchMarkers from './SketchMarkers';
 import { useFraming } from './useFraming';
@@ -80,6 +81,14 @@ export default function SketchMap(props: MapViewProps) {
           <SketchMarkers {...props} camera={camera} size={size} />
         </View>
       </GestureDetector>
+      {/* Outside the map's gestures, so that dragging it does not pan. */}
+      {props.draggablePin && (
+        <DraggablePin
+          camera={camera}
+          pin={props.draggablePin}
+          onDragEnd={props.onPinDragEnd}
+        />
+      )}
     </GestureHandlerRootView>
   );
 }

@@ -1,17 +1,9 @@
 // The sketch map's pins and drivers, each a button at its place on screen.
-import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import type { MapMarker, MapPoint, MapViewProps } from '../../types';
+import { Pressable, StyleSheet } from 'react-native';
+import type { MapPoint, MapViewProps } from '../../types';
 import { toPixel, toPoint, type Camera, type Pixel, type Size } from './camera';
-import { DriverMark, MARK_SIZE, PinMark } from './marks';
+import { DriverMark, MARK_SIZE, PinMark, tipAt } from './marks';
 
-const AT_REST = { x: 0, y: 0 };
-
-const tipAt = ({ x, y }: Pixel) => ({
-  left: x - MARK_SIZE / 2,
-  top: y - MARK_SIZE,
-});
 const centreAt = ({ x, y }: Pixel) => tipAt({ x, y: y + MARK_SIZE / 2 });
 
 interface SketchMarkersProps extends MapViewProps {
@@ -25,10 +17,8 @@ export default function SketchMarkers({
   pins,
   drivers,
   selectedIds,
-  draggablePin,
   onPinPress,
   onDriverPress,
-  onPinDragEnd,
 }: SketchMarkersProps) {
   function isInView(point: MapPoint) {
     const { x, y } = toPixel(camera, point);
@@ -66,55 +56,7 @@ export default function SketchMarkers({
           <DriverMark {...driver} />
         </Pressable>
       ))}
-      {draggablePin && (
-        <DraggablePin
-          camera={camera}
-          pin={draggablePin}
-          onDragEnd={onPinDragEnd}
-        />
-      )}
     </>
-  );
-}
-
-interface DraggablePinProps {
-  camera: Camera;
-  pin: MapMarker;
-  onDragEnd?: (point: MapPoint) => void;
-}
-
-function DraggablePin({ camera, pin, onDragEnd }: DraggablePinProps) {
-  const [drag, setDrag] = useState(AT_REST);
-  const { x, y } = toPixel(camera, pin);
-  const gesture = usePanGesture({
-    runOnJS: true,
-    minDistance: 0,
-    onUpdate: ({ translationX, translationY }) =>
-      setDrag({ x: translationX, y: translationY }),
-    onDeactivate: ({ translationX, translationY, canceled }) => {
-      setDrag(AT_REST);
-      if (!canceled)
-        onDragEnd?.(
-          toPoint(camera, { x: x + translationX, y: y + translationY })
-        );
-    },
-  });
-
-  return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        aria-label={pin.title}
-        style={[
-          styles.mark,
-          styles.raised,
-          tipAt({ x: x + drag.x, y: y + drag.y }),
-        ]}
-      >
-        <PinMark colour={pin.colour} selected />
-      </View>
-    </GestureDetector>
   );
 }
 

@@ -3,6 +3,7 @@ import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { font } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapDriver, MapLine, MapPin } from '../../types';
+import type { Pixel } from './camera';
 
 /** Fixed, because Android clips a marker that changes size. A pin's tip is at the bottom centre. */
 export const MARK_SIZE = 48;
@@ -13,6 +14,11 @@ const SIGNS = {
   done: 'M18 26.5 l4 4 l8 -9',
   failed: 'M19.5 21.5 l9 9 m0 -9 l-9 9',
 };
+
+export const tipAt = ({ x, y }: Pixel) => ({
+  left: x - MARK_SIZE / 2,
+  top: y - MARK_SIZE,
+});
 
 export const lineLook = ({ kind, estimated }: MapLine) => ({
   width: kind === 'route' ? 4 : 2,
