@@ -96,6 +96,14 @@ export function grid(degrees: number) {
         1 - columns,
         -1 - columns,
       ].map(offset => cell + offset),
+    /** The middles of the four cells between which the point lies. */
+    middlesAround({ lat, lng }: LatLng): LatLng[] {
+      const sides = (value: number) =>
+        [-0.5, 0.5].map(half => (Math.round(value / degrees) + half) * degrees);
+      return sides(lat).flatMap(north =>
+        sides(lng).map(east => ({ lat: north, lng: east }))
+      );
+    },
     *covering([low, high]: [LatLng, LatLng]) {
       for (let row = step(low.lat); row <= step(high.lat); row++) {
         for (let column = step(low.lng); column <= step(high.lng); column++)

@@ -7,6 +7,7 @@ import type { Localities, Locality, Municipality } from './Localities';
 import type { AddressRecord } from './records';
 
 const BLOCKS = grid(0.002);
+const SURVEY = grid(0.005);
 const DISTRICTS = grid(0.05);
 /** A lone farm still belongs to a village some way off. */
 const REACHES = 4;
@@ -55,6 +56,7 @@ export class Neighbours {
 export class TownFinder {
   private readonly municipalitiesNear;
   private readonly settlementsNear;
+  private readonly surveyed = new Map<number, Municipality | undefined>();
   private readonly homes = new Map<Locality, Municipality | undefined>();
 
   constructor(
@@ -74,7 +76,7 @@ export class TownFinder {
 
   /** The likeliest first. */
   townsAt(point: LatLng): string[] {
-    const municipality = this.municipalityAt(point);
+    const municipality = this.municipalityAround(point);
     const remoteness = (settlement: Locality) =>
       metresBetween(point, settlement) / settlement.reachM;
     const settlements = this.settlementsNear(point)
@@ -100,6 +102,19 @@ export class TownFinder {
       municipality.names[0],
       settlements[0],
     ]);
+  }
+
+  /** A boundary has thousands of corners, so a point is tested against it only near the border. */
+  private municipalityAround(point: LatLng): Municipality | undefined {
+    const [first, ...others] = SURVEY.middlesAround(point).map(middle => {
+      const cell = SURVEY.cellOf(middle);
+      if (!this.surveyed.has(cell))
+        this.surveyed.set(cell, this.municipalityAt(middle));
+      return this.surveyed.get(cell);
+    });
+    return others.every(other => other === first)
+      ? first
+      : this.municipalityAt(point);
   }
 
   private municipalityAt(point: LatLng): Municipality | undefined {

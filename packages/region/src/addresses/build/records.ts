@@ -55,13 +55,15 @@ export const tidy = (text: string | undefined) =>
     .replace(/\p{Cs}/gu, '')
     .trim() || undefined;
 
+/** Bilingual towns put both names in one. */
+const withHalves = (name: string) =>
+  distinct([name, ...name.split(/ [-/] |;/)]);
+
 export function namesOf(tags: Tags): string[] {
   const others = Object.keys(tags).flatMap(key =>
     NAME_TAG.test(key) ? tags[key]!.split(';') : []
   );
-  // Bilingual towns put both names in one.
-  const halves = tags.name?.split(/ [-/] |;/) ?? [];
-  return distinct([tags.name, ...halves, ...others].map(tidy));
+  return distinct([...withHalves(tags.name ?? ''), ...others].map(tidy));
 }
 
 export function pointOf(geometry: OsmGeometry): LatLng {
@@ -125,7 +127,12 @@ export function recordsOf(
   if (street && number) {
     // Czech and Slovak houses have a street number beside their full one.
     for (const each of distinct([number, tidy(tags['addr:streetnumber'])])) {
-      records.push({ kind: 'house', names: [street], number: each, ...where });
+      records.push({
+        kind: 'house',
+        names: withHalves(street),
+        number: each,
+        ...where,
+      });
     }
   }
   if (names.length === 0) return records;

@@ -94,10 +94,8 @@ async function positionOf(
   const number = numbersToTry(reading).at(-1);
   if (house || !number) return house ?? reading.entry;
   const probe = { streetId: reading.entry.id, value: numberValue(number) };
-  const [houses, lines] = await Promise.all([
-    store.housesAround([probe]),
-    store.lines([probe.streetId]),
-  ]);
+  const houses = await store.housesAround([probe]);
+  const lines = houses.length > 0 ? await store.lines([probe.streetId]) : [];
   return estimatePosition(probe.value, houses, lines) ?? reading.entry;
 }
 

@@ -4,7 +4,7 @@ import { metresBetween } from '../plane';
 import { spellingsOf } from '../text/phrases';
 import { SHELF, type AreaProfile, type Entry, type LatLng } from '../types';
 import { localityCost } from './matchName';
-import { overlap, type Query, type Span } from './query';
+import { hasNumberAtEdge, overlap, type Query, type Span } from './query';
 import type { AddressStore, Probe } from './store';
 import type { Setting } from './whereabouts';
 
@@ -36,15 +36,11 @@ export async function findCorrections(
   { spans }: Query,
   { store }: SearchScope
 ): Promise<Corrections> {
-  // A run that starts or ends with a bare number is a name and its house number.
-  const names = spans.filter(
-    ({ words }) =>
-      ![words[0], words.at(-1)].some(word => /^\d+.?$/.test(word!.text))
+  const terms = spans.flatMap(span =>
+    hasNumberAtEdge(span) ? [span.full] : [span.full, span.core]
   );
   const corrections: Corrections = new Map();
-  for (const { typed, term } of await store.similarTerms(
-    distinct(names.flatMap(span => [span.full, span.core]))
-  )) {
+  for (const { typed, term } of await store.similarTerms(distinct(terms))) {
     addTo(corrections, typed, term);
   }
   return corrections;
@@ -92,7 +88,7 @@ export async function findSetting(
     ({ kind, names }) =>
       kind === 'postcode' && query.postcodeKeys.includes(names[0]!)
   );
-  return { query, profile, mentions, postcodes };
+  return { query, profile, mentions, postcodes, remainders: new Map() };
 }
 
 /** The middles of the towns and postcodes that the rest of the query names. */
@@ -155,14 +151,15 @@ export function findCandidates(
     setting.query.spans.flatMap(span => {
       const centres = centresFor(span, setting);
       const limit = centres.length > 0 ? NEAREST_IN_TOWN : NEAREST_ANYWHERE;
-      const probes = corrections
-        ? wideProbes(span, corrections)
-        : wholeTerms(span).map(term => ({
-            shelf: SHELF.wholeName,
-            term,
-            prefix: false,
-            limit,
-          }));
+      const probes =
+        corrections && (span.open || !hasNumberAtEdge(span))
+          ? wideProbes(span, corrections)
+          : wholeTerms(span, corrections).map(term => ({
+              shelf: SHELF.wholeName,
+              term,
+              prefix: false,
+              limit,
+            }));
       return (centres.length > 0 ? centres : [near]).flatMap(centre =>
         probes.map(probe => ({ ...probe, near: centre }))
       );

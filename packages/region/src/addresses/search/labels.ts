@@ -9,6 +9,8 @@ const NUMBER_FIRST =
 const POSTCODE_BEFORE_TOWN = 'FR LU MC MA DZ TN MY'.split(' ');
 const ENGLISH_STREET = / (?:Street|Road|Lane|Avenue|Drive|Close|Way)$/;
 
+const countries = new WeakMap<Entry, string>();
+
 interface Details {
   number?: string | null;
   postcode?: string | null;
@@ -21,7 +23,8 @@ export function labelOf(
 ): string {
   const [name = ''] = entry.names;
   const street = entry.kind === 'street' ? name : entry.street;
-  const country = countryAt(entry) ?? 'GB';
+  const country = countries.get(entry) ?? countryAt(entry) ?? 'GB';
+  countries.set(entry, country);
   const numberFirst =
     NUMBER_FIRST.includes(country) || ENGLISH_STREET.test(street ?? '');
   const townFirst = numberFirst && !POSTCODE_BEFORE_TOWN.includes(country);

@@ -37,11 +37,15 @@ export const tidyQuery = (typed: string) =>
   typed
     .slice(0, MAX_LENGTH)
     .normalize('NFC')
-    .replace(/[\n\r\t|§¶]|;(?!\d)|(?<!\d) [-–] | [-–] (?!\d)/g, ',')
+    .replace(/[\n\r\t|§¶]|;(?!\d)/g, ',')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/\b([ns])\.([ew])\b\.?/gi, '$1$2')
     .trim();
+
+/** Such a run is nearly always a name with its house number, and only rarely a name such as "Route 66". */
+export const hasNumberAtEdge = ({ words }: Span) =>
+  /^\d+.?$/.test(words[0]!.text) || /^\d+.?$/.test(words.at(-1)!.text);
 
 function spansOf(text: string, typing: boolean): Span[] {
   const tokens = tokenise(text).slice(0, MAX_TOKENS);
@@ -49,6 +53,7 @@ function spansOf(text: string, typing: boolean): Span[] {
   const clipped = words.filter((_, at) => text[tokens[at]!.end] === '.').flat();
   const spans: Span[] = [];
   tokens.forEach(({ start }, first) => {
+    let run: Word[] = [];
     for (const [count, { end, text: lastToken }] of tokens
       .slice(first, first + MAX_NAME_TOKENS)
       .entries()) {
@@ -56,14 +61,10 @@ function spansOf(text: string, typing: boolean): Span[] {
       if (written.includes(',')) break;
       if (!/\p{L}/u.test(written)) continue;
       const open = typing && end === text.length;
-      spans.push({
-        ...phraseOf(words.slice(first, first + count + 1).flat()),
-        start,
-        end,
-        open,
-        lastToken,
-        clipped,
-      });
+      run = run.concat(words[first + count]!);
+      spans.push(
+        Object.assign(phraseOf(run), { start, end, open, lastToken, clipped })
+      );
     }
   });
   return spans;

@@ -47,7 +47,7 @@ interface Supposition extends Fit {
 function remainderAround(
   { entry, span, postcodesFirst }: Supposition,
   mentions: Mention[],
-  { query, postcodes }: Setting
+  { query, postcodes, remainders }: Setting
 ): Remainder {
   const { street } = entry;
   const ownStreet =
@@ -55,17 +55,20 @@ function remainderAround(
     query.spans.find(
       other => !overlap(other, span) && other.short === nameKey(street)
     );
-  const remainder = readRemainder(query.text, {
-    // A place's number stands beside its street.
-    name: ownStreet || span,
-    towns: [
-      ...mentions.map(mention => mention.span),
-      ...(ownStreet ? [span] : []),
-    ],
-    isPostcode: text =>
-      postcodes.some(({ names }) => names[0] === postcodeKey(text)),
-    postcodesFirst,
-  });
+  // A place's number stands beside its street.
+  const name = ownStreet || span;
+  const towns = [
+    ...mentions.map(mention => mention.span),
+    ...(ownStreet ? [span] : []),
+  ];
+  const isPostcode = (text: string) =>
+    postcodes.some(({ names }) => names[0] === postcodeKey(text));
+  const key = `${[name, ...towns].map(({ start, end }) => `${start}-${end}`).join()} ${postcodesFirst}`;
+  const remainder =
+    remainders.get(key) ??
+    readRemainder(query.text, { name, towns, isPostcode, postcodesFirst });
+  remainders.set(key, remainder);
+
   const isFinished = (text: string) =>
     !query.typing ||
     !query.text.endsWith(text) ||
@@ -155,7 +158,7 @@ function read(supposition: Supposition, setting: Setting): Reading[] {
     understood:
       costs.every(each => each < COST.otherPostcode) &&
       !notes.some(({ text }) => /\d/.test(text)),
-    placed: local || postcode,
+    placed: local || postcode || numberInDoubt,
     number,
     numberFirst,
     onlyIfMapped: numberInDoubt,

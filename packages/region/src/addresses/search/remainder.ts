@@ -31,7 +31,9 @@ export interface Remainder {
 const NAME = '§';
 const TOWN = '¶';
 
-const FLAT_WORDS = `flat apartment apt apto appartement appt app unit suite ste room rm floor fl level building bldg block
+const DASH_AS_COMMA = /(?<!\d) [-–] | [-–] (?!\d{1,3}\b)/g;
+
+const FLAT_WORDS = `flat apartment apt apto appartement appt app unit suite ste room rm floor level building bldg block
   top tür stiege wohnung whg etage étage stock og haus gebäude bâtiment bat piso planta puerta esc escalera escalier
   interno int scala piano sala andar bloco depto bus bte boîte lgh lok m кв`;
 const FLOOR_WORDS =
@@ -46,17 +48,19 @@ const END = String.raw`(?![\p{L}\d])`;
 export const FLAT = new RegExp(
   `${START}(?:${[
     String.raw`(?:\d{1,2}(?:st|nd|rd|th|er|e|ème|[.º°ª])|ground|first|second|third|top) ?${anyOf(FLOOR_WORDS)}(?: (?:links|rechts|left|right|flat(?! \d)))?`,
-    String.raw`${anyOf(FLAT_WORDS)}(?:\.? ?(?:no\.? ?|#)?\d+(?:[-/.]\d+|-?\p{L})?|\.? #?\p{L}(?:-?\d+)?)`,
+    String.raw`${anyOf(FLAT_WORDS)}(?:\.? ?(?:no\.? ?|#)?\d{1,4}(?:[-/.]\d+|-?\p{L})?|\.? #?\p{L}(?:-?\d+)?)`,
     String.raw`\d{1,2}\.?[º°ª](?: ?(?:\d[ºªa]?|\p{L}))?`,
+    // With more digits, it is Florida or Liechtenstein and a postcode.
+    String.raw`fl\.? ?\d{1,2}`,
     anyOf(LONE_WORDS),
   ].join('|')})${END}`,
   'giu'
 );
 
-const NUMBER_SIGN = String.raw`(?:(?:no|nr|num|n[º°]|n)\.? ?|# ?)?`;
+const NUMBER_SIGN = String.raw`(?:(?:no|nr|num|n\.?[º°]|n)[.:]? ?|# ?)?`;
 const number = (letter: string) =>
-  String.raw`${START}${NUMBER_SIGN}(?<number>\p{L}?\d{1,6}(?: ?(?:bis|ter|quater|hs|1/2|½)|\p{L}{1,2}\d{0,3}| ${letter})?` +
-  String.raw`(?: ?[-–/;+&] ?(?:\d{1,5}\p{L}?|\p{L}{1,2}))*)${END}`;
+  String.raw`${START}${NUMBER_SIGN}(?<number>\p{L}?\d{1,6}(?: ?(?:bis(?: ?\p{L})?|ter|quater|hs|bs|1/2|½)|\p{L}{1,4}\d{0,3}| ${letter}\d{0,2})?` +
+  String.raw`(?: ?[-–/;+&] ?(?:\d{1,5}\p{L}?|\p{L}{1,4}\d{0,3}))*)${END}`;
 // In "100 N Charles Street" the letter is the street's.
 const NUMBER_BEFORE = new RegExp(
   String.raw`${number(String.raw`(?![nsew] )\p{L}`)}(?=(?<gap>[ ,.'’"]*)${NAME})`,
@@ -152,6 +156,7 @@ export function readRemainder(typed: string, known: Known): Remainder {
     (rest, town) => overwrite(rest, town, TOWN),
     overwrite(typed, known.name, NAME)
   );
+  text = text.replace(DASH_AS_COMMA, ' , ');
   const take = (
     pattern: RegExp,
     wanted: (found: string) => boolean = Boolean

@@ -12,7 +12,7 @@ import {
 } from './candidates';
 import { parseCoordinates } from './coordinates';
 import { COST } from './costs';
-import { parseQuery, type Query } from './query';
+import { hasNumberAtEdge, parseQuery, type Query } from './query';
 import { localityReadings, readerOf } from './readings';
 
 const MAX_MATCHES = 8;
@@ -100,7 +100,10 @@ export async function searchAddresses(
     ];
   }
   const query = parseQuery(text, typing);
-  let answers = await attempt(query, scope);
+  let answers = await attempt(
+    { ...query, spans: query.spans.filter(span => !hasNumberAtEdge(span)) },
+    scope
+  );
   if (!isSettled(answers))
     answers = await attempt(query, scope, await findCorrections(query, scope));
   return Promise.all(

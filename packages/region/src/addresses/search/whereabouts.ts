@@ -5,6 +5,7 @@ import { postcodeKey, postcodeStem } from '../text/postcodes';
 import type { AreaProfile, Entry } from '../types';
 import { COST } from './costs';
 import { overlap, type Query, type Span } from './query';
+import type { Remainder } from './remainder';
 
 /** Words of the query that name a locality. */
 export interface Mention {
@@ -19,6 +20,8 @@ export interface Setting {
   mentions: Mention[];
   postcodes: Entry[];
   profile: AreaProfile;
+  /** Streets of one name mostly leave the same words over, so those are read once. */
+  remainders: Map<string, Remainder>;
 }
 
 const reaches = (locality: Entry, entry: Entry) =>
@@ -97,5 +100,10 @@ export function postcodeCost(
       ? own[0] === stem[0] && own.length === stem.length
       : !/\d/.test(own)
   );
-  return inTown && alike ? COST.otherPostcode : Infinity;
+  const mistyped = entry.postcodes.some(
+    own =>
+      own.length === postcode.length &&
+      [...own].filter((digit, at) => digit !== postcode[at]).length === 1
+  );
+  return inTown && (alike || mistyped) ? COST.otherPostcode : Infinity;
 }

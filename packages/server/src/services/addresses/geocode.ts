@@ -74,19 +74,20 @@ export async function geocodeAll(
   addresses: string[],
   { onProgress, signal }: BatchOptions = {}
 ): Promise<GeocodeVerdict[]> {
-  const scope = await openScope(db, await centreOfWork(db, orgId));
+  const near = await centreOfWork(db, orgId);
   const waiting = [...new Set(addresses)];
   const total = waiting.length;
   const verdicts = new Map<string, GeocodeVerdict>();
-  const search = async (text: string) => ({
-    text,
-    matches: scope ? await searchAddresses(text, scope, false) : [],
-  });
 
   async function workThrough() {
     while (waiting.length > 0) {
       signal?.throwIfAborted();
       const texts = waiting.splice(0, ADDRESSES_AT_ONCE);
+      const scope = await openScope(db, near);
+      const search = async (text: string) => ({
+        text,
+        matches: scope ? await searchAddresses(text, scope, false) : [],
+      });
       const found = await applyPins(
         db,
         orgId,

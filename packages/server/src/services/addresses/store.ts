@@ -6,13 +6,11 @@ import {
   type AddressStore,
   type Entry,
   type House,
-  type NumberProbe,
   type Probe,
 } from '@vanward/region';
 import DataLoader from 'dataloader';
 import { sql, type SQL } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
-import type { Queryable } from '../../db/database';
+import { prepared, type Queryable } from '../../db/database';
 import {
   addressEntries,
   addressHouses,
@@ -22,9 +20,8 @@ import {
 } from '../../db/schema';
 
 /** One or two letters begin too many terms to measure the distance to each. */
-const MAX_PREFIX_TERMS = 2_000;
-const NEIGHBOURS = 4;
-const ANSWERS_KEPT = 50_000;
+const MAX_PREFIX_TERMS = sql`2000`;
+const NEIGHBOURS = sql`4`;
 
 export const ENTRY_JSON = sql`json_build_object('id', id, 'kind', kind, 'names', names, 'towns', towns,
   'postcodes', postcodes, 'street', street, 'number', number, 'lat', lat, 'lng', lng, 'reachM', reach_m)`;
@@ -33,126 +30,120 @@ export const HOUSE_JSON = sql`json_build_object('streetId', street_id, 'value', 
 
 /** Orders rows by their distance from a point. */
 export const remoteness = (lat: SQL, lng: SQL) =>
-  sql`point(0, 0) <-> point(lat - ${lat}, (lng - ${lng}) * cosd(${lat}))`;
+  sql`point(0, 0) <-> point(lat - ${lat}, (lng - ${lng}) * cos(radians(${lat})))`;
 
-interface Question<Key> {
-  /** The columns of `asked`, with their types. */
-  columns: string;
-  toRow: (key: Key) => Record<string, unknown>;
-  /** Selects one column for one row of `asked`. */
-  answers: SQL;
-}
+const IN_AREA = sql`area_id = ${sql.placeholder('areaId')}`;
 
-function asker<Key, Answer>(
-  db: Queryable,
-  { columns, toRow, answers }: Question<Key>
-) {
-  const loader = new DataLoader<string, Answer[]>(
-    async rows => {
-      // The limit tells the planner how few rows there are.
-      const result = await db.execute<{ found: Answer[] }>(sql`
-        select to_json(array(${answers})) as found
-        from (select * from json_to_recordset(${`[${rows.join()}]`}) as given(${sql.raw(columns)}) limit ${rows.length}) asked`);
-      return result.rows.map(({ found }) => found);
-    },
-    {
-      cacheMap: new LRUCache<string, Promise<Answer[]>>({
-        maxSize: ANSWERS_KEPT,
-        sizeCalculation: () => 1,
-      }),
-    }
+/** `answers` selects one column for one row of `asked`, which has the given columns. */
+function question<Answer>(name: string, columns: SQL, answers: SQL) {
+  // The limit tells the planner how few rows there are.
+  const asked = sql`(select * from json_to_recordset(${sql.placeholder('rows')}) as given(${columns})
+    limit ${sql.placeholder('count')}) asked`;
+  const statement = prepared(db =>
+    db
+      .select({ found: sql<Answer[]>`to_json(array(${answers}))` })
+      .from(asked)
+      .prepare(`address_${name}`)
   );
-  return async (keys: Key[]) => {
-    const rows = new Set(keys.map(key => JSON.stringify(toRow(key))));
-    return (await Promise.all(Array.from(rows, row => loader.load(row)))).flat(
-      1
-    ) as Answer[];
+  return (db: Queryable, areaId: number) => {
+    const loader = new DataLoader<string, { found: Answer[] }>(rows =>
+      statement(db).execute({
+        areaId,
+        rows: `[${rows.join()}]`,
+        count: rows.length,
+      })
+    );
+    return async (rows: object[]) => {
+      const distinct = new Set(rows.map(row => JSON.stringify(row)));
+      const results = await Promise.all(
+        Array.from(distinct, row => loader.load(row))
+      );
+      return results.flatMap(({ found }) => found);
+    };
   };
 }
 
-function termQuestion(areaId: number, matching: SQL): Question<Probe> {
-  return {
-    columns: 'shelf smallint, term text, lat float8, lng float8, most integer',
-    toRow: ({ shelf, term, near, limit }) => ({
-      shelf,
-      term,
-      lat: near.lat,
-      lng: near.lng,
-      most: limit,
-    }),
-    answers: sql`
-      select entry_id from (
-        select entry_id, lat, lng from ${addressTerms} where area_id = ${areaId} and shelf = asked.shelf and ${matching}
+const termQuestion = (name: string, matching: SQL) =>
+  question<number>(
+    name,
+    sql`shelf smallint, term text, lat float8, lng float8, most integer`,
+    sql`select entry_id from (
+        select entry_id, lat, lng from ${addressTerms} where ${IN_AREA} and shelf = asked.shelf and ${matching}
       ) filed
-      order by ${remoteness(sql`asked.lat`, sql`asked.lng`)} limit asked.most`,
-  };
-}
+      order by ${remoteness(sql`asked.lat`, sql`asked.lng`)} limit asked.most`
+  );
 
-const numberQuestion = (answers: SQL): Question<NumberProbe> => ({
-  columns: 'street integer, value integer',
-  toRow: ({ streetId, value }) => ({ street: streetId, value }),
-  answers,
+const filedUnder = termQuestion('term', sql`term = asked.term`);
+const startingWith = termQuestion(
+  'prefix',
+  sql`term ~>=~ asked.term and term ~<~ (asked.term || ${'\u{10ffff}'})
+    order by term using ~<~ limit ${MAX_PREFIX_TERMS}`
+);
+
+// Asking for the area too would tempt the planner away from the index of hashes.
+const sharingHash = question<{ typed: string; term: string }>(
+  'spellings',
+  sql`typed text, hashes integer[]`,
+  sql`select json_build_object('typed', asked.typed, 'term', term) from ${addressSpellings} where hashes && asked.hashes`
+);
+
+const entryById = question<Entry>(
+  'entry',
+  sql`id integer`,
+  sql`select ${ENTRY_JSON} from ${addressEntries} where ${IN_AREA} and id = asked.id`
+);
+const linesOfStreet = question<string>(
+  'lines',
+  sql`id integer`,
+  sql`select unnest(lines) from ${addressShapes} where ${IN_AREA} and street_id = asked.id`
+);
+
+const STREET_AND_NUMBER = sql`"streetId" integer, value integer`;
+const ON_STREET = sql`select ${HOUSE_JSON} from ${addressHouses} where ${IN_AREA} and street_id = asked."streetId"`;
+
+const housesNumbered = question<House>(
+  'houses',
+  STREET_AND_NUMBER,
+  sql`${ON_STREET} and value = asked.value`
+);
+const housesAround = question<House>(
+  'neighbours',
+  STREET_AND_NUMBER,
+  sql`(${ON_STREET} and value <= asked.value order by value desc limit ${NEIGHBOURS})
+    union all (${ON_STREET} and value > asked.value order by value limit ${NEIGHBOURS})`
+);
+
+const toTermRow = ({ shelf, term, near, limit }: Probe) => ({
+  shelf,
+  term,
+  lat: near.lat,
+  lng: near.lng,
+  most: limit,
 });
 
-const idQuestion = (answers: SQL): Question<number> => ({
-  columns: 'id integer',
-  toRow: id => ({ id }),
-  answers,
-});
-
-/** Remembers its answers, so open one for each request. */
+/** Remembers its answers, so keep it only for one request. */
 export function openStore(db: Queryable, areaId: number): AddressStore {
-  const filedUnder = asker<Probe, number>(
-    db,
-    termQuestion(areaId, sql`term = asked.term`)
-  );
-  const startingWith = asker<Probe, number>(
-    db,
-    termQuestion(
-      areaId,
-      sql`term ~>=~ asked.term and term ~<~ (asked.term || ${'\u{10ffff}'}) order by term using ~<~ limit ${MAX_PREFIX_TERMS}`
-    )
-  );
-  const entries = asker<number, Entry>(
-    db,
-    idQuestion(
-      sql`select ${ENTRY_JSON} from ${addressEntries} where area_id = ${areaId} and id = asked.id`
-    )
-  );
-  const sharingHash = asker<string, { typed: string; term: string }>(db, {
-    columns: 'typed text, hashes integer[]',
-    toRow: typed => ({ typed, hashes: typoHashes(typed) }),
-    answers: sql`select json_build_object('typed', asked.typed, 'term', term) from ${addressSpellings}
-      where area_id = ${areaId} and hashes && asked.hashes`,
-  });
-  const onStreet = sql`select ${HOUSE_JSON} from ${addressHouses} where area_id = ${areaId} and street_id = asked.street`;
-
+  const whole = filedUnder(db, areaId);
+  const begun = startingWith(db, areaId);
+  const similar = sharingHash(db, areaId);
+  const entries = entryById(db, areaId);
+  const lines = linesOfStreet(db, areaId);
   return {
     async entries(probes) {
       const ids = await Promise.all([
-        filedUnder(probes.filter(({ prefix }) => !prefix)),
-        startingWith(probes.filter(({ prefix }) => prefix)),
+        whole(probes.filter(({ prefix }) => !prefix).map(toTermRow)),
+        begun(probes.filter(({ prefix }) => prefix).map(toTermRow)),
       ]);
-      return entries([...new Set(ids.flat())]);
+      return entries(Array.from(new Set(ids.flat()), id => ({ id })));
     },
-    similarTerms: async terms =>
-      (await sharingHash(terms)).filter(({ typed, term }) =>
-        withinOneTypo(typed, term)
-      ),
-    houses: asker<NumberProbe, House>(
-      db,
-      numberQuestion(sql`${onStreet} and value = asked.value`)
-    ),
-    housesAround: asker<NumberProbe, House>(
-      db,
-      numberQuestion(sql`(${onStreet} and value <= asked.value order by value desc limit ${NEIGHBOURS})
-        union all (${onStreet} and value > asked.value order by value limit ${NEIGHBOURS})`)
-    ),
-    lines: asker<number, string>(
-      db,
-      idQuestion(
-        sql`select unnest(lines) from ${addressShapes} where area_id = ${areaId} and street_id = asked.id`
-      )
-    ),
+    async similarTerms(terms) {
+      const found = await similar(
+        terms.map(typed => ({ typed, hashes: typoHashes(typed) }))
+      );
+      return found.filter(({ typed, term }) => withinOneTypo(typed, term));
+    },
+    houses: housesNumbered(db, areaId),
+    housesAround: housesAround(db, areaId),
+    lines: streetIds => lines(streetIds.map(id => ({ id }))),
   };
 }

@@ -99,6 +99,20 @@ const WAYS_TO_TYPE = {
     'ul. Mickiewicza 7, 99-100 Lakowo',
     'Mickiewicza 7',
   ],
+  'Rue Verte - Groenstraat 6': [
+    'Rue Verte - Groenstraat 6',
+    '6 rue Verte',
+    'Groenstr. 6',
+  ],
+  '3 Rue du 8 Mai 1945, Saint-Aubin': [
+    '3 rue du 8 mai 1945',
+    'Rue du 8 Mia 1945 3 - Saint-Aubin',
+  ],
+  '2e Dwarsweg 4bsA, Oudewijk': ['2e Dwarsweg 4-BSA', '4bsA 2e Dwarsweg'],
+  '9 Palm Drive, Sunhaven 33999': [
+    '9 Palm Dr, Sunhaven, FL 33999',
+    '9 Palm Dr, Sunhaven 43999',
+  ],
   'Kerkstraat 10, 3999 AB Oudewijk': ['Kerkstr 10 3999AB Oudewijk'],
   'улица Липа 3, Горово': ['ул. липа 3, горово'],
 };

@@ -91,6 +91,10 @@ export const SMALL_AREA = [
   house(north(MUEHLAU, 0.02), 'Käthe-Müller-Straße', '8'),
   boundary(MUEHLAU, 'Mühlau'),
 
+  at(
+    { lat: 27, lng: -81 },
+    { place: 'town', name: 'Sunhaven', 'addr:state': 'FL' }
+  ),
   at(PORTVILLE, { place: 'town', name: 'Portville', 'addr:state': 'MD' }),
   house(PORTVILLE, 'East Pratt Street', '1200', 'Portville', '21999'),
   house(
@@ -101,6 +105,10 @@ export const SMALL_AREA = [
     '21999'
   ),
 
+  house({ lat: 50.8, lng: 4.4 }, 'Rue Verte - Groenstraat', '6'),
+  house({ lat: 47.01, lng: 2 }, 'Rue du 8 Mai 1945', '3', 'Saint-Aubin'),
+  house({ lat: 52.11, lng: 5.5 }, '2e Dwarsweg', '4bsA', 'Oudewijk'),
+  house({ lat: 27, lng: -81 }, 'Palm Drive', '9', 'Sunhaven', '33999'),
   house(BORGONE, 'Via Giuseppe Garibaldi', '4', 'Borgone'),
   house({ lat: 47, lng: 2 }, "Rue de l'Église", '12 bis', 'Saint-Aubin'),
   house({ lat: 52, lng: 20 }, 'Adama Mickiewicza', '7', 'Łąkowo', '99-100'),
