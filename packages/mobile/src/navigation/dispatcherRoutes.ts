@@ -17,9 +17,7 @@ export type DispatcherTabParams = {
 
 export type DispatcherStackParams = {
   Tabs: NavigatorScreenParams<DispatcherTabParams> | undefined;
-  NewTask:
-    | { date?: string; driverId?: string; start?: string; copyOf?: string }
-    | undefined;
+  NewTask: { date?: string; driverId?: string; start?: string } | undefined;
   EditTask: { taskId: string };
   TaskDetail: { taskId: string };
   PlanDay: { date?: string } | undefined;

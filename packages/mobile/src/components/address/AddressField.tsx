@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import { useId, useState, type Ref } from 'react';
 import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import { ARROW_STEPS } from '../../helpers/arrowSteps';
 import { useHttp } from '../../hooks/useHttp';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { FieldFrame } from '../forms';
@@ -24,8 +25,6 @@ interface AddressFieldProps {
   fallback?: string;
   autoFocus?: boolean;
 }
-
-const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
 export default function AddressField({
   label,

@@ -24,6 +24,7 @@ export function useScroller() {
     };
     return {
       props: { ref, onScroll, scrollEventThrottle: 1 },
+      offset: () => offset.current,
       inContent,
       scrollBy: (step: Spot) =>
         ref.current?.scrollTo({ ...inContent(step), animated: false }),

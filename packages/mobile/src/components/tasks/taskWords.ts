@@ -1,5 +1,18 @@
 // How tasks are named in the dispatcher's messages.
-import { addDays, countOf, formatDate, type Task } from '@vanward/shared';
+import {
+  addDays,
+  countOf,
+  formatDate,
+  type Task,
+  type TaskFlag,
+} from '@vanward/shared';
+
+export const FLAG_LABELS: Record<TaskFlag, string> = {
+  completed_after_cancel: 'Completed after it was cancelled',
+  completed_after_reassign: 'Completed after it was reassigned',
+  completed_after_fail: 'Completed after it was marked failed',
+  signature_missing: 'Completed without the required signature',
+};
 
 export const nameTasks = (tasks: readonly Task[]) =>
   tasks.length === 1 ? `“${tasks[0]?.title}”` : countOf(tasks.length, 'task');

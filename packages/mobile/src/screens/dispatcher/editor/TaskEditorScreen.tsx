@@ -1,6 +1,24 @@
-// The Task editor screen.
-import ScreenFrame from '../../../components/layout/ScreenFrame';
+// The Task editor, for a saved task or for a new one that a link may have partly filled in.
+import { clockTimeSchema, dateSchema, idSchema } from '@vanward/shared';
+import { useToday } from '../../../hooks/useNow';
+import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
+import SavedTaskEditor from './SavedTaskEditor';
+import TaskEditor from './TaskEditor';
+import { blankValues } from './taskForm';
 
-export default function TaskEditorScreen() {
-  return <ScreenFrame title="Task editor" />;
+export default function TaskEditorScreen({
+  route,
+}: DispatcherScreenProps<'NewTask'> | DispatcherScreenProps<'EditTask'>) {
+  const today = useToday();
+  if (route.name === 'EditTask')
+    return (
+      <SavedTaskEditor key={route.params.taskId} id={route.params.taskId} />
+    );
+  const { date, driverId, start } = route.params ?? {};
+  const initial = blankValues(
+    dateSchema.safeParse(date).data ?? today,
+    idSchema.safeParse(driverId).data ?? null,
+    clockTimeSchema.safeParse(start).data ?? null
+  );
+  return <TaskEditor task={null} initial={initial} />;
 }

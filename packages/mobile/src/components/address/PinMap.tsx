@@ -1,0 +1,56 @@
+// A map on which an address's pin is checked, placed or dragged.
+import type { Point } from '@vanward/shared';
+import { useMemo, useState } from 'react';
+import { useDevice } from '../../device/DeviceProvider';
+import { useAppSelector } from '../../store/hooks';
+import { selectTasks } from '../../store/live/liveSelectors';
+import { useTheme } from '../../theme/useTheme';
+import type { Pin } from './addressValue';
+
+interface PinMapProps {
+  pin: Pin | null;
+  onChange: (pin: Pin) => void;
+}
+
+export default function PinMap({ pin, onChange }: PinMapProps) {
+  const { MapView } = useDevice();
+  const { dark, colours } = useTheme();
+  const otherWork = useAppSelector(selectTasks);
+  // The map goes to an address that was found, and holds still under a pin that is placed on it.
+  const [framed, setFramed] = useState(pin);
+  if (
+    pin &&
+    pin.source !== 'manual' &&
+    (pin.lat !== framed?.lat || pin.lng !== framed.lng)
+  )
+    setFramed(pin);
+
+  const fit = useMemo(
+    () =>
+      framed
+        ? { key: `${framed.lat} ${framed.lng}`, points: [framed] }
+        : { key: 'work', points: otherWork },
+    [framed, otherWork]
+  );
+  const marker = useMemo(
+    () =>
+      pin && {
+        ...pin,
+        colour: colours.primary,
+        title: 'The pin. Drag it to correct it.',
+      },
+    [pin, colours]
+  );
+  const handlePlace = ({ lat, lng }: Point) =>
+    onChange({ lat, lng, source: 'manual' });
+  return (
+    <MapView
+      accessibilityLabel="Map for placing the pin"
+      scheme={dark ? 'dark' : 'light'}
+      fit={fit}
+      draggablePin={marker}
+      onPinDragEnd={handlePlace}
+      onMapPress={handlePlace}
+    />
+  );
+}

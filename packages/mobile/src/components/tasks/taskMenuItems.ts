@@ -1,0 +1,91 @@
+// The changes that a menu offers for some tasks, each only where it applies.
+import { countOf, isActive, isOpen, STEPS, type Task } from '@vanward/shared';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Ban from 'lucide-react-native/icons/ban';
+import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import UserRound from 'lucide-react-native/icons/user-round';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import type { MenuItem } from '../ui';
+import type { TaskActions } from './taskActions';
+import { dayAfter } from './taskWords';
+
+/** Leaves a task that is under way with its day. */
+export function carryItem(
+  tasks: readonly Task[],
+  { today, offline, carry }: TaskActions,
+  verb: string
+): MenuItem | false {
+  const waiting = tasks.filter(
+    ({ state }) => isOpen(state) && !isActive(state)
+  );
+  const [first] = waiting;
+  return (
+    !!first && {
+      label: `${verb} to ${dayAfter(first.date, today).name}`,
+      detail:
+        tasks.length > 1
+          ? `${countOf(waiting.length, 'task')} not yet started`
+          : undefined,
+      icon: CalendarArrowDown,
+      disabled: offline,
+      onPress: () => carry(waiting),
+    }
+  );
+}
+
+export function changeItems(
+  tasks: readonly Task[],
+  only: Task | undefined,
+  actions: TaskActions
+): (MenuItem | false)[] {
+  const { today, openSheet } = actions;
+  const open = tasks.filter(task => isOpen(task.state));
+  const waiting = tasks.filter(task => task.state === 'assigned');
+  const [first] = waiting;
+  const cancellable = tasks.filter(task =>
+    STEPS.cancel.from.includes(task.state)
+  );
+  const onlyOpen = !!only && isOpen(only.state);
+  return [
+    open.length > 0 && {
+      label: 'Assign to…',
+      icon: UserRound,
+      onPress: () => openSheet('assign', open),
+    },
+    onlyOpen && {
+      label: 'Best driver',
+      icon: UserRoundSearch,
+      onPress: () => openSheet('bestDriver', open),
+    },
+    !!first?.driverId &&
+      waiting.every(task => task.driverId === first.driverId) && {
+        label: 'Move within the route…',
+        icon: ArrowUpDown,
+        onPress: () => openSheet('reorder', waiting),
+      },
+    carryItem(tasks, actions, 'Carry'),
+    onlyOpen &&
+      !!only.driverId && {
+        label: only.locked ? 'Unlock' : 'Lock to this driver',
+        icon: only.locked ? LockOpen : Lock,
+        onPress: () => actions.toggleLock(only),
+      },
+    only?.state === 'failed' &&
+      !only.retriedAsId && {
+        label: 'Try again',
+        icon: RotateCcw,
+        onPress: () => openSheet('retry', tasks),
+      },
+    cancellable.length > 0 && {
+      label: only
+        ? 'Cancel task'
+        : `Cancel ${countOf(cancellable.length, 'task')}`,
+      icon: Ban,
+      destructive: true,
+      onPress: () => actions.cancel(cancellable),
+    },
+  ];
+}

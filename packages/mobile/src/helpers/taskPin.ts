@@ -1,0 +1,23 @@
+// A task as a pin on a map.
+import { STATE_LABELS, type Task, type TaskState } from '@vanward/shared';
+import type { MapPin } from '../device/types';
+
+const LOOKS: Partial<Record<TaskState, MapPin['look']>> = {
+  completed: 'done',
+  failed: 'failed',
+};
+
+/** An unassigned task has no stop number. */
+export const taskPin = (
+  { id, lat, lng, title, state, pinSource }: Task,
+  number: number | null,
+  colour: string
+): MapPin => ({
+  id,
+  lat,
+  lng,
+  colour,
+  label: String(number ?? ''),
+  title: `${number ? `${number}. ` : ''}${title}, ${STATE_LABELS[state]}`,
+  look: LOOKS[state] ?? (pinSource === 'street' ? 'doubtful' : 'open'),
+});

@@ -1,0 +1,111 @@
+// One day's list and map, with everything that floats over them.
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { DragSurface } from '../../../components/drag';
+import MapLayout, {
+  type MapLayoutHandle,
+} from '../../../components/layout/map/MapLayout';
+import OfflineBanner from '../../../components/layout/OfflineBanner';
+import { useNow } from '../../../hooks/useNow';
+import { useWide } from '../../../hooks/useWide';
+import { space } from '../../../theme/tokens';
+import DateBar from './bars/DateBar';
+import DayActions from './bars/DayActions';
+import { BoardContext } from './boardContext';
+import OptimiseCard from './cards/OptimiseCard';
+import SelectionCard from './cards/SelectionCard';
+import { useOptimise } from './cards/useOptimise';
+import { useDay } from './day/useDay';
+import DispatchMap from './DispatchMap';
+import DayList from './list/DayList';
+import DriverDock from './moving/DriverDock';
+import MoveGhost from './moving/MoveGhost';
+import WhileDragging from './moving/WhileDragging';
+import { useBoardLinks } from './useBoardLinks';
+import { useBoardView } from './useBoardView';
+import { useHandlers } from './useHandlers';
+
+interface DispatchBoardProps {
+  date: string;
+  onDateChange: (date: string) => void;
+}
+
+export default function DispatchBoard({
+  date,
+  onDateChange,
+}: DispatchBoardProps) {
+  const wide = useWide();
+  const layout = useRef<MapLayoutHandle>(null);
+  const nowMs = useNow();
+  const day = useDay(date, nowMs);
+  const view = useBoardView(day);
+  const { optimise, result, dismiss } = useOptimise(date);
+  const handlers = useHandlers(day, view, optimise);
+  useBoardLinks(day, view);
+
+  const { tasks: selected, select } = view.selection;
+  const card =
+    selected.length > 0 ? (
+      <SelectionCard tasks={selected} onClose={() => select([])} />
+    ) : (
+      result && <OptimiseCard result={result} onClose={dismiss} />
+    );
+  const spotlightId =
+    selected.length === 1 ? selected[0]?.driverId : result?.route.driverId;
+  const dayActions = <DayActions day={day} view={view} date={date} />;
+  const dateBar = (
+    <DateBar
+      date={date}
+      empty={day.tasks.length === 0}
+      onDateChange={onDateChange}
+    >
+      {!wide && dayActions}
+    </DateBar>
+  );
+
+  return (
+    <BoardContext value={handlers}>
+      <DragSurface
+        drag={handlers.drag}
+        renderGhost={(tasks, target) => (
+          <MoveGhost tasks={tasks} target={target} day={day} date={date} />
+        )}
+      >
+        <MapLayout
+          ref={layout}
+          // The list scrolls and its rows drag at any height of the sheet, which moves by its handle.
+          locked
+          overlay={wide ? dayActions : dateBar}
+          footer={!wide && card}
+          renderMap={insets => (
+            <>
+              <DispatchMap
+                view={view}
+                date={date}
+                nowMs={nowMs}
+                spotlightId={spotlightId}
+                insets={insets}
+              />
+              {wide && <WhileDragging otherwise={card} />}
+            </>
+          )}
+        >
+          {wide && dateBar}
+          <OfflineBanner style={styles.notice} />
+          <DayList
+            day={day}
+            view={view}
+            date={date}
+            nowMs={nowMs}
+            onSearchFocus={() => layout.current?.moveSheet('high')}
+          />
+        </MapLayout>
+        <WhileDragging>
+          <DriverDock groups={day.groups} />
+        </WhileDragging>
+      </DragSurface>
+    </BoardContext>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { margin: space.m, marginTop: 0 } });

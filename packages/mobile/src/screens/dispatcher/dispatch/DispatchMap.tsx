@@ -1,0 +1,89 @@
+// The shown tasks as numbered pins, with each route's line and each van's last position.
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useDevice } from '../../../device/DeviceProvider';
+import type { MapInsets } from '../../../device/types';
+import { useWatched } from '../../../helpers/watched';
+import { useTheme } from '../../../theme/useTheme';
+import { useBoardHandlers } from './boardContext';
+import { linesOf, pinsOf, vansOf } from './day/mapMarks';
+import type { BoardView } from './useBoardView';
+
+interface DispatchMapProps {
+  view: BoardView;
+  date: string;
+  nowMs: number;
+  /** The driver whose line alone is drawn. */
+  spotlightId?: string | null;
+  insets: MapInsets;
+}
+
+/** The map redraws whenever a list is a new one, so a list with the same members stays the old one. */
+function useSameList<Item>(list: Item[]) {
+  const [keep] = useState(() =>
+    lruMemoize((items: Item[]) => items, shallowEqual)
+  );
+  return keep(list);
+}
+
+export default function DispatchMap({
+  view,
+  date,
+  nowMs,
+  spotlightId,
+  insets,
+}: DispatchMapProps) {
+  const { MapView } = useDevice();
+  const { dark } = useTheme();
+  const { hovered, onShowOnly } = useBoardHandlers();
+  const {
+    groups,
+    filters,
+    selection: { cursor, tasks: selected },
+  } = view;
+  const withCancelled = filters.state === 'cancelled';
+
+  const pins = useSameList(
+    useMemo(() => pinsOf(groups, withCancelled), [groups, withCancelled])
+  );
+  const routes = useSameList(groups.map(({ group }) => group));
+  const lines = useSameList(
+    linesOf(
+      routes.filter(({ driverId }) => !spotlightId || driverId === spotlightId)
+    )
+  );
+  const vans = useMemo(() => vansOf(routes, nowMs), [routes, nowMs]);
+  const selectedIds = useSameList(selected.map(task => task.id));
+  const fitKey = `${date} ${view.onlyDriverId} ${pins.length > 0}`;
+  const fit = useMemo(
+    () => ({ key: fitKey, points: pins.length > 0 ? pins : vans }),
+    [fitKey, pins, vans]
+  );
+
+  const handlePinPress = (id: string) => {
+    const task = view.tasks.find(found => found.id === id);
+    if (task) view.reveal(task, 'map');
+  };
+  return (
+    <MapView
+      accessibilityLabel="Map of the day’s tasks"
+      scheme={dark ? 'dark' : 'light'}
+      pins={pins}
+      lines={lines}
+      drivers={vans}
+      selectedIds={selectedIds}
+      hoveredId={useWatched(hovered, id => id)}
+      fit={fit}
+      focus={
+        cursor && cursor.by !== 'map' && cursor.by !== 'tick'
+          ? cursor.task
+          : null
+      }
+      insets={insets}
+      onPinPress={handlePinPress}
+      onPinHover={hovered.set}
+      onDriverPress={onShowOnly}
+    />
+  );
+}

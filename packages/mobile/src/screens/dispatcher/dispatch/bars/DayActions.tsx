@@ -1,0 +1,84 @@
+// What can be done with the whole day. A phone has room for them only in the menu.
+import { useNavigation } from '@react-navigation/native';
+import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import RouteIcon from 'lucide-react-native/icons/route';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, View } from 'react-native';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { carryItem } from '../../../../components/tasks/taskMenuItems';
+import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
+import { Button, MenuButton } from '../../../../components/ui';
+import { useWide } from '../../../../hooks/useWide';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { selectUndo } from '../../../../store/board/boardSlice';
+import { useAppSelector } from '../../../../store/hooks';
+import { space } from '../../../../theme/tokens';
+import type { Day } from '../day/buildDay';
+import type { BoardView } from '../useBoardView';
+
+interface DayActionsProps {
+  day: Day;
+  view: BoardView;
+  date: string;
+}
+
+export default function DayActions({ day, view, date }: DayActionsProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const actions = useTaskActions();
+  const { undo } = useBoardChanges();
+  const undoable = useAppSelector(state => !!selectUndo(state));
+  const wide = useWide();
+  const screens = [
+    {
+      label: 'Import',
+      icon: FileUp,
+      onPress: () => navigation.navigate('Import', { date }),
+    },
+    {
+      label: 'Plan day',
+      icon: RouteIcon,
+      onPress: () => navigation.navigate('PlanDay', { date }),
+    },
+  ];
+  const items = [
+    ...(wide ? [] : screens),
+    {
+      label: 'Undo the last change',
+      icon: Undo2,
+      disabled: actions.offline || !undoable,
+      onPress: undo,
+    },
+    view.collapsedIds.size > 0
+      ? {
+          label: 'Expand all',
+          icon: ChevronsUpDown,
+          onPress: () => view.collapse([]),
+        }
+      : {
+          label: 'Collapse the routes',
+          icon: ChevronsDownUp,
+          onPress: () =>
+            view.collapse(day.groups.flatMap(group => group.driverId ?? [])),
+        },
+    carryItem(day.tasks, actions, 'Carry unfinished'),
+  ];
+  return (
+    <View style={styles.actions}>
+      {wide &&
+        screens.map(screen => (
+          <Button key={screen.label} variant="floating" {...screen} />
+        ))}
+      <MenuButton
+        label="Actions for the day"
+        variant="floating"
+        items={items}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignSelf: 'flex-end', gap: space.s },
+});

@@ -1,0 +1,37 @@
+// The day in four figures, each of which is also a filter.
+import { formatCount } from '@vanward/shared';
+import { StatTile } from '../../../../components/ui';
+import type { Day } from '../day/buildDay';
+import { inState, type StateFilter } from '../day/filters';
+
+interface DayTilesProps {
+  day: Day;
+  value: StateFilter | null;
+  onChange: (state: StateFilter | null) => void;
+}
+
+export const TILES = new Map<StateFilter, string>([
+  ['unassigned', 'Unassigned'],
+  ['to_do', 'To do'],
+  ['completed', 'Completed'],
+  ['attention', 'Attention'],
+]);
+
+export default function DayTiles({ day, value, onChange }: DayTilesProps) {
+  return [...TILES].map(([state, label]) => {
+    const attention = state === 'attention';
+    const { length } = attention
+      ? day.concerns
+      : day.tasks.filter(inState(state, day));
+    return (
+      <StatTile
+        key={state}
+        label={label}
+        value={formatCount(length)}
+        tone={attention && length > 0 ? 'trouble' : undefined}
+        selected={value === state}
+        onPress={() => onChange(value === state ? null : state)}
+      />
+    );
+  });
+}

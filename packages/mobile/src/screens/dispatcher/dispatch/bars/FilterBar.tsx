@@ -1,0 +1,89 @@
+// The ways to narrow the list and the map: by tile, by search and by state.
+import { STATE_LABELS, TASK_STATES } from '@vanward/shared';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { MenuButton, Pill, SearchField } from '../../../../components/ui';
+import { space } from '../../../../theme/tokens';
+import type { Day } from '../day/buildDay';
+import type { Filters } from '../day/filters';
+import DayTiles, { TILES } from './DayTiles';
+
+interface FilterBarProps {
+  day: Day;
+  filters: Filters;
+  onChange: (change: Partial<Filters>) => void;
+  onSearchFocus: () => void;
+}
+
+export default function FilterBar({
+  day,
+  filters,
+  onChange,
+  onSearchFocus,
+}: FilterBarProps) {
+  const driver = day.groups.find(
+    group => group.driverId === filters.driverId
+  )?.driver;
+  const untiled = TASK_STATES.find(
+    state => state === filters.state && !TILES.has(state)
+  );
+  const states = [null, ...TASK_STATES].map(state => ({
+    label: state ? STATE_LABELS[state] : 'All states',
+    onPress: () => onChange({ state }),
+  }));
+  return (
+    <View style={styles.bar}>
+      <View style={styles.line}>
+        <DayTiles
+          day={day}
+          value={filters.state}
+          onChange={state => onChange({ state })}
+        />
+      </View>
+      <View style={styles.line}>
+        <View style={styles.search}>
+          <SearchField
+            label="Search tasks"
+            value={filters.query}
+            onChangeText={query => onChange({ query })}
+            onFocus={onSearchFocus}
+          />
+        </View>
+        <MenuButton
+          label="Filter by state"
+          icon={ListFilter}
+          variant="secondary"
+          items={states}
+        />
+      </View>
+      {(driver || untiled) && (
+        <View style={[styles.line, styles.pills]}>
+          {driver && (
+            <Pill
+              selected
+              icon={X}
+              label={`Only ${driver.name}`}
+              onPress={() => onChange({ driverId: undefined })}
+            />
+          )}
+          {untiled && (
+            <Pill
+              selected
+              icon={X}
+              label={STATE_LABELS[untiled]}
+              onPress={() => onChange({ state: null })}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m },
+  line: { flexDirection: 'row', gap: 6 },
+  search: { flex: 1 },
+  pills: { flexWrap: 'wrap', marginVertical: -space.xs },
+});

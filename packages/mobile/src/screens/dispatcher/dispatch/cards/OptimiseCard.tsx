@@ -1,0 +1,85 @@
+// What Optimise saved, with the way back and any order that trades distance for punctuality.
+import {
+  formatDistance,
+  formatDuration,
+  type Optimisation,
+} from '@vanward/shared';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
+import { AppText, Banner, Button } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { selectBoard } from '../../../../store/board/boardSlice';
+import { reorderTo } from '../../../../store/board/changes';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
+import BoardCard from './BoardCard';
+import {
+  describeAlternative,
+  describeSaving,
+  describeStart,
+} from './optimiseWords';
+
+interface OptimiseCardProps {
+  result: Optimisation;
+  onClose: () => void;
+}
+
+export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
+  const { route, alreadyBest, alternative, offRoadTaskIds, estimated } = result;
+  const { distanceUnit: unit } = useOrganisation();
+  const { change } = useBoardChanges();
+  const board = useAppSelector(selectBoard);
+  const driver = useAppSelector(selectMembersById)[route.driverId];
+  const length = `${formatDistance(result.distanceM, unit)} and ${formatDuration(result.durationS)}`;
+  const reorder = (order: string[], message: string) =>
+    change(reorderTo(board, route, order), message);
+
+  return (
+    <BoardCard
+      label="Optimise result"
+      title={alreadyBest ? 'Already the best order' : 'Route optimised'}
+      detail={driver?.name}
+      onClose={onClose}
+    >
+      {!alreadyBest && (
+        <Banner tone="success" message={describeSaving(result, unit)} />
+      )}
+      <AppText variant="detail" tone="neutral">
+        {length} from {describeStart(result.start)}.
+        {estimated &&
+          ' These are straight-line estimates, as no map area covers the stops.'}
+      </AppText>
+      {alternative && (
+        <Banner
+          message={describeAlternative(result, alternative, unit)}
+          detail="A longer order misses fewer windows."
+          action={{
+            label: 'Use it',
+            onPress: () =>
+              reorder(
+                alternative.taskIds,
+                'Switched to the more punctual order'
+              ),
+          }}
+        />
+      )}
+      {offRoadTaskIds.length > 0 && (
+        <Banner
+          tone="progress"
+          message={`No road reaches ${offRoadTaskIds.map(id => `“${board.tasks[id]?.title}”`).join(', ')}`}
+          detail="Counted as a straight line. Check the pin."
+        />
+      )}
+      {!alreadyBest && (
+        <Button
+          variant="secondary"
+          icon={Undo2}
+          label="Undo"
+          onPress={() =>
+            reorder(result.previousTaskIds, 'Restored the earlier order')
+          }
+        />
+      )}
+    </BoardCard>
+  );
+}

@@ -1,0 +1,62 @@
+// The selected task in brief, or how many are selected, with what can be done next.
+import { useNavigation } from '@react-navigation/native';
+import { countOf, isOpen, type Task } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import TaskMenu from '../../../../components/tasks/TaskMenu';
+import { Button } from '../../../../components/ui';
+import { useWide } from '../../../../hooks/useWide';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { space } from '../../../../theme/tokens';
+import BoardCard from './BoardCard';
+import TaskSummary from './TaskSummary';
+
+interface SelectionCardProps {
+  tasks: readonly Task[];
+  onClose: () => void;
+}
+
+export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { offline, openSheet } = useTaskActions();
+  const wide = useWide();
+  const only = tasks.length === 1 ? tasks[0] : undefined;
+  const open = tasks.filter(task => isOpen(task.state));
+  return (
+    <BoardCard
+      label="Selection"
+      title={only?.title ?? `${countOf(tasks.length, 'task')} selected`}
+      detail={only?.address}
+      onClose={onClose}
+    >
+      {only && wide && <TaskSummary task={only} />}
+      <View style={styles.actions}>
+        {open.length > 0 && (
+          <Button
+            variant="tinted"
+            label="Assign to…"
+            disabled={offline}
+            onPress={() => openSheet('assign', open)}
+            style={styles.action}
+          />
+        )}
+        {only && (
+          <Button
+            variant="secondary"
+            label="Open"
+            onPress={() =>
+              navigation.navigate('TaskDetail', { taskId: only.id })
+            }
+            style={styles.action}
+          />
+        )}
+        <TaskMenu tasks={tasks} />
+      </View>
+    </BoardCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.s },
+  action: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+// The facts of a task that its row has no room for.
+import { formatWindow, type Task } from '@vanward/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Badge, StateBadge } from '../../../../components/ui';
+import { TYPE_LABELS } from '../../../../helpers/taskTypes';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { space } from '../../../../theme/tokens';
+
+interface TaskSummaryProps {
+  task: Task;
+}
+
+export default function TaskSummary({ task }: TaskSummaryProps) {
+  const window = formatWindow(task, useOrganisation().timezone);
+  const client = [task.clientName, task.clientPhone, task.reference]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={styles.summary}>
+      <View style={styles.badges}>
+        <StateBadge state={task.state} />
+        <Badge label={`${TYPE_LABELS[task.type]}, ${task.durationMin} min`} />
+        {!!window && <Badge icon={Clock} label={window} />}
+        {task.pinSource === 'street' && (
+          <Badge tone="progress" label="Approximate pin" />
+        )}
+      </View>
+      {!!task.failReason && (
+        <AppText tone="trouble" numberOfLines={3}>
+          {task.failReason}
+        </AppText>
+      )}
+      {!!client && <AppText numberOfLines={2}>{client}</AppText>}
+      {!!task.notes && (
+        <AppText tone="neutral" numberOfLines={3}>
+          {task.notes}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.s },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

@@ -1,0 +1,52 @@
+// The pins, lines and vans that the map draws for the shown groups.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { Route } from '@vanward/shared';
+import type { MapDriver, MapLine } from '../../../../device/types';
+import { initials } from '../../../../helpers/initials';
+import { pathPoints } from '../../../../helpers/pathPoints';
+import { taskPin } from '../../../../helpers/taskPin';
+import { driverColour } from '../../../../theme/driverColours';
+import type { Group } from './buildDay';
+import type { ShownGroup } from './filters';
+import { describePresence } from './presenceWords';
+
+const colourOf = ({ driver }: Group) => driverColour(driver?.colourIndex);
+
+// An unchanged task or route gives the very same mark, which the map need not look at again.
+const pinOf = weakMapMemoize(taskPin);
+const lineOf = weakMapMemoize(
+  ({ id, polyline, estimated }: Route, colour: string): MapLine => ({
+    id,
+    kind: 'route',
+    colour,
+    estimated,
+    points: pathPoints(polyline),
+  })
+);
+
+export const pinsOf = (groups: readonly ShownGroup[], withCancelled: boolean) =>
+  groups.flatMap(({ group, stops }) =>
+    stops
+      .filter(({ task }) => withCancelled || task.state !== 'cancelled')
+      .map(({ task, number }) => pinOf(task, number, colourOf(group)))
+  );
+
+export const linesOf = (groups: readonly Group[]) =>
+  groups.flatMap(group =>
+    group.route?.polyline ? lineOf(group.route, colourOf(group)) : []
+  );
+
+export const vansOf = (groups: readonly Group[], nowMs: number) =>
+  groups.flatMap<MapDriver>(group => {
+    const { driver, position, presence } = group;
+    if (!driver || !position || !presence) return [];
+    return {
+      id: driver.id,
+      lat: position.lat,
+      lng: position.lng,
+      colour: colourOf(group),
+      initials: initials(driver.name),
+      title: `${driver.name}: ${describePresence(presence, nowMs)}`,
+      stale: presence.kind === 'no_contact' || presence.kind === 'off_shift',
+    };
+  });

@@ -1,0 +1,21 @@
+// A driver's presence, in words and in its tone.
+import { formatDuration, type Presence } from '@vanward/shared';
+import { formatAge } from '../../../../helpers/formatAge';
+import type { Tone } from '../../../../theme/themes';
+
+export const PRESENCE_TONES: Record<Presence['kind'], Tone> = {
+  moving: 'success',
+  parked: 'neutral',
+  no_contact: 'trouble',
+  off_shift: 'neutral',
+};
+
+export function describePresence({ kind, sinceMs }: Presence, nowMs: number) {
+  if (sinceMs === null)
+    return kind === 'off_shift' ? 'Off shift' : 'On shift, no position yet';
+  if (kind === 'off_shift')
+    return `Off shift · seen ${formatAge(sinceMs, nowMs)}`;
+  if (kind === 'moving') return `Moving · ${formatAge(sinceMs, nowMs)}`;
+  const span = formatDuration((nowMs - sinceMs) / 1000);
+  return kind === 'parked' ? `Parked for ${span}` : `No contact for ${span}`;
+}

@@ -1,0 +1,135 @@
+// The day's groups and stops. It draws only what is near the view, and the row being dragged, which FlatList would drop.
+import type { Task } from '@vanward/shared';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useDropZone, useScroller } from '../../../../components/drag';
+import { useStableHandler } from '../../../../hooks/useStableHandler';
+import { useBoardHandlers } from '../boardContext';
+import type { BoardView } from '../useBoardView';
+import GroupHeader from './GroupHeader';
+import GroupRows from './GroupRows';
+import { dropTargetAt, layOut } from './listLayout';
+import { useHiddenHeight } from './useHiddenHeight';
+
+interface BoardListProps {
+  view: BoardView;
+  date: string;
+  nowMs: number;
+  footer: ReactNode;
+}
+
+/** Rows are added and dropped once for each step of scrolling. */
+const STEP = 108;
+const OVERSCAN = 3 * STEP;
+
+export default function BoardList({
+  view,
+  date,
+  nowMs,
+  footer,
+}: BoardListProps) {
+  const { groups, collapsedIds, selection } = view;
+  const { drag, onPickUp } = useBoardHandlers();
+  const window = useWindowDimensions();
+  const hiddenHeight = useHiddenHeight();
+  const scroller = useScroller();
+  const [step, setStep] = useState(0);
+  const [height, setHeight] = useState(window.height);
+  const [grabbedId, setGrabbedId] = useState<string | null>(null);
+  const layout = useMemo(
+    () => layOut(groups, collapsedIds, window.fontScale),
+    [groups, collapsedIds, window.fontScale]
+  );
+  const { sections, rowHeight } = layout;
+  const drawn = {
+    from: step * STEP - OVERSCAN,
+    to: step * STEP + height + OVERSCAN,
+  };
+
+  const zone = useDropZone(drag, {
+    targetAt: ({ y }, held) =>
+      dropTargetAt(layout, y, scroller.offset().y, held),
+    scrollBy: scroller.scrollBy,
+  });
+  const handleScroll: ScrollViewProps['onScroll'] = event => {
+    scroller.props.onScroll(event);
+    setStep(Math.round(scroller.offset().y / STEP));
+  };
+  const handlePickUp = useStableHandler((task: Task) => {
+    setGrabbedId(task.id);
+    return onPickUp(task);
+  });
+
+  const scrollToTask = useStableHandler(({ id }: Task) => {
+    for (const { stops, top, rowsTop } of sections) {
+      const index = stops.findIndex(stop => stop.task.id === id);
+      if (index < 0) continue;
+      const y = rowsTop + index * rowHeight - scroller.offset().y;
+      const inView = Math.max(
+        rowsTop - top,
+        Math.min(y, height - hiddenHeight - 2 * rowHeight)
+      );
+      scroller.scrollBy({ x: 0, y: y - inView });
+    }
+  });
+  const { cursor } = selection;
+  useEffect(() => {
+    if (cursor && cursor.by !== 'list' && cursor.by !== 'tick')
+      scrollToTask(cursor.task);
+  }, [cursor, scrollToTask]);
+
+  const blocks = sections.flatMap(section => {
+    const { group, stops, top, rowsTop, bottom, collapsed } = section;
+    const near = bottom > drawn.from && top < drawn.to;
+    const grabbedHere = stops.some(stop => stop.task.id === grabbedId);
+    return [
+      <View key={`header ${group.driverId}`} style={{ height: rowsTop - top }}>
+        {near && (
+          <GroupHeader
+            group={group}
+            date={date}
+            nowMs={nowMs}
+            collapsed={collapsed}
+          />
+        )}
+      </View>,
+      <View key={`rows ${group.driverId}`} style={{ height: bottom - rowsTop }}>
+        {(near || grabbedHere) && (
+          <GroupRows
+            section={section}
+            rowHeight={rowHeight}
+            drawn={drawn}
+            grabbedId={grabbedId}
+            selection={selection}
+            onPickUp={handlePickUp}
+          />
+        )}
+      </View>,
+    ];
+  });
+
+  return (
+    <View {...zone} style={styles.zone}>
+      <ScrollView
+        {...scroller.props}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={sections.map((_, index) => index * 2)}
+        contentContainerStyle={{ paddingBottom: hiddenHeight + rowHeight }}
+        onLayout={({ nativeEvent }) =>
+          setHeight(nativeEvent.layout.height || height)
+        }
+        onScroll={handleScroll}
+      >
+        {[...blocks, <View key="footer">{footer}</View>]}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ zone: { flex: 1 } });

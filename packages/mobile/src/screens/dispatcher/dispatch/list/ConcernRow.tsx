@@ -1,0 +1,121 @@
+// One thing that needs attention, beside its most likely remedy.
+import { useNavigation } from '@react-navigation/native';
+import { countOf, formatDuration, isOpen, type Concern } from '@vanward/shared';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Flag from 'lucide-react-native/icons/flag';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { FLAG_LABELS } from '../../../../components/tasks/taskWords';
+import {
+  Button,
+  IconTile,
+  ListRow,
+  type UiAction,
+} from '../../../../components/ui';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { selectBoard } from '../../../../store/board/boardSlice';
+import { stopsOf } from '../../../../store/board/changes';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { useBoardHandlers } from '../boardContext';
+import { describePresence } from '../day/presenceWords';
+
+interface ConcernRowProps {
+  concern: Concern;
+  selected: boolean;
+  date: string;
+  nowMs: number;
+}
+
+type TaskConcern = Exclude<Concern, { kind: 'no_contact' }>;
+
+function markOf({ kind }: Concern) {
+  if (kind === 'no_contact') return <IconTile icon={WifiOff} tone="trouble" />;
+  if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
+  return (
+    <IconTile icon={kind === 'late' ? ClockAlert : Flag} tone="progress" />
+  );
+}
+
+function describe(concern: TaskConcern) {
+  if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
+  if (concern.kind !== 'late') return FLAG_LABELS[concern.kind];
+  return `Will be ${formatDuration(Math.ceil(concern.lateS / 60) * 60)} late`;
+}
+
+export default function ConcernRow({
+  concern,
+  selected,
+  date,
+  nowMs,
+}: ConcernRowProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { colours } = useTheme();
+  const { offline, openSheet } = useTaskActions();
+  const { onPick, onShowOnly } = useBoardHandlers();
+  const members = useAppSelector(selectMembersById);
+  const board = useAppSelector(selectBoard);
+
+  function remedyFor({ kind, task }: TaskConcern): UiAction {
+    if (kind === 'failed')
+      return { label: 'Try again', onPress: () => openSheet('retry', [task]) };
+    if (kind === 'late')
+      return {
+        label: 'Best driver',
+        onPress: () => openSheet('bestDriver', [task]),
+      };
+    return {
+      label: 'Review',
+      onPress: () => navigation.navigate('TaskDetail', { taskId: task.id }),
+    };
+  }
+
+  function present() {
+    if ('task' in concern) {
+      const { task } = concern;
+      const detail = `${describe(concern)} · ${driverName(members[task.driverId ?? ''])}`;
+      return {
+        title: task.title,
+        detail,
+        onPress: () => onPick(task, 'only'),
+        remedy: remedyFor(concern),
+      };
+    }
+    const { driverId } = concern;
+    const open = stopsOf(board, { driverId, date }).filter(task =>
+      isOpen(task.state)
+    );
+    return {
+      title: driverName(members[driverId]),
+      detail: `${describePresence(concern, nowMs)} · ${countOf(open.length, 'open task')}`,
+      onPress: () => onShowOnly(driverId),
+      remedy: { label: 'Hand over', onPress: () => openSheet('assign', open) },
+    };
+  }
+
+  const { remedy, ...row } = present();
+  return (
+    <View
+      style={[styles.row, selected && { backgroundColor: colours.selected }]}
+    >
+      <ListRow flush leading={markOf(concern)} {...row} style={styles.words} />
+      <Button
+        variant="plain"
+        disabled={offline}
+        {...remedy}
+        style={styles.remedy}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
+  words: { flex: 1, paddingVertical: space.m, paddingLeft: space.l },
+  remedy: { paddingHorizontal: space.s },
+});

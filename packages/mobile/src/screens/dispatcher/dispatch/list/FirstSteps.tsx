@@ -1,0 +1,84 @@
+// Leads a new organisation to its first optimised route.
+import { useNavigation } from '@react-navigation/native';
+import { DAY_MS, OPTIMISE_MIN_TASKS, toMillis } from '@vanward/shared';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import { AppIcon, Card, ListRow } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { space } from '../../../../theme/tokens';
+import type { Day } from '../day/buildDay';
+
+interface FirstStepsProps {
+  day: Day;
+  date: string;
+  nowMs: number;
+}
+
+const NEW_FOR_MS = 3 * DAY_MS;
+
+export default function FirstSteps({
+  day: { groups, tasks },
+  date,
+  nowMs,
+}: FirstStepsProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { createdAt } = useOrganisation();
+  const routes = groups.filter(group => group.driver);
+  const settledIn =
+    routes.length > 0 && nowMs - toMillis(createdAt) > NEW_FOR_MS;
+  const underWay =
+    routes.some(({ route }) => route?.optimisedAt) ||
+    tasks.some(task => task.state === 'completed');
+  if (settledIn || underWay) return null;
+
+  const steps = [
+    {
+      title: 'Invite a driver',
+      detail: 'They appear here once they have signed in.',
+      done: routes.length > 0,
+      onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),
+    },
+    {
+      title: 'Add a few tasks',
+      detail: 'Type an address, or import a spreadsheet.',
+      done: tasks.length >= OPTIMISE_MIN_TASKS,
+      onPress: () => navigation.navigate('NewTask', { date }),
+    },
+    {
+      title: 'Drag them onto the driver',
+      detail: 'They reach the driver’s phone at once.',
+      done: routes.some(route => route.tasks.length >= OPTIMISE_MIN_TASKS),
+    },
+    {
+      title: 'Press Optimise',
+      detail: 'The stops are put in the best order.',
+      done: false,
+    },
+  ];
+  return (
+    <View style={styles.steps}>
+      <ScreenSection title="Your first route">
+        <Card rows>
+          {steps.map(({ title, detail, done, onPress }) => (
+            <ListRow
+              key={title}
+              leading={
+                <AppIcon
+                  icon={done ? CircleCheck : Circle}
+                  tone={done ? 'success' : 'neutral'}
+                />
+              }
+              title={title}
+              {...(done ? { value: 'Done' } : { detail, onPress })}
+            />
+          ))}
+        </Card>
+      </ScreenSection>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ steps: { padding: space.l } });

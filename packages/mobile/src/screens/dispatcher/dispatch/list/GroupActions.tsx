@@ -1,0 +1,90 @@
+// Optimise, and the menu of what else can be done with a whole group.
+import { useNavigation } from '@react-navigation/native';
+import { isOpen, OPTIMISE_MIN_TASKS } from '@vanward/shared';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Focus from 'lucide-react-native/icons/focus';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { carryItem } from '../../../../components/tasks/taskMenuItems';
+import { Button, MenuButton } from '../../../../components/ui';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { space } from '../../../../theme/tokens';
+import { useBoardHandlers } from '../boardContext';
+import type { Group } from '../day/buildDay';
+
+interface GroupActionsProps {
+  group: Group;
+  date: string;
+}
+
+export default function GroupActions({
+  group: { driver, tasks },
+  date,
+}: GroupActionsProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const actions = useTaskActions();
+  const { onOptimise, onSelect, onShowOnly } = useBoardHandlers();
+  const [optimising, setOptimising] = useState(false);
+  const open = tasks.filter(task => isOpen(task.state));
+
+  const handleOptimise = async (driverId: string) => {
+    setOptimising(true);
+    await onOptimise(driverId);
+    setOptimising(false);
+  };
+  return (
+    <>
+      {driver && open.length >= OPTIMISE_MIN_TASKS && (
+        <Button
+          variant="plain"
+          label="Optimise"
+          busy={optimising}
+          disabled={actions.offline}
+          onPress={() => handleOptimise(driver.id)}
+          style={styles.optimise}
+        />
+      )}
+      <MenuButton
+        label={
+          driver
+            ? `Actions for ${driver.name}’s route`
+            : 'Actions for unassigned tasks'
+        }
+        items={[
+          !!driver && {
+            label: 'Show only this route',
+            icon: Focus,
+            onPress: () => onShowOnly(driver.id),
+          },
+          open.length > 0 && {
+            label: 'Select the open tasks',
+            icon: ListChecks,
+            onPress: () => onSelect(open),
+          },
+          driver?.active !== false && {
+            label: 'Add a task',
+            icon: Plus,
+            onPress: () =>
+              navigation.navigate('NewTask', {
+                date,
+                ...(driver && { driverId: driver.id }),
+              }),
+          },
+          !!driver &&
+            open.length > 0 && {
+              label: 'Hand over the rest…',
+              icon: ArrowRightLeft,
+              disabled: actions.offline,
+              onPress: () => actions.openSheet('assign', open),
+            },
+          carryItem(tasks, actions, 'Carry unfinished'),
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ optimise: { paddingHorizontal: space.s } });

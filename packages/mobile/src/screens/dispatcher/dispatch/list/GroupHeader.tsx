@@ -1,0 +1,112 @@
+// The head of a group: whose it is, how they are getting on, and what can be done with their route.
+import { countOf } from '@vanward/shared';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DriverMark from '../../../../components/tasks/DriverMark';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { AppIcon, AppText, PressArea } from '../../../../components/ui';
+import { space, TARGET } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { useBoardHandlers } from '../boardContext';
+import type { Group } from '../day/buildDay';
+import { describePresence, PRESENCE_TONES } from '../day/presenceWords';
+import { useAimedLook } from '../moving/useAimedLook';
+import GroupActions from './GroupActions';
+import RouteProgress from './RouteProgress';
+
+interface GroupHeaderProps {
+  group: Group;
+  date: string;
+  nowMs: number;
+  collapsed: boolean;
+}
+
+export default memo(function GroupHeader({
+  group,
+  date,
+  nowMs,
+  collapsed,
+}: GroupHeaderProps) {
+  const { driver, driverId, presence, tasks } = group;
+  const { colours } = useTheme();
+  const { onToggleGroup } = useBoardHandlers();
+  const aimedLook = useAimedLook(driverId);
+  return (
+    <View
+      role="group"
+      aria-label={driverName(driver)}
+      style={[
+        styles.header,
+        { backgroundColor: colours.card, borderColor: colours.divider },
+        aimedLook,
+      ]}
+    >
+      <View style={styles.line}>
+        <PressArea
+          aria-expanded={!collapsed}
+          fill="transparent"
+          onPress={() => onToggleGroup(driverId)}
+          style={styles.toggle}
+        >
+          <DriverMark driver={driver} />
+          <View style={styles.shrinking}>
+            <View style={styles.name}>
+              <AppText
+                variant="row"
+                weight={600}
+                numberOfLines={1}
+                style={styles.shrinking}
+              >
+                {driverName(driver)}
+              </AppText>
+              {!driver && (
+                <AppText tone="neutral">
+                  {countOf(tasks.length, 'task')}
+                </AppText>
+              )}
+              {tasks.length > 0 && (
+                <AppIcon
+                  icon={collapsed ? ChevronRight : ChevronDown}
+                  size={14}
+                />
+              )}
+            </View>
+            {presence && (
+              <AppText
+                variant="detail"
+                tone={PRESENCE_TONES[presence.kind]}
+                numberOfLines={1}
+              >
+                {describePresence(presence, nowMs)}
+              </AppText>
+            )}
+          </View>
+        </PressArea>
+        <GroupActions group={group} date={date} />
+      </View>
+      {driver && <RouteProgress group={group} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flex: 1,
+    paddingTop: 3,
+    paddingRight: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: TARGET,
+    paddingLeft: space.l,
+  },
+  name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinking: { flexShrink: 1 },
+});

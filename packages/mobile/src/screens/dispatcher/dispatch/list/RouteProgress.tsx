@@ -1,0 +1,81 @@
+// How much of a route is done, and its distance and time.
+import {
+  formatDistance,
+  formatDuration,
+  isOpen,
+  type DistanceUnit,
+  type Route,
+} from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { driverColour } from '../../../../theme/driverColours';
+import { radius, space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import type { Group } from '../day/buildDay';
+
+interface RouteProgressProps {
+  group: Group;
+}
+
+function routeFigures(route: Route | undefined, unit: DistanceUnit) {
+  if (!route?.measured) return ['measuring…'];
+  if (route.distanceM === 0) return [];
+  const duration = formatDuration(route.durationS);
+  return [
+    formatDistance(route.distanceM, unit),
+    route.estimated ? `${duration} (estimated)` : duration,
+  ];
+}
+
+export default function RouteProgress({
+  group: { driver, tasks, route },
+}: RouteProgressProps) {
+  const { colours } = useTheme();
+  const { distanceUnit } = useOrganisation();
+  const stops = tasks.filter(task => task.state !== 'cancelled');
+  const done = stops.filter(task => !isOpen(task.state)).length;
+  const facts = [
+    `${done} of ${stops.length} done`,
+    ...routeFigures(route, distanceUnit),
+  ];
+  return (
+    <View style={styles.progress}>
+      <View style={[styles.track, { backgroundColor: colours.divider }]}>
+        <View
+          style={{
+            flex: done && done / stops.length,
+            backgroundColor: driverColour(driver?.colourIndex),
+          }}
+        />
+      </View>
+      <AppText
+        variant="detail"
+        tone="neutral"
+        numberOfLines={1}
+        style={styles.facts}
+      >
+        {stops.length > 0
+          ? facts.join(' · ')
+          : 'No stops yet. Drag a task here.'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingLeft: space.l,
+  },
+  track: {
+    flexDirection: 'row',
+    width: 32,
+    height: 4,
+    overflow: 'hidden',
+    borderRadius: radius.round,
+  },
+  facts: { flex: 1 },
+});

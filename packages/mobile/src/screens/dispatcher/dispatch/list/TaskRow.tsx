@@ -1,0 +1,133 @@
+// One task in the list: its stop number, where it is, and when the driver will be there.
+import { isOpen, type Task } from '@vanward/shared';
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Draggable } from '../../../../components/drag';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import TaskMenu from '../../../../components/tasks/TaskMenu';
+import { AppIcon, AppText, PressArea } from '../../../../components/ui';
+import { useWatched } from '../../../../helpers/watched';
+import { space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { useBoardHandlers, type PickMode } from '../boardContext';
+import StopHandle from './StopHandle';
+import TaskTiming, { type TaskTimingProps } from './TaskTiming';
+
+interface TaskRowProps extends TaskTimingProps {
+  number: number | null;
+  colour: string;
+  selected: boolean;
+  /** Takes the keyboard's focus. */
+  focused: boolean;
+  onPickUp: (task: Task) => readonly Task[];
+}
+
+function pickMode(event: GestureResponderEvent, usual: PickMode) {
+  const { shiftKey, ctrlKey, metaKey } =
+    event.nativeEvent as object as Partial<MouseEvent>;
+  if (shiftKey) return 'range';
+  return ctrlKey || metaKey ? 'toggle' : usual;
+}
+
+export default memo(function TaskRow({
+  number,
+  colour,
+  selected,
+  focused,
+  onPickUp,
+  ...timing
+}: TaskRowProps) {
+  const { task } = timing;
+  const { colours } = useTheme();
+  const { offline } = useTaskActions();
+  const { drag, hovered, onPick, onRowKey } = useBoardHandlers();
+  const pointedAt = useWatched(hovered, id => id === task.id);
+  const held = useWatched(
+    drag.state,
+    ({ item }) => !!item?.some(({ id }) => id === task.id)
+  );
+  const body = useRef<View>(null);
+  useEffect(() => {
+    if (focused) body.current?.focus();
+  }, [focused]);
+
+  const open = isOpen(task.state);
+  const dragging = {
+    drag,
+    disabled: offline || !open,
+    onPickUp: () => onPickUp(task),
+  };
+  return (
+    <View
+      onPointerEnter={() => hovered.set(task.id)}
+      onPointerLeave={() => hovered.set(null)}
+      style={[
+        styles.row,
+        pointedAt && { backgroundColor: colours.hover },
+        selected && { backgroundColor: colours.selected },
+        held && styles.held,
+      ]}
+    >
+      <Draggable grip {...dragging}>
+        <View collapsable={false}>
+          <StopHandle
+            task={task}
+            number={number}
+            colour={colour}
+            selected={selected}
+            movable={!dragging.disabled}
+            onPress={event => onPick(task, pickMode(event, 'toggle'))}
+          />
+        </View>
+      </Draggable>
+      <Draggable {...dragging}>
+        <View collapsable={false} style={styles.row}>
+          <PressArea
+            ref={body}
+            fill="transparent"
+            onPress={event => onPick(task, pickMode(event, 'only'))}
+            onKeyDown={event => onRowKey(task, event)}
+            style={styles.body}
+          >
+            <View style={styles.words}>
+              <AppText
+                variant="row"
+                tone={open ? undefined : 'neutral'}
+                numberOfLines={1}
+              >
+                {task.title}
+              </AppText>
+              <AppText variant="detail" tone="neutral" numberOfLines={1}>
+                {task.address}
+              </AppText>
+            </View>
+            {task.locked && open && (
+              <View role="img" aria-label="Locked">
+                <AppIcon icon={Lock} size={14} />
+              </View>
+            )}
+            <TaskTiming {...timing} />
+          </PressArea>
+        </View>
+      </Draggable>
+      <View style={styles.menu}>
+        <TaskMenu tasks={[task]} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  held: { opacity: 0.35 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.xs,
+  },
+  words: { flex: 1 },
+  menu: { justifyContent: 'center', paddingRight: space.xs },
+});

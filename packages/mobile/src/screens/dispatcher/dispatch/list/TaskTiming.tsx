@@ -1,0 +1,57 @@
+// A row's state or arrival time, above its window or how late it will be.
+import {
+  clockTimeIn,
+  formatDuration,
+  formatWindow,
+  MINUTE_MS,
+  type Task,
+} from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import { AppText, StateBadge } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+
+export interface TaskTimingProps {
+  task: Task;
+  /** In whole minutes since 1970, so that a forecast that shifts by seconds redraws nothing. */
+  arrivalMinute?: number;
+  lateMinutes: number;
+}
+
+function noteFor(task: Task, arrival: string | null, timezone: string) {
+  if (task.state === 'unassigned' || task.state === 'assigned')
+    return formatWindow(task, timezone);
+  return arrival ? `Due ${arrival}` : clockTimeIn(task.stateAt, timezone);
+}
+
+export default function TaskTiming({
+  task,
+  arrivalMinute,
+  lateMinutes,
+}: TaskTimingProps) {
+  const { timezone } = useOrganisation();
+  const arrival = arrivalMinute
+    ? clockTimeIn(arrivalMinute * MINUTE_MS, timezone)
+    : null;
+  const late = lateMinutes > 0;
+  const note = late
+    ? `${formatDuration(lateMinutes * 60)} late`
+    : noteFor(task, arrival, timezone);
+  return (
+    <View style={styles.timing}>
+      {task.state === 'assigned' && arrival ? (
+        <AppText variant="row" tone={late ? 'trouble' : undefined} tabular>
+          {arrival}
+        </AppText>
+      ) : (
+        task.state !== 'unassigned' && <StateBadge state={task.state} />
+      )}
+      {!!note && (
+        <AppText variant="detail" tone={late ? 'trouble' : 'neutral'} tabular>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ timing: { alignItems: 'flex-end' } });

@@ -1,0 +1,48 @@
+// One driver in the dock, lit while the pointer is over them.
+import { isOpen } from '@vanward/shared';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DriverMark from '../../../../components/tasks/DriverMark';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { AppText } from '../../../../components/ui';
+import { radius, space } from '../../../../theme/tokens';
+import { useBoardHandlers } from '../boardContext';
+import type { Group } from '../day/buildDay';
+import { useAimedLook } from './useAimedLook';
+
+interface DockCellProps {
+  group: Group;
+  width: number;
+  height: number;
+}
+
+export default memo(function DockCell({
+  group: { driver, driverId, tasks },
+  ...size
+}: DockCellProps) {
+  return (
+    <View style={[styles.cell, size, useAimedLook(driverId)]}>
+      <DriverMark driver={driver} size={26} />
+      <View style={styles.words}>
+        <AppText variant="label" numberOfLines={1}>
+          {driverName(driver)}
+        </AppText>
+        <AppText variant="caption" weight={400} tone="neutral">
+          {tasks.filter(task => isOpen(task.state)).length} open
+        </AppText>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingLeft: space.s,
+    paddingRight: space.xs,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+// Every driver at a glance, over the map while a task is dragged, so that none needs a long scroll.
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDropZone, useScroller } from '../../../../components/drag';
+import { useWide } from '../../../../hooks/useWide';
+import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { useBoardHandlers } from '../boardContext';
+import type { Group } from '../day/buildDay';
+import { onDriver } from '../list/listLayout';
+import DockCell from './DockCell';
+
+interface DriverDockProps {
+  groups: Group[];
+}
+
+const LIST_WIDTH = 400;
+const DESK_CELL_WIDTH = 184;
+
+function useGrid(count: number) {
+  const { width, height, fontScale } = useWindowDimensions();
+  const top = useSafeAreaInsets().top + space.m;
+  const cellHeight = TARGET * Math.max(1, fontScale);
+  if (!useWide()) {
+    // Half a row shows that there are more.
+    return {
+      top,
+      left: space.m,
+      columns: 3,
+      cellWidth: Math.floor((width - 2 * space.m) / 3),
+      cellHeight,
+      maxHeight: 5.5 * TARGET,
+    };
+  }
+  const maxHeight = height - 2 * top;
+  const columns = Math.min(
+    Math.ceil((count * cellHeight) / maxHeight),
+    Math.floor((width - LIST_WIDTH - 100) / DESK_CELL_WIDTH)
+  );
+  return {
+    top,
+    left: LIST_WIDTH + space.m,
+    columns,
+    cellWidth: DESK_CELL_WIDTH,
+    cellHeight,
+    maxHeight,
+  };
+}
+
+export default function DriverDock({ groups }: DriverDockProps) {
+  const { colours } = useTheme();
+  const { drag } = useBoardHandlers();
+  const scroller = useScroller();
+  const { columns, cellWidth, cellHeight, ...place } = useGrid(groups.length);
+  const zone = useDropZone(drag, {
+    scrollBy: scroller.scrollBy,
+    targetAt: spot => {
+      const { x, y } = scroller.inContent(spot);
+      const group =
+        groups[
+          Math.floor(y / cellHeight) * columns + Math.floor(x / cellWidth)
+        ];
+      return group ? onDriver(group.driverId) : null;
+    },
+  });
+  return (
+    <View
+      {...zone}
+      role="region"
+      aria-label="Drop on a driver"
+      style={[
+        styles.dock,
+        place,
+        { width: columns * cellWidth, backgroundColor: colours.card },
+      ]}
+    >
+      <ScrollView
+        {...scroller.props}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.grid}
+      >
+        {groups.map(group => (
+          <DockCell
+            key={group.driverId}
+            group={group}
+            width={cellWidth}
+            height={cellHeight}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    ...shadows.floating,
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+  },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+});

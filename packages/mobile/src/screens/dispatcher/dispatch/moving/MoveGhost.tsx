@@ -1,0 +1,73 @@
+// What the ghost says: which tasks are held, where they would go, and at what price.
+import {
+  countOf,
+  MAX_PRICED_TASKS,
+  optimiseApi,
+  placeBefore,
+  type Task,
+} from '@vanward/shared';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { describePrice } from '../../../../components/tasks/priceWords';
+import { AppText } from '../../../../components/ui';
+import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useSettled } from '../../../../hooks/useSettled';
+import type { Day } from '../day/buildDay';
+import type { DropTarget } from '../list/listLayout';
+
+interface MoveGhostProps {
+  tasks: readonly Task[];
+  target: DropTarget | null;
+  day: Day;
+  date: string;
+}
+
+/** Passing over a driver on the way to another asks for no price. */
+const LINGER_MS = 100;
+
+export default function MoveGhost({
+  tasks,
+  target,
+  day,
+  date,
+}: MoveGhostProps) {
+  const taskIds = tasks.map(task => task.id);
+  const driverId = useSettled(target?.driverId, LINGER_MS);
+  const priced = driverId && taskIds.length <= MAX_PRICED_TASKS;
+  const { data, fetching } = useApiQuery(
+    optimiseApi.price,
+    priced ? { body: { driverId, date, taskIds } } : null
+  );
+  const current = priced && !fetching && driverId === target?.driverId;
+  const price = current
+    ? data?.prices.find(found => found.beforeTaskId === target.beforeTaskId)
+    : undefined;
+
+  const group = day.groups.find(found => found.driverId === target?.driverId);
+  const order = group?.tasks.map(task => task.id) ?? [];
+  const number =
+    placeBefore(order, taskIds, target?.beforeTaskId).indexOf(
+      taskIds[0] ?? ''
+    ) + 1;
+  return (
+    <>
+      <AppText variant="row" weight={600} numberOfLines={1}>
+        {tasks.length === 1 ? tasks[0]?.title : countOf(tasks.length, 'task')}
+      </AppText>
+      <AppText variant="detail" tone="neutral" numberOfLines={1}>
+        {group
+          ? `To ${driverName(group.driver)}`
+          : 'Drop on a driver, or between stops'}
+        {group?.driver && `, stop ${number}`}
+      </AppText>
+      {price && (
+        <AppText
+          variant="label"
+          tone={price.lateTaskIds.length > 0 ? 'trouble' : 'info'}
+        >
+          {describePrice(price, order, taskIds)}
+          {data?.estimated && ' (estimated)'}
+        </AppText>
+      )}
+    </>
+  );
+}

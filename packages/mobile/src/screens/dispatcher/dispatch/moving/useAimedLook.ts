@@ -1,0 +1,19 @@
+// The style that lights a driver up while a drop would go to them as a whole.
+import { useWatched } from '../../../../helpers/watched';
+import { useTheme } from '../../../../theme/useTheme';
+import { useBoardHandlers } from '../boardContext';
+
+export function useAimedLook(driverId: string | null) {
+  const { colours } = useTheme();
+  const { drag } = useBoardHandlers();
+  const aimedAt = useWatched(
+    drag.state,
+    ({ target }) => target?.driverId === driverId && target.gap === null
+  );
+  return (
+    aimedAt && {
+      backgroundColor: colours.selected,
+      boxShadow: `inset 0 0 0 2px ${colours.link}`,
+    }
+  );
+}

@@ -1,0 +1,78 @@
+// Connects what happens on the board's rows to its view and to the server.
+import { useNavigation } from '@react-navigation/native';
+import { isOpen, type Task } from '@vanward/shared';
+import { useMemo, useState } from 'react';
+import { useDrag } from '../../../components/drag';
+import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
+import { createWatched } from '../../../helpers/watched';
+import { useStableHandler } from '../../../hooks/useStableHandler';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import type { BoardHandlers, PickMode, TaskDrag } from './boardContext';
+import type { Day } from './day/buildDay';
+import { NO_FILTERS } from './day/filters';
+import { useBoardKeys } from './useBoardKeys';
+import type { BoardView } from './useBoardView';
+
+export function useHandlers(
+  day: Day,
+  view: BoardView,
+  optimise: BoardHandlers['onOptimise']
+): BoardHandlers {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { move } = useBoardChanges();
+  const { selection } = view;
+  const [hovered] = useState(() => createWatched<string | null>(null));
+  const drag: TaskDrag = useDrag((tasks, { driverId, beforeTaskId }) =>
+    move(tasks, { driverId, beforeTaskId })
+  );
+
+  const onPickUp = useStableHandler((task: Task) =>
+    selection.tasks.includes(task)
+      ? selection.tasks.filter(({ state }) => isOpen(state))
+      : [task]
+  );
+  const onPick = useStableHandler((task: Task, mode: PickMode) => {
+    if (drag.swallowsPress) return;
+    const again =
+      mode === 'only' &&
+      selection.tasks.length === 1 &&
+      selection.tasks.includes(task);
+    if (again) navigation.navigate('TaskDetail', { taskId: task.id });
+    else selection.pick(task, mode, mode === 'only' ? 'list' : 'tick');
+  });
+  const onRowKey = useBoardKeys(day, view, { drag, onPickUp });
+  const onSelect = useStableHandler(selection.select);
+  const onToggleGroup = useStableHandler(view.toggleGroup);
+  const onShowOnly = useStableHandler((driverId: string) =>
+    view.filter({ ...NO_FILTERS, driverId })
+  );
+  const onOptimise = useStableHandler((driverId: string) => {
+    selection.select([]);
+    return optimise(driverId);
+  });
+
+  return useMemo(
+    () => ({
+      drag,
+      hovered,
+      onPickUp,
+      onPick,
+      onRowKey,
+      onSelect,
+      onToggleGroup,
+      onShowOnly,
+      onOptimise,
+    }),
+    [
+      drag,
+      hovered,
+      onPickUp,
+      onPick,
+      onRowKey,
+      onSelect,
+      onToggleGroup,
+      onShowOnly,
+      onOptimise,
+    ]
+  );
+}

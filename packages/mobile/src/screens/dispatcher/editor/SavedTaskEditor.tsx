@@ -1,0 +1,46 @@
+// Reads a task afresh, then opens it in the editor.
+import { useNavigation } from '@react-navigation/native';
+import { taskApi, type TaskDetail } from '@vanward/shared';
+import { useState } from 'react';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { ErrorState, LoadingState } from '../../../components/ui';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTasksById } from '../../../store/live/liveSelectors';
+import TaskEditor from './TaskEditor';
+import { toValues } from './taskForm';
+
+interface SavedTaskEditorProps {
+  id: string;
+}
+
+export default function SavedTaskEditor({ id }: SavedTaskEditorProps) {
+  const navigation = useNavigation();
+  const { timezone } = useOrganisation();
+  const { data, error, fetching, refetch } = useApiQuery(taskApi.get, {
+    params: { id },
+  });
+  // The cache may answer first, with a version that is known to be old.
+  const [leastVersion] = useState(
+    useAppSelector(state => selectTasksById(state)[id]?.version ?? 0)
+  );
+  const [task, setTask] = useState<TaskDetail>();
+  if (!task && data && !fetching && data.version >= leastVersion) setTask(data);
+
+  if (task)
+    return <TaskEditor task={task} initial={toValues(task, timezone)} />;
+  return (
+    <ScreenFrame title="Edit task" onBack={navigation.goBack}>
+      {error && !fetching ? (
+        <ErrorState
+          title="The task could not be loaded"
+          error={error}
+          onRetry={refetch}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,117 @@
+// The task's form, beside its pin on a desk and around it on a phone.
+import { useNavigation } from '@react-navigation/native';
+import {
+  formatDate,
+  TASK_TYPES,
+  type Task,
+  type TaskDetail,
+} from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import {
+  FailureBanner,
+  SelectField,
+  TextField,
+} from '../../../components/forms';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { nameTasks } from '../../../components/tasks/taskWords';
+import { Banner, Button, useToast } from '../../../components/ui';
+import { TYPE_LABELS } from '../../../helpers/taskTypes';
+import { useWide } from '../../../hooks/useWide';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { space } from '../../../theme/tokens';
+import AttachSection from './AttachSection';
+import DetailSections from './DetailSections';
+import PlaceField from './PlaceField';
+import PlaceMap from './PlaceMap';
+import ScheduleSection from './ScheduleSection';
+import { FIELD_LABELS, type TaskValues } from './taskForm';
+import { useGuardedExit } from './useGuardedExit';
+import { useTaskForm } from './useTaskForm';
+
+interface TaskEditorProps {
+  /** Null for a new task. Like `initial`, it is read only once. */
+  task: TaskDetail | null;
+  initial: TaskValues;
+}
+
+const TYPE_OPTIONS = TASK_TYPES.map(value => ({
+  value,
+  label: TYPE_LABELS[value],
+}));
+
+export default function TaskEditor({ task, initial }: TaskEditorProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const toast = useToast();
+  const wide = useWide();
+  const { control, submit, busy, dirty, failure, notice, saved, documents } =
+    useTaskForm(task, initial, handleSaved);
+  const liftGuard = useGuardedExit(dirty);
+
+  function handleSaved(result: Task) {
+    const { id: taskId, date } = result;
+    const show = () =>
+      navigation.popTo('Tabs', {
+        screen: 'Dispatch',
+        params: { date, taskId },
+      });
+    toast({
+      message: `Saved ${nameTasks([result])}`,
+      ...(date !== initial.date && {
+        detail: `For ${formatDate(date)}`,
+        action: { label: 'Show', onPress: show },
+      }),
+    });
+    liftGuard();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      {notice && <Banner tone="progress" {...notice} />}
+      <FailureBanner failure={failure} />
+      <Button large label="Save" busy={busy} onPress={submit} />
+    </>
+  );
+  return (
+    <View style={styles.editor}>
+      <View style={wide ? styles.panel : styles.whole}>
+        <ScreenFrame
+          title={task ? 'Edit task' : 'New task'}
+          onBack={navigation.goBack}
+          footer={footer}
+        >
+          <View style={styles.fields}>
+            <TextField
+              control={control}
+              name="title"
+              label={FIELD_LABELS.title}
+              autoComplete="off"
+              autoFocus={wide && !task}
+            />
+            <SelectField
+              pills
+              control={control}
+              name="type"
+              label={FIELD_LABELS.type}
+              options={TYPE_OPTIONS}
+            />
+            <PlaceField control={control}>
+              {!wide && <PlaceMap control={control} />}
+            </PlaceField>
+            <ScheduleSection control={control} saved={saved} />
+            <DetailSections control={control} />
+            <AttachSection documents={documents} saving={busy} />
+          </View>
+        </ScreenFrame>
+      </View>
+      {wide && <PlaceMap control={control} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1, flexDirection: 'row' },
+  panel: { width: 520 },
+  whole: { flex: 1 },
+  fields: { gap: space.l },
+});

@@ -1,0 +1,99 @@
+// Saves a task and its documents, and recovers from a save that someone else's has overtaken.
+import { MESSAGES, taskApi, type Task, type TaskDetail } from '@vanward/shared';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useZodForm } from '../../../components/forms';
+import { useHttp } from '../../../hooks/useHttp';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { ApiError } from '../../../services/ApiError';
+import { useAppDispatch } from '../../../store/hooks';
+import { recordsReceived } from '../../../store/live/liveSlice';
+import { refreshQueries } from '../../../store/queryCache';
+import { mergeEdits } from './mergeEdits';
+import {
+  changedFields,
+  taskFormSchema,
+  toFields,
+  toValues,
+  type CheckedValues,
+  type TaskValues,
+} from './taskForm';
+import { useDocuments } from './useDocuments';
+
+const DOCUMENTS_UNSENT = {
+  message: 'The task is saved, but not all of its documents',
+  detail: 'Remove those marked below, or save again to retry.',
+};
+
+export function useTaskForm(
+  opened: TaskDetail | null,
+  initial: TaskValues,
+  onSaved: (task: Task) => void
+) {
+  const http = useHttp();
+  const dispatch = useAppDispatch();
+  const { timezone } = useOrganisation();
+  const documents = useDocuments(opened?.documents ?? []);
+  const [id] = useState(() => opened?.id ?? uuid());
+  const [saved, setSaved] = useState<Task | null>(opened);
+  const [notice, setNotice] = useState<{
+    message: string;
+    detail: string;
+  } | null>(null);
+
+  // Creating again after a lost answer gives the first task back, so later edits follow as a change.
+  async function write(values: CheckedValues) {
+    const task =
+      saved ??
+      (await http.call(taskApi.create, {
+        body: { id, ...toFields(values, timezone) },
+      }));
+    const changed = changedFields(task, values, timezone);
+    if (Object.keys(changed).length === 0) return task;
+    return http.call(taskApi.update, {
+      params: { id },
+      body: { ...changed, version: task.version },
+    });
+  }
+
+  async function reload(before: Task) {
+    const fresh = await http.call(taskApi.get, { params: { id } });
+    const theirs = toValues(fresh, timezone);
+    const { values, summary } = mergeEdits(
+      toValues(before, timezone),
+      form.getValues(),
+      theirs
+    );
+    form.reset(theirs);
+    form.reset(values, { keepDefaultValues: true });
+    documents.reload(fresh.documents);
+    setSaved(fresh);
+    setNotice({ message: MESSAGES.taskChanged, detail: summary });
+  }
+
+  async function save(values: CheckedValues): Promise<void> {
+    setNotice(null);
+    try {
+      const task = await write(values);
+      setSaved(task);
+      dispatch(recordsReceived({ tasks: [task] }));
+      const whole = await documents.save(id);
+      dispatch(refreshQueries([taskApi.get]));
+      if (whole) onSaved(task);
+      else setNotice(DOCUMENTS_UNSENT);
+    } catch (error) {
+      if (saved && error instanceof ApiError && error.status === 409)
+        await reload(saved);
+      else throw error;
+    }
+  }
+
+  const { form, dirty, ...state } = useZodForm(taskFormSchema, initial, save);
+  return {
+    ...state,
+    dirty: dirty || documents.dirty,
+    saved,
+    notice,
+    documents,
+  };
+}
