@@ -2,10 +2,12 @@
 import { fileURLToPath } from 'node:url';
 import { mergeConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { lightTheme } from './src/theme/themes';
-import { browserAppConfig } from './vite/browserAppConfig';
+import { browserAppConfig } from './vite/browserAppConfig.ts';
 
 const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+/** Shown while an installed app starts, before any theme is known. */
+const PAGE_COLOUR = '#FCFCFC';
 
 const offline = VitePWA({
   injectRegister: false,
@@ -13,8 +15,8 @@ const offline = VitePWA({
     name: 'Vanward',
     short_name: 'Vanward',
     description: 'Dispatch for delivery and field teams',
-    theme_color: lightTheme.colours.page,
-    background_color: lightTheme.colours.page,
+    theme_color: PAGE_COLOUR,
+    background_color: PAGE_COLOUR,
     icons: [
       { src: '/favicon.svg', sizes: 'any', type: 'image/svg+xml' },
       {

@@ -97,7 +97,8 @@ test('a role can be changed, but not that of the last admin', async ({
   await expect(driverPage).toHaveURL('/dispatch');
 });
 
-test("a driver's vehicle, hours and break are checked and saved", async ({
+test("a driver's vehicle, hours and places are checked and saved", async ({
+  town,
   dispatcherPage: page,
   firm,
 }) => {
@@ -115,6 +116,10 @@ test("a driver's vehicle, hours and break are checked and saved", async ({
   await expectAccessible(page);
 
   await page.getByLabel('Capacity').fill('120');
+  await page
+    .getByRole('combobox', { name: 'Starts the day at' })
+    .fill(town.depot.label);
+  await page.getByRole('option').first().click();
   await page.getByRole('switch', { name: 'Break' }).click();
   await press(page, 'Save');
   await expect(sheet(page, 'Van 1')).toContainText(
@@ -124,6 +129,8 @@ test("a driver's vehicle, hours and break are checked and saved", async ({
     vehicle: 'truck',
     capacity: 120,
     workBreak: null,
+    startPlace: { lat: expect.closeTo(town.depot.lat, 3) },
+    endPlace: null,
   });
 });
 

@@ -1,8 +1,47 @@
 // What Vite needs to run React Native screens in a browser, for any entry point.
-import react from '@vitejs/plugin-react';
-import type { UserConfig } from 'vite';
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { workletsPlugin } from './workletsPlugin';
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import type { Plugin, UserConfig } from 'vite';
+
+const OWN_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
+// In a browser the plugin only tells Reanimated's hooks what to watch, so only their callers need it.
+const ANIMATED_LIBRARY =
+  /\/node_modules\/(react-native-gesture-handler|@gorhom)\/.*\.js$/;
+const WORKLET_SIGN =
+  /['"]worklet['"]|\b(useAnimated\w+|useDerivedValue|useFrameCallback|use\w+Gesture|with(Timing|Spring|Decay|Repeat)|(run|schedule)OnUI\w*)[(<]|\bGesture\.\w+\(/;
+
+const babelPlugin = createRequire(import.meta.url).resolve(
+  'react-native-worklets/plugin'
+);
+
+/** Babel is slow, so it sees only the files that hold worklets. */
+const workletsPlugin = (): Plugin => ({
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: { id: [OWN_SOURCE, ANIMATED_LIBRARY], code: WORKLET_SIGN },
+    async handler(source, filename) {
+      const result = await transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: {
+          plugins: filename.endsWith('.ts')
+            ? ['typescript']
+            : ['typescript', 'jsx'],
+        },
+        // A browser runs worklets as plain functions, so their source text is dead weight.
+        plugins: [
+          [babelPlugin, { omitNativeOnlyData: true, disableSourceMaps: true }],
+        ],
+      });
+      return result?.code ? { code: result.code, map: result.map } : null;
+    },
+  },
+});
 
 interface BrowserAppOptions {
   /** The folder that holds the entry's index.html. */

@@ -17,8 +17,8 @@ const lightColours = {
   danger: '#DB0C00',
   /** On `primary`, `danger` and every driver's colour. */
   onPrimary: '#FFFFFF',
-  icon: '#8B8B96',
-  outline: '#8C8C8C',
+  icon: '#888893',
+  outline: '#8A8A8A',
   divider: '#E5E5E5',
   connector: '#BEDBFF',
   handle: '#D9D9D9',

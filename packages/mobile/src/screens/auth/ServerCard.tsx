@@ -37,7 +37,7 @@ export default function ServerCard({
       <ListRow
         icon={Smartphone}
         title="Open in the Vanward app"
-        detail="If it is on this phone. Otherwise, carry on here."
+        detail="If you have it on this phone"
         onPress={() => Linking.openURL(`vanward://join?${query.toString()}`)}
       />
     </Card>

@@ -1,6 +1,6 @@
 // A sheet from the bottom of a phone, and a dialog on a desk. It is open while it is mounted.
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useContext, useId, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../../hooks/useWide';
@@ -12,6 +12,7 @@ import type { ButtonVariant } from '../controls/buttonColours';
 import type { UiAction } from '../controls/choices';
 import IconButton from '../controls/IconButton';
 import ModalLayer from './ModalLayer';
+import { OverlayStateContext } from './overlayContext';
 import OverlayOutlet from './OverlayOutlet';
 import RisingView from './RisingView';
 import { useConfirmDiscard } from './useConfirmDiscard';
@@ -49,6 +50,10 @@ export default function FormSheet({
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const confirmDiscard = useConfirmDiscard();
+  const id = useId();
+  const { outlets } = useContext(OverlayStateContext);
+  // A dialog opened from this one takes its place rather than overlapping it.
+  const replaced = wide && outlets.slice(0, -1).includes(id);
 
   const handleClose = () => {
     if (dirty) void confirmDiscard().then(discard => discard && onClose());
@@ -57,6 +62,7 @@ export default function FormSheet({
   return (
     <ModalLayer
       label={title}
+      clear={replaced}
       onClose={handleClose}
       style={
         wide
@@ -67,6 +73,7 @@ export default function FormSheet({
       <RisingView
         style={[
           styles.surface,
+          replaced && styles.replaced,
           wide
             ? [styles.dialog, { maxWidth: width }]
             : { paddingBottom: insets.bottom },
@@ -111,7 +118,7 @@ export default function FormSheet({
           </View>
         )}
       </RisingView>
-      <OverlayOutlet />
+      <OverlayOutlet id={id} />
     </ModalLayer>
   );
 }
@@ -132,6 +139,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
+  replaced: { opacity: 0 },
   dialog: { borderRadius: radius.sheet },
   header: {
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 // Draws toasts and questions. Only the topmost sheet's outlet does, as iOS shows nothing from behind a modal.
-import { useContext, useEffect, useId } from 'react';
+import { useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../../hooks/useWide';
@@ -8,18 +8,21 @@ import ConfirmDialog from './ConfirmDialog';
 import { OverlayStateContext, useOverlayActions } from './overlayContext';
 import ToastCard from './ToastCard';
 
+interface OverlayOutletProps {
+  id: string;
+}
+
 /** Clears a phone's header; the bottom belongs to the main action. */
 const BELOW_HEADER = 68;
 
-export default function OverlayOutlet() {
-  const id = useId();
+export default function OverlayOutlet({ id }: OverlayOutletProps) {
   const { claimOutlet } = useOverlayActions();
-  const { toasts, question, outletId } = useContext(OverlayStateContext);
+  const { toasts, question, outlets } = useContext(OverlayStateContext);
   const { top } = useSafeAreaInsets();
   const wide = useWide();
   useEffect(() => claimOutlet(id), [claimOutlet, id]);
 
-  if (outletId !== id) return null;
+  if (outlets.at(-1) !== id) return null;
   return (
     <>
       <View

@@ -53,11 +53,9 @@ export default function OverlayProvider({ children }: OverlayProviderProps) {
 
   return (
     <OverlayActionsContext value={actions}>
-      <OverlayStateContext
-        value={{ toasts, question, outletId: outlets.at(-1) }}
-      >
+      <OverlayStateContext value={{ toasts, question, outlets }}>
         {children}
-        <OverlayOutlet />
+        <OverlayOutlet id="app" />
       </OverlayStateContext>
     </OverlayActionsContext>
   );

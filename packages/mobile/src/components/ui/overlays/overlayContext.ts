@@ -34,13 +34,15 @@ interface OverlayActions {
 export interface OverlayState {
   toasts: Toast[];
   question: (Question & { onAnswer: (confirmed: boolean) => void }) | null;
-  outletId?: string;
+  /** From the lowest layer to the topmost. */
+  outlets: string[];
 }
 
 export const OverlayActionsContext = createContext<OverlayActions | null>(null);
 export const OverlayStateContext = createContext<OverlayState>({
   toasts: [],
   question: null,
+  outlets: [],
 });
 
 export function useOverlayActions() {

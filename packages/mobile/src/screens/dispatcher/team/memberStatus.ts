@@ -1,26 +1,23 @@
 // What a member is doing, and why a driver's van may have gone quiet.
-import { countOf, MINUTE_MS, toMillis, type TeamMember } from '@vanward/shared';
+import { countOf, isFresh, type TeamMember } from '@vanward/shared';
 import type { Tone } from '../../../theme/themes';
 
-/** Ten missed samples in a row. */
-const QUIET_AFTER_MS = 5 * MINUTE_MS;
 const LOW_BATTERY = 0.1;
 
 const isQuiet = ({ onShift, lastFixAt }: TeamMember, now: number) =>
-  onShift && (!lastFixAt || now - toMillis(lastFixAt) > QUIET_AFTER_MS);
+  onShift && !(lastFixAt && isFresh({ at: lastFixAt }, now));
 
 export function memberStatus(
   member: TeamMember,
   now: number
 ): { label: string; tone: Tone } {
   if (!member.active)
-    return { label: member.leftAt ? 'Left' : 'Deactivated', tone: 'neutral' };
+    return { label: member.leftAt ? 'Left' : 'Deactivated', tone: 'trouble' };
   if (member.role !== 'driver') return { label: 'Active', tone: 'info' };
-  if (isQuiet(member, now))
-    return { label: 'On shift, quiet', tone: 'progress' };
+  if (isQuiet(member, now)) return { label: 'No contact', tone: 'progress' };
   return member.onShift
     ? { label: 'On shift', tone: 'success' }
-    : { label: 'Off shift', tone: 'info' };
+    : { label: 'Off shift', tone: 'neutral' };
 }
 
 /** The likeliest cause of trouble with a driver's phone, and what to do about it. */

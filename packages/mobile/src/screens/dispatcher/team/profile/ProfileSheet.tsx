@@ -1,10 +1,5 @@
 // Edits what route planning knows of a driver: vehicle, hours, break, capacity and places.
-import {
-  driverProfileSchema,
-  teamApi,
-  VEHICLES,
-  type Member,
-} from '@vanward/shared';
+import { teamApi, VEHICLES, type Member } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import {
   FailureBanner,
@@ -16,6 +11,8 @@ import {
 } from '../../../../components/forms';
 import { Divider, FormSheet, SwitchRow } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
+import PlaceField from './PlaceField';
+import { profileFormSchema, profileFormValues } from './profileForm';
 import { VEHICLE_LOOKS } from './profileWords';
 
 interface ProfileSheetProps {
@@ -35,8 +32,8 @@ const USUAL = {
 export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
   const [update] = useApiMutation(teamApi.update, teamApi.list);
   const { form, control, submit, busy, dirty, failure } = useZodForm(
-    driverProfileSchema,
-    driver,
+    profileFormSchema,
+    profileFormValues(driver),
     body => update({ params: { id: driver.id }, body }).then(onClose)
   );
   const [hours, workBreak] = useWatch({
@@ -68,6 +65,19 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
         label="Capacity"
         placeholder="No limit"
         hint="In the unit of your tasks’ loads, such as parcels or kilograms."
+      />
+      <Divider />
+      <PlaceField
+        control={control}
+        name="startPlace"
+        label="Starts the day at"
+        hint="Left empty, a route starts at its first task."
+      />
+      <PlaceField
+        control={control}
+        name="endPlace"
+        label="Ends the day at"
+        hint="Left empty, a route ends at its last task."
       />
       <Divider />
       <SwitchRow
