@@ -1,11 +1,13 @@
 // Lets its child be picked up: by a mouse at once, and on a phone after a long press.
-import { useRef, type ReactElement } from 'react';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import {
   GestureDetector,
   PointerType,
   usePanGesture,
+  type PanGestureConfig,
 } from 'react-native-gesture-handler';
+import { useStableHandler } from '../../hooks/useStableHandler';
 import type { DragController } from './DragController';
 
 interface DraggableProps<Item, Target> {
@@ -36,25 +38,32 @@ export default function Draggable<Item, Target>({
   children,
 }: DraggableProps<Item, Target>) {
   const contact = useRef({ absoluteX: 0, absoluteY: 0, x: 0, y: 0 });
-  const gesture = usePanGesture({
-    ...(grip || inBrowser ? AT_ONCE : AFTER_LONG_PRESS),
-    enabled: !disabled,
-    disableReanimated: true,
-    maxPointers: 1,
-    activeCursor: 'grabbing',
-    onBegin: event => {
-      contact.current = event;
-    },
-    onActivate: event => {
-      const scrolling =
-        inBrowser && !grip && event.pointerType === PointerType.TOUCH;
-      if (scrolling) return;
-      drag.pickUp(onPickUp(), spotOf(contact.current), contact.current);
-      drag.moveTo(spotOf(event));
-    },
-    onUpdate: event => drag.moveTo(spotOf(event)),
-    onDeactivate: event => drag.release(event.canceled ? null : spotOf(event)),
-  });
+  const handlePickUp = useStableHandler(onPickUp);
+  // Written inside `usePanGesture`, these handlers would be compiled into worklets.
+  const config = useMemo<PanGestureConfig>(
+    () => ({
+      ...(grip || inBrowser ? AT_ONCE : AFTER_LONG_PRESS),
+      enabled: !disabled,
+      disableReanimated: true,
+      maxPointers: 1,
+      activeCursor: 'grabbing',
+      onBegin: event => {
+        contact.current = event;
+      },
+      onActivate: event => {
+        const scrolling =
+          inBrowser && !grip && event.pointerType === PointerType.TOUCH;
+        if (scrolling) return;
+        drag.pickUp(handlePickUp(), spotOf(contact.current), contact.current);
+        drag.moveTo(spotOf(event));
+      },
+      onUpdate: event => drag.moveTo(spotOf(event)),
+      onDeactivate: event =>
+        drag.release(event.canceled ? null : spotOf(event)),
+    }),
+    [disabled, drag, grip, handlePickUp]
+  );
+  const gesture = usePanGesture(config);
   return (
     <GestureDetector
       gesture={gesture}
