@@ -57,11 +57,12 @@ function spansOf(text: string, typing: boolean): Span[] {
     for (const [count, { end, text: lastToken }] of tokens
       .slice(first, first + MAX_NAME_TOKENS)
       .entries()) {
+      run = run.concat(words[first + count]!);
       const written = text.slice(start, end);
       if (written.includes(',')) break;
       if (!/\p{L}/u.test(written)) continue;
       const open = typing && end === text.length;
-      run = run.concat(words[first + count]!);
+
       spans.push(
         Object.assign(phraseOf(run), { start, end, open, lastToken, clipped })
       );
