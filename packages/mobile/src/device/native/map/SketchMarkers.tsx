@@ -1,7 +1,7 @@
 // The sketch map's pins and drivers, each a button at its place on screen.
 import { Pressable, StyleSheet } from 'react-native';
 import type { MapPoint, MapViewProps } from '../../types';
-import { toPixel, toPoint, type Camera, type Pixel, type Size } from './camera';
+import { toPixel, type Camera, type Pixel, type Size } from './camera';
 import { DriverMark, MARK_SIZE, PinMark, tipAt } from './marks';
 
 const centreAt = ({ x, y }: Pixel) => tipAt({ x, y: y + MARK_SIZE / 2 });
