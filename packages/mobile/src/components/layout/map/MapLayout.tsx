@@ -114,7 +114,14 @@ export default function MapLayout({
             handleComponent={SheetHandle}
             onChange={setStop}
           >
-            {children}
+            {/* Its list scrolls only when raised, and neither a wheel nor a keyboard can drag it. */}
+            <View
+              style={styles.fill}
+              onWheel={({ deltaY }) => deltaY > 0 && sheet.current?.expand()}
+              onKeyDown={({ key }) => key === 'Tab' && sheet.current?.expand()}
+            >
+              {children}
+            </View>
           </BottomSheet>
         )}
       </View>

@@ -1,5 +1,11 @@
 // A layer over the whole app, closed by Escape, Back or a press outside.
-import type { ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -21,6 +27,9 @@ interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   children: ReactNode;
 }
 
+/** Tells the layer beneath that another lies over it, so that screen readers skip it. */
+const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
 export default function ModalLayer({
   label,
   onClose,
@@ -30,6 +39,13 @@ export default function ModalLayer({
   ...rest
 }: ModalLayerProps) {
   const { colours } = useTheme();
+  const [covered, setCovered] = useState(false);
+  const coverParent = useContext(CoverContext);
+  useLayoutEffect(() => {
+    coverParent?.(true);
+    return () => coverParent?.(false);
+  }, [coverParent]);
+
   return (
     <Modal
       transparent
@@ -37,11 +53,14 @@ export default function ModalLayer({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
       {...rest}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={[styles.layer, style]}>{children}</View>
+        <View style={[styles.layer, style]}>
+          <CoverContext value={setCovered}>{children}</CoverContext>
+        </View>
       </KeyboardAvoidingView>
       {/* Last, so that the focus starts in the content. */}
       <Pressable
