@@ -15,6 +15,6 @@
   <body>
     <noscript>Vanward needs JavaScript. Turn it on, then reload.</noscript>
     <div id="root"></div>
-    <script type="module" src="./browser.tsxx"></script>
+    <script type="module" src="./browser.tsx"></script>
   </body>
 </html>
