@@ -6,8 +6,8 @@ interface Envelope {
   id: string;
   /** Entries are sent in the order of this number. */
   order: number;
-  /** When the server took it, by the server's clock. It stays on screen until the poll shows it too. */
-  sentAt?: number;
+  /** The server has it. It stays on screen until the poll shows it too. */
+  sent?: boolean;
   /** Why the server refused it for good. It stays until the driver has seen that. */
   refusal?: string;
 }
@@ -49,8 +49,8 @@ export interface PointEntry extends Envelope {
 export type WorkEntry = StepEntry | ProofEntry | ShiftEntry;
 export type OutboxEntry = WorkEntry | PointEntry;
 
-export const isWaiting = ({ sentAt, refusal }: OutboxEntry) =>
-  sentAt === undefined && refusal === undefined;
+export const isWaiting = ({ sent, refusal }: OutboxEntry) =>
+  !sent && refusal === undefined;
 
 export const isForTask = (taskId: string) => (entry: WorkEntry) =>
   entry.kind !== 'shift' && entry.taskId === taskId;

@@ -2,7 +2,6 @@
 import { actionApi, fileApi, locationApi } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
-import { serverNow } from '../driver/driverSelectors';
 import type { Duty } from '../driver/duty';
 import { tryEach } from '../driver/lane';
 import { faultNoted } from '../shift/shiftSlice';
@@ -39,10 +38,6 @@ export function createSenders({
     selectOutboxRestored(getState()) ? selectUnsentWork(getState()) : [];
   const note = (...entries: WorkEntry[]) =>
     dispatch(updateEntries(owner, entries));
-  const asSent = <Entry extends WorkEntry>(entry: Entry) => ({
-    ...entry,
-    sentAt: serverNow(getState()),
-  });
 
   function refuse(entry: OutboxEntry, refusal: string) {
     dispatch(faultNoted(`The server refused a ${entry.kind}: ${refusal}`));
@@ -84,7 +79,8 @@ export function createSenders({
       return result.status === 'refused'
         ? { ...step, refusal: result.message ?? 'The server refused it' }
         : {
-            ...asSent(step),
+            ...step,
+            sent: true,
             heldAtVersion: tasks.find(({ id }) => id === step.taskId)?.version,
           };
     });
@@ -98,14 +94,14 @@ export function createSenders({
       { params: { id: taskId }, body: { id, kind, actionId, takenAt } },
       { file }
     );
-    await note(asSent(proof));
+    await note({ ...proof, sent: true });
   }
 
   async function sendShiftChange([change]: [ShiftEntry, ...ShiftEntry[]]) {
     await http.call(locationApi.setShift, {
       body: { onShift: change.onShift, at: change.at },
     });
-    await note(asSent(change));
+    await note({ ...change, sent: true });
   }
 
   async function sendPoints(batch: PointEntry[]) {

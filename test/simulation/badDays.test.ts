@@ -1,0 +1,96 @@
+// The real outbox against the real server, through every kind of mishap. SIMULATION_STEPS and SIMULATION_SEED vary it.
+import { MESSAGES, STEPS, toMillis } from '@vanward/shared';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { locationPoints } from '../../packages/server/src/db/schema';
+import { readTask } from '../support/work';
+import { eachPhone } from './support/eachPhone';
+import { sizeOfPicture } from './support/pictures';
+import { simulateWork } from './support/workingDays';
+
+const newPhone = eachPhone();
+const stepCount = Number(process.env.SIMULATION_STEPS ?? 300);
+const seed = Number(process.env.SIMULATION_SEED ?? 1);
+
+test(
+  'no confirmed work is lost, doubled, mistimed or put on another task',
+  { timeout: 60_000 + stepCount * 300 },
+  async ({ annotate }) => {
+    const phone = await newPhone();
+    const {
+      server,
+      firm,
+      driver: { id: driverId },
+    } = phone;
+    const { taskIds, steps, photos, pointTimes, refusals, shown, events } =
+      await simulateWork(phone, { seed, stepCount });
+    const signed = steps.filter(step => step.signature !== undefined);
+    await annotate(
+      JSON.stringify({
+        steps: steps.length,
+        signatures: signed.length,
+        photos: photos.length,
+        points: pointTimes.length,
+        refusals: refusals.size,
+        events,
+      })
+    );
+
+    // A Start while the server holds another task open is the one honest refusal of a confirmed tap.
+    expect(
+      [...refusals]
+        .filter(([, message]) => message !== MESSAGES.finishCurrentTask)
+        .map(([id, message]) => [steps.find(step => step.id === id), message])
+    ).toEqual([]);
+
+    for (const id of taskIds) {
+      const task = await readTask(firm.admin, { id });
+      const taken = steps.filter(
+        step => step.taskId === id && !refusals.has(step.id)
+      );
+      const history = task.events.filter(
+        event => event.memberId === driverId && !refusals.has(event.id)
+      );
+      expect(
+        history.map(event => [event.id, event.toState, toMillis(event.at)])
+      ).toEqual(taken.map(step => [step.id, STEPS[step.type].to, step.at]));
+
+      const proofs = kind => task.proofs.filter(proof => proof.kind === kind);
+      expect(
+        proofs('photo')
+          .map(proof => [proof.id, toMillis(proof.takenAt)])
+          .sort()
+      ).toEqual(
+        photos
+          .filter(photo => photo.taskId === id)
+          .map(photo => [photo.id, photo.at])
+          .sort()
+      );
+      expect(proofs('signature').map(proof => proof.actionId)).toEqual(
+        signed.filter(step => step.taskId === id).map(step => step.id)
+      );
+
+      const completion = taken.find(step => step.type === 'complete');
+      if (completion)
+        expect(task).toMatchObject({ state: 'completed', driverId });
+      if (completion?.signature !== undefined) {
+        const image = await firm.admin
+          .get(`/files/${task.signatureKey}`)
+          .responseType('blob')
+          .expect(200);
+        expect(await sharp(image.body).metadata()).toMatchObject(
+          sizeOfPicture(completion.signature)
+        );
+        expect(task.signerName).toBe(`Client ${completion.signature}`);
+      }
+      const onPhone = shown.find(other => other.id === id);
+      if (onPhone) expect(onPhone.state).toBe(task.state);
+    }
+
+    const stored = await server.context.db
+      .select({ at: locationPoints.at })
+      .from(locationPoints)
+      .orderBy(locationPoints.at);
+    expect(stored.map(({ at }) => toMillis(at))).toEqual(pointTimes);
+  }
+);

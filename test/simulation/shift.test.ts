@@ -1,0 +1,147 @@
+// Location, news, downloads and diagnostics during a shift, against the real server.
+import { HOUR_MS, MINUTE_MS } from '@vanward/shared';
+import { expect, test } from 'vitest';
+import { foregroundChanged } from '../../packages/mobile/src/store/connectionSlice';
+import {
+  screenFailed,
+  sessionEnded,
+} from '../../packages/mobile/src/store/events';
+import { takeStep } from '../../packages/mobile/src/store/outbox/taps';
+import {
+  setShift,
+  windDown,
+} from '../../packages/mobile/src/store/shift/shiftThunks';
+import { eachPhone, eventually } from './support/eachPhone';
+import { drawPicture } from './support/pictures';
+
+const newPhone = eachPhone();
+
+const METRE = 1 / 111_195;
+
+async function startShift({ withTask = true, permission = 'granted' } = {}) {
+  const phone = await newPhone();
+  const { firm, driver, hardware, network, time } = phone;
+  hardware.permission = permission;
+  const task =
+    withTask && (await firm.addTask({ driverId: driver.id, title: 'Flour' }));
+  const app = await phone.launch();
+  network.behave(path => (path === '/locations' ? 'request-lost' : null));
+  await app.dispatch(setShift(true));
+  let north = 0;
+  const pointCount = () =>
+    [...hardware.values.keys()].filter(key => key.includes('/points/')).length;
+
+  /** Whether a fix that much later and further on is kept. */
+  async function keeps(seconds = 30, metres = 0) {
+    const before = pointCount();
+    time.pass(seconds * 1000);
+    north += metres;
+    await app.moveTo({ lat: 52 + north * METRE, lng: -1 });
+    return pointCount() > before;
+  }
+  return { ...phone, task, app, keeps };
+}
+
+test('a fix is kept every 30 s or 50 m, until the shift ends', async () => {
+  const { app, keeps } = await startShift();
+  expect([
+    await keeps(1),
+    await keeps(29, 49),
+    await keeps(1),
+    await keeps(1, 51),
+    await keeps(1, 1),
+  ]).toEqual([true, false, true, true, false]);
+  await app.dispatch(setShift(false));
+  expect(await keeps()).toBe(false);
+});
+
+test('sign-out sends the last points, ends the shift and stops sampling', async () => {
+  const { app, firm, driver, hardware, network, time, keeps } =
+    await startShift();
+  await keeps();
+  time.pass(1000);
+  network.mend();
+  await app.dispatch(windDown());
+  app.dispatch(sessionEnded({ byServer: false }));
+
+  expect([await keeps(), hardware.notice]).toEqual([false, null]);
+  expect((await driver.get('/me')).body.member.onShift).toBe(false);
+  expect(
+    (await driver.get('/me/trail').query({ date: firm.today() })).body
+      .pointCount
+  ).toBe(1);
+});
+
+test('sampling rests after two hours without work, and resumes in the background when some arrives', async () => {
+  const { app, firm, driver, hardware, keeps } = await startShift({
+    withTask: false,
+  });
+  expect(await keeps((2 * HOUR_MS - MINUTE_MS) / 1000)).toBe(true);
+  expect(await keeps(60)).toBe(false);
+  expect(hardware.notice.body).toBe('Location is paused until you have a task');
+
+  app.dispatch(foregroundChanged(false));
+  await firm.addTask({ driverId: driver.id, title: 'Yeast' });
+  app.tick();
+  await eventually(() => hardware.notice).toEqual({
+    title: 'Next: Yeast',
+    body: 'Your route changed. Added: Yeast',
+  });
+  expect(await keeps()).toBe(true);
+});
+
+test('without the background permission, only the foreground is sampled', async () => {
+  const { app, keeps } = await startShift({ permission: 'foreground-only' });
+  expect(await keeps()).toBe(true);
+  app.dispatch(foregroundChanged(false));
+  expect(await keeps()).toBe(false);
+  app.dispatch(foregroundChanged(true));
+  expect(await keeps()).toBe(true);
+});
+
+test("today's documents download unasked, and leave with their task", async () => {
+  const { app, firm, hardware, task } = await startShift();
+  await firm.admin
+    .post(`/tasks/${task.id}/documents`)
+    .attach('file', await drawPicture(0), 'Gate.png')
+    .expect(201);
+  await app.poll();
+  await eventually(() => hardware.files.size).toBe(1);
+
+  await firm.admin
+    .patch(`/tasks/${task.id}`, {
+      version: app.tasks()[0].version,
+      driverId: null,
+    })
+    .expect(200);
+  await app.poll();
+  await eventually(() => hardware.files.size).toBe(0);
+});
+
+test('diagnostics tell the team about the phone, its unsent work and its errors', async () => {
+  const { app, firm, driver, network, time, task } = await startShift({
+    permission: 'foreground-only',
+  });
+  const reported = async () =>
+    (await firm.admin.get('/members')).body.members.find(
+      ({ id }) => id === driver.id
+    ).diagnostics;
+  network.behave(path => (path === '/actions' ? 'overloaded' : null));
+  await app.dispatch(takeStep({ taskId: task.id, type: 'start' }));
+  app.dispatch(screenFailed('No such \0thing'));
+
+  await eventually(() => {
+    time.pass(MINUTE_MS);
+    app.tick();
+    return reported();
+  }).toMatchObject({
+    device: 'Simulated, Android 15',
+    locationPermission: 'foreground_only',
+    batteryLevel: 0.8,
+    unsentCount: 1,
+    errors: [{ message: 'A screen failed: No such thing' }],
+  });
+  network.mend();
+  await app.sendAll();
+  await eventually(reported).toMatchObject({ unsentCount: 0 });
+});

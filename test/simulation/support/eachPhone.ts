@@ -1,0 +1,42 @@
+// Gives each test of a file a new firm, and a driver's phone with a network and a clock of its own.
+import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
+import { makeFirm } from '../../support/firm';
+import { startTestServer, type TestServer } from '../../support/server';
+import { createHardware } from './memoryDevice';
+import { openNetwork } from './network';
+import { launchApp } from './phone';
+import { takeOverTime } from './time';
+
+export const eventually = (read: () => unknown) =>
+  expect.poll(read, { timeout: 30_000 });
+
+export function eachPhone() {
+  let server: TestServer;
+  beforeAll(async () => {
+    // redux-persist logs each write that a full disk refuses.
+    vi.spyOn(console, 'error').mockReturnValue();
+    server = await startTestServer();
+  });
+  afterAll(() => server.stop());
+
+  return async () => {
+    const time = takeOverTime(server);
+    const firm = await makeFirm(server);
+    const driver = firm.drivers[0]!;
+    const network = await openNetwork(server.url);
+    const hardware = createHardware();
+    onTestFinished(() => {
+      network.close();
+      time.release();
+    });
+
+    async function launch(person = driver) {
+      const app = await launchApp(hardware, network.url, person);
+      onTestFinished(app.crash);
+      await app.poll();
+      return app;
+    }
+    return { server, firm, driver, network, hardware, time, launch };
+  };
+}
+export type Phone = Awaited<ReturnType<ReturnType<typeof eachPhone>>>;
