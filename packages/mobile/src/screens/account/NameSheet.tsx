@@ -1,7 +1,6 @@
 // Changes the name by which colleagues and clients know a member.
 import { accountApi } from '@vanward/shared';
-import { FailureBanner, TextField, useZodForm } from '../../components/forms';
-import { FormSheet } from '../../components/ui';
+import { SaveSheet, TextField, useZodForm } from '../../components/forms';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
 import { useMember } from '../../hooks/useMembership';
 
@@ -12,16 +11,16 @@ interface NameSheetProps {
 export default function NameSheet({ onClose }: NameSheetProps) {
   const { name } = useMember();
   const [update] = useAccountMutation(accountApi.update);
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     accountApi.update.body,
     { name },
     body => update({ body }).then(onClose)
   );
   return (
-    <FormSheet
+    <SaveSheet
       title="Your name"
-      dirty={dirty}
-      action={{ label: 'Save', busy, onPress: submit }}
+      saving={saving}
+
       onClose={onClose}
     >
       <TextField
@@ -30,9 +29,8 @@ export default function NameSheet({ onClose }: NameSheetProps) {
         label="Name"
         autoComplete="name"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
-      <FailureBanner failure={failure} />
-    </FormSheet>
+    </SaveSheet>
   );
 }

@@ -1,11 +1,7 @@
 // Sets or changes the password.
 import { accountApi } from '@vanward/shared';
-import {
-  FailureBanner,
-  PasswordField,
-  useZodForm,
-} from '../../components/forms';
-import { FormSheet, useToast } from '../../components/ui';
+import { SaveSheet, PasswordField, useZodForm } from '../../components/forms';
+import { useToast } from '../../components/ui';
 import { useAccountMutation } from '../../hooks/useAccountMutation';
 
 interface PasswordSheetProps {
@@ -16,7 +12,7 @@ interface PasswordSheetProps {
 export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
   const toast = useToast();
   const [setPassword] = useAccountMutation(accountApi.setPassword);
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     accountApi.setPassword.body,
     { password: '' },
     async body => {
@@ -26,11 +22,11 @@ export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
     }
   );
   return (
-    <FormSheet
+    <SaveSheet
       title={title}
       subtitle="This signs you out on your other devices."
-      dirty={dirty}
-      action={{ label: 'Save', busy, onPress: submit }}
+      saving={saving}
+
       onClose={onClose}
     >
       <PasswordField
@@ -40,9 +36,8 @@ export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
         hint="At least 10 characters. A mailed code always works too."
         autoComplete="new-password"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
-      <FailureBanner failure={failure} />
-    </FormSheet>
+    </SaveSheet>
   );
 }

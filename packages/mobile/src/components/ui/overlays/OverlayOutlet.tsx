@@ -9,13 +9,16 @@ import { OverlayStateContext, useOverlayActions } from './overlayContext';
 import ToastCard from './ToastCard';
 
 interface OverlayOutletProps {
-  id: string;
+  /** For a sheet that needs to know its place among the outlets. */
+  id?: string;
 }
 
 /** Clears a phone's header; the bottom belongs to the main action. */
 const BELOW_HEADER = 68;
 
-export default function OverlayOutlet({ id }: OverlayOutletProps) {
+export default function OverlayOutlet(props: OverlayOutletProps) {
+  const ownId = useId();
+  const id = props.id ?? ownId;
   const { claimOutlet } = useOverlayActions();
   const { toasts, question, outlets } = useContext(OverlayStateContext);
   const { top } = useSafeAreaInsets();

@@ -55,7 +55,7 @@ export default function OverlayProvider({ children }: OverlayProviderProps) {
     <OverlayActionsContext value={actions}>
       <OverlayStateContext value={{ toasts, question, outlets }}>
         {children}
-        <OverlayOutlet id="app" />
+        <OverlayOutlet />
       </OverlayStateContext>
     </OverlayActionsContext>
   );

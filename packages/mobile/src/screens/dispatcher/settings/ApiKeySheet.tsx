@@ -2,11 +2,7 @@
 import { apiKeyApi, apiKeyDraftSchema } from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
-import {
-  FailureBanner,
-  TextField,
-  useZodForm,
-} from '../../../components/forms';
+import { SaveSheet, TextField, useZodForm } from '../../../components/forms';
 import {
   Banner,
   FormSheet,
@@ -26,7 +22,7 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
   const toast = useToast();
   const [create] = useApiMutation(apiKeyApi.create, apiKeyApi.list);
   const [secret, setSecret] = useState<string>();
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     apiKeyDraftSchema,
     { name: '' },
     async body => setSecret((await create({ body })).secret)
@@ -34,10 +30,10 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
 
   if (!secret) {
     return (
-      <FormSheet
+      <SaveSheet
         title="New API key"
-        dirty={dirty}
-        action={{ label: 'Create key', busy, onPress: submit }}
+        saving={saving}
+        saveLabel="Create key"
         onClose={onClose}
       >
         <TextField
@@ -46,10 +42,9 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
           label="What it is for"
           placeholder="Web shop"
           autoFocus
-          onSubmitEditing={submit}
+          onSubmitEditing={saving.submit}
         />
-        <FailureBanner failure={failure} />
-      </FormSheet>
+      </SaveSheet>
     );
   }
 

@@ -1,8 +1,7 @@
 // Changes the organisation's name, zone and unit.
 import { organisationDraftSchema } from '@vanward/shared';
-import { FailureBanner, useZodForm } from '../../../components/forms';
+import { SaveSheet, useZodForm } from '../../../components/forms';
 import OrganisationFields from '../../../components/organisation/OrganisationFields';
-import { FormSheet } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useOrganisationUpdate } from './useOrganisationUpdate';
 
@@ -12,20 +11,19 @@ interface OrganisationSheetProps {
 
 export default function OrganisationSheet({ onClose }: OrganisationSheetProps) {
   const update = useOrganisationUpdate();
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     organisationDraftSchema,
     useOrganisation(),
     body => update(body).then(onClose)
   );
   return (
-    <FormSheet
+    <SaveSheet
       title="Organisation"
-      dirty={dirty}
-      action={{ label: 'Save', busy, onPress: submit }}
+      saving={saving}
+
       onClose={onClose}
     >
-      <OrganisationFields control={control} onSubmit={submit} />
-      <FailureBanner failure={failure} />
-    </FormSheet>
+      <OrganisationFields control={control} onSubmit={saving.submit} />
+    </SaveSheet>
   );
 }

@@ -1,11 +1,7 @@
 // Changes how long drivers' location points are kept.
 import { countOf, organisationSettingsSchema } from '@vanward/shared';
-import {
-  FailureBanner,
-  NumberField,
-  useZodForm,
-} from '../../../components/forms';
-import { FormSheet, useConfirm } from '../../../components/ui';
+import { SaveSheet, NumberField, useZodForm } from '../../../components/forms';
+import { useConfirm } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useOrganisationUpdate } from './useOrganisationUpdate';
 
@@ -19,7 +15,7 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
   const organisation = useOrganisation();
   const update = useOrganisationUpdate();
   const confirm = useConfirm();
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     schema,
     organisation,
     async body => {
@@ -36,10 +32,10 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
     }
   );
   return (
-    <FormSheet
+    <SaveSheet
       title="Location history"
-      dirty={dirty}
-      action={{ label: 'Save', busy, onPress: submit }}
+      saving={saving}
+
       onClose={onClose}
     >
       <NumberField
@@ -49,9 +45,8 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
         unit="days"
         hint="Older points are deleted. Each task keeps its times and distance."
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
-      <FailureBanner failure={failure} />
-    </FormSheet>
+    </SaveSheet>
   );
 }

@@ -1,12 +1,8 @@
 // Invites someone by e-mail.
 import { inviteDraftSchema, memberNameSchema, teamApi } from '@vanward/shared';
 import { z } from 'zod';
-import {
-  FailureBanner,
-  TextField,
-  useZodForm,
-} from '../../../../components/forms';
-import { FormSheet, useToast } from '../../../../components/ui';
+import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
+import { useToast } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import RoleField from '../RoleField';
 
@@ -24,7 +20,7 @@ const schema = inviteDraftSchema.extend({
 export default function InviteSheet({ onClose }: InviteSheetProps) {
   const toast = useToast();
   const [invite] = useApiMutation(teamApi.invite, teamApi.listInvites);
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     schema,
     { email: '', name: '', role: 'driver' },
     async body => {
@@ -34,11 +30,11 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
     }
   );
   return (
-    <FormSheet
+    <SaveSheet
       title="Invite someone"
       subtitle="They get a mail with a link to sign in."
-      dirty={dirty}
-      action={{ label: 'Send invite', busy, onPress: submit }}
+      saving={saving}
+      saveLabel="Send invite"
       onClose={onClose}
     >
       <TextField
@@ -49,7 +45,7 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
         inputMode="email"
         autoComplete="off"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
       <TextField
         control={control}
@@ -57,10 +53,9 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
         label="Name (optional)"
         autoComplete="off"
         autoCapitalize="words"
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
       <RoleField control={control} name="role" />
-      <FailureBanner failure={failure} />
-    </FormSheet>
+    </SaveSheet>
   );
 }

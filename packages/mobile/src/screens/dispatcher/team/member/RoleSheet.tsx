@@ -6,12 +6,7 @@ import {
   type TeamMember,
 } from '@vanward/shared';
 import { z } from 'zod';
-import {
-  FailureBanner,
-  TextField,
-  useZodForm,
-} from '../../../../components/forms';
-import { FormSheet } from '../../../../components/ui';
+import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { ROLE_WORDS } from '../../../../helpers/roles';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import RoleField from '../RoleField';
@@ -28,7 +23,7 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
   const { id, name, role } = member;
   const [update] = useApiMutation(teamApi.update, teamApi.list);
   const standDown = useStandDown(member);
-  const { control, submit, busy, dirty, failure } = useZodForm(
+  const { control, ...saving } = useZodForm(
     schema,
     { name, role },
     async body => {
@@ -48,20 +43,19 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
     }
   );
   return (
-    <FormSheet
+    <SaveSheet
       title="Name and role"
-      dirty={dirty}
-      action={{ label: 'Save', busy, onPress: submit }}
+      saving={saving}
+
       onClose={onClose}
     >
       <TextField
         control={control}
         name="name"
         label="Name"
-        onSubmitEditing={submit}
+        onSubmitEditing={saving.submit}
       />
       <RoleField control={control} name="role" />
-      <FailureBanner failure={failure} />
-    </FormSheet>
+    </SaveSheet>
   );
 }

@@ -2,14 +2,14 @@
 import { teamApi, VEHICLES, type Member } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import {
-  FailureBanner,
+  SaveSheet,
   FieldRow,
   NumberField,
   SelectField,
   TimeField,
   useZodForm,
 } from '../../../../components/forms';
-import { Divider, FormSheet, SwitchRow } from '../../../../components/ui';
+import { Divider, SwitchRow } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import PlaceField from './PlaceField';
 import { profileFormSchema, profileFormValues } from './profileForm';
@@ -31,7 +31,7 @@ const USUAL = {
 
 export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
   const [update] = useApiMutation(teamApi.update, teamApi.list);
-  const { form, control, submit, busy, dirty, failure } = useZodForm(
+  const { form, control, ...saving } = useZodForm(
     profileFormSchema,
     profileFormValues(driver),
     body => update({ params: { id: driver.id }, body }).then(onClose)
@@ -44,12 +44,12 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
     form.setValue(name, on ? USUAL[name] : null, { shouldDirty: true });
 
   return (
-    <FormSheet
+    <SaveSheet
       title="Vehicle and hours"
       subtitle={driver.name}
       width={560}
-      dirty={dirty}
-      action={{ label: 'Save', busy, onPress: submit }}
+      saving={saving}
+
       onClose={onClose}
     >
       <SelectField
@@ -123,7 +123,6 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
           />
         </FieldRow>
       )}
-      <FailureBanner failure={failure} />
-    </FormSheet>
+    </SaveSheet>
   );
 }
