@@ -1,7 +1,6 @@
 // Makes map features the server's current area, addresses only.
 import type { FeatureBatches } from '@vanward/region';
 import type { Point } from '@vanward/shared';
-import { eq } from 'drizzle-orm';
 import {
   onlyRow,
   type Database,
@@ -26,5 +25,5 @@ export async function loadAddresses(
       .returning()
   );
   await storeAddresses(db, id, features);
-  await db.update(areas).set({ current: true }).where(eq(areas.id, id));
+  await db.update(areas).set({ current: true });
 }

@@ -37,7 +37,7 @@ export interface House extends LatLng {
   postcode: string | null;
 }
 
-export interface StreetShape {
+interface StreetShape {
   streetId: number;
   /** West, south, east and north of its roads and houses. */
   box: string;

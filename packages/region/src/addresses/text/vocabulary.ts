@@ -1,7 +1,7 @@
 // The words that street names share, folded, in the languages that we know.
 // Spellings joined by "=" mean the same, and the first stands for them all.
 
-export type Role = 'name' | 'type' | 'direction' | 'particle';
+type Role = 'name' | 'type' | 'direction' | 'particle';
 
 export interface Word {
   text: string;

@@ -4,8 +4,8 @@ import type { Point } from '@vanward/shared';
 
 export const ALDHAM = { lat: 52.2, lng: -1.2 };
 export const BRINTON = { lat: 52.3, lng: -1.2 };
-export const MUEHLAU = { lat: 50.5, lng: 10 };
-export const PORTVILLE = { lat: 39.5, lng: -77 };
+const MUEHLAU = { lat: 50.5, lng: 10 };
+const PORTVILLE = { lat: 39.5, lng: -77 };
 const BORGONE = { lat: 43, lng: 12 };
 
 export const east = ({ lat, lng }: Point, degrees: number) => ({
