@@ -8,6 +8,7 @@ import { fileRoutes } from './files';
 import { geocodeRoutes } from './geocode';
 import { healthRoutes } from './health';
 import { locationRoutes } from './locations';
+import { optimiseRoutes } from './optimise';
 import { organisationRoutes } from './organisations';
 import { regionRoutes } from './region';
 import { taskRoutes } from './tasks';
@@ -23,6 +24,7 @@ export const apiRoutes = [
   ...geocodeRoutes,
   ...healthRoutes,
   ...locationRoutes,
+  ...optimiseRoutes,
   ...organisationRoutes,
   ...regionRoutes,
   ...taskRoutes,
