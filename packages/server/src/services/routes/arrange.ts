@@ -1,6 +1,7 @@
 // Keeps routes in step with their tasks: each task with a driver is in exactly one.
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { placeBefore } from '@vanward/shared';
 import type { OrgChange } from '../live/changeOrg';
 import {
   loadRoutes,
@@ -75,10 +76,8 @@ export async function openArrangement(
       const joining = stops
         .filter(stop => draftOf(stop) === draft)
         .map(stop => stop.id);
-      const order = [...draft.stops];
-      // A set keeps the first of two equal ids.
       draft.stops = new Set(
-        order.toSpliced(order.indexOf(beforeTaskId), 0, ...joining)
+        placeBefore([...draft.stops], joining, beforeTaskId)
       );
       return true;
     },
