@@ -1,16 +1,192 @@
 // The street map in the browser.
-import { View } from 'react-native';
+import { containsCoordinate } from 'ol/extent';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMember } from '../../../store/session/sessionSlice';
+import { MAP_COLOURS } from '../../../theme/mapColours';
+import { DriverMark } from '../../native/map/marks';
+import { useFraming } from '../../native/map/useFraming';
 import type { MapViewProps } from '../../types';
+import {
+  centreOn,
+  frameExtent,
+  framePoints,
+  INHABITED_WORLD,
+  isFramed,
+  keepClearOf,
+  zoomBy,
+} from './camera';
+import { toCoordinate } from './coordinates';
+import { useGround } from './layers/useGround';
+import { useLayer } from './layers/useLayer';
+import { dotLayer, lineLayer } from './layers/workLayers';
+import MapControls from './MapControls';
+import DraggablePin from './marks/DraggablePin';
+import MarkButton from './marks/MarkButton';
+import {
+  MAX_FULL_PINS,
+  stackPins,
+  stacksInFull,
+  topPin,
+} from './marks/pinStacks';
+import StopPin from './marks/StopPin';
+import StackCard from './StackCard';
+import { useMapFrame } from './useMapFrame';
+import { usePointer } from './usePointer';
 
-export default function BrowserMap({
-  accessibilityLabel,
-  style,
-}: MapViewProps) {
+const NO_STREETS = 'No street map here yet.';
+const HOW_TO_ADD =
+  'To add this area, run “npm run region -- FILE.osm.pbf” on the server.';
+
+/** Keeps one identity across renders, so that pins which have not changed are not drawn again. */
+function useSteadyHandler<Value>(handler?: (value: Value) => void) {
+  const latest = useRef(handler);
+  useEffect(() => {
+    latest.current = handler;
+  });
+  return useCallback((value: Value) => latest.current?.(value), []);
+}
+
+export default function BrowserMap(props: MapViewProps) {
+  const {
+    pins,
+    lines,
+    drivers,
+    selectedIds,
+    hoveredId,
+    fit,
+    focus,
+    insets,
+    draggablePin,
+  } = props;
+  const colours = MAP_COLOURS[props.scheme];
+  const isAdmin = useAppSelector(
+    state => selectMember(state)?.role === 'admin'
+  );
+  const { map, elementRef, sized, view } = useMapFrame();
+  const { known, areaExtent, unmapped } = useGround(map, colours, view);
+  const stacks = useMemo(() => stackPins(pins ?? []), [pins]);
+  const [openSpot, setOpenSpot] = useState<string>();
+
+  const routes = useMemo(() => lineLayer(colours), [colours]);
+  const dots = useMemo(() => dotLayer(colours), [colours]);
+  const crowded = stacks.length > MAX_FULL_PINS;
+  useLayer(map, routes.layer);
+  useLayer(map, dots.layer);
+  useEffect(() => routes.show(lines ?? []), [routes, lines]);
+  useEffect(() => dots.show((crowded && pins) || []), [dots, crowded, pins]);
+
+  useEffect(() => keepClearOf(map, insets ?? {}), [map, insets]);
+  useFraming({
+    ready: sized,
+    fit,
+    focus,
+    onFrame: points => framePoints(map, points),
+    onCentre: point => centreOn(map, point),
+  });
+  useEffect(() => {
+    if (sized && known && !isFramed(map))
+      frameExtent(map, areaExtent ?? INHABITED_WORLD);
+  }, [map, sized, known, areaExtent]);
+
+  function handleChoose(id: string) {
+    setOpenSpot(undefined);
+    props.onPinPress?.(id);
+  }
+  const handlePinHover = useSteadyHandler(props.onPinHover);
+  const handlePinPress = useSteadyHandler((id: string) => {
+    const stack = stacks.find(each => each.pins.some(pin => pin.id === id));
+    if (stack && stack.pins.length > 1) setOpenSpot(stack.spot);
+    else handleChoose(id);
+  });
+  const hoveredDot = usePointer(map, dots.layer, {
+    onDotPress: handlePinPress,
+    onGroundPress(point) {
+      setOpenSpot(undefined);
+      props.onMapPress?.(point);
+    },
+  });
+
+  const raisedIds = new Set([...(selectedIds ?? []), hoveredId, hoveredDot]);
+  const fullStacks = stacksInFull(
+    stacks,
+    raisedIds,
+    pin => !!view && containsCoordinate(view, toCoordinate(pin))
+  );
+  const openStack = stacks.find(
+    ({ spot, pins: here }) => spot === openSpot && here.length > 1
+  );
+  const note = isAdmin ? `${NO_STREETS} ${HOW_TO_ADD}` : NO_STREETS;
+
   return (
     <View
       role="region"
-      aria-label={accessibilityLabel}
-      style={[{ flex: 1 }, style]}
-    />
+      aria-label={props.accessibilityLabel}
+      style={[styles.map, { backgroundColor: colours.land }, props.style]}
+    >
+      <div
+        ref={elementRef}
+        role="group"
+        aria-label="Arrow keys move the view; plus and minus zoom"
+        tabIndex={0}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          touchAction: 'none',
+          userSelect: 'none',
+        }}
+      />
+      {fullStacks.map(stack => {
+        const pin = topPin(stack, raisedIds);
+        return (
+          <StopPin
+            key={stack.spot}
+            {...pin}
+            map={map}
+            others={stack.pins.length - 1}
+            raised={raisedIds.has(pin.id)}
+            onPress={handlePinPress}
+            onHover={handlePinHover}
+          />
+        );
+      })}
+      {drivers?.map(driver => (
+        <MarkButton
+          key={driver.id}
+          map={map}
+          point={driver}
+          level="driver"
+          title={driver.title}
+          onClick={() => props.onDriverPress?.(driver.id)}
+        >
+          <DriverMark {...driver} />
+        </MarkButton>
+      ))}
+      {draggablePin && (
+        <DraggablePin
+          map={map}
+          pin={draggablePin}
+          onDragEnd={props.onPinDragEnd}
+        />
+      )}
+      <MapControls
+        insets={insets}
+        note={unmapped ? note : undefined}
+        onZoom={steps => zoomBy(map, steps)}
+      >
+        {openStack && (
+          <StackCard
+            pins={openStack.pins}
+            onChoose={handleChoose}
+            onClose={() => setOpenSpot(undefined)}
+          />
+        )}
+      </MapControls>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+});

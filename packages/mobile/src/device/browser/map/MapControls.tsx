@@ -1,0 +1,98 @@
+// What floats over the map: zoom buttons, the data's credit, and a word where there are no streets.
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconButton } from '../../../components/ui';
+import { useWide } from '../../../hooks/useWide';
+import { radius, shadows, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import type { MapInsets } from '../../types';
+
+interface MapControlsProps {
+  insets?: MapInsets;
+  /** Shown along the top. */
+  note?: string;
+  onZoom: (steps: number) => void;
+  children?: ReactNode;
+}
+
+export default function MapControls({
+  insets,
+  note,
+  onZoom,
+  children,
+}: MapControlsProps) {
+  const { colours } = useTheme();
+  const wide = useWide();
+  const surface = { backgroundColor: colours.card };
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.clearArea, insets]}>
+      {!!note && (
+        <AppText
+          variant="detail"
+          tone="neutral"
+          centred
+          style={[styles.note, surface]}
+        >
+          {note}
+        </AppText>
+      )}
+      {children}
+      {wide && (
+        <View style={[styles.zoom, surface]}>
+          <IconButton icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
+          <IconButton
+            icon={Minus}
+            label="Zoom out"
+            onPress={() => onZoom(-1)}
+          />
+        </View>
+      )}
+      <AppText
+        variant="caption"
+        weight={400}
+        tone="neutral"
+        style={[styles.credit, surface]}
+      >
+        <a
+          href="https://www.openstreetmap.org/copyright"
+          target="_blank"
+          rel="noreferrer"
+          style={{ color: 'inherit', textDecoration: 'none' }}
+        >
+          © OpenStreetMap contributors
+        </a>
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearArea: {
+    alignItems: 'center',
+    gap: space.s,
+    padding: space.m,
+    pointerEvents: 'box-none',
+  },
+  note: {
+    ...shadows.floating,
+    paddingVertical: space.s,
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
+  },
+  zoom: {
+    ...shadows.floating,
+    position: 'absolute',
+    right: space.m,
+    bottom: space.xxl,
+    borderRadius: radius.control,
+  },
+  credit: {
+    position: 'absolute',
+    right: space.m,
+    bottom: space.xs,
+    paddingHorizontal: space.s,
+    borderRadius: radius.round,
+  },
+});

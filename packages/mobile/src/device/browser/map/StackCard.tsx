@@ -1,0 +1,72 @@
+// Lets the user choose among the stops at one address.
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { AppText, IconButton, ListRow } from '../../../components/ui';
+import { radius, shadows, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { PinMark } from '../../native/map/marks';
+import type { MapPin } from '../../types';
+
+interface StackCardProps {
+  pins: readonly MapPin[];
+  onChoose: (id: string) => void;
+  onClose: () => void;
+}
+
+export default function StackCard({ pins, onChoose, onClose }: StackCardProps) {
+  const { colours } = useTheme();
+  const title = `${pins.length} stops at this address`;
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[styles.card, { backgroundColor: colours.card }]}
+    >
+      <View style={styles.header}>
+        <AppText variant="row" weight={600}>
+          {title}
+        </AppText>
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </View>
+      <ScrollView>
+        {pins.map(pin => (
+          <ListRow
+            key={pin.id}
+            title={pin.title}
+            aria-label={pin.title}
+            leading={
+              <View style={styles.pin}>
+                <PinMark {...pin} />
+              </View>
+            }
+            onPress={() => onChoose(pin.id)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadows.overlay,
+    flexShrink: 1,
+    zIndex: 1,
+    width: 320,
+    maxWidth: '100%',
+    maxHeight: 300,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.l,
+  },
+  pin: {
+    marginTop: -space.l,
+    marginBottom: -space.s,
+    marginHorizontal: -space.s,
+  },
+});

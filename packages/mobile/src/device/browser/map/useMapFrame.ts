@@ -1,0 +1,33 @@
+// Puts the map into its element, and tells what it shows whenever it comes to rest.
+import type { Extent } from 'ol/extent';
+import { unByKey } from 'ol/Observable';
+import { useEffect, useRef, useState } from 'react';
+import { makeMap } from './camera';
+
+export function useMapFrame() {
+  const [map] = useState(makeMap);
+  const elementRef = useRef<HTMLDivElement>(null);
+  const [sized, setSized] = useState(false);
+  const [view, setView] = useState<Extent>();
+
+  useEffect(() => {
+    const corner = (x: number, y: number) => map.getCoordinateFromPixel([x, y]);
+    const keys = [
+      // A screen that is covered by another measures as nothing.
+      map.on('change:size', () =>
+        setSized(map.getSize()?.every(Boolean) ?? false)
+      ),
+      map.on('moveend', () => {
+        const [width = 0, height = 0] = map.getSize() ?? [];
+        setView([...corner(0, height), ...corner(width, 0)]);
+      }),
+    ];
+    map.setTarget(elementRef.current ?? undefined);
+    return () => {
+      map.setTarget(undefined);
+      unByKey(keys);
+    };
+  }, [map]);
+
+  return { map, elementRef, sized, view };
+}
