@@ -1,5 +1,5 @@
 // Draws toasts and questions. Only the topmost sheet's outlet does, as iOS shows nothing from behind a modal.
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../../hooks/useWide';
