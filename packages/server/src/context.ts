@@ -7,6 +7,7 @@ import type { FileStore } from './services/files/fileStore';
 import type { Limits } from './services/limits';
 import type { ChangeFeed } from './services/live/changeFeed';
 import type { MailChannel } from './services/mail/channels';
+import type { Solver } from './services/planning/solving/Solver';
 import type { Roads } from './services/roads/types';
 
 export interface Clock {
@@ -28,4 +29,5 @@ export interface ServerContext extends ServerParts {
   changes: ChangeFeed;
   jobs: JobQueue;
   limits: Limits;
+  solver: Solver;
 }

@@ -10,6 +10,8 @@ import { jobHandlers } from './jobs/handlers';
 import { openJobQueue } from './jobs/queue';
 import { openLimits } from './services/limits';
 import { ChangeFeed } from './services/live/changeFeed';
+import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
+import { Solver } from './services/planning/solving/Solver';
 
 const DRAIN_MS = 10_000;
 // Longer than a proxy keeps an idle connection, or it would reuse one as we close it.
@@ -36,9 +38,11 @@ export async function launchServer(
     changes,
     jobs,
     limits: openLimits(db),
+    solver: new Solver(log),
   };
   await changes.listen();
   await jobs.work(jobHandlers(context));
+  const measurer = new RouteMeasurer(context);
 
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
@@ -57,7 +61,11 @@ export async function launchServer(
     async stop() {
       // Closing the feed answers the held polls.
       await Promise.all([drain(server), changes.close()]);
-      await jobs.close();
+      await Promise.all([
+        jobs.close(),
+        measurer.close(),
+        context.solver.close(),
+      ]);
       parts.roads.close();
       await db.$client.end();
     },

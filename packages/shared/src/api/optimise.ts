@@ -7,6 +7,7 @@ import { routeSchema } from './routes';
 export const OPTIMISE_MIN_TASKS = 2;
 export const OPTIMISE_MAX_TASKS = 25;
 export const MAX_PRICED_TASKS = 50;
+export const MAX_PRICED_ROUTE_STOPS = 300;
 
 const orderSchema = z.object({
   taskIds: z.array(idSchema),

@@ -1,0 +1,209 @@
+// Optimise: the best order of one driver's waiting stops that is neither longer nor later than the present one.
+import { isDeepStrictEqual } from 'node:util';
+import {
+  isActive,
+  MESSAGES,
+  OPTIMISE_MAX_TASKS,
+  OPTIMISE_MIN_TASKS,
+  toMillis,
+  type Optimisation,
+  type Route,
+} from '@vanward/shared';
+import type { ServerContext } from '../../context';
+import { inSnapshot } from '../../db/snapshot';
+import type { Actor } from '../actor';
+import { ApiError, conflict } from '../errors';
+import { changeOrg } from '../live/changeOrg';
+import { setRouteOrder } from '../routes/moves';
+import { demandsOf, equipmentOf } from './fingerprints';
+import {
+  assessRound,
+  measureRound,
+  type Assessment,
+  type Figures,
+} from './measuring/measureRound';
+import { listWith, loadRound, type Round } from './rounds';
+import { poseProblem } from './solving/problem';
+import {
+  lastFixOf,
+  momentOf,
+  outsetAfter,
+  outsetOf,
+  type Moment,
+} from './timing';
+
+/** Counted in steps rather than time, so that pressing Optimise again gives the same answer. */
+const STEPS_PER_STOP = 160;
+
+function checkSize({ started, waiting }: Round) {
+  const open =
+    waiting.length + started.filter(stop => isActive(stop.state)).length;
+  if (open >= OPTIMISE_MIN_TASKS && open <= OPTIMISE_MAX_TASKS) return;
+  throw new ApiError(
+    422,
+    'task_count',
+    `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}`
+  );
+}
+
+/** Where orders are measured from, and the part of the round that lies after that. */
+function chooseStart(
+  round: Round,
+  { today, nowMs }: Moment
+): { start: Optimisation['start']; ahead: Round } {
+  const { driver, date, started, waiting } = round;
+  const fix = date === today ? lastFixOf(driver) : null;
+  if (!fix) {
+    const { lat, lng } = driver.startPlace ?? started[0] ?? waiting[0]!;
+    const kind = driver.startPlace ? 'start_place' : 'first_task';
+    return { start: { kind, lat, lng, fixAgeS: null }, ahead: round };
+  }
+  const { lat, lng, at } = fix;
+  const fixAgeS = Math.max(0, Math.round((nowMs - toMillis(at)) / 1000));
+  return {
+    start: { kind: 'last_fix', lat, lng, fixAgeS },
+    ahead: {
+      ...round,
+      driver: { ...driver, startPlace: { lat, lng, address: '' } },
+      started: started.filter(stop => isActive(stop.state)),
+    },
+  };
+}
+
+/** The planner's suggestions, each measured again on the legs that would be driven. */
+async function findRivals(
+  { roads, solver }: ServerContext,
+  round: Round,
+  moment: Moment
+) {
+  const usual = outsetOf(round, moment);
+  // With nowhere else to start from, the first task is the start and stays first.
+  const held = round.waiting.slice(0, usual.place ? 0 : 1);
+  const tasks = round.waiting.slice(held.length);
+  if (tasks.length < 2) return [];
+
+  const { problem } = await poseProblem(roads, {
+    date: round.date,
+    timezone: moment.timezone,
+    outsets: [held[0] ? outsetAfter(held[0], round, moment) : usual],
+    tasks,
+  });
+  const { best, improved, punctual } = await solver.ask('order', {
+    problem,
+    current: [...tasks.keys()],
+    budget: { iterations: STEPS_PER_STOP * tasks.length },
+  });
+  const suggestions = [improved ? best : null, punctual].filter(
+    found => found !== null
+  );
+  return Promise.all(
+    suggestions.map(({ order }) => {
+      const waiting = [...held, ...order.map(stop => tasks[stop]!)];
+      return assessRound(roads, { ...round, waiting }, moment);
+    })
+  );
+}
+
+const bestFirst = (a: Assessment, b: Assessment) =>
+  a.lateCount - b.lateCount ||
+  a.lateS - b.lateS ||
+  a.figures.distanceM - b.figures.distanceM;
+
+function choose(current: Assessment, rivals: Assessment[]) {
+  const ranked = [current, ...rivals].sort(bestFirst);
+  const chosen = ranked.find(
+    ({ figures, lateS }) =>
+      figures.distanceM <= current.figures.distanceM && lateS <= current.lateS
+  )!;
+  const punctual = ranked.find(({ lateCount }) => lateCount < chosen.lateCount);
+  return { chosen, punctual };
+}
+
+/** Everything that the order was worked out from. */
+const groundsOf = ({ driver, route, started, waiting }: Round) => [
+  route?.version,
+  equipmentOf(driver),
+  started.map(demandsOf),
+  waiting.map(demandsOf),
+];
+
+const saveOrder = (
+  context: ServerContext,
+  seen: Round,
+  taskIds: string[],
+  figures: Figures
+) =>
+  changeOrg(context, seen.driver.orgId, async change => {
+    const route = seen.route!;
+    const round = await loadRound(change.tx, change.orgId, route);
+    if (!isDeepStrictEqual(groundsOf(round), groundsOf(seen)))
+      throw conflict('stale_route', MESSAGES.notOptimised);
+    return setRouteOrder(change, route, taskIds, {
+      figures,
+      optimisedAt: change.now,
+    });
+  });
+
+async function optimiseRound(
+  context: ServerContext,
+  round: Round,
+  moment: Moment
+): Promise<Optimisation> {
+  const { start, ahead } = chooseStart(round, moment);
+  const [current, rivals] = await Promise.all([
+    assessRound(context.roads, ahead, moment),
+    findRivals(context, ahead, moment),
+  ]);
+  const { chosen, punctual } = choose(current, rivals);
+  const summarise = ({
+    round: { waiting },
+    figures,
+    lateCount,
+  }: Assessment) => ({
+    taskIds: listWith(round, waiting),
+    distanceM: figures.distanceM,
+    durationS: figures.durationS,
+    lateCount,
+  });
+  const order = summarise(chosen);
+  const wholeDay =
+    ahead === round
+      ? chosen.figures
+      : await measureRound(context.roads, {
+          ...round,
+          waiting: chosen.round.waiting,
+        });
+  const { polyline, estimated, legs } = chosen.figures;
+  return {
+    ...order,
+    polyline,
+    estimated,
+    alreadyBest: chosen === current,
+    previousTaskIds: listWith(round, round.waiting),
+    previousDistanceM: current.figures.distanceM,
+    previousDurationS: current.figures.durationS,
+    previousLateCount: current.lateCount,
+    start,
+    alternative: punctual ? summarise(punctual) : null,
+    offRoadTaskIds: legs.filter(leg => leg.offRoad).map(leg => leg.taskId),
+    route: await saveOrder(context, round, order.taskIds, wholeDay),
+  };
+}
+
+export async function optimiseRoute(
+  context: ServerContext,
+  actor: Actor,
+  day: Pick<Route, 'driverId' | 'date'>
+) {
+  const round = await inSnapshot(context.db, db =>
+    loadRound(db, actor.orgId, day)
+  );
+  checkSize(round);
+  try {
+    return await optimiseRound(context, round, momentOf(context, actor));
+  } catch (cause) {
+    const { status, code } =
+      cause instanceof ApiError ? cause : { status: 503, code: 'unavailable' };
+    throw new ApiError(status, code, MESSAGES.notOptimised, { cause });
+  }
+}

@@ -1,0 +1,87 @@
+// The planner's threads. Whole-day plans have their own, so that a long one never holds up a quick question.
+import { availableParallelism } from 'node:os';
+import { MessageChannel } from 'node:worker_threads';
+import type { Budget, Plan, Problem } from '@vanward/planner';
+import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import type { Log } from '../../../config/log';
+import type * as worker from './planner.worker';
+
+type Questions = Omit<typeof worker, 'plan'>;
+
+const WORKER = new URL('./planner.worker.ts', import.meta.url);
+const PLANS_AT_ONCE = Math.max(2, Math.floor(availableParallelism() / 2));
+
+/** From source, a thread must register tsx for itself: `--import tsx` acts on the main thread only. */
+function threadArguments() {
+  if (WORKER.pathname.endsWith('.js')) return [];
+  const tsx = JSON.stringify(import.meta.resolve('tsx/esm/api'));
+  const preamble = `import { register } from ${tsx}; register();`;
+  return ['--import', `data:text/javascript,${encodeURIComponent(preamble)}`];
+}
+
+/** Piscina replaces a thread that dies, and rejects only the job that it held. */
+function openPool(
+  log: Log,
+  size: { minThreads: number; maxThreads: number; idleTimeout: number }
+) {
+  const pool = new Piscina({
+    filename: WORKER.href,
+    execArgv: threadArguments(),
+    ...size,
+  });
+  return pool.on('error', (err: unknown) =>
+    log.warn({ err }, 'A planner thread stopped')
+  );
+}
+
+export class Solver {
+  private readonly quick: Piscina;
+  private readonly long: Piscina;
+  /** A plan takes its turn before it builds its matrices, which bounds the memory of many. */
+  readonly inTurn = pLimit(PLANS_AT_ONCE);
+
+  constructor(log: Log) {
+    this.quick = openPool(log, {
+      minThreads: 1,
+      maxThreads: 2,
+      idleTimeout: 60_000,
+    });
+    this.long = openPool(log, {
+      minThreads: 0,
+      maxThreads: PLANS_AT_ONCE,
+      idleTimeout: 10_000,
+    });
+  }
+
+  ask<Name extends keyof Questions>(
+    name: Name,
+    question: Parameters<Questions[Name]>[0]
+  ) {
+    return this.quick.run(question, { name }) as Promise<
+      ReturnType<Questions[Name]>
+    >;
+  }
+
+  /** Aborting ends the thread at once. */
+  async plan(
+    problem: Problem,
+    budget: Budget,
+    watch: { signal: AbortSignal; onProgress: (share: number) => void }
+  ) {
+    const { port1: reports, port2: progress } = new MessageChannel();
+    reports.on('message', watch.onProgress);
+    try {
+      return (await this.long.run(
+        { problem, budget, progress },
+        { name: 'plan', signal: watch.signal, transferList: [progress] }
+      )) as Plan;
+    } finally {
+      reports.close();
+    }
+  }
+
+  async close() {
+    await Promise.all([this.quick.destroy(), this.long.destroy()]);
+  }
+}
