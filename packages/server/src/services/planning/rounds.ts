@@ -96,7 +96,10 @@ export async function loadRound(
 }
 
 /** The route's whole list with other waiting stops. Started and closed tasks keep their places. */
-export function listWith({ route, waiting }: Round, stops: readonly Task[]) {
+export function listWith(
+  { route, waiting }: Round,
+  stops: readonly { id: string }[]
+) {
   const replaced = new Set(idsOf(waiting));
   const queue = idsOf(stops);
   const filled = (route?.taskIds ?? []).flatMap(id =>

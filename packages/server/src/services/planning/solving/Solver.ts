@@ -67,10 +67,10 @@ export class Solver {
   async plan(
     problem: Problem,
     budget: Budget,
-    watch: { signal: AbortSignal; onProgress: (share: number) => void }
+    watch: { signal: AbortSignal; onProgress?: (share: number) => void }
   ) {
     const { port1: reports, port2: progress } = new MessageChannel();
-    reports.on('message', watch.onProgress);
+    reports.on('message', (share: number) => watch.onProgress?.(share));
     try {
       return (await this.long.run(
         { problem, budget, progress },

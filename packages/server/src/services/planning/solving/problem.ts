@@ -15,7 +15,7 @@ interface Question {
 }
 
 /** The planner counts whole seconds from the date's midnight in UTC. */
-const secondsInto = (date: string, instant: string | number) =>
+export const secondsInto = (date: string, instant: string | number) =>
   Math.round((toMillis(instant) - toMillis(date)) / 1000);
 
 export const millisAt = (date: string, seconds: number) =>

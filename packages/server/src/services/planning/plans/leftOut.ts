@@ -1,0 +1,126 @@
+// Why a stop was left out and what would fit it, in a dispatcher's words.
+import type { Cause, Remedy, Unplanned } from '@vanward/planner';
+import {
+  clockTimeIn,
+  formatCount,
+  MINUTE_MS,
+  toIso,
+  toMillis,
+  type Member,
+  type Task,
+  type UnplannedStop,
+} from '@vanward/shared';
+import { millisAt, type Posed } from '../solving/problem';
+import type { Moment } from '../timing';
+import { MARGIN_S } from './limits';
+
+interface Setting extends Moment {
+  date: string;
+  problem: Posed['problem'];
+  tasks: Task[];
+  drivers: Member[];
+}
+
+type Changes = Pick<
+  UnplannedStop['remedy'],
+  'windowEnd' | 'hoursEnd' | 'capacity'
+>;
+
+const NO_ROAD = {
+  cause: 'no_road',
+  reason: 'No road on the map leads there',
+  remedy: {
+    message: 'Move its pin to the nearest street, or assign it by hand',
+    driverId: null,
+    windowEnd: null,
+    hoursEnd: null,
+    capacity: null,
+  },
+} as const;
+
+const inTurn = new Intl.ListFormat('en-GB');
+
+function changesFor(
+  stop: number,
+  remedy: Remedy,
+  { date, problem, tasks }: Setting
+): Changes {
+  const { extraWindow, extraHours, extraCapacity } = remedy;
+  const { hours, capacity = 0 } = problem.vehicles[remedy.vehicle]!;
+  const { window, service } = problem.stops[stop]!;
+  const { windowEnd } = tasks[stop]!;
+  const nextMinute = (seconds: number) =>
+    toIso(Math.ceil(millisAt(date, seconds) / MINUTE_MS) * MINUTE_MS);
+
+  const arrival = window.to + extraWindow;
+  const neededEnd = extraWindow > 0 ? nextMinute(arrival + MARGIN_S) : null;
+  // The planner's window may be only the end of the ordinary day.
+  const missesOwn = neededEnd && windowEnd && neededEnd > windowEnd;
+  const overruns = neededEnd && !missesOwn;
+  const finish = Math.max(
+    hours.to + extraHours,
+    overruns ? arrival + service : 0
+  );
+  return {
+    windowEnd: missesOwn ? neededEnd : null,
+    hoursEnd: extraHours > 0 || overruns ? nextMinute(finish) : null,
+    capacity: extraCapacity > 0 ? capacity + extraCapacity : null,
+  };
+}
+
+function describeChanges(
+  { windowEnd, hoursEnd, capacity }: Changes,
+  timezone: string
+) {
+  const conditions = [
+    windowEnd && `a window until ${clockTimeIn(windowEnd, timezone)}`,
+    hoursEnd && `working hours until ${clockTimeIn(hoursEnd, timezone)}`,
+    capacity && `a capacity of ${formatCount(capacity)}`,
+  ];
+  return inTurn.format(conditions.filter(words => typeof words === 'string'));
+}
+
+function reasonFor(
+  task: Task,
+  cause: Cause,
+  changes: Changes,
+  { date, drivers, problem, nowMs }: Setting
+): Pick<UnplannedStop, 'cause' | 'reason'> {
+  if (cause === 'too-heavy') {
+    const load = formatCount(task.load);
+    const reason = drivers.every(van => task.load > (van.capacity ?? Infinity))
+      ? `Its load of ${load} is too heavy for any chosen van`
+      : `Its load of ${load} is too heavy for the capacity that is left`;
+    return { cause: 'too_heavy', reason };
+  }
+  if (changes.windowEnd) {
+    const reason =
+      toMillis(task.windowEnd!) < nowMs
+        ? 'Its window has already closed'
+        : 'No chosen driver can reach it within its window';
+    return { cause: 'window', reason };
+  }
+  const opensMs = task.windowStart ? toMillis(task.windowStart) : 0;
+  return problem.vehicles.every(van => opensMs > millisAt(date, van.hours.to))
+    ? { cause: 'window', reason: 'Its window opens after working hours end' }
+    : { cause: 'no_hours', reason: 'No chosen driver has hours left for it' };
+}
+
+export function explainLeftOut(
+  { stop, cause, remedy }: Unplanned,
+  setting: Setting
+): UnplannedStop {
+  const task = setting.tasks[stop]!;
+  if (!remedy) return { taskId: task.id, ...NO_ROAD };
+  const driver = setting.drivers[remedy.vehicle]!;
+  const changes = changesFor(stop, remedy, setting);
+  return {
+    taskId: task.id,
+    ...reasonFor(task, cause, changes, setting),
+    remedy: {
+      message: `${driver.name} could take it with ${describeChanges(changes, setting.timezone)}`,
+      driverId: driver.id,
+      ...changes,
+    },
+  };
+}

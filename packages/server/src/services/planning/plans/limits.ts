@@ -1,0 +1,69 @@
+// The limits that a plan keeps beyond what people have set: an ordinary day, a margin, and real roads only.
+import type { Problem } from '@vanward/planner';
+import { driveSeconds, type Posed } from '../solving/problem';
+
+const HOUR_S = 3600;
+const ORDINARY_DAY_S = 10 * HOUR_S;
+/** How much of a window that lies outside the ordinary day may be used. */
+const STRETCH_S = 2 * HOUR_S;
+/** Stops are planned this long before their windows close, so that a few seconds' drift makes none late. */
+export const MARGIN_S = 60;
+const MOST_OF_EVEN_SHARE = 1.5;
+
+/** A driver without set hours works an ordinary day, which stretches only for a window outside it. `starts` are the vans' usual ones. */
+export function keepOrdinaryDays({ problem }: Posed, starts: number[]) {
+  const { stops, vehicles } = problem;
+  const unbounded = vehicles.filter(van => van.hours.to === Infinity);
+  if (unbounded.length === 0) return;
+  for (const van of unbounded)
+    van.hours.to = starts[vehicles.indexOf(van)]! + ORDINARY_DAY_S;
+
+  const dawn = Math.min(...starts);
+  const dusk = Math.max(...vehicles.map(van => van.hours.to));
+  for (const { window } of stops) {
+    window.from = Math.max(window.from, Math.min(dawn, window.to - STRETCH_S));
+    window.to = Math.min(window.to, Math.max(dusk, window.from + STRETCH_S));
+  }
+  const evening = stops.filter(({ window }) => window.from + STRETCH_S > dusk);
+  for (const van of unbounded) {
+    const homecomings = evening.map(
+      ({ window, service, place }) =>
+        window.to + service + driveSeconds(problem, van, place, van.end)
+    );
+    van.hours.to = Math.max(van.hours.to, ...homecomings);
+  }
+}
+
+export function keepMargins({ problem }: Posed) {
+  for (const { window } of problem.stops)
+    window.to = Math.max(window.from, window.to - MARGIN_S);
+}
+
+/** No van is sent along a straight line to a stop off the roads, unless the map lacks most of the day. */
+export function keepToRoads({ problem, matrices }: Posed) {
+  const held = new Set(problem.vehicles.flatMap(van => van.locked ?? []));
+  for (const { size, seconds, offRoad } of matrices) {
+    if (offRoad.length * 2 > size) continue;
+    for (const place of offRoad) {
+      if (place >= problem.stops.length || held.has(place)) continue;
+      for (let other = 0; other < size; other++)
+        seconds[other * size + place] = seconds[place * size + other] =
+          Infinity;
+    }
+  }
+}
+
+/** The same problem with a ceiling on each van's stops. It uses up the loads, so no van may have a capacity. */
+export function withFairShares(problem: Problem): Problem {
+  const { stops, vehicles } = problem;
+  const even = stops.length / vehicles.length;
+  const capacity = Math.max(
+    Math.ceil(even),
+    Math.floor(even * MOST_OF_EVEN_SHARE)
+  );
+  return {
+    ...problem,
+    stops: stops.map(stop => ({ ...stop, load: 1 })),
+    vehicles: vehicles.map(van => ({ ...van, capacity, aboard: 0 })),
+  };
+}
