@@ -11,6 +11,7 @@ export * from './api/geocode';
 export * from './api/locations';
 export * from './api/optimise';
 export * from './api/organisations';
+export * from './api/plans';
 export * from './api/region';
 export * from './api/routes';
 export * from './api/system';

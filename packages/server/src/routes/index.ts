@@ -10,6 +10,7 @@ import { healthRoutes } from './health';
 import { locationRoutes } from './locations';
 import { optimiseRoutes } from './optimise';
 import { organisationRoutes } from './organisations';
+import { planRoutes } from './plans';
 import { regionRoutes } from './region';
 import { taskRoutes } from './tasks';
 import { teamRoutes } from './team';
@@ -26,6 +27,7 @@ export const apiRoutes = [
   ...locationRoutes,
   ...optimiseRoutes,
   ...organisationRoutes,
+  ...planRoutes,
   ...regionRoutes,
   ...taskRoutes,
   ...teamRoutes,

@@ -5,5 +5,6 @@ export * from './areas';
 export * from './files';
 export * from './locations';
 export * from './organisations';
+export * from './plans';
 export * from './routes';
 export * from './tasks';
