@@ -12,6 +12,7 @@ export * from './api/locations';
 export * from './api/optimise';
 export * from './api/organisations';
 export * from './api/plans';
+export * from './api/progress';
 export * from './api/region';
 export * from './api/routes';
 export * from './api/system';

@@ -11,6 +11,7 @@ import { locationRoutes } from './locations';
 import { optimiseRoutes } from './optimise';
 import { organisationRoutes } from './organisations';
 import { planRoutes } from './plans';
+import { progressRoutes } from './progress';
 import { regionRoutes } from './region';
 import { taskRoutes } from './tasks';
 import { teamRoutes } from './team';
@@ -28,6 +29,7 @@ export const apiRoutes = [
   ...optimiseRoutes,
   ...organisationRoutes,
   ...planRoutes,
+  ...progressRoutes,
   ...regionRoutes,
   ...taskRoutes,
   ...teamRoutes,

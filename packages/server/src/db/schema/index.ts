@@ -6,5 +6,6 @@ export * from './files';
 export * from './locations';
 export * from './organisations';
 export * from './plans';
+export * from './progress';
 export * from './routes';
 export * from './tasks';
