@@ -241,11 +241,18 @@ CREATE TABLE "plans" (
 	"id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"stage" text DEFAULT 'waiting' NOT NULL,
-	"share" real DEFAULT 0 NOT NULL,
-	"record" jsonb,
+	"record" jsonb NOT NULL,
 	"outcome" text,
 	CONSTRAINT "plans_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "long_calls" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"stage" text NOT NULL,
+	"share" real NOT NULL,
+	CONSTRAINT "long_calls_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "routes" (
@@ -381,6 +388,7 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_members_id_fk" FOREIGN 
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_user_id_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "long_calls" ADD CONSTRAINT "long_calls_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_results" ADD CONSTRAINT "action_results_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

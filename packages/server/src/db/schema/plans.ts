@@ -1,11 +1,9 @@
-// Day plans, kept for a while so that any process can report, apply or undo them.
-import { PLAN_STAGES } from '@vanward/shared';
+// Day plans, kept for a while so that any process can apply or undo them.
 import {
   date,
   jsonb,
   pgTable,
   primaryKey,
-  real,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -30,10 +28,7 @@ export const plans = pgTable(
     id: uuid().notNull(),
     date: date().notNull(),
     createdAt: instant().notNull(),
-    stage: text({ enum: PLAN_STAGES }).notNull().default('waiting'),
-    share: real().notNull().default(0),
-    /** Null until the proposal is ready. */
-    record: jsonb().$type<PlanRecord>(),
+    record: jsonb().$type<PlanRecord>().notNull(),
     outcome: text({ enum: ['applied', 'undone'] }),
   },
   table => [primaryKey({ columns: [table.orgId, table.id] })]
