@@ -2,15 +2,11 @@
 import { planApi } from '@vanward/shared';
 import { hangUpSignal, serve } from '../middleware/serve';
 import { applyPlan, undoPlan } from '../services/planning/plans/apply';
-import { readProgress } from '../services/planning/plans/planRows';
 import { proposePlan } from '../services/planning/plans/propose';
 
 export const planRoutes = [
   serve(planApi.propose, ({ context, actor, body, response }) =>
     proposePlan(context, actor, body, hangUpSignal(response))
-  ),
-  serve(planApi.progress, ({ context, actor, params }) =>
-    readProgress(context.db, actor.orgId, params.id)
   ),
   serve(planApi.apply, ({ context, actor, params }) =>
     applyPlan(context, actor, params.id)

@@ -7,15 +7,8 @@ import { routeApi } from './routes';
 export const MAX_PLAN_STOPS = 2500;
 export const MAX_PLAN_DRIVERS = 200;
 
-export const PLAN_STAGES = [
-  'waiting',
-  'roads',
-  'searching',
-  'drawing',
-] as const;
-
 const planRequestSchema = z.object({
-  /** Choose one to follow the progress while the answer is awaited. */
+  /** Choose one to ask `/progress/:id` while the answer is awaited. */
   id: idSchema.optional(),
   date: dateSchema,
   driverIds: z
@@ -88,13 +81,6 @@ const proposalSchema = z.object({
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 
-const progressSchema = z.object({
-  stage: z.enum(PLAN_STAGES),
-  /** Of all the work, from 0 to 1. */
-  share: z.number(),
-});
-export type PlanProgress = z.infer<typeof progressSchema>;
-
 export const planApi = {
   propose: endpoint({
     method: 'post',
@@ -103,14 +89,6 @@ export const planApi = {
     access: 'dispatcher',
     body: planRequestSchema,
     response: proposalSchema,
-  }),
-  progress: endpoint({
-    method: 'get',
-    path: '/plans/:id/progress',
-    summary: 'See how far a plan has got',
-    access: 'dispatcher',
-    params: idParams,
-    response: progressSchema,
   }),
   apply: endpoint({
     method: 'post',

@@ -2,7 +2,9 @@
 import {
   instantAt,
   type Optimisation,
+  type PlanRequest,
   type Point,
+  type Proposal,
   type TaskDraft,
 } from '@vanward/shared';
 import { afterAll, beforeAll, test as baseTest, vi } from 'vitest';
@@ -17,7 +19,8 @@ import {
   startTestServer,
   type TestServer,
 } from '../../../../../../test/support/server';
-import { act, readTask, tap } from '../../../../../../test/support/work';
+import { act, poll, readTask, tap } from '../../../../../../test/support/work';
+import { idsOf } from '../rounds';
 
 export const TODAY = '2031-03-04';
 export const TOMORROW = '2031-03-05';
@@ -35,7 +38,19 @@ async function openDay(server: TestServer, houses: Point[]) {
     (await measuredRoutes(admin, date)).find(
       route => route.driverId === driver.id
     );
+  const askForPlan = (fields: Partial<PlanRequest> = {}) =>
+    admin.post('/plans', { date: TODAY, driverIds: idsOf(drivers), ...fields });
   return {
+    askForPlan,
+    plan: async (fields?: Partial<PlanRequest>) =>
+      (await askForPlan(fields).expect(200)).body as Proposal,
+    /** Each driver's list. */
+    async lists() {
+      const { routes } = await poll(admin, { from: TODAY });
+      return drivers.map(
+        ({ id }) => routes.find(route => route.driverId === id)?.taskIds ?? []
+      );
+    },
     server,
     houses,
     firm,

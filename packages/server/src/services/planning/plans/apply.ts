@@ -1,12 +1,12 @@
 // Applying a proposal and undoing it, each whole or not at all. Asking twice does it once.
 import { dateIn, HOUR_MS } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
-import { plans, type PlanRecord } from '../../../db/schema';
+import type { PlanRecord } from '../../../db/schema';
 import type { Actor } from '../../actor';
-import { conflict, notFound } from '../../errors';
-import { changeOrg, type OrgChange } from '../../live/changeOrg';
+import { conflict } from '../../errors';
+import { changeOrg } from '../../live/changeOrg';
 import { demandsOf, equipmentOf } from '../fingerprints';
-import { isPlan } from './planRows';
+import { loadPlan, setOutcome } from './planRows';
 import {
   findClash,
   prepareRearrangement,
@@ -15,18 +15,6 @@ import {
 } from './rearrange';
 
 const NOTHING_MORE = { tasks: [], routes: [] };
-
-async function loadPlan({ tx, orgId }: OrgChange, id: string) {
-  const [plan] = await tx.select().from(plans).where(isPlan(orgId, id));
-  if (!plan?.record) throw notFound('plan');
-  return { ...plan, record: plan.record };
-}
-
-const setOutcome = (
-  { tx, orgId }: OrgChange,
-  id: string,
-  outcome: 'applied' | 'undone'
-) => tx.update(plans).set({ outcome }).where(isPlan(orgId, id));
 
 /** Names something that the plan rested on and that no longer holds, if there is any. */
 function findFalseGround(

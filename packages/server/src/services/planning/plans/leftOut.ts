@@ -26,7 +26,8 @@ type Changes = Pick<
   'windowEnd' | 'hoursEnd' | 'capacity'
 >;
 
-const NO_ROAD = {
+export const explainNoRoad = (task: Task): UnplannedStop => ({
+  taskId: task.id,
   cause: 'no_road',
   reason: 'No road on the map leads there',
   remedy: {
@@ -36,7 +37,7 @@ const NO_ROAD = {
     hoursEnd: null,
     capacity: null,
   },
-} as const;
+});
 
 const inTurn = new Intl.ListFormat('en-GB');
 
@@ -47,8 +48,8 @@ function changesFor(
 ): Changes {
   const { extraWindow, extraHours, extraCapacity } = remedy;
   const { hours, capacity = 0 } = problem.vehicles[remedy.vehicle]!;
-  const { window, service } = problem.stops[stop]!;
-  const { windowEnd } = tasks[stop]!;
+  const { place, window, service } = problem.stops[stop]!;
+  const { windowEnd } = tasks[place]!;
   const nextMinute = (seconds: number) =>
     toIso(Math.ceil(millisAt(date, seconds) / MINUTE_MS) * MINUTE_MS);
 
@@ -110,8 +111,8 @@ export function explainLeftOut(
   { stop, cause, remedy }: Unplanned,
   setting: Setting
 ): UnplannedStop {
-  const task = setting.tasks[stop]!;
-  if (!remedy) return { taskId: task.id, ...NO_ROAD };
+  const task = setting.tasks[setting.problem.stops[stop]!.place]!;
+  if (!remedy) return explainNoRoad(task);
   const driver = setting.drivers[remedy.vehicle]!;
   const changes = changesFor(stop, remedy, setting);
   return {

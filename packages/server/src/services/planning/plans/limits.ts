@@ -39,18 +39,25 @@ export function keepMargins({ problem }: Posed) {
     window.to = Math.max(window.from, window.to - MARGIN_S);
 }
 
-/** No van is sent along a straight line to a stop off the roads, unless the map lacks most of the day. */
-export function keepToRoads({ problem, matrices }: Posed) {
-  const held = new Set(problem.vehicles.flatMap(van => van.locked ?? []));
-  for (const { size, seconds, offRoad } of matrices) {
-    if (offRoad.length * 2 > size) continue;
-    for (const place of offRoad) {
-      if (place >= problem.stops.length || held.has(place)) continue;
+/**
+ * No van is sent along a straight line to a stop off its roads, unless a dispatcher put it there
+ * or the map lacks most of the day. Takes out the stops that no van can reach, and gives their places.
+ */
+export function keepToRoads({ problem, matrices }: Posed, staysPut: boolean[]) {
+  const barred = matrices.map(({ size, seconds, offRoad }) => {
+    if (offRoad.length * 2 > size) return new Set();
+    const places = offRoad.filter(place => staysPut[place] === false);
+    for (const place of places) {
       for (let other = 0; other < size; other++)
         seconds[other * size + place] = seconds[place * size + other] =
           Infinity;
     }
-  }
+    return new Set(places);
+  });
+  const isRoadless = (place: number) =>
+    barred.every(places => places.has(place));
+  problem.stops = problem.stops.filter(stop => !isRoadless(stop.place));
+  return [...staysPut.keys()].filter(isRoadless);
 }
 
 /** The same problem with a ceiling on each van's stops. It uses up the loads, so no van may have a capacity. */

@@ -13,12 +13,14 @@ import type { ServerContext } from '../../../context';
 import type { PlanRecord } from '../../../db/schema';
 import { inSnapshot } from '../../../db/snapshot';
 import type { Actor } from '../../actor';
+import { withProgress } from '../../progress';
 import { demandsOf, equipmentOf } from '../fingerprints';
 import { assessRound, type Assessment } from '../measuring/measureRound';
 import { idsOf, listWith, type Round } from '../rounds';
 import { momentOf } from '../timing';
-import { beginPlan } from './planRows';
-import { shareOut, type PlanJob } from './shareOut';
+import { enterStage, type PlanJob } from './job';
+import { storePlan } from './planRows';
+import { shareOut } from './shareOut';
 import { loadWorkload } from './workload';
 
 const ROUTES_AT_ONCE = 2;
@@ -43,12 +45,9 @@ function addUp(parts: PlanTotals[]): PlanTotals {
   };
 }
 
-function drawRoutes(
-  { context, moment, signal, plan }: PlanJob,
-  present: Round[],
-  planned: Round[]
-) {
-  const report = plan.enter('drawing');
+function drawRoutes(job: PlanJob, present: Round[], planned: Round[]) {
+  const { context, moment, signal } = job;
+  const report = enterStage(job, 'drawing');
   return pLimit(ROUTES_AT_ONCE).map(
     present,
     async (round, index): Promise<PlannedRoute> => {
@@ -101,23 +100,16 @@ export async function proposePlan(
   const workload = await inSnapshot(context.db, db =>
     loadWorkload(db, orgId, request)
   );
-  const plan = await beginPlan(context, { orgId, id, date });
-  try {
-    const job = {
-      context,
-      request,
-      signal,
-      plan,
-      moment: momentOf(context, actor),
-    };
-    const { rounds, unplanned } = await context.solver.inTurn(
-      shareOut,
-      job,
-      workload
+  return withProgress(context, { orgId, id: request.id }, async report => {
+    const moment = momentOf(context, actor);
+    const job = { context, request, moment, signal, report };
+    enterStage(job, 'queue');
+    const { rounds, unplanned } = await context.solver.inTurn(() =>
+      shareOut(job, workload)
     );
     const routes = await drawRoutes(job, workload.rounds, rounds);
     const record = recordOf(workload.rounds, rounds);
-    await plan.finish(record);
+    await storePlan(context, { orgId, id, date, record });
     return {
       id,
       date,
@@ -128,8 +120,5 @@ export async function proposePlan(
       estimated: routes.some(route => route.estimated),
       changed: !isDeepStrictEqual(record.before, record.after),
     };
-  } catch (error) {
-    await plan.abandon();
-    throw error;
-  }
+  });
 }

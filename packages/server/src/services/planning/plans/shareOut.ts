@@ -1,26 +1,17 @@
 // Has the planner share a workload among its drivers.
 import type { Plan, Problem } from '@vanward/planner';
-import type { Member, PlanRequest } from '@vanward/shared';
-import type { ServerContext } from '../../../context';
+import type { Member, Task } from '@vanward/shared';
 import { poseProblem, secondsInto } from '../solving/problem';
-import { outsetOf, type Moment } from '../timing';
-import { explainLeftOut } from './leftOut';
+import { outsetOf } from '../timing';
+import { enterStage, type PlanJob } from './job';
+import { explainLeftOut, explainNoRoad } from './leftOut';
 import {
   keepMargins,
   keepOrdinaryDays,
   keepToRoads,
   withFairShares,
 } from './limits';
-import type { PlanInHand } from './planRows';
 import type { Workload } from './workload';
-
-export interface PlanJob {
-  context: ServerContext;
-  request: PlanRequest;
-  moment: Moment;
-  signal: AbortSignal;
-  plan: PlanInHand;
-}
 
 const LEAST_SEARCH_MS = 50;
 const SEARCH_MS_PER_STOP = 7;
@@ -28,42 +19,45 @@ const SEARCH_MS_PER_STOP = 7;
 const hasNothingSet = ({ workHours, capacity, startPlace }: Member) =>
   !workHours && !capacity && !startPlace;
 
+/** A stop's place is its index in `tasks`. */
 async function poseWorkload(job: PlanJob, { rounds, unassigned }: Workload) {
-  const { context, request, moment, signal, plan } = job;
+  const { context, request, moment, signal } = job;
   const { date, scope } = request;
+  const staysPut = (task: Task) =>
+    !!task.driverId && (task.locked || scope === 'unassigned');
   const tasks = [...rounds.flatMap(round => round.waiting), ...unassigned];
   const outsets = rounds.map(round => outsetOf(round, moment));
   const posed = await poseProblem(
     context.roads,
     { date, timezone: moment.timezone, outsets, tasks },
-    { signal, onProgress: plan.enter('roads') }
+    { signal, onProgress: enterStage(job, 'roads') }
   );
-  const stopOf = new Map(tasks.map((task, stop) => [task, stop]));
-  posed.problem.vehicles.forEach((van, index) => {
-    van.locked = rounds[index]!.waiting.filter(
-      task => task.locked || scope === 'unassigned'
-    ).map(task => stopOf.get(task)!);
-  });
+  const roadless = keepToRoads(posed, tasks.map(staysPut));
   keepMargins(posed);
   keepOrdinaryDays(
     posed,
     outsets.map(({ freeMs }) => secondsInto(date, freeMs))
   );
-  keepToRoads(posed);
-  return { tasks, problem: posed.problem };
+
+  const { problem } = posed;
+  problem.vehicles.forEach((van, index) => {
+    const isTheirs = (task: Task) =>
+      task.driverId === rounds[index]!.driver.id && staysPut(task);
+    van.locked = problem.stops.flatMap(({ place }, stop) =>
+      isTheirs(tasks[place]!) ? stop : []
+    );
+  });
+  return { tasks, problem, roadless: roadless.map(place => tasks[place]!) };
 }
 
-async function search(
-  { context, signal, plan }: PlanJob,
-  problem: Problem,
-  capShares: boolean
-) {
+async function search(job: PlanJob, problem: Problem, capShares: boolean) {
+  const { context, signal } = job;
   const { stops, vehicles } = problem;
   const free = stops.length - vehicles.flatMap(van => van.locked ?? []).length;
   const found = await context.solver.plan(
     capShares ? withFairShares(problem) : problem,
     { milliseconds: LEAST_SEARCH_MS + SEARCH_MS_PER_STOP * free },
-    { signal, onProgress: plan.enter('searching') }
+    { signal, onProgress: enterStage(job, 'search') }
   );
   if (!capShares || found.unplanned.length === 0) return found;
   // A fair share is no reason to leave a stop out.
@@ -84,7 +78,7 @@ const keeping = ({ routes }: Plan, problem: Problem): Problem => ({
 
 /** Gives each round with its new waiting stops, and the stops left out. */
 export async function shareOut(job: PlanJob, workload: Workload) {
-  const { tasks, problem } = await poseWorkload(job, workload);
+  const { tasks, problem, roadless } = await poseWorkload(job, workload);
   const drivers = workload.rounds.map(round => round.driver);
   const even = job.request.goal === 'even_work';
   const { routes, unplanned } = await search(
@@ -102,8 +96,11 @@ export async function shareOut(job: PlanJob, workload: Workload) {
   return {
     rounds: workload.rounds.map((round, van) => ({
       ...round,
-      waiting: routes[van]!.map(stop => tasks[stop]!),
+      waiting: routes[van]!.map(stop => tasks[problem.stops[stop]!.place]!),
     })),
-    unplanned: unplanned.map(leftOut => explainLeftOut(leftOut, setting)),
+    unplanned: [
+      ...roadless.map(explainNoRoad),
+      ...unplanned.map(leftOut => explainLeftOut(leftOut, setting)),
+    ],
   };
 }
