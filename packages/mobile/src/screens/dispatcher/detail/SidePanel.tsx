@@ -1,0 +1,66 @@
+// On a desk, a panel over the screen that opened it; on a phone, the whole screen.
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { IconButton } from '../../../components/ui';
+import { useScreenKeys } from '../../../hooks/useScreenKeys';
+import { useWide } from '../../../hooks/useWide';
+import { shadows } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+
+interface SidePanelProps {
+  title: string;
+  actions?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export default function SidePanel({
+  title,
+  actions,
+  onClose,
+  children,
+}: SidePanelProps) {
+  const { colours } = useTheme();
+  const wide = useWide();
+  useScreenKeys(({ key }) => key === 'Escape' && onClose());
+
+  return (
+    <View style={styles.screen}>
+      {wide && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.scrim, { backgroundColor: colours.scrim }]}
+        />
+      )}
+      <View
+        role="region"
+        aria-label="Task detail"
+        style={wide ? styles.panel : styles.whole}
+      >
+        <ScreenFrame
+          title={title}
+          onBack={wide ? undefined : onClose}
+          actions={
+            <>
+              {actions}
+              {wide && <IconButton icon={X} label="Close" onPress={onClose} />}
+            </>
+          }
+        >
+          {children}
+        </ScreenFrame>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  scrim: { flex: 1, opacity: 0.5, cursor: 'auto' },
+  panel: { ...shadows.overlay, width: 520 },
+  whole: { flex: 1 },
+});

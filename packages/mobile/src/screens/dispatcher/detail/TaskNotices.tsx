@@ -1,0 +1,74 @@
+// What went wrong with a task, and the way to its earlier or later try.
+import { useNavigation } from '@react-navigation/native';
+import type { Task, TaskFlag } from '@vanward/shared';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTaskActions } from '../../../components/tasks/taskActions';
+import { FLAG_LABELS } from '../../../components/tasks/taskWords';
+import { Banner } from '../../../components/ui';
+import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
+
+interface TaskNoticesProps {
+  task: Task;
+}
+
+const FLAG_ADVICE: Record<TaskFlag, string> = {
+  completed_after_cancel:
+    'The driver’s phone had not heard of the cancellation. Check with the client.',
+  completed_after_reassign:
+    'The first driver did the work before their phone heard of the change, so it is credited to them.',
+  completed_after_fail: 'The work was done after all. Cancel any second try.',
+  signature_missing:
+    'The driver’s phone had not heard that a signature was needed.',
+};
+
+export default function TaskNotices({ task }: TaskNoticesProps) {
+  const navigation =
+    useNavigation<DispatcherScreenProps<'TaskDetail'>['navigation']>();
+  const { openSheet, offline } = useTaskActions();
+  const { retryOfId, retriedAsId } = task;
+  const linkTo = (taskId: string, label: string) => ({
+    label,
+    onPress: () => navigation.setParams({ taskId }),
+  });
+  const retry = {
+    label: 'Try again',
+    onPress: () => openSheet('retry', [task]),
+  };
+
+  return (
+    <>
+      {task.flags.map(flag => (
+        <Banner
+          key={flag}
+          tone="progress"
+          message={FLAG_LABELS[flag]}
+          detail={FLAG_ADVICE[flag]}
+        />
+      ))}
+      {task.state === 'failed' && (
+        <Banner
+          tone="trouble"
+          message="This task failed"
+          detail={task.failReason ?? undefined}
+          action={retriedAsId || offline ? undefined : retry}
+        />
+      )}
+      {retriedAsId && (
+        <Banner
+          tone="info"
+          icon={RotateCcw}
+          message="A new task tries this one again"
+          action={linkTo(retriedAsId, 'Open next try')}
+        />
+      )}
+      {retryOfId && (
+        <Banner
+          tone="info"
+          icon={RotateCcw}
+          message="This task tries a failed one again"
+          action={linkTo(retryOfId, 'Open last try')}
+        />
+      )}
+    </>
+  );
+}

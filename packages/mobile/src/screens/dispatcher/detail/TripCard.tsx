@@ -1,0 +1,110 @@
+// Where the task is, the path driven to it, and who has it.
+import { useNavigation } from '@react-navigation/native';
+import type { TaskDetail } from '@vanward/shared';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DriverMark from '../../../components/tasks/DriverMark';
+import { driverName } from '../../../components/tasks/driverOptions';
+import { Button, Card, IconTile, ListRow } from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import type { MapLine } from '../../../device/types';
+import { pathPoints } from '../../../helpers/pathPoints';
+import { taskPin } from '../../../helpers/taskPin';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/live/liveSelectors';
+import { driverColour } from '../../../theme/driverColours';
+import { useTheme } from '../../../theme/useTheme';
+
+interface TripCardProps {
+  task: TaskDetail;
+}
+
+const PIN_NOTES = {
+  house: null,
+  place: null,
+  street: 'Only the street was found, so the pin is approximate',
+  manual: 'Pin placed by hand',
+};
+
+const stopNumber = ({ routeIndex }: TaskDetail) =>
+  routeIndex === null ? null : routeIndex + 1;
+
+function marksOf(task: TaskDetail, colour: string) {
+  const lines = task.paths.map((path, index): MapLine => ({
+    id: String(index),
+    kind: 'trail',
+    colour,
+    points: pathPoints(path),
+  }));
+  return {
+    lines,
+    pins: [taskPin(task, stopNumber(task), colour)],
+    fit: {
+      key: `${task.version} ${lines.length}`,
+      points: [task, ...lines.flatMap(line => line.points)],
+    },
+  };
+}
+
+export default function TripCard({ task }: TripCardProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { MapView } = useDevice();
+  const { dark } = useTheme();
+  const driver = useAppSelector(selectMembersById)[task.driverId ?? ''] ?? null;
+  const colour = driverColour(driver?.colourIndex);
+  const marks = useMemo(() => marksOf(task, colour), [task, colour]);
+  const number = stopNumber(task);
+
+  const handleShow = () =>
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Dispatch', params: { date: task.date, taskId: task.id } },
+      { pop: true }
+    );
+
+  return (
+    <Card rows>
+      <View style={styles.map}>
+        <MapView
+          scheme={dark ? 'dark' : 'light'}
+          accessibilityLabel={
+            task.paths.length > 0
+              ? 'Map of the path driven'
+              : 'Map of the address'
+          }
+          {...marks}
+        />
+      </View>
+      <ListRow
+        leading={<IconTile icon={MapPin} tone="neutral" size={32} />}
+        title={task.address}
+        detail={task.pinSource && PIN_NOTES[task.pinSource]}
+      />
+      <ListRow
+        leading={<DriverMark driver={driver} />}
+        title={driverName(driver)}
+        detail={[
+          number && `Stop ${number}`,
+          task.locked && 'Locked to this driver',
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          <Button
+            variant="plain"
+            label="Show on Dispatch"
+            onPress={handleShow}
+          />
+        }
+        style={styles.driver}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220 },
+  driver: { paddingVertical: 6, paddingRight: 6 },
+});
