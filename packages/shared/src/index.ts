@@ -1,6 +1,7 @@
 // The contract and the rules that the server and the app share.
 export * from './api/accounts';
 export * from './api/actions';
+export * from './api/analytics';
 export * from './api/apiKeys';
 export * from './api/changes';
 export * from './api/diagnostics';

@@ -1,6 +1,7 @@
 // Every route of the API.
 import { accountRoutes } from './account';
 import { actionRoutes } from './actions';
+import { analyticsRoutes } from './analytics';
 import { apiKeyRoutes } from './apiKeys';
 import { authRoutes } from './auth';
 import { changeRoutes } from './changes';
@@ -19,6 +20,7 @@ import { teamRoutes } from './team';
 export const apiRoutes = [
   ...accountRoutes,
   ...actionRoutes,
+  ...analyticsRoutes,
   ...apiKeyRoutes,
   ...authRoutes,
   ...changeRoutes,
