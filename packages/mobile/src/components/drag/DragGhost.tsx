@@ -14,7 +14,7 @@ export interface DragGhostProps<Item, Target> {
 
 const WIDTH = 248;
 /** Room for the tallest card, and for the navigation rail. */
-const MARGIN = 104;
+const MARGIN = 96;
 
 const within = (value: Animated.Value, least: number, most: number) => {
   const range = [least, Math.max(least + 1, most)];

@@ -1,5 +1,5 @@
 // Lets its child be picked up: by a mouse at once, and on a phone after a long press.
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import {
   GestureDetector,
@@ -17,7 +17,7 @@ interface DraggableProps<Item, Target> {
   /** A finger drags it at once. A browser has no other way by touch, as it decides on scrolling at the first contact. */
   grip?: boolean;
   disabled?: boolean;
-  /** A plain view, not a button. It must stay mounted until the drop. */
+  /** A plain view, not a button. Unmounting it ends the drag. */
   children: ReactElement;
 }
 
@@ -38,6 +38,7 @@ export default function Draggable<Item, Target>({
   children,
 }: DraggableProps<Item, Target>) {
   const contact = useRef({ absoluteX: 0, absoluteY: 0, x: 0, y: 0 });
+  const holding = useRef(false);
   const handlePickUp = useStableHandler(onPickUp);
   // Written inside `usePanGesture`, these handlers would be compiled into worklets.
   const config = useMemo<PanGestureConfig>(
@@ -54,16 +55,26 @@ export default function Draggable<Item, Target>({
         const scrolling =
           inBrowser && !grip && event.pointerType === PointerType.TOUCH;
         if (scrolling) return;
+        holding.current = true;
         drag.pickUp(handlePickUp(), spotOf(contact.current), contact.current);
         drag.moveTo(spotOf(event));
       },
       onUpdate: event => drag.moveTo(spotOf(event)),
-      onDeactivate: event =>
-        drag.release(event.canceled ? null : spotOf(event)),
+      onDeactivate: event => {
+        holding.current = false;
+        drag.release(event.canceled ? null : spotOf(event));
+      },
     }),
     [disabled, drag, grip, handlePickUp]
   );
   const gesture = usePanGesture(config);
+  // Someone else's change can take the child off the screen in mid-drag.
+  useEffect(
+    () => () => {
+      if (holding.current) drag.release(null);
+    },
+    [drag]
+  );
   return (
     <GestureDetector
       gesture={gesture}

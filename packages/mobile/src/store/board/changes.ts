@@ -73,17 +73,26 @@ function edited(
   };
 }
 
-/** Leaves alone any task at another version: either the change has arrived already, or it will be refused. */
+const namedIn = (change: BoardChange) =>
+  'fields' in change ? [change.task] : change.moves.flatMap(move => move.tasks);
+
+const tasksNamed = (board: Board, named: Versioned[]) =>
+  named.flatMap(({ id }) => board.tasks[id] ?? []);
+
 export function withChange(
   board: Board,
   change: BoardChange,
   timezone: string
 ): Board {
+  // With a task at another version, the change has either arrived already or will be refused.
+  if (
+    namedIn(change).some(
+      ({ id, version }) => board.tasks[id]?.version !== version
+    )
+  )
+    return board;
+
   const next = { tasks: { ...board.tasks }, orders: { ...board.orders } };
-  const unchanged = (named: Versioned[]) =>
-    named.flatMap(({ id, version }) =>
-      board.tasks[id]?.version === version ? board.tasks[id] : []
-    );
   const place = (from: Task, to: Task, beforeTaskId?: string | null) => {
     next.orders[keyOf(from)] = orderOf(next, from).filter(id => id !== from.id);
     if (to.driverId)
@@ -95,7 +104,7 @@ export function withChange(
   };
 
   if ('fields' in change) {
-    for (const from of unchanged([change.task])) {
+    for (const from of tasksNamed(board, [change.task])) {
       const to = edited(from, change.fields, timezone);
       next.tasks[to.id] = to;
       if (keyOf(to) !== keyOf(from)) place(from, to);
@@ -103,7 +112,7 @@ export function withChange(
     return next;
   }
   for (const { tasks, driverId, date, beforeTaskId } of change.moves) {
-    for (const from of unchanged(tasks)) {
+    for (const from of tasksNamed(board, tasks)) {
       const to = edited(from, { driverId, date }, timezone);
       if (keyOf(to) !== keyOf(from)) next.tasks[to.id] = to;
       place(from, to, beforeTaskId);
@@ -163,9 +172,7 @@ export function reverseOf(
     };
   }
   const after = withChange(board, change, timezone);
-  const moved = change.moves
-    .flatMap(move => move.tasks)
-    .flatMap(({ id }) => board.tasks[id] ?? []);
+  const moved = tasksNamed(board, namedIn(change));
   const sources = new Map(moved.map(task => [keyOf(task), task]));
   const moves = [...sources].flatMap(([key, source]) => {
     const ids = moved.filter(task => keyOf(task) === key).map(task => task.id);

@@ -19,7 +19,7 @@ export function useBoardLinks(day: Day, view: BoardView) {
 
   const follow = useEffectEvent(() => {
     view.filter({ ...NO_FILTERS, driverId: driver?.id });
-    if (task) view.reveal(task, 'link');
+    if (task) view.reveal(task, 'list');
     navigation.setParams({ taskId: undefined, driverId: undefined });
   });
   useEffect(() => {

@@ -3,10 +3,10 @@ import type { Task } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import type { PickMode } from './boardContext';
 
-/** The task picked last, and how, which decides whether the list and the map move to it. */
+/** The task picked last, and how, which decides whether the map and the focus follow. */
 export interface Cursor {
   task: Task;
-  by: 'list' | 'map' | 'keys' | 'tick' | 'link';
+  by: 'list' | 'map' | 'keys' | 'tick';
 }
 
 export function useSelection(shown: readonly Task[]) {

@@ -1,5 +1,12 @@
 // When the task is done, and by whom.
-import { isActive, isOpen, STATE_LABELS, type Task } from '@vanward/shared';
+import {
+  dateSchema,
+  formatDate,
+  isActive,
+  isOpen,
+  STATE_LABELS,
+  type Task,
+} from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import {
   DateField,
@@ -35,7 +42,10 @@ export default function ScheduleSection({
 }: ScheduleSectionProps) {
   const { timezone } = useOrganisation();
   const drivers = useAppSelector(selectDrivers);
-  const driverId = useWatch({ control, name: 'driverId' });
+  const [date, driverId] = useWatch({ control, name: ['date', 'driverId'] });
+  const dayName = dateSchema.safeParse(date).success
+    ? formatDate(date, 'cccc d LLLL')
+    : undefined;
   const closed = !!saved && !isOpen(saved.state);
   return (
     <FormSection
@@ -47,6 +57,7 @@ export default function ScheduleSection({
           control={control}
           name="date"
           label={FIELD_LABELS.date}
+          hint={dayName}
           disabled={closed}
         />
         <NumberField

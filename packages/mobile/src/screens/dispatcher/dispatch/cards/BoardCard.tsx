@@ -1,10 +1,10 @@
 // A closable card that floats over the map on a desk, and sits below the list on a phone.
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, IconButton } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
-import { shadows, space } from '../../../../theme/tokens';
+import { shadows, space, TARGET } from '../../../../theme/tokens';
 
 interface BoardCardProps {
   /** Names it for screen readers. */
@@ -15,6 +15,8 @@ interface BoardCardProps {
   children: ReactNode;
 }
 
+const BESIDE_BUTTONS_FROM = 1160;
+
 export default function BoardCard({
   label,
   title,
@@ -23,12 +25,20 @@ export default function BoardCard({
   children,
 }: BoardCardProps) {
   const wide = useWide();
+  const { width } = useWindowDimensions();
   const Surface = wide ? Card : View;
   return (
     <Surface
       role="region"
       aria-label={label}
-      style={wide ? styles.floating : styles.docked}
+      style={
+        wide
+          ? [
+              styles.floating,
+              width < BESIDE_BUTTONS_FROM && styles.belowButtons,
+            ]
+          : styles.docked
+      }
     >
       <View style={styles.header}>
         <View role="status" style={styles.words}>
@@ -61,6 +71,7 @@ const styles = StyleSheet.create({
     left: space.m,
     width: 340,
   },
+  belowButtons: { marginTop: TARGET + space.m },
   docked: { gap: space.s },
   header: { flexDirection: 'row' },
   words: { flex: 1 },

@@ -73,16 +73,16 @@ export default function BoardList({
       const y = rowsTop + index * rowHeight - scroller.offset().y;
       const inView = Math.max(
         rowsTop - top,
-        Math.min(y, height - hiddenHeight - 2 * rowHeight)
+        Math.min(y, height - hiddenHeight - rowHeight)
       );
       scroller.scrollBy({ x: 0, y: y - inView });
     }
   });
   const { cursor } = selection;
+  // On a phone, selecting also shortens the list.
   useEffect(() => {
-    if (cursor && cursor.by !== 'list' && cursor.by !== 'tick')
-      scrollToTask(cursor.task);
-  }, [cursor, scrollToTask]);
+    if (cursor) scrollToTask(cursor.task);
+  }, [cursor, height, scrollToTask]);
 
   const blocks = sections.flatMap(section => {
     const { group, stops, top, rowsTop, bottom, collapsed } = section;

@@ -103,7 +103,13 @@ export default function ConcernRow({
     <View
       style={[styles.row, selected && { backgroundColor: colours.selected }]}
     >
-      <ListRow flush leading={markOf(concern)} {...row} style={styles.words} />
+      <ListRow
+        flush
+        leading={markOf(concern)}
+        trailing={null}
+        {...row}
+        style={styles.words}
+      />
       <Button
         variant="plain"
         disabled={offline}

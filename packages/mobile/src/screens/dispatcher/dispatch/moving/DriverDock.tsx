@@ -21,20 +21,21 @@ interface DriverDockProps {
 
 const LIST_WIDTH = 400;
 const DESK_CELL_WIDTH = 184;
+const ROOM_FOR_GHOST = 60;
 
 function useGrid(count: number) {
   const { width, height, fontScale } = useWindowDimensions();
   const top = useSafeAreaInsets().top + space.m;
   const cellHeight = TARGET * Math.max(1, fontScale);
   if (!useWide()) {
-    // Half a row shows that there are more.
+    // It ends above the list of a raised sheet, and half a row shows that there are more.
     return {
-      top,
+      top: top + ROOM_FOR_GHOST,
       left: space.m,
       columns: 3,
       cellWidth: Math.floor((width - 2 * space.m) / 3),
       cellHeight,
-      maxHeight: 5.5 * TARGET,
+      maxHeight: 3.5 * TARGET,
     };
   }
   const maxHeight = height - 2 * top;

@@ -1,0 +1,62 @@
+import type { Member, Task } from '@vanward/shared';
+import { expect, test } from 'vitest';
+import { dropTargetAt, layOut } from '../listLayout';
+
+const tasks = Object.entries({
+  done: 'completed',
+  begun: 'en_route',
+  a: 'assigned',
+  b: 'assigned',
+  c: 'assigned',
+}).map(([id, state]) => ({ id, state }) as Task);
+const group = {
+  driverId: 'van',
+  driver: {} as Member,
+  tasks,
+  arrivals: new Map(),
+};
+
+function listOf(shown = tasks.map(task => task.id), fontScale = 1) {
+  const stops = tasks
+    .map((task, index) => ({ task, number: index + 1 }))
+    .filter(({ task }) => shown.includes(task.id));
+  const layout = layOut([{ group, stops }], new Set(), fontScale);
+  const atGap = (gap: number, held: Task[] = []) =>
+    dropTargetAt(
+      layout,
+      layout.sections[0]!.rowsTop + Math.max(1, gap * layout.rowHeight - 1),
+      0,
+      held
+    );
+  return { layout, atGap };
+}
+
+test.each([1, 2])(
+  'a drop lands in the nearest gap, with text %i times its size',
+  fontScale => {
+    const { atGap } = listOf(undefined, fontScale);
+    expect(atGap(3)).toEqual({ driverId: 'van', beforeTaskId: 'b', gap: 3 });
+    expect(atGap(5)).toEqual({ driverId: 'van', beforeTaskId: null, gap: 5 });
+  }
+);
+
+test('nothing lands in front of a stop that is done or begun, nor in front of itself', () => {
+  expect(listOf().atGap(0)).toMatchObject({ beforeTaskId: 'a', gap: 2 });
+  expect(listOf().atGap(2, [tasks[2]!])).toMatchObject({
+    beforeTaskId: 'b',
+    gap: 2,
+  });
+});
+
+test('with a filter on, a drop lands right beside the row that was aimed at', () => {
+  expect(listOf(['b']).atGap(0)).toMatchObject({ beforeTaskId: 'b', gap: 0 });
+  expect(listOf(['b']).atGap(1)).toMatchObject({ beforeTaskId: 'c', gap: 1 });
+});
+
+test('a header takes the drop also while it sticks over its rows', () => {
+  expect(dropTargetAt(listOf().layout, 20, 200, [])).toEqual({
+    driverId: 'van',
+    beforeTaskId: null,
+    gap: null,
+  });
+});
