@@ -20,6 +20,7 @@ declare module 'react-native' {
   }
 
   interface ViewProps {
+    inert?: boolean;
     onWheel?: (event: React.WheelEvent) => void;
     onKeyDown?: (event: React.KeyboardEvent) => void;
     onKeyDownCapture?: (event: React.KeyboardEvent) => void;

@@ -7,6 +7,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { lazy } from 'react';
+import { useWide } from '../hooks/useWide';
 import type {
   DispatcherStackParams,
   DispatcherTabParams,
@@ -50,6 +51,12 @@ const frame = roleFrame([
   { name: 'Settings', icon: Settings },
 ]);
 
+/** Leaves the screen that opened it in view. */
+const SIDE_PANEL = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+} as const;
+
 function DispatcherTabs() {
   return (
     <Tab.Navigator {...frame.tabs}>
@@ -63,6 +70,7 @@ function DispatcherTabs() {
 }
 
 export default function DispatcherNavigator() {
+  const wide = useWide();
   return (
     <Stack.Navigator {...frame.stack}>
       <Stack.Screen name="Tabs" component={DispatcherTabs} />
@@ -79,7 +87,7 @@ export default function DispatcherNavigator() {
       <Stack.Screen
         name="TaskDetail"
         component={TaskDetailScreen}
-        options={{ title: 'Task' }}
+        options={{ title: 'Task', ...(wide && SIDE_PANEL) }}
       />
       <Stack.Screen
         name="PlanDay"

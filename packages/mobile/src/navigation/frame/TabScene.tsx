@@ -1,12 +1,16 @@
 // One tab's screen. A browser would let the keyboard wander into those behind it.
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import ScreenBoundary, { type ScreenBoundaryProps } from './ScreenBoundary';
 
 export default function TabScene(props: ScreenBoundaryProps) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const focused = useIsFocused();
+  const chosen = useNavigationState(
+    ({ routes, index }) => routes[index]?.name === props.route.name
+  );
+  const hidden = !chosen && Platform.OS === 'web';
   return (
-    <View style={hidden ? styles.hidden : styles.shown}>
+    <View inert={!focused} style={hidden ? styles.hidden : styles.shown}>
       <ScreenBoundary {...props} />
     </View>
   );

@@ -19,9 +19,11 @@ export default function TableHeading({
   sort,
   onSort,
 }: TableHeadingProps) {
-  const { key, title, hideTitle, sortable } = column;
+  const { key, title, hideTitle, sortable, numeric } = column;
   const direction = sort?.key === key ? sort.direction : undefined;
   const ascending = direction === 'ascending';
+  // Figures start with the largest.
+  const descendNext = direction ? ascending : numeric;
   const words = !hideTitle && (
     <AppText variant="detail" weight={600} tone="neutral">
       {title}
@@ -38,7 +40,10 @@ export default function TableHeading({
         <PressArea
           fill="transparent"
           onPress={() =>
-            onSort?.({ key, direction: ascending ? 'descending' : 'ascending' })
+            onSort?.({
+              key,
+              direction: descendNext ? 'descending' : 'ascending',
+            })
           }
           style={styles.sorter}
         >
