@@ -9,6 +9,8 @@ export * from './api/endpoint';
 export * from './api/fields';
 export * from './api/files';
 export * from './api/geocode';
+export * from './api/importFields';
+export * from './api/imports';
 export * from './api/locations';
 export * from './api/optimise';
 export * from './api/organisations';

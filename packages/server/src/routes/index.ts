@@ -8,6 +8,7 @@ import { changeRoutes } from './changes';
 import { fileRoutes } from './files';
 import { geocodeRoutes } from './geocode';
 import { healthRoutes } from './health';
+import { importRoutes } from './imports';
 import { locationRoutes } from './locations';
 import { optimiseRoutes } from './optimise';
 import { organisationRoutes } from './organisations';
@@ -27,6 +28,7 @@ export const apiRoutes = [
   ...fileRoutes,
   ...geocodeRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...locationRoutes,
   ...optimiseRoutes,
   ...organisationRoutes,
