@@ -134,6 +134,13 @@ CREATE TABLE "proofs" (
 	CONSTRAINT "proofs_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "import_layouts" (
+	"org_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"columns" jsonb NOT NULL,
+	CONSTRAINT "import_layouts_org_id_key_pk" PRIMARY KEY("org_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "location_points" (
 	"member_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -375,6 +382,7 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_members_id_fk" FOR
 ALTER TABLE "documents" ADD CONSTRAINT "documents_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proofs" ADD CONSTRAINT "proofs_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_layouts" ADD CONSTRAINT "import_layouts_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "positions" ADD CONSTRAINT "positions_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shift_changes" ADD CONSTRAINT "shift_changes_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
