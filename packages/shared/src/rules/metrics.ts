@@ -154,7 +154,9 @@ export const secondsIn = (state: TaskState, history: HistoryEntry[]) =>
   );
 
 /** When the driver who has the task first reached it. */
-export const arrivalOf = <Entry extends HistoryEntry>(
+export const arrivalOf = <
+  Entry extends Pick<HistoryEntry, 'toState' | 'memberId'>,
+>(
   history: Entry[],
   driverId: string | null
 ) =>

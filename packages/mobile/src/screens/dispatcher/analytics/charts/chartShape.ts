@@ -1,0 +1,77 @@
+// Where a chart's bars, lines and date labels go, from one day to a year.
+import { formatDate, startOfWeek } from '@vanward/shared';
+import { scaleLinear } from 'd3-scale';
+
+export interface DayValue {
+  date: string;
+  /** In the axis's unit. Null where nothing was measured. */
+  value: number | null;
+  /** The value in words. */
+  text: string;
+}
+
+const WIDEST_BAR = 44;
+const LEAST_LABEL_GAP = 48;
+
+const everyNth = (dates: string[], gap: number) =>
+  dates.filter((_, index) => index % Math.ceil(LEAST_LABEL_GAP / gap) === 0);
+
+/** Days, Mondays or the first days of months, as many as have room. */
+function dateLabels(dates: string[], step: number) {
+  if (dates.length <= 14)
+    return { shown: everyNth(dates, step), format: 'ccc d' };
+  if (dates.length <= 70)
+    return {
+      shown: everyNth(
+        dates.filter(date => date === startOfWeek(date)),
+        step * 7
+      ),
+      format: 'd LLL',
+    };
+  return {
+    shown: everyNth(
+      dates.filter(date => date.endsWith('-01')),
+      step * 28
+    ),
+    format: 'LLL',
+  };
+}
+
+export function chartShape(
+  days: readonly DayValue[],
+  width: number,
+  height: number
+) {
+  const y = scaleLinear(
+    [0, Math.max(1, ...days.map(day => day.value ?? 0))],
+    [height, 0]
+  ).nice(3);
+  const step = width / days.length;
+  const centreOf = (index: number) => (index + 0.5) * step;
+  // Gaps thinner than a pixel would only make the bars shimmer.
+  const barWidth = step < 2 ? step : Math.min(WIDEST_BAR, step * 0.7);
+
+  function barPath(index: number) {
+    const value = days[index]?.value;
+    if (!value) return '';
+    const top = Math.min(y(value), height - 1);
+    const r = Math.min(4, barWidth / 3, height - top);
+    return `M${centreOf(index) - barWidth / 2} ${height}V${top + r}q0 ${-r} ${r} ${-r}h${barWidth - 2 * r}q${r} 0 ${r} ${r}V${height}z`;
+  }
+
+  const dates = days.map(day => day.date);
+  const { shown, format } = dateLabels(dates, step);
+  return {
+    centreOf,
+    barPath,
+    bars: days.map((_, index) => barPath(index)).join(''),
+    levels: y.ticks(3).map(value => ({ value, y: y(value) })),
+    labels: shown.map(date => ({
+      date,
+      text: formatDate(date, format),
+      x: centreOf(dates.indexOf(date)),
+    })),
+  };
+}
+
+export type ChartShape = ReturnType<typeof chartShape>;

@@ -1,0 +1,56 @@
+// The three things that are measured on a task, and how each is written and scaled.
+import {
+  formatDistance,
+  formatDuration,
+  inUnit,
+  type DistanceUnit,
+  type TaskMetrics,
+} from '@vanward/shared';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import Route from 'lucide-react-native/icons/route';
+import Truck from 'lucide-react-native/icons/truck';
+import type { IconShape } from '../../../../components/ui';
+
+export interface Measure {
+  key: Exclude<keyof TaskMetrics, 'taskId'>;
+  label: string;
+  /** Above a column. */
+  shortLabel: string;
+  icon: IconShape;
+  format: (value: number | null) => string;
+  /** Chooses the axis for the largest value; `factor` turns a value into its unit. */
+  axisFor: (most: number) => { unit: string; factor: number };
+}
+
+const TIME = {
+  format: formatDuration,
+  axisFor: (most: number) =>
+    most > 2 * 3600
+      ? { unit: 'h', factor: 1 / 3600 }
+      : { unit: 'min', factor: 1 / 60 },
+};
+
+export const measuresIn = (unit: DistanceUnit): Measure[] => [
+  {
+    key: 'driveSeconds',
+    label: 'Driving time',
+    shortLabel: 'Driving',
+    icon: Truck,
+    ...TIME,
+  },
+  {
+    key: 'loadSeconds',
+    label: 'Loading and unloading time',
+    shortLabel: 'Loading',
+    icon: PackageOpen,
+    ...TIME,
+  },
+  {
+    key: 'distanceM',
+    label: 'Distance on task',
+    shortLabel: 'Distance',
+    icon: Route,
+    format: metres => formatDistance(metres, unit),
+    axisFor: () => ({ unit, factor: inUnit(1, unit) }),
+  },
+];

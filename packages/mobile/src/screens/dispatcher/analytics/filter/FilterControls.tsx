@@ -1,0 +1,101 @@
+// The choice of days and of driver.
+import type { AnalyticsFilter } from '@vanward/shared';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, SelectBox, type Option } from '../../../../components/ui';
+import { useToday } from '../../../../hooks/useNow';
+import { useWide } from '../../../../hooks/useWide';
+import { useAppSelector } from '../../../../store/hooks';
+import {
+  selectDrivers,
+  selectMembersById,
+} from '../../../../store/live/liveSelectors';
+import { space } from '../../../../theme/tokens';
+import { presetRanges } from './ranges';
+import RangeSheet from './RangeSheet';
+
+interface FilterControlsProps {
+  filter: AnalyticsFilter;
+  onChange: (change: Partial<AnalyticsFilter>) => void;
+}
+
+const OTHER_DAYS = 'Other days…';
+
+function useDriverOptions(): Option<string | undefined>[] {
+  const drivers = useAppSelector(selectDrivers);
+  const former = Object.values(useAppSelector(selectMembersById)).filter(
+    ({ role, active }) => role === 'driver' && !active
+  );
+
+  return [
+    { value: undefined, label: 'All drivers', icon: Users },
+    ...[...drivers, ...former].map(driver => ({
+      value: driver.id,
+      label: driver.name,
+      detail: driver.active ? undefined : 'No longer on the team',
+      leading: <Avatar member={driver} size={24} />,
+    })),
+  ];
+}
+
+export default function FilterControls({
+  filter,
+  onChange,
+}: FilterControlsProps) {
+  const [choosing, setChoosing] = useState(false);
+  const presets = presetRanges(useToday());
+  const driverOptions = useDriverOptions();
+  const box = useWide() ? styles.fixed : styles.shared;
+  const current = presets.find(
+    ({ range }) => range.from === filter.from && range.to === filter.to
+  );
+  const labels = [...presets.map(preset => preset.label), OTHER_DAYS];
+
+  function handlePreset(label: string) {
+    const preset = presets.find(found => found.label === label);
+    if (preset) onChange(preset.range);
+    else setChoosing(true);
+  }
+
+  return (
+    <View style={styles.controls}>
+      <View style={box}>
+        <SelectBox
+          quiet
+          label="Days"
+          options={labels.map(label => ({
+            value: label,
+            label,
+            icon: CalendarRange,
+          }))}
+          value={current?.label ?? OTHER_DAYS}
+          onChange={handlePreset}
+        />
+      </View>
+      <View style={box}>
+        <SelectBox
+          quiet
+          label="Driver"
+          options={driverOptions}
+          value={filter.driverId}
+          onChange={driverId => onChange({ driverId })}
+        />
+      </View>
+      {choosing && (
+        <RangeSheet
+          filter={filter}
+          onChange={onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', gap: space.s },
+  fixed: { width: 200 },
+  shared: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,43 @@
+// Chooses a first and a last day.
+import { analyticsFilterSchema, type AnalyticsFilter } from '@vanward/shared';
+import {
+  DateField,
+  FieldRow,
+  SaveSheet,
+  useZodForm,
+} from '../../../../components/forms';
+
+interface RangeSheetProps {
+  filter: AnalyticsFilter;
+  onChange: (filter: AnalyticsFilter) => void;
+  onClose: () => void;
+}
+
+export default function RangeSheet({
+  filter,
+  onChange,
+  onClose,
+}: RangeSheetProps) {
+  const { control, ...saving } = useZodForm(
+    analyticsFilterSchema,
+    filter,
+    chosen => {
+      onChange(chosen);
+      onClose();
+    }
+  );
+
+  return (
+    <SaveSheet
+      title="Choose the days"
+      saveLabel="Show"
+      saving={saving}
+      onClose={onClose}
+    >
+      <FieldRow>
+        <DateField control={control} name="from" label="First day" />
+        <DateField control={control} name="to" label="Last day" />
+      </FieldRow>
+    </SaveSheet>
+  );
+}

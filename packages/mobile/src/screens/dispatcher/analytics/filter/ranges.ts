@@ -1,0 +1,30 @@
+// The ranges of days that one press chooses.
+import { addDays, formatDate, type AnalyticsFilter } from '@vanward/shared';
+
+const startOfMonth = (date: string) => `${date.slice(0, 8)}01`;
+
+export const lastDays = (count: number, today: string) => ({
+  from: addDays(today, 1 - count),
+  to: today,
+});
+
+export function presetRanges(today: string) {
+  const endOfLastMonth = addDays(startOfMonth(today), -1);
+  return [
+    { label: 'Today', range: lastDays(1, today) },
+    { label: 'Yesterday', range: lastDays(1, addDays(today, -1)) },
+    { label: 'Last 7 days', range: lastDays(7, today) },
+    { label: 'Last 30 days', range: lastDays(30, today) },
+    { label: 'This month', range: { from: startOfMonth(today), to: today } },
+    {
+      label: 'Last month',
+      range: { from: startOfMonth(endOfLastMonth), to: endOfLastMonth },
+    },
+    { label: 'Last 365 days', range: lastDays(365, today) },
+  ];
+}
+
+export const formatRange = ({ from, to }: AnalyticsFilter) =>
+  [...new Set([from, to])]
+    .map(date => formatDate(date, 'd LLL yyyy'))
+    .join(' – ');

@@ -1,0 +1,60 @@
+// Says which rows are shown, and turns the pages.
+import { formatCount } from '@vanward/shared';
+import ChevronFirst from 'lucide-react-native/icons/chevron-first';
+import ChevronLast from 'lucide-react-native/icons/chevron-last';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconButton } from '../../../../components/ui';
+
+interface PageControlsProps {
+  page: number;
+  pageSize: number;
+  total: number;
+  onChange: (page: number) => void;
+}
+
+export default function PageControls({
+  page,
+  pageSize,
+  total,
+  onChange,
+}: PageControlsProps) {
+  const last = Math.ceil(total / pageSize);
+  const rows = [(page - 1) * pageSize + 1, page * pageSize].map(row =>
+    formatCount(Math.min(row, total))
+  );
+  const turns = [
+    { label: 'First page', icon: ChevronFirst, to: 1 },
+    { label: 'Previous page', icon: ChevronLeft, to: page - 1 },
+    { label: 'Next page', icon: ChevronRight, to: page + 1 },
+    { label: 'Last page', icon: ChevronLast, to: last },
+  ];
+
+  return (
+    <View style={styles.controls}>
+      <AppText
+        aria-live="polite"
+        variant="label"
+        tone="neutral"
+        tabular
+        style={styles.rows}
+      >
+        {rows.join('–')} of {formatCount(total)}
+      </AppText>
+      {turns.map(({ to, ...button }) => (
+        <IconButton
+          key={button.label}
+          {...button}
+          disabled={to === page || to < 1 || to > last}
+          onPress={() => onChange(to)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  rows: { flex: 1 },
+});

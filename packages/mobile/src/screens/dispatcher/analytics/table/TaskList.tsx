@@ -1,0 +1,102 @@
+// The task table as a phone has room for it: rows, with the sort chosen above them.
+import { formatDate, type TaskFigures } from '@vanward/shared';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Card,
+  IconButton,
+  PressArea,
+  SelectBox,
+  StateBadge,
+  type TableColumn,
+  type TableSort,
+} from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { space } from '../../../../theme/tokens';
+import { measuresIn } from '../charts/measures';
+
+export interface TaskListProps {
+  columns: readonly TableColumn<TaskFigures>[];
+  rows: readonly TaskFigures[];
+  sort: TableSort;
+  onSort: (sort: TableSort) => void;
+  onRowPress: (task: TaskFigures) => void;
+}
+
+export default function TaskList({
+  columns,
+  rows,
+  sort,
+  onSort,
+  onRowPress,
+}: TaskListProps) {
+  const measures = measuresIn(useOrganisation().distanceUnit);
+  const ascending = sort.direction === 'ascending';
+  const direction = ascending ? 'descending' : 'ascending';
+
+  return (
+    <>
+      <View style={styles.line}>
+        <View style={styles.fill}>
+          <SelectBox
+            quiet
+            label="Sort"
+            options={columns.map(({ key, title }) => ({
+              value: key,
+              label: `By ${title.toLowerCase()}`,
+            }))}
+            value={sort.key}
+            onChange={key => onSort({ ...sort, key })}
+          />
+        </View>
+        <IconButton
+          variant="secondary"
+          icon={ascending ? ArrowUp : ArrowDown}
+          label={`Sort ${direction}`}
+          onPress={() => onSort({ ...sort, direction })}
+        />
+      </View>
+      <Card rows>
+        {rows.map(task => (
+          <PressArea
+            key={task.id}
+            onPress={() => onRowPress(task)}
+            style={styles.task}
+          >
+            <View style={styles.line}>
+              <AppText variant="row" numberOfLines={1} style={styles.fill}>
+                {task.title}
+              </AppText>
+              <StateBadge state={task.state} />
+            </View>
+            <AppText variant="detail" tone="neutral">
+              {[
+                formatDate(task.date),
+                task.driverName,
+                task.onTime === false && 'Arrived late',
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+            <AppText variant="detail" tabular>
+              {measures
+                .map(
+                  ({ key, shortLabel, format }) =>
+                    `${shortLabel} ${format(task[key])}`
+                )
+                .join(' · ')}
+            </AppText>
+          </PressArea>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: space.s },
+  fill: { flex: 1 },
+  task: { gap: 2, paddingVertical: space.m, paddingHorizontal: space.l },
+});

@@ -1,0 +1,84 @@
+// A day or a week of the calendar: its bars, grid and tray, and the drag between them.
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DragSurface } from '../../../components/drag';
+import OfflineBanner from '../../../components/layout/OfflineBanner';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { EmptyState, LoadingState } from '../../../components/ui';
+import { useWide } from '../../../hooks/useWide';
+import { space } from '../../../theme/tokens';
+import DateControls, { type PeriodProps } from './bars/DateControls';
+import ViewControls from './bars/ViewControls';
+import { CalendarContext, type Listing } from './calendarContext';
+import CalendarGrid from './grid/CalendarGrid';
+import NoDriversState from './grid/NoDriversState';
+import PlacementGhost from './moving/PlacementGhost';
+import TaskTray from './tray/TaskTray';
+import { useCalendarHandlers } from './useCalendarHandlers';
+import { useRounds } from './useRounds';
+
+export default function CalendarBoard(period: PeriodProps) {
+  const { date, week } = period;
+  const wide = useWide();
+  const [listing, setListing] = useState<Listing | null>(null);
+  const handlers = useCalendarHandlers(week, setListing);
+  const { rounds, loaded, offline, reload } = useRounds(date, week);
+  const dateControls = <DateControls {...period} />;
+
+  function renderGrid() {
+    if (!loaded && offline)
+      return (
+        <EmptyState
+          icon={CloudOff}
+          tone="progress"
+          title={`This ${week ? 'week' : 'day'} could not be loaded`}
+          message="It will appear when the connection returns."
+          action={{ label: 'Try again', onPress: reload }}
+        />
+      );
+    if (!loaded) return <LoadingState />;
+    return rounds.some(round => round.driver) ? (
+      <CalendarGrid key={String(week)} rounds={rounds} />
+    ) : (
+      <NoDriversState />
+    );
+  }
+
+  return (
+    <CalendarContext value={handlers}>
+      <DragSurface
+        drag={handlers.drag}
+        renderGhost={({ task }, target) => (
+          <PlacementGhost task={task} target={target} />
+        )}
+      >
+        <ScreenFrame
+          bare
+          title="Calendar"
+          actions={
+            <>
+              {wide && dateControls}
+              <ViewControls {...period} />
+            </>
+          }
+        >
+          {!wide && <View style={styles.bar}>{dateControls}</View>}
+          <OfflineBanner style={styles.bar} />
+          <View style={[styles.fill, wide && styles.beside]}>
+            <View style={styles.fill}>{renderGrid()}</View>
+            {loaded && (
+              <TaskTray rounds={rounds} listing={listing} week={week} />
+            )}
+          </View>
+        </ScreenFrame>
+      </DragSurface>
+    </CalendarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginVertical: space.s, marginHorizontal: space.m },
+  fill: { flex: 1, justifyContent: 'center' },
+  beside: { flexDirection: 'row' },
+});

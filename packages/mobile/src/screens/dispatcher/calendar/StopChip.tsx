@@ -1,0 +1,147 @@
+// One task in a block or in the tray: press it to open it, or drag it to move it.
+import { formatWindow, isOpen, STATE_LABELS, type Task } from '@vanward/shared';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Draggable } from '../../../components/drag';
+import { useTaskActions } from '../../../components/tasks/taskActions';
+import { AppIcon, AppText, PressArea } from '../../../components/ui';
+import { anchorOf } from '../../../helpers/taskWindow';
+import { useWatched } from '../../../helpers/watched';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { STATE_TONES } from '../../../theme/stateTones';
+import { radius, space, TARGET } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { useCalendar } from './calendarContext';
+
+interface StopChipProps {
+  task: Task;
+  number: number | null;
+  colour: string;
+  /** From the top of its day. Null in the tray. */
+  top: number | null;
+  height: number;
+}
+
+export default memo(function StopChip({
+  task,
+  number,
+  colour,
+  top,
+  height,
+}: StopChipProps) {
+  const { id, title, state } = task;
+  const { colours } = useTheme();
+  const { timezone } = useOrganisation();
+  const { offline } = useTaskActions();
+  const { drag, followedId, onOpen, onKey } = useCalendar();
+  const held = useWatched(drag.state, ({ item }) => item?.task.id === id);
+
+  const body = useRef<View>(null);
+  useEffect(() => {
+    if (followedId.get() === id) body.current?.focus();
+  }, [followedId, id]);
+
+  const open = isOpen(state);
+  const inTray = top === null;
+  const hold = () => ({ task, top, anchor: anchorOf(task, timezone) });
+  const dragging = { drag, disabled: offline || !open, onPickUp: hold };
+  const window = formatWindow(task, timezone);
+  const progress =
+    state !== 'assigned' && state !== 'unassigned' && STATE_LABELS[state];
+
+  return (
+    <View style={[styles.chip, { height }, held && styles.held]}>
+      <Draggable grip {...dragging}>
+        <View
+          aria-hidden
+          collapsable={false}
+          testID={`grip-${id}`}
+          style={[styles.grip, inTray && styles.wideGrip]}
+        >
+          {number ? (
+            <View
+              style={[
+                styles.disc,
+                { backgroundColor: open ? colour : colours.card },
+              ]}
+            >
+              <AppText
+                variant="caption"
+                colour={open ? colours.onPrimary : colours.secondaryText}
+              >
+                {number}
+              </AppText>
+            </View>
+          ) : (
+            open && (
+              <AppIcon icon={GripVertical} size={16} colour={colours.icon} />
+            )
+          )}
+        </View>
+      </Draggable>
+      <Draggable {...dragging}>
+        <View collapsable={false} style={styles.fill}>
+          <PressArea
+            ref={body}
+            aria-label={[
+              number ? `${number}. ${title}` : title,
+              window,
+              progress,
+            ]
+              .filter(Boolean)
+              .join(', ')}
+            onPress={() => onOpen(id)}
+            onFocus={() => followedId.get() !== id && followedId.set(null)}
+            onKeyDown={event => onKey(hold(), event)}
+            style={styles.body}
+          >
+            <AppText
+              variant="label"
+              tone={open ? undefined : 'neutral'}
+              numberOfLines={Math.min(3, Math.floor(height / TARGET))}
+            >
+              {title}
+            </AppText>
+            <AppText
+              variant="detail"
+              tone={progress ? STATE_TONES[state] : 'neutral'}
+              numberOfLines={1}
+            >
+              {inTray
+                ? [progress, window, task.address].filter(Boolean).join(' · ')
+                : progress || window}
+            </AppText>
+          </PressArea>
+        </View>
+      </Draggable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  chip: { flexDirection: 'row' },
+  held: { opacity: 0.35 },
+  fill: { flex: 1 },
+  grip: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: TARGET,
+    paddingLeft: space.xs,
+  },
+  wideGrip: { minWidth: TARGET },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 20,
+    minHeight: 20,
+    borderRadius: radius.round,
+  },
+  body: {
+    flex: 1,
+    paddingTop: space.xs,
+    paddingLeft: space.xs,
+    paddingRight: 2,
+    borderRadius: radius.small,
+  },
+});

@@ -1,0 +1,122 @@
+// The grid, which scrolls both ways under its drivers' names and beside its hours.
+import { useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDropZone } from '../../../../components/drag';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { useWatched } from '../../../../helpers/watched';
+import { useCalendar } from '../calendarContext';
+import { layOutGrid, openingHeight, type Round } from '../layout/grid';
+import DropOutline from '../moving/DropOutline';
+import { driverAt, placementAt } from '../moving/placements';
+import { useRowHeight } from '../useRowHeight';
+import DriverCell from './DriverCell';
+import DriverHeading, { headingHeight } from './DriverHeading';
+import HourGutter from './HourGutter';
+import HourLines from './HourLines';
+import NowLine from './NowLine';
+import { useGridScroll } from './useGridScroll';
+
+interface CalendarGridProps {
+  rounds: readonly Round[];
+}
+
+export default function CalendarGrid({ rounds }: CalendarGridProps) {
+  const { drag, followedId } = useCalendar();
+  const { today } = useTaskActions();
+  const rowHeight = useRowHeight();
+  const [viewWidth, setViewWidth] = useState(0);
+  const grid = useMemo(
+    () => layOutGrid(rounds, rowHeight, viewWidth),
+    [rounds, rowHeight, viewWidth]
+  );
+  const scroll = useGridScroll(viewWidth);
+  const opened = useRef(false);
+
+  // A task that is being moved stays drawn however far the grid scrolls from it.
+  const heldId = useWatched(drag.state, ({ item }) => item?.task.id);
+  const movingId = heldId ?? followedId.get();
+  const columns = grid.columns.filter(
+    column =>
+      scroll.isNear(column) ||
+      column.cells.some(({ stops }) =>
+        stops.some(({ task }) => task.id === movingId)
+      )
+  );
+
+  const headings = useDropZone(drag, {
+    targetAt(spot, { task }) {
+      const driver = driverAt(grid, scroll.inContent(spot).x);
+      return driver
+        ? { driverId: driver.id, date: task.date, minute: null }
+        : null;
+    },
+    scrollBy: ({ x }) => scroll.scrollBy({ x, y: 0 }),
+  });
+  const hours = useDropZone(drag, {
+    targetAt: (spot, held, grip) =>
+      placementAt(grid, scroll.inContent(spot), held, grip),
+    scrollBy: scroll.scrollBy,
+  });
+
+  function handleContentSize() {
+    if (!opened.current)
+      scroll.scrollBy({ x: 0, y: openingHeight(grid, today) });
+    opened.current = true;
+  }
+
+  const top = headingHeight(rowHeight);
+
+  return (
+    <View role="region" aria-label="Schedule" style={styles.grid}>
+      <HourGutter bands={grid.bands} top={top} lift={scroll.lift} />
+      <View
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && setViewWidth(layout.width)
+        }
+        style={styles.fill}
+      >
+        <View {...headings} style={[styles.zone, { top: 0, height: top }]} />
+        <View {...hours} style={[styles.zone, { top, bottom: 0 }]} />
+        <ScrollView horizontal bounces={false} {...scroll.acrossProps}>
+          <View style={{ width: grid.width }}>
+            <View style={[styles.headings, { height: top }]}>
+              {grid.columns.map(column => (
+                <DriverHeading key={column.driver.id} column={column} />
+              ))}
+            </View>
+            <ScrollView
+              nestedScrollEnabled
+              tabIndex={0}
+              showsVerticalScrollIndicator={false}
+              onContentSizeChange={handleContentSize}
+              style={styles.fill}
+              {...scroll.downProps}
+            >
+              <View style={{ height: grid.height }}>
+                <HourLines bands={grid.bands} />
+                {columns.flatMap(column =>
+                  column.cells.map(cell => (
+                    <DriverCell
+                      key={`${column.driver.id} ${cell.band.date}`}
+                      column={column}
+                      cell={cell}
+                    />
+                  ))
+                )}
+                <NowLine bands={grid.bands} />
+                <DropOutline grid={grid} />
+              </View>
+            </ScrollView>
+          </View>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  zone: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  headings: { flexDirection: 'row' },
+});

@@ -1,0 +1,21 @@
+// What stands in for the grid until the firm has a driver.
+import { useNavigation } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { EmptyState } from '../../../../components/ui';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+
+export default function NoDriversState() {
+  const navigation = useNavigation<DispatcherNavigation>();
+
+  return (
+    <EmptyState
+      icon={Users}
+      title="No drivers yet"
+      message="Each driver gets a column here once they have joined."
+      action={{
+        label: 'Open Team',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+// What the ghost says: which task is held, and where it would go.
+import type { Task } from '@vanward/shared';
+import {
+  useReschedule,
+  type Placement,
+} from '../../../../components/tasks/useReschedule';
+import { AppText } from '../../../../components/ui';
+
+interface PlacementGhostProps {
+  task: Task;
+  target: Placement | null;
+}
+
+export default function PlacementGhost({ task, target }: PlacementGhostProps) {
+  const { describe } = useReschedule();
+
+  return (
+    <>
+      <AppText variant="row" weight={600} numberOfLines={1}>
+        {task.title}
+      </AppText>
+      <AppText variant="label" tone={target ? 'info' : 'neutral'} tabular>
+        {target ? describe(task, target) : 'Drop on a driver, a time or a day'}
+      </AppText>
+    </>
+  );
+}

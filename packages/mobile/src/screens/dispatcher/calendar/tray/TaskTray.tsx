@@ -1,0 +1,120 @@
+// Tasks without a driver or a window: beside the grid on a desk, and a drawer below it on a phone.
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import X from 'lucide-react-native/icons/x';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useDropZone } from '../../../../components/drag';
+import { AppText } from '../../../../components/ui';
+import { useWatched } from '../../../../helpers/watched';
+import { useWide } from '../../../../hooks/useWide';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { radius, shadows, space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { useCalendar, type Listing } from '../calendarContext';
+import type { Round } from '../layout/grid';
+import { useRowHeight } from '../useRowHeight';
+import TrayHeader from './TrayHeader';
+import { trayLines } from './trayLines';
+import TrayRow from './TrayRow';
+
+interface TaskTrayProps {
+  rounds: readonly Round[];
+  listing: Listing | null;
+  week: boolean;
+}
+
+export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
+  const { colours } = useTheme();
+  const wide = useWide();
+  const height = useRowHeight();
+  const { drag, onList } = useCalendar();
+  const [raised, setRaised] = useState(false);
+  const lines = useMemo(() => trayLines(rounds, listing), [rounds, listing]);
+  const title =
+    useAppSelector(selectMembersById)[listing?.driverId ?? '']?.name ??
+    'Unscheduled';
+  const open = wide || raised || !!listing;
+
+  const aimedAt = useWatched(
+    drag.state,
+    ({ item, target }) => !!item?.task.driverId && target?.driverId === null
+  );
+  const zone = useDropZone(drag, {
+    targetAt: (_, { task, top }) =>
+      listing || top === null
+        ? null
+        : { driverId: null, date: task.date, minute: null },
+  });
+
+  const close = {
+    icon: X,
+    label: 'Back to unscheduled tasks',
+    onPress: () => onList(null),
+  };
+  const toggle = wide
+    ? undefined
+    : {
+        icon: raised ? ChevronDown : ChevronUp,
+        label: `${raised ? 'Hide' : 'Show'} unscheduled tasks`,
+        onPress: () => setRaised(!raised),
+      };
+
+  return (
+    <View
+      {...zone}
+      role="region"
+      aria-label={title}
+      style={[
+        wide ? styles.docked : styles.drawer,
+        open && !wide && styles.raised,
+        {
+          backgroundColor: aimedAt ? colours.selected : colours.card,
+          borderColor: colours.divider,
+        },
+      ]}
+    >
+      <TrayHeader
+        title={title}
+        count={lines.filter(line => line.stop).length}
+        action={listing ? close : toggle}
+      />
+      {open && (
+        <FlatList
+          key={title}
+          data={lines}
+          renderItem={({ item }) => (
+            <TrayRow line={item} height={height} dated={week} />
+          )}
+          getItemLayout={(_, index) => ({
+            index,
+            length: height,
+            offset: index * height,
+          })}
+          initialNumToRender={20}
+          windowSize={3}
+          ListEmptyComponent={
+            <AppText tone="neutral" style={styles.empty}>
+              {listing
+                ? 'No stops here.'
+                : 'Tasks without a driver or a time window wait here. Drag one onto the calendar to schedule it.'}
+            </AppText>
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  docked: { width: 280, borderLeftWidth: 1 },
+  drawer: {
+    ...shadows.sheet,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  raised: { height: '42%' },
+  empty: { paddingHorizontal: space.l },
+});

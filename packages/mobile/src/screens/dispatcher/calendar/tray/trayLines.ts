@@ -1,0 +1,33 @@
+// The tray's lines: each driver's name, then their stops in route order.
+import { isOpen } from '@vanward/shared';
+import type { Listing } from '../calendarContext';
+import type { Stop } from '../layout/blocks';
+import type { Round } from '../layout/grid';
+
+export interface TrayLine {
+  key: string;
+  /** Holds only the stops that are listed. */
+  round: Round;
+  /** A heading has none. */
+  stop?: Stop;
+}
+
+/** Without a driver or a window, a task has no place on the grid. */
+const isUnscheduled = ({ task, span }: Stop) =>
+  isOpen(task.state) && (!task.driverId || !span);
+
+const isListed = ({ task }: Stop, { driverId, taskIds }: Listing) =>
+  task.driverId === driverId && (taskIds?.includes(task.id) ?? true);
+
+export const trayLines = (rounds: readonly Round[], listing: Listing | null) =>
+  rounds.flatMap((whole): TrayLine[] => {
+    const stops = whole.stops.filter(stop =>
+      listing ? isListed(stop, listing) : isUnscheduled(stop)
+    );
+    if (stops.length === 0) return [];
+    const round = { ...whole, stops };
+    return [
+      { key: `${round.driver?.id} ${round.date}`, round },
+      ...stops.map(stop => ({ key: stop.task.id, round, stop })),
+    ];
+  });

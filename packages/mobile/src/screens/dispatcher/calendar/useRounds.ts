@@ -1,0 +1,37 @@
+// Keeps every driver's stops current for a day or its week.
+import { addDays, startOfWeek } from '@vanward/shared';
+import { useMemo } from 'react';
+import { useLiveRange } from '../../../hooks/useLiveRange';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { selectBoard } from '../../../store/board/boardSlice';
+import { orderOf } from '../../../store/board/changes';
+import { useAppSelector } from '../../../store/hooks';
+import {
+  selectDrivers,
+  selectMembersById,
+} from '../../../store/live/liveSelectors';
+import { roundsOf } from './layout/grid';
+
+export const weekOf = (date: string) =>
+  Array.from({ length: 7 }, (_, day) => addDays(startOfWeek(date), day));
+
+export function useRounds(date: string, week: boolean) {
+  const { timezone } = useOrganisation();
+  const board = useAppSelector(selectBoard);
+  const drivers = useAppSelector(selectDrivers);
+  const members = useAppSelector(selectMembersById);
+  const dates = useMemo(() => (week ? weekOf(date) : [date]), [date, week]);
+
+  const rounds = useMemo(() => {
+    const former = Object.values(members).filter(
+      member =>
+        !drivers.includes(member) &&
+        dates.some(
+          day => orderOf(board, { driverId: member.id, date: day }).length > 0
+        )
+    );
+    return roundsOf(board, [...drivers, ...former], dates, timezone);
+  }, [board, dates, drivers, members, timezone]);
+
+  return { rounds, ...useLiveRange(dates[0] ?? date, dates.at(-1)) };
+}
