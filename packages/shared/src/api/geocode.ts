@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { pointSchema, text } from './fields';
 
-const geocodeResultSchema = pointSchema.extend({
+export const geocodeResultSchema = pointSchema.extend({
   label: z.string(),
   precision: z.enum(['house', 'street', 'place']),
 });

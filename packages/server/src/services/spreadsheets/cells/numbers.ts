@@ -1,0 +1,111 @@
+// Numbers with either decimal mark: loads, durations and coordinates.
+import type { Point } from '@vanward/shared';
+import { CellProblem, plain } from './text';
+
+export type DecimalMark = '.' | ',';
+
+/** 1,234 and 1.234 may each be a thousand or so, or one and a bit. */
+const TWO_READINGS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const GROUPED = /^\d{1,3}([., '’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/;
+
+/** The mark that a cell shows beyond doubt. */
+export const decimalMarkIn = (text = '') =>
+  /^-?\d+([.,])(\d{1,2}|\d{4,})$/.exec(text)?.[1] as DecimalMark | undefined;
+
+const decimal = (digits: string) =>
+  DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : NaN;
+
+function readNumber(digits: string, mark?: DecimalMark) {
+  const doubtful = TWO_READINGS.exec(digits)?.[1];
+  if (doubtful && !mark)
+    throw new CellProblem(
+      digits,
+      `could be ${digits.replace(doubtful, '')} or about ${Math.round(decimal(digits))}. Write it as a whole number.`
+    );
+  const grouping =
+    doubtful && doubtful === mark ? undefined : GROUPED.exec(digits)?.[1];
+  return decimal(grouping ? digits.replaceAll(grouping, '') : digits);
+}
+
+function withUnit(text: string, mark?: DecimalMark) {
+  const [, digits = '', unit = ''] =
+    /^(.*?) ?(\p{L}*)\.?$/u.exec(plain(text)) ?? [];
+  return { amount: readNumber(digits, mark), unit };
+}
+
+export function readLoad(text: string, mark?: DecimalMark) {
+  const { amount } = withUnit(text, mark);
+  if (!(amount >= 0))
+    throw new CellProblem(text, 'is not an amount. Use a number such as 3.');
+  return amount;
+}
+
+const MINUTES_IN: [RegExp, number][] = [
+  [/^(m|mn|mins?|minut\w+)$/, 1],
+  [/^(h|hrs?|hours?|std|stunden?|heures?)$/, 60],
+  [/^(s|secs?|seconds?)$/, 1 / 60],
+];
+const minutesIn = (unit: string) =>
+  MINUTES_IN.find(([pattern]) => pattern.test(unit))?.[1];
+
+/** The minutes in each unit of a column such as "Duration (hours)". */
+export const durationUnitOf = (heading = '') =>
+  heading
+    .toLowerCase()
+    .split(/[^a-z]+/)
+    .map(minutesIn)
+    .findLast(Boolean) ?? 1;
+
+export function readMinutes(
+  text: string,
+  columnUnit: number,
+  mark?: DecimalMark
+) {
+  const clock =
+    /^(\d|0\d) ?(?::|h|hrs?|hours?) ?([0-5]?\d)(?::([0-5]\d)| ?m[a-z]*)?$/.exec(
+      plain(text)
+    );
+  if (clock)
+    return Math.round(
+      Number(clock[1]) * 60 + Number(clock[2]) + Number(clock[3] ?? 0) / 60
+    );
+  const { amount, unit } = withUnit(text, mark);
+  const minutes = amount * (unit ? (minutesIn(unit) ?? NaN) : columnUnit);
+  if (!(minutes >= 0))
+    throw new CellProblem(text, 'is not a duration. Use minutes, such as 15.');
+  return Math.round(minutes);
+}
+
+export function readDegrees(text: string) {
+  const [, before, figure = '', after] =
+    /^([nsew])? ?(.*?)°? ?([nsew])?$/.exec(plain(text)) ?? [];
+  const parts = /^(\d+)° ?([\d.,]+)['′] ?(?:([\d.,]+)(?:"|′′|''))?$/.exec(
+    figure
+  );
+  const degrees = parts
+    ? Number(parts[1]) +
+      decimal(parts[2]!) / 60 +
+      decimal(parts[3] ?? '0') / 3600
+    : decimal(figure);
+  if (!Number.isFinite(degrees))
+    throw new CellProblem(
+      text,
+      'is not a coordinate. Use degrees, such as 51.5072.'
+    );
+  return /[sw]/.test(before ?? after ?? '') ? -Math.abs(degrees) : degrees;
+}
+
+export function readCoordinates(text: string): Point {
+  const pair = plain(text).replace(/^[([]|[)\]]$/g, '');
+  const [lat, lng] =
+    [/ ?; ?/, /, /, / /, /,/]
+      .map(gap => pair.split(gap))
+      .find(parts => parts.length === 2) ?? [];
+  if (!lat || !lng)
+    throw new CellProblem(
+      text,
+      'is not a latitude and a longitude, such as 51.5072, -0.1276.'
+    );
+  return { lat: readDegrees(lat), lng: readDegrees(lng) };
+}

@@ -1,0 +1,61 @@
+// A cell's text: cleaned on the way in, and kept from becoming a formula on the way out.
+import { stripVTControlCharacters } from 'node:util';
+import type { ImportProblem } from '@vanward/shared';
+
+const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
+/** How shops and scripts stop Excel from dropping leading zeros: '0123 and ="0123". */
+const GUARDED_DIGITS = /^'(\d[\d -]*)$|^="([\d +-]*)"$/;
+const BLANK = /^(|[-–—?]+|#?n\/a|null|none|nan|tbc|tbd)$/i;
+const QUOTED_LENGTH = 40;
+
+export const guardText = (text: string) =>
+  FORMULA.test(text) ? `'${text}` : text;
+
+export const tidyText = (text: string) =>
+  stripVTControlCharacters(text)
+    .normalize()
+    .replace(/\r\n?/g, '\n')
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/[^\P{Cc}\n\t]|[\p{Cs}\u200b\ufeff\u202a-\u202e]/gu, '')
+    .trim();
+
+export function cleanCell(cell: string) {
+  const text = cell && tidyText(cell);
+  return text.startsWith("'") && FORMULA.test(text)
+    ? text.slice(1)
+    : text.replace(GUARDED_DIGITS, '$1$2');
+}
+
+/** Empty, or what people type to say so. */
+export const isBlank = (text: string) => BLANK.test(text);
+
+export const shorten = (text: string, length: number) =>
+  text.length > length
+    ? `${text.slice(0, length - 1).replace(/\p{Cs}/u, '')}…`
+    : text;
+
+export const quote = (text: string) => `“${shorten(text, QUOTED_LENGTH)}”`;
+
+/** Why a cell cannot be read, in words for the dispatcher. */
+export class CellProblem extends Error {
+  constructor(
+    text: string,
+    complaint: string,
+    readonly kind: ImportProblem['kind'] = 'cell'
+  ) {
+    super(`${quote(text)} ${complaint}`);
+  }
+}
+
+const MAX_VALUE_LENGTH = 100;
+
+/** The form in which numbers, dates and times are matched. */
+export function plain(text: string) {
+  if (text.length > MAX_VALUE_LENGTH)
+    throw new CellProblem(text, 'is too long for this column.');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[–—−‐]/g, '-')
+    .replace(/\s+/g, ' ');
+}

@@ -1,0 +1,51 @@
+// Cells that hold one of a few words, or a code that must stay as it is.
+import { fold } from '@vanward/region';
+import { TASK_TYPES, type TaskType } from '@vanward/shared';
+import { CellProblem } from './text';
+
+const YES = /^(y|yes|true|1|x|✓|✔|required|ja|j|wahr|oui|vrai|s[ií]|sì|sim)$/i;
+const NO = /^(n|no|false|0|not required|nein|nee|falsch|non|faux|não)$/i;
+
+const TYPE_WORDS: Record<TaskType, RegExp> = {
+  delivery:
+    /^(d|del|deliver|delivery|deliveries|drop|dropoff|lieferung|zustellung|livraison|entrega|consegna|levering)$/,
+  pickup:
+    /^(p|pu|pickup|collect|collection|abholung|collecte|retrait|enlevement|recogida|ritiro|ophalen)$/,
+  service:
+    /^(s|service|servicecall|visit|repair|install|installation|maintenance|inspection|wartung|montage|intervention|servicio)$/,
+};
+
+export const isYesOrNo = (text: string) => YES.test(text) || NO.test(text);
+
+export function readYesOrNo(text: string) {
+  if (!isYesOrNo(text)) throw new CellProblem(text, 'is neither yes nor no.');
+  return YES.test(text);
+}
+
+/** A date of cancellation counts as a yes. */
+export const saysCancelled = (text = '') => text !== '' && !NO.test(text);
+
+export function taskTypeOf(text: string) {
+  const word = fold(text);
+  return TASK_TYPES.find(type => TYPE_WORDS[type].test(word));
+}
+
+export function readTaskType(text: string) {
+  const type = taskTypeOf(text);
+  if (!type)
+    throw new CellProblem(
+      text,
+      'is not a type of task. Use delivery, pickup or service.'
+    );
+  return type;
+}
+
+/** A phone or order number. */
+export function readCode(text: string) {
+  if (/^\d([.,]\d+)?e\+\d+$/i.test(text))
+    throw new CellProblem(
+      text,
+      'was shortened by the spreadsheet and has lost digits. Type it in full.'
+    );
+  return text;
+}

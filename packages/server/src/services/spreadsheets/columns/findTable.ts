@@ -1,0 +1,99 @@
+// Finds the table within a sheet: its headings below any title, and its rows without any totals.
+import { IMPORT_LIMITS, type ImportField } from '@vanward/shared';
+import { utils } from '@e965/xlsx';
+import { hashSecret } from '../../secrets';
+import {
+  OPENING_ROWS,
+  SheetRefusal,
+  tooMany,
+  type Grid,
+  type GridRow,
+} from '../reading/grid';
+import { fieldsNamedBy, headingKey } from './rankHeading';
+
+export interface Table extends Grid {
+  headings: string[];
+  /** Null when the sheet has no headings of its own. */
+  layoutKey: string | null;
+}
+
+const PLACE_FIELDS: ImportField[] = [
+  'address',
+  'postcode',
+  'lat',
+  'coordinates',
+];
+const TOTAL =
+  /^((grand|sub) ?)?(totals?|sum|summe|gesamt|totaal|totale)\b[\s:\d.,]*$|^```\w*$/i;
+
+function describe(row: GridRow) {
+  const fields = new Set(
+    row.cells
+      .slice(0, IMPORT_LIMITS.columns)
+      .flatMap(cell => [...fieldsNamedBy(cell).keys()].slice(0, 1))
+  );
+  return {
+    row,
+    known: fields.size,
+    namesPlace: PLACE_FIELDS.some(field => fields.has(field)),
+  };
+}
+
+const filled = (row: GridRow) => row.cells.filter(Boolean);
+const hasDigits = (row: GridRow) => row.cells.some(cell => /\d/.test(cell));
+
+/** The row that names the most fields. Unknown headings are told from data by having no digits. */
+export function findHeadings({ rows }: Grid): {
+  row?: GridRow;
+  known: number;
+  namesPlace: boolean;
+} {
+  const opening = rows.slice(0, OPENING_ROWS);
+  const [best] = opening
+    .map(describe)
+    .filter(
+      ({ row, known, namesPlace }) =>
+        namesPlace || known > (hasDigits(row) ? 1 : 0)
+    )
+    .sort((a, b) => b.known - a.known);
+  if (best) return best;
+  const width = Math.max(...opening.map(row => filled(row).length));
+  const first = opening.find(row => filled(row).length > width / 2);
+  return {
+    row: first && !hasDigits(first) ? first : undefined,
+    known: 0,
+    namesPlace: false,
+  };
+}
+
+function isTotal(row: GridRow) {
+  const words = row.cells.filter(cell => /[\p{L}`]/u.test(cell));
+  return words.length > 0 && words.every(cell => TOTAL.test(cell));
+}
+
+export function findTable(grid: Grid): Table {
+  const { row: top } = findHeadings(grid);
+  const repeatsTop = (row: GridRow) =>
+    !!top &&
+    row.cells.every((cell, index) => !cell || cell === top.cells[index]);
+  const rows = grid.rows.filter(
+    row => row.number > (top?.number ?? 0) && !repeatsTop(row) && !isTotal(row)
+  );
+  if (rows.length === 0)
+    throw new SheetRefusal('This sheet has no rows below its headings.');
+  if (rows.length > IMPORT_LIMITS.rows) throw tooMany('rows');
+
+  // In a text file, cells past the headings are a fault of their row rather than more columns.
+  const spanning = top && grid.separator ? [top] : [top ?? [], rows].flat();
+  const width = Math.max(...spanning.map(row => row.cells.length));
+  if (width > IMPORT_LIMITS.columns) throw tooMany('columns');
+  return {
+    ...grid,
+    rows,
+    headings: Array.from(
+      { length: width },
+      (_, index) => top?.cells[index] || `Column ${utils.encode_col(index)}`
+    ),
+    layoutKey: top ? hashSecret(top.cells.map(headingKey).join()) : null,
+  };
+}

@@ -1,0 +1,63 @@
+// Turns a row's cells into one text for each field, however many columns feed it.
+import {
+  IMPORT_FIELDS,
+  type ImportCells,
+  type ImportColumns,
+  type ImportField,
+} from '@vanward/shared';
+import { isBlank } from '../cells/text';
+import { isNamePart } from './guessColumns';
+import { rankHeading } from './rankHeading';
+
+const FREE_TEXT: ImportField[] = ['title', 'notes', 'clientName'];
+
+export function cellGatherer(headings: string[], columns: ImportColumns) {
+  const sources = IMPORT_FIELDS.flatMap(field => {
+    const own = headings
+      .flatMap((heading, index) =>
+        columns[index] === field ? { heading, index } : []
+      )
+      .sort((a, b) => rankOf(a.heading, field) - rankOf(b.heading, field));
+    return own[0]
+      ? { field, own, heading: own[0].heading, joiner: joinerOf(field, own) }
+      : [];
+  });
+
+  function gather(row: string[]) {
+    const cells: ImportCells = {};
+    for (const { field, own, joiner } of sources) {
+      const texts = own
+        .map(({ index }) => row[index] ?? '')
+        .filter(text => (FREE_TEXT.includes(field) ? text : !isBlank(text)));
+      cells[field] = joiner
+        ? withoutRepeats(texts).join(joiner)
+        : (texts[0] ?? '');
+    }
+    return cells;
+  }
+
+  const headingOf: ImportCells = Object.fromEntries(
+    sources.map(({ field, heading }) => [field, heading])
+  );
+  return { gather, headingOf };
+}
+
+const rankOf = (heading: string, field: ImportField) =>
+  field === 'clientName' && /first|vorname|pr.nom/i.test(heading)
+    ? -Infinity
+    : rankHeading(heading, field);
+
+function joinerOf(field: ImportField, own: { heading: string }[]) {
+  if (field === 'notes') return '\n';
+  if (field === 'address' || field === 'addressExtra') return ', ';
+  return field === 'title' || own.some(({ heading }) => isNamePart(heading))
+    ? ' '
+    : null;
+}
+
+/** Drops a text that another column repeats, such as a first name beside the full name. */
+const withoutRepeats = (texts: string[]) =>
+  [...new Set(texts)].filter(
+    text =>
+      !texts.some(other => other !== text && ` ${other} `.includes(` ${text} `))
+  );

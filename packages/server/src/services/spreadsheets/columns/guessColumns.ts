@@ -1,0 +1,120 @@
+// Guesses what each column holds, from its heading and, where that can mislead, from its cells.
+import type { ImportColumns, ImportField } from '@vanward/shared';
+import { isYesOrNo, taskTypeOf } from '../cells/words';
+import type { Table } from './findTable';
+import { HEADINGS } from './headings';
+import { fieldsNamedBy, headingKey, isAboutPickup } from './rankHeading';
+
+interface Column {
+  heading: string;
+  key: string;
+  ranks: Map<ImportField, number>;
+  values: string[];
+  field: ImportField | null;
+}
+
+/** These may have several columns: joined, or the first that is filled. */
+const REPEATABLE: ImportField[] = [
+  'notes',
+  'addressExtra',
+  'clientPhone',
+  'driver',
+];
+const NAME_PARTS =
+  /^(shipping|recipient|customer|client|contact)?(firstname|lastname|surname|vorname|nachname|prenom)$/;
+const BARE_NUMBER = /^(number|no|nr|num|numero|n)$/;
+
+export const isNamePart = (heading: string) =>
+  NAME_PARTS.test(headingKey(heading));
+
+const mostly = (values: string[], test: (value: string) => unknown) =>
+  values.filter(test).length > values.length / 2;
+const looksLikeAddress = (value: string) =>
+  /\d/.test(value) && /\p{L}{3}[.,]? /u.test(value);
+const countsRows = (values: string[]) =>
+  values.every((value, index) => value === String(index + 1));
+
+function suits({ key, values }: Column, field: ImportField) {
+  if (values.length === 0) return true;
+  // Tomorrow's rows 1, 2, 3 would otherwise overwrite today's.
+  if (field === 'reference')
+    return !(
+      ['id', 'order'].includes(key) &&
+      (countsRows(values) || !mostly(values, value => /^\S*\d\S*$/.test(value)))
+    );
+  if (field === 'isPickup' || field === 'signatureRequired')
+    return values.some(isYesOrNo);
+  if (field === 'type') return values.some(taskTypeOf);
+  if (field === 'load')
+    return (
+      values.some(value => /^[-\d.,\s]+\p{L}*$/u.test(value)) || key === 'load'
+    );
+  return true;
+}
+
+function claim(columns: Column[], field: ImportField) {
+  const candidates = columns
+    .filter(
+      column => !column.field && column.ranks.has(field) && suits(column, field)
+    )
+    .sort(
+      (a, b) =>
+        Number(!a.values.length) - Number(!b.values.length) ||
+        a.ranks.get(field)! - b.ranks.get(field)!
+    );
+  for (const column of REPEATABLE.includes(field)
+    ? candidates
+    : candidates.slice(0, 1))
+    column.field = field;
+  return candidates[0];
+}
+
+/** "No." beside streets that have no numbers of their own. */
+function claimHouseNumber(columns: Column[], street: Column) {
+  if (mostly(street.values, value => /\d/.test(value))) return;
+  const at = columns.indexOf(street);
+  const number = [columns[at + 1], columns[at - 1]].find(
+    column => column && BARE_NUMBER.test(column.key)
+  );
+  if (number) number.field ??= 'houseNumber';
+}
+
+function claimAddressByLook(columns: Column[]) {
+  if (columns.some(column => column.field)) return;
+  const likely = columns.find(column =>
+    mostly(column.values, looksLikeAddress)
+  );
+  if (likely) likely.field = 'address';
+}
+
+export function guessColumns({ headings, rows }: Table): ImportColumns {
+  const columns = headings.map((heading, index): Column => ({
+    heading,
+    key: headingKey(heading),
+    ranks: fieldsNamedBy(heading),
+    values: rows.flatMap(row => row.cells[index] || []),
+    field: isNamePart(heading) ? 'clientName' : null,
+  }));
+  const named = (key: string) => columns.find(column => column.key === key);
+
+  const fromShopify = ['shippingname', 'lineitemname', 'lineitemquantity'].some(
+    named
+  );
+  const orderNumber = fromShopify && named('name');
+  if (orderNumber) orderNumber.ranks = new Map([['reference', -Infinity]]);
+
+  const address = claim(columns, 'address');
+  // A row with both ends of a trip is a stop at its drop-off, and borrows nothing from the other.
+  const usable = columns.filter(
+    column =>
+      !address ||
+      isAboutPickup(address.heading) ||
+      !isAboutPickup(column.heading) ||
+      column.ranks.has('isPickup')
+  );
+  for (const field of Object.keys(HEADINGS) as ImportField[])
+    if (field !== 'address') claim(usable, field);
+  if (address) claimHouseNumber(columns, address);
+  else claimAddressByLook(columns);
+  return columns.map(column => column.field);
+}

@@ -1,0 +1,67 @@
+// The headings that people and other systems give each field, the surest first.
+import type { ImportField } from '@vanward/shared';
+
+const person = (...endings: string[]) =>
+  ['recipient', 'consignee', 'receiver', 'client', 'customer', 'contact']
+    .flatMap(who => endings.map(ending => who + ending))
+    .join(' ');
+
+const numbered = (...things: string[]) =>
+  things
+    .flatMap(thing =>
+      ['reference', 'ref', 'number', 'no', 'nr', 'num', 'id'].map(
+        ending => thing + ending
+      )
+    )
+    .join(' ');
+
+/** Folded, without spaces. Fields choose in this order, so a lone "Name" is the client's and a spare one the title. */
+export const HEADINGS: Record<ImportField, string> = {
+  id: 'vanwardid',
+  reference: `reference ref ${numbered('order', 'reference', 'ref', 'job', 'task', 'delivery', 'workorder', 'external', 'internal', 'our', 'booking', 'consignment', 'shipment', 'tracking', 'ticket', 'invoice', 'po')}
+    order workorder invoice referenz auftrag auftragsnummer auftragsnr bestellnummer bestellnr commande nocommande ncommande
+    numerodecommande referencia pedido riferimento referentie ordernummer id`,
+  address: `address fulladdress streetaddress addressline1 address1 line1 street1 addr addr1 street streetname road
+    ${person('address')} adresse anschrift strasse str strassehausnummer strassenr rue direccion calle indirizzo via adres straat
+    endereco morada adress destination location where dropoff`,
+  houseNumber:
+    'housenumber houseno streetnumber streetno buildingnumber hausnummer hausnr huisnummer civico',
+  addressExtra:
+    'addressline2 address2 line2 street2 addr2 addressline3 address3 apartment apt flat suite aptsuite unitnumber adresszusatz complement complementdadresse',
+  town: 'town city citytown towncity posttown suburb locality village ort stadt gemeinde ville commune ciudad localidad citta comune plaats woonplaats stad cidade',
+  region:
+    'countyorstate stateprovince province state county bundesland provincia',
+  postcode:
+    'postcode postalcode zip zipcode zippostalcode postcodezip postal plz postleitzahl codepostal codigopostal cp cap cep postnummer eircode',
+  country: 'country countrycode land pays pais paese',
+  lat: 'latitude lat gpslat breitengrad latitud latitudine',
+  lng: 'longitude lng lon long gpslng gpslon langengrad longitud longitudine',
+  coordinates:
+    'coordinates coords latlng latlong latlon latitudelongitude gps koordinaten coordonnees',
+  date: 'date scheduleddate servicedate visitdate appointmentdate duedate scheduledat scheduledfor scheduled datetime day due datum lieferdatum liefertag datedelivraison fecha fechadeentrega data',
+  windowStart: `windowstart timewindowstart completeafter after deliverafter windowfrom timewindowfrom timefrom fromtime starttime timestart
+    twstart slotstart earliest earliesttime earliestarrival notbefore start from von ab debut heurededebut desde dalle`,
+  windowEnd: `windowend timewindowend completebefore before deliverbefore deliverby windowto timewindowto timeto totime endtime timeend
+    twend slotend latest latesttime latestarrival notafter deadline end until to bis fin heuredefin hasta alle tot`,
+  window:
+    'timewindow window timeslot slot timerange time times appointment appointmenttime when zeitfenster lieferzeit uhrzeit zeit creneau creneauhoraire horaire heure horario franja hora fasciaoraria tijdvak',
+  durationMin:
+    'duration durationmin servicetime serviceduration servicemin serviceminutes timeonsite timeatstop stoptime dwelltime minutes mins dauer duree duracion durata duur',
+  load: 'load quantity qty demand parcels packages boxes pallets pieces units lineitemquantity menge anzahl pakete colis quantite cantidad bultos colli aantal weight gewicht poids peso',
+  type: 'type kind typ tipo',
+  isPickup: 'ispickup pickup pickuptask',
+  driver:
+    'driveremail driver drivername assigneddriver assignedto assignee courier rider technician worker fahrer chauffeur livreur conductor autista',
+  locked: 'locked',
+  signatureRequired:
+    'signaturerequired requiresignature requiressignature needssignature signature unterschrift',
+  clientName: `${person('name', '')} contactperson fullname name kunde kundenname empfanger destinataire nom cliente nombre nome klant naam`,
+  clientPhone: `${person('phone', 'phonenumber', 'mobile', 'tel', 'telephone')} phone phonenumber phoneno telephone telephonenumber tel telno contactnumber contactno
+    mobile mobilenumber mobilephone cell cellphone telefon telefonnummer handy portable telefono telefoon telefone`,
+  clientEmail: `${person('email', 'emailaddress')} email emailaddress mail courriel correo`,
+  title:
+    'title taskname jobname stopname task job subject summary titel titre titulo titolo addressname company companyname business businessname firma name',
+  notes: `taskdetails notes note ${person('notes', 'note')} drivernotes ordernotes instructions specialinstructions comments comment remarks details description
+    bemerkung bemerkungen notiz notizen hinweis hinweise kommentar remarque remarques commentaire commentaires notas observaciones opmerking opmerkingen`,
+  cancelled: 'cancelled cancelledat canceled canceledat',
+};

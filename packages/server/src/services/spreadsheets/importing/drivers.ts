@@ -1,0 +1,43 @@
+// Finds the driver that a cell names, by e-mail address, full name or first name.
+import { fold } from '@vanward/region';
+import { and, eq } from 'drizzle-orm';
+import type { Queryable } from '../../../db/database';
+import { members } from '../../../db/schema';
+import { CellProblem } from '../cells/text';
+
+export const loadDrivers = (db: Queryable, orgId: string) =>
+  db
+    .select({ id: members.id, name: members.name, email: members.email })
+    .from(members)
+    .where(
+      and(
+        eq(members.orgId, orgId),
+        eq(members.role, 'driver'),
+        eq(members.active, true)
+      )
+    );
+
+export async function driverReader(db: Queryable, orgId: string) {
+  const drivers = (await loadDrivers(db, orgId)).map(driver => ({
+    ...driver,
+    name: fold(driver.name),
+    firstName: fold(driver.name.split(' ')[0]!),
+  }));
+  return (text: string) => {
+    const [email, name] = [text.toLowerCase(), fold(text)];
+    if (name === 'unassigned') return null;
+    const [driver, namesake] =
+      [
+        drivers.filter(each => each.email === email),
+        drivers.filter(each => each.name === name),
+        drivers.filter(each => each.firstName === name),
+      ].find(found => found.length > 0) ?? [];
+    if (!driver) throw new CellProblem(text, 'is not a driver in your team.');
+    if (namesake)
+      throw new CellProblem(
+        text,
+        'fits several drivers. Use the full name or the e-mail address.'
+      );
+    return driver.id;
+  };
+}

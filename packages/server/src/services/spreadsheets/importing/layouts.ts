@@ -1,0 +1,27 @@
+// An organisation's remembered choices of columns.
+import type { ImportColumns } from '@vanward/shared';
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../../../db/database';
+import { importLayouts } from '../../../db/schema';
+
+export async function loadLayouts(db: Queryable, orgId: string) {
+  const rows = await db
+    .select()
+    .from(importLayouts)
+    .where(eq(importLayouts.orgId, orgId));
+  return new Map(rows.map(row => [row.key, row.columns]));
+}
+
+export async function rememberLayout(
+  db: Queryable,
+  orgId: string,
+  layout: { key: string; columns: ImportColumns }
+) {
+  await db
+    .insert(importLayouts)
+    .values({ orgId, ...layout })
+    .onConflictDoUpdate({
+      target: [importLayouts.orgId, importLayouts.key],
+      set: layout,
+    });
+}

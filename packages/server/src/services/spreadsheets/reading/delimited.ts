@@ -1,0 +1,69 @@
+// Reads CSV and its cousins, with whichever separator makes the most sense of the headings.
+import { CsvError, parse, type Options } from 'csv-parse/sync';
+import { cleanCell } from '../cells/text';
+import { findHeadings } from '../columns/findTable';
+import {
+  LAST_ROW,
+  notASpreadsheet,
+  OPENING_ROWS,
+  SheetRefusal,
+  tooMany,
+  type Grid,
+  type GridRow,
+} from './grid';
+
+/** The first wins a tie, so a lone column of addresses keeps its commas. */
+const SEPARATORS = ['\t', ';', '|', ','];
+const OPENING_LENGTH = 50_000;
+const MAX_ROW_LENGTH = 200_000;
+
+function split(text: string, separator: string, options: Options): Grid {
+  const rows: GridRow[] = [];
+  parse(text, {
+    delimiter: separator,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    ltrim: true,
+    max_record_size: MAX_ROW_LENGTH,
+    on_record(record, { records, empty_lines }) {
+      if (records > LAST_ROW) throw tooMany('rows');
+      const cells = record.map(cleanCell);
+      if (cells.some(Boolean))
+        rows.push({ number: records + empty_lines, cells });
+      return null;
+    },
+    ...options,
+  });
+  return { rows, separator };
+}
+
+function fitOf(separator: string, opening: string) {
+  const grid = split(opening, separator, {
+    to: OPENING_ROWS,
+    skip_records_with_error: true,
+  });
+  const { row, known } = findHeadings(grid);
+  const columnsRow = row ?? (separator === ',' ? undefined : grid.rows[0]);
+  return { separator, known, width: columnsRow?.cells.length ?? 0 };
+}
+
+export function readDelimited(text: string) {
+  const opening = text.slice(0, OPENING_LENGTH);
+  const unprintable = opening.match(/[^\P{Cc}\s\0]|\ufffd/gu)?.length ?? 0;
+  if (unprintable > opening.length / 20) throw notASpreadsheet();
+
+  const [best] = SEPARATORS.map(separator => fitOf(separator, opening)).sort(
+    (a, b) => b.known - a.known || b.width - a.width
+  );
+  try {
+    return split(text, best!.separator, {});
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    const row = Number(error.records) + Number(error.empty_lines) + 1;
+    throw new SheetRefusal(
+      `Row ${row} never ends. Look there for a quotation mark that is not closed.`
+    );
+  }
+}

@@ -1,0 +1,42 @@
+// A sheet as rows of text, and the reasons for which a whole file is refused.
+import { formatCount, IMPORT_LIMITS } from '@vanward/shared';
+
+export interface GridRow {
+  /** As the spreadsheet numbers it. */
+  number: number;
+  cells: string[];
+}
+
+/** Empty rows are left out. */
+export interface Grid {
+  rows: GridRow[];
+  /** A workbook's name for the sheet. */
+  name?: string;
+  /** What parts the cells of a text file. */
+  separator?: string;
+}
+
+/** How far down the headings are looked for. */
+export const OPENING_ROWS = 30;
+/** Past any sheet within the limit, however its rows are spaced. */
+export const LAST_ROW = 10 * IMPORT_LIMITS.rows;
+
+export class SheetRefusal extends Error {
+  constructor(
+    message: string,
+    readonly code: 'unreadable' | 'too_large' = 'unreadable'
+  ) {
+    super(message);
+  }
+}
+
+export const tooMany = (what: 'rows' | 'columns') =>
+  new SheetRefusal(
+    `This sheet has more than ${formatCount(IMPORT_LIMITS[what])} ${what}, which is the limit. Save a smaller part of it.`,
+    'too_large'
+  );
+
+export const notASpreadsheet = () =>
+  new SheetRefusal(
+    'This file is not a spreadsheet. Choose a CSV or Excel file.'
+  );

@@ -1,0 +1,32 @@
+// From a file's bytes, or pasted text, to the one sheet that holds the tasks.
+import chardet from 'chardet';
+import { fileTypeFromBuffer } from 'file-type';
+import iconv from 'iconv-lite';
+import { findHeadings } from '../columns/findTable';
+import { readDelimited } from './delimited';
+import { notASpreadsheet, SheetRefusal } from './grid';
+import { readWorkbook } from './workbook';
+
+const WORKBOOKS = ['xlsx', 'xlsm', 'xltx', 'ods', 'cfb', 'zip'];
+const PICTURES_AND_PAGES = /^image\/|pdf|rtf|document/;
+
+async function readGrids(source: Uint8Array | string) {
+  if (typeof source === 'string') return [readDelimited(source)];
+  const type = await fileTypeFromBuffer(source);
+  if (type && WORKBOOKS.includes(type.ext)) return readWorkbook(source);
+  if (type && PICTURES_AND_PAGES.test(type.mime)) throw notASpreadsheet();
+  return [readDelimited(iconv.decode(source, chardet.detect(source)!))];
+}
+
+/** Without a name, the first sheet that has headings known to us. */
+export async function openSheet(source: Uint8Array | string, name?: string) {
+  const grids = (await readGrids(source)).filter(grid => grid.rows.length > 0);
+  if (grids.length === 0) throw new SheetRefusal('This file is empty.');
+  const grid = name
+    ? grids.find(sheet => sheet.name === name)
+    : (grids.find(
+        sheet => sheet.rows.length > 1 && findHeadings(sheet).namesPlace
+      ) ?? grids[0]);
+  if (!grid) throw new SheetRefusal(`This file has no sheet named “${name}”.`);
+  return { grid, sheets: grids.flatMap(sheet => sheet.name ?? []) };
+}

@@ -1,0 +1,50 @@
+// Hands a file to a reading thread, which has only so much time and memory.
+import pLimit from 'p-limit';
+import type { Piscina } from 'piscina';
+import type { Log } from '../../../config/log';
+import { ApiError } from '../../errors';
+import { openThreads } from '../../threads';
+import type readSheet from './sheet.worker';
+import type { SheetJob } from './sheet.worker';
+
+const WORKER = new URL('./sheet.worker.ts', import.meta.url);
+const THREADS = 2;
+const PATIENCE_MS = 60_000;
+const STATUSES = { unreadable: 422, too_large: 413 };
+
+const inTurn = pLimit(THREADS);
+/** An idle thread does not keep the process alive, so there is nothing to close. */
+let threads: Piscina | undefined;
+
+async function run(job: SheetJob, log: Log) {
+  threads ??= openThreads(WORKER, log, {
+    minThreads: 0,
+    maxThreads: THREADS,
+    idleTimeout: 600_000,
+    resourceLimits: { maxOldGenerationSizeMb: 768 },
+  });
+  const signal = AbortSignal.timeout(PATIENCE_MS);
+  try {
+    return (await threads.run(job, { signal })) as Awaited<
+      ReturnType<typeof readSheet>
+    >;
+  } catch (error) {
+    if (
+      !signal.aborted &&
+      (error as { code?: string }).code !== 'ERR_WORKER_OUT_OF_MEMORY'
+    )
+      throw error;
+    throw new ApiError(
+      413,
+      'too_large',
+      'This file is too heavy to read. Save its one sheet as CSV.'
+    );
+  }
+}
+
+export async function readOnThread(job: SheetJob, log: Log) {
+  const { reading, refusal } = await inTurn(run, job, log);
+  if (refusal)
+    throw new ApiError(STATUSES[refusal.code], refusal.code, refusal.message);
+  return reading;
+}

@@ -1,0 +1,66 @@
+// Reads what a row says beyond where and when. An empty cell clears a text, and leaves any other field as it is.
+import { readLoad, readMinutes, type DecimalMark } from '../cells/numbers';
+import {
+  readCode,
+  readTaskType,
+  readYesOrNo,
+  saysCancelled,
+} from '../cells/words';
+import { complain, readCell, setField, type SheetRow } from './sheetRow';
+
+export interface NumberHabits {
+  decimalMark?: DecimalMark;
+  /** The minutes in each unit of the duration column. */
+  durationUnit: number;
+}
+
+const WHEN_EMPTY = {
+  notes: '',
+  clientName: null,
+  clientPhone: null,
+  clientEmail: null,
+};
+
+const oneLine = (text: string) => text.replace(/[\n\t]+/g, ' ');
+
+export function readDetails(
+  row: SheetRow,
+  { decimalMark, durationUnit }: NumberHabits
+) {
+  const readers = {
+    reference: readCode,
+    title: oneLine,
+    type: readTaskType,
+    durationMin: (text: string) => readMinutes(text, durationUnit, decimalMark),
+    locked: readYesOrNo,
+    signatureRequired: readYesOrNo,
+    clientName: oneLine,
+    clientPhone: readCode,
+    clientEmail: String,
+    notes: String,
+  };
+  const isPickup = readCell(row, 'isPickup', readYesOrNo);
+  if (isPickup !== undefined)
+    row.fields.type = isPickup ? 'pickup' : 'delivery';
+  for (const field of Object.keys(readers) as (keyof typeof readers)[])
+    setField(row, field, readCell<unknown>(row, field, readers[field]), field);
+  for (const field of Object.keys(WHEN_EMPTY) as (keyof typeof WHEN_EMPTY)[])
+    if (row.cells[field] === '') setField(row, field, WHEN_EMPTY[field], field);
+  if (saysCancelled(row.cells.cancelled))
+    complain(row, 'cancelled', 'This order was cancelled.');
+}
+
+/** An order's items are weighed together, as "2 + 1". Gives whether the sum had to be rounded up. */
+export function readTotalLoad(row: SheetRow, { decimalMark }: NumberHabits) {
+  const load = readCell(row, 'load', text =>
+    Number(
+      text
+        .split(' + ')
+        .reduce((sum, item) => sum + readLoad(item, decimalMark), 0)
+        .toFixed(6)
+    )
+  );
+  if (load === undefined) return false;
+  setField(row, 'load', Math.ceil(load), 'load');
+  return !Number.isInteger(load);
+}

@@ -1,0 +1,71 @@
+// Reads a row's address from one column or several, and its coordinates if it has any.
+import type { ImportCells } from '@vanward/shared';
+import { readCoordinates, readDegrees } from '../cells/numbers';
+import {
+  complain,
+  hasProblemIn,
+  readCell,
+  setField,
+  type SheetRow,
+} from './sheetRow';
+
+const BARE_COORDINATES = /^-?\d{1,2}\.\d+, ?-?\d{1,3}\.\d+$/;
+
+/** A part that the first line already holds, as a full address beside its town does, is not repeated. */
+export function joinAddress(cells: ImportCells, numberFirst: boolean) {
+  const {
+    address,
+    houseNumber,
+    addressExtra,
+    town,
+    region,
+    postcode,
+    country,
+  } = cells;
+  const street = (numberFirst ? [houseNumber, address] : [address, houseNumber])
+    .filter(Boolean)
+    .join(' ');
+  const [, ...laterParts] = street.toLowerCase().split(/[,\n]/);
+  const isNew = (part = '') =>
+    !laterParts.some(later => ` ${later} `.includes(` ${part.toLowerCase()} `));
+  return [
+    street,
+    ...[addressExtra, town, region, postcode, country].filter(isNew),
+  ]
+    .flatMap(part => part?.split('\n') ?? [])
+    .map(line => line.replace(/\s+/g, ' ').trim().replace(/,$/, ''))
+    .filter(Boolean)
+    .join(', ');
+}
+
+function readPoint(row: SheetRow) {
+  const { cells } = row;
+  const column =
+    BARE_COORDINATES.test(cells.address ?? '') && !cells.coordinates
+      ? 'address'
+      : 'coordinates';
+  const pair =
+    cells.lat || cells.lng ? undefined : readCell(row, column, readCoordinates);
+  const lat = pair?.lat ?? readCell(row, 'lat', readDegrees);
+  const lng = pair?.lng ?? readCell(row, 'lng', readDegrees);
+  // Systems write 0, 0 for a place that they could not find.
+  if ((!lat && !lng) || hasProblemIn(row, 'lat', 'lng')) return;
+  if (lat === undefined || lng === undefined)
+    return complain(
+      row,
+      lat === undefined ? 'lat' : 'lng',
+      'Give both latitude and longitude, or neither.'
+    );
+  setField(row, 'lat', lat, pair ? column : 'lat');
+  setField(row, 'lng', lng, pair ? column : 'lng');
+}
+
+export function readPlace(row: SheetRow, numberFirst: boolean) {
+  readPoint(row);
+  setField(
+    row,
+    'address',
+    joinAddress(row.cells, numberFirst) || undefined,
+    'address'
+  );
+}

@@ -1,0 +1,177 @@
+// Reads every row's date and window together, since one row's 31/01 or 14:00 explains the others.
+import {
+  clockTimeIn,
+  dateIn,
+  formatDate,
+  type DateOrder,
+  type ImportField,
+  type ImportPreview,
+} from '@vanward/shared';
+import { chooseDate, orderShownBy } from '../cells/dates';
+import { settleClocks } from '../cells/halfOfDay';
+import {
+  NOON,
+  readDay,
+  readSpan,
+  readTime,
+  type Moment,
+} from '../cells/moments';
+import {
+  complain,
+  hasProblemIn,
+  readCell,
+  type SheetRow,
+  type WindowEnd,
+} from './sheetRow';
+
+export interface Calendar {
+  timezone: string;
+  today: string;
+  defaultDate: string;
+  dateOrder?: DateOrder;
+}
+
+type Sourced = Moment & { field: ImportField };
+type Schedule = Partial<Record<'day' | 'start' | 'end', Sourced>>;
+type Habits = Calendar & { uses24Hours: boolean };
+
+const WHOLE_DAY = 2 * NOON;
+const EVENING = 18 * 60;
+
+function readMoments(row: SheetRow, today: string): Schedule {
+  const from = (field: ImportField, moment?: Moment) =>
+    moment && { ...moment, field };
+  const own = (field: ImportField, read: typeof readTime) =>
+    from(
+      field,
+      readCell(row, field, text => read(text, today))
+    );
+  const span = readCell(row, 'window', text => readSpan(text, today));
+  return {
+    day: own('date', readDay),
+    start: own('windowStart', readTime) ?? from('window', span?.start),
+    end: own('windowEnd', readTime) ?? from('window', span?.end),
+  };
+}
+
+/** Systems write a bare date as its midnight, here or in Greenwich. */
+const isGreenwichDate = ({ field, instant }: Sourced) =>
+  field === 'date' && !!instant?.includes('T00:00:00');
+const hasTimeOfDay = (day: Sourced, timezone: string) =>
+  day.instant
+    ? !isGreenwichDate(day) && clockTimeIn(day.instant, timezone) !== '00:00'
+    : !!day.clock?.minutes;
+
+function dateOf(
+  row: SheetRow,
+  moment: Sourced | undefined,
+  { timezone, dateOrder }: Calendar
+) {
+  if (moment?.instant)
+    return dateIn(moment.instant, isGreenwichDate(moment) ? 'utc' : timezone);
+  const readings = moment?.readings;
+  return (
+    readings &&
+    readCell(row, moment.field, text =>
+      chooseDate(moment.spelt ?? text, readings, dateOrder)
+    )
+  );
+}
+
+function windowEnd(
+  moment?: Moment,
+  minutes?: number,
+  date?: string
+): WindowEnd | null {
+  if (moment?.instant) return { instant: moment.instant };
+  return minutes === undefined ? null : { minutes, date };
+}
+
+function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
+  const { day, end } = schedule;
+  const [date, startDate, endDate] = [day, schedule.start, end].map(moment =>
+    dateOf(row, moment, habits)
+  );
+  const taskDate = date ?? startDate ?? endDate;
+  if (taskDate) row.fields.date = taskDate;
+
+  const start =
+    schedule.start ??
+    (day && !end && hasTimeOfDay(day, habits.timezone) ? day : undefined);
+  const field = (start ?? end)?.field;
+  const clocks =
+    field &&
+    readCell(row, field, text =>
+      settleClocks(text, start?.clock, end?.clock, habits.uses24Hours)
+    );
+  const { from, to } = clocks ?? {};
+  const overnight =
+    from !== undefined &&
+    to !== undefined &&
+    to < from &&
+    !endDate &&
+    (to === 0 || (from >= EVENING && to < NOON));
+
+  const { cells, window } = row;
+  if (start || 'window' in cells || 'windowStart' in cells)
+    window.windowStart = windowEnd(start, from, startDate);
+  if ('window' in cells || 'windowEnd' in cells)
+    window.windowEnd = windowEnd(
+      end,
+      overnight ? to + WHOLE_DAY : to,
+      endDate ?? startDate
+    );
+}
+
+/** Among rows for another day, an empty date is more likely "as above" than today. */
+function doubtEmptyDates(rows: SheetRow[], defaultDate: string) {
+  if (!rows.some(({ fields }) => fields.date && fields.date !== defaultDate))
+    return;
+  for (const row of rows) {
+    if (
+      row.cells.date === '' &&
+      !row.fields.date &&
+      !hasProblemIn(row, 'window', 'windowStart', 'windowEnd')
+    )
+      complain(
+        row,
+        'date',
+        `The date is empty, and other rows are not for ${formatDate(defaultDate)}. Enter its date.`
+      );
+  }
+}
+
+function questionFrom(moments: Moment[]): ImportPreview['dateQuestion'] {
+  for (const { spelt: text, readings } of moments) {
+    const { dayFirst, monthFirst } = readings ?? {};
+    if (text && dayFirst && monthFirst && dayFirst !== monthFirst)
+      return { text, dayFirst, monthFirst };
+  }
+  return null;
+}
+
+/** Gives the question to ask, if the sheet does not show whether day or month comes first. */
+export function readSchedules(rows: SheetRow[], calendar: Calendar) {
+  const schedules = rows.map(row => readMoments(row, calendar.today));
+  const moments = schedules.flatMap(({ day, start, end }) =>
+    [day ?? [], start ?? [], end ?? []].flat()
+  );
+  const orders = [
+    ...new Set(
+      moments.flatMap(
+        ({ readings }) => (readings && orderShownBy(readings)) ?? []
+      )
+    ),
+  ];
+  const shownOrder = orders.length === 1 ? orders[0] : undefined;
+  const habits = {
+    ...calendar,
+    dateOrder: calendar.dateOrder ?? shownOrder,
+    uses24Hours: moments.some(
+      ({ clock }) => clock && !clock.half && clock.minutes >= NOON + 60
+    ),
+  };
+  rows.forEach((row, index) => settle(row, schedules[index]!, habits));
+  doubtEmptyDates(rows, calendar.defaultDate);
+  return shownOrder ? null : questionFrom(moments);
+}

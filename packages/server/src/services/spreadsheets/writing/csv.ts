@@ -1,0 +1,31 @@
+// Writes CSV that Excel opens with its accents intact, and in which no text runs as a formula.
+import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify/sync';
+import { guardText } from '../cells/text';
+
+type Cell = string | number | boolean | null | undefined;
+
+/** Each heading with the way to its cell. */
+export type CsvColumns<Row> = Record<string, (row: Row) => Cell>;
+
+const lines = (records: Cell[][], bom = false) =>
+  stringify(records, {
+    bom,
+    record_delimiter: 'windows',
+    // Where Excel parts cells at semicolons, a bare one would start a new, unguarded cell.
+    quoted_match: /[;\t\r\n]/,
+    cast: { string: guardText, boolean: value => (value ? 'Yes' : 'No') },
+  });
+
+/** `pages` is a list of lists of rows, or a generator that is asked for more as the reader keeps up. */
+export function writeCsv<Row>(
+  columns: CsvColumns<Row>,
+  pages: Iterable<Row[]> | AsyncIterable<Row[]>
+) {
+  const cellsOf = (row: Row) => Object.values(columns).map(cell => cell(row));
+  async function* chunks() {
+    yield lines([Object.keys(columns)], true);
+    for await (const rows of pages) yield lines(rows.map(cellsOf));
+  }
+  return Readable.from(chunks(), { objectMode: false });
+}

@@ -1,0 +1,116 @@
+// The tasks of a range of days as CSV, under the headings that an import knows. It holds no phone number.
+import {
+  clockTimeIn,
+  IMPORT_FIELD_LABELS as LABELS,
+  instantAt,
+  dateIn,
+  STATE_LABELS,
+  type importApi,
+  type ParsedInput,
+} from '@vanward/shared';
+import { and, between, eq } from 'drizzle-orm';
+import type { Queryable } from '../../../db/database';
+import { members, tasks } from '../../../db/schema';
+import type { Actor } from '../../actor';
+import { loadTasks, type TaskRow } from '../../tasks/taskRows';
+import { writeCsv, type CsvColumns } from './csv';
+
+type Range = ParsedInput<typeof importApi.exportTasks>['query'];
+type Team = Map<string | null, { name: string; email: string }>;
+
+/** Small enough that writing one holds up no other request. */
+const PAGE_SIZE = 250;
+
+/** A plain time where that says it all, and otherwise the exact moment. */
+function windowCell(end: Date | null, date: string, timezone: string) {
+  if (!end) return null;
+  const time = clockTimeIn(end, timezone);
+  return instantAt(date, time, timezone) === end.toISOString()
+    ? time
+    : end.toISOString();
+}
+
+const inMinutes = (seconds: number | null) =>
+  seconds && Math.round(seconds / 6) / 10;
+
+function columnsFor(timezone: string, team: Team): CsvColumns<TaskRow> {
+  const localTime = (at: Date | null) =>
+    at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
+  return {
+    [LABELS.reference]: task => task.reference,
+    [LABELS.title]: task => task.title,
+    [LABELS.type]: task => task.type,
+    [LABELS.address]: task => task.address,
+    [LABELS.lat]: task => task.lat,
+    [LABELS.lng]: task => task.lng,
+    [LABELS.date]: task => task.date,
+    [LABELS.windowStart]: task =>
+      windowCell(task.windowStart, task.date, timezone),
+    [LABELS.windowEnd]: task => windowCell(task.windowEnd, task.date, timezone),
+    [LABELS.durationMin]: task => task.durationMin,
+    [LABELS.load]: task => task.load,
+    [LABELS.driver]: task => team.get(task.driverId)?.name,
+    'Driver e-mail': task => team.get(task.driverId)?.email,
+    [LABELS.locked]: task => task.locked,
+    [LABELS.signatureRequired]: task => task.signatureRequired,
+    [LABELS.clientName]: task => task.clientName,
+    [LABELS.clientEmail]: task => task.clientEmail,
+    [LABELS.notes]: task => task.notes,
+    Status: task => STATE_LABELS[task.state],
+    'Arrived at': task => localTime(task.arrivedAt),
+    'Completed at': task =>
+      task.state === 'completed' ? localTime(task.stateAt) : null,
+    'On time': task => task.onTime,
+    'Signed by': task => task.signerName,
+    'Reason for failing': task => task.failReason,
+    'Drive time (min)': task => inMinutes(task.driveSeconds),
+    'Load time (min)': task => inMinutes(task.loadSeconds),
+    'Distance (m)': task => task.distanceM,
+    [LABELS.id]: task => task.id,
+  };
+}
+
+/** The ids are listed first, so that a task moved meanwhile is neither missed nor written twice. */
+async function* pagesOf(db: Queryable, orgId: string, ids: string[]) {
+  for (let at = 0; at < ids.length; at += PAGE_SIZE) {
+    const page = ids.slice(at, at + PAGE_SIZE);
+    const loaded = await loadTasks(db, orgId, page);
+    yield page.flatMap(id => loaded.get(id) ?? []);
+  }
+}
+
+export async function exportTasks(
+  db: Queryable,
+  { orgId, timezone }: Actor,
+  { from, to, driverId }: Range
+) {
+  const team = await db
+    .select({ id: members.id, name: members.name, email: members.email })
+    .from(members)
+    .where(eq(members.orgId, orgId));
+  const listed = await db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        between(tasks.date, from, to),
+        driverId ? eq(tasks.driverId, driverId) : undefined
+      )
+    )
+    .orderBy(
+      tasks.date,
+      tasks.driverId,
+      tasks.windowStart,
+      tasks.reference,
+      tasks.title
+    );
+  return writeCsv(
+    columnsFor(timezone, new Map(team.map(member => [member.id, member]))),
+    pagesOf(
+      db,
+      orgId,
+      listed.map(task => task.id)
+    )
+  );
+}
