@@ -30,7 +30,7 @@ export const at = (clockTime: string, date = TODAY) =>
   instantAt(date, clockTime, 'Europe/London');
 export const placeAt = (point: Point) => ({ ...point, address: 'The depot' });
 
-async function openDay(server: TestServer, houses: Point[]) {
+export async function openDay(server: TestServer, houses: Point[]) {
   server.clock.set(at('06:00'));
   const firm = await makeFirm(server, { drivers: 3 });
   const { admin, drivers } = firm;

@@ -1,7 +1,13 @@
 // What Plan day proposes, on the sample town's roads.
-import { clockTimeIn, MAX_PLAN_STOPS, type Proposal } from '@vanward/shared';
+import {
+  addDays,
+  clockTimeIn,
+  MAX_PLAN_STOPS,
+  type Proposal,
+} from '@vanward/shared';
 import { expect, vi } from 'vitest';
 import { makeFirm } from '../../../../../../test/support/firm';
+import { someOf } from '../../../../../../test/support/planning';
 import { idsOf } from '../rounds';
 import { at, AT_SEA, placeAt, testInTown, TOMORROW } from './inTown';
 
@@ -73,9 +79,53 @@ test('an ordinary day stretches for windows outside it, and for nothing else', a
   });
   const { taskIds, arrivals } = routes[0];
   expect([taskIds[0], taskIds.at(-1)]).toEqual([early.id, late.id]);
+  expect(arrivals).toHaveLength(5);
   for (const arrival of arrivals.slice(1, -1))
     expect(clockTime(arrival.at) < '18:00').toBe(true);
   expect(unplanned.map(stop => stop.cause)).toEqual(['no_hours', 'no_hours']);
+});
+
+test('every window, break and capacity is kept, by the arrivals that the board will show', async ({
+  day,
+}) => {
+  const depot = placeAt(day.houses[0]);
+  for (const van of day.drivers) {
+    await day.equip(van, {
+      startPlace: depot,
+      endPlace: depot,
+      capacity: 22,
+      workHours: { start: '08:00', end: '13:00' },
+      workBreak: { earliest: '10:00', latest: '11:00', minutes: 30 },
+    });
+  }
+  for (const seed of [1, 2, 3]) {
+    const date = addDays(TOMORROW, seed);
+    const hour = (count: number) =>
+      at(`${String(8 + count).padStart(2, '0')}:00`, date);
+    await day.add(
+      someOf(day.houses, 60, seed).map((house, index) => ({
+        ...house,
+        date,
+        load: 1,
+        durationMin: 5 + (index % 13),
+        ...(index % 3 > 0 && {
+          windowStart: hour(index % 5),
+          windowEnd: hour((index % 5) + 1),
+        }),
+      }))
+    );
+    const { routes, after, unplanned } = await day.plan({ date });
+    expect(after).toMatchObject({
+      stopCount: 60 - unplanned.length,
+      lateCount: 0,
+    });
+    expect(unplanned.length).toBeLessThan(6);
+    for (const { taskIds, arrivals } of routes) {
+      expect(arrivals.map(arrival => arrival.taskId)).toEqual(taskIds);
+      expect(taskIds.length).toBeLessThanOrEqual(22);
+      expect(arrivals.at(-1).at < hour(5)).toBe(true);
+    }
+  }
 });
 
 test('at noon, started and locked tasks and other drivers are left alone', async ({

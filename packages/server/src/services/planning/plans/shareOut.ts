@@ -96,7 +96,10 @@ export async function shareOut(job: PlanJob, workload: Workload) {
   return {
     rounds: workload.rounds.map((round, van) => ({
       ...round,
-      waiting: routes[van]!.map(stop => tasks[problem.stops[stop]!.place]!),
+      waiting: routes[van]!.map((stop): Task => ({
+        ...tasks[problem.stops[stop]!.place]!,
+        state: 'assigned',
+      })),
     })),
     unplanned: [
       ...roadless.map(explainNoRoad),

@@ -3,37 +3,15 @@ import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
 import type { Budget, Plan, Problem } from '@vanward/planner';
 import pLimit from 'p-limit';
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
 import type { Log } from '../../../config/log';
+import { openThreads } from '../../threads';
 import type * as worker from './planner.worker';
 
 type Questions = Omit<typeof worker, 'plan'>;
 
 const WORKER = new URL('./planner.worker.ts', import.meta.url);
 const PLANS_AT_ONCE = Math.max(2, Math.floor(availableParallelism() / 2));
-
-/** From source, a thread must register tsx for itself: `--import tsx` acts on the main thread only. */
-function threadArguments() {
-  if (WORKER.pathname.endsWith('.js')) return [];
-  const tsx = JSON.stringify(import.meta.resolve('tsx/esm/api'));
-  const preamble = `import { register } from ${tsx}; register();`;
-  return ['--import', `data:text/javascript,${encodeURIComponent(preamble)}`];
-}
-
-/** Piscina replaces a thread that dies, and rejects only the job that it held. */
-function openPool(
-  log: Log,
-  size: { minThreads: number; maxThreads: number; idleTimeout: number }
-) {
-  const pool = new Piscina({
-    filename: WORKER.href,
-    execArgv: threadArguments(),
-    ...size,
-  });
-  return pool.on('error', (err: unknown) =>
-    log.warn({ err }, 'A planner thread stopped')
-  );
-}
 
 export class Solver {
   private readonly quick: Piscina;
@@ -42,12 +20,12 @@ export class Solver {
   readonly inTurn = pLimit(PLANS_AT_ONCE);
 
   constructor(log: Log) {
-    this.quick = openPool(log, {
+    this.quick = openThreads(WORKER, log, {
       minThreads: 1,
       maxThreads: 2,
       idleTimeout: 60_000,
     });
-    this.long = openPool(log, {
+    this.long = openThreads(WORKER, log, {
       minThreads: 0,
       maxThreads: PLANS_AT_ONCE,
       idleTimeout: 10_000,

@@ -1,0 +1,96 @@
+// The buttons of each step, below whatever went wrong with the last press.
+import { countOf } from '@vanward/shared';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button } from '../../../components/ui';
+import { errorMessage } from '../../../helpers/errorMessage';
+import { ApiError } from '../../../services/ApiError';
+import { space } from '../../../theme/tokens';
+import type { Choices } from './choices/useChoices';
+import type { Planning } from './usePlanning';
+
+interface PlanActionsProps {
+  choices: Choices;
+  planning: Planning;
+  onPlan: () => unknown;
+  onLeave: () => void;
+}
+
+type Action = ComponentProps<typeof Button>;
+
+function planLabel({ request, drivers, taskCount }: Choices) {
+  if (drivers.length > 0 && request.driverIds.length === 0)
+    return 'Choose at least one driver';
+  return taskCount > 0
+    ? `Plan ${countOf(taskCount, 'task')}`
+    : 'Nothing to plan';
+}
+
+function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
+  main: Action;
+  other?: Action;
+} {
+  const { step, discard, setApplied } = planning;
+  if (step.kind === 'choosing') {
+    const disabled =
+      choices.taskCount === 0 || choices.request.driverIds.length === 0;
+    return { main: { label: planLabel(choices), disabled, onPress: onPlan } };
+  }
+  if (step.kind === 'planning')
+    return {
+      main: { label: 'Cancel', variant: 'secondary', onPress: discard },
+    };
+
+  const { proposal, applied, busy, failure } = step;
+  if (applied) {
+    return {
+      other: {
+        label: 'Undo',
+        icon: Undo2,
+        busy,
+        onPress: () => setApplied(false),
+      },
+      main: { label: 'Go to Dispatch', onPress: onLeave },
+    };
+  }
+  const stale = failure instanceof ApiError && !failure.retryable;
+  return {
+    other: { label: 'Discard', disabled: busy, onPress: discard },
+    main: stale
+      ? { label: 'Plan again', onPress: onPlan }
+      : {
+          label: proposal.changed ? 'Apply plan' : 'Nothing to change',
+          disabled: !proposal.changed,
+          busy,
+          onPress: () => setApplied(true),
+        },
+  };
+}
+
+export default function PlanActions(props: PlanActionsProps) {
+  const { step } = props.planning;
+  const { main, other } = actionsFor(props);
+  return (
+    <>
+      {step.failure ? (
+        <Banner tone="trouble" message={errorMessage(step.failure)} />
+      ) : (
+        step.kind === 'preview' &&
+        step.applied && <Banner tone="success" message="The plan is applied" />
+      )}
+      <View style={styles.buttons}>
+        {other && (
+          <Button large variant="secondary" {...other} style={styles.other} />
+        )}
+        <Button large variant="primary" {...main} style={styles.main} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  other: { flexGrow: 1 },
+  main: { flexGrow: 4, flexShrink: 1 },
+});

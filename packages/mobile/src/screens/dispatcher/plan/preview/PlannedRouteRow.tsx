@@ -1,0 +1,80 @@
+// One driver's share of the plan, above what they had.
+import type { PlannedRoute } from '@vanward/shared';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, AppText, Avatar, PressArea } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { GUTTER, space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { describeSpan, describeTotals } from './planWords';
+
+interface PlannedRouteRowProps {
+  route: PlannedRoute;
+  open: boolean;
+  onPress: () => void;
+}
+
+export default function PlannedRouteRow({
+  route,
+  open,
+  onPress,
+}: PlannedRouteRowProps) {
+  const { colours } = useTheme();
+  const { distanceUnit, timezone } = useOrganisation();
+  const driver = useAppSelector(
+    state => selectMembersById(state)[route.driverId]
+  );
+  if (!driver) return null;
+  return (
+    <PressArea
+      aria-expanded={open}
+      fill="transparent"
+      onPress={onPress}
+      style={[styles.row, { borderColor: colours.divider }]}
+    >
+      <Avatar member={driver} size={32} />
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <AppText variant="row" weight={600} style={styles.words}>
+            {driver.name}
+          </AppText>
+          <AppText variant="detail" tone="neutral" tabular>
+            {describeSpan(route, timezone)}
+          </AppText>
+        </View>
+        <AppText
+          variant="detail"
+          tone={route.after.lateCount > 0 ? 'trouble' : undefined}
+        >
+          {describeTotals(route.after, distanceUnit)}
+        </AppText>
+        {route.before.stopCount > 0 && (
+          <AppText variant="detail" tone="neutral">
+            Was {describeTotals(route.before, distanceUnit)}
+          </AppText>
+        )}
+      </View>
+      <AppIcon
+        icon={open ? ChevronDown : ChevronRight}
+        size={18}
+        colour={colours.icon}
+      />
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: 10,
+    paddingHorizontal: GUTTER,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+  words: { flex: 1 },
+});

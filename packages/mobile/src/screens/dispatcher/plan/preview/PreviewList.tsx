@@ -1,0 +1,109 @@
+// A proposal: its figures, then either each driver's route or the stops left out.
+import { countOf, formatCount, type Proposal } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import MapList from '../../../../components/layout/map/MapList';
+import { Banner, TabStrip } from '../../../../components/ui';
+import { GUTTER, space } from '../../../../theme/tokens';
+import ComparisonTable from './ComparisonTable';
+import LeftOutRow from './LeftOutRow';
+import PlannedRouteRow from './PlannedRouteRow';
+import PlannedStopRow from './PlannedStopRow';
+import type { Viewpoint } from './useViewpoint';
+
+interface PreviewListProps {
+  proposal: Proposal;
+  viewpoint: Viewpoint;
+  onPlanAgain: () => unknown;
+}
+
+function routeRows({ proposal, viewpoint }: PreviewListProps) {
+  return proposal.routes.flatMap(route => {
+    const open = route.driverId === viewpoint.driverId;
+    return [
+      <PlannedRouteRow
+        key={route.driverId}
+        route={route}
+        open={open}
+        onPress={() => viewpoint.showDriver(open ? undefined : route.driverId)}
+      />,
+      ...(open ? route.taskIds : []).map(id => (
+        <PlannedStopRow
+          key={id}
+          route={route}
+          taskId={id}
+          selected={id === viewpoint.taskId}
+          onPress={() => viewpoint.showTask(id)}
+        />
+      )),
+    ];
+  });
+}
+
+const leftOutRows = ({ proposal, viewpoint }: PreviewListProps) =>
+  proposal.unplanned.map(stop => (
+    <LeftOutRow
+      key={stop.taskId}
+      stop={stop}
+      selected={stop.taskId === viewpoint.taskId}
+      onPress={() => viewpoint.showTask(stop.taskId)}
+    />
+  ));
+
+export default function PreviewList(props: PreviewListProps) {
+  const { proposal, viewpoint, onPlanAgain } = props;
+  const leftOut = proposal.unplanned.length;
+  const tabs = [
+    { value: 'routes', label: 'Routes' },
+    { value: 'left_out', label: `Left out (${formatCount(leftOut)})` },
+  ] as const;
+
+  const header = (
+    <>
+      <View style={styles.summary}>
+        {leftOut > 0 && (
+          <Banner
+            tone="progress"
+            message={`${countOf(leftOut, 'task')} left out`}
+            action={
+              viewpoint.tab === 'left_out'
+                ? { label: 'Plan again', onPress: onPlanAgain }
+                : {
+                    label: 'See why',
+                    onPress: () => viewpoint.showTab('left_out'),
+                  }
+            }
+          />
+        )}
+        <ComparisonTable proposal={proposal} />
+      </View>
+      {leftOut > 0 && (
+        <TabStrip
+          label="Parts of the plan"
+          options={tabs}
+          value={viewpoint.tab}
+          onChange={viewpoint.showTab}
+        />
+      )}
+    </>
+  );
+  return (
+    <MapList
+      ListHeaderComponent={header}
+      data={
+        leftOut > 0 && viewpoint.tab === 'left_out'
+          ? leftOutRows(props)
+          : routeRows(props)
+      }
+      renderItem={({ item }) => item}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    gap: space.s,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.m,
+    paddingBottom: space.s,
+  },
+});
