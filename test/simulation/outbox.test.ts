@@ -215,6 +215,32 @@ test('a refusal is kept for the driver to see, and the rest of the day still arr
   });
 });
 
+test('a completion stands though its task was taken away and given back during the drive', async () => {
+  const { firm, driver, network, launch } = await newPhone();
+  const task = await firm.addTask({ driverId: driver.id });
+  const giveTo = async driverId =>
+    firm.admin
+      .patch(`/tasks/${task.id}`, {
+        version: (await readTask(firm.admin, task)).version,
+        driverId,
+      })
+      .expect(200);
+  const app = await launch();
+  await giveTo(null);
+  network.behave(path => (path === '/actions' ? 'answer-lost' : null));
+  await take(app, task, 'start');
+  await eventually(() => network.calls.map(({ path }) => path)).toContain(
+    '/actions'
+  );
+  await giveTo(driver.id);
+  await app.poll();
+  await take(app, task, 'arrive', 'complete');
+
+  network.mend();
+  await app.sendAll();
+  expect(await stateOf(firm, task)()).toBe('completed');
+});
+
 test('a failed call is tried again unasked', async () => {
   const { firm, driver, network, launch } = await newPhone();
   const task = await firm.addTask({ driverId: driver.id });

@@ -35,7 +35,8 @@ export default function FileContent({ file, title }: FileContentProps) {
         icon={FileX}
         tone="trouble"
         title="The file could not be opened"
-        message="It is damaged or has a password. Ask for another copy."
+        message="If it does not open with a connection either, it is damaged or has a password. Ask for another copy."
+        action={{ label: 'Try again', onPress: () => setUnreadable(false) }}
       />
     );
   }

@@ -14,7 +14,7 @@ import {
   selectRoutes,
   selectTasks,
 } from '../live/liveSelectors';
-import type { StepEntry, WorkEntry } from '../outbox/entries';
+import { isForTask, type StepEntry, type WorkEntry } from '../outbox/entries';
 import { selectWork } from '../outbox/outboxSelectors';
 import { selectMember, selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
@@ -43,16 +43,21 @@ function withStep(task: Task, { action, at }: StepEntry): Task {
   };
 }
 
-/** A task that holds one step also holds all those before it. */
-function withSteps(task: Task, steps: StepEntry[]) {
-  const own = steps.filter(({ taskId }) => taskId === task.id);
-  const lastHeld = own.findLastIndex(
-    ({ heldAtVersion = Infinity }) => task.version >= heldAtVersion
-  );
-  return own.slice(lastHeld + 1).reduce(withStep, task);
-}
-
 const stands = ({ refusal }: WorkEntry) => refusal === undefined;
+
+/** The driver's steps that the server's copy of a task does not hold yet. */
+export function stepsAhead({ id, version }: Task, work: WorkEntry[]) {
+  const steps = work
+    .filter(isForTask(id))
+    .filter(stands)
+    .filter(entry => entry.kind === 'step');
+  // A task that holds one step also holds all those before it.
+  return steps.slice(
+    steps.findLastIndex(
+      ({ heldAtVersion = Infinity }) => version >= heldAtVersion
+    ) + 1
+  );
+}
 
 function inRouteOrder(tasks: Task[], routes: Route[]) {
   const places = new Map(
@@ -69,10 +74,10 @@ function inRouteOrder(tasks: Task[], routes: Route[]) {
 /** By day, then in route order. */
 export const selectMyTasks = createSelector(
   [selectTasks, selectRoutes, selectWork],
-  (tasks, routes, work) => {
-    const steps = work.filter(stands).filter(entry => entry.kind === 'step');
-    return inRouteOrder(tasks, routes).map(task => withSteps(task, steps));
-  }
+  (tasks, routes, work) =>
+    inRouteOrder(tasks, routes).map(task =>
+      stepsAhead(task, work).reduce(withStep, task)
+    )
 );
 
 const selectLatestShiftChange = createSelector([selectWork], work =>

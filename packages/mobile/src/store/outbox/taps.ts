@@ -9,7 +9,11 @@ import {
 } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
 import type { PickedFile } from '../../device/types';
-import { selectMyTasks, serverNow } from '../driver/driverSelectors';
+import {
+  selectMyTasks,
+  serverNow,
+  stepsAhead,
+} from '../driver/driverSelectors';
 import { extensionOf } from '../fileCache';
 import type { AppThunk, RootState } from '../types';
 import type { ProofEntry, StepEntry, WorkEntry } from './entries';
@@ -19,6 +23,7 @@ import {
   removeEntries,
   updateEntries,
 } from './keeping';
+import { selectWork } from './outboxSelectors';
 import { TapError } from './TapError';
 
 export interface StepTap {
@@ -59,6 +64,16 @@ function whereabouts({ shift: { lastFix } }: RootState) {
   return fresh ? { lat: lastFix.lat, lng: lastFix.lng } : {};
 }
 
+/** A step that builds on unconfirmed ones rests on what they knew: the task may since have been taken and given back. */
+function knowledgeOf(state: RootState, task: Task) {
+  const [first] = stepsAhead(task, selectWork(state));
+  const { version, cursor } = first?.action ?? {
+    version: task.version,
+    cursor: state.live.cursor ?? undefined,
+  };
+  return { version, cursor };
+}
+
 function taskThatAllows(
   state: RootState,
   { taskId, type, reason, signature }: StepTap
@@ -88,12 +103,10 @@ export const takeStep =
     const { type, reason, signature } = tap;
     const state = getState();
     const task = taskThatAllows(state, tap);
-    const cursor = state.live.cursor ?? undefined;
     const action = {
       type,
       reason,
-      version: task.version,
-      cursor,
+      ...knowledgeOf(state, task),
       ...whereabouts(state),
     };
     const step: StepEntry = { ...stamp(state, task), kind: 'step', action };

@@ -6,6 +6,7 @@ import { base64Of, INK, PAPER, PEN_WIDTH } from '../../common/signature';
 import type { SignaturePadProps } from '../../types';
 
 const PIXEL_RATIO = 2;
+const MARGIN = 32;
 
 /** Resizing wipes a canvas, so the strokes are drawn again, smaller if they no longer fit. */
 function fitToBox(canvas: HTMLCanvasElement, pad: SignaturePad) {
@@ -29,6 +30,30 @@ function fitToBox(canvas: HTMLCanvasElement, pad: SignaturePad) {
       })),
     }))
   );
+}
+
+/** Without the empty part of a full-screen pad, which would shrink the signature wherever it is shown. */
+function cropToInk(canvas: HTMLCanvasElement, pad: SignaturePad) {
+  const points = pad.toData().flatMap(stroke => stroke.points);
+  const span = (axis: 'x' | 'y') => {
+    const values = points.map(point => point[axis]);
+    const start = Math.min(...values) - MARGIN;
+    return {
+      start: Math.round(start * PIXEL_RATIO),
+      size: (Math.max(...values) + MARGIN - start) * PIXEL_RATIO,
+    };
+  };
+  const [across, down] = [span('x'), span('y')];
+  const cropped = Object.assign(document.createElement('canvas'), {
+    width: across.size,
+    height: down.size,
+  });
+  const context = cropped.getContext('2d');
+  if (!context) return canvas;
+  context.fillStyle = PAPER;
+  context.fillRect(0, 0, across.size, down.size);
+  context.drawImage(canvas, -across.start, -down.start);
+  return cropped;
 }
 
 export default function SignatureCanvas({
@@ -64,9 +89,11 @@ export default function SignatureCanvas({
       onStrokesChange(false);
     },
     exportPng() {
-      const pad = padRef.current;
+      const [canvas, pad] = [canvasRef.current, padRef.current];
       return Promise.resolve(
-        pad && !pad.isEmpty() ? base64Of(pad.toDataURL()) : null
+        canvas && pad && !pad.isEmpty()
+          ? base64Of(cropToInk(canvas, pad).toDataURL())
+          : null
       );
     },
   }));

@@ -53,6 +53,7 @@ export default function SignatureWebView({
         penColor={INK}
         backgroundColor={PAPER}
         imageType="image/png"
+        trimWhitespace
         webStyle={BARE_PAD}
         onEnd={() => onStrokesChange(true)}
         onOK={dataUrl => answer(base64Of(dataUrl))}

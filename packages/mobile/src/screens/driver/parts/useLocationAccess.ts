@@ -34,20 +34,20 @@ function wordsFor(
   }
   if (status === 'foreground-only') {
     return {
-      summary: 'While the app is open',
+      summary: 'Only in use',
       problem: 'Background location is denied',
       detail: 'Your location is shared only while Vanward is on screen.',
     };
   }
   if (approximate) {
     return {
-      summary: 'Approximate only',
+      summary: 'Approximate',
       problem: 'Precise location is off',
       detail: 'The distance that you drive cannot be measured.',
     };
   }
   return onPhone
-    ? { summary: 'Always allowed' }
+    ? { summary: 'Always' }
     : {
         summary: 'Allowed',
         detail: 'A browser shares it only while Vanward is on screen.',

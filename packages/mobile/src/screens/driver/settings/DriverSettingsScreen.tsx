@@ -7,7 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { Card, ListRow } from '../../../components/ui';
+import { Badge, Card, ListRow } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
@@ -42,8 +42,15 @@ export default function DriverSettingsScreen() {
           <ListRow
             icon={MapPin}
             title="Location permission"
-            value={access?.summary}
             detail={access?.detail}
+            trailing={
+              access && (
+                <Badge
+                  label={access.summary}
+                  tone={access.problem ? 'progress' : 'success'}
+                />
+              )
+            }
           />
           {access?.remedy && (
             <ListRow
@@ -71,7 +78,7 @@ export default function DriverSettingsScreen() {
           <ListRow
             icon={Activity}
             title="Diagnostics"
-            detail={`The app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work go to ${name}’s own server, linked to you. They help dispatch to tell why a van has gone quiet.`}
+            detail="The app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work go to your firm’s own server, linked to you. They help dispatch to tell why a van has gone quiet."
           />
         </Card>
       </ScreenSection>

@@ -43,7 +43,8 @@ export default function SignatureForm({ task }: SignatureFormProps) {
   const confirmDiscard = useConfirmDiscard();
   const pad = useRef<SignaturePadHandle>(null);
   const [hasStrokes, setHasStrokes] = useState(false);
-  const [saved, setSaved] = useState(false);
+  // Also true when a browser's history leads back to the pad afterwards.
+  const completed = task.state === 'completed';
 
   const { form, control, submit, busy, failure } = useZodForm(
     schema,
@@ -61,20 +62,19 @@ export default function SignatureForm({ task }: SignatureFormProps) {
           signature: { ...values, pngBase64 },
         })
       );
-      setSaved(true);
     }
   );
   const signerName = useWatch({ control, name: 'signerName' });
   const named = signerName.trim() !== '';
 
-  usePreventRemove((hasStrokes || named) && !saved, ({ data }) => {
+  usePreventRemove((hasStrokes || named) && !completed, ({ data }) => {
     void confirmDiscard().then(
       discard => discard && navigation.dispatch(data.action)
     );
   });
   useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
+    if (completed) navigation.goBack();
+  }, [completed, navigation]);
 
   return (
     <ScreenFrame

@@ -1,6 +1,7 @@
 // The next stop, outlined, with its step right there.
 import { isActive } from '@vanward/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppIcon,
@@ -8,33 +9,26 @@ import {
   Badge,
   PressArea,
   StateBadge,
-  useToast,
 } from '../../../components/ui';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import NavigateButton from '../parts/NavigateButton';
-import StepButtons from '../parts/StepButtons';
 import TaskFacts from '../parts/TaskFacts';
-import { useTakeStep } from '../parts/useTakeStep';
 import StopNumber from './StopNumber';
 import type { Stop } from './useDay';
 
 interface NextStopCardProps {
   stop: Stop;
   onOpen: (taskId: string) => void;
+  children: ReactNode;
 }
 
-export default function NextStopCard({ stop, onOpen }: NextStopCardProps) {
+export default function NextStopCard({
+  stop,
+  onOpen,
+  children,
+}: NextStopCardProps) {
   const { task } = stop;
   const { colours } = useTheme();
-  const toast = useToast();
-  const stepper = useTakeStep(({ id, title }) =>
-    toast({
-      message: 'Task completed',
-      detail: title,
-      action: { label: 'Add photo', onPress: () => onOpen(id) },
-    })
-  );
 
   return (
     <View
@@ -72,11 +66,7 @@ export default function NextStopCard({ stop, onOpen }: NextStopCardProps) {
           </AppText>
         )}
       </PressArea>
-      <StepButtons
-        task={task}
-        stepper={stepper}
-        onTheWay={<NavigateButton to={task} />}
-      />
+      {children}
     </View>
   );
 }
@@ -90,5 +80,5 @@ const styles = StyleSheet.create({
   },
   summary: { gap: space.s - 2, borderRadius: radius.small },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -25,7 +25,7 @@ function selectSharing(state: RootState) {
   if (selectSampling(state)) return 'Sharing your location';
   return selectResting(state)
     ? 'Location paused until you have a task'
-    : 'Location is not shared';
+    : 'Location not shared';
 }
 
 export default function ShiftToggle() {

@@ -9,6 +9,7 @@ import {
 } from '@vanward/shared';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Coffee from 'lucide-react-native/icons/coffee';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import MapScrollView from '../../../components/layout/map/MapScrollView';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -30,6 +31,8 @@ import type { Day, Stop } from './useDay';
 
 interface StopListProps {
   day: Day;
+  /** Shown inside the next stop's card. */
+  nextStep: ReactNode;
   onOpen: (taskId: string) => void;
 }
 
@@ -42,7 +45,7 @@ function summarise({ date, stops, route }: Day, unit: DistanceUnit) {
   return parts.join(' · ');
 }
 
-export default function StopList({ day, onOpen }: StopListProps) {
+export default function StopList({ day, nextStep, onOpen }: StopListProps) {
   const { distanceUnit } = useOrganisation();
   const loaded = useAppSelector(state => selectSyncedAt(state) !== null);
   const { stops, next, later, finished } = day;
@@ -60,7 +63,12 @@ export default function StopList({ day, onOpen }: StopListProps) {
 
   function renderLead() {
     if (!loaded) return <FirstLoadState />;
-    if (next) return <NextStopCard stop={next} onOpen={onOpen} />;
+    if (next)
+      return (
+        <NextStopCard stop={next} onOpen={onOpen}>
+          {nextStep}
+        </NextStopCard>
+      );
     if (stops.length === 0)
       return (
         <EmptyState

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@vanward/shared';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapLayout from '../../../components/layout/map/MapLayout';
 import { TabStrip } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
@@ -14,14 +14,20 @@ import { space } from '../../../theme/tokens';
 import UnsentSheet from '../parts/UnsentSheet';
 import DayBanners from './DayBanners';
 import DayMap from './DayMap';
+import NextStepButtons from './NextStepButtons';
 import ShiftToggle from './ShiftToggle';
 import StopList from './StopList';
 import UnsentButton from './UnsentButton';
 import { useDay } from './useDay';
 
+/** In a shorter window the foot of the next stop's card may be out of view. */
+const ROOMY_FROM = 780;
+
 export default function TodayScreen() {
   const navigation = useNavigation<DriverNavigation>();
   const wide = useWide();
+  const { height, fontScale } = useWindowDimensions();
+  const roomy = wide || height / fontScale >= ROOMY_FROM;
   const today = useToday();
   const [daysAhead, setDaysAhead] = useState(0);
   const [showingUnsent, setShowingUnsent] = useState(false);
@@ -41,6 +47,9 @@ export default function TodayScreen() {
   const handleOpen = (taskId: string) =>
     navigation.navigate('DriverTask', { taskId });
   const handleShowUnsent = () => setShowingUnsent(true);
+  const nextStep = day.next && (
+    <NextStepButtons task={day.next.task} onOpen={handleOpen} />
+  );
 
   return (
     <>
@@ -48,6 +57,7 @@ export default function TodayScreen() {
         renderMap={insets => (
           <DayMap day={day} insets={insets} onOpen={handleOpen} />
         )}
+        footer={!roomy && nextStep}
         overlay={
           <View style={styles.overlay}>
             <View style={styles.controls}>
@@ -66,7 +76,7 @@ export default function TodayScreen() {
             onChange={setDaysAhead}
           />
         </View>
-        <StopList day={day} onOpen={handleOpen} />
+        <StopList day={day} nextStep={roomy && nextStep} onOpen={handleOpen} />
       </MapLayout>
       {showingUnsent && <UnsentSheet onClose={() => setShowingUnsent(false)} />}
     </>

@@ -1,0 +1,38 @@
+// The refusals that only a phone can make.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeDevice } from '../../../../jest/fakeDevice';
+import { renderApp } from '../../../../jest/renderApp';
+import { driver, task } from '../../../../jest/sampleDay';
+
+it('check 9: with background location denied the banner appears, and steps still save', async () => {
+  const device = createFakeDevice();
+  device.location.checkPermission = async () => ({
+    status: 'foreground-only',
+    approximate: false,
+  });
+  device.location.openSettings = jest.fn(async () => undefined);
+  await renderApp('/today', { member: driver, device });
+
+  fireEvent.press(screen.getByText('Start'));
+  await screen.findByText('En route');
+  expect(await device.storage.keys('outbox/')).toHaveLength(1);
+  expect(screen.getByText('Background location is denied')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Open system settings'));
+  expect(device.location.openSettings).toHaveBeenCalled();
+});
+
+it('a denied camera is explained, and adds no photo', async () => {
+  const device = createFakeDevice();
+  device.pickers.camera = async () => ({
+    status: 'denied',
+    message: 'Allow the camera in Settings.',
+  });
+  await renderApp(`/stops/${task.id}`, { member: driver, device });
+
+  fireEvent.press(screen.getByText('Choose photos'));
+  fireEvent.press(screen.getByText('Take photo'));
+  expect(
+    await screen.findByText('Allow the camera in Settings.')
+  ).toBeOnTheScreen();
+  expect(await device.storage.keys('outbox/')).toEqual([]);
+});
