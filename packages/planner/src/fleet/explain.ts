@@ -4,7 +4,7 @@ import { excess } from '../model/problem';
 import { END_OF_TIME } from '../model/roads';
 import { insertAfter, solutionFrom } from '../search/moves';
 import { undoChanges, type Solution } from '../search/solution';
-import { advance, finishingTimes, warpOfJoin } from '../search/timetable';
+import { advance, finishingTimes, warpOfInsertion } from '../search/timetable';
 
 export type Cause = 'window' | 'too-heavy' | 'no-road' | 'no-hours';
 
@@ -15,7 +15,7 @@ export interface Remedy {
   position: number;
   /** Seconds by which the stop's window must close later. */
   extraWindow: number;
-  /** Seconds by which the vehicle's hours must end later. */
+  /** Seconds by which the vehicle's hours must end later. A break that they rule out stays out. */
   extraHours: number;
   extraCapacity: number;
 }
@@ -35,9 +35,8 @@ interface Views {
 
 function warpWith(solution: Solution, from: number, stop: number) {
   const van = solution.model.vans[solution.routeOf[from]!]!;
-  advance(solution.timetable, van, from, stop);
   return excess(
-    warpOfJoin(solution.timetable, van, stop, solution.next[from]!),
+    warpOfInsertion(solution.timetable, van, from, stop, solution.next[from]!),
     0
   );
 }

@@ -1,102 +1,104 @@
 // Anneals a fleet's routes, letting them break rules at a price, and keeps the best valid ones.
-import { cool, scaleOf, step, sum } from '../search/anneal';
-import { accept, type Search } from '../search/search';
-import { tune } from '../tune';
+import { scaleOf, step, temperatureAt } from '../search/anneal';
+import type { Meter } from '../search/budget';
+import { surveyLegs } from '../search/insertion';
+import { FORBIDDEN } from '../search/prices';
+import { acceptedPrice, reprice, type Search } from '../search/search';
+import { sum } from '../search/solution';
 import type { Watcher } from '../types';
 
-const HOT = tune('HOT', 2);
-const COLD = tune('COLD', 0.05);
+/** Iterations between two looks at the clock, the prices and the temperature. */
 const BATCH = 16;
-const REVIEW = tune('REV', 128);
-const VALID_SHARE = tune('VALID', 0.5);
-const RISE = tune('RISE', 1.2);
-const FIRST_PRICE = tune('P0', 10);
-const LEAST_PRICE = tune('PMIN', 0.1);
-const ROUND = tune('ROUND', 3);
 
-export const stats = { iterations: 0 };
+/** After each batch, a fault's price moves a step towards the one that makes it this common. */
+const FAULTY_SHARE = 0.3;
+const PRICE_STEP = 0.06;
+
+/** In the mean cost of a stop, for a fault the size of that stop. */
+const FIRST_PRICE = 10;
+const LEAST_PRICE = 0.1;
+
+/** While hot, this share of the routes may have a fault without raising its price. */
+const TOLERATED_SHARE = 0.1;
+const TOLERATED_UNTIL = 0.8;
+
+const PROGRESS_STEP = 0.01;
+
+function snapshot(search: Search) {
+  return {
+    next: search.solution.next.slice(),
+    price: acceptedPrice(search),
+    cost: sum(search.solution.cost),
+    unplanned: search.absent.length,
+  };
+}
+
+type Snapshot = ReturnType<typeof snapshot>;
+
+function adjust(price: number, faultyIterations: number, unit: number) {
+  const factor = 1 + PRICE_STEP * (faultyIterations / BATCH - FAULTY_SHARE);
+  return Math.min(Math.max(price * factor, LEAST_PRICE * unit), FORBIDDEN);
+}
+
+function runBatch(search: Search, cooled: number, best: Snapshot) {
+  const { prices, lateRoutes, overloadedRoutes } = search;
+  const scale = scaleOf(search.solution);
+  const temperature = temperatureAt(scale.cost, cooled);
+  surveyLegs(search);
+  const tolerated = Math.max(
+    0,
+    TOLERATED_SHARE * search.usedRoutes * (1 - cooled / TOLERATED_UNTIL)
+  );
+
+  let late = 0;
+  let overloaded = 0;
+  for (let i = 0; i < BATCH; i++) {
+    step(search, temperature);
+    if (lateRoutes.length > tolerated) late++;
+    if (overloadedRoutes.length > tolerated) overloaded++;
+    const isValid = lateRoutes.length + overloadedRoutes.length === 0;
+    if (isValid && acceptedPrice(search) < best.price) best = snapshot(search);
+  }
+  prices.warp = adjust(prices.warp, late, scale.cost / scale.work);
+  prices.overload = adjust(
+    prices.overload,
+    overloaded,
+    scale.cost / scale.load
+  );
+  reprice(search);
+  return best;
+}
 
 /** Gives the links of the best valid solution. The search must start from a valid one. */
 export function improve(
   search: Search,
-  spentAfter: (iterations: number) => number,
-  watcher: Watcher
+  meter: Meter,
+  { onProgress, shouldStop }: Watcher
 ) {
-  const { solution, prices, model } = search;
-  const scale = scaleOf(solution);
-  const best = {
-    next: solution.next.slice(),
-    costs: solution.cost.slice(),
-    price: search.price,
-    unplanned: search.absent.length,
-  };
+  const { model, prices } = search;
+  let best = snapshot(search);
+  const scale = scaleOf(search.solution);
   prices.warp = (FIRST_PRICE * scale.cost) / scale.work;
   prices.overload = (FIRST_PRICE * scale.cost) / scale.load;
-  accept(search);
+  reprice(search);
+  surveyLegs(search);
 
-  const roundLength = ROUND * model.stopCount ** 2 * search.usedRoutes;
-  let roundStart = 0;
-  let roundSpent = 0;
-  let punctual = 0;
-  let light = 0;
+  // A small problem gains more from cooling several times than from cooling slowly.
+  const roundLength = BATCH + model.stopCount ** 2 * (search.usedRoutes || 1);
+  let roundBegan = { done: 0, spent: 0 };
   let reported = 0;
-  let done = 0;
-  for (
-    let spent = spentAfter(0);
-    spent < 1 && !watcher.shouldStop?.();
-    spent = spentAfter(done)
-  ) {
-    if (done - roundStart > roundLength) {
-      roundStart = done;
-      roundSpent = spent;
-    }
-    const share = Math.max(
-      (done - roundStart) / roundLength || 0,
-      (spent - roundSpent) / (1 - roundSpent)
+  for (let done = 0; !shouldStop?.(); done += BATCH) {
+    const spent = meter(done);
+    if (spent === 1) break;
+    if (done - roundBegan.done > roundLength) roundBegan = { done, spent };
+    const cooled = Math.max(
+      (done - roundBegan.done) / roundLength,
+      (spent - roundBegan.spent) / (1 - roundBegan.spent)
     );
-    const temperature = scale.cost * cool(HOT, COLD, share);
-    for (let i = 0; i < BATCH; i++) {
-      step(search, temperature);
-      if (search.lateRoutes === 0) punctual++;
-      if (search.overloadedRoutes === 0) light++;
-      if (
-        search.price < best.price &&
-        search.lateRoutes + search.overloadedRoutes === 0
-      ) {
-        best.next.set(solution.next);
-        best.costs.set(solution.cost);
-        best.price = search.price;
-        best.unplanned = search.absent.length;
-      }
-    }
-    done += BATCH;
-    if (done % REVIEW === 0) {
-      prices.warp = Math.min(
-        1e30,
-        Math.max(
-          (LEAST_PRICE * scale.cost) / scale.work,
-          prices.warp * RISE ** (2 * (VALID_SHARE - punctual / REVIEW))
-        )
-      );
-      prices.overload = Math.min(
-        1e30,
-        Math.max(
-          (LEAST_PRICE * scale.cost) / scale.load,
-          prices.overload * RISE ** (2 * (VALID_SHARE - light / REVIEW))
-        )
-      );
-      punctual = light = 0;
-      accept(search);
-    }
-    if (spent >= reported + 0.01) {
-      reported = spent;
-      watcher.onProgress?.({
-        share: spent,
-        cost: sum(best.costs),
-        unplanned: best.unplanned,
-      });
-    }
+    best = runBatch(search, cooled, best);
+    if (spent < reported + PROGRESS_STEP) continue;
+    reported = spent;
+    onProgress?.({ share: spent, cost: best.cost, unplanned: best.unplanned });
   }
-  stats.iterations = done;
   return best.next;
 }

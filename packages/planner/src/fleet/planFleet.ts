@@ -1,14 +1,19 @@
 // Shares stops among vehicles and orders them, within every window, capacity and working day.
 import { buildModel, type Model } from '../model/model';
-import { dearestLeg, findNeighbours } from '../model/neighbours';
+import { findNeighbours } from '../model/neighbours';
 import { checkProblem } from '../model/problem';
-import { scaleOf, startBudget, sum } from '../search/anneal';
+import { startMeter } from '../search/budget';
 import { solutionFrom } from '../search/moves';
-import { FORBIDDEN } from '../search/prices';
+import { strictPrices } from '../search/prices';
 import { seededRandom } from '../search/random';
 import { insertAbsent } from '../search/recreate';
-import { accept, createSearch, type Search } from '../search/search';
-import { stopsOf } from '../search/solution';
+import {
+  createSearch,
+  reprice,
+  type Search,
+  type Setting,
+} from '../search/search';
+import { stopsOf, sum } from '../search/solution';
 import type { Budget, Problem, Watcher } from '../types';
 import { explain, type Unplanned } from './explain';
 import { improve } from './improve';
@@ -34,19 +39,17 @@ function priceUnevenness(search: Search) {
   const work = sum(solution.work) || 1;
   prices.unevenness = (EVENNESS * costOfSecond * model.vans.length) / work;
   // More than any one stop can add, even with all the work on one van.
-  prices.absence +=
-    4 * prices.unevenness * (work + scaleOf(solution).work) ** 2;
-  accept(search);
+  prices.absence += 4 * prices.unevenness * (work + sum(model.service)) ** 2;
+  reprice(search);
 }
 
 /** Starts a search from valid routes, and adds every stop that fits them. */
-function fillRoutes(
-  model: Model,
-  routes: number[][],
-  setting: Parameters<typeof createSearch>[1]
-) {
-  setting.prices.warp = setting.prices.overload = FORBIDDEN;
-  const search = createSearch(solutionFrom(model, routes), setting);
+function fillRoutes(model: Model, routes: number[][], setting: Setting) {
+  const search = createSearch(
+    solutionFrom(model, routes),
+    strictPrices(),
+    setting
+  );
   insertAbsent(search);
   return search;
 }
@@ -56,20 +59,20 @@ export function planFleet(
   budget: Budget,
   watcher: Watcher = {}
 ): Plan {
-  const spentAfter = startBudget(budget);
+  const meter = startMeter(budget);
   checkProblem(problem);
   const model = buildModel(problem);
   let routes = model.vans.map(van => van.locked);
 
   if (model.vans.length > 0 && model.freeStops.length > 0) {
-    const absence = ABSENCE_IN_LEGS * (dearestLeg(model) || 1);
     const search = fillRoutes(model, routes, {
       neighbours: findNeighbours(model),
-      prices: { warp: FORBIDDEN, overload: FORBIDDEN, absence, unevenness: 0 },
       random: seededRandom(budget.seed ?? 0),
     });
+    search.prices.absence =
+      ABSENCE_IN_LEGS * Math.max(1, ...model.roads.map(roads => roads.dearest));
     if (problem.goal === 'even-work') priceUnevenness(search);
-    routes = routesOf(model, improve(search, spentAfter, watcher));
+    routes = routesOf(model, improve(search, meter, watcher));
     if (routes.flat().length < model.stopCount) {
       routes = routesOf(model, fillRoutes(model, routes, search).solution.next);
     }

@@ -2,10 +2,11 @@
 import { scheduleRoute } from '../route/schedule';
 import type { Break, Problem } from '../types';
 import { breakOf } from './problem';
-import { copyRoads, END_OF_TIME, type Roads } from './roads';
+import { arrangePlaces, copyRoads, END_OF_TIME, type Roads } from './roads';
 
 /** A vehicle in the search. */
-export interface Van extends Roads {
+export interface Van {
+  roads: Roads;
   /** Its index in the problem. */
   vehicle: number;
   /** The nodes that begin and finish its route. */
@@ -25,6 +26,7 @@ export interface Model {
   nodeCount: number;
   placeCount: number;
   vans: Van[];
+  roads: Roads[];
   place: Int32Array;
   opens: Float64Array;
   closes: Float64Array;
@@ -33,14 +35,6 @@ export interface Model {
   isLocked: Uint8Array;
   /** The stops that the search may move. */
   freeStops: number[];
-}
-
-function placesInUse({ stops, vehicles }: Problem) {
-  const places = [
-    ...stops.map(stop => stop.place),
-    ...vehicles.flatMap(vehicle => [vehicle.start, vehicle.end]),
-  ];
-  return Int32Array.from(new Set(places.filter(place => place !== undefined)));
 }
 
 /** A vehicle that cannot drive between its locked stops gets no van, and so no more work. */
@@ -63,8 +57,7 @@ function buildVans(problem: Problem, places: Int32Array) {
     roads[profile] ??= copyRoads(problem.profiles[profile]!, places);
     const head = problem.stops.length + 2 * vans.length;
     vans.push({
-      durations: roads[profile].durations,
-      costs: roads[profile].costs,
+      roads: roads[profile],
       vehicle: index,
       head,
       tail: head + 1,
@@ -89,7 +82,7 @@ function acceptLockedStops(model: Model, problem: Problem, van: Van) {
 
 export function buildModel(problem: Problem): Model {
   const { stops, vehicles } = problem;
-  const places = placesInUse(problem);
+  const places = arrangePlaces(problem);
   const renumbered = new Map<number | undefined, number>(
     Array.from(places, (place, index) => [place, index])
   );
@@ -107,6 +100,7 @@ export function buildModel(problem: Problem): Model {
     nodeCount: nodes.length,
     placeCount: places.length + 1,
     vans,
+    roads: [...new Set(vans.map(van => van.roads))],
     place: Int32Array.from(
       nodes,
       node => renumbered.get(node.place) ?? places.length

@@ -1,11 +1,9 @@
 // For each stop, the stops most likely to be next to it in a good route.
-import { tune } from '../tune';
 import type { Model, Van } from './model';
-import { NO_ROAD } from './roads';
 
-const MOST_NEIGHBOURS = tune('NB', 64);
-const WAITING_WEIGHT = tune('WW', 0.2);
-const LATENESS_WEIGHT = tune('LW', 1);
+const MOST_NEIGHBOURS = 64;
+const WAITING_WEIGHT = 0.2;
+const LATENESS_WEIGHT = 1;
 
 export interface Neighbours {
   /** How many each stop has. */
@@ -17,7 +15,7 @@ export interface Neighbours {
 /** Travel time, plus some of the waiting or lateness that this leg cannot avoid. */
 function remoteness(model: Model, van: Van, from: number, to: number) {
   const { place, placeCount, opens, closes, service } = model;
-  const travel = van.durations[place[from]! * placeCount + place[to]!]!;
+  const travel = van.roads.durations[place[from]! * placeCount + place[to]!]!;
   const gap = service[from]! + travel;
   const waiting = opens[to]! - gap - closes[from]!;
   const lateness = opens[from]! + gap - closes[to]!;
@@ -54,16 +52,4 @@ export function findNeighbours(model: Model): Neighbours {
     fillRow(model, model.vans[0]!, stop, row);
   }
   return { count, rows };
-}
-
-/** The cost of the dearest leg that has a road. */
-export function dearestLeg({ vans }: Model) {
-  let dearest = 0;
-  for (const costs of new Set(vans.map(van => van.costs))) {
-    for (let cell = 0; cell < costs.length; cell++) {
-      const cost = costs[cell]!;
-      if (cost > dearest && cost < NO_ROAD) dearest = cost;
-    }
-  }
-  return dearest;
 }

@@ -2,7 +2,7 @@
 import type { Interval, Matrix, Problem, Vehicle } from '../types';
 
 /** Sums of fractions may overshoot a limit by this much and still meet it. */
-const TOLERANCE = 1e-6;
+export const TOLERANCE = 1e-6;
 
 export function excess(value: number, limit: number) {
   return value > limit + TOLERANCE ? value - limit : 0;

@@ -1,34 +1,97 @@
-// The search's own copy of the matrices: finite, and with a place for open route ends.
-import type { Matrix, Profile } from '../types';
+// The search's own copy of the matrices: finite, and laid out for the processor's cache.
+import type { Matrix, Problem, Profile } from '../types';
 
 export interface Roads {
-  durations: Float64Array;
-  costs: Float64Array;
+  durations: Matrix;
+  costs: Matrix;
+  /** The costs transposed, so that the legs into one place lie together too. */
+  costsInto: Matrix;
+  /** The cost of the dearest leg that has a road. */
+  dearest: number;
 }
 
 /** Later than any real time, yet small enough for sums with it to stay exact. */
 export const END_OF_TIME = 2 ** 36;
 
 /** So long that a route with such a leg always overruns. */
-export const NO_ROAD = 4 * END_OF_TIME;
+const NO_ROAD = 4 * END_OF_TIME;
 
-/** Copies the rows and columns of `places`, then adds a last place at no distance from any. */
+/** The places in use, each followed by the nearest one left, so that neighbours lie together. */
+export function arrangePlaces({ profiles, stops, vehicles }: Problem) {
+  const used = new Set([
+    ...stops.map(stop => stop.place),
+    ...vehicles.flatMap(({ start, end }) => [start ?? [], end ?? []].flat()),
+  ]);
+  const places = Int32Array.from(used);
+  for (let last = 0; last < places.length - 1; last++) {
+    bringNearestNext(profiles[0]!.durations, places, last);
+  }
+  return places;
+}
+
+function bringNearestNext(matrix: Matrix, places: Int32Array, last: number) {
+  const row = (places[last]! * Math.sqrt(matrix.length)) | 0;
+  let nearest = last + 1;
+  let least = Infinity;
+  for (let i = nearest; i < places.length; i++) {
+    const travel = matrix[row + places[i]!]!;
+    if (travel >= least) continue;
+    least = travel;
+    nearest = i;
+  }
+  [places[last + 1], places[nearest]] = [places[nearest]!, places[last + 1]!];
+}
+
+function fitsSinglePrecision(matrix: Matrix) {
+  for (let cell = 0; cell < matrix.length; cell++) {
+    if (Math.fround(matrix[cell]!) !== matrix[cell]) return false;
+  }
+  return true;
+}
+
+/** Copies the rows and columns of `places`, then adds a last place for open route ends. */
 function copyMatrix(matrix: Matrix, places: Int32Array) {
   const width = Math.sqrt(matrix.length) | 0;
   const size = places.length + 1;
-  const copy = new Float64Array(size * size);
-  for (let from = 0; from < places.length; from++) {
-    const row = places[from]! * width;
+  const Cells = fitsSinglePrecision(matrix) ? Float32Array : Float64Array;
+  const copy = new Cells(size * size);
+  places.forEach((place, from) => {
     for (let to = 0; to < places.length; to++) {
-      const value = matrix[row + places[to]!]!;
+      const value = matrix[place * width + places[to]!]!;
       copy[from * size + to] = value < NO_ROAD ? value : NO_ROAD;
     }
-  }
+  });
   return copy;
+}
+
+/** A symmetric matrix is its own transpose, and is not copied. */
+function transpose(matrix: Matrix, size: number) {
+  let result = matrix;
+  for (let from = 0; from < size; from++) {
+    for (let to = 0; to < from; to++) {
+      const out = matrix[from * size + to]!;
+      const back = matrix[to * size + from]!;
+      if (out === back) continue;
+      if (result === matrix) result = matrix.slice();
+      result[from * size + to] = back;
+      result[to * size + from] = out;
+    }
+  }
+  return result;
+}
+
+function dearestIn(costs: Matrix) {
+  let dearest = 0;
+  for (let cell = 0; cell < costs.length; cell++) {
+    const cost = costs[cell]!;
+    if (cost > dearest && cost < NO_ROAD) dearest = cost;
+  }
+  return dearest;
 }
 
 export function copyRoads(profile: Profile, places: Int32Array): Roads {
   const durations = copyMatrix(profile.durations, places);
   const costs = profile.costs ? copyMatrix(profile.costs, places) : durations;
-  return { durations, costs };
+  const costsInto = transpose(costs, places.length + 1);
+  return { durations, costs, costsInto, dearest: dearestIn(costs) };
 }

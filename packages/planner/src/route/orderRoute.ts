@@ -2,11 +2,13 @@
 import { buildModel } from '../model/model';
 import { findNeighbours } from '../model/neighbours';
 import { checkProblem, profileOf } from '../model/problem';
-import { cool, scaleOf, startBudget, step } from '../search/anneal';
+import { scaleOf, step, temperatureAt } from '../search/anneal';
+import { startMeter } from '../search/budget';
+import { surveyLegs } from '../search/insertion';
 import { solutionFrom } from '../search/moves';
 import { FORBIDDEN } from '../search/prices';
 import { seededRandom } from '../search/random';
-import { accept, createSearch } from '../search/search';
+import { acceptedPrice, createSearch, reprice } from '../search/search';
 import { stopsOf } from '../search/solution';
 import type { Budget, Problem } from '../types';
 import { scheduleRoute, type Schedule } from './schedule';
@@ -33,8 +35,6 @@ export interface Orderings {
 /** Each round of annealing takes the next price, from punctual at any cost to merely short. */
 const LATENESS_PRICES = [1000, 3, 30, 0.3, 10, 1, 100, 0.03];
 const STEPS_PER_STOP = 20;
-const HOT = 1;
-const COLD = 0.02;
 
 /** The route as a problem of its own, whose stop i is the route's i-th and whose cost is distance. */
 function isolate(
@@ -52,26 +52,26 @@ function isolate(
 }
 
 function explore(route: Problem, shortlist: Shortlist, budget: Budget) {
-  const spentAfter = startBudget(budget);
+  const meter = startMeter(budget);
   const model = buildModel(route);
   const solution = solutionFrom(model, [model.freeStops]);
   const prices = { warp: 0, overload: 0, absence: FORBIDDEN, unevenness: 0 };
-  const search = createSearch(solution, {
+  const search = createSearch(solution, prices, {
     neighbours: findNeighbours(model),
-    prices,
     random: seededRandom(budget.seed ?? 0),
   });
   const steps = STEPS_PER_STOP * model.stopCount;
 
-  for (let round = 0, done = 0; spentAfter(done) < 1; round++) {
+  for (let round = 0, done = 0; meter(done) < 1; round++) {
     const scale = scaleOf(solution);
     const price = LATENESS_PRICES[round % LATENESS_PRICES.length]!;
     prices.warp = (price * scale.cost) / scale.work;
-    accept(search);
-    for (let i = 0; i < steps && spentAfter(done) < 1; i++, done++) {
-      const priceBefore = search.price;
-      step(search, scale.cost * cool(HOT, COLD, i / steps));
-      if (search.price !== priceBefore)
+    reprice(search);
+    surveyLegs(search);
+    for (let i = 0; i < steps && meter(done) < 1; i++, done++) {
+      const priceBefore = acceptedPrice(search);
+      step(search, temperatureAt(scale.cost, i / steps));
+      if (acceptedPrice(search) !== priceBefore)
         shortlist.consider(stopsOf(model, solution.next, 0));
       shortlist.tryVariation(search.random);
     }

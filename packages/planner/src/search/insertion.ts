@@ -1,12 +1,16 @@
 // Finds the cheapest place in the routes for one stop.
-import { excess } from '../model/problem';
-import { tune } from '../tune';
+import { excess, TOLERANCE } from '../model/problem';
+import type { Roads } from '../model/roads';
+import { append, type NodeList } from './nodeList';
 import { fraction } from './random';
 import type { Search } from './search';
-import { UNROUTED } from './solution';
-import { advance, warpOfJoin } from './timetable';
+import { sum } from './solution';
+import { travelTime, warpOfInsertion } from './timetable';
 
-const NEIGHBOURS_TRIED = tune('K', 20);
+const NEIGHBOURS_TRIED = 24;
+
+/** A leg is long from this many times the mean cost of a stop. */
+const LONG_LEG = 2;
 
 export const NOWHERE = -1;
 
@@ -20,118 +24,116 @@ export interface Offer {
   blinkChance: number;
 }
 
-function overloadPrice(
-  { model, solution, prices }: Search,
-  route: number,
-  stop: number
-) {
-  const { room } = model.vans[route]!;
-  const load = solution.load[route]!;
-  return (
-    prices.overload *
-    (excess(load + model.load[stop]!, room) - excess(load, room))
-  );
-}
-
-/** Adds what depends on time to `price`, and takes the place if it is still the cheapest. */
-function priceInFull(
+/** Adds the other prices to the detour, and takes the place if it is still the cheapest. */
+function consider(
   search: Search,
   offer: Offer,
-  route: number,
+  roads: Roads,
   from: number,
-  price: number
+  detour: number
 ) {
   const { model, solution, prices } = search;
-  const { place, placeCount } = model;
   const { stop } = offer;
+  const route = solution.routeOf[from]!;
   const van = model.vans[route]!;
-  const to = solution.next[from]!;
+  const load = solution.load[route]!;
+  const overload =
+    excess(load + model.load[stop]!, van.room) - excess(load, van.room);
+  let price = detour + prices.overload * overload;
+  if (price >= offer.price || van.roads !== roads) return;
 
-  advance(solution.timetable, van, from, stop);
-  const warp = warpOfJoin(solution.timetable, van, stop, to);
-  let total = price + prices.warp * excess(warp, solution.warp[route]!);
+  const to = solution.next[from]!;
+  const warp = warpOfInsertion(solution.timetable, van, from, stop, to);
+  price += prices.warp * excess(warp, solution.warp[route]!);
   if (prices.unevenness > 0) {
-    const work =
-      van.durations[place[from]! * placeCount + place[stop]!]! +
-      model.service[stop]! +
-      van.durations[place[stop]! * placeCount + place[to]!]! -
-      solution.legTime[from]!;
-    total += prices.unevenness * work * (2 * solution.work[route]! + work);
+    const driving =
+      travelTime(model, van, from, stop) + travelTime(model, van, stop, to);
+    const work = driving - solution.legTime[from]! + model.service[stop]!;
+    price += prices.unevenness * work * (2 * solution.work[route]! + work);
   }
-  if (total >= offer.price || fraction(search.random) < offer.blinkChance)
+  if (price >= offer.price || fraction(search.random) < offer.blinkChance)
     return;
-  offer.price = total;
+  offer.price = price;
   offer.after = from;
 }
 
-/** Most places lose on the detour alone, so that is priced first. */
-function tryAfter(
+/** The search's hottest loop. Nearly every leg loses on its detour or on the stop's own window. */
+function tryLegs(
   search: Search,
   offer: Offer,
-  route: number,
-  from: number,
-  surcharge: number
+  legs: Int32Array,
+  first: number,
+  end: number
 ) {
   const { model, solution } = search;
-  const { place, placeCount } = model;
-  const { costs } = model.vans[route]!;
-  const here = place[offer.stop]!;
-  const price =
-    surcharge +
-    costs[place[from]! * placeCount + here]! +
-    costs[here * placeCount + place[solution.next[from]!]!]! -
-    solution.legCost[from]!;
-  if (price < offer.price) priceInFull(search, offer, route, from, price);
-}
+  const { next, legCost } = solution;
+  const { place } = model;
+  const earliest = solution.timetable.earliest.time;
+  const latest = solution.timetable.latest.time;
+  const warpPrice = search.prices.warp;
+  const { stop } = offer;
+  const row = place[stop]! * model.placeCount;
+  const closes = model.closes[stop]! + TOLERANCE;
+  const served = model.opens[stop]! + model.service[stop]! - TOLERANCE;
 
-/** Tries both sides of the stop's neighbours, and both ends of their routes. */
-export function tryNearby(search: Search, offer: Offer) {
-  const { model, neighbours, routeMarks, nodeMarks } = search;
-  const { previous, routeOf } = search.solution;
-  const mark = ++search.mark;
-  const row = offer.stop * neighbours.count;
-  let tried = 0;
-  for (
-    let rank = 0;
-    rank < neighbours.count && tried < NEIGHBOURS_TRIED;
-    rank++
-  ) {
-    const neighbour = neighbours.rows[row + rank]!;
-    const route = routeOf[neighbour]!;
-    if (route === UNROUTED) continue;
-    tried++;
-    const surcharge = overloadPrice(search, route, offer.stop);
-    if (surcharge >= offer.price) continue;
-    const { head, tail } = model.vans[route]!;
-    const places = routeMarks[route] === mark ? 2 : 4;
-    routeMarks[route] = mark;
-    for (let i = 0; i < places; i++) {
-      const from =
-        i === 0
-          ? neighbour
-          : i === 1
-            ? previous[neighbour]!
-            : i === 2
-              ? head
-              : previous[tail]!;
-      if (nodeMarks[from] === mark) continue;
-      nodeMarks[from] = mark;
-      tryAfter(search, offer, route, from, surcharge);
+  for (let profile = 0; profile < model.roads.length; profile++) {
+    const roads = model.roads[profile]!;
+    const { costs, costsInto } = roads;
+    for (let i = first; i < end; i++) {
+      const from = legs[i]!;
+      const to = next[from]!;
+      const detour =
+        costsInto[row + place[from]!]! +
+        costs[row + place[to]!]! -
+        legCost[from]!;
+      const margin = offer.price - detour;
+      if (
+        margin > 0 &&
+        margin > warpPrice * (earliest[from]! - closes) &&
+        margin > warpPrice * (served - latest[to]!)
+      ) {
+        consider(search, offer, roads, from, detour);
+      }
     }
   }
 }
 
-export function tryRoute(search: Search, offer: Offer, route: number) {
-  const surcharge = overloadPrice(search, route, offer.stop);
-  if (surcharge >= offer.price) return;
-  const { head, tail } = search.model.vans[route]!;
-  for (let from = head; from !== tail; from = search.solution.next[from]!) {
-    tryAfter(search, offer, route, from, surcharge);
-  }
+export function tryListed(search: Search, offer: Offer, legs: NodeList) {
+  tryLegs(search, offer, legs.nodes, 0, legs.count);
 }
 
 export function tryEverywhere(search: Search, offer: Offer) {
-  for (let route = 0; route < search.model.vans.length; route++) {
-    tryRoute(search, offer, route);
+  tryLegs(search, offer, search.allLegs, 0, search.allLegs.length);
+}
+
+/** Tries the legs that pass near the stop, and the others only if none of those will do. */
+export function tryNearbyFirst(search: Search, offer: Offer) {
+  const { rows, count } = search.neighbours;
+  if (count > 2 * NEIGHBOURS_TRIED) {
+    const row = offer.stop * count;
+    tryLegs(search, offer, rows, row, row + NEIGHBOURS_TRIED);
+    tryListed(search, offer, search.freshLegs);
+    tryListed(search, offer, search.longLegs);
   }
+  if (offer.after === NOWHERE) tryEverywhere(search, offer);
+}
+
+/** Lists the long and the spare legs. They change slowly, so a list serves many iterations. */
+export function surveyLegs(search: Search) {
+  const { model, solution, longLegs, spareLegs } = search;
+  const long = (LONG_LEG * sum(solution.cost)) / model.stopCount;
+  longLegs.count = spareLegs.count = search.usedRoutes = 0;
+  for (let stop = 0; stop < model.stopCount; stop++) {
+    if (solution.legCost[stop]! > long) append(longLegs, stop);
+  }
+  const hasSpare: boolean[] = [];
+  model.vans.forEach(({ head, kind }, route) => {
+    if (solution.size[route]! > 0) search.usedRoutes++;
+    else if (hasSpare[kind]) return;
+    else {
+      hasSpare[kind] = true;
+      append(spareLegs, head);
+    }
+    append(longLegs, head);
+  });
 }

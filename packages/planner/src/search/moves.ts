@@ -16,8 +16,8 @@ function link(solution: Solution, route: number, from: number, to: number) {
   const van = model.vans[route]!;
   const cell = model.place[from]! * model.placeCount + model.place[to]!;
   const isEmpty = from === van.head && to === van.tail;
-  const cost = isEmpty ? 0 : van.costs[cell]!;
-  const time = isEmpty ? 0 : van.durations[cell]!;
+  const cost = isEmpty ? 0 : van.roads.costs[cell]!;
+  const time = isEmpty ? 0 : van.roads.durations[cell]!;
   solution.cost[route]! += cost - legCost[from]!;
   solution.work[route]! += time - legTime[from]!;
   legCost[from] = cost;
@@ -28,6 +28,7 @@ function link(solution: Solution, route: number, from: number, to: number) {
 
 function enrol(solution: Solution, route: number, stop: number) {
   solution.routeOf[stop] = route;
+  solution.legCost[stop] = solution.legTime[stop] = 0;
   solution.size[route]!++;
   solution.load[route]! += solution.model.load[stop]!;
   solution.work[route]! += solution.model.service[stop]!;
@@ -41,7 +42,7 @@ function release(solution: Solution, route: number, stop: number) {
   solution.load[route]! -= model.load[stop]!;
   solution.cost[route]! -= legCost[stop]!;
   solution.work[route]! -= legTime[stop]! + model.service[stop]!;
-  legCost[stop] = legTime[stop] = 0;
+  legCost[stop] = -Infinity;
 }
 
 /** Follows a change between `first` and `last` outwards, for as long as it alters any time. */

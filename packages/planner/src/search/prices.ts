@@ -15,6 +15,11 @@ export interface Prices {
 /** So high that leaving a stop out is cheaper than the smallest fault. */
 export const FORBIDDEN = 1e30;
 
+/** Prices under which a stop takes any valid place, and no other. */
+export function strictPrices(): Prices {
+  return { warp: FORBIDDEN, overload: FORBIDDEN, absence: 1e20, unevenness: 0 };
+}
+
 export function priceOfRoute(
   solution: Solution,
   prices: Prices,

@@ -1,19 +1,22 @@
 // Ruin: takes strings of consecutive stops out of a few routes that pass one spot.
-import { excess } from '../model/problem';
-import { tune } from '../tune';
+import { maySwapTails } from './crossing';
 import { removeBetween, swapTails } from './moves';
+import { append } from './nodeList';
 import { below, fraction } from './random';
 import type { Search } from './search';
-import { UNROUTED, type Solution } from './solution';
-import { warpOfJoin } from './timetable';
+import { UNROUTED } from './solution';
 
-const MEAN_REMOVED = tune('REM', 10);
-const LONGEST_STRING = tune('LEN', 10);
-const SPLIT_CHANCE = tune('SPLIT', 0.5);
-const SPLIT_GROWTH = tune('GROW', 0.5);
-const TAIL_SWAP_CHANCE = tune('TAIL', 0.3);
+const MEAN_REMOVED = 10;
+const LONGEST_STRING = 10;
+
+/** The chance that a string spares its middle, and that the spared part grows by one more stop. */
+const SPARING_CHANCE = 0.5;
+const SPARING_GROWTH = 0.9;
+
+const TAIL_SWAP_CHANCE = 0.3;
+const SPARE_VAN_CHANCE = 0.1;
+const REPAIR_CHANCE = 0.1;
 const MOST_RETRIED = 4;
-const NO_GAP = -1;
 
 /** Removes the free ones of up to `count` stops after `from`. Gives the node before the gap. */
 function removeAfter(search: Search, from: number, count: number) {
@@ -24,122 +27,116 @@ function removeAfter(search: Search, from: number, count: number) {
     if (model.isLocked[stop]) {
       removeBetween(solution, kept, stop);
       kept = stop;
-    } else pending[search.pendingCount++] = stop;
+    } else append(pending, stop);
     stop = solution.next[stop]!;
   }
   removeBetween(solution, kept, stop);
+  append(search.freshLegs, kept);
   return kept;
 }
 
-/** Removes a string around `stop`, sometimes sparing its middle. Gives the node before the gap. */
-function removeString(search: Search, stop: number, longest: number) {
-  const { model, solution, random } = search;
+/** The node before a random run of `length` stops that includes `stop`. */
+function nodeBeforeRun(
+  { model, solution, random }: Search,
+  stop: number,
+  length: number
+) {
   const { next, previous } = solution;
+  let node = stop;
+  for (
+    let ahead = below(random, length);
+    ahead > 0 && next[node]! < model.stopCount;
+    ahead--
+  ) {
+    node = next[node]!;
+  }
+  for (let left = length; left > 0 && node < model.stopCount; left--)
+    node = previous[node]!;
+  return node;
+}
+
+function removeString(search: Search, stop: number, longest: number) {
+  const { solution, random } = search;
   const size = solution.size[solution.routeOf[stop]!]!;
   const length = 1 + below(random, Math.min(size, longest));
-  let spared = 0;
-  if (length > 1 && length < size && fraction(random) < SPLIT_CHANCE) {
-    do spared++;
-    while (length + spared < size && fraction(random) < SPLIT_GROWTH);
+  if (length === 1 || length === size || fraction(random) > SPARING_CHANCE) {
+    removeAfter(search, nodeBeforeRun(search, stop, length), length);
+    return;
   }
 
-  let behind = length + spared;
-  let ahead = below(random, behind);
-  for (let node = next[stop]!; ahead > 0 && node < model.stopCount; ahead--) {
-    node = next[node]!;
-    behind--;
-  }
-  let from = stop;
-  for (; behind > 0 && from < model.stopCount; behind--) from = previous[from]!;
-  if (spared === 0) return removeAfter(search, from, length);
-
+  let spared = 1;
+  while (length + spared < size && fraction(random) < SPARING_GROWTH) spared++;
   const firstPart = 1 + below(random, length - 1);
-  from = removeAfter(search, from, firstPart);
-  for (; spared > 0; spared--) from = next[from]!;
-  return removeAfter(search, from, length - firstPart);
+  let from = removeAfter(
+    search,
+    nodeBeforeRun(search, stop, length + spared),
+    firstPart
+  );
+  for (; spared > 0; spared--) from = solution.next[from]!;
+  removeAfter(search, from, length - firstPart);
 }
 
-function loadAfter({ model, next }: Solution, from: number) {
-  let load = 0;
-  for (let stop = next[from]!; stop < model.stopCount; stop = next[stop]!) {
-    load += model.load[stop]!;
+/** Swaps tails at the first two gaps that allow it. With a spare van, that splits a route. */
+function swapAtGaps(search: Search) {
+  const { solution, freshLegs, spareLegs, random } = search;
+  const gaps = freshLegs.nodes;
+  if (spareLegs.count > 0 && fraction(random) < SPARE_VAN_CHANCE) {
+    append(freshLegs, spareLegs.nodes[below(random, spareLegs.count)]!);
   }
-  return load;
-}
-
-function keepsTime(solution: Solution, from: number, to: number) {
-  const route = solution.routeOf[from]!;
-  const van = solution.model.vans[route]!;
-  return (
-    van.locked.length === 0 &&
-    warpOfJoin(solution.timetable, van, from, to) <= solution.warp[route]!
-  );
-}
-
-function hasRoom(solution: Solution, node: number, load: number) {
-  const route = solution.routeOf[node]!;
-  return !excess(
-    solution.load[route]! + load,
-    solution.model.vans[route]!.room
-  );
-}
-
-/** A forecast, exact for vans of one kind. The swap itself is always priced exactly. */
-function canSwapTails(solution: Solution, a: number, b: number) {
-  const { next } = solution;
-  if (!keepsTime(solution, a, next[b]!) || !keepsTime(solution, b, next[a]!))
-    return false;
-  const gain = loadAfter(solution, b) - loadAfter(solution, a);
-  return hasRoom(solution, a, gain) && hasRoom(solution, b, -gain);
+  for (let i = freshLegs.count - 1; i > 0; i--) {
+    if (!maySwapTails(search, gaps[i]!, gaps[i - 1]!, 0)) continue;
+    swapTails(solution, gaps[i]!, gaps[i - 1]!);
+    return;
+  }
 }
 
 /** Gives a few of the stops that are left out another try. */
-function retryAbsent(search: Search) {
-  const { absent, pending, random } = search;
-  search.pendingCount = Math.min(absent.length, MOST_RETRIED);
+function retryAbsent({ absent, pending, random }: Search) {
   const first = below(random, absent.length);
-  for (let i = 0; i < search.pendingCount; i++) {
-    pending[i] = absent[(first + i) % absent.length]!;
+  for (let i = 0; i < absent.length && i < MOST_RETRIED; i++) {
+    append(pending, absent[(first + i) % absent.length]!);
   }
-  return search.pendingCount;
+}
+
+/** Any stop, but more often one that is left out or in a route that breaks a rule. */
+function chooseCentre(search: Search) {
+  const { model, solution, pending, random } = search;
+  if (pending.count > 0 && fraction(random) < 0.5) return pending.nodes[0]!;
+
+  const faulty =
+    fraction(random) < 0.5 ? search.lateRoutes : search.overloadedRoutes;
+  if (faulty.length === 0 || fraction(random) > REPAIR_CHANCE) {
+    return model.freeStops[below(random, model.freeStops.length)]!;
+  }
+  const route = faulty[below(random, faulty.length)]!;
+  let node = model.vans[route]!.head;
+  for (let left = below(random, solution.size[route]!); left >= 0; left--) {
+    node = solution.next[node]!;
+  }
+  return node;
 }
 
 /** Fills `pending`, and says how many of those stops were already left out. */
 export function ruin(search: Search) {
-  const { model, solution, neighbours, random, routeMarks } = search;
-  const retried = retryAbsent(search);
-  const centre =
-    retried > 0 && fraction(random) < 0.5
-      ? search.pending[0]!
-      : model.freeStops[below(random, model.freeStops.length)]!;
+  const { model, solution, neighbours, pending, random, usedRoutes } = search;
+  pending.count = search.freshLegs.count = 0;
+  retryAbsent(search);
+  const retried = pending.count;
 
-  const meanSize = model.stopCount / Math.max(1, search.usedRoutes);
-  const longest = Math.min(LONGEST_STRING, meanSize);
+  const centre = chooseCentre(search);
+  const longest = Math.min(LONGEST_STRING, model.stopCount / usedRoutes);
+  // A lone route loses all the strings. Several routes lose one each.
+  const isFleet = usedRoutes > 1;
   let strings = 1 + below(random, (4 * MEAN_REMOVED) / (1 + longest) - 1);
-  let wantsSwap = fraction(random) < TAIL_SWAP_CHANCE;
-  let lastGap = NO_GAP;
-  const mark = ++search.mark;
-
   for (let rank = -1; rank < neighbours.count && strings > 0; rank++) {
     const stop =
       rank < 0 ? centre : neighbours.rows[centre * neighbours.count + rank]!;
     const route = solution.routeOf[stop]!;
     if (route === UNROUTED) continue;
-    if (routeMarks[route] === mark && search.usedRoutes > 1) continue;
-    routeMarks[route] = mark;
+    if (isFleet && solution.changedRoutes.isNoted[route]) continue;
+    removeString(search, stop, longest);
     strings--;
-
-    const gap = removeString(search, stop, longest);
-    if (
-      wantsSwap &&
-      lastGap !== NO_GAP &&
-      search.usedRoutes > 1 &&
-      canSwapTails(solution, lastGap, gap)
-    ) {
-      swapTails(solution, lastGap, gap);
-      wantsSwap = false;
-    }
-    lastGap = gap;
   }
+  if (isFleet && fraction(random) < TAIL_SWAP_CHANCE) swapAtGaps(search);
   return retried;
 }

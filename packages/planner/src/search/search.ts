@@ -1,60 +1,113 @@
 // Everything that one run of ruin and recreate works on.
 import type { Model } from '../model/model';
 import type { Neighbours } from '../model/neighbours';
+import { nodeList, type NodeList } from './nodeList';
 import { priceOfRoute, type Prices } from './prices';
 import type { Random } from './random';
 import { keepChanges, overloadOf, UNROUTED, type Solution } from './solution';
 
-export interface Search {
-  model: Model;
+export interface Setting {
   neighbours: Neighbours;
-  prices: Prices;
   random: Random;
-  solution: Solution;
-  /** The stops that this iteration is to insert. */
-  pending: Int32Array;
-  pendingCount: number;
-  /** A node or route is marked when its entry equals `mark`, so raising it clears them all. */
-  mark: number;
-  nodeMarks: Int32Array;
-  routeMarks: Int32Array;
-
-  // The rest describes the solution as last accepted.
-  routePrices: Float64Array;
-  price: number;
-  absent: number[];
-  /** One empty route of each kind. */
-  spareRoutes: number[];
-  usedRoutes: number;
-  lateRoutes: number;
-  overloadedRoutes: number;
 }
 
-type Setting = Pick<Search, 'neighbours' | 'prices' | 'random'>;
+export interface Search extends Setting {
+  model: Model;
+  solution: Solution;
+  prices: Prices;
+  /** The stops that this iteration is to insert, and the keys that they are sorted by. */
+  pending: NodeList;
+  sortKeys: Float64Array;
 
-export function createSearch(solution: Solution, setting: Setting): Search {
+  // Legs that a stop may be inserted into, each named by the node that it leaves.
+  allLegs: Int32Array;
+  /** Made in this iteration. */
+  freshLegs: NodeList;
+  /** These can pass close to a stop without leaving from any of its neighbours. */
+  longLegs: NodeList;
+  /** One empty route of each kind. */
+  spareLegs: NodeList;
+  usedRoutes: number;
+
+  // The solution as last accepted.
+  routePrices: Float64Array;
+  absent: number[];
+  lateRoutes: number[];
+  overloadedRoutes: number[];
+}
+
+export function createSearch(
+  solution: Solution,
+  prices: Prices,
+  setting: Setting
+): Search {
   const { model, routeOf } = solution;
+  const { stopCount, nodeCount, vans } = model;
   const search = {
-    model,
     neighbours: setting.neighbours,
-    prices: setting.prices,
+    prices,
     random: setting.random,
+    model,
     solution,
-    pending: new Int32Array(model.stopCount),
-    pendingCount: 0,
-    mark: 0,
-    nodeMarks: new Int32Array(model.nodeCount),
-    routeMarks: new Int32Array(model.vans.length),
-    routePrices: new Float64Array(model.vans.length),
-    price: Infinity,
-    absent: model.freeStops.filter(stop => routeOf[stop] === UNROUTED),
-    spareRoutes: [],
+    pending: nodeList(stopCount),
+    sortKeys: new Float64Array(stopCount),
+    allLegs: Int32Array.from([
+      ...Array(stopCount).keys(),
+      ...vans.map(van => van.head),
+    ]),
+    freshLegs: nodeList(4 * nodeCount),
+    longLegs: nodeList(nodeCount),
+    spareLegs: nodeList(vans.length),
     usedRoutes: 0,
-    lateRoutes: 0,
-    overloadedRoutes: 0,
+    routePrices: new Float64Array(vans.length),
+    absent: model.freeStops.filter(stop => routeOf[stop] === UNROUTED),
+    lateRoutes: [],
+    overloadedRoutes: [],
   };
-  accept(search);
+  reprice(search);
   return search;
+}
+
+function setMembership(list: number[], item: number, belongs: boolean) {
+  const index = list.length === 0 ? -1 : list.indexOf(item);
+  if (belongs && index < 0) list.push(item);
+  if (!belongs && index >= 0) list.splice(index, 1);
+}
+
+function appraise(search: Search, route: number) {
+  const { solution, prices } = search;
+  search.routePrices[route] = priceOfRoute(solution, prices, route);
+  setMembership(search.lateRoutes, route, solution.warp[route]! > 0);
+  setMembership(
+    search.overloadedRoutes,
+    route,
+    overloadOf(solution, route) > 0
+  );
+}
+
+/** Needed after the prices change. */
+export function reprice(search: Search) {
+  for (let route = 0; route < search.model.vans.length; route++)
+    appraise(search, route);
+}
+
+/** Makes the solution as it stands the one to return to. */
+export function accept(search: Search) {
+  const { solution, pending } = search;
+  const { rows, count } = solution.changedRoutes;
+  for (let i = 0; i < count; i++) appraise(search, rows[i]!);
+  for (let i = 0; i < pending.count; i++) {
+    const stop = pending.nodes[i]!;
+    setMembership(search.absent, stop, solution.routeOf[stop] === UNROUTED);
+  }
+  keepChanges(solution);
+}
+
+export function acceptedPrice({ prices, absent, routePrices }: Search) {
+  let price = prices.absence * absent.length;
+  for (let route = 0; route < routePrices.length; route++)
+    price += routePrices[route]!;
+  return price;
 }
 
 /** What the changed routes have gained in price since the solution was last accepted. */
@@ -65,42 +118,4 @@ export function priceChange({ solution, prices, routePrices }: Search) {
     change += priceOfRoute(solution, prices, rows[i]!) - routePrices[rows[i]!]!;
   }
   return change;
-}
-
-function listAbsent(search: Search) {
-  const { pending, pendingCount, solution } = search;
-  for (let i = 0; i < pendingCount; i++) {
-    const stop = pending[i]!;
-    const index = search.absent.indexOf(stop);
-    const isAbsent = solution.routeOf[stop] === UNROUTED;
-    if (isAbsent && index < 0) search.absent.push(stop);
-    if (!isAbsent && index >= 0) search.absent.splice(index, 1);
-  }
-  search.pendingCount = 0;
-}
-
-/** Makes the solution the one to return to. Also needed after the prices change. */
-export function accept(search: Search) {
-  const { model, solution, prices, routePrices, routeMarks } = search;
-  keepChanges(solution);
-  listAbsent(search);
-
-  const mark = ++search.mark;
-  let price = prices.absence * search.absent.length;
-  search.spareRoutes = [];
-  search.usedRoutes = search.lateRoutes = search.overloadedRoutes = 0;
-  for (let route = 0; route < model.vans.length; route++) {
-    if (solution.size[route] === 0) {
-      const { kind } = model.vans[route]!;
-      if (routeMarks[kind] !== mark) search.spareRoutes.push(route);
-      routeMarks[kind] = mark;
-      routePrices[route] = 0;
-      continue;
-    }
-    price += routePrices[route] = priceOfRoute(solution, prices, route);
-    search.usedRoutes++;
-    if (solution.warp[route]! > 0) search.lateRoutes++;
-    if (overloadOf(solution, route) > 0) search.overloadedRoutes++;
-  }
-  search.price = price;
 }

@@ -16,7 +16,7 @@ export interface Solution {
   next: Int32Array;
   previous: Int32Array;
   routeOf: Int32Array;
-  /** Of the leg that leaves the node. */
+  /** Of the leg that leaves the node. An unrouted stop's cost is -Infinity, so no detour from it wins. */
   legCost: Float64Array;
   legTime: Float64Array;
   changedNodes: Journal;
@@ -37,7 +37,11 @@ export function createSolution(model: Model): Solution {
   const next = new Int32Array(nodeCount);
   const previous = new Int32Array(nodeCount);
   const routeOf = new Int32Array(nodeCount).fill(UNROUTED);
-  const legCost = new Float64Array(nodeCount);
+  const legCost = new Float64Array(nodeCount).fill(
+    -Infinity,
+    0,
+    model.stopCount
+  );
   const legTime = new Float64Array(nodeCount);
   vans.forEach(({ head, tail }, route) => {
     next[head] = tail;
@@ -99,6 +103,12 @@ export function undoChanges(solution: Solution) {
 
 export function overloadOf({ model, load }: Solution, route: number) {
   return excess(load[route]!, model.vans[route]!.room);
+}
+
+export function sum(values: Float64Array) {
+  let total = 0;
+  for (let i = 0; i < values.length; i++) total += values[i]!;
+  return total;
 }
 
 /** Reads a route from a solution's `next`, or from a copy of it. */

@@ -47,9 +47,9 @@ const sooner = (a: number, b: number) => (a < b ? a : b);
 const overrun = (time: number, limit: number) =>
   time > limit ? time - limit : 0;
 
-function travelTime(model: Model, van: Van, from: number, to: number) {
+export function travelTime(model: Model, van: Van, from: number, to: number) {
   const { place, placeCount } = model;
-  return van.durations[place[from]! * placeCount + place[to]!]!;
+  return van.roads.durations[place[from]! * placeCount + place[to]!]!;
 }
 
 /** Says whether the node's entry changed. */
@@ -191,6 +191,32 @@ export function warpOfJoin(
   return van.pause === undefined
     ? warpAcross(table.earliest, table.latest, from, to, travel)
     : warpWithBreak(table, van.pause, from, to, travel);
+}
+
+/** The warp of a route once `stop`, which is in none, goes between two of its nodes. */
+export function warpOfInsertion(
+  table: Timetable,
+  van: Van,
+  from: number,
+  stop: number,
+  to: number
+) {
+  if (van.pause !== undefined) {
+    advance(table, van, from, stop);
+    return warpOfJoin(table, van, stop, to);
+  }
+  const { model, earliest, latest } = table;
+  const closes = model.closes[stop]!;
+  const arrival = earliest.time[from]! + travelTime(model, van, from, stop);
+  const start = sooner(later(arrival, model.opens[stop]!), closes);
+  const onward =
+    start + model.service[stop]! + travelTime(model, van, stop, to);
+  return (
+    earliest.warp[from]! +
+    overrun(arrival, closes) +
+    overrun(onward, latest.time[to]!) +
+    latest.warp[to]!
+  );
 }
 
 /** The earliest times of a van that has done everything asked of it. */
