@@ -83,4 +83,9 @@ export interface Pickers {
   camera(): Promise<PickResult>;
   /** One CSV or Excel file. */
   spreadsheet(): Promise<PickResult>;
+  /** Where files can be dragged onto the app. Gives a function that stops watching. */
+  watchDrops?(
+    onHover: (hovering: boolean) => void,
+    onDrop: (file: PickedFile) => void
+  ): () => void;
 }

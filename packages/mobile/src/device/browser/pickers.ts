@@ -7,6 +7,7 @@ import {
 } from '../common/picking';
 import { PAPER } from '../common/signature';
 import type { Pickers } from '../types';
+import { watchDrops } from './drops';
 import { holdPicked } from './pickedBlobs';
 
 // Naming the types makes Safari convert HEIC photos to JPEG.
@@ -74,5 +75,6 @@ export const pickers: Pickers = {
     pickFiles({ accept: `application/pdf,${IMAGES}`, multiple: true }),
   images: () => pickPhotos({ accept: IMAGES, multiple: true }),
   camera: () => pickPhotos({ accept: 'image/*', capture: 'environment' }),
-  spreadsheet: () => pickFiles({ accept: '.csv,.tsv,.txt,.xlsx' }),
+  spreadsheet: () => pickFiles({ accept: '.csv,.tsv,.txt,.xlsx,.xls,.ods' }),
+  watchDrops,
 };

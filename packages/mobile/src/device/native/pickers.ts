@@ -127,7 +127,7 @@ export const pickers: Pickers = {
     ),
   spreadsheet: () =>
     pickDocuments(
-      { type: [types.csv, types.plainText, types.xlsx].flat() },
+      { type: [types.csv, types.plainText, types.xlsx, types.xls].flat() },
       'Choose a CSV or Excel file.'
     ),
   images: () =>

@@ -1,6 +1,73 @@
-// The Import screen.
+// Import: choose a spreadsheet, check its rows on the map, and save the good ones.
+import { countOf, dateSchema } from '@vanward/shared';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { Button, useConfirm } from '../../../components/ui';
+import { useToday } from '../../../hooks/useNow';
+import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
+import { useGuardedExit } from '../editor/useGuardedExit';
+import SourceChooser from './choose/SourceChooser';
+import ReviewBoard from './review/ReviewBoard';
+import { useImport, type Review } from './session/useImport';
 
-export default function ImportScreen() {
-  return <ScreenFrame title="Import" />;
+const subtitleOf = ({ source, preview }: Review) =>
+  `${countOf(preview.rows.length, 'row')} from ${'text' in source ? 'pasted cells' : source.fileName}`;
+
+/** Corrections made here exist nowhere else until their rows are imported. */
+function hasUnsavedFixes({ choices, groups }: Review) {
+  const fixed = new Set(choices.fixes?.map(fix => fix.row));
+  return [...groups.held, ...groups.ready].some(({ row }) => fixed.has(row));
+}
+
+export default function ImportScreen({
+  navigation,
+  route,
+}: DispatcherScreenProps<'Import'>) {
+  const today = useToday();
+  const confirm = useConfirm();
+  const { review, open, close, progressId, failure } = useImport(
+    dateSchema.safeParse(route.params?.date).data ?? today
+  );
+  const dirty = !!review && hasUnsavedFixes(review);
+  useGuardedExit(dirty);
+
+  const handleStartOver = async () => {
+    const question = {
+      title: 'Start over?',
+      message: 'The rows that you corrected have not been imported.',
+      confirmLabel: 'Start over',
+      destructive: true,
+    };
+    if (!dirty || (await confirm(question))) close();
+  };
+  return (
+    <ScreenFrame
+      title="Import"
+      subtitle={review && subtitleOf(review)}
+      bare={!!review}
+      onBack={navigation.goBack}
+      actions={
+        review && (
+          <Button
+            variant="plain"
+            label="Start over"
+            disabled={review.saving}
+            onPress={handleStartOver}
+          />
+        )
+      }
+    >
+      {review ? (
+        <ReviewBoard
+          review={review}
+          onPlan={date => navigation.navigate('PlanDay', { date })}
+        />
+      ) : (
+        <SourceChooser
+          progressId={progressId}
+          failure={failure}
+          onChoose={open}
+        />
+      )}
+    </ScreenFrame>
+  );
 }

@@ -3,13 +3,17 @@ import { stripVTControlCharacters } from 'node:util';
 import type { ImportProblem } from '@vanward/shared';
 
 const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
-/** How shops and scripts stop Excel from dropping leading zeros: '0123 and ="0123". */
-const GUARDED_DIGITS = /^'(\d[\d -]*)$|^="([\d +-]*)"$/;
+/** Shops and scripts stop Excel from dropping leading zeros with '0123 or ="0123". */
+const MARKED_DIGITS = /^'+\d[\d -]*$/;
+const QUOTED_DIGITS = /^="([\d +-]*)"$/;
 const BLANK = /^(|[-–—?]+|#?n\/a|null|none|nan|tbc|tbd)$/i;
 const QUOTED_LENGTH = 40;
 
+const needsGuard = (text: string) =>
+  FORMULA.test(text) || MARKED_DIGITS.test(text);
+
 export const guardText = (text: string) =>
-  FORMULA.test(text) ? `'${text}` : text;
+  needsGuard(text) ? `'${text}` : text;
 
 export const tidyText = (text: string) =>
   stripVTControlCharacters(text)
@@ -21,9 +25,9 @@ export const tidyText = (text: string) =>
 
 export function cleanCell(cell: string) {
   const text = cell && tidyText(cell);
-  return text.startsWith("'") && FORMULA.test(text)
+  return text.startsWith("'") && needsGuard(text)
     ? text.slice(1)
-    : text.replace(GUARDED_DIGITS, '$1$2');
+    : text.replace(QUOTED_DIGITS, '$1');
 }
 
 /** Empty, or what people type to say so. */

@@ -2,6 +2,7 @@
 import { IMPORT_LIMITS, type ImportField } from '@vanward/shared';
 import { utils } from '@e965/xlsx';
 import { hashSecret } from '../../secrets';
+import { isBlank } from '../cells/text';
 import {
   OPENING_ROWS,
   SheetRefusal,
@@ -26,6 +27,9 @@ const PLACE_FIELDS: ImportField[] = [
 const TOTAL =
   /^((grand|sub) ?)?(totals?|sum|summe|gesamt|totaal|totale)\b[\s:\d.,]*$|^```\w*$/i;
 
+const UNIT =
+  /^[([]?(min|mins|minutes|h|hrs|hours|s|sec|kg|g|lbs?|pcs|deg|°|hh:mm)[)\]]?$/i;
+
 function describe(row: GridRow) {
   const fields = new Set(
     row.cells
@@ -38,6 +42,10 @@ function describe(row: GridRow) {
     namesPlace: PLACE_FIELDS.some(field => fields.has(field)),
   };
 }
+
+/** Details above the table, such as "Driver:" and "Date:", name fields too, but no place. */
+const weightOf = ({ known, namesPlace }: ReturnType<typeof describe>) =>
+  namesPlace && known > 1 ? known + IMPORT_LIMITS.columns : known;
 
 const filled = (row: GridRow) => row.cells.filter(Boolean);
 const hasDigits = (row: GridRow) => row.cells.some(cell => /\d/.test(cell));
@@ -55,7 +63,7 @@ export function findHeadings({ rows }: Grid): {
       ({ row, known, namesPlace }) =>
         namesPlace || known > (hasDigits(row) ? 1 : 0)
     )
-    .sort((a, b) => b.known - a.known);
+    .sort((a, b) => weightOf(b) - weightOf(a));
   if (best) return best;
   const width = Math.max(...opening.map(row => filled(row).length));
   const first = opening.find(row => filled(row).length > width / 2);
@@ -71,13 +79,25 @@ function isTotal(row: GridRow) {
   return words.length > 0 && words.every(cell => TOTAL.test(cell));
 }
 
+const saysNothing = (row: GridRow) =>
+  row.cells.every(cell => isBlank(cell) || UNIT.test(cell));
+
+/** A unit in the row below belongs to its heading. */
+function headingAt(index: number, top?: GridRow, units?: GridRow) {
+  const heading = top?.cells[index] || `Column ${utils.encode_col(index)}`;
+  const unit = UNIT.exec(units?.cells[index] ?? '')?.[1];
+  return unit ? `${heading} (${unit})` : heading;
+}
+
 export function findTable(grid: Grid): Table {
   const { row: top } = findHeadings(grid);
   const repeatsTop = (row: GridRow) =>
     !!top &&
     row.cells.every((cell, index) => !cell || cell === top.cells[index]);
-  const rows = grid.rows.filter(
-    row => row.number > (top?.number ?? 0) && !repeatsTop(row) && !isTotal(row)
+  const below = grid.rows.filter(row => row.number > (top?.number ?? 0));
+  const units = below.slice(0, 1).find(saysNothing);
+  const rows = below.filter(
+    row => !repeatsTop(row) && !isTotal(row) && !saysNothing(row)
   );
   if (rows.length === 0)
     throw new SheetRefusal('This sheet has no rows below its headings.');
@@ -90,9 +110,8 @@ export function findTable(grid: Grid): Table {
   return {
     ...grid,
     rows,
-    headings: Array.from(
-      { length: width },
-      (_, index) => top?.cells[index] || `Column ${utils.encode_col(index)}`
+    headings: Array.from({ length: width }, (_, index) =>
+      headingAt(index, top, units)
     ),
     layoutKey: top ? hashSecret(top.cells.map(headingKey).join()) : null,
   };

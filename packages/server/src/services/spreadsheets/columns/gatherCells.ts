@@ -11,6 +11,17 @@ import { rankHeading } from './rankHeading';
 
 const FREE_TEXT: ImportField[] = ['title', 'notes', 'clientName'];
 
+/** Scripts that take these for numbers write 1001 as 1001.0. */
+const CODES: ImportField[] = [
+  'reference',
+  'postcode',
+  'houseNumber',
+  'clientPhone',
+];
+
+const textFor = (field: ImportField, cell = '') =>
+  CODES.includes(field) ? cell.replace(/^(\d+)\.0$/, '$1') : cell;
+
 export function cellGatherer(headings: string[], columns: ImportColumns) {
   const sources = IMPORT_FIELDS.flatMap(field => {
     const own = headings
@@ -27,7 +38,7 @@ export function cellGatherer(headings: string[], columns: ImportColumns) {
     const cells: ImportCells = {};
     for (const { field, own, joiner } of sources) {
       const texts = own
-        .map(({ index }) => row[index] ?? '')
+        .map(({ index }) => textFor(field, row[index]))
         .filter(text => (FREE_TEXT.includes(field) ? text : !isBlank(text)));
       cells[field] = joiner
         ? withoutRepeats(texts).join(joiner)

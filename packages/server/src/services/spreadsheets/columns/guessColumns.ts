@@ -22,6 +22,8 @@ const REPEATABLE: ImportField[] = [
 ];
 const NAME_PARTS =
   /^(shipping|recipient|customer|client|contact)?(firstname|lastname|surname|vorname|nachname|prenom)$/;
+/** Beside a column of notes, these tend to be the office's own rather than the driver's. */
+const OFFICE_NOTES = /^(remarks|bemerkungen|remarques)$/;
 const BARE_NUMBER = /^(number|no|nr|num|numero|n)$/;
 
 export const isNamePart = (heading: string) =>
@@ -45,10 +47,8 @@ function suits({ key, values }: Column, field: ImportField) {
   if (field === 'isPickup' || field === 'signatureRequired')
     return values.some(isYesOrNo);
   if (field === 'type') return values.some(taskTypeOf);
-  if (field === 'load')
-    return (
-      values.some(value => /^[-\d.,\s]+\p{L}*$/u.test(value)) || key === 'load'
-    );
+  // "Packages" may count them or list them.
+  if (key.endsWith('packages')) return values.some(value => /^\d/.test(value));
   return true;
 }
 
@@ -62,11 +62,12 @@ function claim(columns: Column[], field: ImportField) {
         Number(!a.values.length) - Number(!b.values.length) ||
         a.ranks.get(field)! - b.ranks.get(field)!
     );
-  for (const column of REPEATABLE.includes(field)
-    ? candidates
-    : candidates.slice(0, 1))
-    column.field = field;
-  return candidates[0];
+  const [best, ...others] = candidates;
+  if (best) best.field = field;
+  if (REPEATABLE.includes(field))
+    for (const column of others)
+      if (!OFFICE_NOTES.test(column.key)) column.field = field;
+  return best;
 }
 
 /** "No." beside streets that have no numbers of their own. */

@@ -26,6 +26,8 @@ function split(text: string, separator: string, options: Options): Grid {
     relax_column_count: true,
     skip_empty_lines: true,
     ltrim: true,
+    // Copied cells are not quoted, so there the text may go on after a closing mark.
+    rtrim: separator !== '\t',
     max_record_size: MAX_ROW_LENGTH,
     on_record(record, { records, empty_lines }) {
       if (records > LAST_ROW) throw tooMany('rows');
@@ -63,7 +65,7 @@ export function readDelimited(text: string) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + Number(error.empty_lines) + 1;
     throw new SheetRefusal(
-      `Row ${row} never ends. Look there for a quotation mark that is not closed.`
+      `Row ${row} has a quotation mark that is out of place or never closed.`
     );
   }
 }

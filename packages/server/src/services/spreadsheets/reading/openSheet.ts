@@ -8,14 +8,17 @@ import { notASpreadsheet, SheetRefusal } from './grid';
 import { readWorkbook } from './workbook';
 
 const WORKBOOKS = ['xlsx', 'xlsm', 'xltx', 'ods', 'cfb', 'zip'];
-const PICTURES_AND_PAGES = /^image\/|pdf|rtf|document/;
+/** Only kinds whose first bytes no text shares: "BMW orders" begins like a bitmap. */
+const OTHER_FILES = ['pdf', 'docx', 'odt', 'rtf', 'png', 'jpg', 'heic', 'gz'];
 
 async function readGrids(source: Uint8Array | string) {
   if (typeof source === 'string') return [readDelimited(source)];
   const type = await fileTypeFromBuffer(source);
   if (type && WORKBOOKS.includes(type.ext)) return readWorkbook(source);
-  if (type && PICTURES_AND_PAGES.test(type.mime)) throw notASpreadsheet();
-  return [readDelimited(iconv.decode(source, chardet.detect(source)!))];
+  if (type && OTHER_FILES.includes(type.ext)) throw notASpreadsheet();
+  const encoding = chardet.detect(source) ?? '';
+  if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
+  return [readDelimited(iconv.decode(source, encoding))];
 }
 
 /** Without a name, the first sheet that has headings known to us. */

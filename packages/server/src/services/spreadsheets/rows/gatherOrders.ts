@@ -3,9 +3,21 @@ import type { ImportCells, ImportField } from '@vanward/shared';
 import type { Table } from '../columns/findTable';
 import { complain, type SheetRow } from './sheetRow';
 
-const addsOnlyLoad = (item: ImportCells, order: ImportCells) =>
+/** What each item may add to its order, and how it is joined on. */
+const PER_ITEM = { load: ' + ', notes: '\n' };
+
+function addItem(item: ImportCells, order: ImportCells) {
+  const isNew = { load: true, notes: !order.notes?.includes(item.notes ?? '') };
+  for (const field of ['load', 'notes'] as const)
+    if (item[field] && isNew[field])
+      order[field] = [order[field], item[field]]
+        .filter(Boolean)
+        .join(PER_ITEM[field]);
+}
+
+const isItemOf = (item: ImportCells, order: ImportCells) =>
   (Object.keys(item) as ImportField[]).every(
-    field => field === 'load' || !item[field] || item[field] === order[field]
+    field => field in PER_ITEM || !item[field] || item[field] === order[field]
   );
 
 /** A separator typed inside a cell pushes the rest of its row one column along. */
@@ -35,13 +47,10 @@ export function gatherOrders(
     // A line repeated whole is a slip rather than another item, and is reported as a duplicate.
     if (
       order &&
-      addsOnlyLoad(cells, order.row.cells) &&
+      isItemOf(cells, order.row.cells) &&
       line.join() !== order.line.join()
     ) {
-      if (cells.load)
-        order.row.cells.load = [order.row.cells.load, cells.load]
-          .filter(Boolean)
-          .join(' + ');
+      addItem(cells, order.row.cells);
       continue;
     }
     const row: SheetRow = {

@@ -33,7 +33,7 @@ export function joinAddress(cells: ImportCells, numberFirst: boolean) {
     ...[addressExtra, town, region, postcode, country].filter(isNew),
   ]
     .flatMap(part => part?.split('\n') ?? [])
-    .map(line => line.replace(/\s+/g, ' ').trim().replace(/,$/, ''))
+    .map(line => line.replaceAll('\t', ' ').trim().replace(/,$/, ''))
     .filter(Boolean)
     .join(', ');
 }

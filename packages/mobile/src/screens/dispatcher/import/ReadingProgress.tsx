@@ -1,0 +1,11 @@
+// How far the server has got with a spreadsheet.
+import ProgressBar from '../../../components/ui/feedback/ProgressBar';
+import { useProgress } from '../../../hooks/useProgress';
+
+interface ReadingProgressProps {
+  id: string;
+}
+
+export default function ReadingProgress({ id }: ReadingProgressProps) {
+  return <ProgressBar {...useProgress(id, 'Reading the rows')} />;
+}

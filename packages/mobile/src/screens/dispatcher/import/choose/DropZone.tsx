@@ -1,0 +1,93 @@
+// The place to choose or drop a file, which shows the progress of reading it.
+import { useFocusEffect } from '@react-navigation/native';
+import { formatBytes, formatCount, IMPORT_LIMITS } from '@vanward/shared';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Button, IconTile, useToast } from '../../../../components/ui';
+import { useDevice } from '../../../../device/DeviceProvider';
+import type { PickedFile } from '../../../../device/types';
+import { useStableHandler } from '../../../../hooks/useStableHandler';
+import { useWide } from '../../../../hooks/useWide';
+import { radius, space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import ReadingProgress from '../ReadingProgress';
+
+interface DropZoneProps {
+  progressId?: string;
+  onChoose: (file: PickedFile) => unknown;
+}
+
+export default function DropZone({ progressId, onChoose }: DropZoneProps) {
+  const { pickers } = useDevice();
+  const { colours } = useTheme();
+  const toast = useToast();
+  const invitesDrops = useWide() && !!pickers.watchDrops;
+  const [hovering, setHovering] = useState(false);
+
+  const handleDrop = useStableHandler(onChoose);
+  useFocusEffect(
+    useCallback(
+      () => pickers.watchDrops?.(setHovering, handleDrop),
+      [pickers, handleDrop]
+    )
+  );
+
+  const handlePick = async () => {
+    const result = await pickers.spreadsheet();
+    if (result.status === 'picked') onChoose(result.files[0]);
+    else if (result.status !== 'cancelled')
+      toast({ message: result.message, tone: 'trouble' });
+  };
+  return (
+    <View
+      style={[
+        styles.zone,
+        hovering
+          ? { borderColor: colours.link, backgroundColor: colours.selected }
+          : { borderColor: colours.outline },
+      ]}
+    >
+      <IconTile icon={FileSpreadsheet} tone="info" size={56} />
+      <View style={styles.words}>
+        <AppText variant="title" level={2} centred>
+          {invitesDrops ? 'Drop a spreadsheet here' : 'Add a spreadsheet'}
+        </AppText>
+        <AppText tone="neutral" centred>
+          Your own list, or an export from Shopify, Onfleet, Fleetbase or
+          CoopCycle. You see every stop before it is saved.
+        </AppText>
+      </View>
+      <View style={styles.action}>
+        {progressId ? (
+          <ReadingProgress key={progressId} id={progressId} />
+        ) : (
+          <Button large label="Choose a file" onPress={handlePick} />
+        )}
+      </View>
+      <AppText variant="detail" tone="neutral" centred>
+        CSV or Excel, up to {formatCount(IMPORT_LIMITS.rows)} rows and{' '}
+        {formatBytes(IMPORT_LIMITS.bytes)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  zone: {
+    alignItems: 'center',
+    gap: space.l,
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.xl,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: radius.sheet,
+  },
+  words: { maxWidth: 400, gap: space.xs },
+  action: {
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 280,
+    minHeight: 56,
+  },
+});

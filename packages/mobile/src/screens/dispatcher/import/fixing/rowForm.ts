@@ -1,0 +1,77 @@
+// A previewed row as a form, and the form as a fix to send.
+import {
+  addressSchema,
+  IMPORT_FIELDS,
+  type ImportCells,
+  type ImportField,
+  type ImportFix,
+  type ImportRow,
+} from '@vanward/shared';
+import { z } from 'zod';
+import type { AddressValue } from '../../../../components/address/addressValue';
+
+/** The address box and the map stand in for all of these. */
+const PLACE_FIELDS: ImportField[] = [
+  'address',
+  'houseNumber',
+  'addressExtra',
+  'town',
+  'region',
+  'postcode',
+  'country',
+  'lat',
+  'lng',
+  'coordinates',
+];
+
+export const isAboutPlace = (field: ImportField) =>
+  PLACE_FIELDS.includes(field);
+
+export const rowFormSchema = z.object({
+  place: z
+    .custom<AddressValue>()
+    .refine(({ text }) => addressSchema.safeParse(text).success, {
+      error: 'Enter an address',
+      abort: true,
+    })
+    .refine(
+      ({ pin }) => pin,
+      'Choose a suggested address, or place the pin on the map'
+    ),
+  cells: z.custom<ImportCells>(),
+});
+export type RowForm = z.infer<typeof rowFormSchema>;
+
+/** Those with a problem come first. */
+export function editableFields({ cells, problems }: ImportRow) {
+  const present = IMPORT_FIELDS.filter(
+    field => field in cells && field !== 'id'
+  );
+  return [
+    ...new Set([...problems.map(problem => problem.field), ...present]),
+  ].filter(field => !isAboutPlace(field));
+}
+
+export function formOf({ task, cells }: ImportRow): RowForm {
+  const { address = '', lat, lng, pinSource = null } = task;
+  const pin =
+    lat === undefined || lng === undefined
+      ? null
+      : { lat, lng, source: pinSource };
+  return { place: { text: address, pin }, cells };
+}
+
+export const fixOf = (
+  row: ImportRow,
+  { place: { text, pin }, cells }: RowForm
+): ImportFix => ({
+  row: row.row,
+  cells: Object.fromEntries(
+    IMPORT_FIELDS.flatMap(field =>
+      cells[field] === row.cells[field] ? [] : [[field, cells[field]]]
+    )
+  ),
+  place: pin
+    ? { address: text, lat: pin.lat, lng: pin.lng, pinSource: pin.source }
+    : undefined,
+});

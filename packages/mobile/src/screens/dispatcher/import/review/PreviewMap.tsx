@@ -1,0 +1,62 @@
+// A pin for each previewed row, numbered as in the spreadsheet.
+import type { ImportRow } from '@vanward/shared';
+import { useMemo } from 'react';
+import { useDevice } from '../../../../device/DeviceProvider';
+import type { MapInsets, MapPin } from '../../../../device/types';
+import { lightTheme } from '../../../../theme/themes';
+import { useTheme } from '../../../../theme/useTheme';
+import { standingOf } from '../session/rowStanding';
+import { STANDING_TONES } from './standingLooks';
+
+interface PreviewMapProps {
+  rows: ImportRow[];
+  /** The pins are framed again when this changes. */
+  view: string;
+  insets: MapInsets;
+  hovered: number | null;
+  onOpen: (row: number) => void;
+}
+
+function pinOf(row: ImportRow): MapPin | [] {
+  const { lat, lng, title } = row.task;
+  if (lat === undefined || lng === undefined) return [];
+  return {
+    id: String(row.row),
+    label: String(row.row),
+    title: `Row ${row.row}, ${title}`,
+    lat,
+    lng,
+    // A pin's label is white in both themes, so its fill stays dark.
+    colour: lightTheme.tones[STANDING_TONES[standingOf(row)]].text,
+    look: row.problems.some(problem => problem.kind === 'pin')
+      ? 'doubtful'
+      : 'open',
+  };
+}
+
+export default function PreviewMap({
+  rows,
+  view,
+  insets,
+  hovered,
+  onOpen,
+}: PreviewMapProps) {
+  const { MapView } = useDevice();
+  const { dark } = useTheme();
+  const pins = useMemo(() => rows.flatMap(pinOf), [rows]);
+  const fit = useMemo(
+    () => ({ key: `${view} ${pins.length}`, points: pins }),
+    [view, pins]
+  );
+  return (
+    <MapView
+      accessibilityLabel="Map of the rows"
+      scheme={dark ? 'dark' : 'light'}
+      pins={pins}
+      fit={fit}
+      insets={insets}
+      hoveredId={hovered === null ? null : String(hovered)}
+      onPinPress={id => onOpen(Number(id))}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+// The previewed rows beside their pins, with those that need a look on top.
+import type { ImportRow } from '@vanward/shared';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapLayout from '../../../../components/layout/map/MapLayout';
+import MapList from '../../../../components/layout/map/MapList';
+import { space } from '../../../../theme/tokens';
+import RowSheet from '../fixing/RowSheet';
+import type { Standing } from '../session/rowStanding';
+import type { Review } from '../session/useImport';
+import PreviewMap from './PreviewMap';
+import PreviewRow from './PreviewRow';
+import ReviewFooter from './ReviewFooter';
+import ReviewHeader from './ReviewHeader';
+
+interface ReviewBoardProps {
+  review: Review;
+  onPlan: (date?: string) => void;
+}
+
+export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
+  const { groups, preview } = review;
+  const [chosen, setChosen] = useState<Standing | null>(null);
+  const [hovered, setHovered] = useState<number | null>(null);
+  const [opened, setOpened] = useState<number | null>(null);
+  const filter = chosen && groups[chosen].length > 0 ? chosen : null;
+  const all = useMemo(
+    () => [...groups.held, ...groups.ready, ...groups.done],
+    [groups]
+  );
+  const rows = filter ? groups[filter] : all;
+  const openRow = review.progressId
+    ? undefined
+    : all.find(({ row }) => row === opened);
+
+  return (
+    <>
+      <MapLayout
+        renderMap={insets => (
+          <PreviewMap
+            rows={rows}
+            view={`${preview.sheet} ${filter}`}
+            insets={insets}
+            hovered={hovered}
+            onOpen={setOpened}
+          />
+        )}
+        footer={<ReviewFooter review={review} onPlan={onPlan} />}
+      >
+        <MapList<ImportRow>
+          aria-label="Rows"
+          role="group"
+          data={rows}
+          keyExtractor={({ row }) => String(row)}
+          windowSize={7}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={
+            <ReviewHeader
+              review={review}
+              filter={filter}
+              onFilter={setChosen}
+            />
+          }
+          renderItem={({ item }) => (
+            <PreviewRow row={item} onHover={setHovered} onOpen={setOpened} />
+          )}
+        />
+      </MapLayout>
+      {openRow && (
+        <RowSheet
+          key={opened}
+          row={openRow}
+          onFix={review.fixRow}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: space.l } });
