@@ -1,5 +1,4 @@
 // What a map shows. Keep arrays' identity between renders: maps redraw on change.
-import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface MapPoint {
   lat: number;
@@ -43,6 +42,7 @@ export interface MapInsets {
   left?: number;
 }
 
+/** Fills its parent. */
 export interface MapViewProps {
   scheme: 'light' | 'dark';
   accessibilityLabel: string;
@@ -63,6 +63,4 @@ export interface MapViewProps {
   onPinHover?: (id: string | null) => void;
   onDriverPress?: (id: string) => void;
   onMapPress?: (point: MapPoint) => void;
-  /** The map fills its parent unless this says otherwise. */
-  style?: StyleProp<ViewStyle>;
 }

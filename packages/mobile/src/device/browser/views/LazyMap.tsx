@@ -11,29 +11,34 @@ const BrowserMap = lazy<ComponentType<MapViewProps>>(() =>
 
 export default function LazyMap(props: MapViewProps) {
   return (
-    <Suspense fallback={<MapGround style={props.style} />}>
+    <Suspense fallback={<MapGround />}>
       <BrowserMap {...props} />
     </Suspense>
   );
 }
 
-interface MapGroundProps extends Pick<MapViewProps, 'style'> {
+interface MapGroundProps extends Pick<MapViewProps, 'insets'> {
   children?: ReactNode;
 }
 
-function MapGround({ style, children }: MapGroundProps) {
+function MapGround({ insets, children }: MapGroundProps) {
   const { colours } = useTheme();
   return (
-    <View style={[styles.ground, { backgroundColor: colours.inset }, style]}>
+    <View
+      style={[
+        styles.ground,
+        { backgroundColor: colours.inset, paddingBottom: insets?.bottom },
+      ]}
+    >
       {children}
     </View>
   );
 }
 
-function MissingMap({ style, insets }: MapViewProps) {
+function MissingMap({ insets }: MapViewProps) {
   const { colours } = useTheme();
   return (
-    <MapGround style={[style, { paddingBottom: insets?.bottom }]}>
+    <MapGround insets={insets}>
       <Text style={[styles.message, { color: colours.secondaryText }]}>
         The map could not be loaded. Reload the page once you are online.
       </Text>

@@ -79,7 +79,7 @@ export default function GoogleMap(props: MapViewProps) {
       rotateEnabled={false}
       onMapReady={() => setReady(true)}
       onPress={handlePress}
-      style={[styles.map, props.style]}
+      style={styles.map}
     >
       {lines?.map(line => (
         <Polyline

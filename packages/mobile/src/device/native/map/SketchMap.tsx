@@ -26,8 +26,7 @@ import SketchMarkers from './SketchMarkers';
 import { useFraming } from './useFraming';
 
 export default function SketchMap(props: MapViewProps) {
-  const { accessibilityLabel, lines, fit, focus, insets, onMapPress, style } =
-    props;
+  const { accessibilityLabel, lines, fit, focus, insets, onMapPress } = props;
   const { colours } = useTheme();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState(WHOLE_WORLD);
@@ -66,7 +65,7 @@ export default function SketchMap(props: MapViewProps) {
 
   return (
     // Its own root, since a map may sit in a modal or on the public tracking page.
-    <GestureHandlerRootView style={[styles.map, style]}>
+    <GestureHandlerRootView style={styles.map}>
       <GestureDetector gesture={moves}>
         <View
           aria-label={accessibilityLabel}
