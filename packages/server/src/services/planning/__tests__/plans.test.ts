@@ -238,8 +238,8 @@ test('a long plan reports progress, holds up no Optimise, and ends when the call
   await day.scatter(5, { driverId: van.id });
   await day.scatter(20);
   const { solver } = day.server.context;
-  vi.spyOn(solver, 'plan').mockImplementationOnce((problem, _, watch) =>
-    solver.plan(problem, { milliseconds: 600_000 }, watch)
+  vi.spyOn(solver, 'plan').mockImplementationOnce((question, watch) =>
+    solver.plan({ ...question, budget: { milliseconds: 600_000 } }, watch)
   );
   const id = crypto.randomUUID();
   const stage = async () =>

@@ -1,5 +1,4 @@
 // The limits that a plan keeps beyond what people have set: an ordinary day, a margin, and real roads only.
-import type { Problem } from '@vanward/planner';
 import { driveSeconds, type Posed } from '../solving/problem';
 
 const HOUR_S = 3600;
@@ -8,7 +7,6 @@ const ORDINARY_DAY_S = 10 * HOUR_S;
 const STRETCH_S = 2 * HOUR_S;
 /** Stops are planned this long before their windows close, so that a few seconds' drift makes none late. */
 export const MARGIN_S = 60;
-const MOST_OF_EVEN_SHARE = 1.5;
 
 /** A driver without set hours works an ordinary day, which stretches only for a window outside it. `starts` are the vans' usual ones. */
 export function keepOrdinaryDays({ problem }: Posed, starts: number[]) {
@@ -58,19 +56,4 @@ export function keepToRoads({ problem, matrices }: Posed, staysPut: boolean[]) {
     barred.every(places => places.has(place));
   problem.stops = problem.stops.filter(stop => !isRoadless(stop.place));
   return [...staysPut.keys()].filter(isRoadless);
-}
-
-/** The same problem with a ceiling on each van's stops. It uses up the loads, so no van may have a capacity. */
-export function withFairShares(problem: Problem): Problem {
-  const { stops, vehicles } = problem;
-  const even = stops.length / vehicles.length;
-  const capacity = Math.max(
-    Math.ceil(even),
-    Math.floor(even * MOST_OF_EVEN_SHARE)
-  );
-  return {
-    ...problem,
-    stops: stops.map(stop => ({ ...stop, load: 1 })),
-    vehicles: vehicles.map(van => ({ ...van, capacity, aboard: 0 })),
-  };
 }

@@ -1,16 +1,11 @@
 // Has the planner share a workload among its drivers.
-import type { Plan, Problem } from '@vanward/planner';
+import type { Problem } from '@vanward/planner';
 import type { Member, Task } from '@vanward/shared';
 import { poseProblem, secondsInto } from '../solving/problem';
 import { outsetOf } from '../timing';
 import { enterStage, type PlanJob } from './job';
 import { explainLeftOut, explainNoRoad } from './leftOut';
-import {
-  keepMargins,
-  keepOrdinaryDays,
-  keepToRoads,
-  withFairShares,
-} from './limits';
+import { keepMargins, keepOrdinaryDays, keepToRoads } from './limits';
 import type { Workload } from './workload';
 
 const LEAST_SEARCH_MS = 50;
@@ -50,41 +45,23 @@ async function poseWorkload(job: PlanJob, { rounds, unassigned }: Workload) {
   return { tasks, problem, roadless: roadless.map(place => tasks[place]!) };
 }
 
-async function search(job: PlanJob, problem: Problem, capShares: boolean) {
-  const { context, signal } = job;
-  const { stops, vehicles } = problem;
+function budgetFor({ stops, vehicles }: Problem) {
   const free = stops.length - vehicles.flatMap(van => van.locked ?? []).length;
-  const found = await context.solver.plan(
-    capShares ? withFairShares(problem) : problem,
-    { milliseconds: LEAST_SEARCH_MS + SEARCH_MS_PER_STOP * free },
-    { signal, onProgress: enterStage(job, 'search') }
-  );
-  if (!capShares || found.unplanned.length === 0) return found;
-  // A fair share is no reason to leave a stop out.
-  return context.solver.plan(
-    keeping(found, problem),
-    { iterations: 1 },
-    { signal }
-  );
+  return { milliseconds: LEAST_SEARCH_MS + SEARCH_MS_PER_STOP * free };
 }
-
-const keeping = ({ routes }: Plan, problem: Problem): Problem => ({
-  ...problem,
-  vehicles: problem.vehicles.map((van, index) => ({
-    ...van,
-    locked: routes[index],
-  })),
-});
 
 /** Gives each round with its new waiting stops, and the stops left out. */
 export async function shareOut(job: PlanJob, workload: Workload) {
   const { tasks, problem, roadless } = await poseWorkload(job, workload);
   const drivers = workload.rounds.map(round => round.driver);
   const even = job.request.goal === 'even_work';
-  const { routes, unplanned } = await search(
-    job,
-    { ...problem, goal: even ? 'even-work' : 'least-driving' },
-    !even && drivers.every(hasNothingSet)
+  const { routes, unplanned } = await job.context.solver.plan(
+    {
+      problem: { ...problem, goal: even ? 'even-work' : 'least-driving' },
+      budget: budgetFor(problem),
+      fairShares: !even && drivers.every(hasNothingSet),
+    },
+    { signal: job.signal, onProgress: enterStage(job, 'search') }
   );
   const setting = {
     ...job.moment,

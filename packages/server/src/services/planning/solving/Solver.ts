@@ -1,7 +1,7 @@
 // The planner's threads. Whole-day plans have their own, so that a long one never holds up a quick question.
 import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
-import type { Budget, Plan, Problem } from '@vanward/planner';
+import type { Plan } from '@vanward/planner';
 import pLimit from 'p-limit';
 import type { Piscina } from 'piscina';
 import type { Log } from '../../../config/log';
@@ -41,18 +41,24 @@ export class Solver {
     >;
   }
 
-  /** Aborting ends the thread at once. */
+  /** The matrices move to the thread, and are empty here afterwards. Aborting ends the thread at once. */
   async plan(
-    problem: Problem,
-    budget: Budget,
+    question: worker.FleetQuestion,
     watch: { signal: AbortSignal; onProgress?: (share: number) => void }
   ) {
     const { port1: reports, port2: progress } = new MessageChannel();
     reports.on('message', (share: number) => watch.onProgress?.(share));
+    const matrices = question.problem.profiles
+      .flatMap(({ durations, distances }) => [durations, distances])
+      .map(matrix => matrix.buffer as ArrayBuffer);
     try {
       return (await this.long.run(
-        { problem, budget, progress },
-        { name: 'plan', signal: watch.signal, transferList: [progress] }
+        { ...question, progress },
+        {
+          name: 'plan',
+          signal: watch.signal,
+          transferList: [progress, ...matrices],
+        }
       )) as Plan;
     } finally {
       reports.close();

@@ -9,6 +9,7 @@ import {
   type Problem,
   type Schedule,
 } from '@vanward/planner';
+import { planFairShares } from './fairShares';
 
 /** A problem with one vehicle, and that vehicle's stops as they stand. */
 interface OneRoute {
@@ -59,11 +60,18 @@ export function offer({ stop, ...route }: OneRoute & { stop: number }) {
   };
 }
 
-export const plan = (job: {
+export interface FleetQuestion {
   problem: Problem;
   budget: Budget;
-  progress: MessagePort;
-}) =>
-  planFleet(job.problem, job.budget, {
-    onProgress: ({ share }) => job.progress.postMessage(share),
+  fairShares: boolean;
+}
+
+export const plan = ({
+  problem,
+  budget,
+  fairShares,
+  progress,
+}: FleetQuestion & { progress: MessagePort }) =>
+  (fairShares ? planFairShares : planFleet)(problem, budget, {
+    onProgress: ({ share }) => progress.postMessage(share),
   });
