@@ -111,6 +111,8 @@ describe('a cell', () => {
     ['Duration (hours)', '1,5', { durationMin: 90 }],
     ['service_time_sec', '600', { durationMin: 10 }],
     ['Weight', '1.234,5 kg', { load: 1235 }],
+    ['No. of boxes（pcs）', '4', { load: 4 }],
+    ['Order', 'SO 1001', { reference: 'SO 1001' }],
     ['Qty', '2e0', { load: 2 }],
     ['Qty', '１２', { load: 12 }],
     ['GPS', '52,5; −0,75', { lat: 52.5, lng: -0.75 }],
@@ -201,6 +203,18 @@ describe('a sheet', () => {
       { address: '1 York Road, York' },
     ],
     ['Address,City\n1 York Road,York', { address: '1 York Road, York' }],
+    [
+      'Name,Contact,To\nAda,07700 900123,1 Mill Lane',
+      {
+        clientName: 'Ada',
+        clientPhone: '07700 900123',
+        address: '1 Mill Lane',
+      },
+    ],
+    [
+      'Stop,Job,Service,Going to\n1,Collection,20,1 Mill Lane',
+      { title: '1 Mill Lane', type: 'pickup', durationMin: 20 },
+    ],
     ['Address\n1 Mill Lane, York', { address: '1 Mill Lane, York' }],
     ['1 Mill Lane, York\n2 Mill Lane, York', { address: '1 Mill Lane, York' }],
     ['Address,Duration\n-,h\n1 Mill Lane,2', { durationMin: 120 }],

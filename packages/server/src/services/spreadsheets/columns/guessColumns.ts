@@ -1,6 +1,7 @@
 // Guesses what each column holds, from its heading and, where that can mislead, from its cells.
 import type { ImportColumns, ImportField } from '@vanward/shared';
-import { isYesOrNo, taskTypeOf } from '../cells/words';
+import { isBlank } from '../cells/text';
+import { cellsSuit, looksLikeAddress, mostly } from './cellsSuit';
 import type { Table } from './findTable';
 import { HEADINGS } from './headings';
 import { fieldsNamedBy, headingKey, isAboutPickup } from './rankHeading';
@@ -20,6 +21,12 @@ const REPEATABLE: ImportField[] = [
   'clientPhone',
   'driver',
 ];
+const NEED_NO_ADDRESS: ImportColumns = [
+  'id',
+  'reference',
+  'lat',
+  'coordinates',
+];
 const NAME_PARTS =
   /^(shipping|recipient|customer|client|contact)?(firstname|lastname|surname|vorname|nachname|prenom)$/;
 /** Beside a column of notes, these tend to be the office's own rather than the driver's. */
@@ -29,33 +36,11 @@ const BARE_NUMBER = /^(number|no|nr|num|numero|n)$/;
 export const isNamePart = (heading: string) =>
   NAME_PARTS.test(headingKey(heading));
 
-const mostly = (values: string[], test: (value: string) => unknown) =>
-  values.filter(test).length > values.length / 2;
-const looksLikeAddress = (value: string) =>
-  /\d/.test(value) && /\p{L}{3}[.,]? /u.test(value);
-const countsRows = (values: string[]) =>
-  values.every((value, index) => value === String(index + 1));
-
-function suits({ key, values }: Column, field: ImportField) {
-  if (values.length === 0) return true;
-  // Tomorrow's rows 1, 2, 3 would otherwise overwrite today's.
-  if (field === 'reference')
-    return !(
-      ['id', 'order'].includes(key) &&
-      (countsRows(values) || !mostly(values, value => /^\S*\d\S*$/.test(value)))
-    );
-  if (field === 'isPickup' || field === 'signatureRequired')
-    return values.some(isYesOrNo);
-  if (field === 'type') return values.some(taskTypeOf);
-  // "Packages" may count them or list them.
-  if (key.endsWith('packages')) return values.some(value => /^\d/.test(value));
-  return true;
-}
-
 function claim(columns: Column[], field: ImportField) {
   const candidates = columns
     .filter(
-      column => !column.field && column.ranks.has(field) && suits(column, field)
+      column =>
+        !column.field && column.ranks.has(field) && cellsSuit(column, field)
     )
     .sort(
       (a, b) =>
@@ -81,9 +66,12 @@ function claimHouseNumber(columns: Column[], street: Column) {
 }
 
 function claimAddressByLook(columns: Column[]) {
-  if (columns.some(column => column.field)) return;
-  const likely = columns.find(column =>
-    mostly(column.values, looksLikeAddress)
+  if (columns.some(({ field }) => NEED_NO_ADDRESS.includes(field))) return;
+  const likely = columns.find(
+    column =>
+      !column.field &&
+      !column.key.startsWith('billing') &&
+      mostly(column.values, looksLikeAddress)
   );
   if (likely) likely.field = 'address';
 }
@@ -93,7 +81,9 @@ export function guessColumns({ headings, rows }: Table): ImportColumns {
     heading,
     key: headingKey(heading),
     ranks: fieldsNamedBy(heading),
-    values: rows.flatMap(row => row.cells[index] || []),
+    values: rows
+      .map(row => row.cells[index] ?? '')
+      .filter(cell => !isBlank(cell)),
     field: isNamePart(heading) ? 'clientName' : null,
   }));
   const named = (key: string) => columns.find(column => column.key === key);

@@ -19,16 +19,16 @@ const numbered = (...things: string[]) =>
 export const HEADINGS: Record<ImportField, string> = {
   id: 'vanwardid',
   reference: `reference ref ${numbered('order', 'reference', 'ref', 'job', 'task', 'delivery', 'workorder', 'external', 'internal', 'our', 'booking', 'consignment', 'shipment', 'tracking', 'ticket', 'invoice', 'po')}
-    order workorder invoice referenz auftrag auftragsnummer auftragsnr bestellnummer bestellnr commande nocommande ncommande
+    order salesorder workorder invoice referenz auftrag auftragsnummer auftragsnr bestellnummer bestellnr commande nocommande ncommande
     numerodecommande referencia pedido riferimento referentie ordernummer id`,
   address: `address fulladdress streetaddress addressline1 address1 line1 street1 addr addr1 street streetname road
     ${person('address')} adresse anschrift strasse str strassehausnummer strassenr rue direccion calle indirizzo via adres straat
-    endereco morada adress destination location where dropoff`,
+    endereco morada adress destination location where dropoff deliverto shipto to stop`,
   houseNumber:
     'housenumber houseno streetnumber streetno buildingnumber hausnummer hausnr huisnummer civico',
   addressExtra:
-    'addressline2 address2 line2 street2 addr2 addressline3 address3 apartment apt flat suite aptsuite unitnumber adresszusatz complement complementdadresse',
-  town: 'town city citytown towncity posttown suburb locality village ort stadt gemeinde ville commune ciudad localidad citta comune plaats woonplaats stad cidade',
+    'addressline2 address2 line2 street2 addr2 addressline3 address3 apartment apt flat suite aptsuite floor unitnumber adresszusatz complement complementdadresse',
+  town: 'town city cityortown citytown towncity posttown suburb locality village ort stadt gemeinde ville commune ciudad localidad citta comune plaats woonplaats stad cidade',
   region:
     'countyorstate stateprovince province state county bundesland provincia',
   postcode:
@@ -40,27 +40,27 @@ export const HEADINGS: Record<ImportField, string> = {
     'coordinates coords latlng latlong latlon latitudelongitude gps koordinaten coordonnees',
   date: 'date scheduleddate servicedate visitdate appointmentdate duedate scheduledat scheduledfor scheduled datetime day due datum lieferdatum liefertag datedelivraison fecha fechadeentrega data',
   windowStart: `windowstart timewindowstart completeafter after deliverafter windowfrom timewindowfrom timefrom fromtime starttime timestart
-    twstart slotstart earliest earliesttime earliestarrival notbefore start from von ab debut heurededebut desde dalle`,
+    twstart twopen opens slotstart earliest earliesttime earliestarrival notbefore start from von ab debut heurededebut desde dalle`,
   windowEnd: `windowend timewindowend completebefore before deliverbefore deliverby windowto timewindowto timeto totime endtime timeend
-    twend slotend latest latesttime latestarrival notafter deadline end until to bis fin heuredefin hasta alle tot`,
+    twend twclose closes slotend latest latesttime latestarrival notafter deadline end until to bis fin heuredefin hasta alle tot`,
   window:
     'timewindow window timeslot slot timerange time times appointment appointmenttime when zeitfenster lieferzeit uhrzeit zeit creneau creneauhoraire horaire heure horario franja hora fasciaoraria tijdvak',
   durationMin:
-    'duration durationmin servicetime serviceduration servicemin serviceminutes timeonsite timeatstop stoptime dwelltime minutes mins dauer duree duracion durata duur',
-  load: 'load quantity qty demand parcels packages boxes pallets pieces units lineitemquantity menge anzahl pakete colis quantite cantidad bultos colli aantal weight gewicht poids peso',
-  type: 'type kind typ tipo',
+    'duration durationmin servicetime serviceduration servicemin serviceminutes timeonsite timeatstop stoptime dwelltime minutes mins service dauer duree duracion durata duur',
+  load: 'load quantity qty demand parcels packages boxes pallets pieces units lineitemquantity menge anzahl pakete colis cartons crates itemcount pcs quantite cantidad bultos colli aantal weight gewicht poids peso',
+  type: 'type ordertype servicetype kind action deliverypickup pickupdelivery pickupordelivery deliveryorpickup pickupdropoff typ art tipo task job service',
   isPickup: 'ispickup pickup pickuptask',
   driver:
     'driveremail driver drivername assigneddriver assignedto assignee courier rider technician worker fahrer chauffeur livreur conductor autista',
   locked: 'locked',
   signatureRequired:
     'signaturerequired requiresignature requiressignature needssignature signature unterschrift',
-  clientName: `${person('name', '')} contactperson fullname name kunde kundenname empfanger destinataire nom cliente nombre nome klant naam`,
+  clientName: `${person('name', '')} contactperson fullname deliverto shipto name kunde kundenname empfanger destinataire nom cliente nombre nome klant naam`,
   clientPhone: `${person('phone', 'phonenumber', 'mobile', 'tel', 'telephone')} phone phonenumber phoneno telephone telephonenumber tel telno contactnumber contactno
-    mobile mobilenumber mobilephone cell cellphone telefon telefonnummer handy portable telefono telefoon telefone`,
-  clientEmail: `${person('email', 'emailaddress')} email emailaddress mail courriel correo`,
+    mobile mobilenumber mobilephone cell cellphone telefon telefonnummer handy portable telefono telefoon telefone customercontact clientcontact contact number`,
+  clientEmail: `${person('email', 'emailaddress')} email emailaddress mail courriel correo contact`,
   title:
-    'title taskname jobname stopname task job subject summary titel titre titulo titolo addressname company companyname business businessname firma name',
+    'title taskname jobname stopname task job subject summary titel titre titulo titolo addressname company companyname business businessname firma name stop',
   notes: `taskdetails notes note ${person('notes', 'note')} drivernotes ordernotes instructions specialinstructions comments comment remarks details description
     bemerkung bemerkungen notiz notizen hinweis hinweise kommentar remarque remarques commentaire commentaires notas observaciones opmerking opmerkingen`,
   cancelled: 'cancelled cancelledat canceled canceledat',

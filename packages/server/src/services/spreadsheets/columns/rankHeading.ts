@@ -15,7 +15,8 @@ const PREFIXES = [
     shift: -100,
   },
   {
-    pattern: /^(task|job|stop|site|address|recipient|customer|client)/,
+    pattern:
+      /^(task|job|stop|site|address|recipient|customer|client|noof|numberof)/,
     shift: 100,
   },
   { pattern: PICKUP, shift: 200 },
@@ -31,6 +32,7 @@ export const headingKey = (heading: string) =>
 const withoutUnit = (heading: string) =>
   heading
     .slice(0, MAX_HEADING_LENGTH)
+    .normalize('NFKC')
     .replace(/[([].*[)\]]/, '')
     .replace(
       /[\s_-](in[\s_])?(min|mins|minutes|h|hrs|hours|s|sec|secs|seconds|kg|lbs?)\W*$/i,

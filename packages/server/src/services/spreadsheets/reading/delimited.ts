@@ -4,6 +4,7 @@ import { cleanCell } from '../cells/text';
 import { findHeadings } from '../columns/findTable';
 import {
   LAST_ROW,
+  MAX_FILLED_ROWS,
   notASpreadsheet,
   OPENING_ROWS,
   SheetRefusal,
@@ -30,7 +31,8 @@ function split(text: string, separator: string, options: Options): Grid {
     rtrim: separator !== '\t',
     max_record_size: MAX_ROW_LENGTH,
     on_record(record, { records, empty_lines }) {
-      if (records > LAST_ROW) throw tooMany('rows');
+      if (records > LAST_ROW || rows.length > MAX_FILLED_ROWS)
+        throw tooMany('rows');
       const cells = record.map(cleanCell);
       if (cells.some(Boolean))
         rows.push({ number: records + empty_lines, cells });

@@ -20,6 +20,8 @@ export interface Grid {
 export const OPENING_ROWS = 30;
 /** Past any sheet within the limit, however its rows are spaced. */
 export const LAST_ROW = 10 * IMPORT_LIMITS.rows;
+/** Leaves room for titles, totals and repeated headings. */
+export const MAX_FILLED_ROWS = 1.2 * IMPORT_LIMITS.rows;
 
 export class SheetRefusal extends Error {
   constructor(

@@ -4,9 +4,10 @@ import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { findHeadings } from '../columns/findTable';
 import { readDelimited } from './delimited';
-import { notASpreadsheet, SheetRefusal } from './grid';
+import { LAST_ROW, notASpreadsheet, SheetRefusal, tooMany } from './grid';
 import { readWorkbook } from './workbook';
 
+const LINE_FEED = 10;
 const WORKBOOKS = ['xlsx', 'xlsm', 'xltx', 'ods', 'cfb', 'zip'];
 /** Only kinds whose first bytes no text shares: "BMW orders" begins like a bitmap. */
 const OTHER_FILES = ['pdf', 'docx', 'odt', 'rtf', 'png', 'jpg', 'heic', 'gz'];
@@ -16,6 +17,12 @@ async function readGrids(source: Uint8Array | string) {
   const type = await fileTypeFromBuffer(source);
   if (type && WORKBOOKS.includes(type.ext)) return readWorkbook(source);
   if (type && OTHER_FILES.includes(type.ext)) throw notASpreadsheet();
+  // Counting lines takes far less time than finding the encoding.
+  if (
+    source.reduce((lines, byte) => lines + Number(byte === LINE_FEED), 0) >
+    LAST_ROW
+  )
+    throw tooMany('rows');
   const encoding = chardet.detect(source) ?? '';
   if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
   return [readDelimited(iconv.decode(source, encoding))];

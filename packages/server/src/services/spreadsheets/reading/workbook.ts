@@ -10,6 +10,14 @@ const SLICE_BYTES = 16_384;
 /** A time of day is stored as a moment in the calendar's first days. */
 const FIRST_REAL_YEAR = 1905;
 
+function checkSize(unpacked: number) {
+  if (unpacked > IMPORT_LIMITS.unpackedBytes)
+    throw new SheetRefusal(
+      `This workbook unpacks to more than the limit of ${formatBytes(IMPORT_LIMITS.unpackedBytes)}. Save the one sheet as CSV.`,
+      'too_large'
+    );
+}
+
 /** Counts what really comes out, since the sizes that a file declares may be false. */
 function checkUnpackedSize(bytes: Uint8Array) {
   let unpacked = 0;
@@ -23,11 +31,7 @@ function checkUnpackedSize(bytes: Uint8Array) {
   archive.register(UnzipInflate);
   for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
     archive.push(bytes.subarray(at, at + SLICE_BYTES));
-    if (unpacked > IMPORT_LIMITS.unpackedBytes)
-      throw new SheetRefusal(
-        `This workbook unpacks to more than the limit of ${formatBytes(IMPORT_LIMITS.unpackedBytes)}. Save the one sheet as CSV.`,
-        'too_large'
-      );
+    checkSize(unpacked);
   }
 }
 
@@ -54,11 +58,14 @@ function cellText(cell: xlsx.CellObject | undefined) {
 
 function readSheet(name: string, sheet: xlsx.WorkSheet): Grid {
   const rows = new Map<number, string[]>();
+  // A text is stored once however many cells show it, so the cells are counted too.
+  let length = 0;
   (sheet['!data'] as xlsx.CellObject[][] | undefined)?.forEach((row, index) => {
     const cells = Array.from(row, cellText);
     if (!cells.some(Boolean)) return;
     if (cells.findLastIndex(Boolean) >= IMPORT_LIMITS.columns)
       throw tooMany('columns');
+    checkSize((length += cells.join('').length));
     rows.set(index, cells);
   });
   // A cell merged down several rows, such as their date, belongs to each of them.
