@@ -10,3 +10,4 @@ export * from './plans';
 export * from './progress';
 export * from './routes';
 export * from './tasks';
+export * from './tracking';
