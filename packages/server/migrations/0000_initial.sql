@@ -376,6 +376,13 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "tracking_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remembered_pins" ADD CONSTRAINT "remembered_pins_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -408,6 +415,7 @@ ALTER TABLE "task_events" ADD CONSTRAINT "task_events_member_id_members_id_fk" F
 ALTER TABLE "task_events" ADD CONSTRAINT "task_events_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_driver_id_members_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tracking_links" ADD CONSTRAINT "tracking_links_org_id_task_id_tasks_org_id_id_fk" FOREIGN KEY ("org_id","task_id") REFERENCES "public"."tasks"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email" ON "sign_in_codes" USING btree ("email","id");--> statement-breakpoint
 CREATE INDEX "address_houses_number" ON "address_houses" USING btree ("area_id","street_id","value");--> statement-breakpoint
@@ -441,4 +449,5 @@ CREATE INDEX "tasks_by_day" ON "tasks" USING btree ("org_id","date","driver_id",
 CREATE INDEX "tasks_open" ON "tasks" USING btree ("org_id","date") WHERE "tasks"."state" in ('unassigned', 'assigned') or "tasks"."state" in ('en_route', 'arrived', 'loading');--> statement-breakpoint
 CREATE INDEX "tasks_by_driver" ON "tasks" USING btree ("driver_id","date") WHERE "tasks"."driver_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "tasks_one_under_way" ON "tasks" USING btree ("driver_id") WHERE "tasks"."state" in ('en_route', 'arrived', 'loading');--> statement-breakpoint
-CREATE UNIQUE INDEX "tasks_reference" ON "tasks" USING btree ("org_id","reference") WHERE "tasks"."reference" is not null and "tasks"."retry_of_id" is null;
+CREATE UNIQUE INDEX "tasks_reference" ON "tasks" USING btree ("org_id","reference") WHERE "tasks"."reference" is not null and "tasks"."retry_of_id" is null;--> statement-breakpoint
+CREATE INDEX "tracking_links_task" ON "tracking_links" USING btree ("org_id","task_id");
