@@ -5,6 +5,7 @@ import { analyticsRoutes } from './analytics';
 import { apiKeyRoutes } from './apiKeys';
 import { authRoutes } from './auth';
 import { changeRoutes } from './changes';
+import { exportRoutes } from './exports';
 import { fileRoutes } from './files';
 import { geocodeRoutes } from './geocode';
 import { healthRoutes } from './health';
@@ -17,6 +18,7 @@ import { progressRoutes } from './progress';
 import { regionRoutes } from './region';
 import { taskRoutes } from './tasks';
 import { teamRoutes } from './team';
+import { trackingRoutes } from './tracking';
 
 export const apiRoutes = [
   ...accountRoutes,
@@ -25,6 +27,7 @@ export const apiRoutes = [
   ...apiKeyRoutes,
   ...authRoutes,
   ...changeRoutes,
+  ...exportRoutes,
   ...fileRoutes,
   ...geocodeRoutes,
   ...healthRoutes,
@@ -37,4 +40,5 @@ export const apiRoutes = [
   ...regionRoutes,
   ...taskRoutes,
   ...teamRoutes,
+  ...trackingRoutes,
 ];
