@@ -18,6 +18,7 @@ import ActionBar from '../ActionBar';
 import SheetBackground from './SheetBackground';
 import SheetHandle from './SheetHandle';
 import { SHEET_SHARES, SHEET_STOPS, type SheetStop } from './sheetStops';
+import { useSheetStop } from './useSheetStop';
 
 export interface MapLayoutHandle {
   /** Does nothing on a desk. */
@@ -53,7 +54,7 @@ export default function MapLayout({
   const { top } = useSafeAreaInsets();
   const wide = useWide();
   const sheet = useRef<BottomSheet>(null);
-  const [stop, setStop] = useState(HALF);
+  const { stop, position, onChange } = useSheetStop(sheet, HALF);
   const [height, setHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
 
@@ -112,7 +113,8 @@ export default function MapLayout({
             accessibilityLabel={null}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
-            onChange={setStop}
+            animatedPosition={position}
+            onChange={onChange}
           >
             {/* Its list scrolls only when raised, and neither a wheel nor a keyboard can drag it. */}
             <View

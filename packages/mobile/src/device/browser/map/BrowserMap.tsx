@@ -123,7 +123,7 @@ export default function BrowserMap(props: MapViewProps) {
     <View
       role="region"
       aria-label={props.accessibilityLabel}
-      style={[styles.map, { backgroundColor: colours.land }, props.style]}
+      style={[styles.map, { backgroundColor: colours.land }]}
     >
       <div
         ref={elementRef}
