@@ -3,7 +3,7 @@ import { scaleOf, step, temperatureAt } from '../search/anneal';
 import type { Meter } from '../search/budget';
 import { surveyLegs } from '../search/insertion';
 import { FORBIDDEN } from '../search/prices';
-import { acceptedPrice, reprice, type Search } from '../search/search';
+import { acceptedPrice, isValid, reprice, type Search } from '../search/search';
 import { sum } from '../search/solution';
 import type { Watcher } from '../types';
 
@@ -18,7 +18,7 @@ const PRICE_STEP = 0.06;
 const FIRST_PRICE = 10;
 const LEAST_PRICE = 0.1;
 
-/** While hot, this share of the routes may have a fault without raising its price. */
+/** While hot and with no stop left out, this share of the routes may have a fault without raising its price. */
 const TOLERATED_SHARE = 0.1;
 const TOLERATED_UNTIL = 0.8;
 
@@ -45,10 +45,8 @@ function runBatch(search: Search, cooled: number, best: Snapshot) {
   const scale = scaleOf(search.solution);
   const temperature = temperatureAt(scale.cost, cooled);
   surveyLegs(search);
-  const tolerated = Math.max(
-    0,
-    TOLERATED_SHARE * search.usedRoutes * (1 - cooled / TOLERATED_UNTIL)
-  );
+  const leeway = search.absent.length > 0 ? 0 : 1 - cooled / TOLERATED_UNTIL;
+  const tolerated = Math.max(0, TOLERATED_SHARE * search.usedRoutes * leeway);
 
   let late = 0;
   let overloaded = 0;
@@ -56,8 +54,8 @@ function runBatch(search: Search, cooled: number, best: Snapshot) {
     step(search, temperature);
     if (lateRoutes.length > tolerated) late++;
     if (overloadedRoutes.length > tolerated) overloaded++;
-    const isValid = lateRoutes.length + overloadedRoutes.length === 0;
-    if (isValid && acceptedPrice(search) < best.price) best = snapshot(search);
+    if (isValid(search) && acceptedPrice(search) < best.price)
+      best = snapshot(search);
   }
   prices.warp = adjust(prices.warp, late, scale.cost / scale.work);
   prices.overload = adjust(

@@ -10,7 +10,7 @@ export function startMeter({
 }: Budget): Meter {
   const startedAt = performance.now();
   // The rest is for writing up the result, and for a pause of the garbage collector.
-  const searchTime = Math.max(0.85 * milliseconds, 0.99 * milliseconds - 10);
+  const searchTime = Math.max(0.8 * milliseconds, 0.99 * milliseconds - 10);
   return done => {
     const elapsed = performance.now() - startedAt;
     if (done >= iterations || elapsed >= searchTime) return 1;

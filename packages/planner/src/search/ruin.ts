@@ -3,7 +3,7 @@ import { maySwapTails } from './crossing';
 import { removeBetween, swapTails } from './moves';
 import { append } from './nodeList';
 import { below, fraction } from './random';
-import type { Search } from './search';
+import { isValid, type Search } from './search';
 import { UNROUTED } from './solution';
 
 const MEAN_REMOVED = 10;
@@ -17,6 +17,7 @@ const TAIL_SWAP_CHANCE = 0.3;
 const SPARE_VAN_CHANCE = 0.1;
 const REPAIR_CHANCE = 0.1;
 const MOST_RETRIED = 4;
+const CROWD = 12;
 
 /** Removes the free ones of up to `count` stops after `from`. Gives the node before the gap. */
 function removeAfter(search: Search, from: number, count: number) {
@@ -91,7 +92,10 @@ function swapAtGaps(search: Search) {
 }
 
 /** Gives a few of the stops that are left out another try. */
-function retryAbsent({ absent, pending, random }: Search) {
+function retryAbsent(search: Search) {
+  const { absent, pending, random } = search;
+  // Many would crowd in faster than their faults can be repaired.
+  if (absent.length > CROWD && !isValid(search)) return;
   const first = below(random, absent.length);
   for (let i = 0; i < absent.length && i < MOST_RETRIED; i++) {
     append(pending, absent[(first + i) % absent.length]!);

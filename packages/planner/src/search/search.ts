@@ -103,6 +103,10 @@ export function accept(search: Search) {
   keepChanges(solution);
 }
 
+export function isValid({ lateRoutes, overloadedRoutes }: Search) {
+  return lateRoutes.length + overloadedRoutes.length === 0;
+}
+
 export function acceptedPrice({ prices, absent, routePrices }: Search) {
   let price = prices.absence * absent.length;
   for (let route = 0; route < routePrices.length; route++)
