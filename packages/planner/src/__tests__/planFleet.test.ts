@@ -147,6 +147,20 @@ it('gives each stop left out its own cause', () => {
   ]);
 });
 
+it('fills the day well when there is far more work than fits', () => {
+  const marks = Array.from({ length: 300 }, (_, i) => (i * 77) % 300);
+  const { routes } = planFleet(
+    {
+      profiles: straightRoad(...marks),
+      stops: marks.map((_, place) => ({ place, service: 10 })),
+      vehicles: [{ ...van, hours: { from: 0, to: 600 } }],
+    },
+    { iterations: 20_000 }
+  );
+  // The 50 nearest stops are the most that fit.
+  expect(routes[0].length).toBeGreaterThan(45);
+});
+
 describe('a hundred stops at one address', () => {
   const problem: Problem = {
     profiles: straightRoad(0, 600),
