@@ -15,25 +15,15 @@ import type { Actor } from '../actor';
 import { ApiError, conflict } from '../errors';
 import { changeOrg } from '../live/changeOrg';
 import { setRouteOrder } from '../routes/moves';
+import { compareOrders } from './compareOrders';
 import { demandsOf, equipmentOf } from './fingerprints';
 import {
-  assessRound,
   measureRound,
   type Assessment,
   type Figures,
 } from './measuring/measureRound';
 import { listWith, loadRound, type Round } from './rounds';
-import { poseProblem } from './solving/problem';
-import {
-  lastFixOf,
-  momentOf,
-  outsetAfter,
-  outsetOf,
-  type Moment,
-} from './timing';
-
-/** Counted in steps rather than time, so that pressing Optimise again gives the same answer. */
-const STEPS_PER_STOP = 160;
+import { lastFixOf, momentOf, type Moment } from './timing';
 
 function checkSize({ started, waiting }: Round) {
   const open =
@@ -70,55 +60,6 @@ function chooseStart(
   };
 }
 
-/** The planner's suggestions, each measured again on the legs that would be driven. */
-async function findRivals(
-  { roads, solver }: ServerContext,
-  round: Round,
-  moment: Moment
-) {
-  const usual = outsetOf(round, moment);
-  // With nowhere else to start from, the first task is the start and stays first.
-  const held = round.waiting.slice(0, usual.place ? 0 : 1);
-  const tasks = round.waiting.slice(held.length);
-  if (tasks.length < 2) return [];
-
-  const { problem } = await poseProblem(roads, {
-    date: round.date,
-    timezone: moment.timezone,
-    outsets: [held[0] ? outsetAfter(held[0], round, moment) : usual],
-    tasks,
-  });
-  const { best, improved, punctual } = await solver.ask('order', {
-    problem,
-    current: [...tasks.keys()],
-    budget: { iterations: STEPS_PER_STOP * tasks.length },
-  });
-  const suggestions = [improved ? best : null, punctual].filter(
-    found => found !== null
-  );
-  return Promise.all(
-    suggestions.map(({ order }) => {
-      const waiting = [...held, ...order.map(stop => tasks[stop]!)];
-      return assessRound(roads, { ...round, waiting }, moment);
-    })
-  );
-}
-
-const bestFirst = (a: Assessment, b: Assessment) =>
-  a.lateCount - b.lateCount ||
-  a.lateS - b.lateS ||
-  a.figures.distanceM - b.figures.distanceM;
-
-function choose(current: Assessment, rivals: Assessment[]) {
-  const ranked = [current, ...rivals].sort(bestFirst);
-  const chosen = ranked.find(
-    ({ figures, lateS }) =>
-      figures.distanceM <= current.figures.distanceM && lateS <= current.lateS
-  )!;
-  const punctual = ranked.find(({ lateCount }) => lateCount < chosen.lateCount);
-  return { chosen, punctual };
-}
-
 /** Everything that the order was worked out from. */
 const groundsOf = ({ driver, route, started, waiting }: Round) => [
   route?.version,
@@ -150,11 +91,11 @@ async function optimiseRound(
   moment: Moment
 ): Promise<Optimisation> {
   const { start, ahead } = chooseStart(round, moment);
-  const [current, rivals] = await Promise.all([
-    assessRound(context.roads, ahead, moment),
-    findRivals(context, ahead, moment),
-  ]);
-  const { chosen, punctual } = choose(current, rivals);
+  const { current, chosen, punctual } = await compareOrders(
+    context,
+    ahead,
+    moment
+  );
   const summarise = ({
     round: { waiting },
     figures,
