@@ -35,6 +35,8 @@ export default function DragGhost<Item, Target>({
   const shown = item ?? returning;
   if (!shown) return null;
   const transform = [
+    // Gives the card a layer of its own, so that moving it repaints nothing.
+    { perspective: 1000 },
     { translateX: within(drag.ghost.x, 0, width - WIDTH - MARGIN) },
     { translateY: within(drag.ghost.y, MARGIN, height) },
   ];

@@ -12,6 +12,7 @@ import { useConfirm, useToast } from '../ui';
 import AssignSheet from './AssignSheet';
 import BestDriverSheet from './BestDriverSheet';
 import ReorderSheet from './ReorderSheet';
+import RescheduleSheet from './RescheduleSheet';
 import RetrySheet from './RetrySheet';
 import { TaskActionsContext, type TaskSheetName } from './taskActions';
 import { dayAfter, nameTasks } from './taskWords';
@@ -25,6 +26,7 @@ const SHEETS = {
   assign: AssignSheet,
   bestDriver: BestDriverSheet,
   reorder: ReorderSheet,
+  reschedule: RescheduleSheet,
   retry: RetrySheet,
 };
 

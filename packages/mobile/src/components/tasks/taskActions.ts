@@ -2,7 +2,8 @@
 import type { Task } from '@vanward/shared';
 import { createContext, useContext } from 'react';
 
-export type TaskSheetName = 'assign' | 'bestDriver' | 'reorder' | 'retry';
+export type TaskSheetName =
+  'assign' | 'bestDriver' | 'reorder' | 'reschedule' | 'retry';
 
 export interface TaskSheetProps {
   tasks: readonly [Task, ...Task[]];

@@ -3,6 +3,7 @@ import { countOf, isActive, isOpen, STEPS, type Task } from '@vanward/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -41,7 +42,7 @@ export function changeItems(
   only: Task | undefined,
   actions: TaskActions
 ): (MenuItem | false)[] {
-  const { today, openSheet } = actions;
+  const { openSheet } = actions;
   const open = tasks.filter(task => isOpen(task.state));
   const waiting = tasks.filter(task => task.state === 'assigned');
   const [first] = waiting;
@@ -66,6 +67,11 @@ export function changeItems(
         icon: ArrowUpDown,
         onPress: () => openSheet('reorder', waiting),
       },
+    onlyOpen && {
+      label: 'Change day or time…',
+      icon: CalendarClock,
+      onPress: () => openSheet('reschedule', open),
+    },
     carryItem(tasks, actions, 'Carry'),
     onlyOpen &&
       !!only.driverId && {

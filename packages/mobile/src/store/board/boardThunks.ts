@@ -24,7 +24,7 @@ import {
   selectTimezone,
   undoOffered,
 } from './boardSlice';
-import { reorderTo, reverseOf, type BoardChange } from './changes';
+import { reorderTo, reverseOf, versioned, type BoardChange } from './changes';
 
 const send =
   (change: BoardChange): AppThunk =>
@@ -41,6 +41,14 @@ const send =
       body: { ...change.fields, version },
     });
     dispatch(recordsReceived({ tasks: [task] }));
+    const { beforeTaskId } = change;
+    if (!beforeTaskId) return;
+    const move = {
+      tasks: [versioned(task)],
+      driverId: task.driverId,
+      beforeTaskId,
+    };
+    await dispatch(send({ moves: [move] }));
   };
 
 /** Changes go one at a time, since each names the versions that the one before it leaves. */

@@ -17,7 +17,12 @@ type DriverDay = Pick<Task, 'driverId' | 'date'>;
 
 export type BoardChange =
   | { moves: Move[]; routes?: Versioned[] }
-  | { task: Versioned; fields: Partial<TaskFields> };
+  | {
+      task: Versioned;
+      fields: Partial<TaskFields>;
+      /** Its place in the route that it joins, if not the end. */
+      beforeTaskId?: string;
+    };
 
 export interface Board {
   tasks: Table<Task>;
@@ -107,7 +112,7 @@ export function withChange(
     for (const from of tasksNamed(board, [change.task])) {
       const to = edited(from, change.fields, timezone);
       next.tasks[to.id] = to;
-      if (keyOf(to) !== keyOf(from)) place(from, to);
+      if (keyOf(to) !== keyOf(from)) place(from, to, change.beforeTaskId);
     }
     return next;
   }
@@ -161,17 +166,24 @@ export function reverseOf(
   change: BoardChange,
   timezone: string
 ): BoardChange {
+  const after = withChange(board, change, timezone);
   if ('fields' in change) {
     const { id, version } = change.task;
-    const before = Object.entries(board.tasks[id] ?? {});
+    const task = board.tasks[id];
+    const before = Object.entries(task ?? {});
+    const routeLeft =
+      task && !orderOf(after, task).includes(id)
+        ? orderOf(board, task)
+        : NO_STOPS;
     return {
+      beforeTaskId: routeLeft[routeLeft.indexOf(id) + 1],
       task: { id, version: version + 1 },
       fields: Object.fromEntries(
         before.filter(([name]) => name in change.fields)
       ),
     };
   }
-  const after = withChange(board, change, timezone);
+
   const moved = tasksNamed(board, namedIn(change));
   const sources = new Map(moved.map(task => [keyOf(task), task]));
   const moves = [...sources].flatMap(([key, source]) => {

@@ -1,6 +1,6 @@
 // The shown tasks as numbered pins, with each route's line and each van's last position.
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapInsets } from '../../../device/types';
@@ -42,6 +42,7 @@ export default function DispatchMap({
     filters,
     selection: { cursor, tasks: selected },
   } = view;
+  const hoveredId = useWatched(hovered, id => id);
   const withCancelled = filters.state === 'cancelled';
 
   const pins = useSameList(
@@ -65,7 +66,8 @@ export default function DispatchMap({
     const task = view.tasks.find(found => found.id === id);
     if (task) view.reveal(task, 'map');
   };
-  return (
+  // The list shows a change first, and the map follows.
+  return useDeferredValue(
     <MapView
       accessibilityLabel="Map of the day’s tasks"
       scheme={dark ? 'dark' : 'light'}
@@ -73,7 +75,7 @@ export default function DispatchMap({
       lines={lines}
       drivers={vans}
       selectedIds={selectedIds}
-      hoveredId={useWatched(hovered, id => id)}
+      hoveredId={hoveredId}
       fit={fit}
       focus={
         cursor && cursor.by !== 'map' && cursor.by !== 'tick'

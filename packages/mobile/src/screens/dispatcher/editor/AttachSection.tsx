@@ -16,7 +16,7 @@ interface AttachSectionProps {
   saving: boolean;
 }
 
-const LIMITS = `PDF or image · up to ${MAX_DOCUMENTS}, ${formatBytes(MAX_FILE_BYTES)} each`;
+const LIMITS = `Up to ${MAX_DOCUMENTS} PDFs or images, ${formatBytes(MAX_FILE_BYTES)} each`;
 
 export default function AttachSection({
   documents,

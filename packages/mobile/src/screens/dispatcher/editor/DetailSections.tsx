@@ -47,7 +47,10 @@ export default function DetailSections({ control }: DetailSectionsProps) {
             hint="Your own order number."
             {...field('reference')}
           />
-          <NumberField hint="In the unit of capacity." {...field('load')} />
+          <NumberField
+            hint="Counts towards a van’s capacity."
+            {...field('load')}
+          />
         </FieldRow>
         <TextField
           multiline

@@ -139,3 +139,17 @@ test('a task that is ahead of its routes shows with its new driver only', () => 
     orderOf(board, { driverId: 'b', date }),
   ]).toEqual([[], ['x']]);
 });
+
+test('undoing an edit that changed the driver restores its place too', () => {
+  const board = boardWith(['x', 'y', 'z'].map(id => taskOf(id, 'a')));
+  const change = {
+    task: { id: 'y', version: 1 },
+    fields: { driverId: 'b', windowStart: null },
+  };
+  const undone = withChange(
+    withChange(board, change, zone),
+    reverseOf(board, change, zone),
+    zone
+  );
+  expect(places(undone)).toEqual(places(board));
+});

@@ -84,49 +84,62 @@ export default function BoardList({
     if (cursor) scrollToTask(cursor.task);
   }, [cursor, height, scrollToTask]);
 
-  const blocks = sections.flatMap(section => {
-    const { group, stops, top, rowsTop, bottom, collapsed } = section;
-    const near = bottom > drawn.from && top < drawn.to;
-    const grabbedHere = stops.some(stop => stop.task.id === grabbedId);
+  const near = sections.filter(
+    ({ stops, top, bottom }) =>
+      (bottom > drawn.from && top < drawn.to) ||
+      stops.some(stop => stop.task.id === grabbedId)
+  );
+  /** The room of the sections that are left out between a near one and that height. */
+  const roomBefore = (index: number, top = 0) =>
+    top - (near[index - 1]?.bottom ?? 0);
+  // A sticky header must be the scroll view's own child.
+  const blocks = near.flatMap((section, index) => {
+    const { group, top, rowsTop, bottom, collapsed } = section;
     return [
+      <View
+        key={`room ${group.driverId}`}
+        style={{ height: roomBefore(index, top) }}
+      />,
       <View key={`header ${group.driverId}`} style={{ height: rowsTop - top }}>
-        {near && (
-          <GroupHeader
-            group={group}
-            date={date}
-            nowMs={nowMs}
-            collapsed={collapsed}
-          />
-        )}
+        <GroupHeader
+          group={group}
+          date={date}
+          nowMs={nowMs}
+          collapsed={collapsed}
+        />
       </View>,
       <View key={`rows ${group.driverId}`} style={{ height: bottom - rowsTop }}>
-        {(near || grabbedHere) && (
-          <GroupRows
-            section={section}
-            rowHeight={rowHeight}
-            drawn={drawn}
-            grabbedId={grabbedId}
-            selection={selection}
-            onPickUp={handlePickUp}
-          />
-        )}
+        <GroupRows
+          section={section}
+          rowHeight={rowHeight}
+          drawn={drawn}
+          grabbedId={grabbedId}
+          selection={selection}
+          onPickUp={handlePickUp}
+        />
       </View>,
     ];
   });
+  const paddingTop = roomBefore(near.length, sections.at(-1)?.bottom);
 
   return (
     <View {...zone} style={styles.zone}>
       <ScrollView
         {...scroller.props}
         keyboardShouldPersistTaps="handled"
-        stickyHeaderIndices={sections.map((_, index) => index * 2)}
+        stickyHeaderIndices={near.map((_, index) => index * 3 + 1)}
         contentContainerStyle={{ paddingBottom: hiddenHeight + rowHeight }}
         onLayout={({ nativeEvent }) =>
           setHeight(nativeEvent.layout.height || height)
         }
         onScroll={handleScroll}
       >
-        {[...blocks, <View key="footer">{footer}</View>]}
+        {[
+          ...blocks,
+          <View key="footer" style={{ paddingTop }}>
+            {footer}
+          </View>,
+        ]}
       </ScrollView>
     </View>
   );

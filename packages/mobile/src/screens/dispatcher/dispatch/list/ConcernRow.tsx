@@ -1,6 +1,12 @@
 // One thing that needs attention, beside its most likely remedy.
 import { useNavigation } from '@react-navigation/native';
-import { countOf, formatDuration, isOpen, type Concern } from '@vanward/shared';
+import {
+  countOf,
+  formatDuration,
+  isOpen,
+  secondsLate,
+  type Concern,
+} from '@vanward/shared';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
@@ -42,10 +48,13 @@ function markOf({ kind }: Concern) {
   );
 }
 
-function describe(concern: TaskConcern) {
+function describe(concern: TaskConcern, nowMs: number) {
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late') return FLAG_LABELS[concern.kind];
-  return `Will be ${formatDuration(Math.ceil(concern.lateS / 60) * 60)} late`;
+  const late = `${formatDuration(Math.ceil(concern.lateS / 60) * 60)} late`;
+  return concern.lateS > secondsLate(concern.task, nowMs)
+    ? `Will be ${late}`
+    : `Already ${late}`;
 }
 
 export default function ConcernRow({
@@ -78,7 +87,7 @@ export default function ConcernRow({
   function present() {
     if ('task' in concern) {
       const { task } = concern;
-      const detail = `${describe(concern)} · ${driverName(members[task.driverId ?? ''])}`;
+      const detail = `${describe(concern, nowMs)} · ${driverName(members[task.driverId ?? ''])}`;
       return {
         title: task.title,
         detail,

@@ -6,7 +6,6 @@ import DriverMark from '../../../../components/tasks/DriverMark';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { AppText } from '../../../../components/ui';
 import { radius, space } from '../../../../theme/tokens';
-import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
 import { useAimedLook } from './useAimedLook';
 
