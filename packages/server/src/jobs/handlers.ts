@@ -6,18 +6,19 @@ import { sweepOrphanedFiles } from '../services/files/sweep';
 import { sweepSpentBudgets } from '../services/limits';
 import { sweepExpiredPoints } from '../services/locations/erase';
 import { mailInvite } from '../services/team/invites';
+import { mailTrackingLink } from '../services/tracking/links';
 import type { JobHandlers } from './queue';
 
-export const jobHandlers = (context: ServerContext) =>
-  ({
-    'mail-code': ({ codeId }: { codeId: number }) => mailCode(context, codeId),
-    'mail-invite': ({ inviteId }: { inviteId: string }) =>
-      mailInvite(context, inviteId),
-    async sweep() {
-      await sweepExpiredPoints(context);
-      await sweepOrphanedFiles(context);
-      await sweepLapsedCodes(context);
-      await sweepIdleSessions(context);
-      await sweepSpentBudgets(context.db);
-    },
-  }) as unknown as JobHandlers;
+export const jobHandlers = (context: ServerContext): JobHandlers => ({
+  'mail-code': ({ codeId }) => mailCode(context, codeId),
+  'mail-invite': ({ inviteId }) => mailInvite(context, inviteId),
+  'mail-tracking-link': ({ orgId, taskId }) =>
+    mailTrackingLink(context, orgId, taskId),
+  async sweep() {
+    await sweepExpiredPoints(context);
+    await sweepOrphanedFiles(context);
+    await sweepLapsedCodes(context);
+    await sweepIdleSessions(context);
+    await sweepSpentBudgets(context.db);
+  },
+});

@@ -1,0 +1,103 @@
+// What a dispatcher can hand a task's client: a tracking link and, afterwards, the proof.
+import {
+  countOf,
+  exportApi,
+  hasProof,
+  trackingApi,
+  type Task,
+} from '@vanward/shared';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDevice } from '../../device/DeviceProvider';
+import { useApiMutation } from '../../hooks/useApiMutation';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useDownload } from '../../hooks/useDownload';
+import { space } from '../../theme/tokens';
+import ScreenSection from '../layout/ScreenSection';
+import { AppText, Card, ListRow, useToast } from '../ui';
+
+interface ClientSectionProps {
+  task: Task;
+}
+
+const proofFileName = ({ reference, title, date }: Task) =>
+  `proof-${(reference ?? title).replaceAll(/[^\p{L}\p{N}]+/gu, '-')}-${date}.pdf`;
+
+export default function ClientSection({ task }: ClientSectionProps) {
+  const { links } = useDevice();
+  const attempt = useAttempt();
+  const download = useDownload();
+  const toast = useToast();
+  const input = { params: { id: task.id } };
+  const linkCount = useApiQuery(trackingApi.countLinks, input).data?.count;
+  const [createLink] = useApiMutation(
+    trackingApi.createLink,
+    trackingApi.countLinks
+  );
+  const [revokeLinks] = useApiMutation(
+    trackingApi.revokeLinks,
+    trackingApi.countLinks
+  );
+  const [shownUrl, setShownUrl] = useState<string | null>(null);
+
+  async function copyLink() {
+    const url = shownUrl ?? (await createLink(input)).url;
+    setShownUrl(url);
+    const copied = await links.copy(url);
+    toast({
+      message: copied ? 'Tracking link copied' : 'Select the link to copy it',
+    });
+  }
+
+  async function revoke() {
+    await revokeLinks(input);
+    setShownUrl(null);
+  }
+
+  return (
+    <ScreenSection title="For the client">
+      <Card rows>
+        {hasProof(task.state) && (
+          <ListRow
+            icon={FileCheck}
+            title="Download the proof"
+            detail="A PDF with times, place, signature and photos"
+            onPress={() =>
+              download(exportApi.proof, input, proofFileName(task))
+            }
+          />
+        )}
+        <ListRow
+          icon={Link}
+          title="Copy a tracking link"
+          detail="Shows the arrival time, and no other stop"
+          onPress={() => attempt(copyLink)}
+        />
+        {shownUrl && (
+          <AppText
+            selectable
+            variant="detail"
+            tone="neutral"
+            style={styles.url}
+          >
+            {shownUrl}
+          </AppText>
+        )}
+        {!!linkCount && (
+          <ListRow
+            icon={Unlink}
+            tone="trouble"
+            title={`Revoke ${countOf(linkCount, 'link')}`}
+            onPress={() => attempt(revoke, 'Tracking revoked')}
+          />
+        )}
+      </Card>
+    </ScreenSection>
+  );
+}
+
+const styles = StyleSheet.create({ url: { padding: space.l } });

@@ -1,0 +1,45 @@
+// Menu items that download a day's or a range's files.
+import { exportApi, importApi, type AnalyticsFilter } from '@vanward/shared';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Printer from 'lucide-react-native/icons/printer';
+import Sheet from 'lucide-react-native/icons/sheet';
+import { useDownload } from '../../hooks/useDownload';
+
+const daysOf = ({ from, to }: AnalyticsFilter) =>
+  from === to ? from : `${from}-to-${to}`;
+
+export function useExportItems() {
+  const download = useDownload();
+  return {
+    tasks: (query: AnalyticsFilter) => ({
+      label: 'Export tasks as CSV',
+      icon: Sheet,
+      onPress: () =>
+        download(
+          importApi.exportTasks,
+          { query },
+          `tasks-${daysOf(query)}.csv`
+        ),
+    }),
+    figures: (query: AnalyticsFilter) => ({
+      label: 'Export daily figures as CSV',
+      icon: ChartColumn,
+      onPress: () =>
+        download(
+          exportApi.analytics,
+          { query },
+          `analytics-${daysOf(query)}.csv`
+        ),
+    }),
+    runSheets: (query: { date: string; driverId?: string }) => ({
+      label: query.driverId ? 'Print the run sheet' : 'Print run sheets',
+      icon: Printer,
+      onPress: () =>
+        download(
+          exportApi.runSheets,
+          { query },
+          `run-sheets-${query.date}.pdf`
+        ),
+    }),
+  };
+}

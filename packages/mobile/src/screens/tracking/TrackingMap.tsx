@@ -1,0 +1,51 @@
+// The client's address and, while it is coming, the van.
+import type { Tracking } from '@vanward/shared';
+import { useMemo } from 'react';
+import { useDevice } from '../../device/DeviceProvider';
+import { driverColour } from '../../theme/driverColours';
+import { useTheme } from '../../theme/useTheme';
+
+interface TrackingMapProps {
+  tracking: Tracking;
+}
+
+function marksOf({ lat, lng, address, state, van }: Tracking) {
+  const colour = driverColour(0);
+  const look = state === 'completed' ? 'done' : 'open';
+  const pins = [
+    { id: 'stop', lat, lng, colour, title: address, label: '', look } as const,
+  ];
+  const drivers = van
+    ? [
+        {
+          ...van,
+          id: 'van',
+          colour,
+          title: 'Your driver',
+          initials: 'Van',
+          stale: false,
+        },
+      ]
+    : [];
+  return {
+    pins,
+    drivers,
+    fit: {
+      key: `${lat} ${lng} ${drivers.length}`,
+      points: [...pins, ...drivers],
+    },
+  };
+}
+
+export default function TrackingMap({ tracking }: TrackingMapProps) {
+  const { MapView } = useDevice();
+  const { dark } = useTheme();
+  const marks = useMemo(() => marksOf(tracking), [tracking]);
+  return (
+    <MapView
+      scheme={dark ? 'dark' : 'light'}
+      accessibilityLabel="Map of your address"
+      {...marks}
+    />
+  );
+}

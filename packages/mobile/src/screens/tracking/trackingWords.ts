@@ -1,0 +1,85 @@
+// A task's progress in a client's words.
+import {
+  clockTimeIn,
+  countOf,
+  dateIn,
+  formatDate,
+  formatDateTime,
+  type TaskState,
+  type Tracking,
+} from '@vanward/shared';
+import type { TimelineItem } from '../../components/ui';
+
+const DONE = {
+  delivery: 'Delivered',
+  pickup: 'Collected',
+  service: 'Work done',
+};
+
+function expectation({ arrivalAt, date, timezone }: Tracking, nowMs: number) {
+  if (!arrivalAt) return `Booked for ${formatDate(date)}`;
+  const day = dateIn(arrivalAt, timezone);
+  const time = clockTimeIn(arrivalAt, timezone);
+  return day === dateIn(nowMs, timezone)
+    ? `Arriving about ${time}`
+    : `${formatDate(day)}, about ${time}`;
+}
+
+function placeInQueue(stopsBefore: number | null) {
+  if (stopsBefore === null)
+    return 'A time will show here once a driver is chosen.';
+  return stopsBefore === 0
+    ? 'Yours is the next stop.'
+    : `${countOf(stopsBefore, 'stop')} before yours.`;
+}
+
+export function describeTracking(tracking: Tracking, nowMs: number) {
+  const since = formatDateTime(tracking.stateAt, tracking.timezone);
+  const contact = `Please contact ${tracking.organisationName}.`;
+  switch (tracking.state) {
+    case 'unassigned':
+    case 'assigned':
+      return {
+        headline: expectation(tracking, nowMs),
+        detail: placeInQueue(tracking.stopsBefore),
+      };
+    case 'en_route':
+      return {
+        headline: expectation(tracking, nowMs),
+        detail: 'Your driver is on the way.',
+      };
+    case 'arrived':
+    case 'loading':
+      return {
+        headline: 'Your driver has arrived',
+        detail: 'They are at the address now.',
+      };
+    case 'completed':
+      return { headline: DONE[tracking.type], detail: since };
+    case 'failed':
+      return {
+        headline: 'It could not be done',
+        detail: `${since}. ${contact}`,
+      };
+    case 'cancelled':
+      return { headline: 'Cancelled', detail: contact };
+  }
+}
+
+const STAGE_OF: Partial<Record<TaskState, number>> = {
+  unassigned: 0,
+  assigned: 0,
+  en_route: 1,
+  arrived: 2,
+  loading: 2,
+  completed: 3,
+};
+
+/** Empty for a task that failed or was cancelled. */
+export function listStages({ state, type }: Tracking): TimelineItem[] {
+  const reached = STAGE_OF[state];
+  if (reached === undefined) return [];
+  return ['Booked', 'On the way', 'Arrived', DONE[type]].map(
+    (title, stage) => ({ key: title, title, pending: stage > reached })
+  );
+}

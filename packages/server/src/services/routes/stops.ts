@@ -1,0 +1,13 @@
+// A route's tasks, in its order.
+import type { Queryable } from '../../db/database';
+import { loadTasks, showTasks } from '../tasks/taskRows';
+import type { RouteRow } from './routeRows';
+
+export async function loadStops(db: Queryable, route: RouteRow) {
+  const rows = await loadTasks(db, route.orgId, route.taskIds);
+  return showTasks(
+    db,
+    route.taskIds.flatMap(id => rows.get(id) ?? []),
+    [route]
+  );
+}

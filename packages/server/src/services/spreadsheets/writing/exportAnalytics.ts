@@ -1,0 +1,35 @@
+// Each day's figures as CSV, in the organisation's unit. Where nothing was measured, the cell is empty.
+import { inUnit, type AnalyticsFilter, type DayTotals } from '@vanward/shared';
+import type { ServerContext } from '../../../context';
+import type { Actor } from '../../actor';
+import { readTotals } from '../../analytics/totals';
+import { readOrganisation } from '../../team/organisations';
+import { writeCsv } from './csv';
+
+const toHundredths = (value: number) => Math.round(value * 100) / 100;
+
+export async function exportAnalytics(
+  context: ServerContext,
+  actor: Actor,
+  filter: AnalyticsFilter
+) {
+  const { distanceUnit } = await readOrganisation(context.db, actor.orgId);
+  const { days } = await readTotals(context, actor, filter);
+  return writeCsv<DayTotals>(
+    {
+      Date: day => day.date,
+      Tasks: day => day.tasks,
+      Completed: day => day.completed,
+      Failed: day => day.failed,
+      'On time': day => day.onTime,
+      Late: day => day.late,
+      'Drive time (min)': ({ driveSeconds }) =>
+        driveSeconds && toHundredths(driveSeconds / 60),
+      'Load time (min)': ({ loadSeconds }) =>
+        loadSeconds && toHundredths(loadSeconds / 60),
+      [`Distance (${distanceUnit})`]: ({ distanceM }) =>
+        distanceM && toHundredths(inUnit(distanceM, distanceUnit)),
+    },
+    [days]
+  );
+}

@@ -1,0 +1,84 @@
+// Making, mailing and revoking tracking links, and when they lapse.
+import { addDays, DAY_MS, isOpen, toMillis } from '@vanward/shared';
+import { and, eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { trackingLinks } from '../../db/schema';
+import { composeMail } from '../mail/letter';
+import { hashSecret, makeSecret } from '../secrets';
+import { loadTask, type TaskRow } from '../tasks/taskRows';
+import { readOrganisation } from '../team/organisations';
+
+const GRACE_MS = 2 * DAY_MS;
+
+/** Until two days after the task closes or its day ends; a link made later gets two days of its own. */
+export function isWorking(link: { createdAt: Date }, task: TaskRow, now: Date) {
+  const overAt = isOpen(task.state) ? addDays(task.date, 1) : task.stateAt;
+  return (
+    toMillis(now) <
+    Math.max(toMillis(overAt), toMillis(link.createdAt)) + GRACE_MS
+  );
+}
+
+const isLinkOf = ({ orgId, id }: TaskRow) =>
+  and(eq(trackingLinks.orgId, orgId), eq(trackingLinks.taskId, id));
+
+export async function createTrackingLink(
+  { db, clock, settings }: ServerContext,
+  orgId: string,
+  taskId: string
+) {
+  await loadTask(db, orgId, taskId);
+  const token = makeSecret();
+  await db
+    .insert(trackingLinks)
+    .values({
+      tokenHash: hashSecret(token),
+      orgId,
+      taskId,
+      createdAt: clock.now(),
+    });
+  return { token, url: `${settings.PUBLIC_URL}/track/${token}` };
+}
+
+export async function countTrackingLinks(
+  { db, clock }: ServerContext,
+  orgId: string,
+  taskId: string
+) {
+  const task = await loadTask(db, orgId, taskId);
+  const links = await db.select().from(trackingLinks).where(isLinkOf(task));
+  return {
+    count: links.filter(link => isWorking(link, task, clock.now())).length,
+  };
+}
+
+export async function revokeTrackingLinks(
+  { db }: ServerContext,
+  orgId: string,
+  taskId: string
+) {
+  await db
+    .delete(trackingLinks)
+    .where(isLinkOf(await loadTask(db, orgId, taskId)));
+}
+
+/** A Start that arrives late from an offline phone, its task long done, mails nobody. */
+export async function mailTrackingLink(
+  context: ServerContext,
+  orgId: string,
+  taskId: string
+) {
+  const task = await loadTask(context.db, orgId, taskId);
+  if (task.state !== 'en_route' || !task.clientEmail) return;
+  const { name } = await readOrganisation(context.db, orgId);
+  const { url } = await createTrackingLink(context, orgId, taskId);
+  await context.mail.send(
+    composeMail({
+      to: task.clientEmail,
+      subject: `${name} is on the way`,
+      paragraphs: [`A driver from ${name} has set off for ${task.address}.`],
+      action: { label: 'See when they arrive', url },
+      footnote: 'The link stops working two days after the visit.',
+    })
+  );
+}
