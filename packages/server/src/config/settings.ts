@@ -1,4 +1,5 @@
 // The operator's settings, read from the environment and checked before anything starts.
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
@@ -71,9 +72,15 @@ export type Settings = z.infer<typeof serverSettings>;
 /** A fault that the operator can mend, told in plain words and without a stack. */
 export class SetupError extends Error {}
 
+/** The environment, with whatever it lacks taken from a `.env` file in the working folder. */
+function loadEnvironment() {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  return process.env;
+}
+
 export function readSettings<Schema extends z.ZodObject>(
   schema: Schema,
-  environment: Record<string, string | undefined> = process.env
+  environment: Record<string, string | undefined> = loadEnvironment()
 ) {
   const given = Object.entries(environment).filter(([, value]) => value);
   const result = schema.safeParse(Object.fromEntries(given));

@@ -1,9 +1,25 @@
 // Brings the database up to this release. Several processes may start at once.
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type pg from 'pg';
 import { SetupError } from '../config/settings';
 import { MIGRATIONS_DIR } from '../paths';
 import { ownConnection, type Database } from './database';
+
+const MIGRATIONS = { migrationsFolder: MIGRATIONS_DIR };
+
+/** Old code writing to newer tables could damage them. */
+async function refuseNewerDatabase(client: pg.Client) {
+  const { rowCount } = await client.query(
+    'select from drizzle.__drizzle_migrations where created_at > $1',
+    [readMigrationFiles(MIGRATIONS).at(-1)?.folderMillis]
+  );
+  if (rowCount)
+    throw new SetupError(
+      'This database belongs to a newer release of Vanward. Run that release, or restore the backup made before upgrading.'
+    );
+}
 
 export async function migrateDatabase(db: Database) {
   const client = ownConnection(db);
@@ -16,7 +32,8 @@ export async function migrateDatabase(db: Database) {
     await client.query(
       "select pg_advisory_lock(hashtext('vanward migrations'))"
     );
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await migrate(drizzle(client), MIGRATIONS);
+    await refuseNewerDatabase(client);
   } finally {
     await client.end();
   }

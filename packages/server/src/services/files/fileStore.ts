@@ -16,7 +16,7 @@ export interface FileStore {
   pathOf(key: string): string;
   remove(key: string): Promise<void>;
   /** Includes what an interrupted `put` left behind. */
-  keysOlderThan(cutoff: Date): AsyncIterable<string>;
+  keysWrittenBetween(from: Date, to: Date): AsyncIterable<string>;
 }
 
 /** Without this, a power cut can forget a file's name although its bytes were flushed. */
@@ -46,11 +46,11 @@ export async function openFileStore(dataDir: string): Promise<FileStore> {
       await flushFolder(dirname(path));
     },
     remove: key => rm(pathOf(key), { force: true }),
-    async *keysOlderThan(cutoff) {
+    async *keysWrittenBetween(from, to) {
       for await (const entry of await opendir(root, { recursive: true })) {
         if (!entry.isFile()) continue;
         const file = await stat(pathOf(entry.name)).catch(() => null);
-        if (file && file.mtime < cutoff) yield entry.name;
+        if (file && file.mtime >= from && file.mtime < to) yield entry.name;
       }
     },
   };

@@ -1,8 +1,8 @@
 // Deletes stored files that no document or proof names.
 import { DAY_MS, idSchema } from '@vanward/shared';
-import { inArray } from 'drizzle-orm';
+import { inArray, min } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { documents, proofs } from '../../db/schema';
+import { documents, organisations, proofs } from '../../db/schema';
 
 const BATCH_SIZE = 1000;
 
@@ -19,11 +19,18 @@ async function removeUnnamed({ db, files }: ServerContext, keys: string[]) {
   for (const key of keys) if (!named.has(key)) await files.remove(key);
 }
 
-/** Spares young files, whose rows may be about to be written. */
+/**
+ * Spares young files, whose rows may be about to be written. It also spares those from before
+ * this database's first organisation, or a start on an empty database would empty the folder.
+ */
 export async function sweepOrphanedFiles(context: ServerContext) {
+  const [first] = await context.db
+    .select({ at: min(organisations.createdAt) })
+    .from(organisations);
+  if (!first?.at) return;
   const cutoff = new Date(context.clock.now().getTime() - DAY_MS);
   const batch: string[] = [];
-  for await (const key of context.files.keysOlderThan(cutoff)) {
+  for await (const key of context.files.keysWrittenBetween(first.at, cutoff)) {
     if (batch.push(key) === BATCH_SIZE)
       await removeUnnamed(context, batch.splice(0));
   }
