@@ -4,9 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { fileApi } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDevice } from '../../device/DeviceProvider';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useHttp } from '../../hooks/useHttp';
+import { useDownload } from '../../hooks/useDownload';
 import { selectOffline } from '../../store/connectionSlice';
 import { extensionOf, type ServerFile } from '../../store/fileCache';
 import { useAppSelector } from '../../store/hooks';
@@ -27,18 +25,15 @@ interface FileViewerProps {
 export default function FileViewer({ file, title, onClose }: FileViewerProps) {
   const { colours } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { files } = useDevice();
-  const http = useHttp();
-  const attempt = useAttempt();
+  const download = useDownload();
   const offline = useAppSelector(selectOffline);
 
   const handleSave = ({ storageKey, mime }: ServerFile) =>
-    attempt(() =>
-      files.handOver({
-        ...http.locate(fileApi.download, { params: { storageKey } }),
-        fileName: file.fileName ?? `${title}.${extensionOf(mime)}`,
-        mime,
-      })
+    download(
+      fileApi.download,
+      { params: { storageKey } },
+      file.fileName ?? `${title}.${extensionOf(mime)}`,
+      mime
     );
 
   return (

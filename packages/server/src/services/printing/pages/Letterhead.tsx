@@ -1,4 +1,4 @@
-// The page that every PDF is printed on: a title above, the product's mark and the page number below.
+// The page that every PDF is printed on: a title above, the product's mark below.
 import {
   Page,
   Path,
@@ -42,12 +42,7 @@ export default function Letterhead({
             strokeLinejoin="round"
           />
         </Svg>
-        <Text style={styles.product}>Vanward</Text>
-        <Text
-          render={({ subPageNumber, subPageTotalPages }) =>
-            `Page ${subPageNumber} of ${subPageTotalPages}`
-          }
-        />
+        <Text>Vanward</Text>
       </View>
     </Page>
   );
@@ -81,5 +76,4 @@ const styles = StyleSheet.create({
     fontSize: 8,
     color: BRAND.secondary,
   },
-  product: { flexGrow: 1 },
 });

@@ -4,9 +4,15 @@ import { Font } from '@react-pdf/renderer';
 
 const FACES = {
   inter: 'Inter',
-  'noto-sans-arabic': 'NotoSansArabic',
+  // Noto's Arabic draws dots as separate marks, which the renderer misplaces.
+  'ibm-plex-sans-arabic': 'IBMPlexSansArabic',
   'noto-sans-hebrew': 'NotoSansHebrew',
   'noto-sans-devanagari': 'NotoSansDevanagari',
+  'noto-sans-bengali': 'NotoSansBengali',
+  'noto-sans-tamil': 'NotoSansTamil',
+  'noto-sans-georgian': 'NotoSansGeorgian',
+  'noto-sans-armenian': 'NotoSansArmenian',
+  'noto-sans-ethiopic': 'NotoSansEthiopic',
   'noto-sans-thai': 'NotoSansThai',
   'noto-sans-sc': 'NotoSansSC',
   'noto-sans-kr': 'NotoSansKR',

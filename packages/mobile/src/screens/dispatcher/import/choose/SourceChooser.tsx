@@ -4,9 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { Banner, Card, ListRow } from '../../../../components/ui';
-import { useDevice } from '../../../../device/DeviceProvider';
-import { useAttempt } from '../../../../hooks/useAttempt';
-import { useHttp } from '../../../../hooks/useHttp';
+import { useDownload } from '../../../../hooks/useDownload';
 import type { SheetSource } from '../session/usePreviewCall';
 import DropZone from './DropZone';
 import PasteSheet from './PasteSheet';
@@ -22,9 +20,7 @@ export default function SourceChooser({
   failure,
   onChoose,
 }: SourceChooserProps) {
-  const { files } = useDevice();
-  const http = useHttp();
-  const attempt = useAttempt();
+  const download = useDownload();
   const [pasting, setPasting] = useState(false);
   const [pasted, setPasted] = useState('');
 
@@ -34,13 +30,7 @@ export default function SourceChooser({
     onChoose({ text });
   };
   const handleTemplate = () =>
-    attempt(() =>
-      files.handOver({
-        ...http.locate(importApi.template, {}),
-        fileName: 'vanward-template.csv',
-        mime: 'text/csv',
-      })
-    );
+    download(importApi.template, {}, 'vanward-template.csv');
   return (
     <>
       {!!failure && <Banner tone="trouble" message={failure} />}
