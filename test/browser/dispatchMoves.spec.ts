@@ -136,6 +136,10 @@ test('a long list scrolls at its edge while a task is held, and a pin scrolls it
     .poll(() => routeOnPhone(firm))
     .toEqual([...numbered(29), 'Apples', 'Stop 30.']);
 
+  await press(page, 'New task');
+  await press(page, 'Back');
+  await expect(taskRow(page, 'Stop 30.')).toBeInViewport();
+
   await press(page, '1. Stop 1., Assigned');
   await expect(
     taskRow(page, 'Stop 1.').getByRole('checkbox', { checked: true })

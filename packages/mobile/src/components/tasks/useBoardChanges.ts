@@ -72,15 +72,21 @@ export function useBoardChanges() {
       }
     }
 
-    async function undo() {
-      const reverse = selectUndo(store.getState());
+    async function takeBack(reverse?: BoardChange) {
       if (reverse && (await attempt(reverse, true)))
         toast({ message: 'Undone' });
     }
 
     async function change(made: BoardChange, message: string) {
-      const done = await attempt(made, false);
-      if (done) toast({ message, action: { label: 'Undo', onPress: undo } });
+      const sent = attempt(made, false);
+      // The toast undoes its own change, whatever has been done since.
+      const reverse = selectUndo(store.getState());
+      const done = await sent;
+      if (done)
+        toast({
+          message,
+          action: { label: 'Undo', onPress: () => takeBack(reverse) },
+        });
       return done;
     }
 
@@ -110,6 +116,7 @@ export function useBoardChanges() {
       );
     }
 
+    const undo = () => takeBack(selectUndo(store.getState()));
     return { change, move, undo };
   }, [confirm, store, toast]);
 }
