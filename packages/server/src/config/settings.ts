@@ -46,7 +46,11 @@ export const serverSettings = storageSettings.extend({
         'the address that people open, such as https://dispatch.example.com'
       ),
     })
-    .transform(url => url.replace(/\/+$/, '')),
+    .transform(url => url.replace(/\/+$/, ''))
+    .refine(
+      url => !/\/\/.*[/?#]/.test(url),
+      wanted('a host of its own, with no path')
+    ),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     ...wanted('smtp://user:password@host:587'),

@@ -21,7 +21,11 @@ async function refuseNewerDatabase(client: pg.Client) {
     );
 }
 
-export async function migrateDatabase(db: Database) {
+/** For work on the tables themselves, which deadlocks if two processes do it together. */
+export async function withSchemaLock(
+  db: Database,
+  work: (client: pg.Client) => Promise<void>
+) {
   const client = ownConnection(db);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
@@ -32,9 +36,14 @@ export async function migrateDatabase(db: Database) {
     await client.query(
       "select pg_advisory_lock(hashtext('vanward migrations'))"
     );
-    await migrate(drizzle(client), MIGRATIONS);
-    await refuseNewerDatabase(client);
+    await work(client);
   } finally {
     await client.end();
   }
 }
+
+export const migrateDatabase = (db: Database) =>
+  withSchemaLock(db, async client => {
+    await migrate(drizzle(client), MIGRATIONS);
+    await refuseNewerDatabase(client);
+  });

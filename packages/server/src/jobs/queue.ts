@@ -2,6 +2,7 @@
 import PgBoss from 'pg-boss';
 import type { Log } from '../config/log';
 import type { Database } from '../db/database';
+import { withSchemaLock } from '../db/migrate';
 
 /** Jobs carry ids only, never a secret. */
 export interface JobData {
@@ -38,9 +39,11 @@ export async function openJobQueue(db: Database, log: Log) {
     db: { executeSql: (text, values) => db.$client.query(text, values) },
   });
   boss.on('error', err => log.warn({ err }, 'Background jobs interrupted'));
-  await boss.start();
   const names = Object.keys(RETRIES) as JobName[];
-  for (const name of names) await boss.createQueue(name);
+  await withSchemaLock(db, async () => {
+    await boss.start();
+    for (const name of names) await boss.createQueue(name);
+  });
   const workerIds = new Map<JobName, string>();
 
   /** Saves waiting for the worker's next look at the queue. */

@@ -20,6 +20,17 @@ const content = (mediaType: string, schema: z.ZodType) => ({
   content: { [mediaType]: { schema } },
 });
 
+/** The generator takes a coerced number for optional, which no part of a path may be. */
+const describePath = ({ shape }: z.ZodObject<Record<string, z.ZodType>>) =>
+  z.object(
+    Object.fromEntries(
+      Object.entries(shape).map(([name, schema]) => [
+        name,
+        schema.meta({ param: { required: true } }),
+      ])
+    )
+  );
+
 function describeBody({ body, upload }: Endpoint) {
   if (!upload)
     return body && { required: true, ...content('application/json', body) };
@@ -46,7 +57,7 @@ const describeEndpoint = (endpoint: Endpoint): RouteConfig => ({
   description: WHO_MAY_CALL[endpoint.access],
   security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
   request: {
-    params: endpoint.params,
+    params: endpoint.params && describePath(endpoint.params),
     query: endpoint.query,
     body: describeBody(endpoint),
   },
