@@ -137,6 +137,11 @@ test('the board sees trouble coming and offers the remedy', async ({
     await press(page, /Attention/);
     await expectStops(page, 'Van 1', ['Apples', 'Bread', 'Apples']);
   });
+  await test.step('print a route', async () => {
+    const download = page.waitForEvent('download');
+    await choose(page, 'Actions for Van 1’s route', 'run sheet');
+    expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+  });
   await test.step('hand over, cancel and carry', async () => {
     await choose(page, 'Actions for Van 1’s route', 'Hand over the rest');
     await page.getByRole('option', { name: 'Van 2' }).click();

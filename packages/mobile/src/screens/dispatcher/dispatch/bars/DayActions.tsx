@@ -6,6 +6,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
+import { useExportItems } from '../../../../components/exports/useExportItems';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { carryItem } from '../../../../components/tasks/taskMenuItems';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
@@ -29,6 +30,7 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
   const actions = useTaskActions();
   const { undo } = useBoardChanges();
   const undoable = useAppSelector(state => !!selectUndo(state));
+  const exportItems = useExportItems();
   const wide = useWide();
   const screens = [
     {
@@ -63,6 +65,9 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
             view.collapse(day.groups.flatMap(group => group.driverId ?? [])),
         },
     carryItem(day.tasks, actions, 'Carry unfinished'),
+    day.groups.some(group => group.driver && group.tasks.length > 0) &&
+      exportItems.runSheets({ date }),
+    day.tasks.length > 0 && exportItems.tasks({ from: date, to: date }),
   ];
   return (
     <View style={styles.actions}>

@@ -7,6 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useExportItems } from '../../../../components/exports/useExportItems';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { carryItem } from '../../../../components/tasks/taskMenuItems';
 import { Button, MenuButton } from '../../../../components/ui';
@@ -27,6 +28,7 @@ export default function GroupActions({
   const navigation = useNavigation<DispatcherNavigation>();
   const actions = useTaskActions();
   const { onOptimise, onSelect, onShowOnly } = useBoardHandlers();
+  const exportItems = useExportItems();
   const [optimising, setOptimising] = useState(false);
   const open = tasks.filter(task => isOpen(task.state));
 
@@ -81,6 +83,9 @@ export default function GroupActions({
               onPress: () => actions.openSheet('assign', open),
             },
           carryItem(tasks, actions, 'Carry unfinished'),
+          !!driver &&
+            tasks.length > 0 &&
+            exportItems.runSheets({ date, driverId: driver.id }),
         ]}
       />
     </>
