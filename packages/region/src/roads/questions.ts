@@ -20,6 +20,12 @@ const COSTINGS = {
 /** Too far apart, unconnected regions, no road nearby, and no path. */
 const NO_WAY_CODES = [154, 170, 171, 442];
 
+/**
+ * With a departure time Valhalla searches forwards only, as it does for a table, so the two agree.
+ * Its usual search from both ends sometimes returns a long detour. Any weekday morning will do.
+ */
+const DEPARTURE = { type: 1, value: '2027-01-08T10:00' };
+
 export interface EncodedLeg {
   /** Kilometres and seconds. */
   summary: { length: number; time: number };
@@ -99,6 +105,7 @@ export async function askLeg(
     ...travelBy(vehicle),
     locations: ends.map(toLocation),
     directions_type: 'none',
+    date_time: DEPARTURE,
   };
   const reply = await engine.ask({ action: 'route', request });
   if ('refusal' in reply && NO_WAY_CODES.includes(reply.refusal.code ?? 0))

@@ -13,6 +13,9 @@ const IDLE_MS = 15 * 60_000;
 /** From source, Node needs help to read TypeScript. */
 const execArgv = WORKER.pathname.endsWith('.js') ? [] : ['--import', 'tsx'];
 
+/** An engine answers one question at a time, and each further thread would keep memory of its own. */
+const env = { ...process.env, UV_THREADPOOL_SIZE: '1' };
+
 class EngineProcess {
   private readonly child;
   private waiting?: {
@@ -26,7 +29,11 @@ class EngineProcess {
       onExit(this);
       this.waiting?.reject(error);
     };
-    this.child = fork(WORKER, [folder], { execArgv, cwd: new URL('.', WORKER) })
+    this.child = fork(WORKER, [folder], {
+      execArgv,
+      env,
+      cwd: new URL('.', WORKER),
+    })
       .on('message', (reply: EngineReply) => this.waiting?.resolve(reply))
       .on('error', fail)
       .on('exit', (code, signal) =>
