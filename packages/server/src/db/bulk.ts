@@ -1,18 +1,66 @@
 // Prepared statements that take any number of rows or keys in one parameter.
-import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  getTableName,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { prepared, type Queryable } from './database';
 
-/** `column` is in the array given for the placeholder `name`. */
+/**
+ * `column` is in the array given for the placeholder `name`. The subquery hides
+ * the array's length, for which PostgreSQL would plan the statement again at each call.
+ */
 export const isAnyOf = (column: PgColumn, name: string) =>
-  sql`${column} = any(${sql.placeholder(name)})`;
+  sql`${column} = any(array(select unnest(${sql.placeholder(name)}::${sql.raw(column.getSQLType())}[])))`;
 
-function rowsFromJson(table: PgTable) {
-  const columns = Object.entries(getTableColumns(table)).map(
+type Columns = [key: string, column: PgColumn][];
+
+const columnsOf = (table: PgTable): Columns =>
+  Object.entries(getTableColumns(table));
+
+function givenRows(columns: Columns) {
+  const types = columns.map(
     ([key, column]) => `"${key}" ${column.getSQLType()}`
   );
-  return sql`select * from json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(columns.join())})`;
+  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(types.join())})`;
+}
+
+/**
+ * Finds whole rows by a unique key, with one index look-up each. For a list or
+ * a plain join, a plan made while the table was small would go on scanning it.
+ */
+export function rowFinder<
+  Table extends PgTable,
+  Key extends keyof Table['$inferSelect'],
+>(table: Table, key: Key[]) {
+  type Row = Table['$inferSelect'];
+  const name = getTableName(table);
+  const columns = columnsOf(table).filter(([field]) =>
+    key.includes(field as Key)
+  );
+  const isGiven = and(
+    ...columns.map(([field, column]) =>
+      eq(column, sql`given.${sql.identifier(field)}`)
+    )
+  );
+  const statement = prepared(db =>
+    db
+      .select(getTableColumns<PgTable>(table))
+      .from(givenRows(columns))
+      .crossJoinLateral(
+        db.select().from<PgTable>(table).where(isGiven).limit(1).as(name)
+      )
+      .prepare(`find_${name}`)
+  );
+  return async (db: Queryable, keys: Pick<Row, Key>[]) =>
+    (keys.length > 0
+      ? await statement(db).execute({ rows: JSON.stringify(keys) })
+      : []) as Row[];
 }
 
 const newValues = (table: PgTable): Record<string, SQL> =>
@@ -29,7 +77,9 @@ export function rowWriter<Table extends PgTable>(
   key?: PgColumn[]
 ) {
   const statement = prepared(db => {
-    const insert = db.insert<PgTable>(table).select(rowsFromJson(table));
+    const insert = db
+      .insert<PgTable>(table)
+      .select(sql`select * from ${givenRows(columnsOf(table))}`);
     const write = key
       ? insert.onConflictDoUpdate({ target: key, set: newValues(table) })
       : insert;

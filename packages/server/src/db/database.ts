@@ -18,7 +18,11 @@ export function openDatabase(
     max: settings.DATABASE_POOL_SIZE,
     application_name: 'vanward',
     connectionTimeoutMillis: 15_000,
+    // A new connection must prepare and plan every statement again.
+    idleTimeoutMillis: 120_000,
     keepAlive: true,
+    // Statements that are sent together on one connection take one round trip.
+    pipeline: true,
   });
   // An unheard error from a cut connection would end the process, whether it is idle or in use.
   const report = (err: Error) => log.warn({ err }, 'Database connection lost');
@@ -27,7 +31,9 @@ export function openDatabase(
   return drizzle({ client: pool, casing });
 }
 
-function remembered<Key extends object, Value>(make: (key: Key) => Value) {
+export function remembered<Key extends object, Value>(
+  make: (key: Key) => Value
+) {
   const made = new WeakMap<Key, Value>();
   return (key: Key) => {
     if (!made.has(key)) made.set(key, make(key));
@@ -49,12 +55,18 @@ const overConnection = remembered((client: pg.PoolClient): Queryable =>
 /** Unlike `db.transaction`, hands out the same object for a connection each time, so `prepared` can reuse its work. */
 export async function inTransaction<Result>(
   db: Database,
-  work: (tx: Queryable) => Promise<Result>
+  work: (tx: Queryable) => Promise<Result>,
+  begin = 'begin'
 ) {
   const client = await db.$client.connect();
   try {
-    const connection = overConnection(client);
-    return await connection.transaction(() => work(connection));
+    await client.query(begin);
+    const result = await work(overConnection(client));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
   } finally {
     client.release();
   }
@@ -68,4 +80,4 @@ export function onlyRow<Row>([row]: Row[]): Row {
 
 /** A connection outside the pool, for work that holds it for long. */
 export const ownConnection = (db: Database) =>
-  new pg.Client(db.$client.options);
+  new pg.Client({ ...db.$client.options, pipeline: false });

@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import type { Actor, SignedInUser } from '../services/actor';
 import { admitCaller } from './access';
 import { inputReader } from './input';
+import { sendJson } from './sendJson';
 
 type Identity<E extends Endpoint> = E['access'] extends 'public'
   ? unknown
@@ -67,7 +68,8 @@ export function handleRoute(
       request,
       response,
     } as never);
-    if (!endpoint.produces) response.status(status).json(answer);
+    if (!endpoint.produces)
+      sendJson(request, response.status(status), endpoint.response && answer);
     // The path's pattern, never the address itself, which may hold a secret.
     context.log[level](
       {

@@ -1,7 +1,7 @@
 // The held poll.
 import { changesApi } from '@vanward/shared';
 import { admitCaller } from '../middleware/access';
-import { hangUpSignal, serve } from '../middleware/serve';
+import { serve } from '../middleware/serve';
 import type { Actor } from '../services/actor';
 import { pollChanges } from '../services/live/poll';
 
@@ -10,7 +10,8 @@ export const changeRoutes = [
     pollChanges(context, actor, query, {
       readmit: async () =>
         (await admitCaller(context, request, 'member')).actor as Actor,
-      hangUpSignal: () => hangUpSignal(response),
+      hasHungUp: () => response.closed,
+      onHangUp: listener => response.once('close', listener),
     })
   ),
 ];

@@ -2,6 +2,7 @@
 import { DAY_MS } from '@vanward/shared';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { isAnyOf } from '../../db/bulk';
 import { prepared } from '../../db/database';
 import {
   apiKeys,
@@ -10,6 +11,7 @@ import {
   organisations,
   sessions,
 } from '../../db/schema';
+import { sharedRead } from '../../db/sharedRead';
 import type { Caller, SignedInUser } from '../actor';
 import { hashSecret, makeSecret } from '../secrets';
 
@@ -49,18 +51,31 @@ const actorFields = ({
   seq,
 });
 
-const sessionByHash = prepared(db =>
-  db
+const sessionsByHash = prepared(db => {
+  // The limit keeps this to index look-ups, however many sessions are asked for.
+  const actor = db
+    .select()
+    .from(activeActors(db))
+    .where(eq(activeActors(db).userId, sessions.userId))
+    .limit(1)
+    .as('actors');
+  return db
     .select({
+      hash: sessions.tokenHash,
       userId: sessions.userId,
       usedAt: sessions.usedAt,
-      actor: actorFields(activeActors(db)),
+      actor: actorFields(actor),
     })
     .from(sessions)
-    .leftJoin(activeActors(db), eq(activeActors(db).userId, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('hash')))
-    .prepare('session_by_hash')
-);
+    .leftJoinLateral(actor, sql`true`)
+    .where(isAnyOf(sessions.tokenHash, 'hashes'))
+    .prepare('session_by_hash');
+});
+
+const readSessions = sharedRead(async (db, hashes: string[]) => {
+  const rows = await sessionsByHash(db).execute({ hashes });
+  return new Map(rows.map(row => [row.hash, row]));
+});
 
 const keyByHash = prepared(db =>
   db
@@ -91,7 +106,7 @@ async function identifySession(
   { db, clock }: ServerContext,
   hash: string
 ): Promise<Caller | null> {
-  const [session] = await sessionByHash(db).execute({ hash });
+  const session = (await readSessions(db, hash)).get(hash);
   if (!session) return null;
   const now = clock.now();
   const idleMs = now.getTime() - session.usedAt.getTime();

@@ -1,5 +1,6 @@
 // Tells every server process which organisations have changed, through PostgreSQL's LISTEN and NOTIFY.
 import { EventEmitter } from 'node:events';
+import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import type { Log } from '../../config/log';
 import { ownConnection, type Database } from '../../db/database';
@@ -14,7 +15,8 @@ const RECONNECT_MS = 1000;
  */
 export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
   private readonly waiters = new Map<string, Set<() => void>>();
-  private readonly unannounced = new Set<string>();
+  private readonly unannounced = new Map<string, number>();
+  private readonly lastHeard = new LRUCache<string, number>({ max: 10_000 });
   private connection: pg.Client | null = null;
   private announcing = false;
   private reconnection?: NodeJS.Timeout;
@@ -39,7 +41,8 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
         'select pg_backend_pid() as pid'
       );
       connection.on('notification', ({ processId, payload }) => {
-        if (payload && processId !== rows[0]?.pid) this.wake(payload);
+        const [orgId, seq] = payload?.split(' ') ?? [];
+        if (orgId && processId !== rows[0]?.pid) this.hear(orgId, Number(seq));
       });
       await connection.query(`listen ${CHANNEL}`);
       this.connection = connection;
@@ -53,10 +56,14 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
   }
 
   /** Call after the commit. */
-  publish(orgId: string) {
-    this.wake(orgId);
-    this.unannounced.add(orgId);
+  publish(orgId: string, seq: number) {
+    this.unannounced.set(orgId, this.hear(orgId, seq));
     void this.announce();
+  }
+
+  /** Whether a change after `seq` has been heard of. */
+  hasPassed(orgId: string, seq: number) {
+    return (this.lastHeard.get(orgId) ?? 0) > seq;
   }
 
   /** Calls `waiter` at each change of the organisation, and on closing, until the returned function is called. */
@@ -76,6 +83,14 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
     await this.connection?.end();
   }
 
+  /** Gives the highest counter so far, as notices may overtake each other. */
+  private hear(orgId: string, seq: number) {
+    const highest = Math.max(seq, this.lastHeard.get(orgId) ?? 0);
+    this.lastHeard.set(orgId, highest);
+    this.wake(orgId);
+    return highest;
+  }
+
   private wake(orgId: string) {
     for (const waiter of [...(this.waiters.get(orgId) ?? [])]) waiter();
     this.emit('change', orgId);
@@ -89,12 +104,12 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
     if (this.announcing) return;
     this.announcing = true;
     while (this.connection && this.unannounced.size > 0) {
-      const orgIds = [...this.unannounced];
+      const notices = [...this.unannounced].map(notice => notice.join(' '));
       this.unannounced.clear();
       await this.connection
-        .query('select pg_notify($1, id) from unnest($2::text[]) id', [
+        .query('select pg_notify($1, notice) from unnest($2::text[]) notice', [
           CHANNEL,
-          orgIds,
+          notices,
         ])
         .catch((err: unknown) =>
           this.log.warn({ err }, 'A change was not announced')

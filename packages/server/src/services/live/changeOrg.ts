@@ -36,10 +36,10 @@ export async function changeOrg<Result>(
   orgId: string,
   work: (change: OrgChange) => Promise<Result>
 ) {
-  const result = await inTransaction(db, async tx => {
+  const committed = await inTransaction(db, async tx => {
     const { seq } = onlyRow(await raiseCounter(tx).execute({ orgId }));
-    return work({ tx, orgId, seq, now: clock.now() });
+    return { seq, result: await work({ tx, orgId, seq, now: clock.now() }) };
   });
-  changes.publish(orgId);
-  return result;
+  changes.publish(orgId, committed.seq);
+  return committed.result;
 }

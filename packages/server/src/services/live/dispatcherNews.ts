@@ -1,8 +1,9 @@
 // A dispatcher's days: whole at first, then only what changed.
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { prepared } from '../../db/database';
+import { prepared, type Queryable } from '../../db/database';
 import { members, routes, tasks } from '../../db/schema';
+import { sharedRead } from '../../db/sharedRead';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { showRoute } from '../routes/routeRows';
@@ -41,45 +42,60 @@ const changed = statements(
   isNewer(routes.seq)
 );
 
+const FROM_THE_START = -1;
+
+interface View extends Days {
+  orgId: string;
+  since: number;
+}
+
+async function readView(db: Queryable, view: View): Promise<Reading> {
+  const { orgId, since, from, to } = view;
+  const full = since === FROM_THE_START;
+  const select = (full ? whole : changed)(db);
+  const [{ seq, membersChanged, organisationChanged }, taskRows, routeRows] =
+    await Promise.all([
+      readHeadlines(db, orgId, since),
+      select.tasks.execute({ ...view }),
+      select.routes.execute({ ...view }),
+    ]);
+  if (
+    taskRows.length + routeRows.length === 0 &&
+    !membersChanged &&
+    !organisationChanged
+  ) {
+    return { news: NO_NEWS, seq, taskCount: 0 };
+  }
+  const isShown = ({ date }: TaskRow) => from <= date && date <= to;
+  const news = {
+    ...NO_NEWS,
+    full,
+    tasks: await showTasks(db, taskRows.filter(isShown), routeRows),
+    removedTaskIds: taskRows.filter(row => !isShown(row)).map(row => row.id),
+    routes: routeRows.map(showRoute),
+    members: membersChanged
+      ? await selectMembers(
+          db,
+          and(eq(members.orgId, orgId), gt(members.seq, since))
+        )
+      : [],
+    organisation: organisationChanged
+      ? await readOrganisation(db, orgId)
+      : null,
+  };
+  return { news, seq, taskCount: 0 };
+}
+
+/** A change wakes every dispatcher who watches those days, all with the same question. */
+const readSharedView = sharedRead<View, Reading>(
+  (db, [view]) => inSnapshot(db, snapshot => readView(snapshot, view)),
+  view => Object.values(view).join()
+);
+
 export const readDispatcherNews = (
-  context: ServerContext,
+  { db }: ServerContext,
   { orgId }: Actor,
   days: Days,
   cursor: Cursor | null
 ) =>
-  inSnapshot(context.db, async (db): Promise<Reading> => {
-    const since = cursor?.seq ?? -1;
-    const { seq, membersChanged, organisationChanged } = await readHeadlines(
-      db,
-      orgId,
-      since
-    );
-    const select = (cursor ? changed : whole)(db);
-    const taskRows = await select.tasks.execute({ orgId, since, ...days });
-    const routeRows = await select.routes.execute({ orgId, since, ...days });
-    if (
-      taskRows.length + routeRows.length === 0 &&
-      !membersChanged &&
-      !organisationChanged
-    ) {
-      return { news: NO_NEWS, seq, taskCount: 0 };
-    }
-    const isShown = ({ date }: TaskRow) => days.from <= date && date <= days.to;
-    const news = {
-      ...NO_NEWS,
-      full: !cursor,
-      tasks: await showTasks(db, taskRows.filter(isShown), routeRows),
-      removedTaskIds: taskRows.filter(row => !isShown(row)).map(row => row.id),
-      routes: routeRows.map(showRoute),
-      members: membersChanged
-        ? await selectMembers(
-            db,
-            and(eq(members.orgId, orgId), gt(members.seq, since))
-          )
-        : [],
-      organisation: organisationChanged
-        ? await readOrganisation(db, orgId)
-        : null,
-    };
-    return { news, seq, taskCount: 0 };
-  });
+  readSharedView(db, { orgId, ...days, since: cursor?.seq ?? FROM_THE_START });

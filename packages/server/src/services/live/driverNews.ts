@@ -77,19 +77,29 @@ async function readWholeList(
   { orgId, memberId }: Actor,
   days: Days
 ): Promise<Reading> {
-  const { seq } = await readHeadlines(db, orgId, 0);
-  const taskRows = await theirTasks(db).execute({ memberId, ...days });
-  const routeRows = await theirRoutes(db).execute({ memberId, ...days });
+  const [{ seq }, taskRows, routeRows, member, organisation] =
+    await Promise.all([
+      readHeadlines(db, orgId, 0),
+      theirTasks(db).execute({ memberId, ...days }),
+      theirRoutes(db).execute({ memberId, ...days }),
+      readMember(db, memberId),
+      readOrganisation(db, orgId),
+    ]);
   const taskIds = taskRows.map(row => row.id);
+  const [shownTasks, documents, proofs] = await Promise.all([
+    showTasks(db, taskRows, routeRows),
+    listDocuments(db, orgId, taskIds),
+    listProofs(db, orgId, taskIds),
+  ]);
   const news = {
     full: true,
-    tasks: await showTasks(db, taskRows, routeRows),
+    tasks: shownTasks,
     removedTaskIds: [],
     routes: routeRows.map(showRoute),
-    members: [await readMember(db, memberId)],
-    organisation: await readOrganisation(db, orgId),
-    documents: await listDocuments(db, orgId, taskIds),
-    proofs: await listProofs(db, orgId, taskIds),
+    members: [member],
+    organisation,
+    documents,
+    proofs,
   };
   return { news, seq, taskCount: taskIds.length };
 }

@@ -1,47 +1,29 @@
 // The held poll: answer as soon as there is news for this caller, or when the hold ends.
-import {
-  dateIn,
-  daysBetween,
-  MAX_POLL_DAYS,
-  POLL_HOLD_MS,
-  type Changes,
-  type changesApi,
-  type ParsedInput,
-  type Task,
-} from '@vanward/shared';
+import type { Changes, changesApi, ParsedInput, Task } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
-import { invalidField } from '../errors';
 import { listPositions } from '../locations/positions';
-import { daysAround } from '../tasks/taskRows';
 import { currentEra, readCursor, writeCursor } from './cursor';
+import { daysFor } from './days';
 import { readDispatcherNews } from './dispatcherNews';
 import { readDriverNews } from './driverNews';
-import { NO_NEWS, type Days, type News } from './news';
+import { Hold } from './Hold';
+import { NO_NEWS, type News } from './news';
+import { wasTouched } from './touched';
 
 type Query = ParsedInput<typeof changesApi.poll>['query'];
 
 interface Connection {
   /** Checks the caller's access again and reads the counter anew. */
   readmit(): Promise<Actor>;
-  hangUpSignal(): AbortSignal;
+  hasHungUp(): boolean;
+  onHangUp(listener: () => void): void;
 }
 
 interface Look {
   actor: Actor;
   news: News;
   cursor: string;
-}
-
-function daysFor(actor: Actor, query: Query, now: Date): Days {
-  if (actor.role === 'driver') return daysAround(dateIn(now, actor.timezone));
-  const from = query.from ?? query.to ?? dateIn(now, actor.timezone);
-  const to = query.to ?? from;
-  if (to < from)
-    throw invalidField('to', 'The last day cannot come before the first');
-  if (daysBetween(from, to) >= MAX_POLL_DAYS)
-    throw invalidField('to', `Ask for at most ${MAX_POLL_DAYS} days at a time`);
-  return { from, to };
 }
 
 async function look(
@@ -61,38 +43,35 @@ async function look(
   return { actor, news, cursor: writeCursor({ era, ...reached }, view) };
 }
 
+/** Waits for a change that may be news to the caller, or for the hold's end. */
+async function untilConcerned({ db }: ServerContext, actor: Actor, hold: Hold) {
+  while (await hold.nextChange())
+    if (actor.role !== 'driver' || (await wasTouched(db, actor))) return;
+}
+
 async function waitForNews(
   context: ServerContext,
   first: Look,
   query: Query,
   connection: Connection
 ) {
-  const hangUp = connection.hangUpSignal();
-  const hold = { isOver: false, wake: () => {} };
-  const wake = () => hold.wake();
-  const timer = setTimeout(() => {
-    hold.isOver = true;
-    wake();
-  }, POLL_HOLD_MS);
-  const stopWatching = context.changes.watch(first.actor.orgId, wake);
-  hangUp.addEventListener('abort', wake);
+  const hold = new Hold(context.changes, first.actor);
+  connection.onHangUp(() => hold.end());
   try {
     let latest = first;
-    while (!hangUp.aborted) {
-      // Listen first and read the counter second, so that no commit falls between.
-      const woken = new Promise<void>(resolve => (hold.wake = resolve));
+    let isLastLook = false;
+    while (latest.news === NO_NEWS && !isLastLook) {
+      await untilConcerned(context, latest.actor, hold);
+      if (connection.hasHungUp()) break;
+      isLastLook = hold.isOver;
       latest = await look(context, await connection.readmit(), {
         ...query,
         cursor: latest.cursor,
       });
-      if (latest.news !== NO_NEWS || hold.isOver || context.changes.closed)
-        break;
-      await woken;
     }
     return latest;
   } finally {
-    clearTimeout(timer);
-    stopWatching();
+    hold.end();
   }
 }
 

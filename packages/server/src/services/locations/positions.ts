@@ -2,8 +2,9 @@
 import type { Position } from '@vanward/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { prepared, type Queryable } from '../../db/database';
+import { prepared, type Database } from '../../db/database';
 import { members, positions } from '../../db/schema';
+import { sharedRead } from '../../db/sharedRead';
 
 /** How long a fix taken by another server process may go unseen. */
 const CACHED_MS = 1000;
@@ -24,13 +25,25 @@ const positionsOfOrg = prepared(db => {
     .prepare('positions_of_org');
 });
 
+const readPositions = sharedRead<string, Position[]>(
+  async (db, [orgId]) => {
+    const rows = await positionsOfOrg(db).execute({ orgId });
+    return rows.map(row => ({
+      ...row,
+      at: row.at.toISOString(),
+      stillSince: row.stillSince.toISOString(),
+    }));
+  },
+  orgId => orgId
+);
+
 const recent = new LRUCache<string, { found?: Position[] }>({
   max: 10_000,
   ttl: CACHED_MS,
 });
 
 export async function listPositions(
-  db: Queryable,
+  db: Database,
   orgId: string,
   { fresh }: { fresh: boolean }
 ) {
@@ -39,12 +52,7 @@ export async function listPositions(
   // Entered before the read, so that a fix stored meanwhile throws it out.
   const entry: { found?: Position[] } = {};
   recent.set(orgId, entry);
-  const rows = await positionsOfOrg(db).execute({ orgId });
-  entry.found = rows.map(row => ({
-    ...row,
-    at: row.at.toISOString(),
-    stillSince: row.stillSince.toISOString(),
-  }));
+  entry.found = await readPositions(db, orgId);
   return entry.found;
 }
 

@@ -1,8 +1,7 @@
 // Reading and writing route rows.
 import type { Route } from '@vanward/shared';
-import { sql } from 'drizzle-orm';
-import { rowWriter } from '../../db/bulk';
-import { prepared, type Queryable } from '../../db/database';
+import { rowFinder, rowWriter } from '../../db/bulk';
+import type { Queryable } from '../../db/database';
 import { routes } from '../../db/schema';
 
 export type RouteRow = typeof routes.$inferSelect;
@@ -15,28 +14,20 @@ export interface DriverDay {
 export const routeKey = ({ driverId, date }: DriverDay) =>
   `${driverId}/${date}`;
 
-const routesByDay = prepared(db =>
-  db
-    .select()
-    .from(routes)
-    .where(
-      sql`(${routes.driverId}, ${routes.date}) in (select * from unnest(
-        ${sql.placeholder('driverIds')}::uuid[], ${sql.placeholder('dates')}::date[]))`
-    )
-    .prepare('routes_by_driver_day')
-);
+const findRoutes = rowFinder(routes, ['driverId', 'date']);
 
 /** The caller vouches that the drivers are of its organisation. */
-export async function loadRoutes(
+export function loadRoutes(
   db: Queryable,
   days: DriverDay[]
 ): Promise<RouteRow[]> {
-  const driven = days.filter(day => day.driverId);
-  if (driven.length === 0) return [];
-  return routesByDay(db).execute({
-    driverIds: driven.map(day => day.driverId),
-    dates: driven.map(day => day.date),
-  });
+  const distinct = new Map(days.map(day => [routeKey(day), day]));
+  return findRoutes(
+    db,
+    [...distinct.values()].flatMap(({ driverId, date }) =>
+      driverId ? { driverId, date } : []
+    )
+  );
 }
 
 export const writeRoutes = rowWriter(routes, [routes.id]);

@@ -1,8 +1,7 @@
 // Reading task rows, who may see them, and the form in which the API shows them.
 import { addDays, dateIn, isActive, type Task } from '@vanward/shared';
-import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOf } from '../../db/bulk';
-import { prepared, type Queryable } from '../../db/database';
+import { rowFinder } from '../../db/bulk';
+import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
@@ -10,19 +9,14 @@ import { loadRoutes, routeKey, type RouteRow } from '../routes/routeRows';
 
 export type TaskRow = typeof tasks.$inferSelect;
 
-const tasksById = prepared(db =>
-  db
-    .select()
-    .from(tasks)
-    .where(
-      and(eq(tasks.orgId, sql.placeholder('orgId')), isAnyOf(tasks.id, 'ids'))
-    )
-    .prepare('tasks_by_id')
-);
+const findTasks = rowFinder(tasks, ['orgId', 'id']);
 
 /** Those that exist, by id. */
 export async function loadTasks(db: Queryable, orgId: string, ids: string[]) {
-  const rows = await tasksById(db).execute({ orgId, ids });
+  const rows = await findTasks(
+    db,
+    [...new Set(ids)].map(id => ({ orgId, id }))
+  );
   return new Map(rows.map(row => [row.id, row]));
 }
 
