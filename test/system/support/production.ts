@@ -1,0 +1,88 @@
+// Production processes for one test file, on one database, data folder and mailbox.
+import { afterAll, beforeAll } from 'vitest';
+import {
+  readSettings,
+  serverSettings,
+} from '../../../packages/server/src/config/settings';
+import { openParts } from '../../../packages/server/src/parts';
+import { ChangeFeed } from '../../../packages/server/src/services/live/changeFeed';
+import { apiClient } from '../../support/apiClient';
+import type { Person } from '../../support/firm';
+import { buildRelease, type Release } from '../../support/release';
+import { prepareSurroundings, type TestServer } from '../../support/server';
+
+type Surroundings = Awaited<ReturnType<typeof prepareSurroundings>>;
+
+/** The same person, calling another process. */
+export const through = ({ url }: { url: string }, person: Person) => ({
+  ...person,
+  ...apiClient(url, person.token),
+});
+
+export function inProduction() {
+  const cleanUps: (() => unknown)[] = [];
+  const production = {
+    release: undefined as unknown as Release,
+    surroundings: undefined as unknown as Surroundings,
+
+    async newSurroundings() {
+      const surroundings = await prepareSurroundings();
+      cleanUps.push(surroundings.remove);
+      return surroundings;
+    },
+
+    /** Its `context` lets a test sign people in and query the database, but runs no jobs. */
+    async start(settings: Record<string, string> = {}) {
+      const { mailbox } = production.surroundings;
+      const environment = {
+        ...production.surroundings.environment,
+        ...settings,
+      };
+      const running = await production.release.start(environment);
+      cleanUps.push(() => running.stop('SIGKILL'));
+      const parts = await openParts(
+        readSettings(serverSettings, {
+          ...environment,
+          DATABASE_POOL_SIZE: '2',
+          LOG_LEVEL: 'silent',
+        })
+      );
+      cleanUps.push(() => parts.db.$client.end());
+      const context = {
+        ...parts,
+        changes: new ChangeFeed(parts.db, parts.log),
+      };
+      const query = async (text: string, values?: unknown[]) =>
+        (await parts.db.$client.query(text, values)).rows;
+      return {
+        ...({
+          context,
+          environment,
+          mailbox,
+          clock: parts.clock,
+          nobody: apiClient(running.url),
+        } as TestServer),
+        ...running,
+        query,
+        /** Only those to this test's own database. */
+        cutConnections: () =>
+          query(
+            'select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and usename = current_user and pid <> pg_backend_pid()'
+          ),
+      };
+    },
+  };
+
+  beforeAll(async () => {
+    production.release = await buildRelease();
+    cleanUps.push(production.release.remove);
+    production.surroundings = await production.newSurroundings();
+  });
+  afterAll(async () => {
+    for (const cleanUp of cleanUps.reverse()) await cleanUp();
+  });
+  return production;
+}
+export type ProductionServer = Awaited<
+  ReturnType<ReturnType<typeof inProduction>['start']>
+>;

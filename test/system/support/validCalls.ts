@@ -1,0 +1,292 @@
+// For each route that takes input, a call that works, naming the real records of the scene's firm.
+import { randomUUID } from 'node:crypto';
+import { drawPicture } from '../../simulation/support/pictures';
+import { uniqueEmail } from '../../support/firm';
+import { askForCode } from '../../support/mail';
+import { act, poll, tap } from '../../support/work';
+import type { Call } from './calls';
+import { attach, somePdf } from './files';
+import { CLIENT_PHONE, type Scene } from './scene';
+
+const now = () => new Date().toISOString();
+const point = { lat: 52, lng: -1 };
+const place = { ...point, address: '2 Mill Lane' };
+const organisation = {
+  name: 'Couriers',
+  timezone: 'Europe/London',
+  distanceUnit: 'km',
+};
+const SHEET = `Title,Address,Latitude,Longitude,Phone\nBox,2 Mill Lane,52,-1,${CLIENT_PHONE}`;
+
+const taskFields = ({ date, driver }: Scene) => ({
+  ...place,
+  date,
+  title: 'Box',
+  type: 'pickup',
+  pinSource: 'manual',
+  windowStart: `${date}T09:00:00Z`,
+  windowEnd: `${date}T17:00:00Z`,
+  durationMin: 5,
+  load: 1,
+  notes: 'Ring twice',
+  reference: randomUUID(),
+  clientName: 'Client',
+  clientPhone: CLIENT_PHONE,
+  clientEmail: 'client@example.com',
+  driverId: driver.id,
+  locked: false,
+  signatureRequired: false,
+});
+const newTask = (scene: Scene) => ({ id: randomUUID(), ...taskFields(scene) });
+const importChoices = ({ date }: Scene) => ({
+  date,
+  importId: randomUUID(),
+  progressId: randomUUID(),
+  dateOrder: 'dayFirst',
+  onlyRow: 2,
+  columns: JSON.stringify(['title', 'address', 'lat', 'lng', 'clientPhone']),
+  fixes: JSON.stringify([{ row: 2, cells: { title: 'Crate' } }]),
+});
+
+const byId = ({ id }: { id: string }) => ({ params: { id } });
+const ofDelivered = ({ delivered }: Scene) => byId(delivered);
+const ofRange = ({ date, driver }: Scene) => ({
+  query: { from: date, to: date, driverId: driver.id },
+});
+const made = async ({ admin }: Scene, path: string, body?: object) =>
+  (await admin.post(path, body)).body;
+
+let daysUsed = 0;
+
+/** Two tasks on a day that no other call has touched. */
+async function smallDay({ addTask, driver }: Scene, fields = {}) {
+  const date = new Date(Date.UTC(2090, 0, ++daysUsed))
+    .toISOString()
+    .slice(0, 10);
+  const tasks = [
+    await addTask({ date, ...fields }),
+    await addTask({ date, lat: 52.01, ...fields }),
+  ];
+  return { date, driverId: driver.id, taskIds: tasks.map(task => task.id) };
+}
+
+async function planRequest(scene: Scene) {
+  const { date, driverId } = await smallDay(scene, { driverId: null });
+  return {
+    id: randomUUID(),
+    date,
+    driverIds: [driverId],
+    scope: 'open',
+    goal: 'least_driving',
+  };
+}
+const newPlan = async (scene: Scene) =>
+  made(scene, '/plans', await planRequest(scene));
+const newInvite = async (scene: Scene) =>
+  byId(
+    await made(scene, '/invites', {
+      email: uniqueEmail('private'),
+      role: 'admin',
+    })
+  );
+
+const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
+  'POST /auth/codes': () => ({ body: { email: uniqueEmail() } }),
+  async 'POST /auth/sessions'({ server }) {
+    const email = uniqueEmail();
+    return { body: { email, code: (await askForCode(server, email)).code } };
+  },
+  'PATCH /me': () => ({
+    body: { name: 'Sam', pushDeviceId: 'device', welcomeFrom: null },
+  }),
+  'PUT /me/password': () => ({ body: { password: 'a long password' } }),
+  'POST /organisations': () => ({ body: organisation }),
+  'PATCH /organisation': () => ({
+    body: {
+      ...organisation,
+      locationRetentionDays: 30,
+      mailTrackingLinks: true,
+    },
+  }),
+  'PATCH /members/:id': ({ driver }) => ({
+    ...byId(driver),
+    body: {
+      active: true,
+      role: 'driver',
+      name: 'Private driver',
+      vehicle: 'truck',
+      capacity: 500,
+      workHours: { start: '08:00', end: '18:00' },
+      workBreak: { earliest: '12:00', latest: '13:00', minutes: 30 },
+      startPlace: place,
+      endPlace: null,
+    },
+  }),
+  'POST /invites': () => ({
+    body: { email: uniqueEmail(), role: 'driver', name: 'Sam' },
+  }),
+  'DELETE /invites/:id': newInvite,
+  'POST /invites/:id/accept': newInvite,
+  'POST /api-keys': () => ({ body: { name: 'Shop' } }),
+  'DELETE /api-keys/:id': async scene =>
+    byId(await made(scene, '/api-keys', { name: 'Private shop' })),
+
+  'POST /tasks': scene => ({ body: newTask(scene) }),
+  'GET /tasks/:id': ofDelivered,
+  async 'PATCH /tasks/:id'(scene) {
+    const task = await scene.addTask();
+    return {
+      ...byId(task),
+      body: { ...taskFields(scene), version: task.version },
+    };
+  },
+  async 'POST /tasks/:id/retry'({ addTask, admin, driver, date }) {
+    const task = await addTask();
+    await act(admin, tap(task, 'fail', { reason: 'Shut' }));
+    return {
+      ...byId(task),
+      body: { id: randomUUID(), date, driverId: driver.id },
+    };
+  },
+  async 'POST /moves'({ addTask, driver, date }) {
+    const { id, version } = await addTask({ driverId: null });
+    return {
+      body: {
+        moves: [
+          {
+            tasks: [{ id, version }],
+            driverId: driver.id,
+            date,
+            beforeTaskId: null,
+          },
+        ],
+        routes: [],
+      },
+    };
+  },
+  async 'POST /actions'({ addTask, driver }) {
+    const task = await addTask();
+    const signature = { proofId: randomUUID(), signerName: 'Client' };
+    const { cursor } = await poll(driver);
+    return {
+      body: {
+        actions: [
+          tap(task, 'start', { ...point, cursor }),
+          tap(task, 'fail', { reason: 'Shut', signature }),
+        ],
+      },
+    };
+  },
+  async 'GET /changes'({ admin, addTask, date }) {
+    const { cursor } = await poll(admin);
+    await addTask();
+    return { query: { from: date, to: date, hold: false, cursor } };
+  },
+
+  'POST /tasks/:id/documents': async ({ addTask }) => ({
+    ...byId(await addTask()),
+    body: { id: randomUUID() },
+    file: { name: 'note.pdf', bytes: somePdf() },
+  }),
+  'DELETE /documents/:id': async ({ admin, addTask }) =>
+    byId((await attach(admin, await addTask(), somePdf())).body),
+  'POST /tasks/:id/proofs': async ({ addTask }) => ({
+    ...byId(await addTask()),
+    body: {
+      id: randomUUID(),
+      kind: 'signature',
+      actionId: randomUUID(),
+      takenAt: now(),
+    },
+    file: { name: 'signature.png', bytes: await drawPicture(0) },
+  }),
+  'GET /files/:storageKey': ({ delivered }) => ({
+    params: { storageKey: delivered.signatureKey },
+  }),
+
+  'PUT /shift': () => ({ body: { onShift: true, at: now() } }),
+  async 'POST /locations'({ driver }) {
+    await driver.put('/shift', { onShift: true, at: now() });
+    return {
+      body: {
+        points: [
+          { id: randomUUID(), ...point, accuracyM: 5, speedMps: 3, at: now() },
+        ],
+      },
+    };
+  },
+  'GET /me/trail': ({ date }) => ({ query: { date } }),
+  'PUT /diagnostics': () => ({
+    body: {
+      appVersion: '1.0.0',
+      device: 'Phone',
+      locationPermission: 'granted',
+      batteryLevel: 0.5,
+      unsentCount: 0,
+      errors: [{ at: now(), message: 'Oops' }],
+    },
+  }),
+
+  'POST /geocode': () => ({ body: { query: '12 High Street' } }),
+  'POST /geocode/reverse': () => ({ body: point }),
+  'GET /tiles/:key/:z/:x/:y': async ({ admin }) => ({
+    params: {
+      key: (await admin.get('/region')).body.area?.key ?? randomUUID(),
+      z: 14,
+      x: 1,
+      y: 1,
+    },
+  }),
+  'POST /routes/optimise': async scene => ({ body: await smallDay(scene) }),
+  'POST /routes/prices': async scene => ({ body: await smallDay(scene) }),
+  'GET /tasks/:id/best-drivers': async scene =>
+    byId({ id: (await smallDay(scene)).taskIds[0] }),
+  'POST /plans': async scene => ({ body: await planRequest(scene) }),
+  'POST /plans/:id/apply': async scene => byId(await newPlan(scene)),
+  async 'POST /plans/:id/undo'(scene) {
+    const plan = await newPlan(scene);
+    await made(scene, `/plans/${plan.id}/apply`);
+    return byId(plan);
+  },
+  'GET /progress/:id': () => byId({ id: randomUUID() }),
+
+  'POST /imports/preview': scene => ({
+    body: importChoices(scene),
+    file: { name: 'orders.csv', bytes: Buffer.from(SHEET) },
+  }),
+  'POST /imports/preview-pasted': scene => ({
+    body: { ...importChoices(scene), text: SHEET },
+  }),
+  'POST /imports': scene => ({
+    body: {
+      rows: [{ task: newTask(scene), assumed: ['type'] }],
+      layout: { key: 'layout', columns: ['title', null] },
+    },
+  }),
+  'GET /analytics': ofRange,
+  'GET /analytics/tasks': scene => ({
+    query: {
+      ...ofRange(scene).query,
+      sort: 'title',
+      direction: 'ascending',
+      page: 1,
+      pageSize: 10,
+    },
+  }),
+  'GET /exports/tasks': ofRange,
+  'GET /exports/analytics': ofRange,
+  'GET /exports/run-sheets': async scene => ({ query: await smallDay(scene) }),
+  'GET /tasks/:id/proof.pdf': ofDelivered,
+  'POST /tasks/:id/tracking-link': ofDelivered,
+  'GET /tasks/:id/tracking-link': ofDelivered,
+  'DELETE /tasks/:id/tracking-link': ofDelivered,
+  'GET /tracking/:token': async scene => ({
+    params: {
+      token: (await made(scene, `/tasks/${scene.delivered.id}/tracking-link`))
+        .token,
+    },
+  }),
+};
+
+export const validCall = async (scene: Scene, route: string): Promise<Call> =>
+  VALID_CALLS[route]?.(scene) ?? {};
