@@ -1,6 +1,6 @@
 // The sample firm and its members, made through the same services as any other.
 import { eq } from 'drizzle-orm';
-import type { Member, Place, Vehicle } from '@vanward/shared';
+import { DAY_MS, type Member, type Place, type Vehicle } from '@vanward/shared';
 import type { ServerContext } from '../../packages/server/src/context';
 import { members } from '../../packages/server/src/db/schema';
 import { setPassword } from '../../packages/server/src/services/accounts/passwords';
@@ -10,6 +10,7 @@ import type { Actor } from '../../packages/server/src/services/actor';
 import { createInvite } from '../../packages/server/src/services/team/invites';
 import { updateMember } from '../../packages/server/src/services/team/members';
 import { createOrganisation } from '../../packages/server/src/services/team/organisations';
+import { backIn, HISTORY_DAYS } from './backIn';
 
 export const LOGINS = {
   dispatcher: 'dispatcher@example.com',
@@ -40,7 +41,8 @@ async function signInAs(context: ServerContext, email: string) {
 async function foundFirm(context: ServerContext, depot: Place) {
   const { user } = await signInAs(context, LOGINS.dispatcher);
   const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  await createOrganisation(context, user.id, {
+  const founding = backIn(context, Date.now() - HISTORY_DAYS * DAY_MS);
+  await createOrganisation(founding, user.id, {
     name: 'Sample Couriers',
     timezone,
     distanceUnit: 'km',

@@ -20,6 +20,7 @@ import {
   SIGNATURE_PNG,
   tapOn,
 } from '../fleet/driving';
+import { backIn } from './backIn';
 import type { CrewMember } from './crew';
 
 const FIX_EVERY_S = 15;
@@ -30,12 +31,6 @@ interface Round {
   tasks: Task[];
   startMs: number;
 }
-
-/** The same server with its clock stopped at an earlier moment. */
-export const backIn = (context: ServerContext, ms: number): ServerContext => ({
-  ...context,
-  clock: { now: () => new Date(Math.min(ms, Date.now())) },
-});
 
 async function imagineRound(
   { roads }: ServerContext,

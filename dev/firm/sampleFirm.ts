@@ -16,12 +16,12 @@ import { tasks } from '../../packages/server/src/db/schema';
 import type { Actor } from '../../packages/server/src/services/actor';
 import { changeOrg } from '../../packages/server/src/services/live/changeOrg';
 import { createTasks } from '../../packages/server/src/services/tasks/write';
+import { backIn, HISTORY_DAYS } from './backIn';
 import { assembleCrew, LOGINS, type CrewMember } from './crew';
 import { anyOf, makeOrder, windowAround } from './orders';
-import { backIn, recordRound } from './pastWork';
+import { recordRound } from './pastWork';
 import { closestFirst, findPlaces, splitIntoPatches } from './places';
 
-const HISTORY_DAYS = 30;
 const MIN_PLACES = 50;
 const STOP_EVERY_MS = 11 * MINUTE_MS;
 

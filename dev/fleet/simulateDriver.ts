@@ -77,10 +77,7 @@ export async function simulateDriver(simulation: Simulation) {
   const { driver, depot, roads, signal } = simulation;
   const { member, actor } = driver;
   const phone = connect(simulation);
-  let here: Point = {
-    lat: member.lastLat ?? depot.lat,
-    lng: member.lastLng ?? depot.lng,
-  };
+  let here = depot;
   let drive: { taskId: string; ahead: Point[] } | undefined;
 
   async function driveOn(task: Task) {
@@ -112,8 +109,9 @@ export async function simulateDriver(simulation: Simulation) {
     const task =
       tasks.find(({ state }) => isActive(state)) ??
       tasks.find(({ state, date }) => state === 'assigned' && date === today);
-    if (members[0]?.onShift !== Boolean(task))
-      await phone.setShift(Boolean(task));
+    const { onShift, lastLat, lastLng } = members[0] ?? member;
+    here = { lat: lastLat ?? depot.lat, lng: lastLng ?? depot.lng };
+    if (onShift !== Boolean(task)) await phone.setShift(Boolean(task));
     if (!task) return;
     await workOn(task);
     await phone.report(here);
