@@ -89,6 +89,7 @@ export function createFakeDevice(): Device {
     },
     storage: memoryStore(),
     secrets: memoryStore(),
+    uncaughtErrors: { subscribe: neverFires },
     readInfo: resolves({
       platform,
       model: 'Sample phone',

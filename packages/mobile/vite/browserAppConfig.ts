@@ -62,6 +62,13 @@ const extensions = [
 // Some also ship JSX in plain .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
+// They load side by side with the app's own code, and stay cached when a release changes only that.
+const LIBRARY_CHUNKS = [
+  { name: 'react', test: /node_modules[\\/]react(-dom|-native-web)?[\\/]/ },
+  { name: 'navigation', test: /node_modules[\\/]@react-navigation/ },
+  { name: 'libraries', test: /node_modules/ },
+].map(chunk => ({ ...chunk, tags: ['$initial' as const] }));
+
 export const browserAppConfig = ({
   root,
   outDir,
@@ -94,9 +101,11 @@ export const browserAppConfig = ({
     outDir,
     emptyOutDir: true,
     reportCompressedSize: false,
-    chunkSizeWarningLimit: 1200,
     // Inlined fonts would load for every alphabet, used or not.
     assetsInlineLimit: 0,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: {
+      moduleTypes,
+      output: { codeSplitting: { groups: LIBRARY_CHUNKS } },
+    },
   },
 });

@@ -10,6 +10,7 @@ import type {
   KeyValueStore,
   Links,
   ListableStore,
+  UncaughtErrors,
 } from './abilities/system';
 import type {
   CodeInputProps,
@@ -47,6 +48,7 @@ export interface Device {
   storage: ListableStore;
   /** For the session token: the keychain on a phone. */
   secrets: KeyValueStore;
+  uncaughtErrors: UncaughtErrors;
   readInfo(): Promise<DeviceInfo>;
 
   push?: PushChannel;

@@ -13,3 +13,6 @@ export const serverAddressSchema = z
     const [, scheme = 'https://', host] = ADDRESS.exec(text) ?? [];
     return `${scheme}${host}`.toLowerCase();
   });
+
+export const invitedEmailIn = (link: string) =>
+  new URLSearchParams(link.trim().split('?')[1]).get('email') ?? undefined;

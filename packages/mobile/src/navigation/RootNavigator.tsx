@@ -11,6 +11,9 @@ import { useLinking } from './useLinking';
 
 const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
 const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
+const SwitchAccountScreen = lazy(
+  () => import('../screens/auth/SwitchAccountScreen')
+);
 const TrackingScreen = lazy(() => import('../screens/tracking/TrackingScreen'));
 const DispatcherNavigator = lazy(() => import('./DispatcherNavigator'));
 const DriverNavigator = lazy(() => import('./DriverNavigator'));
@@ -37,6 +40,9 @@ const documentTitle = { enabled: false };
 
 export default function RootNavigator() {
   const home = useAppSelector(state => homeOf(selectAccount(state)));
+  const email = useAppSelector(state => selectAccount(state)?.email);
+  const visit = `${home} ${email}`;
+  const { container, carryInvite } = useLinking(home, visit);
   const { dark, colours } = useTheme();
   const theme = useMemo(
     () => ({
@@ -48,13 +54,24 @@ export default function RootNavigator() {
   );
   return (
     <NavigationContainer
-      key={home}
+      key={visit}
       theme={theme}
       documentTitle={documentTitle}
-      {...useLinking(home)}
+      {...container}
     >
       <Stack.Navigator {...plainStack}>
         {HOMES[home]}
+        <Stack.Screen
+          name="SwitchAccount"
+          options={{ title: 'Switch account' }}
+        >
+          {props => (
+            <SwitchAccountScreen
+              {...props}
+              onCarry={() => carryInvite(props.route.params)}
+            />
+          )}
+        </Stack.Screen>
         <Stack.Screen name="Tracking" component={TrackingScreen} />
       </Stack.Navigator>
     </NavigationContainer>

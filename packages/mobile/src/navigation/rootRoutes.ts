@@ -11,8 +11,14 @@ import {
 } from './dispatcherRoutes';
 import { driverPaths, type DriverStackParams } from './driverRoutes';
 
+export const APP_SCHEME = 'vanward://';
+
+/** What a mailed link or an invite says. */
+export type SignInParams = { email?: string; link?: string; server?: string };
+
 export type RootParams = {
-  SignIn: { email?: string; link?: string; server?: string } | undefined;
+  SignIn: SignInParams | undefined;
+  SwitchAccount: SignInParams | undefined;
   Welcome: undefined;
   Dispatcher: NavigatorScreenParams<DispatcherStackParams>;
   Driver: NavigatorScreenParams<DriverStackParams>;
@@ -22,7 +28,7 @@ export type RootParams = {
 export type RootScreenProps<Name extends keyof RootParams> =
   NativeStackScreenProps<RootParams, Name>;
 
-export type Home = Exclude<keyof RootParams, 'Tracking'>;
+export type Home = Exclude<keyof RootParams, 'Tracking' | 'SwitchAccount'>;
 
 export function homeOf(account: Account | null): Home {
   if (!account) return 'SignIn';
@@ -40,5 +46,6 @@ const HOME_PATHS = {
 /** Only one home's addresses exist at a time; any other address leads to that home. */
 export const pathsFor = (home: Home): PathConfigMap<RootParams> => ({
   [home]: HOME_PATHS[home],
+  ...(home !== 'SignIn' && { SwitchAccount: HOME_PATHS.SignIn }),
   Tracking: 'track/:token',
 });

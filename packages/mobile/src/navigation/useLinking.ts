@@ -1,31 +1,47 @@
-// Turns addresses into screens, and keeps the address that the app opened at until after sign-in.
+// Turns addresses into screens, and keeps what the app was opened for while the account changes.
 import {
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
-import { pathsFor, type Home, type RootParams } from './rootRoutes';
+import { useMemo, useRef, useState } from 'react';
+import {
+  APP_SCHEME,
+  pathsFor,
+  type Home,
+  type RootParams,
+  type SignInParams,
+} from './rootRoutes';
 
-export function useLinking(home: Home) {
+/** `visit` changes whenever the screens start afresh. */
+export function useLinking(home: Home, visit: string) {
   const openedAt = useRef<string | null>(undefined);
+  const readyFor = useRef(visit);
+  const [invite, carryInvite] = useState<SignInParams>();
 
   const linking = useMemo<LinkingOptions<RootParams>>(
     () => ({
-      prefixes: ['vanward://'],
+      prefixes: [APP_SCHEME],
       config: { screens: pathsFor(home) },
       getStateFromPath(path, config) {
         if (openedAt.current === undefined) openedAt.current = path;
-        return (
-          getStateFromPath(path, config) ??
-          getStateFromPath(openedAt.current ?? path, config)
-        );
+        if (readyFor.current === visit) return getStateFromPath(path, config);
+        // The account has just changed, so a sign-in link has done its work.
+        return [path, openedAt.current ?? path]
+          .map(address => getStateFromPath(address, config))
+          .find(state => state && state.routes[0]?.name !== 'SwitchAccount');
       },
     }),
-    [home]
+    [home, visit]
   );
 
   const onReady = () => {
+    readyFor.current = visit;
+    carryInvite(undefined);
     if (home === 'Dispatcher' || home === 'Driver') openedAt.current = null;
   };
-  return { linking, onReady };
+  const initialState =
+    invite && home === 'SignIn'
+      ? { routes: [{ name: home, params: invite }] }
+      : undefined;
+  return { container: { linking, initialState, onReady }, carryInvite };
 }

@@ -23,6 +23,11 @@ export interface Connectivity {
   subscribe(listener: (online: boolean) => void): Unsubscribe;
 }
 
+export interface UncaughtErrors {
+  /** An error that ends the app waits a moment for the listener to settle. */
+  subscribe(listener: (error: unknown) => Promise<unknown>): Unsubscribe;
+}
+
 /** None rejects: false or `failed` means that nothing on the device could do it. */
 export interface Links {
   navigate(destination: MapPoint): Promise<boolean>;

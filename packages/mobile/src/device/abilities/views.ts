@@ -27,7 +27,7 @@ export interface SignaturePadProps {
 export interface TimePickerProps {
   /** 'HH:mm' for a time and 'YYYY-MM-DD' for a date, in no time zone. */
   value: string | null;
-  /** Null when the field is emptied, which needs `clearable`. */
+  /** Null when emptied, which needs `clearable`. Text that is no time comes as typed, for the form to refuse. */
   onChange: (value: string | null) => void;
   accessibilityLabel: string;
   clearable?: boolean;

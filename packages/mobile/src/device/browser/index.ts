@@ -9,10 +9,12 @@ import { notices } from './notices';
 import PdfPages from './pdf/PdfPages';
 import { pickers } from './pickers';
 import { createKeyValueStore } from './storage';
+import { uncaughtErrors } from './uncaughtErrors';
 import CodeCells from './views/CodeCells';
-import { DateInput, TimeInput } from './views/DateTimeInputs';
+import DateInput from './views/DateInput';
 import LazyMap from './views/LazyMap';
 import SignatureCanvas from './views/SignatureCanvas';
+import TimeInput from './views/TimeInput';
 
 export function createBrowserDevice(): Device {
   return {
@@ -32,6 +34,7 @@ export function createBrowserDevice(): Device {
     links,
     storage: createKeyValueStore('state'),
     secrets: createKeyValueStore('secrets'),
+    uncaughtErrors,
     readInfo,
   };
 }

@@ -1,5 +1,4 @@
 // What the browser says about itself, for diagnostics.
-import Bowser from 'bowser';
 import { version } from '../../../package.json';
 import type { DeviceInfo } from '../types';
 
@@ -12,6 +11,8 @@ const words = (...parts: (string | undefined)[]) =>
   parts.filter(Boolean).join(' ') || 'Unknown';
 
 export async function readInfo(): Promise<DeviceInfo> {
+  // Only a driver's page reports, so no other loads the parser.
+  const { default: Bowser } = await import('bowser');
   const { browser, os } = Bowser.parse(navigator.userAgent);
   const battery = await (navigator as BatteryNavigator)
     .getBattery?.()

@@ -10,6 +10,7 @@ import SketchMap from './map/SketchMap';
 import { notices } from './notices';
 import { pickers } from './pickers';
 import { secrets, storage } from './storage';
+import { uncaughtErrors } from './uncaughtErrors';
 import CodeBoxes from './views/CodeBoxes';
 import { DateButton, TimeButton } from './views/DateTimeButtons';
 import PdfDocument from './views/PdfDocument';
@@ -40,6 +41,7 @@ export function createNativeDevice({
     links,
     storage,
     secrets,
+    uncaughtErrors,
     readInfo,
   };
 }

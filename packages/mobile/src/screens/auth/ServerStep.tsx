@@ -2,7 +2,10 @@
 import { z } from 'zod';
 import { FailureBanner, TextField, useZodForm } from '../../components/forms';
 import { Button } from '../../components/ui';
-import { serverAddressSchema } from '../../helpers/serverAddress';
+import {
+  invitedEmailIn,
+  serverAddressSchema,
+} from '../../helpers/serverAddress';
 import { useAppDispatch } from '../../store/hooks';
 import { connectTo } from '../../store/session/sessionThunks';
 import AuthFrame from './AuthFrame';
@@ -10,7 +13,8 @@ import AuthFrame from './AuthFrame';
 interface ServerStepProps {
   /** From an invite's link, or the address used before. */
   suggestion: string;
-  onConnected: () => void;
+  /** Gets the invited address, if an invite's link was pasted. */
+  onConnected: (email?: string) => void;
 }
 
 const schema = z.object({ address: serverAddressSchema });
@@ -23,8 +27,9 @@ export default function ServerStep({
   const { form, control, submit, busy, failure } = useZodForm(
     schema,
     { address: suggestion },
-    async ({ address }) => {
-      if (await dispatch(connectTo(address))) return onConnected();
+    async ({ address }): Promise<void> => {
+      if (await dispatch(connectTo(address)))
+        return onConnected(invitedEmailIn(form.getValues('address')));
       form.setError('address', {
         message:
           'No Vanward server answered there. Check the address and your connection.',
@@ -34,7 +39,11 @@ export default function ServerStep({
   return (
     <AuthFrame
       title="Connect to your firm"
-      intro="Enter the address from your invite, or paste its link."
+      intro={
+        suggestion
+          ? 'Check that this is your firm’s address.'
+          : 'Enter the address from your invite, or paste its link.'
+      }
     >
       <TextField
         control={control}

@@ -1,7 +1,8 @@
 // Signs in by mailed code, password or mailed link. A phone first asks for the server.
+import Server from 'lucide-react-native/icons/server';
 import { useEffect, useState } from 'react';
 import { FailureBanner } from '../../components/forms';
-import { Banner, LoadingState } from '../../components/ui';
+import { Banner, Card, ListRow, LoadingState } from '../../components/ui';
 import { useDevice } from '../../device/DeviceProvider';
 import { errorMessage } from '../../helpers/errorMessage';
 import type { RootScreenProps } from '../../navigation/rootRoutes';
@@ -14,7 +15,7 @@ import { signIn } from '../../store/session/sessionThunks';
 import AuthFrame from './AuthFrame';
 import CodeStep, { type MailedCode } from './CodeStep';
 import EmailForm from './EmailForm';
-import ServerCard from './ServerCard';
+import OpenInAppCard from './OpenInAppCard';
 import ServerStep from './ServerStep';
 
 export default function SignInScreen({
@@ -30,21 +31,25 @@ export default function SignInScreen({
   const [typedEmail, setTypedEmail] = useState<string>();
   const [linkFailure, setLinkFailure] = useState<string>();
 
+  // A link only suggests a server: the driver sees the address before anything is sent there.
+  const connecting = !serverUrl || (choosesServer && !!server);
+
   useEffect(() => {
-    if (!link) return;
+    if (!link || connecting) return;
     dispatch(signIn({ link })).catch((error: unknown) => {
       setLinkFailure(errorMessage(error));
       navigation.setParams({ link: undefined });
     });
-  }, [dispatch, link, navigation]);
+  }, [dispatch, link, connecting, navigation]);
 
-  // A link only suggests a server: the driver sees the address before anything is sent there.
-  if (!serverUrl || (choosesServer && server)) {
+  if (connecting) {
     return (
       <ServerStep
         key={server}
         suggestion={server ?? ''}
-        onConnected={() => navigation.setParams({ server: undefined })}
+        onConnected={(invited = email) =>
+          navigation.setParams({ server: undefined, email: invited })
+        }
       />
     );
   }
@@ -70,11 +75,17 @@ export default function SignInScreen({
         initialEmail={typedEmail ?? email ?? ''}
         onCodeMailed={setMailed}
       />
-      <ServerCard
-        serverUrl={serverUrl}
-        invitedEmail={email}
-        onChange={() => navigation.setParams({ server: serverUrl })}
-      />
+      {choosesServer && (
+        <Card rows>
+          <ListRow
+            icon={Server}
+            title="Change server"
+            detail={serverUrl}
+            onPress={() => navigation.setParams({ server: serverUrl })}
+          />
+        </Card>
+      )}
+      {!!email && <OpenInAppCard email={email} />}
     </AuthFrame>
   );
 }

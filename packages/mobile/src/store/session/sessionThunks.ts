@@ -5,19 +5,21 @@ import {
   systemApi,
   type Credentials,
 } from '@vanward/shared';
+import type { Device } from '../../device/types';
 import { createHttp } from '../../services/http';
 import { sessionEnded } from '../events';
 import type { AppThunk } from '../types';
 import { accountReceived, serverChosen, signedIn } from './sessionSlice';
 
+/** Sends no token, so that a refusal cannot end the session. */
+const asStranger = ({ files }: Device, serverUrl: string | null) =>
+  createHttp({ files, readSession: () => ({ serverUrl, token: null }) });
+
 /** Adopts an address only if a Vanward server answers there. */
 export const connectTo =
   (serverUrl: string): AppThunk<Promise<boolean>> =>
   async (dispatch, _, { device }) => {
-    const http = createHttp({
-      files: device.files,
-      readSession: () => ({ serverUrl, token: null }),
-    });
+    const http = asStranger(device, serverUrl);
     const health = await http.call(systemApi.health, {}).catch(() => null);
     if (health?.product !== 'vanward') return false;
     dispatch(serverChosen(serverUrl));
@@ -46,4 +48,22 @@ export const signOut =
   (dispatch, _, { http }) => {
     http.call(authApi.signOut, {}).catch(() => undefined);
     dispatch(sessionEnded({ byServer: false }));
+  };
+
+/** Signs out only once the link has proved good. False if it was the same person's. */
+export const switchByLink =
+  (
+    link: string,
+    onBeforeSignOut: () => Promise<void>
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { device }) => {
+    const { serverUrl, account } = getState().session;
+    const next = await asStranger(device, serverUrl).call(authApi.signIn, {
+      body: { link },
+    });
+    if (next.email === account?.email) return false;
+    await onBeforeSignOut();
+    dispatch(signOut());
+    dispatch(signedIn(next));
+    return true;
   };

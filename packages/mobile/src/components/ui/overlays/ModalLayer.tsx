@@ -3,7 +3,9 @@ import {
   createContext,
   useContext,
   useLayoutEffect,
+  useRef,
   useState,
+  type KeyboardEvent,
   type ReactNode,
 } from 'react';
 import {
@@ -17,6 +19,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../../../theme/useTheme';
+import { useBrowserBack } from './useBrowserBack';
 
 interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   label: string;
@@ -29,6 +32,8 @@ interface ModalLayerProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
 
 /** Tells the layer beneath that another lies over it, so that screen readers skip it. */
 const CoverContext = createContext<((covered: boolean) => void) | null>(null);
+
+const SUGGESTING = 'input[role=combobox][aria-expanded=true]';
 
 export default function ModalLayer({
   label,
@@ -45,6 +50,13 @@ export default function ModalLayer({
     coverParent?.(true);
     return () => coverParent?.(false);
   }, [coverParent]);
+  useBrowserBack(!covered, onClose);
+
+  // A field closes its suggestions as Escape goes down, and the layer hears of it as it comes up.
+  const keyForField = useRef(false);
+  const handleKeyDown = ({ target, repeat }: KeyboardEvent) => {
+    if (!repeat) keyForField.current = (target as Element).matches(SUGGESTING);
+  };
 
   return (
     <Modal
@@ -54,11 +66,11 @@ export default function ModalLayer({
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       aria-hidden={covered}
-      onRequestClose={onClose}
+      onRequestClose={() => keyForField.current || onClose()}
       {...rest}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-        <View style={[styles.layer, style]}>
+        <View onKeyDownCapture={handleKeyDown} style={[styles.layer, style]}>
           <CoverContext value={setCovered}>{children}</CoverContext>
         </View>
       </KeyboardAvoidingView>

@@ -7,6 +7,7 @@ import {
   type LayoutRectangle,
   type ModalProps,
 } from 'react-native';
+import { ARROW_STEPS } from '../../../helpers/arrowSteps';
 import { radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ModalLayer from './ModalLayer';
@@ -20,7 +21,6 @@ interface PopoverProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
 }
 
 const MAX_HEIGHT = 440;
-const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 const ARROW_STOPS =
   'input, :is([role=menuitem], [role=option]):not([aria-disabled])';
 

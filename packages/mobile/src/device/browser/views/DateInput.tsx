@@ -1,38 +1,21 @@
-// The browser's own date and time inputs, dressed as the app's fields.
+// The browser's own date input, dressed as the app's fields.
 import { useState, type ChangeEvent } from 'react';
 import { space, typography } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useFieldBox } from '../../common/useFieldBox';
-import type { DatePickerProps, TimePickerProps } from '../../types';
+import type { DatePickerProps } from '../../types';
 
 // The bounds keep a year that is still being typed, such as 0202, from counting.
-export function DateInput({
-  min = '2000-01-01',
-  max = '2999-12-31',
-  ...props
-}: DatePickerProps) {
-  return <PickerInput type="date" min={min} max={max} {...props} />;
-}
-
-export function TimeInput(props: TimePickerProps) {
-  return <PickerInput type="time" {...props} />;
-}
-
-interface PickerInputProps extends DatePickerProps {
-  type: 'date' | 'time';
-}
-
-function PickerInput({
-  type,
+export default function DateInput({
   value,
   onChange,
   accessibilityLabel,
   clearable,
   invalid,
   disabled,
-  min,
-  max,
-}: PickerInputProps) {
+  min = '2000-01-01',
+  max = '2999-12-31',
+}: DatePickerProps) {
   const { colours, dark } = useTheme();
   const box = useFieldBox({ invalid, disabled });
   const [unfinished, setUnfinished] = useState<string | null>(null);
@@ -49,7 +32,7 @@ function PickerInput({
 
   return (
     <input
-      type={type}
+      type="date"
       value={unfinished ?? value ?? ''}
       min={min}
       max={max}

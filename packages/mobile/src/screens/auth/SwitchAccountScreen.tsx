@@ -1,0 +1,88 @@
+// Where a mailed link or an invite leads while someone is already signed in.
+import { useState } from 'react';
+import { FailureBanner } from '../../components/forms';
+import { Button } from '../../components/ui';
+import { useDevice } from '../../device/DeviceProvider';
+import { errorMessage } from '../../helpers/errorMessage';
+import { useAccount } from '../../hooks/useMembership';
+import { homeOf, type RootScreenProps } from '../../navigation/rootRoutes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectServerUrl } from '../../store/session/sessionSlice';
+import { signOut, switchByLink } from '../../store/session/sessionThunks';
+import AuthFrame from './AuthFrame';
+import OpenInAppCard from './OpenInAppCard';
+import SignedInCard from './SignedInCard';
+import { useHandOver } from './useHandOver';
+
+interface SwitchAccountScreenProps extends RootScreenProps<'SwitchAccount'> {
+  /** Keeps the invite's details for Sign-in. */
+  onCarry: () => void;
+}
+
+export default function SwitchAccountScreen({
+  navigation,
+  route,
+  onCarry,
+}: SwitchAccountScreenProps) {
+  const { email, link, server } = route.params ?? {};
+  const dispatch = useAppDispatch();
+  const account = useAccount();
+  const serverUrl = useAppSelector(selectServerUrl);
+  const elsewhere =
+    useDevice().serverUrl === null && !!server && server !== serverUrl;
+  const { warning, windDown } = useHandOver();
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string>();
+
+  const handleStay = () =>
+    navigation.reset({ routes: [{ name: homeOf(account) }] });
+  async function switchAccount() {
+    if (link) {
+      if (!(await dispatch(switchByLink(link, windDown)))) handleStay();
+      return;
+    }
+    await windDown();
+    onCarry();
+    dispatch(signOut());
+  }
+  async function handleSwitch() {
+    setBusy(true);
+    await switchAccount().catch((error: unknown) =>
+      setFailure(errorMessage(error))
+    );
+    setBusy(false);
+  }
+
+  const invitee = email?.toLowerCase() ?? account.email;
+  if (!link && !elsewhere && invitee === account.email) {
+    return (
+      <AuthFrame
+        title="You are signed in"
+        intro={
+          account.organisation
+            ? 'You can belong to one organisation at a time. If this invite is from another, first leave yours in Settings.'
+            : 'Your invites are on the next screen.'
+        }
+      >
+        <SignedInCard />
+        <Button large label="Continue" onPress={handleStay} />
+        <OpenInAppCard email={invitee} />
+      </AuthFrame>
+    );
+  }
+  return (
+    <AuthFrame
+      title="Switch account?"
+      intro={
+        link
+          ? 'This link signs in whoever it was mailed to, in place of the account below.'
+          : `This invite is for ${invitee}${elsewhere ? ` at ${server}` : ''}. To accept it, sign out first.`
+      }
+    >
+      <SignedInCard warning={warning} />
+      <FailureBanner failure={failure} />
+      <Button large label="Switch account" busy={busy} onPress={handleSwitch} />
+      <Button variant="plain" label="Stay signed in" onPress={handleStay} />
+    </AuthFrame>
+  );
+}
