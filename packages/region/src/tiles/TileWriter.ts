@@ -13,6 +13,8 @@ import { MAX_TILE_ZOOM, type Drawing } from './classify';
 
 const DRAWINGS_PER_BATCH = 15_000;
 
+type Shape = Extract<GeoJSONVTFeature, { type: 2 | 3 }>;
+
 export interface TileAddress {
   z: number;
   x: number;
@@ -37,7 +39,7 @@ function toGeoJson(geometry: OsmGeometry): Geometry {
  */
 function mergeAlike(pieces: GeoJSONVTFeature[]): GeoJSONVTFeature[] {
   const points: GeoJSONVTFeature[] = [];
-  const shapes = new Map<string, Extract<GeoJSONVTFeature, { type: 2 | 3 }>>();
+  const shapes = new Map<string, Shape>();
   for (const piece of pieces) {
     const tags = { kind: piece.tags?.kind, text: piece.tags?.text ?? '' };
     if (piece.type === 1) {
@@ -45,7 +47,11 @@ function mergeAlike(pieces: GeoJSONVTFeature[]): GeoJSONVTFeature[] {
       continue;
     }
     const key = `${tags.kind} ${tags.text}`;
-    const shape = shapes.get(key) ?? { type: piece.type, tags, geometry: [] };
+    const shape: Shape = shapes.get(key) ?? {
+      type: piece.type,
+      tags,
+      geometry: [],
+    };
     for (const part of piece.geometry) shape.geometry.push(part);
     shapes.set(key, shape);
   }

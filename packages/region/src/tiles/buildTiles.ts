@@ -4,8 +4,8 @@ import { basename } from 'node:path';
 import { ExtractError } from '../osm/ExtractError';
 import { readFeatures } from '../osm/readFeatures';
 import type { Position } from '../osm/types';
-import { BoundsFinder, type Bounds } from './BoundsFinder';
 import { drawingsOf, labelSpot, MIN_TILE_ZOOM } from './classify';
+import { RoadSurvey, type Bounds } from './RoadSurvey';
 import { seaAndIslands } from './sea';
 import { TileWriter } from './TileWriter';
 
@@ -29,7 +29,7 @@ export async function buildTiles(
 ): Promise<Bounds> {
   await mkdir(folder, { recursive: true });
   const tiles = new TileWriter(folder);
-  const roads = new BoundsFinder();
+  const roads = new RoadSurvey();
   const coastlines: Position[][] = [];
 
   const batches = readFeatures(extractFile, {
@@ -40,18 +40,18 @@ export async function buildTiles(
       for (const drawing of drawingsOf(feature)) tiles.add(drawing);
       const { tags, geometry } = feature;
       if (geometry.kind !== 'line') continue;
-      if (tags.highway) roads.addRoad(labelSpot(geometry));
+      if (tags.highway) roads.add(labelSpot(geometry));
       if (tags.natural === 'coastline') coastlines.push(geometry.positions);
     }
   }
 
-  const bounds = roads.find();
+  const bounds = roads.bounds();
   if (!bounds) {
     throw new ExtractError(
       `${basename(extractFile)} holds no roads. Check that it is a whole extract of your area.`
     );
   }
-  const { sea, islands } = seaAndIslands(coastlines, bounds);
+  const { sea, islands } = seaAndIslands(coastlines, bounds, roads.sample);
   addRings(tiles, 'sea', sea);
   addRings(tiles, 'island', islands);
   await tiles.finish(share =>

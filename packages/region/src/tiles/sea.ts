@@ -1,8 +1,13 @@
 // Makes the sea. OpenStreetMap holds only coastlines, each with the water on its
 // right, and an extract cuts them off at its edge.
-import { isClosed, joinLines } from '../osm/rings';
+import { isClosed, joinLines, ringContains } from '../osm/rings';
 import type { Position } from '../osm/types';
-import type { Bounds } from './BoundsFinder';
+import type { Bounds } from './RoadSurvey';
+
+/** How far beyond the roads the sea is drawn. */
+const OFFING_DEGREES = 0.15;
+/** Bridges and tunnels lie in the sea, but never this share of all roads. */
+const FLOODED_SHARE = 0.2;
 
 /** A stretch of coast, and how far clockwise round the frame each end lies. */
 interface Shore {
@@ -78,16 +83,41 @@ function closeAlongFrame(shores: Shore[], frame: Bounds): Position[][] {
   return rings;
 }
 
-/** Rings of sea, and of the islands to be drawn over it. */
-export function seaAndIslands(coastlines: Position[][], frame: Bounds) {
+function seaWithin(mainland: Position[][], frame: Bounds): Position[][] {
+  if (mainland.length === 0)
+    return [[...cornersOf(frame), cornersOf(frame)[0]!]];
+  return closeAlongFrame(
+    mainland.flatMap(coast => shoresOf(coast, frame)),
+    frame
+  );
+}
+
+/**
+ * Rings of sea, and of the islands to be drawn over it. A broken coastline can
+ * turn the sea inside out, so a sea that covers the `roads` is not drawn.
+ */
+export function seaAndIslands(
+  coastlines: Position[][],
+  bounds: Bounds,
+  roads: Position[]
+) {
+  if (coastlines.length === 0) return { sea: [], islands: [] };
   const coasts = joinLines(coastlines);
   const islands = coasts.filter(isClosed);
   const mainland = coasts.filter(coast => !isClosed(coast));
-  if (mainland.length === 0 && islands.length > 0) {
-    const [west, south, east, north] = frame;
-    const ocean = cornersOf([west - 0.1, south - 0.1, east + 0.1, north + 0.1]);
-    return { sea: [[...ocean, ocean[0]!]], islands };
-  }
-  const shores = mainland.flatMap(coast => shoresOf(coast, frame));
-  return { sea: closeAlongFrame(shores, frame), islands };
+
+  const covers = (rings: Position[][], road: Position) =>
+    rings.some(ring => ringContains(ring, road));
+  const ashore = roads.filter(road => !covers(islands, road));
+  const [west, south, east, north] = bounds;
+  const sea = [OFFING_DEGREES, 0]
+    .map(pad =>
+      seaWithin(mainland, [west - pad, south - pad, east + pad, north + pad])
+    )
+    .find(
+      rings =>
+        ashore.filter(road => covers(rings, road)).length <=
+        roads.length * FLOODED_SHARE
+    );
+  return { sea: sea ?? [], islands };
 }

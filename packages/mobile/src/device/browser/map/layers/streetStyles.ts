@@ -68,8 +68,12 @@ function roadStyles(colours: MapColours, zoom: number): StyleTable {
       zoom,
       ROAD_WIDTHS[kind].map((pixels, index) => [WIDTH_ZOOMS[index]!, pixels])
     );
-    const edges = width > 2 ? [line(edge, width + 2, ROAD_EDGES + order)] : [];
-    return width >= 0.8 && [...edges, line(fill, width, ROADS + order)];
+    if (width < 2)
+      return width >= 0.8 && [line(colours.thinRoad, width, ROAD_EDGES)];
+    return [
+      line(edge, width + 2, ROAD_EDGES + order),
+      line(fill, width, ROADS + order),
+    ];
   };
   return {
     lane: road('lane', colours.road, colours.roadEdge),

@@ -5,8 +5,11 @@ import type { Position } from '../osm/types';
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 const CELL_DEGREES = 0.05;
-/** A patch of roads with less than this share of the largest patch's is a stray. */
+const MAX_SAMPLE = 128;
+/** A cell with fewer holds only a road that trails out of the area. */
+const MIN_CELL_ROADS = 40;
 const STRAY_SHARE = 0.02;
+const STRAY_GAP_DEGREES = 2;
 
 interface Patch {
   roads: number;
@@ -25,39 +28,63 @@ const merge = (a: Patch, b: Patch): Patch => ({
   bounds: union(a.bounds, b.bounds),
 });
 
+/** An island belongs with its mainland; a patch that is tiny or far off is a stray. */
+function belongsWith(main: Patch, { roads, bounds }: Patch) {
+  const [west, south, east, north] = main.bounds;
+  const gap = Math.max(
+    west - bounds[2],
+    south - bounds[3],
+    bounds[0] - east,
+    bounds[1] - north
+  );
+  return roads >= main.roads * STRAY_SHARE && gap < STRAY_GAP_DEGREES;
+}
+
 const COLUMN_STEP = 10_000;
 const NEIGHBOURS = [-1, 0, 1].flatMap(column =>
   [-1, 0, 1].map(row => column * COLUMN_STEP + row)
 );
 
-export class BoundsFinder {
+export class RoadSurvey {
+  /** Some of the roads, taken evenly from all. */
+  sample: Position[] = [];
+  private sampleStride = 1;
+  private count = 0;
   private readonly cells = new Map<number, Patch>();
 
-  addRoad([lng, lat]: Position): void {
+  add([lng, lat]: Position): void {
     const key =
       Math.floor(lng / CELL_DEGREES) * COLUMN_STEP +
       Math.floor(lat / CELL_DEGREES);
     const road: Patch = { roads: 1, bounds: [lng, lat, lng, lat] };
     const cell = this.cells.get(key);
     this.cells.set(key, cell ? merge(cell, road) : road);
+
+    if (this.count++ % this.sampleStride === 0) this.sample.push([lng, lat]);
+    if (this.sample.length > MAX_SAMPLE) {
+      this.sample = this.sample.filter((_, index) => index % 2 === 0);
+      this.sampleStride *= 2;
+    }
   }
 
   /** Undefined when there are no roads. */
-  find(): Bounds | undefined {
-    const patches = this.patches();
-    if (patches.length === 0) return undefined;
-    const most = patches.reduce(
-      (roads, patch) => Math.max(roads, patch.roads),
-      0
+  bounds(): Bounds | undefined {
+    const [main, ...others] = this.patches().sort((a, b) => b.roads - a.roads);
+    return (
+      main &&
+      others.filter(patch => belongsWith(main, patch)).reduce(merge, main)
+        .bounds
     );
-    return patches
-      .filter(patch => patch.roads >= most * STRAY_SHARE)
-      .reduce(merge).bounds;
   }
 
   /** Joins cells that touch. */
   private patches(): Patch[] {
-    const unvisited = new Set(this.cells.keys());
+    const enough = Math.min(MIN_CELL_ROADS, this.count / this.cells.size / 10);
+    const unvisited = new Set(
+      [...this.cells]
+        .filter(([, cell]) => cell.roads >= enough)
+        .map(([key]) => key)
+    );
     const patches: Patch[] = [];
     for (const first of unvisited) {
       unvisited.delete(first);
