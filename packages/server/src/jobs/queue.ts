@@ -56,13 +56,18 @@ export async function openJobQueue(db: Database, log: Log) {
     name: Name,
     handlers: JobHandlers
   ) {
-    const run = (job: PgBoss.Job<JobData[Name]>) =>
-      handlers[name](job.data).catch(async (err: unknown) => {
-        log.warn({ err, job: name }, 'A background job failed');
-        await boss.fail(name, job.id);
-      });
     const runBatch = async (jobs: PgBoss.Job<JobData[Name]>[]) => {
-      await Promise.all(jobs.map(run));
+      const failedIds: string[] = [];
+      await Promise.all(
+        jobs.map(({ id, data }) =>
+          handlers[name](data).catch((err: unknown) => {
+            log.warn({ err, job: name }, 'A background job failed');
+            failedIds.push(id);
+          })
+        )
+      );
+      // Not sooner: pg-boss then completes the whole batch, which would take in a retry under way elsewhere.
+      if (failedIds.length > 0) await boss.fail(name, failedIds);
       nudge(name);
     };
     workerIds.set(

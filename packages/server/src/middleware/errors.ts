@@ -6,7 +6,8 @@ import { ApiError, notFound } from '../services/errors';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 // Network faults, then PostgreSQL's classes for lost connections, deadlocks, exhaustion and shutdown.
-const PASSING_FAULT = /^(ECONN|EPIPE|ETIMEDOUT|EAI_AGAIN|08|40|53|55000|57)/;
+const PASSING_FAULT =
+  /^(ECONN|EPIPE|ETIMEDOUT|EAI_AGAIN|ENOTFOUND|08|40|53|55000|57)/;
 // node-postgres gives these no code.
 const LOST_CONNECTION =
   /connection terminated|connection error|timeout exceeded when trying to connect/i;
@@ -15,13 +16,14 @@ interface Fault {
   code?: string;
   message?: string;
   status?: number;
+  syscall?: string;
   cause?: Fault;
 }
 
 function explain(fault: Fault): ApiError {
   if (fault instanceof ApiError) return fault;
   if (fault.cause) return explain(fault.cause);
-  const { code = '', message = '', status = 500 } = fault;
+  const { code = '', message = '', status = 500, syscall } = fault;
   if (status === 404) return notFound('file');
   if (status < 500)
     return new ApiError(status, 'invalid', 'The request is not valid');
@@ -32,7 +34,11 @@ function explain(fault: Fault): ApiError {
       "The server's disk is full. Tell whoever runs it, then try again."
     );
   }
-  if (PASSING_FAULT.test(code) || LOST_CONNECTION.test(message)) {
+  if (
+    syscall === 'connect' ||
+    PASSING_FAULT.test(code) ||
+    LOST_CONNECTION.test(message)
+  ) {
     return new ApiError(
       503,
       'unavailable',

@@ -34,3 +34,10 @@ test('names a wrong setting without repeating its value', () => {
     'DATABASE_URL is not valid: set it to postgres://user:password@host/database\nPORT is not valid: set it to a number from 0 to 65535'
   );
 });
+
+test('an address with a path is refused, because the app is served from the root', () => {
+  const below = { ...complete, PUBLIC_URL: 'https://example.com/dispatch' };
+  expect(() => readSettings(serverSettings, below)).toThrow(
+    'PUBLIC_URL is not valid: set it to a host of its own, with no path'
+  );
+});
