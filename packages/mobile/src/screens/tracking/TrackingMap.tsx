@@ -2,11 +2,13 @@
 import type { Tracking } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
+import type { MapInsets } from '../../device/types';
 import { driverColour } from '../../theme/driverColours';
 import { useTheme } from '../../theme/useTheme';
 
 interface TrackingMapProps {
   tracking: Tracking;
+  insets?: MapInsets;
 }
 
 function marksOf({ lat, lng, address, state, van }: Tracking) {
@@ -37,7 +39,7 @@ function marksOf({ lat, lng, address, state, van }: Tracking) {
   };
 }
 
-export default function TrackingMap({ tracking }: TrackingMapProps) {
+export default function TrackingMap({ tracking, insets }: TrackingMapProps) {
   const { MapView } = useDevice();
   const { dark } = useTheme();
   const marks = useMemo(() => marksOf(tracking), [tracking]);
@@ -45,6 +47,7 @@ export default function TrackingMap({ tracking }: TrackingMapProps) {
     <MapView
       scheme={dark ? 'dark' : 'light'}
       accessibilityLabel="Map of your address"
+      insets={insets}
       {...marks}
     />
   );

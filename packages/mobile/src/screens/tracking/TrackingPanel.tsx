@@ -1,19 +1,22 @@
-// When the driver comes, where to, and how far things have got.
+// Who is coming, when, where to, and how far things have got.
 import { formatWindow, MESSAGES, type Tracking } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Van from 'lucide-react-native/icons/van';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   AppText,
   Banner,
   BrandMark,
   Card,
+  IconTile,
   ListRow,
-  Timeline,
 } from '../../components/ui';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useNow } from '../../hooks/useNow';
 import { GUTTER, space } from '../../theme/tokens';
-import { describeTracking, listStages } from './trackingWords';
+import StageBar from './StageBar';
+import { describeTracking, progressOf } from './trackingWords';
 
 interface TrackingPanelProps {
   tracking: Tracking;
@@ -28,39 +31,44 @@ export default function TrackingPanel({
   const { type, organisationName, timezone, estimated, arrivalAt } = tracking;
   const { headline, detail } = describeTracking(tracking, useNow());
   const window = formatWindow(tracking, timezone);
-  const stages = listStages(tracking);
+  const progress = progressOf(tracking);
+  const paddingBottom = useBottomInset() + space.l;
 
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.panel}>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[styles.panel, { paddingBottom }]}
+    >
+      <ListRow
+        flush
+        leading={<IconTile icon={Van} tone={progress?.tone ?? 'neutral'} />}
+        title={organisationName}
+        detail={`Your ${type}`}
+      />
       {outdated && <Banner tone="progress" message={MESSAGES.offline} />}
       <View aria-live="polite" style={styles.headline}>
-        <AppText variant="label" tone="neutral">
-          Your {type} from {organisationName}
-        </AppText>
         <AppText variant="display" level={1}>
           {headline}
         </AppText>
-        <AppText variant="lead">{detail}</AppText>
+        <AppText variant="lead" weight={400} tone="neutral">
+          {detail}
+        </AppText>
         {estimated && !!arrivalAt && (
           <AppText variant="detail" tone="neutral">
             A rough estimate, from straight-line distances.
           </AppText>
         )}
       </View>
+      {progress && <StageBar {...progress} />}
       <Card rows>
         <ListRow icon={MapPin} title={tracking.address} />
         {window && (
-          <ListRow icon={Clock} title={window} detail="Your time slot" />
+          <ListRow icon={Clock} title={window} value="Your time slot" />
         )}
       </Card>
-      {stages.length > 0 && (
-        <Card>
-          <Timeline items={stages} />
-        </Card>
-      )}
       <View style={styles.credit}>
         <BrandMark size={18} />
-        <AppText variant="detail" tone="neutral">
+        <AppText aria-hidden variant="detail" tone="neutral">
           Vanward
         </AppText>
       </View>
@@ -69,7 +77,15 @@ export default function TrackingPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: space.l, padding: GUTTER, paddingTop: space.xl },
+  panel: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 600,
+    gap: space.l,
+    paddingTop: space.l,
+    paddingHorizontal: GUTTER,
+  },
   headline: { gap: space.xs },
   credit: {
     flexDirection: 'row',

@@ -1,21 +1,20 @@
 // The page behind a tracking link, for a client with no account.
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { trackingApi } from '@vanward/shared';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, ErrorState, LoadingState } from '../../components/ui';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useWide } from '../../hooks/useWide';
-import type { RootParams } from '../../navigation/rootRoutes';
+import type { RootScreenProps } from '../../navigation/rootRoutes';
+import { radius, shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import TrackingMap from './TrackingMap';
 import TrackingPanel from './TrackingPanel';
 
 const REFRESH_MS = 5000;
+const UNDER_SHEET = { bottom: radius.sheet };
 
-export default function TrackingScreen({
-  route,
-}: NativeStackScreenProps<RootParams, 'Tracking'>) {
+export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
   const { colours } = useTheme();
   const wide = useWide();
   const { data, error, refetch } = useApiQuery(
@@ -48,10 +47,18 @@ export default function TrackingScreen({
     }
     return (
       <View style={[styles.fill, wide && styles.sideBySide]}>
-        <View style={wide ? styles.fill : styles.mapAbove}>
-          <TrackingMap tracking={data} />
+        <View style={styles.fill}>
+          <TrackingMap
+            tracking={data}
+            insets={wide ? undefined : UNDER_SHEET}
+          />
         </View>
-        <View style={wide ? styles.panelBeside : styles.fill}>
+        <View
+          style={[
+            wide ? styles.panel : styles.sheet,
+            { backgroundColor: colours.page, borderColor: colours.divider },
+          ]}
+        >
           <TrackingPanel tracking={data} outdated={!!error} />
         </View>
       </View>
@@ -68,6 +75,13 @@ export default function TrackingScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse' },
-  mapAbove: { height: '40%' },
-  panelBeside: { width: 400 },
+  panel: { width: 400, borderRightWidth: StyleSheet.hairlineWidth },
+  sheet: {
+    ...shadows.sheet,
+    maxHeight: '64%',
+    marginTop: -radius.sheet,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
 });

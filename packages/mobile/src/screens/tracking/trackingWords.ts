@@ -8,12 +8,18 @@ import {
   type TaskState,
   type Tracking,
 } from '@vanward/shared';
-import type { TimelineItem } from '../../components/ui';
+import type { Tone } from '../../theme/themes';
 
 const DONE = {
   delivery: 'Delivered',
   pickup: 'Collected',
   service: 'Work done',
+};
+
+const NOT_DONE = {
+  delivery: 'Not delivered',
+  pickup: 'Not collected',
+  service: 'Work not done',
 };
 
 function expectation({ arrivalAt, date, timezone }: Tracking, nowMs: number) {
@@ -58,7 +64,7 @@ export function describeTracking(tracking: Tracking, nowMs: number) {
       return { headline: DONE[tracking.type], detail: since };
     case 'failed':
       return {
-        headline: 'It could not be done',
+        headline: NOT_DONE[tracking.type],
         detail: `${since}. ${contact}`,
       };
     case 'cancelled':
@@ -75,11 +81,14 @@ const STAGE_OF: Partial<Record<TaskState, number>> = {
   completed: 3,
 };
 
-/** Empty for a task that failed or was cancelled. */
-export function listStages({ state, type }: Tracking): TimelineItem[] {
+/** Null for a task that failed or was cancelled. */
+export function progressOf({ state, type }: Tracking) {
   const reached = STAGE_OF[state];
-  if (reached === undefined) return [];
-  return ['Booked', 'On the way', 'Arrived', DONE[type]].map(
-    (title, stage) => ({ key: title, title, pending: stage > reached })
-  );
+  if (reached === undefined) return null;
+  const tone: Tone = state === 'completed' ? 'success' : 'info';
+  return {
+    stages: ['Booked', 'On the way', 'Arrived', DONE[type]],
+    reached,
+    tone,
+  };
 }
