@@ -139,6 +139,7 @@ export function bootDevice(hardware: Hardware, serverUrl: string) {
     location,
     files: filesOn(hardware, onDisk) as Files,
     connectivity: { subscribe: () => () => undefined },
+    uncaughtErrors: { subscribe: () => () => undefined },
     readInfo: () =>
       Promise.resolve({
         platform: 'android',

@@ -13,7 +13,7 @@ import { changesReceived, screenFailed } from '../events';
 import { selectUnsentWork } from '../outbox/outboxSelectors';
 import type { RootState } from '../types';
 import { hasElapsed } from './sampling';
-import { faultNoted, faultsReported } from './shiftSlice';
+import { faultNoted, faultsReported, shiftSlice } from './shiftSlice';
 
 const ROUTINE_MS = 5 * MINUTE_MS;
 
@@ -53,7 +53,9 @@ export function reportDiagnostics({
   dispatch,
   getState,
   http,
+  slices,
   signal,
+  untilEnd,
   onChange,
   onEvent,
   startLane,
@@ -84,6 +86,12 @@ export function reportDiagnostics({
 
   onEvent(screenFailed, ({ payload }) =>
     dispatch(faultNoted(`A screen failed: ${payload}`))
+  );
+  untilEnd(
+    device.uncaughtErrors.subscribe(async error => {
+      dispatch(faultNoted(`The app failed: ${String(error)}`));
+      await Promise.allSettled([slices.saved(shiftSlice)]);
+    })
   );
   onEvent(shiftTicked, lane.nudge);
   onEvent(changesReceived, lane.nudge);

@@ -10,6 +10,7 @@ import { readInfo } from '../info';
 import { links } from '../links';
 import { notices, registerNoticeEvents } from '../notices';
 import { secrets, storage } from '../storage';
+import { uncaughtErrors } from '../uncaughtErrors';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock')
@@ -148,4 +149,19 @@ it.each([
     platform: Platform.OS,
     ...expected,
   });
+});
+
+it('lets a fatal error be saved before it ends the app', async () => {
+  const heard: string[] = [];
+  const ended = new Promise(resolve =>
+    ErrorUtils.setGlobalHandler((_, fatal) => resolve([...heard, fatal]))
+  );
+  const stop = uncaughtErrors.subscribe(async error => {
+    await storage.setItem('fault', String(error));
+    heard.push(String(error));
+  });
+  ErrorUtils.getGlobalHandler()(new Error('Broken'), true);
+
+  expect(await ended).toEqual(['Error: Broken', true]);
+  stop();
 });
