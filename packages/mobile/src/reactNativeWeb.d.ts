@@ -19,6 +19,10 @@ declare module 'react-native' {
     dataSet?: Record<string, string | boolean | undefined>;
   }
 
+  interface ViewStyle {
+    overflowX?: 'auto';
+  }
+
   interface ViewProps {
     inert?: boolean;
     onWheel?: (event: React.WheelEvent) => void;

@@ -1,10 +1,7 @@
 // A picture that fits its parent, and that one thumb can enlarge and move about.
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import { space } from '../../theme/tokens';
-import { IconButton } from '../ui';
+import ZoomButton from './ZoomButton';
 
 interface ZoomableImageProps {
   uri: string;
@@ -12,18 +9,15 @@ interface ZoomableImageProps {
   onError: () => void;
 }
 
-const ZOOM = 2.5;
-
 export default function ZoomableImage({
   uri,
   accessibilityLabel,
   onError,
 }: ZoomableImageProps) {
   const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const [zoomed, setZoomed] = useState(false);
+  const [scale, setScale] = useState(1);
   const down = useRef<ScrollView>(null);
   const across = useRef<ScrollView>(null);
-  const scale = zoomed ? ZOOM : 1;
   const size = { width: frame.width * scale, height: frame.height * scale };
 
   const handleResize = () => {
@@ -47,7 +41,7 @@ export default function ZoomableImage({
         style={StyleSheet.absoluteFill}
         onContentSizeChange={handleResize}
       >
-        <ScrollView ref={across} horizontal tabIndex={zoomed ? 0 : -1}>
+        <ScrollView ref={across} horizontal tabIndex={scale > 1 ? 0 : -1}>
           <Image
             source={{ uri }}
             aria-label={accessibilityLabel}
@@ -57,18 +51,11 @@ export default function ZoomableImage({
           />
         </ScrollView>
       </ScrollView>
-      <IconButton
-        variant="floating"
-        icon={zoomed ? ZoomOut : ZoomIn}
-        label={zoomed ? 'Zoom out' : 'Zoom in'}
-        onPress={() => setZoomed(!zoomed)}
-        style={styles.zoom}
-      />
+      <ZoomButton scale={scale} onChange={setScale} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  zoom: { position: 'absolute', right: space.l, bottom: space.l },
 });

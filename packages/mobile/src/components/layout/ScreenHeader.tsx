@@ -44,7 +44,12 @@ export default function ScreenHeader({
         />
       )}
       <View style={styles.titles}>
-        <AppText variant="title" level={1} numberOfLines={2}>
+        <AppText
+          variant="title"
+          level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </AppText>
         {!!subtitle && (

@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapInsets } from '../../../device/types';
+import { clamp } from '../../../helpers/clamp';
 import { useWide } from '../../../hooks/useWide';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -41,6 +42,8 @@ interface MapLayoutProps {
 
 const SNAP_POINTS = SHEET_SHARES.map(share => `${Math.round(share * 100)}%`);
 const HALF = SHEET_STOPS.indexOf('half');
+/** Framed into less, a route shrinks to a heap of pins. */
+const LEAST_MAP_HEIGHT = 170;
 
 export default function MapLayout({
   ref,
@@ -64,9 +67,11 @@ export default function MapLayout({
 
   // A raised sheet leaves too little map to fit anything into.
   const covered = wide ? 0 : (SHEET_SHARES[Math.min(stop, HALF)] ?? 0);
+  const inView = (1 - covered) * height;
+  const clearFrom = clamp(inView - LEAST_MAP_HEIGHT, 0, overlayHeight);
   const insets = useMemo(
-    () => ({ top: overlayHeight, bottom: covered * height }),
-    [overlayHeight, covered, height]
+    () => ({ top: clearFrom, bottom: covered * height }),
+    [clearFrom, covered, height]
   );
   const actionBar = footer && <ActionBar>{footer}</ActionBar>;
 
@@ -93,7 +98,10 @@ export default function MapLayout({
       >
         {height > 0 && renderMap(insets)}
         <View
-          style={[styles.overlay, { paddingTop: top + space.m }]}
+          style={[
+            styles.overlay,
+            { paddingTop: top + space.m, maxHeight: inView || undefined },
+          ]}
           onLayout={({ nativeEvent }) =>
             setOverlayHeight(nativeEvent.layout.height || overlayHeight)
           }

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     minWidth: TARGET,
     maxWidth: '100%',
+    paddingVertical: space.xs,
     borderRadius: radius.control,
   },
   pill: {

@@ -29,7 +29,11 @@ export default function TabStrip<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && { borderColor: colours.link }]}
           >
-            <AppText variant="row" tone={selected ? 'info' : 'neutral'}>
+            <AppText
+              variant="row"
+              maxFontSizeMultiplier={1.4}
+              tone={selected ? 'info' : 'neutral'}
+            >
               {option.label}
             </AppText>
           </PressArea>
@@ -42,10 +46,12 @@ export default function TabStrip<Value>({
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1 },
   tab: {
+    flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     minHeight: TARGET,
     marginBottom: -1,
-    paddingHorizontal: space.l,
+    paddingHorizontal: space.xs,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

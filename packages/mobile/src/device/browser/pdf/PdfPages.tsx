@@ -1,12 +1,15 @@
 // A stored PDF as a scrolling column of pages. pdf.js loads on first use.
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import ZoomButton from '../../../components/files/ZoomButton';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import type { PdfViewProps } from '../../types';
 import { readStored } from '../files';
 import PdfPage from './PdfPage';
+
+const PAGE_WIDTH = 900;
 
 async function openStored(name: string) {
   const [{ openPdf }, blob] = await Promise.all([
@@ -24,6 +27,7 @@ export default function PdfPages({
 }: PdfViewProps) {
   const { colours } = useTheme();
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
+  const [scale, setScale] = useState(1);
   const handleError = useEffectEvent(onError);
   const handleOpen = useEffectEvent((opened: PDFDocumentProxy) => {
     setPdf(opened);
@@ -55,31 +59,37 @@ export default function PdfPages({
     );
   }
   return (
-    <ScrollView
-      role="document"
-      aria-label={accessibilityLabel}
-      tabIndex={0}
-      style={[styles.fill, { backgroundColor: colours.inset }]}
-      contentContainerStyle={styles.pages}
-    >
-      {Array.from({ length: pdf.numPages }, (_, index) => (
-        <PdfPage
-          key={index}
-          pdf={pdf}
-          pageNumber={index + 1}
-          onError={onError}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.fill}>
+      {' '}
+      <ScrollView
+        role="document"
+        aria-label={accessibilityLabel}
+        tabIndex={0}
+        style={[styles.desk, { backgroundColor: colours.inset }]}
+        contentContainerStyle={[
+          styles.pages,
+          { width: `${scale * 100}%`, maxWidth: scale * PAGE_WIDTH },
+        ]}
+      >
+        {Array.from({ length: pdf.numPages }, (_, index) => (
+          <PdfPage
+            key={index}
+            pdf={pdf}
+            pageNumber={index + 1}
+            onError={onError}
+          />
+        ))}
+      </ScrollView>
+      <ZoomButton scale={scale} onChange={setScale} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  desk: { flex: 1, overflowX: 'auto' },
   pages: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 900,
+    marginHorizontal: 'auto',
     padding: space.s,
     gap: space.s,
   },

@@ -1,14 +1,17 @@
 // What to know about a stop at a glance: its window, whether it is late, and what it needs.
 import {
+  clockTimeIn,
   countOf,
   formatDate,
   formatWindow,
   isOpen,
   toMillis,
+  type Arrival,
   type Task,
 } from '@vanward/shared';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Signature from 'lucide-react-native/icons/signature';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +25,7 @@ import { space } from '../../../theme/tokens';
 
 interface TaskFactsProps {
   task: Task;
+  arrival?: Arrival;
 }
 
 interface Fact {
@@ -30,10 +34,11 @@ interface Fact {
   tone?: Tone;
 }
 
-export default function TaskFacts({ task }: TaskFactsProps) {
+export default function TaskFacts({ task, arrival }: TaskFactsProps) {
   const now = useNow();
   const today = useToday();
-  const window = formatWindow(task, useOrganisation().timezone) ?? 'Any time';
+  const { timezone } = useOrganisation();
+  const window = formatWindow(task, timezone) ?? 'Any time';
   const documentCount = useAppSelector(selectDocuments).filter(
     ({ taskId }) => taskId === task.id
   ).length;
@@ -52,6 +57,14 @@ export default function TaskFacts({ task }: TaskFactsProps) {
       label: formatDate(task.date),
       tone: 'progress',
     });
+  if (arrival) {
+    const expected = `Expected ${clockTimeIn(arrival.atMs, timezone)}`;
+    facts.push(
+      arrival.lateS > 0 && !late
+        ? { icon: Flag, label: `${expected}, late`, tone: 'trouble' }
+        : { icon: Flag, label: expected }
+    );
+  }
   if (task.signatureRequired && isOpen(task.state))
     facts.push({ icon: Signature, label: 'Signature' });
   if (documentCount > 0)
@@ -62,7 +75,7 @@ export default function TaskFacts({ task }: TaskFactsProps) {
       {facts.map(({ icon, label, tone }) => (
         <View key={label} style={styles.fact}>
           <AppIcon icon={icon} tone={tone} size={16} />
-          <AppText variant="row" tone={tone}>
+          <AppText variant="row" tone={tone} style={styles.label}>
             {label}
           </AppText>
         </View>
@@ -78,5 +91,11 @@ const styles = StyleSheet.create({
     columnGap: space.l,
     rowGap: space.xs,
   },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  label: { flexShrink: 1 },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + 2,
+  },
 });

@@ -1,6 +1,5 @@
 // Settings with the driver's own sections: location, their trail, and what the device sends.
 import { countOf } from '@vanward/shared';
-import Activity from 'lucide-react-native/icons/activity';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -8,7 +7,7 @@ import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Badge, Card, ListRow } from '../../../components/ui';
-import { useOrganisation } from '../../../hooks/useMembership';
+import { useAccount, useOrganisation } from '../../../hooks/useMembership';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectUnsentWarning,
@@ -16,6 +15,7 @@ import {
 } from '../../../store/outbox/outboxSelectors';
 import { windDown } from '../../../store/shift/shiftThunks';
 import SettingsScreen from '../../account/SettingsScreen';
+import OpenInAppCard from '../../auth/OpenInAppCard';
 import UnsentSheet from '../parts/UnsentSheet';
 import { useLocationAccess } from '../parts/useLocationAccess';
 import TrailSheet from './TrailSheet';
@@ -23,6 +23,7 @@ import TrailSheet from './TrailSheet';
 export default function DriverSettingsScreen() {
   const dispatch = useAppDispatch();
   const { name, locationRetentionDays } = useOrganisation();
+  const { email } = useAccount();
   const access = useLocationAccess();
   const unsentCount = useAppSelector(selectUnsentWork).length;
   const unsentWarning = useAppSelector(selectUnsentWarning);
@@ -67,18 +68,17 @@ export default function DriverSettingsScreen() {
           />
         </Card>
       </ScreenSection>
-      <ScreenSection title="This device">
+      <ScreenSection
+        title="This device"
+        note="Diagnostics go to your firm’s own server, linked to you: the app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work. They help dispatch to tell why a van has gone quiet."
+      >
+        <OpenInAppCard email={email} />
         <Card rows>
           <ListRow
             icon={CloudUpload}
             title="Unsent work"
             value={unsentCount > 0 ? countOf(unsentCount, 'update') : 'None'}
             onPress={() => setSheet('unsent')}
-          />
-          <ListRow
-            icon={Activity}
-            title="Diagnostics"
-            detail="The app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work go to your firm’s own server, linked to you. They help dispatch to tell why a van has gone quiet."
           />
         </Card>
       </ScreenSection>

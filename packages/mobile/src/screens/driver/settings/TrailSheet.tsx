@@ -12,7 +12,7 @@ import {
   LoadingState,
 } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
-import type { MapLine } from '../../../device/types';
+import type { MapLine, MapPin } from '../../../device/types';
 import { pathPoints } from '../../../helpers/pathPoints';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useMember } from '../../../hooks/useMembership';
@@ -52,6 +52,21 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
     [date, lines]
   );
 
+  // A van that stood still all day has no line to show.
+  const pins = useMemo<MapPin[]>(
+    () =>
+      fit.points
+        .slice(-1)
+        .map(point => ({
+          ...point,
+          id: 'last',
+          colour,
+          label: '',
+          title: 'Last recorded position',
+        })),
+    [fit, colour]
+  );
+
   function renderTrail() {
     if (error)
       return (
@@ -76,6 +91,7 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
         accessibilityLabel="Map of your trail"
         scheme={dark ? 'dark' : 'light'}
         lines={lines}
+        pins={pins}
         fit={fit}
       />
     );

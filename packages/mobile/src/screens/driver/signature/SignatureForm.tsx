@@ -4,7 +4,7 @@ import { signerNameSchema, type Task } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import {
   FailureBanner,
@@ -34,10 +34,15 @@ interface SignatureFormProps {
 
 const schema = z.object({ signerName: signerNameSchema });
 
+/** Wider and lower than this, a phone is on its side, and the pad needs all of its height. */
+const SIDEWAYS_AT = 520;
+
 export default function SignatureForm({ task }: SignatureFormProps) {
   const { clientName } = task;
   const { SignaturePad } = useDevice();
   const { colours } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const sideways = width > SIDEWAYS_AT && height < SIDEWAYS_AT;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirmDiscard = useConfirmDiscard();
@@ -76,52 +81,55 @@ export default function SignatureForm({ task }: SignatureFormProps) {
     if (completed) navigation.goBack();
   }, [completed, navigation]);
 
+  const buttons = (
+    <ButtonRow>
+      <Button
+        large
+        variant="secondary"
+        label="Clear"
+        disabled={!hasStrokes}
+        onPress={() => pad.current?.clear()}
+      />
+      <Button
+        large
+        label="Confirm"
+        disabled={!hasStrokes || !named}
+        busy={busy}
+        onPress={submit}
+      />
+    </ButtonRow>
+  );
   return (
     <ScreenFrame
       bare
       title="Signature"
       subtitle={`${task.title} · ${task.address}`}
       onBack={() => navigation.goBack()}
-      footer={
-        <ButtonRow>
-          <Button
-            large
-            variant="secondary"
-            label="Clear"
-            disabled={!hasStrokes}
-            onPress={() => pad.current?.clear()}
-          />
-          <Button
-            large
-            label="Confirm"
-            disabled={!hasStrokes || !named}
-            busy={busy}
-            onPress={submit}
-          />
-        </ButtonRow>
-      }
+      {...(sideways ? { actions: buttons } : { footer: buttons })}
     >
-      <View style={styles.content}>
-        <TextField
-          control={control}
-          name="signerName"
-          label="Client name"
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-        {!!clientName && (
-          <PillGroup
-            label="Expected signer"
-            options={[
-              { value: clientName, label: clientName, icon: UserRound },
-            ]}
-            value={signerName}
-            onChange={name => form.setValue('signerName', name)}
+      <View style={[styles.content, sideways && styles.beside]}>
+        <View style={[styles.signer, sideways && styles.narrow]}>
+          <TextField
+            control={control}
+            name="signerName"
+            label="Client name"
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
           />
-        )}
-        <FailureBanner failure={failure} />
+          {!!clientName && (
+            <PillGroup
+              label="Expected signer"
+              options={[
+                { value: clientName, label: clientName, icon: UserRound },
+              ]}
+              value={signerName}
+              onChange={name => form.setValue('signerName', name)}
+            />
+          )}
+          <FailureBanner failure={failure} />
+        </View>
         <View style={[styles.pad, { borderColor: colours.outline }]}>
           <SignaturePad
             ref={pad}
@@ -130,7 +138,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
           />
           <View style={styles.line}>
             <AppText colour={lightTheme.colours.secondaryText} centred>
-              Sign above to confirm that the work was done
+              Sign to confirm the work was done
             </AppText>
           </View>
         </View>
@@ -141,6 +149,9 @@ export default function SignatureForm({ task }: SignatureFormProps) {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: space.m, padding: GUTTER, paddingVertical: space.l },
+  beside: { flexDirection: 'row' },
+  signer: { gap: space.s },
+  narrow: { width: 200 },
   pad: {
     flex: 1,
     overflow: 'hidden',

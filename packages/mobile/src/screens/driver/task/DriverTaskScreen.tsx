@@ -6,6 +6,8 @@ import { Button, StateBadge } from '../../../components/ui';
 import { TYPE_LABELS } from '../../../helpers/taskTypes';
 import { useWide } from '../../../hooks/useWide';
 import type { DriverScreenProps } from '../../../navigation/driverRoutes';
+import { selectMyTasks } from '../../../store/driver/driverSelectors';
+import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
 import MissingTaskScreen from '../parts/MissingTaskScreen';
 import StepButtons from '../parts/StepButtons';
@@ -31,6 +33,9 @@ export default function DriverTaskScreen({
   navigation,
 }: DriverScreenProps<'DriverTask'>) {
   const task = useMyTask(route.params.taskId);
+  const sameDay = useAppSelector(selectMyTasks).filter(
+    ({ date }) => date === task?.date
+  );
   const wide = useWide();
   const stepper = useTakeStep();
   const handleBack = () => navigation.popTo('Tabs', { screen: 'Today' });
@@ -40,7 +45,7 @@ export default function DriverTaskScreen({
   const column = [styles.stack, wide && styles.half];
   return (
     <ScreenFrame
-      title={task.title}
+      title={`Stop ${sameDay.indexOf(task) + 1} of ${sameDay.length}`}
       subtitle={describeWork(task)}
       actions={<StateBadge state={task.state} />}
       maxWidth={wide ? 960 : undefined}

@@ -1,17 +1,17 @@
 // A stop's address, times, notes and client.
 import type { Task } from '@vanward/shared';
 import Phone from 'lucide-react-native/icons/phone';
-import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import {
   AppText,
   Button,
   Card,
-  IconTile,
   ListRow,
   useToast,
 } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
+import { space } from '../../../theme/tokens';
 import NavigateButton from '../parts/NavigateButton';
 import TaskFacts from '../parts/TaskFacts';
 
@@ -33,9 +33,14 @@ export default function StopDetails({ task }: StopDetailsProps) {
   return (
     <>
       <Card>
-        <AppText variant="title" weight={500} selectable>
-          {address}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="title" level={2}>
+            {task.title}
+          </AppText>
+          <AppText variant="lead" weight={400} selectable>
+            {address}
+          </AppText>
+        </View>
         <TaskFacts task={task} />
         <NavigateButton to={task} />
       </Card>
@@ -52,7 +57,6 @@ export default function StopDetails({ task }: StopDetailsProps) {
         <ScreenSection title="Client">
           <Card rows>
             <ListRow
-              leading={<IconTile icon={UserRound} tone="neutral" />}
               title={client}
               detail={clientDetail}
               trailing={
@@ -72,3 +76,5 @@ export default function StopDetails({ task }: StopDetailsProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ heading: { gap: space.xs } });

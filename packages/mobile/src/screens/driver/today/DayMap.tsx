@@ -7,6 +7,7 @@ import type {
   MapInsets,
   MapLine,
   MapPin,
+  MapPoint,
 } from '../../../device/types';
 import { initials } from '../../../helpers/initials';
 import { pathPoints } from '../../../helpers/pathPoints';
@@ -41,20 +42,32 @@ const pinsOf = ({ next, later, finished }: Day, colour: string): MapPin[] =>
       look: LOOKS[state],
     }));
 
+/** The leg being driven, or else the stops still to come, framed again when the room for them changes. */
+function framingOf(
+  { next, later, stops }: Day,
+  fix: MapPoint | null,
+  { top, bottom }: MapInsets
+) {
+  const driving = !!fix && next?.task.state === 'en_route';
+  const framed = next ? [next, ...(driving ? [] : later)] : stops;
+  const tasks = framed.map(({ task }) => task);
+  return {
+    key: [top, bottom, driving, ...tasks.map(({ id }) => id)].join(),
+    points: driving ? [fix, ...tasks] : tasks,
+  };
+}
+
 export default function DayMap({ day, insets, onOpen }: DayMapProps) {
   const { MapView } = useDevice();
   const { dark } = useTheme();
   const { id, name, colourIndex } = useMember();
   const fix = useAppSelector(selectLastFix);
   const colour = driverColour(colourIndex);
-  const { route, next, date } = day;
+  const { route, next } = day;
 
   const pins = useMemo(() => pinsOf(day, colour), [day, colour]);
   const selectedIds = useMemo(() => (next ? [next.task.id] : []), [next]);
-  const fit = useMemo(
-    () => ({ key: `${date} ${pins.length}`, points: pins }),
-    [date, pins]
-  );
+  const fit = useMemo(() => framingOf(day, fix, insets), [day, fix, insets]);
   const lines = useMemo<MapLine[]>(
     () =>
       route

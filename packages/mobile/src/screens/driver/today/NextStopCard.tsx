@@ -1,5 +1,5 @@
 // The next stop, outlined, with its step right there.
-import { isActive } from '@vanward/shared';
+import { isActive, type Arrival } from '@vanward/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,12 +18,14 @@ import type { Stop } from './useDay';
 
 interface NextStopCardProps {
   stop: Stop;
+  arrival?: Arrival;
   onOpen: (taskId: string) => void;
   children: ReactNode;
 }
 
 export default function NextStopCard({
   stop,
+  arrival,
   onOpen,
   children,
 }: NextStopCardProps) {
@@ -46,20 +48,22 @@ export default function NextStopCard({
       >
         <View style={styles.heading}>
           <StopNumber stop={stop} />
-          <AppText variant="title" numberOfLines={2} style={styles.title}>
-            {task.title}
-          </AppText>
-          {isActive(task.state) ? (
-            <StateBadge state={task.state} />
-          ) : (
-            <Badge tone="info" label="Next" />
-          )}
+          <View style={styles.titles}>
+            <AppText variant="title" numberOfLines={2} style={styles.title}>
+              {task.title}
+            </AppText>
+            {isActive(task.state) ? (
+              <StateBadge state={task.state} />
+            ) : (
+              <Badge tone="info" label="Next" />
+            )}
+          </View>
           <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
         </View>
         <AppText variant="lead" weight={400} numberOfLines={2}>
           {task.address}
         </AppText>
-        <TaskFacts task={task} />
+        <TaskFacts task={task} arrival={arrival} />
         {!!task.notes && (
           <AppText tone="neutral" numberOfLines={2}>
             {task.notes}
@@ -80,5 +84,14 @@ const styles = StyleSheet.create({
   },
   summary: { gap: space.s - 2, borderRadius: radius.small },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  title: { flex: 1, minWidth: 0 },
+  // A long title keeps the whole width, and the badge drops below it.
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    rowGap: space.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ import { space } from '../../../theme/tokens';
 import FirstLoadState from '../parts/FirstLoadState';
 import NextStopCard from './NextStopCard';
 import StopRow from './StopRow';
-import type { Day, Stop } from './useDay';
+import { useArrivals, type Day, type Stop } from './useDay';
 
 interface StopListProps {
   day: Day;
@@ -49,13 +49,19 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
   const { distanceUnit } = useOrganisation();
   const loaded = useAppSelector(state => selectSyncedAt(state) !== null);
   const { stops, next, later, finished } = day;
+  const arrivals = useArrivals(day);
 
   const section = (title: string, rows: Stop[]) =>
     rows.length > 0 && (
       <ScreenSection title={`${title} · ${rows.length}`}>
         <Card rows>
           {rows.map(stop => (
-            <StopRow key={stop.task.id} stop={stop} onOpen={onOpen} />
+            <StopRow
+              key={stop.task.id}
+              stop={stop}
+              arrival={arrivals.get(stop.task.id)}
+              onOpen={onOpen}
+            />
           ))}
         </Card>
       </ScreenSection>
@@ -65,7 +71,11 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
     if (!loaded) return <FirstLoadState />;
     if (next)
       return (
-        <NextStopCard stop={next} onOpen={onOpen}>
+        <NextStopCard
+          stop={next}
+          arrival={arrivals.get(next.task.id)}
+          onOpen={onOpen}
+        >
           {nextStep}
         </NextStopCard>
       );

@@ -28,6 +28,7 @@ export default function StopNumber({
       <AppText
         variant="label"
         weight={600}
+        maxFontSizeMultiplier={1.4}
         colour={open ? colours.onPrimary : colours.secondaryText}
       >
         {number}

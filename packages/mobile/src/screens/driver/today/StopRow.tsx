@@ -1,19 +1,21 @@
 // A stop in the day's list.
-import { formatWindow, isOpen } from '@vanward/shared';
+import { formatWindow, isOpen, type Arrival } from '@vanward/shared';
 import { ListRow, StateBadge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { isForTask } from '../../../store/outbox/entries';
 import { selectUnsentWork } from '../../../store/outbox/outboxSelectors';
+import ArrivalLabel from './ArrivalLabel';
 import StopNumber from './StopNumber';
 import type { Stop } from './useDay';
 
 interface StopRowProps {
   stop: Stop;
+  arrival?: Arrival;
   onOpen: (taskId: string) => void;
 }
 
-export default function StopRow({ stop, onOpen }: StopRowProps) {
+export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
   const { task } = stop;
   const { timezone } = useOrganisation();
   const unsent = useAppSelector(state =>
@@ -30,7 +32,13 @@ export default function StopRow({ stop, onOpen }: StopRowProps) {
       leading={<StopNumber stop={stop} />}
       title={task.title}
       detail={details.filter(Boolean).join(' · ')}
-      trailing={open ? undefined : <StateBadge state={task.state} />}
+      trailing={
+        open ? (
+          arrival && <ArrivalLabel arrival={arrival} />
+        ) : (
+          <StateBadge state={task.state} />
+        )
+      }
       onPress={() => onOpen(task.id)}
     />
   );

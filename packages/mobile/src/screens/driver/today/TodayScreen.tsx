@@ -2,7 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@vanward/shared';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import MapLayout from '../../../components/layout/map/MapLayout';
 import { TabStrip } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
@@ -21,7 +26,7 @@ import UnsentButton from './UnsentButton';
 import { useDay } from './useDay';
 
 /** In a shorter window the foot of the next stop's card may be out of view. */
-const ROOMY_FROM = 780;
+const ROOMY_FROM = 830;
 
 export default function TodayScreen() {
   const navigation = useNavigation<DriverNavigation>();
@@ -64,7 +69,12 @@ export default function TodayScreen() {
               <ShiftToggle />
               <UnsentButton onPress={handleShowUnsent} />
             </View>
-            <DayBanners onReviewRefused={handleShowUnsent} />
+            <ScrollView
+              style={styles.banners}
+              contentContainerStyle={styles.bannerColumn}
+            >
+              <DayBanners onReviewRefused={handleShowUnsent} />
+            </ScrollView>
           </View>
         }
       >
@@ -84,7 +94,14 @@ export default function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
-  overlay: { maxWidth: 440, gap: space.s, pointerEvents: 'box-none' },
+  overlay: { flexShrink: 1, maxWidth: 440, pointerEvents: 'box-none' },
+  // They scroll rather than slide under the sheet, with room for their shadows.
+  banners: { flexGrow: 0, marginHorizontal: -space.m },
+  bannerColumn: {
+    gap: space.s,
+    paddingVertical: space.s,
+    paddingHorizontal: space.m,
+  },
   controls: { flexDirection: 'row', gap: space.s, pointerEvents: 'box-none' },
   wideTabs: { paddingTop: space.m },
 });

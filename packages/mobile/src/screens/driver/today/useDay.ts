@@ -1,9 +1,23 @@
 // One day of the driver's route, split into what is next, later and finished.
-import { isOpen, type Task } from '@vanward/shared';
+import {
+  forecastArrivals,
+  isOpen,
+  toIso,
+  type Arrival,
+  type Task,
+} from '@vanward/shared';
 import { useMemo } from 'react';
-import { nextTask, selectMyTasks } from '../../../store/driver/driverSelectors';
+import { useMember, useOrganisation } from '../../../hooks/useMembership';
+import { useNow } from '../../../hooks/useNow';
+import { selectClockOffset } from '../../../store/connectionSlice';
+import {
+  nextTask,
+  selectMyTasks,
+  selectOnShift,
+} from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectRoutes } from '../../../store/live/liveSelectors';
+import { selectLastFix } from '../../../store/shift/shiftSlice';
 
 export interface Stop {
   task: Task;
@@ -39,3 +53,18 @@ export function useDay(date: string) {
 }
 
 export type Day = ReturnType<typeof useDay>;
+
+/** The times that dispatch and the client see, worked out here so that they stay true offline. */
+export function useArrivals({ date, stops, route }: Day): Map<string, Arrival> {
+  const fix = useAppSelector(selectLastFix);
+  const clockOffset = useAppSelector(selectClockOffset);
+  return forecastArrivals({
+    date,
+    timezone: useOrganisation().timezone,
+    nowMs: useNow(),
+    stops: stops.map(({ task }) => task),
+    legs: route?.legs ?? [],
+    driver: { ...useMember(), onShift: useAppSelector(selectOnShift) },
+    position: fix && { ...fix, at: toIso(fix.takenAt + clockOffset) },
+  });
+}
