@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
-import { buildApp } from './app';
+import { buildApp, messageClassesOf } from './app';
 import { SetupError } from './config/settings';
 import type { ServerContext, ServerParts } from './context';
 import { jobHandlers } from './jobs/handlers';
@@ -44,9 +44,10 @@ export async function launchServer(
   await jobs.work(jobHandlers(context));
   const measurer = new RouteMeasurer(context);
 
+  const app = buildApp(context, site);
   const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
-    buildApp(context, site)
+    { keepAliveTimeout: KEEP_ALIVE_MS, ...messageClassesOf(app) },
+    app
   );
   server.listen({ port: settings.PORT, host: settings.HOST, backlog: 4096 });
   await once(server, 'listening').catch((error: Error) => {

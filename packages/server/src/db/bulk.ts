@@ -83,7 +83,7 @@ export function rowWriter<Table extends PgTable>(
     const write = key
       ? insert.onConflictDoUpdate({ target: key, set: newValues(table) })
       : insert;
-    return write.prepare(`write_${getTableName(table)}`);
+    return write.prepare(`${key ? 'write' : 'insert'}_${getTableName(table)}`);
   });
   return async (db: Queryable, rows: Table['$inferSelect'][]) => {
     if (rows.length > 0)

@@ -1,6 +1,6 @@
 // One read for all who ask in the same turn of the event loop.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { remembered, type Database } from './database';
+import { remembered, type Queryable } from './database';
 
 type Asks<Ask> = [Ask, ...Ask[]];
 
@@ -8,14 +8,14 @@ type Asks<Ask> = [Ask, ...Ask[]];
  * Gives everyone in a group the same result. It is no cache: the read begins
  * after the last of them asked, so it sees whatever was committed by then.
  */
-export function sharedRead<Ask, Result>(
-  read: (db: Database, asks: Asks<Ask>) => Promise<Result>,
+export function sharedRead<Db extends Queryable, Ask, Result>(
+  read: (db: Db, asks: Asks<Ask>) => Promise<Result>,
   groupOf: (ask: Ask) => string = () => ''
 ) {
   const gathering = remembered(
     () => new Map<string, { asks: Asks<Ask>; result: Promise<Result> }>()
   );
-  return (db: Database, ask: Ask) => {
+  return (db: Db, ask: Ask) => {
     const groups = gathering(db);
     const key = groupOf(ask);
     const group = groups.get(key);

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { formatBytes, MEGABYTE, type Endpoint } from '@vanward/shared';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ApiError } from '../services/errors';
 
 const MAX_JSON_BYTES = 2 * MEGABYTE;
@@ -60,13 +60,13 @@ function check(schema: z.ZodType, value: unknown) {
   });
 }
 
-export function inputReader({
-  params,
-  query,
-  body,
-  upload,
-  maxBodyBytes = MAX_JSON_BYTES,
-}: Endpoint) {
+export function inputReader(endpoint: Endpoint) {
+  const { upload, maxBodyBytes = MAX_JSON_BYTES } = endpoint;
+  const [params, query, body] = [
+    endpoint.params,
+    endpoint.query,
+    endpoint.body,
+  ].map(schema => schema && z.compile(schema));
   const readBody = upload
     ? uploadReader(upload.maxBytes)
     : body && jsonReader(maxBodyBytes);

@@ -62,11 +62,11 @@ export function handleRoute(
     await context.limits.requests.spend(caller?.limitKey ?? String(request.ip));
     const input = await readInput(request, response);
     const answer = await handler({
-      ...input,
-      ...caller,
       context,
       request,
       response,
+      ...input,
+      ...caller,
     } as never);
     if (!endpoint.produces)
       sendJson(request, response.status(status), endpoint.response && answer);

@@ -1,5 +1,6 @@
 // Tells every server process which organisations have changed, through PostgreSQL's LISTEN and NOTIFY.
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
 import type { Log } from '../../config/log';
@@ -7,6 +8,7 @@ import { ownConnection, type Database } from '../../db/database';
 
 const CHANNEL = 'vanward_changes';
 const RECONNECT_MS = 1000;
+const BETWEEN_BATCHES_MS = 10;
 
 /**
  * A hint only: a missed notice delays a poll until its hold ends, and loses nothing.
@@ -114,6 +116,7 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
         .catch((err: unknown) =>
           this.log.warn({ err }, 'A change was not announced')
         );
+      await sleep(BETWEEN_BATCHES_MS);
     }
     this.announcing = false;
   }

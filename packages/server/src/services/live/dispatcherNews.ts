@@ -1,7 +1,7 @@
 // A dispatcher's days: whole at first, then only what changed.
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { prepared, type Queryable } from '../../db/database';
+import { prepared, type Database, type Queryable } from '../../db/database';
 import { members, routes, tasks } from '../../db/schema';
 import { sharedRead } from '../../db/sharedRead';
 import { inSnapshot } from '../../db/snapshot';
@@ -87,7 +87,7 @@ async function readView(db: Queryable, view: View): Promise<Reading> {
 }
 
 /** A change wakes every dispatcher who watches those days, all with the same question. */
-const readSharedView = sharedRead<View, Reading>(
+const readSharedView = sharedRead<Database, View, Reading>(
   (db, [view]) => inSnapshot(db, snapshot => readView(snapshot, view)),
   view => Object.values(view).join()
 );

@@ -2,7 +2,7 @@
 import type { Position } from '@vanward/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { prepared, type Database } from '../../db/database';
+import { prepared, type Queryable } from '../../db/database';
 import { members, positions } from '../../db/schema';
 import { sharedRead } from '../../db/sharedRead';
 
@@ -25,8 +25,8 @@ const positionsOfOrg = prepared(db => {
     .prepare('positions_of_org');
 });
 
-const readPositions = sharedRead<string, Position[]>(
-  async (db, [orgId]) => {
+const readPositions = sharedRead(
+  async (db, [orgId]: string[]) => {
     const rows = await positionsOfOrg(db).execute({ orgId });
     return rows.map(row => ({
       ...row,
@@ -43,7 +43,7 @@ const recent = new LRUCache<string, { found?: Position[] }>({
 });
 
 export async function listPositions(
-  db: Database,
+  db: Queryable,
   orgId: string,
   { fresh }: { fresh: boolean }
 ) {

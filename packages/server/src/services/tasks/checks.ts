@@ -68,7 +68,9 @@ const newValues = (edits: TaskEdit[], field: 'driverId' | 'reference') =>
   );
 
 export async function checkEdits(change: OrgChange, edits: TaskEdit[]) {
-  await checkDrivers(change, newValues(edits, 'driverId'));
   const firstTries = edits.filter(edit => !edit.after.retryOfId);
-  await checkReferences(change, newValues(firstTries, 'reference'));
+  await Promise.all([
+    checkDrivers(change, newValues(edits, 'driverId')),
+    checkReferences(change, newValues(firstTries, 'reference')),
+  ]);
 }

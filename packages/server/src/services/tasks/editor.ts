@@ -8,18 +8,32 @@ import { documents } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
 import { changeOrg, type OrgChange } from '../live/changeOrg';
-import { freshRecord, nextVersion, onDate } from './edits';
+import { freshRecord, newTask, nextVersion, onDate } from './edits';
 import { loadTasks, requireTask, showTasks } from './taskRows';
-import { applyEdits, createTasks, updateTasks, type TaskUpdate } from './write';
+import { applyEdits, updateTasks, type TaskUpdate } from './write';
 
-export const createTask = (
+/** A repeat is rare, so it is looked for only once the write has been refused. */
+export async function createTask(
   context: ServerContext,
   actor: Actor,
   draft: TaskDraft
-) =>
-  changeOrg(context, actor.orgId, async change =>
-    onlyRow(await createTasks(change, actor, [draft]))
-  );
+) {
+  try {
+    return await changeOrg(context, actor.orgId, async change =>
+      onlyRow(
+        await applyEdits(change, actor, [
+          { before: null, after: newTask(change, draft) },
+        ])
+      )
+    );
+  } catch (refusal) {
+    const [stored] = (
+      await loadTasks(context.db, actor.orgId, [draft.id])
+    ).values();
+    if (!stored) throw refusal;
+    return onlyRow(await showTasks(context.db, [stored]));
+  }
+}
 
 export const updateTask = (
   context: ServerContext,

@@ -23,11 +23,11 @@ export async function addEvents(change: OrgChange, events: NewEvent[]) {
   await writeEvents(
     tx,
     events.map((event, index) => ({
-      ...event,
       orgId,
       seq,
       ordinal: written + index,
       receivedAt: now,
+      ...event,
     }))
   );
 }

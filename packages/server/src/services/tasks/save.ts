@@ -24,6 +24,7 @@ interface SaveOptions {
 }
 
 export const writeTasks = rowWriter(tasks, [tasks.orgId, tasks.id]);
+const insertTasks = rowWriter(tasks);
 const writeHoldings = rowWriter(pastHoldings);
 
 function stateEvents(
@@ -125,11 +126,18 @@ export async function saveTasks(
   const pick = (test: (id: string) => boolean) =>
     [...rows.values()].filter(row => test(row.id));
 
-  await writeTasks(
-    tx,
-    pick(id => newIds.has(id))
+  const days = edits.flatMap(({ before, after }) =>
+    before ? [before, after] : after
   );
-  await addEvents(change, events);
+  // A connection runs its statements in the order in which they are sent.
+  const [arrangement] = await Promise.all([
+    options.arrangement ?? openArrangement(change, days),
+    insertTasks(
+      tx,
+      pick(id => newIds.has(id))
+    ),
+    addEvents(change, events),
+  ]);
   const toFigure = idsToFigure(edits, events);
   for (const row of await withFreshFigures(
     change,
@@ -153,12 +161,6 @@ export async function saveTasks(
     ended.map(holding => ({ ...holding, orgId, seq }))
   );
 
-  const arrangement =
-    options.arrangement ??
-    (await openArrangement(
-      change,
-      edits.flatMap(({ before, after }) => (before ? [before, after] : after))
-    ));
   for (const edit of edits) followInRoutes(arrangement, edit);
   return { rows, routes: await arrangement.save() };
 }

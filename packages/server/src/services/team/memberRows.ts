@@ -1,7 +1,7 @@
 // Reading and writing member rows.
 import type { Member } from '@vanward/shared';
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
-import { onlyRow, type Queryable } from '../../db/database';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { members, positions } from '../../db/schema';
 import type { OrgChange } from '../live/changeOrg';
 
@@ -13,12 +13,8 @@ const {
   ...shownColumns
 } = getTableColumns(members);
 
-/** In the order in which they joined. */
-export async function selectMembers(
-  db: Queryable,
-  where: SQL | undefined
-): Promise<Member[]> {
-  const rows = await db
+const membersWhere = (db: Queryable, where: SQL | undefined) =>
+  db
     .select({
       ...shownColumns,
       lastLat: positions.lat,
@@ -27,17 +23,28 @@ export async function selectMembers(
     })
     .from(members)
     .leftJoin(positions, eq(positions.memberId, members.id))
-    .where(where)
-    .orderBy(members.colourIndex);
-  return rows.map(row => ({
-    ...row,
-    leftAt: row.leftAt?.toISOString() ?? null,
-    lastFixAt: row.lastFixAt?.toISOString() ?? null,
-  }));
-}
+    .where(where);
+
+const showMember = (
+  row: Awaited<ReturnType<typeof membersWhere>>[number]
+): Member => ({
+  ...row,
+  leftAt: row.leftAt?.toISOString() ?? null,
+  lastFixAt: row.lastFixAt?.toISOString() ?? null,
+});
+
+/** In the order in which they joined. */
+export const selectMembers = async (db: Queryable, where: SQL | undefined) =>
+  (await membersWhere(db, where).orderBy(members.colourIndex)).map(showMember);
+
+const memberById = prepared(db =>
+  membersWhere(db, eq(members.id, sql.placeholder('memberId'))).prepare(
+    'member_by_id'
+  )
+);
 
 export const readMember = async (db: Queryable, memberId: string) =>
-  onlyRow(await selectMembers(db, eq(members.id, memberId)));
+  showMember(onlyRow(await memberById(db).execute({ memberId })));
 
 export async function saveMember(
   { tx, seq }: OrgChange,

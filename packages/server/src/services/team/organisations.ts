@@ -4,21 +4,34 @@ import type {
   organisationApi,
   ParsedInput,
 } from '@vanward/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { inTransaction, onlyRow, type Queryable } from '../../db/database';
+import {
+  inTransaction,
+  onlyRow,
+  prepared,
+  type Queryable,
+} from '../../db/database';
 import { changeCounters, organisations } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError } from '../errors';
 import { changeOrg } from '../live/changeOrg';
 import { joinOrganisation } from './membership';
 
+const organisationById = prepared(db =>
+  db
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .prepare('organisation_by_id')
+);
+
 export async function readOrganisation(
   db: Queryable,
   orgId: string
 ): Promise<Organisation> {
   const { seq: _seq, ...row } = onlyRow(
-    await db.select().from(organisations).where(eq(organisations.id, orgId))
+    await organisationById(db).execute({ orgId })
   );
   return { ...row, createdAt: row.createdAt.toISOString() };
 }

@@ -1,8 +1,10 @@
 // Gives changed routes their figures, shortly after the change and outside the organisation's lock.
 import { toIso } from '@vanward/shared';
-import { and, eq, not, notInArray, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { ServerContext } from '../../../context';
-import { onlyRow } from '../../../db/database';
+import { isAnyOf } from '../../../db/bulk';
+import { onlyRow, prepared } from '../../../db/database';
 import { routes } from '../../../db/schema';
 import { changeOrg } from '../../live/changeOrg';
 import type { RouteRow } from '../../routes/routeRows';
@@ -16,6 +18,40 @@ const LONGEST_WAIT_MS = 1500;
 /** Also catches what a stopped process left behind. */
 const RETRY_MS = 10_000;
 const ROUTES_AT_ONCE = 3;
+const ROUTES_LISTED = 30;
+
+type ListedRoute = Pick<RouteRow, 'id' | 'orgId' | 'driverId' | 'date' | 'seq'>;
+
+const nearestUnmeasured = prepared(db => {
+  const { id, orgId, driverId, date, seq } = routes;
+  // In random order within a day, so that processes share a backlog.
+  const order = sql`abs(${date} - ${sql.placeholder('now')}::date), random()`;
+  return db
+    .select({ id, orgId, driverId, date, seq })
+    .from(routes)
+    .where(and(not(routes.measured), not(isAnyOf(id, 'exceptIds'))))
+    .orderBy(order)
+    .limit(ROUTES_LISTED)
+    .prepare('nearest_unmeasured');
+});
+
+const given = (name: string) => sql`${sql.placeholder(name)}`;
+
+const saveFigures = prepared(db =>
+  db
+    .update(routes)
+    .set({
+      distanceM: given('distanceM'),
+      durationS: given('durationS'),
+      polyline: given('polyline'),
+      legs: given('legs'),
+      estimated: given('estimated'),
+      measured: true,
+      seq: given('newSeq'),
+    })
+    .where(and(eq(routes.id, given('id')), eq(routes.seq, given('seq'))))
+    .prepare('save_route_figures')
+);
 
 /** Any number of processes may run one: figures are saved only onto the very row that they were made from. */
 export class RouteMeasurer {
@@ -53,7 +89,7 @@ export class RouteMeasurer {
 
   private run() {
     this.dueBy = Infinity;
-    this.running = this.measureEachOnce()
+    this.running = this.measureBacklog()
       .catch((err: unknown) =>
         this.context.log.warn({ err }, 'Routes could not be measured')
       )
@@ -63,47 +99,40 @@ export class RouteMeasurer {
       });
   }
 
-  private async measureEachOnce() {
-    const triedIds = [...this.failedIds];
-    while (!this.closed) {
-      const batch = await this.nearestUnmeasured(triedIds);
-      if (batch.length === 0) return;
-      triedIds.push(...batch.map(route => route.id));
-      await Promise.all(
-        batch.map(route =>
-          this.measure(route).catch((err: unknown) => {
-            this.failedIds.add(route.id);
-            this.context.log.warn(
-              { err, routeId: route.id },
-              'A route could not be measured'
-            );
-          })
-        )
+  private async measureBacklog() {
+    const { db, clock, log } = this.context;
+    let listed: ListedRoute[];
+    do {
+      listed = await nearestUnmeasured(db).execute({
+        now: toIso(clock.now()),
+        exceptIds: [...this.failedIds],
+      });
+      await pLimit(ROUTES_AT_ONCE).map(listed, route =>
+        this.measure(route).catch((err: unknown) => {
+          this.failedIds.add(route.id);
+          log.warn({ err, routeId: route.id }, 'A route could not be measured');
+        })
       );
-    }
+    } while (listed.length === ROUTES_LISTED && !this.closed);
   }
 
-  private nearestUnmeasured(exceptIds: string[]) {
-    const { db, clock } = this.context;
-    return db
-      .select()
-      .from(routes)
-      .where(and(not(routes.measured), notInArray(routes.id, exceptIds)))
-      .orderBy(sql`abs(${routes.date} - ${toIso(clock.now())}::date)`)
-      .limit(ROUTES_AT_ONCE);
-  }
-
-  private async measure({ id, orgId, driverId, date, seq }: RouteRow) {
+  private async measure({ id, orgId, driverId, date, seq }: ListedRoute) {
+    if (this.closed) return;
     const { db, roads } = this.context;
     const driver = await readMember(db, driverId);
     const round = onlyRow(await loadRounds(db, orgId, [driver], date));
+    // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
+    if (round.route?.seq !== seq) return;
     const figures = await measureRound(roads, round);
-    // A new order, pin, vehicle or place stamps the route anew.
+    const legs = JSON.stringify(figures.legs);
     await changeOrg(this.context, orgId, change =>
-      change.tx
-        .update(routes)
-        .set({ ...figures, measured: true, seq: change.seq })
-        .where(and(eq(routes.id, id), eq(routes.seq, seq)))
+      saveFigures(change.tx).execute({
+        ...figures,
+        legs,
+        id,
+        seq,
+        newSeq: change.seq,
+      })
     );
   }
 }

@@ -1,0 +1,95 @@
+// Which held polls a change wakes.
+import { expect } from 'vitest';
+import { testWithFirm } from '../../../../../../test/support/eachFirm';
+import { measuredRoutes } from '../../../../../../test/support/planning';
+import { act, tap } from '../../../../../../test/support/work';
+import { identifyCaller } from '../../accounts/sessions';
+import { Hold } from '../Hold';
+import { wasTouched } from '../touched';
+
+const test = testWithFirm();
+
+const actorOf = async (server, person) =>
+  (await identifyCaller(server.context, person.token)).actor;
+
+test('a change wakes the drivers whom it concerns, and no others', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  async function wokenBy(change) {
+    await measuredRoutes(admin, firm.today());
+    const drivers = await Promise.all(
+      [ana, ben].map(driver => actorOf(server, driver))
+    );
+    await change();
+    return Promise.all(
+      drivers.map(driver => wasTouched(server.context.db, driver))
+    );
+  }
+  let task = await firm.addTask();
+  const edit = fields => async () => {
+    task = (
+      await admin
+        .patch(`/tasks/${task.id}`, { version: task.version, ...fields })
+        .expect(200)
+    ).body;
+  };
+  const attach = () =>
+    admin
+      .post(`/tasks/${task.id}/documents`)
+      .attach('file', Buffer.from('%PDF-1.4\n'), 'note.pdf')
+      .expect(201);
+
+  expect(await wokenBy(edit({ title: 'Crate' }))).toEqual([false, false]);
+  expect(await wokenBy(edit({ driverId: ana.id }))).toEqual([true, false]);
+  expect(await wokenBy(edit({ title: 'Box' }))).toEqual([true, false]);
+  expect(await wokenBy(attach)).toEqual([true, false]);
+  expect(await wokenBy(edit({ driverId: ben.id }))).toEqual([true, true]);
+  expect(await wokenBy(() => act(admin, tap(task, 'cancel')))).toEqual([
+    false,
+    true,
+  ]);
+  expect(
+    await wokenBy(() =>
+      admin.patch('/organisation', { distanceUnit: 'mi' }).expect(200)
+    )
+  ).toEqual([true, true]);
+  expect(
+    await wokenBy(() => admin.patch(`/members/${ana.id}`, { active: false }))
+  ).toEqual([true, false]);
+});
+
+test('a change between reading the counter and holding is not slept through', async ({
+  server,
+  firm,
+  admin,
+}) => {
+  const actor = await actorOf(server, admin);
+  await firm.addTask();
+  const hold = new Hold(server.context.changes, actor);
+  expect(await hold.nextChange()).toBe(true);
+  const another = hold.nextChange();
+  hold.end();
+  expect(await another).toBe(false);
+});
+
+test('callers who are looked up together each get their own identity', async ({
+  server,
+  admin,
+  ana,
+}) => {
+  const callers = await Promise.all(
+    [ana.token, 'unknown', admin.token, ana.token].map(token =>
+      identifyCaller(server.context, token)
+    )
+  );
+  expect(callers.map(caller => caller?.actor.memberId)).toEqual([
+    ana.id,
+    undefined,
+    admin.id,
+    ana.id,
+  ]);
+});
