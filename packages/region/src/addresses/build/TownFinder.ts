@@ -11,6 +11,8 @@ const SURVEY = grid(0.005);
 const DISTRICTS = grid(0.05);
 /** A lone farm still belongs to a village some way off. */
 const REACHES = 4;
+/** A settlement this many times as wide as another may be the city that it is part of. */
+const ENGULFING = 2;
 
 function byDistrict<Item extends Locality>(items: Item[], reaches: number) {
   const cells = new Map<number, Item[]>();
@@ -53,6 +55,23 @@ export class Neighbours {
   }
 }
 
+/** Where the addresses next door name a settlement, a rival of about its size has no claim. */
+function likelySettlements(point: LatLng, near: Locality[], nextDoor?: string) {
+  const remoteness = (settlement: Locality) =>
+    metresBetween(point, settlement) / settlement.reachM;
+  const ranked = near.toSorted((a, b) => remoteness(a) - remoteness(b));
+  const home = ranked.find(({ names }) => names[0] === nextDoor);
+  return ranked
+    .filter(
+      (settlement, rank) =>
+        rank === 0 ||
+        (rank < 3 &&
+          remoteness(settlement) < 1 &&
+          settlement.reachM >= (home?.reachM ?? 0) * ENGULFING)
+    )
+    .map(({ names }) => names[0]!);
+}
+
 export class TownFinder {
   private readonly municipalitiesNear;
   private readonly settlementsNear;
@@ -77,17 +96,14 @@ export class TownFinder {
   /** The likeliest first. */
   townsAt(point: LatLng): string[] {
     const municipality = this.municipalityAround(point);
-    const remoteness = (settlement: Locality) =>
-      metresBetween(point, settlement) / settlement.reachM;
-    const settlements = this.settlementsNear(point)
-      .filter(settlement => this.homes.get(settlement) === municipality)
-      .sort((a, b) => remoteness(a) - remoteness(b))
-      .filter(
-        (settlement, rank) =>
-          rank === 0 || (rank < 3 && remoteness(settlement) < 1)
-      )
-      .map(({ names }) => names[0]!);
     const nextDoor = this.neighbours.townAt(point);
+    const settlements = likelySettlements(
+      point,
+      this.settlementsNear(point).filter(
+        settlement => this.homes.get(settlement) === municipality
+      ),
+      nextDoor
+    );
     if (!municipality) return distinct([nextDoor, ...settlements]);
 
     const overTheBorder = this.municipalitiesNear(point).some(

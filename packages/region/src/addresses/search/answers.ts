@@ -99,11 +99,20 @@ async function positionOf(
   return estimatePosition(probe.value, houses, lines) ?? reading.entry;
 }
 
+/** A number that is mapped in one town rules out the rest of its street there, but not another town's. */
+function costBeside({ reading, cost }: Answer, best: Answer): number {
+  const sameTown = reading.entry.towns.some(
+    town => town === best.reading.entry.towns[0]
+  );
+  return reading.placed || sameTown ? cost : reading.cost;
+}
+
 export async function toMatch(
   answer: Answer,
+  best: Answer,
   { store, near }: SearchScope
 ): Promise<Match> {
-  const { reading, house, cost } = answer;
+  const { reading, house } = answer;
   const { entry, extras, span } = reading;
   const asMapped =
     house && numberKey(house.number) === numberKey(reading.number ?? '');
@@ -130,8 +139,7 @@ export async function toMatch(
     precision: house ? 'house' : entry.kind === 'street' ? 'street' : 'place',
     understood: reading.understood,
     pinpointed: Boolean(house) || entry.kind === 'place',
-    // Where no town is named, a number that happens to be mapped in one town does not rule out another.
-    cost: reading.placed ? cost : reading.cost,
+    cost: costBeside(answer, best),
     rank: rankOf(answer, near),
   };
 }

@@ -16,6 +16,8 @@ export const COST = {
   unmappedNumber: 2,
   /** From here on each costs more than an unmapped number, so the street named beats a lookalike that has it. */
   otherPostcode: 3,
+  /** A town's name taken for the county's that shares it. */
+  regionForTown: 3,
   typeLeftOut: 3,
   unfinished: 3,
   typo: 4,

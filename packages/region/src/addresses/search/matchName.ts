@@ -12,11 +12,13 @@ const marks = (phrase: Phrase, role: Word['role']) =>
 
 /** "East" for "West", "Ct" for "St" and "Avenue A" for "Avenue B" are other streets, however close the spelling. */
 function isMisspelt(span: Span, name: Phrase): boolean {
-  if (
-    name.full.length < MIN_TYPO_LENGTH ||
-    !withinOneTypo(span.full, name.full)
-  )
-    return false;
+  const isClose = (form: 'full' | 'short' | 'core') =>
+    name[form].length >= MIN_TYPO_LENGTH &&
+    withinOneTypo(span[form], name[form]);
+  // Beside abbreviations, the slip must lie in the name proper.
+  const slipsInCore =
+    span.core !== name.core && isClose('core') && isClose('short');
+  if (!isClose('full') && !slipsInCore) return false;
   const differs = (role: Word['role']) =>
     marks(span, role) &&
     marks(name, role) &&

@@ -98,6 +98,15 @@ function worthKeeping(
   );
 }
 
+/** "Aldham Castle" says where it is as well as "Castle, Aldham" does. */
+const bearsTownName = ({ entry, span }: Supposition, { mentions }: Setting) =>
+  entry.kind === 'place' &&
+  mentions.some(
+    mention =>
+      overlap(mention.span, span) &&
+      entry.towns.includes(mention.locality.names[0]!)
+  );
+
 function read(supposition: Supposition, setting: Setting): Reading[] {
   const { entry, span, cost } = supposition;
   const mentions = mentionsFitting(entry, span, setting);
@@ -158,7 +167,8 @@ function read(supposition: Supposition, setting: Setting): Reading[] {
     understood:
       costs.every(each => each < COST.otherPostcode) &&
       !notes.some(({ text }) => /\d/.test(text)),
-    placed: local || postcode || numberInDoubt,
+    placed:
+      local || postcode || numberInDoubt || bearsTownName(supposition, setting),
     number,
     numberFirst,
     onlyIfMapped: numberInDoubt,

@@ -107,6 +107,6 @@ export async function searchAddresses(
   if (!isSettled(answers))
     answers = await attempt(query, scope, await findCorrections(query, scope));
   return Promise.all(
-    withoutRepeats(answers).map(answer => toMatch(answer, scope))
+    withoutRepeats(answers).map(answer => toMatch(answer, answers[0]!, scope))
   );
 }

@@ -70,10 +70,12 @@ function isHarmless(
   if (note.leadsTown) return town && postcode;
   const leads = note.start < nameStart;
   if (town) return number || !leads;
+  // Initials, such as "HD" or "NYC", name no other town.
+  const isInitials = /^\p{Lu}{2,3}$/u.test(note.text);
   return (
     postcode &&
     number &&
-    (entry.towns.length === 0 || (leads && note.start === 0))
+    (entry.towns.length === 0 || isInitials || (leads && note.start === 0))
   );
 }
 

@@ -30,7 +30,15 @@ const reaches = (locality: Entry, entry: Entry) =>
 /** Two towns of one name are at least this far apart. */
 const NAMESAKE_M = 30_000;
 
-function placingCost(locality: Entry, entry: Entry): number {
+/** "Zürich" means the city before the canton, unless the postcode says otherwise. */
+const meansTown = (region: Entry, entry: Entry, { mentions, query }: Setting) =>
+  mentions.some(
+    ({ locality }) =>
+      locality.kind === 'town' && locality.names[0] === region.names[0]
+  ) &&
+  !entry.postcodes.some(own => query.postcodeKeys.includes(postcodeKey(own)));
+
+function placingCost(locality: Entry, entry: Entry, setting: Setting): number {
   const key = nameKey(locality.names[0]!);
   const rank = entry.towns.findIndex(town => nameKey(town) === key);
   if (
@@ -39,24 +47,45 @@ function placingCost(locality: Entry, entry: Entry): number {
   )
     return rank === 0 ? 0 : COST.otherTownName;
   if (!reaches(locality, entry)) return Infinity;
-  return locality.kind === 'town' && entry.towns.length > 0
-    ? COST.neighbouringTown
+  if (entry.towns.length === 0) return COST.otherTownName;
+  if (locality.kind === 'town') return COST.neighbouringTown;
+  return locality.kind === 'region' && meansTown(locality, entry, setting)
+    ? COST.regionForTown
     : COST.otherTownName;
+}
+
+/** What follows the entry's own town is its post town or its county, and casts no doubt. */
+function excusingWiderPlaces(
+  mentions: (Mention & { placing: number })[]
+): Mention[] {
+  const ownTownStart = Math.min(
+    ...mentions
+      .filter(
+        ({ locality, placing }) =>
+          locality.kind !== 'region' && placing <= COST.otherTownName
+      )
+      .map(({ span }) => span.start)
+  );
+  return mentions.map(({ placing, ...mention }) =>
+    mention.span.start > ownTownStart && placing > COST.otherTownName
+      ? { ...mention, cost: mention.cost - placing + COST.otherTownName }
+      : mention
+  );
 }
 
 /** The mentions outside `name` that fit the entry, each with the cost of believing it. */
 export function mentionsFitting(
   entry: Entry,
   name: Span,
-  { mentions }: Setting
+  setting: Setting
 ): Mention[] {
   const length = ({ span }: Mention) => span.end - span.start;
-  const fitting = mentions
+  const fitting = setting.mentions
     .filter(({ span }) => !overlap(span, name))
-    .map(mention => ({
-      ...mention,
-      cost: mention.cost + placingCost(mention.locality, entry),
-    }))
+    .map(mention => {
+      const placing = placingCost(mention.locality, entry, setting);
+      return { ...mention, placing, cost: mention.cost + placing };
+    })
     // A town that is both misspelt and merely near is no evidence.
     .filter(({ cost }) => cost < COST.neighbouringTown + COST.unfinished)
     .sort(
@@ -65,12 +94,12 @@ export function mentionsFitting(
         length(b) - length(a) ||
         a.cost - b.cost
     );
-  const chosen: Mention[] = [];
+  const chosen: typeof fitting = [];
   for (const mention of fitting) {
     if (!chosen.some(({ span }) => overlap(span, mention.span)))
       chosen.push(mention);
   }
-  return chosen;
+  return excusingWiderPlaces(chosen);
 }
 
 export function postcodeCost(

@@ -54,6 +54,11 @@ const WAYS_TO_TYPE = {
     'Rose Cottage, 12 High Street, Aldham',
   ],
   '5 Old Mill Road, Aldham': ['5 Old Mill Rd'],
+  '8 Church Walk, Cotwell': [
+    '8 Church Walk, Cotwell, Aldham',
+    '8 Church Walk, Cotwell-Denby',
+  ],
+  "2 O'Donnell Street, Cotwell": ['2 ODonnell St', '2 odonnel st'],
   "1 St John's Close, Aldham": ['1 Saint Johns Cl', '1 St. John’s Close'],
   'Schloßstraße 5, 98765 Mühlau': [
     'Schlossstr. 5',
@@ -168,6 +173,30 @@ test('the town and street that were named beat a matching number elsewhere', asy
     label: '5 Hill Lane, Aldham',
     precision: 'street',
   });
+});
+
+test.each([
+  ['a county of the same name', '8 Church Walk, Aldham'],
+  ['the next village', '8 Church Walk, Denby'],
+])('the town named beats a matching number in %s', async (_, label) => {
+  expect((await search(label))[0]).toMatchObject({
+    label,
+    precision: 'street',
+  });
+});
+
+test('a town’s initials pass beside its postcode', async () => {
+  expect(await search('Schloßstraße 5, 98765 MLU')).toMatchObject([
+    { precision: 'house' },
+  ]);
+});
+
+test('a place named after its town beats a street, however far off the organisation works', async () => {
+  const other = await makeFirm(server, { drivers: 0 });
+  await other.addTask({ lat: 40, lng: -40 });
+  expect((await suggest(other.admin, 'Aldham Castle'))[0].label).toBe(
+    'Aldham Castle, Aldham'
+  );
 });
 
 test.each([

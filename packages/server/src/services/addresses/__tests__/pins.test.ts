@@ -114,6 +114,8 @@ test('each address of a list gets its verdict, in order', async () => {
     Brinton: 'approximate',
     '12 High Street': 'ambiguous',
     '92 High Street': 'ambiguous',
+    '5 Mill Lane': 'exact',
+    '8 Church Walk, Cotwell, Denby': 'exact',
     '12 High Street, Wolverhampton': 'none',
     '12 Hi': 'none',
     '': 'none',

@@ -4,6 +4,8 @@ import type { Point } from '@vanward/shared';
 
 export const ALDHAM = { lat: 52.2, lng: -1.2 };
 export const BRINTON = { lat: 52.3, lng: -1.2 };
+const COTWELL = { lat: 52.2, lng: -1.28 };
+const DENBY = { lat: 52.18, lng: -1.28 };
 const MUEHLAU = { lat: 50.5, lng: 10 };
 const PORTVILLE = { lat: 39.5, lng: -77 };
 const BORGONE = { lat: 43, lng: 12 };
@@ -81,6 +83,20 @@ export const SMALL_AREA = [
     amenity: 'hospital',
     name: 'Queen Mary Hospital',
   }),
+
+  at(north(ALDHAM, -0.006), { historic: 'castle', name: 'Aldham Castle' }),
+  road(north(ALDHAM, -0.01), 'Castle Street'),
+  road(north(ALDHAM, -0.025), 'Mill Lane'),
+
+  // A village just outside Aldham, in the county of that name.
+  at(ALDHAM, { place: 'county', name: 'Aldham' }),
+  at(COTWELL, { place: 'village', name: 'Cotwell' }),
+  road(east(COTWELL, -0.005), 'Church Walk'),
+  road(north(ALDHAM, 0.012), 'Church Walk'),
+  house(COTWELL, 'Church Walk', '8', 'Cotwell'),
+  house(north(COTWELL, 0.002), "O'Donnell Street", '2', 'Cotwell'),
+  at(DENBY, { place: 'village', name: 'Denby' }),
+  house(DENBY, 'Church Walk', '1', 'Denby'),
 
   at(BRINTON, { place: 'village', name: 'Brinton' }),
   road(BRINTON, 'High Street'),
