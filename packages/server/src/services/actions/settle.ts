@@ -58,12 +58,14 @@ function knewOfLoss({ action, seen }: DriverStep, holding: Holding) {
 function standingOf(step: DriverStep): Standing {
   const { action, task, driverId, holdings, seen } = step;
   const isTheirs = task.driverId === driverId;
-  // Only a restore from backup leaves a phone ahead of the server.
+  // Only a restore from backup leaves a phone ahead of the server, and such a phone has a cursor.
   const isAhead = action.version > task.version;
   const sawEarlierEra = seen?.inThisEra === false;
 
   if (isTheirs && action.version >= task.heldSinceVersion) {
-    const mayDiffer = isAhead || sawEarlierEra || task.blockedStart !== null;
+    const isBlocked = task.blockedStart !== null;
+    if (isAhead && !seen && !isBlocked) return 'stranger';
+    const mayDiffer = isAhead || sawEarlierEra || isBlocked;
     return mayDiffer && isOpen(task.state) ? 'adrift' : 'current';
   }
   const holding = holdings.find(

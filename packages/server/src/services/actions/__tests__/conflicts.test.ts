@@ -213,16 +213,32 @@ test("a deactivated driver's tasks are freed, and their work arrives once they a
   ).toEqual(ONLY_COMPLETION_APPLIES);
 });
 
+test('a version that the task never had is refused', async ({ firm, ana }) => {
+  const task = { ...(await firm.addTask({ driverId: ana.id })), version: 50 };
+  expect(await act(ana, tap(task, 'start'), tap(task, 'complete'))).toEqual([
+    'refused',
+    'refused',
+  ]);
+});
+
 describe('a phone that is ahead of a restored server', () => {
+  const ahead = {
+    version: 2,
+    cursor: writeCursor({ era: 'beforebackup', seq: 900, taskCount: 1 }, ''),
+  };
+
   test('completes its task although the Start is gone', async ({
     firm,
     ana,
     ago,
   }) => {
     const task = await firm.addTask({ driverId: ana.id });
-    expect(
-      await act(ana, ...wholeStop({ ...task, version: 2 }, ago).slice(1))
-    ).toEqual(['recorded', 'recorded', 'applied']);
+    const steps = wholeStop(task, ago).map(step => ({ ...step, ...ahead }));
+    expect(await act(ana, ...steps.slice(1))).toEqual([
+      'recorded',
+      'recorded',
+      'applied',
+    ]);
   });
 
   test("completes a task whose assignment is gone, but takes no other driver's", async ({
@@ -230,10 +246,6 @@ describe('a phone that is ahead of a restored server', () => {
     ana,
     ben,
   }) => {
-    const ahead = {
-      version: 2,
-      cursor: writeCursor({ era: 'beforebackup', seq: 900, taskCount: 1 }, ''),
-    };
     const [free, bens] = [
       await firm.addTask(),
       await firm.addTask({ driverId: ben.id }),
