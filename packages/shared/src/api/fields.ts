@@ -45,11 +45,13 @@ export const clockTimeSchema = z.iso.time({
 });
 
 /** A moment by a phone's clock, which may be years out and must not cost the work that it stamps. */
-export const deviceInstantSchema = z.iso.datetime({
-  offset: true,
-  error: 'Enter an ISO 8601 time with its zone',
-  abort: true,
-});
+export const deviceInstantSchema = z.union(
+  [
+    z.iso.datetime({ offset: true, abort: true }),
+    z.iso.datetime({ offset: true, abort: true, precision: -1 }),
+  ],
+  'Enter an ISO 8601 time with its zone'
+);
 
 export const instantSchema = deviceInstantSchema.refine(
   inThisCentury,
@@ -58,9 +60,16 @@ export const instantSchema = deviceInstantSchema.refine(
 
 export const versionSchema = wholeNumber(0, 2_000_000_000);
 
+/** Squaring a vanishingly small number is an error in PostgreSQL. */
+const zeroIfTiny = (value: number) => (Math.abs(value) < 1e-12 ? 0 : value);
+
 const degrees = (name: string, limit: number) => {
   const message = `Enter a ${name} from -${limit} to ${limit}`;
-  return z.number(message).min(-limit, message).max(limit, message);
+  return z
+    .number(message)
+    .min(-limit, message)
+    .max(limit, message)
+    .overwrite(zeroIfTiny);
 };
 
 export const pointSchema = z.object({
