@@ -14,6 +14,8 @@ const UNCOMPILED = [
   'immer',
   'lucide',
   'uuid',
+  'd3-',
+  'internmap',
 ];
 
 const project = platform => ({

@@ -1,6 +1,9 @@
 // Analytics: driving time, loading time and distance on task, for some days and drivers.
 import { analyticsFilterSchema } from '@vanward/shared';
+import Download from 'lucide-react-native/icons/download';
+import { useExportItems } from '../../../components/exports/useExportItems';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { MenuButton } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
@@ -13,6 +16,7 @@ export default function AnalyticsScreen({
   route,
 }: DispatcherTabProps<'Analytics'>) {
   const wide = useWide();
+  const exportItems = useExportItems();
   const usual = lastDays(30, useToday());
   const filter = analyticsFilterSchema.safeParse({ ...usual, ...route.params })
     .data ?? { ...usual, driverId: undefined };
@@ -27,7 +31,18 @@ export default function AnalyticsScreen({
     <ScreenFrame
       title="Analytics"
       subtitle={formatRange(filter)}
-      actions={wide && controls}
+      actions={
+        <>
+          {wide && controls}
+          <MenuButton
+            label="Export"
+            icon={Download}
+            variant="secondary"
+            showLabel={wide}
+            items={[exportItems.figures(filter), exportItems.tasks(filter)]}
+          />
+        </>
+      }
       maxWidth={1440}
     >
       {!wide && controls}

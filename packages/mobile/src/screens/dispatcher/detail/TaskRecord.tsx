@@ -1,6 +1,7 @@
 // A task's sections, with what happened before what was asked for.
 import type { TaskDetail } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
+import ClientSection from '../../../components/exports/ClientSection';
 import { DocumentRow } from '../../../components/files';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -35,6 +36,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <TripFigures metrics={task.metrics} />
       </View>
       <ProofSection task={task} />
+      <ClientSection task={task} />
       {!!task.notes && (
         <ScreenSection title="Notes">
           <Card>
