@@ -20,7 +20,8 @@ export type DispatcherStackParams = {
   NewTask: { date?: string; driverId?: string; start?: string } | undefined;
   EditTask: { taskId: string };
   TaskDetail: { taskId: string };
-  PlanDay: { date?: string } | undefined;
+  /** `without` is a driver to leave unticked. */
+  PlanDay: { date?: string; without?: string } | undefined;
   Import: { date?: string } | undefined;
 };
 

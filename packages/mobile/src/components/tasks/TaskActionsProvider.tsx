@@ -9,11 +9,12 @@ import { versioned } from '../../store/board/changes';
 import { selectOffline } from '../../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useConfirm, useToast } from '../ui';
-import AssignSheet from './AssignSheet';
-import BestDriverSheet from './BestDriverSheet';
-import ReorderSheet from './ReorderSheet';
-import RescheduleSheet from './RescheduleSheet';
-import RetrySheet from './RetrySheet';
+import AssignSheet from './sheets/AssignSheet';
+import BestDriverSheet from './sheets/BestDriverSheet';
+import HandOverSheet from './sheets/HandOverSheet';
+import ReorderSheet from './sheets/ReorderSheet';
+import RescheduleSheet from './sheets/RescheduleSheet';
+import RetrySheet from './sheets/RetrySheet';
 import { TaskActionsContext, type TaskSheetName } from './taskActions';
 import { dayAfter, nameTasks } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
@@ -25,6 +26,7 @@ interface TaskActionsProviderProps {
 const SHEETS = {
   assign: AssignSheet,
   bestDriver: BestDriverSheet,
+  handOver: HandOverSheet,
   reorder: ReorderSheet,
   reschedule: RescheduleSheet,
   retry: RetrySheet,

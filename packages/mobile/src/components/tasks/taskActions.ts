@@ -3,7 +3,7 @@ import type { Task } from '@vanward/shared';
 import { createContext, useContext } from 'react';
 
 export type TaskSheetName =
-  'assign' | 'bestDriver' | 'reorder' | 'reschedule' | 'retry';
+  'assign' | 'bestDriver' | 'handOver' | 'reorder' | 'reschedule' | 'retry';
 
 export interface TaskSheetProps {
   tasks: readonly [Task, ...Task[]];

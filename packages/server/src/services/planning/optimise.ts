@@ -29,10 +29,12 @@ function checkSize({ started, waiting }: Round) {
   const open =
     waiting.length + started.filter(stop => isActive(stop.state)).length;
   if (open >= OPTIMISE_MIN_TASKS && open <= OPTIMISE_MAX_TASKS) return;
+  const advice =
+    open > OPTIMISE_MAX_TASKS ? '. Plan day orders longer routes.' : '';
   throw new ApiError(
     422,
     'task_count',
-    `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}`
+    `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}${advice}`
   );
 }
 

@@ -21,8 +21,8 @@ import DayList from './list/DayList';
 import DriverDock from './moving/DriverDock';
 import MoveGhost from './moving/MoveGhost';
 import WhileDragging from './moving/WhileDragging';
-import { useBoardLinks } from './useBoardLinks';
-import { useBoardView } from './useBoardView';
+import { useBoardLinks } from './view/useBoardLinks';
+import { useBoardView } from './view/useBoardView';
 import { useHandlers } from './useHandlers';
 
 interface DispatchBoardProps {

@@ -8,7 +8,8 @@ import { useWatched } from '../../../helpers/watched';
 import { useTheme } from '../../../theme/useTheme';
 import { useBoardHandlers } from './boardContext';
 import { linesOf, pinsOf, vansOf } from './day/mapMarks';
-import type { BoardView } from './useBoardView';
+import type { BoardView } from './view/useBoardView';
+import { useMapFit } from './view/useMapFit';
 
 interface DispatchMapProps {
   view: BoardView;
@@ -56,11 +57,7 @@ export default function DispatchMap({
   );
   const vans = useMemo(() => vansOf(routes, nowMs), [routes, nowMs]);
   const selectedIds = useSameList(selected.map(task => task.id));
-  const fitKey = `${date} ${view.onlyDriverId} ${pins.length > 0}`;
-  const fit = useMemo(
-    () => ({ key: fitKey, points: pins.length > 0 ? pins : vans }),
-    [fitKey, pins, vans]
-  );
+  const fit = useMapFit(view, date, pins, vans);
 
   const handlePinPress = (id: string) => {
     const task = view.tasks.find(found => found.id === id);

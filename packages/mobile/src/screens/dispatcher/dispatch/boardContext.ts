@@ -19,6 +19,7 @@ export interface BoardHandlers {
   onRowKey: (task: Task, event: KeyboardEvent) => void;
   onSelect: (tasks: readonly Task[]) => void;
   onToggleGroup: (driverId: string | null) => void;
+  onToggleFold: (driverId: string | null) => void;
   onShowOnly: (driverId: string) => void;
   onOptimise: (driverId: string) => Promise<void>;
 }

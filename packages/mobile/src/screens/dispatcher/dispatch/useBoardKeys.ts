@@ -1,14 +1,16 @@
 // The board's keyboard: every drag has its keys.
 import { isOpen, type Task } from '@vanward/shared';
-import type { KeyboardEvent } from 'react';
+import { useRef, type KeyboardEvent } from 'react';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import { ARROW_STEPS } from '../../../helpers/arrowSteps';
+import { isBareKey } from '../../../helpers/isBareKey';
 import { useScreenKeys } from '../../../hooks/useScreenKeys';
 import { useStableHandler } from '../../../hooks/useStableHandler';
 import type { BoardHandlers } from './boardContext';
 import type { Day } from './day/buildDay';
-import type { BoardView } from './useBoardView';
+import { tasksIn } from './day/filters';
+import type { BoardView } from './view/useBoardView';
 
 /** The stop in front of which the moving ones land one place up or down. Undefined at the top of the route. */
 function onePlaceOn(
@@ -33,8 +35,18 @@ export function useBoardKeys(
   const { move, undo } = useBoardChanges();
   const { openSheet } = useTaskActions();
 
+  const lastPlace = useRef(0);
+
+  /** A row that leaves for another driver takes the focus with it, so the arrows carry on from where it was. */
+  function resume() {
+    const listed = tasksIn(view.listed);
+    const task = listed[lastPlace.current] ?? listed[0];
+    if (task) view.selection.pick(task, 'only', 'keys');
+  }
+
   useScreenKeys(event => {
     if (drag.swallowsPress) return;
+    if (ARROW_STEPS[event.key] && event.target === document.body) resume();
     if (event.key === 'Escape') view.selection.select([]);
     if (event.key === 'z' && (event.ctrlKey || event.metaKey)) {
       event.preventDefault();
@@ -53,20 +65,15 @@ export function useBoardKeys(
   }
 
   function stepFrom(task: Task, step: number, extending: boolean) {
-    const listed = view.tasks.filter(
-      ({ driverId }) => !view.collapsedIds.has(driverId)
-    );
+    const listed = tasksIn(view.listed);
     const next = listed[listed.indexOf(task) + step];
     if (next) view.selection.pick(next, extending ? 'range' : 'only', 'keys');
   }
 
   return useStableHandler((task: Task, event: KeyboardEvent) => {
+    lastPlace.current = tasksIn(view.listed).indexOf(onPickUp(task)[0] ?? task);
     const step = ARROW_STEPS[event.key];
-    const assigning =
-      event.key === 'a' &&
-      !event.ctrlKey &&
-      !event.metaKey &&
-      isOpen(task.state);
+    const assigning = isBareKey(event, 'a') && isOpen(task.state);
     if (assigning) openSheet('assign', onPickUp(task));
     else if (!step) return;
     else if (event.altKey) nudge(task, step);

@@ -1,7 +1,7 @@
 // Connects what happens on the board's rows to its view and to the server.
 import { useNavigation } from '@react-navigation/native';
 import { isOpen, type Task } from '@vanward/shared';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDrag } from '../../../components/drag';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import { createWatched } from '../../../helpers/watched';
@@ -11,7 +11,7 @@ import type { BoardHandlers, PickMode, TaskDrag } from './boardContext';
 import type { Day } from './day/buildDay';
 import { NO_FILTERS } from './day/filters';
 import { useBoardKeys } from './useBoardKeys';
-import type { BoardView } from './useBoardView';
+import type { BoardView } from './view/useBoardView';
 
 export function useHandlers(
   day: Day,
@@ -43,36 +43,28 @@ export function useHandlers(
   const onRowKey = useBoardKeys(day, view, { drag, onPickUp });
   const onSelect = useStableHandler(selection.select);
   const onToggleGroup = useStableHandler(view.toggleGroup);
+  const onToggleFold = useStableHandler(view.toggleFold);
   const onShowOnly = useStableHandler((driverId: string) =>
     view.filter({ ...NO_FILTERS, driverId })
   );
   const onOptimise = useStableHandler((driverId: string) => {
     selection.select([]);
+    view.frame(driverId);
     return optimise(driverId);
   });
 
-  return useMemo(
-    () => ({
-      drag,
-      hovered,
-      onPickUp,
-      onPick,
-      onRowKey,
-      onSelect,
-      onToggleGroup,
-      onShowOnly,
-      onOptimise,
-    }),
-    [
-      drag,
-      hovered,
-      onPickUp,
-      onPick,
-      onRowKey,
-      onSelect,
-      onToggleGroup,
-      onShowOnly,
-      onOptimise,
-    ]
-  );
+  // Each keeps its identity, so the first set serves for good.
+  const [handlers] = useState({
+    drag,
+    hovered,
+    onPickUp,
+    onPick,
+    onRowKey,
+    onSelect,
+    onToggleGroup,
+    onToggleFold,
+    onShowOnly,
+    onOptimise,
+  });
+  return handlers;
 }

@@ -6,6 +6,7 @@ import {
   type Task,
   type TaskDetail,
 } from '@vanward/shared';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   FailureBanner,
@@ -32,6 +33,8 @@ interface TaskEditorProps {
   /** Null for a new task. Like `initial`, it is read only once. */
   task: TaskDetail | null;
   initial: TaskValues;
+  /** Offers to go on to another task, and gets the one just saved. */
+  onAnother?: (saved: Task) => void;
 }
 
 const TYPE_OPTIONS = TASK_TYPES.map(value => ({
@@ -39,13 +42,23 @@ const TYPE_OPTIONS = TASK_TYPES.map(value => ({
   label: TYPE_LABELS[value],
 }));
 
-export default function TaskEditor({ task, initial }: TaskEditorProps) {
+export default function TaskEditor({
+  task,
+  initial,
+  onAnother,
+}: TaskEditorProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const toast = useToast();
   const wide = useWide();
   const { control, submit, busy, dirty, failure, notice, saved, documents } =
     useTaskForm(task, initial, handleSaved);
   const liftGuard = useGuardedExit(dirty);
+  const afterSaving = useRef<typeof onAnother>(undefined);
+
+  function handleSave(next?: typeof onAnother) {
+    afterSaving.current = next;
+    submit();
+  }
 
   function handleSaved(result: Task) {
     const { id: taskId, date } = result;
@@ -62,14 +75,33 @@ export default function TaskEditor({ task, initial }: TaskEditorProps) {
       }),
     });
     liftGuard();
-    navigation.goBack();
+    if (afterSaving.current) afterSaving.current(result);
+    else navigation.goBack();
   }
 
   const footer = (
     <>
       {notice && <Banner tone="progress" {...notice} />}
       <FailureBanner failure={failure} />
-      <Button large label="Save" busy={busy} onPress={submit} />
+      <View style={styles.buttons}>
+        <Button
+          large
+          label="Save"
+          busy={busy}
+          onPress={() => handleSave()}
+          style={styles.save}
+        />
+        {onAnother && (
+          <Button
+            large
+            variant="secondary"
+            label="Save and add another"
+            disabled={busy}
+            onPress={() => handleSave(onAnother)}
+            style={styles.another}
+          />
+        )}
+      </View>
     </>
   );
   return (
@@ -114,4 +146,7 @@ const styles = StyleSheet.create({
   panel: { width: 520 },
   whole: { flex: 1 },
   fields: { gap: space.l },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  save: { flexGrow: 4 },
+  another: { flexGrow: 1 },
 });

@@ -2,8 +2,8 @@
 import { clockTimeSchema, dateSchema, idSchema } from '@vanward/shared';
 import { useToday } from '../../../hooks/useNow';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
+import NewTaskEditor from './NewTaskEditor';
 import SavedTaskEditor from './SavedTaskEditor';
-import TaskEditor from './TaskEditor';
 import { blankValues } from './taskForm';
 
 export default function TaskEditorScreen({
@@ -20,5 +20,5 @@ export default function TaskEditorScreen({
     idSchema.safeParse(driverId).data ?? null,
     clockTimeSchema.safeParse(start).data ?? null
   );
-  return <TaskEditor task={null} initial={initial} />;
+  return <NewTaskEditor initial={initial} />;
 }

@@ -23,18 +23,21 @@ import { usePlanning } from './usePlanning';
 
 interface PlanBoardProps {
   date: string;
+  /** A driver who starts unticked. */
+  withoutId?: string;
   onDateChange: (date: string) => void;
   onLeave: () => void;
 }
 
 export default function PlanBoard({
   date,
+  withoutId,
   onDateChange,
   onLeave,
 }: PlanBoardProps) {
   const wide = useWide();
   const layout = useRef<MapLayoutHandle>(null);
-  const choices = useChoices(date);
+  const choices = useChoices(date, withoutId);
   const planning = usePlanning(date);
   const { step } = planning;
   const proposal = step.kind === 'preview' ? step.proposal : undefined;

@@ -18,6 +18,7 @@ export default function PlanDayScreen({
   return (
     <PlanBoard
       date={date}
+      withoutId={route.params?.without}
       onDateChange={chosen => navigation.setParams({ date: chosen })}
       onLeave={handleLeave}
     />

@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper, IconButton } from '../../../../components/ui';
+import { isBareKey } from '../../../../helpers/isBareKey';
+import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { radius, shadows, space } from '../../../../theme/tokens';
@@ -27,6 +29,12 @@ export default function DateBar({
   const { today } = useTaskActions();
   const wide = useWide();
   const NewTaskButton = wide ? Button : IconButton;
+  const handleNew = () => navigation.navigate('NewTask', { date });
+  useScreenKeys(event => {
+    if (!isBareKey(event, 'n')) return;
+    event.preventDefault();
+    handleNew();
+  });
   return (
     <View style={[styles.bar, wide && styles.inPanel]}>
       <DateStepper
@@ -41,7 +49,7 @@ export default function DateBar({
           variant="primary"
           icon={Plus}
           label="New task"
-          onPress={() => navigation.navigate('NewTask', { date })}
+          onPress={handleNew}
           style={!wide && styles.floating}
         />
       )}

@@ -3,21 +3,25 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import RouteIcon from 'lucide-react-native/icons/route';
+import Scan from 'lucide-react-native/icons/scan';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { carryItem } from '../../../../components/tasks/taskMenuItems';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
-import { Button, MenuButton } from '../../../../components/ui';
+import { Button, IconButton, MenuButton } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectUndo } from '../../../../store/board/boardSlice';
 import { useAppSelector } from '../../../../store/hooks';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
-import type { BoardView } from '../useBoardView';
+import type { BoardView } from '../view/useBoardView';
+import KeysSheet from './KeysSheet';
 
 interface DayActionsProps {
   day: Day;
@@ -32,6 +36,12 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
   const undoable = useAppSelector(state => !!selectUndo(state));
   const exportItems = useExportItems();
   const wide = useWide();
+  const [showingKeys, setShowingKeys] = useState(false);
+  const fitMap = day.tasks.length > 0 && {
+    label: 'Fit the map to the tasks',
+    icon: Scan,
+    onPress: () => view.frame(),
+  };
   const screens = [
     {
       label: 'Import',
@@ -45,14 +55,14 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
     },
   ];
   const items = [
-    ...(wide ? [] : screens),
+    ...(wide ? [] : [...screens, fitMap]),
     {
       label: 'Undo the last change',
       icon: Undo2,
       disabled: actions.offline || !undoable,
       onPress: undo,
     },
-    view.collapsedIds.size > 0
+    view.listed.some(group => group.collapsed)
       ? {
           label: 'Expand all',
           icon: ChevronsUpDown,
@@ -68,6 +78,11 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
     day.groups.some(group => group.driver && group.tasks.length > 0) &&
       exportItems.runSheets({ date }),
     day.tasks.length > 0 && exportItems.tasks({ from: date, to: date }),
+    wide && {
+      label: 'Keyboard shortcuts',
+      icon: Keyboard,
+      onPress: () => setShowingKeys(true),
+    },
   ];
   return (
     <View style={styles.actions}>
@@ -75,11 +90,13 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
         screens.map(screen => (
           <Button key={screen.label} variant="floating" {...screen} />
         ))}
+      {wide && fitMap && <IconButton variant="floating" {...fitMap} />}
       <MenuButton
         label="Actions for the day"
         variant="floating"
         items={items}
       />
+      {showingKeys && <KeysSheet onClose={() => setShowingKeys(false)} />}
     </View>
   );
 }

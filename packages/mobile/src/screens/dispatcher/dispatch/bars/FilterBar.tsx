@@ -2,8 +2,11 @@
 import { STATE_LABELS, TASK_STATES } from '@vanward/shared';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { MenuButton, Pill, SearchField } from '../../../../components/ui';
+import { isBareKey } from '../../../../helpers/isBareKey';
+import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
 import type { Filters } from '../day/filters';
@@ -14,6 +17,7 @@ interface FilterBarProps {
   filters: Filters;
   onChange: (change: Partial<Filters>) => void;
   onSearchFocus: () => void;
+  onSearchSubmit: () => void;
 }
 
 export default function FilterBar({
@@ -21,7 +25,14 @@ export default function FilterBar({
   filters,
   onChange,
   onSearchFocus,
+  onSearchSubmit,
 }: FilterBarProps) {
+  const search = useRef<TextInput>(null);
+  useScreenKeys(event => {
+    if (!isBareKey(event, '/')) return;
+    event.preventDefault();
+    search.current?.focus();
+  });
   const driver = day.groups.find(
     group => group.driverId === filters.driverId
   )?.driver;
@@ -44,10 +55,12 @@ export default function FilterBar({
       <View style={styles.line}>
         <View style={styles.search}>
           <SearchField
+            ref={search}
             label="Search tasks"
             value={filters.query}
             onChangeText={query => onChange({ query })}
             onFocus={onSearchFocus}
+            onSubmitEditing={onSearchSubmit}
           />
         </View>
         <MenuButton

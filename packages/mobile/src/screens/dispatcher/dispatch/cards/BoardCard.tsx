@@ -15,7 +15,7 @@ interface BoardCardProps {
   children: ReactNode;
 }
 
-const BESIDE_BUTTONS_FROM = 1160;
+const BESIDE_BUTTONS_FROM = 1210;
 
 export default function BoardCard({
   label,

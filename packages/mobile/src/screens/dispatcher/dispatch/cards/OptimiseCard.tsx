@@ -15,6 +15,7 @@ import { selectMembersById } from '../../../../store/live/liveSelectors';
 import BoardCard from './BoardCard';
 import {
   describeAlternative,
+  describeOutcome,
   describeSaving,
   describeStart,
 } from './optimiseWords';
@@ -37,7 +38,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
   return (
     <BoardCard
       label="Optimise result"
-      title={alreadyBest ? 'Already the best order' : 'Route optimised'}
+      title={describeOutcome(result)}
       detail={driver?.name}
       onClose={onClose}
     >

@@ -7,6 +7,11 @@ import {
 } from '@vanward/shared';
 import { formatAge } from '../../../../helpers/formatAge';
 
+export function describeOutcome({ alreadyBest, alternative }: Optimisation) {
+  if (!alreadyBest) return 'Route optimised';
+  return alternative ? 'Already the shortest order' : 'Already the best order';
+}
+
 export function describeSaving(result: Optimisation, unit: DistanceUnit) {
   const savedM = result.previousDistanceM - result.distanceM;
   const savedS = result.previousDurationS - result.durationS;

@@ -34,6 +34,9 @@ export interface ShownGroup {
   stops: Stop[];
 }
 
+export const tasksIn = (groups: readonly ShownGroup[]) =>
+  groups.flatMap(({ stops }) => stops.map(stop => stop.task));
+
 /** The id of the task or driver that a concern is about. */
 export const subjectOf = (concern: Concern) =>
   'task' in concern ? concern.task.id : concern.driverId;

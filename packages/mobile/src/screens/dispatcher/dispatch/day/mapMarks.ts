@@ -1,6 +1,10 @@
 // The pins, lines and vans that the map draws for the shown groups.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Route } from '@vanward/shared';
+import {
+  describePresence,
+  isAbsent,
+} from '../../../../components/tasks/presenceWords';
 import type { MapDriver, MapLine } from '../../../../device/types';
 import { initials } from '../../../../helpers/initials';
 import { pathPoints } from '../../../../helpers/pathPoints';
@@ -8,7 +12,6 @@ import { taskPin } from '../../../../helpers/taskPin';
 import { driverColour } from '../../../../theme/driverColours';
 import type { Group } from './buildDay';
 import type { ShownGroup } from './filters';
-import { describePresence } from './presenceWords';
 
 const colourOf = ({ driver }: Group) => driverColour(driver?.colourIndex);
 
@@ -47,6 +50,6 @@ export const vansOf = (groups: readonly Group[], nowMs: number) =>
       colour: colourOf(group),
       initials: initials(driver.name),
       title: `${driver.name}: ${describePresence(presence, nowMs)}`,
-      stale: presence.kind === 'no_contact' || presence.kind === 'off_shift',
+      stale: isAbsent(presence),
     };
   });

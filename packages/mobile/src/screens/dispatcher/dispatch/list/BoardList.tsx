@@ -11,7 +11,7 @@ import {
 import { useDropZone, useScroller } from '../../../../components/drag';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { useBoardHandlers } from '../boardContext';
-import type { BoardView } from '../useBoardView';
+import type { BoardView } from '../view/useBoardView';
 import GroupHeader from './GroupHeader';
 import GroupRows from './GroupRows';
 import { dropTargetAt, layOut } from './listLayout';
@@ -34,7 +34,7 @@ export default function BoardList({
   nowMs,
   footer,
 }: BoardListProps) {
-  const { groups, collapsedIds, selection } = view;
+  const { listed, selection } = view;
   const { drag, onPickUp } = useBoardHandlers();
   const window = useWindowDimensions();
   const hiddenHeight = useHiddenHeight();
@@ -43,8 +43,8 @@ export default function BoardList({
   const [height, setHeight] = useState(window.height);
   const [grabbedId, setGrabbedId] = useState<string | null>(null);
   const layout = useMemo(
-    () => layOut(groups, collapsedIds, window.fontScale),
-    [groups, collapsedIds, window.fontScale]
+    () => layOut(listed, window.fontScale),
+    [listed, window.fontScale]
   );
   const { sections, rowHeight } = layout;
   const drawn = {
@@ -66,13 +66,16 @@ export default function BoardList({
     return onPickUp(task);
   });
 
+  const holdFolds = useStableHandler(view.holdFolds);
+  useEffect(() => () => holdFolds(false), [date, holdFolds]);
+
   const scrollToTask = useStableHandler(({ id }: Task) => {
-    for (const { stops, top, rowsTop } of sections) {
+    for (const { stops, headerHeight, rowsTop } of sections) {
       const index = stops.findIndex(stop => stop.task.id === id);
       if (index < 0) continue;
       const y = rowsTop + index * rowHeight - scroller.offset().y;
       const inView = Math.max(
-        rowsTop - top,
+        headerHeight,
         Math.min(y, height - hiddenHeight - rowHeight)
       );
       scroller.scrollBy({ x: 0, y: y - inView });
@@ -94,13 +97,13 @@ export default function BoardList({
     top - (near[index - 1]?.bottom ?? 0);
   // A sticky header must be the scroll view's own child.
   const blocks = near.flatMap((section, index) => {
-    const { group, top, rowsTop, bottom, collapsed } = section;
+    const { group, top, headerHeight, bottom, collapsed } = section;
     return [
       <View
         key={`room ${group.driverId}`}
         style={{ height: roomBefore(index, top) }}
       />,
-      <View key={`header ${group.driverId}`} style={{ height: rowsTop - top }}>
+      <View key={`header ${group.driverId}`} style={{ height: headerHeight }}>
         <GroupHeader
           group={group}
           date={date}
@@ -108,7 +111,10 @@ export default function BoardList({
           collapsed={collapsed}
         />
       </View>,
-      <View key={`rows ${group.driverId}`} style={{ height: bottom - rowsTop }}>
+      <View
+        key={`rows ${group.driverId}`}
+        style={{ height: bottom - top - headerHeight }}
+      >
         <GroupRows
           section={section}
           rowHeight={rowHeight}
@@ -123,7 +129,12 @@ export default function BoardList({
   const paddingTop = roomBefore(near.length, sections.at(-1)?.bottom);
 
   return (
-    <View {...zone} style={styles.zone}>
+    <View
+      {...zone}
+      onPointerEnter={() => holdFolds(true)}
+      onPointerLeave={() => holdFolds(false)}
+      style={styles.zone}
+    >
       <ScrollView
         {...scroller.props}
         keyboardShouldPersistTaps="handled"

@@ -13,6 +13,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
+import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { FLAG_LABELS } from '../../../../components/tasks/taskWords';
 import {
@@ -29,7 +30,6 @@ import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
-import { describePresence } from '../day/presenceWords';
 
 interface ConcernRowProps {
   concern: Concern;
@@ -103,7 +103,10 @@ export default function ConcernRow({
       title: driverName(members[driverId]),
       detail: `${describePresence(concern, nowMs)} · ${countOf(open.length, 'open task')}`,
       onPress: () => onShowOnly(driverId),
-      remedy: { label: 'Hand over', onPress: () => openSheet('assign', open) },
+      remedy: {
+        label: 'Hand over',
+        onPress: () => openSheet('handOver', open),
+      },
     };
   }
 

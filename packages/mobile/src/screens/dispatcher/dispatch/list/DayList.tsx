@@ -8,11 +8,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView } from 'react-native';
 import { EmptyState, LoadingState } from '../../../../components/ui';
 import { useLiveRange } from '../../../../hooks/useLiveRange';
+import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import FilterBar from '../bars/FilterBar';
 import type { Day } from '../day/buildDay';
 import { concernsAmong, NO_FILTERS } from '../day/filters';
-import type { BoardView } from '../useBoardView';
+import type { BoardView } from '../view/useBoardView';
 import AttentionList from './AttentionList';
 import BoardList from './BoardList';
 import FirstSteps from './FirstSteps';
@@ -35,6 +36,7 @@ export default function DayList({
   const { date } = moment;
   const navigation = useNavigation<DispatcherNavigation>();
   const { loaded, offline, reload } = useLiveRange(date);
+  const wide = useWide();
   const paddingBottom = useHiddenHeight();
   const firstSteps = <FirstSteps day={day} {...moment} />;
 
@@ -85,6 +87,9 @@ export default function DayList({
         filters={view.filters}
         onChange={view.filter}
         onSearchFocus={onSearchFocus}
+        onSearchSubmit={() =>
+          wide && view.tasks[0] && view.reveal(view.tasks[0], 'keys')
+        }
       />
       {view.filters.state === 'attention' ? (
         <AttentionList

@@ -1,12 +1,13 @@
 // Leads a new organisation to its first optimised route.
 import { useNavigation } from '@react-navigation/native';
-import { DAY_MS, OPTIMISE_MIN_TASKS, toMillis } from '@vanward/shared';
+import { DAY_MS, OPTIMISE_MIN_TASKS, teamApi, toMillis } from '@vanward/shared';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppIcon, Card, ListRow } from '../../../../components/ui';
-import { useOrganisation } from '../../../../hooks/useMembership';
+import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
@@ -32,12 +33,19 @@ export default function FirstSteps({
   const underWay =
     routes.some(({ route }) => route?.optimisedAt) ||
     tasks.some(task => task.state === 'completed');
+  const isAdmin = useMember().role === 'admin';
+  const invited = useApiQuery(
+    teamApi.listInvites,
+    isAdmin && routes.length === 0 ? {} : null
+  ).data?.invites.find(invite => invite.role === 'driver');
   if (settledIn || underWay) return null;
 
   const steps = [
     {
       title: 'Invite a driver',
-      detail: 'They appear here once they have signed in.',
+      detail: invited
+        ? `Waiting for ${invited.email} to open the invite.`
+        : 'They appear here once they have signed in.',
       done: routes.length > 0,
       onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),
     },

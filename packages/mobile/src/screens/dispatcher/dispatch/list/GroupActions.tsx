@@ -80,7 +80,7 @@ export default function GroupActions({
               label: 'Hand over the rest…',
               icon: ArrowRightLeft,
               disabled: actions.offline,
-              onPress: () => actions.openSheet('assign', open),
+              onPress: () => actions.openSheet('handOver', open),
             },
           carryItem(tasks, actions, 'Carry unfinished'),
           !!driver &&

@@ -6,12 +6,15 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import { driverName } from '../../../../components/tasks/driverOptions';
+import {
+  describePresence,
+  PRESENCE_TONES,
+} from '../../../../components/tasks/presenceWords';
 import { AppIcon, AppText, PressArea } from '../../../../components/ui';
 import { space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
-import { describePresence, PRESENCE_TONES } from '../day/presenceWords';
 import { useAimedLook } from '../moving/useAimedLook';
 import GroupActions from './GroupActions';
 import RouteProgress from './RouteProgress';

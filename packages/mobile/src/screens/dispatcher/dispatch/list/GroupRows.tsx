@@ -3,8 +3,9 @@ import { MINUTE_MS, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { driverColour } from '../../../../theme/driverColours';
-import type { Selection } from '../useSelection';
+import type { Selection } from '../view/useSelection';
 import DropLine from './DropLine';
+import FoldRow from './FoldRow';
 import type { Section } from './listLayout';
 import TaskRow from './TaskRow';
 
@@ -25,7 +26,7 @@ export default function GroupRows({
   selection,
   onPickUp,
 }: GroupRowsProps) {
-  const { group, stops, rowsTop } = section;
+  const { group, stops, fold, foldHeight, rowsTop } = section;
   const { cursor } = selection;
   const rows = stops.map(({ task, number }, index) => {
     const top = index * rowHeight;
@@ -53,22 +54,28 @@ export default function GroupRows({
   });
   return (
     <>
-      <View
-        role="list"
-        aria-label={driverName(group.driver)}
-        style={StyleSheet.absoluteFill}
-      >
-        {rows}
+      {fold && (
+        <FoldRow {...fold} driverId={group.driverId} height={foldHeight} />
+      )}
+      <View style={styles.rows}>
+        <View
+          role="list"
+          aria-label={driverName(group.driver)}
+          style={StyleSheet.absoluteFill}
+        >
+          {rows}
+        </View>
+        <DropLine
+          driverId={group.driverId}
+          rowHeight={rowHeight}
+          rowCount={stops.length}
+        />
       </View>
-      <DropLine
-        driverId={group.driverId}
-        rowHeight={rowHeight}
-        rowCount={stops.length}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  rows: { flex: 1 },
   place: { position: 'absolute', left: 0, right: 0 },
 });

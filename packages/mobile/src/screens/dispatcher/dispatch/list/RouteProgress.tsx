@@ -24,17 +24,18 @@ function routeFigures(route: Route | undefined, unit: DistanceUnit) {
   const duration = formatDuration(route.durationS);
   return [
     formatDistance(route.distanceM, unit),
-    route.estimated ? `${duration} (estimated)` : duration,
+    `${duration} ${route.estimated ? '(estimated)' : 'driving'}`,
   ];
 }
 
 export default function RouteProgress({
-  group: { driver, tasks, route },
+  group: { driver, tasks, route, arrivals },
 }: RouteProgressProps) {
   const { colours } = useTheme();
   const { distanceUnit } = useOrganisation();
   const stops = tasks.filter(task => task.state !== 'cancelled');
   const done = stops.filter(task => !isOpen(task.state)).length;
+  const late = [...arrivals.values()].filter(({ lateS }) => lateS > 0).length;
   const facts = [
     `${done} of ${stops.length} done`,
     ...routeFigures(route, distanceUnit),
@@ -59,6 +60,11 @@ export default function RouteProgress({
           ? facts.join(' · ')
           : 'No stops yet. Drag a task here.'}
       </AppText>
+      {late > 0 && (
+        <AppText variant="detail" weight={600} tone="trouble">
+          {late} late
+        </AppText>
+      )}
     </View>
   );
 }
@@ -69,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
     paddingLeft: space.l,
+    paddingRight: space.m,
   },
   track: {
     flexDirection: 'row',

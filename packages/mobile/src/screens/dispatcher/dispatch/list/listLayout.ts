@@ -1,12 +1,13 @@
 // Where each group and row lies in the list, and where a task dropped at some height would go.
 import type { Task } from '@vanward/shared';
-import type { ShownGroup } from '../day/filters';
+import type { ListedGroup } from '../day/folding';
 
-export interface Section extends ShownGroup {
+export interface Section extends ListedGroup {
   top: number;
+  headerHeight: number;
+  foldHeight: number;
   rowsTop: number;
   bottom: number;
-  collapsed: boolean;
 }
 
 export interface ListLayout {
@@ -24,6 +25,7 @@ export interface DropTarget {
 const ROW_HEIGHT = 54;
 const UNASSIGNED_HEIGHT = 52;
 const DRIVER_HEIGHT = 76;
+const FOLD_HEIGHT = 44;
 
 export const onDriver = (driverId: string | null): DropTarget => ({
   driverId,
@@ -32,22 +34,23 @@ export const onDriver = (driverId: string | null): DropTarget => ({
 });
 
 export function layOut(
-  groups: readonly ShownGroup[],
-  collapsedIds: ReadonlySet<string | null>,
+  groups: readonly ListedGroup[],
   fontScale: number
 ): ListLayout {
   const scaled = (height: number) =>
     Math.round(height * Math.max(1, fontScale));
   const rowHeight = scaled(ROW_HEIGHT);
   let bottom = 0;
-  const sections = groups.map(({ group, stops }) => {
-    const collapsed = collapsedIds.has(group.driverId);
-    const shown = collapsed ? [] : stops;
+  const sections = groups.map(listed => {
+    const { group, stops, fold } = listed;
     const top = bottom;
-    const rowsTop =
-      top + scaled(group.driver ? DRIVER_HEIGHT : UNASSIGNED_HEIGHT);
-    bottom = rowsTop + shown.length * rowHeight;
-    return { group, stops: shown, top, rowsTop, bottom, collapsed };
+    const headerHeight = scaled(
+      group.driver ? DRIVER_HEIGHT : UNASSIGNED_HEIGHT
+    );
+    const foldHeight = fold ? scaled(FOLD_HEIGHT) : 0;
+    const rowsTop = top + headerHeight + foldHeight;
+    bottom = rowsTop + stops.length * rowHeight;
+    return { ...listed, top, headerHeight, foldHeight, rowsTop, bottom };
   });
   return { sections, rowHeight };
 }
@@ -65,13 +68,17 @@ export function dropTargetAt(
     group: { driverId, tasks },
     stops,
     top,
+    headerHeight,
     rowsTop,
   } = section;
   // A group's header sticks to the top of the view.
-  const onHeader = y + scrolled < rowsTop || y < rowsTop - top;
+  const onHeader = Math.min(y, y + scrolled - top) < headerHeight;
   if (onHeader || !driverId) return onDriver(driverId);
 
-  const aimedGap = Math.round((y + scrolled - rowsTop) / rowHeight);
+  const aimedGap = Math.max(
+    0,
+    Math.round((y + scrolled - rowsTop) / rowHeight)
+  );
   const aimed = stops[aimedGap]?.number ?? (stops.at(-1)?.number ?? 0) + 1;
   // Nothing can go in front of a stop that is begun or closed.
   const behind = tasks

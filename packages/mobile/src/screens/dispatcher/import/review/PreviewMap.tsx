@@ -44,10 +44,12 @@ export default function PreviewMap({
   const { MapView } = useDevice();
   const { dark } = useTheme();
   const pins = useMemo(() => rows.flatMap(pinOf), [rows]);
-  const fit = useMemo(
-    () => ({ key: `${view} ${pins.length}`, points: pins }),
-    [view, pins]
-  );
+  const fit = useMemo(() => {
+    // One pin in the wrong country should not shrink the rest to a dot.
+    const trusted = pins.filter(pin => pin.look !== 'doubtful');
+    const points = trusted.length > pins.length / 2 ? trusted : pins;
+    return { key: `${view} ${pins.length}`, points };
+  }, [view, pins]);
   return (
     <MapView
       accessibilityLabel="Map of the rows"

@@ -70,6 +70,7 @@ export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
               note="Hours, breaks, capacities and start places are set in Team."
             >
               <DriverChecklist
+                date={request.date}
                 drivers={drivers}
                 chosenIds={request.driverIds}
                 onChange={choices.setChosen}

@@ -1,26 +1,25 @@
 // The drivers, each with a box to tick.
 import type { Member } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
+import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
 import { Avatar, Card, Checkbox, ListRow } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
 interface DriverChecklistProps {
+  date: string;
   drivers: Member[];
   chosenIds: string[];
   onChange: (ids: string[], chosen: boolean) => void;
 }
 
-const describeDriver = (driver: Member) =>
-  driver.vehicle === 'car'
-    ? describeLimits(driver)
-    : `${VEHICLE_LOOKS[driver.vehicle].label} · ${describeLimits(driver)}`;
-
 export default function DriverChecklist({
+  date,
   drivers,
   chosenIds,
   onChange,
 }: DriverChecklistProps) {
+  const factsOf = useDriverFacts(date);
   const allIds = drivers.map(driver => driver.id);
   const some = chosenIds.length > 0 && 'mixed';
   return (
@@ -42,7 +41,11 @@ export default function DriverChecklist({
           key={driver.id}
           leading={<Avatar member={driver} size={32} />}
           title={driver.name}
-          detail={describeDriver(driver)}
+          detail={factsOf(
+            driver,
+            driver.vehicle !== 'car' && VEHICLE_LOOKS[driver.vehicle].label,
+            describeLimits(driver)
+          )}
           style={styles.row}
           trailing={
             <Checkbox

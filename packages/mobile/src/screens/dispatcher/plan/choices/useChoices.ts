@@ -8,11 +8,11 @@ import {
   selectTasks,
 } from '../../../../store/live/liveSelectors';
 
-export function useChoices(date: string) {
+export function useChoices(date: string, withoutId?: string) {
   const live = useLiveRange(date);
   const drivers = useAppSelector(selectDrivers);
   const tasks = useAppSelector(selectTasks).filter(task => task.date === date);
-  const [restingIds, setRestingIds] = useState<string[]>([]);
+  const [restingIds, setRestingIds] = useState(withoutId ? [withoutId] : []);
   const [chosenScope, setScope] = useState<PlanRequest['scope']>();
   const [goal, setGoal] = useState<PlanRequest['goal']>('even_work');
 

@@ -28,6 +28,8 @@ export default function PlannedRouteRow({
     state => selectMembersById(state)[route.driverId]
   );
   if (!driver) return null;
+  const before = describeTotals(route.before, distanceUnit);
+  const after = describeTotals(route.after, distanceUnit);
   return (
     <PressArea
       aria-expanded={open}
@@ -49,11 +51,11 @@ export default function PlannedRouteRow({
           variant="detail"
           tone={route.after.lateCount > 0 ? 'trouble' : undefined}
         >
-          {describeTotals(route.after, distanceUnit)}
+          {after}
         </AppText>
-        {route.before.stopCount > 0 && (
+        {route.before.stopCount > 0 && before !== after && (
           <AppText variant="detail" tone="neutral">
-            Was {describeTotals(route.before, distanceUnit)}
+            Was {before}
           </AppText>
         )}
       </View>

@@ -1,5 +1,6 @@
 import type { Member, Task } from '@vanward/shared';
 import { expect, test } from 'vitest';
+import { applyFolds, earlierStopIds } from '../../day/folding';
 import { dropTargetAt, layOut } from '../listLayout';
 
 const tasks = Object.entries({
@@ -16,11 +17,28 @@ const group = {
   arrivals: new Map(),
 };
 
-function listOf(shown = tasks.map(task => task.id), fontScale = 1) {
+const NO_FOLDS = {
+  collapsedIds: new Set<string>(),
+  unfoldedIds: new Set<string>(),
+};
+
+function listOf(
+  shown = tasks.map(task => task.id),
+  fontScale = 1,
+  earlier: string[] = []
+) {
   const stops = tasks
     .map((task, index) => ({ task, number: index + 1 }))
     .filter(({ task }) => shown.includes(task.id));
-  const layout = layOut([{ group, stops }], new Set(), fontScale);
+  const layout = layOut(
+    [
+      applyFolds(
+        { group, stops },
+        { ...NO_FOLDS, earlierIds: new Set(earlier) }
+      ),
+    ],
+    fontScale
+  );
   const atGap = (gap: number, held: Task[] = []) =>
     dropTargetAt(
       layout,
@@ -51,6 +69,30 @@ test('nothing lands in front of a stop that is done or begun, nor in front of it
 test('with a filter on, a drop lands right beside the row that was aimed at', () => {
   expect(listOf(['b']).atGap(0)).toMatchObject({ beforeTaskId: 'b', gap: 0 });
   expect(listOf(['b']).atGap(1)).toMatchObject({ beforeTaskId: 'c', gap: 1 });
+});
+
+test('folded stops keep their numbers, and a drop on their line lands after them', () => {
+  const { layout, atGap } = listOf(undefined, 1, ['done']);
+  const [section] = layout.sections;
+  expect(section!.stops.map(stop => stop.number)).toEqual([2, 3, 4, 5]);
+  expect(atGap(2)).toMatchObject({ beforeTaskId: 'b', gap: 2 });
+  expect(dropTargetAt(layout, section!.headerHeight + 1, 0, [])).toMatchObject({
+    beforeTaskId: 'a',
+    gap: 1,
+  });
+});
+
+test.each([
+  ['completed completed assigned', ''],
+  ['completed completed completed en_route', '0 1'],
+  ['completed failed cancelled completed cancelled', '0 2'],
+  ['assigned completed completed completed', '1 2'],
+  ['cancelled cancelled cancelled', ''],
+])('of %s, the stops that fold away are "%s"', (states, folded) => {
+  const route = states
+    .split(' ')
+    .map((state, index) => ({ id: String(index), state }) as Task);
+  expect(earlierStopIds({ tasks: route }).join(' ')).toBe(folded);
 });
 
 test('a header takes the drop also while it sticks over its rows', () => {

@@ -1,11 +1,11 @@
 // Chooses a new place for some stops within their route, without dragging.
-import { selectBoard } from '../../store/board/boardSlice';
-import { stopsOf } from '../../store/board/changes';
-import { useAppSelector } from '../../store/hooks';
-import { FormSheet, OptionList, type Option } from '../ui';
-import type { TaskSheetProps } from './taskActions';
-import { nameTasks } from './taskWords';
-import { useBoardChanges } from './useBoardChanges';
+import { selectBoard } from '../../../store/board/boardSlice';
+import { stopsOf } from '../../../store/board/changes';
+import { useAppSelector } from '../../../store/hooks';
+import { FormSheet, OptionList, type Option } from '../../ui';
+import type { TaskSheetProps } from '../taskActions';
+import { nameTasks } from '../taskWords';
+import { useBoardChanges } from '../useBoardChanges';
 
 export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
   const { move } = useBoardChanges();

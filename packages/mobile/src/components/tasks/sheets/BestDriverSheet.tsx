@@ -1,11 +1,11 @@
 // Ranks the drivers by what a task would add to their day, and puts it at its best place.
 import { optimiseApi, type DriverOffer } from '@vanward/shared';
 import Users from 'lucide-react-native/icons/users';
-import { useApiQuery } from '../../hooks/useApiQuery';
-import { selectBoard } from '../../store/board/boardSlice';
-import { orderOf } from '../../store/board/changes';
-import { useAppSelector } from '../../store/hooks';
-import { selectMembersById } from '../../store/live/liveSelectors';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { selectBoard } from '../../../store/board/boardSlice';
+import { orderOf } from '../../../store/board/changes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/live/liveSelectors';
 import {
   AppText,
   Avatar,
@@ -16,14 +16,16 @@ import {
   FormSheet,
   ListRow,
   LoadingState,
-} from '../ui';
-import { describePrice } from './priceWords';
-import type { TaskSheetProps } from './taskActions';
-import { nameTasks } from './taskWords';
-import { useBoardChanges } from './useBoardChanges';
+} from '../../ui';
+import { describePrice } from '../priceWords';
+import type { TaskSheetProps } from '../taskActions';
+import { nameTasks } from '../taskWords';
+import { useBoardChanges } from '../useBoardChanges';
+import { useDriverFacts } from '../useDriverFacts';
 
 export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
-  const [{ id, date }] = tasks;
+  const [{ id, date, driverId: holderId }] = tasks;
+  const factsOf = useDriverFacts(date);
   const { move } = useBoardChanges();
   const members = useAppSelector(selectMembersById);
   const board = useAppSelector(selectBoard);
@@ -48,7 +50,12 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
           key={driverId}
           leading={<Avatar member={driver} size={32} />}
           title={driver.name}
-          detail={obstacle ? `${price} · ${obstacle}` : price}
+          detail={factsOf(
+            driver,
+            price,
+            driverId === holderId && 'Has it now',
+            obstacle
+          )}
           trailing={
             obstacle ? (
               <Badge label="Poor fit" tone="progress" />

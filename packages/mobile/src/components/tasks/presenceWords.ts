@@ -1,7 +1,7 @@
 // A driver's presence, in words and in its tone.
 import { formatDuration, type Presence } from '@vanward/shared';
-import { formatAge } from '../../../../helpers/formatAge';
-import type { Tone } from '../../../../theme/themes';
+import { formatAge } from '../../helpers/formatAge';
+import type { Tone } from '../../theme/themes';
 
 export const PRESENCE_TONES: Record<Presence['kind'], Tone> = {
   moving: 'success',
@@ -19,3 +19,6 @@ export function describePresence({ kind, sinceMs }: Presence, nowMs: number) {
   const span = formatDuration((nowMs - sinceMs) / 1000);
   return kind === 'parked' ? `Parked for ${span}` : `No contact for ${span}`;
 }
+
+export const isAbsent = ({ kind }: Presence) =>
+  kind === 'no_contact' || kind === 'off_shift';

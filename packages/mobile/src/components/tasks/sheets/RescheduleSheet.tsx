@@ -2,19 +2,23 @@
 import { clockTimeSchema, dateSchema } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { anchorOf, clockTimeAt, minuteOfClock } from '../../helpers/taskWindow';
-import { useOrganisation } from '../../hooks/useMembership';
+import {
+  anchorOf,
+  clockTimeAt,
+  minuteOfClock,
+} from '../../../helpers/taskWindow';
+import { useOrganisation } from '../../../hooks/useMembership';
 import {
   DateField,
   FieldRow,
   SaveSheet,
   TimeField,
   useZodForm,
-} from '../forms';
-import { AppText } from '../ui';
-import type { TaskSheetProps } from './taskActions';
-import { nameTasks } from './taskWords';
-import { useReschedule } from './useReschedule';
+} from '../../forms';
+import { AppText } from '../../ui';
+import type { TaskSheetProps } from '../taskActions';
+import { nameTasks } from '../taskWords';
+import { useReschedule } from '../useReschedule';
 
 const schema = z.object({ date: dateSchema, time: clockTimeSchema.nullable() });
 

@@ -1,9 +1,9 @@
 // Follows a link to one task or one driver, then takes it out of the address.
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
-import type { Day } from './day/buildDay';
-import { NO_FILTERS } from './day/filters';
+import type { DispatcherTabProps } from '../../../../navigation/dispatcherRoutes';
+import type { Day } from '../day/buildDay';
+import { NO_FILTERS } from '../day/filters';
 import type { BoardView } from './useBoardView';
 
 type ScreenProps = DispatcherTabProps<'Dispatch'>;

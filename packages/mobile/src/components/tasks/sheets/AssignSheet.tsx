@@ -1,0 +1,36 @@
+// Chooses the driver for some tasks.
+import { FormSheet, OptionList } from '../../ui';
+import type { TaskSheetProps } from '../taskActions';
+import { nameTasks } from '../taskWords';
+import { useBoardChanges } from '../useBoardChanges';
+import { useDriverChoices } from '../useDriverChoices';
+
+export default function AssignSheet({ tasks, onClose }: TaskSheetProps) {
+  const [{ date, driverId }] = tasks;
+  const { move } = useBoardChanges();
+  const options = useDriverChoices(date);
+  const together = tasks.every(task => task.driverId === driverId);
+
+  const handleChange = (chosen: string | null) => {
+    onClose();
+    void move(
+      tasks.filter(task => task.driverId !== chosen),
+      { driverId: chosen }
+    );
+  };
+  return (
+    <FormSheet
+      bare
+      title="Choose a driver"
+      subtitle={`For ${nameTasks(tasks)}`}
+      onClose={onClose}
+    >
+      <OptionList
+        label="Drivers"
+        options={options}
+        value={together ? driverId : ''}
+        onChange={handleChange}
+      />
+    </FormSheet>
+  );
+}

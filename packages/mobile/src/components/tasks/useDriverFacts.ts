@@ -1,0 +1,19 @@
+// Says why a driver may not be the one to give today's work to.
+import { presenceOf, type Member } from '@vanward/shared';
+import { useNow, useToday } from '../../hooks/useNow';
+import { useAppSelector } from '../../store/hooks';
+import { selectPositionsByMember } from '../../store/live/liveSelectors';
+import { describePresence, isAbsent } from './presenceWords';
+
+/** Gives a function that joins facts about a driver, adding "Off shift" or "No contact for…" where true. */
+export function useDriverFacts(date: string) {
+  const positions = useAppSelector(selectPositionsByMember);
+  const nowMs = useNow();
+  const isToday = useToday() === date;
+  return (driver: Member, ...facts: (string | null | false)[]) => {
+    const presence = presenceOf(driver, positions[driver.id], nowMs);
+    const absence =
+      isToday && isAbsent(presence) && describePresence(presence, nowMs);
+    return [...facts, absence].filter(Boolean).join(' · ');
+  };
+}

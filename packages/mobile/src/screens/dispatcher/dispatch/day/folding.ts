@@ -1,0 +1,46 @@
+// Which of a route's stops the list tucks away, so that the work ahead comes first.
+import type { Task } from '@vanward/shared';
+import type { Group } from './buildDay';
+import type { ShownGroup } from './filters';
+
+export type GroupId = Group['driverId'];
+
+export interface Folds {
+  collapsedIds: ReadonlySet<GroupId>;
+  /** The groups whose earlier stops the dispatcher has asked to see. */
+  unfoldedIds: ReadonlySet<GroupId>;
+  earlierIds: ReadonlySet<string>;
+}
+
+export interface ListedGroup extends ShownGroup {
+  collapsed: boolean;
+  /** The line that stands for the earlier stops. */
+  fold: { count: number; open: boolean } | null;
+}
+
+const isSettled = ({ state }: Task) =>
+  state === 'completed' || state === 'cancelled';
+
+/** The settled stops before the last completed one. Failures stay in view, and one stop alone saves no room. */
+export function earlierStopIds({ tasks }: Pick<Group, 'tasks'>) {
+  const latest = tasks.map(task => task.state).lastIndexOf('completed');
+  const earlier = tasks.slice(0, Math.max(0, latest)).filter(isSettled);
+  return earlier.length > 1 ? earlier.map(task => task.id) : [];
+}
+
+export function applyFolds(
+  { group, stops }: ShownGroup,
+  { collapsedIds, unfoldedIds, earlierIds }: Folds
+): ListedGroup {
+  if (collapsedIds.has(group.driverId))
+    return { group, stops: [], collapsed: true, fold: null };
+  const later = stops.filter(({ task }) => !earlierIds.has(task.id));
+  const count = stops.length - later.length;
+  const open = unfoldedIds.has(group.driverId);
+  return {
+    group,
+    stops: open ? stops : later,
+    collapsed: false,
+    fold: count > 0 ? { count, open } : null,
+  };
+}

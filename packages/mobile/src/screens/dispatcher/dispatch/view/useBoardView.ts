@@ -1,0 +1,62 @@
+// How the dispatcher is looking at a day: its filters, folds, selection and map frame.
+import type { Task } from '@vanward/shared';
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { Day } from '../day/buildDay';
+import {
+  applyFilters,
+  NO_FILTERS,
+  tasksIn,
+  type Filters,
+} from '../day/filters';
+import { applyFolds } from '../day/folding';
+import { useFolds } from './useFolds';
+import { useSelection, type Cursor } from './useSelection';
+
+/** The map frames one route, or all that is shown, once for each turn. */
+interface Framing {
+  turn: number;
+  driverId?: string;
+}
+
+export function useBoardView(day: Day) {
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [framing, setFraming] = useState<Framing>({ turn: 0 });
+  const applied = useDeferredValue(filters);
+  const { folds, uncover, ...folding } = useFolds(
+    day,
+    !!applied.state || applied.query.trim() !== ''
+  );
+  const groups = useMemo(() => applyFilters(day, applied), [day, applied]);
+  const listed = useMemo(
+    () => groups.map(group => applyFolds(group, folds)),
+    [groups, folds]
+  );
+  const tasks = useMemo(() => tasksIn(groups), [groups]);
+  const selection = useSelection(tasks);
+
+  return {
+    ...folding,
+    filters,
+    /** The driver filter that `groups` reflects, which may lag a moment behind `filters`. */
+    onlyDriverId: applied.driverId,
+    /** What passes the filters, all of which the map shows. */
+    groups,
+    tasks,
+    /** What is left of it in the list, once folded. */
+    listed,
+    selection,
+    framing,
+    frame: (driverId?: string) =>
+      setFraming(({ turn }) => ({ turn: turn + 1, driverId })),
+    filter: (change: Partial<Filters>) => {
+      setFilters({ ...filters, ...change });
+      if (change.query || change.state || change.driverId) folding.collapse([]);
+    },
+    reveal: (task: Task, by: Cursor['by']) => {
+      uncover(task);
+      selection.pick(task, 'only', by);
+    },
+  };
+}
+
+export type BoardView = ReturnType<typeof useBoardView>;

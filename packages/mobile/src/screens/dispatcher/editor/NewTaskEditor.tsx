@@ -1,0 +1,21 @@
+// The editor for one new task after another, each starting with the last one's day and driver.
+import type { Task } from '@vanward/shared';
+import { useState } from 'react';
+import TaskEditor from './TaskEditor';
+import { blankValues, type TaskValues } from './taskForm';
+
+interface NewTaskEditorProps {
+  initial: TaskValues;
+}
+
+export default function NewTaskEditor({ initial }: NewTaskEditorProps) {
+  const [last, setLast] = useState<Task>();
+  return (
+    <TaskEditor
+      key={last?.id}
+      task={null}
+      initial={last ? blankValues(last.date, last.driverId, null) : initial}
+      onAnother={setLast}
+    />
+  );
+}
