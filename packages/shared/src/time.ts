@@ -1,5 +1,5 @@
 // All time-zone logic. Days are 'YYYY-MM-DD', clock times 'HH:mm', and the zone is always the organisation's.
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 
 /** An ISO 8601 string, milliseconds since 1970, or a Date. */
 export type Instant = string | number | Date;
@@ -13,8 +13,34 @@ const locale = 'en-US';
 export const toMillis = (instant: Instant) => new Date(instant).getTime();
 export const toIso = (instant: Instant) => new Date(instant).toISOString();
 
+/** Asking the engine for an offset is slow, and a day that ends as it began has only one. */
+class RememberingZone extends IANAZone {
+  private readonly offsetsByDay = new Map<number, number>();
+
+  override offset(ms: number) {
+    const day = Math.floor(ms / DAY_MS);
+    const atStart = this.offsetAtStartOf(day);
+    return atStart === this.offsetAtStartOf(day + 1)
+      ? atStart
+      : super.offset(ms);
+  }
+
+  private offsetAtStartOf(day: number) {
+    const offset = this.offsetsByDay.get(day) ?? super.offset(day * DAY_MS);
+    this.offsetsByDay.set(day, offset);
+    return offset;
+  }
+}
+
+const zones = new Map<string, Zone>([['utc', FixedOffsetZone.utcInstance]]);
+
+function zoneNamed(name: string) {
+  if (!zones.has(name)) zones.set(name, new RememberingZone(name));
+  return zones.get(name);
+}
+
 const zoned = (instant: Instant, zone: string) =>
-  DateTime.fromMillis(toMillis(instant), { zone, locale });
+  DateTime.fromMillis(toMillis(instant), { zone: zoneNamed(zone), locale });
 
 // Newer engines also accept offsets such as +02:00, which know no daylight saving.
 export const isTimeZone = (name: string) =>
@@ -28,7 +54,11 @@ export const clockTimeIn = (instant: Instant, zone: string) =>
 
 /** The moment at which the zone's clocks show that day and time. */
 export const instantAt = (date: string, clockTime: string, zone: string) =>
-  toIso(DateTime.fromISO(`${date}T${clockTime}`, { zone }).toMillis());
+  toIso(
+    DateTime.fromISO(`${date}T${clockTime}`, {
+      zone: zoneNamed(zone),
+    }).toMillis()
+  );
 
 export const addDays = (date: string, days: number) =>
   toIso(toMillis(date) + days * DAY_MS).slice(0, 10);

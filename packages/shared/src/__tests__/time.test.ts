@@ -75,3 +75,25 @@ test('a window may be open at either end', () => {
     )
   ).toEqual(['09:00–12:00', 'From 09:00', 'By 12:00', null]);
 });
+
+test.each([
+  ['Europe/London', '2027-03-28T01:00:00Z'],
+  ['America/Santiago', '2025-04-06T03:00:00Z'],
+  ['Australia/Lord_Howe', '2026-10-03T15:30:00Z'],
+  ['America/St_Johns', '2010-03-14T03:31:00Z'],
+])(
+  "times in %s agree with the engine's own around a change of the clocks",
+  (timeZone, change) => {
+    const engine = new Intl.DateTimeFormat('sv-SE', {
+      timeZone,
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+    for (let minutes = -3000; minutes <= 3000; minutes += 10) {
+      const at = Date.parse(change) + minutes * 60_000;
+      expect(`${dateIn(at, timeZone)} ${clockTimeIn(at, timeZone)}`).toBe(
+        engine.format(at)
+      );
+    }
+  }
+);
