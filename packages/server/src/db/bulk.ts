@@ -11,11 +11,12 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { prepared, type Queryable } from './database';
 
-/**
- * `column` is in the array given for the placeholder `name`. The subquery hides
- * the array's length, for which PostgreSQL would plan the statement again at each call.
- */
+/** `column` is in the array given for the placeholder `name`. */
 export const isAnyOf = (column: PgColumn, name: string) =>
+  sql`${column} = any(${sql.placeholder(name)})`;
+
+/** The same for short lists on busy paths. It hides their length, for which PostgreSQL would plan each call anew. */
+export const isAnyOfFew = (column: PgColumn, name: string) =>
   sql`${column} = any(array(select unnest(${sql.placeholder(name)}::${sql.raw(column.getSQLType())}[])))`;
 
 type Columns = [key: string, column: PgColumn][];

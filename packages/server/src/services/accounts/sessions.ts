@@ -2,7 +2,7 @@
 import { DAY_MS } from '@vanward/shared';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { isAnyOf } from '../../db/bulk';
+import { isAnyOfFew } from '../../db/bulk';
 import { prepared } from '../../db/database';
 import {
   apiKeys,
@@ -68,7 +68,7 @@ const sessionsByHash = prepared(db => {
     })
     .from(sessions)
     .leftJoinLateral(actor, sql`true`)
-    .where(isAnyOf(sessions.tokenHash, 'hashes'))
+    .where(isAnyOfFew(sessions.tokenHash, 'hashes'))
     .prepare('session_by_hash');
 });
 

@@ -1,6 +1,6 @@
 // The rules of a task edit that need the database.
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { isAnyOf } from '../../db/bulk';
+import { isAnyOfFew } from '../../db/bulk';
 import { prepared } from '../../db/database';
 import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
@@ -14,7 +14,7 @@ const activeDrivers = prepared(db =>
     .where(
       and(
         eq(members.orgId, sql.placeholder('orgId')),
-        isAnyOf(members.id, 'ids'),
+        isAnyOfFew(members.id, 'ids'),
         eq(members.role, 'driver'),
         eq(members.active, true)
       )
@@ -33,24 +33,19 @@ export async function checkDrivers(
     throw invalidField('driverId', 'Choose an active driver from your team');
 }
 
-const takenReferences = prepared(db =>
-  db
+async function checkReferences({ tx, orgId }: OrgChange, references: string[]) {
+  if (references.length === 0) return;
+  // Not prepared, as no one plan suits both one reference and ten thousand.
+  const rows = await tx
     .select({ reference: tasks.reference })
     .from(tasks)
     .where(
       and(
-        eq(tasks.orgId, sql.placeholder('orgId')),
-        isAnyOf(tasks.reference, 'references'),
-        sql`${tasks.reference} is not null`,
+        eq(tasks.orgId, orgId),
+        sql`${tasks.reference} = any(${sql.param(references)})`,
         isNull(tasks.retryOfId)
       )
-    )
-    .prepare('taken_references')
-);
-
-async function checkReferences({ tx, orgId }: OrgChange, references: string[]) {
-  if (references.length === 0) return;
-  const rows = await takenReferences(tx).execute({ orgId, references });
+    );
   const taken = new Set(rows.map(row => row.reference));
   for (const reference of references) {
     if (taken.has(reference))

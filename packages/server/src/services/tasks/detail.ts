@@ -7,7 +7,7 @@ import {
   type TaskEvent,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { isAnyOf } from '../../db/bulk';
+import { isAnyOfFew } from '../../db/bulk';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { members } from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
@@ -22,7 +22,7 @@ const memberNames = prepared(db =>
   db
     .select({ id: members.id, name: members.name })
     .from(members)
-    .where(isAnyOf(members.id, 'ids'))
+    .where(isAnyOfFew(members.id, 'ids'))
     .prepare('member_names')
 );
 

@@ -1,6 +1,6 @@
 // Each task's events, in order of receipt.
 import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOf, rowWriter } from '../../db/bulk';
+import { isAnyOfFew, rowWriter } from '../../db/bulk';
 import { prepared, type Queryable } from '../../db/database';
 import { taskEvents } from '../../db/schema';
 import type { OrgChange } from '../live/changeOrg';
@@ -39,7 +39,7 @@ const eventsOfTasks = prepared(db =>
     .where(
       and(
         eq(taskEvents.orgId, sql.placeholder('orgId')),
-        isAnyOf(taskEvents.taskId, 'taskIds')
+        isAnyOfFew(taskEvents.taskId, 'taskIds')
       )
     )
     .orderBy(taskEvents.seq, taskEvents.ordinal)
