@@ -1,8 +1,9 @@
-// Whether the window is wide enough for the desk layout.
+// Whether the window is wide enough for the desk layout, or is a phone on its side.
 import { useSyncExternalStore } from 'react';
 import { Dimensions } from 'react-native';
 
 const WIDE_FROM = 900;
+const SIDEWAYS_AT = 520;
 
 function subscribe(onChange: () => void) {
   const subscription = Dimensions.addEventListener('change', onChange);
@@ -11,4 +12,10 @@ function subscribe(onChange: () => void) {
 
 const isWide = () => Dimensions.get('window').width >= WIDE_FROM;
 
+function isSideways() {
+  const { width, height } = Dimensions.get('window');
+  return width > SIDEWAYS_AT && height < SIDEWAYS_AT;
+}
+
 export const useWide = () => useSyncExternalStore(subscribe, isWide);
+export const useSideways = () => useSyncExternalStore(subscribe, isSideways);

@@ -4,7 +4,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, ErrorState, LoadingState } from '../../components/ui';
 import { useApiQuery } from '../../hooks/useApiQuery';
-import { useWide } from '../../hooks/useWide';
+import { useSideways, useWide } from '../../hooks/useWide';
 import type { RootScreenProps } from '../../navigation/rootRoutes';
 import { radius, shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -16,7 +16,8 @@ const UNDER_SHEET = { bottom: radius.sheet };
 
 export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
   const { colours } = useTheme();
-  const wide = useWide();
+  const sideways = useSideways();
+  const beside = useWide() || sideways;
   const { data, error, refetch } = useApiQuery(
     trackingApi.read,
     { params: route.params },
@@ -46,16 +47,16 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
       );
     }
     return (
-      <View style={[styles.fill, wide && styles.sideBySide]}>
+      <View style={[styles.fill, beside && styles.sideBySide]}>
         <View style={styles.fill}>
           <TrackingMap
             tracking={data}
-            insets={wide ? undefined : UNDER_SHEET}
+            insets={beside ? undefined : UNDER_SHEET}
           />
         </View>
         <View
           style={[
-            wide ? styles.panel : styles.sheet,
+            beside ? styles.panel : styles.sheet,
             { backgroundColor: colours.page, borderColor: colours.divider },
           ]}
         >
@@ -75,7 +76,11 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse' },
-  panel: { width: 400, borderRightWidth: StyleSheet.hairlineWidth },
+  panel: {
+    width: 400,
+    maxWidth: '55%',
+    borderRightWidth: StyleSheet.hairlineWidth,
+  },
   sheet: {
     ...shadows.sheet,
     maxHeight: '64%',

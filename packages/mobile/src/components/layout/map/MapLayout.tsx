@@ -17,6 +17,7 @@ import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ActionBar from '../ActionBar';
 import SheetBackground from './SheetBackground';
+import { InSheet } from './sheetContext';
 import SheetHandle from './SheetHandle';
 import { SHEET_SHARES, SHEET_STOPS, type SheetStop } from './sheetStops';
 import { useSheetStop } from './useSheetStop';
@@ -36,6 +37,8 @@ interface MapLayoutProps {
   footer?: ReactNode;
   /** Holds the sheet still, as while a row is dragged. */
   locked?: boolean;
+  /** Puts the list beside the map on a phone too. */
+  sideways?: boolean;
   /** Anything fixed, then a `MapScrollView` or `MapList`. */
   children: ReactNode;
 }
@@ -51,11 +54,12 @@ export default function MapLayout({
   overlay,
   footer,
   locked,
+  sideways,
   children,
 }: MapLayoutProps) {
   const { colours } = useTheme();
   const { top } = useSafeAreaInsets();
-  const wide = useWide();
+  const beside = useWide() || sideways;
   const sheet = useRef<BottomSheet>(null);
   const { stop, position, onChange } = useSheetStop(sheet, HALF);
   const [height, setHeight] = useState(0);
@@ -66,7 +70,7 @@ export default function MapLayout({
   }));
 
   // A raised sheet leaves too little map to fit anything into.
-  const covered = wide ? 0 : (SHEET_SHARES[Math.min(stop, HALF)] ?? 0);
+  const covered = beside ? 0 : (SHEET_SHARES[Math.min(stop, HALF)] ?? 0);
   const inView = (1 - covered) * height;
   const clearFrom = clamp(inView - LEAST_MAP_HEIGHT, 0, overlayHeight);
   const insets = useMemo(
@@ -79,11 +83,11 @@ export default function MapLayout({
     <View
       style={[
         styles.fill,
-        wide && styles.beside,
+        beside && styles.beside,
         { backgroundColor: colours.page },
       ]}
     >
-      {wide && (
+      {beside && (
         <View style={[styles.panel, { borderColor: colours.divider }]}>
           <View style={styles.fill}>{children}</View>
           {actionBar}
@@ -108,7 +112,7 @@ export default function MapLayout({
         >
           {overlay}
         </View>
-        {!wide && (
+        {!beside && (
           <BottomSheet
             ref={sheet}
             index={HALF}
@@ -130,12 +134,12 @@ export default function MapLayout({
               onWheel={({ deltaY }) => deltaY > 0 && sheet.current?.expand()}
               onKeyDown={({ key }) => key === 'Tab' && sheet.current?.expand()}
             >
-              {children}
+              <InSheet value>{children}</InSheet>
             </View>
           </BottomSheet>
         )}
       </View>
-      {!wide && actionBar}
+      {!beside && actionBar}
     </View>
   );
 }
@@ -143,7 +147,12 @@ export default function MapLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
-  panel: { width: 400, zIndex: 1, borderRightWidth: StyleSheet.hairlineWidth },
+  panel: {
+    width: 400,
+    maxWidth: '52%',
+    zIndex: 1,
+    borderRightWidth: StyleSheet.hairlineWidth,
+  },
   map: { flex: 1, overflow: 'hidden' },
   overlay: {
     position: 'absolute',

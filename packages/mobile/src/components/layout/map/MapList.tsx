@@ -1,8 +1,8 @@
 // A virtualised list for a map layout, which moves the sheet before it scrolls.
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
+import { useContext, type Ref } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
-import { useWide } from '../../../hooks/useWide';
+import { InSheet } from './sheetContext';
 
 interface MapListProps<Item> extends FlatListProps<Item> {
   ref?: Ref<FlatList<Item>>;
@@ -10,8 +10,8 @@ interface MapListProps<Item> extends FlatListProps<Item> {
 
 export default function MapList<Item>(props: MapListProps<Item>) {
   // The sheet's version forwards its props and ref to a FlatList.
-  const List = useWide()
-    ? FlatList
-    : (BottomSheetFlatList as unknown as typeof FlatList);
+  const List = useContext(InSheet)
+    ? (BottomSheetFlatList as unknown as typeof FlatList)
+    : FlatList;
   return <List keyboardShouldPersistTaps="handled" {...props} />;
 }

@@ -1,8 +1,8 @@
 // A scroll view for a map layout, which moves the sheet before it scrolls.
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
-import { useWide } from '../../../hooks/useWide';
+import { InSheet } from './sheetContext';
 
 interface MapScrollViewProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -11,8 +11,8 @@ interface MapScrollViewProps extends ScrollViewProps {
 
 export default function MapScrollView(props: MapScrollViewProps) {
   // The sheet's version forwards its props and ref to a ScrollView.
-  const Scroller = useWide()
-    ? ScrollView
-    : (BottomSheetScrollView as unknown as typeof ScrollView);
+  const Scroller = useContext(InSheet)
+    ? (BottomSheetScrollView as unknown as typeof ScrollView)
+    : ScrollView;
   return <Scroller keyboardShouldPersistTaps="handled" {...props} />;
 }

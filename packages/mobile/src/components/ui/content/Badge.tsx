@@ -18,7 +18,12 @@ export default function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
     <View style={styles.hug}>
       <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
         {icon && <AppIcon icon={icon} tone={tone} size={12} />}
-        <AppText variant="caption" tone={tone} numberOfLines={1}>
+        <AppText
+          variant="caption"
+          tone={tone}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {label}
         </AppText>
       </View>

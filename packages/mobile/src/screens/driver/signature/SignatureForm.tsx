@@ -4,7 +4,7 @@ import { signerNameSchema, type Task } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import {
   FailureBanner,
@@ -20,6 +20,7 @@ import {
 } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { SignaturePadHandle } from '../../../device/types';
+import { useSideways } from '../../../hooks/useWide';
 import { useAppDispatch } from '../../../store/hooks';
 import { TapError } from '../../../store/outbox/TapError';
 import { takeStep } from '../../../store/outbox/taps';
@@ -34,15 +35,11 @@ interface SignatureFormProps {
 
 const schema = z.object({ signerName: signerNameSchema });
 
-/** Wider and lower than this, a phone is on its side, and the pad needs all of its height. */
-const SIDEWAYS_AT = 520;
-
 export default function SignatureForm({ task }: SignatureFormProps) {
   const { clientName } = task;
   const { SignaturePad } = useDevice();
   const { colours } = useTheme();
-  const { width, height } = useWindowDimensions();
-  const sideways = width > SIDEWAYS_AT && height < SIDEWAYS_AT;
+  const sideways = useSideways();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirmDiscard = useConfirmDiscard();

@@ -16,9 +16,11 @@ export default function ArrivalLabel({ arrival }: ArrivalLabelProps) {
       <AppText variant="row" tone={late ? 'trouble' : undefined} tabular>
         {clockTimeIn(arrival.atMs, timezone)}
       </AppText>
-      <AppText variant="detail" tone={late ? 'trouble' : 'neutral'}>
-        {late ? 'late' : 'expected'}
-      </AppText>
+      {late && (
+        <AppText variant="detail" tone="trouble">
+          late
+        </AppText>
+      )}
     </View>
   );
 }

@@ -3,7 +3,10 @@ import { countOf } from '@vanward/shared';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import { Banner } from '../../../components/ui';
-import { selectOnShift } from '../../../store/driver/driverSelectors';
+import {
+  selectMyTasks,
+  selectOnShift,
+} from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import {
   selectOutboxRestored,
@@ -20,6 +23,9 @@ interface DayBannersProps {
 export default function DayBanners({ onReviewRefused }: DayBannersProps) {
   const access = useLocationAccess();
   const onShift = useAppSelector(selectOnShift);
+  const driving = useAppSelector(selectMyTasks).some(
+    ({ state }) => state === 'en_route'
+  );
   const restored = useAppSelector(selectOutboxRestored);
   const refusedCount = useAppSelector(selectRefusedWork).length;
   return (
@@ -49,6 +55,13 @@ export default function DayBanners({ onReviewRefused }: DayBannersProps) {
           message={access.problem}
           detail={access.detail}
           action={access.remedy}
+          style={shadows.floating}
+        />
+      )}
+      {driving && !onShift && !(access?.problem && access.asked) && (
+        <Banner
+          icon={MapPinOff}
+          message="Go on shift to record this drive"
           style={shadows.floating}
         />
       )}

@@ -11,7 +11,7 @@ import {
 import MapLayout from '../../../components/layout/map/MapLayout';
 import { TabStrip } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
-import { useWide } from '../../../hooks/useWide';
+import { useSideways, useWide } from '../../../hooks/useWide';
 import type { DriverNavigation } from '../../../navigation/driverRoutes';
 import { dueTasks, selectMyTasks } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
@@ -31,8 +31,9 @@ const ROOMY_FROM = 830;
 export default function TodayScreen() {
   const navigation = useNavigation<DriverNavigation>();
   const wide = useWide();
+  const sideways = useSideways();
   const { height, fontScale } = useWindowDimensions();
-  const roomy = wide || height / fontScale >= ROOMY_FROM;
+  const roomy = (wide && !sideways) || height / fontScale >= ROOMY_FROM;
   const today = useToday();
   const [daysAhead, setDaysAhead] = useState(0);
   const [showingUnsent, setShowingUnsent] = useState(false);
@@ -62,6 +63,7 @@ export default function TodayScreen() {
         renderMap={insets => (
           <DayMap day={day} insets={insets} onOpen={handleOpen} />
         )}
+        sideways={sideways}
         footer={!roomy && nextStep}
         overlay={
           <View style={styles.overlay}>

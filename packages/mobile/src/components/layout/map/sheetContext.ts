@@ -1,0 +1,4 @@
+// Whether a map layout's list lies in the sheet over the map, rather than beside it.
+import { createContext } from 'react';
+
+export const InSheet = createContext(false);
