@@ -81,7 +81,7 @@ function answerWith(answers: Record<string, unknown>) {
 }
 
 /** Lets writes, lazy screens and their first calls finish, each of which can start the next. */
-async function settle() {
+export async function settle() {
   for (let round = 0; round < 8; round += 1)
     await act(() => jest.advanceTimersByTimeAsync(25));
 }

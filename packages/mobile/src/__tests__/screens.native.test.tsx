@@ -5,6 +5,7 @@ import { admin, driver, task } from '../../jest/sampleDay';
 
 it.each([
   ['SignInScreen', '/sign-in', undefined],
+  ['SwitchAccountScreen', '/sign-in?link=sample', driver],
   ['WelcomeScreen', '/welcome', null],
   ['TrackingScreen', '/track/sample', undefined],
   ['DispatchScreen', '/dispatch', admin],

@@ -65,12 +65,7 @@ export default function RootNavigator() {
           name="SwitchAccount"
           options={{ title: 'Switch account' }}
         >
-          {props => (
-            <SwitchAccountScreen
-              {...props}
-              onCarry={() => carryInvite(props.route.params)}
-            />
-          )}
+          {props => <SwitchAccountScreen {...props} onCarry={carryInvite} />}
         </Stack.Screen>
         <Stack.Screen name="Tracking" component={TrackingScreen} />
       </Stack.Navigator>

@@ -64,7 +64,11 @@ export default function SignInScreen({
   return (
     <AuthFrame
       title="Sign in"
-      intro="New here? The same step creates your account."
+      intro={
+        email
+          ? 'Confirm your e-mail address to join your team.'
+          : 'New here? The same step creates your account.'
+      }
     >
       {expired && (
         <Banner message="You were signed out. Sign in again to carry on." />

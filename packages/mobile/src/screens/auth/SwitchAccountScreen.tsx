@@ -5,7 +5,12 @@ import { Button } from '../../components/ui';
 import { useDevice } from '../../device/DeviceProvider';
 import { errorMessage } from '../../helpers/errorMessage';
 import { useAccount } from '../../hooks/useMembership';
-import { homeOf, type RootScreenProps } from '../../navigation/rootRoutes';
+import {
+  homeOf,
+  type RootScreenProps,
+  type SignInParams,
+} from '../../navigation/rootRoutes';
+import { ApiError } from '../../services/ApiError';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServerUrl } from '../../store/session/sessionSlice';
 import { signOut, switchByLink } from '../../store/session/sessionThunks';
@@ -16,7 +21,7 @@ import { useHandOver } from './useHandOver';
 
 interface SwitchAccountScreenProps extends RootScreenProps<'SwitchAccount'> {
   /** Keeps the invite's details for Sign-in. */
-  onCarry: () => void;
+  onCarry: (invite: SignInParams) => void;
 }
 
 export default function SwitchAccountScreen({
@@ -33,24 +38,23 @@ export default function SwitchAccountScreen({
   const { warning, windDown } = useHandOver();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
+  const [spent, setSpent] = useState(false);
 
   const handleStay = () =>
     navigation.reset({ routes: [{ name: homeOf(account) }] });
-  async function switchAccount() {
-    if (link) {
-      if (!(await dispatch(switchByLink(link, windDown)))) handleStay();
-      return;
-    }
-    await windDown();
-    onCarry();
-    dispatch(signOut());
-  }
   async function handleSwitch() {
     setBusy(true);
-    await switchAccount().catch((error: unknown) =>
-      setFailure(errorMessage(error))
-    );
-    setBusy(false);
+    try {
+      if (!link || spent) {
+        await windDown();
+        onCarry({ email, server });
+        dispatch(signOut());
+      } else if (!(await dispatch(switchByLink(link, windDown)))) handleStay();
+    } catch (error) {
+      setFailure(errorMessage(error));
+      setSpent(error instanceof ApiError && !error.retryable);
+      setBusy(false);
+    }
   }
 
   const invitee = email?.toLowerCase() ?? account.email;
@@ -81,7 +85,12 @@ export default function SwitchAccountScreen({
     >
       <SignedInCard warning={warning} />
       <FailureBanner failure={failure} />
-      <Button large label="Switch account" busy={busy} onPress={handleSwitch} />
+      <Button
+        large
+        label={spent ? 'Sign out and ask for a code' : 'Switch account'}
+        busy={busy}
+        onPress={handleSwitch}
+      />
       <Button variant="plain" label="Stay signed in" onPress={handleStay} />
     </AuthFrame>
   );

@@ -25,7 +25,7 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
     { email: '', name: '', role: 'driver' },
     async body => {
       await invite({ body });
-      toast({ message: `Invite sent to ${body.email}` });
+      toast({ message: 'Invite sent', detail: body.email });
       onClose();
     }
   );

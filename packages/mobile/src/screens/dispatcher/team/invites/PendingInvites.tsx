@@ -22,6 +22,7 @@ import { ROLE_WORDS } from '../../../../helpers/roles';
 import { useApiMutation } from '../../../../hooks/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { useWide } from '../../../../hooks/useWide';
 import { useTeamQuery } from '../useTeamQuery';
 
 interface PendingInvitesProps {
@@ -30,6 +31,7 @@ interface PendingInvitesProps {
 
 export default function PendingInvites({ now }: PendingInvitesProps) {
   const { timezone } = useOrganisation();
+  const wide = useWide();
   const attempt = useAttempt();
   const { data, error, refetch } = useTeamQuery(teamApi.listInvites, {});
   const [renew] = useApiMutation(teamApi.invite, teamApi.listInvites);
@@ -52,7 +54,7 @@ export default function PendingInvites({ now }: PendingInvitesProps) {
       onPress: () =>
         attempt(
           () => renew({ body: { email, role, name: name ?? undefined } }),
-          `Invite sent to ${email}`
+          'Invite sent again'
         ),
     },
     {
@@ -73,7 +75,12 @@ export default function PendingInvites({ now }: PendingInvitesProps) {
             <ListRow
               key={invite.id}
               leading={
-                <IconTile icon={Mail} tone={expired ? 'progress' : 'neutral'} />
+                wide && (
+                  <IconTile
+                    icon={Mail}
+                    tone={expired ? 'progress' : 'neutral'}
+                  />
+                )
               }
               title={invite.email}
               detail={`${ROLE_WORDS[invite.role].label} · ${expired ? 'Expired' : 'Expires'} ${day}`}
