@@ -69,6 +69,10 @@ const LIBRARY_CHUNKS = [
   { name: 'libraries', test: /node_modules/ },
 ].map(chunk => ({ ...chunk, tags: ['$initial' as const] }));
 
+/** A chunk that holds any of it goes in a folder of its own, so that it is plain who loads what. */
+const DISPATCHER_CODE =
+  /\/src\/(screens\/dispatcher\/|store\/board\/|components\/(address|drag|exports|tasks)\/|navigation\/DispatcherNavigator)/;
+
 export const browserAppConfig = ({
   root,
   outDir,
@@ -105,7 +109,13 @@ export const browserAppConfig = ({
     assetsInlineLimit: 0,
     rolldownOptions: {
       moduleTypes,
-      output: { codeSplitting: { groups: LIBRARY_CHUNKS } },
+      output: {
+        codeSplitting: { groups: LIBRARY_CHUNKS },
+        chunkFileNames: ({ moduleIds }) =>
+          moduleIds.some(id => DISPATCHER_CODE.test(id))
+            ? 'assets/dispatcher/[name]-[hash].js'
+            : 'assets/[name]-[hash].js',
+      },
     },
   },
 });

@@ -1,12 +1,19 @@
 // Keeps the app on the device for offline use, and offers each new release when it is ready.
 import { HOUR_MS } from '@vanward/shared';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { registerSW } from 'virtual:pwa-register';
 import { useToast } from '../src/components/ui';
+import { useAppSelector } from '../src/store/hooks';
+import { selectAccount } from '../src/store/session/sessionSlice';
 
 export default function ReleaseWatcher() {
   const toast = useToast();
+  // A client who follows a tracking link has no use for the whole app.
+  const signedIn = useAppSelector(state => selectAccount(state) !== null);
+  const registered = useRef(false);
   useEffect(() => {
+    if (!signedIn || registered.current) return;
+    registered.current = true;
     const switchRelease = registerSW({
       // Reloading unasked could cost a half-typed task.
       onNeedRefresh: () =>
@@ -22,6 +29,6 @@ export default function ReleaseWatcher() {
           HOUR_MS
         ),
     });
-  }, [toast]);
+  }, [signedIn, toast]);
   return null;
 }

@@ -22,6 +22,11 @@ body {
   display: flex;
 }
 
+/* While the app is on its way. */
+#root:empty {
+  background: url('/favicon.svg') center / 56px no-repeat;
+}
+
 * {
   scrollbar-width: thin;
 }
