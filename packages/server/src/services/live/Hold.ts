@@ -3,8 +3,14 @@ import { POLL_HOLD_MS } from '@vanward/shared';
 import type { Actor } from '../actor';
 import type { ChangeFeed } from './changeFeed';
 
+/** Holds end on this beat, so that their last checks of access share a query. */
+const BEAT_MS = 50;
+
 export class Hold {
-  private readonly timer = setTimeout(() => this.end(), POLL_HOLD_MS);
+  private readonly timer = setTimeout(
+    () => this.end(),
+    POLL_HOLD_MS - (Date.now() % BEAT_MS)
+  );
   private readonly stopWatching: () => void;
   private changed: boolean;
   private ended = false;

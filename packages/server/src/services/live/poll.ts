@@ -9,7 +9,7 @@ import { readDispatcherNews } from './dispatcherNews';
 import { readDriverNews } from './driverNews';
 import { Hold } from './Hold';
 import { NO_NEWS, type News } from './news';
-import { wasTouched } from './touched';
+import { untouchedUntil } from './touched';
 
 type Query = ParsedInput<typeof changesApi.poll>['query'];
 
@@ -26,10 +26,12 @@ interface Look {
   cursor: string;
 }
 
+/** Up to the counter `quietUntil`, there is known to be no news. */
 async function look(
   context: ServerContext,
   actor: Actor,
-  query: Query
+  query: Query,
+  quietUntil?: number
 ): Promise<Look> {
   const days = daysFor(actor, query, context.clock.now());
   const view = `${actor.memberId} ${actor.role} ${days.from} ${days.to}`;
@@ -38,15 +40,30 @@ async function look(
   const cursor = given?.era === era && given.seq <= actor.seq ? given : null;
   if (query.cursor && cursor?.seq === actor.seq)
     return { actor, news: NO_NEWS, cursor: query.cursor };
+  if (cursor && quietUntil === actor.seq)
+    return {
+      actor,
+      news: NO_NEWS,
+      cursor: writeCursor({ ...cursor, seq: quietUntil }, view),
+    };
   const read = actor.role === 'driver' ? readDriverNews : readDispatcherNews;
   const { news, ...reached } = await read(context, actor, days, cursor);
   return { actor, news, cursor: writeCursor({ era, ...reached }, view) };
 }
 
-/** Waits for a change that may be news to the caller, or for the hold's end. */
-async function untilConcerned({ db }: ServerContext, actor: Actor, hold: Hold) {
-  while (await hold.nextChange())
-    if (actor.role !== 'driver' || (await wasTouched(db, actor))) return;
+/** Sleeps until a change that may be news to the caller, or the hold's end. Gives the last counter that was none. */
+async function sleepWhileQuiet(
+  { db }: ServerContext,
+  actor: Actor,
+  hold: Hold
+) {
+  let { seq } = actor;
+  while ((await hold.nextChange()) && actor.role === 'driver') {
+    const reached = await untouchedUntil(db, { ...actor, seq });
+    if (reached === null) break;
+    seq = reached;
+  }
+  return seq;
 }
 
 async function waitForNews(
@@ -61,13 +78,18 @@ async function waitForNews(
     let latest = first;
     let isLastLook = false;
     while (latest.news === NO_NEWS && !isLastLook) {
-      await untilConcerned(context, latest.actor, hold);
+      const quietUntil = await sleepWhileQuiet(context, latest.actor, hold);
       if (connection.hasHungUp()) break;
       isLastLook = hold.isOver;
-      latest = await look(context, await connection.readmit(), {
-        ...query,
-        cursor: latest.cursor,
-      });
+      latest = await look(
+        context,
+        await connection.readmit(),
+        {
+          ...query,
+          cursor: latest.cursor,
+        },
+        quietUntil
+      );
     }
     return latest;
   } finally {

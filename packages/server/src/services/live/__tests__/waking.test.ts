@@ -5,7 +5,7 @@ import { measuredRoutes } from '../../../../../../test/support/planning';
 import { act, tap } from '../../../../../../test/support/work';
 import { identifyCaller } from '../../accounts/sessions';
 import { Hold } from '../Hold';
-import { wasTouched } from '../touched';
+import { untouchedUntil } from '../touched';
 
 const test = testWithFirm();
 
@@ -26,7 +26,10 @@ test('a change wakes the drivers whom it concerns, and no others', async ({
     );
     await change();
     return Promise.all(
-      drivers.map(driver => wasTouched(server.context.db, driver))
+      drivers.map(
+        async driver =>
+          (await untouchedUntil(server.context.db, driver)) === null
+      )
     );
   }
   let task = await firm.addTask();
