@@ -367,6 +367,7 @@ CREATE TABLE "tasks" (
 	"held_since_version" integer DEFAULT 0 NOT NULL,
 	"signature_since_version" integer DEFAULT 0 NOT NULL,
 	"blocked_start" jsonb,
+	"draft_digest" text,
 	"completion_id" uuid,
 	"drive_seconds" bigint,
 	"load_seconds" bigint,

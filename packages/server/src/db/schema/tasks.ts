@@ -84,6 +84,8 @@ export const tasks = pgTable(
     signatureSinceVersion: integer().notNull().default(0),
     /** A Start refused because another task was under way. The phone may have carried on regardless. */
     blockedStart: jsonb().$type<TaskAction>(),
+    /** Of the request that created it, by which a repeat is known. */
+    draftDigest: text(),
     /** The action whose completion stands. */
     completionId: uuid(),
     driveSeconds: figure(),
