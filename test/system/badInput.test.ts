@@ -2,7 +2,7 @@
 import { inspect } from 'node:util';
 import { errorSchema } from '@vanward/shared';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { importHouses } from '../support/planning';
 import { startTestServer, type TestServer } from '../support/server';
 import {
@@ -17,6 +17,7 @@ import { validCall } from './support/validCalls';
 
 /** Raise it for a longer search, which also imports a map area. */
 const DEPTH = Number(process.env.BAD_INPUT_DEPTH ?? 1);
+vi.setConfig({ testTimeout: 60_000 * DEPTH });
 
 const routes = Object.keys(ENDPOINTS);
 const takesInput = (route: string) =>
@@ -31,57 +32,53 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each(routes.filter(takesInput))(
-  '%s',
-  async route => {
-    const scene = [...CHANGES_THE_CALLER, 'PATCH /members/:id'].includes(route)
-      ? await setScene(server)
-      : usualScene;
-    const token = scene.tokens[usualCaller(route)];
-    const { admin, driver, delivered } = scene;
-    const knownIds = [
-      admin,
-      driver,
-      delivered,
-      delivered.events.at(-1),
-      ...delivered.documents,
-      ...delivered.proofs,
-    ].map(({ id }) => id);
-    let call = await validCall(scene, route);
-    const { changes, spotCount } = oddChanges(call, knownIds);
+test.each(routes.filter(takesInput))('%s', async route => {
+  const scene = [...CHANGES_THE_CALLER, 'PATCH /members/:id'].includes(route)
+    ? await setScene(server)
+    : usualScene;
+  const token = scene.tokens[usualCaller(route)];
+  const { admin, driver, delivered } = scene;
+  const knownIds = [
+    admin,
+    driver,
+    delivered,
+    delivered.events.at(-1),
+    ...delivered.documents,
+    ...delivered.proofs,
+  ].map(({ id }) => id);
+  let call = await validCall(scene, route);
+  const { changes, spotCount } = oddChanges(call, knownIds);
 
-    for (const odd of fc.sample(changes, {
-      seed: DEPTH,
-      numRuns: 3 * spotCount * DEPTH,
-    })) {
-      const { status, body } = await send(
-        server.url,
-        route,
-        token,
-        withChanges(call, odd)
-      );
-      const sent = inspect(odd, {
-        depth: 3,
-        maxStringLength: 60,
-        maxArrayLength: 6,
-        breakLength: Infinity,
-      });
-      expect.soft(status, sent).toBeLessThan(500);
-      if (status >= 400)
-        expect.soft(errorSchema.safeParse(body).success, sent).toBe(true);
-      // A call that was taken would be a mere repeat the next time.
-      else if (!route.startsWith('GET')) call = await validCall(scene, route);
-    }
-    const unspoilt = await send(
+  for (const odd of fc.sample(changes, {
+    seed: DEPTH,
+    numRuns: 3 * spotCount * DEPTH,
+  })) {
+    const { status, body } = await send(
       server.url,
       route,
       token,
-      await validCall(scene, route)
+      withChanges(call, odd)
     );
-    if (scene === usualScene) expect(unspoilt.status).toBe(usualStatus(route));
-  },
-  60_000 * DEPTH
-);
+    const sent = inspect(odd, {
+      depth: 3,
+      maxStringLength: 60,
+      maxArrayLength: 6,
+      breakLength: Infinity,
+    });
+    expect.soft(status, sent).toBeLessThan(500);
+    if (status >= 400)
+      expect.soft(errorSchema.safeParse(body).success, sent).toBe(true);
+    // A call that was taken would be a mere repeat the next time.
+    else if (!route.startsWith('GET')) call = await validCall(scene, route);
+  }
+  const unspoilt = await send(
+    server.url,
+    route,
+    token,
+    await validCall(scene, route)
+  );
+  if (scene === usualScene) expect(unspoilt.status).toBe(usualStatus(route));
+});
 
 test('whatever was accepted can be read again', async () => {
   const query = {
@@ -140,4 +137,10 @@ test.each([
 
 test('a broken escape in the address gets 400', async () => {
   await usualScene.admin.get('/tasks/%E0%A4%A').expect(400);
+});
+
+test('a coordinate too small for PostgreSQL to square counts as zero', async () => {
+  expect(
+    (await usualScene.addTask({ lat: 5e-324, pinSource: 'manual' })).lat
+  ).toBe(0);
 });

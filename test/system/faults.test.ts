@@ -23,6 +23,7 @@ beforeAll(async () => {
 
 /** Four clients create tasks, attach a file to each and cancel it, sending a call again until it is confirmed. */
 function keepWriting({ admin, drivers, today }: Firm) {
+  const date = today();
   const confirmed: { id: string; bytes: Buffer }[] = [];
   const refusals = new Set<string>();
   let stopping = false;
@@ -46,7 +47,7 @@ function keepWriting({ admin, drivers, today }: Firm) {
           address: 'Mill Lane',
           lat: 52,
           lng: -1,
-          date: today(),
+          date,
           driverId: drivers[0].id,
         },
       });
@@ -70,7 +71,7 @@ function keepWriting({ admin, drivers, today }: Firm) {
       stopping = true;
       await Promise.all(writers);
       const reader = through(server, admin);
-      const { routes } = await poll(reader);
+      const { routes } = await poll(reader, { from: date });
       expect(routes[0].taskIds.sort()).toEqual(
         confirmed.map(({ id }) => id).sort()
       );
@@ -101,7 +102,7 @@ test('killed amid writes and uploads', async () => {
 
 test('database connections cut amid writes and uploads', async () => {
   const writing = keepWriting(await makeFirm(server));
-  for (let round = 0; round < Number(process.env.CUTS ?? 6); round++) {
+  for (let round = 0; round < 6; round++) {
     await server.cutConnections();
     await writing.someMore();
   }

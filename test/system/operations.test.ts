@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { addDays } from '@vanward/shared';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { codeIn } from '../../dev/mailbox/mailbox';
 import { eventually } from '../simulation/support/eachPhone';
@@ -83,11 +84,12 @@ test('every route works, and no secret or phone number reaches the log', async (
 test.skipIf(spawnSync('pg_dump', ['--version']).error)(
   "the manual's backup restores every task, signature and document, and clients reload",
   async () => {
-    const { firm, admin, driver } = await setScene(server);
+    const { firm, admin, driver, date } = await setScene(server);
+    const days = { from: date, to: addDays(date, 1) };
     await deliver(server, firm, driver);
     async function everythingOn(site: ProductionServer) {
       const reader = through(site, admin);
-      const ids = (await poll(reader)).tasks.map(task => task.id).sort();
+      const ids = (await poll(reader, days)).tasks.map(task => task.id).sort();
       const tasks = await Promise.all(ids.map(id => readTask(reader, { id })));
       return {
         tasks,
@@ -101,7 +103,7 @@ test.skipIf(spawnSync('pg_dump', ['--version']).error)(
       });
     const backedUp = await everythingOn(server);
     expect(backedUp.files.flat()).toHaveLength(6);
-    const { cursor } = await poll(admin);
+    const sinceBackup = { ...days, cursor: (await poll(admin, days)).cursor };
     await follow('Backup', server.environment);
     await firm.addTask({ title: 'After the backup' });
 
@@ -109,8 +111,8 @@ test.skipIf(spawnSync('pg_dump', ['--version']).error)(
     await follow('Restore', environment);
     const restored = await production.start(environment);
     expect(await everythingOn(restored)).toEqual(backedUp);
-    expect((await poll(admin, { cursor })).full).toBe(false);
-    expect((await poll(through(restored, admin), { cursor })).full).toBe(true);
+    expect((await poll(admin, sinceBackup)).full).toBe(false);
+    expect((await poll(through(restored, admin), sinceBackup)).full).toBe(true);
   }
 );
 
