@@ -2,14 +2,16 @@
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { Duplex, pipeline } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { ExtractError, type AddressFeature } from '@vanward/region';
-import chardet from 'chardet';
 import { parse } from 'csv-parse';
 import iconv from 'iconv-lite';
+import { encodingOf } from '../textEncoding';
 
 const REQUIRED = ['LON', 'LAT', 'NUMBER', 'STREET'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINES_ABOVE_HEADER = 20;
+const OPENING_BYTES = 1_000_000;
 const ROWS_PER_BATCH = 5_000;
 
 interface Layout {
@@ -51,11 +53,11 @@ async function findHeader(file: string, layout: Layout) {
 }
 
 async function openFile(file: string) {
-  const encoding =
-    (await chardet.detectFile(file, { sampleSize: 1_000_000 })) ?? 'UTF-8';
+  const opening = await buffer(createReadStream(file, { end: OPENING_BYTES }));
+  const encoding = encodingOf(opening) ?? 'UTF-8';
   for (const delimiter of DELIMITERS) {
     const header = await findHeader(file, {
-      encoding: encoding === 'ASCII' ? 'UTF-8' : encoding,
+      encoding: encoding === 'ascii' ? 'UTF-8' : encoding,
       delimiter,
     });
     if (header) return header;

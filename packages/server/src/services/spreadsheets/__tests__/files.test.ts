@@ -156,6 +156,20 @@ test.each(['José', 'O’Brien', '£5', 'Søren'])(
   }
 );
 
+test.each(['utf-8', 'windows-1252'])(
+  'reads one accent at the end of much English in %s',
+  async encoding => {
+    const rows = [...Array(60).fill('Ann'), 'Peña'].map(
+      name => `${name},52.6,-0.8,leave it at the side of the gate and ring`
+    );
+    const file = iconv.encode(
+      ['Name,Lat,Lng,Notes', ...rows].join('\n'),
+      encoding
+    );
+    expect((await tasksIn(file)).at(-1).clientName).toBe('Peña');
+  }
+);
+
 test("reads a workbook's dates, times, padded numbers and merged cells", async () => {
   const formatted = (v: number, z: string) => ({ t: 'n', v, z });
   const orders = sheetOf([

@@ -1,7 +1,7 @@
 // From a file's bytes, or pasted text, to the one sheet that holds the tasks.
-import chardet from 'chardet';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
+import { encodingOf } from '../../textEncoding';
 import { findHeadings } from '../columns/findTable';
 import { readDelimited } from './delimited';
 import { LAST_ROW, notASpreadsheet, SheetRefusal, tooMany } from './grid';
@@ -23,7 +23,7 @@ async function readGrids(source: Uint8Array | string) {
     LAST_ROW
   )
     throw tooMany('rows');
-  const encoding = chardet.detect(source) ?? '';
+  const encoding = encodingOf(source) ?? '';
   if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
   return [readDelimited(iconv.decode(source, encoding))];
 }
