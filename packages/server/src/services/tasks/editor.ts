@@ -1,5 +1,5 @@
 // One task at a time: creating it, changing it and trying it again.
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import type { ParsedInput, taskApi, TaskDraft } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -18,11 +18,12 @@ export async function createTask(
   actor: Actor,
   draft: TaskDraft
 ) {
+  const draftDigest = hash('sha256', JSON.stringify(draft), 'base64url');
   try {
     return await changeOrg(context, actor.orgId, async change =>
       onlyRow(
         await applyEdits(change, actor, [
-          { before: null, after: newTask(change, draft) },
+          { before: null, after: { ...newTask(change, draft), draftDigest } },
         ])
       )
     );
@@ -31,7 +32,11 @@ export async function createTask(
       await loadTasks(context.db, actor.orgId, [draft.id])
     ).values();
     if (!stored) throw refusal;
-    return onlyRow(await showTasks(context.db, [stored]));
+    const asCreated =
+      stored.draftDigest === draftDigest
+        ? newTask({ ...stored, now: stored.createdAt }, draft)
+        : undefined;
+    return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
   }
 }
 

@@ -39,9 +39,11 @@ const UNSET_FIELDS = {
   signatureRequired: false,
 };
 
+type Origin = Pick<OrgChange, 'orgId' | 'seq' | 'now'>;
+
 /** Everything that a task gathers in its life, as it is at the beginning. */
 export const freshRecord = (
-  { orgId, seq, now }: OrgChange,
+  { orgId, seq, now }: Origin,
   driverId: string | null
 ) => ({
   orgId,
@@ -62,6 +64,7 @@ export const freshRecord = (
   heldSinceVersion: 0,
   signatureSinceVersion: 0,
   blockedStart: null,
+  draftDigest: null,
   completionId: null,
   driveSeconds: null,
   loadSeconds: null,
@@ -91,7 +94,7 @@ function checkWindow(task: TaskRow) {
 
 export const staleTask = () => conflict('stale', MESSAGES.taskChanged);
 
-export function newTask(change: OrgChange, draft: TaskDraft) {
+export function newTask(change: Origin, draft: TaskDraft) {
   // Spread first, the draft would make this object twenty times slower to build.
   const { id, title, type, address, lat, lng, date } = draft;
   return checkWindow({
