@@ -147,6 +147,18 @@ test('names a stop that no road reaches', async ({ day }) => {
   });
 });
 
+test('figures from a start that no road reaches are called estimates', async ({
+  day,
+}) => {
+  const [van] = day.drivers;
+  await day.report(van, AT_SEA);
+  await day.scatter(5, { driverId: van.id });
+  expect(await day.optimise(van)).toMatchObject({
+    estimated: true,
+    offRoadTaskIds: [],
+  });
+});
+
 test('a road fault keeps the order', async ({ day }) => {
   const [van] = day.drivers;
   const tasks = await day.scatter(8, { driverId: van.id });

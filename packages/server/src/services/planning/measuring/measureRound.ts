@@ -26,11 +26,13 @@ export async function measureRound(
       vehicle
     );
   const firstPoint = startPlace ? 1 : 0;
+  // A stop off the roads is named on its leg. Nothing else would own up to a start or end that is.
+  const endsOffRoad = offRoad.some(point => !stops[point - firstPoint]);
   return {
     distanceM,
     durationS,
     polyline,
-    estimated,
+    estimated: estimated || endsOffRoad,
     legs: stops.map((stop, index) => ({
       taskId: stop.id,
       ...(legs[firstPoint + index - 1] ?? NO_DRIVE),
