@@ -19,7 +19,7 @@ const fieldWith = (view: 'DatePicker' | 'TimePicker') =>
     ...picker
   }: PickerFieldProps<Values, Output>) {
     const { [view]: Picker } = useDevice();
-    const { value, onChange, invalid, frame } = useField({
+    const { ref, value, onChange, invalid, frame } = useField({
       control,
       name,
       label,
@@ -28,6 +28,7 @@ const fieldWith = (view: 'DatePicker' | 'TimePicker') =>
     return (
       <FieldFrame {...frame}>
         <Picker
+          inputRef={ref}
           accessibilityLabel={label}
           value={value ?? null}
           invalid={invalid}

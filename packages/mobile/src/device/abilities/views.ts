@@ -25,6 +25,8 @@ export interface SignaturePadProps {
 
 /** The input box alone: the caller draws its label and error. */
 export interface TimePickerProps {
+  /** Lets a form bring a typed field with an error into view. */
+  inputRef?: (input: { focus(): void } | null) => void;
   /** 'HH:mm' for a time and 'YYYY-MM-DD' for a date, in no time zone. */
   value: string | null;
   /** Null when emptied, which needs `clearable`. Text that is no time comes as typed, for the form to refuse. */

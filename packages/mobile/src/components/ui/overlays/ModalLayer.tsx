@@ -54,8 +54,13 @@ export default function ModalLayer({
 
   // A field closes its suggestions as Escape goes down, and the layer hears of it as it comes up.
   const keyForField = useRef(false);
-  const handleKeyDown = ({ target, repeat }: KeyboardEvent) => {
-    if (!repeat) keyForField.current = (target as Element).matches(SUGGESTING);
+  const handleKeyDown = ({ key, target, repeat }: KeyboardEvent) => {
+    if (key === 'Escape' && !repeat)
+      keyForField.current = (target as Element).matches(SUGGESTING);
+  };
+  const handleRequestClose = () => {
+    if (!keyForField.current) onClose();
+    keyForField.current = false;
   };
 
   return (
@@ -66,7 +71,7 @@ export default function ModalLayer({
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       aria-hidden={covered}
-      onRequestClose={() => keyForField.current || onClose()}
+      onRequestClose={handleRequestClose}
       {...rest}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>

@@ -7,6 +7,7 @@ import type { DatePickerProps } from '../../types';
 
 // The bounds keep a year that is still being typed, such as 0202, from counting.
 export default function DateInput({
+  inputRef,
   value,
   onChange,
   accessibilityLabel,
@@ -32,6 +33,7 @@ export default function DateInput({
 
   return (
     <input
+      ref={inputRef}
       type="date"
       value={unfinished ?? value ?? ''}
       min={min}

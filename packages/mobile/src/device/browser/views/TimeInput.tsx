@@ -6,6 +6,7 @@ import { readTypedTime } from '../../../helpers/typedTime';
 import type { TimePickerProps } from '../../types';
 
 export default function TimeInput({
+  inputRef,
   value,
   onChange,
   accessibilityLabel,
@@ -23,6 +24,7 @@ export default function TimeInput({
 
   return (
     <TextBox
+      ref={inputRef}
       label={accessibilityLabel}
       icon={Clock}
       placeholder="HH:mm"
