@@ -138,6 +138,9 @@ test('check 7: work done offline outlasts a reload, and arrives with the times o
   });
   await readyForOffline(page, 'Parcel');
   await page.context().setOffline(true);
+  await page.evaluate(() =>
+    dispatchEvent(new ErrorEvent('error', { error: new Error('Stray') }))
+  );
 
   await tapButtons(page, 'Start', 'Arrived', 'Complete');
   await signPad(page);
@@ -162,6 +165,9 @@ test('check 7: work done offline outlasts a reload, and arrives with the times o
   const { state, stateAt, signatureKey } = await readTask(firm.admin, task);
   expect([state, signatureKey]).toEqual(['completed', expect.any(String)]);
   expect(Math.abs(toMillis(stateAt) - completedAt)).toBeLessThan(MINUTE_MS);
+  await expect
+    .poll(async () => (await firm.admin.get('/members')).text)
+    .toContain('The app failed: Error: Stray');
 });
 
 test('check 9: with location denied the banner stays, and steps still save', async ({
@@ -218,6 +224,11 @@ test('check 10: a 12 MB PDF is refused, and a 2 MB one opens on the phone, offli
     .getByRole('document', { name: 'Note.pdf' })
     .locator('canvas');
   await expect.poll(async () => hasInk(await sheet.screenshot())).toBe(true);
+  await tapButtons(page, 'Zoom in');
+  expect((await sheet.boundingBox())!.width).toBeGreaterThan(
+    2 * PHONE.viewport.width
+  );
+  await expectAccessible(page);
 });
 
 test('check 11: a second task cannot be started, even offline', async ({

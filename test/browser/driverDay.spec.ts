@@ -10,7 +10,13 @@ import {
   shownText,
   tapButtons,
 } from './support/driving';
-import { expect, openTab, PHONE, test } from './support/fixtures';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  PHONE,
+  test,
+} from './support/fixtures';
 
 test('failing needs a reason, and photos can be added afterwards', async ({
   firm,
@@ -20,10 +26,18 @@ test('failing needs a reason, and photos can be added afterwards', async ({
     driverId: firm.drivers[0]!.id,
     date: addDays(firm.today(), -1),
   });
+  await firm.addTask({
+    driverId: firm.drivers[0]!.id,
+    title: 'Bread',
+    date: addDays(firm.today(), 1),
+  });
   await openTab(page, 'Yesterday (1 open)');
   await tapButtons(page, 'Start');
   await openTab(page, 'Tomorrow');
   await expect(nextStop(page)).toContainText('En route');
+  await expect(page.getByRole('button', { name: /^1 Bread/ })).toContainText(
+    '08:00'
+  );
 
   await openStop(page, 'Parcel');
   await tapButtons(page, /^Put back/, /^Fail task/);
@@ -32,6 +46,7 @@ test('failing needs a reason, and photos can be added afterwards', async ({
   await expect(
     page.getByText('Give a reason of at least 3 characters')
   ).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Nobody there' }).tap();
   await tapButtons(page, 'Mark as failed');
 
@@ -112,6 +127,7 @@ test('a full disk, a broken download and a refusal are each told plainly', async
     await expect(page.getByRole('dialog')).toContainText(
       /Start: Parcel.*Finish your current task first/
     );
+    await expectAccessible(page);
     await page.getByRole('dialog').getByText('Dismiss').tap();
     await expect(page.getByText('Everything is sent')).toBeVisible();
   });
@@ -142,6 +158,7 @@ test('a shift leaves a trail, and sign-out warns of unsent work that the next si
   await openTab(page, 'Settings');
   await tapButtons(page, 'Your trail');
   await expect(page.getByText(/points?, to be deleted on/)).toBeVisible();
+  await expectAccessible(page);
   await tapButtons(page, 'Close', 'Sign out');
   await expect(page.getByText('Not sent yet: 1 update.')).toBeVisible();
   await page

@@ -43,7 +43,8 @@ test('a password set in Settings signs in, and the name and theme last', async (
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
 });
 
-test("an admin changes the organisation's settings", async ({
+test("an admin changes the organisation's settings, and makes an API key that works until it is revoked", async ({
+  server,
   dispatcherPage: page,
   firm,
 }) => {
@@ -68,13 +69,7 @@ test("an admin changes the organisation's settings", async ({
     mailTrackingLinks: checked,
   });
   await expectAccessible(page);
-});
 
-test('an API key works until it is revoked', async ({
-  dispatcherPage: page,
-  server,
-}) => {
-  await openTab(page, 'Settings');
   await press(page, 'New API key');
   await page.getByLabel('What it is for').fill('Web shop');
   await press(page, 'Create key');
@@ -89,18 +84,15 @@ test('an API key works until it is revoked', async ({
   await press(page, 'Revoke');
   await expect(page.getByText('Key revoked')).toBeVisible();
   await shop.get('/members').expect(401);
+
+  await test.step('the last admin cannot leave', async () => {
+    await press(page, 'Leave organisation');
+    await press(page, 'Leave');
+    await expect(page.getByRole('alert')).toContainText('admin');
+  });
 });
 
-test('the last admin cannot leave, but a driver can delete their account', async ({
-  dispatcherPage,
-  driverPage,
-  firm,
-}) => {
-  await openTab(dispatcherPage, 'Settings');
-  await press(dispatcherPage, 'Leave organisation');
-  await press(dispatcherPage, 'Leave');
-  await expect(dispatcherPage.getByRole('alert')).toContainText('admin');
-
+test('a driver can delete their account', async ({ driverPage, firm }) => {
   await openTab(driverPage, 'Settings');
   await press(driverPage, 'Delete account');
   await press(driverPage.getByRole('dialog'), 'Delete account');

@@ -9,6 +9,8 @@ export async function expectAccessible(page: Page) {
     await expect(page.locator('html')).toHaveCSS('color-scheme', colorScheme);
     // The app has no frames, which is all that the slower mode is for.
     const axe = new AxeBuilder({ page }).setLegacyMode();
+    // Describing every element that passes would only cost time.
+    axe.options({ resultTypes: ['violations'] });
     // Only the colours differ between the themes.
     if (colorScheme === 'dark') axe.withRules('color-contrast');
     const findings = (await axe.analyze()).violations
