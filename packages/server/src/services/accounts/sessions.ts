@@ -1,6 +1,6 @@
 // Sessions, and finding the caller behind a bearer token in one query.
 import { DAY_MS } from '@vanward/shared';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isAnyOfFew } from '../../db/bulk';
 import { prepared } from '../../db/database';
