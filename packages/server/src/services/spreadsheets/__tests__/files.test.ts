@@ -156,6 +156,27 @@ test.each(['José', 'O’Brien', '£5', 'Søren'])(
   }
 );
 
+test.each([
+  [
+    'Europe/Warsaw',
+    'windows-1250',
+    ['Łukasz Wiśniewski', 'Małgorzata Dąbrowska'],
+  ],
+  ['Europe/Prague', 'windows-1250', ['Jiří Dvořák', 'Věra Černá']],
+  ['Europe/Riga', 'windows-1257', ['Jānis Bērziņš', 'Līga Kalniņa']],
+])(
+  'reads plain CSV from Excel for a firm in %s',
+  async (timezone, encoding, names) => {
+    const { admin } = await makeFirm(server, { drivers: 0, timezone });
+    const rows = ['Name,Lat,Lng', ...names.map(name => `${name},52.6,-0.8`)];
+    const preview = await previewSheet(
+      admin,
+      iconv.encode(rows.join('\r\n'), encoding)
+    );
+    expect(preview.rows.map(row => row.task.clientName)).toEqual(names);
+  }
+);
+
 test.each(['utf-8', 'windows-1252'])(
   'reads one accent at the end of much English in %s',
   async encoding => {

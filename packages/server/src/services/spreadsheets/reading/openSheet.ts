@@ -12,7 +12,7 @@ const WORKBOOKS = ['xlsx', 'xlsm', 'xltx', 'ods', 'cfb', 'zip'];
 /** Only kinds whose first bytes no text shares: "BMW orders" begins like a bitmap. */
 const OTHER_FILES = ['pdf', 'docx', 'odt', 'rtf', 'png', 'jpg', 'heic', 'gz'];
 
-async function readGrids(source: Uint8Array | string) {
+async function readGrids(source: Uint8Array | string, timezone: string) {
   if (typeof source === 'string') return [readDelimited(source)];
   const type = await fileTypeFromBuffer(source);
   if (type && WORKBOOKS.includes(type.ext)) return readWorkbook(source);
@@ -23,14 +23,20 @@ async function readGrids(source: Uint8Array | string) {
     LAST_ROW
   )
     throw tooMany('rows');
-  const encoding = encodingOf(source) ?? '';
+  const encoding = encodingOf(source, timezone) ?? '';
   if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
   return [readDelimited(iconv.decode(source, encoding))];
 }
 
 /** Without a name, the first sheet that has headings known to us. */
-export async function openSheet(source: Uint8Array | string, name?: string) {
-  const grids = (await readGrids(source)).filter(grid => grid.rows.length > 0);
+export async function openSheet(
+  source: Uint8Array | string,
+  timezone: string,
+  name?: string
+) {
+  const grids = (await readGrids(source, timezone)).filter(
+    grid => grid.rows.length > 0
+  );
   if (grids.length === 0) throw new SheetRefusal('This file is empty.');
   const grid = name
     ? grids.find(sheet => sheet.name === name)

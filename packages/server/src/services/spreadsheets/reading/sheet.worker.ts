@@ -22,7 +22,11 @@ export default async function readSheet({
   layouts,
 }: SheetJob) {
   try {
-    const { grid, sheets } = await openSheet(source, choices.sheet);
+    const { grid, sheets } = await openSheet(
+      source,
+      calendar.timezone,
+      choices.sheet
+    );
     const table = findTable(grid);
     const { layoutKey, name: sheet = null } = table;
     const columns =
