@@ -4,7 +4,12 @@ import { excess } from '../model/problem';
 import { END_OF_TIME } from '../model/roads';
 import { insertAfter, solutionFrom } from '../search/moves';
 import { undoChanges, type Solution } from '../search/solution';
-import { advance, finishingTimes, warpOfInsertion } from '../search/timetable';
+import {
+  advance,
+  finishingTimes,
+  travelTime,
+  warpOfInsertion,
+} from '../search/timetable';
 
 export type Cause = 'window' | 'too-heavy' | 'no-road' | 'no-hours';
 
@@ -54,9 +59,9 @@ function gentlestPlace(
     from !== tail;
     from = strict.next[from]!, position++
   ) {
-    if (warpWith(lenient, from, stop) > 0) continue;
     const warp = warpWith(strict, from, stop);
-    if (!best || warp < best.warp) best = { from, position, warp };
+    if (best && warp >= best.warp) continue;
+    if (warpWith(lenient, from, stop) === 0) best = { from, position, warp };
   }
   return best;
 }
@@ -70,7 +75,8 @@ function remedyIn(views: Views, route: number, stop: number): Remedy | null {
   const finishing = finishingTimes(lenient.timetable, van);
 
   // The stop is served before the break if the rest of the route allows, and else after it.
-  advance(lenient.timetable, van, place.from, stop);
+  const travel = travelTime(lenient.model, van, place.from, stop);
+  advance(lenient.timetable, van, place.from, stop, travel);
   const [beforeBreak, afterBreak] = [lenient.timetable.earliest, finishing].map(
     ({ time }) => Math.max(closes[stop]!, time[stop]! - service[stop]!)
   );

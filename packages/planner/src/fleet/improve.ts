@@ -1,102 +1,81 @@
-// Anneals a fleet's routes, letting them break rules at a price, and keeps the best valid ones.
-import { scaleOf, step, temperatureAt } from '../search/anneal';
+// Spends a fleet's budget: rounds of annealing, recombination between them, and a last cooling.
+import { createPool } from '../recombine/pool';
+import { recombine } from '../recombine/recombine';
 import type { Meter } from '../search/budget';
-import { surveyLegs } from '../search/insertion';
-import { FORBIDDEN } from '../search/prices';
-import { acceptedPrice, isValid, reprice, type Search } from '../search/search';
-import { sum } from '../search/solution';
+import { solutionFrom } from '../search/moves';
+import { createSearch, type Search } from '../search/search';
+import { routesOf } from '../search/solution';
 import type { Watcher } from '../types';
+import { runBatch, snapshot, type Run } from './batch';
+import { openFaultPrices } from './faultPrices';
 
-/** Iterations between two looks at the clock, the prices and the temperature. */
-const BATCH = 16;
+/** The share of the budget for rounds. The rest cools the best plan to the end. */
+const ROUNDS_UNTIL = 0.9;
 
-/** After each batch, a fault's price moves a step towards the one that makes it this common. */
-const FAULTY_SHARE = 0.3;
-const PRICE_STEP = 0.06;
+/** How far a round cools if another follows. Little changes below that. */
+const ROUND_DEPTH = 0.7;
 
-/** In the mean cost of a stop, for a fault the size of that stop. */
-const FIRST_PRICE = 10;
-const LEAST_PRICE = 0.1;
+/** Rounds begin with these prices for a van in turn, so that they try more routes and fewer. */
+const VAN_PRICES = [0, -4, 4, -8, 0, 8];
 
-/** While hot and with no stop left out, this share of the routes may have a fault without raising its price. */
-const TOLERATED_SHARE = 0.1;
-const TOLERATED_UNTIL = 0.8;
+/** In a larger plan, routes from different times seldom fit together. */
+const MOST_STOPS_POOLED = 500;
+const RECOMBINATIONS = 4;
 
-const PROGRESS_STEP = 0.01;
+/** A small problem gains more from cooling many times, and a large one from cooling slowly. */
+const roundLength = (stops: number) => Math.max(20 * stops, stops ** 3 / 250);
 
-function snapshot(search: Search) {
-  return {
-    next: search.solution.next.slice(),
-    price: acceptedPrice(search),
-    cost: sum(search.solution.cost),
-    unplanned: search.absent.length,
+/** A round that would leave too little for another cools by the budget instead, and is the last. */
+function annealRound(run: Run, vanPrice: number) {
+  const { meter } = run;
+  const length = roundLength(run.search.model.freeStops.length);
+  const began = { iterations: meter.iterations, spent: meter.spent() };
+  for (let spent = began.spent; spent < ROUNDS_UNTIL; spent = meter.spent()) {
+    const byLength =
+      (ROUND_DEPTH * (meter.iterations - began.iterations)) / length;
+    const byBudget =
+      (ROUNDS_UNTIL * (spent - began.spent)) / (ROUNDS_UNTIL - began.spent);
+    if (byLength >= ROUND_DEPTH && byBudget < ROUND_DEPTH) return;
+    const cooled = Math.max(Math.min(byLength, ROUND_DEPTH), byBudget);
+    runBatch(run, cooled, vanPrice * Math.max(0, 1 - 2 * cooled));
+  }
+}
+
+function restartFrom(run: Run, routes: number[][]) {
+  const { model, prices } = run.search;
+  run.search = createSearch(solutionFrom(model, routes), prices, run.search);
+  run.best = snapshot(run.search);
+}
+
+/** Gives the routes of the best valid solution. The search must start from a valid one. */
+export function improve(search: Search, meter: Meter, watcher: Watcher) {
+  const { model } = search;
+  const isPooled =
+    model.vans.length > 1 && model.stopCount <= MOST_STOPS_POOLED;
+  const pool = isPooled ? createPool(model) : undefined;
+  const run: Run = {
+    search,
+    best: snapshot(search),
+    pool,
+    meter,
+    watcher,
+    reported: 0,
   };
-}
+  const bestRoutes = () => routesOf(model, run.best.next);
+  const stage = () =>
+    Math.floor((RECOMBINATIONS * meter.spent()) / ROUNDS_UNTIL);
+  openFaultPrices(search);
 
-type Snapshot = ReturnType<typeof snapshot>;
-
-function adjust(price: number, faultyIterations: number, unit: number) {
-  const factor = 1 + PRICE_STEP * (faultyIterations / BATCH - FAULTY_SHARE);
-  return Math.min(Math.max(price * factor, LEAST_PRICE * unit), FORBIDDEN);
-}
-
-function runBatch(search: Search, cooled: number, best: Snapshot) {
-  const { prices, lateRoutes, overloadedRoutes } = search;
-  const scale = scaleOf(search.solution);
-  const temperature = temperatureAt(scale.cost, cooled);
-  surveyLegs(search);
-  const leeway = search.absent.length > 0 ? 0 : 1 - cooled / TOLERATED_UNTIL;
-  const tolerated = Math.max(0, TOLERATED_SHARE * search.usedRoutes * leeway);
-
-  let late = 0;
-  let overloaded = 0;
-  for (let i = 0; i < BATCH; i++) {
-    step(search, temperature);
-    if (lateRoutes.length > tolerated) late++;
-    if (overloadedRoutes.length > tolerated) overloaded++;
-    if (isValid(search) && acceptedPrice(search) < best.price)
-      best = snapshot(search);
+  for (let round = 0; meter.spent() < ROUNDS_UNTIL; round++) {
+    const stageBefore = stage();
+    annealRound(run, VAN_PRICES[round % VAN_PRICES.length]!);
+    if (pool && stage() > stageBefore && meter.spent() < 1) {
+      restartFrom(run, bestRoutes());
+      restartFrom(run, recombine(pool, run.search, meter));
+    }
   }
-  prices.warp = adjust(prices.warp, late, scale.cost / scale.work);
-  prices.overload = adjust(
-    prices.overload,
-    overloaded,
-    scale.cost / scale.load
-  );
-  reprice(search);
-  return best;
-}
-
-/** Gives the links of the best valid solution. The search must start from a valid one. */
-export function improve(
-  search: Search,
-  meter: Meter,
-  { onProgress, shouldStop }: Watcher
-) {
-  const { model, prices } = search;
-  let best = snapshot(search);
-  const scale = scaleOf(search.solution);
-  prices.warp = (FIRST_PRICE * scale.cost) / scale.work;
-  prices.overload = (FIRST_PRICE * scale.cost) / scale.load;
-  reprice(search);
-  surveyLegs(search);
-
-  // A small problem gains more from cooling several times than from cooling slowly.
-  const roundLength = BATCH + model.stopCount ** 2 * (search.usedRoutes || 1);
-  let roundBegan = { done: 0, spent: 0 };
-  let reported = 0;
-  for (let done = 0; !shouldStop?.(); done += BATCH) {
-    const spent = meter(done);
-    if (spent === 1) break;
-    if (done - roundBegan.done > roundLength) roundBegan = { done, spent };
-    const cooled = Math.max(
-      (done - roundBegan.done) / roundLength,
-      (spent - roundBegan.spent) / (1 - roundBegan.spent)
-    );
-    best = runBatch(search, cooled, best);
-    if (spent < reported + PROGRESS_STEP) continue;
-    reported = spent;
-    onProgress?.({ share: spent, cost: best.cost, unplanned: best.unplanned });
-  }
-  return best.next;
+  run.pool = undefined;
+  restartFrom(run, bestRoutes());
+  while (meter.spent() < 1) runBatch(run, meter.spent(), 0);
+  return bestRoutes();
 }

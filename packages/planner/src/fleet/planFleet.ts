@@ -2,7 +2,7 @@
 import { buildModel, type Model } from '../model/model';
 import { findNeighbours } from '../model/neighbours';
 import { checkProblem } from '../model/problem';
-import { startMeter } from '../search/budget';
+import { Meter } from '../search/budget';
 import { solutionFrom } from '../search/moves';
 import { strictPrices } from '../search/prices';
 import { seededRandom } from '../search/random';
@@ -13,7 +13,7 @@ import {
   type Search,
   type Setting,
 } from '../search/search';
-import { stopsOf, sum } from '../search/solution';
+import { routesOf, sum } from '../search/solution';
 import type { Budget, Problem, Watcher } from '../types';
 import { explain, type Unplanned } from './explain';
 import { improve } from './improve';
@@ -30,8 +30,8 @@ const ABSENCE_IN_LEGS = 100;
 /** At 1, a second of work moved to an idle van from an average one is worth two of driving. */
 const EVENNESS = 2;
 
-const routesOf = (model: Model, next: Int32Array) =>
-  model.vans.map((_, route) => stopsOf(model, next, route));
+/** One in this many left-out stops is explained beforehand, to time the work. */
+const REHEARSED = 24;
 
 function priceUnevenness(search: Search) {
   const { model, solution, prices } = search;
@@ -54,12 +54,29 @@ function fillRoutes(model: Model, routes: number[][], setting: Setting) {
   return search;
 }
 
+/** On an overfull day, explaining what is left out takes a good part of the time. */
+function reserveTimeToExplain(
+  { model, solution, absent }: Search,
+  meter: Meter
+) {
+  if (absent.length < REHEARSED) return;
+  const sample = absent.filter((_, index) => index % REHEARSED === 0);
+  const routes = routesOf(model, solution.next);
+  const rehearse = () => {
+    const before = meter.elapsed();
+    explain(model, routes, sample);
+    return meter.elapsed() - before;
+  };
+  // The first is slowed by compiling. A last try to fit the stops in takes half as long again.
+  meter.reserve(1.5 * REHEARSED * Math.min(rehearse(), rehearse()));
+}
+
 export function planFleet(
   problem: Problem,
   budget: Budget,
   watcher: Watcher = {}
 ): Plan {
-  const meter = startMeter(budget);
+  const meter = new Meter(budget);
   checkProblem(problem);
   const model = buildModel(problem);
   let routes = model.vans.map(van => van.locked);
@@ -72,7 +89,8 @@ export function planFleet(
     search.prices.absence =
       ABSENCE_IN_LEGS * Math.max(1, ...model.roads.map(roads => roads.dearest));
     if (problem.goal === 'even-work') priceUnevenness(search);
-    routes = routesOf(model, improve(search, meter, watcher));
+    reserveTimeToExplain(search, meter);
+    routes = improve(search, meter, watcher);
     if (routes.flat().length < model.stopCount) {
       routes = routesOf(model, fillRoutes(model, routes, search).solution.next);
     }

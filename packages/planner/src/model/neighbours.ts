@@ -2,7 +2,7 @@
 import type { Model, Van } from './model';
 
 const MOST_NEIGHBOURS = 64;
-const WAITING_WEIGHT = 0.2;
+const WAITING_WEIGHT = 0.05;
 const LATENESS_WEIGHT = 1;
 
 export interface Neighbours {
@@ -13,9 +13,8 @@ export interface Neighbours {
 }
 
 /** Travel time, plus some of the waiting or lateness that this leg cannot avoid. */
-function remoteness(model: Model, van: Van, from: number, to: number) {
-  const { place, placeCount, opens, closes, service } = model;
-  const travel = van.roads.durations[place[from]! * placeCount + place[to]!]!;
+function remoteness(model: Model, from: number, to: number, travel: number) {
+  const { opens, closes, service } = model;
   const gap = service[from]! + travel;
   const waiting = opens[to]! - gap - closes[from]!;
   const lateness = opens[from]! + gap - closes[to]!;
@@ -27,11 +26,17 @@ function remoteness(model: Model, van: Van, from: number, to: number) {
 function fillRow(model: Model, van: Van, stop: number, row: Int32Array) {
   const scores = new Float64Array(row.length).fill(Infinity);
   const last = row.length - 1;
-  for (let step = 1; step < model.stopCount; step++) {
-    const other = (stop + step) % model.stopCount;
+  const { place, placeCount, stopCount } = model;
+  const { durations } = van.roads;
+  const out = place[stop]! * placeCount;
+  for (let step = 1; step < stopCount; step++) {
+    const other = stop + step - (stop + step < stopCount ? 0 : stopCount);
+    // The way back is taken to be as long, which keeps to one row of the matrix.
+    const travel = durations[out + place[other]!]!;
+    if (travel >= scores[last]!) continue;
     const score = Math.min(
-      remoteness(model, van, stop, other),
-      remoteness(model, van, other, stop)
+      remoteness(model, stop, other, travel),
+      remoteness(model, other, stop, travel)
     );
     if (score >= scores[last]!) continue;
     let rank = last;

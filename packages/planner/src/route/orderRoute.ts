@@ -3,8 +3,8 @@ import { buildModel } from '../model/model';
 import { findNeighbours } from '../model/neighbours';
 import { checkProblem, profileOf } from '../model/problem';
 import { scaleOf, step, temperatureAt } from '../search/anneal';
-import { startMeter } from '../search/budget';
-import { surveyLegs } from '../search/insertion';
+import { Meter } from '../search/budget';
+import { surveyLegs } from '../search/legs';
 import { solutionFrom } from '../search/moves';
 import { FORBIDDEN } from '../search/prices';
 import { seededRandom } from '../search/random';
@@ -52,25 +52,31 @@ function isolate(
 }
 
 function explore(route: Problem, shortlist: Shortlist, budget: Budget) {
-  const meter = startMeter(budget);
+  const meter = new Meter(budget);
   const model = buildModel(route);
   const solution = solutionFrom(model, [model.freeStops]);
-  const prices = { warp: 0, overload: 0, absence: FORBIDDEN, unevenness: 0 };
+  const prices = {
+    warp: 0,
+    overload: 0,
+    absence: FORBIDDEN,
+    unevenness: 0,
+    van: 0,
+  };
   const search = createSearch(solution, prices, {
     neighbours: findNeighbours(model),
     random: seededRandom(budget.seed ?? 0),
   });
   const steps = STEPS_PER_STOP * model.stopCount;
 
-  for (let round = 0, done = 0; meter(done) < 1; round++) {
+  for (let round = 0; meter.spent() < 1; round++) {
     const scale = scaleOf(solution);
     const price = LATENESS_PRICES[round % LATENESS_PRICES.length]!;
     prices.warp = (price * scale.cost) / scale.work;
     reprice(search);
     surveyLegs(search);
-    for (let i = 0; i < steps && meter(done) < 1; i++, done++) {
+    for (let i = 0; i < steps && meter.spent() < 1; i++, meter.iterations++) {
       const priceBefore = acceptedPrice(search);
-      step(search, temperatureAt(scale.cost, i / steps));
+      step(search, temperatureAt(scale, i / steps));
       if (acceptedPrice(search) !== priceBefore)
         shortlist.consider(stopsOf(model, solution.next, 0));
       shortlist.tryVariation(search.random);

@@ -6,11 +6,21 @@ import { ruin } from './ruin';
 import { accept, priceChange, type Search } from './search';
 import { sum, undoChanges, type Solution } from './solution';
 
-/** The first and last temperatures, in the mean cost of a stop. */
-const HOT = 1.3;
+// Temperatures are in the mean cost of a stop.
+/** The first temperature for short routes, what each further stop of a route adds, and its limit. */
+const LEAST_HOT = 0.5;
+const SHORT_ROUTE = 10;
+const HEAT_PER_STOP = 0.1;
+const MOST_HOT = 6;
+
 const COLD = 0.02;
 
-const CROSSINGS_TRIED = 4;
+/** One route gets enough iterations to settle even its smallest differences. */
+const COLD_FOR_ONE_ROUTE = 0.002;
+
+/** Crossings are tried at random among the next stops of the sweep. */
+const CROSSING_REACH = 16;
+const CROSSINGS_TRIED = 3;
 
 /** How much dearer the next solution may be: more, the hotter it is. */
 function drawAllowance(search: Search, temperature: number) {
@@ -20,33 +30,63 @@ function drawAllowance(search: Search, temperature: number) {
 function settle(search: Search, isAccepted: boolean) {
   if (isAccepted) accept(search);
   else undoChanges(search.solution);
+  return isAccepted;
 }
 
+/** Says whether any change was accepted. */
 export function step(search: Search, temperature: number) {
-  const { model, prices, random } = search;
+  const { prices, random, sweep } = search;
+  let hasCrossed = false;
+  search.steps++;
   if (search.usedRoutes > 1) {
     const allowance = drawAllowance(search, temperature);
     for (let i = 0; i < CROSSINGS_TRIED; i++) {
-      if (crossOver(search, below(random, model.stopCount), allowance)) {
-        settle(search, priceChange(search) < allowance);
-      }
+      const turn = search.steps + below(random, CROSSING_REACH);
+      if (!crossOver(search, sweep[turn % sweep.length]!, allowance)) continue;
+      if (settle(search, priceChange(search) < allowance)) hasCrossed = true;
     }
   }
   const refund = ruin(search) * prices.absence;
-  settle(search, recreate(search, refund + drawAllowance(search, temperature)));
+  const allowance = refund + drawAllowance(search, temperature);
+  return settle(search, recreate(search, allowance)) || hasCrossed;
 }
 
 /** What the mean stop adds to a solution. Temperatures and prices are multiples of these. */
-export function scaleOf({ size, cost, work, load }: Solution) {
-  const stops = size.reduce((total, count) => total + count, 0);
-  const meanOf = (totals: Float64Array) => {
-    const mean = sum(totals) / (stops || 1);
-    return mean > 0 ? mean : 1;
-  };
-  return { cost: meanOf(cost), work: meanOf(work), load: meanOf(load) };
+export interface Scale {
+  cost: number;
+  work: number;
+  load: number;
+  stopsPerRoute: number;
+  routes: number;
 }
 
-/** Falls geometrically as `cooled` goes from 0 to 1. */
-export function temperatureAt(meanCost: number, cooled: number) {
-  return meanCost * HOT * (COLD / HOT) ** cooled;
+export function scaleOf({ size, cost, work, load }: Solution): Scale {
+  let stops = 0;
+  let routes = 0;
+  for (let route = 0; route < size.length; route++) {
+    stops += size[route]!;
+    if (size[route]! > 0) routes++;
+  }
+  return {
+    cost: positiveMean(sum(cost), stops),
+    work: positiveMean(sum(work), stops),
+    load: positiveMean(sum(load), stops),
+    stopsPerRoute: positiveMean(stops, routes),
+    routes,
+  };
+}
+
+function positiveMean(total: number, count: number) {
+  return total > 0 && count > 0 ? total / count : 1;
+}
+
+/** Falls geometrically as `cooled` goes from 0 to 1. Long routes need more heat to change shape. */
+export function temperatureAt(
+  { cost, stopsPerRoute, routes }: Scale,
+  cooled: number
+) {
+  const extra = HEAT_PER_STOP * Math.max(0, stopsPerRoute - SHORT_ROUTE);
+  const hot = Math.min(LEAST_HOT + extra, MOST_HOT);
+  const cold = routes > 1 ? COLD : COLD_FOR_ONE_ROUTE;
+  return cost * hot * (cold / hot) ** cooled;
 }

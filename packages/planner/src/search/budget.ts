@@ -1,19 +1,37 @@
 // How much of a search's time or iterations is spent.
 import type { Budget } from '../types';
 
-/** Gives the share of the budget spent after some iterations, from 0 to 1. */
-export type Meter = (iterations: number) => number;
+export class Meter {
+  /** Counted by the search. */
+  iterations = 0;
+  private readonly startedAt = performance.now();
+  private readonly mostIterations: number;
+  private searchTime: number;
 
-export function startMeter({
-  iterations = Infinity,
-  milliseconds = Infinity,
-}: Budget): Meter {
-  const startedAt = performance.now();
-  // The rest is for writing up the result, and for a pause of the garbage collector.
-  const searchTime = Math.max(0.8 * milliseconds, 0.99 * milliseconds - 10);
-  return done => {
-    const elapsed = performance.now() - startedAt;
-    if (done >= iterations || elapsed >= searchTime) return 1;
-    return Math.max(done / iterations, elapsed / searchTime);
-  };
+  constructor({ iterations = Infinity, milliseconds = Infinity }: Budget) {
+    this.mostIterations = iterations;
+    // The rest is for writing up the result, and for a pause of the garbage collector.
+    this.searchTime = Math.max(0.85 * milliseconds, 0.99 * milliseconds - 8);
+  }
+
+  /** From 0 to 1. */
+  spent() {
+    const { iterations, mostIterations, searchTime } = this;
+    const elapsed = this.elapsed();
+    if (iterations >= mostIterations || elapsed >= searchTime) return 1;
+    return Math.max(iterations / mostIterations, elapsed / searchTime);
+  }
+
+  elapsed() {
+    return performance.now() - this.startedAt;
+  }
+
+  /** Keeps up to half of the time back for work that follows the search. */
+  reserve(milliseconds: number) {
+    this.searchTime -= Math.min(milliseconds, this.searchTime / 2);
+  }
+
+  stop() {
+    this.searchTime = 0;
+  }
 }

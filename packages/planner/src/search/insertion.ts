@@ -1,16 +1,10 @@
 // Finds the cheapest place in the routes for one stop.
 import { excess, TOLERANCE } from '../model/problem';
 import type { Roads } from '../model/roads';
-import { append, type NodeList } from './nodeList';
+import type { NodeList } from './nodeList';
 import { fraction } from './random';
 import type { Search } from './search';
-import { sum } from './solution';
 import { travelTime, warpOfInsertion } from './timetable';
-
-const NEIGHBOURS_TRIED = 24;
-
-/** A leg is long from this many times the mean cost of a stop. */
-const LONG_LEG = 2;
 
 export const NOWHERE = -1;
 
@@ -40,6 +34,7 @@ function consider(
   const overload =
     excess(load + model.load[stop]!, van.room) - excess(load, van.room);
   let price = detour + prices.overload * overload;
+  if (solution.size[route] === 0) price += prices.van;
   if (price >= offer.price || van.roads !== roads) return;
 
   const to = solution.next[from]!;
@@ -58,12 +53,10 @@ function consider(
 }
 
 /** The search's hottest loop. Nearly every leg loses on its detour or on the stop's own window. */
-function tryLegs(
+export function tryLegs(
   search: Search,
   offer: Offer,
-  legs: Int32Array,
-  first: number,
-  end: number
+  { nodes, count }: NodeList
 ) {
   const { model, solution } = search;
   const { next, legCost } = solution;
@@ -79,8 +72,8 @@ function tryLegs(
   for (let profile = 0; profile < model.roads.length; profile++) {
     const roads = model.roads[profile]!;
     const { costs, costsInto } = roads;
-    for (let i = first; i < end; i++) {
-      const from = legs[i]!;
+    for (let i = 0; i < count; i++) {
+      const from = nodes[i]!;
       const to = next[from]!;
       const detour =
         costsInto[row + place[from]!]! +
@@ -96,44 +89,4 @@ function tryLegs(
       }
     }
   }
-}
-
-export function tryListed(search: Search, offer: Offer, legs: NodeList) {
-  tryLegs(search, offer, legs.nodes, 0, legs.count);
-}
-
-export function tryEverywhere(search: Search, offer: Offer) {
-  tryLegs(search, offer, search.allLegs, 0, search.allLegs.length);
-}
-
-/** Tries the legs that pass near the stop, and the others only if none of those will do. */
-export function tryNearbyFirst(search: Search, offer: Offer) {
-  const { rows, count } = search.neighbours;
-  if (count > 2 * NEIGHBOURS_TRIED) {
-    const row = offer.stop * count;
-    tryLegs(search, offer, rows, row, row + NEIGHBOURS_TRIED);
-    tryListed(search, offer, search.freshLegs);
-    tryListed(search, offer, search.longLegs);
-  }
-  if (offer.after === NOWHERE) tryEverywhere(search, offer);
-}
-
-/** Lists the long and the spare legs. They change slowly, so a list serves many iterations. */
-export function surveyLegs(search: Search) {
-  const { model, solution, longLegs, spareLegs } = search;
-  const long = (LONG_LEG * sum(solution.cost)) / model.stopCount;
-  longLegs.count = spareLegs.count = search.usedRoutes = 0;
-  for (let stop = 0; stop < model.stopCount; stop++) {
-    if (solution.legCost[stop]! > long) append(longLegs, stop);
-  }
-  const hasSpare: boolean[] = [];
-  model.vans.forEach(({ head, kind }, route) => {
-    if (solution.size[route]! > 0) search.usedRoutes++;
-    else if (hasSpare[kind]) return;
-    else {
-      hasSpare[kind] = true;
-      append(spareLegs, head);
-    }
-    append(longLegs, head);
-  });
 }

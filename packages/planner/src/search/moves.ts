@@ -1,5 +1,5 @@
 // The only changes made to a solution. Each keeps its totals and timetable right.
-import type { Model } from '../model/model';
+import type { Model, Van } from '../model/model';
 import { excess } from '../model/problem';
 import { note } from './journal';
 import {
@@ -24,9 +24,18 @@ function link(solution: Solution, route: number, from: number, to: number) {
   legTime[from] = time;
   solution.next[from] = to;
   solution.previous[to] = from;
+  note(solution.changedNodes, from);
+  note(solution.changedNodes, to);
+}
+
+/** While a stop is in no route, trial insertions write over its earliest times. */
+function noteStop(solution: Solution, stop: number) {
+  note(solution.changedNodes, stop);
+  note(solution.changedEarliest, stop);
 }
 
 function enrol(solution: Solution, route: number, stop: number) {
+  noteStop(solution, stop);
   solution.routeOf[stop] = route;
   solution.legCost[stop] = solution.legTime[stop] = 0;
   solution.size[route]!++;
@@ -36,7 +45,7 @@ function enrol(solution: Solution, route: number, stop: number) {
 
 function release(solution: Solution, route: number, stop: number) {
   const { model, legCost, legTime } = solution;
-  note(solution.changedNodes, stop);
+  noteStop(solution, stop);
   solution.routeOf[stop] = UNROUTED;
   solution.size[route]!--;
   solution.load[route]! -= model.load[stop]!;
@@ -45,35 +54,52 @@ function release(solution: Solution, route: number, stop: number) {
   legCost[stop] = -Infinity;
 }
 
-/** Follows a change between `first` and `last` outwards, for as long as it alters any time. */
+/** Carries a change between `first` and `last` forwards, for as long as it alters a time. */
+function advanceFrom(
+  solution: Solution,
+  van: Van,
+  first: number,
+  last: number
+) {
+  const { timetable, next, legTime, changedEarliest } = solution;
+  for (let from = first, isPast = false; from !== van.tail;) {
+    const to = next[from]!;
+    isPast ||= to === last;
+    if (advance(timetable, van, from, to, legTime[from]!))
+      note(changedEarliest, to);
+    else if (isPast) return;
+    from = to;
+  }
+}
+
+/** The same, backwards. */
+function retreatFrom(
+  solution: Solution,
+  van: Van,
+  first: number,
+  last: number
+) {
+  const { timetable, previous, legTime, changedLatest } = solution;
+  for (let to = last, isPast = false; to !== van.head;) {
+    const from = previous[to]!;
+    isPast ||= from === first;
+    if (retreat(timetable, van, from, to, legTime[from]!))
+      note(changedLatest, from);
+    else if (isPast) return;
+    to = from;
+  }
+}
+
 function retime(
   solution: Solution,
   route: number,
   first: number,
   last: number
 ) {
-  const { timetable, next, previous, changedNodes } = solution;
-  const van = solution.model.vans[route]!;
-  for (
-    let node = first, isPast = false;
-    node !== van.tail;
-    node = next[node]!
-  ) {
-    const to = next[node]!;
-    isPast ||= to === last;
-    note(changedNodes, to);
-    if (!advance(timetable, van, node, to) && isPast) break;
-  }
-  for (
-    let node = last, isPast = false;
-    node !== van.head;
-    node = previous[node]!
-  ) {
-    const from = previous[node]!;
-    isPast ||= from === first;
-    note(changedNodes, from);
-    if (!retreat(timetable, van, from, node) && isPast) break;
-  }
+  const { model, timetable } = solution;
+  const van = model.vans[route]!;
+  advanceFrom(solution, van, first, last);
+  retreatFrom(solution, van, first, last);
   const warp = finishingTimes(timetable, van).warp[van.tail]!;
   solution.warp[route] = solution.size[route] === 0 ? 0 : excess(warp, 0);
   note(solution.changedRoutes, route);

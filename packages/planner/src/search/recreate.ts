@@ -1,12 +1,7 @@
 // Recreate: puts stops back one at a time, each in its cheapest place.
-import {
-  NOWHERE,
-  tryEverywhere,
-  tryListed,
-  tryNearbyFirst,
-  type Offer,
-} from './insertion';
+import { NOWHERE, tryLegs, type Offer } from './insertion';
 import { sortPending } from './insertionOrder';
+import { tryNearby } from './legs';
 import { insertAfter } from './moves';
 import { append } from './nodeList';
 import { fraction } from './random';
@@ -17,8 +12,11 @@ const BLINK_CHANCE = 0.01;
 /** A new route seldom pays for its first stop, so now and then one is opened regardless. */
 const NEW_ROUTE_CHANCE = 0.03;
 
-function openOffer(search: Search, stop: number, blinkChance: number): Offer {
-  return { stop, after: NOWHERE, price: search.prices.absence, blinkChance };
+/** Long legs are many and seldom win, so only some iterations try them. */
+const LONG_LEGS_CHANCE = 0.06;
+
+function openOffer(stop: number, price: number, blinkChance: number): Offer {
+  return { stop, after: NOWHERE, price, blinkChance };
 }
 
 /**
@@ -29,15 +27,26 @@ export function recreate(search: Search, allowance: number) {
   const { solution, pending, prices, random } = search;
   let left = allowance - priceChange(search);
   let absences = 0;
+  const triesLongLegs = fraction(random) < LONG_LEGS_CHANCE;
   sortPending(search);
   for (let i = 0; i < pending.count; i++) {
-    const offer = openOffer(search, pending.nodes[i]!, BLINK_CHANCE);
+    const offer = openOffer(
+      pending.nodes[i]!,
+      Math.min(left, prices.absence),
+      BLINK_CHANCE
+    );
     if (i === 0 && fraction(random) < NEW_ROUTE_CHANCE) {
-      tryListed(search, offer, search.spareLegs);
+      tryLegs(search, offer, search.spareLegs);
     }
-    if (offer.after === NOWHERE) tryNearbyFirst(search, offer);
+    if (offer.after === NOWHERE) {
+      tryNearby(search, offer);
+      if (triesLongLegs) tryLegs(search, offer, search.longLegs);
+    }
+    if (offer.after === NOWHERE) {
+      if (left < prices.absence) return false;
+      tryLegs(search, offer, search.allLegs);
+    }
     left -= offer.price;
-    if (left < 0) return false;
     if (offer.after === NOWHERE) absences++;
     else {
       insertAfter(solution, offer.after, offer.stop);
@@ -53,8 +62,8 @@ export function insertAbsent(search: Search) {
   do {
     before = search.absent.length;
     search.absent = search.absent.filter(stop => {
-      const offer = openOffer(search, stop, 0);
-      tryEverywhere(search, offer);
+      const offer = openOffer(stop, search.prices.absence, 0);
+      tryLegs(search, offer, search.allLegs);
       if (offer.after === NOWHERE) return true;
       insertAfter(search.solution, offer.after, stop);
       return false;

@@ -7,7 +7,11 @@ import { isValid, type Search } from './search';
 import { UNROUTED } from './solution';
 
 const MEAN_REMOVED = 10;
-const LONGEST_STRING = 10;
+
+/** The most stops in a string. Longer strings are fewer, and reshape long routes. */
+const USUAL_STRING = 10;
+const LONG_STRING = 30;
+const LONG_STRING_CHANCE = 0.3;
 
 /** The chance that a string spares its middle, and that the spared part grows by one more stop. */
 const SPARING_CHANCE = 0.5;
@@ -17,7 +21,9 @@ const TAIL_SWAP_CHANCE = 0.3;
 const SPARE_VAN_CHANCE = 0.1;
 const REPAIR_CHANCE = 0.1;
 const MOST_RETRIED = 4;
-const CROWD = 12;
+
+/** More left-out stops than this are unlikely all to fit. */
+export const CROWD = 12;
 
 /** Removes the free ones of up to `count` stops after `from`. Gives the node before the gap. */
 function removeAfter(search: Search, from: number, count: number) {
@@ -110,7 +116,7 @@ function chooseCentre(search: Search) {
   const faulty =
     fraction(random) < 0.5 ? search.lateRoutes : search.overloadedRoutes;
   if (faulty.length === 0 || fraction(random) > REPAIR_CHANCE) {
-    return model.freeStops[below(random, model.freeStops.length)]!;
+    return search.sweep[search.steps % search.sweep.length]!;
   }
   const route = faulty[below(random, faulty.length)]!;
   let node = model.vans[route]!.head;
@@ -128,7 +134,9 @@ export function ruin(search: Search) {
   const retried = pending.count;
 
   const centre = chooseCentre(search);
-  const longest = Math.min(LONGEST_STRING, model.stopCount / usedRoutes);
+  const limit =
+    fraction(random) < LONG_STRING_CHANCE ? LONG_STRING : USUAL_STRING;
+  const longest = Math.min(limit, model.stopCount / usedRoutes);
   // A lone route loses all the strings. Several routes lose one each.
   const isFleet = usedRoutes > 1;
   let strings = 1 + below(random, (4 * MEAN_REMOVED) / (1 + longest) - 1);

@@ -1,7 +1,8 @@
 // Everything that one run of ruin and recreate works on.
 import type { Model } from '../model/model';
 import type { Neighbours } from '../model/neighbours';
-import { nodeList, type NodeList } from './nodeList';
+import { TOLERANCE } from '../model/problem';
+import { append, nodeList, type NodeList } from './nodeList';
 import { priceOfRoute, type Prices } from './prices';
 import type { Random } from './random';
 import { keepChanges, overloadOf, UNROUTED, type Solution } from './solution';
@@ -15,14 +16,19 @@ export interface Search extends Setting {
   model: Model;
   solution: Solution;
   prices: Prices;
+  /** The free stops, near ones together. Taken in turn, they find their roads still in the cache. */
+  sweep: Int32Array;
+  steps: number;
   /** The stops that this iteration is to insert, and the keys that they are sorted by. */
   pending: NodeList;
   sortKeys: Float64Array;
 
   // Legs that a stop may be inserted into, each named by the node that it leaves.
-  allLegs: Int32Array;
+  allLegs: NodeList;
   /** Made in this iteration. */
   freshLegs: NodeList;
+  /** Gathered for the stop in hand. */
+  nearbyLegs: NodeList;
   /** These can pass close to a stop without leaving from any of its neighbours. */
   longLegs: NodeList;
   /** One empty route of each kind. */
@@ -51,19 +57,23 @@ export function createSearch(
     solution,
     pending: nodeList(stopCount),
     sortKeys: new Float64Array(stopCount),
-    allLegs: Int32Array.from([
-      ...Array(stopCount).keys(),
-      ...vans.map(van => van.head),
-    ]),
+    allLegs: nodeList(nodeCount),
     freshLegs: nodeList(4 * nodeCount),
+    nearbyLegs: nodeList(6 * nodeCount),
     longLegs: nodeList(nodeCount),
     spareLegs: nodeList(vans.length),
+    sweep: Int32Array.from(model.freeStops).sort(
+      (a, b) => model.place[a]! - model.place[b]!
+    ),
+    steps: 0,
     usedRoutes: 0,
     routePrices: new Float64Array(vans.length),
     absent: model.freeStops.filter(stop => routeOf[stop] === UNROUTED),
     lateRoutes: [],
     overloadedRoutes: [],
   };
+  for (let stop = 0; stop < stopCount; stop++) append(search.allLegs, stop);
+  for (const { head } of vans) append(search.allLegs, head);
   reprice(search);
   return search;
 }
@@ -119,7 +129,11 @@ export function priceChange({ solution, prices, routePrices }: Search) {
   const { rows, count } = solution.changedRoutes;
   let change = 0;
   for (let i = 0; i < count; i++) {
-    change += priceOfRoute(solution, prices, rows[i]!) - routePrices[rows[i]!]!;
+    const before = routePrices[rows[i]!]!;
+    const after = priceOfRoute(solution, prices, rows[i]!);
+    change += after - before;
+    if (before < TOLERANCE) change += prices.van;
+    if (after < TOLERANCE) change -= prices.van;
   }
   return change;
 }

@@ -2,7 +2,7 @@
 import type { Model } from '../model/model';
 import { excess } from '../model/problem';
 import { keep, openJournal, undo, type Journal } from './journal';
-import { createTimetable, type Timetable } from './timetable';
+import { createTimetable, type Times, type Timetable } from './timetable';
 
 /** The route of a stop that is in none. */
 export const UNROUTED = -1;
@@ -20,6 +20,8 @@ export interface Solution {
   legCost: Float64Array;
   legTime: Float64Array;
   changedNodes: Journal;
+  changedEarliest: Journal;
+  changedLatest: Journal;
 
   // By route.
   size: Int32Array;
@@ -50,17 +52,17 @@ export function createSolution(model: Model): Solution {
   });
 
   const timetable = createTimetable(model);
-  const times = [timetable.earliest, timetable.latest];
-  if (vans.some(van => van.pause)) {
-    times.push(timetable.earliestRested, timetable.latestUnrested);
-  }
+  const hasBreaks = vans.some(van => van.pause);
+  const journalOf = (plain: Times, withBreak: Times) =>
+    openJournal(nodeCount, {
+      integers: [],
+      reals: (hasBreaks ? [plain, withBreak] : [plain]).flatMap(
+        ({ time, warp }) => [time, warp]
+      ),
+    });
   const changedNodes = openJournal(nodeCount, {
     integers: [next, previous, routeOf],
-    reals: [
-      legCost,
-      legTime,
-      ...times.flatMap(({ time, warp }) => [time, warp]),
-    ],
+    reals: [legCost, legTime],
   });
 
   const size = new Int32Array(vans.length);
@@ -82,6 +84,8 @@ export function createSolution(model: Model): Solution {
     legCost,
     legTime,
     changedNodes,
+    changedEarliest: journalOf(timetable.earliest, timetable.earliestRested),
+    changedLatest: journalOf(timetable.latest, timetable.latestUnrested),
     size,
     cost,
     work,
@@ -93,11 +97,15 @@ export function createSolution(model: Model): Solution {
 
 export function keepChanges(solution: Solution) {
   keep(solution.changedNodes);
+  keep(solution.changedEarliest);
+  keep(solution.changedLatest);
   keep(solution.changedRoutes);
 }
 
 export function undoChanges(solution: Solution) {
   undo(solution.changedNodes);
+  undo(solution.changedEarliest);
+  undo(solution.changedLatest);
   undo(solution.changedRoutes);
 }
 
@@ -119,4 +127,8 @@ export function stopsOf(model: Model, next: Int32Array, route: number) {
     stops.push(node);
   }
   return stops;
+}
+
+export function routesOf(model: Model, next: Int32Array) {
+  return model.vans.map((_, route) => stopsOf(model, next, route));
 }

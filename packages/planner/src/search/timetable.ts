@@ -6,7 +6,7 @@ import type { Model, Van } from '../model/model';
 import type { Break } from '../types';
 
 /** For each node, a time and the warp that it takes to achieve it. */
-interface Times {
+export interface Times {
   time: Float64Array;
   warp: Float64Array;
 }
@@ -123,9 +123,14 @@ function retreatUnrested(
 }
 
 /** Works out the earliest times at `to` from those at `from`. Says whether they changed. */
-export function advance(table: Timetable, van: Van, from: number, to: number) {
+export function advance(
+  table: Timetable,
+  van: Van,
+  from: number,
+  to: number,
+  travel: number
+) {
   const { model, earliest } = table;
-  const travel = travelTime(model, van, from, to);
   const arrival = earliest.time[from]! + travel;
   const closes = model.closes[to]!;
   const start = sooner(later(arrival, model.opens[to]!), closes);
@@ -136,9 +141,14 @@ export function advance(table: Timetable, van: Van, from: number, to: number) {
 }
 
 /** Works out the latest times at `from` from those at `to`. Says whether they changed. */
-export function retreat(table: Timetable, van: Van, from: number, to: number) {
+export function retreat(
+  table: Timetable,
+  van: Van,
+  from: number,
+  to: number,
+  travel: number
+) {
   const { model, latest } = table;
-  const travel = travelTime(model, van, from, to);
   const start = latest.time[to]! - travel - model.service[from]!;
   const opens = model.opens[from]!;
   const time = later(sooner(start, model.closes[from]!), opens);
@@ -201,13 +211,14 @@ export function warpOfInsertion(
   stop: number,
   to: number
 ) {
+  const { model, earliest, latest } = table;
+  const travel = travelTime(model, van, from, stop);
   if (van.pause !== undefined) {
-    advance(table, van, from, stop);
+    advance(table, van, from, stop, travel);
     return warpOfJoin(table, van, stop, to);
   }
-  const { model, earliest, latest } = table;
   const closes = model.closes[stop]!;
-  const arrival = earliest.time[from]! + travelTime(model, van, from, stop);
+  const arrival = earliest.time[from]! + travel;
   const start = sooner(later(arrival, model.opens[stop]!), closes);
   const onward =
     start + model.service[stop]! + travelTime(model, van, stop, to);

@@ -1,0 +1,76 @@
+// A few iterations at one temperature, which note the best valid plan and pool the routes.
+import { collectRoutes, type Pool } from '../recombine/pool';
+import { scaleOf, step, temperatureAt } from '../search/anneal';
+import type { Meter } from '../search/budget';
+import { surveyLegs } from '../search/legs';
+import { acceptedPrice, isValid, reprice, type Search } from '../search/search';
+import { sum } from '../search/solution';
+import type { Watcher } from '../types';
+import { steerFaultPrices } from './faultPrices';
+
+/** Iterations between two looks at the clock, the prices and the temperature. */
+const BATCH = 16;
+
+/** How often each fault is wanted. A pool gains from the valid routes of a faulty plan too. */
+const FAULTY_SHARE = 0.3;
+const FAULTY_SHARE_WITH_POOL = 0.5;
+
+/** The routes of a hotter search are too poor to pool. */
+const POOLED_FROM = 0.15;
+
+const PROGRESS_STEP = 0.01;
+
+/** One call's work on a fleet. */
+export interface Run {
+  search: Search;
+  best: ReturnType<typeof snapshot>;
+  pool: Pool | undefined;
+  meter: Meter;
+  watcher: Watcher;
+  /** The share of the budget at the last report of progress. */
+  reported: number;
+}
+
+export function snapshot(search: Search) {
+  return {
+    next: search.solution.next.slice(),
+    price: acceptedPrice(search),
+    cost: sum(search.solution.cost),
+    unplanned: search.absent.length,
+  };
+}
+
+function consultWatcher(run: Run) {
+  const { meter, watcher, best } = run;
+  if (watcher.shouldStop?.()) return meter.stop();
+  const share = meter.spent();
+  if (share < run.reported + PROGRESS_STEP) return;
+  run.reported = share;
+  watcher.onProgress?.({ share, cost: best.cost, unplanned: best.unplanned });
+}
+
+/** `vanPrice` is in the mean cost of a stop. */
+export function runBatch(run: Run, cooled: number, vanPrice: number) {
+  const { search, pool } = run;
+  const scale = scaleOf(search.solution);
+  const temperature = temperatureAt(scale, cooled);
+  search.prices.van = vanPrice * scale.cost;
+  reprice(search);
+  surveyLegs(search);
+
+  const wanted = pool ? FAULTY_SHARE_WITH_POOL : FAULTY_SHARE;
+  const surfeit = { late: -wanted, overloaded: -wanted };
+  for (let i = 0; i < BATCH; i++) {
+    const hasMoved = step(search, temperature);
+    if (search.lateRoutes.length > 0) surfeit.late += 1 / BATCH;
+    if (search.overloadedRoutes.length > 0) surfeit.overloaded += 1 / BATCH;
+    if (!hasMoved) continue;
+    if (pool && cooled > POOLED_FROM) collectRoutes(pool, search);
+    if (isValid(search) && acceptedPrice(search) < run.best.price) {
+      run.best = snapshot(search);
+    }
+  }
+  steerFaultPrices(search.prices, scale, surfeit);
+  run.meter.iterations += BATCH;
+  consultWatcher(run);
+}

@@ -1,0 +1,52 @@
+// Builds a cheaper plan out of routes that the search found at different times.
+import type { Meter } from '../search/budget';
+import type { Search } from '../search/search';
+import { UNROUTED } from '../search/solution';
+import { partition, type Candidate } from './partition';
+import {
+  collectRoutes,
+  pricedRoute,
+  thin,
+  type Pool,
+  type PricedRoute,
+} from './pool';
+import { findShares, surplusOf } from './shares';
+
+/** The most promising routes are tried alone first, since each gain prunes the wider trials. */
+const FIRST_WIDTH = 125;
+const MOST_BRANCHES = 3000;
+
+/** A route promises more if its surplus is low, and if it was seen in a cheap solution. */
+const COMPANY_WEIGHT = 0.3;
+const doubtOf = ({ route, surplus }: Candidate) =>
+  surplus + COMPANY_WEIGHT * route.seenAt;
+
+/** Gives each van's stops, in a plan that serves the same stops as `search` and is no dearer. */
+export function recombine(pool: Pool, search: Search, meter: Meter) {
+  const { model, solution } = search;
+  collectRoutes(pool, search);
+  const routes = thin(pool).filter(({ stops }) =>
+    stops.every(stop => solution.routeOf[stop] !== UNROUTED)
+  );
+  const plan = model.vans
+    .map((_, route) => pricedRoute(search, route))
+    .filter(({ stops }) => stops.length > 0);
+  const shares = findShares(model, routes, plan, meter);
+  const rate = (route: PricedRoute) => ({
+    route,
+    surplus: surplusOf(route, shares),
+  });
+  const ranked = routes.map(rate).sort((a, b) => doubtOf(a) - doubtOf(b));
+
+  let best = plan.map(rate);
+  let branches = 0;
+  const mayGoOn = () => branches++ < MOST_BRANCHES && meter.spent() < 1;
+  for (let width = FIRST_WIDTH; mayGoOn(); width *= 2) {
+    best = partition(model, ranked.slice(0, width), best, mayGoOn);
+    if (width >= ranked.length) break;
+  }
+  return model.vans.map(({ kind }) => {
+    const index = best.findIndex(({ route }) => route.kind === kind);
+    return index < 0 ? [] : best.splice(index, 1)[0]!.route.stops;
+  });
+}
