@@ -11,7 +11,7 @@ const METRES_PER_DEGREE = 111_200;
 const QUAY_OFFSET_M = 85;
 
 /** The bearings, in radians, on which main roads fan out from each bridgehead. */
-export const SPOKE_ANGLES: Record<Bank, number[]> = {
+const SPOKE_ANGLES: Record<Bank, number[]> = {
   1: [0, 0.72, 1.5, 2.35, Math.PI],
   [-1]: [0, 0.88, 1.68, 2.48, Math.PI],
 };

@@ -67,7 +67,6 @@ async function startIn(
     },
   };
 }
-export type ServerProcess = Awaited<ReturnType<typeof startIn>>;
 
 /** The checkout's own build and `.env` file play no part, so several runs can share it. */
 export async function buildRelease() {

@@ -1,4 +1,5 @@
 // The API as a firm's own software meets it: the OpenAPI document and the manual's example.
+import { spawnSync } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Validator } from '@seriousme/openapi-schema-validator';
@@ -40,43 +41,42 @@ test('the OpenAPI document is valid, and lists every route', async ({
   ]);
 });
 
-test("the manual's example goes from a new task to its proof", async ({
-  server,
-  admin,
-  ana,
-}) => {
-  const folder = server.environment.DATA_DIR;
-  const { body: key } = await admin.post('/api-keys', { name: 'Shop' });
-  const follow = (heading: string) =>
-    runCommand(
-      'bash',
-      ['-euc', commandsIn('api', 'Set up') + commandsIn('api', heading)],
-      {
-        cwd: folder,
-        env: {
-          PATH: process.env.PATH,
-          TZ: 'Europe/London',
-          SERVER: server.url,
-          KEY: key.secret,
-          DRIVER: ana.id,
-        },
-      }
+test.skipIf(spawnSync('curl', ['--version']).error)(
+  "the manual's example goes from a new task to its proof",
+  async ({ server, admin, ana }) => {
+    const folder = server.environment.DATA_DIR;
+    const { body: key } = await admin.post('/api-keys', { name: 'Shop' });
+    const follow = (heading: string) =>
+      runCommand(
+        'bash',
+        ['-euc', commandsIn('api', 'Set up') + commandsIn('api', heading)],
+        {
+          cwd: folder,
+          env: {
+            PATH: process.env.PATH,
+            TZ: 'Europe/London',
+            SERVER: server.url,
+            KEY: key.secret,
+            DRIVER: ana.id,
+          },
+        }
+      );
+    await writeFile(join(folder, 'delivery-note.pdf'), somePdf());
+    expect((await follow('Send the work')).stdout).toContain(
+      `${server.url}/track/`
     );
-  await writeFile(join(folder, 'delivery-note.pdf'), somePdf());
-  expect((await follow('Send the work')).stdout).toContain(
-    `${server.url}/track/`
-  );
 
-  const { tasks, documents } = await poll(ana);
-  expect(documents).toMatchObject([{ fileName: 'delivery-note.pdf' }]);
-  await completeWithProof(server, ana, tasks[0]);
+    const { tasks, documents } = await poll(ana);
+    expect(documents).toMatchObject([{ fileName: 'delivery-note.pdf' }]);
+    await completeWithProof(server, ana, tasks[0]);
 
-  expect((await follow('Fetch the proof')).stdout).toContain(
-    '"state":"completed"'
-  );
-  const proof = await readPdf(await readFile(join(folder, 'proof.pdf')));
-  expect(proof).toMatchObject({
-    text: expect.stringContaining('Zoë Private'),
-    imageCount: 2,
-  });
-});
+    expect((await follow('Fetch the proof')).stdout).toContain(
+      '"state":"completed"'
+    );
+    const proof = await readPdf(await readFile(join(folder, 'proof.pdf')));
+    expect(proof).toMatchObject({
+      text: expect.stringContaining('Zoë Private'),
+      imageCount: 2,
+    });
+  }
+);
