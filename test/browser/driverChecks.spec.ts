@@ -1,6 +1,6 @@
 // The acceptance checks that a driver takes part in, at phone size and by touch.
 import { randomBytes } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
+import { writeFile } from 'node:fs/promises';
 import {
   HOUR_MS,
   MEGABYTE,
@@ -34,7 +34,10 @@ async function pdfOf(name: string, megabytes: number) {
   const pdf = new PdfDocument().text('Leave at the side door');
   pdf.file(randomBytes(megabytes * MEGABYTE), { name: 'filling' });
   pdf.end();
-  return { name, mimeType: 'application/pdf', buffer: await buffer(pdf) };
+  // Chromium reads a file far sooner than Playwright can hand it the bytes.
+  const path = test.info().outputPath(name);
+  await writeFile(path, pdf);
+  return path;
 }
 
 const hasInk = async (image: Buffer) =>

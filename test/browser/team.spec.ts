@@ -118,12 +118,12 @@ test("a driver's vehicle, hours and places are checked and saved", async ({
   await page.getByLabel('Capacity').fill('120');
   await expect(page.getByLabel('Until')).toHaveValue('15:30');
   const start = page.getByRole('combobox', { name: 'Starts the day at' });
-  await start.fill('High Street');
+  await start.fill(town.depot.label);
   await expect(page.getByRole('listbox')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('listbox')).toBeHidden();
   await expect(start).toBeFocused();
-  await start.fill(town.depot.label);
+  await page.keyboard.press('Space');
   await page.getByRole('option').first().click();
   await page.getByRole('switch', { name: 'Break' }).click();
   await press(page, 'Save');

@@ -31,7 +31,7 @@ export async function signPad(page: Page) {
 export async function chooseFile(
   page: Page,
   button: string,
-  file: { name: string; mimeType: string; buffer: Buffer }
+  file: string | { name: string; mimeType: string; buffer: Buffer }
 ) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: button, exact: true }).click();
