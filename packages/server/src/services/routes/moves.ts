@@ -28,7 +28,7 @@ import { loadRoutes, showRoute, writeRoutes, type RouteRow } from './routeRows';
 const staleRoute = () =>
   conflict('stale_route', 'This route changed; review and retry');
 
-export async function checkRouteVersions(
+async function checkRouteVersions(
   { tx, orgId }: OrgChange,
   expected: { id: string; version: number }[]
 ) {
