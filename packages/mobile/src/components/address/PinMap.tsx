@@ -14,7 +14,7 @@ interface PinMapProps {
 
 export default function PinMap({ pin, onChange }: PinMapProps) {
   const { MapView } = useDevice();
-  const { dark, colours } = useTheme();
+  const { colours } = useTheme();
   const otherWork = useAppSelector(selectTasks);
   // The map goes to an address that was found, and holds still under a pin that is placed on it.
   const [framed, setFramed] = useState(pin);
@@ -46,7 +46,6 @@ export default function PinMap({ pin, onChange }: PinMapProps) {
   return (
     <MapView
       accessibilityLabel="Map for placing the pin"
-      scheme={dark ? 'dark' : 'light'}
       fit={fit}
       draggablePin={marker}
       onPinDragEnd={handlePlace}

@@ -44,7 +44,6 @@ export interface MapInsets {
 
 /** Fills its parent. */
 export interface MapViewProps {
-  scheme: 'light' | 'dark';
   accessibilityLabel: string;
   pins?: readonly MapPin[];
   drivers?: readonly MapDriver[];

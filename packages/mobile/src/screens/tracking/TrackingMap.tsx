@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
 import type { MapInsets } from '../../device/types';
 import { driverColour } from '../../theme/driverColours';
-import { useTheme } from '../../theme/useTheme';
 
 interface TrackingMapProps {
   tracking: Tracking;
@@ -41,11 +40,9 @@ function marksOf({ lat, lng, address, state, van }: Tracking) {
 
 export default function TrackingMap({ tracking, insets }: TrackingMapProps) {
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const marks = useMemo(() => marksOf(tracking), [tracking]);
   return (
     <MapView
-      scheme={dark ? 'dark' : 'light'}
       accessibilityLabel="Map of your address"
       insets={insets}
       {...marks}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMember } from '../../../store/session/sessionSlice';
 import { MAP_COLOURS } from '../../../theme/mapColours';
+import { useTheme } from '../../../theme/useTheme';
 import { DriverMark } from '../../native/map/marks';
 import { useFraming } from '../../native/map/useFraming';
 import type { MapViewProps } from '../../types';
@@ -60,7 +61,7 @@ export default function BrowserMap(props: MapViewProps) {
     insets,
     draggablePin,
   } = props;
-  const colours = MAP_COLOURS[props.scheme];
+  const colours = MAP_COLOURS[useTheme().dark ? 'dark' : 'light'];
   const isAdmin = useAppSelector(
     state => selectMember(state)?.role === 'admin'
   );

@@ -7,6 +7,7 @@ import MapView, {
   type LatLng,
   type MapPressEvent,
 } from 'react-native-maps';
+import { useTheme } from '../../../theme/useTheme';
 import type { MapPoint, MapViewProps } from '../../types';
 import { FRAME_MARGIN, STREET_ZOOM } from './camera';
 import GoogleMarker from './GoogleMarker';
@@ -39,8 +40,8 @@ const withSurroundings = ({ lat, lng }: MapPoint) =>
   );
 
 export default function GoogleMap(props: MapViewProps) {
-  const { scheme, pins, drivers, lines, selectedIds, draggablePin, insets } =
-    props;
+  const { dark } = useTheme();
+  const { pins, drivers, lines, selectedIds, draggablePin, insets } = props;
   const mapRef = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
 
@@ -70,7 +71,7 @@ export default function GoogleMap(props: MapViewProps) {
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       accessibilityLabel={props.accessibilityLabel}
-      userInterfaceStyle={scheme}
+      userInterfaceStyle={dark ? 'dark' : 'light'}
       // Android throws if padding is set before the map exists.
       mapPadding={ready ? { ...edges(0), ...insets } : undefined}
       toolbarEnabled={false}

@@ -12,7 +12,7 @@ import {
 } from '../../../store/live/liveSelectors';
 import { roundsOf } from './layout/grid';
 
-export const weekOf = (date: string) =>
+const weekOf = (date: string) =>
   Array.from({ length: 7 }, (_, day) => addDays(startOfWeek(date), day));
 
 export function useRounds(date: string, week: boolean) {

@@ -15,7 +15,6 @@ import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes'
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 import { driverColour } from '../../../theme/driverColours';
-import { useTheme } from '../../../theme/useTheme';
 
 interface TripCardProps {
   task: TaskDetail;
@@ -51,7 +50,6 @@ function marksOf(task: TaskDetail, colour: string) {
 export default function TripCard({ task }: TripCardProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const driver = useAppSelector(selectMembersById)[task.driverId ?? ''] ?? null;
   const colour = driverColour(driver?.colourIndex);
   const marks = useMemo(() => marksOf(task, colour), [task, colour]);
@@ -68,7 +66,6 @@ export default function TripCard({ task }: TripCardProps) {
     <Card rows>
       <View style={styles.map}>
         <MapView
-          scheme={dark ? 'dark' : 'light'}
           accessibilityLabel={
             task.paths.length > 0
               ? 'Map of the path driven'

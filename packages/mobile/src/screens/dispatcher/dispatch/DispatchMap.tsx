@@ -5,7 +5,6 @@ import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapInsets } from '../../../device/types';
 import { useWatched } from '../../../helpers/watched';
-import { useTheme } from '../../../theme/useTheme';
 import { useBoardHandlers } from './boardContext';
 import { linesOf, pinsOf, vansOf } from './day/mapMarks';
 import type { BoardView } from './view/useBoardView';
@@ -36,7 +35,6 @@ export default function DispatchMap({
   insets,
 }: DispatchMapProps) {
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const { hovered, onShowOnly } = useBoardHandlers();
   const {
     groups,
@@ -67,7 +65,6 @@ export default function DispatchMap({
   return useDeferredValue(
     <MapView
       accessibilityLabel="Map of the day’s tasks"
-      scheme={dark ? 'dark' : 'light'}
       pins={pins}
       lines={lines}
       drivers={vans}

@@ -9,7 +9,6 @@ import {
   selectRoutes,
   selectTasksById,
 } from '../../../store/live/liveSelectors';
-import { useTheme } from '../../../theme/useTheme';
 import { loosePins, routeLines, routePins } from './planMarks';
 import type { Viewpoint } from './preview/useViewpoint';
 
@@ -27,7 +26,6 @@ export default function PlanMap({
   insets,
 }: PlanMapProps) {
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const tasks = useAppSelector(selectTasksById);
   const members = useAppSelector(selectMembersById);
   const liveRoutes = useAppSelector(selectRoutes);
@@ -68,7 +66,6 @@ export default function PlanMap({
       accessibilityLabel={
         planned ? 'Map of the planned routes' : 'Map of the present routes'
       }
-      scheme={dark ? 'dark' : 'light'}
       pins={pins}
       lines={lines}
       fit={fit}

@@ -19,7 +19,6 @@ import { useMember } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
 import { driverColour } from '../../../theme/driverColours';
 import { radius } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
 
 interface TrailSheetProps {
   onClose: () => void;
@@ -27,7 +26,6 @@ interface TrailSheetProps {
 
 export default function TrailSheet({ onClose }: TrailSheetProps) {
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const colour = driverColour(useMember().colourIndex);
   const today = useToday();
   const [date, setDate] = useState(today);
@@ -55,15 +53,13 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
   // A van that stood still all day has no line to show.
   const pins = useMemo<MapPin[]>(
     () =>
-      fit.points
-        .slice(-1)
-        .map(point => ({
-          ...point,
-          id: 'last',
-          colour,
-          label: '',
-          title: 'Last recorded position',
-        })),
+      fit.points.slice(-1).map(point => ({
+        ...point,
+        id: 'last',
+        colour,
+        label: '',
+        title: 'Last recorded position',
+      })),
     [fit, colour]
   );
 
@@ -89,7 +85,6 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
     return (
       <MapView
         accessibilityLabel="Map of your trail"
-        scheme={dark ? 'dark' : 'light'}
         lines={lines}
         pins={pins}
         fit={fit}

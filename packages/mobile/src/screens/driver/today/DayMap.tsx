@@ -15,7 +15,6 @@ import { useMember } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastFix } from '../../../store/shift/shiftSlice';
 import { driverColour } from '../../../theme/driverColours';
-import { useTheme } from '../../../theme/useTheme';
 import type { Day } from './useDay';
 
 interface DayMapProps {
@@ -59,7 +58,6 @@ function framingOf(
 
 export default function DayMap({ day, insets, onOpen }: DayMapProps) {
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const { id, name, colourIndex } = useMember();
   const fix = useAppSelector(selectLastFix);
   const colour = driverColour(colourIndex);
@@ -104,7 +102,6 @@ export default function DayMap({ day, insets, onOpen }: DayMapProps) {
   return (
     <MapView
       accessibilityLabel="Map of your route"
-      scheme={dark ? 'dark' : 'light'}
       pins={pins}
       lines={lines}
       drivers={drivers}

@@ -53,7 +53,6 @@ export default function PreviewMap({
   return (
     <MapView
       accessibilityLabel="Map of the rows"
-      scheme={dark ? 'dark' : 'light'}
       pins={pins}
       fit={fit}
       insets={insets}
