@@ -42,12 +42,15 @@ export function useTaskForm(
   } | null>(null);
 
   // Creating again after a lost answer gives the first task back, so later edits follow as a change.
-  async function write(values: CheckedValues) {
-    const task =
-      saved ??
-      (await http.call(taskApi.create, {
-        body: { id, ...toFields(values, timezone) },
-      }));
+  async function create(values: CheckedValues) {
+    const task = await http.call(taskApi.create, {
+      body: { id, ...toFields(values, timezone) },
+    });
+    setSaved(task);
+    return task;
+  }
+
+  async function update(task: Task, values: CheckedValues) {
     const changed = changedFields(task, values, timezone);
     if (Object.keys(changed).length === 0) return task;
     return http.call(taskApi.update, {
@@ -73,8 +76,9 @@ export function useTaskForm(
 
   async function save(values: CheckedValues): Promise<void> {
     setNotice(null);
+    const before = saved ?? (await create(values));
     try {
-      const task = await write(values);
+      const task = await update(before, values);
       setSaved(task);
       dispatch(recordsReceived({ tasks: [task] }));
       const whole = await documents.save(id);
@@ -82,8 +86,8 @@ export function useTaskForm(
       if (whole) onSaved(task);
       else setNotice(DOCUMENTS_UNSENT);
     } catch (error) {
-      if (saved && error instanceof ApiError && error.status === 409)
-        await reload(saved);
+      if (error instanceof ApiError && error.status === 409)
+        await reload(before);
       else throw error;
     }
   }
