@@ -49,12 +49,10 @@ function consultWatcher(run: Run) {
   watcher.onProgress?.({ share, cost: best.cost, unplanned: best.unplanned });
 }
 
-/** `vanPrice` is in the mean cost of a stop. */
-export function runBatch(run: Run, cooled: number, vanPrice: number) {
+export function runBatch(run: Run, cooled: number) {
   const { search, pool } = run;
   const scale = scaleOf(search.solution);
   const temperature = temperatureAt(scale, cooled);
-  search.prices.van = vanPrice * scale.cost;
   reprice(search);
   surveyLegs(search);
 

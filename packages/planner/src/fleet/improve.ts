@@ -3,7 +3,7 @@ import { createPool } from '../recombine/pool';
 import { recombine } from '../recombine/recombine';
 import type { Meter } from '../search/budget';
 import { solutionFrom } from '../search/moves';
-import { createSearch, type Search } from '../search/search';
+import { Search } from '../search/search';
 import { routesOf } from '../search/solution';
 import type { Watcher } from '../types';
 import { runBatch, snapshot, type Run } from './batch';
@@ -13,20 +13,17 @@ import { openFaultPrices } from './faultPrices';
 const ROUNDS_UNTIL = 0.9;
 
 /** How far a round cools if another follows. Little changes below that. */
-const ROUND_DEPTH = 0.7;
-
-/** Rounds begin with these prices for a van in turn, so that they try more routes and fewer. */
-const VAN_PRICES = [0, -4, 4, -8, 0, 8];
+const ROUND_DEPTH = 0.75;
 
 /** In a larger plan, routes from different times seldom fit together. */
 const MOST_STOPS_POOLED = 500;
 const RECOMBINATIONS = 4;
 
 /** A small problem gains more from cooling many times, and a large one from cooling slowly. */
-const roundLength = (stops: number) => Math.max(20 * stops, stops ** 3 / 250);
+const roundLength = (stops: number) => Math.max(10 * stops, stops ** 3 / 300);
 
 /** A round that would leave too little for another cools by the budget instead, and is the last. */
-function annealRound(run: Run, vanPrice: number) {
+function annealRound(run: Run) {
   const { meter } = run;
   const length = roundLength(run.search.model.freeStops.length);
   const began = { iterations: meter.iterations, spent: meter.spent() };
@@ -37,13 +34,13 @@ function annealRound(run: Run, vanPrice: number) {
       (ROUNDS_UNTIL * (spent - began.spent)) / (ROUNDS_UNTIL - began.spent);
     if (byLength >= ROUND_DEPTH && byBudget < ROUND_DEPTH) return;
     const cooled = Math.max(Math.min(byLength, ROUND_DEPTH), byBudget);
-    runBatch(run, cooled, vanPrice * Math.max(0, 1 - 2 * cooled));
+    runBatch(run, cooled);
   }
 }
 
 function restartFrom(run: Run, routes: number[][]) {
   const { model, prices } = run.search;
-  run.search = createSearch(solutionFrom(model, routes), prices, run.search);
+  run.search = new Search(solutionFrom(model, routes), prices, run.search);
   run.best = snapshot(run.search);
 }
 
@@ -66,9 +63,9 @@ export function improve(search: Search, meter: Meter, watcher: Watcher) {
     Math.floor((RECOMBINATIONS * meter.spent()) / ROUNDS_UNTIL);
   openFaultPrices(search);
 
-  for (let round = 0; meter.spent() < ROUNDS_UNTIL; round++) {
+  while (meter.spent() < ROUNDS_UNTIL) {
     const stageBefore = stage();
-    annealRound(run, VAN_PRICES[round % VAN_PRICES.length]!);
+    annealRound(run);
     if (pool && stage() > stageBefore && meter.spent() < 1) {
       restartFrom(run, bestRoutes());
       restartFrom(run, recombine(pool, run.search, meter));
@@ -76,6 +73,6 @@ export function improve(search: Search, meter: Meter, watcher: Watcher) {
   }
   run.pool = undefined;
   restartFrom(run, bestRoutes());
-  while (meter.spent() < 1) runBatch(run, meter.spent(), 0);
+  while (meter.spent() < 1) runBatch(run, meter.spent());
   return bestRoutes();
 }

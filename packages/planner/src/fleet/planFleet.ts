@@ -7,12 +7,7 @@ import { solutionFrom } from '../search/moves';
 import { strictPrices } from '../search/prices';
 import { seededRandom } from '../search/random';
 import { insertAbsent } from '../search/recreate';
-import {
-  createSearch,
-  reprice,
-  type Search,
-  type Setting,
-} from '../search/search';
+import { reprice, Search, type Setting } from '../search/search';
 import { routesOf, sum } from '../search/solution';
 import type { Budget, Problem, Watcher } from '../types';
 import { explain, type Unplanned } from './explain';
@@ -45,7 +40,7 @@ function priceUnevenness(search: Search) {
 
 /** Starts a search from valid routes, and adds every stop that fits them. */
 function fillRoutes(model: Model, routes: number[][], setting: Setting) {
-  const search = createSearch(
+  const search = new Search(
     solutionFrom(model, routes),
     strictPrices(),
     setting

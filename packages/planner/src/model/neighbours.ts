@@ -2,7 +2,7 @@
 import type { Model, Van } from './model';
 
 const MOST_NEIGHBOURS = 64;
-const WAITING_WEIGHT = 0.05;
+const WAITING_WEIGHT = 0.02;
 const LATENESS_WEIGHT = 1;
 
 export interface Neighbours {

@@ -24,6 +24,8 @@ const doubtOf = ({ route, surplus }: Candidate) =>
 /** Gives each van's stops, in a plan that serves the same stops as `search` and is no dearer. */
 export function recombine(pool: Pool, search: Search, meter: Meter) {
   const { model, solution } = search;
+  // The routes in hand may have been thinned out since they were seen.
+  pool.seenPrices.fill(0);
   collectRoutes(pool, search);
   const routes = thin(pool).filter(({ stops }) =>
     stops.every(stop => solution.routeOf[stop] !== UNROUTED)

@@ -8,7 +8,7 @@ import { surveyLegs } from '../search/legs';
 import { solutionFrom } from '../search/moves';
 import { FORBIDDEN } from '../search/prices';
 import { seededRandom } from '../search/random';
-import { acceptedPrice, createSearch, reprice } from '../search/search';
+import { acceptedPrice, reprice, Search } from '../search/search';
 import { stopsOf } from '../search/solution';
 import type { Budget, Problem } from '../types';
 import { scheduleRoute, type Schedule } from './schedule';
@@ -55,14 +55,8 @@ function explore(route: Problem, shortlist: Shortlist, budget: Budget) {
   const meter = new Meter(budget);
   const model = buildModel(route);
   const solution = solutionFrom(model, [model.freeStops]);
-  const prices = {
-    warp: 0,
-    overload: 0,
-    absence: FORBIDDEN,
-    unevenness: 0,
-    van: 0,
-  };
-  const search = createSearch(solution, prices, {
+  const prices = { warp: 0, overload: 0, absence: FORBIDDEN, unevenness: 0 };
+  const search = new Search(solution, prices, {
     neighbours: findNeighbours(model),
     random: seededRandom(budget.seed ?? 0),
   });

@@ -13,14 +13,14 @@ const SHORT_ROUTE = 10;
 const HEAT_PER_STOP = 0.1;
 const MOST_HOT = 6;
 
-const COLD = 0.02;
+const COLD = 0.025;
 
 /** One route gets enough iterations to settle even its smallest differences. */
 const COLD_FOR_ONE_ROUTE = 0.002;
 
 /** Crossings are tried at random among the next stops of the sweep. */
 const CROSSING_REACH = 16;
-const CROSSINGS_TRIED = 3;
+const CROSSINGS_TRIED = 2;
 
 /** How much dearer the next solution may be: more, the hotter it is. */
 function drawAllowance(search: Search, temperature: number) {

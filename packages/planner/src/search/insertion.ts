@@ -34,7 +34,6 @@ function consider(
   const overload =
     excess(load + model.load[stop]!, van.room) - excess(load, van.room);
   let price = detour + prices.overload * overload;
-  if (solution.size[route] === 0) price += prices.van;
   if (price >= offer.price || van.roads !== roads) return;
 
   const to = solution.next[from]!;

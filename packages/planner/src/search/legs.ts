@@ -5,7 +5,7 @@ import type { Search } from './search';
 import { sum } from './solution';
 
 /** How many of a stop's neighbours it is tried after, and how many before. */
-const TRIED_AFTER = 16;
+const TRIED_AFTER = 18;
 const TRIED_BEFORE = 8;
 
 /** A leg is long from this many times the mean cost of a stop. */

@@ -2,12 +2,7 @@
 import type { Model, Van } from '../model/model';
 import { excess } from '../model/problem';
 import { note } from './journal';
-import {
-  createSolution,
-  keepChanges,
-  UNROUTED,
-  type Solution,
-} from './solution';
+import { keepChanges, Solution, UNROUTED } from './solution';
 import { advance, finishingTimes, retreat } from './timetable';
 
 /** Makes `to` follow `from`. An empty route is not driven, so it costs nothing. */
@@ -154,7 +149,7 @@ export function solutionFrom(
   model: Model,
   routes: readonly (readonly number[])[]
 ) {
-  const solution = createSolution(model);
+  const solution = new Solution(model);
   model.vans.forEach(({ head, tail }, route) => {
     let last = head;
     for (const stop of routes[route]!) {

@@ -10,8 +10,6 @@ export interface Prices {
   absence: number;
   /** For the square of a route's work. The sum of squares is least when work is even. */
   unevenness: number;
-  /** For using a van, or below zero a reward. It sways the search, but is in no plan's price. */
-  van: number;
 }
 
 /** So high that leaving a stop out is cheaper than the smallest fault. */
@@ -19,13 +17,7 @@ export const FORBIDDEN = 1e30;
 
 /** Prices under which a stop takes any valid place, and no other. */
 export function strictPrices(): Prices {
-  return {
-    warp: FORBIDDEN,
-    overload: FORBIDDEN,
-    absence: 1e20,
-    unevenness: 0,
-    van: 0,
-  };
+  return { warp: FORBIDDEN, overload: FORBIDDEN, absence: 1e20, unevenness: 0 };
 }
 
 export function priceOfRoute(

@@ -10,7 +10,7 @@ import { accept, priceChange, type Search } from './search';
 const BLINK_CHANCE = 0.01;
 
 /** A new route seldom pays for its first stop, so now and then one is opened regardless. */
-const NEW_ROUTE_CHANCE = 0.03;
+const NEW_ROUTE_CHANCE = 0.04;
 
 /** Long legs are many and seldom win, so only some iterations try them. */
 const LONG_LEGS_CHANCE = 0.06;

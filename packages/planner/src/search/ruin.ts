@@ -17,7 +17,7 @@ const LONG_STRING_CHANCE = 0.3;
 const SPARING_CHANCE = 0.5;
 const SPARING_GROWTH = 0.9;
 
-const TAIL_SWAP_CHANCE = 0.3;
+const TAIL_SWAP_CHANCE = 0.5;
 const SPARE_VAN_CHANCE = 0.1;
 const REPAIR_CHANCE = 0.1;
 const MOST_RETRIED = 4;

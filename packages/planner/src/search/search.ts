@@ -1,7 +1,6 @@
 // Everything that one run of ruin and recreate works on.
 import type { Model } from '../model/model';
 import type { Neighbours } from '../model/neighbours';
-import { TOLERANCE } from '../model/problem';
 import { append, nodeList, type NodeList } from './nodeList';
 import { priceOfRoute, type Prices } from './prices';
 import type { Random } from './random';
@@ -12,70 +11,63 @@ export interface Setting {
   random: Random;
 }
 
-export interface Search extends Setting {
-  model: Model;
-  solution: Solution;
-  prices: Prices;
+export class Search implements Setting {
+  readonly model: Model;
+  readonly neighbours: Neighbours;
+  readonly random: Random;
   /** The free stops, near ones together. Taken in turn, they find their roads still in the cache. */
-  sweep: Int32Array;
-  steps: number;
+  readonly sweep: Int32Array;
+  steps = 0;
   /** The stops that this iteration is to insert, and the keys that they are sorted by. */
-  pending: NodeList;
-  sortKeys: Float64Array;
+  readonly pending: NodeList;
+  readonly sortKeys: Float64Array;
 
   // Legs that a stop may be inserted into, each named by the node that it leaves.
-  allLegs: NodeList;
+  readonly allLegs: NodeList;
   /** Made in this iteration. */
-  freshLegs: NodeList;
+  readonly freshLegs: NodeList;
   /** Gathered for the stop in hand. */
-  nearbyLegs: NodeList;
-  /** These can pass close to a stop without leaving from any of its neighbours. */
-  longLegs: NodeList;
+  readonly nearbyLegs: NodeList;
+  /** These can pass close to a stop without touching any of its neighbours. */
+  readonly longLegs: NodeList;
   /** One empty route of each kind. */
-  spareLegs: NodeList;
-  usedRoutes: number;
+  readonly spareLegs: NodeList;
+  usedRoutes = 0;
 
   // The solution as last accepted.
-  routePrices: Float64Array;
+  readonly routePrices: Float64Array;
   absent: number[];
-  lateRoutes: number[];
-  overloadedRoutes: number[];
-}
+  readonly lateRoutes: number[] = [];
+  readonly overloadedRoutes: number[] = [];
 
-export function createSearch(
-  solution: Solution,
-  prices: Prices,
-  setting: Setting
-): Search {
-  const { model, routeOf } = solution;
-  const { stopCount, nodeCount, vans } = model;
-  const search = {
-    neighbours: setting.neighbours,
-    prices,
-    random: setting.random,
-    model,
-    solution,
-    pending: nodeList(stopCount),
-    sortKeys: new Float64Array(stopCount),
-    allLegs: nodeList(nodeCount),
-    freshLegs: nodeList(4 * nodeCount),
-    nearbyLegs: nodeList(6 * nodeCount),
-    longLegs: nodeList(nodeCount),
-    spareLegs: nodeList(vans.length),
-    sweep: Int32Array.from(model.freeStops).sort(
-      (a, b) => model.place[a]! - model.place[b]!
-    ),
-    steps: 0,
-    usedRoutes: 0,
-    routePrices: new Float64Array(vans.length),
-    absent: model.freeStops.filter(stop => routeOf[stop] === UNROUTED),
-    lateRoutes: [],
-    overloadedRoutes: [],
-  };
-  for (let stop = 0; stop < stopCount; stop++) append(search.allLegs, stop);
-  for (const { head } of vans) append(search.allLegs, head);
-  reprice(search);
-  return search;
+  constructor(
+    readonly solution: Solution,
+    readonly prices: Prices,
+    { neighbours, random }: Setting
+  ) {
+    const { model, routeOf } = solution;
+    const { stopCount, nodeCount, vans, freeStops, place } = model;
+    this.model = model;
+    this.neighbours = neighbours;
+    this.random = random;
+    this.sweep = Int32Array.from(freeStops).sort(
+      (a, b) => place[a]! - place[b]!
+    );
+    this.pending = nodeList(stopCount);
+    this.sortKeys = new Float64Array(stopCount);
+
+    this.allLegs = nodeList(nodeCount);
+    for (let stop = 0; stop < stopCount; stop++) append(this.allLegs, stop);
+    for (const { head } of vans) append(this.allLegs, head);
+    this.freshLegs = nodeList(4 * nodeCount);
+    this.nearbyLegs = nodeList(6 * nodeCount);
+    this.longLegs = nodeList(nodeCount);
+    this.spareLegs = nodeList(vans.length);
+
+    this.routePrices = new Float64Array(vans.length);
+    this.absent = freeStops.filter(stop => routeOf[stop] === UNROUTED);
+    reprice(this);
+  }
 }
 
 function setMembership(list: number[], item: number, belongs: boolean) {
@@ -129,11 +121,7 @@ export function priceChange({ solution, prices, routePrices }: Search) {
   const { rows, count } = solution.changedRoutes;
   let change = 0;
   for (let i = 0; i < count; i++) {
-    const before = routePrices[rows[i]!]!;
-    const after = priceOfRoute(solution, prices, rows[i]!);
-    change += after - before;
-    if (before < TOLERANCE) change += prices.van;
-    if (after < TOLERANCE) change -= prices.van;
+    change += priceOfRoute(solution, prices, rows[i]!) - routePrices[rows[i]!]!;
   }
   return change;
 }

@@ -1,98 +1,83 @@
 // The routes being searched, as doubly linked lists with running totals.
+//
+// This, its timetable and the search are classes because V8 discards compiled code the second
+// time that it builds an object literal, which would happen in the middle of a search.
 import type { Model } from '../model/model';
 import { excess } from '../model/problem';
 import { keep, openJournal, undo, type Journal } from './journal';
-import { createTimetable, type Times, type Timetable } from './timetable';
+import { Timetable, type Times } from './timetable';
 
 /** The route of a stop that is in none. */
 export const UNROUTED = -1;
 
-/** Route r is driven by the model's van r. */
-export interface Solution {
-  model: Model;
-  timetable: Timetable;
-
-  // By node.
-  next: Int32Array;
-  previous: Int32Array;
-  routeOf: Int32Array;
-  /** Of the leg that leaves the node. An unrouted stop's cost is -Infinity, so no detour from it wins. */
-  legCost: Float64Array;
-  legTime: Float64Array;
-  changedNodes: Journal;
-  changedEarliest: Journal;
-  changedLatest: Journal;
-
-  // By route.
-  size: Int32Array;
-  cost: Float64Array;
-  /** Driving plus service. */
-  work: Float64Array;
-  load: Float64Array;
-  warp: Float64Array;
-  changedRoutes: Journal;
+function journalOfTimes(
+  { nodeCount, vans }: Model,
+  plain: Times,
+  withBreak: Times
+) {
+  const times = vans.some(van => van.pause) ? [plain, withBreak] : [plain];
+  return openJournal(nodeCount, {
+    integers: [],
+    reals: times.flatMap(({ time, warp }) => [time, warp]),
+  });
 }
 
-/** Every route starts empty. */
-export function createSolution(model: Model): Solution {
-  const { nodeCount, vans } = model;
-  const next = new Int32Array(nodeCount);
-  const previous = new Int32Array(nodeCount);
-  const routeOf = new Int32Array(nodeCount).fill(UNROUTED);
-  const legCost = new Float64Array(nodeCount).fill(
-    -Infinity,
-    0,
-    model.stopCount
-  );
-  const legTime = new Float64Array(nodeCount);
-  vans.forEach(({ head, tail }, route) => {
-    next[head] = tail;
-    previous[tail] = head;
-    routeOf[head] = routeOf[tail] = route;
-  });
+/** Route r is driven by the model's van r. Every route starts empty. */
+export class Solution {
+  readonly timetable: Timetable;
 
-  const timetable = createTimetable(model);
-  const hasBreaks = vans.some(van => van.pause);
-  const journalOf = (plain: Times, withBreak: Times) =>
-    openJournal(nodeCount, {
-      integers: [],
-      reals: (hasBreaks ? [plain, withBreak] : [plain]).flatMap(
-        ({ time, warp }) => [time, warp]
-      ),
+  // By node.
+  readonly next: Int32Array;
+  readonly previous: Int32Array;
+  readonly routeOf: Int32Array;
+  /** Of the leg that leaves the node. An unrouted stop's cost is -Infinity, so no detour from it wins. */
+  readonly legCost: Float64Array;
+  readonly legTime: Float64Array;
+  readonly changedNodes: Journal;
+  readonly changedEarliest: Journal;
+  readonly changedLatest: Journal;
+
+  // By route.
+  readonly size: Int32Array;
+  readonly cost: Float64Array;
+  /** Driving plus service. */
+  readonly work: Float64Array;
+  readonly load: Float64Array;
+  readonly warp: Float64Array;
+  readonly changedRoutes: Journal;
+
+  constructor(readonly model: Model) {
+    const { stopCount, nodeCount, vans } = model;
+    this.next = new Int32Array(nodeCount);
+    this.previous = new Int32Array(nodeCount);
+    this.routeOf = new Int32Array(nodeCount).fill(UNROUTED);
+    this.legCost = new Float64Array(nodeCount).fill(-Infinity, 0, stopCount);
+    this.legTime = new Float64Array(nodeCount);
+    vans.forEach(({ head, tail }, route) => {
+      this.next[head] = tail;
+      this.previous[tail] = head;
+      this.routeOf[head] = this.routeOf[tail] = route;
     });
-  const changedNodes = openJournal(nodeCount, {
-    integers: [next, previous, routeOf],
-    reals: [legCost, legTime],
-  });
+    this.changedNodes = openJournal(nodeCount, {
+      integers: [this.next, this.previous, this.routeOf],
+      reals: [this.legCost, this.legTime],
+    });
 
-  const size = new Int32Array(vans.length);
-  const cost = new Float64Array(vans.length);
-  const work = new Float64Array(vans.length);
-  const load = new Float64Array(vans.length);
-  const warp = new Float64Array(vans.length);
-  const changedRoutes = openJournal(vans.length, {
-    integers: [size],
-    reals: [cost, work, load, warp],
-  });
+    this.timetable = new Timetable(model);
+    const { earliest, earliestRested, latest, latestUnrested } = this.timetable;
+    this.changedEarliest = journalOfTimes(model, earliest, earliestRested);
+    this.changedLatest = journalOfTimes(model, latest, latestUnrested);
 
-  return {
-    model,
-    timetable,
-    next,
-    previous,
-    routeOf,
-    legCost,
-    legTime,
-    changedNodes,
-    changedEarliest: journalOf(timetable.earliest, timetable.earliestRested),
-    changedLatest: journalOf(timetable.latest, timetable.latestUnrested),
-    size,
-    cost,
-    work,
-    load,
-    warp,
-    changedRoutes,
-  };
+    this.size = new Int32Array(vans.length);
+    this.cost = new Float64Array(vans.length);
+    this.work = new Float64Array(vans.length);
+    this.load = new Float64Array(vans.length);
+    this.warp = new Float64Array(vans.length);
+    this.changedRoutes = openJournal(vans.length, {
+      integers: [this.size],
+      reals: [this.cost, this.work, this.load, this.warp],
+    });
+  }
 }
 
 export function keepChanges(solution: Solution) {

@@ -11,34 +11,29 @@ export interface Times {
   warp: Float64Array;
 }
 
-export interface Timetable {
-  model: Model;
-  /** The earliest departure, before any break. */
-  earliest: Times;
-  /** The latest arrival that suits the rest of the route, with no break to come. */
-  latest: Times;
-  /** The same two for a van with a break: once it is taken, and while it is still due. */
-  earliestRested: Times;
-  latestUnrested: Times;
+function timesFrom(time: Float64Array): Times {
+  return { time: time.slice(), warp: new Float64Array(time.length) };
 }
 
-export function createTimetable(model: Model): Timetable {
-  const timesFrom = (time: Float64Array) => ({
-    time: time.slice(),
-    warp: new Float64Array(time.length),
-  });
-  const table = {
-    model,
-    earliest: timesFrom(model.opens),
-    latest: timesFrom(model.closes),
-    earliestRested: timesFrom(model.opens),
-    latestUnrested: timesFrom(model.closes),
-  };
-  for (const { head, tail } of model.vans) {
-    table.earliestRested.warp[head] = Infinity;
-    table.latestUnrested.warp[tail] = Infinity;
+export class Timetable {
+  /** The earliest departure, before any break. */
+  readonly earliest: Times;
+  /** The latest arrival that suits the rest of the route, with no break to come. */
+  readonly latest: Times;
+  /** The same two for a van with a break: once it is taken, and while it is still due. */
+  readonly earliestRested: Times;
+  readonly latestUnrested: Times;
+
+  constructor(readonly model: Model) {
+    this.earliest = timesFrom(model.opens);
+    this.latest = timesFrom(model.closes);
+    this.earliestRested = timesFrom(model.opens);
+    this.latestUnrested = timesFrom(model.closes);
+    for (const { head, tail } of model.vans) {
+      this.earliestRested.warp[head] = Infinity;
+      this.latestUnrested.warp[tail] = Infinity;
+    }
   }
-  return table;
 }
 
 // Math.max and Math.min also order NaN and -0, which makes them several times slower.
