@@ -20,13 +20,18 @@ const POOLED_FROM = 0.15;
 
 const PROGRESS_STEP = 0.01;
 
+export interface Limits {
+  meter: Meter;
+  watcher: Watcher;
+  /** Milliseconds that each stop left out will take after the search. */
+  timeToExplain: number;
+}
+
 /** One call's work on a fleet. */
-export interface Run {
+export interface Run extends Limits {
   search: Search;
   best: ReturnType<typeof snapshot>;
   pool: Pool | undefined;
-  meter: Meter;
-  watcher: Watcher;
   /** The share of the budget at the last report of progress. */
   reported: number;
 }
@@ -70,5 +75,6 @@ export function runBatch(run: Run, cooled: number) {
   }
   steerFaultPrices(search.prices, scale, surfeit);
   run.meter.iterations += BATCH;
+  run.meter.reserved = run.timeToExplain * run.best.unplanned;
   consultWatcher(run);
 }

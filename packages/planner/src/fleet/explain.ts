@@ -46,6 +46,17 @@ function warpWith(solution: Solution, from: number, stop: number) {
   );
 }
 
+/** A quick test that rules out most places of a full day without looking up a road. */
+function lacksTimeToServe(
+  { model, timetable, next }: Solution,
+  from: number,
+  stop: number
+) {
+  const start = Math.max(timetable.earliest.time[from]!, model.opens[stop]!);
+  const latest = timetable.latest.time[next[from]!]!;
+  return excess(start + model.service[stop]!, latest) > 0;
+}
+
 /** Of the places that make no other stop late, the one that is nearest to valid. */
 function gentlestPlace(
   { strict, lenient }: Views,
@@ -59,6 +70,7 @@ function gentlestPlace(
     from !== tail;
     from = strict.next[from]!, position++
   ) {
+    if (lacksTimeToServe(lenient, from, stop)) continue;
     const warp = warpWith(strict, from, stop);
     if (best && warp >= best.warp) continue;
     if (warpWith(lenient, from, stop) === 0) best = { from, position, warp };
@@ -130,10 +142,13 @@ export function explain(
     strict: solutionFrom(model, routes),
     lenient: solutionFrom({ ...model, closes }, routes),
   };
-  return absent.map(stop => {
+  // Near stops in turn find their roads still in the cache.
+  const byPlace = absent.toSorted((a, b) => model.place[a]! - model.place[b]!);
+  const unplanned = byPlace.map(stop => {
     const [remedy = null] = routes
       .flatMap((_, route) => remedyIn(views, route, stop) ?? [])
       .sort(smallestFirst);
     return { stop, cause: causeOf(model, stop, remedy), remedy };
   });
+  return unplanned.sort((a, b) => a.stop - b.stop);
 }

@@ -1,12 +1,10 @@
 // Spends a fleet's budget: rounds of annealing, recombination between them, and a last cooling.
 import { createPool } from '../recombine/pool';
 import { recombine } from '../recombine/recombine';
-import type { Meter } from '../search/budget';
 import { solutionFrom } from '../search/moves';
 import { Search } from '../search/search';
 import { routesOf } from '../search/solution';
-import type { Watcher } from '../types';
-import { runBatch, snapshot, type Run } from './batch';
+import { runBatch, snapshot, type Limits, type Run } from './batch';
 import { openFaultPrices } from './faultPrices';
 
 /** The share of the budget for rounds. The rest cools the best plan to the end. */
@@ -45,17 +43,17 @@ function restartFrom(run: Run, routes: number[][]) {
 }
 
 /** Gives the routes of the best valid solution. The search must start from a valid one. */
-export function improve(search: Search, meter: Meter, watcher: Watcher) {
+export function improve(search: Search, limits: Limits) {
+  const { meter } = limits;
   const { model } = search;
   const isPooled =
     model.vans.length > 1 && model.stopCount <= MOST_STOPS_POOLED;
   const pool = isPooled ? createPool(model) : undefined;
   const run: Run = {
+    ...limits,
     search,
     best: snapshot(search),
     pool,
-    meter,
-    watcher,
     reported: 0,
   };
   const bestRoutes = () => routesOf(model, run.best.next);

@@ -25,8 +25,8 @@ const ABSENCE_IN_LEGS = 100;
 /** At 1, a second of work moved to an idle van from an average one is worth two of driving. */
 const EVENNESS = 2;
 
-/** One in this many left-out stops is explained beforehand, to time the work. */
-const REHEARSED = 24;
+/** A last try to fit a stop in, and its explanation, take this many times as long as the first try. */
+const EXPLAINING_IN_TRIES = 4;
 
 function priceUnevenness(search: Search) {
   const { model, solution, prices } = search;
@@ -49,23 +49,6 @@ function fillRoutes(model: Model, routes: number[][], setting: Setting) {
   return search;
 }
 
-/** On an overfull day, explaining what is left out takes a good part of the time. */
-function reserveTimeToExplain(
-  { model, solution, absent }: Search,
-  meter: Meter
-) {
-  if (absent.length < REHEARSED) return;
-  const sample = absent.filter((_, index) => index % REHEARSED === 0);
-  const routes = routesOf(model, solution.next);
-  const rehearse = () => {
-    const before = meter.elapsed();
-    explain(model, routes, sample);
-    return meter.elapsed() - before;
-  };
-  // The first is slowed by compiling. A last try to fit the stops in takes half as long again.
-  meter.reserve(1.5 * REHEARSED * Math.min(rehearse(), rehearse()));
-}
-
 export function planFleet(
   problem: Problem,
   budget: Budget,
@@ -77,15 +60,16 @@ export function planFleet(
   let routes = model.vans.map(van => van.locked);
 
   if (model.vans.length > 0 && model.freeStops.length > 0) {
-    const search = fillRoutes(model, routes, {
-      neighbours: findNeighbours(model),
-      random: seededRandom(budget.seed ?? 0),
-    });
+    const neighbours = findNeighbours(model);
+    const random = seededRandom(budget.seed ?? 0);
+    const before = meter.elapsed();
+    const search = fillRoutes(model, routes, { neighbours, random });
+    const timeToTry = (meter.elapsed() - before) / model.freeStops.length;
+    const timeToExplain = EXPLAINING_IN_TRIES * timeToTry;
     search.prices.absence =
       ABSENCE_IN_LEGS * Math.max(1, ...model.roads.map(roads => roads.dearest));
     if (problem.goal === 'even-work') priceUnevenness(search);
-    reserveTimeToExplain(search, meter);
-    routes = improve(search, meter, watcher);
+    routes = improve(search, { meter, watcher, timeToExplain });
     if (routes.flat().length < model.stopCount) {
       routes = routesOf(model, fillRoutes(model, routes, search).solution.next);
     }
