@@ -5,8 +5,8 @@ import { findChromium } from './test/browser/support/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/browser/support/appBuilds.ts',
-  // Each worker starts its own server, and two cores have room for only one.
-  workers: 1,
+  // Each worker starts its own server.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,
