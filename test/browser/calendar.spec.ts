@@ -216,4 +216,8 @@ test('a finger drags a block to another driver and to another day', async ({
     await finger.lift();
     await expect.poll(() => readTask(firm.admin, task)).toMatchObject(outcome);
   }
+
+  await firm.addMember('driver', 'Van 3');
+  await press(page, 'More drivers');
+  await expect(driverHeading(page, 'Van 3')).toBeInViewport({ ratio: 0.9 });
 });

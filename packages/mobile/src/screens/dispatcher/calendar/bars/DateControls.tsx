@@ -1,6 +1,6 @@
-// Steps through days or weeks. A phone has room for the week's days only while a task is held.
+// Steps through days or weeks. A narrow window has room for the week's days only while a task is held.
 import { addDays, formatDate, startOfWeek } from '@vanward/shared';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
@@ -16,21 +16,34 @@ export interface PeriodProps {
   onWeekChange: (week: boolean) => void;
 }
 
+const STRIP_FROM = 1200;
+
 export default function DateControls({
   date,
   week,
   onDateChange,
 }: PeriodProps) {
   const wide = useWide();
+  const roomy = useWindowDimensions().width >= STRIP_FROM;
   const { today } = useTaskActions();
   const dragging = useWatched(useCalendar().drag.state, ({ item }) => !!item);
   const monday = startOfWeek(date);
   const strip = !week && <DayStrip date={date} onDateChange={onDateChange} />;
-  if (!wide && dragging && strip) return strip;
+  if (!roomy && dragging && strip) return strip;
 
+  // It comes and goes at the row's free end, so the arrows stay under the pointer.
+  const away = week ? monday !== startOfWeek(today) : date !== today;
+  const backToToday = away && (
+    <Button
+      variant="secondary"
+      label="Today"
+      onPress={() => onDateChange(today)}
+    />
+  );
   return (
     <View style={styles.controls}>
-      {wide && strip}
+      {wide && backToToday}
+      {roomy && strip}
       <DateStepper
         value={date}
         today={today}
@@ -43,16 +56,12 @@ export default function DateControls({
         onChange={onDateChange}
         style={styles.stepper}
       />
-      <Button
-        variant="secondary"
-        label="Today"
-        onPress={() => onDateChange(today)}
-      />
+      {!wide && backToToday}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: space.s },
-  stepper: { flexGrow: 1, width: 256 },
+  stepper: { width: 256 },
 });

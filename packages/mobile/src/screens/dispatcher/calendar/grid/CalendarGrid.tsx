@@ -11,6 +11,7 @@ import { driverAt, placementAt } from '../moving/placements';
 import { useRowHeight } from '../useRowHeight';
 import DriverCell from './DriverCell';
 import DriverHeading, { headingHeight } from './DriverHeading';
+import EdgeButtons from './EdgeButtons';
 import HourGutter from './HourGutter';
 import HourLines from './HourLines';
 import NowLine from './NowLine';
@@ -19,6 +20,9 @@ import { useGridScroll } from './useGridScroll';
 interface CalendarGridProps {
   rounds: readonly Round[];
 }
+
+/** The share of the view that an arrow scrolls by. The rest stays, to keep one's place. */
+const PAGE = 0.8;
 
 export default function CalendarGrid({ rounds }: CalendarGridProps) {
   const { drag, followedId } = useCalendar();
@@ -110,6 +114,12 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
           </View>
         </ScrollView>
       </View>
+      <EdgeButtons
+        scrolledX={scroll.scrolledX}
+        overflow={viewWidth && grid.width - viewWidth}
+        height={top}
+        onPage={way => scroll.scrollBy({ x: way * viewWidth * PAGE, y: 0 })}
+      />
     </View>
   );
 }

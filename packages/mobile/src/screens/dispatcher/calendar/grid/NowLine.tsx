@@ -40,7 +40,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: 1.5,
+    height: 1,
+    // Faint enough to read a stop's words through.
+    opacity: 0.6,
     pointerEvents: 'none',
   },
 });

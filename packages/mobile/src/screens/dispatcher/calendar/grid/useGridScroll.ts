@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useScroller } from '../../../../components/drag';
 import type { Spot } from '../../../../components/drag/geometry';
+import { createWatched } from '../../../../helpers/watched';
 import type { Column } from '../layout/grid';
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
@@ -18,14 +19,17 @@ export function useGridScroll(viewWidth: number) {
   const across = useScroller();
   const down = useScroller();
   const [lift] = useState(() => new Animated.Value(0));
+  const [scrolledX] = useState(() => createWatched(0));
   const [roughX, setRoughX] = useState(0);
 
   return {
     lift,
+    scrolledX,
     acrossProps: {
       ...across.props,
       onScroll(event: ScrollEvent) {
         across.props.onScroll(event);
+        scrolledX.set(across.offset().x);
         setRoughX(Math.round(across.offset().x / MARGIN) * MARGIN);
       },
     },

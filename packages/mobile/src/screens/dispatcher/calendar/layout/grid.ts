@@ -42,6 +42,8 @@ export interface Grid {
 /** Heights, in rows of one stop. */
 const ROWS = { hour: 2, quietDay: 2.4, busyDay: 6 };
 const QUIET_DAY_STOPS = 2;
+/** Columns narrow to this share of their width, if that brings every driver into view. */
+const TIGHTEST_FIT = 0.85;
 
 const widthFor = (lanes: number) => 80 + lanes * 88;
 
@@ -99,11 +101,11 @@ function bandsOf(rounds: readonly Round[], rowHeight: number) {
   return { bands, height };
 }
 
-/** Each column is as wide as its overlaps need, and together they fill `leastWidth`. */
+/** Each column is as wide as its overlaps need, and together they fill `viewWidth`. */
 export function layOutGrid(
   rounds: readonly Round[],
   rowHeight: number,
-  leastWidth: number
+  viewWidth: number
 ): Grid {
   const { bands, height } = bandsOf(rounds, rowHeight);
   const drivers = new Set(rounds.flatMap(round => round.driver ?? []));
@@ -118,10 +120,8 @@ export function layOutGrid(
     return { driver, cells, width: widthFor(Math.max(1, ...lanes)) };
   });
 
-  const stretch = Math.max(
-    1,
-    leastWidth / needs.reduce((sum, need) => sum + need.width, 0)
-  );
+  const fit = viewWidth / needs.reduce((sum, need) => sum + need.width, 0);
+  const stretch = fit >= TIGHTEST_FIT ? fit : 1;
   let width = 0;
   const columns = needs.map(need => {
     const left = width;

@@ -1,0 +1,60 @@
+// Arrows at the ends of the drivers' names, shown while more columns lie that way.
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../../../components/ui';
+import { useWatched, type Watched } from '../../../../helpers/watched';
+import { useTheme } from '../../../../theme/useTheme';
+
+interface EdgeButtonsProps {
+  scrolledX: Watched<number>;
+  /** How much wider the grid is than its view. */
+  overflow: number;
+  height: number;
+  onPage: (direction: -1 | 1) => void;
+}
+
+export default function EdgeButtons({
+  scrolledX,
+  overflow,
+  height,
+  onPage,
+}: EdgeButtonsProps) {
+  const { colours } = useTheme();
+  const look = [styles.button, { height, borderColor: colours.divider }];
+  const moreLeft = useWatched(scrolledX, x => x > 1);
+  const moreRight = useWatched(scrolledX, x => x < overflow - 1);
+  return (
+    <>
+      {moreLeft && (
+        <IconButton
+          variant="secondary"
+          icon={ChevronLeft}
+          label="Previous drivers"
+          onPress={() => onPage(-1)}
+          style={[look, styles.left]}
+        />
+      )}
+      {moreRight && (
+        <IconButton
+          variant="secondary"
+          icon={ChevronRight}
+          label="More drivers"
+          onPress={() => onPage(1)}
+          style={[look, styles.right]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    top: 0,
+    borderRadius: 0,
+    borderBottomWidth: 1,
+  },
+  left: { left: 0 },
+  right: { right: 0 },
+});
