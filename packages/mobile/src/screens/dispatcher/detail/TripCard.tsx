@@ -1,16 +1,24 @@
 // Where the task is, the path driven to it, and who has it.
 import { useNavigation } from '@react-navigation/native';
 import type { TaskDetail } from '@vanward/shared';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../components/tasks/DriverMark';
 import { driverName } from '../../../components/tasks/driverOptions';
-import { Button, Card, IconTile, ListRow } from '../../../components/ui';
+import {
+  Button,
+  Card,
+  IconButton,
+  IconTile,
+  ListRow,
+} from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapLine } from '../../../device/types';
 import { pathPoints } from '../../../helpers/pathPoints';
 import { taskPin } from '../../../helpers/taskPin';
+import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
@@ -49,6 +57,7 @@ function marksOf(task: TaskDetail, colour: string) {
 
 export default function TripCard({ task }: TripCardProps) {
   const navigation = useNavigation<DispatcherNavigation>();
+  const wide = useWide();
   const { MapView } = useDevice();
   const driver = useAppSelector(selectMembersById)[task.driverId ?? ''] ?? null;
   const colour = driverColour(driver?.colourIndex);
@@ -61,6 +70,7 @@ export default function TripCard({ task }: TripCardProps) {
       { screen: 'Dispatch', params: { date: task.date, taskId: task.id } },
       { pop: true }
     );
+  const show = { label: 'Show on Dispatch', onPress: handleShow };
 
   return (
     <Card rows>
@@ -89,11 +99,11 @@ export default function TripCard({ task }: TripCardProps) {
           .filter(Boolean)
           .join(' · ')}
         trailing={
-          <Button
-            variant="plain"
-            label="Show on Dispatch"
-            onPress={handleShow}
-          />
+          wide ? (
+            <Button variant="plain" {...show} />
+          ) : (
+            <IconButton variant="plain" icon={MapIcon} {...show} />
+          )
         }
         style={styles.driver}
       />

@@ -47,7 +47,7 @@ export default function FilterControls({
   const [choosing, setChoosing] = useState(false);
   const presets = presetRanges(useToday());
   const driverOptions = useDriverOptions();
-  const box = useWide() ? styles.fixed : styles.shared;
+  const wide = useWide();
   const current = presets.find(
     ({ range }) => range.from === filter.from && range.to === filter.to
   );
@@ -61,7 +61,7 @@ export default function FilterControls({
 
   return (
     <View style={styles.controls}>
-      <View style={box}>
+      <View style={wide ? styles.fixed : styles.days}>
         <SelectBox
           quiet
           label="Days"
@@ -74,7 +74,7 @@ export default function FilterControls({
           onChange={handlePreset}
         />
       </View>
-      <View style={box}>
+      <View style={wide ? styles.fixed : styles.driver}>
         <SelectBox
           quiet
           label="Driver"
@@ -97,5 +97,7 @@ export default function FilterControls({
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: space.s },
   fixed: { width: 200 },
-  shared: { flexGrow: 1, flexShrink: 1 },
+  // On a phone, a long name gives way to the days.
+  days: { minWidth: '49%', maxWidth: '60%' },
+  driver: { flex: 1 },
 });

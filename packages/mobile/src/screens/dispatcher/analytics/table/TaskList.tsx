@@ -36,6 +36,21 @@ export default function TaskList({
   const ascending = sort.direction === 'ascending';
   const direction = ascending ? 'descending' : 'ascending';
 
+  function renderFigures(task: TaskFigures) {
+    const figures = measures
+      .filter(({ key }) => task[key] !== null)
+      .map(
+        ({ key, shortLabel, format }) => `${shortLabel} ${format(task[key])}`
+      );
+    return (
+      figures.length > 0 && (
+        <AppText variant="detail" tabular>
+          {figures.join(' · ')}
+        </AppText>
+      )
+    );
+  }
+
   return (
     <>
       <View style={styles.line}>
@@ -80,14 +95,7 @@ export default function TaskList({
                 .filter(Boolean)
                 .join(' · ')}
             </AppText>
-            <AppText variant="detail" tabular>
-              {measures
-                .map(
-                  ({ key, shortLabel, format }) =>
-                    `${shortLabel} ${format(task[key])}`
-                )
-                .join(' · ')}
-            </AppText>
+            {renderFigures(task)}
           </PressArea>
         ))}
       </Card>
