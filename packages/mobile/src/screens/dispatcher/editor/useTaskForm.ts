@@ -1,6 +1,6 @@
 // Saves a task and its documents, and recovers from a save that someone else's has overtaken.
 import { MESSAGES, taskApi, type Task, type TaskDetail } from '@vanward/shared';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useZodForm } from '../../../components/forms';
 import { useHttp } from '../../../hooks/useHttp';
@@ -36,18 +36,28 @@ export function useTaskForm(
   const documents = useDocuments(opened?.documents ?? []);
   const [id] = useState(() => opened?.id ?? uuid());
   const [saved, setSaved] = useState<Task | null>(opened);
+  const unanswered = useRef<CheckedValues | null>(null);
   const [notice, setNotice] = useState<{
     message: string;
     detail: string;
   } | null>(null);
 
-  // Creating again after a lost answer gives the first task back, so later edits follow as a change.
+  // An unanswered creation is repeated exactly, which gives its first version back.
+  // Later edits then follow as a change, which cannot overwrite someone else's.
   async function create(values: CheckedValues) {
-    const task = await http.call(taskApi.create, {
-      body: { id, ...toFields(values, timezone) },
-    });
-    setSaved(task);
-    return task;
+    const sent = unanswered.current ?? values;
+    unanswered.current = sent;
+    try {
+      const task = await http.call(taskApi.create, {
+        body: { id, ...toFields(sent, timezone) },
+      });
+      setSaved(task);
+      return task;
+    } catch (error) {
+      if (error instanceof ApiError && !error.retryable)
+        unanswered.current = null;
+      throw error;
+    }
   }
 
   async function update(task: Task, values: CheckedValues) {
