@@ -42,7 +42,6 @@ export default function PreviewMap({
   onOpen,
 }: PreviewMapProps) {
   const { MapView } = useDevice();
-  const { dark } = useTheme();
   const pins = useMemo(() => rows.flatMap(pinOf), [rows]);
   const fit = useMemo(() => {
     // One pin in the wrong country should not shrink the rest to a dot.
