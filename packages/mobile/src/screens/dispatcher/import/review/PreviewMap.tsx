@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { useDevice } from '../../../../device/DeviceProvider';
 import type { MapInsets, MapPin } from '../../../../device/types';
 import { lightTheme } from '../../../../theme/themes';
-import { useTheme } from '../../../../theme/useTheme';
 import { standingOf } from '../session/rowStanding';
 import { STANDING_TONES } from './standingLooks';
 
