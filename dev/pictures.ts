@@ -63,6 +63,7 @@ async function photographDesk(browser: Browser) {
     viewport: { width: 1440, height: 900 },
     deviceScaleFactor: 1.5,
   });
+  await page.getByText('OpenStreetMap').waitFor({ timeout: 120_000 });
   await save('dispatch', sharp(await shoot(page)));
   await press(page, 'Plan day');
   await press(page, /^Plan \d+ tasks/);

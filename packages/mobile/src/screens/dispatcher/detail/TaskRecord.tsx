@@ -6,7 +6,6 @@ import { DocumentRow } from '../../../components/files';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { AppText, Card, Timeline } from '../../../components/ui';
-import { useLiveRange } from '../../../hooks/useLiveRange';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
 import FieldsSection from './FieldsSection';
@@ -16,6 +15,7 @@ import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
 import TripCard from './TripCard';
 import TripFigures from './TripFigures';
+import { useTaskDay } from './useTaskDay';
 
 interface TaskRecordProps {
   task: TaskDetail;
@@ -23,8 +23,7 @@ interface TaskRecordProps {
 
 export default function TaskRecord({ task }: TaskRecordProps) {
   const { timezone } = useOrganisation();
-  // The task menu works on the task's whole day.
-  useLiveRange(task.date);
+  useTaskDay(task);
 
   return (
     <>

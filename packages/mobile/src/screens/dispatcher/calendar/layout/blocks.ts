@@ -22,7 +22,7 @@ export interface Block {
 }
 
 /** Any more would be too narrow to read, so further windows join the block nearest in time. */
-const MAX_LANES = 3;
+export const MAX_LANES = 3;
 
 function blocksByWindow(stops: readonly Stop[], band: Band, rowHeight: number) {
   const blocks = new Map<string, Block>();

@@ -1,5 +1,5 @@
 // Lays out the calendar: a column for each driver, crossed by a band for each day.
-import type { Member } from '@vanward/shared';
+import { isOpen, type Member } from '@vanward/shared';
 import { stopsOf, type Board } from '../../../../store/board/changes';
 import {
   heightAt,
@@ -131,7 +131,7 @@ export function layOutGrid(
   return { bands, columns, rowHeight, width, height };
 }
 
-/** How far down the grid opens: at today in a week, and a little above the first work of a day. */
+/** How far down the grid opens: at today in a week, and in a day a little above the first work still to do. */
 export function openingHeight(
   { bands, columns, rowHeight }: Grid,
   today: string
@@ -139,6 +139,12 @@ export function openingHeight(
   const [day] = bands;
   if (!day || bands.length > 1)
     return bands.find(band => band.date === today)?.top ?? 0;
-  const tops = columns.flatMap(({ cells }) => cells[0]?.blocks[0]?.top ?? []);
-  return Math.min(heightAt(day, OFFICE_HOURS.from), ...tops) - rowHeight / 2;
+
+  const blocks = columns
+    .flatMap(({ cells }) => cells[0]?.blocks ?? [])
+    .sort((a, b) => a.top - b.top);
+  const first =
+    blocks.find(({ stops }) => stops.some(({ task }) => isOpen(task.state))) ??
+    blocks[0];
+  return (first?.top ?? heightAt(day, OFFICE_HOURS.from)) - 1.5 * rowHeight;
 }
