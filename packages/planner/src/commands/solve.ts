@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { planFleet } from '../fleet/planFleet';
 import { readVroomProblem } from './vroom';
+import { warmUp } from './warmUp';
 
 function readArguments() {
   const { values, positionals: files } = parseArgs({
@@ -29,6 +30,7 @@ function solveFile(file: string, seconds: number) {
 let subject = 'solve';
 try {
   const { seconds, files } = readArguments();
+  warmUp();
   for (const file of files) {
     subject = file;
     console.log(JSON.stringify(solveFile(file, seconds)));
