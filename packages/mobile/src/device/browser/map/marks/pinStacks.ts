@@ -2,7 +2,7 @@
 import type { MapPin } from '../../../types';
 
 /** More pins than this in view can be neither read nor moved smoothly. */
-export const MAX_FULL_PINS = 250;
+export const MAX_FULL_PINS = 150;
 
 export interface PinStack {
   spot: string;
