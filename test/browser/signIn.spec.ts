@@ -18,7 +18,7 @@ async function signInByCode(page: Page, server: TestServer, email: string) {
   await page.keyboard.type(codeIn(lastMailTo(server, email))!);
 }
 
-test('fresh account: a new user signs in, creates an organisation and finds Dispatch empty', async ({
+test('check 1: a new user signs in, creates an organisation and finds Dispatch empty', async ({
   page,
   server,
 }) => {

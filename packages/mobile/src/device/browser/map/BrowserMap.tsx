@@ -6,8 +6,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectMember } from '../../../store/session/sessionSlice';
 import { MAP_COLOURS } from '../../../theme/mapColours';
 import { useTheme } from '../../../theme/useTheme';
-import { DriverMark } from '../../native/map/marks';
-import { useFraming } from '../../native/map/useFraming';
+import { DriverMark } from '../../common/mapMarks';
+import { useFraming } from '../../common/useFraming';
 import type { MapViewProps } from '../../types';
 import {
   centreOn,

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, IconButton, ListRow } from '../../../components/ui';
 import { radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { PinMark } from '../../native/map/marks';
+import { PinMark } from '../../common/mapMarks';
 import type { MapPin } from '../../types';
 
 interface StackCardProps {

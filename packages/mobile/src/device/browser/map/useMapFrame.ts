@@ -12,15 +12,18 @@ export function useMapFrame() {
 
   useEffect(() => {
     const corner = (x: number, y: number) => map.getCoordinateFromPixel([x, y]);
+    function reportView() {
+      const [width = 0, height = 0] = map.getSize() ?? [];
+      setView([...corner(0, height), ...corner(width, 0)]);
+    }
     const keys = [
       // A screen that is covered by another measures as nothing.
       map.on('change:size', () =>
         setSized(map.getSize()?.every(Boolean) ?? false)
       ),
-      map.on('moveend', () => {
-        const [width = 0, height = 0] = map.getSize() ?? [];
-        setView([...corner(0, height), ...corner(width, 0)]);
-      }),
+      map.on('moveend', reportView),
+      // The first frame is no move.
+      map.once('rendercomplete', reportView),
     ];
     map.setTarget(elementRef.current ?? undefined);
     return () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { MapMarker, MapPoint } from '../../types';
 import { toPixel, toPoint, type Camera } from './camera';
-import { PinMark, tipAt } from './marks';
+import { PinMark, tipAt } from '../../common/mapMarks';
 
 const AT_REST = { x: 0, y: 0 };
 

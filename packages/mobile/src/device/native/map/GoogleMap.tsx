@@ -11,8 +11,8 @@ import { useTheme } from '../../../theme/useTheme';
 import type { MapPoint, MapViewProps } from '../../types';
 import { FRAME_MARGIN, STREET_ZOOM } from './camera';
 import GoogleMarker from './GoogleMarker';
-import { DriverMark, lineLook, PinMark } from './marks';
-import { useFraming } from './useFraming';
+import { DriverMark, lineLook, PinMark } from '../../common/mapMarks';
+import { useFraming } from '../../common/useFraming';
 
 const CENTRE = { x: 0.5, y: 0.5 };
 

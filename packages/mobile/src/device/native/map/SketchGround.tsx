@@ -3,7 +3,7 @@ import Svg, { Path, Polyline } from 'react-native-svg';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapLine } from '../../types';
 import { toPixel, type Camera, type Size } from './camera';
-import { lineLook } from './marks';
+import { lineLook } from '../../common/mapMarks';
 
 const GRID_POINTS = 48;
 

@@ -23,7 +23,7 @@ import {
 import DraggablePin from './DraggablePin';
 import SketchGround from './SketchGround';
 import SketchMarkers from './SketchMarkers';
-import { useFraming } from './useFraming';
+import { useFraming } from '../../common/useFraming';
 
 export default function SketchMap(props: MapViewProps) {
   const { accessibilityLabel, lines, fit, focus, insets, onMapPress } = props;

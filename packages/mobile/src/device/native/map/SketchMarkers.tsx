@@ -2,7 +2,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import type { MapPoint, MapViewProps } from '../../types';
 import { toPixel, type Camera, type Pixel, type Size } from './camera';
-import { DriverMark, MARK_SIZE, PinMark, tipAt } from './marks';
+import { DriverMark, MARK_SIZE, PinMark, tipAt } from '../../common/mapMarks';
 
 const centreAt = ({ x, y }: Pixel) => tipAt({ x, y: y + MARK_SIZE / 2 });
 

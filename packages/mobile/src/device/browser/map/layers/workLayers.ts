@@ -2,7 +2,7 @@
 import { LineString, Point } from 'ol/geom';
 import { Circle, Fill, Stroke, Style } from 'ol/style';
 import type { MapColours } from '../../../../theme/mapColours';
-import { lineLook } from '../../../native/map/marks';
+import { lineLook } from '../../../common/mapMarks';
 import type { MapLine, MapPin, MapPoint } from '../../../types';
 import { toCoordinate } from '../coordinates';
 import { LAYER_ORDER } from './layerOrder';

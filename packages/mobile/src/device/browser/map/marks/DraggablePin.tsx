@@ -1,7 +1,7 @@
 // A pin that is moved by hand, or by the arrow keys.
 import type OlMap from 'ol/Map';
 import { useState, type KeyboardEvent, type PointerEvent } from 'react';
-import { PinMark } from '../../../native/map/marks';
+import { PinMark } from '../../../common/mapMarks';
 import type { MapMarker, MapPoint } from '../../../types';
 import { toCoordinate, toMapPoint } from '../coordinates';
 import MarkButton from './MarkButton';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { MARK_SIZE } from '../../../native/map/marks';
+import { MARK_SIZE } from '../../../common/mapMarks';
 import MapAnchor, { type MapAnchorProps } from './MapAnchor';
 
 interface MarkButtonProps

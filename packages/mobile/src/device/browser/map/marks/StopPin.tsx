@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { PinMark } from '../../../native/map/marks';
+import { PinMark } from '../../../common/mapMarks';
 import type { MapPin } from '../../../types';
 import MarkButton from './MarkButton';
 

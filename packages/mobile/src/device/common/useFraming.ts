@@ -1,6 +1,6 @@
 // Moves a map when its `fit` or `focus` asks, and otherwise leaves it where the user put it.
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { MapPoint, MapViewProps } from '../../types';
+import type { MapPoint, MapViewProps } from '../types';
 
 interface Framing extends Pick<MapViewProps, 'fit' | 'focus'> {
   ready: boolean;

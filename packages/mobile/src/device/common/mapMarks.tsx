@@ -1,9 +1,8 @@
 // How pins, drivers and lines look on both of the phone's maps.
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import { font } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
-import type { MapDriver, MapLine, MapPin } from '../../types';
-import type { Pixel } from './camera';
+import { font } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import type { MapDriver, MapLine, MapPin } from '../types';
 
 /** Fixed, because Android clips a marker that changes size. A pin's tip is at the bottom centre. */
 export const MARK_SIZE = 48;
@@ -15,7 +14,7 @@ const SIGNS = {
   failed: 'M19.5 21.5 l9 9 m0 -9 l-9 9',
 };
 
-export const tipAt = ({ x, y }: Pixel) => ({
+export const tipAt = ({ x, y }: { x: number; y: number }) => ({
   left: x - MARK_SIZE / 2,
   top: y - MARK_SIZE,
 });
