@@ -9,7 +9,7 @@ import { keepMargins, keepOrdinaryDays, keepToRoads } from './limits';
 import type { Workload } from './workload';
 
 const LEAST_SEARCH_MS = 50;
-const SEARCH_MS_PER_STOP = 7;
+const SEARCH_MS_PER_STOP = 4;
 
 const hasNothingSet = ({ workHours, capacity, startPlace }: Member) =>
   !workHours && !capacity && !startPlace;
