@@ -1,6 +1,8 @@
 // Natural Earth's country outlines, fetched only once the layer is first shown.
+import { getWidth } from 'ol/extent';
 import TopoJSON from 'ol/format/TopoJSON';
 import VectorImageLayer from 'ol/layer/VectorImage';
+import { get as getProjection } from 'ol/proj';
 import VectorSource from 'ol/source/Vector';
 import { Fill, Stroke, Style } from 'ol/style';
 import type { MapColours } from '../../../../theme/mapColours';
@@ -11,6 +13,19 @@ const OUTLINES = new URL('world-atlas/countries-50m.json', import.meta.url);
 const countries = new VectorSource({
   url: OUTLINES.href,
   format: new TopoJSON({ layers: ['countries'] }),
+});
+
+const WORLD_WIDTH = getWidth(getProjection('EPSG:3857')!.getExtent());
+
+// Russia and Fiji cross the date line, and would be drawn across the whole map.
+countries.on('addfeature', ({ feature }) => {
+  if (!['Russia', 'Fiji'].includes(feature?.get('name'))) return;
+  feature?.getGeometry()?.applyTransform(coordinates => {
+    for (let x = 0; x < coordinates.length; x += 2) {
+      if (coordinates[x]! < 0) coordinates[x]! += WORLD_WIDTH;
+    }
+    return coordinates;
+  });
 });
 
 export const worldLayer = (colours: MapColours) =>
