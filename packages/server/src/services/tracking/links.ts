@@ -29,14 +29,12 @@ export async function createTrackingLink(
 ) {
   await loadTask(db, orgId, taskId);
   const token = makeSecret();
-  await db
-    .insert(trackingLinks)
-    .values({
-      tokenHash: hashSecret(token),
-      orgId,
-      taskId,
-      createdAt: clock.now(),
-    });
+  await db.insert(trackingLinks).values({
+    tokenHash: hashSecret(token),
+    orgId,
+    taskId,
+    createdAt: clock.now(),
+  });
   return { token, url: `${settings.PUBLIC_URL}/track/${token}` };
 }
 
