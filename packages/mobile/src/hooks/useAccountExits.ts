@@ -5,8 +5,8 @@ import { sessionEnded } from '../store/events';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectOrganisation } from '../store/session/sessionSlice';
 import { signOut } from '../store/session/sessionThunks';
-import { useAccountMutation } from './useAccountMutation';
-import { useApiMutation } from './useApiMutation';
+import { useAccountMutation } from './server/useAccountMutation';
+import { useApiMutation } from './server/useApiMutation';
 import { useAttempt } from './useAttempt';
 
 export interface ExitCare {

@@ -1,7 +1,7 @@
 // Runs what a press asks for, and says in a toast how it went.
 import { useCallback } from 'react';
 import { useToast } from '../components/ui';
-import { errorMessage } from '../helpers/errorMessage';
+import { errorMessage } from '../helpers/words/errorMessage';
 
 export function useAttempt() {
   const toast = useToast();

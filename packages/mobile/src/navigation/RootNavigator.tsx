@@ -9,8 +9,10 @@ import { plainStack } from './frame/plainStack';
 import { homeOf, type RootParams } from './rootRoutes';
 import { useLinking } from './useLinking';
 
-const SignInScreen = lazy(() => import('../screens/auth/SignInScreen'));
-const WelcomeScreen = lazy(() => import('../screens/auth/WelcomeScreen'));
+const SignInScreen = lazy(() => import('../screens/auth/signIn/SignInScreen'));
+const WelcomeScreen = lazy(
+  () => import('../screens/auth/welcome/WelcomeScreen')
+);
 const SwitchAccountScreen = lazy(
   () => import('../screens/auth/SwitchAccountScreen')
 );

@@ -2,9 +2,9 @@
 import { collectRoutes, type Pool } from '../recombine/pool';
 import { scaleOf, step, temperatureAt } from '../search/anneal';
 import type { Meter } from '../search/budget';
-import { surveyLegs } from '../search/legs';
+import { surveyLegs } from '../search/steps/legs';
 import { acceptedPrice, isValid, reprice, type Search } from '../search/search';
-import { sum } from '../search/solution';
+import { sum } from '../search/state/solution';
 import type { Watcher } from '../types';
 import { steerFaultPrices } from './faultPrices';
 

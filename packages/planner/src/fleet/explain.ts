@@ -2,14 +2,14 @@
 import type { Model } from '../model/model';
 import { excess } from '../model/problem';
 import { END_OF_TIME } from '../model/roads';
-import { insertAfter, solutionFrom } from '../search/moves';
-import { undoChanges, type Solution } from '../search/solution';
+import { insertAfter, solutionFrom } from '../search/state/moves';
+import { undoChanges, type Solution } from '../search/state/solution';
 import {
   advance,
   finishingTimes,
   travelTime,
   warpOfInsertion,
-} from '../search/timetable';
+} from '../search/state/timetable';
 
 export type Cause = 'window' | 'too-heavy' | 'no-road' | 'no-hours';
 

@@ -1,7 +1,7 @@
 // Steers the prices of lateness and overload, so that the search keeps to the edge of what is valid.
 import { scaleOf, type Scale } from '../search/anneal';
 import { FORBIDDEN, type Prices } from '../search/prices';
-import { CROWD } from '../search/ruin';
+import { CROWD } from '../search/steps/ruin';
 import type { Search } from '../search/search';
 
 /** In the mean cost of a stop, for a fault the size of that stop. */

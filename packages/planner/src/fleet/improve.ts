@@ -1,9 +1,9 @@
 // Spends a fleet's budget: rounds of annealing, recombination between them, and a last cooling.
 import { createPool } from '../recombine/pool';
 import { recombine } from '../recombine/recombine';
-import { solutionFrom } from '../search/moves';
+import { solutionFrom } from '../search/state/moves';
 import { Search } from '../search/search';
-import { routesOf } from '../search/solution';
+import { routesOf } from '../search/state/solution';
 import { runBatch, snapshot, type Limits, type Run } from './batch';
 import { openFaultPrices } from './faultPrices';
 

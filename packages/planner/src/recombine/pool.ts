@@ -3,7 +3,7 @@ import type { Model } from '../model/model';
 import { excess } from '../model/problem';
 import { below, seededRandom } from '../search/random';
 import type { Search } from '../search/search';
-import { overloadOf, stopsOf, sum } from '../search/solution';
+import { overloadOf, stopsOf, sum } from '../search/state/solution';
 
 const ROUTES_KEPT = 2000;
 const THINNED_AT = 4 * ROUTES_KEPT;

@@ -1,7 +1,7 @@
 // Builds a cheaper plan out of routes that the search found at different times.
 import type { Meter } from '../search/budget';
 import type { Search } from '../search/search';
-import { UNROUTED } from '../search/solution';
+import { UNROUTED } from '../search/state/solution';
 import { partition, type Candidate } from './partition';
 import {
   collectRoutes,

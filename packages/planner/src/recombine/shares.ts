@@ -4,7 +4,7 @@
 // shares are. The closer they come to leaving no surplus below zero, the more plans they rule out.
 import type { Model } from '../model/model';
 import type { Meter } from '../search/budget';
-import { sum } from '../search/solution';
+import { sum } from '../search/state/solution';
 import type { PricedRoute } from './pool';
 
 const STEPS = 200;

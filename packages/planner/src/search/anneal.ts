@@ -1,10 +1,10 @@
 // One iteration of simulated annealing, and the cooling that drives it.
-import { crossOver } from './crossing';
+import { crossOver } from './steps/crossing';
 import { below, fraction } from './random';
-import { recreate } from './recreate';
-import { ruin } from './ruin';
+import { recreate } from './steps/recreate';
+import { ruin } from './steps/ruin';
 import { accept, priceChange, type Search } from './search';
-import { sum, undoChanges, type Solution } from './solution';
+import { sum, undoChanges, type Solution } from './state/solution';
 
 // Temperatures are in the mean cost of a stop.
 /** The first temperature for short routes, what each further stop of a route adds, and its limit. */

@@ -1,5 +1,5 @@
 // What the search minimises: cost, plus a price for each fault.
-import { overloadOf, type Solution } from './solution';
+import { overloadOf, type Solution } from './state/solution';
 
 export interface Prices {
   /** For a second of time warp. */

@@ -1,10 +1,15 @@
 // Everything that one run of ruin and recreate works on.
 import type { Model } from '../model/model';
 import type { Neighbours } from '../model/neighbours';
-import { append, nodeList, type NodeList } from './nodeList';
+import { append, nodeList, type NodeList } from './state/nodeList';
 import { priceOfRoute, type Prices } from './prices';
 import type { Random } from './random';
-import { keepChanges, overloadOf, UNROUTED, type Solution } from './solution';
+import {
+  keepChanges,
+  overloadOf,
+  UNROUTED,
+  type Solution,
+} from './state/solution';
 
 export interface Setting {
   neighbours: Neighbours;

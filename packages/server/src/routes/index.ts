@@ -1,24 +1,24 @@
 // Every route of the API.
-import { accountRoutes } from './account';
-import { actionRoutes } from './actions';
-import { analyticsRoutes } from './analytics';
-import { apiKeyRoutes } from './apiKeys';
-import { authRoutes } from './auth';
-import { changeRoutes } from './changes';
-import { exportRoutes } from './exports';
-import { fileRoutes } from './files';
-import { geocodeRoutes } from './geocode';
+import { accountRoutes } from './people/account';
+import { actionRoutes } from './driving/actions';
+import { analyticsRoutes } from './reports/analytics';
+import { apiKeyRoutes } from './people/apiKeys';
+import { authRoutes } from './people/auth';
+import { changeRoutes } from './work/changes';
+import { exportRoutes } from './reports/exports';
+import { fileRoutes } from './work/files';
+import { geocodeRoutes } from './map/geocode';
 import { healthRoutes } from './health';
-import { importRoutes } from './imports';
-import { locationRoutes } from './locations';
-import { optimiseRoutes } from './optimise';
-import { organisationRoutes } from './organisations';
-import { planRoutes } from './plans';
-import { progressRoutes } from './progress';
-import { regionRoutes } from './region';
-import { taskRoutes } from './tasks';
-import { teamRoutes } from './team';
-import { trackingRoutes } from './tracking';
+import { importRoutes } from './spreadsheets/imports';
+import { locationRoutes } from './driving/locations';
+import { optimiseRoutes } from './planning/optimise';
+import { organisationRoutes } from './people/organisations';
+import { planRoutes } from './planning/plans';
+import { progressRoutes } from './planning/progress';
+import { regionRoutes } from './map/region';
+import { taskRoutes } from './work/tasks';
+import { teamRoutes } from './people/team';
+import { trackingRoutes } from './work/tracking';
 
 export const apiRoutes = [
   ...accountRoutes,

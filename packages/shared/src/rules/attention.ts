@@ -1,5 +1,5 @@
 // What a dispatcher should look into on one day, the most pressing first.
-import type { Task, TaskFlag } from '../api/tasks';
+import type { Task, TaskFlag } from '../api/work/tasks';
 import { secondsLate, type Arrival } from './forecast';
 import type { Presence } from './presence';
 import { isOpen, type TaskState } from './taskStates';

@@ -1,6 +1,6 @@
 // Driving times along a route, also where the driver strays from the legs that were measured.
 import type { Point } from '../api/fields';
-import type { RouteLeg } from '../api/routes';
+import type { RouteLeg } from '../api/work/routes';
 import { haversineM } from '../geo';
 
 type Stop = Point & { id: string };

@@ -1,9 +1,9 @@
 // When a driver will reach each open stop, given how the day has gone so far.
 import type { Point } from '../api/fields';
-import type { Position } from '../api/locations';
-import type { RouteLeg } from '../api/routes';
-import type { Task } from '../api/tasks';
-import type { Member } from '../api/team';
+import type { Position } from '../api/driving/locations';
+import type { RouteLeg } from '../api/work/routes';
+import type { Task } from '../api/work/tasks';
+import type { Member } from '../api/people/team';
 import { dateIn, MINUTE_MS, toMillis } from '../time';
 import { driveTimes } from './driveTimes';
 import { isFresh } from './presence';

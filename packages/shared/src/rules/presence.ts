@@ -1,5 +1,5 @@
 // Whether a driver is moving, parked, out of contact or off shift.
-import type { Position } from '../api/locations';
+import type { Position } from '../api/driving/locations';
 import { MINUTE_MS, toMillis } from '../time';
 
 /** A parked phone still reports, so this much silence means that it cannot. */

@@ -1,5 +1,5 @@
 // A driver's hours and break on one date, as moments.
-import type { DriverProfile } from '../api/team';
+import type { DriverProfile } from '../api/people/team';
 import { addDays, instantAt, MINUTE_MS, toMillis } from '../time';
 
 /** When a driver without working hours is taken to set out. */

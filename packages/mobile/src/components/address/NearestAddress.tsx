@@ -1,7 +1,7 @@
 // Offers the address nearest to a pin that was placed by hand.
 import { geocodeApi } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { Banner } from '../ui';
 import type { AddressValue } from './addressValue';
 

@@ -1,6 +1,6 @@
 // The addresses that match what has been typed so far.
 import { geocodeApi, type GeocodeResult } from '@vanward/shared';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { useSettled } from '../../hooks/useSettled';
 
 const TYPING_PAUSE_MS = 120;

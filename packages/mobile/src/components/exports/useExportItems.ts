@@ -3,7 +3,7 @@ import { exportApi, importApi, type AnalyticsFilter } from '@vanward/shared';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Printer from 'lucide-react-native/icons/printer';
 import Sheet from 'lucide-react-native/icons/sheet';
-import { useDownload } from '../../hooks/useDownload';
+import { useDownload } from '../../hooks/server/useDownload';
 
 const daysOf = ({ from, to }: AnalyticsFilter) =>
   from === to ? from : `${from}-to-${to}`;

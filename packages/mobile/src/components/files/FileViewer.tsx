@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { fileApi } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDownload } from '../../hooks/useDownload';
+import { useDownload } from '../../hooks/server/useDownload';
 import { selectOffline } from '../../store/connectionSlice';
 import { extensionOf, type ServerFile } from '../../store/fileCache';
 import { useAppSelector } from '../../store/hooks';

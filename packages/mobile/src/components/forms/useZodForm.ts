@@ -8,7 +8,7 @@ import {
   type Path,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { errorMessage } from '../../helpers/errorMessage';
+import { errorMessage } from '../../helpers/words/errorMessage';
 import { ApiError } from '../../services/ApiError';
 
 export function useZodForm<Values extends FieldValues, Output>(

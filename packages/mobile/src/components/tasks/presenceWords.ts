@@ -1,6 +1,6 @@
 // A driver's presence, in words and in its tone.
 import { formatDuration, type Presence } from '@vanward/shared';
-import { formatAge } from '../../helpers/formatAge';
+import { formatAge } from '../../helpers/words/formatAge';
 import type { Tone } from '../../theme/themes';
 
 export const PRESENCE_TONES: Record<Presence['kind'], Tone> = {

@@ -2,7 +2,7 @@
 import { isActive, MESSAGES, type Move, type Task } from '@vanward/shared';
 import { useMemo } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
-import { errorMessage } from '../../helpers/errorMessage';
+import { errorMessage } from '../../helpers/words/errorMessage';
 import {
   selectBoard,
   selectTimezone,

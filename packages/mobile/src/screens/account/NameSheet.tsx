@@ -1,7 +1,7 @@
 // Changes the name by which colleagues and clients know a member.
 import { accountApi } from '@vanward/shared';
 import { SaveSheet, TextField, useZodForm } from '../../components/forms';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/server/useAccountMutation';
 import { useMember } from '../../hooks/useMembership';
 
 interface NameSheetProps {

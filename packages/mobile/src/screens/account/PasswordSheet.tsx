@@ -2,7 +2,7 @@
 import { accountApi } from '@vanward/shared';
 import { SaveSheet, PasswordField, useZodForm } from '../../components/forms';
 import { useToast } from '../../components/ui';
-import { useAccountMutation } from '../../hooks/useAccountMutation';
+import { useAccountMutation } from '../../hooks/server/useAccountMutation';
 
 interface PasswordSheetProps {
   title: string;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FailureBanner } from '../../components/forms';
 import { Button } from '../../components/ui';
 import { useDevice } from '../../device/DeviceProvider';
-import { errorMessage } from '../../helpers/errorMessage';
+import { errorMessage } from '../../helpers/words/errorMessage';
 import { useAccount } from '../../hooks/useMembership';
 import {
   homeOf,
@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServerUrl } from '../../store/session/sessionSlice';
 import { signOut, switchByLink } from '../../store/session/sessionThunks';
 import AuthFrame from './AuthFrame';
-import OpenInAppCard from './OpenInAppCard';
+import OpenInAppCard from './signIn/OpenInAppCard';
 import SignedInCard from './SignedInCard';
 import { useHandOver } from './useHandOver';
 

@@ -3,7 +3,7 @@ import { trackingApi } from '@vanward/shared';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, ErrorState, LoadingState } from '../../components/ui';
-import { useApiQuery } from '../../hooks/useApiQuery';
+import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { useSideways, useWide } from '../../hooks/useWide';
 import type { RootScreenProps } from '../../navigation/rootRoutes';
 import { radius, shadows } from '../../theme/tokens';

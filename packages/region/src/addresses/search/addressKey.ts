@@ -1,8 +1,8 @@
 // Recognises an address that has been seen before, without the map's help.
 import { wordsOf } from '../text/phrases';
 import { fold } from '../text/tokens';
-import { tidyQuery } from './query';
-import { FLAT } from './remainder';
+import { tidyQuery } from './reading/query';
+import { FLAT } from './reading/remainder';
 
 const isNumber = (word: string) => /^\d{1,3}\D?$/.test(word);
 

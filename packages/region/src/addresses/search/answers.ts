@@ -9,10 +9,10 @@ import {
   HALF_DISTANCE_COST_M,
   MAX_DISTANCE_COST,
   REMEMBERED_BONUS,
-} from './costs';
+} from './reading/costs';
 import { estimatePosition } from './estimate';
 import { labelOf, onlyPostcode } from './labels';
-import type { Reading } from './readings';
+import type { Reading } from './reading/readings';
 import type { AddressStore } from './store';
 
 export interface Answer {

@@ -3,10 +3,15 @@ import { addTo, distinct } from '../lists';
 import { metresBetween } from '../plane';
 import { spellingsOf } from '../text/phrases';
 import { SHELF, type AreaProfile, type Entry, type LatLng } from '../types';
-import { localityCost } from './matchName';
-import { hasNumberAtEdge, overlap, type Query, type Span } from './query';
+import { localityCost } from './reading/matchName';
+import {
+  hasNumberAtEdge,
+  overlap,
+  type Query,
+  type Span,
+} from './reading/query';
 import type { AddressStore, Probe } from './store';
-import type { Setting } from './whereabouts';
+import type { Setting } from './reading/whereabouts';
 
 export interface SearchScope {
   store: AddressStore;

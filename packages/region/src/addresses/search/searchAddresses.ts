@@ -11,9 +11,9 @@ import {
   type SearchScope,
 } from './candidates';
 import { parseCoordinates } from './coordinates';
-import { COST } from './costs';
-import { hasNumberAtEdge, parseQuery, type Query } from './query';
-import { localityReadings, readerOf } from './readings';
+import { COST } from './reading/costs';
+import { hasNumberAtEdge, parseQuery, type Query } from './reading/query';
+import { localityReadings, readerOf } from './reading/readings';
 
 const MAX_MATCHES = 8;
 /** Answers this much worse than the best are noise. */

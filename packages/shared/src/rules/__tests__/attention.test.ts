@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Task } from '../../api/tasks';
+import type { Task } from '../../api/work/tasks';
 import { MINUTE_MS, toIso, toMillis } from '../../time';
 import { listConcerns } from '../attention';
 import { presenceOf, type Presence } from '../presence';

@@ -1,7 +1,7 @@
 // Ranks the drivers by what a task would add to their day, and puts it at its best place.
 import { optimiseApi, type DriverOffer } from '@vanward/shared';
 import Users from 'lucide-react-native/icons/users';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { orderOf } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';

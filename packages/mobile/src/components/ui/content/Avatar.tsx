@@ -1,6 +1,6 @@
 // A member's initials on their colour.
 import { StyleSheet, View } from 'react-native';
-import { initials } from '../../../helpers/initials';
+import { initials } from '../../../helpers/words/initials';
 import { driverColour } from '../../../theme/driverColours';
 import { radius } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';

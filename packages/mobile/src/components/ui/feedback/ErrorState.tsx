@@ -1,6 +1,6 @@
 // What a screen says when its content could not be loaded.
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { errorMessage } from '../../../helpers/errorMessage';
+import { errorMessage } from '../../../helpers/words/errorMessage';
 import EmptyState from './EmptyState';
 
 interface ErrorStateProps {

@@ -7,7 +7,7 @@ import {
   type LayoutRectangle,
   type ModalProps,
 } from 'react-native';
-import { ARROW_STEPS } from '../../../helpers/arrowSteps';
+import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
 import { radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ModalLayer from './ModalLayer';

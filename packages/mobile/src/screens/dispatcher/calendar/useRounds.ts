@@ -1,7 +1,7 @@
 // Keeps every driver's stops current for a day or its week.
 import { addDays, startOfWeek } from '@vanward/shared';
 import { useMemo } from 'react';
-import { useLiveRange } from '../../../hooks/useLiveRange';
+import { useLiveRange } from '../../../hooks/server/useLiveRange';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { orderOf } from '../../../store/board/changes';

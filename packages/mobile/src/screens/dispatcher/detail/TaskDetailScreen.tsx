@@ -9,7 +9,7 @@ import {
   ErrorState,
   LoadingState,
 } from '../../../components/ui';
-import { TYPE_LABELS } from '../../../helpers/taskTypes';
+import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 import SidePanel from './SidePanel';
 import TaskRecord from './TaskRecord';

@@ -1,7 +1,7 @@
 // Keeps an open task's day live for its menu, along with the days of the screen beneath the panel.
 import { daysBetween, isOpen, type Task } from '@vanward/shared';
 import { useState } from 'react';
-import { useLiveRange } from '../../../hooks/useLiveRange';
+import { useLiveRange } from '../../../hooks/server/useLiveRange';
 import { useToday } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../store/hooks';
 

@@ -1,7 +1,7 @@
 // Reads a task again whenever the poll brings news of it, and now and then for its path and photos.
 import { idSchema, POLL_HOLD_MS, taskApi } from '@vanward/shared';
 import { useEffect } from 'react';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTasksById } from '../../../store/live/liveSelectors';
 

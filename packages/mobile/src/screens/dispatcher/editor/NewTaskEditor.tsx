@@ -2,7 +2,7 @@
 import type { Task } from '@vanward/shared';
 import { useState } from 'react';
 import TaskEditor from './TaskEditor';
-import { blankValues, type TaskValues } from './taskForm';
+import { blankValues, type TaskValues } from './form/taskForm';
 
 interface NewTaskEditorProps {
   initial: TaskValues;

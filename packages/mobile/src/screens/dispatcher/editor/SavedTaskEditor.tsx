@@ -4,12 +4,12 @@ import { taskApi, type TaskDetail } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { ErrorState, LoadingState } from '../../../components/ui';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTasksById } from '../../../store/live/liveSelectors';
 import TaskEditor from './TaskEditor';
-import { toValues } from './taskForm';
+import { toValues } from './form/taskForm';
 
 interface SavedTaskEditorProps {
   id: string;

@@ -16,18 +16,18 @@ import {
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { nameTasks } from '../../../components/tasks/taskWords';
 import { Banner, Button, useToast } from '../../../components/ui';
-import { TYPE_LABELS } from '../../../helpers/taskTypes';
+import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { space } from '../../../theme/tokens';
-import AttachSection from './AttachSection';
-import DetailSections from './DetailSections';
-import PlaceField from './PlaceField';
-import PlaceMap from './PlaceMap';
-import ScheduleSection from './ScheduleSection';
-import { FIELD_LABELS, type TaskValues } from './taskForm';
-import { useGuardedExit } from './useGuardedExit';
-import { useTaskForm } from './useTaskForm';
+import AttachSection from './sections/AttachSection';
+import DetailSections from './sections/DetailSections';
+import PlaceField from './sections/PlaceField';
+import PlaceMap from './sections/PlaceMap';
+import ScheduleSection from './sections/ScheduleSection';
+import { FIELD_LABELS, type TaskValues } from './form/taskForm';
+import { useGuardedExit } from './form/useGuardedExit';
+import { useTaskForm } from './form/useTaskForm';
 
 interface TaskEditorProps {
   /** Null for a new task. Like `initial`, it is read only once. */

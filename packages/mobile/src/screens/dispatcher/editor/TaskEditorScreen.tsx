@@ -4,7 +4,7 @@ import { useToday } from '../../../hooks/useNow';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 import NewTaskEditor from './NewTaskEditor';
 import SavedTaskEditor from './SavedTaskEditor';
-import { blankValues } from './taskForm';
+import { blankValues } from './form/taskForm';
 
 export default function TaskEditorScreen({
   route,

@@ -1,6 +1,6 @@
 // How far the server has got with a spreadsheet.
 import ProgressBar from '../../../components/ui/feedback/ProgressBar';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/server/useProgress';
 
 interface ReadingProgressProps {
   id: string;

@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button } from '../../../components/ui';
-import { errorMessage } from '../../../helpers/errorMessage';
+import { errorMessage } from '../../../helpers/words/errorMessage';
 import { ApiError } from '../../../services/ApiError';
 import { space } from '../../../theme/tokens';
 import type { Choices } from './choices/useChoices';

@@ -3,7 +3,7 @@ import { countOf } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card } from '../../../components/ui';
 import ProgressBar from '../../../components/ui/feedback/ProgressBar';
-import { useProgress } from '../../../hooks/useProgress';
+import { useProgress } from '../../../hooks/server/useProgress';
 import { GUTTER, space } from '../../../theme/tokens';
 import type { Choices } from './choices/useChoices';
 

@@ -8,7 +8,7 @@ import {
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useToast } from '../../../components/ui';
-import { useHttp } from '../../../hooks/useHttp';
+import { useHttp } from '../../../hooks/server/useHttp';
 import { useAppDispatch } from '../../../store/hooks';
 import { recordsReceived } from '../../../store/live/liveSlice';
 

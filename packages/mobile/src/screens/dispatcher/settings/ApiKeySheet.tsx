@@ -11,7 +11,7 @@ import {
   useToast,
 } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../hooks/server/useApiMutation';
 
 interface ApiKeySheetProps {
   onClose: () => void;

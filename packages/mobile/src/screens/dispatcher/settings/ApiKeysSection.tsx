@@ -11,8 +11,8 @@ import {
   ListRow,
   useConfirm,
 } from '../../../components/ui';
-import { useApiMutation } from '../../../hooks/useApiMutation';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiMutation } from '../../../hooks/server/useApiMutation';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
 import ApiKeySheet from './ApiKeySheet';

@@ -1,6 +1,6 @@
 // Saves some of the organisation's settings, and shows them at once.
 import { organisationApi, type EndpointInput } from '@vanward/shared';
-import { useApiMutation } from '../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../hooks/server/useApiMutation';
 import { useAccount } from '../../../hooks/useMembership';
 import { useAppDispatch } from '../../../store/hooks';
 import { accountReceived } from '../../../store/session/sessionSlice';

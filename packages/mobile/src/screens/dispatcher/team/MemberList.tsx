@@ -1,7 +1,7 @@
 // The members as rows, for a phone.
 import type { TeamMember } from '@vanward/shared';
 import { Avatar, Badge, Card, ListRow } from '../../../components/ui';
-import { ROLE_WORDS } from '../../../helpers/roles';
+import { ROLE_WORDS } from '../../../helpers/words/roles';
 import { diagnose, memberStatus } from './memberStatus';
 
 export interface MembersProps {

@@ -8,8 +8,8 @@ import {
   DataTable,
   type TableColumn,
 } from '../../../components/ui';
-import { formatAge } from '../../../helpers/formatAge';
-import { ROLE_WORDS } from '../../../helpers/roles';
+import { formatAge } from '../../../helpers/words/formatAge';
+import { ROLE_WORDS } from '../../../helpers/words/roles';
 import { space } from '../../../theme/tokens';
 import type { MembersProps } from './MemberList';
 import { diagnose, memberStatus } from './memberStatus';

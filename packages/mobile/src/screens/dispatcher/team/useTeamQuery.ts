@@ -2,7 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Endpoint, EndpointInput } from '@vanward/shared';
 import { useEffect } from 'react';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 

@@ -15,7 +15,7 @@ import {
 } from '../../../store/outbox/outboxSelectors';
 import { windDown } from '../../../store/shift/shiftThunks';
 import SettingsScreen from '../../account/SettingsScreen';
-import OpenInAppCard from '../../auth/OpenInAppCard';
+import OpenInAppCard from '../../auth/signIn/OpenInAppCard';
 import UnsentSheet from '../parts/UnsentSheet';
 import { useLocationAccess } from '../parts/useLocationAccess';
 import TrailSheet from './TrailSheet';

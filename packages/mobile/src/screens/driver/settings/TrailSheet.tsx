@@ -14,7 +14,7 @@ import {
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapLine, MapPin } from '../../../device/types';
 import { pathPoints } from '../../../helpers/pathPoints';
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useMember } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
 import { driverColour } from '../../../theme/driverColours';

@@ -3,7 +3,7 @@ import { formatDuration, isOpen, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { Button, StateBadge } from '../../../components/ui';
-import { TYPE_LABELS } from '../../../helpers/taskTypes';
+import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { useWide } from '../../../hooks/useWide';
 import type { DriverScreenProps } from '../../../navigation/driverRoutes';
 import { selectMyTasks } from '../../../store/driver/driverSelectors';

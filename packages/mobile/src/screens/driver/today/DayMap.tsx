@@ -9,7 +9,7 @@ import type {
   MapPin,
   MapPoint,
 } from '../../../device/types';
-import { initials } from '../../../helpers/initials';
+import { initials } from '../../../helpers/words/initials';
 import { pathPoints } from '../../../helpers/pathPoints';
 import { useMember } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';

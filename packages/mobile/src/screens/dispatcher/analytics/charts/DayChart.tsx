@@ -3,7 +3,7 @@ import { formatDate } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../../../components/ui';
-import { SIDEWAYS_STEPS } from '../../../../helpers/sidewaysSteps';
+import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
 import { clamp } from '../../../../helpers/clamp';
 import { radius, shadows, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';

@@ -2,9 +2,9 @@
 import { addDays, isActive, type Task } from '@vanward/shared';
 import type { Spot } from '../../../../components/drag/geometry';
 import type { Placement } from '../../../../components/tasks/useReschedule';
-import { ARROW_STEPS } from '../../../../helpers/arrowSteps';
+import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
 import { clamp } from '../../../../helpers/clamp';
-import { SIDEWAYS_STEPS } from '../../../../helpers/sidewaysSteps';
+import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
 import { DAY_MINUTES } from '../../../../helpers/taskWindow';
 import { heightAt, minuteAt, type Band } from '../layout/bands';
 import type { Grid } from '../layout/grid';

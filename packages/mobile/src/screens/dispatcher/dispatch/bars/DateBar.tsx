@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper, IconButton } from '../../../../components/ui';
-import { isBareKey } from '../../../../helpers/isBareKey';
+import { isBareKey } from '../../../../helpers/keys/isBareKey';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';

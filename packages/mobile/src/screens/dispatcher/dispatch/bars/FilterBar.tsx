@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MenuButton, Pill, SearchField } from '../../../../components/ui';
-import { isBareKey } from '../../../../helpers/isBareKey';
+import { isBareKey } from '../../../../helpers/keys/isBareKey';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';

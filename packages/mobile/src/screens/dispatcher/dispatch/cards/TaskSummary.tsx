@@ -3,7 +3,7 @@ import { formatWindow, type Task } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, StateBadge } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/taskTypes';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 

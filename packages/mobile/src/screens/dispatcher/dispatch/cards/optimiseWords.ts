@@ -5,7 +5,7 @@ import {
   type DistanceUnit,
   type Optimisation,
 } from '@vanward/shared';
-import { formatAge } from '../../../../helpers/formatAge';
+import { formatAge } from '../../../../helpers/words/formatAge';
 
 export function describeOutcome({ alreadyBest, alternative }: Optimisation) {
   if (!alreadyBest) return 'Route optimised';

@@ -2,7 +2,7 @@
 import { MESSAGES, type Optimisation } from '@vanward/shared';
 import { useState } from 'react';
 import { useToast } from '../../../../components/ui';
-import { errorMessage } from '../../../../helpers/errorMessage';
+import { errorMessage } from '../../../../helpers/words/errorMessage';
 import { optimiseRoute } from '../../../../store/board/boardThunks';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { selectRoutes } from '../../../../store/live/liveSelectors';

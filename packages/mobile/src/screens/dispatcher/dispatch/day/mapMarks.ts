@@ -6,7 +6,7 @@ import {
   isAbsent,
 } from '../../../../components/tasks/presenceWords';
 import type { MapDriver, MapLine } from '../../../../device/types';
-import { initials } from '../../../../helpers/initials';
+import { initials } from '../../../../helpers/words/initials';
 import { pathPoints } from '../../../../helpers/pathPoints';
 import { taskPin } from '../../../../helpers/taskPin';
 import { driverColour } from '../../../../theme/driverColours';

@@ -12,7 +12,7 @@ import { useDropZone, useScroller } from '../../../../components/drag';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { useBoardHandlers } from '../boardContext';
 import type { BoardView } from '../view/useBoardView';
-import GroupHeader from './GroupHeader';
+import GroupHeader from '../rows/GroupHeader';
 import GroupRows from './GroupRows';
 import { dropTargetAt, layOut } from './listLayout';
 import { useHiddenHeight } from './useHiddenHeight';

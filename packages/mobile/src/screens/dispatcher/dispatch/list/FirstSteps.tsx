@@ -6,7 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppIcon, Card, ListRow } from '../../../../components/ui';
-import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';

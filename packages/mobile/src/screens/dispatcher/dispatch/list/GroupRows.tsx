@@ -5,9 +5,9 @@ import { driverName } from '../../../../components/tasks/driverOptions';
 import { driverColour } from '../../../../theme/driverColours';
 import type { Selection } from '../view/useSelection';
 import DropLine from './DropLine';
-import FoldRow from './FoldRow';
+import FoldRow from '../rows/FoldRow';
 import type { Section } from './listLayout';
-import TaskRow from './TaskRow';
+import TaskRow from '../rows/TaskRow';
 
 interface GroupRowsProps {
   section: Section;

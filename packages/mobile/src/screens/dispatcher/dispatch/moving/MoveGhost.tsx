@@ -9,7 +9,7 @@ import {
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { describePrice } from '../../../../components/tasks/priceWords';
 import { AppText } from '../../../../components/ui';
-import { useApiQuery } from '../../../../hooks/useApiQuery';
+import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useSettled } from '../../../../hooks/useSettled';
 import type { Day } from '../day/buildDay';
 import type { DropTarget } from '../list/listLayout';

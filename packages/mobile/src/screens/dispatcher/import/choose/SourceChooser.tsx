@@ -4,7 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { Banner, Card, ListRow } from '../../../../components/ui';
-import { useDownload } from '../../../../hooks/useDownload';
+import { useDownload } from '../../../../hooks/server/useDownload';
 import type { SheetSource } from '../session/usePreviewCall';
 import DropZone from './DropZone';
 import PasteSheet from './PasteSheet';

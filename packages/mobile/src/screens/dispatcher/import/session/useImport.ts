@@ -9,8 +9,8 @@ import {
 } from '@vanward/shared';
 import { useMemo, useRef, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { errorMessage } from '../../../../helpers/errorMessage';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { errorMessage } from '../../../../helpers/words/errorMessage';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import {
   afterSaving,
   pinKey,

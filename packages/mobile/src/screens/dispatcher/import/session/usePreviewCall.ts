@@ -1,7 +1,7 @@
 // Asks the server to read a file or pasted cells. It keeps nothing, so each call sends them again.
 import { importApi, type ImportChoices } from '@vanward/shared';
 import type { PickedFile } from '../../../../device/types';
-import { useHttp } from '../../../../hooks/useHttp';
+import { useHttp } from '../../../../hooks/server/useHttp';
 
 export type SheetSource = PickedFile | { text: string };
 

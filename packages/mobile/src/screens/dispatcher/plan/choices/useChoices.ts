@@ -1,7 +1,7 @@
 // What the dispatcher has chosen to plan, and how many tasks that comes to.
 import type { PlanRequest } from '@vanward/shared';
 import { useMemo, useState } from 'react';
-import { useLiveRange } from '../../../../hooks/useLiveRange';
+import { useLiveRange } from '../../../../hooks/server/useLiveRange';
 import { useAppSelector } from '../../../../store/hooks';
 import {
   selectDrivers,

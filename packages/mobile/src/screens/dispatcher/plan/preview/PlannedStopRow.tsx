@@ -10,7 +10,7 @@ import { AppText, ListRow } from '../../../../components/ui';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectTasksById } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
-import TaskTiming from '../../dispatch/list/TaskTiming';
+import TaskTiming from '../../dispatch/rows/TaskTiming';
 
 interface PlannedStopRowProps {
   route: PlannedRoute;

@@ -3,7 +3,7 @@ import { inviteDraftSchema, memberNameSchema, teamApi } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { useToast } from '../../../../components/ui';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import RoleField from '../RoleField';
 
 interface InviteSheetProps {

@@ -18,8 +18,8 @@ import {
   MenuButton,
   type MenuItem,
 } from '../../../../components/ui';
-import { ROLE_WORDS } from '../../../../helpers/roles';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { ROLE_WORDS } from '../../../../helpers/words/roles';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useWide } from '../../../../hooks/useWide';

@@ -1,7 +1,7 @@
 // Deactivates a member, or lets them back in.
 import { teamApi, type TeamMember } from '@vanward/shared';
 import { AppText, Button } from '../../../../components/ui';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useStandDown } from './useStandDown';
 

@@ -9,7 +9,7 @@ import {
   FormSheet,
   ListRow,
 } from '../../../../components/ui';
-import { ROLE_WORDS } from '../../../../helpers/roles';
+import { ROLE_WORDS } from '../../../../helpers/words/roles';
 import { diagnose, memberStatus } from '../memberStatus';
 import ProfileSheet from '../profile/ProfileSheet';
 import { describeLimits, VEHICLE_LOOKS } from '../profile/profileWords';

@@ -8,7 +8,7 @@ import {
 } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppText, Card, ListRow } from '../../../../components/ui';
-import { formatAge } from '../../../../helpers/formatAge';
+import { formatAge } from '../../../../helpers/words/formatAge';
 import { useOrganisation } from '../../../../hooks/useMembership';
 
 interface PhoneSectionProps {

@@ -7,8 +7,8 @@ import {
 } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
-import { ROLE_WORDS } from '../../../../helpers/roles';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { ROLE_WORDS } from '../../../../helpers/words/roles';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import RoleField from '../RoleField';
 import { useStandDown } from './useStandDown';
 

@@ -1,7 +1,7 @@
 // Asks before a member stops working, saying what becomes of their tasks and unsent work.
 import { countOf, teamApi, type TeamMember } from '@vanward/shared';
 import { useConfirm } from '../../../../components/ui';
-import { useHttp } from '../../../../hooks/useHttp';
+import { useHttp } from '../../../../hooks/server/useHttp';
 
 export function useStandDown(member: TeamMember) {
   const confirm = useConfirm();

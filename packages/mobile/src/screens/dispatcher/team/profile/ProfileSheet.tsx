@@ -10,7 +10,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Divider, SwitchRow } from '../../../../components/ui';
-import { useApiMutation } from '../../../../hooks/useApiMutation';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import PlaceField from './PlaceField';
 import { profileFormSchema, profileFormValues } from './profileForm';
 import { VEHICLE_LOOKS } from './profileWords';

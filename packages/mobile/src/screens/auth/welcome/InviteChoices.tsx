@@ -1,0 +1,34 @@
+// The invites from which someone without an organisation chooses.
+import { accountApi, type OfferedInvite } from '@vanward/shared';
+import { Button, Card, ListRow } from '../../../components/ui';
+import { ROLE_WORDS } from '../../../helpers/words/roles';
+import { useAccountMutation } from '../../../hooks/server/useAccountMutation';
+import { useAttempt } from '../../../hooks/useAttempt';
+
+interface InviteChoicesProps {
+  invites: OfferedInvite[];
+}
+
+export default function InviteChoices({ invites }: InviteChoicesProps) {
+  const attempt = useAttempt();
+  const [accept, busy] = useAccountMutation(accountApi.acceptInvite);
+  return (
+    <Card rows>
+      {invites.map(({ id, organisationName, inviterName, role }) => (
+        <ListRow
+          key={id}
+          title={organisationName}
+          detail={`${inviterName} invited you as ${ROLE_WORDS[role].asOne}`}
+          trailing={
+            <Button
+              label="Join"
+              aria-label={`Join ${organisationName}`}
+              disabled={busy}
+              onPress={() => attempt(() => accept({ params: { id } }))}
+            />
+          }
+        />
+      ))}
+    </Card>
+  );
+}

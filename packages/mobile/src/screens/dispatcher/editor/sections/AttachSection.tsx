@@ -1,0 +1,74 @@
+// The task's documents, and the buttons that add more.
+import { formatBytes, MAX_DOCUMENTS, MAX_FILE_BYTES } from '@vanward/shared';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
+import { DocumentRow } from '../../../../components/files';
+import { FailureBanner, FieldRow } from '../../../../components/forms';
+import { Button, Card, IconButton } from '../../../../components/ui';
+import { useDevice } from '../../../../device/DeviceProvider';
+import AttachmentRow from './AttachmentRow';
+import FormSection from './FormSection';
+import type { Documents } from '../form/useDocuments';
+
+interface AttachSectionProps {
+  documents: Documents;
+  saving: boolean;
+}
+
+const LIMITS = `Up to ${MAX_DOCUMENTS} PDFs or images, ${formatBytes(MAX_FILE_BYTES)} each`;
+
+export default function AttachSection({
+  documents,
+  saving,
+}: AttachSectionProps) {
+  const { kept, attachments, refusals, add, remove } = documents;
+  const { pickers } = useDevice();
+  const removeButton = (id: string, fileName: string) => (
+    <IconButton
+      icon={X}
+      label={`Remove ${fileName}`}
+      disabled={saving}
+      onPress={() => remove(id)}
+    />
+  );
+  return (
+    <FormSection title="Documents" aside={LIMITS}>
+      {kept.length + attachments.length > 0 && (
+        <Card rows>
+          {kept.map(document => (
+            <DocumentRow
+              key={document.id}
+              document={document}
+              action={removeButton(document.id, document.fileName)}
+            />
+          ))}
+          {attachments.map(attachment => (
+            <AttachmentRow
+              key={attachment.id}
+              attachment={attachment}
+              action={removeButton(attachment.id, attachment.file.fileName)}
+            />
+          ))}
+        </Card>
+      )}
+      <FailureBanner failure={refusals.join('\n')} />
+      <FieldRow>
+        <Button
+          variant="secondary"
+          icon={Paperclip}
+          label="Attach files"
+          disabled={saving}
+          onPress={() => pickers.documents().then(add)}
+        />
+        <Button
+          variant="secondary"
+          icon={ImagePlus}
+          label="Add photos"
+          disabled={saving}
+          onPress={() => pickers.images().then(add)}
+        />
+      </FieldRow>
+    </FormSection>
+  );
+}

@@ -1,0 +1,71 @@
+// Who the task is for, and what else the driver should know.
+import {
+  FieldRow,
+  NumberField,
+  SwitchField,
+  TextField,
+} from '../../../../components/forms';
+import FormSection from './FormSection';
+import {
+  FIELD_LABELS,
+  type TaskControl,
+  type TaskValues,
+} from '../form/taskForm';
+
+interface DetailSectionsProps {
+  control: TaskControl;
+}
+
+export default function DetailSections({ control }: DetailSectionsProps) {
+  const field = (name: keyof TaskValues) => ({
+    control,
+    name,
+    label: FIELD_LABELS[name],
+  });
+  return (
+    <>
+      <FormSection title="Client" aside="Optional">
+        <FieldRow>
+          <TextField nullable autoComplete="off" {...field('clientName')} />
+          <TextField
+            nullable
+            autoComplete="off"
+            inputMode="tel"
+            hint="Never printed or exported."
+            {...field('clientPhone')}
+          />
+        </FieldRow>
+        <TextField
+          nullable
+          autoComplete="off"
+          inputMode="email"
+          hint="For the tracking link."
+          {...field('clientEmail')}
+        />
+      </FormSection>
+      <FormSection title="Details" aside="Optional">
+        <FieldRow>
+          <TextField
+            nullable
+            autoComplete="off"
+            hint="Your own order number."
+            {...field('reference')}
+          />
+          <NumberField
+            hint="Counts towards a van’s capacity."
+            {...field('load')}
+          />
+        </FieldRow>
+        <TextField
+          multiline
+          placeholder="Door code, where to park…"
+          {...field('notes')}
+        />
+        <SwitchField
+          hint="The client signs on the driver’s phone."
+          {...field('signatureRequired')}
+        />
+      </FormSection>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+// A titled run of the editor's fields.
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Divider } from '../../../../components/ui';
+import { space } from '../../../../theme/tokens';
+
+interface FormSectionProps {
+  title: string;
+  /** Small print beside the title. */
+  aside?: string;
+  children: ReactNode;
+}
+
+export default function FormSection({
+  title,
+  aside,
+  children,
+}: FormSectionProps) {
+  return (
+    <View style={styles.section}>
+      <Divider />
+      <View style={styles.heading}>
+        <AppText variant="section" tone="neutral" level={2}>
+          {title}
+        </AppText>
+        <AppText variant="detail" tone="neutral">
+          {aside}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.l, marginTop: space.s },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
+});

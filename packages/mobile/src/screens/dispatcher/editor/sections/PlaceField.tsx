@@ -1,0 +1,45 @@
+// The task's address, with a word on how far its pin can be trusted.
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import AddressField from '../../../../components/address/AddressField';
+import NearestAddress from '../../../../components/address/NearestAddress';
+import { Banner } from '../../../../components/ui';
+import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+
+interface PlaceFieldProps {
+  control: TaskControl;
+  /** The map, where it has no pane of its own. */
+  children?: ReactNode;
+}
+
+export default function PlaceField({ control, children }: PlaceFieldProps) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'place' });
+  const source = value.pin?.source;
+  return (
+    <>
+      <AddressField
+        ref={ref}
+        label={FIELD_LABELS.place}
+        value={value}
+        hint={source === 'manual' ? 'The pin was placed by hand.' : undefined}
+        fallback="Place the pin on the map."
+        error={fieldState.error?.message}
+        onChange={onChange}
+      />
+      {children}
+      {source === 'street' && (
+        <Banner
+          tone="progress"
+          message="The pin is approximate"
+          detail="Only the street was found. Drag the pin to the door."
+        />
+      )}
+      {fieldState.isDirty && (
+        <NearestAddress value={value} onChange={onChange} />
+      )}
+    </>
+  );
+}

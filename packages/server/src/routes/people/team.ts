@@ -1,0 +1,34 @@
+// Members, their phones' diagnostics, and invites.
+import { diagnosticsApi, teamApi } from '@vanward/shared';
+import { serve } from '../../middleware/serve';
+import {
+  createInvite,
+  listInvites,
+  revokeInvite,
+} from '../../services/team/invites';
+import {
+  listTeam,
+  saveDiagnostics,
+  updateMember,
+} from '../../services/team/members';
+
+export const teamRoutes = [
+  serve(teamApi.list, async ({ context, actor }) => ({
+    members: await listTeam(context, actor),
+  })),
+  serve(teamApi.update, ({ context, actor, params, body }) =>
+    updateMember(context, actor, params.id, body)
+  ),
+  serve(teamApi.listInvites, async ({ context, actor }) => ({
+    invites: await listInvites(context, actor),
+  })),
+  serve(teamApi.invite, ({ context, actor, body }) =>
+    createInvite(context, actor, body)
+  ),
+  serve(teamApi.revokeInvite, ({ context, actor, params }) =>
+    revokeInvite(context, actor, params.id)
+  ),
+  serve(diagnosticsApi.report, ({ context, actor, body }) =>
+    saveDiagnostics(context, actor, body)
+  ),
+];

@@ -1,0 +1,17 @@
+// Planning a whole day.
+import { planApi } from '@vanward/shared';
+import { hangUpSignal, serve } from '../../middleware/serve';
+import { applyPlan, undoPlan } from '../../services/planning/plans/apply';
+import { proposePlan } from '../../services/planning/plans/propose';
+
+export const planRoutes = [
+  serve(planApi.propose, ({ context, actor, body, response }) =>
+    proposePlan(context, actor, body, hangUpSignal(response))
+  ),
+  serve(planApi.apply, ({ context, actor, params }) =>
+    applyPlan(context, actor, params.id)
+  ),
+  serve(planApi.undo, ({ context, actor, params }) =>
+    undoPlan(context, actor, params.id)
+  ),
+];

@@ -1,0 +1,25 @@
+// PDFs and figures to download.
+import { exportApi } from '@vanward/shared';
+import { sendCsv } from '../../middleware/sendCsv';
+import { serve } from '../../middleware/serve';
+import { printProof } from '../../services/printing/proof';
+import { printRunSheets } from '../../services/printing/runSheets';
+import { exportAnalytics } from '../../services/spreadsheets/writing/exportAnalytics';
+
+export const exportRoutes = [
+  serve(exportApi.proof, async ({ context, actor, params, response }) => {
+    const pdf = await printProof(context, actor, params.id);
+    response.attachment('proof.pdf').send(pdf);
+  }),
+  serve(exportApi.runSheets, async ({ context, actor, query, response }) => {
+    const pdf = await printRunSheets(context, actor, query);
+    response.attachment(`run-sheets-${query.date}.pdf`).send(pdf);
+  }),
+  serve(exportApi.analytics, async ({ context, actor, query, response }) =>
+    sendCsv(
+      response,
+      `analytics-${query.from}-to-${query.to}`,
+      await exportAnalytics(context, actor, query)
+    )
+  ),
+];

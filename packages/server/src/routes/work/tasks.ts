@@ -1,0 +1,24 @@
+// Tasks, and moving them between routes.
+import { routeApi, taskApi } from '@vanward/shared';
+import { serve } from '../../middleware/serve';
+import { moveTasks } from '../../services/routes/moves';
+import { readTaskDetail } from '../../services/tasks/detail';
+import { createTask, retryTask, updateTask } from '../../services/tasks/editor';
+
+export const taskRoutes = [
+  serve(taskApi.create, ({ context, actor, body }) =>
+    createTask(context, actor, body)
+  ),
+  serve(taskApi.get, ({ context, actor, params }) =>
+    readTaskDetail(context, actor, params.id)
+  ),
+  serve(taskApi.update, ({ context, actor, params, body }) =>
+    updateTask(context, actor, { ...body, id: params.id })
+  ),
+  serve(taskApi.retry, ({ context, actor, params, body }) =>
+    retryTask(context, actor, params.id, body)
+  ),
+  serve(routeApi.move, ({ context, actor, body }) =>
+    moveTasks(context, actor, body)
+  ),
+];

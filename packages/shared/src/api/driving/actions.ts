@@ -1,0 +1,60 @@
+// Steps that change a task's state, sent in order and safe to send twice.
+import { z } from 'zod';
+import { ACTION_TYPES } from '../../rules/taskStates';
+import { endpoint } from '../endpoint';
+import {
+  deviceInstantSchema,
+  idSchema,
+  pointSchema,
+  requiredText,
+  text,
+  versionSchema,
+} from '../fields';
+import { taskSchema } from '../work/tasks';
+
+export const MAX_ACTIONS = 1000;
+
+export const signerNameSchema = requiredText(200, "Enter the client's name");
+export const failReasonSchema = text(500);
+
+const actionSchema = pointSchema.partial().extend({
+  id: idSchema,
+  taskId: idSchema,
+  /** The task's version as the sender last had it from the server. */
+  version: versionSchema,
+  type: z.enum(ACTION_TYPES),
+  /** The time of the tap. */
+  at: deviceInstantSchema,
+  reason: failReasonSchema.optional(),
+  /** The image travels as a proof upload with this id, so it never holds the step up. */
+  signature: z
+    .object({ proofId: idSchema, signerName: signerNameSchema })
+    .optional(),
+  /** The poll cursor on screen at the tap: what the phone had learnt by then. */
+  cursor: text(200).optional(),
+});
+export type TaskAction = z.infer<typeof actionSchema>;
+
+export const ACTION_STATUSES = ['applied', 'recorded', 'refused'] as const;
+
+const actionResultSchema = z.object({
+  id: idSchema,
+  status: z.enum(ACTION_STATUSES),
+  message: z.string().optional(),
+});
+export type ActionResult = z.infer<typeof actionResultSchema>;
+
+export const actionApi = {
+  send: endpoint({
+    method: 'post',
+    path: '/actions',
+    summary: "Send a driver's steps, or cancel or fail tasks as a dispatcher",
+    access: 'member',
+    body: z.object({ actions: z.array(actionSchema).max(MAX_ACTIONS) }),
+    response: z.object({
+      results: z.array(actionResultSchema),
+      /** Those of the named tasks that the sender may read, as they are now. */
+      tasks: z.array(taskSchema),
+    }),
+  }),
+};

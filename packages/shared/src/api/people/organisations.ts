@@ -1,0 +1,50 @@
+// An organisation and its settings.
+import { z } from 'zod';
+import { isTimeZone } from '../../time';
+import { DISTANCE_UNITS } from '../../units';
+import { endpoint } from '../endpoint';
+import {
+  idSchema,
+  instantSchema,
+  requiredText,
+  text,
+  wholeNumber,
+} from '../fields';
+
+export const organisationDraftSchema = z.object({
+  name: requiredText(120, 'Enter a name'),
+  timezone: text(64).refine(isTimeZone, 'Choose a zone such as Europe/London'),
+  distanceUnit: z.enum(DISTANCE_UNITS, 'Choose km or mi'),
+});
+
+export const organisationSettingsSchema = organisationDraftSchema.extend({
+  locationRetentionDays: wholeNumber(1, 3650),
+  /** Mail the client a tracking link when the driver starts. */
+  mailTrackingLinks: z.boolean(),
+});
+
+export const organisationSchema = organisationSettingsSchema.extend({
+  id: idSchema,
+  createdAt: instantSchema,
+});
+export type Organisation = z.infer<typeof organisationSchema>;
+
+export const organisationApi = {
+  create: endpoint({
+    method: 'post',
+    path: '/organisations',
+    summary: 'Create an organisation and become its admin',
+    access: 'user',
+    body: organisationDraftSchema,
+    response: organisationSchema,
+    status: 201,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/organisation',
+    summary: 'Change the settings of your organisation',
+    access: 'admin',
+    body: organisationSettingsSchema.partial(),
+    response: organisationSchema,
+  }),
+};

@@ -1,0 +1,141 @@
+// Members, what each driver drives and when, and invites.
+import { z } from 'zod';
+import { diagnosticsSchema } from '../driving/diagnostics';
+import { endpoint } from '../endpoint';
+import {
+  clockTimeSchema,
+  emailSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  placeSchema,
+  requiredText,
+  wholeNumber,
+} from '../fields';
+
+export const ROLES = ['admin', 'dispatcher', 'driver'] as const;
+export type Role = (typeof ROLES)[number];
+export const roleSchema = z.enum(ROLES, 'Choose admin, dispatcher or driver');
+
+export const VEHICLES = ['car', 'truck', 'bicycle'] as const;
+export type Vehicle = (typeof VEHICLES)[number];
+
+export const INVITE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
+
+export const memberNameSchema = requiredText(120, 'Enter a name');
+
+export const driverProfileSchema = z.object({
+  vehicle: z.enum(VEHICLES, 'Choose car, truck or bicycle'),
+  /** An end at or before the start lies on the next day. */
+  workHours: z
+    .object({ start: clockTimeSchema, end: clockTimeSchema })
+    .nullable(),
+  /** A break of `minutes` that begins between `earliest` and `latest`. */
+  workBreak: z
+    .object({
+      earliest: clockTimeSchema,
+      latest: clockTimeSchema,
+      minutes: wholeNumber(1, 240),
+    })
+    .refine(({ earliest, latest }) => earliest <= latest, {
+      path: ['latest'],
+      error: 'The latest start cannot come before the earliest',
+    })
+    .nullable(),
+  /** In the same unit as a task's load, whichever the firm uses. */
+  capacity: wholeNumber(1, 1_000_000).nullable(),
+  startPlace: placeSchema.nullable(),
+  endPlace: placeSchema.nullable(),
+});
+export type DriverProfile = z.infer<typeof driverProfileSchema>;
+
+export const memberSchema = driverProfileSchema.extend({
+  id: idSchema,
+  orgId: idSchema,
+  /** Null once the account is deleted. */
+  authUserId: idSchema.nullable(),
+  name: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  active: z.boolean(),
+  /** Set when they left by choice: only a new invite brings them back. */
+  leftAt: instantSchema.nullable(),
+  /** Counts up as members join; the app picks a colour by it. */
+  colourIndex: z.int(),
+  pushDeviceId: z.string().nullable(),
+  onShift: z.boolean(),
+  lastLat: z.number().nullable(),
+  lastLng: z.number().nullable(),
+  lastFixAt: instantSchema.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+const teamMemberSchema = memberSchema.extend({
+  diagnostics: diagnosticsSchema.nullable(),
+  openTaskCount: z.int(),
+  /** Warn before deactivating: their phone may hold work that has not arrived. */
+  mayHoldUnsentWork: z.boolean(),
+});
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+export const inviteDraftSchema = z.object({
+  email: emailSchema,
+  role: roleSchema,
+  name: memberNameSchema.optional(),
+});
+
+const inviteSchema = z.object({
+  id: idSchema,
+  orgId: idSchema,
+  email: z.string(),
+  name: z.string().nullable(),
+  role: roleSchema,
+  status: z.enum(INVITE_STATUSES),
+  createdAt: instantSchema,
+  expiresAt: instantSchema,
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const teamApi = {
+  list: endpoint({
+    method: 'get',
+    path: '/members',
+    summary: 'List the members',
+    access: 'dispatcher',
+    response: z.object({ members: z.array(teamMemberSchema) }),
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/members/:id',
+    summary: "Change a member's role, status, name or vehicle",
+    access: 'admin',
+    params: idParams,
+    body: driverProfileSchema
+      .extend({ active: z.boolean(), role: roleSchema, name: memberNameSchema })
+      .partial(),
+    response: memberSchema,
+  }),
+  listInvites: endpoint({
+    method: 'get',
+    path: '/invites',
+    summary: 'List the pending invites, expired ones included',
+    access: 'admin',
+    response: z.object({ invites: z.array(inviteSchema) }),
+  }),
+  invite: endpoint({
+    method: 'post',
+    path: '/invites',
+    summary: 'Invite someone, or renew their pending invite',
+    access: 'admin',
+    body: inviteDraftSchema,
+    response: inviteSchema,
+    status: 201,
+  }),
+  revokeInvite: endpoint({
+    method: 'delete',
+    path: '/invites/:id',
+    summary: 'Revoke a pending invite',
+    access: 'admin',
+    params: idParams,
+  }),
+};

@@ -1,0 +1,172 @@
+// Tasks, their history and their figures.
+import { z } from 'zod';
+import { TASK_STATES } from '../../rules/taskStates';
+import { endpoint } from '../endpoint';
+import {
+  dateSchema,
+  emailSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  placeSchema,
+  requiredText,
+  text,
+  versionSchema,
+  wholeNumber,
+} from '../fields';
+import { documentSchema, proofSchema } from './files';
+
+export const TASK_TYPES = ['delivery', 'pickup', 'service'] as const;
+export type TaskType = (typeof TASK_TYPES)[number];
+
+/** How the pin was found. `street` is approximate; `manual` was placed by hand. */
+export const PIN_SOURCES = ['house', 'street', 'place', 'manual'] as const;
+
+/** What a dispatcher should look into. */
+export const TASK_FLAGS = [
+  'completed_after_cancel',
+  'completed_after_reassign',
+  'completed_after_fail',
+  'signature_missing',
+] as const;
+export type TaskFlag = (typeof TASK_FLAGS)[number];
+
+/** Everything that a dispatcher can set. */
+export const taskFieldsSchema = placeSchema.extend({
+  title: requiredText(200, 'Enter a title'),
+  type: z.enum(TASK_TYPES, 'Choose delivery, pickup or service'),
+  pinSource: z.enum(PIN_SOURCES).nullable(),
+  date: dateSchema,
+  windowStart: instantSchema.nullable(),
+  windowEnd: instantSchema.nullable(),
+  durationMin: wholeNumber(0, 1440),
+  load: wholeNumber(0, 1_000_000),
+  notes: text(5000),
+  /** The firm's own order number, by which an import finds the task again. */
+  reference: text(100).nullable(),
+  clientName: text(200).nullable(),
+  clientPhone: text(40).nullable(),
+  clientEmail: emailSchema.nullable(),
+  driverId: idSchema.nullable(),
+  /** Plan day leaves a locked task with its driver. */
+  locked: z.boolean(),
+  signatureRequired: z.boolean(),
+});
+export type TaskFields = z.infer<typeof taskFieldsSchema>;
+
+export const taskDraftSchema = taskFieldsSchema.partial().extend({
+  id: idSchema,
+  ...taskFieldsSchema.pick({
+    title: true,
+    type: true,
+    address: true,
+    lat: true,
+    lng: true,
+    date: true,
+  }).shape,
+});
+export type TaskDraft = z.infer<typeof taskDraftSchema>;
+
+export const DEFAULT_DURATION_MIN = 5;
+
+export const taskSchema = taskFieldsSchema.extend({
+  id: idSchema,
+  orgId: idSchema,
+  state: z.enum(TASK_STATES),
+  /** When it entered this state, by the time of the tap. */
+  stateAt: instantSchema,
+  /** As of this answer only: order comes from the route's `taskIds`. */
+  routeIndex: z.int().nullable(),
+  signatureKey: idSchema.nullable(),
+  signerName: z.string().nullable(),
+  failReason: z.string().nullable(),
+  flags: z.array(z.enum(TASK_FLAGS)),
+  /** The failed task that this one tries again, and the reverse link. */
+  retryOfId: idSchema.nullable(),
+  retriedAsId: idSchema.nullable(),
+  version: versionSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Task = z.infer<typeof taskSchema>;
+
+const taskEventSchema = z.object({
+  /** For a driver's step, the id of its action. */
+  id: idSchema,
+  taskId: idSchema,
+  memberId: idSchema,
+  memberName: z.string(),
+  fromState: z.enum(TASK_STATES),
+  toState: z.enum(TASK_STATES),
+  at: instantSchema,
+  receivedAt: instantSchema,
+  /** Kept in history and figures without having moved the state. */
+  recorded: z.boolean(),
+  reason: z.string().nullable(),
+  signerName: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+export type TaskEvent = z.infer<typeof taskEventSchema>;
+
+/** Null where nothing was measured. */
+export const taskMetricsSchema = z.object({
+  taskId: idSchema,
+  driveSeconds: z.int().nullable(),
+  loadSeconds: z.int().nullable(),
+  distanceM: z.int().nullable(),
+});
+export type TaskMetrics = z.infer<typeof taskMetricsSchema>;
+
+const taskDetailSchema = taskSchema.extend({
+  events: z.array(taskEventSchema),
+  documents: z.array(documentSchema),
+  proofs: z.array(proofSchema),
+  metrics: taskMetricsSchema,
+  /** The path driven, as one encoded polyline for each time en route. */
+  paths: z.array(z.string()),
+});
+export type TaskDetail = z.infer<typeof taskDetailSchema>;
+
+export const taskApi = {
+  create: endpoint({
+    method: 'post',
+    path: '/tasks',
+    summary: 'Create a task; sending the same id again changes nothing',
+    access: 'dispatcher',
+    body: taskDraftSchema,
+    response: taskSchema,
+    status: 201,
+  }),
+  get: endpoint({
+    method: 'get',
+    path: '/tasks/:id',
+    summary: 'Read a task with its history, documents, proof and figures',
+    access: 'member',
+    params: idParams,
+    response: taskDetailSchema,
+  }),
+  update: endpoint({
+    method: 'patch',
+    path: '/tasks/:id',
+    summary: 'Change a task; a stale version gets 409',
+    access: 'dispatcher',
+    params: idParams,
+    body: taskFieldsSchema.partial().extend({ version: versionSchema }),
+    response: taskSchema,
+  }),
+  retry: endpoint({
+    method: 'post',
+    path: '/tasks/:id/retry',
+    summary: 'Try a failed task again as a linked new task',
+    access: 'dispatcher',
+    params: idParams,
+    body: z.object({
+      id: idSchema,
+      date: dateSchema,
+      driverId: idSchema.nullish(),
+    }),
+    response: taskSchema,
+    status: 201,
+  }),
+};

@@ -1,0 +1,223 @@
+// The calendar of a London firm, from a browser in Auckland, in the week that the clocks go forward.
+import { instantAt, type TaskDraft } from '@vanward/shared';
+import { makeFirm, type Firm } from '../../support/firm';
+import { readTask } from '../../support/work';
+import { carryTo, dragOnto, ghost, pickUp, touch } from '../support/board';
+import {
+  cell,
+  chip,
+  driverHeading,
+  numberedStops,
+  tray,
+} from '../support/calendar';
+import {
+  expect,
+  expectAccessible,
+  PHONE,
+  press,
+  test,
+} from '../support/fixtures';
+
+const SATURDAY = '2030-03-30';
+const SUNDAY = '2030-03-31';
+const HOUR_HEIGHT = 88;
+
+test.use({
+  firm: async ({ server }, provide) => {
+    server.clock.set(`${SATURDAY}T10:30:00Z`);
+    await provide(await makeFirm(server, { drivers: 2 }));
+  },
+});
+
+const addStop = (
+  firm: Firm,
+  title: string,
+  from: string,
+  until: string,
+  rest?: Partial<TaskDraft>
+) =>
+  firm.addTask({
+    title,
+    driverId: firm.drivers[0]!.id,
+    windowStart: instantAt(SATURDAY, from, 'Europe/London'),
+    windowEnd: instantAt(SATURDAY, until, 'Europe/London'),
+    ...rest,
+  });
+
+test('check 5: a block dragged to another day changes its date and leaves the first day', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  const task = await addStop(firm, 'Sofa', '09:00', '11:00');
+  await page.goto('/calendar?view=week');
+  await dragOnto(
+    chip(cell(page, 'Van 1', SATURDAY), 'Sofa'),
+    cell(page, 'Van 1', SUNDAY)
+  );
+
+  await expect(chip(cell(page, 'Van 1', SUNDAY), 'Sofa')).toContainText(
+    '09:00–11:00'
+  );
+  await expect(chip(cell(page, 'Van 1', SATURDAY), 'Sofa')).toHaveCount(0);
+  await expect
+    .poll(() => readTask(firm.admin, task))
+    .toMatchObject({
+      date: SUNDAY,
+      windowStart: `${SUNDAY}T08:00:00.000Z`,
+      windowEnd: `${SUNDAY}T10:00:00.000Z`,
+    });
+
+  await press(page, 'Undo');
+  await expect(chip(cell(page, 'Van 1', SATURDAY), 'Sofa')).toContainText(
+    '09:00–11:00'
+  );
+});
+
+test('a day shows overlaps side by side, a shared window in route order, and now', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  for (const title of ['Zinc', 'Yarn', 'Wool', 'Vase', 'Urn'])
+    await addStop(firm, title, '09:00', '11:00');
+  await addStop(firm, 'Sofa', '10:00', '12:00');
+  await firm.addTask({ title: 'Whenever', driverId: firm.drivers[0]!.id });
+  await page.goto('/calendar');
+
+  await expect
+    .poll(() => numberedStops(cell(page, 'Van 1', SATURDAY)))
+    .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '6. Sofa']);
+  const zinc = (await chip(page, 'Zinc').boundingBox())!;
+  const sofa = (await chip(page, 'Sofa').boundingBox())!;
+  expect(sofa.x).toBeGreaterThan(zinc.x + zinc.width);
+  expect(sofa.y - zinc.y).toBe(HOUR_HEIGHT);
+  await expect(page.getByRole('img', { name: /^Now, 10:3/ })).toBeInViewport();
+  expect(await numberedStops(tray(page))).toEqual(['7. Whenever']);
+  await expectAccessible(page);
+
+  await press(page, '+2 more');
+  await expect
+    .poll(() => numberedStops(tray(page, 'Van 1')))
+    .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '4. Vase', '5. Urn']);
+});
+
+test('dragging changes the driver, the start or the day, and schedules from the tray', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  const task = await addStop(firm, 'Sofa', '09:10', '10:40');
+  await firm.addTask({ title: 'Lamp' });
+  await page.goto('/calendar');
+  const sofa = chip(page, 'Sofa');
+  const [first, second] = [
+    cell(page, 'Van 1', SATURDAY),
+    cell(page, 'Van 2', SATURDAY),
+  ];
+
+  await pickUp(sofa);
+  const { x, y, height } = (await sofa.boundingBox())!;
+  await page.mouse.move(
+    (await second.boundingBox())!.x + 100,
+    y + height / 2 + 5
+  );
+  await page.mouse.up();
+  await expect(chip(second, 'Sofa')).toContainText('09:10–10:40');
+
+  await pickUp(sofa);
+  await page.mouse.move(x + 100, y + height / 2 + 2 * HOUR_HEIGHT);
+  await expect(ghost(page)).toContainText('Van 1, Sat 30 Mar, 11:15–12:45');
+  await page.mouse.up();
+  await expect(chip(first, 'Sofa')).toContainText('11:15–12:45');
+
+  await dragOnto(chip(tray(page), 'Lamp'), sofa);
+  await expect(chip(first, 'Lamp')).toContainText('12:00–13:00');
+  await dragOnto(chip(first, 'Lamp'), tray(page));
+  await expect(chip(tray(page), 'Lamp')).toContainText('12:00–13:00');
+
+  await dragOnto(sofa, page.getByRole('button', { name: 'Sun 31 Mar' }));
+  await expect(sofa).toHaveCount(0);
+  await expect
+    .poll(() => readTask(firm.admin, task))
+    .toMatchObject({ date: SUNDAY, windowStart: `${SUNDAY}T10:15:00.000Z` });
+});
+
+test('the keyboard and the menu make the same moves', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  const task = await addStop(firm, 'Sofa', '09:00', '11:00');
+  await page.goto('/calendar');
+  await chip(page, 'Sofa').press('Alt+ArrowDown');
+  await expect(chip(page, 'Sofa')).toContainText('09:15–11:15');
+  await page.keyboard.press('Alt+ArrowRight');
+  await expect(chip(cell(page, 'Van 2', SATURDAY), 'Sofa')).toBeFocused();
+  await expect(page.getByText('Moved “Sofa” to Van 2')).toBeVisible();
+
+  await page.keyboard.press('Enter');
+  await press(page, 'Actions for Sofa');
+  await page.getByRole('menuitem', { name: 'Change day or time…' }).click();
+  await page.getByLabel('Date', { exact: true }).fill(SUNDAY);
+  await page.getByLabel('Window from').fill('14:00');
+  await press(page, 'Move');
+  await expect
+    .poll(() => readTask(firm.admin, task))
+    .toMatchObject({
+      driverId: firm.drivers[1]!.id,
+      windowStart: `${SUNDAY}T13:00:00.000Z`,
+      windowEnd: `${SUNDAY}T15:00:00.000Z`,
+    });
+});
+
+test('a stale move springs back, and nothing moves offline', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  const task = await addStop(firm, 'Sofa', '09:00', '11:00');
+  await page.goto('/calendar');
+  const atHome = chip(cell(page, 'Van 1', SATURDAY), 'Sofa');
+
+  await pickUp(atHome);
+  await expect(ghost(page)).toBeVisible();
+  await firm.admin
+    .patch(`/tasks/${task.id}`, { version: task.version, notes: 'Ring first' })
+    .expect(200);
+  await carryTo(driverHeading(page, 'Van 2'));
+  await page.mouse.up();
+  await expect(
+    page.getByText('This task changed; review and retry')
+  ).toBeVisible();
+  await expect(atHome).toBeVisible();
+  await expect(ghost(page)).toBeHidden();
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline – showing last data')).toBeVisible();
+  await pickUp(atHome);
+  await carryTo(driverHeading(page, 'Van 2'));
+  await expect(ghost(page)).toBeHidden();
+});
+
+test('a finger drags a block to another driver and to another day', async ({
+  openAs,
+  firm,
+}) => {
+  const task = await addStop(firm, 'Sofa', '09:00', '11:00');
+  const page = await openAs(firm.admin, PHONE);
+  await page.goto('/calendar');
+
+  const moves = [
+    [driverHeading(page, 'Van 2'), { driverId: firm.drivers[1]!.id }],
+    [page.getByRole('button', { name: 'Sun 31 Mar' }), { date: SUNDAY }],
+  ] as const;
+  for (const [target, outcome] of moves) {
+    await expect(chip(page, 'Sofa')).toBeInViewport();
+    const finger = await touch(page.getByTestId(`grip-${task.id}`));
+    await finger.moveBy(20, 0);
+    await finger.moveTo(target);
+    await expect(ghost(page)).toContainText('Van 2');
+    await finger.lift();
+    await expect.poll(() => readTask(firm.admin, task)).toMatchObject(outcome);
+  }
+
+  await firm.addMember('driver', 'Van 3');
+  await press(page, 'More drivers');
+  await expect(driverHeading(page, 'Van 3')).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,0 +1,176 @@
+// The Task editor: addresses, pins, documents, and saves that are refused.
+import type { Page } from '@playwright/test';
+import { instantAt, MEGABYTE, MESSAGES } from '@vanward/shared';
+import type { Firm } from '../../support/firm';
+import { poll, readTask } from '../../support/work';
+import { expectStops } from '../support/board';
+import {
+  expect,
+  expectAccessible,
+  PHONE,
+  press,
+  test,
+} from '../support/fixtures';
+
+const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true });
+
+async function onlyTask(firm: Firm) {
+  const { tasks } = await poll(firm.admin);
+  expect(tasks).toHaveLength(1);
+  return readTask(firm.admin, tasks[0]!);
+}
+
+const pdf = (name: string, size = 100, start = '%PDF-1.4\n') => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer: Buffer.from(start.padEnd(size)),
+});
+
+async function attach(page: Page, ...files: ReturnType<typeof pdf>[]) {
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Attach files');
+  await (await chooser).setFiles(files);
+}
+
+test('check 2: a task with a valid address gets a pin and sits under Unassigned', async ({
+  town,
+  firm,
+  dispatcherPage: page,
+}) => {
+  const house = town.addresses.find(
+    ({ street, name }) => street === 'Mill Lane' && !name
+  )!;
+  await press(page, 'New task');
+  await field(page, 'Title').fill('Apples');
+  await field(page, 'Address').fill(`${house.number} mill lane`);
+  await expect(page.getByRole('option').first()).toContainText(
+    `${house.number} Mill Lane`
+  );
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await field(page, 'Window from').fill('09:00');
+  await field(page, 'Client phone').fill('07700 900123');
+  await page.getByRole('switch', { name: 'Signature required' }).click();
+  await press(page, 'Save');
+
+  await expectStops(page, 'Unassigned', ['Apples']);
+  await expect(
+    page.getByRole('button', { name: 'Apples, Unassigned' })
+  ).toBeInViewport();
+  expect(await onlyTask(firm)).toMatchObject({
+    lat: expect.closeTo(house.lat, 3),
+    lng: expect.closeTo(house.lng, 3),
+    pinSource: 'house',
+    windowStart: instantAt(firm.today(), '09:00', firm.organisation.timezone),
+    clientPhone: '07700 900123',
+    signatureRequired: true,
+  });
+});
+
+test('check 12: the second of two saves reports the change, reloads and keeps what was typed', async ({
+  firm,
+  dispatcherPage: desk,
+  openAs,
+}) => {
+  const task = await firm.addTask();
+  const phone = await openAs(firm.admin, PHONE);
+  for (const page of [desk, phone]) await page.goto(`/tasks/${task.id}/edit`);
+  await field(phone, 'Notes').fill('Ring twice');
+  await field(desk, 'Title').fill('Crate');
+  await press(desk, 'Save');
+  await expectStops(desk, 'Unassigned', ['Crate']);
+
+  await press(phone, 'Save');
+  await expect(phone.getByText(MESSAGES.taskChanged)).toBeInViewport();
+  await expect(field(phone, 'Title')).toHaveValue('Crate');
+  await expect(field(phone, 'Notes')).toHaveValue('Ring twice');
+  expect((await onlyTask(firm)).notes).toBe('');
+
+  await press(phone, 'Back');
+  await press(phone, 'Keep editing');
+  await press(phone, 'Save');
+  await expectStops(phone, 'Unassigned', ['Crate']);
+  expect(await onlyTask(firm)).toMatchObject({
+    title: 'Crate',
+    notes: 'Ring twice',
+  });
+});
+
+test('bad input is named beside its field, an unknown address gets a pin by hand, and nothing is lost', async ({
+  town,
+  firm,
+  dispatcherPage: page,
+}) => {
+  await press(page, 'New task');
+  await field(page, 'Address').fill('Zzyzx Farm');
+  await expect(page.getByText('No address matches')).toBeVisible();
+  await field(page, 'Window from').fill('22:00');
+  await field(page, 'Window until').fill('02:00');
+  await field(page, 'Client e-mail').fill('nobody');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText([
+    /title/,
+    /place the pin/,
+    /cannot end before/,
+    /name@example.com/,
+  ]);
+
+  await field(page, 'Title').fill('Hay');
+  await field(page, 'Client e-mail').clear();
+  await page
+    .getByRole('checkbox', { name: 'The window ends after midnight' })
+    .click();
+  await page
+    .getByRole('region', { name: 'Map for placing the pin' })
+    .click({ position: { x: 430, y: 330 } });
+  await expect(
+    page.getByRole('status').filter({ hasText: 'nearest to the pin' })
+  ).toContainText(town.name);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await test.step('a lost answer, then a colleague’s edit', async () => {
+    await page.route('**/api/tasks', async route => {
+      await route.fetch();
+      await route.abort();
+    });
+    await press(page, 'Save');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await page.unroute('**/api/tasks');
+    const { id, version } = await onlyTask(firm);
+    await firm.admin
+      .patch(`/tasks/${id}`, { version, notes: 'Top barn' })
+      .expect(200);
+    await field(page, 'Title').fill('Straw');
+    await press(page, 'Save');
+    await expect(page.getByText(MESSAGES.taskChanged)).toBeVisible();
+    await expect(field(page, 'Notes')).toHaveValue('Top barn');
+  });
+
+  await test.step('documents', async () => {
+    const notes = Array.from({ length: 10 }, (_, n) =>
+      pdf(`note ${n + 1}.pdf`)
+    );
+    await attach(
+      page,
+      pdf('big.pdf', 10 * MEGABYTE + 1),
+      pdf('fake.pdf', 100, 'plain text'),
+      ...notes
+    );
+    await expect(page.getByRole('alert')).toHaveText(
+      /big.pdf is larger than the limit of 10 MB.\s+note 10.pdf .* at most 10 documents/
+    );
+    await press(page, 'Save');
+    await expect(
+      page.getByText('The task is saved, but not all of its documents')
+    ).toBeVisible();
+    await press(page, 'Remove fake.pdf');
+    await press(page, 'Remove note 1.pdf');
+    await press(page, 'Save');
+  });
+
+  await expectStops(page, 'Unassigned', ['Straw']);
+  const { documents, ...task } = await onlyTask(firm);
+  expect(task).toMatchObject({ address: 'Zzyzx Farm', pinSource: 'manual' });
+  expect(documents).toHaveLength(8);
+});

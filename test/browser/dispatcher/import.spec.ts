@@ -1,0 +1,150 @@
+// Importing a spreadsheet in the browser: a messy file on a desk, and pasted cells on a phone.
+import type { Page } from '@playwright/test';
+import { poll } from '../../support/work';
+import {
+  expect,
+  expectAccessible,
+  PHONE,
+  press,
+  test,
+} from '../support/fixtures';
+
+const MESSY = `Deliveries, week 14
+
+Order no.;Customer;Street;Town;Date;Slot;Boxes;Tel
+A1;Café Müller;18 Albert Avenue;Sampleford;03/04/2031;9-12;2;07700900123
+
+A2;Zoë Hart;1 York Avenue;Sampleford;03/04/2031;1-3pm;1;
+A3;Sam Reed;7 Manor Street;Sampleford;03/04/2031;teatime;1;
+A4;The Old Barn;Behind the mill;;03/04/2031;;3;
+A5;Ivy Cole;999 York Avenue;Sampleford;03/04/2031;;1;
+`;
+
+async function drop(page: Page, text: string) {
+  const dataTransfer = await page.evaluateHandle(content => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([content], 'orders.csv'));
+    return transfer;
+  }, text);
+  await page
+    .getByRole('button', { name: 'Choose a file' })
+    .dispatchEvent('drop', { dataTransfer });
+}
+
+const rowOf = (page: Page, name: string) =>
+  page.getByRole('group', { name: 'Rows' }).getByRole('button', { name });
+
+test('good rows are imported while the rest are fixed in place', async ({
+  dispatcherPage: page,
+  firm,
+  town: _,
+}) => {
+  await page.goto('/import');
+  const choosing = page.waitForEvent('filechooser');
+  await press(page, 'Choose a file');
+  await (
+    await choosing
+  ).setFiles({
+    name: 'week 14.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(MESSY, 'latin1'),
+  });
+
+  await page.getByRole('radio', { name: 'Thu 3 April' }).click();
+  await press(page, 'Import 2 tasks');
+  await expect(rowOf(page, 'Café Müller')).toContainText('Imported');
+  await expect(rowOf(page, 'Sam Reed')).toContainText(
+    /Row\s*7.*Slot: “teatime” is not a time window/
+  );
+  await expectAccessible(page);
+
+  const sheet = page.getByRole('dialog');
+  await rowOf(page, 'Sam Reed').click();
+  await sheet.getByRole('textbox', { name: 'Time window' }).fill('4-6');
+  await press(sheet, 'Use this row');
+  await expect(sheet).toContainText('could be morning or afternoon');
+  await sheet.getByRole('textbox', { name: 'Time window' }).fill('4-6pm');
+  await press(sheet, 'Use this row');
+
+  await rowOf(page, 'The Old Barn').click();
+  await sheet.getByRole('region', { name: 'Map for placing the pin' }).click();
+  await expect(sheet).toContainText('Drag the pin');
+  await press(sheet, 'Use this row');
+
+  await rowOf(page, 'Ivy Cole').click();
+  await expect(sheet).toContainText('The pin is approximate');
+  await press(sheet, 'Use this row');
+
+  await press(page, 'Import 3 tasks');
+  await press(page, 'Plan day');
+  await expect(page).toHaveURL(/\/plan\?date=2031-04-03/);
+  const { tasks } = await poll(firm.admin, { from: '2031-04-03' });
+  expect(
+    tasks.toSorted((a, b) => a.reference!.localeCompare(b.reference!))
+  ).toMatchObject([
+    {
+      title: 'Café Müller',
+      clientPhone: '07700900123',
+      load: 2,
+      pinSource: 'house',
+    },
+    { windowStart: '2031-04-03T12:00:00.000Z' },
+    { windowStart: '2031-04-03T15:00:00.000Z' },
+    { address: 'Behind the mill', pinSource: 'manual' },
+    { pinSource: 'street' },
+  ]);
+});
+
+test('on a phone, pasted cells get their columns chosen once', async ({
+  openAs,
+  firm,
+  town: _,
+}) => {
+  const page = await openAs(firm.admin, PHONE);
+  await page.goto('/import?date=2031-04-03');
+  async function paste(name: string) {
+    await press(page, /Paste cells/);
+    await page
+      .getByRole('textbox', { name: 'Cells' })
+      .fill(`For whom\tAddress\n${name}\t1 York Avenue`);
+    await press(page, 'Preview');
+  }
+  await paste('Ada Stone');
+  await press(page, /^Columns/);
+  await press(page, 'For whom: Leave out');
+  await page.getByRole('option', { name: 'Client name' }).click();
+  await press(page, 'Use these columns');
+  await expect(rowOf(page, 'Ada Stone')).toContainText('Thu 3 Apr');
+  await press(page, 'Import 1 task');
+  await expect(page.getByText('1 task added')).toBeVisible();
+
+  await press(page, 'Start over');
+  await paste('Bo Lind');
+  await expect(rowOf(page, 'Bo Lind')).toContainText('New');
+});
+
+test('a dropped file is refused with its cause, or listed a screenful at a time', async ({
+  dispatcherPage: page,
+}) => {
+  await page.goto('/import');
+  const downloading = page.waitForEvent('download');
+  await press(page, /Download the template/);
+  expect((await downloading).suggestedFilename()).toBe('vanward-template.csv');
+
+  await drop(page, 'Address,Notes\n');
+  await expect(page.getByRole('alert')).toContainText(
+    'no rows below its headings'
+  );
+  await expectAccessible(page);
+
+  const rows = Array.from(
+    { length: 5000 },
+    (_, index) =>
+      `Parcel ${index},${52.6 + (index % 70) / 2000},${-0.9 + index / 100_000}`
+  );
+  await drop(page, ['Title,Lat,Lng', ...rows].join('\n'));
+  await expect(
+    page.getByRole('button', { name: 'Import 5,000 tasks' })
+  ).toBeVisible();
+  expect(await rowOf(page, 'Parcel').count()).toBeLessThan(200);
+});

@@ -1,0 +1,101 @@
+// Plan day, from the choices to Undo.
+import type { Page } from '@playwright/test';
+import type { Firm } from '../../support/firm';
+import { addTasks, someOf } from '../../support/planning';
+import { poll } from '../../support/work';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  PHONE,
+  press,
+  test,
+} from '../support/fixtures';
+
+const unassignedIn = async ({ admin }: Firm) =>
+  (await poll(admin)).tasks.filter(task => !task.driverId).length;
+
+const stopsRow = (page: Page) =>
+  page.getByRole('row', { name: /^Stops/ }).getByRole('cell');
+
+test('a day is previewed, applied and undone', async ({
+  server,
+  town,
+  firm,
+  dispatcherPage: page,
+}) => {
+  const second = await firm.addMember('driver', 'Van 2');
+  await firm.addMember('driver', 'Van 3');
+  for (const { id } of [firm.drivers[0]!, second])
+    await firm.admin.patch(`/members/${id}`, { capacity: 40 }).expect(200);
+  await addTasks(server, firm, [
+    ...someOf(town.addresses, 10),
+    { ...town.centre, title: 'Piano', load: 90 },
+  ]);
+
+  await press(page, 'Plan day');
+  await page.getByRole('checkbox', { name: 'Van 3' }).click();
+  await expectAccessible(page);
+  await press(page, 'Plan 11 tasks');
+
+  await expect(stopsRow(page)).toHaveText(['0', '10']);
+  const map = page.getByRole('region', { name: 'Map of the planned routes' });
+  await expect(map.getByRole('button', { name: /^1\. / })).toHaveCount(2);
+  await press(page, /Van 2.*stops/);
+  await expect(map.getByRole('button', { name: /^1\. / })).toHaveCount(1);
+  await openTab(page, 'Left out (1)');
+  await expect(
+    page.getByText('Its load of 90 is too heavy for any chosen van.')
+  ).toBeVisible();
+  await expect(
+    page.getByText(/could take it with a capacity of 90/)
+  ).toBeVisible();
+  await expectAccessible(page);
+  expect(await unassignedIn(firm)).toBe(11);
+
+  await press(page, 'Apply plan');
+  await expect(page.getByText('The plan is applied')).toBeVisible();
+  expect(await unassignedIn(firm)).toBe(1);
+  await press(page, 'Undo');
+  await expect(
+    page.getByText('The routes are back as they were')
+  ).toBeVisible();
+  expect(await unassignedIn(firm)).toBe(11);
+});
+
+test('on a phone, a plan can be cancelled, and one that went stale is made again', async ({
+  server,
+  town,
+  firm,
+  openAs,
+}) => {
+  const [task] = await addTasks(server, firm, someOf(town.addresses, 4));
+  const page = await openAs(firm.admin, PHONE);
+  await page.goto('/plan');
+
+  await page.route('**/api/plans', () => undefined, { times: 1 });
+  await press(page, 'Plan 4 tasks');
+  await expect(
+    page.getByRole('progressbar', { name: 'Reading the day' })
+  ).toBeVisible();
+  const hungUp = page.waitForEvent('requestfailed', request =>
+    request.url().endsWith('/plans')
+  );
+  await press(page, 'Cancel');
+  await hungUp;
+
+  await press(page, 'Plan 4 tasks');
+  await expect(stopsRow(page)).toHaveText(['0', '4']);
+  await firm.admin
+    .patch(`/tasks/${task!.id}`, { version: task!.version, durationMin: 90 })
+    .expect(200);
+  await press(page, 'Apply plan');
+  await expect(
+    page.getByText('“Parcel 1” has changed since this plan was made')
+  ).toBeVisible();
+  await press(page, 'Plan again');
+  await press(page, 'Apply plan');
+  await press(page, 'Go to Dispatch');
+  await expect(page).toHaveURL(/\/dispatch$/);
+  expect(await unassignedIn(firm)).toBe(0);
+});
