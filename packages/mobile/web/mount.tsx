@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import type { Device } from '../src/device/types';
+import BrowserFontSize from './BrowserFontSize';
 import PageTheme from './PageTheme';
 import './page.css';
 
@@ -10,9 +11,11 @@ export function mountApp(device: Device, additions?: ReactNode) {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page needs an element with the id "root".');
   createRoot(root).render(
-    <App device={device}>
-      <PageTheme />
-      {additions}
-    </App>
+    <BrowserFontSize>
+      <App device={device}>
+        <PageTheme />
+        {additions}
+      </App>
+    </BrowserFontSize>
   );
 }

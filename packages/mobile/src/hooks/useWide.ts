@@ -10,6 +10,10 @@ function subscribe(onChange: () => void) {
   return () => subscription.remove();
 }
 
+/** Redraws only when what is read from the window changes. */
+export const useWindowFact = <Fact>(read: () => Fact) =>
+  useSyncExternalStore(subscribe, read);
+
 const isWide = () => Dimensions.get('window').width >= WIDE_FROM;
 
 function isSideways() {
@@ -17,5 +21,5 @@ function isSideways() {
   return width > SIDEWAYS_AT && height < SIDEWAYS_AT;
 }
 
-export const useWide = () => useSyncExternalStore(subscribe, isWide);
-export const useSideways = () => useSyncExternalStore(subscribe, isSideways);
+export const useWide = () => useWindowFact(isWide);
+export const useSideways = () => useWindowFact(isSideways);

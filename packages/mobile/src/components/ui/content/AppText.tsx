@@ -1,5 +1,6 @@
 // Text in one of the theme's sizes and colours.
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useScaledType } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
 import { font, typography, type FontWeight } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -29,6 +30,12 @@ export default function AppText({
   ...rest
 }: AppTextProps) {
   const { colours, tones } = useTheme();
+  const scaled = useScaledType(
+    [typography[variant], style],
+    rest.allowFontScaling === false
+      ? 1
+      : (rest.maxFontSizeMultiplier ?? undefined)
+  );
   return (
     <Text
       role={level && 'heading'}
@@ -41,6 +48,7 @@ export default function AppText({
         tabular && styles.tabular,
         centred && styles.centred,
         style,
+        scaled,
       ]}
     />
   );

@@ -1,6 +1,7 @@
 // The box in which text is typed, without a visible label.
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useScaledType } from '../../../theme/textScale';
 import {
   CONTROL_HEIGHT,
   radius,
@@ -34,6 +35,7 @@ export default function TextBox({
 }: TextBoxProps) {
   const { dark, colours, tones } = useTheme();
   const [focused, setFocused] = useState(false);
+  const scaled = useScaledType(typography.input);
   const resting = quiet ? colours.inset : colours.outline;
   const valid = focused ? colours.link : resting;
   const borderColor = invalid ? tones.trouble.text : valid;
@@ -66,6 +68,7 @@ export default function TextBox({
         }}
         style={[
           styles.input,
+          scaled,
           icon && styles.afterIcon,
           quiet && styles.quiet,
           rest.multiline && styles.multiline,

@@ -1,6 +1,5 @@
 // The height of one stop's row, which grows with the reader's text size.
-import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '../../../theme/textScale';
 import { TARGET } from '../../../theme/tokens';
 
-export const useRowHeight = () =>
-  Math.round(TARGET * Math.max(1, useWindowDimensions().fontScale));
+export const useRowHeight = () => Math.round(TARGET * useTextScale());

@@ -1,9 +1,10 @@
 // The hours, and in a week the days, down the grid's left side.
 import { formatDate } from '@vanward/shared';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { AppText, PressArea } from '../../../../components/ui';
 import { clockTimeAt } from '../../../../helpers/taskWindow';
+import { useTextScale } from '../../../../theme/textScale';
 import { space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
@@ -21,7 +22,7 @@ const HOURS_WIDTH = 48;
 
 export default function HourGutter({ bands, top, lift }: HourGutterProps) {
   const { colours } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { today } = useTaskActions();
   const { onShowDay } = useCalendar();
   const week = bands.length > 1;
@@ -33,7 +34,7 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
       fill={date === today ? colours.selected : undefined}
       onPress={() => onShowDay(date)}
       tabIndex={-1}
-      style={[styles.day, { width: TARGET * fontScale }]}
+      style={[styles.day, { width: TARGET * textScale }]}
     >
       <AppText variant="caption" tone={date === today ? 'info' : 'neutral'}>
         {formatDate(date, 'ccc')}
@@ -50,7 +51,7 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
         styles.gutter,
         {
           marginTop: top - 1,
-          width: (HOURS_WIDTH + (week ? TARGET : 0)) * fontScale,
+          width: (HOURS_WIDTH + (week ? TARGET : 0)) * textScale,
           borderColor,
         },
       ]}

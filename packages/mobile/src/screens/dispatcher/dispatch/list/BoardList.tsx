@@ -8,6 +8,7 @@ import {
   View,
   type ScrollViewProps,
 } from 'react-native';
+import { useTextScale } from '../../../../theme/textScale';
 import { useDropZone, useScroller } from '../../../../components/drag';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { useBoardHandlers } from '../boardContext';
@@ -37,15 +38,13 @@ export default function BoardList({
   const { listed, selection } = view;
   const { drag, onPickUp } = useBoardHandlers();
   const window = useWindowDimensions();
+  const textScale = useTextScale();
   const hiddenHeight = useHiddenHeight();
   const scroller = useScroller();
   const [step, setStep] = useState(0);
   const [height, setHeight] = useState(window.height);
   const [grabbedId, setGrabbedId] = useState<string | null>(null);
-  const layout = useMemo(
-    () => layOut(listed, window.fontScale),
-    [listed, window.fontScale]
-  );
+  const layout = useMemo(() => layOut(listed, textScale), [listed, textScale]);
   const { sections, rowHeight } = layout;
   const drawn = {
     from: step * STEP - OVERSCAN,

@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDropZone, useScroller } from '../../../../components/drag';
 import { useWide } from '../../../../hooks/useWide';
+import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
@@ -24,9 +25,10 @@ const DESK_CELL_WIDTH = 184;
 const ROOM_FOR_GHOST = 60;
 
 function useGrid(count: number) {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
   const top = useSafeAreaInsets().top + space.m;
-  const cellHeight = TARGET * Math.max(1, fontScale);
+  const cellHeight = TARGET * textScale;
   if (!useWide()) {
     // It ends above the list of a raised sheet, and half a row shows that there are more.
     return {
