@@ -7,13 +7,15 @@ const ADVICE =
   'No PostgreSQL server let Vanward create a database: set DATABASE_URL to one that does, such as postgres://user:password@localhost/postgres.';
 
 function candidateUrls() {
-  if (process.env.DATABASE_URL) return [process.env.DATABASE_URL];
-  const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
+  const { DATABASE_URL, PGUSER, PGPORT = 5432 } = process.env;
+  if (DATABASE_URL) return [DATABASE_URL];
+  const user = encodeURIComponent(PGUSER ?? userInfo().username);
+  const local = `localhost:${PGPORT}/postgres`;
   return [
-    `postgres://${user}@localhost/postgres`,
+    `postgres://${user}@${local}`,
     // Linux packages trust a local user only over the socket.
-    `postgres://${user}@localhost/postgres?host=/var/run/postgresql`,
-    'postgres://postgres@localhost/postgres',
+    `postgres://${user}@${local}?host=/var/run/postgresql`,
+    `postgres://postgres@${local}`,
   ];
 }
 
