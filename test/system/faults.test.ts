@@ -1,8 +1,10 @@
 // The production server under faults: nothing confirmed is lost, and it recovers by itself.
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { addDays } from '@vanward/shared';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { codeIn, openMailbox } from '../../dev/mailbox/mailbox';
+import { sampleTown } from '../../dev/town';
 import { eventually } from '../simulation/support/eachPhone';
 import { makeFirm, uniqueEmail, type Firm } from '../support/firm';
 import { importHouses, someOf } from '../support/planning';
@@ -142,6 +144,33 @@ test.runIf(process.platform === 'linux')(
     expect([estimated, taskIds.length]).toEqual([false, 6]);
   }
 );
+
+test('planner threads killed, at work and as they start', async () => {
+  const killer = new URL('./support/killThreads.js', import.meta.url);
+  const victim = await production.start({
+    NODE_OPTIONS: `--import ${killer.href}`,
+  });
+  onTestFinished(() => victim.stop());
+  const { admin, drivers, addTask, today } = await makeFirm(victim);
+  const date = addDays(today(), 1);
+  const ids: string[] = [];
+  for (const { lat, lng } of someOf(sampleTown().addresses, 5))
+    ids.push((await addTask({ lat, lng, date })).id);
+  const plan = () => admin.post('/plans', { date, driverIds: [drivers[0].id] });
+  const interrupted = {
+    status: 503,
+    body: {
+      error: { message: 'The server was interrupted. Try again in a moment.' },
+    },
+  };
+
+  for (const moment of ['at work', 'as it starts']) {
+    expect(await plan(), moment).toMatchObject(interrupted);
+    await eventually(() => victim.output).toContain(`Killed ${moment}`);
+  }
+  const { body } = await plan().expect(200);
+  expect(body.routes[0].taskIds.sort()).toEqual(ids.sort());
+});
 
 test('the mail server stopped, and back after a restart of ours', async () => {
   const { admin } = await makeFirm(server, { drivers: 0 });

@@ -3,9 +3,8 @@ import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
 import type { Plan } from '@vanward/planner';
 import pLimit from 'p-limit';
-import type { Piscina } from 'piscina';
 import type { Log } from '../../../config/log';
-import { openThreads } from '../../threads';
+import { Threads } from '../../threads';
 import type * as worker from './planner.worker';
 
 type Questions = Omit<typeof worker, 'plan'>;
@@ -14,18 +13,18 @@ const WORKER = new URL('./planner.worker.ts', import.meta.url);
 const PLANS_AT_ONCE = Math.max(2, Math.floor(availableParallelism() / 2));
 
 export class Solver {
-  private readonly quick: Piscina;
-  private readonly long: Piscina;
+  private readonly quick: Threads;
+  private readonly long: Threads;
   /** A plan takes its turn before it builds its matrices, which bounds the memory of many. */
   readonly inTurn = pLimit(PLANS_AT_ONCE);
 
   constructor(log: Log) {
-    this.quick = openThreads(WORKER, log, {
+    this.quick = new Threads(WORKER, log, {
       minThreads: 1,
       maxThreads: 2,
       idleTimeout: 60_000,
     });
-    this.long = openThreads(WORKER, log, {
+    this.long = new Threads(WORKER, log, {
       minThreads: 0,
       maxThreads: PLANS_AT_ONCE,
       idleTimeout: 10_000,
@@ -36,9 +35,7 @@ export class Solver {
     name: Name,
     question: Parameters<Questions[Name]>[0]
   ) {
-    return this.quick.run(question, { name }) as Promise<
-      ReturnType<Questions[Name]>
-    >;
+    return this.quick.run<ReturnType<Questions[Name]>>(question, { name });
   }
 
   /** The matrices move to the thread, and are empty here afterwards. Aborting ends the thread at once. */
@@ -52,20 +49,20 @@ export class Solver {
       .flatMap(({ durations, distances }) => [durations, distances])
       .map(matrix => matrix.buffer as ArrayBuffer);
     try {
-      return (await this.long.run(
+      return await this.long.run<Plan>(
         { ...question, progress },
         {
           name: 'plan',
           signal: watch.signal,
           transferList: [progress, ...matrices],
         }
-      )) as Plan;
+      );
     } finally {
       reports.close();
     }
   }
 
   async close() {
-    await Promise.all([this.quick.destroy(), this.long.destroy()]);
+    await Promise.all([this.quick.close(), this.long.close()]);
   }
 }

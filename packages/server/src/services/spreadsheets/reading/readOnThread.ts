@@ -1,9 +1,8 @@
 // Hands a file to a reading thread, which has only so much time and memory.
 import pLimit from 'p-limit';
-import type { Piscina } from 'piscina';
 import type { Log } from '../../../config/log';
 import { ApiError } from '../../errors';
-import { openThreads } from '../../threads';
+import { Threads } from '../../threads';
 import type readSheet from './sheet.worker';
 import type { SheetJob } from './sheet.worker';
 
@@ -14,10 +13,10 @@ const STATUSES = { unreadable: 422, too_large: 413 };
 
 const inTurn = pLimit(THREADS);
 /** An idle thread does not keep the process alive, so there is nothing to close. */
-let threads: Piscina | undefined;
+let threads: Threads | undefined;
 
 async function run(job: SheetJob, log: Log) {
-  threads ??= openThreads(WORKER, log, {
+  threads ??= new Threads(WORKER, log, {
     minThreads: 0,
     maxThreads: THREADS,
     idleTimeout: 600_000,
@@ -25,9 +24,9 @@ async function run(job: SheetJob, log: Log) {
   });
   const signal = AbortSignal.timeout(PATIENCE_MS);
   try {
-    return (await threads.run(job, { signal })) as Awaited<
-      ReturnType<typeof readSheet>
-    >;
+    return await threads.run<Awaited<ReturnType<typeof readSheet>>>(job, {
+      signal,
+    });
   } catch (error) {
     if (
       !signal.aborted &&
