@@ -85,6 +85,7 @@ export const ACCESS: Record<string, number[]> = {
   'GET /members': office(200),
   'POST /tasks': office(201, 422),
   'PATCH /tasks/:id': office(200, 404),
+  'PUT /tasks/:id/review': office(200, 404),
   'POST /tasks/:id/retry': office(201, 404),
   'POST /moves': office(200, 404),
   'POST /tasks/:id/documents': office(201, 404),

@@ -140,6 +140,10 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
       body: { ...taskFields(scene), version: task.version },
     };
   },
+  async 'PUT /tasks/:id/review'({ addTask }) {
+    const task = await addTask();
+    return { ...byId(task), body: { version: task.version, reviewed: true } };
+  },
   async 'POST /tasks/:id/retry'({ addTask, admin, driver, date }) {
     const task = await addTask();
     await act(admin, tap(task, 'fail', { reason: 'Shut' }));

@@ -70,6 +70,7 @@ export const tasks = pgTable(
     signerName: text(),
     failReason: text(),
     flags: jsonb().$type<TaskFlag[]>().notNull().default([]),
+    reviewed: boolean().notNull().default(false),
     retryOfId: uuid(),
     retriedAsId: uuid(),
     version: integer().notNull(),

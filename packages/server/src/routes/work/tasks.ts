@@ -15,6 +15,9 @@ export const taskRoutes = [
   serve(taskApi.update, ({ context, actor, params, body }) =>
     updateTask(context, actor, { ...body, id: params.id })
   ),
+  serve(taskApi.review, ({ context, actor, params, body }) =>
+    updateTask(context, actor, { ...body, id: params.id })
+  ),
   serve(taskApi.retry, ({ context, actor, params, body }) =>
     retryTask(context, actor, params.id, body)
   ),

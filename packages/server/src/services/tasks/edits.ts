@@ -54,6 +54,7 @@ export const freshRecord = (
   signerName: null,
   failReason: null,
   flags: [],
+  reviewed: false,
   retryOfId: null,
   retriedAsId: null,
   version: 1,
@@ -73,7 +74,9 @@ export const freshRecord = (
   onTime: null,
 });
 
-function asColumns(fields: Partial<TaskFields>) {
+export type TaskChanges = Partial<TaskFields & Pick<TaskRow, 'reviewed'>>;
+
+function asColumns(fields: TaskChanges) {
   const given = Object.entries<unknown>(fields).filter(
     ([, value]) => value !== undefined
   );
@@ -157,7 +160,7 @@ function checkStaysPut(task: TaskRow, date: string, driverId: string | null) {
 /** The task with those fields changed, at its present version. */
 export function withFields(
   task: TaskRow,
-  fields: Partial<TaskFields>,
+  fields: TaskChanges,
   timezone: string,
   now: Date
 ) {

@@ -69,6 +69,7 @@ function stamp(edit: TaskEdit, byMemberId: string, seq: number): TaskRow {
   const { before, after } = edit;
   const row = { ...after, seq };
   if (!before) return row;
+  if (after.state !== before.state) row.reviewed = false;
   if (after.date !== before.date) row.redatedSeq = seq;
   if (after.signatureRequired && !before.signatureRequired)
     row.signatureSinceVersion = after.version;

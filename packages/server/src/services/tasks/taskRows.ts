@@ -71,6 +71,7 @@ const showTask = (row: TaskRow, routeIndex: number | null): Task => ({
   signerName: row.signerName,
   failReason: row.failReason,
   flags: row.flags,
+  reviewed: row.reviewed,
   retryOfId: row.retryOfId,
   retriedAsId: row.retriedAsId,
   version: row.version,

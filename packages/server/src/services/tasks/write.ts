@@ -1,15 +1,21 @@
 // Creating and changing any number of tasks inside one change, in a fixed number of statements.
-import type { TaskDraft, TaskFields } from '@vanward/shared';
+import type { TaskDraft } from '@vanward/shared';
 import type { Actor } from '../actor';
 import { rememberPin } from '../addresses/pins';
 import type { OrgChange } from '../live/changeOrg';
 import { checkEdits } from './checks';
-import { newTask, nextVersion, staleTask, withFields } from './edits';
+import {
+  newTask,
+  nextVersion,
+  staleTask,
+  withFields,
+  type TaskChanges,
+} from './edits';
 import { saveTasks, type TaskEdit } from './save';
 import { loadTasks, requireTask, showTasks } from './taskRows';
 
 /** Without a version it overwrites, and leaves a task alone if nothing differs. */
-export type TaskUpdate = Partial<TaskFields> & { id: string; version?: number };
+export type TaskUpdate = TaskChanges & { id: string; version?: number };
 
 const PIN_FIELDS = ['address', 'lat', 'lng', 'pinSource'] as const;
 

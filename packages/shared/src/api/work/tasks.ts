@@ -81,6 +81,8 @@ export const taskSchema = taskFieldsSchema.extend({
   signerName: z.string().nullable(),
   failReason: z.string().nullable(),
   flags: z.array(z.enum(TASK_FLAGS)),
+  /** A dispatcher has dismissed its failure or flags from Attention. The next change of state clears it. */
+  reviewed: z.boolean(),
   /** The failed task that this one tries again, and the reverse link. */
   retryOfId: idSchema.nullable(),
   retriedAsId: idSchema.nullable(),
@@ -153,6 +155,16 @@ export const taskApi = {
     access: 'dispatcher',
     params: idParams,
     body: taskFieldsSchema.partial().extend({ version: versionSchema }),
+    response: taskSchema,
+  }),
+  review: endpoint({
+    method: 'put',
+    path: '/tasks/:id/review',
+    summary:
+      "Dismiss a task's failure or flags from Attention, or bring them back",
+    access: 'dispatcher',
+    params: idParams,
+    body: z.object({ version: versionSchema, reviewed: z.boolean() }),
     response: taskSchema,
   }),
   retry: endpoint({

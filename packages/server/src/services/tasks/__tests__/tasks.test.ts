@@ -256,6 +256,30 @@ test("another organisation's ids answer as if they did not exist", async ({
   expect(await readTask(admin, task)).toMatchObject(task);
 });
 
+test('a review can be undone, and lasts until the next change of state', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const task = await firm.addTask({ driverId: ana.id });
+  const review = (version: number, reviewed: boolean) =>
+    admin.put(`/tasks/${task.id}/review`, { version, reviewed });
+  await act(admin, tap(task, 'fail', { reason: 'Shut' }));
+  await review(1, true).expect(409);
+  expect((await review(2, true)).body.reviewed).toBe(true);
+  expect((await review(3, false)).body.reviewed).toBe(false);
+  await review(4, true).expect(200);
+  await admin.patch(`/tasks/${task.id}`, { version: 5, notes: 'Rang' });
+  expect((await poll(admin)).tasks).toMatchObject([
+    { reviewed: true, notes: 'Rang' },
+  ]);
+  await act(ana, tap(task, 'complete'));
+  expect(await readTask(admin, task)).toMatchObject({
+    reviewed: false,
+    flags: ['completed_after_fail'],
+  });
+});
+
 test('thousands of tasks are created and changed in one go', async ({
   server,
   firm,

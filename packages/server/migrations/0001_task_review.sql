@@ -1,0 +1,1 @@
+ALTER TABLE "tasks" ADD COLUMN "reviewed" boolean DEFAULT false NOT NULL;
