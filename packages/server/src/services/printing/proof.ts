@@ -91,6 +91,7 @@ export async function printProof(
   ];
   return printPdf(context.log, 'proof', {
     title: `Proof of ${task.state === 'failed' ? 'attempted ' : ''}${task.type}`,
+    subtitle: name,
     organisationName: name,
     facts: listFacts(task, timezone),
     pictures: await Promise.all(

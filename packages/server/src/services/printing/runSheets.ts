@@ -9,7 +9,6 @@ import {
   type exportApi,
   type Organisation,
   type ParsedInput,
-  type Task,
 } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -17,51 +16,45 @@ import { members, routes } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError } from '../errors';
 import type { RouteRow } from '../routes/routeRows';
-import { loadStops } from '../routes/stops';
+import { loadTasks, type TaskRow } from '../tasks/taskRows';
 import { readOrganisation } from '../team/organisations';
+import type { PrintedStop } from './pages/drawRunSheet';
 import { printPdf } from './printPdf';
 
-const joined = (parts: (string | null | false)[], between = ' · ') =>
-  parts.filter(Boolean).join(between);
+const joined = (...parts: (string | null | false)[]) =>
+  parts.filter(Boolean).join(' · ');
 
-function describeStop(task: Task, timezone: string) {
+function describeStop(
+  task: TaskRow,
+  index: number,
+  timezone: string
+): PrintedStop {
   const asked = task.signatureRequired ? 'Time and signature' : 'Time';
   return {
-    number: (task.routeIndex ?? 0) + 1,
+    number: index + 1,
     address: task.address,
-    details: joined(
-      [
-        joined([
-          `${task.title} (${task.type})`,
-          task.clientName,
-          task.reference,
-        ]),
-        task.notes,
-      ],
-      '\n'
-    ),
-    timing: joined(
-      [formatWindow(task, timezone), `${task.durationMin} min`],
-      '\n'
-    ),
+    details: joined(task.title, task.clientName, task.reference),
+    notes: task.notes,
+    window: formatWindow(task, timezone) ?? '',
+    work: `${task.durationMin} min ${task.type}`,
     signOff: isOpen(task.state) ? asked : STATE_LABELS[task.state],
+    needsSignature: isOpen(task.state) && task.signatureRequired,
   };
 }
 
 function summarise(
   route: RouteRow,
   stopCount: number,
-  { name, distanceUnit }: Organisation
+  { distanceUnit }: Organisation
 ) {
   const distance =
     formatDistance(route.distanceM, distanceUnit) +
     (route.estimated ? ' (straight-line estimate)' : '');
-  return joined([
-    name,
-    formatDate(route.date, 'cccc d LLLL yyyy'),
+  return joined(
+    `Run sheet for ${formatDate(route.date, 'cccc d LLLL yyyy')}`,
     countOf(stopCount, 'stop'),
-    route.measured && distance,
-  ]);
+    route.measured && distance
+  );
 }
 
 export async function printRunSheets(
@@ -83,23 +76,32 @@ export async function printRunSheets(
     )
     .orderBy(members.name);
 
-  const sheets = [];
-  for (const { route, driverName } of driven) {
-    const stops = (await loadStops(db, route))
-      .filter(task => task.state !== 'cancelled')
-      .map(task => describeStop(task, organisation.timezone));
-    if (stops.length > 0)
-      sheets.push({
-        driverName,
-        stops,
-        summary: summarise(route, stops.length, organisation),
-      });
-  }
+  const tasks = await loadTasks(
+    db,
+    orgId,
+    driven.flatMap(({ route }) => route.taskIds)
+  );
+
+  const sheets = driven.flatMap(({ route, driverName }) => {
+    const stops = route.taskIds.flatMap((id, index) => {
+      const task = tasks.get(id);
+      return task && task.state !== 'cancelled'
+        ? describeStop(task, index, organisation.timezone)
+        : [];
+    });
+    if (stops.length === 0) return [];
+    return {
+      title: driverName,
+      subtitle: summarise(route, stops.length, organisation),
+      organisationName: organisation.name,
+      stops,
+    };
+  });
   if (sheets.length === 0)
     throw new ApiError(
       404,
       'not_found',
       'There is no route to print for this date'
     );
-  return printPdf(log, 'runSheets', { sheets });
+  return printPdf(log, 'runSheets', sheets);
 }

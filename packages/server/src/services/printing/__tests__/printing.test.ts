@@ -30,10 +30,13 @@ async function upload(
 }
 
 test('a proof holds times, place, signer and pictures, with names in any script and no phone number', async ({
+  server,
   firm,
   admin,
   ana,
 }) => {
+  const at = '2026-07-01T09:15:00Z';
+  server.clock.set(at);
   const names = [
     'Łukasz Żółć',
     'Nguyễn',
@@ -53,7 +56,6 @@ test('a proof holds times, place, signer and pictures, with names in any script 
   });
   await admin.get(`/tasks/${task.id}/proof.pdf`).expect(409);
 
-  const at = '2026-07-01T09:15:00Z';
   const signature = { proofId: randomUUID(), signerName: 'Şule Çağlar' };
   const completion = tap(task, 'complete', {
     at,
@@ -144,6 +146,27 @@ test('run sheets give each driver a page in route order, without cancelled stops
     expect.stringMatching(/^Ben.*Other Road/),
   ]);
   expect(text).not.toMatch(/900123|Cancelled Close/);
+});
+
+test("a note too long for a page runs on whole, and each driver's pages are numbered apart", async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const steps = Array.from({ length: 70 }, (_, index) => `Step ${index}.`);
+  await firm.addTask({ driverId: ana.id, notes: steps.join('\n') });
+  await firm.addTask({ driverId: ben.id });
+  const { pages, text } = await download(
+    admin,
+    `/exports/run-sheets?date=${firm.today()}`
+  );
+  expect(text.match(/Step \d+\./g)).toEqual(steps);
+  expect(pages).toEqual([
+    expect.stringMatching(/^Ana.*Page 1 of 2$/),
+    expect.stringMatching(/^Ana.*Page 2 of 2$/),
+    expect.stringMatching(/^Ben.*Page 1 of 1$/),
+  ]);
 });
 
 test("the analytics CSV is in the firm's unit, and leaves unmeasured cells empty", async ({
