@@ -63,3 +63,17 @@ export const typography = {
   // Below 16, Safari zooms the page to a focused field.
   input: { ...font(400), fontSize: 16 },
 } satisfies Record<string, TextStyle>;
+export type TextVariant = keyof typeof typography;
+
+/** Type that is large already grows less with the reader's text size, so that its words still fit a phone. */
+export const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.6,
+  figure: 1.6,
+  heading: 1.8,
+  lead: 1.8,
+  input: 1.75,
+};
+
+/** For words in a control that cannot widen, such as a badge or a day of the month. */
+export const TIGHT_GROWTH = 1.4;

@@ -1,23 +1,23 @@
 // Fields side by side, which stack when there is no room.
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
 
 interface FieldRowProps {
-  /** The least width of each field. */
-  minWidth?: number;
   children: ReactNode;
 }
 
-export default function FieldRow({ minWidth = 140, children }: FieldRowProps) {
+const LEAST_WIDTH = 140;
+
+export default function FieldRow({ children }: FieldRowProps) {
+  const flexBasis = LEAST_WIDTH * useTextScale();
   return (
     <View style={styles.row}>
       {Children.map(
         children,
         child =>
-          child && (
-            <View style={[styles.field, { flexBasis: minWidth }]}>{child}</View>
-          )
+          child && <View style={[styles.field, { flexBasis }]}>{child}</View>
       )}
     </View>
   );

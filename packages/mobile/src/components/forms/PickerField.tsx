@@ -1,16 +1,23 @@
 // A form's fields for a day and for a time of day, in the device's own pickers.
+import { clockTimeSchema, dateSchema } from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
 import { useDevice } from '../../device/DeviceProvider';
-import type { DatePickerProps } from '../../device/types';
+import type { TimePickerProps } from '../../device/types';
 import FieldFrame from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
 interface PickerFieldProps<Values extends FieldValues, Output>
   extends
     FieldProps<Values, Output>,
-    Pick<DatePickerProps, 'min' | 'max' | 'clearable' | 'disabled'> {}
+    Pick<TimePickerProps, 'clearable' | 'disabled'> {}
 
-const fieldWith = (view: 'DatePicker' | 'TimePicker') =>
+/** The schemas' own messages name the API's formats, which nobody has to type. */
+const PICKERS = {
+  DatePicker: { schema: dateSchema, advice: 'Enter a day such as 14 Mar' },
+  TimePicker: { schema: clockTimeSchema, advice: 'Enter a time such as 09:30' },
+};
+
+const fieldWith = (view: keyof typeof PICKERS) =>
   function PickerField<Values extends FieldValues, Output>({
     control,
     name,
@@ -25,8 +32,10 @@ const fieldWith = (view: 'DatePicker' | 'TimePicker') =>
       label,
       hint,
     });
+    const { schema, advice } = PICKERS[view];
+    const unread = invalid && !schema.nullable().safeParse(value).success;
     return (
-      <FieldFrame {...frame}>
+      <FieldFrame {...frame} error={unread ? advice : frame.error}>
         <Picker
           inputRef={ref}
           accessibilityLabel={label}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
-import { GUTTER, space, TARGET } from '../../theme/tokens';
+import { GUTTER, space, TARGET, TIGHT_GROWTH } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText, IconButton } from '../ui';
 
@@ -48,12 +48,17 @@ export default function ScreenHeader({
           variant="title"
           level={1}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={TIGHT_GROWTH}
         >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="detail" tone="neutral" numberOfLines={1}>
+          <AppText
+            variant="detail"
+            tone="neutral"
+            numberOfLines={2}
+            maxFontSizeMultiplier={TIGHT_GROWTH}
+          >
             {subtitle}
           </AppText>
         )}

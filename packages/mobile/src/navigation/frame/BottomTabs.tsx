@@ -1,6 +1,6 @@
 // The tabs along the bottom of a phone.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { useTheme } from '../../theme/useTheme';
 import DestinationLink, { type Destination } from './DestinationLink';
@@ -9,6 +9,9 @@ interface BottomTabsProps extends BottomTabBarProps {
   destinations: readonly Destination[];
 }
 
+/** Keeps large labels from taking the screen's height. */
+const WIDEST_TAB = 88;
+
 export default function BottomTabs({
   destinations,
   state,
@@ -16,6 +19,7 @@ export default function BottomTabs({
   insets,
 }: BottomTabsProps) {
   const { colours } = useTheme();
+  const { width } = useWindowDimensions();
   if (useWide()) return null;
   return (
     <View
@@ -36,6 +40,7 @@ export default function BottomTabs({
           name={name}
           icon={icon}
           current={name === state.routes[state.index]?.name}
+          width={Math.min(width / destinations.length, WIDEST_TAB)}
           onPress={() => navigation.navigate(name, undefined, { merge: true })}
           style={styles.tab}
         />

@@ -17,14 +17,20 @@ export interface Destination {
 
 interface DestinationLinkProps extends Destination {
   current: boolean;
+  /** The room that it has, which limits how far its label grows. */
+  width: number;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
+
+/** Holds the longest label at the usual text size. */
+const LABEL_WIDTH = 58;
 
 export default function DestinationLink({
   name,
   icon,
   current,
+  width,
   onPress,
   style,
 }: DestinationLinkProps) {
@@ -47,7 +53,7 @@ export default function DestinationLink({
         weight={current ? 600 : 500}
         tone={tone}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={Math.max(1, width / LABEL_WIDTH)}
       >
         {name}
       </AppText>

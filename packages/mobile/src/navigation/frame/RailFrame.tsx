@@ -4,8 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../../components/ui';
+import { moveFocus } from '../../helpers/keys/moveFocus';
 import { useWide } from '../../hooks/useWide';
-import { space } from '../../theme/tokens';
+import { useTextScale } from '../../theme/textScale';
+import { space, TIGHT_GROWTH } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import DestinationLink, { type Destination } from './DestinationLink';
 
@@ -16,6 +18,9 @@ interface RailFrameProps {
   children: ReactNode;
 }
 
+const LINK_WIDTH = 68;
+const PADDING = 6;
+
 export default function RailFrame({
   destinations,
   current,
@@ -25,6 +30,7 @@ export default function RailFrame({
   const { colours } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useWide();
+  const linkWidth = LINK_WIDTH * Math.min(useTextScale(), TIGHT_GROWTH);
   return (
     <GestureHandlerRootView
       style={[styles.frame, { paddingLeft: left, paddingRight: right }]}
@@ -32,9 +38,11 @@ export default function RailFrame({
       {wide && (
         <View
           role="navigation"
+          onKeyDownCapture={event => moveFocus(event, '[role=tab]')}
           style={[
             styles.rail,
             {
+              width: linkWidth + 2 * PADDING,
               paddingTop: top,
               paddingBottom: bottom,
               borderColor: colours.divider,
@@ -55,6 +63,7 @@ export default function RailFrame({
                 name={name}
                 icon={icon}
                 current={name === current}
+                width={linkWidth}
                 onPress={() => onChoose(name)}
                 style={index === destinations.length - 1 && styles.last}
               />
@@ -71,9 +80,14 @@ export default function RailFrame({
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row' },
-  rail: { width: 80, borderRightWidth: StyleSheet.hairlineWidth },
+  rail: { borderRightWidth: StyleSheet.hairlineWidth },
   mark: { alignItems: 'center', paddingVertical: space.l },
-  links: { flexGrow: 1, gap: space.s, padding: 6, paddingBottom: space.m },
+  links: {
+    flexGrow: 1,
+    gap: space.s,
+    padding: PADDING,
+    paddingBottom: space.m,
+  },
   last: { marginTop: 'auto' },
   screen: { flex: 1 },
 });

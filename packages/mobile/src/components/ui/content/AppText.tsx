@@ -2,11 +2,17 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useScaledType } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
-import { font, typography, type FontWeight } from '../../../theme/tokens';
+import {
+  font,
+  MOST_GROWTH,
+  typography,
+  type FontWeight,
+  type TextVariant,
+} from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   /** `neutral` is secondary text and `info` is the link blue. */
   tone?: Tone;
   colour?: string;
@@ -26,20 +32,20 @@ export default function AppText({
   tabular,
   centred,
   level,
+  maxFontSizeMultiplier = MOST_GROWTH[variant],
   style,
   ...rest
 }: AppTextProps) {
   const { colours, tones } = useTheme();
   const scaled = useScaledType(
     [typography[variant], style],
-    rest.allowFontScaling === false
-      ? 1
-      : (rest.maxFontSizeMultiplier ?? undefined)
+    rest.allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? undefined)
   );
   return (
     <Text
       role={level && 'heading'}
       aria-level={level}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...rest}
       style={[
         styles[variant],

@@ -1,7 +1,7 @@
 // A word or two on a tint.
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../theme/themes';
-import { radius, space } from '../../../theme/tokens';
+import { radius, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppIcon, { type IconShape } from './AppIcon';
 import AppText from './AppText';
@@ -22,7 +22,7 @@ export default function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
           variant="caption"
           tone={tone}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={TIGHT_GROWTH}
         >
           {label}
         </AppText>

@@ -12,29 +12,24 @@ interface PillProps {
   onPress: () => void;
   icon?: IconShape;
   role?: 'radio' | 'checkbox';
+  tabIndex?: 0 | -1;
 }
 
-export default function Pill({
-  label,
-  selected,
-  onPress,
-  icon,
-  role = 'checkbox',
-}: PillProps) {
+export default function Pill({ label, selected, icon, ...rest }: PillProps) {
   const { colours } = useTheme();
   const ink = selected ? colours.onPrimary : colours.text;
   const backgroundColor = selected ? colours.primary : colours.inset;
   return (
     <PressArea
-      role={role}
+      role="checkbox"
       aria-checked={selected}
       fill="transparent"
-      onPress={onPress}
+      {...rest}
       style={styles.target}
     >
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <AppIcon icon={icon} size={16} colour={ink} />}
-        <AppText variant="label" colour={ink} numberOfLines={1}>
+        <AppText variant="label" colour={ink} style={styles.label}>
           {label}
         </AppText>
       </View>
@@ -60,4 +55,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.round,
   },
+  label: { flexShrink: 1 },
 });

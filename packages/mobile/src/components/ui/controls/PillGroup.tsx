@@ -1,5 +1,6 @@
 // One choice among a few, as pills that wrap.
 import { StyleSheet, View } from 'react-native';
+import { moveFocus } from '../../../helpers/keys/moveFocus';
 import { space } from '../../../theme/tokens';
 import type { ChoiceProps } from './choices';
 import Pill from './Pill';
@@ -10,8 +11,14 @@ export default function PillGroup<Value>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
+  const stop = options.find(option => option.value === value) ?? options[0];
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onKeyDownCapture={event => moveFocus(event, '[role=radio]')?.click()}
+      style={styles.group}
+    >
       {options.map(option => (
         <Pill
           key={String(option.value)}
@@ -19,6 +26,7 @@ export default function PillGroup<Value>({
           label={option.label}
           icon={option.icon}
           selected={option.value === value}
+          tabIndex={option === stop ? 0 : -1}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -1,5 +1,6 @@
 // A figure above its name. Given `onPress`, it is also a filter.
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -15,6 +16,9 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
+/** Holds the longest word of a label. */
+const LEAST_WIDTH = 72;
+
 export default function StatTile({
   label,
   value,
@@ -25,6 +29,7 @@ export default function StatTile({
 }: StatTileProps) {
   const { colours } = useTheme();
   const fill = selected ? colours.selected : colours.inset;
+  const tile = [styles.tile, { flexBasis: LEAST_WIDTH * useTextScale() }];
   const content = (
     <>
       <AppText variant="figure" tone={tone} tabular centred>
@@ -47,7 +52,7 @@ export default function StatTile({
   );
   if (!onPress) {
     return (
-      <View accessible style={[styles.tile, { backgroundColor: fill }]}>
+      <View accessible style={[tile, { backgroundColor: fill }]}>
         {content}
       </View>
     );
@@ -58,7 +63,7 @@ export default function StatTile({
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={onPress}
-      style={[styles.tile, selected && { borderColor: colours.link }]}
+      style={[tile, selected && { borderColor: colours.link }]}
     >
       {content}
     </PressArea>
@@ -67,8 +72,8 @@ export default function StatTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
-    justifyContent: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
     paddingVertical: space.s,
     paddingHorizontal: space.xs,
     borderWidth: 1.5,

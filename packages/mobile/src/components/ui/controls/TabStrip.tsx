@@ -1,6 +1,7 @@
 // Underlined tabs that switch what a screen shows.
 import { StyleSheet, View } from 'react-native';
-import { space, TARGET } from '../../../theme/tokens';
+import { moveFocus } from '../../../helpers/keys/moveFocus';
+import { space, TARGET, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
 import type { ChoiceProps } from './choices';
@@ -17,6 +18,7 @@ export default function TabStrip<Value>({
     <View
       role="tablist"
       aria-label={label}
+      onKeyDownCapture={event => moveFocus(event, '[role=tab]')?.click()}
       style={[styles.strip, { borderColor: colours.divider }]}
     >
       {options.map(option => {
@@ -31,7 +33,7 @@ export default function TabStrip<Value>({
           >
             <AppText
               variant="row"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={TIGHT_GROWTH}
               tone={selected ? 'info' : 'neutral'}
             >
               {option.label}

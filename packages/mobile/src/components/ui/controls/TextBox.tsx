@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useScaledType } from '../../../theme/textScale';
 import {
   CONTROL_HEIGHT,
+  MOST_GROWTH,
   radius,
   space,
   TARGET,
@@ -35,7 +36,7 @@ export default function TextBox({
 }: TextBoxProps) {
   const { dark, colours, tones } = useTheme();
   const [focused, setFocused] = useState(false);
-  const scaled = useScaledType(typography.input);
+  const scaled = useScaledType(typography.input, MOST_GROWTH.input);
   const resting = quiet ? colours.inset : colours.outline;
   const valid = focused ? colours.link : resting;
   const borderColor = invalid ? tones.trouble.text : valid;
@@ -57,6 +58,7 @@ export default function TextBox({
         dataSet={{ ringless: true }}
         placeholderTextColor={colours.secondaryText}
         keyboardAppearance={dark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MOST_GROWTH.input}
         {...rest}
         onFocus={event => {
           setFocused(true);
@@ -70,6 +72,7 @@ export default function TextBox({
           styles.input,
           scaled,
           icon && styles.afterIcon,
+          !!trailing && styles.beforeTrailing,
           quiet && styles.quiet,
           rest.multiline && styles.multiline,
           { color: colours.text },
@@ -92,11 +95,14 @@ const styles = StyleSheet.create({
     ...typography.input,
     flex: 1,
     minWidth: 0,
-    minHeight: CONTROL_HEIGHT - 2,
+    minHeight: CONTROL_HEIGHT,
+    // A press on the box's border is a press on the input.
+    marginVertical: -1,
     paddingHorizontal: 14,
   },
   afterIcon: { paddingLeft: space.s },
-  quiet: { minHeight: TARGET - 2 },
+  beforeTrailing: { paddingRight: 0 },
+  quiet: { minHeight: TARGET },
   multiline: {
     minHeight: 96,
     paddingVertical: space.m,

@@ -18,6 +18,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useFocusReturn } from '../../../hooks/useFocusReturn';
 import { useTheme } from '../../../theme/useTheme';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -51,6 +52,7 @@ export default function ModalLayer({
     return () => coverParent?.(false);
   }, [coverParent]);
   useBrowserBack(!covered, onClose);
+  useFocusReturn();
 
   // A field closes its suggestions as Escape goes down, and the layer hears of it as it comes up.
   const keyForField = useRef(false);

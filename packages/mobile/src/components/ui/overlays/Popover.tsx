@@ -1,5 +1,5 @@
 // A small surface beside the control that opened it, kept inside the window.
-import type { KeyboardEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -8,6 +8,8 @@ import {
   type ModalProps,
 } from 'react-native';
 import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
+import { moveFocus } from '../../../helpers/keys/moveFocus';
+import { useTextScale } from '../../../theme/textScale';
 import { radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ModalLayer from './ModalLayer';
@@ -15,6 +17,7 @@ import ModalLayer from './ModalLayer';
 interface PopoverProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   label: string;
   anchor: LayoutRectangle;
+  /** At the usual text size. */
   width: number;
   onClose: () => void;
   children: ReactNode;
@@ -24,28 +27,22 @@ const MAX_HEIGHT = 440;
 const ARROW_STOPS =
   'input, :is([role=menuitem], [role=option]):not([aria-disabled])';
 
-// Only a browser sends key events.
-function handleArrowKeys(event: KeyboardEvent) {
-  const step = ARROW_STEPS[event.key];
-  if (!step) return;
-  event.preventDefault();
-  const stops = [
-    ...event.currentTarget.querySelectorAll<HTMLElement>(ARROW_STOPS),
-  ];
-  const index = stops.findIndex(stop => stop === event.target);
-  stops.at((index + step) % stops.length)?.focus();
-}
-
 export default function Popover({
   anchor,
-  width,
+  width: usualWidth,
   children,
   ...rest
 }: PopoverProps) {
   const { colours } = useTheme();
   const window = useWindowDimensions();
+  const scale = useTextScale();
+  const width = Math.min(
+    Math.max(usualWidth * scale, anchor.width),
+    window.width - 2 * space.s
+  );
+  const height = MAX_HEIGHT * scale;
   const below = window.height - anchor.y - anchor.height;
-  const downwards = below >= Math.min(MAX_HEIGHT, anchor.y);
+  const downwards = below >= Math.min(height, anchor.y);
   const fitsRight = anchor.x + width <= window.width - space.s;
   const place = {
     width,
@@ -53,7 +50,7 @@ export default function Popover({
       space.s,
       fitsRight ? anchor.x : anchor.x + anchor.width - width
     ),
-    maxHeight: Math.min(MAX_HEIGHT, (downwards ? below : anchor.y) - space.xl),
+    maxHeight: Math.min(height, (downwards ? below : anchor.y) - space.xl),
     ...(downwards
       ? { top: anchor.y + anchor.height + space.xs }
       : { bottom: window.height - anchor.y + space.xs }),
@@ -61,7 +58,7 @@ export default function Popover({
   return (
     <ModalLayer clear {...rest}>
       <View
-        onKeyDownCapture={handleArrowKeys}
+        onKeyDownCapture={event => moveFocus(event, ARROW_STOPS, ARROW_STEPS)}
         style={[
           styles.popover,
           place,

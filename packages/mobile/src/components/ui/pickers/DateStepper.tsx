@@ -3,14 +3,13 @@ import { addDays, daysBetween, formatDate } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, shadows, space } from '../../../theme/tokens';
+import { radius, shadows, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
 import IconButton from '../controls/IconButton';
 import PressArea from '../controls/PressArea';
 import { useAnchor } from '../overlays/useAnchor';
-import MonthGrid from './MonthGrid';
-import PickerSurface from './PickerSurface';
+import MonthPicker from './MonthPicker';
 
 interface DateStepperProps {
   value: string;
@@ -51,10 +50,6 @@ export default function DateStepper({
   const days = step === 'week' ? 7 : 1;
   const backgroundColor = floating ? colours.card : colours.inset;
 
-  const handlePick = (date: string) => {
-    close();
-    onChange(date);
-  };
   return (
     <View
       ref={ref}
@@ -76,7 +71,12 @@ export default function DateStepper({
         onPress={open}
         style={styles.date}
       >
-        <AppText variant="row" weight={600} centred numberOfLines={1}>
+        <AppText
+          variant="row"
+          weight={600}
+          centred
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+        >
           {title}
         </AppText>
       </PressArea>
@@ -86,9 +86,13 @@ export default function DateStepper({
         onPress={() => onChange(addDays(value, days))}
       />
       {anchor && (
-        <PickerSurface label="Choose a date" anchor={anchor} onClose={close}>
-          <MonthGrid value={value} today={today} onChange={handlePick} />
-        </PickerSurface>
+        <MonthPicker
+          anchor={anchor}
+          value={value}
+          today={today}
+          onChange={onChange}
+          onClose={close}
+        />
       )}
     </View>
   );
@@ -98,11 +102,13 @@ const styles = StyleSheet.create({
   stepper: {
     flexDirection: 'row',
     flexShrink: 1,
+    alignItems: 'center',
     borderRadius: radius.control,
   },
   date: {
     flexGrow: 1,
     flexShrink: 1,
+    alignSelf: 'stretch',
     minWidth: 128,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

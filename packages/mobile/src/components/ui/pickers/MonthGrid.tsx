@@ -1,10 +1,16 @@
-// A month of days to pick from.
+// A month of days to pick from, by press or by arrow keys.
 import { addDays, formatDate, startOfWeek } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { useState, type KeyboardEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { radius, space, TARGET } from '../../../theme/tokens';
+import { takeFocus } from '../../../helpers/keys/takeFocus';
+import {
+  startOfLastMonth,
+  startOfMonth,
+  startOfNextMonth,
+} from '../../../helpers/months';
+import { radius, space, TARGET, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
 import Button from '../controls/Button';
@@ -18,28 +24,44 @@ interface MonthGridProps {
   onChange: (date: string) => void;
 }
 
-const firstOfMonth = (date: string) => `${date.slice(0, 8)}01`;
+const KEY_MOVES: Record<string, (date: string) => string> = {
+  ArrowLeft: date => addDays(date, -1),
+  ArrowRight: date => addDays(date, 1),
+  ArrowUp: date => addDays(date, -7),
+  ArrowDown: date => addDays(date, 7),
+  PageUp: startOfLastMonth,
+  PageDown: startOfNextMonth,
+};
 
 const datesFrom = (first: string, length: number, step: number) =>
   Array.from({ length }, (_, index) => addDays(first, index * step));
 
 export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
   const looks = buttonColours(useTheme());
-  const [month, setMonth] = useState(firstOfMonth(value));
+  // The one day that Tab stops at. The month's buttons move it, and keep the focus.
+  const [cursor, setCursor] = useState({ date: value, focused: true });
+  const month = startOfMonth(cursor.date);
   const firstMonday = startOfWeek(month);
 
   const lookOf = (date: string) => {
     if (date === value) return looks.primary;
     if (date === today) return looks.tinted;
-    return firstOfMonth(date) === month ? undefined : looks.quiet;
+    return startOfMonth(date) === month ? undefined : looks.quiet;
   };
+  const handleKeyDown = (event: KeyboardEvent) => {
+    const date = KEY_MOVES[event.key]?.(cursor.date);
+    if (!date) return;
+    event.preventDefault();
+    setCursor({ date, focused: true });
+  };
+  const turnTo = (date: string) => setCursor({ date, focused: false });
   return (
     <ScrollView contentContainerStyle={styles.grid}>
       <View style={styles.row}>
         <IconButton
           icon={ChevronLeft}
           label="Previous month"
-          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+          onPress={() => turnTo(startOfLastMonth(month))}
         />
         <AppText
           variant="heading"
@@ -52,7 +74,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
         <IconButton
           icon={ChevronRight}
           label="Next month"
-          onPress={() => setMonth(firstOfMonth(addDays(month, 31)))}
+          onPress={() => turnTo(startOfNextMonth(month))}
         />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
@@ -62,6 +84,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
             variant="caption"
             tone="neutral"
             centred
+            maxFontSizeMultiplier={TIGHT_GROWTH}
             style={styles.cell}
           >
             {formatDate(date, 'ccc')}
@@ -73,13 +96,22 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
           {datesFrom(monday, 7, 1).map(date => (
             <PressArea
               key={date}
+              ref={date === cursor.date && cursor.focused ? takeFocus : null}
+              tabIndex={date === cursor.date ? 0 : -1}
               aria-label={formatDate(date, 'cccc d LLLL yyyy')}
               aria-pressed={date === value}
               fill={lookOf(date)?.fill}
+              onKeyDown={handleKeyDown}
               onPress={() => onChange(date)}
               style={[styles.cell, styles.day]}
             >
-              <AppText variant="row" colour={lookOf(date)?.ink} tabular centred>
+              <AppText
+                variant="row"
+                colour={lookOf(date)?.ink}
+                tabular
+                centred
+                maxFontSizeMultiplier={TIGHT_GROWTH}
+              >
                 {formatDate(date, 'd')}
               </AppText>
             </PressArea>

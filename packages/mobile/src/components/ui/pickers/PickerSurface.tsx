@@ -12,7 +12,7 @@ interface PickerSurfaceProps {
   children: ReactNode;
 }
 
-const MIN_WIDTH = 328;
+const WIDTH = 328;
 
 export default function PickerSurface({
   label,
@@ -20,12 +20,7 @@ export default function PickerSurface({
   ...rest
 }: PickerSurfaceProps) {
   return useWide() ? (
-    <Popover
-      label={label}
-      anchor={anchor}
-      width={Math.max(anchor.width, MIN_WIDTH)}
-      {...rest}
-    />
+    <Popover label={label} anchor={anchor} width={WIDTH} {...rest} />
   ) : (
     <FormSheet bare title={label} {...rest} />
   );

@@ -54,7 +54,7 @@ export default function SelectBox<Value>({
         <AppText
           variant={quiet ? 'row' : 'input'}
           tone={chosen ? undefined : 'neutral'}
-          numberOfLines={1}
+          numberOfLines={quiet ? 1 : undefined}
           style={styles.value}
         >
           {shown}
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
     minHeight: TARGET,
+    paddingVertical: space.xs,
     paddingHorizontal: 14,
     borderRadius: radius.control,
   },

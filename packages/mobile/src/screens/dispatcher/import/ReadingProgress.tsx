@@ -1,5 +1,5 @@
 // How far the server has got with a spreadsheet.
-import ProgressBar from '../../../components/ui/feedback/ProgressBar';
+import { ProgressBar } from '../../../components/ui';
 import { useProgress } from '../../../hooks/server/useProgress';
 
 interface ReadingProgressProps {

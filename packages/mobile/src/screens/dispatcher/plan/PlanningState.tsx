@@ -1,8 +1,7 @@
 // What shows while the plan is worked out.
 import { countOf } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card } from '../../../components/ui';
-import ProgressBar from '../../../components/ui/feedback/ProgressBar';
+import { AppText, Card, ProgressBar } from '../../../components/ui';
 import { useProgress } from '../../../hooks/server/useProgress';
 import { GUTTER, space } from '../../../theme/tokens';
 import type { Choices } from './choices/useChoices';

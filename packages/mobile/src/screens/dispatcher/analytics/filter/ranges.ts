@@ -1,7 +1,10 @@
 // The ranges of days that one press chooses.
 import { addDays, formatDate, type AnalyticsFilter } from '@vanward/shared';
-
-const startOfMonth = (date: string) => `${date.slice(0, 8)}01`;
+import {
+  endOfLastMonth,
+  startOfLastMonth,
+  startOfMonth,
+} from '../../../../helpers/months';
 
 export const lastDays = (count: number, today: string) => ({
   from: addDays(today, 1 - count),
@@ -9,7 +12,6 @@ export const lastDays = (count: number, today: string) => ({
 });
 
 export function presetRanges(today: string) {
-  const endOfLastMonth = addDays(startOfMonth(today), -1);
   return [
     { label: 'Today', range: lastDays(1, today) },
     { label: 'Yesterday', range: lastDays(1, addDays(today, -1)) },
@@ -18,7 +20,7 @@ export function presetRanges(today: string) {
     { label: 'This month', range: { from: startOfMonth(today), to: today } },
     {
       label: 'Last month',
-      range: { from: startOfMonth(endOfLastMonth), to: endOfLastMonth },
+      range: { from: startOfLastMonth(today), to: endOfLastMonth(today) },
     },
     { label: 'Last 365 days', range: lastDays(365, today) },
   ];

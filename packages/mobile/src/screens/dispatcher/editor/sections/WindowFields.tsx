@@ -1,5 +1,5 @@
 // The earliest and latest arrival, which may lie either side of midnight.
-import { addDays, formatDate } from '@vanward/shared';
+import { addDays, dateSchema, formatDate } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
 import { Checkbox } from '../../../../components/ui';
@@ -21,7 +21,9 @@ export default function WindowFields({ control }: WindowFieldsProps) {
   }).field;
   const overnight = endDay > startDay;
   const hintFor = (time: string | null, day: number) =>
-    time && day ? `On ${formatDate(addDays(date, day))}` : undefined;
+    time && day && dateSchema.safeParse(date).success
+      ? `On ${formatDate(addDays(date, day))}`
+      : undefined;
   return (
     <>
       <FieldRow>

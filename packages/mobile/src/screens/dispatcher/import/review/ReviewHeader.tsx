@@ -1,7 +1,7 @@
 // Above the rows: how many are ready, what must be answered, and how the sheet is being read.
 import { countOf, formatCount } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { Banner, StatTile } from '../../../../components/ui';
+import { Banner, StatRow, StatTile } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { onlyPinInDoubt, type Standing } from '../session/rowStanding';
@@ -25,7 +25,7 @@ export default function ReviewHeader({
   const doubted = groups.held.filter(onlyPinInDoubt);
   return (
     <View style={[styles.header, wide && styles.roomy]}>
-      <View style={styles.tiles}>
+      <StatRow>
         {(['ready', 'held', 'done'] as const).map(standing => {
           const count = groups[standing].length;
           return (
@@ -43,7 +43,7 @@ export default function ReviewHeader({
             />
           );
         })}
-      </View>
+      </StatRow>
       <SheetChoices review={review} />
       {preview.notices.map(notice => (
         <Banner key={notice} tone="neutral" message={notice} />
@@ -65,5 +65,4 @@ export default function ReviewHeader({
 const styles = StyleSheet.create({
   header: { gap: space.m, paddingHorizontal: GUTTER, paddingBottom: space.l },
   roomy: { paddingTop: space.l },
-  tiles: { flexDirection: 'row', gap: space.s },
 });

@@ -1,0 +1,6 @@
+// A ref that gives its view the keyboard's focus, which only a browser has.
+import { Platform, type View } from 'react-native';
+
+export function takeFocus(view: View | null) {
+  if (Platform.OS === 'web') view?.focus();
+}
