@@ -10,6 +10,9 @@ const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 const PAGE_COLOUR = '#FCFCFC';
 
 const offline = VitePWA({
+  strategies: 'injectManifest',
+  srcDir: 'worker',
+  filename: 'sw.ts',
   injectRegister: false,
   manifest: {
     name: 'Vanward',
@@ -27,10 +30,8 @@ const offline = VitePWA({
       },
     ],
   },
-  workbox: {
+  injectManifest: {
     globPatterns: ['**/*.{html,js,mjs,css,wasm,pfb}', '**/inter-latin-*.woff2'],
-    navigateFallbackDenylist: [/^\/api\//],
-    clientsClaim: true,
   },
 });
 

@@ -4,6 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type { Plugin, UserConfig } from 'vite';
+import { DISPATCHER_FOLDER } from '../web/worker/names.ts';
 
 const OWN_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
 // In a browser the plugin only tells Reanimated's hooks what to watch, so only their callers need it.
@@ -113,7 +114,7 @@ export const browserAppConfig = ({
         codeSplitting: { groups: LIBRARY_CHUNKS },
         chunkFileNames: ({ moduleIds }) =>
           moduleIds.some(id => DISPATCHER_CODE.test(id))
-            ? 'assets/dispatcher/[name]-[hash].js'
+            ? `${DISPATCHER_FOLDER}[name]-[hash].js`
             : 'assets/[name]-[hash].js',
       },
     },

@@ -3,13 +3,16 @@ import { HOUR_MS } from '@vanward/shared';
 import { useEffect, useRef } from 'react';
 import { registerSW } from 'virtual:pwa-register';
 import { useToast } from '../src/components/ui';
+import { homeOf } from '../src/navigation/rootRoutes';
 import { useAppSelector } from '../src/store/hooks';
 import { selectAccount } from '../src/store/session/sessionSlice';
+import { KEEP_DISPATCHER_CODE } from './worker/names';
 
 export default function ReleaseWatcher() {
   const toast = useToast();
+  const home = useAppSelector(state => homeOf(selectAccount(state)));
   // A client who follows a tracking link has no use for the whole app.
-  const signedIn = useAppSelector(state => selectAccount(state) !== null);
+  const signedIn = home !== 'SignIn';
   const registered = useRef(false);
   useEffect(() => {
     if (!signedIn || registered.current) return;
@@ -30,5 +33,13 @@ export default function ReleaseWatcher() {
         ),
     });
   }, [signedIn, toast]);
+
+  useEffect(() => {
+    // A page on plain HTTP has no service worker.
+    if (home === 'Dispatcher')
+      void navigator.serviceWorker?.ready.then(({ active }) =>
+        active?.postMessage(KEEP_DISPATCHER_CODE)
+      );
+  }, [home]);
   return null;
 }

@@ -1,8 +1,17 @@
 // System notices through the Notification API.
 import { createListeners } from '../common/listeners';
-import type { Notices } from '../types';
+import type { Notice, Notices } from '../types';
+
+/** Rides on a notice, and comes back from the service worker when that is pressed. */
+export type NoticeData = Pick<Notice, 'taskId'>;
 
 const presses = createListeners<string>();
+const handlePress = ({ taskId }: NoticeData) => taskId && presses.emit(taskId);
+
+// A page on plain HTTP has no service worker.
+navigator.serviceWorker?.addEventListener('message', ({ data }) =>
+  handlePress(data)
+);
 
 // Safari on an iPhone has the API only once the app is on the home screen.
 const supported = () => 'Notification' in window;
@@ -13,11 +22,12 @@ export const notices: Notices = {
 
   async show({ id, title, body, taskId }) {
     if (!supported() || Notification.permission !== 'granted') return;
-    const options = { body, tag: id };
+    const data: NoticeData = { taskId };
+    const options = { body, data, tag: id, icon: '/icon.png' };
     try {
       new Notification(title, options).onclick = () => {
         window.focus();
-        if (taskId) presses.emit(taskId);
+        handlePress(data);
       };
     } catch {
       // Phones' browsers allow notices only through the service worker.

@@ -1,6 +1,6 @@
 // Samples the driver's location during a shift, and hands the points to the outbox.
 import { toIso } from '@vanward/shared';
-import { v4 as uuid } from 'uuid';
+import { v7 as uuid } from 'uuid';
 import type { LocationFix } from '../../device/types';
 import { selectClockOffset, selectForeground } from '../connectionSlice';
 import { pointsDue, shiftTicked } from '../driver/driverEvents';

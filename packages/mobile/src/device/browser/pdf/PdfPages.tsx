@@ -60,7 +60,6 @@ export default function PdfPages({
   }
   return (
     <View style={styles.fill}>
-      {' '}
       <ScrollView
         role="document"
         aria-label={accessibilityLabel}

@@ -1,11 +1,11 @@
 <resources>
-    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <style name="VanwardTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/accent</item>
         <item name="android:windowBackground">@color/page</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
     </style>
 
-    <style name="LaunchTheme" parent="AppTheme">
+    <style name="LaunchTheme" parent="VanwardTheme">
         <item name="android:windowBackground">@drawable/launch_screen</item>
     </style>
 </resources>
