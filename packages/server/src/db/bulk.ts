@@ -1,4 +1,4 @@
-// Prepared statements that take any number of rows or keys in one parameter.
+// Prepared statements that take any number of rows or keys in one parameter. Calls made together share one.
 import {
   and,
   eq,
@@ -10,6 +10,7 @@ import {
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { prepared, type Queryable } from './database';
+import { together } from './together';
 
 /** `column` is in the array given for the placeholder `name`. */
 export const isAnyOf = (column: PgColumn, name: string) =>
@@ -24,11 +25,11 @@ type Columns = [key: string, column: PgColumn][];
 const columnsOf = (table: PgTable): Columns =>
   Object.entries(getTableColumns(table));
 
-function givenRows(columns: Columns) {
+function givenRows(columns: Columns, ...moreTypes: string[]) {
   const types = columns.map(
     ([key, column]) => `"${key}" ${column.getSQLType()}`
   );
-  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(types.join())})`;
+  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw([...types, ...moreTypes].join())})`;
 }
 
 /**
@@ -51,17 +52,29 @@ export function rowFinder<
   );
   const statement = prepared(db =>
     db
-      .select(getTableColumns<PgTable>(table))
-      .from(givenRows(columns))
+      .select({
+        asker: sql<number>`given.asker`,
+        row: getTableColumns<PgTable>(table),
+      })
+      .from(givenRows(columns, 'asker integer'))
       .crossJoinLateral(
         db.select().from<PgTable>(table).where(isGiven).limit(1).as(name)
       )
       .prepare(`find_${name}`)
   );
+  const find = together(
+    async (db: Queryable, asks: readonly Pick<Row, Key>[][]) => {
+      const rows = JSON.stringify(
+        asks.flatMap((keys, asker) => keys.map(key => ({ asker, ...key })))
+      );
+      const found = asks.map((): Row[] => []);
+      for (const { asker, row } of await statement(db).execute({ rows }))
+        found[asker]?.push(row);
+      return found;
+    }
+  );
   return async (db: Queryable, keys: Pick<Row, Key>[]) =>
-    (keys.length > 0
-      ? await statement(db).execute({ rows: JSON.stringify(keys) })
-      : []) as Row[];
+    keys.length > 0 ? find(db, keys) : [];
 }
 
 const newValues = (table: PgTable): Record<string, SQL> =>
@@ -86,8 +99,11 @@ export function rowWriter<Table extends PgTable>(
       : insert;
     return write.prepare(`${key ? 'write' : 'insert'}_${getTableName(table)}`);
   });
+  const write = together(async (db: Queryable, asks: readonly object[][]) => {
+    await statement(db).execute({ rows: JSON.stringify(asks.flat()) });
+    return asks.map(() => undefined);
+  });
   return async (db: Queryable, rows: Table['$inferSelect'][]) => {
-    if (rows.length > 0)
-      await statement(db).execute({ rows: JSON.stringify(rows) });
+    if (rows.length > 0) await write(db, rows);
   };
 }

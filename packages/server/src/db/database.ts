@@ -1,4 +1,5 @@
 // The connection pool, transactions and prepared statements.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../config/log';
@@ -65,6 +66,8 @@ export async function inTransaction<Result>(
     await client.query('commit');
     return result;
   } catch (error) {
+    // Rows that are still being gathered must be sent before the rollback, not after it.
+    await nextTurn();
     await client.query('rollback');
     throw error;
   } finally {

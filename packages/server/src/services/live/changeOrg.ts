@@ -1,5 +1,5 @@
 // The one way to write anything that a poll reports.
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import {
   inTransaction,
@@ -17,13 +17,17 @@ export interface OrgChange {
   now: Date;
 }
 
-const raiseCounter = prepared(db =>
+export const raiseCounters = (db: Queryable, which: SQL) =>
   db
     .update(changeCounters)
     .set({ seq: sql`${changeCounters.seq} + 1` })
-    .where(eq(changeCounters.orgId, sql.placeholder('orgId')))
-    .returning({ seq: changeCounters.seq })
-    .prepare('raise_change_counter')
+    .where(which)
+    .returning();
+
+const raiseCounter = prepared(db =>
+  raiseCounters(db, eq(changeCounters.orgId, sql.placeholder('orgId'))).prepare(
+    'raise_change_counter'
+  )
 );
 
 /**

@@ -1,13 +1,15 @@
-// Storing a batch of a driver's points and moving their position, in one statement.
+// Storing drivers' points and moving their positions, in one statement for all uploads that arrive together.
 import {
   haversineM,
   MAX_ACCURACY_M,
   type LocationPoint,
 } from '@vanward/shared';
-import { sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { prepared } from '../../db/database';
-import { locationPoints } from '../../db/schema';
+import { isAnyOfFew } from '../../db/bulk';
+import { inTransaction, prepared, type Queryable } from '../../db/database';
+import { locationPoints, trails } from '../../db/schema';
+import { ACROSS_REQUESTS, together } from '../../db/together';
 import type { Actor } from '../actor';
 import { believableTime } from '../deviceTime';
 import { changeOrg } from '../live/changeOrg';
@@ -18,35 +20,50 @@ import { reviseTrail, wasOnShift } from './revise';
 const STILL_WITHIN_M = 40;
 const METRES_PER_DEGREE = haversineM({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
-const driver = sql`${sql.placeholder('memberId')}::uuid`;
-const organisation = sql`${sql.placeholder('orgId')}::uuid`;
-
+/** Each place is named by what comes before `lat` and `lng` in its columns. */
 const areApart = (a: string, b: string) =>
   sql.raw(
-    `((${a}.lat - ${b}.lat) ^ 2 + ((${a}.lng - ${b}.lng) * cosd(${b}.lat)) ^ 2 > ${(STILL_WITHIN_M / METRES_PER_DEGREE) ** 2})`
+    `((${a}lat - ${b}lat) ^ 2 + ((${a}lng - ${b}lng) * cosd(${b}lat)) ^ 2 > ${(STILL_WITHIN_M / METRES_PER_DEGREE) ** 2})`
   );
 
+/** PostgreSQL reads a list for each column several times faster than JSON. The subquery hides its length from the planner. */
+const listOf = (name: string, type: 'uuid' | 'int' | 'float8') =>
+  sql`(select string_to_array(${sql.placeholder(name)}, ',', '')::${sql.raw(type)}[])`;
+
 const STEPS: Record<string, SQL> = {
-  trail: sql`select settled_until, erased_until from trails where member_id = ${driver} for share`,
+  // Waiting for one driver's trail would hold up the others, and could deadlock.
+  trail: sql`select * from trails where ${isAnyOfFew(trails.memberId, 'memberIds')} for share skip locked`,
+  given: sql`
+    select (${sql.placeholder('memberIds')}::uuid[])[sender] as member_id, id,
+      to_timestamp(ms / 1000)::timestamptz(3) as at, lat, lng, accuracy_m, speed_mps
+    from unnest(
+      ${listOf('sender', 'int')}, ${listOf('id', 'uuid')}, ${listOf('ms', 'float8')}, ${listOf('lat', 'float8')},
+      ${listOf('lng', 'float8')}, ${listOf('accuracyM', 'float8')}, ${listOf('speedMps', 'float8')}
+    ) lists(sender, id, ms, lat, lng, accuracy_m, speed_mps)`,
   taken: sql`
-    select given.*
-    from trail, json_to_recordset(${sql.placeholder('points')})
-      as given(id uuid, at timestamptz, lat float8, lng float8, "accuracyM" float8, "speedMps" float8)
-    where given.at >= coalesce(erased_until, '-infinity') and ${wasOnShift(driver, sql`given.at`)}`,
+    select given.*, at <= settled_until as late from given join trail using (member_id)
+    where at >= coalesce(erased_until, '-infinity') and ${wasOnShift(sql`given.member_id`, sql`given.at`)}`,
   stored: sql`
     insert into location_points (member_id, id, at, lat, lng, accuracy_m, speed_mps)
-    select ${driver}, * from taken order by id
+    select member_id, id, at, lat, lng, accuracy_m, speed_mps from taken order by member_id, id
     on conflict do nothing
-    returning at, lat, lng, accuracy_m`,
-  latest: sql`select * from stored order by at desc, accuracy_m limit 1`,
-  departure: sql`
-    select max(stored.at) as at from stored, latest
-    where ${areApart('stored', 'latest')} and stored.accuracy_m <= ${MAX_ACCURACY_M} and stored.at < latest.at`,
+    returning member_id, at, lat, lng, accuracy_m`,
+  beside_latest: sql`
+    select *, first_value(at) over newest as latest_at,
+      first_value(lat) over newest as latest_lat, first_value(lng) over newest as latest_lng
+    from stored window newest as (partition by member_id order by at desc, accuracy_m)`,
+  beside_departure: sql`
+    select *, coalesce(max(at) filter (
+      where at < latest_at and accuracy_m <= ${MAX_ACCURACY_M} and ${areApart('', 'latest_')}
+    ) over (partition by member_id), '-infinity') as departed_at
+    from beside_latest`,
+  latest: sql`
+    select member_id, latest_lat as lat, latest_lng as lng, latest_at, departed_at, min(at) as still_since
+    from beside_departure where at > departed_at group by 1, 2, 3, 4, 5`,
   moved: sql`
     insert into positions (member_id, org_id, lat, lng, at, still_since, still_lat, still_lng)
-    select ${driver}, ${organisation}, lat, lng, latest.at,
-      (select min(at) from stored where at > coalesce(departure.at, '-infinity')), lat, lng
-    from latest, departure
+    select member_id, (select org_id from members where id = member_id), lat, lng, latest_at, still_since, lat, lng
+    from latest order by member_id
     on conflict (member_id) do update set
       lat = excluded.lat, lng = excluded.lng, at = excluded.at,
       (still_since, still_lat, still_lng) = (
@@ -54,9 +71,12 @@ const STEPS: Record<string, SQL> = {
           (positions.still_since, positions.still_lat, positions.still_lng),
           (excluded.still_since, excluded.lat, excluded.lng)
         ) spot(since, lat, lng)
-        where not ${areApart('spot', 'excluded')} and since > coalesce((select at from departure), '-infinity')
+        where not ${areApart('spot.', 'excluded.')}
+          and since > (select departed_at from latest where member_id = excluded.member_id)
         order by since limit 1)
     where excluded.at > positions.at`,
+  // Repeated points count as late too, in case the first try ended before the revision.
+  late: sql`select member_id, min(at) as first, max(at) as last from taken where late group by member_id`,
 };
 
 const storePoints = prepared(db =>
@@ -67,33 +87,76 @@ const storePoints = prepared(db =>
       )
     )
     .select({
-      from: sql`min(taken.at)`.mapWith(locationPoints.at),
-      until: sql`max(taken.at)`.mapWith(locationPoints.at),
+      memberId: sql<string>`member_id`,
+      lateFrom: sql`first`.mapWith(locationPoints.at) as SQL<Date | null>,
+      lateUntil: sql`last`.mapWith(locationPoints.at),
     })
-    .from(sql`taken, trail`)
-    .where(sql`taken.at <= trail.settled_until`)
-    .having(sql`count(*) > 0`)
+    .from(sql`trail left join late using (member_id)`)
     .prepare('store_points')
 );
+
+interface Upload {
+  memberId: string;
+  points: LocationPoint[];
+  now: Date;
+}
+
+/** Gives nothing for an upload that was left out because its driver's trail is locked or missing. */
+async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
+  const points = uploads.flatMap(({ points, now }, index) =>
+    points.map(({ id, at, lat, lng, accuracyM, speedMps }) => ({
+      sender: index + 1,
+      ms: believableTime(at, now).getTime(),
+      id,
+      lat,
+      lng,
+      accuracyM,
+      speedMps,
+    }))
+  );
+  const list = (field: keyof (typeof points)[number]) =>
+    points.map(point => point[field]).join();
+  const rows = await storePoints(db).execute({
+    memberIds: uploads.map(upload => upload.memberId),
+    sender: list('sender'),
+    id: list('id'),
+    ms: list('ms'),
+    lat: list('lat'),
+    lng: list('lng'),
+    accuracyM: list('accuracyM'),
+    speedMps: list('speedMps'),
+  });
+  return uploads.map(({ memberId }) =>
+    rows.find(row => row.memberId === memberId)
+  );
+}
+
+const storeTogether = together(storeUploads, ACROSS_REQUESTS);
+
+const storeAlone = ({ db }: ServerContext, upload: Upload) =>
+  inTransaction(db, async tx => {
+    await tx
+      .select()
+      .from(trails)
+      .where(eq(trails.memberId, upload.memberId))
+      .for('share');
+    return (await storeUploads(tx, [upload]))[0];
+  });
 
 export async function receivePoints(
   context: ServerContext,
   { orgId, memberId }: Actor,
-  sent: LocationPoint[]
+  points: LocationPoint[]
 ) {
-  const now = context.clock.now();
-  const points = JSON.stringify(
-    sent.map(point => ({ ...point, at: believableTime(point.at, now) }))
-  );
-  // Repeated points count as late too, in case the first try ended before the revision.
-  const [late] = await storePoints(context.db).execute({
-    orgId,
-    memberId,
-    points,
-  });
-  if (late)
+  const upload = { memberId, points, now: context.clock.now() };
+  const stored =
+    (await storeTogether(context.db, upload)) ??
+    (await storeAlone(context, upload));
+  if (stored?.lateFrom) {
+    const { lateFrom, lateUntil } = stored;
     await changeOrg(context, orgId, change =>
-      reviseTrail(change, memberId, late.from, late.until)
+      reviseTrail(change, memberId, lateFrom, lateUntil)
     );
+  }
   forgetCachedPositions(orgId);
 }

@@ -1,35 +1,23 @@
 // The rules of a task edit that need the database.
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { isAnyOfFew } from '../../db/bulk';
-import { prepared } from '../../db/database';
+import { rowFinder } from '../../db/bulk';
 import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
 import type { OrgChange } from '../live/changeOrg';
 import type { TaskEdit } from './save';
 
-const activeDrivers = prepared(db =>
-  db
-    .select({ id: members.id })
-    .from(members)
-    .where(
-      and(
-        eq(members.orgId, sql.placeholder('orgId')),
-        isAnyOfFew(members.id, 'ids'),
-        eq(members.role, 'driver'),
-        eq(members.active, true)
-      )
-    )
-    .prepare('active_drivers')
-);
+const findMembers = rowFinder(members, ['id']);
 
 export async function checkDrivers(
   { tx, orgId }: OrgChange,
   driverIds: string[]
 ) {
-  const ids = [...new Set(driverIds)];
-  if (ids.length === 0) return;
-  const found = await activeDrivers(tx).execute({ orgId, ids });
-  if (found.length < ids.length)
+  const keys = [...new Set(driverIds)].map(id => ({ id }));
+  const drivers = (await findMembers(tx, keys)).filter(
+    member =>
+      member.orgId === orgId && member.role === 'driver' && member.active
+  );
+  if (drivers.length < keys.length)
     throw invalidField('driverId', 'Choose an active driver from your team');
 }
 

@@ -7,6 +7,7 @@ import { onlyRow } from '../../db/database';
 import { documents } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
+import { changeOrgBriefly } from '../live/briefChanges';
 import { changeOrg, type OrgChange } from '../live/changeOrg';
 import { freshRecord, newTask, nextVersion, onDate } from './edits';
 import { loadTasks, requireTask, showTasks } from './taskRows';
@@ -20,7 +21,7 @@ export async function createTask(
 ) {
   const draftDigest = hash('sha256', JSON.stringify(draft), 'base64url');
   try {
-    return await changeOrg(context, actor.orgId, async change =>
+    return await changeOrgBriefly(context, actor.orgId, async change =>
       onlyRow(
         await applyEdits(change, actor, [
           { before: null, after: { ...newTask(change, draft), draftDigest } },
@@ -45,7 +46,7 @@ export const updateTask = (
   actor: Actor,
   update: TaskUpdate
 ) =>
-  changeOrg(context, actor.orgId, async change =>
+  changeOrgBriefly(context, actor.orgId, async change =>
     onlyRow(await updateTasks(change, actor, [update]))
   );
 

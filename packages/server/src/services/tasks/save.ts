@@ -130,15 +130,14 @@ export async function saveTasks(
   const days = edits.flatMap(({ before, after }) =>
     before ? [before, after] : after
   );
-  // A connection runs its statements in the order in which they are sent.
   const [arrangement] = await Promise.all([
     options.arrangement ?? openArrangement(change, days),
     insertTasks(
       tx,
       pick(id => newIds.has(id))
     ),
-    addEvents(change, events),
   ]);
+  await addEvents(change, events);
   const toFigure = idsToFigure(edits, events);
   for (const row of await withFreshFigures(
     change,

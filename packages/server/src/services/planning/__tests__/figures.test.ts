@@ -53,6 +53,28 @@ describe('a route is measured', () => {
     });
   });
 
+  test('by one process only, while the others take the rest', async ({
+    day,
+  }) => {
+    const [van, other] = day.drivers;
+    const { context } = day.server;
+    const route = vi.fn(context.roads.route);
+    let measuredMeanwhile;
+    vi.spyOn(context.roads, 'route').mockImplementationOnce(
+      async (...question) => {
+        const second = new RouteMeasurer({ ...context, roads: { route } });
+        await day.scatter(3, { driverId: other.id, date: TOMORROW });
+        measuredMeanwhile = await day.routeOf(other, TOMORROW);
+        await second.close();
+        return context.roads.route(...question);
+      }
+    );
+    await day.scatter(2, { driverId: van.id });
+    expect((await day.routeOf(van)).legs).toHaveLength(2);
+    expect(measuredMeanwhile.legs).toHaveLength(3);
+    expect(route.mock.calls.map(([points]) => points.length)).toEqual([3]);
+  });
+
   test('although another fails, which the next process to start then measures', async ({
     day,
   }) => {

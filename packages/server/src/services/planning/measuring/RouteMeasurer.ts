@@ -1,14 +1,15 @@
 // Gives changed routes their figures, shortly after the change and outside the organisation's lock.
-import { toIso } from '@vanward/shared';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { toIso, type Member } from '@vanward/shared';
+import { and, inArray, not, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../../context';
 import { isAnyOf } from '../../../db/bulk';
-import { onlyRow, prepared } from '../../../db/database';
-import { routes } from '../../../db/schema';
-import { changeOrg } from '../../live/changeOrg';
-import type { RouteRow } from '../../routes/routeRows';
-import { readMember } from '../../team/memberRows';
+import { inTransaction, onlyRow, prepared } from '../../../db/database';
+import { members, routes } from '../../../db/schema';
+import { changeOrgBriefly } from '../../live/briefChanges';
+import { loadRoutes, writeRoutes, type RouteRow } from '../../routes/routeRows';
+import { selectMembers } from '../../team/memberRows';
 import { loadRounds } from '../rounds';
 import { measureRound } from './measureRound';
 
@@ -18,46 +19,43 @@ const LONGEST_WAIT_MS = 1500;
 /** Also catches what a stopped process left behind. */
 const RETRY_MS = 10_000;
 const ROUTES_AT_ONCE = 3;
-const ROUTES_LISTED = 30;
+const ROUTES_CLAIMED = 50;
+/** Figures that are ready within this time share a commit. */
+const SAVE_EVERY_MS = 25;
 
-type ListedRoute = Pick<RouteRow, 'id' | 'orgId' | 'driverId' | 'date' | 'seq'>;
+type ClaimedRoute = Pick<
+  RouteRow,
+  'id' | 'orgId' | 'driverId' | 'date' | 'seq'
+>;
 
-const nearestUnmeasured = prepared(db => {
+/** Claims, until the transaction ends, routes that no other process has claimed. */
+const claimNearestUnmeasured = prepared(db => {
   const { id, orgId, driverId, date, seq } = routes;
-  // In random order within a day, so that processes share a backlog.
-  const order = sql`abs(${date} - ${sql.placeholder('now')}::date), random()`;
-  return db
+  // The limit makes PostgreSQL sort first, and lock only the rows that it returns.
+  const nearest = db
     .select({ id, orgId, driverId, date, seq })
     .from(routes)
     .where(and(not(routes.measured), not(isAnyOf(id, 'exceptIds'))))
-    .orderBy(order)
-    .limit(ROUTES_LISTED)
-    .prepare('nearest_unmeasured');
+    .orderBy(sql`abs(${date} - ${sql.placeholder('now')}::date)`)
+    .limit(100 * ROUTES_CLAIMED)
+    .as('nearest');
+  return db
+    .select()
+    .from(nearest)
+    .where(
+      sql`pg_try_advisory_xact_lock(hashtextextended(${nearest.id}::text, 0))`
+    )
+    .limit(ROUTES_CLAIMED)
+    .prepare('claim_nearest_unmeasured');
 });
 
-const given = (name: string) => sql`${sql.placeholder(name)}`;
-
-const saveFigures = prepared(db =>
-  db
-    .update(routes)
-    .set({
-      distanceM: given('distanceM'),
-      durationS: given('durationS'),
-      polyline: given('polyline'),
-      legs: given('legs'),
-      estimated: given('estimated'),
-      measured: true,
-      seq: given('newSeq'),
-    })
-    .where(and(eq(routes.id, given('id')), eq(routes.seq, given('seq'))))
-    .prepare('save_route_figures')
-);
-
-/** Any number of processes may run one: figures are saved only onto the very row that they were made from. */
+/** Every process runs one, and they share out the routes. */
 export class RouteMeasurer {
   /** Routes that failed sit out until the next retry, so that they hold up no others. */
   private readonly failedIds = new Set<string>();
   private readonly retries: ReturnType<typeof setInterval>;
+  private readonly onRoads = pLimit(ROUTES_AT_ONCE);
+  private nextSave?: Promise<unknown>;
   private timer?: ReturnType<typeof setTimeout>;
   private dueBy = Infinity;
   private running?: Promise<void>;
@@ -100,39 +98,57 @@ export class RouteMeasurer {
   }
 
   private async measureBacklog() {
-    const { db, clock, log } = this.context;
-    let listed: ListedRoute[];
-    do {
-      listed = await nearestUnmeasured(db).execute({
-        now: toIso(clock.now()),
-        exceptIds: [...this.failedIds],
+    const { db, clock } = this.context;
+    for (let isMore = true; isMore && !this.closed;) {
+      isMore = await inTransaction(db, async tx => {
+        const claimed = await claimNearestUnmeasured(tx).execute({
+          now: toIso(clock.now()),
+          exceptIds: [...this.failedIds],
+        });
+        if (claimed.length > 0) await this.measureAll(claimed);
+        return claimed.length === ROUTES_CLAIMED;
       });
-      await pLimit(ROUTES_AT_ONCE).map(listed, route =>
-        this.measure(route).catch((err: unknown) => {
+    }
+  }
+
+  private async measureAll(claimed: ClaimedRoute[]) {
+    const { db, log } = this.context;
+    const drivers = await selectMembers(
+      db,
+      inArray(
+        members.id,
+        claimed.map(route => route.driverId)
+      )
+    );
+    await Promise.all(
+      claimed.map(route =>
+        this.measure(route, drivers).catch((err: unknown) => {
           this.failedIds.add(route.id);
           log.warn({ err, routeId: route.id }, 'A route could not be measured');
         })
-      );
-    } while (listed.length === ROUTES_LISTED && !this.closed);
+      )
+    );
   }
 
-  private async measure({ id, orgId, driverId, date, seq }: ListedRoute) {
-    if (this.closed) return;
+  private async measure(claimed: ClaimedRoute, drivers: Member[]) {
     const { db, roads } = this.context;
-    const driver = await readMember(db, driverId);
-    const round = onlyRow(await loadRounds(db, orgId, [driver], date));
-    // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
-    if (round.route?.seq !== seq) return;
-    const figures = await measureRound(roads, round);
-    const legs = JSON.stringify(figures.legs);
-    await changeOrg(this.context, orgId, change =>
-      saveFigures(change.tx).execute({
-        ...figures,
-        legs,
-        id,
-        seq,
-        newSeq: change.seq,
-      })
+    const { orgId, driverId, date } = claimed;
+    const driver = drivers.filter(({ id }) => id === driverId);
+    const round = onlyRow(await loadRounds(db, orgId, driver, date));
+    if (round.route?.seq !== claimed.seq) return;
+    const figures = await this.onRoads(() =>
+      this.closed ? null : measureRound(roads, round)
     );
+    if (!figures) return;
+    this.nextSave ??= sleep(SAVE_EVERY_MS).then(
+      () => (this.nextSave = undefined)
+    );
+    await this.nextSave;
+    await changeOrgBriefly(this.context, orgId, async ({ tx, seq }) => {
+      const route = onlyRow(await loadRoutes(tx, [claimed]));
+      // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
+      if (route.seq === claimed.seq)
+        await writeRoutes(tx, [{ ...route, ...figures, measured: true, seq }]);
+    });
   }
 }
