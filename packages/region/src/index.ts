@@ -10,7 +10,7 @@ export { openRemoteEngine } from './roads/engine/remote';
 export { RoadNetwork } from './roads/RoadNetwork';
 export { emptyTable } from './roads/tables';
 export { NO_ROAD } from './roads/types';
-export type { RoadLeg, TableOptions, TravelTable } from './roads/types';
+export type { RoadLeg, TableOptions, TravelTable, Trip } from './roads/types';
 export { buildTiles } from './tiles/buildTiles';
 export { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from './tiles/classify';
 export { tileFile, type TileAddress } from './tiles/TileWriter';

@@ -36,7 +36,7 @@ const zones = new Map<string, Zone>([['utc', FixedOffsetZone.utcInstance]]);
 
 function zoneNamed(name: string) {
   if (!zones.has(name)) zones.set(name, new RememberingZone(name));
-  return zones.get(name);
+  return zones.get(name)!;
 }
 
 const zoned = (instant: Instant, zone: string) =>
@@ -46,11 +46,23 @@ const zoned = (instant: Instant, zone: string) =>
 export const isTimeZone = (name: string) =>
   /^[a-z]/i.test(name) && IANAZone.isValidZone(name);
 
-export const dateIn = (instant: Instant, zone: string) =>
-  zoned(instant, zone).toFormat('yyyy-MM-dd');
+/** A date whose UTC fields are what the zone's clocks show. Luxon's formatting is too slow for long lists. */
+function wallClock(instant: Instant, zone: string) {
+  const ms = toMillis(instant);
+  return new Date(ms + zoneNamed(zone).offset(ms) * MINUTE_MS);
+}
 
-export const clockTimeIn = (instant: Instant, zone: string) =>
-  zoned(instant, zone).toFormat('HH:mm');
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export function dateIn(instant: Instant, zone: string) {
+  const at = wallClock(instant, zone);
+  return `${at.getUTCFullYear()}-${twoDigits(at.getUTCMonth() + 1)}-${twoDigits(at.getUTCDate())}`;
+}
+
+export function clockTimeIn(instant: Instant, zone: string) {
+  const at = wallClock(instant, zone);
+  return `${twoDigits(at.getUTCHours())}:${twoDigits(at.getUTCMinutes())}`;
+}
 
 /** The moment at which the zone's clocks show that day and time. */
 export const instantAt = (date: string, clockTime: string, zone: string) =>

@@ -21,7 +21,8 @@ export interface Insertion {
 const addedDelay = (insertion: Insertion) =>
   excess(insertion.addedLateness + insertion.addedOvertime, 0);
 
-const bestFirst = (a: Insertion, b: Insertion) =>
+/** Those that fit, by the time that they add; then the rest, by how nearly they fit. */
+export const bestInsertionFirst = (a: Insertion, b: Insertion) =>
   a.addedOverload - b.addedOverload ||
   addedDelay(a) - addedDelay(b) ||
   a.addedTime - b.addedTime;
@@ -67,7 +68,9 @@ export function rankInsertions(
   checkProblem(problem);
   return routes
     .flatMap((route, vehicle) =>
-      insertionsInto(problem, vehicle, route, stop).sort(bestFirst).slice(0, 1)
+      insertionsInto(problem, vehicle, route, stop)
+        .sort(bestInsertionFirst)
+        .slice(0, 1)
     )
-    .sort(bestFirst);
+    .sort(bestInsertionFirst);
 }

@@ -4,27 +4,39 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { metresBetween } from '../addresses/plane';
 import type { RoadEngine } from './engine/types';
-import { askLeg, askNearRoad, pointKey, type EncodedLeg } from './questions';
+import {
+  askLeg,
+  askMatrix,
+  askNearRoad,
+  pointKey,
+  type EncodedLeg,
+} from './questions';
 import { TableCache } from './TableCache';
-import { emptyTable, fillTable, pickTable } from './tables';
+import { emptyTable, fillTable, pickTable, split } from './tables';
 import type {
   RoadLeg,
   RoadPoint,
   RoadVehicle,
   TableOptions,
   TravelTable,
+  Trip,
 } from './types';
 
 const LEG_CACHE_BYTES = 48 * 1024 * 1024;
 const LEGS_AT_ONCE = 2;
 
-/** Leaves out points so far from the rest that the engine would refuse them all. */
-function withinSpan(points: RoadPoint[], spanM: number): RoadPoint[] {
+function middleOf(points: RoadPoint[]): RoadPoint {
   const median = (axis: keyof RoadPoint) =>
     Float64Array.from(points, point => point[axis]).sort()[points.length >> 1]!;
-  const middle = { lat: median('lat'), lng: median('lng') };
-  return points.filter(point => metresBetween(middle, point) < spanM * 0.45);
+  return { lat: median('lat'), lng: median('lng') };
 }
+
+/** Leaves out points so far from the rest that the engine would refuse them all. */
+const withinSpan = (
+  points: RoadPoint[],
+  spanM: number,
+  middle = middleOf(points)
+) => points.filter(point => metresBetween(middle, point) < spanM * 0.45);
 
 export class RoadNetwork {
   private readonly tables = new TableCache();
@@ -71,6 +83,33 @@ export class RoadNetwork {
       table,
       points.map(point => rows.get(pointKey(point)))
     );
+  }
+
+  /** The trips from the hub to each point and back. They take two searches, however many the points. */
+  async spokes(
+    hub: RoadPoint,
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle
+  ) {
+    const { engine } = this;
+    const [onRoad] = await this.distinctNearRoad([hub], vehicle);
+    const usable = withinSpan(
+      await this.distinctNearRoad(onRoad ? points : [], vehicle),
+      engine.maxSpanM,
+      hub
+    );
+    const parts = Math.ceil(usable.length / engine.maxPairs);
+    const found = new Map<string, { out?: Trip; back?: Trip }>();
+    for (const rim of split(usable, parts)) {
+      const [out, back] = await Promise.all([
+        askMatrix(engine, { sources: [hub], targets: rim }, vehicle),
+        askMatrix(engine, { sources: rim, targets: [hub] }, vehicle),
+      ]);
+      rim.forEach((point, index) =>
+        found.set(pointKey(point), { out: out(0, index), back: back(index, 0) })
+      );
+    }
+    return points.map(point => found.get(pointKey(point)));
   }
 
   /** From each point to the next; undefined where no road joins them. */

@@ -1,6 +1,6 @@
 // The three questions that we put to Valhalla, and the parts of its answers that we use.
 import type { EngineReply, RoadEngine } from './engine/types';
-import type { RoadPoint, RoadVehicle } from './types';
+import type { RoadPoint, RoadVehicle, Trip } from './types';
 
 /** A stop further than this from any road that the vehicle may use is off the roads. */
 const MAX_WALK_M = 500;
@@ -79,11 +79,12 @@ export async function askNearRoad(
   );
 }
 
+/** Gives the way to look up each trip, which is undefined where no road joins the two. */
 export async function askMatrix(
   engine: RoadEngine,
-  block: { sources: RoadPoint[]; targets: RoadPoint[]; bulk: boolean },
+  block: { sources: RoadPoint[]; targets: RoadPoint[]; bulk?: boolean },
   vehicle: RoadVehicle
-): Promise<MatrixAnswer> {
+) {
   const request = {
     ...travelBy(vehicle),
     sources: block.sources.map(toLocation),
@@ -91,8 +92,18 @@ export async function askMatrix(
     verbose: false,
   };
   const reply = await engine.ask({ action: 'matrix', request }, block.bulk);
-  return answerOf<{ sources_to_targets: MatrixAnswer }>(reply)
-    .sources_to_targets;
+  const { durations, distances } = answerOf<{
+    sources_to_targets: MatrixAnswer;
+  }>(reply).sources_to_targets;
+  return (source: number, target: number): Trip | undefined => {
+    const durationS = durations[source]![target];
+    // Where it found no way, Valhalla leaves the previous row's distance behind.
+    if (typeof durationS !== 'number') return undefined;
+    return {
+      durationS,
+      distanceM: Math.round(distances[source]![target]! * 1000),
+    };
+  };
 }
 
 /** Gives false where no road joins the two. */

@@ -43,10 +43,10 @@ export function pickTable(
   return picked;
 }
 
-function split(indexes: number[], parts: number): number[][] {
-  const edge = (part: number) => Math.round((indexes.length * part) / parts);
+export function split<Item>(items: Item[], parts: number): Item[][] {
+  const edge = (part: number) => Math.round((items.length * part) / parts);
   return Array.from({ length: parts }, (_, part) =>
-    indexes.slice(edge(part), edge(part + 1))
+    items.slice(edge(part), edge(part + 1))
   ).filter(slice => slice.length > 0);
 }
 
@@ -109,16 +109,13 @@ export async function fillTable(
       targets: pointsAt(targets),
       bulk,
     };
-    const { durations, distances } = await askMatrix(engine, block, vehicle);
+    const tripAt = await askMatrix(engine, block, vehicle);
     sources.forEach((from, row) =>
       targets.forEach((to, column) => {
-        const seconds = durations[row]![column];
-        // Where it found no way, Valhalla leaves the previous row's distance behind.
-        if (typeof seconds !== 'number') return;
-        table.seconds[from * table.size + to] = seconds;
-        table.metres[from * table.size + to] = Math.round(
-          distances[row]![column]! * 1000
-        );
+        const trip = tripAt(row, column);
+        if (!trip) return;
+        table.seconds[from * table.size + to] = trip.durationS;
+        table.metres[from * table.size + to] = trip.distanceM;
       })
     );
     onProgress?.(++done / blocks.length);

@@ -23,8 +23,11 @@ export interface TableOptions {
   onProgress?: (share: number) => void;
 }
 
-export interface RoadLeg {
+export interface Trip {
   distanceM: number;
   durationS: number;
+}
+
+export interface RoadLeg extends Trip {
   path: [lat: number, lng: number][];
 }

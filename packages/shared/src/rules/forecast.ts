@@ -64,28 +64,66 @@ interface Progress {
 
 type Drive = ReturnType<typeof driveTimes>;
 
-/** The break goes into a wait that can hold it, or else as late as it may. */
+interface Visit {
+  stop: Stop;
+  atMs: number;
+  /** The driver is there before the window opens. */
+  early: boolean;
+}
+
+type Rest = NonNullable<WorkingDay['rest']>;
+
+/** With any break on the way to the stop `before`. */
 function visitInTurn(
   stops: Stop[],
-  { place, freeMs }: Progress,
+  progress: Progress,
   drive: Drive,
-  rest: WorkingDay['rest']
+  rest?: Rest & { before: Stop }
 ) {
-  return stops.map(stop => {
+  return stops.map((stop): Visit => {
+    const { place, freeMs } = progress;
     const driveMs = drive(place, stop);
-    let atMs = Math.max(freeMs + driveMs, opensAt(stop));
-    if (rest) {
-      const restedMs =
-        Math.max(freeMs + driveMs, rest.earliestMs) + rest.lengthMs;
-      if (restedMs <= atMs || atMs + workMs(stop) > rest.latestMs) {
-        atMs = Math.max(atMs, restedMs);
-        rest = null;
-      }
-    }
-    place = stop;
-    freeMs = atMs + workMs(stop);
-    return { stop, atMs };
+    const readyMs =
+      stop === rest?.before
+        ? Math.max(freeMs + driveMs, rest.earliestMs) + rest.lengthMs
+        : freeMs + driveMs;
+    const atMs = Math.max(readyMs, opensAt(stop));
+    progress = { place: stop, freeMs: atMs + workMs(stop) };
+    return { stop, atMs, early: readyMs < atMs };
   });
+}
+
+const sumOf = (visits: Visit[], figure: (visit: Visit) => number) =>
+  visits.reduce((sum, visit) => sum + figure(visit), 0);
+const lateness = ({ stop, atMs }: Visit) => secondsLate(stop, atMs);
+const arrival = ({ atMs }: Visit) => atMs;
+
+/** As in a plan: the least lateness, then the soonest end. Then the soonest arrivals. */
+const bestFirst = (a: Visit[], b: Visit[]) =>
+  sumOf(a, lateness) - sumOf(b, lateness) ||
+  a.at(-1)!.atMs - b.at(-1)!.atMs ||
+  sumOf(a, arrival) - sumOf(b, arrival);
+
+/** The break goes as late as it may, or into an earlier wait if that is better. */
+function visitWithRest(
+  stops: Stop[],
+  progress: Progress,
+  drive: Drive,
+  rest: Rest | null
+) {
+  const unrested = visitInTurn(stops, progress, drive);
+  if (!rest) return unrested;
+  const last = unrested.findIndex(
+    ({ stop, atMs }) => atMs + workMs(stop) > rest.latestMs
+  );
+  const [best = unrested] = unrested
+    .slice(0, last + 1)
+    .filter(({ early }, index) => early || index === last)
+    .map(({ stop }) =>
+      visitInTurn(stops, progress, drive, { ...rest, before: stop })
+    )
+    .sort(bestFirst);
+  return best;
 }
 
 /** An arrival for each stop not yet reached, by task id. A day that is over has none. */
@@ -136,7 +174,7 @@ export function forecastArrivals(input: ForecastInput): Map<string, Arrival> {
   const restIsDue =
     day.rest && Math.max(nowMs, day.startMs) <= day.rest.latestMs;
   visits.push(
-    ...visitInTurn(waiting, progress, drive, restIsDue ? day.rest : null)
+    ...visitWithRest(waiting, progress, drive, restIsDue ? day.rest : null)
   );
   return new Map(
     visits.map(({ stop, atMs }) => [

@@ -19,6 +19,7 @@ const columns = {
   address: tasks.address,
   date: tasks.date,
   driverId: tasks.driverId,
+  driverName: members.name,
   state: tasks.state,
   windowStart: tasks.windowStart,
   windowEnd: tasks.windowEnd,
@@ -29,20 +30,20 @@ const columns = {
   distanceM: tasks.distanceM,
 };
 
-const rankedDrivers = (db: Queryable, orgId: string) =>
-  db
+/** Each task's driver's place by name, found by binary search. A join would keep the sort to one core. */
+async function driverRankIn(db: Queryable, orgId: string) {
+  const team = await db
     .select({
       id: members.id,
-      name: members.name,
-      rank: sql`row_number() over (order by lower(${members.name}), ${members.id})`.as(
-        'rank'
-      ),
+      rank: sql`row_number() over (order by lower(${members.name}), ${members.id})`,
     })
     .from(members)
     .where(eq(members.orgId, orgId))
-    // Shows PostgreSQL that ids are unique, so that it drops the join from other sorts.
-    .groupBy(members.id)
-    .as('drivers');
+    .orderBy(members.id);
+  const ids = sql.param(team.map(member => member.id));
+  const ranks = sql.param(team.map(member => member.rank));
+  return sql`(${ranks}::int[])[width_bucket(${tasks.driverId}, ${ids}::uuid[])]`;
+}
 
 /** One number for the column and then the date, which sorts much faster than either as stored. */
 function sortKey(
@@ -85,7 +86,7 @@ function orderBy(
 }
 
 /** Sorts only keys and ids, from whichever end of the list is nearer to the page. */
-function selectPage(
+async function selectPage(
   db: Queryable,
   orgId: string,
   query: TaskPageQuery,
@@ -94,24 +95,22 @@ function selectPage(
   const before = Math.min(total, (query.page - 1) * query.pageSize);
   const size = Math.min(query.pageSize, total - before);
   const after = total - before - size;
-  const drivers = rankedDrivers(db, orgId);
-  const isItsDriver = eq(drivers.id, tasks.driverId);
+  const driverRank = await driverRankIn(db, orgId);
 
   const ids = db
     .select({ id: tasks.id })
     .from(tasks)
-    .leftJoin(drivers, isItsDriver)
     .where(matchesFilter(orgId, query))
-    .orderBy(orderBy(query, drivers.rank, after < before))
+    .orderBy(orderBy(query, driverRank, after < before))
     .offset(Math.min(before, after))
     .limit(size);
 
   return db
-    .select({ ...columns, driverName: drivers.name })
+    .select(columns)
     .from(tasks)
-    .leftJoin(drivers, isItsDriver)
+    .leftJoin(members, eq(members.id, tasks.driverId))
     .where(and(eq(tasks.orgId, orgId), inArray(tasks.id, ids)))
-    .orderBy(orderBy(query, drivers.rank));
+    .orderBy(orderBy(query, driverRank));
 }
 
 export const readTaskPage = (

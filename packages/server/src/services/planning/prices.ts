@@ -10,12 +10,12 @@ import {
   type ParsedInput,
   type Task,
 } from '@vanward/shared';
-import pLimit from 'p-limit';
 import type { ServerContext } from '../../context';
 import { onlyRow } from '../../db/database';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { conflict, invalidField } from '../errors';
+import type { MatrixSource } from '../roads/types';
 import { onDate } from '../tasks/edits';
 import { loadTask, loadTasks, requireTask, showTasks } from '../tasks/taskRows';
 import {
@@ -27,31 +27,31 @@ import {
 } from './rounds';
 import type { price } from './solving/planner.worker';
 import { poseProblem } from './solving/problem';
-import { momentOf, outsetOf, type Moment } from './timing';
-
-const DRIVERS_AT_ONCE = 3;
+import { momentOf, outsetOf, type Moment, type Outset } from './timing';
 
 const canBePriced = (round: Round) =>
   round.waiting.length <= MAX_PRICED_ROUTE_STOPS;
 
 /** The round's waiting stops, followed by those of `moved` that are new to it. */
 async function poseMove(
-  { roads }: ServerContext,
-  round: Round,
+  roads: MatrixSource,
+  outset: Outset,
   moved: Task[],
-  moment: Moment
+  { timezone }: Moment
 ) {
+  const { round } = outset;
   const byId = new Map(
     [...round.waiting, ...moved].map(task => [task.id, task])
   );
   const tasks = [...byId.values()];
   const { problem, matrices } = await poseProblem(roads, {
     date: round.date,
-    timezone: moment.timezone,
-    outsets: [outsetOf(round, moment)],
+    timezone,
+    outsets: [outset],
     tasks,
   });
   return {
+    driverId: round.driver.id,
     route: { problem, current: [...round.waiting.keys()] },
     taskIds: idsOf(tasks),
     estimated: matrices.some(matrix => matrix.estimated),
@@ -89,11 +89,12 @@ export async function priceMove(
       `Moves are priced in routes of up to ${MAX_PRICED_ROUTE_STOPS} open stops`
     );
   }
+  const moment = momentOf(context, actor);
   const { route, taskIds, estimated } = await poseMove(
-    context,
-    round,
+    context.roads,
+    outsetOf(round, moment),
     moved,
-    momentOf(context, actor)
+    moment
   );
   const prices = await context.solver.ask('price', {
     ...route,
@@ -115,34 +116,39 @@ function obstacleOf({
     : `Adds ${formatDuration(addedOvertime)} past working hours`;
 }
 
-async function askDriver(
-  context: ServerContext,
-  round: Round,
+/** For each driver, their round without the task, and then the task. */
+async function poseOffers(
+  { roads }: ServerContext,
+  rounds: Round[],
   task: Task,
   moment: Moment
 ) {
   const isOther = ({ id }: Task) => id !== task.id;
-  const without = {
-    ...round,
-    started: round.started.filter(isOther),
-    waiting: round.waiting.filter(isOther),
-  };
-  const { route, taskIds, estimated } = await poseMove(
-    context,
-    without,
-    [task],
-    moment
+  const outsets = rounds.map(({ started, waiting, ...round }) =>
+    outsetOf(
+      {
+        ...round,
+        started: started.filter(isOther),
+        waiting: waiting.filter(isOther),
+      },
+      moment
+    )
   );
-  const { insertion, ...found } = await context.solver.ask('offer', {
-    ...route,
-    stop: without.waiting.length,
-  });
-  const offer = {
-    ...showPrice(found, taskIds),
-    driverId: round.driver.id,
-    obstacle: obstacleOf(insertion),
-  };
-  return { offer, insertion, estimated };
+  const pathOf = ({ place, round }: Outset) =>
+    [place, ...round.waiting, round.driver.endPlace].filter(
+      point => point !== null
+    );
+
+  const posed = [];
+  for (const vehicle of new Set(rounds.map(({ driver }) => driver.vehicle))) {
+    const alike = outsets.filter(
+      ({ round }) => round.driver.vehicle === vehicle
+    );
+    const detours = await roads.detours(task, alike.map(pathOf), vehicle);
+    for (const outset of alike)
+      posed.push(await poseMove(detours, outset, [task], moment));
+  }
+  return posed;
 }
 
 /** Those whom the task fits come first, by the driving that it adds; then the rest, by how nearly it fits. */
@@ -163,21 +169,25 @@ export async function rankDrivers(
   if (!isOpen(task.state))
     throw conflict('task_closed', 'This task is closed, so it needs no driver');
 
-  const moment = momentOf(context, actor);
-  const answers = await pLimit(DRIVERS_AT_ONCE).map(
+  const posed = await poseOffers(
+    context,
     rounds.filter(canBePriced),
-    round => askDriver(context, round, task, moment)
+    task,
+    momentOf(context, actor)
   );
-  const delayOf = ({ addedLateness, addedOvertime }: Insertion) =>
-    Math.max(0, addedLateness + addedOvertime);
-  answers.sort(
-    ({ insertion: a }, { insertion: b }) =>
-      a.addedOverload - b.addedOverload ||
-      delayOf(a) - delayOf(b) ||
-      a.addedTime - b.addedTime
+  const offers = await context.solver.ask(
+    'offers',
+    posed.map(({ route }) => route)
   );
   return {
-    offers: answers.map(answer => answer.offer),
-    estimated: answers.some(answer => answer.estimated),
+    offers: offers.map(({ routeIndex, insertion, ...found }) => {
+      const { driverId, taskIds } = posed[routeIndex]!;
+      return {
+        ...showPrice(found, taskIds),
+        driverId,
+        obstacle: obstacleOf(insertion),
+      };
+    }),
+    estimated: posed.some(({ estimated }) => estimated),
   };
 }

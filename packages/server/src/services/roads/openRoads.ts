@@ -6,6 +6,7 @@ import {
 } from '@vanward/region';
 import { ApiError } from '../errors';
 import { areaFolder, findCurrentArea, type AreaStorage } from '../region/areas';
+import { measureDetours } from './detours';
 import { measureMatrix, measureRoute, type Coverage } from './measure';
 import type { Roads } from './types';
 
@@ -58,6 +59,10 @@ export function openRoads(parts: RoadParts): Roads {
       ),
     route: async (points, vehicle) =>
       measureRoute(await currentCoverage(), points, vehicle).catch(
+        failUnlessAborted()
+      ),
+    detours: async (stop, paths, vehicle) =>
+      measureDetours(await currentCoverage(), stop, paths, vehicle).catch(
         failUnlessAborted()
       ),
     close() {

@@ -1,5 +1,5 @@
 // What the server asks about travel.
-import type { TableOptions, TravelTable } from '@vanward/region';
+import type { TableOptions, TravelTable, Trip } from '@vanward/region';
 import type { Point, Vehicle } from '@vanward/shared';
 
 interface Doubts {
@@ -12,14 +12,9 @@ interface Doubts {
 /** Every cell holds a whole number. */
 export interface TravelMatrix extends TravelTable, Doubts {}
 
-export interface MeasuredLeg {
-  distanceM: number;
-  durationS: number;
-}
-
-export interface MeasuredRoute extends MeasuredLeg, Doubts {
+export interface MeasuredRoute extends Trip, Doubts {
   /** Leg `i` leads from point `i` to point `i + 1`. */
-  legs: MeasuredLeg[];
+  legs: Trip[];
   /** Precision 5. */
   polyline: string;
 }
@@ -32,5 +27,16 @@ export interface Roads {
     options?: TableOptions
   ): Promise<TravelMatrix>;
   route(points: readonly Point[], vehicle: Vehicle): Promise<MeasuredRoute>;
+  /**
+   * Measures just enough to find the best place for one more stop in each path. In the matrices
+   * that it then gives, of those same points, trips neither along a path nor the stop's own are 0.
+   */
+  detours(
+    stop: Point,
+    paths: Point[][],
+    vehicle: Vehicle
+  ): Promise<MatrixSource>;
   close(): void;
 }
+
+export type MatrixSource = Pick<Roads, 'matrix'>;

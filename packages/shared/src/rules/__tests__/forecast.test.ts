@@ -102,6 +102,25 @@ test('the break is taken once, in a wait if one holds it, and not after its time
   );
 });
 
+test('the break goes into a wait too short to hold it, where that keeps a later window', () => {
+  const workBreak = { earliest: '09:00', latest: '09:40', minutes: 30 };
+  const stops = [
+    stop(1, { windowStart: at('09:30') }),
+    stop(2),
+    stop(3, { windowEnd: at('10:15') }),
+  ];
+  expect(times({ driver: { ...driver, workBreak }, stops })).toBe(
+    's1 09:40, s2 09:55, s3 10:10'
+  );
+  const [first, second] = stops;
+  expect(
+    times({
+      driver: { ...driver, workBreak },
+      stops: [{ ...first, windowEnd: at('09:35') }, second],
+    })
+  ).toBe('s1 09:30, s2 10:15');
+});
+
 test('another day ignores where the van is now, and a day that is over has no arrivals', () => {
   const eve = at('20:00', '2027-06-09');
   expect(

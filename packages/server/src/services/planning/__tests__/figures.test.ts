@@ -152,6 +152,32 @@ describe('a price', () => {
     ]);
   });
 
+  test("offers each driver's cheapest place, at the price of a drop there", async ({
+    day,
+  }) => {
+    const [car, bicycle, third] = day.drivers;
+    const depot = placeAt(day.houses[0]);
+    await day.equip(car, { startPlace: depot, endPlace: depot });
+    await day.equip(bicycle, { vehicle: 'bicycle' });
+    await day.scatter(7, { driverId: car.id });
+    await day.scatter(6, { driverId: bicycle.id });
+    await day.scatter(5, { driverId: third.id });
+    const [task] = await day.scatter(1);
+
+    const { body } = await day.admin.get(`/tasks/${task.id}/best-drivers`);
+    expect(body).toMatchObject({ estimated: false, offers: { length: 3 } });
+    for (const { driverId, beforeTaskId, addedS } of body.offers) {
+      const drops = await day.admin.post('/routes/prices', {
+        driverId,
+        date: TODAY,
+        taskIds: [task.id],
+      });
+      const [cheapest] = drops.body.prices.sort((a, b) => a.addedS - b.addedS);
+      expect(beforeTaskId).toBe(cheapest.beforeTaskId);
+      expect(Math.abs(addedS - cheapest.addedS)).toBeLessThan(30);
+    }
+  });
+
   test('ranks the drivers, and those whom the task does not fit come last', async ({
     day,
   }) => {

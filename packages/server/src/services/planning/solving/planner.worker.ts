@@ -1,6 +1,7 @@
 // What the planner is asked, on a thread of its own.
 import type { MessagePort } from 'node:worker_threads';
 import {
+  bestInsertionFirst,
   orderRoute,
   planFleet,
   rankInsertions,
@@ -49,16 +50,23 @@ export function price({ moved, ...route }: OneRoute & { moved: number[] }) {
   }));
 }
 
-/** The best place for one more stop, and its price. */
-export function offer({ stop, ...route }: OneRoute & { stop: number }) {
+/** The best place for the stop that follows the route's own, and its price. */
+function offer(route: OneRoute, routeIndex: number) {
   const { problem, current } = route;
+  const stop = current.length;
   const insertion = rankInsertions(problem, [current], stop)[0]!;
   return {
+    routeIndex,
     insertion,
     beforeStop: current[insertion.position],
     ...pricer(route)(current.toSpliced(insertion.position, 0, stop)),
   };
 }
+
+export const offers = (routes: OneRoute[]) =>
+  routes
+    .map(offer)
+    .sort((a, b) => bestInsertionFirst(a.insertion, b.insertion));
 
 export interface FleetQuestion {
   problem: Problem;

@@ -2,7 +2,7 @@
 import { toMillis, workingDay, type Point, type Task } from '@vanward/shared';
 import type { Problem, Stop, Vehicle } from '@vanward/planner';
 import type { TableOptions } from '@vanward/region';
-import type { Roads, TravelMatrix } from '../../roads/types';
+import type { MatrixSource, TravelMatrix } from '../../roads/types';
 import type { Outset } from '../timing';
 
 interface Question {
@@ -91,7 +91,7 @@ const departureFor = (
   );
 
 export async function poseProblem(
-  roads: Roads,
+  roads: MatrixSource,
   { date, timezone, outsets, tasks }: Question,
   { signal, onProgress }: TableOptions = {}
 ) {

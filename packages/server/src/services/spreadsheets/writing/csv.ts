@@ -22,7 +22,8 @@ export function writeCsv<Row>(
   columns: CsvColumns<Row>,
   pages: Iterable<Row[]> | AsyncIterable<Row[]>
 ) {
-  const cellsOf = (row: Row) => Object.values(columns).map(cell => cell(row));
+  const cells = Object.values(columns);
+  const cellsOf = (row: Row) => cells.map(cell => cell(row));
   async function* chunks() {
     yield lines([Object.keys(columns)], true);
     for await (const rows of pages) yield lines(rows.map(cellsOf));

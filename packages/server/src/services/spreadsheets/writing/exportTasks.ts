@@ -1,4 +1,5 @@
 // The tasks of a range of days as CSV, under the headings that an import knows. It holds no phone number.
+import { Readable } from 'node:stream';
 import {
   clockTimeIn,
   IMPORT_FIELD_LABELS as LABELS,
@@ -8,10 +9,11 @@ import {
   type importApi,
   type ParsedInput,
 } from '@vanward/shared';
-import { and, between, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { members, tasks } from '../../../db/schema';
 import type { Actor } from '../../actor';
+import { matchesFilter } from '../../analytics/filter';
 import { loadTasks, type TaskRow } from '../../tasks/taskRows';
 import { writeCsv, type CsvColumns } from './csv';
 
@@ -70,34 +72,35 @@ function columnsFor(timezone: string, team: Team): CsvColumns<TaskRow> {
   };
 }
 
-/** The ids are listed first, so that a task moved meanwhile is neither missed nor written twice. */
-async function* pagesOf(db: Queryable, orgId: string, ids: string[]) {
-  for (let at = 0; at < ids.length; at += PAGE_SIZE) {
-    const page = ids.slice(at, at + PAGE_SIZE);
-    const loaded = await loadTasks(db, orgId, page);
-    yield page.flatMap(id => loaded.get(id) ?? []);
-  }
+/** The next page is read while this one is written. */
+function pagesOf(db: Queryable, orgId: string, ids: string[]) {
+  const pages = Array.from(
+    { length: Math.ceil(ids.length / PAGE_SIZE) },
+    (_, page) => ids.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)
+  );
+  return Readable.from(pages).map(
+    async (page: string[]) => {
+      const loaded = await loadTasks(db, orgId, page);
+      return page.flatMap(id => loaded.get(id) ?? []);
+    },
+    { concurrency: 2 }
+  );
 }
 
 export async function exportTasks(
   db: Queryable,
   { orgId, timezone }: Actor,
-  { from, to, driverId }: Range
+  range: Range
 ) {
   const team = await db
     .select({ id: members.id, name: members.name, email: members.email })
     .from(members)
     .where(eq(members.orgId, orgId));
+  // The ids are listed first, so that a task moved meanwhile is neither missed nor written twice.
   const listed = await db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(
-      and(
-        eq(tasks.orgId, orgId),
-        between(tasks.date, from, to),
-        driverId ? eq(tasks.driverId, driverId) : undefined
-      )
-    )
+    .where(matchesFilter(orgId, range))
     .orderBy(
       tasks.date,
       tasks.driverId,
