@@ -1,6 +1,6 @@
 // Browser tests: the built app, a real server and the Chromium found on PATH.
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './test/browser/support/chromium';
+import { findChromium, TEST_SWITCHES } from './test/browser/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -12,7 +12,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: TEST_SWITCHES },
     viewport: { width: 1440, height: 900 },
     locale: 'en-GB',
     // Far from the firms' zone, so that a time shown in the device's zone fails a test.

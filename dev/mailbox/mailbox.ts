@@ -18,6 +18,7 @@ export async function openMailbox(port = 0) {
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {

@@ -31,10 +31,7 @@ const project = platform => ({
     '<rootDir>/jest/setup.ts',
   ],
   transform: {
-    '\\.(m?js|tsx?)$': [
-      'babel-jest',
-      { plugins: ['@babel/plugin-transform-dynamic-import'] },
-    ],
+    '\\.(m?js|tsx?)$': '<rootDir>/jest/babelOnce.js',
     ...preset.transform,
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
@@ -43,6 +40,8 @@ const project = platform => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  // One process, so that the platforms share what it has compiled.
+  maxWorkers: 1,
   // A first run compiles React Native inside the first test.
   testTimeout: 180_000,
 };

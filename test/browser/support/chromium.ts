@@ -1,4 +1,4 @@
-// Finds the Chromium that is installed on this computer.
+// The Chromium that is installed on this computer, and how tests start it.
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
@@ -15,3 +15,24 @@ export function findChromium() {
     throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH to it.');
   return found;
 }
+
+// Chromium heeds only the last such list, so this one repeats what we need of Playwright's.
+const UNWANTED_FEATURES = [
+  // Each starts a renderer of its own for every new window.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // These get in Playwright's way.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // These call other hosts.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
+export const TEST_SWITCHES = [`--disable-features=${UNWANTED_FEATURES.join()}`];

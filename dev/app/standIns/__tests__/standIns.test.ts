@@ -7,8 +7,6 @@ import { act, poll, tap } from '../../../../test/support/work';
 import { createPolledPushChannel } from '../polledPushChannel';
 import { createSimulatedVan } from '../simulatedVan';
 
-const PATIENTLY = { timeout: 30_000 };
-
 let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.stop());
@@ -28,10 +26,10 @@ it('raises a notice for a new task, but not for those already held', async () =>
     token: driver.token,
   });
   onTestFinished(unregister);
-  await expect.poll(() => onList, PATIENTLY).toHaveBeenCalled();
+  await expect.poll(() => onList).toHaveBeenCalled();
 
   const task = await addTask({ driverId: driver.id, title: 'Flowers' });
-  await expect.poll(() => onMessage, PATIENTLY).toHaveBeenCalled();
+  await expect.poll(() => onMessage).toHaveBeenCalled();
   expect(notices.show.mock.calls.flat()).toMatchObject([
     { title: 'New task', body: 'Flowers, 1 Test Street', taskId: task.id },
   ]);
