@@ -35,12 +35,16 @@ test('invites are sent, revoked and seen to be accepted', async ({
 }) => {
   const [joins, revoked] = [uniqueEmail(), uniqueEmail()];
   await openTab(page, 'Team');
-  for (const email of [joins, revoked]) {
+  for (const [email, name] of [
+    [joins, 'Driver'],
+    [revoked, 'Dispatcher'],
+  ] as const) {
     await press(page, 'Invite');
     await expect(page.getByLabel('E-mail address')).toBeFocused();
     await page.keyboard.insertText(email);
     await page.keyboard.press('Escape');
     await press(page, 'Keep editing');
+    await page.getByRole('radio', { name }).click();
     await press(page, 'Send invite');
   }
   await press(page, `Invite for ${revoked}`);
@@ -50,8 +54,10 @@ test('invites are sent, revoked and seen to be accepted', async ({
   await expect(page.getByText('Invite revoked')).toBeVisible();
   expect(await memberOf(await signedIn(server, revoked))).toBeNull();
 
+  const row = page.getByRole('row', { name: joins });
+  await expect(row).toContainText('Invited');
   await signedIn(server, joins);
-  await expect(page.getByRole('row', { name: joins })).toContainText('Driver');
+  await expect(row).toContainText('Off shift');
   await expect(page.getByRole('heading', { name: 'Invited' })).toBeHidden();
   await expectAccessible(page);
 });

@@ -8,9 +8,11 @@ export const PRESENCE_TONES: Record<Presence['kind'], Tone> = {
   parked: 'neutral',
   no_contact: 'trouble',
   off_shift: 'neutral',
+  invited: 'neutral',
 };
 
 export function describePresence({ kind, sinceMs }: Presence, nowMs: number) {
+  if (kind === 'invited') return 'Invited';
   if (sinceMs === null)
     return kind === 'off_shift' ? 'Off shift' : 'On shift, no position yet';
   if (kind === 'off_shift')
@@ -21,4 +23,4 @@ export function describePresence({ kind, sinceMs }: Presence, nowMs: number) {
 }
 
 export const isAbsent = ({ kind }: Presence) =>
-  kind === 'no_contact' || kind === 'off_shift';
+  kind !== 'moving' && kind !== 'parked';

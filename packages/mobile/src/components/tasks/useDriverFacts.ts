@@ -5,15 +5,15 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPositionsByMember } from '../../store/live/liveSelectors';
 import { describePresence, isAbsent } from './presenceWords';
 
-/** Gives a function that joins facts about a driver, adding "Off shift" or "No contact for…" where true. */
+/** Gives a function that joins facts about a driver, adding "Invited", "Off shift" or "No contact for…" where true. */
 export function useDriverFacts(date: string) {
   const positions = useAppSelector(selectPositionsByMember);
   const nowMs = useNow();
   const isToday = useToday() === date;
   return (driver: Member, ...facts: (string | null | false)[]) => {
     const presence = presenceOf(driver, positions[driver.id], nowMs);
-    const absence =
-      isToday && isAbsent(presence) && describePresence(presence, nowMs);
+    const matters = isToday ? isAbsent(presence) : presence.kind === 'invited';
+    const absence = matters && describePresence(presence, nowMs);
     return [...facts, absence].filter(Boolean).join(' · ');
   };
 }

@@ -70,18 +70,30 @@ export async function updateOwnMember(
   );
 }
 
-export async function leaveOrganisation(
-  context: ServerContext,
-  actor: Actor | null
-) {
-  const { orgId, memberId } = requireMembership(actor);
-  await changeOrg(context, orgId, change =>
+const leave = (context: ServerContext, orgId: string, memberId: string) =>
+  changeOrg(context, orgId, change =>
     changeMembership(change, memberId, memberId, {
       active: false,
       leftAt: change.now,
     })
   );
+
+export async function leaveOrganisation(
+  context: ServerContext,
+  actor: Actor | null
+) {
+  const { orgId, memberId } = requireMembership(actor);
+  await leave(context, orgId, memberId);
 }
+
+const NAMELESS: MemberChanges = {
+  authUserId: null,
+  name: 'Former member',
+  email: '',
+  pushDeviceId: null,
+  startPlace: null,
+  endPlace: null,
+};
 
 /** The member rows stay, nameless, because task history and proof refer to them. */
 export async function eraseAccount(
@@ -90,32 +102,22 @@ export async function eraseAccount(
   actor: Actor | null
 ) {
   const { db } = context;
+  // First, since a last admin is refused and must then lose nothing.
   if (actor) await leaveOrganisation(context, actor);
+  const { email } = await readAccount(context, userId);
+  // By address, which also finds them where they were only invited.
   for (const { id, orgId } of await db
     .select()
     .from(members)
-    .where(eq(members.authUserId, userId))) {
+    .where(eq(members.email, email))) {
+    await leave(context, orgId, id);
     await eraseLocations(db, id);
     await db.delete(diagnostics).where(eq(diagnostics.memberId, id));
-    await changeOrg(context, orgId, change =>
-      saveMember(change, id, {
-        authUserId: null,
-        name: 'Former member',
-        email: '',
-        pushDeviceId: null,
-        startPlace: null,
-        endPlace: null,
-        leftAt: change.now,
-      })
-    );
+    await changeOrg(context, orgId, change => saveMember(change, id, NAMELESS));
   }
   await inTransaction(db, async tx => {
-    for (const { email } of await tx
-      .delete(users)
-      .where(eq(users.id, userId))
-      .returning()) {
-      await tx.delete(invites).where(eq(invites.email, email));
-      await tx.delete(signInCodes).where(eq(signInCodes.email, email));
-    }
+    await tx.delete(users).where(eq(users.id, userId));
+    await tx.delete(invites).where(eq(invites.email, email));
+    await tx.delete(signInCodes).where(eq(signInCodes.email, email));
   });
 }

@@ -1,6 +1,7 @@
 // Invites: made by an admin, mailed, then accepted, revoked or left to expire.
 import {
   DAY_MS,
+  hasJoined,
   type Invite,
   type ParsedInput,
   type Role,
@@ -12,9 +13,14 @@ import { onlyRow } from '../../db/database';
 import { invites, members, organisations, users } from '../../db/schema';
 import type { Actor } from '../actor';
 import { invalidField, notFound } from '../errors';
-import { changeOrg } from '../live/changeOrg';
+import { changeOrg, type OrgChange } from '../live/changeOrg';
 import { composeMail } from '../mail/letter';
-import { joinOrganisation } from './membership';
+import {
+  changeMembership,
+  enrol,
+  findByAddress,
+  joinOrganisation,
+} from './membership';
 
 const LIFETIME_DAYS = 14;
 const AS_ROLE: Record<Role, string> = {
@@ -53,30 +59,20 @@ const isFor = ({ db }: ServerContext, userId: string) =>
     db.select({ email: users.email }).from(users).where(eq(users.id, userId))
   );
 
-export async function createInvite(
-  { db, clock, jobs, limits }: ServerContext,
-  { orgId, memberId }: Actor,
-  draft: ParsedInput<typeof teamApi.invite>['body']
-) {
-  const isMember = await db.$count(
-    members,
-    and(
-      eq(members.orgId, orgId),
-      eq(members.email, draft.email),
-      eq(members.active, true)
-    )
-  );
-  if (isMember) throw invalidField('email', 'They are already in your team');
-  await limits.invites.spend(orgId);
+type Draft = ParsedInput<typeof teamApi.invite>['body'];
 
-  const createdAt = clock.now();
+async function saveInvite(
+  { tx, orgId, now }: OrgChange,
+  invitedBy: string,
+  draft: Draft
+) {
   const terms = {
     ...draft,
-    invitedBy: memberId,
-    createdAt,
-    expiresAt: new Date(createdAt.getTime() + LIFETIME_DAYS * DAY_MS),
+    invitedBy,
+    createdAt: now,
+    expiresAt: new Date(now.getTime() + LIFETIME_DAYS * DAY_MS),
   };
-  const rows = await db
+  const rows = await tx
     .insert(invites)
     .values({ ...terms, orgId })
     .onConflictDoUpdate({
@@ -85,8 +81,37 @@ export async function createInvite(
       set: terms,
     })
     .returning();
-  const invite = onlyRow(rows);
-  await jobs.enqueue('mail-invite', { inviteId: invite.id });
+  return onlyRow(rows);
+}
+
+async function dropInvitedDriver(
+  change: OrgChange,
+  byMemberId: string,
+  email: string
+) {
+  const member = await findByAddress(change, email);
+  if (member && !hasJoined(member))
+    await changeMembership(change, byMemberId, member.id, { active: false });
+}
+
+/** A new driver is a member at once, so that their route can be planned before they sign in. */
+export async function createInvite(
+  context: ServerContext,
+  { orgId, memberId }: Actor,
+  draft: Draft
+) {
+  await context.limits.invites.spend(orgId);
+  const invite = await changeOrg(context, orgId, async change => {
+    const known = await findByAddress(change, draft.email);
+    if (known?.authUserId && known.active)
+      throw invalidField('email', 'They are already in your team');
+    if (draft.role !== 'driver')
+      await dropInvitedDriver(change, memberId, draft.email);
+    else if (!known?.authUserId)
+      await enrol(change, { ...draft, authUserId: null });
+    return saveInvite(change, memberId, draft);
+  });
+  await context.jobs.enqueue('mail-invite', { inviteId: invite.id });
   return presentInvite(invite);
 }
 
@@ -121,17 +146,20 @@ export async function listInvites({ db }: ServerContext, { orgId }: Actor) {
   return rows.map(presentInvite);
 }
 
-export async function revokeInvite(
-  { db }: ServerContext,
-  { orgId }: Actor,
+export const revokeInvite = (
+  context: ServerContext,
+  { orgId, memberId }: Actor,
   inviteId: string
-) {
-  const { rowCount } = await db
-    .update(invites)
-    .set({ status: 'revoked' })
-    .where(and(eq(invites.orgId, orgId), eq(invites.id, inviteId), isPending));
-  if (!rowCount) throw notFound('invite');
-}
+) =>
+  changeOrg(context, orgId, async change => {
+    const [revoked] = await change.tx
+      .update(invites)
+      .set({ status: 'revoked' })
+      .where(and(eq(invites.orgId, orgId), eq(invites.id, inviteId), isPending))
+      .returning();
+    if (!revoked) throw notFound('invite');
+    await dropInvitedDriver(change, memberId, revoked.email);
+  });
 
 export async function listOfferedInvites(
   context: ServerContext,

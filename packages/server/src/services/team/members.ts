@@ -1,6 +1,7 @@
 // The team as its dispatchers see it and its admins change it.
 import {
   ACTIVE_STATES,
+  hasJoined,
   MAX_APP_ERRORS,
   OPEN_STATES,
   type DiagnosticsReport,
@@ -11,15 +12,19 @@ import type { ServerContext } from '../../context';
 import { diagnostics, members, sessions, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { changeOrg } from '../live/changeOrg';
+import { listInvites } from './invites';
 import { readMember, selectMembers, type MemberChanges } from './memberRows';
 import { changeMembership } from './membership';
 
 export async function listTeam(
-  { db }: ServerContext,
-  { orgId }: Actor
+  context: ServerContext,
+  actor: Actor
 ): Promise<TeamMember[]> {
-  const [team, reports, workloads] = await Promise.all([
+  const { db } = context;
+  const { orgId } = actor;
+  const [team, pending, reports, workloads] = await Promise.all([
     selectMembers(db, eq(members.orgId, orgId)),
+    listInvites(context, actor),
     db
       .select()
       .from(diagnostics)
@@ -51,12 +56,15 @@ export async function listTeam(
     ])
   );
   const workloadOf = new Map(workloads.map(row => [row.driverId, row]));
+  const expiryOf = new Map(pending.map(row => [row.email, row.expiresAt]));
 
-  return team.map(member => {
+  const listed = team.filter(member => member.active || hasJoined(member));
+  return listed.map(member => {
     const report = reportOf.get(member.id) ?? null;
     const workload = workloadOf.get(member.id);
     return {
       ...member,
+      inviteExpiresAt: expiryOf.get(member.email) ?? null,
       diagnostics: report,
       openTaskCount: workload?.open ?? 0,
       mayHoldUnsentWork: Boolean(

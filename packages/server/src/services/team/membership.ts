@@ -1,14 +1,19 @@
 // Joining an organisation, and what follows from a change of role or status.
 import type { Role } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
-import { onlyRow } from '../../db/database';
-import { apiKeys, members, users } from '../../db/schema';
+import { apiKeys, invites, members, users } from '../../db/schema';
 import { conflict, notFound } from '../errors';
 import type { OrgChange } from '../live/changeOrg';
 import { releaseDriver, remeasureDriverRoutes } from '../tasks/driverChanges';
 import { saveMember, type MemberChanges } from './memberRows';
 
 type MemberRow = typeof members.$inferSelect;
+
+interface Terms {
+  role: Role;
+  name?: string | null;
+  welcomeFrom?: string | null;
+}
 
 /** Holds the person's row until commit, so that two firms cannot take them on at once. */
 async function lockFreeUser(
@@ -38,39 +43,50 @@ const nameFromAddress = (email: string) =>
     .replaceAll(/\b[a-z]/g, letter => letter.toUpperCase())
     .trim() || email;
 
-/** A former member gets their old id back, so that work still on their phone can arrive. */
+/** Present, former or only invited. */
+export async function findByAddress({ tx, orgId }: OrgChange, email: string) {
+  const [member] = await tx
+    .select()
+    .from(members)
+    .where(and(eq(members.orgId, orgId), eq(members.email, email)));
+  return member;
+}
+
+/** Someone known keeps their id, and with it their route or the work still on their phone. */
+export async function enrol(
+  change: OrgChange,
+  { name, ...terms }: Terms & Pick<MemberRow, 'email' | 'authUserId'>
+) {
+  const { tx, orgId, seq } = change;
+  const known = await findByAddress(change, terms.email);
+  if (known)
+    return saveMember(change, known.id, {
+      ...terms,
+      active: true,
+      leftAt: null,
+      // An invite may rename only someone who has not yet signed in.
+      name: (!terms.authUserId && name) || known.name,
+    });
+  await tx.insert(members).values({
+    ...terms,
+    orgId,
+    seq,
+    colourIndex: await tx.$count(members, eq(members.orgId, orgId)),
+    name: name ?? nameFromAddress(terms.email),
+  });
+}
+
 export async function joinOrganisation(
   change: OrgChange,
   userId: string,
-  {
-    name,
-    ...terms
-  }: { role: Role; name?: string | null; welcomeFrom?: string | null }
+  terms: Terms
 ) {
-  const { tx, orgId, seq } = change;
   const { email } = await lockFreeUser(
     change,
     userId,
     'You already belong to an organisation. Leave it first.'
   );
-  const colourIndex = await tx.$count(members, eq(members.orgId, orgId));
-  const joined = { ...terms, active: true, leftAt: null, seq };
-  const rows = await tx
-    .insert(members)
-    .values({
-      ...joined,
-      orgId,
-      authUserId: userId,
-      email,
-      colourIndex,
-      name: name ?? nameFromAddress(email),
-    })
-    .onConflictDoUpdate({
-      target: [members.authUserId, members.orgId],
-      set: joined,
-    })
-    .returning({ id: members.id });
-  return onlyRow(rows).id;
+  await enrol(change, { ...terms, email, authUserId: userId });
 }
 
 async function stopBeingAdmin({ tx, orgId }: OrgChange, memberId: string) {
@@ -98,13 +114,35 @@ async function reactivate(
   if (leftAt || !authUserId)
     throw conflict(
       'member_left',
-      'They left by choice. Invite them again instead.'
+      'They left by choice, or never joined. Invite them again instead.'
     );
   await lockFreeUser(
     change,
     authUserId,
     'They cannot be reactivated now. Invite them again instead.'
   );
+}
+
+/** A driver who has not signed in is a member only for as long as their invite stands. */
+async function withdrawInvite(
+  { tx, orgId }: OrgChange,
+  { email, active }: MemberRow
+) {
+  if (active)
+    throw conflict(
+      'only_invited',
+      'They have not signed in yet. Invite them again in the new role.'
+    );
+  await tx
+    .update(invites)
+    .set({ status: 'revoked' })
+    .where(
+      and(
+        eq(invites.orgId, orgId),
+        eq(invites.email, email),
+        eq(invites.status, 'pending')
+      )
+    );
 }
 
 export async function changeMembership(
@@ -125,6 +163,8 @@ export async function changeMembership(
     !(after.active && after.role === role);
 
   if (stopsBeing('admin')) await stopBeingAdmin(change, memberId);
+  if (stopsBeing('driver') && !before.authUserId)
+    await withdrawInvite(change, after);
   if (stopsBeing('driver')) await releaseDriver(change, byMemberId, memberId);
   if (after.active && !before.active) await reactivate(change, before);
   await saveMember(change, memberId, changes);

@@ -52,7 +52,7 @@ export type DriverProfile = z.infer<typeof driverProfileSchema>;
 export const memberSchema = driverProfileSchema.extend({
   id: idSchema,
   orgId: idSchema,
-  /** Null once the account is deleted. */
+  /** Null until an invited driver signs in, and once an account is deleted. */
   authUserId: idSchema.nullable(),
   name: z.string(),
   email: z.string(),
@@ -70,7 +70,12 @@ export const memberSchema = driverProfileSchema.extend({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+/** False for a driver who is only invited. A deleted account leaves no address. */
+export const hasJoined = (member: Pick<Member, 'authUserId' | 'email'>) =>
+  member.authUserId !== null || member.email === '';
+
 const teamMemberSchema = memberSchema.extend({
+  inviteExpiresAt: instantSchema.nullable(),
   diagnostics: diagnosticsSchema.nullable(),
   openTaskCount: z.int(),
   /** Warn before deactivating: their phone may hold work that has not arrived. */
@@ -125,7 +130,8 @@ export const teamApi = {
   invite: endpoint({
     method: 'post',
     path: '/invites',
-    summary: 'Invite someone, or renew their pending invite',
+    summary:
+      'Invite someone, or renew their invite. A new driver can be given tasks at once',
     access: 'admin',
     body: inviteDraftSchema,
     response: inviteSchema,

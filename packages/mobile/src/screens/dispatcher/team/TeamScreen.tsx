@@ -93,12 +93,12 @@ export default function TeamScreen({
           message="Try part of a name, an e-mail address or a role."
         />
       )}
-      {admin && <PendingInvites now={now} />}
+      {admin && <PendingInvites listed={active} now={now} />}
       {admin && !active.some(({ role }) => role === 'driver') && (
         <EmptyState
           icon={Van}
           title="No drivers yet"
-          message="Once an invited driver signs in, you can give them tasks."
+          message="You can plan a driver’s route as soon as they are invited."
           action={{ label: 'Invite a driver', onPress: handleInvite }}
         />
       )}

@@ -1,5 +1,11 @@
 // What a member is doing, and why a driver's van may have gone quiet.
-import { countOf, isFresh, type TeamMember } from '@vanward/shared';
+import {
+  countOf,
+  hasJoined,
+  isFresh,
+  toMillis,
+  type TeamMember,
+} from '@vanward/shared';
 import type { Tone } from '../../../theme/themes';
 
 const LOW_BATTERY = 0.1;
@@ -13,6 +19,10 @@ export function memberStatus(
 ): { label: string; tone: Tone } {
   if (!member.active)
     return { label: member.leftAt ? 'Left' : 'Deactivated', tone: 'trouble' };
+  if (!hasJoined(member))
+    return toMillis(member.inviteExpiresAt ?? 0) > now
+      ? { label: 'Invited', tone: 'neutral' }
+      : { label: 'Invite expired', tone: 'progress' };
   if (member.role !== 'driver') return { label: 'Active', tone: 'info' };
   if (isQuiet(member, now)) return { label: 'No contact', tone: 'progress' };
   return member.onShift

@@ -135,6 +135,79 @@ describe('an invite', () => {
   });
 });
 
+describe('an invited driver', () => {
+  async function invitedWithTask() {
+    const firm = await makeFirm(server, { drivers: 0 });
+    const { id: inviteId, email } = await invite(firm, uniqueEmail());
+    const { id } = (await firm.admin.get('/members')).body.members.find(
+      member => member.email === email
+    );
+    const task = await firm.addTask({ driverId: id });
+    return { firm, inviteId, email, id, task };
+  }
+
+  test('finds the route and the hours that were set before they signed in', async () => {
+    const { firm, email, id, task } = await invitedWithTask();
+    await firm.admin
+      .patch(`/members/${id}`, { name: 'Blue van', capacity: 40 })
+      .expect(200);
+    await invite(firm, email);
+    const driver = await signedIn(server, email);
+    expect((await driver.get('/changes')).body).toMatchObject({
+      members: [{ id, name: 'Blue van', capacity: 40 }],
+      tasks: [{ id: task.id, state: 'assigned' }],
+    });
+    expect((await firm.admin.get('/members')).body.members).toHaveLength(2);
+  });
+
+  test.each(
+    Object.entries({
+      revoked: ({ firm, inviteId }) =>
+        firm.admin.delete(`/invites/${inviteId}`).expect(204),
+      deactivated: ({ firm, id }) =>
+        firm.admin.patch(`/members/${id}`, { active: false }).expect(200),
+    })
+  )('leaves the team and their tasks once %s', async (_, withdraw) => {
+    const invited = await invitedWithTask();
+    const { firm, email, id, task } = invited;
+    await withdraw(invited);
+    expect(await memberOf(firm, id)).toBeUndefined();
+    expect((await firm.admin.get(`/tasks/${task.id}`)).body.state).toBe(
+      'unassigned'
+    );
+    await firm.admin.patch(`/members/${id}`, { active: true }).expect(409);
+    expect((await signedIn(server, email)).id).toBe('');
+    await invite(firm, email);
+    expect((await signedIn(server, email)).id).toBe(id);
+  });
+
+  test('changes role only by a new invite, so they never count as an admin', async () => {
+    const { firm, email, id, task } = await invitedWithTask();
+    const { admin } = firm;
+    await admin.patch(`/members/${id}`, { role: 'admin' }).expect(409);
+    await admin.post('/invites', { email, role: 'admin' }).expect(201);
+    expect((await admin.get(`/tasks/${task.id}`)).body.driverId).toBeNull();
+    await admin.patch(`/members/${admin.id}`, { role: 'driver' }).expect(409);
+    await signedIn(server, email);
+    expect(await memberOf(firm, id)).toMatchObject({
+      role: 'admin',
+      active: true,
+    });
+  });
+
+  test('who deletes their account is erased there too', async () => {
+    const [driver] = (await makeFirm(server)).drivers;
+    const firm = await makeFirm(server, { drivers: 0 });
+    await invite(firm, driver.email);
+    await driver.delete('/me').expect(204);
+    expect((await firm.admin.get('/members')).body.members[1]).toMatchObject({
+      name: 'Former member',
+      email: '',
+      active: false,
+    });
+  });
+});
+
 describe('a membership', () => {
   test('of the last admin cannot be demoted, deactivated, left or erased', async () => {
     const { admin } = await makeFirm(server, { drivers: 0 });

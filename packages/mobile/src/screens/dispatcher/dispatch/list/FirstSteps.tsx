@@ -1,15 +1,16 @@
 // Leads a new organisation to its first optimised route.
 import { useNavigation } from '@react-navigation/native';
-import { DAY_MS, OPTIMISE_MIN_TASKS, teamApi, toMillis } from '@vanward/shared';
+import { DAY_MS, OPTIMISE_MIN_TASKS, toMillis } from '@vanward/shared';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppIcon, Card, ListRow } from '../../../../components/ui';
-import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';
+import InviteSheet from '../../team/invites/InviteSheet';
 import type { Day } from '../day/buildDay';
 
 interface FirstStepsProps {
@@ -34,20 +35,17 @@ export default function FirstSteps({
     routes.some(({ route }) => route?.optimisedAt) ||
     tasks.some(task => task.state === 'completed');
   const isAdmin = useMember().role === 'admin';
-  const invited = useApiQuery(
-    teamApi.listInvites,
-    isAdmin && routes.length === 0 ? {} : null
-  ).data?.invites.find(invite => invite.role === 'driver');
+  const [inviting, setInviting] = useState(false);
   if (settledIn || underWay) return null;
 
   const steps = [
     {
       title: 'Invite a driver',
-      detail: invited
-        ? `Waiting for ${invited.email} to open the invite.`
-        : 'They appear here once they have signed in.',
+      detail: isAdmin
+        ? 'You can plan their route before they sign in.'
+        : 'Ask an admin to invite one.',
       done: routes.length > 0,
-      onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),
+      onPress: isAdmin ? () => setInviting(true) : undefined,
     },
     {
       title: 'Add a few tasks',
@@ -85,6 +83,7 @@ export default function FirstSteps({
           ))}
         </Card>
       </ScreenSection>
+      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
     </View>
   );
 }

@@ -1,11 +1,5 @@
 // The invites that nobody has accepted yet.
-import {
-  dateIn,
-  formatDate,
-  teamApi,
-  toMillis,
-  type Invite,
-} from '@vanward/shared';
+import { teamApi, toMillis, type Invite, type Member } from '@vanward/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
@@ -21,20 +15,21 @@ import {
 import { ROLE_WORDS } from '../../../../helpers/words/roles';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
-import { useOrganisation } from '../../../../hooks/useMembership';
 import { useWide } from '../../../../hooks/useWide';
 import { useTeamQuery } from '../useTeamQuery';
+import { useRenewal } from './useRenewal';
 
 interface PendingInvitesProps {
+  /** Invited drivers are among these, and need no second row. */
+  listed: Member[];
   now: number;
 }
 
-export default function PendingInvites({ now }: PendingInvitesProps) {
-  const { timezone } = useOrganisation();
+export default function PendingInvites({ listed, now }: PendingInvitesProps) {
+  const { describeExpiry, sendAgain } = useRenewal(now);
   const wide = useWide();
   const attempt = useAttempt();
   const { data, error, refetch } = useTeamQuery(teamApi.listInvites, {});
-  const [renew] = useApiMutation(teamApi.invite, teamApi.listInvites);
   const [revoke] = useApiMutation(teamApi.revokeInvite, teamApi.listInvites);
 
   if (!data && error)
@@ -45,17 +40,16 @@ export default function PendingInvites({ now }: PendingInvitesProps) {
         onRetry={refetch}
       />
     );
-  if (!data?.invites.length) return null;
+  const invites = data?.invites.filter(({ email }) =>
+    listed.every(member => member.email !== email)
+  );
+  if (!invites?.length) return null;
 
-  const actionsFor = ({ id, email, role, name }: Invite): MenuItem[] => [
+  const actionsFor = ({ id, email, role }: Invite): MenuItem[] => [
     {
       label: 'Send again',
       icon: Send,
-      onPress: () =>
-        attempt(
-          () => renew({ body: { email, role, name: name ?? undefined } }),
-          'Invite sent again'
-        ),
+      onPress: () => sendAgain({ email, role }),
     },
     {
       label: 'Revoke',
@@ -68,9 +62,8 @@ export default function PendingInvites({ now }: PendingInvitesProps) {
   return (
     <ScreenSection title="Invited">
       <Card rows>
-        {data.invites.map(invite => {
+        {invites.map(invite => {
           const expired = toMillis(invite.expiresAt) <= now;
-          const day = formatDate(dateIn(invite.expiresAt, timezone));
           return (
             <ListRow
               key={invite.id}
@@ -83,7 +76,7 @@ export default function PendingInvites({ now }: PendingInvitesProps) {
                 )
               }
               title={invite.email}
-              detail={`${ROLE_WORDS[invite.role].label} · ${expired ? 'Expired' : 'Expires'} ${day}`}
+              detail={`${ROLE_WORDS[invite.role].label} · ${describeExpiry(invite.expiresAt)}`}
               trailing={
                 <MenuButton
                   label={`Invite for ${invite.email}`}

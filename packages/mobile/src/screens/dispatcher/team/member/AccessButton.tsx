@@ -1,5 +1,5 @@
-// Deactivates a member, or lets them back in.
-import { teamApi, type TeamMember } from '@vanward/shared';
+// Deactivates a member or revokes their invite, or lets them back in.
+import { hasJoined, teamApi, type TeamMember } from '@vanward/shared';
 import { AppText, Button } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
@@ -22,21 +22,26 @@ export default function AccessButton({ member }: AccessButtonProps) {
       </AppText>
     );
 
+  const [label, question, consequence] = hasJoined(member)
+    ? [
+        'Deactivate',
+        `Deactivate ${name}?`,
+        'They will be signed out and lose access. Their history stays.',
+      ]
+    : [
+        'Revoke invite',
+        `Revoke the invite of ${name}?`,
+        'They will no longer be able to join.',
+      ];
   const handlePress = () =>
     attempt(async () => {
-      const consequence =
-        'They will be signed out and lose access. Their history stays.';
-      if (
-        active &&
-        !(await standDown(`Deactivate ${name}?`, consequence, 'Deactivate'))
-      )
-        return;
+      if (active && !(await standDown(question, consequence, label))) return;
       await update({ params: { id }, body: { active: !active } });
     });
   return (
     <Button
       variant={active ? 'dangerTinted' : 'tinted'}
-      label={active ? 'Deactivate' : 'Reactivate'}
+      label={active ? label : 'Reactivate'}
       busy={busy}
       onPress={handlePress}
     />

@@ -1,5 +1,6 @@
 // Everything about one member, which an admin can change.
-import type { TeamMember } from '@vanward/shared';
+import { hasJoined, type TeamMember } from '@vanward/shared';
+import Send from 'lucide-react-native/icons/send';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import {
@@ -10,6 +11,7 @@ import {
   ListRow,
 } from '../../../../components/ui';
 import { ROLE_WORDS } from '../../../../helpers/words/roles';
+import { useRenewal } from '../invites/useRenewal';
 import { diagnose, memberStatus } from '../memberStatus';
 import ProfileSheet from '../profile/ProfileSheet';
 import { describeLimits, VEHICLE_LOOKS } from '../profile/profileWords';
@@ -31,6 +33,7 @@ export default function MemberSheet({
   onClose,
 }: MemberSheetProps) {
   const [editing, setEditing] = useState<'role' | 'profile'>();
+  const { describeExpiry, sendAgain } = useRenewal(now);
   const drives = member.role === 'driver';
   const vehicle = VEHICLE_LOOKS[member.vehicle];
   const trouble = diagnose(member, now);
@@ -62,8 +65,19 @@ export default function MemberSheet({
             onPress={edit('profile')}
           />
         )}
+        {editable && !hasJoined(member) && member.inviteExpiresAt && (
+          <ListRow
+            icon={Send}
+            title="Send the invite again"
+            detail={describeExpiry(member.inviteExpiresAt)}
+            trailing={null}
+            onPress={() => sendAgain(member)}
+          />
+        )}
       </Card>
-      {drives && <PhoneSection driver={member} now={now} />}
+      {drives && hasJoined(member) && (
+        <PhoneSection driver={member} now={now} />
+      )}
       {editable && <AccessButton member={member} />}
       {editing === 'role' && (
         <RoleSheet member={member} onClose={handleEdited} />
