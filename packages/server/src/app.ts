@@ -1,13 +1,16 @@
 // The Express application: the API below /api, and the site everywhere else.
 import { IncomingMessage, ServerResponse } from 'node:http';
+import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import type { ServerContext } from './context';
 import { answerError, answerUnknownPath } from './middleware/errors';
 import { securityHeaders } from './middleware/securityHeaders';
-import { compress } from './middleware/sendJson';
+import { COMPRESS_FROM_BYTES } from './middleware/sendJson';
 import { handleRoute } from './middleware/serve';
 import { apiRoutes } from './routes';
 import { withOpenApi } from './routes/openApi';
+
+const compress = compression({ threshold: COMPRESS_FROM_BYTES });
 
 export function buildApp(context: ServerContext, site: RequestHandler[]) {
   const app = express();

@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../config/log';
+import { remembered } from '../remembered';
 
 /** The pool, or one connection inside a transaction. */
 export type Queryable = NodePgDatabase;
@@ -30,16 +31,6 @@ export function openDatabase(
   pool.on('connect', client => client.on('error', report));
   pool.on('error', () => undefined);
   return drizzle({ client: pool, casing });
-}
-
-export function remembered<Key extends object, Value>(
-  make: (key: Key) => Value
-) {
-  const made = new WeakMap<Key, Value>();
-  return (key: Key) => {
-    if (!made.has(key)) made.set(key, make(key));
-    return made.get(key) as Value;
-  };
 }
 
 /**

@@ -1,6 +1,7 @@
 // One read for all who ask in the same turn of the event loop.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { remembered, type Queryable } from './database';
+import { remembered } from '../remembered';
+import type { Queryable } from './database';
 
 type Asks<Ask> = [Ask, ...Ask[]];
 
@@ -8,15 +9,15 @@ type Asks<Ask> = [Ask, ...Ask[]];
  * Gives everyone in a group the same result. It is no cache: the read begins
  * after the last of them asked, so it sees whatever was committed by then.
  */
-export function sharedRead<Db extends Queryable, Ask, Result>(
-  read: (db: Db, asks: Asks<Ask>) => Promise<Result>,
+export function sharedRead<Ask, Result, Source extends object = Queryable>(
+  read: (source: Source, asks: Asks<Ask>) => Promise<Result>,
   groupOf: (ask: Ask) => string = () => ''
 ) {
   const gathering = remembered(
     () => new Map<string, { asks: Asks<Ask>; result: Promise<Result> }>()
   );
-  return (db: Db, ask: Ask) => {
-    const groups = gathering(db);
+  return (source: Source, ask: Ask) => {
+    const groups = gathering(source);
     const key = groupOf(ask);
     const group = groups.get(key);
     if (group) {
@@ -26,7 +27,7 @@ export function sharedRead<Db extends Queryable, Ask, Result>(
     const asks: Asks<Ask> = [ask];
     const result = nextTurn().then(() => {
       groups.delete(key);
-      return read(db, asks);
+      return read(source, asks);
     });
     groups.set(key, { asks, result });
     return result;

@@ -1,6 +1,6 @@
 // One piece of work for all who ask at the same moment, with an answer for each.
 import DataLoader from 'dataloader';
-import { remembered } from './database';
+import { remembered } from '../remembered';
 
 /** `run` answers in the order of the asks. Only asks with the same `scope`, such as a transaction, go together. */
 export function together<Scope extends object, Ask, Answer>(

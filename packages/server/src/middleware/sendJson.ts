@@ -1,22 +1,33 @@
-// Answers with JSON, sparing the many small answers the work of preparing to compress them.
-import compression from 'compression';
+// Answers with JSON, compressed if it is large.
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Request, Response } from 'express';
+import { remembered } from '../remembered';
 
-const COMPRESS_FROM_BYTES = 4096;
+export const COMPRESS_FROM_BYTES = 4096;
 
-export const compress = compression({ threshold: COMPRESS_FROM_BYTES });
+const compress = promisify(gzip);
 
-export function sendJson(
+function encode(answer: unknown) {
+  const plain = JSON.stringify(answer);
+  let compressed: Promise<Buffer> | undefined;
+  return { plain, compressed: () => (compressed ??= compress(plain)) };
+}
+
+const encodeOnce = remembered(encode);
+
+/** A frozen answer may go to thousands, and is encoded once for them all. */
+export async function sendJson(
   request: Request,
   response: Response,
   answer: unknown
 ) {
-  if (answer === undefined) {
-    response.end();
-    return;
-  }
-  const body = JSON.stringify(answer);
+  const { plain, compressed } =
+    answer instanceof Object && Object.isFrozen(answer)
+      ? encodeOnce(answer)
+      : encode(answer);
   response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  if (body.length < COMPRESS_FROM_BYTES) response.end(body);
-  else void compress(request, response, () => response.end(body));
+  if (plain.length < COMPRESS_FROM_BYTES || !request.acceptsEncodings('gzip'))
+    response.end(plain);
+  else response.setHeader('Content-Encoding', 'gzip').end(await compressed());
 }

@@ -68,8 +68,9 @@ export function handleRoute(
       ...input,
       ...caller,
     } as never);
-    if (!endpoint.produces)
-      sendJson(request, response.status(status), endpoint.response && answer);
+    if (endpoint.response)
+      await sendJson(request, response.status(status), answer);
+    else if (!endpoint.produces) response.status(status).end();
     // The path's pattern, never the address itself, which may hold a secret.
     context.log[level](
       {

@@ -22,9 +22,9 @@ test('nobody is given a read that began before they asked', async () => {
   const finishes = [];
   const ask = sharedRead(() => new Promise(finish => finishes.push(finish)));
   const early = ask(db, 'same');
-  await vi.waitFor(() => expect(finishes).toHaveLength(1));
+  await expect.poll(() => finishes).toHaveLength(1);
   const late = ask(db, 'same');
-  await vi.waitFor(() => expect(finishes).toHaveLength(2));
+  await expect.poll(() => finishes).toHaveLength(2);
   finishes[0]('old');
   finishes[1]('new');
   expect([await early, await late]).toEqual(['old', 'new']);

@@ -1,9 +1,8 @@
 // A dispatcher's days: whole at first, then only what changed.
 import { and, eq, gt, or, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { prepared, type Database, type Queryable } from '../../db/database';
+import { prepared, type Queryable } from '../../db/database';
 import { members, routes, tasks } from '../../db/schema';
-import { sharedRead } from '../../db/sharedRead';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { showRoute } from '../routes/routeRows';
@@ -86,16 +85,12 @@ async function readView(db: Queryable, view: View): Promise<Reading> {
   return { news, seq, taskCount: 0 };
 }
 
-/** A change wakes every dispatcher who watches those days, all with the same question. */
-const readSharedView = sharedRead<Database, View, Reading>(
-  (db, [view]) => inSnapshot(db, snapshot => readView(snapshot, view)),
-  view => Object.values(view).join()
-);
-
 export const readDispatcherNews = (
   { db }: ServerContext,
   { orgId }: Actor,
   days: Days,
   cursor: Cursor | null
 ) =>
-  readSharedView(db, { orgId, ...days, since: cursor?.seq ?? FROM_THE_START });
+  inSnapshot(db, snapshot =>
+    readView(snapshot, { orgId, ...days, since: cursor?.seq ?? FROM_THE_START })
+  );

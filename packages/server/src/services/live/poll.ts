@@ -1,6 +1,7 @@
 // The held poll: answer as soon as there is news for this caller, or when the hold ends.
 import type { Changes, changesApi, ParsedInput, Task } from '@vanward/shared';
 import type { ServerContext } from '../../context';
+import { sharedRead } from '../../db/sharedRead';
 import type { Actor } from '../actor';
 import { listPositions } from '../locations/positions';
 import { currentEra, readCursor, writeCursor } from './cursor';
@@ -20,36 +21,77 @@ interface Connection {
   onHangUp(listener: () => void): void;
 }
 
-interface Look {
+interface Question {
   actor: Actor;
-  news: News;
-  cursor: string;
+  query: Query;
+  /** Up to this counter, there is known to be no news. */
+  quietUntil?: number;
 }
 
-/** Up to the counter `quietUntil`, there is known to be no news. */
-async function look(
+/** Everyone in the office sees the same, and each driver their own. */
+const viewerOf = ({ role, memberId, orgId }: Actor) =>
+  `${role === 'driver' ? memberId : orgId} ${role}`;
+
+async function findNews(
   context: ServerContext,
-  actor: Actor,
-  query: Query,
-  quietUntil?: number
-): Promise<Look> {
+  { actor, query, quietUntil }: Question
+) {
   const days = daysFor(actor, query, context.clock.now());
-  const view = `${actor.memberId} ${actor.role} ${days.from} ${days.to}`;
+  const view = `${viewerOf(actor)} ${days.from} ${days.to}`;
   const era = await currentEra(context.db);
   const given = readCursor(query.cursor, view);
   const cursor = given?.era === era && given.seq <= actor.seq ? given : null;
   if (query.cursor && cursor?.seq === actor.seq)
-    return { actor, news: NO_NEWS, cursor: query.cursor };
+    return { news: NO_NEWS, cursor: query.cursor };
   if (cursor && quietUntil === actor.seq)
     return {
-      actor,
       news: NO_NEWS,
       cursor: writeCursor({ ...cursor, seq: quietUntil }, view),
     };
   const read = actor.role === 'driver' ? readDriverNews : readDispatcherNews;
   const { news, ...reached } = await read(context, actor, days, cursor);
-  return { actor, news, cursor: writeCursor({ era, ...reached }, view) };
+  return { news, cursor: writeCursor({ era, ...reached }, view) };
 }
+
+function inRouteOrder(a: Task, b: Task) {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
+  return (a.routeIndex ?? -1) - (b.routeIndex ?? -1);
+}
+
+async function writeAnswer(
+  { db, clock }: ServerContext,
+  { role, orgId }: Actor,
+  news: News,
+  cursor: string
+): Promise<Changes> {
+  const positions =
+    role === 'driver'
+      ? []
+      : await listPositions(db, orgId, { fresh: news.full });
+  return Object.freeze({
+    cursor,
+    ...news,
+    tasks: news.tasks.toSorted(inRouteOrder),
+    positions,
+    serverTime: clock.now().toISOString(),
+  });
+}
+
+/** A change wakes every dispatcher who watches those days with the same question, and they share one answer. */
+const look = sharedRead(
+  async (context: ServerContext, [question]: [Question, ...Question[]]) => {
+    const { news, cursor } = await findNews(context, question);
+    let answer: Promise<Changes> | undefined;
+    return {
+      isNews: news !== NO_NEWS,
+      cursor,
+      answer: () =>
+        (answer ??= writeAnswer(context, question.actor, news, cursor)),
+    };
+  },
+  ({ actor, query: { from, to, cursor } }) =>
+    `${viewerOf(actor)} ${actor.seq} ${from} ${to} ${cursor}`
+);
 
 /** Sleeps until a change that may be news to the caller, or the hold's end. Gives the last counter that was none. */
 async function sleepWhileQuiet(
@@ -66,62 +108,32 @@ async function sleepWhileQuiet(
   return seq;
 }
 
-async function waitForNews(
-  context: ServerContext,
-  first: Look,
-  query: Query,
-  connection: Connection
-) {
-  const hold = new Hold(context.changes, first.actor);
-  connection.onHangUp(() => hold.end());
-  try {
-    let latest = first;
-    let isLastLook = false;
-    while (latest.news === NO_NEWS && !isLastLook) {
-      const quietUntil = await sleepWhileQuiet(context, latest.actor, hold);
-      if (connection.hasHungUp()) break;
-      isLastLook = hold.isOver;
-      latest = await look(
-        context,
-        await connection.readmit(),
-        {
-          ...query,
-          cursor: latest.cursor,
-        },
-        quietUntil
-      );
-    }
-    return latest;
-  } finally {
-    hold.end();
-  }
-}
-
-function inRouteOrder(a: Task, b: Task) {
-  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
-  return (a.routeIndex ?? -1) - (b.routeIndex ?? -1);
-}
-
 export async function pollChanges(
   context: ServerContext,
   caller: Actor,
   query: Query,
   connection: Connection
-): Promise<Changes> {
-  const first = await look(context, caller, query);
-  const { actor, news, cursor } =
-    query.hold && first.news === NO_NEWS
-      ? await waitForNews(context, first, query, connection)
-      : first;
-  const positions =
-    actor.role === 'driver'
-      ? []
-      : await listPositions(context.db, actor.orgId, { fresh: news.full });
-  return {
-    cursor,
-    ...news,
-    tasks: news.tasks.toSorted(inRouteOrder),
-    positions,
-    serverTime: context.clock.now().toISOString(),
-  };
+) {
+  let actor = caller;
+  let latest = await look(context, { actor, query });
+  if (latest.isNews || !query.hold) return latest.answer();
+
+  const hold = new Hold(context.changes, actor);
+  connection.onHangUp(() => hold.end());
+  try {
+    for (let isLastLook = false; !latest.isNews && !isLastLook;) {
+      const quietUntil = await sleepWhileQuiet(context, actor, hold);
+      if (connection.hasHungUp()) break;
+      isLastLook = hold.isOver;
+      actor = await connection.readmit();
+      latest = await look(context, {
+        actor,
+        query: { ...query, cursor: latest.cursor },
+        quietUntil,
+      });
+    }
+  } finally {
+    hold.end();
+  }
+  return latest.answer();
 }

@@ -4,7 +4,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { prepared, type Queryable } from '../../db/database';
 import { members, positions } from '../../db/schema';
-import { sharedRead } from '../../db/sharedRead';
 
 /** How long a fix taken by another server process may go unseen. */
 const CACHED_MS = 1000;
@@ -25,17 +24,14 @@ const positionsOfOrg = prepared(db => {
     .prepare('positions_of_org');
 });
 
-const readPositions = sharedRead(
-  async (db, [orgId]: string[]) => {
-    const rows = await positionsOfOrg(db).execute({ orgId });
-    return rows.map(row => ({
-      ...row,
-      at: row.at.toISOString(),
-      stillSince: row.stillSince.toISOString(),
-    }));
-  },
-  orgId => orgId
-);
+async function readPositions(db: Queryable, orgId: string) {
+  const rows = await positionsOfOrg(db).execute({ orgId });
+  return rows.map(row => ({
+    ...row,
+    at: row.at.toISOString(),
+    stillSince: row.stillSince.toISOString(),
+  }));
+}
 
 const recent = new LRUCache<string, { found?: Position[] }>({
   max: 10_000,

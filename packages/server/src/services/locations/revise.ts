@@ -46,7 +46,15 @@ async function forgetOffShiftPosition(tx: Queryable, memberId: string) {
   const { lat, lng, at } = last;
   await tx
     .insert(positions)
-    .values({ ...forgotten, lat, lng, at, stillSince: at });
+    .values({
+      ...forgotten,
+      lat,
+      lng,
+      at,
+      stillSince: at,
+      stillLat: lat,
+      stillLng: lng,
+    });
 }
 
 /** Drops that period's off-shift points and measures its drives again. */

@@ -11,7 +11,9 @@ import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { makeFirm, type Person } from '../../../../../../test/support/firm';
 import type { TestServer } from '../../../../../../test/support/server';
 import { poll } from '../../../../../../test/support/work';
+import { identifyCaller } from '../../accounts/sessions';
 import { currentEra } from '../cursor';
+import { pollChanges } from '../poll';
 
 const test = testWithFirm();
 
@@ -122,6 +124,52 @@ test('a cursor that is garbled or made for another view gives a full answer', as
   await admin.patch(`/members/${colleague.id}`, { role: 'admin' });
   answers.push(await poll(colleague, { cursor }));
   expect(answers.map(answer => answer.full)).toEqual(Array(5).fill(true));
+});
+
+test('polls that arrive together share an answer only if they have one view', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const other = await makeFirm(server, { drivers: 0 });
+  const colleague = await firm.addMember('admin');
+  await firm.addTask({ title: 'Ours', driverId: ana.id });
+  await other.addTask({ title: 'Theirs' });
+  const callers = await Promise.all(
+    [admin, colleague, ana, ben, other.admin, admin].map(({ token }) =>
+      identifyCaller(server.context, token)
+    )
+  );
+  const answers = await Promise.all(
+    callers.map(({ actor }, index) =>
+      pollChanges(
+        server.context,
+        { ...actor, seq: 0 },
+        index === 5 ? { from: '2020-01-01' } : {}
+      )
+    )
+  );
+  expect(answers[1]).toBe(answers[0]);
+  expect(
+    answers.map(({ tasks }) => tasks.map(task => task.title).join())
+  ).toEqual(['Ours', 'Ours', 'Ours', '', 'Theirs', '']);
+});
+
+test('a large answer is compressed for clients that accept it', async ({
+  firm,
+  admin,
+}) => {
+  for (let count = 0; count < 3; count++)
+    await firm.addTask({ notes: 'é'.repeat(1000) });
+  for (const [accepted, used] of [['br, gzip', 'gzip'], ['identity']]) {
+    const { headers, body } = await admin
+      .get('/changes')
+      .set('Accept-Encoding', accepted);
+    expect(headers['content-encoding']).toBe(used);
+    expect(body.tasks[2].notes).toBe('é'.repeat(1000));
+  }
 });
 
 test('the span of days is limited', async ({ admin }) => {

@@ -14,7 +14,7 @@ import {
   tap,
   wholeStop,
 } from '../../../../../../test/support/work';
-import { locationPoints } from '../../../db/schema';
+import { locationPoints, positions } from '../../../db/schema';
 import { inTransaction } from '../../../db/database';
 import { eraseLocations, sweepExpiredPoints } from '../erase';
 import { receivePoints } from '../points';
@@ -74,6 +74,12 @@ test('shift changes count by their time, not by their arrival', async ({
   });
   expect(await shift(ana, true, ago(50))).toMatchObject({ onShift: false });
   expect(await storedTimes(server, ana)).toEqual([ago(45)]);
+  expect(
+    await server.context.db
+      .select()
+      .from(positions)
+      .where(eq(positions.memberId, ana.id))
+  ).toMatchObject([{ stillLat: 52, stillLng: -1 }]);
 });
 
 test('late, repeated and shuffled points give the figures of prompt ones', async ({
