@@ -20,11 +20,13 @@ declare module 'react-native' {
   }
 
   interface ViewStyle {
+    scrollPaddingTop?: number;
     overflowX?: 'auto';
   }
 
   interface ViewProps {
     inert?: boolean;
+    onScroll?: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
     onWheel?: (event: React.WheelEvent) => void;
     onKeyDown?: (event: React.KeyboardEvent) => void;
     onKeyDownCapture?: (event: React.KeyboardEvent) => void;

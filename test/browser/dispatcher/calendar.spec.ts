@@ -67,6 +67,7 @@ test('check 5: a block dragged to another day changes its date and leaves the fi
       windowEnd: `${SUNDAY}T10:00:00.000Z`,
     });
 
+  await expectAccessible(page);
   await press(page, 'Undo');
   await expect(chip(cell(page, 'Van 1', SATURDAY), 'Sofa')).toContainText(
     '09:00–11:00'
@@ -94,10 +95,17 @@ test('a day shows overlaps side by side, a shared window in route order, and now
   expect(await numberedStops(tray(page))).toEqual(['7. Whenever']);
   await expectAccessible(page);
 
+  await chip(page, 'Zinc').press('ArrowDown');
+  await expect(chip(page, 'Yarn')).toBeFocused();
+
   await press(page, '+2 more');
   await expect
     .poll(() => numberedStops(tray(page, 'Van 1')))
     .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '4. Vase', '5. Urn']);
+  await page.keyboard.press('Tab');
+  await expect(chip(tray(page, 'Van 1'), 'Zinc')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(tray(page)).toBeVisible();
 });
 
 test('dragging changes the driver, the start or the day, and schedules from the tray', async ({
@@ -157,6 +165,7 @@ test('the keyboard and the menu make the same moves', async ({
   await page.getByRole('menuitem', { name: 'Change day or time…' }).click();
   await page.getByLabel('Date', { exact: true }).fill(SUNDAY);
   await page.getByLabel('Window from').fill('14:00');
+  await expectAccessible(page);
   await press(page, 'Move');
   await expect
     .poll(() => readTask(firm.admin, task))

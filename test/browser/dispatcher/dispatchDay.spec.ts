@@ -1,6 +1,5 @@
 // Optimising a route, watching the day, and mending it when it goes wrong.
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import {
   addDays,
   instantAt,
@@ -9,13 +8,15 @@ import {
   type Optimisation,
 } from '@vanward/shared';
 import { act, readTask, tap } from '../../support/work';
-import { expectStops, groupHeader, taskRow } from '../support/board';
+import {
+  choose,
+  expectStops,
+  expectUncovered,
+  groupHeader,
+  selectionCard,
+  taskRow,
+} from '../support/board';
 import { expect, expectAccessible, press, test } from '../support/fixtures';
-
-async function choose(page: Page, menu: string, item: string) {
-  await press(page, menu);
-  await page.getByRole('menuitem', { name: item }).click();
-}
 
 test('check 4: Optimise renumbers the pins and never lengthens the route', async ({
   town,
@@ -75,12 +76,49 @@ test('check 4: Optimise renumbers the pins and never lengthens the route', async
 
   const result = page.getByRole('region', { name: 'Optimise result' });
   await expect(result).toContainText(/km shorter.*from the first task/);
+  await expectAccessible(page);
   await press(result, 'Undo');
   await expectStops(page, 'Van 1', entered);
   await press(page, 'Optimise');
   await expectStops(page, 'Van 1', optimised);
   await press(page, 'Optimise');
   await expect(result).toContainText('Already the best order');
+
+  await test.step('Undo reaches back past a later move', async () => {
+    await taskRow(page, optimised[0]!)
+      .getByRole('button')
+      .first()
+      .press('Alt+ArrowDown');
+    await page.keyboard.press('ControlOrMeta+z');
+    await page.keyboard.press('ControlOrMeta+z');
+    await expectStops(page, 'Van 1', entered);
+  });
+});
+
+test('the map keeps its pins in view through a change of layout, and clear of the card', async ({
+  firm,
+  openAs,
+}) => {
+  await firm.addTask({ title: 'North', lat: 52.1, lng: -1.1 });
+  await firm.addTask({ title: 'South', lat: 52, lng: -0.94 });
+  const page = await openAs(firm.admin);
+  const pin = (title: string) =>
+    page.getByRole('button', { name: `${title}, Unassigned` });
+
+  for (const width of [1440, 390, 1440]) {
+    await page.setViewportSize({ width, height: 900 });
+    await expect(
+      page.getByRole('button', { name: 'Resize the list' })
+    ).toBeVisible({ visible: width < 900 });
+    await expectUncovered(pin('North'));
+    await expectUncovered(pin('South'));
+  }
+  await expect
+    .poll(async () => (await pin('South').boundingBox())!.y)
+    .toBeGreaterThan(750);
+  await pin('North').click();
+  await expect(selectionCard(page)).toContainText('North');
+  await expectUncovered(pin('North'));
 });
 
 test('the board sees trouble coming and offers the remedy', async ({
@@ -122,16 +160,23 @@ test('the board sees trouble coming and offers the remedy', async ({
   await choose(page, 'Filter by state', 'Failed');
   await expectStops(page, 'Van 1', ['Apples']);
 
-  await test.step('try again, and find the best driver', async () => {
+  await test.step('dismiss, try again, and find the best driver', async () => {
     await press(page, /Attention/);
     const concerns = page.getByRole('region', { name: 'Needs attention' });
     await expect(concerns).toContainText(
       /No contact.*Failed: Shop shut.*Will be 20 min late/
     );
     await expectAccessible(page);
+    await press(concerns, 'Dismiss Apples');
+    await expect(concerns).not.toContainText('Failed');
+    expect((await readTask(firm.admin, shut)).reviewed).toBe(true);
+    await press(page, 'Undo');
     await press(concerns, 'Try again');
+    await expectAccessible(page);
     await press(page, 'Create the task');
     await press(concerns, 'Best driver');
+    await expect(page.getByRole('dialog')).toContainText('Van 2');
+    await expectAccessible(page);
     await press(page.getByRole('dialog'), /Van 2/);
     await expect(concerns).not.toContainText(/Failed|late/);
     await press(page, /Attention/);
@@ -144,9 +189,11 @@ test('the board sees trouble coming and offers the remedy', async ({
   });
   await test.step('hand over, cancel and carry', async () => {
     await choose(page, 'Actions for Van 1’s route', 'Hand over the rest');
+    await expectAccessible(page);
     await page.getByRole('option', { name: 'Van 2' }).click();
     await expectStops(page, 'Van 2', ['Cheese', 'Bread', 'Apples']);
     await choose(page, 'Actions for Cheese', 'Cancel task');
+    await expectAccessible(page);
     await press(page, 'Cancel task');
     await expect(taskRow(page, 'Cheese')).toContainText('Cancelled');
     await choose(page, 'Actions for the day', 'Carry unfinished to tomorrow');
@@ -158,5 +205,16 @@ test('the board sees trouble coming and offers the remedy', async ({
       state: 'cancelled',
       date,
     });
+  });
+  await test.step('share a route among the others', async () => {
+    await firm.addMember('driver', 'Van 3');
+    await choose(page, 'Actions for Van 2’s route', 'Hand over the rest');
+    await page.getByRole('option', { name: 'Share among the others' }).click();
+    for (const name of ['Van 1', 'Van 2', 'Van 3'])
+      await expect(page.getByRole('checkbox', { name })).toBeChecked({
+        checked: name !== 'Van 2',
+      });
+    await page.goBack();
+    await expectStops(page, 'Unassigned', ['Bread', 'Apples']);
   });
 });

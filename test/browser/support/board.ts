@@ -1,5 +1,6 @@
 // Finding things on the Dispatch board, and dragging with a real mouse or finger.
 import { expect, type Locator, type Page } from '@playwright/test';
+import { press } from './checks';
 
 export const taskRow = (page: Page, title: string) =>
   page
@@ -9,6 +10,27 @@ export const taskRow = (page: Page, title: string) =>
 /** The header of a driver's group, or of "Unassigned". */
 export const groupHeader = (page: Page, name: string) =>
   page.getByRole('group', { name, exact: true });
+
+export const selectionCard = (page: Page) =>
+  page.getByRole('region', { name: 'Selection' });
+
+export async function choose(page: Page, menu: string, item: string) {
+  await press(page, menu);
+  await page.getByRole('menuitem', { name: item }).click();
+}
+
+/** Waits until the element's middle is on screen with nothing over it. */
+export const expectUncovered = (element: Locator) =>
+  expect
+    .poll(() =>
+      element.evaluate(node => {
+        const { x, y, width, height } = node.getBoundingClientRect();
+        return node.contains(
+          document.elementFromPoint(x + width / 2, y + height / 2)
+        );
+      })
+    )
+    .toBe(true);
 
 export const ghost = (page: Page) =>
   page.getByRole('status', { name: 'Dragging' });

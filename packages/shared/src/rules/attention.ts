@@ -6,7 +6,13 @@ import { isOpen, type TaskState } from './taskStates';
 
 type Watched = Pick<
   Task,
-  'id' | 'driverId' | 'state' | 'windowEnd' | 'flags' | 'retriedAsId'
+  | 'id'
+  | 'driverId'
+  | 'state'
+  | 'windowEnd'
+  | 'flags'
+  | 'retriedAsId'
+  | 'reviewed'
 >;
 
 export type Concern<T = Task> =
@@ -47,10 +53,11 @@ export function listConcerns<T extends Watched>({
       driverId,
       sinceMs,
     }));
-  const failed = tasks
+  const unreviewed = tasks.filter(task => !task.reviewed);
+  const failed = unreviewed
     .filter(task => task.state === 'failed' && !task.retriedAsId)
     .map(task => ({ kind: 'failed' as const, task }));
-  const flagged = tasks.flatMap(task =>
+  const flagged = unreviewed.flatMap(task =>
     task.flags.map(kind => ({ kind, task }))
   );
   const late = tasks

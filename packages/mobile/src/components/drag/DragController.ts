@@ -129,17 +129,10 @@ export class DragController<Item, Target> {
   }
 
   private zoneUnderPointer() {
-    const surface = this.boxOf(this.surface);
     return [...this.zones.values()]
       .map(zone => {
         const box = this.boxOf(zone.view);
-        // A half-open sheet reaches below the screen.
-        const height = Math.min(box.height, surface.y + surface.height - box.y);
-        return {
-          zone,
-          box: { ...box, height },
-          spot: offsetFrom(box, this.pointer),
-        };
+        return { zone, box, spot: offsetFrom(box, this.pointer) };
       })
       .reverse()
       .find(({ box }) => contains(box, this.pointer));

@@ -1,6 +1,7 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
+import { useFocusEffect } from '@react-navigation/native';
 import { countOf, type Task } from '@vanward/shared';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
@@ -39,10 +40,12 @@ export default function TaskActionsProvider({
   const confirm = useConfirm();
   const toast = useToast();
   const attempt = useAttempt();
-  const { change } = useBoardChanges();
+  const { change, withdrawUndo } = useBoardChanges();
   const today = useToday();
   const offline = useAppSelector(selectOffline);
   const [sheet, setSheet] = useState<ReactNode>(null);
+  // On another screen, Undo would seem to be about that screen's work.
+  useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]));
 
   const openSheet = useStableHandler(
     (name: TaskSheetName, [first, ...others]: readonly Task[]) => {

@@ -3,12 +3,8 @@ import { isActive, MESSAGES, type Move, type Task } from '@vanward/shared';
 import { useMemo } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 import { errorMessage } from '../../helpers/words/errorMessage';
-import {
-  selectBoard,
-  selectTimezone,
-  selectUndo,
-} from '../../store/board/boardSlice';
-import { changeBoard } from '../../store/board/boardThunks';
+import { selectBoard, selectTimezone } from '../../store/board/boardSlice';
+import { changeBoard, undoChange } from '../../store/board/boardThunks';
 import {
   orderOf,
   versioned,
@@ -17,8 +13,8 @@ import {
 } from '../../store/board/changes';
 import { selectOffline } from '../../store/connectionSlice';
 import { selectMembersById } from '../../store/live/liveSelectors';
-import type { AppStore, RootState } from '../../store/types';
-import { useConfirm, useToast } from '../ui';
+import type { AppStore, AppThunk, RootState } from '../../store/types';
+import { useOverlayActions, type Toast } from '../ui/overlays/overlayContext';
 import { nameTasks } from './taskWords';
 
 export type Destination = Omit<Move, 'tasks'>;
@@ -47,47 +43,54 @@ function describeMove(
     : `Assigned ${nameTasks(tasks)} to ${driver.name}`;
 }
 
+/** The one toast that offers Undo, whichever part of the board raised it. */
+let undoOffer: Toast | undefined;
+
 /** Each function keeps its identity, never rejects, and resolves to whether the change was made. */
 export function useBoardChanges() {
   const store = useStore() as AppStore;
-  const toast = useToast();
-  const confirm = useConfirm();
+  const { toast, dismissToast, confirm } = useOverlayActions();
 
   return useMemo(() => {
-    async function attempt(made: BoardChange, final: boolean) {
+    /** Resolves to null, having said why, if the work could not be done. */
+    async function attempt<Result>(work: AppThunk<Promise<Result>>) {
       if (selectOffline(store.getState())) {
         toast({
           message: MESSAGES.offline,
           detail: 'Nothing was changed.',
           tone: 'trouble',
         });
-        return false;
+        return null;
       }
       try {
-        await store.dispatch(changeBoard(made, { final }));
-        return true;
+        return await store.dispatch(work);
       } catch (error) {
         toast({ message: errorMessage(error), tone: 'trouble' });
-        return false;
+        return null;
       }
     }
 
-    async function takeBack(reverse?: BoardChange) {
-      if (reverse && (await attempt(reverse, true)))
-        toast({ message: 'Undone' });
+    function withdrawUndo() {
+      if (undoOffer) dismissToast(undoOffer);
+    }
+
+    async function takeBack(id?: string) {
+      const step = await attempt(undoChange(id));
+      withdrawUndo();
+      if (step) toast({ message: 'Undone', detail: step.summary });
+      else if (step !== null)
+        toast({ message: 'Nothing to undo', tone: 'info' });
     }
 
     async function change(made: BoardChange, message: string) {
-      const sent = attempt(made, false);
-      // The toast undoes its own change, whatever has been done since.
-      const reverse = selectUndo(store.getState());
-      const done = await sent;
-      if (done)
-        toast({
-          message,
-          action: { label: 'Undo', onPress: () => takeBack(reverse) },
-        });
-      return done;
+      const id = await attempt(changeBoard(made, message));
+      if (!id) return false;
+      undoOffer = {
+        message,
+        action: { label: 'Undo', onPress: () => takeBack(id) },
+      };
+      toast(undoOffer);
+      return true;
     }
 
     async function move(
@@ -116,7 +119,6 @@ export function useBoardChanges() {
       );
     }
 
-    const undo = () => takeBack(selectUndo(store.getState()));
-    return { change, move, undo };
-  }, [confirm, store, toast]);
+    return { change, move, undo: () => takeBack(), withdrawUndo };
+  }, [confirm, dismissToast, store, toast]);
 }

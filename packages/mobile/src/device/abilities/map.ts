@@ -56,6 +56,8 @@ export interface MapViewProps {
   focus?: MapPoint | null;
   /** Edges covered by a sheet or bar, which `fit` and `focus` keep clear of. */
   insets?: MapInsets;
+  /** The far corner of a card over the top left, from under which a lone selected pin is moved. */
+  cardCorner?: { x: number; y: number };
   draggablePin?: MapMarker | null;
   onPinDragEnd?: (point: MapPoint) => void;
   onPinPress?: (id: string) => void;

@@ -1,4 +1,4 @@
-// How pins, drivers and lines look on both of the phone's maps.
+// How pins, drivers and lines look on every map.
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { font } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';

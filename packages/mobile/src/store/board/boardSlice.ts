@@ -1,4 +1,4 @@
-// The dispatcher's changes that await the server, laid over the live data, and the way back from the last one.
+// The dispatcher's changes that await the server, laid over the live data, and the way back from those made.
 import {
   createSelector,
   createSlice,
@@ -8,18 +8,30 @@ import { sessionEnded } from '../events';
 import { selectRoutes, selectTasksById } from '../live/liveSelectors';
 import { selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
-import { boardOf, withChange, type BoardChange } from './changes';
+import { boardOf, versionsIn, withChange, type BoardChange } from './changes';
 
 interface PendingChange {
   id: string;
   change: BoardChange;
 }
 
+/** The way back from the change with that id. */
+export interface UndoStep {
+  id: string;
+  /** What the change did, in words. */
+  summary: string;
+  reverse: BoardChange;
+  /** The tasks and routes whose versions the change raised. */
+  raisedIds: string[];
+}
+
 interface BoardState {
   pending: PendingChange[];
-  /** Takes back the change with that id. */
-  undo: PendingChange | null;
+  /** The latest is last. */
+  undoSteps: UndoStep[];
 }
+
+export type Outcome = 'made' | 'undone' | 'refused';
 
 declare module '../types' {
   interface RootState {
@@ -28,32 +40,36 @@ declare module '../types' {
   }
 }
 
-const initialState: BoardState = { pending: [], undo: null };
+const initialState: BoardState = { pending: [], undoSteps: [] };
+const MAX_UNDO_STEPS = 50;
 
 export const boardSlice = createSlice({
   name: 'board',
   initialState,
   reducers: {
-    changeBegan(
-      state,
-      {
-        payload: { id, change, reverse },
-      }: PayloadAction<PendingChange & { reverse: BoardChange | null }>
-    ) {
-      state.pending.push({ id, change });
-      state.undo = reverse && { id, change: reverse };
+    changeBegan(state, { payload }: PayloadAction<PendingChange>) {
+      state.pending.push(payload);
     },
     changeEnded(
       state,
       {
-        payload: { id, refused },
-      }: PayloadAction<{ id: string; refused: boolean }>
+        payload: { id, outcome },
+      }: PayloadAction<{ id: string; outcome: Outcome }>
     ) {
       state.pending = state.pending.filter(pending => pending.id !== id);
-      if (refused && state.undo?.id === id) state.undo = null;
+      const index = state.undoSteps.findIndex(step => step.id === id);
+      if (outcome === 'made' || index < 0) return;
+      const [step] = state.undoSteps.splice(index, 1);
+      if (outcome === 'refused') return;
+      // Doing and undoing leave a record as it was, two versions on. Anyone else's edit still makes a step stale.
+      for (const { reverse } of state.undoSteps.slice(0, index)) {
+        for (const named of versionsIn(reverse)) {
+          if (step?.raisedIds.includes(named.id)) named.version += 2;
+        }
+      }
     },
-    undoOffered(state, { payload }: PayloadAction<PendingChange>) {
-      state.undo = payload;
+    undoOffered(state, { payload }: PayloadAction<UndoStep>) {
+      state.undoSteps = [...state.undoSteps, payload].slice(-MAX_UNDO_STEPS);
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
@@ -62,7 +78,8 @@ export const boardSlice = createSlice({
 export const { changeBegan, changeEnded, undoOffered } = boardSlice.actions;
 
 const selectPending = ({ board = initialState }: RootState) => board.pending;
-export const selectUndo = ({ board }: RootState) => board?.undo?.change;
+export const selectUndoSteps = ({ board = initialState }: RootState) =>
+  board.undoSteps;
 
 const selectSavedBoard = createSelector(
   [selectTasksById, selectRoutes],

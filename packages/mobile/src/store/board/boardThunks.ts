@@ -11,8 +11,10 @@ import {
   type Route,
   type Task,
 } from '@vanward/shared';
+import { shallowEqual } from 'react-redux';
 import { v4 as uuid } from 'uuid';
 import { selectClockOffset } from '../connectionSlice';
+import { selectMembersById, selectRoutes } from '../live/liveSelectors';
 import { recordsReceived } from '../live/liveSlice';
 import { reloadRequested } from '../live/polling';
 import type { AppThunk } from '../types';
@@ -22,9 +24,20 @@ import {
   changeEnded,
   selectBoard,
   selectTimezone,
+  selectUndoSteps,
   undoOffered,
+  type Outcome,
+  type UndoStep,
 } from './boardSlice';
-import { reorderTo, reverseOf, versioned, type BoardChange } from './changes';
+import {
+  orderOf,
+  reorderTo,
+  reverseOf,
+  versioned,
+  versionsIn,
+  withChange,
+  type BoardChange,
+} from './changes';
 
 const send =
   (change: BoardChange): AppThunk =>
@@ -54,25 +67,61 @@ const send =
 /** Changes go one at a time, since each names the versions that the one before it leaves. */
 let lastSent: Promise<unknown> = Promise.resolve();
 
-/** Shows the change at once. Unless it is `final`, it becomes the one that Undo takes back. */
-export const changeBoard =
-  (change: BoardChange, { final = false } = {}): AppThunk =>
-  async (dispatch, getState, { slices }) => {
-    slices.add(boardSlice);
-    const id = nanoid();
-    const reverse = final
-      ? null
-      : reverseOf(selectBoard(getState()), change, selectTimezone(getState()));
-    dispatch(changeBegan({ id, change, reverse }));
+const showAndSend =
+  (id: string, change: BoardChange, outcome: Outcome): AppThunk =>
+  async dispatch => {
+    dispatch(changeBegan({ id, change }));
     const sent = lastSent.then(() => dispatch(send(change)));
     lastSent = sent.then(
-      () => dispatch(changeEnded({ id, refused: false })),
+      () => dispatch(changeEnded({ id, outcome })),
       () => {
-        dispatch(changeEnded({ id, refused: true }));
+        dispatch(changeEnded({ id, outcome: 'refused' }));
         dispatch(reloadRequested());
       }
     );
     await sent;
+  };
+
+/** Shows the change at once, and gives the id by which it can be undone. */
+export const changeBoard =
+  (change: BoardChange, summary: string): AppThunk<Promise<string>> =>
+  async (dispatch, getState, { slices }) => {
+    slices.add(boardSlice);
+    const id = nanoid();
+    const board = selectBoard(getState());
+    const timezone = selectTimezone(getState());
+    const after = withChange(board, change, timezone);
+    const raised = [
+      ...versionsIn(change).filter(
+        task => board.tasks[task.id] !== after.tasks[task.id]
+      ),
+      ...selectRoutes(getState()).filter(
+        route => !shallowEqual(orderOf(board, route), orderOf(after, route))
+      ),
+    ];
+    dispatch(
+      undoOffered({
+        id,
+        summary,
+        reverse: reverseOf(board, change, timezone),
+        raisedIds: raised.map(record => record.id),
+      })
+    );
+    await dispatch(showAndSend(id, change, 'made'));
+    return id;
+  };
+
+/** Takes back that change, or the latest. Gives its step, if there was one. */
+export const undoChange =
+  (id?: string): AppThunk<Promise<UndoStep | undefined>> =>
+  async (dispatch, getState) => {
+    // A step's versions are right only once every undo ahead of it has ended.
+    let awaited;
+    while (awaited !== lastSent) await (awaited = lastSent);
+    const steps = selectUndoSteps(getState());
+    const step = id ? steps.find(found => found.id === id) : steps.at(-1);
+    if (step) await dispatch(showAndSend(step.id, step.reverse, 'undone'));
+    return step;
   };
 
 export const optimiseRoute =
@@ -86,8 +135,10 @@ export const optimiseRoute =
       slices.add(boardSlice);
       dispatch(
         undoOffered({
-          id: route.id,
-          change: reorderTo(selectBoard(getState()), route, previousTaskIds),
+          id: nanoid(),
+          summary: `Optimised ${selectMembersById(getState())[route.driverId]?.name}’s route`,
+          reverse: reorderTo(selectBoard(getState()), route, previousTaskIds),
+          raisedIds: [route.id],
         })
       );
     }
@@ -118,6 +169,17 @@ export const cancelTasks =
       );
     }
     return refusals.map(({ message }) => message);
+  };
+
+export const reviewTask =
+  ({ id, version }: Task, reviewed: boolean): AppThunk<Promise<Task>> =>
+  async (dispatch, _, { http }) => {
+    const task = await http.call(taskApi.review, {
+      params: { id },
+      body: { version, reviewed },
+    });
+    dispatch(recordsReceived({ tasks: [task] }));
+    return task;
   };
 
 export const retryTask =

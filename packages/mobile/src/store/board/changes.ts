@@ -5,6 +5,7 @@ import {
   placeBefore,
   shiftDays,
   stateWithDriver,
+  type Member,
   type Move,
   type Route,
   type Task,
@@ -38,6 +39,35 @@ export const orderOf = (board: Board, day: DriverDay) =>
   board.orders[keyOf(day)] ?? NO_STOPS;
 export const stopsOf = (board: Board, day: DriverDay) =>
   orderOf(board, day).flatMap(id => board.tasks[id] ?? []);
+
+/** The active drivers, then whoever no longer drives but has stops on one of those days. */
+export const driversOn = (
+  board: Board,
+  drivers: readonly Member[],
+  members: Table<Member>,
+  dates: readonly string[]
+) => [
+  ...drivers,
+  ...Object.values(members).filter(
+    member =>
+      !drivers.includes(member) &&
+      dates.some(
+        date => orderOf(board, { driverId: member.id, date }).length > 0
+      )
+  ),
+];
+
+export const unassignedOn = (board: Board, date: string) =>
+  Object.values(board.tasks).filter(
+    task => !task.driverId && task.date === date
+  );
+
+const titles = new Intl.Collator('en', { numeric: true });
+
+/** The order in which unassigned tasks are listed. */
+export const byEntry = (a: Task, b: Task) =>
+  Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
+  titles.compare(a.title, b.title);
 
 /** A saved task arrives a moment before its routes, and must be in exactly one of them even then. */
 export function boardOf(tasks: Table<Task>, routes: readonly Route[]): Board {
@@ -80,6 +110,12 @@ function edited(
 
 const namedIn = (change: BoardChange) =>
   'fields' in change ? [change.task] : change.moves.flatMap(move => move.tasks);
+
+/** Every task and route version on which the change depends. */
+export const versionsIn = (change: BoardChange) => [
+  ...namedIn(change),
+  ...(('routes' in change && change.routes) || []),
+];
 
 const tasksNamed = (board: Board, named: Versioned[]) =>
   named.flatMap(({ id }) => board.tasks[id] ?? []);

@@ -19,6 +19,7 @@ const task = (id: string, rest: Partial<Task> = {}) => ({
   windowEnd: null,
   flags: [],
   retriedAsId: null,
+  reviewed: false,
   ...rest,
 });
 const silent = new Map<string, Presence>([
@@ -82,6 +83,12 @@ test('silence, failures and flags come before lateness, and the latest stop firs
         flags: ['completed_after_cancel'],
       }),
       task('shut', { state: 'failed' }),
+      task('given up', { state: 'failed', reviewed: true }),
+      task('looked into', {
+        state: 'completed',
+        flags: ['signature_missing'],
+        reviewed: true,
+      }),
       task('retried', { state: 'failed', retriedAsId: 'again' }),
     ],
   });

@@ -8,18 +8,26 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapInsets } from '../../../device/types';
 import { clamp } from '../../../helpers/clamp';
 import { useWide } from '../../../hooks/useWide';
-import { space } from '../../../theme/tokens';
+import { shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ActionBar from '../ActionBar';
 import SheetBackground from './SheetBackground';
 import { InSheet } from './sheetContext';
 import SheetHandle from './SheetHandle';
-import { SHEET_SHARES, SHEET_STOPS, type SheetStop } from './sheetStops';
+import {
+  HALF_SHARE,
+  LOW_SHARE,
+  SHEET_STOPS,
+  snapPointsFor,
+  type SheetStop,
+} from './sheetStops';
+import SheetWindow from './SheetWindow';
+import { useListWidth } from './useListWidth';
 import { useSheetStop } from './useSheetStop';
 
 export interface MapLayoutHandle {
@@ -35,7 +43,9 @@ interface MapLayoutProps {
   overlay?: ReactNode;
   /** Stays in view below the list, however low the sheet is. */
   footer?: ReactNode;
-  /** Holds the sheet still, as while a row is dragged. */
+  /** Comes and goes at the foot of the list, without moving the sheet or the map. */
+  card?: ReactNode;
+  /** The sheet moves only by its handle, and holds a plain list that scrolls at any height. */
   locked?: boolean;
   /** Puts the list beside the map on a phone too. */
   sideways?: boolean;
@@ -43,7 +53,6 @@ interface MapLayoutProps {
   children: ReactNode;
 }
 
-const SNAP_POINTS = SHEET_SHARES.map(share => `${Math.round(share * 100)}%`);
 const HALF = SHEET_STOPS.indexOf('half');
 /** Framed into less, a route shrinks to a heap of pins. */
 const LEAST_MAP_HEIGHT = 170;
@@ -53,6 +62,7 @@ export default function MapLayout({
   renderMap,
   overlay,
   footer,
+  card,
   locked,
   sideways,
   children,
@@ -64,20 +74,40 @@ export default function MapLayout({
   const { stop, position, onChange } = useSheetStop(sheet, HALF);
   const [height, setHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
+  const listWidth = useListWidth(sideways);
 
   useImperativeHandle(ref, () => ({
     moveSheet: to => sheet.current?.snapToIndex(SHEET_STOPS.indexOf(to)),
   }));
 
   // A raised sheet leaves too little map to fit anything into.
-  const covered = beside ? 0 : (SHEET_SHARES[Math.min(stop, HALF)] ?? 0);
+  const share = stop < HALF ? LOW_SHARE : HALF_SHARE;
+  const covered = beside ? 0 : share;
   const inView = (1 - covered) * height;
   const clearFrom = clamp(inView - LEAST_MAP_HEIGHT, 0, overlayHeight);
   const insets = useMemo(
     () => ({ top: clearFrom, bottom: covered * height }),
     [clearFrom, covered, height]
   );
+  const snapPoints = useMemo(() => snapPointsFor(height, top), [height, top]);
   const actionBar = footer && <ActionBar>{footer}</ActionBar>;
+  const cardBar = card && (
+    <ScrollView
+      onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+      style={[styles.card, !beside && styles.overSheet]}
+    >
+      <ActionBar>{card}</ActionBar>
+    </ScrollView>
+  );
+
+  // An unlocked list scrolls only when raised, and neither a wheel nor a keyboard can drag it there.
+  const raise = () => locked || sheet.current?.expand();
+  // To show what lies below the screen, a browser would scroll the map away.
+  const handleScroll: ViewProps['onScroll'] = ({ currentTarget }) => {
+    (currentTarget as unknown as Element).scrollTop = 0;
+    raise();
+  };
 
   return (
     <View
@@ -88,13 +118,20 @@ export default function MapLayout({
       ]}
     >
       {beside && (
-        <View style={[styles.panel, { borderColor: colours.divider }]}>
+        <View
+          style={[
+            styles.panel,
+            { width: listWidth, borderColor: colours.divider },
+          ]}
+        >
           <View style={styles.fill}>{children}</View>
+          {cardBar}
           {actionBar}
         </View>
       )}
       <View
         style={styles.map}
+        onScroll={handleScroll}
         // A screen that is covered by another measures as nothing.
         onLayout={({ nativeEvent }) =>
           setHeight(nativeEvent.layout.height || height)
@@ -115,8 +152,11 @@ export default function MapLayout({
         {!beside && (
           <BottomSheet
             ref={sheet}
-            index={HALF}
-            snapPoints={SNAP_POINTS}
+            index={stop}
+            snapPoints={snapPoints}
+            // Leaves the clipping to the view around it.
+            detached
+            enableOverDrag={false}
             enableDynamicSizing={false}
             enableContentPanningGesture={!locked}
             animateOnMount={false}
@@ -128,16 +168,22 @@ export default function MapLayout({
             animatedPosition={position}
             onChange={onChange}
           >
-            {/* Its list scrolls only when raised, and neither a wheel nor a keyboard can drag it. */}
-            <View
-              style={styles.fill}
-              onWheel={({ deltaY }) => deltaY > 0 && sheet.current?.expand()}
-              onKeyDown={({ key }) => key === 'Tab' && sheet.current?.expand()}
-            >
-              <InSheet value>{children}</InSheet>
-            </View>
+            {locked ? (
+              <SheetWindow bottom={height - (card ? cardHeight : 0)}>
+                {children}
+              </SheetWindow>
+            ) : (
+              <View
+                style={styles.fill}
+                onWheel={({ deltaY }) => deltaY > 0 && raise()}
+                onKeyDown={({ key }) => key === 'Tab' && raise()}
+              >
+                <InSheet value>{children}</InSheet>
+              </View>
+            )}
           </BottomSheet>
         )}
+        {!beside && cardBar}
       </View>
       {!beside && actionBar}
     </View>
@@ -148,12 +194,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
   panel: {
-    width: 400,
-    maxWidth: '52%',
     zIndex: 1,
     borderRightWidth: StyleSheet.hairlineWidth,
   },
   map: { flex: 1, overflow: 'hidden' },
+  card: { ...shadows.sheet, flexGrow: 0, maxHeight: '50%' },
+  overSheet: { position: 'absolute', bottom: 0, left: 0, right: 0 },
   overlay: {
     position: 'absolute',
     top: 0,

@@ -1,9 +1,11 @@
 // The grip of the map's sheet, which can be pressed as well as dragged.
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { radius, space } from '../../../theme/tokens';
+import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { SHEET_STOPS } from './sheetStops';
+
+export const HANDLE_HEIGHT = space.xl;
 
 export default function SheetHandle() {
   const { colours } = useTheme();
@@ -15,24 +17,30 @@ export default function SheetHandle() {
     if (Number.isInteger(index)) snapToIndex((index + 1) % SHEET_STOPS.length);
   };
   return (
-    <Pressable
-      role="button"
-      aria-label="Resize the list"
-      hitSlop={10}
-      onPress={handlePress}
-      style={styles.handle}
-    >
-      <View style={[styles.grip, { backgroundColor: colours.handle }]} />
-    </Pressable>
+    <View style={styles.handle}>
+      <Pressable
+        role="button"
+        aria-label="Resize the list"
+        onPress={handlePress}
+        style={styles.button}
+      >
+        <View style={[styles.grip, { backgroundColor: colours.handle }]} />
+      </Pressable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  handle: {
-    alignItems: 'center',
+  handle: { alignItems: 'center', height: HANDLE_HEIGHT },
+  // It reaches above the sheet's edge, to be a full target without costing the list any room.
+  button: {
+    position: 'absolute',
+    bottom: 0,
     justifyContent: 'center',
-    height: space.xl,
-    borderRadius: radius.sheet,
+    height: TARGET,
+    paddingTop: TARGET - HANDLE_HEIGHT,
+    paddingHorizontal: space.m,
+    borderRadius: radius.control,
   },
   grip: { width: 56, height: 4, borderRadius: radius.round },
 });

@@ -2,5 +2,15 @@
 export const SHEET_STOPS = ['low', 'half', 'high'] as const;
 export type SheetStop = (typeof SHEET_STOPS)[number];
 
-/** As a share of the screen, in the order of `SHEET_STOPS`. */
-export const SHEET_SHARES = [0.2, 0.55, 0.9];
+/** As shares of the map's height. */
+export const LOW_SHARE = 0.2;
+export const HALF_SHARE = 0.55;
+
+/** The raised sheet leaves the overlay's first row in view. */
+const FIRST_ROW = 74;
+
+/** In the order of `SHEET_STOPS`, for a map of that height below that safe edge. */
+export function snapPointsFor(height: number, safeTop: number) {
+  const high = Math.max(HALF_SHARE + 0.1, 1 - (safeTop + FIRST_ROW) / height);
+  return [LOW_SHARE, HALF_SHARE, high].map(share => `${share * 100}%`);
+}

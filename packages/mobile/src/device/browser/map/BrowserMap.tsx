@@ -1,24 +1,15 @@
 // The street map in the browser.
-import { containsCoordinate } from 'ol/extent';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStableHandler } from '../../../hooks/useStableHandler';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMember } from '../../../store/session/sessionSlice';
 import { MAP_COLOURS } from '../../../theme/mapColours';
 import { useTheme } from '../../../theme/useTheme';
 import { DriverMark } from '../../common/mapMarks';
-import { useFraming } from '../../common/useFraming';
 import type { MapViewProps } from '../../types';
-import {
-  centreOn,
-  frameExtent,
-  framePoints,
-  INHABITED_WORLD,
-  isFramed,
-  keepClearOf,
-  zoomBy,
-} from './camera';
-import { toCoordinate } from './coordinates';
+import { INHABITED_WORLD, zoomBy } from './camera';
+import { pixelIn } from './coordinates';
 import { useGround } from './layers/useGround';
 import { useLayer } from './layers/useLayer';
 import { dotLayer, lineLayer } from './layers/workLayers';
@@ -26,13 +17,15 @@ import MapControls from './MapControls';
 import DraggablePin from './marks/DraggablePin';
 import MarkButton from './marks/MarkButton';
 import {
-  MAX_FULL_PINS,
+  ALWAYS_IN_FULL,
+  roomForPins,
   stackPins,
   stacksInFull,
   topPin,
 } from './marks/pinStacks';
 import StopPin from './marks/StopPin';
 import StackCard from './StackCard';
+import { useCamera } from './useCamera';
 import { useMapFrame } from './useMapFrame';
 import { usePointer } from './usePointer';
 
@@ -40,63 +33,41 @@ const NO_STREETS = 'No street map here yet.';
 const HOW_TO_ADD =
   'To add this area, run “npm run region -- FILE.osm.pbf” on the server.';
 
-/** Keeps one identity across renders, so that pins which have not changed are not drawn again. */
-function useSteadyHandler<Value>(handler?: (value: Value) => void) {
-  const latest = useRef(handler);
-  useEffect(() => {
-    latest.current = handler;
-  });
-  return useCallback((value: Value) => latest.current?.(value), []);
-}
-
 export default function BrowserMap(props: MapViewProps) {
-  const {
-    pins,
-    lines,
-    drivers,
-    selectedIds,
-    hoveredId,
-    fit,
-    focus,
-    insets,
-    draggablePin,
-  } = props;
+  const { pins, lines, drivers, selectedIds, hoveredId, insets, draggablePin } =
+    props;
   const colours = MAP_COLOURS[useTheme().dark ? 'dark' : 'light'];
   const isAdmin = useAppSelector(
     state => selectMember(state)?.role === 'admin'
   );
-  const { map, elementRef, sized, view } = useMapFrame();
+  const { map, elementRef, size, view } = useMapFrame();
   const { known, areaExtent, unmapped } = useGround(map, colours, view);
   const stacks = useMemo(() => stackPins(pins ?? []), [pins]);
+  const [noteBottom, setNoteBottom] = useState(0);
   const [openSpot, setOpenSpot] = useState<string>();
 
   const routes = useMemo(() => lineLayer(colours), [colours]);
   const dots = useMemo(() => dotLayer(colours), [colours]);
-  const crowded = stacks.length > MAX_FULL_PINS;
+  const crowded = stacks.length > ALWAYS_IN_FULL;
   useLayer(map, routes.layer);
   useLayer(map, dots.layer);
   useEffect(() => routes.show(lines ?? []), [routes, lines]);
   useEffect(() => dots.show((crowded && pins) || []), [dots, crowded, pins]);
 
-  useEffect(() => keepClearOf(map, insets ?? {}), [map, insets]);
-  useFraming({
-    ready: sized,
-    fit,
-    focus,
-    onFrame: points => framePoints(map, points),
-    onCentre: point => centreOn(map, point),
+  const home = known ? (areaExtent ?? INHABITED_WORLD) : undefined;
+  useCamera(map, size.width > 0 && size.height > 0, home, {
+    ...props,
+    insets: { ...insets, top: (insets?.top ?? 0) + noteBottom },
   });
-  useEffect(() => {
-    if (sized && known && !isFramed(map))
-      frameExtent(map, areaExtent ?? INHABITED_WORLD);
-  }, [map, sized, known, areaExtent]);
 
   function handleChoose(id: string) {
     setOpenSpot(undefined);
     props.onPinPress?.(id);
   }
-  const handlePinHover = useSteadyHandler(props.onPinHover);
-  const handlePinPress = useSteadyHandler((id: string) => {
+  const handlePinHover = useStableHandler((id: string | null) =>
+    props.onPinHover?.(id)
+  );
+  const handlePinPress = useStableHandler((id: string) => {
     const stack = stacks.find(each => each.pins.some(pin => pin.id === id));
     if (stack && stack.pins.length > 1) setOpenSpot(stack.spot);
     else handleChoose(id);
@@ -112,8 +83,9 @@ export default function BrowserMap(props: MapViewProps) {
   const raisedIds = new Set([...(selectedIds ?? []), hoveredId, hoveredDot]);
   const fullStacks = stacksInFull(
     stacks,
+    roomForPins(size, insets),
     raisedIds,
-    pin => !!view && containsCoordinate(view, toCoordinate(pin))
+    pin => view && pixelIn(view, size.width, pin)
   );
   const openStack = stacks.find(
     ({ spot, pins: here }) => spot === openSpot && here.length > 1
@@ -174,6 +146,7 @@ export default function BrowserMap(props: MapViewProps) {
       <MapControls
         insets={insets}
         note={unmapped ? note : undefined}
+        onNoteLayout={setNoteBottom}
         onZoom={steps => zoomBy(map, steps)}
       >
         {openStack && (

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
-import { radius, shadows, space } from '../../../theme/tokens';
+import { radius, shadows, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapInsets } from '../../types';
 
@@ -13,6 +13,8 @@ interface MapControlsProps {
   insets?: MapInsets;
   /** Shown along the top. */
   note?: string;
+  /** Tells how far down the note reaches. */
+  onNoteLayout: (bottom: number) => void;
   onZoom: (steps: number) => void;
   children?: ReactNode;
 }
@@ -20,6 +22,7 @@ interface MapControlsProps {
 export default function MapControls({
   insets,
   note,
+  onNoteLayout,
   onZoom,
   children,
 }: MapControlsProps) {
@@ -33,6 +36,10 @@ export default function MapControls({
           variant="detail"
           tone="neutral"
           centred
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+          onLayout={({ nativeEvent: { layout } }) =>
+            onNoteLayout(layout.y + layout.height)
+          }
           style={[styles.note, surface]}
         >
           {note}
@@ -52,6 +59,7 @@ export default function MapControls({
       <AppText
         variant="caption"
         weight={400}
+        allowFontScaling={false}
         tone="neutral"
         style={[styles.credit, surface]}
       >

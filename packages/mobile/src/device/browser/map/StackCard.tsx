@@ -23,7 +23,7 @@ export default function StackCard({ pins, onChoose, onClose }: StackCardProps) {
       style={[styles.card, { backgroundColor: colours.card }]}
     >
       <View style={styles.header}>
-        <AppText variant="row" weight={600}>
+        <AppText variant="row" weight={600} style={styles.title}>
           {title}
         </AppText>
         <IconButton icon={X} label="Close" onPress={onClose} />
@@ -50,6 +50,8 @@ export default function StackCard({ pins, onChoose, onClose }: StackCardProps) {
 const styles = StyleSheet.create({
   card: {
     ...shadows.overlay,
+    // Leaves the other corner to a screen's own card.
+    alignSelf: 'flex-end',
     flexShrink: 1,
     zIndex: 1,
     width: 320,
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: space.l,
   },
+  title: { flexShrink: 1 },
   pin: {
     marginTop: -space.l,
     marginBottom: -space.s,

@@ -3,7 +3,8 @@ import { boundingExtent, type Extent } from 'ol/extent';
 import { defaults as defaultInteractions } from 'ol/interaction/defaults';
 import OlMap from 'ol/Map';
 import View from 'ol/View';
-import type { MapInsets, MapPoint } from '../../types';
+import { MARK_SIZE } from '../../common/mapMarks';
+import type { MapPoint } from '../../types';
 import { toCoordinate } from './coordinates';
 
 const STREET_ZOOM = 16;
@@ -30,26 +31,42 @@ export const makeMap = () =>
 
 export const isFramed = (map: OlMap) => map.getView().getZoom() !== undefined;
 
-export function keepClearOf(
-  map: OlMap,
-  { top = 0, right = 0, bottom = 0, left = 0 }: MapInsets
-) {
-  map.getView().padding = [top, right, bottom, left];
-}
-
 export function frameExtent(map: OlMap, extent: Extent) {
   map.getView().fit(extent, { padding: FRAME_MARGINS, maxZoom: STREET_ZOOM });
 }
 
-export const framePoints = (map: OlMap, points: readonly MapPoint[]) =>
-  frameExtent(map, boundingExtent(points.map(toCoordinate)));
+export const extentOf = (points: readonly MapPoint[]) =>
+  boundingExtent(points.map(toCoordinate));
 
 export function centreOn(map: OlMap, point: MapPoint) {
   const view = map.getView();
-  if (!isFramed(map)) return framePoints(map, [point]);
+  if (!isFramed(map)) return frameExtent(map, extentOf([point]));
   view.animate({
     center: toCoordinate(point),
     zoom: Math.max(view.getZoom() ?? 0, FOCUS_ZOOM),
+    duration: glideMs(),
+  });
+}
+
+/** Slides the map the shorter way, if the point's pin lies above and left of that corner. */
+export function uncover(
+  map: OlMap,
+  point: MapPoint,
+  corner: { x: number; y: number }
+) {
+  const view = map.getView();
+  const [centreX, centreY = 0] = view.getCenter() ?? [];
+  const pixel = map.getPixelFromCoordinate(toCoordinate(point)) as
+    number[] | null;
+  if (!pixel || centreX === undefined || view.getAnimating()) return;
+  const [x = 0, y = 0] = pixel;
+  const resolution = view.getResolution() ?? 0;
+  const right = (corner.x + MARK_SIZE - x) * resolution;
+  const down = (corner.y + MARK_SIZE - y) * resolution;
+  if (right <= 0 || down <= 0) return;
+  view.animate({
+    center:
+      right < down ? [centreX - right, centreY] : [centreX, centreY + down],
     duration: glideMs(),
   });
 }

@@ -7,7 +7,7 @@ import { makeMap } from './camera';
 export function useMapFrame() {
   const [map] = useState(makeMap);
   const elementRef = useRef<HTMLDivElement>(null);
-  const [sized, setSized] = useState(false);
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const [view, setView] = useState<Extent>();
 
   useEffect(() => {
@@ -18,9 +18,10 @@ export function useMapFrame() {
     }
     const keys = [
       // A screen that is covered by another measures as nothing.
-      map.on('change:size', () =>
-        setSized(map.getSize()?.every(Boolean) ?? false)
-      ),
+      map.on('change:size', () => {
+        const [width = 0, height = 0] = map.getSize() ?? [];
+        setSize({ width, height });
+      }),
       map.on('moveend', reportView),
       // The first frame is no move.
       map.once('rendercomplete', reportView),
@@ -32,5 +33,5 @@ export function useMapFrame() {
     };
   }, [map]);
 
-  return { map, elementRef, sized, view };
+  return { map, elementRef, size, view };
 }

@@ -6,8 +6,9 @@ import { unByKey } from 'ol/Observable';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { MapPoint } from '../../types';
 import { toMapPoint } from './coordinates';
+import { HEAD_SIZE } from './marks/MarkButton';
 
-const REACH_PX = { mouse: 3, finger: 16 };
+const REACH_PX = { mouse: 3, finger: 17 };
 
 interface PointerHandlers {
   onDotPress: (id: string) => void;
@@ -17,15 +18,37 @@ interface PointerHandlers {
 const isOnMark = ({ originalEvent: { target } }: MapBrowserEvent) =>
   target instanceof HTMLButtonElement;
 
-/** A pan that began on a pin ends with a click on it, which must not count. */
-function ignoreClicksAfterPans(map: OlMap, signal: AbortSignal) {
+/** The targets of close marks overlap. A finger means the top mark that it is on, or else the nearest. */
+function markMeant({ clientX, clientY }: MouseEvent) {
+  function gapTo(mark: Element) {
+    const { x, y, width, height } = mark.getBoundingClientRect();
+    const distance = Math.hypot(
+      x + width / 2 - clientX,
+      y + height / 2 - clientY
+    );
+    return Math.max(0, distance - HEAD_SIZE / 2);
+  }
+  return document
+    .elementsFromPoint(clientX, clientY)
+    .filter(element => element instanceof HTMLButtonElement)
+    .sort((a, b) => gapTo(a) - gapTo(b))[0];
+}
+
+/** Gives each click to the mark that was meant. A pan that began on a mark also ends in a click, which means none. */
+function directClicks(map: OlMap, signal: AbortSignal) {
   let panned = false;
   const viewport = map.getViewport()!;
   const options = { capture: true, signal };
   viewport.addEventListener('pointerdown', () => (panned = false), options);
   viewport.addEventListener(
     'click',
-    event => panned && event.detail > 0 && event.stopPropagation(),
+    event => {
+      if (event.detail === 0) return;
+      const mark = panned ? undefined : markMeant(event);
+      if (mark === event.target) return;
+      event.stopPropagation();
+      mark?.click();
+    },
     options
   );
   return map.on('pointerdrag', () => (panned = true));
@@ -49,7 +72,7 @@ export function usePointer(
       });
     const listening = new AbortController();
     const keys = [
-      ignoreClicksAfterPans(map, listening.signal),
+      directClicks(map, listening.signal),
       map.on('pointermove', event => {
         if (!event.dragging && !isOnMark(event))
           setHoveredDot(dotAt(event, REACH_PX.mouse));

@@ -1,4 +1,5 @@
 // The Web Mercator arithmetic behind the map that the app draws itself.
+import { clamp } from '../../../helpers/clamp';
 import type { MapInsets, MapPoint } from '../../types';
 
 export interface Pixel {
@@ -22,8 +23,6 @@ export const STREET_ZOOM = 15;
 export const FRAME_MARGIN = 48;
 
 const scaleAt = (zoom: number) => 256 * 2 ** zoom;
-const clamp = (value: number, min: number, max: number) =>
-  Math.min(max, Math.max(min, value));
 const RADIANS = Math.PI / 180;
 
 export const WHOLE_WORLD: Camera = { x: 0, y: 0, scale: scaleAt(1) };

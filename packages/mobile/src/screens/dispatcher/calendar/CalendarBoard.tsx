@@ -1,11 +1,11 @@
 // A day or a week of the calendar: its bars, grid and tray, and the drag between them.
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DragSurface } from '../../../components/drag';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { EmptyState, LoadingState } from '../../../components/ui';
+import Skippable from '../../../components/tasks/keys/Skippable';
+import UnloadedState from '../../../components/tasks/UnloadedState';
 import { useWide } from '../../../hooks/useWide';
 import { space } from '../../../theme/tokens';
 import DateControls, { type PeriodProps } from './bars/DateControls';
@@ -17,29 +17,24 @@ import PlacementGhost from './moving/PlacementGhost';
 import TaskTray from './tray/TaskTray';
 import { useCalendarHandlers } from './useCalendarHandlers';
 import { useRounds } from './useRounds';
+import { useRowHeight } from './useRowHeight';
 
 export default function CalendarBoard(period: PeriodProps) {
   const { date, week } = period;
   const wide = useWide();
+  const rowHeight = useRowHeight();
   const [listing, setListing] = useState<Listing | null>(null);
   const handlers = useCalendarHandlers(week, setListing);
-  const { rounds, loaded, offline, reload } = useRounds(date, week);
+  const { rounds, loaded, ...reading } = useRounds(date, week);
   const dateControls = <DateControls {...period} />;
 
   function renderGrid() {
-    if (!loaded && offline)
-      return (
-        <EmptyState
-          icon={CloudOff}
-          tone="progress"
-          title={`This ${week ? 'week' : 'day'} could not be loaded`}
-          message="It will appear when the connection returns."
-          action={{ label: 'Try again', onPress: reload }}
-        />
-      );
-    if (!loaded) return <LoadingState />;
+    if (!loaded)
+      return <UnloadedState period={week ? 'week' : 'day'} {...reading} />;
     return rounds.some(round => round.driver) ? (
-      <CalendarGrid key={String(week)} rounds={rounds} />
+      <Skippable label="Skip the schedule">
+        <CalendarGrid key={`${week} ${rowHeight}`} rounds={rounds} />
+      </Skippable>
     ) : (
       <NoDriversState />
     );

@@ -2,8 +2,9 @@
 import { formatWindow, isOpen, STATE_LABELS, type Task } from '@vanward/shared';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Draggable } from '../../../components/drag';
+import StopDisc from '../../../components/tasks/StopDisc';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { AppIcon, AppText, PressArea } from '../../../components/ui';
 import { anchorOf } from '../../../helpers/taskWindow';
@@ -13,6 +14,7 @@ import { STATE_TONES } from '../../../theme/stateTones';
 import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from './calendarContext';
+import { useRowHeight } from './useRowHeight';
 
 interface StopChipProps {
   task: Task;
@@ -37,10 +39,13 @@ export default memo(function StopChip({
   const { drag, followedId, onOpen, onKey } = useCalendar();
   const held = useWatched(drag.state, ({ item }) => item?.task.id === id);
 
+  const rowHeight = useRowHeight();
+
   const body = useRef<View>(null);
+  const followed = useWatched(followedId, found => found === id);
   useEffect(() => {
-    if (followedId.get() === id) body.current?.focus();
-  }, [followedId, id]);
+    if (followed) body.current?.focus();
+  }, [followed]);
 
   const open = isOpen(state);
   const inTray = top === null;
@@ -53,37 +58,34 @@ export default memo(function StopChip({
   return (
     <View style={[styles.chip, { height }, held && styles.held]}>
       <Draggable grip {...dragging}>
-        <View
-          aria-hidden
-          collapsable={false}
-          testID={`grip-${id}`}
-          style={[styles.grip, inTray && styles.wideGrip]}
-        >
-          {number ? (
-            <View
-              style={[
-                styles.disc,
-                { backgroundColor: open ? colour : colours.card },
-              ]}
-            >
-              <AppText
-                variant="caption"
-                colour={open ? colours.onPrimary : colours.secondaryText}
-              >
-                {number}
-              </AppText>
-            </View>
-          ) : (
-            open && (
-              <AppIcon icon={GripVertical} size={16} colour={colours.icon} />
-            )
-          )}
+        <View collapsable={false} style={!inTray && styles.overTitle}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID={`grip-${id}`}
+            onPress={() => onOpen(id)}
+            style={[
+              styles.grip,
+              { height: rowHeight },
+              inTray && styles.centred,
+            ]}
+          >
+            {number ? (
+              <StopDisc number={number} colour={colour} open={open} size={20} />
+            ) : (
+              open && (
+                <AppIcon icon={GripVertical} size={16} colour={colours.icon} />
+              )
+            )}
+          </Pressable>
         </View>
       </Draggable>
       <Draggable {...dragging}>
         <View collapsable={false} style={styles.fill}>
           <PressArea
             ref={body}
+            // The usual shade under the mouse, on top of a block's tint, would be too dark for its words.
+            fill={inTray ? undefined : 'transparent'}
             aria-label={[
               number ? `${number}. ${title}` : title,
               window,
@@ -94,12 +96,15 @@ export default memo(function StopChip({
             onPress={() => onOpen(id)}
             onFocus={() => followedId.get() !== id && followedId.set(null)}
             onKeyDown={event => onKey(hold(), event)}
-            style={styles.body}
+            style={[
+              styles.body,
+              { paddingLeft: (space.xs * rowHeight) / TARGET },
+            ]}
           >
             <AppText
               variant="label"
               tone={open ? undefined : 'neutral'}
-              numberOfLines={Math.min(3, Math.floor(height / TARGET))}
+              numberOfLines={Math.min(3, Math.floor(height / rowHeight))}
             >
               {title}
             </AppText>
@@ -124,23 +129,17 @@ const styles = StyleSheet.create({
   held: { opacity: 0.35 },
   fill: { flex: 1 },
   grip: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'center',
-    height: TARGET,
+    width: TARGET,
     paddingLeft: space.xs,
   },
-  wideGrip: { minWidth: TARGET },
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: 20,
-    minHeight: 20,
-    borderRadius: radius.round,
-  },
+  centred: { alignItems: 'center' },
+  // A finger needs more than the disc to take hold of, and a column has no width to spare.
+  overTitle: { zIndex: 1, marginRight: -space.l },
   body: {
     flex: 1,
     paddingTop: space.xs,
-    paddingLeft: space.xs,
     paddingRight: 2,
     borderRadius: radius.small,
   },

@@ -7,7 +7,6 @@ import {
   useTaskActions,
   type TaskSheetName,
 } from '../../../components/tasks/taskActions';
-import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import {
   useReschedule,
   type Placement,
@@ -26,6 +25,17 @@ const SHEET_KEYS: Record<string, TaskSheetName> = {
   m: 'reschedule',
 };
 
+export const calendarKeys = (week: boolean) => ({
+  anywhere: { Escape: 'Cancel a drag, or close a driver’s list' },
+  onTask: {
+    '↑ ↓ ← →': 'Go to the next one that way',
+    Enter: 'Open it',
+    'Alt + ← →': 'Move it one driver',
+    'Alt + ↑ ↓': week ? 'Move it a day' : 'Move it 15 minutes',
+    ...(!week && { 'Alt + Page ↑ ↓': 'Move it a day' }),
+  },
+});
+
 export function useCalendarHandlers(
   week: boolean,
   onList: CalendarHandlers['onList']
@@ -34,14 +44,13 @@ export function useCalendarHandlers(
     useNavigation<DispatcherTabProps<'Calendar'>['navigation']>();
   const drivers = useAppSelector(selectDrivers);
   const { reschedule } = useReschedule();
-  const { undo } = useBoardChanges();
   const { openSheet } = useTaskActions();
   const [followedId] = useState(() => createWatched<string | null>(null));
   const drag = useDrag<Held, Placement>(({ task }, to) => reschedule(task, to));
 
-  useScreenKeys(({ key, ctrlKey, metaKey }) => {
-    if (key === 'z' && (ctrlKey || metaKey)) void undo();
-  });
+  useScreenKeys(
+    ({ key }) => key === 'Escape' && !drag.swallowsPress && onList(null)
+  );
 
   const onKey = useStableHandler((held: Held, event: KeyboardEvent) => {
     const { task } = held;

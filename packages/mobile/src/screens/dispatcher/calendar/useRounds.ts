@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useLiveRange } from '../../../hooks/server/useLiveRange';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { selectBoard } from '../../../store/board/boardSlice';
-import { orderOf } from '../../../store/board/changes';
+import { driversOn } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';
 import {
   selectDrivers,
@@ -22,16 +22,16 @@ export function useRounds(date: string, week: boolean) {
   const members = useAppSelector(selectMembersById);
   const dates = useMemo(() => (week ? weekOf(date) : [date]), [date, week]);
 
-  const rounds = useMemo(() => {
-    const former = Object.values(members).filter(
-      member =>
-        !drivers.includes(member) &&
-        dates.some(
-          day => orderOf(board, { driverId: member.id, date: day }).length > 0
-        )
-    );
-    return roundsOf(board, [...drivers, ...former], dates, timezone);
-  }, [board, dates, drivers, members, timezone]);
+  const rounds = useMemo(
+    () =>
+      roundsOf(
+        board,
+        driversOn(board, drivers, members, dates),
+        dates,
+        timezone
+      ),
+    [board, dates, drivers, members, timezone]
+  );
 
   return { rounds, ...useLiveRange(dates[0] ?? date, dates.at(-1)) };
 }

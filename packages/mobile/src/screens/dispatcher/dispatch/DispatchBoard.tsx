@@ -6,6 +6,7 @@ import MapLayout, {
   type MapLayoutHandle,
 } from '../../../components/layout/map/MapLayout';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
+import { useDayKeys } from '../../../components/tasks/keys/useDayKeys';
 import { useNow } from '../../../hooks/useNow';
 import { useWide } from '../../../hooks/useWide';
 import { space } from '../../../theme/tokens';
@@ -23,6 +24,7 @@ import MoveGhost from './moving/MoveGhost';
 import WhileDragging from './moving/WhileDragging';
 import { useBoardLinks } from './view/useBoardLinks';
 import { useBoardView } from './view/useBoardView';
+import { BOARD_KEYS } from './useBoardKeys';
 import { useHandlers } from './useHandlers';
 
 interface DispatchBoardProps {
@@ -41,18 +43,25 @@ export default function DispatchBoard({
   const view = useBoardView(day);
   const { optimise, result, dismiss } = useOptimise(date);
   const handlers = useHandlers(day, view, optimise);
+  const { showKeys, keysSheet } = useDayKeys({
+    date,
+    onDateChange,
+    listed: BOARD_KEYS,
+  });
   useBoardLinks(day, view);
 
   const { tasks: selected, select } = view.selection;
-  const card =
-    selected.length > 0 ? (
-      <SelectionCard tasks={selected} onClose={() => select([])} />
-    ) : (
-      result && <OptimiseCard result={result} onClose={dismiss} />
-    );
+  const selectionCard = selected.length > 0 && (
+    <SelectionCard tasks={selected} onClose={() => select([])} />
+  );
+  const resultCard = result && (
+    <OptimiseCard result={result} onClose={dismiss} />
+  );
   const spotlightId =
     selected.length === 1 ? selected[0]?.driverId : result?.route.driverId;
-  const dayActions = <DayActions day={day} view={view} date={date} />;
+  const dayActions = (
+    <DayActions day={day} view={view} date={date} showKeys={showKeys} />
+  );
   const dateBar = (
     <DateBar
       date={date}
@@ -73,21 +82,18 @@ export default function DispatchBoard({
       >
         <MapLayout
           ref={layout}
-          // The list scrolls and its rows drag at any height of the sheet, which moves by its handle.
           locked
           overlay={wide ? dayActions : dateBar}
-          footer={!wide && card}
+          card={(!wide && selectionCard) || resultCard}
           renderMap={insets => (
-            <>
-              <DispatchMap
-                view={view}
-                date={date}
-                nowMs={nowMs}
-                spotlightId={spotlightId}
-                insets={insets}
-              />
-              {wide && <WhileDragging otherwise={card} />}
-            </>
+            <DispatchMap
+              view={view}
+              date={date}
+              nowMs={nowMs}
+              spotlightId={spotlightId}
+              insets={insets}
+              card={wide && selectionCard}
+            />
           )}
         >
           {wide && dateBar}
@@ -104,6 +110,7 @@ export default function DispatchBoard({
           <DriverDock groups={day.groups} />
         </WhileDragging>
       </DragSurface>
+      {keysSheet}
     </BoardContext>
   );
 }

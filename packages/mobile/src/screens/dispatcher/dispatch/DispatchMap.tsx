@@ -1,12 +1,14 @@
 // The shown tasks as numbered pins, with each route's line and each van's last position.
 import { lruMemoize } from '@reduxjs/toolkit';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../../device/DeviceProvider';
-import type { MapInsets } from '../../../device/types';
+import type { MapInsets, MapViewProps } from '../../../device/types';
 import { useWatched } from '../../../helpers/watched';
 import { useBoardHandlers } from './boardContext';
+import FloatingCard from './cards/FloatingCard';
 import { linesOf, pinsOf, vansOf } from './day/mapMarks';
+import WhileDragging from './moving/WhileDragging';
 import type { BoardView } from './view/useBoardView';
 import { useMapFit } from './view/useMapFit';
 
@@ -17,6 +19,8 @@ interface DispatchMapProps {
   /** The driver whose line alone is drawn. */
   spotlightId?: string | null;
   insets: MapInsets;
+  /** Floats over the map. */
+  card: ReactNode;
 }
 
 /** The map redraws whenever a list is a new one, so a list with the same members stays the old one. */
@@ -33,6 +37,7 @@ export default function DispatchMap({
   nowMs,
   spotlightId,
   insets,
+  card,
 }: DispatchMapProps) {
   const { MapView } = useDevice();
   const { hovered, onShowOnly } = useBoardHandlers();
@@ -41,6 +46,7 @@ export default function DispatchMap({
     filters,
     selection: { cursor, tasks: selected },
   } = view;
+  const [cardCorner, setCardCorner] = useState<MapViewProps['cardCorner']>();
   const hoveredId = useWatched(hovered, id => id);
   const withCancelled = filters.state === 'cancelled';
 
@@ -62,7 +68,7 @@ export default function DispatchMap({
     if (task) view.reveal(task, 'map');
   };
   // The list shows a change first, and the map follows.
-  return useDeferredValue(
+  const map = useDeferredValue(
     <MapView
       accessibilityLabel="Map of the day’s tasks"
       pins={pins}
@@ -77,9 +83,28 @@ export default function DispatchMap({
           : null
       }
       insets={insets}
+      cardCorner={card && cursor?.by === 'map' ? cardCorner : undefined}
       onPinPress={handlePinPress}
       onPinHover={hovered.set}
       onDriverPress={onShowOnly}
     />
+  );
+  const floating = card && (
+    <FloatingCard
+      buttonsHeight={insets.top ?? 0}
+      onLayout={({
+        nativeEvent: {
+          layout: { x, y, width, height },
+        },
+      }) => setCardCorner({ x: x + width, y: y + height })}
+    >
+      {card}
+    </FloatingCard>
+  );
+  return (
+    <>
+      {map}
+      <WhileDragging otherwise={floating} />
+    </>
   );
 }

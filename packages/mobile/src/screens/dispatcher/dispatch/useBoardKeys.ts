@@ -12,6 +12,17 @@ import type { Day } from './day/buildDay';
 import { tasksIn } from './day/filters';
 import type { BoardView } from './view/useBoardView';
 
+export const BOARD_KEYS = {
+  anywhere: { '/': 'Search', Escape: 'Cancel a drag, or close a card' },
+  onTask: {
+    '↑ ↓': 'Select the one above or below',
+    'Shift + ↑ ↓': 'Select several',
+    Enter: 'Select it; again, open it',
+    'Alt + ↑ ↓': 'Move it one stop',
+    O: 'Optimise its route',
+  },
+};
+
 /** The stop in front of which the moving ones land one place up or down. Undefined at the top of the route. */
 function onePlaceOn(
   route: readonly Task[],
@@ -30,9 +41,13 @@ function onePlaceOn(
 export function useBoardKeys(
   day: Day,
   view: BoardView,
-  { drag, onPickUp }: Pick<BoardHandlers, 'drag' | 'onPickUp'>
+  {
+    drag,
+    onPickUp,
+    onOptimise,
+  }: Pick<BoardHandlers, 'drag' | 'onPickUp' | 'onOptimise'>
 ) {
-  const { move, undo } = useBoardChanges();
+  const { move } = useBoardChanges();
   const { openSheet } = useTaskActions();
 
   const lastPlace = useRef(0);
@@ -48,10 +63,6 @@ export function useBoardKeys(
     if (drag.swallowsPress) return;
     if (ARROW_STEPS[event.key] && event.target === document.body) resume();
     if (event.key === 'Escape') view.selection.select([]);
-    if (event.key === 'z' && (event.ctrlKey || event.metaKey)) {
-      event.preventDefault();
-      void undo();
-    }
   });
 
   function nudge(task: Task, step: number) {
@@ -73,8 +84,11 @@ export function useBoardKeys(
   return useStableHandler((task: Task, event: KeyboardEvent) => {
     lastPlace.current = tasksIn(view.listed).indexOf(onPickUp(task)[0] ?? task);
     const step = ARROW_STEPS[event.key];
-    const assigning = isBareKey(event, 'a') && isOpen(task.state);
-    if (assigning) openSheet('assign', onPickUp(task));
+    const open = isOpen(task.state);
+    if (open && isBareKey(event, 'a')) openSheet('assign', onPickUp(task));
+    else if (open && isBareKey(event, 'm')) openSheet('reschedule', [task]);
+    else if (task.driverId && isBareKey(event, 'o'))
+      void onOptimise(task.driverId);
     else if (!step) return;
     else if (event.altKey) nudge(task, step);
     else stepFrom(task, step, event.shiftKey);

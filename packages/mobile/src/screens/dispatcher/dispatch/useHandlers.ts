@@ -40,7 +40,6 @@ export function useHandlers(
     if (again) navigation.navigate('TaskDetail', { taskId: task.id });
     else selection.pick(task, mode, mode === 'only' ? 'list' : 'tick');
   });
-  const onRowKey = useBoardKeys(day, view, { drag, onPickUp });
   const onSelect = useStableHandler(selection.select);
   const onToggleGroup = useStableHandler(view.toggleGroup);
   const onToggleFold = useStableHandler(view.toggleFold);
@@ -52,6 +51,7 @@ export function useHandlers(
     view.frame(driverId);
     return optimise(driverId);
   });
+  const onRowKey = useBoardKeys(day, view, { drag, onPickUp, onOptimise });
 
   // Each keeps its identity, so the first set serves for good.
   const [handlers] = useState({

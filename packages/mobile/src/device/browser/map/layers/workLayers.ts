@@ -41,12 +41,19 @@ export function dotLayer({ halo }: MapColours) {
     isSame: (before, now) =>
       before.colour === now.colour &&
       before.look === now.look &&
+      !before.label === !now.label &&
       isSameSpot(before, now),
     geometryOf: pin => new Point(toCoordinate(pin)),
-    styleOf({ colour, look }) {
-      const fill = new Fill({ color: colour });
+    styleOf({ colour, look, label }) {
+      // A stop that is on no route is a ring, as it is in the list.
+      const paint = label
+        ? { fill: new Fill({ color: colour }), stroke }
+        : {
+            fill: new Fill({ color: halo }),
+            stroke: new Stroke({ color: colour, width: 3 }),
+          };
       const radius = look === 'done' ? 3 : 5;
-      return [new Style({ image: new Circle({ radius, fill, stroke }) })];
+      return [new Style({ image: new Circle({ radius, ...paint }) })];
     },
   });
 }

@@ -15,8 +15,10 @@ interface MarkButtonProps
   onHover?: (hovered: boolean) => void;
 }
 
+/** The part of a mark that is seen. */
+export const HEAD_SIZE = 30;
 // A mouse is exact, and a smaller target lets it pick between close pins.
-const REACH = matchMedia('(pointer: fine)').matches ? 30 : TARGET;
+const REACH = matchMedia('(any-pointer: coarse)').matches ? TARGET : HEAD_SIZE;
 
 export default function MarkButton({
   map,

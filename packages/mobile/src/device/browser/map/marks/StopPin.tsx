@@ -44,6 +44,7 @@ function StopPin({
           variant="caption"
           colour={colours.card}
           numberOfLines={1}
+          allowFontScaling={false}
           style={[styles.count, { backgroundColor: colours.text }]}
         >
           +{others}

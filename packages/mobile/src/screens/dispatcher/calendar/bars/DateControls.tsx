@@ -5,6 +5,7 @@ import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
 import { useWide } from '../../../../hooks/useWide';
+import { useTextScale } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import { useCalendar } from '../calendarContext';
 import DayStrip from './DayStrip';
@@ -16,7 +17,15 @@ export interface PeriodProps {
   onWeekChange: (week: boolean) => void;
 }
 
-const STRIP_FROM = 1200;
+const STRIP_FROM = 1250;
+const STEPPER_WIDTH = 256;
+
+function nameWeek(monday: string, today: string) {
+  const sunday = addDays(monday, 6);
+  const oneMonth = monday.slice(0, 7) === sunday.slice(0, 7);
+  const thisYear = sunday.slice(0, 4) === today.slice(0, 4);
+  return `${formatDate(monday, oneMonth ? 'd' : 'd LLL')} – ${formatDate(sunday, thisYear ? 'd LLL' : 'd LLL yyyy')}`;
+}
 
 export default function DateControls({
   date,
@@ -24,7 +33,8 @@ export default function DateControls({
   onDateChange,
 }: PeriodProps) {
   const wide = useWide();
-  const roomy = useWindowDimensions().width >= STRIP_FROM;
+  const textScale = useTextScale();
+  const roomy = useWindowDimensions().width >= STRIP_FROM * textScale;
   const { today } = useTaskActions();
   const dragging = useWatched(useCalendar().drag.state, ({ item }) => !!item);
   const monday = startOfWeek(date);
@@ -48,13 +58,9 @@ export default function DateControls({
         value={date}
         today={today}
         step={week ? 'week' : 'day'}
-        title={
-          week
-            ? `${formatDate(monday, 'd LLL')} – ${formatDate(addDays(monday, 6), 'd LLL yyyy')}`
-            : undefined
-        }
+        title={week ? nameWeek(monday, today) : undefined}
         onChange={onDateChange}
-        style={styles.stepper}
+        style={{ width: STEPPER_WIDTH * Math.sqrt(textScale) }}
       />
       {!wide && backToToday}
     </View>
@@ -62,6 +68,5 @@ export default function DateControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', gap: space.s },
-  stepper: { width: 256 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: space.s },
 });

@@ -16,6 +16,8 @@ interface DayStripProps {
 
 /** Work is put off more often than it is brought forward. */
 const DAYS_ON = [-1, 0, 1, 2, 3, 4, 5];
+/** Seven days must fit across a phone. */
+const MOST_SCALE = 1.2;
 
 export default function DayStrip({ date, onDateChange }: DayStripProps) {
   const { colours } = useTheme();
@@ -52,7 +54,11 @@ export default function DayStrip({ date, onDateChange }: DayStripProps) {
                 day === aimedAt && !shown && { borderColor: colours.link },
               ]}
             >
-              <AppText variant="caption" tone={shown ? 'info' : 'neutral'}>
+              <AppText
+                variant="caption"
+                tone={shown ? 'info' : 'neutral'}
+                maxFontSizeMultiplier={MOST_SCALE}
+              >
                 {formatDate(day, 'ccc')}
               </AppText>
               <AppText
@@ -60,6 +66,7 @@ export default function DayStrip({ date, onDateChange }: DayStripProps) {
                 weight={600}
                 tone={shown ? 'info' : undefined}
                 tabular
+                maxFontSizeMultiplier={MOST_SCALE}
               >
                 {formatDate(day, 'd')}
               </AppText>

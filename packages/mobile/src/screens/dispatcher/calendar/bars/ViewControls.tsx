@@ -1,8 +1,10 @@
-// The choice of day or week, and New task.
+// The choice of day or week, New task, and the keys that do the same.
 import Plus from 'lucide-react-native/icons/plus';
+import { useDayKeys } from '../../../../components/tasks/keys/useDayKeys';
 import { Button, IconButton, PillGroup } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import { useCalendar } from '../calendarContext';
+import { calendarKeys } from '../useCalendarHandlers';
 import type { PeriodProps } from './DateControls';
 
 const VIEWS = [
@@ -10,13 +12,15 @@ const VIEWS = [
   { value: true, label: 'Week' },
 ];
 
-export default function ViewControls({
-  date,
-  week,
-  onWeekChange,
-}: PeriodProps) {
+export default function ViewControls({ onWeekChange, ...period }: PeriodProps) {
+  const { date, week } = period;
   const { onNewTask } = useCalendar();
-  const NewTaskButton = useWide() ? Button : IconButton;
+  const { showKeys, keysSheet } = useDayKeys({
+    ...period,
+    listed: calendarKeys(week),
+  });
+  const wide = useWide();
+  const NewTaskButton = wide ? Button : IconButton;
 
   return (
     <>
@@ -32,6 +36,8 @@ export default function ViewControls({
         label="New task"
         onPress={() => onNewTask({ date })}
       />
+      {wide && <IconButton {...showKeys} />}
+      {keysSheet}
     </>
   );
 }

@@ -1,17 +1,20 @@
 // The grid, which scrolls both ways under its drivers' names and beside its hours.
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState, type KeyboardEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDropZone } from '../../../../components/drag';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { useWatched } from '../../../../helpers/watched';
+import { useTextScale } from '../../../../theme/textScale';
 import { useCalendar } from '../calendarContext';
 import { layOutGrid, openingHeight, type Round } from '../layout/grid';
+import { neighbourOf } from '../layout/neighbours';
 import DropOutline from '../moving/DropOutline';
 import { driverAt, placementAt } from '../moving/placements';
 import { useRowHeight } from '../useRowHeight';
 import DriverCell from './DriverCell';
 import DriverHeading, { headingHeight } from './DriverHeading';
 import EdgeButtons from './EdgeButtons';
+import EmptyNote from './EmptyNote';
 import HourGutter from './HourGutter';
 import HourLines from './HourLines';
 import NowLine from './NowLine';
@@ -38,7 +41,7 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
 
   // A task that is being moved stays drawn however far the grid scrolls from it.
   const heldId = useWatched(drag.state, ({ item }) => item?.task.id);
-  const movingId = heldId ?? followedId.get();
+  const movingId = useWatched(followedId, id => heldId ?? id);
   const columns = grid.columns.filter(
     column =>
       scroll.isNear(column) ||
@@ -68,7 +71,17 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
     opened.current = true;
   }
 
-  const top = headingHeight(rowHeight);
+  function handleStopKey(taskId: string, event: KeyboardEvent) {
+    const next = !event.altKey && neighbourOf(grid, taskId, event.key);
+    if (!next) return;
+    event.preventDefault();
+    followedId.set(next.id);
+  }
+
+  const top = headingHeight(useTextScale());
+  const empty = grid.columns.every(({ cells }) =>
+    cells.every(cell => cell.blocks.length === 0)
+  );
 
   return (
     <View role="region" aria-label="Schedule" style={styles.grid}>
@@ -104,6 +117,7 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
                       key={`${column.driver.id} ${cell.band.date}`}
                       column={column}
                       cell={cell}
+                      onStopKey={handleStopKey}
                     />
                   ))
                 )}
@@ -113,6 +127,7 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
             </ScrollView>
           </View>
         </ScrollView>
+        {empty && !heldId && <EmptyNote top={top} />}
       </View>
       <EdgeButtons
         scrolledX={scroll.scrolledX}

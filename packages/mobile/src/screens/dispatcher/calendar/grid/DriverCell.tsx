@@ -13,9 +13,9 @@ import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { Cell, Column } from '../layout/grid';
 import { snappedMinuteAt } from '../moving/placements';
-import WindowBlock from './WindowBlock';
+import WindowBlock, { type WindowBlockProps } from './WindowBlock';
 
-interface DriverCellProps {
+interface DriverCellProps extends Pick<WindowBlockProps, 'onStopKey'> {
   column: Column;
   cell: Cell;
 }
@@ -23,6 +23,7 @@ interface DriverCellProps {
 export default function DriverCell({
   column: { driver, left, width },
   cell: { band, blocks },
+  onStopKey,
 }: DriverCellProps) {
   const { colours } = useTheme();
   const { onNewTask } = useCalendar();
@@ -59,6 +60,7 @@ export default function DriverCell({
         <WindowBlock
           key={block.key}
           block={block}
+          onStopKey={onStopKey}
           driverId={driver.id}
           colour={driverColour(driver.colourIndex)}
         />

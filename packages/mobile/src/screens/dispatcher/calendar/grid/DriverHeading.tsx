@@ -3,7 +3,7 @@ import { countOf } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
-import { space } from '../../../../theme/tokens';
+import { GUTTER, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { Column } from '../layout/grid';
@@ -12,7 +12,11 @@ interface DriverHeadingProps {
   column: Column;
 }
 
-export const headingHeight = (rowHeight: number) => rowHeight + space.m;
+const MOST_SCALE = 1.5;
+const TEXT_HEIGHT = 37;
+
+export const headingHeight = (textScale: number) =>
+  Math.round(TEXT_HEIGHT * Math.min(textScale, MOST_SCALE)) + GUTTER;
 
 export default function DriverHeading({
   column: { driver, cells, width },
@@ -36,10 +40,20 @@ export default function DriverHeading({
     >
       <Avatar member={driver} size={28} />
       <View style={styles.words}>
-        <AppText variant="row" weight={600} numberOfLines={1}>
+        <AppText
+          variant="row"
+          weight={600}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_SCALE}
+        >
           {driver.name}
         </AppText>
-        <AppText variant="detail" tone="neutral" numberOfLines={1}>
+        <AppText
+          variant="detail"
+          tone="neutral"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_SCALE}
+        >
           {counts}
         </AppText>
       </View>

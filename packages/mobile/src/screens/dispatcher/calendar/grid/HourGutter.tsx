@@ -1,14 +1,13 @@
 // The hours, and in a week the days, down the grid's left side.
-import { formatDate } from '@vanward/shared';
 import { Animated, StyleSheet, View } from 'react-native';
-import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { AppText, PressArea } from '../../../../components/ui';
+import { AppText } from '../../../../components/ui';
 import { clockTimeAt } from '../../../../helpers/taskWindow';
 import { useTextScale } from '../../../../theme/textScale';
-import { space, TARGET } from '../../../../theme/tokens';
+import { radius, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { useCalendar } from '../calendarContext';
 import { heightAt, hourLines, type Band } from '../layout/bands';
+import DayButton from './DayButton';
+import { useNowPlace } from './useNowPlace';
 
 interface HourGutterProps {
   bands: readonly Band[];
@@ -19,31 +18,27 @@ interface HourGutterProps {
 }
 
 const HOURS_WIDTH = 48;
+const LABEL_HEIGHT = 16;
+/** Any larger, and a phone would have more gutter than grid. */
+const MOST_SCALE = 1.3;
 
 export default function HourGutter({ bands, top, lift }: HourGutterProps) {
   const { colours } = useTheme();
-  const textScale = useTextScale();
-  const { today } = useTaskActions();
-  const { onShowDay } = useCalendar();
+  const scale = Math.min(useTextScale(), MOST_SCALE);
+  const now = useNowPlace(bands);
   const week = bands.length > 1;
   const borderColor = colours.divider;
 
-  const renderDay = (date: string) => (
-    <PressArea
-      aria-label={`Show ${formatDate(date)}`}
-      fill={date === today ? colours.selected : undefined}
-      onPress={() => onShowDay(date)}
-      tabIndex={-1}
-      style={[styles.day, { width: TARGET * textScale }]}
-    >
-      <AppText variant="caption" tone={date === today ? 'info' : 'neutral'}>
-        {formatDate(date, 'ccc')}
-      </AppText>
-      <AppText variant="title" tone={date === today ? 'info' : undefined}>
-        {formatDate(date, 'd')}
-      </AppText>
-    </PressArea>
-  );
+  const label = {
+    'aria-hidden': true,
+    variant: 'caption',
+    tabular: true,
+    maxFontSizeMultiplier: scale,
+  } as const;
+  const clearOfNow = (band: Band, minute: number) =>
+    !now ||
+    Math.abs(band.top + heightAt(band, minute) - now.top) >
+      LABEL_HEIGHT * scale;
 
   return (
     <View
@@ -51,7 +46,7 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
         styles.gutter,
         {
           marginTop: top - 1,
-          width: (HOURS_WIDTH + (week ? TARGET : 0)) * textScale,
+          width: (HOURS_WIDTH + (week ? TARGET : 0)) * scale,
           borderColor,
         },
       ]}
@@ -67,22 +62,35 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
               { height: band.height, borderColor: colours.handle },
             ]}
           >
-            {week && renderDay(band.date)}
-            {hourLines(band).map(minute => (
-              <AppText
-                key={minute}
-                aria-hidden
-                variant="caption"
-                weight={500}
-                tone="neutral"
-                tabular
-                style={[styles.hour, { top: heightAt(band, minute) }]}
-              >
-                {clockTimeAt(minute)}
-              </AppText>
-            ))}
+            {week && <DayButton band={band} lift={lift} scale={scale} />}
+            {hourLines(band)
+              .filter(minute => clearOfNow(band, minute))
+              .map(minute => (
+                <AppText
+                  key={minute}
+                  {...label}
+                  weight={500}
+                  tone="neutral"
+                  style={[styles.hour, { top: heightAt(band, minute) }]}
+                >
+                  {clockTimeAt(minute)}
+                </AppText>
+              ))}
           </View>
         ))}
+        {now && (
+          <AppText
+            {...label}
+            colour={colours.onPrimary}
+            style={[
+              styles.hour,
+              styles.now,
+              { top: now.top, backgroundColor: colours.danger },
+            ]}
+          >
+            {clockTimeAt(now.minute)}
+          </AppText>
+        )}
       </Animated.View>
     </View>
   );
@@ -92,6 +100,6 @@ const styles = StyleSheet.create({
   gutter: { overflow: 'hidden', borderTopWidth: 1 },
   sheet: { position: 'absolute', left: 0, right: 0 },
   band: { borderBottomWidth: 2 },
-  day: { flex: 1, alignItems: 'center', paddingTop: space.s },
   hour: { position: 'absolute', right: 6, transform: [{ translateY: '-50%' }] },
+  now: { right: 2, paddingHorizontal: space.xs, borderRadius: radius.round },
 });

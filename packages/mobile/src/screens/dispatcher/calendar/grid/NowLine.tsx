@@ -1,10 +1,9 @@
-// The line across the grid at the organisation's present time.
+// The line across the grid at the present time.
 import { StyleSheet, View } from 'react-native';
-import { clockTimeAt, minuteOn } from '../../../../helpers/taskWindow';
-import { useOrganisation } from '../../../../hooks/useMembership';
-import { useNow } from '../../../../hooks/useNow';
+import { clockTimeAt } from '../../../../helpers/taskWindow';
 import { useTheme } from '../../../../theme/useTheme';
-import { heightAt, type Band } from '../layout/bands';
+import type { Band } from '../layout/bands';
+import { useNowPlace } from './useNowPlace';
 
 interface NowLineProps {
   bands: readonly Band[];
@@ -12,27 +11,19 @@ interface NowLineProps {
 
 export default function NowLine({ bands }: NowLineProps) {
   const { colours } = useTheme();
-  const { timezone } = useOrganisation();
-  const now = useNow();
-
-  return bands.map(band => {
-    const minute = minuteOn(band.date, now, timezone);
-    if (minute < band.from || minute >= band.to) return null;
-    return (
+  const now = useNowPlace(bands);
+  return (
+    now && (
       <View
-        key={band.date}
         role="img"
-        aria-label={`Now, ${clockTimeAt(minute)}`}
+        aria-label={`Now, ${clockTimeAt(now.minute)}`}
         style={[
           styles.line,
-          {
-            top: band.top + heightAt(band, minute),
-            backgroundColor: colours.danger,
-          },
+          { top: now.top - 1, backgroundColor: colours.danger },
         ]}
       />
-    );
-  });
+    )
+  );
 }
 
 const styles = StyleSheet.create({
@@ -40,9 +31,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: 1,
+    height: 2,
     // Faint enough to read a stop's words through.
-    opacity: 0.6,
+    opacity: 0.3,
     pointerEvents: 'none',
   },
 });

@@ -1,32 +1,33 @@
 // A window's block, with as many of its stops as fit. The tray lists the rest.
 import { countOf } from '@vanward/shared';
+import type { KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, PressArea } from '../../../../components/ui';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
-import type { Block } from '../layout/blocks';
+import type { FilledBlock } from '../layout/blocks';
 import StopChip from '../StopChip';
 import { useRowHeight } from '../useRowHeight';
 
-interface WindowBlockProps {
-  block: Block;
+export interface WindowBlockProps {
+  block: FilledBlock;
   driverId: string;
   colour: string;
+  onStopKey: (taskId: string, event: KeyboardEvent) => void;
 }
 
 export default function WindowBlock({
   block,
   driverId,
   colour,
+  onStopKey,
 }: WindowBlockProps) {
   const { colours, dark } = useTheme();
   const { onList } = useCalendar();
   const rowHeight = useRowHeight();
-  const { stops, top, bottom, lane, lanes } = block;
-  const room = Math.floor((bottom - top) / rowHeight);
-  const shown = stops.length > room ? stops.slice(0, room - 1) : stops;
-  const others = stops.length - shown.length;
+  const { stops, rows, top, bottom, lane, lanes } = block;
+  const others = stops.length - rows.length;
 
   return (
     <View
@@ -49,25 +50,30 @@ export default function WindowBlock({
           ]}
         />
       </View>
-      {shown.map(({ task, number }, row) => (
-        <StopChip
+      {rows.map(({ task, number, ...row }) => (
+        <View
           key={task.id}
-          task={task}
-          number={number}
-          colour={colour}
-          top={top + row * rowHeight}
-          height={stops.length === 1 ? bottom - top : rowHeight}
-        />
+          onKeyDown={event => onStopKey(task.id, event)}
+          style={[styles.row, { top: row.top - top }]}
+        >
+          <StopChip
+            task={task}
+            number={number}
+            colour={colour}
+            top={row.top}
+            height={row.height}
+          />
+        </View>
       ))}
       {others > 0 && (
         <PressArea
           onPress={() =>
             onList({ driverId, taskIds: stops.map(({ task }) => task.id) })
           }
-          style={[styles.more, { height: rowHeight }]}
+          style={[styles.row, styles.more, { height: rowHeight }]}
         >
           <AppText variant="detail" weight={600} numberOfLines={1}>
-            {shown.length > 0 ? `+${others} more` : countOf(others, 'stop')}
+            {rows.length > 0 ? `+${others} more` : countOf(others, 'stop')}
           </AppText>
         </PressArea>
       )}
@@ -76,7 +82,8 @@ export default function WindowBlock({
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', paddingHorizontal: 2 },
+  place: { position: 'absolute' },
+  row: { position: 'absolute', left: 2, right: 2 },
   ground: {
     position: 'absolute',
     top: 1,
@@ -89,6 +96,7 @@ const styles = StyleSheet.create({
   tint: { flex: 1, opacity: 0.11 },
   darkTint: { opacity: 0.28 },
   more: {
+    bottom: 0,
     justifyContent: 'center',
     paddingLeft: space.s,
     borderRadius: radius.small,

@@ -10,9 +10,9 @@ export interface Stop {
   span: Span | null;
 }
 
-export interface Block {
+interface Block {
   key: string;
-  /** In route order. */
+  /** By window, and within one in route order. */
   stops: Stop[];
   top: number;
   bottom: number;
@@ -21,8 +21,16 @@ export interface Block {
   lanes: number;
 }
 
-/** Any more would be too narrow to read, so further windows join the block nearest in time. */
-export const MAX_LANES = 3;
+/** A stop as it is drawn, at a height from the top of its day. */
+interface Row extends Stop {
+  top: number;
+  height: number;
+}
+
+export interface FilledBlock extends Block {
+  /** The stops that there is room for. With any left over, the last row counts them. */
+  rows: Row[];
+}
 
 function blocksByWindow(stops: readonly Stop[], band: Band, rowHeight: number) {
   const blocks = new Map<string, Block>();
@@ -55,17 +63,16 @@ function clustersOf(blocks: Block[]) {
   return clusters;
 }
 
-function shareLanes(cluster: Block[]) {
+/** A window that finds no lane free joins the block nearest in time. */
+function shareLanes(cluster: Block[], mostLanes: number) {
   const placed: Block[] = [];
   const lastInLane: Block[] = [];
   for (const block of cluster) {
     const free = lastInLane.findIndex(last => last.bottom <= block.top);
     const nearest = placed.at(-1);
-    if (nearest && free < 0 && lastInLane.length === MAX_LANES) {
+    if (nearest && free < 0 && lastInLane.length === mostLanes) {
       nearest.bottom = Math.max(nearest.bottom, block.bottom);
-      nearest.stops = [...nearest.stops, ...block.stops].sort(
-        (a, b) => Number(a.number) - Number(b.number)
-      );
+      nearest.stops = [...nearest.stops, ...block.stops];
     } else {
       block.lane = free < 0 ? lastInLane.length : free;
       lastInLane[block.lane] = block;
@@ -75,8 +82,43 @@ function shareLanes(cluster: Block[]) {
   return placed.map(block => ({ ...block, lanes: lastInLane.length }));
 }
 
+/** A stop is drawn only where its row begins within its own window. */
+function rowsAbove(bottom: number, stops: Stop[], band: Band, height: number) {
+  const rows: Row[] = [];
+  let free = 0;
+  for (const stop of stops) {
+    const window = boxOf(band, stop.span ?? band, height);
+    const top = Math.max(free, window.top);
+    if (top >= window.bottom || top + height > bottom) continue;
+    rows.push({ ...stop, top, height });
+    free = top + height;
+  }
+  return rows;
+}
+
+function fill(block: Block, band: Band, rowHeight: number): FilledBlock {
+  const { stops, top, bottom } = block;
+  if (stops.length === 1)
+    return {
+      ...block,
+      rows: stops.map(stop => ({ ...stop, top, height: bottom - top })),
+    };
+  const rows = rowsAbove(bottom, stops, band, rowHeight);
+  return {
+    ...block,
+    rows:
+      rows.length === stops.length
+        ? rows
+        : rowsAbove(bottom - rowHeight, stops, band, rowHeight),
+  };
+}
+
 export const layOutBlocks = (
   stops: readonly Stop[],
   band: Band,
-  rowHeight: number
-) => clustersOf(blocksByWindow(stops, band, rowHeight)).flatMap(shareLanes);
+  rowHeight: number,
+  mostLanes: number
+) =>
+  clustersOf(blocksByWindow(stops, band, rowHeight))
+    .flatMap(cluster => shareLanes(cluster, mostLanes))
+    .map(block => fill(block, band, rowHeight));

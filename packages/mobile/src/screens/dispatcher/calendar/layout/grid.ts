@@ -1,6 +1,12 @@
 // Lays out the calendar: a column for each driver, crossed by a band for each day.
 import { isOpen, type Member } from '@vanward/shared';
-import { stopsOf, type Board } from '../../../../store/board/changes';
+import { clamp } from '../../../../helpers/clamp';
+import {
+  byEntry,
+  stopsOf,
+  unassignedOn,
+  type Board,
+} from '../../../../store/board/changes';
 import {
   heightAt,
   hoursAround,
@@ -9,7 +15,7 @@ import {
   WHOLE_DAY,
   type Band,
 } from './bands';
-import { layOutBlocks, type Block, type Stop } from './blocks';
+import { layOutBlocks, type FilledBlock, type Stop } from './blocks';
 
 /** One driver's stops on one day, or that day's unassigned tasks. */
 export interface Round {
@@ -21,7 +27,7 @@ export interface Round {
 export interface Cell {
   band: Band;
   stops: Stop[];
-  blocks: Block[];
+  blocks: FilledBlock[];
 }
 
 export interface Column {
@@ -45,7 +51,9 @@ const QUIET_DAY_STOPS = 2;
 /** Columns narrow to this share of their width, if that brings every driver into view. */
 const TIGHTEST_FIT = 0.85;
 
-const widthFor = (lanes: number) => 80 + lanes * 88;
+/** Widths, in rows too, so that they grow with the text. */
+const WIDTH = { lane: 3.3, leastColumn: 4 };
+const MOST_LANES = 3;
 
 /** Day by day, with Unassigned first. */
 export function roundsOf(
@@ -54,15 +62,11 @@ export function roundsOf(
   dates: readonly string[],
   zone: string
 ): Round[] {
-  const unassigned = Object.values(board.tasks)
-    .filter(task => !task.driverId)
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
-
   return dates.flatMap(date =>
     [null, ...drivers].map(driver => {
       const tasks = driver
         ? stopsOf(board, { driverId: driver.id, date })
-        : unassigned.filter(task => task.date === date);
+        : unassignedOn(board, date).sort(byEntry);
       const stops = tasks.map((task, index) => ({
         task,
         number: driver && index + 1,
@@ -101,7 +105,16 @@ function bandsOf(rounds: readonly Round[], rowHeight: number) {
   return { bands, height };
 }
 
-/** Each column is as wide as its overlaps need, and together they fill `viewWidth`. */
+const sumOf = (values: number[]) => values.reduce((a, b) => a + b, 0);
+
+export const rowsIn = ({ cells }: Pick<Column, 'cells'>) =>
+  cells.flatMap(({ band, blocks }) =>
+    blocks
+      .flatMap(block => block.rows)
+      .map(row => ({ ...row, top: band.top + row.top }))
+  );
+
+/** Overlapping windows stand side by side while the whole fleet fits the view. A larger one takes as few lanes as it can. */
 export function layOutGrid(
   rounds: readonly Round[],
   rowHeight: number,
@@ -110,22 +123,52 @@ export function layOutGrid(
   const { bands, height } = bandsOf(rounds, rowHeight);
   const drivers = new Set(rounds.flatMap(round => round.driver ?? []));
 
-  const needs = [...drivers].map(driver => {
+  const lanesInView = clamp(
+    Math.floor(viewWidth / (WIDTH.lane * rowHeight)),
+    1,
+    MOST_LANES
+  );
+
+  function columnFor(driver: Member, mostLanes: number) {
     const own = rounds.filter(round => round.driver === driver);
     const cells = bands.map(band => {
       const stops = own.find(round => round.date === band.date)?.stops ?? [];
-      return { band, stops, blocks: layOutBlocks(stops, band, rowHeight) };
+      return {
+        band,
+        stops,
+        blocks: layOutBlocks(stops, band, rowHeight, mostLanes),
+      };
     });
-    const lanes = cells.flatMap(cell => cell.blocks.map(block => block.lanes));
-    return { driver, cells, width: widthFor(Math.max(1, ...lanes)) };
-  });
+    const widths = cells.flatMap(cell =>
+      cell.blocks.map(block => block.lanes * WIDTH.lane)
+    );
+    return {
+      driver,
+      cells,
+      width: Math.max(WIDTH.leastColumn, ...widths) * rowHeight,
+    };
+  }
 
-  const fit = viewWidth / needs.reduce((sum, need) => sum + need.width, 0);
+  /** A day gives up only the lanes that show no more stops. A week cannot show them all anyway. */
+  function narrowed(column: ReturnType<typeof columnFor>) {
+    for (let lanes = 1; lanes < lanesInView; lanes++) {
+      const narrow = columnFor(column.driver, lanes);
+      if (bands.length > 1 || rowsIn(narrow).length >= rowsIn(column).length)
+        return narrow;
+    }
+    return column;
+  }
+
+  const fitOf = (columns: { width: number }[]) =>
+    viewWidth / sumOf(columns.map(column => column.width));
+  const roomy = [...drivers].map(driver => columnFor(driver, lanesInView));
+  const needs = fitOf(roomy) >= TIGHTEST_FIT ? roomy : roomy.map(narrowed);
+  const fit = fitOf(needs);
   const stretch = fit >= TIGHTEST_FIT ? fit : 1;
   let width = 0;
   const columns = needs.map(need => {
     const left = width;
-    width += Math.floor(need.width * stretch);
+    width += Math.floor(Math.min(need.width * stretch, viewWidth || Infinity));
     return { ...need, left, width: width - left };
   });
   return { bands, columns, rowHeight, width, height };

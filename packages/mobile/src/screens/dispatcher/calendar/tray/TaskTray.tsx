@@ -2,7 +2,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDropZone } from '../../../../components/drag';
 import { AppText } from '../../../../components/ui';
@@ -10,6 +10,7 @@ import { useWatched } from '../../../../helpers/watched';
 import { useWide } from '../../../../hooks/useWide';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar, type Listing } from '../calendarContext';
@@ -25,10 +26,13 @@ interface TaskTrayProps {
   week: boolean;
 }
 
+const DOCKED_WIDTH = 280;
+
 export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
   const { colours } = useTheme();
   const wide = useWide();
   const height = useRowHeight();
+  const width = DOCKED_WIDTH * useTextScale();
   const { drag, onList } = useCalendar();
   const [raised, setRaised] = useState(false);
   const lines = useMemo(() => trayLines(rounds, listing), [rounds, listing]);
@@ -47,6 +51,11 @@ export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
         ? null
         : { driverId: null, date: task.date, minute: null },
   });
+
+  const header = useRef<View>(null);
+  useEffect(() => {
+    if (listing) header.current?.focus();
+  }, [listing]);
 
   const close = {
     icon: X,
@@ -67,7 +76,7 @@ export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
       role="region"
       aria-label={title}
       style={[
-        wide ? styles.docked : styles.drawer,
+        wide ? [styles.docked, { width }] : styles.drawer,
         open && !wide && styles.raised,
         {
           backgroundColor: aimedAt ? colours.selected : colours.card,
@@ -76,6 +85,7 @@ export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
       ]}
     >
       <TrayHeader
+        ref={header}
         title={title}
         count={lines.filter(line => line.stop).length}
         action={listing ? close : toggle}
@@ -108,7 +118,7 @@ export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
 }
 
 const styles = StyleSheet.create({
-  docked: { width: 280, borderLeftWidth: 1 },
+  docked: { maxWidth: '36%', borderLeftWidth: 1 },
   drawer: {
     ...shadows.sheet,
     overflow: 'hidden',

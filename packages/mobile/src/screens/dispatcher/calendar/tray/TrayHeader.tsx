@@ -1,5 +1,6 @@
 // The tray's title and count. Given an action, the whole of it can be pressed.
 import { formatCount } from '@vanward/shared';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppIcon,
@@ -11,18 +12,25 @@ import {
 import { space } from '../../../../theme/tokens';
 
 interface TrayHeaderProps {
+  ref: Ref<View>;
   title: string;
   count: number;
   action?: Required<UiAction>;
 }
 
-export default function TrayHeader({ title, count, action }: TrayHeaderProps) {
+export default function TrayHeader({
+  ref,
+  title,
+  count,
+  action,
+}: TrayHeaderProps) {
   const words = (
     <View style={styles.words}>
       <AppText
         variant="heading"
         level={2}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
         style={styles.title}
       >
         {title}
@@ -36,6 +44,7 @@ export default function TrayHeader({ title, count, action }: TrayHeaderProps) {
 
   return (
     <PressArea
+      ref={ref}
       aria-label={action.label}
       onPress={action.onPress}
       style={styles.header}

@@ -1,11 +1,11 @@
 // Everything that is going wrong or about to, in one list.
-import type { Concern, Task } from '@vanward/shared';
+import { formatCount, type Concern, type Task } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { FlatList } from 'react-native';
-import { Divider, EmptyState } from '../../../../components/ui';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, EmptyState } from '../../../../components/ui';
 import { subjectOf } from '../day/filters';
 import ConcernRow from './ConcernRow';
-import { useHiddenHeight } from '../list/useHiddenHeight';
 
 interface AttentionListProps {
   concerns: Concern[];
@@ -13,6 +13,8 @@ interface AttentionListProps {
   date: string;
   nowMs: number;
 }
+
+const PAGE = 50;
 
 const keyOf = (concern: Concern) => `${concern.kind} ${subjectOf(concern)}`;
 
@@ -22,33 +24,33 @@ export default function AttentionList({
   date,
   nowMs,
 }: AttentionListProps) {
-  const paddingBottom = useHiddenHeight();
+  const [shown, setShown] = useState(PAGE);
   return (
-    <FlatList
-      role="region"
-      aria-label="Needs attention"
-      data={concerns}
-      keyExtractor={keyOf}
-      initialNumToRender={14}
-      contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={Divider}
-      ItemSeparatorComponent={Divider}
-      ListEmptyComponent={
+    <View role="region" aria-label="Needs attention">
+      {concerns.length === 0 && (
         <EmptyState
           icon={CircleCheck}
           tone="success"
           title="All is well"
           message="Late or failed tasks and drivers out of contact will show here."
         />
-      }
-      renderItem={({ item }) => (
+      )}
+      {concerns.slice(0, shown).map(concern => (
         <ConcernRow
-          concern={item}
-          selected={'task' in item && selected.includes(item.task)}
+          key={keyOf(concern)}
+          concern={concern}
+          selected={'task' in concern && selected.includes(concern.task)}
           date={date}
           nowMs={nowMs}
         />
+      ))}
+      {concerns.length > shown && (
+        <Button
+          variant="plain"
+          label={`Show more of the other ${formatCount(concerns.length - shown)}`}
+          onPress={() => setShown(shown + PAGE)}
+        />
       )}
-    />
+    </View>
   );
 }

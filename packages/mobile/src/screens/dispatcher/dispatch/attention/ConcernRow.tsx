@@ -30,6 +30,8 @@ import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
+import { useCramped } from '../list/useCramped';
+import DismissButton from './DismissButton';
 
 interface ConcernRowProps {
   concern: Concern;
@@ -65,6 +67,7 @@ export default function ConcernRow({
 }: ConcernRowProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
+  const cramped = useCramped();
   const { offline, openSheet } = useTaskActions();
   const { onPick, onShowOnly } = useBoardHandlers();
   const members = useAppSelector(selectMembersById);
@@ -113,27 +116,43 @@ export default function ConcernRow({
   const { remedy, ...row } = present();
   return (
     <View
-      style={[styles.row, selected && { backgroundColor: colours.selected }]}
+      style={[
+        styles.row,
+        !cramped && styles.line,
+        { borderColor: colours.divider },
+        selected && { backgroundColor: colours.selected },
+      ]}
     >
       <ListRow
         flush
         leading={markOf(concern)}
         trailing={null}
         {...row}
-        style={styles.words}
+        style={[styles.words, !cramped && styles.fill]}
       />
-      <Button
-        variant="plain"
-        disabled={offline}
-        {...remedy}
-        style={styles.remedy}
-      />
+      <View style={styles.line}>
+        <Button
+          variant="plain"
+          disabled={offline}
+          {...remedy}
+          style={styles.remedy}
+        />
+        {'task' in concern && concern.kind !== 'late' && (
+          <DismissButton task={concern.task} />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
-  words: { flex: 1, paddingVertical: space.m, paddingLeft: space.l },
-  remedy: { paddingHorizontal: space.s },
+  row: { paddingRight: space.xs, borderTopWidth: StyleSheet.hairlineWidth },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  fill: { flex: 1 },
+  words: { paddingVertical: space.m, paddingLeft: space.l },
+  remedy: { paddingHorizontal: space.m },
 });

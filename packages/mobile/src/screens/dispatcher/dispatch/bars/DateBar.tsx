@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper, IconButton } from '../../../../components/ui';
-import { isBareKey } from '../../../../helpers/keys/isBareKey';
-import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space } from '../../../../theme/tokens';
 
 interface DateBarProps {
@@ -18,6 +17,8 @@ interface DateBarProps {
   empty: boolean;
   children?: ReactNode;
 }
+
+const DATE_WIDTH = 240;
 
 export default function DateBar({
   date,
@@ -29,12 +30,8 @@ export default function DateBar({
   const { today } = useTaskActions();
   const wide = useWide();
   const NewTaskButton = wide ? Button : IconButton;
-  const handleNew = () => navigation.navigate('NewTask', { date });
-  useScreenKeys(event => {
-    if (!isBareKey(event, 'n')) return;
-    event.preventDefault();
-    handleNew();
-  });
+  // A fixed width keeps the arrows under the pointer from one day to the next.
+  const flexBasis = DATE_WIDTH * useTextScale();
   return (
     <View style={[styles.bar, wide && styles.inPanel]}>
       <DateStepper
@@ -42,14 +39,14 @@ export default function DateBar({
         today={today}
         floating={!wide}
         onChange={onDateChange}
-        style={styles.date}
+        style={[styles.date, { flexBasis }]}
       />
       {!empty && (
         <NewTaskButton
           variant="primary"
           icon={Plus}
           label="New task"
-          onPress={handleNew}
+          onPress={() => navigation.navigate('NewTask', { date })}
           style={!wide && styles.floating}
         />
       )}
@@ -61,7 +58,6 @@ export default function DateBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.s, pointerEvents: 'box-none' },
   inPanel: { padding: space.m },
-  // A fixed width keeps the arrows under the pointer from one day to the next.
-  date: { flexBasis: 240, marginRight: 'auto' },
+  date: { marginRight: 'auto' },
   floating: { ...shadows.floating, borderRadius: radius.round },
 });

@@ -1,42 +1,47 @@
 // What can be done with the whole day. A phone has room for them only in the menu.
 import { useNavigation } from '@react-navigation/native';
-import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
-import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Scan from 'lucide-react-native/icons/scan';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { carryItem } from '../../../../components/tasks/taskMenuItems';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
-import { Button, IconButton, MenuButton } from '../../../../components/ui';
+import {
+  Button,
+  IconButton,
+  MenuButton,
+  type UiAction,
+} from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
-import { selectUndo } from '../../../../store/board/boardSlice';
+import { selectUndoSteps } from '../../../../store/board/boardSlice';
 import { useAppSelector } from '../../../../store/hooks';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
 import type { BoardView } from '../view/useBoardView';
-import KeysSheet from './KeysSheet';
 
 interface DayActionsProps {
   day: Day;
   view: BoardView;
   date: string;
+  showKeys: UiAction;
 }
 
-export default function DayActions({ day, view, date }: DayActionsProps) {
+export default function DayActions({
+  day,
+  view,
+  date,
+  showKeys,
+}: DayActionsProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const actions = useTaskActions();
   const { undo } = useBoardChanges();
-  const undoable = useAppSelector(state => !!selectUndo(state));
+  const lastStep = useAppSelector(selectUndoSteps).at(-1);
   const exportItems = useExportItems();
   const wide = useWide();
-  const [showingKeys, setShowingKeys] = useState(false);
   const fitMap = day.tasks.length > 0 && {
     label: 'Fit the map to the tasks',
     icon: Scan,
@@ -58,31 +63,16 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
     ...(wide ? [] : [...screens, fitMap]),
     {
       label: 'Undo the last change',
+      detail: lastStep?.summary,
       icon: Undo2,
-      disabled: actions.offline || !undoable,
+      disabled: actions.offline || !lastStep,
       onPress: undo,
     },
-    view.listed.some(group => group.collapsed)
-      ? {
-          label: 'Expand all',
-          icon: ChevronsUpDown,
-          onPress: () => view.collapse([]),
-        }
-      : {
-          label: 'Collapse the routes',
-          icon: ChevronsDownUp,
-          onPress: () =>
-            view.collapse(day.groups.flatMap(group => group.driverId ?? [])),
-        },
     carryItem(day.tasks, actions, 'Carry unfinished'),
     day.groups.some(group => group.driver && group.tasks.length > 0) &&
       exportItems.runSheets({ date }),
     day.tasks.length > 0 && exportItems.tasks({ from: date, to: date }),
-    wide && {
-      label: 'Keyboard shortcuts',
-      icon: Keyboard,
-      onPress: () => setShowingKeys(true),
-    },
+    wide && showKeys,
   ];
   return (
     <View style={styles.actions}>
@@ -96,7 +86,6 @@ export default function DayActions({ day, view, date }: DayActionsProps) {
         variant="floating"
         items={items}
       />
-      {showingKeys && <KeysSheet onClose={() => setShowingKeys(false)} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 // The day in four figures, each of which is also a filter.
 import { formatCount } from '@vanward/shared';
-import { StatTile } from '../../../../components/ui';
+import { StatRow, StatTile } from '../../../../components/ui';
 import type { Day } from '../day/buildDay';
 import { inState, type StateFilter } from '../day/filters';
 
@@ -18,7 +18,7 @@ export const TILES = new Map<StateFilter, string>([
 ]);
 
 export default function DayTiles({ day, value, onChange }: DayTilesProps) {
-  return [...TILES].map(([state, label]) => {
+  const tiles = [...TILES].map(([state, label]) => {
     const attention = state === 'attention';
     const { length } = attention
       ? day.concerns
@@ -34,4 +34,5 @@ export default function DayTiles({ day, value, onChange }: DayTilesProps) {
       />
     );
   });
+  return <StatRow>{tiles}</StatRow>;
 }

@@ -1,29 +1,34 @@
 // The ways to narrow the list and the map: by tile, by search and by state.
 import { STATE_LABELS, TASK_STATES } from '@vanward/shared';
+import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { MenuButton, Pill, SearchField } from '../../../../components/ui';
+import {
+  IconButton,
+  MenuButton,
+  Pill,
+  SearchField,
+} from '../../../../components/ui';
 import { isBareKey } from '../../../../helpers/keys/isBareKey';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
-import type { Filters } from '../day/filters';
+import type { BoardView } from '../view/useBoardView';
 import DayTiles, { TILES } from './DayTiles';
 
 interface FilterBarProps {
   day: Day;
-  filters: Filters;
-  onChange: (change: Partial<Filters>) => void;
+  view: BoardView;
   onSearchFocus: () => void;
   onSearchSubmit: () => void;
 }
 
 export default function FilterBar({
   day,
-  filters,
-  onChange,
+  view: { filters, filter: onChange, anyCollapsed, toggleAll },
   onSearchFocus,
   onSearchSubmit,
 }: FilterBarProps) {
@@ -45,13 +50,11 @@ export default function FilterBar({
   }));
   return (
     <View style={styles.bar}>
-      <View style={styles.line}>
-        <DayTiles
-          day={day}
-          value={filters.state}
-          onChange={state => onChange({ state })}
-        />
-      </View>
+      <DayTiles
+        day={day}
+        value={filters.state}
+        onChange={state => onChange({ state })}
+      />
       <View style={styles.line}>
         <View style={styles.search}>
           <SearchField
@@ -63,6 +66,12 @@ export default function FilterBar({
             onSubmitEditing={onSearchSubmit}
           />
         </View>
+        <IconButton
+          variant="secondary"
+          icon={anyCollapsed ? ChevronsUpDown : ChevronsDownUp}
+          label={anyCollapsed ? 'Expand all' : 'Collapse the routes'}
+          onPress={toggleAll}
+        />
         <MenuButton
           label="Filter by state"
           icon={ListFilter}
@@ -96,7 +105,7 @@ export default function FilterBar({
 
 const styles = StyleSheet.create({
   bar: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m },
-  line: { flexDirection: 'row', gap: 6 },
+  line: { flexDirection: 'row', gap: space.s },
   search: { flex: 1 },
   pills: { flexWrap: 'wrap', marginVertical: -space.xs },
 });

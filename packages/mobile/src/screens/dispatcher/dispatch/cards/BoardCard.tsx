@@ -1,10 +1,9 @@
-// A closable card that floats over the map on a desk, and sits below the list on a phone.
+// What a card about the board holds: a title, the way to close it, and the rest.
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card, IconButton } from '../../../../components/ui';
-import { useWide } from '../../../../hooks/useWide';
-import { shadows, space, TARGET } from '../../../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconButton } from '../../../../components/ui';
+import { space } from '../../../../theme/tokens';
 
 interface BoardCardProps {
   /** Names it for screen readers. */
@@ -15,8 +14,6 @@ interface BoardCardProps {
   children: ReactNode;
 }
 
-const BESIDE_BUTTONS_FROM = 1210;
-
 export default function BoardCard({
   label,
   title,
@@ -24,29 +21,15 @@ export default function BoardCard({
   onClose,
   children,
 }: BoardCardProps) {
-  const wide = useWide();
-  const { width } = useWindowDimensions();
-  const Surface = wide ? Card : View;
   return (
-    <Surface
-      role="region"
-      aria-label={label}
-      style={
-        wide
-          ? [
-              styles.floating,
-              width < BESIDE_BUTTONS_FROM && styles.belowButtons,
-            ]
-          : styles.docked
-      }
-    >
+    <View role="region" aria-label={label} style={styles.card}>
       <View style={styles.header}>
         <View role="status" style={styles.words}>
-          <AppText variant="heading" numberOfLines={wide ? 3 : 1}>
+          <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
           {!!detail && (
-            <AppText tone="neutral" numberOfLines={wide ? 4 : 2}>
+            <AppText tone="neutral" numberOfLines={2}>
               {detail}
             </AppText>
           )}
@@ -59,20 +42,12 @@ export default function BoardCard({
         />
       </View>
       {children}
-    </Surface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  floating: {
-    ...shadows.floating,
-    position: 'absolute',
-    top: space.m,
-    left: space.m,
-    width: 340,
-  },
-  belowButtons: { marginTop: TARGET + space.m },
-  docked: { gap: space.s },
+  card: { gap: space.s },
   header: { flexDirection: 'row' },
   words: { flex: 1 },
   close: { marginTop: -10, marginRight: -10, marginBottom: -space.m },

@@ -57,6 +57,11 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.s },
-  action: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: space.s,
+  },
+  action: { flexGrow: 1 },
 });

@@ -14,7 +14,13 @@ import {
   type Task,
 } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
-import { stopsOf, type Board } from '../../../../store/board/changes';
+import {
+  byEntry,
+  driversOn,
+  stopsOf,
+  unassignedOn,
+  type Board,
+} from '../../../../store/board/changes';
 
 export interface Group {
   /** Null for Unassigned. */
@@ -49,16 +55,10 @@ interface DaySources {
   positions: Record<string, Position>;
 }
 
-const byTitle = new Intl.Collator('en', { numeric: true });
-
 const unassignedGroup = (tasks: readonly Task[]): Group => ({
   driverId: null,
   driver: null,
-  tasks: [...tasks].sort(
-    (a, b) =>
-      Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-      byTitle.compare(a.title, b.title)
-  ),
+  tasks: [...tasks].sort(byEntry),
   arrivals: new Map(),
 });
 
@@ -98,17 +98,9 @@ export function createDayBuilder() {
     { board, drivers, members, routes, positions }: DaySources
   ): Day => {
     const { date, nowMs } = moment;
-    const tasksOf = ({ id }: Member) => stopsOf(board, { driverId: id, date });
-    const former = Object.values(members).filter(
-      member => !drivers.includes(member) && tasksOf(member).length > 0
-    );
     const groups = [
-      buildUnassigned(
-        Object.values(board.tasks).filter(
-          task => !task.driverId && task.date === date
-        )
-      ),
-      ...[...drivers, ...former].map(driver => {
+      buildUnassigned(unassignedOn(board, date)),
+      ...driversOn(board, drivers, members, [date]).map(driver => {
         const build = (builders[driver.id] ??= lruMemoize(
           driverGroup,
           shallowEqual
@@ -116,7 +108,7 @@ export function createDayBuilder() {
         const route = routes.find(
           found => found.driverId === driver.id && found.date === date
         );
-        return build(moment, tasksOf(driver), {
+        return build(moment, stopsOf(board, { driverId: driver.id, date }), {
           driver,
           route,
           position: positions[driver.id],

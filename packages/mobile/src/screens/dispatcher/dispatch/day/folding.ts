@@ -1,6 +1,6 @@
 // Which of a route's stops the list tucks away, so that the work ahead comes first.
 import type { Task } from '@vanward/shared';
-import type { Group } from './buildDay';
+import type { Day, Group } from './buildDay';
 import type { ShownGroup } from './filters';
 
 export type GroupId = Group['driverId'];
@@ -16,6 +16,19 @@ export interface ListedGroup extends ShownGroup {
   collapsed: boolean;
   /** The line that stands for the earlier stops. */
   fold: { count: number; open: boolean } | null;
+}
+
+const CROWDED_FROM_STOPS = 100;
+
+/** Its routes would push one another far down the list. */
+export function isCrowded({ groups }: Day) {
+  const routes = groups.filter(
+    ({ driver, tasks }) => driver && tasks.length > 0
+  );
+  return (
+    routes.length > 1 &&
+    routes.flatMap(route => route.tasks).length >= CROWDED_FROM_STOPS
+  );
 }
 
 const isSettled = ({ state }: Task) =>

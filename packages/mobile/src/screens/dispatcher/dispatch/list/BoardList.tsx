@@ -13,15 +13,19 @@ import { useDropZone, useScroller } from '../../../../components/drag';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { useBoardHandlers } from '../boardContext';
 import type { BoardView } from '../view/useBoardView';
+import type { ListedGroup } from '../day/folding';
 import GroupHeader from '../rows/GroupHeader';
 import GroupRows from './GroupRows';
 import { dropTargetAt, layOut } from './listLayout';
-import { useHiddenHeight } from './useHiddenHeight';
+import { useCramped } from './useCramped';
 
 interface BoardListProps {
   view: BoardView;
   date: string;
   nowMs: number;
+  groups: readonly ListedGroup[];
+  /** Scrolls away above the groups. */
+  header: ReactNode;
   footer: ReactNode;
 }
 
@@ -33,18 +37,24 @@ export default function BoardList({
   view,
   date,
   nowMs,
+  groups,
+  header,
   footer,
 }: BoardListProps) {
-  const { listed, selection } = view;
+  const { filters, selection } = view;
   const { drag, onPickUp } = useBoardHandlers();
   const window = useWindowDimensions();
   const textScale = useTextScale();
-  const hiddenHeight = useHiddenHeight();
+  const cramped = useCramped();
   const scroller = useScroller();
   const [step, setStep] = useState(0);
   const [height, setHeight] = useState(window.height);
   const [grabbedId, setGrabbedId] = useState<string | null>(null);
-  const layout = useMemo(() => layOut(listed, textScale), [listed, textScale]);
+  const [start, setStart] = useState(0);
+  const layout = useMemo(
+    () => layOut(groups, { textScale, cramped, start }),
+    [groups, textScale, cramped, start]
+  );
   const { sections, rowHeight } = layout;
   const drawn = {
     from: step * STEP - OVERSCAN,
@@ -73,13 +83,14 @@ export default function BoardList({
       const index = stops.findIndex(stop => stop.task.id === id);
       if (index < 0) continue;
       const y = rowsTop + index * rowHeight - scroller.offset().y;
-      const inView = Math.max(
-        headerHeight,
-        Math.min(y, height - hiddenHeight - rowHeight)
-      );
+      const inView = Math.max(headerHeight, Math.min(y, height - rowHeight));
       scroller.scrollBy({ x: 0, y: y - inView });
     }
   });
+  useEffect(
+    () => scroller.scrollBy({ x: 0, y: -scroller.offset().y }),
+    [date, filters, scroller]
+  );
   const { cursor } = selection;
   // On a phone, selecting also shortens the list.
   useEffect(() => {
@@ -92,8 +103,8 @@ export default function BoardList({
       stops.some(stop => stop.task.id === grabbedId)
   );
   /** The room of the sections that are left out between a near one and that height. */
-  const roomBefore = (index: number, top = 0) =>
-    top - (near[index - 1]?.bottom ?? 0);
+  const roomBefore = (index: number, top = start) =>
+    top - (near[index - 1]?.bottom ?? start);
   // A sticky header must be the scroll view's own child.
   const blocks = near.flatMap((section, index) => {
     const { group, top, headerHeight, bottom, collapsed } = section;
@@ -137,14 +148,24 @@ export default function BoardList({
       <ScrollView
         {...scroller.props}
         keyboardShouldPersistTaps="handled"
-        stickyHeaderIndices={near.map((_, index) => index * 3 + 1)}
-        contentContainerStyle={{ paddingBottom: hiddenHeight + rowHeight }}
+        stickyHeaderIndices={near.map((_, index) => index * 3 + 2)}
+        contentContainerStyle={{ paddingBottom: rowHeight }}
+        // Keeps whatever takes the focus from under a sticky header.
+        style={{ scrollPaddingTop: sections.at(-1)?.headerHeight }}
         onLayout={({ nativeEvent }) =>
           setHeight(nativeEvent.layout.height || height)
         }
         onScroll={handleScroll}
       >
         {[
+          <View
+            key="header"
+            onLayout={({ nativeEvent: { layout: box } }) =>
+              box.width > 0 && setStart(box.height)
+            }
+          >
+            {header}
+          </View>,
           ...blocks,
           <View key="footer" style={{ paddingTop }}>
             {footer}

@@ -2,22 +2,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { MESSAGES } from '@vanward/shared';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView } from 'react-native';
-import { EmptyState, LoadingState } from '../../../../components/ui';
+import Skippable from '../../../../components/tasks/keys/Skippable';
+import UnloadedState from '../../../../components/tasks/UnloadedState';
+import { EmptyState } from '../../../../components/ui';
 import { useLiveRange } from '../../../../hooks/server/useLiveRange';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import AttentionList from '../attention/AttentionList';
 import FilterBar from '../bars/FilterBar';
 import type { Day } from '../day/buildDay';
 import { concernsAmong, NO_FILTERS } from '../day/filters';
 import type { BoardView } from '../view/useBoardView';
-import AttentionList from '../attention/AttentionList';
 import BoardList from './BoardList';
 import FirstSteps from './FirstSteps';
-import { useHiddenHeight } from './useHiddenHeight';
 
 interface DayListProps {
   day: Day;
@@ -35,75 +35,80 @@ export default function DayList({
 }: DayListProps) {
   const { date } = moment;
   const navigation = useNavigation<DispatcherNavigation>();
-  const { loaded, offline, reload } = useLiveRange(date);
+  const { loaded, ...reading } = useLiveRange(date);
   const wide = useWide();
-  const paddingBottom = useHiddenHeight();
   const firstSteps = <FirstSteps day={day} {...moment} />;
 
-  if (!loaded || day.tasks.length === 0) {
+  if (!loaded) {
     return (
-      <ScrollView contentContainerStyle={{ paddingBottom }}>
-        {!loaded && !offline && <LoadingState />}
-        {!loaded && offline && (
-          <EmptyState
-            icon={CloudOff}
-            tone="progress"
-            title="This day could not be loaded"
-            message="It will appear when the connection returns."
-            action={{ label: 'Try again', onPress: reload }}
-          />
-        )}
-        {loaded && (
-          <EmptyState
-            icon={CalendarOff}
-            title={MESSAGES.noTasks}
-            action={{
-              label: 'New task',
-              icon: Plus,
-              onPress: () => navigation.navigate('NewTask', { date }),
-            }}
-          />
-        )}
-        {loaded && firstSteps}
+      <ScrollView>
+        <UnloadedState period="day" {...reading} />
+      </ScrollView>
+    );
+  }
+  if (day.tasks.length === 0) {
+    return (
+      <ScrollView>
+        <EmptyState
+          icon={CalendarOff}
+          title={MESSAGES.noTasks}
+          action={{
+            label: 'New task',
+            icon: Plus,
+            onPress: () => navigation.navigate('NewTask', { date }),
+          }}
+        />
+        {firstSteps}
       </ScrollView>
     );
   }
 
-  const noMatch = (
-    <EmptyState
-      icon={SearchX}
-      tone="neutral"
-      title="No task matches"
-      action={{
-        label: 'Show all tasks',
-        onPress: () => view.filter(NO_FILTERS),
-      }}
-    />
-  );
-  return (
-    <>
-      <FilterBar
-        day={day}
-        filters={view.filters}
-        onChange={view.filter}
-        onSearchFocus={onSearchFocus}
-        onSearchSubmit={() =>
-          wide && view.tasks[0] && view.reveal(view.tasks[0], 'keys')
-        }
-      />
-      {view.filters.state === 'attention' ? (
+  const attending = view.filters.state === 'attention';
+  function renderFooter() {
+    if (attending)
+      return (
         <AttentionList
           concerns={concernsAmong(day, view.tasks)}
           selected={view.selection.tasks}
           {...moment}
         />
-      ) : (
+      );
+    if (view.groups.length > 0) return firstSteps;
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="No task matches"
+        action={{
+          label: 'Show all tasks',
+          onPress: () => view.filter(NO_FILTERS),
+        }}
+      />
+    );
+  }
+  const filterBar = (
+    <FilterBar
+      day={day}
+      view={view}
+      onSearchFocus={onSearchFocus}
+      onSearchSubmit={() =>
+        wide && view.tasks[0] && view.reveal(view.tasks[0], 'keys')
+      }
+    />
+  );
+  return (
+    <>
+      {wide && filterBar}
+      <Skippable label="Skip the list">
         <BoardList
           view={view}
-          footer={view.groups.length > 0 ? firstSteps : noMatch}
+          groups={attending ? [] : view.listed}
+          // A phone's sheet has no room to keep it in view.
+          header={!wide && filterBar}
+          footer={renderFooter()}
           {...moment}
         />
-      )}
+      </Skippable>
     </>
   );
 }

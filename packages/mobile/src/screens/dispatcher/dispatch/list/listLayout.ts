@@ -22,10 +22,22 @@ export interface DropTarget {
   gap: number | null;
 }
 
-const ROW_HEIGHT = 54;
-const UNASSIGNED_HEIGHT = 52;
-const DRIVER_HEIGHT = 76;
-const FOLD_HEIGHT = 44;
+/** The height of each part's lines of text, which grows with them, and of the room around them, which does not. */
+const HEIGHTS = {
+  row: { text: 37, room: 17 },
+  crampedRow: { text: 57, room: 17 },
+  unassigned: { text: 20, room: 32 },
+  driver: { text: 54, room: 22 },
+  fold: { text: 18, room: 26 },
+};
+
+interface ListShape {
+  textScale: number;
+  /** A row's times go below its address. */
+  cramped?: boolean;
+  /** The height of what scrolls above the first group. */
+  start?: number;
+}
 
 export const onDriver = (driverId: string | null): DropTarget => ({
   driverId,
@@ -35,19 +47,17 @@ export const onDriver = (driverId: string | null): DropTarget => ({
 
 export function layOut(
   groups: readonly ListedGroup[],
-  fontScale: number
+  { textScale, cramped, start = 0 }: ListShape
 ): ListLayout {
-  const scaled = (height: number) =>
-    Math.round(height * Math.max(1, fontScale));
-  const rowHeight = scaled(ROW_HEIGHT);
-  let bottom = 0;
+  const heightOf = (part: keyof typeof HEIGHTS) =>
+    Math.round(HEIGHTS[part].text * textScale) + HEIGHTS[part].room;
+  const rowHeight = heightOf(cramped ? 'crampedRow' : 'row');
+  let bottom = start;
   const sections = groups.map(listed => {
     const { group, stops, fold } = listed;
     const top = bottom;
-    const headerHeight = scaled(
-      group.driver ? DRIVER_HEIGHT : UNASSIGNED_HEIGHT
-    );
-    const foldHeight = fold ? scaled(FOLD_HEIGHT) : 0;
+    const headerHeight = heightOf(group.driver ? 'driver' : 'unassigned');
+    const foldHeight = fold ? heightOf('fold') : 0;
     const rowsTop = top + headerHeight + foldHeight;
     bottom = rowsTop + stops.length * rowHeight;
     return { ...listed, top, headerHeight, foldHeight, rowsTop, bottom };
@@ -63,7 +73,7 @@ export function dropTargetAt(
   held: readonly Task[]
 ): DropTarget | null {
   const section = sections.find(({ bottom }) => y + scrolled < bottom);
-  if (!section) return null;
+  if (!section || y + scrolled < section.top) return null;
   const {
     group: { driverId, tasks },
     stops,

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDropZone, useScroller } from '../../../../components/drag';
+import { useListWidth } from '../../../../components/layout/map/useListWidth';
 import { useWide } from '../../../../hooks/useWide';
 import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
@@ -20,8 +21,9 @@ interface DriverDockProps {
   groups: Group[];
 }
 
-const LIST_WIDTH = 400;
 const DESK_CELL_WIDTH = 184;
+const PHONE_CELL_WIDTH = 110;
+const ROOM_FOR_RAIL = 100;
 const ROOM_FOR_GHOST = 60;
 
 function useGrid(count: number) {
@@ -29,27 +31,34 @@ function useGrid(count: number) {
   const textScale = useTextScale();
   const top = useSafeAreaInsets().top + space.m;
   const cellHeight = TARGET * textScale;
+  const listWidth = useListWidth();
   if (!useWide()) {
+    const room = width - 2 * space.m;
+    const columns = Math.max(
+      2,
+      Math.floor(room / (PHONE_CELL_WIDTH * textScale))
+    );
     // It ends above the list of a raised sheet, and half a row shows that there are more.
     return {
       top: top + ROOM_FOR_GHOST,
       left: space.m,
-      columns: 3,
-      cellWidth: Math.floor((width - 2 * space.m) / 3),
+      columns,
+      cellWidth: Math.floor(room / columns),
       cellHeight,
       maxHeight: 3.5 * TARGET,
     };
   }
+  const cellWidth = DESK_CELL_WIDTH * textScale;
   const maxHeight = height - 2 * top;
   const columns = Math.min(
     Math.ceil((count * cellHeight) / maxHeight),
-    Math.floor((width - LIST_WIDTH - 100) / DESK_CELL_WIDTH)
+    Math.max(1, Math.floor((width - listWidth - ROOM_FOR_RAIL) / cellWidth))
   );
   return {
     top,
-    left: LIST_WIDTH + space.m,
+    left: listWidth + space.m,
     columns,
-    cellWidth: DESK_CELL_WIDTH,
+    cellWidth,
     cellHeight,
     maxHeight,
   };

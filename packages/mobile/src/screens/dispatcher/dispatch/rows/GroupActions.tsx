@@ -5,6 +5,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Focus from 'lucide-react-native/icons/focus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import RouteIcon from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
@@ -15,6 +16,7 @@ import type { DispatcherNavigation } from '../../../../navigation/dispatcherRout
 import { space } from '../../../../theme/tokens';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
+import { useCramped } from '../list/useCramped';
 
 interface GroupActionsProps {
   group: Group;
@@ -29,6 +31,7 @@ export default function GroupActions({
   const actions = useTaskActions();
   const { onOptimise, onSelect, onShowOnly } = useBoardHandlers();
   const exportItems = useExportItems();
+  const cramped = useCramped();
   const [optimising, setOptimising] = useState(false);
   const open = tasks.filter(task => isOpen(task.state));
 
@@ -37,15 +40,19 @@ export default function GroupActions({
     await onOptimise(driverId);
     setOptimising(false);
   };
+  const optimise = !!driver &&
+    open.length >= OPTIMISE_MIN_TASKS && {
+      label: 'Optimise',
+      disabled: actions.offline,
+      onPress: () => handleOptimise(driver.id),
+    };
   return (
     <>
-      {driver && open.length >= OPTIMISE_MIN_TASKS && (
+      {optimise && !cramped && (
         <Button
           variant="plain"
-          label="Optimise"
           busy={optimising}
-          disabled={actions.offline}
-          onPress={() => handleOptimise(driver.id)}
+          {...optimise}
           style={styles.optimise}
         />
       )}
@@ -56,6 +63,7 @@ export default function GroupActions({
             : 'Actions for unassigned tasks'
         }
         items={[
+          cramped && optimise && { ...optimise, icon: RouteIcon },
           !!driver && {
             label: 'Show only this route',
             icon: Focus,

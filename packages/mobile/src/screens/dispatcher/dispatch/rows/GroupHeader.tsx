@@ -1,5 +1,5 @@
 // The head of a group: whose it is, how they are getting on, and what can be done with their route.
-import { countOf } from '@vanward/shared';
+import { formatCount } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -10,7 +10,7 @@ import {
   describePresence,
   PRESENCE_TONES,
 } from '../../../../components/tasks/presenceWords';
-import { AppIcon, AppText, PressArea } from '../../../../components/ui';
+import { AppIcon, AppText, Badge, PressArea } from '../../../../components/ui';
 import { space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
@@ -64,11 +64,7 @@ export default memo(function GroupHeader({
               >
                 {driverName(driver)}
               </AppText>
-              {!driver && (
-                <AppText tone="neutral">
-                  {countOf(tasks.length, 'task')}
-                </AppText>
-              )}
+              {!driver && <Badge label={formatCount(tasks.length)} />}
               {tasks.length > 0 && (
                 <AppIcon
                   icon={collapsed ? ChevronRight : ChevronDown}
@@ -97,7 +93,7 @@ export default memo(function GroupHeader({
 const styles = StyleSheet.create({
   header: {
     flex: 1,
-    paddingTop: 3,
+    justifyContent: 'center',
     paddingRight: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
   },

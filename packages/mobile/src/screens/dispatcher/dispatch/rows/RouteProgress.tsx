@@ -13,6 +13,7 @@ import { driverColour } from '../../../../theme/driverColours';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import type { Group } from '../day/buildDay';
+import { useCramped } from '../list/useCramped';
 
 interface RouteProgressProps {
   group: Group;
@@ -33,12 +34,13 @@ export default function RouteProgress({
 }: RouteProgressProps) {
   const { colours } = useTheme();
   const { distanceUnit } = useOrganisation();
+  const cramped = useCramped();
   const stops = tasks.filter(task => task.state !== 'cancelled');
   const done = stops.filter(task => !isOpen(task.state)).length;
   const late = [...arrivals.values()].filter(({ lateS }) => lateS > 0).length;
   const facts = [
     `${done} of ${stops.length} done`,
-    ...routeFigures(route, distanceUnit),
+    ...(cramped ? [] : routeFigures(route, distanceUnit)),
   ];
   return (
     <View style={styles.progress}>
@@ -58,7 +60,7 @@ export default function RouteProgress({
       >
         {stops.length > 0
           ? facts.join(' · ')
-          : 'No stops yet. Drag a task here.'}
+          : `No stops yet.${cramped ? '' : ' Drag a task here.'}`}
       </AppText>
       {late > 0 && (
         <AppText variant="detail" weight={600} tone="trouble">
@@ -76,6 +78,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     paddingLeft: space.l,
     paddingRight: space.m,
+    paddingBottom: space.s,
   },
   track: {
     flexDirection: 'row',

@@ -3,7 +3,8 @@ import { isOpen, type Task } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { AppIcon, AppText, PressArea } from '../../../../components/ui';
+import StopDisc from '../../../../components/tasks/StopDisc';
+import { AppIcon, PressArea } from '../../../../components/ui';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 
@@ -16,6 +17,8 @@ interface StopHandleProps {
   onPress: (event: GestureResponderEvent) => void;
 }
 
+const SIZE = 24;
+
 export default function StopHandle({
   task,
   number,
@@ -25,10 +28,6 @@ export default function StopHandle({
   onPress,
 }: StopHandleProps) {
   const { colours } = useTheme();
-  const open = isOpen(task.state);
-  const unselected = number
-    ? { backgroundColor: open ? colour : colours.inset }
-    : [styles.ring, { borderColor: colours.outline }];
   return (
     <PressArea
       role="checkbox"
@@ -41,27 +40,31 @@ export default function StopHandle({
       style={styles.handle}
     >
       {movable && (
-        <AppIcon icon={GripVertical} size={14} colour={colours.icon} />
+        <View style={styles.grip}>
+          <AppIcon icon={GripVertical} size={14} colour={colours.icon} />
+        </View>
       )}
-      <View
-        style={[
-          styles.disc,
-          selected
-            ? [styles.ticked, { backgroundColor: colours.primary }]
-            : unselected,
-        ]}
-      >
-        {selected ? (
-          <AppIcon icon={Check} size={16} colour={colours.onPrimary} />
-        ) : (
-          <AppText
-            variant="caption"
-            colour={open ? colours.onPrimary : colours.secondaryText}
-          >
-            {number}
-          </AppText>
-        )}
-      </View>
+      {number && !selected ? (
+        <StopDisc
+          number={number}
+          colour={colour}
+          open={isOpen(task.state)}
+          size={SIZE}
+        />
+      ) : (
+        <View
+          style={[
+            styles.disc,
+            selected
+              ? [styles.ticked, { backgroundColor: colours.primary }]
+              : [styles.ring, { borderColor: colours.outline }],
+          ]}
+        >
+          {selected && (
+            <AppIcon icon={Check} size={16} colour={colours.onPrimary} />
+          )}
+        </View>
+      )}
     </PressArea>
   );
 }
@@ -71,16 +74,16 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 2,
-    minWidth: 56,
-    paddingRight: space.m,
+    justifyContent: 'center',
+    width: 56,
+    paddingLeft: space.s,
   },
+  grip: { position: 'absolute', left: 3 },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 24,
-    minHeight: 24,
+    width: SIZE,
+    height: SIZE,
     borderRadius: radius.round,
   },
   ring: { borderWidth: 1.5 },

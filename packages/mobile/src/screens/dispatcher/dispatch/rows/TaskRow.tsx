@@ -11,6 +11,7 @@ import { useWatched } from '../../../../helpers/watched';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers, type PickMode } from '../boardContext';
+import { useCramped } from '../list/useCramped';
 import StopHandle from './StopHandle';
 import TaskTiming, { type TaskTimingProps } from './TaskTiming';
 
@@ -40,6 +41,7 @@ export default memo(function TaskRow({
 }: TaskRowProps) {
   const { task } = timing;
   const { colours } = useTheme();
+  const cramped = useCramped();
   const { offline } = useTaskActions();
   const { drag, hovered, onPick, onRowKey } = useBoardHandlers();
   const pointedAt = useWatched(hovered, id => id === task.id);
@@ -51,6 +53,14 @@ export default memo(function TaskRow({
   useEffect(() => {
     if (focused) body.current?.focus();
   }, [focused]);
+
+  // A row that goes from under the pointer hears of no leaving.
+  useEffect(
+    () => () => {
+      if (hovered.get() === task.id) hovered.set(null);
+    },
+    [hovered, task.id]
+  );
 
   const open = isOpen(task.state);
   const dragging = {
@@ -101,13 +111,14 @@ export default memo(function TaskRow({
               <AppText variant="detail" tone="neutral" numberOfLines={1}>
                 {task.address}
               </AppText>
+              {cramped && <TaskTiming inLine {...timing} />}
             </View>
             {task.locked && open && (
               <View role="img" aria-label="Locked">
                 <AppIcon icon={Lock} size={14} />
               </View>
             )}
-            <TaskTiming {...timing} />
+            {!cramped && <TaskTiming {...timing} />}
           </PressArea>
         </View>
       </Draggable>

@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { AppText, StateBadge } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { space } from '../../../../theme/tokens';
 
 export interface TaskTimingProps {
   task: Task;
@@ -27,7 +28,8 @@ export default function TaskTiming({
   task,
   arrivalMinute,
   lateMinutes,
-}: TaskTimingProps) {
+  inLine,
+}: TaskTimingProps & { inLine?: boolean }) {
   const { timezone } = useOrganisation();
   const arrival = arrivalMinute
     ? clockTimeIn(arrivalMinute * MINUTE_MS, timezone)
@@ -37,7 +39,7 @@ export default function TaskTiming({
     ? `${formatDuration(lateMinutes * 60)} late`
     : noteFor(task, arrival, timezone);
   return (
-    <View style={styles.timing}>
+    <View style={inLine ? styles.line : styles.timing}>
       {task.state === 'assigned' && arrival ? (
         <AppText variant="row" tone={late ? 'trouble' : undefined} tabular>
           {arrival}
@@ -46,7 +48,13 @@ export default function TaskTiming({
         task.state !== 'unassigned' && <StateBadge state={task.state} />
       )}
       {!!note && (
-        <AppText variant="detail" tone={late ? 'trouble' : 'neutral'} tabular>
+        <AppText
+          variant="detail"
+          tone={late ? 'trouble' : 'neutral'}
+          tabular
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+        >
           {note}
         </AppText>
       )}
@@ -54,4 +62,7 @@ export default function TaskTiming({
   );
 }
 
-const styles = StyleSheet.create({ timing: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  timing: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+});

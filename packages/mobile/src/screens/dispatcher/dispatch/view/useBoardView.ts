@@ -22,10 +22,7 @@ export function useBoardView(day: Day) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [framing, setFraming] = useState<Framing>({ turn: 0 });
   const applied = useDeferredValue(filters);
-  const { folds, uncover, ...folding } = useFolds(
-    day,
-    !!applied.state || applied.query.trim() !== ''
-  );
+  const { folds, uncover, ...folding } = useFolds(day, applied);
   const groups = useMemo(() => applyFilters(day, applied), [day, applied]);
   const listed = useMemo(
     () => groups.map(group => applyFolds(group, folds)),
@@ -48,10 +45,7 @@ export function useBoardView(day: Day) {
     framing,
     frame: (driverId?: string) =>
       setFraming(({ turn }) => ({ turn: turn + 1, driverId })),
-    filter: (change: Partial<Filters>) => {
-      setFilters({ ...filters, ...change });
-      if (change.query || change.state || change.driverId) folding.collapse([]);
-    },
+    filter: (change: Partial<Filters>) => setFilters({ ...filters, ...change }),
     reveal: (task: Task, by: Cursor['by']) => {
       uncover(task);
       selection.pick(task, 'only', by);

@@ -1,8 +1,15 @@
 // Which groups are collapsed, and which show their earlier stops.
+import { useNavigation } from '@react-navigation/native';
 import type { Task } from '@vanward/shared';
-import { useMemo, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
 import type { Day } from '../day/buildDay';
-import { earlierStopIds, type Folds, type GroupId } from '../day/folding';
+import type { Filters } from '../day/filters';
+import {
+  earlierStopIds,
+  isCrowded,
+  type Folds,
+  type GroupId,
+} from '../day/folding';
 
 const NONE: ReadonlySet<never> = new Set();
 
@@ -12,11 +19,35 @@ function toggled(ids: ReadonlySet<GroupId>, id: GroupId) {
   return next;
 }
 
-/** A list that is `narrowed` by a search or a state shows every match. */
-export function useFolds(day: Day, narrowed: boolean) {
-  const [collapsedIds, setCollapsedIds] = useState<ReadonlySet<GroupId>>(NONE);
+/** A filtered list begins with every match showing, and leaves the whole day's folds as they were. */
+export function useFolds(day: Day, filters: Filters) {
+  const navigation = useNavigation();
+  const narrowed = !!filters.state || filters.query.trim() !== '';
+  const filtered = narrowed || !!filters.driverId;
+  const [wholeIds, setWholeIds] = useState<ReadonlySet<GroupId>>(NONE);
+  const [underFilters, setUnderFilters] = useState({ filters, ids: wholeIds });
   const [unfoldedIds, setUnfoldedIds] = useState<ReadonlySet<GroupId>>(NONE);
   const [heldIds, setHeldIds] = useState<ReadonlySet<string> | null>(null);
+
+  const filteredIds =
+    underFilters.filters === filters ? underFilters.ids : NONE;
+  const collapsedIds = filtered ? filteredIds : wholeIds;
+  const setCollapsedIds = (ids: ReadonlySet<GroupId>) =>
+    filtered ? setUnderFilters({ filters, ids }) : setWholeIds(ids);
+  const routeIds = () =>
+    new Set(day.groups.flatMap(group => group.driverId ?? []));
+
+  // A crowded day opens as a list of its drivers, but never collapses while it is being worked on.
+  const crowded = isCrowded(day);
+  const date = day.tasks[0]?.date;
+  const openDay = useEffectEvent(() =>
+    setWholeIds(crowded ? routeIds() : NONE)
+  );
+  useLayoutEffect(() => openDay(), [date]);
+  useLayoutEffect(() => {
+    if (!navigation.isFocused()) openDay();
+  }, [crowded, navigation]);
+
   const liveIds = useMemo(
     () => new Set(day.groups.flatMap(earlierStopIds)),
     [day]
@@ -29,17 +60,19 @@ export function useFolds(day: Day, narrowed: boolean) {
     [collapsedIds, unfoldedIds, earlierIds]
   );
 
-  const toggleGroup = (id: GroupId) =>
-    setCollapsedIds(toggled(collapsedIds, id));
   return {
     folds,
-    toggleGroup,
-    collapse: (ids: GroupId[]) => setCollapsedIds(new Set(ids)),
+    anyCollapsed: collapsedIds.size > 0,
+    toggleAll: () => setCollapsedIds(collapsedIds.size > 0 ? NONE : routeIds()),
+    toggleGroup: (id: GroupId) => setCollapsedIds(toggled(collapsedIds, id)),
     toggleFold: (id: GroupId) => setUnfoldedIds(toggled(unfoldedIds, id)),
     /** While held, nothing more folds away, so no row slips from under the pointer. */
     holdFolds: (held: boolean) => setHeldIds(held ? liveIds : null),
     uncover: ({ id, driverId }: Task) => {
-      if (collapsedIds.has(driverId)) toggleGroup(driverId);
+      const opened = (ids: ReadonlySet<GroupId>) =>
+        ids.has(driverId) ? toggled(ids, driverId) : ids;
+      setWholeIds(opened);
+      setUnderFilters({ filters, ids: opened(filteredIds) });
       if (liveIds.has(id)) setUnfoldedIds(new Set(unfoldedIds).add(driverId));
     },
   };

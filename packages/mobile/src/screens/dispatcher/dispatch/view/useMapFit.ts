@@ -1,7 +1,7 @@
 // What the map frames, and when. It holds still through changes that others make.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import type { MapPoint } from '../../../../device/types';
+import type { MapDriver, MapPoint } from '../../../../device/types';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { tasksIn } from '../day/filters';
 import type { BoardView } from './useBoardView';
@@ -10,23 +10,26 @@ export function useMapFit(
   view: BoardView,
   date: string,
   pins: readonly MapPoint[],
-  vans: readonly MapPoint[]
+  vans: readonly MapDriver[]
 ) {
   const { groups, tasks, framing, onlyDriverId } = view;
   const navigation = useNavigation();
   const frame = useStableHandler(view.frame);
   const hasPins = pins.length > 0;
 
-  useEffect(() => frame(), [frame, date, onlyDriverId, hasPins]);
+  useEffect(() => frame(onlyDriverId), [frame, date, onlyDriverId, hasPins]);
   // Tasks that are added on another screen should be in view on coming back.
   useEffect(() => {
     if (!navigation.isFocused()) frame();
   }, [frame, navigation, tasks.length]);
 
   return useMemo(() => {
-    const route = tasksIn(
-      groups.filter(({ group }) => group.driverId === framing.driverId)
-    );
+    const route = [
+      ...tasksIn(
+        groups.filter(({ group }) => group.driverId === framing.driverId)
+      ),
+      ...vans.filter(van => van.id === framing.driverId && !van.stale),
+    ];
     const points = [route, pins].find(list => list.length > 0) ?? vans;
     return { key: String(framing.turn), points };
   }, [framing, groups, pins, vans]);

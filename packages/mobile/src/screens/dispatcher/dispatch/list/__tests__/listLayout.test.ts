@@ -24,7 +24,7 @@ const NO_FOLDS = {
 
 function listOf(
   shown = tasks.map(task => task.id),
-  fontScale = 1,
+  textScale = 1,
   earlier: string[] = []
 ) {
   const stops = tasks
@@ -37,7 +37,7 @@ function listOf(
         { ...NO_FOLDS, earlierIds: new Set(earlier) }
       ),
     ],
-    fontScale
+    { textScale }
   );
   const atGap = (gap: number, held: Task[] = []) =>
     dropTargetAt(

@@ -1,0 +1,26 @@
+// What stands in for a day's or a week's tasks until they have been read.
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { EmptyState, LoadingState } from '../ui';
+
+interface UnloadedStateProps {
+  period: 'day' | 'week';
+  offline: boolean;
+  reload: () => unknown;
+}
+
+export default function UnloadedState({
+  period,
+  offline,
+  reload,
+}: UnloadedStateProps) {
+  if (!offline) return <LoadingState />;
+  return (
+    <EmptyState
+      icon={CloudOff}
+      tone="progress"
+      title={`This ${period} could not be loaded`}
+      message="It will appear when the connection returns."
+      action={{ label: 'Try again', onPress: reload }}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+// Takes a failure or a flagged completion out of Attention, for every dispatcher.
+import type { Task } from '@vanward/shared';
+import X from 'lucide-react-native/icons/x';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { nameTasks } from '../../../../components/tasks/taskWords';
+import { IconButton, useToast } from '../../../../components/ui';
+import { useAttempt } from '../../../../hooks/useAttempt';
+import { reviewTask } from '../../../../store/board/boardThunks';
+import { useAppDispatch } from '../../../../store/hooks';
+
+interface DismissButtonProps {
+  task: Task;
+}
+
+export default function DismissButton({ task }: DismissButtonProps) {
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const toast = useToast();
+  const { offline } = useTaskActions();
+
+  async function dismiss() {
+    const dismissed = await dispatch(reviewTask(task, true));
+    const restore = () => dispatch(reviewTask(dismissed, false));
+    toast({
+      message: `Dismissed ${nameTasks([task])} from Attention`,
+      action: { label: 'Undo', onPress: () => attempt(restore) },
+    });
+  }
+  return (
+    <IconButton
+      icon={X}
+      label={`Dismiss ${task.title}`}
+      disabled={offline}
+      onPress={() => attempt(dismiss)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+// The surface of a card over the map's top left corner, below the map's buttons where both do not fit side by side.
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewProps,
+} from 'react-native';
+import { useListWidth } from '../../../../components/layout/map/useListWidth';
+import { Card } from '../../../../components/ui';
+import { useTextScale } from '../../../../theme/textScale';
+import { shadows, space } from '../../../../theme/tokens';
+
+interface FloatingCardProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  /** How far down the map's buttons reach. */
+  buttonsHeight: number;
+}
+
+const WIDTH = 340;
+/** The room beside the list that holds the rail, this card and the buttons. */
+const BESIDE_BUTTONS_FROM = 810;
+
+export default function FloatingCard({
+  buttonsHeight,
+  onLayout,
+  children,
+}: FloatingCardProps) {
+  const textScale = useTextScale();
+  const room = useWindowDimensions().width - useListWidth();
+  const place = {
+    width: WIDTH * Math.sqrt(textScale),
+    marginTop: room < BESIDE_BUTTONS_FROM * textScale ? buttonsHeight : 0,
+  };
+  return (
+    <Card rows onLayout={onLayout} style={[styles.card, place]}>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...shadows.floating,
+    position: 'absolute',
+    top: space.m,
+    left: space.m,
+    maxWidth: '94%',
+    maxHeight: '70%',
+  },
+  content: { padding: space.l },
+});
