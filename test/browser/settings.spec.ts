@@ -15,13 +15,18 @@ test('a password set in Settings signs in, and the name and theme last', async (
   await openTab(page, 'Settings');
   await page.getByRole('button', { name: firm.admin.email }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Sample Owner');
-  await press(page, 'Save');
+  await expectAccessible(page);
+  await page.keyboard.press('Enter');
+  await expect(
+    page.getByRole('button', { name: 'Sample Owner' })
+  ).toBeFocused();
   await press(page, 'Set a password');
   await page.getByLabel('New password').fill('short');
   await press(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText(
     'Use at least 10 characters'
   );
+  await expectAccessible(page);
   await page.getByLabel('New password').fill('a long enough phrase');
   await press(page, 'Save');
   await page.getByRole('radio', { name: 'Dark' }).click();
@@ -52,9 +57,11 @@ test("an admin changes the organisation's settings, and makes an API key that wo
   await press(page, /^Distance unit/);
   await page.getByLabel('Organisation name').fill('Renamed Couriers');
   await page.getByRole('radio', { name: 'Miles' }).click();
+  await expectAccessible(page);
   await press(page, 'Save');
   await press(page, /^Location history/);
   await page.getByLabel('Keep location points for').fill('30');
+  await expectAccessible(page);
   await press(page, 'Save');
   await press(page, 'Delete them');
   const mailing = page.getByRole('switch', { name: 'Mail tracking links' });
@@ -72,15 +79,18 @@ test("an admin changes the organisation's settings, and makes an API key that wo
 
   await press(page, 'New API key');
   await page.getByLabel('What it is for').fill('Web shop');
+  await expectAccessible(page);
   await press(page, 'Create key');
   const shop = apiClient(
     server.url,
     await page.getByRole('textbox', { name: 'API key' }).inputValue()
   );
   await shop.get('/members').expect(200);
+  await expectAccessible(page);
 
   await press(page, 'Close');
   await press(page, 'Revoke Web shop');
+  await expectAccessible(page);
   await press(page, 'Revoke');
   await expect(page.getByText('Key revoked')).toBeVisible();
   await shop.get('/members').expect(401);

@@ -82,9 +82,12 @@ test('the figures follow the days and the driver, and the table sorts and pages'
   await expect(rows).toHaveCount(6);
   await press(page, 'Driving');
   await expect(rows.nth(1)).toHaveText(/^Sofa.*on time10 min5 min2\.0 mi$/);
-  await rows.nth(1).click();
+  await rows.nth(2).press('ArrowUp');
+  await page.keyboard.press('Enter');
   await expect(page).toHaveURL(`/tasks/${sofa.id}`);
+  await expect(page.getByRole('region', { name: 'Task detail' })).toBeFocused();
   await press(page, 'Close');
+  await expect(rows.nth(1)).toBeFocused();
 
   await press(page, 'Driver: All drivers');
   await page.getByRole('option', { name: 'Van 2' }).click();
@@ -98,6 +101,7 @@ test('the figures follow the days and the driver, and the table sorts and pages'
   await expect(
     page.getByText('The last day cannot come before the first')
   ).toBeVisible();
+  await expectAccessible(page);
   await page.getByLabel('Last day').fill(addDays(today, -1));
   await press(page, 'Show');
   await expect(page.getByText('No tasks on these days')).toBeVisible();

@@ -84,10 +84,10 @@ test('work done offline shows with its own times, its flag and, once sent, its s
   ).toHaveText([
     /^Created08:00$/,
     /^Assigned/,
-    /^En routeBy Van 1.*1 h later.*Kept on record only.*09:00$/s,
-    /^Cancelled.*09:05$/s,
-    /^Arrived.*09:12$/s,
-    /^Completed.*Sent from the phone 40 min later09:20$/s,
+    /^En route09:00By Van 1.*1 h later.*Kept on record only/s,
+    /^Cancelled09:05/,
+    /^Arrived09:12/,
+    /^Completed09:20.*Sent from the phone 40 min later$/s,
   ]);
   for (const words of [
     'Completed after it was cancelled',
@@ -115,6 +115,9 @@ test('work done offline shows with its own times, its flag and, once sent, its s
   await expect(
     detail.getByRole('img', { name: 'Signature of Ada Park' })
   ).toBeVisible();
+  await expectAccessible(page);
+  await press(detail, 'Open: Signature of Ada Park');
+  await expect(page.getByRole('button', { name: 'Save a copy' })).toBeVisible();
   await expectAccessible(page);
 });
 

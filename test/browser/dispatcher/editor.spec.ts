@@ -1,6 +1,12 @@
 // The Task editor: addresses, pins, documents, and saves that are refused.
 import type { Page } from '@playwright/test';
-import { instantAt, MEGABYTE, MESSAGES } from '@vanward/shared';
+import {
+  addDays,
+  formatDate,
+  instantAt,
+  MEGABYTE,
+  MESSAGES,
+} from '@vanward/shared';
 import type { Firm } from '../../support/firm';
 import { poll, readTask } from '../../support/work';
 import { expectStops } from '../support/board';
@@ -66,6 +72,67 @@ test('check 2: a task with a valid address gets a pin and sits under Unassigned'
     clientPhone: '07700 900123',
     signatureRequired: true,
   });
+});
+
+test('by keyboard alone, Save and add another keeps the day and the driver and nothing else', async ({
+  town,
+  firm,
+  dispatcherPage: page,
+}) => {
+  const { keyboard } = page;
+  const button = (name: string) =>
+    page.getByRole('button', { name, exact: true });
+  const date = addDays(firm.today(), 8);
+  async function keys(...names: string[]) {
+    for (const name of names) await keyboard.press(name);
+  }
+  async function describe(title: string, ...typeKeys: string[]) {
+    await expect(field(page, 'Title')).toBeFocused();
+    await keyboard.insertText(title);
+    await keys('Tab', ...typeKeys, 'Tab');
+    await keyboard.insertText(town.depot.label);
+    await expect(page.getByRole('listbox')).toBeVisible();
+    await keys('Enter');
+    await expect(page.getByRole('listbox')).toBeHidden();
+  }
+
+  await button('New task').press('Enter');
+  await describe('Apples', 'ArrowRight');
+  await keys('Tab');
+  await keyboard.insertText('3/4');
+  await keys('Enter');
+  await expect(page.getByRole('alert')).toHaveText(
+    'Enter a day such as 14 Mar'
+  );
+  await field(page, 'Date').fill('tomorrow');
+  await keys('Tab', 'Enter');
+  await expect(page.getByRole('button', { pressed: true })).toBeFocused();
+  await expectAccessible(page);
+  await keys('ArrowDown', 'Enter');
+  await expect(button('Choose from a calendar')).toBeFocused();
+  await keys('Tab', 'Tab', 'Tab', 'Tab', 'Enter');
+  await expect(page.getByRole('option', { selected: true })).toBeFocused();
+  await keys('ArrowDown', 'Enter');
+  await expect(button('Driver: Van 1')).toBeFocused();
+  await button('Save and add another').press('Enter');
+
+  const toast = page.getByRole('status').filter({ hasText: 'Saved “Apples”' });
+  const toastBox = (await toast.boundingBox())!;
+  const buttonBox = (await button('Save and add another').boundingBox())!;
+  expect(toastBox.x).toBeGreaterThan(buttonBox.x + buttonBox.width);
+  await expect(field(page, 'Date')).toHaveValue(formatDate(date, 'd LLL yyyy'));
+  await describe('Pears');
+  await field(page, 'Title').press('Enter');
+
+  await expect(page).toHaveURL('/dispatch');
+  const { tasks } = await poll(firm.admin, { from: date });
+  const kept = { date, driverId: firm.drivers[0]!.id };
+  expect(
+    tasks.toSorted((a, b) => a.title.localeCompare(b.title))
+  ).toMatchObject([
+    { ...kept, title: 'Apples', type: 'pickup' },
+    { ...kept, title: 'Pears', type: 'delivery' },
+  ]);
 });
 
 test('check 12: the second of two saves reports the change, reloads and keeps what was typed', async ({

@@ -63,6 +63,7 @@ test('good rows are imported while the rest are fixed in place', async ({
   await sheet.getByRole('textbox', { name: 'Time window' }).fill('4-6');
   await press(sheet, 'Use this row');
   await expect(sheet).toContainText('could be morning or afternoon');
+  await expectAccessible(page);
   await sheet.getByRole('textbox', { name: 'Time window' }).fill('4-6pm');
   await press(sheet, 'Use this row');
 
@@ -107,12 +108,15 @@ test('on a phone, pasted cells get their columns chosen once', async ({
     await page
       .getByRole('textbox', { name: 'Cells' })
       .fill(`For whom\tAddress\n${name}\t1 York Avenue`);
-    await press(page, 'Preview');
   }
   await paste('Ada Stone');
+  await expectAccessible(page);
+  await press(page, 'Preview');
   await press(page, /^Columns/);
   await press(page, 'For whom: Leave out');
+  await expectAccessible(page);
   await page.getByRole('option', { name: 'Client name' }).click();
+  await expectAccessible(page);
   await press(page, 'Use these columns');
   await expect(rowOf(page, 'Ada Stone')).toContainText('Thu 3 Apr');
   await press(page, 'Import 1 task');
@@ -120,6 +124,7 @@ test('on a phone, pasted cells get their columns chosen once', async ({
 
   await press(page, 'Start over');
   await paste('Bo Lind');
+  await press(page, 'Preview');
   await expect(rowOf(page, 'Bo Lind')).toContainText('New');
 });
 

@@ -17,7 +17,7 @@ export interface ExitCare {
 }
 
 export function useAccountExits({
-  unsentWarning: warning,
+  unsentWarning,
   onBeforeSignOut,
 }: ExitCare = {}) {
   const dispatch = useAppDispatch();
@@ -27,22 +27,31 @@ export function useAccountExits({
   const [leave] = useAccountMutation(accountApi.leave);
   const [erase] = useApiMutation(accountApi.erase);
 
-  const ask = (title: string, message: string, confirmLabel: string) =>
-    confirm({ title, message, confirmLabel, warning, destructive: true });
+  const sendLastWork = () => Promise.allSettled([onBeforeSignOut?.()]);
+  const ask = (
+    title: string,
+    message: string,
+    confirmLabel: string,
+    warning = unsentWarning && `${unsentWarning} Dispatch will not get them.`
+  ) => confirm({ title, message, confirmLabel, warning, destructive: true });
 
   return {
     signOut: async () => {
       const message =
         'Unsent work stays on this device, and is sent when you next sign in here.';
-      if (warning && !(await ask('Sign out?', message, 'Sign out'))) return;
-      await Promise.allSettled([onBeforeSignOut?.()]);
+      if (
+        unsentWarning &&
+        !(await ask('Sign out?', message, 'Sign out', unsentWarning))
+      )
+        return;
+      await sendLastWork();
       dispatch(signOut());
     },
     leave: async () => {
       const message =
         'You lose access at once, and need a new invite to come back.';
       if (await ask(`Leave ${organisation?.name}?`, message, 'Leave'))
-        await attempt(() => leave({}));
+        await attempt(() => sendLastWork().then(() => leave({})));
     },
     erase: async () => {
       const message =
@@ -50,6 +59,7 @@ export function useAccountExits({
       if (!(await ask('Delete your account?', message, 'Delete account')))
         return;
       await attempt(async () => {
+        await sendLastWork();
         await erase({});
         dispatch(sessionEnded({ byServer: false }));
       }, 'Your account was deleted');

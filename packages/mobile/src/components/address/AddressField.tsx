@@ -109,7 +109,7 @@ export default function AddressField({
         aria-activedescendant={listed ? `${id}${activeIndex}` : undefined}
         aria-describedby={error || hint ? `${id}note` : undefined}
         icon={value.pin ? CircleCheck : Search}
-        placeholder="Street and number, or a place"
+        placeholder="Address or place"
         autoComplete="off"
         autoCorrect={false}
         blurOnSubmit={false}

@@ -41,7 +41,8 @@ export default function SuggestionList({
           selected={index === activeIndex}
           icon={MapPin}
           title={result.label}
-          trailing={
+          trailing={null}
+          aside={
             result.precision === 'street' && (
               <Badge label="Approximate" tone="progress" />
             )

@@ -1,19 +1,24 @@
 // Fields side by side, which stack when there is no room.
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTextScale } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
 
 interface FieldRowProps {
+  /** Of each field, at the usual text size. */
+  leastWidth?: number;
+  style?: ViewStyle;
   children: ReactNode;
 }
 
-const LEAST_WIDTH = 140;
-
-export default function FieldRow({ children }: FieldRowProps) {
-  const flexBasis = LEAST_WIDTH * useTextScale();
+export default function FieldRow({
+  leastWidth = 140,
+  style,
+  children,
+}: FieldRowProps) {
+  const flexBasis = leastWidth * useTextScale();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {Children.map(
         children,
         child =>

@@ -1,11 +1,10 @@
-// A sheet that holds a form: its button submits, its failure shows, and closing asks first.
+// A sheet that holds a form: its button or Enter submits, its failure shows, and closing asks first.
 import type { ComponentProps } from 'react';
-import { FormSheet } from '../ui';
-import FailureBanner from './FailureBanner';
+import { FormSheet, SubmitContext } from '../ui';
 
 interface SaveSheetProps extends Omit<
   ComponentProps<typeof FormSheet>,
-  'action' | 'dirty'
+  'action' | 'dirty' | 'failure'
 > {
   /** From `useZodForm`. */
   saving: {
@@ -29,9 +28,13 @@ export default function SaveSheet({
     onPress: saving.submit,
   };
   return (
-    <FormSheet {...sheet} dirty={saving.dirty} action={action}>
-      {children}
-      <FailureBanner failure={saving.failure} />
+    <FormSheet
+      {...sheet}
+      dirty={saving.dirty}
+      failure={saving.failure}
+      action={action}
+    >
+      <SubmitContext value={saving.submit}>{children}</SubmitContext>
     </FormSheet>
   );
 }

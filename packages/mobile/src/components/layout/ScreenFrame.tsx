@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePanelWidth } from '../../theme/textScale';
 import { GUTTER, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import ActionBar from './ActionBar';
@@ -22,13 +23,14 @@ interface ScreenFrameProps extends ScreenHeaderProps {
 }
 
 export default function ScreenFrame({
-  maxWidth = 680,
+  maxWidth: usualWidth = 680,
   footer,
   bare,
   children,
   ...header
 }: ScreenFrameProps) {
   const { colours } = useTheme();
+  const maxWidth = usePanelWidth(usualWidth);
   const paddingBottom = useBottomInset() + space.xxl;
   return (
     <KeyboardAvoidingView

@@ -19,7 +19,7 @@ const UNITS = Object.entries(UNIT_NAMES).map(([value, label]) => ({
   label,
 }));
 
-export const zoneName = (zone: string) => zone.replaceAll('_', ' ');
+const zoneName = (zone: string) => zone.replaceAll('_', ' ');
 
 const ZONES = rawTimeZones
   .map(({ name, countryName, mainCities }) => ({

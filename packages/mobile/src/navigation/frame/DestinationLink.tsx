@@ -24,7 +24,7 @@ interface DestinationLinkProps extends Destination {
 }
 
 /** Holds the longest label at the usual text size. */
-const LABEL_WIDTH = 58;
+const LABEL_WIDTH = 60;
 
 export default function DestinationLink({
   name,

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark } from '../../components/ui';
 import { moveFocus } from '../../helpers/keys/moveFocus';
 import { useWide } from '../../hooks/useWide';
-import { useTextScale } from '../../theme/textScale';
-import { space, TIGHT_GROWTH } from '../../theme/tokens';
+import { usePanelWidth } from '../../theme/textScale';
+import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import DestinationLink, { type Destination } from './DestinationLink';
 
@@ -30,7 +30,7 @@ export default function RailFrame({
   const { colours } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useWide();
-  const linkWidth = LINK_WIDTH * Math.min(useTextScale(), TIGHT_GROWTH);
+  const linkWidth = usePanelWidth(LINK_WIDTH);
   return (
     <GestureHandlerRootView
       style={[styles.frame, { paddingLeft: left, paddingRight: right }]}

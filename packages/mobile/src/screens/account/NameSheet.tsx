@@ -17,19 +17,13 @@ export default function NameSheet({ onClose }: NameSheetProps) {
     body => update({ body }).then(onClose)
   );
   return (
-    <SaveSheet
-      title="Your name"
-      saving={saving}
-
-      onClose={onClose}
-    >
+    <SaveSheet title="Your name" saving={saving} onClose={onClose}>
       <TextField
         control={control}
         name="name"
         label="Name"
         autoComplete="name"
         autoFocus
-        onSubmitEditing={saving.submit}
       />
     </SaveSheet>
   );

@@ -26,7 +26,6 @@ export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
       title={title}
       subtitle="This signs you out on your other devices."
       saving={saving}
-
       onClose={onClose}
     >
       <PasswordField
@@ -36,7 +35,6 @@ export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
         hint="At least 10 characters. A mailed code always works too."
         autoComplete="new-password"
         autoFocus
-        onSubmitEditing={saving.submit}
       />
     </SaveSheet>
   );

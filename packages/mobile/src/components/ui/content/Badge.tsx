@@ -32,7 +32,7 @@ export default function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  hug: { flexDirection: 'row' },
+  hug: { flexDirection: 'row', alignItems: 'center' },
   badge: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -2,6 +2,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   CONTROL_HEIGHT,
+  MOST_GROWTH,
   radius,
   shadows,
   space,
@@ -60,6 +61,7 @@ export default function Button({
         weight={600}
         colour={ink}
         centred
+        maxFontSizeMultiplier={MOST_GROWTH.title}
         style={styles.label}
       >
         {label}

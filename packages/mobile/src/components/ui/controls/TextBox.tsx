@@ -1,5 +1,5 @@
 // The box in which text is typed, without a visible label.
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useScaledType } from '../../../theme/textScale';
 import {
@@ -12,6 +12,7 @@ import {
 } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppIcon, { type IconShape } from '../content/AppIcon';
+import { SubmitContext } from './submitContext';
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -35,6 +36,7 @@ export default function TextBox({
   ...rest
 }: TextBoxProps) {
   const { dark, colours, tones } = useTheme();
+  const submit = useContext(SubmitContext);
   const [focused, setFocused] = useState(false);
   const scaled = useScaledType(typography.input, MOST_GROWTH.input);
   const resting = quiet ? colours.inset : colours.outline;
@@ -59,6 +61,7 @@ export default function TextBox({
         placeholderTextColor={colours.secondaryText}
         keyboardAppearance={dark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MOST_GROWTH.input}
+        onSubmitEditing={rest.multiline ? undefined : submit}
         {...rest}
         onFocus={event => {
           setFocused(true);

@@ -5,8 +5,9 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTextScale } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
-import { radius, space, TARGET } from '../../../theme/tokens';
+import { radius, space, typography } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppIcon, { type IconShape } from '../content/AppIcon';
 import AppText from '../content/AppText';
@@ -32,6 +33,9 @@ const ICONS: Record<Tone, IconShape> = {
   trouble: CircleAlert,
 };
 
+/** With less room beside the action, the words go above it. */
+const LEAST_WIDTH = 170;
+
 export default function Banner({
   message,
   detail,
@@ -42,17 +46,20 @@ export default function Banner({
   style,
 }: BannerProps) {
   const { tones } = useTheme();
+  const scale = useTextScale();
   return (
     <View
       role={tone === 'trouble' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
     >
-      <View style={styles.icon}>
+      <View
+        style={[styles.icon, { height: typography.row.lineHeight * scale }]}
+      >
         <AppIcon icon={icon ?? ICONS[tone]} tone={tone} size={18} />
       </View>
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: LEAST_WIDTH * scale }]}>
           <AppText variant="row">{message}</AppText>
           {!!detail && (
             <AppText variant="detail" tone="neutral">
@@ -73,7 +80,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.m,
     borderRadius: radius.control,
   },
-  icon: { height: TARGET, justifyContent: 'center' },
+  icon: { marginTop: space.m, justifyContent: 'center' },
   body: {
     flexGrow: 1,
     flexShrink: 1,
@@ -84,7 +91,6 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
     paddingVertical: space.m,
     paddingHorizontal: 10,
   },

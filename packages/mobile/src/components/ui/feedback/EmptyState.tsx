@@ -1,6 +1,7 @@
 // What a screen says when it has nothing to show, and what to do next.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePanelWidth } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
 import { space } from '../../../theme/tokens';
 import type { IconShape } from '../content/AppIcon';
@@ -26,10 +27,11 @@ export default function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
+  const maxWidth = usePanelWidth(320);
   return (
     <View style={styles.state}>
       <IconTile icon={icon} tone={tone} size={56} />
-      <View style={styles.words}>
+      <View style={[styles.words, { maxWidth }]}>
         <AppText variant="heading" level={2} centred>
           {title}
         </AppText>
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
     gap: space.l,
     padding: space.xl,
   },
-  words: { gap: space.xs, width: '100%', maxWidth: 320 },
+  words: { gap: space.xs, width: '100%' },
 });

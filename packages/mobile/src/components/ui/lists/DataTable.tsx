@@ -1,5 +1,8 @@
-// Rows and columns on a card, which scrolls sideways when it is too narrow.
-import { ScrollView, StyleSheet, View } from 'react-native';
+// Rows and columns on a card.
+import { StyleSheet, View } from 'react-native';
+import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
+import { moveFocus } from '../../../helpers/keys/moveFocus';
+import { useTextScale } from '../../../theme/textScale';
 import { space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
@@ -14,10 +17,9 @@ interface DataTableProps<Row> {
   /** All are drawn, so page a long list. */
   rows: readonly Row[];
   rowKey: (row: Row) => string;
-  minWidth?: number;
   sort?: TableSort;
   onSort?: (sort: TableSort) => void;
-  onRowPress?: (row: Row) => void;
+  onRowPress: (row: Row) => void;
 }
 
 function renderCell<Row>(column: TableColumn<Row>, row: Row) {
@@ -38,63 +40,59 @@ function renderCell<Row>(column: TableColumn<Row>, row: Row) {
 
 export default function DataTable<Row>({
   label,
-  columns,
+  columns: usualColumns,
   rows,
   rowKey,
-  minWidth,
   sort,
   onSort,
   onRowPress,
 }: DataTableProps<Row>) {
   const { colours } = useTheme();
-  const rowStyle = [
-    styles.row,
-    styles.bodyRow,
-    { borderColor: colours.divider },
-  ];
+  const scale = useTextScale();
+  const columns = usualColumns.map(column => ({
+    ...column,
+    width: column.width && column.width * scale,
+  }));
   return (
     <Card rows>
-      <ScrollView
-        horizontal
-        tabIndex={minWidth ? 0 : undefined}
-        contentContainerStyle={[styles.full, { minWidth }]}
-      >
-        <View role="table" aria-label={label} style={styles.full}>
-          <View role="row" style={styles.row}>
-            {columns.map(column => (
-              <TableHeading
-                key={column.key}
-                column={column}
-                sort={sort}
-                onSort={onSort}
-              />
-            ))}
-          </View>
-          {rows.map(row => {
-            const cells = columns.map(column => renderCell(column, row));
-            return onRowPress ? (
-              <PressArea
-                key={rowKey(row)}
-                role="row"
-                onPress={() => onRowPress(row)}
-                style={rowStyle}
-              >
-                {cells}
-              </PressArea>
-            ) : (
-              <View key={rowKey(row)} role="row" style={rowStyle}>
-                {cells}
-              </View>
-            );
-          })}
+      <View role="table" aria-label={label}>
+        <View role="row" style={styles.row}>
+          {columns.map(column => (
+            <TableHeading
+              key={column.key}
+              column={column}
+              sort={sort}
+              onSort={onSort}
+            />
+          ))}
         </View>
-      </ScrollView>
+        <View
+          role="rowgroup"
+          onKeyDownCapture={event =>
+            moveFocus(event, '[role=row]', ARROW_STEPS)
+          }
+        >
+          {rows.map(row => (
+            <PressArea
+              key={rowKey(row)}
+              role="row"
+              onPress={() => onRowPress(row)}
+              style={[
+                styles.row,
+                styles.bodyRow,
+                { borderColor: colours.divider },
+              ]}
+            >
+              {columns.map(column => renderCell(column, row))}
+            </PressArea>
+          ))}
+        </View>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  full: { width: '100%' },
   row: { flexDirection: 'row', minHeight: TARGET, paddingHorizontal: space.s },
   bodyRow: {
     minHeight: 52,

@@ -2,6 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
 import { CONTROL_HEIGHT, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -14,6 +15,8 @@ interface ListRowProps extends Omit<PressAreaProps, 'onPress' | 'children'> {
   detail?: string | null;
   /** Quiet text at the end, such as a setting's value. */
   value?: string;
+  /** A badge or labelled button at the end, which goes below the title when that needs the room. */
+  aside?: ReactNode;
   icon?: IconShape;
   tone?: Tone;
   leading?: ReactNode;
@@ -25,10 +28,13 @@ interface ListRowProps extends Omit<PressAreaProps, 'onPress' | 'children'> {
   onPress?: () => unknown;
 }
 
+const LEAST_TITLE_WIDTH = 120;
+
 export default function ListRow({
   title,
   detail,
   value,
+  aside,
   icon,
   tone,
   leading,
@@ -40,6 +46,7 @@ export default function ListRow({
   ...rest
 }: ListRowProps) {
   const { colours } = useTheme();
+  const flexBasis = LEAST_TITLE_WIDTH * useTextScale();
   const rowStyle = [
     styles.row,
     flush && styles.flush,
@@ -50,7 +57,7 @@ export default function ListRow({
     <>
       {leading ?? (icon && <AppIcon icon={icon} tone={tone} />)}
       <View style={styles.words}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, !!aside && { flexBasis }]}>
           <AppText variant="row" tone={tone}>
             {title}
           </AppText>
@@ -65,6 +72,7 @@ export default function ListRow({
             {value}
           </AppText>
         )}
+        {aside}
       </View>
       {trailing === undefined && onPress ? (
         <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
@@ -106,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.m,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // An automatic least width keeps the longest word whole.
+  titles: { flexGrow: 1, flexShrink: 1, minWidth: 'auto', maxWidth: '100%' },
   value: { maxWidth: '100%' },
 });

@@ -19,12 +19,12 @@ export default function TableHeading({
   sort,
   onSort,
 }: TableHeadingProps) {
-  const { key, title, hideTitle, sortable, numeric } = column;
+  const { key, title, sortable, numeric } = column;
   const direction = sort?.key === key ? sort.direction : undefined;
   const ascending = direction === 'ascending';
   // Figures start with the largest.
   const descendNext = direction ? ascending : numeric;
-  const words = !hideTitle && (
+  const words = (
     <AppText variant="detail" weight={600} tone="neutral">
       {title}
     </AppText>
@@ -45,7 +45,7 @@ export default function TableHeading({
               direction: descendNext ? 'descending' : 'ascending',
             })
           }
-          style={styles.sorter}
+          style={[styles.sorter, numeric && styles.figures]}
         >
           {words}
           {direction && (
@@ -65,5 +65,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     minHeight: TARGET,
+    minWidth: TARGET,
   },
+  // The title stays above its figures when the arrow appears.
+  figures: { flexDirection: 'row-reverse' },
 });

@@ -6,8 +6,6 @@ import { space } from '../../../theme/tokens';
 export interface ColumnHead {
   key: string;
   title: string;
-  /** The title is only for screen readers, as above a column of buttons. */
-  hideTitle?: boolean;
   /** A fixed width, or else a share (`flex`, 1 by default) of what is left. */
   width?: number;
   flex?: number;

@@ -1,5 +1,6 @@
 // A question that must be answered before something is done.
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { usePanelWidth } from '../../../theme/textScale';
 import { GUTTER, radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
@@ -23,10 +24,13 @@ export default function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps) {
   const { colours } = useTheme();
+  const maxWidth = usePanelWidth(420);
   const handleCancel = () => onAnswer(false);
   return (
     <ModalLayer label={title} onClose={handleCancel} style={styles.layer}>
-      <RisingView style={[styles.dialog, { backgroundColor: colours.card }]}>
+      <RisingView
+        style={[styles.dialog, { maxWidth, backgroundColor: colours.card }]}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <AppText variant="title" level={2}>
             {title}
@@ -58,7 +62,6 @@ const styles = StyleSheet.create({
   dialog: {
     ...shadows.overlay,
     width: '100%',
-    maxWidth: 420,
     maxHeight: '90%',
     borderRadius: radius.sheet,
   },

@@ -4,13 +4,21 @@ import { useContext, useId, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../../hooks/useWide';
-import { GUTTER, radius, shadows, space } from '../../../theme/tokens';
+import { usePanelWidth } from '../../../theme/textScale';
+import {
+  GUTTER,
+  radius,
+  shadows,
+  space,
+  TIGHT_GROWTH,
+} from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
 import Button from '../controls/Button';
 import type { ButtonVariant } from '../controls/buttonColours';
 import type { UiAction } from '../controls/choices';
 import IconButton from '../controls/IconButton';
+import Banner from '../feedback/Banner';
 import ModalLayer from './ModalLayer';
 import { OverlayStateContext } from './overlayContext';
 import OverlayOutlet from './OverlayOutlet';
@@ -27,6 +35,8 @@ interface FormSheetProps {
     disabled?: boolean;
     variant?: ButtonVariant;
   };
+  /** Why the action failed, which stays in view with it. */
+  failure?: string;
   /** Asks before closing. */
   dirty?: boolean;
   /** The content scrolls and pads itself. */
@@ -36,11 +46,14 @@ interface FormSheetProps {
   children: ReactNode;
 }
 
+const WIDEST_SHEET = 640;
+
 export default function FormSheet({
   title,
   subtitle,
   onClose,
   action,
+  failure,
   dirty,
   bare,
   width = 480,
@@ -49,6 +62,7 @@ export default function FormSheet({
   const { colours } = useTheme();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const maxWidth = usePanelWidth(wide ? width : WIDEST_SHEET);
   const confirmDiscard = useConfirmDiscard();
   const id = useId();
   const { outlets } = useContext(OverlayStateContext);
@@ -74,18 +88,29 @@ export default function FormSheet({
         style={[
           styles.surface,
           replaced && styles.replaced,
-          wide
-            ? [styles.dialog, { maxWidth: width }]
-            : { paddingBottom: insets.bottom },
-          { backgroundColor: colours.card },
+          wide ? styles.dialog : { paddingBottom: insets.bottom },
+          { maxWidth, backgroundColor: colours.card },
         ]}
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <AppText variant="title" level={2} numberOfLines={2}>
+            <AppText
+              variant="title"
+              level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+            >
               {title}
             </AppText>
-            {!!subtitle && <AppText tone="neutral">{subtitle}</AppText>}
+            {!!subtitle && (
+              <AppText
+                tone="neutral"
+                numberOfLines={3}
+                maxFontSizeMultiplier={TIGHT_GROWTH}
+              >
+                {subtitle}
+              </AppText>
+            )}
           </View>
           <IconButton icon={X} label="Close" onPress={handleClose} />
         </View>
@@ -98,6 +123,9 @@ export default function FormSheet({
           >
             {children}
           </ScrollView>
+        )}
+        {!!failure && (
+          <Banner tone="trouble" message={failure} style={styles.failure} />
         )}
         {action && (
           <View
@@ -134,7 +162,6 @@ const styles = StyleSheet.create({
     ...shadows.overlay,
     flexShrink: 1,
     width: '100%',
-    maxWidth: 640,
     overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
@@ -150,6 +177,7 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: 2, paddingTop: 9 },
   content: { gap: space.l, padding: GUTTER, paddingTop: space.m },
+  failure: { marginHorizontal: GUTTER, marginBottom: space.m },
   footer: {
     gap: space.m,
     paddingVertical: space.m,

@@ -1,7 +1,9 @@
 // A button that opens a menu of actions.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
+import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
+import { moveFocus } from '../../../helpers/keys/moveFocus';
 import type { IconShape } from '../content/AppIcon';
 import Button from '../controls/Button';
 import type { ButtonVariant } from '../controls/buttonColours';
@@ -26,6 +28,8 @@ interface MenuButtonProps {
   variant?: ButtonVariant;
   disabled?: boolean;
 }
+
+const ITEMS = '[role=menuitem]:not([aria-disabled])';
 
 export default function MenuButton({
   items,
@@ -63,22 +67,27 @@ export default function MenuButton({
           onDismiss={() => run(chosen)}
           onClose={close}
         >
-          <ScrollView role="menu">
-            {items
-              .filter(item => item !== false)
-              .map(item => (
-                <ListRow
-                  key={item.label}
-                  role="menuitem"
-                  title={item.label}
-                  detail={item.detail}
-                  icon={item.icon}
-                  tone={item.destructive ? 'trouble' : undefined}
-                  disabled={item.disabled}
-                  trailing={null}
-                  onPress={() => handleChoose(item)}
-                />
-              ))}
+          <ScrollView>
+            <View
+              role="menu"
+              onKeyDownCapture={event => moveFocus(event, ITEMS, ARROW_STEPS)}
+            >
+              {items
+                .filter(item => item !== false)
+                .map(item => (
+                  <ListRow
+                    key={item.label}
+                    role="menuitem"
+                    title={item.label}
+                    detail={item.detail}
+                    icon={item.icon}
+                    tone={item.destructive ? 'trouble' : undefined}
+                    disabled={item.disabled}
+                    trailing={null}
+                    onPress={() => handleChoose(item)}
+                  />
+                ))}
+            </View>
           </ScrollView>
         </Popover>
       )}

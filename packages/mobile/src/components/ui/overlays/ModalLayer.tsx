@@ -2,6 +2,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useLayoutEffect,
   useRef,
   useState,
@@ -11,6 +12,7 @@ import {
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -18,7 +20,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useFocusReturn } from '../../../hooks/useFocusReturn';
+import { returnFocus } from '../../../helpers/keys/returnFocus';
 import { useTheme } from '../../../theme/useTheme';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -52,7 +54,12 @@ export default function ModalLayer({
     return () => coverParent?.(false);
   }, [coverParent]);
   useBrowserBack(!covered, onClose);
-  useFocusReturn();
+
+  // Read while first drawing, before a field inside can take the focus.
+  const [opener] = useState(() =>
+    Platform.OS === 'web' ? (document.activeElement as HTMLElement) : null
+  );
+  useEffect(() => () => returnFocus(opener), [opener]);
 
   // A field closes its suggestions as Escape goes down, and the layer hears of it as it comes up.
   const keyForField = useRef(false);

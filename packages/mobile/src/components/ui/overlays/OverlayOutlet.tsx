@@ -3,6 +3,7 @@ import { useContext, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../../hooks/useWide';
+import { useRoomFor } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
 import { OverlayStateContext, useOverlayActions } from './overlayContext';
@@ -15,6 +16,11 @@ interface OverlayOutletProps {
 
 /** Clears a phone's header; the bottom belongs to the main action. */
 const BELOW_HEADER = 68;
+/** Clears the map's zoom buttons. */
+const BESIDE_ZOOM = 72;
+/** From this width a toast fits beside any panel's buttons. Below it, it goes above them. */
+const BESIDE_PANEL_FROM = 1150;
+const ABOVE_BUTTONS = 92;
 
 export default function OverlayOutlet(props: OverlayOutletProps) {
   const ownId = useId();
@@ -23,13 +29,17 @@ export default function OverlayOutlet(props: OverlayOutletProps) {
   const { toasts, question, outlets } = useContext(OverlayStateContext);
   const { top } = useSafeAreaInsets();
   const wide = useWide();
+  const bottom = useRoomFor(BESIDE_PANEL_FROM) ? space.xxl : ABOVE_BUTTONS;
   useEffect(() => claimOutlet(id), [claimOutlet, id]);
 
   if (outlets.at(-1) !== id) return null;
   return (
     <>
       <View
-        style={[styles.toasts, wide ? styles.low : { top: top + BELOW_HEADER }]}
+        style={[
+          styles.toasts,
+          wide ? [styles.corner, { bottom }] : { top: top + BELOW_HEADER },
+        ]}
       >
         {toasts.map(toast => (
           <ToastCard key={toast.message} toast={toast} />
@@ -49,5 +59,5 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  low: { bottom: space.xl },
+  corner: { right: BESIDE_ZOOM, alignItems: 'flex-end' },
 });

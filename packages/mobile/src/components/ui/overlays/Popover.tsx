@@ -7,8 +7,6 @@ import {
   type LayoutRectangle,
   type ModalProps,
 } from 'react-native';
-import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
-import { moveFocus } from '../../../helpers/keys/moveFocus';
 import { useTextScale } from '../../../theme/textScale';
 import { radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -24,8 +22,6 @@ interface PopoverProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
 }
 
 const MAX_HEIGHT = 440;
-const ARROW_STOPS =
-  'input, :is([role=menuitem], [role=option]):not([aria-disabled])';
 
 export default function Popover({
   anchor,
@@ -58,7 +54,6 @@ export default function Popover({
   return (
     <ModalLayer clear {...rest}>
       <View
-        onKeyDownCapture={event => moveFocus(event, ARROW_STOPS, ARROW_STEPS)}
         style={[
           styles.popover,
           place,

@@ -1,6 +1,7 @@
-// One toast, which leaves by itself unless the pointer rests on it.
+// One toast, which leaves by itself unless the pointer or the focus rests on it.
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { usePanelWidth } from '../../../theme/textScale';
 import { darkTheme } from '../../../theme/themes';
 import { shadows, space } from '../../../theme/tokens';
 import { CurrentTheme, useTheme } from '../../../theme/useTheme';
@@ -20,6 +21,7 @@ export default function ToastCard({ toast }: ToastCardProps) {
   const { dismissToast } = useOverlayActions();
   const [held, setHeld] = useState(false);
   const backgroundColor = darkTheme.colours[useTheme().dark ? 'inset' : 'page'];
+  const maxWidth = usePanelWidth(460);
   const stay = action || tone !== 'success' ? LONG_MS : BRIEF_MS;
 
   useEffect(
@@ -38,7 +40,9 @@ export default function ToastCard({ toast }: ToastCardProps) {
   };
   return (
     <RisingView
-      style={styles.place}
+      style={[styles.place, { maxWidth }]}
+      onFocus={() => setHeld(true)}
+      onBlur={() => setHeld(false)}
       onPointerEnter={() => setHeld(true)}
       onPointerLeave={() => setHeld(false)}
     >
@@ -57,6 +61,6 @@ export default function ToastCard({ toast }: ToastCardProps) {
 }
 
 const styles = StyleSheet.create({
-  place: { width: '100%', maxWidth: 460 },
+  place: { width: '100%' },
   toast: { ...shadows.overlay, padding: space.xs, paddingLeft: space.l },
 });

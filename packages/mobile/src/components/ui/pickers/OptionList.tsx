@@ -2,6 +2,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
+import { moveFocus } from '../../../helpers/keys/moveFocus';
+import { takeFocus } from '../../../helpers/keys/takeFocus';
 import { searchFor } from '../../../helpers/search';
 import { useWide } from '../../../hooks/useWide';
 import { space } from '../../../theme/tokens';
@@ -24,9 +27,16 @@ export default function OptionList<Value>({
   const [query, setQuery] = useState('');
   const matches = searchFor(query);
   const found = options.filter(option => matches(option.label, option.detail));
+  const searchable = options.length >= SEARCH_FROM;
+  const first = options.find(option => option.value === value) ?? options[0];
   return (
-    <>
-      {options.length >= SEARCH_FROM && (
+    <View
+      onKeyDownCapture={event =>
+        moveFocus(event, 'input, [role=option]', ARROW_STEPS)
+      }
+      style={styles.list}
+    >
+      {searchable && (
         <View style={wide ? styles.search : styles.sheetSearch}>
           <SearchField
             label="Search"
@@ -51,6 +61,7 @@ export default function OptionList<Value>({
           keyExtractor={option => String(option.value)}
           renderItem={({ item }) => (
             <ListRow
+              ref={item === first && !searchable ? takeFocus : null}
               role="option"
               aria-selected={item.value === value}
               selected={item.value === value}
@@ -68,11 +79,12 @@ export default function OptionList<Value>({
           )}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flexShrink: 1 },
   search: { padding: space.s },
   sheetSearch: { paddingVertical: space.s, paddingHorizontal: space.l },
   nothing: { padding: space.xl },

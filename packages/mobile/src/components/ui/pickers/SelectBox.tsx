@@ -77,9 +77,10 @@ const styles = StyleSheet.create({
     gap: space.s,
     minHeight: TARGET,
     paddingVertical: space.xs,
-    paddingHorizontal: 14,
+    paddingLeft: 14,
+    paddingRight: space.m,
     borderRadius: radius.control,
   },
   outlined: { minHeight: CONTROL_HEIGHT, borderWidth: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
 // A day, typed or picked from a month. The browser's own input would write it in the browser's language and look.
 import { dateSchema, formatDate } from '@vanward/shared';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/ui';
 import { useAnchor } from '../../../components/ui/overlays/useAnchor';
 import MonthPicker from '../../../components/ui/pickers/MonthPicker';
@@ -28,6 +28,7 @@ export default function DateInput(props: TimePickerProps) {
             aria-haspopup="dialog"
             disabled={disabled}
             onPress={open}
+            style={styles.button}
           />
         }
       />
@@ -43,3 +44,8 @@ export default function DateInput(props: TimePickerProps) {
     </View>
   );
 }
+
+// The widest date needs this much more on a small phone.
+const styles = StyleSheet.create({
+  button: { marginLeft: -6, marginRight: -1 },
+});

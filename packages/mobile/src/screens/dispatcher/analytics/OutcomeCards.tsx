@@ -3,9 +3,9 @@ import { countOf, formatCount, NO_DATA, type Totals } from '@vanward/shared';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
-import { StyleSheet, View } from 'react-native';
-import { Card, StatTile } from '../../../components/ui';
-import { useWide } from '../../../hooks/useWide';
+import { StyleSheet } from 'react-native';
+import { Card, StatRow, StatTile } from '../../../components/ui';
+import { useRoomFor } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import FigureHeading, { type FigureHeadingProps } from './FigureHeading';
 
@@ -24,7 +24,7 @@ const rate = (part: number, whole: number, noun: string) =>
 export default function OutcomeCards({
   totals: { tasks, completed, failed, onTime, late },
 }: OutcomeCardsProps) {
-  const wide = useWide();
+  const roomy = useRoomFor(700);
   const outcomes: FigureHeadingProps[] = [
     {
       label: 'Completed',
@@ -48,29 +48,26 @@ export default function OutcomeCards({
   ];
 
   return (
-    <View style={[styles.cards, wide && styles.spaced]}>
-      {outcomes.map(outcome => (
-        <View
-          key={outcome.label}
-          role="group"
-          aria-label={outcome.label}
-          style={styles.share}
-        >
-          {wide ? (
-            <Card>
-              <FigureHeading {...outcome} />
-            </Card>
-          ) : (
-            <StatTile {...outcome} tone={undefined} />
-          )}
-        </View>
-      ))}
-    </View>
+    <StatRow style={roomy && styles.spaced}>
+      {outcomes.map(outcome =>
+        roomy ? (
+          <Card
+            key={outcome.label}
+            role="group"
+            aria-label={outcome.label}
+            style={styles.share}
+          >
+            <FigureHeading {...outcome} />
+          </Card>
+        ) : (
+          <StatTile key={outcome.label} {...outcome} tone={undefined} />
+        )
+      )}
+    </StatRow>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', gap: space.s },
   spaced: { gap: space.l },
   share: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-// The client, and the fields that no other section shows.
+// The fields that no other section shows.
 import {
   formatCount,
   formatDateTime,
@@ -16,9 +16,6 @@ interface FieldsSectionProps {
 
 export default function FieldsSection({ task }: FieldsSectionProps) {
   const fields = {
-    Client: task.clientName,
-    Phone: task.clientPhone,
-    'E-mail': task.clientEmail,
     Reference: task.reference,
     'Duration estimate': formatDuration(task.durationMin * 60),
     Load: task.load > 0 ? formatCount(task.load) : null,

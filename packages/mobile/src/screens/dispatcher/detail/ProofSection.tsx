@@ -6,6 +6,7 @@ import { StoredImage } from '../../../components/files';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { AppText, Banner, Card } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { lightTheme } from '../../../theme/themes';
 import { space } from '../../../theme/tokens';
 
 interface ProofSectionProps {
@@ -70,6 +71,11 @@ export default function ProofSection({ task }: ProofSectionProps) {
 
 const styles = StyleSheet.create({
   signing: { gap: space.s },
-  signature: { width: '100%', height: 140 },
+  // A signature is drawn on white in both themes.
+  signature: {
+    width: '100%',
+    height: 140,
+    backgroundColor: lightTheme.colours.card,
+  },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
 });

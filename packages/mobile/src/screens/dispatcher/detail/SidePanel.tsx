@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { IconButton } from '../../../components/ui';
+import { takeFocus } from '../../../helpers/keys/takeFocus';
 import { useScreenKeys } from '../../../hooks/useScreenKeys';
 import { useWide } from '../../../hooks/useWide';
+import { usePanelWidth } from '../../../theme/textScale';
 import { shadows } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
@@ -24,6 +26,7 @@ export default function SidePanel({
 }: SidePanelProps) {
   const { colours } = useTheme();
   const wide = useWide();
+  const width = usePanelWidth(520);
   useScreenKeys(({ key }) => key === 'Escape' && onClose());
 
   return (
@@ -37,9 +40,12 @@ export default function SidePanel({
         />
       )}
       <View
+        ref={takeFocus}
+        tabIndex={-1}
+        dataSet={{ ringless: true }}
         role="region"
         aria-label="Task detail"
-        style={wide ? styles.panel : styles.whole}
+        style={wide ? [shadows.overlay, { width }] : styles.whole}
       >
         <ScreenFrame
           title={title}
@@ -61,6 +67,5 @@ export default function SidePanel({
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   scrim: { flex: 1, opacity: 0.5, cursor: 'auto' },
-  panel: { ...shadows.overlay, width: 520 },
   whole: { flex: 1 },
 });

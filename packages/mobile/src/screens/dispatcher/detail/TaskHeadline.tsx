@@ -37,13 +37,14 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         {task.title}
       </AppText>
       <View style={styles.facts}>
-        <View>
-          <StateBadge state={task.state} />
-        </View>
+        <StateBadge state={task.state} />
         <AppText tone="neutral" tabular>
-          {formatDate(task.date, 'ccc d LLL yyyy')} · {window}
+          {formatDate(task.date, 'ccc d LLL yyyy')}
         </AppText>
-        <View>{renderPunctuality(task)}</View>
+        <AppText tone="neutral" tabular>
+          {window}
+        </AppText>
+        {renderPunctuality(task)}
       </View>
     </View>
   );
@@ -55,6 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.s,
+    columnGap: space.m,
+    rowGap: space.xs,
   },
 });

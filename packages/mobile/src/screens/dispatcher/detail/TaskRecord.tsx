@@ -1,7 +1,7 @@
 // A task's sections, with what happened before what was asked for.
 import type { TaskDetail } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import ClientSection from '../../../components/exports/ClientSection';
+import ClientSection from './ClientSection';
 import { DocumentRow } from '../../../components/files';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';

@@ -1,4 +1,4 @@
-// Where the task is, the path driven to it, and who has it.
+// Where the task is, the path driven to it, who it is for and who has it.
 import { useNavigation } from '@react-navigation/native';
 import type { TaskDetail } from '@vanward/shared';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -23,6 +23,7 @@ import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes'
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 import { driverColour } from '../../../theme/driverColours';
+import ClientRow from './ClientRow';
 
 interface TripCardProps {
   task: TaskDetail;
@@ -89,6 +90,9 @@ export default function TripCard({ task }: TripCardProps) {
         title={task.address}
         detail={task.pinSource && PIN_NOTES[task.pinSource]}
       />
+      {!!(task.clientName || task.clientPhone || task.clientEmail) && (
+        <ClientRow task={task} />
+      )}
       <ListRow
         leading={<DriverMark driver={driver} />}
         title={driverName(driver)}
@@ -98,12 +102,9 @@ export default function TripCard({ task }: TripCardProps) {
         ]
           .filter(Boolean)
           .join(' · ')}
+        aside={wide && <Button variant="plain" {...show} />}
         trailing={
-          wide ? (
-            <Button variant="plain" {...show} />
-          ) : (
-            <IconButton variant="plain" icon={MapIcon} {...show} />
-          )
+          !wide && <IconButton variant="plain" icon={MapIcon} {...show} />
         }
         style={styles.driver}
       />

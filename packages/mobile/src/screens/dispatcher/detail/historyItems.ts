@@ -48,13 +48,13 @@ export function historyItems(
   // A phone's taps may arrive after what a dispatcher did later.
   const steps = [...task.events]
     .sort((a, b) => toMillis(a.at) - toMillis(b.at))
-    .map(event => ({
+    .map((event): TimelineItem => ({
       key: event.id,
       title: nameStep(event),
       detail: describeStep(event),
       time: timeOf(event.at),
       tone: STATE_TONES[event.toState],
-      pending: event.recorded,
+      faint: event.recorded,
     }));
 
   return [

@@ -15,10 +15,16 @@ import {
 } from '../../../components/forms';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { nameTasks } from '../../../components/tasks/taskWords';
-import { Banner, Button, useToast } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  SubmitContext,
+  useToast,
+} from '../../../components/ui';
 import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import AttachSection from './sections/AttachSection';
 import DetailSections from './sections/DetailSections';
@@ -26,7 +32,7 @@ import PlaceField from './sections/PlaceField';
 import PlaceMap from './sections/PlaceMap';
 import ScheduleSection from './sections/ScheduleSection';
 import { FIELD_LABELS, type TaskValues } from './form/taskForm';
-import { useGuardedExit } from './form/useGuardedExit';
+import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import { useTaskForm } from './form/useTaskForm';
 
 interface TaskEditorProps {
@@ -50,12 +56,14 @@ export default function TaskEditor({
   const navigation = useNavigation<DispatcherNavigation>();
   const toast = useToast();
   const wide = useWide();
+  const width = usePanelWidth(520);
   const { control, submit, busy, dirty, failure, notice, saved, documents } =
     useTaskForm(task, initial, handleSaved);
   const liftGuard = useGuardedExit(dirty);
   const afterSaving = useRef<typeof onAnother>(undefined);
 
   function handleSave(next?: typeof onAnother) {
+    if (busy) return;
     afterSaving.current = next;
     submit();
   }
@@ -96,7 +104,6 @@ export default function TaskEditor({
             large
             variant="secondary"
             label="Save and add another"
-            disabled={busy}
             onPress={() => handleSave(onAnother)}
             style={styles.another}
           />
@@ -106,34 +113,37 @@ export default function TaskEditor({
   );
   return (
     <View style={styles.editor}>
-      <View style={wide ? styles.panel : styles.whole}>
+      <View style={wide ? [styles.panel, { width }] : styles.whole}>
         <ScreenFrame
           title={task ? 'Edit task' : 'New task'}
           onBack={navigation.goBack}
           footer={footer}
         >
-          <View style={styles.fields}>
-            <TextField
-              control={control}
-              name="title"
-              label={FIELD_LABELS.title}
-              autoComplete="off"
-              autoFocus={wide && !task}
-            />
-            <SelectField
-              pills
-              control={control}
-              name="type"
-              label={FIELD_LABELS.type}
-              options={TYPE_OPTIONS}
-            />
-            <PlaceField control={control}>
-              {!wide && <PlaceMap control={control} />}
-            </PlaceField>
-            <ScheduleSection control={control} saved={saved} />
-            <DetailSections control={control} />
-            <AttachSection documents={documents} saving={busy} />
-          </View>
+          {/* A phone's return key only puts its keyboard away. */}
+          <SubmitContext value={wide ? () => handleSave() : undefined}>
+            <View style={styles.fields}>
+              <TextField
+                control={control}
+                name="title"
+                label={FIELD_LABELS.title}
+                autoComplete="off"
+                autoFocus={wide && !task}
+              />
+              <SelectField
+                pills
+                control={control}
+                name="type"
+                label={FIELD_LABELS.type}
+                options={TYPE_OPTIONS}
+              />
+              <PlaceField control={control}>
+                {!wide && <PlaceMap control={control} />}
+              </PlaceField>
+              <ScheduleSection control={control} saved={saved} />
+              <DetailSections control={control} />
+              <AttachSection documents={documents} saving={busy} />
+            </View>
+          </SubmitContext>
         </ScreenFrame>
       </View>
       {wide && <PlaceMap control={control} />}
@@ -143,7 +153,7 @@ export default function TaskEditor({
 
 const styles = StyleSheet.create({
   editor: { flex: 1, flexDirection: 'row' },
-  panel: { width: 520 },
+  panel: { maxWidth: '64%' },
   whole: { flex: 1 },
   fields: { gap: space.l },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },

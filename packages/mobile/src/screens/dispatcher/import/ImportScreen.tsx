@@ -4,7 +4,7 @@ import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { Button, useConfirm } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
-import { useGuardedExit } from '../editor/form/useGuardedExit';
+import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import SourceChooser from './choose/SourceChooser';
 import ReviewBoard from './review/ReviewBoard';
 import { useImport, type Review } from './session/useImport';

@@ -8,7 +8,7 @@ import MapLayout, {
 } from '../../../components/layout/map/MapLayout';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
-import { AppText, IconButton } from '../../../components/ui';
+import { AppText, IconButton, SplitLine } from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
 import { GUTTER, space } from '../../../theme/tokens';
 import ChoiceForm from './choices/ChoiceForm';
@@ -91,12 +91,14 @@ export default function PlanBoard({
           onBack={onLeave}
         />
       ) : (
-        <View style={styles.title}>
+        <SplitLine style={styles.title}>
           <AppText variant="title" level={1}>
             Plan day
           </AppText>
-          <AppText tone="neutral">{formatDate(date)}</AppText>
-        </View>
+          {step.kind !== 'choosing' && (
+            <AppText tone="neutral">{formatDate(date)}</AppText>
+          )}
+        </SplitLine>
       )}
       <OfflineBanner style={styles.notice} />
       {step.kind === 'choosing' && (
@@ -122,13 +124,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    paddingHorizontal: GUTTER,
-    paddingBottom: space.xs,
-  },
+  title: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
   notice: { marginHorizontal: GUTTER, marginTop: space.m },
 });

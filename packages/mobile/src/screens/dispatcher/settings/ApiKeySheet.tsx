@@ -42,7 +42,6 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
           label="What it is for"
           placeholder="Web shop"
           autoFocus
-          onSubmitEditing={saving.submit}
         />
       </SaveSheet>
     );

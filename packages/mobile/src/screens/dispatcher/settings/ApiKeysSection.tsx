@@ -1,5 +1,5 @@
 // The keys with which the firm's own software calls the API.
-import { apiKeyApi, formatDateTime, type ApiKey } from '@vanward/shared';
+import { apiKeyApi, dateIn, formatDate, type ApiKey } from '@vanward/shared';
 import KeySquare from 'lucide-react-native/icons/key-square';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -52,10 +52,10 @@ export default function ApiKeysSection() {
             key={key.id}
             icon={KeySquare}
             title={key.name}
-            detail={`Ends in ${key.hint} · Made ${formatDateTime(key.createdAt, timezone)}`}
-            trailing={
+            detail={`Ends in ${key.hint} · Made ${formatDate(dateIn(key.createdAt, timezone), 'd LLL yyyy')}`}
+            aside={
               <Button
-                variant="plain"
+                variant="secondary"
                 label="Revoke"
                 aria-label={`Revoke ${key.name}`}
                 onPress={() => handleRevoke(key)}

@@ -7,11 +7,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import {
-  UNIT_NAMES,
-  zoneName,
-} from '../../../components/organisation/OrganisationFields';
+import { UNIT_NAMES } from '../../../components/organisation/OrganisationFields';
 import { Card, ListRow, SwitchRow } from '../../../components/ui';
+import { zoneCity } from '../../../helpers/words/zoneCity';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
 import OrganisationSheet from './OrganisationSheet';
@@ -37,7 +35,7 @@ export default function OrganisationSection() {
         <ListRow
           icon={Globe}
           title="Time zone"
-          value={zoneName(organisation.timezone)}
+          value={zoneCity(organisation.timezone)}
           onPress={handleEdit}
         />
         <ListRow

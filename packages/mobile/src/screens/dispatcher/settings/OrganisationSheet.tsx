@@ -17,12 +17,7 @@ export default function OrganisationSheet({ onClose }: OrganisationSheetProps) {
     body => update(body).then(onClose)
   );
   return (
-    <SaveSheet
-      title="Organisation"
-      saving={saving}
-
-      onClose={onClose}
-    >
+    <SaveSheet title="Organisation" saving={saving} onClose={onClose}>
       <OrganisationFields control={control} onSubmit={saving.submit} />
     </SaveSheet>
   );

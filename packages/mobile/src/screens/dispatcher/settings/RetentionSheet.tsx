@@ -32,12 +32,7 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
     }
   );
   return (
-    <SaveSheet
-      title="Location history"
-      saving={saving}
-
-      onClose={onClose}
-    >
+    <SaveSheet title="Location history" saving={saving} onClose={onClose}>
       <NumberField
         control={control}
         name="locationRetentionDays"
@@ -45,7 +40,6 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
         unit="days"
         hint="Older points are deleted. Each task keeps its times and distance."
         autoFocus
-        onSubmitEditing={saving.submit}
       />
     </SaveSheet>
   );

@@ -21,7 +21,8 @@ export default function MemberList({ members, now, onOpen }: MembersProps) {
           detail={
             diagnose(member, now)?.message ?? ROLE_WORDS[member.role].label
           }
-          trailing={<Badge {...memberStatus(member, now)} />}
+          trailing={null}
+          aside={<Badge {...memberStatus(member, now)} />}
           onPress={() => onOpen(member)}
         />
       ))}

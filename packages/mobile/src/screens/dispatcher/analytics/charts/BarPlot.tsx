@@ -8,6 +8,7 @@ import type { ChartShape } from './chartShape';
 interface BarPlotProps {
   shape: ChartShape;
   width: number;
+  zoom: number;
   unit: string;
   /** The day that stands out. */
   chosen: number | null;
@@ -17,12 +18,22 @@ interface BarPlotProps {
 export const PLOT = { left: 52, right: 12, top: 8, bottom: 22, height: 140 };
 export const CHART_HEIGHT = PLOT.top + PLOT.height + PLOT.bottom;
 
-export default function BarPlot({ shape, width, unit, chosen }: BarPlotProps) {
+export default function BarPlot({
+  shape,
+  width,
+  zoom,
+  unit,
+  chosen,
+}: BarPlotProps) {
   const { colours } = useTheme();
   const lettering = { ...font(400), fontSize: 11, fill: colours.secondaryText };
 
   return (
-    <Svg width={width} height={CHART_HEIGHT}>
+    <Svg
+      width={width * zoom}
+      height={CHART_HEIGHT * zoom}
+      viewBox={`0 0 ${width} ${CHART_HEIGHT}`}
+    >
       <G transform={`translate(${PLOT.left} ${PLOT.top})`}>
         {shape.levels.map(({ value, y }) => (
           <G key={value}>

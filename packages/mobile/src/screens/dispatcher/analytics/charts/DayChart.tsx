@@ -5,7 +5,8 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
 import { clamp } from '../../../../helpers/clamp';
-import { radius, shadows, space } from '../../../../theme/tokens';
+import { useTextScale } from '../../../../theme/textScale';
+import { radius, shadows, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import BarPlot, { CHART_HEIGHT, PLOT } from './BarPlot';
 import { chartShape, type DayValue } from './chartShape';
@@ -21,7 +22,10 @@ const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export default function DayChart({ label, unit, days }: DayChartProps) {
   const { colours } = useTheme();
-  const [width, setWidth] = useState(0);
+  // The whole drawing grows with its lettering.
+  const zoom = Math.min(useTextScale(), TIGHT_GROWTH);
+  const [laidWidth, setWidth] = useState(0);
+  const width = laidWidth / zoom;
   const [picked, setPicked] = useState<number | null>(null);
   const plotWidth = Math.max(1, width - PLOT.left - PLOT.right);
   const shape = useMemo(
@@ -34,7 +38,7 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
   const dayName = day && formatDate(day.date, 'ccc d LLL yyyy');
 
   const pickAt = (x: number) =>
-    setPicked(Math.floor(((x - PLOT.left) / plotWidth) * days.length));
+    setPicked(Math.floor(((x / zoom - PLOT.left) / plotWidth) * days.length));
   const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
     pickAt(nativeEvent.locationX);
 
@@ -62,13 +66,14 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.chart}
+      style={[styles.chart, { height: CHART_HEIGHT * zoom }]}
     >
       <View aria-hidden style={styles.drawing}>
         {width > 0 && (
           <BarPlot
             shape={shape}
             width={width}
+            zoom={zoom}
             unit={unit}
             chosen={picked === null ? null : index}
           />
@@ -78,20 +83,35 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
             style={[
               styles.tip,
               {
-                left: clamp(
-                  PLOT.left + shape.centreOf(index) - TIP_WIDTH / 2,
-                  0,
-                  width - TIP_WIDTH
-                ),
+                minWidth: TIP_WIDTH * zoom,
+                bottom: (CHART_HEIGHT - PLOT.top) * zoom,
+                left:
+                  zoom *
+                  clamp(
+                    PLOT.left + shape.centreOf(index) - TIP_WIDTH / 2,
+                    0,
+                    width - TIP_WIDTH
+                  ),
                 backgroundColor: colours.card,
                 borderColor: colours.divider,
               },
             ]}
           >
-            <AppText variant="row" weight={600} tabular centred>
+            <AppText
+              variant="row"
+              weight={600}
+              tabular
+              centred
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+            >
               {day?.text}
             </AppText>
-            <AppText variant="detail" tone="neutral" centred>
+            <AppText
+              variant="detail"
+              tone="neutral"
+              centred
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+            >
               {dayName}
             </AppText>
           </View>
@@ -102,13 +122,11 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, borderRadius: radius.small },
+  chart: { borderRadius: radius.small },
   drawing: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   tip: {
     ...shadows.floating,
     position: 'absolute',
-    bottom: CHART_HEIGHT - PLOT.top,
-    minWidth: TIP_WIDTH,
     padding: space.xs,
     borderWidth: 1,
     borderRadius: radius.small,

@@ -2,6 +2,7 @@
 import type { DayTotals, Totals } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../../components/ui';
+import { usePanelWidth } from '../../../../theme/textScale';
 import FigureHeading from '../FigureHeading';
 import DayChart from './DayChart';
 import type { Measure } from './measures';
@@ -20,6 +21,7 @@ export default function MeasureCard({
   totals,
   days,
 }: MeasureCardProps) {
+  const flexBasis = usePanelWidth(320);
   const total = totals[key];
   const measured = days.flatMap(day => day[key] ?? []);
   const { unit, factor } = axisFor(Math.max(...measured));
@@ -33,7 +35,11 @@ export default function MeasureCard({
     <Card
       role="group"
       aria-label={label}
-      style={days.length > MOST_DAYS_ABREAST ? styles.alone : styles.abreast}
+      style={
+        days.length > MOST_DAYS_ABREAST
+          ? styles.alone
+          : [styles.abreast, { flexBasis }]
+      }
     >
       <FigureHeading
         label={label}
@@ -52,6 +58,6 @@ export default function MeasureCard({
 }
 
 const styles = StyleSheet.create({
-  abreast: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  abreast: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
   alone: { width: '100%' },
 });

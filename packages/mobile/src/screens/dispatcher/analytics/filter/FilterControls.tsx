@@ -12,6 +12,7 @@ import {
   selectDrivers,
   selectMembersById,
 } from '../../../../store/live/liveSelectors';
+import { usePanelWidth, useTextScale } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import { presetRanges } from './ranges';
 import RangeSheet from './RangeSheet';
@@ -48,6 +49,12 @@ export default function FilterControls({
   const presets = presetRanges(useToday());
   const driverOptions = useDriverOptions();
   const wide = useWide();
+  const scale = useTextScale();
+  const deskWidth = usePanelWidth(200);
+  const sized = (least: number) =>
+    wide
+      ? { width: deskWidth }
+      : { flexGrow: 1, flexShrink: 1, flexBasis: least * scale };
   const current = presets.find(
     ({ range }) => range.from === filter.from && range.to === filter.to
   );
@@ -61,7 +68,7 @@ export default function FilterControls({
 
   return (
     <View style={styles.controls}>
-      <View style={wide ? styles.fixed : styles.days}>
+      <View style={sized(168)}>
         <SelectBox
           quiet
           label="Days"
@@ -74,7 +81,7 @@ export default function FilterControls({
           onChange={handlePreset}
         />
       </View>
-      <View style={wide ? styles.fixed : styles.driver}>
+      <View style={sized(140)}>
         <SelectBox
           quiet
           label="Driver"
@@ -95,9 +102,5 @@ export default function FilterControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', gap: space.s },
-  fixed: { width: 200 },
-  // On a phone, a long name gives way to the days.
-  days: { minWidth: '49%', maxWidth: '60%' },
-  driver: { flex: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
 });

@@ -9,6 +9,7 @@ import {
   IconButton,
   PressArea,
   SelectBox,
+  SplitLine,
   StateBadge,
   type TableColumn,
   type TableSort,
@@ -80,12 +81,10 @@ export default function TaskList({
             onPress={() => onRowPress(task)}
             style={styles.task}
           >
-            <View style={styles.line}>
-              <AppText variant="row" numberOfLines={1} style={styles.fill}>
-                {task.title}
-              </AppText>
+            <SplitLine>
+              <AppText variant="row">{task.title}</AppText>
               <StateBadge state={task.state} />
-            </View>
+            </SplitLine>
             <AppText variant="detail" tone="neutral">
               {[
                 formatDate(task.date),

@@ -10,8 +10,8 @@ import { shallowEqual } from 'react-redux';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { DataTable, ErrorState, LoadingState } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { useRoomFor } from '../../../../theme/textScale';
 import { useFreshQuery } from '../useFreshQuery';
 import PageControls from './PageControls';
 import { taskColumns } from './taskColumns';
@@ -22,10 +22,11 @@ interface TasksSectionProps {
 }
 
 const PAGE_SIZE = 25;
+const TABLE_FROM = 1100;
 
 export default function TasksSection({ filter }: TasksSectionProps) {
   const navigation = useNavigation<DispatcherNavigation>();
-  const wide = useWide();
+  const roomy = useRoomFor(TABLE_FROM);
   const columns = taskColumns(useOrganisation());
   const [order, setOrder] = useState(() => taskOrderSchema.parse({}));
 
@@ -58,13 +59,8 @@ export default function TasksSection({ filter }: TasksSectionProps) {
 
   return (
     <ScreenSection title="Tasks">
-      {wide ? (
-        <DataTable
-          label="Tasks"
-          rowKey={task => task.id}
-          minWidth={900}
-          {...table}
-        />
+      {roomy ? (
+        <DataTable label="Tasks" rowKey={task => task.id} {...table} />
       ) : (
         <TaskList {...table} />
       )}

@@ -25,7 +25,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
   return (
     <>
       <FormSection title="Client" aside="Optional">
-        <FieldRow>
+        <FieldRow leastWidth={190}>
           <TextField nullable autoComplete="off" {...field('clientName')} />
           <TextField
             nullable

@@ -1,7 +1,7 @@
 // A titled run of the editor's fields.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Divider } from '../../../../components/ui';
+import { AppText, Divider, SplitLine } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
 
 interface FormSectionProps {
@@ -19,14 +19,14 @@ export default function FormSection({
   return (
     <View style={styles.section}>
       <Divider />
-      <View style={styles.heading}>
+      <SplitLine>
         <AppText variant="section" tone="neutral" level={2}>
           {title}
         </AppText>
         <AppText variant="detail" tone="neutral">
           {aside}
         </AppText>
-      </View>
+      </SplitLine>
       {children}
     </View>
   );
@@ -34,10 +34,4 @@ export default function FormSection({
 
 const styles = StyleSheet.create({
   section: { gap: space.l, marginTop: space.s },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.m,
-  },
 });

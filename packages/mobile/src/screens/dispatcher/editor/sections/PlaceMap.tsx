@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import PinMap from '../../../../components/address/PinMap';
 import { AppText } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
-import { radius, shadows, space } from '../../../../theme/tokens';
+import { radius, shadows, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import type { TaskControl } from '../form/taskForm';
 
@@ -25,6 +25,7 @@ export default function PlaceMap({ control }: PlaceMapProps) {
       <PinMap pin={value.pin} onChange={pin => onChange({ ...value, pin })} />
       <AppText
         variant="detail"
+        maxFontSizeMultiplier={TIGHT_GROWTH}
         style={[styles.hint, { backgroundColor: colours.card }]}
       >
         {value.pin

@@ -16,6 +16,7 @@ import {
   SwitchField,
 } from '../../../../components/forms';
 import { driverOptions } from '../../../../components/tasks/driverOptions';
+import { zoneCity } from '../../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
@@ -48,10 +49,7 @@ export default function ScheduleSection({
     : undefined;
   const closed = !!saved && !isOpen(saved.state);
   return (
-    <FormSection
-      title="Schedule"
-      aside={`Times in ${timezone.replaceAll('_', ' ')}`}
-    >
+    <FormSection title="Schedule" aside={`${zoneCity(timezone)} time`}>
       <FieldRow>
         <DateField
           control={control}
@@ -64,6 +62,7 @@ export default function ScheduleSection({
           control={control}
           name="durationMin"
           label={FIELD_LABELS.durationMin}
+          hint="Time spent at the stop"
           unit="min"
         />
       </FieldRow>

@@ -2,7 +2,7 @@
 import { addDays, dateSchema, formatDate } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
-import { Checkbox } from '../../../../components/ui';
+import { CheckRow } from '../../../../components/ui';
 import type { TaskControl } from '../form/taskForm';
 
 interface WindowFieldsProps {
@@ -43,7 +43,8 @@ export default function WindowFields({ control }: WindowFieldsProps) {
         />
       </FieldRow>
       {!!end && (overnight || end < (start ?? '')) && (
-        <Checkbox
+        <CheckRow
+          flush
           label="The window ends after midnight"
           value={overnight}
           onChange={on => onChange(startDay + Number(on))}

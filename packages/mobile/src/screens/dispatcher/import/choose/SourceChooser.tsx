@@ -39,13 +39,13 @@ export default function SourceChooser({
         <ListRow
           icon={ClipboardPaste}
           title="Paste cells"
-          detail="Straight from Excel, Sheets or an e-mail"
+          detail="From Excel, Sheets or a mail"
           onPress={() => setPasting(true)}
         />
         <ListRow
           icon={Download}
           title="Download the template"
-          detail="The usual columns, with an example row"
+          detail="The usual columns and an example"
           onPress={handleTemplate}
         />
       </Card>

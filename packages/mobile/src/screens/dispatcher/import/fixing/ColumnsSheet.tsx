@@ -8,13 +8,13 @@ import {
 } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldRow } from '../../../../components/forms';
 import {
   AppText,
   FormSheet,
   SelectBox,
   type Option,
 } from '../../../../components/ui';
-import { space } from '../../../../theme/tokens';
 
 interface ColumnsSheetProps {
   columns: ImportPreview['columns'];
@@ -59,8 +59,8 @@ export default function ColumnsSheet({
       action={{ label: 'Use these columns', onPress: handleApply }}
     >
       {columns.map(({ heading, example }, index) => (
-        <View key={index} style={styles.column}>
-          <View style={styles.half}>
+        <FieldRow key={index} leastWidth={160} style={styles.column}>
+          <View>
             <AppText variant="row" numberOfLines={2}>
               {heading}
             </AppText>
@@ -68,22 +68,19 @@ export default function ColumnsSheet({
               {example || 'Empty'}
             </AppText>
           </View>
-          <View style={styles.half}>
-            <SelectBox
-              label={heading}
-              options={OPTIONS}
-              quiet={!fields[index]}
-              value={fields[index] ?? null}
-              onChange={field => handleChange(index, field)}
-            />
-          </View>
-        </View>
+          <SelectBox
+            label={heading}
+            options={OPTIONS}
+            quiet={!fields[index]}
+            value={fields[index] ?? null}
+            onChange={field => handleChange(index, field)}
+          />
+        </FieldRow>
       ))}
     </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  half: { flex: 1 },
+  column: { alignItems: 'center', rowGap: 6 },
 });

@@ -68,7 +68,7 @@ export default function RowSheet({ row, onFix, onClose }: RowSheetProps) {
           name={`cells.${field}`}
           label={IMPORT_FIELD_LABELS[field]}
           multiline={field === 'notes'}
-          onSubmitEditing={field === 'notes' ? undefined : saving.submit}
+          autoFocus={wide && field === asOpened.problems[0]?.field}
         />
       ))}
     </View>

@@ -5,7 +5,7 @@ import { useDevice } from '../../../../device/DeviceProvider';
 import type { MapInsets, MapPin } from '../../../../device/types';
 import { lightTheme } from '../../../../theme/themes';
 import { standingOf } from '../session/rowStanding';
-import { STANDING_TONES } from './standingLooks';
+import { STANDING_PINS, STANDING_TONES } from './standingLooks';
 
 interface PreviewMapProps {
   rows: ImportRow[];
@@ -27,9 +27,7 @@ function pinOf(row: ImportRow): MapPin | [] {
     lng,
     // A pin's label is white in both themes, so its fill stays dark.
     colour: lightTheme.tones[STANDING_TONES[standingOf(row)]].text,
-    look: row.problems.some(problem => problem.kind === 'pin')
-      ? 'doubtful'
-      : 'open',
+    look: STANDING_PINS[standingOf(row)],
   };
 }
 

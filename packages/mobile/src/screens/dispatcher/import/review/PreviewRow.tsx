@@ -2,7 +2,13 @@
 import { formatDate, formatWindow, type ImportRow } from '@vanward/shared';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, PressArea } from '../../../../components/ui';
+import {
+  AppText,
+  Badge,
+  PressArea,
+  SplitLine,
+} from '../../../../components/ui';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
@@ -21,7 +27,6 @@ const ACTION_LABELS = {
   unchanged: 'Imported',
   skip: 'Left alone',
 };
-const UNUSUAL_TYPES = { delivery: null, pickup: 'Pickup', service: 'Service' };
 
 function factsOf({ task, cells }: ImportRow, timezone: string) {
   const {
@@ -33,7 +38,7 @@ function factsOf({ task, cells }: ImportRow, timezone: string) {
     windowEnd = null,
   } = task;
   return [
-    type && UNUSUAL_TYPES[type],
+    type && type !== 'delivery' && TYPE_LABELS[type],
     date && formatDate(date),
     formatWindow({ windowStart, windowEnd }, timezone),
     load && `Load ${load}`,
@@ -76,8 +81,8 @@ export default memo(function PreviewRow({
         </AppText>
       </View>
       <View style={styles.words}>
-        <View style={styles.top}>
-          <AppText variant="row" numberOfLines={1} style={styles.words}>
+        <SplitLine>
+          <AppText variant="row" numberOfLines={2}>
             {row.task.title}
           </AppText>
           <Badge
@@ -88,7 +93,7 @@ export default memo(function PreviewRow({
             }
             tone={skipped ? 'neutral' : STANDING_TONES[standing]}
           />
-        </View>
+        </SplitLine>
         {lines.filter(Boolean).map(line => (
           <AppText key={line} variant="detail" tone="neutral" numberOfLines={2}>
             {line}
@@ -117,6 +122,5 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   number: { minWidth: 36, paddingTop: 3 },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   words: { flex: 1, gap: 2 },
 });

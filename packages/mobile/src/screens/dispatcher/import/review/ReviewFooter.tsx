@@ -2,6 +2,7 @@
 import { countOf } from '@vanward/shared';
 import { AppText, Banner, Button, useToast } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
+import { TIGHT_GROWTH } from '../../../../theme/tokens';
 import ReadingProgress from '../ReadingProgress';
 import { busiestDate, outcomeWords } from '../session/rowStanding';
 import type { Review } from '../session/useImport';
@@ -26,7 +27,12 @@ export default function ReviewFooter({ review, onPlan }: ReviewFooterProps) {
     <>
       {!!failure && <Banner tone="trouble" message={failure} />}
       {held.length > 0 && (
-        <AppText variant="detail" tone="neutral" centred>
+        <AppText
+          variant="detail"
+          tone="neutral"
+          centred
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+        >
           {countOf(held.length, 'row is', 'rows are')} held back until checked.
         </AppText>
       )}

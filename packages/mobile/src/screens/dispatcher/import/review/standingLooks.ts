@@ -1,4 +1,5 @@
-// The word and the colour for where a row stands.
+// The word, the colour and the pin for where a row stands.
+import type { MapPin } from '../../../../device/types';
 import type { Tone } from '../../../../theme/themes';
 import type { Standing } from '../session/rowStanding';
 
@@ -12,4 +13,10 @@ export const STANDING_TONES: Record<Standing, Tone> = {
   ready: 'info',
   held: 'progress',
   done: 'success',
+};
+
+export const STANDING_PINS: Record<Standing, MapPin['look']> = {
+  ready: 'open',
+  held: 'doubtful',
+  done: 'done',
 };

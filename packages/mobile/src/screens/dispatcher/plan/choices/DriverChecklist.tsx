@@ -2,7 +2,7 @@
 import type { Member } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
-import { Avatar, Card, Checkbox, ListRow } from '../../../../components/ui';
+import { Avatar, Card, CheckRow } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
@@ -24,37 +24,26 @@ export default function DriverChecklist({
   const some = chosenIds.length > 0 && 'mixed';
   return (
     <Card rows>
-      <ListRow
-        title={`${chosenIds.length} of ${drivers.length} chosen`}
+      <CheckRow
+        label="All drivers"
+        detail={`${chosenIds.length} of ${drivers.length} chosen`}
+        value={chosenIds.length === drivers.length || some}
+        onChange={chosen => onChange(allIds, chosen)}
         style={styles.row}
-        trailing={
-          <Checkbox
-            hideLabel
-            label="All drivers"
-            value={chosenIds.length === drivers.length || some}
-            onChange={chosen => onChange(allIds, chosen)}
-          />
-        }
       />
       {drivers.map(driver => (
-        <ListRow
+        <CheckRow
           key={driver.id}
           leading={<Avatar member={driver} size={32} />}
-          title={driver.name}
+          label={driver.name}
           detail={factsOf(
             driver,
             driver.vehicle !== 'car' && VEHICLE_LOOKS[driver.vehicle].label,
             describeLimits(driver)
           )}
+          value={chosenIds.includes(driver.id)}
+          onChange={chosen => onChange([driver.id], chosen)}
           style={styles.row}
-          trailing={
-            <Checkbox
-              hideLabel
-              label={driver.name}
-              value={chosenIds.includes(driver.id)}
-              onChange={chosen => onChange([driver.id], chosen)}
-            />
-          }
         />
       ))}
     </Card>
@@ -62,5 +51,5 @@ export default function DriverChecklist({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 6, paddingRight: space.xs },
+  row: { paddingVertical: space.s },
 });

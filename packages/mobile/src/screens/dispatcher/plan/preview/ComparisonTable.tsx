@@ -3,7 +3,7 @@ import type { PlanTotals, Proposal } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { radius, space } from '../../../../theme/tokens';
+import { radius, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { measuresIn } from './planWords';
 
@@ -32,6 +32,7 @@ export default function ComparisonTable({ proposal }: ComparisonTableProps) {
             <AppText
               key={heading}
               role="columnheader"
+              maxFontSizeMultiplier={TIGHT_GROWTH}
               variant="detail"
               tone="neutral"
               style={column === 0 ? styles.name : styles.figure}
@@ -42,14 +43,26 @@ export default function ComparisonTable({ proposal }: ComparisonTableProps) {
         </View>
         {measures.map(({ key, label, format }) => (
           <View key={key} role="row" style={styles.row}>
-            <AppText role="rowheader" variant="row" style={styles.name}>
+            <AppText
+              role="rowheader"
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+              variant="row"
+              style={styles.name}
+            >
               {label}
             </AppText>
-            <AppText role="cell" tone="neutral" tabular style={styles.figure}>
+            <AppText
+              role="cell"
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+              tone="neutral"
+              tabular
+              style={styles.figure}
+            >
               {format(before[key])}
             </AppText>
             <AppText
               role="cell"
+              maxFontSizeMultiplier={TIGHT_GROWTH}
               weight={600}
               tone={toneOf(key, proposal)}
               tabular

@@ -3,7 +3,13 @@ import type { PlannedRoute } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, AppText, Avatar, PressArea } from '../../../../components/ui';
+import {
+  AppIcon,
+  AppText,
+  Avatar,
+  PressArea,
+  SplitLine,
+} from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
@@ -39,14 +45,14 @@ export default function PlannedRouteRow({
     >
       <Avatar member={driver} size={32} />
       <View style={styles.words}>
-        <View style={styles.heading}>
-          <AppText variant="row" weight={600} style={styles.words}>
+        <SplitLine>
+          <AppText variant="row" weight={600}>
             {driver.name}
           </AppText>
           <AppText variant="detail" tone="neutral" tabular>
             {describeSpan(route, timezone)}
           </AppText>
-        </View>
+        </SplitLine>
         <AppText
           variant="detail"
           tone={route.after.lateCount > 0 ? 'trouble' : undefined}
@@ -77,6 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
   words: { flex: 1 },
 });

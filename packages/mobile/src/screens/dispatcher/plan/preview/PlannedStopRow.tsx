@@ -47,7 +47,8 @@ export default function PlannedStopRow({
           {route.taskIds.indexOf(taskId) + 1}
         </AppText>
       }
-      trailing={
+      trailing={null}
+      aside={
         <TaskTiming
           task={
             task.state === 'unassigned' ? { ...task, state: 'assigned' } : task

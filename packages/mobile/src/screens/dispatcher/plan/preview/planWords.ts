@@ -16,7 +16,7 @@ export function describeTotals(totals: PlanTotals, unit: DistanceUnit) {
   const facts = [
     countOf(stopCount, 'stop'),
     formatDistance(distanceM, unit),
-    formatDuration(durationS),
+    `${formatDuration(durationS)} driving`,
   ];
   if (lateCount > 0) facts.push(`${formatCount(lateCount)} late`);
   return facts.join(' · ');

@@ -11,8 +11,9 @@ import {
 } from '../../../../components/forms';
 import { Divider, SwitchRow } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
+import CopyFromField from './CopyFromField';
 import PlaceField from './PlaceField';
-import { profileFormSchema, profileFormValues } from './profileForm';
+import { asTyped, profileFormSchema, profileFormValues } from './profileForm';
 import { VEHICLE_LOOKS } from './profileWords';
 
 interface ProfileSheetProps {
@@ -36,12 +37,16 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
     profileFormValues(driver),
     body => update({ params: { id: driver.id }, body }).then(onClose)
   );
-  const [hours, workBreak] = useWatch({
+  const [hours, workBreak, returns] = useWatch({
     control,
-    name: ['workHours', 'workBreak'],
+    name: ['workHours', 'workBreak', 'returns'],
   });
   const toggle = (name: keyof typeof USUAL) => (on: boolean) =>
     form.setValue(name, on ? USUAL[name] : null, { shouldDirty: true });
+  const handleReturns = (on: boolean) => {
+    form.setValue('returns', on, { shouldDirty: true });
+    form.setValue('endPlace', asTyped(null));
+  };
 
   return (
     <SaveSheet
@@ -49,9 +54,14 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
       subtitle={driver.name}
       width={560}
       saving={saving}
-
       onClose={onClose}
     >
+      <CopyFromField
+        driver={driver}
+        onCopy={other =>
+          form.reset(profileFormValues(other), { keepDefaultValues: true })
+        }
+      />
       <SelectField
         control={control}
         name="vehicle"
@@ -73,12 +83,20 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
         label="Starts the day at"
         hint="Left empty, a route starts at its first task."
       />
-      <PlaceField
-        control={control}
-        name="endPlace"
-        label="Ends the day at"
-        hint="Left empty, a route ends at its last task."
+      <SwitchRow
+        flush
+        label="Returns there at the end"
+        value={returns}
+        onChange={handleReturns}
       />
+      {!returns && (
+        <PlaceField
+          control={control}
+          name="endPlace"
+          label="Ends the day at"
+          hint="Left empty, a route ends at its last task."
+        />
+      )}
       <Divider />
       <SwitchRow
         flush

@@ -4,6 +4,7 @@ import {
   type DriverProfile,
   type Place,
 } from '@vanward/shared';
+import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 import type { AddressValue } from '../../../../components/address/addressValue';
 
@@ -17,18 +18,37 @@ const typedPlace = z
     pin && text.trim() ? { address: text, lat: pin.lat, lng: pin.lng } : null
   );
 
-export const profileFormSchema = driverProfileSchema.extend({
-  startPlace: typedPlace,
-  endPlace: typedPlace,
-});
+export const profileFormSchema = driverProfileSchema
+  .extend({
+    startPlace: typedPlace,
+    endPlace: typedPlace,
+    returns: z.boolean(),
+  })
+  .transform(({ returns, ...profile }) =>
+    returns ? { ...profile, endPlace: profile.startPlace } : profile
+  );
 
-const asTyped = (place: Place | null): AddressValue => ({
+export const asTyped = (place: Place | null): AddressValue => ({
   text: place?.address ?? '',
   pin: place && { lat: place.lat, lng: place.lng, source: null },
 });
 
-export const profileFormValues = (profile: DriverProfile) => ({
-  ...profile,
-  startPlace: asTyped(profile.startPlace),
-  endPlace: asTyped(profile.endPlace),
-});
+export function profileFormValues({
+  startPlace,
+  endPlace,
+  vehicle,
+  capacity,
+  workHours,
+  workBreak,
+}: DriverProfile) {
+  const returns = !!startPlace && shallowEqual(startPlace, endPlace);
+  return {
+    vehicle,
+    capacity,
+    workHours,
+    workBreak,
+    returns,
+    startPlace: asTyped(startPlace),
+    endPlace: asTyped(returns ? null : endPlace),
+  };
+}

@@ -26,3 +26,6 @@ export const describeLimits = ({
   ]
     .filter(Boolean)
     .join(' · ');
+
+export const describeProfile = (profile: DriverProfile) =>
+  `${VEHICLE_LOOKS[profile.vehicle].label} · ${describeLimits(profile)}`;

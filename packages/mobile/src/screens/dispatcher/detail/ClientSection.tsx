@@ -11,14 +11,14 @@ import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDevice } from '../../device/DeviceProvider';
-import { useApiMutation } from '../../hooks/server/useApiMutation';
-import { useApiQuery } from '../../hooks/server/useApiQuery';
-import { useAttempt } from '../../hooks/useAttempt';
-import { useDownload } from '../../hooks/server/useDownload';
-import { space } from '../../theme/tokens';
-import ScreenSection from '../layout/ScreenSection';
-import { AppText, Card, ListRow, useToast } from '../ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import { useApiMutation } from '../../../hooks/server/useApiMutation';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useDownload } from '../../../hooks/server/useDownload';
+import { space } from '../../../theme/tokens';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import { AppText, Card, ListRow, useToast } from '../../../components/ui';
 
 interface ClientSectionProps {
   task: Task;
@@ -66,6 +66,7 @@ export default function ClientSection({ task }: ClientSectionProps) {
             icon={FileCheck}
             title="Download the proof"
             detail="A PDF with times, place, signature and photos"
+            trailing={null}
             onPress={() =>
               download(exportApi.proof, input, proofFileName(task))
             }
@@ -75,6 +76,7 @@ export default function ClientSection({ task }: ClientSectionProps) {
           icon={Link}
           title="Copy a tracking link"
           detail="Shows the arrival time, and no other stop"
+          trailing={null}
           onPress={() => attempt(copyLink)}
         />
         {shownUrl && (
@@ -91,6 +93,7 @@ export default function ClientSection({ task }: ClientSectionProps) {
           <ListRow
             icon={Unlink}
             tone="trouble"
+            trailing={null}
             title={`Revoke ${countOf(linkCount, 'link')}`}
             onPress={() => attempt(revoke, 'Tracking revoked')}
           />
