@@ -20,8 +20,8 @@ export type DispatcherStackParams = {
   NewTask: { date?: string; driverId?: string; start?: string } | undefined;
   EditTask: { taskId: string };
   TaskDetail: { taskId: string };
-  /** `without` is a driver to leave unticked. */
-  PlanDay: { date?: string; without?: string } | undefined;
+  /** `without` is a driver to leave unticked, and `only` is the one driver to tick. */
+  PlanDay: { date?: string; without?: string; only?: string } | undefined;
   Import: { date?: string } | undefined;
 };
 

@@ -38,6 +38,7 @@ export default function DocumentRow({
     <View style={styles.row}>
       <ListRow
         title={document.fileName}
+        titleLines={2}
         detail={facts.join(' · ')}
         leading={<IconTile icon={image ? FileImage : FileText} />}
         trailing={action ? null : undefined}

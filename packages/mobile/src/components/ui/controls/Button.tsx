@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: CONTROL_HEIGHT + space.xs },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

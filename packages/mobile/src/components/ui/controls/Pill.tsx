@@ -29,7 +29,12 @@ export default function Pill({ label, selected, icon, ...rest }: PillProps) {
     >
       <View style={[styles.pill, { backgroundColor }]}>
         {icon && <AppIcon icon={icon} size={16} colour={ink} />}
-        <AppText variant="label" colour={ink} style={styles.label}>
+        <AppText
+          variant="label"
+          colour={ink}
+          numberOfLines={2}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -55,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.round,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

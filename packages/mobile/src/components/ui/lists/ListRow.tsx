@@ -12,6 +12,8 @@ import PressArea, { type PressAreaProps } from '../controls/PressArea';
 
 interface ListRowProps extends Omit<PressAreaProps, 'onPress' | 'children'> {
   title: string;
+  /** Cuts a title that may run on without end, such as a file's name. */
+  titleLines?: number;
   detail?: string | null;
   /** Quiet text at the end, such as a setting's value. */
   value?: string;
@@ -32,6 +34,7 @@ const LEAST_TITLE_WIDTH = 120;
 
 export default function ListRow({
   title,
+  titleLines,
   detail,
   value,
   aside,
@@ -58,7 +61,7 @@ export default function ListRow({
       {leading ?? (icon && <AppIcon icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <View style={[styles.titles, !!aside && { flexBasis }]}>
-          <AppText variant="row" tone={tone}>
+          <AppText variant="row" tone={tone} numberOfLines={titleLines}>
             {title}
           </AppText>
           {!!detail && (

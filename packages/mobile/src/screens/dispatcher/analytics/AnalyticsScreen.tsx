@@ -4,12 +4,13 @@ import Download from 'lucide-react-native/icons/download';
 import { useExportItems } from '../../../components/exports/useExportItems';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { MenuButton } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
 import Dashboard from './Dashboard';
 import FilterControls from './filter/FilterControls';
-import { formatRange, lastDays } from './filter/ranges';
+import { formatRange, usualRange } from './filter/ranges';
 
 export default function AnalyticsScreen({
   navigation,
@@ -17,7 +18,7 @@ export default function AnalyticsScreen({
 }: DispatcherTabProps<'Analytics'>) {
   const wide = useWide();
   const exportItems = useExportItems();
-  const usual = lastDays(30, useToday());
+  const usual = usualRange(useOrganisation(), useToday());
   const filter = analyticsFilterSchema.safeParse({ ...usual, ...route.params })
     .data ?? { ...usual, driverId: undefined };
   const controls = (

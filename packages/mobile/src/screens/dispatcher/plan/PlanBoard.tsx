@@ -12,7 +12,7 @@ import { AppText, IconButton, SplitLine } from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
 import { GUTTER, space } from '../../../theme/tokens';
 import ChoiceForm from './choices/ChoiceForm';
-import { useChoices } from './choices/useChoices';
+import { useChoices, type FirstTicks } from './choices/useChoices';
 import PlanActions from './PlanActions';
 import PlanMap from './PlanMap';
 import PlanningState from './PlanningState';
@@ -23,21 +23,20 @@ import { usePlanning } from './usePlanning';
 
 interface PlanBoardProps {
   date: string;
-  /** A driver who starts unticked. */
-  withoutId?: string;
+  ticked: FirstTicks;
   onDateChange: (date: string) => void;
   onLeave: () => void;
 }
 
 export default function PlanBoard({
   date,
-  withoutId,
+  ticked,
   onDateChange,
   onLeave,
 }: PlanBoardProps) {
   const wide = useWide();
   const layout = useRef<MapLayoutHandle>(null);
-  const choices = useChoices(date, withoutId);
+  const choices = useChoices(date, ticked);
   const planning = usePlanning(date);
   const { step } = planning;
   const proposal = step.kind === 'preview' ? step.proposal : undefined;

@@ -18,7 +18,7 @@ export default function PlanDayScreen({
   return (
     <PlanBoard
       date={date}
-      withoutId={route.params?.without}
+      ticked={route.params ?? {}}
       onDateChange={chosen => navigation.setParams({ date: chosen })}
       onLeave={handleLeave}
     />

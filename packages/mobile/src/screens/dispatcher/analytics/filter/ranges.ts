@@ -1,15 +1,30 @@
 // The ranges of days that one press chooses.
-import { addDays, formatDate, type AnalyticsFilter } from '@vanward/shared';
+import {
+  addDays,
+  dateIn,
+  formatDate,
+  type AnalyticsFilter,
+  type Organisation,
+} from '@vanward/shared';
 import {
   endOfLastMonth,
   startOfLastMonth,
   startOfMonth,
 } from '../../../../helpers/months';
 
-export const lastDays = (count: number, today: string) => ({
+const lastDays = (count: number, today: string) => ({
   from: addDays(today, 1 - count),
   to: today,
 });
+
+/** A month of charts would be mostly bare in an organisation's first week. */
+export function usualRange(
+  { createdAt, timezone }: Organisation,
+  today: string
+) {
+  const week = lastDays(7, today);
+  return dateIn(createdAt, timezone) >= week.from ? week : lastDays(30, today);
+}
 
 export function presetRanges(today: string) {
   return [

@@ -28,6 +28,7 @@ export default function AttachmentRow({
           <IconTile icon={FileUp} tone={failure ? 'trouble' : 'neutral'} />
         }
         title={file.fileName}
+        titleLines={2}
         tone={failure ? 'trouble' : undefined}
         detail={failure ?? `${formatBytes(file.sizeBytes)} · ${status}`}
         trailing={action}

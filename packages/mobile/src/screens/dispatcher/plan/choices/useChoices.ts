@@ -8,17 +8,26 @@ import {
   selectTasks,
 } from '../../../../store/live/liveSelectors';
 
-export function useChoices(date: string, withoutId?: string) {
+/** Every driver starts ticked, unless one is named to leave out or to plan alone. */
+export interface FirstTicks {
+  without?: string;
+  only?: string;
+}
+
+export function useChoices(date: string, { without, only }: FirstTicks) {
   const live = useLiveRange(date);
   const drivers = useAppSelector(selectDrivers);
   const tasks = useAppSelector(selectTasks).filter(task => task.date === date);
-  const [restingIds, setRestingIds] = useState(withoutId ? [withoutId] : []);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [chosenScope, setScope] = useState<PlanRequest['scope']>();
   const [goal, setGoal] = useState<PlanRequest['goal']>('even_work');
 
   const driverIds = useMemo(
-    () => drivers.map(({ id }) => id).filter(id => !restingIds.includes(id)),
-    [drivers, restingIds]
+    () =>
+      drivers
+        .map(({ id }) => id)
+        .filter(id => ticks[id] ?? (only ? id === only : id !== without)),
+    [drivers, ticks, only, without]
   );
   const unassigned = tasks.filter(task => task.state === 'unassigned').length;
   const assigned = tasks.filter(task => task.state === 'assigned');
@@ -26,7 +35,8 @@ export function useChoices(date: string, withoutId?: string) {
     task => !task.locked && driverIds.includes(task.driverId ?? '')
   );
   const counts = { unassigned, open: unassigned + movable.length };
-  const scope = chosenScope ?? (unassigned > 0 ? 'unassigned' : 'open');
+  const scope =
+    chosenScope ?? (unassigned > 0 && !only ? 'unassigned' : 'open');
 
   return {
     live,
@@ -38,9 +48,10 @@ export function useChoices(date: string, withoutId?: string) {
     setScope,
     setGoal,
     setChosen: (ids: string[], chosen: boolean) =>
-      setRestingIds(resting =>
-        chosen ? resting.filter(id => !ids.includes(id)) : [...resting, ...ids]
-      ),
+      setTicks({
+        ...ticks,
+        ...Object.fromEntries(ids.map(id => [id, chosen])),
+      }),
   };
 }
 export type Choices = ReturnType<typeof useChoices>;
