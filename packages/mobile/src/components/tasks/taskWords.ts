@@ -12,6 +12,7 @@ export const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_reassign: 'Completed after it was reassigned',
   completed_after_fail: 'Completed after it was marked failed',
   signature_missing: 'Completed without the required signature',
+  failed_after_reassign: 'Its last driver could not do it',
 };
 
 export const nameTasks = (tasks: readonly Task[]) =>

@@ -1,6 +1,7 @@
 // Carries a verdict out in the ledger: the task's new row and its event.
 import {
   isActive,
+  isOpen,
   STEPS,
   type TaskAction,
   type TaskState,
@@ -114,6 +115,12 @@ export function enactVerdict(
       ...task,
       updatedAt: now,
       blockedStart: backInStep ? null : task.blockedStart,
+      // Or the next driver is sent to a door that is known to be shut.
+      ...(toState === 'failed' &&
+        isOpen(task.state) && {
+          flags: ['failed_after_reassign'],
+          reviewed: false,
+        }),
     };
   }
 
@@ -124,6 +131,7 @@ export function enactVerdict(
     state: toState,
     stateAt: at,
     blockedStart: null,
+    flags: verdict.flags,
     ...(toState === 'failed' && { failReason: reason }),
     ...(toState === 'completed' && {
       driverId: actor.memberId,
@@ -131,7 +139,6 @@ export function enactVerdict(
       signerName,
       signatureKey: signatureKeyOf(turn, action.id),
       failReason: null,
-      flags: verdict.flags,
     }),
   };
 }

@@ -2,6 +2,7 @@
 import type { ActionResult, TaskAction } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
+import { withClockSet } from '../deviceTime';
 import { changeOrg } from '../live/changeOrg';
 import { currentEra, readCursor } from '../live/cursor';
 import { mayRead, showTasks, type TaskRow } from '../tasks/taskRows';
@@ -92,7 +93,7 @@ export async function receiveActions(
     async change => {
       const { tx, now } = change;
       const ledger = await openLedger(change, actor, actions);
-      const results = actions.map(action =>
+      const results = withClockSet(actions, now).map(action =>
         answerAction({ ledger, actor, era, now }, action)
       );
       const { rows, routes } = await saveLedger(change, actor, ledger);

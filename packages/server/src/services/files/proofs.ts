@@ -5,7 +5,7 @@ import type { ServerContext } from '../../context';
 import { onlyRow, type Queryable } from '../../db/database';
 import { pastHoldings, proofs, taskEvents } from '../../db/schema';
 import type { Actor } from '../actor';
-import { believableTime } from '../deviceTime';
+import { believableLoneTime } from '../deviceTime';
 import { ApiError, invalidField, notFound } from '../errors';
 import { loadTask } from '../tasks/taskRows';
 import { readProofImage } from './contents';
@@ -94,7 +94,7 @@ export async function addProof(
         task.driverId === actor.memberId;
       if (signsCompletion && !task.signatureKey)
         await touchTask(change, taskId, { signatureKey: columns.storageKey });
-      const takenAt = believableTime(fields.takenAt, change.now);
+      const takenAt = believableLoneTime(fields.takenAt, change.now);
       return onlyRow(
         await change.tx
           .insert(proofs)

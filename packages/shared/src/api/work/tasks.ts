@@ -28,6 +28,7 @@ export const TASK_FLAGS = [
   'completed_after_reassign',
   'completed_after_fail',
   'signature_missing',
+  'failed_after_reassign',
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 

@@ -103,6 +103,25 @@ test("a former driver's Fail is only recorded, and the new one does not see wher
   });
 });
 
+test("a former driver's Fail is flagged until the new driver sets off", async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const task = await firm.addTask({ driverId: ana.id });
+  const { body: bens } = await admin.patch(`/tasks/${task.id}`, {
+    version: 1,
+    driverId: ben.id,
+  });
+  await act(ana, tap(task, 'fail', { reason: 'Moved away' }));
+  expect((await readTask(admin, task)).flags).toEqual([
+    'failed_after_reassign',
+  ]);
+  await act(ben, tap(bens, 'start'));
+  expect((await readTask(admin, task)).flags).toEqual([]);
+});
+
 test('a task taken away and given back meanwhile is still completed', async ({
   firm,
   admin,

@@ -193,6 +193,30 @@ test("no step lies in the future or before the driver's previous one", async ({
   expect(arrival!.at).toBe(arrival!.receivedAt);
 });
 
+test('steps stamped by an unset clock keep their gaps and inflate no figure', async ({
+  firm,
+  ana,
+  ago,
+}) => {
+  const first = await firm.addTask({ driverId: ana.id });
+  const second = await firm.addTask({ driverId: ana.id });
+  await act(
+    ana,
+    tap(first, 'start', { at: '1970-01-01T00:02:00Z' }),
+    tap(first, 'arrive', { at: '1970-01-01T00:12:00Z' }),
+    tap(first, 'complete', { at: ago(600) })
+  );
+  const { events, metrics } = await readTask(ana, first);
+  expect(events.slice(1).map(({ at }) => at)).toEqual(
+    [610, 600, 600].map(minutes => ago(minutes))
+  );
+  expect(metrics.driveSeconds).toBe(600);
+
+  await act(ana, tap(second, 'start', { at: '2000-01-01T00:00:00Z' }));
+  const [, start] = (await readTask(ana, second)).events;
+  expect(start!.at).toBe(start!.receivedAt);
+});
+
 test('cancelling ends an open interval', async ({ firm, admin, ana, ago }) => {
   const task = await firm.addTask({ driverId: ana.id });
   await act(ana, tap(task, 'start', { at: ago(9) }));
