@@ -1,11 +1,14 @@
 // The rules for reading typed text.
+import { hash } from 'node:crypto';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addressKey } from '../search/addressKey';
 import { parseCoordinates } from '../search/coordinates';
+import { FLAT } from '../search/reading/remainder';
 import { doorsOf } from '../text/houseNumbers';
 import { postcodeKey } from '../text/postcodes';
 import { typoHashes, withinOneTypo } from '../text/typos';
+import { KNOWN } from '../text/vocabulary';
 
 test('any single slip is recognised, and shares a hash with the word', () => {
   const word = fc.stringMatching(/^[a-z]{4,30}$/);
@@ -94,4 +97,39 @@ test('an address key ignores spelling and order, but not which number is which',
   expect(addressKey('Flat 2, High Street 5')).not.toBe(
     addressKey('2 High Street, Flat 5')
   );
+});
+
+describe('the keys that remembered pins are stored under', () => {
+  test('stay as they were released', () => {
+    expect(
+      [
+        'Flat 2, 12 High Street, Aldham ZZ1 1AA',
+        'Schloßstr. 5a, 2. OG links, 98765 Mühlau',
+        'Herreng. 3/12',
+        '1200 N.E. Fifth Avenue Apt 4B',
+        "12 bis Rue de l'Église, Saint-Aubin",
+        'ul. Łąkowa 7; 99-100 Łódź',
+        'улица Липа 3',
+      ].map(addressKey)
+    ).toMatchInlineSnapshot(`
+      [
+        "1aa aldham flat2 high st zz1 12",
+        "2oglinks 98765 muhlau schloss str 5a",
+        "g herren 3 12",
+        "1200 apt4b ave ne 5",
+        "aubin bis de eglise l r st 12",
+        "lakowa lodz ul 7 99 100",
+        "липа ул 3",
+      ]
+    `);
+  });
+
+  test('rest on the same words, since a new one would orphan the pins that hold it', () => {
+    const keys = [...KNOWN.keys()]
+      .sort()
+      .map(word => `${word} ${addressKey(`${word} linden${word}.`)}`);
+    expect(hash('sha1', [FLAT.source, ...keys].join())).toMatchInlineSnapshot(
+      `"29327b0c218a1de6f2f714826c68c1a83a33bf14"`
+    );
+  });
 });

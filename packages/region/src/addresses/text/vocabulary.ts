@@ -1,5 +1,6 @@
 // The words that street names share, folded, in the languages that we know.
 // Spellings joined by "=" mean the same, and the first stands for them all.
+// Stored address indexes and remembered pins are filed by these, so a change needs both filed anew.
 
 type Role = 'name' | 'type' | 'direction' | 'particle';
 
@@ -57,7 +58,7 @@ function readWords(list: string, role: Role): Word[] {
 
 const joinedTypes = readWords(JOINED_TYPES, 'type');
 
-const KNOWN = new Map(
+export const KNOWN = new Map(
   [
     ...joinedTypes,
     ...readWords(TYPES, 'type'),

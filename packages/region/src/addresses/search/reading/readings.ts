@@ -137,7 +137,12 @@ function read(supposition: Supposition, setting: Setting): Reading[] {
     ...mentions.map(mention => mention.cost),
     ...postcodeCosts,
   ];
+  // Half a name in the next town is more likely a street that the map lacks.
+  const isLookalike =
+    cost >= COST.typeLeftOut &&
+    mentions.some(mention => mention.cost >= COST.neighbouringTown);
   if (
+    isLookalike ||
     costs.includes(Infinity) ||
     costs.filter(each => each >= COST.typo).length > 1
   )

@@ -58,7 +58,11 @@ const WAYS_TO_TYPE = {
     '8 Church Walk, Cotwell, Aldham',
     '8 Church Walk, Cotwell-Denby',
   ],
-  "2 O'Donnell Street, Cotwell": ['2 ODonnell St', '2 odonnel st'],
+  "2 O'Donnell Street, Cotwell": [
+    '2 ODonnell St',
+    '2 odonnel st',
+    "2 O'Donnell Street, Denby",
+  ],
   "1 St John's Close, Aldham": ['1 Saint Johns Cl', '1 St. John’s Close'],
   'Schloßstraße 5, 98765 Mühlau': [
     'Schlossstr. 5',
@@ -143,6 +147,7 @@ test.each([
   '12 Upper High Street, Aldham',
   '5 Mill Road, Aldham',
   '9 Unknown Street, Aldham',
+  "2 O'Donnell, Denby",
   '9 Aldham Street, Wolverhampton',
   'Schloßstraße 5, 8001',
   'Schloßstraße 5, 98765 Zürich',
