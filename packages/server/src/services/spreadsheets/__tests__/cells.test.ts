@@ -51,7 +51,8 @@ describe('a cell', () => {
       '11:00–13:00': ['11-1', '11-1pm'],
       '12:30–14:00': ['12:30-2', '12:30pm-2pm'],
       '04:00–06:00': ['04:00-06:00', '4-6am'],
-      'By 12:00': ['before 12', 'by noon', 'AM', 'bis 12 Uhr'],
+      'By 12:00': ['before 12', 'by noon', 'AM', 'bis 12 Uhr', 'vormittags'],
+      'From 12:00': ['PM', 'Nachmittag', 'après-midi'],
       'By 17:00': ['by 5', 'until 5pm'],
       'From 14:00': ['after 2pm', '14:00', 'from 2', '0.583333'],
     }).flatMap(([window, texts]) => texts.map(text => [text, window]))
@@ -196,7 +197,7 @@ describe('a sheet', () => {
     ],
     [
       'Straße;Nr.;PLZ;Ort\nAuweg;5a;9490;Vaduz',
-      { address: 'Auweg 5a, Vaduz, 9490' },
+      { address: 'Auweg 5a, 9490 Vaduz' },
     ],
     [
       'Address,City\n"1 York Road, York",York',

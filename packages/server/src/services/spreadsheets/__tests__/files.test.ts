@@ -164,8 +164,18 @@ test.each([
   ],
   ['Europe/Prague', 'windows-1250', ['Jiří Dvořák', 'Věra Černá']],
   ['Europe/Riga', 'windows-1257', ['Jānis Bērziņš', 'Līga Kalniņa']],
+  ['Europe/Berlin', 'windows-1252', ['Hauptstraße', 'Björn Schäfer', 'Köln']],
+  ['Europe/Berlin', 'cp850', ['Jürgen Müller', 'Björn Schäfer', 'Özlem Weiß']],
+  ['Europe/Paris', 'macintosh', ['René Lefèvre', 'François', 'Hélène']],
+  ['Europe/London', 'windows-1251', ['Иван Петров', 'Ольга Смирнова']],
+  ['Europe/Athens', 'windows-1253', ['Νίκος Παππάς']],
+  ['Asia/Jerusalem', 'windows-1255', ['דוד כהן']],
+  ['Asia/Bangkok', 'cp874', ['สมชาย ใจดี']],
+  ['Asia/Tokyo', 'shift_jis', ['佐藤']],
+  ['Asia/Tokyo', 'shift_jis', ['高橋']],
+  ['Asia/Taipei', 'big5', ['陳怡君']],
 ])(
-  'reads plain CSV from Excel for a firm in %s',
+  'reads plain CSV from Excel for a firm in %s, saved as %s',
   async (timezone, encoding, names) => {
     const { admin } = await makeFirm(server, { drivers: 0, timezone });
     const rows = ['Name,Lat,Lng', ...names.map(name => `${name},52.6,-0.8`)];
@@ -176,6 +186,18 @@ test.each([
     expect(preview.rows.map(row => row.task.clientName)).toEqual(names);
   }
 );
+
+test('asks for a look at the letters only where their encoding was guessed', async () => {
+  const noticesFor = async (name: string, encoding: string) => {
+    const file = iconv.encode(`Name,Lat,Lng\n${name},52.6,-0.8`, encoding);
+    return (await previewSheet(firm.admin, file)).notices;
+  };
+  expect(await noticesFor('Ana Peña', 'windows-1252')).toEqual([
+    'Check the letters in “Peña”. If they are wrong, save the file as CSV UTF-8.',
+  ]);
+  expect(await noticesFor('Ana Peña', 'utf-8')).toEqual([]);
+  expect(await noticesFor('Ann', 'windows-1252')).toEqual([]);
+});
 
 test.each(['utf-8', 'windows-1252'])(
   'reads one accent at the end of much English in %s',

@@ -35,13 +35,11 @@ const CLOCK_WORDS = new Map([
   ['midday', '12:00'],
   ['midnight', '00:00'],
 ]);
-const ANY_TIME = /^(any|any ?time|all ?day|asap|flexible|ganztags)$/;
-const HALF_DAYS = new Map([
-  ['am', '-12:00'],
-  ['morning', '-12:00'],
-  ['pm', '12:00-'],
-  ['afternoon', '12:00-'],
-]);
+const ANY_TIME = /^(any|any ?time|all ?day|asap|flexible|ganztags|ganztägig)$/;
+const MORNING =
+  /^(am|mornings?|vormittags?|morgens|matin|mattina|ochtend|manhã)$/;
+const AFTERNOON =
+  /^(pm|afternoons?|nachmittags?|après-midi|pomeriggio|middag|tarde)$/;
 const ZONED =
   /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(?:z|utc|([+-]\d\d):?(\d\d))$/;
 const RANGE_GAP = / ?(?:[-~/]|\b(?:to|till|until|and|bis|tot)\b) ?| [aà] /g;
@@ -119,10 +117,11 @@ export function readTime(text: string, today: string) {
 
 /** "9-12", "by noon", "after 2pm", or one time, which is when the window opens. */
 export function readSpan(text: string, today: string): Span {
-  const typed = plain(text);
-  const range = (HALF_DAYS.get(typed) ?? typed)
-    .replace(/^(from|between|after|von|ab|de|après) /, '')
-    .replace(/^(by|before|avant) /, '-');
+  const range = plain(text)
+    .replace(MORNING, '-12:00')
+    .replace(AFTERNOON, '12:00-')
+    .replace(/^(from|between|after|von|ab|nach|de|après) /, '')
+    .replace(/^(by|before|vor|avant) /, '-');
   const start = matchMoment(range, today);
   if (start?.readings && !start.clock)
     throw new CellProblem(

@@ -47,7 +47,7 @@ export const HEADINGS: Record<ImportField, string> = {
     'timewindow window timeslot slot timerange time times appointment appointmenttime when zeitfenster lieferzeit uhrzeit zeit creneau creneauhoraire horaire heure horario franja hora fasciaoraria tijdvak',
   durationMin:
     'duration durationmin servicetime serviceduration servicemin serviceminutes timeonsite timeatstop stoptime dwelltime minutes mins service dauer duree duracion durata duur',
-  load: 'load quantity qty demand parcels packages boxes pallets pieces units lineitemquantity menge anzahl pakete colis cartons crates itemcount pcs quantite cantidad bultos colli aantal weight gewicht poids peso',
+  load: 'load quantity qty demand parcels packages boxes pallets pieces units lineitemquantity menge anzahl pakete kisten kartons paletten stuck colis cartons crates cases itemcount pcs quantite cantidad bultos colli aantal weight gewicht poids peso',
   type: 'type ordertype servicetype kind action deliverypickup pickupdelivery pickupordelivery deliveryorpickup pickupdropoff typ art tipo task job service',
   isPickup: 'ispickup pickup pickuptask',
   driver:

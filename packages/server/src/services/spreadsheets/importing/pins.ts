@@ -65,7 +65,8 @@ function takeVerdict(
 /** A second line such as "Rear entrance", or a county, is often unknown to the map. */
 const bareAddress = ({
   cells: { address, houseNumber, town, postcode },
-}: SheetRow) => joinAddress({ address, houseNumber, town, postcode }, true);
+}: SheetRow) =>
+  joinAddress({ address, houseNumber, town, postcode }, { numberFirst: true });
 
 async function lookUp(
   context: ServerContext,

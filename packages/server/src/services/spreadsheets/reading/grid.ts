@@ -9,6 +9,8 @@ export interface GridRow {
 
 /** Empty rows are left out. */
 export interface Grid {
+  /** A few words whose letters rest on a guess at the file's encoding. */
+  guessedWords?: string[];
   rows: GridRow[];
   /** A workbook's name for the sheet. */
   name?: string;

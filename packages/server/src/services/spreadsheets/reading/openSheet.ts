@@ -4,7 +4,13 @@ import iconv from 'iconv-lite';
 import { encodingOf } from '../../textEncoding';
 import { findHeadings } from '../columns/findTable';
 import { readDelimited } from './delimited';
-import { LAST_ROW, notASpreadsheet, SheetRefusal, tooMany } from './grid';
+import {
+  LAST_ROW,
+  notASpreadsheet,
+  SheetRefusal,
+  tooMany,
+  type Grid,
+} from './grid';
 import { readWorkbook } from './workbook';
 
 const LINE_FEED = 10;
@@ -12,7 +18,16 @@ const WORKBOOKS = ['xlsx', 'xlsm', 'xltx', 'ods', 'cfb', 'zip'];
 /** Only kinds whose first bytes no text shares: "BMW orders" begins like a bitmap. */
 const OTHER_FILES = ['pdf', 'docx', 'odt', 'rtf', 'png', 'jpg', 'heic', 'gz'];
 
-async function readGrids(source: Uint8Array | string, timezone: string) {
+const wordsBeyondAscii = (text: string) =>
+  [...new Set(text.match(/\w{0,20}\P{ASCII}[\w\P{ASCII}]{0,20}/gu))].slice(
+    0,
+    3
+  );
+
+async function readGrids(
+  source: Uint8Array | string,
+  timezone: string
+): Promise<Grid[]> {
   if (typeof source === 'string') return [readDelimited(source)];
   const type = await fileTypeFromBuffer(source);
   if (type && WORKBOOKS.includes(type.ext)) return readWorkbook(source);
@@ -25,7 +40,9 @@ async function readGrids(source: Uint8Array | string, timezone: string) {
     throw tooMany('rows');
   const encoding = encodingOf(source, timezone) ?? '';
   if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
-  return [readDelimited(iconv.decode(source, encoding))];
+  const text = iconv.decode(source, encoding);
+  const guessedWords = /^utf/i.test(encoding) ? [] : wordsBeyondAscii(text);
+  return [{ ...readDelimited(text), guessedWords }];
 }
 
 /** Without a name, the first sheet that has headings known to us. */

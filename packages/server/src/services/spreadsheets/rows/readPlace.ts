@@ -11,8 +11,17 @@ import {
 
 const BARE_COORDINATES = /^-?\d{1,2}\.\d+, ?-?\d{1,3}\.\d+$/;
 
+/** The order of a sheet's columns is how its country writes an address. */
+interface PartOrder {
+  numberFirst: boolean;
+  postcodeFirst?: boolean;
+}
+
 /** A part that the first line already holds, as a full address beside its town does, is not repeated. */
-export function joinAddress(cells: ImportCells, numberFirst: boolean) {
+export function joinAddress(
+  cells: ImportCells,
+  { numberFirst, postcodeFirst }: PartOrder
+) {
   const {
     address,
     houseNumber,
@@ -28,10 +37,11 @@ export function joinAddress(cells: ImportCells, numberFirst: boolean) {
   const [, ...laterParts] = street.toLowerCase().split(/[,\n]/);
   const isNew = (part = '') =>
     !laterParts.some(later => ` ${later} `.includes(` ${part.toLowerCase()} `));
-  return [
-    street,
-    ...[addressExtra, town, region, postcode, country].filter(isNew),
-  ]
+  const locality =
+    postcodeFirst && /\d{3}/.test(postcode ?? '')
+      ? [[postcode, town].filter(isNew).join(' '), region]
+      : [town, region, postcode];
+  return [street, ...[addressExtra, ...locality, country].filter(isNew)]
     .flatMap(part => part?.split('\n') ?? [])
     .map(line => line.replaceAll('\t', ' ').trim().replace(/,$/, ''))
     .filter(Boolean)
@@ -60,12 +70,12 @@ function readPoint(row: SheetRow) {
   setField(row, 'lng', lng, pair ? column : 'lng');
 }
 
-export function readPlace(row: SheetRow, numberFirst: boolean) {
+export function readPlace(row: SheetRow, order: PartOrder) {
   readPoint(row);
   setField(
     row,
     'address',
-    joinAddress(row.cells, numberFirst) || undefined,
+    joinAddress(row.cells, order) || undefined,
     'address'
   );
 }

@@ -1,7 +1,7 @@
 // Everything that a table says by itself, before the database is asked about any of it.
 import type { ImportColumns, ImportFix } from '@vanward/shared';
 import { decimalMarkIn, durationUnitOf } from '../cells/numbers';
-import { shorten } from '../cells/text';
+import { quote, shorten } from '../cells/text';
 import type { Table } from '../columns/findTable';
 import { cellGatherer } from '../columns/gatherCells';
 import { fieldsNamedBy, isAboutPickup } from '../columns/rankHeading';
@@ -15,6 +15,8 @@ const EXAMPLE_LENGTH = 60;
 const ROUNDED = 'Loads are whole numbers, so fractions were rounded up.';
 const PICKUPS_LEFT =
   'Each row became a stop at its drop-off. Its pickup address was left out.';
+const checkLetters = (words: string[]) =>
+  `Check the letters in ${words.map(quote).join(', ')}. If they are wrong, save the file as CSV UTF-8.`;
 
 function decimalMarkOf({ separator }: Table, rows: SheetRow[]) {
   const marks = new Set(
@@ -60,14 +62,18 @@ export function readRows(
     decimalMark: decimalMarkOf(table, rows),
     durationUnit: durationUnitOf(headingOf.durationMin),
   };
-  const numberFirst = chosen.indexOf('houseNumber') < chosen.indexOf('address');
+  const order = {
+    numberFirst: chosen.indexOf('houseNumber') < chosen.indexOf('address'),
+    postcodeFirst: chosen.indexOf('postcode') < chosen.indexOf('town'),
+  };
   const fixesByRow = new Map(fixes.map(fix => [fix.row, fix]));
   const notices = new Set<string>();
+  if (table.guessedWords?.length) notices.add(checkLetters(table.guessedWords));
 
   for (const row of rows) {
     const fix = fixesByRow.get(row.number);
     if (fix) applyFix(row, fix);
-    if (!row.pinSettled) readPlace(row, numberFirst);
+    if (!row.pinSettled) readPlace(row, order);
     readDetails(row, habits);
     if (readTotalLoad(row, habits)) notices.add(ROUNDED);
   }
