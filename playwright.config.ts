@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './test/browser/support/appBuilds.ts',
   // Each worker starts its own server.
   workers: 2,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

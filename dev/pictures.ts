@@ -11,7 +11,7 @@ import {
 } from '@playwright/test';
 import sharp from 'sharp';
 import { findChromium } from '../test/browser/support/chromium';
-import { askForCode } from '../test/support/mail';
+import { signInByLink } from '../test/browser/support/signIn';
 import { prepareSurroundings } from '../test/support/server';
 import { LOGINS } from './firm/crew';
 
@@ -38,12 +38,9 @@ async function openAs(
     baseURL: url,
     ...options,
   });
-  await page.goto(
-    `/sign-in?link=${(await askForCode({ url, mailbox }, email)).link}`
-  );
-  await page
-    .getByRole('tablist', { name: 'Screens' })
-    .waitFor({ timeout: 120_000 });
+  // Vite compiles each screen as it is first opened.
+  page.setDefaultTimeout(120_000);
+  await signInByLink(page, { url, mailbox }, email);
   return page;
 }
 
@@ -63,7 +60,7 @@ async function photographDesk(browser: Browser) {
     viewport: { width: 1440, height: 900 },
     deviceScaleFactor: 1.5,
   });
-  await page.getByText('OpenStreetMap').waitFor({ timeout: 120_000 });
+  await page.getByText('OpenStreetMap').waitFor();
   await save('dispatch', sharp(await shoot(page)));
   await press(page, 'Plan day');
   await press(page, /^Plan \d+ tasks/);

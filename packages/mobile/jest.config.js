@@ -18,6 +18,9 @@ const UNCOMPILED = [
   'internmap',
 ];
 
+// Parts of those that Node can read as they are.
+const COMPILED = ['/lib/commonjs/', '/locale-data/', '/add-all-tz'];
+
 const project = platform => ({
   ...preset,
   displayName: platform,
@@ -25,6 +28,11 @@ const project = platform => ({
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.native.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: {
+    ...preset.moduleNameMapper,
+    // Gesture Handler asks for Reanimated's source, which would load a second copy.
+    '^(react-native-reanimated)/src/(.*)': '$1/lib/module/$2',
+  },
   setupFiles: [
     ...preset.setupFiles,
     'react-native-gesture-handler/jestSetup',
@@ -34,7 +42,10 @@ const project = platform => ({
     '\\.(m?js|tsx?)$': '<rootDir>/jest/babelOnce.js',
     ...preset.transform,
   },
-  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNCOMPILED.join('|')})`,
+    ...COMPILED,
+  ],
   clearMocks: true,
 });
 

@@ -16,7 +16,7 @@ import {
 } from '../../packages/mobile/src/store/outbox/taps';
 import { setShift } from '../../packages/mobile/src/store/shift/shiftThunks';
 import { act, poll, readTask, tap } from '../support/work';
-import { eachPhone, eventually } from './support/eachPhone';
+import { eachPhone } from './support/eachPhone';
 import { asPicked, drawPicture } from './support/pictures';
 
 const newPhone = eachPhone();
@@ -133,8 +133,8 @@ test('a backlog of points and a stalled photo cost a step neither storage nor ti
   const writtenBefore = hardware.bytesWritten;
   await take(app, task, 'start');
   expect(hardware.bytesWritten - writtenBefore).toBeLessThan(1000);
-  await eventually(stateOf(firm, task)).toBe('en_route');
-  await eventually(app.unsentCount).toBe(501);
+  await expect.poll(stateOf(firm, task)).toBe('en_route');
+  await expect.poll(app.unsentCount).toBe(501);
 });
 
 test('a sent step stays on screen through an overtaken poll and a restart, then leaves the disk', async () => {
@@ -154,7 +154,7 @@ test('a sent step stays on screen through an overtaken poll and a restart, then 
 
   network.mend();
   for (let count = 0; count < 3; count++) await app.poll();
-  await eventually(() => outboxKeys(hardware)).toEqual([]);
+  await expect.poll(() => outboxKeys(hardware)).toEqual([]);
   expect(app.tasks()[0].state).toBe('en_route');
   expect(app.getState().shift.news).toEqual([]);
 });
@@ -229,9 +229,9 @@ test('a completion stands though its task was taken away and given back during t
   await giveTo(null);
   network.behave(path => (path === '/actions' ? 'answer-lost' : null));
   await take(app, task, 'start');
-  await eventually(() => network.calls.map(({ path }) => path)).toContain(
-    '/actions'
-  );
+  await expect
+    .poll(() => network.calls.map(({ path }) => path))
+    .toContain('/actions');
   await giveTo(driver.id);
   await app.poll();
   await take(app, task, 'arrive', 'complete');
@@ -249,6 +249,6 @@ test('a failed call is tried again unasked', async () => {
   network.behave(path => (path === '/actions' && mishaps.shift()) || null);
   await take(app, task, 'start');
 
-  await eventually(() => selectUnsentWork(app.getState())).toEqual([]);
+  await expect.poll(() => selectUnsentWork(app.getState())).toEqual([]);
   expect([mishaps, await stateOf(firm, task)()]).toEqual([[], 'en_route']);
 });

@@ -11,7 +11,7 @@ import {
   setShift,
   windDown,
 } from '../../packages/mobile/src/store/shift/shiftThunks';
-import { eachPhone, eventually } from './support/eachPhone';
+import { eachPhone } from './support/eachPhone';
 import { drawPicture } from './support/pictures';
 
 const newPhone = eachPhone();
@@ -83,10 +83,12 @@ test('sampling rests after two hours without work, and resumes in the background
   app.dispatch(foregroundChanged(false));
   await firm.addTask({ driverId: driver.id, title: 'Yeast' });
   app.tick();
-  await eventually(() => hardware.notice).toEqual({
-    title: 'Next: Yeast',
-    body: 'Your route changed. Added: Yeast',
-  });
+  await expect
+    .poll(() => hardware.notice)
+    .toEqual({
+      title: 'Next: Yeast',
+      body: 'Your route changed. Added: Yeast',
+    });
   expect(await keeps()).toBe(true);
 });
 
@@ -106,7 +108,7 @@ test("today's documents download unasked, and leave with their task", async () =
     .attach('file', await drawPicture(0), 'Gate.png')
     .expect(201);
   await app.poll();
-  await eventually(() => hardware.files.size).toBe(1);
+  await expect.poll(() => hardware.files.size).toBe(1);
 
   await firm.admin
     .patch(`/tasks/${task.id}`, {
@@ -115,7 +117,7 @@ test("today's documents download unasked, and leave with their task", async () =
     })
     .expect(200);
   await app.poll();
-  await eventually(() => hardware.files.size).toBe(0);
+  await expect.poll(() => hardware.files.size).toBe(0);
 });
 
 test('diagnostics tell the team about the phone, its unsent work and its errors', async () => {
@@ -130,18 +132,20 @@ test('diagnostics tell the team about the phone, its unsent work and its errors'
   await app.dispatch(takeStep({ taskId: task.id, type: 'start' }));
   app.dispatch(screenFailed('No such \0thing'));
 
-  await eventually(() => {
-    time.pass(MINUTE_MS);
-    app.tick();
-    return reported();
-  }).toMatchObject({
-    device: 'Simulated, Android 15',
-    locationPermission: 'foreground_only',
-    batteryLevel: 0.8,
-    unsentCount: 1,
-    errors: [{ message: 'A screen failed: No such thing' }],
-  });
+  await expect
+    .poll(() => {
+      time.pass(MINUTE_MS);
+      app.tick();
+      return reported();
+    })
+    .toMatchObject({
+      device: 'Simulated, Android 15',
+      locationPermission: 'foreground_only',
+      batteryLevel: 0.8,
+      unsentCount: 1,
+      errors: [{ message: 'A screen failed: No such thing' }],
+    });
   network.mend();
   await app.sendAll();
-  await eventually(reported).toMatchObject({ unsentCount: 0 });
+  await expect.poll(reported).toMatchObject({ unsentCount: 0 });
 });

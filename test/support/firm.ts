@@ -1,5 +1,6 @@
 // A new organisation with signed-in members, for a test that is not about signing in.
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import {
   dateIn,
   type Organisation,
@@ -10,6 +11,9 @@ import {
 import { openSession } from '../../packages/server/src/services/accounts/signIn';
 import { apiClient } from './apiClient';
 import type { TestServer } from './server';
+
+const USUAL_ZONE = 'Europe/London';
+const LONG_TEST_MS = 40_000;
 
 export const uniqueEmail = (name = 'person') =>
   `${name}+${randomUUID().slice(0, 8)}@example.com`;
@@ -26,6 +30,12 @@ export async function signedIn(server: TestServer, email = uniqueEmail()) {
 }
 export type Person = Awaited<ReturnType<typeof signedIn>>;
 
+/** Holds back a test in the middle of which "today" would change. */
+async function clearOfMidnight() {
+  const dateAfter = (ms: number) => dateIn(Date.now() + ms, USUAL_ZONE);
+  if (dateAfter(0) !== dateAfter(LONG_TEST_MS)) await pause(LONG_TEST_MS);
+}
+
 export async function makeFirm(
   server: TestServer,
   {
@@ -33,10 +43,11 @@ export async function makeFirm(
     ...settings
   }: { drivers?: number } & Partial<Organisation> = {}
 ) {
+  await clearOfMidnight();
   const admin = await signedIn(server, uniqueEmail('admin'));
   const draft = {
     name: 'Test Couriers',
-    timezone: 'Europe/London',
+    timezone: USUAL_ZONE,
     distanceUnit: 'km',
     ...settings,
   };

@@ -12,14 +12,18 @@ import type { Firm, Person } from './firm';
 import type { TestServer } from './server';
 import { poll } from './work';
 
+export async function sampleExtract({ environment }: TestServer) {
+  const file = join(environment.DATA_DIR, 'town.osm.pbf');
+  await writeSampleTown(file);
+  return file;
+}
+
 /** Imports the extract, or else the sample town, and gives the houses in it. */
 export async function importHouses(
-  { context, environment }: TestServer,
+  server: TestServer,
   extract?: string
 ): Promise<Point[]> {
-  const file = extract ?? join(environment.DATA_DIR, 'town.osm.pbf');
-  if (!extract) await writeSampleTown(file);
-  await importArea(context, file, () => undefined);
+  await importArea(server.context, extract ?? (await sampleExtract(server)));
   const { addresses } = extract ? await addressesIn(extract) : sampleTown();
   return addresses.map(({ lat, lng }) => ({ lat, lng }));
 }

@@ -81,6 +81,7 @@ export const task: Task = {
   retriedAsId: null,
   version: 1,
   createdAt: now,
+  reviewed: false,
   updatedAt: now,
 };
 

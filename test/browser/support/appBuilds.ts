@@ -1,11 +1,9 @@
 // Builds each entry of the browser app once for a run, in a folder of that run's own.
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
+import { join, resolve } from 'node:path';
+import { inProject, runCommand } from '../../support/release';
 
 const SOURCES = { shipped: 'packages/mobile', dev: 'dev/app' };
 export type AppEntry = keyof typeof SOURCES;
@@ -16,11 +14,8 @@ export const buildFolder = (entry: AppEntry) =>
 export async function ensureBuilt(entry: AppEntry) {
   const folder = buildFolder(entry);
   if (existsSync(join(folder, 'index.html'))) return;
-  const source = fileURLToPath(
-    new URL(`../../../${SOURCES[entry]}`, import.meta.url)
-  );
-  await promisify(execFile)('npx', ['vite', 'build', '--outDir', folder], {
-    cwd: source,
+  await runCommand('npx', ['vite', 'build', '--outDir', folder], {
+    cwd: inProject(SOURCES[entry]),
   });
 }
 
@@ -28,7 +23,8 @@ export async function ensureBuilt(entry: AppEntry) {
 export default async function setUp() {
   const kept = process.env.APP_BUILDS_DIR;
   const folder = kept ?? (await mkdtemp(join(tmpdir(), 'vanward-app-')));
-  process.env.APP_BUILDS_DIR = folder;
-  await ensureBuilt('shipped');
+  process.env.APP_BUILDS_DIR = resolve(folder);
+  // Meanwhile, Playwright compiles the server on another core.
+  await Promise.all([ensureBuilt('shipped'), import('../../support/server')]);
   return () => kept ?? rm(folder, { recursive: true });
 }

@@ -35,4 +35,8 @@ const UNWANTED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-export const TEST_SWITCHES = [`--disable-features=${UNWANTED_FEATURES.join()}`];
+export const TEST_SWITCHES = [
+  `--disable-features=${UNWANTED_FEATURES.join()}`,
+  // A test's page closes before optimising its code or saving memory could pay off.
+  '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=64',
+];

@@ -1,5 +1,4 @@
 // What browser tests start from: a real server, a fresh firm and signed-in pages.
-import { join } from 'node:path';
 import {
   test as base,
   expect,
@@ -8,13 +7,13 @@ import {
   type Page,
 } from '@playwright/test';
 import { Router } from 'express';
-import { sampleTown, writeSampleTown } from '../../../dev/town';
+import { sampleTown } from '../../../dev/town';
 import { serveWebApp } from '../../../packages/server/src/middleware/webApp';
-import { importArea } from '../../../packages/server/src/services/region/importArea';
 import { makeFirm, type Firm } from '../../support/firm';
-import { askForCode } from '../../support/mail';
+import { importHouses } from '../../support/planning';
 import { startTestServer, type TestServer } from '../../support/server';
 import { buildFolder, ensureBuilt, type AppEntry } from './appBuilds';
+import { signInByLink } from './signIn';
 
 export { expect };
 export * from './checks';
@@ -40,6 +39,8 @@ interface Fixtures {
 }
 
 interface SharedFixtures {
+  /** Turn it off with `test.use` for a server that has no map area. */
+  hasTown: boolean;
   server: TestServer;
   /** The sample town, imported when a test first asks for it. It then stays. */
   town: ReturnType<typeof sampleTown>;
@@ -58,6 +59,7 @@ const bothEntries = () => [
 ];
 
 export const test = base.extend<Fixtures, SharedFixtures>({
+  hasTown: [true, { scope: 'worker', option: true }],
   server: [
     async ({ browserName: _ }, provide) => {
       const server = await startTestServer({ site: bothEntries() });
@@ -68,9 +70,7 @@ export const test = base.extend<Fixtures, SharedFixtures>({
   ],
   town: [
     async ({ server }, provide) => {
-      const extract = join(server.environment.DATA_DIR, 'town.osm.pbf');
-      await writeSampleTown(extract);
-      await importArea(server.context, extract, () => undefined);
+      await importHouses(server);
       await provide(sampleTown());
     },
     { scope: 'worker', timeout: 120_000 },
@@ -82,29 +82,28 @@ export const test = base.extend<Fixtures, SharedFixtures>({
   entry: ['shipped', { option: true }],
   firm: async ({ server }, provide) => provide(await makeFirm(server)),
 
-  openAs: async ({ browser, server, entry }, provide) => {
-    await ensureBuilt(entry);
-    const contexts: BrowserContext[] = [];
-    const uncaught: Error[] = [];
-    await provide(async ({ email }, options) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      context.on('weberror', failure => uncaught.push(failure.error()));
-      await context.addCookies([
-        { name: 'entry', value: entry, url: server.url },
-      ]);
-      const page = await context.newPage();
-      await page.goto(
-        `/sign-in?link=${(await askForCode(server, email)).link}`
-      );
-      await expect(
-        page.getByRole('tablist', { name: 'Screens' })
-      ).toBeVisible();
-      return page;
-    });
-    await Promise.all(contexts.map(context => context.close()));
-    expect(uncaught, 'uncaught errors in the page').toEqual([]);
-  },
+  openAs: [
+    async ({ browser, server, entry }, provide) => {
+      await ensureBuilt(entry);
+      const contexts: BrowserContext[] = [];
+      const uncaught: Error[] = [];
+      await provide(async ({ email }, options) => {
+        const context = await browser.newContext(options);
+        contexts.push(context);
+        context.on('weberror', failure => uncaught.push(failure.error()));
+        await context.addCookies([
+          { name: 'entry', value: entry, url: server.url },
+        ]);
+        const page = await context.newPage();
+        await signInByLink(page, server, email);
+        return page;
+      });
+      await Promise.all(contexts.map(context => context.close()));
+      expect(uncaught, 'uncaught errors in the page').toEqual([]);
+    },
+    // Time of its own, so that a build takes none of the test's.
+    { timeout: 120_000 },
+  ],
   dispatcherPage: async ({ openAs, firm }, provide) =>
     provide(await openAs(firm.admin)),
   driverPage: async ({ openAs, firm }, provide) =>

@@ -7,8 +7,7 @@ import { openNetwork } from './network';
 import { launchApp } from './phone';
 import { takeOverTime } from './time';
 
-export const eventually = (read: () => unknown) =>
-  expect.poll(read, { timeout: 30_000 });
+export const eventually = (read: () => unknown) => expect.poll(read);
 
 export function eachPhone() {
   let server: TestServer;

@@ -263,3 +263,14 @@ test('never makes a route longer or later', async ({ day }) => {
     { seed: 7, numRuns: 20 }
   );
 });
+
+test("works again once the planner's thread has died", async ({ day }) => {
+  const [first, second] = day.drivers;
+  for (const { id } of [first, second])
+    await day.add([0, 3, 1, 2].map(lng => ({ lat: 0, lng, driverId: id })));
+  await day.optimise(first);
+  const { threads } = day.server.context.solver['quick']['pool'];
+  expect(threads).not.toHaveLength(0);
+  await Promise.all(threads.map(thread => thread.terminate()));
+  expect((await day.optimise(second)).alreadyBest).toBe(false);
+});
