@@ -1,8 +1,6 @@
 // How a made-up driver moves and what they leave behind.
 import { randomInt, randomUUID } from 'node:crypto';
-import polyline from '@mapbox/polyline';
 import {
-  haversineM,
   toIso,
   type ActionType,
   type Point,
@@ -13,6 +11,7 @@ import {
 import sharp from 'sharp';
 import type { Roads } from '../../packages/server/src/services/roads/types';
 import { anyOf } from '../firm/orders';
+import { cornersOf, driveAlong } from './way';
 
 /** Where the vehicle is after each `stepS` seconds on the road, ending at `to`. */
 export async function driveBetween(
@@ -24,22 +23,10 @@ export async function driveBetween(
 ) {
   const route = await roads.route([from, to], vehicle);
   const strideM = Math.max(1, route.distanceM / (route.durationS || 1)) * stepS;
-  const points: Point[] = [];
-  let here = from;
-  let untilFixM = 0;
-  for (const [lat, lng] of polyline.decode(route.polyline)) {
-    const lengthM = haversineM(here, { lat, lng });
-    for (; untilFixM < lengthM; untilFixM += strideM) {
-      const share = untilFixM / lengthM;
-      points.push({
-        lat: here.lat + (lat - here.lat) * share,
-        lng: here.lng + (lng - here.lng) * share,
-      });
-    }
-    untilFixM -= lengthM;
-    here = { lat, lng };
-  }
-  return [...points, { lat: to.lat, lng: to.lng }];
+  const way = [...cornersOf(route.polyline), to];
+  const points = [from];
+  while (way.length > 0) points.push(driveAlong(way, points.at(-1)!, strideM));
+  return points;
 }
 
 export const fixAt = ({ lat, lng }: Point, ms: number) => ({

@@ -1,7 +1,7 @@
 // Simulated GPS: a van that drives along its route to whichever stop the driver has started.
-import polyline from '@mapbox/polyline';
 import { haversineM, isOpen, type Changes, type Point } from '@vanward/shared';
 import type { LocationFix } from '../../../packages/mobile/src/device/types';
+import { cornersOf, driveAlong } from '../../fleet/way';
 
 const SPEED_MPS = 12;
 const ACCURACY_M = 8;
@@ -9,13 +9,16 @@ const ACCURACY_M = 8;
 /** After a pause in sampling, the van goes on from where it was. */
 const LONGEST_STEP_S = 5;
 
+/** With nowhere else to start, the van parks some 300 m short of its first stop. */
+const FIRST_DRIVE_DEGREES = 0.003;
+
 function nearestIndex(road: Point[], point: Point) {
   const distances = road.map(corner => haversineM(corner, point));
   return distances.indexOf(Math.min(...distances));
 }
 
 function wayBetween(from: Point, to: Point, encodedRoad = '') {
-  const road = polyline.decode(encodedRoad).map(([lat, lng]) => ({ lat, lng }));
+  const road = cornersOf(encodedRoad);
   const ahead = road.slice(nearestIndex(road, from));
   return [...ahead.slice(0, nearestIndex(ahead, to) + 1), to];
 }
@@ -23,7 +26,9 @@ function wayBetween(from: Point, to: Point, encodedRoad = '') {
 function startingPoint({ members: [driver], tasks }: Changes) {
   const { lastLat: lat = null, lastLng: lng = null } = driver ?? {};
   if (lat !== null && lng !== null) return { lat, lng };
-  return tasks.filter(({ state }) => isOpen(state)).at(-1);
+  if (driver?.startPlace) return driver.startPlace;
+  const first = tasks.find(({ state }) => isOpen(state));
+  return first && { lat: first.lat - FIRST_DRIVE_DEGREES, lng: first.lng };
 }
 
 export function createSimulatedVan() {
@@ -31,21 +36,6 @@ export function createSimulatedVan() {
   let stopId: string | undefined;
   let way: Point[] = [];
   let lastFixAt = 0;
-
-  function drive(from: Point, metres: number): Point {
-    const [next] = way;
-    if (!next) return from;
-    const gap = haversineM(from, next);
-    if (gap <= metres) {
-      way.shift();
-      return drive(next, metres - gap);
-    }
-    const share = metres / gap;
-    return {
-      lat: from.lat + (next.lat - from.lat) * share,
-      lng: from.lng + (next.lng - from.lng) * share,
-    };
-  }
 
   function follow(changes: Changes) {
     position ??= startingPoint(changes);
@@ -60,7 +50,7 @@ export function createSimulatedVan() {
     if (!position) return null;
     const seconds = Math.min(LONGEST_STEP_S, (takenAt - lastFixAt) / 1000);
     lastFixAt = takenAt;
-    position = drive(position, seconds * SPEED_MPS);
+    position = driveAlong(way, position, seconds * SPEED_MPS);
     const speedMps = way.length > 0 ? SPEED_MPS : 0;
     return {
       lat: position.lat,

@@ -40,16 +40,13 @@ it('parks the van until a task is started, then drives there at town speed', asy
     drivers: [driver],
     addTask,
   } = await makeFirm(server);
-  const stops = [
-    await addTask({ driverId: driver.id, lat: 52 }),
-    await addTask({ driverId: driver.id, lat: 52.005 }),
-  ];
+  const stop = await addTask({ driverId: driver.id });
   const van = createSimulatedVan();
   van.follow(await poll(driver));
   let last = van.fixAt(0);
+  expect(haversineM(last, stop)).toBeGreaterThan(200);
   expect(van.fixAt(1000)).toMatchObject({ lat: last.lat, speedMps: 0 });
 
-  const stop = stops.find(({ lat }) => lat !== last.lat);
   await act(driver, tap(stop, 'start'));
   van.follow(await poll(driver));
   for (let second = 2; second < 90; second += 1) {
@@ -58,4 +55,20 @@ it('parks the van until a task is started, then drives there at town speed', asy
     last = fix;
   }
   expect(last).toMatchObject({ lat: stop.lat, lng: stop.lng, speedMps: 0 });
+});
+
+it("parks the van at the driver's start place, if there is one", async () => {
+  const {
+    admin,
+    drivers: [driver],
+  } = await makeFirm(server);
+  const depot = { lat: 52.1, lng: -1.1 };
+  await admin
+    .patch(`/members/${driver.id}`, {
+      startPlace: { ...depot, address: 'Depot' },
+    })
+    .expect(200);
+  const van = createSimulatedVan();
+  van.follow(await poll(driver));
+  expect(van.fixAt(0)).toMatchObject(depot);
 });
