@@ -10,6 +10,7 @@ import {
   press,
   test,
 } from './support/fixtures';
+import { doubleText, expectWholeWords } from './support/legible';
 
 const ORDERS = `Today's orders;;;;
 
@@ -81,10 +82,13 @@ test('a client follows their stop until the link is revoked', async ({
   await expectAccessible(client);
   await act(driver, tap(task, 'start'));
   await expect(client.getByText('Your driver is on the way.')).toBeVisible();
+  await doubleText(client);
+  await expectWholeWords(client);
 
   await press(desk, 'Revoke 1 link');
   await expect(
     client.getByText('This link has expired or was withdrawn')
   ).toBeVisible();
+  await expectAccessible(client);
   await client.context().close();
 });

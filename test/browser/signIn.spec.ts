@@ -97,11 +97,17 @@ test('a mailed link or an invite takes over from whoever is signed in, unless it
   await expect(page).toHaveURL('/today');
   expect((await driver.get('/me')).body.member.onShift).toBe(false);
 
+  await page.goto(`/sign-in?email=${encodeURIComponent(relief.email)}`);
+  await expect(page.getByText('You are signed in')).toBeVisible();
+  await expectAccessible(page);
+
   await page.goto('/sign-in?email=invited@example.com');
   await press(page, 'Switch account');
   await expect(page.getByLabel('E-mail address')).toHaveValue(
     'invited@example.com'
   );
+  await press(page, 'Use a password instead');
+  await expectAccessible(page);
 });
 
 test('an invite names the firm and the inviter, and can be turned down', async ({

@@ -17,6 +17,7 @@ import {
   PHONE,
   test,
 } from '../support/fixtures';
+import { doubleText, expectWholeWords } from '../support/legible';
 
 test('failing needs a reason, and photos can be added afterwards', async ({
   firm,
@@ -71,6 +72,8 @@ test('failing needs a reason, and photos can be added afterwards', async ({
       failReason: 'Nobody there',
       proofs: [{ kind: 'photo' }],
     });
+  await doubleText(page);
+  await expectWholeWords(page);
 });
 
 test('a full disk, a broken download and a refusal are each told plainly', async ({
@@ -92,7 +95,9 @@ test('a full disk, a broken download and a refusal are each told plainly', async
     await tapButtons(page, /^Gate.png.*Not downloaded yet/);
     await expect(page.getByText('The download was cut short')).toBeVisible();
     await page.unrouteAll();
-    await tapButtons(page, 'Try again', 'Zoom in', 'Close');
+    await tapButtons(page, 'Try again', 'Zoom in');
+    await expectAccessible(page);
+    await tapButtons(page, 'Close');
   });
 
   await test.step('a full disk', async () => {
@@ -123,7 +128,8 @@ test('a full disk, a broken download and a refusal are each told plainly', async
     await act(driver, tap(other, 'start'));
     await tapButtons(page, 'Start', 'Back');
     await page.unrouteAll();
-    await tapButtons(page, 'Review');
+    await expect(page.getByRole('button', { name: '1 refused' })).toBeVisible();
+    await tapButtons(page, '1 update was refused');
     await expect(page.getByRole('dialog')).toContainText(
       /Start: Parcel.*Finish your current task first/
     );
@@ -161,6 +167,7 @@ test('a shift leaves a trail, and sign-out warns of unsent work that the next si
   await expectAccessible(page);
   await tapButtons(page, 'Close', 'Sign out');
   await expect(page.getByText('Not sent yet: 1 update.')).toBeVisible();
+  await expectAccessible(page);
   await page
     .getByRole('dialog')
     .getByRole('button', { name: 'Sign out' })

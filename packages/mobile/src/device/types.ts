@@ -14,7 +14,6 @@ import type {
 } from './abilities/system';
 import type {
   CodeInputProps,
-  DatePickerProps,
   PdfViewProps,
   SignaturePadProps,
   TimePickerProps,
@@ -28,14 +27,15 @@ export type * from './abilities/system';
 export type * from './abilities/views';
 
 export interface Device {
-  platform: DeviceInfo['platform'];
   /** The page's origin. Null on a phone, where the driver supplies it. */
   serverUrl: string | null;
 
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;
+  /** Fetches the viewer ahead of need, where it does not come with the app. */
+  loadPdfView?(): Promise<unknown>;
   SignaturePad: ComponentType<SignaturePadProps>;
-  DatePicker: ComponentType<DatePickerProps>;
+  DatePicker: ComponentType<TimePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
   CodeInput: ComponentType<CodeInputProps>;
 

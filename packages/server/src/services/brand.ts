@@ -1,4 +1,4 @@
-// The product's colours, for mails and PDFs.
+// The product's colours and mark, for mails and PDFs.
 export const BRAND = {
   blue: '#0761E0',
   text: '#1C1C1E',
@@ -6,4 +6,6 @@ export const BRAND = {
   divider: '#E5E5E5',
   inset: '#F2F2F7',
   paper: '#FFFFFF',
+  /** The road in the mark, as an SVG path on a square of 64. */
+  mark: 'M13 23 27 47 48 17M36.5 17.5 48.5 16 51 28',
 } as const;

@@ -36,8 +36,6 @@ export interface Export extends Transfer {
 }
 
 export interface Upload extends Transfer {
-  /** POST unless given. */
-  method?: 'POST' | 'PUT';
   /** Sent as the part `file`, after the fields. */
   file: StoredFile | PickedFile;
   fields?: Record<string, string>;

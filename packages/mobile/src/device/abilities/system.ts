@@ -28,21 +28,17 @@ export interface UncaughtErrors {
   subscribe(listener: (error: unknown) => Promise<unknown>): Unsubscribe;
 }
 
-/** None rejects: false or `failed` means that nothing on the device could do it. */
+/** None rejects: false means that nothing on the device could do it. */
 export interface Links {
   navigate(destination: MapPoint): Promise<boolean>;
   call(phone: string): Promise<boolean>;
   copy(text: string): Promise<boolean>;
-  /** The share sheet, or the clipboard where there is none. */
-  share(text: string): Promise<'shared' | 'copied' | 'cancelled' | 'failed'>;
 }
 
 export interface DeviceInfo {
-  platform: 'ios' | 'android' | 'web';
   model: string;
   os: string;
   appVersion: string;
   /** From 0 to 1, or null where the platform does not say. */
   batteryLevel: number | null;
-  charging: boolean | null;
 }

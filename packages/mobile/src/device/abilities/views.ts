@@ -6,7 +6,6 @@ export interface PdfViewProps {
   /** A stored file's name. */
   name: string;
   accessibilityLabel: string;
-  onLoad?: (pageCount: number) => void;
   onError: () => void;
 }
 
@@ -35,11 +34,6 @@ export interface TimePickerProps {
   clearable?: boolean;
   invalid?: boolean;
   disabled?: boolean;
-}
-
-export interface DatePickerProps extends TimePickerProps {
-  min?: string;
-  max?: string;
 }
 
 export interface CodeInputProps {

@@ -77,7 +77,7 @@ export const files: Files = {
     await store(request.name, blob);
   },
 
-  async upload({ file, fields = {}, method = 'POST', ...transfer }) {
+  async upload({ file, fields = {}, ...transfer }) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields))
       form.append(name, value);
@@ -85,7 +85,7 @@ export const files: Files = {
       form.append('file', await readPicked(file), file.fileName);
     else form.append('file', await readStored(file.name), baseName(file.name));
 
-    const { status, blob } = await sendRequest(transfer, method, form);
+    const { status, blob } = await sendRequest(transfer, 'POST', form);
     return toAnswer(status, await blob.text());
   },
 

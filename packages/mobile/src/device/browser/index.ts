@@ -18,10 +18,10 @@ import TimeInput from './views/TimeInput';
 
 export function createBrowserDevice(): Device {
   return {
-    platform: 'web',
     serverUrl: window.location.origin,
     MapView: LazyMap,
     PdfView: PdfPages,
+    loadPdfView: () => import('./pdf/openPdf'),
     SignaturePad: SignatureCanvas,
     DatePicker: DateInput,
     TimePicker: TimeInput,

@@ -4,7 +4,7 @@ import type { DeviceInfo } from '../types';
 
 /** Only Chromium's family has the Battery API. */
 interface BatteryNavigator extends Navigator {
-  getBattery?(): Promise<{ level: number; charging: boolean }>;
+  getBattery?(): Promise<{ level: number }>;
 }
 
 const words = (...parts: (string | undefined)[]) =>
@@ -18,12 +18,10 @@ export async function readInfo(): Promise<DeviceInfo> {
     .getBattery?.()
     .catch(() => null);
   return {
-    platform: 'web',
     model: words(browser.name, browser.version?.split('.')[0]),
     // Browsers report a frozen system version, so it is left out.
     os: words(os.name),
     appVersion: version,
     batteryLevel: battery?.level ?? null,
-    charging: battery?.charging ?? null,
   };
 }

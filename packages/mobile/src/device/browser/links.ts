@@ -24,18 +24,4 @@ export const links: Links = {
     ),
   call: phone => openApp(telephoneUrl(phone)),
   copy,
-
-  async share(text) {
-    // At a desk, people expect the clipboard even where a share sheet exists.
-    if ('share' in navigator && matchMedia('(pointer: coarse)').matches) {
-      try {
-        await navigator.share({ text });
-        return 'shared';
-      } catch (error) {
-        if (error instanceof DOMException && error.name === 'AbortError')
-          return 'cancelled';
-      }
-    }
-    return (await copy(text)) ? 'copied' : 'failed';
-  },
 };

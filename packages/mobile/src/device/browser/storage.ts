@@ -9,11 +9,13 @@ const TABLE = 'entries';
 export function openDatabase(name: string): UseStore {
   const withTable = createStore(`vanward-${name}`, TABLE);
   return (mode, run) =>
-    withTable('readonly', ({ transaction: { db } }) =>
-      run(
-        db.transaction(TABLE, mode, { durability: 'strict' }).objectStore(TABLE)
-      )
-    );
+    withTable('readonly', ({ transaction: { db } }) => {
+      const transaction = db.transaction(TABLE, mode, { durability: 'strict' });
+      const result = run(transaction.objectStore(TABLE));
+      // Left to commit by itself, a write is dropped if the page closes first.
+      transaction.commit();
+      return result;
+    });
 }
 
 export function failStorage(cause: unknown): never {

@@ -2,7 +2,7 @@
 import type { Device } from '../types';
 import { connectivity } from './connectivity';
 import { files } from './files';
-import { platform, readInfo } from './info';
+import { readInfo } from './info';
 import { links } from './links';
 import { location } from './location';
 import GoogleMap from './map/GoogleMap';
@@ -25,7 +25,6 @@ export function createNativeDevice({
   hasGoogleMapsKey,
 }: BuildSettings): Device {
   return {
-    platform,
     serverUrl: null,
     MapView: hasGoogleMapsKey ? GoogleMap : SketchMap,
     PdfView: PdfDocument,

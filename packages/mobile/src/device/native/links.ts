@@ -1,6 +1,6 @@
 // Hand-offs to the maps app, the dialler, the clipboard and the share sheet.
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking, Platform, Share } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { directionsUrl, telephoneUrl } from '../common/linkUrls';
 import type { Links } from '../types';
 
@@ -19,11 +19,4 @@ export const links: Links = {
     Clipboard.setString(text);
     return Promise.resolve(true);
   },
-
-  share: message =>
-    Share.share({ message }).then(
-      ({ action }) =>
-        action === Share.dismissedAction ? 'cancelled' : 'shared',
-      () => 'failed'
-    ),
 };

@@ -9,6 +9,7 @@ import {
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, BrandMark } from '../../components/ui';
 import { useWide } from '../../hooks/useWide';
+import { usePanelWidth } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
 import RouteArtwork from './RouteArtwork';
 
@@ -20,16 +21,21 @@ interface AuthFrameProps {
 
 export default function AuthFrame({ title, intro, children }: AuthFrameProps) {
   const wide = useWide();
+  const maxWidth = usePanelWidth(440);
   return (
     <SafeAreaView role="main" style={styles.frame}>
       <KeyboardAvoidingView behavior="padding" style={styles.side}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, wide && styles.lowered]}
+          contentContainerStyle={[
+            styles.column,
+            { maxWidth },
+            wide && styles.lowered,
+          ]}
         >
           <View style={styles.brand}>
             <BrandMark />
-            <AppText aria-hidden variant="figure">
+            <AppText aria-hidden variant="figure" allowFontScaling={false}>
               Vanward
             </AppText>
           </View>
@@ -55,7 +61,6 @@ const styles = StyleSheet.create({
   column: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 440,
     gap: space.l,
     padding: space.xl,
     paddingTop: 56,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { AppText } from '../../components/ui';
 import { lightTheme } from '../../theme/themes';
-import { font, radius, space } from '../../theme/tokens';
+import { font, radius, space, TIGHT_GROWTH } from '../../theme/tokens';
 
 const { primary: blue, onPrimary: white } = lightTheme.colours;
 
@@ -97,10 +97,19 @@ export default function RouteArtwork() {
           </G>
         </Svg>
       </View>
-      <AppText variant="display" colour={white} style={styles.slogan}>
+      <AppText
+        variant="display"
+        allowFontScaling={false}
+        colour={white}
+        style={styles.slogan}
+      >
         {'Every stop, in the\nright order.'}
       </AppText>
-      <AppText variant="lead" colour={white}>
+      <AppText
+        variant="lead"
+        maxFontSizeMultiplier={TIGHT_GROWTH}
+        colour={white}
+      >
         Plan the day, watch it happen and keep the proof.
       </AppText>
     </View>

@@ -1,7 +1,8 @@
 // Who is signed in on this device, and for which firm.
 import UserRound from 'lucide-react-native/icons/user-round';
-import { Banner, Card, IconTile, ListRow } from '../../components/ui';
+import { Banner, Card, ListRow } from '../../components/ui';
 import { useAccount } from '../../hooks/useMembership';
+import { breakable } from './breakable';
 
 interface SignedInCardProps {
   warning?: string | null;
@@ -13,14 +14,20 @@ export default function SignedInCard({ warning }: SignedInCardProps) {
     <>
       <Card rows>
         <ListRow
-          leading={<IconTile icon={UserRound} />}
-          title={email}
+          icon={UserRound}
+          title={breakable(email)}
           detail={
             organisation ? `Signed in to ${organisation.name}` : 'Signed in'
           }
         />
       </Card>
-      {!!warning && <Banner tone="progress" message={warning} />}
+      {!!warning && (
+        <Banner
+          tone="progress"
+          message={warning}
+          detail="It stays on this device, and is sent when this account next signs in here."
+        />
+      )}
     </>
   );
 }

@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServerUrl } from '../../store/session/sessionSlice';
 import { signOut, switchByLink } from '../../store/session/sessionThunks';
 import AuthFrame from './AuthFrame';
+import { breakable } from './breakable';
 import OpenInAppCard from './signIn/OpenInAppCard';
 import SignedInCard from './SignedInCard';
 import { useHandOver } from './useHandOver';
@@ -80,7 +81,7 @@ export default function SwitchAccountScreen({
       intro={
         link
           ? 'This link signs in whoever it was mailed to, in place of the account below.'
-          : `This invite is for ${invitee}${elsewhere ? ` at ${server}` : ''}. To accept it, sign out first.`
+          : `This invite is for ${breakable(invitee)}${elsewhere ? ` at ${server}` : ''}. To accept it, sign out first.`
       }
     >
       <SignedInCard warning={warning} />

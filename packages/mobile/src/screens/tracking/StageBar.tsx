@@ -11,6 +11,9 @@ interface StageBarProps {
   tone: Tone;
 }
 
+/** Four stages must fit across a small phone, and the headline says the same in full size. */
+const MOST_GROWTH = 1.1;
+
 export default function StageBar({ stages, reached, tone }: StageBarProps) {
   const { colours, tones } = useTheme();
   return (
@@ -37,6 +40,7 @@ export default function StageBar({ stages, reached, tone }: StageBarProps) {
           />
           <AppText
             variant="detail"
+            maxFontSizeMultiplier={MOST_GROWTH}
             weight={index === reached ? 600 : 400}
             tone={index === reached ? undefined : 'neutral'}
           >
@@ -49,12 +53,7 @@ export default function StageBar({ stages, reached, tone }: StageBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    rowGap: space.m,
-  },
-  stage: { flexGrow: 1, minWidth: '23%', gap: space.s },
+  bar: { flexDirection: 'row', gap: space.xs },
+  stage: { flex: 1, gap: space.s },
   track: { height: 6, borderRadius: radius.round },
 });

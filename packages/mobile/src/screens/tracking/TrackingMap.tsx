@@ -1,6 +1,7 @@
 // The client's address and, while it is coming, the van.
-import type { Tracking } from '@vanward/shared';
-import { useMemo } from 'react';
+import { haversineM, type Tracking } from '@vanward/shared';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../device/DeviceProvider';
 import type { MapInsets } from '../../device/types';
 import { driverColour } from '../../theme/driverColours';
@@ -10,7 +11,7 @@ interface TrackingMapProps {
   insets?: MapInsets;
 }
 
-function marksOf({ lat, lng, address, state, van }: Tracking) {
+function marksOf({ lat, lng, address, state, van }: Tracking, room: string) {
   const colour = driverColour(0);
   const look = state === 'completed' ? 'done' : 'open';
   const pins = [
@@ -28,11 +29,13 @@ function marksOf({ lat, lng, address, state, van }: Tracking) {
         },
       ]
     : [];
+  // The map closes in each time that the van halves its distance.
+  const range = van && Math.round(Math.log2(haversineM(van, { lat, lng })));
   return {
     pins,
     drivers,
     fit: {
-      key: `${lat} ${lng} ${drivers.length}`,
+      key: `${lat} ${lng} ${range} ${room}`,
       points: [...pins, ...drivers],
     },
   };
@@ -40,12 +43,22 @@ function marksOf({ lat, lng, address, state, van }: Tracking) {
 
 export default function TrackingMap({ tracking, insets }: TrackingMapProps) {
   const { MapView } = useDevice();
-  const marks = useMemo(() => marksOf(tracking), [tracking]);
+  const [room, setRoom] = useState('');
+  const marks = useMemo(() => marksOf(tracking, room), [tracking, room]);
   return (
-    <MapView
-      accessibilityLabel="Map of your address"
-      insets={insets}
-      {...marks}
-    />
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom(`${layout.width} ${layout.height}`)
+      }
+    >
+      <MapView
+        accessibilityLabel="Map of your address"
+        insets={insets}
+        {...marks}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

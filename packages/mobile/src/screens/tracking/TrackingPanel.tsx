@@ -2,21 +2,13 @@
 import { formatWindow, MESSAGES, type Tracking } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Van from 'lucide-react-native/icons/van';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Banner,
-  BrandMark,
-  Card,
-  IconTile,
-  ListRow,
-} from '../../components/ui';
+import { AppText, Banner, BrandMark, Card, ListRow } from '../../components/ui';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useNow } from '../../hooks/useNow';
-import { GUTTER, space } from '../../theme/tokens';
+import { GUTTER, space, TIGHT_GROWTH } from '../../theme/tokens';
 import StageBar from './StageBar';
-import { describeTracking, progressOf } from './trackingWords';
+import { describeTracking, progressOf, WORK } from './trackingWords';
 
 interface TrackingPanelProps {
   tracking: Tracking;
@@ -39,14 +31,15 @@ export default function TrackingPanel({
       tabIndex={0}
       contentContainerStyle={[styles.panel, { paddingBottom }]}
     >
-      <ListRow
-        flush
-        leading={<IconTile icon={Van} tone={progress?.tone ?? 'neutral'} />}
-        title={organisationName}
-        detail={`Your ${type}`}
-      />
       {outdated && <Banner tone="progress" message={MESSAGES.offline} />}
       <View aria-live="polite" style={styles.headline}>
+        <AppText
+          variant="label"
+          tone="neutral"
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+        >
+          Your {WORK[type]} {organisationName}
+        </AppText>
         <AppText variant="display" level={1}>
           {headline}
         </AppText>
@@ -83,7 +76,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 600,
     gap: space.l,
-    paddingTop: space.l,
+    paddingTop: GUTTER,
     paddingHorizontal: GUTTER,
   },
   headline: { gap: space.xs },

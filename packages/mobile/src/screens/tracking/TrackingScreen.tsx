@@ -2,6 +2,7 @@
 import { trackingApi } from '@vanward/shared';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
+import { useListWidth } from '../../components/layout/map/useListWidth';
 import { EmptyState, ErrorState, LoadingState } from '../../components/ui';
 import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { useSideways, useWide } from '../../hooks/useWide';
@@ -18,6 +19,7 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
   const { colours } = useTheme();
   const sideways = useSideways();
   const beside = useWide() || sideways;
+  const width = useListWidth(sideways);
   const { data, error, refetch } = useApiQuery(
     trackingApi.read,
     { params: route.params },
@@ -48,15 +50,13 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
     }
     return (
       <View style={[styles.fill, beside && styles.sideBySide]}>
-        <View style={styles.fill}>
-          <TrackingMap
-            tracking={data}
-            insets={beside ? undefined : UNDER_SHEET}
-          />
-        </View>
+        <TrackingMap
+          tracking={data}
+          insets={beside ? undefined : UNDER_SHEET}
+        />
         <View
           style={[
-            beside ? styles.panel : styles.sheet,
+            beside ? [styles.panel, { width }] : styles.sheet,
             { backgroundColor: colours.page, borderColor: colours.divider },
           ]}
         >
@@ -76,11 +76,7 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row-reverse' },
-  panel: {
-    width: 400,
-    maxWidth: '55%',
-    borderRightWidth: StyleSheet.hairlineWidth,
-  },
+  panel: { borderRightWidth: StyleSheet.hairlineWidth },
   sheet: {
     ...shadows.sheet,
     maxHeight: '64%',

@@ -10,6 +10,12 @@ import {
 } from '@vanward/shared';
 import type { Tone } from '../../theme/themes';
 
+export const WORK = {
+  delivery: 'delivery from',
+  pickup: 'pickup by',
+  service: 'visit from',
+};
+
 const DONE = {
   delivery: 'Delivered',
   pickup: 'Collected',

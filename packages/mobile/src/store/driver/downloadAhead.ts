@@ -1,4 +1,5 @@
 // Fetches the documents of today's open tasks in route order, before the van loses its signal.
+import { selectOffline } from '../connectionSlice';
 import { changesReceived } from '../events';
 import { cacheFile, pruneFileCache } from '../fileCache';
 import { selectDocuments } from '../live/liveSelectors';
@@ -7,9 +8,11 @@ import type { Duty } from './duty';
 import { tryEach } from './lane';
 
 export function downloadAhead({
+  device,
   dispatch,
   getState,
   signal,
+  noteFault,
   onChange,
   onEvent,
   startLane,
@@ -23,6 +26,10 @@ export function downloadAhead({
     ).flatMap(({ id }) =>
       selectDocuments(state).filter(({ taskId }) => taskId === id)
     );
+    const hasPdf = documents.some(({ mime }) => mime === 'application/pdf');
+    // A page never fetches again code that once failed to arrive.
+    if (hasPdf && !selectOffline(state))
+      device.loadPdfView?.().catch(noteFault('load the PDF viewer'));
     await tryEach(documents, signal, document => dispatch(cacheFile(document)));
     return false;
   });

@@ -1,6 +1,7 @@
 // Says in words what dispatch has changed about a driver's route.
 import {
   addDays,
+  countOf,
   formatDate,
   formatWindow,
   isActive,
@@ -16,10 +17,19 @@ interface RouteView {
   today: string;
 }
 
-function describeAdded({ title, date }: Task, today: string) {
-  return date === today
-    ? `Added: ${title}`
-    : `Added for ${formatDate(date)}: ${title}`;
+/** More than this are a new route, which the list itself shows better. */
+const MOST_NAMED = 3;
+
+function describeAdded(tasks: Task[], today: string) {
+  return [...new Set(tasks.map(({ date }) => date))].flatMap(date => {
+    const titles = tasks
+      .filter(task => task.date === date)
+      .map(({ title }) => title);
+    const added = date === today ? 'Added' : `Added for ${formatDate(date)}`;
+    const named =
+      titles.length > MOST_NAMED ? [countOf(titles.length, 'stop')] : titles;
+    return named.map(name => `${added}: ${name}`);
+  });
 }
 
 function describeEdits(was: Task, task: Task, zone: string) {
@@ -74,18 +84,24 @@ export function describeRouteChange(
   const keptIds = new Set(after.tasks.map(({ id }) => id));
   const changed = after.tasks.flatMap(task => {
     const was = known.get(task.id);
-    if (was) return isOpen(was.state) ? describeEdits(was, task, zone) : [];
-    return isOpen(task.state) && task.date <= addDays(before.today, 1)
-      ? describeAdded(task, after.today)
-      : [];
+    return was && isOpen(was.state) ? describeEdits(was, task, zone) : [];
   });
+  const added = after.tasks.filter(
+    ({ id, state, date }) =>
+      !known.has(id) && isOpen(state) && date <= addDays(before.today, 1)
+  );
   const removed = before.tasks
     .filter(({ id, state }) => !keptIds.has(id) && isOpen(state))
     .filter(
       ({ state, date }) => isActive(state) || date >= addDays(after.today, -1)
     )
     .map(({ title }) => `Taken off your route: ${title}`);
-  return [...describeOrder(before, after), ...changed, ...removed];
+  return [
+    ...describeOrder(before, after),
+    ...changed,
+    ...describeAdded(added, after.today),
+    ...removed,
+  ];
 }
 
 export const summariseNews = (news: string[]) =>

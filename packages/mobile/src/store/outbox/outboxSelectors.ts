@@ -29,7 +29,5 @@ export function selectUnsentWarning(state: RootState) {
     updates && countOf(updates, 'update'),
     points && countOf(points, 'location point'),
   ].filter(Boolean);
-  return unsent.length > 0
-    ? `Not sent yet: ${unsent.join(' and ')}. Unsent work stays on this device, and is sent only when you sign in here again.`
-    : null;
+  return unsent.length > 0 ? `Not sent yet: ${unsent.join(' and ')}.` : null;
 }

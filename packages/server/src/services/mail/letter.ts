@@ -1,5 +1,6 @@
 // Lays a mail out twice, as plain text and as a page in the product's colours.
 import escapeHtml from 'escape-html';
+import sharp from 'sharp';
 import { BRAND } from '../brand';
 import type { Mail } from './channels';
 
@@ -12,6 +13,15 @@ interface Letter {
   footnote: string;
 }
 
+// Most mail apps show no SVG.
+const mark = await sharp(
+  Buffer.from(
+    `<svg width="96" height="96" viewBox="0 0 64 64"><rect width="64" height="64" rx="15" fill="${BRAND.blue}"/><path d="${BRAND.mark}" fill="none" stroke="${BRAND.paper}" stroke-width="6.5" stroke-linecap="round" stroke-linejoin="round"/></svg>`
+  )
+)
+  .png()
+  .toBuffer();
+
 const block = (style: string, text: string) =>
   `<p style="margin:0 0 16px;${style}">${escapeHtml(text)}</p>`;
 
@@ -22,10 +32,11 @@ const asHtml = ({
   action,
   footnote,
 }: Letter) => `<!doctype html>
-<html lang="en"><body style="margin:0;padding:32px 16px;background:${BRAND.inset};color:${BRAND.text};font:16px/1.5 Inter,-apple-system,'Segoe UI',Roboto,sans-serif">
-<div style="max-width:440px;margin:auto;padding:32px;border-radius:14px;background:${BRAND.paper}">
-${block(`font-weight:700;font-size:18px;color:${BRAND.blue}`, 'Vanward')}
-${block('font-weight:600;font-size:20px', subject)}
+<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>
+<body style="margin:0;padding:32px 16px;overflow-wrap:break-word;background:${BRAND.inset};color:${BRAND.text};font:16px/1.5 Inter,-apple-system,'Segoe UI',Roboto,sans-serif">
+<div style="max-width:440px;margin:auto;padding:24px;border-radius:14px;background:${BRAND.paper}">
+<p style="margin:0 0 24px;font-size:18px;font-weight:700"><img src="data:image/png;base64,${mark.toString('base64')}" alt="" width="32" height="32" style="margin-right:10px;vertical-align:middle"><span style="vertical-align:middle">Vanward</span></p>
+<h1 style="margin:0 0 12px;font-size:22px;line-height:1.25">${escapeHtml(subject)}</h1>
 ${paragraphs.map(paragraph => block('', paragraph)).join('')}
 ${code ? block(`padding:16px;border-radius:12px;background:${BRAND.inset};font-size:32px;font-weight:700;letter-spacing:6px;text-align:center`, code) : ''}
 <a href="${escapeHtml(action.url)}" style="display:block;margin:24px 0;padding:13px;border-radius:12px;background:${BRAND.blue};color:${BRAND.paper};font-weight:600;text-align:center;text-decoration:none">${escapeHtml(action.label)}</a>

@@ -15,6 +15,8 @@ export function openSmtpChannel(url: string, from: string): MailChannel {
         ...mail,
         from,
         to: { name: '', address: to },
+        // Many mail apps show a picture only if it comes attached.
+        attachDataUrls: true,
       });
     },
   };

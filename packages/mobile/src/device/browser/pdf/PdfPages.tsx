@@ -22,24 +22,19 @@ async function openStored(name: string) {
 export default function PdfPages({
   name,
   accessibilityLabel,
-  onLoad,
   onError,
 }: PdfViewProps) {
   const { colours } = useTheme();
   const [pdf, setPdf] = useState<PDFDocumentProxy | null>(null);
   const [scale, setScale] = useState(1);
   const handleError = useEffectEvent(onError);
-  const handleOpen = useEffectEvent((opened: PDFDocumentProxy) => {
-    setPdf(opened);
-    onLoad?.(opened.numPages);
-  });
 
   useEffect(() => {
     let wanted = true;
     const opening = openStored(name).catch(() => null);
     void opening.then(opened => {
       if (!wanted) return;
-      if (opened) handleOpen(opened);
+      if (opened) setPdf(opened);
       else handleError();
     });
     return () => {

@@ -2,6 +2,7 @@
 import {
   getDocument,
   GlobalWorkerOptions,
+  PDFWorker,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import dingbatsUrl from 'pdfjs-dist/standard_fonts/FoxitDingbats.pfb?url';
@@ -10,6 +11,8 @@ import jbig2Url from 'pdfjs-dist/wasm/jbig2.wasm?url';
 import openJpegUrl from 'pdfjs-dist/wasm/openjpeg.wasm?url';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
+// It starts with this module and stays, so a document opened later needs no network.
+const worker = new PDFWorker();
 
 /** Scanners' image formats, and the two standard fonts that no system supplies. */
 const ASSET_URLS: Record<string, string> = {
@@ -30,6 +33,7 @@ class BundledAssets {
 export const openPdf = (data: ArrayBuffer) =>
   getDocument({
     data,
+    worker,
     isEvalSupported: false,
     WasmFactory: BundledAssets,
     StandardFontDataFactory: BundledAssets,

@@ -62,11 +62,11 @@ async function formParts({ file, fields = {} }: Upload) {
 }
 
 export async function upload(request: Upload) {
-  const { method = 'POST', url } = request;
+  const { url } = request;
   const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' };
   const parts = await formParts(request);
   const response = await supervise(request, report => {
-    const task = BlobUtil.fetch(method, url, headers, parts).uploadProgress(
+    const task = BlobUtil.fetch('POST', url, headers, parts).uploadProgress(
       report
     );
     return { result: task, cancel: () => void task.cancel() };

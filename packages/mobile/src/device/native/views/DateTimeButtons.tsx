@@ -9,7 +9,7 @@ import { AppText, Button, FormSheet, PressArea } from '../../../components/ui';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useFieldBox } from '../../common/useFieldBox';
-import type { DatePickerProps, TimePickerProps } from '../../types';
+import type { TimePickerProps } from '../../types';
 
 const noonOn = (day: string) => new Date(`${day}T12:00:00Z`);
 
@@ -31,7 +31,7 @@ const MODES = {
   },
 };
 
-export function DateButton(props: DatePickerProps) {
+export function DateButton(props: TimePickerProps) {
   return <PickerButton mode="date" {...props} />;
 }
 
@@ -39,7 +39,7 @@ export function TimeButton(props: TimePickerProps) {
   return <PickerButton mode="time" {...props} />;
 }
 
-interface PickerButtonProps extends DatePickerProps {
+interface PickerButtonProps extends TimePickerProps {
   mode: keyof typeof MODES;
 }
 
@@ -51,20 +51,13 @@ function PickerButton({
   clearable,
   invalid,
   disabled,
-  min,
-  max,
 }: PickerButtonProps) {
   const { colours, dark } = useTheme();
   const { backgroundColor, ...box } = useFieldBox({ invalid, disabled });
   const [draft, setDraft] = useState<Date | null>(null);
   const { placeholder, toDate, toText, describe } = MODES[mode];
   const text = value ? describe(value) : placeholder;
-  const options = {
-    mode,
-    timeZoneName: 'UTC',
-    minimumDate: min ? noonOn(min) : undefined,
-    maximumDate: max ? noonOn(max) : undefined,
-  };
+  const options = { mode, timeZoneName: 'UTC' };
 
   function finish(date: Date | null) {
     setDraft(null);

@@ -8,7 +8,6 @@ import { pathOf, toUri } from '../files/disk';
 export default function PdfDocument({
   name,
   accessibilityLabel,
-  onLoad,
   onError,
 }: PdfViewProps) {
   const { colours } = useTheme();
@@ -17,7 +16,6 @@ export default function PdfDocument({
       <Pdf
         source={{ uri: toUri(pathOf(name)) }}
         trustAllCerts={false}
-        onLoadComplete={pageCount => onLoad?.(pageCount)}
         onError={() => onError()}
         style={[styles.fill, { backgroundColor: colours.inset }]}
       />

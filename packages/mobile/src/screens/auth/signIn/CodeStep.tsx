@@ -15,6 +15,7 @@ import { ApiError } from '../../../services/ApiError';
 import { useAppDispatch } from '../../../store/hooks';
 import { signIn } from '../../../store/session/sessionThunks';
 import AuthFrame from '../AuthFrame';
+import { breakable } from '../breakable';
 
 export interface MailedCode {
   email: string;
@@ -61,7 +62,7 @@ export default function CodeStep({ email, delayed, onBack }: CodeStepProps) {
   return (
     <AuthFrame
       title="Check your mail"
-      intro={`We sent a six-digit code to ${email}. It works for 10 minutes.`}
+      intro={`We sent a six-digit code to ${breakable(email)}. It works for 10 minutes.`}
     >
       {delayed && (
         <Banner

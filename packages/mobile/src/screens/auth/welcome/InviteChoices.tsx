@@ -12,23 +12,19 @@ interface InviteChoicesProps {
 export default function InviteChoices({ invites }: InviteChoicesProps) {
   const attempt = useAttempt();
   const [accept, busy] = useAccountMutation(accountApi.acceptInvite);
-  return (
-    <Card rows>
-      {invites.map(({ id, organisationName, inviterName, role }) => (
-        <ListRow
-          key={id}
-          title={organisationName}
-          detail={`${inviterName} invited you as ${ROLE_WORDS[role].asOne}`}
-          trailing={
-            <Button
-              label="Join"
-              aria-label={`Join ${organisationName}`}
-              disabled={busy}
-              onPress={() => attempt(() => accept({ params: { id } }))}
-            />
-          }
-        />
-      ))}
+  return invites.map(({ id, organisationName, inviterName, role }) => (
+    <Card key={id}>
+      <ListRow
+        flush
+        title={organisationName}
+        detail={`${inviterName} invited you as ${ROLE_WORDS[role].asOne}`}
+      />
+      <Button
+        label="Join"
+        aria-label={`Join ${organisationName}`}
+        disabled={busy}
+        onPress={() => attempt(() => accept({ params: { id } }))}
+      />
     </Card>
-  );
+  ));
 }

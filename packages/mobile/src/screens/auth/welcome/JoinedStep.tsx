@@ -1,7 +1,6 @@
 // Names the firm and the inviter, before someone starts work for them.
 import { accountApi } from '@vanward/shared';
-import Building2 from 'lucide-react-native/icons/building-2';
-import { Button, Card, IconTile, ListRow } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { ROLE_WORDS } from '../../../helpers/words/roles';
 import { useAccountExits } from '../../../hooks/useAccountExits';
 import { useAccountMutation } from '../../../hooks/server/useAccountMutation';
@@ -15,22 +14,15 @@ interface JoinedStepProps {
 
 export default function JoinedStep({ inviterName }: JoinedStepProps) {
   const { name } = useOrganisation();
-  const role = ROLE_WORDS[useMember().role];
+  const { role } = useMember();
   const attempt = useAttempt();
   const [update, updating] = useAccountMutation(accountApi.update);
   const { leave } = useAccountExits();
   return (
     <AuthFrame
       title={`Welcome to ${name}`}
-      intro={`${inviterName} invited you to join as ${role.asOne}.`}
+      intro={`${inviterName} invited you to join as ${ROLE_WORDS[role].asOne}. ${role === 'driver' ? 'Your stops for each day will be here, in order.' : 'Plan the day and follow it from here.'}`}
     >
-      <Card rows>
-        <ListRow
-          leading={<IconTile icon={Building2} />}
-          title={role.label}
-          detail={role.duties}
-        />
-      </Card>
       <Button
         large
         label="Continue"

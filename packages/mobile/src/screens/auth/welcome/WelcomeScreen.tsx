@@ -1,11 +1,13 @@
 // Where someone without an organisation creates one or joins one.
 import { useEffect, useState } from 'react';
-import { Button, Divider, ListRow, MenuButton } from '../../../components/ui';
+import { FieldRow } from '../../../components/forms';
+import { AppText, Button, Divider } from '../../../components/ui';
 import { useAccountExits } from '../../../hooks/useAccountExits';
 import { useAccount } from '../../../hooks/useMembership';
 import { useAppDispatch } from '../../../store/hooks';
 import { refreshAccount } from '../../../store/session/sessionThunks';
 import AuthFrame from '../AuthFrame';
+import { breakable } from '../breakable';
 import InviteChoices from './InviteChoices';
 import JoinedStep from './JoinedStep';
 import NewOrganisationForm from './NewOrganisationForm';
@@ -52,26 +54,13 @@ export default function WelcomeScreen() {
         />
       )}
       <Divider />
-      <ListRow
-        flush
-        title="Signed in"
-        detail={email}
-        trailing={
-          <>
-            <Button variant="plain" label="Sign out" onPress={exits.signOut} />
-            <MenuButton
-              label="More account actions"
-              items={[
-                {
-                  label: 'Delete account',
-                  destructive: true,
-                  onPress: exits.erase,
-                },
-              ]}
-            />
-          </>
-        }
-      />
+      <AppText variant="detail" tone="neutral" centred>
+        Signed in as {breakable(email)}
+      </AppText>
+      <FieldRow>
+        <Button variant="plain" label="Sign out" onPress={exits.signOut} />
+        <Button variant="plain" label="Delete account" onPress={exits.erase} />
+      </FieldRow>
     </AuthFrame>
   );
 }

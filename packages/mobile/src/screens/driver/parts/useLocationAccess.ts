@@ -34,7 +34,7 @@ function wordsFor(
   }
   if (status === 'foreground-only') {
     return {
-      summary: 'Only in use',
+      summary: 'While in use',
       problem: 'Background location is denied',
       detail: 'Your location is shared only while Vanward is on screen.',
     };
@@ -50,7 +50,8 @@ function wordsFor(
     ? { summary: 'Always' }
     : {
         summary: 'Allowed',
-        detail: 'A browser shares it only while Vanward is on screen.',
+        detail:
+          'A browser shares where you are only while Vanward is on screen.',
       };
 }
 

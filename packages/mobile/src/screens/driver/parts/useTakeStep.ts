@@ -10,7 +10,7 @@ import { takeStep } from '../../../store/outbox/taps';
 /** The next step's button appears under the thumb, so a double tap must not reach it. */
 const SETTLE_MS = 400;
 
-export function useTakeStep(onCompleted?: (task: Task) => void) {
+export function useTakeStep(onTaken?: (type: ActionType) => void) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<DriverNavigation>();
   const attempt = useAttempt();
@@ -29,7 +29,7 @@ export function useTakeStep(onCompleted?: (task: Task) => void) {
     hold(true);
     await attempt(async () => {
       await dispatch(takeStep({ taskId: task.id, type }));
-      if (type === 'complete') onCompleted?.(task);
+      onTaken?.(type);
     });
     setTimeout(() => hold(false), SETTLE_MS);
   }

@@ -3,20 +3,19 @@ import { countOf } from '@vanward/shared';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { Badge, Card, ListRow } from '../../../components/ui';
+import { Card, ListRow } from '../../../components/ui';
 import { useAccount, useOrganisation } from '../../../hooks/useMembership';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import {
-  selectUnsentWarning,
-  selectUnsentWork,
-} from '../../../store/outbox/outboxSelectors';
+import { selectUnsentWarning } from '../../../store/outbox/outboxSelectors';
 import { windDown } from '../../../store/shift/shiftThunks';
 import SettingsScreen from '../../account/SettingsScreen';
 import OpenInAppCard from '../../auth/signIn/OpenInAppCard';
-import UnsentSheet from '../parts/UnsentSheet';
+import UnsentSheet from '../unsent/UnsentSheet';
+import { useSendingStatus } from '../unsent/useSendingStatus';
 import { useLocationAccess } from '../parts/useLocationAccess';
 import TrailSheet from './TrailSheet';
 
@@ -25,10 +24,11 @@ export default function DriverSettingsScreen() {
   const { name, locationRetentionDays } = useOrganisation();
   const { email } = useAccount();
   const access = useLocationAccess();
-  const unsentCount = useAppSelector(selectUnsentWork).length;
+  const sending = useSendingStatus();
   const unsentWarning = useAppSelector(selectUnsentWarning);
   const [sheet, setSheet] = useState<'trail' | 'unsent'>();
   const handleClose = () => setSheet(undefined);
+  const privacy = `Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after ${countOf(locationRetentionDays, 'day')}.`;
 
   return (
     <SettingsScreen
@@ -37,21 +37,14 @@ export default function DriverSettingsScreen() {
     >
       <ScreenSection
         title="Location"
-        note={`Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after ${countOf(locationRetentionDays, 'day')}.`}
+        note={[access?.detail, privacy].filter(Boolean).join(' ')}
       >
         <Card rows>
           <ListRow
-            icon={MapPin}
-            title="Location permission"
-            detail={access?.detail}
-            trailing={
-              access && (
-                <Badge
-                  label={access.summary}
-                  tone={access.problem ? 'progress' : 'success'}
-                />
-              )
-            }
+            icon={access?.problem ? MapPinOff : MapPin}
+            tone={access?.problem ? 'progress' : undefined}
+            title="Permission"
+            value={access?.summary}
           />
           {access?.remedy && (
             <ListRow
@@ -77,7 +70,7 @@ export default function DriverSettingsScreen() {
           <ListRow
             icon={CloudUpload}
             title="Unsent work"
-            value={unsentCount > 0 ? countOf(unsentCount, 'update') : 'None'}
+            value={sending.label}
             onPress={() => setSheet('unsent')}
           />
         </Card>

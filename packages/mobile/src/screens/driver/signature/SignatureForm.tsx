@@ -25,7 +25,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { TapError } from '../../../store/outbox/TapError';
 import { takeStep } from '../../../store/outbox/taps';
 import { lightTheme } from '../../../theme/themes';
-import { GUTTER, radius, space } from '../../../theme/tokens';
+import { GUTTER, radius, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ButtonRow from '../parts/ButtonRow';
 
@@ -45,6 +45,10 @@ export default function SignatureForm({ task }: SignatureFormProps) {
   const confirmDiscard = useConfirmDiscard();
   const pad = useRef<SignaturePadHandle>(null);
   const [hasStrokes, setHasStrokes] = useState(false);
+  const [drawn, setDrawn] = useState({ height: 0, sideways });
+  // The keyboard would otherwise squash the pad, and the signature with it.
+  const minHeight =
+    hasStrokes && drawn.sideways === sideways ? drawn.height : 0;
   // Also true when a browser's history leads back to the pad afterwards.
   const completed = task.state === 'completed';
 
@@ -127,15 +131,27 @@ export default function SignatureForm({ task }: SignatureFormProps) {
           )}
           <FailureBanner failure={failure} />
         </View>
-        <View style={[styles.pad, { borderColor: colours.outline }]}>
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setDrawn({ height: layout.height, sideways })
+          }
+          style={[styles.pad, { minHeight, borderColor: colours.outline }]}
+        >
           <SignaturePad
             ref={pad}
             accessibilityLabel="Signature pad"
             onStrokesChange={setHasStrokes}
           />
           <View style={styles.line}>
-            <AppText colour={lightTheme.colours.secondaryText} centred>
-              Sign to confirm the work was done
+            <AppText
+              aria-live="polite"
+              colour={lightTheme.colours.secondaryText}
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+              centred
+            >
+              {hasStrokes && !named
+                ? 'Now add the client’s name'
+                : 'Sign to confirm the work was done'}
             </AppText>
           </View>
         </View>
@@ -145,7 +161,13 @@ export default function SignatureForm({ task }: SignatureFormProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: space.m, padding: GUTTER, paddingVertical: space.l },
+  content: {
+    flex: 1,
+    overflow: 'hidden',
+    gap: space.m,
+    padding: GUTTER,
+    paddingVertical: space.l,
+  },
   beside: { flexDirection: 'row' },
   signer: { gap: space.s },
   narrow: { width: 200 },
@@ -160,7 +182,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.l,
     right: space.l,
-    bottom: space.xl,
+    bottom: '20%',
     paddingTop: space.s,
     borderTopWidth: 1,
     borderColor: lightTheme.colours.handle,

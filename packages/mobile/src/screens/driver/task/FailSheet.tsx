@@ -2,12 +2,8 @@
 import { failReasonSchema, refuseStep, type Task } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import {
-  FailureBanner,
-  TextField,
-  useZodForm,
-} from '../../../components/forms';
-import { FormSheet, PillGroup } from '../../../components/ui';
+import { TextField, useZodForm } from '../../../components/forms';
+import { AppText, FormSheet, PillGroup } from '../../../components/ui';
 import { useAppDispatch } from '../../../store/hooks';
 import { takeStep } from '../../../store/outbox/taps';
 
@@ -57,7 +53,6 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
   return (
     <FormSheet
       title="What went wrong?"
-      subtitle={task.title}
       dirty={dirty && !USUAL_REASONS.includes(reason)}
       action={{
         label: 'Mark as failed',
@@ -65,8 +60,12 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
         busy,
         onPress: submit,
       }}
+      failure={failure}
       onClose={onClose}
     >
+      <AppText tone="neutral" numberOfLines={2}>
+        {task.title}
+      </AppText>
       <PillGroup
         label="Usual reasons"
         options={OPTIONS}
@@ -82,7 +81,6 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
         hint="Dispatch sees this. A failed task cannot be reopened."
         multiline
       />
-      <FailureBanner failure={failure} />
     </FormSheet>
   );
 }

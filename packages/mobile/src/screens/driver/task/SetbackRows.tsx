@@ -21,7 +21,7 @@ export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
           <ListRow
             icon={Undo2}
             title={STEPS.put_back.label}
-            detail="If this was the wrong stop to set off for"
+            detail="If you started the wrong stop"
             trailing={null}
             disabled={stepper.settling}
             onPress={() => stepper.take(task, 'put_back')}

@@ -1,5 +1,11 @@
 // A stop's address, times, notes and client.
-import type { Task } from '@vanward/shared';
+import {
+  formatCount,
+  formatDuration,
+  isOpen,
+  type Arrival,
+  type Task,
+} from '@vanward/shared';
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -11,15 +17,26 @@ import {
   useToast,
 } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
+import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { space } from '../../../theme/tokens';
 import NavigateButton from '../parts/NavigateButton';
 import TaskFacts from '../parts/TaskFacts';
 
 interface StopDetailsProps {
   task: Task;
+  arrival?: Arrival;
 }
 
-export default function StopDetails({ task }: StopDetailsProps) {
+const describeWork = ({ type, durationMin, load }: Task) =>
+  [
+    TYPE_LABELS[type],
+    durationMin > 0 && `about ${formatDuration(durationMin * 60)}`,
+    load > 0 && `load ${formatCount(load)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+export default function StopDetails({ task, arrival }: StopDetailsProps) {
   const { address, notes, clientName, clientPhone } = task;
   const { links } = useDevice();
   const toast = useToast();
@@ -34,14 +51,27 @@ export default function StopDetails({ task }: StopDetailsProps) {
     <>
       <Card>
         <View style={styles.heading}>
+          <AppText variant="label" tone="neutral">
+            {describeWork(task)}
+          </AppText>
           <AppText variant="title" level={2}>
             {task.title}
           </AppText>
           <AppText variant="lead" weight={400} selectable>
             {address}
           </AppText>
+          {!!task.reference && (
+            <AppText tone="neutral" selectable>
+              Reference {task.reference}
+            </AppText>
+          )}
         </View>
-        <TaskFacts task={task} />
+        <TaskFacts task={task} arrival={arrival} />
+        {task.pinSource === 'street' && isOpen(task.state) && (
+          <AppText tone="progress">
+            The pin marks only the street. Look for the number.
+          </AppText>
+        )}
         <NavigateButton to={task} />
       </Card>
       {!!notes && (
@@ -59,7 +89,7 @@ export default function StopDetails({ task }: StopDetailsProps) {
             <ListRow
               title={client}
               detail={clientDetail}
-              trailing={
+              aside={
                 !!clientPhone && (
                   <Button
                     variant="tinted"

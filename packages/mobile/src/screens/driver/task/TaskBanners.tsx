@@ -19,7 +19,7 @@ import {
 } from '../../../store/outbox/outboxSelectors';
 import { STATE_TONES } from '../../../theme/stateTones';
 import { space } from '../../../theme/tokens';
-import RefusedWorkCard from '../parts/RefusedWorkCard';
+import RefusedWorkCard from '../unsent/RefusedWorkCard';
 
 interface TaskBannersProps {
   task: Task;

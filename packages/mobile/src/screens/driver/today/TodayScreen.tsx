@@ -2,12 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@vanward/shared';
 import { useState } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapLayout from '../../../components/layout/map/MapLayout';
 import { TabStrip } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
@@ -15,27 +10,21 @@ import { useSideways, useWide } from '../../../hooks/useWide';
 import type { DriverNavigation } from '../../../navigation/driverRoutes';
 import { dueTasks, selectMyTasks } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
-import { useTextScale } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
-import UnsentSheet from '../parts/UnsentSheet';
-import DayBanners from './DayBanners';
-import DayMap from './DayMap';
+import DayMap from '../parts/DayMap';
+import { useDay } from '../parts/useDay';
+import UnsentButton from '../unsent/UnsentButton';
+import UnsentSheet from '../unsent/UnsentSheet';
+import DayBanners from './banners/DayBanners';
 import NextStepButtons from './NextStepButtons';
 import ShiftToggle from './ShiftToggle';
-import StopList from './StopList';
-import UnsentButton from './UnsentButton';
-import { useDay } from './useDay';
-
-/** In a shorter window the foot of the next stop's card may be out of view. */
-const ROOMY_FROM = 830;
+import StopList from './stops/StopList';
 
 export default function TodayScreen() {
   const navigation = useNavigation<DriverNavigation>();
-  const wide = useWide();
   const sideways = useSideways();
-  const { height } = useWindowDimensions();
-  const textScale = useTextScale();
-  const roomy = (wide && !sideways) || height / textScale >= ROOMY_FROM;
+  // On a phone the step stays under the thumb, however long the stop's card is.
+  const atDesk = useWide() && !sideways;
   const today = useToday();
   const [daysAhead, setDaysAhead] = useState(0);
   const [showingUnsent, setShowingUnsent] = useState(false);
@@ -66,23 +55,18 @@ export default function TodayScreen() {
           <DayMap day={day} insets={insets} onOpen={handleOpen} />
         )}
         sideways={sideways}
-        footer={!roomy && nextStep}
+        footer={!atDesk && nextStep}
         overlay={
           <View style={styles.overlay}>
             <View style={styles.controls}>
               <ShiftToggle />
               <UnsentButton onPress={handleShowUnsent} />
             </View>
-            <ScrollView
-              style={styles.banners}
-              contentContainerStyle={styles.bannerColumn}
-            >
-              <DayBanners onReviewRefused={handleShowUnsent} />
-            </ScrollView>
+            <DayBanners onShowUnsent={handleShowUnsent} />
           </View>
         }
       >
-        <View style={wide && styles.wideTabs}>
+        <View style={atDesk && styles.deskTabs}>
           <TabStrip
             label="Day"
             options={days}
@@ -90,7 +74,7 @@ export default function TodayScreen() {
             onChange={setDaysAhead}
           />
         </View>
-        <StopList day={day} nextStep={roomy && nextStep} onOpen={handleOpen} />
+        <StopList day={day} nextStep={atDesk && nextStep} onOpen={handleOpen} />
       </MapLayout>
       {showingUnsent && <UnsentSheet onClose={() => setShowingUnsent(false)} />}
     </>
@@ -98,14 +82,13 @@ export default function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
-  overlay: { flexShrink: 1, maxWidth: 440, pointerEvents: 'box-none' },
-  // They scroll rather than slide under the sheet, with room for their shadows.
-  banners: { flexGrow: 0, marginHorizontal: -space.m },
-  bannerColumn: {
+  overlay: {
+    flexShrink: 1,
     gap: space.s,
-    paddingVertical: space.s,
-    paddingHorizontal: space.m,
+    maxWidth: 440,
+    marginBottom: space.s,
+    pointerEvents: 'box-none',
   },
   controls: { flexDirection: 'row', gap: space.s, pointerEvents: 'box-none' },
-  wideTabs: { paddingTop: space.m },
+  deskTabs: { paddingTop: space.m },
 });

@@ -31,6 +31,10 @@ test.each([
   [{ address: '2 High Street' }, 'New address for Flour: 2 High Street'],
   [{ windowEnd: '2027-01-07T11:00:00Z' }, 'New time for Flour: By 12:00'],
   [{ notes: 'Side door' }, 'Notes changed: Flour'],
+  [
+    { notes: 'Call first', clientPhone: '07700 900123' },
+    'Notes changed: Flour',
+  ],
   [{ signatureRequired: true }, 'Now needs a signature: Flour'],
 ])('an edit of %o is told', (fields, line) => {
   expect(news([task('Flour')], [task('Flour', fields)])).toEqual([line]);
@@ -43,6 +47,14 @@ test('adding and removing stops is not also told as a new order', () => {
       [task('Yeast'), task('Flour'), task('Oil')]
     )
   ).toEqual(['Added: Yeast', 'Taken off your route: Salt']);
+});
+
+test('a whole route is counted rather than named, day by day', () => {
+  const route = ['Flour', 'Salt', 'Oil', 'Yeast'].map(title => task(title));
+  expect(news([], [...route, task('Eggs', { date: '2027-01-08' })])).toEqual([
+    'Added: 4 stops',
+    'Added for Fri 8 Jan: Eggs',
+  ]);
 });
 
 test('a new order names the first place at which it differs', () => {

@@ -1,13 +1,15 @@
 // How an entry of the outbox is named to the driver.
 import { dateIn, clockTimeIn, formatDateTime, STEPS } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flag from 'lucide-react-native/icons/flag';
 import Power from 'lucide-react-native/icons/power';
 import Signature from 'lucide-react-native/icons/signature';
 import type { WorkEntry } from '../../../store/outbox/entries';
 
+export const UNREADABLE_WORK = 'Saved work cannot be read';
+
 const ICONS = {
-  step: CircleCheck,
+  step: Flag,
   signature: Signature,
   photo: Camera,
   shift: Power,

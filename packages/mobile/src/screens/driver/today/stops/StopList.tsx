@@ -7,27 +7,22 @@ import {
   MESSAGES,
   type DistanceUnit,
 } from '@vanward/shared';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import MapScrollView from '../../../components/layout/map/MapScrollView';
-import ScreenSection from '../../../components/layout/ScreenSection';
-import {
-  AppText,
-  Card,
-  EmptyState,
-  IconTile,
-  ListRow,
-} from '../../../components/ui';
-import { useOrganisation } from '../../../hooks/useMembership';
-import { useAppSelector } from '../../../store/hooks';
-import { selectSyncedAt } from '../../../store/live/liveSelectors';
-import { space } from '../../../theme/tokens';
-import FirstLoadState from '../parts/FirstLoadState';
+import MapScrollView from '../../../../components/layout/map/MapScrollView';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import { AppText, Card, EmptyState } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectSyncedAt } from '../../../../store/live/liveSelectors';
+import { space } from '../../../../theme/tokens';
+import FirstLoadState from '../../parts/FirstLoadState';
+import DayDoneCard from './DayDoneCard';
+import DayProgress from './DayProgress';
 import NextStopCard from './NextStopCard';
 import StopRow from './StopRow';
-import { useArrivals, type Day, type Stop } from './useDay';
+import { useArrivals, type Day, type Stop } from '../../parts/useDay';
 
 interface StopListProps {
   day: Day;
@@ -87,19 +82,15 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
           message="New work appears here as soon as dispatch assigns it."
         />
       );
-    return (
-      <ListRow
-        flush
-        leading={<IconTile icon={CircleCheckBig} tone="success" size={44} />}
-        title="That was the last stop"
-        detail="Open a finished stop if you have a photo to add."
-      />
-    );
+    return <DayDoneCard day={day} />;
   }
 
   return (
     <MapScrollView contentContainerStyle={styles.list}>
       {renderLead()}
+      {later.length + finished.length > 0 && next && (
+        <DayProgress day={day} arrivals={arrivals} />
+      )}
       {section('Later', later)}
       {section('Finished', finished)}
       {stops.length > 0 && (

@@ -1,5 +1,5 @@
 // The day's stops, the way between them and the driver's own position.
-import { STATE_LABELS, type TaskState } from '@vanward/shared';
+import type { Task } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../../device/DeviceProvider';
 import type {
@@ -11,6 +11,7 @@ import type {
 } from '../../../device/types';
 import { initials } from '../../../helpers/words/initials';
 import { pathPoints } from '../../../helpers/pathPoints';
+import { taskPin } from '../../../helpers/taskPin';
 import { useMember } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastFix } from '../../../store/shift/shiftSlice';
@@ -19,35 +20,25 @@ import type { Day } from './useDay';
 
 interface DayMapProps {
   day: Day;
-  insets: MapInsets;
+  insets?: MapInsets;
+  /** Shown close up, in place of the stops still to come. */
+  chosen?: Task;
   onOpen: (taskId: string) => void;
 }
-
-const LOOKS: Partial<Record<TaskState, MapPin['look']>> = {
-  completed: 'done',
-  failed: 'failed',
-};
 
 const pinsOf = ({ next, later, finished }: Day, colour: string): MapPin[] =>
   [...finished, ...later, ...(next ? [next] : [])]
     .filter(({ task }) => task.state !== 'cancelled')
-    .map(({ task: { id, lat, lng, title, state }, number }) => ({
-      id,
-      lat,
-      lng,
-      colour,
-      label: String(number),
-      title: `${number}. ${title}, ${STATE_LABELS[state]}`,
-      look: LOOKS[state],
-    }));
+    .map(({ task, number }) => taskPin(task, number, colour));
 
 /** The leg being driven, or else the stops still to come, framed again when the room for them changes. */
 function framingOf(
   { next, later, stops }: Day,
   fix: MapPoint | null,
-  { top, bottom }: MapInsets
+  { top, bottom }: MapInsets = {}
 ) {
   const driving = !!fix && next?.task.state === 'en_route';
+  if (fix && !next && stops.length === 0) return { key: 'van', points: [fix] };
   const framed = next ? [next, ...(driving ? [] : later)] : stops;
   const tasks = framed.map(({ task }) => task);
   return {
@@ -56,7 +47,7 @@ function framingOf(
   };
 }
 
-export default function DayMap({ day, insets, onOpen }: DayMapProps) {
+export default function DayMap({ day, insets, chosen, onOpen }: DayMapProps) {
   const { MapView } = useDevice();
   const { id, name, colourIndex } = useMember();
   const fix = useAppSelector(selectLastFix);
@@ -64,8 +55,18 @@ export default function DayMap({ day, insets, onOpen }: DayMapProps) {
   const { route, next } = day;
 
   const pins = useMemo(() => pinsOf(day, colour), [day, colour]);
-  const selectedIds = useMemo(() => (next ? [next.task.id] : []), [next]);
-  const fit = useMemo(() => framingOf(day, fix, insets), [day, fix, insets]);
+  const selectedId = (chosen ?? next?.task)?.id;
+  const selectedIds = useMemo(
+    () => (selectedId ? [selectedId] : []),
+    [selectedId]
+  );
+  const fit = useMemo(
+    () =>
+      chosen
+        ? { key: chosen.id, points: [chosen] }
+        : framingOf(day, fix, insets),
+    [chosen, day, fix, insets]
+  );
   const lines = useMemo<MapLine[]>(
     () =>
       route

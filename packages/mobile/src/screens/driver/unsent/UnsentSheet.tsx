@@ -1,6 +1,7 @@
 // Everything that this device has yet to get to the server.
 import { countOf } from '@vanward/shared';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {
   Banner,
@@ -15,12 +16,13 @@ import { selectOffline } from '../../../store/connectionSlice';
 import { sendingRequested } from '../../../store/driver/driverEvents';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
+  selectOutboxRestored,
   selectRefusedWork,
   selectUnsentPointCount,
   selectUnsentWork,
 } from '../../../store/outbox/outboxSelectors';
 import RefusedWorkCard from './RefusedWorkCard';
-import { workWords } from './workWords';
+import { UNREADABLE_WORK, workWords } from './workWords';
 
 interface UnsentSheetProps {
   onClose: () => void;
@@ -31,6 +33,7 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
   const today = useToday();
   const { timezone } = useOrganisation();
   const offline = useAppSelector(selectOffline);
+  const restored = useAppSelector(selectOutboxRestored);
   const refused = useAppSelector(selectRefusedWork);
   const unsent = useAppSelector(selectUnsentWork);
   const pointCount = useAppSelector(selectUnsentPointCount);
@@ -43,24 +46,29 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
   return (
     <FormSheet
       title="Unsent work"
-      subtitle={
-        waiting ? 'Saved on this device with its real times.' : undefined
-      }
       action={waiting ? sendNow : undefined}
       onClose={onClose}
     >
+      {!restored && (
+        <Banner
+          tone="trouble"
+          message={UNREADABLE_WORK}
+          detail="It is still on this device. Sending waits until it can be read, so restart the app if this stays."
+        />
+      )}
       {refused.map(entry => (
         <RefusedWorkCard key={entry.id} entry={entry} />
       ))}
-      {waiting && offline && (
+      {offline && (
         <Banner
           tone="progress"
-          message="The server cannot be reached"
-          detail="Carry on. All of this is sent by itself when the connection returns."
+          icon={CloudOff}
+          message="No connection"
+          detail="Carry on. Your work is saved here with its real times, and is sent when the connection returns."
         />
       )}
       {waiting && (
-        <Card rows>
+        <Card rows tabIndex={0}>
           {unsent.map(entry => {
             const { time, ...words } = workWords(entry, today, timezone);
             return <ListRow key={entry.id} {...words} detail={time} />;
@@ -73,7 +81,7 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
           )}
         </Card>
       )}
-      {!waiting && refused.length === 0 && (
+      {restored && !waiting && refused.length === 0 && (
         <EmptyState
           icon={CloudCheck}
           tone="success"

@@ -7,7 +7,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useAppDispatch } from '../../../store/hooks';
 import type { WorkEntry } from '../../../store/outbox/entries';
 import { discardRefused, resendRefused } from '../../../store/outbox/taps';
-import ButtonRow from './ButtonRow';
+import ButtonRow from '../parts/ButtonRow';
 import { workWords } from './workWords';
 
 interface RefusedWorkCardProps {

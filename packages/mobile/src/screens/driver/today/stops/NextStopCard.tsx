@@ -1,20 +1,16 @@
 // The next stop, outlined, with its step right there.
-import { isActive, type Arrival } from '@vanward/shared';
+import { isActive, STATE_LABELS, type Arrival } from '@vanward/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppIcon,
-  AppText,
-  Badge,
-  PressArea,
-  StateBadge,
-} from '../../../components/ui';
-import { radius, space } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
-import TaskFacts from '../parts/TaskFacts';
+import { AppIcon, AppText, PressArea } from '../../../../components/ui';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { STATE_TONES } from '../../../../theme/stateTones';
+import { radius, space, TIGHT_GROWTH } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import TaskFacts from '../../parts/TaskFacts';
 import StopNumber from './StopNumber';
-import type { Stop } from './useDay';
+import type { Stop } from '../../parts/useDay';
 
 interface NextStopCardProps {
   stop: Stop;
@@ -31,6 +27,7 @@ export default function NextStopCard({
 }: NextStopCardProps) {
   const { task } = stop;
   const { colours } = useTheme();
+  const active = isActive(task.state);
 
   return (
     <View
@@ -49,14 +46,25 @@ export default function NextStopCard({
         <View style={styles.heading}>
           <StopNumber stop={stop} />
           <View style={styles.titles}>
-            <AppText variant="title" numberOfLines={2} style={styles.title}>
+            <AppText variant="title" numberOfLines={2}>
               {task.title}
             </AppText>
-            {isActive(task.state) ? (
-              <StateBadge state={task.state} />
-            ) : (
-              <Badge tone="info" label="Next" />
-            )}
+            <AppText
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={TIGHT_GROWTH}
+            >
+              <AppText
+                variant="label"
+                weight={600}
+                maxFontSizeMultiplier={TIGHT_GROWTH}
+                tone={active ? STATE_TONES[task.state] : 'info'}
+              >
+                {active ? STATE_LABELS[task.state] : 'Next'}
+              </AppText>
+              {` · ${TYPE_LABELS[task.type]}`}
+              {!!task.clientName && ` · ${task.clientName}`}
+            </AppText>
           </View>
           <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
         </View>
@@ -83,15 +91,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card + 2,
   },
   summary: { gap: space.s - 2, borderRadius: radius.small },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  // A long title keeps the whole width, and the badge drops below it.
-  titles: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.s,
-    rowGap: space.xs,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  titles: { flex: 1 },
 });

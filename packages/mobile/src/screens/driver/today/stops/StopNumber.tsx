@@ -1,12 +1,12 @@
 // A stop's place in the route, as on its pin.
 import { isOpen } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/ui';
-import { useMember } from '../../../hooks/useMembership';
-import { driverColour } from '../../../theme/driverColours';
-import { radius, space } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
-import type { Stop } from './useDay';
+import { AppText } from '../../../../components/ui';
+import { useMember } from '../../../../hooks/useMembership';
+import { driverColour } from '../../../../theme/driverColours';
+import { radius, space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import type { Stop } from '../../parts/useDay';
 
 interface StopNumberProps {
   stop: Stop;

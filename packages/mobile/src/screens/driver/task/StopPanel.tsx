@@ -1,0 +1,50 @@
+// A stop's particulars: where it is, what to know, its documents and proof, and its next step.
+import { isOpen, type Task } from '@vanward/shared';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import { Button, StateBadge } from '../../../components/ui';
+import StepButtons from '../parts/StepButtons';
+import { useArrivals, type Day } from '../parts/useDay';
+import { useTakeStep } from '../parts/useTakeStep';
+import DocumentsSection from './DocumentsSection';
+import ProofSection from './ProofSection';
+import SetbackRows from './SetbackRows';
+import StopDetails from './StopDetails';
+import TaskBanners from './TaskBanners';
+
+interface StopPanelProps {
+  task: Task;
+  day: Day;
+  onBack: () => void;
+}
+
+export default function StopPanel({ task, day, onBack }: StopPanelProps) {
+  const stepper = useTakeStep();
+  const arrival = useArrivals(day).get(task.id);
+  const number = day.stops.find(stop => stop.task === task)?.number;
+  const open = isOpen(task.state);
+  return (
+    <ScreenFrame
+      title={`Stop ${number} of ${day.stops.length}`}
+      actions={<StateBadge state={task.state} />}
+      onBack={onBack}
+      footer={
+        open ? (
+          <StepButtons task={task} stepper={stepper} />
+        ) : (
+          <Button
+            large
+            label="Back to your route"
+            disabled={stepper.settling}
+            onPress={onBack}
+          />
+        )
+      }
+    >
+      <TaskBanners task={task} />
+      <StopDetails task={task} arrival={arrival} />
+      <DocumentsSection taskId={task.id} />
+      <ProofSection task={task} />
+      {open && <SetbackRows task={task} stepper={stepper} />}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,62 @@
+// Says why dispatch cannot follow the van, and leads to the remedy.
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useState } from 'react';
+import { AppText, FormSheet } from '../../../../components/ui';
+import {
+  selectMyTasks,
+  selectOnShift,
+} from '../../../../store/driver/driverSelectors';
+import { useAppSelector } from '../../../../store/hooks';
+import { useLocationAccess } from '../../parts/useLocationAccess';
+import { useChangeShift } from '../useChangeShift';
+import BannerRow from './BannerRow';
+
+export default function LocationBanner() {
+  const access = useLocationAccess();
+  const changeShift = useChangeShift();
+  const onShift = useAppSelector(selectOnShift);
+  const driving = useAppSelector(selectMyTasks).some(
+    ({ state }) => state === 'en_route'
+  );
+  const [open, setOpen] = useState(false);
+
+  if (!access?.problem || !(access.asked || onShift))
+    return (
+      driving &&
+      !onShift && (
+        <BannerRow
+          icon={MapPinOff}
+          tone="info"
+          message="Go on shift to record this drive"
+          onPress={() => changeShift(true)}
+        />
+      )
+    );
+
+  const { problem, detail, remedy } = access;
+  const handleRemedy = () => {
+    setOpen(false);
+    return remedy?.onPress();
+  };
+  return (
+    <>
+      <BannerRow
+        icon={MapPinOff}
+        tone="progress"
+        message={problem}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <FormSheet
+          title="Your location"
+          action={{ label: remedy?.label ?? 'Got it', onPress: handleRemedy }}
+          onClose={() => setOpen(false)}
+        >
+          <AppText variant="lead" weight={400}>
+            {problem}. {detail}
+          </AppText>
+        </FormSheet>
+      )}
+    </>
+  );
+}

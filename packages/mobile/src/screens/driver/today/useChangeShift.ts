@@ -1,0 +1,43 @@
+// Starts or ends a shift. Before the first, it explains what is shared and what that costs the battery.
+import { useConfirm } from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { SAMPLE_M, SAMPLE_MS } from '../../../store/shift/sampling';
+import {
+  batteryExplained,
+  selectBatteryExplained,
+} from '../../../store/shift/shiftSlice';
+import { askForLocation, setShift } from '../../../store/shift/shiftThunks';
+
+export function useChangeShift() {
+  const { location } = useDevice();
+  const { name } = useOrganisation();
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const explained = useAppSelector(selectBatteryExplained);
+
+  const when = location.worksInBackground
+    ? 'even while the app is in the background'
+    : 'while Vanward is on screen';
+  const explanation = {
+    title: 'Share your location on shift?',
+    message: `${name} sees where you are every ${SAMPLE_MS / 1000} seconds or ${SAMPLE_M} metres, ${when}. Sharing stops when you end your shift, sign out, or have had no open task for two hours.`,
+    warning:
+      'GPS can drain the battery heavily. Keep your phone on a charger while you drive.',
+    confirmLabel: 'Start shift',
+    cancelLabel: 'Not now',
+  };
+
+  async function start() {
+    if (!explained && !(await confirm(explanation))) return;
+    await dispatch(setShift(true));
+    dispatch(batteryExplained());
+    await dispatch(askForLocation({ background: !explained }));
+  }
+
+  return (onShift: boolean) =>
+    attempt(onShift ? start : () => dispatch(setShift(false)));
+}
