@@ -4,14 +4,14 @@ import { launchServer } from './launch';
 import { serveWebApp } from './middleware/webApp';
 import { openParts } from './parts';
 import { WEB_APP_DIR } from './paths';
-import { warmRoads } from './services/roads/warmRoads';
+import { warmUp } from './services/planning/warmUp';
 
 async function main() {
   const parts = await openParts(readSettings(serverSettings));
   const { log, settings } = parts;
   const server = await launchServer(parts, serveWebApp(WEB_APP_DIR));
   log.info({ port: server.port, url: settings.PUBLIC_URL }, 'Vanward is ready');
-  warmRoads(parts).catch(err =>
+  warmUp(server.context).catch(err =>
     log.warn({ err }, 'The road engine did not start')
   );
 

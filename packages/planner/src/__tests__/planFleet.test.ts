@@ -161,6 +161,19 @@ it('fills the day well when there is far more work than fits', () => {
   expect(routes[0].length).toBeGreaterThan(45);
 });
 
+it('for even work, drives a little further to serve other stops before a long wait', () => {
+  const stops = [1, 2, 3, 4].map(place => ({ place, service: 600 }));
+  const problem: Problem = {
+    profiles: straightRoad(0, 10, 20, 30, 40),
+    stops: stops.with(1, { ...stops[1], window: { from: 9000, to: Infinity } }),
+    vehicles: [{ start: 0, hours: DAY }],
+  };
+  expect(planFleet(problem, BUDGET).routes).toEqual([[0, 1, 2, 3]]);
+  expect(
+    planFleet({ ...problem, goal: 'even-work' }, BUDGET).routes[0].at(-1)
+  ).toBe(1);
+});
+
 describe('a hundred stops at one address', () => {
   const problem: Problem = {
     profiles: straightRoad(0, 600),

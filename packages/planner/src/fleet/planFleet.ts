@@ -25,16 +25,22 @@ const ABSENCE_IN_LEGS = 100;
 /** At 1, a second of work moved to an idle van from an average one is worth two of driving. */
 const EVENNESS = 2;
 
+/** A second that a van is out is worth this much driving, so that stops for any time go before a long wait. */
+const SPAN_IN_DRIVING = 0.25;
+
 /** A last try to fit a stop in, and its explanation, take this many times as long as the first try. */
 const EXPLAINING_IN_TRIES = 4;
 
-function priceUnevenness(search: Search) {
+function priceEvenWork(search: Search) {
   const { model, solution, prices } = search;
   const costOfSecond = sum(solution.cost) / sum(solution.legTime) || 1;
   const work = sum(solution.work) || 1;
   prices.unevenness = (EVENNESS * costOfSecond * model.vans.length) / work;
+  prices.span = SPAN_IN_DRIVING * costOfSecond;
   // More than any one stop can add, even with all the work on one van.
   prices.absence += 4 * prices.unevenness * (work + sum(model.service)) ** 2;
+  prices.absence +=
+    prices.span * (Math.max(...model.opens) - Math.min(...model.opens));
   reprice(search);
 }
 
@@ -68,7 +74,7 @@ export function planFleet(
     const timeToExplain = EXPLAINING_IN_TRIES * timeToTry;
     search.prices.absence =
       ABSENCE_IN_LEGS * Math.max(1, ...model.roads.map(roads => roads.dearest));
-    if (problem.goal === 'even-work') priceUnevenness(search);
+    if (problem.goal === 'even-work') priceEvenWork(search);
     routes = improve(search, { meter, watcher, timeToExplain });
     if (routes.flat().length < model.stopCount) {
       routes = routesOf(model, fillRoutes(model, routes, search).solution.next);

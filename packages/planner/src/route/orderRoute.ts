@@ -6,7 +6,7 @@ import { scaleOf, step, temperatureAt } from '../search/anneal';
 import { Meter } from '../search/budget';
 import { surveyLegs } from '../search/steps/legs';
 import { solutionFrom } from '../search/state/moves';
-import { FORBIDDEN } from '../search/prices';
+import { FORBIDDEN, strictPrices } from '../search/prices';
 import { seededRandom } from '../search/random';
 import { acceptedPrice, reprice, Search } from '../search/search';
 import { stopsOf } from '../search/state/solution';
@@ -55,7 +55,7 @@ function explore(route: Problem, shortlist: Shortlist, budget: Budget) {
   const meter = new Meter(budget);
   const model = buildModel(route);
   const solution = solutionFrom(model, [model.freeStops]);
-  const prices = { warp: 0, overload: 0, absence: FORBIDDEN, unevenness: 0 };
+  const prices = { ...strictPrices(), overload: 0, absence: FORBIDDEN };
   const search = new Search(solution, prices, {
     neighbours: findNeighbours(model),
     random: seededRandom(budget.seed ?? 0),

@@ -1,16 +1,9 @@
 // Travel tables and legs on one road graph, remembering what it has been told.
-import polyline from '@mapbox/polyline';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { metresBetween } from '../addresses/plane';
 import type { RoadEngine } from './engine/types';
-import {
-  askLeg,
-  askMatrix,
-  askNearRoad,
-  pointKey,
-  type EncodedLeg,
-} from './questions';
+import { askLeg, askMatrix, askNearRoad, pointKey } from './questions';
 import { TableCache } from './TableCache';
 import { emptyTable, fillTable, pickTable, split } from './tables';
 import type {
@@ -43,11 +36,11 @@ export class RoadNetwork {
   private readonly nearRoad = new LRUCache<string, boolean>({ max: 100_000 });
   private readonly knownLegs = new LRUCache<
     string,
-    { leg: EncodedLeg | false },
+    { leg?: RoadLeg },
     { ends: RoadPoint[]; vehicle: RoadVehicle }
   >({
     maxSize: LEG_CACHE_BYTES,
-    sizeCalculation: ({ leg }) => 400 + (leg ? leg.shape.length : 0),
+    sizeCalculation: ({ leg }) => 400 + (leg?.line.steps.length ?? 0),
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context }) => ({
       leg: await askLeg(this.engine, context.ends, context.vehicle),
@@ -131,12 +124,7 @@ export class RoadNetwork {
     const { leg } = await this.knownLegs.forceFetch(key, {
       context: { ends, vehicle },
     });
-    if (!leg) return undefined;
-    return {
-      distanceM: Math.round(leg.summary.length * 1000),
-      durationS: Math.floor(leg.summary.time),
-      path: polyline.decode(leg.shape, 6),
-    };
+    return leg;
   }
 
   /** One point without a road would fail a whole matrix, so each is tried first. */

@@ -79,7 +79,14 @@ export async function buildRoadGraph(
   const borders = join(folder, 'borders.sqlite');
   const config = {
     logging: { type: 'std_out', color: false },
-    mjolnir: { tile_dir: folder, admin: borders, include_pedestrian: false },
+    mjolnir: {
+      tile_dir: folder,
+      admin: borders,
+      include_pedestrian: false,
+      // Searching backwards, as for the trips to one new stop, Valhalla misprices each turn between its levels of road.
+      hierarchy: false,
+      shortcuts: false,
+    },
   };
   const args = ['--inline-config', JSON.stringify(config), extractFile];
   await mkdir(folder, { recursive: true });

@@ -1,6 +1,8 @@
 // The three questions that we put to Valhalla, and the parts of its answers that we use.
+import polyline from '@mapbox/polyline';
 import type { EngineReply, RoadEngine } from './engine/types';
-import type { RoadPoint, RoadVehicle, Trip } from './types';
+import { lineThrough } from './lines';
+import type { RoadLeg, RoadPoint, RoadVehicle, Trip } from './types';
 
 /** A stop further than this from any road that the vehicle may use is off the roads. */
 const MAX_WALK_M = 500;
@@ -26,7 +28,7 @@ const NO_WAY_CODES = [154, 170, 171, 442];
  */
 const DEPARTURE = { type: 1, value: '2027-01-08T10:00' };
 
-export interface EncodedLeg {
+interface LegAnswer {
   /** Kilometres and seconds. */
   summary: { length: number; time: number };
   /** A polyline of precision 6. */
@@ -106,12 +108,12 @@ export async function askMatrix(
   };
 }
 
-/** Gives false where no road joins the two. */
+/** Undefined where no road joins the two. */
 export async function askLeg(
   engine: RoadEngine,
   ends: readonly RoadPoint[],
   vehicle: RoadVehicle
-): Promise<EncodedLeg | false> {
+): Promise<RoadLeg | undefined> {
   const request = {
     ...travelBy(vehicle),
     locations: ends.map(toLocation),
@@ -120,7 +122,12 @@ export async function askLeg(
   };
   const reply = await engine.ask({ action: 'route', request });
   if ('refusal' in reply && NO_WAY_CODES.includes(reply.refusal.code ?? 0))
-    return false;
-  const { trip } = answerOf<{ trip: { legs: [EncodedLeg] } }>(reply);
-  return trip.legs[0];
+    return undefined;
+  const { trip } = answerOf<{ trip: { legs: [LegAnswer] } }>(reply);
+  const [{ summary, shape }] = trip.legs;
+  return {
+    distanceM: Math.round(summary.length * 1000),
+    durationS: Math.floor(summary.time),
+    line: lineThrough(polyline.decode(shape, 6)),
+  };
 }

@@ -1,4 +1,5 @@
 // What road queries take and give.
+import type { RoadLine } from './lines';
 
 export interface RoadPoint {
   lat: number;
@@ -29,5 +30,5 @@ export interface Trip {
 }
 
 export interface RoadLeg extends Trip {
-  path: [lat: number, lng: number][];
+  line: RoadLine;
 }

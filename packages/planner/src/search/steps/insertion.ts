@@ -4,6 +4,7 @@ import type { Roads } from '../../model/roads';
 import type { NodeList } from '../state/nodeList';
 import { fraction } from '../random';
 import type { Search } from '../search';
+import { addedSpan } from '../state/span';
 import { travelTime, warpOfInsertion } from '../state/timetable';
 
 export const NOWHERE = -1;
@@ -37,13 +38,18 @@ function consider(
   if (price >= offer.price || van.roads !== roads) return;
 
   const to = solution.next[from]!;
+  const there = travelTime(model, van, from, stop);
+  const onward = model.service[stop]! + travelTime(model, van, stop, to);
+  const work = there + onward - solution.legTime[from]!;
+  price += prices.unevenness * work * (2 * solution.work[route]! + work);
+  if (price >= offer.price) return;
+
   const warp = warpOfInsertion(solution.timetable, van, from, stop, to);
   price += prices.warp * excess(warp, solution.warp[route]!);
-  if (prices.unevenness > 0) {
-    const driving =
-      travelTime(model, van, from, stop) + travelTime(model, van, stop, to);
-    const work = driving - solution.legTime[from]! + model.service[stop]!;
-    price += prices.unevenness * work * (2 * solution.work[route]! + work);
+  if (prices.span > 0 && price < offer.price) {
+    const arrival = solution.timetable.earliest.time[from]! + there;
+    const start = Math.max(arrival, model.opens[stop]!);
+    price += prices.span * addedSpan(solution, to, start + onward);
   }
   if (price >= offer.price || fraction(search.random) < offer.blinkChance)
     return;

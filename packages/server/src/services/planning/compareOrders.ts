@@ -1,14 +1,28 @@
 // Has the planner suggest orders for a round, and judges them on the legs that would be driven.
+import type { Problem } from '@vanward/planner';
 import type { ServerContext } from '../../context';
 import { assessRound, type Assessment } from './measuring/measureRound';
 import type { Round } from './rounds';
 import { poseProblem } from './solving/problem';
+import type { Solver } from './solving/Solver';
 import { outsetAfter, outsetOf, type Moment } from './timing';
 
 /** Counted in steps rather than time, so that the same route always gets the same answer. */
 const STEPS_PER_STOP = 80;
 /** Two short searches side by side answer sooner than one long one. */
 const SEEDS = [0, 1];
+
+/** The problem has one vehicle, and its stops in their present order. */
+export const searchOrders = (solver: Solver, problem: Problem) =>
+  Promise.all(
+    SEEDS.map(seed =>
+      solver.ask('order', {
+        problem,
+        current: [...problem.stops.keys()],
+        budget: { iterations: STEPS_PER_STOP * problem.stops.length, seed },
+      })
+    )
+  );
 
 async function suggestOrders(
   { roads, solver }: ServerContext,
@@ -27,17 +41,7 @@ async function suggestOrders(
     outsets: [held[0] ? outsetAfter(held[0], round, moment) : usual],
     tasks,
   });
-  const iterations = STEPS_PER_STOP * tasks.length;
-  const searches = await Promise.all(
-    SEEDS.map(seed =>
-      solver.ask('order', {
-        problem,
-        current: [...tasks.keys()],
-        budget: { iterations, seed },
-      })
-    )
-  );
-  return searches
+  return (await searchOrders(solver, problem))
     .flatMap(({ best, improved, punctual }) => [
       improved ? best : null,
       punctual,

@@ -1,6 +1,7 @@
 // Gathers a day's routes for printing.
 import {
   countOf,
+  formatCount,
   formatDate,
   formatDistance,
   formatWindow,
@@ -21,8 +22,9 @@ import { readOrganisation } from '../team/organisations';
 import type { PrintedStop } from './pages/drawRunSheet';
 import { printPdf } from './printPdf';
 
+/** An imported task's title is often its client's name, which is then said once. */
 const joined = (...parts: (string | null | false)[]) =>
-  parts.filter(Boolean).join(' · ');
+  [...new Set(parts)].filter(Boolean).join(' · ');
 
 function describeStop(
   task: TaskRow,
@@ -37,6 +39,7 @@ function describeStop(
     notes: task.notes,
     window: formatWindow(task, timezone) ?? '',
     work: `${task.durationMin} min ${task.type}`,
+    load: task.load > 0 ? `Load ${formatCount(task.load)}` : '',
     signOff: isOpen(task.state) ? asked : STATE_LABELS[task.state],
     needsSignature: isOpen(task.state) && task.signatureRequired,
   };

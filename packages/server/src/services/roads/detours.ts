@@ -2,7 +2,7 @@
 import { emptyTable, type Trip } from '@vanward/region';
 import type { Point, Vehicle } from '@vanward/shared';
 import pLimit from 'p-limit';
-import { straightLeg } from './estimates';
+import { straightTrip } from './estimates';
 import type { Coverage } from './measure';
 import type { MatrixSource } from './types';
 
@@ -22,7 +22,7 @@ export async function measureDetours(
 
   const tripsFrom = new Map(points.map(from => [from, new Map<Point, Trip>()]));
   const note = (from: Point, to: Point, trip?: Trip) =>
-    tripsFrom.get(from)!.set(to, trip ?? straightLeg(from, to, vehicle));
+    tripsFrom.get(from)!.set(to, trip ?? straightTrip(from, to, vehicle));
   points.forEach((point, index) => {
     note(stop, point, spokes[index]?.out);
     note(point, stop, spokes[index]?.back);

@@ -1,5 +1,11 @@
 // Straight-line stand-ins for trips that no road is known for.
-import { NO_ROAD, type RoadLeg, type TravelTable } from '@vanward/region';
+import {
+  lineThrough,
+  NO_ROAD,
+  type RoadLeg,
+  type TravelTable,
+  type Trip,
+} from '@vanward/region';
 import { haversineM, type Point, type Vehicle } from '@vanward/shared';
 
 /** Progress as the crow flies, in metres a second: in town, then on the open road. */
@@ -10,20 +16,24 @@ const SPEEDS: Record<Vehicle, { town: number; open: number }> = {
 };
 const TOWN_STRETCH_M = 8000;
 
-function secondsFor(metres: number, vehicle: Vehicle) {
+export function straightTrip(from: Point, to: Point, vehicle: Vehicle): Trip {
   const { town, open } = SPEEDS[vehicle];
-  const inTown = Math.min(metres, TOWN_STRETCH_M);
-  return Math.round(inTown / town + (metres - inTown) / open);
-}
-
-export function straightLeg(from: Point, to: Point, vehicle: Vehicle): RoadLeg {
   const distanceM = Math.round(haversineM(from, to));
+  const inTown = Math.min(distanceM, TOWN_STRETCH_M);
   return {
     distanceM,
-    durationS: secondsFor(distanceM, vehicle),
-    path: [from, to].map(({ lat, lng }) => [lat, lng]),
+    durationS: Math.round(inTown / town + (distanceM - inTown) / open),
   };
 }
+
+export const straightLeg = (
+  from: Point,
+  to: Point,
+  vehicle: Vehicle
+): RoadLeg => ({
+  ...straightTrip(from, to, vehicle),
+  line: lineThrough([from, to].map(({ lat, lng }) => [lat, lng])),
+});
 
 export function estimateMissingTrips(
   { size, seconds, metres }: TravelTable,
@@ -32,10 +42,12 @@ export function estimateMissingTrips(
 ): void {
   for (let cell = 0; cell < seconds.length; cell++) {
     if (seconds[cell] !== NO_ROAD) continue;
-    const distanceM = Math.round(
-      haversineM(points[Math.floor(cell / size)]!, points[cell % size]!)
+    const trip = straightTrip(
+      points[Math.floor(cell / size)]!,
+      points[cell % size]!,
+      vehicle
     );
-    metres[cell] = distanceM;
-    seconds[cell] = secondsFor(distanceM, vehicle);
+    metres[cell] = trip.distanceM;
+    seconds[cell] = trip.durationS;
   }
 }

@@ -1,9 +1,9 @@
 // Turns what the road network knows into whole matrices and routes, with
 // straight lines, plainly marked, wherever it knows nothing.
-import polyline from '@mapbox/polyline';
 import {
   emptyTable,
   findStranded,
+  joinLines,
   type RoadLeg,
   type RoadNetwork,
   type TableOptions,
@@ -80,7 +80,7 @@ export async function measureRoute(
     legs: legs.map(({ distanceM, durationS }) => ({ distanceM, durationS })),
     distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
     durationS: legs.reduce((sum, leg) => sum + leg.durationS, 0),
-    polyline: polyline.encode(legs.flatMap(leg => leg.path)),
+    polyline: joinLines(legs.map(leg => leg.line)),
     ...doubtsAbout(coverage, points, stranded),
   };
 }

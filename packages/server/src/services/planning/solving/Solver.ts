@@ -20,9 +20,10 @@ export class Solver {
 
   constructor(log: Log) {
     this.quick = new Threads(WORKER, log, {
-      minThreads: 1,
+      minThreads: 0,
       maxThreads: 2,
-      idleTimeout: 60_000,
+      // A new thread's first search takes ten times as long, while Node compiles it.
+      idleTimeout: Infinity,
     });
     this.long = new Threads(WORKER, log, {
       minThreads: 0,

@@ -122,6 +122,9 @@ test('run sheets give each driver a page in route order, without cancelled stops
   const first = await firm.addTask({
     driverId: ana.id,
     address: 'First Street',
+    title: 'Bellini',
+    clientName: 'Bellini',
+    load: 4,
   });
   await act(
     admin,
@@ -142,10 +145,12 @@ test('run sheets give each driver a page in route order, without cancelled stops
   ).toHaveLength(1);
   const { pages, text } = await download(admin, path);
   expect(pages).toEqual([
-    expect.stringMatching(/^Ana.*First Street.*Second Street.*Ring twice/),
+    expect.stringMatching(
+      /^Ana.*Load 4.*First Street.*Second Street.*Ring twice/
+    ),
     expect.stringMatching(/^Ben.*Other Road/),
   ]);
-  expect(text).not.toMatch(/900123|Cancelled Close/);
+  expect(text).not.toMatch(/900123|Cancelled Close|Bellini.*Bellini/);
 });
 
 test("a note too long for a page runs on whole, and each driver's pages are numbered apart", async ({

@@ -11,6 +11,7 @@ export interface PrintedStop {
   notes: string;
   window: string;
   work: string;
+  load: string;
   signOff: string;
   needsSignature: boolean;
 }
@@ -20,7 +21,7 @@ export interface RunSheet extends Heading {
 }
 
 const PIN_RADIUS = 11;
-const BOX = { width: 124, height: 38 };
+const BOX = { width: 124, height: 40 };
 const PLACE_LEFT = LEFT + 32;
 const BOX_LEFT = RIGHT - BOX.width;
 const TIMING_LEFT = BOX_LEFT - 92;
@@ -37,6 +38,7 @@ function drawStop(pages: Letterhead, stop: PrintedStop) {
   const timing = [
     ...breakLines(pdf, stop.window, STYLES.leading),
     ...breakLines(pdf, stop.work, STYLES.aside),
+    ...breakLines(pdf, stop.load, STYLES.detail),
   ];
   const signOff = breakLines(
     pdf,

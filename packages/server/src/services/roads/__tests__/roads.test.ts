@@ -71,6 +71,17 @@ test.each([
   expect(haversineM({ lat, lng }, to)).toBeLessThan(5);
 });
 
+test("a route's line passes every stop in turn, on the roads or off them", async () => {
+  const stops = [at(0.2, 0), at(2.5, 0), at(1, 9), at(3, 0.5), at(0, 0.5)];
+  const route = await server.context.roads.route(stops, 'car');
+  const passed = polyline
+    .decode(route.polyline)
+    .map(([lat, lng]) =>
+      stops.find(stop => haversineM(stop, { lat, lng }) < 5)
+    );
+  expect([...new Set(passed.filter(Boolean))]).toEqual(stops);
+});
+
 test('a stop off the roads or out of reach is named, and the others keep their road distances', async () => {
   const points = [at(1.5, 0), at(1, 9), at(2, 0.5), at(6, 0.5), at(3, 0.5)];
   const matrix = await server.context.roads.matrix(points, 'car');
