@@ -25,21 +25,22 @@ type Columns = [key: string, column: PgColumn][];
 const columnsOf = (table: PgTable): Columns =>
   Object.entries(getTableColumns(table));
 
-function givenRows(columns: Columns, ...moreTypes: string[]) {
-  const types = columns.map(
-    ([key, column]) => `"${key}" ${column.getSQLType()}`
-  );
-  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw([...types, ...moreTypes].join())})`;
-}
+/** The rows given as JSON for the placeholder `rows`, as a table named `given` with those columns. */
+export const givenRows = (...columns: string[]) =>
+  sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(columns.join())})`;
+
+const definitionsOf = (columns: Columns) =>
+  columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
 
 /**
- * Finds whole rows by a unique key, with one index look-up each. For a list or
- * a plain join, a plan made while the table was small would go on scanning it.
+ * Finds whole rows with one index look-up for each key. For a list or a plain
+ * join, a plan made while the table was small would go on scanning it. A key
+ * that is not unique needs the `order` of its rows.
  */
 export function rowFinder<
   Table extends PgTable,
   Key extends keyof Table['$inferSelect'],
->(table: Table, key: Key[]) {
+>(table: Table, key: Key[], order?: PgColumn[]) {
   type Row = Table['$inferSelect'];
   const name = getTableName(table);
   const columns = columnsOf(table).filter(([field]) =>
@@ -50,18 +51,19 @@ export function rowFinder<
       eq(column, sql`given.${sql.identifier(field)}`)
     )
   );
-  const statement = prepared(db =>
-    db
+  const statement = prepared(db => {
+    const matches = db.select().from<PgTable>(table).where(isGiven);
+    return db
       .select({
         asker: sql<number>`given.asker`,
         row: getTableColumns<PgTable>(table),
       })
-      .from(givenRows(columns, 'asker integer'))
+      .from(givenRows('asker integer', ...definitionsOf(columns)))
       .crossJoinLateral(
-        db.select().from<PgTable>(table).where(isGiven).limit(1).as(name)
+        (order ? matches.orderBy(...order) : matches.limit(1)).as(name)
       )
-      .prepare(`find_${name}`)
-  );
+      .prepare(`find_${name}_by_${key.join('_')}`);
+  });
   const find = together(
     async (db: Queryable, asks: readonly Pick<Row, Key>[][]) => {
       const rows = JSON.stringify(
@@ -93,7 +95,9 @@ export function rowWriter<Table extends PgTable>(
   const statement = prepared(db => {
     const insert = db
       .insert<PgTable>(table)
-      .select(sql`select * from ${givenRows(columnsOf(table))}`);
+      .select(
+        sql`select * from ${givenRows(...definitionsOf(columnsOf(table)))}`
+      );
     const write = key
       ? insert.onConflictDoUpdate({ target: key, set: newValues(table) })
       : insert;

@@ -1,8 +1,8 @@
 // What a batch of actions needs to know, read once, and what it changes, gathered for one write.
 import type { ActionResult, Proof, TaskAction } from '@vanward/shared';
 import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOf, rowWriter } from '../../db/bulk';
-import { onlyRow, prepared } from '../../db/database';
+import { givenRows, rowFinder, rowWriter } from '../../db/bulk';
+import { prepared, type Queryable } from '../../db/database';
 import {
   actionResults,
   isUnderWay,
@@ -10,6 +10,7 @@ import {
   taskEvents,
   tasks,
 } from '../../db/schema';
+import { together } from '../../db/together';
 import type { Actor } from '../actor';
 import { listProofs } from '../files/fileRows';
 import type { OrgChange } from '../live/changeOrg';
@@ -32,43 +33,33 @@ export interface Ledger {
   newAnswers: ActionResult[];
 }
 
-const member = sql.placeholder('memberId');
-
-const earlierAnswers = prepared(db =>
-  db
-    .select()
-    .from(actionResults)
-    .where(
-      and(eq(actionResults.memberId, member), isAnyOf(actionResults.id, 'ids'))
-    )
-    .prepare('earlier_answers')
+const findAnswers = rowFinder(actionResults, ['memberId', 'id']);
+const findHoldings = rowFinder(
+  pastHoldings,
+  ['orgId', 'taskId', 'driverId'],
+  [pastHoldings.untilVersion]
 );
 
-const driverProgress = prepared(db =>
-  db
+const driversProgress = prepared(db => {
+  const member = sql`given.id`;
+  return db
     .select({
-      lastStepAt: sql`max(${taskEvents.at})`.mapWith(taskEvents.at),
+      lastStepAt:
+        sql`(select max(at) from ${taskEvents} where member_id = ${member} and by_driver)`.mapWith(
+          taskEvents.at
+        ),
       activeTaskId: sql<
         string | null
       >`(select id from ${tasks} where ${and(eq(tasks.driverId, member), isUnderWay(tasks.state))})`,
     })
-    .from(taskEvents)
-    .where(and(eq(taskEvents.memberId, member), sql`${taskEvents.byDriver}`))
-    .prepare('driver_progress')
-);
+    .from(givenRows('id uuid'))
+    .prepare('drivers_progress');
+});
 
-const holdingsOfDriver = prepared(db =>
-  db
-    .select()
-    .from(pastHoldings)
-    .where(
-      and(
-        eq(pastHoldings.orgId, sql.placeholder('orgId')),
-        isAnyOf(pastHoldings.taskId, 'taskIds'),
-        eq(pastHoldings.driverId, member)
-      )
-    )
-    .prepare('holdings_of_driver')
+const readProgress = together((db: Queryable, memberIds: readonly string[]) =>
+  driversProgress(db).execute({
+    rows: JSON.stringify(memberIds.map(id => ({ id }))),
+  })
 );
 
 export async function openLedger(
@@ -78,21 +69,24 @@ export async function openLedger(
 ): Promise<Ledger> {
   const taskIds = [...new Set(actions.map(action => action.taskId))];
   const stored = await loadTasks(tx, orgId, taskIds);
-  const answered = await earlierAnswers(tx).execute({
-    memberId,
-    ids: actions.map(action => action.id),
-  });
+  const answered = await findAnswers(
+    tx,
+    actions.map(({ id }) => ({ memberId, id }))
+  );
   const anyChangedHands = actions.some(
     action =>
       action.version < (stored.get(action.taskId)?.heldSinceVersion ?? 0)
   );
   return {
-    ...onlyRow(await driverProgress(tx).execute({ memberId })),
+    ...(await readProgress(tx, memberId)),
     stored,
     tasks: new Map(stored),
     histories: await loadHistories(tx, orgId, taskIds),
     holdings: anyChangedHands
-      ? await holdingsOfDriver(tx).execute({ orgId, memberId, taskIds })
+      ? await findHoldings(
+          tx,
+          taskIds.map(taskId => ({ orgId, taskId, driverId: memberId }))
+        )
       : [],
     proofs: actions.some(action => action.type === 'complete')
       ? await listProofs(tx, orgId, taskIds)

@@ -3,6 +3,7 @@ import type { ActionResult, TaskAction } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
 import { withClockSet } from '../deviceTime';
+import { changeOrgBriefly } from '../live/briefChanges';
 import { changeOrg } from '../live/changeOrg';
 import { currentEra, readCursor } from '../live/cursor';
 import { mayRead, showTasks, type TaskRow } from '../tasks/taskRows';
@@ -10,6 +11,9 @@ import { readOrganisation } from '../team/organisations';
 import { enactVerdict } from './enact';
 import { openLedger, saveLedger, type Ledger } from './ledger';
 import { NO_SUCH_TASK, settleDispatcherStep, settleDriverStep } from './settle';
+
+/** More is a replay after time offline, which would hold up those who shared its commit. */
+const FEW_ACTIONS = 4;
 
 interface Batch {
   ledger: Ledger;
@@ -87,7 +91,8 @@ export async function receiveActions(
   actions: TaskAction[]
 ) {
   const era = await currentEra(context.db);
-  const { startedIds, ...answer } = await changeOrg(
+  const commit = actions.length > FEW_ACTIONS ? changeOrg : changeOrgBriefly;
+  const { startedIds, ...answer } = await commit(
     context,
     actor.orgId,
     async change => {

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import { isAnyOfFew } from '../../db/bulk';
 import { inTransaction, prepared } from '../../db/database';
 import { changeCounters } from '../../db/schema';
-import { ACROSS_REQUESTS, together } from '../../db/together';
+import { acrossRequests } from '../../db/together';
 import { changeOrg, raiseCounters, type OrgChange } from './changeOrg';
 
 interface BriefChange {
@@ -59,7 +59,7 @@ async function commitTogether(
   return asks.map(ask => made.get(ask));
 }
 
-const tryTogether = together(commitTogether, ACROSS_REQUESTS);
+const tryTogether = acrossRequests(commitTogether);
 
 /**
  * `changeOrg` for a few statements on a busy path. If one change fails, all

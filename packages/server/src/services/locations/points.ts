@@ -9,7 +9,7 @@ import type { ServerContext } from '../../context';
 import { isAnyOfFew } from '../../db/bulk';
 import { inTransaction, prepared, type Queryable } from '../../db/database';
 import { locationPoints, trails } from '../../db/schema';
-import { ACROSS_REQUESTS, together } from '../../db/together';
+import { acrossRequests } from '../../db/together';
 import type { Actor } from '../actor';
 import { believableTime } from '../deviceTime';
 import { changeOrg } from '../live/changeOrg';
@@ -131,7 +131,7 @@ async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
   );
 }
 
-const storeTogether = together(storeUploads, ACROSS_REQUESTS);
+const storeTogether = acrossRequests(storeUploads);
 
 const storeAlone = ({ db }: ServerContext, upload: Upload) =>
   inTransaction(db, async tx => {

@@ -5,7 +5,7 @@ import { rowWriter } from '../../db/bulk';
 import { onlyRow } from '../../db/database';
 import { shiftChanges } from '../../db/schema';
 import type { Actor } from '../actor';
-import { believableTime } from '../deviceTime';
+import { believableLoneTime, believableTime } from '../deviceTime';
 import { changeOrg, type OrgChange } from '../live/changeOrg';
 import { readMember, saveMember } from '../team/memberRows';
 import { reviseTrail } from './revise';
@@ -43,11 +43,8 @@ export const setShift = (
   { onShift, at }: { onShift: boolean; at: string }
 ) =>
   changeOrg(context, orgId, async change => {
-    await recordShiftChange(
-      change,
-      memberId,
-      onShift,
-      believableTime(at, change.now)
-    );
+    // An end by an unset clock must not be filed before its start.
+    const believe = onShift ? believableTime : believableLoneTime;
+    await recordShiftChange(change, memberId, onShift, believe(at, change.now));
     return readMember(change.tx, memberId);
   });

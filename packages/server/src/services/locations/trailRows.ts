@@ -2,16 +2,17 @@
 import { believablePath, toIso, type Fix } from '@vanward/shared';
 import polyline from '@mapbox/polyline';
 import { and, between, eq, sql } from 'drizzle-orm';
+import { givenRows } from '../../db/bulk';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { locationPoints, trails } from '../../db/schema';
+import { together } from '../../db/together';
 
 const settle = prepared(db =>
   db
     .insert(trails)
-    .values({
-      memberId: sql.placeholder('memberId'),
-      settledUntil: sql.placeholder('until'),
-    })
+    .select(
+      sql`select "memberId", max(until), null from ${givenRows('"memberId" uuid', 'until timestamptz')} group by 1`
+    )
     .onConflictDoUpdate({
       target: trails.memberId,
       set: {
@@ -22,31 +23,65 @@ const settle = prepared(db =>
     .prepare('settle_trail')
 );
 
+const settleTogether = together(
+  async (tx: Queryable, asks: readonly { memberId: string; until: Date }[]) => {
+    const rows = await settle(tx).execute({ rows: JSON.stringify(asks) });
+    return asks.map(ask =>
+      onlyRow(rows.filter(row => row.memberId === ask.memberId))
+    );
+  }
+);
+
 /** Waits for points that are being stored. Any that come afterwards from before `until` know that they are late. */
-export const settleTrail = async (
-  tx: Queryable,
-  memberId: string,
-  until: Date
-) => onlyRow(await settle(tx).execute({ memberId, until }));
+export const settleTrail = (tx: Queryable, memberId: string, until: Date) =>
+  settleTogether(tx, { memberId, until });
 
 const fixesBetween = prepared(db => {
   const { memberId, id, lat, lng, accuracyM, at } = locationPoints;
-  return db
+  const fixes = db
     .select({ lat, lng, accuracyM, at })
     .from(locationPoints)
     .where(
       and(
-        eq(memberId, sql.placeholder('memberId')),
-        between(
-          at,
-          sql`${sql.placeholder('from')}`,
-          sql`${sql.placeholder('until')}`
-        )
+        eq(memberId, sql`given."memberId"`),
+        between(at, sql`given.since`, sql`given.until`)
       )
     )
     .orderBy(at, id)
+    .as('fixes');
+  return db
+    .select({
+      asker: sql<number>`given.asker`,
+      fix: {
+        lat: fixes.lat,
+        lng: fixes.lng,
+        accuracyM: fixes.accuracyM,
+        at: fixes.at,
+      },
+    })
+    .from(
+      givenRows(
+        'asker integer',
+        '"memberId" uuid',
+        'since timestamptz',
+        'until timestamptz'
+      )
+    )
+    .crossJoinLateral(fixes)
     .prepare('fixes_between');
 });
+
+const loadTogether = together(
+  async (db: Queryable, spans: readonly object[]) => {
+    const rows = JSON.stringify(
+      spans.map((span, asker) => ({ asker, ...span }))
+    );
+    const found = await fixesBetween(db).execute({ rows });
+    return spans.map((_, asker) =>
+      found.filter(row => row.asker === asker).map(row => row.fix)
+    );
+  }
+);
 
 /** In time order, both ends included. */
 export const loadFixes = (
@@ -55,9 +90,9 @@ export const loadFixes = (
   fromMs: number,
   untilMs: number
 ) =>
-  fixesBetween(db).execute({
+  loadTogether(db, {
     memberId,
-    from: toIso(fromMs),
+    since: toIso(fromMs),
     until: toIso(untilMs),
   });
 

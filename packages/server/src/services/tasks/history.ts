@@ -1,7 +1,6 @@
 // Each task's events, in order of receipt.
-import { and, eq, sql } from 'drizzle-orm';
-import { isAnyOfFew, rowWriter } from '../../db/bulk';
-import { prepared, type Queryable } from '../../db/database';
+import { rowFinder, rowWriter } from '../../db/bulk';
+import type { Queryable } from '../../db/database';
 import { taskEvents } from '../../db/schema';
 import type { OrgChange } from '../live/changeOrg';
 
@@ -32,18 +31,10 @@ export async function addEvents(change: OrgChange, events: NewEvent[]) {
   );
 }
 
-const eventsOfTasks = prepared(db =>
-  db
-    .select()
-    .from(taskEvents)
-    .where(
-      and(
-        eq(taskEvents.orgId, sql.placeholder('orgId')),
-        isAnyOfFew(taskEvents.taskId, 'taskIds')
-      )
-    )
-    .orderBy(taskEvents.seq, taskEvents.ordinal)
-    .prepare('events_of_tasks')
+const findEvents = rowFinder(
+  taskEvents,
+  ['orgId', 'taskId'],
+  [taskEvents.seq, taskEvents.ordinal]
 );
 
 export async function loadHistories(
@@ -52,7 +43,8 @@ export async function loadHistories(
   taskIds: string[]
 ) {
   const histories = new Map(taskIds.map(id => [id, [] as EventRow[]]));
-  for (const event of await eventsOfTasks(db).execute({ orgId, taskIds }))
+  const keys = [...histories.keys()].map(taskId => ({ orgId, taskId }));
+  for (const event of await findEvents(db, keys))
     histories.get(event.taskId)?.push(event);
   return histories;
 }

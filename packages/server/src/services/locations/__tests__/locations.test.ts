@@ -16,6 +16,8 @@ import {
 } from '../../../../../../test/support/work';
 import { locationPoints, positions } from '../../../db/schema';
 import { inTransaction } from '../../../db/database';
+import { identifyCaller } from '../../accounts/sessions';
+import { receiveActions } from '../../actions/receive';
 import { eraseLocations, sweepExpiredPoints } from '../erase';
 import { receivePoints } from '../points';
 import { settleTrail } from '../trailRows';
@@ -82,6 +84,16 @@ test('shift changes count by their time, not by their arrival', async ({
   ).toMatchObject([{ stillLat: 52, stillLng: -1 }]);
 });
 
+test('a phone that has lost the time can still end its shift', async ({
+  ana,
+  ago,
+}) => {
+  await shift(ana, true, ago(50));
+  expect(await shift(ana, false, '1970-01-01T00:05:00Z')).toMatchObject({
+    onShift: false,
+  });
+});
+
 test('late, repeated and shuffled points give the figures of prompt ones', async ({
   firm,
   admin,
@@ -131,6 +143,38 @@ test('points that race the arrival are counted', async ({ firm, ana, ago }) => {
     ]);
     expect((await readTask(ana, task)).metrics.distanceM).toBe(700);
   }
+});
+
+test('steps that arrive together are each measured from their own points', async ({
+  server,
+  ago,
+}) => {
+  const stops = [];
+  for (const metres of [300, 700, 1100]) {
+    const { drivers, addTask } = await makeFirm(server);
+    const driver = drivers[0]!;
+    const task = await addTask({ driverId: driver.id });
+    const startedAt = ago(metres / 100);
+    await shift(driver, true, ago(60));
+    await act(driver, tap(task, 'start', { at: startedAt }));
+    await send(driver, point(startedAt), point(ago(2), metres));
+    const { actor } = await identifyCaller(server.context, driver.token);
+    stops.push({ driver, actor, task });
+  }
+  await Promise.all(
+    stops.map(({ actor, task }) =>
+      receiveActions(server.context, actor, [
+        tap(task, 'arrive', { at: ago(1) }),
+      ])
+    )
+  );
+  expect(
+    await Promise.all(stops.map(({ driver, task }) => readTask(driver, task)))
+  ).toMatchObject([
+    { state: 'arrived', metrics: { distanceM: 300, driveSeconds: 120 } },
+    { state: 'arrived', metrics: { distanceM: 700, driveSeconds: 360 } },
+    { state: 'arrived', metrics: { distanceM: 1100, driveSeconds: 600 } },
+  ]);
 });
 
 test('a drive under way shows its distance so far', async ({
