@@ -13,6 +13,7 @@ import {
 import {
   expect,
   expectAccessible,
+  openTab,
   PHONE,
   press,
   test,
@@ -82,7 +83,7 @@ test('a day shows overlaps side by side, a shared window in route order, and now
     await addStop(firm, title, '09:00', '11:00');
   await addStop(firm, 'Sofa', '10:00', '12:00');
   await firm.addTask({ title: 'Whenever', driverId: firm.drivers[0]!.id });
-  await page.goto('/calendar');
+  await openTab(page, 'Calendar');
 
   await expect
     .poll(() => numberedStops(cell(page, 'Van 1', SATURDAY)))
@@ -95,7 +96,9 @@ test('a day shows overlaps side by side, a shared window in route order, and now
   expect(await numberedStops(tray(page))).toEqual(['7. Whenever']);
   await expectAccessible(page);
 
-  await chip(page, 'Zinc').press('ArrowDown');
+  await driverHeading(page, 'Van 2').press('ArrowLeft');
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('ArrowDown');
   await expect(chip(page, 'Yarn')).toBeFocused();
 
   await press(page, '+2 more');
@@ -114,7 +117,7 @@ test('dragging changes the driver, the start or the day, and schedules from the 
 }) => {
   const task = await addStop(firm, 'Sofa', '09:10', '10:40');
   await firm.addTask({ title: 'Lamp' });
-  await page.goto('/calendar');
+  await openTab(page, 'Calendar');
   const sofa = chip(page, 'Sofa');
   const [first, second] = [
     cell(page, 'Van 1', SATURDAY),
@@ -153,7 +156,7 @@ test('the keyboard and the menu make the same moves', async ({
   firm,
 }) => {
   const task = await addStop(firm, 'Sofa', '09:00', '11:00');
-  await page.goto('/calendar');
+  await openTab(page, 'Calendar');
   await chip(page, 'Sofa').press('Alt+ArrowDown');
   await expect(chip(page, 'Sofa')).toContainText('09:15–11:15');
   await page.keyboard.press('Alt+ArrowRight');
@@ -181,7 +184,7 @@ test('a stale move springs back, and nothing moves offline', async ({
   firm,
 }) => {
   const task = await addStop(firm, 'Sofa', '09:00', '11:00');
-  await page.goto('/calendar');
+  await openTab(page, 'Calendar');
   const atHome = chip(cell(page, 'Van 1', SATURDAY), 'Sofa');
 
   await pickUp(atHome);
@@ -198,7 +201,9 @@ test('a stale move springs back, and nothing moves offline', async ({
   await expect(ghost(page)).toBeHidden();
 
   await page.context().setOffline(true);
-  await expect(page.getByText('Offline – showing last data')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('Offline – showing last data')
+  ).toBeVisible();
   await pickUp(atHome);
   await carryTo(driverHeading(page, 'Van 2'));
   await expect(ghost(page)).toBeHidden();
@@ -210,7 +215,7 @@ test('a finger drags a block to another driver and to another day', async ({
 }) => {
   const task = await addStop(firm, 'Sofa', '09:00', '11:00');
   const page = await openAs(firm.admin, PHONE);
-  await page.goto('/calendar');
+  await openTab(page, 'Calendar');
 
   const moves = [
     [driverHeading(page, 'Van 2'), { driverId: firm.drivers[1]!.id }],

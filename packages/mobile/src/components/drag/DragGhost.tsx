@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWatched } from '../../helpers/watched';
+import { useTextScale } from '../../theme/textScale';
 import { radius, shadows, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { DragController } from './DragController';
@@ -13,8 +14,8 @@ export interface DragGhostProps<Item, Target> {
 }
 
 const WIDTH = 248;
-/** Room for the tallest card, and for the navigation rail. */
-const MARGIN = 96;
+const TALLEST = 112;
+const ROOM_FOR_RAIL = 96;
 
 const within = (value: Animated.Value, least: number, most: number) => {
   const range = [least, Math.max(least + 1, most)];
@@ -31,14 +32,16 @@ export default function DragGhost<Item, Target>({
 }: DragGhostProps<Item, Target>) {
   const { colours } = useTheme();
   const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
+  const cardWidth = Math.min(WIDTH * textScale, width - 2 * space.l);
   const { item, target, returning } = useWatched(drag.state, state => state);
   const shown = item ?? returning;
   if (!shown) return null;
   const transform = [
     // Gives the card a layer of its own, so that moving it repaints nothing.
     { perspective: 1000 },
-    { translateX: within(drag.ghost.x, 0, width - WIDTH - MARGIN) },
-    { translateY: within(drag.ghost.y, MARGIN, height) },
+    { translateX: within(drag.ghost.x, 0, width - cardWidth - ROOM_FOR_RAIL) },
+    { translateY: within(drag.ghost.y, TALLEST * textScale, height) },
   ];
   return (
     <Animated.View style={[styles.anchor, { transform }]}>
@@ -47,7 +50,11 @@ export default function DragGhost<Item, Target>({
         aria-label="Dragging"
         style={[
           styles.card,
-          { backgroundColor: colours.card, borderColor: colours.divider },
+          {
+            width: cardWidth,
+            backgroundColor: colours.card,
+            borderColor: colours.divider,
+          },
         ]}
       >
         {renderGhost(shown, target)}
@@ -63,7 +70,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.l,
     bottom: space.l,
-    width: WIDTH,
     gap: 2,
     paddingVertical: space.s,
     paddingHorizontal: space.m,

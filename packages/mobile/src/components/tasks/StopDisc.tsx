@@ -1,7 +1,7 @@
 // A stop's number, as on its pin: in its driver's colour while it is open, and quiet once it is closed.
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../theme/textScale';
-import { radius } from '../../theme/tokens';
+import { radius, TIGHT_GROWTH } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../ui';
 
@@ -12,8 +12,6 @@ interface StopDiscProps {
   size: number;
 }
 
-const MOST_SCALE = 1.3;
-
 export default function StopDisc({
   number,
   colour,
@@ -21,7 +19,7 @@ export default function StopDisc({
   size,
 }: StopDiscProps) {
   const { colours } = useTheme();
-  const across = size * Math.min(useTextScale(), MOST_SCALE);
+  const across = size * Math.min(useTextScale(), TIGHT_GROWTH);
   const backgroundColor = open ? colour : colours.inset;
   return (
     <View
@@ -33,7 +31,7 @@ export default function StopDisc({
       <AppText
         variant="caption"
         colour={open ? colours.onPrimary : colours.secondaryText}
-        maxFontSizeMultiplier={MOST_SCALE}
+        maxFontSizeMultiplier={TIGHT_GROWTH}
       >
         {number}
       </AppText>

@@ -37,11 +37,11 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
       }
     );
   }
+  if (items.length === 0) return null;
   return (
     <MenuButton
       label={`Actions for ${only?.title ?? nameTasks(tasks)}`}
       items={items}
-      disabled={items.length === 0}
     />
   );
 }

@@ -15,8 +15,20 @@ export const FLAG_LABELS: Record<TaskFlag, string> = {
   failed_after_reassign: 'Its last driver could not do it',
 };
 
+const LONGEST_NAME = 40;
+
+/** A long title would crowd the rest out of a message. */
+function shortened(title = '') {
+  const letters = [...title];
+  return letters.length > LONGEST_NAME
+    ? `${letters.slice(0, LONGEST_NAME).join('').trimEnd()}…`
+    : title;
+}
+
 export const nameTasks = (tasks: readonly Task[]) =>
-  tasks.length === 1 ? `“${tasks[0]?.title}”` : countOf(tasks.length, 'task');
+  tasks.length === 1
+    ? `“${shortened(tasks[0]?.title)}”`
+    : countOf(tasks.length, 'task');
 
 /** The day to which unfinished work goes: the next one, but never one that is over. */
 export function dayAfter(date: string, today: string) {

@@ -56,7 +56,8 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
             driverId === holderId && 'Has it now',
             obstacle
           )}
-          trailing={
+          trailing={null}
+          aside={
             obstacle ? (
               <Badge label="Poor fit" tone="progress" />
             ) : (
@@ -89,12 +90,11 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
       );
     return (
       <>
+        <AppText variant="detail" tone="neutral">
+          By the driving that it would add.
+          {data.estimated && ' These times are straight-line estimates.'}
+        </AppText>
         <Card rows>{data.offers.map(renderOffer)}</Card>
-        {data.estimated && (
-          <AppText variant="detail" tone="neutral">
-            These times are straight-line estimates.
-          </AppText>
-        )}
       </>
     );
   };
@@ -102,7 +102,7 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
   return (
     <FormSheet
       title="Best driver"
-      subtitle={`The driving that ${nameTasks(tasks)} would add`}
+      subtitle={`For ${nameTasks(tasks)}`}
       onClose={onClose}
     >
       {renderOffers()}

@@ -39,7 +39,7 @@ export default function RetrySheet({ tasks, onClose }: TaskSheetProps) {
   return (
     <FormSheet
       title="Try again"
-      subtitle={`A new task with the details and documents of ${nameTasks(tasks)}`}
+      subtitle={`As a copy of ${nameTasks(tasks)}`}
       action={{ label: 'Create the task', onPress: submit, busy }}
       onClose={onClose}
     >

@@ -55,18 +55,18 @@ export function uncover(
   corner: { x: number; y: number }
 ) {
   const view = map.getView();
-  const [centreX, centreY = 0] = view.getCenter() ?? [];
-  const pixel = map.getPixelFromCoordinate(toCoordinate(point)) as
-    number[] | null;
-  if (!pixel || centreX === undefined || view.getAnimating()) return;
-  const [x = 0, y = 0] = pixel;
+  const [centreX = 0, centreY = 0] = view.getCenter() ?? [];
+  const [x = 0, y = 0] = map.getPixelFromCoordinate(toCoordinate(point));
+  const [width = 0] = map.getSize() ?? [];
   const resolution = view.getResolution() ?? 0;
   const right = (corner.x + MARK_SIZE - x) * resolution;
   const down = (corner.y + MARK_SIZE - y) * resolution;
   if (right <= 0 || down <= 0) return;
   view.animate({
     center:
-      right < down ? [centreX - right, centreY] : [centreX, centreY + down],
+      right < down && corner.x + 2 * MARK_SIZE < width
+        ? [centreX - right, centreY]
+        : [centreX, centreY + down],
     duration: glideMs(),
   });
 }

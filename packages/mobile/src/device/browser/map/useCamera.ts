@@ -51,11 +51,18 @@ export function useCamera(
       frameExtent(map, (framed.current = home));
   }, [map, sized, home]);
 
-  const lone = selectedIds?.length === 1 && !focus;
+  const lone = selectedIds?.length === 1;
   const { lat, lng } =
     (lone && pins?.find(({ id }) => id === selectedIds[0])) || {};
   useEffect(() => {
-    if (cardCorner && lat !== undefined && lng !== undefined)
+    if (!cardCorner || lat === undefined || lng === undefined) return;
+    // The pin may still be on its way to the centre.
+    const key = map.on('postrender', () => {
+      if (map.getView().getAnimating()) return;
+      unByKey(key);
       uncover(map, { lat, lng }, cardCorner);
+    });
+    map.render();
+    return () => unByKey(key);
   }, [map, lat, lng, cardCorner]);
 }

@@ -6,7 +6,7 @@ import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import Skippable from '../../../components/tasks/keys/Skippable';
 import UnloadedState from '../../../components/tasks/UnloadedState';
-import { useWide } from '../../../hooks/useWide';
+import { useSideways, useWide } from '../../../hooks/useWide';
 import { space } from '../../../theme/tokens';
 import DateControls, { type PeriodProps } from './bars/DateControls';
 import ViewControls from './bars/ViewControls';
@@ -21,12 +21,13 @@ import { useRowHeight } from './useRowHeight';
 
 export default function CalendarBoard(period: PeriodProps) {
   const { date, week } = period;
-  const wide = useWide();
+  const sideways = useSideways();
+  const beside = useWide() || sideways;
   const rowHeight = useRowHeight();
   const [listing, setListing] = useState<Listing | null>(null);
   const handlers = useCalendarHandlers(week, setListing);
   const { rounds, loaded, ...reading } = useRounds(date, week);
-  const dateControls = <DateControls {...period} />;
+  const dateControls = <DateControls inHeader={beside} {...period} />;
 
   function renderGrid() {
     if (!loaded)
@@ -53,17 +54,22 @@ export default function CalendarBoard(period: PeriodProps) {
           title="Calendar"
           actions={
             <>
-              {wide && dateControls}
+              {beside && dateControls}
               <ViewControls {...period} />
             </>
           }
         >
-          {!wide && <View style={styles.bar}>{dateControls}</View>}
+          {!beside && <View style={styles.bar}>{dateControls}</View>}
           <OfflineBanner style={styles.bar} />
-          <View style={[styles.fill, wide && styles.beside]}>
+          <View style={[styles.fill, beside && styles.beside]}>
             <View style={styles.fill}>{renderGrid()}</View>
             {loaded && (
-              <TaskTray rounds={rounds} listing={listing} week={week} />
+              <TaskTray
+                docked={beside}
+                rounds={rounds}
+                listing={listing}
+                week={week}
+              />
             )}
           </View>
         </ScreenFrame>

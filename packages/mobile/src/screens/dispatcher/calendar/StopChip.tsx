@@ -1,7 +1,7 @@
 // One task in a block or in the tray: press it to open it, or drag it to move it.
 import { formatWindow, isOpen, STATE_LABELS, type Task } from '@vanward/shared';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Draggable } from '../../../components/drag';
 import StopDisc from '../../../components/tasks/StopDisc';
@@ -14,6 +14,7 @@ import { STATE_TONES } from '../../../theme/stateTones';
 import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from './calendarContext';
+import { useFollowed } from './useFollowed';
 import { useRowHeight } from './useRowHeight';
 
 interface StopChipProps {
@@ -36,16 +37,11 @@ export default memo(function StopChip({
   const { colours } = useTheme();
   const { timezone } = useOrganisation();
   const { offline } = useTaskActions();
-  const { drag, followedId, onOpen, onKey } = useCalendar();
+  const { drag, onOpen, onKey } = useCalendar();
   const held = useWatched(drag.state, ({ item }) => item?.task.id === id);
 
   const rowHeight = useRowHeight();
-
-  const body = useRef<View>(null);
-  const followed = useWatched(followedId, found => found === id);
-  useEffect(() => {
-    if (followed) body.current?.focus();
-  }, [followed]);
+  const followed = useFollowed(id);
 
   const open = isOpen(state);
   const inTray = top === null;
@@ -83,7 +79,7 @@ export default memo(function StopChip({
       <Draggable {...dragging}>
         <View collapsable={false} style={styles.fill}>
           <PressArea
-            ref={body}
+            {...followed}
             // The usual shade under the mouse, on top of a block's tint, would be too dark for its words.
             fill={inTray ? undefined : 'transparent'}
             aria-label={[
@@ -94,7 +90,6 @@ export default memo(function StopChip({
               .filter(Boolean)
               .join(', ')}
             onPress={() => onOpen(id)}
-            onFocus={() => followedId.get() !== id && followedId.set(null)}
             onKeyDown={event => onKey(hold(), event)}
             style={[
               styles.body,

@@ -15,7 +15,7 @@ export interface Listing {
 
 export interface CalendarHandlers {
   drag: DragController<Held, Placement>;
-  /** The task that the keyboard has reached or is moving. It takes the focus wherever it is drawn. */
+  /** The part that the keyboard has reached, or the task that it is moving. It takes the focus wherever it is drawn. */
   followedId: Watched<string | null>;
   onOpen: (taskId: string) => void;
   onKey: (held: Held, event: KeyboardEvent) => void;

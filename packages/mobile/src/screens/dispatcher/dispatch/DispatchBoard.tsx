@@ -7,8 +7,9 @@ import MapLayout, {
 } from '../../../components/layout/map/MapLayout';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import { useDayKeys } from '../../../components/tasks/keys/useDayKeys';
+import { useLiveRange } from '../../../hooks/server/useLiveRange';
 import { useNow } from '../../../hooks/useNow';
-import { useWide } from '../../../hooks/useWide';
+import { useSideways, useWide } from '../../../hooks/useWide';
 import { space } from '../../../theme/tokens';
 import DateBar from './bars/DateBar';
 import DayActions from './bars/DayActions';
@@ -37,6 +38,8 @@ export default function DispatchBoard({
   onDateChange,
 }: DispatchBoardProps) {
   const wide = useWide();
+  const sideways = useSideways();
+  const live = useLiveRange(date);
   const layout = useRef<MapLayoutHandle>(null);
   const nowMs = useNow();
   const day = useDay(date, nowMs);
@@ -65,7 +68,7 @@ export default function DispatchBoard({
   const dateBar = (
     <DateBar
       date={date}
-      empty={day.tasks.length === 0}
+      empty={live.loaded && day.tasks.length === 0}
       onDateChange={onDateChange}
     >
       {!wide && dayActions}
@@ -83,6 +86,7 @@ export default function DispatchBoard({
         <MapLayout
           ref={layout}
           locked
+          sideways={sideways}
           overlay={wide ? dayActions : dateBar}
           card={(!wide && selectionCard) || resultCard}
           renderMap={insets => (
@@ -99,6 +103,7 @@ export default function DispatchBoard({
           {wide && dateBar}
           <OfflineBanner style={styles.notice} />
           <DayList
+            live={live}
             day={day}
             view={view}
             date={date}

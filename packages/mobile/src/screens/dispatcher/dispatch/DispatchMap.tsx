@@ -83,7 +83,7 @@ export default function DispatchMap({
           : null
       }
       insets={insets}
-      cardCorner={card && cursor?.by === 'map' ? cardCorner : undefined}
+      cardCorner={card && cursor?.by !== 'tick' ? cardCorner : undefined}
       onPinPress={handlePinPress}
       onPinHover={hovered.set}
       onDriverPress={onShowOnly}

@@ -17,6 +17,8 @@ export interface BoardHandlers {
   onPickUp: (task: Task) => readonly Task[];
   onPick: (task: Task, mode: PickMode) => void;
   onRowKey: (task: Task, event: KeyboardEvent) => void;
+  /** Takes the keyboard to the group's first open task. */
+  onEnterGroup: (driverId: string | null) => void;
   onSelect: (tasks: readonly Task[]) => void;
   onToggleGroup: (driverId: string | null) => void;
   onToggleFold: (driverId: string | null) => void;

@@ -52,16 +52,23 @@ export function useBoardKeys(
 
   const lastPlace = useRef(0);
 
-  /** A row that leaves for another driver takes the focus with it, so the arrows carry on from where it was. */
+  /** From outside the list, the arrows go to the selection, or to where a row was before it left with the focus. */
   function resume() {
     const listed = tasksIn(view.listed);
-    const task = listed[lastPlace.current] ?? listed[0];
-    if (task) view.selection.pick(task, 'only', 'keys');
+    const task =
+      view.selection.tasks[0] ??
+      listed[lastPlace.current] ??
+      listed[0] ??
+      view.tasks[0];
+    if (task) view.reveal(task, 'keys');
   }
 
   useScreenKeys(event => {
     if (drag.swallowsPress) return;
-    if (ARROW_STEPS[event.key] && event.target === document.body) resume();
+    if (ARROW_STEPS[event.key] && !event.defaultPrevented) {
+      event.preventDefault();
+      resume();
+    }
     if (event.key === 'Escape') view.selection.select([]);
   });
 

@@ -1,6 +1,6 @@
 // Connects what happens on the board's rows to its view and to the server.
 import { useNavigation } from '@react-navigation/native';
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, OPTIMISE_MAX_TASKS, type Task } from '@vanward/shared';
 import { useState } from 'react';
 import { useDrag } from '../../../components/drag';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
@@ -40,13 +40,26 @@ export function useHandlers(
     if (again) navigation.navigate('TaskDetail', { taskId: task.id });
     else selection.pick(task, mode, mode === 'only' ? 'list' : 'tick');
   });
+  const onEnterGroup = useStableHandler((driverId: string | null) => {
+    const own = view.tasks.filter(task => task.driverId === driverId);
+    const first = own.find(task => isOpen(task.state)) ?? own[0];
+    if (first) view.reveal(first, 'keys');
+  });
   const onSelect = useStableHandler(selection.select);
   const onToggleGroup = useStableHandler(view.toggleGroup);
   const onToggleFold = useStableHandler(view.toggleFold);
   const onShowOnly = useStableHandler((driverId: string) =>
     view.filter({ ...NO_FILTERS, driverId })
   );
-  const onOptimise = useStableHandler((driverId: string) => {
+  const onOptimise = useStableHandler(async (driverId: string) => {
+    const open = day.tasks.filter(
+      task => task.driverId === driverId && isOpen(task.state)
+    );
+    if (open.length > OPTIMISE_MAX_TASKS)
+      return navigation.navigate('PlanDay', {
+        date: open[0]?.date,
+        only: driverId,
+      });
     selection.select([]);
     view.frame(driverId);
     return optimise(driverId);
@@ -60,6 +73,7 @@ export function useHandlers(
     onPickUp,
     onPick,
     onRowKey,
+    onEnterGroup,
     onSelect,
     onToggleGroup,
     onToggleFold,

@@ -1,11 +1,10 @@
 // Steps through days or weeks. A narrow window has room for the week's days only while a task is held.
 import { addDays, formatDate, startOfWeek } from '@vanward/shared';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
-import { useWide } from '../../../../hooks/useWide';
-import { useTextScale } from '../../../../theme/textScale';
+import { usePanelWidth, useRoomFor } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import { useCalendar } from '../calendarContext';
 import DayStrip from './DayStrip';
@@ -31,10 +30,10 @@ export default function DateControls({
   date,
   week,
   onDateChange,
-}: PeriodProps) {
-  const wide = useWide();
-  const textScale = useTextScale();
-  const roomy = useWindowDimensions().width >= STRIP_FROM * textScale;
+  inHeader,
+}: PeriodProps & { inHeader: boolean }) {
+  const width = usePanelWidth(STEPPER_WIDTH);
+  const roomy = useRoomFor(STRIP_FROM);
   const { today } = useTaskActions();
   const dragging = useWatched(useCalendar().drag.state, ({ item }) => !!item);
   const monday = startOfWeek(date);
@@ -52,7 +51,7 @@ export default function DateControls({
   );
   return (
     <View style={styles.controls}>
-      {wide && backToToday}
+      {inHeader && backToToday}
       {roomy && strip}
       <DateStepper
         value={date}
@@ -60,9 +59,9 @@ export default function DateControls({
         step={week ? 'week' : 'day'}
         title={week ? nameWeek(monday, today) : undefined}
         onChange={onDateChange}
-        style={{ width: STEPPER_WIDTH * Math.sqrt(textScale) }}
+        style={{ width }}
       />
-      {!wide && backToToday}
+      {!inHeader && backToToday}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { useWatched } from '../../../../helpers/watched';
 import { useTextScale } from '../../../../theme/textScale';
 import { useCalendar } from '../calendarContext';
 import { layOutGrid, openingHeight, type Round } from '../layout/grid';
-import { neighbourOf } from '../layout/neighbours';
+import { neighbourOf, partsOf } from '../layout/neighbours';
 import DropOutline from '../moving/DropOutline';
 import { driverAt, placementAt } from '../moving/placements';
 import { useRowHeight } from '../useRowHeight';
@@ -39,15 +39,13 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
   const scroll = useGridScroll(viewWidth);
   const opened = useRef(false);
 
-  // A task that is being moved stays drawn however far the grid scrolls from it.
+  // What is being moved or has the focus stays drawn however far the grid scrolls from it.
   const heldId = useWatched(drag.state, ({ item }) => item?.task.id);
   const movingId = useWatched(followedId, id => heldId ?? id);
   const columns = grid.columns.filter(
     column =>
       scroll.isNear(column) ||
-      column.cells.some(({ stops }) =>
-        stops.some(({ task }) => task.id === movingId)
-      )
+      (movingId && partsOf(column).some(({ id }) => id === movingId))
   );
 
   const headings = useDropZone(drag, {
@@ -71,11 +69,17 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
     opened.current = true;
   }
 
-  function handleStopKey(taskId: string, event: KeyboardEvent) {
-    const next = !event.altKey && neighbourOf(grid, taskId, event.key);
+  function scrollToDriver(id: string | null) {
+    const column = grid.columns.find(({ driver }) => driver.id === id);
+    if (column)
+      scroll.scrollBy({ x: column.left - scroll.scrolledX.get(), y: 0 });
+  }
+
+  function handleArrow(fromId: string, event: KeyboardEvent) {
+    const next = !event.altKey && neighbourOf(grid, fromId, event.key);
     if (!next) return;
     event.preventDefault();
-    followedId.set(next.id);
+    followedId.set(next);
   }
 
   const top = headingHeight(useTextScale());
@@ -98,11 +102,17 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
           <View style={{ width: grid.width }}>
             <View style={[styles.headings, { height: top }]}>
               {grid.columns.map(column => (
-                <DriverHeading key={column.driver.id} column={column} />
+                <DriverHeading
+                  key={column.driver.id}
+                  column={column}
+                  onArrow={handleArrow}
+                />
               ))}
             </View>
             <ScrollView
               nestedScrollEnabled
+              role="group"
+              aria-label="Hours"
               tabIndex={0}
               showsVerticalScrollIndicator={false}
               onContentSizeChange={handleContentSize}
@@ -117,7 +127,7 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
                       key={`${column.driver.id} ${cell.band.date}`}
                       column={column}
                       cell={cell}
-                      onStopKey={handleStopKey}
+                      onArrow={handleArrow}
                     />
                   ))
                 )}
@@ -133,6 +143,8 @@ export default function CalendarGrid({ rounds }: CalendarGridProps) {
         scrolledX={scroll.scrolledX}
         overflow={viewWidth && grid.width - viewWidth}
         height={top}
+        drivers={grid.columns.map(column => column.driver)}
+        onFind={scrollToDriver}
         onPage={way => scroll.scrollBy({ x: way * viewWidth * PAGE, y: 0 })}
       />
     </View>

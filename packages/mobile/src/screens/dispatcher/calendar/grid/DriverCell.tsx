@@ -15,7 +15,7 @@ import type { Cell, Column } from '../layout/grid';
 import { snappedMinuteAt } from '../moving/placements';
 import WindowBlock, { type WindowBlockProps } from './WindowBlock';
 
-interface DriverCellProps extends Pick<WindowBlockProps, 'onStopKey'> {
+interface DriverCellProps extends Pick<WindowBlockProps, 'onArrow'> {
   column: Column;
   cell: Cell;
 }
@@ -23,7 +23,7 @@ interface DriverCellProps extends Pick<WindowBlockProps, 'onStopKey'> {
 export default function DriverCell({
   column: { driver, left, width },
   cell: { band, blocks },
-  onStopKey,
+  onArrow,
 }: DriverCellProps) {
   const { colours } = useTheme();
   const { onNewTask } = useCalendar();
@@ -60,7 +60,7 @@ export default function DriverCell({
         <WindowBlock
           key={block.key}
           block={block}
-          onStopKey={onStopKey}
+          onArrow={onArrow}
           driverId={driver.id}
           colour={driverColour(driver.colourIndex)}
         />

@@ -3,26 +3,29 @@ import { countOf } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
-import { GUTTER, space } from '../../../../theme/tokens';
+import { GUTTER, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { Column } from '../layout/grid';
+import { useFollowed } from '../useFollowed';
+import type { WindowBlockProps } from './WindowBlock';
 
-interface DriverHeadingProps {
+interface DriverHeadingProps extends Pick<WindowBlockProps, 'onArrow'> {
   column: Column;
 }
 
-const MOST_SCALE = 1.5;
 const TEXT_HEIGHT = 37;
 
 export const headingHeight = (textScale: number) =>
-  Math.round(TEXT_HEIGHT * Math.min(textScale, MOST_SCALE)) + GUTTER;
+  Math.round(TEXT_HEIGHT * Math.min(textScale, TIGHT_GROWTH)) + GUTTER;
 
 export default function DriverHeading({
-  column: { driver, cells, width },
+  column: { driver, cells, left, width },
+  onArrow,
 }: DriverHeadingProps) {
   const { colours } = useTheme();
   const { drag, onList } = useCalendar();
+  const followed = useFollowed(driver.id);
   const aimedAt = useWatched(
     drag.state,
     ({ target }) => target?.driverId === driver.id
@@ -33,6 +36,10 @@ export default function DriverHeading({
 
   return (
     <PressArea
+      {...followed}
+      // Tab stops at the first name, and the arrows go on from there.
+      tabIndex={left === 0 ? 0 : -1}
+      onKeyDown={event => onArrow(driver.id, event)}
       aria-label={`${driver.name}, ${counts}`}
       fill={aimedAt ? colours.selected : undefined}
       onPress={() => onList({ driverId: driver.id })}
@@ -44,7 +51,7 @@ export default function DriverHeading({
           variant="row"
           weight={600}
           numberOfLines={1}
-          maxFontSizeMultiplier={MOST_SCALE}
+          maxFontSizeMultiplier={TIGHT_GROWTH}
         >
           {driver.name}
         </AppText>
@@ -52,7 +59,7 @@ export default function DriverHeading({
           variant="detail"
           tone="neutral"
           numberOfLines={1}
-          maxFontSizeMultiplier={MOST_SCALE}
+          maxFontSizeMultiplier={TIGHT_GROWTH}
         >
           {counts}
         </AppText>
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.s,
     paddingLeft: space.s,
+    paddingRight: space.xs,
     borderLeftWidth: 1,
     borderBottomWidth: 1,
   },

@@ -4,9 +4,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../../components/ui';
 import { useWatched, type Watched } from '../../../../helpers/watched';
+import { useWide } from '../../../../hooks/useWide';
+import { TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
+import DriverFinder, { type DriverFinderProps } from './DriverFinder';
 
-interface EdgeButtonsProps {
+interface EdgeButtonsProps extends DriverFinderProps {
   scrolledX: Watched<number>;
   /** How much wider the grid is than its view. */
   overflow: number;
@@ -14,14 +17,18 @@ interface EdgeButtonsProps {
   onPage: (direction: -1 | 1) => void;
 }
 
+const FIND_FROM_DRIVERS = 12;
+
 export default function EdgeButtons({
   scrolledX,
   overflow,
   height,
   onPage,
+  ...finding
 }: EdgeButtonsProps) {
   const { colours } = useTheme();
   const look = [styles.button, { height, borderColor: colours.divider }];
+  const findable = useWide() && finding.drivers.length >= FIND_FROM_DRIVERS;
   const moreLeft = useWatched(scrolledX, x => x > 1);
   const moreRight = useWatched(scrolledX, x => x < overflow - 1);
   return (
@@ -33,6 +40,12 @@ export default function EdgeButtons({
           label="Previous drivers"
           onPress={() => onPage(-1)}
           style={[look, styles.left]}
+        />
+      )}
+      {findable && (
+        <DriverFinder
+          {...finding}
+          style={[look, { right: moreRight ? TARGET : 0 }]}
         />
       )}
       {moreRight && (

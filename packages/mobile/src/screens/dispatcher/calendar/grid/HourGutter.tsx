@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { clockTimeAt } from '../../../../helpers/taskWindow';
 import { useTextScale } from '../../../../theme/textScale';
-import { radius, space, TARGET } from '../../../../theme/tokens';
+import { radius, space, TARGET, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { heightAt, hourLines, type Band } from '../layout/bands';
 import DayButton from './DayButton';
@@ -19,12 +19,10 @@ interface HourGutterProps {
 
 const HOURS_WIDTH = 48;
 const LABEL_HEIGHT = 16;
-/** Any larger, and a phone would have more gutter than grid. */
-const MOST_SCALE = 1.3;
 
 export default function HourGutter({ bands, top, lift }: HourGutterProps) {
   const { colours } = useTheme();
-  const scale = Math.min(useTextScale(), MOST_SCALE);
+  const scale = Math.min(useTextScale(), TIGHT_GROWTH);
   const now = useNowPlace(bands);
   const week = bands.length > 1;
   const borderColor = colours.divider;

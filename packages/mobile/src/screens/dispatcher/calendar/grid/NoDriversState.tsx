@@ -11,7 +11,7 @@ export default function NoDriversState() {
     <EmptyState
       icon={Users}
       title="No drivers yet"
-      message="Each driver gets a column here once they have joined."
+      message="Each driver that you invite gets a column here."
       action={{
         label: 'Open Team',
         onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),

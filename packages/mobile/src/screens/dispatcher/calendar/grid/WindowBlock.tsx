@@ -7,26 +7,29 @@ import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { FilledBlock } from '../layout/blocks';
+import { countIdOf } from '../layout/neighbours';
 import StopChip from '../StopChip';
+import { useFollowed } from '../useFollowed';
 import { useRowHeight } from '../useRowHeight';
 
 export interface WindowBlockProps {
   block: FilledBlock;
   driverId: string;
   colour: string;
-  onStopKey: (taskId: string, event: KeyboardEvent) => void;
+  onArrow: (fromId: string, event: KeyboardEvent) => void;
 }
 
 export default function WindowBlock({
   block,
   driverId,
   colour,
-  onStopKey,
+  onArrow,
 }: WindowBlockProps) {
   const { colours, dark } = useTheme();
   const { onList } = useCalendar();
   const rowHeight = useRowHeight();
   const { stops, rows, top, bottom, lane, lanes } = block;
+  const followed = useFollowed(countIdOf(block));
   const others = stops.length - rows.length;
 
   return (
@@ -53,7 +56,7 @@ export default function WindowBlock({
       {rows.map(({ task, number, ...row }) => (
         <View
           key={task.id}
-          onKeyDown={event => onStopKey(task.id, event)}
+          onKeyDown={event => onArrow(task.id, event)}
           style={[styles.row, { top: row.top - top }]}
         >
           <StopChip
@@ -67,6 +70,8 @@ export default function WindowBlock({
       ))}
       {others > 0 && (
         <PressArea
+          {...followed}
+          onKeyDown={event => onArrow(countIdOf(block), event)}
           onPress={() =>
             onList({ driverId, taskIds: stops.map(({ task }) => task.id) })
           }

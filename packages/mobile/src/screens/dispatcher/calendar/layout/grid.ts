@@ -107,12 +107,8 @@ function bandsOf(rounds: readonly Round[], rowHeight: number) {
 
 const sumOf = (values: number[]) => values.reduce((a, b) => a + b, 0);
 
-export const rowsIn = ({ cells }: Pick<Column, 'cells'>) =>
-  cells.flatMap(({ band, blocks }) =>
-    blocks
-      .flatMap(block => block.rows)
-      .map(row => ({ ...row, top: band.top + row.top }))
-  );
+const rowsIn = ({ cells }: Pick<Column, 'cells'>) =>
+  cells.flatMap(cell => cell.blocks.flatMap(block => block.rows));
 
 /** Overlapping windows stand side by side while the whole fleet fits the view. A larger one takes as few lanes as it can. */
 export function layOutGrid(

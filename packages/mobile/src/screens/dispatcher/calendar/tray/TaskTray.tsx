@@ -7,10 +7,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useDropZone } from '../../../../components/drag';
 import { AppText } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
-import { useWide } from '../../../../hooks/useWide';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
-import { useTextScale } from '../../../../theme/textScale';
+import { usePanelWidth } from '../../../../theme/textScale';
 import { radius, shadows, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar, type Listing } from '../calendarContext';
@@ -24,22 +23,28 @@ interface TaskTrayProps {
   rounds: readonly Round[];
   listing: Listing | null;
   week: boolean;
+  docked: boolean;
 }
 
 const DOCKED_WIDTH = 280;
+const RAISED_ROWS = 6;
 
-export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
+export default function TaskTray({
+  rounds,
+  listing,
+  week,
+  docked,
+}: TaskTrayProps) {
   const { colours } = useTheme();
-  const wide = useWide();
   const height = useRowHeight();
-  const width = DOCKED_WIDTH * useTextScale();
+  const width = usePanelWidth(DOCKED_WIDTH);
   const { drag, onList } = useCalendar();
   const [raised, setRaised] = useState(false);
   const lines = useMemo(() => trayLines(rounds, listing), [rounds, listing]);
   const title =
     useAppSelector(selectMembersById)[listing?.driverId ?? '']?.name ??
     'Unscheduled';
-  const open = wide || raised || !!listing;
+  const open = docked || raised || !!listing;
 
   const aimedAt = useWatched(
     drag.state,
@@ -62,7 +67,7 @@ export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
     label: 'Back to unscheduled tasks',
     onPress: () => onList(null),
   };
-  const toggle = wide
+  const toggle = docked
     ? undefined
     : {
         icon: raised ? ChevronDown : ChevronUp,
@@ -76,8 +81,8 @@ export default function TaskTray({ rounds, listing, week }: TaskTrayProps) {
       role="region"
       aria-label={title}
       style={[
-        wide ? [styles.docked, { width }] : styles.drawer,
-        open && !wide && styles.raised,
+        docked ? [styles.docked, { width }] : styles.drawer,
+        open && !docked && [styles.raised, { height: RAISED_ROWS * height }],
         {
           backgroundColor: aimedAt ? colours.selected : colours.card,
           borderColor: colours.divider,
@@ -125,6 +130,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  raised: { height: '42%' },
+  raised: { maxHeight: '65%' },
   empty: { paddingHorizontal: space.l },
 });

@@ -9,7 +9,7 @@ import {
   PressArea,
   type UiAction,
 } from '../../../../components/ui';
-import { space } from '../../../../theme/tokens';
+import { space, TIGHT_GROWTH } from '../../../../theme/tokens';
 
 interface TrayHeaderProps {
   ref: Ref<View>;
@@ -30,7 +30,7 @@ export default function TrayHeader({
         variant="heading"
         level={2}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={TIGHT_GROWTH}
         style={styles.title}
       >
         {title}

@@ -7,7 +7,7 @@ import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper, IconButton } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
-import { useTextScale } from '../../../../theme/textScale';
+import { usePanelWidth } from '../../../../theme/textScale';
 import { radius, shadows, space } from '../../../../theme/tokens';
 
 interface DateBarProps {
@@ -31,7 +31,7 @@ export default function DateBar({
   const wide = useWide();
   const NewTaskButton = wide ? Button : IconButton;
   // A fixed width keeps the arrows under the pointer from one day to the next.
-  const flexBasis = DATE_WIDTH * useTextScale();
+  const flexBasis = usePanelWidth(DATE_WIDTH);
   return (
     <View style={[styles.bar, wide && styles.inPanel]}>
       <DateStepper

@@ -1,6 +1,6 @@
 // What a card about the board holds: a title, the way to close it, and the rest.
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
@@ -10,6 +10,10 @@ interface BoardCardProps {
   label: string;
   title: string;
   detail?: string;
+  /** Beside the way to close it. */
+  menu?: ReactNode;
+  /** For a card that offers a choice, which the Tab key would find only after the whole list. */
+  takesFocus?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,11 +22,23 @@ export default function BoardCard({
   label,
   title,
   detail,
+  menu,
+  takesFocus,
   onClose,
   children,
 }: BoardCardProps) {
+  const card = useRef<View>(null);
+  useEffect(() => {
+    if (takesFocus) card.current?.focus();
+  }, [takesFocus]);
   return (
-    <View role="region" aria-label={label} style={styles.card}>
+    <View
+      ref={card}
+      tabIndex={-1}
+      role="region"
+      aria-label={label}
+      style={styles.card}
+    >
       <View style={styles.header}>
         <View role="status" style={styles.words}>
           <AppText variant="heading" numberOfLines={2}>
@@ -34,12 +50,14 @@ export default function BoardCard({
             </AppText>
           )}
         </View>
-        <IconButton
-          icon={X}
-          label={`Close ${label.toLowerCase()}`}
-          onPress={onClose}
-          style={styles.close}
-        />
+        <View style={styles.corner}>
+          {menu}
+          <IconButton
+            icon={X}
+            label={`Close ${label.toLowerCase()}`}
+            onPress={onClose}
+          />
+        </View>
       </View>
       {children}
     </View>
@@ -50,5 +68,10 @@ const styles = StyleSheet.create({
   card: { gap: space.s },
   header: { flexDirection: 'row' },
   words: { flex: 1 },
-  close: { marginTop: -10, marginRight: -10, marginBottom: -space.m },
+  corner: {
+    flexDirection: 'row',
+    marginTop: -10,
+    marginRight: -10,
+    marginBottom: -space.s,
+  },
 });

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import { useListWidth } from '../../../../components/layout/map/useListWidth';
 import { Card } from '../../../../components/ui';
-import { useTextScale } from '../../../../theme/textScale';
+import { usePanelWidth, useTextScale } from '../../../../theme/textScale';
 import { shadows, space } from '../../../../theme/tokens';
 
 interface FloatingCardProps extends Pick<ViewProps, 'children' | 'onLayout'> {
@@ -27,7 +27,7 @@ export default function FloatingCard({
   const textScale = useTextScale();
   const room = useWindowDimensions().width - useListWidth();
   const place = {
-    width: WIDTH * Math.sqrt(textScale),
+    width: usePanelWidth(WIDTH),
     marginTop: room < BESIDE_BUTTONS_FROM * textScale ? buttonsHeight : 0,
   };
   return (

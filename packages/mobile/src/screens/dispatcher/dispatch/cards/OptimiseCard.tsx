@@ -40,6 +40,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
       label="Optimise result"
       title={describeOutcome(result)}
       detail={driver?.name}
+      takesFocus={!!alternative}
       onClose={onClose}
     >
       {!alreadyBest && (

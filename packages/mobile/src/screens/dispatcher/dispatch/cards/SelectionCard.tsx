@@ -27,6 +27,7 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
       label="Selection"
       title={only?.title ?? `${countOf(tasks.length, 'task')} selected`}
       detail={only?.address}
+      menu={<TaskMenu tasks={tasks} />}
       onClose={onClose}
     >
       {only && wide && <TaskSummary task={only} />}
@@ -50,7 +51,6 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
             style={styles.action}
           />
         )}
-        <TaskMenu tasks={tasks} />
       </View>
     </BoardCard>
   );
@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     gap: space.s,
   },
   action: { flexGrow: 1 },

@@ -2,9 +2,11 @@
 import { formatWindow, type Task } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, StateBadge } from '../../../../components/ui';
+import { AppText, Avatar, Badge, StateBadge } from '../../../../components/ui';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { space } from '../../../../theme/tokens';
 
 interface TaskSummaryProps {
@@ -13,6 +15,7 @@ interface TaskSummaryProps {
 
 export default function TaskSummary({ task }: TaskSummaryProps) {
   const window = formatWindow(task, useOrganisation().timezone);
+  const driver = useAppSelector(selectMembersById)[task.driverId ?? ''];
   const client = [task.clientName, task.clientPhone, task.reference]
     .filter(Boolean)
     .join(' · ');
@@ -26,6 +29,14 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
           <Badge tone="progress" label="Approximate pin" />
         )}
       </View>
+      {driver && (
+        <View style={styles.driver}>
+          <Avatar member={driver} size={24} />
+          <AppText variant="row" numberOfLines={1} style={styles.name}>
+            {driver.name}
+          </AppText>
+        </View>
+      )}
       {!!task.failReason && (
         <AppText tone="trouble" numberOfLines={3}>
           {task.failReason}
@@ -43,5 +54,7 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.s },
+  driver: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  name: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -8,7 +8,7 @@ import { ScrollView } from 'react-native';
 import Skippable from '../../../../components/tasks/keys/Skippable';
 import UnloadedState from '../../../../components/tasks/UnloadedState';
 import { EmptyState } from '../../../../components/ui';
-import { useLiveRange } from '../../../../hooks/server/useLiveRange';
+import type { useLiveRange } from '../../../../hooks/server/useLiveRange';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import AttentionList from '../attention/AttentionList';
@@ -20,6 +20,7 @@ import BoardList from './BoardList';
 import FirstSteps from './FirstSteps';
 
 interface DayListProps {
+  live: ReturnType<typeof useLiveRange>;
   day: Day;
   view: BoardView;
   date: string;
@@ -28,6 +29,7 @@ interface DayListProps {
 }
 
 export default function DayList({
+  live: { loaded, ...reading },
   day,
   view,
   onSearchFocus,
@@ -35,7 +37,6 @@ export default function DayList({
 }: DayListProps) {
   const { date } = moment;
   const navigation = useNavigation<DispatcherNavigation>();
-  const { loaded, ...reading } = useLiveRange(date);
   const wide = useWide();
   const firstSteps = <FirstSteps day={day} {...moment} />;
 

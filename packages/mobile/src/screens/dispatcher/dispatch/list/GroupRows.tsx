@@ -46,7 +46,9 @@ export default function GroupRows({
           arrivalMinute={arrival && Math.floor(arrival.atMs / MINUTE_MS)}
           lateMinutes={Math.ceil((arrival?.lateS ?? 0) / 60)}
           selected={selection.tasks.includes(task)}
-          focused={cursor?.by === 'keys' && cursor.task.id === task.id}
+          reachedBy={
+            cursor?.by === 'keys' && cursor.task.id === task.id ? cursor : null
+          }
           onPickUp={onPickUp}
         />
       </View>

@@ -4,7 +4,12 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import { driverName } from '../../../../components/tasks/driverOptions';
+import {
+  describePresence,
+  isAbsent,
+} from '../../../../components/tasks/presenceWords';
 import { AppText } from '../../../../components/ui';
+import { useNow } from '../../../../hooks/useNow';
 import { radius, space } from '../../../../theme/tokens';
 import type { Group } from '../day/buildDay';
 import { useAimedLook } from './useAimedLook';
@@ -16,9 +21,10 @@ interface DockCellProps {
 }
 
 export default memo(function DockCell({
-  group: { driver, driverId, tasks },
+  group: { driver, driverId, tasks, presence },
   ...size
 }: DockCellProps) {
+  const nowMs = useNow();
   return (
     <View style={[styles.cell, size, useAimedLook(driverId)]}>
       <DriverMark driver={driver} size={26} />
@@ -26,8 +32,16 @@ export default memo(function DockCell({
         <AppText variant="label" numberOfLines={1}>
           {driverName(driver)}
         </AppText>
-        <AppText variant="caption" weight={400} tone="neutral">
+        <AppText
+          variant="caption"
+          weight={400}
+          tone="neutral"
+          numberOfLines={1}
+        >
           {tasks.filter(task => isOpen(task.state)).length} open
+          {presence &&
+            isAbsent(presence) &&
+            ` · ${describePresence(presence, nowMs)}`}
         </AppText>
       </View>
     </View>

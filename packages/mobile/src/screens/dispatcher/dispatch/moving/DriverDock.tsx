@@ -8,7 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDropZone, useScroller } from '../../../../components/drag';
 import { useListWidth } from '../../../../components/layout/map/useListWidth';
-import { useWide } from '../../../../hooks/useWide';
+import { useSideways } from '../../../../hooks/useWide';
 import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
@@ -31,8 +31,8 @@ function useGrid(count: number) {
   const textScale = useTextScale();
   const top = useSafeAreaInsets().top + space.m;
   const cellHeight = TARGET * textScale;
-  const listWidth = useListWidth();
-  if (!useWide()) {
+  const listWidth = useListWidth(useSideways());
+  if (listWidth === width) {
     const room = width - 2 * space.m;
     const columns = Math.max(
       2,

@@ -53,7 +53,7 @@ export default function MoveGhost({
       <AppText variant="row" weight={600} numberOfLines={1}>
         {tasks.length === 1 ? tasks[0]?.title : countOf(tasks.length, 'task')}
       </AppText>
-      <AppText variant="detail" tone="neutral" numberOfLines={1}>
+      <AppText variant="detail" tone="neutral" numberOfLines={2}>
         {group
           ? `To ${driverName(group.driver)}`
           : 'Drop on a driver, or between stops'}

@@ -1,6 +1,10 @@
 // Optimise, and the menu of what else can be done with a whole group.
 import { useNavigation } from '@react-navigation/native';
-import { isOpen, OPTIMISE_MIN_TASKS } from '@vanward/shared';
+import {
+  isOpen,
+  OPTIMISE_MAX_TASKS,
+  OPTIMISE_MIN_TASKS,
+} from '@vanward/shared';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Focus from 'lucide-react-native/icons/focus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -42,7 +46,7 @@ export default function GroupActions({
   };
   const optimise = !!driver &&
     open.length >= OPTIMISE_MIN_TASKS && {
-      label: 'Optimise',
+      label: open.length > OPTIMISE_MAX_TASKS ? 'Plan route' : 'Optimise',
       disabled: actions.offline,
       onPress: () => handleOptimise(driver.id),
     };

@@ -2,7 +2,7 @@
 import { formatCount } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
+import { memo, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import { driverName } from '../../../../components/tasks/driverOptions';
@@ -11,7 +11,7 @@ import {
   PRESENCE_TONES,
 } from '../../../../components/tasks/presenceWords';
 import { AppIcon, AppText, Badge, PressArea } from '../../../../components/ui';
-import { space, TARGET } from '../../../../theme/tokens';
+import { radius, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
@@ -34,8 +34,13 @@ export default memo(function GroupHeader({
 }: GroupHeaderProps) {
   const { driver, driverId, presence, tasks } = group;
   const { colours } = useTheme();
-  const { onToggleGroup } = useBoardHandlers();
+  const { onEnterGroup, onToggleGroup } = useBoardHandlers();
   const aimedLook = useAimedLook(driverId);
+  const handleKey = (event: KeyboardEvent) => {
+    if (event.key !== 'ArrowDown') return;
+    event.preventDefault();
+    onEnterGroup(driverId);
+  };
   return (
     <View
       role="group"
@@ -51,6 +56,7 @@ export default memo(function GroupHeader({
           aria-expanded={!collapsed}
           fill="transparent"
           onPress={() => onToggleGroup(driverId)}
+          onKeyDown={handleKey}
           style={styles.toggle}
         >
           <DriverMark driver={driver} />
@@ -104,7 +110,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
     minHeight: TARGET,
-    paddingLeft: space.l,
+    marginLeft: space.s,
+    paddingLeft: space.s,
+    borderRadius: radius.control,
   },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinking: { flexShrink: 1 },

@@ -8,10 +8,11 @@ import { useTaskActions } from '../../../../components/tasks/taskActions';
 import TaskMenu from '../../../../components/tasks/TaskMenu';
 import { AppIcon, AppText, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
-import { space } from '../../../../theme/tokens';
+import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers, type PickMode } from '../boardContext';
 import { useCramped } from '../list/useCramped';
+import type { Cursor } from '../view/useSelection';
 import StopHandle from './StopHandle';
 import TaskTiming, { type TaskTimingProps } from './TaskTiming';
 
@@ -19,10 +20,13 @@ interface TaskRowProps extends TaskTimingProps {
   number: number | null;
   colour: string;
   selected: boolean;
-  /** Takes the keyboard's focus. */
-  focused: boolean;
+  /** The key press that brings the focus here. */
+  reachedBy: Cursor | null;
   onPickUp: (task: Task) => readonly Task[];
 }
+
+/** A row that is drawn again, after a search or a scroll, must not take the focus a second time. */
+const followed = new WeakSet<Cursor>();
 
 function pickMode(event: GestureResponderEvent, usual: PickMode) {
   const { shiftKey, ctrlKey, metaKey } =
@@ -35,7 +39,7 @@ export default memo(function TaskRow({
   number,
   colour,
   selected,
-  focused,
+  reachedBy,
   onPickUp,
   ...timing
 }: TaskRowProps) {
@@ -51,8 +55,10 @@ export default memo(function TaskRow({
   );
   const body = useRef<View>(null);
   useEffect(() => {
-    if (focused) body.current?.focus();
-  }, [focused]);
+    if (!reachedBy || followed.has(reachedBy)) return;
+    followed.add(reachedBy);
+    body.current?.focus();
+  }, [reachedBy]);
 
   // A row that goes from under the pointer hears of no leaving.
   useEffect(
@@ -137,7 +143,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
-    paddingLeft: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.small,
   },
   words: { flex: 1 },
   menu: { justifyContent: 'center', paddingRight: space.xs },

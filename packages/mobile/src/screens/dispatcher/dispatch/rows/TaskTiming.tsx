@@ -9,7 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { AppText, StateBadge } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { space } from '../../../../theme/tokens';
+import { space, TIGHT_GROWTH } from '../../../../theme/tokens';
 
 export interface TaskTimingProps {
   task: Task;
@@ -53,7 +53,7 @@ export default function TaskTiming({
           tone={late ? 'trouble' : 'neutral'}
           tabular
           numberOfLines={1}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={TIGHT_GROWTH}
         >
           {note}
         </AppText>
