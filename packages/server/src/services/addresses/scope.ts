@@ -30,17 +30,19 @@ const recentStops = prepared(db =>
 const median = (values: number[]) =>
   values.sort((a, b) => a - b)[values.length >> 1]!;
 
-/** The middle of the latest tasks, which one stray pin cannot move; before any task, where a driver starts. */
+/** One stray pin cannot move it. */
+export const middleOf = (pins: Point[]): Point => ({
+  lat: median(pins.map(({ lat }) => lat)),
+  lng: median(pins.map(({ lng }) => lng)),
+});
+
+/** The middle of the latest tasks; before any task, where a driver starts. */
 export async function centreOfWork(
   db: Queryable,
   orgId: string
 ): Promise<Point | undefined> {
   const stops = await recentStops(db).execute({ orgId });
-  if (stops.length > 0)
-    return {
-      lat: median(stops.map(({ lat }) => lat)),
-      lng: median(stops.map(({ lng }) => lng)),
-    };
+  if (stops.length > 0) return middleOf(stops);
   const [driver] = await db
     .select({ start: members.startPlace })
     .from(members)

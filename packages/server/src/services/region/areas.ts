@@ -5,6 +5,7 @@ import type { MapArea } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import { prepared, type Database } from '../../db/database';
 import { areas } from '../../db/schema';
+import { sharedRead } from '../../db/sharedRead';
 
 /** The import command has this much of a server. */
 export interface AreaStorage {
@@ -25,9 +26,11 @@ const selectCurrent = prepared(db =>
   db.select().from(areas).where(eq(areas.current, true)).prepare('current_area')
 );
 
+const readCurrent = sharedRead((db: Database) => selectCurrent(db).execute());
+
 /** Read afresh for each use, so that every process follows an import at once. */
 export async function findCurrentArea({ db }: AreaStorage) {
-  const [area] = await selectCurrent(db).execute();
+  const [area] = await readCurrent(db, undefined);
   return area?.bounds ? { ...area, bounds: area.bounds } : undefined;
 }
 

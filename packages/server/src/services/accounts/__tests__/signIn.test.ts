@@ -41,6 +41,14 @@ describe('a mailed code', () => {
     await signIn({ link }).expect(401);
   });
 
+  test("lets 50 drivers on one depot's network in, each after a slip", async () => {
+    for (const email of Array.from({ length: 50 }, () => uniqueEmail())) {
+      await signIn({ email, code: '000000' }).expect(401);
+      const { link } = await askForCode(server, email);
+      await signIn({ link }).expect(200);
+    }
+  });
+
   test('does not open another address', async () => {
     const { code } = await askForCode(server, uniqueEmail());
     await signIn({ email: uniqueEmail(), code }).expect(401);

@@ -200,6 +200,10 @@ describe('a sheet', () => {
       { address: 'Auweg 5a, 9490 Vaduz' },
     ],
     [
+      'Straße;Ort;PLZ;Kisten\nAuweg 5;Vaduz;9.490;4',
+      { address: 'Auweg 5, Vaduz, 9490', load: 4 },
+    ],
+    [
       'Address,City\n"1 York Road, York",York',
       { address: '1 York Road, York' },
     ],

@@ -25,6 +25,7 @@ export interface Span {
 }
 
 export const NOON = 720;
+export const WHOLE_DAY = 1440;
 const SERIAL_DAY_ZERO = '1899-12-30';
 
 const CLOCK =
@@ -45,7 +46,7 @@ const ZONED =
 const RANGE_GAP = / ?(?:[-~/]|\b(?:to|till|until|and|bis|tot)\b) ?| [aà] /g;
 
 const fromDayShare = (share: number): Clock => ({
-  minutes: Math.round(share * 2 * NOON),
+  minutes: Math.round(share * WHOLE_DAY),
   style: 'exact',
 });
 
@@ -56,7 +57,7 @@ function matchClock(text: string): Clock | undefined {
     CLOCK.exec(CLOCK_WORDS.get(text) ?? text) ?? [];
   const hour = Number(hourText);
   const minutes = hour * 60 + Number(minuteText ?? 0);
-  if (!hourText || minutes > 2 * NOON || (letter === 'a' && hour > 12))
+  if (!hourText || minutes > WHOLE_DAY || (letter === 'a' && hour > 12))
     return undefined;
   if (letter)
     return {

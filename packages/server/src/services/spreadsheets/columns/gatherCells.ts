@@ -19,8 +19,13 @@ const CODES: ImportField[] = [
   'clientPhone',
 ];
 
-const textFor = (field: ImportField, cell = '') =>
-  CODES.includes(field) ? cell.replace(/^(\d+)\.0$/, '$1') : cell;
+/** A number format makes 69,115 of a postcode. */
+const GROUPED_POSTCODE = /^(\d\d?)[.,'’ ](\d{3})$/;
+
+function textFor(field: ImportField, cell = '') {
+  const text = CODES.includes(field) ? cell.replace(/^(\d+)\.0$/, '$1') : cell;
+  return field === 'postcode' ? text.replace(GROUPED_POSTCODE, '$1$2') : text;
+}
 
 export function cellGatherer(headings: string[], columns: ImportColumns) {
   const sources = IMPORT_FIELDS.flatMap(field => {

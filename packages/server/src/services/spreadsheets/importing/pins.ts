@@ -9,6 +9,7 @@ import {
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import { geocodeAll } from '../../addresses/geocode';
+import { middleOf } from '../../addresses/scope';
 import { findCurrentArea } from '../../region/areas';
 import type { TaskRow } from '../../tasks/taskRows';
 import { joinAddress } from '../rows/readPlace';
@@ -99,28 +100,17 @@ async function lookUp(
   );
 }
 
-const quantile = (values: number[], share: number) =>
-  values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) * share)] ??
-  0;
-
 function doubtStrays(rows: PinnedRow[]) {
   const pinned = rows.flatMap(row => {
     const { lat, lng } = { ...row.stored, ...row.fields };
     return lat === undefined || lng === undefined ? [] : { row, lat, lng };
   });
   if (pinned.length < 3) return;
-  const centre = {
-    lat: quantile(
-      pinned.map(pin => pin.lat),
-      0.5
-    ),
-    lng: quantile(
-      pinned.map(pin => pin.lng),
-      0.5
-    ),
-  };
+  const centre = middleOf(pinned);
   const away = (point: Point) => haversineM(centre, point);
-  const limit = Math.max(FAR_M, FAR_TIMES * quantile(pinned.map(away), MOST));
+  const distances = pinned.map(away).sort((a, b) => a - b);
+  const reachOfMost = distances[Math.floor((pinned.length - 1) * MOST)]!;
+  const limit = Math.max(FAR_M, FAR_TIMES * reachOfMost);
   for (const { row, lat, lng } of pinned) {
     if (
       row.pinSettled ||

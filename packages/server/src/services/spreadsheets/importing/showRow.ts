@@ -11,6 +11,7 @@ import {
   type TaskType,
 } from '@vanward/shared';
 import { LRUCache } from 'lru-cache';
+import { WHOLE_DAY } from '../cells/moments';
 import { shorten, tidyText } from '../cells/text';
 import { complain, hasProblemIn, type WindowEnd } from '../rows/sheetRow';
 import { actionOn, BACKWARD_WINDOW } from './matching';
@@ -24,7 +25,6 @@ interface SheetFacts {
 }
 
 const TEXTS = ['title', 'address', 'notes', 'clientName', 'reference'] as const;
-const DAY_MINUTES = 1440;
 const TITLE_LENGTH = 80;
 
 /** A sheet repeats a few times thousands of times over, and zone arithmetic is slow. */
@@ -37,7 +37,7 @@ function instantOf(end: WindowEnd, taskDate: string, timezone: string) {
   if ('instant' in end) return end.instant;
   const date = addDays(
     end.date ?? taskDate,
-    Math.floor(end.minutes / DAY_MINUTES)
+    Math.floor(end.minutes / WHOLE_DAY)
   );
   return instants.memo(
     `${date} ${toIso(end.minutes * MINUTE_MS).slice(11, 16)} ${timezone}`

@@ -14,6 +14,7 @@ import {
   readDay,
   readSpan,
   readTime,
+  WHOLE_DAY,
   type Moment,
 } from '../cells/moments';
 import {
@@ -35,7 +36,6 @@ type Sourced = Moment & { field: ImportField };
 type Schedule = Partial<Record<'day' | 'start' | 'end', Sourced>>;
 type Habits = Calendar & { uses24Hours: boolean };
 
-const WHOLE_DAY = 2 * NOON;
 const EVENING = 18 * 60;
 
 function readMoments(row: SheetRow, today: string): Schedule {

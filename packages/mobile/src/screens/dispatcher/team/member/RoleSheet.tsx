@@ -43,12 +43,7 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
     }
   );
   return (
-    <SaveSheet
-      title="Name and role"
-      saving={saving}
-
-      onClose={onClose}
-    >
+    <SaveSheet title="Name and role" saving={saving} onClose={onClose}>
       <TextField
         control={control}
         name="name"

@@ -1,0 +1,40 @@
+// A new firm's way to its first optimised route.
+import { makeFirm, signedIn, uniqueEmail } from '../../support/firm';
+import { dragOnto, expectStops, groupHeader, taskRow } from '../support/board';
+import { expect, press, test } from '../support/fixtures';
+
+/** On one line, outside any map area. */
+const LATITUDES = { South: 10, North: 10.2, Middle: 10.1 };
+
+test('one person is led to an optimised route, which waits for the invited driver', async ({
+  server,
+  openAs,
+}) => {
+  const firm = await makeFirm(server, { drivers: 0 });
+  const page = await openAs(firm.admin);
+  const email = uniqueEmail();
+  await press(page, /^Invite a driver/);
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByLabel('Name (optional)').fill('New van');
+  await press(page, 'Send invite');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const van = groupHeader(page, 'New van');
+  const dragged: string[] = [];
+  for (const [title, lat] of Object.entries(LATITUDES)) {
+    await firm.addTask({ title, lat, lng: 10 });
+    await dragOnto(taskRow(page, title), van);
+    dragged.push(title);
+    await expectStops(page, 'New van', dragged);
+  }
+  await expect(van).toContainText('Invited');
+  await expect(van).toContainText('estimated');
+  await press(van, /^Optimise/);
+  await expect(page.getByText('from the first task')).toBeVisible();
+  await expectStops(page, 'New van', ['South', 'Middle', 'North']);
+  await expect(page.getByText('Your first route')).toBeHidden();
+
+  const driver = await signedIn(server, email);
+  expect((await driver.get('/changes')).body.tasks).toHaveLength(3);
+  await expect(van).toContainText('Off shift');
+});
