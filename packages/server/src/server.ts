@@ -12,7 +12,7 @@ async function main() {
   const server = await launchServer(parts, serveWebApp(WEB_APP_DIR));
   log.info({ port: server.port, url: settings.PUBLIC_URL }, 'Vanward is ready');
   warmUp(server.context).catch(err =>
-    log.warn({ err }, 'The road engine did not start')
+    log.warn({ err }, 'The road engine or the planner did not start')
   );
 
   // A fault in background work must not cut off every driver.

@@ -1,6 +1,7 @@
 // Loaded into a server under test, since no signal reaches a single thread.
 const fates = [
-  // The thread that the server starts with.
+  // The two threads that the server starts with.
+  () => undefined,
   () => undefined,
   // Its first message says that it is ready, and is answered with a job.
   thread => thread.once('message', () => setImmediate(kill, thread, 'at work')),

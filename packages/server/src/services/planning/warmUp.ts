@@ -10,8 +10,7 @@ const STEP_DEGREES = 0.001;
 
 export async function warmUp(context: ServerContext) {
   const area = await findCurrentArea(context);
-  if (!area) return;
-  const [west, south, east, north] = area.bounds;
+  const [west, south, east, north] = area?.bounds ?? [0, 0, 0, 0];
   const points = Array.from({ length: SIDE ** 2 }, (_, index) => ({
     lat: (south + north) / 2 + Math.floor(index / SIDE) * STEP_DEGREES,
     lng: (west + east) / 2 + (index % SIDE) * STEP_DEGREES,
@@ -19,7 +18,7 @@ export async function warmUp(context: ServerContext) {
   const table = emptyTable(points.length);
   estimateMissingTrips(table, points, 'car');
   await Promise.all([
-    context.roads.matrix(points, 'car'),
+    area && context.roads.matrix(points, 'car'),
     searchOrders(context.solver, {
       profiles: [{ durations: table.seconds, distances: table.metres }],
       stops: points.map((_, place) => ({ place, service: 0 })),

@@ -100,7 +100,7 @@ export class Letterhead {
       .scale(MARK_SIDE / 64)
       .roundedRect(0, 0, 64, 64, 15)
       .fill(BRAND.blue)
-      .path('M13 23 27 47 48 17M36.5 17.5 48.5 16 51 28')
+      .path(BRAND.mark)
       .lineWidth(6.5)
       .lineCap('round')
       .lineJoin('round')
