@@ -139,7 +139,7 @@ test('the panel opens over its screen, and links a failed task with its retry', 
   await press(detail, 'Try again');
   await press(page.getByRole('dialog'), /^(Try again|Create)/);
   await press(detail, 'Open next try');
-  await expect(detail).toContainText('This task tries a failed one again');
+  await expect(detail).toContainText('This is another try at a failed task');
   await press(detail, 'Open last try');
   await expect(detail).toContainText('Nobody home');
 
@@ -147,4 +147,6 @@ test('the panel opens over its screen, and links a failed task with its retry', 
   await expect(page).toHaveURL('/calendar');
   await page.goto(`/tasks/${randomUUID()}`);
   await expect(detail).toContainText('There is no such task');
+  await page.goto(`/tasks/${task.id.slice(0, 20)}/edit`);
+  await expect(page.getByText('There is no such task')).toBeVisible();
 });

@@ -59,7 +59,7 @@ test('good rows are imported while the rest are fixed in place', async ({
   await expectAccessible(page);
 
   const sheet = page.getByRole('dialog');
-  await rowOf(page, 'Sam Reed').click();
+  await press(page, 'Check 3 rows');
   await sheet.getByRole('textbox', { name: 'Time window' }).fill('4-6');
   await press(sheet, 'Use this row');
   await expect(sheet).toContainText('could be morning or afternoon');
@@ -67,11 +67,13 @@ test('good rows are imported while the rest are fixed in place', async ({
   await sheet.getByRole('textbox', { name: 'Time window' }).fill('4-6pm');
   await press(sheet, 'Use this row');
 
-  await rowOf(page, 'The Old Barn').click();
+  await expect(sheet).toContainText('The Old Barn');
   await sheet.getByRole('region', { name: 'Map for placing the pin' }).click();
   await expect(sheet).toContainText('Drag the pin');
   await press(sheet, 'Use this row');
 
+  await expect(sheet).toContainText('Ivy Cole');
+  await press(sheet, 'Cancel');
   await rowOf(page, 'Ivy Cole').click();
   await expect(sheet).toContainText('The pin is approximate');
   await press(sheet, 'Use this row');

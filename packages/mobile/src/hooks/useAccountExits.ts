@@ -55,7 +55,7 @@ export function useAccountExits({
     },
     erase: async () => {
       const message =
-        'Your name, address and locations are erased for good. Any firm that you worked for keeps its task history and proof.';
+        'Your name, e-mail address and locations are erased for good. Any firm that you worked for keeps its task history and proof.';
       if (!(await ask('Delete your account?', message, 'Delete account')))
         return;
       await attempt(async () => {

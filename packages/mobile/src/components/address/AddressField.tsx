@@ -3,7 +3,12 @@ import { geocodeApi, type GeocodeResult } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import { useId, useState, type Ref } from 'react';
-import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 import { ARROW_STEPS } from '../../helpers/keys/arrowSteps';
 import { useHttp } from '../../hooks/server/useHttp';
 import { useStableHandler } from '../../hooks/useStableHandler';
@@ -96,39 +101,44 @@ export default function AddressField({
   return (
     <FieldFrame
       label={label}
+      style={listed && styles.onTop}
       noteId={`${id}note`}
       hint={current && !listed ? `${trouble} ${fallback}` : hint}
       error={listed ? undefined : error}
     >
-      <TextBox
-        {...box}
-        label={label}
-        role="combobox"
-        aria-expanded={listed}
-        aria-controls={listed ? id : undefined}
-        aria-activedescendant={listed ? `${id}${activeIndex}` : undefined}
-        aria-describedby={error || hint ? `${id}note` : undefined}
-        icon={value.pin ? CircleCheck : Search}
-        placeholder="Address or place"
-        autoComplete="off"
-        autoCorrect={false}
-        blurOnSubmit={false}
-        invalid={!!error}
-        value={value.text}
-        onChangeText={handleChangeText}
-        onKeyPress={handleKeyPress}
-        onSubmitEditing={handleSubmit}
-        onFocus={() => setOpen(!value.pin)}
-        onBlur={handleBlur}
-      />
-      {listed && (
-        <SuggestionList
-          id={id}
-          results={results}
-          activeIndex={activeIndex}
-          onChoose={handleChoose}
+      <View>
+        <TextBox
+          {...box}
+          label={label}
+          role="combobox"
+          aria-expanded={listed}
+          aria-controls={listed ? id : undefined}
+          aria-activedescendant={listed ? `${id}${activeIndex}` : undefined}
+          aria-describedby={error || hint ? `${id}note` : undefined}
+          icon={value.pin ? CircleCheck : Search}
+          placeholder="Address or place"
+          autoComplete="off"
+          autoCorrect={false}
+          blurOnSubmit={false}
+          invalid={!!error}
+          value={value.text}
+          onChangeText={handleChangeText}
+          onKeyPress={handleKeyPress}
+          onSubmitEditing={handleSubmit}
+          onFocus={() => setOpen(!value.pin)}
+          onBlur={handleBlur}
         />
-      )}
+        {listed && (
+          <SuggestionList
+            id={id}
+            results={results}
+            activeIndex={activeIndex}
+            onChoose={handleChoose}
+          />
+        )}
+      </View>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ onTop: { zIndex: 1 } });

@@ -1,7 +1,9 @@
 // The matching addresses, below the box in which one is typed.
 import type { GeocodeResult } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { useWide } from '../../hooks/useWide';
+import { shadows } from '../../theme/tokens';
 import { Badge, Card, LISTBOX_ROLE, ListRow } from '../ui';
 
 interface SuggestionListProps {
@@ -23,12 +25,14 @@ export default function SuggestionList({
   activeIndex,
   onChoose,
 }: SuggestionListProps) {
+  const wide = useWide();
   return (
     <Card
       rows
       id={id}
       role={LISTBOX_ROLE}
       aria-label="Suggestions"
+      style={[styles.list, wide && styles.floating]}
       {...keepFocus}
     >
       {results.map((result, index) => (
@@ -53,3 +57,14 @@ export default function SuggestionList({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { marginTop: 6 },
+  // The fields below hold still. On a phone the list has to scroll clear of the keyboard.
+  floating: {
+    ...shadows.overlay,
+    position: 'absolute',
+    top: '100%',
+    width: '100%',
+  },
+});

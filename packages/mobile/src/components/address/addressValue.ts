@@ -1,5 +1,11 @@
 // An address while it is being entered, which may not have its pin yet.
-import type { GeocodeResult, Point, TaskFields } from '@vanward/shared';
+import {
+  addressSchema,
+  type GeocodeResult,
+  type Point,
+  type TaskFields,
+} from '@vanward/shared';
+import { z } from 'zod';
 
 export interface Pin extends Point {
   source: TaskFields['pinSource'];
@@ -9,6 +15,19 @@ export interface AddressValue {
   text: string;
   pin: Pin | null;
 }
+
+/** A stop's address, which needs both its text and its pin. */
+export const pinnedAddressSchema = z
+  .custom<AddressValue>()
+  .transform(({ text, pin }, context) => {
+    const { data: address, error } = addressSchema.safeParse(text);
+    if (address && pin) return { text: address, pin };
+    context.addIssue(
+      error?.issues[0]?.message ??
+        'Choose a suggestion, or place the pin on the map'
+    );
+    return z.NEVER;
+  });
 
 export const addressOf = ({
   label,

@@ -1,6 +1,6 @@
 // A field's label above it, and its hint or error below.
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../ui';
 
 interface FieldFrameProps {
@@ -9,6 +9,7 @@ interface FieldFrameProps {
   error?: string;
   /** For the input's `aria-describedby`. */
   noteId?: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -17,10 +18,11 @@ export default function FieldFrame({
   hint,
   error,
   noteId,
+  style,
   children,
 }: FieldFrameProps) {
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, style]}>
       {!!label && (
         <AppText aria-hidden variant="label">
           {label}

@@ -89,6 +89,7 @@ export default function ListRow({
   return (
     <PressArea
       {...rest}
+      dataSet={{ filled: flush }}
       fill={selected ? colours.selected : unselected}
       onPress={() => onPress()}
       style={rowStyle}
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.m,
+    rowGap: space.xs,
   },
   // An automatic least width keeps the longest word whole.
   titles: { flexGrow: 1, flexShrink: 1, minWidth: 'auto', maxWidth: '100%' },

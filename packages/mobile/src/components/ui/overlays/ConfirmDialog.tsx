@@ -37,21 +37,21 @@ export default function ConfirmDialog({
           </AppText>
           <AppText tone="neutral">{message}</AppText>
           {!!warning && <Banner tone="progress" message={warning} />}
-          <View style={styles.buttons}>
-            <Button
-              variant="secondary"
-              label={cancelLabel}
-              onPress={handleCancel}
-              style={styles.button}
-            />
-            <Button
-              variant={destructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-              style={styles.button}
-            />
-          </View>
         </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            label={cancelLabel}
+            onPress={handleCancel}
+            style={styles.button}
+          />
+          <Button
+            variant={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+            style={styles.button}
+          />
+        </View>
       </RisingView>
     </ModalLayer>
   );
@@ -65,12 +65,13 @@ const styles = StyleSheet.create({
     maxHeight: '90%',
     borderRadius: radius.sheet,
   },
-  content: { gap: space.m, padding: space.xl },
+  content: { gap: space.m, padding: space.xl, paddingBottom: space.m },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.m,
-    marginTop: space.m,
+    padding: space.xl,
+    paddingTop: space.m,
   },
   button: { flexGrow: 1, minWidth: 130 },
 });

@@ -124,25 +124,21 @@ export default function FormSheet({
             {children}
           </ScrollView>
         )}
-        {!!failure && (
-          <Banner tone="trouble" message={failure} style={styles.failure} />
-        )}
         {action && (
-          <View
-            style={[
-              styles.footer,
-              wide && styles.wideFooter,
-              { borderColor: colours.divider },
-            ]}
-          >
-            {wide && (
-              <Button
-                variant="secondary"
-                label="Cancel"
-                onPress={handleClose}
-              />
+          <View style={[styles.footer, { borderColor: colours.divider }]}>
+            {!!failure && <Banner tone="trouble" message={failure} />}
+            {wide ? (
+              <View style={styles.buttons}>
+                <Button
+                  variant="secondary"
+                  label="Cancel"
+                  onPress={handleClose}
+                />
+                <Button {...action} />
+              </View>
+            ) : (
+              <Button large {...action} />
             )}
-            <Button large={!wide} {...action} />
           </View>
         )}
       </RisingView>
@@ -177,16 +173,16 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: 2, paddingTop: 9 },
   content: { gap: space.l, padding: GUTTER, paddingTop: space.m },
-  failure: { marginHorizontal: GUTTER, marginBottom: space.m },
   footer: {
     gap: space.m,
     paddingVertical: space.m,
     paddingHorizontal: GUTTER,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  wideFooter: {
+  buttons: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
-    paddingVertical: space.l,
+    gap: space.m,
+    paddingVertical: space.xs,
   },
 });

@@ -74,9 +74,9 @@ export default function MenuButton({
             >
               {items
                 .filter(item => item !== false)
-                .map(item => (
+                .map((item, index) => (
                   <ListRow
-                    key={item.label}
+                    key={index}
                     role="menuitem"
                     title={item.label}
                     detail={item.detail}

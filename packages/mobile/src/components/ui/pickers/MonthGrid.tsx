@@ -100,6 +100,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
               tabIndex={date === cursor.date ? 0 : -1}
               aria-label={formatDate(date, 'cccc d LLLL yyyy')}
               aria-pressed={date === value}
+              dataSet={{ filled: lookOf(date)?.fill }}
               fill={lookOf(date)?.fill}
               onKeyDown={handleKeyDown}
               onPress={() => onChange(date)}

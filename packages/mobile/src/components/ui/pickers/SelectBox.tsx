@@ -54,7 +54,7 @@ export default function SelectBox<Value>({
         <AppText
           variant={quiet ? 'row' : 'input'}
           tone={chosen ? undefined : 'neutral'}
-          numberOfLines={quiet ? 1 : undefined}
+          numberOfLines={2}
           style={styles.value}
         >
           {shown}

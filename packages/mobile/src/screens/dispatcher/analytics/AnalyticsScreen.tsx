@@ -1,6 +1,7 @@
 // Analytics: driving time, loading time and distance on task, for some days and drivers.
-import { analyticsFilterSchema } from '@vanward/shared';
+import { analyticsFilterSchema, type AnalyticsFilter } from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
 import { useExportItems } from '../../../components/exports/useExportItems';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { MenuButton } from '../../../components/ui';
@@ -11,6 +12,7 @@ import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
 import Dashboard from './Dashboard';
 import FilterControls from './filter/FilterControls';
 import { formatRange, usualRange } from './filter/ranges';
+import RangeSheet from './filter/RangeSheet';
 
 export default function AnalyticsScreen({
   navigation,
@@ -21,10 +23,14 @@ export default function AnalyticsScreen({
   const usual = usualRange(useOrganisation(), useToday());
   const filter = analyticsFilterSchema.safeParse({ ...usual, ...route.params })
     .data ?? { ...usual, driverId: undefined };
+  const [choosingDays, setChoosingDays] = useState(false);
+  const handleChange = (change: Partial<AnalyticsFilter>) =>
+    navigation.setParams({ ...filter, ...change });
   const controls = (
     <FilterControls
       filter={filter}
-      onChange={change => navigation.setParams({ ...filter, ...change })}
+      onChange={handleChange}
+      onOtherDays={() => setChoosingDays(true)}
     />
   );
 
@@ -48,6 +54,13 @@ export default function AnalyticsScreen({
     >
       {!wide && controls}
       <Dashboard filter={filter} />
+      {choosingDays && (
+        <RangeSheet
+          filter={filter}
+          onChange={handleChange}
+          onClose={() => setChoosingDays(false)}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -1,16 +1,11 @@
 // Task detail: everything that is known about one task, kept live.
 import Pencil from 'lucide-react-native/icons/pencil';
-import SearchX from 'lucide-react-native/icons/search-x';
 import TaskActionsProvider from '../../../components/tasks/TaskActionsProvider';
 import TaskMenu from '../../../components/tasks/TaskMenu';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  LoadingState,
-} from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
+import AbsentTask from './AbsentTask';
 import SidePanel from './SidePanel';
 import TaskRecord from './TaskRecord';
 import { useTaskDetail } from './useTaskDetail';
@@ -20,31 +15,7 @@ export default function TaskDetailScreen({
   route,
 }: DispatcherScreenProps<'TaskDetail'>) {
   const { taskId } = route.params;
-  const { task, missing, error, refetch } = useTaskDetail(taskId);
-  const handleClose = () => navigation.goBack();
-
-  function renderContent() {
-    if (task) return <TaskRecord task={task} />;
-    if (missing)
-      return (
-        <EmptyState
-          icon={SearchX}
-          tone="neutral"
-          title="There is no such task"
-          message="Check that the whole link was copied."
-          action={{ label: 'Go back', onPress: handleClose }}
-        />
-      );
-    if (error)
-      return (
-        <ErrorState
-          title="The task could not be loaded"
-          error={error}
-          onRetry={refetch}
-        />
-      );
-    return <LoadingState />;
-  }
+  const { task, error, refetch } = useTaskDetail(taskId);
 
   const actions = task && (
     <>
@@ -64,9 +35,13 @@ export default function TaskDetailScreen({
         key={taskId}
         title={task ? TYPE_LABELS[task.type] : 'Task'}
         actions={actions}
-        onClose={handleClose}
+        onClose={navigation.goBack}
       >
-        {renderContent()}
+        {task ? (
+          <TaskRecord task={task} />
+        ) : (
+          <AbsentTask error={error} onRetry={refetch} />
+        )}
       </SidePanel>
     </TaskActionsProvider>
   );

@@ -59,7 +59,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
         <Banner
           tone="info"
           icon={RotateCcw}
-          message="A new task tries this one again"
+          message="A new task was made to try again"
           action={linkTo(retriedAsId, 'Open next try')}
         />
       )}
@@ -67,7 +67,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
         <Banner
           tone="info"
           icon={RotateCcw}
-          message="This task tries a failed one again"
+          message="This is another try at a failed task"
           action={linkTo(retryOfId, 'Open last try')}
         />
       )}

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { taskApi, type TaskDetail } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { ErrorState, LoadingState } from '../../../components/ui';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTasksById } from '../../../store/live/liveSelectors';
+import AbsentTask from '../detail/AbsentTask';
 import TaskEditor from './TaskEditor';
 import { toValues } from './form/taskForm';
 
@@ -32,15 +32,7 @@ export default function SavedTaskEditor({ id }: SavedTaskEditorProps) {
     return <TaskEditor task={task} initial={toValues(task, timezone)} />;
   return (
     <ScreenFrame title="Edit task" onBack={navigation.goBack}>
-      {error && !fetching ? (
-        <ErrorState
-          title="The task could not be loaded"
-          error={error}
-          onRetry={refetch}
-        />
-      ) : (
-        <LoadingState />
-      )}
+      <AbsentTask error={fetching ? undefined : error} onRetry={refetch} />
     </ScreenFrame>
   );
 }

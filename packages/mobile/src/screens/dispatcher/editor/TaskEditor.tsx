@@ -13,6 +13,7 @@ import {
   SelectField,
   TextField,
 } from '../../../components/forms';
+import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { nameTasks } from '../../../components/tasks/taskWords';
 import {
@@ -91,24 +92,17 @@ export default function TaskEditor({
     <>
       {notice && <Banner tone="progress" {...notice} />}
       <FailureBanner failure={failure} />
-      <View style={styles.buttons}>
-        <Button
-          large
-          label="Save"
-          busy={busy}
-          onPress={() => handleSave()}
-          style={styles.save}
-        />
+      <ButtonRow>
+        <Button large label="Save" busy={busy} onPress={() => handleSave()} />
         {onAnother && (
           <Button
             large
             variant="secondary"
             label="Save and add another"
             onPress={() => handleSave(onAnother)}
-            style={styles.another}
           />
         )}
-      </View>
+      </ButtonRow>
     </>
   );
   return (
@@ -156,7 +150,4 @@ const styles = StyleSheet.create({
   panel: { maxWidth: '64%' },
   whole: { flex: 1 },
   fields: { gap: space.l },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  save: { flexGrow: 4 },
-  another: { flexGrow: 1 },
 });

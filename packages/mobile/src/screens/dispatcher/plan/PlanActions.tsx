@@ -2,11 +2,10 @@
 import { countOf } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import ButtonRow from '../../../components/layout/ButtonRow';
 import { Banner, Button } from '../../../components/ui';
 import { errorMessage } from '../../../helpers/words/errorMessage';
 import { ApiError } from '../../../services/ApiError';
-import { space } from '../../../theme/tokens';
 import type { Choices } from './choices/useChoices';
 import type { Planning } from './usePlanning';
 
@@ -19,7 +18,8 @@ interface PlanActionsProps {
 
 type Action = ComponentProps<typeof Button>;
 
-function planLabel({ request, drivers, taskCount }: Choices) {
+function planLabel({ request, drivers, taskCount, live }: Choices) {
+  if (!live.loaded) return 'Plan';
   if (drivers.length > 0 && request.driverIds.length === 0)
     return 'Choose at least one driver';
   return taskCount > 0
@@ -79,18 +79,10 @@ export default function PlanActions(props: PlanActionsProps) {
         step.kind === 'preview' &&
         step.applied && <Banner tone="success" message="The plan is applied" />
       )}
-      <View style={styles.buttons}>
-        {other && (
-          <Button large variant="secondary" {...other} style={styles.other} />
-        )}
-        <Button large variant="primary" {...main} style={styles.main} />
-      </View>
+      <ButtonRow>
+        {other && <Button large variant="secondary" {...other} />}
+        <Button large variant="primary" {...main} />
+      </ButtonRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  other: { flexGrow: 1 },
-  main: { flexGrow: 4, flexShrink: 1 },
-});

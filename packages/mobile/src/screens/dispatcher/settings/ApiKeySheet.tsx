@@ -63,6 +63,7 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
         label="API key"
         value={secret}
         readOnly
+        autoFocus
         selectTextOnFocus
         trailing={
           <IconButton

@@ -1,8 +1,7 @@
 // The choice of days and of driver.
-import type { AnalyticsFilter } from '@vanward/shared';
+import { hasJoined, type AnalyticsFilter } from '@vanward/shared';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, SelectBox, type Option } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
@@ -15,11 +14,11 @@ import {
 import { usePanelWidth, useTextScale } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import { presetRanges } from './ranges';
-import RangeSheet from './RangeSheet';
 
 interface FilterControlsProps {
   filter: AnalyticsFilter;
   onChange: (change: Partial<AnalyticsFilter>) => void;
+  onOtherDays: () => void;
 }
 
 const OTHER_DAYS = 'Other days…';
@@ -27,7 +26,7 @@ const OTHER_DAYS = 'Other days…';
 function useDriverOptions(): Option<string | undefined>[] {
   const drivers = useAppSelector(selectDrivers);
   const former = Object.values(useAppSelector(selectMembersById)).filter(
-    ({ role, active }) => role === 'driver' && !active
+    member => member.role === 'driver' && !member.active && hasJoined(member)
   );
 
   return [
@@ -44,8 +43,8 @@ function useDriverOptions(): Option<string | undefined>[] {
 export default function FilterControls({
   filter,
   onChange,
+  onOtherDays,
 }: FilterControlsProps) {
-  const [choosing, setChoosing] = useState(false);
   const presets = presetRanges(useToday());
   const driverOptions = useDriverOptions();
   const wide = useWide();
@@ -63,12 +62,12 @@ export default function FilterControls({
   function handlePreset(label: string) {
     const preset = presets.find(found => found.label === label);
     if (preset) onChange(preset.range);
-    else setChoosing(true);
+    else onOtherDays();
   }
 
   return (
     <View style={styles.controls}>
-      <View style={sized(168)}>
+      <View style={sized(163)}>
         <SelectBox
           quiet
           label="Days"
@@ -81,7 +80,7 @@ export default function FilterControls({
           onChange={handlePreset}
         />
       </View>
-      <View style={sized(140)}>
+      <View style={sized(147)}>
         <SelectBox
           quiet
           label="Driver"
@@ -90,13 +89,6 @@ export default function FilterControls({
           onChange={driverId => onChange({ driverId })}
         />
       </View>
-      {choosing && (
-        <RangeSheet
-          filter={filter}
-          onChange={onChange}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </View>
   );
 }

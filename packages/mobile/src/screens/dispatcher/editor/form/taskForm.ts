@@ -1,36 +1,18 @@
 // The editor's values, with times as the organisation's clocks show them, and the way to and from a task's fields.
 import {
   addDays,
-  addressSchema,
   clockTimeIn,
   clockTimeSchema,
   dateIn,
   daysBetween,
   DEFAULT_DURATION_MIN,
   instantAt,
-  pointSchema,
   taskFieldsSchema,
   type TaskFields,
 } from '@vanward/shared';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-
-const placeSchema = z
-  .object({
-    text: z.string(),
-    pin: pointSchema
-      .extend({ source: taskFieldsSchema.shape.pinSource })
-      .nullable(),
-  })
-  .transform(({ text, pin }, context) => {
-    const { data: address, error } = addressSchema.safeParse(text);
-    if (address && pin) return { text: address, pin };
-    context.addIssue(
-      error?.issues[0]?.message ??
-        'Choose a suggestion, or place the pin on the map'
-    );
-    return z.NEVER;
-  });
+import { pinnedAddressSchema } from '../../../../components/address/addressValue';
 
 const windowSchema = z
   .object({
@@ -59,7 +41,7 @@ const plainFieldsSchema = taskFieldsSchema.omit({
 });
 
 export const taskFormSchema = plainFieldsSchema.extend({
-  place: placeSchema,
+  place: pinnedAddressSchema,
   window: windowSchema,
   load: taskFieldsSchema.shape.load.nullable().transform(load => load ?? 0),
 });

@@ -5,6 +5,7 @@ import {
   SwitchField,
   TextField,
 } from '../../../../components/forms';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import FormSection from './FormSection';
 import {
   FIELD_LABELS,
@@ -17,6 +18,7 @@ interface DetailSectionsProps {
 }
 
 export default function DetailSections({ control }: DetailSectionsProps) {
+  const { mailTrackingLinks } = useOrganisation();
   const field = (name: keyof TaskValues) => ({
     control,
     name,
@@ -39,7 +41,11 @@ export default function DetailSections({ control }: DetailSectionsProps) {
           nullable
           autoComplete="off"
           inputMode="email"
-          hint="For the tracking link."
+          hint={
+            mailTrackingLinks
+              ? 'Gets a tracking link when the driver starts.'
+              : 'Gets no mail: tracking links are turned off in Settings.'
+          }
           {...field('clientEmail')}
         />
       </FormSection>

@@ -25,7 +25,7 @@ export default function PlaceField({ control, children }: PlaceFieldProps) {
         label={FIELD_LABELS.place}
         value={value}
         hint={source === 'manual' ? 'The pin was placed by hand.' : undefined}
-        fallback="Place the pin on the map."
+        fallback="Place the pin on the map, or paste coordinates."
         error={fieldState.error?.message}
         onChange={onChange}
       />

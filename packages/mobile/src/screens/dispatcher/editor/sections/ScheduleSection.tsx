@@ -62,7 +62,7 @@ export default function ScheduleSection({
           control={control}
           name="durationMin"
           label={FIELD_LABELS.durationMin}
-          hint="Time spent at the stop"
+          hint="Time spent at the stop."
           unit="min"
         />
       </FieldRow>

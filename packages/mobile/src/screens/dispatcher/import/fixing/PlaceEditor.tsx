@@ -13,10 +13,10 @@ import { useField } from '../../../../components/forms';
 import { Card, ListRow } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import { radius } from '../../../../theme/tokens';
-import type { RowForm } from './rowForm';
+import type { CheckedRow, RowForm } from './rowForm';
 
 interface PlaceEditorProps {
-  control: Control<RowForm>;
+  control: Control<RowForm, unknown, CheckedRow>;
   matches: GeocodeResult[];
 }
 

@@ -24,17 +24,23 @@ interface RowSheetProps {
   row: ImportRow;
   /** Gives the problems that remain. */
   onFix: (fix: ImportFix) => Promise<ImportProblem[]>;
+  onFixed: () => void;
   onClose: () => void;
 }
 
-export default function RowSheet({ row, onFix, onClose }: RowSheetProps) {
+export default function RowSheet({
+  row,
+  onFix,
+  onFixed,
+  onClose,
+}: RowSheetProps) {
   const wide = useWide();
   // The fields keep their places while their problems come and go.
   const [asOpened] = useState(row);
   const fields = editableFields(asOpened);
   const saving = useZodForm(rowFormSchema, formOf(asOpened), async values => {
     const remaining = await onFix(fixOf(row, values));
-    if (remaining.length === 0) onClose();
+    if (remaining.length === 0) onFixed();
   });
   const { form, control, busy } = saving;
 

@@ -1,6 +1,5 @@
 // A previewed row as a form, and the form as a fix to send.
 import {
-  addressSchema,
   IMPORT_FIELDS,
   type ImportCells,
   type ImportField,
@@ -8,7 +7,7 @@ import {
   type ImportRow,
 } from '@vanward/shared';
 import { z } from 'zod';
-import type { AddressValue } from '../../../../components/address/addressValue';
+import { pinnedAddressSchema } from '../../../../components/address/addressValue';
 
 /** The address box and the map stand in for all of these. */
 const PLACE_FIELDS: ImportField[] = [
@@ -28,19 +27,11 @@ export const isAboutPlace = (field: ImportField) =>
   PLACE_FIELDS.includes(field);
 
 export const rowFormSchema = z.object({
-  place: z
-    .custom<AddressValue>()
-    .refine(({ text }) => addressSchema.safeParse(text).success, {
-      error: 'Enter an address',
-      abort: true,
-    })
-    .refine(
-      ({ pin }) => pin,
-      'Choose a suggested address, or place the pin on the map'
-    ),
+  place: pinnedAddressSchema,
   cells: z.custom<ImportCells>(),
 });
-export type RowForm = z.infer<typeof rowFormSchema>;
+export type RowForm = z.input<typeof rowFormSchema>;
+export type CheckedRow = z.output<typeof rowFormSchema>;
 
 /** Those with a problem come first. */
 export function editableFields({ cells, problems }: ImportRow) {
@@ -63,7 +54,7 @@ export function formOf({ task, cells }: ImportRow): RowForm {
 
 export const fixOf = (
   row: ImportRow,
-  { place: { text, pin }, cells }: RowForm
+  { place: { text, pin }, cells }: CheckedRow
 ): ImportFix => ({
   row: row.row,
   cells: Object.fromEntries(
@@ -71,7 +62,5 @@ export const fixOf = (
       cells[field] === row.cells[field] ? [] : [[field, cells[field]]]
     )
   ),
-  place: pin
-    ? { address: text, lat: pin.lat, lng: pin.lng, pinSource: pin.source }
-    : undefined,
+  place: { address: text, lat: pin.lat, lng: pin.lng, pinSource: pin.source },
 });

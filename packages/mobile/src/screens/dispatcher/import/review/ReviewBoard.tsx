@@ -23,6 +23,7 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
   const [chosen, setChosen] = useState<Standing | null>(null);
   const [hovered, setHovered] = useState<number | null>(null);
   const [opened, setOpened] = useState<number | null>(null);
+  const [checking, setChecking] = useState(false);
   const filter = chosen && groups[chosen].length > 0 ? chosen : null;
   const all = useMemo(
     () => [...groups.held, ...groups.ready, ...groups.done],
@@ -33,6 +34,15 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
     ? undefined
     : all.find(({ row }) => row === opened);
 
+  function openHeldAfter(last: number) {
+    const next = groups.held.find(({ row }) => row > last);
+    setChecking(!!next);
+    setOpened(next?.row ?? null);
+  }
+  function handleClose() {
+    setChecking(false);
+    setOpened(null);
+  }
   return (
     <>
       <MapLayout
@@ -45,7 +55,13 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
             onOpen={setOpened}
           />
         )}
-        footer={<ReviewFooter review={review} onPlan={onPlan} />}
+        footer={
+          <ReviewFooter
+            review={review}
+            onCheck={() => openHeldAfter(0)}
+            onPlan={onPlan}
+          />
+        }
       >
         <MapList<ImportRow>
           aria-label="Rows"
@@ -71,7 +87,8 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
           key={opened}
           row={openRow}
           onFix={review.fixRow}
-          onClose={() => setOpened(null)}
+          onFixed={checking ? () => openHeldAfter(openRow.row) : handleClose}
+          onClose={handleClose}
         />
       )}
     </>

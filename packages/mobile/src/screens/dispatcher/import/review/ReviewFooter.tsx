@@ -1,24 +1,31 @@
-// The main action: import the rows that are ready, and then plan their day.
+// The main actions: check the rows that are held back, import those that are ready, and then plan their day.
 import { countOf } from '@vanward/shared';
-import { AppText, Banner, Button, useToast } from '../../../../components/ui';
+import ButtonRow from '../../../../components/layout/ButtonRow';
+import { Banner, Button, useToast } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
-import { TIGHT_GROWTH } from '../../../../theme/tokens';
 import ReadingProgress from '../ReadingProgress';
 import { busiestDate, outcomeWords } from '../session/rowStanding';
 import type { Review } from '../session/useImport';
 
 interface ReviewFooterProps {
   review: Review;
+  onCheck: () => void;
   onPlan: (date?: string) => void;
 }
 
-export default function ReviewFooter({ review, onPlan }: ReviewFooterProps) {
+export default function ReviewFooter({
+  review,
+  onCheck,
+  onPlan,
+}: ReviewFooterProps) {
   const attempt = useAttempt();
   const toast = useToast();
-  const { progressId, failure } = review;
+  const { progressId, failure, preview, choices } = review;
   const { ready, held, done } = review.groups;
   if (progressId) return <ReadingProgress key={progressId} id={progressId} />;
 
+  // Until that is answered, every dated row is held back for it.
+  const asking = !!preview.dateQuestion && !choices.dateOrder;
   const handleImport = () =>
     attempt(async () =>
       toast({ message: outcomeWords(await review.saveReady()) })
@@ -26,35 +33,37 @@ export default function ReviewFooter({ review, onPlan }: ReviewFooterProps) {
   return (
     <>
       {!!failure && <Banner tone="trouble" message={failure} />}
-      {held.length > 0 && (
-        <AppText
-          variant="detail"
-          tone="neutral"
-          centred
-          maxFontSizeMultiplier={TIGHT_GROWTH}
-        >
-          {countOf(held.length, 'row is', 'rows are')} held back until checked.
-        </AppText>
-      )}
-      {ready.length === 0 && done.length > 0 ? (
-        <Button
-          large
-          label="Plan day"
-          onPress={() => onPlan(busiestDate(done))}
-        />
-      ) : (
-        <Button
-          large
-          label={
-            ready.length > 0
-              ? `Import ${countOf(ready.length, 'task')}`
-              : 'Import'
-          }
-          disabled={ready.length === 0}
-          busy={review.saving}
-          onPress={handleImport}
-        />
-      )}
+      <ButtonRow>
+        {held.length > 0 && (
+          <Button
+            large
+            variant={ready.length + done.length > 0 ? 'secondary' : 'primary'}
+            label={
+              asking
+                ? 'Choose the day above'
+                : `Check ${countOf(held.length, 'row')}`
+            }
+            disabled={asking}
+            onPress={onCheck}
+          />
+        )}
+        {ready.length > 0 ? (
+          <Button
+            large
+            label={`Import ${countOf(ready.length, 'task')}`}
+            busy={review.saving}
+            onPress={handleImport}
+          />
+        ) : (
+          done.length > 0 && (
+            <Button
+              large
+              label="Plan day"
+              onPress={() => onPlan(busiestDate(done))}
+            />
+          )
+        )}
+      </ButtonRow>
     </>
   );
 }

@@ -1,8 +1,9 @@
 // The drivers, each with a box to tick.
-import type { Member } from '@vanward/shared';
+import { countOf, type Member } from '@vanward/shared';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
-import { Avatar, Card, CheckRow } from '../../../../components/ui';
+import { Avatar, Card, CheckRow, ListRow } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
@@ -13,6 +14,9 @@ interface DriverChecklistProps {
   onChange: (ids: string[], chosen: boolean) => void;
 }
 
+/** Drawing a large fleet would hold up a screen on which most people tick nobody. */
+const FIRST_SHOWN = 20;
+
 export default function DriverChecklist({
   date,
   drivers,
@@ -20,6 +24,8 @@ export default function DriverChecklist({
   onChange,
 }: DriverChecklistProps) {
   const factsOf = useDriverFacts(date);
+  const [whole, setWhole] = useState(chosenIds.length < drivers.length);
+  const shown = whole ? drivers : drivers.slice(0, FIRST_SHOWN);
   const allIds = drivers.map(driver => driver.id);
   const some = chosenIds.length > 0 && 'mixed';
   return (
@@ -31,7 +37,7 @@ export default function DriverChecklist({
         onChange={chosen => onChange(allIds, chosen)}
         style={styles.row}
       />
-      {drivers.map(driver => (
+      {shown.map(driver => (
         <CheckRow
           key={driver.id}
           leading={<Avatar member={driver} size={32} />}
@@ -46,6 +52,14 @@ export default function DriverChecklist({
           style={styles.row}
         />
       ))}
+      {shown.length < drivers.length && (
+        <ListRow
+          tone="info"
+          title={`Show all ${countOf(drivers.length, 'driver')}`}
+          trailing={null}
+          onPress={() => setWhole(true)}
+        />
+      )}
     </Card>
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../../../../components/forms';
 import { Divider, SwitchRow } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
-import CopyFromField from './CopyFromField';
+import CopyFromButton from './CopyFromButton';
 import PlaceField from './PlaceField';
 import { asTyped, profileFormSchema, profileFormValues } from './profileForm';
 import { VEHICLE_LOOKS } from './profileWords';
@@ -52,30 +52,32 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
     <SaveSheet
       title="Vehicle and hours"
       subtitle={driver.name}
-      width={560}
+      width={680}
       saving={saving}
       onClose={onClose}
     >
-      <CopyFromField
+      <CopyFromButton
         driver={driver}
         onCopy={other =>
           form.reset(profileFormValues(other), { keepDefaultValues: true })
         }
       />
-      <SelectField
-        control={control}
-        name="vehicle"
-        label="Vehicle"
-        pills
-        options={VEHICLE_OPTIONS}
-      />
-      <NumberField
-        control={control}
-        name="capacity"
-        label="Capacity"
-        placeholder="No limit"
-        hint="In the unit of your tasks’ loads, such as parcels or kilograms."
-      />
+      <FieldRow leastWidth={310}>
+        <SelectField
+          control={control}
+          name="vehicle"
+          label="Vehicle"
+          pills
+          options={VEHICLE_OPTIONS}
+        />
+        <NumberField
+          control={control}
+          name="capacity"
+          label="Capacity"
+          placeholder="No limit"
+          hint="Counted like your tasks’ loads: parcels, kilograms…"
+        />
+      </FieldRow>
       <Divider />
       <PlaceField
         control={control}

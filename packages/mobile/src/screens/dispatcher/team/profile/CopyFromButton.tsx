@@ -1,0 +1,44 @@
+// Offers the other drivers' vehicles, hours and places, so that a fleet is typed only once.
+import type { Member } from '@vanward/shared';
+import Copy from 'lucide-react-native/icons/copy';
+import { MenuButton } from '../../../../components/ui';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectDrivers } from '../../../../store/live/liveSelectors';
+import { describeProfile } from './profileWords';
+
+interface CopyFromButtonProps {
+  driver: Member;
+  onCopy: (other: Member) => void;
+}
+
+const isSetUp = ({
+  startPlace,
+  endPlace,
+  workHours,
+  workBreak,
+  capacity,
+}: Member) =>
+  [startPlace, endPlace, workHours, workBreak, capacity].some(Boolean);
+
+export default function CopyFromButton({
+  driver,
+  onCopy,
+}: CopyFromButtonProps) {
+  const others = useAppSelector(selectDrivers).filter(
+    other => other.id !== driver.id && isSetUp(other)
+  );
+  if (others.length === 0) return null;
+  return (
+    <MenuButton
+      showLabel
+      variant="tinted"
+      icon={Copy}
+      label="Copy from another driver"
+      items={others.map(other => ({
+        label: other.name,
+        detail: describeProfile(other),
+        onPress: () => onCopy(other),
+      }))}
+    />
+  );
+}
