@@ -42,7 +42,7 @@ interface SharedFixtures {
   /** Turn it off with `test.use` for a server that has no map area. */
   hasTown: boolean;
   server: TestServer;
-  /** The sample town, imported when a test first asks for it. It then stays. */
+  /** The server's map area. */
   town: ReturnType<typeof sampleTown>;
 }
 
@@ -61,20 +61,15 @@ const bothEntries = () => [
 export const test = base.extend<Fixtures, SharedFixtures>({
   hasTown: [true, { scope: 'worker', option: true }],
   server: [
-    async ({ browserName: _ }, provide) => {
+    async ({ hasTown }, provide) => {
       const server = await startTestServer({ site: bothEntries() });
+      if (hasTown) await importHouses(server);
       await provide(server);
       await server.stop();
     },
     { scope: 'worker', timeout: 120_000 },
   ],
-  town: [
-    async ({ server }, provide) => {
-      await importHouses(server);
-      await provide(sampleTown());
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  town: [sampleTown(), { scope: 'worker' }],
   baseURL: async ({ server }, provide) => {
     await provide(server.url);
     server.clock.set(Date.now());
