@@ -38,19 +38,19 @@ function consider(
   if (price >= offer.price || van.roads !== roads) return;
 
   const to = solution.next[from]!;
-  const there = travelTime(model, van, from, stop);
-  const onward = model.service[stop]! + travelTime(model, van, stop, to);
-  const work = there + onward - solution.legTime[from]!;
-  price += prices.unevenness * work * (2 * solution.work[route]! + work);
-  if (price >= offer.price) return;
-
-  const warp = warpOfInsertion(solution.timetable, van, from, stop, to);
-  price += prices.warp * excess(warp, solution.warp[route]!);
-  if (prices.span > 0 && price < offer.price) {
+  if (prices.unevenness > 0) {
+    const there = travelTime(model, van, from, stop);
+    const onward = model.service[stop]! + travelTime(model, van, stop, to);
+    const work = there + onward - solution.legTime[from]!;
+    price += prices.unevenness * work * (2 * solution.work[route]! + work);
+    if (price >= offer.price) return;
     const arrival = solution.timetable.earliest.time[from]! + there;
     const start = Math.max(arrival, model.opens[stop]!);
     price += prices.span * addedSpan(solution, to, start + onward);
+    if (price >= offer.price) return;
   }
+  const warp = warpOfInsertion(solution.timetable, van, from, stop, to);
+  price += prices.warp * excess(warp, solution.warp[route]!);
   if (price >= offer.price || fraction(search.random) < offer.blinkChance)
     return;
   offer.price = price;

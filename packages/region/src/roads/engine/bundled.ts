@@ -8,7 +8,8 @@ import type { EngineQuestion, EngineReply, RoadEngine } from './types';
 
 const WORKER = new URL('./road-engine.worker.ts', import.meta.url);
 const MAX_LANES = 8;
-const IDLE_MS = 15 * 60_000;
+/** A process is stopped after so long idle, or so long over one question that it must have hung. */
+const PATIENCE_MINUTES = { idle: 15, locate: 2, route: 2, matrix: 30 };
 
 /** From source, Node needs help to read TypeScript. */
 const execArgv = WORKER.pathname.endsWith('.js') ? [] : ['--import', 'tsx'];
@@ -22,7 +23,7 @@ class EngineProcess {
     resolve(reply: EngineReply): void;
     reject(error: Error): void;
   };
-  private idleTimer?: NodeJS.Timeout;
+  private timer?: NodeJS.Timeout;
 
   constructor(folder: string, onExit: (engine: EngineProcess) => void) {
     const fail = (error: Error) => {
@@ -42,19 +43,24 @@ class EngineProcess {
   }
 
   async ask(question: EngineQuestion) {
-    clearTimeout(this.idleTimer);
+    this.stopAfter(PATIENCE_MINUTES[question.action]);
     const reply = await new Promise<EngineReply>((resolve, reject) => {
       this.waiting = { resolve, reject };
       this.child.send(question);
     });
     this.waiting = undefined;
-    this.idleTimer = setTimeout(() => this.stop(), IDLE_MS).unref();
+    this.stopAfter(PATIENCE_MINUTES.idle);
     return reply;
   }
 
   stop() {
-    clearTimeout(this.idleTimer);
-    this.child.kill();
+    clearTimeout(this.timer);
+    this.child.kill('SIGKILL');
+  }
+
+  private stopAfter(minutes: number) {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.stop(), minutes * 60_000).unref();
   }
 }
 

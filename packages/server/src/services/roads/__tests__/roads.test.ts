@@ -1,12 +1,14 @@
 // Roads, on a grid small enough to work every answer out by eye.
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import polyline from '@mapbox/polyline';
 import { openBundledEngine } from '@vanward/region';
-import { haversineM } from '@vanward/shared';
+import { haversineM, MINUTE_MS } from '@vanward/shared';
 import express from 'express';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { MapSketch } from '../../../../../../dev/town/MapSketch';
 import {
   startTestServer,
@@ -100,10 +102,37 @@ test('stops in a town that was never imported get estimates, and no blame', asyn
   expect(route).toMatchObject({ estimated: true, offRoad: [] });
 });
 
+async function openEngine() {
+  const { key } = await findCurrentArea(server.context);
+  return openBundledEngine(areaFolder(server.context, key, 'roads'));
+}
+
+test('an engine that hangs is replaced, and its question answered', async () => {
+  const engine = await openEngine();
+  const started = [];
+  const noteStart = ({ process: child }) => started.push(child);
+  subscribe('child_process', noteStart);
+  onTestFinished(() => {
+    unsubscribe('child_process', noteStart);
+    engine.close();
+  });
+  const request = { locations: [{ lat: 52, lon: -1.1 }] };
+  const usual = await engine.ask({ action: 'locate', request });
+
+  started[0].kill('SIGSTOP');
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  const reply = engine.ask({ action: 'locate', request });
+  await setImmediate();
+  const [runOut] = timers.mock.calls.find(([, ms]) => ms === 2 * MINUTE_MS);
+  runOut();
+  expect(await reply).toEqual(usual);
+  expect(started).toHaveLength(2);
+});
+
 /** The bundled engine behind Valhalla's HTTP paths, counting the pairs that it is asked for. */
 async function serveValhalla() {
-  const { key } = await findCurrentArea(server.context);
-  const engine = openBundledEngine(areaFolder(server.context, key, 'roads'));
+  const engine = await openEngine();
   const asked = { pairs: 0 };
   const listener = express()
     .post(
