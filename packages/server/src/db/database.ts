@@ -54,7 +54,10 @@ export async function inTransaction<Result>(
   try {
     await client.query(begin);
     const result = await work(overConnection(client));
-    await client.query('commit');
+    // After a failed statement that `work` swallowed, PostgreSQL rolls back without a word.
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT')
+      throw new Error('The transaction was rolled back');
     return result;
   } catch (error) {
     // Rows that are still being gathered must be sent before the rollback, not after it.

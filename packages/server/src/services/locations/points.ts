@@ -149,8 +149,9 @@ export async function receivePoints(
   points: LocationPoint[]
 ) {
   const upload = { memberId, points, now: context.clock.now() };
+  // Storing twice is harmless, and the fault may have lain in someone else's points.
   const stored =
-    (await storeTogether(context.db, upload)) ??
+    (await storeTogether(context.db, upload).catch(() => undefined)) ??
     (await storeAlone(context, upload));
   if (stored?.lateFrom) {
     const { lateFrom, lateUntil } = stored;

@@ -114,6 +114,22 @@ test('one that fails leaves nothing behind, and the others are made once', async
   ]);
 });
 
+test('none is confirmed when another swallows a failed statement', async ({
+  server,
+  firm,
+}) => {
+  const { context } = server;
+  const [ours] = await twoFirms(server, firm);
+  const [created] = await Promise.allSettled([
+    createTask(context, ours.actor, draft()),
+    changeOrgBriefly(context, ours.actor.orgId, ({ tx }) =>
+      tx.execute(sql`select 1 / 0`).catch(String)
+    ),
+  ]);
+  expect(created.status).toBe('rejected');
+  expect(await ours.titles()).toEqual([]);
+});
+
 test("a long change holds up only its own organisation's", async ({
   server,
   firm,

@@ -285,6 +285,37 @@ test('uploads that arrive together are stored as they would be one by one', asyn
   );
 });
 
+test('an upload that the database rejects fails alone, and extreme values are stored', async ({
+  server,
+  firm,
+  ana,
+  ben,
+  ago,
+}) => {
+  const upload = ({ id }: Person, ...points: LocationPoint[]) =>
+    receivePoints(
+      server.context,
+      { orgId: firm.organisation.id, memberId: id },
+      points
+    );
+  for (const driver of [ana, ben]) await shift(driver, true, ago(60));
+  const tiny = Number.MIN_VALUE;
+  const outcomes = await Promise.allSettled([
+    upload(ana, { ...point(ago(5)), id: 'no id' }),
+    upload(
+      ben,
+      { ...point(ago(5)), accuracyM: tiny, speedMps: tiny },
+      { ...point(ago(4)), lat: 90, lng: -180 },
+      point('0000-01-01T00:00:00Z')
+    ),
+  ]);
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'rejected',
+    'fulfilled',
+  ]);
+  expect(await storedTimes(server, ben)).toEqual([ago(5), ago(4)]);
+});
+
 test("points wait for a drive that is being measured, and hold up nobody else's", async ({
   server,
   firm,

@@ -5,7 +5,13 @@ import { and, inArray, not, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../../context';
 import { isAnyOf } from '../../../db/bulk';
-import { inTransaction, onlyRow, prepared } from '../../../db/database';
+import {
+  inTransaction,
+  onlyRow,
+  openDatabase,
+  prepared,
+  type Database,
+} from '../../../db/database';
 import { members, routes } from '../../../db/schema';
 import { changeOrgBriefly } from '../../live/briefChanges';
 import { loadRoutes, writeRoutes, type RouteRow } from '../../routes/routeRows';
@@ -22,6 +28,10 @@ const ROUTES_AT_ONCE = 3;
 const ROUTES_CLAIMED = 50;
 /** Figures that are ready within this time share a commit. */
 const SAVE_EVERY_MS = 25;
+
+/** A process that hangs loses its claims. */
+const BEGIN_CLAIM =
+  "begin; set local idle_in_transaction_session_timeout = '2min'";
 
 type ClaimedRoute = Pick<
   RouteRow,
@@ -54,6 +64,8 @@ export class RouteMeasurer {
   /** Routes that failed sit out until the next retry, so that they hold up no others. */
   private readonly failedIds = new Set<string>();
   private readonly retries: ReturnType<typeof setInterval>;
+  /** Claims are held while other connections are needed, so they take none from the pool. */
+  private readonly claims: Database;
   private readonly onRoads = pLimit(ROUTES_AT_ONCE);
   private nextSave?: Promise<unknown>;
   private timer?: ReturnType<typeof setTimeout>;
@@ -62,6 +74,10 @@ export class RouteMeasurer {
   private closed = false;
 
   constructor(private readonly context: ServerContext) {
+    this.claims = openDatabase(
+      { ...context.settings, DATABASE_POOL_SIZE: 1 },
+      context.log
+    );
     context.changes.on('change', () => this.wake());
     this.retries = setInterval(() => {
       this.failedIds.clear();
@@ -75,6 +91,7 @@ export class RouteMeasurer {
     clearInterval(this.retries);
     clearTimeout(this.timer);
     await this.running;
+    await this.claims.$client.end();
   }
 
   private wake() {
@@ -98,16 +115,20 @@ export class RouteMeasurer {
   }
 
   private async measureBacklog() {
-    const { db, clock } = this.context;
+    const { clock } = this.context;
     for (let isMore = true; isMore && !this.closed;) {
-      isMore = await inTransaction(db, async tx => {
-        const claimed = await claimNearestUnmeasured(tx).execute({
-          now: toIso(clock.now()),
-          exceptIds: [...this.failedIds],
-        });
-        if (claimed.length > 0) await this.measureAll(claimed);
-        return claimed.length === ROUTES_CLAIMED;
-      });
+      isMore = await inTransaction(
+        this.claims,
+        async tx => {
+          const claimed = await claimNearestUnmeasured(tx).execute({
+            now: toIso(clock.now()),
+            exceptIds: [...this.failedIds],
+          });
+          if (claimed.length > 0) await this.measureAll(claimed);
+          return claimed.length === ROUTES_CLAIMED;
+        },
+        BEGIN_CLAIM
+      );
     }
   }
 
