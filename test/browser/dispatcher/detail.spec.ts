@@ -133,7 +133,7 @@ test('the panel opens over its screen, and links a failed task with its retry', 
   await chip(tray(page), 'Sofa').click();
   const detail = detailOn(page);
   await expect(page).toHaveURL(`/tasks/${task.id}`);
-  await expect(page.getByText('Unscheduled')).toBeVisible();
+  await expect(page.getByText('Unscheduled', { exact: true })).toBeVisible();
 
   await act(firm.drivers[0]!, tap(task, 'fail', { reason: 'Nobody home' }));
   await press(detail, 'Try again');

@@ -8,6 +8,7 @@ import {
   press,
   test,
 } from '../support/fixtures';
+import { doubleText, expectWholeWords } from '../support/legible';
 
 const MESSY = `Deliveries, week 14
 
@@ -128,6 +129,8 @@ test('on a phone, pasted cells get their columns chosen once', async ({
   await paste('Bo Lind');
   await press(page, 'Preview');
   await expect(rowOf(page, 'Bo Lind')).toContainText('New');
+  await doubleText(page);
+  await expectWholeWords(page);
 });
 
 test('a dropped file is refused with its cause, or listed a screenful at a time', async ({

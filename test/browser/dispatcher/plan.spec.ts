@@ -11,6 +11,7 @@ import {
   press,
   test,
 } from '../support/fixtures';
+import { doubleText, expectWholeWords } from '../support/legible';
 
 const unassignedIn = async ({ admin }: Firm) =>
   (await poll(admin)).tasks.filter(task => !task.driverId).length;
@@ -71,7 +72,11 @@ test('on a phone, a plan can be cancelled, and one that went stale is made again
 }) => {
   const [task] = await addTasks(server, firm, someOf(town.addresses, 4));
   const page = await openAs(firm.admin, PHONE);
-  await page.goto('/plan');
+  await firm.addMember('driver', 'Van 2');
+  await page.goto(`/plan?only=${firm.drivers[0]!.id}`);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([
+    /Van 1/,
+  ]);
 
   await page.route('**/api/plans', () => undefined, { times: 1 });
   await press(page, 'Plan 4 tasks');
@@ -86,6 +91,8 @@ test('on a phone, a plan can be cancelled, and one that went stale is made again
 
   await press(page, 'Plan 4 tasks');
   await expect(stopsRow(page)).toHaveText(['0', '4']);
+  await doubleText(page);
+  await expectWholeWords(page);
   await firm.admin
     .patch(`/tasks/${task!.id}`, { version: task!.version, durationMin: 90 })
     .expect(200);

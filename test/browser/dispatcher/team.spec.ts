@@ -45,6 +45,7 @@ test('invites are sent, revoked and seen to be accepted', async ({
     await page.keyboard.press('Escape');
     await press(page, 'Keep editing');
     await page.getByRole('radio', { name }).click();
+    if (email === joins) await expectAccessible(page);
     await press(page, 'Send invite');
   }
   await press(page, `Invite for ${revoked}`);
@@ -97,6 +98,7 @@ test('a role can be changed, but not that of the last admin', async ({
   }
   await makeDispatcher(firm.admin);
   await expect(page.getByRole('alert')).toContainText('admin');
+  await expectAccessible(page);
 
   await makeDispatcher(firm.drivers[0]!);
   await press(page, 'Change role');
@@ -109,6 +111,7 @@ test("a driver's vehicle, hours and places are checked and saved", async ({
   firm,
 }) => {
   const driver = firm.drivers[0]!;
+  const second = await firm.addMember('driver', 'Van 2');
   await openMember(page, driver);
   await press(page, /^Vehicle and hours/);
   await page.getByRole('radio', { name: 'Truck' }).click();
@@ -142,6 +145,24 @@ test("a driver's vehicle, hours and places are checked and saved", async ({
     workBreak: null,
     startPlace: { lat: expect.closeTo(town.depot.lat, 3) },
     endPlace: null,
+  });
+
+  await test.step('another driver copies them, and returns to the start', async () => {
+    await press(page, 'Close');
+    await openMember(page, second);
+    await press(page, /^Vehicle and hours/);
+    await press(page, 'Copy from another driver');
+    await page.getByRole('menuitem', { name: 'Van 1' }).click();
+    await page.getByRole('switch', { name: 'Returns there' }).click();
+    await press(page, 'Save');
+    await expect(sheet(page, 'Van 2')).toContainText(
+      'Truck · 08:00–15:30 · Holds 120'
+    );
+    const { startPlace } = await memberOf(driver);
+    expect(await memberOf(second)).toMatchObject({
+      startPlace,
+      endPlace: startPlace,
+    });
   });
 });
 

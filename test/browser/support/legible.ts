@@ -2,10 +2,21 @@
 import { expect, type Page } from '@playwright/test';
 
 /** As the browser's own font size setting does. It lasts until the page is loaded again. */
-export const doubleText = (page: Page) =>
-  page.evaluate(() => {
+export async function doubleText(page: Page) {
+  const largestType = () =>
+    page
+      .locator('[dir=auto]')
+      .evaluateAll(texts =>
+        Math.max(
+          ...texts.map(text => parseFloat(getComputedStyle(text).fontSize))
+        )
+      );
+  const usual = await largestType();
+  await page.evaluate(() => {
     document.documentElement.style.fontSize = '200%';
   });
+  await expect.poll(largestType).toBeGreaterThan(usual);
+}
 
 /** Runs in the page. */
 function findSpoiltWords() {

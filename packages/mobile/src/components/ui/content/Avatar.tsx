@@ -14,6 +14,8 @@ interface AvatarProps {
 export default function Avatar({ member, size = 36 }: AvatarProps) {
   const { colours } = useTheme();
   const backgroundColor = driverColour(member.colourIndex);
+  const letters = initials(member.name);
+  const fontSize = size * (letters.length > 2 ? 0.33 : 0.38);
   return (
     <View
       aria-hidden
@@ -23,9 +25,9 @@ export default function Avatar({ member, size = 36 }: AvatarProps) {
         weight={600}
         colour={colours.onPrimary}
         allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size }}
+        style={{ fontSize, lineHeight: size }}
       >
-        {initials(member.name)}
+        {letters}
       </AppText>
     </View>
   );

@@ -1,4 +1,4 @@
-// The members as rows, for a phone.
+// The members as rows, where a table has no room.
 import type { TeamMember } from '@vanward/shared';
 import { Avatar, Badge, Card, ListRow } from '../../../components/ui';
 import { ROLE_WORDS } from '../../../helpers/words/roles';

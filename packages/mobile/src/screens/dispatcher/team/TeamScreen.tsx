@@ -16,8 +16,8 @@ import {
 import { searchFor } from '../../../helpers/search';
 import { useMember } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
-import { useWide } from '../../../hooks/useWide';
 import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
+import { useRoomFor } from '../../../theme/textScale';
 import InviteSheet from './invites/InviteSheet';
 import PendingInvites from './invites/PendingInvites';
 import MemberSheet from './member/MemberSheet';
@@ -27,6 +27,7 @@ import MemberTable from './MemberTable';
 import { useTeamQuery } from './useTeamQuery';
 
 const SEARCH_FROM = 12;
+const TABLE_FROM = 900;
 
 export default function TeamScreen({
   navigation,
@@ -34,7 +35,7 @@ export default function TeamScreen({
 }: DispatcherTabProps<'Team'>) {
   const admin = useMember().role === 'admin';
   const now = useNow();
-  const Members = useWide() ? MemberTable : MemberList;
+  const Members = useRoomFor(TABLE_FROM) ? MemberTable : MemberList;
   const { data, error, refetch } = useTeamQuery(teamApi.list, {});
   const [inviting, setInviting] = useState(false);
   const [query, setQuery] = useState('');

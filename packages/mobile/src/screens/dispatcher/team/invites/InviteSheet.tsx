@@ -45,7 +45,6 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
         inputMode="email"
         autoComplete="off"
         autoFocus
-        onSubmitEditing={saving.submit}
       />
       <TextField
         control={control}
@@ -53,7 +52,6 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
         label="Name (optional)"
         autoComplete="off"
         autoCapitalize="words"
-        onSubmitEditing={saving.submit}
       />
       <RoleField control={control} name="role" />
     </SaveSheet>

@@ -14,7 +14,7 @@ import { ROLE_WORDS } from '../../../../helpers/words/roles';
 import { useRenewal } from '../invites/useRenewal';
 import { diagnose, memberStatus } from '../memberStatus';
 import ProfileSheet from '../profile/ProfileSheet';
-import { describeLimits, VEHICLE_LOOKS } from '../profile/profileWords';
+import { describeProfile, VEHICLE_LOOKS } from '../profile/profileWords';
 import AccessButton from './AccessButton';
 import PhoneSection from './PhoneSection';
 import RoleSheet from './RoleSheet';
@@ -35,7 +35,6 @@ export default function MemberSheet({
   const [editing, setEditing] = useState<'role' | 'profile'>();
   const { describeExpiry, sendAgain } = useRenewal(now);
   const drives = member.role === 'driver';
-  const vehicle = VEHICLE_LOOKS[member.vehicle];
   const trouble = diagnose(member, now);
   const edit = (part: typeof editing) =>
     editable && member.active ? () => setEditing(part) : undefined;
@@ -59,9 +58,9 @@ export default function MemberSheet({
         />
         {drives && (
           <ListRow
-            icon={vehicle.icon}
+            icon={VEHICLE_LOOKS[member.vehicle].icon}
             title="Vehicle and hours"
-            detail={`${vehicle.label} · ${describeLimits(member)}`}
+            detail={describeProfile(member)}
             onPress={edit('profile')}
           />
         )}

@@ -44,12 +44,7 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
   );
   return (
     <SaveSheet title="Name and role" saving={saving} onClose={onClose}>
-      <TextField
-        control={control}
-        name="name"
-        label="Name"
-        onSubmitEditing={saving.submit}
-      />
+      <TextField control={control} name="name" label="Name" />
       <RoleField control={control} name="role" />
     </SaveSheet>
   );
