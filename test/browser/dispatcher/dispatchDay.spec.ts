@@ -16,7 +16,13 @@ import {
   selectionCard,
   taskRow,
 } from '../support/board';
-import { expect, expectAccessible, press, test } from '../support/fixtures';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  press,
+  test,
+} from '../support/fixtures';
 
 test('check 4: Optimise renumbers the pins and never lengthens the route', async ({
   town,
@@ -118,6 +124,10 @@ test('the map keeps its pins in view through a change of layout, and clear of th
     .toBeGreaterThan(750);
   await pin('North').click();
   await expect(selectionCard(page)).toContainText('North');
+  await expectUncovered(pin('North'));
+  await openTab(page, 'Calendar');
+  await expect(page.getByText('Nothing is scheduled here')).toBeVisible();
+  await openTab(page, 'Dispatch');
   await expectUncovered(pin('North'));
 });
 

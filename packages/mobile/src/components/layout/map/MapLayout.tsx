@@ -103,7 +103,7 @@ export default function MapLayout({
 
   // An unlocked list scrolls only when raised, and neither a wheel nor a keyboard can drag it there.
   const raise = () => locked || sheet.current?.expand();
-  // To show what lies below the screen, a browser would scroll the map away.
+  // To show what lies below the screen, a browser would push the sheet over the map.
   const handleScroll: ViewProps['onScroll'] = ({ currentTarget }) => {
     (currentTarget as unknown as Element).scrollTop = 0;
     raise();
@@ -131,7 +131,6 @@ export default function MapLayout({
       )}
       <View
         style={styles.map}
-        onScroll={handleScroll}
         // A screen that is covered by another measures as nothing.
         onLayout={({ nativeEvent }) =>
           setHeight(nativeEvent.layout.height || height)
@@ -150,38 +149,43 @@ export default function MapLayout({
           {overlay}
         </View>
         {!beside && (
-          <BottomSheet
-            ref={sheet}
-            index={stop}
-            snapPoints={snapPoints}
-            // Leaves the clipping to the view around it.
-            detached
-            enableOverDrag={false}
-            enableDynamicSizing={false}
-            enableContentPanningGesture={!locked}
-            animateOnMount={false}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={SheetBackground}
-            handleComponent={SheetHandle}
-            animatedPosition={position}
-            onChange={onChange}
+          <View
+            onScroll={handleScroll}
+            style={[StyleSheet.absoluteFill, styles.sheetFrame]}
           >
-            {locked ? (
-              <SheetWindow bottom={height - (card ? cardHeight : 0)}>
-                {children}
-              </SheetWindow>
-            ) : (
-              <View
-                style={styles.fill}
-                onWheel={({ deltaY }) => deltaY > 0 && raise()}
-                onKeyDown={({ key }) => key === 'Tab' && raise()}
-              >
-                <InSheet value>{children}</InSheet>
-              </View>
-            )}
-          </BottomSheet>
+            <BottomSheet
+              ref={sheet}
+              index={stop}
+              snapPoints={snapPoints}
+              // Leaves the clipping to the view around it.
+              detached
+              enableOverDrag={false}
+              enableDynamicSizing={false}
+              enableContentPanningGesture={!locked}
+              animateOnMount={false}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backgroundComponent={SheetBackground}
+              handleComponent={SheetHandle}
+              animatedPosition={position}
+              onChange={onChange}
+            >
+              {locked ? (
+                <SheetWindow bottom={height - (card ? cardHeight : 0)}>
+                  {children}
+                </SheetWindow>
+              ) : (
+                <View
+                  style={styles.fill}
+                  onWheel={({ deltaY }) => deltaY > 0 && raise()}
+                  onKeyDown={({ key }) => key === 'Tab' && raise()}
+                >
+                  <InSheet value>{children}</InSheet>
+                </View>
+              )}
+            </BottomSheet>
+          </View>
         )}
         {!beside && cardBar}
       </View>
@@ -198,6 +202,7 @@ const styles = StyleSheet.create({
     borderRightWidth: StyleSheet.hairlineWidth,
   },
   map: { flex: 1, overflow: 'hidden' },
+  sheetFrame: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: { ...shadows.sheet, flexGrow: 0, maxHeight: '50%' },
   overSheet: { position: 'absolute', bottom: 0, left: 0, right: 0 },
   overlay: {

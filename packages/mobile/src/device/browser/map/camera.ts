@@ -29,6 +29,9 @@ export const makeMap = () =>
     view: new View({ maxZoom: 19, enableRotation: false }),
   });
 
+/** A screen that is covered by another measures as nothing. */
+export const isShowing = (map: OlMap) => !!map.getSize()?.every(Boolean);
+
 export const isFramed = (map: OlMap) => map.getView().getZoom() !== undefined;
 
 export function frameExtent(map: OlMap, extent: Extent) {

@@ -5,7 +5,14 @@ import { unByKey } from 'ol/Observable';
 import { useEffect, useRef } from 'react';
 import { useFraming } from '../../common/useFraming';
 import type { MapViewProps } from '../../types';
-import { centreOn, extentOf, frameExtent, isFramed, uncover } from './camera';
+import {
+  centreOn,
+  extentOf,
+  frameExtent,
+  isFramed,
+  isShowing,
+  uncover,
+} from './camera';
 
 /** `home` is shown while there is nothing to frame. */
 export function useCamera(
@@ -20,9 +27,7 @@ export function useCamera(
   useEffect(() => {
     const view = map.getView();
     const reframe = () =>
-      framed.current &&
-      map.getSize()?.every(Boolean) &&
-      frameExtent(map, framed.current);
+      framed.current && isShowing(map) && frameExtent(map, framed.current);
     view.padding = [top, right, bottom, left];
     reframe();
     const keys = [
@@ -58,7 +63,7 @@ export function useCamera(
     if (!cardCorner || lat === undefined || lng === undefined) return;
     // The pin may still be on its way to the centre.
     const key = map.on('postrender', () => {
-      if (map.getView().getAnimating()) return;
+      if (map.getView().getAnimating() || !isShowing(map)) return;
       unByKey(key);
       uncover(map, { lat, lng }, cardCorner);
     });

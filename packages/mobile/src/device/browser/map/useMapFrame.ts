@@ -2,7 +2,7 @@
 import type { Extent } from 'ol/extent';
 import { unByKey } from 'ol/Observable';
 import { useEffect, useRef, useState } from 'react';
-import { makeMap } from './camera';
+import { isShowing, makeMap } from './camera';
 
 export function useMapFrame() {
   const [map] = useState(makeMap);
@@ -13,11 +13,11 @@ export function useMapFrame() {
   useEffect(() => {
     const corner = (x: number, y: number) => map.getCoordinateFromPixel([x, y]);
     function reportView() {
+      if (!isShowing(map)) return;
       const [width = 0, height = 0] = map.getSize() ?? [];
       setView([...corner(0, height), ...corner(width, 0)]);
     }
     const keys = [
-      // A screen that is covered by another measures as nothing.
       map.on('change:size', () => {
         const [width = 0, height = 0] = map.getSize() ?? [];
         setSize({ width, height });

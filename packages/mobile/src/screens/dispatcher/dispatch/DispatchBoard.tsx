@@ -1,6 +1,6 @@
 // One day's list and map, with everything that floats over them.
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DragSurface } from '../../../components/drag';
 import MapLayout, {
   type MapLayoutHandle,
@@ -100,7 +100,7 @@ export default function DispatchBoard({
             />
           )}
         >
-          {wide && dateBar}
+          {wide ? dateBar : sideways && <View style={styles.edge} />}
           <OfflineBanner style={styles.notice} />
           <DayList
             live={live}
@@ -120,4 +120,7 @@ export default function DispatchBoard({
   );
 }
 
-const styles = StyleSheet.create({ notice: { margin: space.m, marginTop: 0 } });
+const styles = StyleSheet.create({
+  edge: { height: space.m },
+  notice: { margin: space.m, marginTop: 0 },
+});

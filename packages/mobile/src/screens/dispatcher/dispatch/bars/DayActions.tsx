@@ -19,6 +19,7 @@ import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectUndoSteps } from '../../../../store/board/boardSlice';
 import { useAppSelector } from '../../../../store/hooks';
+import { useRoomFor } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
 import type { BoardView } from '../view/useBoardView';
@@ -29,6 +30,8 @@ interface DayActionsProps {
   date: string;
   showKeys: UiAction;
 }
+
+const BUTTONS_FROM = 720;
 
 export default function DayActions({
   day,
@@ -42,6 +45,7 @@ export default function DayActions({
   const lastStep = useAppSelector(selectUndoSteps).at(-1);
   const exportItems = useExportItems();
   const wide = useWide();
+  const asButtons = useRoomFor(BUTTONS_FROM) && wide;
   const fitMap = day.tasks.length > 0 && {
     label: 'Fit the map to the tasks',
     icon: Scan,
@@ -60,7 +64,7 @@ export default function DayActions({
     },
   ];
   const items = [
-    ...(wide ? [] : [...screens, fitMap]),
+    ...(asButtons ? [] : [...screens, fitMap]),
     {
       label: 'Undo the last change',
       detail: lastStep?.summary,
@@ -76,11 +80,11 @@ export default function DayActions({
   ];
   return (
     <View style={styles.actions}>
-      {wide &&
+      {asButtons &&
         screens.map(screen => (
           <Button key={screen.label} variant="floating" {...screen} />
         ))}
-      {wide && fitMap && <IconButton variant="floating" {...fitMap} />}
+      {asButtons && fitMap && <IconButton variant="floating" {...fitMap} />}
       <MenuButton
         label="Actions for the day"
         variant="floating"

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../../components/ui';
-import { space } from '../../../../theme/tokens';
+import { space, TARGET } from '../../../../theme/tokens';
 
 interface BoardCardProps {
   /** Names it for screen readers. */
@@ -39,9 +39,13 @@ export default function BoardCard({
       aria-label={label}
       style={styles.card}
     >
-      <View style={styles.header}>
-        <View role="status" style={styles.words}>
-          <AppText variant="heading" numberOfLines={2}>
+      <View>
+        <View role="status">
+          <AppText
+            variant="heading"
+            numberOfLines={2}
+            style={{ marginRight: menu ? 2 * TARGET : TARGET }}
+          >
             {title}
           </AppText>
           {!!detail && (
@@ -66,12 +70,5 @@ export default function BoardCard({
 
 const styles = StyleSheet.create({
   card: { gap: space.s },
-  header: { flexDirection: 'row' },
-  words: { flex: 1 },
-  corner: {
-    flexDirection: 'row',
-    marginTop: -10,
-    marginRight: -10,
-    marginBottom: -space.s,
-  },
+  corner: { position: 'absolute', top: -10, right: -10, flexDirection: 'row' },
 });

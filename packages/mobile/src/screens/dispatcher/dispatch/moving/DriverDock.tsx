@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDropZone, useScroller } from '../../../../components/drag';
 import { useListWidth } from '../../../../components/layout/map/useListWidth';
+import { clamp } from '../../../../helpers/clamp';
 import { useSideways } from '../../../../hooks/useWide';
 import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
@@ -34,9 +35,10 @@ function useGrid(count: number) {
   const listWidth = useListWidth(useSideways());
   if (listWidth === width) {
     const room = width - 2 * space.m;
-    const columns = Math.max(
+    const columns = clamp(
+      Math.floor(room / (PHONE_CELL_WIDTH * textScale)),
       2,
-      Math.floor(room / (PHONE_CELL_WIDTH * textScale))
+      4
     );
     // It ends above the list of a raised sheet, and half a row shows that there are more.
     return {
