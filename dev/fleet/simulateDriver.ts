@@ -31,7 +31,7 @@ interface Simulation {
   signal: AbortSignal;
 }
 
-function connect({ driver, port, signal }: Simulation) {
+function connect({ driver, port }: Simulation) {
   async function call(method: string, path: string, body?: object) {
     const isJson = body && !(body instanceof FormData);
     const response = await fetch(`http://127.0.0.1:${port}/api${path}`, {
@@ -42,7 +42,6 @@ function connect({ driver, port, signal }: Simulation) {
       },
       body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
     });
-    signal.throwIfAborted();
     if (!response.ok) throw new Error(await response.text());
     return response;
   }
@@ -117,13 +116,16 @@ export async function simulateDriver(simulation: Simulation) {
     await phone.report(here);
   }
 
-  try {
-    for (;;) {
+  // A refusal or a fault may pass, so it is told once and the driver tries on.
+  let stuck = false;
+  while (!signal.aborted) {
+    try {
       await tick();
-      await pause(TICK_S * 1000, undefined, { signal });
+      stuck = false;
+    } catch (error) {
+      if (!stuck) console.warn(`${member.name} is held up: ${String(error)}`);
+      stuck = true;
     }
-  } catch (error) {
-    if (!signal.aborted)
-      console.warn(`${member.name} has stopped driving: ${String(error)}`);
+    await pause(TICK_S * 1000, undefined, { signal }).catch(() => undefined);
   }
 }

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { locationPoints } from '../../packages/server/src/db/schema';
 import { readTask } from '../support/work';
 import { eachPhone } from './support/eachPhone';
-import { sizeOfPicture } from './support/pictures';
+import { sizeOfPicture } from '../support/pictures';
 import { simulateWork } from './support/workingDays';
 
 const newPhone = eachPhone();

@@ -17,7 +17,7 @@ import {
 import { setShift } from '../../packages/mobile/src/store/shift/shiftThunks';
 import { act, poll, readTask, tap } from '../support/work';
 import { eachPhone } from './support/eachPhone';
-import { asPicked, drawPicture } from './support/pictures';
+import { asPicked, drawPicture } from '../support/pictures';
 
 const newPhone = eachPhone();
 

@@ -12,7 +12,7 @@ import {
   windDown,
 } from '../../packages/mobile/src/store/shift/shiftThunks';
 import { eachPhone } from './support/eachPhone';
-import { drawPicture } from './support/pictures';
+import { drawPicture } from '../support/pictures';
 
 const newPhone = eachPhone();
 

@@ -5,7 +5,6 @@ import { addDays } from '@vanward/shared';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { codeIn, openMailbox } from '../../dev/mailbox/mailbox';
 import { sampleTown } from '../../dev/town';
-import { eventually } from '../simulation/support/eachPhone';
 import { makeFirm, uniqueEmail, type Firm } from '../support/firm';
 import { importHouses, someOf } from '../support/planning';
 import { poll, readTask, tap } from '../support/work';
@@ -31,11 +30,18 @@ function keepWriting({ admin, drivers, today }: Firm) {
   let stopping = false;
 
   async function insist(route: string, call: Call) {
-    await eventually(async () => {
-      const { status, body } = await send(server.url, route, admin.token, call);
-      if (status >= 400) refusals.add(`${status} ${body.error.message}`);
-      return status;
-    }).toBeLessThan(400);
+    await expect
+      .poll(async () => {
+        const { status, body } = await send(
+          server.url,
+          route,
+          admin.token,
+          call
+        );
+        if (status >= 400) refusals.add(`${status} ${body.error.message}`);
+        return status;
+      })
+      .toBeLessThan(400);
   }
 
   const writers = Array.from({ length: 4 }, async () => {
@@ -68,7 +74,7 @@ function keepWriting({ admin, drivers, today }: Firm) {
   return {
     refusals,
     someMore: () =>
-      eventually(() => confirmed.length).toBeGreaterThan(confirmed.length + 3),
+      expect.poll(() => confirmed.length).toBeGreaterThan(confirmed.length + 3),
     async expectNothingLostOrDoubled() {
       stopping = true;
       await Promise.all(writers);
@@ -166,7 +172,7 @@ test('planner threads killed, at work and as they start', async () => {
 
   for (const moment of ['at work', 'as it starts']) {
     expect(await plan(), moment).toMatchObject(interrupted);
-    await eventually(() => victim.output).toContain(`Killed ${moment}`);
+    await expect.poll(() => victim.output).toContain(`Killed ${moment}`);
   }
   const { body } = await plan().expect(200);
   expect(body.routes[0].taskIds.sort()).toEqual(ids.sort());
@@ -180,9 +186,9 @@ test('the mail server stopped, and back after a restart of ours', async () => {
   await server.nobody
     .post('/auth/codes', { email: signingIn })
     .expect(202, { delayed: true });
-  await eventually(() => server.output.join()).toContain(
-    'A background job failed'
-  );
+  await expect
+    .poll(() => server.output.join())
+    .toContain('A background job failed');
   await server.stop();
 
   const mailbox = await openMailbox(Number(new URL(server.mailbox.url).port));
@@ -190,10 +196,9 @@ test('the mail server stopped, and back after a restart of ours', async () => {
   server = await production.start();
   const mailsTo = (email: string) =>
     mailbox.mails.filter(mail => mail.to === email);
-  await eventually(() => [
-    mailsTo(invited).length,
-    mailsTo(signingIn).length,
-  ]).toEqual([1, 1]);
+  await expect
+    .poll(() => [mailsTo(invited).length, mailsTo(signingIn).length])
+    .toEqual([1, 1]);
   await server.nobody
     .post('/auth/sessions', {
       email: signingIn,

@@ -7,7 +7,6 @@ import { join } from 'node:path';
 import { addDays } from '@vanward/shared';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { codeIn } from '../../dev/mailbox/mailbox';
-import { eventually } from '../simulation/support/eachPhone';
 import { runCommand } from '../support/release';
 import { poll, readTask } from '../support/work';
 import {
@@ -67,9 +66,11 @@ test('every route works, and no secret or phone number reaches the log', async (
     expect.soft(await callAsUsual('POST /tasks')).toBe(500);
     await server.query('alter table tasks drop constraint broken');
   }
-  await eventually(() =>
-    server.output.filter(line => JSON.parse(line).level === 'error')
-  ).toHaveLength(2);
+  await expect
+    .poll(() =>
+      server.output.filter(line => JSON.parse(line).level === 'error')
+    )
+    .toHaveLength(2);
 
   const log = server.output
     .map(line => JSON.stringify({ ...JSON.parse(line), pid: 0 }))
@@ -141,7 +142,7 @@ test('npm start reads .env, and on SIGTERM finishes the requests under way', asy
   await once(halfSent, 'continue');
 
   const exitCode = started.stop();
-  await eventually(() => started.output.join()).toContain('Stopping');
+  await expect.poll(() => started.output.join()).toContain('Stopping');
   const [answer] = await once(halfSent.end('{"name":"Late"}'), 'response');
   expect([answer.resume().statusCode, await exitCode]).toEqual([201, 0]);
   expect(() => process.kill(started.pid, 0)).toThrow('ESRCH');

@@ -1,7 +1,6 @@
 // Two production processes, started at once on an empty database, behave as one server.
 import { POLL_HOLD_MS } from '@vanward/shared';
 import { beforeAll, expect, test } from 'vitest';
-import { eventually } from '../simulation/support/eachPhone';
 import { makeFirm, uniqueEmail } from '../support/firm';
 import { askForCode } from '../support/mail';
 import { poll } from '../support/work';
@@ -36,7 +35,7 @@ async function isWokenAcross() {
 }
 
 test('a change in one wakes a poll held by the other', async () => {
-  await eventually(isWokenAcross).toBe(true);
+  await expect.poll(isWokenAcross).toBe(true);
 });
 
 test('a code from one signs in on the other, once', async () => {
@@ -89,11 +88,13 @@ test('each job runs once', async () => {
         .expect(201)
     )
   );
-  await eventually(() =>
-    first.query(
-      "select from pgboss.job where name = 'mail-invite' and state <> 'completed'"
+  await expect
+    .poll(() =>
+      first.query(
+        "select from pgboss.job where name = 'mail-invite' and state <> 'completed'"
+      )
     )
-  ).toEqual([]);
+    .toEqual([]);
   const recipients = first.mailbox.mails
     .map(mail => mail.to)
     .filter(to => to.startsWith('invited'));
@@ -105,5 +106,5 @@ test('each job runs once', async () => {
 
 test('live updates resume after their database connections are cut', async () => {
   await first.cutConnections();
-  await eventually(isWokenAcross).toBe(true);
+  await expect.poll(isWokenAcross).toBe(true);
 });

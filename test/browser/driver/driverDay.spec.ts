@@ -1,6 +1,6 @@
 // The rest of a driver's day, and what can go wrong in it.
 import { addDays } from '@vanward/shared';
-import { drawPicture } from '../../simulation/support/pictures';
+import { drawPicture } from '../../support/pictures';
 import { askForCode } from '../../support/mail';
 import { act, readTask, tap } from '../../support/work';
 import {

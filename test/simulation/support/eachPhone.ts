@@ -1,13 +1,11 @@
 // Gives each test of a file a new firm, and a driver's phone with a network and a clock of its own.
-import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
 import { makeFirm } from '../../support/firm';
 import { startTestServer, type TestServer } from '../../support/server';
 import { createHardware } from './memoryDevice';
 import { openNetwork } from './network';
 import { launchApp } from './phone';
 import { takeOverTime } from './time';
-
-export const eventually = (read: () => unknown) => expect.poll(read);
 
 export function eachPhone() {
   let server: TestServer;

@@ -29,7 +29,7 @@ import { readTask, tap } from '../../support/work';
 import type { Phone } from './eachPhone';
 import { MISHAPS } from './network';
 import { launchApp } from './phone';
-import { asPicked, drawPicture } from './pictures';
+import { asPicked, drawPicture } from '../../support/pictures';
 
 const LIKELY_STEPS: Partial<Record<TaskState, ActionType[]>> = {
   assigned: [...Array(12).fill('start'), 'fail'],

@@ -1,7 +1,7 @@
 // A firm with one of everything, and every kind of caller. Whatever is the firm's own says "Private".
 import { randomUUID } from 'node:crypto';
 import type { Task } from '@vanward/shared';
-import { drawPicture } from '../../simulation/support/pictures';
+import { drawPicture } from '../../support/pictures';
 import { makeFirm, signedIn, type Firm, type Person } from '../../support/firm';
 import type { TestServer } from '../../support/server';
 import { act, minutesBefore, readTask, wholeStop } from '../../support/work';

@@ -1,6 +1,6 @@
 // For each route that takes input, a call that works, naming the real records of the scene's firm.
 import { randomUUID } from 'node:crypto';
-import { drawPicture } from '../../simulation/support/pictures';
+import { drawPicture } from '../../support/pictures';
 import { uniqueEmail } from '../../support/firm';
 import { askForCode } from '../../support/mail';
 import { act, poll, tap } from '../../support/work';

@@ -1,6 +1,6 @@
 // Pictures that can be told apart by their size, however the server stores them.
 import sharp from 'sharp';
-import type { PickedFile } from '../../../packages/mobile/src/device/types';
+import type { PickedFile } from '../../packages/mobile/src/device/types';
 
 const SIZES_ACROSS = 100;
 
