@@ -34,5 +34,13 @@ export const IMPORT_FIELD_LABELS = {
 export type ImportField = keyof typeof IMPORT_FIELD_LABELS;
 export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 
+/** The fields that several columns may fill, and what stands between their texts. */
+export const IMPORT_JOINERS = new Map<ImportField | null, string>([
+  ['title', ' '],
+  ['address', ', '],
+  ['addressExtra', ', '],
+  ['notes', '\n'],
+]);
+
 /** A row's text for each field that the sheet has a column for. */
 export type ImportCells = Partial<Record<ImportField, string>>;

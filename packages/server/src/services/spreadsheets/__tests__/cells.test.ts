@@ -200,6 +200,18 @@ describe('a sheet', () => {
       { address: 'Auweg 5a, 9490 Vaduz' },
     ],
     [
+      'Inv #,Acct Name,Ship To Addr,Apt/Ste,ST,Cell #,Del. Date,Sig. Req?,Special Instr.\n7,Bo,1 Elm St,Ste 2,MD,410 555 0100,3/18/31,Y,Ring',
+      {
+        reference: '7',
+        clientName: 'Bo',
+        address: '1 Elm St, Ste 2, MD',
+        clientPhone: '410 555 0100',
+        date: '2031-03-18',
+        signatureRequired: true,
+        notes: 'Ring',
+      },
+    ],
+    [
       'Straße;Ort;PLZ;Kisten\nAuweg 5;Vaduz;9.490;4',
       { address: 'Auweg 5, Vaduz, 9490', load: 4 },
     ],

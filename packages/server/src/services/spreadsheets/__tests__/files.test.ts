@@ -256,6 +256,18 @@ test('asks whether day or month comes first, and takes the answer', async () => 
   expect(rows).toMatchObject([{ task: { date: '2031-03-04' }, problems: [] }]);
 });
 
+test('offers the house that a postcode finds under an unknown town, and none for another country', async () => {
+  const { rows } = await previewSheet(
+    firm.admin,
+    'Address,Town,Postcode,Country\n7 Manor Street,Sford,ZZ6 2SF,\n7 Manor Street,Sford,,\n7 Manor Street,Sampleford,,Australia'
+  );
+  expect(rows.map(({ problems }) => problems[0]?.message)).toEqual([
+    expect.stringMatching(/approximate.*7 Manor Street, Sampleford/),
+    expect.stringContaining('not found'),
+    expect.stringContaining('not found'),
+  ]);
+});
+
 test('holds back doubtful pins, and lets a fixed row through', async () => {
   const file =
     'Address,Lat,Lng,Qty\n1 York Avenue\n7 Manor Street\n999 York Avenue\n1 Nowhere Close,,,two\nThe mill,-0.85,52.61';

@@ -36,7 +36,8 @@ const CLOCK_WORDS = new Map([
   ['midday', '12:00'],
   ['midnight', '00:00'],
 ]);
-const ANY_TIME = /^(any|any ?time|all ?day|asap|flexible|ganztags|ganztägig)$/;
+const ANY_TIME =
+  /^(any|any ?time|all ?day|asap|eod|cob|flexible|ganztags|ganztägig)$/;
 const MORNING =
   /^(am|mornings?|vormittags?|morgens|matin|mattina|ochtend|manhã)$/;
 const AFTERNOON =

@@ -3,7 +3,7 @@ import type { ImportField } from '@vanward/shared';
 import { isYesOrNo, taskTypeOf } from '../cells/words';
 
 const VAGUE =
-  /^(id|order|job|task|stop|service|number|to|from|deliverto|shipto|(customer|client|site)?contact|.*packages)$/;
+  /^(id|order|job|task|stop|service|number|st|to|from|deliverto|shipto|(customer|client|site)?contact|.*packages)$/;
 
 export const mostly = (values: string[], test: (value: string) => unknown) =>
   values.filter(test).length > values.length / 2;
@@ -16,6 +16,7 @@ const isPhone = (value: string) => /^[+(]?\d[\d ()./-]{6,}$/.test(value);
 const LOOKS: Partial<Record<ImportField, (value: string) => unknown>> = {
   reference: value => /\d/.test(value) && !/\s\p{L}/u.test(value),
   address: looksLikeAddress,
+  region: value => /^[A-Z]{2,3}$/.test(value),
   windowStart: value => !looksLikeAddress(value),
   windowEnd: value => !looksLikeAddress(value),
   durationMin: value => /^\d+ ?(min\w*)?$/i.test(value),

@@ -1,6 +1,7 @@
 // Turns a row's cells into one text for each field, however many columns feed it.
 import {
   IMPORT_FIELDS,
+  IMPORT_JOINERS,
   type ImportCells,
   type ImportColumns,
   type ImportField,
@@ -63,13 +64,9 @@ const rankOf = (heading: string, field: ImportField) =>
     ? -Infinity
     : rankHeading(heading, field);
 
-function joinerOf(field: ImportField, own: { heading: string }[]) {
-  if (field === 'notes') return '\n';
-  if (field === 'address' || field === 'addressExtra') return ', ';
-  return field === 'title' || own.some(({ heading }) => isNamePart(heading))
-    ? ' '
-    : null;
-}
+const joinerOf = (field: ImportField, own: { heading: string }[]) =>
+  IMPORT_JOINERS.get(field) ??
+  (own.some(({ heading }) => isNamePart(heading)) ? ' ' : null);
 
 /** Drops a text that another column repeats, such as a first name beside the full name. */
 const withoutRepeats = (texts: string[]) =>

@@ -30,7 +30,7 @@ export const HEADINGS: Record<ImportField, string> = {
     'addressline2 address2 line2 street2 addr2 addressline3 address3 apartment apt flat suite aptsuite floor unitnumber adresszusatz complement complementdadresse',
   town: 'town city cityortown citytown towncity posttown suburb locality village ort stadt gemeinde ville commune ciudad localidad citta comune plaats woonplaats stad cidade',
   region:
-    'countyorstate stateprovince province state county bundesland provincia',
+    'countyorstate stateprovince province state county bundesland provincia st',
   postcode:
     'postcode postalcode zip zipcode zippostalcode postcodezip postal plz postleitzahl codepostal codigopostal cp cap cep postnummer eircode',
   country: 'country countrycode land pays pais paese',
@@ -55,9 +55,9 @@ export const HEADINGS: Record<ImportField, string> = {
   locked: 'locked',
   signatureRequired:
     'signaturerequired requiresignature requiressignature needssignature signature unterschrift',
-  clientName: `${person('name', '')} contactperson fullname deliverto shipto name kunde kundenname empfanger destinataire nom cliente nombre nome klant naam`,
+  clientName: `${person('name', '')} contactperson accountname fullname deliverto shipto name kunde kundenname empfanger destinataire nom cliente nombre nome klant naam`,
   clientPhone: `${person('phone', 'phonenumber', 'mobile', 'tel', 'telephone')} phone phonenumber phoneno telephone telephonenumber tel telno contactnumber contactno
-    mobile mobilenumber mobilephone cell cellphone telefon telefonnummer handy portable telefono telefoon telefone customercontact clientcontact contact number`,
+    mobile mobilenumber mobileno mobilephone cell cellno cellphone telefon telefonnummer handy portable telefono telefoon telefone customercontact clientcontact contact number`,
   clientEmail: `${person('email', 'emailaddress')} email emailaddress mail courriel correo contact`,
   title:
     'title taskname jobname stopname task job subject summary titel titre titulo titolo addressname company companyname business businessname firma name stop',
@@ -65,3 +65,22 @@ export const HEADINGS: Record<ImportField, string> = {
     bemerkung bemerkungen notiz notizen hinweis hinweise kommentar remarque remarques commentaire commentaires notas observaciones opmerking opmerkingen`,
   cancelled: 'cancelled cancelledat canceled canceledat',
 };
+
+/** Words that offices cut short in a heading. */
+export const ABBREVIATIONS = new Map(
+  Object.entries({
+    account: 'acct',
+    address: 'addr',
+    appointment: 'appt',
+    customer: 'cust',
+    delivery: 'del deliv dlv dlvy',
+    description: 'desc descr',
+    instructions: 'instr',
+    invoice: 'inv',
+    order: 'ord',
+    phone: 'ph',
+    required: 'req reqd',
+    signature: 'sig',
+    suite: 'ste',
+  }).flatMap(([word, shorts]) => shorts.split(' ').map(short => [short, word]))
+);

@@ -1,7 +1,7 @@
 // How well a heading fits a field, in any case or punctuation and with the usual prefixes.
 import { fold } from '@vanward/region';
 import { IMPORT_FIELDS, type ImportField } from '@vanward/shared';
-import { HEADINGS } from './headings';
+import { ABBREVIATIONS, HEADINGS } from './headings';
 
 const MAX_HEADING_LENGTH = 80;
 const NO_FIT = 1000;
@@ -39,6 +39,12 @@ const withoutUnit = (heading: string) =>
       ''
     );
 
+const speltOut = (heading: string) =>
+  heading.replace(
+    /\p{L}+/gu,
+    word => ABBREVIATIONS.get(word.toLowerCase()) ?? word
+  );
+
 const KEYS = new Map(
   IMPORT_FIELDS.map(field => [
     field,
@@ -60,7 +66,8 @@ function readingsOf(key: string) {
 /** The fields that a heading may stand for, each with a rank. Lower is surer. */
 export function fieldsNamedBy(heading: string) {
   const ranks = new Map<ImportField, number>();
-  for (const { key, shift } of [heading, withoutUnit(heading)]
+  const bare = withoutUnit(heading);
+  for (const { key, shift } of [heading, bare, speltOut(bare)]
     .map(headingKey)
     .flatMap(readingsOf)) {
     for (const [field, keys] of KEYS) {

@@ -44,11 +44,12 @@ export function keepsPin(
   return sameAddress && (lat === undefined || stored.pinSource === 'manual');
 }
 
-function takeVerdict(
+function takePin(
   row: PinnedRow,
-  { quality, result, alternatives }: GeocodeVerdict
+  quality: GeocodeVerdict['quality'],
+  result: GeocodeResult,
+  alternatives: GeocodeResult[]
 ) {
-  if (!result) return complain(row, 'address', NOT_FOUND);
   Object.assign(row.fields, {
     lat: result.lat,
     lng: result.lng,
@@ -63,11 +64,22 @@ function takeVerdict(
   complain(row, 'address', `${doubt} ${result.label}.`, 'pin');
 }
 
+type Attempt = (row: SheetRow) => string | undefined;
+
+const asWritten: Attempt = ({ fields }) => fields.address;
+
 /** A second line such as "Rear entrance", or a county, is often unknown to the map. */
-const bareAddress = ({
-  cells: { address, houseNumber, town, postcode },
-}: SheetRow) =>
-  joinAddress({ address, houseNumber, town, postcode }, { numberFirst: true });
+const withoutExtras: Attempt = ({ cells }) =>
+  (cells.town || cells.postcode) &&
+  joinAddress(
+    { ...cells, addressExtra: '', region: '' },
+    { numberFirst: true }
+  );
+
+/** So is an office's own name for a town. What this finds needs checking. */
+const withoutTown: Attempt = row =>
+  row.cells.town &&
+  withoutExtras({ ...row, cells: { ...row.cells, town: '' } });
 
 async function lookUp(
   context: ServerContext,
@@ -79,25 +91,28 @@ async function lookUp(
     for (const row of rows) complain(row, 'address', NO_AREA);
     return;
   }
-  const verdicts = await geocodeAll(
-    context.db,
-    orgId,
-    rows.map(row => row.fields.address ?? ''),
-    watch
-  );
-  const missed = rows.filter(
-    (row, index) =>
-      !verdicts[index]?.result &&
-      (row.cells.town || row.cells.postcode) &&
-      bareAddress(row) !== row.fields.address
-  );
-  const retried = await geocodeAll(context.db, orgId, missed.map(bareAddress), {
-    signal: watch?.signal,
-  });
-  const second = new Map(missed.map((row, index) => [row, retried[index]]));
-  rows.forEach((row, index) =>
-    takeVerdict(row, second.get(row) ?? verdicts[index]!)
-  );
+  const missing = new Set(rows);
+  for (const attempt of [asWritten, withoutExtras, withoutTown]) {
+    const isFirst = attempt === asWritten;
+    const asked = [...missing].flatMap(row => {
+      const text = attempt(row);
+      return text && (isFirst || text !== asWritten(row)) ? { row, text } : [];
+    });
+    const verdicts = await geocodeAll(
+      context.db,
+      orgId,
+      asked.map(({ text }) => text),
+      isFirst ? watch : { signal: watch?.signal }
+    );
+    asked.forEach(({ row }, index) => {
+      const { quality, result, alternatives } = verdicts[index]!;
+      const isGuess = attempt === withoutTown;
+      if (!result || (isGuess && quality !== 'exact')) return;
+      missing.delete(row);
+      takePin(row, isGuess ? 'approximate' : quality, result, alternatives);
+    });
+  }
+  for (const row of missing) complain(row, 'address', NOT_FOUND);
 }
 
 function doubtStrays(rows: PinnedRow[]) {

@@ -2,6 +2,7 @@
 import {
   IMPORT_FIELD_LABELS,
   IMPORT_FIELDS,
+  IMPORT_JOINERS,
   type ImportColumns,
   type ImportField,
   type ImportPreview,
@@ -27,9 +28,6 @@ const OPTIONS: Option<ImportField | null>[] = [
   ...IMPORT_FIELDS.map(value => ({ value, label: IMPORT_FIELD_LABELS[value] })),
 ];
 
-/** Several columns of these are joined. Choosing any other takes it from the column that had it. */
-const JOINED: ImportColumns = ['title', 'address', 'addressExtra', 'notes'];
-
 export default function ColumnsSheet({
   columns,
   onChoose,
@@ -42,7 +40,7 @@ export default function ColumnsSheet({
     setFields(
       fields.map((field, index) => {
         if (index === changed) return chosen;
-        return field === chosen && !JOINED.includes(field) ? null : field;
+        return field === chosen && !IMPORT_JOINERS.has(field) ? null : field;
       })
     );
   const handleApply = () => {
