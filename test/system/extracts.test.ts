@@ -1,4 +1,5 @@
 // Finding addresses and planning on the sample town, and on real extracts when PUBLIC_DATA_DIR names them.
+import { haversineM } from '@vanward/shared';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { openDay } from '../../packages/server/src/services/planning/__tests__/inTown';
 import { importArea } from '../../packages/server/src/services/region/importArea';
@@ -12,7 +13,7 @@ import {
 } from '../support/addresses/accuracy';
 import { WAYS_OF_TYPING, type KnownAddress } from '../support/addresses/typing';
 import { makeFirm } from '../support/firm';
-import { sampleExtract } from '../support/planning';
+import { sampleExtract, someOf } from '../support/planning';
 import { startTestServer, type TestServer } from '../support/server';
 
 const SAMPLE = 50;
@@ -41,6 +42,24 @@ describe.each([TOWN, ...publicExtracts()])('%s', name => {
     }
     for (const query of sample.map(movedAway))
       expect(await suggest(admin, query), query).toEqual([]);
+  });
+
+  test("the drive to a stop's nearest neighbour takes as long as the planner was told", async () => {
+    const { roads } = server.context;
+    const sample = someOf(addresses, 900, 7);
+    const awayM = point => haversineM(sample[0], point);
+    const stops = sample.toSorted((a, b) => awayM(a) - awayM(b)).slice(0, 150);
+    const { size, seconds, offRoad } = await roads.matrix(stops, 'car');
+    const onRoad = [...stops.keys()].filter(stop => !offRoad.includes(stop));
+    expect(onRoad.length).toBeGreaterThan(100);
+    for (const from of onRoad) {
+      const row = seconds.subarray(from * size);
+      const [to] = onRoad
+        .filter(stop => stop !== from)
+        .sort((a, b) => row[a] - row[b]);
+      const { durationS } = await roads.route([stops[from], stops[to]], 'car');
+      expect(Math.abs(durationS - row[to])).toBeLessThan(15);
+    }
   });
 
   test('Optimise and Plan day make good routes on its roads', async () => {

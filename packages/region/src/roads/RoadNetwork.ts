@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { metresBetween } from '../addresses/plane';
 import type { RoadEngine } from './engine/types';
-import { askLeg, askMatrix, askNearRoad, pointKey } from './questions';
+import { askLeg, askMatrix, askPlaces, pointKey } from './questions';
 import { TableCache } from './TableCache';
 import { emptyTable, fillTable, pickTable, split } from './tables';
 import type {
@@ -17,6 +17,14 @@ import type {
 
 const LEG_CACHE_BYTES = 48 * 1024 * 1024;
 const LEGS_AT_ONCE = 2;
+
+const distinct = (places: (RoadPoint | false)[]) => [
+  ...new Map(
+    places
+      .filter(place => place !== false)
+      .map(place => [pointKey(place), place])
+  ).values(),
+];
 
 function middleOf(points: RoadPoint[]): RoadPoint {
   const median = (axis: keyof RoadPoint) =>
@@ -33,7 +41,9 @@ const withinSpan = (
 
 export class RoadNetwork {
   private readonly tables = new TableCache();
-  private readonly nearRoad = new LRUCache<string, boolean>({ max: 100_000 });
+  private readonly knownPlaces = new LRUCache<string, RoadPoint | false>({
+    max: 100_000,
+  });
   private readonly knownLegs = new LRUCache<
     string,
     { leg?: RoadLeg },
@@ -55,10 +65,8 @@ export class RoadNetwork {
     vehicle: RoadVehicle,
     options: TableOptions = {}
   ): Promise<TravelTable> {
-    const usable = withinSpan(
-      await this.distinctNearRoad(points, vehicle),
-      this.engine.maxSpanM
-    );
+    const places = await this.placesOf(points, vehicle);
+    const usable = withinSpan(distinct(places), this.engine.maxSpanM);
     const keys = usable.map(pointKey);
     const table = emptyTable(usable.length);
     const known = this.tables.prefill(table, keys, vehicle);
@@ -74,23 +82,20 @@ export class RoadNetwork {
     const rows = new Map(keys.map((key, row) => [key, row]));
     return pickTable(
       table,
-      points.map(point => rows.get(pointKey(point)))
+      places.map(place => (place ? rows.get(pointKey(place)) : undefined))
     );
   }
 
-  /** The trips from the hub to each point and back. They take two searches, however many the points. */
+  /** The trips from one point to each of the others and back. They take two searches, however many the others. */
   async spokes(
-    hub: RoadPoint,
-    points: readonly RoadPoint[],
+    point: RoadPoint,
+    others: readonly RoadPoint[],
     vehicle: RoadVehicle
   ) {
     const { engine } = this;
-    const [onRoad] = await this.distinctNearRoad([hub], vehicle);
-    const usable = withinSpan(
-      await this.distinctNearRoad(onRoad ? points : [], vehicle),
-      engine.maxSpanM,
-      hub
-    );
+    const [hub, ...places] = await this.placesOf([point, ...others], vehicle);
+    if (!hub) return [];
+    const usable = withinSpan(distinct(places), engine.maxSpanM, hub);
     const parts = Math.ceil(usable.length / engine.maxPairs);
     const found = new Map<string, { out?: Trip; back?: Trip }>();
     for (const rim of split(usable, parts)) {
@@ -102,14 +107,18 @@ export class RoadNetwork {
         found.set(pointKey(point), { out: out(0, index), back: back(index, 0) })
       );
     }
-    return points.map(point => found.get(pointKey(point)));
+    return places.map(place =>
+      place ? found.get(pointKey(place)) : undefined
+    );
   }
 
   /** From each point to the next; undefined where no road joins them. */
-  legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {
-    return pLimit(LEGS_AT_ONCE).map(points.slice(1), (to, index) =>
-      this.leg([points[index]!, to], vehicle)
-    );
+  async legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {
+    const places = await this.placesOf(points, vehicle);
+    return pLimit(LEGS_AT_ONCE).map(places.slice(1), (to, index) => {
+      const from = places[index];
+      return from && to ? this.leg([from, to], vehicle) : undefined;
+    });
   }
 
   close(): void {
@@ -128,23 +137,16 @@ export class RoadNetwork {
   }
 
   /** One point without a road would fail a whole matrix, so each is tried first. */
-  private async distinctNearRoad(
-    points: readonly RoadPoint[],
-    vehicle: RoadVehicle
-  ) {
-    const keyOf = (point: RoadPoint) => `${vehicle} ${pointKey(point)}`;
-    const distinct = [
-      ...new Map(points.map(point => [keyOf(point), point])).values(),
-    ];
-    const untried = distinct.filter(
-      point => this.nearRoad.get(keyOf(point)) === undefined
-    );
-    if (untried.length > 0) {
-      const found = await askNearRoad(this.engine, untried, vehicle);
-      untried.forEach((point, index) =>
-        this.nearRoad.set(keyOf(point), found[index])
-      );
-    }
-    return distinct.filter(point => this.nearRoad.get(keyOf(point)));
+  private async placesOf(points: readonly RoadPoint[], vehicle: RoadVehicle) {
+    const keys = points.map(point => `${vehicle} ${pointKey(point)}`);
+    const places = keys.map(key => this.knownPlaces.get(key));
+    const untried = points.filter((_, index) => places[index] === undefined);
+    const found = await askPlaces(this.engine, untried, vehicle);
+    return places.map((known, index) => {
+      if (known !== undefined) return known;
+      const place = found.shift()!;
+      this.knownPlaces.set(keys[index]!, place);
+      return place;
+    });
   }
 }

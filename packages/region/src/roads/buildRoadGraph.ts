@@ -1,6 +1,6 @@
 // Builds Valhalla's road graph from an extract, with the bundled tools.
 import { execFile, spawn } from 'node:child_process';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, rm, stat } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -20,6 +20,12 @@ const STEPS = [
   'AggregateTiles',
   'Validate',
 ];
+
+/**
+ * Levels of road keep a leg across a country quick, but a city needs none. It is better without:
+ * searching backwards, as for the trips to one new stop, Valhalla misprices each turn between levels.
+ */
+const LEVELS_FROM_BYTES = 200 * 1024 * 1024;
 
 interface BuildOptions {
   signal?: AbortSignal;
@@ -77,15 +83,15 @@ export async function buildRoadGraph(
 
   // Borders tell the builder each country's driving side and access rules.
   const borders = join(folder, 'borders.sqlite');
+  const hasLevels = (await stat(extractFile)).size > LEVELS_FROM_BYTES;
   const config = {
     logging: { type: 'std_out', color: false },
     mjolnir: {
       tile_dir: folder,
       admin: borders,
       include_pedestrian: false,
-      // Searching backwards, as for the trips to one new stop, Valhalla misprices each turn between its levels of road.
-      hierarchy: false,
-      shortcuts: false,
+      hierarchy: hasLevels,
+      shortcuts: hasLevels,
     },
   };
   const args = ['--inline-config', JSON.stringify(config), extractFile];

@@ -41,6 +41,15 @@ interface MatrixAnswer {
   distances: (number | null)[][];
 }
 
+/** A spot on a road near a point. Only a verbose answer says how many roads lead to and from it, up to 50. */
+interface Kerb {
+  correlated_lat: number;
+  correlated_lon: number;
+  distance: number;
+  inbound_reach: number;
+  outbound_reach: number;
+}
+
 /** Points within about 10 cm of each other count as one. */
 export const pointKey = ({ lat, lng }: RoadPoint) =>
   `${lat.toFixed(6)},${lng.toFixed(6)}`;
@@ -69,16 +78,51 @@ function answerOf<Answer>(reply: EngineReply): Answer {
   throw new Error(`The road engine refused: ${reply.refusal.message}`);
 }
 
-export async function askNearRoad(
+const placeOf = (kerb: Kerb) => ({
+  lat: kerb.correlated_lat,
+  lng: kerb.correlated_lon,
+});
+const reachOf = (kerb: Kerb) =>
+  Math.min(kerb.inbound_reach, kerb.outbound_reach);
+const bestJoinedFirst = (a: Kerb, b: Kerb) =>
+  reachOf(b) - reachOf(a) || a.distance - b.distance;
+
+/**
+ * For each point, the place to ask about, or false without a road nearby. Beside a gated or cut-off road
+ * Valhalla has two roads to choose from, and a table and a leg would choose differently, so one is chosen here.
+ */
+export async function askPlaces(
   engine: RoadEngine,
   points: readonly RoadPoint[],
   vehicle: RoadVehicle
-): Promise<boolean[]> {
-  const request = { ...travelBy(vehicle), locations: points.map(toLocation) };
-  const reply = await engine.ask({ action: 'locate', request });
-  return answerOf<{ edges: unknown[] | null }[]>(reply).map(({ edges }) =>
-    Boolean(edges?.length)
+): Promise<(RoadPoint | false)[]> {
+  async function locate(some: readonly RoadPoint[], verbose: boolean) {
+    if (some.length === 0) return new Map<RoadPoint, Kerb[]>();
+    const request = {
+      ...travelBy(vehicle),
+      locations: some.map(toLocation),
+      verbose,
+    };
+    const found = answerOf<{ edges: Kerb[] | null }[]>(
+      await engine.ask({ action: 'locate', request })
+    );
+    return new Map(
+      found.map(({ edges }, index) => [some[index]!, edges ?? []])
+    );
+  }
+  const kerbs = await locate(points, false);
+  const spotCount = (point: RoadPoint) =>
+    new Set(kerbs.get(point)!.map(placeOf).map(pointKey)).size;
+  const choices = await locate(
+    points.filter(point => spotCount(point) > 1),
+    true
   );
+  return points.map(point => {
+    const chosen = choices.get(point)?.sort(bestJoinedFirst)[0];
+    return chosen
+      ? placeOf(chosen)
+      : spotCount(point) > 0 && { lat: point.lat, lng: point.lng };
+  });
 }
 
 /** Gives the way to look up each trip, which is undefined where no road joins the two. */
