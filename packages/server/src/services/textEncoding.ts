@@ -13,11 +13,12 @@ const HOME_ZONES = Object.entries({
     /Belgrade|Bratislava|Bucharest|Budapest|Ljubljana|Prague|Sarajevo|Tirane|Warsaw|Zagreb/,
   cp1257: /Riga|Tallinn|Vilnius/,
   cp1258: /Ho_Chi_Minh|Saigon/,
-  'cp1253 cp1252': /Athens|Nicosia/,
-  'cp1255 cp1252': /Jerusalem/,
+  'cp1251 cp866 koi8-r cp1252': /Kiev|Kyiv|Minsk|Moscow/,
+  'cp1253 cp1251 cp1252': /Athens|Nicosia/,
+  'cp1255 cp1256 cp1251 cp1252': /Jerusalem/,
   'cp874 cp1252': /Bangkok/,
-  'cp932 cp1252': /Tokyo/,
-  'big5hkscs cp1252': /Hong_Kong|Macau|Taipei/,
+  'cp932 euc-jis-2004 cp1252': /Tokyo/,
+  'big5hkscs gb18030 cp1252': /Hong_Kong|Macau|Taipei/,
 });
 
 /** Named as iconv-lite names it. Undefined for bytes that are not text. */

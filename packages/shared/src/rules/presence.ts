@@ -18,7 +18,7 @@ export const isFresh = (position: Pick<Position, 'at'>, nowMs: number) =>
   nowMs - toMillis(position.at) <= NO_CONTACT_AFTER_MS;
 
 export function presenceOf(
-  driver: Pick<Member, 'onShift' | 'authUserId' | 'email'>,
+  driver: Pick<Member, 'onShift' | 'authUserId' | 'leftAt'>,
   position: Pick<Position, 'at' | 'stillSince'> | null | undefined,
   nowMs: number
 ): Presence {

@@ -1,5 +1,5 @@
 // A person's own account: reading it, changing it, leaving a firm and erasing it.
-import type { Account } from '@vanward/shared';
+import { hasJoined, type Account } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { inTransaction } from '../../db/database';
@@ -70,20 +70,17 @@ export async function updateOwnMember(
   );
 }
 
-const leave = (context: ServerContext, orgId: string, memberId: string) =>
-  changeOrg(context, orgId, change =>
-    changeMembership(change, memberId, memberId, {
-      active: false,
-      leftAt: change.now,
-    })
-  );
-
 export async function leaveOrganisation(
   context: ServerContext,
   actor: Actor | null
 ) {
   const { orgId, memberId } = requireMembership(actor);
-  await leave(context, orgId, memberId);
+  await changeOrg(context, orgId, change =>
+    changeMembership(change, memberId, memberId, {
+      active: false,
+      leftAt: change.now,
+    })
+  );
 }
 
 const NAMELESS: MemberChanges = {
@@ -106,14 +103,18 @@ export async function eraseAccount(
   if (actor) await leaveOrganisation(context, actor);
   const { email } = await readAccount(context, userId);
   // By address, which also finds them where they were only invited.
-  for (const { id, orgId } of await db
+  for (const member of await db
     .select()
     .from(members)
     .where(eq(members.email, email))) {
-    await leave(context, orgId, id);
+    const { id, orgId } = member;
     await eraseLocations(db, id);
     await db.delete(diagnostics).where(eq(diagnostics.memberId, id));
-    await changeOrg(context, orgId, change => saveMember(change, id, NAMELESS));
+    await changeOrg(context, orgId, async change => {
+      const leftAt = hasJoined(member) ? change.now : null;
+      await changeMembership(change, id, id, { active: false, leftAt });
+      await saveMember(change, id, NAMELESS);
+    });
   }
   await inTransaction(db, async tx => {
     await tx.delete(users).where(eq(users.id, userId));

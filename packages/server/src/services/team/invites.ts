@@ -107,9 +107,12 @@ export async function createInvite(
       throw invalidField('email', 'They are already in your team');
     if (draft.role !== 'driver')
       await dropInvitedDriver(change, memberId, draft.email);
-    else if (!known?.authUserId)
-      await enrol(change, { ...draft, authUserId: null });
-    return saveInvite(change, memberId, draft);
+    const saved = await saveInvite(change, memberId, draft);
+    // Renewing must not undo a change of name made in Team.
+    const { email, role, name } = known ? draft : saved;
+    if (role === 'driver' && !known?.authUserId)
+      await enrol(change, { email, role, name, authUserId: null });
+    return saved;
   });
   await context.jobs.enqueue('mail-invite', { inviteId: invite.id });
   return presentInvite(invite);

@@ -1,5 +1,5 @@
 // Joining an organisation, and what follows from a change of role or status.
-import type { Role } from '@vanward/shared';
+import { hasJoined, type Role } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import { apiKeys, invites, members, users } from '../../db/schema';
 import { conflict, notFound } from '../errors';
@@ -59,14 +59,16 @@ export async function enrol(
 ) {
   const { tx, orgId, seq } = change;
   const known = await findByAddress(change, terms.email);
-  if (known)
+  if (known) {
+    const isFirstSignIn = known.active && terms.authUserId !== null;
+    const keepsName = hasJoined(known) || isFirstSignIn;
     return saveMember(change, known.id, {
       ...terms,
       active: true,
       leftAt: null,
-      // An invite may rename only someone who has not yet signed in.
-      name: (!terms.authUserId && name) || known.name,
+      name: keepsName ? known.name : (name ?? known.name),
     });
+  }
   await tx.insert(members).values({
     ...terms,
     orgId,

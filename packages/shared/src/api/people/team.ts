@@ -70,9 +70,9 @@ export const memberSchema = driverProfileSchema.extend({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-/** False for a driver who is only invited. A deleted account leaves no address. */
-export const hasJoined = (member: Pick<Member, 'authUserId' | 'email'>) =>
-  member.authUserId !== null || member.email === '';
+/** False for a driver who is only invited. Someone whose account is deleted has left. */
+export const hasJoined = (member: Record<'authUserId' | 'leftAt', unknown>) =>
+  member.authUserId !== null || member.leftAt !== null;
 
 const teamMemberSchema = memberSchema.extend({
   inviteExpiresAt: instantSchema.nullable(),
