@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { readPdf } from '../support/pdf';
 import { act, poll, tap } from '../support/work';
-import { nextStop, signPad, tapButtons } from './support/driving';
+import { chooseFile, nextStop, signPad, tapButtons } from './support/driving';
 import {
   expect,
   expectAccessible,
@@ -24,17 +24,13 @@ test('a messy spreadsheet becomes a planned day and a proof PDF', async ({
   dispatcherPage: desk,
   driverPage: phone,
   firm,
-  town: _,
 }) => {
   await press(desk, 'Import');
-  const choosing = desk.waitForEvent('filechooser');
-  await press(desk, 'Choose a file');
-  const file = {
+  await chooseFile(desk, 'Choose a file', {
     name: 'orders.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(ORDERS, 'latin1'),
-  };
-  await (await choosing).setFiles(file);
+  });
   for (const name of [
     'Import 2 tasks',
     'Plan day',

@@ -213,6 +213,9 @@ test('check 9: with location denied the banner stays, and steps still save', asy
   await expect
     .poll(() => readTask(firm.admin, task))
     .toMatchObject({ state: 'completed' });
+  await tapButtons(page, 'Completed. Add a photo? Parcel');
+  await expect(page).toHaveURL(`/stops/${task.id}`);
+  await tapButtons(page, 'Back');
   await openTab(page, 'Settings');
   await expect(page.getByText('Denied', { exact: true })).toBeVisible();
   await expectAccessible(page);

@@ -29,11 +29,11 @@ export interface LocationService {
   /** Never prompts. Ask again whenever the app returns to the front. */
   checkPermission(): Promise<LocationPermission>;
   requestForeground(): Promise<LocationPermission>;
-  /** Explain first. Asks for the foreground permission before it, if need be. */
+  /** Only once the foreground permission is granted. */
   requestBackground(): Promise<LocationPermission>;
   /** Null in a browser, where a page cannot open them. */
   openSettings: (() => Promise<void>) | null;
-  /** Every fix, a few seconds apart; the caller thins them. Goes on after `unavailable`. */
+  /** Every fix, a few seconds apart, going on after `unavailable`. Run one watch at a time. */
   watch(
     onFix: (fix: LocationFix) => void,
     onFault: (fault: LocationFault) => void

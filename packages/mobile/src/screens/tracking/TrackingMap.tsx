@@ -1,7 +1,6 @@
 // The client's address and, while it is coming, the van.
 import { haversineM, type Tracking } from '@vanward/shared';
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
 import type { MapInsets } from '../../device/types';
 import { driverColour } from '../../theme/driverColours';
@@ -11,7 +10,7 @@ interface TrackingMapProps {
   insets?: MapInsets;
 }
 
-function marksOf({ lat, lng, address, state, van }: Tracking, room: string) {
+function marksOf({ lat, lng, address, state, van }: Tracking) {
   const colour = driverColour(0);
   const look = state === 'completed' ? 'done' : 'open';
   const pins = [
@@ -35,7 +34,7 @@ function marksOf({ lat, lng, address, state, van }: Tracking, room: string) {
     pins,
     drivers,
     fit: {
-      key: `${lat} ${lng} ${range} ${room}`,
+      key: `${lat} ${lng} ${range}`,
       points: [...pins, ...drivers],
     },
   };
@@ -43,22 +42,12 @@ function marksOf({ lat, lng, address, state, van }: Tracking, room: string) {
 
 export default function TrackingMap({ tracking, insets }: TrackingMapProps) {
   const { MapView } = useDevice();
-  const [room, setRoom] = useState('');
-  const marks = useMemo(() => marksOf(tracking, room), [tracking, room]);
+  const marks = useMemo(() => marksOf(tracking), [tracking]);
   return (
-    <View
-      style={styles.fill}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setRoom(`${layout.width} ${layout.height}`)
-      }
-    >
-      <MapView
-        accessibilityLabel="Map of your address"
-        insets={insets}
-        {...marks}
-      />
-    </View>
+    <MapView
+      accessibilityLabel="Map of your address"
+      insets={insets}
+      {...marks}
+    />
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

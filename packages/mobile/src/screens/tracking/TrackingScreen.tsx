@@ -50,10 +50,12 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
     }
     return (
       <View style={[styles.fill, beside && styles.sideBySide]}>
-        <TrackingMap
-          tracking={data}
-          insets={beside ? undefined : UNDER_SHEET}
-        />
+        <View style={styles.fill}>
+          <TrackingMap
+            tracking={data}
+            insets={beside ? undefined : UNDER_SHEET}
+          />
+        </View>
         <View
           style={[
             beside ? [styles.panel, { width }] : styles.sheet,

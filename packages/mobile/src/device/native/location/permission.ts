@@ -1,4 +1,4 @@
-// Location permission, checked and asked for in the order that each system demands.
+// Location permission, checked and asked for in each system's own terms.
 import { Platform } from 'react-native';
 import {
   check,
@@ -8,7 +8,6 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import type { LocationPermission } from '../../types';
-import { notices } from '../notices';
 import { storage } from '../storage';
 
 const { ANDROID, IOS } = PERMISSIONS;
@@ -69,16 +68,10 @@ export async function requestForeground() {
   await requestMultiple(system.foreground);
   // A full disk must not keep a driver from starting a shift.
   await storage.setItem(ASKED_KEY, 'asked').catch(() => undefined);
-  await notices.requestPermission();
   return checkPermission();
 }
 
 export async function requestBackground() {
-  let permission = await checkPermission();
-  if (permission.status === 'not-asked' || permission.status === 'denied') {
-    permission = await requestForeground();
-  }
-  if (permission.status !== 'foreground-only') return permission;
   await request(system.background);
   return checkPermission();
 }

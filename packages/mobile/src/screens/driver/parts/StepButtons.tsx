@@ -10,8 +10,8 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import ButtonRow from '../../../components/layout/ButtonRow';
 import { Button, type IconShape } from '../../../components/ui';
-import ButtonRow from './ButtonRow';
 import type { Stepper } from './useTakeStep';
 
 interface StepButtonsProps {

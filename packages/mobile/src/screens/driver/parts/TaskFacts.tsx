@@ -2,6 +2,7 @@
 import {
   clockTimeIn,
   countOf,
+  formatCount,
   formatDate,
   formatWindow,
   isOpen,
@@ -12,6 +13,7 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Signature from 'lucide-react-native/icons/signature';
 import { StyleSheet, View } from 'react-native';
@@ -65,6 +67,8 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
         : { icon: Flag, label: expected }
     );
   }
+  if (task.load > 0)
+    facts.push({ icon: Package, label: `Load ${formatCount(task.load)}` });
   if (task.signatureRequired && isOpen(task.state))
     facts.push({ icon: Signature, label: 'Signature' });
   if (documentCount > 0)

@@ -11,6 +11,7 @@ import {
   TextField,
   useZodForm,
 } from '../../../components/forms';
+import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import {
   AppText,
@@ -18,16 +19,16 @@ import {
   PillGroup,
   useConfirmDiscard,
 } from '../../../components/ui';
+import { PAPER } from '../../../device/common/signature';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { SignaturePadHandle } from '../../../device/types';
-import { useSideways } from '../../../hooks/useWide';
+import { useSideways, useWide } from '../../../hooks/useWide';
 import { useAppDispatch } from '../../../store/hooks';
 import { TapError } from '../../../store/outbox/TapError';
 import { takeStep } from '../../../store/outbox/taps';
 import { lightTheme } from '../../../theme/themes';
 import { GUTTER, radius, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import ButtonRow from '../parts/ButtonRow';
 
 interface SignatureFormProps {
   task: Task;
@@ -40,6 +41,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
   const { SignaturePad } = useDevice();
   const { colours } = useTheme();
   const sideways = useSideways();
+  const beside = useWide() || sideways;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirmDiscard = useConfirmDiscard();
@@ -106,10 +108,10 @@ export default function SignatureForm({ task }: SignatureFormProps) {
       title="Signature"
       subtitle={`${task.title} · ${task.address}`}
       onBack={() => navigation.goBack()}
-      {...(sideways ? { actions: buttons } : { footer: buttons })}
+      {...(beside ? { actions: buttons } : { footer: buttons })}
     >
-      <View style={[styles.content, sideways && styles.beside]}>
-        <View style={[styles.signer, sideways && styles.narrow]}>
+      <View style={[styles.content, beside && styles.beside]}>
+        <View style={[styles.signer, beside && styles.narrow]}>
           <TextField
             control={control}
             name="signerName"
@@ -170,10 +172,11 @@ const styles = StyleSheet.create({
   },
   beside: { flexDirection: 'row' },
   signer: { gap: space.s },
-  narrow: { width: 200 },
+  narrow: { width: '28%' },
   pad: {
     flex: 1,
-    overflow: 'hidden',
+    padding: space.xs,
+    backgroundColor: PAPER,
     borderRadius: radius.card,
     borderWidth: 1,
   },

@@ -4,6 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../../components/files';
+import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Button, useToast } from '../../../components/ui';
 import { PAPER } from '../../../device/common/signature';
@@ -13,7 +14,6 @@ import { useAttempt } from '../../../hooks/useAttempt';
 import { useAppDispatch } from '../../../store/hooks';
 import { addPhoto } from '../../../store/outbox/taps';
 import { space } from '../../../theme/tokens';
-import ButtonRow from '../parts/ButtonRow';
 import { useProof } from './useProof';
 
 interface ProofSectionProps {

@@ -1,6 +1,5 @@
 // A stop's address, times, notes and client.
 import {
-  formatCount,
   formatDuration,
   isOpen,
   type Arrival,
@@ -27,11 +26,10 @@ interface StopDetailsProps {
   arrival?: Arrival;
 }
 
-const describeWork = ({ type, durationMin, load }: Task) =>
+const describeWork = ({ type, durationMin }: Task) =>
   [
     TYPE_LABELS[type],
     durationMin > 0 && `about ${formatDuration(durationMin * 60)}`,
-    load > 0 && `load ${formatCount(load)}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,6 +1,5 @@
 // The next stop's step, with the way there beside it.
 import type { Task } from '@vanward/shared';
-import { useToast } from '../../../components/ui';
 import { useAppDispatch } from '../../../store/hooks';
 import { newsRead } from '../../../store/shift/shiftSlice';
 import NavigateButton from '../parts/NavigateButton';
@@ -9,24 +8,13 @@ import { useTakeStep } from '../parts/useTakeStep';
 
 interface NextStepButtonsProps {
   task: Task;
-  onOpen: (taskId: string) => void;
 }
 
-export default function NextStepButtons({
-  task,
-  onOpen,
-}: NextStepButtonsProps) {
-  const toast = useToast();
+export default function NextStepButtons({ task }: NextStepButtonsProps) {
   const dispatch = useAppDispatch();
   const stepper = useTakeStep(type => {
     // They have set off with the news in view, and a banner left up would hide the next.
     if (type === 'start') dispatch(newsRead());
-    if (type === 'complete')
-      toast({
-        message: 'Task completed',
-        detail: task.title,
-        action: { label: 'Add photo', onPress: () => onOpen(task.id) },
-      });
   });
   return (
     <StepButtons

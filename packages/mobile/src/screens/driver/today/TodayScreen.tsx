@@ -44,9 +44,7 @@ export default function TodayScreen() {
   const handleOpen = (taskId: string) =>
     navigation.navigate('DriverTask', { taskId });
   const handleShowUnsent = () => setShowingUnsent(true);
-  const nextStep = day.next && (
-    <NextStepButtons task={day.next.task} onOpen={handleOpen} />
-  );
+  const nextStep = day.next && <NextStepButtons task={day.next.task} />;
 
   return (
     <>
@@ -62,7 +60,7 @@ export default function TodayScreen() {
               <ShiftToggle />
               <UnsentButton onPress={handleShowUnsent} />
             </View>
-            <DayBanners onShowUnsent={handleShowUnsent} />
+            <DayBanners onOpen={handleOpen} onShowUnsent={handleShowUnsent} />
           </View>
         }
       >

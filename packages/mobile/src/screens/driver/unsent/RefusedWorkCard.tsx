@@ -1,13 +1,13 @@
 // One piece of work that the server refused, with the reason and what can be done about it.
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StoredImage } from '../../../components/files';
+import ButtonRow from '../../../components/layout/ButtonRow';
 import { Button, Card, ListRow, useConfirm } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
 import { useAppDispatch } from '../../../store/hooks';
 import type { WorkEntry } from '../../../store/outbox/entries';
 import { discardRefused, resendRefused } from '../../../store/outbox/taps';
-import ButtonRow from '../parts/ButtonRow';
 import { workWords } from './workWords';
 
 interface RefusedWorkCardProps {

@@ -37,12 +37,7 @@ export default function BannerRow({
       aria-live="polite"
       style={[styles.row, { backgroundColor: tones[tone].tint }]}
     >
-      <PressArea
-        aria-haspopup="dialog"
-        fill="transparent"
-        onPress={onPress}
-        style={styles.button}
-      >
+      <PressArea fill="transparent" onPress={onPress} style={styles.button}>
         <AppIcon icon={icon} tone={tone} size={18} />
         <View style={styles.words}>
           <AppText variant="label" maxFontSizeMultiplier={TIGHT_GROWTH}>

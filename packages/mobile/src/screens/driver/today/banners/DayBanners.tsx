@@ -13,14 +13,16 @@ import { radius, shadows } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { UNREADABLE_WORK } from '../../unsent/workWords';
 import BannerRow from './BannerRow';
+import CompletedBanner from './CompletedBanner';
 import LocationBanner from './LocationBanner';
 import RouteNewsBanner from './RouteNewsBanner';
 
 interface DayBannersProps {
+  onOpen: (taskId: string) => void;
   onShowUnsent: () => void;
 }
 
-export default function DayBanners({ onShowUnsent }: DayBannersProps) {
+export default function DayBanners({ onOpen, onShowUnsent }: DayBannersProps) {
   const { colours } = useTheme();
   const offline = useAppSelector(selectOffline);
   const restored = useAppSelector(selectOutboxRestored);
@@ -42,6 +44,7 @@ export default function DayBanners({ onShowUnsent }: DayBannersProps) {
           onPress={onShowUnsent}
         />
       )}
+      <CompletedBanner onOpen={onOpen} />
       <RouteNewsBanner />
       {offline && (
         <BannerRow

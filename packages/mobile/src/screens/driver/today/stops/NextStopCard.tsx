@@ -86,7 +86,7 @@ export default function NextStopCard({
 const styles = StyleSheet.create({
   card: {
     gap: space.m,
-    padding: space.l - 2,
+    padding: space.m,
     borderWidth: 2,
     borderRadius: radius.card + 2,
   },

@@ -16,7 +16,7 @@ import { AppText, Card, EmptyState } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSyncedAt } from '../../../../store/live/liveSelectors';
-import { space } from '../../../../theme/tokens';
+import { GUTTER, space } from '../../../../theme/tokens';
 import FirstLoadState from '../../parts/FirstLoadState';
 import DayDoneCard from './DayDoneCard';
 import DayProgress from './DayProgress';
@@ -103,5 +103,10 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.l, padding: space.l, paddingBottom: space.xxl },
+  list: {
+    gap: space.l,
+    paddingTop: space.l,
+    paddingHorizontal: GUTTER,
+    paddingBottom: space.xxl,
+  },
 });
