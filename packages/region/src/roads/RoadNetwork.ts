@@ -17,6 +17,8 @@ import type {
 
 const LEG_CACHE_BYTES = 48 * 1024 * 1024;
 const LEGS_AT_ONCE = 2;
+/** On a graph with levels a backward search is rough, so this many of the shortest trips are measured again. */
+const SPOKES_CHECKED = 16;
 
 const distinct = (places: (RoadPoint | false)[]) => [
   ...new Map(
@@ -107,6 +109,12 @@ export class RoadNetwork {
         found.set(pointKey(point), { out: out(0, index), back: back(index, 0) })
       );
     }
+    const nearest = usable
+      .sort((a, b) => metresBetween(hub, a) - metresBetween(hub, b))
+      .slice(0, SPOKES_CHECKED);
+    await pLimit(LEGS_AT_ONCE).map(nearest, async place => {
+      found.get(pointKey(place))!.back = await this.leg([place, hub], vehicle);
+    });
     return places.map(place =>
       place ? found.get(pointKey(place)) : undefined
     );

@@ -18,8 +18,8 @@ const FOOTER_TOP = 800;
 
 const MARK_SIDE = 20;
 const MARK_LEFT = RIGHT - 78;
-/** Anything taller may run over the end of a page. */
-const MAX_UNBROKEN_HEIGHT = 220;
+/** A taller row may run over the end of a page. */
+const MAX_UNBROKEN_HEIGHT = 120;
 
 export class Letterhead {
   /** Where the next content goes. */
@@ -38,8 +38,7 @@ export class Letterhead {
   }
 
   makeRoom(height: number) {
-    if (this.y + Math.min(height, MAX_UNBROKEN_HEIGHT) > BOTTOM)
-      this.turnPage();
+    if (this.y + height > BOTTOM) this.turnPage();
   }
 
   /** Lines at `x` above a hairline. `drawBeside` adds what stands beside the first of them. */
@@ -50,7 +49,9 @@ export class Letterhead {
   ) {
     const padding = 7;
     const spare = Math.max(0, minHeight - heightOf(lines));
-    this.makeRoom(padding + heightOf(lines) + spare);
+    this.makeRoom(
+      padding + Math.min(heightOf(lines) + spare, MAX_UNBROKEN_HEIGHT)
+    );
     this.y += padding;
     drawBeside(this.y);
     for (const line of lines) {
