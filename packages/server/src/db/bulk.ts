@@ -32,6 +32,29 @@ export const givenRows = (...columns: string[]) =>
 const definitionsOf = (columns: Columns) =>
   columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
 
+export const askedKeys = (...columns: string[]) =>
+  givenRows('asker integer', ...columns);
+export const asker = sql<number>`given.asker`;
+
+/** Runs a statement that selects `{ asker, row }` from `askedKeys`, and gives each caller the rows of their own keys. */
+export function lookUp<Key extends object, Row>(
+  statement: (db: Queryable) => {
+    execute(given: { rows: string }): Promise<{ asker: number; row: Row }[]>;
+  }
+) {
+  const find = together(async (db: Queryable, asks: readonly Key[][]) => {
+    const rows = JSON.stringify(
+      asks.flatMap((keys, asker) => keys.map(key => ({ asker, ...key })))
+    );
+    const found = asks.map((): Row[] => []);
+    for (const { asker, row } of await statement(db).execute({ rows }))
+      found[asker]?.push(row);
+    return found;
+  });
+  return async (db: Queryable, keys: Key[]) =>
+    keys.length > 0 ? find(db, keys) : [];
+}
+
 /**
  * Finds whole rows with one index look-up for each key. For a list or a plain
  * join, a plan made while the table was small would go on scanning it. A key
@@ -54,29 +77,14 @@ export function rowFinder<
   const statement = prepared(db => {
     const matches = db.select().from<PgTable>(table).where(isGiven);
     return db
-      .select({
-        asker: sql<number>`given.asker`,
-        row: getTableColumns<PgTable>(table),
-      })
-      .from(givenRows('asker integer', ...definitionsOf(columns)))
+      .select({ asker, row: getTableColumns<PgTable>(table) })
+      .from(askedKeys(...definitionsOf(columns)))
       .crossJoinLateral(
         (order ? matches.orderBy(...order) : matches.limit(1)).as(name)
       )
       .prepare(`find_${name}_by_${key.join('_')}`);
   });
-  const find = together(
-    async (db: Queryable, asks: readonly Pick<Row, Key>[][]) => {
-      const rows = JSON.stringify(
-        asks.flatMap((keys, asker) => keys.map(key => ({ asker, ...key })))
-      );
-      const found = asks.map((): Row[] => []);
-      for (const { asker, row } of await statement(db).execute({ rows }))
-        found[asker]?.push(row);
-      return found;
-    }
-  );
-  return async (db: Queryable, keys: Pick<Row, Key>[]) =>
-    keys.length > 0 ? find(db, keys) : [];
+  return lookUp<Pick<Row, Key>, Row>(statement);
 }
 
 const newValues = (table: PgTable): Record<string, SQL> =>

@@ -4,8 +4,6 @@ import DataLoader from 'dataloader';
 import { remembered } from '../remembered';
 
 const MOST_REQUESTS = 50;
-/** So that a batch that is stuck does not stop the next. */
-const LONGEST_WAIT_MS = 100;
 
 /** Answers in the order of the asks, which all have one `scope`, such as a transaction. */
 type Run<Scope, Ask, Answer> = (
@@ -31,7 +29,8 @@ export const together = <Scope extends object, Ask, Answer>(
 
 /** Gathers the asks that arrive while the batch before runs: the busier, the larger. A lone one waits for nothing. */
 export const acrossRequests = <Scope extends object, Ask, Answer>(
-  run: Run<Scope, Ask, Answer>
+  run: Run<Scope, Ask, Answer>,
+  { longestWaitMs }: { longestWaitMs: number }
 ) =>
   eachScope((scope: Scope) => {
     let last: Promise<unknown> = Promise.resolve();
@@ -41,7 +40,7 @@ export const acrossRequests = <Scope extends object, Ask, Answer>(
       batchScheduleFn(start) {
         void Promise.race([
           Promise.allSettled([last]),
-          sleep(LONGEST_WAIT_MS),
+          sleep(longestWaitMs),
         ]).then(() => setImmediate(start));
       },
     });

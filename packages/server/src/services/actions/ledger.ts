@@ -1,8 +1,8 @@
 // What a batch of actions needs to know, read once, and what it changes, gathered for one write.
 import type { ActionResult, Proof, TaskAction } from '@vanward/shared';
 import { and, eq, sql } from 'drizzle-orm';
-import { givenRows, rowFinder, rowWriter } from '../../db/bulk';
-import { prepared, type Queryable } from '../../db/database';
+import { askedKeys, asker, lookUp, rowFinder, rowWriter } from '../../db/bulk';
+import { onlyRow, prepared } from '../../db/database';
 import {
   actionResults,
   isUnderWay,
@@ -10,7 +10,6 @@ import {
   taskEvents,
   tasks,
 } from '../../db/schema';
-import { together } from '../../db/together';
 import type { Actor } from '../actor';
 import { listProofs } from '../files/fileRows';
 import type { OrgChange } from '../live/changeOrg';
@@ -44,23 +43,22 @@ const driversProgress = prepared(db => {
   const member = sql`given.id`;
   return db
     .select({
-      lastStepAt:
-        sql`(select max(at) from ${taskEvents} where member_id = ${member} and by_driver)`.mapWith(
-          taskEvents.at
-        ),
-      activeTaskId: sql<
-        string | null
-      >`(select id from ${tasks} where ${and(eq(tasks.driverId, member), isUnderWay(tasks.state))})`,
+      asker,
+      row: {
+        lastStepAt:
+          sql`(select max(at) from ${taskEvents} where member_id = ${member} and by_driver)`.mapWith(
+            taskEvents.at
+          ),
+        activeTaskId: sql<
+          string | null
+        >`(select id from ${tasks} where ${and(eq(tasks.driverId, member), isUnderWay(tasks.state))})`,
+      },
     })
-    .from(givenRows('id uuid'))
+    .from(askedKeys('id uuid'))
     .prepare('drivers_progress');
 });
 
-const readProgress = together((db: Queryable, memberIds: readonly string[]) =>
-  driversProgress(db).execute({
-    rows: JSON.stringify(memberIds.map(id => ({ id }))),
-  })
-);
+const findProgress = lookUp(driversProgress);
 
 export async function openLedger(
   { tx, orgId }: OrgChange,
@@ -78,7 +76,7 @@ export async function openLedger(
       action.version < (stored.get(action.taskId)?.heldSinceVersion ?? 0)
   );
   return {
-    ...(await readProgress(tx, memberId)),
+    ...onlyRow(await findProgress(tx, [{ id: memberId }])),
     stored,
     tasks: new Map(stored),
     histories: await loadHistories(tx, orgId, taskIds),

@@ -59,7 +59,7 @@ async function commitTogether(
   return asks.map(ask => made.get(ask));
 }
 
-const tryTogether = acrossRequests(commitTogether);
+const tryTogether = acrossRequests(commitTogether, { longestWaitMs: 50 });
 
 /**
  * `changeOrg` for a few statements on a busy path. If one change fails, all

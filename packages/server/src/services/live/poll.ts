@@ -68,6 +68,7 @@ async function writeAnswer(
     role === 'driver'
       ? []
       : await listPositions(db, orgId, { fresh: news.full });
+  // Frozen, so that it is encoded once for all who share it.
   return Object.freeze({
     cursor,
     ...news,

@@ -26,13 +26,15 @@ const areApart = (a: string, b: string) =>
     `((${a}lat - ${b}lat) ^ 2 + ((${a}lng - ${b}lng) * cosd(${b}lat)) ^ 2 > ${(STILL_WITHIN_M / METRES_PER_DEGREE) ** 2})`
   );
 
-/** PostgreSQL reads a list for each column several times faster than JSON. The subquery hides its length from the planner. */
+/** One column of every point. The subquery hides its length, for which PostgreSQL would plan each call anew. */
 const listOf = (name: string, type: 'uuid' | 'int' | 'float8') =>
   sql`(select string_to_array(${sql.placeholder(name)}, ',', '')::${sql.raw(type)}[])`;
 
 const STEPS: Record<string, SQL> = {
   // Waiting for one driver's trail would hold up the others, and could deadlock.
-  trail: sql`select * from trails where ${isAnyOfFew(trails.memberId, 'memberIds')} for share skip locked`,
+  trail: sql`
+    select *, ${wasOnShift(trails.memberId, sql`'infinity'`)} as on_shift
+    from trails where ${isAnyOfFew(trails.memberId, 'memberIds')} for share skip locked`,
   given: sql`
     select (${sql.placeholder('memberIds')}::uuid[])[sender] as member_id, id,
       to_timestamp(ms / 1000)::timestamptz(3) as at, lat, lng, accuracy_m, speed_mps
@@ -40,9 +42,11 @@ const STEPS: Record<string, SQL> = {
       ${listOf('sender', 'int')}, ${listOf('id', 'uuid')}, ${listOf('ms', 'float8')}, ${listOf('lat', 'float8')},
       ${listOf('lng', 'float8')}, ${listOf('accuracyM', 'float8')}, ${listOf('speedMps', 'float8')}
     ) lists(sender, id, ms, lat, lng, accuracy_m, speed_mps)`,
+  // No shift change is later than `settled_until`, so only late points need their own look-up.
   taken: sql`
     select given.*, at <= settled_until as late from given join trail using (member_id)
-    where at >= coalesce(erased_until, '-infinity') and ${wasOnShift(sql`given.member_id`, sql`given.at`)}`,
+    where at >= coalesce(erased_until, '-infinity')
+      and case when at > settled_until then on_shift else ${wasOnShift(sql`given.member_id`, sql`given.at`)} end`,
   stored: sql`
     insert into location_points (member_id, id, at, lat, lng, accuracy_m, speed_mps)
     select member_id, id, at, lat, lng, accuracy_m, speed_mps from taken order by member_id, id
@@ -131,7 +135,8 @@ async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
   );
 }
 
-const storeTogether = acrossRequests(storeUploads);
+// The work is mostly PostgreSQL's, which should have several batches to do at once.
+const storeTogether = acrossRequests(storeUploads, { longestWaitMs: 5 });
 
 const storeAlone = ({ db }: ServerContext, upload: Upload) =>
   inTransaction(db, async tx => {

@@ -2,7 +2,7 @@
 import { believablePath, toIso, type Fix } from '@vanward/shared';
 import polyline from '@mapbox/polyline';
 import { and, between, eq, sql } from 'drizzle-orm';
-import { givenRows } from '../../db/bulk';
+import { askedKeys, asker, givenRows, lookUp } from '../../db/bulk';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { locationPoints, trails } from '../../db/schema';
 import { together } from '../../db/together';
@@ -51,8 +51,8 @@ const fixesBetween = prepared(db => {
     .as('fixes');
   return db
     .select({
-      asker: sql<number>`given.asker`,
-      fix: {
+      asker,
+      row: {
         lat: fixes.lat,
         lng: fixes.lng,
         accuracyM: fixes.accuracyM,
@@ -60,28 +60,13 @@ const fixesBetween = prepared(db => {
       },
     })
     .from(
-      givenRows(
-        'asker integer',
-        '"memberId" uuid',
-        'since timestamptz',
-        'until timestamptz'
-      )
+      askedKeys('"memberId" uuid', 'since timestamptz', 'until timestamptz')
     )
     .crossJoinLateral(fixes)
     .prepare('fixes_between');
 });
 
-const loadTogether = together(
-  async (db: Queryable, spans: readonly object[]) => {
-    const rows = JSON.stringify(
-      spans.map((span, asker) => ({ asker, ...span }))
-    );
-    const found = await fixesBetween(db).execute({ rows });
-    return spans.map((_, asker) =>
-      found.filter(row => row.asker === asker).map(row => row.fix)
-    );
-  }
-);
+const findFixes = lookUp(fixesBetween);
 
 /** In time order, both ends included. */
 export const loadFixes = (
@@ -89,12 +74,7 @@ export const loadFixes = (
   memberId: string,
   fromMs: number,
   untilMs: number
-) =>
-  loadTogether(db, {
-    memberId,
-    since: toIso(fromMs),
-    until: toIso(untilMs),
-  });
+) => findFixes(db, [{ memberId, since: toIso(fromMs), until: toIso(untilMs) }]);
 
 /** One polyline for each stretch that has a believable fix. */
 export const encodePaths = (stretches: Fix[][]) =>

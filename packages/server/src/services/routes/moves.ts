@@ -7,8 +7,8 @@ import {
   type ParsedInput,
   type routeApi,
 } from '@vanward/shared';
-import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { rowFinder } from '../../db/bulk';
 import { routes } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict, invalidField } from '../errors';
@@ -28,23 +28,16 @@ import { loadRoutes, showRoute, writeRoutes, type RouteRow } from './routeRows';
 const staleRoute = () =>
   conflict('stale_route', 'This route changed; review and retry');
 
+const findRoutes = rowFinder(routes, ['orgId', 'id']);
+
 async function checkRouteVersions(
   { tx, orgId }: OrgChange,
   expected: { id: string; version: number }[]
 ) {
-  if (expected.length === 0) return;
-  const rows = await tx
-    .select({ id: routes.id, version: routes.version })
-    .from(routes)
-    .where(
-      and(
-        eq(routes.orgId, orgId),
-        inArray(
-          routes.id,
-          expected.map(route => route.id)
-        )
-      )
-    );
+  const rows = await findRoutes(
+    tx,
+    expected.map(({ id }) => ({ orgId, id }))
+  );
   const versions = new Map(rows.map(row => [row.id, row.version]));
   if (expected.some(({ id, version }) => versions.get(id) !== version))
     throw staleRoute();

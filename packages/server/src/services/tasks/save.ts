@@ -8,7 +8,7 @@ import { openArrangement, type Arrangement } from '../routes/arrange';
 import { routeKey } from '../routes/routeRows';
 import { withFreshFigures } from './figures';
 import { addEvents, type NewEvent } from './history';
-import type { TaskRow } from './taskRows';
+import { isDrivenTo, requireTask, type TaskRow } from './taskRows';
 
 export interface TaskEdit {
   /** Null for a new task. */
@@ -87,9 +87,8 @@ function followInRoutes(arrangement: Arrangement, { before, after }: TaskEdit) {
     return;
   }
   const pinMoved = before.lat !== after.lat || before.lng !== after.lng;
-  const visitChanged =
-    (before.state === 'cancelled') !== (after.state === 'cancelled');
-  if (pinMoved || visitChanged) arrangement.outdate(after);
+  if (pinMoved || isDrivenTo(before) !== isDrivenTo(after))
+    arrangement.outdate(after);
 }
 
 /** Only a task that some driver has worked on has figures. */
@@ -161,6 +160,7 @@ export async function saveTasks(
     ended.map(holding => ({ ...holding, orgId, seq }))
   );
 
-  for (const edit of edits) followInRoutes(arrangement, edit);
+  for (const { before, after } of edits)
+    followInRoutes(arrangement, { before, after: requireTask(rows, after.id) });
   return { rows, routes: await arrangement.save() };
 }

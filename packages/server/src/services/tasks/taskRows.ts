@@ -29,6 +29,10 @@ export function requireTask(loaded: Map<string, TaskRow>, id: string) {
 export const loadTask = async (db: Queryable, orgId: string, id: string) =>
   requireTask(await loadTasks(db, orgId, [id]), id);
 
+/** Whether its route's line and figures include it. */
+export const isDrivenTo = ({ state, driveSeconds }: TaskRow) =>
+  state === 'failed' ? driveSeconds !== null : state !== 'cancelled';
+
 /** The days that a driver may read. */
 export const daysAround = (today: string) => ({
   from: addDays(today, -1),

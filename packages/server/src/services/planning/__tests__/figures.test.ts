@@ -1,6 +1,7 @@
 // The figures that follow each change of a route, and the prices quoted before one.
 import { describe, expect, vi } from 'vitest';
 import { makeFirm } from '../../../../../../test/support/firm';
+import { act, tap } from '../../../../../../test/support/work';
 import { RouteMeasurer } from '../measuring/RouteMeasurer';
 import { idsOf } from '../rounds';
 import { at, placeAt, testInTown, TODAY, TOMORROW } from './inTown';
@@ -36,6 +37,18 @@ describe('a route is measured', () => {
         { taskId: last.id, ...legs[1] },
       ],
     });
+  });
+
+  test('again without a stop that fails before anyone drives to it', async ({
+    day,
+  }) => {
+    const [van] = day.drivers;
+    const [first, failed, last] = await day.scatter(3, { driverId: van.id });
+    await day.routeOf(van);
+    await act(day.admin, tap(failed, 'fail', { reason: 'Shut' }));
+    expect((await day.routeOf(van)).legs.map(leg => leg.taskId)).toEqual(
+      idsOf([first, last])
+    );
   });
 
   test('again if a pin moves meanwhile', async ({ day }) => {
