@@ -11,7 +11,6 @@ import { act, readTask, tap } from '../../support/work';
 import {
   choose,
   expectStops,
-  expectUncovered,
   groupHeader,
   selectionCard,
   taskRow,
@@ -23,6 +22,7 @@ import {
   press,
   test,
 } from '../support/fixtures';
+import { expectUncovered } from '../support/uncovered';
 
 test('check 4: Optimise renumbers the pins and never lengthens the route', async ({
   town,
@@ -129,6 +129,18 @@ test('the map keeps its pins in view through a change of layout, and clear of th
   await expect(page.getByText('Nothing is scheduled here')).toBeVisible();
   await openTab(page, 'Dispatch');
   await expectUncovered(pin('North'));
+
+  await test.step('stops at one address share a pin, which offers each', async () => {
+    await firm.addTask({ title: 'Upstairs', lat: 52, lng: -0.94 });
+    await press(page, 'Close selection');
+    await press(page, 'Fit the map to the tasks');
+    await press(page, /and 1 more here$/);
+    const stack = page.getByRole('group', { name: '2 stops at this address' });
+    await expect(stack).toBeVisible();
+    await expectAccessible(page);
+    await press(stack, 'Upstairs, Unassigned');
+    await expect(selectionCard(page)).toContainText('Upstairs');
+  });
 });
 
 test('the board sees trouble coming and offers the remedy', async ({

@@ -7,7 +7,6 @@ import {
   choose,
   dragOnto,
   expectStops,
-  expectUncovered,
   ghost,
   groupHeader,
   pickUp,
@@ -22,6 +21,7 @@ import {
   press,
   test,
 } from '../support/fixtures';
+import { expectUncovered } from '../support/uncovered';
 
 async function addTasks(firm: Firm, titles: string[], driverId?: string) {
   const tasks: Task[] = [];
@@ -245,11 +245,14 @@ test('on a phone a finger drags a stop by its number, and scrolls the list anywh
     expect(await handle.boundingBox()).toEqual(atRest);
   });
   await test.step('a finger gets the nearest pin, where targets of 44 points overlap', async () => {
-    const pin = page.getByRole('button', { name: '2. Stop 1., Assigned' });
+    const pin = page.getByRole('button', { name: '5. Stop 5., Assigned' });
     const { x, y, width, height } = (await pin.boundingBox())!;
     expect([width, height]).toEqual([44, 44]);
-    await page.touchscreen.tap(x + width / 2 + 8, y + height / 2);
-    await expect(selectionCard(page)).toContainText('Stop 1.');
+    for (const aside of [-10, 10]) {
+      await press(page, 'Close selection');
+      await page.touchscreen.tap(x + width / 2 + aside, y + height / 2);
+      await expect(selectionCard(page)).toContainText('Stop 5.');
+    }
   });
 });
 

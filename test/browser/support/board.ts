@@ -19,19 +19,6 @@ export async function choose(page: Page, menu: string, item: string) {
   await page.getByRole('menuitem', { name: item }).click();
 }
 
-/** Waits until the element's middle is on screen with nothing over it. */
-export const expectUncovered = (element: Locator) =>
-  expect
-    .poll(() =>
-      element.evaluate(node => {
-        const { x, y, width, height } = node.getBoundingClientRect();
-        return node.contains(
-          document.elementFromPoint(x + width / 2, y + height / 2)
-        );
-      })
-    )
-    .toBe(true);
-
 export const ghost = (page: Page) =>
   page.getByRole('status', { name: 'Dragging' });
 

@@ -16,7 +16,7 @@ type Watched = Pick<
 >;
 
 export type Concern<T = Task> =
-  | { kind: 'no_contact'; driverId: string; sinceMs: number | null }
+  | { kind: 'no_contact' | 'invited'; driverId: string; sinceMs: number | null }
   | { kind: 'late'; task: T; lateS: number }
   | { kind: 'failed' | TaskFlag; task: T };
 
@@ -44,15 +44,11 @@ export function listConcerns<T extends Watched>({
   const busy = new Set(
     tasks.filter(task => isOpen(task.state)).map(task => task.driverId)
   );
-  const silent = [...presences]
-    .filter(
-      ([driverId, { kind }]) => kind === 'no_contact' && busy.has(driverId)
-    )
-    .map(([driverId, { sinceMs }]) => ({
-      kind: 'no_contact' as const,
-      driverId,
-      sinceMs,
-    }));
+  const silent = [...presences].flatMap(([driverId, { kind, sinceMs }]) =>
+    (kind === 'no_contact' || kind === 'invited') && busy.has(driverId)
+      ? { kind, driverId, sinceMs }
+      : []
+  );
   const unreviewed = tasks.filter(task => !task.reviewed);
   const failed = unreviewed
     .filter(task => task.state === 'failed' && !task.retriedAsId)

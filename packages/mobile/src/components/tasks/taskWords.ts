@@ -15,6 +15,10 @@ export const FLAG_LABELS: Record<TaskFlag, string> = {
   failed_after_reassign: 'Its last driver could not do it',
 };
 
+/** A newer server may raise a flag that this app has no words for. */
+export const describeFlag = (flag: TaskFlag) =>
+  FLAG_LABELS[flag] ?? 'Needs a second look';
+
 const LONGEST_NAME = 40;
 
 /** A long title would crowd the rest out of a message. */

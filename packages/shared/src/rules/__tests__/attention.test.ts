@@ -105,6 +105,21 @@ test('silence, failures and flags come before lateness, and the latest stop firs
   ]);
 });
 
+test('open work with a driver who has never signed in needs attention', () => {
+  const invited = { kind: 'invited', sinceMs: null } as const;
+  expect(
+    listConcerns({
+      nowMs,
+      tasks: [task('waiting')],
+      arrivals: new Map(),
+      presences: new Map([
+        ['van', invited],
+        ['idle', invited],
+      ]),
+    })
+  ).toEqual([{ ...invited, driverId: 'van' }]);
+});
+
 test('closed work is never late, and a driver with none open is never missed', () => {
   fc.assert(
     fc.property(

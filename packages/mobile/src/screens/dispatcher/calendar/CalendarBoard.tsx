@@ -1,5 +1,5 @@
 // A day or a week of the calendar: its bars, grid and tray, and the drag between them.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DragSurface } from '../../../components/drag';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
@@ -25,6 +25,8 @@ export default function CalendarBoard(period: PeriodProps) {
   const beside = useWide() || sideways;
   const rowHeight = useRowHeight();
   const [listing, setListing] = useState<Listing | null>(null);
+  // A block's stops belong to its day, while a driver's list goes on to the next.
+  useEffect(() => setListing(open => (open?.taskIds ? null : open)), [date]);
   const handlers = useCalendarHandlers(week, setListing);
   const { rounds, loaded, ...reading } = useRounds(date, week);
   const dateControls = <DateControls inHeader={beside} {...period} />;

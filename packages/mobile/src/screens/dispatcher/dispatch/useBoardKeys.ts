@@ -65,7 +65,8 @@ export function useBoardKeys(
 
   useScreenKeys(event => {
     if (drag.swallowsPress) return;
-    if (ARROW_STEPS[event.key] && !event.defaultPrevented) {
+    const hasRows = view.filters.state !== 'attention' && view.tasks.length > 0;
+    if (hasRows && ARROW_STEPS[event.key] && !event.defaultPrevented) {
       event.preventDefault();
       resume();
     }

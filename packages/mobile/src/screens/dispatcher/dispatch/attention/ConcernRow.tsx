@@ -10,12 +10,13 @@ import {
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
+import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { FLAG_LABELS } from '../../../../components/tasks/taskWords';
+import { describeFlag } from '../../../../components/tasks/taskWords';
 import {
   Button,
   IconTile,
@@ -40,10 +41,12 @@ interface ConcernRowProps {
   nowMs: number;
 }
 
-type TaskConcern = Exclude<Concern, { kind: 'no_contact' }>;
+type TaskConcern = Exclude<Concern, { driverId: string }>;
 
 function markOf({ kind }: Concern) {
   if (kind === 'no_contact') return <IconTile icon={WifiOff} tone="trouble" />;
+  if (kind === 'invited')
+    return <IconTile icon={MailQuestionMark} tone="progress" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
   return (
     <IconTile icon={kind === 'late' ? ClockAlert : Flag} tone="progress" />
@@ -52,7 +55,7 @@ function markOf({ kind }: Concern) {
 
 function describe(concern: TaskConcern, nowMs: number) {
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
-  if (concern.kind !== 'late') return FLAG_LABELS[concern.kind];
+  if (concern.kind !== 'late') return describeFlag(concern.kind);
   const late = `${formatDuration(Math.ceil(concern.lateS / 60) * 60)} late`;
   return concern.lateS > secondsLate(concern.task, nowMs)
     ? `Will be ${late}`
@@ -102,9 +105,13 @@ export default function ConcernRow({
     const open = stopsOf(board, { driverId, date }).filter(task =>
       isOpen(task.state)
     );
+    const silence =
+      concern.kind === 'invited'
+        ? 'Has not signed in yet'
+        : describePresence(concern, nowMs);
     return {
       title: driverName(members[driverId]),
-      detail: `${describePresence(concern, nowMs)} · ${countOf(open.length, 'open task')}`,
+      detail: `${silence} · ${countOf(open.length, 'open task')}`,
       onPress: () => onShowOnly(driverId),
       remedy: {
         label: 'Hand over',

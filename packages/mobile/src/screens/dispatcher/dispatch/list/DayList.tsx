@@ -14,7 +14,12 @@ import type { DispatcherNavigation } from '../../../../navigation/dispatcherRout
 import AttentionList from '../attention/AttentionList';
 import FilterBar from '../bars/FilterBar';
 import type { Day } from '../day/buildDay';
-import { concernsAmong, NO_FILTERS } from '../day/filters';
+import {
+  applyFilters,
+  concernsAmong,
+  NO_FILTERS,
+  tasksIn,
+} from '../day/filters';
 import type { BoardView } from '../view/useBoardView';
 import BoardList from './BoardList';
 import FirstSteps from './FirstSteps';
@@ -87,14 +92,17 @@ export default function DayList({
       />
     );
   }
+  function goToFirstMatch() {
+    // The list may still be a letter behind the search.
+    const [first] = tasksIn(applyFilters(day, view.filters));
+    if (wide && first) view.reveal(first, 'keys');
+  }
   const filterBar = (
     <FilterBar
       day={day}
       view={view}
       onSearchFocus={onSearchFocus}
-      onSearchSubmit={() =>
-        wide && view.tasks[0] && view.reveal(view.tasks[0], 'keys')
-      }
+      onSearchSubmit={goToFirstMatch}
     />
   );
   return (

@@ -29,7 +29,7 @@ export function useBoardView(day: Day) {
     [groups, folds]
   );
   const tasks = useMemo(() => tasksIn(groups), [groups]);
-  const selection = useSelection(tasks);
+  const selection = useSelection(tasks, tasksIn(listed));
 
   return {
     ...folding,

@@ -9,7 +9,8 @@ export interface Cursor {
   by: 'list' | 'map' | 'keys' | 'tick';
 }
 
-export function useSelection(shown: readonly Task[]) {
+/** `listed` is what the folds leave of `shown`. A range takes in nothing that they hide. */
+export function useSelection(shown: readonly Task[], listed: readonly Task[]) {
   const [picked, setPicked] = useState<readonly Task[]>([]);
   const [cursor, setCursor] = useState<Cursor | null>(null);
 
@@ -20,16 +21,16 @@ export function useSelection(shown: readonly Task[]) {
   }, [picked, shown]);
 
   function extendTo(task: Task) {
-    const to = shown.findIndex(({ id }) => id === task.id);
+    const to = listed.findIndex(({ id }) => id === task.id);
     const from =
       tasks.length > 0
-        ? shown.findIndex(({ id }) => id === cursor?.task.id)
+        ? listed.findIndex(({ id }) => id === cursor?.task.id)
         : -1;
     return [
       ...tasks,
       ...(from < 0
         ? [task]
-        : shown.slice(Math.min(from, to), Math.max(from, to) + 1)),
+        : listed.slice(Math.min(from, to), Math.max(from, to) + 1)),
     ];
   }
 
