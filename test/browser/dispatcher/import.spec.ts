@@ -1,6 +1,7 @@
 // Importing a spreadsheet in the browser: a messy file on a desk, and pasted cells on a phone.
 import type { Page } from '@playwright/test';
 import { poll } from '../../support/work';
+import { chooseFile } from '../support/driving';
 import {
   expect,
   expectAccessible,
@@ -38,14 +39,9 @@ const rowOf = (page: Page, name: string) =>
 test('good rows are imported while the rest are fixed in place', async ({
   dispatcherPage: page,
   firm,
-  town: _,
 }) => {
   await page.goto('/import');
-  const choosing = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (
-    await choosing
-  ).setFiles({
+  await chooseFile(page, 'Choose a file', {
     name: 'week 14.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(MESSY, 'latin1'),
@@ -75,7 +71,12 @@ test('good rows are imported while the rest are fixed in place', async ({
 
   await expect(sheet).toContainText('Ivy Cole');
   await press(sheet, 'Cancel');
-  await rowOf(page, 'Ivy Cole').click();
+  const check = page.getByRole('button', { name: 'Check 1 row' });
+  await expect(check).toBeFocused();
+  await rowOf(page, 'Ivy Cole').press('Tab');
+  await expect(check).toBeFocused();
+  await rowOf(page, 'Sam Reed').press('ArrowUp');
+  await page.keyboard.press('Enter');
   await expect(sheet).toContainText('The pin is approximate');
   await press(sheet, 'Use this row');
 
@@ -102,7 +103,6 @@ test('good rows are imported while the rest are fixed in place', async ({
 test('on a phone, pasted cells get their columns chosen once', async ({
   openAs,
   firm,
-  town: _,
 }) => {
   const page = await openAs(firm.admin, PHONE);
   await page.goto('/import?date=2031-04-03');

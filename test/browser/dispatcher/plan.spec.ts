@@ -1,6 +1,6 @@
 // Plan day, from the choices to Undo.
 import type { Page } from '@playwright/test';
-import type { Firm } from '../../support/firm';
+import { uniqueEmail, type Firm } from '../../support/firm';
 import { addTasks, someOf } from '../../support/planning';
 import { poll } from '../../support/work';
 import {
@@ -27,6 +27,9 @@ test('a day is previewed, applied and undone', async ({
 }) => {
   const second = await firm.addMember('driver', 'Van 2');
   await firm.addMember('driver', 'Van 3');
+  await firm.admin
+    .post('/invites', { email: uniqueEmail(), role: 'driver' })
+    .expect(201);
   for (const { id } of [firm.drivers[0]!, second])
     await firm.admin.patch(`/members/${id}`, { capacity: 40 }).expect(200);
   await addTasks(server, firm, [
@@ -35,6 +38,9 @@ test('a day is previewed, applied and undone', async ({
   ]);
 
   await press(page, 'Plan day');
+  await expect(
+    page.getByRole('checkbox', { name: 'Invited' })
+  ).not.toBeChecked();
   await page.getByRole('checkbox', { name: 'Van 3' }).click();
   await expectAccessible(page);
   await press(page, 'Plan 11 tasks');

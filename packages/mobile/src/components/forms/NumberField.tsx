@@ -1,11 +1,11 @@
 // A form's field for a number. It holds null when empty, and NaN for what is no number.
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme/tokens';
 import { AppText, TextBox, type TextBoxProps } from '../ui';
 import FieldFrame from './FieldFrame';
-import { useField, type FieldProps } from './useField';
+import { useTypedField, type FieldProps } from './useField';
 
 interface NumberFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, TextBoxProps {
@@ -22,13 +22,12 @@ export default function NumberField<Values extends FieldValues, Output>({
   unit,
   ...box
 }: NumberFieldProps<Values, Output>) {
-  const { ref, value, onChange, onBlur, invalid, frame } = useField({
+  const { value, onChange, frame, input } = useTypedField({
     control,
     name,
     hint,
     label: box.label,
   });
-  const noteId = useId();
   const [typed, setTyped] = useState('');
 
   const handleChangeText = (text: string) => {
@@ -36,13 +35,11 @@ export default function NumberField<Values extends FieldValues, Output>({
     onChange(toNumber(text));
   };
   return (
-    <FieldFrame {...frame} noteId={noteId}>
+    <FieldFrame {...frame}>
       <TextBox
-        ref={ref}
+        {...input}
         inputMode="numeric"
         value={Object.is(toNumber(typed), value) ? typed : String(value ?? '')}
-        invalid={invalid}
-        aria-describedby={invalid || hint ? noteId : undefined}
         trailing={
           !!unit && (
             <AppText tone="neutral" style={styles.unit}>
@@ -51,7 +48,6 @@ export default function NumberField<Values extends FieldValues, Output>({
           )
         }
         onChangeText={handleChangeText}
-        onBlur={onBlur}
         {...box}
       />
     </FieldFrame>

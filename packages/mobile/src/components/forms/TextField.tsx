@@ -1,9 +1,8 @@
 // A form's field for text.
-import { useId } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextBox, type TextBoxProps } from '../ui';
 import FieldFrame from './FieldFrame';
-import { useField, type FieldProps } from './useField';
+import { useTypedField, type FieldProps } from './useField';
 
 export interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, TextBoxProps {
@@ -18,25 +17,21 @@ export default function TextField<Values extends FieldValues, Output>({
   nullable,
   ...box
 }: TextFieldProps<Values, Output>) {
-  const { ref, value, onChange, onBlur, invalid, frame } = useField({
+  const { value, onChange, frame, input } = useTypedField({
     control,
     name,
     hint,
     label: box.label,
   });
-  const noteId = useId();
   const verbatim = box.inputMode === 'email' || box.inputMode === 'url';
   return (
-    <FieldFrame {...frame} noteId={noteId}>
+    <FieldFrame {...frame}>
       <TextBox
-        ref={ref}
+        {...input}
         value={value ?? ''}
-        invalid={invalid}
-        aria-describedby={invalid || hint ? noteId : undefined}
         autoCapitalize={verbatim ? 'none' : undefined}
         autoCorrect={!verbatim}
         onChangeText={text => onChange(nullable && text === '' ? null : text)}
-        onBlur={onBlur}
         {...box}
       />
     </FieldFrame>

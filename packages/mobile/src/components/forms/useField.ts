@@ -1,4 +1,5 @@
 // Binds a field to its form.
+import { useId } from 'react';
 import {
   useController,
   type Control,
@@ -24,5 +25,24 @@ export function useField<Values extends FieldValues, Output>({
     ...field,
     invalid: fieldState.invalid,
     frame: { label, hint, error: fieldState.error?.message },
+  };
+}
+
+/** For a field that is typed: `input` joins its text box to the form and to its hint or error. */
+export function useTypedField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>
+) {
+  const { ref, value, onChange, onBlur, invalid, frame } = useField(props);
+  const noteId = useId();
+  return {
+    value,
+    onChange,
+    frame: { ...frame, noteId },
+    input: {
+      ref,
+      invalid,
+      onBlur,
+      'aria-describedby': invalid || frame.hint ? noteId : undefined,
+    },
   };
 }

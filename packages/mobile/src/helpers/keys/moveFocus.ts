@@ -11,11 +11,12 @@ export function moveFocus(
 ) {
   const step = steps[event.key];
   if (!step || event.altKey || event.metaKey) return undefined;
-  event.preventDefault();
   const controls = [
     ...event.currentTarget.querySelectorAll<HTMLElement>(selector),
   ];
   const index = controls.findIndex(control => control === event.target);
+  if (index < 0) return undefined;
+  event.preventDefault();
   const next = controls.at((index + step) % controls.length);
   next?.focus();
   return next;

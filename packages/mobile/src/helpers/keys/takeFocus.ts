@@ -2,5 +2,9 @@
 import { Platform, type View } from 'react-native';
 
 export function takeFocus(view: View | null) {
-  if (Platform.OS === 'web') view?.focus();
+  if (Platform.OS !== 'web' || !view) return;
+  view.focus();
+  // A dialog beneath holds on to the focus until the new layer has shown.
+  if (!Object.is(document.activeElement, view))
+    requestAnimationFrame(() => view.focus());
 }

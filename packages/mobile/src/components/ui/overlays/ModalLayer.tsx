@@ -12,7 +12,6 @@ import {
 import {
   KeyboardAvoidingView,
   Modal,
-  Platform,
   Pressable,
   StyleSheet,
   View,
@@ -20,7 +19,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { returnFocus } from '../../../helpers/keys/returnFocus';
+import { findOpeners, returnFocus } from '../../../helpers/keys/returnFocus';
 import { useTheme } from '../../../theme/useTheme';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -56,10 +55,8 @@ export default function ModalLayer({
   useBrowserBack(!covered, onClose);
 
   // Read while first drawing, before a field inside can take the focus.
-  const [opener] = useState(() =>
-    Platform.OS === 'web' ? (document.activeElement as HTMLElement) : null
-  );
-  useEffect(() => () => returnFocus(opener), [opener]);
+  const [openers] = useState(findOpeners);
+  useEffect(() => () => returnFocus(...openers), [openers]);
 
   // A field closes its suggestions as Escape goes down, and the layer hears of it as it comes up.
   const keyForField = useRef(false);

@@ -17,6 +17,8 @@ import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
 
 interface PreviewRowProps {
   row: ImportRow;
+  /** Tab stops at the first row alone, and arrows lead to the rest. */
+  first: boolean;
   onHover: (row: number | null) => void;
   onOpen: (row: number) => void;
 }
@@ -51,6 +53,7 @@ function factsOf({ task, cells }: ImportRow, timezone: string) {
 
 export default memo(function PreviewRow({
   row,
+  first,
   onHover,
   onOpen,
 }: PreviewRowProps) {
@@ -66,6 +69,8 @@ export default memo(function PreviewRow({
   ];
   return (
     <PressArea
+      tabIndex={first ? 0 : -1}
+      dataSet={{ sheetRow: true }}
       fill={colours.page}
       onPress={() => onOpen(row.row)}
       onHoverIn={() => onHover(row.row)}

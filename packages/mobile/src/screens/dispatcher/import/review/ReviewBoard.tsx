@@ -4,6 +4,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapLayout from '../../../../components/layout/map/MapLayout';
 import MapList from '../../../../components/layout/map/MapList';
+import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
+import { moveFocus } from '../../../../helpers/keys/moveFocus';
 import { space } from '../../../../theme/tokens';
 import RowSheet from '../fixing/RowSheet';
 import type { Standing } from '../session/rowStanding';
@@ -68,6 +70,9 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
           role="group"
           data={rows}
           keyExtractor={({ row }) => String(row)}
+          onKeyDownCapture={event =>
+            moveFocus(event, '[data-sheet-row]', ARROW_STEPS)
+          }
           windowSize={7}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
@@ -77,8 +82,13 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
               onFilter={setChosen}
             />
           }
-          renderItem={({ item }) => (
-            <PreviewRow row={item} onHover={setHovered} onOpen={setOpened} />
+          renderItem={({ item, index }) => (
+            <PreviewRow
+              row={item}
+              first={index === 0}
+              onHover={setHovered}
+              onOpen={setOpened}
+            />
           )}
         />
       </MapLayout>

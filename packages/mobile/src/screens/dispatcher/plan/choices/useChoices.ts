@@ -1,5 +1,10 @@
 // What the dispatcher has chosen to plan, and how many tasks that comes to.
-import type { PlanRequest } from '@vanward/shared';
+import {
+  hasJoined,
+  type Member,
+  type PlanRequest,
+  type Task,
+} from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useLiveRange } from '../../../../hooks/server/useLiveRange';
 import { useAppSelector } from '../../../../store/hooks';
@@ -8,27 +13,39 @@ import {
   selectTasks,
 } from '../../../../store/live/liveSelectors';
 
-/** Every driver starts ticked, unless one is named to leave out or to plan alone. */
+/** A driver to leave out, or to plan alone. */
 export interface FirstTicks {
   without?: string;
   only?: string;
 }
 
+/** Stops planned for an invited driver reach no phone yet, so only a new firm gives them any unasked. */
+const usuallyPlanned = (driver: Member, drivers: Member[], tasks: Task[]) =>
+  hasJoined(driver) ||
+  !drivers.some(hasJoined) ||
+  tasks.some(task => task.driverId === driver.id);
+
 export function useChoices(date: string, { without, only }: FirstTicks) {
   const live = useLiveRange(date);
   const drivers = useAppSelector(selectDrivers);
-  const tasks = useAppSelector(selectTasks).filter(task => task.date === date);
+  const allTasks = useAppSelector(selectTasks);
+  const tasks = useMemo(
+    () => allTasks.filter(task => task.date === date),
+    [allTasks, date]
+  );
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [chosenScope, setScope] = useState<PlanRequest['scope']>();
   const [goal, setGoal] = useState<PlanRequest['goal']>('even_work');
 
-  const driverIds = useMemo(
-    () =>
-      drivers
-        .map(({ id }) => id)
-        .filter(id => ticks[id] ?? (only ? id === only : id !== without)),
-    [drivers, ticks, only, without]
-  );
+  const driverIds = useMemo(() => {
+    const tickedAtFirst = (driver: Member) =>
+      only
+        ? driver.id === only
+        : driver.id !== without && usuallyPlanned(driver, drivers, tasks);
+    return drivers
+      .filter(driver => ticks[driver.id] ?? tickedAtFirst(driver))
+      .map(({ id }) => id);
+  }, [drivers, tasks, ticks, only, without]);
   const unassigned = tasks.filter(task => task.state === 'unassigned').length;
   const assigned = tasks.filter(task => task.state === 'assigned');
   const movable = assigned.filter(
