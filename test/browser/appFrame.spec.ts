@@ -87,6 +87,11 @@ test('neither a driver nor a client loads or stores any dispatcher code, and a p
   const withWorker = { ...PHONE, serviceWorkers: 'allow' } as const;
   const phone = await openAs(firm.drivers[0]!, withWorker);
   await readyForOffline(phone, 'Parcel');
+  // As a dispatcher who used this browser before would have left it.
+  await phone.evaluate(
+    async file => (await caches.open('dispatcher')).put(file, new Response()),
+    `${DISPATCHER_FOLDER}left.js`
+  );
   await phone.goto('/team');
   await expect(phone.getByRole('region', { name: /^Map/ })).toBeVisible();
   await pressNotice(phone, task.id);
@@ -97,7 +102,7 @@ test('neither a driver nor a client loads or stores any dispatcher code, and a p
   expect(await loadedBy(phone)).toContain('DriverNavigator');
   expect(await loadedBy(phone)).not.toContain(DISPATCHER_FOLDER);
   expect(await storedBy(phone)).toContain('DriverNavigator');
-  expect(await storedBy(phone)).not.toContain(DISPATCHER_FOLDER);
+  await expect.poll(() => storedBy(phone)).not.toContain(DISPATCHER_FOLDER);
 
   const client = await browser.newPage(withWorker);
   const link = await firm.admin.post(`/tasks/${task.id}/tracking-link`);

@@ -6,7 +6,7 @@ import { useToast } from '../src/components/ui';
 import { homeOf } from '../src/navigation/rootRoutes';
 import { useAppSelector } from '../src/store/hooks';
 import { selectAccount } from '../src/store/session/sessionSlice';
-import { KEEP_DISPATCHER_CODE } from './worker/names';
+import { DROP_DISPATCHER_CODE, KEEP_DISPATCHER_CODE } from './worker/names';
 
 export default function ReleaseWatcher() {
   const toast = useToast();
@@ -36,9 +36,11 @@ export default function ReleaseWatcher() {
 
   useEffect(() => {
     // A page on plain HTTP has no service worker.
-    if (home === 'Dispatcher')
+    if (home === 'Dispatcher' || home === 'Driver')
       void navigator.serviceWorker?.ready.then(({ active }) =>
-        active?.postMessage(KEEP_DISPATCHER_CODE)
+        active?.postMessage(
+          home === 'Driver' ? DROP_DISPATCHER_CODE : KEEP_DISPATCHER_CODE
+        )
       );
   }, [home]);
   return null;

@@ -277,10 +277,13 @@ test('check 11: a second task cannot be started, even offline', async ({
   driverPage: page,
 }) => {
   const driverId = firm.drivers[0]!.id;
+  await expect(page.getByText(MESSAGES.noTasks)).toBeVisible();
   await firm.addTask({ driverId, title: 'Apples' });
   await firm.addTask({ driverId, title: 'Bread', lat: 52.01 });
   await expect(page.getByText('(straight-line estimate)')).toBeAttached();
   await tapButtons(page, 'Start');
+  await expect(nextStop(page)).toContainText('En route');
+  await expect(page.getByText('2 changes · Added: Bread')).toBeVisible();
   await openStop(page, 'Bread');
   await page.context().setOffline(true);
   await tapButtons(page, 'Start');

@@ -1,7 +1,11 @@
-// Keeps the dispatcher's screens for offline use, but only in a browser that a dispatcher has used.
+// Keeps the dispatcher's screens for offline use, but only in a dispatcher's browser.
 import { registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
-import { DISPATCHER_FOLDER, KEEP_DISPATCHER_CODE } from './names';
+import {
+  DISPATCHER_FOLDER,
+  DROP_DISPATCHER_CODE,
+  KEEP_DISPATCHER_CODE,
+} from './names';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -9,6 +13,15 @@ const CACHE = 'dispatcher';
 
 export const isDispatcherCode = (url: string) =>
   url.includes(DISPATCHER_FOLDER);
+
+/** Looks in every cache, because 1.0.0 kept it with the rest of the app. */
+async function holdsDispatcherCode() {
+  for (const name of await caches.keys()) {
+    const requests = await (await caches.open(name)).keys();
+    if (requests.some(({ url }) => isDispatcherCode(url))) return true;
+  }
+  return false;
+}
 
 /** Takes this release's files, each of which is named after its content. */
 export function keepDispatcherCode(files: string[]) {
@@ -27,7 +40,7 @@ export function keepDispatcherCode(files: string[]) {
 
   const ifKept = (work: () => Promise<void>) => (event: ExtendableEvent) =>
     event.waitUntil(
-      caches.has(CACHE).then(kept => (kept ? work() : undefined))
+      holdsDispatcherCode().then(kept => (kept ? work() : undefined))
     );
 
   registerRoute(
@@ -36,6 +49,8 @@ export function keepDispatcherCode(files: string[]) {
   );
   self.addEventListener('message', event => {
     if (event.data === KEEP_DISPATCHER_CODE) event.waitUntil(storeMissing());
+    if (event.data === DROP_DISPATCHER_CODE)
+      event.waitUntil(caches.delete(CACHE));
   });
   self.addEventListener('install', ifKept(storeMissing));
   self.addEventListener('activate', ifKept(dropOutdated));

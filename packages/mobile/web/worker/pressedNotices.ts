@@ -4,7 +4,8 @@ import type { NoticeData } from '../../src/device/browser/notices';
 declare const self: ServiceWorkerGlobalScope;
 
 async function openApp(data: NoticeData) {
-  const [page] = await self.clients.matchAll({ type: 'window' });
+  const pages = await self.clients.matchAll({ type: 'window' });
+  const page = pages.find(({ url }) => !url.includes('/track/'));
   if (!page)
     return self.clients.openWindow(data.taskId ? `/stops/${data.taskId}` : '/');
   // Loading the address instead would cost a half-drawn signature.

@@ -31,7 +31,10 @@ const pinsOf = ({ next, later, finished }: Day, colour: string): MapPin[] =>
     .filter(({ task }) => task.state !== 'cancelled')
     .map(({ task, number }) => taskPin(task, number, colour));
 
-/** The leg being driven, or else the stops still to come, framed again when the room for them changes. */
+/** Framed all at once, a long route is a heap of pins. */
+const STOPS_AHEAD = 9;
+
+/** The leg being driven, or else the next few stops, framed again when the room for them changes. */
 function framingOf(
   { next, later, stops }: Day,
   fix: MapPoint | null,
@@ -39,7 +42,9 @@ function framingOf(
 ) {
   const driving = !!fix && next?.task.state === 'en_route';
   if (fix && !next && stops.length === 0) return { key: 'van', points: [fix] };
-  const framed = next ? [next, ...(driving ? [] : later)] : stops;
+  const framed = next
+    ? [next, ...(driving ? [] : later.slice(0, STOPS_AHEAD))]
+    : stops;
   const tasks = framed.map(({ task }) => task);
   return {
     key: [top, bottom, driving, ...tasks.map(({ id }) => id)].join(),

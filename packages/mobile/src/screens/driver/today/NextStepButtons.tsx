@@ -1,7 +1,7 @@
 // The next stop's step, with the way there beside it.
 import type { Task } from '@vanward/shared';
-import { useAppDispatch } from '../../../store/hooks';
-import { newsRead } from '../../../store/shift/shiftSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { newsRead, selectNews } from '../../../store/shift/shiftSlice';
 import NavigateButton from '../parts/NavigateButton';
 import StepButtons from '../parts/StepButtons';
 import { useTakeStep } from '../parts/useTakeStep';
@@ -12,9 +12,10 @@ interface NextStepButtonsProps {
 
 export default function NextStepButtons({ task }: NextStepButtonsProps) {
   const dispatch = useAppDispatch();
+  const news = useAppSelector(selectNews);
   const stepper = useTakeStep(type => {
-    // They have set off with the news in view, and a banner left up would hide the next.
-    if (type === 'start') dispatch(newsRead());
+    // The banner shows one change, so setting off counts as having read only that.
+    if (type === 'start' && news.length === 1) dispatch(newsRead());
   });
   return (
     <StepButtons
