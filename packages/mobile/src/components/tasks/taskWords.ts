@@ -12,7 +12,7 @@ export const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_reassign: 'Completed after it was reassigned',
   completed_after_fail: 'Completed after it was marked failed',
   signature_missing: 'Completed without the required signature',
-  failed_after_reassign: 'Its last driver could not do it',
+  failed_after_reassign: 'An earlier driver could not do it',
 };
 
 /** A newer server may raise a flag that this app has no words for. */

@@ -1,6 +1,11 @@
 // Leads a new organisation to its first optimised route.
 import { useNavigation } from '@react-navigation/native';
-import { DAY_MS, OPTIMISE_MIN_TASKS, toMillis } from '@vanward/shared';
+import {
+  DAY_MS,
+  OPTIMISE_MAX_TASKS,
+  OPTIMISE_MIN_TASKS,
+  toMillis,
+} from '@vanward/shared';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
@@ -19,6 +24,13 @@ interface FirstStepsProps {
   nowMs: number;
 }
 
+interface Step {
+  title: string;
+  detail: string;
+  done?: boolean;
+  onPress?: () => void;
+}
+
 const NEW_FOR_MS = 3 * DAY_MS;
 
 export default function FirstSteps({
@@ -31,14 +43,20 @@ export default function FirstSteps({
   const routes = groups.filter(group => group.driver);
   const settledIn =
     routes.length > 0 && nowMs - toMillis(createdAt) > NEW_FOR_MS;
+  const waiting = tasks.filter(task => task.state === 'unassigned').length;
+  const isPlanned =
+    routes.filter(route => route.tasks.length >= OPTIMISE_MIN_TASKS).length >
+      1 ||
+    (tasks.length > OPTIMISE_MAX_TASKS && waiting === 0);
   const underWay =
+    isPlanned ||
     routes.some(({ route }) => route?.optimisedAt) ||
     tasks.some(task => task.state === 'completed');
   const isAdmin = useMember().role === 'admin';
   const [inviting, setInviting] = useState(false);
   if (settledIn || underWay) return null;
 
-  const steps = [
+  const setUp: Step[] = [
     {
       title: 'Invite a driver',
       detail: isAdmin
@@ -53,6 +71,8 @@ export default function FirstSteps({
       done: tasks.length >= OPTIMISE_MIN_TASKS,
       onPress: () => navigation.navigate('NewTask', { date }),
     },
+  ];
+  const byHand: Step[] = [
     {
       title: 'Drag them onto the driver',
       detail: 'They reach the driver’s phone at once.',
@@ -61,9 +81,14 @@ export default function FirstSteps({
     {
       title: 'Press Optimise',
       detail: 'The stops are put in the best order.',
-      done: false,
     },
   ];
+  const byPlan: Step = {
+    title: 'Plan the day',
+    detail: 'The tasks are shared out and put in the best order.',
+    onPress: () => navigation.navigate('PlanDay', { date }),
+  };
+  const steps = setUp.concat(waiting > OPTIMISE_MAX_TASKS ? byPlan : byHand);
   return (
     <View style={styles.steps}>
       <ScreenSection title="Your first route">
