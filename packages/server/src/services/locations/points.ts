@@ -16,6 +16,8 @@ import { changeOrg } from '../live/changeOrg';
 import { forgetCachedPositions } from './positions';
 import { reviseTrail, wasOnShift } from './revise';
 
+/** More is a backlog, which would hold up those who shared its statement. */
+const FEW_POINTS = 100;
 /** Fixes of a parked van wander about this far. */
 const STILL_WITHIN_M = 40;
 const METRES_PER_DEGREE = haversineM({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
@@ -148,16 +150,23 @@ const storeAlone = ({ db }: ServerContext, upload: Upload) =>
     return (await storeUploads(tx, [upload]))[0];
   });
 
+async function store(context: ServerContext, upload: Upload) {
+  if (upload.points.length > FEW_POINTS) return storeAlone(context, upload);
+  // Storing twice is harmless, and a fault may lie in someone else's points.
+  const shared = await storeTogether(context.db, upload).catch(() => undefined);
+  return shared ?? storeAlone(context, upload);
+}
+
 export async function receivePoints(
   context: ServerContext,
   { orgId, memberId }: Actor,
   points: LocationPoint[]
 ) {
-  const upload = { memberId, points, now: context.clock.now() };
-  // Storing twice is harmless, and the fault may have lain in someone else's points.
-  const stored =
-    (await storeTogether(context.db, upload).catch(() => undefined)) ??
-    (await storeAlone(context, upload));
+  const stored = await store(context, {
+    memberId,
+    points,
+    now: context.clock.now(),
+  });
   if (stored?.lateFrom) {
     const { lateFrom, lateUntil } = stored;
     await changeOrg(context, orgId, change =>

@@ -57,7 +57,10 @@ test('only points taken on shift are stored, also once the shift is over', async
     onShift: true,
   });
   await shift(ana, false, ago(40));
-  await send(ana, ...[51, 50, 44, 40, 39].map(minutes => point(ago(minutes))));
+  await send(
+    ana,
+    ...[51, 50, 44, 40, 39, -1].map(minutes => point(ago(minutes)))
+  );
   await send(ana);
   expect(await storedTimes(server, ana)).toEqual([50, 44, 40].map(ago));
 });
