@@ -10,6 +10,7 @@ import {
 import type { Firm } from '../../support/firm';
 import { poll, readTask } from '../../support/work';
 import { expectStops } from '../support/board';
+import { chooseFile } from '../support/driving';
 import {
   expect,
   expectAccessible,
@@ -32,12 +33,6 @@ const pdf = (name: string, size = 100, start = '%PDF-1.4\n') => ({
   mimeType: 'application/pdf',
   buffer: Buffer.from(start.padEnd(size)),
 });
-
-async function attach(page: Page, ...files: ReturnType<typeof pdf>[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Attach files');
-  await (await chooser).setFiles(files);
-}
 
 test('check 2: a task with a valid address gets a pin and sits under Unassigned', async ({
   town,
@@ -218,12 +213,11 @@ test('bad input is named beside its field, an unknown address gets a pin by hand
     const notes = Array.from({ length: 10 }, (_, n) =>
       pdf(`note ${n + 1}.pdf`)
     );
-    await attach(
-      page,
+    await chooseFile(page, 'Attach files', [
       pdf('big.pdf', 10 * MEGABYTE + 1),
       pdf('fake.pdf', 100, 'plain text'),
-      ...notes
-    );
+      ...notes,
+    ]);
     await expect(page.getByRole('alert')).toHaveText(
       /big.pdf is larger than the limit of 10 MB.\s+note 10.pdf .* at most 10 documents/
     );

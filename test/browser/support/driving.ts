@@ -1,5 +1,5 @@
 // What a driver does on their phone, by touch.
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
 import { touch } from './board';
 
 const FINGER_REST_MS = 150;
@@ -31,11 +31,11 @@ export async function signPad(page: Page) {
 export async function chooseFile(
   page: Page,
   button: string,
-  file: string | { name: string; mimeType: string; buffer: Buffer }
+  files: Parameters<FileChooser['setFiles']>[0]
 ) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: button, exact: true }).click();
-  await (await chooser).setFiles(file);
+  await (await chooser).setFiles(files);
 }
 
 /** Waits until the app itself and a task of that title would outlast a reload without a network. */
