@@ -63,7 +63,9 @@ export default function NextStopCard({
                 {active ? STATE_LABELS[task.state] : 'Next'}
               </AppText>
               {` · ${TYPE_LABELS[task.type]}`}
-              {!!task.clientName && ` · ${task.clientName}`}
+              {!!task.clientName &&
+                task.clientName !== task.title &&
+                ` · ${task.clientName}`}
             </AppText>
           </View>
           <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
