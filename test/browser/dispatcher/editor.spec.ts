@@ -149,6 +149,19 @@ test('check 12: the second of two saves reports the change, reloads and keeps wh
   await expect(field(phone, 'Notes')).toHaveValue('Ring twice');
   expect((await onlyTask(firm)).notes).toBe('');
 
+  const { version } = await onlyTask(firm);
+  await firm.admin
+    .patch(`/tasks/${task.id}`, {
+      version,
+      notes: 'Use the side door. '.repeat(100),
+    })
+    .expect(200);
+  await press(phone, 'Save');
+  await expect(phone.getByText('Saving replaces their notes')).toBeVisible();
+  await expect(
+    phone.getByRole('button', { name: 'Save', exact: true })
+  ).toBeInViewport();
+
   await press(phone, 'Back');
   await press(phone, 'Keep editing');
   await press(phone, 'Save');

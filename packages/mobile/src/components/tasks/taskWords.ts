@@ -7,7 +7,7 @@ import {
   type TaskFlag,
 } from '@vanward/shared';
 
-export const FLAG_LABELS: Record<TaskFlag, string> = {
+const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_cancel: 'Completed after it was cancelled',
   completed_after_reassign: 'Completed after it was reassigned',
   completed_after_fail: 'Completed after it was marked failed',

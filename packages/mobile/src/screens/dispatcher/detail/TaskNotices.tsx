@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Task, TaskFlag } from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTaskActions } from '../../../components/tasks/taskActions';
-import { FLAG_LABELS } from '../../../components/tasks/taskWords';
+import { describeFlag } from '../../../components/tasks/taskWords';
 import { Banner } from '../../../components/ui';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 
@@ -43,7 +43,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
         <Banner
           key={flag}
           tone="progress"
-          message={FLAG_LABELS[flag]}
+          message={describeFlag(flag)}
           detail={FLAG_ADVICE[flag]}
         />
       ))}

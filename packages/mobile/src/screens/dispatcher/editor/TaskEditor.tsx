@@ -7,7 +7,7 @@ import {
   type TaskDetail,
 } from '@vanward/shared';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   FailureBanner,
   SelectField,
@@ -90,7 +90,11 @@ export default function TaskEditor({
 
   const footer = (
     <>
-      {notice && <Banner tone="progress" {...notice} />}
+      {notice && (
+        <ScrollView tabIndex={0} style={styles.notice}>
+          <Banner tone="progress" {...notice} />
+        </ScrollView>
+      )}
       <FailureBanner failure={failure} />
       <ButtonRow>
         <Button large label="Save" busy={busy} onPress={() => handleSave()} />
@@ -149,5 +153,7 @@ const styles = StyleSheet.create({
   editor: { flex: 1, flexDirection: 'row' },
   panel: { maxWidth: '64%' },
   whole: { flex: 1 },
+  // It may quote a colleague's long notes, which must not push Save away.
+  notice: { maxHeight: 200 },
   fields: { gap: space.l },
 });

@@ -44,7 +44,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
           hint={
             mailTrackingLinks
               ? 'Gets a tracking link when the driver starts.'
-              : 'Gets no mail: tracking links are turned off in Settings.'
+              : 'Gets no mail while “Mail tracking links” is off in Settings.'
           }
           {...field('clientEmail')}
         />
