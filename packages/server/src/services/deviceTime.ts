@@ -17,7 +17,7 @@ export const believableTime = (
     )
   );
 
-const isUnset = (at: Instant) => toMillis(at) < toMillis(EARLIEST);
+export const isUnset = (at: Instant) => toMillis(at) < toMillis(EARLIEST);
 
 /** For a time with no others beside it: an unset clock gives the time of receipt. */
 export const believableLoneTime = (at: Instant, now: Date) =>

@@ -2,10 +2,10 @@
 import { desc, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { rowWriter } from '../../db/bulk';
-import { onlyRow } from '../../db/database';
+import { onlyRow, type Queryable } from '../../db/database';
 import { shiftChanges } from '../../db/schema';
 import type { Actor } from '../actor';
-import { believableLoneTime, believableTime } from '../deviceTime';
+import { believableTime, isUnset } from '../deviceTime';
 import { changeOrg, type OrgChange } from '../live/changeOrg';
 import { readMember, saveMember } from '../team/memberRows';
 import { reviseTrail } from './revise';
@@ -16,6 +16,14 @@ const writeShiftChanges = rowWriter(shiftChanges, [
   shiftChanges.at,
 ]);
 
+const latestChange = (db: Queryable, memberId: string) =>
+  db
+    .select()
+    .from(shiftChanges)
+    .where(eq(shiftChanges.memberId, memberId))
+    .orderBy(desc(shiftChanges.at))
+    .limit(1);
+
 export async function recordShiftChange(
   change: OrgChange,
   memberId: string,
@@ -25,26 +33,35 @@ export async function recordShiftChange(
   const { tx, now } = change;
   await settleTrail(tx, memberId, onShift ? at : now);
   await writeShiftChanges(tx, [{ memberId, at, onShift }]);
-  const latest = onlyRow(
-    await tx
-      .select()
-      .from(shiftChanges)
-      .where(eq(shiftChanges.memberId, memberId))
-      .orderBy(desc(shiftChanges.at))
-      .limit(1)
-  );
+  const latest = onlyRow(await latestChange(tx, memberId));
   await saveMember(change, memberId, { onShift: latest.onShift });
   if (!onShift) await reviseTrail(change, memberId, at, now);
+}
+
+interface ShiftChange {
+  onShift: boolean;
+  at: string;
+}
+
+/** By a clock that has lost the time, a shift starts just after the change before it, and ends on receipt. */
+async function timeOf(
+  { tx, now }: OrgChange,
+  memberId: string,
+  { onShift, at }: ShiftChange
+) {
+  if (!isUnset(at)) return believableTime(at, now);
+  if (!onShift) return now;
+  const [latest] = await latestChange(tx, memberId);
+  return believableTime(at, now, latest && latest.at.getTime() + 1);
 }
 
 export const setShift = (
   context: ServerContext,
   { orgId, memberId }: Actor,
-  { onShift, at }: { onShift: boolean; at: string }
+  sent: ShiftChange
 ) =>
   changeOrg(context, orgId, async change => {
-    // An end by an unset clock must not be filed before its start.
-    const believe = onShift ? believableTime : believableLoneTime;
-    await recordShiftChange(change, memberId, onShift, believe(at, change.now));
+    const at = await timeOf(change, memberId, sent);
+    await recordShiftChange(change, memberId, sent.onShift, at);
     return readMember(change.tx, memberId);
   });

@@ -87,14 +87,15 @@ test('shift changes count by their time, not by their arrival', async ({
   ).toMatchObject([{ stillLat: 52, stillLng: -1 }]);
 });
 
-test('a phone that has lost the time can still end its shift', async ({
+test('a phone that has lost the time can still end and start a shift', async ({
   ana,
   ago,
 }) => {
   await shift(ana, true, ago(50));
-  expect(await shift(ana, false, '1970-01-01T00:05:00Z')).toMatchObject({
-    onShift: false,
-  });
+  for (const onShift of [false, true, false])
+    expect(await shift(ana, onShift, '1970-01-01T00:05:00Z')).toMatchObject({
+      onShift,
+    });
 });
 
 test('late, repeated and shuffled points give the figures of prompt ones', async ({
