@@ -49,6 +49,8 @@ export interface MapViewProps {
   drivers?: readonly MapDriver[];
   lines?: readonly MapLine[];
   selectedIds?: readonly string[];
+  /** The pins that keep their numbers where a crowd turns the rest into dots. */
+  featuredIds?: readonly string[];
   hoveredId?: string | null;
   /** Frames the points once for each key, as soon as there are any. */
   fit?: { key: string; points: readonly MapPoint[] };

@@ -1,7 +1,7 @@
-// How wide a map layout's list is. On a desk it grows with the text.
+// How wide a map layout's list is. On a desk it grows with the text, up to half the window.
 import { Dimensions } from 'react-native';
 import { useWide, useWindowFact } from '../../../hooks/useWide';
-import { usePanelWidth } from '../../../theme/textScale';
+import { useTextScale } from '../../../theme/textScale';
 
 const PANEL_WIDTH = 400;
 const MOST_OF_WINDOW = 0.5;
@@ -10,6 +10,6 @@ const windowWidth = () => Dimensions.get('window').width;
 
 export function useListWidth(sideways = false) {
   const width = useWindowFact(windowWidth);
-  const panel = Math.min(usePanelWidth(PANEL_WIDTH), MOST_OF_WINDOW * width);
+  const panel = Math.min(PANEL_WIDTH * useTextScale(), MOST_OF_WINDOW * width);
   return useWide() || sideways ? panel : width;
 }

@@ -18,7 +18,6 @@ import DraggablePin from './marks/DraggablePin';
 import MarkButton from './marks/MarkButton';
 import {
   ALWAYS_IN_FULL,
-  roomForPins,
   stackPins,
   stacksInFull,
   topPin,
@@ -81,12 +80,13 @@ export default function BrowserMap(props: MapViewProps) {
   });
 
   const raisedIds = new Set([...(selectedIds ?? []), hoveredId, hoveredDot]);
-  const fullStacks = stacksInFull(
-    stacks,
-    roomForPins(size, insets),
+  const fullStacks = stacksInFull(stacks, {
     raisedIds,
-    pin => view && pixelIn(view, size.width, pin)
-  );
+    featuredIds: new Set(props.featuredIds),
+    width: size.width,
+    height: size.height - (insets?.bottom ?? 0),
+    pixelOf: pin => view && pixelIn(view, size.width, pin),
+  });
   const openStack = stacks.find(
     ({ spot, pins: here }) => spot === openSpot && here.length > 1
   );

@@ -41,14 +41,17 @@ export function frameExtent(map: OlMap, extent: Extent) {
 export const extentOf = (points: readonly MapPoint[]) =>
   boundingExtent(points.map(toCoordinate));
 
-export function centreOn(map: OlMap, point: MapPoint) {
+export function centreOn(map: OlMap, point: MapPoint, onArrival: () => void) {
   const view = map.getView();
-  if (!isFramed(map)) return frameExtent(map, extentOf([point]));
-  view.animate({
-    center: toCoordinate(point),
-    zoom: Math.max(view.getZoom() ?? 0, FOCUS_ZOOM),
-    duration: glideMs(),
-  });
+  if (!isFramed(map)) frameExtent(map, extentOf([point]));
+  view.animate(
+    {
+      center: toCoordinate(point),
+      zoom: Math.max(view.getZoom() ?? 0, FOCUS_ZOOM),
+      duration: glideMs(),
+    },
+    arrived => arrived && onArrival()
+  );
 }
 
 /** Slides the map the shorter way, if the point's pin lies above and left of that corner. */

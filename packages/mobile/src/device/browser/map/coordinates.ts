@@ -1,16 +1,17 @@
 // Between the app's points and OpenLayers' Web Mercator coordinates.
 import type { Coordinate } from 'ol/coordinate';
-import { containsXY, getWidth, type Extent } from 'ol/extent';
+import { getTopLeft, getWidth, type Extent } from 'ol/extent';
 import { fromLonLat, toLonLat } from 'ol/proj';
 import type { MapPoint } from '../../types';
 
 export const toCoordinate = ({ lat, lng }: MapPoint) => fromLonLat([lng, lat]);
 
-/** The point's place at the scale of a view that is `width` pixels across, if it lies in that view. */
+/** From the top left of a view that is `width` pixels across. */
 export function pixelIn(view: Extent, width: number, point: MapPoint) {
   const [x = 0, y = 0] = toCoordinate(point);
   const scale = width / getWidth(view);
-  return containsXY(view, x, y) ? { x: x * scale, y: y * scale } : undefined;
+  const [left = 0, top = 0] = getTopLeft(view);
+  return { x: (x - left) * scale, y: (top - y) * scale };
 }
 
 export function toMapPoint(coordinate: Coordinate): MapPoint {

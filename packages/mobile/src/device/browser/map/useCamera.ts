@@ -3,6 +3,7 @@ import type { Extent } from 'ol/extent';
 import type OlMap from 'ol/Map';
 import { unByKey } from 'ol/Observable';
 import { useEffect, useRef } from 'react';
+import { useStableHandler } from '../../../hooks/useStableHandler';
 import { useFraming } from '../../common/useFraming';
 import type { MapViewProps } from '../../types';
 import {
@@ -13,6 +14,7 @@ import {
   isShowing,
   uncover,
 } from './camera';
+import { toCoordinate } from './coordinates';
 
 /** `home` is shown while there is nothing to frame. */
 export function useCamera(
@@ -22,39 +24,45 @@ export function useCamera(
   { fit, focus, pins, selectedIds, cardCorner, insets = {} }: MapViewProps
 ) {
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
-  const framed = useRef<Extent>(null);
+  /** Brings back what was last asked for. Null once the view has been moved from it. */
+  const restore = useRef<() => void>(null);
 
   useEffect(() => {
     const view = map.getView();
-    const reframe = () =>
-      framed.current && isShowing(map) && frameExtent(map, framed.current);
+    const reframe = () => isShowing(map) && restore.current?.();
     view.padding = [top, right, bottom, left];
     reframe();
     const keys = [
       // The view learns of the new size just after this event.
       map.on('change:size', () => queueMicrotask(reframe)),
       view.on('propertychange', () => {
-        if (view.getInteracting() || view.getAnimating()) framed.current = null;
+        if (view.getInteracting() || view.getAnimating())
+          restore.current = null;
       }),
     ];
     return () => unByKey(keys);
   }, [map, top, right, bottom, left]);
 
+  const frame = useStableHandler((extent: Extent) => {
+    restore.current = () => frameExtent(map, extent);
+    restore.current();
+  });
   useFraming({
     ready: sized,
     fit,
     focus,
-    onFrame: points => frameExtent(map, (framed.current = extentOf(points))),
+    onFrame: points => frame(extentOf(points)),
     onCentre(point) {
-      framed.current = null;
-      centreOn(map, point);
+      restore.current = null;
+      centreOn(map, point, () => {
+        restore.current ??= () => map.getView().setCenter(toCoordinate(point));
+      });
     },
   });
 
   useEffect(() => {
-    if (sized && home && !isFramed(map))
-      frameExtent(map, (framed.current = home));
-  }, [map, sized, home]);
+    if (sized && home && !isFramed(map)) frame(home);
+  }, [frame, map, sized, home]);
 
   const lone = selectedIds?.length === 1;
   const { lat, lng } =

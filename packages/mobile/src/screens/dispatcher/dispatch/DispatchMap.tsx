@@ -61,6 +61,9 @@ export default function DispatchMap({
   );
   const vans = useMemo(() => vansOf(routes, nowMs), [routes, nowMs]);
   const selectedIds = useSameList(selected.map(task => task.id));
+  const featuredIds = view.tasks
+    .filter(task => spotlightId && task.driverId === spotlightId)
+    .map(task => task.id);
   const fit = useMapFit(view, date, pins, vans);
 
   const handlePinPress = (id: string) => {
@@ -75,6 +78,7 @@ export default function DispatchMap({
       lines={lines}
       drivers={vans}
       selectedIds={selectedIds}
+      featuredIds={featuredIds}
       hoveredId={hoveredId}
       fit={fit}
       focus={

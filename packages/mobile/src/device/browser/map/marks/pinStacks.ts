@@ -1,7 +1,7 @@
 // Groups the pins that share an address, and chooses which to draw in full.
 import { clamp } from '../../../../helpers/clamp';
 import { MARK_SIZE } from '../../../common/mapMarks';
-import type { MapInsets, MapPin } from '../../../types';
+import type { MapPin } from '../../../types';
 
 /** One whole route keeps its numbers on the smallest map. */
 export const ALWAYS_IN_FULL = 30;
@@ -9,17 +9,6 @@ export const ALWAYS_IN_FULL = 30;
 const MOST_FULL_PINS = 150;
 /** Any closer, in pixels, and one pin hides the other's number. */
 const LEAST_GAP = 24;
-
-/** How many pins a map can show before they become a heap. */
-export const roomForPins = (
-  { width, height }: { width: number; height: number },
-  { top = 0, bottom = 0 }: MapInsets = {}
-) =>
-  clamp(
-    Math.floor((width * (height - top - bottom)) / MARK_SIZE ** 2),
-    ALWAYS_IN_FULL,
-    MOST_FULL_PINS
-  );
 
 export interface PinStack {
   spot: string;
@@ -43,24 +32,37 @@ const isOpen = ({ look }: MapPin) => look !== 'done' && look !== 'failed';
 export const topPin = ({ pins }: PinStack, raisedIds: ReadonlySet<unknown>) =>
   pins.find(pin => raisedIds.has(pin.id)) ?? pins.find(isOpen) ?? pins[0]!;
 
-/** The rest are dots. The raised and the failed always stand out; where there is room, so does each that hides no other. */
+interface Scene {
+  raisedIds: ReadonlySet<unknown>;
+  featuredIds: ReadonlySet<string>;
+  /** Of the part of the map that no sheet covers. */
+  width: number;
+  height: number;
+  pixelOf: (pin: MapPin) => { x: number; y: number } | undefined;
+}
+
+/** The rest are dots. The raised and the failed always stand out, then the featured and, given room, all that hide no other. */
 export function stacksInFull(
   stacks: PinStack[],
-  room: number,
-  raisedIds: ReadonlySet<unknown>,
-  placeInView: (pin: MapPin) => { x: number; y: number } | undefined
+  { raisedIds, featuredIds, width, height, pixelOf }: Scene
 ): PinStack[] {
   if (stacks.length <= ALWAYS_IN_FULL) return stacks;
+  const room = clamp(
+    Math.floor((width * height) / MARK_SIZE ** 2),
+    ALWAYS_IN_FULL,
+    MOST_FULL_PINS
+  );
   const inView = stacks.flatMap(stack => {
-    const place = placeInView(stack.pins[0]!);
-    return place ? { ...stack, ...place } : [];
+    const { x = -1, y = -1 } = pixelOf(stack.pins[0]!) ?? {};
+    return Math.min(x, y, width - x, height - y) >= 0 ? { ...stack, x, y } : [];
   });
   const holding = (test: (pin: MapPin) => boolean) =>
     inView.filter(({ pins }) => pins.some(test));
 
   const standing = holding(pin => pin.look === 'failed').slice(0, room);
+  const featured = holding(pin => featuredIds.has(pin.id) && isOpen(pin));
   const others = inView.length > room ? [] : [...holding(isOpen), ...inView];
-  for (const stack of others) {
+  for (const stack of [...featured, ...others]) {
     if (
       standing.every(
         ({ x, y }) => Math.hypot(x - stack.x, y - stack.y) >= LEAST_GAP

@@ -3,6 +3,7 @@ import { formatCount } from '@vanward/shared';
 import { StatRow, StatTile } from '../../../../components/ui';
 import type { Day } from '../day/buildDay';
 import { inState, type StateFilter } from '../day/filters';
+import { useCramped } from '../list/useCramped';
 
 interface DayTilesProps {
   day: Day;
@@ -18,6 +19,7 @@ export const TILES = new Map<StateFilter, string>([
 ]);
 
 export default function DayTiles({ day, value, onChange }: DayTilesProps) {
+  const cramped = useCramped();
   const tiles = [...TILES].map(([state, label]) => {
     const attention = state === 'attention';
     const { length } = attention
@@ -34,5 +36,6 @@ export default function DayTiles({ day, value, onChange }: DayTilesProps) {
       />
     );
   });
-  return <StatRow>{tiles}</StatRow>;
+  const lines = cramped ? [tiles.slice(0, 2), tiles.slice(2)] : [tiles];
+  return lines.map((line, index) => <StatRow key={index}>{line}</StatRow>);
 }

@@ -3,7 +3,7 @@ import { useListWidth } from '../../../../components/layout/map/useListWidth';
 import { useSideways } from '../../../../hooks/useWide';
 import { useTextScale } from '../../../../theme/textScale';
 
-const LEAST_WIDTH = 320;
+const LEAST_WIDTH = 340;
 
 export const useCramped = () =>
   useListWidth(useSideways()) / useTextScale() < LEAST_WIDTH;
