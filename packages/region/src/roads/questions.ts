@@ -6,6 +6,8 @@ import type { RoadLeg, RoadPoint, RoadVehicle, Trip } from './types';
 
 /** A stop further than this from any road that the vehicle may use is off the roads. */
 const MAX_WALK_M = 500;
+/** Just over the distance from which Valhalla moves a spot on a road to a junction. */
+const SAME_ROAD_M = 6;
 const COSTINGS = {
   car: { costing: 'auto' },
   // A delivery lorry, in tonnes and metres. Valhalla's own truck is articulated.
@@ -58,10 +60,10 @@ const clamp = (value: number, limit: number) =>
   Math.max(-limit, Math.min(limit, value));
 
 /** Valhalla's grid of tiles ends just short of the poles and the date line. */
-const toLocation = ({ lat, lng }: RoadPoint) => ({
+const toLocation = ({ lat, lng, onRoad }: RoadPoint) => ({
   lat: clamp(lat, 89),
   lon: clamp(lng, 179.9999),
-  search_cutoff: MAX_WALK_M,
+  search_cutoff: onRoad ? SAME_ROAD_M : MAX_WALK_M,
 });
 
 function travelBy(vehicle: RoadVehicle) {
@@ -81,6 +83,7 @@ function answerOf<Answer>(reply: EngineReply): Answer {
 const placeOf = (kerb: Kerb) => ({
   lat: kerb.correlated_lat,
   lng: kerb.correlated_lon,
+  onRoad: true,
 });
 const reachOf = (kerb: Kerb) =>
   Math.min(kerb.inbound_reach, kerb.outbound_reach);

@@ -4,6 +4,8 @@ import type { RoadLine } from './lines';
 export interface RoadPoint {
   lat: number;
   lng: number;
+  /** It lies on its road, so no other is looked for. */
+  onRoad?: boolean;
 }
 
 export type RoadVehicle = 'car' | 'truck' | 'bicycle';

@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/database';
 import { members } from '../../db/schema';
 import { notFound } from '../errors';
 import { loadRoutes, type RouteRow } from '../routes/routeRows';
-import { loadTasks, showTasks, type TaskRow } from '../tasks/taskRows';
+import { isDrivenTo, loadTasks, showTasks } from '../tasks/taskRows';
 import { selectMembers } from '../team/memberRows';
 
 export interface Round {
@@ -19,9 +19,6 @@ export interface Round {
   /** The load that started tasks leave in the van. */
   aboard: number;
 }
-
-const isDrivenTo = ({ state, driveSeconds }: TaskRow) =>
-  state === 'failed' ? driveSeconds !== null : state !== 'cancelled';
 
 const inWorkedOrder = (a: Task, b: Task) =>
   Number(isActive(a.state)) - Number(isActive(b.state)) ||
