@@ -29,7 +29,7 @@ const distinct = (places: (RoadPoint | false)[]) => [
 ];
 
 function middleOf(points: RoadPoint[]): RoadPoint {
-  const median = (axis: keyof RoadPoint) =>
+  const median = (axis: 'lat' | 'lng') =>
     Float64Array.from(points, point => point[axis]).sort()[points.length >> 1]!;
   return { lat: median('lat'), lng: median('lng') };
 }
