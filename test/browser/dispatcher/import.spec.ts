@@ -37,6 +37,7 @@ const rowOf = (page: Page, name: string) =>
   page.getByRole('group', { name: 'Rows' }).getByRole('button', { name });
 
 test('good rows are imported while the rest are fixed in place', async ({
+  town: _,
   dispatcherPage: page,
   firm,
 }) => {
@@ -101,6 +102,7 @@ test('good rows are imported while the rest are fixed in place', async ({
 });
 
 test('on a phone, pasted cells get their columns chosen once', async ({
+  town: _,
   openAs,
   firm,
 }) => {
