@@ -21,6 +21,7 @@ A2;Zoë Hart;York Avenue 1;yes;07700900123
 `;
 
 test('a messy spreadsheet becomes a planned day and a proof PDF', async ({
+  town: _,
   dispatcherPage: desk,
   driverPage: phone,
   firm,
