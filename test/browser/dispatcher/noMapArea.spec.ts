@@ -1,8 +1,6 @@
 // A server on which no map area has been imported.
 import { expect, test } from '../support/fixtures';
 
-test.use({ hasTown: false });
-
 test('an empty board shows the world, and says how to add an area', async ({
   dispatcherPage: page,
 }) => {

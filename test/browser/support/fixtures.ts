@@ -8,6 +8,7 @@ import {
 } from '@playwright/test';
 import { Router } from 'express';
 import { sampleTown } from '../../../dev/town';
+import { areas } from '../../../packages/server/src/db/schema';
 import { serveWebApp } from '../../../packages/server/src/middleware/webApp';
 import { makeFirm, type Firm } from '../../support/firm';
 import { importHouses } from '../../support/planning';
@@ -29,6 +30,8 @@ interface Fixtures {
   entry: AppEntry;
   /** An admin and one driver, "Van 1". */
   firm: Firm;
+  /** The sample town. A test that does not ask for it has no map area. */
+  town: ReturnType<typeof sampleTown>;
   /** Opens a window of its own, signed in by the mailed link. */
   openAs: (
     person: { email: string },
@@ -39,11 +42,8 @@ interface Fixtures {
 }
 
 interface SharedFixtures {
-  /** Turn it off with `test.use` for a server that has no map area. */
-  hasTown: boolean;
   server: TestServer;
-  /** The server's map area. */
-  town: ReturnType<typeof sampleTown>;
+  importedTown: Fixtures['town'];
 }
 
 /** One server serves both entries, and a cookie says which a window gets. */
@@ -59,17 +59,26 @@ const bothEntries = () => [
 ];
 
 export const test = base.extend<Fixtures, SharedFixtures>({
-  hasTown: [true, { scope: 'worker', option: true }],
   server: [
-    async ({ hasTown }, provide) => {
+    async ({ browserName: _ }, provide) => {
       const server = await startTestServer({ site: bothEntries() });
-      if (hasTown) await importHouses(server);
       await provide(server);
       await server.stop();
     },
     { scope: 'worker', timeout: 120_000 },
   ],
-  town: [sampleTown(), { scope: 'worker' }],
+  importedTown: [
+    async ({ server }, provide) => {
+      await importHouses(server);
+      await provide(sampleTown());
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  town: async ({ server, importedTown }, provide) => {
+    await server.context.db.update(areas).set({ current: true });
+    await provide(importedTown);
+    await server.context.db.update(areas).set({ current: false });
+  },
   baseURL: async ({ server }, provide) => {
     await provide(server.url);
     server.clock.set(Date.now());
