@@ -25,7 +25,7 @@ const STEPS = [
  * Levels of road keep a leg across a country quick, but a city needs none. It is better without:
  * searching backwards, as for the trips to one new stop, Valhalla misprices each turn between levels.
  */
-const LEVELS_FROM_BYTES = 200 * 1024 * 1024;
+const LEVELS_FROM_BYTES = 50 * 1024 * 1024;
 
 interface BuildOptions {
   signal?: AbortSignal;
