@@ -66,29 +66,34 @@ export async function openLedger(
   actions: TaskAction[]
 ): Promise<Ledger> {
   const taskIds = [...new Set(actions.map(action => action.taskId))];
-  const stored = await loadTasks(tx, orgId, taskIds);
-  const answered = await findAnswers(
-    tx,
-    actions.map(({ id }) => ({ memberId, id }))
-  );
+  const [stored, answered, progress, histories, proofs] = await Promise.all([
+    loadTasks(tx, orgId, taskIds),
+    findAnswers(
+      tx,
+      actions.map(({ id }) => ({ memberId, id }))
+    ),
+    findProgress(tx, [{ id: memberId }]),
+    loadHistories(tx, orgId, taskIds),
+    actions.some(action => action.type === 'complete')
+      ? listProofs(tx, orgId, taskIds)
+      : [],
+  ]);
   const anyChangedHands = actions.some(
     action =>
       action.version < (stored.get(action.taskId)?.heldSinceVersion ?? 0)
   );
   return {
-    ...onlyRow(await findProgress(tx, [{ id: memberId }])),
+    ...onlyRow(progress),
     stored,
     tasks: new Map(stored),
-    histories: await loadHistories(tx, orgId, taskIds),
+    histories,
     holdings: anyChangedHands
       ? await findHoldings(
           tx,
           taskIds.map(taskId => ({ orgId, taskId, driverId: memberId }))
         )
       : [],
-    proofs: actions.some(action => action.type === 'complete')
-      ? await listProofs(tx, orgId, taskIds)
-      : [],
+    proofs,
     answers: new Map(
       answered.map(({ id, status, message }) => [
         id,
