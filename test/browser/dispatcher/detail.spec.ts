@@ -147,6 +147,7 @@ test('the panel opens over its screen, and links a failed task with its retry', 
   await expect(page).toHaveURL('/calendar');
   await page.goto(`/tasks/${randomUUID()}`);
   await expect(detail).toContainText('There is no such task');
+  await expect(page.getByLabel('Loading', { exact: true })).toHaveCount(0);
   await page.goto(`/tasks/${task.id.slice(0, 20)}/edit`);
   await expect(page.getByText('There is no such task')).toBeVisible();
 });

@@ -3,8 +3,11 @@ import { Banner } from '../ui';
 
 interface FailureBannerProps {
   failure?: string;
+  pinned?: boolean;
 }
 
-export default function FailureBanner({ failure }: FailureBannerProps) {
-  return failure ? <Banner tone="trouble" message={failure} /> : null;
+export default function FailureBanner({ failure, pinned }: FailureBannerProps) {
+  return failure ? (
+    <Banner pinned={pinned} tone="trouble" message={failure} />
+  ) : null;
 }

@@ -8,6 +8,7 @@ import { Banner } from '../ui';
 
 interface OfflineBannerProps {
   detail?: string;
+  pinned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -9,7 +9,7 @@ import ListRow from '../lists/ListRow';
 
 interface CheckRowProps extends Pick<
   ComponentProps<typeof ListRow>,
-  'detail' | 'leading' | 'flush' | 'style'
+  'ref' | 'detail' | 'leading' | 'flush' | 'style'
 > {
   label: string;
   value: boolean | 'mixed';

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTextScale } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
-import { radius, space, typography } from '../../../theme/tokens';
+import { radius, space, TIGHT_GROWTH, typography } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppIcon, { type IconShape } from '../content/AppIcon';
 import AppText from '../content/AppText';
@@ -21,6 +21,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconShape;
   action?: UiAction;
+  /** It does not scroll away, so large text must leave room for the rest. */
+  pinned?: boolean;
   onDismiss?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,11 +44,13 @@ export default function Banner({
   tone = 'info',
   icon,
   action,
+  pinned,
   onDismiss,
   style,
 }: BannerProps) {
   const { tones } = useTheme();
-  const scale = useTextScale();
+  const most = pinned ? TIGHT_GROWTH : undefined;
+  const scale = Math.min(useTextScale(), most ?? Infinity);
   return (
     <View
       role={tone === 'trouble' ? 'alert' : 'status'}
@@ -60,9 +64,15 @@ export default function Banner({
       </View>
       <View style={styles.body}>
         <View style={[styles.words, { flexBasis: LEAST_WIDTH * scale }]}>
-          <AppText variant="row">{message}</AppText>
+          <AppText variant="row" maxFontSizeMultiplier={most}>
+            {message}
+          </AppText>
           {!!detail && (
-            <AppText variant="detail" tone="neutral">
+            <AppText
+              variant="detail"
+              tone="neutral"
+              maxFontSizeMultiplier={most}
+            >
               {detail}
             </AppText>
           )}

@@ -15,6 +15,7 @@ interface ListRowProps extends Omit<PressAreaProps, 'onPress' | 'children'> {
   /** Cuts a title that may run on without end, such as a file's name. */
   titleLines?: number;
   detail?: string | null;
+  detailTone?: Tone;
   /** Quiet text at the end, such as a setting's value. */
   value?: string;
   /** A badge or labelled button at the end, which goes below the title when that needs the room. */
@@ -36,6 +37,7 @@ export default function ListRow({
   title,
   titleLines,
   detail,
+  detailTone = 'neutral',
   value,
   aside,
   icon,
@@ -65,7 +67,7 @@ export default function ListRow({
             {title}
           </AppText>
           {!!detail && (
-            <AppText variant="detail" tone="neutral">
+            <AppText variant="detail" tone={detailTone}>
               {detail}
             </AppText>
           )}

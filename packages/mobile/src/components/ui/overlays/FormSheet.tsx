@@ -1,6 +1,6 @@
 // A sheet from the bottom of a phone, and a dialog on a desk. It is open while it is mounted.
 import X from 'lucide-react-native/icons/x';
-import { useContext, useId, type ReactNode } from 'react';
+import { useContext, useId, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../../hooks/useWide';
@@ -65,6 +65,7 @@ export default function FormSheet({
   const maxWidth = usePanelWidth(wide ? width : WIDEST_SHEET);
   const confirmDiscard = useConfirmDiscard();
   const id = useId();
+  const [scrolled, setScrolled] = useState(false);
   const { outlets } = useContext(OverlayStateContext);
   // A dialog opened from this one takes its place rather than overlapping it.
   const replaced = wide && outlets.slice(0, -1).includes(id);
@@ -92,7 +93,9 @@ export default function FormSheet({
           { maxWidth, backgroundColor: colours.card },
         ]}
       >
-        <View style={styles.header}>
+        <View
+          style={[styles.header, scrolled && { borderColor: colours.divider }]}
+        >
           <View style={styles.titles}>
             <AppText
               variant="title"
@@ -120,13 +123,17 @@ export default function FormSheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            scrollEventThrottle={50}
+            onScroll={({ nativeEvent }) =>
+              setScrolled(nativeEvent.contentOffset.y > 0)
+            }
           >
             {children}
           </ScrollView>
         )}
         {action && (
           <View style={[styles.footer, { borderColor: colours.divider }]}>
-            {!!failure && <Banner tone="trouble" message={failure} />}
+            {!!failure && <Banner pinned tone="trouble" message={failure} />}
             {wide ? (
               <View style={styles.buttons}>
                 <Button
@@ -167,12 +174,14 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     paddingTop: space.m,
-    paddingBottom: space.xs,
+    paddingBottom: space.s,
     paddingLeft: GUTTER,
     paddingRight: space.s,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: 'transparent',
   },
   titles: { flex: 1, gap: 2, paddingTop: 9 },
-  content: { gap: space.l, padding: GUTTER, paddingTop: space.m },
+  content: { gap: space.l, padding: GUTTER, paddingTop: space.s },
   footer: {
     gap: space.m,
     paddingVertical: space.m,

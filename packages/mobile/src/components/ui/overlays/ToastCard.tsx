@@ -48,6 +48,7 @@ export default function ToastCard({ toast }: ToastCardProps) {
     >
       <CurrentTheme value={darkTheme}>
         <Banner
+          pinned
           message={message}
           detail={detail}
           tone={tone}
@@ -62,5 +63,11 @@ export default function ToastCard({ toast }: ToastCardProps) {
 
 const styles = StyleSheet.create({
   place: { width: '100%' },
-  toast: { ...shadows.overlay, padding: space.xs, paddingLeft: space.l },
+  toast: {
+    ...shadows.overlay,
+    padding: space.xs,
+    paddingLeft: space.l,
+    borderWidth: 1,
+    borderColor: darkTheme.colours.divider,
+  },
 });

@@ -9,9 +9,10 @@ import {
 import FileCheck from 'lucide-react-native/icons/file-check';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, type View } from 'react-native';
 import { useDevice } from '../../../device/DeviceProvider';
+import { takeFocus } from '../../../helpers/keys/takeFocus';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAttempt } from '../../../hooks/useAttempt';
@@ -43,6 +44,7 @@ export default function ClientSection({ task }: ClientSectionProps) {
     trackingApi.countLinks
   );
   const [shownUrl, setShownUrl] = useState<string | null>(null);
+  const copyRow = useRef<View>(null);
 
   async function copyLink() {
     const url = shownUrl ?? (await createLink(input)).url;
@@ -56,6 +58,7 @@ export default function ClientSection({ task }: ClientSectionProps) {
   async function revoke() {
     await revokeLinks(input);
     setShownUrl(null);
+    takeFocus(copyRow.current);
   }
 
   return (
@@ -73,6 +76,7 @@ export default function ClientSection({ task }: ClientSectionProps) {
           />
         )}
         <ListRow
+          ref={copyRow}
           icon={Link}
           title="Copy a tracking link"
           detail="Shows the arrival time, and no other stop"

@@ -8,6 +8,7 @@ import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes
 import AbsentTask from './AbsentTask';
 import SidePanel from './SidePanel';
 import TaskRecord from './TaskRecord';
+import { useTaskDay } from './useTaskDay';
 import { useTaskDetail } from './useTaskDetail';
 
 export default function TaskDetailScreen({
@@ -16,6 +17,7 @@ export default function TaskDetailScreen({
 }: DispatcherScreenProps<'TaskDetail'>) {
   const { taskId } = route.params;
   const { task, error, refetch } = useTaskDetail(taskId);
+  useTaskDay(task);
 
   const actions = task && (
     <>

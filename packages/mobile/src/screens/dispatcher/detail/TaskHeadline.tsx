@@ -41,7 +41,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         <AppText tone="neutral" tabular>
           {formatDate(task.date, 'ccc d LLL yyyy')}
         </AppText>
-        <AppText tone="neutral" tabular>
+        <AppText weight={500} tabular>
           {window}
         </AppText>
         {renderPunctuality(task)}

@@ -15,7 +15,6 @@ import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
 import TripCard from './TripCard';
 import TripFigures from './TripFigures';
-import { useTaskDay } from './useTaskDay';
 
 interface TaskRecordProps {
   task: TaskDetail;
@@ -23,7 +22,6 @@ interface TaskRecordProps {
 
 export default function TaskRecord({ task }: TaskRecordProps) {
   const { timezone } = useOrganisation();
-  useTaskDay(task);
 
   return (
     <>

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../store/hooks';
 /** Past this, loading every day between the two costs more than the screen beneath is worth. */
 const MOST_DAYS = 14;
 
-export function useTaskDay({ date, state }: Task) {
+export function useTaskDay(task?: Task) {
   const today = useToday();
   const [beneath] = useState(
     useAppSelector(({ live }) => live.range) ?? { from: today, to: today }
@@ -16,9 +16,9 @@ export function useTaskDay({ date, state }: Task) {
   const days = [
     beneath.from,
     beneath.to,
-    ...(isOpen(state) ? [date] : []),
+    ...(task && isOpen(task.state) ? [task.date] : []),
   ].sort();
-  const [from = date, to = date] = [days[0], days.at(-1)];
-  const near = daysBetween(from, to) < MOST_DAYS;
-  useLiveRange(near ? from : date, near ? to : date);
+  const [from = today, to = today] = [days[0], days.at(-1)];
+  const apart = task && daysBetween(from, to) >= MOST_DAYS;
+  useLiveRange(apart ? task.date : from, apart ? task.date : to);
 }

@@ -92,10 +92,10 @@ export default function TaskEditor({
     <>
       {notice && (
         <ScrollView tabIndex={0} style={styles.notice}>
-          <Banner tone="progress" {...notice} />
+          <Banner pinned tone="progress" {...notice} />
         </ScrollView>
       )}
-      <FailureBanner failure={failure} />
+      <FailureBanner pinned failure={failure} />
       <ButtonRow>
         <Button large label="Save" busy={busy} onPress={() => handleSave()} />
         {onAnother && (

@@ -1,8 +1,9 @@
 // Import: choose a spreadsheet, check its rows on the map, and save the good ones.
 import { countOf, dateSchema } from '@vanward/shared';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { Button, useConfirm } from '../../../components/ui';
+import { Banner, Button, useConfirm } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
+import { useWide } from '../../../hooks/useWide';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import SourceChooser from './choose/SourceChooser';
@@ -23,6 +24,7 @@ export default function ImportScreen({
   route,
 }: DispatcherScreenProps<'Import'>) {
   const today = useToday();
+  const wide = useWide();
   const confirm = useConfirm();
   const { review, open, close, progressId, failure } = useImport(
     dateSchema.safeParse(route.params?.date).data ?? today
@@ -39,11 +41,16 @@ export default function ImportScreen({
     };
     if (!dirty || (await confirm(question))) close();
   };
+  const refusal = !review && !!failure && (
+    <Banner pinned={!wide} tone="trouble" message={failure} />
+  );
   return (
     <ScreenFrame
       title="Import"
       subtitle={review && subtitleOf(review)}
       bare={!!review}
+      // On a phone the top of the page may have scrolled away.
+      footer={!wide && refusal}
       onBack={navigation.goBack}
       actions={
         review && (
@@ -56,17 +63,14 @@ export default function ImportScreen({
         )
       }
     >
+      {wide && refusal}
       {review ? (
         <ReviewBoard
           review={review}
           onPlan={date => navigation.navigate('PlanDay', { date })}
         />
       ) : (
-        <SourceChooser
-          progressId={progressId}
-          failure={failure}
-          onChoose={open}
-        />
+        <SourceChooser progressId={progressId} onChoose={open} />
       )}
     </ScreenFrame>
   );

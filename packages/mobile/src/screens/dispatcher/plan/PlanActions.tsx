@@ -74,10 +74,12 @@ export default function PlanActions(props: PlanActionsProps) {
   return (
     <>
       {step.failure ? (
-        <Banner tone="trouble" message={errorMessage(step.failure)} />
+        <Banner pinned tone="trouble" message={errorMessage(step.failure)} />
       ) : (
         step.kind === 'preview' &&
-        step.applied && <Banner tone="success" message="The plan is applied" />
+        step.applied && (
+          <Banner pinned tone="success" message="The plan is applied" />
+        )
       )}
       <ButtonRow>
         {other && <Button large variant="secondary" {...other} />}

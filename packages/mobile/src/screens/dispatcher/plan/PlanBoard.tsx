@@ -8,7 +8,12 @@ import MapLayout, {
 } from '../../../components/layout/map/MapLayout';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
-import { AppText, IconButton, SplitLine } from '../../../components/ui';
+import {
+  AppText,
+  Divider,
+  IconButton,
+  SplitLine,
+} from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
 import { GUTTER, space } from '../../../theme/tokens';
 import ChoiceForm from './choices/ChoiceForm';
@@ -90,16 +95,19 @@ export default function PlanBoard({
           onBack={onLeave}
         />
       ) : (
-        <SplitLine style={styles.title}>
-          <AppText variant="title" level={1}>
-            Plan day
-          </AppText>
-          {step.kind !== 'choosing' && (
-            <AppText tone="neutral">{formatDate(date)}</AppText>
-          )}
-        </SplitLine>
+        <>
+          <SplitLine style={styles.title}>
+            <AppText variant="title" level={1}>
+              Plan day
+            </AppText>
+            {step.kind !== 'choosing' && (
+              <AppText tone="neutral">{formatDate(date)}</AppText>
+            )}
+          </SplitLine>
+          <Divider />
+        </>
       )}
-      <OfflineBanner style={styles.notice} />
+      {choices.live.loaded && <OfflineBanner pinned style={styles.notice} />}
       {step.kind === 'choosing' && (
         <ChoiceForm choices={choices} onDateChange={onDateChange} />
       )}
@@ -123,6 +131,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  title: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
+  title: { paddingHorizontal: GUTTER, paddingBottom: space.s },
   notice: { marginHorizontal: GUTTER, marginTop: space.m },
 });

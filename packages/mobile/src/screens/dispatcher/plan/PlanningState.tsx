@@ -1,9 +1,10 @@
 // What shows while the plan is worked out.
 import { countOf } from '@vanward/shared';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import MapScrollView from '../../../components/layout/map/MapScrollView';
 import { AppText, Card, ProgressBar } from '../../../components/ui';
 import { useProgress } from '../../../hooks/server/useProgress';
-import { GUTTER, space } from '../../../theme/tokens';
+import { GUTTER } from '../../../theme/tokens';
 import type { Choices } from './choices/useChoices';
 
 interface PlanningStateProps {
@@ -17,19 +18,19 @@ export default function PlanningState({
 }: PlanningStateProps) {
   const progress = useProgress(id, 'Reading the day');
   return (
-    <Card style={styles.card}>
-      <View>
+    <MapScrollView tabIndex={0}>
+      <Card style={styles.card}>
         <AppText variant="heading" level={2}>
           Planning {countOf(taskCount, 'task')} for{' '}
           {countOf(request.driverIds.length, 'driver')}
         </AppText>
+        <ProgressBar {...progress} />
         <AppText tone="neutral">
           Nothing changes until you apply the plan.
         </AppText>
-      </View>
-      <ProgressBar {...progress} />
-    </Card>
+      </Card>
+    </MapScrollView>
   );
 }
 
-const styles = StyleSheet.create({ card: { margin: GUTTER, gap: space.l } });
+const styles = StyleSheet.create({ card: { margin: GUTTER } });

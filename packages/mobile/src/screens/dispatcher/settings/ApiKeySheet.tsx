@@ -5,21 +5,25 @@ import { useState } from 'react';
 import { SaveSheet, TextField, useZodForm } from '../../../components/forms';
 import {
   Banner,
+  Button,
   FormSheet,
-  IconButton,
   TextBox,
   useToast,
 } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
+import { useTextScale } from '../../../theme/textScale';
 
 interface ApiKeySheetProps {
   onClose: () => void;
 }
 
+const KEY_LINES = 2;
+
 export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
   const { links } = useDevice();
   const toast = useToast();
+  const lines = Math.ceil(KEY_LINES * useTextScale());
   const [create] = useApiMutation(apiKeyApi.create, apiKeyApi.list);
   const [secret, setSecret] = useState<string>();
   const { control, ...saving } = useZodForm(
@@ -65,15 +69,10 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
         readOnly
         autoFocus
         selectTextOnFocus
-        trailing={
-          <IconButton
-            icon={Copy}
-            variant="plain"
-            label="Copy key"
-            onPress={handleCopy}
-          />
-        }
+        multiline
+        numberOfLines={lines}
       />
+      <Button large icon={Copy} label="Copy key" onPress={handleCopy} />
     </FormSheet>
   );
 }

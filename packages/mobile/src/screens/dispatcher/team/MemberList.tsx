@@ -13,19 +13,21 @@ export interface MembersProps {
 export default function MemberList({ members, now, onOpen }: MembersProps) {
   return (
     <Card rows>
-      {members.map(member => (
-        <ListRow
-          key={member.id}
-          leading={<Avatar member={member} />}
-          title={member.name}
-          detail={
-            diagnose(member, now)?.message ?? ROLE_WORDS[member.role].label
-          }
-          trailing={null}
-          aside={<Badge {...memberStatus(member, now)} />}
-          onPress={() => onOpen(member)}
-        />
-      ))}
+      {members.map(member => {
+        const trouble = diagnose(member, now);
+        return (
+          <ListRow
+            key={member.id}
+            leading={<Avatar member={member} />}
+            title={member.name}
+            detail={trouble?.message ?? ROLE_WORDS[member.role].label}
+            detailTone={trouble ? 'progress' : 'neutral'}
+            trailing={null}
+            aside={<Badge {...memberStatus(member, now)} />}
+            onPress={() => onOpen(member)}
+          />
+        );
+      })}
     </Card>
   );
 }

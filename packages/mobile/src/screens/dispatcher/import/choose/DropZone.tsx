@@ -9,6 +9,7 @@ import { useDevice } from '../../../../device/DeviceProvider';
 import type { PickedFile } from '../../../../device/types';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { useWide } from '../../../../hooks/useWide';
+import { usePanelWidth } from '../../../../theme/textScale';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import ReadingProgress from '../ReadingProgress';
@@ -23,6 +24,8 @@ export default function DropZone({ progressId, onChoose }: DropZoneProps) {
   const { colours } = useTheme();
   const toast = useToast();
   const invitesDrops = useWide() && !!pickers.watchDrops;
+  const wordsWidth = usePanelWidth(400);
+  const actionWidth = usePanelWidth(280);
   const [hovering, setHovering] = useState(false);
 
   const handleDrop = useStableHandler(onChoose);
@@ -49,7 +52,7 @@ export default function DropZone({ progressId, onChoose }: DropZoneProps) {
       ]}
     >
       <IconTile icon={FileSpreadsheet} tone="info" size={56} />
-      <View style={styles.words}>
+      <View style={[styles.words, { maxWidth: wordsWidth }]}>
         <AppText variant="title" level={2} centred>
           {invitesDrops ? 'Drop a spreadsheet here' : 'Add a spreadsheet'}
         </AppText>
@@ -58,7 +61,7 @@ export default function DropZone({ progressId, onChoose }: DropZoneProps) {
           CoopCycle. You see every stop before it is saved.
         </AppText>
       </View>
-      <View style={styles.action}>
+      <View style={[styles.action, { maxWidth: actionWidth }]}>
         {progressId ? (
           <ReadingProgress key={progressId} id={progressId} />
         ) : (
@@ -83,11 +86,10 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: radius.sheet,
   },
-  words: { maxWidth: 400, gap: space.xs },
+  words: { gap: space.xs },
   action: {
     justifyContent: 'center',
     width: '100%',
-    maxWidth: 280,
     minHeight: 56,
   },
 });

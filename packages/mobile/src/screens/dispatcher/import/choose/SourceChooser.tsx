@@ -3,7 +3,7 @@ import { importApi } from '@vanward/shared';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { Banner, Card, ListRow } from '../../../../components/ui';
+import { Card, ListRow } from '../../../../components/ui';
 import { useDownload } from '../../../../hooks/server/useDownload';
 import type { SheetSource } from '../session/usePreviewCall';
 import DropZone from './DropZone';
@@ -11,13 +11,11 @@ import PasteSheet from './PasteSheet';
 
 interface SourceChooserProps {
   progressId?: string;
-  failure?: string;
   onChoose: (source: SheetSource) => unknown;
 }
 
 export default function SourceChooser({
   progressId,
-  failure,
   onChoose,
 }: SourceChooserProps) {
   const download = useDownload();
@@ -33,7 +31,6 @@ export default function SourceChooser({
     download(importApi.template, {}, 'vanward-template.csv');
   return (
     <>
-      {!!failure && <Banner tone="trouble" message={failure} />}
       <DropZone progressId={progressId} onChoose={onChoose} />
       <Card rows>
         <ListRow

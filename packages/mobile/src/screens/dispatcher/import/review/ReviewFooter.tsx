@@ -32,7 +32,7 @@ export default function ReviewFooter({
     );
   return (
     <>
-      {!!failure && <Banner tone="trouble" message={failure} />}
+      {!!failure && <Banner pinned tone="trouble" message={failure} />}
       <ButtonRow>
         {held.length > 0 && (
           <Button

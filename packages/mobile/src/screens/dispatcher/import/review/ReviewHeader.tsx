@@ -1,4 +1,4 @@
-// Above the rows: how many are ready, what must be answered, and how the sheet is being read.
+// Above the rows: what must be answered, how many are ready, and how the sheet is being read.
 import { countOf, formatCount } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { Banner, StatRow, StatTile } from '../../../../components/ui';
@@ -6,6 +6,7 @@ import { useWide } from '../../../../hooks/useWide';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { onlyPinInDoubt, type Standing } from '../session/rowStanding';
 import type { Review } from '../session/useImport';
+import DateQuestion from './DateQuestion';
 import SheetChoices from './SheetChoices';
 import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
 
@@ -25,6 +26,7 @@ export default function ReviewHeader({
   const doubted = groups.held.filter(onlyPinInDoubt);
   return (
     <View style={[styles.header, wide && styles.roomy]}>
+      <DateQuestion review={review} />
       <StatRow>
         {(['ready', 'held', 'done'] as const).map(standing => {
           const count = groups[standing].length;

@@ -1,5 +1,4 @@
-// The choices that apply to the whole sheet: day or month first, which sheet, its columns and its date.
-import { formatDate, type DateOrder } from '@vanward/shared';
+// The choices that apply to the whole sheet: which sheet, its columns and its date.
 import Columns from 'lucide-react-native/icons/columns-3';
 import { useState } from 'react';
 import { FieldFrame } from '../../../../components/forms';
@@ -7,7 +6,6 @@ import {
   Card,
   DateStepper,
   ListRow,
-  PillGroup,
   SelectBox,
 } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
@@ -33,30 +31,16 @@ function leftOutWords({ columns }: Review['preview']) {
 export default function SheetChoices({ review }: SheetChoicesProps) {
   const today = useToday();
   const { preview, choices, choose } = review;
-  const { dateQuestion, sheets, rows } = preview;
+  const { sheets, rows } = preview;
   const [choosingColumns, setChoosingColumns] = useState(
     () => !rows.some(row => row.task.address)
   );
-  const question = `Which day is ${dateQuestion?.text}?`;
   const hasUndated = rows.some(
     row =>
       row.action === 'create' && row.task.date && row.assumed.includes('date')
   );
   return (
     <>
-      {dateQuestion && (
-        <FieldFrame label={question}>
-          <PillGroup<DateOrder | undefined>
-            label={question}
-            options={(['dayFirst', 'monthFirst'] as const).map(value => ({
-              value,
-              label: formatDate(dateQuestion[value], 'ccc d LLLL'),
-            }))}
-            value={choices.dateOrder}
-            onChange={dateOrder => void choose({ dateOrder })}
-          />
-        </FieldFrame>
-      )}
       {sheets.length > 1 && (
         <FieldFrame label="Sheet">
           <SelectBox

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
 import { Avatar, Card, CheckRow, ListRow } from '../../../../components/ui';
+import { takeFocus } from '../../../../helpers/keys/takeFocus';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
@@ -24,8 +25,10 @@ export default function DriverChecklist({
   onChange,
 }: DriverChecklistProps) {
   const factsOf = useDriverFacts(date);
-  const [whole, setWhole] = useState(chosenIds.length < drivers.length);
-  const shown = whole ? drivers : drivers.slice(0, FIRST_SHOWN);
+  const [partlyChosen] = useState(chosenIds.length < drivers.length);
+  const [unfolded, setUnfolded] = useState(false);
+  const shown =
+    partlyChosen || unfolded ? drivers : drivers.slice(0, FIRST_SHOWN);
   const allIds = drivers.map(driver => driver.id);
   const some = chosenIds.length > 0 && 'mixed';
   return (
@@ -37,9 +40,10 @@ export default function DriverChecklist({
         onChange={chosen => onChange(allIds, chosen)}
         style={styles.row}
       />
-      {shown.map(driver => (
+      {shown.map((driver, index) => (
         <CheckRow
           key={driver.id}
+          ref={unfolded && index === FIRST_SHOWN ? takeFocus : undefined}
           leading={<Avatar member={driver} size={32} />}
           label={driver.name}
           detail={factsOf(
@@ -57,7 +61,7 @@ export default function DriverChecklist({
           tone="info"
           title={`Show all ${countOf(drivers.length, 'driver')}`}
           trailing={null}
-          onPress={() => setWhole(true)}
+          onPress={() => setUnfolded(true)}
         />
       )}
     </Card>
