@@ -2,7 +2,7 @@
 const { createTransformer } = require('babel-jest');
 
 const babel = createTransformer({
-  plugins: ['@babel/plugin-transform-dynamic-import'],
+  plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
 });
 const compiled = new Map();
 
