@@ -55,6 +55,20 @@ test('a fix is kept every 30 s or 50 m, until the shift ends', async () => {
   expect(await keeps()).toBe(false);
 });
 
+test('a shift ended by an unset clock does not end the next one', async () => {
+  const { app, driver, network, time } = await startShift();
+  network.cut();
+  time.setPhoneAhead(MINUTE_MS - time.now());
+  await app.dispatch(setShift(false));
+  time.setPhoneAhead(0);
+  time.pass(MINUTE_MS);
+  await app.dispatch(setShift(true));
+  time.pass(MINUTE_MS);
+  network.mend();
+  await app.sendAll();
+  expect((await driver.get('/me')).body.member.onShift).toBe(true);
+});
+
 test('sign-out sends the last points, ends the shift and stops sampling', async () => {
   const { app, firm, driver, hardware, network, time, keeps } =
     await startShift();

@@ -26,6 +26,7 @@ export * from './api/work/tracking';
 export * from './geo';
 export * from './messages';
 export * from './rules/attention';
+export * from './rules/deviceTime';
 export * from './rules/driveTimes';
 export * from './rules/forecast';
 export * from './rules/metrics';

@@ -1,5 +1,12 @@
 // Sends each kind of entry, and notes what the server made of it.
-import { actionApi, fileApi, locationApi } from '@vanward/shared';
+import {
+  actionApi,
+  fileApi,
+  isUnset,
+  locationApi,
+  toIso,
+  toMillis,
+} from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
 import type { Duty } from '../driver/duty';
@@ -97,9 +104,18 @@ export function createSenders({
     await note({ ...proof, sent: true });
   }
 
+  /** The server would date an end by an unset clock on receipt, after the changes that follow it. */
+  function timeToSend({ onShift, at }: ShiftEntry) {
+    if (onShift || !isUnset(at)) return at;
+    const next = unsent().find(
+      entry => entry.kind === 'shift' && !isUnset(entry.at)
+    );
+    return next ? toIso(toMillis(next.at) - 1) : at;
+  }
+
   async function sendShiftChange([change]: [ShiftEntry, ...ShiftEntry[]]) {
     await http.call(locationApi.setShift, {
-      body: { onShift: change.onShift, at: change.at },
+      body: { onShift: change.onShift, at: timeToSend(change) },
     });
     await note({ ...change, sent: true });
   }

@@ -1,5 +1,6 @@
 // Carries a verdict out in the ledger: the task's new row and its event.
 import {
+  believableTime,
   isActive,
   isOpen,
   STEPS,
@@ -7,7 +8,6 @@ import {
   type TaskState,
 } from '@vanward/shared';
 import type { Actor } from '../actor';
-import { believableTime } from '../deviceTime';
 import { nextVersion } from '../tasks/edits';
 import type { TaskRow } from '../tasks/taskRows';
 import type { Ledger } from './ledger';

@@ -1,8 +1,11 @@
 // Takes a batch of actions in order, in one transaction.
-import type { ActionResult, TaskAction } from '@vanward/shared';
+import {
+  withClockSet,
+  type ActionResult,
+  type TaskAction,
+} from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
-import { withClockSet } from '../deviceTime';
 import { changeOrgBriefly } from '../live/briefChanges';
 import { changeOrg } from '../live/changeOrg';
 import { currentEra, readCursor } from '../live/cursor';

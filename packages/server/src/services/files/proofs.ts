@@ -1,11 +1,15 @@
 // Signatures and photos, which may arrive before or after their action.
-import { MAX_PHOTOS, type fileApi, type ParsedInput } from '@vanward/shared';
+import {
+  believableLoneTime,
+  MAX_PHOTOS,
+  type fileApi,
+  type ParsedInput,
+} from '@vanward/shared';
 import { and, eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow, type Queryable } from '../../db/database';
 import { pastHoldings, proofs, taskEvents } from '../../db/schema';
 import type { Actor } from '../actor';
-import { believableLoneTime } from '../deviceTime';
 import { ApiError, invalidField, notFound } from '../errors';
 import { loadTask } from '../tasks/taskRows';
 import { readProofImage } from './contents';

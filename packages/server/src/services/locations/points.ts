@@ -1,5 +1,6 @@
 // Storing drivers' points and moving their positions, in one statement for all uploads that arrive together.
 import {
+  believableTime,
   haversineM,
   MAX_ACCURACY_M,
   type LocationPoint,
@@ -11,7 +12,6 @@ import { inTransaction, prepared, type Queryable } from '../../db/database';
 import { locationPoints, trails } from '../../db/schema';
 import { acrossRequests } from '../../db/together';
 import type { Actor } from '../actor';
-import { believableTime } from '../deviceTime';
 import { changeOrg } from '../live/changeOrg';
 import { forgetCachedPositions } from './positions';
 import { reviseTrail, wasOnShift } from './revise';

@@ -44,17 +44,15 @@ async function forgetOffShiftPosition(tx: Queryable, memberId: string) {
     .limit(1);
   if (!last) return;
   const { lat, lng, at } = last;
-  await tx
-    .insert(positions)
-    .values({
-      ...forgotten,
-      lat,
-      lng,
-      at,
-      stillSince: at,
-      stillLat: lat,
-      stillLng: lng,
-    });
+  await tx.insert(positions).values({
+    ...forgotten,
+    lat,
+    lng,
+    at,
+    stillSince: at,
+    stillLat: lat,
+    stillLng: lng,
+  });
 }
 
 /** Drops that period's off-shift points and measures its drives again. */

@@ -1,11 +1,11 @@
 // Starting and ending shifts, in whatever order the changes arrive.
+import { believableTime, isUnset } from '@vanward/shared';
 import { desc, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { rowWriter } from '../../db/bulk';
 import { onlyRow, type Queryable } from '../../db/database';
 import { shiftChanges } from '../../db/schema';
 import type { Actor } from '../actor';
-import { believableTime, isUnset } from '../deviceTime';
 import { changeOrg, type OrgChange } from '../live/changeOrg';
 import { readMember, saveMember } from '../team/memberRows';
 import { reviseTrail } from './revise';

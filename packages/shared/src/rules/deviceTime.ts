@@ -1,5 +1,5 @@
 // Times by a phone's clock, which may be wrong.
-import { toIso, toMillis, type Instant } from '@vanward/shared';
+import { toIso, toMillis, type Instant } from '../time';
 
 /** A phone that has lost the time counts on from 1970, 2000 or the like. */
 const EARLIEST = '2020-01-01T00:00:00Z';
