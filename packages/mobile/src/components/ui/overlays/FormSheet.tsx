@@ -149,7 +149,7 @@ export default function FormSheet({
           </View>
         )}
       </RisingView>
-      <OverlayOutlet id={id} />
+      <OverlayOutlet id={id} corner="left" />
     </ModalLayer>
   );
 }

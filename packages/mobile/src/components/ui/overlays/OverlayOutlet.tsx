@@ -12,6 +12,8 @@ import ToastCard from './ToastCard';
 interface OverlayOutletProps {
   /** For a sheet that needs to know its place among the outlets. */
   id?: string;
+  /** The lower corner that toasts take on a desk: the one away from the buttons beneath. */
+  corner?: 'left' | 'right';
 }
 
 /** Clears a phone's header; the bottom belongs to the main action. */
@@ -38,7 +40,9 @@ export default function OverlayOutlet(props: OverlayOutletProps) {
       <View
         style={[
           styles.toasts,
-          wide ? [styles.corner, { bottom }] : { top: top + BELOW_HEADER },
+          wide
+            ? [styles[props.corner ?? 'right'], { bottom }]
+            : { top: top + BELOW_HEADER },
         ]}
       >
         {toasts.map(toast => (
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  corner: { right: BESIDE_ZOOM, alignItems: 'flex-end' },
+  left: { left: space.xxl, alignItems: 'flex-start' },
+  right: { right: BESIDE_ZOOM, alignItems: 'flex-end' },
 });
