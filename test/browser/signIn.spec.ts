@@ -152,6 +152,10 @@ test('someone with several invites chooses one', async ({
   await expect(
     page.getByRole('button', { name: 'Join Test Couriers' })
   ).toBeVisible();
+  await press(page, 'Create my own organisation');
+  await expect(
+    page.getByRole('heading', { name: 'Or create your own' })
+  ).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Join Other Vans');
   await expect(page).toHaveURL('/today');

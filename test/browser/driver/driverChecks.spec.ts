@@ -113,7 +113,10 @@ test('check 6: a required signature needs strokes and a name, and shows in Task 
   await expect(confirm).toBeDisabled();
   await name.fill('Ada Park');
   await page.setViewportSize(PHONE.viewport);
-  await tapButtons(page, 'Back', 'Keep editing');
+  await tapButtons(page, 'Back');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await expectAccessible(page);
+  await tapButtons(page, 'Keep editing');
   await expectAccessible(page);
   await confirm.tap();
 

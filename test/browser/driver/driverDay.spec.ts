@@ -18,6 +18,7 @@ import {
   test,
 } from '../support/fixtures';
 import { doubleText, expectWholeWords } from '../support/legible';
+import { expectUncovered } from '../support/uncovered';
 
 test('failing needs a reason, and photos can be added afterwards', async ({
   firm,
@@ -83,6 +84,7 @@ test('a full disk, a broken download and a refusal are each told plainly', async
   const driver = firm.drivers[0]!;
   const task = await firm.addTask({ driverId: driver.id });
   const other = await firm.addTask({ driverId: driver.id, title: 'Bread' });
+  const refusedBanner = page.getByText('1 update was refused');
 
   await test.step('a broken download', async () => {
     await page.route('**/api/files/*', route =>
@@ -100,7 +102,24 @@ test('a full disk, a broken download and a refusal are each told plainly', async
     await tapButtons(page, 'Close');
   });
 
-  await test.step('a full disk', async () => {
+  await test.step('a refused photo', async () => {
+    await page.route('**/proofs', route =>
+      route.fulfill({
+        status: 422,
+        json: { error: { code: 'too_many_files', message: 'Too many photos' } },
+      })
+    );
+    await chooseFile(page, 'Take photo', {
+      name: 'door.png',
+      mimeType: 'image/png',
+      buffer: await drawPicture(5050),
+    });
+    await tapButtons(page, 'Back');
+    await expect(refusedBanner).toBeVisible();
+    await page.unrouteAll();
+  });
+
+  await test.step('a full disk, told below the banner', async () => {
     const freeSpace = await page.evaluateHandle(() => {
       const { put } = IDBObjectStore.prototype;
       IDBObjectStore.prototype.put = () => {
@@ -109,11 +128,26 @@ test('a full disk, a broken download and a refusal are each told plainly', async
       return () => void (IDBObjectStore.prototype.put = put);
     });
     await tapButtons(page, 'Start');
+    // A toast stays while the pointer rests on it.
+    await page
+      .getByText('That was not saved. This device is out of storage.')
+      .hover();
+    await expectUncovered(refusedBanner);
     await expect(
-      page.getByText('That was not saved. This device is out of storage.')
+      page.getByRole('button', { name: 'Start', exact: true })
     ).toBeVisible();
-    await expect(shownText(page, /^Assigned$/)).toBeVisible();
     await freeSpace.evaluate(free => free());
+  });
+
+  await test.step('deleting the refused photo', async () => {
+    await tapButtons(page, '1 refused', 'Delete');
+    await expect(page.getByText('Delete this photo?')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('button', { name: 'Delete' }).last().tap();
+    await expect(page.getByText('Everything is sent')).toBeVisible();
+    await tapButtons(page, 'Close');
+    await openStop(page, 'Parcel');
+    await expect(shownText(page, /^Assigned$/)).toBeVisible();
   });
 
   await test.step('a refusal', async () => {
@@ -128,7 +162,7 @@ test('a full disk, a broken download and a refusal are each told plainly', async
     await act(driver, tap(other, 'start'));
     await tapButtons(page, 'Start', 'Back');
     await page.unrouteAll();
-    await expect(page.getByText('1 update was refused')).toBeVisible();
+    await expect(refusedBanner).toBeVisible();
     await tapButtons(page, '1 refused');
     await expect(page.getByRole('dialog')).toContainText(
       /Start: Parcel.*Finish your current task first/

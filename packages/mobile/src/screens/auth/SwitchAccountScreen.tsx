@@ -81,7 +81,7 @@ export default function SwitchAccountScreen({
       intro={
         link
           ? 'This link signs in whoever it was mailed to, in place of the account below.'
-          : `This invite is for ${breakable(invitee)}${elsewhere ? ` at ${server}` : ''}. To accept it, sign out first.`
+          : `This invite is for ${breakable(invitee)}${elsewhere ? ` at ${server}` : ''}. Switching to it signs out the account below.`
       }
     >
       <SignedInCard warning={warning} />

@@ -1,7 +1,10 @@
 // Brings news to a driver wherever they are in the app, and opens the task of a pressed notice.
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useToast } from '../../components/ui';
+import {
+  useOverlayActions,
+  type Toast,
+} from '../../components/ui/overlays/overlayContext';
 import { useDevice } from '../../device/DeviceProvider';
 import type { DriverNavigation } from '../../navigation/driverRoutes';
 import { NEWS_TITLE, summariseNews } from '../../store/driver/routeNews';
@@ -11,17 +14,24 @@ import { selectNews } from '../../store/shift/shiftSlice';
 export function useAnnouncements(todayChosen: boolean) {
   const { notices } = useDevice();
   const navigation = useNavigation<DriverNavigation>();
-  const toast = useToast();
+  const { toast, dismissToast } = useOverlayActions();
   const news = useAppSelector(selectNews);
   const announced = useRef(news);
   // Today has a banner of its own.
   const onToday = useIsFocused() && todayChosen;
 
   useEffect(() => {
-    if (news !== announced.current && news.length > 0 && !onToday)
-      toast({ tone: 'info', message: NEWS_TITLE, detail: summariseNews(news) });
+    const fresh = news !== announced.current && news.length > 0;
     announced.current = news;
-  }, [news, onToday, toast]);
+    if (!fresh || onToday) return;
+    const shown: Toast = {
+      tone: 'info',
+      message: NEWS_TITLE,
+      detail: summariseNews(news),
+    };
+    toast(shown);
+    return () => dismissToast(shown);
+  }, [news, onToday, toast, dismissToast]);
 
   useEffect(
     () =>

@@ -7,10 +7,11 @@ import { driverColour } from '../../theme/driverColours';
 
 interface TrackingMapProps {
   tracking: Tracking;
+  outdated: boolean;
   insets?: MapInsets;
 }
 
-function marksOf({ lat, lng, address, state, van }: Tracking) {
+function marksOf({ lat, lng, address, state, van }: Tracking, stale: boolean) {
   const colour = driverColour(0);
   const look = state === 'completed' ? 'done' : 'open';
   const pins = [
@@ -24,7 +25,7 @@ function marksOf({ lat, lng, address, state, van }: Tracking) {
           colour,
           title: 'Your driver',
           initials: 'Van',
-          stale: false,
+          stale,
         },
       ]
     : [];
@@ -40,9 +41,16 @@ function marksOf({ lat, lng, address, state, van }: Tracking) {
   };
 }
 
-export default function TrackingMap({ tracking, insets }: TrackingMapProps) {
+export default function TrackingMap({
+  tracking,
+  outdated,
+  insets,
+}: TrackingMapProps) {
   const { MapView } = useDevice();
-  const marks = useMemo(() => marksOf(tracking), [tracking]);
+  const marks = useMemo(
+    () => marksOf(tracking, outdated),
+    [tracking, outdated]
+  );
   return (
     <MapView
       accessibilityLabel="Map of your address"

@@ -2,12 +2,12 @@
 import { formatWindow, MESSAGES, type Tracking } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText, Banner, BrandMark, Card, ListRow } from '../../components/ui';
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, Card, ListRow } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
-import { GUTTER, space, TIGHT_GROWTH } from '../../theme/tokens';
+import { space, TIGHT_GROWTH } from '../../theme/tokens';
 import StageBar from './StageBar';
+import TrackingColumn from './TrackingColumn';
 import { describeTracking, progressOf, WORK } from './trackingWords';
 
 interface TrackingPanelProps {
@@ -24,13 +24,9 @@ export default function TrackingPanel({
   const { headline, detail } = describeTracking(tracking, useNow());
   const window = formatWindow(tracking, timezone);
   const progress = progressOf(tracking);
-  const paddingBottom = useBottomInset() + space.l;
 
   return (
-    <ScrollView
-      tabIndex={0}
-      contentContainerStyle={[styles.panel, { paddingBottom }]}
-    >
+    <TrackingColumn>
       {outdated && <Banner tone="progress" message={MESSAGES.offline} />}
       <View aria-live="polite" style={styles.headline}>
         <AppText
@@ -55,36 +51,12 @@ export default function TrackingPanel({
       {progress && <StageBar {...progress} />}
       <Card rows>
         <ListRow icon={MapPin} title={tracking.address} />
-        {window && (
+        {window && progress && (
           <ListRow icon={Clock} title={window} value="Your time slot" />
         )}
       </Card>
-      <View style={styles.credit}>
-        <BrandMark size={18} />
-        <AppText aria-hidden variant="detail" tone="neutral">
-          Vanward
-        </AppText>
-      </View>
-    </ScrollView>
+    </TrackingColumn>
   );
 }
 
-const styles = StyleSheet.create({
-  panel: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 600,
-    gap: space.l,
-    paddingTop: GUTTER,
-    paddingHorizontal: GUTTER,
-  },
-  headline: { gap: space.xs },
-  credit: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.s,
-    marginTop: 'auto',
-  },
-});
+const styles = StyleSheet.create({ headline: { gap: space.xs } });

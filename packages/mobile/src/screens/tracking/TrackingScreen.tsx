@@ -9,6 +9,7 @@ import { useSideways, useWide } from '../../hooks/useWide';
 import type { RootScreenProps } from '../../navigation/rootRoutes';
 import { radius, shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import TrackingColumn from './TrackingColumn';
 import TrackingMap from './TrackingMap';
 import TrackingPanel from './TrackingPanel';
 
@@ -25,34 +26,35 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
     { params: route.params },
     { everyMs: REFRESH_MS }
   );
+  const expired = error?.status === 404 && !error.retryable;
+
+  function renderWithoutTask() {
+    if (!error) return <LoadingState />;
+    return expired ? (
+      <EmptyState
+        icon={Unlink}
+        tone="neutral"
+        title={error.message}
+        message="Ask the firm that sent it for a new one."
+      />
+    ) : (
+      <ErrorState
+        title="This page could not be loaded"
+        error={error}
+        onRetry={refetch}
+      />
+    );
+  }
 
   function renderContent() {
-    if (error?.status === 404) {
-      return (
-        <EmptyState
-          icon={Unlink}
-          tone="neutral"
-          title={error.message}
-          message="Ask the firm that sent it for a new one."
-        />
-      );
-    }
-    if (!data) {
-      return error ? (
-        <ErrorState
-          title="This page could not be loaded"
-          error={error}
-          onRetry={refetch}
-        />
-      ) : (
-        <LoadingState />
-      );
-    }
+    if (!data || expired)
+      return <TrackingColumn>{renderWithoutTask()}</TrackingColumn>;
     return (
       <View style={[styles.fill, beside && styles.sideBySide]}>
         <View style={styles.fill}>
           <TrackingMap
             tracking={data}
+            outdated={!!error}
             insets={beside ? undefined : UNDER_SHEET}
           />
         </View>

@@ -28,13 +28,16 @@ const NOT_DONE = {
   service: 'Work not done',
 };
 
+const unbrokenDate = (date: string) =>
+  formatDate(date).replaceAll(' ', '\u00a0');
+
 function expectation({ arrivalAt, date, timezone }: Tracking, nowMs: number) {
-  if (!arrivalAt) return `Booked for ${formatDate(date)}`;
+  if (!arrivalAt) return `Booked for ${unbrokenDate(date)}`;
   const day = dateIn(arrivalAt, timezone);
   const time = clockTimeIn(arrivalAt, timezone);
   return day === dateIn(nowMs, timezone)
     ? `Arriving about ${time}`
-    : `${formatDate(day)}, about ${time}`;
+    : `${unbrokenDate(day)}, about ${time}`;
 }
 
 function placeInQueue(stopsBefore: number | null) {

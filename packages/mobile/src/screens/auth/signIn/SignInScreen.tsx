@@ -67,7 +67,7 @@ export default function SignInScreen({
       intro={
         email
           ? 'Confirm your e-mail address to join your team.'
-          : 'New here? The same step creates your account.'
+          : 'New here? A mailed code creates your account.'
       }
     >
       {expired && (

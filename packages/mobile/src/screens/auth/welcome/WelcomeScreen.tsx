@@ -44,6 +44,14 @@ export default function WelcomeScreen() {
   return (
     <AuthFrame {...(invited ? JOINING : CREATING)}>
       {invited && <InviteChoices invites={invites} />}
+      {invited && creating && (
+        <>
+          <Divider />
+          <AppText variant="title" level={2}>
+            Or create your own
+          </AppText>
+        </>
+      )}
       {creating || !invited ? (
         <NewOrganisationForm />
       ) : (

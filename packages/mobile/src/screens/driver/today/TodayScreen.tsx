@@ -16,6 +16,7 @@ import { useDay } from '../parts/useDay';
 import UnsentButton from '../unsent/UnsentButton';
 import UnsentSheet from '../unsent/UnsentSheet';
 import DayBanners from './banners/DayBanners';
+import DayToasts from './banners/DayToasts';
 import NextStepButtons from './NextStepButtons';
 import ShiftToggle from './ShiftToggle';
 import StopList from './stops/StopList';
@@ -28,6 +29,7 @@ export default function TodayScreen() {
   const today = useToday();
   const [daysAhead, setDaysAhead] = useState(0);
   const [showingUnsent, setShowingUnsent] = useState(false);
+  const [bannersHeight, setBannersHeight] = useState(0);
   const day = useDay(addDays(today, daysAhead));
   const leftOpen = dueTasks(useAppSelector(selectMyTasks), today).filter(
     ({ date }) => date === addDays(today, -1)
@@ -60,7 +62,11 @@ export default function TodayScreen() {
               <ShiftToggle />
               <UnsentButton onPress={handleShowUnsent} />
             </View>
-            <DayBanners onOpen={handleOpen} onShowUnsent={handleShowUnsent} />
+            <DayBanners
+              onOpen={handleOpen}
+              onShowUnsent={handleShowUnsent}
+              onHeight={setBannersHeight}
+            />
           </View>
         }
       >
@@ -74,6 +80,7 @@ export default function TodayScreen() {
         </View>
         <StopList day={day} nextStep={atDesk && nextStep} onOpen={handleOpen} />
       </MapLayout>
+      <DayToasts bannersHeight={bannersHeight} />
       {showingUnsent && <UnsentSheet onClose={() => setShowingUnsent(false)} />}
     </>
   );

@@ -20,9 +20,14 @@ import RouteNewsBanner from './RouteNewsBanner';
 interface DayBannersProps {
   onOpen: (taskId: string) => void;
   onShowUnsent: () => void;
+  onHeight: (height: number) => void;
 }
 
-export default function DayBanners({ onOpen, onShowUnsent }: DayBannersProps) {
+export default function DayBanners({
+  onOpen,
+  onShowUnsent,
+  onHeight,
+}: DayBannersProps) {
   const { colours } = useTheme();
   const offline = useAppSelector(selectOffline);
   const restored = useAppSelector(selectOutboxRestored);
@@ -35,6 +40,7 @@ export default function DayBanners({ onOpen, onShowUnsent }: DayBannersProps) {
     <ScrollView
       style={[styles.card, { backgroundColor: colours.card }]}
       contentContainerStyle={styles.rows}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
       {trouble && (
         <BannerRow
