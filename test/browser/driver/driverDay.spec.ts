@@ -114,6 +114,7 @@ test('a full disk, a broken download and a refusal are each told plainly', async
       mimeType: 'image/png',
       buffer: await drawPicture(5050),
     });
+    await expect(page.getByText('1 picture was refused')).toBeVisible();
     await tapButtons(page, 'Back');
     await expect(refusedBanner).toBeVisible();
     await page.unrouteAll();

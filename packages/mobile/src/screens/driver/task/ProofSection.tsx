@@ -1,12 +1,12 @@
 // A stop's signature and photos. Photos can be added after it has ended too.
-import { MAX_PHOTOS, type Task } from '@vanward/shared';
+import { countOf, MAX_PHOTOS, type Task } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../../components/files';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { Button, useToast } from '../../../components/ui';
+import { Banner, Button, useToast } from '../../../components/ui';
 import { PAPER } from '../../../device/common/signature';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { PickResult } from '../../../device/types';
@@ -27,7 +27,7 @@ export default function ProofSection({ task }: ProofSectionProps) {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const toast = useToast();
-  const { signature, photos } = useProof(task);
+  const { signature, photos, refusedCount } = useProof(task);
   const room = MAX_PHOTOS - photos.length;
 
   const handlePicked = (result: PickResult) =>
@@ -61,6 +61,13 @@ export default function ProofSection({ task }: ProofSectionProps) {
             <StoredImage key={id} file={file} label={`Photo ${index + 1}`} />
           ))}
         </View>
+      )}
+      {refusedCount > 0 && (
+        <Banner
+          tone="trouble"
+          message={`${countOf(refusedCount, 'picture was', 'pictures were')} refused`}
+          detail="Scroll up to see why, and to try again."
+        />
       )}
       {room > 0 && (
         <ButtonRow>

@@ -11,9 +11,8 @@ interface Picture extends Pick<Proof, 'id' | 'kind' | 'taskId'> {
 }
 
 export function useProof({ id: taskId, state }: Task) {
-  const own: Picture[] = useAppSelector(selectWork)
-    .filter(entry => 'file' in entry)
-    .filter(({ refusal }) => !refusal);
+  const taken = useAppSelector(selectWork).filter(entry => 'file' in entry);
+  const own: Picture[] = taken.filter(({ refusal }) => !refusal);
   const fetched: Picture[] = useAppSelector(selectProofs)
     .filter(proof => !own.some(({ id }) => id === proof.id))
     .map(proof => ({ ...proof, at: proof.takenAt, file: proof }));
@@ -26,5 +25,8 @@ export function useProof({ id: taskId, state }: Task) {
         ? pictures.findLast(({ kind }) => kind === 'signature')
         : undefined,
     photos: pictures.filter(({ kind }) => kind === 'photo'),
+    refusedCount: taken.filter(
+      entry => entry.taskId === taskId && entry.refusal
+    ).length,
   };
 }
