@@ -207,6 +207,13 @@ test('a stale move springs back, and nothing moves offline', async ({
   await pickUp(atHome);
   await carryTo(driverHeading(page, 'Van 2'));
   await expect(ghost(page)).toBeHidden();
+  await page.mouse.up();
+
+  await press(page, 'Next day');
+  await expect(page.getByText('This day could not be loaded')).toBeVisible();
+  await expect(
+    page.getByRole('status').getByText('Offline – showing last data')
+  ).toBeHidden();
 });
 
 test('a finger drags a block to another driver and to another day', async ({

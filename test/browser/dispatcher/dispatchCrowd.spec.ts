@@ -35,7 +35,13 @@ test('a crowded day opens as its drivers, thins its pins, and stays legible', as
       ),
     }))
   );
+  await addTasks(
+    server,
+    firm,
+    Array.from({ length: 26 }, () => ({ lat: 52, lng: -1 }))
+  );
   const page = await openAs(firm.admin);
+  await expect(page.getByText('Plan the day')).toBeInViewport();
   await press(page, 'Next day');
 
   await expect(groupHeader(page, 'Van 3')).toContainText('0 of 33 done');
@@ -73,5 +79,13 @@ test('a crowded day opens as its drivers, thins its pins, and stays legible', as
     await expect(groupHeader(page, 'Van 1')).toBeVisible();
     await expectWholeWords(page);
     await expectAccessible(page);
+  });
+  await test.step('and the selection card leaves its row in view', async () => {
+    await groupHeader(page, 'Van 1')
+      .getByRole('button')
+      .first()
+      .press('ArrowDown');
+    await expect(page.getByRole('region', { name: 'Selection' })).toBeVisible();
+    await expect(taskRow(page, 'Stop 0.')).toBeInViewport({ ratio: 0.9 });
   });
 });

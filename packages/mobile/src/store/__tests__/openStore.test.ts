@@ -57,8 +57,16 @@ test('the poll follows the dates that the screen wants', async () => {
   await firm.addTask({ title: 'Next', date: tomorrow });
   await firm.addTask({ title: 'Now' });
   await soon(titles(store)).toEqual(['Now']);
-  store.dispatch(rangeWanted({ from: tomorrow, to: tomorrow }));
+  const call = store.dispatch((_dispatch, _getState, { http }) =>
+    vi.spyOn(http, 'call')
+  );
+  for (const date of [firm.today(), tomorrow])
+    store.dispatch(rangeWanted({ from: date, to: date }));
   await soon(titles(store)).toEqual(['Next']);
+  const readWhole = call.mock.calls.flatMap(([, { query }]) =>
+    query.cursor ? [] : query.from
+  );
+  expect(readWhole).toEqual([tomorrow]);
 });
 
 test('the day outlives the app, the token stays in the secret store, and a 401 clears both', async () => {

@@ -1,6 +1,7 @@
 // Keeps the live data current with the held poll, while a member has the app in view.
 import { createAction, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { changesApi, dateIn, POLL_HOLD_MS, toMillis } from '@vanward/shared';
+import { shallowEqual } from 'react-redux';
 import { backoffMs } from '../../helpers/backoff';
 import { ApiError } from '../../services/ApiError';
 import {
@@ -77,9 +78,8 @@ export const pollNow = (): AppThunk => async (dispatch, getState) => {
   );
 };
 
-async function pollUntilCancelled(listener: Listener) {
+async function pollUntilCancelled(listener: Listener, range: DateRange | null) {
   const { dispatch, signal, delay } = listener;
-  const range = rangeToPoll(listener.getState());
   let cursor: string | undefined;
   let failures = 0;
   while (!signal.aborted) {
@@ -101,25 +101,28 @@ async function pollUntilCancelled(listener: Listener) {
   }
 }
 
-const RESTART_ON = [
-  selectOwner,
-  selectForeground,
-  ({ live }: RootState) => live.wantedRange,
-];
+const RESTART_ON = [selectOwner, selectForeground];
 
 export const startPolling =
   (): AppThunk<() => void> =>
   (dispatch, getState, { listen }) => {
+    let range: DateRange | null = null;
+    // Today is already being read when the first screen asks for it.
+    const wantsOtherDays = ({ live }: RootState, before: RootState) =>
+      live.wantedRange !== before.live.wantedRange &&
+      !shallowEqual(live.wantedRange, range);
     const stop = listen({
       predicate: (action, state, before) =>
         reloadRequested.match(action) ||
+        wantsOtherDays(state, before) ||
         RESTART_ON.some(select => select(state) !== select(before)),
       async effect(_, listener) {
         listener.cancelActiveListeners();
         const owner = selectOwner(getState());
         if (owner !== getState().live.owner) dispatch(ownerChanged(owner));
+        range = rangeToPoll(getState());
         if (owner && selectForeground(getState()))
-          await pollUntilCancelled(listener);
+          await pollUntilCancelled(listener, range);
       },
     });
     dispatch(reloadRequested());

@@ -12,7 +12,7 @@ import { INHABITED_WORLD, zoomBy } from './camera';
 import { pixelIn } from './coordinates';
 import { useGround } from './layers/useGround';
 import { useLayer } from './layers/useLayer';
-import { dotLayer, lineLayer } from './layers/workLayers';
+import { dotLayer, lineLayer, MOST_BROAD_LINES } from './layers/workLayers';
 import MapControls from './MapControls';
 import DraggablePin from './marks/DraggablePin';
 import MarkButton from './marks/MarkButton';
@@ -45,7 +45,8 @@ export default function BrowserMap(props: MapViewProps) {
   const [noteBottom, setNoteBottom] = useState(0);
   const [openSpot, setOpenSpot] = useState<string>();
 
-  const routes = useMemo(() => lineLayer(colours), [colours]);
+  const fine = (lines?.length ?? 0) > MOST_BROAD_LINES;
+  const routes = useMemo(() => lineLayer(colours, fine), [colours, fine]);
   const dots = useMemo(() => dotLayer(colours), [colours]);
   const crowded = stacks.length > ALWAYS_IN_FULL;
   useLayer(map, routes.layer);

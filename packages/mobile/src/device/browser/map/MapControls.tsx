@@ -1,11 +1,17 @@
 // What floats over the map: zoom buttons, the data's credit, and a word where there are no streets.
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
-import { radius, shadows, space, TIGHT_GROWTH } from '../../../theme/tokens';
+import {
+  radius,
+  shadows,
+  space,
+  TARGET,
+  TIGHT_GROWTH,
+} from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapInsets } from '../../types';
 
@@ -63,18 +69,28 @@ export default function MapControls({
         tone="neutral"
         style={[styles.credit, surface]}
       >
+        ©{' '}
         <a
           href="https://www.openstreetmap.org/copyright"
           target="_blank"
           rel="noreferrer"
-          style={{ color: 'inherit', textDecoration: 'none' }}
+          style={LINK}
         >
-          © OpenStreetMap contributors
-        </a>
+          OpenStreetMap
+        </a>{' '}
+        contributors
       </AppText>
     </View>
   );
 }
+
+// An inline link's padding enlarges its target, and not the credit around it.
+const LINK: CSSProperties = {
+  paddingTop: TARGET - space.l,
+  paddingBottom: space.xs,
+  color: 'inherit',
+  textDecoration: 'none',
+};
 
 const styles = StyleSheet.create({
   clearArea: {

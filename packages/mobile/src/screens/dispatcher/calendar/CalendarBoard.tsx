@@ -62,7 +62,7 @@ export default function CalendarBoard(period: PeriodProps) {
           }
         >
           {!beside && <View style={styles.bar}>{dateControls}</View>}
-          <OfflineBanner style={styles.bar} />
+          {loaded && <OfflineBanner style={styles.bar} />}
           <View style={[styles.fill, beside && styles.beside]}>
             <View style={styles.fill}>{renderGrid()}</View>
             {loaded && (

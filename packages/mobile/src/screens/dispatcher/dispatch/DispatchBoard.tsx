@@ -1,5 +1,5 @@
 // One day's list and map, with everything that floats over them.
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DragSurface } from '../../../components/drag';
 import MapLayout, {
@@ -10,7 +10,8 @@ import { useDayKeys } from '../../../components/tasks/keys/useDayKeys';
 import { useLiveRange } from '../../../hooks/server/useLiveRange';
 import { useNow } from '../../../hooks/useNow';
 import { useSideways, useWide } from '../../../hooks/useWide';
-import { space } from '../../../theme/tokens';
+import { useTextScale } from '../../../theme/textScale';
+import { space, TIGHT_GROWTH } from '../../../theme/tokens';
 import DateBar from './bars/DateBar';
 import DayActions from './bars/DayActions';
 import { BoardContext } from './boardContext';
@@ -20,6 +21,7 @@ import { useOptimise } from './cards/useOptimise';
 import { useDay } from './day/useDay';
 import DispatchMap from './DispatchMap';
 import DayList from './list/DayList';
+import { useCramped } from './list/useCramped';
 import DriverDock from './moving/DriverDock';
 import MoveGhost from './moving/MoveGhost';
 import WhileDragging from './moving/WhileDragging';
@@ -53,7 +55,14 @@ export default function DispatchBoard({
   });
   useBoardLinks(day, view);
 
-  const { tasks: selected, select } = view.selection;
+  const { tasks: selected, select, cursor } = view.selection;
+  const largeText = useTextScale() > TIGHT_GROWTH;
+  const cardHidesRows = useCramped() && largeText;
+  const pickedInList = selected.length > 0 && cursor?.by !== 'map';
+  useEffect(() => {
+    if (cardHidesRows && pickedInList) layout.current?.moveSheet('high');
+  }, [cardHidesRows, pickedInList]);
+
   const selectionCard = selected.length > 0 && (
     <SelectionCard tasks={selected} onClose={() => select([])} />
   );
@@ -101,7 +110,7 @@ export default function DispatchBoard({
           )}
         >
           {wide ? dateBar : sideways && <View style={styles.edge} />}
-          <OfflineBanner style={styles.notice} />
+          {live.loaded && <OfflineBanner style={styles.notice} />}
           <DayList
             live={live}
             day={day}

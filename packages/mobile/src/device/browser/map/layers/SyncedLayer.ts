@@ -1,12 +1,12 @@
 // A vector layer that follows a list, rebuilding only the items that changed.
 import Feature from 'ol/Feature';
 import type { Geometry } from 'ol/geom';
-import VectorLayer from 'ol/layer/Vector';
+import type Layer from 'ol/layer/Layer';
 import VectorSource from 'ol/source/Vector';
 import type { Style } from 'ol/style';
 
 interface Painter<Item> {
-  zIndex: number;
+  layerOf(source: VectorSource): Layer;
   isSame(before: Item, now: Item): boolean;
   geometryOf(item: Item): Geometry;
   styleOf(item: Item): Style[];
@@ -14,13 +14,10 @@ interface Painter<Item> {
 
 export class SyncedLayer<Item extends { id: string }> {
   private readonly source = new VectorSource();
-  readonly layer: VectorLayer;
+  readonly layer: Layer;
 
   constructor(private readonly painter: Painter<Item>) {
-    this.layer = new VectorLayer({
-      source: this.source,
-      zIndex: painter.zIndex,
-    });
+    this.layer = painter.layerOf(this.source);
   }
 
   show(items: readonly Item[]): void {

@@ -1,5 +1,8 @@
 // Routes and trails, and the dots that stand in for pins too many to read.
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LineString, Point } from 'ol/geom';
+import VectorLayer from 'ol/layer/Vector';
+import VectorImageLayer from 'ol/layer/VectorImage';
 import { Circle, Fill, Stroke, Style } from 'ol/style';
 import type { MapColours } from '../../../../theme/mapColours';
 import { lineLook } from '../../../common/mapMarks';
@@ -8,12 +11,21 @@ import { toCoordinate } from '../coordinates';
 import { LAYER_ORDER } from './layerOrder';
 import { SyncedLayer } from './SyncedLayer';
 
+/** More broad lines than this bury the streets, and are slow to draw. */
+export const MOST_BROAD_LINES = 50;
+
 const isSameSpot = (a: MapPoint, b?: MapPoint) =>
   a.lat === b?.lat && a.lng === b.lng;
 
-export const lineLayer = ({ halo }: MapColours) =>
+export const lineLayer = ({ halo }: MapColours, fine: boolean) =>
   new SyncedLayer<MapLine>({
-    zIndex: LAYER_ORDER.lines,
+    // Kept as a picture, or each tile that arrives would have every line drawn again.
+    layerOf: source =>
+      new VectorImageLayer({
+        source,
+        zIndex: LAYER_ORDER.lines,
+        imageRatio: 1.25,
+      }),
     isSame: (before, now) =>
       before.colour === now.colour &&
       before.kind === now.kind &&
@@ -25,19 +37,31 @@ export const lineLayer = ({ halo }: MapColours) =>
     geometryOf: line => new LineString(line.points.map(toCoordinate)),
     styleOf(line) {
       const { width, dashes } = lineLook(line);
-      const stroke = (color: string, extra: number) =>
-        new Stroke({ color, width: width + extra, lineDash: dashes });
-      return [
-        new Style({ stroke: stroke(halo, 2.5), zIndex: 0 }),
-        new Style({ stroke: stroke(line.colour, 0), zIndex: 1 }),
-      ];
+      const pen = (color: string, across: number, zIndex: number) =>
+        new Style({
+          stroke: new Stroke({ color, width: across, lineDash: dashes }),
+          zIndex,
+        });
+      return fine
+        ? [pen(line.colour, 1, 0)]
+        : [pen(halo, width + 2.5, 0), pen(line.colour, width, 1)];
     },
   });
 
 export function dotLayer({ halo }: MapColours) {
-  const stroke = new Stroke({ color: halo, width: 1.25 });
+  const dot = weakMapMemoize(
+    (radius: number, fill: string, edge: string, width: number) => [
+      new Style({
+        image: new Circle({
+          radius,
+          fill: new Fill({ color: fill }),
+          stroke: new Stroke({ color: edge, width }),
+        }),
+      }),
+    ]
+  );
   return new SyncedLayer<MapPin>({
-    zIndex: LAYER_ORDER.dots,
+    layerOf: source => new VectorLayer({ source, zIndex: LAYER_ORDER.dots }),
     isSame: (before, now) =>
       before.colour === now.colour &&
       before.look === now.look &&
@@ -45,15 +69,11 @@ export function dotLayer({ halo }: MapColours) {
       isSameSpot(before, now),
     geometryOf: pin => new Point(toCoordinate(pin)),
     styleOf({ colour, look, label }) {
-      // A stop that is on no route is a ring, as it is in the list.
-      const paint = label
-        ? { fill: new Fill({ color: colour }), stroke }
-        : {
-            fill: new Fill({ color: halo }),
-            stroke: new Stroke({ color: colour, width: 3 }),
-          };
       const radius = look === 'done' ? 3 : 5;
-      return [new Style({ image: new Circle({ radius, ...paint }) })];
+      // A stop that is on no route is a ring, as it is in the list.
+      return label
+        ? dot(radius, colour, halo, 1.25)
+        : dot(radius, halo, colour, 3);
     },
   });
 }

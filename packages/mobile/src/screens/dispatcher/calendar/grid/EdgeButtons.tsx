@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../../components/ui';
 import { useWatched, type Watched } from '../../../../helpers/watched';
-import { useWide } from '../../../../hooks/useWide';
+import { useRoomFor } from '../../../../theme/textScale';
 import { TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import DriverFinder, { type DriverFinderProps } from './DriverFinder';
@@ -18,6 +18,8 @@ interface EdgeButtonsProps extends DriverFinderProps {
 }
 
 const FIND_FROM_DRIVERS = 12;
+/** Any narrower, and the buttons would cover the first driver's name. */
+const FIND_FROM_WIDTH = 360;
 
 export default function EdgeButtons({
   scrolledX,
@@ -28,7 +30,8 @@ export default function EdgeButtons({
 }: EdgeButtonsProps) {
   const { colours } = useTheme();
   const look = [styles.button, { height, borderColor: colours.divider }];
-  const findable = useWide() && finding.drivers.length >= FIND_FROM_DRIVERS;
+  const findable =
+    useRoomFor(FIND_FROM_WIDTH) && finding.drivers.length >= FIND_FROM_DRIVERS;
   const moreLeft = useWatched(scrolledX, x => x > 1);
   const moreRight = useWatched(scrolledX, x => x < overflow - 1);
   return (

@@ -22,7 +22,7 @@ import {
 } from '../day/filters';
 import type { BoardView } from '../view/useBoardView';
 import BoardList from './BoardList';
-import FirstSteps from './FirstSteps';
+import FirstSteps, { needsPlan } from './FirstSteps';
 
 interface DayListProps {
   live: ReturnType<typeof useLiveRange>;
@@ -70,6 +70,8 @@ export default function DayList({
   }
 
   const attending = view.filters.state === 'attention';
+  // Below a long list, nobody would find them.
+  const stepsLead = needsPlan(view.tasks);
   function renderFooter() {
     if (attending)
       return (
@@ -79,7 +81,7 @@ export default function DayList({
           {...moment}
         />
       );
-    if (view.groups.length > 0) return firstSteps;
+    if (view.groups.length > 0) return !stepsLead && firstSteps;
     return (
       <EmptyState
         icon={SearchX}
@@ -112,8 +114,13 @@ export default function DayList({
         <BoardList
           view={view}
           groups={attending ? [] : view.listed}
-          // A phone's sheet has no room to keep it in view.
-          header={!wide && filterBar}
+          header={
+            <>
+              {/* A phone's sheet has no room to keep it in view. */}
+              {!wide && filterBar}
+              {stepsLead && !attending && firstSteps}
+            </>
+          }
           footer={renderFooter()}
           {...moment}
         />

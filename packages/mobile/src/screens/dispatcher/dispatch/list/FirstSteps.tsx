@@ -5,6 +5,7 @@ import {
   OPTIMISE_MAX_TASKS,
   OPTIMISE_MIN_TASKS,
   toMillis,
+  type Task,
 } from '@vanward/shared';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -33,6 +34,12 @@ interface Step {
 
 const NEW_FOR_MS = 3 * DAY_MS;
 
+const isWaiting = ({ state }: Task) => state === 'unassigned';
+
+/** Too many tasks wait to be dragged onto one route and optimised. */
+export const needsPlan = (tasks: readonly Task[]) =>
+  tasks.filter(isWaiting).length > OPTIMISE_MAX_TASKS;
+
 export default function FirstSteps({
   day: { groups, tasks },
   date,
@@ -43,11 +50,10 @@ export default function FirstSteps({
   const routes = groups.filter(group => group.driver);
   const settledIn =
     routes.length > 0 && nowMs - toMillis(createdAt) > NEW_FOR_MS;
-  const waiting = tasks.filter(task => task.state === 'unassigned').length;
   const isPlanned =
     routes.filter(route => route.tasks.length >= OPTIMISE_MIN_TASKS).length >
       1 ||
-    (tasks.length > OPTIMISE_MAX_TASKS && waiting === 0);
+    (tasks.length > OPTIMISE_MAX_TASKS && !tasks.some(isWaiting));
   const underWay =
     isPlanned ||
     routes.some(({ route }) => route?.optimisedAt) ||
@@ -88,7 +94,7 @@ export default function FirstSteps({
     detail: 'The tasks are shared out and put in the best order.',
     onPress: () => navigation.navigate('PlanDay', { date }),
   };
-  const steps = setUp.concat(waiting > OPTIMISE_MAX_TASKS ? byPlan : byHand);
+  const steps = setUp.concat(needsPlan(tasks) ? byPlan : byHand);
   return (
     <View style={styles.steps}>
       <ScreenSection title="Your first route">
