@@ -1,10 +1,12 @@
 // Where drivers are and were.
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
   index,
   pgTable,
   primaryKey,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
@@ -49,10 +51,15 @@ export const locationPoints = pgTable(
     lng: doublePrecision().notNull(),
     accuracyM: doublePrecision().notNull(),
     speedMps: doublePrecision(),
+    /** Its own time lay in the future, so `at` is when it arrived. */
+    retimed: boolean().notNull().default(false),
   },
   table => [
-    primaryKey({ columns: [table.memberId, table.id] }),
-    index('location_points_by_time').on(table.memberId, table.at),
+    // In order of time, an upload fills one page of the index. By their random ids, each point would touch its own.
+    primaryKey({ columns: [table.memberId, table.at, table.id] }),
+    uniqueIndex('location_points_retimed')
+      .on(table.memberId, table.id)
+      .where(sql`${table.retimed}`),
   ]
 );
 

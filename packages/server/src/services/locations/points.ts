@@ -3,6 +3,7 @@ import {
   believableTime,
   haversineM,
   MAX_ACCURACY_M,
+  toMillis,
   type LocationPoint,
 } from '@vanward/shared';
 import { eq, sql, type SQL } from 'drizzle-orm';
@@ -29,7 +30,7 @@ const areApart = (a: string, b: string) =>
   );
 
 /** One column of every point. The subquery hides its length, for which PostgreSQL would plan each call anew. */
-const listOf = (name: string, type: 'uuid' | 'int' | 'float8') =>
+const listOf = (name: string, type: 'uuid' | 'int' | 'float8' | 'bool') =>
   sql`(select string_to_array(${sql.placeholder(name)}, ',', '')::${sql.raw(type)}[])`;
 
 const STEPS: Record<string, SQL> = {
@@ -39,19 +40,23 @@ const STEPS: Record<string, SQL> = {
     from trails where ${isAnyOfFew(trails.memberId, 'memberIds')} for share skip locked`,
   given: sql`
     select (${sql.placeholder('memberIds')}::uuid[])[sender] as member_id, id,
-      to_timestamp(ms / 1000)::timestamptz(3) as at, lat, lng, accuracy_m, speed_mps
+      to_timestamp(ms / 1000)::timestamptz(3) as at, lat, lng, accuracy_m, speed_mps, retimed
     from unnest(
       ${listOf('sender', 'int')}, ${listOf('id', 'uuid')}, ${listOf('ms', 'float8')}, ${listOf('lat', 'float8')},
-      ${listOf('lng', 'float8')}, ${listOf('accuracyM', 'float8')}, ${listOf('speedMps', 'float8')}
-    ) lists(sender, id, ms, lat, lng, accuracy_m, speed_mps)`,
+      ${listOf('lng', 'float8')}, ${listOf('accuracyM', 'float8')}, ${listOf('speedMps', 'float8')},
+      ${listOf('retimed', 'bool')}
+    ) lists(sender, id, ms, lat, lng, accuracy_m, speed_mps, retimed)`,
   // No shift change is later than `settled_until`, so only late points need their own look-up.
   taken: sql`
     select given.*, at <= settled_until as late from given join trail using (member_id)
     where at >= coalesce(erased_until, '-infinity')
       and case when at > settled_until then on_shift else ${wasOnShift(sql`given.member_id`, sql`given.at`)} end`,
+  // The key catches a repeat, unless the first copy was stored under another time.
   stored: sql`
-    insert into location_points (member_id, id, at, lat, lng, accuracy_m, speed_mps)
-    select member_id, id, at, lat, lng, accuracy_m, speed_mps from taken order by member_id, id
+    insert into location_points (member_id, id, at, lat, lng, accuracy_m, speed_mps, retimed)
+    select member_id, id, at, lat, lng, accuracy_m, speed_mps, retimed from taken
+    where (select id from location_points where retimed and member_id = taken.member_id and id = taken.id) is null
+    order by member_id, id
     on conflict do nothing
     returning member_id, at, lat, lng, accuracy_m`,
   beside_latest: sql`
@@ -113,6 +118,7 @@ async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
     points.map(({ id, at, lat, lng, accuracyM, speedMps }) => ({
       sender: index + 1,
       ms: believableTime(at, now).getTime(),
+      retimed: toMillis(at) > now.getTime(),
       id,
       lat,
       lng,
@@ -131,6 +137,7 @@ async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
     lng: list('lng'),
     accuracyM: list('accuracyM'),
     speedMps: list('speedMps'),
+    retimed: list('retimed'),
   });
   return uploads.map(({ memberId }) =>
     rows.find(row => row.memberId === memberId)

@@ -215,6 +215,23 @@ test('the position moves only forward in time, and never into the future', async
   );
 });
 
+test('a point is stored once, even if it first came from the future', async ({
+  server,
+  ana,
+  ago,
+}) => {
+  await shift(ana, true, ago(60));
+  const points = [point(ago(5)), point(ago(5), 10), point(ago(-10))];
+  await send(ana, ...points, ...points);
+  const stored = await storedTimes(server, ana);
+  expect(stored).toHaveLength(3);
+  for (const minutesOn of [1, 20]) {
+    server.clock.set(ago(-minutesOn));
+    await send(ana, ...points);
+    expect(await storedTimes(server, ana)).toEqual(stored);
+  }
+});
+
 test('a parked van is told from a crawling one', async ({
   admin,
   ana,
@@ -280,7 +297,12 @@ test('uploads that arrive together are stored as they would be one by one', asyn
             .where(eq(locationPoints.memberId, memberId))
         ).toEqual(
           expect.arrayContaining(
-            points.map(sent => ({ ...sent, memberId, at: new Date(sent.at) }))
+            points.map(sent => ({
+              ...sent,
+              memberId,
+              at: new Date(sent.at),
+              retimed: false,
+            }))
           )
         );
       }
