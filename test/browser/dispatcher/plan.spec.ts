@@ -48,7 +48,7 @@ test('a day is previewed, applied and undone', async ({
   await expect(stopsRow(page)).toHaveText(['0', '10']);
   const map = page.getByRole('region', { name: 'Map of the planned routes' });
   await expect(map.getByRole('button', { name: /^1\. / })).toHaveCount(2);
-  await press(page, /Van 2.*stops/);
+  await press(page, /Van 2.*\d stop/);
   await expect(map.getByRole('button', { name: /^1\. / })).toHaveCount(1);
   await openTab(page, 'Left out (1)');
   await expect(
