@@ -72,7 +72,7 @@ export const authApi = {
   signOut: endpoint({
     method: 'delete',
     path: '/auth/sessions/current',
-    summary: 'End this session',
+    summary: 'Sign out',
     access: 'user',
   }),
 };
