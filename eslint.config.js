@@ -97,7 +97,7 @@ export default defineConfig(
   restrictImports('packages/{shared,planner,region}/**/*.ts', anyWorkspace),
   restrictImports('packages/server/**/*.ts', theApp),
   restrictImports(
-    'packages/server/src/{routes,middleware}/**/*.ts',
+    'packages/server/src/{http,middleware}/**/*.ts',
     theApp,
     database
   ),

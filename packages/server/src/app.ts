@@ -7,8 +7,8 @@ import { answerError, answerUnknownPath } from './middleware/errors';
 import { securityHeaders } from './middleware/securityHeaders';
 import { COMPRESS_FROM_BYTES } from './middleware/sendJson';
 import { handleRoute } from './middleware/serve';
-import { apiRoutes } from './routes';
-import { withOpenApi } from './routes/openApi';
+import { apiRoutes } from './http';
+import { withOpenApi } from './http/openApi';
 
 const compress = compression({ threshold: COMPRESS_FROM_BYTES });
 

@@ -1,7 +1,7 @@
 // Every route by its name, such as "GET /tasks/:id", and a way to call any of them.
 import type { Endpoint } from '@vanward/shared';
-import { apiRoutes } from '../../../packages/server/src/routes';
-import { withOpenApi } from '../../../packages/server/src/routes/openApi';
+import { apiRoutes } from '../../../packages/server/src/http';
+import { withOpenApi } from '../../../packages/server/src/http/openApi';
 
 export const ENDPOINTS: Record<string, Endpoint> = Object.fromEntries(
   withOpenApi(apiRoutes).map(({ endpoint }) => [

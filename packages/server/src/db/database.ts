@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../config/log';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 
 /** The pool, or one connection inside a transaction. */
 export type Queryable = NodePgDatabase;
@@ -38,9 +38,9 @@ export function openDatabase(
  * `const byId = prepared(db => db.select()….prepare('name'))`, then `byId(tx).execute({ id })`.
  */
 export const prepared = <Statement>(build: (db: Queryable) => Statement) =>
-  remembered(build);
+  memoize(build);
 
-const overConnection = remembered((client: pg.PoolClient): Queryable =>
+const overConnection = memoize((client: pg.PoolClient): Queryable =>
   drizzle({ client, casing })
 );
 

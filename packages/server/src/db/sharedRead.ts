@@ -1,6 +1,6 @@
 // One read for all who ask in the same turn of the event loop.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 import type { Queryable } from './database';
 
 type Asks<Ask> = [Ask, ...Ask[]];
@@ -13,7 +13,7 @@ export function sharedRead<Ask, Result, Source extends object = Queryable>(
   read: (source: Source, asks: Asks<Ask>) => Promise<Result>,
   groupOf: (ask: Ask) => string = () => ''
 ) {
-  const gathering = remembered(
+  const gathering = memoize(
     () => new Map<string, { asks: Asks<Ask>; result: Promise<Result> }>()
   );
   return (source: Source, ask: Ask) => {

@@ -1,7 +1,7 @@
 // One piece of work for all who ask at the same time, with an answer for each.
 import { setTimeout as sleep } from 'node:timers/promises';
 import DataLoader from 'dataloader';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 
 const MOST_REQUESTS = 50;
 
@@ -14,7 +14,7 @@ type Run<Scope, Ask, Answer> = (
 function eachScope<Scope extends object, Ask, Answer>(
   open: (scope: Scope) => DataLoader<Ask, Answer>
 ) {
-  const loaderOf = remembered(open);
+  const loaderOf = memoize(open);
   return (scope: Scope, ask: Ask) => loaderOf(scope).load(ask);
 }
 

@@ -2,7 +2,7 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { Request, Response } from 'express';
-import { remembered } from '../remembered';
+import { memoize } from '../memoize';
 
 export const COMPRESS_FROM_BYTES = 4096;
 
@@ -14,7 +14,7 @@ function encode(answer: unknown) {
   return { plain, compressed: () => (compressed ??= compress(plain)) };
 }
 
-const encodeOnce = remembered(encode);
+const encodeOnce = memoize(encode);
 
 /** A frozen answer may go to thousands, and is encoded once for them all. */
 export async function sendJson(
