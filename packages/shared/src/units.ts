@@ -36,5 +36,11 @@ const grouped = new Intl.NumberFormat('en-GB');
 export const formatCount = (count: number) => grouped.format(count);
 
 /** "1 task", "1,200 tasks". */
-export const countOf = (count: number, noun: string, plural = `${noun}s`) =>
-  `${formatCount(count)} ${count === 1 ? noun : plural}`;
+export const countOf = (count: number, noun: string, nouns = `${noun}s`) =>
+  `${formatCount(count)} ${count === 1 ? noun : nouns}`;
+
+/** Picks the whole sentence that suits a count. `other` is given the count as it is printed. */
+export const plural = (
+  count: number,
+  { one, other }: { one: string; other: (count: string) => string }
+) => (count === 1 ? one : other(formatCount(count)));

@@ -8,13 +8,15 @@ import {
   type Path,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { changedFields } from '../../helpers/differences';
 import { errorMessage } from '../../helpers/words/errorMessage';
 import { ApiError } from '../../services/ApiError';
 
-export function useZodForm<Values extends FieldValues, Output>(
+/** A form that edits a stored record must send only `changes`, or it would undo what a colleague saved while it was open. */
+export function useZodForm<Values extends FieldValues, Output extends object>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  onSubmit: (values: Output) => unknown
+  onSubmit: (values: Output, changes: Partial<Output>) => unknown
 ) {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
@@ -34,8 +36,9 @@ export function useZodForm<Values extends FieldValues, Output>(
   }
 
   const checkAndSend = form.handleSubmit(async values => {
+    const opened = schema.safeParse(form.formState.defaultValues).data ?? {};
     try {
-      await onSubmit(values);
+      await onSubmit(values, changedFields(opened, values));
     } catch (error) {
       showFailure(error);
     }

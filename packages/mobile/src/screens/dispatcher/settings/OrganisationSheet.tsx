@@ -14,7 +14,7 @@ export default function OrganisationSheet({ onClose }: OrganisationSheetProps) {
   const { control, ...saving } = useZodForm(
     organisationDraftSchema,
     useOrganisation(),
-    body => update(body).then(onClose)
+    (_values, changes) => update(changes).then(onClose)
   );
   return (
     <SaveSheet title="Organisation" saving={saving} onClose={onClose}>

@@ -18,8 +18,8 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
   const { control, ...saving } = useZodForm(
     schema,
     organisation,
-    async body => {
-      const days = body.locationRetentionDays;
+    async (_values, changes) => {
+      const days = changes.locationRetentionDays ?? Infinity;
       const agreed =
         days >= organisation.locationRetentionDays ||
         (await confirm({
@@ -28,7 +28,7 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
           confirmLabel: 'Delete them',
           destructive: true,
         }));
-      if (agreed) await update(body).then(onClose);
+      if (agreed) await update(changes).then(onClose);
     }
   );
   return (

@@ -26,9 +26,10 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
   const { control, ...saving } = useZodForm(
     schema,
     { name, role },
-    async body => {
-      const stopsDriving = role === 'driver' && body.role !== 'driver';
-      const title = `Make ${name} ${ROLE_WORDS[body.role].asOne}?`;
+    async (values, changes) => {
+      const stopsDriving =
+        role === 'driver' && (changes.role ?? role) !== 'driver';
+      const title = `Make ${name} ${ROLE_WORDS[values.role].asOne}?`;
       if (
         stopsDriving &&
         !(await standDown(
@@ -38,7 +39,7 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
         ))
       )
         return;
-      await update({ params: { id }, body });
+      await update({ params: { id }, body: changes });
       onClose();
     }
   );

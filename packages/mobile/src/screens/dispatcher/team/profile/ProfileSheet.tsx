@@ -35,7 +35,8 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
   const { form, control, ...saving } = useZodForm(
     profileFormSchema,
     profileFormValues(driver),
-    body => update({ params: { id: driver.id }, body }).then(onClose)
+    (_values, changes) =>
+      update({ params: { id: driver.id }, body: changes }).then(onClose)
   );
   const [hours, workBreak, returns] = useWatch({
     control,
