@@ -9,6 +9,7 @@ import type { ChangeFeed } from './services/live/changeFeed';
 import type { MailChannel } from './services/mail/channels';
 import type { Solver } from './services/planning/solving/Solver';
 import type { Roads } from './services/roads/types';
+import type { Turns } from './services/turns/turns';
 
 export interface Clock {
   now(): Date;
@@ -29,5 +30,6 @@ export interface ServerContext extends ServerParts {
   changes: ChangeFeed;
   jobs: JobQueue;
   limits: Limits;
+  turns: Turns;
   solver: Solver;
 }

@@ -12,6 +12,7 @@ import { openLimits } from './services/limits';
 import { ChangeFeed } from './services/live/changeFeed';
 import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
 import { Solver } from './services/planning/solving/Solver';
+import { openTurns } from './services/turns/turns';
 
 const DRAIN_MS = 10_000;
 // Longer than a proxy keeps an idle connection, or it would reuse one as we close it.
@@ -38,6 +39,7 @@ export async function launchServer(
     changes,
     jobs,
     limits: openLimits(db),
+    turns: openTurns(),
     solver: new Solver(log),
   };
   await changes.listen();

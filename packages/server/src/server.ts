@@ -1,10 +1,14 @@
 // The production entry: PostgreSQL by address, SMTP, the system clock and the built browser app.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readSettings, serverSettings, SetupError } from './config/settings';
 import { launchServer } from './launch';
 import { serveWebApp } from './middleware/webApp';
 import { openParts } from './parts';
 import { WEB_APP_DIR } from './paths';
 import { warmUp } from './services/planning/warmUp';
+
+/** A database that has gone silent would never answer a goodbye. */
+const STOP_WITHIN_MS = 15_000;
 
 async function main() {
   const parts = await openParts(readSettings(serverSettings));
@@ -24,7 +28,7 @@ async function main() {
     process.on('SIGINT', signalled).on('SIGTERM', signalled)
   );
   log.info('Stopping');
-  await server.stop();
+  await Promise.race([server.stop(), sleep(STOP_WITHIN_MS)]);
 }
 
 try {

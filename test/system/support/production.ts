@@ -6,6 +6,7 @@ import {
 } from '../../../packages/server/src/config/settings';
 import { openParts } from '../../../packages/server/src/parts';
 import { ChangeFeed } from '../../../packages/server/src/services/live/changeFeed';
+import { openTurns } from '../../../packages/server/src/services/turns/turns';
 import { apiClient } from '../../support/apiClient';
 import type { Person } from '../../support/firm';
 import { buildRelease, type Release } from '../../support/release';
@@ -51,6 +52,7 @@ export function inProduction() {
       const context = {
         ...parts,
         changes: new ChangeFeed(parts.db, parts.log),
+        turns: openTurns(),
       };
       const query = async (text: string, values?: unknown[]) =>
         (await parts.db.$client.query(text, values)).rows;

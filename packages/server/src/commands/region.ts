@@ -7,6 +7,7 @@ import { openLog } from '../config/log';
 import { readSettings, SetupError, storageSettings } from '../config/settings';
 import { openDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
+import { LONG_WORK_TIMEOUT_S } from '../db/pool';
 import { importArea, type ImportStage } from '../services/region/importArea';
 
 const USAGE = 'Usage: npm run region -- FILE.osm.pbf [--addresses FILE.csv]';
@@ -56,7 +57,10 @@ function showProgress() {
 async function main(signal: AbortSignal) {
   const { file, addressFile } = readArguments();
   const settings = readSettings(storageSettings);
-  const db = openDatabase(settings, openLog(settings.LOG_LEVEL));
+  const db = openDatabase(
+    { ...settings, DATABASE_TIMEOUT_S: LONG_WORK_TIMEOUT_S },
+    openLog(settings.LOG_LEVEL)
+  );
   await migrateDatabase(db);
 
   const progress = showProgress();

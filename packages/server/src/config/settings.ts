@@ -28,6 +28,7 @@ export const storageSettings = z.object({
     .string(wanted('a folder for documents, proof and the map'))
     .transform(path => resolve(path)),
   DATABASE_POOL_SIZE: count(2, 500).default(10),
+  DATABASE_TIMEOUT_S: count(1, 3600).default(20),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],

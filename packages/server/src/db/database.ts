@@ -1,9 +1,10 @@
-// The connection pool, transactions and prepared statements.
+// The database, transactions and prepared statements.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../config/log';
 import { memoize } from '../memoize';
+import { openPool, type PoolSettings } from './pool';
 
 /** The pool, or one connection inside a transaction. */
 export type Queryable = NodePgDatabase;
@@ -11,27 +12,8 @@ export type Database = Queryable & { $client: pg.Pool };
 
 const casing = 'snake_case';
 
-export function openDatabase(
-  settings: { DATABASE_URL: string; DATABASE_POOL_SIZE: number },
-  log: Log
-): Database {
-  const pool = new pg.Pool({
-    connectionString: settings.DATABASE_URL,
-    max: settings.DATABASE_POOL_SIZE,
-    application_name: 'vanward',
-    connectionTimeoutMillis: 15_000,
-    // A new connection must prepare and plan every statement again.
-    idleTimeoutMillis: 120_000,
-    keepAlive: true,
-    // Statements that are sent together on one connection take one round trip.
-    pipeline: true,
-  });
-  // An unheard error from a cut connection would end the process, whether it is idle or in use.
-  const report = (err: Error) => log.warn({ err }, 'Database connection lost');
-  pool.on('connect', client => client.on('error', report));
-  pool.on('error', () => undefined);
-  return drizzle({ client: pool, casing });
-}
+export const openDatabase = (settings: PoolSettings, log: Log): Database =>
+  drizzle({ client: openPool(settings, log), casing });
 
 /**
  * Builds a hot statement once for the pool and once for each connection:
@@ -76,5 +58,5 @@ export function onlyRow<Row>([row]: Row[]): Row {
 }
 
 /** A connection outside the pool, for work that holds it for long. */
-export const ownConnection = (db: Database) =>
-  new pg.Client({ ...db.$client.options, pipeline: false });
+export const ownConnection = (db: Database, options?: pg.ClientConfig) =>
+  new pg.Client({ ...db.$client.options, ...options });

@@ -6,6 +6,7 @@ import type pg from 'pg';
 import { SetupError } from '../config/settings';
 import { MIGRATIONS_DIR } from '../paths';
 import { ownConnection, type Database } from './database';
+import { LONG_WORK_TIMEOUT_S } from './pool';
 
 const MIGRATIONS = { migrationsFolder: MIGRATIONS_DIR };
 
@@ -21,16 +22,24 @@ async function refuseNewerDatabase(client: pg.Client) {
     );
 }
 
+/** OpenSSL's codes for a certificate whose issuer is not known here. */
+const UNKNOWN_ISSUER = /SELF_SIGNED|UNABLE_TO_(GET_ISSUER|VERIFY_LEAF)/;
+
+const explainUnreachable = ({ message, code = '' }: NodeJS.ErrnoException) =>
+  UNKNOWN_ISSUER.test(code)
+    ? `PostgreSQL's certificate is not trusted: ${message}. Download your host's CA certificate, and end DATABASE_URL with ?sslmode=verify-full&sslrootcert=/path/to/ca.pem`
+    : `PostgreSQL cannot be reached at DATABASE_URL: ${message || code}`;
+
 /** For work on the tables themselves, which deadlocks if two processes do it together. */
 export async function withSchemaLock(
   db: Database,
   work: (client: pg.Client) => Promise<void>
 ) {
-  const client = ownConnection(db);
+  const client = ownConnection(db, {
+    query_timeout: LONG_WORK_TIMEOUT_S * 1000,
+  });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new SetupError(
-      `PostgreSQL cannot be reached at DATABASE_URL: ${error.message || error.code}`
-    );
+    throw new SetupError(explainUnreachable(error));
   });
   try {
     await client.query(

@@ -9,13 +9,15 @@ import { ApiError } from '../services/errors';
 type SignedInAccess = Exclude<Access, 'public'>;
 
 const ALLOWED: Record<
-  Exclude<SignedInAccess, 'user'>,
-  { roles: Role[]; who: string }
+  Exclude<SignedInAccess, 'user' | 'member'>,
+  { roles: Role[]; refusal: string }
 > = {
-  member: { roles: ['admin', 'dispatcher', 'driver'], who: 'a member' },
-  driver: { roles: ['driver'], who: 'a driver' },
-  dispatcher: { roles: ['admin', 'dispatcher'], who: 'a dispatcher' },
-  admin: { roles: ['admin'], who: 'an admin' },
+  driver: { roles: ['driver'], refusal: 'Only a driver can do that' },
+  dispatcher: {
+    roles: ['admin', 'dispatcher'],
+    refusal: 'Only a dispatcher can do that',
+  },
+  admin: { roles: ['admin'], refusal: 'Only an admin can do that' },
 };
 
 function checkAccess({ user, actor }: Caller, access: SignedInAccess) {
@@ -30,9 +32,10 @@ function checkAccess({ user, actor }: Caller, access: SignedInAccess) {
       'no_organisation',
       'Create or join an organisation first'
     );
-  const { roles, who } = ALLOWED[access];
+  if (access === 'member') return;
+  const { roles, refusal } = ALLOWED[access];
   if (!roles.includes(actor.role))
-    throw new ApiError(403, 'forbidden', `Only ${who} can do that`);
+    throw new ApiError(403, 'forbidden', refusal);
 }
 
 export async function admitCaller(

@@ -5,12 +5,13 @@ import type { Log } from '../config/log';
 import { ApiError, notFound } from '../services/errors';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-// Network faults, then PostgreSQL's classes for lost connections, deadlocks, exhaustion and shutdown.
+const STATEMENT_TIMEOUT = '57014';
+// Network faults, then PostgreSQL's codes for lost connections, idle transactions, deadlocks, exhaustion and shutdown.
 const PASSING_FAULT =
-  /^(ECONN|EPIPE|ETIMEDOUT|EAI_AGAIN|ENOTFOUND|08|40|53|55000|57)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|EAI_AGAIN|ENOTFOUND|08|25P03|40|53|55000|57)/;
 // node-postgres gives these no code.
 const LOST_CONNECTION =
-  /connection terminated|connection error|timeout exceeded when trying to connect/i;
+  /connection terminated|connection error|timeout exceeded when trying to connect|query read timeout/i;
 
 interface Fault {
   code?: string;
@@ -32,6 +33,14 @@ function explain(fault: Fault): ApiError {
       507,
       'storage_full',
       "The server's disk is full. Tell whoever runs it, then try again."
+    );
+  }
+  if (code === STATEMENT_TIMEOUT) {
+    return new ApiError(
+      503,
+      'unavailable',
+      'The database took too long to answer. Try again in a moment.',
+      { retryAfterS: 2 }
     );
   }
   if (

@@ -1,6 +1,11 @@
 // Reads a request's body and checks every part against its endpoint's schemas.
 import { promisify } from 'node:util';
-import { formatBytes, MEGABYTE, type Endpoint } from '@vanward/shared';
+import {
+  formatBytes,
+  formatCount,
+  MEGABYTE,
+  type Endpoint,
+} from '@vanward/shared';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
@@ -9,18 +14,19 @@ import { ApiError } from '../services/errors';
 const MAX_JSON_BYTES = 2 * MEGABYTE;
 const MAX_NAMED_FAULTS = 20;
 
-const tooLarge = (what: string, maxBytes: number) =>
-  new ApiError(
-    413,
-    'too_large',
-    `${what} is larger than the limit of ${formatBytes(maxBytes)}`
-  );
+/** A sender that stalls for this long is cut off, and so gives up its turn. */
+const STALL_MS = 60_000;
+
+const tooLarge = (message: string) => new ApiError(413, 'too_large', message);
 
 function jsonReader(maxBytes: number) {
   const read = promisify(express.json({ limit: maxBytes }));
   return (request: Request, response: Response) =>
     read(request, response).catch((error: { status?: number }) => {
-      if (error.status === 413) throw tooLarge('The request', maxBytes);
+      if (error.status === 413)
+        throw tooLarge(
+          `The request is larger than the limit of ${formatBytes(maxBytes)}`
+        );
       throw new ApiError(400, 'invalid', 'The request is not valid JSON');
     });
 }
@@ -39,15 +45,29 @@ function uploadReader(maxBytes: number) {
   return async (request: Request, response: Response) => {
     await read(request, response).catch((error: { code?: string }) => {
       throw error.code === 'LIMIT_FILE_SIZE'
-        ? tooLarge('This file', maxBytes)
+        ? tooLarge(
+            `This file is larger than the limit of ${formatBytes(maxBytes)}`
+          )
         : malformed();
     });
     if (!request.file) throw malformed();
   };
 }
 
+/** For a list or text whose schema has no words of its own. */
+const explainSize: z.core.$ZodErrorMap = issue => {
+  if (issue.code === 'too_small' && issue.origin === 'array')
+    return `Send at least ${formatCount(Number(issue.minimum))}`;
+  if (issue.code !== 'too_big') return undefined;
+  const most = formatCount(Number(issue.maximum));
+  if (issue.origin === 'array') return `Send at most ${most} at a time`;
+  return issue.origin === 'string'
+    ? `Use at most ${most} characters`
+    : `Enter at most ${most}`;
+};
+
 function check(schema: z.ZodType, value: unknown) {
-  const result = schema.safeParse(value);
+  const result = schema.safeParse(value, { error: explainSize });
   if (result.success) return result.data;
   const faults = result.error.issues
     .slice(0, MAX_NAMED_FAULTS)
@@ -71,7 +91,11 @@ export function inputReader(endpoint: Endpoint) {
     ? uploadReader(upload.maxBytes)
     : body && jsonReader(maxBodyBytes);
   return async (request: Request, response: Response) => {
-    if (readBody) await readBody(request, response);
+    if (readBody) {
+      request.setTimeout(STALL_MS);
+      await readBody(request, response);
+      request.setTimeout(0);
+    }
     if (body && request.body === undefined) {
       throw new ApiError(
         400,

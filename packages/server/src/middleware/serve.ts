@@ -1,4 +1,4 @@
-// Joins an endpoint's definition to its handler: access, rate limit, validation, then the answer.
+// Joins an endpoint's definition to its handler: access, rate limit, validation, its turn, then the answer.
 import type { Endpoint, EndpointOutput, ParsedInput } from '@vanward/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
@@ -6,6 +6,9 @@ import type { Actor, SignedInUser } from '../services/actor';
 import { admitCaller } from './access';
 import { inputReader } from './input';
 import { sendJson } from './sendJson';
+import { queueOfBody, queueOfCall, turnTaker } from './takeTurns';
+
+export { hangUpSignal } from './takeTurns';
 
 type Identity<E extends Endpoint> = E['access'] extends 'public'
   ? unknown
@@ -32,19 +35,12 @@ export const serve = <E extends Endpoint>(
   handler: (call: Call<E>) => EndpointOutput<E> | Promise<EndpointOutput<E>>
 ): ApiRoute => ({ endpoint, handler });
 
-/** Aborts when the caller hangs up, so that work for nobody can stop. */
-export function hangUpSignal(response: Response) {
-  const controller = new AbortController();
-  if (response.closed) controller.abort();
-  response.once('close', () => response.writableEnded || controller.abort());
-  return controller.signal;
-}
-
 export function handleRoute(
   context: ServerContext,
   { endpoint, handler }: ApiRoute
 ): RequestHandler {
   const readInput = inputReader(endpoint);
+  const queue = queueOfCall(endpoint);
   const {
     access,
     method,
@@ -60,14 +56,12 @@ export function handleRoute(
     const caller =
       access === 'public' ? null : await admitCaller(context, request, access);
     await context.limits.requests.spend(caller?.limitKey ?? String(request.ip));
-    const input = await readInput(request, response);
-    const answer = await handler({
-      context,
-      request,
-      response,
-      ...input,
-      ...caller,
-    } as never);
+    const inTurn = turnTaker(context.turns, caller?.actor, response);
+    const answer = await inTurn(queueOfBody(request), async () => {
+      const input = await readInput(request, response);
+      const call = { context, request, response, ...input, ...caller };
+      return inTurn(queue, async () => await handler(call as never));
+    });
     if (endpoint.response)
       await sendJson(request, response.status(status), answer);
     else if (!endpoint.produces) response.status(status).end();

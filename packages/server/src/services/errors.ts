@@ -14,9 +14,22 @@ export class ApiError extends Error {
   }
 }
 
+const NOT_FOUND = {
+  account: 'That account does not exist',
+  address: 'That address does not exist',
+  document: 'That document does not exist',
+  driver: 'That driver does not exist',
+  file: 'That file does not exist',
+  invite: 'That invite does not exist',
+  key: 'That key does not exist',
+  member: 'That member does not exist',
+  plan: 'That plan does not exist',
+  task: 'That task does not exist',
+};
+
 /** Also for what belongs to another organisation, which must look as if it did not exist. */
-export const notFound = (thing: string) =>
-  new ApiError(404, 'not_found', `That ${thing} does not exist`);
+export const notFound = (thing: keyof typeof NOT_FOUND) =>
+  new ApiError(404, 'not_found', NOT_FOUND[thing]);
 
 export const conflict = (code: string, message: string) =>
   new ApiError(409, code, message);
