@@ -6,7 +6,7 @@ import {
 import type { Account, Point } from '@vanward/shared';
 import { sendingRequested } from '../../../packages/mobile/src/store/driver/driverEvents';
 import { selectMyTasks } from '../../../packages/mobile/src/store/driver/driverSelectors';
-import { startDuty } from '../../../packages/mobile/src/store/driver/startDuty';
+import { startDriverSession } from '../../../packages/mobile/src/store/driver/startDriverSession';
 import { sessionEnded } from '../../../packages/mobile/src/store/events';
 import { pollNow } from '../../../packages/mobile/src/store/live/polling';
 import { openStore } from '../../../packages/mobile/src/store/openStore';
@@ -33,7 +33,7 @@ export async function launchApp(
       })
     );
   }
-  await dispatch(startDuty());
+  await dispatch(startDriverSession());
   await nextTurn();
 
   const unsentCount = () =>

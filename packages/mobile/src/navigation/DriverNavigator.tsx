@@ -4,7 +4,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import DutyGate from '../screens/driver/DutyGate';
+import DriverSessionGate from '../screens/driver/DriverSessionGate';
 import DriverSettingsScreen from '../screens/driver/settings/DriverSettingsScreen';
 import SignatureScreen from '../screens/driver/signature/SignatureScreen';
 import DriverTaskScreen from '../screens/driver/task/DriverTaskScreen';
@@ -37,7 +37,7 @@ function DriverTabs({ route }: DriverScreenProps<'Tabs'>) {
 
 export default function DriverNavigator() {
   return (
-    <DutyGate>
+    <DriverSessionGate>
       <Stack.Navigator {...frame.stack}>
         <Stack.Screen name="Tabs" component={DriverTabs} />
         <Stack.Screen
@@ -53,6 +53,6 @@ export default function DriverNavigator() {
           options={{ gestureEnabled: false }}
         />
       </Stack.Navigator>
-    </DutyGate>
+    </DriverSessionGate>
   );
 }

@@ -68,7 +68,7 @@ export const STEPS: Record<ActionType, Step> = {
     to: 'completed',
   },
   fail: { label: 'Fail', from: OPEN_STATES, to: 'failed' },
-  put_back: { label: 'Put back', from: ['en_route'], to: 'assigned' },
+  put_back: { label: 'Put back', from: ACTIVE_STATES, to: 'assigned' },
   cancel: {
     label: 'Cancel',
     from: [...OPEN_STATES, 'failed'],

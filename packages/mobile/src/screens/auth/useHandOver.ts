@@ -1,6 +1,6 @@
 // What a driver is owed before someone else takes over their device. Anyone else is owed nothing.
 import { useEffect, useState } from 'react';
-import { startDuty } from '../../store/driver/startDuty';
+import { startDriverSession } from '../../store/driver/startDriverSession';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnsentWarning } from '../../store/outbox/outboxSelectors';
 import { selectMember } from '../../store/session/sessionSlice';
@@ -9,18 +9,19 @@ import { windDown } from '../../store/shift/shiftThunks';
 export function useHandOver() {
   const dispatch = useAppDispatch();
   const driving = useAppSelector(selectMember)?.role === 'driver';
-  const [onDuty, setOnDuty] = useState(false);
+  const [restored, setRestored] = useState(false);
   useEffect(() => {
-    if (driving) void dispatch(startDuty()).then(() => setOnDuty(true));
+    if (driving)
+      void dispatch(startDriverSession()).then(() => setRestored(true));
   }, [dispatch, driving]);
 
   return {
     warning: useAppSelector(state =>
-      onDuty ? selectUnsentWarning(state) : null
+      restored ? selectUnsentWarning(state) : null
     ),
     windDown: async () => {
       if (!driving) return;
-      await dispatch(startDuty());
+      await dispatch(startDriverSession());
       await dispatch(windDown());
     },
   };

@@ -4,8 +4,8 @@ import { changesReceived } from '../events';
 import { cacheFile, pruneFileCache } from '../fileCache';
 import { selectDocuments } from '../live/liveSelectors';
 import { dueTasks, selectMyTasks, serverToday } from './driverSelectors';
-import type { Duty } from './duty';
-import { tryEach } from './lane';
+import type { DriverSession } from './driverSession';
+import { tryEach } from './retryLoop';
 
 export function downloadAhead({
   device,
@@ -15,9 +15,9 @@ export function downloadAhead({
   noteFault,
   onChange,
   onEvent,
-  startLane,
-}: Duty) {
-  const lane = startLane(async () => {
+  startRetryLoop,
+}: DriverSession) {
+  const loop = startRetryLoop(async () => {
     await dispatch(pruneFileCache());
     const state = getState();
     const documents = dueTasks(
@@ -33,6 +33,9 @@ export function downloadAhead({
     await tryEach(documents, signal, document => dispatch(cacheFile(document)));
     return false;
   });
-  onChange(selectDocuments, lane.wake);
-  onEvent(changesReceived, ({ payload }) => payload.full && lane.nudge());
+  onChange(selectDocuments, loop.runNow);
+  onEvent(
+    changesReceived,
+    ({ payload }) => payload.full && loop.runUnlessFailing()
+  );
 }

@@ -9,7 +9,7 @@ import { routeChanged } from '../shift/shiftSlice';
 import type { RootState } from '../types';
 import { shiftTicked } from './driverEvents';
 import { selectMyTasks, selectZone } from './driverSelectors';
-import type { Duty } from './duty';
+import type { DriverSession } from './driverSession';
 import { describeRouteChange } from './routeNews';
 
 function viewOf(state: RootState) {
@@ -24,10 +24,10 @@ function viewOf(state: RootState) {
 
 function registerForPush(
   push: PushChannel,
-  { getState, http, signal, startLane, untilEnd }: Duty
+  { getState, http, signal, startRetryLoop, untilEnd }: DriverSession
 ) {
   let deviceId: string | null | undefined;
-  startLane(async () => {
+  startRetryLoop(async () => {
     const { serverUrl, token, account } = getState().session;
     if (!serverUrl || !token) return false;
     if (deviceId === undefined) {
@@ -46,14 +46,14 @@ function registerForPush(
   });
 }
 
-export function followRoute(duty: Duty) {
+export function followRoute(session: DriverSession) {
   const {
     device: { push },
     dispatch,
     getState,
     onEvent,
     untilEnd,
-  } = duty;
+  } = session;
 
   onEvent(changesReceived, ({ payload }, stateBefore) => {
     const before = payload.full && viewOf(stateBefore);
@@ -71,6 +71,6 @@ export function followRoute(duty: Duty) {
   onEvent(shiftTicked, catchUp);
   if (push) {
     untilEnd(push.onMessage(catchUp));
-    registerForPush(push, duty);
+    registerForPush(push, session);
   }
 }

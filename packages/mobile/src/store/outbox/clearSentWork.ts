@@ -1,10 +1,10 @@
 // Drops sent entries once the poll has taken their place, so that the screen never steps back.
-import type { Duty } from '../driver/duty';
+import type { DriverSession } from '../driver/driverSession';
 import { changesReceived } from '../events';
 import { selectTasksById } from '../live/liveSelectors';
 import { liveSlice } from '../live/liveSlice';
 import type { WorkEntry } from './entries';
-import { removeEntries } from './keeping';
+import { removeEntries } from './outboxThunks';
 import { selectUnsentWork, selectWork } from './outboxSelectors';
 
 /** The held poll and a background one may both have been read before the entry arrived. */
@@ -18,7 +18,7 @@ export function clearSentWork({
   noteFault,
   onEvent,
   untilEnd,
-}: Duty) {
+}: DriverSession) {
   const pollsSince = new WeakMap<WorkEntry, number>();
   const sentWork = () => selectWork(getState()).filter(({ sent }) => sent);
 

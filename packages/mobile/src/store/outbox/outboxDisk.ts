@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Device } from '../../device/types';
 import type { OutboxEntry } from './entries';
 
-export type Shelf = 'work' | 'points';
+export type OutboxList = 'work' | 'points';
 
 const FORMAT = 1;
 
@@ -17,7 +17,7 @@ const envelopeSchema = z.looseObject({
 export const outboxOwner = (serverUrl: string, memberId: string) =>
   `outbox/${FORMAT}/${encodeURIComponent(serverUrl)}/${memberId}`;
 
-const shelfOf = ({ kind }: OutboxEntry): Shelf =>
+const listOf = ({ kind }: OutboxEntry): OutboxList =>
   kind === 'point' ? 'points' : 'work';
 
 function decode(text: string) {
@@ -29,8 +29,8 @@ function decode(text: string) {
 }
 
 export function outboxDisk({ storage, files }: Device, owner: string) {
-  const prefixOf = (shelf: Shelf) => `${owner}/${shelf}/`;
-  const keyOf = (entry: OutboxEntry) => prefixOf(shelfOf(entry)) + entry.id;
+  const prefixOf = (list: OutboxList) => `${owner}/${list}/`;
+  const keyOf = (entry: OutboxEntry) => prefixOf(listOf(entry)) + entry.id;
 
   return {
     write: (entry: OutboxEntry) =>
@@ -42,8 +42,8 @@ export function outboxDisk({ storage, files }: Device, owner: string) {
     },
 
     /** A damaged entry is counted, and left where it is. */
-    async read(shelf: Shelf, knownIds: Set<string>) {
-      const prefix = prefixOf(shelf);
+    async read(list: OutboxList, knownIds: Set<string>) {
+      const prefix = prefixOf(list);
       const keys = (await storage.keys(prefix)).filter(
         key => !knownIds.has(key.slice(prefix.length))
       );

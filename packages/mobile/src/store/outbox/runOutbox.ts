@@ -1,48 +1,49 @@
-// Restores the outbox and keeps it moving, in lanes, so that no photo or backlog of points delays a step.
+// Restores the outbox and keeps it moving. Each kind has a loop of its own, so that no photo or backlog of points delays a step.
 import { pointsDue } from '../driver/driverEvents';
-import type { Duty } from '../driver/duty';
+import type { DriverSession } from '../driver/driverSession';
 import { clearSentWork } from './clearSentWork';
 import { isWaiting } from './entries';
-import { readShelf } from './keeping';
+import { restoreEntries } from './outboxThunks';
 import { entriesKept, outboxRestored } from './outboxSlice';
 import { createSenders } from './sending';
 
 /** Resolves once the work on disk is in the store, or has failed to be read for now. */
-export async function runOutbox(duty: Duty) {
-  const { dispatch, owner, signal, noteFault, onEvent, startLane } = duty;
-  const send = createSenders(duty);
-  const trail = startLane(send.trail);
-  const lanes = {
-    step: startLane(send.steps),
-    signature: startLane(() => send.proofs('signature')),
-    photo: startLane(() => send.proofs('photo')),
+export async function runOutbox(session: DriverSession) {
+  const { dispatch, owner, signal, noteFault, onEvent, startRetryLoop } =
+    session;
+  const send = createSenders(session);
+  const trail = startRetryLoop(send.trail);
+  const loops = {
+    step: startRetryLoop(send.steps),
+    signature: startRetryLoop(() => send.proofs('signature')),
+    photo: startRetryLoop(() => send.proofs('photo')),
     shift: trail,
   };
 
   onEvent(entriesKept, ({ payload }) => {
     for (const { kind } of payload.entries.filter(isWaiting))
-      if (kind !== 'point') lanes[kind].wake();
+      if (kind !== 'point') loops[kind].runNow();
   });
   onEvent(
     outboxRestored,
     (_, before) =>
       before.outbox.restored ||
-      Object.values(lanes).forEach(lane => lane.wake())
+      Object.values(loops).forEach(loop => loop.runNow())
   );
-  onEvent(pointsDue, trail.nudge);
-  clearSentWork(duty);
+  onEvent(pointsDue, trail.runUnlessFailing);
+  clearSentWork(session);
 
   async function readWork() {
-    await dispatch(readShelf(owner, 'work'));
+    await dispatch(restoreEntries(owner, 'work'));
     if (!signal.aborted) dispatch(outboxRestored());
   }
   await readWork().catch(noteFault('read the outbox'));
 
   // Reading again also picks up what another tab has left.
-  startLane(async () => {
+  startRetryLoop(async () => {
     await readWork();
-    await dispatch(readShelf(owner, 'points'));
-    trail.nudge();
+    await dispatch(restoreEntries(owner, 'points'));
+    trail.runUnlessFailing();
     return false;
   });
 }

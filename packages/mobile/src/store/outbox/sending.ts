@@ -9,8 +9,8 @@ import {
 } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
-import type { Duty } from '../driver/duty';
-import { tryEach } from '../driver/lane';
+import type { DriverSession } from '../driver/driverSession';
+import { tryEach } from '../driver/retryLoop';
 import { faultNoted } from '../shift/shiftSlice';
 import type {
   OutboxEntry,
@@ -20,7 +20,7 @@ import type {
   StepEntry,
   WorkEntry,
 } from './entries';
-import { removeEntries, updateEntries } from './keeping';
+import { removeEntries, updateEntries } from './outboxThunks';
 import { selectOutboxRestored, selectUnsentWork } from './outboxSelectors';
 
 const STEPS_A_CALL = 100;
@@ -40,7 +40,7 @@ export function createSenders({
   http,
   owner,
   signal,
-}: Duty) {
+}: DriverSession) {
   const unsent = () =>
     selectOutboxRestored(getState()) ? selectUnsentWork(getState()) : [];
   const note = (...entries: WorkEntry[]) =>

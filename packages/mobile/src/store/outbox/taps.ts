@@ -22,7 +22,7 @@ import {
   nextOrder,
   removeEntries,
   updateEntries,
-} from './keeping';
+} from './outboxThunks';
 import { selectWork } from './outboxSelectors';
 import { TapError } from './TapError';
 

@@ -8,7 +8,7 @@ import {
 import type { DeviceInfo, LocationPermission } from '../../device/types';
 import { selectClockOffset } from '../connectionSlice';
 import { shiftTicked } from '../driver/driverEvents';
-import type { Duty } from '../driver/duty';
+import type { DriverSession } from '../driver/driverSession';
 import { changesReceived, screenFailed } from '../events';
 import { selectUnsentWork } from '../outbox/outboxSelectors';
 import type { RootState } from '../types';
@@ -58,8 +58,8 @@ export function reportDiagnostics({
   untilEnd,
   onChange,
   onEvent,
-  startLane,
-}: Duty) {
+  startRetryLoop,
+}: DriverSession) {
   let last: { report: DiagnosticsReport; sentAt: number } | undefined;
 
   function isDue(state: RootState, status: LocationPermission['status']) {
@@ -71,7 +71,7 @@ export function reportDiagnostics({
     return hasElapsed(troubled ? MINUTE_MS : ROUTINE_MS, last.sentAt);
   }
 
-  const lane = startLane(async () => {
+  const loop = startRetryLoop(async () => {
     const status = selectStatus(getState());
     if (!status || !isDue(getState(), status)) return false;
     const info = await device.readInfo();
@@ -93,8 +93,8 @@ export function reportDiagnostics({
       await Promise.allSettled([slices.saved(shiftSlice)]);
     })
   );
-  onEvent(shiftTicked, lane.nudge);
-  onEvent(changesReceived, lane.nudge);
-  onChange(selectStatus, lane.nudge);
-  onChange(selectUnsentCount, count => count === 0 && lane.nudge());
+  onEvent(shiftTicked, loop.runUnlessFailing);
+  onEvent(changesReceived, loop.runUnlessFailing);
+  onChange(selectStatus, loop.runUnlessFailing);
+  onChange(selectUnsentCount, count => count === 0 && loop.runUnlessFailing());
 }

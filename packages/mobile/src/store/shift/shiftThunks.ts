@@ -4,7 +4,7 @@ import { v4 as uuid } from 'uuid';
 import { selectOffline } from '../connectionSlice';
 import { sendingRequested } from '../driver/driverEvents';
 import { selectOnShift, serverNow } from '../driver/driverSelectors';
-import { keepEntries, nextOrder } from '../outbox/keeping';
+import { keepEntries, nextOrder } from '../outbox/outboxThunks';
 import {
   selectUnsentPointCount,
   selectUnsentWork,

@@ -6,7 +6,7 @@ import {
   selectOnShift,
   serverToday,
 } from '../driver/driverSelectors';
-import type { Duty } from '../driver/duty';
+import type { DriverSession } from '../driver/driverSession';
 import { NEWS_TITLE, summariseNews } from '../driver/routeNews';
 import type { RootState } from '../types';
 import { selectNews, selectPermission, selectResting } from './shiftSlice';
@@ -32,7 +32,7 @@ export function showShiftNotice({
   noteFault,
   onChange,
   during,
-}: Duty) {
+}: DriverSession) {
   const fault = noteFault('change the on-shift notification');
   function show() {
     if (selectOnShift(getState()))

@@ -5,8 +5,8 @@ import type { LocationFix } from '../../device/types';
 import { selectClockOffset, selectForeground } from '../connectionSlice';
 import { pointsDue, shiftTicked } from '../driver/driverEvents';
 import { selectMyTasks, selectOnShift } from '../driver/driverSelectors';
-import type { Duty } from '../driver/duty';
-import { keepEntries } from '../outbox/keeping';
+import type { DriverSession } from '../driver/driverSession';
+import { keepEntries } from '../outbox/outboxThunks';
 import {
   hasElapsed,
   idlenessOf,
@@ -19,7 +19,12 @@ import { fixTaken, idlenessChanged, permissionChecked } from './shiftSlice';
 /** Keeps the dispatcher's map live without waking the radio for every point. */
 const BATCH_MS = 15_000;
 
-function restWhenIdle({ dispatch, getState, onChange, onEvent }: Duty) {
+function restWhenIdle({
+  dispatch,
+  getState,
+  onChange,
+  onEvent,
+}: DriverSession) {
   function review() {
     const state = getState();
     const idleness = idlenessOf(state);
@@ -35,7 +40,7 @@ function restWhenIdle({ dispatch, getState, onChange, onEvent }: Duty) {
   review();
 }
 
-export function trackLocation(duty: Duty) {
+export function trackLocation(session: DriverSession) {
   const {
     device: { location },
     dispatch,
@@ -43,7 +48,7 @@ export function trackLocation(duty: Duty) {
     noteFault,
     onChange,
     during,
-  } = duty;
+  } = session;
   let lastKept: LocationFix | null = null;
   let batchedAt = 0;
   let tickedAt = Date.now();
@@ -95,7 +100,7 @@ export function trackLocation(duty: Duty) {
     ).then(batchIfDue, batchIfDue);
   }
 
-  restWhenIdle(duty);
+  restWhenIdle(session);
   during(selectOnShift, () => location.tick(SAMPLE_MS, tick));
   during(selectSampling, () => {
     lastKept = null;

@@ -34,7 +34,7 @@ test('a driver may take exactly these steps', () => {
     arrive: 'en_route',
     load: 'arrived',
     complete: 'arrived loading',
-    put_back: 'en_route',
+    put_back: 'en_route arrived loading',
     fail: 'unassigned assigned en_route arrived loading',
   });
 });

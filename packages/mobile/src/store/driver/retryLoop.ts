@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@vanward/shared';
 import { backoffMs } from '../../helpers/backoff';
 
 /** `workNext` answers whether it found anything to do, and rejects if that should be tried again later. */
-export function openLane(
+export function createRetryLoop(
   signal: AbortSignal,
   workNext: () => Promise<boolean>
 ) {
@@ -26,22 +26,22 @@ export function openLane(
     }
     running = false;
     if (failures > 0 && !signal.aborted)
-      retry = setTimeout(wake, backoffMs(failures, MINUTE_MS));
+      retry = setTimeout(runNow, backoffMs(failures, MINUTE_MS));
   }
 
   /** Tries now, cutting short any wait. */
-  function wake() {
+  function runNow() {
     clearTimeout(retry);
     wanted = true;
     if (!running) void run();
   }
 
-  /** Tries now, unless the lane is waiting after a failure. */
-  function nudge() {
-    if (failures === 0) wake();
+  /** Tries now, unless the loop is waiting after a failure. */
+  function runUnlessFailing() {
+    if (failures === 0) runNow();
   }
 
-  return { wake, nudge };
+  return { runNow, runUnlessFailing };
 }
 
 /** Works on each item in turn. One that fails holds up no other, and the first failure is thrown at the end. */

@@ -3,7 +3,7 @@ import { FileError } from '../../device/FileError';
 import { faultNoted } from '../shift/shiftSlice';
 import type { AppThunk, RootState } from '../types';
 import type { OutboxEntry } from './entries';
-import { outboxDisk, type Shelf } from './outboxDisk';
+import { outboxDisk, type OutboxList } from './outboxDisk';
 import { entriesKept, entriesRemoved } from './outboxSlice';
 import { TapError } from './TapError';
 
@@ -54,12 +54,12 @@ export const updateEntries = inStoreThenOnDisk(entriesKept, 'write');
 export const removeEntries = inStoreThenOnDisk(entriesRemoved, 'remove');
 
 /** Adds what an earlier run or another tab has left on disk. Rejects if the disk cannot be read. */
-export const readShelf =
-  (owner: string, shelf: Shelf): AppThunk =>
+export const restoreEntries =
+  (owner: string, list: OutboxList): AppThunk =>
   async (dispatch, getState, { device }) => {
-    const heldIds = () => new Set(getState().outbox[shelf].map(({ id }) => id));
+    const heldIds = () => new Set(getState().outbox[list].map(({ id }) => id));
     const { entries, damaged } = await outboxDisk(device, owner).read(
-      shelf,
+      list,
       heldIds()
     );
     const heldMeanwhile = heldIds();

@@ -5,9 +5,9 @@ import { selectForeground, selectOffline } from '../connectionSlice';
 import { faultNoted } from '../shift/shiftSlice';
 import type { AppDispatch, RootState, StoreParts } from '../types';
 import { sendingRequested } from './driverEvents';
-import { openLane } from './lane';
+import { createRetryLoop } from './retryLoop';
 
-interface DutyParts extends StoreParts {
+interface SessionParts extends StoreParts {
   dispatch: AppDispatch;
   getState: () => RootState;
   /** Whose outbox is open. */
@@ -15,7 +15,7 @@ interface DutyParts extends StoreParts {
   signal: AbortSignal;
 }
 
-export function createDuty(parts: DutyParts) {
+export function createDriverSession(parts: SessionParts) {
   const { device, dispatch, getState, listen, signal } = parts;
 
   const stops: Unsubscribe[] = [];
@@ -67,15 +67,15 @@ export function createDuty(parts: DutyParts) {
   const noteFault = (attempt: string) => (error: unknown) =>
     void dispatch(faultNoted(`Could not ${attempt}: ${String(error)}`));
 
-  /** A lane that starts at once, and tries again whenever there is new hope of an answer. */
-  function startLane(workNext: () => Promise<boolean>) {
-    const lane = openLane(signal, workNext);
-    onChange(selectOffline, offline => offline || lane.wake());
-    onChange(selectForeground, foreground => foreground && lane.wake());
-    onEvent(sendingRequested, lane.wake);
-    untilEnd(device.connectivity.subscribe(online => online && lane.wake()));
-    lane.wake();
-    return lane;
+  /** A loop that starts at once, and tries again whenever there is new hope of an answer. */
+  function startRetryLoop(workNext: () => Promise<boolean>) {
+    const loop = createRetryLoop(signal, workNext);
+    onChange(selectOffline, offline => offline || loop.runNow());
+    onChange(selectForeground, foreground => foreground && loop.runNow());
+    onEvent(sendingRequested, loop.runNow);
+    untilEnd(device.connectivity.subscribe(online => online && loop.runNow()));
+    loop.runNow();
+    return loop;
   }
 
   return {
@@ -85,8 +85,8 @@ export function createDuty(parts: DutyParts) {
     onEvent,
     during,
     noteFault,
-    startLane,
+    startRetryLoop,
   };
 }
 
-export type Duty = ReturnType<typeof createDuty>;
+export type DriverSession = ReturnType<typeof createDriverSession>;

@@ -9,7 +9,7 @@ import { showShiftNotice } from '../shift/showShiftNotice';
 import { trackLocation } from '../shift/trackLocation';
 import type { AppThunk, RootState, StoreParts } from '../types';
 import { downloadAhead } from './downloadAhead';
-import { createDuty, type Duty } from './duty';
+import { createDriverSession, type DriverSession } from './driverSession';
 import { followRoute } from './followRoute';
 
 const started = new WeakMap<StoreParts, Promise<void>>();
@@ -22,9 +22,9 @@ function selectOwner(state: RootState) {
     : null;
 }
 
-async function run(duty: Duty) {
-  await runOutbox(duty);
-  if (duty.signal.aborted) return;
+async function run(session: DriverSession) {
+  await runOutbox(session);
+  if (session.signal.aborted) return;
   for (const start of [
     trackLocation,
     followRoute,
@@ -32,33 +32,34 @@ async function run(duty: Duty) {
     downloadAhead,
     reportDiagnostics,
   ])
-    start(duty);
+    start(session);
 }
 
 /** Resolves once the screens can be shown. Calling it again changes nothing. */
-export const startDuty = (): AppThunk => async (dispatch, getState, parts) => {
-  parts.slices.add(outboxSlice);
-  await parts.slices.addPersisted(shiftSlice, {
-    version: 1,
-    blacklist: ['permission', 'lastFix'],
-  });
-  const owner = selectOwner(getState());
-  if (owner && !started.has(parts)) {
-    const session = new AbortController();
-    const duty = createDuty({
-      ...parts,
-      dispatch,
-      getState,
-      owner,
-      signal: session.signal,
+export const startDriverSession =
+  (): AppThunk => async (dispatch, getState, parts) => {
+    parts.slices.add(outboxSlice);
+    await parts.slices.addPersisted(shiftSlice, {
+      version: 1,
+      blacklist: ['permission', 'lastFix'],
     });
-    dispatch(outboxOwnerChanged(owner));
-    duty.onChange(selectOwner, () => {
-      started.delete(parts);
-      session.abort();
-      dispatch(outboxOwnerChanged(null));
-    });
-    started.set(parts, run(duty));
-  }
-  await started.get(parts);
-};
+    const owner = selectOwner(getState());
+    if (owner && !started.has(parts)) {
+      const lifetime = new AbortController();
+      const session = createDriverSession({
+        ...parts,
+        dispatch,
+        getState,
+        owner,
+        signal: lifetime.signal,
+      });
+      dispatch(outboxOwnerChanged(owner));
+      session.onChange(selectOwner, () => {
+        started.delete(parts);
+        lifetime.abort();
+        dispatch(outboxOwnerChanged(null));
+      });
+      started.set(parts, run(session));
+    }
+    await started.get(parts);
+  };
