@@ -21,6 +21,10 @@ const anyWorkspace = forbid(
   '^@vanward/',
   'This package imports no other workspace.'
 );
+const allButScheduler = forbid(
+  '^@vanward/(?!shared/schedule$)',
+  'The planner imports only the scheduler.'
+);
 const theApp = forbid(
   '^@vanward/mobile',
   'The server does not import the app.'
@@ -94,7 +98,8 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  restrictImports('packages/{shared,planner,region}/**/*.ts', anyWorkspace),
+  restrictImports('packages/{shared,region}/**/*.ts', anyWorkspace),
+  restrictImports('packages/planner/**/*.ts', allButScheduler),
   restrictImports('packages/server/**/*.ts', theApp),
   restrictImports(
     'packages/server/src/{http,middleware}/**/*.ts',

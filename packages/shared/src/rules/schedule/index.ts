@@ -1,0 +1,5 @@
+// The scheduler, which imports nothing else, so that the planner can use it too.
+export type * from './types';
+export { loadsAlong, peakOf } from './loads';
+export { scheduleRoute } from './scheduleRoute';
+export { latenessAt, serviceStart, timeRoute } from './timeRoute';
