@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import prettier from 'eslint-config-prettier';
 import reactHooks from 'eslint-plugin-react-hooks';
@@ -54,6 +55,50 @@ const restrictImports = (files, ...patterns) => ({
   },
 });
 
+const SERVICES = 'packages/server/src/services';
+
+/** Lowest first: each imports only those before it. No service imports one that is not listed. */
+const SERVICE_LAYERS = [
+  'turns',
+  'rows',
+  'mail',
+  'addresses',
+  'region',
+  'roads',
+  'routes',
+  'visits',
+  'tasks',
+  'files',
+  'locations',
+  'actions',
+  'team',
+  'accounts',
+  'planning',
+  'tracking',
+  'analytics',
+  'printing',
+  'spreadsheets',
+  'live',
+];
+
+const serviceFolders = readdirSync(new URL(SERVICES, import.meta.url), {
+  withFileTypes: true,
+}).flatMap(entry => (entry.isDirectory() ? entry.name : []));
+
+function serviceLayer(folder) {
+  const place = SERVICE_LAYERS.indexOf(folder);
+  const below = place < 0 ? SERVICE_LAYERS : SERVICE_LAYERS.slice(0, place);
+  const others = serviceFolders.filter(name => !below.includes(name));
+  return restrictImports(
+    `${SERVICES}/${folder}/**/*.ts`,
+    theApp,
+    forbid(
+      `^(\\.\\./)+(http|middleware|${others.join('|')})/`,
+      'A service imports only those before it in SERVICE_LAYERS.'
+    )
+  );
+}
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -101,6 +146,31 @@ export default defineConfig(
   restrictImports('packages/{shared,region}/**/*.ts', anyWorkspace),
   restrictImports('packages/planner/**/*.ts', allButScheduler),
   restrictImports('packages/server/**/*.ts', theApp),
+  restrictImports(
+    'packages/server/src/db/**/*.ts',
+    theApp,
+    forbid('/services/', 'The database lies below the services.')
+  ),
+  restrictImports(
+    `${SERVICES}/*.ts`,
+    theApp,
+    forbid('^\\./\\w+/', 'What all services share imports none of them.')
+  ),
+  serviceFolders.map(serviceLayer),
+  {
+    files: [`${SERVICES}/**/*.ts`],
+    ignores: [...TESTS, `${SERVICES}/rows/*`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.property.name="update"][arguments.0.name=/^(tasks|routes|members|organisations)$/]',
+          message: 'Write it in services/rows, which tells the drivers.',
+        },
+      ],
+    },
+  },
   restrictImports(
     'packages/server/src/{http,middleware}/**/*.ts',
     theApp,

@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import type { Point, Route, Task, TaskDraft } from '@vanward/shared';
 import fc from 'fast-check';
 import { sampleTown, writeSampleTown } from '../../dev/town';
-import { changeOrg } from '../../packages/server/src/services/live/changeOrg';
+import { changeOrg } from '../../packages/server/src/db/changeOrg';
 import { importArea } from '../../packages/server/src/services/region/importArea';
-import { createTasks } from '../../packages/server/src/services/tasks/write';
+import { createTasks } from '../../packages/server/src/services/tasks/createTasks';
 import { addressesIn } from './addresses/accuracy';
 import type { Firm, Person } from './firm';
 import type { TestServer } from './server';
@@ -47,6 +47,7 @@ export function addTasks(
     role: 'admin',
     timezone,
     seq: 0,
+    listSeq: 0,
   } as const;
   const date = today();
   return changeOrg(context, orgId, change =>

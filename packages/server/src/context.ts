@@ -5,7 +5,7 @@ import type { Database } from './db/database';
 import type { JobQueue } from './jobs/queue';
 import type { FileStore } from './services/files/fileStore';
 import type { Limits } from './services/limits';
-import type { ChangeFeed } from './services/live/changeFeed';
+import type { ChangeFeed } from './db/changeFeed';
 import type { MailChannel } from './services/mail/channels';
 import type { Solver } from './services/planning/solving/Solver';
 import type { Roads } from './services/roads/types';

@@ -3,13 +3,13 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
-import { buildApp, messageClassesOf } from './app';
+import { buildApp } from './app';
 import { SetupError } from './config/settings';
 import type { ServerContext, ServerParts } from './context';
 import { jobHandlers } from './jobs/handlers';
 import { openJobQueue } from './jobs/queue';
 import { openLimits } from './services/limits';
-import { ChangeFeed } from './services/live/changeFeed';
+import { ChangeFeed } from './db/changeFeed';
 import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
 import { Solver } from './services/planning/solving/Solver';
 import { openTurns } from './services/turns/turns';
@@ -47,10 +47,7 @@ export async function launchServer(
   const measurer = new RouteMeasurer(context);
 
   const app = buildApp(context, site);
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, ...messageClassesOf(app) },
-    app
-  );
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   server.listen({ port: settings.PORT, host: settings.HOST, backlog: 4096 });
   await once(server, 'listening').catch((error: Error) => {
     throw new SetupError(

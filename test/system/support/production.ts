@@ -5,8 +5,8 @@ import {
   serverSettings,
 } from '../../../packages/server/src/config/settings';
 import { openParts } from '../../../packages/server/src/parts';
-import { ChangeFeed } from '../../../packages/server/src/services/live/changeFeed';
 import { openTurns } from '../../../packages/server/src/services/turns/turns';
+import { ChangeFeed } from '../../../packages/server/src/db/changeFeed';
 import { apiClient } from '../../support/apiClient';
 import type { Person } from '../../support/firm';
 import { buildRelease, type Release } from '../../support/release';

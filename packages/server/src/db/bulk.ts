@@ -1,4 +1,4 @@
-// Prepared statements that take any number of rows or keys in one parameter. Calls made together share one.
+// Prepared statements that take any number of rows or keys in one parameter.
 import {
   and,
   eq,
@@ -10,7 +10,6 @@ import {
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { prepared, type Queryable } from './database';
-import { together } from './together';
 
 /** `column` is in the array given for the placeholder `name`. */
 export const isAnyOf = (column: PgColumn, name: string) =>
@@ -26,33 +25,11 @@ const columnsOf = (table: PgTable): Columns =>
   Object.entries(getTableColumns(table));
 
 /** The rows given as JSON for the placeholder `rows`, as a table named `given` with those columns. */
-export const givenRows = (...columns: string[]) =>
-  sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(columns.join())})`;
-
-const definitionsOf = (columns: Columns) =>
-  columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
-
-export const askedKeys = (...columns: string[]) =>
-  givenRows('asker integer', ...columns);
-export const asker = sql<number>`given.asker`;
-
-/** Runs a statement that selects `{ asker, row }` from `askedKeys`, and gives each caller the rows of their own keys. */
-export function lookUp<Key extends object, Row>(
-  statement: (db: Queryable) => {
-    execute(given: { rows: string }): Promise<{ asker: number; row: Row }[]>;
-  }
-) {
-  const find = together(async (db: Queryable, asks: readonly Key[][]) => {
-    const rows = JSON.stringify(
-      asks.flatMap((keys, asker) => keys.map(key => ({ asker, ...key })))
-    );
-    const found = asks.map((): Row[] => []);
-    for (const { asker, row } of await statement(db).execute({ rows }))
-      found[asker]?.push(row);
-    return found;
-  });
-  return async (db: Queryable, keys: Key[]) =>
-    keys.length > 0 ? find(db, keys) : [];
+function givenRows(columns: Columns) {
+  const definitions = columns.map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`
+  );
+  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(definitions.join())})`;
 }
 
 /**
@@ -77,14 +54,17 @@ export function rowFinder<
   const statement = prepared(db => {
     const matches = db.select().from<PgTable>(table).where(isGiven);
     return db
-      .select({ asker, row: getTableColumns<PgTable>(table) })
-      .from(askedKeys(...definitionsOf(columns)))
+      .select(getTableColumns<PgTable>(table))
+      .from(givenRows(columns))
       .crossJoinLateral(
         (order ? matches.orderBy(...order) : matches.limit(1)).as(name)
       )
       .prepare(`find_${name}_by_${key.join('_')}`);
   });
-  return lookUp<Pick<Row, Key>, Row>(statement);
+  return async (db: Queryable, keys: Pick<Row, Key>[]): Promise<Row[]> =>
+    keys.length > 0
+      ? statement(db).execute({ rows: JSON.stringify(keys) })
+      : [];
 }
 
 const newValues = (table: PgTable): Record<string, SQL> =>
@@ -103,19 +83,14 @@ export function rowWriter<Table extends PgTable>(
   const statement = prepared(db => {
     const insert = db
       .insert<PgTable>(table)
-      .select(
-        sql`select * from ${givenRows(...definitionsOf(columnsOf(table)))}`
-      );
+      .select(sql`select * from ${givenRows(columnsOf(table))}`);
     const write = key
       ? insert.onConflictDoUpdate({ target: key, set: newValues(table) })
       : insert;
     return write.prepare(`${key ? 'write' : 'insert'}_${getTableName(table)}`);
   });
-  const write = together(async (db: Queryable, asks: readonly object[][]) => {
-    await statement(db).execute({ rows: JSON.stringify(asks.flat()) });
-    return asks.map(() => undefined);
-  });
   return async (db: Queryable, rows: Table['$inferSelect'][]) => {
-    if (rows.length > 0) await write(db, rows);
+    if (rows.length > 0)
+      await statement(db).execute({ rows: JSON.stringify(rows) });
   };
 }

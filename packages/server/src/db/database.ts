@@ -1,5 +1,4 @@
 // The database, transactions and prepared statements.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from '../config/log';
@@ -7,8 +6,8 @@ import { memoize } from '../memoize';
 import { openPool, type PoolSettings } from './pool';
 
 /** The pool, or one connection inside a transaction. */
-export type Queryable = NodePgDatabase;
-export type Database = Queryable & { $client: pg.Pool };
+export type Queryable = NodePgDatabase & { $client: Pick<pg.Pool, 'query'> };
+export type Database = NodePgDatabase & { $client: pg.Pool };
 
 const casing = 'snake_case';
 
@@ -42,8 +41,6 @@ export async function inTransaction<Result>(
       throw new Error('The transaction was rolled back');
     return result;
   } catch (error) {
-    // Rows that are still being gathered must be sent before the rollback, not after it.
-    await nextTurn();
     await client.query('rollback');
     throw error;
   } finally {

@@ -1,7 +1,7 @@
 // Background work on pg-boss: each job runs in one of the server processes, and again if it fails.
 import PgBoss from 'pg-boss';
 import type { Log } from '../config/log';
-import type { Database } from '../db/database';
+import type { Database, Queryable } from '../db/database';
 import { withSchemaLock } from '../db/migrate';
 
 /** Jobs carry ids only, never a secret. */
@@ -23,21 +23,26 @@ const FOR_HALF_A_DAY = {
   expireInSeconds: 120,
 };
 
-const RETRIES: Record<JobName, PgBoss.SendOptions> = {
+const RETRIES: Record<
+  JobName,
+  PgBoss.RetryOptions & { expireInSeconds: number }
+> = {
   // Someone is waiting, and the code lasts only ten minutes.
   'mail-code': { retryLimit: 120, retryDelay: 5, expireInSeconds: 60 },
   'mail-invite': FOR_HALF_A_DAY,
   'mail-tracking-link': FOR_HALF_A_DAY,
-  sweep: { retryLimit: 0, expireInMinutes: 55 },
+  sweep: { retryLimit: 0, expireInSeconds: 55 * 60 },
 };
 
 const HOURLY = '17 * * * *';
 const BATCH_SIZE = 10;
 
+const through = ({ $client }: Queryable): PgBoss.Db => ({
+  executeSql: (text, values) => $client.query(text, values),
+});
+
 export async function openJobQueue(db: Database, log: Log) {
-  const boss = new PgBoss({
-    db: { executeSql: (text, values) => db.$client.query(text, values) },
-  });
+  const boss = new PgBoss({ db: through(db) });
   boss.on('error', err => log.warn({ err }, 'Background jobs interrupted'));
   const names = Object.keys(RETRIES) as JobName[];
   await withSchemaLock(db, async () => {
@@ -47,7 +52,7 @@ export async function openJobQueue(db: Database, log: Log) {
   const workerIds = new Map<JobName, string>();
 
   /** Saves waiting for the worker's next look at the queue. */
-  function nudge(name: JobName) {
+  function wakeWorker(name: JobName) {
     const workerId = workerIds.get(name);
     if (workerId) boss.notifyWorker(workerId);
   }
@@ -68,7 +73,7 @@ export async function openJobQueue(db: Database, log: Log) {
       );
       // Not sooner: pg-boss then completes the whole batch, which would take in a retry under way elsewhere.
       if (failedIds.length > 0) await boss.fail(name, failedIds);
-      nudge(name);
+      wakeWorker(name);
     };
     workerIds.set(
       name,
@@ -77,10 +82,22 @@ export async function openJobQueue(db: Database, log: Log) {
   }
 
   return {
+    /** For a job that follows from no write. Any other is queued by `change.enqueue`. */
     async enqueue<Name extends JobName>(name: Name, data: JobData[Name]) {
       await boss.send(name, data, RETRIES[name]);
-      nudge(name);
+      wakeWorker(name);
     },
+    async enqueueIn<Name extends JobName>(
+      tx: Queryable,
+      name: Name,
+      items: JobData[Name][]
+    ) {
+      await boss.insert(
+        items.map(data => ({ name, data, ...RETRIES[name] })),
+        { db: through(tx) }
+      );
+    },
+    wakeWorker,
     async work(handlers: JobHandlers) {
       for (const name of names) await startWorker(name, handlers);
       await boss.schedule('sweep', HOURLY, {}, RETRIES.sweep);

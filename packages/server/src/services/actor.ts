@@ -9,6 +9,8 @@ export interface Actor {
   timezone: string;
   /** The organisation's change counter, read with the session and so before any row. */
   seq: number;
+  /** The counter when a driver's own list last changed. */
+  listSeq: number;
 }
 
 /** A signed-in person, with or without an organisation. */

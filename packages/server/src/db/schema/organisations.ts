@@ -66,6 +66,8 @@ export const members = pgTable(
     startPlace: jsonb().$type<Place>(),
     endPlace: jsonb().$type<Place>(),
     seq: changeSeq(),
+    /** The counter when anything on a driver's phone last changed. */
+    listSeq: changeSeq().default(0),
   },
   table => [
     uniqueIndex('members_one_active_membership')

@@ -1,9 +1,11 @@
 // Tasks, and moving them between routes.
 import { routeApi, taskApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
-import { moveTasks } from '../../services/routes/moves';
+import { moveTasks } from '../../services/tasks/moves';
 import { readTaskDetail } from '../../services/tasks/detail';
-import { createTask, retryTask, updateTask } from '../../services/tasks/editor';
+import { createTask } from '../../services/tasks/createTasks';
+import { retryTask } from '../../services/tasks/retryTask';
+import { updateTask } from '../../services/tasks/updateTasks';
 
 export const taskRoutes = [
   serve(taskApi.create, ({ context, actor, body }) =>

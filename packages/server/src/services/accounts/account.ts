@@ -12,16 +12,16 @@ import {
 } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict, notFound } from '../errors';
-import { changeOrg } from '../live/changeOrg';
+import { changeOrg } from '../../db/changeOrg';
 import { eraseLocations } from '../locations/erase';
 import { listOfferedInvites } from '../team/invites';
 import {
   saveMember,
   selectMembers,
   type MemberChanges,
-} from '../team/memberRows';
+} from '../rows/memberRows';
 import { changeMembership } from '../team/membership';
-import { readOrganisation } from '../team/organisations';
+import { readOrganisation } from '../rows/organisationRows';
 
 export async function readAccount(
   context: ServerContext,

@@ -29,6 +29,7 @@ const activeActors = prepared(db =>
       role: members.role,
       timezone: organisations.timezone,
       seq: changeCounters.seq,
+      listSeq: members.listSeq,
     })
     .from(members)
     .innerJoin(organisations, eq(organisations.id, members.orgId))
@@ -43,12 +44,14 @@ const actorFields = ({
   role,
   timezone,
   seq,
+  listSeq,
 }: ReturnType<typeof activeActors>) => ({
   memberId,
   orgId,
   role,
   timezone,
   seq,
+  listSeq,
 });
 
 const sessionsByHash = prepared(db => {

@@ -8,8 +8,8 @@ import {
   type TaskState,
 } from '@vanward/shared';
 import type { Actor } from '../actor';
-import { nextVersion } from '../tasks/edits';
-import type { TaskRow } from '../tasks/taskRows';
+import { nextVersion } from '../tasks/buildTask';
+import type { TaskRow } from '../rows/taskRows';
 import type { Ledger } from './ledger';
 import type { Verdict } from './settle';
 

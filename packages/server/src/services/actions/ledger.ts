@@ -1,7 +1,7 @@
 // What a batch of actions needs to know, read once, and what it changes, gathered for one write.
 import type { ActionResult, Proof, TaskAction } from '@vanward/shared';
-import { and, eq, sql } from 'drizzle-orm';
-import { askedKeys, asker, lookUp, rowFinder, rowWriter } from '../../db/bulk';
+import { and, eq, max, sql } from 'drizzle-orm';
+import { rowFinder, rowWriter } from '../../db/bulk';
 import { onlyRow, prepared } from '../../db/database';
 import {
   actionResults,
@@ -11,11 +11,11 @@ import {
   tasks,
 } from '../../db/schema';
 import type { Actor } from '../actor';
-import { listProofs } from '../files/fileRows';
-import type { OrgChange } from '../live/changeOrg';
-import { loadHistories, type NewEvent } from '../tasks/history';
-import { saveTasks } from '../tasks/save';
-import { loadTasks, requireTask, type TaskRow } from '../tasks/taskRows';
+import { listProofs } from '../rows/fileRows';
+import type { OrgChange } from '../../db/changeOrg';
+import { loadHistories, type NewEvent } from '../rows/eventRows';
+import { saveTasks } from '../tasks/saveTasks';
+import { loadTasks, requireTask, type TaskRow } from '../rows/taskRows';
 import type { Holding } from './settle';
 
 export interface Ledger {
@@ -39,26 +39,21 @@ const findHoldings = rowFinder(
   [pastHoldings.untilVersion]
 );
 
-const driversProgress = prepared(db => {
-  const member = sql`given.id`;
+const driverProgress = prepared(db => {
+  const memberId = sql.placeholder('memberId');
+  const activeTask = db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(eq(tasks.driverId, memberId), isUnderWay(tasks.state)));
   return db
     .select({
-      asker,
-      row: {
-        lastStepAt:
-          sql`(select max(at) from ${taskEvents} where member_id = ${member} and by_driver)`.mapWith(
-            taskEvents.at
-          ),
-        activeTaskId: sql<
-          string | null
-        >`(select id from ${tasks} where ${and(eq(tasks.driverId, member), isUnderWay(tasks.state))})`,
-      },
+      lastStepAt: max(taskEvents.at),
+      activeTaskId: sql<string | null>`${activeTask}`,
     })
-    .from(askedKeys('id uuid'))
-    .prepare('drivers_progress');
+    .from(taskEvents)
+    .where(and(eq(taskEvents.memberId, memberId), sql`${taskEvents.byDriver}`))
+    .prepare('driver_progress');
 });
-
-const findProgress = lookUp(driversProgress);
 
 export async function openLedger(
   { tx, orgId }: OrgChange,
@@ -72,7 +67,7 @@ export async function openLedger(
       tx,
       actions.map(({ id }) => ({ memberId, id }))
     ),
-    findProgress(tx, [{ id: memberId }]),
+    driverProgress(tx).execute({ memberId }),
     loadHistories(tx, orgId, taskIds),
     actions.some(action => action.type === 'complete')
       ? listProofs(tx, orgId, taskIds)

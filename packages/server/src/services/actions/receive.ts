@@ -6,17 +6,13 @@ import {
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
-import { changeOrgBriefly } from '../live/briefChanges';
-import { changeOrg } from '../live/changeOrg';
-import { currentEra, readCursor } from '../live/cursor';
-import { mayRead, showTasks, type TaskRow } from '../tasks/taskRows';
-import { readOrganisation } from '../team/organisations';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { currentEra, readCursor } from '../../db/cursor';
+import { mayRead, showTasks, type TaskRow } from '../rows/taskRows';
+import { readOrganisation } from '../rows/organisationRows';
 import { enactVerdict } from './enact';
 import { openLedger, saveLedger, type Ledger } from './ledger';
 import { NO_SUCH_TASK, settleDispatcherStep, settleDriverStep } from './settle';
-
-/** More is a replay after time offline, which would hold up those who shared its commit. */
-const FEW_ACTIONS = 4;
 
 interface Batch {
   ledger: Ledger;
@@ -74,18 +70,17 @@ const startedWithClientMail = ({ newEvents, tasks }: Ledger) =>
     )
     .map(event => event.taskId);
 
-async function mailTrackingLinks(
-  { db, jobs }: ServerContext,
-  orgId: string,
-  taskIds: string[]
-) {
+async function mailTrackingLinks(change: OrgChange, taskIds: string[]) {
+  const { tx, orgId } = change;
   if (
     taskIds.length === 0 ||
-    !(await readOrganisation(db, orgId)).mailTrackingLinks
+    !(await readOrganisation(tx, orgId)).mailTrackingLinks
   )
     return;
-  for (const taskId of new Set(taskIds))
-    await jobs.enqueue('mail-tracking-link', { orgId, taskId });
+  await change.enqueue(
+    'mail-tracking-link',
+    [...new Set(taskIds)].map(taskId => ({ orgId, taskId }))
+  );
 }
 
 export async function receiveActions(
@@ -94,29 +89,15 @@ export async function receiveActions(
   actions: TaskAction[]
 ) {
   const era = await currentEra(context.db);
-  const commit = actions.length > FEW_ACTIONS ? changeOrg : changeOrgBriefly;
-  const { startedIds, ...answer } = await commit(
-    context,
-    actor.orgId,
-    async change => {
-      const { tx, now } = change;
-      const ledger = await openLedger(change, actor, actions);
-      const results = withClockSet(actions, now).map(action =>
-        answerAction({ ledger, actor, era, now }, action)
-      );
-      const { rows, routes } = await saveLedger(change, actor, ledger);
-      const tasks = await showTasks(
-        tx,
-        rows.filter(row => mayRead(actor, row, now)),
-        routes
-      );
-      return { results, tasks, startedIds: startedWithClientMail(ledger) };
-    }
-  );
-  // The steps are safe by now, and sending them again would not bring the mail back.
-  await mailTrackingLinks(context, actor.orgId, startedIds).catch(
-    (err: unknown) =>
-      context.log.warn({ err }, 'A tracking link was not queued')
-  );
-  return answer;
+  return changeOrg(context, actor.orgId, async change => {
+    const { tx, now } = change;
+    const ledger = await openLedger(change, actor, actions);
+    const results = withClockSet(actions, now).map(action =>
+      answerAction({ ledger, actor, era, now }, action)
+    );
+    const { rows, routes } = await saveLedger(change, actor, ledger);
+    await mailTrackingLinks(change, startedWithClientMail(ledger));
+    const readable = rows.filter(row => mayRead(actor, row, now));
+    return { results, tasks: await showTasks(tx, readable, routes) };
+  });
 }

@@ -9,7 +9,7 @@ import {
   type TaskFlag,
 } from '@vanward/shared';
 import type { pastHoldings } from '../../db/schema';
-import type { TaskRow } from '../tasks/taskRows';
+import type { TaskRow } from '../rows/taskRows';
 
 export type Holding = typeof pastHoldings.$inferSelect;
 

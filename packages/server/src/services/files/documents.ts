@@ -7,11 +7,11 @@ import { onlyRow } from '../../db/database';
 import { documents } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError, notFound } from '../errors';
-import { changeOrg } from '../live/changeOrg';
-import { loadTask } from '../tasks/taskRows';
+import { changeOrg } from '../../db/changeOrg';
+import { loadTask, touchTask } from '../rows/taskRows';
 import { readDocument } from './contents';
-import { showDocument } from './fileRows';
-import { storeUpload, touchTask } from './upload';
+import { showDocument } from '../rows/fileRows';
+import { storeUpload } from './upload';
 
 export async function attachDocument(
   context: ServerContext,

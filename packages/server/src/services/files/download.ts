@@ -5,7 +5,7 @@ import type { Queryable } from '../../db/database';
 import { documents, proofs } from '../../db/schema';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
-import { loadTasks, mayRead, requireTask } from '../tasks/taskRows';
+import { loadTasks, mayRead, requireTask } from '../rows/taskRows';
 
 async function findUses(db: Queryable, orgId: string, storageKey: string) {
   const hasKey = (table: typeof documents | typeof proofs) =>

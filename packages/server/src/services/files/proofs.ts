@@ -11,10 +11,10 @@ import { onlyRow, type Queryable } from '../../db/database';
 import { pastHoldings, proofs, taskEvents } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError, invalidField, notFound } from '../errors';
-import { loadTask } from '../tasks/taskRows';
+import { loadTask, touchTask } from '../rows/taskRows';
 import { readProofImage } from './contents';
-import { showProof } from './fileRows';
-import { storeUpload, touchTask } from './upload';
+import { showProof } from '../rows/fileRows';
+import { storeUpload } from './upload';
 
 type ProofFields = ParsedInput<typeof fileApi.addProof>['body'];
 

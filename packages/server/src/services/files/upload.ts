@@ -1,12 +1,12 @@
 // The order of every upload: bytes safely on disk first, then the row that names them.
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { tasks, type proofs } from '../../db/schema';
+import type { proofs } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
-import { changeOrg, type OrgChange } from '../live/changeOrg';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { touchTask } from '../rows/taskRows';
 import type { Contents } from './contents';
 
 type FileColumns = Omit<
@@ -20,18 +20,6 @@ interface Upload<Row> {
   /** The same upload, if it came before. Throws if there is no room for a new one. */
   admit(db: Queryable): Promise<Row | undefined>;
   insert(change: OrgChange, columns: FileColumns): Promise<Row>;
-}
-
-/** Makes polls report the task. Its version stays, so that an open editor is not made stale by a file. */
-export async function touchTask(
-  { tx, orgId, seq, now }: OrgChange,
-  taskId: string,
-  changes: { signatureKey?: string } = {}
-) {
-  await tx
-    .update(tasks)
-    .set({ ...changes, seq, updatedAt: now })
-    .where(and(eq(tasks.orgId, orgId), eq(tasks.id, taskId)));
 }
 
 /** Bytes whose row is never written are left to the sweep. */

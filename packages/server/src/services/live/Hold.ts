@@ -1,7 +1,6 @@
-// One poll's wait for changes of its organisation.
+// One poll's wait for a change to what its caller watches.
 import { POLL_HOLD_MS } from '@vanward/shared';
-import type { Actor } from '../actor';
-import type { ChangeFeed } from './changeFeed';
+import type { ChangeFeed } from '../../db/changeFeed';
 
 /** Holds end on this beat, so that their last checks of access share a query. */
 const BEAT_MS = 50;
@@ -18,11 +17,11 @@ export class Hold {
 
   constructor(
     private readonly feed: ChangeFeed,
-    { orgId, seq }: Actor
+    { topic, seq }: { topic: string; seq: number }
   ) {
     // A commit may have fallen between reading the counter and now.
-    this.changed = feed.hasPassed(orgId, seq);
-    this.stopWatching = feed.watch(orgId, () => {
+    this.changed = feed.hasPassed(topic, seq);
+    this.stopWatching = feed.watch(topic, () => {
       this.changed = true;
       this.wake?.();
     });

@@ -2,8 +2,8 @@
 import { dateIn, daysBetween, MAX_POLL_DAYS } from '@vanward/shared';
 import type { Actor } from '../actor';
 import { invalidField } from '../errors';
-import { daysAround } from '../tasks/taskRows';
-import type { Days } from './news';
+import { daysAround } from '../rows/taskRows';
+import type { Days } from './changeSet';
 
 export function daysFor(actor: Actor, asked: Partial<Days>, now: Date): Days {
   const today = dateIn(now, actor.timezone);

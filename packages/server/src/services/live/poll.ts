@@ -1,16 +1,15 @@
-// The held poll: answer as soon as there is news for this caller, or when the hold ends.
+// The held poll: answer as soon as something has changed for this caller, or when the hold ends.
 import type { Changes, changesApi, ParsedInput, Task } from '@vanward/shared';
 import type { ServerContext } from '../../context';
+import { currentEra, readCursor, writeCursor } from '../../db/cursor';
 import { sharedRead } from '../../db/sharedRead';
 import type { Actor } from '../actor';
 import { listPositions } from '../locations/positions';
-import { currentEra, readCursor, writeCursor } from './cursor';
+import { NO_CHANGES, type ChangeSet } from './changeSet';
 import { daysFor } from './days';
-import { readDispatcherNews } from './dispatcherNews';
-import { readDriverNews } from './driverNews';
+import { readBoard } from './dispatcherBoard';
+import { readDriverList } from './driverList';
 import { Hold } from './Hold';
-import { NO_NEWS, type News } from './news';
-import { untouchedUntil } from './touched';
 
 type Query = ParsedInput<typeof changesApi.poll>['query'];
 
@@ -24,33 +23,27 @@ interface Connection {
 interface Question {
   actor: Actor;
   query: Query;
-  /** Up to this counter, there is known to be no news. */
-  quietUntil?: number;
 }
 
-/** Everyone in the office sees the same, and each driver their own. */
-const viewerOf = ({ role, memberId, orgId }: Actor) =>
-  `${role === 'driver' ? memberId : orgId} ${role}`;
+/** The office watches the organisation's counter, and each driver their own number. */
+const watchedBy = ({ role, orgId, seq, memberId, listSeq }: Actor) =>
+  role === 'driver' ? { topic: memberId, seq: listSeq } : { topic: orgId, seq };
 
-async function findNews(
-  context: ServerContext,
-  { actor, query, quietUntil }: Question
-) {
+async function findChanges(context: ServerContext, { actor, query }: Question) {
   const days = daysFor(actor, query, context.clock.now());
-  const view = `${viewerOf(actor)} ${days.from} ${days.to}`;
+  const watched = watchedBy(actor);
+  const view = `${watched.topic} ${actor.role} ${days.from} ${days.to}`;
   const era = await currentEra(context.db);
   const given = readCursor(query.cursor, view);
-  const cursor = given?.era === era && given.seq <= actor.seq ? given : null;
-  if (query.cursor && cursor?.seq === actor.seq)
-    return { news: NO_NEWS, cursor: query.cursor };
-  if (cursor && quietUntil === actor.seq)
-    return {
-      news: NO_NEWS,
-      cursor: writeCursor({ ...cursor, seq: quietUntil }, view),
-    };
-  const read = actor.role === 'driver' ? readDriverNews : readDispatcherNews;
-  const { news, ...reached } = await read(context, actor, days, cursor);
-  return { news, cursor: writeCursor({ era, ...reached }, view) };
+  const since =
+    given?.era === era && given.seq <= watched.seq ? given.seq : undefined;
+  if (query.cursor && since === watched.seq)
+    return { changeSet: NO_CHANGES, cursor: query.cursor };
+  const { changeSet, seq } =
+    actor.role === 'driver'
+      ? await readDriverList(context, actor, days)
+      : await readBoard(context, actor, days, since);
+  return { changeSet, cursor: writeCursor({ era, seq }, view) };
 }
 
 function inRouteOrder(a: Task, b: Task) {
@@ -61,76 +54,59 @@ function inRouteOrder(a: Task, b: Task) {
 async function writeAnswer(
   { db, clock }: ServerContext,
   { role, orgId }: Actor,
-  news: News,
+  changeSet: ChangeSet,
   cursor: string
 ): Promise<Changes> {
   const positions =
     role === 'driver'
       ? []
-      : await listPositions(db, orgId, { fresh: news.full });
+      : await listPositions(db, orgId, { fresh: changeSet.full });
   // Frozen, so that it is encoded once for all who share it.
   return Object.freeze({
     cursor,
-    ...news,
-    tasks: news.tasks.toSorted(inRouteOrder),
+    ...changeSet,
+    tasks: changeSet.tasks.toSorted(inRouteOrder),
     positions,
     serverTime: clock.now().toISOString(),
   });
 }
 
 /** A change wakes every dispatcher who watches those days with the same question, and they share one answer. */
-const look = sharedRead(
+const readChanges = sharedRead(
   async (context: ServerContext, [question]: [Question, ...Question[]]) => {
-    const { news, cursor } = await findNews(context, question);
+    const { changeSet, cursor } = await findChanges(context, question);
     let answer: Promise<Changes> | undefined;
     return {
-      isNews: news !== NO_NEWS,
+      hasChanges: changeSet !== NO_CHANGES,
       cursor,
       answer: () =>
-        (answer ??= writeAnswer(context, question.actor, news, cursor)),
+        (answer ??= writeAnswer(context, question.actor, changeSet, cursor)),
     };
   },
-  ({ actor, query: { from, to, cursor } }) =>
-    `${viewerOf(actor)} ${actor.seq} ${from} ${to} ${cursor}`
-);
-
-/** Sleeps until a change that may be news to the caller, or the hold's end. Gives the last counter that was none. */
-async function sleepWhileQuiet(
-  { db }: ServerContext,
-  actor: Actor,
-  hold: Hold
-) {
-  let { seq } = actor;
-  while ((await hold.nextChange()) && actor.role === 'driver') {
-    const reached = await untouchedUntil(db, { ...actor, seq });
-    if (reached === null) break;
-    seq = reached;
+  ({ actor, query: { from, to, cursor } }) => {
+    const { topic, seq } = watchedBy(actor);
+    return `${topic} ${actor.role} ${seq} ${from} ${to} ${cursor}`;
   }
-  return seq;
-}
+);
 
 export async function pollChanges(
   context: ServerContext,
-  caller: Actor,
+  actor: Actor,
   query: Query,
   connection: Connection
 ) {
-  let actor = caller;
-  let latest = await look(context, { actor, query });
-  if (latest.isNews || !query.hold) return latest.answer();
+  let latest = await readChanges(context, { actor, query });
+  if (latest.hasChanges || !query.hold) return latest.answer();
 
-  const hold = new Hold(context.changes, actor);
+  const hold = new Hold(context.changes, watchedBy(actor));
   connection.onHangUp(() => hold.end());
   try {
-    for (let isLastLook = false; !latest.isNews && !isLastLook;) {
-      const quietUntil = await sleepWhileQuiet(context, actor, hold);
+    for (let isHeld = true; isHeld && !latest.hasChanges;) {
+      isHeld = await hold.nextChange();
       if (connection.hasHungUp()) break;
-      isLastLook = hold.isOver;
-      actor = await connection.readmit();
-      latest = await look(context, {
-        actor,
+      latest = await readChanges(context, {
+        actor: await connection.readmit(),
         query: { ...query, cursor: latest.cursor },
-        quietUntil,
       });
     }
   } finally {

@@ -11,9 +11,9 @@ import type { ServerContext } from '../../context';
 import { isAnyOfFew } from '../../db/bulk';
 import { inTransaction, prepared, type Queryable } from '../../db/database';
 import { locationPoints, trails } from '../../db/schema';
-import { acrossRequests } from '../../db/together';
+import { batched } from '../../db/batched';
 import type { Actor } from '../actor';
-import { changeOrg } from '../live/changeOrg';
+import { changeOrg } from '../../db/changeOrg';
 import { forgetCachedPositions } from './positions';
 import { reviseTrail, wasOnShift } from './revise';
 
@@ -145,7 +145,7 @@ async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
 }
 
 // The work is mostly PostgreSQL's, which should have several batches to do at once.
-const storeTogether = acrossRequests(storeUploads, { longestWaitMs: 5 });
+const storeTogether = batched(storeUploads, { longestWaitMs: 5 });
 
 const storeAlone = ({ db }: ServerContext, upload: Upload) =>
   inTransaction(db, async tx => {

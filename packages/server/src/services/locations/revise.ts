@@ -11,10 +11,9 @@ import {
 } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { drives, locationPoints, positions } from '../../db/schema';
-import type { OrgChange } from '../live/changeOrg';
-import { withFreshFigures } from '../tasks/figures';
-import { writeTasks } from '../tasks/save';
-import { loadTasks } from '../tasks/taskRows';
+import type { OrgChange } from '../../db/changeOrg';
+import { withFreshFigures } from '../visits/figures';
+import { loadTasks, writeTasks } from '../rows/taskRows';
 
 /** A shift includes the moments at which it starts and ends. */
 export const wasOnShift = (
@@ -95,7 +94,7 @@ export async function reviseTrail(
     task => task.distanceM !== stored.get(task.id)?.distanceM
   );
   await writeTasks(
-    tx,
+    change,
     changed.map(task => ({ ...task, seq, updatedAt: now }))
   );
 }

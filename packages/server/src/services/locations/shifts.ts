@@ -6,10 +6,10 @@ import { rowWriter } from '../../db/bulk';
 import { onlyRow, type Queryable } from '../../db/database';
 import { shiftChanges } from '../../db/schema';
 import type { Actor } from '../actor';
-import { changeOrg, type OrgChange } from '../live/changeOrg';
-import { readMember, saveMember } from '../team/memberRows';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { readMember, saveMember } from '../rows/memberRows';
 import { reviseTrail } from './revise';
-import { settleTrail } from './trailRows';
+import { settleTrail } from '../rows/trailRows';
 
 const writeShiftChanges = rowWriter(shiftChanges, [
   shiftChanges.memberId,

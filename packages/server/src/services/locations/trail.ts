@@ -4,8 +4,8 @@ import { and, between, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { shiftChanges } from '../../db/schema';
 import type { Actor } from '../actor';
-import { readOrganisation } from '../team/organisations';
-import { encodePaths, loadFixes } from './trailRows';
+import { readOrganisation } from '../rows/organisationRows';
+import { encodePaths, loadFixes } from '../rows/trailRows';
 
 export async function readTrail(
   { db }: ServerContext,

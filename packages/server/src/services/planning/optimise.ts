@@ -13,8 +13,8 @@ import type { ServerContext } from '../../context';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { ApiError, conflict } from '../errors';
-import { changeOrg } from '../live/changeOrg';
-import { setRouteOrder } from '../routes/moves';
+import { changeOrg } from '../../db/changeOrg';
+import { setRouteOrder } from '../tasks/moves';
 import { compareOrders } from './compareOrders';
 import { demandsOf, equipmentOf } from './fingerprints';
 import {

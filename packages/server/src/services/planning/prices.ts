@@ -16,8 +16,8 @@ import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { conflict, invalidField } from '../errors';
 import type { MatrixSource } from '../roads/types';
-import { onDate } from '../tasks/edits';
-import { loadTask, loadTasks, requireTask, showTasks } from '../tasks/taskRows';
+import { onDate } from '../tasks/buildTask';
+import { loadTask, loadTasks, requireTask, showTasks } from '../rows/taskRows';
 import {
   idsOf,
   listDrivers,

@@ -4,9 +4,9 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { members } from '../../db/schema';
 import { notFound } from '../errors';
-import { loadRoutes, type RouteRow } from '../routes/routeRows';
-import { isDrivenTo, loadTasks, showTasks } from '../tasks/taskRows';
-import { selectMembers } from '../team/memberRows';
+import { loadRoutes, type RouteRow } from '../rows/routeRows';
+import { isDrivenTo, loadTasks, showTasks } from '../rows/taskRows';
+import { selectMembers } from '../rows/memberRows';
 
 export interface Round {
   driver: Member;

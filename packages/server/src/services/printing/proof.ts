@@ -13,7 +13,7 @@ import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
 import { readTaskDetail } from '../tasks/detail';
-import { readOrganisation } from '../team/organisations';
+import { readOrganisation } from '../rows/organisationRows';
 import { printPdf } from './printPdf';
 
 const PICTURE_SIDE_PX = 1200;

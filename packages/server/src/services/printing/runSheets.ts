@@ -16,9 +16,9 @@ import type { ServerContext } from '../../context';
 import { members, routes } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError } from '../errors';
-import type { RouteRow } from '../routes/routeRows';
-import { loadTasks, type TaskRow } from '../tasks/taskRows';
-import { readOrganisation } from '../team/organisations';
+import type { RouteRow } from '../rows/routeRows';
+import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { readOrganisation } from '../rows/organisationRows';
 import type { PrintedStop } from './pages/drawRunSheet';
 import { printPdf } from './printPdf';
 

@@ -2,14 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { placeBefore } from '@vanward/shared';
-import type { OrgChange } from '../live/changeOrg';
+import type { OrgChange } from '../../db/changeOrg';
 import {
   loadRoutes,
   routeKey,
   writeRoutes,
   type DriverDay,
   type RouteRow,
-} from './routeRows';
+} from '../rows/routeRows';
 
 type Stop = DriverDay & { id: string };
 
@@ -22,10 +22,8 @@ const NO_FIGURES = {
 };
 
 /** Opens the routes of those days, to be rearranged in memory and saved together. */
-export async function openArrangement(
-  { tx, orgId, seq }: OrgChange,
-  days: DriverDay[]
-) {
+export async function openArrangement(change: OrgChange, days: DriverDay[]) {
+  const { tx, orgId, seq } = change;
   const stored = new Map(
     (await loadRoutes(tx, days)).map(row => [routeKey(row), row])
   );
@@ -109,7 +107,7 @@ export async function openArrangement(
         changed.push(saved);
         stored.set(key, saved);
       }
-      await writeRoutes(tx, changed);
+      await writeRoutes(change, changed);
       return [...stored.values()];
     },
   };

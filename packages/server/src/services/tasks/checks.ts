@@ -3,8 +3,8 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { rowFinder } from '../../db/bulk';
 import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
-import type { OrgChange } from '../live/changeOrg';
-import type { TaskEdit } from './save';
+import type { OrgChange } from '../../db/changeOrg';
+import type { TaskEdit } from './saveTasks';
 
 const findMembers = rowFinder(members, ['id']);
 

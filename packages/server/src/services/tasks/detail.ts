@@ -13,10 +13,10 @@ import { members } from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
-import { listDocuments, listProofs } from '../files/fileRows';
-import { encodePaths, loadFixes } from '../locations/trailRows';
-import { loadHistories, type EventRow } from './history';
-import { loadTask, mayRead, showTasks } from './taskRows';
+import { listDocuments, listProofs } from '../rows/fileRows';
+import { encodePaths, loadFixes } from '../rows/trailRows';
+import { loadHistories, type EventRow } from '../rows/eventRows';
+import { loadTask, mayRead, showTasks } from '../rows/taskRows';
 
 const memberNames = prepared(db =>
   db

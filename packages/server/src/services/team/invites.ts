@@ -13,7 +13,7 @@ import { onlyRow } from '../../db/database';
 import { invites, members, organisations, users } from '../../db/schema';
 import type { Actor } from '../actor';
 import { invalidField, notFound } from '../errors';
-import { changeOrg, type OrgChange } from '../live/changeOrg';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { composeMail } from '../mail/letter';
 import {
   changeMembership,
@@ -112,9 +112,9 @@ export async function createInvite(
     const { email, role, name } = known ? draft : saved;
     if (role === 'driver' && !known?.authUserId)
       await enrol(change, { email, role, name, authUserId: null });
+    await change.enqueue('mail-invite', [{ inviteId: saved.id }]);
     return saved;
   });
-  await context.jobs.enqueue('mail-invite', { inviteId: invite.id });
   return presentInvite(invite);
 }
 

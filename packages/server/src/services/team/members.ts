@@ -11,9 +11,13 @@ import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { diagnostics, members, sessions, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
-import { changeOrg } from '../live/changeOrg';
+import { changeOrg } from '../../db/changeOrg';
 import { listInvites } from './invites';
-import { readMember, selectMembers, type MemberChanges } from './memberRows';
+import {
+  readMember,
+  selectMembers,
+  type MemberChanges,
+} from '../rows/memberRows';
 import { changeMembership } from './membership';
 
 export async function listTeam(

@@ -3,9 +3,10 @@ import { hasJoined, type Role } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import { apiKeys, invites, members, users } from '../../db/schema';
 import { conflict, notFound } from '../errors';
-import type { OrgChange } from '../live/changeOrg';
-import { releaseDriver, remeasureDriverRoutes } from '../tasks/driverChanges';
-import { saveMember, type MemberChanges } from './memberRows';
+import type { OrgChange } from '../../db/changeOrg';
+import { remeasureDriverRoutes } from '../rows/routeRows';
+import { releaseDriver } from './releaseDriver';
+import { saveMember, type MemberChanges } from '../rows/memberRows';
 
 type MemberRow = typeof members.$inferSelect;
 

@@ -1,40 +1,13 @@
 // Creating an organisation and changing its settings.
-import type {
-  Organisation,
-  organisationApi,
-  ParsedInput,
-} from '@vanward/shared';
-import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { organisationApi, ParsedInput } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import {
-  inTransaction,
-  onlyRow,
-  prepared,
-  type Queryable,
-} from '../../db/database';
+import { changeOrg } from '../../db/changeOrg';
 import { changeCounters, organisations } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError } from '../errors';
-import { changeOrg } from '../live/changeOrg';
+import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
 import { joinOrganisation } from './membership';
-
-const organisationById = prepared(db =>
-  db
-    .select()
-    .from(organisations)
-    .where(eq(organisations.id, sql.placeholder('orgId')))
-    .prepare('organisation_by_id')
-);
-
-export async function readOrganisation(
-  db: Queryable,
-  orgId: string
-): Promise<Organisation> {
-  const { seq: _seq, ...row } = onlyRow(
-    await organisationById(db).execute({ orgId })
-  );
-  return { ...row, createdAt: row.createdAt.toISOString() };
-}
 
 /** A closed server still lets its first organisation be made. */
 export async function checkSignUpIsOpen({ db, settings }: ServerContext) {
@@ -53,19 +26,22 @@ export async function createOrganisation(
   draft: ParsedInput<typeof organisationApi.create>['body']
 ) {
   await checkSignUpIsOpen(context);
-  const now = context.clock.now();
-  const seq = 1;
-  return inTransaction(context.db, async tx => {
-    const { id: orgId } = onlyRow(
+  const id = randomUUID();
+  const createdAt = context.clock.now();
+  return changeOrg(
+    context,
+    id,
+    async change => {
+      await joinOrganisation(change, userId, { role: 'admin' });
+      return readOrganisation(change.tx, id);
+    },
+    async tx => {
       await tx
         .insert(organisations)
-        .values({ ...draft, createdAt: now, seq })
-        .returning()
-    );
-    await tx.insert(changeCounters).values({ orgId, seq });
-    await joinOrganisation({ tx, orgId, seq, now }, userId, { role: 'admin' });
-    return readOrganisation(tx, orgId);
-  });
+        .values({ ...draft, id, createdAt, seq: 0 });
+      await tx.insert(changeCounters).values({ orgId: id, seq: 0 });
+    }
+  );
 }
 
 export const updateOrganisation = (
@@ -73,10 +49,7 @@ export const updateOrganisation = (
   { orgId }: Actor,
   changes: ParsedInput<typeof organisationApi.update>['body']
 ) =>
-  changeOrg(context, orgId, async ({ tx, seq }) => {
-    await tx
-      .update(organisations)
-      .set({ ...changes, seq })
-      .where(eq(organisations.id, orgId));
-    return readOrganisation(tx, orgId);
+  changeOrg(context, orgId, async change => {
+    await saveOrganisation(change, changes);
+    return readOrganisation(change.tx, orgId);
   });

@@ -5,8 +5,8 @@ import type { ServerContext } from '../../context';
 import { trackingLinks } from '../../db/schema';
 import { composeMail } from '../mail/letter';
 import { hashSecret, makeSecret } from '../secrets';
-import { loadTask, type TaskRow } from '../tasks/taskRows';
-import { readOrganisation } from '../team/organisations';
+import { loadTask, type TaskRow } from '../rows/taskRows';
+import { readOrganisation } from '../rows/organisationRows';
 
 const GRACE_MS = 2 * DAY_MS;
 

@@ -12,12 +12,12 @@ import type { Queryable } from '../../db/database';
 import { trackingLinks } from '../../db/schema';
 import { ApiError } from '../errors';
 import { listPositions } from '../locations/positions';
-import { loadRoutes } from '../routes/routeRows';
+import { loadRoutes } from '../rows/routeRows';
 import { loadStops } from '../routes/stops';
 import { hashSecret } from '../secrets';
-import { loadTask, type TaskRow } from '../tasks/taskRows';
-import { readMember } from '../team/memberRows';
-import { readOrganisation } from '../team/organisations';
+import { loadTask, type TaskRow } from '../rows/taskRows';
+import { readMember } from '../rows/memberRows';
+import { readOrganisation } from '../rows/organisationRows';
 import { isWorking } from './links';
 
 const NOT_COMING = {

@@ -12,7 +12,7 @@ import { makeFirm, type Person } from '../../../../../../test/support/firm';
 import type { TestServer } from '../../../../../../test/support/server';
 import { poll } from '../../../../../../test/support/work';
 import { identifyCaller } from '../../accounts/sessions';
-import { currentEra } from '../cursor';
+import { currentEra } from '../../../db/cursor';
 import { pollChanges } from '../poll';
 
 const test = testWithFirm();

@@ -1,11 +1,12 @@
 // Which held polls a change wakes.
+import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { measuredRoutes } from '../../../../../../test/support/planning';
 import { act, tap } from '../../../../../../test/support/work';
+import { members } from '../../../db/schema';
 import { identifyCaller } from '../../accounts/sessions';
 import { Hold } from '../Hold';
-import { untouchedUntil } from '../touched';
 
 const test = testWithFirm();
 
@@ -21,16 +22,25 @@ test('a change wakes the drivers whom it concerns, and no others', async ({
 }) => {
   async function wokenBy(change) {
     await measuredRoutes(admin, firm.today());
-    const drivers = await Promise.all(
-      [ana, ben].map(driver => actorOf(server, driver))
-    );
+    const readSeqs = () =>
+      Promise.all(
+        [ana, ben].map(async ({ id }) => {
+          const [member] = await server.context.db
+            .select()
+            .from(members)
+            .where(eq(members.id, id));
+          return member.listSeq;
+        })
+      );
+    const before = await readSeqs();
     await change();
-    return Promise.all(
-      drivers.map(
-        async driver =>
-          (await untouchedUntil(server.context.db, driver)) === null
+    const raised = (await readSeqs()).map((seq, index) => seq > before[index]);
+    expect(
+      [ana, ben].map(({ id }, index) =>
+        server.context.changes.hasPassed(id, before[index])
       )
-    );
+    ).toEqual(raised);
+    return raised;
   }
   let task = await firm.addTask();
   const edit = fields => async () => {
@@ -70,9 +80,9 @@ test('a change between reading the counter and holding is not slept through', as
   firm,
   admin,
 }) => {
-  const actor = await actorOf(server, admin);
+  const { orgId, seq } = await actorOf(server, admin);
   await firm.addTask();
-  const hold = new Hold(server.context.changes, actor);
+  const hold = new Hold(server.context.changes, { topic: orgId, seq });
   expect(await hold.nextChange()).toBe(true);
   const another = hold.nextChange();
   hold.end();

@@ -20,7 +20,7 @@ import { identifyCaller } from '../../accounts/sessions';
 import { receiveActions } from '../../actions/receive';
 import { eraseLocations, sweepExpiredPoints } from '../erase';
 import { receivePoints } from '../points';
-import { settleTrail } from '../trailRows';
+import { settleTrail } from '../../rows/trailRows';
 
 const test = testWithFirm();
 

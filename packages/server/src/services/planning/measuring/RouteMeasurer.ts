@@ -1,10 +1,10 @@
 // Gives changed routes their figures, shortly after the change and outside the organisation's lock.
-import { setTimeout as sleep } from 'node:timers/promises';
 import { toIso, type Member } from '@vanward/shared';
 import { and, inArray, not, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../../context';
 import { isAnyOf } from '../../../db/bulk';
+import { changeOrg } from '../../../db/changeOrg';
 import {
   inTransaction,
   onlyRow,
@@ -13,9 +13,8 @@ import {
   type Database,
 } from '../../../db/database';
 import { members, routes } from '../../../db/schema';
-import { changeOrgBriefly } from '../../live/briefChanges';
-import { loadRoutes, writeRoutes, type RouteRow } from '../../routes/routeRows';
-import { selectMembers } from '../../team/memberRows';
+import { loadRoutes, writeRoutes, type RouteRow } from '../../rows/routeRows';
+import { selectMembers } from '../../rows/memberRows';
 import { loadRounds } from '../rounds';
 import { measureRound } from './measureRound';
 
@@ -26,8 +25,6 @@ const LONGEST_WAIT_MS = 1500;
 const RETRY_MS = 10_000;
 const ROUTES_AT_ONCE = 3;
 const ROUTES_CLAIMED = 50;
-/** Figures that are ready within this time share a commit. */
-const SAVE_EVERY_MS = 25;
 
 /** A process that hangs loses its claims. */
 const BEGIN_CLAIM =
@@ -67,7 +64,6 @@ export class RouteMeasurer {
   /** Claims are held while other connections are needed, so they take none from the pool. */
   private readonly claims: Database;
   private readonly onRoads = pLimit(ROUTES_AT_ONCE);
-  private nextSave?: Promise<unknown>;
   private timer?: ReturnType<typeof setTimeout>;
   private dueBy = Infinity;
   private running?: Promise<void>;
@@ -143,33 +139,35 @@ export class RouteMeasurer {
     );
     await Promise.all(
       claimed.map(route =>
-        this.measure(route, drivers).catch((err: unknown) => {
-          this.failedIds.add(route.id);
-          log.warn({ err, routeId: route.id }, 'A route could not be measured');
-        })
+        this.onRoads(() => this.measure(route, drivers)).catch(
+          (err: unknown) => {
+            this.failedIds.add(route.id);
+            log.warn(
+              { err, routeId: route.id },
+              'A route could not be measured'
+            );
+          }
+        )
       )
     );
   }
 
   private async measure(claimed: ClaimedRoute, drivers: Member[]) {
+    if (this.closed) return;
     const { db, roads } = this.context;
     const { orgId, driverId, date } = claimed;
     const driver = drivers.filter(({ id }) => id === driverId);
     const round = onlyRow(await loadRounds(db, orgId, driver, date));
     if (round.route?.seq !== claimed.seq) return;
-    const figures = await this.onRoads(() =>
-      this.closed ? null : measureRound(roads, round)
-    );
-    if (!figures) return;
-    this.nextSave ??= sleep(SAVE_EVERY_MS).then(
-      () => (this.nextSave = undefined)
-    );
-    await this.nextSave;
-    await changeOrgBriefly(this.context, orgId, async ({ tx, seq }) => {
+    const figures = await measureRound(roads, round);
+    await changeOrg(this.context, orgId, async change => {
+      const { tx, seq } = change;
       const route = onlyRow(await loadRoutes(tx, [claimed]));
       // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
       if (route.seq === claimed.seq)
-        await writeRoutes(tx, [{ ...route, ...figures, measured: true, seq }]);
+        await writeRoutes(change, [
+          { ...route, ...figures, measured: true, seq },
+        ]);
     });
   }
 }

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../../context';
 import type { PlanRecord } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { conflict } from '../../errors';
-import { changeOrg } from '../../live/changeOrg';
+import { changeOrg } from '../../../db/changeOrg';
 import { demandsOf, equipmentOf } from '../fingerprints';
 import { loadPlan, setOutcome } from './planRows';
 import {

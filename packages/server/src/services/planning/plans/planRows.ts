@@ -4,7 +4,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { plans, type PlanRecord } from '../../../db/schema';
 import { conflict, notFound } from '../../errors';
-import type { OrgChange } from '../../live/changeOrg';
+import type { OrgChange } from '../../../db/changeOrg';
 
 const KEPT_MS = 7 * DAY_MS;
 

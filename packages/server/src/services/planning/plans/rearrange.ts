@@ -3,10 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Move } from '@vanward/shared';
 import type { Layout } from '../../../db/schema';
 import type { Actor } from '../../actor';
-import type { OrgChange } from '../../live/changeOrg';
-import { applyMoves, setRouteOrder } from '../../routes/moves';
-import { loadRoutes, showRoute } from '../../routes/routeRows';
-import { loadTasks, type TaskRow } from '../../tasks/taskRows';
+import type { OrgChange } from '../../../db/changeOrg';
+import { applyMoves, setRouteOrder } from '../../tasks/moves';
+import { loadRoutes, showRoute } from '../../rows/routeRows';
+import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import {
   idsOf,
   listDrivers,

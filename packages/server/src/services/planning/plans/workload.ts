@@ -9,7 +9,7 @@ import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
 import { ApiError, invalidField } from '../../errors';
-import { showTasks } from '../../tasks/taskRows';
+import { showTasks } from '../../rows/taskRows';
 import { listDrivers, loadRounds, type Round } from '../rounds';
 
 export interface Workload {

@@ -5,8 +5,8 @@ import { isAnyOf } from '../../../db/bulk';
 import { prepared, type Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
 import { ApiError } from '../../errors';
-import { withFields } from '../../tasks/edits';
-import { loadTasks, type TaskRow } from '../../tasks/taskRows';
+import { withFields } from '../../tasks/buildTask';
+import { loadTasks, type TaskRow } from '../../rows/taskRows';
 
 interface Identity {
   id: string;

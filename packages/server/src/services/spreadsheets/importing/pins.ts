@@ -11,7 +11,7 @@ import type { ServerContext } from '../../../context';
 import { geocodeAll } from '../../addresses/geocode';
 import { middleOf } from '../../addresses/scope';
 import { findCurrentArea } from '../../region/areas';
-import type { TaskRow } from '../../tasks/taskRows';
+import type { TaskRow } from '../../rows/taskRows';
 import { joinAddress } from '../rows/readPlace';
 import { complain, hasProblemIn, type SheetRow } from '../rows/sheetRow';
 

@@ -8,9 +8,10 @@ import type {
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
-import { changeOrg } from '../../live/changeOrg';
-import type { TaskRow } from '../../tasks/taskRows';
-import { createTasks, updateTasks, type TaskUpdate } from '../../tasks/write';
+import { changeOrg } from '../../../db/changeOrg';
+import type { TaskRow } from '../../rows/taskRows';
+import { createTasks } from '../../tasks/createTasks';
+import { updateTasks, type TaskUpdate } from '../../tasks/updateTasks';
 import { loadDrivers } from './drivers';
 import { rememberLayout } from './layouts';
 import {

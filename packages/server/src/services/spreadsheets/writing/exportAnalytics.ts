@@ -3,7 +3,7 @@ import { inUnit, type AnalyticsFilter, type DayTotals } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
 import { readTotals } from '../../analytics/totals';
-import { readOrganisation } from '../../team/organisations';
+import { readOrganisation } from '../../rows/organisationRows';
 import { writeCsv } from './csv';
 
 const toHundredths = (value: number) => Math.round(value * 100) / 100;

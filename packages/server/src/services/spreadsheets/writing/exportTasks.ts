@@ -14,7 +14,7 @@ import type { Queryable } from '../../../db/database';
 import { members, tasks } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { matchesFilter } from '../../analytics/filter';
-import { loadTasks, type TaskRow } from '../../tasks/taskRows';
+import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { writeCsv, type CsvColumns } from './csv';
 
 type Range = ParsedInput<typeof importApi.exportTasks>['query'];

@@ -6,8 +6,9 @@ import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { act, poll, readTask, tap } from '../../../../../../test/support/work';
 import { rememberedPins, tasks } from '../../../db/schema';
-import { changeOrg } from '../../live/changeOrg';
-import { createTasks, updateTasks } from '../write';
+import { changeOrg } from '../../../db/changeOrg';
+import { createTasks } from '../createTasks';
+import { updateTasks } from '../updateTasks';
 
 const test = testWithFirm();
 

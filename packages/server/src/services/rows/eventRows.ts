@@ -2,7 +2,7 @@
 import { rowFinder, rowWriter } from '../../db/bulk';
 import type { Queryable } from '../../db/database';
 import { taskEvents } from '../../db/schema';
-import type { OrgChange } from '../live/changeOrg';
+import type { OrgChange } from '../../db/changeOrg';
 
 export type EventRow = typeof taskEvents.$inferSelect;
 export type NewEvent = Omit<

@@ -1,21 +1,22 @@
-// Tells every server process which organisations have changed, through PostgreSQL's LISTEN and NOTIFY.
+// Tells every server process what has changed, through PostgreSQL's LISTEN and NOTIFY.
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import type pg from 'pg';
-import type { Log } from '../../config/log';
-import { ownConnection, type Database } from '../../db/database';
+import type { Log } from '../config/log';
+import { ownConnection, type Database } from './database';
 
 const CHANNEL = 'vanward_changes';
 const RECONNECT_MS = 1000;
 const BETWEEN_BATCHES_MS = 10;
 
 /**
+ * A topic is the id of an organisation or of a driver.
  * A hint only: a missed notice delays a poll until its hold ends, and loses nothing.
  * Notices follow the commit in batches, because a NOTIFY inside a transaction
  * makes all organisations commit one at a time.
  */
-export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
+export class ChangeFeed extends EventEmitter<{ change: [topic: string] }> {
   private readonly waiters = new Map<string, Set<() => void>>();
   private readonly unannounced = new Map<string, number>();
   private readonly lastHeard = new LRUCache<string, number>({ max: 10_000 });
@@ -43,8 +44,8 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
         'select pg_backend_pid() as pid'
       );
       connection.on('notification', ({ processId, payload }) => {
-        const [orgId, seq] = payload?.split(' ') ?? [];
-        if (orgId && processId !== rows[0]?.pid) this.hear(orgId, Number(seq));
+        const [topic, seq] = payload?.split(' ') ?? [];
+        if (topic && processId !== rows[0]?.pid) this.hear(topic, Number(seq));
       });
       await connection.query(`listen ${CHANNEL}`);
       this.connection = connection;
@@ -58,23 +59,23 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
   }
 
   /** Call after the commit. */
-  publish(orgId: string, seq: number) {
-    this.unannounced.set(orgId, this.hear(orgId, seq));
+  publish(topic: string, seq: number) {
+    this.unannounced.set(topic, this.hear(topic, seq));
     void this.announce();
   }
 
   /** Whether a change after `seq` has been heard of. */
-  hasPassed(orgId: string, seq: number) {
-    return (this.lastHeard.get(orgId) ?? 0) > seq;
+  hasPassed(topic: string, seq: number) {
+    return (this.lastHeard.get(topic) ?? 0) > seq;
   }
 
-  /** Calls `waiter` at each change of the organisation, and on closing, until the returned function is called. */
-  watch(orgId: string, waiter: () => void) {
-    const waiters = this.waiters.get(orgId) ?? new Set();
-    this.waiters.set(orgId, waiters.add(waiter));
+  /** Calls `waiter` at each change of the topic, and on closing, until the returned function is called. */
+  watch(topic: string, waiter: () => void) {
+    const waiters = this.waiters.get(topic) ?? new Set();
+    this.waiters.set(topic, waiters.add(waiter));
     return () => {
       if (waiters.delete(waiter) && waiters.size === 0)
-        this.waiters.delete(orgId);
+        this.waiters.delete(topic);
     };
   }
 
@@ -86,20 +87,20 @@ export class ChangeFeed extends EventEmitter<{ change: [orgId: string] }> {
   }
 
   /** Gives the highest counter so far, as notices may overtake each other. */
-  private hear(orgId: string, seq: number) {
-    const highest = Math.max(seq, this.lastHeard.get(orgId) ?? 0);
-    this.lastHeard.set(orgId, highest);
-    this.wake(orgId);
+  private hear(topic: string, seq: number) {
+    const highest = Math.max(seq, this.lastHeard.get(topic) ?? 0);
+    this.lastHeard.set(topic, highest);
+    this.wake(topic);
     return highest;
   }
 
-  private wake(orgId: string) {
-    for (const waiter of [...(this.waiters.get(orgId) ?? [])]) waiter();
-    this.emit('change', orgId);
+  private wake(topic: string) {
+    for (const waiter of [...(this.waiters.get(topic) ?? [])]) waiter();
+    this.emit('change', topic);
   }
 
   private wakeAll() {
-    for (const orgId of [...this.waiters.keys()]) this.wake(orgId);
+    for (const topic of [...this.waiters.keys()]) this.wake(topic);
   }
 
   private async announce() {

@@ -1,6 +1,8 @@
 // Reading and writing route rows.
-import type { Route } from '@vanward/shared';
+import { addDays, toIso, type Route } from '@vanward/shared';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { rowFinder, rowWriter } from '../../db/bulk';
+import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { routes } from '../../db/schema';
 
@@ -30,7 +32,12 @@ export function loadRoutes(
   );
 }
 
-export const writeRoutes = rowWriter(routes, [routes.id]);
+const upsertRoutes = rowWriter(routes, [routes.id]);
+
+export function writeRoutes({ tx, driverIds }: OrgChange, rows: RouteRow[]) {
+  for (const { driverId } of rows) driverIds.add(driverId);
+  return upsertRoutes(tx, rows);
+}
 
 export const showRoute = ({
   orgId: _orgId,
@@ -40,3 +47,23 @@ export const showRoute = ({
   ...row,
   optimisedAt: row.optimisedAt?.toISOString() ?? null,
 });
+
+/** After a change of vehicle, start or end. Past days keep the figures that they had. */
+export async function remeasureDriverRoutes(
+  { tx, seq, now, driverIds }: OrgChange,
+  driverId: string
+) {
+  // No zone's today is earlier than yesterday in UTC.
+  const earliestToday = addDays(toIso(now), -1);
+  driverIds.add(driverId);
+  await tx
+    .update(routes)
+    .set({ measured: false, seq })
+    .where(
+      and(
+        eq(routes.driverId, driverId),
+        gte(routes.date, earliestToday),
+        sql`cardinality(${routes.taskIds}) > 0`
+      )
+    );
+}

@@ -1,11 +1,13 @@
-// Reading task rows, who may see them, and the form in which the API shows them.
+// Reading and writing task rows, who may see them, and the form in which the API shows them.
 import { addDays, dateIn, isActive, type Task } from '@vanward/shared';
-import { rowFinder } from '../../db/bulk';
+import { and, eq } from 'drizzle-orm';
+import { rowFinder, rowWriter } from '../../db/bulk';
+import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
-import { loadRoutes, routeKey, type RouteRow } from '../routes/routeRows';
+import { loadRoutes, routeKey, type RouteRow } from './routeRows';
 
 export type TaskRow = typeof tasks.$inferSelect;
 
@@ -28,6 +30,31 @@ export function requireTask(loaded: Map<string, TaskRow>, id: string) {
 
 export const loadTask = async (db: Queryable, orgId: string, id: string) =>
   requireTask(await loadTasks(db, orgId, [id]), id);
+
+const taskWriter =
+  (write: ReturnType<typeof rowWriter<typeof tasks>>) =>
+  ({ tx, driverIds }: OrgChange, rows: TaskRow[]) => {
+    for (const { driverId } of rows) if (driverId) driverIds.add(driverId);
+    return write(tx, rows);
+  };
+
+/** These two write only the rows. To change a task, call `saveTasks`. */
+export const insertTasks = taskWriter(rowWriter(tasks));
+export const writeTasks = taskWriter(rowWriter(tasks, [tasks.orgId, tasks.id]));
+
+/** Makes polls report the task. Its version stays, so that an open editor is not made stale by a file. */
+export async function touchTask(
+  { tx, orgId, seq, now, driverIds }: OrgChange,
+  taskId: string,
+  changes: { signatureKey?: string } = {}
+) {
+  const [task] = await tx
+    .update(tasks)
+    .set({ ...changes, seq, updatedAt: now })
+    .where(and(eq(tasks.orgId, orgId), eq(tasks.id, taskId)))
+    .returning({ driverId: tasks.driverId });
+  if (task?.driverId) driverIds.add(task.driverId);
+}
 
 /** Whether its route's line and figures include it. */
 export const isDrivenTo = ({ state, driveSeconds }: TaskRow) =>

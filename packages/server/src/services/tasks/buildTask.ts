@@ -12,8 +12,8 @@ import {
   type TaskFields,
 } from '@vanward/shared';
 import { conflict, invalidField } from '../errors';
-import type { OrgChange } from '../live/changeOrg';
-import type { TaskRow } from './taskRows';
+import type { OrgChange } from '../../db/changeOrg';
+import type { TaskRow } from '../rows/taskRows';
 
 const OPTIONAL_TEXTS = [
   'reference',

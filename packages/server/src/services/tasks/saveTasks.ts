@@ -2,13 +2,19 @@
 import { randomUUID } from 'node:crypto';
 import { isActive, isOpen, wasOnTime } from '@vanward/shared';
 import { rowWriter } from '../../db/bulk';
-import { pastHoldings, tasks } from '../../db/schema';
-import type { OrgChange } from '../live/changeOrg';
+import { pastHoldings } from '../../db/schema';
+import type { OrgChange } from '../../db/changeOrg';
 import { openArrangement, type Arrangement } from '../routes/arrange';
-import { routeKey } from '../routes/routeRows';
-import { withFreshFigures } from './figures';
-import { addEvents, type NewEvent } from './history';
-import { isDrivenTo, requireTask, type TaskRow } from './taskRows';
+import { routeKey } from '../rows/routeRows';
+import { withFreshFigures } from '../visits/figures';
+import { addEvents, type NewEvent } from '../rows/eventRows';
+import {
+  insertTasks,
+  isDrivenTo,
+  requireTask,
+  writeTasks,
+  type TaskRow,
+} from '../rows/taskRows';
 
 export interface TaskEdit {
   /** Null for a new task. */
@@ -23,8 +29,6 @@ interface SaveOptions {
   arrangement?: Arrangement;
 }
 
-export const writeTasks = rowWriter(tasks, [tasks.orgId, tasks.id]);
-const insertTasks = rowWriter(tasks);
 const writeHoldings = rowWriter(pastHoldings);
 
 function stateEvents(
@@ -132,7 +136,7 @@ export async function saveTasks(
   const [arrangement] = await Promise.all([
     options.arrangement ?? openArrangement(change, days),
     insertTasks(
-      tx,
+      change,
       pick(id => newIds.has(id))
     ),
   ]);
@@ -148,7 +152,7 @@ export async function saveTasks(
     row.onTime = wasOnTime(row.arrivedAt, row.windowEnd);
   // One task under way is checked row by row, so a driver's last must end before their next begins.
   await writeTasks(
-    tx,
+    change,
     changed.sort(
       (a, b) => Number(isActive(a.state)) - Number(isActive(b.state))
     )

@@ -4,10 +4,10 @@ import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import type { Firm, Person } from '../../../../../../test/support/firm';
 import { act, poll, readTask, tap } from '../../../../../../test/support/work';
-import { changeOrg } from '../../live/changeOrg';
-import { updateTasks } from '../../tasks/write';
+import { changeOrg } from '../../../db/changeOrg';
+import { updateTasks } from '../updateTasks';
 import { setRouteOrder } from '../moves';
-import { loadRoutes } from '../routeRows';
+import { loadRoutes } from '../../rows/routeRows';
 
 const test = testWithFirm();
 

@@ -12,18 +12,23 @@ import { rowFinder } from '../../db/bulk';
 import { routes } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict, invalidField } from '../errors';
-import { changeOrg, type OrgChange } from '../live/changeOrg';
-import { checkDrivers } from '../tasks/checks';
-import { nextVersion, staleTask, withFields } from '../tasks/edits';
-import { saveTasks } from '../tasks/save';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { checkDrivers } from './checks';
+import { nextVersion, staleTask, withFields } from './buildTask';
+import { saveTasks } from './saveTasks';
 import {
   loadTasks,
   requireTask,
   showTasks,
   type TaskRow,
-} from '../tasks/taskRows';
-import { openArrangement } from './arrange';
-import { loadRoutes, showRoute, writeRoutes, type RouteRow } from './routeRows';
+} from '../rows/taskRows';
+import { openArrangement } from '../routes/arrange';
+import {
+  loadRoutes,
+  showRoute,
+  writeRoutes,
+  type RouteRow,
+} from '../rows/routeRows';
 
 const staleRoute = () =>
   conflict('stale_route', 'This route changed; review and retry');
@@ -140,7 +145,7 @@ type RouteFigures = Pick<
 
 /** Refuses with 409 if the route is no longer at that version. Without figures, a new order waits to be measured. */
 export async function setRouteOrder(
-  { tx, orgId, seq }: OrgChange,
+  change: OrgChange,
   seen: Pick<RouteRow, 'driverId' | 'date' | 'version'>,
   taskIds: string[],
   {
@@ -148,6 +153,7 @@ export async function setRouteOrder(
     optimisedAt = null,
   }: { figures?: RouteFigures; optimisedAt?: Date | null } = {}
 ) {
+  const { tx, orgId, seq } = change;
   const [route] = await loadRoutes(tx, [seen]);
   if (route?.orgId !== orgId || route.version !== seen.version)
     throw staleRoute();
@@ -161,6 +167,6 @@ export async function setRouteOrder(
     optimisedAt,
     seq,
   };
-  await writeRoutes(tx, [saved]);
+  await writeRoutes(change, [saved]);
   return showRoute(saved);
 }

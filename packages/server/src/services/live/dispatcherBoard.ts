@@ -1,24 +1,45 @@
 // A dispatcher's days: whole at first, then only what changed.
-import { and, eq, gt, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
-import { prepared, type Queryable } from '../../db/database';
-import { members, routes, tasks } from '../../db/schema';
+import { onlyRow, prepared, type Queryable } from '../../db/database';
+import {
+  changeCounters,
+  members,
+  organisations,
+  routes,
+  tasks,
+} from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
-import { showRoute } from '../routes/routeRows';
-import { showTasks, type TaskRow } from '../tasks/taskRows';
-import { selectMembers } from '../team/memberRows';
-import { readOrganisation } from '../team/organisations';
-import type { Cursor } from './cursor';
+import { showRoute } from '../rows/routeRows';
+import { showTasks, type TaskRow } from '../rows/taskRows';
+import { selectMembers } from '../rows/memberRows';
+import { readOrganisation } from '../rows/organisationRows';
 import {
   isInDays,
-  isNewer,
-  isOfOrg,
-  NO_NEWS,
-  readHeadlines,
+  NO_CHANGES,
+  type ChangesUntil,
   type Days,
-  type Reading,
-} from './news';
+} from './changeSet';
+
+const isOfOrg = (orgId: PgColumn) => eq(orgId, sql.placeholder('orgId'));
+const isNewer = (seq: PgColumn) => gt(seq, sql.placeholder('since'));
+const anyIsNewer = (orgId: PgColumn, seq: PgColumn) =>
+  sql<boolean>`exists (select from ${seq.table} where ${and(isOfOrg(orgId), isNewer(seq))})`;
+
+/** The counter, and whether the parts that seldom change are worth reading. */
+const summary = prepared(db =>
+  db
+    .select({
+      seq: changeCounters.seq,
+      membersChanged: anyIsNewer(members.orgId, members.seq),
+      organisationChanged: anyIsNewer(organisations.id, organisations.seq),
+    })
+    .from(changeCounters)
+    .where(isOfOrg(changeCounters.orgId))
+    .prepare('board_summary')
+);
 
 const statements = (name: string, whichTasks?: SQL, whichRoutes?: SQL) =>
   prepared(db => ({
@@ -48,13 +69,13 @@ interface View extends Days {
   since: number;
 }
 
-async function readView(db: Queryable, view: View): Promise<Reading> {
+async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
   const { orgId, since, from, to } = view;
   const full = since === FROM_THE_START;
   const select = (full ? whole : changed)(db);
   const [{ seq, membersChanged, organisationChanged }, taskRows, routeRows] =
     await Promise.all([
-      readHeadlines(db, orgId, since),
+      summary(db).execute({ orgId, since }).then(onlyRow),
       select.tasks.execute({ ...view }),
       select.routes.execute({ ...view }),
     ]);
@@ -63,11 +84,11 @@ async function readView(db: Queryable, view: View): Promise<Reading> {
     !membersChanged &&
     !organisationChanged
   ) {
-    return { news: NO_NEWS, seq, taskCount: 0 };
+    return { changeSet: NO_CHANGES, seq };
   }
   const isShown = ({ date }: TaskRow) => from <= date && date <= to;
-  const news = {
-    ...NO_NEWS,
+  const changeSet = {
+    ...NO_CHANGES,
     full,
     tasks: await showTasks(db, taskRows.filter(isShown), routeRows),
     removedTaskIds: taskRows.filter(row => !isShown(row)).map(row => row.id),
@@ -82,15 +103,12 @@ async function readView(db: Queryable, view: View): Promise<Reading> {
       ? await readOrganisation(db, orgId)
       : null,
   };
-  return { news, seq, taskCount: 0 };
+  return { changeSet, seq };
 }
 
-export const readDispatcherNews = (
+export const readBoard = (
   { db }: ServerContext,
   { orgId }: Actor,
   days: Days,
-  cursor: Cursor | null
-) =>
-  inSnapshot(db, snapshot =>
-    readView(snapshot, { orgId, ...days, since: cursor?.seq ?? FROM_THE_START })
-  );
+  since = FROM_THE_START
+) => inSnapshot(db, snapshot => readView(snapshot, { orgId, ...days, since }));

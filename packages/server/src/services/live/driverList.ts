@@ -11,22 +11,12 @@ import {
 } from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
-import { listDocuments, listProofs } from '../files/fileRows';
-import { showRoute } from '../routes/routeRows';
-import { showTasks } from '../tasks/taskRows';
-import { readMember } from '../team/memberRows';
-import { readOrganisation } from '../team/organisations';
-import type { Cursor } from './cursor';
-import {
-  anyRow,
-  isInDays,
-  isNewer,
-  NO_NEWS,
-  organisationChanged,
-  readHeadlines,
-  type Days,
-  type Reading,
-} from './news';
+import { listDocuments, listProofs } from '../rows/fileRows';
+import { showRoute } from '../rows/routeRows';
+import { showTasks } from '../rows/taskRows';
+import { readMember } from '../rows/memberRows';
+import { readOrganisation } from '../rows/organisationRows';
+import { isInDays, type ChangesUntil, type Days } from './changeSet';
 
 const driver = sql.placeholder('memberId');
 const isTheirTask = and(
@@ -35,22 +25,13 @@ const isTheirTask = and(
 );
 const isTheirRoute = and(eq(routes.driverId, driver), isInDays(routes.date));
 
-const probe = prepared(db =>
+const theirSeq = prepared(db =>
   db
-    .select({
-      changed: sql<boolean | null>`${or(
-        sql`count(*) <> ${sql.placeholder('taskCount')}`,
-        sql`bool_or(${isNewer(tasks.seq)})`,
-        sql`(select bool_or(${isNewer(routes.seq)}) from ${routes} where ${isTheirRoute})`,
-        anyRow(members, eq(members.id, driver), isNewer(members.seq)),
-        organisationChanged
-      )}`,
-    })
-    .from(tasks)
-    .where(isTheirTask)
-    .prepare('driver_probe')
+    .select({ seq: members.listSeq })
+    .from(members)
+    .where(eq(members.id, driver))
+    .prepare('driver_seq')
 );
-
 const theirTasks = prepared(db =>
   db.select().from(tasks).where(isTheirTask).prepare('driver_tasks')
 );
@@ -76,10 +57,10 @@ async function readWholeList(
   db: Queryable,
   { orgId, memberId }: Actor,
   days: Days
-): Promise<Reading> {
+): Promise<ChangesUntil> {
   const [{ seq }, taskRows, routeRows, member, organisation] =
     await Promise.all([
-      readHeadlines(db, orgId, 0),
+      theirSeq(db).execute({ memberId }).then(onlyRow),
       theirTasks(db).execute({ memberId, ...days }),
       theirRoutes(db).execute({ memberId, ...days }),
       readMember(db, memberId),
@@ -91,7 +72,7 @@ async function readWholeList(
     listDocuments(db, orgId, taskIds),
     listProofs(db, orgId, taskIds),
   ]);
-  const news = {
+  const changeSet = {
     full: true,
     tasks: shownTasks,
     removedTaskIds: [],
@@ -101,26 +82,18 @@ async function readWholeList(
     documents,
     proofs,
   };
-  return { news, seq, taskCount: taskIds.length };
+  return { changeSet, seq };
 }
 
-export async function readDriverNews(
+export async function readDriverList(
   { db, clock }: ServerContext,
   actor: Actor,
-  days: Days,
-  cursor: Cursor | null
-): Promise<Reading> {
-  const { orgId, memberId } = actor;
-  if (cursor) {
-    const { seq: since, taskCount } = cursor;
-    const { changed } = onlyRow(
-      await probe(db).execute({ orgId, memberId, since, taskCount, ...days })
-    );
-    if (!changed) return { news: NO_NEWS, seq: actor.seq, taskCount };
-  }
-  const reading = await inSnapshot(db, snapshot =>
+  days: Days
+) {
+  const list = await inSnapshot(db, snapshot =>
     readWholeList(snapshot, actor, days)
   );
-  await markTold(db).execute({ memberId, seq: reading.seq, now: clock.now() });
-  return reading;
+  const { memberId } = actor;
+  await markTold(db).execute({ memberId, seq: list.seq, now: clock.now() });
+  return list;
 }

@@ -1,54 +1,16 @@
-// One task at a time: creating it, changing it and trying it again.
-import { hash, randomUUID } from 'node:crypto';
-import type { ParsedInput, taskApi, TaskDraft } from '@vanward/shared';
+// Trying a failed task again, as a linked new task.
+import { randomUUID } from 'node:crypto';
+import type { ParsedInput, taskApi } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import { documents } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
-import { changeOrgBriefly } from '../live/briefChanges';
-import { changeOrg, type OrgChange } from '../live/changeOrg';
-import { freshRecord, newTask, nextVersion, onDate } from './edits';
-import { loadTasks, requireTask, showTasks } from './taskRows';
-import { applyEdits, updateTasks, type TaskUpdate } from './write';
-
-/** A repeat is rare, so it is looked for only once the write has been refused. */
-export async function createTask(
-  context: ServerContext,
-  actor: Actor,
-  draft: TaskDraft
-) {
-  const draftDigest = hash('sha256', JSON.stringify(draft), 'base64url');
-  try {
-    return await changeOrgBriefly(context, actor.orgId, async change =>
-      onlyRow(
-        await applyEdits(change, actor, [
-          { before: null, after: { ...newTask(change, draft), draftDigest } },
-        ])
-      )
-    );
-  } catch (refusal) {
-    const [stored] = (
-      await loadTasks(context.db, actor.orgId, [draft.id])
-    ).values();
-    if (!stored) throw refusal;
-    const asCreated =
-      stored.draftDigest === draftDigest
-        ? newTask({ ...stored, now: stored.createdAt }, draft)
-        : undefined;
-    return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
-  }
-}
-
-export const updateTask = (
-  context: ServerContext,
-  actor: Actor,
-  update: TaskUpdate
-) =>
-  changeOrgBriefly(context, actor.orgId, async change =>
-    onlyRow(await updateTasks(change, actor, [update]))
-  );
+import { loadTasks, requireTask, showTasks } from '../rows/taskRows';
+import { applyEdits } from './applyEdits';
+import { freshRecord, nextVersion, onDate } from './buildTask';
 
 async function copyDocuments(
   { tx, orgId }: OrgChange,

@@ -2,13 +2,11 @@
 import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { onlyRow, type Database } from '../../db/database';
+import { onlyRow, type Database } from './database';
 
-export interface Cursor {
+interface Cursor {
   era: string;
   seq: number;
-  /** How many tasks a driver was given. Another count means that one was taken away. */
-  taskCount: number;
 }
 
 const digest = (text: string) => hash('sha256', text).slice(0, 12);
@@ -33,8 +31,8 @@ const eras = new LRUCache<Database, string>({
 export const currentEra = (db: Database) => eras.forceFetch(db);
 
 /** `view` names who is reading and which days. */
-export function writeCursor({ era, seq, taskCount }: Cursor, view: string) {
-  const place = `${era}.${seq}.${taskCount}`;
+export function writeCursor({ era, seq }: Cursor, view: string) {
+  const place = `${era}.${seq}`;
   return `${place}.${digest(`${place} ${view}`)}`;
 }
 
@@ -43,10 +41,9 @@ export function readCursor(
   text: string | undefined,
   view?: string
 ): Cursor | null {
-  const [, era, seq, taskCount] =
-    text?.match(/^(\w{12})\.(\d{1,15})\.(\d{1,9})\.\w{12}$/) ?? [];
+  const [, era, seq] = text?.match(/^(\w{12})\.(\d{1,15})\./) ?? [];
   if (!era) return null;
-  const cursor = { era, seq: Number(seq), taskCount: Number(taskCount) };
+  const cursor = { era, seq: Number(seq) };
   return view === undefined || writeCursor(cursor, view) === text
     ? cursor
     : null;

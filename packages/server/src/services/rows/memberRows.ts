@@ -3,12 +3,13 @@ import type { Member } from '@vanward/shared';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { members, positions } from '../../db/schema';
-import type { OrgChange } from '../live/changeOrg';
+import type { OrgChange } from '../../db/changeOrg';
 
 export type MemberChanges = Partial<typeof members.$inferInsert>;
 
 const {
   seq: _seq,
+  listSeq: _listSeq,
   welcomeFrom: _welcomeFrom,
   ...shownColumns
 } = getTableColumns(members);
@@ -47,10 +48,11 @@ export const readMember = async (db: Queryable, memberId: string) =>
   showMember(onlyRow(await memberById(db).execute({ memberId })));
 
 export async function saveMember(
-  { tx, seq }: OrgChange,
+  { tx, seq, driverIds }: OrgChange,
   memberId: string,
   changes: MemberChanges
 ) {
+  driverIds.add(memberId);
   await tx
     .update(members)
     .set({ ...changes, seq })

@@ -10,10 +10,10 @@ import { and, eq } from 'drizzle-orm';
 import { rowWriter } from '../../db/bulk';
 import type { Queryable } from '../../db/database';
 import { drives } from '../../db/schema';
-import type { OrgChange } from '../live/changeOrg';
-import { loadFixes, settleTrail } from '../locations/trailRows';
-import { loadHistories, type EventRow } from './history';
-import type { TaskRow } from './taskRows';
+import type { OrgChange } from '../../db/changeOrg';
+import { loadFixes, settleTrail } from '../rows/trailRows';
+import { loadHistories, type EventRow } from '../rows/eventRows';
+import type { TaskRow } from '../rows/taskRows';
 
 const writeDrives = rowWriter(drives, [
   drives.orgId,

@@ -1,0 +1,1 @@
+ALTER TABLE "members" ADD COLUMN "list_seq" bigint DEFAULT 0 NOT NULL;

@@ -1,0 +1,77 @@
+// The one way to write anything that a poll reports.
+import { eq, sql } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import type { JobData, JobName } from '../jobs/queue';
+import { isAnyOfFew } from './bulk';
+import { inTransaction, onlyRow, prepared, type Queryable } from './database';
+import { changeCounters, members } from './schema';
+
+export interface OrgChange {
+  tx: Queryable;
+  orgId: string;
+  /** Stamp it on every row that polls should pick up. */
+  seq: number;
+  now: Date;
+  /** The drivers whose lists it changes. The writers in `services/rows` add to it. */
+  driverIds: Set<string>;
+  /** Queues one job for each item. They exist if, and only if, the change commits. */
+  enqueue<Name extends JobName>(
+    name: Name,
+    items: JobData[Name][]
+  ): Promise<void>;
+}
+
+const raiseCounter = prepared(db =>
+  db
+    .update(changeCounters)
+    .set({ seq: sql`${changeCounters.seq} + 1` })
+    .where(eq(changeCounters.orgId, sql.placeholder('orgId')))
+    .returning({ seq: changeCounters.seq })
+    .prepare('raise_change_counter')
+);
+
+const raiseListSeqs = prepared(db =>
+  db
+    .update(members)
+    .set({ listSeq: sql`${sql.placeholder('seq')}` })
+    .where(isAnyOfFew(members.id, 'ids'))
+    .prepare('raise_list_seqs')
+);
+
+/**
+ * Runs `work` in a transaction that first locks and raises the organisation's
+ * counter. Its writes therefore happen one at a time and commit in counter
+ * order, so a poll cannot skip one. Never upload, mail or solve inside it.
+ * A new organisation inserts itself and its counter in `create`.
+ */
+export async function changeOrg<Result>(
+  { db, clock, changes, jobs }: ServerContext,
+  orgId: string,
+  work: (change: OrgChange) => Promise<Result>,
+  create?: (tx: Queryable) => Promise<void>
+) {
+  const driverIds = new Set<string>();
+  const queued = new Set<JobName>();
+  const { seq, result } = await inTransaction(db, async tx => {
+    await create?.(tx);
+    const { seq } = onlyRow(await raiseCounter(tx).execute({ orgId }));
+    const result = await work({
+      tx,
+      orgId,
+      seq,
+      now: clock.now(),
+      driverIds,
+      async enqueue(name, items) {
+        if (items.length === 0) return;
+        queued.add(name);
+        await jobs.enqueueIn(tx, name, items);
+      },
+    });
+    if (driverIds.size > 0)
+      await raiseListSeqs(tx).execute({ seq, ids: [...driverIds] });
+    return { seq, result };
+  });
+  for (const topic of [orgId, ...driverIds]) changes.publish(topic, seq);
+  for (const name of queued) jobs.wakeWorker(name);
+  return result;
+}

@@ -1,0 +1,39 @@
+// Reading and writing an organisation's own row.
+import type { Organisation } from '@vanward/shared';
+import { and, eq, sql } from 'drizzle-orm';
+import type { OrgChange } from '../../db/changeOrg';
+import { onlyRow, prepared, type Queryable } from '../../db/database';
+import { members, organisations } from '../../db/schema';
+
+const organisationById = prepared(db =>
+  db
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .prepare('organisation_by_id')
+);
+
+export async function readOrganisation(
+  db: Queryable,
+  orgId: string
+): Promise<Organisation> {
+  const { seq: _seq, ...row } = onlyRow(
+    await organisationById(db).execute({ orgId })
+  );
+  return { ...row, createdAt: row.createdAt.toISOString() };
+}
+
+export async function saveOrganisation(
+  { tx, orgId, seq, driverIds }: OrgChange,
+  changes: Partial<typeof organisations.$inferInsert>
+) {
+  await tx
+    .update(organisations)
+    .set({ ...changes, seq })
+    .where(eq(organisations.id, orgId));
+  const drivers = await tx
+    .select({ id: members.id })
+    .from(members)
+    .where(and(eq(members.orgId, orgId), eq(members.role, 'driver')));
+  for (const { id } of drivers) driverIds.add(id);
+}

@@ -1,0 +1,56 @@
+// Creating tasks: one for a request, or any number inside a change.
+import { hash } from 'node:crypto';
+import type { TaskDraft } from '@vanward/shared';
+import type { ServerContext } from '../../context';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { onlyRow } from '../../db/database';
+import type { Actor } from '../actor';
+import { loadTasks, showTasks } from '../rows/taskRows';
+import { applyEdits } from './applyEdits';
+import { newTask } from './buildTask';
+
+/** Ids must be distinct. A task that already exists is given as it is. */
+export async function createTasks(
+  change: OrgChange,
+  actor: Actor,
+  drafts: TaskDraft[]
+) {
+  const stored = await loadTasks(
+    change.tx,
+    change.orgId,
+    drafts.map(draft => draft.id)
+  );
+  const edits = drafts.map(draft => {
+    const before = stored.get(draft.id) ?? null;
+    return { before, after: before ?? newTask(change, draft) };
+  });
+  return applyEdits(change, actor, edits);
+}
+
+/** A repeat is rare, so it is looked for only once the write has been refused. */
+export async function createTask(
+  context: ServerContext,
+  actor: Actor,
+  draft: TaskDraft
+) {
+  const draftDigest = hash('sha256', JSON.stringify(draft), 'base64url');
+  try {
+    return await changeOrg(context, actor.orgId, async change =>
+      onlyRow(
+        await applyEdits(change, actor, [
+          { before: null, after: { ...newTask(change, draft), draftDigest } },
+        ])
+      )
+    );
+  } catch (refusal) {
+    const [stored] = (
+      await loadTasks(context.db, actor.orgId, [draft.id])
+    ).values();
+    if (!stored) throw refusal;
+    const asCreated =
+      stored.draftDigest === draftDigest
+        ? newTask({ ...stored, now: stored.createdAt }, draft)
+        : undefined;
+    return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
+  }
+}

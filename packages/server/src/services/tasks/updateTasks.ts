@@ -1,0 +1,49 @@
+// Changing the fields of tasks: one for a request, or any number inside a change.
+import type { ServerContext } from '../../context';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { onlyRow } from '../../db/database';
+import type { Actor } from '../actor';
+import { loadTasks, requireTask } from '../rows/taskRows';
+import { applyEdits } from './applyEdits';
+import {
+  nextVersion,
+  staleTask,
+  withFields,
+  type TaskChanges,
+} from './buildTask';
+
+/** Without a version it overwrites, and leaves a task alone if nothing differs. */
+export type TaskUpdate = TaskChanges & { id: string; version?: number };
+
+/** Ids must be distinct. */
+export async function updateTasks(
+  change: OrgChange,
+  actor: Actor,
+  updates: TaskUpdate[]
+) {
+  const stored = await loadTasks(
+    change.tx,
+    change.orgId,
+    updates.map(update => update.id)
+  );
+  const edits = updates.map(({ id, version, ...fields }) => {
+    const before = requireTask(stored, id);
+    if (version !== undefined && version !== before.version) throw staleTask();
+    const edited = withFields(before, fields, actor.timezone, change.now);
+    const untouched = edited === before && version === undefined;
+    return {
+      before,
+      after: untouched ? before : nextVersion(edited, change.now),
+    };
+  });
+  return applyEdits(change, actor, edits);
+}
+
+export const updateTask = (
+  context: ServerContext,
+  actor: Actor,
+  update: TaskUpdate
+) =>
+  changeOrg(context, actor.orgId, async change =>
+    onlyRow(await updateTasks(change, actor, [update]))
+  );
