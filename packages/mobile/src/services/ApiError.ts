@@ -30,3 +30,13 @@ export class ApiError extends Error {
     );
   }
 }
+
+/** A write that went unanswered however often it was sent, so nobody knows whether it was made. */
+export class UnconfirmedError extends ApiError {
+  override message =
+    'The server could not be reached, so this is not confirmed. Check your connection and try again; it will not be done twice.';
+
+  constructor() {
+    super(0);
+  }
+}

@@ -1,9 +1,16 @@
 // The one way to the server, typed by the shared endpoint definitions.
-import type { Endpoint, EndpointInput, EndpointOutput } from '@vanward/shared';
+import {
+  IDEMPOTENCY_HEADER,
+  isWrite,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointOutput,
+} from '@vanward/shared';
 import axios from 'axios';
 import { FileError } from '../device/FileError';
 import type { Files, Upload } from '../device/types';
 import { ApiError } from './ApiError';
+import { createWriter } from './writes';
 
 interface HttpParts {
   files: Files;
@@ -14,7 +21,14 @@ interface HttpParts {
 export interface CallOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** How long to keep asking after a write whose answer was lost. 0 is for a caller that retries by itself. */
+  retryForMs?: number;
 }
+
+type Transport = (target: {
+  url: string;
+  headers: Record<string, string>;
+}) => Promise<{ status: number; body: unknown }>;
 
 export interface AnyInput {
   params?: unknown;
@@ -30,6 +44,8 @@ const fillPath = (path: string, params: unknown) =>
   );
 
 export function createHttp({ files, readSession, onUnauthorised }: HttpParts) {
+  const write = createWriter();
+
   /** Where a call goes and as whom, for the device's own transfers. */
   function locate<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
     const { params, query }: AnyInput = input;
@@ -43,7 +59,7 @@ export function createHttp({ files, readSession, onUnauthorised }: HttpParts) {
 
   async function settle<E extends Endpoint>(
     endpoint: E,
-    answer: Promise<{ status: number; body: unknown }>
+    answer: ReturnType<Transport>
   ) {
     const { token } = readSession();
     const { status, body } = await answer;
@@ -62,26 +78,51 @@ export function createHttp({ files, readSession, onUnauthorised }: HttpParts) {
     return body as EndpointOutput<E>;
   }
 
+  /** A driver's own calls are tried once, since the outbox decides when to send them again. */
+  function exchange<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    transport: Transport,
+    { signal, retryForMs }: CallOptions
+  ) {
+    const { url, headers } = locate(endpoint, input);
+    if (!isWrite(endpoint) || endpoint.access === 'driver' || retryForMs === 0)
+      return settle(endpoint, transport({ url, headers }));
+    const { token } = readSession();
+    return write({
+      request: [endpoint.method, url, input],
+      send: key =>
+        settle(
+          endpoint,
+          transport({ url, headers: { ...headers, [IDEMPOTENCY_HEADER]: key } })
+        ),
+      retryForMs,
+      isWanted: () => !signal?.aborted && token === readSession().token,
+    });
+  }
+
   function call<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
-    { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: CallOptions = {}
+    options: CallOptions = {}
   ) {
     const { body }: AnyInput = input;
-    const answer = axios
-      .request<unknown>({
-        ...locate(endpoint, input),
-        method: endpoint.method,
-        data: body,
-        signal,
-        timeout: timeoutMs,
-        validateStatus: null,
-      })
-      .then(
-        ({ status, data }) => ({ status, body: data }),
-        () => Promise.reject(new ApiError(0))
-      );
-    return settle(endpoint, answer);
+    const { signal, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+    const transport: Transport = target =>
+      axios
+        .request<unknown>({
+          ...target,
+          method: endpoint.method,
+          data: body,
+          signal,
+          timeout: timeoutMs,
+          validateStatus: null,
+        })
+        .then(
+          ({ status, data }) => ({ status, body: data }),
+          () => Promise.reject(new ApiError(0))
+        );
+    return exchange(endpoint, input, transport, options);
   }
 
   /** Rejects with a `FileError` only when the file itself is at fault. */
@@ -96,14 +137,15 @@ export function createHttp({ files, readSession, onUnauthorised }: HttpParts) {
         .filter(([, value]) => value !== undefined)
         .map(([name, value]) => [name, String(value)])
     );
-    const answer = files
-      .upload({ ...locate(endpoint, input), ...transfer, fields })
-      .catch((error: unknown) => {
-        throw error instanceof FileError && error.code === 'network'
-          ? new ApiError(0)
-          : error;
-      });
-    return settle(endpoint, answer);
+    const transport: Transport = target =>
+      files
+        .upload({ ...target, ...transfer, fields })
+        .catch((error: unknown) => {
+          throw error instanceof FileError && error.code === 'network'
+            ? new ApiError(0)
+            : error;
+        });
+    return exchange(endpoint, input, transport, transfer);
   }
 
   return { call, upload, locate };

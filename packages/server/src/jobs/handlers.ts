@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import { mailCode, sweepLapsedCodes } from '../services/accounts/codes';
 import { sweepIdleSessions } from '../services/accounts/sessions';
 import { sweepOrphanedFiles } from '../services/files/sweep';
+import { sweepIdempotentWrites } from '../services/idempotency';
 import { sweepSpentBudgets } from '../services/limits';
 import { sweepExpiredPoints } from '../services/locations/erase';
 import { mailInvite } from '../services/team/invites';
@@ -17,6 +18,7 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
   async sweep() {
     await sweepExpiredPoints(context);
     await sweepOrphanedFiles(context);
+    await sweepIdempotentWrites(context);
     await sweepLapsedCodes(context);
     await sweepIdleSessions(context);
     await sweepSpentBudgets(context.db);

@@ -4,6 +4,7 @@ import type { Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
 import type { Actor, SignedInUser } from '../services/actor';
 import { admitCaller } from './access';
+import { withIdempotency } from './idempotency';
 import { inputReader } from './input';
 import { sendJson } from './sendJson';
 import { queueOfBody, queueOfCall, turnTaker } from './takeTurns';
@@ -60,7 +61,11 @@ export function handleRoute(
     const answer = await inTurn(queueOfBody(request), async () => {
       const input = await readInput(request, response);
       const call = { context, request, response, ...input, ...caller };
-      return inTurn(queue, async () => await handler(call as never));
+      return inTurn(queue, () =>
+        withIdempotency(context, endpoint, request, () =>
+          handler(call as never)
+        )
+      );
     });
     if (endpoint.response)
       await sendJson(request, response.status(status), answer);

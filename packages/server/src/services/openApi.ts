@@ -3,7 +3,13 @@ import {
   OpenApiGeneratorV31,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
-import { errorSchema, type Access, type Endpoint } from '@vanward/shared';
+import {
+  errorSchema,
+  IDEMPOTENCY_HEADER,
+  isWrite,
+  type Access,
+  type Endpoint,
+} from '@vanward/shared';
 import { z } from 'zod';
 
 const WHO_MAY_CALL: Record<Access, string> = {
@@ -14,6 +20,13 @@ const WHO_MAY_CALL: Record<Access, string> = {
   dispatcher: 'For dispatchers, admins and API keys.',
   admin: 'For admins.',
 };
+
+const writeHeaders = z.object({
+  [IDEMPOTENCY_HEADER]: z.string().optional().meta({
+    description:
+      'Any unique text. For a day, the same request with the same key is made once and gets its first answer.',
+  }),
+});
 
 const binary = z.string().meta({ format: 'binary' });
 const content = (mediaType: string, schema: z.ZodType) => ({
@@ -59,6 +72,7 @@ const describeEndpoint = (endpoint: Endpoint): RouteConfig => ({
   request: {
     params: endpoint.params && describePath(endpoint.params),
     query: endpoint.query,
+    headers: isWrite(endpoint) ? writeHeaders : undefined,
     body: describeBody(endpoint),
   },
   responses: {

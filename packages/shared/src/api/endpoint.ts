@@ -28,9 +28,17 @@ export interface Endpoint {
   produces?: string;
   /** 200 by default, or 204 when nothing is answered. */
   status?: number;
+  /** It changes nothing, and is a POST only because it needs a body. */
+  readOnly?: true;
 }
 
 export const endpoint = <const E extends Endpoint>(definition: E) => definition;
+
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key';
+
+/** A signed-in call that changes something. Each one honours `IDEMPOTENCY_HEADER`. */
+export const isWrite = ({ method, access, readOnly, produces }: Endpoint) =>
+  method !== 'get' && access !== 'public' && !readOnly && !produces;
 
 type Part = 'params' | 'query' | 'body';
 

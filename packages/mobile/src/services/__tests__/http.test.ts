@@ -7,10 +7,12 @@ import { createHttp } from '../http';
 const refusal = (code: string, fields?: object) =>
   JSON.stringify({ error: { code, message: 'No', fields } });
 
-async function answeredWith(status: number, body: string) {
-  const server = createServer((_, response) =>
-    response.writeHead(status).end(body)
+const answeredWith = (status: number, body: string) =>
+  connectTo(
+    createServer((_, response) => response.writeHead(status).end(body))
   );
+
+async function connectTo(server) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => void server.close());
   const session = {
@@ -74,4 +76,45 @@ test('a parameter stays inside its part of the path', () => {
   expect(locate(taskApi.get, { params: { id: 'a/b?c' } }).url).toBe(
     '/api/tasks/a%2Fb%3Fc'
   );
+});
+
+/** A server that hangs up on each request until it is given an answer. */
+async function silentServer() {
+  const heard = { keys: [], answers: [] };
+  const server = createServer((request, response) => {
+    heard.keys.push(request.headers['idempotency-key']);
+    const [status, body] = heard.answers.shift() ?? [];
+    if (status) response.writeHead(status).end(body);
+    else response.destroy();
+  });
+  return { ...heard, ...(await connectTo(server)) };
+}
+const rename = { params: { id: 'a' }, body: { version: 1, title: 'Crate' } };
+
+test('a write whose answer is lost is sent under one key until its outcome is known', async () => {
+  const { call, keys, answers } = await silentServer();
+  answers.push([], [409, refusal('in_progress')], [200, '{"version":2}']);
+  expect(await call(taskApi.update, rename)).toEqual({ version: 2 });
+  expect(keys).toEqual(Array(3).fill(expect.stringContaining(keys[0])));
+});
+
+test('an unconfirmed write keeps its key for the next try, and no longer', async () => {
+  const { call, keys, answers } = await silentServer();
+  await expect(call(taskApi.update, rename, { retryForMs: 1 })).rejects.toThrow(
+    'not confirmed'
+  );
+  answers.push([200, '{}'], [200, '{}']);
+  await call(taskApi.update, rename);
+  expect(new Set(keys).size).toBe(1);
+  await call(taskApi.update, rename);
+  expect(new Set(keys).size).toBe(2);
+});
+
+test('signing out ends the asking, and a read is tried once', async () => {
+  const { call, keys, session } = await silentServer();
+  const asking = call(taskApi.update, rename, { retryForMs: Infinity });
+  session.token = null;
+  await expect(asking).rejects.toThrow();
+  await expect(call(accountApi.get, {})).rejects.toThrow();
+  expect(keys).toEqual([expect.any(String), undefined]);
 });

@@ -77,9 +77,13 @@ export function createSenders({
       at,
       ...action,
     }));
-    const { results, tasks } = await http.call(actionApi.send, {
-      body: { actions },
-    });
+    const { results, tasks } = await http.call(
+      actionApi.send,
+      {
+        body: { actions },
+      },
+      { retryForMs: 0 }
+    );
     const settled = steps.map(step => {
       const result = results.find(({ id }) => id === step.id);
       if (!result) throw new ApiError(0);

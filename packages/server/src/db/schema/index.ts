@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './addresses';
 export * from './areas';
 export * from './files';
+export * from './idempotency';
 export * from './imports';
 export * from './locations';
 export * from './organisations';

@@ -21,6 +21,7 @@ export const geocodeApi = {
   search: endpoint({
     method: 'post',
     path: '/geocode',
+    readOnly: true,
     summary: 'Find an address, best match first',
     access: 'dispatcher',
     body: z.object({ query: text(500) }),
@@ -29,6 +30,7 @@ export const geocodeApi = {
   reverse: endpoint({
     method: 'post',
     path: '/geocode/reverse',
+    readOnly: true,
     summary: 'Find the address nearest to a point',
     access: 'dispatcher',
     body: pointSchema,

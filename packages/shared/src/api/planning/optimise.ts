@@ -69,6 +69,7 @@ export const optimiseApi = {
   price: endpoint({
     method: 'post',
     path: '/routes/prices',
+    readOnly: true,
     summary: "Price putting some tasks at each open place in a driver's route",
     access: 'dispatcher',
     body: driverDaySchema.extend({

@@ -85,6 +85,7 @@ export const planApi = {
   propose: endpoint({
     method: 'post',
     path: '/plans',
+    readOnly: true,
     summary: 'Propose routes for a day, changing nothing. Hang up to cancel',
     access: 'dispatcher',
     body: planRequestSchema,

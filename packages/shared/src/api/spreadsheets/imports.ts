@@ -144,6 +144,7 @@ export const importApi = {
   preview: endpoint({
     method: 'post',
     path: '/imports/preview',
+    readOnly: true,
     summary: 'Read a spreadsheet as tasks, changing nothing',
     access: 'dispatcher',
     upload: { maxBytes: IMPORT_LIMITS.bytes },
@@ -153,6 +154,7 @@ export const importApi = {
   previewPasted: endpoint({
     method: 'post',
     path: '/imports/preview-pasted',
+    readOnly: true,
     summary: 'Read cells copied from a spreadsheet as tasks, changing nothing',
     access: 'dispatcher',
     maxBodyBytes: IMPORT_LIMITS.bytes,

@@ -1,0 +1,85 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@vanward/shared';
+import { expect } from 'vitest';
+import { testWithFirm } from '../../../../../test/support/eachFirm';
+import { readTask } from '../../../../../test/support/work';
+import { idempotentWrites } from '../../db/schema';
+import { sweepIdempotentWrites, writeOnce } from '../../services/idempotency';
+
+const test = testWithFirm();
+const edit = (person, { id, version }, key: string, title = 'Crate') =>
+  person.patch(`/tasks/${id}`, { version, title }).set('Idempotency-Key', key);
+
+test('an edit sent five times at once is made once, and a later repeat gets its answer', async ({
+  firm,
+  admin,
+}) => {
+  const task = await firm.addTask();
+  const key = randomUUID();
+  const answers = await Promise.all(
+    Array.from({ length: 5 }, () => edit(admin, task, key))
+  );
+  for (const { body } of answers)
+    expect(body.version ?? body.error.code).toBeOneOf([2, 'in_progress']);
+
+  await edit(admin, { ...task, version: 2 }, randomUUID(), 'Box').expect(200);
+  const { body } = await edit(admin, task, key).expect(200);
+  expect(body).toMatchObject({ title: 'Crate', version: 2 });
+  expect(await readTask(admin, task)).toMatchObject({
+    title: 'Box',
+    version: 3,
+  });
+});
+
+test('a key answers neither another caller nor another request', async ({
+  firm,
+  admin,
+}) => {
+  const task = await firm.addTask();
+  await edit(admin, task, 'key').expect(200);
+  await edit(await firm.addMember('dispatcher'), task, 'key').expect(409);
+  await edit(admin, task, 'key', 'Box').expect(409);
+});
+
+test('a refused write stays refused when a late copy of it would succeed', async ({
+  firm,
+  admin,
+}) => {
+  const task = await firm.addTask();
+  const early = () => edit(admin, { ...task, version: 2 }, 'early', 'Box');
+  const { body } = await early().expect(409);
+  await edit(admin, task, 'other').expect(200);
+  await early().expect(409, body);
+});
+
+test('a new API key is given again, is unreadable in the database, and is swept after a day', async ({
+  server,
+  admin,
+}) => {
+  const create = () =>
+    admin.post('/api-keys', { name: 'Shop' }).set('Idempotency-Key', 'key');
+  const { body, status } = await create();
+  await create().expect(status, body);
+
+  const stored = () => server.context.db.select().from(idempotentWrites);
+  const decoded = (await stored()).flatMap(({ outcome }) =>
+    outcome.split('.').map(part => Buffer.from(part, 'base64').toString())
+  );
+  expect(decoded.join()).not.toContain(body.secret);
+  server.clock.set(Date.now() + DAY_MS + MINUTE_MS);
+  await sweepIdempotentWrites(server.context);
+  expect(await stored()).toEqual([]);
+});
+
+test('a write that hit a fault, or died with its process, gets another try', async ({
+  server,
+}) => {
+  const once = writeOnce.bind(null, server.context, randomBytes(32));
+  await expect(once(() => Promise.reject(new Error('Down')))).rejects.toThrow();
+  await new Promise(begun => void once(() => new Promise(() => begun(true))));
+  await expect(once(() => 'made')).rejects.toMatchObject({
+    code: 'in_progress',
+  });
+  server.clock.set(Date.now() + 3 * MINUTE_MS);
+  expect(await once(() => 'made')).toBe('made');
+});

@@ -1,0 +1,119 @@
+// Makes a write once, however often its request arrives, and gives every repeat the first outcome.
+import {
+  createCipheriv,
+  createDecipheriv,
+  hash,
+  randomBytes,
+} from 'node:crypto';
+import { DAY_MS, MINUTE_MS } from '@vanward/shared';
+import { and, eq, isNull, lt } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { idempotentWrites as writes } from '../db/schema';
+import { ApiError } from './errors';
+
+type Outcome =
+  { answer?: unknown } | { refusal: ConstructorParameters<typeof ApiError> };
+
+const KEPT_MS = DAY_MS;
+/** A write with no outcome after this long is taken to have died with its process. */
+const ABANDONED_AFTER_MS = 2 * MINUTE_MS;
+const CIPHER = 'aes-256-gcm';
+
+/** An answer may hold a new API key or a client's details, so only the request itself can open it. */
+function encrypt(outcome: Outcome, key: Buffer) {
+  const iv = randomBytes(12);
+  const cipher = createCipheriv(CIPHER, key, iv);
+  const text = cipher.update(JSON.stringify(outcome));
+  cipher.final();
+  return [iv, cipher.getAuthTag(), text]
+    .map(part => part.toString('base64'))
+    .join('.');
+}
+
+function decrypt(stored: string, key: Buffer) {
+  const [iv, tag, text] = stored
+    .split('.')
+    .map(part => Buffer.from(part, 'base64'));
+  const decipher = createDecipheriv(CIPHER, key, iv!).setAuthTag(tag!);
+  const json = Buffer.concat([decipher.update(text!), decipher.final()]);
+  return JSON.parse(json.toString()) as Outcome;
+}
+
+/** A fault or a rate limit may pass, so a repeat gets another try. Any other refusal is final. */
+const isFinal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status < 500 && error.status !== 429;
+
+async function claim({ db, clock }: ServerContext, id: string) {
+  const startedAt = clock.now();
+  const abandonedBefore = new Date(startedAt.getTime() - ABANDONED_AFTER_MS);
+  const { rowCount } = await db
+    .insert(writes)
+    .values({ id, startedAt })
+    .onConflictDoUpdate({
+      target: writes.id,
+      set: { startedAt },
+      setWhere: and(
+        isNull(writes.outcome),
+        lt(writes.startedAt, abandonedBefore)
+      ),
+    });
+  return rowCount === 1;
+}
+
+async function replay({ db }: ServerContext, id: string, key: Buffer) {
+  const [first] = await db.select().from(writes).where(eq(writes.id, id));
+  if (!first?.outcome) {
+    throw new ApiError(
+      409,
+      'in_progress',
+      'The first request with this Idempotency-Key is still running',
+      { retryAfterS: 1 }
+    );
+  }
+  const outcome = decrypt(first.outcome, key);
+  if ('refusal' in outcome) throw new ApiError(...outcome.refusal);
+  return outcome.answer;
+}
+
+/** `requestDigest` is 32 bytes that only the same caller, key and request give again. It is never stored. */
+export async function writeOnce(
+  context: ServerContext,
+  requestDigest: Buffer,
+  write: () => unknown
+) {
+  const { db, log } = context;
+  const id = hash('sha256', requestDigest, 'base64url');
+  if (!(await claim(context, id))) return replay(context, id, requestDigest);
+
+  const isThisWrite = eq(writes.id, id);
+  const keep = (outcome: Outcome) =>
+    db
+      .update(writes)
+      .set({ outcome: encrypt(outcome, requestDigest) })
+      .where(isThisWrite);
+  const warn = (err: unknown) =>
+    log.warn({ err }, 'The outcome of a write was not kept');
+  try {
+    const answer = await write();
+    await keep({ answer }).catch(warn);
+    return answer;
+  } catch (error) {
+    const settling = isFinal(error)
+      ? keep({
+          refusal: [
+            error.status,
+            error.code,
+            error.message,
+            { fields: error.details.fields },
+          ],
+        })
+      : db.delete(writes).where(isThisWrite);
+    await settling.catch(warn);
+    throw error;
+  }
+}
+
+export async function sweepIdempotentWrites({ db, clock }: ServerContext) {
+  const keptSince = new Date(clock.now().getTime() - KEPT_MS);
+  await db.delete(writes).where(lt(writes.startedAt, keptSince));
+}
