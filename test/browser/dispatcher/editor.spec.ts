@@ -8,7 +8,7 @@ import {
   MESSAGES,
 } from '@vanward/shared';
 import type { Firm } from '../../support/firm';
-import { poll, readTask } from '../../support/work';
+import { act, poll, readTask, tap } from '../../support/work';
 import { expectStops } from '../support/board';
 import { chooseFile } from '../support/driving';
 import {
@@ -156,11 +156,13 @@ test('check 12: the second of two saves reports the change, reloads and keeps wh
       notes: 'Use the side door. '.repeat(100),
     })
     .expect(200);
-  await press(phone, 'Save');
-  await expect(phone.getByText('Saving replaces their notes')).toBeVisible();
+  const save = phone.getByRole('button', { name: 'Save', exact: true });
+  await save.dblclick({ delay: 150 });
   await expect(
-    phone.getByRole('button', { name: 'Save', exact: true })
-  ).toBeInViewport();
+    phone.getByText('Saving replaces theirs: “Use the side door.')
+  ).toBeVisible();
+  await expect(save).toBeInViewport();
+  expect((await onlyTask(firm)).notes).toContain('side door');
 
   await press(phone, 'Back');
   await press(phone, 'Keep editing');
@@ -169,6 +171,60 @@ test('check 12: the second of two saves reports the change, reloads and keeps wh
   expect(await onlyTask(firm)).toMatchObject({
     title: 'Crate',
     notes: 'Ring twice',
+  });
+});
+
+test('a task that moves on under the editor: it asks before a new date, and still saves once completed', async ({
+  firm,
+  dispatcherPage: page,
+}) => {
+  const [driver] = firm.drivers;
+  const at = (time: string) =>
+    instantAt(firm.today(), time, firm.organisation.timezone);
+  const task = await firm.addTask({
+    driverId: driver!.id,
+    windowStart: at('09:00'),
+    windowEnd: at('12:00'),
+  });
+  await page.goto(`/tasks/${task.id}/edit`);
+  await field(page, 'Date').fill('tomorrow');
+  await field(page, 'Window until').fill('13:00');
+  await field(page, 'Notes').fill('Mine');
+  await firm.admin
+    .patch(`/tasks/${task.id}`, {
+      version: task.version,
+      windowStart: at('10:00'),
+      notes: 'Theirs',
+    })
+    .expect(200);
+  await act(driver!, tap(task, 'start'));
+
+  await press(page, 'Save');
+  await expect(page.getByText('Its state is now “En route”.')).toBeVisible();
+  await expect(page.getByText('Changed to “10:00”')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Keep theirs');
+  await expect(field(page, 'Notes')).toHaveValue('Theirs');
+
+  await press(page, 'Save');
+  await expect(page.getByText('Move work that is under way?')).toBeVisible();
+  await act(driver!, tap(task, 'arrive'), tap(task, 'complete'));
+  await press(page, 'Move');
+  await expect(
+    page.getByText('The task has been completed. It keeps its driver and date.')
+  ).toBeVisible();
+
+  await page.route(
+    `**/api/tasks/${task.id}`,
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 }
+  );
+  await press(page, 'Save');
+  await expect(page.getByText('Saved “Parcel”')).toBeVisible();
+  expect(await onlyTask(firm)).toMatchObject({
+    windowStart: at('10:00'),
+    windowEnd: at('13:00'),
+    notes: 'Theirs',
   });
 });
 
@@ -210,7 +266,7 @@ test('bad input is named beside its field, an unknown address gets a pin by hand
       await route.abort();
     });
     await press(page, 'Save');
-    await expect(page.getByRole('alert')).toBeVisible();
+    await expect(page.getByRole('alert')).toContainText('not confirmed');
     await page.unroute('**/api/tasks');
     const { id, version } = await onlyTask(firm);
     await firm.admin

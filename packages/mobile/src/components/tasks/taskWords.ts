@@ -3,6 +3,7 @@ import {
   addDays,
   countOf,
   formatDate,
+  plural,
   type Task,
   type TaskFlag,
 } from '@vanward/shared';
@@ -22,7 +23,7 @@ export const describeFlag = (flag: TaskFlag) =>
 const LONGEST_NAME = 40;
 
 /** A long title would crowd the rest out of a message. */
-function shortened(title = '') {
+export function shortTitle({ title }: Pick<Task, 'title'>) {
   const letters = [...title];
   return letters.length > LONGEST_NAME
     ? `${letters.slice(0, LONGEST_NAME).join('').trimEnd()}…`
@@ -31,8 +32,30 @@ function shortened(title = '') {
 
 export const nameTasks = (tasks: readonly Task[]) =>
   tasks.length === 1
-    ? `“${shortened(tasks[0]?.title)}”`
+    ? `“${shortTitle(tasks[0]!)}”`
     : countOf(tasks.length, 'task');
+
+/** Picks the sentence that names one task by its title, or several by their count. */
+export const aboutTasks = (
+  tasks: readonly Task[],
+  { one, other }: Record<'one' | 'other', (value: string) => string>
+) =>
+  plural(tasks.length, {
+    one: tasks[0] ? one(shortTitle(tasks[0])) : '',
+    other,
+  });
+
+/** Asked before a started task gets another driver or day, which returns it to assigned. */
+export const underWayQuestion = (tasks: readonly Task[]) => ({
+  title: 'Move work that is under way?',
+  message: aboutTasks(tasks, {
+    one: title =>
+      `The driver has started “${title}”. Once it is moved, it must be started again.`,
+    other: count =>
+      `${count} tasks have been started. Once they are moved, they must be started again.`,
+  }),
+  confirmLabel: 'Move',
+});
 
 /** The day to which unfinished work goes: the next one, but never one that is over. */
 export function dayAfter(date: string, today: string) {

@@ -15,18 +15,20 @@ import {
 } from '../../../components/forms';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { nameTasks } from '../../../components/tasks/taskWords';
+import { shortTitle } from '../../../components/tasks/taskWords';
 import {
   Banner,
   Button,
   SubmitContext,
   useToast,
 } from '../../../components/ui';
+import { takeFocus } from '../../../helpers/keys/takeFocus';
 import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
+import ConflictNotice from './ConflictNotice';
 import AttachSection from './sections/AttachSection';
 import DetailSections from './sections/DetailSections';
 import PlaceField from './sections/PlaceField';
@@ -58,13 +60,23 @@ export default function TaskEditor({
   const toast = useToast();
   const wide = useWide();
   const width = usePanelWidth(520);
-  const { control, submit, busy, dirty, failure, notice, saved, documents } =
-    useTaskForm(task, initial, handleSaved);
+  const {
+    control,
+    submit,
+    busy,
+    dirty,
+    failure,
+    conflict,
+    reviewing,
+    documentsUnsent,
+    saved,
+    documents,
+  } = useTaskForm(task, initial, handleSaved);
   const liftGuard = useGuardedExit(dirty);
   const afterSaving = useRef<typeof onAnother>(undefined);
 
   function handleSave(next?: typeof onAnother) {
-    if (busy) return;
+    if (busy || reviewing) return;
     afterSaving.current = next;
     submit();
   }
@@ -77,7 +89,7 @@ export default function TaskEditor({
         params: { date, taskId },
       });
     toast({
-      message: `Saved ${nameTasks([result])}`,
+      message: `Saved “${shortTitle(result)}”`,
       ...(date !== initial.date && {
         detail: `For ${formatDate(date)}`,
         action: { label: 'Show', onPress: show },
@@ -90,14 +102,35 @@ export default function TaskEditor({
 
   const footer = (
     <>
-      {notice && (
-        <ScrollView tabIndex={0} style={styles.notice}>
-          <Banner pinned tone="progress" {...notice} />
+      {conflict && (
+        <ScrollView key={saved?.version} style={styles.notice}>
+          <View
+            ref={takeFocus}
+            tabIndex={0}
+            dataSet={{ ringless: true }}
+            style={styles.noticeContent}
+          >
+            <ConflictNotice conflict={conflict} control={control} />
+          </View>
         </ScrollView>
+      )}
+      {documentsUnsent && (
+        <Banner
+          pinned
+          tone="progress"
+          message="The task is saved, but not all of its documents"
+          detail="Remove those marked below, or save again to retry."
+        />
       )}
       <FailureBanner pinned failure={failure} />
       <ButtonRow>
-        <Button large label="Save" busy={busy} onPress={() => handleSave()} />
+        <Button
+          large
+          label="Save"
+          busy={busy}
+          disabled={reviewing}
+          onPress={() => handleSave()}
+        />
         {onAnother && (
           <Button
             large
@@ -154,6 +187,7 @@ const styles = StyleSheet.create({
   panel: { maxWidth: '64%' },
   whole: { flex: 1 },
   // It may quote a colleague's long notes, which must not push Save away.
-  notice: { maxHeight: 200 },
+  notice: { maxHeight: 240 },
+  noticeContent: { gap: space.s },
   fields: { gap: space.l },
 });

@@ -1,45 +1,37 @@
-// Joins what was typed with what someone else saved meanwhile.
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import { FIELD_LABELS, type TaskValues } from './taskForm';
+// Joins what was typed with what someone else saved meanwhile. It works on whatever fields the form has.
+import { changedFields } from '../../../../helpers/differences';
+import type { TaskValues } from './taskForm';
 
-const NAMES = Object.keys(FIELD_LABELS) as (keyof TaskValues)[];
+type FieldName = keyof TaskValues;
 
-function differences(one: TaskValues, other: TaskValues) {
-  const shared = copyWithStructuralSharing(one, other);
-  return NAMES.filter(name => shared[name] !== one[name]);
-}
+const KEPT_BY_CLOSED_TASK: FieldName[] = ['driverId', 'date', 'locked'];
 
-const listed = (names: (keyof TaskValues)[]) =>
-  names.map(name => FIELD_LABELS[name].toLowerCase()).join(', ');
+const differingFields = (one: TaskValues, other: TaskValues) =>
+  Object.keys(changedFields(one, other)) as FieldName[];
 
-/** What was typed wins. `summary` says which fields to look at. */
+/** What was typed wins, except in the fields that a closed task keeps. */
 export function mergeEdits(
-  opened: TaskValues,
-  typed: TaskValues,
-  theirs: TaskValues
+  { opened, typed, theirs }: Record<'opened' | 'typed' | 'theirs', TaskValues>,
+  isClosed: boolean
 ) {
-  const mine = differences(opened, typed);
-  const changed = differences(opened, theirs);
-  const taken = changed.filter(name => !mine.includes(name));
-  const clashing = differences(typed, theirs).filter(
-    name => mine.includes(name) && changed.includes(name)
+  const unlike = differingFields(theirs, typed);
+  const mine = differingFields(opened, typed).filter(name =>
+    unlike.includes(name)
   );
-  const sentences = [
-    taken.length > 0 && `Reloaded: ${listed(taken)}.`,
-    ...clashing.map(name => {
-      const value = theirs[name];
-      const readable =
-        name !== 'driverId' &&
-        (typeof value === 'string' || typeof value === 'number');
-      return `Saving replaces their ${listed([name])}${readable ? `, “${value}”` : ''}.`;
-    }),
-    'What you typed is still here.',
-  ];
+  const dropped = mine.filter(
+    name => isClosed && KEPT_BY_CLOSED_TASK.includes(name)
+  );
+  const kept = mine.filter(name => !dropped.includes(name));
+  const changed = differingFields(opened, theirs);
+  const clashing = changed.filter(name => kept.includes(name));
   return {
     values: {
       ...theirs,
-      ...Object.fromEntries(mine.map(name => [name, typed[name]])),
+      ...Object.fromEntries(kept.map(name => [name, typed[name]])),
     },
-    summary: sentences.filter(Boolean).join(' '),
+    /** The fields that the other person changed, beginning with those that saving would replace. */
+    changed: [...new Set([...clashing, ...changed])],
+    /** The typed fields that can no longer be saved. */
+    dropped,
   };
 }

@@ -1,35 +1,21 @@
 // The editor's values, with times as the organisation's clocks show them, and the way to and from a task's fields.
 import {
-  addDays,
-  clockTimeIn,
-  clockTimeSchema,
-  dateIn,
-  daysBetween,
   DEFAULT_DURATION_MIN,
-  instantAt,
   taskFieldsSchema,
   type TaskFields,
 } from '@vanward/shared';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { pinnedAddressSchema } from '../../../../components/address/addressValue';
-
-const windowSchema = z
-  .object({
-    start: clockTimeSchema.nullable(),
-    end: clockTimeSchema.nullable(),
-    /** In days after the task's date, for work at night. */
-    startDay: z.int(),
-    endDay: z.int(),
-  })
-  .refine(
-    ({ start, end, startDay, endDay }) =>
-      !start || !end || endDay > startDay || start <= end,
-    {
-      path: ['end'],
-      error: 'The window cannot end before it starts',
-    }
-  );
+import { changedFields } from '../../../../helpers/differences';
+import {
+  endsAtEarlierTime,
+  midnightsIn,
+  SAME_DAY,
+  toWindow,
+  toWindowValues,
+  windowValuesSchema,
+} from './windowValues';
 
 const plainFieldsSchema = taskFieldsSchema.omit({
   address: true,
@@ -40,22 +26,32 @@ const plainFieldsSchema = taskFieldsSchema.omit({
   windowEnd: true,
 });
 
-export const taskFormSchema = plainFieldsSchema.extend({
-  place: pinnedAddressSchema,
-  window: windowSchema,
-  load: taskFieldsSchema.shape.load.nullable().transform(load => load ?? 0),
-});
+export const taskFormSchema = plainFieldsSchema
+  .extend({
+    place: pinnedAddressSchema,
+    ...windowValuesSchema.shape,
+    load: taskFieldsSchema.shape.load.nullable().transform(load => load ?? 0),
+  })
+  .refine(values => !endsAtEarlierTime(values) || midnightsIn(values) > 0, {
+    path: ['windowEnd'],
+    error: 'The window cannot end before it starts',
+    // A fault in another field would otherwise hide this one.
+    when: ({ value }) => windowValuesSchema.safeParse(value).success,
+  });
 
 export type TaskValues = z.input<typeof taskFormSchema>;
 export type CheckedValues = z.output<typeof taskFormSchema>;
 export type TaskControl = Control<TaskValues, unknown, CheckedValues>;
 
-export const FIELD_LABELS: Record<keyof TaskValues, string> = {
+export type LabelledField = Exclude<keyof TaskValues, 'windowDays'>;
+
+export const FIELD_LABELS: Record<LabelledField, string> = {
   title: 'Title',
   type: 'Type',
   place: 'Address',
   date: 'Date',
-  window: 'Time window',
+  windowStart: 'Window from',
+  windowEnd: 'Window until',
   durationMin: 'Duration',
   driverId: 'Driver',
   locked: 'Lock to this driver',
@@ -68,6 +64,9 @@ export const FIELD_LABELS: Record<keyof TaskValues, string> = {
   signatureRequired: 'Signature required',
 };
 
+export const isLabelled = (name: string): name is LabelledField =>
+  name in FIELD_LABELS;
+
 export const blankValues = (
   date: string,
   driverId: string | null,
@@ -77,7 +76,9 @@ export const blankValues = (
   type: 'delivery',
   place: { text: '', pin: null },
   date,
-  window: { start, end: null, startDay: 0, endDay: 0 },
+  windowStart: start,
+  windowEnd: null,
+  windowDays: SAME_DAY,
   durationMin: DEFAULT_DURATION_MIN,
   driverId,
   locked: false,
@@ -91,50 +92,35 @@ export const blankValues = (
 });
 
 export function toValues(task: TaskFields, timezone: string): CheckedValues {
-  const { address, lat, lng, pinSource, windowStart, windowEnd } = task;
-  const dayOf = (instant: string | null) =>
-    instant ? daysBetween(task.date, dateIn(instant, timezone)) : 0;
+  const { address, lat, lng, pinSource } = task;
   return {
     ...plainFieldsSchema.parse(task),
+    ...toWindowValues(task, timezone),
     place: { text: address, pin: { lat, lng, source: pinSource } },
-    window: {
-      start: windowStart && clockTimeIn(windowStart, timezone),
-      end: windowEnd && clockTimeIn(windowEnd, timezone),
-      startDay: dayOf(windowStart),
-      endDay: dayOf(windowEnd ?? windowStart),
-    },
   };
 }
 
 export function toFields(
-  { place, window, ...plain }: CheckedValues,
+  { place, windowStart, windowEnd, windowDays, ...plain }: CheckedValues,
   timezone: string
 ): TaskFields {
   const { source, ...point } = place.pin;
-  const at = (time: string | null, day: number) =>
-    time && instantAt(addDays(plain.date, day), time, timezone);
   return {
     ...plain,
     ...point,
+    ...toWindow(plain.date, { windowStart, windowEnd, windowDays }, timezone),
     address: place.text,
     pinSource: source,
-    windowStart: at(window.start, window.startDay),
-    windowEnd: at(window.end, window.endDay),
   };
 }
 
 /** Only what differs from the saved task, so that the form's coarser times overwrite nothing. */
-export function changedFields(
+export const editedFields = (
   saved: TaskFields,
   values: CheckedValues,
   timezone: string
-): Partial<TaskFields> {
-  const before = new Map(
-    Object.entries(toFields(toValues(saved, timezone), timezone))
+) =>
+  changedFields(
+    toFields(toValues(saved, timezone), timezone),
+    toFields(values, timezone)
   );
-  return Object.fromEntries(
-    Object.entries(toFields(values, timezone)).filter(
-      ([name, value]) => before.get(name) !== value
-    )
-  );
-}

@@ -1,17 +1,27 @@
 // Saves a task and its documents, and recovers from a save that someone else's has overtaken.
-import { MESSAGES, taskApi, type Task, type TaskDetail } from '@vanward/shared';
+import {
+  isActive,
+  isOpen,
+  taskApi,
+  type Task,
+  type TaskDetail,
+  type TaskState,
+} from '@vanward/shared';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useZodForm } from '../../../../components/forms';
+import { underWayQuestion } from '../../../../components/tasks/taskWords';
+import { useConfirm } from '../../../../components/ui';
 import { useHttp } from '../../../../hooks/server/useHttp';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { useSettled } from '../../../../hooks/useSettled';
 import { ApiError } from '../../../../services/ApiError';
 import { useAppDispatch } from '../../../../store/hooks';
 import { recordsReceived } from '../../../../store/live/liveSlice';
 import { refreshQueries } from '../../../../store/queryCache';
 import { mergeEdits } from './mergeEdits';
 import {
-  changedFields,
+  editedFields,
   taskFormSchema,
   toFields,
   toValues,
@@ -20,10 +30,15 @@ import {
 } from './taskForm';
 import { useDocuments } from './useDocuments';
 
-const DOCUMENTS_UNSENT = {
-  message: 'The task is saved, but not all of its documents',
-  detail: 'Remove those marked below, or save again to retry.',
-};
+export interface Conflict extends ReturnType<typeof mergeEdits> {
+  theirs: TaskValues;
+  /** Null if the state is as it was. */
+  newState: TaskState | null;
+  keepTheirs: (name: keyof TaskValues) => void;
+}
+
+/** Save is off for this long after a conflict shows, so that a double press cannot pass it unread. */
+const REVIEW_MS = 1500;
 
 export function useTaskForm(
   opened: TaskDetail | null,
@@ -32,15 +47,15 @@ export function useTaskForm(
 ) {
   const http = useHttp();
   const dispatch = useAppDispatch();
+  const confirm = useConfirm();
   const { timezone } = useOrganisation();
   const documents = useDocuments(opened?.documents ?? []);
   const [id] = useState(() => opened?.id ?? uuid());
   const [saved, setSaved] = useState<Task | null>(opened);
   const unanswered = useRef<CheckedValues | null>(null);
-  const [notice, setNotice] = useState<{
-    message: string;
-    detail: string;
-  } | null>(null);
+  const [conflict, setConflict] = useState<Conflict | null>(null);
+  const reviewed = useSettled(conflict, REVIEW_MS);
+  const [documentsUnsent, setDocumentsUnsent] = useState(false);
 
   // An unanswered creation is repeated exactly, which gives its first version back.
   // Later edits then follow as a change, which cannot overwrite someone else's.
@@ -60,9 +75,13 @@ export function useTaskForm(
     }
   }
 
+  /** Gives null if the dispatcher would rather leave the task with the driver who has started it. */
   async function update(task: Task, values: CheckedValues) {
-    const changed = changedFields(task, values, timezone);
+    const changed = editedFields(task, values, timezone);
     if (Object.keys(changed).length === 0) return task;
+    const interrupts =
+      isActive(task.state) && ('driverId' in changed || 'date' in changed);
+    if (interrupts && !(await confirm(underWayQuestion([task])))) return null;
     return http.call(taskApi.update, {
       params: { id },
       body: { ...changed, version: task.version },
@@ -72,31 +91,37 @@ export function useTaskForm(
   async function reload(before: Task) {
     const fresh = await http.call(taskApi.get, { params: { id } });
     const theirs = toValues(fresh, timezone);
-    const { values, summary } = mergeEdits(
-      toValues(before, timezone),
-      form.getValues(),
-      theirs
+    const merged = mergeEdits(
+      { opened: toValues(before, timezone), typed: form.getValues(), theirs },
+      !isOpen(fresh.state)
     );
+    function keepTheirs(name: keyof TaskValues) {
+      form.setValue(name, theirs[name], { shouldDirty: true });
+      if (name === 'windowEnd') keepTheirs('windowDays');
+    }
     form.reset(theirs);
-    form.reset(values, { keepDefaultValues: true });
+    form.reset(merged.values, { keepDefaultValues: true });
     documents.reload(fresh.documents);
     setSaved(fresh);
-    setNotice({ message: MESSAGES.taskChanged, detail: summary });
+    const newState = fresh.state === before.state ? null : fresh.state;
+    setConflict({ ...merged, theirs, newState, keepTheirs });
   }
 
   async function save(values: CheckedValues): Promise<void> {
-    setNotice(null);
+    setDocumentsUnsent(false);
     const before = saved ?? (await create(values));
     try {
       const task = await update(before, values);
+      if (!task) return;
       setSaved(task);
+      setConflict(null);
       dispatch(recordsReceived({ tasks: [task] }));
       const whole = await documents.save(id);
       dispatch(refreshQueries([taskApi.get]));
       if (whole) onSaved(task);
-      else setNotice(DOCUMENTS_UNSENT);
+      else setDocumentsUnsent(true);
     } catch (error) {
-      if (error instanceof ApiError && error.status === 409)
+      if (error instanceof ApiError && error.code === 'stale')
         await reload(before);
       else throw error;
     }
@@ -107,7 +132,10 @@ export function useTaskForm(
     ...state,
     dirty: dirty || documents.dirty,
     saved,
-    notice,
+    conflict,
+    /** A conflict has only just been shown. */
+    reviewing: !!conflict && conflict !== reviewed,
+    documentsUnsent,
     documents,
   };
 }

@@ -9,8 +9,8 @@ import { useOrganisation } from '../../../../hooks/useMembership';
 import FormSection from './FormSection';
 import {
   FIELD_LABELS,
+  type LabelledField,
   type TaskControl,
-  type TaskValues,
 } from '../form/taskForm';
 
 interface DetailSectionsProps {
@@ -19,7 +19,7 @@ interface DetailSectionsProps {
 
 export default function DetailSections({ control }: DetailSectionsProps) {
   const { mailTrackingLinks } = useOrganisation();
-  const field = (name: keyof TaskValues) => ({
+  const field = (name: LabelledField) => ({
     control,
     name,
     label: FIELD_LABELS[name],

@@ -4,7 +4,6 @@ import {
   formatDate,
   isActive,
   isOpen,
-  STATE_LABELS,
   type Task,
 } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
@@ -31,10 +30,10 @@ interface ScheduleSectionProps {
 
 function driverHint({ state }: Task) {
   if (isActive(state))
-    return 'The task is under way. Another driver would have to start it again.';
+    return 'The task is under way. With another driver or date, it must be started again.';
   return isOpen(state)
     ? undefined
-    : `A ${STATE_LABELS[state].toLowerCase()} task keeps its driver and date.`;
+    : 'A task that is closed keeps its driver and date.';
 }
 
 export default function ScheduleSection({

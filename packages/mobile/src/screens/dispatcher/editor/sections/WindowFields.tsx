@@ -3,51 +3,50 @@ import { addDays, dateSchema, formatDate } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
 import { CheckRow } from '../../../../components/ui';
-import type { TaskControl } from '../form/taskForm';
+import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { endsAtEarlierTime, midnightsIn } from '../form/windowValues';
 
 interface WindowFieldsProps {
   control: TaskControl;
 }
 
 export default function WindowFields({ control }: WindowFieldsProps) {
-  const [date, { start, end, startDay, endDay }] = useWatch({
+  const [date, windowStart, windowEnd] = useWatch({
     control,
-    name: ['date', 'window'],
+    name: ['date', 'windowStart', 'windowEnd'],
   });
-  const { onChange } = useController({
+  const { value: windowDays, onChange } = useController({
     control,
-    name: 'window.endDay',
-    rules: { deps: ['window.end'] },
+    name: 'windowDays',
+    rules: { deps: ['windowEnd'] },
   }).field;
-  const overnight = endDay > startDay;
-  const hintFor = (time: string | null, day: number) =>
-    time && day && dateSchema.safeParse(date).success
-      ? `On ${formatDate(addDays(date, day))}`
-      : undefined;
+  const values = { windowStart, windowEnd, windowDays };
+  const midnights = midnightsIn(values);
+  const timeField = (name: 'windowStart' | 'windowEnd', day: number) => (
+    <TimeField
+      clearable
+      control={control}
+      name={name}
+      label={FIELD_LABELS[name]}
+      hint={
+        values[name] && day && dateSchema.safeParse(date).success
+          ? `On ${formatDate(addDays(date, day))}`
+          : undefined
+      }
+    />
+  );
   return (
     <>
       <FieldRow>
-        <TimeField
-          clearable
-          control={control}
-          name="window.start"
-          label="Window from"
-          hint={hintFor(start, startDay)}
-        />
-        <TimeField
-          clearable
-          control={control}
-          name="window.end"
-          label="Window until"
-          hint={hintFor(end, endDay)}
-        />
+        {timeField('windowStart', windowDays.toStart)}
+        {timeField('windowEnd', windowDays.toStart + midnights)}
       </FieldRow>
-      {!!end && (overnight || end < (start ?? '')) && (
+      {!!windowEnd && (midnights > 0 || endsAtEarlierTime(values)) && (
         <CheckRow
           flush
           label="The window ends after midnight"
-          value={overnight}
-          onChange={on => onChange(startDay + Number(on))}
+          value={midnights > 0}
+          onChange={on => onChange({ ...windowDays, toEnd: Number(on) })}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { mergeEdits } from '../mergeEdits';
 import {
   blankValues,
-  changedFields,
+  editedFields,
   taskFormSchema,
   toFields,
   toValues,
@@ -17,14 +17,20 @@ const values = taskFormSchema.parse({
   place: { text: '1 Test Street', pin: { lat: 52, lng: -1, source: 'house' } },
 });
 
+const overnight = {
+  windowStart: '22:00',
+  windowEnd: '02:00',
+  windowDays: { toStart: 0, toEnd: 1, longEnd: null },
+};
+
 test('a window over the night when the clocks change keeps its wall-clock times', () => {
-  const window = { start: '22:00', end: '06:00', startDay: 0, endDay: 1 };
-  const fields = toFields({ ...values, window }, zone);
+  const window = { ...overnight, windowEnd: '06:00' };
+  const fields = toFields({ ...values, ...window }, zone);
   expect(fields).toMatchObject({
     windowStart: '2027-03-27T22:00:00.000Z',
     windowEnd: '2027-03-28T05:00:00.000Z',
   });
-  expect(toValues(fields, zone).window).toEqual(window);
+  expect(toValues(fields, zone)).toMatchObject(window);
 });
 
 test('editing the title sends nothing else, whatever the window', () => {
@@ -45,7 +51,7 @@ test('editing the title sends nothing else, whatever the window', () => {
           ...toValues(saved, timezone),
           title: 'Crate',
         });
-        expect(changedFields(saved, typed, timezone)).toEqual({
+        expect(editedFields(saved, typed, timezone)).toEqual({
           title: 'Crate',
         });
       }
@@ -54,15 +60,65 @@ test('editing the title sends nothing else, whatever the window', () => {
   );
 });
 
-test('a reload takes their changes, keeps what was typed, and names a clash', () => {
-  const typed = { ...values, title: 'Mine', load: 3 };
-  const merged = mergeEdits(values, typed, {
-    ...values,
-    title: 'Theirs',
-    notes: 'Ring twice',
+test('an end that is corrected to before midnight falls on the same day', () => {
+  expect(
+    toFields({ ...values, ...overnight, windowEnd: '23:00' }, zone).windowEnd
+  ).toBe('2027-03-27T23:00:00.000Z');
+});
+
+test('a stored window of over a day keeps its end until that is typed anew', () => {
+  const saved = {
+    ...toFields(values, zone),
+    windowStart: '2027-03-27T09:00:00.000Z',
+    windowEnd: '2027-03-29T16:00:00.000Z',
+  };
+  const edit = typed =>
+    editedFields(saved, { ...toValues(saved, zone), ...typed }, zone);
+  expect(edit({ windowStart: '10:00' })).toEqual({
+    windowStart: '2027-03-27T10:00:00.000Z',
   });
-  expect(merged.values).toEqual({ ...typed, notes: 'Ring twice' });
-  expect(merged.summary).toBe(
-    'Reloaded: notes. Saving replaces their title, “Theirs”. What you typed is still here.'
+  expect(edit({ windowEnd: '12:00' })).toEqual({
+    windowEnd: '2027-03-27T12:00:00.000Z',
+  });
+});
+
+test('whichever fields two people change, saving sends only what this one typed', () => {
+  const mine = { title: 'Mine', notes: 'A', load: 3, windowEnd: '13:00' };
+  const others = {
+    title: 'Theirs',
+    load: 3,
+    windowStart: '10:00',
+    reference: 'R',
+  };
+  const someOf = changes =>
+    fc.subarray(Object.entries(changes)).map(Object.fromEntries);
+  const opened = { ...values, windowStart: '09:00', windowEnd: '12:00' };
+  fc.assert(
+    fc.property(someOf(mine), someOf(others), (typed, saved) => {
+      const theirs = { ...opened, ...saved };
+      const merged = mergeEdits(
+        { opened, typed: { ...opened, ...typed }, theirs },
+        false
+      );
+      expect(merged.values).toEqual({ ...theirs, ...typed });
+      expect(merged.changed.toSorted()).toEqual(Object.keys(saved).sort());
+      const sent = editedFields(toFields(theirs, zone), merged.values, zone);
+      expect(Object.keys(sent).sort()).toEqual(
+        Object.keys(typed)
+          .filter(name => typed[name] !== saved[name])
+          .sort()
+      );
+    }),
+    { seed: 2 }
   );
+});
+
+test('a task that was closed meanwhile takes the typed notes, but no driver or date', () => {
+  const typed = { ...values, driverId: 'b', date: '2027-03-28', notes: 'A' };
+  expect(
+    mergeEdits({ opened: values, typed, theirs: values }, true)
+  ).toMatchObject({
+    values: { ...values, notes: 'A' },
+    dropped: ['date', 'driverId'],
+  });
 });

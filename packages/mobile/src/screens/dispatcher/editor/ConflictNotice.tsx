@@ -1,0 +1,103 @@
+// What someone else changed while the editor was open, and which of it saving would replace.
+import { MESSAGES, STATE_LABELS, type TaskState } from '@vanward/shared';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, Button, Card } from '../../../components/ui';
+import { isEqual } from '../../../helpers/differences';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/live/liveSelectors';
+import { space } from '../../../theme/tokens';
+import {
+  FIELD_LABELS,
+  isLabelled,
+  type LabelledField,
+  type TaskControl,
+} from './form/taskForm';
+import type { Conflict } from './form/useTaskForm';
+import { formatValue } from './form/valueWords';
+
+interface ConflictNoticeProps {
+  conflict: Conflict;
+  control: TaskControl;
+}
+
+const CLOSED_NOW: Partial<Record<TaskState, string>> = {
+  completed: 'The task has been completed.',
+  failed: 'The task has been marked as failed.',
+  cancelled: 'The task has been cancelled.',
+};
+
+const describeState = (state: TaskState) =>
+  CLOSED_NOW[state] ?? `Its state is now “${STATE_LABELS[state]}”.`;
+
+function describeChange(value: string, isReplaced: boolean) {
+  if (isReplaced) {
+    return value
+      ? `Saving replaces theirs: “${value}”`
+      : 'They emptied it. Saving puts yours in.';
+  }
+  return value ? `Changed to “${value}”` : 'Now empty';
+}
+
+function ChangedField({
+  name,
+  conflict: { theirs, keepTheirs },
+  control,
+}: ConflictNoticeProps & { name: LabelledField }) {
+  const members = useAppSelector(selectMembersById);
+  const isReplaced = !isEqual(useWatch({ control, name }), theirs[name]);
+  const label = FIELD_LABELS[name];
+  return (
+    <View role="group" aria-label={`Change to ${label}`} style={styles.row}>
+      <View style={styles.words}>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="detail" tone={isReplaced ? 'progress' : 'neutral'}>
+          {describeChange(
+            formatValue(name, theirs[name], { members }),
+            isReplaced
+          )}
+        </AppText>
+      </View>
+      {isReplaced && (
+        <Button
+          variant="plain"
+          label="Keep theirs"
+          onPress={() => keepTheirs(name)}
+        />
+      )}
+    </View>
+  );
+}
+
+export default function ConflictNotice(props: ConflictNoticeProps) {
+  const { newState, changed, dropped } = props.conflict;
+  const names = changed.filter(isLabelled);
+  const sentences = [
+    newState && describeState(newState),
+    dropped.length > 0
+      ? 'It keeps its driver and date. The rest of what you typed is still here.'
+      : 'What you typed is still here.',
+  ];
+  return (
+    <>
+      <Banner
+        pinned
+        tone="progress"
+        message={MESSAGES.taskChanged}
+        detail={sentences.filter(Boolean).join(' ')}
+      />
+      {names.length > 0 && (
+        <Card rows>
+          {names.map(name => (
+            <ChangedField key={name} name={name} {...props} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: { flex: 1, paddingVertical: space.s, paddingHorizontal: space.m },
+});

@@ -1,0 +1,47 @@
+// Any field's value as a person would read it.
+import { formatDate, type Member } from '@vanward/shared';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import type { LabelledField, TaskValues } from './taskForm';
+
+interface Lookups {
+  members: Record<string, Member>;
+}
+
+type PlainValue = string | number | boolean | null | undefined | string[];
+type Formatters = {
+  [Name in LabelledField]: (
+    value: TaskValues[Name],
+    lookups: Lookups
+  ) => string;
+};
+/** An id or an object cannot be shown as it is, so the compiler asks for its formatter. */
+type OpaqueField = {
+  [Name in LabelledField]: Name extends `${string}Id`
+    ? Name
+    : TaskValues[Name] extends PlainValue
+      ? never
+      : Name;
+}[LabelledField];
+
+const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
+  type: type => TYPE_LABELS[type],
+  place: ({ text }) => text,
+  date: date => formatDate(date),
+  driverId: (id, { members }) => driverName(members[id ?? '']),
+};
+
+function formatPlain(value: PlainValue) {
+  if (typeof value === 'boolean') return value ? 'On' : 'Off';
+  return [value].flat().join(', ');
+}
+
+/** An empty field gives an empty text. */
+export function formatValue<Name extends LabelledField>(
+  name: Name,
+  value: TaskValues[Name],
+  lookups: Lookups
+) {
+  const format = (FORMATTERS as Partial<Formatters>)[name];
+  return format ? format(value, lookups) : formatPlain(value as PlainValue);
+}
