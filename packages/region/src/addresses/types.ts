@@ -72,7 +72,11 @@ export interface FoundAddress extends LatLng {
   precision: 'house' | 'street' | 'place';
 }
 
+/** What in the text contradicts a match. */
+export type Doubt = 'postcode' | 'compass';
+
 export interface Match extends FoundAddress {
+  doubt?: Doubt;
   /** The label without its postcode, and so the same however the address was typed. */
   identity: string;
   /** The same without flats and notes. */

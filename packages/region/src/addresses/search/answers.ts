@@ -1,6 +1,12 @@
 // Joins readings to houses, ranks them and words them.
 import { metresBetween } from '../plane';
-import { numberKey, numberParts, numberValue } from '../text/houseNumbers';
+import {
+  numberKey,
+  numberParts,
+  numberValue,
+  wholeOfHalf,
+} from '../text/houseNumbers';
+import { nameKey } from '../text/phrases';
 import { postcodeKey } from '../text/postcodes';
 import type { House, LatLng, Match } from '../types';
 import type { SearchScope } from './candidates';
@@ -21,15 +27,27 @@ export interface Answer {
   cost: number;
 }
 
-/** The number as typed, then the part of "3/12" or "12-14" that is most likely the house. */
+/** The number as typed, then the part of "3/12", "12-14" or "12½" that is most likely the house. */
 function numbersToTry({ entry, number, numberFirst }: Reading): string[] {
   if (entry.kind !== 'street' || !number) return [];
+  const whole = wholeOfHalf(number);
+  if (whole) return [number, `${whole} 1/2`, `${whole}½`, whole];
   const parts = numberParts(number);
   if (parts.length < 2) return [number];
   const [first = 0, second = 0] = parts.map(numberValue);
   const flatFirst =
     numberFirst && (number.includes('/') || second - first > 20);
   return [number, parts.at(flatFirst ? -1 : 0)!];
+}
+
+/** The typed postcode is not the house's own or, where the map gives the house none, any of its street's. */
+function hasOtherPostcode({ postcode, entry }: Reading, house?: House) {
+  const mapped = house?.postcode ? [house.postcode] : entry.postcodes;
+  return (
+    !!postcode &&
+    mapped.length > 0 &&
+    !mapped.some(own => postcodeKey(own) === postcodeKey(postcode))
+  );
 }
 
 function answersFor(reading: Reading, houses: House[]): Answer[] {
@@ -43,12 +61,10 @@ function answersFor(reading: Reading, houses: House[]): Answer[] {
     if (found.length === 0) continue;
     return found.map(house => {
       const otherPostcode =
-        reading.postcode &&
-        house.postcode &&
-        postcodeKey(reading.postcode) !== postcodeKey(house.postcode);
+        reading.doubt !== 'postcode' && hasOtherPostcode(reading, house);
       const extra =
         (number === reading.number ? 0 : COST.partOfNumber) +
-        (otherPostcode ? COST.nearbyPostcode : 0);
+        (otherPostcode ? COST.otherPostcode : 0);
       return { reading, house, cost: reading.cost + extra };
     });
   }
@@ -99,12 +115,18 @@ async function positionOf(
   return estimatePosition(probe.value, houses, lines) ?? reading.entry;
 }
 
-/** A number that is mapped in one town rules out the rest of its street there, but not another town's. */
+/**
+ * A mapped number rules out the rest of its street in that town, but not another town's, nor a street of another name:
+ * maps lack many houses, so "615 Mill St" may be on South Mill Street though only North Mill Street shows a 615.
+ */
 function costBeside({ reading, cost }: Answer, best: Answer): number {
   const sameTown = reading.entry.towns.some(
     town => town === best.reading.entry.towns[0]
   );
-  return reading.placed || sameTown ? cost : reading.cost;
+  const isRival =
+    reading.cost >= COST.directionLeftOut &&
+    nameKey(reading.entry.names[0]!) !== nameKey(best.reading.entry.names[0]!);
+  return (reading.placed || sameTown) && !isRival ? cost : reading.cost;
 }
 
 export async function toMatch(
@@ -128,6 +150,7 @@ export async function toMatch(
     .filter(({ start }) => start > span.start)
     .map(({ text }) => text);
   const { lat, lng } = await positionOf(answer, store);
+  const doubt = hasOtherPostcode(reading, house) ? 'postcode' : reading.doubt;
   return {
     label: [...before, labelOf(entry, { number, postcode, flats: after })].join(
       ', '
@@ -137,7 +160,8 @@ export async function toMatch(
     lat,
     lng,
     precision: house ? 'house' : entry.kind === 'street' ? 'street' : 'place',
-    understood: reading.understood,
+    understood: reading.understood && !doubt,
+    doubt,
     pinpointed: Boolean(house) || entry.kind === 'place',
     cost: costBeside(answer, best),
     rank: rankOf(answer, near),

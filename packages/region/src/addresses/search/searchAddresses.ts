@@ -1,6 +1,8 @@
 // Text in, matches out: first by exact names, then, if that settles nothing, more widely.
 import { metresBetween } from '../plane';
-import type { Match } from '../types';
+import { splitCareOf } from '../text/careOf';
+import { respellOrdinals } from '../text/ordinals';
+import type { LatLng, Match } from '../types';
 import { rankAnswers, toMatch, type Answer } from './answers';
 import {
   findCandidates,
@@ -11,8 +13,14 @@ import {
   type SearchScope,
 } from './candidates';
 import { parseCoordinates } from './coordinates';
+import { findJunctions } from './junctions';
 import { COST } from './reading/costs';
-import { hasNumberAtEdge, parseQuery, type Query } from './reading/query';
+import {
+  hasNumberAtEdge,
+  parseQuery,
+  tidyQuery,
+  type Query,
+} from './reading/query';
 import { localityReadings, readerOf } from './reading/readings';
 
 const MAX_MATCHES = 8;
@@ -74,39 +82,77 @@ function withoutRepeats(answers: Answer[]): Answer[] {
   return kept;
 }
 
-/** With `typing`, the last word may be unfinished. */
-export async function searchAddresses(
-  text: string,
-  scope: SearchScope,
-  typing: boolean
-): Promise<Match[]> {
-  const point = parseCoordinates(text);
-  if (point) {
-    const label = [point.lat, point.lng]
-      .map(degrees => degrees.toFixed(5))
-      .join(', ');
-    return [
-      {
-        ...point,
-        label,
-        identity: label,
-        building: label,
-        precision: 'place',
-        understood: true,
-        pinpointed: true,
-        cost: 0,
-        rank: 0,
-      },
-    ];
-  }
+async function answersTo(text: string, scope: SearchScope, typing: boolean) {
   const query = parseQuery(text, typing);
-  let answers = await attempt(
+  const answers = await attempt(
     { ...query, spans: query.spans.filter(span => !hasNumberAtEdge(span)) },
     scope
   );
-  if (!isSettled(answers))
-    answers = await attempt(query, scope, await findCorrections(query, scope));
+  return isSettled(answers)
+    ? answers
+    : attempt(query, scope, await findCorrections(query, scope));
+}
+
+const bestCost = ([best]: Answer[]) => best?.cost ?? Infinity;
+
+/** The answers to the text as typed, or with its ordinals written the other way if that fits better. */
+async function answersToEitherSpelling(
+  text: string,
+  scope: SearchScope,
+  typing: boolean
+) {
+  const asTyped = await answersTo(text, scope, typing);
+  const respelt = respellOrdinals(text);
+  if (respelt === text || bestCost(asTyped) < COST.unmappedNumber)
+    return asTyped;
+  const others = await answersTo(respelt, scope, typing);
+  return bestCost(others) < bestCost(asTyped) ? others : asTyped;
+}
+
+async function findMatches(text: string, scope: SearchScope, typing: boolean) {
+  const search = (part: string) => answersToEitherSpelling(part, scope, typing);
+  const answers = await search(text);
+  const junctions =
+    answers[0]?.house || bestCost(answers) < COST.unmappedNumber
+      ? []
+      : await findJunctions(text, scope.store, search);
+  if (junctions.length > 0) return junctions.slice(0, MAX_MATCHES);
   return Promise.all(
     withoutRepeats(answers).map(answer => toMatch(answer, answers[0]!, scope))
   );
+}
+
+function matchAt(point: LatLng): Match {
+  const label = [point.lat, point.lng]
+    .map(degrees => degrees.toFixed(5))
+    .join(', ');
+  return {
+    ...point,
+    label,
+    identity: label,
+    building: label,
+    precision: 'place',
+    understood: true,
+    pinpointed: true,
+    cost: 0,
+    rank: 0,
+  };
+}
+
+/** With `typing`, the last word may be unfinished. */
+export async function searchAddresses(
+  typed: string,
+  scope: SearchScope,
+  typing: boolean
+): Promise<Match[]> {
+  const point = parseCoordinates(typed);
+  if (point) return [matchAt(point)];
+  const text = tidyQuery(typed);
+  const careOf = splitCareOf(text);
+  const matches = careOf && (await findMatches(careOf.address, scope, typing));
+  if (!careOf || !matches?.length) return findMatches(text, scope, typing);
+  return matches.map(match => ({
+    ...match,
+    label: `${careOf.line}, ${match.label}`,
+  }));
 }

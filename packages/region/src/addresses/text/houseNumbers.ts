@@ -14,6 +14,10 @@ export const numberKey = (number: string) =>
 export const numberValue = (number: string) =>
   Number(/\d{1,8}/.exec(number)?.[0] ?? 0);
 
+/** "12" for "12 1/2" or "12½", which is the door beside it. */
+export const wholeOfHalf = (number: string) =>
+  /^(\d+)(?:[ -]1\/2| ?½)$/.exec(number)?.[1];
+
 /** The single numbers in "12-14", "3/12" or "39A/B". */
 export function numberParts(number: string): string[] {
   const parts = distinct(number.split(/\s*[-–/;,+&]\s*/));
@@ -24,6 +28,7 @@ export function numberParts(number: string): string[] {
 
 /** Every door that a mapped number stands for: "3-7" is also 3, 5 and 7. */
 export function doorsOf(number: string): string[] {
+  if (wholeOfHalf(number)) return [];
   const [low = 0, high = 0] =
     /^(\d+)\s*[-–]\s*(\d+)$/.exec(number)?.slice(1).map(Number) ?? [];
   if (high <= low || high - low > MAX_RANGE) {

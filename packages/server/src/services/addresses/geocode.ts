@@ -22,11 +22,15 @@ export const toResult = ({
   lat,
   lng,
   precision,
+  doubt,
+  pinKey,
 }: GeocodeResult): GeocodeResult => ({
   label,
   lat: Number(lat.toFixed(7)),
   lng: Number(lng.toFixed(7)),
   precision,
+  doubt,
+  pinKey,
 });
 
 export async function suggestAddresses(
@@ -102,3 +106,9 @@ export async function geocodeAll(
   await Promise.all(Array.from({ length: LANES }, workThrough));
   return addresses.map(address => verdicts.get(address)!);
 }
+
+export const geocodeOne = async (
+  db: Queryable,
+  orgId: string,
+  address: string
+) => (await geocodeAll(db, orgId, [address]))[0]!;

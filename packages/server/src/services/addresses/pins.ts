@@ -1,19 +1,13 @@
-// Pins that an organisation placed by hand. They win over the map from then on.
+// Puts an organisation's remembered pins in place of the map's.
 import { createHash } from 'node:crypto';
-import {
-  addressKey,
-  fold,
-  searchAddresses,
-  withKnownDoor,
-  type Match,
-} from '@vanward/region';
-import { haversineM, type Point } from '@vanward/shared';
+import { addressKey, fold, withKnownDoor, type Match } from '@vanward/region';
 import { and, desc, eq, isNull, like, sql } from 'drizzle-orm';
 import { prepared, type Queryable } from '../../db/database';
 import { rememberedPins } from '../../db/schema';
-import { openScope } from './scope';
 
 type Pin = typeof rememberedPins.$inferSelect;
+
+export type PinnedMatch = Match & { pinKey?: string };
 
 export interface Search {
   text: string;
@@ -23,12 +17,10 @@ export interface Search {
 const OPENING_LENGTH = 100;
 const MIN_TYPED = 4;
 const MAX_OFFERED = 3;
-/** A pin moved further than this from one of several answers may be meant for none of them. */
-const MAX_CORRECTION_M = 1_000;
 
-const keyOf = (address: string) =>
+export const keyOf = (address: string) =>
   createHash('sha256').update(addressKey(address)).digest('base64url');
-const openingOf = (address: string) =>
+export const openingOf = (address: string) =>
   [...fold(address)].slice(0, OPENING_LENGTH).join('');
 
 const pinsByKey = prepared(db => {
@@ -46,47 +38,11 @@ const pinsByKey = prepared(db => {
     .prepare('pins_by_key');
 });
 
-/** The map's answer that a pin corrects, so that other ways of typing that address find the pin too. */
-async function answerCorrected(db: Queryable, address: string, point: Point) {
-  const scope = await openScope(db, point);
-  const [best, next] = scope
-    ? await searchAddresses(address, scope, false)
-    : [];
-  if (!best?.understood) return undefined;
-  const stoodAlone = !next || next.cost > best.cost;
-  return stoodAlone || haversineM(best, point) <= MAX_CORRECTION_M
-    ? best
-    : undefined;
-}
-
-/** Call it in the transaction that saves a task whose pin was placed by hand. */
-export async function rememberPin(
-  db: Queryable,
-  orgId: string,
-  address: string,
-  { lat, lng }: Point
-) {
-  const opening = openingOf(address);
-  if (!/\p{L}/u.test(opening)) return;
-  const corrected = await answerCorrected(db, address, { lat, lng });
-  const pin = {
-    address,
-    opening,
-    lat,
-    lng,
-    correctsKey: corrected ? keyOf(corrected.identity) : null,
-    savedAt: sql`clock_timestamp()`,
-  };
-  await db
-    .insert(rememberedPins)
-    .values({ orgId, key: keyOf(address), ...pin })
-    .onConflictDoUpdate({
-      target: [rememberedPins.orgId, rememberedPins.key],
-      set: pin,
-    });
-}
-
-const toMatch = ({ address, lat, lng }: Pin, label = address): Match => ({
+const toMatch = (
+  { key, address, lat, lng }: Pin,
+  label = address
+): PinnedMatch => ({
+  pinKey: key,
   label,
   identity: address,
   building: address,
@@ -102,10 +58,10 @@ const toMatch = ({ address, lat, lng }: Pin, label = address): Match => ({
 function withPins(
   { text, matches }: Search,
   pinFor: (address: string) => Pin | undefined
-): Match[] {
+): PinnedMatch[] {
   const own = pinFor(text);
-  const corrected: Match[] = [];
-  const others: Match[] = [];
+  const corrected: PinnedMatch[] = [];
+  const others: PinnedMatch[] = [];
   for (const match of matches) {
     // A flat shares its building's pin, but a street's says nothing of the houses on it.
     const pin =
@@ -113,7 +69,7 @@ function withPins(
       (/\d/.test(match.building) ? pinFor(match.building) : undefined);
     if (!pin) others.push(match);
     else if (pin === own) corrected.push(toMatch(pin, match.label));
-    else others.push(withKnownDoor(match, pin));
+    else others.push({ ...withKnownDoor(match, pin), pinKey: pin.key });
   }
   if (own && corrected.length === 0)
     corrected.push(
@@ -127,7 +83,7 @@ export async function applyPins(
   db: Queryable,
   orgId: string,
   searches: Search[]
-): Promise<Match[][]> {
+): Promise<PinnedMatch[][]> {
   const addresses = searches.flatMap(({ text, matches }) => [
     text,
     ...matches.flatMap(({ identity, building }) => [identity, building]),
@@ -150,7 +106,7 @@ export async function pinsStartingWith(
   db: Queryable,
   orgId: string,
   typed: string
-): Promise<Match[]> {
+): Promise<PinnedMatch[]> {
   const opening = openingOf(typed);
   if (opening.length < MIN_TYPED) return [];
   const pins = await db

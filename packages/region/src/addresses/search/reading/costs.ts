@@ -5,7 +5,7 @@ export const COST = {
   wording: 0.2,
   /** The town named is one of the street's, but not the one on its label. */
   otherTownName: 0.4,
-  /** The postcode is not the house's own, but is from around there. */
+  /** The postcode is not known for the street, but is from around there. */
   nearbyPostcode: 0.6,
   /** Streets come before places of the same name. */
   place: 0.5,
@@ -18,6 +18,8 @@ export const COST = {
   otherPostcode: 3,
   /** A town's name taken for the county's that shares it. */
   regionForTown: 3,
+  /** "E Mill St" taken for Mill Street. */
+  directionAdded: 3,
   typeLeftOut: 3,
   unfinished: 3,
   typo: 4,

@@ -60,10 +60,20 @@ function wordCost(typed: Word, mapped: Word, span: Span, name: Phrase): number {
   return misspelt ? COST.typo : Infinity;
 }
 
-/** "ul. Długa" for a street mapped as "Długa". */
+export const addsDirection = (typed: Phrase, name: Phrase) =>
+  !!marks(typed, 'direction') &&
+  !marks(name, 'direction') &&
+  typed.core === name.core;
+
+/** "ul. Długa" for a street mapped as "Długa", or "E Mill St" for Mill Street. */
 function extraWordCost(typed: Word, span: Span, name: Phrase): number {
-  if (typed === span.words.at(-1)) return Infinity;
   const leads = typed === span.words[0];
+  const ends = typed === span.words.at(-1);
+  if (typed.role === 'direction')
+    return (leads || (ends && !span.open)) && addsDirection(span, name)
+      ? COST.directionAdded
+      : Infinity;
+  if (ends) return Infinity;
   if (typed.role === 'particle')
     return leads && typed.text !== 'the' ? COST.typo : COST.wording;
   return typed.role === 'type' && leads && !marks(name, 'type')

@@ -4,9 +4,9 @@ import { nameKey, spellingsOf } from '../../text/phrases';
 import { postcodeKey } from '../../text/postcodes';
 import { numberKey } from '../../text/houseNumbers';
 import { tokenise } from '../../text/tokens';
-import type { Entry } from '../../types';
+import type { Doubt, Entry } from '../../types';
 import { COST } from './costs';
-import { nameCost } from './matchName';
+import { addsDirection, nameCost } from './matchName';
 import { overlap, type Span, type Stretch } from './query';
 import { readRemainder, type Piece, type Remainder } from './remainder';
 import { notesAmong } from './strays';
@@ -22,6 +22,7 @@ export interface Reading {
   span: Stretch & Pick<Span, 'open'>;
   cost: number;
   understood: boolean;
+  doubt?: Doubt;
   /** A town or postcode that was typed bears it out. */
   placed: boolean;
   number?: string;
@@ -107,6 +108,17 @@ const bearsTownName = ({ entry, span }: Supposition, { mentions }: Setting) =>
       entry.towns.includes(mention.locality.names[0]!)
   );
 
+function doubtAbout(
+  { entry, span, cost }: Supposition,
+  postcodeCosts: number[]
+): Doubt | undefined {
+  if (postcodeCosts.includes(COST.otherPostcode)) return 'postcode';
+  return cost >= COST.directionAdded &&
+    entry.names.flatMap(spellingsOf).some(name => addsDirection(span, name))
+    ? 'compass'
+    : undefined;
+}
+
 function read(supposition: Supposition, setting: Setting): Reading[] {
   const { entry, span, cost } = supposition;
   const mentions = mentionsFitting(entry, span, setting);
@@ -172,6 +184,7 @@ function read(supposition: Supposition, setting: Setting): Reading[] {
     understood:
       costs.every(each => each < COST.otherPostcode) &&
       !notes.some(({ text }) => /\d/.test(text)),
+    doubt: doubtAbout(supposition, postcodeCosts),
     placed:
       local || postcode || numberInDoubt || bearsTownName(supposition, setting),
     number,

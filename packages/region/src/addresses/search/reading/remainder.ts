@@ -57,6 +57,16 @@ export const FLAT = new RegExp(
   'giu'
 );
 
+/** In "Unit 3/12 High Street", the second number is the house's. */
+const UNIT_BEFORE_NUMBER = new RegExp(
+  String.raw`${START}(?:unit|flat|apartment|apt|suite|shop)\.? ?\d{1,4}\p{L}?(?= ?[-/] ?\d+\p{L}? ${NAME})`,
+  'giu'
+);
+/** Such a street has its number first, so what follows it is a unit. A county road's is more of its name. */
+const NUMBER_FIRST_STREET =
+  /(?<!county|state|farm|forest|ranch|co) (?:st|street|rd|road|ave?|avenue|blvd|boulevard|dr|drive|ln|lane|ct|court|pl|place|ter|terrace|cir|circle|way)(?:\.? [nsew]{1,2})?$/i;
+const BARE_UNIT = /^(?:\d{1,3}-?\p{L}?|\p{L}-?\d{1,3})$/u;
+
 const NUMBER_SIGN = String.raw`(?:(?:no|nr|num|n\.?[º°]|n)[.:]? ?|# ?)?`;
 const number = (letter: string) =>
   String.raw`${START}${NUMBER_SIGN}(?<number>\p{L}?\d{1,6}(?: ?(?:bis(?: ?\p{L})?|ter|quater|hs|bs|1/2|½)|\p{L}{1,4}\d{0,3}| ${letter}\d{0,2})?` +
@@ -171,7 +181,10 @@ export function readRemainder(typed: string, known: Known): Remainder {
   };
 
   const lettered = take(LETTERED_POSTCODE);
-  const flats = take(FLAT, found => !known.isPostcode(found));
+  const flats = [
+    ...take(UNIT_BEFORE_NUMBER),
+    ...take(FLAT, found => !known.isPostcode(found)),
+  ];
   const house = findNumber(text, known);
   if (house) text = overwrite(text, house, ',');
   const postcodes = [
@@ -180,10 +193,18 @@ export function readRemainder(typed: string, known: Known): Remainder {
     ...take(POSSIBLE_POSTCODE, known.isPostcode),
   ];
   const pieces = piecesOf(text);
-  const isFlat = (piece: Piece) => house && looksLikeFlat(piece);
+  const { start, end } = known.name;
+  const numberFirst = house !== undefined && house.start < start;
+  const isUnitAfterName = (piece: Piece) =>
+    numberFirst &&
+    piece.start > start &&
+    BARE_UNIT.test(piece.text) &&
+    NUMBER_FIRST_STREET.test(typed.slice(start, end));
+  const isFlat = (piece: Piece) =>
+    house && (looksLikeFlat(piece) || isUnitAfterName(piece));
   return {
     number: house?.number,
-    numberFirst: house !== undefined && house.start < known.name.start,
+    numberFirst,
     numberInDoubt: Boolean(house?.isPostcode) && postcodes.length === 0,
     flats: [...flats, ...pieces.filter(isFlat)],
     postcodes: postcodes.map(piece => piece.text),

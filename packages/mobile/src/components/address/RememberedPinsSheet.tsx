@@ -1,0 +1,142 @@
+// The pins that the organisation has asked to have remembered: on a map, and each to be forgotten.
+import { formatCount, pinApi, type RememberedPin } from '@vanward/shared';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../device/DeviceProvider';
+import type { MapPin } from '../../device/types';
+import { useApiMutation } from '../../hooks/server/useApiMutation';
+import { useApiQuery } from '../../hooks/server/useApiQuery';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useSettled } from '../../hooks/useSettled';
+import { lightTheme } from '../../theme/themes';
+import { radius } from '../../theme/tokens';
+import {
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  FormSheet,
+  ListRow,
+  SearchField,
+  useConfirm,
+} from '../ui';
+
+interface RememberedPinsSheetProps {
+  onClose: () => void;
+}
+
+const TYPING_PAUSE_MS = 200;
+
+const markOf = (
+  { key, address, lat, lng }: RememberedPin,
+  index: number
+): MapPin => ({
+  id: key,
+  label: String(index + 1),
+  title: address,
+  lat,
+  lng,
+  colour: lightTheme.colours.primary,
+  look: 'open',
+});
+
+export default function RememberedPinsSheet({
+  onClose,
+}: RememberedPinsSheetProps) {
+  const { MapView } = useDevice();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed, TYPING_PAUSE_MS);
+  const { data, error, refetch } = useApiQuery(
+    pinApi.list,
+    { query: { q } },
+    { keepPrevious: true }
+  );
+  const [forget] = useApiMutation(pinApi.forget, pinApi.list);
+  const fit = useMemo(() => {
+    const points = data?.pins.map(markOf) ?? [];
+    return { key: points.map(point => point.id).join(), points };
+  }, [data]);
+
+  const handleForget = async ({ key, address }: RememberedPin) => {
+    const sure = await confirm({
+      title: 'Forget this pin?',
+      message: `New tasks at ${address} will be placed by the map. Tasks that have this pin keep it.`,
+      confirmLabel: 'Forget',
+      destructive: true,
+    });
+    if (sure) await attempt(() => forget({ params: { key } }));
+  };
+  return (
+    <FormSheet
+      title="Remembered pins"
+      subtitle="New tasks at these addresses get your pin instead of the map’s."
+      width={560}
+      onClose={onClose}
+    >
+      <SearchField
+        label="Find an address"
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {!data && error && (
+        <ErrorState
+          title="The pins could not be loaded"
+          error={error}
+          onRetry={refetch}
+        />
+      )}
+      {data?.total === 0 && (
+        <EmptyState
+          icon={Bookmark}
+          title={q ? 'No remembered address matches' : 'No pins are remembered'}
+          message="Place a task’s pin by hand, then press Remember."
+        />
+      )}
+      {!!data?.total && (
+        <>
+          <View style={styles.map}>
+            <MapView
+              accessibilityLabel="Map of the remembered pins"
+              pins={fit.points}
+              fit={fit}
+            />
+          </View>
+          <Card rows>
+            {data.pins.map((pin, index) => (
+              <ListRow
+                key={pin.key}
+                title={pin.address}
+                leading={
+                  <AppText variant="row" tone="neutral" tabular>
+                    {index + 1}
+                  </AppText>
+                }
+                aside={
+                  <Button
+                    variant="secondary"
+                    label="Forget"
+                    aria-label={`Forget the pin of ${pin.address}`}
+                    onPress={() => handleForget(pin)}
+                  />
+                }
+              />
+            ))}
+          </Card>
+          {data.total > data.pins.length && (
+            <AppText variant="detail" tone="neutral">
+              {`These are the newest of ${formatCount(data.total)}. Search to find the others.`}
+            </AppText>
+          )}
+        </>
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 220, overflow: 'hidden', borderRadius: radius.card },
+});
