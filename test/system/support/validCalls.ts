@@ -232,6 +232,13 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   }),
 
   'POST /geocode': () => ({ body: { query: '12 High Street' } }),
+  'POST /geocode/verdict': () => ({ body: { query: '12 High Street' } }),
+  'GET /pins': () => ({ query: { q: 'barn' } }),
+  'POST /pins': () => ({ body: { address: 'Old Barn', ...point } }),
+  async 'DELETE /pins/:key'({ admin }) {
+    const place = { address: `Barn ${randomUUID()}`, ...point };
+    return { params: { key: (await admin.post('/pins', place)).body.key } };
+  },
   'POST /geocode/reverse': () => ({ body: point }),
   'GET /tiles/:key/:z/:x/:y': async ({ admin }) => ({
     params: {

@@ -20,9 +20,11 @@ const NOT_FOUND = {
   document: 'That document does not exist',
   driver: 'That driver does not exist',
   file: 'That file does not exist',
+  import: 'That import does not exist',
   invite: 'That invite does not exist',
   key: 'That key does not exist',
   member: 'That member does not exist',
+  pin: 'That pin is not remembered',
   plan: 'That plan does not exist',
   task: 'That task does not exist',
 };

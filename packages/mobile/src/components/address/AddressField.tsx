@@ -1,8 +1,8 @@
 // A labelled box for an address, which suggests matches as it is typed.
-import { geocodeApi, type GeocodeResult } from '@vanward/shared';
+import type { GeocodeResult } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
-import { useId, useState, type Ref } from 'react';
+import { useId, useRef, useState, type Ref } from 'react';
 import {
   StyleSheet,
   View,
@@ -10,19 +10,19 @@ import {
   type TextInputKeyPressEvent,
 } from 'react-native';
 import { ARROW_STEPS } from '../../helpers/keys/arrowSteps';
-import { useHttp } from '../../hooks/server/useHttp';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { FieldFrame } from '../forms';
-import { TextBox } from '../ui';
-import { addressOf, type AddressValue } from './addressValue';
+import { Banner, TextBox } from '../ui';
+import { addressOf, type AddressValue, type Pin } from './addressValue';
 import SuggestionList from './SuggestionList';
+import { useExactAddress } from './useExactAddress';
 import { useSuggestions } from './useSuggestions';
 
 interface AddressFieldProps {
   ref?: Ref<TextInput>;
   label: string;
   value: AddressValue;
-  /** Typing drops a pin that was found for the old text, and keeps one placed by hand. */
+  /** Typing drops the pin, which was for the old text. */
   onChange: (value: AddressValue) => void;
   hint?: string;
   error?: string;
@@ -40,10 +40,13 @@ export default function AddressField({
   fallback = 'Check the spelling, or paste coordinates.',
   ...box
 }: AddressFieldProps) {
-  const http = useHttp();
+  const findExact = useExactAddress();
   const id = useId();
   const [open, setOpen] = useState(false);
   const [activeIndex, setActiveIndex] = useState(0);
+  const [droppedPin, setDroppedPin] = useState<Pin>();
+  /** The pin was placed first, and what is being typed is its address. */
+  const namingPin = useRef(false);
   const { results, current, failed } = useSuggestions(open ? value.text : null);
   const listed = results.length > 0;
   const trouble = failed
@@ -53,10 +56,14 @@ export default function AddressField({
   const handleChangeText = (text: string) => {
     setOpen(true);
     setActiveIndex(0);
-    onChange({ text, pin: value.pin?.source === 'manual' ? value.pin : null });
+    if (!value.text) namingPin.current = !!value.pin;
+    if (!namingPin.current && value.pin?.source === 'manual')
+      setDroppedPin(value.pin);
+    onChange({ text, pin: namingPin.current ? value.pin : null });
   };
   const handleChoose = (result: GeocodeResult) => {
     setOpen(false);
+    namingPin.current = false;
     onChange(addressOf(result));
   };
   const handleKeyPress = (event: TextInputKeyPressEvent) => {
@@ -67,27 +74,15 @@ export default function AddressField({
     setActiveIndex((activeIndex + step + results.length) % results.length);
   };
 
-  const takeSoleHouse = useStableHandler(
-    (query: string, found: GeocodeResult[]) => {
-      const [first, second] = found;
-      const unchanged = value.text === query && !value.pin;
-      if (
-        unchanged &&
-        first?.precision === 'house' &&
-        second?.precision !== 'house'
-      )
-        handleChoose(first);
+  const takeFound = useStableHandler(
+    (typed: string, found: AddressValue | null) => {
+      if (!found || value.text !== typed || value.pin) return;
+      setOpen(false);
+      onChange(found);
     }
   );
-  const lookUp = () => {
-    const query = value.text;
-    if (value.pin || !query.trim()) return;
-    // Without an answer the address has no pin, which its form points out.
-    http.call(geocodeApi.search, { body: { query } }).then(
-      answer => takeSoleHouse(query, answer.results),
-      () => undefined
-    );
-  };
+  const lookUp = () =>
+    void findExact(value).then(found => takeFound(value.text, found));
   const handleSubmit = () => {
     const active = results[activeIndex];
     if (current && active) handleChoose(active);
@@ -95,49 +90,63 @@ export default function AddressField({
   };
   const handleBlur = () => {
     setOpen(false);
+    namingPin.current = false;
     lookUp();
   };
 
   return (
-    <FieldFrame
-      label={label}
-      style={listed && styles.onTop}
-      noteId={`${id}note`}
-      hint={current && !listed ? `${trouble} ${fallback}` : hint}
-      error={listed ? undefined : error}
-    >
-      <View>
-        <TextBox
-          {...box}
-          label={label}
-          role="combobox"
-          aria-expanded={listed}
-          aria-controls={listed ? id : undefined}
-          aria-activedescendant={listed ? `${id}${activeIndex}` : undefined}
-          aria-describedby={error || hint ? `${id}note` : undefined}
-          icon={value.pin ? CircleCheck : Search}
-          placeholder="Address or place"
-          autoComplete="off"
-          autoCorrect={false}
-          blurOnSubmit={false}
-          invalid={!!error}
-          value={value.text}
-          onChangeText={handleChangeText}
-          onKeyPress={handleKeyPress}
-          onSubmitEditing={handleSubmit}
-          onFocus={() => setOpen(!value.pin)}
-          onBlur={handleBlur}
-        />
-        {listed && (
-          <SuggestionList
-            id={id}
-            results={results}
-            activeIndex={activeIndex}
-            onChoose={handleChoose}
+    <>
+      <FieldFrame
+        label={label}
+        style={listed && styles.onTop}
+        noteId={`${id}note`}
+        hint={current && !listed ? `${trouble} ${fallback}` : hint}
+        error={listed ? undefined : error}
+      >
+        <View>
+          <TextBox
+            {...box}
+            label={label}
+            role="combobox"
+            aria-expanded={listed}
+            aria-controls={listed ? id : undefined}
+            aria-activedescendant={listed ? `${id}${activeIndex}` : undefined}
+            aria-describedby={error || hint ? `${id}note` : undefined}
+            icon={value.pin ? CircleCheck : Search}
+            placeholder="Address or place"
+            autoComplete="off"
+            autoCorrect={false}
+            blurOnSubmit={false}
+            invalid={!!error}
+            value={value.text}
+            onChangeText={handleChangeText}
+            onKeyPress={handleKeyPress}
+            onSubmitEditing={handleSubmit}
+            onFocus={() => setOpen(!value.pin)}
+            onBlur={handleBlur}
           />
-        )}
-      </View>
-    </FieldFrame>
+          {listed && (
+            <SuggestionList
+              id={id}
+              results={results}
+              activeIndex={activeIndex}
+              onChoose={handleChoose}
+            />
+          )}
+        </View>
+      </FieldFrame>
+      {droppedPin && value.pin?.source !== 'manual' && (
+        <Banner
+          tone="neutral"
+          message="The pin placed by hand was removed"
+          detail="It was for the old address."
+          action={{
+            label: 'Put it back',
+            onPress: () => onChange({ text: value.text, pin: droppedPin }),
+          }}
+        />
+      )}
+    </>
   );
 }
 

@@ -19,6 +19,19 @@ const keepFocus = {
   onMouseDown: (event: Event) => event.preventDefault(),
 } as ViewProps;
 
+const DOUBT_LABELS = {
+  postcode: 'Other postcode',
+  compass: 'Check the street',
+};
+
+function badgeOf({ doubt, precision, pinKey }: GeocodeResult) {
+  if (doubt) return <Badge label={DOUBT_LABELS[doubt]} tone="progress" />;
+  if (pinKey) return <Badge label="Remembered" tone="neutral" />;
+  return (
+    precision === 'street' && <Badge label="Approximate" tone="progress" />
+  );
+}
+
 export default function SuggestionList({
   id,
   results,
@@ -46,11 +59,7 @@ export default function SuggestionList({
           icon={MapPin}
           title={result.label}
           trailing={null}
-          aside={
-            result.precision === 'street' && (
-              <Badge label="Approximate" tone="progress" />
-            )
-          }
+          aside={badgeOf(result)}
           onPress={() => onChoose(result)}
         />
       ))}

@@ -1,11 +1,13 @@
 // A form checked by a shared schema, which also shows what the server refuses.
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import {
   get,
   useForm,
   type DefaultValues,
   type FieldValues,
   type Path,
+  type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { changedFields } from '../../helpers/differences';
@@ -16,13 +18,17 @@ import { ApiError } from '../../services/ApiError';
 export function useZodForm<Values extends FieldValues, Output extends object>(
   schema: z.ZodType<Output, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  onSubmit: (values: Output, changes: Partial<Output>) => unknown
+  onSubmit: (values: Output, changes: Partial<Output>) => unknown,
+  /** Completes the values before they are checked. It must not reject. */
+  prepare?: (form: UseFormReturn<Values, unknown, Output>) => Promise<unknown>
 ) {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
   });
   const { isSubmitting, isDirty, errors } = form.formState;
+  const [preparing, setPreparing] = useState(false);
+  const busy = preparing || isSubmitting;
 
   function showFailure(error: unknown) {
     const faults = Object.entries(
@@ -44,13 +50,22 @@ export function useZodForm<Values extends FieldValues, Output extends object>(
     }
   });
 
+  async function submit() {
+    if (prepare) {
+      setPreparing(true);
+      await prepare(form);
+      setPreparing(false);
+    }
+    await checkAndSend();
+  }
+
   return {
     form,
     control: form.control,
     submit: () => {
-      if (!isSubmitting) void checkAndSend();
+      if (!busy) void submit();
     },
-    busy: isSubmitting,
+    busy,
     dirty: isDirty,
     /** A failure that belongs to no field. */
     failure: errors.root?.message,

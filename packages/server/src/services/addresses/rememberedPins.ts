@@ -43,7 +43,7 @@ async function answerCorrected(db: Queryable, place: Place) {
 
 /** An address has one pin, however it was typed. */
 async function forgetOtherSpellings(
-  tx: Queryable,
+  tx: Pick<Queryable, 'delete'>,
   { orgId, key, correctsKey }: PinRow
 ) {
   if (!correctsKey) return;

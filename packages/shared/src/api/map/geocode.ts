@@ -43,6 +43,7 @@ export const geocodeApi = {
     path: '/geocode/verdict',
     summary: 'Look up a whole address, and say how sure its pin is',
     access: 'dispatcher',
+    readOnly: true,
     body: z.object({ query: text(500) }),
     response: verdictSchema,
   }),

@@ -3,12 +3,14 @@ import { useMember } from '../../../hooks/useMembership';
 import SettingsScreen from '../../account/SettingsScreen';
 import ApiKeysSection from './ApiKeysSection';
 import OrganisationSection from './OrganisationSection';
+import PinsSection from './PinsSection';
 
 export default function DispatcherSettingsScreen() {
   const admin = useMember().role === 'admin';
   return (
     <SettingsScreen>
       {admin && <OrganisationSection />}
+      <PinsSection />
       {admin && <ApiKeysSection />}
     </SettingsScreen>
   );

@@ -96,6 +96,25 @@ const WAYS_TO_TYPE = {
     '21999 N Fifth Ave',
     '21999 N 5th Av, 21999',
   ],
+  '500 45th Street, Portville': [
+    '500 Forty-Fifth Street',
+    '500 forty fifth st, Portville',
+  ],
+  '7 Thirteenth Street, Portville': ['7 13th St'],
+  '19 Fleet Street, 3B, Portville': [
+    '19 Fleet St 3B, Portville',
+    '19 Fleet St 3B',
+  ],
+  'Unit 2, 19 Fleet Street, Portville': ['Unit 2/19 Fleet Street, Portville'],
+  '19 1/2 Fleet Street, Portville': ['19 1/2 Fleet St, Portville'],
+  '19½ Fleet Street, Portville': ['19½ Fleet St'],
+  'c/o Ann Wolfe, 19 Fleet Street, Portville': [
+    'c/o Ann Wolfe 19 Fleet St',
+    '19 Fleet St c/o Ann Wolfe, Portville',
+  ],
+  'z. Hd. Frau Weiß, Schloßstraße 5, 98765 Mühlau': [
+    'z. Hd. Frau Weiß\nSchloßstraße 5',
+  ],
   'Via Giuseppe Garibaldi 4, Borgone': [
     'Via Garibaldi, 4',
     'via G. Garibaldi n. 4, Borgone (PG), Italia',

@@ -18,7 +18,13 @@ import {
 import { areas } from '../../../db/schema';
 import { geocodeAll } from '../geocode';
 import { storeAddresses } from '../indexAddresses';
-import { ALDHAM, BRINTON, house, SMALL_AREA } from './smallArea';
+import {
+  ALDHAM,
+  BRINTON,
+  FLEET_AND_WOLFE,
+  house,
+  SMALL_AREA,
+} from './smallArea';
 
 const GATE = { lat: 52.2021, lng: -1.1985 };
 const YARD = { lat: 52.2031, lng: -1.1975 };
@@ -27,7 +33,7 @@ let server: TestServer;
 let firm: Firm;
 const first = async (query: string) => (await suggest(firm.admin, query))[0];
 const placePin = (address: string, point: Point) =>
-  firm.addTask({ address, ...point, pinSource: 'manual' });
+  firm.admin.post('/pins', { address, ...point }).expect(200);
 const geocode = (addresses: string[], options = {}) =>
   geocodeAll(server.context.db, firm.organisation.id, addresses, options);
 
@@ -52,6 +58,7 @@ test('a corrected pin wins however the address is typed, for that organisation a
       label: '12 High Street, Aldham ZZ1 1AA',
       ...GATE,
       precision: 'house',
+      pinKey: expect.any(String),
     });
   }
   expect(await first('Flat 3, 12 High St, Aldham')).toMatchObject({
@@ -65,6 +72,63 @@ test('a corrected pin wins however the address is typed, for that organisation a
 
   firm = await makeFirm(server, { drivers: 0 });
   expect(await first('12 High Street, Aldham')).not.toMatchObject(GATE);
+});
+
+test('a pin placed by hand is not remembered unless someone asks', async () => {
+  const address = '12 High Street, Aldham';
+  await firm.addTask({ address, ...GATE, pinSource: 'manual' });
+  expect(await first(address)).not.toMatchObject(GATE);
+});
+
+test('a pin is listed once however it was typed, and forgetting it brings back the map’s', async () => {
+  const mapped = await first('12 High Street, Aldham');
+  await placePin('12 High Street, Aldham ZZ1 1AA', GATE);
+  await placePin('High St 12, Aldham', YARD);
+  await placePin('Windy Ridge Farm', GATE);
+  const { body } = await firm.admin.get('/pins?q=high').expect(200);
+  expect(body).toMatchObject({ total: 1, pins: [YARD] });
+  await firm.admin.delete(`/pins/${body.pins[0].key}`).expect(204);
+  expect(await first('12 High Street, Aldham ZZ1 1AA')).toEqual(mapped);
+});
+
+test.each([
+  ['615 Wolfe St, Portville', 'ambiguous', undefined],
+  ['615 N Wolfe St, Portville 21998', 'approximate', 'postcode'],
+  ['12 High Street, Aldham ZZ2 1AA', 'approximate', 'postcode'],
+  ['19 E Fleet St, Portville', 'approximate', 'compass'],
+  ['19 Fleet St NW, Portville', 'approximate', 'compass'],
+])('%s is not taken as certain', async (address, quality, doubt) => {
+  const [verdict] = await geocode([address]);
+  expect([verdict.quality, verdict.result.doubt]).toEqual([quality, doubt]);
+  expect(verdict.result.precision).toBe('house');
+});
+
+test('a postcode chooses between the halves of a street, though only the other has the number', async () => {
+  expect(
+    await geocode([
+      '615 Wolfe St, Portville 21998',
+      '615 Wolfe St, Portville 21999',
+    ])
+  ).toMatchObject([
+    {
+      quality: 'ambiguous',
+      result: { label: '615 South Wolfe Street, Portville 21998' },
+    },
+    {
+      quality: 'exact',
+      result: { label: '615 North Wolfe Street, Portville 21999' },
+    },
+  ]);
+});
+
+test.each([
+  'Fleet St & S Wolfe St, Portville',
+  'Wolfe St and Fleet St',
+  'Corner of Fleet Street / South Wolfe Street, Portville, MD',
+])('%s is where the streets meet', async address => {
+  expect(await geocode([address])).toMatchObject([
+    { quality: 'exact', result: FLEET_AND_WOLFE },
+  ]);
 });
 
 test('the latest correction stands', async () => {
@@ -117,6 +181,8 @@ test('each address of a list gets its verdict, in order', async () => {
     '5 Mill Lane': 'exact',
     '8 Church Walk, Cotwell, Denby': 'exact',
     '12 High Street, Wolverhampton': 'none',
+    'High Street & Hill Lane, Aldham': 'none',
+    'c/o Mr Brinton, 12 High Street, Aldham': 'exact',
     '12 Hi': 'none',
     '': 'none',
   };

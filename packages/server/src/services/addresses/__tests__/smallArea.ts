@@ -8,6 +8,7 @@ const COTWELL = { lat: 52.2, lng: -1.28 };
 const DENBY = { lat: 52.18, lng: -1.28 };
 const MUEHLAU = { lat: 50.5, lng: 10 };
 const PORTVILLE = { lat: 39.5, lng: -77 };
+export const FLEET_AND_WOLFE = { lat: 39.49, lng: -77 };
 const BORGONE = { lat: 43, lng: 12 };
 
 export const east = ({ lat, lng }: Point, degrees: number) => ({
@@ -120,6 +121,27 @@ export const SMALL_AREA = [
     'Portville',
     '21999'
   ),
+
+  road(FLEET_AND_WOLFE, 'Fleet Street'),
+  house(east(FLEET_AND_WOLFE, 0.001), 'Fleet Street', '2', 'Portville'),
+  house(east(FLEET_AND_WOLFE, 0.008), 'Fleet Street', '19', 'Portville'),
+  road(east(FLEET_AND_WOLFE, -0.01), 'South Wolfe Street'),
+  house(
+    east(FLEET_AND_WOLFE, -0.002),
+    'South Wolfe Street',
+    '601',
+    'Portville',
+    '21998'
+  ),
+  house(
+    north(PORTVILLE, 0.002),
+    'North Wolfe Street',
+    '615',
+    'Portville',
+    '21999'
+  ),
+  house(north(PORTVILLE, 0.006), '45th Street', '500', 'Portville'),
+  house(north(PORTVILLE, 0.008), 'Thirteenth Street', '7', 'Portville'),
 
   house({ lat: 50.8, lng: 4.4 }, 'Rue Verte - Groenstraat', '6'),
   house({ lat: 47.01, lng: 2 }, 'Rue du 8 Mai 1945', '3', 'Saint-Aubin'),

@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { act, poll, readTask, tap } from '../../../../../../test/support/work';
-import { rememberedPins, tasks } from '../../../db/schema';
+import { tasks } from '../../../db/schema';
 import { changeOrg } from '../../../db/changeOrg';
 import { createTasks } from '../createTasks';
 import { updateTasks } from '../updateTasks';
@@ -127,13 +127,6 @@ test('a reference names one task in each organisation', async ({
     .patch(`/tasks/${other.id}`, { version: 1, reference: 'A-2' })
     .expect(200);
   await (await makeFirm(server, { drivers: 0 })).addTask({ reference: 'A-1' });
-});
-
-test('only a pin placed by hand is remembered', async ({ server, firm }) => {
-  await firm.addTask({ address: 'Mill Lane', pinSource: 'street' });
-  await firm.addTask({ address: 'Old Barn', lat: 52.5, pinSource: 'manual' });
-  const pins = await server.context.db.select().from(rememberedPins);
-  expect(pins).toMatchObject([{ address: 'Old Barn', lat: 52.5 }]);
 });
 
 test('reassigning an active task returns it to assigned, with an event', async ({

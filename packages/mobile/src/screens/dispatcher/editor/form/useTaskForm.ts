@@ -9,6 +9,7 @@ import {
 } from '@vanward/shared';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
 import { useZodForm } from '../../../../components/forms';
 import { underWayQuestion } from '../../../../components/tasks/taskWords';
 import { useConfirm } from '../../../../components/ui';
@@ -127,7 +128,12 @@ export function useTaskForm(
     }
   }
 
-  const { form, dirty, ...state } = useZodForm(taskFormSchema, initial, save);
+  const { form, dirty, ...state } = useZodForm(
+    taskFormSchema,
+    initial,
+    save,
+    useAddressesBeforeSaving('place')
+  );
   return {
     ...state,
     dirty: dirty || documents.dirty,

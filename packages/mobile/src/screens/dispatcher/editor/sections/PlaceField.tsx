@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import AddressField from '../../../../components/address/AddressField';
 import NearestAddress from '../../../../components/address/NearestAddress';
+import PinMemory from '../../../../components/address/PinMemory';
 import { Banner } from '../../../../components/ui';
 import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
 
@@ -40,6 +41,7 @@ export default function PlaceField({ control, children }: PlaceFieldProps) {
       {fieldState.isDirty && (
         <NearestAddress value={value} onChange={onChange} />
       )}
+      <PinMemory value={value} />
     </>
   );
 }

@@ -9,6 +9,7 @@ import {
   type AddressValue,
 } from '../../../../components/address/addressValue';
 import PinMap from '../../../../components/address/PinMap';
+import PinMemory from '../../../../components/address/PinMemory';
 import { useField } from '../../../../components/forms';
 import { Card, ListRow } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
@@ -43,6 +44,7 @@ export default function PlaceEditor({ control, matches }: PlaceEditorProps) {
       <View style={[styles.map, { height: wide ? 340 : 220 }]}>
         <PinMap pin={place.pin} onChange={pin => onChange({ ...place, pin })} />
       </View>
+      <PinMemory value={place} />
       {matches.length > 1 && (
         <Card rows>
           {matches.slice(0, MAX_MATCHES).map((match, index) => (

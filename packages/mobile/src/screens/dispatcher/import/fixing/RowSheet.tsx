@@ -7,6 +7,7 @@ import {
 } from '@vanward/shared';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { Banner } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
@@ -38,10 +39,15 @@ export default function RowSheet({
   // The fields keep their places while their problems come and go.
   const [asOpened] = useState(row);
   const fields = editableFields(asOpened);
-  const saving = useZodForm(rowFormSchema, formOf(asOpened), async values => {
-    const remaining = await onFix(fixOf(row, values));
-    if (remaining.length === 0) onFixed();
-  });
+  const saving = useZodForm(
+    rowFormSchema,
+    formOf(asOpened),
+    async values => {
+      const remaining = await onFix(fixOf(row, values));
+      if (remaining.length === 0) onFixed();
+    },
+    useAddressesBeforeSaving('place')
+  );
   const { form, control, busy } = saving;
 
   useEffect(() => {

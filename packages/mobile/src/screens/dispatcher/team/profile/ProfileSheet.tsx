@@ -1,6 +1,7 @@
 // Edits what route planning knows of a driver: vehicle, hours, break, capacity and places.
 import { teamApi, VEHICLES, type Member } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
+import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
 import {
   SaveSheet,
   FieldRow,
@@ -36,7 +37,8 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
     profileFormSchema,
     profileFormValues(driver),
     (_values, changes) =>
-      update({ params: { id: driver.id }, body: changes }).then(onClose)
+      update({ params: { id: driver.id }, body: changes }).then(onClose),
+    useAddressesBeforeSaving('startPlace', 'endPlace')
   );
   const [hours, workBreak, returns] = useWatch({
     control,
