@@ -156,7 +156,7 @@ test('a sent step stays on screen through an overtaken poll and a restart, then 
   for (let count = 0; count < 3; count++) await app.poll();
   await expect.poll(() => outboxKeys(hardware)).toEqual([]);
   expect(app.tasks()[0].state).toBe('en_route');
-  expect(app.getState().shift.news).toEqual([]);
+  expect(app.getState().shift.unreadChanges).toEqual([]);
 });
 
 test("sign-out keeps the outbox, which only that member's next sign-in sends", async () => {
@@ -251,4 +251,13 @@ test('a failed call is tried again unasked', async () => {
 
   await expect.poll(() => selectUnsentWork(app.getState())).toEqual([]);
   expect([mishaps, await stateOf(firm, task)()]).toEqual([[], 'en_route']);
+});
+
+test('a copy of the route that cannot be read is replaced', async () => {
+  const { firm, driver, hardware, launch } = await newPhone();
+  await firm.addTask({ driverId: driver.id, title: 'Flour' });
+  hardware.values.set('persist:live', 'Too long to read');
+  hardware.unreadable = 'persist:live';
+  await launch();
+  expect(hardware.values.get('persist:live')).toContain('Flour');
 });

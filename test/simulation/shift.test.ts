@@ -1,4 +1,4 @@
-// Location, news, downloads and diagnostics during a shift, against the real server.
+// Location, alerts, downloads and diagnostics during a shift, against the real server.
 import { HOUR_MS, MINUTE_MS } from '@vanward/shared';
 import { expect, test } from 'vitest';
 import { foregroundChanged } from '../../packages/mobile/src/store/connectionSlice';
@@ -6,22 +6,24 @@ import {
   screenFailed,
   sessionEnded,
 } from '../../packages/mobile/src/store/events';
+import { selectStrandedPointCount } from '../../packages/mobile/src/store/outbox/outboxSelectors';
 import { takeStep } from '../../packages/mobile/src/store/outbox/taps';
 import {
   setShift,
   windDown,
 } from '../../packages/mobile/src/store/shift/shiftThunks';
 import { eachPhone } from './support/eachPhone';
+import { createHardware } from './support/memoryDevice';
 import { drawPicture } from '../support/pictures';
 
 const newPhone = eachPhone();
 
 const METRE = 1 / 111_195;
 
-async function startShift({ withTask = true, permission = 'granted' } = {}) {
+async function startShift({ withTask = true, ...device } = {}) {
   const phone = await newPhone();
   const { firm, driver, hardware, network, time } = phone;
-  hardware.permission = permission;
+  Object.assign(hardware, device);
   const task =
     withTask && (await firm.addTask({ driverId: driver.id, title: 'Flour' }));
   const app = await phone.launch();
@@ -39,7 +41,11 @@ async function startShift({ withTask = true, permission = 'granted' } = {}) {
     await app.moveTo({ lat: 52 + north * METRE, lng: -1 });
     return pointCount() > before;
   }
-  return { ...phone, task, app, keeps };
+  const reported = async () =>
+    (await firm.admin.get('/members')).body.members.find(
+      ({ id }) => id === driver.id
+    ).diagnostics;
+  return { ...phone, task, app, keeps, reported };
 }
 
 test('a fix is kept every 30 s or 50 m, until the shift ends', async () => {
@@ -86,7 +92,7 @@ test('sign-out sends the last points, ends the shift and stops sampling', async 
   ).toBe(1);
 });
 
-test('sampling rests after two hours without work, and resumes in the background when some arrives', async () => {
+test('sampling pauses after two hours without work, and resumes in the background when some arrives', async () => {
   const { app, firm, driver, hardware, keeps } = await startShift({
     withTask: false,
   });
@@ -103,7 +109,88 @@ test('sampling rests after two hours without work, and resumes in the background
       title: 'Next: Yeast',
       body: 'Your route changed. Added: Yeast',
     });
+  expect(hardware.alerts).toMatchObject([
+    { title: 'Your route changed', body: 'Added: Yeast' },
+  ]);
   expect(await keeps()).toBe(true);
+});
+
+test('a phone that sleeps once sampling pauses tells the driver and dispatch first', async () => {
+  const { app, hardware, keeps, reported } = await startShift({
+    withTask: false,
+    runsWithoutWatch: false,
+  });
+  app.dispatch(foregroundChanged(false));
+  await keeps((2 * HOUR_MS) / 1000);
+  expect(hardware.alerts).toMatchObject([
+    { body: 'Location is paused. Open Vanward to check for new work.' },
+  ]);
+  await expect.poll(reported).toMatchObject({ locationState: 'paused' });
+});
+
+test('location that is switched off is told, but not a moment under a bridge', async () => {
+  const { app, hardware, time, keeps, reported } = await startShift();
+  await keeps();
+  app.giveFault('unavailable');
+  expect(app.getState().shift.noPosition).toBe(false);
+  time.pass(MINUTE_MS);
+  app.tick();
+  expect(hardware.notice.body).toBe('Your location cannot be found');
+  await expect.poll(reported).toMatchObject({ locationState: 'no_position' });
+  await keeps();
+  await expect.poll(reported).toMatchObject({ locationState: 'on' });
+});
+
+test('sharing resumes after a restart, also where the permission was forgotten', async () => {
+  const { app, hardware, launch } = await startShift();
+  await app.poll();
+  app.crash();
+  hardware.permission = 'not-asked';
+  const reopened = await launch();
+  await reopened.moveTo({ lat: 52, lng: -1 });
+  expect(reopened.getState().outbox.points).toHaveLength(1);
+});
+
+test('another phone shares nothing until asked to, and a late end from the first does not stop it', async () => {
+  const { app, driver, network, time, launch } = await startShift();
+  await app.sendAll();
+  network.cut();
+  time.pass(MINUTE_MS);
+  await app.dispatch(setShift(false));
+  await network.quiet();
+  app.crash();
+
+  network.behave(path => (path === '/shift' ? 'request-lost' : null));
+  time.pass(MINUTE_MS);
+  const other = await launch(driver, createHardware());
+  await other.moveTo({ lat: 53, lng: -1 });
+  expect(other.getState().shift.lastFix).toBeNull();
+
+  network.mend();
+  await other.dispatch(setShift(true));
+  await other.sendAll();
+  const first = await launch();
+  await first.sendAll();
+  time.pass(MINUTE_MS);
+  await other.poll();
+  await other.moveTo({ lat: 54, lng: -1 });
+  await first.moveTo({ lat: 55, lng: -1 });
+  await other.sendAll();
+  expect(first.getState().shift.lastFix).toBeNull();
+  expect((await driver.get('/me')).body.member).toMatchObject({
+    onShift: true,
+    lastLat: 54,
+  });
+});
+
+test('points that do not get through count as unsent, though the poll does', async () => {
+  const { app, network, keeps } = await startShift();
+  await keeps();
+  await app.poll();
+  await expect.poll(() => selectStrandedPointCount(app.getState())).toBe(1);
+  network.mend();
+  await app.sendAll();
+  expect(selectStrandedPointCount(app.getState())).toBe(0);
 });
 
 test('without the background permission, only the foreground is sampled', async () => {
@@ -135,13 +222,9 @@ test("today's documents download unasked, and leave with their task", async () =
 });
 
 test('diagnostics tell the team about the phone, its unsent work and its errors', async () => {
-  const { app, firm, driver, network, time, task } = await startShift({
+  const { app, network, time, task, reported } = await startShift({
     permission: 'foreground-only',
   });
-  const reported = async () =>
-    (await firm.admin.get('/members')).body.members.find(
-      ({ id }) => id === driver.id
-    ).diagnostics;
   network.behave(path => (path === '/actions' ? 'overloaded' : null));
   await app.dispatch(takeStep({ taskId: task.id, type: 'start' }));
   app.dispatch(screenFailed('No such \0thing'));

@@ -57,6 +57,7 @@ export function createFakeDevice(): Device {
     CodeInput: LabelledView,
     location: {
       worksInBackground: true,
+      runsWithoutWatch: Platform.OS === 'android',
       checkPermission: granted,
       requestForeground: granted,
       requestBackground: granted,

@@ -1,8 +1,8 @@
 // Keeps the app on the device for offline use, and offers each new release when it is ready.
 import { HOUR_MS } from '@vanward/shared';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { registerSW } from 'virtual:pwa-register';
-import { useToast } from '../src/components/ui';
+import { useToast, type UiAction } from '../src/components/ui';
 import { homeOf } from '../src/navigation/rootRoutes';
 import { useAppSelector } from '../src/store/hooks';
 import { selectAccount } from '../src/store/session/sessionSlice';
@@ -14,25 +14,32 @@ export default function ReleaseWatcher() {
   // A client who follows a tracking link has no use for the whole app.
   const signedIn = home !== 'SignIn';
   const registered = useRef(false);
+  const [update, setUpdate] = useState<UiAction>();
   useEffect(() => {
     if (!signedIn || registered.current) return;
     registered.current = true;
     const switchRelease = registerSW({
       // Reloading unasked could cost a half-typed task.
       onNeedRefresh: () =>
-        toast({
-          message: 'A new version of Vanward is ready',
-          tone: 'info',
-          lasting: true,
-          action: { label: 'Update', onPress: () => switchRelease() },
-        }),
+        setUpdate({ label: 'Update', onPress: () => switchRelease() }),
       onRegisteredSW: (_, registration) =>
         setInterval(
           () => registration?.update().catch(() => undefined),
           HOUR_MS
         ),
     });
-  }, [signedIn, toast]);
+  }, [signedIn]);
+
+  // Offered again to whoever comes next, as toasts end with their session.
+  useEffect(() => {
+    if (update && home !== 'SignIn')
+      toast({
+        message: 'A new version of Vanward is ready',
+        tone: 'info',
+        lasting: true,
+        action: update,
+      });
+  }, [home, toast, update]);
 
   useEffect(() => {
     // A page on plain HTTP has no service worker.

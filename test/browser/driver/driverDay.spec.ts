@@ -75,6 +75,11 @@ test('failing needs a reason, and photos can be added afterwards', async ({
     });
   await doubleText(page);
   await expectWholeWords(page);
+
+  await tapButtons(page, 'Back', 'Start');
+  await expect(page.getByText('Start tomorrow’s stop?')).toBeVisible();
+  await tapButtons(page, 'Start today');
+  await expect(nextStop(page)).toContainText(/Bread\s*En route/);
 });
 
 test('a full disk, a broken download and a refusal are each told plainly', async ({

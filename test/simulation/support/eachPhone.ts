@@ -27,8 +27,8 @@ export function eachPhone() {
       time.release();
     });
 
-    async function launch(person = driver) {
-      const app = await launchApp(hardware, network.url, person);
+    async function launch(person = driver, on = hardware) {
+      const app = await launchApp(on, network.url, person);
       onTestFinished(app.crash);
       await app.poll();
       return app;

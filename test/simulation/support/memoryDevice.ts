@@ -9,9 +9,11 @@ import { FileError } from '../../../packages/mobile/src/device/FileError';
 import type {
   Device,
   Files,
+  LocationFault,
   LocationFix,
   LocationPermission,
   LocationService,
+  Notice,
   ShiftNotice,
 } from '../../../packages/mobile/src/device/types';
 
@@ -25,6 +27,10 @@ export const createHardware = () => ({
   bytesWritten: 0,
   permission: 'granted' as LocationPermission['status'],
   notice: null as ShiftNotice | null,
+  /** The notices that made a sound. */
+  alerts: [] as Notice[],
+  /** False for an iPhone. */
+  runsWithoutWatch: true,
 });
 export type Hardware = ReturnType<typeof createHardware>;
 
@@ -114,6 +120,7 @@ function filesOn(
 /** The device for one run of the app. */
 export function bootDevice(hardware: Hardware, serverUrl: string) {
   const fixes = createListeners<LocationFix>();
+  const faults = createListeners<LocationFault>();
   const ticks = createListeners<void>();
   let powered = true;
   const onDisk: OnDisk = operation =>
@@ -123,11 +130,18 @@ export function bootDevice(hardware: Hardware, serverUrl: string) {
   const storage = storageOn(hardware, onDisk);
   const location: LocationService = {
     worksInBackground: true,
+    runsWithoutWatch: hardware.runsWithoutWatch,
     openSettings: null,
     checkPermission: permission,
-    requestForeground: permission,
+    requestForeground() {
+      if (hardware.permission === 'not-asked') hardware.permission = 'granted';
+      return permission();
+    },
     requestBackground: permission,
-    watch: fixes.add,
+    watch(onFix, onFault) {
+      const stops = [fixes.add(onFix), faults.add(onFault)];
+      return () => stops.forEach(stop => stop());
+    },
     tick: (_, onTick) => ticks.add(onTick),
     keepRunning: notice => onDisk(() => void (hardware.notice = notice)),
     stopRunning: () => onDisk(() => void (hardware.notice = null)),
@@ -138,6 +152,11 @@ export function bootDevice(hardware: Hardware, serverUrl: string) {
     secrets: storage,
     location,
     files: filesOn(hardware, onDisk) as Files,
+    notices: {
+      requestPermission: () => Promise.resolve(true),
+      show: notice => onDisk(() => void hardware.alerts.push(notice)),
+      onPress: () => () => undefined,
+    },
     connectivity: { subscribe: () => () => undefined },
     uncaughtErrors: { subscribe: () => () => undefined },
     readInfo: () =>
@@ -151,6 +170,7 @@ export function bootDevice(hardware: Hardware, serverUrl: string) {
   return {
     device: device as Device,
     giveFix: fixes.emit,
+    giveFault: faults.emit,
     tick: ticks.emit,
     cutPower: () => (powered = false),
   };

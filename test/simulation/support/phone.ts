@@ -23,7 +23,10 @@ export async function launchApp(
   serverUrl: string,
   person: Person
 ) {
-  const { device, giveFix, tick, cutPower } = bootDevice(hardware, serverUrl);
+  const { device, giveFix, giveFault, tick, cutPower } = bootDevice(
+    hardware,
+    serverUrl
+  );
   const { dispatch, getState } = await openStore(device);
   if (getState().session.token !== person.token) {
     dispatch(
@@ -43,6 +46,7 @@ export async function launchApp(
     dispatch,
     getState,
     tick,
+    giveFault,
     unsentCount,
     tasks: () => selectMyTasks(getState()),
 

@@ -8,6 +8,7 @@ import {
 import { pruneFileCache } from './fileCache';
 import { liveSlice } from './live/liveSlice';
 import { reloadRequested, startPolling } from './live/polling';
+import { sendLeftoverWork } from './outbox/sendLeftoverWork';
 import { queryCache } from './queryCache';
 import { selectMember, sessionSlice } from './session/sessionSlice';
 import { refreshAccount } from './session/sessionThunks';
@@ -20,6 +21,9 @@ export const startLifecycle =
       dispatch(foregroundChanged(AppState.currentState !== 'background'));
     noteForeground();
     const appState = AppState.addEventListener('change', noteForeground);
+    // Work that cannot be read now stays on disk for the next launch.
+    const sendLeftovers = () =>
+      dispatch(sendLeftoverWork()).catch(() => undefined);
 
     const stops = [
       () => appState.remove(),
@@ -40,11 +44,14 @@ export const startLifecycle =
         async effect() {
           dispatch(queryCache.util.resetApiState());
           void dispatch(pruneFileCache());
+          void sendLeftovers();
+          slices.abandonUnreadable();
           await Promise.allSettled([sessionSlice, liveSlice].map(slices.saved));
         },
       }),
     ];
     void dispatch(pruneFileCache());
+    void sendLeftovers();
     // Offline, the stored account serves.
     dispatch(refreshAccount()).catch(() => undefined);
     return () => stops.forEach(stop => stop());

@@ -8,6 +8,8 @@ import {
 import type { Device } from '../device/types';
 import { createHttp } from '../services/http';
 import { connectionSlice } from './connectionSlice';
+import { inHandSlice } from './driver/inHandSlice';
+import { keepSessionWhileInHand } from './driver/keepSessionWhileInHand';
 import { sessionEnded } from './events';
 import { liveSlice } from './live/liveSlice';
 import { createSliceRegistry } from './persistence/sliceRegistry';
@@ -24,7 +26,7 @@ export async function openStore(device: Device) {
     AppDispatch,
     StoreParts
   >({ extra: parts });
-  const reducer = combineSlices(queryCache);
+  const reducer = combineSlices(queryCache, inHandSlice);
   const store = configureStore({
     reducer,
     middleware: defaults =>
@@ -34,7 +36,10 @@ export async function openStore(device: Device) {
         serializableCheck: false,
         immutableCheck: false,
       })
-        .prepend(listeners.middleware as Middleware)
+        .prepend(
+          keepSessionWhileInHand as Middleware,
+          listeners.middleware as Middleware
+        )
         .concat(queryCache.middleware),
   }) as unknown as AppStore;
 
@@ -66,6 +71,7 @@ export async function openStore(device: Device) {
       version: 1,
       blacklist: ['wantedRange'],
       throttle: 100,
+      cache: true,
     }),
   ]);
   if (

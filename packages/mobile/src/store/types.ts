@@ -9,6 +9,7 @@ import type {
 import type { Device } from '../device/types';
 import type { Http } from '../services/http';
 import type { ConnectionState } from './connectionSlice';
+import type { InHandState } from './driver/inHandSlice';
 import type { LiveState } from './live/liveSlice';
 import type { SliceRegistry } from './persistence/sliceRegistry';
 import type { PreferencesState } from './preferencesSlice';
@@ -20,6 +21,7 @@ export interface RootState {
   preferences: PreferencesState;
   connection: ConnectionState;
   live: LiveState;
+  inHand: InHandState;
 }
 
 /** What thunks and listeners are handed. */

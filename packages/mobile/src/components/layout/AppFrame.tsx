@@ -7,6 +7,7 @@ import { selectThemePreference } from '../../store/preferencesSlice';
 import { darkTheme, lightTheme } from '../../theme/themes';
 import { CurrentTheme } from '../../theme/useTheme';
 import { OverlayProvider } from '../ui';
+import SessionOverlays from './SessionOverlays';
 
 interface AppFrameProps {
   children: ReactNode;
@@ -21,7 +22,10 @@ export default function AppFrame({ children }: AppFrameProps) {
     <CurrentTheme value={theme}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider style={{ backgroundColor: theme.colours.page }}>
-        <OverlayProvider>{children}</OverlayProvider>
+        <OverlayProvider>
+          <SessionOverlays />
+          {children}
+        </OverlayProvider>
       </SafeAreaProvider>
     </CurrentTheme>
   );

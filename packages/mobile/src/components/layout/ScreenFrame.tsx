@@ -12,6 +12,7 @@ import { GUTTER, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import ActionBar from './ActionBar';
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader';
+import ToastSlot from './ToastSlot';
 
 interface ScreenFrameProps extends ScreenHeaderProps {
   maxWidth?: number;
@@ -31,7 +32,8 @@ export default function ScreenFrame({
 }: ScreenFrameProps) {
   const { colours } = useTheme();
   const maxWidth = usePanelWidth(usualWidth);
-  const paddingBottom = useBottomInset() + space.xxl;
+  const bottomInset = useBottomInset();
+  const paddingBottom = bottomInset + space.xxl;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -48,6 +50,9 @@ export default function ScreenFrame({
           {children}
         </ScrollView>
       )}
+      <ToastSlot
+        style={[styles.toasts, !footer && { paddingBottom: bottomInset }]}
+      />
       {footer && (
         <ActionBar maxWidth={bare ? undefined : maxWidth}>{footer}</ActionBar>
       )}
@@ -57,6 +62,7 @@ export default function ScreenFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  toasts: { marginHorizontal: space.m, marginVertical: space.s },
   column: {
     flexGrow: 1,
     alignSelf: 'center',

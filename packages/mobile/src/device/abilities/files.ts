@@ -67,7 +67,12 @@ export interface Files {
 }
 
 export type PickResult =
-  | { status: 'picked'; files: [PickedFile, ...PickedFile[]] }
+  /** `leftOut` has a sentence for each chosen file that could not be read. */
+  | {
+      status: 'picked';
+      files: [PickedFile, ...PickedFile[]];
+      leftOut: string[];
+    }
   | { status: 'cancelled' }
   /** `message` is ready to show. */
   | { status: 'denied' | 'failed'; message: string };

@@ -26,6 +26,8 @@ export interface ShiftNotice {
 export interface LocationService {
   /** False in a browser, which gives fixes only while the page is in view. */
   worksInBackground: boolean;
+  /** Whether the app still hears of new work in the background once its watch has stopped. Only Android's does. */
+  runsWithoutWatch: boolean;
   /** Never prompts. Ask again whenever the app returns to the front. */
   checkPermission(): Promise<LocationPermission>;
   requestForeground(): Promise<LocationPermission>;
@@ -33,6 +35,8 @@ export interface LocationService {
   requestBackground(): Promise<LocationPermission>;
   /** Null in a browser, where a page cannot open them. */
   openSettings: (() => Promise<void>) | null;
+  /** Opens the system's own Location switch, where an app may. */
+  openLocationSwitch?: () => Promise<void>;
   /** Every fix, a few seconds apart, going on after `unavailable`. Run one watch at a time. */
   watch(
     onFix: (fix: LocationFix) => void,

@@ -31,7 +31,8 @@ export interface UncaughtErrors {
 /** None rejects: false means that nothing on the device could do it. */
 export interface Links {
   navigate(destination: MapPoint): Promise<boolean>;
-  call(phone: string): Promise<boolean>;
+  /** Takes what `phoneNumbersIn` gives to dial. */
+  call(dialled: string): Promise<boolean>;
   copy(text: string): Promise<boolean>;
 }
 

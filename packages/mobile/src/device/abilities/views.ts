@@ -9,6 +9,9 @@ export interface PdfViewProps {
   onError: () => void;
 }
 
+/** What is on a signature pad. */
+export type Ink = 'none' | 'dots' | 'signature';
+
 export interface SignaturePadHandle {
   clear(): void;
   /** Base64 of a PNG on white, for `files.savePng`. Null without strokes. */
@@ -19,7 +22,7 @@ export interface SignaturePadHandle {
 export interface SignaturePadProps {
   ref: Ref<SignaturePadHandle>;
   accessibilityLabel: string;
-  onStrokesChange: (hasStrokes: boolean) => void;
+  onInkChange: (ink: Ink) => void;
 }
 
 /** The input box alone: the caller draws its label and error. */

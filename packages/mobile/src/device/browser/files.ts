@@ -17,12 +17,17 @@ const SAVE_DIALOG_MS = 60_000;
 const database = openDatabase('files');
 const objectUrls = new Map<string, string>();
 
-const find = (name: string) => get<Blob>(name, database).catch(failStorage);
+/** Safari's private tabs refuse to store a Blob, which is what releases before 2.0.0 left here. */
+type Stored = { bytes: ArrayBuffer; type: string } | Blob;
+
+const find = (name: string) => get<Stored>(name, database).catch(failStorage);
 
 export async function readStored(name: string) {
-  const blob = await find(name);
-  if (!blob) throw new FileError('missing');
-  return blob;
+  const stored = await find(name);
+  if (!stored) throw new FileError('missing');
+  return stored instanceof Blob
+    ? stored
+    : new Blob([stored.bytes], { type: stored.type });
 }
 
 function releaseUrl(name: string) {
@@ -32,7 +37,8 @@ function releaseUrl(name: string) {
 }
 
 async function store(name: string, blob: Blob) {
-  await set(name, blob, database).catch(failStorage);
+  const stored: Stored = { bytes: await blob.arrayBuffer(), type: blob.type };
+  await set(name, stored, database).catch(failStorage);
   releaseUrl(name);
   // Asks the browser not to evict unsent proof when space runs low.
   if (window.isSecureContext) void navigator.storage.persist();

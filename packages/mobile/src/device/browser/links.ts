@@ -1,5 +1,5 @@
 // Hand-offs from the page to the maps app, the dialler and the clipboard.
-import { directionsUrl, telephoneUrl } from '../common/linkUrls';
+import { directionsUrl } from '../common/linkUrls';
 import type { Links } from '../types';
 
 /** A page is never told whether an app took the link. */
@@ -22,6 +22,6 @@ export const links: Links = {
     openApp(
       directionsUrl(destination, navigator.userAgent.includes('Mac OS X'))
     ),
-  call: phone => openApp(telephoneUrl(phone)),
+  call: dialled => openApp(`tel:${dialled}`),
   copy,
 };

@@ -71,6 +71,7 @@ const watch: LocationService['watch'] = (onFix, onFault) => {
 
 export const location: LocationService = {
   worksInBackground: false,
+  runsWithoutWatch: false,
   checkPermission,
   requestForeground: requestPermission,
   requestBackground: requestPermission,

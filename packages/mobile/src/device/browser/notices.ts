@@ -23,7 +23,8 @@ export const notices: Notices = {
   async show({ id, title, body, taskId }) {
     if (!supported() || Notification.permission !== 'granted') return;
     const data: NoticeData = { taskId };
-    const options = { body, data, tag: id, icon: '/icon.png' };
+    // Without `renotify`, a notice that replaces another is silent.
+    const options = { body, data, tag: id, renotify: true, icon: '/icon.png' };
     try {
       new Notification(title, options).onclick = () => {
         window.focus();

@@ -1,9 +1,9 @@
 // File and photo picking through the browser's own chooser.
 import {
+  IMAGE_MIMES,
   PHOTO_MAX_PIXELS,
   PHOTO_QUALITY,
-  picked,
-  UNREADABLE,
+  readChosen,
 } from '../common/picking';
 import { PAPER } from '../common/signature';
 import type { Pickers } from '../types';
@@ -11,7 +11,7 @@ import { watchDrops } from './drops';
 import { holdPicked } from './pickedBlobs';
 
 // Naming the types makes Safari convert HEIC photos to JPEG.
-const IMAGES = 'image/jpeg,image/png,image/webp';
+const IMAGES = IMAGE_MIMES.join();
 
 type Choice = Partial<
   Pick<HTMLInputElement, 'accept' | 'multiple' | 'capture'>
@@ -56,19 +56,15 @@ async function scaleDown(photo: File) {
   return new File([jpeg], photo.name.replace(/\.\w+$/, '.jpg'), { type });
 }
 
-const pickFiles = async (choice: Choice) =>
-  picked((await choose(choice)).map(holdPicked));
+const nameOf = ({ name }: File) => name;
 
-async function pickPhotos(choice: Choice) {
-  const photos = [];
-  try {
-    // One at a time: a decoded photo takes tens of megabytes.
-    for (const file of await choose(choice)) photos.push(await scaleDown(file));
-  } catch {
-    return UNREADABLE;
-  }
-  return picked(photos.map(holdPicked));
-}
+const pickFiles = async (choice: Choice) =>
+  readChosen(await choose(choice), nameOf, holdPicked);
+
+const pickPhotos = async (choice: Choice) =>
+  readChosen(await choose(choice), nameOf, photo =>
+    scaleDown(photo).then(holdPicked)
+  );
 
 export const pickers: Pickers = {
   documents: () =>

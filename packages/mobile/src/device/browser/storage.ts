@@ -5,8 +5,14 @@ import type { ListableStore } from '../types';
 
 const TABLE = 'entries';
 
+/** What Safari throws once it has dropped the connection of a page in the background, without a close event. */
+const CONNECTION_LOST = ['InvalidStateError', 'UnknownError'];
+
+const isLost = (error: unknown) =>
+  error instanceof DOMException && CONNECTION_LOST.includes(error.name);
+
 /** Browsers confirm a write before it reaches the disk unless told to be strict. */
-export function openDatabase(name: string): UseStore {
+function connect(name: string): UseStore {
   const withTable = createStore(`vanward-${name}`, TABLE);
   return (mode, run) =>
     withTable('readonly', ({ transaction: { db } }) => {
@@ -16,6 +22,20 @@ export function openDatabase(name: string): UseStore {
       transaction.commit();
       return result;
     });
+}
+
+export function openDatabase(name: string): UseStore {
+  let connection = connect(name);
+  return async (mode, run) => {
+    const used = connection;
+    try {
+      return await used(mode, run);
+    } catch (error) {
+      if (!isLost(error)) throw error;
+      if (connection === used) connection = connect(name);
+      return connection(mode, run);
+    }
+  };
 }
 
 export function failStorage(cause: unknown): never {

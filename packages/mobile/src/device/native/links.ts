@@ -1,7 +1,7 @@
 // Hand-offs to the maps app, the dialler, the clipboard and the share sheet.
 import Clipboard from '@react-native-clipboard/clipboard';
 import { Linking, Platform } from 'react-native';
-import { directionsUrl, telephoneUrl } from '../common/linkUrls';
+import { directionsUrl } from '../common/linkUrls';
 import type { Links } from '../types';
 
 const openApp = (url: string) =>
@@ -13,7 +13,7 @@ const openApp = (url: string) =>
 export const links: Links = {
   navigate: destination =>
     openApp(directionsUrl(destination, Platform.OS === 'ios')),
-  call: phone => openApp(telephoneUrl(phone)),
+  call: dialled => openApp(`tel:${dialled}`),
 
   copy(text) {
     Clipboard.setString(text);

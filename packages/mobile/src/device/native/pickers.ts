@@ -17,9 +17,10 @@ import {
 import { PERMISSIONS, request } from 'react-native-permissions';
 import {
   CANCELLED,
+  IMAGE_MIMES,
   PHOTO_MAX_PIXELS,
   PHOTO_QUALITY,
-  picked,
+  readChosen,
   UNREADABLE,
 } from '../common/picking';
 import type { PickedFile, Pickers, PickResult } from '../types';
@@ -33,6 +34,12 @@ const PHOTO_OPTIONS = {
   // Below 1, iOS turns HEIC into real JPEG instead of only labelling it so.
   quality: PHOTO_QUALITY,
 } as const;
+
+// The library's own `types.images` would also offer HEIC.
+const IMAGE_TYPES =
+  Platform.OS === 'ios'
+    ? ['public.jpeg', 'public.png', 'org.webmproject.webp']
+    : IMAGE_MIMES;
 
 const PHOTO_FAULTS: Record<ErrorCode, PickResult> = {
   permission: {
@@ -56,18 +63,24 @@ function toFailure(error: unknown): PickResult {
   return code === 'disk-full' ? { status: 'failed', message } : UNREADABLE;
 }
 
+const documentName = ({ name }: DocumentPickerResponse) => name ?? 'Document';
+
+/** Some of Android's providers ignore the types that were asked for. */
+const isWrongType = ({ type, hasRequestedType }: DocumentPickerResponse) =>
+  !!type && !hasRequestedType;
+
 /** Android lends a `content://` address, often with no name, type or size. */
-async function copyDocument({
-  uri,
-  name,
-  type,
-}: DocumentPickerResponse): Promise<PickedFile> {
-  const fileName = name ?? 'Document';
+async function copyDocument(
+  document: DocumentPickerResponse
+): Promise<PickedFile> {
+  const { uri, type } = document;
+  if (isWrongType(document)) throw new Error(`Not a type asked for: ${type}`);
+  const fileName = documentName(document);
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName }],
     destination: 'cachesDirectory',
   });
-  if (copy.status === 'error') throw new Error(copy.copyError);
+  if (copy.status === 'error') throw toFileError(copy.copyError, 'storage');
   return {
     fileName,
     mime: type ?? 'application/octet-stream',
@@ -82,31 +95,29 @@ async function pickDocuments(
 ): Promise<PickResult> {
   try {
     const documents = await pick(options);
-    if (
-      documents.some(({ type, hasRequestedType }) => type && !hasRequestedType)
-    ) {
+    if (documents.every(isWrongType))
       return { status: 'failed', message: wrongType };
-    }
-    return picked(await Promise.all(documents.map(copyDocument)));
+    return await readChosen(documents, documentName, copyDocument);
   } catch (error) {
     return toFailure(error);
   }
 }
 
-const describePhoto = async ({
-  uri = '',
-  fileName,
-  type,
-}: Asset): Promise<PickedFile> => ({
-  fileName: fileName ?? 'Photo.jpg',
-  mime: !type || type === 'image/jpg' ? 'image/jpeg' : type,
-  sizeBytes: await sizeOf(toPath(uri)),
-  uri,
-});
+const photoName = ({ fileName }: Asset) => fileName ?? 'Photo.jpg';
+
+async function describePhoto(photo: Asset): Promise<PickedFile> {
+  const { uri = '', type } = photo;
+  return {
+    fileName: photoName(photo),
+    mime: !type || type === 'image/jpg' ? 'image/jpeg' : type,
+    sizeBytes: await sizeOf(toPath(uri)),
+    uri,
+  };
+}
 
 async function readPhotos({ errorCode, assets = [] }: ImagePickerResponse) {
   if (errorCode) return PHOTO_FAULTS[errorCode];
-  return picked(await Promise.all(assets.map(describePhoto)));
+  return readChosen(assets, photoName, describePhoto);
 }
 
 async function takePhoto() {
@@ -122,7 +133,7 @@ async function takePhoto() {
 export const pickers: Pickers = {
   documents: () =>
     pickDocuments(
-      { type: [types.pdf, types.images], allowMultiSelection: true },
+      { type: [types.pdf, ...IMAGE_TYPES], allowMultiSelection: true },
       'Choose a PDF or an image.'
     ),
   spreadsheet: () =>

@@ -6,12 +6,63 @@ import { failStorage } from './files/faults';
 
 const database = createAsyncStorage('vanward');
 
+/** Android cannot read back a value of more than about 2 MB, and a character takes up to three bytes. */
+const MOST_CHARACTERS = 400_000;
+/** A longer value lies in parts, and its own key holds this, followed by their number. */
+const IN_PARTS = 'device:parts:';
+
+const partKeys = (key: string, head: string | null) =>
+  head?.startsWith(IN_PARTS)
+    ? Array.from(
+        { length: Number(head.slice(IN_PARTS.length)) },
+        (_, index) => `device:part:${index}:${key}`
+      )
+    : [];
+
+// A value too long to read was written whole by an earlier release.
+const storedPartKeys = async (key: string) =>
+  partKeys(key, await database.getItem(key).catch(() => null));
+
+function rowsFor(key: string, value: string) {
+  if (value.length <= MOST_CHARACTERS) return [[key, value]];
+  const head = IN_PARTS + Math.ceil(value.length / MOST_CHARACTERS);
+  // Half of a surrogate pair would not survive the way through UTF-8.
+  const startOf = (index: number) => {
+    const at = index * MOST_CHARACTERS;
+    return /[\udc00-\udfff]/.test(value.charAt(at)) ? at - 1 : at;
+  };
+  const parts = partKeys(key, head).map((partKey, index) => [
+    partKey,
+    value.slice(startOf(index), startOf(index + 1)),
+  ]);
+  return [[key, head], ...parts];
+}
+
+async function read(key: string) {
+  const head = await database.getItem(key);
+  const keys = partKeys(key, head);
+  if (keys.length === 0) return head;
+  const parts = await database.getMany(keys);
+  return keys.map(partKey => parts[partKey]).join('');
+}
+
+/** One write, which also empties the parts that a shorter value no longer needs. */
+async function write(key: string, value: string) {
+  const emptied = (await storedPartKeys(key)).map(partKey => [partKey, '']);
+  await database.setMany(
+    Object.fromEntries([...emptied, ...rowsFor(key, value)])
+  );
+}
+
+const remove = async (key: string) =>
+  database.removeMany([key, ...(await storedPartKeys(key))]);
+
 export const storage: ListableStore = {
   keys: async prefix =>
     (await database.getAllKeys()).filter(key => key.startsWith(prefix)).sort(),
-  getItem: key => database.getItem(key),
-  setItem: (key, value) => database.setItem(key, value).catch(failStorage),
-  removeItem: key => database.removeItem(key).catch(failStorage),
+  getItem: read,
+  setItem: (key, value) => write(key, value).catch(failStorage),
+  removeItem: key => remove(key).catch(failStorage),
 };
 
 const entry = (key: string) => ({ service: `app.vanward.${key}` });

@@ -1,4 +1,4 @@
-// Brings news to a driver wherever they are in the app, and opens the task of a pressed notice.
+// Brings changes of route to a driver wherever they are in the app, and opens the task of a pressed notice.
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import {
@@ -7,31 +7,38 @@ import {
 } from '../../components/ui/overlays/overlayContext';
 import { useDevice } from '../../device/DeviceProvider';
 import type { DriverNavigation } from '../../navigation/driverRoutes';
-import { NEWS_TITLE, summariseNews } from '../../store/driver/routeNews';
+import { selectAnyInHand } from '../../store/driver/inHandSlice';
+import {
+  ROUTE_CHANGED,
+  summariseChanges,
+} from '../../store/driver/routeChanges';
 import { useAppSelector } from '../../store/hooks';
-import { selectNews } from '../../store/shift/shiftSlice';
+import { selectUnreadChanges } from '../../store/shift/shiftSlice';
 
 export function useAnnouncements(todayChosen: boolean) {
   const { notices } = useDevice();
   const navigation = useNavigation<DriverNavigation>();
   const { toast, dismissToast } = useOverlayActions();
-  const news = useAppSelector(selectNews);
-  const announced = useRef(news);
+  const changes = useAppSelector(selectUnreadChanges);
+  const announced = useRef(changes);
   // Today has a banner of its own.
   const onToday = useIsFocused() && todayChosen;
+  // A client who is signing must not read about other stops.
+  const inHand = useAppSelector(selectAnyInHand);
 
   useEffect(() => {
-    const fresh = news !== announced.current && news.length > 0;
-    announced.current = news;
+    if (inHand) return;
+    const fresh = changes !== announced.current && changes.length > 0;
+    announced.current = changes;
     if (!fresh || onToday) return;
     const shown: Toast = {
       tone: 'info',
-      message: NEWS_TITLE,
-      detail: summariseNews(news),
+      message: ROUTE_CHANGED,
+      detail: summariseChanges(changes),
     };
     toast(shown);
     return () => dismissToast(shown);
-  }, [news, onToday, toast, dismissToast]);
+  }, [changes, inHand, onToday, toast, dismissToast]);
 
   useEffect(
     () =>

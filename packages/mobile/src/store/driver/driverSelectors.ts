@@ -18,6 +18,7 @@ import { isForTask, type StepEntry, type WorkEntry } from '../outbox/entries';
 import { selectWork } from '../outbox/outboxSelectors';
 import { selectMember, selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
+import { selectTasksInHand } from './inHandSlice';
 
 export const serverNow = (state: RootState) =>
   Date.now() + selectClockOffset(state);
@@ -45,12 +46,15 @@ function withStep(task: Task, { action, at }: StepEntry): Task {
 
 const stands = ({ refusal }: WorkEntry) => refusal === undefined;
 
-/** The driver's steps that the server's copy of a task does not hold yet. */
-export function stepsAhead({ id, version }: Task, work: WorkEntry[]) {
-  const steps = work
-    .filter(isForTask(id))
+const stepsOf = (taskId: string, work: WorkEntry[]) =>
+  work
+    .filter(isForTask(taskId))
     .filter(stands)
     .filter(entry => entry.kind === 'step');
+
+/** The driver's steps that the server's copy of a task does not hold yet. */
+export function stepsAhead({ id, version }: Task, work: WorkEntry[]) {
+  const steps = stepsOf(id, work);
   // A task that holds one step also holds all those before it.
   return steps.slice(
     steps.findLastIndex(
@@ -71,13 +75,28 @@ function inRouteOrder(tasks: Task[], routes: Route[]) {
   );
 }
 
-/** By day, then in route order. */
-export const selectMyTasks = createSelector(
+/** All that the phone has heard, by day and then in route order. */
+export const selectLatestTasks = createSelector(
   [selectTasks, selectRoutes, selectWork],
   (tasks, routes, work) =>
     inRouteOrder(tasks, routes).map(task =>
       stepsAhead(task, work).reduce(withStep, task)
     )
+);
+
+/** The same for the screens, on which a task in hand stays as it was taken up, whatever has arrived since. */
+export const selectMyTasks = createSelector(
+  [selectLatestTasks, selectTasksInHand, selectRoutes, selectWork],
+  (latest, inHand, routes, work) => {
+    const held = Object.values(inHand).map(({ task, knownEntryIds }) =>
+      stepsOf(task.id, work)
+        .filter(({ id }) => !knownEntryIds.includes(id))
+        .reduce(withStep, task)
+    );
+    if (held.length === 0) return latest;
+    const others = latest.filter(({ id }) => !(id in inHand));
+    return inRouteOrder([...others, ...held], routes);
+  }
 );
 
 const selectLatestShiftChange = createSelector([selectWork], work =>

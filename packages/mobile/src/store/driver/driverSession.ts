@@ -44,7 +44,7 @@ export function createDriverSession(parts: SessionParts) {
       listen({
         predicate: match,
         effect: (event, { getOriginalState }) =>
-          void react(event, getOriginalState()),
+          void (signal.aborted || react(event, getOriginalState())),
       })
     );
   }
@@ -56,8 +56,10 @@ export function createDriverSession(parts: SessionParts) {
   ) {
     let stop: Unsubscribe | undefined;
     const follow = (wanted: boolean) => {
-      stop?.();
-      stop = wanted ? start() : undefined;
+      const running = stop;
+      stop = undefined;
+      running?.();
+      if (wanted) stop = start();
     };
     onChange(holds, follow);
     follow(holds(getState()));

@@ -3,20 +3,21 @@ import { accountApi, dateIn } from '@vanward/shared';
 import type { PushChannel } from '../../device/types';
 import { selectForeground } from '../connectionSlice';
 import { changesReceived } from '../events';
-import { selectSyncedAt } from '../live/liveSelectors';
+import { selectDocuments, selectSyncedAt } from '../live/liveSelectors';
 import { pollNow } from '../live/polling';
 import { routeChanged } from '../shift/shiftSlice';
 import type { RootState } from '../types';
 import { shiftTicked } from './driverEvents';
-import { selectMyTasks, selectZone } from './driverSelectors';
+import { selectLatestTasks, selectZone, serverNow } from './driverSelectors';
 import type { DriverSession } from './driverSession';
-import { describeRouteChange } from './routeNews';
+import { describeRouteChanges } from './routeChanges';
 
 function viewOf(state: RootState) {
   const syncedAt = selectSyncedAt(state);
   return (
     syncedAt && {
-      tasks: selectMyTasks(state),
+      tasks: selectLatestTasks(state),
+      documents: selectDocuments(state),
       today: dateIn(syncedAt, selectZone(state)),
     }
   );
@@ -58,11 +59,10 @@ export function followRoute(session: DriverSession) {
   onEvent(changesReceived, ({ payload }, stateBefore) => {
     const before = payload.full && viewOf(stateBefore);
     const after = before && viewOf(getState());
-    const news =
-      before && after
-        ? describeRouteChange(before, after, selectZone(getState()))
-        : [];
-    if (news.length > 0) dispatch(routeChanged(news));
+    if (!before || !after) return;
+    const changes = describeRouteChanges(before, after, selectZone(getState()));
+    if (changes.length > 0)
+      dispatch(routeChanged({ changes, heardAt: serverNow(getState()) }));
   });
 
   // In the foreground, the held poll is already listening.

@@ -1,6 +1,8 @@
 // The outbox on disk. With a key for each entry, no write touches another's work, whichever tab makes it.
 import { z } from 'zod';
 import type { Device } from '../../device/types';
+import { selectMember, selectServerUrl } from '../session/sessionSlice';
+import type { RootState } from '../types';
 import type { OutboxEntry } from './entries';
 
 export type OutboxList = 'work' | 'points';
@@ -13,9 +15,13 @@ const envelopeSchema = z.looseObject({
   order: z.number(),
 });
 
-/** Names the outbox of one member on one server. */
-export const outboxOwner = (serverUrl: string, memberId: string) =>
-  `outbox/${FORMAT}/${encodeURIComponent(serverUrl)}/${memberId}`;
+/** Names the outbox of the signed-in member on their server. */
+export function selectOutboxOwner(state: RootState) {
+  const [member, serverUrl] = [selectMember(state), selectServerUrl(state)];
+  return member && serverUrl
+    ? `outbox/${FORMAT}/${encodeURIComponent(serverUrl)}/${member.id}`
+    : null;
+}
 
 const listOf = ({ kind }: OutboxEntry): OutboxList =>
   kind === 'point' ? 'points' : 'work';

@@ -1,6 +1,6 @@
 // Reads the outbox.
 import { createSelector } from '@reduxjs/toolkit';
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import { selectOffline } from '../connectionSlice';
 import type { RootState } from '../types';
 import { isWaiting } from './entries';
@@ -10,9 +10,11 @@ export const selectWork = ({ outbox }: RootState) => outbox.work;
 export const selectUnsentPointCount = ({ outbox }: RootState) =>
   outbox.points.length;
 
-/** While online there are always a few points about to go, which are no concern. */
+/** While sending works there are always a few points about to go, which are no concern. */
 export const selectStrandedPointCount = (state: RootState) =>
-  selectOffline(state) ? selectUnsentPointCount(state) : 0;
+  selectOffline(state) || state.outbox.trailFailing
+    ? selectUnsentPointCount(state)
+    : 0;
 
 export const selectUnsentWork = createSelector([selectWork], work =>
   work.filter(isWaiting)
@@ -25,9 +27,17 @@ export const selectRefusedWork = createSelector([selectWork], work =>
 export function selectUnsentWarning(state: RootState) {
   const updates = selectUnsentWork(state).length;
   const points = selectStrandedPointCount(state);
-  const unsent = [
-    updates && countOf(updates, 'update'),
-    points && countOf(points, 'location point'),
-  ].filter(Boolean);
-  return unsent.length > 0 ? `Not sent yet: ${unsent.join(' and ')}.` : null;
+  const sentences = [
+    updates > 0 &&
+      plural(updates, {
+        one: 'Not sent yet: 1 update.',
+        other: count => `Not sent yet: ${count} updates.`,
+      }),
+    points > 0 &&
+      plural(points, {
+        one: '1 location point is waiting.',
+        other: count => `${count} location points are waiting.`,
+      }),
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
 }

@@ -9,6 +9,8 @@ export interface OutboxState {
   restored: boolean;
   work: WorkEntry[];
   points: PointEntry[];
+  /** The last try at sending shift changes and points failed. */
+  trailFailing: boolean;
 }
 
 declare module '../types' {
@@ -25,6 +27,7 @@ const initialState: OutboxState = {
   restored: false,
   work: [],
   points: [],
+  trailFailing: false,
 };
 
 function without<Entry extends OutboxEntry>(held: Entry[], entries: Entry[]) {
@@ -62,6 +65,9 @@ export const outboxSlice = createSlice({
     outboxRestored(state) {
       state.restored = true;
     },
+    trailTried(state, { payload }: PayloadAction<{ failed: boolean }>) {
+      state.trailFailing = payload.failed;
+    },
     entriesKept: (state, action: Entries) =>
       change(snapshot(state), action, merged),
     entriesRemoved: (state, action: Entries) =>
@@ -72,6 +78,7 @@ export const outboxSlice = createSlice({
 export const {
   outboxOwnerChanged,
   outboxRestored,
+  trailTried,
   entriesKept,
   entriesRemoved,
 } = outboxSlice.actions;

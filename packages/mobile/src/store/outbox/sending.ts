@@ -9,9 +9,14 @@ import {
 } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
+import { serverNow } from '../driver/driverSelectors';
 import type { DriverSession } from '../driver/driverSession';
 import { tryEach } from '../driver/retryLoop';
-import { faultNoted } from '../shift/shiftSlice';
+import {
+  describeOvertakenStep,
+  type RouteChange,
+} from '../driver/routeChanges';
+import { faultNoted, routeChanged, shiftSlice } from '../shift/shiftSlice';
 import type {
   OutboxEntry,
   PointEntry,
@@ -22,6 +27,7 @@ import type {
 } from './entries';
 import { removeEntries, updateEntries } from './outboxThunks';
 import { selectOutboxRestored, selectUnsentWork } from './outboxSelectors';
+import { trailTried } from './outboxSlice';
 
 const STEPS_A_CALL = 100;
 const POINTS_A_CALL = 250;
@@ -40,6 +46,7 @@ export function createSenders({
   http,
   owner,
   signal,
+  slices,
 }: DriverSession) {
   const unsent = () =>
     selectOutboxRestored(getState()) ? selectUnsentWork(getState()) : [];
@@ -70,6 +77,13 @@ export function createSenders({
     return true;
   }
 
+  /** Saved before the steps count as sent, so that a crash repeats the notice rather than losing it. */
+  async function announce(changes: RouteChange[]) {
+    if (changes.length === 0 || signal.aborted) return;
+    dispatch(routeChanged({ changes, heardAt: serverNow(getState()) }));
+    await Promise.allSettled([slices.saved(shiftSlice)]);
+  }
+
   async function sendSteps(steps: StepEntry[]) {
     const actions = steps.map(({ id, taskId, at, action }) => ({
       id,
@@ -84,18 +98,23 @@ export function createSenders({
       },
       { retryForMs: 0 }
     );
-    const settled = steps.map(step => {
+    const answered = steps.map(step => {
       const result = results.find(({ id }) => id === step.id);
       if (!result) throw new ApiError(0);
-      return result.status === 'refused'
-        ? { ...step, refusal: result.message ?? 'The server refused it' }
-        : {
-            ...step,
-            sent: true,
-            heldAtVersion: tasks.find(({ id }) => id === step.taskId)?.version,
-          };
+      return { step, result, task: tasks.find(({ id }) => id === step.taskId) };
     });
-    await note(...settled);
+    await announce(
+      answered.flatMap(({ step, result, task }) =>
+        describeOvertakenStep(step, result, task)
+      )
+    );
+    await note(
+      ...answered.map(({ step, result, task }) =>
+        result.status === 'refused'
+          ? { ...step, refusal: result.message ?? 'The server refused it' }
+          : { ...step, sent: true, heldAtVersion: task?.version }
+      )
+    );
   }
 
   async function sendProof([proof]: [ProofEntry, ...ProofEntry[]]) {
@@ -131,6 +150,14 @@ export function createSenders({
     await dispatch(removeEntries(owner, batch));
   }
 
+  /** The server drops points outside the shifts that it knows of, so those go first. */
+  function sendTrail() {
+    const change = unsent().find(entry => entry.kind === 'shift');
+    if (change) return deliver([change], sendShiftChange);
+    const { restored, points } = getState().outbox;
+    return deliver(restored ? points.slice(0, POINTS_A_CALL) : [], sendPoints);
+  }
+
   return {
     steps: () =>
       deliver(
@@ -148,15 +175,15 @@ export function createSenders({
       return proofs.length > 0;
     },
 
-    /** The server drops points outside the shifts that it knows of, so those go first. */
-    trail() {
-      const change = unsent().find(entry => entry.kind === 'shift');
-      if (change) return deliver([change], sendShiftChange);
-      const { restored, points } = getState().outbox;
-      return deliver(
-        restored ? points.slice(0, POINTS_A_CALL) : [],
-        sendPoints
-      );
+    async trail() {
+      let failed = true;
+      try {
+        const sentAny = await sendTrail();
+        failed = false;
+        return sentAny;
+      } finally {
+        if (!signal.aborted) dispatch(trailTried({ failed }));
+      }
     },
   };
 }

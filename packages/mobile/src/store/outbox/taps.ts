@@ -14,6 +14,7 @@ import {
   serverNow,
   stepsAhead,
 } from '../driver/driverSelectors';
+import { taskHeld, taskReleased } from '../driver/inHandSlice';
 import { extensionOf } from '../fileCache';
 import type { AppThunk, RootState } from '../types';
 import type { ProofEntry, StepEntry, WorkEntry } from './entries';
@@ -66,6 +67,8 @@ function whereabouts({ shift: { lastFix } }: RootState) {
 
 /** A step that builds on unconfirmed ones rests on what they knew: the task may since have been taken and given back. */
 function knowledgeOf(state: RootState, task: Task) {
+  const held = state.inHand[task.id];
+  if (held) return held.knowledge;
   const [first] = stepsAhead(task, selectWork(state));
   const { version, cursor } = first?.action ?? {
     version: task.version,
@@ -73,6 +76,23 @@ function knowledgeOf(state: RootState, task: Task) {
   };
   return { version, cursor };
 }
+
+/** Keeps a task as the phone knows it now, for screens and steps alike, until the returned function is called. */
+export const holdTask =
+  (taskId: string): AppThunk<() => void> =>
+  (dispatch, getState) => {
+    const state = getState();
+    const task = selectMyTasks(state).find(({ id }) => id === taskId);
+    if (!task) return () => undefined;
+    dispatch(
+      taskHeld({
+        task,
+        knowledge: knowledgeOf(state, task),
+        knownEntryIds: selectWork(state).map(({ id }) => id),
+      })
+    );
+    return () => void dispatch(taskReleased(taskId));
+  };
 
 function taskThatAllows(
   state: RootState,

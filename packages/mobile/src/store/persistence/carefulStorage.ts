@@ -1,8 +1,8 @@
 // Storage for redux-persist, which by itself overwrites what it failed to read and hides failed writes.
 import type { KeyValueStore } from '../../device/types';
 
-/** Serves one key. */
-export function carefulStorage(store: KeyValueStore) {
+/** Serves one key. A cache can be fetched again, so it is overwritten even if it could not be read. */
+export function carefulStorage(store: KeyValueStore, cache = false) {
   let unreadable = false;
   let writeLatest = () => Promise.resolve();
   let written = Promise.resolve();
@@ -13,7 +13,7 @@ export function carefulStorage(store: KeyValueStore) {
   return {
     getItem: (key: string) =>
       store.getItem(key).catch((error: unknown) => {
-        unreadable = true;
+        unreadable = !cache;
         throw error;
       }),
     setItem(key: string, value: string) {
@@ -28,6 +28,7 @@ export function carefulStorage(store: KeyValueStore) {
       return queueWrite();
     },
     removeItem: (key: string) => store.removeItem(key),
+    abandonUnreadable: () => void (unreadable = false),
     /** Resolves once the latest value is on disk, trying a failed write once more. */
     settled: () => written.catch(queueWrite),
   };

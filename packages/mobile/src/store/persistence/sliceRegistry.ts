@@ -14,13 +14,15 @@ interface NamedReducer<State> {
   reducer: Reducer<State>;
 }
 
-interface Keeping<State> extends Pick<
+interface Persistence<State> extends Pick<
   PersistConfig<State>,
   'migrate' | 'whitelist' | 'blacklist' | 'throttle'
 > {
   version: number;
   /** In the device's secret store rather than its plain storage. */
   secret?: boolean;
+  /** It only copies what the server has. */
+  cache?: boolean;
 }
 
 const whenRestored = (persistor: Persistor, key: string) =>
@@ -40,7 +42,7 @@ export function createSliceRegistry(
   const persistor = persistStore(store);
   const kept = new Map<
     string,
-    { restored: Promise<void>; settled: () => Promise<void> }
+    { restored: Promise<void>; storage: ReturnType<typeof carefulStorage> }
   >();
 
   function add<State>({ reducerPath, reducer }: NamedReducer<State>) {
@@ -51,14 +53,17 @@ export function createSliceRegistry(
   /** Adds a slice that outlives the app. Resolves once what was stored is back in it. */
   function addPersisted<State>(
     { reducerPath: key, reducer }: NamedReducer<State>,
-    { secret, ...keeping }: Keeping<State>
+    { secret, cache, ...persistence }: Persistence<State>
   ) {
     const known = kept.get(key);
     if (known) return known.restored;
-    const storage = carefulStorage(secret ? device.secrets : device.storage);
+    const storage = carefulStorage(
+      secret ? device.secrets : device.storage,
+      cache
+    );
     // With a timeout, a slow read counts as an empty one. Failed writes surface in `saved`.
     const config = {
-      ...keeping,
+      ...persistence,
       key,
       storage,
       timeout: 0,
@@ -67,7 +72,7 @@ export function createSliceRegistry(
     add({ reducerPath: key, reducer: persistReducer(config, reducer) });
     persistor.persist();
     const restored = whenRestored(persistor, key);
-    kept.set(key, { restored, settled: storage.settled });
+    kept.set(key, { restored, storage });
     return restored;
   }
 
@@ -76,10 +81,14 @@ export function createSliceRegistry(
     const slice = kept.get(reducerPath);
     await slice?.restored;
     void persistor.flush();
-    await slice?.settled();
+    await slice?.storage.settled();
   }
 
-  return { add, addPersisted, saved };
+  /** For when the session changes: what an earlier one stored must go, whether or not it could be read. */
+  const abandonUnreadable = () =>
+    kept.forEach(({ storage }) => storage.abandonUnreadable());
+
+  return { add, addPersisted, saved, abandonUnreadable };
 }
 
 export type SliceRegistry = ReturnType<typeof createSliceRegistry>;

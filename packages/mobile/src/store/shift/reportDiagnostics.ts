@@ -12,7 +12,7 @@ import type { DriverSession } from '../driver/driverSession';
 import { changesReceived, screenFailed } from '../events';
 import { selectUnsentWork } from '../outbox/outboxSelectors';
 import type { RootState } from '../types';
-import { hasElapsed } from './sampling';
+import { hasElapsed, selectSharing } from './sampling';
 import { faultNoted, faultsReported, shiftSlice } from './shiftSlice';
 
 const ROUTINE_MS = 5 * MINUTE_MS;
@@ -32,6 +32,14 @@ const selectStatus = ({ shift }: RootState) => shift.permission?.status;
 const selectUnsentCount = (state: RootState) =>
   selectUnsentWork(state).filter(({ kind }) => kind !== 'shift').length;
 
+function selectLocationState(
+  state: RootState
+): DiagnosticsReport['locationState'] {
+  if (!selectSharing(state)) return 'off';
+  if (state.shift.paused) return 'paused';
+  return state.shift.noPosition ? 'no_position' : 'on';
+}
+
 const reportOf = (
   state: RootState,
   info: DeviceInfo,
@@ -40,6 +48,7 @@ const reportOf = (
   appVersion: storable(info.appVersion, 40),
   device: storable(`${info.model}, ${info.os}`, 200),
   locationPermission: PERMISSIONS[status],
+  locationState: selectLocationState(state),
   batteryLevel: info.batteryLevel,
   unsentCount: selectUnsentCount(state),
   errors: state.shift.faults.map(({ message, notedAt }) => ({
@@ -64,6 +73,7 @@ export function reportDiagnostics({
 
   function isDue(state: RootState, status: LocationPermission['status']) {
     if (last?.report.locationPermission !== PERMISSIONS[status]) return true;
+    if (last.report.locationState !== selectLocationState(state)) return true;
     const unsent = selectUnsentCount(state);
     if (last.report.unsentCount > 0 && unsent === 0) return true;
     const troubled =
@@ -96,5 +106,7 @@ export function reportDiagnostics({
   onEvent(shiftTicked, loop.runUnlessFailing);
   onEvent(changesReceived, loop.runUnlessFailing);
   onChange(selectStatus, loop.runUnlessFailing);
+  // iOS suspends the app moments after sampling pauses, so that is reported at once.
+  onChange(selectLocationState, loop.runNow);
   onChange(selectUnsentCount, count => count === 0 && loop.runUnlessFailing());
 }

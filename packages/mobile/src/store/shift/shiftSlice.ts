@@ -1,7 +1,8 @@
-// How the driver's day stands on this device: location, news of the route, and faults to report.
+// How the driver's day stands on this device: location, changes to the route, and faults to report.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { MAX_APP_ERRORS } from '@vanward/shared';
+import { DAY_MS, MAX_APP_ERRORS } from '@vanward/shared';
 import type { LocationFix, LocationPermission } from '../../device/types';
+import type { RouteChange } from '../driver/routeChanges';
 import { sessionEnded } from '../events';
 import { snapshot } from '../snapshot';
 
@@ -11,17 +12,26 @@ interface Fault {
   notedAt: number;
 }
 
+export interface UnreadChange extends RouteChange {
+  /** By the server's clock. */
+  heardAt: number;
+}
+
 export interface ShiftState {
   /** Null until it has been checked. */
   permission: LocationPermission | null;
   batteryExplained: boolean;
+  /** The driver started this shift on this device. One begun elsewhere shares nothing from here. */
+  sharingAgreed: boolean;
   lastFix: LocationFix | null;
+  /** Location is allowed, but the device cannot tell where it is. */
+  noPosition: boolean;
   /** Since when this shift has had no open task, by the server's clock. */
   idleSince: number | null;
   /** Sampling has stopped for want of work. */
-  resting: boolean;
+  paused: boolean;
   /** What dispatch has changed since the driver last looked, oldest first. */
-  news: string[];
+  unreadChanges: UnreadChange[];
   faults: Fault[];
 }
 
@@ -31,15 +41,18 @@ declare module '../types' {
   }
 }
 
-const MAX_NEWS = 50;
+/** By then its stop has left the driver's three days. */
+const CHANGE_EXPIRES_MS = 4 * DAY_MS;
 
 const initialState: ShiftState = {
   permission: null,
   batteryExplained: false,
+  sharingAgreed: false,
   lastFix: null,
+  noPosition: false,
   idleSince: null,
-  resting: false,
-  news: [],
+  paused: false,
+  unreadChanges: [],
   faults: [],
 };
 
@@ -53,23 +66,41 @@ export const shiftSlice = createSlice({
     batteryExplained(state) {
       state.batteryExplained = true;
     },
+    sharingAgreed(state, { payload }: PayloadAction<boolean>) {
+      state.sharingAgreed = payload;
+    },
     fixTaken(state, { payload }: PayloadAction<LocationFix | null>) {
       state.lastFix = payload;
+      state.noPosition = false;
+    },
+    positionLost(state) {
+      state.noPosition = true;
     },
     idlenessChanged(
       state,
-      { payload }: PayloadAction<Pick<ShiftState, 'idleSince' | 'resting'>>
+      { payload }: PayloadAction<Pick<ShiftState, 'idleSince' | 'paused'>>
     ) {
       Object.assign(state, payload);
     },
-    routeChanged(state, { payload }: PayloadAction<string[]>) {
-      state.news = [
-        ...state.news.filter(line => !payload.includes(line)),
-        ...new Set(payload),
-      ].slice(-MAX_NEWS);
+    routeChanged(
+      state,
+      { payload }: PayloadAction<{ changes: RouteChange[]; heardAt: number }>
+    ) {
+      const { changes, heardAt } = payload;
+      const fresh = new Map(
+        changes.map(change => [change.key, { ...change, heardAt }])
+      );
+      const earlier = snapshot(state).unreadChanges.filter(
+        change =>
+          !fresh.has(change.key) && heardAt - change.heardAt < CHANGE_EXPIRES_MS
+      );
+      state.unreadChanges = [...earlier, ...fresh.values()];
     },
-    newsRead(state) {
-      state.news = [];
+    /** Takes the very changes that were on screen, so that one which has just arrived stays. */
+    changesRead(state, { payload }: PayloadAction<UnreadChange[]>) {
+      state.unreadChanges = snapshot(state).unreadChanges.filter(
+        change => !payload.includes(change)
+      );
     },
     faultNoted: {
       prepare: (message: string) => ({
@@ -93,18 +124,21 @@ export const shiftSlice = createSlice({
     selectPermission: state => state.permission,
     selectBatteryExplained: state => state.batteryExplained,
     selectLastFix: state => state.lastFix,
-    selectResting: state => state.resting,
-    selectNews: state => state.news,
+    selectNoPosition: state => state.noPosition,
+    selectPaused: state => state.paused,
+    selectUnreadChanges: state => state.unreadChanges,
   },
 });
 
 export const {
   permissionChecked,
   batteryExplained,
+  sharingAgreed,
   fixTaken,
+  positionLost,
   idlenessChanged,
   routeChanged,
-  newsRead,
+  changesRead,
   faultNoted,
   faultsReported,
 } = shiftSlice.actions;
@@ -112,6 +146,7 @@ export const {
   selectPermission,
   selectBatteryExplained,
   selectLastFix,
-  selectResting,
-  selectNews,
+  selectNoPosition,
+  selectPaused,
+  selectUnreadChanges,
 } = shiftSlice.selectors;

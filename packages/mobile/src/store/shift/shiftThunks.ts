@@ -10,15 +10,16 @@ import {
   selectUnsentWork,
 } from '../outbox/outboxSelectors';
 import type { AppThunk, RootState } from '../types';
-import { permissionChecked } from './shiftSlice';
+import { permissionChecked, sharingAgreed } from './shiftSlice';
 
 const LAST_CALL_MS = 5000;
 
+/** A start is sent even during a shift begun elsewhere, so that an end still on its way from there cannot undo it. */
 export const setShift =
   (onShift: boolean): AppThunk =>
-  (dispatch, getState) => {
+  async (dispatch, getState) => {
     const state = getState();
-    return dispatch(
+    await dispatch(
       keepEntries([
         {
           kind: 'shift',
@@ -29,6 +30,7 @@ export const setShift =
         },
       ])
     );
+    dispatch(sharingAgreed(onShift));
   };
 
 /** In the order that Android demands: location in use, notifications, then location in the background. */

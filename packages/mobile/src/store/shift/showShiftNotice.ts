@@ -1,53 +1,83 @@
-// Keeps the on-shift notification up, naming the next stop and any change to the route.
-import type { ShiftNotice } from '../../device/types';
+// Keeps the on-shift notification up, and sounds an alert for what happens while the app is out of view.
+import type { Notice, ShiftNotice } from '../../device/types';
+import { selectForeground } from '../connectionSlice';
 import {
   nextTask,
   selectMyTasks,
-  selectOnShift,
   serverToday,
 } from '../driver/driverSelectors';
 import type { DriverSession } from '../driver/driverSession';
-import { NEWS_TITLE, summariseNews } from '../driver/routeNews';
+import { ROUTE_CHANGED, summariseChanges } from '../driver/routeChanges';
 import type { RootState } from '../types';
-import { selectNews, selectPermission, selectResting } from './shiftSlice';
+import { selectSharing } from './sampling';
+import {
+  routeChanged,
+  selectNoPosition,
+  selectPaused,
+  selectPermission,
+  selectUnreadChanges,
+} from './shiftSlice';
 
-function noticeFor(state: RootState): ShiftNotice {
+function noticeFor(state: RootState, pausedText: string): ShiftNotice {
   const next = nextTask(selectMyTasks(state), serverToday(state));
-  const news = selectNews(state);
-  const sharing = selectResting(state)
-    ? 'Location is paused until you have a task'
-    : 'Sharing your location';
-  return {
-    title: next ? `Next: ${next.title}` : 'On shift',
-    body:
-      news.length > 0
-        ? `${NEWS_TITLE}. ${summariseNews(news)}`
-        : (next?.address ?? sharing),
-  };
+  const changes = selectUnreadChanges(state);
+  const title = next ? `Next: ${next.title}` : 'On shift';
+  if (changes.length > 0)
+    return { title, body: `Your route changed. ${summariseChanges(changes)}` };
+  if (selectNoPosition(state))
+    return { title, body: 'Your location cannot be found' };
+  if (selectPaused(state)) return { title, body: pausedText };
+  return { title, body: next?.address ?? 'Sharing your location' };
 }
 
 export function showShiftNotice({
-  device: { location },
+  device: { location, notices },
   getState,
   noteFault,
   onChange,
+  onEvent,
   during,
 }: DriverSession) {
-  const fault = noteFault('change the on-shift notification');
+  const fault = noteFault('show a notification');
+  const pausedText = location.runsWithoutWatch
+    ? 'Location is paused until you have a task'
+    : 'Location is paused. Open Vanward to check for new work.';
+
   function show() {
-    if (selectOnShift(getState()))
-      location.keepRunning(noticeFor(getState())).catch(fault);
+    if (selectSharing(getState()))
+      location.keepRunning(noticeFor(getState(), pausedText)).catch(fault);
   }
-  // It stays up while sampling rests, or the app could not hear of new work.
-  during(selectOnShift, () => {
+  // It stays up while sampling is paused, or Android could not hear of new work.
+  during(selectSharing, () => {
     show();
     return () => void location.stopRunning().catch(fault);
   });
   for (const select of [
     selectMyTasks,
-    selectNews,
-    selectResting,
+    selectUnreadChanges,
+    selectPaused,
+    selectNoPosition,
     selectPermission,
   ])
     onChange<unknown>(select, show);
+
+  // The on-shift notification is silent, as its text changes at every stop.
+  function alert(notice: Notice) {
+    if (!selectForeground(getState())) notices.show(notice).catch(fault);
+  }
+  onEvent(routeChanged, () =>
+    alert({
+      id: 'route-changed',
+      title: ROUTE_CHANGED,
+      body: summariseChanges(selectUnreadChanges(getState())),
+    })
+  );
+  onChange(selectPaused, paused => {
+    if (paused && !location.runsWithoutWatch)
+      alert({
+        id: 'paused',
+        title: 'You have had no task for two hours',
+        body: pausedText,
+      });
+  });
 }

@@ -1,25 +1,34 @@
 // Samples the driver's location during a shift, and hands the points to the outbox.
 import { toIso } from '@vanward/shared';
 import { v7 as uuid } from 'uuid';
-import type { LocationFix } from '../../device/types';
+import type { LocationFault, LocationFix } from '../../device/types';
 import { selectClockOffset, selectForeground } from '../connectionSlice';
 import { pointsDue, shiftTicked } from '../driver/driverEvents';
 import { selectMyTasks, selectOnShift } from '../driver/driverSelectors';
 import type { DriverSession } from '../driver/driverSession';
+import { selectOutboxRestored } from '../outbox/outboxSelectors';
 import { keepEntries } from '../outbox/outboxThunks';
+import type { RootState } from '../types';
 import {
   hasElapsed,
   idlenessOf,
   SAMPLE_MS,
   selectSampling,
+  selectSharing,
   worthKeeping,
 } from './sampling';
-import { fixTaken, idlenessChanged, permissionChecked } from './shiftSlice';
+import {
+  fixTaken,
+  idlenessChanged,
+  permissionChecked,
+  positionLost,
+  sharingAgreed,
+} from './shiftSlice';
 
 /** Keeps the dispatcher's map live without waking the radio for every point. */
 const BATCH_MS = 15_000;
 
-function restWhenIdle({
+function pauseWhenIdle({
   dispatch,
   getState,
   onChange,
@@ -30,13 +39,24 @@ function restWhenIdle({
     const idleness = idlenessOf(state);
     if (
       idleness.idleSince !== state.shift.idleSince ||
-      idleness.resting !== state.shift.resting
+      idleness.paused !== state.shift.paused
     )
       dispatch(idlenessChanged(idleness));
   }
   onChange(selectMyTasks, review);
-  onChange(selectOnShift, review);
+  onChange(selectSharing, review);
   onEvent(shiftTicked, review);
+  review();
+}
+
+/** The driver's word covers one shift, wherever that is ended. */
+function endSharingWithShift({ dispatch, getState, onChange }: DriverSession) {
+  // An outbox that is still unread may hold the start of a shift.
+  const selectOffShift = (state: RootState) =>
+    selectOutboxRestored(state) && !selectOnShift(state);
+  const review = () =>
+    selectOffShift(getState()) && dispatch(sharingAgreed(false));
+  onChange(selectOffShift, review);
   review();
 }
 
@@ -50,6 +70,7 @@ export function trackLocation(session: DriverSession) {
     during,
   } = session;
   let lastKept: LocationFix | null = null;
+  let faultSinceFix = false;
   let batchedAt = 0;
   let tickedAt = Date.now();
 
@@ -60,6 +81,27 @@ export function trackLocation(session: DriverSession) {
         permission => dispatch(permissionChecked(permission)),
         noteFault('check the location permission')
       );
+
+  /** Safari forgets its permission at a reload, and iOS an "Allow once" at a restart. */
+  async function restorePermission() {
+    const permission = await location.checkPermission();
+    dispatch(permissionChecked(permission));
+    if (permission.status === 'not-asked' && selectSharing(getState()))
+      dispatch(permissionChecked(await location.requestForeground()));
+  }
+
+  /** A fault that a fix soon follows, as under a bridge, is not worth telling. */
+  function noteIfPositionLost() {
+    const { lastFix } = getState().shift;
+    if (faultSinceFix && (!lastFix || hasElapsed(SAMPLE_MS, lastFix.takenAt)))
+      dispatch(positionLost());
+  }
+
+  function handleFault(fault: LocationFault) {
+    if (fault === 'denied') return checkPermission();
+    faultSinceFix = true;
+    noteIfPositionLost();
+  }
 
   function batchIfDue() {
     if (
@@ -75,10 +117,12 @@ export function trackLocation(session: DriverSession) {
     tickedAt = Date.now();
     dispatch(shiftTicked());
     batchIfDue();
+    noteIfPositionLost();
     checkPermission();
   }
 
   function handleFix(fix: LocationFix) {
+    faultSinceFix = false;
     // iOS pauses timers in the background, but not fixes.
     if (hasElapsed(SAMPLE_MS * 1.1, tickedAt)) tick();
     if (!selectSampling(getState())) return;
@@ -100,19 +144,18 @@ export function trackLocation(session: DriverSession) {
     ).then(batchIfDue, batchIfDue);
   }
 
-  restWhenIdle(session);
-  during(selectOnShift, () => location.tick(SAMPLE_MS, tick));
+  endSharingWithShift(session);
+  pauseWhenIdle(session);
+  during(selectSharing, () => location.tick(SAMPLE_MS, tick));
   during(selectSampling, () => {
     lastKept = null;
-    const stop = location.watch(
-      handleFix,
-      fault => fault === 'denied' && checkPermission()
-    );
+    const stop = location.watch(handleFix, handleFault);
     return () => {
       stop();
+      faultSinceFix = false;
       dispatch(fixTaken(null));
     };
   });
   onChange(selectForeground, foreground => foreground && checkPermission());
-  checkPermission();
+  restorePermission().catch(noteFault('check the location permission'));
 }

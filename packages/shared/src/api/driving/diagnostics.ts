@@ -20,6 +20,8 @@ const diagnosticsReportSchema = z.object({
     'denied',
     'not_asked',
   ]),
+  /** `paused` after two hours without a task; `no_position` when the device cannot tell where it is. */
+  locationState: z.enum(['on', 'off', 'paused', 'no_position']).optional(),
   /** From 0 to 1. */
   batteryLevel: z.number().min(0).max(1).nullable(),
   /** Steps, signatures and photos that the phone has yet to send. */

@@ -20,10 +20,10 @@ import SheetBackground from './SheetBackground';
 import { InSheet } from './sheetContext';
 import SheetHandle from './SheetHandle';
 import {
-  HALF_SHARE,
   LOW_SHARE,
   SHEET_STOPS,
-  snapPointsFor,
+  shareBelowFirstRow,
+  sheetShares,
   type SheetStop,
 } from './sheetStops';
 import SheetWindow from './SheetWindow';
@@ -41,6 +41,8 @@ interface MapLayoutProps {
   renderMap: (insets: MapInsets) => ReactNode;
   /** Floats along the top of the map. */
   overlay?: ReactNode;
+  /** The sheet stops below the whole overlay, not only its first row. */
+  overlayInView?: boolean;
   /** Stays in view below the list, however low the sheet is. */
   footer?: ReactNode;
   /** Comes and goes at the foot of the list, without moving the sheet or the map. */
@@ -61,6 +63,7 @@ export default function MapLayout({
   ref,
   renderMap,
   overlay,
+  overlayInView,
   footer,
   card,
   locked,
@@ -81,8 +84,13 @@ export default function MapLayout({
     moveSheet: to => sheet.current?.snapToIndex(SHEET_STOPS.indexOf(to)),
   }));
 
+  const high =
+    overlayInView && height > 0 && overlayHeight > 0
+      ? Math.max(LOW_SHARE, 1 - overlayHeight / height)
+      : shareBelowFirstRow(height, top);
+  const shares = useMemo(() => sheetShares(high), [high]);
   // A raised sheet leaves too little map to fit anything into.
-  const share = stop < HALF ? LOW_SHARE : HALF_SHARE;
+  const share = stop < HALF ? shares.low : shares.half;
   const covered = beside ? 0 : share;
   const inView = (1 - covered) * height;
   const clearFrom = clamp(inView - LEAST_MAP_HEIGHT, 0, overlayHeight);
@@ -90,7 +98,11 @@ export default function MapLayout({
     () => ({ top: clearFrom, bottom: covered * height }),
     [clearFrom, covered, height]
   );
-  const snapPoints = useMemo(() => snapPointsFor(height, top), [height, top]);
+  const snapPoints = useMemo(
+    () => SHEET_STOPS.map(name => `${shares[name] * 100}%`),
+    [shares]
+  );
+  const overlayRoom = overlayInView ? (1 - LOW_SHARE) * height : inView;
   const actionBar = footer && <ActionBar>{footer}</ActionBar>;
   const cardBar = card && (
     <ScrollView
@@ -140,7 +152,7 @@ export default function MapLayout({
         <View
           style={[
             styles.overlay,
-            { paddingTop: top + space.m, maxHeight: inView || undefined },
+            { paddingTop: top + space.m, maxHeight: overlayRoom || undefined },
           ]}
           onLayout={({ nativeEvent }) =>
             setOverlayHeight(nativeEvent.layout.height || overlayHeight)

@@ -4,13 +4,18 @@ export type SheetStop = (typeof SHEET_STOPS)[number];
 
 /** As shares of the map's height. */
 export const LOW_SHARE = 0.2;
-export const HALF_SHARE = 0.55;
+const HALF_SHARE = 0.55;
+/** The sheet cannot tell two stops of the same height apart. */
+const LEAST_GAP = 0.01;
 
-/** The raised sheet leaves the overlay's first row in view. */
 const FIRST_ROW = 74;
 
-/** In the order of `SHEET_STOPS`, for a map of that height below that safe edge. */
-export function snapPointsFor(height: number, safeTop: number) {
-  const high = Math.max(HALF_SHARE + 0.1, 1 - (safeTop + FIRST_ROW) / height);
-  return [LOW_SHARE, HALF_SHARE, high].map(share => `${share * 100}%`);
+/** The raised sheet's share of a map of that height, which leaves the overlay's first row in view. */
+export const shareBelowFirstRow = (height: number, safeTop: number) =>
+  Math.max(HALF_SHARE + 0.1, 1 - (safeTop + FIRST_ROW) / height);
+
+/** Each stop's share of the map's height. The lower ones give way to a low top. */
+export function sheetShares(high: number): Record<SheetStop, number> {
+  const half = Math.min(HALF_SHARE, high - LEAST_GAP);
+  return { low: Math.min(LOW_SHARE, half - LEAST_GAP), half, high };
 }

@@ -11,6 +11,7 @@ import {
 import { useTheme } from '../../../theme/useTheme';
 import AppIcon, { type IconShape } from '../content/AppIcon';
 import AppText from '../content/AppText';
+import { useDoubleTapGuard } from '../overlays/useDoubleTapGuard';
 import { buttonColours, type ButtonVariant } from './buttonColours';
 import PressArea, { type PressAreaProps } from './PressArea';
 
@@ -36,12 +37,17 @@ export default function Button({
   ...rest
 }: ButtonProps) {
   const { fill, ink } = buttonColours(useTheme())[variant];
+  const guardDoubleTap = useDoubleTapGuard();
+  function handlePress() {
+    if (large) guardDoubleTap();
+    if (!busy) onPress();
+  }
   return (
     <PressArea
       fill={fill}
       aria-busy={busy}
       dataSet={{ filled: fill }}
-      onPress={() => busy || onPress()}
+      onPress={handlePress}
       {...rest}
       style={[
         styles.button,

@@ -9,6 +9,7 @@ import Banner from '../feedback/Banner';
 import ModalLayer from './ModalLayer';
 import type { Question } from './overlayContext';
 import RisingView from './RisingView';
+import { useAfterDismissal } from './useAfterDismissal';
 
 interface ConfirmDialogProps extends Question {
   onAnswer: (confirmed: boolean) => void;
@@ -25,9 +26,15 @@ export default function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { colours } = useTheme();
   const maxWidth = usePanelWidth(420);
-  const handleCancel = () => onAnswer(false);
+  const { modalProps, dismissThen } = useAfterDismissal();
+  const handleCancel = () => dismissThen(() => onAnswer(false));
   return (
-    <ModalLayer label={title} onClose={handleCancel} style={styles.layer}>
+    <ModalLayer
+      {...modalProps}
+      label={title}
+      onClose={handleCancel}
+      style={styles.layer}
+    >
       <RisingView
         style={[styles.dialog, { maxWidth, backgroundColor: colours.card }]}
       >
@@ -48,7 +55,7 @@ export default function ConfirmDialog({
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            onPress={() => onAnswer(true)}
+            onPress={() => dismissThen(() => onAnswer(true))}
             style={styles.button}
           />
         </View>

@@ -149,7 +149,7 @@ export default function FormSheet({
           </View>
         )}
       </RisingView>
-      <OverlayOutlet id={id} corner="left" />
+      <OverlayOutlet id={id} corner="left" inFlow />
     </ModalLayer>
   );
 }
@@ -160,7 +160,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: space.xxl,
   },
-  bottom: { alignItems: 'center', justifyContent: 'flex-end' },
+  // Reversed, so that toasts lie above the sheet and the focus still starts in it.
+  bottom: { alignItems: 'center', flexDirection: 'column-reverse' },
   surface: {
     ...shadows.overlay,
     flexShrink: 1,

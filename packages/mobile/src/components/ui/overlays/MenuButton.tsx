@@ -1,7 +1,6 @@
 // A button that opens a menu of actions.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
 import { moveFocus } from '../../../helpers/keys/moveFocus';
 import type { IconShape } from '../content/AppIcon';
@@ -11,6 +10,7 @@ import type { UiAction } from '../controls/choices';
 import IconButton from '../controls/IconButton';
 import ListRow from '../lists/ListRow';
 import Popover from './Popover';
+import { useAfterDismissal } from './useAfterDismissal';
 import { useAnchor } from './useAnchor';
 
 export interface MenuItem extends UiAction {
@@ -38,16 +38,14 @@ export default function MenuButton({
   ...button
 }: MenuButtonProps) {
   const { ref, anchor, open, close } = useAnchor();
-  const [chosen, setChosen] = useState<MenuItem | null>(null);
+  const { modalProps, dismissThen } = useAfterDismissal();
   const Trigger = showLabel ? Button : IconButton;
 
-  const run = (item: MenuItem | null) => {
-    close();
-    setChosen(null);
-    item?.onPress();
-  };
-  // iOS presents no sheet or picker until the menu has gone.
-  const handleChoose = Platform.OS === 'ios' ? setChosen : run;
+  const handleChoose = (item: MenuItem) =>
+    dismissThen(() => {
+      close();
+      item.onPress();
+    });
   return (
     <>
       <Trigger
@@ -63,8 +61,7 @@ export default function MenuButton({
           label={button.label}
           anchor={anchor}
           width={260}
-          visible={!chosen}
-          onDismiss={() => run(chosen)}
+          {...modalProps}
           onClose={close}
         >
           <ScrollView>

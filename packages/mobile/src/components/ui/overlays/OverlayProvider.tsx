@@ -1,5 +1,12 @@
 // Holds the toasts and the question that are showing.
-import { useMemo, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import {
   OverlayActionsContext,
   OverlayStateContext,
@@ -8,6 +15,7 @@ import {
   type Toast,
 } from './overlayContext';
 import OverlayOutlet from './OverlayOutlet';
+import TapShield from './TapShield';
 
 interface OverlayProviderProps {
   children: ReactNode;
@@ -20,10 +28,19 @@ const replaces = (next: Toast, shown: Toast) =>
   next.message === shown.message ||
   (!!next.action && next.action.label === shown.action?.label);
 
+const claimIn =
+  (setIds: Dispatch<SetStateAction<string[]>>) => (id: string) => {
+    setIds(all => [...all, id]);
+    return () => setIds(all => all.filter(other => other !== id));
+  };
+
 export default function OverlayProvider({ children }: OverlayProviderProps) {
   const [toasts, setToasts] = useState<Toast[]>([]);
   const [question, setQuestion] = useState<OverlayState['question']>(null);
   const [outlets, setOutlets] = useState<string[]>([]);
+  const [toastSlots, setToastSlots] = useState<string[]>([]);
+  const [shielded, setShielded] = useState(false);
+  const lowerShield = useCallback(() => setShielded(false), []);
 
   const actions = useMemo(
     () => ({
@@ -43,19 +60,23 @@ export default function OverlayProvider({ children }: OverlayProviderProps) {
           };
           setQuestion({ ...asked, onAnswer });
         }),
-      claimOutlet: (id: string) => {
-        setOutlets(all => [...all, id]);
-        return () => setOutlets(all => all.filter(other => other !== id));
+      clear() {
+        setToasts([]);
+        setQuestion(null);
       },
+      shieldTaps: () => setShielded(true),
+      claimOutlet: claimIn(setOutlets),
+      claimToastSlot: claimIn(setToastSlots),
     }),
     []
   );
 
   return (
     <OverlayActionsContext value={actions}>
-      <OverlayStateContext value={{ toasts, question, outlets }}>
+      <OverlayStateContext value={{ toasts, question, outlets, toastSlots }}>
         {children}
         <OverlayOutlet />
+        {shielded && <TapShield onDone={lowerShield} />}
       </OverlayStateContext>
     </OverlayActionsContext>
   );

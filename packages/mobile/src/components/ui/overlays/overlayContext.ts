@@ -27,8 +27,14 @@ interface OverlayActions {
   toast: (toast: Toast) => void;
   dismissToast: (toast: Toast) => void;
   confirm: (question: Question) => Promise<boolean>;
+  /** Takes down every toast, and leaves the question unanswered. */
+  clear: () => void;
+  /** Ignores taps for as long as a double tap takes. */
+  shieldTaps: () => void;
   /** Makes an outlet the one that draws, until the returned function is called. */
   claimOutlet: (id: string) => () => void;
+  /** The same for a screen's own place for toasts, which is used while no sheet is open. */
+  claimToastSlot: (id: string) => () => void;
 }
 
 export interface OverlayState {
@@ -36,6 +42,7 @@ export interface OverlayState {
   question: (Question & { onAnswer: (confirmed: boolean) => void }) | null;
   /** From the lowest layer to the topmost. */
   outlets: string[];
+  toastSlots: string[];
 }
 
 export const OverlayActionsContext = createContext<OverlayActions | null>(null);
@@ -43,6 +50,7 @@ export const OverlayStateContext = createContext<OverlayState>({
   toasts: [],
   question: null,
   outlets: [],
+  toastSlots: [],
 });
 
 export function useOverlayActions() {

@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SignaturePad from 'signature_pad';
-import { base64Of, INK, PAPER, PEN_WIDTH } from '../../common/signature';
+import { base64Of, INK, inkOf, PAPER, PEN_WIDTH } from '../../common/signature';
 import type { SignaturePadProps } from '../../types';
 
 const PIXEL_RATIO = 2;
@@ -59,11 +59,13 @@ function cropToInk(canvas: HTMLCanvasElement, pad: SignaturePad) {
 export default function SignatureCanvas({
   ref,
   accessibilityLabel,
-  onStrokesChange,
+  onInkChange,
 }: SignaturePadProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const padRef = useRef<SignaturePad>(null);
-  const handleStroke = useEffectEvent(() => onStrokesChange(true));
+  const handleStroke = useEffectEvent((pad: SignaturePad) =>
+    onInkChange(inkOf(pad.toData()))
+  );
 
   useEffect(() => {
     const canvas = canvasRef.current;
@@ -74,7 +76,7 @@ export default function SignatureCanvas({
       backgroundColor: PAPER,
     });
     padRef.current = pad;
-    pad.addEventListener('endStroke', () => handleStroke());
+    pad.addEventListener('endStroke', () => handleStroke(pad));
     const observer = new ResizeObserver(() => fitToBox(canvas, pad));
     observer.observe(canvas);
     return () => {
@@ -86,7 +88,7 @@ export default function SignatureCanvas({
   useImperativeHandle(ref, () => ({
     clear() {
       padRef.current?.clear();
-      onStrokesChange(false);
+      onInkChange('none');
     },
     exportPng() {
       const [canvas, pad] = [canvasRef.current, padRef.current];

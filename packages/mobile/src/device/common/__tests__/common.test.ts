@@ -1,15 +1,37 @@
 // The rules that the phone's and the browser's adapters share.
 import { afterEach, expect, it, vi } from 'vitest';
-import { telephoneUrl } from '../linkUrls';
+import { FileError } from '../../FileError';
+import { readChosen } from '../picking';
+import { inkOf } from '../signature';
 import { supervise, toAnswer } from '../transfers';
 
 afterEach(() => vi.useRealTimers());
 
+const stroke = (...points) => ({ points: points.map(([x, y]) => ({ x, y })) });
+
 it.each([
-  ['020 7946 0000', 'tel:02079460000'],
-  ['+44 (0)20 7946-0000', 'tel:+442079460000'],
-  ['(202) 555-0100 ext. 12', 'tel:2025550100,12'],
-])('dials %s', (phone, url) => expect(telephoneUrl(phone)).toBe(url));
+  ['none', []],
+  ['dots', [stroke([50, 50])]],
+  ['dots', [stroke([50, 50], [53, 54], [49, 52]), stroke([200, 90])]],
+  ['signature', [stroke([50, 50]), stroke([10, 10], [30, 25], [10, 12])]],
+])('tells ink that is %s', (ink, strokes) => expect(inkOf(strokes)).toBe(ink));
+
+it('keeps the good files beside one that cannot be read, and names it', async () => {
+  const read = name => {
+    if (name === 'broken') throw new Error('No such picture');
+    if (name === 'huge') throw new FileError('disk-full');
+    return { fileName: name };
+  };
+  expect(await readChosen(['a', 'broken', 'b'], String, read)).toEqual({
+    status: 'picked',
+    files: [{ fileName: 'a' }, { fileName: 'b' }],
+    leftOut: ['broken was left out: it could not be opened.'],
+  });
+  expect((await readChosen(['huge'], String, read)).message).toMatch(
+    'out of storage'
+  );
+  expect(await readChosen([], String, read)).toEqual({ status: 'cancelled' });
+});
 
 it("keeps the status of a proxy's error page", () =>
   expect(toAnswer(502, '<html>')).toEqual({ status: 502, body: null }));

@@ -1,11 +1,13 @@
 // The Google street map. Mounting it in a build without a key crashes the app.
+import { haversineM } from '@vanward/shared';
 import { useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, {
   Polyline,
   PROVIDER_GOOGLE,
   type LatLng,
   type MapPressEvent,
+  type Region,
 } from 'react-native-maps';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapPoint, MapViewProps } from '../../types';
@@ -39,11 +41,24 @@ const withSurroundings = ({ lat, lng }: MapPoint) =>
     toLatLng({ lat: lat + offset, lng })
   );
 
+/** A town's width, until the map has said what it shows. */
+const FIRST_WIDTH_M = 5000;
+/** Shorter dashes would make tens of thousands of pieces of a long line. */
+const LEAST_METRES_A_POINT = 2;
+
+const widthInMetres = ({ latitude: lat, longitudeDelta }: Region) =>
+  Math.abs(longitudeDelta) * haversineM({ lat, lng: 0 }, { lat, lng: 1 });
+
 export default function GoogleMap(props: MapViewProps) {
   const { dark } = useTheme();
   const { pins, drivers, lines, selectedIds, draggablePin, insets } = props;
   const mapRef = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
+  const [widthM, setWidthM] = useState(FIRST_WIDTH_M);
+  const { width } = useWindowDimensions();
+  // iOS reads a dash pattern in metres on the ground.
+  const dashUnit =
+    Platform.OS === 'ios' ? Math.max(LEAST_METRES_A_POINT, widthM / width) : 1;
 
   useFraming({
     ready,
@@ -79,6 +94,7 @@ export default function GoogleMap(props: MapViewProps) {
       pitchEnabled={false}
       rotateEnabled={false}
       onMapReady={() => setReady(true)}
+      onRegionChangeComplete={region => setWidthM(widthInMetres(region))}
       onPress={handlePress}
       style={styles.map}
     >
@@ -88,7 +104,7 @@ export default function GoogleMap(props: MapViewProps) {
           coordinates={line.points.map(toLatLng)}
           strokeColor={line.colour}
           strokeWidth={lineLook(line).width}
-          lineDashPattern={lineLook(line).dashes}
+          lineDashPattern={lineLook(line).dashes?.map(dash => dash * dashUnit)}
         />
       ))}
       {pins?.map(pin => {

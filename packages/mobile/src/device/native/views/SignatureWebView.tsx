@@ -4,7 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import SignatureView, {
   type SignatureViewRef,
 } from 'react-native-signature-canvas';
-import { base64Of, INK, PAPER, PEN_WIDTH } from '../../common/signature';
+import {
+  base64Of,
+  INK,
+  inkOf,
+  PAPER,
+  PEN_WIDTH,
+  type Stroke,
+} from '../../common/signature';
 import type { SignaturePadProps } from '../../types';
 
 const BARE_PAD = `
@@ -19,11 +26,23 @@ interface Reader {
 export default function SignatureWebView({
   ref,
   accessibilityLabel,
-  onStrokesChange,
+  onInkChange,
 }: SignaturePadProps) {
   const padRef = useRef<SignatureViewRef>(null);
   // The pad answers through its callbacks, not to the caller.
   const readers = useRef<Reader[]>([]);
+  const strokes = useRef<Stroke[]>([]);
+
+  function keepStrokes(drawn: Stroke[]) {
+    strokes.current = drawn;
+    onInkChange(inkOf(drawn));
+  }
+
+  /** iOS may end a web view's process at any time, and the library then loads an empty pad. */
+  function handleLoad() {
+    if (strokes.current.length > 0) padRef.current?.fromData(strokes.current);
+    if (readers.current.length > 0) padRef.current?.readSignature();
+  }
 
   function answer(png: string | null) {
     readers.current.splice(0).forEach(reader => reader.resolve(png));
@@ -36,7 +55,7 @@ export default function SignatureWebView({
   useImperativeHandle(ref, () => ({
     clear() {
       padRef.current?.clearSignature();
-      onStrokesChange(false);
+      keepStrokes([]);
     },
     exportPng: () =>
       new Promise((resolve, reject) => {
@@ -55,7 +74,9 @@ export default function SignatureWebView({
         imageType="image/png"
         trimWhitespace
         webStyle={BARE_PAD}
-        onEnd={() => onStrokesChange(true)}
+        onEnd={() => padRef.current?.getData()}
+        onGetData={json => keepStrokes(JSON.parse(json))}
+        onLoadEnd={handleLoad}
         onOK={dataUrl => answer(base64Of(dataUrl))}
         onEmpty={() => answer(null)}
         onError={handleError}

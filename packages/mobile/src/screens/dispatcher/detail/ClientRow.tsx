@@ -1,15 +1,9 @@
 // Who the task is for, and a way to ring them.
 import type { Task } from '@vanward/shared';
-import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet } from 'react-native';
-import {
-  IconButton,
-  IconTile,
-  ListRow,
-  useToast,
-} from '../../../components/ui';
-import { useDevice } from '../../../device/DeviceProvider';
+import CallButton from '../../../components/tasks/CallButton';
+import { IconTile, ListRow } from '../../../components/ui';
 
 interface ClientRowProps {
   task: Task;
@@ -18,31 +12,16 @@ interface ClientRowProps {
 export default function ClientRow({
   task: { clientName, clientPhone, clientEmail },
 }: ClientRowProps) {
-  const { links } = useDevice();
-  const toast = useToast();
   const [title = '', ...others] = [clientName, clientPhone, clientEmail].filter(
     line => line !== null
   );
 
-  async function handleCall(phone: string) {
-    if (!(await links.call(phone)))
-      toast({ message: 'This device cannot make calls', tone: 'trouble' });
-  }
   return (
     <ListRow
       leading={<IconTile icon={UserRound} tone="neutral" size={32} />}
       title={title}
       detail={others.join('\n')}
-      trailing={
-        !!clientPhone && (
-          <IconButton
-            variant="plain"
-            icon={Phone}
-            label="Call the client"
-            onPress={() => handleCall(clientPhone)}
-          />
-        )
-      }
+      trailing={!!clientPhone && <CallButton phone={clientPhone} />}
       style={styles.row}
     />
   );

@@ -1,21 +1,20 @@
 // The step that moves an open task on, beside whatever else suits its state.
-import {
-  STEPS,
-  type ActionType,
-  type Task,
-  type TaskState,
-} from '@vanward/shared';
+import { STEPS, type ActionType, type TaskState } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ButtonRow from '../../../components/layout/ButtonRow';
-import { Button, type IconShape } from '../../../components/ui';
+import { AppText, Button, type IconShape } from '../../../components/ui';
+import { space, TIGHT_GROWTH } from '../../../theme/tokens';
+import type { Stop } from './useDay';
 import type { Stepper } from './useTakeStep';
 
 interface StepButtonsProps {
-  task: Task;
+  stop: Stop;
+  /** Names the stop above the buttons, for where its card may be out of view. */
+  captioned: boolean;
   stepper: Stepper;
   /** Shown beside the step until the driver has arrived. */
   onTheWay?: ReactNode;
@@ -31,34 +30,50 @@ const MAIN_STEPS: Partial<
 };
 
 export default function StepButtons({
-  task,
+  stop: { task, number },
+  captioned,
   stepper: { take, settling },
   onTheWay,
 }: StepButtonsProps) {
   const main = MAIN_STEPS[task.state];
   if (!main) return null;
+  const caption = `Stop ${number}: ${task.title}`;
   return (
-    <ButtonRow>
-      {main.type !== 'complete' && onTheWay}
-      {task.state === 'arrived' && (
+    <View role="group" aria-label={caption} style={styles.group}>
+      {captioned && (
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+        >
+          {caption}
+        </AppText>
+      )}
+      <ButtonRow>
+        {main.type !== 'complete' && onTheWay}
+        {task.state === 'arrived' && (
+          <Button
+            large
+            variant="tinted"
+            label={STEPS.load.label}
+            disabled={settling}
+            onPress={() => take(task, 'load')}
+          />
+        )}
         <Button
           large
-          variant="tinted"
-          label={STEPS.load.label}
+          icon={main.icon}
+          label={STEPS[main.type].label}
           disabled={settling}
-          onPress={() => take(task, 'load')}
+          onPress={() => take(task, main.type)}
+          style={styles.main}
         />
-      )}
-      <Button
-        large
-        icon={main.icon}
-        label={STEPS[main.type].label}
-        disabled={settling}
-        onPress={() => take(task, main.type)}
-        style={styles.main}
-      />
-    </ButtonRow>
+      </ButtonRow>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ main: { minWidth: 132 } });
+const styles = StyleSheet.create({
+  group: { gap: space.s },
+  main: { minWidth: 132 },
+});

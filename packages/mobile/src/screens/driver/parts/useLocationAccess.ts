@@ -1,10 +1,14 @@
-// The location permission in words, and the way to put it right.
+// How location stands, in words, and the way to put it right.
 import type { UiAction } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { LocationPermission } from '../../../device/types';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectPermission } from '../../../store/shift/shiftSlice';
+import {
+  selectNoPosition,
+  selectPaused,
+  selectPermission,
+} from '../../../store/shift/shiftSlice';
 import { askForLocation } from '../../../store/shift/shiftThunks';
 
 interface AccessWords {
@@ -12,6 +16,18 @@ interface AccessWords {
   problem?: string;
   detail?: string;
 }
+
+const NO_POSITION = {
+  problem: 'Your location cannot be found',
+  detail:
+    'Tasks still work, but no drive is recorded. Check that Location is switched on in this device’s settings.',
+};
+
+const ASLEEP = {
+  problem: 'Location is paused',
+  detail:
+    'You have had no task for two hours. Vanward now hears of new work only while it is on screen, and then shares your location again.',
+};
 
 function wordsFor(
   { status, approximate }: LocationPermission,
@@ -25,11 +41,12 @@ function wordsFor(
     };
   }
   if (status === 'denied') {
-    const place = onPhone ? 'system settings' : 'your browser’s site settings';
     return {
       summary: 'Denied',
       problem: 'Location permission is denied',
-      detail: `Tasks still work. To share your location, allow it in ${place}.`,
+      detail: onPhone
+        ? 'Tasks still work. To share your location, allow it in system settings.'
+        : 'Tasks still work. To share your location, allow it in your browser’s site settings.',
     };
   }
   if (status === 'foreground-only') {
@@ -57,10 +74,17 @@ function wordsFor(
 
 /** Null until the permission has been checked. */
 export function useLocationAccess() {
-  const { openSettings, worksInBackground } = useDevice().location;
+  const {
+    openSettings,
+    openLocationSwitch,
+    worksInBackground,
+    runsWithoutWatch,
+  } = useDevice().location;
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const permission = useAppSelector(selectPermission);
+  const noPosition = useAppSelector(selectNoPosition);
+  const asleep = useAppSelector(selectPaused) && !runsWithoutWatch;
   if (!permission) return null;
 
   const asked = permission.status !== 'not-asked';
@@ -69,12 +93,18 @@ export function useLocationAccess() {
     onPress: () =>
       attempt(() => dispatch(askForLocation({ background: false }))),
   };
-  const settings: UiAction | undefined = openSettings
-    ? { label: 'Open system settings', onPress: () => attempt(openSettings) }
-    : undefined;
-  return {
-    ...wordsFor(permission, worksInBackground),
-    asked,
-    remedy: asked ? settings : ask,
-  };
+  const opening = (open?: (() => Promise<void>) | null) =>
+    open
+      ? { label: 'Open system settings', onPress: () => attempt(open) }
+      : undefined;
+  const words = { ...wordsFor(permission, worksInBackground), asked };
+  if (noPosition)
+    return {
+      ...words,
+      ...NO_POSITION,
+      remedy: opening(openLocationSwitch ?? openSettings),
+    };
+  if (asleep && !words.problem)
+    return { ...words, ...ASLEEP, remedy: undefined };
+  return { ...words, remedy: asked ? opening(openSettings) : ask };
 }

@@ -1,5 +1,5 @@
 // Settings with the driver's own sections: location, their trail, and what the device sends.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -28,7 +28,11 @@ export default function DriverSettingsScreen() {
   const unsentWarning = useAppSelector(selectUnsentWarning);
   const [sheet, setSheet] = useState<'trail' | 'unsent'>();
   const handleClose = () => setSheet(undefined);
-  const privacy = `Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after ${countOf(locationRetentionDays, 'day')}.`;
+  const privacy = plural(locationRetentionDays, {
+    one: `Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after 1 day.`,
+    other: days =>
+      `Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after ${days} days.`,
+  });
 
   return (
     <SettingsScreen

@@ -1,5 +1,5 @@
 // Where the firm has a driver on record for a day, and when that is deleted.
-import { countOf, formatDate, locationApi } from '@vanward/shared';
+import { formatDate, locationApi, plural } from '@vanward/shared';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +22,14 @@ import { radius } from '../../../theme/tokens';
 
 interface TrailSheetProps {
   onClose: () => void;
+}
+
+function describeExpiry(pointCount: number, deletedOn: string) {
+  const date = formatDate(deletedOn, 'd LLLL yyyy');
+  return plural(pointCount, {
+    one: `1 point, to be deleted on ${date}`,
+    other: count => `${count} points, to be deleted on ${date}`,
+  });
 }
 
 export default function TrailSheet({ onClose }: TrailSheetProps) {
@@ -98,7 +106,7 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
       <View style={styles.map}>{renderTrail()}</View>
       <AppText tone="neutral" centred style={styles.caption}>
         {!!trail?.pointCount &&
-          `${countOf(trail.pointCount, 'point')}, to be deleted on ${formatDate(trail.deletedOn, 'd LLLL yyyy')}`}
+          describeExpiry(trail.pointCount, trail.deletedOn)}
       </AppText>
     </FormSheet>
   );

@@ -1,6 +1,6 @@
 // The full-screen pad on which a client signs, which completes the task.
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { signerNameSchema, type Task } from '@vanward/shared';
+import { useNavigation } from '@react-navigation/native';
+import { signerNameSchema, STEPS, type Task } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -13,15 +13,11 @@ import {
 } from '../../../components/forms';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import {
-  AppText,
-  Button,
-  PillGroup,
-  useConfirmDiscard,
-} from '../../../components/ui';
+import { AppText, Button, PillGroup } from '../../../components/ui';
 import { PAPER } from '../../../device/common/signature';
 import { useDevice } from '../../../device/DeviceProvider';
-import type { SignaturePadHandle } from '../../../device/types';
+import type { Ink, SignaturePadHandle } from '../../../device/types';
+import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import { useSideways, useWide } from '../../../hooks/useWide';
 import { useAppDispatch } from '../../../store/hooks';
 import { TapError } from '../../../store/outbox/TapError';
@@ -29,12 +25,21 @@ import { takeStep } from '../../../store/outbox/taps';
 import { lightTheme } from '../../../theme/themes';
 import { GUTTER, radius, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
+import InHandBanner from '../inHand/InHandBanner';
+import { useTaskInHand } from '../inHand/useTaskInHand';
 
 interface SignatureFormProps {
   task: Task;
 }
 
 const schema = z.object({ signerName: signerNameSchema });
+
+function hintFor(ink: Ink, named: boolean) {
+  if (ink === 'dots') return 'A dot is not enough. Please sign.';
+  return ink === 'signature' && !named
+    ? 'Now add the client’s name'
+    : 'Sign to confirm the work was done';
+}
 
 export default function SignatureForm({ task }: SignatureFormProps) {
   const { clientName } = task;
@@ -44,15 +49,16 @@ export default function SignatureForm({ task }: SignatureFormProps) {
   const beside = useWide() || sideways;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const confirmDiscard = useConfirmDiscard();
+  useTaskInHand(task.id);
   const pad = useRef<SignaturePadHandle>(null);
-  const [hasStrokes, setHasStrokes] = useState(false);
+  const [ink, setInk] = useState<Ink>('none');
+  const hasStrokes = ink !== 'none';
   const [drawn, setDrawn] = useState({ height: 0, sideways });
   // The keyboard would otherwise squash the pad, and the signature with it.
   const minHeight =
     hasStrokes && drawn.sideways === sideways ? drawn.height : 0;
-  // Also true when a browser's history leads back to the pad afterwards.
-  const completed = task.state === 'completed';
+  // Also true when a browser's history leads to the pad of a stop that cannot be completed.
+  const over = !STEPS.complete.from.includes(task.state);
 
   const { form, control, submit, busy, failure } = useZodForm(
     schema,
@@ -75,14 +81,10 @@ export default function SignatureForm({ task }: SignatureFormProps) {
   const signerName = useWatch({ control, name: 'signerName' });
   const named = signerName.trim() !== '';
 
-  usePreventRemove((hasStrokes || named) && !completed, ({ data }) => {
-    void confirmDiscard().then(
-      discard => discard && navigation.dispatch(data.action)
-    );
-  });
+  useGuardedExit((hasStrokes || named) && !over);
   useEffect(() => {
-    if (completed) navigation.goBack();
-  }, [completed, navigation]);
+    if (over) navigation.goBack();
+  }, [over, navigation]);
 
   const buttons = (
     <ButtonRow>
@@ -96,19 +98,30 @@ export default function SignatureForm({ task }: SignatureFormProps) {
       <Button
         large
         label="Confirm"
-        disabled={!hasStrokes || !named}
+        disabled={ink !== 'signature' || !named}
         busy={busy}
         onPress={submit}
       />
     </ButtonRow>
   );
+  // Never above the pad, which would move under the client's finger.
+  const changes = <InHandBanner taskId={task.id} />;
   return (
     <ScreenFrame
       bare
       title="Signature"
       subtitle={`${task.title} · ${task.address}`}
       onBack={() => navigation.goBack()}
-      {...(beside ? { actions: buttons } : { footer: buttons })}
+      {...(beside
+        ? { actions: buttons }
+        : {
+            footer: (
+              <>
+                {changes}
+                {buttons}
+              </>
+            ),
+          })}
     >
       <View style={[styles.content, beside && styles.beside]}>
         <View style={[styles.signer, beside && styles.narrow]}>
@@ -132,6 +145,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
             />
           )}
           <FailureBanner failure={failure} />
+          {beside && changes}
         </View>
         <View
           onLayout={({ nativeEvent: { layout } }) =>
@@ -142,7 +156,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
           <SignaturePad
             ref={pad}
             accessibilityLabel="Signature pad"
-            onStrokesChange={setHasStrokes}
+            onInkChange={setInk}
           />
           <View style={styles.line}>
             <AppText
@@ -151,9 +165,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
               maxFontSizeMultiplier={TIGHT_GROWTH}
               centred
             >
-              {hasStrokes && !named
-                ? 'Now add the client’s name'
-                : 'Sign to confirm the work was done'}
+              {hintFor(ink, named)}
             </AppText>
           </View>
         </View>

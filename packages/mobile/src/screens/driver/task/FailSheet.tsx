@@ -1,11 +1,18 @@
 // Asks why a stop failed, with the usual reasons one tap away.
-import { failReasonSchema, refuseStep, type Task } from '@vanward/shared';
+import {
+  failReasonSchema,
+  MIN_REASON_LENGTH,
+  refuseStep,
+  type Task,
+} from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { TextField, useZodForm } from '../../../components/forms';
 import { AppText, FormSheet, PillGroup } from '../../../components/ui';
 import { useAppDispatch } from '../../../store/hooks';
 import { takeStep } from '../../../store/outbox/taps';
+import InHandBanner from '../inHand/InHandBanner';
+import { useTaskInHand } from '../inHand/useTaskInHand';
 
 interface FailSheetProps {
   task: Task;
@@ -22,6 +29,15 @@ const USUAL_REASONS = [
   'Out of time',
 ];
 const OPTIONS = USUAL_REASONS.map(reason => ({ value: reason, label: reason }));
+
+const usualReasonIn = (text: string) =>
+  USUAL_REASONS.find(usual => text.startsWith(usual)) ?? '';
+
+/** A usual reason replaces another, and goes before a typed one. */
+function withUsualReason(usual: string, text: string) {
+  const typed = text.slice(usualReasonIn(text).length).replace(/^[\s.,:]+/, '');
+  return typed.trim().length < MIN_REASON_LENGTH ? usual : `${usual}. ${typed}`;
+}
 
 const schemaFor = (task: Task) =>
   z.object({
@@ -40,6 +56,7 @@ const schemaFor = (task: Task) =>
 
 export default function FailSheet({ task, onClose }: FailSheetProps) {
   const dispatch = useAppDispatch();
+  useTaskInHand(task.id);
   const { form, control, submit, busy, dirty, failure } = useZodForm(
     schemaFor(task),
     { reason: '' },
@@ -63,15 +80,18 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
       failure={failure}
       onClose={onClose}
     >
+      <InHandBanner taskId={task.id} />
       <AppText tone="neutral" numberOfLines={2}>
         {task.title}
       </AppText>
       <PillGroup
         label="Usual reasons"
         options={OPTIONS}
-        value={reason}
+        value={usualReasonIn(reason)}
         onChange={value =>
-          form.setValue('reason', value, { shouldValidate: true })
+          form.setValue('reason', withUsualReason(value, reason), {
+            shouldValidate: true,
+          })
         }
       />
       <TextField

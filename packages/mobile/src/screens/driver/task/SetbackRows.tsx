@@ -21,7 +21,11 @@ export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
           <ListRow
             icon={Undo2}
             title={STEPS.put_back.label}
-            detail="If you started the wrong stop"
+            detail={
+              task.state === 'en_route'
+                ? 'If you started the wrong stop'
+                : 'If you tapped Arrived by mistake'
+            }
             trailing={null}
             disabled={stepper.settling}
             onPress={() => stepper.take(task, 'put_back')}

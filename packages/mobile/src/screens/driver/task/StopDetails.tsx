@@ -5,17 +5,10 @@ import {
   type Arrival,
   type Task,
 } from '@vanward/shared';
-import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import {
-  AppText,
-  Button,
-  Card,
-  ListRow,
-  useToast,
-} from '../../../components/ui';
-import { useDevice } from '../../../device/DeviceProvider';
+import CallButton from '../../../components/tasks/CallButton';
+import { AppText, Card, ListRow } from '../../../components/ui';
 import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { space } from '../../../theme/tokens';
 import NavigateButton from '../parts/NavigateButton';
@@ -36,14 +29,7 @@ const describeWork = ({ type, durationMin }: Task) =>
 
 export default function StopDetails({ task, arrival }: StopDetailsProps) {
   const { address, notes, clientName, clientPhone } = task;
-  const { links } = useDevice();
-  const toast = useToast();
   const [client, clientDetail] = [clientName, clientPhone].filter(Boolean);
-
-  const handleCall = async (phone: string) => {
-    if (!(await links.call(phone)))
-      toast({ tone: 'trouble', message: 'This device cannot make calls' });
-  };
 
   return (
     <>
@@ -88,14 +74,7 @@ export default function StopDetails({ task, arrival }: StopDetailsProps) {
               title={client}
               detail={clientDetail}
               aside={
-                !!clientPhone && (
-                  <Button
-                    variant="tinted"
-                    icon={Phone}
-                    label="Call"
-                    onPress={() => handleCall(clientPhone)}
-                  />
-                )
+                !!clientPhone && <CallButton phone={clientPhone} showLabel />
               }
             />
           </Card>

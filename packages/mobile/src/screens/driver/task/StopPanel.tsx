@@ -20,7 +20,7 @@ interface StopPanelProps {
 export default function StopPanel({ task, day, onBack }: StopPanelProps) {
   const stepper = useTakeStep();
   const arrival = useArrivals(day).get(task.id);
-  const number = day.stops.find(stop => stop.task === task)?.number;
+  const number = day.stops.findIndex(stop => stop.task === task) + 1;
   const open = isOpen(task.state);
   return (
     <ScreenFrame
@@ -29,7 +29,7 @@ export default function StopPanel({ task, day, onBack }: StopPanelProps) {
       onBack={onBack}
       footer={
         open ? (
-          <StepButtons task={task} stepper={stepper} />
+          <StepButtons captioned stop={{ task, number }} stepper={stepper} />
         ) : (
           <Button
             large

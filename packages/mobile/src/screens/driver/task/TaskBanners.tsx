@@ -1,8 +1,8 @@
 // How a stop ended, and whatever of its work has not reached dispatch.
 import {
   clockTimeIn,
-  countOf,
   isOpen,
+  plural,
   STATE_LABELS,
   type Task,
 } from '@vanward/shared';
@@ -53,7 +53,11 @@ export default function TaskBanners({ task }: TaskBannersProps) {
       <OfflineBanner
         detail={
           unsentCount > 0
-            ? `${countOf(unsentCount, 'update')} saved on this device, to be sent later.`
+            ? plural(unsentCount, {
+                one: '1 update saved on this device, to be sent later.',
+                other: count =>
+                  `${count} updates saved on this device, to be sent later.`,
+              })
             : 'Carry on: your work is saved on this device.'
         }
       />

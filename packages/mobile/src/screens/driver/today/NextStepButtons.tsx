@@ -1,26 +1,31 @@
 // The next stop's step, with the way there beside it.
-import type { Task } from '@vanward/shared';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { newsRead, selectNews } from '../../../store/shift/shiftSlice';
+import { useSettled } from '../../../hooks/useSettled';
 import NavigateButton from '../parts/NavigateButton';
 import StepButtons from '../parts/StepButtons';
+import type { Stop } from '../parts/useDay';
 import { useTakeStep } from '../parts/useTakeStep';
 
 interface NextStepButtonsProps {
-  task: Task;
+  stop: Stop;
+  /** They lie inside the stop's card, which names it. */
+  inCard: boolean;
 }
 
-export default function NextStepButtons({ task }: NextStepButtonsProps) {
-  const dispatch = useAppDispatch();
-  const news = useAppSelector(selectNews);
-  const stepper = useTakeStep(type => {
-    // The banner shows one change, so setting off counts as having read only that.
-    if (type === 'start' && news.length === 1) dispatch(newsRead());
-  });
+/** A thumb already on its way must not start a stop that has only just become the next. */
+const NEW_STOP_MS = 800;
+
+export default function NextStepButtons({
+  stop,
+  inCard,
+}: NextStepButtonsProps) {
+  const { task } = stop;
+  const { take, settling } = useTakeStep();
+  const justChanged = useSettled(task.id, NEW_STOP_MS) !== task.id;
   return (
     <StepButtons
-      task={task}
-      stepper={stepper}
+      stop={stop}
+      captioned={!inCard}
+      stepper={{ take, settling: settling || justChanged }}
       onTheWay={<NavigateButton to={task} />}
     />
   );

@@ -4,23 +4,27 @@ import { SwitchRow } from '../../../components/ui';
 import { selectOnShift } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { selectSampling } from '../../../store/shift/sampling';
-import { selectResting } from '../../../store/shift/shiftSlice';
+import {
+  selectNoPosition,
+  selectPaused,
+} from '../../../store/shift/shiftSlice';
 import type { RootState } from '../../../store/types';
 import { useTextScale } from '../../../theme/textScale';
 import { radius, shadows, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useChangeShift } from './useChangeShift';
 
-function selectSharing(state: RootState) {
+function selectSharingLabel(state: RootState) {
+  if (selectNoPosition(state)) return 'Location not found';
   if (selectSampling(state)) return 'Sharing your location';
-  return selectResting(state) ? 'Location paused' : 'Location not shared';
+  return selectPaused(state) ? 'Location paused' : 'Location not shared';
 }
 
 export default function ShiftToggle() {
   const { colours } = useTheme();
   const changeShift = useChangeShift();
   const onShift = useAppSelector(selectOnShift);
-  const sharing = useAppSelector(selectSharing);
+  const sharing = useAppSelector(selectSharingLabel);
   // In larger text a second line would wrap until it covered the map.
   const roomy = useTextScale() < TIGHT_GROWTH;
   return (

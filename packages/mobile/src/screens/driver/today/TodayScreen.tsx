@@ -4,6 +4,7 @@ import { addDays } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapLayout from '../../../components/layout/map/MapLayout';
+import ToastSlot from '../../../components/layout/ToastSlot';
 import { TabStrip } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
 import { useSideways, useWide } from '../../../hooks/useWide';
@@ -16,7 +17,6 @@ import { useDay } from '../parts/useDay';
 import UnsentButton from '../unsent/UnsentButton';
 import UnsentSheet from '../unsent/UnsentSheet';
 import DayBanners from './banners/DayBanners';
-import DayToasts from './banners/DayToasts';
 import NextStepButtons from './NextStepButtons';
 import ShiftToggle from './ShiftToggle';
 import StopList from './stops/StopList';
@@ -29,7 +29,6 @@ export default function TodayScreen() {
   const today = useToday();
   const [daysAhead, setDaysAhead] = useState(0);
   const [showingUnsent, setShowingUnsent] = useState(false);
-  const [bannersHeight, setBannersHeight] = useState(0);
   const day = useDay(addDays(today, daysAhead));
   const leftOpen = dueTasks(useAppSelector(selectMyTasks), today).filter(
     ({ date }) => date === addDays(today, -1)
@@ -46,7 +45,9 @@ export default function TodayScreen() {
   const handleOpen = (taskId: string) =>
     navigation.navigate('DriverTask', { taskId });
   const handleShowUnsent = () => setShowingUnsent(true);
-  const nextStep = day.next && <NextStepButtons task={day.next.task} />;
+  const nextStep = day.next && (
+    <NextStepButtons stop={day.next} inCard={atDesk} />
+  );
 
   return (
     <>
@@ -56,17 +57,15 @@ export default function TodayScreen() {
         )}
         sideways={sideways}
         footer={!atDesk && nextStep}
+        overlayInView
         overlay={
           <View style={styles.overlay}>
             <View style={styles.controls}>
               <ShiftToggle />
               <UnsentButton onPress={handleShowUnsent} />
             </View>
-            <DayBanners
-              onOpen={handleOpen}
-              onShowUnsent={handleShowUnsent}
-              onHeight={setBannersHeight}
-            />
+            <DayBanners onOpen={handleOpen} onShowUnsent={handleShowUnsent} />
+            <ToastSlot />
           </View>
         }
       >
@@ -80,7 +79,6 @@ export default function TodayScreen() {
         </View>
         <StopList day={day} nextStep={atDesk && nextStep} onOpen={handleOpen} />
       </MapLayout>
-      <DayToasts bannersHeight={bannersHeight} />
       {showingUnsent && <UnsentSheet onClose={() => setShowingUnsent(false)} />}
     </>
   );

@@ -3,6 +3,7 @@ import { useConfirm } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { selectOnShift } from '../../../store/driver/driverSelectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SAMPLE_M, SAMPLE_MS } from '../../../store/shift/sampling';
 import {
@@ -11,6 +12,9 @@ import {
 } from '../../../store/shift/shiftSlice';
 import { askForLocation, setShift } from '../../../store/shift/shiftThunks';
 
+const STOPS =
+  'Sharing stops when you end your shift, sign out, or have had no open task for two hours.';
+
 export function useChangeShift() {
   const { location } = useDevice();
   const { name } = useOrganisation();
@@ -18,16 +22,17 @@ export function useChangeShift() {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const explained = useAppSelector(selectBatteryExplained);
+  const begunElsewhere = useAppSelector(selectOnShift);
 
-  const when = location.worksInBackground
-    ? 'even while the app is in the background'
-    : 'while Vanward is on screen';
+  const seconds = SAMPLE_MS / 1000;
   const explanation = {
     title: 'Share your location on shift?',
-    message: `${name} sees where you are every ${SAMPLE_MS / 1000} seconds or ${SAMPLE_M} metres, ${when}. Sharing stops when you end your shift, sign out, or have had no open task for two hours.`,
+    message: location.worksInBackground
+      ? `${name} sees where you are every ${seconds} seconds or ${SAMPLE_M} metres, even while the app is in the background. ${STOPS}`
+      : `${name} sees where you are every ${seconds} seconds or ${SAMPLE_M} metres, while Vanward is on screen. ${STOPS}`,
     warning:
       'GPS can drain the battery heavily. Keep your phone on a charger while you drive.',
-    confirmLabel: 'Start shift',
+    confirmLabel: begunElsewhere ? 'Share location' : 'Start shift',
     cancelLabel: 'Not now',
   };
 

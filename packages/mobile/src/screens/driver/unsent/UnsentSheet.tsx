@@ -1,5 +1,5 @@
 // Everything that this device has yet to get to the server.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -76,7 +76,10 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
           {pointCount > 0 && (
             <ListRow
               icon={MapPin}
-              title={countOf(pointCount, 'location point')}
+              title={plural(pointCount, {
+                one: '1 location point',
+                other: count => `${count} location points`,
+              })}
             />
           )}
         </Card>

@@ -1,5 +1,11 @@
 // How an entry of the outbox is named to the driver.
-import { dateIn, clockTimeIn, formatDateTime, STEPS } from '@vanward/shared';
+import {
+  dateIn,
+  clockTimeIn,
+  formatDateTime,
+  STEPS,
+  type Instant,
+} from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
 import Power from 'lucide-react-native/icons/power';
@@ -20,14 +26,17 @@ function titleOf(entry: WorkEntry) {
     return entry.onShift ? 'Start of shift' : 'End of shift';
   if (entry.kind === 'step')
     return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
-  return `${entry.kind === 'photo' ? 'Photo' : 'Signature'}: ${entry.taskTitle}`;
+  return entry.kind === 'photo'
+    ? `Photo: ${entry.taskTitle}`
+    : `Signature: ${entry.taskTitle}`;
 }
+
+/** The time alone for today, and with its date for any other day. */
+export const formatMoment = (at: Instant, today: string, zone: string) =>
+  (dateIn(at, zone) === today ? clockTimeIn : formatDateTime)(at, zone);
 
 export const workWords = (entry: WorkEntry, today: string, zone: string) => ({
   icon: ICONS[entry.kind],
   title: titleOf(entry),
-  time: (dateIn(entry.at, zone) === today ? clockTimeIn : formatDateTime)(
-    entry.at,
-    zone
-  ),
+  time: formatMoment(entry.at, today, zone),
 });

@@ -44,7 +44,7 @@ export function useDocuments(opened: TaskDocument[]) {
     if (picked.status !== 'picked')
       return setRefusals(picked.status === 'cancelled' ? [] : [picked.message]);
     const accepted = [...attachments];
-    const refused = [];
+    const refused = [...picked.leftOut];
     for (const file of picked.files) {
       const refusal = refusalOf(file, kept.length + accepted.length);
       if (refusal) refused.push(refusal);

@@ -19,6 +19,7 @@ interface BannerRowProps {
   message: string;
   detail?: string;
   onPress: () => void;
+  /** A row that can be dismissed shows its detail whole. */
   onDismiss?: () => void;
 }
 
@@ -47,7 +48,7 @@ export default function BannerRow({
             <AppText
               variant="detail"
               tone="neutral"
-              numberOfLines={1}
+              numberOfLines={onDismiss ? undefined : 1}
               maxFontSizeMultiplier={TIGHT_GROWTH}
             >
               {detail}

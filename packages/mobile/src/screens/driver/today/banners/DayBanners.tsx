@@ -1,5 +1,5 @@
 // What the driver should know before the next stop: a line each, on one card over the map.
-import { countOf, MESSAGES } from '@vanward/shared';
+import { MESSAGES, plural } from '@vanward/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -15,33 +15,31 @@ import { UNREADABLE_WORK } from '../../unsent/workWords';
 import BannerRow from './BannerRow';
 import CompletedBanner from './CompletedBanner';
 import LocationBanner from './LocationBanner';
-import RouteNewsBanner from './RouteNewsBanner';
+import RouteChangesBanner from './RouteChangesBanner';
 
 interface DayBannersProps {
   onOpen: (taskId: string) => void;
   onShowUnsent: () => void;
-  onHeight: (height: number) => void;
 }
 
-export default function DayBanners({
-  onOpen,
-  onShowUnsent,
-  onHeight,
-}: DayBannersProps) {
+export default function DayBanners({ onOpen, onShowUnsent }: DayBannersProps) {
   const { colours } = useTheme();
   const offline = useAppSelector(selectOffline);
   const restored = useAppSelector(selectOutboxRestored);
   const refusedCount = useAppSelector(selectRefusedWork).length;
   const trouble = restored
     ? refusedCount > 0 &&
-      `${countOf(refusedCount, 'update was', 'updates were')} refused`
+      plural(refusedCount, {
+        one: '1 update was refused',
+        other: count => `${count} updates were refused`,
+      })
     : UNREADABLE_WORK;
   return (
     <ScrollView
       style={[styles.card, { backgroundColor: colours.card }]}
       contentContainerStyle={styles.rows}
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     >
+      <RouteChangesBanner />
       {trouble && (
         <BannerRow
           icon={CircleAlert}
@@ -50,8 +48,6 @@ export default function DayBanners({
           onPress={onShowUnsent}
         />
       )}
-      <CompletedBanner onOpen={onOpen} />
-      <RouteNewsBanner />
       {offline && (
         <BannerRow
           icon={CloudOff}
@@ -61,6 +57,7 @@ export default function DayBanners({
         />
       )}
       <LocationBanner />
+      <CompletedBanner onOpen={onOpen} />
     </ScrollView>
   );
 }

@@ -7,6 +7,7 @@ import {
   selectOnShift,
 } from '../../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../../store/hooks';
+import { selectSharing } from '../../../../store/shift/sampling';
 import { useLocationAccess } from '../../parts/useLocationAccess';
 import { useChangeShift } from '../useChangeShift';
 import BannerRow from './BannerRow';
@@ -15,10 +16,22 @@ export default function LocationBanner() {
   const access = useLocationAccess();
   const changeShift = useChangeShift();
   const onShift = useAppSelector(selectOnShift);
+  const sharing = useAppSelector(selectSharing);
   const driving = useAppSelector(selectMyTasks).some(
     ({ state }) => state === 'en_route'
   );
   const [open, setOpen] = useState(false);
+
+  if (onShift && !sharing)
+    return (
+      <BannerRow
+        icon={MapPinOff}
+        tone="info"
+        message="Share your location from this device?"
+        detail="Your shift began on another"
+        onPress={() => changeShift(true)}
+      />
+    );
 
   if (!access?.problem || !(access.asked || onShift))
     return (
@@ -49,11 +62,12 @@ export default function LocationBanner() {
       {open && (
         <FormSheet
           title="Your location"
+          subtitle={problem}
           action={{ label: remedy?.label ?? 'Got it', onPress: handleRemedy }}
           onClose={() => setOpen(false)}
         >
           <AppText variant="lead" weight={400}>
-            {problem}. {detail}
+            {detail}
           </AppText>
         </FormSheet>
       )}

@@ -1,0 +1,30 @@
+// Rings a client. Where their phone field holds several numbers, it asks which.
+import Phone from 'lucide-react-native/icons/phone';
+import { useDevice } from '../../device/DeviceProvider';
+import { phoneNumbersIn } from '../../helpers/phoneNumbers';
+import { Button, IconButton, MenuButton, useToast } from '../ui';
+
+interface CallButtonProps {
+  phone: string;
+  showLabel?: boolean;
+}
+
+export default function CallButton({ phone, showLabel }: CallButtonProps) {
+  const { links } = useDevice();
+  const toast = useToast();
+  const calls = phoneNumbersIn(phone).map(({ label, dialled }) => ({
+    label,
+    async onPress() {
+      if (!(await links.call(dialled)))
+        toast({ tone: 'trouble', message: 'This device cannot make calls' });
+    },
+  }));
+  const look = showLabel
+    ? ({ icon: Phone, label: 'Call', variant: 'tinted' } as const)
+    : ({ icon: Phone, label: 'Call the client', variant: 'plain' } as const);
+  const Trigger = showLabel ? Button : IconButton;
+
+  if (calls.length > 1)
+    return <MenuButton {...look} showLabel={showLabel} items={calls} />;
+  return calls[0] && <Trigger {...look} onPress={calls[0].onPress} />;
+}

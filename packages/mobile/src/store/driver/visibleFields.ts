@@ -1,0 +1,99 @@
+// The fields of a task that a driver can see, and how a change to each is told.
+import {
+  formatCount,
+  formatDate,
+  formatDuration,
+  formatWindow,
+  taskFieldsSchema,
+  type Task,
+  type TaskFields,
+} from '@vanward/shared';
+import { TYPE_LABELS } from '../../helpers/words/taskTypes';
+
+type Field = keyof TaskFields;
+
+export interface TaskEdit {
+  was: Task;
+  task: Task;
+  /** What the driver knows the stop by. */
+  stop: string;
+  zone: string;
+}
+
+/** Every other field that a dispatcher can set is announced, so a new one needs no line here. */
+const UNSEEN_FIELDS: Field[] = [
+  'driverId',
+  'locked',
+  'pinSource',
+  'clientEmail',
+];
+
+export const VISIBLE_FIELDS = (
+  Object.keys(taskFieldsSchema.shape) as Field[]
+).filter(field => !UNSEEN_FIELDS.includes(field));
+
+/** A change to one of these says nothing more when a field that it names has changed too. */
+const TOLD_WITH: Partial<Record<Field, Field[]>> = {
+  lat: ['address'],
+  lng: ['address', 'lat'],
+  windowEnd: ['windowStart'],
+};
+
+const pinMoved = ({ stop }: TaskEdit) => `Pin moved: ${stop}`;
+
+function newWindow({ was, task, stop, zone }: TaskEdit) {
+  const window = formatWindow(task, zone);
+  if (window === formatWindow(was, zone) && task.date !== was.date) return null;
+  return window
+    ? `New time for ${stop}: ${window}`
+    : `Now at any time: ${stop}`;
+}
+
+const detailsChanged = ({ stop }: TaskEdit) => `Details changed: ${stop}`;
+
+/** These show on a locked screen too, so none quotes a phone number or a note. */
+const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
+  title: ({ was, task }) => `${was.title} is now called ${task.title}`,
+  type: ({ task, stop }) => `New type for ${stop}: ${TYPE_LABELS[task.type]}`,
+  address: ({ task, stop }) => `New address for ${stop}: ${task.address}`,
+  lat: pinMoved,
+  lng: pinMoved,
+  date: ({ task, stop }) => `Moved to ${formatDate(task.date)}: ${stop}`,
+  windowStart: newWindow,
+  windowEnd: newWindow,
+  durationMin: ({ task, stop }) =>
+    `New duration for ${stop}: ${formatDuration(task.durationMin * 60)}`,
+  load: ({ task, stop }) => `New load for ${stop}: ${formatCount(task.load)}`,
+  notes: ({ stop }) => `Notes changed: ${stop}`,
+  reference: ({ task, stop }) =>
+    task.reference
+      ? `New reference for ${stop}: ${task.reference}`
+      : `Reference removed: ${stop}`,
+  clientName: ({ task, stop }) =>
+    task.clientName
+      ? `New client for ${stop}: ${task.clientName}`
+      : `Client removed: ${stop}`,
+  clientPhone: ({ stop }) => `Phone number changed: ${stop}`,
+  signatureRequired: ({ task, stop }) =>
+    task.signatureRequired
+      ? `Now needs a signature: ${stop}`
+      : `No longer needs a signature: ${stop}`,
+};
+
+export function describeEdit(edit: TaskEdit) {
+  const { was, task } = edit;
+  // A task stored by an earlier release lacks the newer fields, which is no change.
+  const changed = VISIBLE_FIELDS.filter(
+    field =>
+      field in was && JSON.stringify(was[field]) !== JSON.stringify(task[field])
+  );
+  return changed
+    .filter(field => !TOLD_WITH[field]?.some(other => changed.includes(other)))
+    .flatMap(field => {
+      const sentence = SENTENCES[field];
+      const text = (sentence ?? detailsChanged)(edit);
+      // Fields that share a sentence share a line.
+      const topic = VISIBLE_FIELDS.find(first => SENTENCES[first] === sentence);
+      return text ? { topic: topic ?? field, text } : [];
+    });
+}

@@ -1,0 +1,145 @@
+// What becomes of a driver's work when dispatch changes things first, against the real server.
+import { expect, test } from 'vitest';
+import { selectRefusedWork } from '../../packages/mobile/src/store/outbox/outboxSelectors';
+import {
+  holdTask,
+  takeStep,
+} from '../../packages/mobile/src/store/outbox/taps';
+import { drawPicture } from '../support/pictures';
+import { act, readTask, tap } from '../support/work';
+import { eachPhone } from './support/eachPhone';
+
+const newPhone = eachPhone();
+
+/** A driver who has arrived at a stop that needs a signature. */
+async function atTheDoor() {
+  const phone = await newPhone();
+  const { firm, driver } = phone;
+  const { id: taskId } = await firm.addTask({
+    driverId: driver.id,
+    title: 'Flour',
+    signatureRequired: true,
+  });
+  const app = await phone.launch();
+  for (const type of ['start', 'arrive'])
+    await app.dispatch(takeStep({ taskId, type }));
+  await app.sendAll();
+  await app.poll();
+
+  const stored = () => readTask(firm.admin, { id: taskId });
+  const edit = async fields =>
+    firm.admin
+      .patch(`/tasks/${taskId}`, {
+        version: (await stored()).version,
+        ...fields,
+      })
+      .expect(200);
+  const pngBase64 = (await drawPicture(1)).toString('base64');
+  const signature = { signerName: 'Ada Park', pngBase64 };
+  return {
+    ...phone,
+    app,
+    taskId,
+    stored,
+    cancel: async () => act(firm.admin, tap(await stored(), 'cancel')),
+    reassign: async () =>
+      edit({ driverId: (await firm.addMember('driver')).id }),
+    changeMember: fields =>
+      firm.admin.patch(`/members/${driver.id}`, fields).expect(200),
+    complete: () =>
+      app.dispatch(takeStep({ taskId, type: 'complete', signature })),
+    fail: () =>
+      app.dispatch(takeStep({ taskId, type: 'fail', reason: 'Shut' })),
+    told: () => app.getState().shift.unreadChanges.map(({ text }) => text),
+  };
+}
+
+const SIGNED = {
+  state: 'completed',
+  signerName: 'Ada Park',
+  signatureKey: expect.any(String),
+};
+
+test.each([
+  ['cancel', 'Cancelled: Flour'],
+  ['reassign', 'Taken off your route: Flour'],
+])(
+  'a signature in hand outlasts a %s that the phone hears of',
+  async (change, line) => {
+    const door = await atTheDoor();
+    const { app, driver, taskId } = door;
+    const release = app.dispatch(holdTask(taskId));
+    await door[change]();
+    for (let count = 0; count < 4; count++) await app.poll();
+    expect(app.tasks()).toMatchObject([{ state: 'arrived' }]);
+    expect(door.told()).toEqual([line]);
+
+    await door.complete();
+    expect(app.tasks()).toMatchObject([{ state: 'completed' }]);
+    release();
+    await app.sendAll();
+    expect(await door.stored()).toMatchObject({
+      ...SIGNED,
+      driverId: driver.id,
+      flags: [`completed_after_${change}`],
+    });
+  }
+);
+
+test('a task that is put down again shows what has become of it', async () => {
+  const { app, taskId, cancel, complete } = await atTheDoor();
+  const [closeForm, closeCamera] = [1, 2].map(() =>
+    app.dispatch(holdTask(taskId))
+  );
+  await cancel();
+  await app.poll();
+  closeCamera();
+  expect(app.tasks()[0].state).toBe('arrived');
+  closeForm();
+  await expect(complete()).rejects.toThrow('cancelled');
+});
+
+test('a signature in hand outlasts deactivation, and is kept for the next sign-in', async () => {
+  const { app, hardware, taskId, changeMember, complete } = await atTheDoor();
+  const release = app.dispatch(holdTask(taskId));
+  await changeMember({ active: false });
+  await app.poll();
+  await complete();
+  release();
+  await app.poll();
+
+  expect(app.getState().session.token).toBeNull();
+  expect([...hardware.values.values()].join()).toContain('Ada Park');
+  expect(hardware.files.size).toBe(1);
+});
+
+test.each([
+  ['complete', 'cancel', 'Flour had been cancelled. Your completion stands'],
+  [
+    'complete',
+    'reassign',
+    'Flour had been taken off your route. Your completion stands',
+  ],
+  ['fail', 'cancel', 'Flour had been cancelled. What you recorded'],
+  [
+    'fail',
+    'reassign',
+    'Flour had been taken off your route. What you recorded',
+  ],
+])(
+  'an offline %s after a %s is told, though its first answer is lost',
+  async (step, change, line) => {
+    const door = await atTheDoor();
+    const { app, network } = door;
+    network.cut();
+    await door[change]();
+    await door[step]();
+    const mishaps = ['answer-lost'];
+    network.behave(path => (path === '/actions' && mishaps.shift()) || null);
+    await app.sendAll();
+    await app.poll();
+
+    expect(door.told()).toEqual([expect.stringContaining(line)]);
+    expect(selectRefusedWork(app.getState())).toEqual([]);
+  }
+);
