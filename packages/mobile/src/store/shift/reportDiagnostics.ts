@@ -82,7 +82,12 @@ export function reportDiagnostics({
   }
 
   const loop = startRetryLoop(async () => {
-    const status = selectStatus(getState());
+    const granted = selectStatus(getState());
+    // All that a browser can grant is still location only while the page is in view.
+    const status =
+      granted === 'granted' && !device.location.worksInBackground
+        ? 'foreground-only'
+        : granted;
     if (!status || !isDue(getState(), status)) return false;
     const info = await device.readInfo();
     if (signal.aborted) return false;
