@@ -1,6 +1,6 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
 import { useFocusEffect } from '@react-navigation/native';
-import { countOf, type Task } from '@vanward/shared';
+import { plural, type Task } from '@vanward/shared';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useNow';
@@ -10,6 +10,7 @@ import { versioned } from '../../store/board/changes';
 import { selectOffline } from '../../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useConfirm, useToast } from '../ui';
+import { carryTarget } from './carryWords';
 import AssignSheet from './sheets/AssignSheet';
 import BestDriverSheet from './sheets/BestDriverSheet';
 import HandOverSheet from './sheets/HandOverSheet';
@@ -17,7 +18,7 @@ import ReorderSheet from './sheets/ReorderSheet';
 import RescheduleSheet from './sheets/RescheduleSheet';
 import RetrySheet from './sheets/RetrySheet';
 import { TaskActionsContext, type TaskSheetName } from './taskActions';
-import { dayAfter, nameTasks } from './taskWords';
+import { aboutTasks, shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
 
 interface TaskActionsProviderProps {
@@ -58,29 +59,35 @@ export default function TaskActionsProvider({
   );
 
   const carry = useStableHandler((tasks: readonly Task[]) => {
-    const { date, name } = dayAfter(tasks[0]?.date ?? today, today);
+    const { date, summarise } = carryTarget(tasks[0]?.date ?? today, today);
     const moves = tasks.map(task => ({
       tasks: [versioned(task)],
       driverId: task.driverId,
       date,
     }));
-    return change({ moves }, `Carried ${nameTasks(tasks)} to ${name}`);
+    return change({ moves }, summarise(tasks));
   });
 
   const toggleLock = useStableHandler((task: Task) =>
     change(
       { task: versioned(task), fields: { locked: !task.locked } },
       task.locked
-        ? `Unlocked ${nameTasks([task])}`
-        : `Plan day will leave ${nameTasks([task])} with its driver`
+        ? `Unlocked “${shortTitle(task)}”`
+        : `Plan day will leave “${shortTitle(task)}” with its driver`
     )
   );
 
   const cancel = useStableHandler(async (tasks: readonly Task[]) => {
     const agreed = await confirm({
-      title: `Cancel ${nameTasks(tasks)}?`,
+      title: aboutTasks(tasks, {
+        one: title => `Cancel “${title}”?`,
+        other: count => `Cancel ${count} tasks?`,
+      }),
       message: 'A cancelled task stays in the history, but cannot be reopened.',
-      confirmLabel: tasks.length === 1 ? 'Cancel task' : 'Cancel tasks',
+      confirmLabel: plural(tasks.length, {
+        one: 'Cancel task',
+        other: () => 'Cancel tasks',
+      }),
       cancelLabel: 'Keep',
       destructive: true,
     });
@@ -89,9 +96,17 @@ export default function TaskActionsProvider({
       const refusals = await dispatch(cancelTasks(tasks));
       toast(
         refusals.length === 0
-          ? { message: `Cancelled ${nameTasks(tasks)}` }
+          ? {
+              message: aboutTasks(tasks, {
+                one: title => `Cancelled “${title}”`,
+                other: count => `Cancelled ${count} tasks`,
+              }),
+            }
           : {
-              message: `${countOf(refusals.length, 'task')} could not be cancelled`,
+              message: plural(refusals.length, {
+                one: '1 task could not be cancelled',
+                other: count => `${count} tasks could not be cancelled`,
+              }),
               detail: refusals[0],
               tone: 'trouble',
             }

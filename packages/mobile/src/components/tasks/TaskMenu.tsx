@@ -1,13 +1,12 @@
 // The menu of everything that can be done to one task, or to several together.
 import { useNavigation } from '@react-navigation/native';
-import type { Task } from '@vanward/shared';
+import { plural, type Task } from '@vanward/shared';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
 import { MenuButton, type MenuItem } from '../ui';
 import { useTaskActions } from './taskActions';
 import { changeItems } from './taskMenuItems';
-import { nameTasks } from './taskWords';
 
 interface TaskMenuProps {
   tasks: readonly Task[];
@@ -40,7 +39,10 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
   if (items.length === 0) return null;
   return (
     <MenuButton
-      label={`Actions for ${only?.title ?? nameTasks(tasks)}`}
+      label={plural(tasks.length, {
+        one: `Actions for ${only?.title}`,
+        other: count => `Actions for ${count} tasks`,
+      })}
       items={items}
     />
   );

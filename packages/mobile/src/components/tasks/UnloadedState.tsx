@@ -8,6 +8,11 @@ interface UnloadedStateProps {
   reload: () => unknown;
 }
 
+const TITLES = {
+  day: 'This day could not be loaded',
+  week: 'This week could not be loaded',
+};
+
 export default function UnloadedState({
   period,
   offline,
@@ -18,7 +23,7 @@ export default function UnloadedState({
     <EmptyState
       icon={CloudOff}
       tone="progress"
-      title={`This ${period} could not be loaded`}
+      title={TITLES[period]}
       message="It will appear when the connection returns."
       action={{ label: 'Try again', onPress: reload }}
     />

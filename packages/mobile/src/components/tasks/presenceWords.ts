@@ -15,9 +15,9 @@ export function describePresence({ kind, sinceMs }: Presence, nowMs: number) {
   if (kind === 'invited') return 'Invited';
   if (sinceMs === null)
     return kind === 'off_shift' ? 'Off shift' : 'On shift, no position yet';
-  if (kind === 'off_shift')
-    return `Off shift · seen ${formatAge(sinceMs, nowMs)}`;
-  if (kind === 'moving') return `Moving · ${formatAge(sinceMs, nowMs)}`;
+  const age = formatAge(sinceMs, nowMs);
+  if (kind === 'off_shift') return `Off shift · seen ${age}`;
+  if (kind === 'moving') return `Moving · ${age}`;
   const span = formatDuration((nowMs - sinceMs) / 1000);
   return kind === 'parked' ? `Parked for ${span}` : `No contact for ${span}`;
 }

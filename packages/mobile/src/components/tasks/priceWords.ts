@@ -1,5 +1,5 @@
 // The price of a move, in words.
-import { countOf, formatDuration, type MovePrice } from '@vanward/shared';
+import { formatDuration, plural, type MovePrice } from '@vanward/shared';
 
 function formatAddedTime(seconds: number) {
   const minutes = Math.round(seconds / 60);
@@ -13,10 +13,13 @@ export function describePrice(
   movedIds: readonly string[]
 ) {
   const added = formatAddedTime(price.addedS);
-  const [lateId, ...others] = price.lateTaskIds;
+  const [lateId] = price.lateTaskIds;
   if (!lateId) return added;
-  if (others.length > 0)
-    return `${added}, makes ${countOf(others.length + 1, 'stop')} late`;
-  if (movedIds.includes(lateId)) return `${added}, arrives late`;
-  return `${added}, makes stop ${order.indexOf(lateId) + 1} late`;
+  const stopNumber = order.indexOf(lateId) + 1;
+  return plural(price.lateTaskIds.length, {
+    one: movedIds.includes(lateId)
+      ? `${added}, arrives late`
+      : `${added}, makes stop ${stopNumber} late`,
+    other: count => `${added}, makes ${count} stops late`,
+  });
 }

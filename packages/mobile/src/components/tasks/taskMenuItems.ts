@@ -1,5 +1,5 @@
 // The changes that a menu offers for some tasks, each only where it applies.
-import { countOf, isActive, isOpen, STEPS, type Task } from '@vanward/shared';
+import { plural, isActive, isOpen, STEPS, type Task } from '@vanward/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
@@ -10,14 +10,14 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { MenuItem } from '../ui';
+import { carryTarget } from './carryWords';
 import type { TaskActions } from './taskActions';
-import { dayAfter } from './taskWords';
 
 /** Leaves a task that is under way with its day. */
 export function carryItem(
   tasks: readonly Task[],
   { today, offline, carry }: TaskActions,
-  verb: string
+  which: 'chosen' | 'unfinished'
 ): MenuItem | false {
   const waiting = tasks.filter(
     ({ state }) => isOpen(state) && !isActive(state)
@@ -25,10 +25,13 @@ export function carryItem(
   const [first] = waiting;
   return (
     !!first && {
-      label: `${verb} to ${dayAfter(first.date, today).name}`,
+      label: carryTarget(first.date, today).labels[which],
       detail:
         tasks.length > 1
-          ? `${countOf(waiting.length, 'task')} not yet started`
+          ? plural(waiting.length, {
+              one: '1 task not yet started',
+              other: count => `${count} tasks not yet started`,
+            })
           : undefined,
       icon: CalendarArrowDown,
       disabled: offline,
@@ -72,7 +75,7 @@ export function changeItems(
       icon: CalendarClock,
       onPress: () => openSheet('reschedule', open),
     },
-    carryItem(tasks, actions, 'Carry'),
+    carryItem(tasks, actions, 'chosen'),
     onlyOpen &&
       !!only.driverId && {
         label: only.locked ? 'Unlock' : 'Lock to this driver',
@@ -88,7 +91,10 @@ export function changeItems(
     cancellable.length > 0 && {
       label: only
         ? 'Cancel task'
-        : `Cancel ${countOf(cancellable.length, 'task')}`,
+        : plural(cancellable.length, {
+            one: 'Cancel 1 task',
+            other: count => `Cancel ${count} tasks`,
+          }),
       icon: Ban,
       destructive: true,
       onPress: () => actions.cancel(cancellable),

@@ -1,12 +1,5 @@
 // How tasks are named in the dispatcher's messages.
-import {
-  addDays,
-  countOf,
-  formatDate,
-  plural,
-  type Task,
-  type TaskFlag,
-} from '@vanward/shared';
+import { countOf, plural, type Task, type TaskFlag } from '@vanward/shared';
 
 const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_cancel: 'Completed after it was cancelled',
@@ -57,9 +50,9 @@ export const underWayQuestion = (tasks: readonly Task[]) => ({
   confirmLabel: 'Move',
 });
 
-/** The day to which unfinished work goes: the next one, but never one that is over. */
-export function dayAfter(date: string, today: string) {
-  if (date < today) return { date: today, name: 'today' };
-  const next = addDays(date, 1);
-  return { date: next, name: date === today ? 'tomorrow' : formatDate(next) };
-}
+/** The subtitle of a sheet about some tasks. */
+export const forTasks = (tasks: readonly Task[]) =>
+  aboutTasks(tasks, {
+    one: title => `For “${title}”`,
+    other: count => `For ${count} tasks`,
+  });

@@ -1,5 +1,5 @@
 // The drivers to choose from for a day's work, each with how busy they are.
-import { countOf, isOpen } from '@vanward/shared';
+import { plural, isOpen } from '@vanward/shared';
 import { selectBoard } from '../../store/board/boardSlice';
 import { stopsOf } from '../../store/board/changes';
 import { useAppSelector } from '../../store/hooks';
@@ -13,6 +13,12 @@ export function useDriverChoices(date: string) {
   return driverOptions(useAppSelector(selectDrivers), driver => {
     const stops = stopsOf(board, { driverId: driver.id, date });
     const open = stops.filter(task => isOpen(task.state));
-    return factsOf(driver, countOf(open.length, 'open task'));
+    return factsOf(
+      driver,
+      plural(open.length, {
+        one: '1 open task',
+        other: count => `${count} open tasks`,
+      })
+    );
   });
 }

@@ -1,6 +1,6 @@
 // How long ago something happened, in words.
 import {
-  countOf,
+  plural,
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
@@ -13,5 +13,8 @@ export function formatAge(instant: Instant, now: number) {
   if (age < MINUTE_MS) return 'just now';
   if (age < HOUR_MS) return `${Math.floor(age / MINUTE_MS)} min ago`;
   if (age < DAY_MS) return `${Math.floor(age / HOUR_MS)} h ago`;
-  return `${countOf(Math.floor(age / DAY_MS), 'day')} ago`;
+  return plural(Math.floor(age / DAY_MS), {
+    one: '1 day ago',
+    other: count => `${count} days ago`,
+  });
 }

@@ -51,8 +51,7 @@ interface Versioned {
 
 const byId = ({ id }: { id: string }) => id;
 
-/** How far a row is ahead of the one held. */
-const lead = (row: Versioned, held: Table<Versioned>) =>
+const versionsAhead = (row: Versioned, held: Table<Versioned>) =>
   row.version - (held[row.id]?.version ?? -1);
 
 export const liveSlice = createSlice({
@@ -80,12 +79,12 @@ export const liveSlice = createSlice({
         ...held,
         tasks: mergeRows(
           held.tasks,
-          tasks.filter(row => lead(row, held.tasks) > 0),
+          tasks.filter(row => versionsAhead(row, held.tasks) > 0),
           byId
         ),
         routes: mergeRows(
           held.routes,
-          routes.filter(row => lead(row, held.routes) > 0),
+          routes.filter(row => versionsAhead(row, held.routes) > 0),
           byId
         ),
       };
@@ -104,7 +103,7 @@ export const liveSlice = createSlice({
         ) =>
           apply(
             table,
-            rows.filter(row => changes.full || lead(row, table) >= 0),
+            rows.filter(row => changes.full || versionsAhead(row, table) >= 0),
             byId
           );
         return {

@@ -25,7 +25,7 @@ export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
   const { today } = useTaskActions();
   const { undo } = useBoardChanges();
   const [showing, setShowing] = useState(false);
-  const [period, days] = week ? ['week', 7] : ['day', 1];
+  const days = week ? 7 : 1;
   const showKeys = {
     label: 'Keyboard shortcuts',
     icon: Keyboard,
@@ -35,8 +35,16 @@ export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
     ['N', 'New task', () => navigation.navigate('NewTask', { date })],
     ['I', 'Import', () => navigation.navigate('Import', { date })],
     ['P', 'Plan day', () => navigation.navigate('PlanDay', { date })],
-    ['J', `Next ${period}`, () => onDateChange(addDays(date, days))],
-    ['K', `Previous ${period}`, () => onDateChange(addDays(date, -days))],
+    [
+      'J',
+      week ? 'Next week' : 'Next day',
+      () => onDateChange(addDays(date, days)),
+    ],
+    [
+      'K',
+      week ? 'Previous week' : 'Previous day',
+      () => onDateChange(addDays(date, -days)),
+    ],
     ['T', 'Today', () => onDateChange(today)],
     ['?', 'These shortcuts', showKeys.onPress],
   ];
@@ -49,7 +57,7 @@ export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
       : commands.find(([key]) => isBareKey(event, key.toLowerCase()))?.[2];
     if (!run) return;
     event.preventDefault();
-    // A key that is held down must not unwind the whole morning.
+    // A key that is held down acts only once.
     if (!event.repeat) void run();
   });
 

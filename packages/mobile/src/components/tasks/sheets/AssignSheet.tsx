@@ -1,7 +1,7 @@
 // Chooses the driver for some tasks.
 import { FormSheet, OptionList } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { nameTasks } from '../taskWords';
+import { forTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 import { useDriverChoices } from '../useDriverChoices';
 
@@ -22,7 +22,7 @@ export default function AssignSheet({ tasks, onClose }: TaskSheetProps) {
     <FormSheet
       bare
       title="Choose a driver"
-      subtitle={`For ${nameTasks(tasks)}`}
+      subtitle={forTasks(tasks)}
       onClose={onClose}
     >
       <OptionList

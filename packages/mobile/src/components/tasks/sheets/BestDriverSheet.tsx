@@ -19,7 +19,7 @@ import {
 } from '../../ui';
 import { describePrice } from '../priceWords';
 import type { TaskSheetProps } from '../taskActions';
-import { nameTasks } from '../taskWords';
+import { forTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 import { useDriverFacts } from '../useDriverFacts';
 
@@ -91,8 +91,9 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
     return (
       <>
         <AppText variant="detail" tone="neutral">
-          By the driving that it would add.
-          {data.estimated && ' These times are straight-line estimates.'}
+          {data.estimated
+            ? 'By the driving that it would add. These times are straight-line estimates.'
+            : 'By the driving that it would add.'}
         </AppText>
         <Card rows>{data.offers.map(renderOffer)}</Card>
       </>
@@ -100,11 +101,7 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
   };
 
   return (
-    <FormSheet
-      title="Best driver"
-      subtitle={`For ${nameTasks(tasks)}`}
-      onClose={onClose}
-    >
+    <FormSheet title="Best driver" subtitle={forTasks(tasks)} onClose={onClose}>
       {renderOffers()}
     </FormSheet>
   );

@@ -1,10 +1,16 @@
 // Takes the rest of a route from its driver: for one other driver, or for Plan day to share out.
 import { useNavigation } from '@react-navigation/native';
+import { isOpen } from '@vanward/shared';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { selectBoard } from '../../../store/board/boardSlice';
+import { stopsOf } from '../../../store/board/changes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/live/liveSelectors';
 import { FormSheet, IconTile, OptionList } from '../../ui';
+import { driverName } from '../driverOptions';
 import type { TaskSheetProps } from '../taskActions';
-import { nameTasks } from '../taskWords';
+import { aboutTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 import { useDriverChoices } from '../useDriverChoices';
 
@@ -15,13 +21,20 @@ const SHARE = {
   leading: <IconTile icon={RouteIcon} tone="info" size={32} />,
 };
 
-export default function HandOverSheet({ tasks, onClose }: TaskSheetProps) {
-  const [{ date, driverId }] = tasks;
+export default function HandOverSheet({
+  tasks: [{ date, driverId }],
+  onClose,
+}: TaskSheetProps) {
+  // Read live, since the driver may gain or finish a task while the sheet is open.
+  const tasks = stopsOf(useAppSelector(selectBoard), { driverId, date }).filter(
+    task => isOpen(task.state)
+  );
+  const holder = driverName(useAppSelector(selectMembersById)[driverId ?? '']);
   const navigation = useNavigation<DispatcherNavigation>();
   const { move } = useBoardChanges();
-  const choices = useDriverChoices(date);
-  const holder = choices.find(({ value }) => value === driverId);
-  const others = choices.filter(choice => choice !== holder);
+  const others = useDriverChoices(date).filter(
+    ({ value }) => value !== driverId
+  );
   const shareable = others.filter(({ value }) => value).length > 1;
 
   const handleChange = async (chosen: string | null) => {
@@ -35,7 +48,10 @@ export default function HandOverSheet({ tasks, onClose }: TaskSheetProps) {
     <FormSheet
       bare
       title="Hand over the rest"
-      subtitle={`${nameTasks(tasks)} from ${holder?.label ?? 'this route'}`}
+      subtitle={aboutTasks(tasks, {
+        one: title => `“${title}” from ${holder}`,
+        other: count => `${count} tasks from ${holder}`,
+      })}
       onClose={onClose}
     >
       <OptionList

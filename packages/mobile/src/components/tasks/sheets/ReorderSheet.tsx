@@ -4,7 +4,7 @@ import { stopsOf } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';
 import { FormSheet, OptionList, type Option } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { nameTasks } from '../taskWords';
+import { aboutTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 
 export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
@@ -30,7 +30,10 @@ export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
     <FormSheet
       bare
       title="Move within the route"
-      subtitle={`A new place for ${nameTasks(tasks)}`}
+      subtitle={aboutTasks(tasks, {
+        one: title => `A new place for “${title}”`,
+        other: count => `A new place for ${count} tasks`,
+      })}
       onClose={onClose}
     >
       <OptionList

@@ -17,7 +17,7 @@ import {
 } from '../../forms';
 import { AppText } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { nameTasks } from '../taskWords';
+import { forTasks } from '../taskWords';
 import { useReschedule } from '../useReschedule';
 
 const schema = z.object({ date: dateSchema, time: clockTimeSchema.nullable() });
@@ -47,7 +47,7 @@ export default function RescheduleSheet({
   return (
     <SaveSheet
       title="Change day or time"
-      subtitle={`For ${nameTasks([task])}`}
+      subtitle={forTasks([task])}
       saveLabel="Move"
       saving={saving}
       onClose={onClose}

@@ -36,6 +36,11 @@ function nameDay(date: string, today: string) {
   return formatDate(date, thisYear ? undefined : 'd LLL yyyy');
 }
 
+const STEPS = {
+  day: { days: 1, previous: 'Previous day', next: 'Next day' },
+  week: { days: 7, previous: 'Previous week', next: 'Next week' },
+};
+
 export default function DateStepper({
   value,
   today,
@@ -47,7 +52,7 @@ export default function DateStepper({
 }: DateStepperProps) {
   const { colours } = useTheme();
   const { ref, anchor, open, close } = useAnchor();
-  const days = step === 'week' ? 7 : 1;
+  const { days, previous, next } = STEPS[step];
   const backgroundColor = floating ? colours.card : colours.inset;
 
   return (
@@ -62,7 +67,7 @@ export default function DateStepper({
     >
       <IconButton
         icon={ChevronLeft}
-        label={`Previous ${step}`}
+        label={previous}
         onPress={() => onChange(addDays(value, -days))}
       />
       <PressArea
@@ -82,7 +87,7 @@ export default function DateStepper({
       </PressArea>
       <IconButton
         icon={ChevronRight}
-        label={`Next ${step}`}
+        label={next}
         onPress={() => onChange(addDays(value, days))}
       />
       {anchor && (

@@ -24,7 +24,7 @@ export const BOARD_KEYS = {
 };
 
 /** The stop in front of which the moving ones land one place up or down. Undefined at the top of the route. */
-function onePlaceOn(
+function beforeTaskAfterNudge(
   route: readonly Task[],
   moving: readonly Task[],
   step: number
@@ -53,7 +53,7 @@ export function useBoardKeys(
   const lastPlace = useRef(0);
 
   /** From outside the list, the arrows go to the selection, or to where a row was before it left with the focus. */
-  function resume() {
+  function focusList() {
     const listed = tasksIn(view.listed);
     const task =
       view.selection.tasks[0] ??
@@ -68,7 +68,7 @@ export function useBoardKeys(
     const hasRows = view.filters.state !== 'attention' && view.tasks.length > 0;
     if (hasRows && ARROW_STEPS[event.key] && !event.defaultPrevented) {
       event.preventDefault();
-      resume();
+      focusList();
     }
     if (event.key === 'Escape') view.selection.select([]);
   });
@@ -78,7 +78,7 @@ export function useBoardKeys(
     const route =
       day.groups.find(group => group.driverId === driverId)?.tasks ?? [];
     const moving = onPickUp(task).filter(other => other.driverId === driverId);
-    const beforeTaskId = onePlaceOn(route, moving, step);
+    const beforeTaskId = beforeTaskAfterNudge(route, moving, step);
     if (beforeTaskId !== undefined)
       void move(moving, { driverId, beforeTaskId });
   }

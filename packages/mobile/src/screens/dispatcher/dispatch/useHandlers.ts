@@ -66,7 +66,7 @@ export function useHandlers(
   });
   const onRowKey = useBoardKeys(day, view, { drag, onPickUp, onOptimise });
 
-  // Each keeps its identity, so the first set serves for good.
+  // Every handler is stable, so the object is built only once.
   const [handlers] = useState({
     drag,
     hovered,

@@ -1,5 +1,5 @@
 // The buttons of each step, below whatever went wrong with the last press.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps } from 'react';
 import ButtonRow from '../../../components/layout/ButtonRow';
@@ -23,7 +23,10 @@ function planLabel({ request, drivers, taskCount, live }: Choices) {
   if (drivers.length > 0 && request.driverIds.length === 0)
     return 'Choose at least one driver';
   return taskCount > 0
-    ? `Plan ${countOf(taskCount, 'task')}`
+    ? plural(taskCount, {
+        one: 'Plan 1 task',
+        other: count => `Plan ${count} tasks`,
+      })
     : 'Nothing to plan';
 }
 

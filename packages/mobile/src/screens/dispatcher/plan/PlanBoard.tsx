@@ -17,7 +17,7 @@ import {
 import { useWide } from '../../../hooks/useWide';
 import { GUTTER, space } from '../../../theme/tokens';
 import ChoiceForm from './choices/ChoiceForm';
-import { useChoices, type FirstTicks } from './choices/useChoices';
+import { useChoices, type InitialDrivers } from './choices/useChoices';
 import PlanActions from './PlanActions';
 import PlanMap from './PlanMap';
 import PlanningState from './PlanningState';
@@ -28,20 +28,20 @@ import { usePlanning } from './usePlanning';
 
 interface PlanBoardProps {
   date: string;
-  ticked: FirstTicks;
+  initialDrivers: InitialDrivers;
   onDateChange: (date: string) => void;
   onLeave: () => void;
 }
 
 export default function PlanBoard({
   date,
-  ticked,
+  initialDrivers,
   onDateChange,
   onLeave,
 }: PlanBoardProps) {
   const wide = useWide();
   const layout = useRef<MapLayoutHandle>(null);
-  const choices = useChoices(date, ticked);
+  const choices = useChoices(date, initialDrivers);
   const planning = usePlanning(date);
   const { step } = planning;
   const proposal = step.kind === 'preview' ? step.proposal : undefined;

@@ -18,7 +18,7 @@ export default function PlanDayScreen({
   return (
     <PlanBoard
       date={date}
-      ticked={route.params ?? {}}
+      initialDrivers={route.params ?? {}}
       onDateChange={chosen => navigation.setParams({ date: chosen })}
       onLeave={handleLeave}
     />

@@ -9,7 +9,7 @@ import {
   selectRoutes,
   selectTasksById,
 } from '../../../store/live/liveSelectors';
-import { loosePins, routeLines, routePins } from './planMarks';
+import { unassignedPins, routeLines, routePins } from './planMarks';
 import type { Viewpoint } from './preview/useViewpoint';
 
 interface PlanMapProps {
@@ -40,7 +40,7 @@ export default function PlanMap({
       route => route.taskIds.length > 0 && shownIds.includes(route.driverId)
     );
   }, [planned, liveRoutes, date, driverId, driverIds]);
-  const loose = useMemo(() => {
+  const unassigned = useMemo(() => {
     if (driverId) return [];
     return planned
       ? planned.unplanned.flatMap(stop => tasks[stop.taskId] ?? [])
@@ -54,7 +54,10 @@ export default function PlanMap({
     () => routePins(routes, members, tasks),
     [routes, members, tasks]
   );
-  const pins = useMemo(() => [...stops, ...loosePins(loose)], [stops, loose]);
+  const pins = useMemo(
+    () => [...stops, ...unassignedPins(unassigned)],
+    [stops, unassigned]
+  );
   const selectedIds = useMemo(() => (taskId ? [taskId] : []), [taskId]);
   // A stop that was left out for lying far away should not shrink the routes to a dot.
   const framed = planned && stops.length > 0 ? stops : pins;

@@ -1,5 +1,5 @@
 // What shows while the plan is worked out.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import MapScrollView from '../../../components/layout/map/MapScrollView';
 import { AppText, Card, ProgressBar } from '../../../components/ui';
@@ -12,6 +12,19 @@ interface PlanningStateProps {
   choices: Choices;
 }
 
+const describeWork = (taskCount: number, driverCount: number) =>
+  plural(taskCount, {
+    one: plural(driverCount, {
+      one: 'Planning 1 task for 1 driver',
+      other: drivers => `Planning 1 task for ${drivers} drivers`,
+    }),
+    other: tasks =>
+      plural(driverCount, {
+        one: `Planning ${tasks} tasks for 1 driver`,
+        other: drivers => `Planning ${tasks} tasks for ${drivers} drivers`,
+      }),
+  });
+
 export default function PlanningState({
   id,
   choices: { taskCount, request },
@@ -21,8 +34,7 @@ export default function PlanningState({
     <MapScrollView tabIndex={0}>
       <Card style={styles.card}>
         <AppText variant="heading" level={2}>
-          Planning {countOf(taskCount, 'task')} for{' '}
-          {countOf(request.driverIds.length, 'driver')}
+          {describeWork(taskCount, request.driverIds.length)}
         </AppText>
         <ProgressBar {...progress} />
         <AppText tone="neutral">

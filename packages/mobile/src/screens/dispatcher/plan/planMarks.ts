@@ -33,7 +33,7 @@ export const routePins = (
     });
   });
 
-export const loosePins = (tasks: Task[]) =>
+export const unassignedPins = (tasks: Task[]) =>
   tasks.map(task =>
     taskPin({ ...task, state: 'unassigned' }, null, driverColour(undefined))
   );

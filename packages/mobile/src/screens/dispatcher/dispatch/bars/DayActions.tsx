@@ -72,7 +72,7 @@ export default function DayActions({
       disabled: actions.offline || !lastStep,
       onPress: undo,
     },
-    carryItem(day.tasks, actions, 'Carry unfinished'),
+    carryItem(day.tasks, actions, 'unfinished'),
     day.groups.some(group => group.driver && group.tasks.length > 0) &&
       exportItems.runSheets({ date }),
     day.tasks.length > 0 && exportItems.tasks({ from: date, to: date }),

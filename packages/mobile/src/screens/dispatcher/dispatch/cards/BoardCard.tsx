@@ -8,6 +8,7 @@ import { space, TARGET } from '../../../../theme/tokens';
 interface BoardCardProps {
   /** Names it for screen readers. */
   label: string;
+  closeLabel: string;
   title: string;
   detail?: string;
   /** Beside the way to close it. */
@@ -20,6 +21,7 @@ interface BoardCardProps {
 
 export default function BoardCard({
   label,
+  closeLabel,
   title,
   detail,
   menu,
@@ -56,11 +58,7 @@ export default function BoardCard({
         </View>
         <View style={styles.corner}>
           {menu}
-          <IconButton
-            icon={X}
-            label={`Close ${label.toLowerCase()}`}
-            onPress={onClose}
-          />
+          <IconButton icon={X} label={closeLabel} onPress={onClose} />
         </View>
       </View>
       {children}

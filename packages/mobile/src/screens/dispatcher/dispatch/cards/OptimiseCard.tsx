@@ -1,9 +1,5 @@
 // What Optimise saved, with the way back and any order that trades distance for punctuality.
-import {
-  formatDistance,
-  formatDuration,
-  type Optimisation,
-} from '@vanward/shared';
+import type { Optimisation } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import { AppText, Banner, Button } from '../../../../components/ui';
@@ -15,9 +11,9 @@ import { selectMembersById } from '../../../../store/live/liveSelectors';
 import BoardCard from './BoardCard';
 import {
   describeAlternative,
+  describeLength,
   describeOutcome,
   describeSaving,
-  describeStart,
 } from './optimiseWords';
 
 interface OptimiseCardProps {
@@ -31,13 +27,13 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
   const { change } = useBoardChanges();
   const board = useAppSelector(selectBoard);
   const driver = useAppSelector(selectMembersById)[route.driverId];
-  const length = `${formatDistance(result.distanceM, unit)} and ${formatDuration(result.durationS)}`;
   const reorder = (order: string[], message: string) =>
     change(reorderTo(board, route, order), message);
 
   return (
     <BoardCard
       label="Optimise result"
+      closeLabel="Close optimise result"
       title={describeOutcome(result)}
       detail={driver?.name}
       takesFocus={!!alternative}
@@ -47,7 +43,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
         <Banner tone="success" message={describeSaving(result, unit)} />
       )}
       <AppText variant="detail" tone="neutral">
-        {length} from {describeStart(result.start)}.
+        {describeLength(result, unit)}
         {estimated &&
           ' These are straight-line estimates, as no map area covers the stops.'}
       </AppText>

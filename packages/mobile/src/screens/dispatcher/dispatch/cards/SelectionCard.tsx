@@ -1,6 +1,6 @@
 // The selected task in brief, or how many are selected, with what can be done next.
 import { useNavigation } from '@react-navigation/native';
-import { countOf, isOpen, type Task } from '@vanward/shared';
+import { plural, isOpen, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import TaskMenu from '../../../../components/tasks/TaskMenu';
@@ -25,7 +25,14 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
   return (
     <BoardCard
       label="Selection"
-      title={only?.title ?? `${countOf(tasks.length, 'task')} selected`}
+      closeLabel="Close selection"
+      title={
+        only?.title ??
+        plural(tasks.length, {
+          one: '1 task selected',
+          other: count => `${count} tasks selected`,
+        })
+      }
       detail={only?.address}
       menu={<TaskMenu tasks={tasks} />}
       onClose={onClose}

@@ -24,10 +24,15 @@ export function describeSaving(result: Optimisation, unit: DistanceUnit) {
   return gains.filter(Boolean).join(', ') || 'A little shorter';
 }
 
-export function describeStart({ kind, fixAgeS }: Optimisation['start']) {
-  if (kind === 'last_fix')
-    return `the last position (${formatAge(0, (fixAgeS ?? 0) * 1000)})`;
-  return kind === 'start_place' ? 'the driver’s start place' : 'the first task';
+export function describeLength(result: Optimisation, unit: DistanceUnit) {
+  const distance = formatDistance(result.distanceM, unit);
+  const duration = formatDuration(result.durationS);
+  const age = formatAge(0, (result.start.fixAgeS ?? 0) * 1000);
+  return {
+    last_fix: `${distance} and ${duration} from the last position (${age}).`,
+    start_place: `${distance} and ${duration} from the driver’s start place.`,
+    first_task: `${distance} and ${duration} from the first task.`,
+  }[result.start.kind];
 }
 
 export function describeAlternative(
@@ -36,5 +41,7 @@ export function describeAlternative(
   unit: DistanceUnit
 ) {
   const addedM = Math.max(0, other.distanceM - result.distanceM);
-  return `${result.lateCount - other.lateCount} more on time, +${formatDistance(addedM, unit)}`;
+  const rescued = result.lateCount - other.lateCount;
+  const added = formatDistance(addedM, unit);
+  return `${rescued} more on time, +${added}`;
 }

@@ -69,11 +69,11 @@ export default function DayList({
     );
   }
 
-  const attending = view.filters.state === 'attention';
-  // Below a long list, nobody would find them.
-  const stepsLead = needsPlan(view.tasks);
+  const showsAttention = view.filters.state === 'attention';
+  // The first steps go above a long list, and below a short one.
+  const stepsAboveList = needsPlan(view.tasks);
   function renderFooter() {
-    if (attending)
+    if (showsAttention)
       return (
         <AttentionList
           concerns={concernsAmong(day, view.tasks)}
@@ -81,7 +81,7 @@ export default function DayList({
           {...moment}
         />
       );
-    if (view.groups.length > 0) return !stepsLead && firstSteps;
+    if (view.groups.length > 0) return !stepsAboveList && firstSteps;
     return (
       <EmptyState
         icon={SearchX}
@@ -113,12 +113,12 @@ export default function DayList({
       <Skippable label="Skip the list">
         <BoardList
           view={view}
-          groups={attending ? [] : view.listed}
+          groups={showsAttention ? [] : view.listed}
           header={
             <>
               {/* A phone's sheet has no room to keep it in view. */}
               {!wide && filterBar}
-              {stepsLead && !attending && firstSteps}
+              {stepsAboveList && !showsAttention && firstSteps}
             </>
           }
           footer={renderFooter()}

@@ -12,7 +12,7 @@ import { AppText } from '../../../../components/ui';
 import { useNow } from '../../../../hooks/useNow';
 import { radius, space } from '../../../../theme/tokens';
 import type { Group } from '../day/buildDay';
-import { useAimedLook } from './useAimedLook';
+import { useDropHighlight } from './useDropHighlight';
 
 interface DockCellProps {
   group: Group;
@@ -25,8 +25,12 @@ export default memo(function DockCell({
   ...size
 }: DockCellProps) {
   const nowMs = useNow();
+  const openCount = tasks.filter(task => isOpen(task.state)).length;
+  const facts = [`${openCount} open`];
+  if (presence && isAbsent(presence))
+    facts.push(describePresence(presence, nowMs));
   return (
-    <View style={[styles.cell, size, useAimedLook(driverId)]}>
+    <View style={[styles.cell, size, useDropHighlight(driverId)]}>
       <DriverMark driver={driver} size={26} />
       <View style={styles.words}>
         <AppText variant="label" numberOfLines={1}>
@@ -38,10 +42,7 @@ export default memo(function DockCell({
           tone="neutral"
           numberOfLines={1}
         >
-          {tasks.filter(task => isOpen(task.state)).length} open
-          {presence &&
-            isAbsent(presence) &&
-            ` · ${describePresence(presence, nowMs)}`}
+          {facts.join(' · ')}
         </AppText>
       </View>
     </View>

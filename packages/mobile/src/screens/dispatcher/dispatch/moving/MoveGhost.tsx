@@ -1,17 +1,16 @@
 // What the ghost says: which tasks are held, where they would go, and at what price.
 import {
-  countOf,
+  plural,
   MAX_PRICED_TASKS,
   optimiseApi,
   placeBefore,
   type Task,
 } from '@vanward/shared';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import { describePrice } from '../../../../components/tasks/priceWords';
 import { AppText } from '../../../../components/ui';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useSettled } from '../../../../hooks/useSettled';
-import type { Day } from '../day/buildDay';
+import type { Day, Group } from '../day/buildDay';
 import type { DropTarget } from '../list/listLayout';
 
 interface MoveGhostProps {
@@ -23,6 +22,12 @@ interface MoveGhostProps {
 
 /** Passing over a driver on the way to another asks for no price. */
 const LINGER_MS = 100;
+
+function describeTarget(group: Group | undefined, stopNumber: number) {
+  if (!group) return 'Drop on a driver, or between stops';
+  const name = group.driver?.name;
+  return name ? `To ${name}, stop ${stopNumber}` : 'To Unassigned';
+}
 
 export default function MoveGhost({
   tasks,
@@ -48,24 +53,24 @@ export default function MoveGhost({
     placeBefore(order, taskIds, target?.beforeTaskId).indexOf(
       taskIds[0] ?? ''
     ) + 1;
+  const cost = price && describePrice(price, order, taskIds);
   return (
     <>
       <AppText variant="row" weight={600} numberOfLines={1}>
-        {tasks.length === 1 ? tasks[0]?.title : countOf(tasks.length, 'task')}
+        {plural(tasks.length, {
+          one: tasks[0]?.title ?? '',
+          other: count => `${count} tasks`,
+        })}
       </AppText>
       <AppText variant="detail" tone="neutral" numberOfLines={2}>
-        {group
-          ? `To ${driverName(group.driver)}`
-          : 'Drop on a driver, or between stops'}
-        {group?.driver && `, stop ${number}`}
+        {describeTarget(group, number)}
       </AppText>
       {price && (
         <AppText
           variant="label"
           tone={price.lateTaskIds.length > 0 ? 'trouble' : 'info'}
         >
-          {describePrice(price, order, taskIds)}
-          {data?.estimated && ' (estimated)'}
+          {data?.estimated ? `${cost} (estimated)` : cost}
         </AppText>
       )}
     </>

@@ -94,7 +94,7 @@ export default function GroupActions({
               disabled: actions.offline,
               onPress: () => actions.openSheet('handOver', open),
             },
-          carryItem(tasks, actions, 'Carry unfinished'),
+          carryItem(tasks, actions, 'unfinished'),
           !!driver &&
             tasks.length > 0 &&
             exportItems.runSheets({ date, driverId: driver.id }),

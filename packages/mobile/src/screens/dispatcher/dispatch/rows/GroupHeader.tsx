@@ -15,7 +15,7 @@ import { radius, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
-import { useAimedLook } from '../moving/useAimedLook';
+import { useDropHighlight } from '../moving/useDropHighlight';
 import GroupActions from './GroupActions';
 import RouteProgress from './RouteProgress';
 
@@ -35,7 +35,7 @@ export default memo(function GroupHeader({
   const { driver, driverId, presence, tasks } = group;
   const { colours } = useTheme();
   const { onEnterGroup, onToggleGroup } = useBoardHandlers();
-  const aimedLook = useAimedLook(driverId);
+  const dropHighlight = useDropHighlight(driverId);
   const handleKey = (event: KeyboardEvent) => {
     if (event.key !== 'ArrowDown') return;
     event.preventDefault();
@@ -48,7 +48,7 @@ export default memo(function GroupHeader({
       style={[
         styles.header,
         { backgroundColor: colours.card, borderColor: colours.divider },
-        aimedLook,
+        dropHighlight,
       ]}
     >
       <View style={styles.line}>

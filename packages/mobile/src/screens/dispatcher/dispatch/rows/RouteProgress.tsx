@@ -25,7 +25,7 @@ function routeFigures(route: Route | undefined, unit: DistanceUnit) {
   const duration = formatDuration(route.durationS);
   return [
     formatDistance(route.distanceM, unit),
-    `${duration} ${route.estimated ? '(estimated)' : 'driving'}`,
+    route.estimated ? `${duration} (estimated)` : `${duration} driving`,
   ];
 }
 
@@ -42,6 +42,9 @@ export default function RouteProgress({
     `${done} of ${stops.length} done`,
     ...(cramped ? [] : routeFigures(route, distanceUnit)),
   ];
+  const emptyNote = cramped
+    ? 'No stops yet.'
+    : 'No stops yet. Drag a task here.';
   return (
     <View style={styles.progress}>
       <View style={[styles.track, { backgroundColor: colours.divider }]}>
@@ -58,13 +61,11 @@ export default function RouteProgress({
         numberOfLines={1}
         style={styles.facts}
       >
-        {stops.length > 0
-          ? facts.join(' · ')
-          : `No stops yet.${cramped ? '' : ' Drag a task here.'}`}
+        {stops.length > 0 ? facts.join(' · ') : emptyNote}
       </AppText>
       {late > 0 && (
         <AppText variant="detail" weight={600} tone="trouble">
-          {late} late
+          {`${late} late`}
         </AppText>
       )}
     </View>

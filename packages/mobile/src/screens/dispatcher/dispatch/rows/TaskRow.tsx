@@ -60,7 +60,7 @@ export default memo(function TaskRow({
     body.current?.focus();
   }, [reachedBy]);
 
-  // A row that goes from under the pointer hears of no leaving.
+  // A row that unmounts under the pointer gets no pointer-leave event.
   useEffect(
     () => () => {
       if (hovered.get() === task.id) hovered.set(null);

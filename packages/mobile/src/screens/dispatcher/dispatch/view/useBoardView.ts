@@ -12,7 +12,7 @@ import { applyFolds } from '../day/folding';
 import { useFolds } from './useFolds';
 import { useSelection, type Cursor } from './useSelection';
 
-/** The map frames one route, or all that is shown, once for each turn. */
+/** The map fits one route, or all that is shown, each time `turn` rises. */
 interface Framing {
   turn: number;
   driverId?: string;

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   hint: {
     ...shadows.floating,
     position: 'absolute',
-    top: space.m,
+    bottom: space.xxl,
     alignSelf: 'center',
     paddingVertical: 6,
     paddingHorizontal: space.m,

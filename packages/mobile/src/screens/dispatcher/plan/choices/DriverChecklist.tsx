@@ -1,5 +1,5 @@
 // The drivers, each with a box to tick.
-import { countOf, type Member } from '@vanward/shared';
+import { formatCount, type Member } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
@@ -15,7 +15,7 @@ interface DriverChecklistProps {
   onChange: (ids: string[], chosen: boolean) => void;
 }
 
-/** Drawing a large fleet would hold up a screen on which most people tick nobody. */
+/** The rest of a large fleet is drawn only when asked for, so that the screen opens quickly. */
 const FIRST_SHOWN = 20;
 
 export default function DriverChecklist({
@@ -59,7 +59,7 @@ export default function DriverChecklist({
       {shown.length < drivers.length && (
         <ListRow
           tone="info"
-          title={`Show all ${countOf(drivers.length, 'driver')}`}
+          title={`Show all ${formatCount(drivers.length)} drivers`}
           trailing={null}
           onPress={() => setUnfolded(true)}
         />

@@ -14,7 +14,7 @@ import {
 } from '../../../../store/live/liveSelectors';
 
 /** A driver to leave out, or to plan alone. */
-export interface FirstTicks {
+export interface InitialDrivers {
   without?: string;
   only?: string;
 }
@@ -25,7 +25,7 @@ const usuallyPlanned = (driver: Member, drivers: Member[], tasks: Task[]) =>
   !drivers.some(hasJoined) ||
   tasks.some(task => task.driverId === driver.id);
 
-export function useChoices(date: string, { without, only }: FirstTicks) {
+export function useChoices(date: string, { without, only }: InitialDrivers) {
   const live = useLiveRange(date);
   const drivers = useAppSelector(selectDrivers);
   const allTasks = useAppSelector(selectTasks);

@@ -61,7 +61,7 @@ export default function PlannedRouteRow({
         </AppText>
         {route.before.stopCount > 0 && before !== after && (
           <AppText variant="detail" tone="neutral">
-            Was {before}
+            {`Was ${before}`}
           </AppText>
         )}
       </View>

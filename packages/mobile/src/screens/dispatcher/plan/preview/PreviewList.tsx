@@ -1,5 +1,5 @@
 // A proposal: its figures, then either each driver's route or the stops left out.
-import { countOf, formatCount, type Proposal } from '@vanward/shared';
+import { plural, formatCount, type Proposal } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import MapList from '../../../../components/layout/map/MapList';
 import { Banner, TabStrip } from '../../../../components/ui';
@@ -63,7 +63,10 @@ export default function PreviewList(props: PreviewListProps) {
         {leftOut > 0 && (
           <Banner
             tone="progress"
-            message={`${countOf(leftOut, 'task')} left out`}
+            message={plural(leftOut, {
+              one: '1 task left out',
+              other: count => `${count} tasks left out`,
+            })}
             action={
               viewpoint.tab === 'left_out'
                 ? { label: 'Plan again', onPress: onPlanAgain }

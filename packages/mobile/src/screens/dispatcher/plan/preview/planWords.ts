@@ -1,7 +1,7 @@
 // A plan's figures in words.
 import {
   clockTimeIn,
-  countOf,
+  plural,
   formatCount,
   formatDistance,
   formatDuration,
@@ -14,7 +14,7 @@ export function describeTotals(totals: PlanTotals, unit: DistanceUnit) {
   const { stopCount, distanceM, durationS, lateCount } = totals;
   if (stopCount === 0) return 'No stops';
   const facts = [
-    countOf(stopCount, 'stop'),
+    plural(stopCount, { one: '1 stop', other: count => `${count} stops` }),
     formatDistance(distanceM, unit),
     `${formatDuration(durationS)} driving`,
   ];

@@ -3,15 +3,15 @@ import { useWatched } from '../../../../helpers/watched';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 
-export function useAimedLook(driverId: string | null) {
+export function useDropHighlight(driverId: string | null) {
   const { colours } = useTheme();
   const { drag } = useBoardHandlers();
-  const aimedAt = useWatched(
+  const isTarget = useWatched(
     drag.state,
     ({ target }) => target?.driverId === driverId && target.gap === null
   );
   return (
-    aimedAt && {
+    isTarget && {
       backgroundColor: colours.selected,
       boxShadow: `inset 0 0 0 2px ${colours.link}`,
     }
