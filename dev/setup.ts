@@ -40,6 +40,8 @@ export async function prepareSettings(
     PUBLIC_URL: `http://localhost:${env.PORT || 3000}`,
     SMTP_URL: mailboxUrl,
     MAIL_FROM: 'Vanward <vanward@example.com>',
+    SIGN_UP: 'open',
+    MAILS_PER_DAY: '10000',
     LOG_LEVEL: 'warn',
     ...env,
     DATA_DIR: dataDir,

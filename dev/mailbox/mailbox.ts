@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail {
   to: string;
@@ -12,14 +12,26 @@ export interface ReceivedMail {
   receivedAt: Date;
 }
 
-export async function openMailbox(port = 0) {
+export async function openMailbox(
+  port = 0,
+  host = '127.0.0.1',
+  options?: SMTPServerOptions
+) {
   const mails: ReceivedMail[] = [];
+  /** The answer for each address that is turned away, such as "550 No such user". */
+  const refusals = new Map<string, string>();
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     greetingDelay: 0,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      const answer = refusals.get(address);
+      if (!answer) return done();
+      const responseCode = parseInt(answer);
+      done(Object.assign(new Error(answer.slice(4)), { responseCode }));
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         for (const { address } of envelope.rcptTo) {
@@ -34,14 +46,16 @@ export async function openMailbox(port = 0) {
         done();
       }, done);
     },
+    ...options,
   });
   // A sender that hangs up is no fault of the mailbox.
   smtp.on('error', () => undefined);
-  const listener = smtp.listen(port, '127.0.0.1');
+  const listener = smtp.listen(port, host);
   await once(listener, 'listening');
   return {
     mails,
-    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    refusals,
+    url: `smtp://${host}:${(listener.address() as AddressInfo).port}`,
     close: () => new Promise<void>(closed => smtp.close(closed)),
   };
 }

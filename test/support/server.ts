@@ -43,6 +43,9 @@ export async function prepareSurroundings() {
     PUBLIC_URL: 'http://vanward.test',
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'dispatch@vanward.test',
+    // Each test makes a firm of its own.
+    SIGN_UP: 'open',
+    MAILS_PER_DAY: '10000',
     LOG_LEVEL: 'error',
   };
   return {

@@ -17,10 +17,10 @@ beforeAll(async () => {
   server = await startTestServer();
   usualScene = await setScene(server);
   usualOutsiders = await makeFirm(server);
-  // Routes and the counter move by themselves, as the server measures each change.
+  // Routes, the counter and mails move by themselves, as the server measures and sends.
   const { rows } = await server.context.db.$client.query(
     `select table_name from information_schema.columns
-     where column_name = 'org_id' and table_name not in ('routes', 'change_counters')`
+     where column_name = 'org_id' and table_name not in ('routes', 'change_counters', 'mails')`
   );
   recordsQuery = rows
     .map(

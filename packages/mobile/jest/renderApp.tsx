@@ -34,6 +34,9 @@ const accountOf = (member: Member | null): Account => ({
   organisation: member && organisation,
   welcomeFrom: null,
   invites: [],
+  shutOut: null,
+  mayCreateOrganisation: true,
+  sessionId: 'session',
 });
 
 const changes: Changes = {

@@ -38,7 +38,7 @@ export async function launchServer(
     ...parts,
     changes,
     jobs,
-    limits: openLimits(db),
+    limits: openLimits(db, settings),
     turns: openTurns(),
     solver: new Solver(log),
   };

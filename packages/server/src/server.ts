@@ -18,6 +18,14 @@ async function main() {
   warmUp(server.context).catch(err =>
     log.warn({ err }, 'The road engine or the planner did not start')
   );
+  parts.mail
+    .check()
+    .catch(err =>
+      log.error(
+        { err },
+        'Mail cannot be sent. Check SMTP_URL, and that its server offers TLS.'
+      )
+    );
 
   // A fault in background work must not cut off every driver.
   process.on('unhandledRejection', err =>

@@ -13,6 +13,7 @@ export * from './api/map/geocode';
 export * from './api/spreadsheets/importFields';
 export * from './api/spreadsheets/imports';
 export * from './api/driving/locations';
+export * from './api/people/mails';
 export * from './api/planning/optimise';
 export * from './api/people/organisations';
 export * from './api/planning/plans';

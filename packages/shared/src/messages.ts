@@ -5,4 +5,5 @@ export const MESSAGES = {
   notOptimised: 'Route could not be optimised',
   offline: 'Offline – showing last data',
   noTasks: 'No tasks for this date',
+  typeNameToDelete: 'Type the organisation’s name to delete it',
 } as const;

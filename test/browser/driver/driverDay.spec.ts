@@ -219,6 +219,7 @@ test('a shift leaves a trail, and sign-out warns of unsent work that the next si
   await page.goto(
     `/sign-in?link=${(await askForCode(server, driver.email)).link}`
   );
+  await page.getByRole('button', { name: 'Sign in' }).tap();
   await expect
     .poll(async () => (await readTask(firm.admin, task)).events.at(-1))
     .toMatchObject({ toState: 'en_route', lat: 52.01 });

@@ -8,5 +8,6 @@ export async function signInByLink(
 ) {
   const { link } = await askForCode(...whereAndWho);
   await page.goto(`/sign-in?link=${link}`);
+  await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByRole('tablist', { name: 'Screens' }).waitFor();
 }

@@ -62,6 +62,7 @@ export const ACCESS: Record<string, number[]> = {
   'GET /tracking/:token': everyone(200),
   'POST /auth/codes': everyone(202),
   'POST /auth/sessions': everyone(200),
+  'POST /auth/sign-outs': everyone(204),
 
   'GET /me': people(200),
   'PATCH /me': people(200, 409),
@@ -74,6 +75,8 @@ export const ACCESS: Record<string, number[]> = {
   'DELETE /me': [204, 204, 403, 204, 204, 204, 401, 401, 409, 204],
 
   'PATCH /organisation': admins(200),
+  'DELETE /organisation': admins(204, 422),
+  'GET /exports/organisation': admins(200),
   'PATCH /members/:id': admins(200, 404),
   'GET /invites': admins(200),
   'POST /invites': admins(201),
@@ -93,6 +96,7 @@ export const ACCESS: Record<string, number[]> = {
   'POST /tasks/:id/tracking-link': office(201, 404),
   'GET /tasks/:id/tracking-link': office(200, 404),
   'DELETE /tasks/:id/tracking-link': office(204, 404),
+  'GET /tasks/:id/mails': office(200, 404),
   'POST /geocode': office(200),
   'POST /geocode/verdict': office(200),
   'GET /pins': office(200),
@@ -135,6 +139,7 @@ export const CHANGES_THE_CALLER = [
   'DELETE /auth/sessions/current',
   'DELETE /me/membership',
   'DELETE /me',
+  'DELETE /organisation',
 ];
 
 export const usualStatus = (route: string) => Math.min(...ACCESS[route]);

@@ -96,6 +96,9 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
     const email = uniqueEmail();
     return { body: { email, code: (await askForCode(server, email)).code } };
   },
+  'POST /auth/sign-outs': () => ({ body: { sessionId: 'ended-long-ago' } }),
+  'DELETE /organisation': () => ({ query: { name: 'Private Couriers' } }),
+  'GET /tasks/:id/mails': ofDelivered,
   'PATCH /me': () => ({
     body: { name: 'Sam', pushDeviceId: 'device', welcomeFrom: null },
   }),

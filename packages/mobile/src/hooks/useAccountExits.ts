@@ -1,12 +1,17 @@
 // The three ways out: signing out, leaving the organisation and deleting the account.
-import { accountApi } from '@vanward/shared';
-import { useConfirm } from '../components/ui';
+import { accountApi, teamApi } from '@vanward/shared';
+import { useConfirm, useToast } from '../components/ui';
+import { apiKeyWarning } from '../helpers/words/apiKeyWarning';
 import { sessionEnded } from '../store/events';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectOrganisation } from '../store/session/sessionSlice';
+import {
+  selectMember,
+  selectOrganisation,
+} from '../store/session/sessionSlice';
 import { signOut } from '../store/session/sessionThunks';
 import { useAccountMutation } from './server/useAccountMutation';
 import { useApiMutation } from './server/useApiMutation';
+import { useHttp } from './server/useHttp';
 import { useAttempt } from './useAttempt';
 
 export interface ExitCare {
@@ -23,6 +28,9 @@ export function useAccountExits({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const attempt = useAttempt();
+  const toast = useToast();
+  const http = useHttp();
+  const member = useAppSelector(selectMember);
   const organisation = useAppSelector(selectOrganisation);
   const [leave] = useAccountMutation(accountApi.leave);
   const [erase] = useApiMutation(accountApi.erase);
@@ -32,8 +40,17 @@ export function useAccountExits({
     title: string,
     message: string,
     confirmLabel: string,
-    warning = unsentWarning && `${unsentWarning} Dispatch will not get them.`
+    warning?: string | null
   ) => confirm({ title, message, confirmLabel, warning, destructive: true });
+
+  /** What the organisation loses when this member goes: a driver's unsent work, or an admin's keys. */
+  async function leavingWarning() {
+    if (member?.role !== 'admin')
+      return unsentWarning && `${unsentWarning} Dispatch will not get them.`;
+    const { members } = await http.call(teamApi.list, {});
+    const me = members.find(({ id }) => id === member.id);
+    return me && apiKeyWarning(me.apiKeyCount, me.name);
+  }
 
   return {
     signOut: async () => {
@@ -47,22 +64,29 @@ export function useAccountExits({
       await sendLastWork();
       dispatch(signOut());
     },
-    leave: async () => {
-      const message =
-        'You lose access at once, and need a new invite to come back.';
-      if (await ask(`Leave ${organisation?.name}?`, message, 'Leave'))
-        await attempt(() => sendLastWork().then(() => leave({})));
-    },
-    erase: async () => {
-      const message =
-        'Your name, e-mail address and locations are erased for good. Any firm that you worked for keeps its task history and proof.';
-      if (!(await ask('Delete your account?', message, 'Delete account')))
-        return;
-      await attempt(async () => {
+    leave: () =>
+      attempt(async () => {
+        const sure = await ask(
+          `Leave ${organisation?.name}?`,
+          'You lose access at once, and need a new invite to come back.',
+          'Leave',
+          await leavingWarning()
+        );
+        if (sure) await sendLastWork().then(() => leave({}));
+      }),
+    erase: () =>
+      attempt(async () => {
+        const sure = await ask(
+          'Delete your account?',
+          'Your name, e-mail address and locations are erased for good. Any firm that you worked for keeps its task history and proof.',
+          'Delete account',
+          await leavingWarning()
+        );
+        if (!sure) return;
         await sendLastWork();
         await erase({});
         dispatch(sessionEnded({ byServer: false }));
-      }, 'Your account was deleted');
-    },
+        toast({ message: 'Your account was deleted' });
+      }),
   };
 }

@@ -11,8 +11,10 @@ import { reloadRequested, startPolling } from './live/polling';
 import { sendLeftoverWork } from './outbox/sendLeftoverWork';
 import { queryCache } from './queryCache';
 import { selectMember, sessionSlice } from './session/sessionSlice';
-import { refreshAccount } from './session/sessionThunks';
+import { refreshAccount, sendSignOuts } from './session/sessionThunks';
 import type { AppThunk } from './types';
+
+const RESEND_SIGN_OUTS_MS = 30_000;
 
 export const startLifecycle =
   (): AppThunk<() => void> =>
@@ -24,12 +26,17 @@ export const startLifecycle =
     // Work that cannot be read now stays on disk for the next launch.
     const sendLeftovers = () =>
       dispatch(sendLeftoverWork()).catch(() => undefined);
+    const resendSignOuts = () => void dispatch(sendSignOuts());
+    const resending = setInterval(resendSignOuts, RESEND_SIGN_OUTS_MS);
+    resendSignOuts();
 
     const stops = [
       () => appState.remove(),
+      () => clearInterval(resending),
       dispatch(startPolling()),
       device.connectivity.subscribe(online => {
-        if (!online) dispatch(connectionLost());
+        if (online) resendSignOuts();
+        else dispatch(connectionLost());
         if (selectOffline(getState())) dispatch(reloadRequested());
       }),
       listen({

@@ -16,6 +16,7 @@ import { createSliceRegistry } from './persistence/sliceRegistry';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCache } from './queryCache';
 import { serverChosen, sessionSlice } from './session/sessionSlice';
+import { signInSlice } from './session/signInSlice';
 import type { AppDispatch, AppStore, RootState, StoreParts } from './types';
 
 export async function openStore(device: Device) {
@@ -62,6 +63,7 @@ export async function openStore(device: Device) {
       secret: true,
       blacklist: ['expired'],
     }),
+    slices.addPersisted(signInSlice, { version: 1 }),
     slices.addPersisted(preferencesSlice, { version: 1 }),
     slices.addPersisted(connectionSlice, {
       version: 1,

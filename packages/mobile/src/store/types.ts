@@ -14,10 +14,12 @@ import type { LiveState } from './live/liveSlice';
 import type { SliceRegistry } from './persistence/sliceRegistry';
 import type { PreferencesState } from './preferencesSlice';
 import type { SessionState } from './session/sessionSlice';
+import type { SignInState } from './session/signInSlice';
 
 /** A slice that is added later declares itself here, by module augmentation. */
 export interface RootState {
   session: SessionState;
+  signIn: SignInState;
   preferences: PreferencesState;
   connection: ConnectionState;
   live: LiveState;

@@ -63,7 +63,8 @@ export const serverSettings = storageSettings.extend({
   ),
   SIGN_UP: z
     .enum(['open', 'invited'], wanted('open or invited'))
-    .default('open'),
+    .default('invited'),
+  MAILS_PER_DAY: count(1, 10_000_000).optional(),
   PROXY_COUNT: count(0, 10).default(0),
   VALHALLA_URL: z
     .url({

@@ -45,14 +45,14 @@ const raiseListSeqs = prepared(db =>
  * A new organisation inserts itself and its counter in `create`.
  */
 export async function changeOrg<Result>(
-  { db, clock, changes, jobs }: ServerContext,
+  { db, clock, changes, jobs, turns }: ServerContext,
   orgId: string,
   work: (change: OrgChange) => Promise<Result>,
   create?: (tx: Queryable) => Promise<void>
 ) {
   const driverIds = new Set<string>();
   const queued = new Set<JobName>();
-  const { seq, result } = await inTransaction(db, async tx => {
+  async function write(tx: Queryable) {
     await create?.(tx);
     const { seq } = onlyRow(await raiseCounter(tx).execute({ orgId }));
     const result = await work({
@@ -70,7 +70,10 @@ export async function changeOrg<Result>(
     if (driverIds.size > 0)
       await raiseListSeqs(tx).execute({ seq, ids: [...driverIds] });
     return { seq, result };
-  });
+  }
+  const { seq, result } = await turns.writes.run({ orgId }, () =>
+    inTransaction(db, write)
+  );
   for (const topic of [orgId, ...driverIds]) changes.publish(topic, seq);
   for (const name of queued) jobs.wakeWorker(name);
   return result;

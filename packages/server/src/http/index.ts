@@ -11,6 +11,7 @@ import { geocodeRoutes } from './map/geocode';
 import { healthRoutes } from './health';
 import { importRoutes } from './spreadsheets/imports';
 import { locationRoutes } from './driving/locations';
+import { mailRoutes } from './people/mails';
 import { optimiseRoutes } from './planning/optimise';
 import { organisationRoutes } from './people/organisations';
 import { planRoutes } from './planning/plans';
@@ -33,6 +34,7 @@ export const apiRoutes = [
   ...healthRoutes,
   ...importRoutes,
   ...locationRoutes,
+  ...mailRoutes,
   ...optimiseRoutes,
   ...organisationRoutes,
   ...planRoutes,

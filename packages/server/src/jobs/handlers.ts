@@ -1,20 +1,23 @@
 // What each background job does.
 import type { ServerContext } from '../context';
-import { mailCode, sweepLapsedCodes } from '../services/accounts/codes';
+import { mailQueuedCode, sweepLapsedCodes } from '../services/accounts/codes';
 import { sweepIdleSessions } from '../services/accounts/sessions';
 import { sweepOrphanedFiles } from '../services/files/sweep';
 import { sweepIdempotentWrites } from '../services/idempotency';
 import { sweepSpentBudgets } from '../services/limits';
 import { sweepExpiredPoints } from '../services/locations/erase';
-import { mailInvite } from '../services/team/invites';
-import { mailTrackingLink } from '../services/tracking/links';
+import { sendQueuedMail } from '../services/mail/outgoing';
+import { purgeOrganisation } from '../services/organisationData/erase';
+import { writeInvite } from '../services/team/inviteMail';
+import { writeOnTheWay } from '../services/tracking/onTheWayMail';
 import type { JobHandlers } from './queue';
 
+const MAIL_WRITERS = { invite: writeInvite, on_the_way: writeOnTheWay };
+
 export const jobHandlers = (context: ServerContext): JobHandlers => ({
-  'mail-code': ({ codeId }) => mailCode(context, codeId),
-  'mail-invite': ({ inviteId }) => mailInvite(context, inviteId),
-  'mail-tracking-link': ({ orgId, taskId }) =>
-    mailTrackingLink(context, orgId, taskId),
+  'mail-code': ({ codeId }) => mailQueuedCode(context, codeId),
+  'send-mail': ({ mailId }) => sendQueuedMail(context, MAIL_WRITERS, mailId),
+  'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),
   async sweep() {
     await sweepExpiredPoints(context);
     await sweepOrphanedFiles(context);

@@ -7,8 +7,8 @@ import { withSchemaLock } from '../db/migrate';
 /** Jobs carry ids only, never a secret. */
 export interface JobData {
   'mail-code': { codeId: number };
-  'mail-invite': { inviteId: string };
-  'mail-tracking-link': { orgId: string; taskId: string };
+  'send-mail': { mailId: string };
+  'purge-organisation': { orgId: string };
   sweep: Record<string, never>;
 }
 export type JobName = keyof JobData;
@@ -29,8 +29,8 @@ const RETRIES: Record<
 > = {
   // Someone is waiting, and the code lasts only ten minutes.
   'mail-code': { retryLimit: 120, retryDelay: 5, expireInSeconds: 60 },
-  'mail-invite': FOR_HALF_A_DAY,
-  'mail-tracking-link': FOR_HALF_A_DAY,
+  'send-mail': FOR_HALF_A_DAY,
+  'purge-organisation': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
   sweep: { retryLimit: 0, expireInSeconds: 55 * 60 },
 };
 
@@ -93,7 +93,13 @@ export async function openJobQueue(db: Database, log: Log) {
       items: JobData[Name][]
     ) {
       await boss.insert(
-        items.map(data => ({ name, data, ...RETRIES[name] })),
+        // Each batch's first job goes before any batch's second, so a long one holds up no other.
+        items.map((data, index) => ({
+          name,
+          data,
+          priority: -index,
+          ...RETRIES[name],
+        })),
         { db: through(tx) }
       );
     },

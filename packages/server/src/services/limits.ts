@@ -2,6 +2,7 @@
 import { lt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Settings } from '../config/settings';
 import type { Database } from '../db/database';
 import { rateLimits } from '../db/schema';
 import { ApiError } from './errors';
@@ -65,7 +66,10 @@ function inBatches(shared: Budget) {
   };
 }
 
-export const openLimits = (db: Database) => ({
+/** Where anyone can create an organisation, its mail is a stranger's. */
+const MAILS_PER_DAY = { invited: 10_000, open: 100 };
+
+export const openLimits = (db: Database, settings: Settings) => ({
   /** By person, API key or, for public calls, network address. */
   requests: inBatches(budget(db, 'requests', 6000, MINUTE, SLOW_DOWN)),
   signInsByNetwork: budget(db, 'network', 1000, 10 * MINUTE, SLOW_DOWN),
@@ -75,7 +79,7 @@ export const openLimits = (db: Database) => ({
     'mails',
     15,
     10 * MINUTE,
-    'Several codes were sent just now. Use the newest mail.'
+    'Several codes were asked for just now. Use the newest mail.'
   ),
   codeTries: budget(
     db,
@@ -90,6 +94,13 @@ export const openLimits = (db: Database) => ({
     20,
     HOUR,
     'Too many wrong passwords. Sign in with a mailed code instead.'
+  ),
+  mails: budget(
+    db,
+    'outgoing',
+    settings.MAILS_PER_DAY ?? MAILS_PER_DAY[settings.SIGN_UP],
+    24 * HOUR,
+    'Your organisation has used up its mails for the day.'
   ),
   invites: budget(
     db,

@@ -5,3 +5,6 @@ export const makeSecret = () => randomBytes(32).toString('base64url');
 
 export const hashSecret = (secret: string) =>
   hash('sha256', secret, 'base64url');
+
+/** Session tokens never hold a dot, so the two kinds cannot be mistaken. */
+export const API_KEY_PREFIX = 'vwk.';

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { readTypedNumber } from '../../helpers/typedNumber';
 import { space } from '../../theme/tokens';
 import { AppText, TextBox, type TextBoxProps } from '../ui';
 import FieldFrame from './FieldFrame';
@@ -12,8 +13,6 @@ interface NumberFieldProps<Values extends FieldValues, Output>
   /** Such as "min". */
   unit?: string;
 }
-
-const toNumber = (text: string) => (text.trim() === '' ? null : Number(text));
 
 export default function NumberField<Values extends FieldValues, Output>({
   control,
@@ -32,14 +31,16 @@ export default function NumberField<Values extends FieldValues, Output>({
 
   const handleChangeText = (text: string) => {
     setTyped(text);
-    onChange(toNumber(text));
+    onChange(readTypedNumber(text));
   };
   return (
     <FieldFrame {...frame}>
       <TextBox
         {...input}
         inputMode="numeric"
-        value={Object.is(toNumber(typed), value) ? typed : String(value ?? '')}
+        value={
+          Object.is(readTypedNumber(typed), value) ? typed : String(value ?? '')
+        }
         trailing={
           !!unit && (
             <AppText tone="neutral" style={styles.unit}>

@@ -1,24 +1,31 @@
 // The roles, in words.
 import { ROLES, type Role } from '@vanward/shared';
 
-export const ROLE_WORDS: Record<
-  Role,
-  { label: string; asOne: string; duties: string }
-> = {
+interface RoleWords {
+  label: string;
+  duties: string;
+  invitedBy: (inviter: string) => string;
+  change: (name: string) => string;
+}
+
+export const ROLE_WORDS: Record<Role, RoleWords> = {
   admin: {
     label: 'Admin',
-    asOne: 'an admin',
     duties: 'Dispatches, and also manages the team and the settings.',
+    invitedBy: inviter => `${inviter} invited you to join as an admin.`,
+    change: name => `Make ${name} an admin?`,
   },
   dispatcher: {
     label: 'Dispatcher',
-    asOne: 'a dispatcher',
     duties: 'Enters tasks, plans routes and watches the day.',
+    invitedBy: inviter => `${inviter} invited you to join as a dispatcher.`,
+    change: name => `Make ${name} a dispatcher?`,
   },
   driver: {
     label: 'Driver',
-    asOne: 'a driver',
     duties: 'Works their own route, and sees only their own tasks.',
+    invitedBy: inviter => `${inviter} invited you to join as a driver.`,
+    change: name => `Make ${name} a driver?`,
   },
 };
 

@@ -65,7 +65,7 @@ export default function SwitchAccountScreen({
         title="You are signed in"
         intro={
           account.organisation
-            ? 'You can belong to one organisation at a time. If this invite is from another, first leave yours in Settings.'
+            ? 'You can belong to one organisation at a time. If this invite is from another, first leave or delete yours in Settings.'
             : 'Your invites are on the next screen.'
         }
       >
@@ -81,7 +81,9 @@ export default function SwitchAccountScreen({
       intro={
         link
           ? 'This link signs in whoever it was mailed to, in place of the account below.'
-          : `This invite is for ${breakable(invitee)}${elsewhere ? ` at ${server}` : ''}. Switching to it signs out the account below.`
+          : elsewhere
+            ? `This invite is for ${breakable(invitee)} at ${server}. Switching to it signs out the account below.`
+            : `This invite is for ${breakable(invitee)}. Switching to it signs out the account below.`
       }
     >
       <SignedInCard warning={warning} />

@@ -7,9 +7,11 @@ import {
 } from '@vanward/shared';
 import type { Device } from '../../device/types';
 import { createHttp } from '../../services/http';
+import { selectClockOffset } from '../connectionSlice';
 import { sessionEnded } from '../events';
 import type { AppThunk } from '../types';
 import { accountReceived, serverChosen, signedIn } from './sessionSlice';
+import { codeRequested, signOutQueued, signOutSent } from './signInSlice';
 
 /** Sends no token, so that a refusal cannot end the session. */
 const asStranger = ({ files }: Device, serverUrl: string | null) =>
@@ -24,6 +26,14 @@ export const connectTo =
     if (health?.product !== 'vanward') return false;
     dispatch(serverChosen(serverUrl));
     return true;
+  };
+
+export const requestCode =
+  (email: string): AppThunk =>
+  async (dispatch, getState, { http }) => {
+    const answer = await http.call(authApi.requestCode, { body: { email } });
+    const askedAtMs = Date.now() + selectClockOffset(getState());
+    dispatch(codeRequested({ ...answer, email, askedAtMs }));
   };
 
 export const signIn =
@@ -42,12 +52,32 @@ export const refreshAccount =
     if (session === getState().session) dispatch(accountReceived(account));
   };
 
-/** Works offline too: the token is forgotten whether or not the server hears. */
+/** Offline, the token is forgotten at once, and the session is ended by its id when the server can be reached. */
 export const signOut =
   (): AppThunk<void> =>
-  (dispatch, _, { http }) => {
-    http.call(authApi.signOut, {}).catch(() => undefined);
+  (dispatch, getState, { http }) => {
+    const { serverUrl, account } = getState().session;
+    const ending = { serverUrl, sessionId: account?.sessionId ?? '' };
+    dispatch(signOutQueued(ending));
+    http.call(authApi.signOut, {}).then(
+      () => dispatch(signOutSent(ending)),
+      () => undefined
+    );
     dispatch(sessionEnded({ byServer: false }));
+  };
+
+export const sendSignOuts =
+  (): AppThunk =>
+  async (dispatch, getState, { device }) => {
+    await Promise.allSettled(
+      getState().signIn.unsentSignOuts.map(async ending => {
+        const { serverUrl, sessionId } = ending;
+        await asStranger(device, serverUrl).call(authApi.endSession, {
+          body: { sessionId },
+        });
+        dispatch(signOutSent(ending));
+      })
+    );
   };
 
 /** Signs out only once the link has proved good. False if it was the same person's. */

@@ -1,6 +1,7 @@
 // People, how they sign in, and the counters that limit requests.
 import {
   bigint,
+  boolean,
   index,
   integer,
   pgTable,
@@ -10,10 +11,18 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
+/** Gets its one row with the server's first organisation, and keeps it when that is deleted. */
+export const installation = pgTable('installation', {
+  id: integer().primaryKey().default(1),
+  firstOrganisationAt: instant().notNull(),
+});
+
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   passwordHash: text(),
+  /** They deleted their organisation, and may create one in its place even on a closed server. */
+  mayReplaceOrganisation: boolean().notNull().default(false),
   createdAt: instant().notNull(),
 });
 

@@ -6,6 +6,7 @@ export * from './files';
 export * from './idempotency';
 export * from './imports';
 export * from './locations';
+export * from './mails';
 export * from './organisations';
 export * from './plans';
 export * from './progress';

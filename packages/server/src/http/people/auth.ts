@@ -14,5 +14,10 @@ export const authRoutes = [
     await context.limits.signInsByNetwork.spend(String(request.ip));
     return signIn(context, body);
   }),
-  serve(authApi.signOut, ({ context, user }) => endSession(context, user)),
+  serve(authApi.signOut, ({ context, user }) =>
+    endSession(context, user.tokenHash)
+  ),
+  serve(authApi.endSession, ({ context, body }) =>
+    endSession(context, body.sessionId)
+  ),
 ];

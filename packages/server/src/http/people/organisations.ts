@@ -1,6 +1,8 @@
 // Organisations.
 import { organisationApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
+import { downloadOrganisation } from '../../services/organisationData/download';
+import { eraseOrganisation } from '../../services/organisationData/erase';
 import {
   createOrganisation,
   updateOrganisation,
@@ -12,5 +14,15 @@ export const organisationRoutes = [
   ),
   serve(organisationApi.update, ({ context, actor, body }) =>
     updateOrganisation(context, actor, body)
+  ),
+  serve(organisationApi.download, ({ context, actor, response }) =>
+    downloadOrganisation(
+      context,
+      actor.orgId,
+      response.attachment('vanward.zip')
+    )
+  ),
+  serve(organisationApi.erase, ({ context, actor, query }) =>
+    eraseOrganisation(context, actor, query.name)
   ),
 ];

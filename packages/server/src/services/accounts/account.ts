@@ -10,7 +10,7 @@ import {
   signInCodes,
   users,
 } from '../../db/schema';
-import type { Actor } from '../actor';
+import type { Actor, SignedInUser } from '../actor';
 import { conflict, notFound } from '../errors';
 import { changeOrg } from '../../db/changeOrg';
 import { eraseLocations } from '../locations/erase';
@@ -22,10 +22,12 @@ import {
 } from '../rows/memberRows';
 import { changeMembership } from '../team/membership';
 import { readOrganisation } from '../rows/organisationRows';
+import { isSignUpOpen } from '../team/signUp';
+import { findShutOut } from './shutOut';
 
 export async function readAccount(
   context: ServerContext,
-  userId: string
+  { id: userId, tokenHash }: SignedInUser
 ): Promise<Account> {
   const { db } = context;
   const isMembership = and(
@@ -36,6 +38,7 @@ export async function readAccount(
     .select({
       email: users.email,
       passwordHash: users.passwordHash,
+      mayReplace: users.mayReplaceOrganisation,
       welcomeFrom: members.welcomeFrom,
     })
     .from(users)
@@ -50,6 +53,10 @@ export async function readAccount(
     member,
     organisation: member && (await readOrganisation(db, member.orgId)),
     invites: member ? [] : await listOfferedInvites(context, userId),
+    shutOut: member ? null : await findShutOut(context, userId, user.email),
+    mayCreateOrganisation:
+      !member && (user.mayReplace || (await isSignUpOpen(context))),
+    sessionId: tokenHash,
   };
 }
 
@@ -95,13 +102,13 @@ const NAMELESS: MemberChanges = {
 /** The member rows stay, nameless, because task history and proof refer to them. */
 export async function eraseAccount(
   context: ServerContext,
-  userId: string,
+  user: SignedInUser,
   actor: Actor | null
 ) {
   const { db } = context;
   // First, since a last admin is refused and must then lose nothing.
   if (actor) await leaveOrganisation(context, actor);
-  const { email } = await readAccount(context, userId);
+  const { email } = await readAccount(context, user);
   // By address, which also finds them where they were only invited.
   for (const member of await db
     .select()
@@ -117,7 +124,7 @@ export async function eraseAccount(
     });
   }
   await inTransaction(db, async tx => {
-    await tx.delete(users).where(eq(users.id, userId));
+    await tx.delete(users).where(eq(users.id, user.id));
     await tx.delete(invites).where(eq(invites.email, email));
     await tx.delete(signInCodes).where(eq(signInCodes.email, email));
   });

@@ -1,16 +1,17 @@
 // One-time codes and links, which prove that someone reads an address's mail.
 import { randomInt } from 'node:crypto';
 import * as argon2 from '@node-rs/argon2';
-import { CODE_LENGTH, MINUTE_MS } from '@vanward/shared';
+import { CODE_LENGTH, CODE_LIFETIME_MIN, MINUTE_MS } from '@vanward/shared';
 import { and, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow, type Queryable } from '../../db/database';
 import { signInCodes } from '../../db/schema';
-import { ApiError } from '../errors';
+import { ApiError, invalidField } from '../errors';
+import { MailRefusal } from '../mail/channels';
 import { composeMail } from '../mail/letter';
 import { hashSecret, makeSecret } from '../secrets';
+import { isSignUpOpen, maySignIn } from '../team/signUp';
 
-const LIFETIME_MIN = 10;
 const TRIES_PER_CODE = 5;
 
 const isNewestFor = (db: Queryable, email: string) =>
@@ -22,17 +23,15 @@ const isNewestFor = (db: Queryable, email: string) =>
       .where(eq(signInCodes.email, email))
   );
 
-/** Gives the request fresh secrets and mails them, unless it has lapsed or a newer one has replaced it. */
-export async function mailCode(
-  { db, clock, mail, settings }: ServerContext,
-  codeId: number
-) {
+/** Gives the request fresh secrets and mails them, unless it has lapsed, is a stranger's or has been replaced. */
+async function mailCode(context: ServerContext, codeId: number) {
+  const { db, clock, mail, settings } = context;
   const isLive = and(
     eq(signInCodes.id, codeId),
     gt(signInCodes.expiresAt, clock.now())
   );
   const [request] = await db.select().from(signInCodes).where(isLive);
-  if (!request) return;
+  if (!request || !(await maySignIn(context, request.email))) return;
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const link = makeSecret();
@@ -52,28 +51,62 @@ export async function mailCode(
         label: 'Or sign in with this link',
         url: `${settings.PUBLIC_URL}/sign-in?link=${link}`,
       },
-      footnote: `It works once, for ${LIFETIME_MIN} minutes. If you did not ask for it, ignore this mail.`,
+      footnote: `It works once, for ${CODE_LIFETIME_MIN} minutes. If you did not ask for it, ignore this mail.`,
     })
   );
 }
 
-/** Does the same whether or not the address has an account. */
+function explainRefusal({ status, cause }: MailRefusal) {
+  return status === 'address_refused'
+    ? invalidField(
+        'email',
+        'The mail server refused this address. Check its spelling.'
+      )
+    : new ApiError(
+        502,
+        'mail_refused',
+        'This server cannot send mail, so no code was sent. Sign in with your password, or tell whoever runs it.',
+        { cause }
+      );
+}
+
+/**
+ * Answers alike, and as fast, whether or not the address has an account. So a closed
+ * server only checks that it could send mail, and leaves it to a job to decide who gets one.
+ */
 export async function requestCode(context: ServerContext, email: string) {
-  const { db, clock, jobs, limits, log } = context;
+  const { db, clock, jobs, limits, log, mail } = context;
   await limits.codeMails.spend(email);
-  const expiresAt = new Date(clock.now().getTime() + LIFETIME_MIN * MINUTE_MS);
-  const { id } = onlyRow(
+  const expiresAt = new Date(
+    clock.now().getTime() + CODE_LIFETIME_MIN * MINUTE_MS
+  );
+  const { id: codeId } = onlyRow(
     await db.insert(signInCodes).values({ email, expiresAt }).returning()
   );
+  const isOpen = await isSignUpOpen(context);
+  let delayed = false;
   try {
-    await mailCode(context, id);
-    return { delayed: false };
+    await (isOpen ? mailCode(context, codeId) : mail.check());
   } catch (err) {
+    if (err instanceof MailRefusal) {
+      // An earlier code is then still the newest, and goes on working.
+      await db.delete(signInCodes).where(eq(signInCodes.id, codeId));
+      await limits.codeMails.refund(email);
+      throw explainRefusal(err);
+    }
     log.warn({ err }, 'A sign-in mail will be retried');
-    await jobs.enqueue('mail-code', { codeId: id });
-    return { delayed: true };
+    delayed = true;
   }
+  if (delayed || !isOpen) await jobs.enqueue('mail-code', { codeId });
+  return isOpen ? { delayed } : { delayed, invitedOnly: true as const };
 }
+
+/** As a job, which is run again after a delay and not after a refusal. */
+export const mailQueuedCode = (context: ServerContext, codeId: number) =>
+  mailCode(context, codeId).catch((err: unknown) => {
+    if (!(err instanceof MailRefusal)) throw err;
+    context.log.warn({ err }, 'The mail server refused a sign-in mail');
+  });
 
 /** Deleting is what lets only one of two racing callers through. */
 async function useUp({ db, clock, limits }: ServerContext, which: SQL) {

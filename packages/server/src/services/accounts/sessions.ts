@@ -12,11 +12,8 @@ import {
   sessions,
 } from '../../db/schema';
 import { sharedRead } from '../../db/sharedRead';
-import type { Caller, SignedInUser } from '../actor';
-import { hashSecret, makeSecret } from '../secrets';
-
-/** Session tokens never hold a dot, so the two kinds cannot be mistaken. */
-export const API_KEY_PREFIX = 'vwk.';
+import type { Caller } from '../actor';
+import { API_KEY_PREFIX, hashSecret, makeSecret } from '../secrets';
 
 const IDLE_SESSION_MS = 90 * DAY_MS;
 
@@ -139,14 +136,13 @@ export async function startSession(
   userId: string
 ) {
   const token = makeSecret();
-  await db
-    .insert(sessions)
-    .values({ tokenHash: hashSecret(token), userId, usedAt: clock.now() });
-  return token;
+  const tokenHash = hashSecret(token);
+  await db.insert(sessions).values({ tokenHash, userId, usedAt: clock.now() });
+  return { token, user: { id: userId, tokenHash } };
 }
 
-export async function endSession({ db }: ServerContext, user: SignedInUser) {
-  await db.delete(sessions).where(eq(sessions.tokenHash, user.tokenHash));
+export async function endSession({ db }: ServerContext, tokenHash: string) {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
 export async function sweepIdleSessions({ db, clock }: ServerContext) {

@@ -5,7 +5,7 @@ import { onlyRow } from '../../db/database';
 import { users } from '../../db/schema';
 import { ApiError } from '../errors';
 import { acceptInvite } from '../team/invites';
-import { checkSignUpIsOpen } from '../team/organisations';
+import { invitedOnly, maySignIn } from '../team/signUp';
 import { readAccount } from './account';
 import { redeemCode, redeemLink } from './codes';
 import { checkPassword } from './passwords';
@@ -32,8 +32,10 @@ async function findOrMakeUser({ db, clock }: ServerContext, email: string) {
 
 /** For an address that has been proved. */
 export async function openSession(context: ServerContext, email: string) {
+  if (!(await maySignIn(context, email))) throw invitedOnly();
   const userId = await findOrMakeUser(context, email);
-  let account = await readAccount(context, userId);
+  const { token, user } = await startSession(context, userId);
+  let account = await readAccount(context, user);
   const [invite, ...otherInvites] = account.invites;
   if (invite && otherInvites.length === 0) {
     await acceptInvite(context, userId, invite.id, { chosen: false }).catch(
@@ -42,10 +44,9 @@ export async function openSession(context: ServerContext, email: string) {
         if (!(error instanceof ApiError)) throw error;
       }
     );
-    account = await readAccount(context, userId);
+    account = await readAccount(context, user);
   }
-  if (!account.member && !invite) await checkSignUpIsOpen(context);
-  return { ...account, token: await startSession(context, userId) };
+  return { ...account, token };
 }
 
 export const signIn = async (

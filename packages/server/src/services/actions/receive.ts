@@ -6,10 +6,10 @@ import {
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Actor } from '../actor';
-import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { changeOrg } from '../../db/changeOrg';
 import { currentEra, readCursor } from '../../db/cursor';
 import { mayRead, showTasks, type TaskRow } from '../rows/taskRows';
-import { readOrganisation } from '../rows/organisationRows';
+import { queueOnTheWay } from '../mail/onTheWay';
 import { enactVerdict } from './enact';
 import { openLedger, saveLedger, type Ledger } from './ledger';
 import { NO_SUCH_TASK, settleDispatcherStep, settleDriverStep } from './settle';
@@ -60,28 +60,13 @@ function answerAction(batch: Batch, action: TaskAction): ActionResult {
   return answer;
 }
 
-const startedWithClientMail = ({ newEvents, tasks }: Ledger) =>
-  newEvents
-    .filter(
-      event =>
-        event.toState === 'en_route' &&
-        !event.recorded &&
-        tasks.get(event.taskId)?.clientEmail
-    )
-    .map(event => event.taskId);
-
-async function mailTrackingLinks(change: OrgChange, taskIds: string[]) {
-  const { tx, orgId } = change;
-  if (
-    taskIds.length === 0 ||
-    !(await readOrganisation(tx, orgId)).mailTrackingLinks
-  )
-    return;
-  await change.enqueue(
-    'mail-tracking-link',
-    [...new Set(taskIds)].map(taskId => ({ orgId, taskId }))
+/** The tasks for which a driver has just set off. */
+const startedTasks = (rows: TaskRow[], { newEvents }: Ledger) =>
+  rows.filter(
+    ({ id, state }) =>
+      state === 'en_route' &&
+      newEvents.some(event => event.taskId === id && !event.recorded)
   );
-}
 
 export async function receiveActions(
   context: ServerContext,
@@ -96,7 +81,7 @@ export async function receiveActions(
       answerAction({ ledger, actor, era, now }, action)
     );
     const { rows, routes } = await saveLedger(change, actor, ledger);
-    await mailTrackingLinks(change, startedWithClientMail(ledger));
+    await queueOnTheWay(change, startedTasks(rows, ledger));
     const readable = rows.filter(row => mayRead(actor, row, now));
     return { results, tasks: await showTasks(tx, readable, routes) };
   });

@@ -1,8 +1,8 @@
 // Deletes stored files that no document or proof names.
 import { DAY_MS, idSchema } from '@vanward/shared';
-import { inArray, min } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { documents, organisations, proofs } from '../../db/schema';
+import { documents, installation, proofs } from '../../db/schema';
 
 const BATCH_SIZE = 1000;
 
@@ -25,9 +25,9 @@ async function removeUnnamed({ db, files }: ServerContext, keys: string[]) {
  */
 export async function sweepOrphanedFiles(context: ServerContext) {
   const [first] = await context.db
-    .select({ at: min(organisations.createdAt) })
-    .from(organisations);
-  if (!first?.at) return;
+    .select({ at: installation.firstOrganisationAt })
+    .from(installation);
+  if (!first) return;
   const cutoff = new Date(context.clock.now().getTime() - DAY_MS);
   const batch: string[] = [];
   for await (const key of context.files.keysWrittenBetween(first.at, cutoff)) {

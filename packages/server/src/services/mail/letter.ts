@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { BRAND } from '../brand';
 import type { Mail } from './channels';
 
-interface Letter {
+export interface Letter {
   to: string;
   subject: string;
   paragraphs: string[];

@@ -1,62 +1,60 @@
 // API keys. Only a hash is stored, so a secret is shown once.
 import type { ApiKey } from '@vanward/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { onlyRow } from '../../db/database';
-import { apiKeys } from '../../db/schema';
-import { API_KEY_PREFIX } from '../accounts/sessions';
+import { changeOrg } from '../../db/changeOrg';
+import { onlyRow, type Queryable } from '../../db/database';
+import { apiKeys, members } from '../../db/schema';
 import type { Actor } from '../actor';
-import { invalidField, notFound } from '../errors';
-import { hashSecret, makeSecret } from '../secrets';
+import { ApiError, invalidField, notFound } from '../errors';
+import { readMember } from '../rows/memberRows';
+import { API_KEY_PREFIX, hashSecret, makeSecret } from '../secrets';
 
 const MAX_KEYS = 100;
 
-const presentKey = ({
-  id,
-  name,
-  hint,
-  createdAt,
-}: typeof apiKeys.$inferSelect): ApiKey => ({
-  id,
-  name,
-  hint,
-  createdAt: createdAt.toISOString(),
-});
-
-export async function listApiKeys({ db }: ServerContext, { orgId }: Actor) {
+async function selectKeys(db: Queryable, where: SQL): Promise<ApiKey[]> {
+  const { id, name, hint, createdAt } = apiKeys;
   const rows = await db
-    .select()
+    .select({ id, name, hint, createdAt, madeBy: members.name })
     .from(apiKeys)
-    .where(eq(apiKeys.orgId, orgId))
-    .orderBy(apiKeys.createdAt);
-  return rows.map(presentKey);
+    .innerJoin(members, eq(members.id, apiKeys.memberId))
+    .where(where)
+    .orderBy(createdAt);
+  return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-export async function createApiKey(
-  { db, clock }: ServerContext,
+export const listApiKeys = ({ db }: ServerContext, { orgId }: Actor) =>
+  selectKeys(db, eq(apiKeys.orgId, orgId));
+
+/** Under the organisation's lock, so that neither parallel requests pass the limit nor a key outlives a demotion under way. */
+export const createApiKey = (
+  context: ServerContext,
   { orgId, memberId }: Actor,
   name: string
-) {
-  if ((await db.$count(apiKeys, eq(apiKeys.orgId, orgId))) >= MAX_KEYS) {
-    throw invalidField(
-      'name',
-      `An organisation can have ${MAX_KEYS} keys. Revoke one first.`
-    );
-  }
-  const secret = API_KEY_PREFIX + makeSecret();
-  const rows = await db
-    .insert(apiKeys)
-    .values({
+) =>
+  changeOrg(context, orgId, async ({ tx, now }) => {
+    const { active, role } = await readMember(tx, memberId);
+    if (!active || role !== 'admin')
+      throw new ApiError(403, 'forbidden', 'You are no longer an admin');
+    if ((await tx.$count(apiKeys, eq(apiKeys.orgId, orgId))) >= MAX_KEYS) {
+      throw invalidField(
+        'name',
+        `An organisation can have ${MAX_KEYS} keys. Revoke one first.`
+      );
+    }
+    const secret = API_KEY_PREFIX + makeSecret();
+    const secretHash = hashSecret(secret);
+    await tx.insert(apiKeys).values({
       orgId,
       memberId,
       name,
-      secretHash: hashSecret(secret),
+      secretHash,
       hint: secret.slice(-4),
-      createdAt: clock.now(),
-    })
-    .returning();
-  return { ...presentKey(onlyRow(rows)), secret };
-}
+      createdAt: now,
+    });
+    const made = await selectKeys(tx, eq(apiKeys.secretHash, secretHash));
+    return { ...onlyRow(made), secret };
+  });
 
 export async function revokeApiKey(
   { db }: ServerContext,

@@ -1,20 +1,20 @@
 // Invites: made by an admin, mailed, then accepted, revoked or left to expire.
 import {
   DAY_MS,
+  formatCount,
   hasJoined,
   type Invite,
   type ParsedInput,
-  type Role,
   type teamApi,
 } from '@vanward/shared';
 import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow } from '../../db/database';
-import { invites, members, organisations, users } from '../../db/schema';
+import { invites, mails, members, organisations, users } from '../../db/schema';
 import type { Actor } from '../actor';
 import { invalidField, notFound } from '../errors';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
-import { composeMail } from '../mail/letter';
+import { queueMails } from '../mail/outgoing';
 import {
   changeMembership,
   enrol,
@@ -22,25 +22,25 @@ import {
   joinOrganisation,
 } from './membership';
 
-const LIFETIME_DAYS = 14;
-const AS_ROLE: Record<Role, string> = {
-  admin: 'an admin',
-  dispatcher: 'a dispatcher',
-  driver: 'a driver',
-};
+export const INVITE_LIFETIME_DAYS = 14;
+const MAX_TEAM_SIZE = 2000;
 
 const isPending = eq(invites.status, 'pending');
 
-const presentInvite = ({
-  invitedBy: _invitedBy,
-  ...row
-}: typeof invites.$inferSelect): Invite => ({
+const presentInvite = (
+  { invitedBy: _invitedBy, ...row }: typeof invites.$inferSelect,
+  mailStatus: Invite['mailStatus']
+): Invite => ({
   ...row,
+  mailStatus,
   createdAt: row.createdAt.toISOString(),
   expiresAt: row.expiresAt.toISOString(),
 });
 
-const selectOffers = ({ db, clock }: ServerContext, where: SQL | undefined) =>
+export const selectOffers = (
+  { db, clock }: ServerContext,
+  where: SQL | undefined
+) =>
   db
     .select({
       invite: invites,
@@ -70,7 +70,7 @@ async function saveInvite(
     ...draft,
     invitedBy,
     createdAt: now,
-    expiresAt: new Date(now.getTime() + LIFETIME_DAYS * DAY_MS),
+    expiresAt: new Date(now.getTime() + INVITE_LIFETIME_DAYS * DAY_MS),
   };
   const rows = await tx
     .insert(invites)
@@ -94,6 +94,24 @@ async function dropInvitedDriver(
     await changeMembership(change, byMemberId, member.id, { active: false });
 }
 
+async function checkTeamSize({ tx, orgId }: OrgChange) {
+  const addresses = tx
+    .select({ email: members.email })
+    .from(members)
+    .where(and(eq(members.orgId, orgId), eq(members.active, true)))
+    .union(
+      tx
+        .select({ email: invites.email })
+        .from(invites)
+        .where(and(eq(invites.orgId, orgId), isPending))
+    );
+  if ((await tx.$count(addresses.as('addresses'))) > MAX_TEAM_SIZE)
+    throw invalidField(
+      'email',
+      `A team can have ${formatCount(MAX_TEAM_SIZE)} people, those invited included`
+    );
+}
+
 /** A new driver is a member at once, so that their route can be planned before they sign in. */
 export async function createInvite(
   context: ServerContext,
@@ -112,41 +130,24 @@ export async function createInvite(
     const { email, role, name } = known ? draft : saved;
     if (role === 'driver' && !known?.authUserId)
       await enrol(change, { email, role, name, authUserId: null });
-    await change.enqueue('mail-invite', [{ inviteId: saved.id }]);
+    await change.tx.delete(mails).where(eq(mails.inviteId, saved.id));
+    await queueMails(change, [
+      { kind: 'invite', recipient: email, inviteId: saved.id },
+    ]);
+    await checkTeamSize(change);
     return saved;
   });
-  return presentInvite(invite);
-}
-
-export async function mailInvite(context: ServerContext, inviteId: string) {
-  const [offer] = await selectOffers(context, eq(invites.id, inviteId));
-  if (!offer) return;
-  const { invite, inviterName, organisationName } = offer;
-  const server = context.settings.PUBLIC_URL;
-  await context.mail.send(
-    composeMail({
-      to: invite.email,
-      subject: `Join ${organisationName} on Vanward`,
-      paragraphs: [
-        `${inviterName} has invited you to ${organisationName} as ${AS_ROLE[invite.role]}. Sign in with this e-mail address to join.`,
-        `In the phone app, your firm's server is ${server}`,
-      ],
-      action: {
-        label: 'Accept the invite',
-        url: `${server}/sign-in?${new URLSearchParams({ email: invite.email }).toString()}`,
-      },
-      footnote: `The invite lasts ${LIFETIME_DAYS} days. If you do not know this firm, ignore this mail.`,
-    })
-  );
+  return presentInvite(invite, 'waiting');
 }
 
 export async function listInvites({ db }: ServerContext, { orgId }: Actor) {
   const rows = await db
-    .select()
+    .select({ invite: invites, mailStatus: mails.status })
     .from(invites)
+    .leftJoin(mails, eq(mails.inviteId, invites.id))
     .where(and(eq(invites.orgId, orgId), isPending))
     .orderBy(desc(invites.createdAt));
-  return rows.map(presentInvite);
+  return rows.map(row => presentInvite(row.invite, row.mailStatus));
 }
 
 export const revokeInvite = (

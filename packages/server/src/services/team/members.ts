@@ -9,7 +9,13 @@ import {
 } from '@vanward/shared';
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { diagnostics, members, sessions, tasks } from '../../db/schema';
+import {
+  apiKeys,
+  diagnostics,
+  members,
+  sessions,
+  tasks,
+} from '../../db/schema';
 import type { Actor } from '../actor';
 import { changeOrg } from '../../db/changeOrg';
 import { listInvites } from './invites';
@@ -26,9 +32,13 @@ export async function listTeam(
 ): Promise<TeamMember[]> {
   const { db } = context;
   const { orgId } = actor;
-  const [team, pending, reports, workloads] = await Promise.all([
+  const [team, pending, keys, reports, workloads] = await Promise.all([
     selectMembers(db, eq(members.orgId, orgId)),
     listInvites(context, actor),
+    db
+      .select({ memberId: apiKeys.memberId })
+      .from(apiKeys)
+      .where(eq(apiKeys.orgId, orgId)),
     db
       .select()
       .from(diagnostics)
@@ -60,15 +70,18 @@ export async function listTeam(
     ])
   );
   const workloadOf = new Map(workloads.map(row => [row.driverId, row]));
-  const expiryOf = new Map(pending.map(row => [row.email, row.expiresAt]));
+  const inviteOf = new Map(pending.map(invite => [invite.email, invite]));
 
   const listed = team.filter(member => member.active || hasJoined(member));
   return listed.map(member => {
     const report = reportOf.get(member.id) ?? null;
+    const invite = inviteOf.get(member.email);
     const workload = workloadOf.get(member.id);
     return {
       ...member,
-      inviteExpiresAt: expiryOf.get(member.email) ?? null,
+      inviteExpiresAt: invite?.expiresAt ?? null,
+      inviteMailStatus: invite?.mailStatus ?? null,
+      apiKeyCount: keys.filter(key => key.memberId === member.id).length,
       diagnostics: report,
       openTaskCount: workload?.open ?? 0,
       mayHoldUnsentWork: Boolean(

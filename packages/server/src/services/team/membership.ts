@@ -104,7 +104,7 @@ async function stopBeingAdmin({ tx, orgId }: OrgChange, memberId: string) {
   if (admins === 1)
     throw conflict(
       'last_admin',
-      'An organisation needs an admin. Make someone else an admin first.'
+      'An organisation needs an admin. Make someone else an admin first, or delete the organisation in Settings.'
     );
   // They have seen these secrets, which act in their name.
   await tx.delete(apiKeys).where(eq(apiKeys.memberId, memberId));
@@ -126,16 +126,8 @@ async function reactivate(
   );
 }
 
-/** A driver who has not signed in is a member only for as long as their invite stands. */
-async function withdrawInvite(
-  { tx, orgId }: OrgChange,
-  { email, active }: MemberRow
-) {
-  if (active)
-    throw conflict(
-      'only_invited',
-      'They have not signed in yet. Invite them again in the new role.'
-    );
+/** An invite left standing would let someone back in after they were deactivated. */
+async function revokeInviteOf({ tx, orgId }: OrgChange, email: string) {
   await tx
     .update(invites)
     .set({ status: 'revoked' })
@@ -166,8 +158,13 @@ export async function changeMembership(
     !(after.active && after.role === role);
 
   if (stopsBeing('admin')) await stopBeingAdmin(change, memberId);
-  if (stopsBeing('driver') && !before.authUserId)
-    await withdrawInvite(change, after);
+  if (stopsBeing('driver') && after.active && !before.authUserId)
+    throw conflict(
+      'only_invited',
+      'They have not signed in yet. Invite them again in the new role.'
+    );
+  if (after.active !== before.active)
+    await revokeInviteOf(change, before.email);
   if (stopsBeing('driver')) await releaseDriver(change, byMemberId, memberId);
   if (after.active && !before.active) await reactivate(change, before);
   await saveMember(change, memberId, changes);

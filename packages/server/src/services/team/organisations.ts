@@ -5,27 +5,15 @@ import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
 import { changeCounters, organisations } from '../../db/schema';
 import type { Actor } from '../actor';
-import { ApiError } from '../errors';
 import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
 import { joinOrganisation } from './membership';
-
-/** A closed server still lets its first organisation be made. */
-export async function checkSignUpIsOpen({ db, settings }: ServerContext) {
-  if (settings.SIGN_UP === 'open' || (await db.$count(organisations)) === 0)
-    return;
-  throw new ApiError(
-    403,
-    'invited_only',
-    'This server is for invited people only. Ask your admin for an invite.'
-  );
-}
+import { claimNewOrganisation } from './signUp';
 
 export async function createOrganisation(
   context: ServerContext,
   userId: string,
   draft: ParsedInput<typeof organisationApi.create>['body']
 ) {
-  await checkSignUpIsOpen(context);
   const id = randomUUID();
   const createdAt = context.clock.now();
   return changeOrg(
@@ -36,6 +24,7 @@ export async function createOrganisation(
       return readOrganisation(change.tx, id);
     },
     async tx => {
+      await claimNewOrganisation(context, tx, userId);
       await tx
         .insert(organisations)
         .values({ ...draft, id, createdAt, seq: 0 });

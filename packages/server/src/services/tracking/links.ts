@@ -1,12 +1,10 @@
-// Making, mailing and revoking tracking links, and when they lapse.
+// Making and revoking tracking links, and when they lapse.
 import { addDays, DAY_MS, isOpen, toMillis } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { trackingLinks } from '../../db/schema';
-import { composeMail } from '../mail/letter';
 import { hashSecret, makeSecret } from '../secrets';
 import { loadTask, type TaskRow } from '../rows/taskRows';
-import { readOrganisation } from '../rows/organisationRows';
 
 const GRACE_MS = 2 * DAY_MS;
 
@@ -58,25 +56,4 @@ export async function revokeTrackingLinks(
   await db
     .delete(trackingLinks)
     .where(isLinkOf(await loadTask(db, orgId, taskId)));
-}
-
-/** A Start that arrives late from an offline phone, its task long done, mails nobody. */
-export async function mailTrackingLink(
-  context: ServerContext,
-  orgId: string,
-  taskId: string
-) {
-  const task = await loadTask(context.db, orgId, taskId);
-  if (task.state !== 'en_route' || !task.clientEmail) return;
-  const { name } = await readOrganisation(context.db, orgId);
-  const { url } = await createTrackingLink(context, orgId, taskId);
-  await context.mail.send(
-    composeMail({
-      to: task.clientEmail,
-      subject: `${name} is on the way`,
-      paragraphs: [`A driver from ${name} has set off for ${task.address}.`],
-      action: { label: 'See when they arrive', url },
-      footnote: 'The link stops working two days after the visit.',
-    })
-  );
 }

@@ -6,6 +6,7 @@ import { organisationSchema } from './organisations';
 import { memberNameSchema, memberSchema, roleSchema } from './team';
 
 export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MIN = 10;
 
 export const passwordSchema = z
   .string('Enter a password')
@@ -29,6 +30,16 @@ const accountSchema = z.object({
   welcomeFrom: z.string().nullable(),
   /** What someone without an organisation can choose from. */
   invites: z.array(offeredInviteSchema),
+  /** Why someone without an organisation is not in the one that they may expect. */
+  shutOut: z
+    .object({
+      reason: z.enum(['deactivated', 'invite_expired']),
+      organisationName: z.string(),
+    })
+    .nullable(),
+  mayCreateOrganisation: z.boolean(),
+  /** Ends this session, and can do nothing else. */
+  sessionId: z.string(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -57,8 +68,12 @@ export const authApi = {
     summary: 'Mail a one-time code and sign-in link',
     access: 'public',
     body: z.object({ email: emailSchema }),
-    /** `delayed`: the mail server did not take it yet, and it will be retried. */
-    response: z.object({ delayed: z.boolean() }),
+    response: z.object({
+      /** The mail server did not take it yet, and it will be retried. */
+      delayed: z.boolean(),
+      /** Only an address with an account or an invite is mailed, and the answer does not say which this is. */
+      invitedOnly: z.literal(true).optional(),
+    }),
     status: 202,
   }),
   signIn: endpoint({
@@ -74,6 +89,13 @@ export const authApi = {
     path: '/auth/sessions/current',
     summary: 'Sign out',
     access: 'user',
+  }),
+  endSession: endpoint({
+    method: 'post',
+    path: '/auth/sign-outs',
+    summary: 'End a session by its id, for a device that signed out offline',
+    access: 'public',
+    body: z.object({ sessionId: text(100) }),
   }),
 };
 

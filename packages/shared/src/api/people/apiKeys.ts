@@ -11,6 +11,8 @@ const apiKeySchema = apiKeyDraftSchema.extend({
   id: idSchema,
   /** The key's last characters, to tell keys apart. */
   hint: z.string(),
+  /** The name of the admin who made it. */
+  madeBy: z.string(),
   createdAt: instantSchema,
 });
 export type ApiKey = z.infer<typeof apiKeySchema>;

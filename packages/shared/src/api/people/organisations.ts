@@ -47,4 +47,29 @@ export const organisationApi = {
     body: organisationSettingsSchema.partial(),
     response: organisationSchema,
   }),
+  download: endpoint({
+    method: 'get',
+    path: '/exports/organisation',
+    summary: "Download all of your organisation's data and files",
+    access: 'admin',
+    produces: 'application/zip',
+  }),
+  erase: endpoint({
+    method: 'delete',
+    path: '/organisation',
+    summary: 'Delete your organisation, with all of its data and files',
+    access: 'admin',
+    /** The organisation's name, as proof that this is meant. */
+    query: organisationDraftSchema.pick({ name: true }),
+  }),
 };
+
+const plainName = (name: string) =>
+  name
+    .normalize()
+    .toLowerCase()
+    .replace(/[\s'‘’"“”]/g, '');
+
+/** Whatever its case, spacing and kind of quotation marks, which keyboards change unasked. */
+export const isNameOf = ({ name }: Organisation, typed: string) =>
+  plainName(typed) === plainName(name);

@@ -12,6 +12,7 @@ import {
   requiredText,
   wholeNumber,
 } from '../fields';
+import { mailStatusSchema } from './mails';
 
 export const ROLES = ['admin', 'dispatcher', 'driver'] as const;
 export type Role = (typeof ROLES)[number];
@@ -76,6 +77,9 @@ export const hasJoined = (member: Record<'authUserId' | 'leftAt', unknown>) =>
 
 const teamMemberSchema = memberSchema.extend({
   inviteExpiresAt: instantSchema.nullable(),
+  inviteMailStatus: mailStatusSchema.nullable(),
+  /** The keys that they made, which are revoked when they stop being an admin. */
+  apiKeyCount: z.int(),
   diagnostics: diagnosticsSchema.nullable(),
   openTaskCount: z.int(),
   /** Warn before deactivating: their phone may hold work that has not arrived. */
@@ -96,6 +100,8 @@ const inviteSchema = z.object({
   name: z.string().nullable(),
   role: roleSchema,
   status: z.enum(INVITE_STATUSES),
+  /** Null for an invite from before outcomes were recorded. */
+  mailStatus: mailStatusSchema.nullable(),
   createdAt: instantSchema,
   expiresAt: instantSchema,
 });

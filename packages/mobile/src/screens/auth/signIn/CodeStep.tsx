@@ -1,5 +1,6 @@
 // Takes the mailed code, and signs in as soon as it is whole.
-import { authApi, CODE_LENGTH } from '@vanward/shared';
+import { authApi, CODE_LENGTH, CODE_LIFETIME_MIN } from '@vanward/shared';
+import { useState } from 'react';
 import {
   FailureBanner,
   FieldFrame,
@@ -9,28 +10,33 @@ import {
 } from '../../../components/forms';
 import { Banner, Button } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
-import { useApiMutation } from '../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { ApiError } from '../../../services/ApiError';
 import { useAppDispatch } from '../../../store/hooks';
-import { signIn } from '../../../store/session/sessionThunks';
+import { requestCode, signIn } from '../../../store/session/sessionThunks';
+import type { AwaitedCode } from '../../../store/session/signInSlice';
 import AuthFrame from '../AuthFrame';
 import { breakable } from '../breakable';
 
-export interface MailedCode {
-  email: string;
-  delayed: boolean;
-}
-
-interface CodeStepProps extends MailedCode {
+interface CodeStepProps extends AwaitedCode {
   onBack: () => void;
 }
 
-export default function CodeStep({ email, delayed, onBack }: CodeStepProps) {
+function introOf({ email, delayed, invitedOnly }: AwaitedCode) {
+  const address = breakable(email);
+  if (invitedOnly)
+    return `If ${address} has an account or an invite here, it will get a six-digit code that works for ${CODE_LIFETIME_MIN} minutes. If none comes, ask your admin for an invite.`;
+  return delayed
+    ? `We are sending a six-digit code to ${address}. It works for ${CODE_LIFETIME_MIN} minutes.`
+    : `We sent a six-digit code to ${address}. It works for ${CODE_LIFETIME_MIN} minutes.`;
+}
+
+export default function CodeStep({ onBack, ...awaited }: CodeStepProps) {
+  const { email, delayed } = awaited;
   const { CodeInput } = useDevice();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
-  const [requestCode, mailing] = useApiMutation(authApi.requestCode);
+  const [mailing, setMailing] = useState(false);
   const { form, control, submit, busy, failure } = useZodForm(
     authApi.signIn.body,
     { email, code: '' },
@@ -52,18 +58,17 @@ export default function CodeStep({ email, delayed, onBack }: CodeStepProps) {
     form.setValue('code', digits);
     if (digits.length === CODE_LENGTH) submit();
   };
-  const handleResend = () => {
+  const handleResend = async () => {
     form.reset();
-    return attempt(
-      () => requestCode({ body: { email } }),
-      'A new code is on its way'
+    setMailing(true);
+    await attempt(
+      () => dispatch(requestCode(email)),
+      'Asked for a new code. Earlier ones no longer work.'
     );
+    setMailing(false);
   };
   return (
-    <AuthFrame
-      title="Check your mail"
-      intro={`We sent a six-digit code to ${breakable(email)}. It works for 10 minutes.`}
-    >
+    <AuthFrame title="Check your mail" intro={introOf(awaited)}>
       {delayed && (
         <Banner
           tone="progress"

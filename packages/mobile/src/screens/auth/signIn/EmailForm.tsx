@@ -1,5 +1,5 @@
 // Takes an e-mail address, then mails it a code or checks its password.
-import { authApi, emailSchema } from '@vanward/shared';
+import { emailSchema } from '@vanward/shared';
 import { useState } from 'react';
 import { z } from 'zod';
 import {
@@ -9,14 +9,12 @@ import {
   useZodForm,
 } from '../../../components/forms';
 import { Button } from '../../../components/ui';
-import { useApiMutation } from '../../../hooks/server/useApiMutation';
 import { useAppDispatch } from '../../../store/hooks';
-import { signIn } from '../../../store/session/sessionThunks';
-import type { MailedCode } from './CodeStep';
+import { requestCode, signIn } from '../../../store/session/sessionThunks';
 
 interface EmailFormProps {
   initialEmail: string;
-  onCodeMailed: (mailed: MailedCode) => void;
+  onCodeRequested: () => void;
 }
 
 const codeSchema = z.object({ email: emailSchema, password: z.string() });
@@ -26,17 +24,16 @@ const passwordSchema = codeSchema.extend({
 
 export default function EmailForm({
   initialEmail,
-  onCodeMailed,
+  onCodeRequested,
 }: EmailFormProps) {
   const dispatch = useAppDispatch();
-  const [requestCode] = useApiMutation(authApi.requestCode);
   const [byPassword, setByPassword] = useState(false);
   const { form, control, submit, busy, failure } = useZodForm(
     byPassword ? passwordSchema : codeSchema,
     { email: initialEmail, password: '' },
     async ({ email, password }) => {
       if (byPassword) await dispatch(signIn({ email, password }));
-      else onCodeMailed({ email, ...(await requestCode({ body: { email } })) });
+      else await dispatch(requestCode(email)).then(onCodeRequested);
     }
   );
 

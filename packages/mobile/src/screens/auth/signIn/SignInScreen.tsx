@@ -1,20 +1,24 @@
 // Signs in by mailed code, password or mailed link. A phone first asks for the server.
+import { CODE_LIFETIME_MIN, MINUTE_MS } from '@vanward/shared';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import Server from 'lucide-react-native/icons/server';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { FailureBanner } from '../../../components/forms';
-import { Banner, Card, ListRow, LoadingState } from '../../../components/ui';
+import { Banner, Card, ListRow } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
-import { errorMessage } from '../../../helpers/words/errorMessage';
+import { useNow } from '../../../hooks/useNow';
 import type { RootScreenProps } from '../../../navigation/rootRoutes';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import {
   selectServerUrl,
   selectSessionExpired,
 } from '../../../store/session/sessionSlice';
-import { signIn } from '../../../store/session/sessionThunks';
+import { selectAwaitedCode } from '../../../store/session/signInSlice';
 import AuthFrame from '../AuthFrame';
-import CodeStep, { type MailedCode } from './CodeStep';
+import { breakable } from '../breakable';
+import CodeStep from './CodeStep';
 import EmailForm from './EmailForm';
+import LinkStep from './LinkStep';
 import OpenInAppCard from './OpenInAppCard';
 import ServerStep from './ServerStep';
 
@@ -23,24 +27,19 @@ export default function SignInScreen({
   route,
 }: RootScreenProps<'SignIn'>) {
   const { email, link, server } = route.params ?? {};
-  const dispatch = useAppDispatch();
   const choosesServer = useDevice().serverUrl === null;
   const serverUrl = useAppSelector(selectServerUrl);
   const expired = useAppSelector(selectSessionExpired);
-  const [mailed, setMailed] = useState<MailedCode | null>(null);
-  const [typedEmail, setTypedEmail] = useState<string>();
+  const awaited = useAppSelector(selectAwaitedCode);
+  const now = useNow();
+  // An invite for another address comes before a code that is still awaited.
+  const [wentBack, setWentBack] = useState(
+    !!email && email.toLowerCase() !== awaited?.email
+  );
   const [linkFailure, setLinkFailure] = useState<string>();
 
   // A link only suggests a server: the driver sees the address before anything is sent there.
   const connecting = !serverUrl || (choosesServer && !!server);
-
-  useEffect(() => {
-    if (!link || connecting) return;
-    dispatch(signIn({ link })).catch((error: unknown) => {
-      setLinkFailure(errorMessage(error));
-      navigation.setParams({ link: undefined });
-    });
-  }, [dispatch, link, connecting, navigation]);
 
   if (connecting) {
     return (
@@ -53,21 +52,27 @@ export default function SignInScreen({
       />
     );
   }
-  if (link) return <LoadingState label="Signing you in" />;
-  if (mailed) {
-    const handleBack = () => {
-      setTypedEmail(mailed.email);
-      setMailed(null);
+  if (link) {
+    const handleRefused = (reason: string) => {
+      setLinkFailure(reason);
+      setWentBack(true);
+      navigation.setParams({ link: undefined });
     };
-    return <CodeStep {...mailed} onBack={handleBack} />;
+    return <LinkStep link={link} onRefused={handleRefused} />;
   }
+  const liveCode =
+    awaited && now - awaited.askedAtMs < CODE_LIFETIME_MIN * MINUTE_MS
+      ? awaited
+      : null;
+  if (liveCode && !wentBack)
+    return <CodeStep {...liveCode} onBack={() => setWentBack(true)} />;
   return (
     <AuthFrame
       title="Sign in"
       intro={
         email
           ? 'Confirm your e-mail address to join your team.'
-          : 'New here? A mailed code creates your account.'
+          : 'A mailed code signs you in. If you were invited, use the address that the invite came to.'
       }
     >
       {expired && (
@@ -76,9 +81,19 @@ export default function SignInScreen({
       <FailureBanner failure={linkFailure} />
       <EmailForm
         key={email}
-        initialEmail={typedEmail ?? email ?? ''}
-        onCodeMailed={setMailed}
+        initialEmail={email ?? awaited?.email ?? ''}
+        onCodeRequested={() => setWentBack(false)}
       />
+      {liveCode && (
+        <Card rows>
+          <ListRow
+            icon={MailOpen}
+            title="I already have a code"
+            detail={breakable(liveCode.email)}
+            onPress={() => setWentBack(false)}
+          />
+        </Card>
+      )}
       {choosesServer && (
         <Card rows>
           <ListRow

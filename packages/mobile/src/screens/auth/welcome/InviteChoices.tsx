@@ -17,7 +17,7 @@ export default function InviteChoices({ invites }: InviteChoicesProps) {
       <ListRow
         flush
         title={organisationName}
-        detail={`${inviterName} invited you as ${ROLE_WORDS[role].asOne}`}
+        detail={ROLE_WORDS[role].invitedBy(inviterName)}
       />
       <Button
         label="Join"

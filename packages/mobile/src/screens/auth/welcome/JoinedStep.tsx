@@ -21,7 +21,7 @@ export default function JoinedStep({ inviterName }: JoinedStepProps) {
   return (
     <AuthFrame
       title={`Welcome to ${name}`}
-      intro={`${inviterName} invited you to join as ${ROLE_WORDS[role].asOne}. ${role === 'driver' ? 'Your stops for each day will be here, in order.' : 'Plan the day and follow it from here.'}`}
+      intro={`${ROLE_WORDS[role].invitedBy(inviterName)} ${role === 'driver' ? 'Your stops for each day will be here, in order.' : 'Plan the day and follow it from here.'}`}
     >
       <Button
         large

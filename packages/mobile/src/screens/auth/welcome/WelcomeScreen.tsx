@@ -11,24 +11,24 @@ import { breakable } from '../breakable';
 import InviteChoices from './InviteChoices';
 import JoinedStep from './JoinedStep';
 import NewOrganisationForm from './NewOrganisationForm';
+import { welcomeWords } from './welcomeWords';
 
 const LOOK_FOR_INVITES_MS = 5000;
 
-const JOINING = {
-  title: 'Join your team',
-  intro: 'You can belong to one organisation at a time.',
-};
-const CREATING = {
-  title: 'Create your organisation',
-  intro:
-    'You will be its admin. Joining a team instead? Ask them for an invite, and it will appear here.',
-};
-
 export default function WelcomeScreen() {
-  const { email, member, welcomeFrom, invites } = useAccount();
+  const account = useAccount();
+  const {
+    email,
+    member,
+    welcomeFrom,
+    invites,
+    shutOut,
+    mayCreateOrganisation,
+  } = account;
+  const onlyCreates = invites.length === 0 && !shutOut;
   const dispatch = useAppDispatch();
   const exits = useAccountExits();
-  const [creating, setCreating] = useState(invites.length === 0);
+  const [creating, setCreating] = useState(onlyCreates);
 
   useEffect(() => {
     const timer = setInterval(
@@ -40,11 +40,10 @@ export default function WelcomeScreen() {
 
   if (member && welcomeFrom !== null)
     return <JoinedStep inviterName={welcomeFrom} />;
-  const invited = invites.length > 0;
   return (
-    <AuthFrame {...(invited ? JOINING : CREATING)}>
-      {invited && <InviteChoices invites={invites} />}
-      {invited && creating && (
+    <AuthFrame {...welcomeWords(account)}>
+      <InviteChoices invites={invites} />
+      {mayCreateOrganisation && creating && !onlyCreates && (
         <>
           <Divider />
           <AppText variant="title" level={2}>
@@ -52,15 +51,16 @@ export default function WelcomeScreen() {
           </AppText>
         </>
       )}
-      {creating || !invited ? (
-        <NewOrganisationForm />
-      ) : (
-        <Button
-          variant="plain"
-          label="Create my own organisation"
-          onPress={() => setCreating(true)}
-        />
-      )}
+      {mayCreateOrganisation &&
+        (creating || onlyCreates ? (
+          <NewOrganisationForm />
+        ) : (
+          <Button
+            variant="plain"
+            label="Create my own organisation"
+            onPress={() => setCreating(true)}
+          />
+        ))}
       <Divider />
       <AppText variant="detail" tone="neutral" centred>
         Signed in as {breakable(email)}

@@ -10,6 +10,7 @@ import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
 import FieldsSection from './FieldsSection';
 import { historyItems } from './historyItems';
+import MailsSection from './MailsSection';
 import ProofSection from './ProofSection';
 import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
@@ -34,6 +35,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
       </View>
       <ProofSection task={task} />
       <ClientSection task={task} />
+      <MailsSection task={task} />
       {!!task.notes && (
         <ScreenSection title="Notes">
           <Card>

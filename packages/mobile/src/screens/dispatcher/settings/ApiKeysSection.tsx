@@ -12,14 +12,14 @@ import {
   useConfirm,
 } from '../../../components/ui';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
-import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { useTeamQuery } from '../team/useTeamQuery';
 import ApiKeySheet from './ApiKeySheet';
 
 export default function ApiKeysSection() {
   const { timezone } = useOrganisation();
-  const { data, error, refetch } = useApiQuery(apiKeyApi.list, {});
+  const { data, error, refetch } = useTeamQuery(apiKeyApi.list, {});
   const [revoke] = useApiMutation(apiKeyApi.revoke, apiKeyApi.list);
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -37,7 +37,7 @@ export default function ApiKeysSection() {
   return (
     <ScreenSection
       title="API keys"
-      note="A key lets your own software do whatever a dispatcher can."
+      note="A key lets your own software do whatever a dispatcher can, for as long as its maker is an admin."
     >
       <Card rows>
         {!data && error && (
@@ -52,7 +52,7 @@ export default function ApiKeysSection() {
             key={key.id}
             icon={KeySquare}
             title={key.name}
-            detail={`Ends in ${key.hint} · Made ${formatDate(dateIn(key.createdAt, timezone), 'd LLL yyyy')}`}
+            detail={`Ends in ${key.hint} · Made by ${key.madeBy} on ${formatDate(dateIn(key.createdAt, timezone), 'd LLL yyyy')}`}
             aside={
               <Button
                 variant="secondary"

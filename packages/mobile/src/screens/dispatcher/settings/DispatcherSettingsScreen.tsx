@@ -2,6 +2,7 @@
 import { useMember } from '../../../hooks/useMembership';
 import SettingsScreen from '../../account/SettingsScreen';
 import ApiKeysSection from './ApiKeysSection';
+import DataSection from './DataSection';
 import OrganisationSection from './OrganisationSection';
 import PinsSection from './PinsSection';
 
@@ -12,6 +13,7 @@ export default function DispatcherSettingsScreen() {
       {admin && <OrganisationSection />}
       <PinsSection />
       {admin && <ApiKeysSection />}
+      {admin && <DataSection />}
     </SettingsScreen>
   );
 }

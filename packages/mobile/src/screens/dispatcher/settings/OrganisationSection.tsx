@@ -1,5 +1,5 @@
 // The settings that an admin makes for the whole organisation.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
@@ -47,7 +47,10 @@ export default function OrganisationSection() {
         <ListRow
           icon={MapPin}
           title="Location history"
-          value={countOf(organisation.locationRetentionDays, 'day')}
+          value={plural(organisation.locationRetentionDays, {
+            one: '1 day',
+            other: count => `${count} days`,
+          })}
           onPress={() => setSheet('retention')}
         />
         <SwitchRow

@@ -1,5 +1,5 @@
 // Changes how long drivers' location points are kept.
-import { countOf, organisationSettingsSchema } from '@vanward/shared';
+import { organisationSettingsSchema, plural } from '@vanward/shared';
 import { SaveSheet, NumberField, useZodForm } from '../../../components/forms';
 import { useConfirm } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -24,7 +24,11 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
         days >= organisation.locationRetentionDays ||
         (await confirm({
           title: 'Delete older locations?',
-          message: `Location points older than ${countOf(days, 'day')} will be deleted for good.`,
+          message: plural(days, {
+            one: 'Location points older than a day will be deleted for good.',
+            other: count =>
+              `Location points older than ${count} days will be deleted for good.`,
+          }),
           confirmLabel: 'Delete them',
           destructive: true,
         }));

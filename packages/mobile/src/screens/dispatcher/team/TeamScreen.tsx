@@ -1,5 +1,5 @@
 // The organisation's members and invites.
-import { countOf, teamApi } from '@vanward/shared';
+import { plural, teamApi } from '@vanward/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Van from 'lucide-react-native/icons/van';
@@ -64,12 +64,16 @@ export default function TeamScreen({
   );
   const opened = members.find(({ id }) => id === route.params?.memberId);
   const open = (memberId?: string) => navigation.setParams({ memberId });
+  const size = plural(active.length, {
+    one: '1 member',
+    other: count => `${count} members`,
+  });
   const handleInvite = () => setInviting(true);
 
   return (
     <ScreenFrame
       title="Team"
-      subtitle={`${countOf(active.length, 'member')} · ${active.filter(({ onShift }) => onShift).length} on shift`}
+      subtitle={`${size} · ${active.filter(({ onShift }) => onShift).length} on shift`}
       maxWidth={1360}
       actions={
         admin && (

@@ -1,12 +1,13 @@
 // What a member is doing, and why a driver's van may have gone quiet.
 import {
-  countOf,
   hasJoined,
   isFresh,
+  plural,
   toMillis,
   type TeamMember,
 } from '@vanward/shared';
 import type { Tone } from '../../../theme/themes';
+import { inviteTrouble } from './invites/inviteWords';
 
 const LOW_BATTERY = 0.1;
 
@@ -30,9 +31,10 @@ export function memberStatus(
     : { label: 'Off shift', tone: 'neutral' };
 }
 
-/** The likeliest cause of trouble with a driver's phone, and what to do about it. */
+/** The likeliest cause of trouble with a driver's invite or phone, and what to do about it. */
 export function diagnose(member: TeamMember, now: number) {
   if (!member.active || member.role !== 'driver') return null;
+  if (!hasJoined(member)) return inviteTrouble(member.inviteMailStatus);
   const { locationPermission, batteryLevel, unsentCount } =
     member.diagnostics ?? {};
   if (locationPermission === 'denied') {
@@ -63,7 +65,10 @@ export function diagnose(member: TeamMember, now: number) {
   }
   if (!unsentCount) return null;
   return {
-    message: `${countOf(unsentCount, 'item')} waiting to be sent`,
+    message: plural(unsentCount, {
+      one: '1 item waiting to be sent',
+      other: count => `${count} items waiting to be sent`,
+    }),
     detail: 'The phone keeps trying by itself.',
   };
 }

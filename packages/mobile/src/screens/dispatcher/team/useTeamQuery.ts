@@ -6,7 +6,7 @@ import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 
-/** Phones' reports do not wake the poll, as a change of member does. */
+/** Phones' reports, mails and keys do not wake the poll, as a change of member does. */
 const REFRESH_MS = 15_000;
 
 export function useTeamQuery<E extends Endpoint>(

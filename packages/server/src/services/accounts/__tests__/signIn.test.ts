@@ -139,6 +139,16 @@ describe('a session', () => {
     await person.get('/me').expect(401);
   });
 
+  test('ends by its id, which is no token', async () => {
+    const phone = await signedIn(server);
+    const desk = await signedIn(server, phone.email);
+    const { sessionId } = (await phone.get('/me')).body;
+    await apiClient(server.url, sessionId).get('/me').expect(401);
+    await server.nobody.post('/auth/sign-outs', { sessionId }).expect(204);
+    await phone.get('/me').expect(401);
+    await desk.get('/me').expect(200);
+  });
+
   test('lasts while it is used, and ends after 90 idle days', async () => {
     const [busy, idle] = [await signedIn(server), await signedIn(server)];
     server.clock.advance(60 * DAY_MS);

@@ -1,10 +1,9 @@
 // Invites someone by e-mail.
-import { inviteDraftSchema, memberNameSchema, teamApi } from '@vanward/shared';
+import { inviteDraftSchema, memberNameSchema } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
-import { useToast } from '../../../../components/ui';
-import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import RoleField from '../RoleField';
+import { useInvite } from './useInvite';
 
 interface InviteSheetProps {
   onClose: () => void;
@@ -18,16 +17,11 @@ const schema = inviteDraftSchema.extend({
 });
 
 export default function InviteSheet({ onClose }: InviteSheetProps) {
-  const toast = useToast();
-  const [invite] = useApiMutation(teamApi.invite, teamApi.listInvites);
+  const invite = useInvite();
   const { control, ...saving } = useZodForm(
     schema,
     { email: '', name: '', role: 'driver' },
-    async body => {
-      await invite({ body });
-      toast({ message: 'Invite sent', detail: body.email });
-      onClose();
-    }
+    body => invite(body).then(onClose)
   );
   return (
     <SaveSheet

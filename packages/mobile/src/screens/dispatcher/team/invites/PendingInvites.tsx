@@ -15,9 +15,11 @@ import {
 import { ROLE_WORDS } from '../../../../helpers/words/roles';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { useWide } from '../../../../hooks/useWide';
 import { useTeamQuery } from '../useTeamQuery';
-import { useRenewal } from './useRenewal';
+import { describeExpiry, inviteTrouble } from './inviteWords';
+import { useInvite } from './useInvite';
 
 interface PendingInvitesProps {
   /** Invited drivers are among these, and need no second row. */
@@ -26,7 +28,8 @@ interface PendingInvitesProps {
 }
 
 export default function PendingInvites({ listed, now }: PendingInvitesProps) {
-  const { describeExpiry, sendAgain } = useRenewal(now);
+  const { timezone } = useOrganisation();
+  const sendAgain = useInvite();
   const wide = useWide();
   const attempt = useAttempt();
   const { data, error, refetch } = useTeamQuery(teamApi.listInvites, {});
@@ -49,7 +52,7 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
     {
       label: 'Send again',
       icon: Send,
-      onPress: () => sendAgain({ email, role }),
+      onPress: () => attempt(() => sendAgain({ email, role })),
     },
     {
       label: 'Revoke',
@@ -64,6 +67,7 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
       <Card rows>
         {invites.map(invite => {
           const expired = toMillis(invite.expiresAt) <= now;
+          const trouble = inviteTrouble(invite.mailStatus);
           return (
             <ListRow
               key={invite.id}
@@ -71,12 +75,17 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
                 wide && (
                   <IconTile
                     icon={Mail}
-                    tone={expired ? 'progress' : 'neutral'}
+                    tone={expired || trouble ? 'progress' : 'neutral'}
                   />
                 )
               }
               title={invite.email}
-              detail={`${ROLE_WORDS[invite.role].label} · ${describeExpiry(invite.expiresAt)}`}
+              detail={
+                trouble
+                  ? `${trouble.message}\n${trouble.detail}`
+                  : `${ROLE_WORDS[invite.role].label} · ${describeExpiry(invite.expiresAt, now, timezone)}`
+              }
+              detailTone={trouble ? 'progress' : 'neutral'}
               trailing={
                 <MenuButton
                   label={`Invite for ${invite.email}`}

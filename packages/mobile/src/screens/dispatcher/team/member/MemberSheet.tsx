@@ -11,7 +11,10 @@ import {
   ListRow,
 } from '../../../../components/ui';
 import { ROLE_WORDS } from '../../../../helpers/words/roles';
-import { useRenewal } from '../invites/useRenewal';
+import { useAttempt } from '../../../../hooks/useAttempt';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { describeExpiry } from '../invites/inviteWords';
+import { useInvite } from '../invites/useInvite';
 import { diagnose, memberStatus } from '../memberStatus';
 import ProfileSheet from '../profile/ProfileSheet';
 import { describeProfile, VEHICLE_LOOKS } from '../profile/profileWords';
@@ -33,7 +36,9 @@ export default function MemberSheet({
   onClose,
 }: MemberSheetProps) {
   const [editing, setEditing] = useState<'role' | 'profile'>();
-  const { describeExpiry, sendAgain } = useRenewal(now);
+  const { timezone } = useOrganisation();
+  const attempt = useAttempt();
+  const invite = useInvite();
   const drives = member.role === 'driver';
   const trouble = diagnose(member, now);
   const edit = (part: typeof editing) =>
@@ -68,9 +73,11 @@ export default function MemberSheet({
           <ListRow
             icon={Send}
             title="Send the invite again"
-            detail={describeExpiry(member.inviteExpiresAt)}
+            detail={describeExpiry(member.inviteExpiresAt, now, timezone)}
             trailing={null}
-            onPress={() => sendAgain(member)}
+            onPress={() =>
+              attempt(() => invite({ email: member.email, role: member.role }))
+            }
           />
         )}
       </Card>

@@ -3,12 +3,14 @@ import {
   memberNameSchema,
   roleSchema,
   teamApi,
+  type Role,
   type TeamMember,
 } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { ROLE_WORDS } from '../../../../helpers/words/roles';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
+import { useMember } from '../../../../hooks/useMembership';
 import RoleField from '../RoleField';
 import { useStandDown } from './useStandDown';
 
@@ -19,26 +21,27 @@ interface RoleSheetProps {
 
 const schema = z.object({ name: memberNameSchema, role: roleSchema });
 
+/** What someone gives up with their role, if that calls for a question. */
+function lossOf(role: Role, isMe: boolean) {
+  if (role === 'driver') return 'They will no longer have a route.';
+  if (role === 'dispatcher') return null;
+  return isMe
+    ? 'You will no longer manage the team or the settings. Only another admin can make you one again.'
+    : 'They will no longer manage the team or the settings.';
+}
+
 export default function RoleSheet({ member, onClose }: RoleSheetProps) {
   const { id, name, role } = member;
+  const me = useMember();
   const [update] = useApiMutation(teamApi.update, teamApi.list);
   const standDown = useStandDown(member);
   const { control, ...saving } = useZodForm(
     schema,
     { name, role },
     async (values, changes) => {
-      const stopsDriving =
-        role === 'driver' && (changes.role ?? role) !== 'driver';
-      const title = `Make ${name} ${ROLE_WORDS[values.role].asOne}?`;
-      if (
-        stopsDriving &&
-        !(await standDown(
-          title,
-          'They will no longer have a route.',
-          'Change role'
-        ))
-      )
-        return;
+      const loss = changes.role && lossOf(role, id === me.id);
+      const question = ROLE_WORDS[values.role].change(name);
+      if (loss && !(await standDown(question, loss, 'Change role'))) return;
       await update({ params: { id }, body: changes });
       onClose();
     }

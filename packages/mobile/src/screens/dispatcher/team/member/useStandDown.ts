@@ -1,6 +1,7 @@
-// Asks before a member stops working, saying what becomes of their tasks and unsent work.
-import { countOf, teamApi, type TeamMember } from '@vanward/shared';
+// Asks before a member stops working, saying what becomes of their tasks, unsent work and API keys.
+import { plural, teamApi, type TeamMember } from '@vanward/shared';
 import { useConfirm } from '../../../../components/ui';
+import { apiKeyWarning } from '../../../../helpers/words/apiKeyWarning';
 import { useHttp } from '../../../../hooks/server/useHttp';
 
 export function useStandDown(member: TeamMember) {
@@ -9,18 +10,18 @@ export function useStandDown(member: TeamMember) {
   return async (title: string, consequence: string, confirmLabel: string) => {
     // The warning must be about the phone as it is now.
     const { members } = await http.call(teamApi.list, {});
-    const { openTaskCount, mayHoldUnsentWork } =
+    const { openTaskCount, mayHoldUnsentWork, apiKeyCount } =
       members.find(({ id }) => id === member.id) ?? member;
-    const tasks =
-      openTaskCount > 0
-        ? ` ${countOf(openTaskCount, 'open task')} will return to Unassigned.`
-        : '';
+    const tasks = plural(openTaskCount, {
+      one: '1 open task will return to Unassigned.',
+      other: count => `${count} open tasks will return to Unassigned.`,
+    });
     return confirm({
       title,
-      message: consequence + tasks,
+      message: openTaskCount > 0 ? `${consequence} ${tasks}` : consequence,
       warning: mayHoldUnsentWork
         ? 'Their phone may hold unsent work. It can arrive only while they are an active driver.'
-        : null,
+        : apiKeyWarning(apiKeyCount, member.name),
       confirmLabel,
       destructive: true,
     });

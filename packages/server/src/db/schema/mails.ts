@@ -1,0 +1,36 @@
+// Each mail that an organisation sends to someone outside it, and what became of it.
+import { MAIL_KINDS, MAIL_STATUSES } from '@vanward/shared';
+import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { invites, orgReference } from './organisations';
+import { belongsToTask } from './tasks';
+
+export const mails = pgTable(
+  'mails',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: orgReference(),
+    kind: text({ enum: MAIL_KINDS }).notNull(),
+    recipient: text().notNull(),
+    taskId: uuid(),
+    /** Renewing an invite replaces its mail. */
+    inviteId: uuid()
+      .references(() => invites.id, { onDelete: 'cascade' })
+      .unique('mails_invite'),
+    /** A recipient gets one mail of a kind for a task and occasion. */
+    occasion: text(),
+    status: text({ enum: MAIL_STATUSES }).notNull().default('waiting'),
+    createdAt: instant().notNull(),
+    statusAt: instant().notNull(),
+  },
+  table => [
+    belongsToTask(table),
+    uniqueIndex('mails_once').on(
+      table.orgId,
+      table.taskId,
+      table.kind,
+      table.occasion,
+      table.recipient
+    ),
+  ]
+);
