@@ -41,6 +41,18 @@ export const act = async (person: Person, ...actions: TaskAction[]) =>
 export const readTask = async (person: Person, task: Pick<Task, 'id'>) =>
   (await person.get(`/tasks/${task.id}`).expect(200)).body as TaskDetail;
 
+/** Edits the task at whatever version it now has. */
+export async function editTask(
+  person: Person,
+  { id }: Pick<Task, 'id'>,
+  fields: Partial<Task>
+) {
+  const { version } = await readTask(person, { id });
+  return (
+    await person.patch(`/tasks/${id}`, { ...fields, version }).expect(200)
+  ).body as Task;
+}
+
 /** Not held, unless the query says so. */
 export const poll = async (
   person: Person,

@@ -9,7 +9,7 @@ import { launchApp } from '../simulation/support/phone';
 import type { Person } from '../support/firm';
 import { inProject } from '../support/release';
 import { prepareSurroundings, startTestServer } from '../support/server';
-import { poll, readTask } from '../support/work';
+import { act, poll, readTask, tap } from '../support/work';
 import { filesOf } from './support/files';
 import { through } from './support/production';
 
@@ -19,14 +19,17 @@ const releases = readdirSync(FIXTURES).filter(name => /^\d/.test(name));
 const readJson = async (...path: string[]) =>
   JSON.parse(await readFile(join(...path), 'utf8'));
 
-async function startServerOn(folder: string) {
+async function startServerOn(folder: string, ...extraDumps: string[]) {
   const { environment, remove } = await prepareSurroundings();
   onTestFinished(remove);
   const client = new pg.Client(environment.DATABASE_URL);
   await client.connect();
-  await client
-    .query(await readFile(join(folder, 'database.sql'), 'utf8'))
-    .finally(() => client.end());
+  try {
+    for (const dump of ['database.sql', ...extraDumps])
+      await client.query(await readFile(join(folder, dump), 'utf8'));
+  } finally {
+    await client.end();
+  }
   await cp(join(folder, 'files'), join(environment.DATA_DIR, 'files'), {
     recursive: true,
   });
@@ -63,7 +66,17 @@ test.each(releases)(
       token => through(server, { token } as Person)
     );
 
-    expect(await readTask(admin, delivered)).toMatchObject(delivered);
+    expect(await readTask(admin, delivered)).toMatchObject({
+      ...delivered,
+      visits: [
+        {
+          state: 'completed',
+          driverId: delivered.driverId,
+          signerName: delivered.signerName,
+          proofIds: delivered.proofs.map(proof => proof.id),
+        },
+      ],
+    });
     const sizes = [...delivered.documents, ...delivered.proofs].map(
       file => file.sizeBytes
     );
@@ -93,3 +106,60 @@ test.each(releases)(
     ]);
   }
 );
+
+test('the histories that release 1.1.0 stored become visits', async () => {
+  const folder = join(FIXTURES, '1.1.0');
+  const { recordedAt, sampleTokens } = await readJson(
+    folder,
+    'second-firm.json'
+  );
+  const server = await startServerOn(folder, 'second-firm.sql');
+  server.clock.set(recordedAt);
+  const [admin, driver] = [sampleTokens.admin, sampleTokens.driver].map(token =>
+    through(server, { token } as Person)
+  );
+  const { tasks } = await poll(admin, { from: '2027-01-04', to: '2027-01-06' });
+  const read = (title: string) =>
+    readTask(
+      admin,
+      tasks.find(task => task.title === title)
+    );
+
+  const handedOver = await read('Handed over');
+  expect(handedOver.visits).toMatchObject([
+    {
+      driverName: 'Van 1',
+      state: 'unfinished',
+      driveSeconds: 2400,
+      distanceM: 32_000,
+    },
+    {
+      driverName: 'Van 2',
+      state: 'completed',
+      driveSeconds: 300,
+      loadSeconds: 180,
+      distanceM: 1600,
+      onTime: false,
+    },
+  ]);
+  expect(handedOver.events.at(-1).metresFromPin).toBe(35);
+  expect((await read('Failed, then cancelled')).visits).toMatchObject([
+    { state: 'put_back', driveSeconds: 60 },
+    { state: 'failed', driveSeconds: 240, failReason: 'Nobody home' },
+  ]);
+  expect((await read('Failed by the office')).visits).toMatchObject([
+    { state: 'failed', byOffice: true, driverId: null },
+  ]);
+  expect(await read('Moved to another day')).toMatchObject({
+    date: '2027-01-06',
+    visits: [{ date: '2027-01-04', driveSeconds: 420 }],
+  });
+
+  const underWay = await read('Still under way');
+  await act(driver, tap(underWay, 'arrive', { at: recordedAt }));
+  expect((await readTask(admin, underWay)).visits).toMatchObject([
+    { state: 'arrived', startedAt: underWay.stateAt },
+  ]);
+  const { body } = await admin.get('/analytics?from=2027-01-04&to=2027-01-04');
+  expect(body.totals).toMatchObject({ visits: 7, completed: 1, failed: 2 });
+});

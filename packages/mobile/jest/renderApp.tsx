@@ -56,6 +56,8 @@ const changes: Changes = {
 const detail: TaskDetail = {
   ...task,
   events: [],
+  history: [],
+  visits: [],
   documents: [],
   proofs: [],
   paths: [],

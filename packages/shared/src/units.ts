@@ -18,6 +18,15 @@ export function formatDistance(metres: number | null, unit: DistanceUnit) {
   return `${value < 100 ? value.toFixed(1) : formatCount(Math.round(value))} ${unit}`;
 }
 
+const METRES_IN_FOOT = 0.3048;
+
+/** For a walk's length: in metres or feet while those are few. */
+export function formatShortDistance(metres: number, unit: DistanceUnit) {
+  const small = Math.round(unit === 'km' ? metres : metres / METRES_IN_FOOT);
+  if (small >= 1000) return formatDistance(metres, unit);
+  return unit === 'km' ? `${small} m` : `${small} ft`;
+}
+
 export function formatDuration(seconds: number | null) {
   if (seconds === null) return NO_DATA;
   if (seconds > 0 && seconds < 59.5) return `${Math.round(seconds)} s`;

@@ -82,8 +82,7 @@ test('work done offline shows with its own times, its flag and, once sent, its s
   await expect(
     detail.getByRole('list').last().getByRole('listitem')
   ).toHaveText([
-    /^Created08:00$/,
-    /^Assigned/,
+    /^Created08:00By Admin.Assigned to Van 1$/s,
     /^En route09:00By Van 1.*1 h later.*Kept on record only/s,
     /^Cancelled09:05/,
     /^Arrived09:12/,

@@ -117,6 +117,7 @@ export const ACCESS: Record<string, number[]> = {
   'GET /analytics': office(200),
   'GET /analytics/tasks': office(200),
   'GET /exports/tasks': office(200),
+  'GET /exports/visits': office(200),
   'GET /exports/analytics': office(200),
   'GET /exports/run-sheets': office(200, 404),
   'GET /tasks/:id/proof.pdf': office(200, 404),

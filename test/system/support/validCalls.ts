@@ -288,6 +288,7 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
     },
   }),
   'GET /exports/tasks': ofRange,
+  'GET /exports/visits': ofRange,
   'GET /exports/analytics': ofRange,
   'GET /exports/run-sheets': async scene => ({ query: await smallDay(scene) }),
   'GET /tasks/:id/proof.pdf': ofDelivered,

@@ -1,8 +1,8 @@
-// The tone in which each task state is shown.
-import type { TaskState } from '@vanward/shared';
+// The tone in which each state of a task or visit is shown.
+import type { TaskState, VisitState } from '@vanward/shared';
 import type { Tone } from './themes';
 
-export const STATE_TONES: Record<TaskState, Tone> = {
+export const STATE_TONES: Record<TaskState | VisitState, Tone> = {
   unassigned: 'neutral',
   assigned: 'info',
   en_route: 'progress',
@@ -11,4 +11,6 @@ export const STATE_TONES: Record<TaskState, Tone> = {
   completed: 'success',
   failed: 'trouble',
   cancelled: 'neutral',
+  put_back: 'neutral',
+  unfinished: 'neutral',
 };

@@ -92,3 +92,7 @@ export const errorSchema = z.object({
   }),
 });
 export type ErrorBody = z.infer<typeof errorSchema>;
+
+/** A count from 1, as a query string gives it. */
+export const numeral = (max: number) =>
+  z.coerce.number<number>().pipe(wholeNumber(1, max));

@@ -1,8 +1,7 @@
-// A task's driving time, loading time and distance, from its history and its driver's points.
+// The distance driven, from a driver's points, and whether they came in time.
 import type { Point } from '../api/fields';
 import { haversineM } from '../geo';
 import { toMillis, type Instant } from '../time';
-import { isOpen, type TaskState } from './taskStates';
 
 export const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPS = 60;
@@ -85,84 +84,6 @@ export function sumOfKnown(values: (number | null)[]) {
     ? Math.round(known.reduce((sum, value) => sum + value))
     : null;
 }
-
-export interface HistoryEntry {
-  memberId: string;
-  byDriver: boolean;
-  toState: TaskState;
-  recorded: boolean;
-  at: Instant;
-}
-
-/** A stretch that one driver spent in one state. */
-export interface Spell<Entry> {
-  start: Entry;
-  fromMs: number;
-  /** Null while it lasts. */
-  untilMs: number | null;
-}
-
-/** The driver's own next step knows best, even if the task was taken from them before it. */
-function endOfSpell(
-  history: HistoryEntry[],
-  start: HistoryEntry,
-  index: number
-) {
-  const later = history.slice(index + 1);
-  const ownNext = later.find(
-    entry => entry.byDriver && entry.memberId === start.memberId
-  );
-  const startedAgain = ownNext?.toState === 'en_route';
-  if (!start.recorded) {
-    const carriedOn = ownNext?.recorded || ownNext?.toState === 'completed';
-    return carriedOn && !startedAgain
-      ? ownNext
-      : later.find(entry => !entry.recorded);
-  }
-  if (ownNext) return startedAgain ? undefined : ownNext;
-  return history.find(
-    entry =>
-      !entry.byDriver &&
-      !isOpen(entry.toState) &&
-      toMillis(entry.at) >= toMillis(start.at)
-  );
-}
-
-/** `history` is in order of receipt. */
-export function spellsIn<Entry extends HistoryEntry>(
-  state: TaskState,
-  history: Entry[]
-): Spell<Entry>[] {
-  return history.flatMap((start, index) => {
-    if (start.toState !== state) return [];
-    const end = endOfSpell(history, start, index);
-    if (!end && start.recorded) return [];
-    const fromMs = toMillis(start.at);
-    return {
-      start,
-      fromMs,
-      untilMs: end ? Math.max(fromMs, toMillis(end.at)) : null,
-    };
-  });
-}
-
-export const secondsIn = (state: TaskState, history: HistoryEntry[]) =>
-  sumOfKnown(
-    spellsIn(state, history).map(({ fromMs, untilMs }) =>
-      untilMs === null ? null : (untilMs - fromMs) / 1000
-    )
-  );
-
-/** When the driver who has the task first reached it. */
-export const arrivalOf = <
-  Entry extends Pick<HistoryEntry, 'toState' | 'memberId'>,
->(
-  history: Entry[],
-  driverId: string | null
-) =>
-  history.find(
-    entry => entry.toState === 'arrived' && entry.memberId === driverId
-  );
 
 /** Early counts as on time. Null without an arrival or a window's end. */
 export const wasOnTime = (

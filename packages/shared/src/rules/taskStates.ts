@@ -37,9 +37,6 @@ export const OPEN_STATES: readonly TaskState[] = [
 
 export const isActive = (state: TaskState) => ACTIVE_STATES.includes(state);
 export const isOpen = (state: TaskState) => OPEN_STATES.includes(state);
-/** A failed attempt has its proof too. */
-export const hasProof = (state: TaskState) =>
-  state === 'completed' || state === 'failed';
 
 export const STATE_LABELS: Record<TaskState, string> = {
   unassigned: 'Unassigned',

@@ -1,6 +1,7 @@
 // Menu items that download a day's or a range's files.
 import { exportApi, importApi, type AnalyticsFilter } from '@vanward/shared';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Printer from 'lucide-react-native/icons/printer';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useDownload } from '../../hooks/server/useDownload';
@@ -20,6 +21,12 @@ export function useExportItems() {
           { query },
           `tasks-${daysOf(query)}.csv`
         ),
+    }),
+    visits: (query: AnalyticsFilter) => ({
+      label: 'Export visits as CSV',
+      icon: MapPinCheck,
+      onPress: () =>
+        download(exportApi.visits, { query }, `visits-${daysOf(query)}.csv`),
     }),
     figures: (query: AnalyticsFilter) => ({
       label: 'Export daily figures as CSV',

@@ -13,3 +13,4 @@ export * from './progress';
 export * from './routes';
 export * from './tasks';
 export * from './tracking';
+export * from './visits';

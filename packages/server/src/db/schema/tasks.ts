@@ -4,12 +4,12 @@ import {
   PIN_SOURCES,
   TASK_STATES,
   TASK_TYPES,
+  type HistoryEntry,
   type TaskAction,
   type TaskFlag,
 } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import {
-  bigint,
   boolean,
   date,
   doublePrecision,
@@ -24,20 +24,26 @@ import {
   uuid,
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
-import { changeSeq, instant } from './columns';
+import { askedFor, changeSeq, instant } from './columns';
 import { memberReference, orgReference } from './organisations';
-
-const figure = () => bigint({ mode: 'number' });
 
 /** Spelt out, so that a prepared statement can use the partial index. */
 export const isUnderWay = (state: AnyPgColumn) =>
   sql`${state} in ('en_route', 'arrived', 'loading')`;
 
-/**
- * Always true, but keeps an index from queries that do not name the column.
- * Planning on a nearly empty table, PostgreSQL would take it for look-ups by id.
- */
-const askedFor = (column: AnyPgColumn) => sql`${column} is not null`;
+/** What a visit keeps of its task, as it stood. */
+export const bookingColumns = () => ({
+  title: text().notNull(),
+  type: text({ enum: TASK_TYPES }).notNull(),
+  reference: text(),
+  clientName: text(),
+  address: text().notNull(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  date: date().notNull(),
+  windowStart: instant(),
+  windowEnd: instant(),
+});
 
 /** Clients make the ids, so each is unique only within its organisation. */
 export const tasks = pgTable(
@@ -45,20 +51,11 @@ export const tasks = pgTable(
   {
     orgId: orgReference(),
     id: uuid().notNull(),
-    title: text().notNull(),
-    type: text({ enum: TASK_TYPES }).notNull(),
-    address: text().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
+    ...bookingColumns(),
     pinSource: text({ enum: PIN_SOURCES }),
-    date: date().notNull(),
-    windowStart: instant(),
-    windowEnd: instant(),
     durationMin: integer().notNull(),
     load: integer().notNull(),
     notes: text().notNull(),
-    reference: text(),
-    clientName: text(),
     clientPhone: text(),
     clientEmail: text(),
     driverId: memberReference(),
@@ -89,30 +86,18 @@ export const tasks = pgTable(
     draftDigest: text(),
     /** The action whose completion stands. */
     completionId: uuid(),
-    driveSeconds: figure(),
-    loadSeconds: figure(),
-    distanceM: figure(),
-    arrivedAt: instant(),
-    /** Null without an arrival or a window's end. */
-    onTime: boolean(),
+    /** When it first closed, which a later cancellation does not move. */
+    closedAt: instant(),
+    /** Its driver had set off when it failed, so their route still passes it. */
+    failedUnderWay: boolean().notNull().default(false),
   },
   table => [
     primaryKey({ columns: [table.orgId, table.id] }),
     index('tasks_changes')
       .on(table.orgId, table.seq)
       .where(askedFor(table.seq)),
-    // Carries the figures, so that a year of them is summed from the index alone.
     index('tasks_by_day')
-      .on(
-        table.orgId,
-        table.date,
-        table.driverId,
-        table.state,
-        table.driveSeconds,
-        table.loadSeconds,
-        table.distanceM,
-        table.onTime
-      )
+      .on(table.orgId, table.date, table.driverId, table.state)
       .where(askedFor(table.date)),
     index('tasks_open')
       .on(table.orgId, table.date)
@@ -147,6 +132,7 @@ export const belongsToTask = (table: {
     foreignColumns: [tasks.orgId, tasks.id],
   });
 
+/** The record of changes: one row for a task's creation, and for each edit and step. */
 export const taskEvents = pgTable(
   'task_events',
   {
@@ -166,6 +152,12 @@ export const taskEvents = pgTable(
     signerName: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    /** Outlives `lat` and `lng`, which expire with the driver's points. */
+    metresFromPin: integer(),
+    created: boolean().notNull().default(false),
+    changes: jsonb().$type<HistoryEntry['changes']>().notNull().default({}),
+    /** The task's version afterwards. */
+    version: integer().notNull().default(0),
   },
   table => [
     primaryKey({
@@ -175,6 +167,9 @@ export const taskEvents = pgTable(
     index('task_events_driver_steps')
       .on(table.memberId, table.at)
       .where(sql`${table.byDriver}`),
+    index('task_events_located')
+      .on(table.orgId, table.at)
+      .where(sql`${table.lat} is not null`),
   ]
 );
 
@@ -210,25 +205,4 @@ export const actionResults = pgTable(
     message: text(),
   },
   table => [primaryKey({ columns: [table.memberId, table.id] })]
-);
-
-/** Each finished time en route. Its distance outlives the points that it came from. */
-export const drives = pgTable(
-  'drives',
-  {
-    ...taskColumns(),
-    /** The id of its Start. */
-    id: uuid().notNull(),
-    driverId: memberReference().notNull(),
-    startedAt: instant().notNull(),
-    endedAt: instant().notNull(),
-    distanceM: figure(),
-  },
-  table => [
-    primaryKey({
-      columns: [table.orgId, table.taskId, table.driverId, table.id],
-    }),
-    belongsToTask(table),
-    index('drives_by_driver').on(table.driverId, table.endedAt),
-  ]
 );

@@ -5,16 +5,27 @@ import { serve } from '../../middleware/serve';
 import { printProof } from '../../services/printing/proof';
 import { printRunSheets } from '../../services/printing/runSheets';
 import { exportAnalytics } from '../../services/spreadsheets/writing/exportAnalytics';
+import { exportVisits } from '../../services/spreadsheets/writing/exportVisits';
 
 export const exportRoutes = [
-  serve(exportApi.proof, async ({ context, actor, params, response }) => {
-    const pdf = await printProof(context, actor, params.id);
-    response.attachment('proof.pdf').send(pdf);
-  }),
+  serve(
+    exportApi.proof,
+    async ({ context, actor, params, query, response }) => {
+      const pdf = await printProof(context, actor, params.id, query.visit);
+      response.attachment('proof.pdf').send(pdf);
+    }
+  ),
   serve(exportApi.runSheets, async ({ context, actor, query, response }) => {
     const pdf = await printRunSheets(context, actor, query);
     response.attachment(`run-sheets-${query.date}.pdf`).send(pdf);
   }),
+  serve(exportApi.visits, async ({ context, actor, query, response }) =>
+    sendCsv(
+      response,
+      `visits-${query.from}-to-${query.to}`,
+      await exportVisits(context, actor, query)
+    )
+  ),
   serve(exportApi.analytics, async ({ context, actor, query, response }) =>
     sendCsv(
       response,

@@ -5,68 +5,64 @@ import {
   type TaskAction,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import type { Actor } from '../actor';
 import { changeOrg } from '../../db/changeOrg';
 import { currentEra, readCursor } from '../../db/cursor';
-import { mayRead, showTasks, type TaskRow } from '../rows/taskRows';
-import { queueOnTheWay } from '../mail/onTheWay';
-import { enactVerdict } from './enact';
-import { openLedger, saveLedger, type Ledger } from './ledger';
+import type { Actor } from '../actor';
+import { mayRead, showTasks } from '../rows/taskRows';
+import { loadBatch, saveBatch, type ActionBatch } from './actionBatch';
+import { applyVerdict, type StepContext } from './applyVerdict';
 import { NO_SUCH_TASK, settleDispatcherStep, settleDriverStep } from './settle';
 
-interface Batch {
-  ledger: Ledger;
+interface Receipt {
+  batch: ActionBatch;
   actor: Actor;
   era: string;
   now: Date;
 }
 
 function settle(
-  { ledger, actor, era }: Batch,
+  { batch, memberId, byDriver, task }: StepContext,
   action: TaskAction,
-  task: TaskRow
+  era: string
 ) {
-  if (actor.role !== 'driver') return settleDispatcherStep(action, task);
+  if (!byDriver) return settleDispatcherStep(action, task);
   const cursor = readCursor(action.cursor);
   return settleDriverStep({
     action,
     task,
-    driverId: actor.memberId,
-    holdings: ledger.holdings.filter(holding => holding.taskId === task.id),
+    driverId: memberId,
+    holdings: batch.holdings.filter(holding => holding.taskId === task.id),
     otherTaskActive:
-      ledger.activeTaskId !== null && ledger.activeTaskId !== task.id,
+      batch.activeTaskId !== null && batch.activeTaskId !== task.id,
     seen: cursor && { seq: cursor.seq, inThisEra: cursor.era === era },
   });
 }
 
-function answerAction(batch: Batch, action: TaskAction): ActionResult {
-  const { ledger } = batch;
-  const earlier = ledger.answers.get(action.id);
+function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
+  const task = batch.tasks.get(action.taskId);
+  if (!task) return NO_SUCH_TASK;
+  const byDriver = actor.role === 'driver';
+  const context = { batch, memberId: actor.memberId, byDriver, task, now };
+  const verdict = settle(context, action, era);
+  batch.tasks.set(task.id, applyVerdict(context, action, verdict));
+  return verdict;
+}
+
+/** An action that was sent before gets its first answer again. */
+function answerAction(receipt: Receipt, action: TaskAction): ActionResult {
+  const { answers, newAnswers } = receipt.batch;
+  const earlier = answers.get(action.id);
   if (earlier) return earlier;
-  const task = ledger.tasks.get(action.taskId);
-  const verdict = task ? settle(batch, action, task) : NO_SUCH_TASK;
-  if (task)
-    ledger.tasks.set(
-      task.id,
-      enactVerdict({ ...batch, task }, action, verdict)
-    );
+  const verdict = takeAction(receipt, action);
   const answer = {
     id: action.id,
     status: verdict.status,
     message: verdict.status === 'applied' ? undefined : verdict.message,
   };
-  ledger.answers.set(action.id, answer);
-  ledger.newAnswers.push(answer);
+  answers.set(action.id, answer);
+  newAnswers.push(answer);
   return answer;
 }
-
-/** The tasks for which a driver has just set off. */
-const startedTasks = (rows: TaskRow[], { newEvents }: Ledger) =>
-  rows.filter(
-    ({ id, state }) =>
-      state === 'en_route' &&
-      newEvents.some(event => event.taskId === id && !event.recorded)
-  );
 
 export async function receiveActions(
   context: ServerContext,
@@ -76,12 +72,11 @@ export async function receiveActions(
   const era = await currentEra(context.db);
   return changeOrg(context, actor.orgId, async change => {
     const { tx, now } = change;
-    const ledger = await openLedger(change, actor, actions);
+    const batch = await loadBatch(change, actor, actions);
     const results = withClockSet(actions, now).map(action =>
-      answerAction({ ledger, actor, era, now }, action)
+      answerAction({ batch, actor, era, now }, action)
     );
-    const { rows, routes } = await saveLedger(change, actor, ledger);
-    await queueOnTheWay(change, startedTasks(rows, ledger));
+    const { rows, routes } = await saveBatch(change, actor, batch);
     const readable = rows.filter(row => mayRead(actor, row, now));
     return { results, tasks: await showTasks(tx, readable, routes) };
   });

@@ -1,14 +1,15 @@
-// Which tasks a range and a driver take in.
+// Which tasks or visits a range and a driver take in.
 import type { AnalyticsFilter } from '@vanward/shared';
 import { and, between, eq } from 'drizzle-orm';
-import { tasks } from '../../db/schema';
+import type { tasks, visits } from '../../db/schema';
 
 export const matchesFilter = (
+  table: typeof tasks | typeof visits,
   orgId: string,
   { from, to, driverId }: AnalyticsFilter
 ) =>
   and(
-    eq(tasks.orgId, orgId),
-    between(tasks.date, from, to),
-    driverId ? eq(tasks.driverId, driverId) : undefined
+    eq(table.orgId, orgId),
+    between(table.date, from, to),
+    driverId ? eq(table.driverId, driverId) : undefined
   );

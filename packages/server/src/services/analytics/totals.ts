@@ -1,35 +1,39 @@
-// Sums the figures stored with each task, by day and in all.
+// Sums the figures of visits, by day and in all.
 import {
   addDays,
   daysBetween,
-  sumOfKnown,
+  sumFigures,
   type AnalyticsFilter,
-  type DayTotals,
   type Totals,
 } from '@vanward/shared';
 import { count, eq, sql, sum, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { tasks } from '../../db/schema';
+import { members, tasks, visits } from '../../db/schema';
 import type { Actor } from '../actor';
 import { matchesFilter } from './filter';
 
 const countWhere = (condition: SQL) =>
   sql`count(*) filter (where ${condition})`.mapWith(Number);
 
+const countEndings = (state: 'completed' | 'failed') =>
+  countWhere(sql`${visits.state} = ${state} and not ${visits.recorded}`);
+
 function addUp(parts: Totals[]): Totals {
   const total = (name: keyof Totals) =>
-    sumOfKnown(parts.map(part => part[name]));
+    parts.reduce((sum, part) => sum + (part[name] ?? 0), 0);
   return {
-    tasks: total('tasks') ?? 0,
-    completed: total('completed') ?? 0,
-    failed: total('failed') ?? 0,
-    onTime: total('onTime') ?? 0,
-    late: total('late') ?? 0,
-    driveSeconds: total('driveSeconds'),
-    loadSeconds: total('loadSeconds'),
-    distanceM: total('distanceM'),
+    tasks: total('tasks'),
+    visits: total('visits'),
+    completed: total('completed'),
+    failed: total('failed'),
+    onTime: total('onTime'),
+    late: total('late'),
+    ...sumFigures(parts),
   };
 }
+
+const byDate = <Day extends { date: string }>(days: Day[]) =>
+  new Map(days.map(day => [day.date, day]));
 
 /** Gives every day of the range, also those without tasks. */
 export async function readTotals(
@@ -37,29 +41,49 @@ export async function readTotals(
   { orgId }: Actor,
   filter: AnalyticsFilter
 ) {
-  const worked: DayTotals[] = await db
-    .select({
-      date: tasks.date,
-      tasks: count(),
-      completed: countWhere(eq(tasks.state, 'completed')),
-      failed: countWhere(eq(tasks.state, 'failed')),
-      onTime: countWhere(eq(tasks.onTime, true)),
-      late: countWhere(eq(tasks.onTime, false)),
-      driveSeconds: sum(tasks.driveSeconds).mapWith(Number),
-      loadSeconds: sum(tasks.loadSeconds).mapWith(Number),
-      distanceM: sum(tasks.distanceM).mapWith(Number),
-    })
-    .from(tasks)
-    .where(matchesFilter(orgId, filter))
-    .groupBy(tasks.date);
+  const [booked, worked, drivers] = await Promise.all([
+    db
+      .select({ date: tasks.date, tasks: count() })
+      .from(tasks)
+      .where(matchesFilter(tasks, orgId, filter))
+      .groupBy(tasks.date)
+      .then(byDate),
+    db
+      .select({
+        date: visits.date,
+        visits: count(),
+        completed: countEndings('completed'),
+        failed: countEndings('failed'),
+        onTime: countWhere(eq(visits.onTime, true)),
+        late: countWhere(eq(visits.onTime, false)),
+        driveSeconds: sum(visits.driveSeconds).mapWith(Number),
+        loadSeconds: sum(visits.loadSeconds).mapWith(Number),
+        distanceM: sum(visits.distanceM).mapWith(Number),
+      })
+      .from(visits)
+      .where(matchesFilter(visits, orgId, filter))
+      .groupBy(visits.date)
+      .then(byDate),
+    db
+      .select({ id: members.id })
+      .from(members)
+      .crossJoinLateral(
+        db
+          .select({ number: visits.number })
+          .from(visits)
+          .where(eq(visits.driverId, members.id))
+          .limit(1)
+          .as('one_visit')
+      )
+      .where(eq(members.orgId, orgId)),
+  ]);
 
-  const byDate = new Map(worked.map(day => [day.date, day]));
   const days = Array.from(
     { length: daysBetween(filter.from, filter.to) + 1 },
     (_, index) => {
       const date = addDays(filter.from, index);
-      return byDate.get(date) ?? { date, ...addUp([]) };
+      return { date, ...addUp([]), ...booked.get(date), ...worked.get(date) };
     }
   );
-  return { totals: addUp(worked), days };
+  return { totals: addUp(days), days, driverIds: drivers.map(({ id }) => id) };
 }

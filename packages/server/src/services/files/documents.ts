@@ -8,7 +8,8 @@ import { documents } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError, notFound } from '../errors';
 import { changeOrg } from '../../db/changeOrg';
-import { loadTask, touchTask } from '../rows/taskRows';
+import { loadTask } from '../rows/taskRows';
+import { recordDocument } from '../tasks/changeRecord';
 import { readDocument } from './contents';
 import { showDocument } from '../rows/fileRows';
 import { storeUpload } from './upload';
@@ -43,20 +44,25 @@ export async function attachDocument(
         `A task can have at most ${MAX_DOCUMENTS} documents`
       );
     },
-    insert: async ({ tx }, columns) =>
-      onlyRow(
-        await tx
+    async insert(change, columns) {
+      await recordDocument(change, actor.memberId, taskId, {
+        from: null,
+        to: fileName,
+      });
+      return onlyRow(
+        await change.tx
           .insert(documents)
           .values({ ...columns, id, fileName })
           .returning()
-      ),
+      );
+    },
   });
   return showDocument(row);
 }
 
 export const detachDocument = (
   context: ServerContext,
-  { orgId }: Actor,
+  { orgId, memberId }: Actor,
   id: string
 ) =>
   changeOrg(context, orgId, async change => {
@@ -65,5 +71,8 @@ export const detachDocument = (
       .where(and(eq(documents.orgId, orgId), eq(documents.id, id)))
       .returning();
     if (!removed) throw notFound('document');
-    await touchTask(change, removed.taskId);
+    await recordDocument(change, memberId, removed.taskId, {
+      from: removed.fileName,
+      to: null,
+    });
   });

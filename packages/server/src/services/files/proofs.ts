@@ -91,7 +91,7 @@ export async function addProof(
     contents: await readProofImage(kind, bytes),
     admit: db => admitProof(db, actor, taskId, fields),
     async insert(change, columns) {
-      const task = await loadTask(change.tx, actor.orgId, taskId);
+      const task = await touchTask(change, taskId);
       const signsCompletion =
         kind === 'signature' &&
         task.completionId === actionId &&

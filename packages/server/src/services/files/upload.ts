@@ -6,7 +6,6 @@ import type { proofs } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
-import { touchTask } from '../rows/taskRows';
 import type { Contents } from './contents';
 
 type FileColumns = Omit<
@@ -44,7 +43,6 @@ export async function storeUpload<Row extends { taskId: string }>(
     // Asked again under the lock, which makes the limit hold for parallel uploads.
     const raced = await findEarlier(change.tx);
     if (raced) return raced;
-    await touchTask(change, taskId);
     return upload.insert(change, {
       orgId,
       taskId,

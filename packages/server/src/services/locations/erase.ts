@@ -1,6 +1,6 @@
-// Deleting where people were: when it expires, or with their account. Task figures stay.
+// Deleting where people were: when it expires, or with their account. The figures of visits stay.
 import { DAY_MS } from '@vanward/shared';
-import { and, eq, exists, lt, sql } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import {
@@ -27,7 +27,41 @@ export async function eraseLocations(db: Queryable, memberId: string) {
     .where(and(eq(taskEvents.memberId, memberId), sql`${taskEvents.byDriver}`));
 }
 
+const STEPS_AT_ONCE = 5000;
+
+/** How far each step was from its pin stays. */
+async function eraseStepPlaces(db: Queryable, orgId: string, cutoff: Date) {
+  const row = sql`ctid`;
+  const expired = db
+    .select({ row })
+    .from(taskEvents)
+    .where(
+      and(
+        eq(taskEvents.orgId, orgId),
+        lt(taskEvents.at, cutoff),
+        isNotNull(taskEvents.lat)
+      )
+    )
+    .limit(STEPS_AT_ONCE);
+  const { rowCount } = await db
+    .update(taskEvents)
+    .set({ lat: null, lng: null })
+    .where(sql`${row} = any(array${expired})`);
+  if (rowCount === STEPS_AT_ONCE) await eraseStepPlaces(db, orgId, cutoff);
+}
+
 export async function sweepExpiredPoints({ db, clock }: ServerContext) {
+  const cutoffAfter = (keptDays: number) =>
+    new Date(clock.now().getTime() - keptDays * DAY_MS);
+  const firms = await db
+    .select({
+      id: organisations.id,
+      keptDays: organisations.locationRetentionDays,
+    })
+    .from(organisations);
+  for (const { id, keptDays } of firms)
+    await eraseStepPlaces(db, id, cutoffAfter(keptDays));
+
   const drivers = await db
     .select({
       memberId: trails.memberId,
@@ -37,7 +71,7 @@ export async function sweepExpiredPoints({ db, clock }: ServerContext) {
     .innerJoin(members, eq(members.id, trails.memberId))
     .innerJoin(organisations, eq(organisations.id, members.orgId));
   for (const { memberId, keptDays } of drivers) {
-    const cutoff = new Date(clock.now().getTime() - keptDays * DAY_MS);
+    const cutoff = cutoffAfter(keptDays);
     const expired = and(
       eq(locationPoints.memberId, memberId),
       lt(locationPoints.at, cutoff)

@@ -1,19 +1,9 @@
 // Puts right what was concluded before late points or a late shift change arrived.
-import {
-  and,
-  between,
-  desc,
-  eq,
-  gte,
-  lte,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, between, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { drives, locationPoints, positions } from '../../db/schema';
+import { locationPoints, positions } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
-import { withFreshFigures } from '../visits/figures';
-import { loadTasks, writeTasks } from '../rows/taskRows';
+import { remeasureVisits } from '../visits/saveVisits';
 
 /** A shift includes the moments at which it starts and ends. */
 export const wasOnShift = (
@@ -56,12 +46,11 @@ async function forgetOffShiftPosition(tx: Queryable, memberId: string) {
 
 /** Drops that period's off-shift points and measures its drives again. */
 export async function reviseTrail(
-  change: OrgChange,
+  { tx }: OrgChange,
   memberId: string,
   from: Date,
   until: Date
 ) {
-  const { tx, orgId, seq, now } = change;
   const { rowCount } = await tx
     .delete(locationPoints)
     .where(
@@ -73,28 +62,5 @@ export async function reviseTrail(
     );
   if (rowCount) await forgetOffShiftPosition(tx, memberId);
 
-  const driven = await tx
-    .select({ taskId: drives.taskId })
-    .from(drives)
-    .where(
-      and(
-        eq(drives.driverId, memberId),
-        gte(drives.endedAt, from),
-        lte(drives.startedAt, until)
-      )
-    );
-  if (driven.length === 0) return;
-  const stored = await loadTasks(
-    tx,
-    orgId,
-    driven.map(drive => drive.taskId)
-  );
-  const figured = await withFreshFigures(change, [...stored.values()]);
-  const changed = figured.filter(
-    task => task.distanceM !== stored.get(task.id)?.distanceM
-  );
-  await writeTasks(
-    change,
-    changed.map(task => ({ ...task, seq, updatedAt: now }))
-  );
+  await remeasureVisits(tx, memberId, from, until);
 }

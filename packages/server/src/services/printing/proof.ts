@@ -1,12 +1,17 @@
 // Gathers what a proof of delivery says.
 import {
+  closingVisit,
   formatDate,
   formatDateTime,
+  formatShortDistance,
   formatWindow,
   hasProof,
-  STATE_LABELS,
+  signatureAmong,
+  VISIT_LABELS,
+  type Organisation,
   type Proof,
   type TaskDetail,
+  type Visit,
 } from '@vanward/shared';
 import sharp from 'sharp';
 import type { ServerContext } from '../../context';
@@ -18,34 +23,53 @@ import { printPdf } from './printPdf';
 
 const PICTURE_SIDE_PX = 1200;
 
-function listFacts(task: TaskDetail, timezone: string) {
+const TITLES = {
+  delivery: 'Proof of delivery',
+  pickup: 'Proof of pickup',
+  service: 'Proof of service',
+};
+const ATTEMPT_TITLES = {
+  delivery: 'Proof of attempted delivery',
+  pickup: 'Proof of attempted pickup',
+  service: 'Proof of attempted service',
+};
+
+function listFacts(
+  task: TaskDetail,
+  visit: Visit,
+  hasSignature: boolean,
+  { timezone, distanceUnit }: Organisation
+) {
   const ending = task.events.findLast(
-    ({ toState, recorded }) => toState === task.state && !recorded
-  );
-  const arrival = task.events.findLast(
-    ({ toState, memberId }) =>
-      toState === 'arrived' && memberId === ending?.memberId
+    ({ id, toState }) => id === visit.endEventId && toState === visit.state
   );
   const facts = {
-    Task: task.title,
-    Reference: task.reference,
-    Client: task.clientName,
-    Address: task.address,
+    Task: visit.title,
+    Reference: visit.reference,
+    Client: visit.clientName,
+    Address: visit.address,
     'Booked for': [
-      formatDate(task.date, 'd LLL yyyy'),
-      formatWindow(task, timezone),
+      formatDate(visit.date, 'd LLL yyyy'),
+      formatWindow(visit, timezone),
     ]
       .filter(Boolean)
       .join(', '),
-    Arrived: arrival && formatDateTime(arrival.at, timezone),
-    [STATE_LABELS[task.state]]:
-      `${formatDateTime(task.stateAt, timezone)} (${timezone})`,
-    'Recorded by': ending?.memberName,
+    Arrived: visit.arrivedAt && formatDateTime(visit.arrivedAt, timezone),
+    [VISIT_LABELS[visit.state]]:
+      ending && `${formatDateTime(ending.at, timezone)} (${timezone})`,
+    [visit.byOffice ? 'Office entry by' : 'Recorded by']: ending?.memberName,
     'Recorded at':
       ending?.lat != null &&
       `${ending.lat.toFixed(5)}, ${ending.lng?.toFixed(5)}`,
-    Reason: task.state === 'failed' && task.failReason,
-    'Signed by': task.signerName,
+    'From the pin':
+      ending?.metresFromPin != null &&
+      formatShortDistance(ending.metresFromPin, distanceUnit),
+    Reason: visit.failReason,
+    'Signed by': visit.signerName,
+    Signature:
+      visit.signerName &&
+      !hasSignature &&
+      'The driver’s phone has not yet sent the picture of the signature.',
   };
   return Object.entries(facts).flatMap(([label, value]) =>
     value ? { label, value } : []
@@ -75,25 +99,30 @@ async function loadPicture(
 export async function printProof(
   context: ServerContext,
   actor: Actor,
-  taskId: string
+  taskId: string,
+  visitNumber?: number
 ) {
   const task = await readTaskDetail(context, actor, taskId);
-  if (!hasProof(task.state)) {
+  const visit = visitNumber
+    ? task.visits.find(({ number }) => number === visitNumber)
+    : closingVisit(task.visits);
+  if (!visit || !hasProof(visit)) {
     throw conflict(
       'no_proof',
       'A task has proof once it is completed or has failed'
     );
   }
-  const { name, timezone } = await readOrganisation(context.db, actor.orgId);
-  const shown = [
-    ...task.proofs.filter(({ storageKey }) => storageKey === task.signatureKey),
-    ...task.proofs.filter(({ kind }) => kind === 'photo'),
-  ];
+  const organisation = await readOrganisation(context.db, actor.orgId);
+  const { name, timezone } = organisation;
+  const proofs = task.proofs.filter(({ id }) => visit.proofIds.includes(id));
+  const signature = signatureAmong(proofs);
+  const photos = proofs.filter(({ kind }) => kind === 'photo');
+  const shown = signature ? [signature, ...photos] : photos;
   return printPdf(context.log, 'proof', {
-    title: `Proof of ${task.state === 'failed' ? 'attempted ' : ''}${task.type}`,
+    title: (visit.state === 'failed' ? ATTEMPT_TITLES : TITLES)[visit.type],
     subtitle: name,
     organisationName: name,
-    facts: listFacts(task, timezone),
+    facts: listFacts(task, visit, signature !== undefined, organisation),
     pictures: await Promise.all(
       shown.map(proof => loadPicture(context, proof, timezone))
     ),

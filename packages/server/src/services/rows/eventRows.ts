@@ -1,14 +1,18 @@
-// Each task's events, in order of receipt.
+// The record of changes to each task, in order of receipt.
 import { rowFinder, rowWriter } from '../../db/bulk';
-import type { Queryable } from '../../db/database';
 import { taskEvents } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
+import { groupedByTask } from './byTask';
 
 export type EventRow = typeof taskEvents.$inferSelect;
 export type NewEvent = Omit<
   EventRow,
   'orgId' | 'seq' | 'ordinal' | 'receivedAt'
 >;
+
+/** A driver's step counts even if it was only recorded. */
+export const isTransition = ({ byDriver, fromState, toState }: NewEvent) =>
+  byDriver || fromState !== toState;
 
 const writeEvents = rowWriter(taskEvents);
 
@@ -31,20 +35,10 @@ export async function addEvents(change: OrgChange, events: NewEvent[]) {
   );
 }
 
-const findEvents = rowFinder(
-  taskEvents,
-  ['orgId', 'taskId'],
-  [taskEvents.seq, taskEvents.ordinal]
+export const loadHistories = groupedByTask(
+  rowFinder(
+    taskEvents,
+    ['orgId', 'taskId'],
+    [taskEvents.seq, taskEvents.ordinal]
+  )
 );
-
-export async function loadHistories(
-  db: Queryable,
-  orgId: string,
-  taskIds: string[]
-) {
-  const histories = new Map(taskIds.map(id => [id, [] as EventRow[]]));
-  const keys = [...histories.keys()].map(taskId => ({ orgId, taskId }));
-  for (const event of await findEvents(db, keys))
-    histories.get(event.taskId)?.push(event);
-  return histories;
-}

@@ -58,3 +58,19 @@ export async function saveMember(
     .set({ ...changes, seq })
     .where(eq(members.id, memberId));
 }
+
+const namesOfOrg = prepared(db =>
+  db
+    .select({ id: members.id, name: members.name })
+    .from(members)
+    .where(eq(members.orgId, sql.placeholder('orgId')))
+    .prepare('member_names')
+);
+
+/** Of present and former members, by id. */
+export async function loadMemberNames(db: Queryable, orgId: string) {
+  const named = await namesOfOrg(db).execute({ orgId });
+  return new Map<string | null, string>(
+    named.map(({ id, name }) => [id, name])
+  );
+}

@@ -52,13 +52,15 @@ export async function touchTask(
     .update(tasks)
     .set({ ...changes, seq, updatedAt: now })
     .where(and(eq(tasks.orgId, orgId), eq(tasks.id, taskId)))
-    .returning({ driverId: tasks.driverId });
-  if (task?.driverId) driverIds.add(task.driverId);
+    .returning();
+  if (!task) throw notFound('task');
+  if (task.driverId) driverIds.add(task.driverId);
+  return task;
 }
 
 /** Whether its route's line and figures include it. */
-export const isDrivenTo = ({ state, driveSeconds }: TaskRow) =>
-  state === 'failed' ? driveSeconds !== null : state !== 'cancelled';
+export const isDrivenTo = ({ state, failedUnderWay }: TaskRow) =>
+  state === 'failed' ? failedUnderWay : state !== 'cancelled';
 
 /** The days that a driver may read. */
 export const daysAround = (today: string) => ({

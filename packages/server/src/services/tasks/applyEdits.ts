@@ -2,8 +2,9 @@
 import type { OrgChange } from '../../db/changeOrg';
 import type { Actor } from '../actor';
 import { showTasks } from '../rows/taskRows';
+import type { TaskEdit } from './changeRecord';
 import { checkEdits } from './checks';
-import { saveTasks, type TaskEdit } from './saveTasks';
+import { saveTasks } from './saveTasks';
 
 /** Saves the edits that change something, and gives every task in order. */
 export async function applyEdits(

@@ -67,11 +67,8 @@ export const freshRecord = (
   blockedStart: null,
   draftDigest: null,
   completionId: null,
-  driveSeconds: null,
-  loadSeconds: null,
-  distanceM: null,
-  arrivedAt: null,
-  onTime: null,
+  closedAt: null,
+  failedUnderWay: false,
 });
 
 export type TaskChanges = Partial<TaskFields & Pick<TaskRow, 'reviewed'>>;

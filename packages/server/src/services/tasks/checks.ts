@@ -4,7 +4,7 @@ import { rowFinder } from '../../db/bulk';
 import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
 import type { OrgChange } from '../../db/changeOrg';
-import type { TaskEdit } from './saveTasks';
+import type { TaskEdit } from './changeRecord';
 
 const findMembers = rowFinder(members, ['id']);
 

@@ -1,74 +1,42 @@
-// One task with its history, files, figures and the path driven.
+// One task with its history, visits, files and figures.
 import {
-  distanceDrivenM,
-  spellsIn,
-  sumOfKnown,
+  sumFigures,
+  type HistoryEntry,
   type TaskDetail,
-  type TaskEvent,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { isAnyOfFew } from '../../db/bulk';
-import { onlyRow, prepared, type Queryable } from '../../db/database';
-import { members } from '../../db/schema';
+import { onlyRow } from '../../db/database';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
+import { isTransition, loadHistories, type EventRow } from '../rows/eventRows';
 import { listDocuments, listProofs } from '../rows/fileRows';
-import { encodePaths, loadFixes } from '../rows/trailRows';
-import { loadHistories, type EventRow } from '../rows/eventRows';
+import { loadMemberNames } from '../rows/memberRows';
 import { loadTask, mayRead, showTasks } from '../rows/taskRows';
+import { encodePaths } from '../rows/trailRows';
+import { loadVisits } from '../rows/visitRows';
+import { showVisits } from '../visits/showVisits';
 
-const memberNames = prepared(db =>
-  db
-    .select({ id: members.id, name: members.name })
-    .from(members)
-    .where(isAnyOfFew(members.id, 'ids'))
-    .prepare('member_names')
-);
-
-async function showEvents(
-  db: Queryable,
-  history: EventRow[],
-  mayLocate: (memberId: string) => boolean
-): Promise<TaskEvent[]> {
-  const named = await memberNames(db).execute({
-    ids: history.map(event => event.memberId),
-  });
-  const names = new Map(named.map(({ id, name }) => [id, name]));
-  return history.map(event => ({
-    id: event.id,
-    taskId: event.taskId,
-    memberId: event.memberId,
-    memberName: names.get(event.memberId) ?? '',
-    fromState: event.fromState,
-    toState: event.toState,
-    at: event.at.toISOString(),
-    receivedAt: event.receivedAt.toISOString(),
-    recorded: event.recorded,
-    reason: event.reason,
-    signerName: event.signerName,
-    lat: mayLocate(event.memberId) ? event.lat : null,
-    lng: mayLocate(event.memberId) ? event.lng : null,
-  }));
-}
-
-async function loadDrives(db: Queryable, history: EventRow[], now: Date) {
-  const drives = [];
-  for (const { start, fromMs, untilMs } of spellsIn('en_route', history)) {
-    const fixes = await loadFixes(
-      db,
-      start.memberId,
-      fromMs,
-      untilMs ?? now.getTime()
-    );
-    drives.push({
-      driverId: start.memberId,
-      finished: untilMs !== null,
-      fixes,
-    });
-  }
-  return drives;
-}
+const showEvent = (
+  event: EventRow,
+  memberName: string,
+  located: boolean
+): Omit<HistoryEntry, 'created' | 'changes'> => ({
+  id: event.id,
+  taskId: event.taskId,
+  memberId: event.memberId,
+  memberName,
+  fromState: event.fromState,
+  toState: event.toState,
+  at: event.at.toISOString(),
+  receivedAt: event.receivedAt.toISOString(),
+  recorded: event.recorded,
+  reason: event.reason,
+  signerName: event.signerName,
+  lat: located ? event.lat : null,
+  lng: located ? event.lng : null,
+  metresFromPin: located ? event.metresFromPin : null,
+});
 
 export const readTaskDetail = (
   context: ServerContext,
@@ -76,32 +44,48 @@ export const readTaskDetail = (
   id: string
 ) =>
   inSnapshot(context.db, async (db): Promise<TaskDetail> => {
+    const { orgId, role } = actor;
     const now = context.clock.now();
-    const row = await loadTask(db, actor.orgId, id);
+    const row = await loadTask(db, orgId, id);
     if (!mayRead(actor, row, now)) throw notFound('task');
-    // A driver does not see where the task's earlier drivers were.
-    const mayLocate = (memberId: string) =>
-      actor.role !== 'driver' || memberId === actor.memberId;
-    const history = (await loadHistories(db, actor.orgId, [id])).get(id) ?? [];
-    const drives = await loadDrives(db, history, now);
-    const drivenSoFar = drives
-      .filter(drive => !drive.finished)
-      .map(drive => distanceDrivenM(drive.fixes));
+    const [shown, histories, visitRows, documents, proofs, names] =
+      await Promise.all([
+        showTasks(db, [row]),
+        loadHistories(db, orgId, [id]),
+        loadVisits(db, orgId, [id]),
+        listDocuments(db, orgId, [id]),
+        listProofs(db, orgId, [id]),
+        loadMemberNames(db, orgId),
+      ]);
+    const history = histories.get(id) ?? [];
+    const visits = await showVisits(db, visitRows.get(id) ?? [], {
+      proofs,
+      names,
+      now,
+    });
+
+    // A driver sees neither where other drivers were, nor what the task used to say.
+    const mayFollow = (memberId: string | null) =>
+      role !== 'driver' || memberId === actor.memberId;
+    const followed = visits.filter(({ visit }) => mayFollow(visit.driverId));
+    const show = (event: EventRow) =>
+      showEvent(
+        event,
+        names.get(event.memberId) ?? '',
+        mayFollow(event.memberId)
+      );
     return {
-      ...onlyRow(await showTasks(db, [row])),
-      events: await showEvents(db, history, mayLocate),
-      documents: await listDocuments(db, actor.orgId, [id]),
-      proofs: await listProofs(db, actor.orgId, [id]),
-      metrics: {
-        taskId: id,
-        driveSeconds: row.driveSeconds,
-        loadSeconds: row.loadSeconds,
-        distanceM: sumOfKnown([row.distanceM, ...drivenSoFar]),
-      },
-      paths: encodePaths(
-        drives
-          .filter(drive => mayLocate(drive.driverId))
-          .map(drive => drive.fixes)
-      ),
+      ...onlyRow(shown),
+      events: history.filter(isTransition).map(show),
+      history: (role === 'driver' ? [] : history).map(event => ({
+        ...show(event),
+        created: event.created,
+        changes: event.changes,
+      })),
+      visits: followed.map(({ visit }) => visit),
+      documents,
+      proofs,
+      metrics: { taskId: id, ...sumFigures(visits.map(({ visit }) => visit)) },
+      paths: encodePaths(followed.map(({ fixes }) => fixes)),
     };
   });

@@ -1,13 +1,10 @@
 // The one way in which changed tasks are written, with all that follows from the change.
-import { randomUUID } from 'node:crypto';
-import { isActive, isOpen, wasOnTime } from '@vanward/shared';
+import { isActive, isOpen } from '@vanward/shared';
 import { rowWriter } from '../../db/bulk';
 import { pastHoldings } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 import { openArrangement, type Arrangement } from '../routes/arrange';
 import { routeKey } from '../rows/routeRows';
-import { withFreshFigures } from '../visits/figures';
-import { addEvents, type NewEvent } from '../rows/eventRows';
 import {
   insertTasks,
   isDrivenTo,
@@ -15,45 +12,18 @@ import {
   writeTasks,
   type TaskRow,
 } from '../rows/taskRows';
-
-export interface TaskEdit {
-  /** Null for a new task. */
-  before: TaskRow | null;
-  after: TaskRow;
-}
+import type { Step } from '../visits/advanceVisits';
+import { saveVisits } from '../visits/saveVisits';
+import { eventsOf, recordEvents, type TaskEdit } from './changeRecord';
 
 interface SaveOptions {
-  /** By default, one for each change of state. */
-  events?: NewEvent[];
+  /** The actions that made the edits, in order. */
+  steps?: Step[];
   /** Routes in which the caller has placed the tasks. By default a task joins its route's end. */
   arrangement?: Arrangement;
 }
 
 const writeHoldings = rowWriter(pastHoldings);
-
-function stateEvents(
-  { before, after }: TaskEdit,
-  memberId: string
-): NewEvent[] {
-  const fromState = before?.state ?? 'unassigned';
-  if (fromState === after.state) return [];
-  return [
-    {
-      id: randomUUID(),
-      taskId: after.id,
-      memberId,
-      byDriver: false,
-      fromState,
-      toState: after.state,
-      at: after.stateAt,
-      recorded: false,
-      reason: null,
-      signerName: null,
-      lat: null,
-      lng: null,
-    },
-  ];
-}
 
 /** The holding that ends when someone else reassigns or closes a driver's open task. */
 function endedHolding({ before, after }: TaskEdit, byMemberId: string) {
@@ -74,6 +44,7 @@ function stamp(edit: TaskEdit, byMemberId: string, seq: number): TaskRow {
   const row = { ...after, seq };
   if (!before) return row;
   if (after.state !== before.state) row.reviewed = false;
+  if (!isOpen(after.state)) row.closedAt ??= after.stateAt;
   if (after.date !== before.date) row.redatedSeq = seq;
   if (after.signatureRequired && !before.signatureRequired)
     row.signatureSinceVersion = after.version;
@@ -95,68 +66,35 @@ function followInRoutes(arrangement: Arrangement, { before, after }: TaskEdit) {
     arrangement.outdate(after);
 }
 
-/** Only a task that some driver has worked on has figures. */
-function idsToFigure(edits: TaskEdit[], events: NewEvent[]) {
-  const worked = events.filter(
-    event =>
-      event.byDriver || isActive(event.fromState) || !isOpen(event.toState)
-  );
-  const handedOver = edits.filter(
-    ({ before, after }) =>
-      after.driveSeconds !== null && before?.driverId !== after.driverId
-  );
-  return new Set([
-    ...worked.map(event => event.taskId),
-    ...handedOver.map(edit => edit.after.id),
-  ]);
-}
-
-/** Writes tasks with their events, figures, holdings and routes. Gives the tasks by id, and their routes old and new. */
+/** Writes tasks with their events, visits, holdings and routes. Gives the tasks by id, and their routes old and new. */
 export async function saveTasks(
   change: OrgChange,
   byMemberId: string,
   edits: TaskEdit[],
   options: SaveOptions = {}
 ) {
-  const { tx, orgId, seq } = change;
-  const events =
-    options.events ?? edits.flatMap(edit => stateEvents(edit, byMemberId));
-  const rows = new Map(
-    edits.map(edit => [edit.after.id, stamp(edit, byMemberId, seq)])
-  );
-  const newIds = new Set(
-    edits.filter(edit => !edit.before).map(edit => edit.after.id)
-  );
-  const pick = (test: (id: string) => boolean) =>
-    [...rows.values()].filter(row => test(row.id));
+  const { tx, orgId, seq, now } = change;
+  const rows = new Map<string, TaskRow>();
+  const [created, changed]: [TaskRow[], TaskRow[]] = [[], []];
+  for (const edit of edits) {
+    const row = stamp(edit, byMemberId, seq);
+    rows.set(row.id, row);
+    (edit.before ? changed : created).push(row);
+  }
+  // One task under way is checked row by row, so a driver's last must end before their next begins.
+  changed.sort((a, b) => Number(isActive(a.state)) - Number(isActive(b.state)));
 
   const days = edits.flatMap(({ before, after }) =>
     before ? [before, after] : after
   );
   const [arrangement] = await Promise.all([
     options.arrangement ?? openArrangement(change, days),
-    insertTasks(
-      change,
-      pick(id => newIds.has(id))
-    ),
+    insertTasks(change, created),
+    writeTasks(change, changed),
   ]);
-  await addEvents(change, events);
-  const toFigure = idsToFigure(edits, events);
-  for (const row of await withFreshFigures(
-    change,
-    pick(id => toFigure.has(id))
-  ))
-    rows.set(row.id, row);
-  const changed = pick(id => !newIds.has(id));
-  for (const row of changed)
-    row.onTime = wasOnTime(row.arrivedAt, row.windowEnd);
-  // One task under way is checked row by row, so a driver's last must end before their next begins.
-  await writeTasks(
-    change,
-    changed.sort(
-      (a, b) => Number(isActive(a.state)) - Number(isActive(b.state))
-    )
-  );
+  const events = eventsOf(edits, options.steps ?? [], byMemberId, now);
+  await saveVisits(change, events, rows);
+  await recordEvents(change, events, rows);
 
   const ended = edits.flatMap(edit => endedHolding(edit, byMemberId) ?? []);
   await writeHoldings(

@@ -1,5 +1,5 @@
 // Making and revoking tracking links, and when they lapse.
-import { addDays, DAY_MS, isOpen, toMillis } from '@vanward/shared';
+import { addDays, DAY_MS, toMillis } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { trackingLinks } from '../../db/schema';
@@ -10,7 +10,7 @@ const GRACE_MS = 2 * DAY_MS;
 
 /** Until two days after the task closes or its day ends; a link made later gets two days of its own. */
 export function isWorking(link: { createdAt: Date }, task: TaskRow, now: Date) {
-  const overAt = isOpen(task.state) ? addDays(task.date, 1) : task.stateAt;
+  const overAt = task.closedAt ?? addDays(task.date, 1);
   return (
     toMillis(now) <
     Math.max(toMillis(overAt), toMillis(link.createdAt)) + GRACE_MS

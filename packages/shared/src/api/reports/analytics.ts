@@ -1,13 +1,16 @@
 // Figures over a range of days: their totals, each day's share, and the tasks behind them.
 import { z } from 'zod';
+import { TASK_STATES } from '../../rules/taskStates';
+import { VISIT_STATES } from '../../rules/visits';
 import { daysBetween } from '../../time';
 import { endpoint } from '../endpoint';
-import { dateSchema, idSchema, instantSchema, wholeNumber } from '../fields';
-import { taskMetricsSchema, taskSchema } from '../work/tasks';
+import { dateSchema, idSchema, instantSchema, numeral } from '../fields';
+import { taskSchema } from '../work/tasks';
+import { figuresSchema } from '../work/visits';
 
 export const MAX_ANALYTICS_DAYS = 366;
 
-/** A task counts on its date and for its driver. */
+/** A task counts for its present date and driver, and a visit for its own. */
 export const analyticsFilterSchema = z
   .object({ from: dateSchema, to: dateSchema, driverId: idSchema.optional() })
   .refine(({ from, to }) => from <= to, {
@@ -20,14 +23,15 @@ export const analyticsFilterSchema = z
   });
 export type AnalyticsFilter = z.infer<typeof analyticsFilterSchema>;
 
-const figures = taskMetricsSchema.omit({ taskId: true }).shape;
+const figures = figuresSchema.shape;
 
 const totalsSchema = z.object({
   ...figures,
   tasks: z.int(),
+  visits: z.int(),
   completed: z.int(),
   failed: z.int(),
-  /** Arrivals by the end of their window, and after it. Tasks without one are in neither. */
+  /** Arrivals by the end of their window, and after it. Visits without one are in neither. */
   onTime: z.int(),
   late: z.int(),
 });
@@ -36,6 +40,10 @@ export type Totals = z.infer<typeof totalsSchema>;
 const dayTotalsSchema = totalsSchema.extend({ date: dateSchema });
 export type DayTotals = z.infer<typeof dayTotalsSchema>;
 
+/** In the order in which they sort. */
+export const LISTED_STATES = [...new Set([...TASK_STATES, ...VISIT_STATES])];
+
+/** One visit to the task `id`, or the task itself while it waits or once it is cancelled. */
 const taskFiguresSchema = taskSchema
   .pick({
     id: true,
@@ -43,12 +51,13 @@ const taskFiguresSchema = taskSchema
     address: true,
     date: true,
     driverId: true,
-    state: true,
     windowStart: true,
     windowEnd: true,
   })
   .extend({
     ...figures,
+    visitNumber: z.int().nullable(),
+    state: z.enum(LISTED_STATES),
     driverName: z.string().nullable(),
     arrivedAt: instantSchema.nullable(),
     onTime: z.boolean().nullable(),
@@ -73,9 +82,6 @@ export const taskOrderSchema = z.object({
 });
 export type TaskOrder = z.infer<typeof taskOrderSchema>;
 
-const numeral = (max: number) =>
-  z.coerce.number<number>().pipe(wholeNumber(1, max));
-
 const taskPageQuerySchema = analyticsFilterSchema.safeExtend({
   ...taskOrderSchema.shape,
   page: numeral(1_000_000).default(1),
@@ -93,12 +99,15 @@ export const analyticsApi = {
     response: z.object({
       totals: totalsSchema,
       days: z.array(dayTotalsSchema),
+      /** Everyone who has ever made a visit, whatever their role now. */
+      driverIds: z.array(idSchema),
     }),
   }),
   tasks: endpoint({
     method: 'get',
     path: '/analytics/tasks',
-    summary: 'List a page of tasks with their figures',
+    summary:
+      'List a page of visits with their figures, and of tasks that wait or were cancelled',
     access: 'dispatcher',
     query: taskPageQuerySchema,
     response: z.object({ tasks: z.array(taskFiguresSchema), total: z.int() }),

@@ -15,6 +15,7 @@ import {
   wholeNumber,
 } from '../fields';
 import { documentSchema, proofSchema } from './files';
+import { figuresSchema, visitFactsSchema } from './visits';
 
 export const TASK_TYPES = ['delivery', 'pickup', 'service'] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
@@ -107,25 +108,50 @@ const taskEventSchema = z.object({
   recorded: z.boolean(),
   reason: z.string().nullable(),
   signerName: z.string().nullable(),
+  /** Deleted when the driver's location points expire. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  metresFromPin: z.int().nullable(),
 });
-export type TaskEvent = z.infer<typeof taskEventSchema>;
 
-/** Null where nothing was measured. */
-export const taskMetricsSchema = z.object({
-  taskId: idSchema,
-  driveSeconds: z.int().nullable(),
-  loadSeconds: z.int().nullable(),
-  distanceM: z.int().nullable(),
+/** One change to a task: its creation, an edit, an assignment or a step. */
+const historyEntrySchema = taskEventSchema.extend({
+  created: z.boolean(),
+  /** By the name of each field that it changed. `document` gives the name of a file. */
+  changes: z.record(
+    z.string(),
+    z.object({ from: z.unknown(), to: z.unknown() })
+  ),
 });
-export type TaskMetrics = z.infer<typeof taskMetricsSchema>;
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+const visitSchema = taskFieldsSchema
+  .pick({
+    title: true,
+    type: true,
+    reference: true,
+    clientName: true,
+    address: true,
+    lat: true,
+    lng: true,
+    date: true,
+    windowStart: true,
+    windowEnd: true,
+  })
+  .extend(visitFactsSchema.shape);
+export type Visit = z.infer<typeof visitSchema>;
 
 const taskDetailSchema = taskSchema.extend({
+  /** The changes of state, in order of receipt. */
   events: z.array(taskEventSchema),
+  /** Every change, in order of receipt. Empty for a driver. */
+  history: z.array(historyEntrySchema),
+  /** A driver gets only their own. */
+  visits: z.array(visitSchema),
   documents: z.array(documentSchema),
   proofs: z.array(proofSchema),
-  metrics: taskMetricsSchema,
+  /** Summed over all of its visits. */
+  metrics: figuresSchema.extend({ taskId: idSchema }),
   /** The path driven, as one encoded polyline for each time en route. */
   paths: z.array(z.string()),
 });
@@ -144,7 +170,8 @@ export const taskApi = {
   get: endpoint({
     method: 'get',
     path: '/tasks/:id',
-    summary: 'Read a task with its history, documents, proof and figures',
+    summary:
+      'Read a task with its history, visits, documents, proof and figures',
     access: 'member',
     params: idParams,
     response: taskDetailSchema,

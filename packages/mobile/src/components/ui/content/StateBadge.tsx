@@ -1,12 +1,12 @@
-// A task's state, in words and in its tone.
-import { STATE_LABELS, type TaskState } from '@vanward/shared';
+// The state of a task or visit, in words and in its tone.
+import { VISIT_LABELS, type TaskState, type VisitState } from '@vanward/shared';
 import { STATE_TONES } from '../../../theme/stateTones';
 import Badge from './Badge';
 
 interface StateBadgeProps {
-  state: TaskState;
+  state: TaskState | VisitState;
 }
 
 export default function StateBadge({ state }: StateBadgeProps) {
-  return <Badge label={STATE_LABELS[state]} tone={STATE_TONES[state]} />;
+  return <Badge label={VISIT_LABELS[state]} tone={STATE_TONES[state]} />;
 }

@@ -46,7 +46,11 @@ export default function AnalyticsScreen({
             icon={Download}
             variant="secondary"
             showLabel={wide}
-            items={[exportItems.figures(filter), exportItems.tasks(filter)]}
+            items={[
+              exportItems.figures(filter),
+              exportItems.visits(filter),
+              exportItems.tasks(filter),
+            ]}
           />
         </>
       }

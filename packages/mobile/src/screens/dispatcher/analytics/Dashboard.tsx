@@ -31,7 +31,7 @@ export default function Dashboard({ filter }: DashboardProps) {
       />
     );
   if (!data) return <LoadingState />;
-  if (data.totals.tasks === 0)
+  if (data.totals.tasks + data.totals.visits === 0)
     return (
       <EmptyState
         icon={ChartColumn}

@@ -1,5 +1,5 @@
 // How the tasks turned out: completed, on time and failed.
-import { countOf, formatCount, NO_DATA, type Totals } from '@vanward/shared';
+import { formatCount, NO_DATA, plural, type Totals } from '@vanward/shared';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,13 +13,24 @@ interface OutcomeCardsProps {
   totals: Totals;
 }
 
-const rate = (part: number, whole: number, noun: string) =>
-  whole === 0
-    ? { value: NO_DATA, detail: `No ${noun}s` }
-    : {
-        value: `${Number(((100 * part) / whole).toFixed(1))}%`,
-        detail: `${formatCount(part)} of ${countOf(whole, noun)}`,
-      };
+const percent = (part: number, whole: number) =>
+  whole === 0 ? NO_DATA : `${Number(((100 * part) / whole).toFixed(1))}%`;
+
+const describeOnTime = (onTime: number, arrivals: number) =>
+  arrivals === 0
+    ? 'No timed arrivals'
+    : plural(arrivals, {
+        one: `${onTime} of 1 timed arrival`,
+        other: count => `${formatCount(onTime)} of ${count} timed arrivals`,
+      });
+
+const describeFailed = (failed: number, finished: number) =>
+  finished === 0
+    ? 'No finished tasks'
+    : plural(finished, {
+        one: `${failed} of 1 finished task`,
+        other: count => `${formatCount(failed)} of ${count} finished tasks`,
+      });
 
 export default function OutcomeCards({
   totals: { tasks, completed, failed, onTime, late },
@@ -31,19 +42,24 @@ export default function OutcomeCards({
       icon: CircleCheckBig,
       tone: 'success',
       value: formatCount(completed),
-      detail: `Out of ${countOf(tasks, 'task')} in all`,
+      detail: plural(tasks, {
+        one: 'Out of 1 task in all',
+        other: count => `Out of ${count} tasks in all`,
+      }),
     },
     {
       label: 'On time',
       icon: Clock,
       tone: 'info',
-      ...rate(onTime, onTime + late, 'timed arrival'),
+      value: percent(onTime, onTime + late),
+      detail: describeOnTime(onTime, onTime + late),
     },
     {
       label: 'Failed',
       icon: CircleX,
       tone: 'trouble',
-      ...rate(failed, completed + failed, 'finished task'),
+      value: percent(failed, completed + failed),
+      detail: describeFailed(failed, completed + failed),
     },
   ];
 

@@ -1,12 +1,10 @@
 // What a dispatcher can hand a task's client: a tracking link and, afterwards, the proof.
 import {
-  countOf,
-  exportApi,
-  hasProof,
+  closingVisit,
+  plural,
   trackingApi,
-  type Task,
+  type TaskDetail,
 } from '@vanward/shared';
-import FileCheck from 'lucide-react-native/icons/file-check';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useRef, useState } from 'react';
@@ -16,22 +14,19 @@ import { takeFocus } from '../../../helpers/keys/takeFocus';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAttempt } from '../../../hooks/useAttempt';
-import { useDownload } from '../../../hooks/server/useDownload';
 import { space } from '../../../theme/tokens';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { AppText, Card, ListRow, useToast } from '../../../components/ui';
+import ProofDownloadRow from './visits/ProofDownloadRow';
 
 interface ClientSectionProps {
-  task: Task;
+  task: TaskDetail;
 }
-
-const proofFileName = ({ reference, title, date }: Task) =>
-  `proof-${(reference ?? title).replaceAll(/[^\p{L}\p{N}]+/gu, '-')}-${date}.pdf`;
 
 export default function ClientSection({ task }: ClientSectionProps) {
   const { links } = useDevice();
   const attempt = useAttempt();
-  const download = useDownload();
+  const closing = closingVisit(task.visits);
   const toast = useToast();
   const input = { params: { id: task.id } };
   const linkCount = useApiQuery(trackingApi.countLinks, input).data?.count;
@@ -64,15 +59,12 @@ export default function ClientSection({ task }: ClientSectionProps) {
   return (
     <ScreenSection title="For the client">
       <Card rows>
-        {hasProof(task.state) && (
-          <ListRow
-            icon={FileCheck}
+        {closing && (
+          <ProofDownloadRow
+            taskId={task.id}
+            visit={closing}
             title="Download the proof"
             detail="A PDF with times, place, signature and photos"
-            trailing={null}
-            onPress={() =>
-              download(exportApi.proof, input, proofFileName(task))
-            }
           />
         )}
         <ListRow
@@ -98,7 +90,10 @@ export default function ClientSection({ task }: ClientSectionProps) {
             icon={Unlink}
             tone="trouble"
             trailing={null}
-            title={`Revoke ${countOf(linkCount, 'link')}`}
+            title={plural(linkCount, {
+              one: 'Revoke 1 link',
+              other: count => `Revoke ${count} links`,
+            })}
             onPress={() => attempt(revoke, 'Tracking revoked')}
           />
         )}

@@ -1,35 +1,25 @@
 // A task's title, state, day and window, and whether the driver came in time.
 import {
-  arrivalOf,
+  closingVisit,
   formatDate,
-  formatDuration,
   formatWindow,
-  secondsLate,
-  toMillis,
   type TaskDetail,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, StateBadge } from '../../../components/ui';
+import { AppText, StateBadge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
+import PunctualityBadge from './visits/PunctualityBadge';
 
 interface TaskHeadlineProps {
   task: TaskDetail;
 }
 
-function renderPunctuality(task: TaskDetail) {
-  const arrival = arrivalOf(task.events, task.driverId);
-  if (!arrival || !task.windowEnd) return null;
-  const lateS = secondsLate(task, toMillis(arrival.at));
-  return lateS > 0 ? (
-    <Badge tone="trouble" label={`${formatDuration(lateS)} late`} />
-  ) : (
-    <Badge tone="success" label="On time" />
-  );
-}
-
 export default function TaskHeadline({ task }: TaskHeadlineProps) {
   const window = formatWindow(task, useOrganisation().timezone) ?? 'Any time';
+  const visit =
+    closingVisit(task.visits) ??
+    task.visits.find(({ state }) => state === task.state);
 
   return (
     <View style={styles.headline}>
@@ -44,7 +34,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         <AppText weight={500} tabular>
           {window}
         </AppText>
-        {renderPunctuality(task)}
+        {visit && <PunctualityBadge visit={visit} />}
       </View>
     </View>
   );

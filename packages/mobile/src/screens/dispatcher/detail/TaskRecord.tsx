@@ -5,25 +5,22 @@ import ClientSection from './ClientSection';
 import { DocumentRow } from '../../../components/files';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { AppText, Card, Timeline } from '../../../components/ui';
-import { useOrganisation } from '../../../hooks/useMembership';
+import { AppText, Card } from '../../../components/ui';
 import { space } from '../../../theme/tokens';
 import FieldsSection from './FieldsSection';
-import { historyItems } from './historyItems';
+import HistorySection from './history/HistorySection';
 import MailsSection from './MailsSection';
-import ProofSection from './ProofSection';
 import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
 import TripCard from './TripCard';
 import TripFigures from './TripFigures';
+import VisitsSection from './visits/VisitsSection';
 
 interface TaskRecordProps {
   task: TaskDetail;
 }
 
 export default function TaskRecord({ task }: TaskRecordProps) {
-  const { timezone } = useOrganisation();
-
   return (
     <>
       <View style={styles.summary}>
@@ -33,7 +30,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <TripCard task={task} />
         <TripFigures metrics={task.metrics} />
       </View>
-      <ProofSection task={task} />
+      <VisitsSection task={task} />
       <ClientSection task={task} />
       <MailsSection task={task} />
       {!!task.notes && (
@@ -43,11 +40,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
           </Card>
         </ScreenSection>
       )}
-      <ScreenSection title="History">
-        <Card>
-          <Timeline items={historyItems(task, timezone)} />
-        </Card>
-      </ScreenSection>
+      <HistorySection task={task} />
       {task.documents.length > 0 && (
         <ScreenSection title="Documents">
           <Card rows>

@@ -1,14 +1,10 @@
 // A task's driving time, loading time and distance.
-import {
-  formatDistance,
-  formatDuration,
-  type TaskMetrics,
-} from '@vanward/shared';
+import { formatDistance, formatDuration, type Figures } from '@vanward/shared';
 import { StatRow, StatTile } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 
 interface TripFiguresProps {
-  metrics: TaskMetrics;
+  metrics: Figures;
 }
 
 export default function TripFigures({ metrics }: TripFiguresProps) {

@@ -10,7 +10,7 @@ import {
   tap,
   wholeStop,
 } from '../../../../../../test/support/work';
-import { writeCursor } from '../../live/cursor';
+import { writeCursor } from '../../../db/cursor';
 
 const test = testWithFirm();
 const ONLY_COMPLETION_APPLIES = ['recorded', 'recorded', 'recorded', 'applied'];
@@ -243,7 +243,7 @@ test('a version that the task never had is refused', async ({ firm, ana }) => {
 describe('a phone that is ahead of a restored server', () => {
   const ahead = {
     version: 2,
-    cursor: writeCursor({ era: 'beforebackup', seq: 900, taskCount: 1 }, ''),
+    cursor: writeCursor({ era: 'beforebackup', seq: 900 }, ''),
   };
 
   test('completes its task although the Start is gone', async ({

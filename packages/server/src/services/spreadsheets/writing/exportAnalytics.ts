@@ -1,12 +1,27 @@
 // Each day's figures as CSV, in the organisation's unit. Where nothing was measured, the cell is empty.
-import { inUnit, type AnalyticsFilter, type DayTotals } from '@vanward/shared';
+import {
+  inUnit,
+  type AnalyticsFilter,
+  type DayTotals,
+  type DistanceUnit,
+  type Figures,
+} from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
 import { readTotals } from '../../analytics/totals';
 import { readOrganisation } from '../../rows/organisationRows';
-import { writeCsv } from './csv';
+import { writeCsv, type CsvColumns } from './csv';
 
 const toHundredths = (value: number) => Math.round(value * 100) / 100;
+
+export const figureColumns = (unit: DistanceUnit): CsvColumns<Figures> => ({
+  'Drive time (min)': ({ driveSeconds }) =>
+    driveSeconds && toHundredths(driveSeconds / 60),
+  'Load time (min)': ({ loadSeconds }) =>
+    loadSeconds && toHundredths(loadSeconds / 60),
+  [`Distance (${unit})`]: ({ distanceM }) =>
+    distanceM && toHundredths(inUnit(distanceM, unit)),
+});
 
 export async function exportAnalytics(
   context: ServerContext,
@@ -23,12 +38,7 @@ export async function exportAnalytics(
       Failed: day => day.failed,
       'On time': day => day.onTime,
       Late: day => day.late,
-      'Drive time (min)': ({ driveSeconds }) =>
-        driveSeconds && toHundredths(driveSeconds / 60),
-      'Load time (min)': ({ loadSeconds }) =>
-        loadSeconds && toHundredths(loadSeconds / 60),
-      [`Distance (${distanceUnit})`]: ({ distanceM }) =>
-        distanceM && toHundredths(inUnit(distanceM, distanceUnit)),
+      ...figureColumns(distanceUnit),
     },
     [days]
   );

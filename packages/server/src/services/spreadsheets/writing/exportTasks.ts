@@ -1,11 +1,11 @@
 // The tasks of a range of days as CSV, under the headings that an import knows. It holds no phone number.
-import { Readable } from 'node:stream';
 import {
   clockTimeIn,
   IMPORT_FIELD_LABELS as LABELS,
   instantAt,
   dateIn,
   STATE_LABELS,
+  sumFigures,
   type importApi,
   type ParsedInput,
 } from '@vanward/shared';
@@ -15,13 +15,27 @@ import { members, tasks } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { matchesFilter } from '../../analytics/filter';
 import { loadTasks, type TaskRow } from '../../rows/taskRows';
+import { loadVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv, type CsvColumns } from './csv';
+import { inPages } from './inPages';
 
 type Range = ParsedInput<typeof importApi.exportTasks>['query'];
 type Team = Map<string | null, { name: string; email: string }>;
 
-/** Small enough that writing one holds up no other request. */
-const PAGE_SIZE = 250;
+/** A row names one driver, so it carries only that driver's visits. The export of visits has the others. */
+function withFigures(task: TaskRow, visits: VisitRow[] = []) {
+  const own = visits.filter(visit => visit.driverId === task.driverId);
+  const arrival = own.findLast(
+    visit => visit.arrivedAt && visit.state !== 'put_back'
+  );
+  return {
+    ...task,
+    ...sumFigures(own),
+    arrivedAt: arrival?.arrivedAt ?? null,
+    onTime: arrival?.onTime ?? null,
+  };
+}
+type ExportedTask = ReturnType<typeof withFigures>;
 
 /** A plain time where that says it all, and otherwise the exact moment. */
 function windowCell(end: Date | null, date: string, timezone: string) {
@@ -35,7 +49,7 @@ function windowCell(end: Date | null, date: string, timezone: string) {
 const inMinutes = (seconds: number | null) =>
   seconds && Math.round(seconds / 6) / 10;
 
-function columnsFor(timezone: string, team: Team): CsvColumns<TaskRow> {
+function columnsFor(timezone: string, team: Team): CsvColumns<ExportedTask> {
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
   return {
@@ -72,19 +86,14 @@ function columnsFor(timezone: string, team: Team): CsvColumns<TaskRow> {
   };
 }
 
-/** The next page is read while this one is written. */
-function pagesOf(db: Queryable, orgId: string, ids: string[]) {
-  const pages = Array.from(
-    { length: Math.ceil(ids.length / PAGE_SIZE) },
-    (_, page) => ids.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)
-  );
-  return Readable.from(pages).map(
-    async (page: string[]) => {
-      const loaded = await loadTasks(db, orgId, page);
-      return page.flatMap(id => loaded.get(id) ?? []);
-    },
-    { concurrency: 2 }
-  );
+async function loadPage(db: Queryable, orgId: string, ids: string[]) {
+  const [rows, visits] = await Promise.all([
+    loadTasks(db, orgId, ids),
+    loadVisits(db, orgId, ids),
+  ]);
+  return ids
+    .flatMap(id => rows.get(id) ?? [])
+    .map(task => withFigures(task, visits.get(task.id)));
 }
 
 export async function exportTasks(
@@ -100,7 +109,7 @@ export async function exportTasks(
   const listed = await db
     .select({ id: tasks.id })
     .from(tasks)
-    .where(matchesFilter(orgId, range))
+    .where(matchesFilter(tasks, orgId, range))
     .orderBy(
       tasks.date,
       tasks.driverId,
@@ -110,10 +119,9 @@ export async function exportTasks(
     );
   return writeCsv(
     columnsFor(timezone, new Map(team.map(member => [member.id, member]))),
-    pagesOf(
-      db,
-      orgId,
-      listed.map(task => task.id)
+    inPages(
+      listed.map(task => task.id),
+      ids => loadPage(db, orgId, ids)
     )
   );
 }

@@ -4,7 +4,7 @@ import {
   formatDuration,
   inUnit,
   type DistanceUnit,
-  type TaskMetrics,
+  type Figures,
 } from '@vanward/shared';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Route from 'lucide-react-native/icons/route';
@@ -12,7 +12,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { IconShape } from '../../../../components/ui';
 
 export interface Measure {
-  key: Exclude<keyof TaskMetrics, 'taskId'>;
+  key: keyof Figures;
   label: string;
   /** Above a column. */
   shortLabel: string;

@@ -1,5 +1,10 @@
 // The choice of days and of driver.
-import { hasJoined, type AnalyticsFilter } from '@vanward/shared';
+import {
+  analyticsApi,
+  hasJoined,
+  type AnalyticsFilter,
+  type Member,
+} from '@vanward/shared';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +18,7 @@ import {
 } from '../../../../store/live/liveSelectors';
 import { usePanelWidth, useTextScale } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
+import { useFreshQuery } from '../useFreshQuery';
 import { presetRanges } from './ranges';
 
 interface FilterControlsProps {
@@ -23,10 +29,22 @@ interface FilterControlsProps {
 
 const OTHER_DAYS = 'Other days…';
 
-function useDriverOptions(): Option<string | undefined>[] {
+function describeFormer({ active, role }: Member) {
+  if (!active) return 'No longer on the team';
+  return role === 'driver' ? undefined : 'No longer a driver';
+}
+
+function useDriverOptions(
+  query: AnalyticsFilter
+): Option<string | undefined>[] {
+  const visitorIds = useFreshQuery(analyticsApi.totals, { query }).data
+    ?.driverIds;
   const drivers = useAppSelector(selectDrivers);
   const former = Object.values(useAppSelector(selectMembersById)).filter(
-    member => member.role === 'driver' && !member.active && hasJoined(member)
+    member =>
+      member.role === 'driver'
+        ? !member.active && hasJoined(member)
+        : visitorIds?.includes(member.id)
   );
 
   return [
@@ -34,7 +52,7 @@ function useDriverOptions(): Option<string | undefined>[] {
     ...[...drivers, ...former].map(driver => ({
       value: driver.id,
       label: driver.name,
-      detail: driver.active ? undefined : 'No longer on the team',
+      detail: describeFormer(driver),
       leading: <Avatar member={driver} size={24} />,
     })),
   ];
@@ -46,7 +64,7 @@ export default function FilterControls({
   onOtherDays,
 }: FilterControlsProps) {
   const presets = presetRanges(useToday());
-  const driverOptions = useDriverOptions();
+  const driverOptions = useDriverOptions(filter);
   const wide = useWide();
   const scale = useTextScale();
   const deskWidth = usePanelWidth(200);

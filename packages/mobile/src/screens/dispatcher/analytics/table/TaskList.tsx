@@ -17,6 +17,7 @@ import {
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 import { measuresIn } from '../charts/measures';
+import { rowKey } from './taskColumns';
 
 export interface TaskListProps {
   columns: readonly TableColumn<TaskFigures>[];
@@ -77,7 +78,7 @@ export default function TaskList({
       <Card rows>
         {rows.map(task => (
           <PressArea
-            key={task.id}
+            key={rowKey(task)}
             onPress={() => onRowPress(task)}
             style={styles.task}
           >

@@ -14,7 +14,7 @@ import type { DispatcherNavigation } from '../../../../navigation/dispatcherRout
 import { useRoomFor } from '../../../../theme/textScale';
 import { useFreshQuery } from '../useFreshQuery';
 import PageControls from './PageControls';
-import { taskColumns } from './taskColumns';
+import { rowKey, taskColumns } from './taskColumns';
 import TaskList, { type TaskListProps } from './TaskList';
 
 interface TasksSectionProps {
@@ -58,9 +58,12 @@ export default function TasksSection({ filter }: TasksSectionProps) {
   };
 
   return (
-    <ScreenSection title="Tasks">
+    <ScreenSection
+      title="Tasks"
+      note="A task that was visited more than once has a row for each visit."
+    >
       {roomy ? (
-        <DataTable label="Tasks" rowKey={task => task.id} {...table} />
+        <DataTable label="Tasks" rowKey={rowKey} {...table} />
       ) : (
         <TaskList {...table} />
       )}

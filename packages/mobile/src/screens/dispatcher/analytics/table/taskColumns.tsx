@@ -13,6 +13,10 @@ import {
 } from '../../../../components/ui';
 import { measuresIn } from '../charts/measures';
 
+/** A task has a row for each of its visits. */
+export const rowKey = ({ id, visitNumber }: TaskFigures) =>
+  `${id} ${visitNumber}`;
+
 const renderTask = ({ title, address }: TaskFigures) => (
   <>
     <AppText variant="row" numberOfLines={1}>

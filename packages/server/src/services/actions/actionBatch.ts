@@ -16,9 +16,10 @@ import type { OrgChange } from '../../db/changeOrg';
 import { loadHistories, type NewEvent } from '../rows/eventRows';
 import { saveTasks } from '../tasks/saveTasks';
 import { loadTasks, requireTask, type TaskRow } from '../rows/taskRows';
+import type { Step } from '../visits/advanceVisits';
 import type { Holding } from './settle';
 
-export interface Ledger {
+export interface ActionBatch {
   stored: Map<string, TaskRow>;
   /** As the actions so far have left them. */
   tasks: Map<string, TaskRow>;
@@ -28,7 +29,7 @@ export interface Ledger {
   answers: Map<string, ActionResult>;
   activeTaskId: string | null;
   lastStepAt: Date | null;
-  newEvents: NewEvent[];
+  steps: Step[];
   newAnswers: ActionResult[];
 }
 
@@ -55,11 +56,11 @@ const driverProgress = prepared(db => {
     .prepare('driver_progress');
 });
 
-export async function openLedger(
+export async function loadBatch(
   { tx, orgId }: OrgChange,
   { memberId }: Actor,
   actions: TaskAction[]
-): Promise<Ledger> {
+): Promise<ActionBatch> {
   const taskIds = [...new Set(actions.map(action => action.taskId))];
   const [stored, answered, progress, histories, proofs] = await Promise.all([
     loadTasks(tx, orgId, taskIds),
@@ -95,7 +96,7 @@ export async function openLedger(
         { id, status, message: message ?? undefined },
       ])
     ),
-    newEvents: [],
+    steps: [],
     newAnswers: [],
   };
 }
@@ -103,24 +104,24 @@ export async function openLedger(
 const writeAnswers = rowWriter(actionResults);
 
 /** Gives every task of the batch as it now is, and the routes that were read on the way. */
-export async function saveLedger(
+export async function saveBatch(
   change: OrgChange,
   { memberId }: Actor,
-  ledger: Ledger
+  batch: ActionBatch
 ) {
-  const edits = [...ledger.stored.values()]
-    .map(before => ({ before, after: requireTask(ledger.tasks, before.id) }))
+  const edits = [...batch.stored.values()]
+    .map(before => ({ before, after: requireTask(batch.tasks, before.id) }))
     .filter(edit => edit.after !== edit.before);
   const { rows, routes } = await saveTasks(change, memberId, edits, {
-    events: ledger.newEvents,
+    steps: batch.steps,
   });
   await writeAnswers(
     change.tx,
-    ledger.newAnswers.map(answer => ({
+    batch.newAnswers.map(answer => ({
       ...answer,
       memberId,
       message: answer.message ?? null,
     }))
   );
-  return { rows: [...new Map([...ledger.stored, ...rows]).values()], routes };
+  return { rows: [...new Map([...batch.stored, ...rows]).values()], routes };
 }

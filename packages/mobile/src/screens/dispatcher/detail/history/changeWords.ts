@@ -1,0 +1,102 @@
+// One field's change in words. A field that is not listed here still shows, under its own name.
+import {
+  clockTimeIn,
+  formatCount,
+  formatDate,
+  formatDateTime,
+  formatDuration,
+  IMPORT_FIELD_LABELS,
+  idSchema,
+  instantSchema,
+  NO_DATA,
+  type HistoryEntry,
+  type TaskType,
+} from '@vanward/shared';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+
+type Change = HistoryEntry['changes'][string];
+
+const LABELS: Record<string, string> = {
+  ...IMPORT_FIELD_LABELS,
+  durationMin: 'Duration',
+  locked: 'Locked to the driver',
+};
+
+const FORMATS: Record<string, (value: never) => string> = {
+  type: (type: TaskType) => TYPE_LABELS[type],
+  date: (date: string) => formatDate(date, 'ccc d LLL yyyy'),
+  durationMin: (minutes: number) => formatDuration(minutes * 60),
+};
+
+/** Changes that read better as a sentence than as two values. */
+const SENTENCES: Record<string, (change: Change) => string> = {
+  lat: () => 'The pin was moved',
+  lng: () => 'The pin was moved',
+  pinSource: () => 'The pin was moved',
+  document: ({ from, to }) => (to ? `Attached ${to}` : `Removed ${from}`),
+  reviewed: ({ to }) =>
+    to ? 'Dismissed from Attention' : 'Brought back to Attention',
+  retriedAsId: ({ to }) =>
+    to ? 'A new task was made to try again' : 'Its next try was called off',
+};
+
+const labelOf = (field: string) =>
+  LABELS[field] ??
+  field
+    .replaceAll(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
+    .replace(/^./, letter => letter.toUpperCase());
+
+const isInstant = (value: unknown): value is string =>
+  instantSchema.safeParse(value).success;
+
+function formatValue(
+  value: unknown,
+  formatInstant: (at: string) => string
+): string {
+  if (value == null || value === '') return NO_DATA;
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'number') return formatCount(value);
+  if (typeof value !== 'object')
+    return isInstant(value) ? formatInstant(value) : String(value);
+  const parts = Object.values(value)
+    .filter(part => part != null && !idSchema.safeParse(part).success)
+    .map(part => formatValue(part, formatInstant));
+  return parts.join(Array.isArray(value) ? ', ' : ' ') || NO_DATA;
+}
+
+function describeChange(field: string, change: Change, timezone: string) {
+  const sentence = SENTENCES[field];
+  if (sentence) return sentence(change);
+  const label = labelOf(field);
+  const values = [change.from, change.to];
+  if (values.some(value => idSchema.safeParse(value).success) && !LABELS[field])
+    return `${label} changed`;
+  const formatTime = keepsClockTime(change, timezone)
+    ? formatDateTime
+    : clockTimeIn;
+  const [from, to] = values.map(
+    value =>
+      FORMATS[field]?.(value as never) ??
+      formatValue(value, at => formatTime(at, timezone))
+  );
+  return `${label}: ${from} → ${to}`;
+}
+
+const keepsClockTime = ({ from, to }: Change, timezone: string) =>
+  isInstant(from) &&
+  isInstant(to) &&
+  clockTimeIn(from, timezone) === clockTimeIn(to, timezone);
+
+/** Leaves out what only follows from another change: a new address's pin, and a new date's window. */
+export function describeChanges(
+  changes: HistoryEntry['changes'],
+  timezone: string
+) {
+  const follows = (field: string, change: Change) =>
+    ('address' in changes && ['lat', 'lng', 'pinSource'].includes(field)) ||
+    ('date' in changes && keepsClockTime(change, timezone));
+  const lines = Object.entries(changes)
+    .filter(([field, change]) => !follows(field, change))
+    .map(([field, change]) => describeChange(field, change, timezone));
+  return [...new Set(lines)];
+}

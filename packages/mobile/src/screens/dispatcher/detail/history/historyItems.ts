@@ -1,0 +1,119 @@
+// A task's history in words, in the order in which it happened.
+import {
+  clockTimeIn,
+  dateIn,
+  formatDate,
+  formatDuration,
+  formatShortDistance,
+  isActive,
+  MINUTE_MS,
+  STATE_LABELS,
+  toMillis,
+  type HistoryEntry,
+  type Organisation,
+  type TaskDetail,
+} from '@vanward/shared';
+import type { TimelineItem } from '../../../../components/ui';
+import { STATE_TONES } from '../../../../theme/stateTones';
+import { describeChanges } from './changeWords';
+
+type NameOf = (memberId: unknown) => string | undefined;
+
+/** A step that took longer than this to arrive was held up on the phone. */
+const PROMPT_MS = 2 * MINUTE_MS;
+
+const isStep = ({ fromState, toState, recorded }: HistoryEntry) =>
+  recorded || fromState !== toState;
+
+function nameAssignment(
+  { changes: { driverId } }: HistoryEntry,
+  nameOf: NameOf
+) {
+  if (!driverId) return null;
+  const [from, to] = [nameOf(driverId.from), nameOf(driverId.to)];
+  if (from && to) return `Handed from ${from} to ${to}`;
+  if (to) return `Assigned to ${to}`;
+  return from && `Taken from ${from}`;
+}
+
+function nameEntry(entry: HistoryEntry) {
+  const { created, fromState, toState, changes } = entry;
+  if (created) return 'Created';
+  if (changes.driverId && toState !== 'completed') return null;
+  if (!isStep(entry)) return 'Edited';
+  return toState === 'assigned' && isActive(fromState)
+    ? 'Back to assigned'
+    : STATE_LABELS[toState];
+}
+
+function listFacts(
+  entry: HistoryEntry,
+  { timezone, distanceUnit }: Organisation
+) {
+  const { reason, metresFromPin, toState } = entry;
+  const { driverId: _driverId, ...changes } = entry.changes;
+  const delayMs = toMillis(entry.receivedAt) - toMillis(entry.at);
+  const isAtTheDoor = !['en_route', 'assigned'].includes(toState);
+  return [
+    ...describeChanges(changes, timezone),
+    reason && `“${reason}”`,
+    isAtTheDoor &&
+      metresFromPin !== null &&
+      `${formatShortDistance(metresFromPin, distanceUnit)} from the pin`,
+    delayMs > PROMPT_MS &&
+      `Sent from the phone ${formatDuration(delayMs / 1000)} later`,
+    entry.recorded && 'Kept on record only; it did not change the task’s state',
+  ];
+}
+
+export function historyItems(
+  task: Pick<TaskDetail, 'createdAt' | 'date' | 'history'>,
+  organisation: Organisation,
+  nameOf: NameOf
+): TimelineItem[] {
+  function timeOf(at: string) {
+    const date = dateIn(at, organisation.timezone);
+    const time = clockTimeIn(at, organisation.timezone);
+    return date === task.date ? time : `${formatDate(date)}, ${time}`;
+  }
+
+  // A phone's taps may arrive after what a dispatcher did later.
+  const items = [...task.history]
+    .sort(
+      (a, b) =>
+        Number(b.created) - Number(a.created) || toMillis(a.at) - toMillis(b.at)
+    )
+    .map((entry): TimelineItem => {
+      const [title = 'Edited', assignment] = [
+        nameEntry(entry),
+        nameAssignment(entry, nameOf),
+      ].flatMap(words => words || []);
+      return {
+        key: entry.id,
+        title,
+        detail: [
+          `By ${entry.memberName}`,
+          assignment,
+          ...listFacts(entry, organisation),
+        ]
+          .filter(Boolean)
+          .join('\n'),
+        time: timeOf(entry.at),
+        tone:
+          isStep(entry) || entry.changes.driverId
+            ? STATE_TONES[entry.toState]
+            : 'neutral',
+        faint: entry.recorded,
+      };
+    });
+
+  // Releases before 2.0.0 did not record who created a task.
+  if (!task.history[0]?.created)
+    items.unshift({
+      key: 'created',
+      title: 'Created',
+      time: timeOf(task.createdAt),
+      tone: 'neutral',
+    });
+  return items;
+}

@@ -1,0 +1,175 @@
+// Carries a verdict out in memory: the task's new row, and the step for its history and its visit.
+import {
+  believableTime,
+  haversineM,
+  isActive,
+  isOpen,
+  STEPS,
+  type TaskAction,
+  type TaskState,
+} from '@vanward/shared';
+import { nextVersion } from '../tasks/buildTask';
+import { isTransition } from '../rows/eventRows';
+import type { TaskRow } from '../rows/taskRows';
+import { bookingOf } from '../visits/booking';
+import type { ActionBatch } from './actionBatch';
+import type { Verdict } from './settle';
+
+export interface StepContext {
+  batch: ActionBatch;
+  memberId: string;
+  byDriver: boolean;
+  task: TaskRow;
+  now: Date;
+}
+
+/** The state that the phone showed, as far as the driver's own steps tell. */
+function stateOnPhone(
+  { batch, memberId, task }: StepContext,
+  { type }: TaskAction
+): TaskState {
+  const own = batch.histories
+    .get(task.id)
+    ?.findLast(event => event.byDriver && event.memberId === memberId);
+  return type === 'start' ? 'assigned' : (own?.toState ?? 'assigned');
+}
+
+function addStep(
+  context: StepContext,
+  action: TaskAction,
+  at: Date,
+  recorded: boolean
+) {
+  const { batch, memberId, byDriver, task } = context;
+  const { type, lat, lng } = action;
+  const history = batch.histories.get(task.id) ?? [];
+  const unseen = history.filter(event => event.version > action.version);
+  const booking = bookingOf(task, unseen);
+  const loss = unseen.find(
+    event =>
+      event.memberId !== memberId &&
+      !event.recorded &&
+      (isTransition(event) || 'driverId' in event.changes)
+  );
+  const place = lat === undefined || lng === undefined ? null : { lat, lng };
+  const step = {
+    id: action.id,
+    taskId: task.id,
+    memberId,
+    byDriver,
+    fromState: recorded ? stateOnPhone(context, action) : task.state,
+    toState: STEPS[type].to,
+    at,
+    recorded,
+    reason: action.reason || null,
+    signerName:
+      type === 'complete' ? (action.signature?.signerName ?? null) : null,
+    lat: place && place.lat,
+    lng: place && place.lng,
+    metresFromPin: place && Math.round(haversineM(place, booking)),
+    created: false,
+    changes: {},
+    version: recorded ? task.version : task.version + 1,
+    booking,
+    lostAt: loss?.at ?? null,
+  };
+  batch.steps.push(step);
+  history.push(step);
+  return step;
+}
+
+/** An arrival after a refused Start shows that the driver did set off, so the drive counts from that Start. */
+function recordBlockedStart(context: StepContext) {
+  const { batch, memberId, task } = context;
+  const start = task.blockedStart;
+  if (!start || task.driverId !== memberId) return;
+  if (batch.histories.get(task.id)?.some(event => event.id === start.id))
+    return;
+  addStep(context, start, new Date(start.at), true);
+}
+
+function timeOfStep(
+  { batch, byDriver, task, now }: StepContext,
+  action: TaskAction
+) {
+  if (byDriver) return believableTime(action.at, now, batch.lastStepAt);
+  return believableTime(
+    action.at,
+    now,
+    isActive(task.state) ? task.stateAt : null
+  );
+}
+
+const signatureKeyOf = (
+  { batch, memberId, task }: StepContext,
+  actionId: string
+) =>
+  batch.proofs.find(
+    proof =>
+      proof.kind === 'signature' &&
+      proof.actionId === actionId &&
+      proof.taskId === task.id &&
+      proof.uploadedBy === memberId
+  )?.storageKey ?? null;
+
+/** Gives the task's row afterwards: the same object if nothing about the task changed. */
+export function applyVerdict(
+  context: StepContext,
+  action: TaskAction,
+  verdict: Verdict
+): TaskRow {
+  const { batch, memberId, task, now } = context;
+  const at = timeOfStep(context, action);
+  if (verdict.status === 'refused') {
+    if (verdict.cause !== 'busy') return task;
+    const { id, taskId, version, type } = action;
+    return {
+      ...task,
+      blockedStart: { id, taskId, version, type, at: at.toISOString() },
+    };
+  }
+
+  if (action.type === 'arrive') recordBlockedStart(context);
+  const { toState, reason, signerName } = addStep(
+    context,
+    action,
+    at,
+    verdict.status === 'recorded'
+  );
+  batch.lastStepAt = at;
+  if (verdict.status === 'recorded') {
+    const backInStep = action.type === 'put_back' && task.driverId === memberId;
+    return {
+      ...task,
+      updatedAt: now,
+      blockedStart: backInStep ? null : task.blockedStart,
+      // A recorded Fail leaves the task open, so it is flagged to the dispatcher.
+      ...(toState === 'failed' &&
+        isOpen(task.state) && {
+          flags: ['failed_after_reassign'],
+          reviewed: false,
+        }),
+    };
+  }
+
+  if (isActive(toState)) batch.activeTaskId = task.id;
+  else if (batch.activeTaskId === task.id) batch.activeTaskId = null;
+  return {
+    ...nextVersion(task, now),
+    state: toState,
+    stateAt: at,
+    blockedStart: null,
+    flags: verdict.flags,
+    ...(toState === 'failed' && {
+      failReason: reason,
+      failedUnderWay: isActive(task.state) || task.blockedStart !== null,
+    }),
+    ...(toState === 'completed' && {
+      driverId: memberId,
+      completionId: action.id,
+      signerName,
+      signatureKey: signatureKeyOf(context, action.id),
+      failReason: null,
+    }),
+  };
+}

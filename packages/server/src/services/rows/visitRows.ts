@@ -1,0 +1,18 @@
+// Reading and writing visit rows.
+import { rowFinder, rowWriter } from '../../db/bulk';
+import { visits } from '../../db/schema';
+import { groupedByTask } from './byTask';
+
+export type VisitRow = typeof visits.$inferSelect;
+
+export const findVisits = rowFinder(visits, ['orgId', 'taskId', 'number']);
+
+export const loadVisits = groupedByTask(
+  rowFinder(visits, ['orgId', 'taskId'], [visits.number])
+);
+
+export const writeVisits = rowWriter(visits, [
+  visits.orgId,
+  visits.taskId,
+  visits.number,
+]);

@@ -1,0 +1,64 @@
+// Every visit of a range of days as CSV, under its own driver and day.
+import {
+  clockTimeIn,
+  dateIn,
+  formatWindow,
+  IMPORT_FIELD_LABELS as LABELS,
+  VISIT_LABELS,
+  type AnalyticsFilter,
+} from '@vanward/shared';
+import type { ServerContext } from '../../../context';
+import { visits } from '../../../db/schema';
+import type { Actor } from '../../actor';
+import { matchesFilter } from '../../analytics/filter';
+import { loadMemberNames } from '../../rows/memberRows';
+import { readOrganisation } from '../../rows/organisationRows';
+import { findVisits, type VisitRow } from '../../rows/visitRows';
+import { writeCsv } from './csv';
+import { figureColumns } from './exportAnalytics';
+import { inPages } from './inPages';
+
+export async function exportVisits(
+  { db }: ServerContext,
+  { orgId }: Actor,
+  filter: AnalyticsFilter
+) {
+  const { timezone, distanceUnit } = await readOrganisation(db, orgId);
+  const names = await loadMemberNames(db, orgId);
+  const keys = await db
+    .select({ taskId: visits.taskId, number: visits.number })
+    .from(visits)
+    .where(matchesFilter(visits, orgId, filter))
+    .orderBy(visits.date, visits.driverId, visits.endedAt);
+  const localTime = (at: Date | null) =>
+    at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
+
+  return writeCsv<VisitRow>(
+    {
+      [LABELS.date]: visit => visit.date,
+      [LABELS.driver]: visit => names.get(visit.driverId),
+      [LABELS.reference]: visit => visit.reference,
+      [LABELS.title]: visit => visit.title,
+      [LABELS.clientName]: visit => visit.clientName,
+      [LABELS.address]: visit => visit.address,
+      [LABELS.window]: visit => formatWindow(visit, timezone),
+      Status: visit => VISIT_LABELS[visit.state],
+      'Started at': visit => localTime(visit.startedAt),
+      'Arrived at': visit => localTime(visit.arrivedAt),
+      'Ended at': visit => localTime(visit.endedAt),
+      'On time': visit => visit.onTime,
+      'Signed by': visit => visit.signerName,
+      'Reason for failing': visit => visit.failReason,
+      ...figureColumns(distanceUnit),
+      'Entered by the office': visit => visit.byOffice,
+      'On record only': visit => visit.recorded,
+      'Visit to task': visit => visit.taskId,
+    },
+    inPages(keys, page =>
+      findVisits(
+        db,
+        page.map(key => ({ orgId, ...key }))
+      )
+    )
+  );
+}

@@ -1,0 +1,84 @@
+// Keeps visits in step with their tasks' events and their drivers' points.
+import { distanceDrivenM, isActive } from '@vanward/shared';
+import { and, eq, gte, lte } from 'drizzle-orm';
+import type { OrgChange } from '../../db/changeOrg';
+import type { Queryable } from '../../db/database';
+import { visits } from '../../db/schema';
+import { isTransition, type NewEvent } from '../rows/eventRows';
+import { requireTask, type TaskRow } from '../rows/taskRows';
+import { loadFixes, settleTrail } from '../rows/trailRows';
+import { loadVisits, writeVisits, type VisitRow } from '../rows/visitRows';
+import { advanceVisits } from './advanceVisits';
+
+/** A drive whose points have begun to expire keeps the distance that it has. */
+async function measureVisit(tx: Queryable, visit: VisitRow) {
+  const { driverId, startedAt, driveEndedAt } = visit;
+  if (!driverId || !startedAt || !driveEndedAt) return visit;
+  const { erasedUntil } = await settleTrail(tx, driverId, driveEndedAt);
+  if (erasedUntil && startedAt < erasedUntil && visit.distanceM !== null)
+    return visit;
+  const fixes = await loadFixes(
+    tx,
+    driverId,
+    startedAt.getTime(),
+    driveEndedAt.getTime()
+  );
+  return { ...visit, distanceM: distanceDrivenM(fixes) };
+}
+
+/** Assigning a waiting task, or taking it away, touches no visit. */
+const bearsOnVisits = (event: NewEvent) =>
+  'booking' in event || (isTransition(event) && isActive(event.fromState));
+
+export async function saveVisits(
+  { tx, orgId }: OrgChange,
+  events: NewEvent[],
+  tasks: Map<string, TaskRow>
+) {
+  const bearing = events.filter(bearsOnVisits);
+  const stored = await loadVisits(
+    tx,
+    orgId,
+    bearing.map(event => event.taskId)
+  );
+  const advanced = new Map(stored);
+  for (const event of bearing) {
+    const task = requireTask(tasks, event.taskId);
+    advanced.set(
+      task.id,
+      advanceVisits(advanced.get(task.id) ?? [], event, task)
+    );
+  }
+
+  const changed: VisitRow[] = [];
+  for (const visit of [...advanced.values()].flat()) {
+    const before = stored.get(visit.taskId)?.[visit.number - 1];
+    if (visit === before) continue;
+    const sameDrive =
+      visit.driveEndedAt?.getTime() === before?.driveEndedAt?.getTime();
+    changed.push(sameDrive ? visit : await measureVisit(tx, visit));
+  }
+  await writeVisits(tx, changed);
+}
+
+/** For points of that period that came late, or were found to be off shift. */
+export async function remeasureVisits(
+  tx: Queryable,
+  driverId: string,
+  from: Date,
+  until: Date
+) {
+  const driven = await tx
+    .select()
+    .from(visits)
+    .where(
+      and(
+        eq(visits.driverId, driverId),
+        gte(visits.driveEndedAt, from),
+        lte(visits.startedAt, until)
+      )
+    );
+  const measured = [];
+  for (const visit of driven) measured.push(await measureVisit(tx, visit));
+  await writeVisits(tx, measured);
+}
