@@ -1,7 +1,9 @@
 // A sample firm with one dispatcher, one driver and one task for today.
 import {
   dateIn,
+  taskStep,
   toIso,
+  UNSET_FIELDS,
   type Member,
   type Organisation,
   type Route,
@@ -19,6 +21,9 @@ export const organisation: Organisation = {
   distanceUnit: 'km',
   locationRetentionDays: 90,
   mailTrackingLinks: false,
+  loadUnit: '',
+  weightUnit: 'kg',
+  depots: [],
   createdAt: now,
 };
 
@@ -43,12 +48,20 @@ const member = (id: string, role: Member['role']): Member => ({
   capacity: null,
   startPlace: null,
   endPlace: null,
+  skills: [],
+  maxWeight: null,
+  reloadMin: null,
+  maxDayMin: null,
+  phone: null,
+  weekdays: {},
+  days: {},
 });
 
 export const admin = member(sampleId(2), 'admin');
 export const driver = member(sampleId(3), 'driver');
 
 export const task: Task = {
+  ...UNSET_FIELDS,
   id: sampleId(4),
   orgId: organisation.id,
   title: 'Sample parcel',
@@ -58,12 +71,6 @@ export const task: Task = {
   lng: -0.1,
   pinSource: 'house',
   date: dateIn(now, organisation.timezone),
-  windowStart: null,
-  windowEnd: null,
-  durationMin: 5,
-  load: 0,
-  notes: '',
-  reference: null,
   clientName: 'Sample client',
   clientPhone: null,
   clientEmail: null,
@@ -79,6 +86,7 @@ export const task: Task = {
   flags: [],
   retryOfId: null,
   retriedAsId: null,
+  goodsWithId: null,
   version: 1,
   createdAt: now,
   reviewed: false,
@@ -90,6 +98,9 @@ export const route: Route = {
   driverId: driver.id,
   date: task.date,
   taskIds: [task.id],
+  steps: [taskStep(task.id)],
+  returnLegs: [],
+  departedAt: null,
   version: 1,
   measured: true,
   distanceM: 0,

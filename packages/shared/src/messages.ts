@@ -1,6 +1,7 @@
 // Sentences that the server and the app must say alike.
 export const MESSAGES = {
   taskChanged: 'This task changed; review and retry',
+  routeChanged: 'This route changed; review and retry',
   finishCurrentTask: 'Finish your current task first',
   notOptimised: 'Route could not be optimised',
   offline: 'Offline – showing last data',

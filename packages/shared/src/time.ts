@@ -82,6 +82,20 @@ export const daysBetween = (from: string, to: string) =>
 export const shiftDays = (instant: Instant, days: number, zone: string) =>
   toIso(zoned(instant, zone).plus({ days }).toMillis());
 
+/** The moment at which another zone's clocks show the same day and time. */
+export const inOtherZone = (instant: Instant, zone: string, other: string) =>
+  toIso(
+    zoned(instant, zone)
+      .setZone(zoneNamed(other), { keepLocalTime: true })
+      .toMillis()
+  );
+
+export const WEEKDAYS = ['1', '2', '3', '4', '5', '6', '7'] as const;
+
+/** Monday is 1. */
+export const weekdayOf = (date: string) =>
+  WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7]!;
+
 /** The Monday of that day's week. */
 export const startOfWeek = (date: string) =>
   addDays(date, 1 - zoned(date, 'utc').weekday);
@@ -93,18 +107,3 @@ export const formatDate = (date: string, format = 'ccc d LLL') =>
 /** "7 Jan 2027, 14:05". */
 export const formatDateTime = (instant: Instant, zone: string) =>
   zoned(instant, zone).toFormat('d LLL yyyy, HH:mm');
-
-/** "09:00–12:00", "From 09:00", "By 12:00", or null without a window. */
-export function formatWindow(
-  {
-    windowStart,
-    windowEnd,
-  }: { windowStart: Instant | null; windowEnd: Instant | null },
-  zone: string
-) {
-  const start = windowStart === null ? null : clockTimeIn(windowStart, zone);
-  const end = windowEnd === null ? null : clockTimeIn(windowEnd, zone);
-  if (start && end) return `${start}–${end}`;
-  if (start) return `From ${start}`;
-  return end && `By ${end}`;
-}

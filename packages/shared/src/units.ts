@@ -44,6 +44,10 @@ export const formatBytes = (bytes: number) =>
 const grouped = new Intl.NumberFormat('en-GB');
 export const formatCount = (count: number) => grouped.format(count);
 
+/** "12.5 kg", "40 crates", or "40" for a firm that has named no unit. */
+export const formatAmount = (amount: number, unit: string) =>
+  `${formatCount(amount)} ${unit}`.trimEnd();
+
 /** "1 task", "1,200 tasks". */
 export const countOf = (count: number, noun: string, nouns = `${noun}s`) =>
   `${formatCount(count)} ${count === 1 ? noun : nouns}`;

@@ -111,6 +111,13 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
       mailTrackingLinks: true,
     },
   }),
+  'PUT /members/:id/days/:date': ({ driver }) => ({
+    params: { id: driver.id, date: '2099-01-01' },
+    body: { off: false, workHours: { start: '08:00', end: '12:00' } },
+  }),
+  'DELETE /members/:id/days/:date': ({ driver }) => ({
+    params: { id: driver.id, date: '2099-01-01' },
+  }),
   'PATCH /members/:id': ({ driver }) => ({
     ...byId(driver),
     body: {
@@ -153,6 +160,22 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
     return {
       ...byId(task),
       body: { id: randomUUID(), date, driverId: driver.id },
+    };
+  },
+  'POST /tasks/pairs'({ date }) {
+    const half = {
+      title: 'Parcel',
+      address: '1 Mill Lane',
+      lat: 52,
+      lng: -1,
+      date,
+    };
+    const job = { weight: 1.5, skills: ['Chilled'], priority: 'urgent' };
+    return {
+      body: {
+        pickup: { ...half, ...job, id: randomUUID() },
+        drop: { ...half, id: randomUUID() },
+      },
     };
   },
   async 'POST /moves'({ addTask, driver, date }) {
@@ -256,11 +279,14 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   'GET /tasks/:id/best-drivers': async scene =>
     byId({ id: (await smallDay(scene)).taskIds[0] }),
   'POST /plans': async scene => ({ body: await planRequest(scene) }),
-  'POST /plans/:id/apply': async scene => byId(await newPlan(scene)),
+  'POST /plans/:id/apply': async scene => ({
+    ...byId(await newPlan(scene)),
+    body: { routes: [] },
+  }),
   async 'POST /plans/:id/undo'(scene) {
     const plan = await newPlan(scene);
     await made(scene, `/plans/${plan.id}/apply`);
-    return byId(plan);
+    return { ...byId(plan), body: { routes: [] } };
   },
   'GET /progress/:id': () => byId({ id: randomUUID() }),
 

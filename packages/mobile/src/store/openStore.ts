@@ -12,6 +12,7 @@ import { inHandSlice } from './driver/inHandSlice';
 import { keepSessionWhileInHand } from './driver/keepSessionWhileInHand';
 import { sessionEnded } from './events';
 import { liveSlice } from './live/liveSlice';
+import { LIVE_FORMAT, SESSION_FORMAT } from './persistence/migrations';
 import { createSliceRegistry } from './persistence/sliceRegistry';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCache } from './queryCache';
@@ -59,7 +60,7 @@ export async function openStore(device: Device) {
 
   await Promise.all([
     slices.addPersisted(sessionSlice, {
-      version: 1,
+      ...SESSION_FORMAT,
       secret: true,
       blacklist: ['expired'],
     }),
@@ -70,7 +71,7 @@ export async function openStore(device: Device) {
       whitelist: ['clockOffsetMs'],
     }),
     slices.addPersisted(liveSlice, {
-      version: 1,
+      ...LIVE_FORMAT,
       blacklist: ['wantedRange'],
       throttle: 100,
       cache: true,

@@ -96,7 +96,7 @@ export function inputReader(endpoint: Endpoint) {
       await readBody(request, response);
       request.setTimeout(0);
     }
-    if (body && request.body === undefined) {
+    if (request.body === undefined && body?.safeParse(undefined).error) {
       throw new ApiError(
         400,
         'invalid',

@@ -1,5 +1,5 @@
 // The built browser app. Every screen's address answers with its one page.
-import { extname, sep } from 'node:path';
+import { sep } from 'node:path';
 import express, { type RequestHandler } from 'express';
 
 // Vite names each asset after its content.
@@ -8,6 +8,9 @@ const cachingOf = (file: string) =>
     ? 'public, max-age=31536000, immutable'
     : 'no-cache';
 
+// A link at the end of a sentence may keep its full stop, which is no extension.
+const namesFile = (path: string) => /\.\w+$/.test(path);
+
 export const serveWebApp = (folder: string): RequestHandler[] => [
   express.static(folder, {
     setHeaders: (response, file) =>
@@ -15,7 +18,7 @@ export const serveWebApp = (folder: string): RequestHandler[] => [
   }),
   (request, response, next) => {
     const isScreen =
-      ['GET', 'HEAD'].includes(request.method) && !extname(request.path);
+      ['GET', 'HEAD'].includes(request.method) && !namesFile(request.path);
     if (!isScreen) return next();
     response
       .set('Cache-Control', 'no-cache')

@@ -46,7 +46,12 @@ const describePath = ({ shape }: z.ZodObject<Record<string, z.ZodType>>) =>
 
 function describeBody({ body, upload }: Endpoint) {
   if (!upload)
-    return body && { required: true, ...content('application/json', body) };
+    return (
+      body && {
+        required: !body.safeParse(undefined).success,
+        ...content('application/json', body),
+      }
+    );
   const form = z.object({
     file: binary,
     ...(body instanceof z.ZodObject && body.shape),

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { formatWindow } from '../rules/windows';
 import {
   addDays,
   clockTimeIn,
   dateIn,
-  formatWindow,
   instantAt,
   isTimeZone,
   shiftDays,

@@ -23,6 +23,27 @@ export const wholeNumber = (min: number, max: number) => {
   return z.int(message).min(min, message).max(max, message);
 };
 
+/** In the firm's own unit, with any decimals. */
+export const weightSchema = z
+  .number('Enter a weight from 0 to 1000000')
+  .min(0, 'Enter a weight from 0 to 1000000')
+  .max(1_000_000, 'Enter a weight from 0 to 1000000')
+  .overwrite(weight => Math.round(weight * 1000) / 1000);
+
+export const isSameSkill = (a: string, b: string) =>
+  a.toLowerCase() === b.toLowerCase();
+
+/** Named by the firm. Letter case does not tell two skills apart. */
+export const skillsSchema = z
+  .array(requiredText(60, 'Name the skill'), 'Give a list of skills')
+  .max(50, { error: 'Choose at most 50 skills', abort: true })
+  .overwrite(skills =>
+    skills.filter(
+      (skill, index) =>
+        skills.findIndex(other => isSameSkill(skill, other)) === index
+    )
+  );
+
 export const emailSchema = z
   .string('Enter an e-mail address')
   .trim()

@@ -1,8 +1,12 @@
 // What a dispatcher should look into on one day, the most pressing first.
+import type { Member } from '../api/people/team';
 import type { Task, TaskFlag } from '../api/work/tasks';
-import { secondsLate, type Arrival } from './forecast';
+import { dateIn } from '../time';
+import type { Arrival } from './forecast/forecast';
+import { isDayOver, type Moment } from './forecast/situation';
 import type { Presence } from './presence';
-import { isOpen, type TaskState } from './taskStates';
+import { isActive, isOpen, type TaskState } from './taskStates';
+import { secondsLate } from './windows';
 
 type Watched = Pick<
   Task,
@@ -10,6 +14,7 @@ type Watched = Pick<
   | 'driverId'
   | 'state'
   | 'windowEnd'
+  | 'goodsWithId'
   | 'flags'
   | 'retriedAsId'
   | 'reviewed'
@@ -18,25 +23,35 @@ type Watched = Pick<
 export type Concern<T = Task> =
   | { kind: 'no_contact' | 'invited'; driverId: string; sinceMs: number | null }
   | { kind: 'late'; task: T; lateS: number }
-  | { kind: 'failed' | TaskFlag; task: T };
+  | { kind: 'left_active' | 'goods_elsewhere' | 'failed' | TaskFlag; task: T };
 
 interface AttentionInput<T> {
   nowMs: number;
   tasks: readonly T[];
+  /** Of any day. Each keeps its driver from starting anything else. */
+  leftActive?: readonly T[];
   arrivals: ReadonlyMap<string, Arrival>;
   /** By driver. Empty for any day but today. */
   presences: ReadonlyMap<string, Presence>;
 }
 
-const NOT_REACHED: readonly TaskState[] = [
-  'unassigned',
-  'assigned',
-  'en_route',
-];
+const NOT_STARTED: readonly TaskState[] = ['unassigned', 'assigned'];
+const NOT_REACHED: readonly TaskState[] = [...NOT_STARTED, 'en_route'];
+
+/** Under way on a day that is over or yet to come. */
+export const isLeftActive = (
+  { state, date }: Pick<Task, 'state' | 'date'>,
+  driver: Member,
+  moment: Moment
+) =>
+  isActive(state) &&
+  (date > dateIn(moment.nowMs, moment.timezone) ||
+    isDayOver(driver, date, moment));
 
 export function listConcerns<T extends Watched>({
   nowMs,
   tasks,
+  leftActive = [],
   arrivals,
   presences,
 }: AttentionInput<T>): Concern<T>[] {
@@ -53,6 +68,13 @@ export function listConcerns<T extends Watched>({
   const failed = unreviewed
     .filter(task => task.state === 'failed' && !task.retriedAsId)
     .map(task => ({ kind: 'failed' as const, task }));
+  const stuck = leftActive.map(task => ({
+    kind: 'left_active' as const,
+    task,
+  }));
+  const parted = unreviewed
+    .filter(task => task.goodsWithId && NOT_STARTED.includes(task.state))
+    .map(task => ({ kind: 'goods_elsewhere' as const, task }));
   const flagged = unreviewed.flatMap(task =>
     task.flags.map(kind => ({ kind, task }))
   );
@@ -65,5 +87,5 @@ export function listConcerns<T extends Watched>({
     }))
     .filter(({ lateS }) => lateS > 0)
     .sort((a, b) => b.lateS - a.lateS);
-  return [...silent, ...failed, ...flagged, ...late];
+  return [...stuck, ...silent, ...failed, ...parted, ...flagged, ...late];
 }

@@ -1,33 +1,46 @@
-// A driver's hours and break on one date, as moments.
-import type { DriverProfile } from '../api/people/team';
-import { addDays, instantAt, MINUTE_MS, toMillis } from '../time';
+// A driver's hours, break and limits on one date.
+import type { Member } from '../api/people/team';
+import { addDays, instantAt, MINUTE_MS, toMillis, weekdayOf } from '../time';
 
 /** When a driver without working hours is taken to set out. */
 const USUAL_START = '08:00';
+
+/** The driver with that date's hours and limits: a dated exception, else the weekday's, else their usual ones. */
+export function driverOn(driver: Member, date: string) {
+  const weekday = driver.weekdays[weekdayOf(date)];
+  const exception = driver.days[date];
+  const off = (exception ?? weekday)?.off ?? false;
+  return { ...driver, ...weekday, ...exception, off };
+}
 
 export interface WorkingDay {
   startMs: number;
   /** Null without working hours. */
   endMs: number | null;
-  rest: { earliestMs: number; latestMs: number; lengthMs: number } | null;
+  break: { earliestMs: number; latestMs: number; lengthMs: number } | null;
 }
 
 export function workingDay(
-  { workHours, workBreak }: Pick<DriverProfile, 'workHours' | 'workBreak'>,
+  driver: Member,
   date: string,
   timezone: string
 ): WorkingDay {
+  const { workHours, workBreak } = driverOn(driver, date);
   const at = (clockTime: string, nextDay = false) =>
     toMillis(instantAt(nextDay ? addDays(date, 1) : date, clockTime, timezone));
   const overnight = !!workHours && workHours.end <= workHours.start;
-  const restsNextDay =
+  const breaksNextDay =
     overnight && !!workBreak && workBreak.latest < workHours.start;
   return {
     startMs: at(workHours?.start ?? USUAL_START),
     endMs: workHours && at(workHours.end, overnight),
-    rest: workBreak && {
-      earliestMs: at(workBreak.earliest, restsNextDay),
-      latestMs: at(workBreak.latest, restsNextDay),
+    break: workBreak && {
+      earliestMs: at(workBreak.earliest, breaksNextDay),
+      // An earliest start within the hour that the clocks skip lands an hour later.
+      latestMs: Math.max(
+        at(workBreak.earliest, breaksNextDay),
+        at(workBreak.latest, breaksNextDay)
+      ),
       lengthMs: workBreak.minutes * MINUTE_MS,
     },
   };

@@ -70,7 +70,7 @@ export default function TaskActionsProvider({
 
   const toggleLock = useStableHandler((task: Task) =>
     change(
-      { task: versioned(task), fields: { locked: !task.locked } },
+      { edits: [{ ...versioned(task), fields: { locked: !task.locked } }] },
       task.locked
         ? `Unlocked “${shortTitle(task)}”`
         : `Plan day will leave “${shortTitle(task)}” with its driver`

@@ -6,6 +6,7 @@ const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_reassign: 'Completed after it was reassigned',
   completed_after_fail: 'Completed after it was marked failed',
   signature_missing: 'Completed without the required signature',
+  pickup_missed: 'Its pickup failed or was cancelled',
   failed_after_reassign: 'An earlier driver could not do it',
 };
 

@@ -1,17 +1,34 @@
 // Gives a task another driver, day or time in one change.
-import { formatDate, formatWindow, type Task } from '@vanward/shared';
+import {
+  formatDate,
+  formatWindow,
+  onDate,
+  oneWindow,
+  type Task,
+} from '@vanward/shared';
 import { windowAt } from '../../helpers/taskWindow';
 import { useOrganisation } from '../../hooks/useMembership';
 import { versioned } from '../../store/board/changes';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
 import { driverName } from './driverOptions';
-import { nameTasks } from './taskWords';
+import { shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
 
 export interface Placement extends Pick<Task, 'driverId' | 'date'> {
   /** For the window's anchor. Null keeps its wall-clock times. */
   minute: number | null;
+}
+
+/** A second window stays for as long as the first still ends before it. */
+function windowsAt(task: Task, date: string, minute: number, timezone: string) {
+  const { windowStart, windowEnd } = windowAt(task, date, minute, timezone);
+  const { secondWindowStart } = onDate(task, date, timezone);
+  const overtakes =
+    windowEnd && secondWindowStart && windowEnd > secondWindowStart;
+  return overtakes
+    ? oneWindow(windowStart, windowEnd)
+    : { windowStart, windowEnd };
 }
 
 export function useReschedule() {
@@ -34,10 +51,14 @@ export function useReschedule() {
 
   async function reschedule(task: Task, to: Placement) {
     const { driverId, date, minute } = to;
-    const message = `Moved ${nameTasks([task])} to ${describe(task, to)}`;
+    const message = `Moved “${shortTitle(task)}” to ${describe(task, to)}`;
     if (minute !== null) {
-      const fields = { driverId, ...windowAt(task, date, minute, timezone) };
-      return change({ task: versioned(task), fields }, message);
+      const fields = {
+        driverId,
+        date,
+        ...windowsAt(task, date, minute, timezone),
+      };
+      return change({ edits: [{ ...versioned(task), fields }] }, message);
     }
     const stays = driverId === task.driverId && date === task.date;
     return stays || move([task], { driverId, date }, message);

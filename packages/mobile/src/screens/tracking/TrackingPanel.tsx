@@ -1,5 +1,5 @@
 // Who is coming, when, where to, and how far things have got.
-import { formatWindow, MESSAGES, type Tracking } from '@vanward/shared';
+import { formatWindow, isOpen, MESSAGES, type Tracking } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export default function TrackingPanel({
           tone="neutral"
           maxFontSizeMultiplier={TIGHT_GROWTH}
         >
-          Your {WORK[type]} {organisationName}
+          {WORK[type](organisationName)}
         </AppText>
         <AppText variant="display" level={1}>
           {headline}
@@ -48,6 +48,9 @@ export default function TrackingPanel({
           </AppText>
         )}
       </View>
+      {tracking.secondTry && isOpen(tracking.state) && progress && (
+        <Banner message="The last visit could not be completed, so a new one is booked" />
+      )}
       {progress && <StageBar {...progress} />}
       <Card rows>
         <ListRow icon={MapPin} title={tracking.address} />

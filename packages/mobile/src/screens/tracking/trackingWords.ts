@@ -1,19 +1,19 @@
 // A task's progress in a client's words.
 import {
   clockTimeIn,
-  countOf,
   dateIn,
   formatDate,
   formatDateTime,
+  plural,
   type TaskState,
   type Tracking,
 } from '@vanward/shared';
 import type { Tone } from '../../theme/themes';
 
 export const WORK = {
-  delivery: 'delivery from',
-  pickup: 'pickup by',
-  service: 'visit from',
+  delivery: (firm: string) => `Your delivery from ${firm}`,
+  pickup: (firm: string) => `Your pickup by ${firm}`,
+  service: (firm: string) => `Your visit from ${firm}`,
 };
 
 const DONE = {
@@ -45,12 +45,21 @@ function placeInQueue(stopsBefore: number | null) {
     return 'A time will show here once a driver is chosen.';
   return stopsBefore === 0
     ? 'Yours is the next stop.'
-    : `${countOf(stopsBefore, 'stop')} before yours.`;
+    : plural(stopsBefore, {
+        one: '1 stop before yours.',
+        other: count => `${count} stops before yours.`,
+      });
 }
 
 export function describeTracking(tracking: Tracking, nowMs: number) {
   const since = formatDateTime(tracking.stateAt, tracking.timezone);
   const contact = `Please contact ${tracking.organisationName}.`;
+  if (tracking.missed) {
+    return {
+      headline: 'This visit was missed',
+      detail: `It was booked for ${unbrokenDate(tracking.date)}. If ${tracking.organisationName} books another day, it will show here.`,
+    };
+  }
   switch (tracking.state) {
     case 'unassigned':
     case 'assigned':
@@ -59,10 +68,15 @@ export function describeTracking(tracking: Tracking, nowMs: number) {
         detail: placeInQueue(tracking.stopsBefore),
       };
     case 'en_route':
-      return {
-        headline: expectation(tracking, nowMs),
-        detail: 'Your driver is on the way.',
-      };
+      return tracking.arrivalAt
+        ? {
+            headline: expectation(tracking, nowMs),
+            detail: 'Your driver is on the way.',
+          }
+        : {
+            headline: 'Your driver is on the way',
+            detail: 'A time will show here once their position is known.',
+          };
     case 'arrived':
     case 'loading':
       return {
@@ -90,10 +104,10 @@ const STAGE_OF: Partial<Record<TaskState, number>> = {
   completed: 3,
 };
 
-/** Null for a task that failed or was cancelled. */
-export function progressOf({ state, type }: Tracking) {
+/** Null for a task that failed, or was cancelled or missed. */
+export function progressOf({ state, type, missed }: Tracking) {
   const reached = STAGE_OF[state];
-  if (reached === undefined) return null;
+  if (reached === undefined || missed) return null;
   const tone: Tone = state === 'completed' ? 'success' : 'info';
   return {
     stages: ['Booked', 'On the way', 'Arrived', DONE[type]],

@@ -5,7 +5,11 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { sessionEnded } from '../events';
-import { selectRoutes, selectTasksById } from '../live/liveSelectors';
+import {
+  selectMembersById,
+  selectRoutes,
+  selectTasksById,
+} from '../live/liveSelectors';
 import { selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import { boardOf, versionsIn, withChange, type BoardChange } from './changes';
@@ -82,7 +86,7 @@ export const selectUndoSteps = ({ board = initialState }: RootState) =>
   board.undoSteps;
 
 const selectSavedBoard = createSelector(
-  [selectTasksById, selectRoutes],
+  [selectTasksById, selectRoutes, selectMembersById],
   boardOf
 );
 export const selectTimezone = (state: RootState) =>

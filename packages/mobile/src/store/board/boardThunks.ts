@@ -7,6 +7,7 @@ import {
   routeApi,
   taskApi,
   toIso,
+  type EndpointInput,
   type Optimisation,
   type Route,
   type Task,
@@ -33,7 +34,6 @@ import {
   orderOf,
   reorderTo,
   reverseOf,
-  versioned,
   versionsIn,
   withChange,
   type BoardChange,
@@ -42,26 +42,7 @@ import {
 const send =
   (change: BoardChange): AppThunk =>
   async (dispatch, _, { http }) => {
-    if ('moves' in change) {
-      dispatch(
-        recordsReceived(await http.call(routeApi.move, { body: change }))
-      );
-      return;
-    }
-    const { id, version } = change.task;
-    const task = await http.call(taskApi.update, {
-      params: { id },
-      body: { ...change.fields, version },
-    });
-    dispatch(recordsReceived({ tasks: [task] }));
-    const { beforeTaskId } = change;
-    if (!beforeTaskId) return;
-    const move = {
-      tasks: [versioned(task)],
-      driverId: task.driverId,
-      beforeTaskId,
-    };
-    await dispatch(send({ moves: [move] }));
+    dispatch(recordsReceived(await http.call(routeApi.move, { body: change })));
   };
 
 /** Changes go one at a time, since each names the versions that the one before it leaves. */
@@ -129,7 +110,7 @@ export const optimiseRoute =
   async (dispatch, getState, { http, slices }) => {
     await lastSent;
     const result = await http.call(optimiseApi.optimise, { body });
-    const { route, previousTaskIds } = result;
+    const { route, previousSteps } = result;
     dispatch(recordsReceived({ routes: [route] }));
     if (!result.alreadyBest) {
       slices.add(boardSlice);
@@ -137,7 +118,7 @@ export const optimiseRoute =
         undoOffered({
           id: nanoid(),
           summary: `Optimised ${selectMembersById(getState())[route.driverId]?.name}’s route`,
-          reverse: reorderTo(selectBoard(getState()), route, previousTaskIds),
+          reverse: reorderTo(route, previousSteps),
           raisedIds: [route.id],
         })
       );
@@ -183,7 +164,10 @@ export const reviewTask =
   };
 
 export const retryTask =
-  ({ id }: Task, place: Pick<Task, 'driverId' | 'date'>): AppThunk =>
+  (
+    { id }: Task,
+    place: Omit<EndpointInput<typeof taskApi.retry>['body'], 'id'>
+  ): AppThunk =>
   async (dispatch, _, { http }) => {
     const task = await http.call(taskApi.retry, {
       params: { id },

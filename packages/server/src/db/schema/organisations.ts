@@ -4,13 +4,16 @@ import {
   INVITE_STATUSES,
   ROLES,
   VEHICLES,
+  type Depot,
   type DiagnosticsReport,
   type DriverProfile,
+  type Member,
   type Place,
 } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -29,6 +32,9 @@ export const organisations = pgTable('organisations', {
   distanceUnit: text({ enum: DISTANCE_UNITS }).notNull(),
   locationRetentionDays: integer().notNull().default(90),
   mailTrackingLinks: boolean().notNull().default(false),
+  loadUnit: text().notNull().default(''),
+  weightUnit: text().notNull().default('kg'),
+  depots: jsonb().$type<Depot[]>().notNull().default([]),
   createdAt: instant().notNull(),
   seq: changeSeq(),
 });
@@ -65,6 +71,13 @@ export const members = pgTable(
     capacity: integer(),
     startPlace: jsonb().$type<Place>(),
     endPlace: jsonb().$type<Place>(),
+    skills: jsonb().$type<string[]>().notNull().default([]),
+    maxWeight: doublePrecision(),
+    reloadMin: integer(),
+    maxDayMin: integer(),
+    phone: text(),
+    weekdays: jsonb().$type<Member['weekdays']>().notNull().default({}),
+    days: jsonb().$type<Member['days']>().notNull().default({}),
     seq: changeSeq(),
     /** The counter when anything on a driver's phone last changed. */
     listSeq: changeSeq().default(0),

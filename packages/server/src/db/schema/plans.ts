@@ -10,13 +10,15 @@ import {
 import { instant } from './columns';
 import { orgReference } from './organisations';
 
-/** Each chosen driver's waiting tasks in order. */
+/** Each chosen driver's waiting stops in order: task ids, and "reload". */
 export type Layout = Record<string, string[]>;
 
 export interface PlanRecord {
   version: 1;
   before: Layout;
   after: Layout;
+  /** By driver, the break's index in the planned route's steps. */
+  breaks?: Record<string, number>;
   /** What the plan took each of its tasks and drivers to be, by id. */
   fingerprints: Record<string, string>;
 }

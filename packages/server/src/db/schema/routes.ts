@@ -1,5 +1,5 @@
 // Each driver's order of stops for a day.
-import type { RouteLeg } from '@vanward/shared';
+import type { Route, RouteLeg, RouteStep } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -23,15 +23,17 @@ export const routes = pgTable(
     orgId: orgReference(),
     driverId: memberReference().notNull(),
     date: date().notNull(),
-    taskIds: uuid().array().notNull(),
+    steps: jsonb().$type<RouteStep[]>().notNull(),
     version: integer().notNull(),
     measured: boolean().notNull(),
     distanceM: integer().notNull(),
     durationS: integer().notNull(),
     polyline: text().notNull(),
     legs: jsonb().$type<RouteLeg[]>().notNull(),
+    returnLegs: jsonb().$type<Route['returnLegs']>().notNull().default([]),
     estimated: boolean().notNull(),
     optimisedAt: instant(),
+    departedAt: instant(),
     seq: changeSeq(),
   },
   table => [

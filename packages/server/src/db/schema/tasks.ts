@@ -2,6 +2,7 @@
 import {
   ACTION_STATUSES,
   PIN_SOURCES,
+  PRIORITIES,
   TASK_STATES,
   TASK_TYPES,
   type HistoryEntry,
@@ -53,8 +54,16 @@ export const tasks = pgTable(
     id: uuid().notNull(),
     ...bookingColumns(),
     pinSource: text({ enum: PIN_SOURCES }),
+    secondWindowStart: instant(),
+    secondWindowEnd: instant(),
+    readyAt: instant(),
     durationMin: integer().notNull(),
     load: integer().notNull(),
+    weight: doublePrecision().notNull().default(0),
+    skills: jsonb().$type<string[]>().notNull().default([]),
+    priority: text({ enum: PRIORITIES }).notNull().default('normal'),
+    pickupId: uuid(),
+    goodsWithId: uuid(),
     notes: text().notNull(),
     clientPhone: text(),
     clientEmail: text(),
@@ -107,6 +116,7 @@ export const tasks = pgTable(
     index('tasks_by_driver')
       .on(table.driverId, table.date)
       .where(sql`${table.driverId} is not null`),
+    index('tasks_by_pickup').on(table.pickupId).where(askedFor(table.pickupId)),
     uniqueIndex('tasks_one_under_way')
       .on(table.driverId)
       .where(isUnderWay(table.state)),

@@ -1,6 +1,7 @@
 // Members, their phones' diagnostics, and invites.
 import { diagnosticsApi, teamApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
+import { setDriverDate } from '../../services/team/driverDates';
 import {
   createInvite,
   listInvites,
@@ -18,6 +19,12 @@ export const teamRoutes = [
   })),
   serve(teamApi.update, ({ context, actor, params, body }) =>
     updateMember(context, actor, params.id, body)
+  ),
+  serve(teamApi.setDay, ({ context, actor, params, body }) =>
+    setDriverDate(context, actor, params, body)
+  ),
+  serve(teamApi.clearDay, ({ context, actor, params }) =>
+    setDriverDate(context, actor, params, null)
   ),
   serve(teamApi.listInvites, async ({ context, actor }) => ({
     invites: await listInvites(context, actor),

@@ -8,10 +8,10 @@ export const planRoutes = [
   serve(planApi.propose, ({ context, actor, body, response }) =>
     proposePlan(context, actor, body, hangUpSignal(response))
   ),
-  serve(planApi.apply, ({ context, actor, params }) =>
-    applyPlan(context, actor, params.id)
+  serve(planApi.apply, ({ context, actor, params, body }) =>
+    applyPlan(context, actor, params.id, body.routes)
   ),
-  serve(planApi.undo, ({ context, actor, params }) =>
-    undoPlan(context, actor, params.id)
+  serve(planApi.undo, ({ context, actor, params, body }) =>
+    undoPlan(context, actor, params.id, body.routes)
   ),
 ];

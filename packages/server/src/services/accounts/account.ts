@@ -91,6 +91,8 @@ export async function leaveOrganisation(
 }
 
 const NAMELESS: MemberChanges = {
+  phone: null,
+  days: {},
   authUserId: null,
   name: 'Former member',
   email: '',

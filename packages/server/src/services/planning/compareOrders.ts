@@ -1,11 +1,26 @@
-// Has the planner suggest orders for a round, and judges them on the legs that would be driven.
+// Has the planner suggest orders for a day, and judges them on the legs that would be driven.
 import type { Problem } from '@vanward/planner';
+import {
+  findDropBeforePickup,
+  forecastRoute,
+  forPlanning,
+  isTask,
+  type BrokenLimit,
+  type Moment,
+  type Point,
+  type Task,
+} from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { assessRound, type Assessment } from './measuring/measureRound';
-import type { Round } from './rounds';
+import { assessDay, type Assessment } from './measuring/measureDay';
+import {
+  situationOf,
+  startOf,
+  waitingTasksOf,
+  type DayStart,
+  type DriverDay,
+} from './driverDays';
 import { poseProblem } from './solving/problem';
 import type { Solver } from './solving/Solver';
-import { outsetAfter, outsetOf, type Moment } from './timing';
 
 /** Counted in steps rather than time, so that the same route always gets the same answer. */
 const STEPS_PER_STOP = 80;
@@ -24,21 +39,34 @@ export const searchOrders = (solver: Solver, problem: Problem) =>
     )
   );
 
+/** From the end of the first waiting task. */
+function startAfter(first: Task, start: DayStart, moment: Moment): DayStart {
+  const { steps } = forecastRoute(forPlanning(situationOf(start.day, moment)));
+  const freeMs = steps.find(step => step.kind === 'task')!.endMs;
+  return { ...start, place: first, freeMs, earliestMs: freeMs };
+}
+
+/** The waiting tasks in another order, around the same reloads. */
+const reordered = ({ waiting }: DriverDay, tasks: Task[]) =>
+  waiting.map(stop => (isTask(stop) ? tasks.shift()! : stop));
+
 async function suggestOrders(
   { roads, solver }: ServerContext,
-  round: Round,
-  moment: Moment
+  day: DriverDay,
+  moment: Moment,
+  origin?: Point
 ) {
-  const usual = outsetOf(round, moment);
+  const usual = startOf(day, moment, origin);
+  const waiting = waitingTasksOf(day);
   // With nowhere else to start from, the first task is the start and stays first.
-  const held = round.waiting.slice(0, usual.place ? 0 : 1);
-  const tasks = round.waiting.slice(held.length);
+  const held = waiting.slice(0, usual.place ? 0 : 1);
+  const tasks = waiting.slice(held.length);
   if (tasks.length < 2) return [];
 
   const { problem } = await poseProblem(roads, {
-    date: round.date,
+    date: day.date,
     timezone: moment.timezone,
-    outsets: [held[0] ? outsetAfter(held[0], round, moment) : usual],
+    starts: [held[0] ? startAfter(held[0], usual, moment) : usual],
     tasks,
   });
   return (await searchOrders(solver, problem))
@@ -47,7 +75,10 @@ async function suggestOrders(
       punctual,
     ])
     .filter(found => found !== null)
-    .map(({ order }) => [...held, ...order.map(stop => tasks[stop]!)]);
+    .map(({ order }) =>
+      reordered(day, [...held, ...order.map(stop => tasks[stop]!)])
+    )
+    .filter(stops => !findDropBeforePickup(stops));
 }
 
 const bestFirst = (a: Assessment, b: Assessment) =>
@@ -55,21 +86,31 @@ const bestFirst = (a: Assessment, b: Assessment) =>
   a.lateS - b.lateS ||
   a.figures.distanceM - b.figures.distanceM;
 
+const LOAD_LIMITS = ['over_capacity', 'over_weight'] as const;
+
+function excessOf({ brokenLimits }: Assessment, code: BrokenLimit['code']) {
+  const limit = brokenLimits.find(broken => broken.code === code);
+  return limit && 'amount' in limit ? limit.amount : 0;
+}
+
 /** `chosen` is the best that is neither longer nor later than `current`. `punctual`, if any, misses fewer windows. */
 export async function compareOrders(
   context: ServerContext,
-  round: Round,
-  moment: Moment
+  day: DriverDay,
+  moment: Moment,
+  origin?: Point
 ) {
-  const assess = (waiting: Round['waiting']) =>
-    assessRound(context.roads, { ...round, waiting }, moment);
+  const assess = (waiting: DriverDay['waiting']) =>
+    assessDay(context.roads, { ...day, waiting }, moment, origin);
   const [current, rivals] = await Promise.all([
-    assess(round.waiting),
-    suggestOrders(context, round, moment).then(orders =>
+    assess(day.waiting),
+    suggestOrders(context, day, moment, origin).then(orders =>
       Promise.all(orders.map(assess))
     ),
   ]);
-  const ranked = [current, ...rivals].sort(bestFirst);
+  const isNoFuller = (rival: Assessment) =>
+    LOAD_LIMITS.every(code => excessOf(rival, code) <= excessOf(current, code));
+  const ranked = [current, ...rivals.filter(isNoFuller)].sort(bestFirst);
   const chosen = ranked.find(
     ({ figures, lateS }) =>
       figures.distanceM <= current.figures.distanceM && lateS <= current.lateS

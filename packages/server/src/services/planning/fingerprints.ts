@@ -1,24 +1,31 @@
 // The fields that planning depends on, as text that tells whether any has changed.
-import type { Member, Task } from '@vanward/shared';
+import { TIME_FIELDS, type Task } from '@vanward/shared';
+import type { TaskRow } from '../rows/taskRows';
+import type { DriverDay } from './driverDays';
 
-export const demandsOf = (
-  task: Pick<Task, 'lat' | 'lng' | 'durationMin' | 'load'> &
-    Record<'windowStart' | 'windowEnd', Date | string | null>
-) =>
+export const taskFingerprint = (task: Task | TaskRow) =>
   JSON.stringify([
     task.lat,
     task.lng,
-    task.windowStart,
-    task.windowEnd,
+    TIME_FIELDS.map(name => task[name]),
     task.durationMin,
+    task.type,
     task.load,
+    task.weight,
+    task.skills,
+    task.pickupId,
   ]);
 
-export const equipmentOf = (driver: Member) =>
+export const driverFingerprint = (driver: DriverDay['driver']) =>
   JSON.stringify([
     driver.vehicle,
     driver.capacity,
+    driver.maxWeight,
+    driver.skills,
+    driver.reloadMin,
+    driver.off,
     driver.workHours,
     driver.workBreak,
+    driver.maxDayMin,
     [driver.startPlace, driver.endPlace].map(place => [place?.lat, place?.lng]),
   ]);

@@ -1,33 +1,48 @@
 // Optimise: the best order of one driver's waiting stops that is neither longer nor later than the present one.
 import { isDeepStrictEqual } from 'node:util';
 import {
-  isActive,
+  applyChange,
+  dateIn,
+  isOpen,
+  isTask,
   MESSAGES,
   OPTIMISE_MAX_TASKS,
   OPTIMISE_MIN_TASKS,
+  routeKey,
+  routeOn,
+  taskIdsOf,
   toMillis,
+  type Moment,
   type Optimisation,
-  type Route,
+  type optimiseApi,
+  type ParsedInput,
+  type Point,
+  type RouteStep,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { ApiError, conflict } from '../errors';
 import { changeOrg } from '../../db/changeOrg';
-import { setRouteOrder } from '../tasks/moves';
+import { showRoute, writeRoutes } from '../rows/routeRows';
+import { checkRouteVersions } from '../tasks/moves';
 import { compareOrders } from './compareOrders';
-import { demandsOf, equipmentOf } from './fingerprints';
+import { taskFingerprint, driverFingerprint } from './fingerprints';
 import {
-  measureRound,
+  measureDay,
   type Assessment,
   type Figures,
-} from './measuring/measureRound';
-import { listWith, loadRound, type Round } from './rounds';
-import { lastFixOf, momentOf, type Moment } from './timing';
+} from './measuring/measureDay';
+import {
+  lastFixOf,
+  loadDriverDay,
+  momentOf,
+  waitingTasksOf,
+  type DriverDay,
+} from './driverDays';
 
-function checkSize({ started, waiting }: Round) {
-  const open =
-    waiting.length + started.filter(stop => isActive(stop.state)).length;
+function checkSize({ tasks }: DriverDay) {
+  const open = tasks.filter(task => isOpen(task.state)).length;
   if (open >= OPTIMISE_MIN_TASKS && open <= OPTIMISE_MAX_TASKS) return;
   const advice =
     open > OPTIMISE_MAX_TASKS ? '. Plan day orders longer routes.' : '';
@@ -38,112 +53,126 @@ function checkSize({ started, waiting }: Round) {
   );
 }
 
-/** Where orders are measured from, and the part of the round that lies after that. */
+/** Where orders are measured from. With an `origin`, only what lies ahead of it counts. */
 function chooseStart(
-  round: Round,
-  { today, nowMs }: Moment
-): { start: Optimisation['start']; ahead: Round } {
-  const { driver, date, started, waiting } = round;
-  const fix = date === today ? lastFixOf(driver) : null;
+  day: DriverDay,
+  { nowMs, timezone }: Moment
+): { start: Optimisation['start']; origin?: Point } {
+  const { driver, date, begun } = day;
+  const fix = date === dateIn(nowMs, timezone) ? lastFixOf(driver) : null;
   if (!fix) {
-    const { lat, lng } = driver.startPlace ?? started[0] ?? waiting[0]!;
+    const { lat, lng } =
+      driver.startPlace ?? begun.find(isTask) ?? waitingTasksOf(day)[0]!;
     const kind = driver.startPlace ? 'start_place' : 'first_task';
-    return { start: { kind, lat, lng, fixAgeS: null }, ahead: round };
+    return { start: { kind, lat, lng, fixAgeS: null } };
   }
   const { lat, lng, at } = fix;
   const fixAgeS = Math.max(0, Math.round((nowMs - toMillis(at)) / 1000));
   return {
     start: { kind: 'last_fix', lat, lng, fixAgeS },
-    ahead: {
-      ...round,
-      driver: { ...driver, startPlace: { lat, lng, address: '' } },
-      started: started.filter(stop => isActive(stop.state)),
-    },
+    origin: { lat, lng },
   };
 }
 
 /** Everything that the order was worked out from. */
-const groundsOf = ({ driver, route, started, waiting }: Round) => [
+const groundsOf = ({ driver, route, begun, waiting }: DriverDay) => [
   route?.version,
-  equipmentOf(driver),
-  started.map(demandsOf),
-  waiting.map(demandsOf),
+  driverFingerprint(driver),
+  [begun, waiting].map(stops =>
+    stops.map(stop => isTask(stop) && taskFingerprint(stop))
+  ),
 ];
 
 const saveOrder = (
   context: ServerContext,
-  seen: Round,
-  taskIds: string[],
-  figures: Figures
+  seen: DriverDay,
+  { steps, ...figures }: Figures & { steps: RouteStep[] },
+  moment: Moment
 ) =>
   changeOrg(context, seen.driver.orgId, async change => {
-    const route = seen.route!;
-    const round = await loadRound(change.tx, change.orgId, route);
-    if (!isDeepStrictEqual(groundsOf(round), groundsOf(seen)))
+    const day = await loadDriverDay(change.tx, change.orgId, seen.route!);
+    if (!isDeepStrictEqual(groundsOf(day), groundsOf(seen)))
       throw conflict('stale_route', MESSAGES.notOptimised);
-    return setRouteOrder(change, route, taskIds, {
-      figures,
+    const route = day.route!;
+    const board = {
+      tasks: Object.fromEntries(day.tasks.map(task => [task.id, task])),
+      routes: { [routeKey(route)]: showRoute(route) },
+      drivers: { [route.driverId]: day.driver },
+    };
+    const orders = [{ ...route, steps }];
+    const ordered = routeOn(applyChange(board, { orders }, moment), route);
+    const saved = {
+      ...route,
+      ...figures,
+      steps: ordered.steps,
+      version: ordered.version,
+      measured: true,
       optimisedAt: change.now,
-    });
+      seq: change.seq,
+    };
+    await writeRoutes(change, [saved]);
+    return showRoute(saved);
   });
 
-async function optimiseRound(
+async function optimiseDay(
   context: ServerContext,
-  round: Round,
+  day: DriverDay,
   moment: Moment
 ): Promise<Optimisation> {
-  const { start, ahead } = chooseStart(round, moment);
+  const { start, origin } = chooseStart(day, moment);
   const { current, chosen, punctual } = await compareOrders(
     context,
-    ahead,
-    moment
+    day,
+    moment,
+    origin
   );
-  const summarise = ({
-    round: { waiting },
-    figures,
-    lateCount,
-  }: Assessment) => ({
-    taskIds: listWith(round, waiting),
+  const summarise = ({ steps, figures, lateCount }: Assessment) => ({
+    taskIds: taskIdsOf(steps),
+    steps,
     distanceM: figures.distanceM,
     durationS: figures.durationS,
     lateCount,
   });
   const order = summarise(chosen);
-  const wholeDay =
-    ahead === round
-      ? chosen.figures
-      : await measureRound(context.roads, {
-          ...round,
-          waiting: chosen.round.waiting,
-        });
+  const wholeDay = origin
+    ? await measureDay(context.roads, chosen.day)
+    : chosen.figures;
   const { polyline, estimated, legs } = chosen.figures;
   return {
     ...order,
     polyline,
     estimated,
     alreadyBest: chosen === current,
-    previousTaskIds: listWith(round, round.waiting),
+    previousTaskIds: taskIdsOf(current.steps),
+    previousSteps: current.steps,
     previousDistanceM: current.figures.distanceM,
     previousDurationS: current.figures.durationS,
     previousLateCount: current.lateCount,
     start,
     alternative: punctual ? summarise(punctual) : null,
     offRoadTaskIds: legs.filter(leg => leg.offRoad).map(leg => leg.taskId),
-    route: await saveOrder(context, round, order.taskIds, wholeDay),
+    route: await saveOrder(
+      context,
+      day,
+      { ...wholeDay, steps: order.steps },
+      moment
+    ),
   };
 }
 
 export async function optimiseRoute(
   context: ServerContext,
   actor: Actor,
-  day: Pick<Route, 'driverId' | 'date'>
+  request: ParsedInput<typeof optimiseApi.optimise>['body']
 ) {
-  const round = await inSnapshot(context.db, db =>
-    loadRound(db, actor.orgId, day)
-  );
-  checkSize(round);
+  const { orgId } = actor;
+  const day = await inSnapshot(context.db, async tx => {
+    await checkRouteVersions({ tx, orgId }, request.routes);
+    return loadDriverDay(tx, orgId, request);
+  });
+  checkSize(day);
   try {
-    return await optimiseRound(context, round, momentOf(context, actor));
+    return await optimiseDay(context, day, momentOf(context, actor));
   } catch (cause) {
     const { status, code } =
       cause instanceof ApiError ? cause : { status: 503, code: 'unavailable' };

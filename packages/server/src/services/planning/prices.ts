@@ -4,55 +4,59 @@ import {
   formatCount,
   formatDuration,
   isOpen,
+  isTask,
   MAX_PRICED_ROUTE_STOPS,
+  onDate,
+  type Moment,
   type MovePrice,
   type optimiseApi,
   type ParsedInput,
+  type RouteStop,
   type Task,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { onlyRow } from '../../db/database';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { conflict, invalidField } from '../errors';
 import type { MatrixSource } from '../roads/types';
-import { onDate } from '../tasks/buildTask';
-import { loadTask, loadTasks, requireTask, showTasks } from '../rows/taskRows';
+import { loadTask, loadTasks, requireTask, showTask } from '../rows/taskRows';
 import {
   idsOf,
   listDrivers,
-  loadRound,
-  loadRounds,
-  type Round,
-} from './rounds';
+  loadDriverDay,
+  loadDriverDays,
+  momentOf,
+  startOf,
+  waitingTasksOf,
+  type DayStart,
+  type DriverDay,
+} from './driverDays';
 import type { price } from './solving/planner.worker';
 import { poseProblem } from './solving/problem';
-import { momentOf, outsetOf, type Moment, type Outset } from './timing';
 
-const canBePriced = (round: Round) =>
-  round.waiting.length <= MAX_PRICED_ROUTE_STOPS;
+const canBePriced = (day: DriverDay) =>
+  day.waiting.length <= MAX_PRICED_ROUTE_STOPS;
 
-/** The round's waiting stops, followed by those of `moved` that are new to it. */
+/** The day's waiting stops, followed by those of `moved` that are new to it. */
 async function poseMove(
   roads: MatrixSource,
-  outset: Outset,
+  start: DayStart,
   moved: Task[],
   { timezone }: Moment
 ) {
-  const { round } = outset;
-  const byId = new Map(
-    [...round.waiting, ...moved].map(task => [task.id, task])
-  );
+  const { day } = start;
+  const waiting = waitingTasksOf(day);
+  const byId = new Map([...waiting, ...moved].map(task => [task.id, task]));
   const tasks = [...byId.values()];
   const { problem, matrices } = await poseProblem(roads, {
-    date: round.date,
+    date: day.date,
     timezone,
-    outsets: [outset],
+    starts: [start],
     tasks,
   });
   return {
-    driverId: round.driver.id,
-    route: { problem, current: [...round.waiting.keys()] },
+    driverId: day.driver.id,
+    route: { problem, current: [...waiting.keys()] },
     taskIds: idsOf(tasks),
     estimated: matrices.some(matrix => matrix.estimated),
   };
@@ -73,17 +77,17 @@ export async function priceMove(
   actor: Actor,
   move: ParsedInput<typeof optimiseApi.price>['body']
 ) {
-  const { round, moved } = await inSnapshot(context.db, async db => {
+  const { day, moved } = await inSnapshot(context.db, async db => {
     const stored = await loadTasks(db, actor.orgId, move.taskIds);
-    const rows = [...new Set(move.taskIds)].map(id =>
-      onDate(requireTask(stored, id), move.date, actor.timezone)
+    const moved = [...new Set(move.taskIds)].map(id =>
+      onDate(showTask(requireTask(stored, id)), move.date, actor.timezone)
     );
     return {
-      round: await loadRound(db, actor.orgId, move),
-      moved: await showTasks(db, rows),
+      day: await loadDriverDay(db, actor.orgId, move),
+      moved,
     };
   });
-  if (!canBePriced(round)) {
+  if (!canBePriced(day)) {
     throw invalidField(
       'driverId',
       `Moves are priced in routes of up to ${MAX_PRICED_ROUTE_STOPS} open stops`
@@ -92,7 +96,7 @@ export async function priceMove(
   const moment = momentOf(context, actor);
   const { route, taskIds, estimated } = await poseMove(
     context.roads,
-    outsetOf(round, moment),
+    startOf(day, moment),
     moved,
     moment
   );
@@ -116,39 +120,28 @@ function obstacleOf({
     : `Adds ${formatDuration(addedOvertime)} past working hours`;
 }
 
-/** For each driver, their round without the task, and then the task. */
-async function poseOffers(
+/** For each driver, their day without the task, and then the task. */
+function poseOffers(
   { roads }: ServerContext,
-  rounds: Round[],
+  days: DriverDay[],
   task: Task,
   moment: Moment
 ) {
-  const isOther = ({ id }: Task) => id !== task.id;
-  const outsets = rounds.map(({ started, waiting, ...round }) =>
-    outsetOf(
+  const isOther = (stop: RouteStop) => !isTask(stop) || stop.id !== task.id;
+  const starts = days.map(({ tasks, begun, waiting, ...day }) =>
+    startOf(
       {
-        ...round,
-        started: started.filter(isOther),
+        ...day,
+        tasks: tasks.filter(isOther),
+        begun: begun.filter(isOther),
         waiting: waiting.filter(isOther),
       },
       moment
     )
   );
-  const pathOf = ({ place, round }: Outset) =>
-    [place, ...round.waiting, round.driver.endPlace].filter(
-      point => point !== null
-    );
-
-  const posed = [];
-  for (const vehicle of new Set(rounds.map(({ driver }) => driver.vehicle))) {
-    const alike = outsets.filter(
-      ({ round }) => round.driver.vehicle === vehicle
-    );
-    const detours = await roads.detours(task, alike.map(pathOf), vehicle);
-    for (const outset of alike)
-      posed.push(await poseMove(detours, outset, [task], moment));
-  }
-  return posed;
+  return Promise.all(
+    starts.map(start => poseMove(roads, start, [task], moment))
+  );
 }
 
 /** Those whom the task fits come first, by the driving that it adds; then the rest, by how nearly it fits. */
@@ -158,12 +151,12 @@ export async function rankDrivers(
   taskId: string
 ) {
   const { orgId } = actor;
-  const { task, rounds } = await inSnapshot(context.db, async db => {
+  const { task, days } = await inSnapshot(context.db, async db => {
     const row = await loadTask(db, orgId, taskId);
     const drivers = await listDrivers(db, orgId);
     return {
-      task: onlyRow(await showTasks(db, [row])),
-      rounds: await loadRounds(db, orgId, drivers, row.date),
+      task: showTask(row),
+      days: await loadDriverDays(db, orgId, drivers, row.date),
     };
   });
   if (!isOpen(task.state))
@@ -171,7 +164,7 @@ export async function rankDrivers(
 
   const posed = await poseOffers(
     context,
-    rounds.filter(canBePriced),
+    days.filter(canBePriced),
     task,
     momentOf(context, actor)
   );

@@ -1,112 +1,135 @@
 // Keeps routes in step with their tasks: each task with a driver is in exactly one.
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { placeBefore } from '@vanward/shared';
-import type { OrgChange } from '../../db/changeOrg';
 import {
-  loadRoutes,
+  isSameOrder,
   routeKey,
-  writeRoutes,
-  type DriverDay,
-  type RouteRow,
-} from '../rows/routeRows';
-
-type Stop = DriverDay & { id: string };
+  taskIdsOf,
+  taskStep,
+  TIME_FIELDS,
+  type RouteDay,
+  type RouteStep,
+} from '@vanward/shared';
+import type { OrgChange } from '../../db/changeOrg';
+import { loadRoutes, writeRoutes, type RouteRow } from '../rows/routeRows';
+import { isDrivenTo, type TaskRow } from '../rows/taskRows';
 
 const NO_FIGURES = {
   distanceM: 0,
   durationS: 0,
   polyline: '',
   legs: [],
+  returnLegs: [],
   estimated: false,
+  measured: true,
 };
 
-/** Opens the routes of those days, to be rearranged in memory and saved together. */
-export async function openArrangement(change: OrgChange, days: DriverDay[]) {
-  const { tx, orgId, seq } = change;
-  const stored = new Map(
-    (await loadRoutes(tx, days)).map(row => [routeKey(row), row])
-  );
-  const drafts = new Map<
-    string,
-    { route: RouteRow; stops: Set<string>; outdated: boolean }
-  >();
+interface Draft extends Pick<RouteRow, 'steps' | 'departedAt'> {
+  route: RouteRow;
+  taskIds: Set<string>;
+  /** Its figures no longer hold, although its order may. */
+  outdated: boolean;
+}
 
-  function draftOf({ driverId, date }: DriverDay) {
-    if (!driverId) return null;
+const TIMING_FIELDS = [...TIME_FIELDS, 'durationMin'] as const;
+
+function outdates({ steps }: Draft, before: TaskRow, after: TaskRow) {
+  if (before.lat !== after.lat || before.lng !== after.lng) return true;
+  if (isDrivenTo(before) !== isDrivenTo(after)) return true;
+  return (
+    TIMING_FIELDS.some(name => Number(before[name]) !== Number(after[name])) &&
+    steps.some(step => step.kind === 'break')
+  );
+}
+
+/** The row to write, or null if nothing about the route has changed. */
+function changedRow(draft: Draft, seq: number): RouteRow | null {
+  const { route, taskIds, outdated, departedAt } = draft;
+  const steps = draft.steps.filter(step =>
+    step.kind === 'task' ? taskIds.has(step.taskId) : taskIds.size > 0
+  );
+  const reordered = !isSameOrder(steps, route.steps);
+  if (!reordered && !outdated && departedAt === route.departedAt) return null;
+  return {
+    ...route,
+    seq,
+    departedAt,
+    measured: route.measured && !reordered && !outdated,
+    ...(reordered && { steps, version: route.version + 1, optimisedAt: null }),
+    ...(taskIds.size === 0 && { ...NO_FIGURES, departedAt: null }),
+  };
+}
+
+/** Opens the routes of those days, to be rearranged in memory and saved together. */
+export async function openArrangement(change: OrgChange, days: RouteDay[]) {
+  const { tx, orgId, seq } = change;
+  const routes = await loadRoutes(tx, days);
+  const stored = new Map(routes.map(row => [routeKey(row), row]));
+  const drafts = new Map<string, Draft>();
+
+  function draftOf({ driverId, date }: RouteDay) {
+    if (!driverId) return undefined;
     const key = routeKey({ driverId, date });
-    let draft = drafts.get(key);
-    if (!draft) {
+    if (!drafts.has(key)) {
       const route = stored.get(key) ?? {
         ...NO_FIGURES,
         id: randomUUID(),
         orgId,
         driverId,
         date,
-        taskIds: [],
+        steps: [],
         version: 0,
-        measured: true,
         optimisedAt: null,
+        departedAt: null,
         seq,
       };
-      draft = { route, stops: new Set(route.taskIds), outdated: false };
-      drafts.set(key, draft);
+      drafts.set(key, {
+        route,
+        steps: [...route.steps],
+        taskIds: new Set(taskIdsOf(route.steps)),
+        departedAt: route.departedAt,
+        outdated: false,
+      });
     }
-    return draft;
+    return drafts.get(key);
   }
 
   return {
-    remove(stop: Stop) {
-      draftOf(stop)?.stops.delete(stop.id);
+    /** As they were stored. */
+    routes,
+
+    setSteps(day: RouteDay, steps: RouteStep[]) {
+      const taskIds = new Set(taskIdsOf(steps));
+      Object.assign(draftOf(day)!, { steps: [...steps], taskIds });
     },
 
-    /**
-     * Puts each stop in its own route: in front of `beforeTaskId` where that
-     * route has it, else at the end. False if none of their routes has it.
-     */
-    insert(stops: Stop[], beforeTaskId?: string | null) {
-      for (const stop of stops) draftOf(stop)?.stops.add(stop.id);
-      if (!beforeTaskId || stops.every(stop => !stop.driverId)) return true;
-      const draft = stops
-        .map(draftOf)
-        .find(found => found?.stops.has(beforeTaskId));
-      if (!draft) return false;
-      const joining = stops
-        .filter(stop => draftOf(stop) === draft)
-        .map(stop => stop.id);
-      draft.stops = new Set(
-        placeBefore([...draft.stops], joining, beforeTaskId)
-      );
-      return true;
+    /** A task that has not been given a place in its new route joins the end. */
+    follow(before: TaskRow | null, after: TaskRow) {
+      const [from, to] = [before && draftOf(before), draftOf(after)];
+      const takesBackFirstStart =
+        before?.state === 'en_route' &&
+        (after.state === 'assigned' || after.state === 'unassigned') &&
+        Number(from?.departedAt) === Number(before.stateAt);
+      if (from && takesBackFirstStart) from.departedAt = null;
+
+      if (from !== to) from?.taskIds.delete(after.id);
+      if (to && !to.taskIds.has(after.id)) {
+        to.taskIds.add(after.id);
+        to.steps.push(taskStep(after.id));
+      } else if (to && before) to.outdated ||= outdates(to, before, after);
     },
 
-    /** Its figures no longer hold, although its order may. */
-    outdate(day: DriverDay) {
+    /** A van leaves at its first Start. */
+    noteStart(day: RouteDay, at: Date) {
       const draft = draftOf(day);
-      if (draft) draft.outdated = true;
+      if (draft) draft.departedAt ??= at;
     },
 
     /** Gives every opened route as it now is, changed or not. */
     async save() {
-      const changed: RouteRow[] = [];
-      for (const [key, { route, stops, outdated }] of drafts) {
-        const taskIds = [...stops];
-        const reordered = !isDeepStrictEqual(taskIds, route.taskIds);
-        if (!reordered && !outdated) continue;
-        const saved = {
-          ...route,
-          seq,
-          measured: false,
-          ...(reordered && {
-            taskIds,
-            version: route.version + 1,
-            optimisedAt: null,
-          }),
-          ...(taskIds.length === 0 && { ...NO_FIGURES, measured: true }),
-        };
-        changed.push(saved);
-        stored.set(key, saved);
-      }
+      const changed = [...drafts.values()].flatMap(
+        draft => changedRow(draft, seq) ?? []
+      );
+      for (const row of changed) stored.set(routeKey(row), row);
       await writeRoutes(change, changed);
       return [...stored.values()];
     },

@@ -1,5 +1,12 @@
 // Reading and writing route rows.
-import { addDays, toIso, type Route } from '@vanward/shared';
+import {
+  addDays,
+  routeKey,
+  taskIdsOf,
+  toIso,
+  type Route,
+  type RouteDay,
+} from '@vanward/shared';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import { rowFinder, rowWriter } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
@@ -8,20 +15,12 @@ import { routes } from '../../db/schema';
 
 export type RouteRow = typeof routes.$inferSelect;
 
-export interface DriverDay {
-  driverId: string | null;
-  date: string;
-}
-
-export const routeKey = ({ driverId, date }: DriverDay) =>
-  `${driverId}/${date}`;
-
 const findRoutes = rowFinder(routes, ['driverId', 'date']);
 
 /** The caller vouches that the drivers are of its organisation. */
 export function loadRoutes(
   db: Queryable,
-  days: DriverDay[]
+  days: RouteDay[]
 ): Promise<RouteRow[]> {
   const distinct = new Map(days.map(day => [routeKey(day), day]));
   return findRoutes(
@@ -45,10 +44,12 @@ export const showRoute = ({
   ...row
 }: RouteRow): Route => ({
   ...row,
+  taskIds: taskIdsOf(row.steps),
+  departedAt: row.departedAt?.toISOString() ?? null,
   optimisedAt: row.optimisedAt?.toISOString() ?? null,
 });
 
-/** After a change of vehicle, start or end. Past days keep the figures that they had. */
+/** After a change of vehicle, places, hours or break. Past days keep the figures that they had. */
 export async function remeasureDriverRoutes(
   { tx, seq, now, driverIds }: OrgChange,
   driverId: string
@@ -63,7 +64,7 @@ export async function remeasureDriverRoutes(
       and(
         eq(routes.driverId, driverId),
         gte(routes.date, earliestToday),
-        sql`cardinality(${routes.taskIds}) > 0`
+        sql`${routes.steps} <> '[]'`
       )
     );
 }

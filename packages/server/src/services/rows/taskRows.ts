@@ -1,5 +1,12 @@
 // Reading and writing task rows, who may see them, and the form in which the API shows them.
-import { addDays, dateIn, isActive, type Task } from '@vanward/shared';
+import {
+  addDays,
+  dateIn,
+  isActive,
+  routeKey,
+  taskIdsOf,
+  type Task,
+} from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import { rowFinder, rowWriter } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
@@ -7,7 +14,7 @@ import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
-import { loadRoutes, routeKey, type RouteRow } from './routeRows';
+import { loadRoutes, type RouteRow } from './routeRows';
 
 export type TaskRow = typeof tasks.$inferSelect;
 
@@ -75,7 +82,10 @@ export function mayRead(actor: Actor, task: TaskRow, now: Date) {
   return isActive(task.state) || (from <= task.date && task.date <= to);
 }
 
-const showTask = (row: TaskRow, routeIndex: number | null): Task => ({
+export const showTask = (
+  row: TaskRow,
+  routeIndex: number | null = null
+): Task => ({
   id: row.id,
   orgId: row.orgId,
   title: row.title,
@@ -87,8 +97,16 @@ const showTask = (row: TaskRow, routeIndex: number | null): Task => ({
   date: row.date,
   windowStart: row.windowStart?.toISOString() ?? null,
   windowEnd: row.windowEnd?.toISOString() ?? null,
+  secondWindowStart: row.secondWindowStart?.toISOString() ?? null,
+  secondWindowEnd: row.secondWindowEnd?.toISOString() ?? null,
+  readyAt: row.readyAt?.toISOString() ?? null,
   durationMin: row.durationMin,
   load: row.load,
+  weight: row.weight,
+  skills: row.skills,
+  priority: row.priority,
+  pickupId: row.pickupId,
+  goodsWithId: row.goodsWithId,
   notes: row.notes,
   reference: row.reference,
   clientName: row.clientName,
@@ -125,7 +143,7 @@ export async function showTasks(
   );
   const places = new Map(
     [...known, ...others].flatMap(route =>
-      route.taskIds.map((id, index) => [id, index] as const)
+      taskIdsOf(route.steps).map((id, index) => [id, index] as const)
     )
   );
   return rows.map(row => showTask(row, places.get(row.id) ?? null));

@@ -4,6 +4,7 @@ import type { Actor } from '../actor';
 import { showTasks } from '../rows/taskRows';
 import type { TaskEdit } from './changeRecord';
 import { checkEdits } from './checks';
+import { placeEdits } from './placeEdits';
 import { saveTasks } from './saveTasks';
 
 /** Saves the edits that change something, and gives every task in order. */
@@ -14,7 +15,14 @@ export async function applyEdits(
 ) {
   const real = edits.filter(edit => edit.after !== edit.before);
   await checkEdits(change, real);
-  const { rows, routes } = await saveTasks(change, actor.memberId, real);
+  const { edits: placed, arrangement } = await placeEdits(
+    change,
+    actor.timezone,
+    real
+  );
+  const { rows, routes } = await saveTasks(change, actor.memberId, placed, {
+    arrangement,
+  });
   return showTasks(
     change.tx,
     edits.map(({ after }) => rows.get(after.id) ?? after),

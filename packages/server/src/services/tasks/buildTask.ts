@@ -1,43 +1,19 @@
-// What a new or edited task looks like, before anything is written.
-import { isDeepStrictEqual } from 'node:util';
+// The row of a new or edited task, by the shared rules, before anything is written.
 import {
-  daysBetween,
-  DEFAULT_DURATION_MIN,
-  isOpen,
+  ChangeRefusal,
+  differencesFrom,
+  editTask,
+  fieldsOfDraft,
   MESSAGES,
-  shiftDays,
-  STATE_LABELS,
   stateWithDriver,
+  TIME_FIELDS,
+  type Task,
+  type TaskChanges,
   type TaskDraft,
-  type TaskFields,
 } from '@vanward/shared';
-import { conflict, invalidField } from '../errors';
 import type { OrgChange } from '../../db/changeOrg';
-import type { TaskRow } from '../rows/taskRows';
-
-const OPTIONAL_TEXTS = [
-  'reference',
-  'clientName',
-  'clientPhone',
-  'clientEmail',
-] as const;
-const WINDOW_ENDS = ['windowStart', 'windowEnd'] as const;
-
-const UNSET_FIELDS = {
-  pinSource: null,
-  windowStart: null,
-  windowEnd: null,
-  durationMin: DEFAULT_DURATION_MIN,
-  load: 0,
-  notes: '',
-  reference: null,
-  clientName: null,
-  clientPhone: null,
-  clientEmail: null,
-  driverId: null,
-  locked: false,
-  signatureRequired: false,
-};
+import { ApiError, conflict } from '../errors';
+import { showTask, type TaskRow } from '../rows/taskRows';
 
 type Origin = Pick<OrgChange, 'orgId' | 'seq' | 'now'>;
 
@@ -57,6 +33,7 @@ export const freshRecord = (
   reviewed: false,
   retryOfId: null,
   retriedAsId: null,
+  goodsWithId: null,
   version: 1,
   createdAt: now,
   updatedAt: now,
@@ -71,45 +48,41 @@ export const freshRecord = (
   failedUnderWay: false,
 });
 
-export type TaskChanges = Partial<TaskFields & Pick<TaskRow, 'reviewed'>>;
+const INSTANTS = [...TIME_FIELDS, 'stateAt', 'createdAt', 'updatedAt'] as const;
 
-function asColumns(fields: TaskChanges) {
-  const given = Object.entries<unknown>(fields).filter(
-    ([, value]) => value !== undefined
-  );
-  const columns: Partial<TaskRow> = Object.fromEntries(given);
-  for (const name of OPTIONAL_TEXTS)
-    if (fields[name] === '') columns[name] = null;
-  for (const name of WINDOW_ENDS)
+type Columns<Fields> = {
+  [Name in keyof Fields]: Name extends (typeof INSTANTS)[number]
+    ? TaskRow[Name]
+    : Fields[Name];
+};
+
+function asColumns<Fields extends Partial<Task>>(fields: Fields) {
+  const columns: Record<string, unknown> = { ...fields };
+  for (const name of INSTANTS)
     if (fields[name]) columns[name] = new Date(fields[name]);
-  return columns;
+  return columns as Columns<Fields>;
 }
 
-function checkWindow(task: TaskRow) {
-  if (task.windowStart && task.windowEnd && task.windowEnd < task.windowStart) {
-    throw invalidField('windowEnd', 'The window cannot end before it starts');
+/** Gives the rule's result, or its refusal as the API's. */
+export function byRule<Result>(rule: () => Result) {
+  try {
+    return rule();
+  } catch (error) {
+    if (!(error instanceof ChangeRefusal)) throw error;
+    const { code, message, field } = error;
+    throw field
+      ? new ApiError(422, code, message, { fields: { [field]: message } })
+      : conflict(code, message);
   }
-  return task;
 }
 
 export const staleTask = () => conflict('stale', MESSAGES.taskChanged);
 
-export function newTask(change: Origin, draft: TaskDraft) {
-  // Spread first, the draft would make this object twenty times slower to build.
-  const { id, title, type, address, lat, lng, date } = draft;
-  return checkWindow({
-    id,
-    title,
-    type,
-    address,
-    lat,
-    lng,
-    date,
-    ...UNSET_FIELDS,
-    ...asColumns(draft),
-    ...freshRecord(change, draft.driverId ?? null),
-  });
-}
+export const newTask = (change: Origin, draft: TaskDraft): TaskRow =>
+  Object.assign(
+    asColumns(byRule(() => fieldsOfDraft(draft))),
+    freshRecord(change, draft.driverId ?? null)
+  );
 
 export const nextVersion = (task: TaskRow, now: Date): TaskRow => ({
   ...task,
@@ -117,55 +90,21 @@ export const nextVersion = (task: TaskRow, now: Date): TaskRow => ({
   updatedAt: now,
 });
 
-/** The window keeps its wall-clock times. */
-export function onDate(task: TaskRow, date: string, timezone: string): TaskRow {
-  if (date === task.date) return task;
-  const shift = (end: Date | null) =>
-    end && new Date(shiftDays(end, daysBetween(task.date, date), timezone));
-  const windowStart = shift(task.windowStart);
-  const windowEnd = shift(task.windowEnd);
-  // A start within the hour that the clocks skip lands an hour later, perhaps past the end.
-  const overtaken = windowStart && windowEnd && windowEnd < windowStart;
-  return {
-    ...task,
-    date,
-    windowStart,
-    windowEnd: overtaken ? windowStart : windowEnd,
-  };
-}
-
-/** A task under way goes back to assigned when it changes hands. */
-export function withDriver(
-  task: TaskRow,
-  driverId: string | null,
-  now: Date
-): TaskRow {
-  if (driverId === task.driverId) return task;
-  return { ...task, driverId, state: stateWithDriver(driverId), stateAt: now };
-}
-
-function checkStaysPut(task: TaskRow, date: string, driverId: string | null) {
-  if (isOpen(task.state) || (date === task.date && driverId === task.driverId))
-    return;
-  const state = STATE_LABELS[task.state].toLowerCase();
-  throw invalidField(
-    date === task.date ? 'driverId' : 'date',
-    `A ${state} task keeps its driver and date`
-  );
-}
+/** The row with whatever a shared rule changed in its shown form. */
+export const rowWith = (row: TaskRow, shown: Task, changed: Task): TaskRow =>
+  changed === shown
+    ? row
+    : { ...row, ...asColumns(differencesFrom(shown, changed)) };
 
 /** The task with those fields changed, at its present version. */
 export function withFields(
-  task: TaskRow,
+  row: TaskRow,
   fields: TaskChanges,
   timezone: string,
   now: Date
 ) {
-  const { date = task.date, driverId = task.driverId } = fields;
-  checkStaysPut(task, date, driverId);
-  const edited = checkWindow({
-    ...withDriver(onDate(task, date, timezone), driverId, now),
-    ...asColumns(fields),
-  });
-  return isDeepStrictEqual(edited, task) ? task : edited;
+  const task = showTask(row);
+  const moment = { timezone, nowMs: now.getTime() };
+  const edited = byRule(() => editTask(task, fields, moment));
+  return rowWith(row, task, edited);
 }

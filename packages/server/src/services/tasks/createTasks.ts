@@ -1,10 +1,11 @@
 // Creating tasks: one for a request, or any number inside a change.
 import { hash } from 'node:crypto';
-import type { TaskDraft } from '@vanward/shared';
+import type { ParsedInput, taskApi, TaskDraft } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import type { Actor } from '../actor';
+import { invalidField } from '../errors';
 import { loadTasks, showTasks } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { newTask } from './buildTask';
@@ -53,4 +54,27 @@ export async function createTask(
         : undefined;
     return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
   }
+}
+
+/** What belongs to the job as a whole may be given on either half. */
+export function createPair(
+  context: ServerContext,
+  actor: Actor,
+  halves: ParsedInput<typeof taskApi.createPair>['body']
+) {
+  const pickupId = halves.pickup.id;
+  if (halves.drop.id === pickupId)
+    throw invalidField('drop.id', 'Give the drop an id of its own');
+  const { driverId, load, weight, skills, priority, locked } = {
+    ...halves.drop,
+    ...halves.pickup,
+  };
+  const job = { driverId, load, weight, skills, priority, locked };
+  return changeOrg(context, actor.orgId, async change => {
+    const [pickup, drop] = await createTasks(change, actor, [
+      { ...job, ...halves.pickup, type: 'pickup' },
+      { ...job, ...halves.drop, type: 'delivery', pickupId },
+    ]);
+    return { pickup: pickup!, drop: drop! };
+  });
 }

@@ -1,122 +1,112 @@
-// Moving tasks within and between routes, and setting a route's whole order.
-import { isDeepStrictEqual } from 'node:util';
+// A dispatcher's change to the board: edits, moves and whole orders, all made or none.
 import {
-  isOpen,
-  STATE_LABELS,
-  type Move,
-  type ParsedInput,
-  type routeApi,
+  applyChange,
+  MESSAGES,
+  routeKey,
+  tasksNamedIn,
+  type BoardChange,
+  type RouteDay,
+  type RouteVersions,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { rowFinder } from '../../db/bulk';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { routes } from '../../db/schema';
 import type { Actor } from '../actor';
-import { conflict, invalidField } from '../errors';
-import { changeOrg, type OrgChange } from '../../db/changeOrg';
-import { checkDrivers } from './checks';
-import { nextVersion, staleTask, withFields } from './buildTask';
-import { saveTasks } from './saveTasks';
+import { conflict } from '../errors';
+import { loadRoutes, showRoute } from '../rows/routeRows';
 import {
   loadTasks,
   requireTask,
   showTasks,
   type TaskRow,
 } from '../rows/taskRows';
-import { openArrangement } from '../routes/arrange';
-import {
-  loadRoutes,
-  showRoute,
-  writeRoutes,
-  type RouteRow,
-} from '../rows/routeRows';
-
-const staleRoute = () =>
-  conflict('stale_route', 'This route changed; review and retry');
+import { byRule, staleTask } from './buildTask';
+import { checkDrivers, checkEdits } from './checks';
+import { loadBoard } from './placeEdits';
+import { saveTasks } from './saveTasks';
 
 const findRoutes = rowFinder(routes, ['orgId', 'id']);
 
-async function checkRouteVersions(
-  { tx, orgId }: OrgChange,
-  expected: { id: string; version: number }[]
+export async function checkRouteVersions(
+  { tx, orgId }: Pick<OrgChange, 'tx' | 'orgId'>,
+  expected: RouteVersions = []
 ) {
-  const rows = await findRoutes(
-    tx,
-    expected.map(({ id }) => ({ orgId, id }))
+  const found = await Promise.all([
+    findRoutes(
+      tx,
+      expected.flatMap(route => ('id' in route ? { orgId, id: route.id } : []))
+    ),
+    loadRoutes(
+      tx,
+      expected.filter(route => 'date' in route)
+    ),
+  ]);
+  const versions = new Map<string, number>();
+  for (const row of found.flat().filter(route => route.orgId === orgId))
+    versions.set(row.id, row.version).set(routeKey(row), row.version);
+  const isStale = expected.some(
+    route =>
+      route.version !==
+      ('id' in route
+        ? versions.get(route.id)
+        : (versions.get(routeKey(route)) ?? 0))
   );
-  const versions = new Map(rows.map(row => [row.id, row.version]));
-  if (expected.some(({ id, version }) => versions.get(id) !== version))
-    throw staleRoute();
+  if (isStale) throw conflict('stale_route', MESSAGES.routeChanged);
 }
 
-/** Each task's way from route to route, and where each ends up. Versions are those from before the first move. */
-function traceMoves(
-  moves: Move[],
-  stored: Map<string, TaskRow>,
-  timezone: string,
-  now: Date
-) {
-  const moved = new Map(stored);
-  const steps = moves.map(({ tasks, driverId, date, beforeTaskId }) => {
-    const hops = tasks.map(({ id, version }) => {
-      const from = requireTask(moved, id);
-      if (from.version !== version) throw staleTask();
-      if (!isOpen(from.state)) {
-        throw conflict(
-          'task_closed',
-          `A ${STATE_LABELS[from.state].toLowerCase()} task cannot be moved`
-        );
-      }
-      if (id === beforeTaskId)
-        throw invalidField(
-          'beforeTaskId',
-          'A task cannot go in front of itself'
-        );
-      const to = withFields(from, { driverId, date }, timezone, now);
-      moved.set(id, to);
-      return { from, to };
-    });
-    return { hops, beforeTaskId };
-  });
-  return { steps, moved };
+/** Every route that a task is sent to on its way, and those that are given an order. */
+function daysReached(request: BoardChange, stored: Map<string, TaskRow>) {
+  const { edits = [], moves = [], orders = [] } = request;
+  const latest = new Map<string, RouteDay>(stored);
+  function reach(id: string, to: Partial<RouteDay>) {
+    const from = latest.get(id)!;
+    const { driverId = from.driverId, date = from.date } = to;
+    latest.set(id, { driverId, date });
+    return { driverId, date };
+  }
+  return [
+    ...edits.map(edit => reach(edit.id, edit.fields)),
+    ...moves.flatMap(move => move.tasks.map(task => reach(task.id, move))),
+    ...orders,
+  ];
 }
 
-/** Makes every move in turn. Gives the named tasks and the routes that they left or joined. */
-export async function applyMoves(
+/** Gives the named tasks, any that followed them, and the routes that they left or joined. */
+export async function applyBoardChange(
   change: OrgChange,
-  actor: Actor,
-  moves: Move[]
+  actor: Pick<Actor, 'memberId' | 'timezone'>,
+  request: BoardChange
 ) {
   const { tx, orgId, now } = change;
+  const { moves = [], orders = [] } = request;
+  const fields = request.edits?.map(edit => edit.fields) ?? [];
+  const named = tasksNamedIn(request);
   const stored = await loadTasks(
     tx,
     orgId,
-    moves.flatMap(move => move.tasks.map(task => task.id))
+    named.map(task => task.id)
   );
-  const { steps, moved } = traceMoves(moves, stored, actor.timezone, now);
-  await checkDrivers(
-    change,
-    moves.flatMap(move => move.driverId ?? [])
-  );
+  if (named.some(task => requireTask(stored, task.id).version !== task.version))
+    throw staleTask();
+  await Promise.all([
+    checkRouteVersions(change, request.routes),
+    checkDrivers(
+      change,
+      [...fields, ...moves, ...orders].flatMap(part => part.driverId ?? [])
+    ),
+  ]);
 
-  const arrangement = await openArrangement(
-    change,
-    steps.flatMap(step => step.hops.flatMap(hop => [hop.from, hop.to]))
-  );
-  for (const { hops, beforeTaskId } of steps) {
-    for (const { from } of hops) arrangement.remove(from);
-    if (
-      !arrangement.insert(
-        hops.map(hop => hop.to),
-        beforeTaskId
-      )
-    )
-      throw staleRoute();
-  }
-
-  const edits = [...stored.values()].flatMap(before => {
-    const after = requireTask(moved, before.id);
-    return after === before ? [] : { before, after: nextVersion(after, now) };
+  const { board, changesTo } = await loadBoard(change, {
+    tasks: [...stored.values()],
+    days: daysReached(request, stored),
+    pickupIds: fields.flatMap(({ pickupId }) => pickupId ?? []),
   });
+  const moment = { timezone: actor.timezone, nowMs: now.getTime() };
+  const { edits, arrangement } = changesTo(
+    byRule(() => applyChange(board, request, moment))
+  );
+  if (fields.length > 0) await checkEdits(change, edits);
   const saved = await saveTasks(change, actor.memberId, edits, { arrangement });
   return {
     tasks: await showTasks(
@@ -131,42 +121,8 @@ export async function applyMoves(
 export const moveTasks = (
   context: ServerContext,
   actor: Actor,
-  request: ParsedInput<typeof routeApi.move>['body']
+  request: BoardChange
 ) =>
-  changeOrg(context, actor.orgId, async change => {
-    await checkRouteVersions(change, request.routes);
-    return applyMoves(change, actor, request.moves);
-  });
-
-type RouteFigures = Pick<
-  RouteRow,
-  'distanceM' | 'durationS' | 'polyline' | 'legs' | 'estimated'
->;
-
-/** Refuses with 409 if the route is no longer at that version. Without figures, a new order waits to be measured. */
-export async function setRouteOrder(
-  change: OrgChange,
-  seen: Pick<RouteRow, 'driverId' | 'date' | 'version'>,
-  taskIds: string[],
-  {
-    figures,
-    optimisedAt = null,
-  }: { figures?: RouteFigures; optimisedAt?: Date | null } = {}
-) {
-  const { tx, orgId, seq } = change;
-  const [route] = await loadRoutes(tx, [seen]);
-  if (route?.orgId !== orgId || route.version !== seen.version)
-    throw staleRoute();
-  if (!isDeepStrictEqual(taskIds.toSorted(), route.taskIds.toSorted()))
-    throw staleRoute();
-  const reordered = !isDeepStrictEqual(taskIds, route.taskIds);
-  const saved = {
-    ...route,
-    ...(reordered && { taskIds, version: route.version + 1, measured: false }),
-    ...(figures && { ...figures, measured: true }),
-    optimisedAt,
-    seq,
-  };
-  await writeRoutes(change, [saved]);
-  return showRoute(saved);
-}
+  changeOrg(context, actor.orgId, change =>
+    applyBoardChange(change, actor, request)
+  );

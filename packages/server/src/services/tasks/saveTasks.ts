@@ -4,10 +4,8 @@ import { rowWriter } from '../../db/bulk';
 import { pastHoldings } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 import { openArrangement, type Arrangement } from '../routes/arrange';
-import { routeKey } from '../rows/routeRows';
 import {
   insertTasks,
-  isDrivenTo,
   requireTask,
   writeTasks,
   type TaskRow,
@@ -15,6 +13,7 @@ import {
 import type { Step } from '../visits/advanceVisits';
 import { saveVisits } from '../visits/saveVisits';
 import { eventsOf, recordEvents, type TaskEdit } from './changeRecord';
+import { withLinkedEdits } from './linkedTasks';
 
 interface SaveOptions {
   /** The actions that made the edits, in order. */
@@ -55,25 +54,15 @@ function stamp(edit: TaskEdit, byMemberId: string, seq: number): TaskRow {
   return row;
 }
 
-function followInRoutes(arrangement: Arrangement, { before, after }: TaskEdit) {
-  if (!before || routeKey(before) !== routeKey(after)) {
-    if (before) arrangement.remove(before);
-    arrangement.insert([after]);
-    return;
-  }
-  const pinMoved = before.lat !== after.lat || before.lng !== after.lng;
-  if (pinMoved || isDrivenTo(before) !== isDrivenTo(after))
-    arrangement.outdate(after);
-}
-
 /** Writes tasks with their events, visits, holdings and routes. Gives the tasks by id, and their routes old and new. */
 export async function saveTasks(
   change: OrgChange,
   byMemberId: string,
-  edits: TaskEdit[],
+  given: TaskEdit[],
   options: SaveOptions = {}
 ) {
   const { tx, orgId, seq, now } = change;
+  const edits = await withLinkedEdits(change, given);
   const rows = new Map<string, TaskRow>();
   const [created, changed]: [TaskRow[], TaskRow[]] = [[], []];
   for (const edit of edits) {
@@ -103,6 +92,11 @@ export async function saveTasks(
   );
 
   for (const { before, after } of edits)
-    followInRoutes(arrangement, { before, after: requireTask(rows, after.id) });
+    arrangement.follow(before, requireTask(rows, after.id));
+  for (const { taskId, toState, recorded, at } of events) {
+    const task = requireTask(rows, taskId);
+    if (toState === 'en_route' && !recorded && task.state !== 'assigned')
+      arrangement.noteStart(task, at);
+  }
   return { rows, routes: await arrangement.save() };
 }

@@ -1,16 +1,12 @@
 // Changing the fields of tasks: one for a request, or any number inside a change.
+import type { TaskChanges } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import type { Actor } from '../actor';
 import { loadTasks, requireTask } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
-import {
-  nextVersion,
-  staleTask,
-  withFields,
-  type TaskChanges,
-} from './buildTask';
+import { nextVersion, staleTask, withFields } from './buildTask';
 
 /** Without a version it overwrites, and leaves a task alone if nothing differs. */
 export type TaskUpdate = TaskChanges & { id: string; version?: number };

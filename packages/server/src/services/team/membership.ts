@@ -140,6 +140,16 @@ async function revokeInviteOf({ tx, orgId }: OrgChange, email: string) {
     );
 }
 
+/** What a route's figures, and the place of its break, rest on. */
+const MEASURED_FIELDS = [
+  'vehicle',
+  'startPlace',
+  'endPlace',
+  'workHours',
+  'workBreak',
+  'weekdays',
+];
+
 export async function changeMembership(
   change: OrgChange,
   byMemberId: string,
@@ -168,7 +178,7 @@ export async function changeMembership(
   if (stopsBeing('driver')) await releaseDriver(change, byMemberId, memberId);
   if (after.active && !before.active) await reactivate(change, before);
   await saveMember(change, memberId, changes);
-  if (['vehicle', 'startPlace', 'endPlace'].some(field => field in changes)) {
+  if (MEASURED_FIELDS.some(field => field in changes)) {
     await remeasureDriverRoutes(change, memberId);
   }
   return before;

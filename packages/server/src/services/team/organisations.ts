@@ -6,6 +6,7 @@ import { changeOrg } from '../../db/changeOrg';
 import { changeCounters, organisations } from '../../db/schema';
 import type { Actor } from '../actor';
 import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
+import { followDepots, keepClockTimes } from './followSettings';
 import { joinOrganisation } from './membership';
 import { claimNewOrganisation } from './signUp';
 
@@ -35,10 +36,15 @@ export async function createOrganisation(
 
 export const updateOrganisation = (
   context: ServerContext,
-  { orgId }: Actor,
+  actor: Actor,
   changes: ParsedInput<typeof organisationApi.update>['body']
 ) =>
-  changeOrg(context, orgId, async change => {
+  changeOrg(context, actor.orgId, async change => {
+    const before = await readOrganisation(change.tx, actor.orgId);
+    const { timezone = before.timezone, depots } = changes;
     await saveOrganisation(change, changes);
-    return readOrganisation(change.tx, orgId);
+    if (timezone !== before.timezone)
+      await keepClockTimes(change, actor, before.timezone, timezone);
+    if (depots) await followDepots(change, before.depots, depots);
+    return readOrganisation(change.tx, actor.orgId);
   });

@@ -4,8 +4,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { tasks } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 import { recordShiftChange } from '../locations/shifts';
-import { nextVersion, withDriver } from '../tasks/buildTask';
-import { saveTasks } from '../tasks/saveTasks';
+import { readOrganisation } from '../rows/organisationRows';
+import { applyBoardChange } from '../tasks/moves';
 
 /** Ends their shift and returns their open tasks to Unassigned. */
 export async function releaseDriver(
@@ -16,17 +16,15 @@ export async function releaseDriver(
   const { tx, now } = change;
   await recordShiftChange(change, driverId, false, now);
   const open = await tx
-    .select()
+    .select({ id: tasks.id, version: tasks.version })
     .from(tasks)
     .where(
       and(eq(tasks.driverId, driverId), inArray(tasks.state, [...OPEN_STATES]))
     );
-  await saveTasks(
+  const { timezone } = await readOrganisation(tx, change.orgId);
+  await applyBoardChange(
     change,
-    byMemberId,
-    open.map(before => ({
-      before,
-      after: nextVersion(withDriver(before, null, now), now),
-    }))
+    { memberId: byMemberId, timezone },
+    { moves: [{ tasks: open, driverId: null }] }
   );
 }

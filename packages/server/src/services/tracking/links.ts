@@ -1,24 +1,52 @@
 // Making and revoking tracking links, and when they lapse.
-import { addDays, DAY_MS, toMillis } from '@vanward/shared';
-import { and, eq } from 'drizzle-orm';
+import {
+  addDays,
+  DAY_MS,
+  instantAt,
+  toMillis,
+  type Moment,
+} from '@vanward/shared';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/database';
 import { trackingLinks } from '../../db/schema';
+import { readOrganisation } from '../rows/organisationRows';
 import { hashSecret, makeSecret } from '../secrets';
 import { loadTask, type TaskRow } from '../rows/taskRows';
 
 const GRACE_MS = 2 * DAY_MS;
 
 /** Until two days after the task closes or its day ends; a link made later gets two days of its own. */
-export function isWorking(link: { createdAt: Date }, task: TaskRow, now: Date) {
-  const overAt = task.closedAt ?? addDays(task.date, 1);
+export function isWorking(
+  link: { createdAt: Date },
+  task: TaskRow,
+  { nowMs, timezone }: Moment
+) {
+  const overAt =
+    task.closedAt ?? instantAt(addDays(task.date, 1), '00:00', timezone);
   return (
-    toMillis(now) <
-    Math.max(toMillis(overAt), toMillis(link.createdAt)) + GRACE_MS
+    nowMs < Math.max(toMillis(overAt), toMillis(link.createdAt)) + GRACE_MS
   );
 }
 
-const isLinkOf = ({ orgId, id }: TaskRow) =>
-  and(eq(trackingLinks.orgId, orgId), eq(trackingLinks.taskId, id));
+/** A link follows a failed task to the one that tries it again. */
+export async function loadLatestTry(db: Queryable, orgId: string, id: string) {
+  let task = await loadTask(db, orgId, id);
+  while (task.retriedAsId && task.state !== 'completed')
+    task = await loadTask(db, orgId, task.retriedAsId);
+  return task;
+}
+
+/** Its own links, and those of earlier tries, which lead to it. */
+async function leadsTo(db: Queryable, task: TaskRow) {
+  const ids = [task.id];
+  for (let tried = task; tried.retryOfId; ids.push(tried.id))
+    tried = await loadTask(db, task.orgId, tried.retryOfId);
+  return and(
+    eq(trackingLinks.orgId, task.orgId),
+    inArray(trackingLinks.taskId, ids)
+  );
+}
 
 export async function createTrackingLink(
   { db, clock, settings }: ServerContext,
@@ -42,9 +70,15 @@ export async function countTrackingLinks(
   taskId: string
 ) {
   const task = await loadTask(db, orgId, taskId);
-  const links = await db.select().from(trackingLinks).where(isLinkOf(task));
+  const links = await db
+    .select()
+    .from(trackingLinks)
+    .where(await leadsTo(db, task));
+  const latest = await loadLatestTry(db, orgId, taskId);
+  const { timezone } = await readOrganisation(db, orgId);
+  const moment = { timezone, nowMs: clock.now().getTime() };
   return {
-    count: links.filter(link => isWorking(link, task, clock.now())).length,
+    count: links.filter(link => isWorking(link, latest, moment)).length,
   };
 }
 
@@ -55,5 +89,5 @@ export async function revokeTrackingLinks(
 ) {
   await db
     .delete(trackingLinks)
-    .where(isLinkOf(await loadTask(db, orgId, taskId)));
+    .where(await leadsTo(db, await loadTask(db, orgId, taskId)));
 }

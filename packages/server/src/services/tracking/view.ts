@@ -1,106 +1,143 @@
 // What a client sees through a tracking link: their own stop, and nothing of anyone else's.
 import {
-  forecastArrivals,
-  isActive,
+  dateIn,
+  forecastRoute,
+  haversineM,
+  HOUR_MS,
+  isDayOver,
   isFresh,
+  isTask,
+  secondsLate,
   toIso,
+  toMillis,
+  type Moment,
+  type Position,
+  type Task,
   type Tracking,
 } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import type { Queryable } from '../../db/database';
+import { onlyRow, type Queryable } from '../../db/database';
 import { trackingLinks } from '../../db/schema';
 import { ApiError } from '../errors';
 import { listPositions } from '../locations/positions';
-import { loadRoutes } from '../rows/routeRows';
-import { loadStops } from '../routes/stops';
-import { hashSecret } from '../secrets';
-import { loadTask, type TaskRow } from '../rows/taskRows';
+import {
+  loadDriverDays,
+  momentOf,
+  situationOf,
+  type DriverDay,
+} from '../planning/driverDays';
 import { readMember } from '../rows/memberRows';
 import { readOrganisation } from '../rows/organisationRows';
-import { isWorking } from './links';
+import { showTask } from '../rows/taskRows';
+import { hashSecret } from '../secrets';
+import { isWorking, loadLatestTry } from './links';
+
+/** Within this distance of another client's pin, the van would point at their door. */
+const AT_DOOR_M = 150;
+/** With no word from a driver for this long past their time, there is no time to give. */
+const OVERDUE_S = 10 * 60;
+/** A route that has seen no step for this long is not being worked past midnight. */
+const STILL_WORKING_MS = 2 * HOUR_MS;
 
 const NOT_COMING = {
+  missed: false,
   arrivalAt: null,
   stopsBefore: null,
   estimated: false,
   van: null,
 };
 
-async function readApproach(
-  db: Queryable,
-  task: TaskRow,
-  timezone: string,
-  nowMs: number
-) {
-  const [route] = await loadRoutes(db, [task]);
-  if (!route || !['assigned', 'en_route'].includes(task.state))
-    return NOT_COMING;
-  const stops = await loadStops(db, route);
-  const driver = await readMember(db, route.driverId);
-  const positions = await listPositions(db, task.orgId, { fresh: false });
-  const position = positions.find(({ memberId }) => memberId === driver.id);
-  const { date, legs, estimated } = route;
-  const arrival = forecastArrivals({
-    date,
-    timezone,
-    nowMs,
-    stops,
-    legs,
-    driver,
-    position,
-  }).get(task.id);
-  const arrivalAt = arrival ? toIso(arrival.atMs) : null;
-
-  if (task.state === 'en_route') {
-    const van =
-      position && isFresh(position, nowMs)
-        ? { lat: position.lat, lng: position.lng, at: position.at }
-        : null;
-    return { arrivalAt, estimated, van, stopsBefore: 0 };
-  }
-  const place = route.taskIds.indexOf(task.id);
-  const first = stops.filter(
-    ({ state }, index) =>
-      isActive(state) || (state === 'assigned' && index < place)
-  );
-  return { arrivalAt, estimated, van: null, stopsBefore: first.length };
+function hasLeftLastDoor({ begun }: DriverDay, task: Task, van: Position) {
+  const last = begun.filter(isTask).findLast(stop => stop.id !== task.id);
+  if (!last) return true;
+  // The pin may be far from the real door, so the van must also have moved since.
+  const hasMoved = toMillis(van.stillSince) >= toMillis(last.stateAt);
+  return hasMoved && haversineM(van, last) > AT_DOOR_M;
 }
 
+const isAbandoned = ({ driver, date, begun }: DriverDay, moment: Moment) =>
+  isDayOver(driver, date, moment) &&
+  begun
+    .filter(isTask)
+    .every(stop => moment.nowMs - toMillis(stop.stateAt) > STILL_WORKING_MS);
+
+async function readApproach(db: Queryable, task: Task, moment: Moment) {
+  const { nowMs, timezone } = moment;
+  const { orgId, driverId, date, state } = task;
+  // A window may run past the date's midnight.
+  const isPast = !task.windowEnd || secondsLate(task, nowMs) > 0;
+  if (state === 'unassigned')
+    return { ...NOT_COMING, missed: isPast && date < dateIn(nowMs, timezone) };
+  if (!driverId || (state !== 'assigned' && state !== 'en_route'))
+    return NOT_COMING;
+
+  const driver = await readMember(db, driverId);
+  const day = onlyRow(await loadDriverDays(db, orgId, [driver], date));
+  if (isPast && isAbandoned(day, moment))
+    return { ...NOT_COMING, missed: true };
+
+  const positions = await listPositions(db, orgId, { fresh: false });
+  const position = positions.find(({ memberId }) => memberId === driverId);
+  const fix = position && isFresh(position, nowMs) ? position : null;
+  const { steps, arrivals, overdueS } = forecastRoute({
+    ...situationOf(day, moment),
+    position,
+  });
+  const arrival = fix || overdueS < OVERDUE_S ? arrivals.get(task.id) : null;
+  const stopsBefore = steps
+    .filter(step => step.kind === 'task')
+    .findIndex(step => step.taskId === task.id);
+  const showsVan =
+    state === 'en_route' && fix && hasLeftLastDoor(day, task, fix);
+  return {
+    missed: false,
+    arrivalAt: arrival ? toIso(arrival.atMs) : null,
+    stopsBefore: stopsBefore < 0 ? null : stopsBefore,
+    estimated: day.route?.estimated ?? false,
+    van: showsVan ? { lat: fix.lat, lng: fix.lng, at: fix.at } : null,
+  };
+}
+
+/** A link pasted into a sentence often keeps the full stop or bracket after it. */
+const bareToken = (token: string) => /^[\w-]*/.exec(token)![0];
+
+const lapsed = () =>
+  new ApiError(404, 'not_found', 'This link has expired or was withdrawn');
+
 export async function readTracking(
-  { db, clock }: ServerContext,
+  context: ServerContext,
   token: string
 ): Promise<Tracking> {
-  const now = clock.now();
+  const { db } = context;
   const [link] = await db
     .select()
     .from(trackingLinks)
-    .where(eq(trackingLinks.tokenHash, hashSecret(token)));
-  const task = link && (await loadTask(db, link.orgId, link.taskId));
-  if (!task || !isWorking(link, task, now)) {
-    throw new ApiError(
-      404,
-      'not_found',
-      'This link has expired or was withdrawn'
-    );
-  }
-  const { name: organisationName, timezone } = await readOrganisation(
-    db,
-    task.orgId
-  );
-  const { type, state, date, address, lat, lng } = task;
+    .where(eq(trackingLinks.tokenHash, hashSecret(bareToken(token))));
+  if (!link) throw lapsed();
+  const [row, organisation] = await Promise.all([
+    loadLatestTry(db, link.orgId, link.taskId),
+    readOrganisation(db, link.orgId),
+  ]);
+  const moment = momentOf(context, organisation);
+  if (!isWorking(link, row, moment)) throw lapsed();
+
+  const task = showTask(row);
   return {
-    organisationName,
-    timezone,
-    type,
-    state,
-    date,
-    address,
-    lat,
-    lng,
-    stateAt: toIso(task.stateAt),
-    windowStart: task.windowStart && toIso(task.windowStart),
-    windowEnd: task.windowEnd && toIso(task.windowEnd),
-    ...(await readApproach(db, task, timezone, now.getTime())),
+    organisationName: organisation.name,
+    timezone: organisation.timezone,
+    type: task.type,
+    state: task.state,
+    stateAt: task.stateAt,
+    date: task.date,
+    address: task.address,
+    lat: task.lat,
+    lng: task.lng,
+    windowStart: task.windowStart,
+    windowEnd: task.windowEnd,
+    secondWindowStart: task.secondWindowStart,
+    secondWindowEnd: task.secondWindowEnd,
+    secondTry: task.retryOfId !== null,
+    ...(await readApproach(db, task, moment)),
   };
 }

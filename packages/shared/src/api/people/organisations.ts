@@ -6,6 +6,7 @@ import { endpoint } from '../endpoint';
 import {
   idSchema,
   instantSchema,
+  placeSchema,
   requiredText,
   text,
   wholeNumber,
@@ -17,10 +18,27 @@ export const organisationDraftSchema = z.object({
   distanceUnit: z.enum(DISTANCE_UNITS, 'Choose km or mi'),
 });
 
+const depotSchema = placeSchema.extend({
+  id: idSchema,
+  name: requiredText(120, 'Enter a name'),
+});
+export type Depot = z.infer<typeof depotSchema>;
+
 export const organisationSettingsSchema = organisationDraftSchema.extend({
   locationRetentionDays: wholeNumber(1, 3650),
   /** Mail the client a tracking link when the driver starts. */
   mailTrackingLinks: z.boolean(),
+  /** What a load counts, in the plural, such as "crates". Empty for a bare number. */
+  loadUnit: text(20),
+  weightUnit: requiredText(20, 'Enter a unit such as kg'),
+  /** Drivers who start or end at a depot follow it when it moves. */
+  depots: z
+    .array(depotSchema)
+    .max(100, 'Name at most 100 depots')
+    .refine(
+      depots => new Set(depots.map(depot => depot.id)).size === depots.length,
+      'Give each depot an id of its own'
+    ),
 });
 
 export const organisationSchema = organisationSettingsSchema.extend({

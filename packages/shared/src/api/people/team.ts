@@ -1,15 +1,20 @@
 // Members, what each driver drives and when, and invites.
 import { z } from 'zod';
+import { WEEKDAYS } from '../../time';
 import { diagnosticsSchema } from '../driving/diagnostics';
 import { endpoint } from '../endpoint';
 import {
   clockTimeSchema,
+  dateSchema,
   emailSchema,
   idParams,
   idSchema,
   instantSchema,
   placeSchema,
   requiredText,
+  skillsSchema,
+  text,
+  weightSchema,
   wholeNumber,
 } from '../fields';
 import { mailStatusSchema } from './mails';
@@ -50,7 +55,37 @@ export const driverProfileSchema = z.object({
 });
 export type DriverProfile = z.infer<typeof driverProfileSchema>;
 
+const driverLimitsSchema = z.object({
+  skills: skillsSchema,
+  maxWeight: weightSchema
+    .refine(weight => weight > 0, 'Enter a weight above 0')
+    .nullable(),
+  /** Minutes at the start place for each reload. Null for a driver who does not reload. */
+  reloadMin: wholeNumber(0, 480).nullable(),
+  /** The longest day in minutes, from leaving to returning. */
+  maxDayMin: wholeNumber(1, 1440).nullable(),
+});
+
+/** What differs on one date. What it leaves out is as on that weekday, except that they work unless `off` is true. */
+const dayExceptionSchema = driverProfileSchema
+  .pick({ workHours: true, capacity: true })
+  .extend({ ...driverLimitsSchema.shape, off: z.boolean() })
+  .partial();
+export type DayException = z.infer<typeof dayExceptionSchema>;
+
+const driverDetailsSchema = driverLimitsSchema.extend({
+  phone: text(40).nullable(),
+  /** Days off and other hours in an ordinary week. Monday is 1. */
+  weekdays: z.partialRecord(
+    z.enum(WEEKDAYS),
+    dayExceptionSchema.pick({ off: true, workHours: true })
+  ),
+});
+
 export const memberSchema = driverProfileSchema.extend({
+  ...driverDetailsSchema.shape,
+  /** By date. */
+  days: z.record(z.string(), dayExceptionSchema),
   id: idSchema,
   orgId: idSchema,
   /** Null until an invited driver signs in, and once an account is deleted. */
@@ -107,6 +142,13 @@ const inviteSchema = z.object({
 });
 export type Invite = z.infer<typeof inviteSchema>;
 
+const dayOfMember = {
+  path: '/members/:id/days/:date',
+  access: 'dispatcher',
+  params: idParams.extend({ date: dateSchema }),
+  response: memberSchema,
+} as const;
+
 export const teamApi = {
   list: endpoint({
     method: 'get',
@@ -122,9 +164,24 @@ export const teamApi = {
     access: 'admin',
     params: idParams,
     body: driverProfileSchema
+      .extend(driverDetailsSchema.shape)
       .extend({ active: z.boolean(), role: roleSchema, name: memberNameSchema })
       .partial(),
     response: memberSchema,
+  }),
+  setDay: endpoint({
+    ...dayOfMember,
+    method: 'put',
+    summary: 'Give a driver a day off, or other hours or limits for one date',
+    body: dayExceptionSchema.refine(day => Object.keys(day).length > 0, {
+      path: ['off'],
+      error: 'Give a day off, or what differs on that date',
+    }),
+  }),
+  clearDay: endpoint({
+    ...dayOfMember,
+    method: 'delete',
+    summary: "Return a date to the driver's ordinary week",
   }),
   listInvites: endpoint({
     method: 'get',

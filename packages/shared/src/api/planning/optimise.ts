@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, pointSchema } from '../fields';
-import { routeSchema } from '../work/routes';
+import { routeSchema, routeVersionsSchema } from '../work/routes';
 
 export const OPTIMISE_MIN_TASKS = 2;
 export const OPTIMISE_MAX_TASKS = 25;
@@ -11,6 +11,7 @@ export const MAX_PRICED_ROUTE_STOPS = 300;
 
 const orderSchema = z.object({
   taskIds: z.array(idSchema),
+  steps: routeSchema.shape.steps,
   distanceM: z.int(),
   durationS: z.int(),
   lateCount: z.int(),
@@ -21,8 +22,9 @@ const optimisationSchema = orderSchema.extend({
   estimated: z.boolean(),
   /** The order was already the best, and stays. */
   alreadyBest: z.boolean(),
-  /** Undo, like taking `alternative`, is a move of the open tasks in that order. */
+  /** Undo, like taking `alternative`, is a move that gives the route that order. */
   previousTaskIds: z.array(idSchema),
+  previousSteps: routeSchema.shape.steps,
   previousDistanceM: z.int(),
   previousDurationS: z.int(),
   previousLateCount: z.int(),
@@ -63,7 +65,7 @@ export const optimiseApi = {
     path: '/routes/optimise',
     summary: "Put a driver's open tasks for a day in the best order",
     access: 'dispatcher',
-    body: driverDaySchema,
+    body: driverDaySchema.extend({ routes: routeVersionsSchema.optional() }),
     response: optimisationSchema,
   }),
   price: endpoint({

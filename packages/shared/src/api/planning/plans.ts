@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, instantSchema } from '../fields';
-import { routeApi } from '../work/routes';
+import { routeApi, routeSchema, routeVersionsSchema } from '../work/routes';
 
 export const MAX_PLAN_STOPS = 2500;
 export const MAX_PLAN_DRIVERS = 200;
@@ -40,6 +40,7 @@ const plannedRouteSchema = z.object({
   driverId: idSchema,
   /** The route's whole list, started and closed tasks too. */
   taskIds: z.array(idSchema),
+  ...routeSchema.pick({ steps: true, legs: true, returnLegs: true }).shape,
   polyline: z.string(),
   estimated: z.boolean(),
   /** For each stop not yet reached. */
@@ -81,6 +82,10 @@ const proposalSchema = z.object({
 });
 export type Proposal = z.infer<typeof proposalSchema>;
 
+const guardSchema = z
+  .object({ routes: routeVersionsSchema.optional() })
+  .default({});
+
 export const planApi = {
   propose: endpoint({
     method: 'post',
@@ -97,6 +102,7 @@ export const planApi = {
     summary: 'Apply a proposal whole, unless the day has changed under it',
     access: 'dispatcher',
     params: idParams,
+    body: guardSchema,
     response: routeApi.move.response,
   }),
   undo: endpoint({
@@ -105,6 +111,7 @@ export const planApi = {
     summary: 'Put the routes back as they were before a plan was applied',
     access: 'dispatcher',
     params: idParams,
+    body: guardSchema,
     response: routeApi.move.response,
   }),
 };

@@ -10,8 +10,10 @@ import {
   instantSchema,
   placeSchema,
   requiredText,
+  skillsSchema,
   text,
   versionSchema,
+  weightSchema,
   wholeNumber,
 } from '../fields';
 import { documentSchema, proofSchema } from './files';
@@ -19,6 +21,8 @@ import { figuresSchema, visitFactsSchema } from './visits';
 
 export const TASK_TYPES = ['delivery', 'pickup', 'service'] as const;
 export type TaskType = (typeof TASK_TYPES)[number];
+
+export const PRIORITIES = ['normal', 'urgent'] as const;
 
 /** How the pin was found. `street` is approximate; `manual` was placed by hand. */
 export const PIN_SOURCES = ['house', 'street', 'place', 'manual'] as const;
@@ -30,6 +34,7 @@ export const TASK_FLAGS = [
   'completed_after_fail',
   'signature_missing',
   'failed_after_reassign',
+  'pickup_missed',
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
@@ -41,8 +46,19 @@ export const taskFieldsSchema = placeSchema.extend({
   date: dateSchema,
   windowStart: instantSchema.nullable(),
   windowEnd: instantSchema.nullable(),
+  /** Another chance, after the first window has ended. */
+  secondWindowStart: instantSchema.nullable(),
+  secondWindowEnd: instantSchema.nullable(),
+  /** When the goods are ready: at the stop for a pickup, else at the depot. */
+  readyAt: instantSchema.nullable(),
   durationMin: wholeNumber(0, 1440),
   load: wholeNumber(0, 1_000_000),
+  weight: weightSchema,
+  /** Its driver should have every one. */
+  skills: skillsSchema,
+  priority: z.enum(PRIORITIES, 'Choose normal or urgent'),
+  /** On a drop, the task at which its goods are picked up. */
+  pickupId: idSchema.nullable(),
   notes: text(5000),
   /** The firm's own order number, by which an import finds the task again. */
   reference: text(100).nullable(),
@@ -69,6 +85,8 @@ export const taskDraftSchema = taskFieldsSchema.partial().extend({
 });
 export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
+const halfSchema = taskDraftSchema.omit({ type: true, pickupId: true });
+
 export const DEFAULT_DURATION_MIN = 5;
 
 export const taskSchema = taskFieldsSchema.extend({
@@ -88,6 +106,8 @@ export const taskSchema = taskFieldsSchema.extend({
   /** The failed task that this one tries again, and the reverse link. */
   retryOfId: idSchema.nullable(),
   retriedAsId: idSchema.nullable(),
+  /** On a drop that was moved after its pickup was made, the driver who holds the goods. */
+  goodsWithId: idSchema.nullable(),
   version: versionSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -167,6 +187,23 @@ export const taskApi = {
     response: taskSchema,
     status: 201,
   }),
+  createPair: endpoint({
+    method: 'post',
+    path: '/tasks/pairs',
+    summary:
+      'Create a pickup and its drop together; sending the same ids again changes nothing',
+    access: 'dispatcher',
+    body: z.object({ pickup: halfSchema, drop: halfSchema }),
+    response: z.object({ pickup: taskSchema, drop: taskSchema }),
+    status: 201,
+  }),
+  listLeftActive: endpoint({
+    method: 'get',
+    path: '/attention/left-active',
+    summary: 'List the tasks that are under way on a day other than today',
+    access: 'dispatcher',
+    response: z.object({ tasks: z.array(taskSchema) }),
+  }),
   get: endpoint({
     method: 'get',
     path: '/tasks/:id',
@@ -205,6 +242,9 @@ export const taskApi = {
       id: idSchema,
       date: dateSchema,
       driverId: idSchema.nullish(),
+      /** Without these, it keeps whichever of its windows are still to come on that date. */
+      windowStart: instantSchema.nullish(),
+      windowEnd: instantSchema.nullish(),
     }),
     response: taskSchema,
     status: 201,

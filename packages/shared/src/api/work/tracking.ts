@@ -12,6 +12,8 @@ const trackingSchema = taskSchema
     date: true,
     windowStart: true,
     windowEnd: true,
+    secondWindowStart: true,
+    secondWindowEnd: true,
     address: true,
     lat: true,
     lng: true,
@@ -19,12 +21,16 @@ const trackingSchema = taskSchema
   .extend({
     organisationName: z.string(),
     timezone: z.string(),
-    /** Both are null unless a driver has the task and has yet to reach it. */
+    /** Its day is over, and no one has come. */
+    missed: z.boolean(),
+    /** An earlier visit failed, and this is the task that tries it again. */
+    secondTry: z.boolean(),
+    /** Both are null unless a driver has yet to reach it. So is the time if nothing says where they are. */
     arrivalAt: instantSchema.nullable(),
     stopsBefore: z.int().nullable(),
     /** The arrival time rests on straight-line distances. */
     estimated: z.boolean(),
-    /** Only while it is en route to this task. */
+    /** Only while it is en route to this task, and once it has left the stop before. */
     van: pointSchema.extend({ at: instantSchema }).nullable(),
   });
 export type Tracking = z.infer<typeof trackingSchema>;

@@ -10,7 +10,8 @@ const excess = (value: number, limit = Infinity) =>
 
 /** In the first window that has not closed, or at once if all have. */
 export function serviceStart(arrival: number, windows?: readonly Interval[]) {
-  const open = windows?.find(window => !excess(arrival, window.to));
+  const open =
+    windows?.find(window => !excess(arrival, window.to)) ?? windows?.at(-1);
   return open ? Math.max(arrival, open.from) : arrival;
 }
 

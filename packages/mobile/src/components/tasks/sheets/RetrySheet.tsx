@@ -1,45 +1,98 @@
 // Tries a failed task again as a new one, on a chosen day and with a chosen driver.
-import { addDays, formatDate, taskFieldsSchema } from '@vanward/shared';
-import { useToday } from '../../../hooks/useNow';
+import {
+  addDays,
+  dateSchema,
+  driverOn,
+  formatDate,
+  formatWindow,
+  onDate,
+  presenceOf,
+  taskFieldsSchema,
+  windowsToCome,
+  type Moment,
+  type Task,
+} from '@vanward/shared';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useNow, useToday } from '../../../hooks/useNow';
 import { retryTask } from '../../../store/board/boardThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectDrivers } from '../../../store/live/liveSelectors';
+import {
+  selectDrivers,
+  selectPositionsByMember,
+} from '../../../store/live/liveSelectors';
 import { DateField, FailureBanner, SelectField, useZodForm } from '../../forms';
-import { Banner, FormSheet, useToast } from '../../ui';
-import { driverOptions } from '../driverOptions';
+import { AppText, Banner, FormSheet, useToast } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { nameTasks } from '../taskWords';
+import { shortTitle } from '../taskWords';
+import { useDriverChoices } from '../useDriverChoices';
 
 const retrySchema = taskFieldsSchema.pick({ date: true, driverId: true });
 
-export default function RetrySheet({ tasks, onClose }: TaskSheetProps) {
-  const [task] = tasks;
+function describeWindow(task: Task, date: string, { nowMs, timezone }: Moment) {
+  const booked = formatWindow(task, timezone);
+  const kept = formatWindow(
+    windowsToCome(onDate(task, date, timezone), nowMs),
+    timezone
+  );
+  if (kept) return `It keeps its window, ${kept}.`;
+  return booked && `Its window, ${booked}, has passed, so the copy has none.`;
+}
+
+/** Gives the driver who tried it, for a date on which they work and can be reached. */
+function useSameDriver(task: Task) {
+  const driver = useAppSelector(selectDrivers).find(
+    ({ id }) => id === task.driverId
+  );
+  const positions = useAppSelector(selectPositionsByMember);
+  const nowMs = useNow();
+  const today = useToday();
+  return (date: string) => {
+    if (!driver || driverOn(driver, date).off) return null;
+    const { kind } = presenceOf(driver, positions[driver.id], nowMs);
+    return date === today && kind === 'no_contact' ? null : driver.id;
+  };
+}
+
+export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const today = useToday();
+  const moment = { nowMs: useNow(), timezone: useOrganisation().timezone };
   const days = [
     { value: today, label: 'Today' },
     { value: addDays(today, 1), label: 'Tomorrow' },
   ];
-  const drivers = useAppSelector(selectDrivers);
-  const driverId = drivers.find(({ id }) => id === task.driverId)?.id ?? null;
-  const { control, submit, busy, failure } = useZodForm(
+  const sameDriverOn = useSameDriver(task);
+  const { control, submit, busy, failure, form } = useZodForm(
     retrySchema,
-    { date: today, driverId },
+    { date: today, driverId: sameDriverOn(today) },
     async place => {
       await dispatch(retryTask(task, place));
       onClose();
       toast({
-        message: `${nameTasks(tasks)} will be tried again`,
+        message: `“${shortTitle(task)}” will be tried again`,
         detail: `On ${formatDate(place.date)}`,
       });
     }
   );
+  const date = dateSchema
+    .catch(today)
+    .parse(useWatch({ control, name: 'date' }));
+  const drivers = useDriverChoices(date);
+  const window = describeWindow(task, date, moment);
+
+  const suggestedId = sameDriverOn(date);
+  useEffect(() => {
+    if (!form.getFieldState('driverId').isDirty)
+      form.resetField('driverId', { defaultValue: suggestedId });
+  }, [form, suggestedId]);
 
   return (
     <FormSheet
       title="Try again"
-      subtitle={`As a copy of ${nameTasks(tasks)}`}
+      subtitle={`As a copy of “${shortTitle(task)}”`}
       action={{ label: 'Create the task', onPress: submit, busy }}
       onClose={onClose}
     >
@@ -58,11 +111,16 @@ export default function RetrySheet({ tasks, onClose }: TaskSheetProps) {
         options={days}
       />
       <DateField control={control} name="date" label="Date" />
+      {window && (
+        <AppText variant="detail" tone="neutral" aria-live="polite">
+          {window}
+        </AppText>
+      )}
       <SelectField
         control={control}
         name="driverId"
         label="Driver"
-        options={driverOptions(drivers)}
+        options={drivers}
       />
       <FailureBanner failure={failure} />
     </FormSheet>

@@ -14,6 +14,7 @@ import { STATE_TONES } from '../../../theme/stateTones';
 import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from './calendarContext';
+import { spanOf } from './layout/bands';
 import { useFollowed } from './useFollowed';
 import { useRowHeight } from './useRowHeight';
 
@@ -45,7 +46,12 @@ export default memo(function StopChip({
 
   const open = isOpen(state);
   const inTray = top === null;
-  const hold = () => ({ task, top, anchor: anchorOf(task, timezone) });
+  const hold = () => ({
+    task,
+    top,
+    anchor: anchorOf(task, timezone),
+    span: spanOf(task, timezone),
+  });
   const dragging = { drag, disabled: offline || !open, onPickUp: hold };
   const window = formatWindow(task, timezone);
   const progress =

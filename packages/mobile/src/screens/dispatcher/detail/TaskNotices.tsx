@@ -19,6 +19,8 @@ const FLAG_ADVICE: Record<TaskFlag, string> = {
   completed_after_fail: 'The work was done after all. Cancel any second try.',
   signature_missing:
     'The driver’s phone had not heard that a signature was needed.',
+  pickup_missed:
+    'There is nothing to deliver. Try the pickup again, or cancel this task.',
   failed_after_reassign:
     'They gave it up before their phone heard of the change, so it is still open. The history has their reason.',
 };

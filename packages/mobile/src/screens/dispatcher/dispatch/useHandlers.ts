@@ -22,8 +22,8 @@ export function useHandlers(
   const { move } = useBoardChanges();
   const { selection } = view;
   const [hovered] = useState(() => createWatched<string | null>(null));
-  const drag: TaskDrag = useDrag((tasks, { driverId, beforeTaskId }) =>
-    move(tasks, { driverId, beforeTaskId })
+  const drag: TaskDrag = useDrag((tasks, { driverId, beforeTaskId, gap }) =>
+    move(tasks, gap === null ? { driverId } : { driverId, beforeTaskId })
   );
 
   const onPickUp = useStableHandler((task: Task) =>

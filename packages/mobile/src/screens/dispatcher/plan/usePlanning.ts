@@ -60,7 +60,10 @@ export function usePlanning(date: string) {
     try {
       dispatch(
         recordsReceived(
-          await http.call(applied ? planApi.apply : planApi.undo, { params })
+          await http.call(applied ? planApi.apply : planApi.undo, {
+            params,
+            body: {},
+          })
         )
       );
       setStep({ ...settled, applied });

@@ -1,6 +1,6 @@
 // One day of the driver's route, split into what is next, later and finished.
 import {
-  forecastArrivals,
+  forecastRoute,
   isOpen,
   toIso,
   type Arrival,
@@ -58,13 +58,13 @@ export type Day = ReturnType<typeof useDay>;
 export function useArrivals({ date, stops, route }: Day): Map<string, Arrival> {
   const fix = useAppSelector(selectLastFix);
   const clockOffset = useAppSelector(selectClockOffset);
-  return forecastArrivals({
+  return forecastRoute({
     date,
     timezone: useOrganisation().timezone,
     nowMs: useNow(),
-    stops: stops.map(({ task }) => task),
-    legs: route?.legs ?? [],
+    tasks: stops.map(({ task }) => task),
+    route,
     driver: { ...useMember(), onShift: useAppSelector(selectOnShift) },
     position: fix && { ...fix, at: toIso(fix.takenAt + clockOffset) },
-  });
+  }).arrivals;
 }

@@ -3,7 +3,7 @@ import { describe, expect, vi } from 'vitest';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { act, tap } from '../../../../../../test/support/work';
 import { RouteMeasurer } from '../measuring/RouteMeasurer';
-import { idsOf } from '../rounds';
+import { idsOf } from '../driverDays';
 import { at, placeAt, testInTown, TODAY, TOMORROW } from './inTown';
 
 const test = testInTown();

@@ -20,7 +20,7 @@ import {
   type TestServer,
 } from '../../../../../../test/support/server';
 import { act, poll, readTask, tap } from '../../../../../../test/support/work';
-import { idsOf } from '../rounds';
+import { idsOf } from '../driverDays';
 
 export const TODAY = '2031-03-04';
 export const TOMORROW = '2031-03-05';

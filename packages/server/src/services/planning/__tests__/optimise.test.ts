@@ -13,7 +13,7 @@ import fc from 'fast-check';
 import { expect, vi } from 'vitest';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { ApiError } from '../../errors';
-import { idsOf } from '../rounds';
+import { idsOf } from '../driverDays';
 import {
   at,
   AT_SEA,

@@ -8,7 +8,7 @@ import {
 import { expect, vi } from 'vitest';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { someOf } from '../../../../../../test/support/planning';
-import { idsOf } from '../rounds';
+import { idsOf } from '../driverDays';
 import { at, AT_SEA, placeAt, testInTown, TOMORROW } from './inTown';
 
 const test = testInTown();

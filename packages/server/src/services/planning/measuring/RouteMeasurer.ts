@@ -15,8 +15,9 @@ import {
 import { members, routes } from '../../../db/schema';
 import { loadRoutes, writeRoutes, type RouteRow } from '../../rows/routeRows';
 import { selectMembers } from '../../rows/memberRows';
-import { loadRounds } from '../rounds';
-import { measureRound } from './measureRound';
+import { loadDriverDays } from '../driverDays';
+import { measureDay } from './measureDay';
+import { placeBreak } from './placeBreak';
 
 /** A burst of writes is measured once it pauses, or else after the longest wait. */
 const QUIET_MS = 100;
@@ -157,16 +158,17 @@ export class RouteMeasurer {
     const { db, roads } = this.context;
     const { orgId, driverId, date } = claimed;
     const driver = drivers.filter(({ id }) => id === driverId);
-    const round = onlyRow(await loadRounds(db, orgId, driver, date));
-    if (round.route?.seq !== claimed.seq) return;
-    const figures = await measureRound(roads, round);
+    const day = onlyRow(await loadDriverDays(db, orgId, driver, date));
+    if (day.route?.seq !== claimed.seq) return;
+    const figures = await measureDay(roads, day);
+    const steps = await placeBreak(this.context, day, figures);
     await changeOrg(this.context, orgId, async change => {
       const { tx, seq } = change;
       const route = onlyRow(await loadRoutes(tx, [claimed]));
       // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
       if (route.seq === claimed.seq)
         await writeRoutes(change, [
-          { ...route, ...figures, measured: true, seq },
+          { ...route, ...figures, steps, measured: true, seq },
         ]);
     });
   }

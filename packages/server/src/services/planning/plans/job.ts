@@ -1,8 +1,7 @@
 // One plan in the making, and the stages that it reports.
-import type { PlanRequest } from '@vanward/shared';
+import type { Moment, PlanRequest } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import type { ReportProgress } from '../../progress';
-import type { Moment } from '../timing';
 
 export interface PlanJob {
   context: ServerContext;

@@ -3,15 +3,16 @@ import type { Cause, Remedy, Unplanned } from '@vanward/planner';
 import {
   clockTimeIn,
   formatCount,
+  millisAt,
   MINUTE_MS,
   toIso,
   toMillis,
   type Member,
+  type Moment,
   type Task,
   type UnplannedStop,
 } from '@vanward/shared';
-import { millisAt, type Posed } from '../solving/problem';
-import type { Moment } from '../timing';
+import type { Posed } from '../solving/problem';
 import { MARGIN_S } from './limits';
 
 interface Setting extends Moment {

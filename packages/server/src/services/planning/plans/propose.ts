@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
+  taskIdsOf,
   toIso,
   type PlannedRoute,
   type PlanRequest,
@@ -14,13 +15,13 @@ import type { PlanRecord } from '../../../db/schema';
 import { inSnapshot } from '../../../db/snapshot';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
-import { demandsOf, equipmentOf } from '../fingerprints';
-import { assessRound, type Assessment } from '../measuring/measureRound';
-import { idsOf, listWith, type Round } from '../rounds';
-import { momentOf } from '../timing';
+import { taskFingerprint, driverFingerprint } from '../fingerprints';
+import { assessDay, type Assessment } from '../measuring/measureDay';
+import { momentOf, waitingTasksOf, type DriverDay } from '../driverDays';
 import { enterStage, type PlanJob } from './job';
 import { storePlan } from './planRows';
-import { shareOut } from './shareOut';
+import { layoutOf } from './rearrange';
+import { solveFleet } from './solveFleet';
 import { loadWorkload } from './workload';
 
 const ROUTES_AT_ONCE = 2;
@@ -45,26 +46,31 @@ function addUp(parts: PlanTotals[]): PlanTotals {
   };
 }
 
-function drawRoutes(job: PlanJob, present: Round[], planned: Round[]) {
+function drawRoutes(job: PlanJob, present: DriverDay[], planned: DriverDay[]) {
   const { context, moment, signal } = job;
   const report = enterStage(job, 'drawing');
   return pLimit(ROUTES_AT_ONCE).map(
     present,
-    async (round, index): Promise<PlannedRoute> => {
+    async (day, index): Promise<PlannedRoute> => {
       signal.throwIfAborted();
-      const before = await assessRound(context.roads, round, moment);
-      const after = await assessRound(context.roads, planned[index]!, moment);
+      const before = await assessDay(context.roads, day, moment);
+      const after = await assessDay(context.roads, planned[index]!, moment);
       report((index + 1) / present.length);
       return {
-        driverId: round.driver.id,
-        taskIds: listWith(round, after.round.waiting),
+        driverId: day.driver.id,
+        taskIds: taskIdsOf(after.steps),
+        steps: after.steps,
+        legs: after.figures.legs,
+        returnLegs: after.figures.returnLegs,
         polyline: after.figures.polyline,
         estimated: after.figures.estimated,
-        arrivals: [...after.arrivals].map(([taskId, { atMs, lateS }]) => ({
-          taskId,
-          at: toIso(atMs),
-          lateS,
-        })),
+        arrivals: [...after.forecast.arrivals].map(
+          ([taskId, { atMs, lateS }]) => ({
+            taskId,
+            at: toIso(atMs),
+            lateS,
+          })
+        ),
         before: totalsOf(before),
         after: totalsOf(after),
       };
@@ -72,17 +78,25 @@ function drawRoutes(job: PlanJob, present: Round[], planned: Round[]) {
   );
 }
 
-function recordOf(present: Round[], planned: Round[]): PlanRecord {
-  const layoutOf = (rounds: Round[]) =>
-    Object.fromEntries(
-      rounds.map(round => [round.driver.id, idsOf(round.waiting)])
-    );
-  const fingerprints = planned.flatMap(({ driver, waiting }) => [
-    [driver.id, equipmentOf(driver)] as const,
-    ...waiting.map(task => [task.id, demandsOf(task)] as const),
+function recordOf(
+  present: DriverDay[],
+  planned: DriverDay[],
+  routes: PlannedRoute[]
+): PlanRecord {
+  const fingerprints = planned.flatMap(day => [
+    [day.driver.id, driverFingerprint(day.driver)] as const,
+    ...waitingTasksOf(day).map(
+      task => [task.id, taskFingerprint(task)] as const
+    ),
   ]);
+  const breaks = routes.flatMap(({ driverId, steps }) =>
+    steps.flatMap(({ kind }, index) =>
+      kind === 'break' ? [[driverId, index] as const] : []
+    )
+  );
   return {
     version: 1,
+    breaks: Object.fromEntries(breaks),
     before: layoutOf(present),
     after: layoutOf(planned),
     fingerprints: Object.fromEntries(fingerprints),
@@ -104,11 +118,11 @@ export async function proposePlan(
     const moment = momentOf(context, actor);
     const job = { context, request, moment, signal, report };
     enterStage(job, 'queue');
-    const { rounds, unplanned } = await context.solver.inTurn(() =>
-      shareOut(job, workload)
+    const { days, unplanned } = await context.solver.inTurn(() =>
+      solveFleet(job, workload)
     );
-    const routes = await drawRoutes(job, workload.rounds, rounds);
-    const record = recordOf(workload.rounds, rounds);
+    const routes = await drawRoutes(job, workload.days, days);
+    const record = recordOf(workload.days, days, routes);
     await storePlan(context, { orgId, id, date, record });
     return {
       id,

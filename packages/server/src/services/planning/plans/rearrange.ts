@@ -1,33 +1,48 @@
 // Takes some drivers' routes from one layout to another, allowing for the work that has gone on meanwhile.
 import { isDeepStrictEqual } from 'node:util';
-import type { Move } from '@vanward/shared';
+import {
+  isTask,
+  RELOAD,
+  stepOf,
+  type Move,
+  type RouteStep,
+  type RouteStop,
+} from '@vanward/shared';
+import type { OrgChange } from '../../../db/changeOrg';
 import type { Layout } from '../../../db/schema';
 import type { Actor } from '../../actor';
-import type { OrgChange } from '../../../db/changeOrg';
-import { applyMoves, setRouteOrder } from '../../tasks/moves';
-import { loadRoutes, showRoute } from '../../rows/routeRows';
-import { loadTasks, type TaskRow } from '../../rows/taskRows';
+import { loadTasks, showTask, type TaskRow } from '../../rows/taskRows';
+import { applyBoardChange } from '../../tasks/moves';
 import {
-  idsOf,
   listDrivers,
-  listWith,
-  loadRounds,
-  type Round,
-} from '../rounds';
+  loadDriverDays,
+  stopsOf,
+  type DriverDay,
+} from '../driverDays';
+import type { Clash } from './refusals';
 
 export interface Rearrangement {
   date: string;
   from: Layout;
   to: Layout;
-  rounds: Round[];
+  days: DriverDay[];
   /** Every task of either layout, with its driver in each. */
-  steps: { task: TaskRow; fromId: string | null; toId: string | null }[];
+  transfers: { task: TaskRow; fromId: string | null; toId: string | null }[];
 }
+
+const entryOf = (stop: RouteStop) => (isTask(stop) ? stop.id : RELOAD.kind);
+
+export const layoutOf = (days: DriverDay[]): Layout =>
+  Object.fromEntries(
+    days.map(({ driver, waiting }) => [driver.id, waiting.map(entryOf)])
+  );
 
 const holdersIn = (layout: Layout) =>
   new Map(
-    Object.entries(layout).flatMap(([driverId, taskIds]) =>
-      taskIds.map(id => [id, driverId] as const)
+    Object.entries(layout).flatMap(([driverId, entries]) =>
+      entries
+        .filter(entry => entry !== RELOAD.kind)
+        .map(id => [id, driverId] as const)
     )
   );
 
@@ -54,8 +69,8 @@ export async function prepareRearrangement(
     date,
     from,
     to,
-    rounds: await loadRounds(tx, orgId, drivers, date),
-    steps: remaining.map(task => ({
+    days: await loadDriverDays(tx, orgId, drivers, date),
+    transfers: remaining.map(task => ({
       task,
       fromId: was.get(task.id) ?? null,
       toId: willBe.get(task.id) ?? null,
@@ -63,74 +78,70 @@ export async function prepareRearrangement(
   };
 }
 
-/** Names a change by someone else that rearranging would overwrite, if there is one. */
-export function findClash({ from, rounds, steps }: Rearrangement) {
-  if (rounds.length < Object.keys(from).length)
-    return 'One of the drivers has left the team';
-  for (const { task, fromId, toId } of steps) {
-    if (task.driverId !== fromId) return `“${task.title}” has been moved`;
+/** A change by someone else that rearranging would overwrite, if there is one. */
+export function findClash({
+  from,
+  days,
+  transfers,
+}: Rearrangement): Clash | undefined {
+  if (days.length < Object.keys(from).length)
+    return { code: 'driver_left', name: '' };
+  for (const { task, fromId, toId } of transfers) {
+    if (task.driverId !== fromId)
+      return { code: 'task_moved', name: task.title };
     if (fromId !== toId && !isMovable(task))
-      return `“${task.title}” has been started`;
+      return { code: 'task_started', name: task.title };
   }
-  const reordered = rounds.find(({ driver, waiting }) => {
-    const [then, now] = [from[driver.id]!, idsOf(waiting)];
-    const among = (ids: string[], others: Set<string>) =>
-      ids.filter(id => others.has(id));
+  const reordered = days.find(({ driver, waiting }) => {
+    const [then, now] = [from[driver.id]!, waiting.map(entryOf)];
+    const among = (entries: string[], others: Set<string>) =>
+      entries.filter(entry => entry === RELOAD.kind || others.has(entry));
     return !isDeepStrictEqual(
       among(then, new Set(now)),
       among(now, new Set(then))
     );
   });
-  return reordered && `${reordered.driver.name}’s route has been reordered`;
+  return reordered && { code: 'route_reordered', name: reordered.driver.name };
 }
 
-function handoversOf({ steps }: Rearrangement): Move[] {
+function movesOf({ transfers }: Rearrangement): Move[] {
   const moves = new Map<string | null, Move>();
-  for (const { task, fromId, toId } of steps) {
+  for (const { task, fromId, toId } of transfers) {
     if (fromId === toId) continue;
-    if (!moves.has(toId)) moves.set(toId, { driverId: toId, tasks: [] });
+    if (!moves.has(toId))
+      moves.set(toId, { driverId: toId, tasks: [], beforeTaskId: null });
     moves.get(toId)!.tasks.push(task);
   }
   return [...moves.values()];
 }
 
-/** Stops that neither layout knows go last. */
-function listsOf({ to, rounds, steps }: Rearrangement) {
-  const movable = new Map(
-    steps
-      .filter(({ task }) => isMovable(task))
-      .map(({ task }) => [task.id, task])
-  );
-  return new Map(
-    rounds.map(round => {
-      const planned = to[round.driver.id]!.flatMap(id => movable.get(id) ?? []);
-      const added = round.waiting.filter(task => !movable.has(task.id));
-      return [round.driver.id, listWith(round, [...planned, ...added])];
-    })
-  );
+/** Stops that neither layout knows are left out, and so are placed as by a move. */
+function ordersOf(
+  { date, to, days, transfers }: Rearrangement,
+  breaks: Record<string, number>
+) {
+  const stops = new Map<string, RouteStop>([[RELOAD.kind, RELOAD]]);
+  for (const { task } of transfers)
+    if (isMovable(task)) stops.set(task.id, showTask(task));
+  return days.map(day => {
+    const driverId = day.driver.id;
+    const waiting = to[driverId]!.flatMap(entry => stops.get(entry) ?? []);
+    const steps: RouteStep[] = stopsOf({ ...day, waiting }).map(stepOf);
+    const breakIndex = breaks[driverId];
+    if (breakIndex !== undefined)
+      steps.splice(breakIndex, 0, { kind: 'break' });
+    return { driverId, date, steps };
+  });
 }
 
 /** Gives the tasks that changed hands, and the drivers' routes. */
-export async function rearrange(
+export const rearrange = (
   change: OrgChange,
   actor: Actor,
-  rearrangement: Rearrangement
-) {
-  const { date } = rearrangement;
-  const lists = listsOf(rearrangement);
-  const { tasks } = await applyMoves(change, actor, handoversOf(rearrangement));
-  const days = [...lists.keys()].map(driverId => ({ driverId, date }));
-  const routes = [];
-  for (const route of await loadRoutes(change.tx, days)) {
-    const taskIds = lists.get(route.driverId)!;
-    routes.push(
-      isDeepStrictEqual(taskIds, route.taskIds)
-        ? showRoute(route)
-        : await setRouteOrder(change, route, taskIds)
-    );
-  }
-  for (const task of tasks)
-    if (task.driverId)
-      task.routeIndex = lists.get(task.driverId)!.indexOf(task.id);
-  return { tasks, routes };
-}
+  rearrangement: Rearrangement,
+  breaks: Record<string, number> = {}
+) =>
+  applyBoardChange(change, actor, {
+    moves: movesOf(rearrangement),
+    orders: ordersOf(rearrangement, breaks),
+  });

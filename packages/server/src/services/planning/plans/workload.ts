@@ -1,4 +1,4 @@
-// What one plan works on: the chosen drivers' rounds and the tasks to share among them.
+// What one plan works on: the chosen drivers' days and the tasks to share among them.
 import {
   formatCount,
   MAX_PLAN_STOPS,
@@ -10,10 +10,10 @@ import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
 import { ApiError, invalidField } from '../../errors';
 import { showTasks } from '../../rows/taskRows';
-import { listDrivers, loadRounds, type Round } from '../rounds';
+import { listDrivers, loadDriverDays, type DriverDay } from '../driverDays';
 
 export interface Workload {
-  rounds: Round[];
+  days: DriverDay[];
   unassigned: Task[];
 }
 
@@ -51,7 +51,7 @@ export async function loadWorkload(
     .where(and(isOfDay, isUnassigned))
     .orderBy(tasks.createdAt, tasks.id);
   return {
-    rounds: await loadRounds(db, orgId, drivers, date),
+    days: await loadDriverDays(db, orgId, drivers, date),
     unassigned: await showTasks(db, rows),
   };
 }

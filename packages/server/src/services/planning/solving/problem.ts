@@ -1,45 +1,43 @@
 // Turns drivers and tasks into the planner's problem: places, matrices and seconds.
-import { toMillis, workingDay, type Point, type Task } from '@vanward/shared';
+import {
+  breakIn,
+  loadsOf,
+  secondsInto,
+  workingDay,
+  type Instant,
+  type Point,
+  type Task,
+} from '@vanward/shared';
 import type { Problem, Stop, Vehicle } from '@vanward/planner';
 import type { TableOptions } from '@vanward/region';
 import type { MatrixSource, TravelMatrix } from '../../roads/types';
-import type { Outset } from '../timing';
+import type { DayStart } from '../driverDays';
 
 interface Question {
   date: string;
   timezone: string;
-  /** Vehicle `i` of the problem is outset `i`. */
-  outsets: Outset[];
+  /** Vehicle `i` of the problem is start `i`. */
+  starts: DayStart[];
   /** Stop `i` and place `i` of the problem are task `i`. */
   tasks: Task[];
 }
 
 /** The planner counts whole seconds from the date's midnight in UTC. */
-export const secondsInto = (date: string, instant: string | number) =>
-  Math.round((toMillis(instant) - toMillis(date)) / 1000);
+export const wholeSecondsInto = (date: string, instant: Instant) =>
+  Math.round(secondsInto(date, instant));
 
-export const millisAt = (date: string, seconds: number) =>
-  toMillis(date) + seconds * 1000;
-
-function limitsOf({ round, freeMs }: Outset, timezone: string) {
-  const { driver, date, aboard } = round;
-  const { endMs, rest } = workingDay(driver, date, timezone);
+function limitsOf({ day, freeMs }: DayStart, timezone: string) {
+  const { driver, date, begun, tasks } = day;
+  const working = workingDay(driver, date, timezone);
+  const { endMs } = working;
   return {
     hours: {
-      from: secondsInto(date, freeMs),
-      to: endMs ? secondsInto(date, Math.max(freeMs, endMs)) : Infinity,
+      from: wholeSecondsInto(date, freeMs),
+      to: endMs ? wholeSecondsInto(date, Math.max(freeMs, endMs)) : Infinity,
     },
     capacity: driver.capacity ?? undefined,
-    aboard,
-    ...(rest && {
-      break: {
-        duration: rest.lengthMs / 1000,
-        window: {
-          from: secondsInto(date, rest.earliestMs),
-          to: secondsInto(date, Math.max(rest.earliestMs, rest.latestMs)),
-        },
-      },
-    }),
+    aboard: loadsOf({ begun, waiting: [] }, tasks).ahead[0]!.load,
+    break: breakIn(working, date),
   };
 }
 
@@ -65,9 +63,9 @@ function stopOf(
   const usualArrivals = fleet.vehicles.map(
     van => van.hours.from + driveSeconds(fleet, van, van.start, place)
   );
-  const to = task.windowEnd ? secondsInto(date, task.windowEnd) : Infinity;
+  const to = task.windowEnd ? wholeSecondsInto(date, task.windowEnd) : Infinity;
   const from = task.windowStart
-    ? secondsInto(date, task.windowStart)
+    ? wholeSecondsInto(date, task.windowStart)
     : Math.min(to, ...usualArrivals);
   return {
     place,
@@ -92,18 +90,18 @@ const departureFor = (
 
 export async function poseProblem(
   roads: MatrixSource,
-  { date, timezone, outsets, tasks }: Question,
+  { date, timezone, starts, tasks }: Question,
   { signal, onProgress }: TableOptions = {}
 ) {
   const points: Point[] = [...tasks];
   const placeOf = (point: Point | null) =>
     point ? points.push(point) - 1 : undefined;
-  const kinds = [...new Set(outsets.map(({ round }) => round.driver.vehicle))];
-  const vehicles = outsets.map((outset): Vehicle => ({
-    ...limitsOf(outset, timezone),
-    profile: kinds.indexOf(outset.round.driver.vehicle),
-    start: placeOf(outset.place),
-    end: placeOf(outset.round.driver.endPlace),
+  const kinds = [...new Set(starts.map(({ day }) => day.driver.vehicle))];
+  const vehicles = starts.map((start): Vehicle => ({
+    ...limitsOf(start, timezone),
+    profile: kinds.indexOf(start.day.driver.vehicle),
+    start: placeOf(start.place),
+    end: placeOf(start.day.driver.endPlace),
   }));
 
   const matrices: TravelMatrix[] = [];
@@ -126,7 +124,7 @@ export async function poseProblem(
     (_, index) => tasks[index]!.windowStart ?? tasks[index]!.windowEnd
   );
   vehicles.forEach((van, index) => {
-    const earliest = secondsInto(date, outsets[index]!.earliestMs);
+    const earliest = wholeSecondsInto(date, starts[index]!.earliestMs);
     van.hours.from = Math.max(earliest, departureFor(timed, van, fleet));
   });
   return { problem: { ...fleet, stops }, matrices };

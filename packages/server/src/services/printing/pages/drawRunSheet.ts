@@ -1,6 +1,6 @@
 // A route on paper, with room to note the time and take a signature.
 import { BRAND } from '../../brand';
-import { breakLines, drawLines } from '../type/lines';
+import { breakLines, drawLines, heightOf } from '../type/lines';
 import { LEFT, Letterhead, RIGHT, type Heading } from './Letterhead';
 import { STYLES } from './styles';
 
@@ -9,6 +9,7 @@ export interface PrintedStop {
   address: string;
   details: string;
   notes: string;
+  expected: string;
   window: string;
   work: string;
   load: string;
@@ -16,15 +17,22 @@ export interface PrintedStop {
   needsSignature: boolean;
 }
 
+/** Leaving, the break, a reload or the end. */
+export interface PrintedEvent {
+  title: string;
+  time: string;
+}
+
 export interface RunSheet extends Heading {
-  stops: PrintedStop[];
+  rows: (PrintedStop | PrintedEvent)[];
 }
 
 const PIN_RADIUS = 11;
 const BOX = { width: 124, height: 40 };
 const PLACE_LEFT = LEFT + 32;
 const BOX_LEFT = RIGHT - BOX.width;
-const TIMING_LEFT = BOX_LEFT - 92;
+const TIMING_WIDTH = 92;
+const TIMING_LEFT = BOX_LEFT - TIMING_WIDTH - 8;
 const PLACE_WIDTH = TIMING_LEFT - PLACE_LEFT - 12;
 
 function drawStop(pages: Letterhead, stop: PrintedStop) {
@@ -36,17 +44,19 @@ function drawStop(pages: Letterhead, stop: PrintedStop) {
     ...breakLines(pdf, stop.notes, STYLES.detail, PLACE_WIDTH),
   ];
   const timing = [
-    ...breakLines(pdf, stop.window, STYLES.leading),
-    ...breakLines(pdf, stop.work, STYLES.aside),
-    ...breakLines(pdf, stop.load, STYLES.detail),
+    ...breakLines(pdf, stop.window, STYLES.leading, TIMING_WIDTH),
+    ...breakLines(pdf, stop.expected, STYLES.detail, TIMING_WIDTH),
+    ...breakLines(pdf, stop.work, STYLES.aside, TIMING_WIDTH),
+    ...breakLines(pdf, stop.load, STYLES.detail, TIMING_WIDTH),
   ];
+  const minHeight = Math.max(BOX.height, heightOf(timing));
   const signOff = breakLines(
     pdf,
     stop.signOff,
     stop.needsSignature ? STYLES.demand : STYLES.caption
   );
 
-  pages.addRow(place, { x: PLACE_LEFT, minHeight: BOX.height }, y => {
+  pages.addRow(place, { x: PLACE_LEFT, minHeight }, y => {
     pdf.circle(LEFT + PIN_RADIUS, y + PIN_RADIUS, PIN_RADIUS).fill(BRAND.blue);
     drawLines(pdf, number, { x: LEFT + PIN_RADIUS, y: y + 4.7, anchor: 0.5 });
     drawLines(pdf, timing, { x: TIMING_LEFT, y });
@@ -58,8 +68,20 @@ function drawStop(pages: Letterhead, stop: PrintedStop) {
   });
 }
 
+function drawEvent(pages: Letterhead, event: PrintedEvent) {
+  const { pdf } = pages;
+  const title = breakLines(pdf, event.title, STYLES.detail, PLACE_WIDTH);
+  const time = breakLines(pdf, event.time, STYLES.detail);
+  pages.addRow(title, { x: PLACE_LEFT }, y =>
+    drawLines(pdf, time, { x: TIMING_LEFT, y })
+  );
+}
+
 export function drawRunSheet(pdf: PDFKit.PDFDocument, sheet: RunSheet) {
   const pages = new Letterhead(pdf, sheet);
-  for (const stop of sheet.stops) drawStop(pages, stop);
+  for (const row of sheet.rows) {
+    if ('number' in row) drawStop(pages, row);
+    else drawEvent(pages, row);
+  }
   pages.finish();
 }

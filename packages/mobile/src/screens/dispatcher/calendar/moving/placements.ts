@@ -6,13 +6,14 @@ import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
 import { clamp } from '../../../../helpers/clamp';
 import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
 import { DAY_MINUTES } from '../../../../helpers/taskWindow';
-import { heightAt, minuteAt, type Band } from '../layout/bands';
+import { heightAt, minuteAt, type Band, type Span } from '../layout/bands';
 import type { Grid } from '../layout/grid';
 
 export interface Held {
   task: Task;
   /** The minute by which its window is moved. */
   anchor: number | null;
+  span: Span | null;
   /** Where its row lay in its band. Null from the tray. */
   top: number | null;
 }
@@ -30,17 +31,19 @@ export const snappedMinuteAt = (band: Band, y: number) =>
 export const driverAt = ({ columns }: Grid, x: number) =>
   columns.find(({ left, width }) => x < left + width)?.driver;
 
-/** A window promised to a client changes only when its block is clearly moved up or down. */
-function minuteFor({ anchor, top }: Held, band: Band, y: number, grip: Spot) {
-  if (anchor === null) return snappedMinuteAt(band, y);
-  if (top === null) return null;
+/** A window promised to a client changes only when its block is clearly moved up or down, or is dropped from the tray outside it. */
+function minuteFor(held: Held, band: Band, y: number, grip: Spot) {
+  const { anchor, span, top } = held;
+  const aimed = snappedMinuteAt(band, y);
+  if (anchor === null || !span) return aimed;
+  if (top === null) return span.from <= aimed && aimed < span.to ? null : aimed;
   const anchorY = heightAt(band, anchor) + (y - grip.y - top);
   const moved = Math.abs(minuteAt(band, anchorY) - anchor) > SNAP_MINUTES / 2;
   const minute = snappedMinuteAt(band, anchorY);
   return moved && minute !== anchor ? minute : null;
 }
 
-/** A week's hours are too small to aim at, so there a task keeps its time. So does work taken from a driver in its midst. */
+/** A week's hours are too small to move a window by, so there a task that has one keeps it. So does work taken from a driver in its midst. */
 export function placementAt(
   grid: Grid,
   { x, y }: Spot,
@@ -53,7 +56,7 @@ export function placementAt(
 
   const takenAway =
     isActive(held.task.state) && driver.id !== held.task.driverId;
-  const keepsTime = grid.bands.length > 1 || takenAway;
+  const keepsTime = (grid.bands.length > 1 && held.span !== null) || takenAway;
   return {
     driverId: driver.id,
     date: band.date,

@@ -2,21 +2,30 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   countOf,
+  formatDate,
   formatDuration,
   isOpen,
   secondsLate,
   type Concern,
+  type Member,
+  type Task,
 } from '@vanward/shared';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
+import PackageSearch from 'lucide-react-native/icons/package-search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { describeFlag } from '../../../../components/tasks/taskWords';
+import {
+  describeFlag,
+  shortTitle,
+} from '../../../../components/tasks/taskWords';
+import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import {
   Button,
   IconTile,
@@ -26,8 +35,10 @@ import {
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { stopsOf } from '../../../../store/board/changes';
-import { useAppSelector } from '../../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { recordsReceived } from '../../../../store/live/liveSlice';
+import type { Table } from '../../../../store/live/tables';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
@@ -43,17 +54,28 @@ interface ConcernRowProps {
 
 type TaskConcern = Exclude<Concern, { driverId: string }>;
 
+/** These cannot be dismissed: they go when their cause does. */
+const PASSES_BY_ITSELF: Concern['kind'][] = ['late', 'left_active'];
+
 function markOf({ kind }: Concern) {
   if (kind === 'no_contact') return <IconTile icon={WifiOff} tone="trouble" />;
   if (kind === 'invited')
     return <IconTile icon={MailQuestionMark} tone="progress" />;
+  if (kind === 'left_active')
+    return <IconTile icon={CalendarClock} tone="trouble" />;
+  if (kind === 'goods_elsewhere')
+    return <IconTile icon={PackageSearch} tone="progress" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
   return (
     <IconTile icon={kind === 'late' ? ClockAlert : Flag} tone="progress" />
   );
 }
 
-function describe(concern: TaskConcern, nowMs: number) {
+function describe(concern: TaskConcern, members: Table<Member>, nowMs: number) {
+  if (concern.kind === 'left_active')
+    return `Left under way on ${formatDate(concern.task.date)}`;
+  if (concern.kind === 'goods_elsewhere')
+    return `${driverName(members[concern.task.goodsWithId ?? ''])} holds the goods`;
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late') return describeFlag(concern.kind);
   const late = `${formatDuration(Math.ceil(concern.lateS / 60) * 60)} late`;
@@ -71,12 +93,26 @@ export default function ConcernRow({
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
   const cramped = useCramped();
-  const { offline, openSheet } = useTaskActions();
+  const { today, offline, openSheet } = useTaskActions();
+  const { move } = useBoardChanges();
+  const dispatch = useAppDispatch();
   const { onPick, onShowOnly } = useBoardHandlers();
   const members = useAppSelector(selectMembersById);
   const board = useAppSelector(selectBoard);
 
+  const open = ({ id }: Task) =>
+    navigation.navigate('TaskDetail', { taskId: id });
+
+  function moveToToday(task: Task) {
+    // Its day is not on the board, and a move is made on what the board holds.
+    dispatch(recordsReceived({ tasks: [task] }));
+    const to = { driverId: task.driverId, date: today };
+    return move([task], to, `Moved “${shortTitle(task)}” to today`);
+  }
+
   function remedyFor({ kind, task }: TaskConcern): UiAction {
+    if (kind === 'left_active')
+      return { label: 'Move to today', onPress: () => moveToToday(task) };
     if (kind === 'failed')
       return { label: 'Try again', onPress: () => openSheet('retry', [task]) };
     if (kind === 'late')
@@ -84,25 +120,22 @@ export default function ConcernRow({
         label: 'Best driver',
         onPress: () => openSheet('bestDriver', [task]),
       };
-    return {
-      label: 'Review',
-      onPress: () => navigation.navigate('TaskDetail', { taskId: task.id }),
-    };
+    return { label: 'Review', onPress: () => open(task) };
   }
 
   function present() {
     if ('task' in concern) {
       const { task } = concern;
-      const detail = `${describe(concern, nowMs)} · ${driverName(members[task.driverId ?? ''])}`;
+      const detail = `${describe(concern, members, nowMs)} · ${driverName(members[task.driverId ?? ''])}`;
       return {
         title: task.title,
         detail,
-        onPress: () => onPick(task, 'only'),
+        onPress: () => (task.date === date ? onPick(task, 'only') : open(task)),
         remedy: remedyFor(concern),
       };
     }
     const { driverId } = concern;
-    const open = stopsOf(board, { driverId, date }).filter(task =>
+    const held = stopsOf(board, { driverId, date }).filter(task =>
       isOpen(task.state)
     );
     const silence =
@@ -111,11 +144,11 @@ export default function ConcernRow({
         : describePresence(concern, nowMs);
     return {
       title: driverName(members[driverId]),
-      detail: `${silence} · ${countOf(open.length, 'open task')}`,
+      detail: `${silence} · ${countOf(held.length, 'open task')}`,
       onPress: () => onShowOnly(driverId),
       remedy: {
         label: 'Hand over',
-        onPress: () => openSheet('handOver', open),
+        onPress: () => openSheet('handOver', held),
       },
     };
   }
@@ -144,7 +177,7 @@ export default function ConcernRow({
           {...remedy}
           style={styles.remedy}
         />
-        {'task' in concern && concern.kind !== 'late' && (
+        {'task' in concern && !PASSES_BY_ITSELF.includes(concern.kind) && (
           <DismissButton task={concern.task} />
         )}
       </View>

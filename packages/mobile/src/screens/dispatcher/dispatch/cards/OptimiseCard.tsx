@@ -1,5 +1,5 @@
 // What Optimise saved, with the way back and any order that trades distance for punctuality.
-import type { Optimisation } from '@vanward/shared';
+import type { Optimisation, RouteStep } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import { AppText, Banner, Button } from '../../../../components/ui';
@@ -27,8 +27,8 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
   const { change } = useBoardChanges();
   const board = useAppSelector(selectBoard);
   const driver = useAppSelector(selectMembersById)[route.driverId];
-  const reorder = (order: string[], message: string) =>
-    change(reorderTo(board, route, order), message);
+  const reorder = (steps: RouteStep[], message: string) =>
+    change(reorderTo(route, steps), message);
 
   return (
     <BoardCard
@@ -54,10 +54,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
           action={{
             label: 'Use it',
             onPress: () =>
-              reorder(
-                alternative.taskIds,
-                'Switched to the more punctual order'
-              ),
+              reorder(alternative.steps, 'Switched to the more punctual order'),
           }}
         />
       )}
@@ -74,7 +71,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
           icon={Undo2}
           label="Undo"
           onPress={() =>
-            reorder(result.previousTaskIds, 'Restored the earlier order')
+            reorder(result.previousSteps, 'Restored the earlier order')
           }
         />
       )}

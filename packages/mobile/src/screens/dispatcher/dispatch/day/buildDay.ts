@@ -2,7 +2,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import {
   dateIn,
-  forecastArrivals,
+  forecastRoute,
   listConcerns,
   presenceOf,
   type Arrival,
@@ -11,12 +11,14 @@ import {
   type Position,
   type Presence,
   type Route,
+  type RouteStep,
   type Task,
 } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
 import {
   byEntry,
   driversOn,
+  stepsOf,
   stopsOf,
   unassignedOn,
   type Board,
@@ -53,6 +55,7 @@ interface DaySources {
   members: Record<string, Member>;
   routes: readonly Route[];
   positions: Record<string, Position>;
+  leftActive: readonly Task[];
 }
 
 const unassignedGroup = (tasks: readonly Task[]): Group => ({
@@ -65,6 +68,7 @@ const unassignedGroup = (tasks: readonly Task[]): Group => ({
 function driverGroup(
   moment: Moment,
   tasks: Task[],
+  steps: readonly RouteStep[],
   own: Pick<Group, 'route' | 'position'> & { driver: Member }
 ): Group {
   const { driver, route, position } = own;
@@ -74,13 +78,13 @@ function driverGroup(
     driver,
     tasks,
     route,
-    arrivals: forecastArrivals({
+    arrivals: forecastRoute({
       ...moment,
-      stops: tasks,
-      legs: route?.legs ?? [],
+      tasks,
+      route: route && { ...route, steps: [...steps] },
       driver,
       position,
-    }),
+    }).arrivals,
     ...(today && {
       position,
       presence: presenceOf(driver, position, moment.nowMs),
@@ -95,7 +99,7 @@ export function createDayBuilder() {
 
   return (
     moment: Moment,
-    { board, drivers, members, routes, positions }: DaySources
+    { board, drivers, members, routes, positions, leftActive }: DaySources
   ): Day => {
     const { date, nowMs } = moment;
     const groups = [
@@ -108,7 +112,8 @@ export function createDayBuilder() {
         const route = routes.find(
           found => found.driverId === driver.id && found.date === date
         );
-        return build(moment, stopsOf(board, { driverId: driver.id, date }), {
+        const day = { driverId: driver.id, date };
+        return build(moment, stopsOf(board, day), stepsOf(board, day), {
           driver,
           route,
           position: positions[driver.id],
@@ -125,7 +130,7 @@ export function createDayBuilder() {
     return {
       groups,
       tasks,
-      concerns: listConcerns({ nowMs, tasks, arrivals, presences }),
+      concerns: listConcerns({ nowMs, tasks, leftActive, arrivals, presences }),
     };
   };
 }

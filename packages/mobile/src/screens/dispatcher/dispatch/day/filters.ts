@@ -87,5 +87,7 @@ export function applyFilters(
 
 export function concernsAmong({ concerns }: Day, shown: readonly Task[]) {
   const ids = new Set(shown.flatMap(task => [task.id, task.driverId]));
-  return concerns.filter(concern => ids.has(subjectOf(concern)));
+  return concerns.filter(
+    concern => concern.kind === 'left_active' || ids.has(subjectOf(concern))
+  );
 }

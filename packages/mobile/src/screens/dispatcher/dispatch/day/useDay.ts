@@ -9,6 +9,7 @@ import {
   selectPositionsByMember,
   selectRoutes,
 } from '../../../../store/live/liveSelectors';
+import { useLeftActive } from '../attention/useLeftActive';
 import { createDayBuilder } from './buildDay';
 
 export function useDay(date: string, nowMs: number) {
@@ -18,12 +19,13 @@ export function useDay(date: string, nowMs: number) {
   const members = useAppSelector(selectMembersById);
   const routes = useAppSelector(selectRoutes);
   const positions = useAppSelector(selectPositionsByMember);
+  const leftActive = useLeftActive();
   const [buildDay] = useState(createDayBuilder);
   return useMemo(
     () =>
       buildDay(
         { date, timezone, nowMs },
-        { board, drivers, members, routes, positions }
+        { board, drivers, members, routes, positions, leftActive }
       ),
     [
       buildDay,
@@ -35,6 +37,7 @@ export function useDay(date: string, nowMs: number) {
       members,
       routes,
       positions,
+      leftActive,
     ]
   );
 }

@@ -55,6 +55,9 @@ export default function DayList({
   if (day.tasks.length === 0) {
     return (
       <ScrollView>
+        {day.concerns.length > 0 && (
+          <AttentionList concerns={day.concerns} selected={[]} {...moment} />
+        )}
         <EmptyState
           icon={CalendarOff}
           title={MESSAGES.noTasks}

@@ -17,7 +17,17 @@ import {
   windowValuesSchema,
 } from './windowValues';
 
-const plainFieldsSchema = taskFieldsSchema.omit({
+const editorFieldsSchema = taskFieldsSchema.omit({
+  secondWindowStart: true,
+  secondWindowEnd: true,
+  readyAt: true,
+  weight: true,
+  skills: true,
+  priority: true,
+  pickupId: true,
+});
+
+const plainFieldsSchema = editorFieldsSchema.omit({
   address: true,
   lat: true,
   lng: true,
@@ -103,7 +113,7 @@ export function toValues(task: TaskFields, timezone: string): CheckedValues {
 export function toFields(
   { place, windowStart, windowEnd, windowDays, ...plain }: CheckedValues,
   timezone: string
-): TaskFields {
+): z.infer<typeof editorFieldsSchema> {
   const { source, ...point } = place.pin;
   return {
     ...plain,

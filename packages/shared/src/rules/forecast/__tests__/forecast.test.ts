@@ -1,26 +1,30 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { clockTimeIn, instantAt, MINUTE_MS, toIso, toMillis } from '../../time';
-import { forecastArrivals, type ForecastInput } from '../forecast';
+import {
+  clockTimeIn,
+  instantAt,
+  MINUTE_MS,
+  toIso,
+  toMillis,
+} from '../../../time';
+import { sampleDriver, sampleTask } from '../../__tests__/samples';
+import { forecastRoute } from '../forecast';
 
 const timezone = 'Europe/London';
 const date = '2027-06-10';
 const at = (time: string, day = date) => instantAt(day, time, timezone);
 const now = (time: string, day = date) => toMillis(at(time, day));
 
-type Stop = ForecastInput['stops'][number];
-const stop = (n: number, rest: Partial<Stop> = {}): Stop => ({
-  id: `s${n}`,
-  lat: 52 + n / 50,
-  lng: -1,
-  state: 'assigned',
-  stateAt: at('06:00'),
-  durationMin: 5,
-  windowStart: null,
-  windowEnd: null,
-  ...rest,
-});
+const stop = (n: number, rest = {}) =>
+  sampleTask(`s${n}`, {
+    date,
+    lat: 52 + n / 50,
+    state: 'assigned',
+    stateAt: at('06:00'),
+    ...rest,
+  });
 const driver = {
+  ...sampleDriver('ana'),
   onShift: true,
   workHours: { start: '09:00', end: '17:00' },
   workBreak: null,
@@ -28,16 +32,23 @@ const driver = {
 };
 
 /** Three stops in a line, ten minutes apart. */
-const day = (rest: Partial<ForecastInput> = {}): ForecastInput => ({
+const day = ({
+  stops = [stop(1), stop(2), stop(3)],
+  legs = [1, 2, 3].map(n => ({ taskId: `s${n}`, durationS: 600 })),
+  steps = [],
+  returnLegs = [],
+  ...rest
+}: any = {}) => ({
   date,
   timezone,
   driver,
   nowMs: now('07:00'),
-  stops: [stop(1), stop(2), stop(3)],
-  legs: [1, 2, 3].map(n => ({ taskId: `s${n}`, durationS: 600 })),
+  tasks: stops,
+  route: { steps, legs, returnLegs, departedAt: null },
   ...rest,
 });
-const times = (rest?: Partial<ForecastInput>) =>
+const forecastArrivals = situation => forecastRoute(situation).arrivals;
+const times = (rest?: object) =>
   [...forecastArrivals(day(rest))]
     .map(([id, { atMs }]) => `${id} ${clockTimeIn(atMs, timezone)}`)
     .join(', ');
@@ -69,6 +80,72 @@ test('a fresh position shortens the leg under way, and an old one is ignored', (
   expect(
     times({ ...underWay, position: { ...halfway, at: at('10:00') } })
   ).toBe('s1 11:08, s2 11:23');
+});
+
+test('a drive is reckoned from the last known place however long the phone is silent, and from none has no time', () => {
+  const underWay = {
+    driver: { ...driver, startPlace: null },
+    stops: [stop(9, { state: 'en_route', stateAt: at('08:00') })],
+  };
+  const position = { lat: 52, lng: -1, at: at('07:59') };
+  for (const time of ['08:01', '08:06', '08:30'])
+    expect(times({ ...underWay, position, nowMs: now(time) })).toBe('s9 08:48');
+  expect(times({ ...underWay, nowMs: now('08:06') })).toBe('');
+});
+
+test('each step has its times and load, through a reload and home, at any pace', () => {
+  const situation = day({
+    driver: { ...driver, endPlace: driver.startPlace, reloadMin: 15 },
+    stops: [
+      stop(1, { load: 30, windowStart: at('10:00') }),
+      stop(2, { load: 20, weight: 1.5, readyAt: at('11:00') }),
+    ],
+    steps: [{ kind: 'task', taskId: 's1' }, { kind: 'reload' }],
+    returnLegs: [
+      { kind: 'reload', fromTaskId: 's1', durationS: 720 },
+      { kind: 'end', fromTaskId: 's2', durationS: 1200 },
+    ],
+  });
+  const lines = (pace: number) =>
+    forecastRoute({ ...situation, pace }).steps.map(step =>
+      [
+        step.kind,
+        step.driveMs / MINUTE_MS,
+        step.waitMs / MINUTE_MS,
+        clockTimeIn(step.startMs, timezone),
+        step.aboard.load,
+        step.aboard.weight,
+      ].join(' ')
+    );
+  expect(lines(1)).toEqual([
+    'task 10 0 10:00 0 0',
+    'reload 12 28 10:45 20 1.5',
+    'task 10 0 11:10 0 0',
+    'end 20 0 11:35 0 0',
+  ]);
+  expect(lines(1.5).at(-1)).toBe('end 30 0 11:50 0 0');
+});
+
+test('a driver who misses the first window waits for the second', () => {
+  const windows = {
+    windowEnd: at('09:05'),
+    secondWindowStart: at('14:00'),
+    secondWindowEnd: at('15:00'),
+  };
+  expect(
+    forecastArrivals(day({ stops: [stop(1, windows)] })).get('s1')
+  ).toEqual({ atMs: now('14:00'), lateS: 0 });
+});
+
+test("a date's own hours come before the weekday's, and those before the usual ones", () => {
+  const from = (start: string) => ({ workHours: { start, end: '18:00' } });
+  const weekdays = { 4: from('10:00') };
+  const days = { [date]: from('11:00') };
+  const stops = [stop(1)];
+  expect(times({ stops, driver: { ...driver, weekdays } })).toBe('s1 10:10');
+  expect(times({ stops, driver: { ...driver, weekdays, days } })).toBe(
+    's1 11:10'
+  );
 });
 
 test('a stop taken out of turn comes first, and work that overruns delays the rest', () => {
@@ -193,7 +270,7 @@ test('each waiting stop is reached after now, its window and the work before it'
   fc.assert(
     fc.property(anyDay, input => {
       const arrivals = forecastArrivals(input);
-      const waiting = input.stops.filter(({ state }) => state === 'assigned');
+      const waiting = input.tasks.filter(({ state }) => state === 'assigned');
       expect([...arrivals.keys()]).toEqual(waiting.map(({ id }) => id));
       let freeMs = input.nowMs;
       for (const { id, windowStart, windowEnd, durationMin } of waiting) {

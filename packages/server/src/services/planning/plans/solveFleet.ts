@@ -1,8 +1,8 @@
 // Has the planner share a workload among its drivers.
 import type { Problem } from '@vanward/planner';
 import type { Member, Task } from '@vanward/shared';
-import { poseProblem, secondsInto } from '../solving/problem';
-import { outsetOf } from '../timing';
+import { startOf, waitingTasksOf } from '../driverDays';
+import { poseProblem, wholeSecondsInto } from '../solving/problem';
 import { enterStage, type PlanJob } from './job';
 import { explainLeftOut, explainNoRoad } from './leftOut';
 import { keepMargins, keepOrdinaryDays, keepToRoads } from './limits';
@@ -15,29 +15,29 @@ const hasNothingSet = ({ workHours, capacity, startPlace }: Member) =>
   !workHours && !capacity && !startPlace;
 
 /** A stop's place is its index in `tasks`. */
-async function poseWorkload(job: PlanJob, { rounds, unassigned }: Workload) {
+async function poseWorkload(job: PlanJob, { days, unassigned }: Workload) {
   const { context, request, moment, signal } = job;
   const { date, scope } = request;
   const staysPut = (task: Task) =>
     !!task.driverId && (task.locked || scope === 'unassigned');
-  const tasks = [...rounds.flatMap(round => round.waiting), ...unassigned];
-  const outsets = rounds.map(round => outsetOf(round, moment));
+  const tasks = [...days.flatMap(waitingTasksOf), ...unassigned];
+  const starts = days.map(day => startOf(day, moment));
   const posed = await poseProblem(
     context.roads,
-    { date, timezone: moment.timezone, outsets, tasks },
+    { date, timezone: moment.timezone, starts, tasks },
     { signal, onProgress: enterStage(job, 'roads') }
   );
   const roadless = keepToRoads(posed, tasks.map(staysPut));
   keepMargins(posed);
   keepOrdinaryDays(
     posed,
-    outsets.map(({ freeMs }) => secondsInto(date, freeMs))
+    starts.map(({ freeMs }) => wholeSecondsInto(date, freeMs))
   );
 
   const { problem } = posed;
   problem.vehicles.forEach((van, index) => {
     const isTheirs = (task: Task) =>
-      task.driverId === rounds[index]!.driver.id && staysPut(task);
+      task.driverId === days[index]!.driver.id && staysPut(task);
     van.locked = problem.stops.flatMap(({ place }, stop) =>
       isTheirs(tasks[place]!) ? stop : []
     );
@@ -50,10 +50,10 @@ function budgetFor({ stops, vehicles }: Problem) {
   return { milliseconds: LEAST_SEARCH_MS + SEARCH_MS_PER_STOP * free };
 }
 
-/** Gives each round with its new waiting stops, and the stops left out. */
-export async function shareOut(job: PlanJob, workload: Workload) {
+/** Gives each day with its new waiting stops, and the stops left out. */
+export async function solveFleet(job: PlanJob, workload: Workload) {
   const { tasks, problem, roadless } = await poseWorkload(job, workload);
-  const drivers = workload.rounds.map(round => round.driver);
+  const drivers = workload.days.map(day => day.driver);
   const even = job.request.goal === 'even_work';
   const { routes, unplanned } = await job.context.solver.plan(
     {
@@ -71,8 +71,8 @@ export async function shareOut(job: PlanJob, workload: Workload) {
     drivers,
   };
   return {
-    rounds: workload.rounds.map((round, van) => ({
-      ...round,
+    days: workload.days.map((day, van) => ({
+      ...day,
       waiting: routes[van]!.map((stop): Task => ({
         ...tasks[problem.stops[stop]!.place]!,
         state: 'assigned',

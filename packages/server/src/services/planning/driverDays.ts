@@ -1,0 +1,157 @@
+// One driver's day as planning sees it: what is begun, and what may still move.
+import {
+  driverOn,
+  forPlanning,
+  isTask,
+  isWaiting,
+  splitStops,
+  stepOf,
+  stopsIn,
+  taskIdsOf,
+  vehicleStart,
+  withBegunFirst,
+  type Member,
+  type Moment,
+  type Point,
+  type Route,
+  type RouteProgress,
+  type RouteSituation,
+  type Task,
+  type VehicleStart,
+} from '@vanward/shared';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/database';
+import { members } from '../../db/schema';
+import { notFound } from '../errors';
+import { selectMembers } from '../rows/memberRows';
+import { loadRoutes, type RouteRow } from '../rows/routeRows';
+import { isDrivenTo, loadTasks, showTask } from '../rows/taskRows';
+
+/** A copy with other `waiting` stops is a proposal for that day. */
+export interface DriverDay extends RouteProgress {
+  /** With that date's hours and limits. */
+  driver: ReturnType<typeof driverOn>;
+  date: string;
+  /** Missing until the driver has had a task that day. */
+  route?: RouteRow;
+  /** Those of the stored route, closed ones too. */
+  tasks: Task[];
+}
+
+export type DayStart = VehicleStart & { day: DriverDay };
+
+export const idsOf = (items: readonly { id: string }[]) =>
+  items.map(item => item.id);
+
+export const waitingTasksOf = (day: DriverDay) => day.waiting.filter(isTask);
+
+export const momentOf = (
+  { clock }: Pick<ServerContext, 'clock'>,
+  { timezone }: Pick<Moment, 'timezone'>
+): Moment => ({ nowMs: clock.now().getTime(), timezone });
+
+export const lastFixOf = ({ lastLat, lastLng, lastFixAt }: Member) =>
+  lastLat === null || lastLng === null || lastFixAt === null
+    ? null
+    : { lat: lastLat, lng: lastLng, at: lastFixAt };
+
+/** The active drivers: all of them, or those among `ids`. */
+export const listDrivers = (db: Queryable, orgId: string, ids?: string[]) =>
+  selectMembers(
+    db,
+    and(
+      eq(members.orgId, orgId),
+      eq(members.role, 'driver'),
+      eq(members.active, true),
+      ids && inArray(members.id, ids)
+    )
+  );
+
+export async function loadDriverDays(
+  db: Queryable,
+  orgId: string,
+  drivers: Member[],
+  date: string
+): Promise<DriverDay[]> {
+  const routes = await loadRoutes(
+    db,
+    drivers.map(driver => ({ driverId: driver.id, date }))
+  );
+  const rows = await loadTasks(
+    db,
+    orgId,
+    routes.flatMap(route => taskIdsOf(route.steps))
+  );
+
+  return drivers.map(driver => {
+    const route = routes.find(({ driverId }) => driverId === driver.id);
+    const steps = route?.steps ?? [];
+    const tasks = taskIdsOf(steps).map((id, index) =>
+      showTask(rows.get(id)!, index)
+    );
+    const drivenTo = tasks.filter(task => isDrivenTo(rows.get(task.id)!));
+    return {
+      driver: driverOn(driver, date),
+      date,
+      route,
+      tasks,
+      ...splitStops(stopsIn(steps, drivenTo)),
+    };
+  });
+}
+
+export async function loadDriverDay(
+  db: Queryable,
+  orgId: string,
+  { driverId, date }: { driverId: string; date: string }
+) {
+  const drivers = await listDrivers(db, orgId, [driverId]);
+  const [day] = await loadDriverDays(db, orgId, drivers, date);
+  if (!day) throw notFound('driver');
+  return day;
+}
+
+/** The whole route, without its break. Begun stops come first, and cancelled ones keep their places. */
+export function stopsOf({ route, tasks, waiting }: DriverDay) {
+  const queue = [...waiting];
+  const stored = withBegunFirst(stopsIn(route?.steps ?? [], tasks));
+  return [
+    ...stored.flatMap(stop => (isWaiting(stop) ? (queue.shift() ?? []) : stop)),
+    ...queue,
+  ];
+}
+
+/** The day as the shared forecast and checks take it, by its stored legs unless others are given. */
+export function situationOf(
+  day: DriverDay,
+  moment: Moment,
+  measured: Pick<Route, 'legs' | 'returnLegs'> | undefined = day.route
+): RouteSituation {
+  const stops = stopsOf(day);
+  return {
+    ...moment,
+    date: day.date,
+    driver: day.driver,
+    position: lastFixOf(day.driver),
+    tasks: stops.filter(isTask),
+    route: {
+      steps: stops.map(stepOf),
+      legs: measured?.legs ?? [],
+      returnLegs: measured?.returnLegs ?? [],
+      departedAt: day.route?.departedAt?.toISOString() ?? null,
+    },
+  };
+}
+
+export const startOf = (
+  day: DriverDay,
+  moment: Moment,
+  origin?: Point
+): DayStart => ({
+  ...vehicleStart(
+    forPlanning({ ...situationOf(day, moment), origin }),
+    day.begun
+  ),
+  day,
+});

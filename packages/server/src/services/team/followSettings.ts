@@ -1,0 +1,73 @@
+// What follows from a change to an organisation's zone or depots.
+import {
+  convertTimes,
+  inOtherZone,
+  OPEN_STATES,
+  type Depot,
+  type Place,
+} from '@vanward/shared';
+import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import type { OrgChange } from '../../db/changeOrg';
+import { members, tasks } from '../../db/schema';
+import type { Actor } from '../actor';
+import { saveMember, selectMembers } from '../rows/memberRows';
+import { remeasureDriverRoutes } from '../rows/routeRows';
+import { showTask } from '../rows/taskRows';
+import { nextVersion, withFields } from '../tasks/buildTask';
+import { saveTasks } from '../tasks/saveTasks';
+
+/** An open task booked for 09:00 is still booked for 09:00, as working hours are. What has happened keeps its moments. */
+export async function keepClockTimes(
+  change: OrgChange,
+  actor: Actor,
+  from: string,
+  to: string
+) {
+  const { tx, orgId, now } = change;
+  const booked = await tx
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        inArray(tasks.state, [...OPEN_STATES]),
+        or(
+          ...[tasks.windowStart, tasks.windowEnd, tasks.readyAt].map(isNotNull)
+        )
+      )
+    );
+  const edits = booked.flatMap(before => {
+    const times = convertTimes(showTask(before), time =>
+      inOtherZone(time, from, to)
+    );
+    const after = withFields(before, times, to, now);
+    return after === before ? [] : { before, after: nextVersion(after, now) };
+  });
+  await saveTasks(change, actor.memberId, edits);
+}
+
+/** Drivers who start or end at a depot go with it to its new place. */
+export async function followDepots(
+  change: OrgChange,
+  before: Depot[],
+  after: Depot[]
+) {
+  function moved(place: Place | null) {
+    const isThere = ({ lat, lng }: Depot) =>
+      lat === place?.lat && lng === place.lng;
+    const id = before.find(isThere)?.id;
+    const depot = after.find(other => other.id === id);
+    if (!depot || (isThere(depot) && depot.address === place?.address))
+      return undefined;
+    return { address: depot.address, lat: depot.lat, lng: depot.lng };
+  }
+
+  const team = await selectMembers(change.tx, eq(members.orgId, change.orgId));
+  for (const member of team) {
+    const startPlace = moved(member.startPlace);
+    const endPlace = moved(member.endPlace);
+    if (!startPlace && !endPlace) continue;
+    await saveMember(change, member.id, { startPlace, endPlace });
+    await remeasureDriverRoutes(change, member.id);
+  }
+}

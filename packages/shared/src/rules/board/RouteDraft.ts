@@ -1,0 +1,209 @@
+// One route while a change rearranges it.
+import type { Member } from '../../api/people/team';
+import type { Move, RouteStep } from '../../api/work/routes';
+import type { Task } from '../../api/work/tasks';
+import { findDropBeforePickup } from '../checkRoute';
+import type { Moment } from '../forecast/situation';
+import {
+  isSameOrder,
+  isTask,
+  isWaiting,
+  RELOAD,
+  stepOf,
+  stopsIn,
+  taskIdsOf,
+  withBegunFirst,
+  type RouteStop,
+} from '../routeSteps';
+import { driverOn } from '../workingDay';
+import type { Board, BoardRoute } from './board';
+import { ChangeRefusal, staleRoute } from './ChangeRefusal';
+import { findPlace } from './findPlace';
+
+/** What bears on the place of a task for which none is named. */
+interface Placing {
+  otherHalf?: Task;
+  /** It only follows its other half, and so stays beside it if it can. */
+  follows?: boolean;
+  /** Its goods are still at the depot. */
+  needsLoading?: boolean;
+  /** Its place among the waiting stops so far, which it keeps if it can. */
+  formerIndex?: number;
+}
+
+const isReload = (stop?: RouteStop) => !!stop && !isTask(stop);
+const isWaitingReload = (stop?: RouteStop) =>
+  isReload(stop) && isWaiting(stop!);
+const hasWindow = (task?: Task) => !!(task?.windowStart ?? task?.windowEnd);
+const indexIn = (stops: readonly RouteStop[], id?: string) =>
+  stops.findIndex(stop => isTask(stop) && stop.id === id);
+const breakIndexIn = (steps: readonly RouteStep[]) =>
+  steps.findIndex(step => step.kind === 'break');
+
+export class RouteDraft {
+  private stops: RouteStop[];
+  private readonly driver?: Member;
+  /** The break stays about where it was until the route is measured again. */
+  private breakIndex: number;
+  private mayHaveIdleReloads = false;
+
+  constructor(
+    private readonly route: BoardRoute,
+    board: Board,
+    private readonly moment: Moment
+  ) {
+    const tasks = taskIdsOf(route.steps).flatMap(id => board.tasks[id] ?? []);
+    this.stops = stopsIn(route.steps, tasks);
+    this.driver = board.drivers[route.driverId];
+    this.breakIndex = breakIndexIn(route.steps);
+  }
+
+  get hasLeft() {
+    return this.route.departedAt !== null;
+  }
+
+  replace(task: Task) {
+    const index = indexIn(this.stops, task.id);
+    if (index >= 0) this.stops[index] = task;
+  }
+
+  /** Gives the place that it had among the waiting stops. */
+  remove(id: string) {
+    const index = indexIn(this.stops, id);
+    if (index < 0) return undefined;
+    this.stops.splice(index, 1);
+    this.mayHaveIdleReloads = true;
+    return this.stops.slice(0, index).filter(isWaiting).length;
+  }
+
+  insertAt(task: Task, place: Pick<Move, 'beforeTaskId' | 'beforeReload'>) {
+    let index = place.beforeTaskId
+      ? indexIn(this.stops, place.beforeTaskId)
+      : this.stops.length;
+    if (index < 0) throw staleRoute();
+    if (place.beforeReload && isWaitingReload(this.stops[index - 1])) index--;
+    this.stops.splice(index, 0, task);
+  }
+
+  has(id: string) {
+    return indexIn(this.stops, id) >= 0;
+  }
+
+  /** A van that has left goes back for new goods, if its driver reloads. */
+  private planReload() {
+    if (!this.driver?.startPlace || this.stops.some(isWaitingReload)) return;
+    if (driverOn(this.driver, this.route.date).reloadMin !== null)
+      this.stops.push(RELOAD);
+  }
+
+  private rangeFor(task: Task, waiting: RouteStop[], placing: Placing) {
+    const { otherHalf, follows, needsLoading, formerIndex } = placing;
+    let [first, last] = [0, waiting.length];
+    if (needsLoading && this.hasLeft) first = waiting.findIndex(isReload) + 1;
+    if (formerIndex !== undefined && (task.load > 0 || task.weight > 0)) {
+      first = waiting.slice(0, formerIndex).findLastIndex(isReload) + 1;
+      const tripLength = waiting.slice(first).findIndex(isReload);
+      if (tripLength >= 0) last = first + tripLength;
+    }
+    const half = indexIn(waiting, otherHalf?.id);
+    const isDrop = task.pickupId !== null;
+    if (half >= 0 && isDrop) first = Math.max(first, half + 1);
+    if (half >= 0 && !isDrop) last = Math.min(last, half);
+    const usual = formerIndex ?? (follows && isDrop ? first : last);
+    return { first, last, usual: Math.max(first, Math.min(usual, last)) };
+  }
+
+  /** With a window, the task goes where it is on time, and without one at the end. */
+  place(task: Task, placing: Placing = {}) {
+    const { route, driver, moment, stops } = this;
+    const { otherHalf } = placing;
+    if (placing.needsLoading && this.hasLeft) this.planReload();
+    const waiting = stops.filter(isWaiting);
+    const range = this.rangeFor(task, waiting, placing);
+    const drop =
+      otherHalf?.pickupId && !this.has(otherHalf.id) ? otherHalf : undefined;
+
+    let index = range.usual;
+    if (driver && (hasWindow(task) || hasWindow(drop))) {
+      const situation = {
+        ...moment,
+        date: route.date,
+        driver,
+        tasks: stops.filter(isTask),
+        route: { ...route, steps: stops.map(stepOf) },
+      };
+      index = findPlace(situation, waiting, { task, drop }, range);
+    }
+    const next = waiting[index];
+    stops.splice(next ? stops.indexOf(next) : stops.length, 0, task);
+  }
+
+  /** Moves a task whose window or pair has changed, if its place no longer suits it. */
+  review(task: Task, otherHalf?: Task) {
+    this.replace(task);
+    const { stops, mayHaveIdleReloads } = this;
+    this.stops = [...stops];
+    const formerIndex = this.remove(task.id);
+    this.place(task, { otherHalf, formerIndex });
+    if (indexIn(this.stops.filter(isWaiting), task.id) === formerIndex)
+      Object.assign(this, { stops, mayHaveIdleReloads });
+  }
+
+  /** The reloads that were made are the first of `steps`, and stay if it has too few. Gives the waiting tasks that it leaves out. */
+  reorder(steps: readonly RouteStep[]) {
+    const named = new Set(taskIdsOf(steps));
+    const isLeftOut = (task: Task) => isWaiting(task) && !named.has(task.id);
+    const tasks = this.stops.filter(isTask);
+    const reloads = this.stops.filter(isReload);
+    const made = reloads.filter(reload => !isWaiting(reload));
+    const ordered = stopsIn(
+      steps,
+      tasks.filter(task => !isLeftOut(task))
+    ).map(stop => (isTask(stop) ? stop : (made.shift() ?? RELOAD)));
+    const addsReload = ordered.filter(isReload).length > reloads.length;
+    if (addsReload && !this.driver?.startPlace) {
+      throw new ChangeRefusal(
+        'no_start_place',
+        'Give this driver a start place before adding a reload',
+        'orders'
+      );
+    }
+    this.stops = [...ordered, ...made];
+    this.breakIndex = breakIndexIn(steps);
+    this.mayHaveIdleReloads = false;
+    return tasks.filter(isLeftOut);
+  }
+
+  /** A reload goes with the last task of the trip before or after it. One that was just added by hand may await its tasks. */
+  private withoutIdleReloads(stops: RouteStop[]) {
+    const waiting = stops.filter(isWaiting);
+    let position = -1;
+    return stops.filter(stop => {
+      if (isWaiting(stop)) position++;
+      if (!isWaitingReload(stop)) return true;
+      const next = waiting[position + 1];
+      const isFirst = !this.hasLeft && !waiting.slice(0, position).some(isTask);
+      return !isFirst && !isReload(next) && (next || !this.mayHaveIdleReloads);
+    });
+  }
+
+  /** The route as it now is: the same object if its order is. */
+  finish(): BoardRoute {
+    const { route } = this;
+    const drop = findDropBeforePickup(this.stops);
+    if (drop) {
+      throw new ChangeRefusal(
+        'drop_before_pickup',
+        `“${drop.title}” cannot come before its pickup`,
+        'beforeTaskId'
+      );
+    }
+    if (isSameOrder(this.stops.map(stepOf), route.steps)) return route;
+    const stops = this.withoutIdleReloads(withBegunFirst(this.stops));
+    const steps: RouteStep[] = stops.map(stepOf);
+    if (isSameOrder(steps, route.steps)) return route;
+    if (this.breakIndex >= 0 && stops.some(isWaiting))
+      steps.splice(this.breakIndex, 0, { kind: 'break' });
+    return { ...route, steps, version: route.version + 1 };
+  }
+}

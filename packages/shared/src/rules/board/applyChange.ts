@@ -1,0 +1,87 @@
+// What a dispatcher's change does to the board. The app shows this at once, and the server stores it.
+import type { BoardChange, Move } from '../../api/work/routes';
+import type { Task } from '../../api/work/tasks';
+import { MESSAGES } from '../../messages';
+import type { Moment } from '../forecast/situation';
+import { isOpen } from '../taskStates';
+import type { Board } from './board';
+import { BoardDraft } from './BoardDraft';
+import { ChangeRefusal, invalid, staleRoute } from './ChangeRefusal';
+import { editTask } from './editTask';
+import { keepPairs } from './pairs';
+
+const CANNOT_MOVE: Partial<Record<Task['state'], string>> = {
+  completed: 'A completed task cannot be moved',
+  failed: 'A failed task cannot be moved',
+  cancelled: 'A cancelled task cannot be moved',
+};
+
+/** Each task that the change names, with the version that it expects. */
+export const tasksNamedIn = ({
+  edits = [],
+  moves = [],
+}: BoardChange): Pick<Task, 'id' | 'version'>[] => [
+  ...edits,
+  ...moves.flatMap(move => move.tasks),
+];
+
+/** The same order, except that a pickup comes up in front of its drop. */
+function pickupsFirst(tasks: Task[]) {
+  const byId = new Map(tasks.map(task => [task.id, task]));
+  return [
+    ...new Set(
+      tasks.flatMap(task => [byId.get(task.pickupId ?? '') ?? task, task])
+    ),
+  ];
+}
+
+function makeMove(draft: BoardDraft, move: Move) {
+  const { driverId, date, beforeTaskId } = move;
+  const tasks = pickupsFirst(move.tasks.map(({ id }) => draft.task(id)!));
+  let placeExists = !beforeTaskId || !driverId;
+  for (const task of tasks) {
+    if (!isOpen(task.state))
+      throw new ChangeRefusal('task_closed', CANNOT_MOVE[task.state]!);
+    if (task.id === beforeTaskId)
+      throw invalid('beforeTaskId', 'A task cannot go in front of itself');
+    const moved = editTask(task, { driverId, date }, draft.moment);
+    // Tasks of several days go to several routes, of which only one has the place.
+    const hasPlace = !beforeTaskId || !!draft.route(moved)?.has(beforeTaskId);
+    draft.save(task, moved, hasPlace ? move : {});
+    placeExists ||= hasPlace;
+  }
+  if (!placeExists) throw staleRoute();
+}
+
+/** Throws a `ChangeRefusal` if any part cannot be made. Versions are those from before the change. */
+export function applyChange(board: Board, change: BoardChange, moment: Moment) {
+  const { edits = [], moves = [], orders = [] } = change;
+  const isStale = tasksNamedIn(change).some(
+    ({ id, version }) => board.tasks[id]?.version !== version
+  );
+  if (isStale) throw new ChangeRefusal('stale', MESSAGES.taskChanged);
+
+  const draft = new BoardDraft(board, moment);
+  for (const { id, fields } of edits) {
+    const task = draft.task(id)!;
+    draft.save(task, editTask(task, fields, moment));
+  }
+  for (const move of moves) makeMove(draft, move);
+  keepPairs(draft, new Set(tasksNamedIn({ moves }).map(task => task.id)));
+  for (const order of orders) {
+    const route = draft.route(order)!;
+    for (const task of route.reorder(order.steps))
+      route.place(task, { otherHalf: draft.otherHalfOf(task) });
+  }
+  return draft.finish();
+}
+
+/** The same for tasks that are new, or already edited. */
+export function placeTasks(board: Board, tasks: Task[], moment: Moment) {
+  const draft = new BoardDraft(board, moment);
+  for (const task of tasks) draft.note(task);
+  for (const task of pickupsFirst(tasks))
+    draft.save(board.tasks[task.id], task);
+  keepPairs(draft, new Set());
+  return draft.finish();
+}

@@ -1,0 +1,108 @@
+// Where a task with a window goes in a route when no one has named a place for it.
+import { MAX_PRICED_ROUTE_STOPS } from '../../api/planning/optimise';
+import type { Task } from '../../api/work/tasks';
+import { toIso, toMillis } from '../../time';
+import { secondsInto, timesOf } from '../forecast/itinerary';
+import {
+  forPlanning,
+  progressOf,
+  type RouteSituation,
+} from '../forecast/situation';
+import { openTimetable } from '../forecast/vehicleStart';
+import { isTask, type RouteStop } from '../routeSteps';
+import { latenessAt, serviceStart, type Timing } from '../schedule';
+import { windowsEnd } from '../windows';
+
+/** Only the most promising places are timed in full. */
+const PLACES_TRIED = 8;
+
+/** Positions among the waiting stops. */
+export interface PlaceRange {
+  first: number;
+  last: number;
+  /** Where it goes unless another place is more punctual. */
+  usual: number;
+}
+
+type Timetable = ReturnType<typeof openTimetable>;
+
+/** Squared, so that of two late stops the one that was due first goes first. */
+const penaltyOf = ({ steps }: Timing) =>
+  steps.reduce((sum, step) => sum + step.lateness ** 2, 0);
+
+const mostPunctualFirst = (a: Timing, b: Timing) =>
+  a.lateStops - b.lateStops || penaltyOf(a) - penaltyOf(b);
+
+/** A pickup with no deadline of its own is due in time to reach its drop. */
+function withDeadline(pickup: Task, drop: Task, { drive }: Timetable): Task {
+  const dropBy = windowsEnd(drop);
+  if (!dropBy || pickup.windowEnd) return pickup;
+  const leadS = pickup.durationMin * 60 + drive(pickup, drop);
+  return { ...pickup, windowEnd: toIso(toMillis(dropBy) - leadS * 1000) };
+}
+
+/** Those where the task is on time come first, by how little it holds up the next stop. */
+function rankPlaces(
+  { date, driver }: RouteSituation,
+  { start, drive, time }: Timetable,
+  waiting: readonly RouteStop[],
+  task: Task,
+  { first, last }: PlaceRange
+) {
+  const { windows, service } = timesOf(task);
+  const steps = time(waiting).steps.filter(step => step.kind !== 'break');
+  const earliest = secondsInto(date, start.earliestMs);
+  const places = [];
+  for (let index = first; index <= last; index++) {
+    const before = waiting[index - 1];
+    const depot = before ? driver.startPlace : start.place;
+    const from = before && isTask(before) ? before : depot;
+    const [there, onward] = [drive(from, task), drive(task, waiting[index])];
+    const arrival = (steps[index - 1]?.end ?? earliest) + there;
+    const begin = serviceStart(arrival, windows);
+    places.push({
+      index,
+      lateness: latenessAt(begin, windows),
+      holdUp: Math.max(0, begin + service + onward - steps[index]!.start),
+      detour: there + onward - drive(from, waiting[index]),
+    });
+  }
+  return places.sort(
+    (a, b) =>
+      a.lateness - b.lateness || a.holdUp - b.holdUp || a.detour - b.detour
+  );
+}
+
+/** The task is in neither the situation nor `waiting`. `drop` is its other half, if that has yet to be placed. */
+export function findPlace(
+  present: RouteSituation,
+  waiting: readonly RouteStop[],
+  wanted: { task: Task; drop?: Task },
+  range: PlaceRange
+) {
+  if (range.first >= range.last || waiting.length > MAX_PRICED_ROUTE_STOPS)
+    return range.usual;
+  const situation = forPlanning(present);
+  const timetable = openTimetable(situation, progressOf(situation).begun);
+  const task = wanted.drop
+    ? withDeadline(wanted.task, wanted.drop, timetable)
+    : wanted.task;
+  const tryAt = (index: number) => ({
+    index,
+    timing: timetable.time([
+      ...waiting.slice(0, index),
+      task,
+      ...waiting.slice(index),
+    ]),
+  });
+
+  let best = tryAt(range.usual);
+  if (best.timing.lateStops === 0) return best.index;
+  const places = rankPlaces(situation, timetable, waiting, task, range);
+  for (const { index } of places.slice(0, PLACES_TRIED)) {
+    const tried = tryAt(index);
+    if (mostPunctualFirst(tried.timing, best.timing) < 0) best = tried;
+    if (best.timing.lateStops === 0) break;
+  }
+  return best.index;
+}

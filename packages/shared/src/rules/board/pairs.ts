@@ -1,0 +1,118 @@
+// A linked pickup and drop: on one day they have one driver, and they move together.
+import type { Task } from '../../api/work/tasks';
+import { routeKey } from '../routeSteps';
+import { isOpen } from '../taskStates';
+import type { BoardDraft } from './BoardDraft';
+import { ChangeRefusal, invalid } from './ChangeRefusal';
+import { editTask } from './editTask';
+
+interface Pair {
+  pickup: Task;
+  drop: Task;
+}
+
+/** The open drops whose pair the change has touched. */
+function touchedDrops(draft: BoardDraft) {
+  const ids = [...draft.changed.values()].flatMap(task => {
+    const types = [task.type, draft.board.tasks[task.id]?.type];
+    const drops = types.includes('pickup') ? draft.dropsOf(task) : [];
+    const isDrop = task.pickupId && isOpen(task.state);
+    return [...(isDrop ? [task] : []), ...drops].map(drop => drop.id);
+  });
+  return new Set(ids);
+}
+
+function checkLink(draft: BoardDraft, { pickup, drop }: Pair) {
+  if (pickup.type !== 'pickup' || drop.type === 'pickup') {
+    const wasLinked = draft.board.tasks[drop.id]?.pickupId === pickup.id;
+    throw invalid(
+      wasLinked ? 'type' : 'pickupId',
+      'A pair links one pickup to one delivery or service'
+    );
+  }
+  if (draft.dropsOf(pickup).length > 1)
+    throw invalid('pickupId', 'That pickup already has a drop');
+}
+
+function checkTogether({ pickup, drop }: Pair) {
+  if (drop.date < pickup.date) {
+    throw new ChangeRefusal(
+      'drop_before_pickup',
+      `“${drop.title}” cannot be on a day before its pickup`,
+      'date'
+    );
+  }
+  if (drop.date === pickup.date && drop.driverId !== pickup.driverId) {
+    throw new ChangeRefusal(
+      'pair_split',
+      `“${drop.title}” must have the same driver as its pickup`,
+      'driverId'
+    );
+  }
+}
+
+/** The half that the change moved, then the half that it left alone. Of a new pair, the half with a driver leads. */
+function leaderFirst(draft: BoardDraft, pair: Pair, movedIds: Set<string>) {
+  const { tasks } = draft.board;
+  const isNew = tasks[pair.drop.id]?.pickupId !== pair.pickup.id;
+  const leads = (half: Task) =>
+    isNew
+      ? half.driverId !== null
+      : movedIds.has(half.id) || routeKey(half) !== routeKey(tasks[half.id]!);
+  const halves = [pair.pickup, pair.drop];
+  return [halves.find(leads), halves.find(half => !leads(half))];
+}
+
+/** A move takes both halves to its day. An edit may put the pickup on an earlier day than the drop. */
+function follow(draft: BoardDraft, pair: Pair, movedIds: Set<string>) {
+  const [leader, follower] = leaderFirst(draft, pair, movedIds);
+  if (!leader || !follower || routeKey(leader) === routeKey(follower)) return;
+  const { driverId, date } = leader;
+  const sharedDay = draft.board.tasks[leader.id]?.date === follower.date;
+  const takesDay = movedIds.has(leader.id) || pair.drop.date < pair.pickup.date;
+  if (date !== follower.date && !(sharedDay && takesDay)) return;
+  const moved = editTask(follower, { driverId, date }, draft.moment);
+  draft.save(follower, moved, { follows: true });
+}
+
+/** Once the pickup is made the drop may move, and then names the driver who holds its goods. */
+function trackGoods(draft: BoardDraft, { pickup, drop }: Pair) {
+  const before = draft.board.tasks[drop.id];
+  const isWithGoods = (task?: Task) =>
+    !!task && routeKey(task) === routeKey(pickup);
+  if (isWithGoods(before) === isWithGoods(drop)) return;
+  const goodsWithId = isWithGoods(drop) ? null : pickup.driverId;
+  draft.save(drop, { ...drop, goodsWithId, reviewed: false });
+}
+
+/** Brings the other half of each touched pair along, or refuses the change. `movedIds` are the tasks that its moves name. */
+export function keepPairs(draft: BoardDraft, movedIds: Set<string>) {
+  for (const id of touchedDrops(draft)) {
+    const drop = draft.task(id)!;
+    const pickup = draft.task(drop.pickupId!);
+    if (!pickup) {
+      // The board may not reach back to the day of a pickup that was linked before.
+      if (draft.board.tasks[id]?.pickupId === drop.pickupId) continue;
+      throw invalid('pickupId', 'That pickup does not exist');
+    }
+    checkLink(draft, { pickup, drop });
+    if (pickup.state === 'completed') trackGoods(draft, { pickup, drop });
+    if (!isOpen(pickup.state)) continue;
+    follow(draft, { pickup, drop }, movedIds);
+    checkTogether({ pickup: draft.task(pickup.id)!, drop: draft.task(id)! });
+  }
+}
+
+type Half = Pick<Task, 'state' | 'driverId' | 'date' | 'flags' | 'goodsWithId'>;
+
+/** What an open drop says once its pickup has closed. A completion can arrive late, from a driver who no longer has the pair. */
+export function afterPickup(drop: Half, pickup: Half) {
+  const made = pickup.state === 'completed';
+  const isParted =
+    drop.date === pickup.date && drop.driverId !== pickup.driverId;
+  const flags: Half['flags'] = drop.flags.filter(
+    flag => flag !== 'pickup_missed'
+  );
+  if (!made) flags.push('pickup_missed');
+  return { flags, goodsWithId: made && isParted ? pickup.driverId : null };
+}

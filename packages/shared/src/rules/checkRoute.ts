@@ -1,0 +1,89 @@
+// The checks of a route: the order that none may have, and the limits that only a dispatcher may break.
+import { isSameSkill } from '../api/fields';
+import type { Member } from '../api/people/team';
+import type { Task } from '../api/work/tasks';
+import { toMillis } from '../time';
+import { forecastRoute } from './forecast/forecast';
+import {
+  progressOf,
+  workedAt,
+  type RouteProgress,
+  type RouteSituation,
+} from './forecast/situation';
+import type { BrokenLimit } from './limits';
+import { isTask, isWaiting, type RouteStop } from './routeSteps';
+import { isOpen } from './taskStates';
+import { driverOn } from './workingDay';
+
+/** A waiting drop that stands above its waiting pickup. No change may leave one. */
+export function findDropBeforePickup(stops: readonly RouteStop[]) {
+  const drops = new Map<string, Task>();
+  for (const stop of stops.filter(isWaiting).filter(isTask)) {
+    if (drops.has(stop.id)) return drops.get(stop.id);
+    if (stop.pickupId) drops.set(stop.pickupId, stop);
+  }
+  return undefined;
+}
+
+export const missingSkills = (
+  task: Pick<Task, 'skills'>,
+  driver: Pick<Member, 'skills'>
+) =>
+  task.skills.filter(
+    skill => !driver.skills.some(held => isSameSkill(held, skill))
+  );
+
+/** Tasks in the trip that the van is on, whose goods were not ready when it left. */
+function leftBehind({ route }: RouteSituation, progress: RouteProgress) {
+  const { begun, waiting } = progress;
+  if (!begun[0]) return [];
+  const reload = begun.findLast(stop => !isTask(stop));
+  const leftMs = reload
+    ? workedAt(reload)
+    : toMillis(route?.departedAt ?? workedAt(begun[0]));
+  const tripEnd = waiting.findIndex(stop => !isTask(stop));
+  return waiting
+    .slice(0, tripEnd < 0 ? undefined : tripEnd)
+    .filter(isTask)
+    .filter(
+      ({ type, readyAt }) =>
+        type !== 'pickup' && readyAt && toMillis(readyAt) > leftMs
+    );
+}
+
+/** Those of the whole route come first. A route with no open task breaks none. */
+export function checkRoute(
+  situation: RouteSituation,
+  forecast = forecastRoute(situation)
+): BrokenLimit[] {
+  const open = situation.tasks.filter(task => isOpen(task.state));
+  if (open.length === 0) return [];
+  const driver = driverOn(situation.driver, situation.date);
+  const progress = progressOf(situation);
+  const { peakLoad, overtimeS, excessDayS, arrivals } = forecast;
+  const broken: BrokenLimit[] = [];
+
+  if (driver.off) broken.push({ code: 'day_off' });
+  const canReload = driver.startPlace && driver.reloadMin !== null;
+  if (!canReload && !progress.waiting.every(isTask))
+    broken.push({ code: 'no_reloads' });
+  const excesses = [
+    ['over_capacity', peakLoad.load - (driver.capacity ?? Infinity)],
+    ['over_weight', peakLoad.weight - (driver.maxWeight ?? Infinity)],
+    ['overtime', overtimeS],
+    ['day_too_long', excessDayS],
+  ] as const;
+  for (const [code, amount] of excesses)
+    if (amount > 0) broken.push({ code, amount });
+
+  for (const task of open) {
+    const skills = missingSkills(task, driver);
+    if (skills.length > 0)
+      broken.push({ code: 'skills_missing', taskId: task.id, skills });
+  }
+  for (const task of leftBehind(situation, progress))
+    broken.push({ code: 'not_ready', taskId: task.id });
+  for (const [taskId, { lateS }] of arrivals)
+    if (lateS > 0) broken.push({ code: 'late', taskId, amount: lateS });
+  return broken;
+}

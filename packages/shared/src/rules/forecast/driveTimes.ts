@@ -1,0 +1,74 @@
+// Driving times along a route, also where the driver strays from the legs that were measured.
+import type { Point } from '../../api/fields';
+import { haversineM } from '../../geo';
+import { isTask, type RouteStop } from '../routeSteps';
+import type { RouteSituation } from './situation';
+
+/** 25 km/h as the crow flies: town driving. */
+const USUAL_S_PER_M = 0.144;
+/** Shorter legs say more about one-way streets than about speed. */
+const MIN_SAMPLE_M = 1000;
+
+/** A drive to a task is known by that task, and a drive back by the task that it leaves. */
+type From = (Point & { id?: string }) | null;
+const returnKey = (kind: string, fromTaskId?: string | null) =>
+  `${kind} ${fromTaskId ?? ''}`;
+
+function measuredLegs({ route, tasks, driver, origin }: RouteSituation) {
+  const byId = new Map(tasks.map(task => [task.id, task]));
+  const measured = new Map<string, { seconds: number; crowM: number }>();
+  const note = (key: string, seconds: number, from?: From, to?: From) =>
+    from && to && measured.set(key, { seconds, crowM: haversineM(from, to) });
+
+  for (const { kind, fromTaskId, durationS } of route?.returnLegs ?? []) {
+    note(
+      returnKey(kind, fromTaskId),
+      durationS,
+      fromTaskId ? byId.get(fromTaskId) : driver.startPlace,
+      kind === 'end' ? driver.endPlace : driver.startPlace
+    );
+  }
+  let previous: From | undefined = origin ?? driver.startPlace;
+  for (const { taskId, durationS } of route?.legs ?? []) {
+    note(taskId, durationS, previous, byId.get(taskId));
+    previous = measured.has(returnKey('reload', taskId))
+      ? driver.startPlace
+      : byId.get(taskId);
+  }
+  return measured;
+}
+
+/**
+ * Gives the seconds from any point to a stop, or without one to the end place.
+ * From nowhere known, it gives the stop's own leg.
+ */
+export function driveTimes(situation: RouteSituation) {
+  const { driver, pace = 1 } = situation;
+  const measured = measuredLegs(situation);
+  let [totalS, totalM] = [0, 0];
+  for (const { seconds, crowM } of measured.values()) {
+    totalS += seconds;
+    totalM += crowM;
+  }
+  const sPerM = totalM >= MIN_SAMPLE_M ? totalS / totalM : USUAL_S_PER_M;
+
+  function drive(key: string, from: From, to: Point | null) {
+    if (!to) return 0;
+    const { seconds, crowM } = measured.get(key) ?? { seconds: 0, crowM: 0 };
+    const awayM = from ? haversineM(from, to) : crowM;
+    const usual =
+      awayM < crowM
+        ? (seconds * awayM) / crowM
+        : seconds + (awayM - crowM) * sPerM;
+    return Math.round(usual * pace);
+  }
+
+  return (from: From, to?: RouteStop) => {
+    if (!to) return drive(returnKey('end', from?.id), from, driver.endPlace);
+    return isTask(to)
+      ? drive(to.id, from, to)
+      : drive(returnKey('reload', from?.id), from, driver.startPlace);
+  };
+}
+
+export type DriveTimes = ReturnType<typeof driveTimes>;

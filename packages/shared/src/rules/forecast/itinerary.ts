@@ -1,0 +1,57 @@
+// A driver's day in the scheduler's terms: seconds from the date's midnight in UTC.
+import type { Task } from '../../api/work/tasks';
+import { toMillis, type Instant } from '../../time';
+import type { Interval, ItineraryStop } from '../schedule';
+import type { WorkingDay } from '../workingDay';
+
+export const secondsInto = (date: string, instant: Instant) =>
+  (toMillis(instant) - toMillis(date)) / 1000;
+
+export const millisAt = (date: string, seconds: number) =>
+  toMillis(date) + Math.round(seconds * 1000);
+
+/** A pickup cannot begin before its goods are ready, even if that makes it late. */
+function windowsOf(task: Task) {
+  const at = (instant: string | null, otherwise: number) =>
+    instant ? secondsInto(task.date, instant) : otherwise;
+  const ready = at(task.type === 'pickup' ? task.readyAt : null, -Infinity);
+  const windowOf = (start: string | null, end: string | null): Interval => ({
+    from: Math.max(ready, at(start, -Infinity)),
+    to: at(end, Infinity),
+  });
+  const first = windowOf(task.windowStart, task.windowEnd);
+  if (!task.secondWindowStart) return [first];
+  const second = windowOf(task.secondWindowStart, task.secondWindowEnd);
+  return first.from > first.to ? [second] : [first, second];
+}
+
+type TaskTimes = ItineraryStop & { windows: Interval[] };
+
+/** Placing one task times its route many times over, and reading dates is slow. */
+const known = new WeakMap<Task, TaskTimes>();
+
+export function timesOf(task: Task) {
+  let times = known.get(task);
+  if (!times) {
+    const { date, type, readyAt, durationMin } = task;
+    const waitsAtDepot = readyAt && type !== 'pickup';
+    times = {
+      service: durationMin * 60,
+      windows: windowsOf(task),
+      release: waitsAtDepot ? secondsInto(date, readyAt) : undefined,
+    };
+    known.set(task, times);
+  }
+  return times;
+}
+
+export const breakIn = (day: WorkingDay, date: string) =>
+  day.break
+    ? {
+        duration: day.break.lengthMs / 1000,
+        window: {
+          from: secondsInto(date, day.break.earliestMs),
+          to: secondsInto(date, day.break.latestMs),
+        },
+      }
+    : undefined;

@@ -1,0 +1,82 @@
+// A route's steps, and its stops: the same list with each task in full, and without the break.
+import type { RouteStep } from '../api/work/routes';
+import type { Task } from '../api/work/tasks';
+
+export type Reload = Extract<RouteStep, { kind: 'reload' }>;
+export type RouteStop = Task | Reload;
+
+export const RELOAD: Reload = { kind: 'reload' };
+
+/** Names a route, or a day's unassigned tasks. */
+export type RouteDay = Pick<Task, 'driverId' | 'date'>;
+export const routeKey = ({ driverId, date }: RouteDay) => `${driverId}/${date}`;
+
+export const isTask = (stop: RouteStop): stop is Task => 'id' in stop;
+
+export const taskStep = (taskId: string): RouteStep => ({
+  kind: 'task',
+  taskId,
+});
+
+export const stepOf = (stop: RouteStop) =>
+  isTask(stop) ? taskStep(stop.id) : stop;
+
+export const taskIdsOf = (steps: readonly RouteStep[]) =>
+  steps.filter(step => step.kind === 'task').map(step => step.taskId);
+
+/** Tasks that the steps do not name go last. */
+export function stopsIn(steps: readonly RouteStep[], tasks: readonly Task[]) {
+  const unplaced = new Map(tasks.map(task => [task.id, task]));
+  const stops: RouteStop[] = [];
+  for (const step of steps) {
+    if (step.kind === 'reload') stops.push(step);
+    if (step.kind !== 'task' || !unplaced.has(step.taskId)) continue;
+    stops.push(unplaced.get(step.taskId)!);
+    unplaced.delete(step.taskId);
+  }
+  return [...stops, ...unplaced.values()];
+}
+
+export const withoutBreak = (steps: readonly RouteStep[]) =>
+  steps.filter(step => step.kind !== 'break');
+
+/** The break has no place of its own, so it makes no difference. */
+export function isSameOrder(a: readonly RouteStep[], b: readonly RouteStep[]) {
+  const [one, other] = [a, b].map(steps =>
+    withoutBreak(steps)
+      .map(step => (step.kind === 'task' ? step.taskId : step.kind))
+      .join()
+  );
+  return one === other;
+}
+
+export const isWaiting = (stop: RouteStop) =>
+  isTask(stop) ? stop.state === 'assigned' : !stop.doneAt;
+
+/** Under way or finished. A cancelled task is neither this nor waiting. */
+export const isBegun = (stop: RouteStop) =>
+  !isWaiting(stop) && !(isTask(stop) && stop.state === 'cancelled');
+
+/** No waiting stop stands above one that is under way or finished. */
+export function withBegunFirst(stops: readonly RouteStop[]) {
+  const first = stops.findIndex(isWaiting);
+  const tail = first < 0 ? [] : stops.slice(first);
+  return [
+    ...stops.slice(0, stops.length - tail.length),
+    ...tail.filter(isBegun),
+    ...tail.filter(stop => !isBegun(stop)),
+  ];
+}
+
+/** Puts the ids, in their order, in front of `beforeId`, or last if the route lacks it. */
+export function placeBefore(
+  order: readonly string[],
+  ids: readonly string[],
+  beforeId?: string | null
+) {
+  const placed = new Set(ids);
+  const others = order.filter(id => !placed.has(id));
+  const found = beforeId ? others.indexOf(beforeId) : -1;
+  others.splice(found < 0 ? others.length : found, 0, ...placed);
+  return others;
+}

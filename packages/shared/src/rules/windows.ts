@@ -1,0 +1,66 @@
+// A task's one or two windows.
+import { clockTimeIn, toMillis, type Instant } from '../time';
+
+interface Windows {
+  windowStart?: Instant | null;
+  windowEnd: Instant | null;
+  secondWindowStart?: Instant | null;
+  secondWindowEnd?: Instant | null;
+}
+
+export const WINDOW_FIELDS = [
+  'windowStart',
+  'windowEnd',
+  'secondWindowStart',
+  'secondWindowEnd',
+] as const;
+
+/** The moments that belong to a task's date, and keep their clock times when it moves. */
+export const TIME_FIELDS = [...WINDOW_FIELDS, 'readyAt'] as const;
+
+/** The end of its last window, after which an arrival is late. */
+export const windowsEnd = (task: Windows) =>
+  task.secondWindowStart ? (task.secondWindowEnd ?? null) : task.windowEnd;
+
+export function secondsLate(task: Windows, atMs: number) {
+  const end = windowsEnd(task);
+  return end ? Math.max(0, Math.ceil((atMs - toMillis(end)) / 1000)) : 0;
+}
+
+function formatSpan(zone: string, ...ends: (Instant | null | undefined)[]) {
+  const [start, end] = ends.map(time => time && clockTimeIn(time, zone));
+  if (start && end) return `${start}–${end}`;
+  if (start) return `From ${start}`;
+  return end ? `By ${end}` : null;
+}
+
+/** "09:00–12:00", "From 09:00", "By 12:00", "09:00–12:00, 14:00–16:00", or null without a window. */
+export function formatWindow(task: Windows, zone: string) {
+  const first = formatSpan(zone, task.windowStart, task.windowEnd);
+  const second = formatSpan(zone, task.secondWindowStart, task.secondWindowEnd);
+  return second ? `${first}, ${second}` : first;
+}
+
+type StoredWindows = Record<(typeof WINDOW_FIELDS)[number], string | null>;
+
+export const oneWindow = (
+  windowStart: string | null,
+  windowEnd: string | null
+): StoredWindows => ({
+  windowStart,
+  windowEnd,
+  secondWindowStart: null,
+  secondWindowEnd: null,
+});
+
+/** Those of a task's windows that have not closed by then. */
+export function windowsToCome(
+  task: StoredWindows,
+  nowMs: number
+): StoredWindows {
+  const { windowStart, windowEnd, secondWindowStart, secondWindowEnd } = task;
+  if (secondsLate(task, nowMs) > 0) return oneWindow(null, null);
+  return windowEnd && toMillis(windowEnd) < nowMs
+    ? oneWindow(secondWindowStart, secondWindowEnd)
+    : { windowStart, windowEnd, secondWindowStart, secondWindowEnd };
+}
