@@ -49,3 +49,6 @@ export async function savePreview(
   return (await person.post('/imports', { rows, ...rest }).expect(200))
     .body as ImportOutcome;
 }
+
+export const importSheet = async (...call: Parameters<typeof sendSheet>) =>
+  savePreview(call[0], await previewSheet(...call));

@@ -117,6 +117,8 @@ export const ACCESS: Record<string, number[]> = {
   'POST /imports/preview': office(200),
   'POST /imports/preview-pasted': office(200),
   'POST /imports': office(200),
+  'GET /imports': office(200),
+  'POST /imports/:id/undo': office(200, 404),
   'GET /imports/template': office(200),
   'GET /analytics': office(200),
   'GET /analytics/tasks': office(200),

@@ -297,6 +297,14 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   'POST /imports/preview-pasted': scene => ({
     body: { ...importChoices(scene), text: SHEET },
   }),
+  async 'POST /imports/:id/undo'(scene) {
+    const importId = randomUUID();
+    await scene.admin.post('/imports', {
+      importId,
+      rows: [{ task: newTask(scene) }],
+    });
+    return byId({ id: importId });
+  },
   'POST /imports': scene => ({
     body: {
       rows: [{ task: newTask(scene), assumed: ['type'] }],

@@ -10,6 +10,7 @@ import { sendQueuedMail } from '../services/mail/outgoing';
 import { purgeOrganisation } from '../services/organisationData/erase';
 import { writeInvite } from '../services/team/inviteMail';
 import { writeOnTheWay } from '../services/tracking/onTheWayMail';
+import { sweepOldImports } from '../services/spreadsheets/importing/history';
 import type { JobHandlers } from './queue';
 
 const MAIL_WRITERS = { invite: writeInvite, on_the_way: writeOnTheWay };
@@ -22,6 +23,7 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
     await sweepExpiredPoints(context);
     await sweepOrphanedFiles(context);
     await sweepIdempotentWrites(context);
+    await sweepOldImports(context);
     await sweepLapsedCodes(context);
     await sweepIdleSessions(context);
     await sweepSpentBudgets(context.db);

@@ -120,7 +120,7 @@ export const tasks = pgTable(
     uniqueIndex('tasks_one_under_way')
       .on(table.driverId)
       .where(isUnderWay(table.state)),
-    uniqueIndex('tasks_reference')
+    index('tasks_reference')
       .on(table.orgId, table.reference)
       .where(
         sql`${table.reference} is not null and ${table.retryOfId} is null`

@@ -2,6 +2,10 @@
 import { importApi } from '@vanward/shared';
 import { sendCsv } from '../../middleware/sendCsv';
 import { hangUpSignal, serve } from '../../middleware/serve';
+import {
+  listImports,
+  undoImport,
+} from '../../services/spreadsheets/importing/history';
 import { previewImport } from '../../services/spreadsheets/importing/preview';
 import { saveImport } from '../../services/spreadsheets/importing/save';
 import { exportTasks } from '../../services/spreadsheets/writing/exportTasks';
@@ -18,6 +22,12 @@ export const importRoutes = [
   ),
   serve(importApi.save, ({ context, actor, body }) =>
     saveImport(context, actor, body)
+  ),
+  serve(importApi.list, async ({ context, actor }) => ({
+    imports: await listImports(context, actor.orgId),
+  })),
+  serve(importApi.undo, ({ context, actor, params }) =>
+    undoImport(context, actor, params.id)
   ),
   serve(importApi.template, async ({ context, actor, response }) =>
     sendCsv(

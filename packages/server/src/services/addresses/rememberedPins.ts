@@ -2,7 +2,12 @@
 import { searchAddresses } from '@vanward/region';
 import { haversineM, type Place, type RememberedPin } from '@vanward/shared';
 import { and, desc, eq, like, ne, sql } from 'drizzle-orm';
-import { onlyRow, type Database, type Queryable } from '../../db/database';
+import {
+  inTransaction,
+  onlyRow,
+  type Database,
+  type Queryable,
+} from '../../db/database';
 import { rememberedPins } from '../../db/schema';
 import { invalidField, notFound } from '../errors';
 import { keyOf, openingOf } from './pins';
@@ -43,7 +48,7 @@ async function answerCorrected(db: Queryable, place: Place) {
 
 /** An address has one pin, however it was typed. */
 async function forgetOtherSpellings(
-  tx: Pick<Queryable, 'delete'>,
+  tx: Queryable,
   { orgId, key, correctsKey }: PinRow
 ) {
   if (!correctsKey) return;
@@ -69,7 +74,7 @@ export async function rememberPin(db: Database, orgId: string, place: Place) {
     correctsKey: corrected ? keyOf(corrected.identity) : null,
     savedAt: sql`clock_timestamp()`,
   };
-  return db.transaction(async tx => {
+  return inTransaction(db, async tx => {
     const saved = onlyRow(
       await tx
         .insert(rememberedPins)
@@ -103,7 +108,7 @@ export async function listPins(db: Queryable, orgId: string, search = '') {
 }
 
 export const forgetPin = (db: Database, orgId: string, key: string) =>
-  db.transaction(async tx => {
+  inTransaction(db, async tx => {
     const [pin] = await tx
       .delete(rememberedPins)
       .where(and(eq(rememberedPins.orgId, orgId), eq(rememberedPins.key, key)))

@@ -1,5 +1,6 @@
-// Import: choose a spreadsheet, check its rows on the map, and save the good ones.
-import { countOf, dateSchema } from '@vanward/shared';
+// Import: choose a spreadsheet, confirm its columns, check its rows on the map, and save the good ones.
+import { dateSchema, plural } from '@vanward/shared';
+import { useState } from 'react';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { Banner, Button, useConfirm } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
@@ -7,11 +8,22 @@ import { useWide } from '../../../hooks/useWide';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import SourceChooser from './choose/SourceChooser';
+import ColumnsStep from './columns/ColumnsStep';
 import ReviewBoard from './review/ReviewBoard';
 import { useImport, type Review } from './session/useImport';
 
-const subtitleOf = ({ source, preview }: Review) =>
-  `${countOf(preview.rows.length, 'row')} from ${'text' in source ? 'pasted cells' : source.fileName}`;
+function subtitleOf({ source, preview }: Review) {
+  const name = 'text' in source ? 'pasted cells' : source.fileName;
+  return plural(preview.rows.length, {
+    one: `1 row from ${name}`,
+    other: count => `${count} rows from ${name}`,
+  });
+}
+
+/** These headings are new to the organisation, or raise a question. */
+const needsColumns = ({ choices, preview }: Review) =>
+  !choices.columns &&
+  (!preview.layoutKnown || preview.columns.some(column => column.question));
 
 /** Corrections made here exist nowhere else until their rows are imported. */
 function hasUnsavedFixes({ choices, groups }: Review) {
@@ -29,6 +41,7 @@ export default function ImportScreen({
   const { review, open, close, progressId, failure } = useImport(
     dateSchema.safeParse(route.params?.date).data ?? today
   );
+  const [editingColumns, setEditingColumns] = useState(false);
   const dirty = !!review && hasUnsavedFixes(review);
   useGuardedExit(dirty);
 
@@ -41,6 +54,17 @@ export default function ImportScreen({
     };
     if (!dirty || (await confirm(question))) close();
   };
+  if (review && (editingColumns || needsColumns(review)))
+    return (
+      <ColumnsStep
+        key={`${review.preview.sheet} ${review.preview.encoding}`}
+        review={review}
+        subtitle={subtitleOf(review)}
+        onDone={() => setEditingColumns(false)}
+        onBack={editingColumns ? () => setEditingColumns(false) : close}
+      />
+    );
+
   const refusal = !review && !!failure && (
     <Banner pinned={!wide} tone="trouble" message={failure} />
   );
@@ -67,6 +91,7 @@ export default function ImportScreen({
       {review ? (
         <ReviewBoard
           review={review}
+          onColumns={() => setEditingColumns(true)}
           onPlan={date => navigation.navigate('PlanDay', { date })}
         />
       ) : (

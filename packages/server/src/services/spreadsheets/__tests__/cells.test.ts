@@ -3,27 +3,7 @@ import { formatDate, formatWindow } from '@vanward/shared';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { cleanCell, guardText, tidyText } from '../cells/text';
-import { showRow } from '../importing/showRow';
-import readSheet from '../reading/sheet.worker';
-
-const calendar = {
-  timezone: 'Europe/London',
-  today: '2031-03-04',
-  defaultDate: '2031-03-04',
-};
-
-async function read(source: string) {
-  const { reading } = await readSheet({
-    source,
-    choices: {},
-    calendar,
-    layouts: new Map(),
-  });
-  const rows = reading!.rows.map(row =>
-    showRow({ ...row, id: '', matches: [] }, { ...calendar, ...reading! })
-  );
-  return { ...reading!, rows };
-}
+import { calendar, read } from './readText';
 
 const cell = async (heading: string, text: string) =>
   (await read(`Address\t${heading}\n1 Mill Lane\t${text}`)).rows[0]!;
@@ -265,6 +245,36 @@ describe('a sheet', () => {
       'address',
     ]);
   });
+
+  test.each([
+    [
+      'a separator left at the end of some rows',
+      'Address,Name\n"1 Mill Lane, York",Ada,\n2 Mill Lane,Bo',
+      [0, 0],
+    ],
+    [
+      'an order entered twice',
+      'Ref,Address,Qty,Notes\nA1,1 Mill Lane,2,Ring\nA1,1 Mill Lane,2,Knock',
+      [0, 0],
+    ],
+    [
+      'orders that were called off',
+      'Address,Status\n1 Mill Lane,partially_refunded\n2 Mill Lane,wc-cancelled\n3 Mill Lane,Remboursée',
+      [0, 1, 1],
+    ],
+    [
+      'a date in another year',
+      'Address,Date\n1 Mill Lane,3/25/2031\n2 Mill Lane,3/25/2030\n3 Mill Lane,3/26/2031',
+      [0, 1, 0],
+    ],
+  ])(
+    'with %s keeps each row, and holds only the doubtful',
+    async (_, source, problems) => {
+      expect((await read(source)).rows.map(row => row.problems.length)).toEqual(
+        problems
+      );
+    }
+  );
 
   test('holds back a row that an unquoted comma has shifted, by its number in the sheet', async () => {
     const { rows } = await read(

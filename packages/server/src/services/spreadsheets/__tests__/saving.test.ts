@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { makeFirm, type Person } from '../../../../../../test/support/firm';
 import {
+  importSheet,
   previewSheet,
   sampleSheet,
   savePreview,
@@ -12,8 +13,6 @@ import { act, poll, readTask, tap } from '../../../../../../test/support/work';
 
 const test = testWithFirm();
 
-const importSheet = async (person: Person, file: string) =>
-  savePreview(person, await previewSheet(person, file));
 const exported = async (person: Person, query: string) =>
   (await person.get(`/exports/tasks?${query}`).expect(200)).text;
 
@@ -154,6 +153,41 @@ test('chosen columns are remembered for that organisation alone', async ({
   expect(await taskFor((await makeFirm(server)).admin)).not.toHaveProperty(
     'lat'
   );
+});
+
+test('a column that was empty when the columns were chosen is asked about once it is filled', async ({
+  admin,
+}) => {
+  const file = 'Address,Delivery address\n"52.1, -1.2",';
+  const preview = await previewSheet(admin, file);
+  const layout = {
+    key: preview.layoutKey,
+    columns: ['address', null],
+    emptyColumns: [1],
+  };
+  await savePreview(admin, preview, { layout });
+  expect(await previewSheet(admin, `${file}1 Mill Lane`)).toMatchObject({
+    layoutKnown: true,
+    columns: [{ question: null }, { question: { code: 'newlyFilled' } }],
+  });
+});
+
+test('references that look like numbers survive the export, whose distances are in the firm’s unit', async ({
+  server,
+  admin,
+}) => {
+  const firm = await makeFirm(server, { drivers: 0 });
+  await firm.admin.patch('/organisation', { distanceUnit: 'mi' }).expect(200);
+  for (const reference of ['12.0', '1E+5']) await firm.addTask({ reference });
+  const csv = await exported(
+    firm.admin,
+    `from=${firm.today()}&to=${firm.today()}`
+  );
+  expect(csv).toContain('Distance (mi)');
+  expect((await previewSheet(admin, csv)).rows).toMatchObject([
+    { task: { reference: '12.0' }, problems: [] },
+    { task: { reference: '1E+5' }, problems: [] },
+  ]);
 });
 
 test('the template imports as it stands', async ({ admin }) => {

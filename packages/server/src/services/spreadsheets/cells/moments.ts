@@ -39,12 +39,13 @@ const CLOCK_WORDS = new Map([
 const ANY_TIME =
   /^(any|any ?time|all ?day|asap|eod|cob|flexible|ganztags|ganztägig)$/;
 const MORNING =
-  /^(am|mornings?|vormittags?|morgens|matin|mattina|ochtend|manhã)$/;
+  /^(am|mornings?|vormittags?|morgens|matin|mañana|mattina|ochtend|manhã)$/;
 const AFTERNOON =
   /^(pm|afternoons?|nachmittags?|après-midi|pomeriggio|middag|tarde)$/;
 const ZONED =
   /^(\d{4}-\d\d-\d\d)[t ](\d\d:\d\d)(:\d\d(?:\.\d+)?)? ?(?:z|utc|([+-]\d\d):?(\d\d))$/;
-const RANGE_GAP = / ?(?:[-~/]|\b(?:to|till|until|and|bis|tot)\b) ?| [aà] /g;
+const RANGE_GAP =
+  / ?(?:[-~/]|\b(?:to|till|until|and|bis|tot|et|hasta)\b) ?| [aày] /g;
 
 const fromDayShare = (share: number): Clock => ({
   minutes: Math.round(share * WHOLE_DAY),
@@ -110,8 +111,17 @@ export function readDay(text: string, today: string) {
   return moment;
 }
 
+/** Route planners count seconds since midnight. In a column of times, such a number is never a spreadsheet's count of days. */
+function matchTime(text: string, today: string): Moment | undefined {
+  if (!/^\d{5}$/.test(text)) return matchMoment(text, today);
+  const minutes = Number(text) / 60;
+  return Number.isInteger(minutes) && minutes <= WHOLE_DAY
+    ? { clock: { minutes, style: 'exact' } }
+    : undefined;
+}
+
 export function readTime(text: string, today: string) {
-  const moment = matchMoment(plain(text), today);
+  const moment = matchTime(plain(text), today);
   if (!moment)
     throw new CellProblem(text, 'is not a time. Write it like 14:30.');
   return moment;
@@ -122,9 +132,9 @@ export function readSpan(text: string, today: string): Span {
   const range = plain(text)
     .replace(MORNING, '-12:00')
     .replace(AFTERNOON, '12:00-')
-    .replace(/^(from|between|after|von|ab|nach|de|après) /, '')
-    .replace(/^(by|before|vor|avant) /, '-');
-  const start = matchMoment(range, today);
+    .replace(/^(from|between|after|von|ab|nach|de|après|desde|entre) /, '')
+    .replace(/^(by|before|vor|avant|antes de|hasta) /, '-');
+  const start = matchTime(range, today);
   if (start?.readings && !start.clock)
     throw new CellProblem(
       text,
@@ -135,7 +145,7 @@ export function readSpan(text: string, today: string): Span {
     const ends = [
       range.slice(0, gap.index),
       range.slice(gap.index + gap[0].length),
-    ].map(part => matchMoment(part, today));
+    ].map(part => matchTime(part, today));
     if (ends.every(end => end && (end.clock || !end.readings)))
       return { start: ends[0], end: ends[1] };
   }

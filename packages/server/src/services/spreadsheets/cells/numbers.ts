@@ -35,7 +35,11 @@ function withUnit(text: string, mark?: DecimalMark) {
 }
 
 export function readLoad(text: string, mark?: DecimalMark) {
-  const { amount } = withUnit(text, mark);
+  // CoopCycle counts each kind of package: "crate=3 box=1".
+  const counts = text.match(/(?<=\p{L} ?[=:] ?)\d+(?![.,]?\d)/gu);
+  const amount = counts
+    ? counts.reduce((sum, count) => sum + Number(count), 0)
+    : withUnit(text, mark).amount;
   if (!(amount >= 0))
     throw new CellProblem(text, 'is not an amount. Use a number such as 3.');
   return amount;
@@ -43,8 +47,8 @@ export function readLoad(text: string, mark?: DecimalMark) {
 
 const MINUTES_IN: [RegExp, number][] = [
   [/^(m|mn|mins?|minut\w+)$/, 1],
-  [/^(h|hrs?|hours?|std|stunden?|heures?)$/, 60],
-  [/^(s|secs?|seconds?)$/, 1 / 60],
+  [/^(h|hrs?|hours?|std|stunden?|heures?|horas?)$/, 60],
+  [/^(s|secs?|seconde?s?|sek|sekunden?|seg|segundos?)$/, 1 / 60],
 ];
 const minutesIn = (unit: string) =>
   MINUTES_IN.find(([pattern]) => pattern.test(unit))?.[1];

@@ -25,6 +25,18 @@ export function readYesOrNo(text: string) {
 /** A date of cancellation counts as a yes. */
 export const saysCancelled = (text = '') => text !== '' && !NO.test(text);
 
+const CALLED_OFF =
+  /^(wc)?(cancell?ed|refunded|void|voided|failed|trash|rejected|storniert|storno|abgebrochen|erstattet|ruckerstattet|fehlgeschlagen|annulee?|remboursee?|echouee?|cancelad[oa]|anulad[oa]|reembolsad[oa]|fallid[oa])$/;
+const UNDER_WAY =
+  /^(wc)?(new|open|pending|processing|onhold|confirmed|ready|paid|completed?|offen|bezahlt|encours|enattente|payee?|terminee?|pendiente|procesando|pagad[oa]|completad[oa])$/;
+
+export const isOrderStatus = (text: string) =>
+  CALLED_OFF.test(fold(text)) || UNDER_WAY.test(fold(text));
+
+/** The one among an order's statuses that says not to deliver it. */
+export const statusCallingOff = (statuses = '') =>
+  statuses.split(', ').find(status => CALLED_OFF.test(fold(status)));
+
 export function taskTypeOf(text: string) {
   const word = fold(text);
   return TASK_TYPES.find(type => TYPE_WORDS[type].test(word));
@@ -40,9 +52,9 @@ export function readTaskType(text: string) {
   return type;
 }
 
-/** A phone or order number. */
+/** A phone or order number. A spreadsheet that shortens one gives its exponent two digits. */
 export function readCode(text: string) {
-  if (/^\d([.,]\d+)?e\+\d+$/i.test(text))
+  if (/^\d([.,]\d+)?e\+\d\d$/i.test(text))
     throw new CellProblem(
       text,
       'was shortened by the spreadsheet and has lost digits. Type it in full.'

@@ -10,15 +10,18 @@ import {
   type Grid,
   type GridRow,
 } from '../reading/grid';
-import { fieldsNamedBy, headingKey } from './rankHeading';
+import { headingKey } from './headingWords';
+import { readHeading } from './readHeading';
 
 export interface Table extends Grid {
   headings: string[];
   /** Null when the sheet has no headings of its own. */
   layoutKey: string | null;
+  /** How many rows the workbook hides, whether or not they are among `rows`. */
+  hiddenRows: number;
 }
 
-const PLACE_FIELDS: ImportField[] = [
+const LOCATING_FIELDS: ImportField[] = [
   'address',
   'postcode',
   'lat',
@@ -30,16 +33,26 @@ const TOTAL =
 const UNIT =
   /^[([]?(min|mins|minutes|h|hrs|hours|s|sec|kg|g|lbs?|pcs|deg|°|hh:mm)[)\]]?$/i;
 
+const hasDigits = (row: GridRow) => row.cells.some(cell => /\d/.test(cell));
+
+/** A cell such as "Delivery" or "Mill Street" is as likely to be data, and surely so in a row that has digits. */
+function fieldNamedBy(cell: string, amongData: boolean) {
+  const { matches, unknown } = readHeading(cell);
+  const named = [...matches].find(([, { vague }]) => !vague || !amongData);
+  return named && !unknown ? named[0] : [];
+}
+
 function describe(row: GridRow) {
-  const fields = new Set(
+  const amongData = hasDigits(row);
+  const fields = new Set<ImportField>(
     row.cells
       .slice(0, IMPORT_LIMITS.columns)
-      .flatMap(cell => [...fieldsNamedBy(cell).keys()].slice(0, 1))
+      .flatMap(cell => fieldNamedBy(cell, amongData))
   );
   return {
     row,
     known: fields.size,
-    namesPlace: PLACE_FIELDS.some(field => fields.has(field)),
+    namesPlace: LOCATING_FIELDS.some(field => fields.has(field)),
   };
 }
 
@@ -48,7 +61,6 @@ const weightOf = ({ known, namesPlace }: ReturnType<typeof describe>) =>
   namesPlace && known > 1 ? known + IMPORT_LIMITS.columns : known;
 
 const filled = (row: GridRow) => row.cells.filter(Boolean);
-const hasDigits = (row: GridRow) => row.cells.some(cell => /\d/.test(cell));
 
 /** The row that names the most fields. Unknown headings are told from data by having no digits. */
 export function findHeadings({ rows }: Grid): {
@@ -89,27 +101,30 @@ function headingAt(index: number, top?: GridRow, units?: GridRow) {
   return unit ? `${heading} (${unit})` : heading;
 }
 
-export function findTable(grid: Grid): Table {
+export function findTable(grid: Grid, includeHidden: boolean): Table {
   const { row: top } = findHeadings(grid);
   const repeatsTop = (row: GridRow) =>
     !!top &&
     row.cells.every((cell, index) => !cell || cell === top.cells[index]);
   const below = grid.rows.filter(row => row.number > (top?.number ?? 0));
   const units = below.slice(0, 1).find(saysNothing);
-  const rows = below.filter(
+  const all = below.filter(
     row => !repeatsTop(row) && !isTotal(row) && !saysNothing(row)
   );
-  if (rows.length === 0)
+  if (all.length === 0)
     throw new SheetRefusal('This sheet has no rows below its headings.');
+  const shown = all.filter(row => !row.hidden);
+  const rows = includeHidden ? all : shown;
   if (rows.length > IMPORT_LIMITS.rows) throw tooMany('rows');
 
   // In a text file, cells past the headings are a fault of their row rather than more columns.
-  const spanning = top && grid.separator ? [top] : [top ?? [], rows].flat();
+  const spanning = top && grid.separator ? [top] : [top ?? [], all].flat();
   const width = Math.max(...spanning.map(row => row.cells.length));
   if (width > IMPORT_LIMITS.columns) throw tooMany('columns');
   return {
     ...grid,
     rows,
+    hiddenRows: all.length - shown.length,
     headings: Array.from({ length: width }, (_, index) =>
       headingAt(index, top, units)
     ),

@@ -1,5 +1,6 @@
 // Turns a row's cells into one text for each field, however many columns feed it.
 import {
+  dropFieldOf,
   IMPORT_FIELDS,
   IMPORT_JOINERS,
   type ImportCells,
@@ -7,8 +8,9 @@ import {
   type ImportField,
 } from '@vanward/shared';
 import { isBlank } from '../cells/text';
-import { isNamePart } from './guessColumns';
-import { rankHeading } from './rankHeading';
+import type { RuledField } from './fieldRules';
+import type { Table } from './findTable';
+import { bySureness, readHeading } from './readHeading';
 
 const FREE_TEXT: ImportField[] = ['title', 'notes', 'clientName'];
 
@@ -22,51 +24,42 @@ const CODES: ImportField[] = [
 
 /** A number format makes 69,115 of a postcode. */
 const GROUPED_POSTCODE = /^(\d\d?)[.,'’ ](\d{3})$/;
+/** CoopCycle gives a task's driver and day in one cell. */
+const DRIVER_AND_DATE = /^(.+):(\d{1,4}[-/.]\d\d?[-/.]\d{1,4})$/;
 
-function textFor(field: ImportField, cell = '') {
-  const text = CODES.includes(field) ? cell.replace(/^(\d+)\.0$/, '$1') : cell;
-  return field === 'postcode' ? text.replace(GROUPED_POSTCODE, '$1$2') : text;
+/** Reads one column's cells. Beside 12.1, or in our own export, 12.0 is a code as it stands. */
+function cellReader(
+  { rows }: Table,
+  index: number,
+  field: RuledField,
+  isOurs: boolean
+) {
+  const dropsPointZero =
+    !isOurs &&
+    CODES.includes(field) &&
+    !rows.some(row => /^\d+\.[1-9]$/.test(row.cells[index] ?? ''));
+  return (line: string[]) => {
+    const cell = line[index] ?? '';
+    const text = dropsPointZero ? cell.replace(/^(\d+)\.0$/, '$1') : cell;
+    if (!isOurs && !FREE_TEXT.includes(field) && isBlank(text)) return '';
+    return field === 'postcode' ? text.replace(GROUPED_POSTCODE, '$1$2') : text;
+  };
 }
 
-export function cellGatherer(headings: string[], columns: ImportColumns) {
-  const sources = IMPORT_FIELDS.flatMap(field => {
-    const own = headings
-      .flatMap((heading, index) =>
-        columns[index] === field ? { heading, index } : []
-      )
-      .sort((a, b) => rankOf(a.heading, field) - rankOf(b.heading, field));
-    return own[0]
-      ? { field, own, heading: own[0].heading, joiner: joinerOf(field, own) }
-      : [];
-  });
+const NO_MATCH = { tier: Number.MAX_SAFE_INTEGER, rank: 0, vague: false };
 
-  function gather(row: string[]) {
-    const cells: ImportCells = {};
-    for (const { field, own, joiner } of sources) {
-      const texts = own
-        .map(({ index }) => textFor(field, row[index]))
-        .filter(text => (FREE_TEXT.includes(field) ? text : !isBlank(text)));
-      cells[field] = joiner
-        ? withoutRepeats(texts).join(joiner)
-        : (texts[0] ?? '');
-    }
-    return cells;
-  }
-
-  const headingOf: ImportCells = Object.fromEntries(
-    sources.map(({ field, heading }) => [field, heading])
-  );
-  return { gather, headingOf };
+/** A name is joined first name first. Other columns go by how surely their headings name the field. */
+function compareHeadings(a: string, b: string, field: RuledField) {
+  const [first, second] = [readHeading(a), readHeading(b)];
+  const placeInName = ({ words }: typeof first) =>
+    Number(words.has('surname')) - Number(words.has('givenName'));
+  return field === 'clientName'
+    ? placeInName(first) - placeInName(second)
+    : bySureness(
+        first.matches.get(field) ?? NO_MATCH,
+        second.matches.get(field) ?? NO_MATCH
+      );
 }
-
-const rankOf = (heading: string, field: ImportField) =>
-  field === 'clientName' && /first|vorname|pr.nom/i.test(heading)
-    ? -Infinity
-    : rankHeading(heading, field);
-
-const joinerOf = (field: ImportField, own: { heading: string }[]) =>
-  IMPORT_JOINERS.get(field) ??
-  (own.some(({ heading }) => isNamePart(heading)) ? ' ' : null);
 
 /** Drops a text that another column repeats, such as a first name beside the full name. */
 const withoutRepeats = (texts: string[]) =>
@@ -74,3 +67,39 @@ const withoutRepeats = (texts: string[]) =>
     text =>
       !texts.some(other => other !== text && ` ${other} `.includes(` ${text} `))
   );
+
+export function cellGatherer(table: Table, columns: ImportColumns) {
+  const isOurs = columns.includes('id');
+  const sources = IMPORT_FIELDS.flatMap(field => {
+    const kind = dropFieldOf(field);
+    const own = table.headings
+      .flatMap((heading, index) =>
+        columns[index] === field ? { heading, index } : []
+      )
+      .sort((a, b) => compareHeadings(a.heading, b.heading, kind));
+    if (!own[0]) return [];
+    return {
+      field,
+      heading: own[0].heading,
+      joiner: IMPORT_JOINERS.get(kind),
+      readers: own.map(({ index }) => cellReader(table, index, kind, isOurs)),
+    };
+  });
+
+  function gather(line: string[]) {
+    const cells: ImportCells = {};
+    for (const { field, readers, joiner } of sources) {
+      const texts = readers.map(read => read(line)).filter(Boolean);
+      cells[field] = joiner
+        ? withoutRepeats(texts).join(joiner)
+        : (texts[0] ?? '');
+    }
+    const [, driver, date] = DRIVER_AND_DATE.exec(cells.driver ?? '') ?? [];
+    return driver ? { ...cells, driver, date: cells.date || date } : cells;
+  }
+
+  const headingOf: ImportCells = Object.fromEntries(
+    sources.map(({ field, heading }) => [field, heading])
+  );
+  return { gather, headingOf };
+}

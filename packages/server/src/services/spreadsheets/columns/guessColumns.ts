@@ -1,111 +1,124 @@
-// Guesses what each column holds, from its heading and, where that can mislead, from its cells.
-import type { ImportColumns, ImportField } from '@vanward/shared';
-import { isBlank } from '../cells/text';
-import { cellsSuit, looksLikeAddress, mostly } from './cellsSuit';
-import type { Table } from './findTable';
-import { HEADINGS } from './headings';
-import { fieldsNamedBy, headingKey, isAboutPickup } from './rankHeading';
+// Gives each column its field, from its heading and its cells, and marks what is a guess or a question.
+import { PICKUP_FIELDS, type ImportField } from '@vanward/shared';
+import { readDay } from '../cells/moments';
+import { chooseAddress, type Sides } from './chooseAddress';
+import {
+  candidatesFor,
+  choose,
+  isFilled,
+  isNamed,
+  type Candidate,
+  type Column,
+} from './column';
+import { RULED_FIELDS, type RuledField } from './fieldRules';
+import { isCode, looksLikeDate, mostly } from './values';
 
-interface Column {
-  heading: string;
-  key: string;
-  ranks: Map<ImportField, number>;
-  values: string[];
-  field: ImportField | null;
-}
-
-/** These may have several columns: joined, or the first that is filled. */
-const REPEATABLE: ImportField[] = [
-  'notes',
-  'addressExtra',
+/** Shops often keep these only with the bill. */
+const SHARED_WITH_BILLING: RuledField[] = [
+  'clientName',
   'clientPhone',
-  'driver',
+  'clientEmail',
 ];
-const NEED_NO_ADDRESS: ImportColumns = [
-  'id',
-  'reference',
-  'lat',
-  'coordinates',
+const SCHEDULE: (ImportField | null)[] = [
+  'date',
+  'window',
+  'windowStart',
+  'windowEnd',
 ];
-const NAME_PARTS =
-  /^(shipping|recipient|customer|client|contact)?(firstname|lastname|surname|vorname|nachname|prenom)$/;
-/** Beside a column of notes, these tend to be the office's own rather than the driver's. */
-const OFFICE_NOTES = /^(remarks|bemerkungen|remarques)$/;
-const BARE_NUMBER = /^(number|no|nr|num|numero|n)$/;
+const COORDINATES: RuledField[] = ['lat', 'lng', 'coordinates'];
 
-export const isNamePart = (heading: string) =>
-  NAME_PARTS.test(headingKey(heading));
+/** Shopify calls an order's number its "Name". */
+function chooseOrderName(columns: Column[]) {
+  const name = columns.find(column => isNamed(column, 'name'));
+  const hasOtherName = columns.some(
+    ({ words }) =>
+      words.has('name') && (words.has('shipping') || words.has('item'))
+  );
+  const isOrderName = (value: string) =>
+    hasOtherName ? isCode(value) : /^#\d/.test(value);
+  if (name && mostly(name.values, isOrderName)) name.field = 'reference';
+}
 
-function claim(columns: Column[], field: ImportField) {
-  const candidates = columns
-    .filter(
-      column =>
-        !column.field && column.ranks.has(field) && cellsSuit(column, field)
-    )
-    .sort(
-      (a, b) =>
-        Number(!a.values.length) - Number(!b.values.length) ||
-        a.ranks.get(field)! - b.ranks.get(field)!
+const namePartsOf = ({ words }: Column) =>
+  (['givenName', 'surname'] as const).filter(part => words.has(part));
+
+/** "First name" goes with "Last name", and "Prénom" or "Apellidos" with a plain "Nom" or "Nombre". */
+function joinNameParts([best, ...others]: Candidate[]) {
+  const [part, otherPart] = best ? namePartsOf(best.column) : [];
+  if (!best || !part || otherPart) return;
+  const peers = others
+    .filter(({ tier }) => tier === best.tier)
+    .map(({ column }) => column);
+  const rest =
+    peers.find(column => namePartsOf(column).some(each => each !== part)) ??
+    peers.find(column => column.words.has('name'));
+  if (rest) rest.field = best.column.field;
+}
+
+function chooseField(columns: Column[], field: RuledField, sides: Sides) {
+  const { address, stopSide, hasPickups, sideOf } = sides;
+  // "Branch city" is not the town of "Address".
+  const isStranger = ({ column }: Candidate) =>
+    !!address && !!column.unknown && column.unknown !== address.unknown;
+  const candidates = candidatesFor(columns, field).filter(
+    candidate => COORDINATES.includes(field) || !isStranger(candidate)
+  );
+  const on = (...wanted: unknown[]) =>
+    candidates.filter(candidate => wanted.includes(sideOf(candidate, field)));
+
+  const forStop = on(
+    stopSide,
+    SHARED_WITH_BILLING.includes(field) && 'billing',
+    SCHEDULE.includes(field) && !hasPickups && 'pickup'
+  );
+  // Where the stops are pickups, the pickup's own time and name come first.
+  if (stopSide === 'pickup')
+    forStop.sort(
+      (a, b) => Number(b.side === stopSide) - Number(a.side === stopSide)
     );
-  const [best, ...others] = candidates;
-  if (best) best.field = field;
-  if (REPEATABLE.includes(field))
-    for (const column of others)
-      if (!OFFICE_NOTES.test(column.key)) column.field = field;
-  return best;
+  const twin = hasPickups && PICKUP_FIELDS.get(field);
+  const forPickup = twin ? on('pickup') : [];
+  choose(forStop, field);
+  if (twin) choose(forPickup, field, twin);
+  if (field === 'clientName') [forStop, forPickup].forEach(joinNameParts);
+
+  const [best] = forStop;
+  if (!best || !isFilled(best.column)) return;
+  if (isStranger(best)) best.column.doubt = { code: 'byCells' };
+  else if (field === 'durationSec') best.column.doubt = { code: 'seconds' };
+  else if (sideOf(best, field) !== stopSide)
+    best.column.doubt ??= { code: 'guess' };
 }
 
-/** "No." beside streets that have no numbers of their own. */
-function claimHouseNumber(columns: Column[], street: Column) {
-  if (mostly(street.values, value => /\d/.test(value))) return;
-  const at = columns.indexOf(street);
-  const number = [columns[at + 1], columns[at - 1]].find(
-    column => column && BARE_NUMBER.test(column.key)
+/** Left out, days still to come under an unknown heading would all become today. */
+function askAboutDates(columns: Column[], today: string) {
+  const isDated = ({ field, values }: Column) =>
+    SCHEDULE.includes(field) &&
+    (field === 'date' || values.some(value => /\d{4}\D|\D\d{4}/.test(value)));
+  if (columns.some(isDated)) return;
+  const isAhead = (value: string) =>
+    looksLikeDate(value) &&
+    Object.values(readDay(value, today).readings ?? {}).some(
+      date => date && date > today
+    );
+  const dates = columns.find(
+    ({ field, doubt, words, values }) =>
+      !field &&
+      !doubt &&
+      !(['office', 'order', 'invoice', 'billing'] as const).some(word =>
+        words.has(word)
+      ) &&
+      mostly(values, isAhead)
   );
-  if (number) number.field ??= 'houseNumber';
+  if (dates)
+    Object.assign(dates, { field: 'date', doubt: { code: 'byCells' } });
 }
 
-function claimAddressByLook(columns: Column[]) {
-  if (columns.some(({ field }) => NEED_NO_ADDRESS.includes(field))) return;
-  const likely = columns.find(
-    column =>
-      !column.field &&
-      !column.key.startsWith('billing') &&
-      mostly(column.values, looksLikeAddress)
-  );
-  if (likely) likely.field = 'address';
-}
-
-export function guessColumns({ headings, rows }: Table): ImportColumns {
-  const columns = headings.map((heading, index): Column => ({
-    heading,
-    key: headingKey(heading),
-    ranks: fieldsNamedBy(heading),
-    values: rows
-      .map(row => row.cells[index] ?? '')
-      .filter(cell => !isBlank(cell)),
-    field: isNamePart(heading) ? 'clientName' : null,
-  }));
-  const named = (key: string) => columns.find(column => column.key === key);
-
-  const fromShopify = ['shippingname', 'lineitemname', 'lineitemquantity'].some(
-    named
-  );
-  const orderNumber = fromShopify && named('name');
-  if (orderNumber) orderNumber.ranks = new Map([['reference', -Infinity]]);
-
-  const address = claim(columns, 'address');
-  // A row with both ends of a trip is a stop at its drop-off, and borrows nothing from the other.
-  const usable = columns.filter(
-    column =>
-      !address ||
-      isAboutPickup(address.heading) ||
-      !isAboutPickup(column.heading) ||
-      column.ranks.has('isPickup')
-  );
-  for (const field of Object.keys(HEADINGS) as ImportField[])
-    if (field !== 'address') claim(usable, field);
-  if (address) claimHouseNumber(columns, address);
-  else claimAddressByLook(columns);
-  return columns.map(column => column.field);
+export function guessColumns(columns: Column[], today: string) {
+  chooseOrderName(columns);
+  const sides = chooseAddress(columns);
+  for (const field of RULED_FIELDS)
+    if (field !== 'address' && !columns.some(column => column.field === field))
+      chooseField(columns, field, sides);
+  askAboutDates(columns, today);
 }

@@ -1,4 +1,4 @@
-// Finds the driver that a cell names, by e-mail address, full name or first name.
+// Finds the driver that a cell names, by e-mail address, full name, first name or user name.
 import { fold } from '@vanward/region';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
@@ -17,8 +17,10 @@ export const loadDrivers = (db: Queryable, orgId: string) =>
       )
     );
 
-export async function driverReader(db: Queryable, orgId: string) {
-  const drivers = (await loadDrivers(db, orgId)).map(driver => ({
+export type Driver = Awaited<ReturnType<typeof loadDrivers>>[number];
+
+export function driverReader(team: Driver[]) {
+  const drivers = team.map(driver => ({
     ...driver,
     name: fold(driver.name),
     firstName: fold(driver.name.split(' ')[0]!),
@@ -31,6 +33,7 @@ export async function driverReader(db: Queryable, orgId: string) {
         drivers.filter(each => each.email === email),
         drivers.filter(each => each.name === name),
         drivers.filter(each => each.firstName === name),
+        drivers.filter(each => each.email.startsWith(`${email}@`)),
       ].find(found => found.length > 0) ?? [];
     if (!driver) throw new CellProblem(text, 'is not a driver in your team.');
     if (namesake)

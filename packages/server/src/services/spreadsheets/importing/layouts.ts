@@ -1,5 +1,5 @@
 // An organisation's remembered choices of columns.
-import type { ImportColumns } from '@vanward/shared';
+import type { ImportLayout } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { importLayouts } from '../../../db/schema';
@@ -9,13 +9,13 @@ export async function loadLayouts(db: Queryable, orgId: string) {
     .select()
     .from(importLayouts)
     .where(eq(importLayouts.orgId, orgId));
-  return new Map(rows.map(row => [row.key, row.columns]));
+  return new Map(rows.map(row => [row.key, row]));
 }
 
 export async function rememberLayout(
   db: Queryable,
   orgId: string,
-  layout: { key: string; columns: ImportColumns }
+  layout: ImportLayout
 ) {
   await db
     .insert(importLayouts)

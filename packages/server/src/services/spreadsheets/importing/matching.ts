@@ -1,115 +1,149 @@
-// Finds the stored task that a row stands for, and works out what the row would do to it.
-import type { ImportRow, TaskFields } from '@vanward/shared';
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { isAnyOf } from '../../../db/bulk';
-import { prepared, type Queryable } from '../../../db/database';
-import { tasks } from '../../../db/schema';
-import { ApiError } from '../../errors';
-import { withFields } from '../../tasks/buildTask';
-import { loadTasks, type TaskRow } from '../../rows/taskRows';
+// Finds the stored task that a row stands for. An id always means its task; a reference, only on its own day.
+import { and, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import type { Queryable } from '../../../db/database';
+import { importedRows, tasks, type RowDigests } from '../../../db/schema';
+import type { TaskRow } from '../../rows/taskRows';
+import { digestOf } from './digests';
+import {
+  findKnownTasks,
+  isAmong,
+  KNOWN_TASK,
+  OF_TASK,
+  type KnownTask,
+} from './importedRows';
 
 interface Identity {
   id: string;
   reference?: string | null;
+  /** Undefined while the row's date cannot be read. */
+  day?: string;
+  digests: RowDigests;
 }
-
-const firstTriesByReference = prepared(db =>
-  db
-    .select()
-    .from(tasks)
-    .where(
-      and(
-        eq(tasks.orgId, sql.placeholder('orgId')),
-        isAnyOf(tasks.reference, 'references'),
-        isNotNull(tasks.reference),
-        isNull(tasks.retryOfId)
-      )
-    )
-    .prepare('first_tries_by_reference')
-);
 
 export interface TaskMatch {
-  stored?: TaskRow;
+  known?: KnownTask;
   /** The place in the list of an earlier row for the same task. */
   repeats?: number;
-  /** Its id is one task's, and its reference another's. */
-  referenceTaken: boolean;
+  /** Another task that has the row's reference on the row's day. */
+  holder?: KnownTask;
 }
 
-/** By id, as in our own export, and otherwise by reference. */
+export const REFERENCE_TAKEN =
+  'Another task of that day already has this reference.';
+
+const WAITING: TaskRow['state'][] = ['unassigned', 'assigned'];
+export const isWaiting = (task: TaskRow) => WAITING.includes(task.state);
+
+export function groupedBy<Item>(items: Item[], keyOf: (item: Item) => unknown) {
+  const groups = new Map<unknown, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** A task that was moved between days by hand is still its row's, if the place agrees. */
+function isRowsTask(
+  { stored, lastImport }: KnownTask,
+  { day, digests }: Identity
+) {
+  const isOnDay = stored.date === day;
+  if (!lastImport || !digests.place) return isOnDay;
+  const wasForDay = lastImport.date === digests.date;
+  if (isOnDay && wasForDay) return true;
+  // A date that had to be fixed, such as "Friday", comes again next week.
+  const namesOneDay = digests.date === digestOf(day) || isWaiting(stored);
+  return (
+    (isOnDay || (wasForDay && namesOneDay)) &&
+    lastImport.place === digests.place
+  );
+}
+
 export async function matchTasks(
   db: Queryable,
   orgId: string,
   rows: Identity[]
 ) {
-  const byId = await loadTasks(
+  const named = await findKnownTasks(
     db,
     orgId,
-    rows.map(row => row.id)
+    isAmong(
+      tasks.id,
+      rows.map(row => row.id)
+    )
   );
-  const references = rows.flatMap(row => row.reference || []);
-  const found = await firstTriesByReference(db).execute({ orgId, references });
-  const byReference = new Map<Identity['reference'], TaskRow>(
-    found.map(task => [task.reference, task])
+  const byId = new Map(named.map(known => [known.stored.id, known]));
+  const unsettled = rows.filter(
+    ({ id, reference }) =>
+      reference && reference !== byId.get(id)?.stored.reference
+  );
+  const days = unsettled.flatMap(({ id, day }) =>
+    [day ?? [], byId.get(id)?.stored.date ?? []].flat()
+  );
+  const byReference = groupedBy(
+    await findKnownTasks(
+      db,
+      orgId,
+      isAmong(
+        tasks.reference,
+        unsettled.map(row => row.reference)
+      ),
+      isNull(tasks.retryOfId),
+      or(
+        isAmong(tasks.date, days),
+        isAmong(
+          sql`${importedRows.digests}->>'date'`,
+          unsettled.flatMap(row => row.digests.date ?? [])
+        )
+      )
+    ),
+    known => known.stored.reference
   );
   const seen = new Map<string, number>();
 
-  return rows.map(({ id, reference }, index): TaskMatch => {
-    const holder = byReference.get(reference);
-    const stored = byId.get(id) ?? holder;
-    // A second try rightly shares the reference of the first.
-    const claimsReference = !!reference && !stored?.retryOfId;
+  return rows.map((row, index): TaskMatch => {
+    const { id, reference, day } = row;
+    const namesakes = byReference.get(reference) ?? [];
+    const known = byId.get(id) ?? namesakes.find(each => isRowsTask(each, row));
+    const { stored } = known ?? {};
+    // A task may keep the reference that it has, as a second try shares the first's.
+    const takesReference =
+      !!reference && !stored?.retryOfId && reference !== stored?.reference;
     const keys = [
       stored?.id ?? id,
-      ...(claimsReference ? [`reference ${reference}`] : []),
+      ...(takesReference && day ? [`${day} ${reference}`] : []),
     ];
     const [repeats] = keys.flatMap(key => seen.get(key) ?? []);
     if (repeats === undefined) for (const key of keys) seen.set(key, index);
-    return {
-      stored,
-      repeats,
-      referenceTaken: claimsReference && !!holder && holder.id !== stored?.id,
-    };
+    const holder = takesReference
+      ? namesakes.find(each => [day, stored?.date].includes(each.stored.date))
+      : undefined;
+    return { known, repeats, holder };
   });
 }
 
-const hasStarted = (task?: TaskRow) =>
-  !!task && task.state !== 'unassigned' && task.state !== 'assigned';
-
-/** The fields that the sheet itself gave. */
-export function givenFields({
-  task,
-  assumed,
-}: Pick<ImportRow, 'task' | 'assumed'>): Partial<TaskFields> {
-  const left = new Set(['id', ...assumed]);
-  return Object.fromEntries(
-    Object.entries(task).filter(([name]) => !left.has(name))
-  );
+/** For each reference, the task of any day that it would most likely mean: one that still waits, or else the latest. */
+export async function likeliestTasks(
+  db: Queryable,
+  orgId: string,
+  references: string[]
+) {
+  const found: KnownTask[] = await db
+    .selectDistinctOn([tasks.reference], KNOWN_TASK)
+    .from(tasks)
+    .leftJoin(importedRows, OF_TASK)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        isAmong(tasks.reference, references),
+        isNull(tasks.retryOfId)
+      )
+    )
+    .orderBy(
+      tasks.reference,
+      desc(inArray(tasks.state, WAITING)),
+      desc(tasks.date)
+    );
+  return new Map(found.map(known => [known.stored.reference, known]));
 }
-
-/** Null when the window would end before it starts. */
-export function actionOn(
-  stored: TaskRow | undefined,
-  fields: Partial<TaskFields>,
-  timezone: string
-): ImportRow['action'] | null {
-  if (hasStarted(stored)) return 'skip';
-  const { windowStart, windowEnd } = fields;
-  if (!stored)
-    return windowStart &&
-      windowEnd &&
-      Date.parse(windowEnd) < Date.parse(windowStart)
-      ? null
-      : 'create';
-  try {
-    return withFields(stored, fields, timezone, stored.updatedAt) === stored
-      ? 'unchanged'
-      : 'update';
-  } catch (error) {
-    if (error instanceof ApiError) return null;
-    throw error;
-  }
-}
-
-export const BACKWARD_WINDOW = 'The window ends before it starts.';
-export const REFERENCE_TAKEN = 'Another task already has this reference.';

@@ -4,6 +4,7 @@ import {
   haversineM,
   type GeocodeResult,
   type GeocodeVerdict,
+  type ImportField,
   type Point,
   type TaskFields,
 } from '@vanward/shared';
@@ -14,11 +15,7 @@ import { findCurrentArea } from '../../region/areas';
 import type { TaskRow } from '../../rows/taskRows';
 import { joinAddress } from '../rows/readPlace';
 import { complain, hasProblemIn, type SheetRow } from '../rows/sheetRow';
-
-export interface PinnedRow extends SheetRow {
-  stored?: TaskRow;
-  matches: GeocodeResult[];
-}
+import type { LinkedRow } from './linkRows';
 
 type Watch = Parameters<typeof geocodeAll>[3];
 
@@ -31,6 +28,31 @@ const NOT_FOUND = 'This address was not found. Correct it, or place its pin.';
 const NO_AREA =
   'This address cannot be found, as the server has no map area yet. Place its pin, or add coordinates.';
 
+const DOUBTS = {
+  ambiguous: (match: string) =>
+    `Several places fit this address. The likeliest is ${match}.`,
+  approximate: (match: string) =>
+    `The pin is approximate. The nearest match is ${match}.`,
+  postcode: (match: string) =>
+    `The map has this address under another postcode. The nearest match is ${match}.`,
+  compass: (match: string) =>
+    `The map has this street without that compass word. The nearest match is ${match}.`,
+};
+
+const isSameAddress = (one: string, other: string) =>
+  one === other || addressKey(one) === addressKey(other);
+
+/** As when an address is typed over in an exported sheet: its coordinates are still the old one's. */
+const hasOldCoordinates = ({
+  stored,
+  fields: { address, lat, lng },
+}: LinkedRow) =>
+  !!stored &&
+  !!address &&
+  lat === stored.lat &&
+  lng === stored.lng &&
+  !isSameAddress(address, stored.address);
+
 /** The same address keeps its pin. Only a pin that nobody corrected gives way to a sheet's coordinates. */
 export function keepsPin(
   stored: TaskRow | undefined,
@@ -38,14 +60,14 @@ export function keepsPin(
 ) {
   if (!stored) return false;
   if (address === undefined) return lat === undefined;
-  const sameAddress =
-    address === stored.address ||
-    addressKey(address) === addressKey(stored.address);
-  return sameAddress && (lat === undefined || stored.pinSource === 'manual');
+  return (
+    isSameAddress(address, stored.address) &&
+    (lat === undefined || stored.pinSource === 'manual')
+  );
 }
 
 function takePin(
-  row: PinnedRow,
+  row: LinkedRow,
   quality: GeocodeVerdict['quality'],
   result: GeocodeResult,
   alternatives: GeocodeResult[]
@@ -58,33 +80,41 @@ function takePin(
   if (quality === 'exact') return;
   row.matches = [result, ...alternatives];
   const doubt =
-    quality === 'ambiguous'
-      ? 'Several places fit this address. The likeliest is'
-      : 'The pin is approximate. The nearest match is';
-  complain(row, 'address', `${doubt} ${result.label}.`, 'pin');
+    result.doubt ?? (quality === 'ambiguous' ? quality : 'approximate');
+  complain(row, 'address', DOUBTS[doubt](result.label), 'pin');
 }
 
-type Attempt = (row: SheetRow) => string | undefined;
+type Attempt = (row: SheetRow) => string | false | undefined;
 
 const asWritten: Attempt = ({ fields }) => fields.address;
 
-/** A second line such as "Rear entrance", or a county, is often unknown to the map. */
-const withoutExtras: Attempt = ({ cells }) =>
-  (cells.town || cells.postcode) &&
-  joinAddress(
-    { ...cells, addressExtra: '', region: '' },
-    { numberFirst: true }
-  );
+const without =
+  (...parts: ImportField[]): Attempt =>
+  ({ cells }) =>
+    (cells.town || cells.postcode) &&
+    parts.some(part => cells[part]) &&
+    joinAddress(
+      {
+        ...cells,
+        addressExtra: '',
+        ...Object.fromEntries(parts.map(part => [part, ''])),
+      },
+      { numberFirst: true }
+    );
 
-/** So is an office's own name for a town. What this finds needs checking. */
-const withoutTown: Attempt = row =>
-  row.cells.town &&
-  withoutExtras({ ...row, cells: { ...row.cells, town: '' } });
+/** A second line such as "Rear entrance" is often unknown to the map. */
+const withoutSecondLine = without('addressExtra');
+
+/** So is a county, or an office's own name for a town. Either may also be right and the match elsewhere, so what these find needs checking. */
+const GUESSES: Attempt[] = [
+  without('region'),
+  row => row.cells.postcode && without('region', 'town')(row),
+];
 
 async function lookUp(
   context: ServerContext,
   orgId: string,
-  rows: PinnedRow[],
+  rows: LinkedRow[],
   watch: Watch
 ) {
   if (!(await findCurrentArea(context))) {
@@ -92,7 +122,7 @@ async function lookUp(
     return;
   }
   const missing = new Set(rows);
-  for (const attempt of [asWritten, withoutExtras, withoutTown]) {
+  for (const attempt of [asWritten, withoutSecondLine, ...GUESSES]) {
     const isFirst = attempt === asWritten;
     const asked = [...missing].flatMap(row => {
       const text = attempt(row);
@@ -106,8 +136,10 @@ async function lookUp(
     );
     asked.forEach(({ row }, index) => {
       const { quality, result, alternatives } = verdicts[index]!;
-      const isGuess = attempt === withoutTown;
-      if (!result || (isGuess && quality !== 'exact')) return;
+      if (!result || (GUESSES.includes(attempt) && quality !== 'exact')) return;
+      // Without its second line, a shop's name alone may find another of its branches.
+      const isGuess =
+        GUESSES.includes(attempt) || (!isFirst && result.precision === 'place');
       missing.delete(row);
       takePin(row, isGuess ? 'approximate' : quality, result, alternatives);
     });
@@ -115,7 +147,7 @@ async function lookUp(
   for (const row of missing) complain(row, 'address', NOT_FOUND);
 }
 
-function doubtStrays(rows: PinnedRow[]) {
+function doubtStrays(rows: LinkedRow[]) {
   const pinned = rows.flatMap(row => {
     const { lat, lng } = { ...row.stored, ...row.fields };
     return lat === undefined || lng === undefined ? [] : { row, lat, lng };
@@ -128,7 +160,7 @@ function doubtStrays(rows: PinnedRow[]) {
   const limit = Math.max(FAR_M, FAR_TIMES * reachOfMost);
   for (const { row, lat, lng } of pinned) {
     if (
-      row.pinSettled ||
+      row.fix?.place ||
       row.fields.lat === undefined ||
       away({ lat, lng }) <= limit
     )
@@ -149,22 +181,24 @@ function doubtStrays(rows: PinnedRow[]) {
 export async function placePins(
   context: ServerContext,
   orgId: string,
-  rows: PinnedRow[],
+  rows: LinkedRow[],
   watch: Watch
 ) {
-  const unplaced: PinnedRow[] = [];
+  const unplaced: LinkedRow[] = [];
   for (const row of rows) {
     const { fields } = row;
     if (
-      row.pinSettled ||
+      row.fix?.place ||
       hasProblemIn(row, 'address', 'lat', 'lng', 'coordinates')
     )
       continue;
     if (!row.stored && fields.lat !== undefined)
       fields.address ??= `${fields.lat}, ${fields.lng}`;
-    if (keepsPin(row.stored, fields)) {
+    const isStale = hasOldCoordinates(row);
+    if (isStale || keepsPin(row.stored, fields)) {
       delete fields.lat;
       delete fields.lng;
+      if (isStale) unplaced.push(row);
     } else if (fields.lat !== undefined) {
       if (fields.lat !== row.stored?.lat || fields.lng !== row.stored.lng)
         fields.pinSource = null;

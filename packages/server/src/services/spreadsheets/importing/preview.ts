@@ -2,70 +2,38 @@
 import { randomUUID } from 'node:crypto';
 import {
   dateIn,
-  idSchema,
   type ImportChoices,
   type ImportPreview,
 } from '@vanward/shared';
-import { v5 as uuidFor } from 'uuid';
 import type { ServerContext } from '../../../context';
-import type { Queryable } from '../../../db/database';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
+import { NOTICES } from '../notices';
 import { readOnThread } from '../reading/readOnThread';
-import { complain, readCell, setField, type SheetRow } from '../rows/sheetRow';
-import { driverReader } from './drivers';
+import { loadDrivers } from './drivers';
 import { loadLayouts } from './layouts';
-import { matchTasks, REFERENCE_TAKEN } from './matching';
+import { linkRows } from './linkRows';
+import { doubtLookalike, findLookalikes, findRepeatedRows } from './lookalikes';
+import { keepUnchangedParts } from './merge';
 import { placePins } from './pins';
 import { showRow } from './showRow';
 
 /** Roughly how much of the wait is over once the file has been read. */
 const READING_SHARE = 0.2;
 
-async function linkToRecords(
-  db: Queryable,
-  orgId: string,
-  rows: SheetRow[],
-  idSeed: string
-) {
-  const identities = rows.map(({ cells, fields, number }) => ({
-    id:
-      (cells.id && idSchema.safeParse(cells.id).data) ||
-      uuidFor(`${idSeed}/${number}`, uuidFor.URL),
-    reference: fields.reference,
-  }));
-  const [matches, readDriver] = await Promise.all([
-    matchTasks(db, orgId, identities),
-    driverReader(db, orgId),
-  ]);
-  return rows.map((row, index) => {
-    const { stored, repeats, referenceTaken } = matches[index]!;
-    if (repeats !== undefined) {
-      const same =
-        identities[repeats]!.id === identities[index]!.id ? 'id' : 'reference';
-      complain(
-        row,
-        same,
-        `Row ${rows[repeats]!.number} has the same one. Change or clear it to add another task.`
-      );
-    } else if (referenceTaken) complain(row, 'reference', REFERENCE_TAKEN);
-    setField(row, 'driverId', readCell(row, 'driver', readDriver), 'driver');
-    return { ...row, id: identities[index]!.id, stored, matches: [] };
-  });
-}
-
 export const previewImport = (
   context: ServerContext,
-  { orgId, timezone }: Actor,
+  actor: Actor,
   source: Uint8Array | string,
   choices: ImportChoices,
   signal: AbortSignal
 ) =>
   withProgress(
     context,
-    { orgId, id: choices.progressId },
+    { orgId: actor.orgId, id: choices.progressId },
     async (report): Promise<ImportPreview> => {
       const { db, clock, log } = context;
+      const { orgId, timezone } = actor;
       const today = dateIn(clock.now(), timezone);
       const {
         importId = randomUUID(),
@@ -74,22 +42,40 @@ export const previewImport = (
         onlyRow,
       } = choices;
       const calendar = { timezone, today, defaultDate, dateOrder };
-      const layouts = await loadLayouts(db, orgId);
+      const [layouts, drivers] = await Promise.all([
+        loadLayouts(db, orgId),
+        loadDrivers(db, orgId),
+      ]);
       const {
         rows: read,
         headingOf,
         usualType,
+        notices,
         ...sheet
       } = await readOnThread({ source, choices, calendar, layouts }, log);
 
-      const linked = await linkToRecords(
+      const { rows: linked, referenceQuestion } = await linkRows(
         db,
-        orgId,
+        actor,
         read,
-        `${importId}/${sheet.sheet}`
+        {
+          idSeed: `${importId}/${sheet.sheet}`,
+          drivers,
+          knownReferences: choices.knownReferences,
+        }
       );
-      const rows = linked.filter(row => row.number === (onlyRow ?? row.number));
-      await placePins(context, orgId, rows, {
+      const repeated = await findRepeatedRows(db, orgId, linked);
+      const holdsLookalikes = choices.lookalikes !== 'add';
+      if (holdsLookalikes && repeated.length > 0) {
+        for (const { row, known } of repeated) Object.assign(row, known);
+        notices.push(NOTICES.importedBefore(repeated.length));
+      }
+
+      const wanted = linked.filter(
+        row => row.number === (onlyRow ?? row.number)
+      );
+      for (const row of wanted) keepUnchangedParts(row, timezone);
+      await placePins(context, orgId, wanted, {
         signal,
         onProgress: share =>
           report(
@@ -97,7 +83,24 @@ export const previewImport = (
             READING_SHARE + share * (1 - READING_SHARE)
           ),
       });
-      const facts = { timezone, defaultDate, usualType, headingOf };
-      return { rows: rows.map(row => showRow(row, facts)), ...sheet };
+      const lookalikes = await findLookalikes(db, orgId, linked, usualType);
+      if (holdsLookalikes) lookalikes.forEach(doubtLookalike);
+
+      const rows = wanted.map(row =>
+        showRow(row, { timezone, usualType, headingOf, drivers })
+      );
+      const past = rows.filter(
+        ({ action, task }) =>
+          action === 'create' && (task.date ?? today) < today
+      );
+      if (past.length > 0) notices.push(NOTICES.pastDays(past.length));
+      return {
+        ...sheet,
+        rows,
+        notices,
+        referenceQuestion,
+        lookalikes: new Set([...repeated, ...lookalikes].map(({ row }) => row))
+          .size,
+      };
     }
   );

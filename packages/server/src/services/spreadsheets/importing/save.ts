@@ -1,55 +1,94 @@
-// Saves previewed rows in one change. Each is matched afresh, since work may have started meanwhile.
+// Saves previewed rows in one change. Each is matched and merged afresh, since others may have worked meanwhile.
+import { randomUUID } from 'node:crypto';
 import type {
   importApi,
   ImportedRow,
   ImportOutcome,
   ParsedInput,
   TaskDraft,
+  TaskFields,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
-import type { Actor } from '../../actor';
 import { changeOrg } from '../../../db/changeOrg';
+import type { ImportedTask, RowDigests } from '../../../db/schema';
+import type { Actor } from '../../actor';
 import type { TaskRow } from '../../rows/taskRows';
 import { createTasks } from '../../tasks/createTasks';
 import { updateTasks, type TaskUpdate } from '../../tasks/updateTasks';
+import { changedFields } from './changes';
+import { digestOf, digestsOfFields, keysOf, partOf } from './digests';
 import { loadDrivers } from './drivers';
+import { recordImport } from './history';
+import { keepDigests, type KnownTask } from './importedRows';
 import { rememberLayout } from './layouts';
-import {
-  actionOn,
-  BACKWARD_WINDOW,
-  givenFields,
-  matchTasks,
-  REFERENCE_TAKEN,
-  type TaskMatch,
-} from './matching';
+import { matchTasks, REFERENCE_TAKEN, type TaskMatch } from './matching';
+import { BACKWARD_WINDOW, effectOn, fieldsOf, moveWindowToTask } from './merge';
 import { keepsPin } from './pins';
 
 type Refusal = Omit<ImportOutcome['refused'][number], 'index'>;
+type SentRow = ReturnType<typeof openRow>;
 
-/** A pin corrected since the preview stands, unless this row's was placed by hand too. */
-function changesBy({ task, assumed }: ImportedRow, stored?: TaskRow) {
+const pick = (
+  fields: Partial<TaskFields>,
+  names: (keyof TaskFields)[]
+): Partial<TaskFields> =>
+  Object.fromEntries(names.map(name => [name, fields[name]]));
+
+function openRow(
+  { task: { sheetDigests, ...draft }, assumed }: ImportedRow,
+  timezone: string
+) {
+  const { id, ...fields } = draft;
+  const given = pick(
+    fields,
+    keysOf(fields).filter(name => !assumed.includes(name))
+  );
+  const said = {
+    ...digestsOfFields(given, draft.date, timezone),
+    ...sheetDigests,
+  };
+  const digests: RowDigests = { date: digestOf(draft.date), ...said };
+  return {
+    id,
+    reference: draft.reference,
+    day: draft.date,
+    draft,
+    given,
+    said,
+    sheetDigests,
+    digests,
+  };
+}
+
+/** What an import has brought since the preview is not applied again, and a pin corrected since then stands. */
+function fieldsToApply(
+  { given, said, sheetDigests }: SentRow,
+  known?: KnownTask
+) {
+  if (!known) return given;
   const pinStands =
-    task.pinSource !== 'manual' &&
-    !assumed.includes('address') &&
-    keepsPin(stored, task);
-  return givenFields({
-    task,
-    assumed: pinStands ? [...assumed, 'lat', 'lng', 'pinSource'] : assumed,
-  });
+    given.pinSource !== 'manual' &&
+    !!given.address &&
+    keepsPin(known.stored, given);
+  const applies = (name: keyof TaskFields) => {
+    const part = partOf(name)!;
+    if (pinStands && part === 'place' && name !== 'address') return false;
+    return !!sheetDigests?.[part] || said[part] !== known.lastImport?.[part];
+  };
+  return pick(given, keysOf(given).filter(applies));
 }
 
 function refusalOf(
-  { driverId }: TaskDraft,
-  match: TaskMatch,
+  { driverId }: Partial<TaskFields>,
+  { repeats, holder }: TaskMatch,
   driverIds: Set<string>
 ): Refusal | null {
-  if (match.repeats !== undefined)
+  if (repeats !== undefined)
     return {
       field: 'reference',
       message: 'An earlier row is for the same task.',
     };
-  if (match.referenceTaken)
-    return { field: 'reference', message: REFERENCE_TAKEN };
+  if (holder) return { field: 'reference', message: REFERENCE_TAKEN };
   if (driverId && !driverIds.has(driverId))
     return {
       field: 'driver',
@@ -58,49 +97,100 @@ function refusalOf(
   return null;
 }
 
+function undoingOf({ stored, lastImport }: KnownTask, after: TaskRow) {
+  const before = fieldsOf(stored);
+  return {
+    before: pick(before, changedFields(before, fieldsOf(after))),
+    digestsBefore: lastImport,
+  };
+}
+
 export const saveImport = (
   context: ServerContext,
   actor: Actor,
-  { rows, layout }: ParsedInput<typeof importApi.save>['body']
-) =>
-  changeOrg(context, actor.orgId, async (change): Promise<ImportOutcome> => {
-    const { tx, orgId } = change;
-    const matches = await matchTasks(
-      tx,
-      orgId,
-      rows.map(row => row.task)
-    );
-    const driverIds = new Set(
-      (await loadDrivers(tx, orgId)).map(driver => driver.id)
-    );
-    const drafts: TaskDraft[] = [];
-    const updates: TaskUpdate[] = [];
-    const rest = {
-      unchanged: 0,
-      skipped: 0,
-      refused: [] as ImportOutcome['refused'],
-    };
+  {
+    layout,
+    importId = randomUUID(),
+    name,
+    ...body
+  }: ParsedInput<typeof importApi.save>['body']
+) => {
+  const rows = body.rows.map(row => openRow(row, actor.timezone));
+  return changeOrg(
+    context,
+    actor.orgId,
+    async (change): Promise<ImportOutcome> => {
+      const { tx, orgId } = change;
+      const matches = await matchTasks(tx, orgId, rows);
+      const driverIds = new Set(
+        (await loadDrivers(tx, orgId)).map(driver => driver.id)
+      );
+      const drafts: TaskDraft[] = [];
+      const updates: TaskUpdate[] = [];
+      const undoing = new Map<
+        string,
+        Pick<ImportedTask, 'before' | 'digestsBefore'>
+      >();
+      const imported: { taskId: string; digests: RowDigests }[] = [];
+      const rest = {
+        unchanged: 0,
+        skipped: 0,
+        refused: [] as ImportOutcome['refused'],
+      };
 
-    rows.forEach((row, index) => {
-      const match = matches[index]!;
-      const fields = changesBy(row, match.stored);
-      const action = actionOn(match.stored, fields, actor.timezone);
-      const refusal = refusalOf(row.task, match, driverIds);
-      if (action === 'skip') rest.skipped++;
-      else if (refusal) rest.refused.push({ index, ...refusal });
-      else if (!action)
-        rest.refused.push({
-          index,
-          field: 'windowEnd',
-          message: BACKWARD_WINDOW,
-        });
-      else if (action === 'unchanged') rest.unchanged++;
-      else if (match.stored) updates.push({ ...fields, id: match.stored.id });
-      else drafts.push(row.task);
-    });
+      rows.forEach((row, index) => {
+        const match = matches[index]!;
+        const { known } = match;
+        const fields = fieldsToApply(row, known);
+        if (known)
+          moveWindowToTask(fields, row.day, known.stored, actor.timezone);
+        const { action, after } = effectOn(
+          known?.stored,
+          fields,
+          actor.timezone
+        );
+        const refusal: Refusal | null = action
+          ? refusalOf(known ? fields : row.draft, match, driverIds)
+          : { field: 'windowEnd', message: BACKWARD_WINDOW };
+        if (action === 'skip') rest.skipped++;
+        else if (refusal) rest.refused.push({ index, ...refusal });
+        else {
+          const taskId = known?.stored.id ?? row.id;
+          imported.push({
+            taskId,
+            digests: { ...row.digests, ...known?.lastImport, ...row.said },
+          });
+          if (!known || !after) drafts.push(row.draft);
+          else if (action === 'unchanged') rest.unchanged++;
+          else {
+            updates.push({ ...fields, id: taskId });
+            undoing.set(taskId, undoingOf(known, after));
+          }
+        }
+      });
 
-    await updateTasks(change, actor, updates);
-    await createTasks(change, actor, drafts);
-    if (layout) await rememberLayout(tx, orgId, layout);
-    return { created: drafts.length, updated: updates.length, ...rest };
-  });
+      const saved = [
+        ...(await updateTasks(change, actor, updates)),
+        ...(await createTasks(change, actor, drafts)),
+      ];
+      await keepDigests(tx, orgId, imported);
+      if (layout) await rememberLayout(tx, orgId, layout);
+      const summary = await recordImport(
+        change,
+        { id: importId, name },
+        saved.map(({ id, date, version }) => ({
+          id,
+          date,
+          version,
+          ...(undoing.get(id) ?? { before: null, digestsBefore: null }),
+        }))
+      );
+      return {
+        created: drafts.length,
+        updated: updates.length,
+        ...rest,
+        import: summary,
+      };
+    }
+  );
+};

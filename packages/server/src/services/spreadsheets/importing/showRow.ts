@@ -1,103 +1,102 @@
 // Completes a row as a task, from its stored task or the defaults, and says what saving it would do.
 import {
-  addDays,
   IMPORT_FIELD_LABELS,
-  instantAt,
-  MINUTE_MS,
-  toIso,
   type ImportCells,
   type ImportRow,
   type TaskFields,
   type TaskType,
 } from '@vanward/shared';
-import { LRUCache } from 'lru-cache';
-import { WHOLE_DAY } from '../cells/moments';
-import { shorten, tidyText } from '../cells/text';
-import { complain, hasProblemIn, type WindowEnd } from '../rows/sheetRow';
-import { actionOn, BACKWARD_WINDOW } from './matching';
-import type { PinnedRow } from './pins';
+import type { TaskRow } from '../../rows/taskRows';
+import { shorten } from '../cells/text';
+import { complain, hasProblemIn, hasUnreadDay } from '../rows/sheetRow';
+import { describeChanges } from './changes';
+import { digestOf, digestsOfFields, EMPTY_DIGEST, keysOf } from './digests';
+import type { Driver } from './drivers';
+import type { LinkedRow } from './linkRows';
+import { isWaiting } from './matching';
+import { BACKWARD_WINDOW, effectOn, fieldsOf } from './merge';
 
 interface SheetFacts {
   timezone: string;
-  defaultDate: string;
   usualType: TaskType;
   headingOf: ImportCells;
+  drivers: Driver[];
 }
 
-const TEXTS = ['title', 'address', 'notes', 'clientName', 'reference'] as const;
 const TITLE_LENGTH = 80;
 
-/** A sheet repeats a few times thousands of times over, and zone arithmetic is slow. */
-const instants = new LRUCache<string, string>({
-  max: 10_000,
-  memoMethod: key => instantAt(...(key.split(' ') as [string, string, string])),
-});
-
-function instantOf(end: WindowEnd, taskDate: string, timezone: string) {
-  if ('instant' in end) return end.instant;
-  const date = addDays(
-    end.date ?? taskDate,
-    Math.floor(end.minutes / WHOLE_DAY)
-  );
-  return instants.memo(
-    `${date} ${toIso(end.minutes * MINUTE_MS).slice(11, 16)} ${timezone}`
-  );
-}
-
-function titleFor(
-  { clientName, reference, address }: Partial<TaskFields>,
-  number: number
-) {
+function titleFor({
+  clientName,
+  reference,
+  address,
+}: Partial<Pick<TaskFields, 'clientName' | 'reference' | 'address'>>) {
   const order =
     reference && (/^#?\d+$/.test(reference) ? `Order ${reference}` : reference);
-  return (
-    clientName || order || shorten(address ?? `Row ${number}`, TITLE_LENGTH)
-  );
+  return clientName || order || (address && shorten(address, TITLE_LENGTH));
 }
 
-function assumptionsFor(row: PinnedRow, sheet: SheetFacts) {
-  const { stored, fields } = row;
-  if (stored) {
-    const { title, type, date, address, lat, lng, pinSource } = stored;
-    // A new address that was not found must not borrow the old one's pin.
+/** A title that was made from the client, reference or address follows them. */
+function renewTitle({ stored, fields }: LinkedRow) {
+  if (!stored || fields.title || stored.title !== titleFor(stored)) return;
+  const { clientName, reference, address } = stored;
+  const title = titleFor({ clientName, reference, address, ...fields });
+  if (title !== stored.title) fields.title = title;
+}
+
+/** What the row's task has, or will have, where the sheet does not say. */
+function assumptionsFor(
+  row: LinkedRow,
+  usualType: TaskType,
+  task?: TaskRow
+): Partial<TaskFields> & { title: string } {
+  if (!task)
     return {
-      title,
-      type,
-      date,
-      address,
-      ...(!hasProblemIn(row, 'address') && { lat, lng, pinSource }),
+      title: titleFor(row.fields) || `Row ${row.number}`,
+      type: usualType,
+      date: hasUnreadDay(row) ? undefined : row.day,
     };
-  }
-  const dateUnread =
-    hasProblemIn(row, 'date') ||
-    row.problems.some(problem => problem.kind === 'dateOrder');
+  const own = fieldsOf(task);
+  const { title, type, date, address, lat, lng, pinSource } = own;
   return {
-    title: titleFor(fields, row.number),
-    type: sheet.usualType,
-    date: dateUnread ? undefined : sheet.defaultDate,
+    ...Object.fromEntries(row.kept.map(name => [name, own[name]])),
+    title,
+    type,
+    date,
+    address,
+    // A new address that was not found must not borrow the old one's pin.
+    ...(!(isWaiting(task) && hasProblemIn(row, 'address')) && {
+      lat,
+      lng,
+      pinSource,
+    }),
   };
 }
 
-export function showRow(
-  row: PinnedRow & { id: string },
-  sheet: SheetFacts
-): ImportRow {
-  const { stored, fields, number, cells } = row;
-  const assumptions = assumptionsFor(row, sheet);
-  const date = fields.date ?? assumptions.date;
-  for (const name of ['windowStart', 'windowEnd'] as const) {
-    const end = row.window[name];
-    if (date && end !== undefined)
-      fields[name] = end && instantOf(end, date, sheet.timezone);
-  }
-  // Text that differs only by our own tidying is no change.
-  for (const name of TEXTS) {
-    const text = stored?.[name];
-    if (text && text !== fields[name] && tidyText(text) === fields[name])
-      fields[name] = text;
-  }
+/** What the sheet says that saving could not work out from the task, and what the dispatcher decided. */
+function sheetDigestsOf(row: LinkedRow, day: string, timezone: string) {
+  const implied = {
+    date: digestOf(day),
+    ...row.lastImport,
+    ...digestsOfFields(row.fields, day, timezone),
+  };
+  const parts = [...new Set([...keysOf(row.digests), ...row.decided])].filter(
+    part =>
+      row.decided.has(part) ||
+      row.digests[part] !== (implied[part] ?? EMPTY_DIGEST)
+  );
+  return (
+    parts.length > 0 && {
+      sheetDigests: Object.fromEntries(
+        parts.map(part => [part, row.digests[part] ?? EMPTY_DIGEST])
+      ),
+    }
+  );
+}
 
-  const action = actionOn(stored, fields, sheet.timezone);
+export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
+  const { stored, fields, number, cells } = row;
+  if (!cells.title) renewTitle(row);
+  const { action, after } = effectOn(stored, fields, sheet.timezone);
   if (!action)
     complain(
       row,
@@ -105,13 +104,29 @@ export function showRow(
         'windowStart',
       BACKWARD_WINDOW
     );
+  // A task that is left alone is shown on the day that it is on.
+  if (action === 'skip') delete fields.date;
+  const assumptions = assumptionsFor(row, sheet.usualType, after);
+  const day = fields.date ?? assumptions.date ?? row.day;
   return {
     row: number,
-    task: { id: stored?.id ?? row.id, ...assumptions, ...fields },
-    assumed: (Object.keys(assumptions) as (keyof TaskFields)[]).filter(
-      name => !(name in fields)
-    ),
+    task: {
+      id: stored?.id ?? row.id,
+      ...assumptions,
+      ...fields,
+      ...sheetDigestsOf(row, day, sheet.timezone),
+    },
+    assumed: keysOf(assumptions).filter(name => !(name in fields)),
     action: action ?? (stored ? 'update' : 'create'),
+    changes:
+      stored && after && after !== stored
+        ? describeChanges(
+            fieldsOf(stored),
+            fieldsOf(after),
+            row.lastImport,
+            sheet
+          )
+        : [],
     problems: (action === 'skip' ? [] : row.problems).map(problem => ({
       ...problem,
       row: number,

@@ -17,6 +17,7 @@ import {
 const SEPARATORS = ['\t', ';', '|', ','];
 const OPENING_LENGTH = 50_000;
 const MAX_ROW_LENGTH = 200_000;
+const QUOTED = / ?"[^"]*"/g;
 
 function split(text: string, separator: string, options: Options): Grid {
   const rows: GridRow[] = [];
@@ -30,12 +31,23 @@ function split(text: string, separator: string, options: Options): Grid {
     // Copied cells are not quoted, so there the text may go on after a closing mark.
     rtrim: separator !== '\t',
     max_record_size: MAX_ROW_LENGTH,
-    on_record(record, { records, empty_lines }) {
+    raw: true,
+    on_record(line, { records, empty_lines }) {
+      const { record, raw } = line as unknown as {
+        record: string[];
+        raw: string;
+      };
       if (records > LAST_ROW || rows.length > MAX_FILLED_ROWS)
         throw tooMany('rows');
       const cells = record.map(cleanCell);
       if (cells.some(Boolean))
-        rows.push({ number: records + empty_lines, cells });
+        rows.push({
+          number: records + empty_lines,
+          cells,
+          splitsText:
+            separator !== '\t' &&
+            raw.replace(QUOTED, '').trimEnd().includes(`${separator} `),
+        });
       return null;
     },
     ...options,

@@ -1,16 +1,22 @@
 // A sheet as rows of text, and the reasons for which a whole file is refused.
-import { formatCount, IMPORT_LIMITS } from '@vanward/shared';
+import { formatCount, IMPORT_LIMITS, type TextEncoding } from '@vanward/shared';
 
 export interface GridRow {
   /** As the spreadsheet numbers it. */
   number: number;
   cells: string[];
+  /** By a workbook's filter, or by hand. */
+  hidden?: boolean;
+  /** A separator outside quotation marks has a space after it, as one typed in a sentence does. */
+  splitsText?: boolean;
 }
 
 /** Empty rows are left out. */
 export interface Grid {
   /** A few words whose letters rest on a guess at the file's encoding. */
   guessedWords?: string[];
+  /** Where it was chosen or guessed. */
+  encoding?: TextEncoding;
   rows: GridRow[];
   /** A workbook's name for the sheet. */
   name?: string;

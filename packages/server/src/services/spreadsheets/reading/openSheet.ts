@@ -1,4 +1,9 @@
 // From a file's bytes, or pasted text, to the one sheet that holds the tasks.
+import {
+  TEXT_ENCODINGS,
+  type ImportChoices,
+  type TextEncoding,
+} from '@vanward/shared';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { encodingOf } from '../../textEncoding';
@@ -26,7 +31,7 @@ const wordsBeyondAscii = (text: string) =>
 
 async function readGrids(
   source: Uint8Array | string,
-  timezone: string
+  chosen?: TextEncoding
 ): Promise<Grid[]> {
   if (typeof source === 'string') return [readDelimited(source)];
   const type = await fileTypeFromBuffer(source);
@@ -38,20 +43,27 @@ async function readGrids(
     LAST_ROW
   )
     throw tooMany('rows');
-  const encoding = encodingOf(source, timezone) ?? '';
+  const encoding = chosen ?? encodingOf(source) ?? '';
   if (!iconv.encodingExists(encoding)) throw notASpreadsheet();
   const text = iconv.decode(source, encoding);
-  const guessedWords = /^utf/i.test(encoding) ? [] : wordsBeyondAscii(text);
-  return [{ ...readDelimited(text), guessedWords }];
+  const grid = readDelimited(text);
+  if (chosen || /^(utf|ascii)/.test(encoding))
+    return [{ ...grid, encoding: chosen }];
+  return [
+    {
+      ...grid,
+      encoding: TEXT_ENCODINGS.find(name => name === encoding),
+      guessedWords: wordsBeyondAscii(text),
+    },
+  ];
 }
 
 /** Without a name, the first sheet that has headings known to us. */
 export async function openSheet(
   source: Uint8Array | string,
-  timezone: string,
-  name?: string
+  { sheet: name, encoding }: ImportChoices
 ) {
-  const grids = (await readGrids(source, timezone)).filter(
+  const grids = (await readGrids(source, encoding)).filter(
     grid => grid.rows.length > 0
   );
   if (grids.length === 0) throw new SheetRefusal('This file is empty.');

@@ -1,7 +1,8 @@
 // Reads a spreadsheet on a thread of its own, so that a large one holds up no other request.
-import type { ImportChoices, ImportColumns } from '@vanward/shared';
+import type { ImportChoices, ImportLayout } from '@vanward/shared';
 import { findTable } from '../columns/findTable';
-import { guessColumns } from '../columns/guessColumns';
+import { settleColumns } from '../columns/settleColumns';
+import { NOTICES, unusedColumnNotices } from '../notices';
 import { readRows } from '../rows/readRows';
 import type { Calendar } from '../rows/readSchedules';
 import { SheetRefusal } from './grid';
@@ -12,33 +13,49 @@ export interface SheetJob {
   choices: ImportChoices;
   calendar: Calendar;
   /** The organisation's earlier choices of columns, by layout key. */
-  layouts: Map<string | null, ImportColumns>;
+  layouts: Map<string | null, ImportLayout>;
 }
 
-export default async function readSheet({
-  source,
-  choices,
-  calendar,
-  layouts,
-}: SheetJob) {
+async function read({ source, choices, calendar, layouts }: SheetJob) {
+  const { grid, sheets } = await openSheet(source, choices);
+  const table = findTable(grid, choices.hiddenRows === 'include');
+  const {
+    layoutKey,
+    name: sheet = null,
+    encoding = null,
+    hiddenRows,
+    guessedWords,
+  } = table;
+  const remembered = layouts.get(layoutKey);
+  const columns = settleColumns(
+    table,
+    calendar.today,
+    choices.columns,
+    remembered
+  );
+  const reading = readRows(table, columns, choices.fixes ?? [], calendar);
+
+  const { notices } = reading;
+  if (guessedWords?.length) notices.push(NOTICES.checkLetters(guessedWords));
+  if (hiddenRows > 0 && choices.hiddenRows !== 'include')
+    notices.push(NOTICES.hiddenRows(hiddenRows));
+  if (!choices.columns && !remembered)
+    notices.push(...unusedColumnNotices(columns));
+  return {
+    ...reading,
+    columns,
+    sheets,
+    sheet,
+    layoutKey,
+    layoutKnown: !!remembered,
+    encoding,
+    hiddenRows,
+  };
+}
+
+export default async function readSheet(job: SheetJob) {
   try {
-    const { grid, sheets } = await openSheet(
-      source,
-      calendar.timezone,
-      choices.sheet
-    );
-    const table = findTable(grid);
-    const { layoutKey, name: sheet = null } = table;
-    const columns =
-      choices.columns ?? layouts.get(layoutKey) ?? guessColumns(table);
-    return {
-      reading: {
-        sheets,
-        sheet,
-        layoutKey,
-        ...readRows(table, columns, choices.fixes ?? [], calendar),
-      },
-    };
+    return { reading: await read(job) };
   } catch (error) {
     if (!(error instanceof SheetRefusal)) throw error;
     // An error would lose its class on the way to the main thread.

@@ -84,6 +84,7 @@ function readSheet(name: string, sheet: xlsx.WorkSheet): Grid {
     name,
     rows: Array.from(rows, ([index, cells]) => ({
       number: index + 1,
+      hidden: sheet['!rows']?.[index]?.hidden,
       cells: Array.from(cells, cell => cell ?? ''),
     })),
   };
@@ -96,6 +97,8 @@ export function readWorkbook(bytes: Uint8Array) {
       dense: true,
       cellDates: true,
       UTC: true,
+      // Only with styles does the library say which rows are hidden.
+      cellStyles: true,
       cellFormula: false,
       cellHTML: false,
     });

@@ -1,7 +1,15 @@
 // One row for each order: a shop's export gives an order a further line for each item.
 import type { ImportCells, ImportField } from '@vanward/shared';
 import type { Table } from '../columns/findTable';
+import { readHeading } from '../columns/readHeading';
+import type { GridRow } from '../reading/grid';
 import { complain, type SheetRow } from './sheetRow';
+
+interface Order {
+  row: SheetRow;
+  /** What each of its lines says about its goods. */
+  items: Set<string>;
+}
 
 /** What each item may add to its order, and how it is joined on. */
 const PER_ITEM = { load: ' + ', notes: '\n' };
@@ -15,50 +23,54 @@ function addItem(item: ImportCells, order: ImportCells) {
         .join(PER_ITEM[field]);
 }
 
-const isItemOf = (item: ImportCells, order: ImportCells) =>
-  (Object.keys(item) as ImportField[]).every(
-    field => field in PER_ITEM || !item[field] || item[field] === order[field]
+/** A further item leaves the address to its first line, or names other goods. Otherwise the order was entered twice. */
+function isItemOf({ row, items }: Order, cells: ImportCells, goods: string) {
+  const agrees = (Object.keys(cells) as ImportField[]).every(
+    field =>
+      field in PER_ITEM || !cells[field] || cells[field] === row.cells[field]
   );
+  return (
+    agrees && (!items.has(goods) || (!!row.cells.address && !cells.address))
+  );
+}
 
-/** A separator typed inside a cell pushes the rest of its row one column along. */
-function overflowTest({ separator, headings, rows }: Table) {
+/** A separator typed inside a cell pushes the rest of its row one column along. One left at a row's end pushes nothing. */
+function overflowTest({ headings, rows }: Table) {
   const shortest = Math.min(...rows.map(row => row.cells.length));
-  const usual =
-    separator === '\t'
-      ? Infinity
-      : Math.max(headings.length, rows.length > 1 ? shortest : 0);
-  return (cells: string[]) =>
-    cells.length > usual || cells.findLastIndex(Boolean) >= headings.length;
+  const usual = Math.max(headings.length, rows.length > 1 ? shortest : 0);
+  return ({ cells, splitsText }: GridRow) =>
+    (splitsText && cells.length > usual) ||
+    cells.findLastIndex(Boolean) >= headings.length;
 }
 
 export function gatherOrders(
   table: Table,
-  gather: (cells: string[]) => ImportCells
+  gather: (cells: string[]) => ImportCells,
+  defaultDate: string
 ) {
   const overflows = overflowTest(table);
+  const aboutGoods = table.headings.map(heading => {
+    const { words } = readHeading(heading);
+    return words.has('item') || words.has('items') || words.has('description');
+  });
   const rows: SheetRow[] = [];
-  const orders = new Map<
-    string | undefined,
-    { row: SheetRow; line: string[] }
-  >();
-  for (const { number, cells: line } of table.rows) {
-    const cells = gather(line);
+  const orders = new Map<string | undefined, Order>();
+  for (const line of table.rows) {
+    const cells = gather(line.cells);
+    const goods = line.cells
+      .filter((cell, index) => cell && aboutGoods[index])
+      .join();
     const order = orders.get(cells.reference);
-    // A line repeated whole is a slip rather than another item, and is reported as a duplicate.
-    if (
-      order &&
-      isItemOf(cells, order.row.cells) &&
-      line.join() !== order.line.join()
-    ) {
+    if (order && isItemOf(order, cells, goods)) {
       addItem(cells, order.row.cells);
+      order.items.add(goods);
       continue;
     }
     const row: SheetRow = {
-      number,
+      number: line.number,
       cells,
       fields: {},
-      window: {},
-      pinSettled: false,
+      day: defaultDate,
       problems: [],
     };
     if (overflows(line))
@@ -67,7 +79,8 @@ export function gatherOrders(
         'address',
         `This row has more cells than there are headings. A cell that holds “${table.separator}” needs quotation marks around it.`
       );
-    if (cells.reference && !order) orders.set(cells.reference, { row, line });
+    if (cells.reference)
+      orders.set(cells.reference, { row, items: new Set([goods]) });
     rows.push(row);
   }
   return rows;

@@ -1,10 +1,12 @@
 // Reads what a row says beyond where and when. An empty cell clears a text, and leaves any other field as it is.
 import { readLoad, readMinutes, type DecimalMark } from '../cells/numbers';
+import { quote } from '../cells/text';
 import {
   readCode,
   readTaskType,
   readYesOrNo,
   saysCancelled,
+  statusCallingOff,
 } from '../cells/words';
 import { complain, readCell, setField, type SheetRow } from './sheetRow';
 
@@ -42,12 +44,27 @@ export function readDetails(
   const isPickup = readCell(row, 'isPickup', readYesOrNo);
   if (isPickup !== undefined)
     row.fields.type = isPickup ? 'pickup' : 'delivery';
+  setField(
+    row,
+    'durationMin',
+    readCell(row, 'durationSec', text =>
+      readMinutes(text, 1 / 60, decimalMark)
+    ),
+    'durationSec'
+  );
   for (const field of Object.keys(readers) as (keyof typeof readers)[])
     setField(row, field, readCell<unknown>(row, field, readers[field]), field);
   for (const field of Object.keys(WHEN_EMPTY) as (keyof typeof WHEN_EMPTY)[])
     if (row.cells[field] === '') setField(row, field, WHEN_EMPTY[field], field);
   if (saysCancelled(row.cells.cancelled))
     complain(row, 'cancelled', 'This order was cancelled.');
+  const status = statusCallingOff(row.cells.status);
+  if (status)
+    complain(
+      row,
+      'status',
+      `This order is marked ${quote(status)}. Clear its status to import it anyway.`
+    );
 }
 
 /** An order's items are weighed together, as "2 + 1". Gives whether the sum had to be rounded up. */

@@ -15,6 +15,8 @@ const BARE_COORDINATES = /^-?\d{1,2}\.\d+, ?-?\d{1,3}\.\d+$/;
 interface PartOrder {
   numberFirst: boolean;
   postcodeFirst?: boolean;
+  /** As under the heading "Lon, Lat". */
+  longitudeFirst?: boolean;
 }
 
 /** A part that the first line already holds, as a full address beside its town does, is not repeated. */
@@ -48,14 +50,16 @@ export function joinAddress(
     .join(', ');
 }
 
-function readPoint(row: SheetRow) {
+function readPoint(row: SheetRow, { longitudeFirst }: PartOrder) {
   const { cells } = row;
   const column =
     BARE_COORDINATES.test(cells.address ?? '') && !cells.coordinates
       ? 'address'
       : 'coordinates';
-  const pair =
+  const given =
     cells.lat || cells.lng ? undefined : readCell(row, column, readCoordinates);
+  const pair =
+    given && longitudeFirst ? { lat: given.lng, lng: given.lat } : given;
   const lat = pair?.lat ?? readCell(row, 'lat', readDegrees);
   const lng = pair?.lng ?? readCell(row, 'lng', readDegrees);
   // Systems write 0, 0 for a place that they could not find.
@@ -71,7 +75,7 @@ function readPoint(row: SheetRow) {
 }
 
 export function readPlace(row: SheetRow, order: PartOrder) {
-  readPoint(row);
+  readPoint(row, order);
   setField(
     row,
     'address',

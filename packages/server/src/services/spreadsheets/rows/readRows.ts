@@ -1,22 +1,21 @@
 // Everything that a table says by itself, before the database is asked about any of it.
-import type { ImportColumns, ImportFix } from '@vanward/shared';
+import {
+  dropFieldOf,
+  type ImportColumn,
+  type ImportFix,
+} from '@vanward/shared';
 import { decimalMarkIn, durationUnitOf } from '../cells/numbers';
-import { quote, shorten } from '../cells/text';
+import { ruleOf } from '../columns/fieldRules';
 import type { Table } from '../columns/findTable';
 import { cellGatherer } from '../columns/gatherCells';
-import { fieldsNamedBy, isAboutPickup } from '../columns/rankHeading';
+import { readHeading } from '../columns/readHeading';
+import { NOTICES } from '../notices';
 import { gatherOrders } from './gatherOrders';
+import { hasBothEnds, stopCells } from './pickups';
 import { readDetails, readTotalLoad } from './readDetails';
 import { readPlace } from './readPlace';
 import { readSchedules, type Calendar } from './readSchedules';
-import type { SheetRow } from './sheetRow';
-
-const EXAMPLE_LENGTH = 60;
-const ROUNDED = 'Loads are whole numbers, so fractions were rounded up.';
-const PICKUPS_LEFT =
-  'Each row became a stop at its drop-off. Its pickup address was left out.';
-const checkLetters = (words: string[]) =>
-  `Check the letters in ${words.map(quote).join(', ')}. If they are wrong, save the file as CSV UTF-8.`;
+import { complain, hasProblemIn, type SheetRow } from './sheetRow';
 
 function decimalMarkOf({ separator }: Table, rows: SheetRow[]) {
   const marks = new Set(
@@ -30,73 +29,74 @@ function decimalMarkOf({ separator }: Table, rows: SheetRow[]) {
   return marks.size === 1 ? [...marks][0] : undefined;
 }
 
-function applyFix(row: SheetRow, { cells, place }: ImportFix) {
-  Object.assign(row.cells, cells);
-  if (place)
-    Object.assign(row, {
-      fields: { ...place },
-      pinSettled: true,
-      problems: [],
-    });
+/** The row is also read as the sheet has it, which is what the next import is compared with. */
+function applyFix(row: SheetRow, fix: ImportFix) {
+  row.unfixed = structuredClone(row);
+  row.fix = fix;
+  Object.assign(row.cells, fix.cells);
+  if (fix.place) Object.assign(row, { fields: { ...fix.place }, problems: [] });
 }
 
-const describeColumns = ({ headings, rows }: Table, columns: ImportColumns) =>
-  headings.map((heading, index) => ({
-    heading: shorten(heading, EXAMPLE_LENGTH),
-    example: shorten(
-      rows.find(row => row.cells[index])?.cells[index] ?? '',
-      EXAMPLE_LENGTH
-    ),
-    field: columns[index] ?? null,
-  }));
+/** Holds the rows that an open question about a column bears on. */
+function holdForQuestions(rows: SheetRow[], columns: ImportColumn[]) {
+  for (const { field, question } of columns) {
+    if (!field || !question) continue;
+    const isUnfit = (row: SheetRow) => {
+      const cell = row.cells[field];
+      return (
+        !!cell &&
+        !ruleOf(dropFieldOf(field)).fits?.(cell) &&
+        !hasProblemIn(row, field)
+      );
+    };
+    for (const row of question.code === 'unfit' ? rows.filter(isUnfit) : rows)
+      complain(row, field, question.message, 'columns');
+  }
+}
 
 export function readRows(
   table: Table,
-  chosen: ImportColumns,
+  columns: ImportColumn[],
   fixes: ImportFix[],
   calendar: Calendar
 ) {
-  const { gather, headingOf } = cellGatherer(table.headings, chosen);
-  const rows = gatherOrders(table, gather);
+  const fields = columns.map(column => column.field);
+  const { gather, headingOf } = cellGatherer(table, fields);
+  const rows = gatherOrders(table, gather, calendar.defaultDate);
   const habits = {
     decimalMark: decimalMarkOf(table, rows),
     durationUnit: durationUnitOf(headingOf.durationMin),
   };
+  const [lngAt = -1, latAt = -1] = [/l(on|ng)/i, /lat/i].map(word =>
+    headingOf.coordinates?.search(word)
+  );
   const order = {
-    numberFirst: chosen.indexOf('houseNumber') < chosen.indexOf('address'),
-    postcodeFirst: chosen.indexOf('postcode') < chosen.indexOf('town'),
+    numberFirst: fields.indexOf('houseNumber') < fields.indexOf('address'),
+    postcodeFirst: fields.indexOf('postcode') < fields.indexOf('town'),
+    longitudeFirst: lngAt >= 0 && lngAt < latAt,
   };
-  const fixesByRow = new Map(fixes.map(fix => [fix.row, fix]));
   const notices = new Set<string>();
-  if (table.guessedWords?.length) notices.add(checkLetters(table.guessedWords));
-
+  const fixesByRow = new Map(fixes.map(fix => [fix.row, fix]));
   for (const row of rows) {
+    if (hasBothEnds(row.cells)) notices.add(NOTICES.pickupsLeftOut);
+    row.cells = stopCells(row.cells);
     const fix = fixesByRow.get(row.number);
     if (fix) applyFix(row, fix);
-    if (!row.pinSettled) readPlace(row, order);
-    readDetails(row, habits);
-    if (readTotalLoad(row, habits)) notices.add(ROUNDED);
   }
-  const dateQuestion = readSchedules(rows, calendar);
 
-  const columns = describeColumns(table, chosen);
-  const leftOut = columns.filter(({ field, example }) => example && !field);
-  if (
-    leftOut.some(
-      ({ heading }) =>
-        isAboutPickup(heading) && fieldsNamedBy(heading).has('address')
-    )
-  )
-    notices.add(PICKUPS_LEFT);
-  const usualType = isAboutPickup(headingOf.address ?? '')
-    ? ('pickup' as const)
-    : ('delivery' as const);
-  return {
-    rows,
-    columns,
-    headingOf,
-    usualType,
-    dateQuestion,
-    notices: [...notices],
-  };
+  const readings = [...rows, ...rows.flatMap(row => row.unfixed ?? [])];
+  for (const row of readings) {
+    if (!row.fix?.place) readPlace(row, order);
+    readDetails(row, habits);
+    if (readTotalLoad(row, habits)) notices.add(NOTICES.loadsRounded);
+  }
+  const dateQuestion = readSchedules(readings, calendar);
+  holdForQuestions(rows, columns);
+
+  const { matches } = readHeading(headingOf.address ?? '');
+  const usualType =
+    matches.get('address')?.side === 'pickup'
+      ? ('pickup' as const)
+      : ('delivery' as const);
+  return { rows, headingOf, usualType, dateQuestion, notices: [...notices] };
 }

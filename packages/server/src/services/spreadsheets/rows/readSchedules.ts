@@ -1,12 +1,18 @@
 // Reads every row's date and window together, since one row's 31/01 or 14:00 explains the others.
 import {
+  addDays,
   clockTimeIn,
   dateIn,
+  daysBetween,
   formatDate,
+  instantAt,
+  MINUTE_MS,
+  toIso,
   type DateOrder,
   type ImportField,
   type ImportPreview,
 } from '@vanward/shared';
+import { LRUCache } from 'lru-cache';
 import { chooseDate, orderShownBy } from '../cells/dates';
 import { settleClocks } from '../cells/halfOfDay';
 import {
@@ -17,13 +23,7 @@ import {
   WHOLE_DAY,
   type Moment,
 } from '../cells/moments';
-import {
-  complain,
-  hasProblemIn,
-  readCell,
-  type SheetRow,
-  type WindowEnd,
-} from './sheetRow';
+import { complain, hasProblemIn, readCell, type SheetRow } from './sheetRow';
 
 export interface Calendar {
   timezone: string;
@@ -37,6 +37,8 @@ type Schedule = Partial<Record<'day' | 'start' | 'end', Sourced>>;
 type Habits = Calendar & { uses24Hours: boolean };
 
 const EVENING = 18 * 60;
+/** A date this far from the sheet's others most likely has the wrong year. */
+const ODD_DATE_DAYS = 180;
 
 function readMoments(row: SheetRow, today: string): Schedule {
   const from = (field: ImportField, moment?: Moment) =>
@@ -78,13 +80,24 @@ function dateOf(
   );
 }
 
+/** A sheet repeats a few times thousands of times over, and zone arithmetic is slow. */
+const instants = new LRUCache<string, string>({
+  max: 10_000,
+  memoMethod: key => instantAt(...(key.split(' ') as [string, string, string])),
+});
+
+/** `minutes` count from the midnight that begins `date`, and may reach into the next day. */
 function windowEnd(
-  moment?: Moment,
-  minutes?: number,
-  date?: string
-): WindowEnd | null {
-  if (moment?.instant) return { instant: moment.instant };
-  return minutes === undefined ? null : { minutes, date };
+  moment: Moment | undefined,
+  minutes: number | undefined,
+  date: string,
+  timezone: string
+) {
+  if (moment?.instant) return moment.instant;
+  if (minutes === undefined) return null;
+  const day = addDays(date, Math.floor(minutes / WHOLE_DAY));
+  const time = toIso(minutes * MINUTE_MS).slice(11, 16);
+  return instants.memo(`${day} ${time} ${timezone}`);
 }
 
 function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
@@ -93,7 +106,7 @@ function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
     dateOf(row, moment, habits)
   );
   const taskDate = date ?? startDate ?? endDate;
-  if (taskDate) row.fields.date = taskDate;
+  if (taskDate) row.day = row.fields.date = taskDate;
 
   const start =
     schedule.start ??
@@ -112,14 +125,16 @@ function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
     !endDate &&
     (to === 0 || (from >= EVENING && to < NOON));
 
-  const { cells, window } = row;
+  const { cells, fields } = row;
+  const { timezone } = habits;
   if (start || 'window' in cells || 'windowStart' in cells)
-    window.windowStart = windowEnd(start, from, startDate);
+    fields.windowStart = windowEnd(start, from, startDate ?? row.day, timezone);
   if ('window' in cells || 'windowEnd' in cells)
-    window.windowEnd = windowEnd(
+    fields.windowEnd = windowEnd(
       end,
       overnight ? to + WHOLE_DAY : to,
-      endDate ?? startDate
+      endDate ?? startDate ?? row.day,
+      timezone
     );
 }
 
@@ -139,6 +154,26 @@ function doubtEmptyDates(rows: SheetRow[], defaultDate: string) {
         `The date is empty, and other rows are not for ${formatDate(defaultDate)}. Enter its date.`
       );
   }
+}
+
+function doubtOddDates(rows: SheetRow[]) {
+  const dated = rows.filter(row => row.fields.date);
+  const usual = dated.map(row => row.day).sort()[dated.length >> 1]!;
+  const spelt = (date: string) => formatDate(date, 'd LLLL yyyy');
+  for (const row of dated)
+    if (
+      !row.fix &&
+      Math.abs(daysBetween(usual, row.day)) > ODD_DATE_DAYS &&
+      !row.cells.id
+    )
+      complain(
+        row,
+        (['date', 'window', 'windowStart'] as const).find(
+          field => row.cells[field]
+        ) ?? 'windowEnd',
+        `This row is for ${spelt(row.day)}, and the others are for about ${spelt(usual)}. Check its year.`,
+        'oddDate'
+      );
 }
 
 function questionFrom(moments: Moment[]): ImportPreview['dateQuestion'] {
@@ -173,5 +208,6 @@ export function readSchedules(rows: SheetRow[], calendar: Calendar) {
   };
   rows.forEach((row, index) => settle(row, schedules[index]!, habits));
   doubtEmptyDates(rows, calendar.defaultDate);
+  doubtOddDates(rows);
   return shownOrder ? null : questionFrom(moments);
 }

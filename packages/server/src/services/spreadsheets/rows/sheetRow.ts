@@ -3,23 +3,23 @@ import {
   taskFieldsSchema,
   type ImportCells,
   type ImportField,
+  type ImportFix,
   type ImportProblem,
   type TaskFields,
 } from '@vanward/shared';
 import { CellProblem, quote } from '../cells/text';
-
-/** A wall-clock time is on `date`, or else on the task's day, which a stored task may decide. */
-export type WindowEnd =
-  { instant: string } | { minutes: number; date?: string };
 
 export interface SheetRow {
   number: number;
   cells: ImportCells;
   /** Only what the sheet gives. */
   fields: Partial<TaskFields>;
-  window: { windowStart?: WindowEnd | null; windowEnd?: WindowEnd | null };
-  /** The dispatcher has seen and settled its pin. */
-  pinSettled: boolean;
+  /** Its own date or the sheet's, on which its window lies. */
+  day: string;
+  /** The dispatcher has seen the row, so nothing in it is doubted. */
+  fix?: ImportFix;
+  /** The row as the sheet has it, where it has a fix. */
+  unfixed?: SheetRow;
   problems: Pick<ImportProblem, 'kind' | 'field' | 'message'>[];
 }
 
@@ -34,8 +34,18 @@ export function complain(
   row.problems.push({ kind, field, message });
 }
 
+/** A cell could not be read, as opposed to being read and doubted. */
+export const isUnread = ({ kind }: Pick<ImportProblem, 'kind'>) =>
+  kind === 'cell' || kind === 'dateOrder';
+
 export const hasProblemIn = (row: SheetRow, ...fields: ImportField[]) =>
-  row.problems.some(problem => fields.includes(problem.field));
+  row.problems.some(
+    problem => isUnread(problem) && fields.includes(problem.field)
+  );
+
+export const hasUnreadDay = (row: SheetRow) =>
+  hasProblemIn(row, 'date') ||
+  row.problems.some(problem => problem.kind === 'dateOrder');
 
 /** Undefined for an empty cell, and for one that cannot be read, which becomes a problem of the row. */
 export function readCell<Value>(

@@ -112,13 +112,16 @@ test('a new date keeps the wall-clock window across a daylight-saving change', a
   });
 });
 
-test('a reference names one task in each organisation', async ({
+test('a reference names one task of a day in each organisation', async ({
   server,
   firm,
   admin,
 }) => {
   await firm.addTask({ reference: 'A-1' });
-  await admin.post('/tasks', draft({ reference: 'A-1' })).expect(422);
+  await admin
+    .post('/tasks', draft({ reference: 'A-1', date: firm.today() }))
+    .expect(422);
+  await firm.addTask({ reference: 'A-1', date: addDays(firm.today(), 1) });
   const other = await firm.addTask({ reference: 'A-2' });
   await admin
     .patch(`/tasks/${other.id}`, { version: 1, reference: 'A-1' })

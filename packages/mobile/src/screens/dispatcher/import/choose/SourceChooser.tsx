@@ -8,6 +8,7 @@ import { useDownload } from '../../../../hooks/server/useDownload';
 import type { SheetSource } from '../session/usePreviewCall';
 import DropZone from './DropZone';
 import PasteSheet from './PasteSheet';
+import RecentImports from './RecentImports';
 
 interface SourceChooserProps {
   progressId?: string;
@@ -46,6 +47,7 @@ export default function SourceChooser({
           onPress={handleTemplate}
         />
       </Card>
+      <RecentImports />
       {pasting && (
         <PasteSheet
           earlier={pasted}

@@ -1,6 +1,8 @@
 // A previewed row as a form, and the form as a fix to send.
 import {
   IMPORT_FIELDS,
+  isPickupField,
+  PLACE_FIELDS,
   type ImportCells,
   type ImportField,
   type ImportFix,
@@ -10,19 +12,6 @@ import { z } from 'zod';
 import { pinnedAddressSchema } from '../../../../components/address/addressValue';
 
 /** The address box and the map stand in for all of these. */
-const PLACE_FIELDS: ImportField[] = [
-  'address',
-  'houseNumber',
-  'addressExtra',
-  'town',
-  'region',
-  'postcode',
-  'country',
-  'lat',
-  'lng',
-  'coordinates',
-];
-
 export const isAboutPlace = (field: ImportField) =>
   PLACE_FIELDS.includes(field);
 
@@ -36,7 +25,7 @@ export type CheckedRow = z.output<typeof rowFormSchema>;
 /** Those with a problem come first. */
 export function editableFields({ cells, problems }: ImportRow) {
   const present = IMPORT_FIELDS.filter(
-    field => field in cells && field !== 'id'
+    field => field in cells && field !== 'id' && !isPickupField(field)
   );
   return [
     ...new Set([...problems.map(problem => problem.field), ...present]),

@@ -1,14 +1,13 @@
 // A pin for each previewed row, numbered as in the spreadsheet.
-import type { ImportRow } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../../../device/DeviceProvider';
 import type { MapInsets, MapPin } from '../../../../device/types';
 import { lightTheme } from '../../../../theme/themes';
-import { standingOf } from '../session/rowStanding';
+import type { ReviewRow } from '../session/rowStanding';
 import { STANDING_PINS, STANDING_TONES } from './standingLooks';
 
 interface PreviewMapProps {
-  rows: ImportRow[];
+  rows: ReviewRow[];
   /** The pins are framed again when this changes. */
   view: string;
   insets: MapInsets;
@@ -16,7 +15,7 @@ interface PreviewMapProps {
   onOpen: (row: number) => void;
 }
 
-function pinOf(row: ImportRow): MapPin | [] {
+function pinOf(row: ReviewRow): MapPin | [] {
   const { lat, lng, title } = row.task;
   if (lat === undefined || lng === undefined) return [];
   return {
@@ -26,8 +25,8 @@ function pinOf(row: ImportRow): MapPin | [] {
     lat,
     lng,
     // A pin's label is white in both themes, so its fill stays dark.
-    colour: lightTheme.tones[STANDING_TONES[standingOf(row)]].text,
-    look: STANDING_PINS[standingOf(row)],
+    colour: lightTheme.tones[STANDING_TONES[row.standing]].text,
+    look: STANDING_PINS[row.standing],
   };
 }
 

@@ -1,5 +1,5 @@
-// One row of the spreadsheet as the task that it would become, with its problems by column.
-import { formatDate, formatWindow, type ImportRow } from '@vanward/shared';
+// One row of the spreadsheet as the task that it would become, with its changes and its problems.
+import { formatWindow, type ImportRow } from '@vanward/shared';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,13 +10,16 @@ import {
 } from '../../../../components/ui';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { useToday } from '../../../../hooks/useNow';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { standingOf } from '../session/rowStanding';
+import { dayWords } from '../importWords';
+import type { ReviewRow } from '../session/rowStanding';
+import ChangeLine from './ChangeLine';
 import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
 
 interface PreviewRowProps {
-  row: ImportRow;
+  row: ReviewRow;
   /** Tab stops at the first row alone, and arrows lead to the rest. */
   first: boolean;
   onHover: (row: number | null) => void;
@@ -26,11 +29,15 @@ interface PreviewRowProps {
 const ACTION_LABELS = {
   create: 'New',
   update: 'Update',
-  unchanged: 'Imported',
+  unchanged: 'No change',
   skip: 'Left alone',
 };
 
-function factsOf({ task, cells }: ImportRow, timezone: string) {
+function factsOf(
+  { task, cells, assumed }: ImportRow,
+  timezone: string,
+  today: string
+) {
   const {
     date,
     type,
@@ -41,10 +48,10 @@ function factsOf({ task, cells }: ImportRow, timezone: string) {
   } = task;
   return [
     type && type !== 'delivery' && TYPE_LABELS[type],
-    date && formatDate(date),
+    date && dayWords(date, today),
     formatWindow({ windowStart, windowEnd }, timezone),
     load && `Load ${load}`,
-    task.driverId && cells.driver,
+    task.driverId && !assumed.includes('driverId') && cells.driver,
     reference,
   ]
     .filter(Boolean)
@@ -59,13 +66,13 @@ export default memo(function PreviewRow({
 }: PreviewRowProps) {
   const { colours } = useTheme();
   const { timezone } = useOrganisation();
-  const standing = standingOf(row);
-  const skipped = row.action === 'skip';
+  const today = useToday();
+  const { standing, task } = row;
   const lines = [
     row.task.address,
-    skipped
-      ? 'Its task is already under way or closed.'
-      : factsOf(row, timezone),
+    row.action === 'skip' && task.date
+      ? `Its task of ${dayWords(task.date, today)} is already under way or closed.`
+      : factsOf(row, timezone, today),
   ];
   return (
     <PressArea
@@ -92,17 +99,20 @@ export default memo(function PreviewRow({
           </AppText>
           <Badge
             label={
-              standing === 'held'
-                ? STANDING_LABELS.held
+              standing === 'held' || standing === 'imported'
+                ? STANDING_LABELS[standing]
                 : ACTION_LABELS[row.action]
             }
-            tone={skipped ? 'neutral' : STANDING_TONES[standing]}
+            tone={STANDING_TONES[standing]}
           />
         </SplitLine>
         {lines.filter(Boolean).map(line => (
           <AppText key={line} variant="detail" tone="neutral" numberOfLines={2}>
             {line}
           </AppText>
+        ))}
+        {row.changes.map(change => (
+          <ChangeLine key={change.field} change={change} />
         ))}
         {row.problems.map(({ column, message }, index) => (
           <AppText key={index} variant="detail" tone="progress">

@@ -1,5 +1,4 @@
 // The previewed rows beside their pins, with those that need a look on top.
-import type { ImportRow } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapLayout from '../../../../components/layout/map/MapLayout';
@@ -8,7 +7,7 @@ import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
 import { moveFocus } from '../../../../helpers/keys/moveFocus';
 import { space } from '../../../../theme/tokens';
 import RowSheet from '../fixing/RowSheet';
-import type { Standing } from '../session/rowStanding';
+import type { ReviewRow, Standing } from '../session/rowStanding';
 import type { Review } from '../session/useImport';
 import PreviewMap from './PreviewMap';
 import PreviewRow from './PreviewRow';
@@ -17,10 +16,15 @@ import ReviewHeader from './ReviewHeader';
 
 interface ReviewBoardProps {
   review: Review;
+  onColumns: () => void;
   onPlan: (date?: string) => void;
 }
 
-export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
+export default function ReviewBoard({
+  review,
+  onColumns,
+  onPlan,
+}: ReviewBoardProps) {
   const { groups, preview } = review;
   const [chosen, setChosen] = useState<Standing | null>(null);
   const [hovered, setHovered] = useState<number | null>(null);
@@ -28,7 +32,12 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
   const [checking, setChecking] = useState(false);
   const filter = chosen && groups[chosen].length > 0 ? chosen : null;
   const all = useMemo(
-    () => [...groups.held, ...groups.ready, ...groups.done],
+    () => [
+      ...groups.held,
+      ...groups.ready,
+      ...groups.imported,
+      ...groups.untouched,
+    ],
     [groups]
   );
   const rows = filter ? groups[filter] : all;
@@ -65,7 +74,7 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
           />
         }
       >
-        <MapList<ImportRow>
+        <MapList<ReviewRow>
           aria-label="Rows"
           role="group"
           data={rows}
@@ -80,6 +89,7 @@ export default function ReviewBoard({ review, onPlan }: ReviewBoardProps) {
               review={review}
               filter={filter}
               onFilter={setChosen}
+              onColumns={onColumns}
             />
           }
           renderItem={({ item, index }) => (

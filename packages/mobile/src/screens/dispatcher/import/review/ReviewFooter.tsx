@@ -1,10 +1,11 @@
 // The main actions: check the rows that are held back, import those that are ready, and then plan their day.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import ButtonRow from '../../../../components/layout/ButtonRow';
 import { Banner, Button, useToast } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
+import { outcomeWords } from '../importWords';
 import ReadingProgress from '../ReadingProgress';
-import { busiestDate, outcomeWords } from '../session/rowStanding';
+import { busiestDate } from '../session/rowStanding';
 import type { Review } from '../session/useImport';
 
 interface ReviewFooterProps {
@@ -21,11 +22,14 @@ export default function ReviewFooter({
   const attempt = useAttempt();
   const toast = useToast();
   const { progressId, failure, preview, choices } = review;
-  const { ready, held, done } = review.groups;
+  const { ready, held, imported, untouched } = review.groups;
+  const done = imported.length > 0 ? imported : untouched;
   if (progressId) return <ReadingProgress key={progressId} id={progressId} />;
 
-  // Until that is answered, every dated row is held back for it.
-  const asking = !!preview.dateQuestion && !choices.dateOrder;
+  // Rows that are held for a question cannot be fixed one by one.
+  const asking =
+    (!!preview.dateQuestion && !choices.dateOrder) ||
+    (!!preview.referenceQuestion && !choices.knownReferences);
   const handleImport = () =>
     attempt(async () =>
       toast({ message: outcomeWords(await review.saveReady()) })
@@ -40,8 +44,11 @@ export default function ReviewFooter({
             variant={ready.length + done.length > 0 ? 'secondary' : 'primary'}
             label={
               asking
-                ? 'Choose the day above'
-                : `Check ${countOf(held.length, 'row')}`
+                ? 'Answer above'
+                : plural(held.length, {
+                    one: 'Check 1 row',
+                    other: count => `Check ${count} rows`,
+                  })
             }
             disabled={asking}
             onPress={onCheck}
@@ -50,7 +57,18 @@ export default function ReviewFooter({
         {ready.length > 0 ? (
           <Button
             large
-            label={`Import ${countOf(ready.length, 'task')}`}
+            label={plural(
+              ready.length,
+              ready.some(row => row.action === 'create')
+                ? {
+                    one: 'Import 1 task',
+                    other: count => `Import ${count} tasks`,
+                  }
+                : {
+                    one: 'Update 1 task',
+                    other: count => `Update ${count} tasks`,
+                  }
+            )}
             busy={review.saving}
             onPress={handleImport}
           />

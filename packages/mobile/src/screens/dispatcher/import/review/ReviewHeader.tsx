@@ -1,5 +1,5 @@
 // Above the rows: what must be answered, how many are ready, and how the sheet is being read.
-import { countOf, formatCount } from '@vanward/shared';
+import { formatCount, plural } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { Banner, StatRow, StatTile } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
@@ -7,6 +7,8 @@ import { GUTTER, space } from '../../../../theme/tokens';
 import { onlyPinInDoubt, type Standing } from '../session/rowStanding';
 import type { Review } from '../session/useImport';
 import DateQuestion from './DateQuestion';
+import DayCounts from './DayCounts';
+import ReferenceQuestion from './ReferenceQuestion';
 import SheetChoices from './SheetChoices';
 import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
 
@@ -14,21 +16,33 @@ interface ReviewHeaderProps {
   review: Review;
   filter: Standing | null;
   onFilter: (filter: Standing | null) => void;
+  onColumns: () => void;
 }
 
 export default function ReviewHeader({
   review,
   filter,
   onFilter,
+  onColumns,
 }: ReviewHeaderProps) {
   const wide = useWide();
   const { groups, preview } = review;
   const doubted = groups.held.filter(onlyPinInDoubt);
+  // A fourth tile is there only while both kinds of finished row are.
+  const finished = (['imported', 'untouched'] as const).filter(
+    standing => groups[standing].length > 0
+  );
+  const tiles: Standing[] = [
+    'ready',
+    'held',
+    ...(finished.length > 0 ? finished : ['imported' as const]),
+  ];
   return (
     <View style={[styles.header, wide && styles.roomy]}>
       <DateQuestion review={review} />
+      <ReferenceQuestion review={review} />
       <StatRow>
-        {(['ready', 'held', 'done'] as const).map(standing => {
+        {tiles.map(standing => {
           const count = groups[standing].length;
           return (
             <StatTile
@@ -46,14 +60,18 @@ export default function ReviewHeader({
           );
         })}
       </StatRow>
-      <SheetChoices review={review} />
+      <DayCounts review={review} />
+      <SheetChoices review={review} onColumns={onColumns} />
       {preview.notices.map(notice => (
         <Banner key={notice} tone="neutral" message={notice} />
       ))}
       {doubted.length > 1 && !review.progressId && (
         <Banner
           tone="progress"
-          message={`${countOf(doubted.length, 'pin')} may be out of place`}
+          message={plural(doubted.length, {
+            one: '1 pin may be out of place',
+            other: count => `${count} pins may be out of place`,
+          })}
           action={{
             label: 'Accept all',
             onPress: () => review.acceptPins(doubted),

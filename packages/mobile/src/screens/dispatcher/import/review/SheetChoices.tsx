@@ -1,19 +1,20 @@
-// The choices that apply to the whole sheet: which sheet, its columns and its date.
+// The choices that apply to the whole sheet: which sheet, its date, columns and encoding, and which rows count.
+import { formatCount } from '@vanward/shared';
 import Columns from 'lucide-react-native/icons/columns-3';
-import { useState } from 'react';
 import { FieldFrame } from '../../../../components/forms';
 import {
   Card,
   DateStepper,
   ListRow,
-  SelectBox,
+  SwitchRow,
 } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
-import ColumnsSheet from '../fixing/ColumnsSheet';
+import FileChoices from '../FileChoices';
 import type { Review } from '../session/useImport';
 
 interface SheetChoicesProps {
   review: Review;
+  onColumns: () => void;
 }
 
 const MAX_NAMED = 3;
@@ -23,34 +24,23 @@ function leftOutWords({ columns }: Review['preview']) {
     .filter(({ field, example }) => example && !field)
     .map(column => column.heading);
   if (left.length === 0) return 'All are used';
-  const more =
-    left.length > MAX_NAMED ? ` and ${left.length - MAX_NAMED} more` : '';
-  return `Left out: ${left.slice(0, MAX_NAMED).join(', ')}${more}`;
+  const named = left.slice(0, MAX_NAMED).join(', ');
+  return left.length > MAX_NAMED
+    ? `Left out: ${named} and ${formatCount(left.length - MAX_NAMED)} more`
+    : `Left out: ${named}`;
 }
 
-export default function SheetChoices({ review }: SheetChoicesProps) {
+export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
   const today = useToday();
   const { preview, choices, choose } = review;
-  const { sheets, rows } = preview;
-  const [choosingColumns, setChoosingColumns] = useState(
-    () => !rows.some(row => row.task.address)
-  );
+  const { rows, hiddenRows, lookalikes } = preview;
   const hasUndated = rows.some(
     row =>
       row.action === 'create' && row.task.date && row.assumed.includes('date')
   );
   return (
     <>
-      {sheets.length > 1 && (
-        <FieldFrame label="Sheet">
-          <SelectBox
-            label="Sheet"
-            options={sheets.map(value => ({ value, label: value }))}
-            value={preview.sheet ?? ''}
-            onChange={sheet => void review.chooseSheet(sheet)}
-          />
-        </FieldFrame>
-      )}
+      <FileChoices review={review} />
       {hasUndated && (
         <FieldFrame label="Day for rows without a date">
           <DateStepper
@@ -65,16 +55,26 @@ export default function SheetChoices({ review }: SheetChoicesProps) {
           icon={Columns}
           title="Columns"
           detail={leftOutWords(preview)}
-          onPress={() => setChoosingColumns(true)}
+          onPress={onColumns}
         />
+        {hiddenRows > 0 && (
+          <SwitchRow
+            label="Include hidden rows"
+            value={choices.hiddenRows === 'include'}
+            onChange={on =>
+              void choose({ hiddenRows: on ? 'include' : 'omit' })
+            }
+          />
+        )}
+        {lookalikes > 0 && (
+          <SwitchRow
+            label="Add look-alikes too"
+            detail="Rows like tasks that their day has already"
+            value={choices.lookalikes === 'add'}
+            onChange={on => void choose({ lookalikes: on ? 'add' : 'hold' })}
+          />
+        )}
       </Card>
-      {choosingColumns && (
-        <ColumnsSheet
-          columns={preview.columns}
-          onChoose={columns => void choose({ columns })}
-          onClose={() => setChoosingColumns(false)}
-        />
-      )}
     </>
   );
 }

@@ -6,17 +6,20 @@ import type { Standing } from '../session/rowStanding';
 export const STANDING_LABELS: Record<Standing, string> = {
   ready: 'Ready',
   held: 'To check',
-  done: 'Imported',
+  imported: 'Imported',
+  untouched: 'No change',
 };
 
 export const STANDING_TONES: Record<Standing, Tone> = {
   ready: 'info',
   held: 'progress',
-  done: 'success',
+  imported: 'success',
+  untouched: 'neutral',
 };
 
 export const STANDING_PINS: Record<Standing, MapPin['look']> = {
   ready: 'open',
   held: 'doubtful',
-  done: 'done',
+  imported: 'done',
+  untouched: 'open',
 };

@@ -1,16 +1,25 @@
 // Where each previewed row stands, and how that changes as pins are accepted and rows are saved.
 import {
-  countOf,
   type ImportOutcome,
   type ImportRow,
+  type ImportSummary,
   IMPORT_FIELD_LABELS,
 } from '@vanward/shared';
 
-export type Standing = 'held' | 'ready' | 'done';
+/** `untouched` is a row that changes nothing: it matches its task, or that task has started. */
+export type Standing = 'held' | 'ready' | 'imported' | 'untouched';
 
-export function standingOf({ problems, action }: ImportRow): Standing {
+export type ReviewRow = ImportRow & { standing: Standing };
+
+export function standingOf(
+  { problems, action, task }: ImportRow,
+  savedIds: ReadonlySet<string>
+): Standing {
   if (problems.length > 0) return 'held';
-  return action === 'create' || action === 'update' ? 'ready' : 'done';
+  if (action === 'create' || action === 'update') return 'ready';
+  return action === 'unchanged' && savedIds.has(task.id)
+    ? 'imported'
+    : 'untouched';
 }
 
 export const onlyPinInDoubt = ({ problems }: ImportRow) =>
@@ -60,21 +69,18 @@ export function afterSaving(sent: ImportRow[], { refused }: ImportOutcome) {
   });
 }
 
-export function outcomeWords({
-  created,
-  updated,
-  skipped,
-  refused,
-}: ImportOutcome) {
-  const parts = [
-    created && `${countOf(created, 'task')} added`,
-    updated && `${countOf(updated, 'task')} updated`,
-    skipped && `${countOf(skipped, 'task')} already started`,
-    refused.length && `${countOf(refused.length, 'row')} held back`,
-  ];
-  return (
-    parts.filter(Boolean).join(', ') || 'These tasks were already imported'
-  );
+/** What importing these rows would do to each day. */
+export function countByDay(rows: ImportRow[]) {
+  const days = new Map<string, ImportSummary['days'][number]>();
+  for (const {
+    task: { date = '' },
+    action,
+  } of rows) {
+    const day = days.get(date) ?? { date, created: 0, updated: 0 };
+    day[action === 'create' ? 'created' : 'updated']++;
+    days.set(date, day);
+  }
+  return [...days.values()].sort((a, b) => a.date.localeCompare(b.date));
 }
 
 /** The day with the most imported work, which is the one to plan. */

@@ -2,10 +2,12 @@
 import {
   importApi,
   type ImportChoices,
+  type ImportColumns,
   type ImportedRow,
   type ImportFix,
   type ImportPreview,
   type ImportRow,
+  type ImportSummary,
 } from '@vanward/shared';
 import { useMemo, useRef, useState } from 'react';
 import { v4 as newId } from 'uuid';
@@ -17,6 +19,7 @@ import {
   standingOf,
   withAcceptedPins,
   withRows,
+  type ReviewRow,
   type Standing,
 } from './rowStanding';
 import { LONG_CALL, usePreviewCall, type SheetSource } from './usePreviewCall';
@@ -26,24 +29,44 @@ interface Session {
   choices: ImportChoices;
   preview: ImportPreview;
   acceptedPins: ReadonlySet<string>;
+  /** The tasks that this import has saved so far, and what that came to. */
+  savedIds: ReadonlySet<string>;
+  summary?: ImportSummary;
 }
 
 function groupRows(session?: Session) {
-  const groups: Record<Standing, ImportRow[]> = {
+  const groups: Record<Standing, ReviewRow[]> = {
     held: [],
     ready: [],
-    done: [],
+    imported: [],
+    untouched: [],
   };
-  const rows = session
-    ? withAcceptedPins(session.preview.rows, session.acceptedPins)
-    : [];
-  for (const row of rows) groups[standingOf(row)].push(row);
+  if (!session) return groups;
+  for (const row of withAcceptedPins(
+    session.preview.rows,
+    session.acceptedPins
+  )) {
+    const standing = standingOf(row, session.savedIds);
+    groups[standing].push({ ...row, standing });
+  }
   return groups;
+}
+
+/** The columns that the dispatcher confirmed, to be remembered for these headings. */
+function layoutOf({ preview: { layoutKey: key, columns }, choices }: Session) {
+  if (!key || !choices.columns) return undefined;
+  return {
+    key,
+    columns: choices.columns,
+    emptyColumns: columns.flatMap(({ example }, index) =>
+      example ? [] : index
+    ),
+  };
 }
 
 export function useImport(date: string) {
   const askForPreview = usePreviewCall();
-  const [send, saving] = useApiMutation(importApi.save);
+  const [send, saving] = useApiMutation(importApi.save, importApi.list);
   const [session, setSession] = useState<Session>();
   const [status, setStatus] = useState<{
     progressId?: string;
@@ -52,17 +75,14 @@ export function useImport(date: string) {
   const newestReading = useRef('');
   const groups = useMemo(() => groupRows(session), [session]);
 
-  async function read({
-    source,
-    choices,
-    acceptedPins,
-  }: Omit<Session, 'preview'>) {
+  async function read(next: Omit<Session, 'preview'>) {
+    const { source, choices } = next;
     const progressId = (newestReading.current = newId());
     setStatus({ progressId });
     try {
       const preview = await askForPreview(source, { ...choices, progressId });
       if (newestReading.current !== progressId) return;
-      setSession({ source, choices, acceptedPins, preview });
+      setSession({ ...next, preview });
       setStatus({});
     } catch (error) {
       if (newestReading.current === progressId)
@@ -87,6 +107,21 @@ export function useImport(date: string) {
     saving,
     choose: (changes: ImportChoices) =>
       read({ ...session, choices: { ...session.choices, ...changes } }),
+    chooseColumns(columns: ImportColumns) {
+      const next = { ...session, choices: { ...session.choices, columns } };
+      const isAsRead = session.preview.columns.every(
+        ({ field, question }, index) => field === columns[index] && !question
+      );
+      return isAsRead ? setSession(next) : read(next);
+    },
+    /** After Undo, the same rows make a new import, with new tasks. */
+    readAfresh: () =>
+      read({
+        ...session,
+        choices: { ...session.choices, importId: newId() },
+        savedIds: new Set(),
+        summary: undefined,
+      }),
     chooseSheet(sheet: string) {
       const { importId, date: sameDate } = session.choices;
       return read({ ...session, choices: { importId, date: sameDate, sheet } });
@@ -116,17 +151,32 @@ export function useImport(date: string) {
       return rows.flatMap(row => row.problems);
     },
     async saveReady() {
-      const { layoutKey: key, columns } = session.preview;
-      // A guess is not remembered, since it partly rests on which columns were empty this time.
-      const layout =
-        key && session.choices.columns
-          ? { key, columns: columns.map(column => column.field) }
-          : undefined;
-      const rows = groups.ready.map(
-        ({ task, assumed }) => ({ task, assumed }) as ImportedRow
-      );
-      const outcome = await send({ body: { rows, layout } }, LONG_CALL);
-      replaceRows(afterSaving(groups.ready, outcome));
+      const { source, choices } = session;
+      // Rows that match their tasks go too, so that the next import is compared with this one.
+      const sent = [
+        ...groups.ready,
+        ...groups.untouched.filter(row => row.action === 'unchanged'),
+      ];
+      const body = {
+        rows: sent.map(
+          ({ task, assumed }) => ({ task, assumed }) as ImportedRow
+        ),
+        importId: choices.importId,
+        name: 'fileName' in source ? source.fileName : 'Pasted cells',
+        layout: layoutOf(session),
+      };
+      const outcome = await send({ body }, LONG_CALL);
+      const saved = {
+        savedIds: new Set([
+          ...session.savedIds,
+          ...groups.ready.map(row => row.task.id),
+        ]),
+        summary: outcome.import,
+      };
+      setSession(now => now && { ...now, ...saved });
+      replaceRows(afterSaving(sent, outcome));
+      // Only a fresh reading shows which tasks started meanwhile.
+      if (outcome.skipped > 0) await read({ ...session, ...saved });
       return outcome;
     },
   };
@@ -139,6 +189,7 @@ export function useImport(date: string) {
         source,
         choices: { importId: newId(), date },
         acceptedPins: new Set(),
+        savedIds: new Set(),
       }),
     close() {
       newestReading.current = '';

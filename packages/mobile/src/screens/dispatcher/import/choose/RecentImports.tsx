@@ -1,0 +1,49 @@
+// The latest imports, each with what it did and its Undo.
+import { formatDateTime, importApi } from '@vanward/shared';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import { Badge, Button, Card, ListRow } from '../../../../components/ui';
+import { useApiQuery } from '../../../../hooks/server/useApiQuery';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useToday } from '../../../../hooks/useNow';
+import { daysWords } from '../importWords';
+import { useUndoImport } from '../session/useUndoImport';
+
+export default function RecentImports() {
+  const today = useToday();
+  const { timezone } = useOrganisation();
+  const undo = useUndoImport();
+  const { data } = useApiQuery(importApi.list, {});
+  if (!data?.imports.length) return null;
+  return (
+    <ScreenSection
+      title="Recent imports"
+      note="An import can be undone until one of its tasks is planned, edited or started."
+    >
+      <Card rows>
+        {data.imports.map(summary => {
+          const name = summary.name ?? 'Sent through the API';
+          return (
+            <ListRow
+              key={summary.id}
+              title={name}
+              titleLines={1}
+              detail={`Imported ${formatDateTime(summary.savedAt, timezone)}\n${daysWords(summary.days, today)}`}
+              aside={
+                summary.undone ? (
+                  <Badge label="Undone" tone="neutral" />
+                ) : (
+                  <Button
+                    variant="secondary"
+                    label="Undo"
+                    aria-label={`Undo ${name}`}
+                    onPress={() => undo(summary)}
+                  />
+                )
+              }
+            />
+          );
+        })}
+      </Card>
+    </ScreenSection>
+  );
+}

@@ -1,0 +1,114 @@
+// Before the rows: each column with examples and what it will become, the questions first.
+import { plural, type ImportColumn } from '@vanward/shared';
+import { useState } from 'react';
+import { FailureBanner } from '../../../../components/forms';
+import ScreenFrame from '../../../../components/layout/ScreenFrame';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import { AppText, Button, Card } from '../../../../components/ui';
+import FileChoices from '../FileChoices';
+import ReadingProgress from '../ReadingProgress';
+import type { Review } from '../session/useImport';
+import { firstAnswers, withAnswer } from './columnAnswers';
+import ColumnRow from './ColumnRow';
+
+interface ColumnsStepProps {
+  review: Review;
+  subtitle: string;
+  onDone: () => void;
+  onBack: () => void;
+}
+
+const GROUP_TITLES = {
+  asked: 'To answer',
+  used: 'Used',
+  notable: 'Left out, but worth a look',
+  leftOut: 'Left out',
+  empty: 'Empty',
+};
+
+function groupOf({
+  question,
+  field,
+  unused,
+  example,
+}: ImportColumn): keyof typeof GROUP_TITLES {
+  if (question) return 'asked';
+  if (field) return 'used';
+  if (unused) return 'notable';
+  return example ? 'leftOut' : 'empty';
+}
+
+export default function ColumnsStep({
+  review,
+  subtitle,
+  onDone,
+  onBack,
+}: ColumnsStepProps) {
+  const { preview, progressId, failure } = review;
+  const { columns } = preview;
+  const [answers, setAnswers] = useState(() => firstAnswers(columns));
+  const unanswered = answers.filter(answer => answer === undefined).length;
+
+  const handleContinue = async () => {
+    await review.chooseColumns(answers.map(answer => answer ?? null));
+    onDone();
+  };
+  const footer = progressId ? (
+    <ReadingProgress key={progressId} id={progressId} />
+  ) : (
+    <>
+      <FailureBanner pinned failure={failure} />
+      <Button
+        large
+        label={
+          unanswered > 0
+            ? plural(unanswered, {
+                one: '1 column needs an answer',
+                other: count => `${count} columns need an answer`,
+              })
+            : 'Use these columns'
+        }
+        disabled={unanswered > 0}
+        onPress={handleContinue}
+      />
+    </>
+  );
+  return (
+    <ScreenFrame
+      title="Check the columns"
+      subtitle={subtitle}
+      footer={footer}
+      onBack={onBack}
+    >
+      <AppText tone="neutral">
+        {preview.layoutKey
+          ? 'Once you import, sheets with these headings are read the same way.'
+          : 'This sheet has no headings, so its columns were judged by their cells.'}
+      </AppText>
+      <FileChoices review={review} />
+      {Object.entries(GROUP_TITLES).map(([group, title]) => {
+        const rows = columns.flatMap((column, index) =>
+          groupOf(column) === group ? (
+            <ColumnRow
+              key={index}
+              column={column}
+              answer={answers[index]}
+              onAnswer={field =>
+                setAnswers(withAnswer(columns, answers, index, field))
+              }
+            />
+          ) : (
+            []
+          )
+        );
+        return (
+          rows.length > 0 && (
+            <ScreenSection key={group} title={title}>
+              <Card rows>{rows}</Card>
+            </ScreenSection>
+          )
+        );
+      })}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,99 @@
+// The columns as this preview reads them: as chosen now, as remembered for these headings, or as guessed.
+import {
+  IMPORT_FIELD_LABELS,
+  isPickupField,
+  type ImportColumn,
+  type ImportColumns,
+  type ImportLayout,
+} from '@vanward/shared';
+import { quote, shorten } from '../cells/text';
+import { columnsOf, isFilled, type Column } from './column';
+import type { Table } from './findTable';
+import { guessColumns } from './guessColumns';
+import {
+  looksLikeAddress,
+  looksLikeDate,
+  looksLikeTime,
+  mostly,
+  namesHouse,
+} from './values';
+
+const EXAMPLES = 3;
+const EXAMPLE_LENGTH = 60;
+
+function questionAbout({ heading, field, doubt, values }: Column) {
+  const asked = doubt?.code === 'rival' ? doubt.field : field;
+  // A row with both addresses is its drop, so nothing hangs on the pickup's columns.
+  if (!doubt || doubt.code === 'guess' || !asked || isPickupField(asked))
+    return null;
+  const [column, label, example] = [
+    heading,
+    IMPORT_FIELD_LABELS[asked],
+    values[0] ?? '',
+  ].map(quote);
+  const messages = {
+    rival: `${column} and ${quote('heading' in doubt ? doubt.heading : '')} could both be ${label}. Choose one.`,
+    unfit:
+      /^window/.test(asked) && /^\d{5}$/.test(values[0] ?? '')
+        ? `${column} holds numbers such as ${example}. Are they seconds since midnight?`
+        : `${column} holds cells such as ${example}, which do not look like ${label}. Say what it is.`,
+    billing: `${column} is a billing address, and the sheet has no other. Is that where the driver should go?`,
+    seconds: `${column} holds numbers such as ${example}. Is that a duration in seconds?`,
+    byCells: `${column} looks like ${label}, but its heading does not say so. Is it?`,
+    newlyFilled: `${column} was empty when these columns were chosen. Is it ${label}?`,
+  };
+  return { code: doubt.code, field: asked, message: messages[doubt.code] };
+}
+
+/** What an unused column holds, if that is worth pointing out. */
+function unusedKind({
+  field,
+  values,
+  matches,
+}: Column): ImportColumn['unused'] {
+  if (field) return null;
+  if (mostly(values, looksLikeDate)) return 'dates';
+  if (mostly(values, looksLikeTime)) return 'times';
+  return mostly(values, matches.has('address') ? looksLikeAddress : namesHouse)
+    ? 'addresses'
+    : null;
+}
+
+const describe = (column: Column): ImportColumn => {
+  const examples = [...new Set(column.values)]
+    .slice(0, EXAMPLES)
+    .map(value => shorten(value, EXAMPLE_LENGTH));
+  return {
+    heading: shorten(column.heading, EXAMPLE_LENGTH),
+    example: examples[0] ?? '',
+    examples,
+    field: column.field,
+    guessed: !!column.field && !!column.doubt,
+    question: questionAbout(column),
+    unused: unusedKind(column),
+  };
+};
+
+export function settleColumns(
+  table: Table,
+  today: string,
+  chosen?: ImportColumns,
+  remembered?: Omit<ImportLayout, 'key'>
+) {
+  const columns = columnsOf(table);
+  if (!chosen) guessColumns(columns, today);
+  const given = chosen ?? remembered?.columns;
+  if (given)
+    columns.forEach((column, index) => {
+      const field = given[index] ?? null;
+      // Nobody could judge a column that was empty, so what was said of it is not held to.
+      const isNews =
+        !!column.field &&
+        column.field !== field &&
+        isFilled(column) &&
+        !!remembered?.emptyColumns.includes(index);
+      if (isNews) column.doubt = { code: 'newlyFilled' };
+      else Object.assign(column, { field, doubt: undefined });
+    });
+  return columns.map(describe);
+}

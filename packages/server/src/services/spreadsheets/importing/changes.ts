@@ -1,0 +1,73 @@
+// What a row would change on its task, as old and new.
+import { isDeepStrictEqual } from 'node:util';
+import {
+  formatDate,
+  formatWindow,
+  IMPORT_FIELD_LABELS,
+  type ImportChange,
+  type TaskFields,
+} from '@vanward/shared';
+import type { RowDigests } from '../../../db/schema';
+import { digestsOfFields, keysOf, partOf, type Part } from './digests';
+import type { Driver } from './drivers';
+
+interface Wording {
+  timezone: string;
+  drivers: Driver[];
+}
+
+const LABELS: Partial<Record<Part, string>> = {
+  ...IMPORT_FIELD_LABELS,
+  place: IMPORT_FIELD_LABELS.address,
+  driverId: IMPORT_FIELD_LABELS.driver,
+};
+
+export const changedFields = (before: TaskFields, after: TaskFields) =>
+  keysOf(before).filter(name => !isDeepStrictEqual(before[name], after[name]));
+
+function inWords(part: Part, task: TaskFields, { timezone, drivers }: Wording) {
+  if (part === 'place') return task.address;
+  if (part === 'window') return formatWindow(task, timezone);
+  if (part === 'date') return formatDate(task.date, 'ccc d LLL yyyy');
+  if (part === 'driverId')
+    return drivers.find(({ id }) => id === task.driverId)?.name ?? null;
+  const value = task[part as keyof TaskFields];
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  return String(value ?? '') || null;
+}
+
+const pinInWords = ({ lat, lng }: TaskFields) =>
+  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export function describeChanges(
+  before: TaskFields,
+  after: TaskFields,
+  lastImport: RowDigests | null | undefined,
+  wording: Wording
+): ImportChange[] {
+  const asStored = digestsOfFields(before, before.date, wording.timezone);
+  const wasEdited = (part: Part) => {
+    if (part === 'place' && (before.pinSource ?? 'manual') === 'manual')
+      return before.pinSource === 'manual';
+    // A driver that no sheet named was given by a plan or by hand.
+    if (!lastImport?.[part])
+      return part === 'driverId' && !!lastImport && !!before.driverId;
+    return lastImport[part] !== asStored[part];
+  };
+  const parts = new Set(
+    changedFields(before, after).map(name => partOf(name)!)
+  );
+  return (
+    [...parts]
+      .map(part => {
+        const isPin = part === 'place' && before.address === after.address;
+        const [from = null, to = null] = [before, after].map(task =>
+          isPin ? pinInWords(task) : inWords(part, task, wording)
+        );
+        const label = isPin ? 'Pin' : (LABELS[part] ?? part);
+        return { field: part, label, from, to, replacesEdit: wasEdited(part) };
+      })
+      // A window that only follows its task to another day reads the same.
+      .filter(({ from, to }) => from !== to)
+  );
+}

@@ -1,0 +1,163 @@
+// Joins a sheet's rows to their drivers and their stored tasks.
+import {
+  formatDate,
+  idSchema,
+  type GeocodeResult,
+  type ImportChoices,
+  type ImportPreview,
+  type TaskFields,
+} from '@vanward/shared';
+import { v5 as uuidFor } from 'uuid';
+import type { Queryable } from '../../../db/database';
+import type { RowDigests } from '../../../db/schema';
+import type { Actor } from '../../actor';
+import {
+  complain,
+  hasUnreadDay,
+  readCell,
+  setField,
+  type SheetRow,
+} from '../rows/sheetRow';
+import {
+  canMakeTask,
+  digestsOfRow,
+  keysOf,
+  partOf,
+  type Part,
+} from './digests';
+import { driverReader, type Driver } from './drivers';
+import type { KnownTask } from './importedRows';
+import { likeliestTasks, matchTasks, REFERENCE_TAKEN } from './matching';
+
+export interface LinkedRow extends SheetRow, Partial<KnownTask> {
+  /** For its task, if that is new. */
+  id: string;
+  digests: RowDigests;
+  /** What the dispatcher decided in this import, which applies whatever the last one said. */
+  decided: Set<Part>;
+  /** Fields that the sheet gives just as it did last time, and that the task therefore keeps. */
+  kept: (keyof TaskFields)[];
+  /** The places that a doubtful address may mean. */
+  matches: GeocodeResult[];
+}
+
+const fixedParts = ({ fix }: SheetRow) =>
+  new Set(
+    [...keysOf(fix?.cells ?? {}), ...keysOf(fix?.place ?? {})].flatMap(
+      name => partOf(name) ?? []
+    )
+  );
+
+/** Settles the rows whose reference is known only from another day. Gives the question that this raises. */
+async function linkAcrossDays(
+  db: Queryable,
+  orgId: string,
+  rows: LinkedRow[],
+  holders: Map<LinkedRow, KnownTask | undefined>,
+  answer: ImportChoices['knownReferences']
+) {
+  const unmatched = [...holders.keys()].filter(
+    row => !row.stored && row.fields.reference && !hasUnreadDay(row)
+  );
+  const elsewhere = await likeliestTasks(
+    db,
+    orgId,
+    unmatched.map(row => row.fields.reference!)
+  );
+  const taken = new Set(rows.map(row => row.stored?.id));
+  let question: ImportPreview['referenceQuestion'] = null;
+  for (const row of unmatched) {
+    const reference = row.fields.reference!;
+    const known = holders.get(row) ?? elsewhere.get(reference);
+    if (!known || taken.has(known.stored.id)) continue;
+    const { id, date } = known.stored;
+    taken.add(id);
+    if (!canMakeTask(row)) {
+      Object.assign(row, known);
+      continue;
+    }
+    question ??= { count: 0, reference, date };
+    question.count++;
+    if (answer === 'moved') {
+      Object.assign(row, known);
+      row.fields.date = row.day;
+      row.decided.add('date');
+    } else if (!answer)
+      complain(
+        row,
+        'reference',
+        `A task on ${formatDate(date)} has this reference. Say whether this is new work, or that task moved.`,
+        'knownReferences'
+      );
+  }
+  return question;
+}
+
+export async function linkRows(
+  db: Queryable,
+  { orgId, timezone }: Actor,
+  read: SheetRow[],
+  sheet: Pick<ImportChoices, 'knownReferences'> & {
+    idSeed: string;
+    drivers: Driver[];
+  }
+) {
+  const readDriver = driverReader(sheet.drivers);
+  const rows = read.map((row): LinkedRow => {
+    for (const each of [row, row.unfixed ?? []].flat())
+      setField(
+        each,
+        'driverId',
+        readCell(each, 'driver', readDriver),
+        'driver'
+      );
+    return {
+      ...row,
+      id:
+        (row.cells.id && idSchema.safeParse(row.cells.id).data) ||
+        uuidFor(`${sheet.idSeed}/${row.number}`, uuidFor.URL),
+      digests: digestsOfRow(row, timezone),
+      decided: fixedParts(row),
+      kept: [],
+      matches: [],
+    };
+  });
+  const matches = await matchTasks(
+    db,
+    orgId,
+    rows.map(row => ({
+      id: row.id,
+      reference: row.fields.reference,
+      day: hasUnreadDay(row) ? undefined : row.day,
+      digests: row.digests,
+    }))
+  );
+
+  const holders = new Map<LinkedRow, KnownTask | undefined>();
+  rows.forEach((row, index) => {
+    const { known, repeats, holder } = matches[index]!;
+    const first = rows[repeats ?? -1];
+    if (first)
+      complain(
+        row,
+        first.id === row.id ? 'id' : 'reference',
+        `Row ${first.number} has the same one. Change or clear it to add another task.`
+      );
+    else holders.set(Object.assign(row, known), holder);
+  });
+  const referenceQuestion = await linkAcrossDays(
+    db,
+    orgId,
+    rows,
+    holders,
+    sheet.knownReferences
+  );
+  for (const [row, holder] of holders)
+    if (
+      holder &&
+      holder.stored !== row.stored &&
+      (row.stored ?? sheet.knownReferences)
+    )
+      complain(row, 'reference', REFERENCE_TAKEN);
+  return { rows, referenceQuestion };
+}
