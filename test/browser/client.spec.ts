@@ -33,6 +33,7 @@ test('a messy spreadsheet becomes a planned day and a proof PDF', async ({
     buffer: Buffer.from(ORDERS, 'latin1'),
   });
   for (const name of [
+    'Use these columns',
     'Import 2 tasks',
     'Plan day',
     'Plan 2 tasks',

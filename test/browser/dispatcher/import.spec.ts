@@ -48,6 +48,7 @@ test('good rows are imported while the rest are fixed in place', async ({
     buffer: Buffer.from(MESSY, 'latin1'),
   });
 
+  await press(page, 'Use these columns');
   await page.getByRole('radio', { name: 'Thu 3 April' }).click();
   await press(page, 'Import 2 tasks');
   await expect(rowOf(page, 'Café Müller')).toContainText('Imported');
@@ -101,6 +102,64 @@ test('good rows are imported while the rest are fixed in place', async ({
   ]);
 });
 
+test('a doubtful column is asked about, and importing again keeps the dispatcher’s work', async ({
+  town: _,
+  dispatcherPage: page,
+  firm,
+}) => {
+  const monday = `Order #,Client,Home address,Site address,Date,Notes
+1,Ada Stone,1 York Avenue,7 Manor Street,2031-03-17,
+2,Bo Lind,1 York Avenue,Nowhere Close,2031-03-17,Ring`;
+  const tasksOn = async (from: string) =>
+    (await poll(firm.admin, { from })).tasks.sort((a, b) =>
+      a.title.localeCompare(b.title)
+    );
+  const dropAgain = async (text: string) => {
+    await press(page, 'Start over');
+    await drop(page, text);
+  };
+  await page.goto('/import');
+  await drop(page, monday);
+  await expect(
+    page.getByRole('button', { name: '2 columns need an answer' })
+  ).toBeDisabled();
+  await expectAccessible(page);
+  await page
+    .getByRole('radiogroup', { name: 'Site address' })
+    .getByRole('radio', { name: 'Address' })
+    .click();
+  await press(page, 'Use these columns');
+  await press(page, 'Check 1 row');
+  await page
+    .getByRole('combobox', { name: 'Address' })
+    .fill('18 Albert Avenue, Sampleford');
+  await press(page, 'Use this row');
+  await press(page, 'Import 2 tasks');
+  await expect(rowOf(page, 'Bo Lind')).toContainText('Imported');
+
+  const [ada] = await tasksOn('2031-03-17');
+  await firm.admin
+    .patch(`/tasks/${ada!.id}`, { version: 1, notes: 'Gate 4711' })
+    .expect(200);
+  await dropAgain(monday.replace('Ring', 'Knock'));
+  await expect(rowOf(page, 'Ada Stone')).toContainText('No change');
+  await expect(rowOf(page, 'Bo Lind')).toContainText('Notes: Ring → Knock');
+  await press(page, 'Update 1 task');
+  await expect(rowOf(page, 'Bo Lind')).toContainText('Imported');
+
+  await dropAgain(monday.replaceAll('03-17', '03-18'));
+  await page.getByRole('radio', { name: 'New work' }).click();
+  await press(page, 'Import 1 task');
+  await press(page, 'Undo');
+  await press(page, 'Undo the import');
+  await expect(rowOf(page, 'Ada Stone')).toContainText('New');
+  expect(await tasksOn('2031-03-18')).toMatchObject([{ state: 'cancelled' }]);
+  expect(await tasksOn('2031-03-17')).toMatchObject([
+    { address: '7 Manor Street', notes: 'Gate 4711' },
+    { address: expect.stringContaining('18 Albert Avenue'), notes: 'Knock' },
+  ]);
+});
+
 test('on a phone, pasted cells get their columns chosen once', async ({
   town: _,
   openAs,
@@ -117,7 +176,6 @@ test('on a phone, pasted cells get their columns chosen once', async ({
   await paste('Ada Stone');
   await expectAccessible(page);
   await press(page, 'Preview');
-  await press(page, /^Columns/);
   await press(page, 'For whom: Leave out');
   await expectAccessible(page);
   await page.getByRole('option', { name: 'Client name' }).click();
@@ -155,6 +213,7 @@ test('a dropped file is refused with its cause, or listed a screenful at a time'
       `Parcel ${index},${52.6 + (index % 70) / 2000},${-0.9 + index / 100_000}`
   );
   await drop(page, ['Title,Lat,Lng', ...rows].join('\n'));
+  await press(page, 'Use these columns');
   await expect(
     page.getByRole('button', { name: 'Import 5,000 tasks' })
   ).toBeVisible();

@@ -281,7 +281,7 @@ test.each([
   ['rival', 'Address=1 Mill Lane|Date=2031-03-05|Due date=2031-03-18'],
   ['unfit', 'Address 1=1 Mill Lane|Address 2=9 Bank St'],
   ['unfit', 'Address=Ada Stone|Name=1 Mill Lane'],
-  ['unfit', 'Address=1 Mill Lane|Service time=14:00'],
+  ['unfit', 'Address=1 Mill Lane|Service time=09:00'],
   ['unfit', 'Address=1 Mill Lane|time_window_start=39600'],
   ['billing', 'Billing address=9 Bank St|Billing city=Leeds'],
   ['seconds', 'Address=1 Mill Lane|time=300'],

@@ -178,7 +178,8 @@ export const FIELD_RULES = {
       givenName name, surname name, givenName, surname, name, buyer?, =delivery to?, =shipping to?, =sender?`,
     beside:
       'delivery shipping recipient pickup sender billing invoice client buyer contact to',
-    fits: isName,
+    fits: value => !isEmail(value) && !isPhone(value) && !namesHouse(value),
+    shownBy: most(isName),
   },
   clientPhone: {
     headings: 'phone, contact no, contact?, =no?',
@@ -195,13 +196,10 @@ export const FIELD_RULES = {
   },
   title: {
     headings:
-      'title?, task name, stop name, task?, address name, location name, company, firma, name, stop?',
+      'title, task name, stop name, task?, address name, location name, company, firma, name, stop?',
     beside: `${WORK} site shipping recipient client pickup name to`,
-    shownBy: most(
-      value =>
-        hasLetters(value) &&
-        !/^(mrs?|ms|miss|dr|herr|frau|mme|m|sra?)\.?$/i.test(value)
-    ),
+    fits: value => !/^(mrs?|ms|miss|dr|herr|frau|mme|m|sra?)\.?$/i.test(value),
+    shownBy: most(hasLetters),
   },
   notes: {
     headings: 'task description, notes, description, remarks?',

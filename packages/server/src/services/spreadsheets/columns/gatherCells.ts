@@ -48,17 +48,16 @@ function cellReader(
 
 const NO_MATCH = { tier: Number.MAX_SAFE_INTEGER, rank: 0, vague: false };
 
-/** A name is joined first name first. Other columns go by how surely their headings name the field. */
+/** A name is joined first name first. Notes go by their wording alone, and other columns by how surely their headings name the field. */
 function compareHeadings(a: string, b: string, field: RuledField) {
   const [first, second] = [readHeading(a), readHeading(b)];
   const placeInName = ({ words }: typeof first) =>
     Number(words.has('surname')) - Number(words.has('givenName'));
-  return field === 'clientName'
-    ? placeInName(first) - placeInName(second)
-    : bySureness(
-        first.matches.get(field) ?? NO_MATCH,
-        second.matches.get(field) ?? NO_MATCH
-      );
+  if (field === 'clientName') return placeInName(first) - placeInName(second);
+  const [one = NO_MATCH, other = NO_MATCH] = [first, second].map(
+    ({ matches }) => matches.get(field)
+  );
+  return field === 'notes' ? one.rank - other.rank : bySureness(one, other);
 }
 
 /** Drops a text that another column repeats, such as a first name beside the full name. */

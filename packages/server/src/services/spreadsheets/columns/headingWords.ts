@@ -6,7 +6,7 @@ export const MAX_HEADING_LENGTH = 80;
 const MAX_JOINED_TOKENS = 3;
 /** Shorter words would be found inside nearly any other. */
 const MIN_PART_LENGTH = 3;
-const SHORT_ENDINGS = ['no', 'nr', 'id', 'to'];
+const SHORT_PARTS = ['no', 'nr', 'id', 'to'];
 
 /** Remembered layouts are filed by this, so it cannot change. */
 export const headingKey = (heading: string) =>
@@ -22,16 +22,14 @@ const tokensOf = (heading: string) =>
 
 /** The words that a token is made of. German puts an s between some. */
 function splitCompound(token: string): Word[] | undefined {
-  const whole = WORDS.get(token);
-  if (
-    whole &&
-    (token.length >= MIN_PART_LENGTH || SHORT_ENDINGS.includes(token))
-  )
-    return [whole];
-  for (let at = token.length - 2; at >= MIN_PART_LENGTH; at--) {
+  for (let at = token.length; at > 1; at--) {
     const head = token.slice(0, at);
-    const word = WORDS.get(head) ?? WORDS.get(head.replace(/s$/, ''));
-    const rest = word && splitCompound(token.slice(at));
+    if (at < MIN_PART_LENGTH && !SHORT_PARTS.includes(head)) continue;
+    const isLast = at === token.length;
+    const word =
+      WORDS.get(head) ??
+      (isLast ? undefined : WORDS.get(head.replace(/s$/, '')));
+    const rest = word && (isLast ? [] : splitCompound(token.slice(at)));
     if (rest) return [word, ...rest];
   }
   return undefined;

@@ -6,6 +6,7 @@ import {
   dateIn,
   STATE_LABELS,
   sumFigures,
+  type DistanceUnit,
   type importApi,
   type ParsedInput,
 } from '@vanward/shared';
@@ -14,9 +15,11 @@ import type { Queryable } from '../../../db/database';
 import { members, tasks } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { matchesFilter } from '../../analytics/filter';
+import { readOrganisation } from '../../rows/organisationRows';
 import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { loadVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv, type CsvColumns } from './csv';
+import { figureColumns } from './exportAnalytics';
 import { inPages } from './inPages';
 
 type Range = ParsedInput<typeof importApi.exportTasks>['query'];
@@ -46,10 +49,11 @@ function windowCell(end: Date | null, date: string, timezone: string) {
     : end.toISOString();
 }
 
-const inMinutes = (seconds: number | null) =>
-  seconds && Math.round(seconds / 6) / 10;
-
-function columnsFor(timezone: string, team: Team): CsvColumns<ExportedTask> {
+function columnsFor(
+  timezone: string,
+  distanceUnit: DistanceUnit,
+  team: Team
+): CsvColumns<ExportedTask> {
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
   return {
@@ -79,9 +83,7 @@ function columnsFor(timezone: string, team: Team): CsvColumns<ExportedTask> {
     'On time': task => task.onTime,
     'Signed by': task => task.signerName,
     'Reason for failing': task => task.failReason,
-    'Drive time (min)': task => inMinutes(task.driveSeconds),
-    'Load time (min)': task => inMinutes(task.loadSeconds),
-    'Distance (m)': task => task.distanceM,
+    ...figureColumns(distanceUnit),
     [LABELS.id]: task => task.id,
   };
 }
@@ -101,6 +103,7 @@ export async function exportTasks(
   { orgId, timezone }: Actor,
   range: Range
 ) {
+  const { distanceUnit } = await readOrganisation(db, orgId);
   const team = await db
     .select({ id: members.id, name: members.name, email: members.email })
     .from(members)
@@ -118,7 +121,11 @@ export async function exportTasks(
       tasks.title
     );
   return writeCsv(
-    columnsFor(timezone, new Map(team.map(member => [member.id, member]))),
+    columnsFor(
+      timezone,
+      distanceUnit,
+      new Map(team.map(member => [member.id, member]))
+    ),
     inPages(
       listed.map(task => task.id),
       ids => loadPage(db, orgId, ids)
