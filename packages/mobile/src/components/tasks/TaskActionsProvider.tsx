@@ -2,13 +2,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { plural, type Task } from '@vanward/shared';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
-import { cancelTasks } from '../../store/board/boardThunks';
+import { cancelTasks } from '../../store/board/taskThunks';
 import { versioned } from '../../store/board/changes';
 import { selectOffline } from '../../store/connectionSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { useConfirm, useToast } from '../ui';
 import { carryTarget } from './carryWords';
 import AssignSheet from './sheets/AssignSheet';
@@ -37,11 +36,9 @@ const SHEETS = {
 export default function TaskActionsProvider({
   children,
 }: TaskActionsProviderProps) {
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
-  const attempt = useAttempt();
-  const { change, withdrawUndo } = useBoardChanges();
+  const { attempt, change, withdrawUndo } = useBoardChanges();
   const today = useToday();
   const offline = useAppSelector(selectOffline);
   const [sheet, setSheet] = useState<ReactNode>(null);
@@ -92,26 +89,25 @@ export default function TaskActionsProvider({
       destructive: true,
     });
     if (!agreed) return;
-    await attempt(async () => {
-      const refusals = await dispatch(cancelTasks(tasks));
-      toast(
-        refusals.length === 0
-          ? {
-              message: aboutTasks(tasks, {
-                one: title => `Cancelled “${title}”`,
-                other: count => `Cancelled ${count} tasks`,
-              }),
-            }
-          : {
-              message: plural(refusals.length, {
-                one: '1 task could not be cancelled',
-                other: count => `${count} tasks could not be cancelled`,
-              }),
-              detail: refusals[0],
-              tone: 'trouble',
-            }
-      );
-    });
+    const refusals = await attempt(cancelTasks(tasks));
+    if (!refusals) return;
+    toast(
+      refusals.length === 0
+        ? {
+            message: aboutTasks(tasks, {
+              one: title => `Cancelled “${title}”`,
+              other: count => `Cancelled ${count} tasks`,
+            }),
+          }
+        : {
+            message: plural(refusals.length, {
+              one: '1 task could not be cancelled',
+              other: count => `${count} tasks could not be cancelled`,
+            }),
+            detail: refusals[0],
+            tone: 'trouble',
+          }
+    );
   });
 
   const actions = useMemo(

@@ -1,59 +1,73 @@
 // Changes the board at once, then offers Undo or says why the server refused.
-import { isActive, MESSAGES, type Move, type Task } from '@vanward/shared';
+import {
+  isActive,
+  MESSAGES,
+  routeKey,
+  type Board,
+  type BoardChange,
+  type Move,
+  type Task,
+} from '@vanward/shared';
 import { useMemo } from 'react';
-import { shallowEqual, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { errorMessage } from '../../helpers/words/errorMessage';
 import { selectBoard, selectTimezone } from '../../store/board/boardSlice';
 import { changeBoard, undoChange } from '../../store/board/boardThunks';
-import {
-  orderOf,
-  versioned,
-  withChange,
-  type BoardChange,
-} from '../../store/board/changes';
+import { versioned, withChange } from '../../store/board/changes';
+import { keysChanged } from '../../store/board/routeGuards';
 import { selectOffline } from '../../store/connectionSlice';
-import { selectMembersById } from '../../store/live/liveSelectors';
-import type { AppStore, AppThunk, RootState } from '../../store/types';
+import { selectMember } from '../../store/session/sessionSlice';
+import type { AppStore, AppThunk } from '../../store/types';
 import { useOverlayActions, type Toast } from '../ui/overlays/overlayContext';
-import { nameTasks } from './taskWords';
+import { aboutTasks, underWayQuestion } from './taskWords';
 
-export type Destination = Omit<Move, 'tasks'>;
+type Destination = Omit<Move, 'tasks'>;
 
-const stays = (task: Task, { driverId, date = task.date }: Destination) =>
-  task.driverId === driverId && task.date === date;
+const SAY_WAITING_AFTER_MS = 3000;
 
-function changesNothing(state: RootState, tasks: readonly Task[], move: Move) {
-  const [first] = tasks;
-  if (!first) return true;
-  if (!tasks.every(task => stays(task, move))) return false;
-  const board = selectBoard(state);
-  const after = withChange(board, { moves: [move] }, selectTimezone(state));
-  return shallowEqual(orderOf(board, first), orderOf(after, first));
-}
+/** The started tasks that a change gives another driver or day. */
+const interruptedTasks = (before: Board, after: Board) =>
+  Object.values(before.tasks).filter(
+    task =>
+      isActive(task.state) && routeKey(task) !== routeKey(after.tasks[task.id]!)
+  );
 
-function describeMove(
-  state: RootState,
-  tasks: readonly Task[],
-  to: Destination
-) {
-  const driver = to.driverId && selectMembersById(state)[to.driverId];
-  if (!driver) return `Moved ${nameTasks(tasks)} to Unassigned`;
-  return tasks.every(task => task.driverId === driver.id)
-    ? `Moved ${nameTasks(tasks)}`
-    : `Assigned ${nameTasks(tasks)} to ${driver.name}`;
+function describeMove(board: Board, tasks: readonly Task[], to: Destination) {
+  const name = board.drivers[to.driverId ?? '']?.name;
+  if (!name) {
+    return aboutTasks(tasks, {
+      one: title => `Moved “${title}” to Unassigned`,
+      other: count => `Moved ${count} tasks to Unassigned`,
+    });
+  }
+  if (tasks.every(task => task.driverId === to.driverId)) {
+    return aboutTasks(tasks, {
+      one: title => `Moved “${title}”`,
+      other: count => `Moved ${count} tasks`,
+    });
+  }
+  return aboutTasks(tasks, {
+    one: title => `Assigned “${title}” to ${name}`,
+    other: count => `Assigned ${count} tasks to ${name}`,
+  });
 }
 
 /** The one toast that offers Undo, whichever part of the board raised it. */
 let undoOffer: Toast | undefined;
 
-/** Each function keeps its identity, never rejects, and resolves to whether the change was made. */
+/** Each function keeps its identity and never rejects. `change` and `move` resolve to whether the change was made. */
 export function useBoardChanges() {
   const store = useStore() as AppStore;
   const { toast, dismissToast, confirm } = useOverlayActions();
 
   return useMemo(() => {
+    const boardNow = () => selectBoard(store.getState());
+
     /** Resolves to null, having said why, if the work could not be done. */
-    async function attempt<Result>(work: AppThunk<Promise<Result>>) {
+    async function attempt<Result>(
+      work: AppThunk<Promise<Result>>,
+      explain = (error: unknown): Toast => ({ message: errorMessage(error) })
+    ) {
       if (selectOffline(store.getState())) {
         toast({
           message: MESSAGES.offline,
@@ -62,11 +76,22 @@ export function useBoardChanges() {
         });
         return null;
       }
+      const waiting: Toast = {
+        message: 'Waiting for the server',
+        detail: 'Your change is not confirmed yet. Keep Vanward open.',
+        tone: 'progress',
+        lasting: true,
+      };
+      const timer = setTimeout(() => toast(waiting), SAY_WAITING_AFTER_MS);
       try {
         return await store.dispatch(work);
       } catch (error) {
-        toast({ message: errorMessage(error), tone: 'trouble' });
+        const isSignedIn = !!selectMember(store.getState());
+        if (isSignedIn) toast({ ...explain(error), tone: 'trouble' });
         return null;
+      } finally {
+        clearTimeout(timer);
+        dismissToast(waiting);
       }
     }
 
@@ -74,51 +99,46 @@ export function useBoardChanges() {
       if (undoOffer) dismissToast(undoOffer);
     }
 
-    async function takeBack(id?: string) {
-      const step = await attempt(undoChange(id));
+    /** Without an id, the latest change. */
+    async function undo(undoId?: string) {
+      const step = await attempt(undoChange(undoId));
       withdrawUndo();
       if (step) toast({ message: 'Undone', detail: step.summary });
       else if (step !== null)
         toast({ message: 'Nothing to undo', tone: 'info' });
     }
 
-    async function change(made: BoardChange, message: string) {
-      const id = await attempt(changeBoard(made, message));
-      if (!id) return false;
+    async function change(wanted: BoardChange, message: string, seen?: Board) {
+      const board = boardNow();
+      const after = withChange(board, wanted, selectTimezone(store.getState()));
+      // A change that the rules refuse is still sent, so that the server says why.
+      const isRefused = after === board;
+      if (!isRefused && keysChanged(board, after).length === 0) return true;
+      const started = interruptedTasks(board, after);
+      if (started.length > 0 && !(await confirm(underWayQuestion(started))))
+        return false;
+      const made = await attempt(changeBoard(wanted, message, seen ?? board));
+      if (!made) return false;
       undoOffer = {
         message,
-        action: { label: 'Undo', onPress: () => takeBack(id) },
+        action: { label: 'Undo', onPress: () => undo(made.undoId) },
       };
       toast(undoOffer);
       return true;
     }
 
-    async function move(
+    /** `seen` is the board as it was when a drag began. */
+    const move = (
       tasks: readonly Task[],
       to: Destination,
-      message?: string
-    ) {
-      const made = { ...to, tasks: tasks.map(versioned) };
-      if (changesNothing(store.getState(), tasks, made)) return true;
-      const started = tasks.filter(
-        task => isActive(task.state) && task.driverId !== to.driverId
+      { message, seen }: { message?: string; seen?: Board } = {}
+    ) =>
+      change(
+        { moves: [{ ...to, tasks: tasks.map(versioned) }] },
+        message ?? describeMove(boardNow(), tasks, to),
+        seen
       );
-      const agreed =
-        started.length === 0 ||
-        (await confirm({
-          title: 'Move work that is under way?',
-          message: `${nameTasks(started)} will leave the driver’s phone and must be started again.`,
-          confirmLabel: 'Move',
-        }));
-      return (
-        agreed &&
-        change(
-          { moves: [made] },
-          message ?? describeMove(store.getState(), tasks, to)
-        )
-      );
-    }
 
-    return { change, move, undo: () => takeBack(), withdrawUndo };
+    return { boardNow, attempt, change, move, undo, withdrawUndo };
   }, [confirm, dismissToast, store, toast]);
 }

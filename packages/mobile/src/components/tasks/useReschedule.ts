@@ -61,7 +61,7 @@ export function useReschedule() {
       return change({ edits: [{ ...versioned(task), fields }] }, message);
     }
     const stays = driverId === task.driverId && date === task.date;
-    return stays || move([task], { driverId, date }, message);
+    return stays || move([task], { driverId, date }, { message });
   }
 
   return { describe, reschedule };

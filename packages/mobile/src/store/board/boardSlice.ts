@@ -12,30 +12,38 @@ import {
 } from '../live/liveSelectors';
 import { selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
-import { boardOf, versionsIn, withChange, type BoardChange } from './changes';
+import { boardOf } from './changes';
+import {
+  keysNamedIn,
+  withGuardedChange,
+  type GuardedChange,
+} from './routeGuards';
+import { renumber, type Undo, type Versions } from './undo';
 
 interface PendingChange {
   id: string;
-  change: BoardChange;
+  change: GuardedChange;
+  /** The tasks and routes whose versions the board shows one on, as if it were made. */
+  raisedKeys: string[];
 }
 
-/** The way back from the change with that id. */
 export interface UndoStep {
+  /** That of its change. */
   id: string;
   /** What the change did, in words. */
   summary: string;
-  reverse: BoardChange;
-  /** The tasks and routes whose versions the change raised. */
-  raisedIds: string[];
+  /** Missing until the server has answered the change. */
+  undo?: Undo;
+  /** Undo has been pressed for it. */
+  requested?: boolean;
 }
 
 interface BoardState {
+  /** In the order in which they are sent. */
   pending: PendingChange[];
   /** The latest is last. */
   undoSteps: UndoStep[];
 }
-
-export type Outcome = 'made' | 'undone' | 'refused';
 
 declare module '../types' {
   interface RootState {
@@ -47,43 +55,85 @@ declare module '../types' {
 const initialState: BoardState = { pending: [], undoSteps: [] };
 const MAX_UNDO_STEPS = 50;
 
+const without = <Item extends { id: string }>(items: Item[], id: string) =>
+  items.filter(item => item.id !== id);
+const stepWith = ({ undoSteps }: BoardState, id: string) =>
+  undoSteps.find(step => step.id === id);
+
+/** A later change that names a version which the failed one never made could match someone else's, so it is dropped too. */
+function withoutFailed(pending: PendingChange[], failedId: string) {
+  const neverMade = new Set<string>();
+  return pending.filter(({ id, change, raisedKeys }) => {
+    const fails =
+      id === failedId || keysNamedIn(change).some(key => neverMade.has(key));
+    if (fails) for (const key of raisedKeys) neverMade.add(key);
+    return !fails;
+  });
+}
+
+type About<More = unknown> = PayloadAction<{ id: string } & More>;
+
 export const boardSlice = createSlice({
   name: 'board',
   initialState,
   reducers: {
-    changeBegan(state, { payload }: PayloadAction<PendingChange>) {
-      state.pending.push(payload);
-    },
-    changeEnded(
+    changeBegan(
       state,
-      {
-        payload: { id, outcome },
-      }: PayloadAction<{ id: string; outcome: Outcome }>
+      { payload: { summary, ...pending } }: About<PendingChange & UndoStep>
     ) {
-      state.pending = state.pending.filter(pending => pending.id !== id);
-      const index = state.undoSteps.findIndex(step => step.id === id);
-      if (outcome === 'made' || index < 0) return;
-      const [step] = state.undoSteps.splice(index, 1);
-      if (outcome === 'refused') return;
-      // Doing and undoing leave a record as it was, two versions on. Anyone else's edit still makes a step stale.
-      for (const { reverse } of state.undoSteps.slice(0, index)) {
-        for (const named of versionsIn(reverse)) {
-          if (step?.raisedIds.includes(named.id)) named.version += 2;
-        }
-      }
+      state.pending.push(pending);
+      state.undoSteps.push({ id: pending.id, summary });
     },
-    undoOffered(state, { payload }: PayloadAction<UndoStep>) {
-      state.undoSteps = [...state.undoSteps, payload].slice(-MAX_UNDO_STEPS);
+    changeMade(state, { payload: { id, undo } }: About<{ undo?: Undo }>) {
+      state.pending = without(state.pending, id);
+      const step = stepWith(state, id);
+      if (step && undo) step.undo = undo;
+      else state.undoSteps = without(state.undoSteps, id);
+      state.undoSteps = state.undoSteps.slice(-MAX_UNDO_STEPS);
+    },
+    /** Also for an undo that can never succeed. */
+    changeFailed(state, { payload: { id } }: About) {
+      state.pending = withoutFailed(state.pending, id);
+      state.undoSteps = without(state.undoSteps, id);
+    },
+    undoRequested(state, { payload: { id } }: About) {
+      stepWith(state, id)!.requested = true;
+    },
+    /** It begins when its turn has come, so it is ahead of all that wait. */
+    undoBegan(state, { payload }: About<PendingChange>) {
+      state.pending.unshift(payload);
+    },
+    undoMade(
+      state,
+      { payload: { id, restored } }: About<{ restored: Versions }>
+    ) {
+      const undone = stepWith(state, id)?.undo;
+      state.pending = without(state.pending, id);
+      state.undoSteps = without(state.undoSteps, id);
+      for (const { undo } of state.undoSteps)
+        if (undo && undone) renumber(undo, undone, restored);
+    },
+    /** The server hit a passing fault, so the step stays for another try. */
+    undoPostponed(state, { payload: { id } }: About) {
+      state.pending = withoutFailed(state.pending, id);
+      const step = stepWith(state, id);
+      if (step) step.requested = false;
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
 });
 
-export const { changeBegan, changeEnded, undoOffered } = boardSlice.actions;
+export const boardActions = boardSlice.actions;
 
 const selectPending = ({ board = initialState }: RootState) => board.pending;
-export const selectUndoSteps = ({ board = initialState }: RootState) =>
-  board.undoSteps;
+export const selectIsPending = (state: RootState, id: string) =>
+  selectPending(state).some(pending => pending.id === id);
+export const selectUndoStep = (
+  { board = initialState }: RootState,
+  id: string
+) => stepWith(board, id);
+export const selectNextUndoStep = ({ board = initialState }: RootState) =>
+  board.undoSteps.findLast(step => !step.requested);
 
 const selectSavedBoard = createSelector(
   [selectTasksById, selectRoutes, selectMembersById],
@@ -97,7 +147,7 @@ export const selectBoard = createSelector(
   [selectSavedBoard, selectPending, selectTimezone],
   (saved, pending, timezone) =>
     pending.reduce(
-      (board, { change }) => withChange(board, change, timezone),
+      (board, { change }) => withGuardedChange(board, change, timezone),
       saved
     )
 );

@@ -1,177 +1,189 @@
-// Sends a dispatcher's changes. Each rejects with an `ApiError` when it is refused.
+// Sends the dispatcher's changes that can be undone. Each rejects with an `ApiError` when it is refused.
 import { nanoid } from '@reduxjs/toolkit';
 import {
-  actionApi,
-  MAX_ACTIONS,
+  MESSAGES,
   optimiseApi,
+  planApi,
   routeApi,
-  taskApi,
-  toIso,
-  type EndpointInput,
+  type Board,
+  type BoardChange,
   type Optimisation,
+  type Proposal,
   type Route,
-  type Task,
 } from '@vanward/shared';
-import { shallowEqual } from 'react-redux';
-import { v4 as uuid } from 'uuid';
-import { selectClockOffset } from '../connectionSlice';
-import { selectMembersById, selectRoutes } from '../live/liveSelectors';
+import { ApiError } from '../../services/ApiError';
+import type { Http } from '../../services/http';
 import { recordsReceived } from '../live/liveSlice';
 import { reloadRequested } from '../live/polling';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import {
+  boardActions,
   boardSlice,
-  changeBegan,
-  changeEnded,
   selectBoard,
+  selectIsPending,
+  selectNextUndoStep,
   selectTimezone,
-  selectUndoSteps,
-  undoOffered,
-  type Outcome,
+  selectUndoStep,
   type UndoStep,
 } from './boardSlice';
 import {
-  orderOf,
-  reorderTo,
-  reverseOf,
-  versionsIn,
-  withChange,
-  type BoardChange,
-} from './changes';
+  guardsFor,
+  keysChanged,
+  withGuardedChange,
+  withGuards,
+  type GuardedChange,
+} from './routeGuards';
+import { inTurn, UNTIL_ANSWERED } from './sendQueue';
+import { undoOf, versionsOf, type SavedRecords, type Undo } from './undo';
 
-const send =
-  (change: BoardChange): AppThunk =>
-  async (dispatch, _, { http }) => {
-    dispatch(recordsReceived(await http.call(routeApi.move, { body: change })));
-  };
+/** The server's answer, with the id to give to `undoChange`. */
+export type Undoable<Answer = SavedRecords> = Answer & { undoId: string };
 
-/** Changes go one at a time, since each names the versions that the one before it leaves. */
-let lastSent: Promise<unknown> = Promise.resolve();
+interface UndoableWrite<Answer> {
+  summary: string;
+  /** What the board shows at once. Where only the server knows the outcome, it holds just the route versions. */
+  change: GuardedChange;
+  send: (http: Http) => Promise<Answer>;
+  planId?: string;
+}
 
-const showAndSend =
-  (id: string, change: BoardChange, outcome: Outcome): AppThunk =>
-  async dispatch => {
-    dispatch(changeBegan({ id, change }));
-    const sent = lastSent.then(() => dispatch(send(change)));
-    lastSent = sent.then(
-      () => dispatch(changeEnded({ id, outcome })),
-      () => {
-        dispatch(changeEnded({ id, outcome: 'refused' }));
-        dispatch(reloadRequested());
-      }
-    );
-    await sent;
-  };
+function asPending(state: RootState, id: string, change: GuardedChange) {
+  const board = selectBoard(state);
+  const after = withGuardedChange(board, change, selectTimezone(state));
+  return { id, change, raisedKeys: keysChanged(board, after) };
+}
 
-/** Shows the change at once, and gives the id by which it can be undone. */
-export const changeBoard =
-  (change: BoardChange, summary: string): AppThunk<Promise<string>> =>
-  async (dispatch, getState, { slices }) => {
+const builtOnFailedChange = () =>
+  new ApiError(409, {
+    error: { code: 'stale_route', message: MESSAGES.routeChanged },
+  });
+
+/** Shows a write, sends it in its turn and keeps the way back. */
+const writeUndoably =
+  <Answer extends SavedRecords>({
+    summary,
+    change,
+    send,
+    planId,
+  }: UndoableWrite<Answer>): AppThunk<Promise<Undoable<Answer>>> =>
+  (dispatch, getState, { http, slices }) => {
     slices.add(boardSlice);
     const id = nanoid();
-    const board = selectBoard(getState());
-    const timezone = selectTimezone(getState());
-    const after = withChange(board, change, timezone);
-    const raised = [
-      ...versionsIn(change).filter(
-        task => board.tasks[task.id] !== after.tasks[task.id]
-      ),
-      ...selectRoutes(getState()).filter(
-        route => !shallowEqual(orderOf(board, route), orderOf(after, route))
-      ),
-    ];
+    const before = selectBoard(getState());
     dispatch(
-      undoOffered({
-        id,
+      boardActions.changeBegan({
+        ...asPending(getState(), id, change),
         summary,
-        reverse: reverseOf(board, change, timezone),
-        raisedIds: raised.map(record => record.id),
       })
     );
-    await dispatch(showAndSend(id, change, 'made'));
-    return id;
+    return inTurn(http, async () => {
+      try {
+        if (!selectIsPending(getState(), id)) throw builtOnFailedChange();
+        const answer = await send(http);
+        const undo = undoOf(before, answer);
+        dispatch(recordsReceived(answer));
+        dispatch(
+          boardActions.changeMade({ id, undo: undo && { ...undo, planId } })
+        );
+        return { ...answer, undoId: id };
+      } catch (error) {
+        dispatch(boardActions.changeFailed({ id }));
+        dispatch(reloadRequested());
+        throw error;
+      }
+    });
   };
 
-/** Takes back that change, or the latest. Gives its step, if there was one. */
-export const undoChange =
-  (id?: string): AppThunk<Promise<UndoStep | undefined>> =>
-  async (dispatch, getState) => {
-    // A step's versions are right only once every undo ahead of it has ended.
-    let awaited;
-    while (awaited !== lastSent) await (awaited = lastSent);
-    const steps = selectUndoSteps(getState());
-    const step = id ? steps.find(found => found.id === id) : steps.at(-1);
-    if (step) await dispatch(showAndSend(step.id, step.reverse, 'undone'));
-    return step;
+/** `seen` is the board on which the dispatcher decided, if that was a while ago, as at the start of a drag. */
+export const changeBoard =
+  (
+    wanted: BoardChange,
+    summary: string,
+    seen?: Board
+  ): AppThunk<Promise<Undoable>> =>
+  (dispatch, getState) => {
+    const change = withGuards(wanted, seen ?? selectBoard(getState()));
+    return dispatch(
+      writeUndoably({
+        summary,
+        change,
+        send: http =>
+          http.call(routeApi.move, { body: change }, UNTIL_ANSWERED),
+      })
+    );
   };
 
 export const optimiseRoute =
-  (body: Pick<Route, 'driverId' | 'date'>): AppThunk<Promise<Optimisation>> =>
-  async (dispatch, getState, { http, slices }) => {
-    await lastSent;
-    const result = await http.call(optimiseApi.optimise, { body });
-    const { route, previousSteps } = result;
-    dispatch(recordsReceived({ routes: [route] }));
-    if (!result.alreadyBest) {
-      slices.add(boardSlice);
-      dispatch(
-        undoOffered({
-          id: nanoid(),
-          summary: `Optimised ${selectMembersById(getState())[route.driverId]?.name}’s route`,
-          reverse: reorderTo(route, previousSteps),
-          raisedIds: [route.id],
-        })
-      );
-    }
-    return result;
-  };
-
-/** Gives the reason for each task that could not be cancelled. */
-export const cancelTasks =
-  (tasks: readonly Task[]): AppThunk<Promise<(string | undefined)[]>> =>
-  async (dispatch, getState, { http }) => {
-    await lastSent;
-    const at = toIso(Date.now() + selectClockOffset(getState()));
-    const unsent = tasks.map(({ id, version }) => ({
-      id: uuid(),
-      taskId: id,
-      version,
-      type: 'cancel' as const,
-      at,
-    }));
-    const refusals = [];
-    while (unsent.length > 0) {
-      const answer = await http.call(actionApi.send, {
-        body: { actions: unsent.splice(0, MAX_ACTIONS) },
-      });
-      dispatch(recordsReceived(answer));
-      refusals.push(
-        ...answer.results.filter(({ status }) => status === 'refused')
-      );
-    }
-    return refusals.map(({ message }) => message);
-  };
-
-export const reviewTask =
-  ({ id, version }: Task, reviewed: boolean): AppThunk<Promise<Task>> =>
-  async (dispatch, _, { http }) => {
-    const task = await http.call(taskApi.review, {
-      params: { id },
-      body: { version, reviewed },
-    });
-    dispatch(recordsReceived({ tasks: [task] }));
-    return task;
-  };
-
-export const retryTask =
   (
-    { id }: Task,
-    place: Omit<EndpointInput<typeof taskApi.retry>['body'], 'id'>
-  ): AppThunk =>
-  async (dispatch, _, { http }) => {
-    const task = await http.call(taskApi.retry, {
-      params: { id },
-      body: { id: uuid(), ...place },
-    });
-    dispatch(recordsReceived({ tasks: [task] }));
+    day: Pick<Route, 'driverId' | 'date'>,
+    summary: string
+  ): AppThunk<Promise<Undoable<Optimisation>>> =>
+  (dispatch, getState) => {
+    const routes = guardsFor(selectBoard(getState()), [day]);
+    async function send(http: Http) {
+      const body = { ...day, routes };
+      const result = await http.call(
+        optimiseApi.optimise,
+        { body },
+        UNTIL_ANSWERED
+      );
+      return { ...result, tasks: [], routes: [result.route] };
+    }
+    return dispatch(writeUndoably({ summary, change: { routes }, send }));
+  };
+
+export const applyPlan =
+  (plan: Proposal, summary: string): AppThunk<Promise<Undoable>> =>
+  (dispatch, getState) => {
+    const { id, date } = plan;
+    const days = plan.routes.map(({ driverId }) => ({ driverId, date }));
+    const body = { routes: guardsFor(selectBoard(getState()), days) };
+    const send = (http: Http) =>
+      http.call(planApi.apply, { params: { id }, body }, UNTIL_ANSWERED);
+    return dispatch(writeUndoably({ summary, change: body, send, planId: id }));
+  };
+
+const sendUndo = (http: Http, { planId, reverse }: Undo) =>
+  planId
+    ? http.call(
+        planApi.undo,
+        { params: { id: planId }, body: { routes: reverse.routes } },
+        UNTIL_ANSWERED
+      )
+    : http.call(routeApi.move, { body: reverse }, UNTIL_ANSWERED);
+
+const undoNow =
+  (id: string): AppThunk<Promise<UndoStep | undefined>> =>
+  async (dispatch, getState, { http }) => {
+    const step = selectUndoStep(getState(), id);
+    if (!step?.undo) return undefined;
+    dispatch(
+      boardActions.undoBegan(asPending(getState(), id, step.undo.reverse))
+    );
+    try {
+      const answer = await sendUndo(http, step.undo);
+      dispatch(recordsReceived(answer));
+      dispatch(boardActions.undoMade({ id, restored: versionsOf(answer) }));
+      return step;
+    } catch (error) {
+      const mayPass = error instanceof ApiError && error.retryable;
+      dispatch(
+        boardActions[mayPass ? 'undoPostponed' : 'changeFailed']({ id })
+      );
+      dispatch(reloadRequested());
+      throw error;
+    }
+  };
+
+/** Takes back that change, or the latest. Gives its step, if there was anything to undo. */
+export const undoChange =
+  (undoId?: string): AppThunk<Promise<UndoStep | undefined>> =>
+  async (dispatch, getState, { http }) => {
+    const step = undoId
+      ? selectUndoStep(getState(), undoId)
+      : selectNextUndoStep(getState());
+    if (!step || step.requested) return undefined;
+    dispatch(boardActions.undoRequested({ id: step.id }));
+    // The step's versions are known only once everything ahead of it has been answered.
+    return inTurn(http, () => dispatch(undoNow(step.id)));
   };

@@ -1,13 +1,11 @@
-// The board as the app holds it: how a change looks before the server answers, and what takes it back.
+// The board as the app holds it, and how a change looks before the server answers.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   applyChange,
-  changeBack,
   ChangeRefusal,
   routeKey,
   routeOn,
   taskIdsOf,
-  tasksNamedIn,
   taskStep,
   type Board,
   type BoardChange,
@@ -104,22 +102,3 @@ export function withChange(
     throw error;
   }
 }
-
-/** Every task and route version on which the change depends. */
-export const versionsIn = (change: BoardChange) => [
-  ...tasksNamedIn(change),
-  ...(change.routes ?? []).filter(route => 'id' in route),
-];
-
-/** Gives a route another order, unless it has changed since that version. */
-export const reorderTo = (route: Route, steps: RouteStep[]): BoardChange => ({
-  orders: [{ driverId: route.driverId, date: route.date, steps }],
-  routes: [versioned(route)],
-});
-
-/** The change that restores `board` once `change` has been made to it. */
-export const reverseOf = (
-  board: Board,
-  change: BoardChange,
-  timezone: string
-) => changeBack(board, withChange(board, change, timezone));

@@ -66,7 +66,12 @@ export const liveSlice = createSlice({
     rangeWanted(state, { payload }: PayloadAction<DateRange>) {
       if (!covers(state.wantedRange, payload)) state.wantedRange = payload;
     },
-    /** Shows the answer to a write without waiting for the poll. */
+    /**
+     * Shows the answer to a write without waiting for the poll. A task that is
+     * not held is left to the poll, which may already have moved it to other
+     * dates. So is a route with such a task: a route's version is held only
+     * with all of its stops.
+     */
     recordsReceived(
       state,
       {
@@ -74,17 +79,26 @@ export const liveSlice = createSlice({
       }: PayloadAction<{ tasks?: Task[]; routes?: Route[] }>
     ) {
       const held = snapshot(state);
-      if (!held.owner) return held;
+      const merged = mergeRows(
+        held.tasks,
+        tasks.filter(
+          row => row.id in held.tasks && versionsAhead(row, held.tasks) > 0
+        ),
+        byId
+      );
+      const isWhole = ({ driverId, date, taskIds }: Route) =>
+        covers(held.range, { from: date, to: date }) &&
+        taskIds.every(
+          id => merged[id]?.driverId === driverId && merged[id].date === date
+        );
       return {
         ...held,
-        tasks: mergeRows(
-          held.tasks,
-          tasks.filter(row => versionsAhead(row, held.tasks) > 0),
-          byId
-        ),
+        tasks: merged,
         routes: mergeRows(
           held.routes,
-          routes.filter(row => versionsAhead(row, held.routes) > 0),
+          routes.filter(
+            row => versionsAhead(row, held.routes) > 0 && isWhole(row)
+          ),
           byId
         ),
       };

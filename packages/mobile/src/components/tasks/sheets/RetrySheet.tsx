@@ -16,7 +16,7 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useNow, useToday } from '../../../hooks/useNow';
-import { retryTask } from '../../../store/board/boardThunks';
+import { retryTask } from '../../../store/board/taskThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectDrivers,

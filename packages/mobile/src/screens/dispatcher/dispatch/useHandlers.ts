@@ -1,7 +1,12 @@
 // Connects what happens on the board's rows to its view and to the server.
 import { useNavigation } from '@react-navigation/native';
-import { isOpen, OPTIMISE_MAX_TASKS, type Task } from '@vanward/shared';
-import { useState } from 'react';
+import {
+  isOpen,
+  OPTIMISE_MAX_TASKS,
+  type Board,
+  type Task,
+} from '@vanward/shared';
+import { useRef, useState } from 'react';
 import { useDrag } from '../../../components/drag';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import { createWatched } from '../../../helpers/watched';
@@ -19,18 +24,23 @@ export function useHandlers(
   optimise: BoardHandlers['onOptimise']
 ): BoardHandlers {
   const navigation = useNavigation<DispatcherNavigation>();
-  const { move } = useBoardChanges();
+  const { boardNow, move } = useBoardChanges();
   const { selection } = view;
   const [hovered] = useState(() => createWatched<string | null>(null));
+  // A colleague's reorder that arrives in mid-drag has not been seen, though the list shows it.
+  const boardAtPickUp = useRef<Board>(undefined);
   const drag: TaskDrag = useDrag((tasks, { driverId, beforeTaskId, gap }) =>
-    move(tasks, gap === null ? { driverId } : { driverId, beforeTaskId })
+    move(tasks, gap === null ? { driverId } : { driverId, beforeTaskId }, {
+      seen: boardAtPickUp.current,
+    })
   );
 
-  const onPickUp = useStableHandler((task: Task) =>
-    selection.tasks.includes(task)
+  const onPickUp = useStableHandler((task: Task) => {
+    boardAtPickUp.current = boardNow();
+    return selection.tasks.includes(task)
       ? selection.tasks.filter(({ state }) => isOpen(state))
-      : [task]
-  );
+      : [task];
+  });
   const onPick = useStableHandler((task: Task, mode: PickMode) => {
     if (drag.swallowsPress) return;
     const again =

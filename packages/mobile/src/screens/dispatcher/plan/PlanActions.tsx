@@ -34,7 +34,7 @@ function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
   main: Action;
   other?: Action;
 } {
-  const { step, discard, setApplied } = planning;
+  const { step, canUndo, discard, toggleApplied } = planning;
   if (step.kind === 'choosing') {
     const disabled =
       choices.taskCount === 0 || choices.request.driverIds.length === 0;
@@ -45,15 +45,11 @@ function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
       main: { label: 'Cancel', variant: 'secondary', onPress: discard },
     };
 
-  const { proposal, applied, busy, failure } = step;
-  if (applied) {
+  const { proposal, undoId, busy, failure } = step;
+  if (undoId) {
+    const undo = { label: 'Undo', icon: Undo2, busy, onPress: toggleApplied };
     return {
-      other: {
-        label: 'Undo',
-        icon: Undo2,
-        busy,
-        onPress: () => setApplied(false),
-      },
+      other: canUndo ? undo : undefined,
       main: { label: 'Go to Dispatch', onPress: onLeave },
     };
   }
@@ -66,7 +62,7 @@ function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
           label: proposal.changed ? 'Apply plan' : 'Nothing to change',
           disabled: !proposal.changed,
           busy,
-          onPress: () => setApplied(true),
+          onPress: toggleApplied,
         },
   };
 }
@@ -80,7 +76,7 @@ export default function PlanActions(props: PlanActionsProps) {
         <Banner pinned tone="trouble" message={errorMessage(step.failure)} />
       ) : (
         step.kind === 'preview' &&
-        step.applied && (
+        !!step.undoId && (
           <Banner pinned tone="success" message="The plan is applied" />
         )
       )}

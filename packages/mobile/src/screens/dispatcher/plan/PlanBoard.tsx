@@ -61,7 +61,7 @@ export default function PlanBoard({
           onPress={onLeave}
         />
       )}
-      {step.kind === 'preview' && !step.applied && (
+      {step.kind === 'preview' && !step.undoId && (
         <SideSwitch side={viewpoint.side} onChange={viewpoint.showSide} />
       )}
     </View>

@@ -1,5 +1,6 @@
 // The life of one plan on screen: asked for, previewed, applied and perhaps undone.
 import {
+  formatDate,
   MINUTE_MS,
   planApi,
   type PlanRequest,
@@ -9,13 +10,15 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useToast } from '../../../components/ui';
 import { useHttp } from '../../../hooks/server/useHttp';
-import { useAppDispatch } from '../../../store/hooks';
-import { recordsReceived } from '../../../store/live/liveSlice';
+import { selectUndoStep } from '../../../store/board/boardSlice';
+import { applyPlan, undoChange } from '../../../store/board/boardThunks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
 type Step = { failure?: unknown } & (
   | { kind: 'choosing' }
   | { kind: 'planning'; id: string }
-  | { kind: 'preview'; proposal: Proposal; applied: boolean; busy?: boolean }
+  // It has an `undoId` while it is applied.
+  | { kind: 'preview'; proposal: Proposal; undoId?: string; busy?: boolean }
 );
 
 const LONGEST_PLAN_MS = 15 * MINUTE_MS;
@@ -26,6 +29,10 @@ export function usePlanning(date: string) {
   const toast = useToast();
   const [step, setStep] = useState<Step>({ kind: 'choosing' });
   const running = useRef<AbortController>(null);
+  const canUndo = useAppSelector(
+    state =>
+      step.kind === 'preview' && !!selectUndoStep(state, step.undoId ?? '')
+  );
 
   /** Hanging up is what stops the server's work. */
   const discard = useCallback(() => {
@@ -46,33 +53,36 @@ export function usePlanning(date: string) {
         { signal, timeoutMs: LONGEST_PLAN_MS }
       )
       .then(
-        (proposal): Step => ({ kind: 'preview', proposal, applied: false }),
+        (proposal): Step => ({ kind: 'preview', proposal }),
         (failure: unknown): Step => ({ kind: 'choosing', failure })
       );
     if (!signal.aborted) setStep(next);
   }
 
-  async function setApplied(applied: boolean) {
+  /** Applies the plan in the preview, or undoes it once it is applied. */
+  async function toggleApplied() {
     if (step.kind !== 'preview') return;
-    const settled = { ...step, failure: undefined };
-    const params = { id: step.proposal.id };
-    setStep({ ...settled, busy: true });
-    try {
-      dispatch(
-        recordsReceived(
-          await http.call(applied ? planApi.apply : planApi.undo, {
-            params,
-            body: {},
-          })
-        )
+    const { proposal, undoId } = step;
+    const busy = { ...step, failure: undefined, busy: true };
+    const finish = (outcome: { undoId?: string; failure?: unknown }) =>
+      setStep(now =>
+        now === busy ? { kind: 'preview', proposal, ...outcome } : now
       );
-      setStep({ ...settled, applied });
-      if (!applied) toast({ message: 'The routes are back as they were' });
+    setStep(busy);
+    try {
+      if (undoId) {
+        await dispatch(undoChange(undoId));
+        toast({ message: 'The routes are back as they were' });
+        return finish({});
+      }
+      const summary = `Applied the plan for ${formatDate(proposal.date)}`;
+      const applied = await dispatch(applyPlan(proposal, summary));
+      finish({ undoId: applied.undoId });
     } catch (failure) {
-      setStep({ ...settled, failure });
+      finish({ undoId, failure });
     }
   }
 
-  return { step, start, discard, setApplied };
+  return { step, canUndo, start, discard, toggleApplied };
 }
 export type Planning = ReturnType<typeof usePlanning>;

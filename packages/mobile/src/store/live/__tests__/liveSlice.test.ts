@@ -46,3 +46,8 @@ test("the newer of a write's answer and a poll's wins, whichever comes last", ()
   expect(after(written, answer({ tasks: [task('a', 2)] })).a.version).toBe(3);
   expect(after(answer({ tasks: [task('a', 4)] }), written).a.version).toBe(4);
 });
+
+test('a late answer does not bring back a task that has since moved to other dates', () => {
+  const late = recordsReceived({ tasks: [task('b', 6)] });
+  expect(after(answer({ removedTaskIds: ['b'] }), late).b).toBeUndefined();
+});

@@ -107,7 +107,9 @@ export default function ConcernRow({
     // Its day is not on the board, and a move is made on what the board holds.
     dispatch(recordsReceived({ tasks: [task] }));
     const to = { driverId: task.driverId, date: today };
-    return move([task], to, `Moved “${shortTitle(task)}” to today`);
+    return move([task], to, {
+      message: `Moved “${shortTitle(task)}” to today`,
+    });
   }
 
   function remedyFor({ kind, task }: TaskConcern): UiAction {

@@ -5,7 +5,7 @@ import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { nameTasks } from '../../../../components/tasks/taskWords';
 import { IconButton, useToast } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
-import { reviewTask } from '../../../../store/board/boardThunks';
+import { reviewTask } from '../../../../store/board/taskThunks';
 import { useAppDispatch } from '../../../../store/hooks';
 
 interface DismissButtonProps {

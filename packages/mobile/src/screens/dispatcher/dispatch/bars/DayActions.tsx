@@ -17,7 +17,7 @@ import {
 } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
-import { selectUndoSteps } from '../../../../store/board/boardSlice';
+import { selectNextUndoStep } from '../../../../store/board/boardSlice';
 import { useAppSelector } from '../../../../store/hooks';
 import { useRoomFor } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
@@ -42,7 +42,7 @@ export default function DayActions({
   const navigation = useNavigation<DispatcherNavigation>();
   const actions = useTaskActions();
   const { undo } = useBoardChanges();
-  const lastStep = useAppSelector(selectUndoSteps).at(-1);
+  const lastStep = useAppSelector(selectNextUndoStep);
   const exportItems = useExportItems();
   const wide = useWide();
   const asButtons = useRoomFor(BUTTONS_FROM) && wide;
@@ -70,7 +70,7 @@ export default function DayActions({
       detail: lastStep?.summary,
       icon: Undo2,
       disabled: actions.offline || !lastStep,
-      onPress: undo,
+      onPress: () => undo(),
     },
     carryItem(day.tasks, actions, 'unfinished'),
     day.groups.some(group => group.driver && group.tasks.length > 0) &&

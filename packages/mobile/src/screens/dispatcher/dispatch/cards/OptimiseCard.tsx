@@ -5,7 +5,7 @@ import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import { AppText, Banner, Button } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { selectBoard } from '../../../../store/board/boardSlice';
-import { reorderTo } from '../../../../store/board/changes';
+import type { Undoable } from '../../../../store/board/boardThunks';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
 import BoardCard from './BoardCard';
@@ -17,18 +17,25 @@ import {
 } from './optimiseWords';
 
 interface OptimiseCardProps {
-  result: Optimisation;
+  result: Undoable<Optimisation>;
   onClose: () => void;
 }
 
 export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
   const { route, alreadyBest, alternative, offRoadTaskIds, estimated } = result;
   const { distanceUnit: unit } = useOrganisation();
-  const { change } = useBoardChanges();
+  const { change, undo } = useBoardChanges();
   const board = useAppSelector(selectBoard);
   const driver = useAppSelector(selectMembersById)[route.driverId];
-  const reorder = (steps: RouteStep[], message: string) =>
-    change(reorderTo(route, steps), message);
+  const reorder = (steps: RouteStep[]) =>
+    change(
+      { orders: [{ driverId: route.driverId, date: route.date, steps }] },
+      'Switched to the more punctual order'
+    );
+  const handleUndo = () => {
+    onClose();
+    return undo(result.undoId);
+  };
 
   return (
     <BoardCard
@@ -53,8 +60,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
           detail="A longer order misses fewer windows."
           action={{
             label: 'Use it',
-            onPress: () =>
-              reorder(alternative.steps, 'Switched to the more punctual order'),
+            onPress: () => reorder(alternative.steps),
           }}
         />
       )}
@@ -70,9 +76,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
           variant="secondary"
           icon={Undo2}
           label="Undo"
-          onPress={() =>
-            reorder(result.previousSteps, 'Restored the earlier order')
-          }
+          onPress={handleUndo}
         />
       )}
     </BoardCard>

@@ -2,18 +2,25 @@
 import { MESSAGES, type Optimisation } from '@vanward/shared';
 import { useState } from 'react';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
-import { useToast } from '../../../../components/ui';
-import { errorMessage } from '../../../../helpers/words/errorMessage';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
-import { optimiseRoute } from '../../../../store/board/boardThunks';
-import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
+import { ApiError } from '../../../../services/ApiError';
+import {
+  optimiseRoute,
+  type Undoable,
+} from '../../../../store/board/boardThunks';
+import { useAppSelector } from '../../../../store/hooks';
 import { selectRoutes } from '../../../../store/live/liveSelectors';
 
+function explain(error: unknown) {
+  const refusal = error instanceof ApiError ? error : undefined;
+  if (refusal?.code === 'task_count') return refusal.message;
+  if (refusal?.code === 'stale_route') return MESSAGES.routeChanged;
+  return 'The order stays as it was.';
+}
+
 export function useOptimise(date: string) {
-  const dispatch = useAppDispatch();
-  const toast = useToast();
-  const { withdrawUndo } = useBoardChanges();
-  const [result, setResult] = useState<Optimisation | null>(null);
+  const { attempt, boardNow, withdrawUndo } = useBoardChanges();
+  const [result, setResult] = useState<Undoable<Optimisation> | null>(null);
   const standing = useAppSelector(selectRoutes).some(
     route =>
       route.id === result?.route.id &&
@@ -25,15 +32,14 @@ export function useOptimise(date: string) {
 
   async function optimise(driverId: string) {
     setResult(null);
-    try {
-      setResult(await dispatch(optimiseRoute({ driverId, date })));
-      withdrawUndo();
-    } catch (error) {
-      const cause = errorMessage(error);
-      const detail =
-        cause === MESSAGES.notOptimised ? 'The order stays as it was.' : cause;
-      toast({ message: MESSAGES.notOptimised, detail, tone: 'trouble' });
-    }
+    const name = boardNow().drivers[driverId]?.name;
+    const optimised = await attempt(
+      optimiseRoute({ driverId, date }, `Optimised ${name}’s route`),
+      error => ({ message: MESSAGES.notOptimised, detail: explain(error) })
+    );
+    if (!optimised) return;
+    setResult(optimised);
+    withdrawUndo();
   }
 
   return {

@@ -1,0 +1,60 @@
+// The route versions that a change carries, so that the server refuses it if it would replace an order that its maker has not seen.
+import {
+  routeKey,
+  routeOn,
+  tasksNamedIn,
+  type Board,
+  type BoardChange,
+  type Route,
+  type RouteDay,
+} from '@vanward/shared';
+import { withChange } from './changes';
+
+export type RouteGuard = Pick<Route, 'driverId' | 'date' | 'version'>;
+export type GuardedChange = Omit<BoardChange, 'routes'> & {
+  routes: RouteGuard[];
+};
+
+export function guardsFor(board: Board, days: readonly RouteDay[]) {
+  const distinct = new Map(days.map(day => [routeKey(day), day]));
+  return [...distinct.values()].flatMap<RouteGuard>(({ driverId, date }) =>
+    driverId
+      ? { driverId, date, version: routeOn(board, { driverId, date }).version }
+      : []
+  );
+}
+
+/** A route that tasks join at no named place is not guarded, so two dispatchers can both give a driver work. */
+export function withGuards(change: BoardChange, seen: Board): GuardedChange {
+  const { moves = [], orders = [] } = change;
+  const taskIds = [
+    ...tasksNamedIn(change).map(task => task.id),
+    ...moves.flatMap(move => move.beforeTaskId ?? []),
+  ];
+  const tasks = taskIds.flatMap(id => seen.tasks[id] ?? []);
+  return { ...change, routes: guardsFor(seen, [...tasks, ...orders]) };
+}
+
+/** With a route at another version, the change has either arrived already or will be refused. */
+export const withGuardedChange = (
+  board: Board,
+  change: GuardedChange,
+  timezone: string
+) =>
+  change.routes.every(guard => routeOn(board, guard).version === guard.version)
+    ? withChange(board, change, timezone)
+    : board;
+
+/** The ids of the tasks and the keys of the routes whose versions a change names. */
+export const keysNamedIn = (change: GuardedChange) => [
+  ...tasksNamedIn(change).map(task => task.id),
+  ...change.routes.map(routeKey),
+];
+
+/** The same for what differs between two boards. */
+export const keysChanged = (before: Board, after: Board) =>
+  (['tasks', 'routes'] as const).flatMap(table =>
+    Object.keys(after[table]).filter(
+      key => after[table][key]?.version !== before[table][key]?.version
+    )
+  );

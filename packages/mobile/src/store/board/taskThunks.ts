@@ -1,0 +1,64 @@
+// The dispatcher's changes to tasks that Undo does not cover. Each rejects with an `ApiError` when it is refused.
+import {
+  actionApi,
+  MAX_ACTIONS,
+  taskApi,
+  toIso,
+  type EndpointInput,
+  type Task,
+} from '@vanward/shared';
+import { v4 as uuid } from 'uuid';
+import { selectClockOffset } from '../connectionSlice';
+import { recordsReceived } from '../live/liveSlice';
+import type { AppThunk } from '../types';
+import { inTurn, UNTIL_ANSWERED } from './sendQueue';
+
+/** Gives the reason for each task that could not be cancelled. */
+export const cancelTasks =
+  (tasks: readonly Task[]): AppThunk<Promise<(string | undefined)[]>> =>
+  async (dispatch, getState, { http }) => {
+    const at = toIso(Date.now() + selectClockOffset(getState()));
+    const unsent = tasks.map(({ id, version }) => ({
+      id: uuid(),
+      taskId: id,
+      version,
+      type: 'cancel' as const,
+      at,
+    }));
+    const refusals = [];
+    while (unsent.length > 0) {
+      const body = { actions: unsent.splice(0, MAX_ACTIONS) };
+      const answer = await inTurn(http, () =>
+        http.call(actionApi.send, { body }, UNTIL_ANSWERED)
+      );
+      dispatch(recordsReceived(answer));
+      refusals.push(
+        ...answer.results.filter(({ status }) => status === 'refused')
+      );
+    }
+    return refusals.map(({ message }) => message);
+  };
+
+export const reviewTask =
+  ({ id, version }: Task, reviewed: boolean): AppThunk<Promise<Task>> =>
+  async (dispatch, _, { http }) => {
+    const task = await http.call(taskApi.review, {
+      params: { id },
+      body: { version, reviewed },
+    });
+    dispatch(recordsReceived({ tasks: [task] }));
+    return task;
+  };
+
+export const retryTask =
+  (
+    { id }: Task,
+    place: Omit<EndpointInput<typeof taskApi.retry>['body'], 'id'>
+  ): AppThunk =>
+  async (dispatch, _, { http }) => {
+    const task = await http.call(taskApi.retry, {
+      params: { id },
+      body: { id: uuid(), ...place },
+    });
+    dispatch(recordsReceived({ tasks: [task] }));
+  };

@@ -1,0 +1,82 @@
+// The way back from a change, worked out from the board as it was seen and from the server's answer.
+import {
+  changeBack,
+  routeKey,
+  routeOn,
+  type Board,
+  type Route,
+  type Task,
+} from '@vanward/shared';
+import type { GuardedChange } from './routeGuards';
+
+/** What the server answers a change with. */
+export interface SavedRecords {
+  tasks: Task[];
+  routes: Route[];
+}
+
+/** By a task's id or a route's key. */
+export type Versions = Record<string, number>;
+
+export interface Undo {
+  /** The server keeps the way back from a plan, and needs only the routes of `reverse`. */
+  planId?: string;
+  reverse: GuardedChange;
+  /** The versions that the change replaced. */
+  replaced: Versions;
+}
+
+export const versionsOf = ({ tasks, routes }: SavedRecords): Versions =>
+  Object.fromEntries([
+    ...tasks.map(task => [task.id, task.version] as const),
+    ...routes.map(route => [routeKey(route), route.version] as const),
+  ]);
+
+/**
+ * Undefined if nothing was changed. A record that is more than one version on
+ * holds someone else's change too. Such a route keeps its order, and such a
+ * task makes the undo stale.
+ */
+export function undoOf(seen: Board, saved: SavedRecords): Undo | undefined {
+  const after: Pick<Board, 'tasks' | 'routes'> = { tasks: {}, routes: {} };
+  const replaced: Versions = {};
+  for (const task of saved.tasks) {
+    const { version } = seen.tasks[task.id] ?? task;
+    if (task.version === version) continue;
+    after.tasks[task.id] = { ...task, version: version + 1 };
+    replaced[task.id] = task.version - 1;
+  }
+  for (const route of saved.routes) {
+    const { version } = routeOn(seen, route);
+    if (route.version <= version + 1) after.routes[routeKey(route)] = route;
+    if (route.version > version) replaced[routeKey(route)] = route.version - 1;
+  }
+
+  const { edits, orders } = changeBack(seen, after);
+  if (!edits?.length && !orders?.length) return undefined;
+  const routes = saved.routes.map(({ driverId, date, version }) => ({
+    driverId,
+    date,
+    version,
+  }));
+  return { reverse: { edits, orders, routes }, replaced };
+}
+
+/** Each version that an undo names, by its key. */
+const versionsNamedBy = ({ reverse: { edits = [], routes } }: Undo) =>
+  new Map<string, { version: number }>([
+    ...edits.map(edit => [edit.id, edit] as const),
+    ...routes.map(route => [routeKey(route), route] as const),
+  ]);
+
+/**
+ * Undoing a change brings back the records that it replaced, under new
+ * versions. This gives those versions to the earlier undos that named the old
+ * ones, in place. One that names any other version stays stale.
+ */
+export function renumber(earlier: Undo, undone: Undo, restored: Versions) {
+  for (const [key, named] of versionsNamedBy(earlier)) {
+    if (named.version === undone.replaced[key])
+      named.version = restored[key] ?? named.version;
+  }
+}

@@ -1,0 +1,165 @@
+// Holds what the dispatchers were told against every version of a task or route that the database committed.
+import { isDeepStrictEqual } from 'node:util';
+import { routeKey, taskIdsOf, toIso, type Board } from '@vanward/shared';
+import type { TestServer } from '../../../support/server';
+
+/** A write that its maker was told had been made. */
+export interface Confirmed {
+  kind: string;
+  /** From the answer, by a task's id or a route's key. */
+  versions: Record<string, number>;
+  /** What a dispatcher had on screen. */
+  screen?: Pick<Board, 'tasks' | 'routes'>;
+  undoes?: Confirmed;
+}
+
+/** A trigger, so that the log owes nothing to the code under test. */
+export const startAudit = ({ context }: TestServer) =>
+  context.db.$client.query(`do $do$ begin
+    create table audit_log (position serial, tx bigint default txid_current(), "row" jsonb);
+    create function log_row() returns trigger language plpgsql as
+      $$ begin insert into audit_log ("row") values (to_jsonb(new)); return null; end $$;
+    create trigger audit after insert or update on tasks for each row execute function log_row();
+    create trigger audit after insert or update on routes for each row execute function log_row();
+  end $do$`);
+
+const TASK_FIELDS = {
+  driverId: row => row.driver_id,
+  date: row => row.date,
+  windowStart: row => row.window_start && toIso(row.window_start),
+  windowEnd: row => row.window_end && toIso(row.window_end),
+  title: row => row.title,
+  notes: row => row.notes,
+  locked: row => row.locked,
+};
+
+function recordOf(row) {
+  const { id, version, state, date } = row;
+  if (!state) {
+    const key = routeKey({ driverId: row.driver_id, date });
+    return { key, version, order: taskIdsOf(row.steps) };
+  }
+  const fields = Object.entries(TASK_FIELDS).map(([name, read]) => [
+    name,
+    read(row),
+  ]);
+  return { key: id, version, state, ...Object.fromEntries(fields) };
+}
+
+/** Empties the log. Each commit has the records whose versions it raised, and the tasks that were waiting before it. */
+async function takeCommits({ context }: TestServer) {
+  const { rows } = await context.db.$client.query(
+    'with taken as (delete from audit_log returning *) select * from taken order by position'
+  );
+  const latest = new Map();
+  const commits = new Map();
+  for (const { tx, row } of rows) {
+    const after = recordOf(row);
+    const before = latest.get(after.key);
+    if (after.version !== before?.version) {
+      if (!commits.has(tx)) {
+        const waitingIds = [...latest.values()]
+          .filter(({ state }) => state === 'assigned')
+          .map(({ key }) => key);
+        commits.set(tx, { changes: new Map(), waitingIds });
+      }
+      const { changes } = commits.get(tx);
+      changes.set(after.key, { before, ...changes.get(after.key), after });
+    }
+    latest.set(after.key, after);
+  }
+  return [...commits.values()];
+}
+
+const among = (order: string[], ids: string[]) =>
+  order.filter(id => ids.includes(id));
+
+/** The parts of a record that a commit replaced, and that `known` had otherwise. Adding stops to a route replaces nothing. */
+function replacedUnknown({ before, after }, known, waitingIds: string[]) {
+  if (!before) return [];
+  if (before.order) {
+    const kept = isDeepStrictEqual(
+      among(after.order, before.order),
+      before.order
+    );
+    const wasKnown = isDeepStrictEqual(
+      among(known?.order ?? [], waitingIds),
+      among(before.order, waitingIds)
+    );
+    return kept || wasKnown ? [] : ['order'];
+  }
+  return Object.keys(TASK_FIELDS).filter(
+    name => after[name] !== before[name] && known?.[name] !== before[name]
+  );
+}
+
+function onScreen({ tasks, routes }: Confirmed['screen'], key: string) {
+  return routes[key] ? { order: taskIdsOf(routes[key].steps) } : tasks[key];
+}
+
+/** Stands for the write behind a commit that nobody was told of. Whatever it replaced is a fault. */
+const NEVER_CONFIRMED = {
+  kind: 'never confirmed',
+  versions: {},
+  screen: { tasks: {}, routes: {} },
+};
+
+function faultsOf(commit, write: Confirmed, commitsByWrite) {
+  if (!write.screen && !write.undoes) return [];
+  const undone = commitsByWrite.get(write.undoes)?.changes;
+  const { changes, waitingIds } = commit;
+  return [...changes].flatMap(([key, change]) => {
+    const original = undone?.get(key);
+    const known = undone ? original?.after : onScreen(write.screen, key);
+    const fault = (name: string) => (part: string) => ({
+      fault: name,
+      kind: write.kind,
+      part,
+      ...change,
+      known,
+    });
+    const backwards = { before: change.after, after: change.before };
+    return [
+      ...replacedUnknown(change, known, waitingIds).map(
+        fault('replaced unseen')
+      ),
+      ...(undone
+        ? replacedUnknown(backwards, original?.before, waitingIds)
+        : []
+      ).map(fault('not restored')),
+    ];
+  });
+}
+
+export async function findFaults(server: TestServer, confirmed: Confirmed[]) {
+  const commits = await takeCommits(server);
+  const writesByCommit = new Map();
+  const commitsByWrite = new Map();
+  const faults = [];
+  // An undo may find nothing left to change, so it takes only a commit that is nobody else's.
+  const undosLast = confirmed.toSorted(
+    (a, b) => Number(!!a.undoes) - Number(!!b.undoes)
+  );
+  for (const write of undosLast) {
+    const commit = commits.findLast(({ changes }) =>
+      Object.entries(write.versions).some(
+        ([key, version]) => changes.get(key)?.after.version === version
+      )
+    );
+    if (commit && !writesByCommit.has(commit)) {
+      writesByCommit.set(commit, write);
+      commitsByWrite.set(write, commit);
+    } else if (write.screen) {
+      faults.push({ fault: 'confirmed, but never made', kind: write.kind });
+    }
+  }
+  return faults.concat(
+    commits.flatMap(commit =>
+      faultsOf(
+        commit,
+        writesByCommit.get(commit) ?? NEVER_CONFIRMED,
+        commitsByWrite
+      )
+    )
+  );
+}

@@ -1,0 +1,205 @@
+// What a dispatcher does, each through the same store calls as its screen. Every function is one step.
+import {
+  addDays,
+  instantAt,
+  isOpen,
+  planApi,
+  taskApi,
+  type Task,
+} from '@vanward/shared';
+import { mergeEdits } from '../../../../packages/mobile/src/screens/dispatcher/editor/form/mergeEdits';
+import {
+  editedFields,
+  toValues,
+} from '../../../../packages/mobile/src/screens/dispatcher/editor/form/taskForm';
+import { boardActions } from '../../../../packages/mobile/src/store/board/boardSlice';
+import {
+  applyPlan,
+  changeBoard,
+  optimiseRoute,
+  undoChange,
+} from '../../../../packages/mobile/src/store/board/boardThunks';
+import {
+  stopsOf,
+  versioned,
+} from '../../../../packages/mobile/src/store/board/changes';
+import { cancelTasks } from '../../../../packages/mobile/src/store/board/taskThunks';
+import { versionsOf } from '../../../../packages/mobile/src/store/board/undo';
+import { recordsReceived } from '../../../../packages/mobile/src/store/live/liveSlice';
+import type { Confirmed } from './audit';
+import type { Day } from './busyDay';
+import type { Desk } from './dispatcher';
+
+export function dispatcherSteps(desk: Desk, { firm, pick, confirmed }: Day) {
+  const { dispatch, http, board } = desk;
+  const { timezone } = firm.organisation;
+  const date = firm.today();
+  const driverIds = firm.drivers.map(driver => driver.id);
+  const undoable = new Map<string, Confirmed>();
+  let held;
+  let editor;
+  let preview;
+
+  const anyTask = (fits = (task: Task) => isOpen(task.state)) =>
+    pick(Object.values(board().tasks).filter(fits));
+
+  async function record(kind: string, screen, writing) {
+    const answer = await writing;
+    const write = { kind, screen, versions: versionsOf(answer) };
+    const changesSomething = Object.entries(write.versions).some(
+      ([key, version]) =>
+        version !== (screen.tasks[key] ?? screen.routes[key])?.version
+    );
+    if (!changesSomething) return;
+    undoable.set(answer.undoId, write);
+    confirmed.push(write);
+  }
+  const change = (kind: string, wanted, seen = board()) =>
+    record(kind, seen, dispatch(changeBoard(wanted, kind, seen)));
+
+  desk.listen({
+    actionCreator: boardActions.undoMade,
+    effect({ payload: { id, restored } }) {
+      const undoes = undoable.get(id)!;
+      confirmed.push({
+        kind: `undo ${undoes.kind}`,
+        versions: restored,
+        undoes,
+      });
+    },
+  });
+
+  const pickUp = () => ({
+    seen: board(),
+    tasks: [...new Set([anyTask(), ...pick([[], [], [anyTask()]])])],
+  });
+
+  function drop({ seen, tasks }) {
+    const driverId = pick([tasks[0].driverId, null, ...driverIds]);
+    const places = stopsOf(board(), { driverId, date })
+      .filter(stop => stop.state === 'assigned')
+      .map(stop => stop.id)
+      .filter(id => !tasks.some(task => task.id === id));
+    const beforeTaskId = pick([undefined, null, ...places]);
+    const move = { tasks: tasks.map(versioned), driverId, date, beforeTaskId };
+    return change('drag', { moves: [move] }, seen);
+  }
+
+  function openEditor() {
+    const { id } = anyTask(pick([undefined, undefined, () => true]));
+    const task = desk.getState().live.tasks[id];
+    const text = `Text ${pick([...Array(1000).keys()])}`;
+    const typed = {
+      ...toValues(task, timezone),
+      [pick(['title', 'notes'])]: text,
+    };
+    return { task, typed };
+  }
+
+  async function save({ task, typed }) {
+    const params = { id: task.id };
+    const fields = editedFields(task, typed, timezone);
+    if (Object.keys(fields).length === 0) return;
+    try {
+      const body = { ...fields, version: task.version };
+      const saved = await http.call(
+        taskApi.update,
+        { params, body },
+        { retryForMs: Infinity }
+      );
+      dispatch(recordsReceived({ tasks: [saved] }));
+      confirmed.push({
+        kind: 'edit',
+        versions: { [saved.id]: saved.version },
+        screen: { tasks: { [task.id]: task }, routes: {} },
+      });
+    } catch (error) {
+      if (error.code !== 'stale') throw error;
+      const fresh = await http.call(taskApi.get, { params });
+      const [opened, theirs] = [task, fresh].map(one =>
+        toValues(one, timezone)
+      );
+      const merged = mergeEdits(
+        { opened, typed, theirs },
+        !isOpen(fresh.state)
+      );
+      editor = { task: fresh, typed: merged.values };
+    }
+  }
+
+  return {
+    poll: desk.poll,
+    quickDrag: () => drop(pickUp()),
+
+    /** Picks up in one step, and drops in a later one. */
+    slowDrag() {
+      const dropped = held;
+      held = dropped ? undefined : pickUp();
+      return dropped && drop(dropped);
+    },
+
+    retime() {
+      const task = anyTask();
+      const hour = pick([10, 11, 13, 15]);
+      const fields = {
+        driverId: pick([task.driverId, ...driverIds]),
+        windowStart: instantAt(task.date, `${hour}:00`, timezone),
+        windowEnd: instantAt(task.date, `${hour + 2}:00`, timezone),
+      };
+      return change('retime', { edits: [{ ...versioned(task), fields }] });
+    },
+
+    lock() {
+      const task = anyTask();
+      const fields = { locked: !task.locked };
+      return change('lock', { edits: [{ ...versioned(task), fields }] });
+    },
+
+    carry() {
+      const task = anyTask();
+      const move = { tasks: [versioned(task)], driverId: task.driverId };
+      return change('carry', { moves: [{ ...move, date: addDays(date, 1) }] });
+    },
+
+    /** Opens the editor and types in one step, and saves in a later one. */
+    edit() {
+      const typedIn = editor;
+      editor = typedIn ? undefined : openEditor();
+      return typedIn && save(typedIn);
+    },
+
+    async cancel() {
+      const task = anyTask(({ state }) => isOpen(state) || state === 'failed');
+      const refusals = await dispatch(cancelTasks([task]));
+      if (refusals.length === 0)
+        confirmed.push({
+          kind: 'cancel',
+          versions: { [task.id]: task.version + 1 },
+        });
+    },
+
+    optimise() {
+      const day = { driverId: pick(driverIds), date };
+      return record(
+        'optimise',
+        board(),
+        dispatch(optimiseRoute(day, 'optimise'))
+      );
+    },
+
+    /** Previews in one step, and applies in a later one. */
+    async plan() {
+      const approved = preview;
+      preview = undefined;
+      if (approved)
+        return record('plan', board(), dispatch(applyPlan(approved, 'plan')));
+      const body = { date, driverIds, scope: pick(['open', 'unassigned']) };
+      const proposal = await http.call(planApi.propose, { body });
+      if (pick([true, false])) return void (preview = proposal);
+      await desk.poll();
+      return record('plan', board(), dispatch(applyPlan(proposal, 'plan')));
+    },
+
+    undo: () => dispatch(undoChange()),
+  };
+}
