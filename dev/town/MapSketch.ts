@@ -1,6 +1,10 @@
 // Collects made-up map objects, sharing a node wherever two of them touch.
-import type { OsmElement, Position, Tags } from '@vanward/region';
-import { writeExtract } from './writeExtract';
+import {
+  writeExtract,
+  type OsmElement,
+  type Position,
+  type Tags,
+} from '@vanward/region';
 
 type Members = Extract<OsmElement, { type: 'relation' }>['members'];
 

@@ -3,16 +3,27 @@ export { ExtractError } from './osm/ExtractError';
 export { readFeatures } from './osm/readFeatures';
 export type { OsmFeature, Position, Tags } from './osm/types';
 export { readBlocks, type OsmElement } from './osm/blocks';
+export { writeExtract } from './osm/writeExtract';
 export * from './addresses';
-export { buildRoadGraph } from './roads/buildRoadGraph';
-export { openBundledEngine } from './roads/engine/bundled';
-export { openRemoteEngine } from './roads/engine/remote';
+export {
+  buildRoadGraph,
+  MAX_INDEXED_ROADS,
+} from './roads/graph/buildRoadGraph';
 export { joinLines, lineThrough } from './roads/lines';
-export { findStranded } from './roads/reach';
-export { RoadNetwork } from './roads/RoadNetwork';
-export { emptyTable } from './roads/tables';
-export { NO_ROAD } from './roads/types';
-export type { RoadLeg, TableOptions, TravelTable, Trip } from './roads/types';
+export { emptyTable, findStranded } from './roads/tables';
+export { DAMAGED_INDEX, NO_ROAD } from './roads/types';
+export type {
+  RoadLeg,
+  RoadNetwork,
+  RoadPoint,
+  TableOptions,
+  TravelTable,
+  Trip,
+} from './roads/types';
+export { openBundledEngine } from './roads/valhalla/bundled';
+export { openRemoteEngine } from './roads/valhalla/remote';
+export { ValhallaNetwork } from './roads/valhalla/ValhallaNetwork';
+export type { RoadVehicle } from './roads/vehicles';
 export { buildTiles } from './tiles/buildTiles';
 export { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from './tiles/classify';
 export { tileFile, type TileAddress } from './tiles/TileWriter';

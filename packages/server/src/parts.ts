@@ -20,7 +20,7 @@ export async function openParts(settings: Settings): Promise<ServerParts> {
     log,
     db,
     files,
-    roads: openRoads({ db, settings }),
+    roads: openRoads({ db, log, settings }),
     clock: { now: () => new Date() },
     mail: openSmtpChannel(settings.SMTP_URL, settings.MAIL_FROM),
   };

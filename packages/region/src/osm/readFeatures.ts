@@ -13,6 +13,8 @@ export interface ReadOptions {
   wanted?: (tags: Tags) => boolean;
   /** The share of the file read, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /** Where coordinates are parked meanwhile. They take several times the room of the extract. */
+  scratchDir?: string;
 }
 
 type Relation = Extract<OsmElement, { type: 'relation' }>;
@@ -149,7 +151,8 @@ export async function* readFeatures(
   file: string,
   options: ReadOptions = {}
 ): AsyncGenerator<OsmFeature[]> {
-  const scratch = await mkdtemp(join(tmpdir(), 'vanward-extract-'));
+  const { scratchDir = tmpdir() } = options;
+  const scratch = await mkdtemp(join(scratchDir, 'vanward-extract-'));
   const stores = {
     nodes: new CoordinateStore(join(scratch, 'nodes')),
     ways: new CoordinateStore(join(scratch, 'ways')),

@@ -1,29 +1,39 @@
 // What road queries take and give.
 import type { RoadLine } from './lines';
+import type { RoadVehicle } from './vehicles';
 
 export interface RoadPoint {
   lat: number;
   lng: number;
-  /** It lies on its road, so no other is looked for. */
-  onRoad?: boolean;
+  /** It is a vehicle's position and not a door, so it may be on a motorway or a bridge. */
+  underWay?: boolean;
 }
 
-export type RoadVehicle = 'car' | 'truck' | 'bicycle';
+/** A stop further than this from any road that the vehicle may use is off the roads. */
+export const MAX_WALK_M = 500;
 
 /** Stands in a table where no road joins two points. */
 export const NO_ROAD = -1;
 
+/** The cause of the error for an index that cannot be used. Unlike a class, a cause survives the way out of a thread. */
+export const DAMAGED_INDEX = 'damaged_index';
+
 /** Row by row: the trip from point `i` to point `j` is at `i * size + j`. */
 export interface TravelTable {
   size: number;
-  seconds: Float32Array;
-  metres: Float32Array;
+  seconds: Float32Array<ArrayBuffer>;
+  metres: Float32Array<ArrayBuffer>;
 }
 
 export interface TableOptions {
   signal?: AbortSignal;
   /** The share of the work done, from 0 to 1. */
   onProgress?: (share: number) => void;
+  /**
+   * Says that the table is only for putting these stops into this path, all of them among its points.
+   * Valhalla then spares itself the other trips, and gives them as if they led by way of a stop.
+   */
+  insertion?: { stops: readonly RoadPoint[]; path: readonly RoadPoint[] };
 }
 
 export interface Trip {
@@ -33,4 +43,21 @@ export interface Trip {
 
 export interface RoadLeg extends Trip {
   line: RoadLine;
+}
+
+/** An area's roads, whether its index or Valhalla answers for them. */
+export interface RoadNetwork {
+  /** A point with no road nearby has `NO_ROAD` even for the trip to itself. */
+  table(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
+    options?: TableOptions
+  ): Promise<TravelTable>;
+  /** From each point to the next; undefined where no road joins them. */
+  legs(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle
+  ): Promise<(RoadLeg | undefined)[]>;
+  /** Lets questions under way finish. */
+  close(): void;
 }

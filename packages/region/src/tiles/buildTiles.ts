@@ -33,6 +33,7 @@ export async function buildTiles(
   const coastlines: Position[][] = [];
 
   const batches = readFeatures(extractFile, {
+    scratchDir: folder,
     onProgress: share => onProgress?.(share * READING_SHARE),
   });
   for await (const features of batches) {

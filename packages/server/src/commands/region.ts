@@ -1,16 +1,25 @@
 // `npm run region`: imports a map area, under a running server or before the first start.
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { ExtractError } from '@vanward/region';
+import { ExtractError, MAX_INDEXED_ROADS } from '@vanward/region';
 import { MultiBar } from 'cli-progress';
 import { openLog } from '../config/log';
 import { readSettings, SetupError, storageSettings } from '../config/settings';
 import { openDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { LONG_WORK_TIMEOUT_S } from '../db/pool';
+import type { RoadsBuilt } from '../services/region/buildRoads';
 import { importArea, type ImportStage } from '../services/region/importArea';
 
 const USAGE = 'Usage: npm run region -- FILE.osm.pbf [--addresses FILE.csv]';
+
+const ROAD_REMARKS: Record<RoadsBuilt, string> = {
+  indexed: 'Its roads are indexed for cars, trucks and bicycles.',
+  too_large_to_index: `It has over ${MAX_INDEXED_ROADS.toLocaleString('en')} roads, which is too many to index. Valhalla will search it instead, so Optimise and Plan day will be much slower than on a smaller extract.`,
+  none: 'The road engine does not run on this platform. Routes are straight-line estimates unless VALHALLA_URL is set.',
+};
+const OWN_SERVER_REMARK =
+  'VALHALLA_URL is set, so travel times come from that server and not from this area.';
 
 /** npm runs scripts from the project's root, wherever the command was typed. */
 const asTyped = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
@@ -57,15 +66,16 @@ function showProgress() {
 async function main(signal: AbortSignal) {
   const { file, addressFile } = readArguments();
   const settings = readSettings(storageSettings);
+  const log = openLog(settings.LOG_LEVEL);
   const db = openDatabase(
     { ...settings, DATABASE_TIMEOUT_S: LONG_WORK_TIMEOUT_S },
-    openLog(settings.LOG_LEVEL)
+    log
   );
   await migrateDatabase(db);
 
   const progress = showProgress();
-  const { addresses, hasRoads } = await importArea(
-    { db, settings },
+  const { addresses, roads } = await importArea(
+    { db, log, settings },
     file,
     progress.update,
     {
@@ -76,11 +86,7 @@ async function main(signal: AbortSignal) {
   console.log(
     `The area is in use, with ${addresses.toLocaleString('en')} addresses.`
   );
-  if (!hasRoads) {
-    console.log(
-      'The road engine does not run on this platform. Routes are straight-line estimates unless VALHALLA_URL is set.'
-    );
-  }
+  console.log(settings.VALHALLA_URL ? OWN_SERVER_REMARK : ROAD_REMARKS[roads]);
 }
 
 function explain(error: unknown, signal: AbortSignal) {

@@ -35,6 +35,12 @@ export const storageSettings = z.object({
       wanted('debug, info, warn, error or silent')
     )
     .default('info'),
+  VALHALLA_URL: z
+    .url({
+      protocol: /^https?$/,
+      ...wanted('the address of your Valhalla server'),
+    })
+    .optional(),
 });
 
 export const serverSettings = storageSettings.extend({
@@ -66,12 +72,6 @@ export const serverSettings = storageSettings.extend({
     .default('invited'),
   MAILS_PER_DAY: count(1, 10_000_000).optional(),
   PROXY_COUNT: count(0, 10).default(0),
-  VALHALLA_URL: z
-    .url({
-      protocol: /^https?$/,
-      ...wanted('the address of your Valhalla server'),
-    })
-    .optional(),
 });
 export type Settings = z.infer<typeof serverSettings>;
 

@@ -42,9 +42,10 @@ async function gather(features: FeatureBatches, spool: Spool) {
 /** Hands `save` the rows a batch at a time, with the share made so far. */
 export async function buildAddresses(
   features: FeatureBatches,
-  save: (rows: AddressRows, share: number) => Promise<void>
+  save: (rows: AddressRows, share: number) => Promise<void>,
+  scratchDir = tmpdir()
 ): Promise<AreaProfile> {
-  const folder = await mkdtemp(join(tmpdir(), 'vanward-addresses-'));
+  const folder = await mkdtemp(join(scratchDir, 'vanward-addresses-'));
   try {
     const spool = new Spool(folder);
     const { localities, neighbours, states } = await gather(features, spool);

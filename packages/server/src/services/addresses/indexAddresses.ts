@@ -36,6 +36,7 @@ interface AddressSources {
   extractFile: string;
   /** A CSV file in the OpenAddresses layout. */
   addressFile?: string;
+  scratchDir?: string;
   onProgress?: (share: number) => void;
 }
 
@@ -90,14 +91,21 @@ export async function storeAddresses(
   db: Database,
   areaId: number,
   features: FeatureBatches,
-  onProgress?: (share: number) => void
+  {
+    scratchDir,
+    onProgress,
+  }: Pick<AddressSources, 'scratchDir' | 'onProgress'> = {}
 ) {
   let houses = 0;
-  const profile = await buildAddresses(features, async (rows, share) => {
-    await saveRows(db, areaId, rows);
-    houses += rows.houses.length;
-    onProgress?.(share);
-  });
+  const profile = await buildAddresses(
+    features,
+    async (rows, share) => {
+      await saveRows(db, areaId, rows);
+      houses += rows.houses.length;
+      onProgress?.(share);
+    },
+    scratchDir
+  );
   await insertAll(db, addressProfiles, areaId, [profile]);
   // Searches would be slow until PostgreSQL got round to this by itself.
   await db.execute(sql`vacuum (analyze) ${sql.join(TABLES, sql`, `)}`);
@@ -107,18 +115,21 @@ export async function storeAddresses(
 /** Nothing is served from the rows until their area becomes the current one. */
 export function indexAddresses(
   db: Database,
-  { areaId, extractFile, addressFile, onProgress }: AddressSources
+  { areaId, extractFile, addressFile, scratchDir, onProgress }: AddressSources
 ) {
   async function* features() {
     if (addressFile) yield* readOpenAddresses(addressFile);
     yield* readFeatures(extractFile, {
       wanted: isAddressFeature,
+      scratchDir,
       onProgress: share => onProgress?.(share * READING_SHARE),
     });
   }
-  return storeAddresses(db, areaId, features(), share =>
-    onProgress?.(READING_SHARE + share * (1 - READING_SHARE))
-  );
+  return storeAddresses(db, areaId, features(), {
+    scratchDir,
+    onProgress: share =>
+      onProgress?.(READING_SHARE + share * (1 - READING_SHARE)),
+  });
 }
 
 export async function removeAddresses(db: Queryable, areaId: number) {

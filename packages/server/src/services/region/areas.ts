@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { MAX_TILE_ZOOM, MIN_TILE_ZOOM } from '@vanward/region';
 import type { MapArea } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
+import type { Log } from '../../config/log';
 import { prepared, type Database } from '../../db/database';
 import { areas } from '../../db/schema';
 import { sharedRead } from '../../db/sharedRead';
@@ -10,8 +11,12 @@ import { sharedRead } from '../../db/sharedRead';
 /** The import command has this much of a server. */
 export interface AreaStorage {
   db: Database;
+  log: Log;
   settings: { DATA_DIR: string };
 }
+
+/** An area's `format`: whether its folder has a travel-time index beside Valhalla's graph. */
+export const AreaFormat = { graphOnly: 1, indexed: 2 };
 
 export const areasFolder = ({ settings }: AreaStorage) =>
   join(settings.DATA_DIR, 'areas');
@@ -19,7 +24,7 @@ export const areasFolder = ({ settings }: AreaStorage) =>
 export const areaFolder = (
   storage: AreaStorage,
   key: string,
-  part: 'roads' | 'tiles'
+  part: 'roads' | 'index' | 'tiles' | 'scratch'
 ) => join(areasFolder(storage), key, part);
 
 const selectCurrent = prepared(db =>

@@ -1,18 +1,20 @@
 // Imports an extract beside the current area, then makes it current in one commit.
-import { rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
-import { buildRoadGraph, buildTiles, ExtractError } from '@vanward/region';
+import { buildTiles, ExtractError } from '@vanward/region';
 import { eq } from 'drizzle-orm';
 import { inTransaction, onlyRow, ownConnection } from '../../db/database';
 import { areas } from '../../db/schema';
 import { indexAddresses, removeAddresses } from '../addresses/indexAddresses';
 import {
+  AreaFormat,
   areaFolder,
   areasFolder,
   findCurrentArea,
   type AreaStorage,
 } from './areas';
+import { buildRoads } from './buildRoads';
 
 /** Long enough for address searches that began on the old area to end. */
 const HANDOVER_MS = 1000;
@@ -24,6 +26,8 @@ type Area = typeof areas.$inferSelect;
 interface ImportOptions {
   /** More addresses, as a CSV file in the OpenAddresses layout. */
   addressFile?: string;
+  /** An area with more roads is left to Valhalla's own searches. */
+  maxIndexedRoads?: number;
   signal?: AbortSignal;
 }
 
@@ -42,17 +46,22 @@ async function discard(storage: AreaStorage, area: Area) {
 }
 
 async function build(storage: AreaStorage, { id, key }: Area, job: ImportJob) {
-  const { extractFile, addressFile, signal, onProgress } = job;
+  const { extractFile, addressFile, maxIndexedRoads, signal, onProgress } = job;
   const step = (stage: ImportStage) => (share: number) => {
     signal?.throwIfAborted();
     onProgress?.(stage, share);
   };
 
-  // The road builder is another process, so it works meanwhile. Its failure is
+  const scratchDir = areaFolder(storage, key, 'scratch');
+  await mkdir(scratchDir, { recursive: true });
+
+  // Roads are built meanwhile, by another process and then a thread. Their failure is
   // looked at last, because our own reader says better what is wrong with a file.
   const roadBuilder = new AbortController();
   signal?.addEventListener('abort', () => roadBuilder.abort());
-  const roads = buildRoadGraph(extractFile, areaFolder(storage, key, 'roads'), {
+  const roads = buildRoads(storage, key, {
+    extractFile,
+    maxIndexedRoads,
     signal: roadBuilder.signal,
     onProgress: share => onProgress?.('roads', share),
   });
@@ -62,14 +71,16 @@ async function build(storage: AreaStorage, { id, key }: Area, job: ImportJob) {
       areaId: id,
       extractFile,
       addressFile,
+      scratchDir,
       onProgress: step('addresses'),
     });
+    await rm(scratchDir, { recursive: true });
     const bounds = await buildTiles(
       extractFile,
       areaFolder(storage, key, 'tiles'),
       step('map')
     );
-    return { addresses, bounds, hasRoads: await roads };
+    return { addresses, bounds, roads: await roads };
   } finally {
     roadBuilder.abort();
     await roadsSettled;
@@ -97,7 +108,13 @@ async function replaceArea(storage: AreaStorage, job: ImportJob) {
     await tx.update(areas).set({ current: false });
     await tx
       .update(areas)
-      .set({ current: true, bounds: built.bounds, hasRoads: built.hasRoads })
+      .set({
+        current: true,
+        bounds: built.bounds,
+        hasRoads: built.roads !== 'none',
+        format:
+          built.roads === 'indexed' ? AreaFormat.indexed : AreaFormat.graphOnly,
+      })
       .where(eq(areas.id, area.id));
   });
 

@@ -1,12 +1,18 @@
-// The server's roads: the current area's graph, or the operator's own Valhalla server.
+// The server's roads: the current area's index or, failing that, Valhalla, bundled or the operator's own.
 import {
+  DAMAGED_INDEX,
   openBundledEngine,
   openRemoteEngine,
-  RoadNetwork,
+  ValhallaNetwork,
 } from '@vanward/region';
 import { ApiError } from '../errors';
-import { areaFolder, findCurrentArea, type AreaStorage } from '../region/areas';
-import { measureDetours } from './detours';
+import {
+  AreaFormat,
+  areaFolder,
+  findCurrentArea,
+  type AreaStorage,
+} from '../region/areas';
+import { IndexedNetwork } from './IndexedNetwork';
 import { measureMatrix, measureRoute, type Coverage } from './measure';
 import type { Roads } from './types';
 
@@ -14,22 +20,26 @@ type RoadParts = AreaStorage & { settings: { VALHALLA_URL?: string } };
 
 function openNetwork(
   parts: RoadParts,
-  area?: { key: string; hasRoads: boolean }
+  area?: { key: string; hasRoads: boolean; format: number }
 ) {
   const { VALHALLA_URL } = parts.settings;
-  if (VALHALLA_URL) return new RoadNetwork(openRemoteEngine(VALHALLA_URL));
+  if (VALHALLA_URL) return new ValhallaNetwork(openRemoteEngine(VALHALLA_URL));
   if (!area?.hasRoads) return undefined;
-  return new RoadNetwork(
+  if (area.format === AreaFormat.indexed)
+    return new IndexedNetwork(areaFolder(parts, area.key, 'index'), parts.log);
+  return new ValhallaNetwork(
     openBundledEngine(areaFolder(parts, area.key, 'roads'))
   );
 }
 
-const failUnlessAborted = (signal?: AbortSignal) => (cause: unknown) => {
+const failUnlessAborted = (signal?: AbortSignal) => (cause: Error) => {
   signal?.throwIfAborted();
   throw new ApiError(
     502,
     'road_engine',
-    'Road distances could not be worked out. Try again in a moment.',
+    cause.cause === DAMAGED_INDEX
+      ? "The map area's road index is damaged. Ask whoever runs the server to import the area again."
+      : 'Road distances could not be worked out. Try again in a moment.',
     { cause }
   );
 };
@@ -61,10 +71,9 @@ export function openRoads(parts: RoadParts): Roads {
       measureRoute(await currentCoverage(), points, vehicle).catch(
         failUnlessAborted()
       ),
-    detours: async (stop, paths, vehicle) =>
-      measureDetours(await currentCoverage(), stop, paths, vehicle).catch(
-        failUnlessAborted()
-      ),
+    async detours() {
+      return this;
+    },
     close() {
       closed = true;
       open?.network?.close();

@@ -1,8 +1,8 @@
 // Writes map elements as an .osm.pbf file.
 import { writeFile } from 'node:fs/promises';
 import { deflateSync } from 'node:zlib';
-import type { OsmElement } from '@vanward/region';
 import { PbfWriter } from 'pbf';
+import type { OsmElement } from './blocks';
 
 const ELEMENTS_PER_BLOCK = 8000;
 const MEMBER_TYPES = { node: 0, way: 1, relation: 2 };

@@ -12,14 +12,15 @@ export const openRemoteEngine = (url: string): RoadEngine => ({
   lanes: 4,
   maxPairs: 2500,
   maxSpanM: 200_000,
-  async ask({ action, request }) {
+  async ask({ action, request }, { signal } = {}) {
+    const timeout = AbortSignal.timeout(TIMEOUT_MS);
     const response = await fetch(
       `${url.replace(/\/+$/, '')}/${PATHS[action]}`,
       {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify(request),
-        signal: AbortSignal.timeout(TIMEOUT_MS),
+        signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
       }
     );
     const body = (await response.json()) as {

@@ -1,10 +1,13 @@
 // Builds Valhalla's road graph from an extract, with the bundled tools.
 import { execFile, spawn } from 'node:child_process';
-import { mkdir, rm, stat } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
+import { ExtractError } from '../../osm/ExtractError';
+import { writeBorders } from './borders';
+import { countRoads, listTiles } from './tiles';
 
 const run = promisify(execFile);
 
@@ -21,15 +24,13 @@ const STEPS = [
   'Validate',
 ];
 
-/**
- * Levels of road keep a leg across a country quick, but a city needs none. It is better without:
- * searching backwards, as for the trips to one new stop, Valhalla misprices each turn between levels.
- */
-const LEVELS_FROM_BYTES = 50 * 1024 * 1024;
+/** A graph with more roads than this would take too much memory to index. */
+export const MAX_INDEXED_ROADS = 5_000_000;
 
 interface BuildOptions {
   signal?: AbortSignal;
   onProgress?: (share: number) => void;
+  maxIndexedRoads?: number;
 }
 
 /** The tools' folder, or nothing on a platform where they do not run. */
@@ -72,32 +73,45 @@ async function runTool(
   throw new Error(`The road builder stopped with ${outcome}: ${lastWords}`);
 }
 
-/** Gives false, and builds nothing, on a platform without the engine. */
+/** Gives nothing, and builds nothing, on a platform without the builder. */
 export async function buildRoadGraph(
   extractFile: string,
   folder: string,
-  options: BuildOptions = {}
-): Promise<boolean> {
+  { maxIndexedRoads = MAX_INDEXED_ROADS, ...options }: BuildOptions = {}
+): Promise<{ canBeIndexed: boolean } | undefined> {
   const tools = await findTools();
-  if (!tools) return false;
+  if (!tools) return undefined;
 
-  // Borders tell the builder each country's driving side and access rules.
+  const outlines = join(folder, 'borders.osm.pbf');
   const borders = join(folder, 'borders.sqlite');
-  const hasLevels = (await stat(extractFile)).size > LEVELS_FROM_BYTES;
-  const config = {
-    logging: { type: 'std_out', color: false },
-    mjolnir: {
-      tile_dir: folder,
-      admin: borders,
-      include_pedestrian: false,
-      hierarchy: hasLevels,
-      shortcuts: hasLevels,
-    },
+  const build = (tool: string, args: string[], hasLevels = false) => {
+    const config = JSON.stringify({
+      logging: { type: 'std_out', color: false },
+      mjolnir: {
+        tile_dir: folder,
+        admin: borders,
+        include_pedestrian: false,
+        hierarchy: hasLevels,
+        shortcuts: hasLevels,
+      },
+    });
+    const path = join(tools, `valhalla_build_${tool}`);
+    return runTool(path, ['--inline-config', config, ...args], options);
   };
-  const args = ['--inline-config', JSON.stringify(config), extractFile];
+
   await mkdir(folder, { recursive: true });
-  await runTool(join(tools, 'valhalla_build_admins'), args, options);
-  await runTool(join(tools, 'valhalla_build_tiles'), args, options);
-  await rm(borders, { force: true });
-  return true;
+  await writeBorders(outlines);
+  await build('admins', [outlines]);
+  await build('tiles', ['--end', 'filter', extractFile]);
+  const roadCount = countRoads(await listTiles(folder));
+  if (roadCount === 0) {
+    throw new ExtractError(
+      `${basename(extractFile)} holds no roads that a vehicle may use.`
+    );
+  }
+  // Valhalla needs levels of road to search a large graph itself. The index is made from a graph without them.
+  const canBeIndexed = roadCount <= maxIndexedRoads;
+  await build('tiles', ['--start', 'hierarchy'], !canBeIndexed);
+  await Promise.all([rm(outlines), rm(borders)]);
+  return { canBeIndexed };
 }

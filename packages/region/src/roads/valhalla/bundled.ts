@@ -42,12 +42,15 @@ class EngineProcess {
       );
   }
 
-  async ask(question: EngineQuestion) {
+  /** Nothing short of its end stops a search. */
+  async ask(question: EngineQuestion, signal?: AbortSignal) {
     this.stopAfter(PATIENCE_MINUTES[question.action]);
+    const stop = () => this.stop();
+    signal?.addEventListener('abort', stop);
     const reply = await new Promise<EngineReply>((resolve, reject) => {
       this.waiting = { resolve, reject };
       this.child.send(question);
-    });
+    }).finally(() => signal?.removeEventListener('abort', stop));
     this.waiting = undefined;
     this.stopAfter(PATIENCE_MINUTES.idle);
     return reply;
@@ -76,26 +79,27 @@ export function openBundledEngine(folder: string): RoadEngine {
       idle = idle.filter(engine => engine !== gone);
     });
 
-  async function askOf(engine: EngineProcess, question: EngineQuestion) {
-    const reply = await engine.ask(question);
-    if (closed) engine.stop();
-    else idle.push(engine);
-    return reply;
-  }
-
   /** If the process dies, a fresh one gets one more try. */
-  const ask = (question: EngineQuestion) =>
-    inAnyLane(() =>
-      askOf(idle.pop() ?? start(), question).catch(() =>
-        askOf(start(), question)
-      )
+  function ask(question: EngineQuestion, signal?: AbortSignal) {
+    async function askOf(chooseEngine: () => EngineProcess) {
+      signal?.throwIfAborted();
+      const engine = chooseEngine();
+      const reply = await engine.ask(question, signal);
+      if (closed) engine.stop();
+      else idle.push(engine);
+      return reply;
+    }
+    return inAnyLane(() =>
+      askOf(() => idle.pop() ?? start()).catch(() => askOf(start))
     );
+  }
 
   return {
     lanes,
     maxPairs: MAX_PAIRS,
     maxSpanM: MAX_SPAN_M,
-    ask: (question, bulk) => (bulk ? inBulkLane(ask, question) : ask(question)),
+    ask: (question, { bulk, signal } = {}) =>
+      bulk ? inBulkLane(ask, question, signal) : ask(question, signal),
     close() {
       closed = true;
       for (const engine of idle.splice(0)) engine.stop();

@@ -10,6 +10,12 @@ export interface EngineQuestion {
 export type EngineReply =
   { answer: unknown } | { refusal: { code?: number; message: string } };
 
+export interface AskOptions {
+  /** It never takes the last lane, which is kept for quick questions. */
+  bulk?: boolean;
+  signal?: AbortSignal;
+}
+
 export interface RoadEngine {
   /** How many questions are worth asking at once. */
   lanes: number;
@@ -17,8 +23,7 @@ export interface RoadEngine {
   maxPairs: number;
   /** How far apart the points of one question may lie. */
   maxSpanM: number;
-  /** `bulk` questions never take the last lane, which is kept for quick ones. */
-  ask(question: EngineQuestion, bulk?: boolean): Promise<EngineReply>;
+  ask(question: EngineQuestion, options?: AskOptions): Promise<EngineReply>;
   /** Lets questions under way finish. */
   close(): void;
 }

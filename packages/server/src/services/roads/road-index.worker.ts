@@ -1,0 +1,33 @@
+// The thread that holds an area's index. It takes questions side by side, so a large table holds up no small one.
+import type { MessagePort } from 'node:worker_threads';
+import type { RoadPoint, RoadVehicle } from '@vanward/region';
+import { openIndex } from '@vanward/region/openIndex';
+import { move, transferableSymbol, valueSymbol, workerData } from 'piscina';
+
+interface Question {
+  points: RoadPoint[];
+  vehicle: RoadVehicle;
+  /** Takes the progress, and stops the work by closing. */
+  watcher?: MessagePort;
+}
+
+const index = openIndex(workerData as string);
+
+export async function table({ points, vehicle, watcher }: Question) {
+  const work = new AbortController();
+  watcher?.on('close', () => work.abort());
+  const found = await (
+    await index[vehicle]()
+  ).table(points, {
+    signal: work.signal,
+    onProgress: share => watcher?.postMessage(share),
+  });
+  return move({
+    [valueSymbol]: found,
+    [transferableSymbol]: [found.seconds.buffer, found.metres.buffer],
+  });
+}
+
+export async function legs({ points, vehicle }: Question) {
+  return (await index[vehicle]()).legs(points);
+}
