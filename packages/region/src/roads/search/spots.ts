@@ -53,9 +53,8 @@ export class SpotFinder {
         if (this.roads.roadVertices[road]! < 0) continue;
         const foot = this.footOn(road, lat, lng, narrowing);
         if (foot.awayM > Math.min(radiusM, bestScore)) continue;
-        const vertices = this.verticesOn(road, foot.isOnRight);
-        const score =
-          foot.awayM + handicapM(this.roads.kerbs[vertices[0]!]!, point);
+        const { vertices, marks } = this.standOn(road, foot.isOnRight);
+        const score = foot.awayM + handicapM(marks, point);
         if (score < bestScore) [best, bestScore] = [{ foot, vertices }, score];
       }
       if (bestScore <= radiusM) break;
@@ -92,25 +91,27 @@ export class SpotFinder {
     return { road, nextCorner, share, isOnRight, awayM };
   }
 
-  private verticesOn(road: number, isOnRight: boolean) {
+  /** Where the vehicle may stand on the road, and the marks of those lanes together. */
+  private standOn(road: number, isOnRight: boolean) {
     const { roadVertices, lanes, kerbs } = this.roads;
-    const all = [];
-    for (
-      let vertex = roadVertices[road]!;
-      (lanes[vertex] ?? -1) >> 1 === road;
-      vertex++
-    )
-      all.push(vertex);
-    const isJoined = (vertex: number) => kerbs[vertex]! & Kerb.joined;
-    const hasDoorAtKerb = (vertex: number) =>
-      kerbs[vertex]! &
-      (isOnRight === (lanes[vertex] === 2 * road) ? Kerb.onRight : Kerb.onLeft);
-    // A lane is judged by its plain vertex, and chosen with all of its vertices.
-    const plain = all.filter(vertex => lanes[vertex - 1] !== lanes[vertex]);
-    const chosen = preferring(preferring(plain, isJoined), hasDoorAtKerb);
-    return all.filter(vertex =>
-      chosen.some(own => lanes[own] === lanes[vertex])
-    );
+    const vertices = [];
+    let [marks, kerbLane] = [0, -1];
+    for (let vertex = roadVertices[road]!; vertex < lanes.length; vertex++) {
+      const lane = lanes[vertex]!;
+      if (lane >> 1 !== road) break;
+      vertices.push(vertex);
+      marks |= kerbs[vertex]!;
+      const doorSide =
+        isOnRight === (lane === 2 * road) ? Kerb.onRight : Kerb.onLeft;
+      if (kerbs[vertex]! & doorSide && kerbs[vertex]! & Kerb.joined)
+        kerbLane = lane;
+    }
+    return {
+      marks,
+      vertices: vertices.filter(
+        vertex => kerbLane < 0 || lanes[vertex] === kerbLane
+      ),
+    };
   }
 
   private spotAt(
@@ -146,10 +147,4 @@ export class SpotFinder {
       vertices,
     };
   }
-}
-
-/** Those that pass, or all if none does. */
-function preferring(vertices: number[], passes: (vertex: number) => unknown) {
-  const passing = vertices.filter(passes);
-  return passing.length > 0 ? passing : vertices;
 }
