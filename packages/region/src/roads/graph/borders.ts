@@ -11,18 +11,19 @@ type Territory = (typeof borders.features)[number]['properties'];
 /** The builder lists by name who drives on the left, in spellings of its own. It knows nothing else about this one. */
 const ANY_LEFT_HAND_COUNTRY = 'Malta';
 
+/** It finds a country's access rules by name too. */
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+const OWN_NAMES: Record<string, string> = { TH: 'ประเทศไทย' };
 
 function tagsOf({ iso1A2, country, nameEn, driveSide }: Territory): Tags {
   const code = iso1A2 ?? country;
-  const name = code ? countryNames.of(code) : nameEn;
   return {
     type: 'boundary',
     boundary: 'administrative',
     admin_level: '2',
     'ISO3166-1': code,
-    name: driveSide === 'left' ? ANY_LEFT_HAND_COUNTRY : name,
-    'name:en': name,
+    name: driveSide === 'left' ? ANY_LEFT_HAND_COUNTRY : nameEn,
+    'name:en': code && (OWN_NAMES[code] ?? countryNames.of(code)),
   };
 }
 

@@ -98,7 +98,10 @@ export class ValhallaNetwork implements RoadNetwork {
       );
       const among = (some: readonly RoadPoint[]) =>
         some.flatMap(point => byKey.get(pointKey(point)) || []);
-      const [stops, path] = [among(insertion.stops), among(insertion.path)];
+      const stops = among(insertion.stops);
+      const path = among(insertion.path).filter(
+        place => !stops.includes(place)
+      );
       await this.fillAround({ stops, path, places }, vehicle, note);
     } else {
       await fillTable(this.engine, { places, vehicle }, note, options);

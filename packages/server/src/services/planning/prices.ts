@@ -18,7 +18,7 @@ import type { ServerContext } from '../../context';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { conflict, invalidField } from '../errors';
-import type { MatrixSource } from '../roads/types';
+import type { Roads } from '../roads/types';
 import { loadTask, loadTasks, requireTask, showTask } from '../rows/taskRows';
 import {
   idsOf,
@@ -39,7 +39,7 @@ const canBePriced = (day: DriverDay) =>
 
 /** The day's waiting stops, followed by those of `moved` that are new to it. */
 async function poseMove(
-  roads: MatrixSource,
+  roads: Roads,
   start: DayStart,
   moved: Task[],
   { timezone }: Moment
@@ -48,12 +48,14 @@ async function poseMove(
   const waiting = waitingTasksOf(day);
   const byId = new Map([...waiting, ...moved].map(task => [task.id, task]));
   const tasks = [...byId.values()];
-  const { problem, matrices } = await poseProblem(roads, {
-    date: day.date,
-    timezone,
-    starts: [start],
-    tasks,
-  });
+  const path = [start.place, ...waiting, day.driver.endPlace].filter(
+    point => point !== null
+  );
+  const { problem, matrices } = await poseProblem(
+    roads,
+    { date: day.date, timezone, starts: [start], tasks },
+    { insertion: { stops: moved, path } }
+  );
   return {
     driverId: day.driver.id,
     route: { problem, current: [...waiting.keys()] },

@@ -71,9 +71,6 @@ export function openRoads(parts: RoadParts): Roads {
       measureRoute(await currentCoverage(), points, vehicle).catch(
         failUnlessAborted()
       ),
-    async detours() {
-      return this;
-    },
     close() {
       closed = true;
       open?.network?.close();

@@ -1,6 +1,11 @@
 // What the server asks about travel.
-import type { TableOptions, TravelTable, Trip } from '@vanward/region';
-import type { Point, Vehicle } from '@vanward/shared';
+import type {
+  RoadPoint,
+  TableOptions,
+  TravelTable,
+  Trip,
+} from '@vanward/region';
+import type { Vehicle } from '@vanward/shared';
 
 interface Doubts {
   /** Indexes of points that are off the roads or out of reach. Their trips are straight lines. */
@@ -22,21 +27,10 @@ export interface MeasuredRoute extends Trip, Doubts {
 /** A fault of the road engine rejects with a 502, and is never estimated around. */
 export interface Roads {
   matrix(
-    points: readonly Point[],
+    points: readonly RoadPoint[],
     vehicle: Vehicle,
     options?: TableOptions
   ): Promise<TravelMatrix>;
-  route(points: readonly Point[], vehicle: Vehicle): Promise<MeasuredRoute>;
-  /**
-   * Measures just enough to find the best place for one more stop in each path. In the matrices
-   * that it then gives, of those same points, trips neither along a path nor the stop's own are 0.
-   */
-  detours(
-    stop: Point,
-    paths: Point[][],
-    vehicle: Vehicle
-  ): Promise<MatrixSource>;
+  route(points: readonly RoadPoint[], vehicle: Vehicle): Promise<MeasuredRoute>;
   close(): void;
 }
-
-export type MatrixSource = Pick<Roads, 'matrix'>;

@@ -10,7 +10,7 @@ import {
 } from '@vanward/shared';
 import type { Problem, Stop, Vehicle } from '@vanward/planner';
 import type { TableOptions } from '@vanward/region';
-import type { MatrixSource, TravelMatrix } from '../../roads/types';
+import type { Roads, TravelMatrix } from '../../roads/types';
 import type { DayStart } from '../driverDays';
 
 interface Question {
@@ -89,9 +89,9 @@ const departureFor = (
   );
 
 export async function poseProblem(
-  roads: MatrixSource,
+  roads: Roads,
   { date, timezone, starts, tasks }: Question,
-  { signal, onProgress }: TableOptions = {}
+  { onProgress, ...options }: TableOptions = {}
 ) {
   const points: Point[] = [...tasks];
   const placeOf = (point: Point | null) =>
@@ -108,7 +108,7 @@ export async function poseProblem(
   for (const [done, kind] of kinds.entries()) {
     matrices.push(
       await roads.matrix(points, kind, {
-        signal,
+        ...options,
         onProgress: share => onProgress?.((done + share) / kinds.length),
       })
     );
