@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@vanward/shared';
 import sharp from 'sharp';
 import { makeFirm } from '../../support/firm';
-import { act, readTask, tap } from '../../support/work';
+import { act, editTask, readTask, tap } from '../../support/work';
 import { chip, tray } from '../support/calendar';
 import { expect, expectAccessible, press, test } from '../support/fixtures';
 
@@ -117,6 +117,58 @@ test('work done offline shows with its own times, its flag and, once sent, its s
   await expectAccessible(page);
   await press(detail, 'Open: Signature of Ada Park');
   await expect(page.getByRole('button', { name: 'Save a copy' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a task that changed hands shows each visit and edit, and counts for both drivers', async ({
+  server,
+  openAs,
+}) => {
+  const at = (time: string) => `2030-07-01T${time}:00+01:00`;
+  server.clock.set(at('09:00'));
+  const { admin, drivers, addTask } = await makeFirm(server, { drivers: 2 });
+  const [first, second] = drivers;
+  const task = await addTask({ driverId: first.id, windowEnd: at('09:30') });
+  await act(first, tap(task, 'start', { at: at('09:00') }));
+  server.clock.set(at('09:40'));
+  const handed = await editTask(admin, task, { driverId: second.id });
+  server.clock.set(at('10:00'));
+  await act(
+    second,
+    tap(handed, 'start', { at: at('09:45') }),
+    tap(handed, 'arrive', { at: at('09:50'), lat: 52.0003, lng: -1 }),
+    tap(handed, 'complete', { at: at('09:55') })
+  );
+  await editTask(admin, task, {
+    address: '2 New Road',
+    windowEnd: at('12:00'),
+  });
+  await admin.patch(`/members/${first.id}`, { role: 'dispatcher' }).expect(200);
+
+  const page = await openAs(admin);
+  await page.goto(`/analytics?from=${task.date}&to=${task.date}`);
+  await page.getByRole('combobox', { name: 'Driver' }).click();
+  await page.getByRole('option', { name: /Van 1.*No longer a driver/ }).click();
+  const rows = page.getByRole('row', { name: /Parcel/ });
+  await expect(rows).toHaveText([/Van 1.*Not finished.*40 min/]);
+  await rows.click();
+
+  const detail = detailOn(page);
+  await expect(detail.getByRole('group', { name: /^Visit by/ })).toHaveText([
+    /Van 1.*09:00–09:40.*Not finished.*Driving 40 min/s,
+    /Van 2.*Completed.*Driving 5 min.*20 min late.*The address was 1 Test Street/s,
+  ]);
+  await expect(
+    detail.getByRole('list').last().getByRole('listitem')
+  ).toHaveText([
+    /^Created/,
+    /^En route09:00/,
+    /^Handed from Van 1 to Van 209:40By Admin$/,
+    /^En route09:45/,
+    /^Arrived.*33 m from the pin/s,
+    /^Completed/,
+    /^Edited10:00By Admin.*1 Test Street → 2 New Road.*09:30 → 12:00$/s,
+  ]);
   await expectAccessible(page);
 });
 

@@ -44,6 +44,8 @@ export const bookingColumns = () => ({
   date: date().notNull(),
   windowStart: instant(),
   windowEnd: instant(),
+  secondWindowStart: instant(),
+  secondWindowEnd: instant(),
 });
 
 /** Clients make the ids, so each is unique only within its organisation. */
@@ -54,8 +56,6 @@ export const tasks = pgTable(
     id: uuid().notNull(),
     ...bookingColumns(),
     pinSource: text({ enum: PIN_SOURCES }),
-    secondWindowStart: instant(),
-    secondWindowEnd: instant(),
     readyAt: instant(),
     durationMin: integer().notNull(),
     load: integer().notNull(),

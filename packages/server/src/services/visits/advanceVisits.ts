@@ -1,5 +1,10 @@
 // What one event does to its task's visits. Pure: docs/sync.md tells the same in words.
-import { ACTIVE_STATES, wasOnTime } from '@vanward/shared';
+import {
+  ACTIVE_STATES,
+  wasOnTime,
+  WINDOW_FIELDS,
+  windowsEnd,
+} from '@vanward/shared';
 import type { NewEvent } from '../rows/eventRows';
 import type { VisitRow } from '../rows/visitRows';
 import type { Booking } from './booking';
@@ -36,7 +41,8 @@ function withFigures(visit: VisitRow): VisitRow {
     driveSeconds: secondsBetween(startedAt, driveEndedAt),
     loadSeconds: secondsBetween(loadingAt, endedAt),
     // Putting a task back takes its Arrived back too.
-    onTime: state === 'put_back' ? null : wasOnTime(arrivedAt, visit.windowEnd),
+    onTime:
+      state === 'put_back' ? null : wasOnTime(arrivedAt, windowsEnd(visit)),
   };
 }
 
@@ -80,10 +86,12 @@ function visitContinuedBy(step: Step, visits: VisitRow[]) {
   return endedByOthers && carriedOn ? last : undefined;
 }
 
-/** A visit keeps the day on which it began, and the window that held on arrival. */
+/** A visit keeps the day on which it began, and the windows that held on arrival. */
 function bookingAfter(visit: VisitRow, { booking }: Step): Booking {
-  const { windowStart, windowEnd } = visit.arrivedAt ? visit : booking;
-  return { ...booking, date: visit.date, windowStart, windowEnd };
+  const kept = { ...booking, date: visit.date };
+  if (visit.arrivedAt)
+    for (const field of WINDOW_FIELDS) kept[field] = visit[field];
+  return kept;
 }
 
 function progressOf(visit: VisitRow, step: Step): Partial<VisitRow> {

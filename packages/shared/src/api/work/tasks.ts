@@ -157,6 +157,8 @@ const visitSchema = taskFieldsSchema
     date: true,
     windowStart: true,
     windowEnd: true,
+    secondWindowStart: true,
+    secondWindowEnd: true,
   })
   .extend(visitFactsSchema.shape);
 export type Visit = z.infer<typeof visitSchema>;

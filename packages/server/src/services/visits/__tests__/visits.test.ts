@@ -227,6 +227,25 @@ test('a window changed on the way counts, and one changed after the arrival does
   ]);
 });
 
+test('an arrival within the second window is on time', async ({
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const task = await firm.addTask({
+    driverId: ana.id,
+    windowEnd: ago(40),
+    secondWindowStart: ago(25),
+    secondWindowEnd: ago(15),
+  });
+  await act(ana, ...wholeStop(task, ago));
+  expect(await totalsOf(admin, task.date)).toMatchObject({
+    onTime: 1,
+    late: 0,
+  });
+});
+
 test('a second completion has its own proof, and the task counts once', async ({
   firm,
   admin,

@@ -20,10 +20,12 @@ const LABELS: Record<string, string> = {
   ...IMPORT_FIELD_LABELS,
   durationMin: 'Duration',
   locked: 'Locked to the driver',
+  readyAt: 'Goods ready',
 };
 
 const FORMATS: Record<string, (value: never) => string> = {
   type: (type: TaskType) => TYPE_LABELS[type],
+  priority: (priority: string) => (priority === 'urgent' ? 'Urgent' : 'Normal'),
   date: (date: string) => formatDate(date, 'ccc d LLL yyyy'),
   durationMin: (minutes: number) => formatDuration(minutes * 60),
 };
@@ -34,6 +36,12 @@ const SENTENCES: Record<string, (change: Change) => string> = {
   lng: () => 'The pin was moved',
   pinSource: () => 'The pin was moved',
   document: ({ from, to }) => (to ? `Attached ${to}` : `Removed ${from}`),
+  pickupId: ({ to }) =>
+    to ? 'Linked to a pickup' : 'No longer linked to a pickup',
+  goodsWithId: ({ to }) =>
+    to
+      ? 'Its goods stayed with the driver who picked them up'
+      : 'Its goods are with its driver',
   reviewed: ({ to }) =>
     to ? 'Dismissed from Attention' : 'Brought back to Attention',
   retriedAsId: ({ to }) =>

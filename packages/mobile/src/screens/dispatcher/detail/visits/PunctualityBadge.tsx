@@ -1,5 +1,10 @@
 // Whether a visit's driver came within the window that held then.
-import { formatDuration, toMillis, type Visit } from '@vanward/shared';
+import {
+  formatDuration,
+  secondsLate,
+  toMillis,
+  type Visit,
+} from '@vanward/shared';
 import { Badge } from '../../../../components/ui';
 
 interface PunctualityBadgeProps {
@@ -7,9 +12,9 @@ interface PunctualityBadgeProps {
 }
 
 export default function PunctualityBadge({ visit }: PunctualityBadgeProps) {
-  const { onTime, arrivedAt, windowEnd } = visit;
-  if (onTime === null || !arrivedAt || !windowEnd) return null;
+  const { onTime, arrivedAt } = visit;
+  if (onTime === null || !arrivedAt) return null;
   if (onTime) return <Badge tone="success" label="On time" />;
-  const lateS = Math.ceil((toMillis(arrivedAt) - toMillis(windowEnd)) / 1000);
+  const lateS = secondsLate(visit, toMillis(arrivedAt));
   return <Badge tone="trouble" label={`${formatDuration(lateS)} late`} />;
 }
