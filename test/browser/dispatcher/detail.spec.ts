@@ -147,7 +147,7 @@ test('a task that changed hands shows each visit and edit, and counts for both d
 
   const page = await openAs(admin);
   await page.goto(`/analytics?from=${task.date}&to=${task.date}`);
-  await page.getByRole('combobox', { name: 'Driver' }).click();
+  await press(page, 'Driver: All drivers');
   await page.getByRole('option', { name: /Van 1.*No longer a driver/ }).click();
   const rows = page.getByRole('row', { name: /Parcel/ });
   await expect(rows).toHaveText([/Van 1.*Not finished.*40 min/]);

@@ -53,6 +53,8 @@ export const showVisits = (
         driverName: names.get(row.driverId) ?? null,
         windowStart: row.windowStart?.toISOString() ?? null,
         windowEnd: row.windowEnd?.toISOString() ?? null,
+        secondWindowStart: row.secondWindowStart?.toISOString() ?? null,
+        secondWindowEnd: row.secondWindowEnd?.toISOString() ?? null,
         startedAt: row.startedAt?.toISOString() ?? null,
         arrivedAt: row.arrivedAt?.toISOString() ?? null,
         endedAt: row.endedAt?.toISOString() ?? null,
