@@ -75,7 +75,8 @@ test('a client follows their stop until the link is revoked', async ({
   await press(desk, /Copy a tracking link/);
 
   const client = await (await browser.newContext(PHONE)).newPage();
-  await client.goto(await desk.getByText('/track/').innerText());
+  // As at the end of a sentence.
+  await client.goto(`${await desk.getByText('/track/').innerText()}.`);
   await expect(client.getByText('1 stop before yours.')).toBeVisible();
   await expectAccessible(client);
   await act(driver, tap(task, 'start'));

@@ -151,6 +151,34 @@ test('dragging changes the driver, the start or the day, and schedules from the 
     .toMatchObject({ date: SUNDAY, windowStart: `${SUNDAY}T10:15:00.000Z` });
 });
 
+test('tasks from the tray land at the time that they are dropped on, and the route follows the clock', async ({
+  dispatcherPage: page,
+  firm,
+}) => {
+  await addStop(firm, 'Sofa', '12:00', '13:00', { driverId: null });
+  for (const title of ['Lamp', 'Rug', 'Vase']) await firm.addTask({ title });
+  await openTab(page, 'Calendar');
+  const day = cell(page, 'Van 1', SATURDAY);
+  async function dropAt(title: string, hour: number, window: string) {
+    await pickUp(chip(tray(page), title));
+    const { x, y } = (await day.boundingBox())!;
+    await page.mouse.move(x + 100, y + hour * HOUR_HEIGHT, { steps: 3 });
+    await page.mouse.up();
+    await expect(chip(day, title)).toContainText(window);
+  }
+  await dropAt('Sofa', 14, '14:00–15:00');
+  await dropAt('Lamp', 11, '11:00–12:00');
+  await dropAt('Rug', 12.5, '12:30–13:30');
+  await expect
+    .poll(() => numberedStops(day))
+    .toEqual(['1. Lamp', '2. Rug', '3. Sofa']);
+
+  await page.goto('/calendar?view=week');
+  const sunday = cell(page, 'Van 2', SUNDAY);
+  await dragOnto(chip(tray(page), 'Vase'), sunday);
+  await expect(chip(sunday, 'Vase')).toContainText(/1\d:\d\d–1\d:\d\d/);
+});
+
 test('the keyboard and the menu make the same moves', async ({
   dispatcherPage: page,
   firm,

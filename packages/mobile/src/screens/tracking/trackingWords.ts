@@ -40,9 +40,14 @@ function expectation({ arrivalAt, date, timezone }: Tracking, nowMs: number) {
     : `${unbrokenDate(day)}, about ${time}`;
 }
 
-function placeInQueue(stopsBefore: number | null) {
+function placeInQueue(
+  { stopsBefore, date, timezone }: Tracking,
+  nowMs: number
+) {
   if (stopsBefore === null)
     return 'A time will show here once a driver is chosen.';
+  if (stopsBefore === 0 && date > dateIn(nowMs, timezone))
+    return 'Yours is the first stop of that day.';
   return stopsBefore === 0
     ? 'Yours is the next stop.'
     : plural(stopsBefore, {
@@ -65,18 +70,15 @@ export function describeTracking(tracking: Tracking, nowMs: number) {
     case 'assigned':
       return {
         headline: expectation(tracking, nowMs),
-        detail: placeInQueue(tracking.stopsBefore),
+        detail: placeInQueue(tracking, nowMs),
       };
     case 'en_route':
-      return tracking.arrivalAt
-        ? {
-            headline: expectation(tracking, nowMs),
-            detail: 'Your driver is on the way.',
-          }
-        : {
-            headline: 'Your driver is on the way',
-            detail: 'A time will show here once their position is known.',
-          };
+      return {
+        headline: tracking.arrivalAt
+          ? expectation(tracking, nowMs)
+          : 'Coming to you next',
+        detail: 'Your driver is on the way.',
+      };
     case 'arrived':
     case 'loading':
       return {

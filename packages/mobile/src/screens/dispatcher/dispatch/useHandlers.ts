@@ -15,6 +15,7 @@ import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes'
 import type { BoardHandlers, PickMode, TaskDrag } from './boardContext';
 import type { Day } from './day/buildDay';
 import { NO_FILTERS } from './day/filters';
+import { destinationOf } from './list/listLayout';
 import { useBoardKeys } from './useBoardKeys';
 import type { BoardView } from './view/useBoardView';
 

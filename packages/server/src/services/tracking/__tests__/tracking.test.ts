@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@vanward/shared';
+import {
+  addDays,
+  DAY_MS,
+  HOUR_MS,
+  instantAt,
+  MINUTE_MS,
+} from '@vanward/shared';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
+import { measuredRoutes } from '../../../../../../test/support/planning';
 import { act, tap, wholeStop } from '../../../../../../test/support/work';
 
 const test = testWithFirm();
@@ -92,5 +99,84 @@ test('a link lapses two days after the visit', async ({
   server.clock.advance(1.9 * DAY_MS);
   await open().expect(200);
   server.clock.advance(0.2 * DAY_MS);
+  await open().expect(404);
+});
+
+const report = (server, driver, lat: number) =>
+  driver.post('/locations', {
+    points: [
+      { id: randomUUID(), lat, lng: -1, accuracyM: 5, at: server.clock.now() },
+    ],
+  });
+
+test('the van shows only once it has left the door before, and its time outlasts a silent phone', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const first = await firm.addTask({ driverId: ana.id, lat: 52, lng: -1 });
+  const mine = await firm.addTask({ driverId: ana.id, lat: 52.2, lng: -1 });
+  const open = await linkTo(server, admin, mine);
+  await ana.put('/shift', { onShift: true, at: ago(60) });
+  await act(ana, ...wholeStop(first, ago), tap(mine, 'start', { at: ago(1) }));
+  await measuredRoutes(admin, mine.date);
+  await report(server, ana, 52.0005);
+  expect((await open()).body).toMatchObject({ state: 'en_route', van: null });
+
+  server.clock.advance(MINUTE_MS);
+  await report(server, ana, 52.005);
+  await expect.poll(async () => (await open()).body.van?.lat).toBe(52.005);
+  const { arrivalAt } = (await open()).body;
+  server.clock.advance(6 * MINUTE_MS);
+  expect((await open()).body).toMatchObject({ arrivalAt, van: null });
+  server.clock.advance(1.5 * HOUR_MS);
+  expect((await open()).body.arrivalAt).toBeNull();
+});
+
+test("a visit that no one made is called missed, and its link lapses at the firm's midnight", async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const timezone = 'America/Los_Angeles';
+  await admin.patch('/organisation', { timezone }).expect(200);
+  const date = addDays(firm.today(), 1);
+  const open = await linkTo(
+    server,
+    admin,
+    await firm.addTask({ driverId: ana.id, date })
+  );
+  server.clock.set(instantAt(addDays(date, 2), '23:50', timezone));
+  expect((await open().expect(200)).body).toMatchObject({
+    missed: true,
+    stopsBefore: null,
+    arrivalAt: null,
+  });
+  server.clock.advance(20 * MINUTE_MS);
+  await open().expect(404);
+});
+
+test('a link follows Try again, also with a full stop after it, until either task revokes it', async ({
+  server,
+  firm,
+  admin,
+}) => {
+  const task = await firm.addTask();
+  const { token } = (await admin.post(`/tasks/${task.id}/tracking-link`)).body;
+  await act(admin, tap(task, 'fail', { reason: 'Shut' }));
+  const again = { id: randomUUID(), date: addDays(task.date, 5) };
+  await admin.post(`/tasks/${task.id}/retry`, again).expect(201);
+
+  server.clock.advance(3 * DAY_MS);
+  const open = () => server.nobody.get(`/tracking/${token}.`);
+  expect((await open().expect(200)).body).toMatchObject({
+    state: 'unassigned',
+    date: again.date,
+    secondTry: true,
+  });
+  await admin.delete(`/tasks/${again.id}/tracking-link`).expect(204);
   await open().expect(404);
 });

@@ -45,6 +45,10 @@ export const onDriver = (driverId: string | null): DropTarget => ({
   gap: null,
 });
 
+/** A drop on the driver as a whole names no place. */
+export const destinationOf = ({ driverId, beforeTaskId, gap }: DropTarget) =>
+  gap === null ? { driverId } : { driverId, beforeTaskId };
+
 export function layOut(
   groups: readonly ListedGroup[],
   { textScale, cramped, start = 0 }: ListShape

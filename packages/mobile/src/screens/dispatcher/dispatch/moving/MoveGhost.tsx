@@ -1,9 +1,8 @@
 // What the ghost says: which tasks are held, where they would go, and at what price.
 import {
-  plural,
   MAX_PRICED_TASKS,
   optimiseApi,
-  placeBefore,
+  plural,
   type Task,
 } from '@vanward/shared';
 import { describePrice } from '../../../../components/tasks/priceWords';
@@ -12,6 +11,7 @@ import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useSettled } from '../../../../hooks/useSettled';
 import type { Day, Group } from '../day/buildDay';
 import type { DropTarget } from '../list/listLayout';
+import { useLanding } from './useLanding';
 
 interface MoveGhostProps {
   tasks: readonly Task[];
@@ -42,17 +42,14 @@ export default function MoveGhost({
     optimiseApi.price,
     priced ? { body: { driverId, date, taskIds } } : null
   );
+  const { number, beforeTaskId } = useLanding(tasks, target, date);
   const current = priced && !fetching && driverId === target?.driverId;
   const price = current
-    ? data?.prices.find(found => found.beforeTaskId === target.beforeTaskId)
+    ? data?.prices.find(found => found.beforeTaskId === beforeTaskId)
     : undefined;
 
   const group = day.groups.find(found => found.driverId === target?.driverId);
   const order = group?.tasks.map(task => task.id) ?? [];
-  const number =
-    placeBefore(order, taskIds, target?.beforeTaskId).indexOf(
-      taskIds[0] ?? ''
-    ) + 1;
   const cost = price && describePrice(price, order, taskIds);
   return (
     <>

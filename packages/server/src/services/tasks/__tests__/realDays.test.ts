@@ -1,0 +1,296 @@
+// Pairs, reloads, windows and each driver's own week, through the API.
+import { randomUUID } from 'node:crypto';
+import { addDays, instantAt, RELOAD, taskStep } from '@vanward/shared';
+import { expect } from 'vitest';
+import { testWithFirm } from '../../../../../../test/support/eachFirm';
+import type { Firm } from '../../../../../../test/support/firm';
+import { readPdf } from '../../../../../../test/support/pdf';
+import { measuredRoutes } from '../../../../../../test/support/planning';
+import {
+  act,
+  editTask,
+  poll,
+  readTask,
+  tap,
+  wholeStop,
+} from '../../../../../../test/support/work';
+
+const test = testWithFirm();
+const DEPOT = { address: 'The bakery', lat: 52.05, lng: -1 };
+const at = (date: string, time: string) =>
+  instantAt(date, time, 'Europe/London');
+const between = (date: string, start: string, end: string) => ({
+  windowStart: at(date, start),
+  windowEnd: at(date, end),
+});
+
+function pairFor(firm: Firm, job: object = {}) {
+  const half = (title: string) => ({
+    ...DEPOT,
+    id: randomUUID(),
+    title,
+    date: firm.today(),
+  });
+  return { pickup: { ...half('Collect'), ...job }, drop: half('Deliver') };
+}
+const addPair = async (firm: Firm, halves: object) =>
+  (await firm.admin.post('/tasks/pairs', halves).expect(201)).body;
+
+test('a pair is made once in one call, moves together, and cannot be reversed', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const job = {
+    driverId: ana.id,
+    weight: 2.5,
+    skills: ['Chilled'],
+    priority: 'urgent',
+  };
+  const halves = pairFor(firm, job);
+  const { pickup, drop } = await addPair(firm, halves);
+  expect(drop).toMatchObject({
+    ...job,
+    pickupId: pickup.id,
+    routeIndex: 1,
+    version: 1,
+  });
+  expect(await addPair(firm, halves)).toEqual({ pickup, drop });
+
+  const moves = [{ tasks: [drop], driverId: ana.id, beforeTaskId: pickup.id }];
+  const refused = await admin.post('/moves', { moves }).expect(422);
+  expect(refused.body.error.code).toBe('drop_before_pickup');
+
+  await editTask(admin, drop, { driverId: ben.id });
+  expect((await poll(ben)).routes).toMatchObject([
+    { taskIds: [pickup.id, drop.id] },
+  ]);
+  expect((await poll(ana)).tasks).toEqual([]);
+});
+
+test('a pair with a fault is not made at all, and a drop needs a pickup of its own firm', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const { pickup, drop } = pairFor(firm, { driverId: ana.id });
+  for (const fault of [
+    { driverId: ben.id },
+    { id: pickup.id },
+    { date: '2020-01-01' },
+  ])
+    await admin
+      .post('/tasks/pairs', { pickup, drop: { ...drop, ...fault } })
+      .expect(422);
+  await admin
+    .post('/tasks', { ...drop, type: 'delivery', pickupId: randomUUID() })
+    .expect(422);
+  expect((await poll(admin)).tasks).toEqual([]);
+});
+
+test('the drop of a failed pickup is flagged, and goes with the second try', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const { pickup, drop } = await addPair(
+    firm,
+    pairFor(firm, { driverId: ana.id })
+  );
+  await act(ana, tap(pickup, 'fail', { reason: 'Not packed' }));
+  expect((await readTask(ana, drop)).flags).toEqual(['pickup_missed']);
+
+  const again = {
+    id: randomUUID(),
+    date: addDays(firm.today(), 1),
+    driverId: ben.id,
+  };
+  await admin.post(`/tasks/${pickup.id}/retry`, again).expect(201);
+  expect(await readTask(ben, drop)).toMatchObject({
+    pickupId: again.id,
+    date: again.date,
+    routeIndex: 1,
+    flags: [],
+  });
+});
+
+test('a driver who is deactivated after the pickup is named as holding the goods', async ({
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const { pickup, drop } = await addPair(
+    firm,
+    pairFor(firm, { driverId: ana.id })
+  );
+  await act(ana, ...wholeStop(pickup, ago));
+  expect((await poll(ana)).routes[0].departedAt).toBe(ago(30));
+  await admin.patch(`/members/${ana.id}`, { active: false }).expect(200);
+  expect(await readTask(admin, drop)).toMatchObject({
+    driverId: null,
+    goodsWithId: ana.id,
+  });
+});
+
+test('new tasks with windows take their places in order of time', async ({
+  firm,
+  ana,
+}) => {
+  const date = addDays(firm.today(), 1);
+  for (const [start, end] of [
+    ['15:00', '16:00'],
+    ['09:00', '10:00'],
+    ['11:30', '12:30'],
+  ])
+    await firm.addTask({
+      title: start,
+      date,
+      driverId: ana.id,
+      ...between(date, start, end),
+    });
+  expect((await poll(ana)).tasks.map(task => task.title)).toEqual([
+    '09:00',
+    '11:30',
+    '15:00',
+  ]);
+});
+
+test('a route is measured, stored and printed with its reload and break', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const date = addDays(firm.today(), 1);
+  await admin.patch('/organisation', { loadUnit: 'crates' }).expect(200);
+  await admin
+    .patch(`/members/${ana.id}`, {
+      startPlace: DEPOT,
+      endPlace: DEPOT,
+      reloadMin: 20,
+      workBreak: { earliest: '10:00', latest: '10:30', minutes: 30 },
+    })
+    .expect(200);
+  const stop = { date, driverId: ana.id, lat: 52, lng: -1, durationMin: 120 };
+  const a = await firm.addTask({ ...stop, load: 30 });
+  const b = await firm.addTask({ ...stop, load: 12 });
+  const [direct] = await measuredRoutes(admin, date);
+
+  const steps = [taskStep(a.id), RELOAD, taskStep(b.id)];
+  await admin
+    .post('/moves', { orders: [{ driverId: ana.id, date, steps }] })
+    .expect(200);
+  const [route] = await measuredRoutes(admin, date);
+  expect(route.steps.map(step => step.kind)).toEqual([
+    'task',
+    'break',
+    'reload',
+    'task',
+  ]);
+  expect(route.version).toBe(direct.version + 1);
+  expect(route.distanceM / direct.distanceM).toBeCloseTo(2);
+
+  const sheet = await admin
+    .get('/exports/run-sheets')
+    .query({ date })
+    .expect(200);
+  expect((await readPdf(sheet.body)).text).toMatch(
+    /Leave The bakery · Load 30 crates.*About 08:\d\d.*Break.*Reload · Load 12 crates.*End at The bakery/s
+  );
+});
+
+test("a dispatcher's dated exception reaches the driver by the poll, and can be removed", async ({
+  firm,
+  ana,
+}) => {
+  const dispatcher = await firm.addMember('dispatcher');
+  const date = addDays(firm.today(), 2);
+  const path = `/members/${ana.id}/days/${date}`;
+  const { cursor } = await poll(ana);
+  await dispatcher.put(path, {}).expect(400);
+  await dispatcher.put(path, { off: true }).expect(200);
+  expect((await poll(ana, { cursor })).members[0].days).toEqual({
+    [date]: { off: true },
+  });
+  expect((await dispatcher.delete(path).expect(200)).body.days).toEqual({});
+});
+
+test('drivers follow their depot when it moves', async ({ admin, ana }) => {
+  const depot = { ...DEPOT, id: randomUUID(), name: 'North' };
+  const home = { ...DEPOT, lat: 53 };
+  await admin.patch('/organisation', { depots: [depot] }).expect(200);
+  await admin.patch(`/members/${ana.id}`, {
+    startPlace: DEPOT,
+    endPlace: home,
+  });
+  await admin.patch('/organisation', { depots: [{ ...depot, lat: 51 }] });
+  expect((await poll(ana)).members).toMatchObject([
+    { startPlace: { lat: 51 }, endPlace: home },
+  ]);
+});
+
+test("open tasks keep their clock times when the firm's zone changes", async ({
+  firm,
+  admin,
+}) => {
+  const date = addDays(firm.today(), 1);
+  const booked = { date, ...between(date, '09:00', '10:00') };
+  const [open, closed] = [
+    await firm.addTask(booked),
+    await firm.addTask(booked),
+  ];
+  await act(admin, tap(closed, 'cancel'));
+  await admin.patch('/organisation', { timezone: 'Asia/Tokyo' }).expect(200);
+  expect((await readTask(admin, open)).windowStart).toBe(
+    `${date}T00:00:00.000Z`
+  );
+  expect((await readTask(admin, closed)).windowStart).toBe(booked.windowStart);
+});
+
+test('a second try drops a window that has passed, and is offered again if it is cancelled', async ({
+  server,
+  firm,
+  admin,
+}) => {
+  const date = firm.today();
+  server.clock.set(at(date, '23:50'));
+  const task = await firm.addTask(between(date, '09:00', '10:00'));
+  await act(admin, tap(task, 'fail', { reason: 'Shut' }));
+  const retry = async (day: string) =>
+    (
+      await admin
+        .post(`/tasks/${task.id}/retry`, { id: randomUUID(), date: day })
+        .expect(201)
+    ).body;
+
+  const today = await retry(date);
+  expect(today).toMatchObject({ windowStart: null, windowEnd: null });
+  await act(admin, tap(today, 'cancel'));
+  expect((await readTask(admin, task)).retriedAsId).toBeNull();
+  const tomorrow = addDays(date, 1);
+  expect(await retry(tomorrow)).toMatchObject(
+    between(tomorrow, '09:00', '10:00')
+  );
+});
+
+test('a task left under way on another day is listed until it is moved', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const date = addDays(firm.today(), -1);
+  const old = await firm.addTask({ driverId: ana.id, date });
+  await act(ana, tap(old, 'start'));
+  await act(ben, tap(await firm.addTask({ driverId: ben.id }), 'start'));
+  const listed = async () =>
+    (await admin.get('/attention/left-active')).body.tasks;
+  expect(await listed()).toMatchObject([{ id: old.id }]);
+  expect((await editTask(admin, old, { date: firm.today() })).state).toBe(
+    'assigned'
+  );
+  expect(await listed()).toEqual([]);
+});

@@ -1,0 +1,30 @@
+// A task that was left under way blocks its driver, so Attention shows it on any day.
+import { addDays } from '@vanward/shared';
+import { act, readTask, tap } from '../../support/work';
+import { expectStops } from '../support/board';
+import { expect, expectAccessible, press, test } from '../support/fixtures';
+
+test("yesterday's unfinished drive shows on an empty day, and moves to today", async ({
+  firm,
+  openAs,
+}) => {
+  const [driver] = firm.drivers;
+  const date = addDays(firm.today(), -1);
+  const task = await firm.addTask({
+    title: 'Boiler',
+    driverId: driver.id,
+    date,
+  });
+  await act(driver, tap(task, 'start'));
+
+  const page = await openAs(firm.admin);
+  const concerns = page.getByRole('region', { name: 'Needs attention' });
+  await expect(concerns).toContainText(/Boiler.*Left under way on/);
+  await expectAccessible(page);
+  await press(concerns, 'Move to today');
+  await press(page, 'Move');
+  await expectStops(page, 'Van 1', ['Boiler']);
+  await expect
+    .poll(async () => (await readTask(firm.admin, task)).state)
+    .toBe('assigned');
+});
