@@ -1,4 +1,4 @@
-// The libraries' own mocks for the native parts that every screen touches.
+// Stand-ins for the native parts that every screen touches.
 import { jest } from '@jest/globals';
 import { Platform } from 'react-native';
 
@@ -14,6 +14,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
 }));
+
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./PhoneModal'));
 
 // Animations end at once, as there is no native driver to run them.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });

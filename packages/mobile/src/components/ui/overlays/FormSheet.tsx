@@ -37,6 +37,8 @@ interface FormSheetProps {
   };
   /** Why the action failed, which stays in view with it. */
   failure?: string;
+  /** A banner that stays in view with the action. */
+  notice?: ReactNode;
   /** Asks before closing. */
   dirty?: boolean;
   /** The content scrolls and pads itself. */
@@ -54,6 +56,7 @@ export default function FormSheet({
   onClose,
   action,
   failure,
+  notice,
   dirty,
   bare,
   width = 480,
@@ -133,6 +136,7 @@ export default function FormSheet({
         )}
         {action && (
           <View style={[styles.footer, { borderColor: colours.divider }]}>
+            {notice}
             {!!failure && <Banner pinned tone="trouble" message={failure} />}
             {wide ? (
               <View style={styles.buttons}>

@@ -183,6 +183,27 @@ describe('pickers', () => {
     );
   });
 
+  it('offer only the pictures that the server takes', async () => {
+    pick.mockRejectedValueOnce(backedOut);
+    await pickers.documents();
+    expect(pick.mock.calls[0][0].type.slice(1).join()).toMatch(
+      /^[^,]*jpeg,[^,]*png,[^,]*webp$/
+    );
+  });
+
+  it('keep the photos beside one that has vanished', async () => {
+    launchImageLibrary.mockResolvedValueOnce({
+      assets: [
+        { uri: toUri(`${root}/gone.jpg`), fileName: 'gone.jpg' },
+        { uri: temporaryFile('b.jpg', 'jpeg'), fileName: 'b.jpg' },
+      ],
+    });
+    expect(await pickers.images()).toMatchObject({
+      files: [{ fileName: 'b.jpg' }],
+      leftOut: [expect.stringContaining('gone.jpg')],
+    });
+  });
+
   it('report backing out as a result', async () => {
     pick.mockRejectedValueOnce(backedOut);
     launchImageLibrary.mockResolvedValueOnce({ didCancel: true });

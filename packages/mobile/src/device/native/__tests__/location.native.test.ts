@@ -1,4 +1,4 @@
-// Permission, the watch and the on-shift service, against their libraries' result shapes.
+// Permission, the watch and the on-shift service, against stand-ins for their libraries.
 import notifee from '@notifee/react-native';
 import Geolocation from '@react-native-community/geolocation';
 import { AppState, Platform } from 'react-native';
@@ -12,6 +12,7 @@ import {
 } from 'react-native-permissions';
 import { location } from '../location';
 import { registerShiftService } from '../location/shiftService';
+import { phone, SETTINGS_CHECK_MS } from './geolocationStandIn';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock')
@@ -28,11 +29,9 @@ jest.mock('react-native-background-timer', () => ({
   setInterval: jest.fn(() => 7),
   clearInterval: jest.fn(),
 }));
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-  watchPosition: jest.fn(() => 1000),
-  clearWatch: jest.fn(),
-}));
+jest.mock('@react-native-community/geolocation', () =>
+  jest.requireActual('./geolocationStandIn')
+);
 
 const ios = Platform.OS === 'ios';
 const { ANDROID, IOS } = PERMISSIONS;
@@ -97,43 +96,58 @@ describe('permission', () => {
 describe('the watch', () => {
   const onFix = jest.fn();
   const onFault = jest.fn();
+  const coords = { latitude: 1, longitude: 2, accuracy: 5, speed: -1 };
+  const position = { coords, timestamp: 1000.4 };
+  const finishStarting = () => jest.advanceTimersByTime(SETTINGS_CHECK_MS);
   let stop;
   beforeEach(() => void (stop = location.watch(onFix, onFault)));
-  afterEach(() => stop());
+  afterEach(() => {
+    stop();
+    jest.runAllTimers();
+    expect(phone.nativeListeners.size).toBe(0);
+  });
 
   it('passes on every valid fix, without an unknown speed', () => {
-    const [send, , options] = Geolocation.watchPosition.mock.calls[0];
-    const coords = {
-      latitude: 1,
-      longitude: 2,
-      accuracy: 5,
-      speed: -1,
-      heading: -1,
-    };
-    send({ coords, timestamp: 1000.4 });
-    send({ coords: { ...coords, accuracy: -1 }, timestamp: 2000 });
-    expect(options.distanceFilter).toBe(0);
+    finishStarting();
+    phone.emitFix(position);
+    phone.emitFix({ coords: { ...coords, accuracy: -1 }, timestamp: 2000 });
+    expect(Geolocation.watchPosition.mock.calls[0][2].distanceFilter).toBe(0);
     expect(onFix.mock.calls).toEqual([
       [{ lat: 1, lng: 2, accuracyM: 5, speedMps: null, takenAt: 1000 }],
     ]);
   });
 
-  it('starts again after a fault that no fix follows', () => {
-    Geolocation.watchPosition.mock.calls[0][1]({
-      code: 2,
-      message: 'Location not available',
-    });
-    jest.advanceTimersByTime(30_000);
+  it('leaves no listener behind when it is stopped while still starting', async () => {
+    await moveApp('active');
+    stop();
+    stop = location.watch(onFix, onFault);
+    stop();
+    finishStarting();
+    phone.emitFix(position);
+    expect(phone.nativeListeners.size).toBe(0);
+    expect(onFix).not.toHaveBeenCalled();
+  });
+
+  it('reports that location is switched off, and recovers once it is on', () => {
+    phone.locationOn = false;
+    finishStarting();
     expect(onFault).toHaveBeenCalledWith('unavailable');
-    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+    phone.locationOn = true;
+    jest.advanceTimersByTime(30_000);
+    finishStarting();
+    phone.emitFix(position);
+    expect(onFix).toHaveBeenCalledTimes(1);
   });
 
   it('goes on in the background, and starts afresh on return', async () => {
+    finishStarting();
     await moveApp('background');
-    expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+    phone.emitFix(position);
     await moveApp('active');
-    expect(Geolocation.clearWatch).toHaveBeenCalledWith(1000);
+    finishStarting();
+    phone.emitFix(position);
     expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+    expect(onFix).toHaveBeenCalledTimes(2);
   });
 });
 
@@ -163,6 +177,22 @@ describe('the on-shift service', () => {
     ]);
 
     await location.stopRunning();
+    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+  });
+
+  it('tries again after a refusal, and is stopped though its start answers late', async () => {
+    grant(...FOREGROUND, BACKGROUND);
+    notifee.displayNotification
+      .mockRejectedValueOnce(new Error('Not allowed to start'))
+      .mockImplementationOnce(() => new Promise(done => setTimeout(done, 500)));
+    await expect(location.keepRunning(notice)).rejects.toThrow('Not allowed');
+
+    void location.keepRunning(notice);
+    await jest.advanceTimersByTimeAsync(100);
+    void location.stopRunning();
+    await jest.advanceTimersByTimeAsync(100);
+    expect(notifee.stopForegroundService).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(300);
     expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,6 +1,9 @@
 // Storage, secrets, connectivity, notices, links and diagnostics on a phone.
-import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
 import { Linking, Platform } from 'react-native';
 import Phone from 'react-native-device-info';
@@ -11,12 +14,13 @@ import { links } from '../links';
 import { notices, registerNoticeEvents } from '../notices';
 import { secrets, storage } from '../storage';
 import { uncaughtErrors } from '../uncaughtErrors';
+import { createAsyncStorage, rows } from './asyncStorageStandIn';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock')
 );
 jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest')
+  jest.requireActual('./asyncStorageStandIn')
 );
 jest.mock('@react-native-clipboard/clipboard', () =>
   jest.requireActual('@react-native-clipboard/clipboard/jest/clipboard-mock')
@@ -53,14 +57,31 @@ const [netInfoSettings] = NetInfo.configure.mock.calls[0];
 
 it('rejects a write that did not reach the disk', async () => {
   await storage.setItem('outbox', 'kept');
-  jest
-    .spyOn(createAsyncStorage('vanward'), 'setItem')
-    .mockRejectedValueOnce(new Error('database or disk is full'));
+  createAsyncStorage().setMany.mockRejectedValueOnce(
+    new Error('database or disk is full')
+  );
   await expect(storage.setItem('outbox', 'lost')).rejects.toMatchObject({
     code: 'disk-full',
   });
   expect(await storage.getItem('outbox')).toBe('kept');
   expect(await storage.keys('out')).toEqual(['outbox']);
+});
+
+it('keeps a value too long for one row, and leaves none of it behind', async () => {
+  const week = `x${'🚐'.repeat(900_000)}`;
+  const bytesStored = () => Buffer.concat([...rows.values()]).length;
+  rows.set('live', Buffer.from(week));
+  await expect(storage.getItem('live')).rejects.toThrow('too big');
+
+  await storage.setItem('live', week);
+  expect((await storage.getItem('live')) === week).toBe(true);
+  await storage.setItem('live', 'empty');
+  expect(await storage.getItem('live')).toBe('empty');
+  expect(bytesStored()).toBeLessThan(100);
+
+  await storage.setItem('live', week);
+  await storage.removeItem('live');
+  expect(bytesStored()).toBeLessThan(100);
 });
 
 it('keeps a secret readable on a locked phone, but not across a reinstall', async () => {
@@ -92,7 +113,7 @@ it('probes no other host, and takes an unknown network as online', () => {
   expect(netInfoSettings.reachabilityShouldRun()).toBe(false);
 });
 
-it('shows a notice as plain text, and only with permission', async () => {
+it('shows a notice as plain text with a sound, and only with permission', async () => {
   const notice = { id: '1', title: 'New task', body: 'Nuts & <b>bolts' };
   notifee.getNotificationSettings.mockResolvedValueOnce({
     authorizationStatus: AuthorizationStatus.DENIED,
@@ -100,8 +121,14 @@ it('shows a notice as plain text, and only with permission', async () => {
   await notices.show(notice);
   await notices.show(notice);
   expect(notifee.displayNotification.mock.calls.flat()).toMatchObject([
-    { body: ios ? notice.body : 'Nuts &amp; &lt;b>bolts' },
+    {
+      body: ios ? notice.body : 'Nuts &amp; &lt;b>bolts',
+      ios: { sound: 'default' },
+    },
   ]);
+  expect(notifee.createChannel).toHaveBeenCalledWith(
+    expect.objectContaining({ importance: AndroidImportance.HIGH })
+  );
 });
 
 it('keeps the press that launched the app for the first listener', async () => {

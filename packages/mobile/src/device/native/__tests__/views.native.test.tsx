@@ -2,7 +2,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { OverlayProvider } from '../../../components/ui';
 import GoogleMap from '../map/GoogleMap';
 import SketchMap from '../map/SketchMap';
@@ -89,25 +89,59 @@ it.each([
   }
 );
 
-it('exports a signature on white, and nothing from an empty pad', async () => {
-  const ref = createRef();
-  const onStrokesChange = jest.fn();
-  const pad = { readSignature: jest.fn(), clearSignature: jest.fn() };
-  render(<SignatureWebView ref={ref} onStrokesChange={onStrokesChange} />, {
-    createNodeMock: () => pad,
+describe('the signature pad', () => {
+  const DOT = { points: [{ x: 5, y: 5 }] };
+  const LINE = { points: [...DOT.points, { x: 90, y: 40 }] };
+
+  /** The library's page in its web view, which answers only by later messages. */
+  function openPad() {
+    let strokes = [];
+    const post = (name, data?) =>
+      void Promise.resolve().then(() => propsOf('Pad')[name](data));
+    const page = {
+      getData: () => post('onGetData', JSON.stringify(strokes)),
+      fromData: given => void (strokes = given),
+      clearSignature: () => void (strokes = []),
+      readSignature: jest.fn(() =>
+        strokes.length
+          ? post('onOK', 'data:image/png;base64,iVBOR')
+          : post('onEmpty')
+      ),
+    };
+    const [ref, onInkChange] = [createRef(), jest.fn()];
+    render(<SignatureWebView ref={ref} onInkChange={onInkChange} />, {
+      createNodeMock: () => page,
+    });
+    async function draw(stroke) {
+      strokes.push(stroke);
+      await propsOf('Pad').onEnd();
+    }
+    return { pad: ref.current, page, onInkChange, draw };
+  }
+
+  it('tells a dot from a signature, and exports on white', async () => {
+    const { pad, onInkChange, draw } = openPad();
+    await draw(DOT);
+    await draw(LINE);
+    expect(propsOf('Pad').backgroundColor).toBe('white');
+    expect(await pad.exportPng()).toBe('iVBOR');
+    pad.clear();
+    expect(await pad.exportPng()).toBeNull();
+    expect(onInkChange.mock.calls.flat()).toEqual([
+      'dots',
+      'signature',
+      'none',
+    ]);
   });
-  expect(propsOf('Pad').backgroundColor).toBe('white');
 
-  propsOf('Pad').onEnd();
-  pad.readSignature.mockImplementation(() =>
-    propsOf('Pad').onOK('data:image/png;base64,iVBOR')
-  );
-  expect(await ref.current.exportPng()).toBe('iVBOR');
-
-  ref.current.clear();
-  pad.readSignature.mockImplementation(propsOf('Pad').onEmpty);
-  expect(await ref.current.exportPng()).toBeNull();
-  expect(onStrokesChange.mock.calls.flat()).toEqual([true, false]);
+  it('keeps the signature when its web view dies before answering', async () => {
+    const { pad, page, draw } = openPad();
+    await draw(LINE);
+    page.readSignature.mockImplementationOnce(page.clearSignature);
+    const exported = pad.exportPng();
+    propsOf('Pad').onLoadEnd();
+    expect(await exported).toBe('iVBOR');
+  });
 });
 
 it('opens a PDF from the disk only', () => {
@@ -141,6 +175,23 @@ describe('maps', () => {
     screen.rerender(<GoogleMap {...day('Monday')} />);
     screen.rerender(<GoogleMap {...day('Tuesday')} />);
     expect(map.fitToCoordinates).toHaveBeenCalledTimes(2);
+  });
+
+  it('Google draws dashes of about the same length on screen, though iOS counts in metres', () => {
+    const line = { id: 'a', kind: 'route', points: [pin], estimated: true };
+    render(<GoogleMap lines={[line]} />);
+    act(() =>
+      propsOf('Map').onRegionChangeComplete({
+        latitude: 0,
+        longitudeDelta: 0.1,
+      })
+    );
+    const metresAPoint = 11_120 / Dimensions.get('window').width;
+    const [dash] = propsOf('Polyline').lineDashPattern;
+    expect(Platform.OS === 'ios' ? dash / metresAPoint : dash).toBeCloseTo(
+      8,
+      1
+    );
   });
 
   it('Google reports where a pin was dropped', () => {

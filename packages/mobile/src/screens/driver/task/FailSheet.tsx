@@ -78,9 +78,9 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
         onPress: submit,
       }}
       failure={failure}
+      notice={<InHandBanner taskId={task.id} />}
       onClose={onClose}
     >
-      <InHandBanner taskId={task.id} />
       <AppText tone="neutral" numberOfLines={2}>
         {task.title}
       </AppText>
