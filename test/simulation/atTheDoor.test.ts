@@ -1,5 +1,8 @@
 // What becomes of a driver's work when dispatch changes things first, against the real server.
 import { expect, test } from 'vitest';
+import { sessionEnded } from '../../packages/mobile/src/store/events';
+import { openStore } from '../../packages/mobile/src/store/openStore';
+import { sendLeftoverWork } from '../../packages/mobile/src/store/outbox/sendLeftoverWork';
 import { selectRefusedWork } from '../../packages/mobile/src/store/outbox/outboxSelectors';
 import {
   holdTask,
@@ -8,6 +11,7 @@ import {
 import { drawPicture } from '../support/pictures';
 import { act, readTask, tap } from '../support/work';
 import { eachPhone } from './support/eachPhone';
+import { bootDevice } from './support/memoryDevice';
 
 const newPhone = eachPhone();
 
@@ -143,3 +147,50 @@ test.each([
     expect(selectRefusedWork(app.getState())).toEqual([]);
   }
 );
+
+test('a signature in hand outlasts a new role, which takes effect once it is saved', async () => {
+  const { app, taskId, changeMember, complete, stored } = await atTheDoor();
+  const roleOnPhone = () => app.getState().session.account.member.role;
+  const release = app.dispatch(holdTask(taskId));
+  await changeMember({ role: 'dispatcher' });
+  await app.poll();
+  expect(roleOnPhone()).toBe('driver');
+
+  await complete();
+  release();
+  await app.poll();
+  await app.sendAll();
+  expect(roleOnPhone()).toBe('dispatcher');
+  expect(await stored()).toMatchObject(SIGNED);
+});
+
+test('work done offline arrives when the app is next opened by a dispatcher, who can take no new step', async () => {
+  const door = await atTheDoor();
+  const { app, firm, driver, network, hardware } = door;
+  const next = await firm.addTask({ driverId: driver.id });
+  network.behave(path => (path === '/changes' ? null : 'request-lost'));
+  await door.complete();
+  await door.changeMember({ role: 'dispatcher' });
+  await app.poll();
+  app.crash();
+
+  network.mend();
+  const { dispatch } = await openStore(
+    bootDevice(hardware, network.url).device
+  );
+  await dispatch(sendLeftoverWork());
+  await expect
+    .poll(door.stored)
+    .toMatchObject({ ...SIGNED, driverId: driver.id });
+  dispatch(sessionEnded({ byServer: false }));
+
+  const actions = [tap(await readTask(driver, next), 'start')];
+  expect(
+    (await driver.post('/actions', { actions })).body.results
+  ).toMatchObject([{ status: 'refused' }]);
+  const start = {
+    onShift: true,
+    at: new Date(Date.now() + 1000).toISOString(),
+  };
+  expect((await driver.put('/shift', start)).body.onShift).toBe(false);
+});

@@ -12,6 +12,7 @@ import {
 } from '../../packages/mobile/src/store/outbox/outboxSelectors';
 import {
   addPhoto,
+  removePhoto,
   takeStep,
 } from '../../packages/mobile/src/store/outbox/taps';
 import { setShift } from '../../packages/mobile/src/store/shift/shiftThunks';
@@ -260,4 +261,37 @@ test('a copy of the route that cannot be read is replaced', async () => {
   hardware.unreadable = 'persist:live';
   await launch();
   expect(hardware.values.get('persist:live')).toContain('Flour');
+});
+
+test('a removed photo stays gone though its upload arrives last, and nobody removes another’s', async () => {
+  const { firm, driver, network, launch } = await newPhone();
+  const task = await firm.addTask({ driverId: driver.id });
+  const picture = await drawPicture(0);
+  const app = await launch();
+  network.cut();
+  const [wrong, right] = [
+    await app.dispatch(addPhoto(task, asPicked(picture))),
+    await app.dispatch(addPhoto(task, asPicked(picture))),
+  ];
+  await app.dispatch(removePhoto(task, wrong));
+  network.mend();
+  await app.sendAll();
+  await driver
+    .post(`/tasks/${task.id}/proofs`)
+    .field({ id: wrong, kind: 'photo', takenAt: task.createdAt })
+    .attach('file', picture, 'door.png')
+    .expect(409);
+
+  const colleague = await firm.addMember('driver');
+  await firm.admin
+    .patch(`/tasks/${task.id}`, {
+      version: task.version,
+      driverId: colleague.id,
+    })
+    .expect(200);
+  await colleague.delete(`/tasks/${task.id}/proofs/${right}`).expect(404);
+  expect((await readTask(firm.admin, task)).proofs).toMatchObject([
+    { id: right },
+  ]);
+  expect(selectRefusedWork(app.getState())).toEqual([]);
 });

@@ -75,6 +75,13 @@ test('failing needs a reason, and photos can be added afterwards', async ({
     });
   await doubleText(page);
   await expectWholeWords(page);
+  await tapButtons(page, 'Remove photo 1', 'Remove');
+  await expect(page.getByRole('button', { name: 'Open: Photo' })).toHaveCount(
+    0
+  );
+  await expect
+    .poll(() => readTask(firm.admin, task))
+    .toMatchObject({ proofs: [] });
 
   await tapButtons(page, 'Back', 'Start');
   await expect(page.getByText('Start tomorrow’s stop?')).toBeVisible();

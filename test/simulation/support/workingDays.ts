@@ -10,15 +10,20 @@ import {
   type TaskState,
 } from '@vanward/shared';
 import { sendingRequested } from '../../../packages/mobile/src/store/driver/driverEvents';
-import { selectOnShift } from '../../../packages/mobile/src/store/driver/driverSelectors';
 import { selectRefusedWork } from '../../../packages/mobile/src/store/outbox/outboxSelectors';
 import { TapError } from '../../../packages/mobile/src/store/outbox/TapError';
 import {
   addPhoto,
   discardRefused,
+  holdTask,
+  removePhoto,
   takeStep,
 } from '../../../packages/mobile/src/store/outbox/taps';
-import { selectSampling } from '../../../packages/mobile/src/store/shift/sampling';
+import { selectMember } from '../../../packages/mobile/src/store/session/sessionSlice';
+import {
+  selectSampling,
+  selectSharing,
+} from '../../../packages/mobile/src/store/shift/sampling';
 import { setShift } from '../../../packages/mobile/src/store/shift/shiftThunks';
 import {
   below,
@@ -34,7 +39,7 @@ import { asPicked, drawPicture } from '../../support/pictures';
 const LIKELY_STEPS: Partial<Record<TaskState, ActionType[]>> = {
   assigned: [...Array(12).fill('start'), 'fail'],
   en_route: [...Array(8).fill('arrive'), 'put_back', 'fail'],
-  arrived: ['load', 'load', 'load', 'complete', 'complete', 'fail'],
+  arrived: ['load', 'load', 'load', 'complete', 'complete', 'put_back', 'fail'],
   loading: [...Array(8).fill('complete'), 'fail'],
 };
 
@@ -59,9 +64,22 @@ export async function simulateWork(
     }[],
     photos: [] as { id: string; taskId: string; at: number }[],
     pointTimes: [] as number[],
+    /** Taken in a shift that a change of role may have ended, unknown to the phone. */
+    doubtfulPointTimes: [] as number[],
     refusals: new Map<string, string>(),
     events: {} as Record<string, number>,
   };
+
+  const count = (name: string) =>
+    (record.events[name] = (record.events[name] ?? 0) + 1);
+
+  let role = 'driver';
+  let shiftInDoubt = false;
+  let pad: { taskId: string; close: () => void } | null = null;
+
+  /** For what only a driver's screens offer, and not from behind an open pad. */
+  const onToday = (run: () => unknown) => () =>
+    !pad && selectMember(app.getState())?.role === 'driver' && run();
 
   const flaky = () =>
     network.behave(() =>
@@ -89,15 +107,22 @@ export async function simulateWork(
     const task: Task | undefined =
       open.find(({ state }) => isActive(state)) ?? open[0];
     if (!task) {
-      for (let count = 0; count < 6; count++) await assign();
+      if (role !== 'driver') await changeRole();
+      for (let made = 0; made < 6; made++) await assign();
       network.mend();
       return app.poll();
     }
     const type = pick(LIKELY_STEPS[task.state]!);
-    const serial =
-      type === 'complete' && task.signatureRequired
-        ? record.steps.length
-        : undefined;
+    if (type !== 'complete' || !task.signatureRequired)
+      return take(task.id, type);
+    pad = { taskId: task.id, close: app.dispatch(holdTask(task.id)) };
+    if (fraction(random) < 0.5) return;
+    count('changeWhileSigning');
+    await pick([meddle, meddle, meddle, changeRole])();
+    await app.poll();
+  }
+
+  async function take(taskId: string, type: ActionType, serial?: number) {
     const signature =
       serial === undefined
         ? undefined
@@ -105,21 +130,39 @@ export async function simulateWork(
             signerName: `Client ${serial}`,
             pngBase64: (await drawPicture(serial)).toString('base64'),
           };
+    const reason = type === 'fail' ? 'Nobody there' : undefined;
     const id = await app.dispatch(
-      takeStep({
-        taskId: task.id,
-        type,
-        signature,
-        reason: type === 'fail' ? 'Nobody there' : undefined,
-      })
+      takeStep({ taskId, type, signature, reason })
     );
-    record.steps.push({
-      id,
-      taskId: task.id,
-      type,
-      at: time.now(),
-      signature: serial,
-    });
+    record.steps.push({ id, taskId, type, at: time.now(), signature: serial });
+  }
+
+  async function tapMainButton() {
+    if (pad) {
+      await take(pad.taskId, 'complete', record.steps.length);
+      pad.close();
+      pad = null;
+    } else if (selectMember(app.getState())?.role === 'driver') await step();
+    else await (role === 'driver' ? app.poll() : changeRole());
+  }
+
+  async function changeRole() {
+    role = role === 'driver' ? 'dispatcher' : 'driver';
+    shiftInDoubt = true;
+    await firm.admin.patch(`/members/${driver.id}`, { role }).expect(200);
+  }
+
+  async function changeShift() {
+    await app.dispatch(setShift(!selectSharing(app.getState())));
+    shiftInDoubt = role !== 'driver';
+  }
+
+  async function dropPhoto() {
+    const last = record.photos.at(-1);
+    const task = app.tasks().find(({ id }) => id === last?.taskId);
+    if (!last || !task) return;
+    await app.dispatch(removePhoto(task, last.id));
+    record.photos.pop();
   }
 
   async function photo() {
@@ -140,17 +183,20 @@ export async function simulateWork(
       lat: 52 + (record.events.drive! % 1000) / 1000,
       lng: -1,
     });
-    if (!hardware.diskFull) record.pointTimes.push(time.now());
+    const times = shiftInDoubt ? record.doubtfulPointTimes : record.pointTimes;
+    if (!hardware.diskFull) times.push(time.now());
   }
 
   /** Aims at the tasks that the driver is about to work, where it does most harm. */
   async function meddle() {
-    const target = pick(
-      app
-        .tasks()
-        .filter(({ state }) => isOpen(state))
-        .slice(0, 2)
-    );
+    const target = pad
+      ? { id: pad.taskId }
+      : pick(
+          app
+            .tasks()
+            .filter(({ state }) => isOpen(state))
+            .slice(0, 2)
+        );
     if (!target) return;
     const task = await readTask(firm.admin, target);
     const edit = (fields: object) =>
@@ -178,6 +224,7 @@ export async function simulateWork(
   }
 
   async function restart() {
+    pad = null;
     app.crash();
     app = await launchApp(hardware, network.url, driver);
   }
@@ -193,7 +240,7 @@ export async function simulateWork(
   }
 
   const happenings = {
-    step: [40, step],
+    step: [40, tapMainButton],
     drive: [20, drive],
     poll: [12, () => app.poll()],
     wait: [10, () => pause(5, app.dispatch(sendingRequested()))],
@@ -202,10 +249,12 @@ export async function simulateWork(
       6,
       () => pick([flaky, flaky, network.cut, network.cut, network.mend])(),
     ],
-    photo: [3, photo],
+    photo: [3, onToday(photo)],
+    dropPhoto: [1, onToday(dropPhoto)],
+    changeRole: [1, changeRole],
     restart: [3, restart],
     disk: [4, () => (hardware.diskFull = fraction(random) < 0.1)],
-    shift: [2, () => app.dispatch(setShift(!selectOnShift(app.getState())))],
+    shift: [4, onToday(changeShift)],
     wrongClock: [1, wrongClock],
   } as const;
   const lots = Object.entries(happenings).flatMap(([name, [weight, run]]) =>
@@ -215,7 +264,7 @@ export async function simulateWork(
   while (record.steps.length < stepCount) {
     time.pass(1000 + below(random, 120_000));
     const { name, run } = pick(lots);
-    record.events[name] = (record.events[name] ?? 0) + 1;
+    count(name);
     try {
       await run();
     } catch (error) {

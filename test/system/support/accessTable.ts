@@ -132,6 +132,9 @@ export const ACCESS: Record<string, number[]> = {
   'POST /locations': drivers(204),
   'GET /me/trail': drivers(200),
   'PUT /diagnostics': drivers(204),
+  'DELETE /tasks/:id/proofs/:photoId': [
+    403, 403, 403, 204, 404, 403, 401, 401, 403, 404,
+  ],
   'POST /tasks/:id/proofs': [403, 403, 403, 201, 404, 403, 401, 401, 403, 404],
 
   'GET /changes': [200, 200, 200, 200, 200, 403, 401, 401, 200, 200],

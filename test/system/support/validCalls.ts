@@ -220,6 +220,9 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   }),
   'DELETE /documents/:id': async ({ admin, addTask }) =>
     byId((await attach(admin, await addTask(), somePdf())).body),
+  'DELETE /tasks/:id/proofs/:photoId': async ({ addTask }) => ({
+    params: { id: (await addTask()).id, photoId: randomUUID() },
+  }),
   'POST /tasks/:id/proofs': async ({ addTask }) => ({
     ...byId(await addTask()),
     body: {

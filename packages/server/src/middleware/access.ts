@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import { identifyCaller } from '../services/accounts/sessions';
 import type { Caller } from '../services/actor';
 import { ApiError } from '../services/errors';
+import { hasBeenDriver } from '../services/locations/shifts';
 
 type SignedInAccess = Exclude<Access, 'public'>;
 
@@ -38,14 +39,22 @@ function checkAccess({ user, actor }: Caller, access: SignedInAccess) {
     throw new ApiError(403, 'forbidden', refusal);
 }
 
+const isFormerDriver = async ({ db }: ServerContext, { user, actor }: Caller) =>
+  !!user &&
+  !!actor &&
+  actor.role !== 'driver' &&
+  hasBeenDriver(db, actor.memberId);
+
 export async function admitCaller(
   context: ServerContext,
   request: Request,
-  access: SignedInAccess
+  access: SignedInAccess,
+  formerDrivers = false
 ) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   const caller = token && (await identifyCaller(context, token));
   if (!caller) throw new ApiError(401, 'unauthorised', 'Sign in to continue');
+  if (formerDrivers && (await isFormerDriver(context, caller))) return caller;
   checkAccess(caller, access);
   return caller;
 }

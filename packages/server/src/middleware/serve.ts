@@ -55,7 +55,9 @@ export function handleRoute(
     const startedAt = performance.now();
     response.setHeader('Cache-Control', 'no-store');
     const caller =
-      access === 'public' ? null : await admitCaller(context, request, access);
+      access === 'public'
+        ? null
+        : await admitCaller(context, request, access, endpoint.formerDrivers);
     await context.limits.requests.spend(caller?.limitKey ?? String(request.ip));
     const inTurn = turnTaker(context.turns, caller?.actor, response);
     const answer = await inTurn(queueOfBody(request), async () => {

@@ -72,7 +72,9 @@ const describeEndpoint = (endpoint: Endpoint): RouteConfig => ({
   method: endpoint.method,
   path: endpoint.path.replaceAll(/:(\w+)/g, '{$1}'),
   summary: endpoint.summary,
-  description: WHO_MAY_CALL[endpoint.access],
+  description: endpoint.formerDrivers
+    ? 'For drivers, and members who have been one.'
+    : WHO_MAY_CALL[endpoint.access],
   security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
   request: {
     params: endpoint.params && describePath(endpoint.params),

@@ -14,6 +14,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: Access;
+  /** Also takes what a driver left in their outbox before they were given another role. */
+  formerDrivers?: boolean;
   params?: z.ZodObject;
   query?: z.ZodObject;
   /** JSON, or the form's other fields when there is an `upload`. */

@@ -12,13 +12,15 @@ export interface Presence {
   kind: 'moving' | 'parked' | 'no_contact' | 'off_shift' | 'invited';
   /** When they parked, or else their last fix. Null if there never was one. */
   sinceMs: number | null;
+  /** Out of contact because their phone paused its location for want of work. */
+  paused?: true;
 }
 
 export const isFresh = (position: Pick<Position, 'at'>, nowMs: number) =>
   nowMs - toMillis(position.at) <= NO_CONTACT_AFTER_MS;
 
 export function presenceOf(
-  driver: Pick<Member, 'onShift' | 'authUserId' | 'leftAt'>,
+  driver: Pick<Member, 'onShift' | 'locationPaused' | 'authUserId' | 'leftAt'>,
   position: Pick<Position, 'at' | 'stillSince'> | null | undefined,
   nowMs: number
 ): Presence {
@@ -26,7 +28,11 @@ export function presenceOf(
   if (!hasJoined(driver)) return { kind: 'invited', sinceMs };
   if (!driver.onShift) return { kind: 'off_shift', sinceMs };
   if (!position || !isFresh(position, nowMs))
-    return { kind: 'no_contact', sinceMs };
+    return {
+      kind: 'no_contact',
+      sinceMs,
+      paused: driver.locationPaused || undefined,
+    };
   const stillMs = toMillis(position.stillSince);
   return toMillis(position.at) - stillMs >= PARKED_AFTER_MS
     ? { kind: 'parked', sinceMs: stillMs }

@@ -11,8 +11,12 @@ export const PRESENCE_TONES: Record<Presence['kind'], Tone> = {
   invited: 'neutral',
 };
 
-export function describePresence({ kind, sinceMs }: Presence, nowMs: number) {
+export function describePresence(
+  { kind, sinceMs, paused }: Presence,
+  nowMs: number
+) {
   if (kind === 'invited') return 'Invited';
+  if (paused) return 'Location paused';
   if (sinceMs === null)
     return kind === 'off_shift' ? 'Off shift' : 'On shift, no position yet';
   const age = formatAge(sinceMs, nowMs);

@@ -8,6 +8,7 @@ import {
   type Task,
   type TaskFields,
 } from '@vanward/shared';
+import { isEqual } from '../../helpers/differences';
 import { TYPE_LABELS } from '../../helpers/words/taskTypes';
 
 type Field = keyof TaskFields;
@@ -24,6 +25,7 @@ export interface TaskEdit {
 const UNSEEN_FIELDS: Field[] = [
   'driverId',
   'locked',
+  'skills',
   'pinSource',
   'clientEmail',
 ];
@@ -84,8 +86,7 @@ export function describeEdit(edit: TaskEdit) {
   const { was, task } = edit;
   // A task stored by an earlier release lacks the newer fields, which is no change.
   const changed = VISIBLE_FIELDS.filter(
-    field =>
-      field in was && JSON.stringify(was[field]) !== JSON.stringify(task[field])
+    field => field in was && !isEqual(was[field], task[field])
   );
   return changed
     .filter(field => !TOLD_WITH[field]?.some(other => changed.includes(other)))

@@ -34,6 +34,12 @@ export interface ProofEntry extends Envelope, ForTask {
   file: StoredFile;
 }
 
+export interface PhotoRemovalEntry extends Envelope, ForTask {
+  kind: 'photo-removal';
+  at: string;
+  photoId: string;
+}
+
 export interface ShiftEntry extends Envelope {
   kind: 'shift';
   at: string;
@@ -46,7 +52,7 @@ export interface PointEntry extends Envelope {
 }
 
 /** What the driver did, as against where they were. */
-export type WorkEntry = StepEntry | ProofEntry | ShiftEntry;
+export type WorkEntry = StepEntry | ProofEntry | PhotoRemovalEntry | ShiftEntry;
 export type OutboxEntry = WorkEntry | PointEntry;
 
 export const isWaiting = ({ sent, refusal }: OutboxEntry) =>

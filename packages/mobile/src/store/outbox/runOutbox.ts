@@ -13,10 +13,12 @@ export async function runOutbox(session: DriverSession) {
     session;
   const send = createSenders(session);
   const trail = startRetryLoop(send.trail);
+  const photos = startRetryLoop(send.photos);
   const loops = {
     step: startRetryLoop(send.steps),
-    signature: startRetryLoop(() => send.proofs('signature')),
-    photo: startRetryLoop(() => send.proofs('photo')),
+    signature: startRetryLoop(send.signatures),
+    photo: photos,
+    'photo-removal': photos,
     shift: trail,
   };
 

@@ -19,6 +19,7 @@ import {
 import { faultNoted, routeChanged, shiftSlice } from '../shift/shiftSlice';
 import type {
   OutboxEntry,
+  PhotoRemovalEntry,
   PointEntry,
   ProofEntry,
   ShiftEntry,
@@ -26,7 +27,11 @@ import type {
   WorkEntry,
 } from './entries';
 import { removeEntries, updateEntries } from './outboxThunks';
-import { selectOutboxRestored, selectUnsentWork } from './outboxSelectors';
+import {
+  selectOutboxRestored,
+  selectUnsentWork,
+  selectWork,
+} from './outboxSelectors';
 import { trailTried } from './outboxSlice';
 
 const STEPS_A_CALL = 100;
@@ -127,6 +132,35 @@ export function createSenders({
     await note({ ...proof, sent: true });
   }
 
+  async function sendRemoval([removal]: [
+    PhotoRemovalEntry,
+    ...PhotoRemovalEntry[],
+  ]) {
+    const { taskId, photoId } = removal;
+    const copies = selectWork(getState()).filter(({ id }) => id === photoId);
+    await dispatch(removeEntries(owner, copies));
+    await http.call(fileApi.removePhoto, { params: { id: taskId, photoId } });
+    await note({ ...removal, sent: true });
+  }
+
+  const isRemoved = ({ id }: ProofEntry) =>
+    selectWork(getState()).some(
+      entry => entry.kind === 'photo-removal' && entry.photoId === id
+    );
+
+  async function sendPictures(entries: (ProofEntry | PhotoRemovalEntry)[]) {
+    let sentAny = false;
+    await tryEach(entries, signal, async entry => {
+      if (entry.kind === 'photo-removal')
+        sentAny = await deliver([entry], sendRemoval);
+      else if (!isRemoved(entry)) sentAny = await deliver([entry], sendProof);
+    });
+    return sentAny;
+  }
+
+  const unsentProofs = (kind: ProofEntry['kind']) =>
+    unsent().filter((entry): entry is ProofEntry => entry.kind === kind);
+
   /** The server would date an end by an unset clock on receipt, after the changes that follow it. */
   function timeToSend({ onShift, at }: ShiftEntry) {
     if (onShift || !isUnset(at)) return at;
@@ -167,13 +201,14 @@ export function createSenders({
         sendSteps
       ),
 
-    async proofs(kind: ProofEntry['kind']) {
-      const proofs = unsent().filter(
-        (entry): entry is ProofEntry => entry.kind === kind
-      );
-      await tryEach(proofs, signal, proof => deliver([proof], sendProof));
-      return proofs.length > 0;
-    },
+    signatures: () => sendPictures(unsentProofs('signature')),
+
+    /** Removals go first, as they may make room under a task's limit. */
+    photos: () =>
+      sendPictures([
+        ...unsent().filter(entry => entry.kind === 'photo-removal'),
+        ...unsentProofs('photo'),
+      ]),
 
     async trail() {
       let failed = true;

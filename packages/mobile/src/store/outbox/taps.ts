@@ -164,6 +164,16 @@ export const addPhoto =
     return proof.id;
   };
 
+/** The server is told even of a photo that seems unsent, as only its answer may have been lost. */
+export const removePhoto =
+  (task: Task, photoId: string): AppThunk =>
+  (dispatch, getState) =>
+    dispatch(
+      keepEntries([
+        { ...stamp(getState(), task), kind: 'photo-removal', photoId },
+      ])
+    );
+
 export const resendRefused =
   (entry: WorkEntry): AppThunk =>
   async (dispatch, getState) => {

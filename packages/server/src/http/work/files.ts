@@ -5,7 +5,7 @@ import { fileApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
 import { attachDocument, detachDocument } from '../../services/files/documents';
 import { locateFile } from '../../services/files/download';
-import { addProof } from '../../services/files/proofs';
+import { addProof, removePhoto } from '../../services/files/proofs';
 
 export const fileRoutes = [
   serve(fileApi.attach, ({ context, actor, params, body, file }) =>
@@ -16,6 +16,9 @@ export const fileRoutes = [
   ),
   serve(fileApi.addProof, ({ context, actor, params, body, file }) =>
     addProof(context, actor, params.id, body, file.bytes)
+  ),
+  serve(fileApi.removePhoto, ({ context, actor, params }) =>
+    removePhoto(context, actor, params.id, params.photoId)
   ),
   serve(fileApi.download, async ({ context, actor, params, response }) => {
     const { path, mime, fileName } = await locateFile(

@@ -11,7 +11,12 @@ import type { Actor } from '../actor';
 import { mayRead, showTasks } from '../rows/taskRows';
 import { loadBatch, saveBatch, type ActionBatch } from './actionBatch';
 import { applyVerdict, type StepContext } from './applyVerdict';
-import { NO_SUCH_TASK, settleDispatcherStep, settleDriverStep } from './settle';
+import {
+  holdingAt,
+  NO_SUCH_TASK,
+  settleDispatcherStep,
+  settleDriverStep,
+} from './settle';
 
 interface Receipt {
   batch: ActionBatch;
@@ -38,10 +43,14 @@ function settle(
   });
 }
 
+/** A step that someone took before they were given another role names a version at which they held the task. */
+const tookAsDriver = ({ holdings }: ActionBatch, action: TaskAction) =>
+  action.type !== 'cancel' && holdingAt(holdings, action) !== undefined;
+
 function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
   const task = batch.tasks.get(action.taskId);
   if (!task) return NO_SUCH_TASK;
-  const byDriver = actor.role === 'driver';
+  const byDriver = actor.role === 'driver' || tookAsDriver(batch, action);
   const context = { batch, memberId: actor.memberId, byDriver, task, now };
   const verdict = settle(context, action, era);
   batch.tasks.set(task.id, applyVerdict(context, action, verdict));

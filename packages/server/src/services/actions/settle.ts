@@ -48,6 +48,17 @@ const RECORDED: Verdict = {
  */
 type Standing = 'current' | 'adrift' | 'lost' | 'told' | 'stranger';
 
+export const holdingAt = (
+  holdings: Holding[],
+  { taskId, version }: TaskAction
+) =>
+  holdings.find(
+    held =>
+      held.taskId === taskId &&
+      held.fromVersion <= version &&
+      version < held.untilVersion
+  );
+
 function knewOfLoss({ action, seen }: DriverStep, holding: Holding) {
   if (seen) return seen.inThisEra && seen.seq >= holding.seq;
   return (
@@ -68,10 +79,7 @@ function standingOf(step: DriverStep): Standing {
     const mayDiffer = isAhead || sawEarlierEra || isBlocked;
     return mayDiffer && isOpen(task.state) ? 'adrift' : 'current';
   }
-  const holding = holdings.find(
-    held =>
-      held.fromVersion <= action.version && action.version < held.untilVersion
-  );
+  const holding = holdingAt(holdings, action);
   if (!holding) return isAhead && sawEarlierEra ? 'lost' : 'stranger';
   const knew = knewOfLoss(step, holding);
   if (isTheirs && isOpen(task.state)) return knew ? 'current' : 'adrift';

@@ -9,7 +9,7 @@ import type { Actor } from '../actor';
 import { ApiError, notFound } from '../errors';
 import { changeOrg } from '../../db/changeOrg';
 import { loadTask } from '../rows/taskRows';
-import { recordDocument } from '../tasks/changeRecord';
+import { recordFile } from '../tasks/changeRecord';
 import { readDocument } from './contents';
 import { showDocument } from '../rows/fileRows';
 import { storeUpload } from './upload';
@@ -45,7 +45,7 @@ export async function attachDocument(
       );
     },
     async insert(change, columns) {
-      await recordDocument(change, actor.memberId, taskId, {
+      await recordFile(change, actor.memberId, taskId, 'document', {
         from: null,
         to: fileName,
       });
@@ -71,7 +71,7 @@ export const detachDocument = (
       .where(and(eq(documents.orgId, orgId), eq(documents.id, id)))
       .returning();
     if (!removed) throw notFound('document');
-    await recordDocument(change, memberId, removed.taskId, {
+    await recordFile(change, memberId, removed.taskId, 'document', {
       from: removed.fileName,
       to: null,
     });

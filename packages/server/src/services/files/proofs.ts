@@ -1,22 +1,27 @@
 // Signatures and photos, which may arrive before or after their action.
 import {
   believableLoneTime,
+  DAY_MS,
   MAX_PHOTOS,
   type fileApi,
   type ParsedInput,
 } from '@vanward/shared';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { changeOrg } from '../../db/changeOrg';
 import { onlyRow, type Queryable } from '../../db/database';
 import { pastHoldings, proofs, taskEvents } from '../../db/schema';
 import type { Actor } from '../actor';
-import { ApiError, invalidField, notFound } from '../errors';
+import { ApiError, conflict, invalidField, notFound } from '../errors';
 import { loadTask, touchTask } from '../rows/taskRows';
+import { recordFile } from '../tasks/changeRecord';
 import { readProofImage } from './contents';
 import { showProof } from '../rows/fileRows';
 import { storeUpload } from './upload';
 
 type ProofFields = ParsedInput<typeof fileApi.addProof>['body'];
+
+const REMOVABLE_FOR_MS = 7 * DAY_MS;
 
 /** Proof is taken whatever the task's date, and also once it has gone to someone else. */
 async function checkEverHeld(
@@ -47,13 +52,33 @@ async function checkEverHeld(
   if (!held) throw notFound('task');
 }
 
-/** Each driver has their own allowance, so that one cannot use up another's. */
-async function admitProof(
+/** The record of a removal also keeps out an upload that was still on its way. */
+const wasRemoved = async (
   db: Queryable,
   { orgId, memberId }: Actor,
   taskId: string,
+  photoId: string
+) =>
+  (await db.$count(
+    taskEvents,
+    and(
+      eq(taskEvents.orgId, orgId),
+      eq(taskEvents.taskId, taskId),
+      eq(taskEvents.memberId, memberId),
+      sql`${taskEvents.changes} -> 'photo' ->> 'from' = ${photoId}`
+    )
+  )) > 0;
+
+/** Each driver has their own allowance, so that one cannot use up another's. */
+async function admitProof(
+  db: Queryable,
+  actor: Actor,
+  taskId: string,
   { id, kind }: ProofFields
 ) {
+  const { orgId, memberId } = actor;
+  if (kind === 'photo' && (await wasRemoved(db, actor, taskId, id)))
+    throw conflict('photo_removed', 'That photo has been removed');
   const isOfSameSort = and(
     eq(proofs.taskId, taskId),
     eq(proofs.kind, kind),
@@ -109,3 +134,32 @@ export async function addProof(
   });
   return showProof(row);
 }
+
+/** Its bytes are left to the sweep. */
+export const removePhoto = (
+  context: ServerContext,
+  actor: Actor,
+  taskId: string,
+  photoId: string
+) =>
+  changeOrg(context, actor.orgId, async change => {
+    const { tx, orgId, now } = change;
+    await checkEverHeld(tx, actor, taskId);
+    if (await wasRemoved(tx, actor, taskId, photoId)) return;
+    const isThisPhoto = and(eq(proofs.orgId, orgId), eq(proofs.id, photoId));
+    const [stored] = await tx.select().from(proofs).where(isThisPhoto);
+    if (stored) {
+      const isOwnPhoto =
+        stored.kind === 'photo' &&
+        stored.taskId === taskId &&
+        stored.uploadedBy === actor.memberId;
+      if (!isOwnPhoto) throw notFound('file');
+      if (now.getTime() - stored.createdAt.getTime() > REMOVABLE_FOR_MS)
+        throw conflict('too_late', 'A photo can be removed only within a week');
+      await tx.delete(proofs).where(isThisPhoto);
+    }
+    await recordFile(change, actor.memberId, taskId, 'photo', {
+      from: photoId,
+      to: null,
+    });
+  });

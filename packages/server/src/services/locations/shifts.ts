@@ -24,6 +24,10 @@ const latestChange = (db: Queryable, memberId: string) =>
     .orderBy(desc(shiftChanges.at))
     .limit(1);
 
+/** Whoever stops being a driver has their shift ended, so each has a change on record. */
+export const hasBeenDriver = async (db: Queryable, memberId: string) =>
+  (await latestChange(db, memberId)).length > 0;
+
 export async function recordShiftChange(
   change: OrgChange,
   memberId: string,
@@ -57,11 +61,15 @@ async function timeOf(
 
 export const setShift = (
   context: ServerContext,
-  { orgId, memberId }: Actor,
+  { orgId, memberId, role }: Actor,
   sent: ShiftChange
 ) =>
   changeOrg(context, orgId, async change => {
     const at = await timeOf(change, memberId, sent);
-    await recordShiftChange(change, memberId, sent.onShift, at);
+    // A former driver's changes count only up to the one that ended their last shift.
+    const [last] =
+      role === 'driver' ? [] : await latestChange(change.tx, memberId);
+    if (!last || at < last.at)
+      await recordShiftChange(change, memberId, sent.onShift, at);
     return readMember(change.tx, memberId);
   });

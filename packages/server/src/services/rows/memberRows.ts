@@ -2,7 +2,7 @@
 import type { Member } from '@vanward/shared';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
-import { members, positions } from '../../db/schema';
+import { diagnostics, members, positions } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 
 export type MemberChanges = Partial<typeof members.$inferInsert>;
@@ -18,12 +18,14 @@ const membersWhere = (db: Queryable, where: SQL | undefined) =>
   db
     .select({
       ...shownColumns,
+      locationPaused: sql<boolean>`(${diagnostics.report} ->> 'locationState' = 'paused') is true`,
       lastLat: positions.lat,
       lastLng: positions.lng,
       lastFixAt: positions.at,
     })
     .from(members)
     .leftJoin(positions, eq(positions.memberId, members.id))
+    .leftJoin(diagnostics, eq(diagnostics.memberId, members.id))
     .where(where);
 
 const showMember = (

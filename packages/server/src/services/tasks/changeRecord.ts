@@ -100,15 +100,16 @@ export async function recordEvents(
 }
 
 /** `from` names a file that was removed, and `to` one that was attached. */
-export async function recordDocument(
+export async function recordFile(
   change: OrgChange,
   memberId: string,
   taskId: string,
-  document: { from: string | null; to: string | null }
+  kind: 'document' | 'photo',
+  file: { from: string | null; to: string | null }
 ) {
   const task = await touchTask(change, taskId);
   const event = editEvent({ before: task, after: task }, memberId, change.now, {
-    document,
+    [kind]: file,
   });
   await recordEvents(change, [event], new Map([[taskId, task]]));
 }

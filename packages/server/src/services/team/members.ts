@@ -21,6 +21,7 @@ import { changeOrg } from '../../db/changeOrg';
 import { listInvites } from './invites';
 import {
   readMember,
+  saveMember,
   selectMembers,
   type MemberChanges,
 } from '../rows/memberRows';
@@ -112,11 +113,15 @@ export const updateMember = (
     return readMember(change.tx, memberId);
   });
 
+const isPaused = (report?: DiagnosticsReport) =>
+  report?.locationState === 'paused';
+
 export async function saveDiagnostics(
-  { db, clock }: ServerContext,
-  { memberId }: Actor,
+  context: ServerContext,
+  { orgId, memberId }: Actor,
   report: DiagnosticsReport
 ) {
+  const { db, clock } = context;
   const [last] = await db
     .select()
     .from(diagnostics)
@@ -139,4 +144,7 @@ export async function saveDiagnostics(
     .insert(diagnostics)
     .values({ memberId, ...row })
     .onConflictDoUpdate({ target: diagnostics.memberId, set: row });
+  // The board shows a pause, so polls must report the member again.
+  if (isPaused(report) !== isPaused(last?.report))
+    await changeOrg(context, orgId, change => saveMember(change, memberId, {}));
 }

@@ -35,6 +35,7 @@ export const locationApi = {
     path: '/shift',
     summary: 'Start or end your shift',
     access: 'driver',
+    formerDrivers: true,
     body: z.object({ onShift: z.boolean(), at: deviceInstantSchema }),
     response: memberSchema,
   }),
@@ -43,6 +44,7 @@ export const locationApi = {
     path: '/locations',
     summary: 'Send location points; those taken off shift are dropped',
     access: 'driver',
+    formerDrivers: true,
     body: z.object({ points: z.array(locationPointSchema).max(MAX_POINTS) }),
   }),
   trail: endpoint({

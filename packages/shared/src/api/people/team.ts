@@ -100,6 +100,8 @@ export const memberSchema = driverProfileSchema.extend({
   colourIndex: z.int(),
   pushDeviceId: z.string().nullable(),
   onShift: z.boolean(),
+  /** Their phone has said that it stopped sampling after two hours without a task. */
+  locationPaused: z.boolean().optional(),
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),
   lastFixAt: instantSchema.nullable(),

@@ -61,6 +61,7 @@ export const fileApi = {
     path: '/tasks/:id/proofs',
     summary: 'Upload a signature or photo, before or after its action arrives',
     access: 'driver',
+    formerDrivers: true,
     params: idParams,
     upload,
     body: z.object({
@@ -72,6 +73,15 @@ export const fileApi = {
     }),
     response: proofSchema,
     status: 201,
+  }),
+  removePhoto: endpoint({
+    method: 'delete',
+    path: '/tasks/:id/proofs/:photoId',
+    summary:
+      'Remove a photo of your own, before its upload or up to a week after',
+    access: 'driver',
+    formerDrivers: true,
+    params: idParams.extend({ photoId: idSchema }),
   }),
   download: endpoint({
     method: 'get',

@@ -137,7 +137,7 @@ const taskEventSchema = z.object({
 /** One change to a task: its creation, an edit, an assignment or a step. */
 const historyEntrySchema = taskEventSchema.extend({
   created: z.boolean(),
-  /** By the name of each field that it changed. `document` gives the name of a file. */
+  /** By the name of each field that it changed. `document` gives the name of a file, and `photo` the id of one that was removed. */
   changes: z.record(
     z.string(),
     z.object({ from: z.unknown(), to: z.unknown() })

@@ -11,6 +11,23 @@ import { inviteTrouble } from './invites/inviteWords';
 
 const LOW_BATTERY = 0.1;
 
+const LOCATION_TROUBLES = {
+  off: {
+    message: 'Location is not shared from their latest device',
+    detail:
+      'Ask the driver to open Vanward on their phone and tap the banner that offers it.',
+  },
+  paused: {
+    message: 'Location paused after two hours without a task',
+    detail:
+      'An iPhone or a browser hears of new work only once Vanward is opened, so call the driver.',
+  },
+  no_position: {
+    message: 'The phone cannot find its location',
+    detail: 'Ask the driver to switch Location on in the phone’s settings.',
+  },
+};
+
 const isQuiet = ({ onShift, lastFixAt }: TeamMember, now: number) =>
   onShift && !(lastFixAt && isFresh({ at: lastFixAt }, now));
 
@@ -25,6 +42,8 @@ export function memberStatus(
       ? { label: 'Invited', tone: 'neutral' }
       : { label: 'Invite expired', tone: 'progress' };
   if (member.role !== 'driver') return { label: 'Active', tone: 'info' };
+  if (member.onShift && member.locationPaused)
+    return { label: 'Location paused', tone: 'progress' };
   if (isQuiet(member, now)) return { label: 'No contact', tone: 'progress' };
   return member.onShift
     ? { label: 'On shift', tone: 'success' }
@@ -35,7 +54,7 @@ export function memberStatus(
 export function diagnose(member: TeamMember, now: number) {
   if (!member.active || member.role !== 'driver') return null;
   if (!hasJoined(member)) return inviteTrouble(member.inviteMailStatus);
-  const { locationPermission, batteryLevel, unsentCount } =
+  const { locationPermission, locationState, batteryLevel, unsentCount } =
     member.diagnostics ?? {};
   if (locationPermission === 'denied') {
     return {
@@ -44,6 +63,8 @@ export function diagnose(member: TeamMember, now: number) {
     };
   }
   if (isQuiet(member, now)) {
+    if (locationState && locationState !== 'on')
+      return LOCATION_TROUBLES[locationState];
     if ((batteryLevel ?? 1) <= LOW_BATTERY) {
       return {
         message: 'The battery may be flat',

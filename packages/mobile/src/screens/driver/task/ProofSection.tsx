@@ -11,6 +11,7 @@ import { PAPER } from '../../../device/common/signature';
 import { useDevice } from '../../../device/DeviceProvider';
 import { space } from '../../../theme/tokens';
 import { PHOTO_LIMIT, useAddPhotos } from '../inHand/useAddPhotos';
+import PhotoTile from './PhotoTile';
 import { useProof } from './useProof';
 
 interface ProofSectionProps {
@@ -35,8 +36,13 @@ export default function ProofSection({ task }: ProofSectionProps) {
       )}
       {photos.length > 0 && (
         <View style={styles.photos}>
-          {photos.map(({ id, file }, index) => (
-            <StoredImage key={id} file={file} label={`Photo ${index + 1}`} />
+          {photos.map((photo, index) => (
+            <PhotoTile
+              key={photo.id}
+              task={task}
+              photo={photo}
+              number={index + 1}
+            />
           ))}
         </View>
       )}

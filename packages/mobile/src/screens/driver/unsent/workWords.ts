@@ -8,6 +8,7 @@ import {
 } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Power from 'lucide-react-native/icons/power';
 import Signature from 'lucide-react-native/icons/signature';
 import type { WorkEntry } from '../../../store/outbox/entries';
@@ -18,6 +19,7 @@ const ICONS = {
   step: Flag,
   signature: Signature,
   photo: Camera,
+  'photo-removal': ImageOff,
   shift: Power,
 };
 
@@ -26,6 +28,8 @@ function titleOf(entry: WorkEntry) {
     return entry.onShift ? 'Start of shift' : 'End of shift';
   if (entry.kind === 'step')
     return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
+  if (entry.kind === 'photo-removal')
+    return `Photo removed: ${entry.taskTitle}`;
   return entry.kind === 'photo'
     ? `Photo: ${entry.taskTitle}`
     : `Signature: ${entry.taskTitle}`;

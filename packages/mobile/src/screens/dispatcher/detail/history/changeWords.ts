@@ -35,6 +35,7 @@ const SENTENCES: Record<string, (change: Change) => string> = {
   lat: () => 'The pin was moved',
   lng: () => 'The pin was moved',
   pinSource: () => 'The pin was moved',
+  photo: () => 'Removed a photo',
   document: ({ from, to }) => (to ? `Attached ${to}` : `Removed ${from}`),
   pickupId: ({ to }) =>
     to ? 'Linked to a pickup' : 'No longer linked to a pickup',

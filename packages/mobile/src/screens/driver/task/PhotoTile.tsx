@@ -1,0 +1,52 @@
+// One of a stop's photos, which the driver who took it can remove.
+import type { Task } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import { StoredImage } from '../../../components/files';
+import { Button, useConfirm } from '../../../components/ui';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useAppDispatch } from '../../../store/hooks';
+import { removePhoto } from '../../../store/outbox/taps';
+import type { Picture } from './useProof';
+
+interface PhotoTileProps {
+  task: Task;
+  photo: Picture;
+  number: number;
+}
+
+const QUESTION = {
+  title: 'Remove this photo?',
+  message:
+    'It is deleted here and for dispatch. The task’s history notes that you removed a photo.',
+  confirmLabel: 'Remove',
+  destructive: true,
+};
+
+export default function PhotoTile({ task, photo, number }: PhotoTileProps) {
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const handleRemove = async () => {
+    if (await confirm(QUESTION))
+      await attempt(() => dispatch(removePhoto(task, photo.id)));
+  };
+  return (
+    <View style={styles.tile}>
+      <StoredImage file={photo.file} label={`Photo ${number}`} />
+      {photo.own && (
+        <Button
+          variant="plain"
+          label="Remove"
+          aria-label={`Remove photo ${number}`}
+          onPress={handleRemove}
+          style={styles.remove}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center' },
+  remove: { alignSelf: 'stretch', paddingHorizontal: 0 },
+});
