@@ -1,4 +1,5 @@
 // What becomes of a driver's work when dispatch changes things first, against the real server.
+import { addDays } from '@vanward/shared';
 import { expect, test } from 'vitest';
 import { sessionEnded } from '../../packages/mobile/src/store/events';
 import { openStore } from '../../packages/mobile/src/store/openStore';
@@ -48,6 +49,7 @@ async function atTheDoor() {
     cancel: async () => act(firm.admin, tap(await stored(), 'cancel')),
     reassign: async () =>
       edit({ driverId: (await firm.addMember('driver')).id }),
+    redate: () => edit({ date: addDays(firm.today(), 5) }),
     changeMember: fields =>
       firm.admin.patch(`/members/${driver.id}`, fields).expect(200),
     complete: () =>
@@ -65,11 +67,12 @@ const SIGNED = {
 };
 
 test.each([
-  ['cancel', 'Cancelled: Flour'],
-  ['reassign', 'Taken off your route: Flour'],
+  ['cancel', 'Cancelled: Flour', ['completed_after_cancel']],
+  ['reassign', 'Taken off your route: Flour', ['completed_after_reassign']],
+  ['redate', 'Taken off your route: Flour', []],
 ])(
   'a signature in hand outlasts a %s that the phone hears of',
-  async (change, line) => {
+  async (change, line, flags) => {
     const door = await atTheDoor();
     const { app, driver, taskId } = door;
     const release = app.dispatch(holdTask(taskId));
@@ -85,7 +88,7 @@ test.each([
     expect(await door.stored()).toMatchObject({
       ...SIGNED,
       driverId: driver.id,
-      flags: [`completed_after_${change}`],
+      flags,
     });
   }
 );

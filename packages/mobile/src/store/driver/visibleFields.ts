@@ -34,14 +34,8 @@ export const VISIBLE_FIELDS = (
   Object.keys(taskFieldsSchema.shape) as Field[]
 ).filter(field => !UNSEEN_FIELDS.includes(field));
 
-/** A change to one of these says nothing more when a field that it names has changed too. */
-const TOLD_WITH: Partial<Record<Field, Field[]>> = {
-  lat: ['address'],
-  lng: ['address', 'lat'],
-  windowEnd: ['windowStart'],
-};
-
-const pinMoved = ({ stop }: TaskEdit) => `Pin moved: ${stop}`;
+const pinMoved = ({ was, task, stop }: TaskEdit) =>
+  task.address === was.address ? `Pin moved: ${stop}` : null;
 
 function newWindow({ was, task, stop, zone }: TaskEdit) {
   const window = formatWindow(task, zone);
@@ -63,6 +57,12 @@ const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
   date: ({ task, stop }) => `Moved to ${formatDate(task.date)}: ${stop}`,
   windowStart: newWindow,
   windowEnd: newWindow,
+  secondWindowStart: newWindow,
+  secondWindowEnd: newWindow,
+  priority: ({ task, stop }) =>
+    task.priority === 'urgent'
+      ? `Now urgent: ${stop}`
+      : `No longer urgent: ${stop}`,
   durationMin: ({ task, stop }) =>
     `New duration for ${stop}: ${formatDuration(task.durationMin * 60)}`,
   load: ({ task, stop }) => `New load for ${stop}: ${formatCount(task.load)}`,
@@ -82,19 +82,17 @@ const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
       : `No longer needs a signature: ${stop}`,
 };
 
+/** Fields that share a sentence share a line, under the first one's name. */
 export function describeEdit(edit: TaskEdit) {
   const { was, task } = edit;
-  // A task stored by an earlier release lacks the newer fields, which is no change.
-  const changed = VISIBLE_FIELDS.filter(
-    field => field in was && !isEqual(was[field], task[field])
-  );
-  return changed
-    .filter(field => !TOLD_WITH[field]?.some(other => changed.includes(other)))
-    .flatMap(field => {
-      const sentence = SENTENCES[field];
-      const text = (sentence ?? detailsChanged)(edit);
-      // Fields that share a sentence share a line.
-      const topic = VISIBLE_FIELDS.find(first => SENTENCES[first] === sentence);
-      return text ? { topic: topic ?? field, text } : [];
-    });
+  const lines = new Map<Field, string>();
+  for (const field of VISIBLE_FIELDS) {
+    // A task stored by an earlier release lacks the newer fields, which is no change.
+    if (!(field in was) || isEqual(was[field], task[field])) continue;
+    const sentence = SENTENCES[field];
+    const text = (sentence ?? detailsChanged)(edit);
+    const first = VISIBLE_FIELDS.find(other => SENTENCES[other] === sentence);
+    if (text) lines.set(first ?? field, text);
+  }
+  return Array.from(lines, ([topic, text]) => ({ topic, text }));
 }

@@ -24,11 +24,12 @@ interface SaveOptions {
 
 const writeHoldings = rowWriter(pastHoldings);
 
-/** The holding that ends when someone else reassigns or closes a driver's open task. */
+/** The holding that ends when someone else reassigns or closes a driver's open task, or stops one that is under way. */
 function endedHolding({ before, after }: TaskEdit, byMemberId: string) {
   if (!before?.driverId || !isOpen(before.state)) return null;
-  const closedByOther = !isOpen(after.state) && byMemberId !== before.driverId;
-  if (after.driverId === before.driverId && !closedByOther) return null;
+  const stoppedByOther =
+    after.state !== before.state && byMemberId !== before.driverId;
+  if (after.driverId === before.driverId && !stoppedByOther) return null;
   return {
     taskId: after.id,
     driverId: before.driverId,
