@@ -8,10 +8,12 @@ import {
   test,
 } from './support/fixtures';
 
-test('a password set in Settings signs in, and the name and theme last', async ({
+test('a password set in Settings signs in, a sign-out made offline is sent later, and the name and theme last', async ({
   dispatcherPage: page,
+  server,
   firm,
 }) => {
+  const renaming = page.waitForRequest('**/api/me');
   await openTab(page, 'Settings');
   await page.getByRole('button', { name: firm.admin.email }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Sample Owner');
@@ -30,7 +32,15 @@ test('a password set in Settings signs in, and the name and theme last', async (
   await page.getByLabel('New password').fill('a long enough phrase');
   await press(page, 'Save');
   await page.getByRole('radio', { name: 'Dark' }).click();
+  const { authorization } = (await renaming).headers();
+  const oldSession = () => server.nobody.get('/me').set({ authorization });
+  await page.route('**/api/auth/**', route => route.abort());
   await press(page, 'Sign out');
+  await expect(page).toHaveURL('/sign-in');
+  await oldSession().expect(200);
+  await page.unrouteAll();
+  await page.reload();
+  await expect.poll(async () => (await oldSession()).status).toBe(401);
 
   await press(page, 'Use a password instead');
   await page.getByLabel('E-mail address').fill(firm.admin.email);
@@ -99,6 +109,20 @@ test("an admin changes the organisation's settings, and makes an API key that wo
     await press(page, 'Leave organisation');
     await press(page, 'Leave');
     await expect(page.getByRole('alert')).toContainText('admin');
+  });
+
+  await test.step('but can take the data and delete the organisation', async () => {
+    await press(page, 'Delete organisation');
+    const sheet = page.getByRole('dialog');
+    const saved = page.waitForEvent('download');
+    await press(sheet, /^Download all data/);
+    expect((await saved).suggestedFilename()).toMatch(/^vanward-.*\.zip$/);
+    await press(sheet, 'Delete for good');
+    await expect(sheet).toContainText('name to delete it');
+    await expectAccessible(page);
+    await sheet.getByRole('textbox').fill('Renamed Couriers');
+    await press(sheet, 'Delete for good');
+    await expect(page).toHaveURL('/welcome');
   });
 });
 

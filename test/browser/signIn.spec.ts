@@ -64,6 +64,15 @@ test('a bad address and a wrong code are explained, and the right code leads to 
   await page.keyboard.press('Enter');
   await expect(codeBox(page)).toBeVisible();
   const code = codeIn(lastMailTo(server, email))!;
+  await test.step('a mail scanner that opens the link uses up nothing', async () => {
+    await page.goto(linkIn(lastMailTo(server, email))!);
+    await expect(page.getByText('Finish signing in')).toBeVisible();
+  });
+  await test.step('the code is still awaited after a reload, and after going back', async () => {
+    await page.goto('/team');
+    await press(page, 'Go back');
+    await press(page, /^I already have a code/);
+  });
   await codeBox(page).fill(code === '000000' ? '000001' : '000000');
   await expect(page.getByRole('alert')).toContainText(/code/i);
   await expectAccessible(page);

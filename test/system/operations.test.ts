@@ -100,7 +100,7 @@ test.skipIf(spawnSync('pg_dump', ['--version']).error)(
     const follow = (heading: string, settings: object) =>
       runCommand('bash', ['-euc', commandsIn('operations', heading)], {
         cwd: production.release.folder,
-        env: { ...process.env, ...settings },
+        env: { ...process.env, ...settings, HOME: production.release.folder },
       });
     const backedUp = await everythingOn(server);
     expect(backedUp.files.flat()).toHaveLength(6);

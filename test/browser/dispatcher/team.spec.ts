@@ -34,6 +34,7 @@ test('invites are sent, revoked and seen to be accepted', async ({
   server,
 }) => {
   const [joins, revoked] = [uniqueEmail(), uniqueEmail()];
+  server.mailbox.refusals.set(joins, '550 No such user');
   await openTab(page, 'Team');
   for (const [email, name] of [
     [joins, 'Driver'],
@@ -47,6 +48,7 @@ test('invites are sent, revoked and seen to be accepted', async ({
     await page.getByRole('radio', { name }).click();
     if (email === joins) await expectAccessible(page);
     await press(page, 'Send invite');
+    await expect(sheet(page, 'Invite someone')).toBeHidden();
   }
   await press(page, `Invite for ${revoked}`);
   await expectAccessible(page);
@@ -57,6 +59,7 @@ test('invites are sent, revoked and seen to be accepted', async ({
 
   const row = page.getByRole('row', { name: joins });
   await expect(row).toContainText('Invited');
+  await expect(row).toContainText('The invite was not sent');
   await signedIn(server, joins);
   await expect(row).toContainText('Off shift');
   await expect(page.getByRole('heading', { name: 'Invited' })).toBeHidden();
@@ -96,7 +99,14 @@ test('a role can be changed, but not that of the last admin', async ({
     await page.getByRole('radio', { name: 'Dispatcher' }).press('Space');
     await press(page, 'Save');
   }
+  await firm.admin.post('/api-keys', { name: 'Shop' });
   await makeDispatcher(firm.admin);
+  const question = sheet(page, 'Make Admin a dispatcher?');
+  await expect(question).toContainText('Only another admin');
+  await expect(question).toContainText(
+    'API key that Admin made will be revoked'
+  );
+  await press(question, 'Change role');
   await expect(page.getByRole('alert')).toContainText('admin');
   await expectAccessible(page);
 

@@ -5,6 +5,8 @@ import { changesReceived, sessionEnded } from './events';
 export interface ConnectionState {
   /** There is no network, or the poll is slow or failing. */
   offline: boolean;
+  /** Why the server will not give the days that are wanted. */
+  refusal: string | null;
   foreground: boolean;
   /** The server's clock less the device's. */
   clockOffsetMs: number;
@@ -18,6 +20,7 @@ interface ClockReading {
 
 const initialState: ConnectionState = {
   offline: false,
+  refusal: null,
   foreground: true,
   clockOffsetMs: 0,
 };
@@ -28,6 +31,10 @@ export const connectionSlice = createSlice({
   reducers: {
     connectionLost(state) {
       state.offline = true;
+      state.refusal = null;
+    },
+    pollRefused(state, { payload }: PayloadAction<string>) {
+      state.refusal = payload;
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.foreground = payload;
@@ -43,6 +50,7 @@ export const connectionSlice = createSlice({
   extraReducers: builder => {
     const clearOffline = (state: ConnectionState) => {
       state.offline = false;
+      state.refusal = null;
     };
     builder
       .addCase(changesReceived, clearOffline)
@@ -50,12 +58,17 @@ export const connectionSlice = createSlice({
   },
   selectors: {
     selectOffline: state => state.offline,
+    selectPollRefusal: state => state.refusal,
     selectForeground: state => state.foreground,
     selectClockOffset: state => state.clockOffsetMs,
   },
 });
 
-export const { connectionLost, foregroundChanged, clockRead } =
+export const { connectionLost, pollRefused, foregroundChanged, clockRead } =
   connectionSlice.actions;
-export const { selectOffline, selectForeground, selectClockOffset } =
-  connectionSlice.selectors;
+export const {
+  selectOffline,
+  selectPollRefusal,
+  selectForeground,
+  selectClockOffset,
+} = connectionSlice.selectors;

@@ -14,8 +14,8 @@ import { ApiError } from '../services/errors';
 const MAX_JSON_BYTES = 2 * MEGABYTE;
 const MAX_NAMED_FAULTS = 20;
 
-/** A sender that stalls for this long is cut off, and so gives up its turn. */
-const STALL_MS = 60_000;
+/** A caller who stops sending or reading for this long is cut off, which frees their turn and memory. */
+export const STALL_MS = 60_000;
 
 const tooLarge = (message: string) => new ApiError(413, 'too_large', message);
 

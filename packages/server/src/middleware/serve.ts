@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { Actor, SignedInUser } from '../services/actor';
 import { admitCaller } from './access';
 import { withIdempotency } from './idempotency';
-import { inputReader } from './input';
+import { inputReader, STALL_MS } from './input';
 import { sendJson } from './sendJson';
 import { queueOfBody, queueOfCall, turnTaker } from './takeTurns';
 
@@ -63,15 +63,17 @@ export function handleRoute(
     const answer = await inTurn(queueOfBody(request), async () => {
       const input = await readInput(request, response);
       const call = { context, request, response, ...input, ...caller };
-      return inTurn(queue, () =>
-        withIdempotency(context, endpoint, request, () =>
+      return inTurn(queue, () => {
+        if (queue === 'downloads') response.setTimeout(STALL_MS);
+        return withIdempotency(context, endpoint, request, () =>
           handler(call as never)
-        )
-      );
+        );
+      });
     });
-    if (endpoint.response)
-      await sendJson(request, response.status(status), answer);
-    else if (!endpoint.produces) response.status(status).end();
+    if (endpoint.response) {
+      response.status(status).setTimeout(STALL_MS);
+      await sendJson(request, response, answer as object);
+    } else if (!endpoint.produces) response.status(status).end();
     // The path's pattern, never the address itself, which may hold a secret.
     context.log[level](
       {

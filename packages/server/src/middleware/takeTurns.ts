@@ -2,8 +2,11 @@
 import {
   changesApi,
   importApi,
+  isWrite,
+  locationApi,
   MEGABYTE,
   optimiseApi,
+  planApi,
   type Endpoint,
 } from '@vanward/shared';
 import type { Request, Response } from 'express';
@@ -14,6 +17,8 @@ type Queue = keyof Turns | null;
 
 const QUEUE_OF_CALL = new Map<Endpoint, Queue>([
   [changesApi.poll, null],
+  [planApi.propose, null],
+  [locationApi.send, 'locations'],
   [importApi.preview, 'imports'],
   [importApi.previewPasted, 'imports'],
   [importApi.save, 'imports'],
@@ -25,7 +30,7 @@ export function queueOfCall(endpoint: Endpoint): Queue {
   if (listed !== undefined) return listed;
   if (endpoint.produces === 'application/pdf') return 'pdfs';
   if (endpoint.path.startsWith('/exports/')) return 'downloads';
-  return endpoint.method === 'get' && endpoint.response ? 'reads' : null;
+  return endpoint.response && !isWrite(endpoint) ? 'reads' : null;
 }
 
 /** A chunked or compressed body may be of any size. */

@@ -1,5 +1,7 @@
 // What stands in for a day's or a week's tasks until they have been read.
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { selectPollRefusal } from '../../store/connectionSlice';
+import { useAppSelector } from '../../store/hooks';
 import { EmptyState, LoadingState } from '../ui';
 
 interface UnloadedStateProps {
@@ -18,13 +20,14 @@ export default function UnloadedState({
   offline,
   reload,
 }: UnloadedStateProps) {
+  const refusal = useAppSelector(selectPollRefusal);
   if (!offline) return <LoadingState />;
   return (
     <EmptyState
       icon={CloudOff}
       tone="progress"
       title={TITLES[period]}
-      message="It will appear when the connection returns."
+      message={refusal ?? 'It will appear when the connection returns.'}
       action={{ label: 'Try again', onPress: reload }}
     />
   );

@@ -7,6 +7,7 @@ import { ApiError } from '../../services/ApiError';
 import {
   clockRead,
   connectionLost,
+  pollRefused,
   selectClockOffset,
   selectForeground,
   selectOffline,
@@ -92,6 +93,8 @@ async function pollUntilCancelled(listener: Listener, range: DateRange | null) {
       if (signal.aborted) return;
       failures += 1;
       dispatch(connectionLost());
+      if (error instanceof ApiError && error.status === 422)
+        dispatch(pollRefused(error.message));
       // They may have left the organisation on another device.
       if (error instanceof ApiError && error.status === 403) {
         dispatch(refreshAccount()).catch(() => undefined);

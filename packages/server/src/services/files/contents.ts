@@ -10,9 +10,13 @@ export interface Contents {
 }
 
 const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-const MAX_MEGAPIXELS = 120;
+/** The app sends at most 4. Unpacked, each can take 8 MB of memory. */
+const MAX_MEGAPIXELS = 25;
 const MAX_IMAGE_SIDE = 4096;
 const MAX_NAME_LENGTH = 200;
+
+// No picture is read twice, so a cache would only hold memory.
+sharp.cache(false);
 
 const unsupported = (message: string, cause?: unknown) =>
   new ApiError(415, 'unsupported_type', message, { cause });

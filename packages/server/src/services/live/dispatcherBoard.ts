@@ -1,4 +1,5 @@
 // A dispatcher's days: whole at first, then only what changed.
+import { formatCount, MAX_POLL_TASKS, type Task } from '@vanward/shared';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
@@ -11,9 +12,11 @@ import {
   tasks,
 } from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
+import { inSlices } from '../../slices';
 import type { Actor } from '../actor';
-import { showRoute } from '../rows/routeRows';
-import { showTasks, type TaskRow } from '../rows/taskRows';
+import { invalidField } from '../errors';
+import { routeKey, showRoute, type RouteRow } from '../rows/routeRows';
+import { loadTasks, showTasks, type TaskRow } from '../rows/taskRows';
 import { selectMembers } from '../rows/memberRows';
 import { readOrganisation } from '../rows/organisationRows';
 import {
@@ -22,6 +25,9 @@ import {
   type ChangesUntil,
   type Days,
 } from './changeSet';
+
+/** More are read a slice at a time, so that other requests run in between. */
+const TASKS_AT_ONCE = 150;
 
 const isOfOrg = (orgId: PgColumn) => eq(orgId, sql.placeholder('orgId'));
 const isNewer = (seq: PgColumn) => gt(seq, sql.placeholder('since'));
@@ -47,7 +53,14 @@ const statements = (name: string, whichTasks?: SQL, whichRoutes?: SQL) =>
       .select()
       .from(tasks)
       .where(and(isOfOrg(tasks.orgId), whichTasks))
+      .limit(TASKS_AT_ONCE)
       .prepare(`${name}_tasks`),
+    taskIds: db
+      .select({ id: tasks.id })
+      .from(tasks)
+      .where(and(isOfOrg(tasks.orgId), whichTasks))
+      .limit(MAX_POLL_TASKS + 1)
+      .prepare(`${name}_task_ids`),
     routes: db
       .select()
       .from(routes)
@@ -69,8 +82,36 @@ interface View extends Days {
   since: number;
 }
 
+/** Parts the tasks into those of the view's days, and those that have left them. */
+async function splitTasks(
+  db: Queryable,
+  { from, to }: View,
+  slices: Iterable<TaskRow[]> | AsyncIterable<TaskRow[]>,
+  routeRows: RouteRow[]
+) {
+  const routeOf = new Map(routeRows.map(route => [routeKey(route), route]));
+  const isShown = ({ date }: TaskRow) => from <= date && date <= to;
+  const shown: Task[] = [];
+  const removedTaskIds: string[] = [];
+  for await (const rows of slices) {
+    const theirRoutes = [...new Set(rows.map(routeKey))].flatMap(
+      key => routeOf.get(key) ?? []
+    );
+    shown.push(...(await showTasks(db, rows.filter(isShown), theirRoutes)));
+    removedTaskIds.push(
+      ...rows.filter(row => !isShown(row)).map(row => row.id)
+    );
+  }
+  return { tasks: shown, removedTaskIds };
+}
+
+async function* loadInSlices(db: Queryable, orgId: string, ids: string[]) {
+  for (const slice of inSlices(ids, TASKS_AT_ONCE))
+    yield [...(await loadTasks(db, orgId, slice)).values()];
+}
+
 async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
-  const { orgId, since, from, to } = view;
+  const { orgId, since } = view;
   const full = since === FROM_THE_START;
   const select = (full ? whole : changed)(db);
   const [{ seq, membersChanged, organisationChanged }, taskRows, routeRows] =
@@ -86,12 +127,21 @@ async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
   ) {
     return { changeSet: NO_CHANGES, seq };
   }
-  const isShown = ({ date }: TaskRow) => from <= date && date <= to;
+  const ids =
+    taskRows.length === TASKS_AT_ONCE &&
+    (await select.taskIds.execute({ ...view })).map(row => row.id);
+  if (ids && ids.length > MAX_POLL_TASKS) {
+    if (!full) return readView(db, { ...view, since: FROM_THE_START });
+    throw invalidField(
+      'to',
+      `These days have more than ${formatCount(MAX_POLL_TASKS)} tasks. Choose fewer days.`
+    );
+  }
+  const slices = ids ? loadInSlices(db, orgId, ids) : [taskRows];
   const changeSet = {
     ...NO_CHANGES,
     full,
-    tasks: await showTasks(db, taskRows.filter(isShown), routeRows),
-    removedTaskIds: taskRows.filter(row => !isShown(row)).map(row => row.id),
+    ...(await splitTasks(db, view, slices, routeRows)),
     routes: routeRows.map(showRoute),
     members: membersChanged
       ? await selectMembers(

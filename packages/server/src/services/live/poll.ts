@@ -23,13 +23,18 @@ interface Connection {
 interface Question {
   actor: Actor;
   query: Query;
+  connection: Connection;
 }
 
 /** The office watches the organisation's counter, and each driver their own number. */
 const watchedBy = ({ role, orgId, seq, memberId, listSeq }: Actor) =>
   role === 'driver' ? { topic: memberId, seq: listSeq } : { topic: orgId, seq };
 
-async function findChanges(context: ServerContext, { actor, query }: Question) {
+async function findChanges(
+  context: ServerContext,
+  questions: [Question, ...Question[]]
+) {
+  const [{ actor, query }] = questions;
   const days = daysFor(actor, query, context.clock.now());
   const watched = watchedBy(actor);
   const view = `${watched.topic} ${actor.role} ${days.from} ${days.to}`;
@@ -39,10 +44,13 @@ async function findChanges(context: ServerContext, { actor, query }: Question) {
     given?.era === era && given.seq <= watched.seq ? given.seq : undefined;
   if (query.cursor && since === watched.seq)
     return { changeSet: NO_CHANGES, cursor: query.cursor };
-  const { changeSet, seq } =
-    actor.role === 'driver'
-      ? await readDriverList(context, actor, days)
-      : await readBoard(context, actor, days, since);
+  const { changeSet, seq } = await context.turns.polls.run(actor, () => {
+    if (questions.every(({ connection }) => connection.hasHungUp()))
+      throw new Error('Nobody is waiting for this poll');
+    return actor.role === 'driver'
+      ? readDriverList(context, actor, days)
+      : readBoard(context, actor, days, since);
+  });
   return { changeSet, cursor: writeCursor({ era, seq }, view) };
 }
 
@@ -73,14 +81,19 @@ async function writeAnswer(
 
 /** A change wakes every dispatcher who watches those days with the same question, and they share one answer. */
 const readChanges = sharedRead(
-  async (context: ServerContext, [question]: [Question, ...Question[]]) => {
-    const { changeSet, cursor } = await findChanges(context, question);
+  async (context: ServerContext, questions: [Question, ...Question[]]) => {
+    const { changeSet, cursor } = await findChanges(context, questions);
     let answer: Promise<Changes> | undefined;
     return {
       hasChanges: changeSet !== NO_CHANGES,
       cursor,
       answer: () =>
-        (answer ??= writeAnswer(context, question.actor, changeSet, cursor)),
+        (answer ??= writeAnswer(
+          context,
+          questions[0].actor,
+          changeSet,
+          cursor
+        )),
     };
   },
   ({ actor, query: { from, to, cursor } }) => {
@@ -95,7 +108,7 @@ export async function pollChanges(
   query: Query,
   connection: Connection
 ) {
-  let latest = await readChanges(context, { actor, query });
+  let latest = await readChanges(context, { actor, query, connection });
   if (latest.hasChanges || !query.hold) return latest.answer();
 
   const hold = new Hold(context.changes, watchedBy(actor));
@@ -107,6 +120,7 @@ export async function pollChanges(
       latest = await readChanges(context, {
         actor: await connection.readmit(),
         query: { ...query, cursor: latest.cursor },
+        connection,
       });
     }
   } finally {

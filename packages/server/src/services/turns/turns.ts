@@ -6,7 +6,13 @@ export const HEAVY_JOBS_AT_ONCE = 2;
 const heavy = { atOnce: HEAVY_JOBS_AT_ONCE, atOnceForFirm: 1 };
 
 /** The database pool bounds these in all. The share keeps one firm from holding all of it. */
-const pooled = { atOnce: Infinity, atOnceForFirm: 2 };
+const pooled = {
+  atOnce: Infinity,
+  atOnceForFirm: 2,
+  waitingForFirm: 2000,
+  refusal:
+    'Your organisation is asking for too much at once. Try again in a moment.',
+};
 
 export const openTurns = () => ({
   plans: new FairQueue({
@@ -57,21 +63,19 @@ export const openTurns = () => ({
       'Your organisation has too many uploads waiting. Try again in a moment.',
   }),
   downloads: new FairQueue({
-    ...pooled,
+    atOnce: 8,
+    atOnceForFirm: 2,
     waitingForFirm: 10,
     refusal:
       'Your organisation has too many downloads under way. Try again when one has finished.',
   }),
-  reads: new FairQueue({
-    ...pooled,
-    waitingForFirm: 2000,
-    refusal:
-      'Your organisation is asking for too much at once. Try again in a moment.',
-  }),
+  reads: new FairQueue(pooled),
+  polls: new FairQueue(pooled),
+  /** Batches that arrive together share a statement, so more of them may run. */
+  locations: new FairQueue({ ...pooled, atOnceForFirm: 4 }),
   /** One holds the firm's lock and one is ready to take it. The rest wait here, without a connection. */
   writes: new FairQueue({
     ...pooled,
-    waitingForFirm: 2000,
     refusal:
       'Your organisation has too many changes waiting to be saved. Try again in a moment.',
   }),

@@ -11,6 +11,7 @@ import { memberSchema } from '../people/team';
 
 export const POLL_HOLD_MS = 5000;
 export const MAX_POLL_DAYS = 400;
+export const MAX_POLL_TASKS = 25_000;
 
 const changesSchema = z.object({
   /** Opaque. Send it with the next poll. */
@@ -45,7 +46,7 @@ export const changesApi = {
     access: 'member',
     query: z.object({
       cursor: text(200).optional(),
-      /** A dispatcher's first and last day, up to `MAX_POLL_DAYS` in all; today by default. */
+      /** A dispatcher's first and last day, with up to `MAX_POLL_DAYS` and `MAX_POLL_TASKS` in all; today by default. */
       from: dateSchema.optional(),
       to: dateSchema.optional(),
       /** `false` answers at once even with nothing new. */

@@ -147,7 +147,8 @@ test('polls that arrive together share an answer only if they have one view', as
       pollChanges(
         server.context,
         { ...actor, seq: 0 },
-        index === 5 ? { from: '2020-01-01' } : {}
+        index === 5 ? { from: '2020-01-01' } : {},
+        { hasHungUp: () => false }
       )
     )
   );

@@ -52,7 +52,11 @@ export const previewImport = (
         usualType,
         notices,
         ...sheet
-      } = await readOnThread({ source, choices, calendar, layouts }, log);
+      } = await readOnThread(
+        { source, choices, calendar, layouts },
+        log,
+        signal
+      );
 
       const { rows: linked, referenceQuestion } = await linkRows(
         db,

@@ -1,35 +1,33 @@
 // Hands a file to a reading thread, which has only so much time and memory.
-import pLimit from 'p-limit';
 import type { Log } from '../../../config/log';
 import { ApiError } from '../../errors';
 import { Threads } from '../../threads';
+import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
 import type readSheet from './sheet.worker';
 import type { SheetJob } from './sheet.worker';
 
 const WORKER = new URL('./sheet.worker.ts', import.meta.url);
-const THREADS = 2;
 const PATIENCE_MS = 60_000;
 const STATUSES = { unreadable: 422, too_large: 413 };
 
-const inTurn = pLimit(THREADS);
 /** An idle thread does not keep the process alive, so there is nothing to close. */
 let threads: Threads | undefined;
 
-async function run(job: SheetJob, log: Log) {
+async function run(job: SheetJob, log: Log, hangUp: AbortSignal) {
   threads ??= new Threads(WORKER, log, {
     minThreads: 0,
-    maxThreads: THREADS,
+    maxThreads: HEAVY_JOBS_AT_ONCE,
     idleTimeout: 600_000,
     resourceLimits: { maxOldGenerationSizeMb: 768 },
   });
-  const signal = AbortSignal.timeout(PATIENCE_MS);
+  const timeUp = AbortSignal.timeout(PATIENCE_MS);
   try {
     return await threads.run<Awaited<ReturnType<typeof readSheet>>>(job, {
-      signal,
+      signal: AbortSignal.any([timeUp, hangUp]),
     });
   } catch (error) {
     if (
-      !signal.aborted &&
+      !timeUp.aborted &&
       (error as { code?: string }).code !== 'ERR_WORKER_OUT_OF_MEMORY'
     )
       throw error;
@@ -41,8 +39,12 @@ async function run(job: SheetJob, log: Log) {
   }
 }
 
-export async function readOnThread(job: SheetJob, log: Log) {
-  const { reading, refusal } = await inTurn(run, job, log);
+export async function readOnThread(
+  job: SheetJob,
+  log: Log,
+  hangUp: AbortSignal
+) {
+  const { reading, refusal } = await run(job, log, hangUp);
   if (refusal)
     throw new ApiError(STATUSES[refusal.code], refusal.code, refusal.message);
   return reading;
