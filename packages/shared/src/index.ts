@@ -37,6 +37,7 @@ export { ChangeRefusal } from './rules/board/ChangeRefusal';
 export * from './rules/board/editTask';
 export { afterPickup } from './rules/board/pairs';
 export * from './rules/checkRoute';
+export * from './rules/breakFits';
 export * from './rules/deviceTime';
 export * from './rules/forecast/cargo';
 export * from './rules/forecast/forecast';

@@ -6,5 +6,6 @@ export const MESSAGES = {
   notOptimised: 'Route could not be optimised',
   offline: 'Offline – showing last data',
   noTasks: 'No tasks for this date',
+  breakOutsideHours: 'The break must fit within the working hours',
   typeNameToDelete: 'Type the organisation’s name to delete it',
 } as const;

@@ -3,13 +3,12 @@ import type { Endpoint, EndpointOutput, ParsedInput } from '@vanward/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
 import type { Actor, SignedInUser } from '../services/actor';
+import type { Turns } from '../services/turns/turns';
 import { admitCaller } from './access';
 import { withIdempotency } from './idempotency';
 import { inputReader, STALL_MS } from './input';
 import { sendJson } from './sendJson';
-import { queueOfBody, queueOfCall, turnTaker } from './takeTurns';
-
-export { hangUpSignal } from './takeTurns';
+import { queueOfBody, queueOfCall, type Queue } from './queues';
 
 type Identity<E extends Endpoint> = E['access'] extends 'public'
   ? unknown
@@ -35,6 +34,25 @@ export const serve = <E extends Endpoint>(
   endpoint: E,
   handler: (call: Call<E>) => EndpointOutput<E> | Promise<EndpointOutput<E>>
 ): ApiRoute => ({ endpoint, handler });
+
+/** Aborts when the caller hangs up, so that work for nobody can stop. */
+export function hangUpSignal(response: Response) {
+  const controller = new AbortController();
+  if (response.closed) controller.abort();
+  response.once('close', () => response.writableEnded || controller.abort());
+  return controller.signal;
+}
+
+/** A caller without a firm has no heavy work to ask for, and waits for nothing. */
+const turnTaker =
+  (turns: Turns, actor: Actor | null | undefined, response: Response) =>
+  <Result>(queue: Queue, work: () => Promise<Result>) =>
+    queue && actor
+      ? turns[queue].run(
+          { orgId: actor.orgId, signal: hangUpSignal(response) },
+          work
+        )
+      : work();
 
 export function handleRoute(
   context: ServerContext,

@@ -1,7 +1,7 @@
 // PDFs and figures to download.
 import { exportApi } from '@vanward/shared';
 import { sendCsv } from '../../middleware/sendCsv';
-import { serve } from '../../middleware/serve';
+import { hangUpSignal, serve } from '../../middleware/serve';
 import { printProof } from '../../services/printing/proof';
 import { printRunSheets } from '../../services/printing/runSheets';
 import { exportAnalytics } from '../../services/spreadsheets/writing/exportAnalytics';
@@ -11,12 +11,23 @@ export const exportRoutes = [
   serve(
     exportApi.proof,
     async ({ context, actor, params, query, response }) => {
-      const pdf = await printProof(context, actor, params.id, query.visit);
+      const pdf = await printProof(
+        context,
+        actor,
+        params.id,
+        query.visit,
+        hangUpSignal(response)
+      );
       response.attachment('proof.pdf').send(pdf);
     }
   ),
   serve(exportApi.runSheets, async ({ context, actor, query, response }) => {
-    const pdf = await printRunSheets(context, actor, query);
+    const pdf = await printRunSheets(
+      context,
+      actor,
+      query,
+      hangUpSignal(response)
+    );
     response.attachment(`run-sheets-${query.date}.pdf`).send(pdf);
   }),
   serve(exportApi.visits, async ({ context, actor, query, response }) =>

@@ -1,5 +1,10 @@
 // A dispatcher's days: whole at first, then only what changed.
-import { formatCount, MAX_POLL_TASKS, type Task } from '@vanward/shared';
+import {
+  formatCount,
+  MAX_POLL_TASKS,
+  routeKey,
+  type Task,
+} from '@vanward/shared';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
@@ -15,7 +20,7 @@ import { inSnapshot } from '../../db/snapshot';
 import { inSlices } from '../../slices';
 import type { Actor } from '../actor';
 import { invalidField } from '../errors';
-import { routeKey, showRoute, type RouteRow } from '../rows/routeRows';
+import { showRoute, type RouteRow } from '../rows/routeRows';
 import { loadTasks, showTasks, type TaskRow } from '../rows/taskRows';
 import { selectMembers } from '../rows/memberRows';
 import { readOrganisation } from '../rows/organisationRows';

@@ -4,6 +4,12 @@ import PdfDocument from 'pdfkit';
 import { drawProof, type PrintedProof } from './pages/drawProof';
 import { drawRunSheet, type RunSheet } from './pages/drawRunSheet';
 
+interface PrintJob<Content> {
+  content: Content;
+  /** Shared with the server, which sets it once nobody wants the PDF. */
+  stop: Int8Array;
+}
+
 function makePdf(title: string, draw: (pdf: PDFKit.PDFDocument) => void) {
   const pdf = new PdfDocument({
     autoFirstPage: false,
@@ -15,10 +21,11 @@ function makePdf(title: string, draw: (pdf: PDFKit.PDFDocument) => void) {
   return buffer(pdf);
 }
 
-export const proof = (content: PrintedProof) =>
+export const proof = ({ content }: PrintJob<PrintedProof>) =>
   makePdf(content.title, pdf => drawProof(pdf, content));
 
-export const runSheets = (sheets: RunSheet[]) =>
+export const runSheets = ({ content, stop }: PrintJob<RunSheet[]>) =>
   makePdf('Run sheets', pdf => {
-    for (const sheet of sheets) drawRunSheet(pdf, sheet);
+    for (const sheet of content)
+      if (!Atomics.load(stop, 0)) drawRunSheet(pdf, sheet);
   });

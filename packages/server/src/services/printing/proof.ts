@@ -100,7 +100,8 @@ export async function printProof(
   context: ServerContext,
   actor: Actor,
   taskId: string,
-  visitNumber?: number
+  visitNumber: number | undefined,
+  signal: AbortSignal
 ) {
   const task = await readTaskDetail(context, actor, taskId);
   const visit = visitNumber
@@ -118,13 +119,17 @@ export async function printProof(
   const signature = signatureAmong(proofs);
   const photos = proofs.filter(({ kind }) => kind === 'photo');
   const shown = signature ? [signature, ...photos] : photos;
-  return printPdf(context.log, 'proof', {
+  // One at a time, or they would take every helper thread from other requests.
+  const pictures = [];
+  for (const proof of shown) {
+    signal.throwIfAborted();
+    pictures.push(await loadPicture(context, proof, timezone));
+  }
+  return printPdf({ log: context.log, signal }, 'proof', {
     title: (visit.state === 'failed' ? ATTEMPT_TITLES : TITLES)[visit.type],
     subtitle: name,
     organisationName: name,
     facts: listFacts(task, visit, signature !== undefined, organisation),
-    pictures: await Promise.all(
-      shown.map(proof => loadPicture(context, proof, timezone))
-    ),
+    pictures,
   });
 }

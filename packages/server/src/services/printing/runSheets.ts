@@ -1,23 +1,26 @@
 // Gathers a day's routes for printing.
 import {
   countOf,
+  formatCount,
   formatDate,
   formatDistance,
   type exportApi,
   type Organisation,
   type ParsedInput,
 } from '@vanward/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { members } from '../../db/schema';
+import { members, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
-import { ApiError } from '../errors';
+import { ApiError, invalidField } from '../errors';
 import { loadDriverDays } from '../planning/driverDays';
 import { selectMembers } from '../rows/memberRows';
 import type { RouteRow } from '../rows/routeRows';
 import { readOrganisation } from '../rows/organisationRows';
 import { printPdf } from './printPdf';
 import { joined, runSheetRows } from './runSheetRows';
+
+const MAX_PRINTED_STOPS = 5000;
 
 function summarise(
   route: RouteRow,
@@ -37,7 +40,8 @@ function summarise(
 export async function printRunSheets(
   { db, log, clock }: ServerContext,
   { orgId }: Actor,
-  { date, driverId }: ParsedInput<typeof exportApi.runSheets>['query']
+  { date, driverId }: ParsedInput<typeof exportApi.runSheets>['query'],
+  signal: AbortSignal
 ) {
   const organisation = await readOrganisation(db, orgId);
   const team = await selectMembers(
@@ -48,6 +52,22 @@ export async function printRunSheets(
     )
   );
   team.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+
+  const stopCount = await db.$count(
+    tasks,
+    and(
+      inArray(
+        tasks.driverId,
+        team.map(({ id }) => id)
+      ),
+      eq(tasks.date, date)
+    )
+  );
+  if (stopCount > MAX_PRINTED_STOPS)
+    throw invalidField(
+      'driverId',
+      `One PDF can hold ${formatCount(MAX_PRINTED_STOPS)} stops. Print one driver at a time.`
+    );
 
   const sheets = (await loadDriverDays(db, orgId, team, date)).flatMap(day => {
     const stops = day.tasks.filter(task => task.state !== 'cancelled');
@@ -65,5 +85,5 @@ export async function printRunSheets(
       'not_found',
       'There is no route to print for this date'
     );
-  return printPdf(log, 'runSheets', sheets);
+  return printPdf({ log, signal }, 'runSheets', sheets);
 }

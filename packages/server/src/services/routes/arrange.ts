@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   isSameOrder,
+  MAX_ROUTE_STOPS,
   routeKey,
   taskIdsOf,
   taskStep,
@@ -10,6 +11,7 @@ import {
   type RouteStep,
 } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
+import { invalidField } from '../errors';
 import { loadRoutes, writeRoutes, type RouteRow } from '../rows/routeRows';
 import { isDrivenTo, type TaskRow } from '../rows/taskRows';
 
@@ -39,6 +41,15 @@ function outdates({ steps }: Draft, before: TaskRow, after: TaskRow) {
     TIMING_FIELDS.some(name => Number(before[name]) !== Number(after[name])) &&
     steps.some(step => step.kind === 'break')
   );
+}
+
+/** A longer route from an earlier release can still be worked and shortened. */
+function checkLength({ route, taskIds }: Draft) {
+  if (taskIds.size > Math.max(MAX_ROUTE_STOPS, taskIdsOf(route.steps).length))
+    throw invalidField(
+      'driverId',
+      `A driver can have at most ${MAX_ROUTE_STOPS} stops in a day. Give the rest to another driver.`
+    );
 }
 
 /** The row to write, or null if nothing about the route has changed. */
@@ -126,6 +137,7 @@ export async function openArrangement(change: OrgChange, days: RouteDay[]) {
 
     /** Gives every opened route as it now is, changed or not. */
     async save() {
+      drafts.forEach(checkLength);
       const changed = [...drafts.values()].flatMap(
         draft => changedRow(draft, seq) ?? []
       );

@@ -1,8 +1,13 @@
 // Joining an organisation, and what follows from a change of role or status.
-import { hasJoined, type Role } from '@vanward/shared';
+import {
+  breakFitsHours,
+  hasJoined,
+  MESSAGES,
+  type Role,
+} from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import { apiKeys, invites, members, users } from '../../db/schema';
-import { conflict, notFound } from '../errors';
+import { conflict, invalidField, notFound } from '../errors';
 import type { OrgChange } from '../../db/changeOrg';
 import { remeasureDriverRoutes } from '../rows/routeRows';
 import { releaseDriver } from './releaseDriver';
@@ -162,6 +167,8 @@ export async function changeMembership(
     .where(and(eq(members.orgId, change.orgId), eq(members.id, memberId)));
   if (!before) throw notFound('member');
   const after = { ...before, ...changes };
+  if ((changes.workHours || changes.workBreak) && !breakFitsHours(after))
+    throw invalidField('workBreak.earliest', MESSAGES.breakOutsideHours);
   const stopsBeing = (role: Role) =>
     before.active &&
     before.role === role &&

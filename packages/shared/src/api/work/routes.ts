@@ -4,6 +4,7 @@ import { endpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, versionSchema } from '../fields';
 import { taskFieldsSchema, taskSchema } from './tasks';
 
+export const MAX_ROUTE_STOPS = 500;
 export const MAX_MOVED_TASKS = 2000;
 
 /** The drive that ends at a task. */

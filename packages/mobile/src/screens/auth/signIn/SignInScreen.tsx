@@ -72,7 +72,7 @@ export default function SignInScreen({
       intro={
         email
           ? 'Confirm your e-mail address to join your team.'
-          : 'A mailed code signs you in. If you were invited, use the address that the invite came to.'
+          : 'A mailed code signs you in. Joining a team? Use the address that they invited.'
       }
     >
       {expired && (

@@ -1,5 +1,5 @@
 // The members as a table, for a desk.
-import { NO_DATA, type TeamMember } from '@vanward/shared';
+import { hasJoined, NO_DATA, type TeamMember } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -11,9 +11,17 @@ import {
 import { formatAge } from '../../../helpers/words/formatAge';
 import { ROLE_WORDS } from '../../../helpers/words/roles';
 import { space } from '../../../theme/tokens';
+import { inviteTrouble } from './invites/inviteWords';
 import type { MembersProps } from './MemberList';
 import { diagnose, memberStatus } from './memberStatus';
 import { describeLimits, VEHICLE_LOOKS } from './profile/profileWords';
+
+const renderTrouble = (trouble: { message: string } | null) =>
+  trouble && (
+    <AppText variant="detail" weight={500} tone="progress">
+      {trouble.message}
+    </AppText>
+  );
 
 const renderPerson = (member: TeamMember) => (
   <View style={styles.person}>
@@ -25,6 +33,7 @@ const renderPerson = (member: TeamMember) => (
       <AppText variant="detail" tone="neutral" numberOfLines={1}>
         {member.email}
       </AppText>
+      {member.active && renderTrouble(inviteTrouble(member.inviteMailStatus))}
     </View>
   </View>
 );
@@ -40,18 +49,13 @@ const renderVehicle = (member: TeamMember) =>
   );
 
 function renderPosition(member: TeamMember, now: number) {
-  if (member.role !== 'driver') return null;
-  const trouble = diagnose(member, now);
+  if (member.role !== 'driver' || !hasJoined(member)) return null;
   return (
     <>
       <AppText>
         {member.lastFixAt ? formatAge(member.lastFixAt, now) : NO_DATA}
       </AppText>
-      {trouble && (
-        <AppText variant="detail" weight={500} tone="progress">
-          {trouble.message}
-        </AppText>
-      )}
+      {renderTrouble(diagnose(member, now))}
     </>
   );
 }

@@ -1,21 +1,21 @@
 // Gives changed routes their figures, shortly after the change and outside the organisation's lock.
-import { toIso, type Member } from '@vanward/shared';
-import { and, inArray, not, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { toIso } from '@vanward/shared';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
-import { isAnyOf } from '../../../db/bulk';
 import { changeOrg } from '../../../db/changeOrg';
 import {
   inTransaction,
   onlyRow,
   openDatabase,
-  prepared,
   type Database,
+  type Queryable,
 } from '../../../db/database';
-import { members, routes } from '../../../db/schema';
-import { loadRoutes, writeRoutes, type RouteRow } from '../../rows/routeRows';
+import { members } from '../../../db/schema';
+import { loadRoutes, writeRoutes } from '../../rows/routeRows';
 import { selectMembers } from '../../rows/memberRows';
 import { loadDriverDays } from '../driverDays';
+import { BEGIN_CLAIMS, claimRoutes, type ClaimedRoute } from './claims';
 import { measureDay } from './measureDay';
 import { placeBreak } from './placeBreak';
 
@@ -24,38 +24,8 @@ const QUIET_MS = 100;
 const LONGEST_WAIT_MS = 1500;
 /** Also catches what a stopped process left behind. */
 const RETRY_MS = 10_000;
-const ROUTES_AT_ONCE = 3;
-const ROUTES_CLAIMED = 50;
-
-/** A process that hangs loses its claims. */
-const BEGIN_CLAIM =
-  "begin; set local idle_in_transaction_session_timeout = '2min'";
-
-type ClaimedRoute = Pick<
-  RouteRow,
-  'id' | 'orgId' | 'driverId' | 'date' | 'seq'
->;
-
-/** Claims, until the transaction ends, routes that no other process has claimed. */
-const claimNearestUnmeasured = prepared(db => {
-  const { id, orgId, driverId, date, seq } = routes;
-  // The limit makes PostgreSQL sort first, and lock only the rows that it returns.
-  const nearest = db
-    .select({ id, orgId, driverId, date, seq })
-    .from(routes)
-    .where(and(not(routes.measured), not(isAnyOf(id, 'exceptIds'))))
-    .orderBy(sql`abs(${date} - ${sql.placeholder('now')}::date)`)
-    .limit(100 * ROUTES_CLAIMED)
-    .as('nearest');
-  return db
-    .select()
-    .from(nearest)
-    .where(
-      sql`pg_try_advisory_xact_lock(hashtextextended(${nearest.id}::text, 0))`
-    )
-    .limit(ROUTES_CLAIMED)
-    .prepare('claim_nearest_unmeasured');
-});
+/** Each claim is a lock until its transaction ends, and PostgreSQL has room for only so many. */
+const CLAIMS_IN_A_TRANSACTION = 500;
 
 /** Every process runs one, and they share out the routes. */
 export class RouteMeasurer {
@@ -64,7 +34,6 @@ export class RouteMeasurer {
   private readonly retries: ReturnType<typeof setInterval>;
   /** Claims are held while other connections are needed, so they take none from the pool. */
   private readonly claims: Database;
-  private readonly onRoads = pLimit(ROUTES_AT_ONCE);
   private timer?: ReturnType<typeof setTimeout>;
   private dueBy = Infinity;
   private running?: Promise<void>;
@@ -112,52 +81,67 @@ export class RouteMeasurer {
   }
 
   private async measureBacklog() {
-    const { clock } = this.context;
-    for (let isMore = true; isMore && !this.closed;) {
+    for (let isMore = true; isMore && !this.closed;)
       isMore = await inTransaction(
         this.claims,
-        async tx => {
-          const claimed = await claimNearestUnmeasured(tx).execute({
-            now: toIso(clock.now()),
-            exceptIds: [...this.failedIds],
-          });
-          if (claimed.length > 0) await this.measureAll(claimed);
-          return claimed.length === ROUTES_CLAIMED;
-        },
-        BEGIN_CLAIM
+        tx => this.claimAndMeasure(tx),
+        BEGIN_CLAIMS
       );
+  }
+
+  /** Goes on claiming while others are measured, so that no firm waits for another's batch. True if more may be left. */
+  private async claimAndMeasure(tx: Queryable) {
+    const batches = new Map<string, Promise<unknown>>();
+    try {
+      for (let count = 0; count < CLAIMS_IN_A_TRANSACTION && !this.closed;) {
+        const exceptOrgIds = [...batches.keys()];
+        const rows = await claimRoutes(tx).execute({
+          now: toIso(this.context.clock.now()),
+          exceptIds: [...this.failedIds],
+          exceptOrgIds,
+        });
+        if (rows.length + exceptOrgIds.length === 0) return false;
+        count += rows.length;
+        const claimed = rows.map(row => row.claimed);
+        for (const orgId of new Set(claimed.map(route => route.orgId))) {
+          const batch = this.measureAll(
+            claimed.filter(route => route.orgId === orgId)
+          );
+          batches.set(
+            orgId,
+            batch.finally(() => batches.delete(orgId))
+          );
+        }
+        await Promise.race([...batches.values(), sleep(QUIET_MS)]);
+      }
+      return true;
+    } finally {
+      await Promise.all(batches.values());
     }
   }
 
-  private async measureAll(claimed: ClaimedRoute[]) {
-    const { db, log } = this.context;
-    const drivers = await selectMembers(
-      db,
-      inArray(
-        members.id,
-        claimed.map(route => route.driverId)
-      )
-    );
-    await Promise.all(
+  private measureAll(claimed: ClaimedRoute[]) {
+    const { log, turns } = this.context;
+    return Promise.all(
       claimed.map(route =>
-        this.onRoads(() => this.measure(route, drivers)).catch(
-          (err: unknown) => {
+        turns.measuring
+          .run(route, () => this.measure(route))
+          .catch((err: unknown) => {
             this.failedIds.add(route.id);
             log.warn(
               { err, routeId: route.id },
               'A route could not be measured'
             );
-          }
-        )
+          })
       )
     );
   }
 
-  private async measure(claimed: ClaimedRoute, drivers: Member[]) {
+  private async measure(claimed: ClaimedRoute) {
     if (this.closed) return;
     const { db, roads } = this.context;
     const { orgId, driverId, date } = claimed;
-    const driver = drivers.filter(({ id }) => id === driverId);
+    const driver = await selectMembers(db, eq(members.id, driverId));
     const day = onlyRow(await loadDriverDays(db, orgId, driver, date));
     if (day.route?.seq !== claimed.seq) return;
     const figures = await measureDay(roads, day);

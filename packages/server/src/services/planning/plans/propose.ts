@@ -103,36 +103,42 @@ function recordOf(
   };
 }
 
-export async function proposePlan(
-  context: ServerContext,
-  actor: Actor,
-  request: PlanRequest,
-  signal: AbortSignal
-): Promise<Proposal> {
-  const { orgId } = actor;
+async function makeProposal(job: PlanJob, orgId: string): Promise<Proposal> {
+  const { context, request } = job;
   const { id = randomUUID(), date } = request;
   const workload = await inSnapshot(context.db, db =>
     loadWorkload(db, orgId, request)
   );
-  return withProgress(context, { orgId, id: request.id }, async report => {
+  const { days, unplanned } = await solveFleet(job, workload);
+  const routes = await drawRoutes(job, workload.days, days);
+  const record = recordOf(workload.days, days, routes);
+  await storePlan(context, { orgId, id, date, record });
+  return {
+    id,
+    date,
+    routes,
+    unplanned,
+    before: addUp(routes.map(route => route.before)),
+    after: addUp(routes.map(route => route.after)),
+    estimated: routes.some(route => route.estimated),
+    changed: !isDeepStrictEqual(record.before, record.after),
+  };
+}
+
+/** A plan reads its day only when its turn comes, so one that waits holds no memory and does not go stale. */
+export function proposePlan(
+  context: ServerContext,
+  actor: Actor,
+  request: PlanRequest,
+  signal: AbortSignal
+) {
+  const { orgId } = actor;
+  return withProgress(context, { orgId, id: request.id }, report => {
     const moment = momentOf(context, actor);
     const job = { context, request, moment, signal, report };
     enterStage(job, 'queue');
-    const { days, unplanned } = await context.solver.inTurn(() =>
-      solveFleet(job, workload)
+    return context.turns.plans.run({ orgId, signal }, () =>
+      makeProposal({ ...job, moment: momentOf(context, actor) }, orgId)
     );
-    const routes = await drawRoutes(job, workload.days, days);
-    const record = recordOf(workload.days, days, routes);
-    await storePlan(context, { orgId, id, date, record });
-    return {
-      id,
-      date,
-      routes,
-      unplanned,
-      before: addUp(routes.map(route => route.before)),
-      after: addUp(routes.map(route => route.after)),
-      estimated: routes.some(route => route.estimated),
-      changed: !isDeepStrictEqual(record.before, record.after),
-    };
   });
 }

@@ -1,22 +1,18 @@
 // The planner's threads. Whole-day plans have their own, so that a long one never holds up a quick question.
-import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
 import type { Plan } from '@vanward/planner';
-import pLimit from 'p-limit';
 import type { Log } from '../../../config/log';
 import { Threads } from '../../threads';
+import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
 import type * as worker from './planner.worker';
 
 type Questions = Omit<typeof worker, 'plan'>;
 
 const WORKER = new URL('./planner.worker.ts', import.meta.url);
-const PLANS_AT_ONCE = Math.max(2, Math.floor(availableParallelism() / 2));
 
 export class Solver {
   private readonly quick: Threads;
   private readonly long: Threads;
-  /** A plan takes its turn before it builds its matrices, which bounds the memory of many. */
-  readonly inTurn = pLimit(PLANS_AT_ONCE);
 
   constructor(log: Log) {
     this.quick = new Threads(WORKER, log, {
@@ -27,7 +23,7 @@ export class Solver {
     });
     this.long = new Threads(WORKER, log, {
       minThreads: 0,
-      maxThreads: PLANS_AT_ONCE,
+      maxThreads: HEAVY_JOBS_AT_ONCE,
       idleTimeout: 10_000,
     });
   }

@@ -362,3 +362,27 @@ test('parallel requests make no more than 100 keys, and each names its maker', a
   expect(keys.map(key => key.madeBy)).toEqual(Array(100).fill('Admin'));
   expect((await memberOf(firm, firm.admin.id)).apiKeyCount).toBe(100);
 });
+
+test('a break must fit within the working hours, whichever of the two changes', async () => {
+  const { admin, drivers } = await makeFirm(server);
+  const change = (body: object) =>
+    admin.patch(`/members/${drivers[0].id}`, body);
+  for (const [hours, window, status] of [
+    ['08:00-12:00', '13:00-14:00', 422],
+    ['08:00-12:00', '11:31-14:00', 422],
+    ['08:00-12:00', '06:00-07:59', 422],
+    ['08:00-12:00', '11:30-14:00', 200],
+    ['22:00-06:00', '12:00-13:00', 422],
+    ['22:00-06:00', '23:00-23:45', 200],
+    ['22:00-06:00', '02:00-03:00', 200],
+  ]) {
+    const [[start, end], [earliest, latest]] = [hours, window].map(span =>
+      span.split('-')
+    );
+    await change({
+      workHours: { start, end },
+      workBreak: { earliest, latest, minutes: 30 },
+    }).expect(status);
+  }
+  await change({ workHours: { start: '08:00', end: '17:00' } }).expect(422);
+});

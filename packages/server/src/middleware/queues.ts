@@ -1,6 +1,7 @@
-// Which queue a call waits in. Plans, pictures, polls and writes take their turns inside their services.
+// Which queue a call waits in. Plans, polls and writes take their turns inside their services.
 import {
   changesApi,
+  fileApi,
   importApi,
   isWrite,
   locationApi,
@@ -9,16 +10,16 @@ import {
   planApi,
   type Endpoint,
 } from '@vanward/shared';
-import type { Request, Response } from 'express';
-import type { Actor } from '../services/actor';
+import type { Request } from 'express';
 import type { Turns } from '../services/turns/turns';
 
-type Queue = keyof Turns | null;
+export type Queue = keyof Turns | null;
 
 const QUEUE_OF_CALL = new Map<Endpoint, Queue>([
   [changesApi.poll, null],
   [planApi.propose, null],
   [locationApi.send, 'locations'],
+  [fileApi.addProof, 'pictures'],
   [importApi.preview, 'imports'],
   [importApi.previewPasted, 'imports'],
   [importApi.save, 'imports'],
@@ -40,22 +41,3 @@ export const queueOfBody = ({ headers }: Request): Queue =>
   headers['content-encoding']
     ? 'uploads'
     : null;
-
-/** Aborts when the caller hangs up, so that work for nobody can stop. */
-export function hangUpSignal(response: Response) {
-  const controller = new AbortController();
-  if (response.closed) controller.abort();
-  response.once('close', () => response.writableEnded || controller.abort());
-  return controller.signal;
-}
-
-/** A caller without a firm has no heavy work to ask for, and waits for nothing. */
-export const turnTaker =
-  (turns: Turns, actor: Actor | null | undefined, response: Response) =>
-  <Result>(queue: Queue, work: () => Promise<Result>) =>
-    queue && actor
-      ? turns[queue].run(
-          { orgId: actor.orgId, signal: hangUpSignal(response) },
-          work
-        )
-      : work();
