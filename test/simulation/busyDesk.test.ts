@@ -1,12 +1,19 @@
 // Three dispatchers' real stores against the real server, over a bad network. SIMULATION_STEPS and SIMULATION_SEED vary it.
-import { routeKey, taskIdsOf } from '@vanward/shared';
-import { expect, onTestFinished, test } from 'vitest';
-import { startTestServer } from '../support/server';
+import { addDays, routeKey, taskIdsOf } from '@vanward/shared';
+import { expect, onTestFinished, vi } from 'vitest';
+import { ApiError } from '../../packages/mobile/src/services/ApiError';
+import {
+  changeBoard,
+  undoChange,
+} from '../../packages/mobile/src/store/board/boardThunks';
+import { versioned } from '../../packages/mobile/src/store/board/changes';
+import { testWithFirm } from '../support/eachFirm';
 import { poll, readTask } from '../support/work';
 import { findFaults, startAudit } from './support/desk/audit';
 import { simulateDay } from './support/desk/busyDay';
-import type { Desk } from './support/desk/dispatcher';
+import { openDesk, type Desk } from './support/desk/dispatcher';
 
+const test = testWithFirm();
 const stepCount = Number(process.env.SIMULATION_STEPS ?? 300);
 const seed = Number(process.env.SIMULATION_SEED ?? 1);
 const STEPS_IN_A_DAY = 500;
@@ -33,9 +40,7 @@ async function expectCurrent({ person, range, board, ...desk }: Desk) {
 test(
   'no confirmed change is replaced unseen, the boards agree, and no visit changes',
   { timeout: 60_000 + stepCount * 300 },
-  async ({ annotate }) => {
-    const server = await startTestServer();
-    onTestFinished(server.stop);
+  async ({ server, annotate }) => {
     await startAudit(server);
     const counts = {};
 
@@ -65,3 +70,80 @@ test(
     expect(counts.drag).toBeGreaterThan(stepCount / 50);
   }
 );
+
+/** A desk that never polls, with the means to drag a task. */
+async function quietDesk(server, { admin, today }) {
+  const desk = await openDesk(server, admin, { from: today(), to: today() });
+  onTestFinished(desk.close);
+  const drag = ({ id }, to) => {
+    const tasks = [versioned(desk.board().tasks[id])];
+    return desk.dispatch(changeBoard({ moves: [{ tasks, ...to }] }, 'Moved'));
+  };
+  return { ...desk, drag, undo: () => desk.dispatch(undoChange()) };
+}
+
+test('a drag built on a refused one does not pass by matching a colleague’s version', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const task = await firm.addTask();
+  const { drag } = await quietDesk(server, firm);
+  await admin
+    .patch(`/tasks/${task.id}`, { version: 1, driverId: ana.id })
+    .expect(200);
+  const outcomes = await Promise.allSettled([
+    drag(task, { driverId: ana.id }),
+    drag(task, { driverId: ben.id }),
+  ]);
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'rejected',
+    'rejected',
+  ]);
+  expect((await readTask(admin, task)).driverId).toBe(ana.id);
+});
+
+test('a task can join a route that changed unseen, and Undo leaves that change alone', async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const driverId = ana.id;
+  const first = await firm.addTask({ driverId });
+  const second = await firm.addTask({ driverId });
+  const joining = await firm.addTask();
+  const { drag, undo } = await quietDesk(server, firm);
+  const move = { tasks: [versioned(second)], driverId, beforeTaskId: first.id };
+  await admin.post('/moves', { moves: [move] }).expect(200);
+  await drag(joining, { driverId });
+  await undo();
+  expect((await poll(ana)).routes[0].taskIds).toEqual([second.id, first.id]);
+});
+
+test('Undo outlasts a fault, and brings tasks back one by one from a day that is not loaded', async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const tomorrow = { driverId: ana.id, date: addDays(firm.today(), 1) };
+  await firm.addTask(tomorrow);
+  const tasks = [
+    await firm.addTask({ driverId: ana.id }),
+    await firm.addTask({ driverId: ana.id }),
+  ];
+  const { http, drag, undo } = await quietDesk(server, firm);
+  for (const task of tasks) await drag(task, tomorrow);
+  const fault = new ApiError(503, {
+    error: { code: 'unavailable', message: 'Down' },
+  });
+  vi.spyOn(http, 'call').mockRejectedValueOnce(fault);
+  await expect(undo()).rejects.toBe(fault);
+  await Promise.all([undo(), undo()]);
+  expect((await poll(admin)).routes[0].taskIds).toEqual(
+    tasks.map(task => task.id)
+  );
+});

@@ -56,7 +56,11 @@ test('check 4: Optimise renumbers the pins and never lengthens the route', async
 
   await page.route(
     '**/api/routes/optimise',
-    route => route.fulfill({ status: 502 }),
+    route =>
+      route.fulfill({
+        status: 503,
+        json: { error: { code: 'unavailable', message: 'No roads' } },
+      }),
     { times: 1 }
   );
   await press(page, 'Optimise');

@@ -44,6 +44,7 @@ export class DragController<Item, Target> {
   private readonly zones = new Map<unknown, PlacedZone<Item, Target>>();
   private readonly boxes = new WeakMap<View, LayoutRectangle>();
   private readonly onDrop: DropHandler<Item, Target>;
+  private readonly onInterrupt: (item: Item) => void;
   private surface: View | null = null;
   private home: Spot = NOWHERE;
   private pointer: Spot = NOWHERE;
@@ -51,8 +52,12 @@ export class DragController<Item, Target> {
   private frame = 0;
   private pressed = false;
 
-  constructor(onDrop: DropHandler<Item, Target>) {
+  constructor(
+    onDrop: DropHandler<Item, Target>,
+    onInterrupt: (item: Item) => void
+  ) {
     this.onDrop = onDrop;
+    this.onInterrupt = onInterrupt;
   }
 
   /** A browser ends a mouse drag with a click on what was dragged, which must not count as a press. */
@@ -99,6 +104,7 @@ export class DragController<Item, Target> {
     const { item } = this.state.get();
     if (!item) return;
     if (pointer) this.moveTo(pointer);
+    else this.onInterrupt(item);
     const target = pointer && this.aim(item);
     if (!target) return this.cancel();
     cancelAnimationFrame(this.frame);

@@ -11,9 +11,15 @@ import {
 import type { Spot } from './geometry';
 
 /** Targets are compared field by field, so keep them flat. */
-export function useDrag<Item, Target>(onDrop: DropHandler<Item, Target>) {
+export function useDrag<Item, Target>(
+  onDrop: DropHandler<Item, Target>,
+  onInterrupt: (item: Item) => void
+) {
   const handleDrop = useStableHandler(onDrop);
-  const [drag] = useState(() => new DragController(handleDrop));
+  const handleInterrupt = useStableHandler(onInterrupt);
+  const [drag] = useState(
+    () => new DragController(handleDrop, handleInterrupt)
+  );
   useScreenKeys(({ key }) => key === 'Escape' && drag.cancel());
   useEffect(() => () => drag.cancel(), [drag]);
   return drag;

@@ -1,5 +1,5 @@
 // How tasks are named in the dispatcher's messages.
-import { countOf, plural, type Task, type TaskFlag } from '@vanward/shared';
+import { plural, type Task, type TaskFlag } from '@vanward/shared';
 
 const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_cancel: 'Completed after it was cancelled',
@@ -23,11 +23,6 @@ export function shortTitle({ title }: Pick<Task, 'title'>) {
     ? `${letters.slice(0, LONGEST_NAME).join('').trimEnd()}…`
     : title;
 }
-
-export const nameTasks = (tasks: readonly Task[]) =>
-  tasks.length === 1
-    ? `“${shortTitle(tasks[0]!)}”`
-    : countOf(tasks.length, 'task');
 
 /** Picks the sentence that names one task by its title, or several by their count. */
 export const aboutTasks = (

@@ -10,11 +10,12 @@ import {
 } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
+import { isEqual } from '../../helpers/differences';
 import { errorMessage } from '../../helpers/words/errorMessage';
 import { selectBoard, selectTimezone } from '../../store/board/boardSlice';
 import { changeBoard, undoChange } from '../../store/board/boardThunks';
 import { versioned, withChange } from '../../store/board/changes';
-import { keysChanged } from '../../store/board/routeGuards';
+import { guardsFor, keysChanged } from '../../store/board/routeGuards';
 import { selectOffline } from '../../store/connectionSlice';
 import { selectMember } from '../../store/session/sessionSlice';
 import type { AppStore, AppThunk } from '../../store/types';
@@ -139,6 +140,23 @@ export function useBoardChanges() {
         seen
       );
 
-    return { boardNow, attempt, change, move, undo, withdrawUndo };
+    /** A drag ends by itself when someone else's change moves the row that is held. */
+    function explainInterruption(tasks: readonly Task[], seen = boardNow()) {
+      const board = boardNow();
+      if (tasks.some(task => task.version !== board.tasks[task.id]?.version))
+        toast({ message: MESSAGES.taskChanged, tone: 'trouble' });
+      else if (!isEqual(guardsFor(seen, tasks), guardsFor(board, tasks)))
+        toast({ message: MESSAGES.routeChanged, tone: 'trouble' });
+    }
+
+    return {
+      boardNow,
+      attempt,
+      change,
+      move,
+      explainInterruption,
+      undo,
+      withdrawUndo,
+    };
   }, [confirm, dismissToast, store, toast]);
 }

@@ -23,10 +23,10 @@ interface OverlayProviderProps {
 
 const MAX_TOASTS = 3;
 
-// Two Undo buttons at once would leave doubt about which undoes what.
+// A toast is never shown twice, and only the latest passing one has a button.
 const replaces = (next: Toast, shown: Toast) =>
   next.message === shown.message ||
-  (!!next.action && next.action.label === shown.action?.label);
+  (!!next.action && !!shown.action && !shown.lasting);
 
 const claimIn =
   (setIds: Dispatch<SetStateAction<string[]>>) => (id: string) => {

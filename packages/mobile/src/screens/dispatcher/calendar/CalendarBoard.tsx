@@ -16,7 +16,7 @@ import NoDriversState from './grid/NoDriversState';
 import PlacementGhost from './moving/PlacementGhost';
 import TaskTray from './tray/TaskTray';
 import { useCalendarHandlers } from './useCalendarHandlers';
-import { useRounds } from './useRounds';
+import { useDriverDays } from './useDriverDays';
 import { useRowHeight } from './useRowHeight';
 
 export default function CalendarBoard(period: PeriodProps) {
@@ -28,15 +28,15 @@ export default function CalendarBoard(period: PeriodProps) {
   // A block's stops belong to its day, while a driver's list goes on to the next.
   useEffect(() => setListing(open => (open?.taskIds ? null : open)), [date]);
   const handlers = useCalendarHandlers(week, setListing);
-  const { rounds, loaded, ...reading } = useRounds(date, week);
+  const { driverDays, loaded, ...reading } = useDriverDays(date, week);
   const dateControls = <DateControls inHeader={beside} {...period} />;
 
   function renderGrid() {
     if (!loaded)
       return <UnloadedState period={week ? 'week' : 'day'} {...reading} />;
-    return rounds.some(round => round.driver) ? (
+    return driverDays.some(driverDay => driverDay.driver) ? (
       <Skippable label="Skip the schedule">
-        <CalendarGrid key={`${week} ${rowHeight}`} rounds={rounds} />
+        <CalendarGrid key={`${week} ${rowHeight}`} driverDays={driverDays} />
       </Skippable>
     ) : (
       <NoDriversState />
@@ -68,7 +68,7 @@ export default function CalendarBoard(period: PeriodProps) {
             {loaded && (
               <TaskTray
                 docked={beside}
-                rounds={rounds}
+                driverDays={driverDays}
                 listing={listing}
                 week={week}
               />

@@ -7,6 +7,7 @@ import {
   useTaskActions,
   type TaskSheetName,
 } from '../../../components/tasks/taskActions';
+import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import {
   useReschedule,
   type Placement,
@@ -44,9 +45,13 @@ export function useCalendarHandlers(
     useNavigation<DispatcherTabProps<'Calendar'>['navigation']>();
   const drivers = useAppSelector(selectDrivers);
   const { reschedule } = useReschedule();
+  const { explainInterruption } = useBoardChanges();
   const { openSheet } = useTaskActions();
   const [followedId] = useState(() => createWatched<string | null>(null));
-  const drag = useDrag<Held, Placement>(({ task }, to) => reschedule(task, to));
+  const drag = useDrag<Held, Placement>(
+    ({ task }, to) => reschedule(task, to),
+    ({ task }) => explainInterruption([task])
+  );
 
   useScreenKeys(
     ({ key }) => key === 'Escape' && !drag.swallowsPress && onList(null)

@@ -25,15 +25,15 @@ export function useHandlers(
   optimise: BoardHandlers['onOptimise']
 ): BoardHandlers {
   const navigation = useNavigation<DispatcherNavigation>();
-  const { boardNow, move } = useBoardChanges();
+  const { boardNow, move, explainInterruption } = useBoardChanges();
   const { selection } = view;
   const [hovered] = useState(() => createWatched<string | null>(null));
   // A colleague's reorder that arrives in mid-drag has not been seen, though the list shows it.
   const boardAtPickUp = useRef<Board>(undefined);
-  const drag: TaskDrag = useDrag((tasks, { driverId, beforeTaskId, gap }) =>
-    move(tasks, gap === null ? { driverId } : { driverId, beforeTaskId }, {
-      seen: boardAtPickUp.current,
-    })
+  const drag: TaskDrag = useDrag(
+    (tasks, target) =>
+      move(tasks, destinationOf(target), { seen: boardAtPickUp.current }),
+    tasks => explainInterruption(tasks, boardAtPickUp.current)
   );
 
   const onPickUp = useStableHandler((task: Task) => {

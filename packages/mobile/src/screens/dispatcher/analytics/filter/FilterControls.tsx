@@ -27,7 +27,8 @@ interface FilterControlsProps {
   onOtherDays: () => void;
 }
 
-const OTHER_DAYS = 'Other days…';
+/** Like a preset's option, but with the index of none. */
+const OTHER_DAYS = { value: -1, label: 'Other days…' };
 
 function describeFormer({ active, role }: Member) {
   if (!active) return 'No longer on the team';
@@ -72,13 +73,16 @@ export default function FilterControls({
     wide
       ? { width: deskWidth }
       : { flexGrow: 1, flexShrink: 1, flexBasis: least * scale };
-  const current = presets.find(
+  const current = presets.findIndex(
     ({ range }) => range.from === filter.from && range.to === filter.to
   );
-  const labels = [...presets.map(preset => preset.label), OTHER_DAYS];
+  const rangeOptions = [
+    ...presets.map(({ label }, value) => ({ value, label })),
+    OTHER_DAYS,
+  ];
 
-  function handlePreset(label: string) {
-    const preset = presets.find(found => found.label === label);
+  function handlePreset(index: number) {
+    const preset = presets[index];
     if (preset) onChange(preset.range);
     else onOtherDays();
   }
@@ -89,12 +93,11 @@ export default function FilterControls({
         <SelectBox
           quiet
           label="Days"
-          options={labels.map(label => ({
-            value: label,
-            label,
+          options={rangeOptions.map(option => ({
+            ...option,
             icon: CalendarRange,
           }))}
-          value={current?.label ?? OTHER_DAYS}
+          value={current}
           onChange={handlePreset}
         />
       </View>

@@ -6,7 +6,7 @@ import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { useWatched } from '../../../../helpers/watched';
 import { useTextScale } from '../../../../theme/textScale';
 import { useCalendar } from '../calendarContext';
-import { layOutGrid, openingHeight, type Round } from '../layout/grid';
+import { layOutGrid, openingHeight, type DriverDay } from '../layout/grid';
 import { neighbourOf, partsOf } from '../layout/neighbours';
 import DropOutline from '../moving/DropOutline';
 import { driverAt, placementAt } from '../moving/placements';
@@ -21,20 +21,20 @@ import NowLine from './NowLine';
 import { useGridScroll } from './useGridScroll';
 
 interface CalendarGridProps {
-  rounds: readonly Round[];
+  driverDays: readonly DriverDay[];
 }
 
 /** The share of the view that an arrow scrolls by. The rest stays, to keep one's place. */
 const PAGE = 0.8;
 
-export default function CalendarGrid({ rounds }: CalendarGridProps) {
+export default function CalendarGrid({ driverDays }: CalendarGridProps) {
   const { drag, followedId } = useCalendar();
   const { today } = useTaskActions();
   const rowHeight = useRowHeight();
   const [viewWidth, setViewWidth] = useState(0);
   const grid = useMemo(
-    () => layOutGrid(rounds, rowHeight, viewWidth),
-    [rounds, rowHeight, viewWidth]
+    () => layOutGrid(driverDays, rowHeight, viewWidth),
+    [driverDays, rowHeight, viewWidth]
   );
   const scroll = useGridScroll(viewWidth);
   const opened = useRef(false);

@@ -1,5 +1,5 @@
 // A driver's name above their column. Pressing it lists their whole route.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
@@ -32,7 +32,16 @@ export default function DriverHeading({
   );
   const stops = cells.flatMap(cell => cell.stops);
   const untimed = stops.filter(stop => !stop.span).length;
-  const counts = `${countOf(stops.length, 'stop')}${untimed > 0 ? `, ${untimed} any time` : ''}`;
+  const counts =
+    untimed > 0
+      ? plural(stops.length, {
+          one: `1 stop, ${untimed} any time`,
+          other: count => `${count} stops, ${untimed} any time`,
+        })
+      : plural(stops.length, {
+          one: '1 stop',
+          other: count => `${count} stops`,
+        });
 
   return (
     <PressArea

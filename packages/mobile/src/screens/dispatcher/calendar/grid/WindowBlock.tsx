@@ -1,5 +1,5 @@
 // A window's block, with as many of its stops as fit. The tray lists the rest.
-import { countOf } from '@vanward/shared';
+import { plural } from '@vanward/shared';
 import type { KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, PressArea } from '../../../../components/ui';
@@ -78,7 +78,12 @@ export default function WindowBlock({
           style={[styles.row, styles.more, { height: rowHeight }]}
         >
           <AppText variant="detail" weight={600} numberOfLines={1}>
-            {rows.length > 0 ? `+${others} more` : countOf(others, 'stop')}
+            {rows.length > 0
+              ? `+${others} more`
+              : plural(others, {
+                  one: '1 stop',
+                  other: count => `${count} stops`,
+                })}
           </AppText>
         </PressArea>
       )}

@@ -18,7 +18,7 @@ import {
 import { layOutBlocks, type FilledBlock, type Stop } from './blocks';
 
 /** One driver's stops on one day, or that day's unassigned tasks. */
-export interface Round {
+export interface DriverDay {
   driver: Member | null;
   date: string;
   stops: Stop[];
@@ -56,12 +56,12 @@ const WIDTH = { lane: 3.3, leastColumn: 4 };
 const MOST_LANES = 3;
 
 /** Day by day, with Unassigned first. */
-export function roundsOf(
+export function driverDaysOf(
   board: Board,
   drivers: readonly Member[],
   dates: readonly string[],
   zone: string
-): Round[] {
+): DriverDay[] {
   return dates.flatMap(date =>
     [null, ...drivers].map(driver => {
       const tasks = driver
@@ -77,21 +77,22 @@ export function roundsOf(
   );
 }
 
-const spansOf = ({ driver, stops }: Round) =>
+const spansOf = ({ driver, stops }: DriverDay) =>
   driver ? stops.flatMap(stop => stop.span ?? []) : [];
 
-function bandsOf(rounds: readonly Round[], rowHeight: number) {
-  const dates = new Set(rounds.map(round => round.date));
+function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
+  const dates = new Set(driverDays.map(driverDay => driverDay.date));
   const oneDay = dates.size === 1;
   const hours = hoursAround([
     oneDay ? WHOLE_DAY : OFFICE_HOURS,
-    ...rounds.flatMap(spansOf),
+    ...driverDays.flatMap(spansOf),
   ]);
 
   function rowsOn(date: string) {
     if (oneDay) return (ROWS.hour * (hours.to - hours.from)) / 60;
-    const busy = rounds.some(
-      round => round.date === date && spansOf(round).length > QUIET_DAY_STOPS
+    const busy = driverDays.some(
+      driverDay =>
+        driverDay.date === date && spansOf(driverDay).length > QUIET_DAY_STOPS
     );
     return busy ? ROWS.busyDay : ROWS.quietDay;
   }
@@ -112,12 +113,14 @@ const rowsIn = ({ cells }: Pick<Column, 'cells'>) =>
 
 /** Overlapping windows stand side by side while the whole fleet fits the view. A larger one takes as few lanes as it can. */
 export function layOutGrid(
-  rounds: readonly Round[],
+  driverDays: readonly DriverDay[],
   rowHeight: number,
   viewWidth: number
 ): Grid {
-  const { bands, height } = bandsOf(rounds, rowHeight);
-  const drivers = new Set(rounds.flatMap(round => round.driver ?? []));
+  const { bands, height } = bandsOf(driverDays, rowHeight);
+  const drivers = new Set(
+    driverDays.flatMap(driverDay => driverDay.driver ?? [])
+  );
 
   const lanesInView = clamp(
     Math.floor(viewWidth / (WIDTH.lane * rowHeight)),
@@ -126,9 +129,10 @@ export function layOutGrid(
   );
 
   function columnFor(driver: Member, mostLanes: number) {
-    const own = rounds.filter(round => round.driver === driver);
+    const own = driverDays.filter(driverDay => driverDay.driver === driver);
     const cells = bands.map(band => {
-      const stops = own.find(round => round.date === band.date)?.stops ?? [];
+      const stops =
+        own.find(driverDay => driverDay.date === band.date)?.stops ?? [];
       return {
         band,
         stops,

@@ -13,14 +13,14 @@ import { usePanelWidth } from '../../../../theme/textScale';
 import { radius, shadows, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar, type Listing } from '../calendarContext';
-import type { Round } from '../layout/grid';
+import type { DriverDay } from '../layout/grid';
 import { useRowHeight } from '../useRowHeight';
 import TrayHeader from './TrayHeader';
 import { trayLines } from './trayLines';
 import TrayRow from './TrayRow';
 
 interface TaskTrayProps {
-  rounds: readonly Round[];
+  driverDays: readonly DriverDay[];
   listing: Listing | null;
   week: boolean;
   docked: boolean;
@@ -30,7 +30,7 @@ const DOCKED_WIDTH = 280;
 const RAISED_ROWS = 6;
 
 export default function TaskTray({
-  rounds,
+  driverDays,
   listing,
   week,
   docked,
@@ -40,7 +40,10 @@ export default function TaskTray({
   const width = usePanelWidth(DOCKED_WIDTH);
   const { drag, onList } = useCalendar();
   const [raised, setRaised] = useState(false);
-  const lines = useMemo(() => trayLines(rounds, listing), [rounds, listing]);
+  const lines = useMemo(
+    () => trayLines(driverDays, listing),
+    [driverDays, listing]
+  );
   const title =
     useAppSelector(selectMembersById)[listing?.driverId ?? '']?.name ??
     'Unscheduled';
@@ -71,7 +74,7 @@ export default function TaskTray({
     ? undefined
     : {
         icon: raised ? ChevronDown : ChevronUp,
-        label: `${raised ? 'Hide' : 'Show'} unscheduled tasks`,
+        label: raised ? 'Hide unscheduled tasks' : 'Show unscheduled tasks',
         onPress: () => setRaised(!raised),
       };
 

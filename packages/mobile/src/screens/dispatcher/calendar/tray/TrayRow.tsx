@@ -19,12 +19,12 @@ interface TrayRowProps {
 }
 
 export default function TrayRow({
-  line: { round, stop },
+  line: { driverDay, stop },
   height,
   dated,
 }: TrayRowProps) {
   const { colours } = useTheme();
-  const { driver, date, stops } = round;
+  const { driver, date, stops } = driverDay;
 
   if (!stop) {
     return (

@@ -2,12 +2,12 @@
 import { isOpen } from '@vanward/shared';
 import type { Listing } from '../calendarContext';
 import type { Stop } from '../layout/blocks';
-import type { Round } from '../layout/grid';
+import type { DriverDay } from '../layout/grid';
 
 export interface TrayLine {
   key: string;
   /** Holds only the stops that are listed. */
-  round: Round;
+  driverDay: DriverDay;
   /** A heading has none. */
   stop?: Stop;
 }
@@ -19,15 +19,18 @@ const isUnscheduled = ({ task, span }: Stop) =>
 const isListed = ({ task }: Stop, { driverId, taskIds }: Listing) =>
   task.driverId === driverId && (taskIds?.includes(task.id) ?? true);
 
-export const trayLines = (rounds: readonly Round[], listing: Listing | null) =>
-  rounds.flatMap((whole): TrayLine[] => {
+export const trayLines = (
+  driverDays: readonly DriverDay[],
+  listing: Listing | null
+) =>
+  driverDays.flatMap((whole): TrayLine[] => {
     const stops = whole.stops.filter(stop =>
       listing ? isListed(stop, listing) : isUnscheduled(stop)
     );
     if (stops.length === 0) return [];
-    const round = { ...whole, stops };
+    const driverDay = { ...whole, stops };
     return [
-      { key: `${round.driver?.id} ${round.date}`, round },
-      ...stops.map(stop => ({ key: stop.task.id, round, stop })),
+      { key: `${driverDay.driver?.id} ${driverDay.date}`, driverDay },
+      ...stops.map(stop => ({ key: stop.task.id, driverDay, stop })),
     ];
   });

@@ -1,7 +1,7 @@
 // One thing that needs attention, beside its most likely remedy.
 import { useNavigation } from '@react-navigation/native';
 import {
-  countOf,
+  plural,
   formatDate,
   formatDuration,
   isOpen,
@@ -78,10 +78,10 @@ function describe(concern: TaskConcern, members: Table<Member>, nowMs: number) {
     return `${driverName(members[concern.task.goodsWithId ?? ''])} holds the goods`;
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late') return describeFlag(concern.kind);
-  const late = `${formatDuration(Math.ceil(concern.lateS / 60) * 60)} late`;
+  const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
   return concern.lateS > secondsLate(concern.task, nowMs)
-    ? `Will be ${late}`
-    : `Already ${late}`;
+    ? `Will be ${delay} late`
+    : `Already ${delay} late`;
 }
 
 export default function ConcernRow({
@@ -146,7 +146,10 @@ export default function ConcernRow({
         : describePresence(concern, nowMs);
     return {
       title: driverName(members[driverId]),
-      detail: `${silence} · ${countOf(held.length, 'open task')}`,
+      detail: plural(held.length, {
+        one: `${silence} · 1 open task`,
+        other: count => `${silence} · ${count} open tasks`,
+      }),
       onPress: () => onShowOnly(driverId),
       remedy: {
         label: 'Hand over',

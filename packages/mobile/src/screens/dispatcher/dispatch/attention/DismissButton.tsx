@@ -2,7 +2,7 @@
 import type { Task } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { nameTasks } from '../../../../components/tasks/taskWords';
+import { shortTitle } from '../../../../components/tasks/taskWords';
 import { IconButton, useToast } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { reviewTask } from '../../../../store/board/taskThunks';
@@ -22,7 +22,7 @@ export default function DismissButton({ task }: DismissButtonProps) {
     const dismissed = await dispatch(reviewTask(task, true));
     const restore = () => dispatch(reviewTask(dismissed, false));
     toast({
-      message: `Dismissed ${nameTasks([task])} from Attention`,
+      message: `Dismissed “${shortTitle(task)}” from Attention`,
       action: { label: 'Undo', onPress: () => attempt(restore) },
     });
   }

@@ -10,21 +10,21 @@ import {
   selectDrivers,
   selectMembersById,
 } from '../../../store/live/liveSelectors';
-import { roundsOf } from './layout/grid';
+import { driverDaysOf } from './layout/grid';
 
 const weekOf = (date: string) =>
   Array.from({ length: 7 }, (_, day) => addDays(startOfWeek(date), day));
 
-export function useRounds(date: string, week: boolean) {
+export function useDriverDays(date: string, week: boolean) {
   const { timezone } = useOrganisation();
   const board = useAppSelector(selectBoard);
   const drivers = useAppSelector(selectDrivers);
   const members = useAppSelector(selectMembersById);
   const dates = useMemo(() => (week ? weekOf(date) : [date]), [date, week]);
 
-  const rounds = useMemo(
+  const driverDays = useMemo(
     () =>
-      roundsOf(
+      driverDaysOf(
         board,
         driversOn(board, drivers, members, dates),
         dates,
@@ -33,5 +33,5 @@ export function useRounds(date: string, week: boolean) {
     [board, dates, drivers, members, timezone]
   );
 
-  return { rounds, ...useLiveRange(dates[0] ?? date, dates.at(-1)) };
+  return { driverDays, ...useLiveRange(dates[0] ?? date, dates.at(-1)) };
 }
