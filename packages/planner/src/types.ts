@@ -17,12 +17,36 @@ export interface Interval {
   to: number;
 }
 
+/** One amount for each unit, such as crates and kilograms. A missing amount is 0. */
+export type Load = readonly number[];
+
+/** Indexes of stops, and `RELOAD` wherever the vehicle reloads. */
+export type Route = readonly number[];
+
+/** A job is one stop, or a pair: a pickup and its drop. */
 export interface Stop {
   place: number;
   service: number;
-  /** Bounds the start of service. */
-  window?: Interval;
-  load?: number;
+  /** Service starts within one of these. */
+  windows?: readonly Interval[];
+  /** Loaded at the start, or at the reload before this stop. */
+  delivery?: Load;
+  /** Carried to `drop`, or else to the next reload or the end. */
+  pickup?: Load;
+  /** Makes a pair with this later stop of the same route. Neither has any other load. */
+  drop?: number;
+  /** The trip that serves it leaves no sooner. */
+  release?: number;
+  /** Its vehicle must have all of these. */
+  skills?: readonly string[];
+  /** A whole number. It is not left out to make room for stops with none. */
+  priority?: number;
+  /** Chosen where that adds little driving. */
+  preferredVehicle?: number;
+  /** It stays planned even if that breaks a limit. */
+  required?: boolean;
+  /** The vehicle that already has its delivery, and must serve it. */
+  aboard?: number;
 }
 
 /** Taken between two services, on the road if need be. */
@@ -30,6 +54,21 @@ export interface Break {
   duration: number;
   /** Bounds the start of the break. */
   window: Interval;
+}
+
+export interface Reload {
+  place: number;
+  duration: number;
+}
+
+/** A vehicle that has left drives on from its start place when its hours begin. */
+export interface UnderWay {
+  /** When it left. */
+  since: number;
+  /** The deliveries of its present trip, made or not. Unless it reloads, new ones may join while all fit. */
+  loaded?: Load;
+  /** Pickups that it has made, which stay until the next reload or the end. */
+  collected?: Load;
 }
 
 export interface Vehicle {
@@ -42,11 +81,22 @@ export interface Vehicle {
   hours: Interval;
   /** Ignored where the hours leave no room for it. */
   break?: Break;
-  capacity?: number;
-  /** Load that belongs to none of the problem's stops. */
-  aboard?: number;
-  /** Stops that stay with this vehicle, in this order. A late one gets no later. */
-  locked?: number[];
+  /** From leaving, as late as it likes, to finishing. */
+  maxDuration?: number;
+  /** A unit without an amount has no limit. */
+  capacity?: Load;
+  /** It takes no load but that of its locked stops. */
+  full?: boolean;
+  skills?: readonly string[];
+  reload?: Reload;
+  /** A reload that it may not make, but that a remedy may allow. */
+  possibleReload?: Reload;
+  underWay?: UnderWay;
+  /**
+   * Stops that stay with this vehicle, in this order. Reloads among them may move.
+   * A pair that is locked by half, or drop first, keeps only its vehicle.
+   */
+  locked?: Route;
 }
 
 /** Results name stops and vehicles by their index here. */
@@ -56,6 +106,10 @@ export interface Problem {
   vehicles: Vehicle[];
   /** Least driving, unless given. Work is driving plus service. */
   goal?: 'least-driving' | 'even-work';
+  /** The cost of each further visit to a place that has several stops. */
+  doorCost?: number;
+  /** No remedy moves hours or a window past this time. */
+  horizon?: number;
 }
 
 /** The search ends at whichever limit comes first. With `iterations` alone it is repeatable. */
@@ -69,7 +123,7 @@ export interface Progress {
   share: number;
   /** The best plan's cost so far. */
   cost: number;
-  /** How many stops that plan leaves out. */
+  /** How many jobs that plan leaves out. */
   unplanned: number;
 }
 

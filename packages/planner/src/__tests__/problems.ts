@@ -52,11 +52,30 @@ const profile = fc
     };
   });
 
+const seldom = <T>(value: fc.Arbitrary<T>) =>
+  fc
+    .tuple(whole(0, 3), value)
+    .map(([draw, drawn]) => (draw === 0 ? drawn : undefined));
+const load = (least: number, most: number) => list(whole(least, most), 1, 2);
+const reload = fc.record({
+  place: whole(0, PLACES - 2),
+  duration: whole(0, 60),
+});
+
+/** `aboard`, `preferredVehicle` and `drop` are given their meaning in `linked`. */
 const stop = fc.record({
   place: whole(0, PLACES - 1),
   service: whole(0, 120),
-  window: maybe(interval(1500, 0, 600)),
-  load: maybe(whole(0, 9)),
+  windows: maybe(list(interval(1500, 0, 600), 1, 3)),
+  delivery: maybe(load(0, 9)),
+  pickup: seldom(load(0, 12)),
+  drop: seldom(load(0, 12)),
+  release: seldom(whole(0, 1000)),
+  skills: seldom(fc.subarray(['gas', 'lifting'])),
+  priority: seldom(fc.constant(1)),
+  required: seldom(fc.constant(true)),
+  aboard: seldom(whole(0, 9)),
+  preferredVehicle: maybe(whole(0, 9)),
 });
 
 const vehicle = fc.record({
@@ -67,19 +86,83 @@ const vehicle = fc.record({
   break: maybe(
     fc.record({ duration: whole(30, 200), window: interval(1000, 0, 300) })
   ),
-  capacity: maybe(whole(5, 40)),
-  aboard: maybe(whole(0, 5)),
+  maxDuration: maybe(whole(300, 1500)),
+  capacity: maybe(load(5, 25)),
+  skills: fc.subarray(['gas', 'lifting']),
+  reload: maybe(reload),
+  possibleReload: maybe(reload),
+  underWay: seldom(
+    fc.record({
+      since: whole(-200, 0),
+      loaded: load(0, 15),
+      collected: load(0, 5),
+    })
+  ),
 });
 
+/** The rules that limit a plan, each by the field that brings it in. */
+export const LIMITS = [
+  'windows',
+  'delivery',
+  'pickup',
+  'drop',
+  'release',
+  'skills',
+  'priority',
+  'break',
+  'maxDuration',
+  'reload',
+  'underWay',
+];
+export const PROMISES = ['required', 'aboard'];
+export const WISHES = ['preferredVehicle', 'doorCost'];
+
+function linked(stops, vehicles) {
+  stops.forEach((stop, index) => {
+    for (const field of ['aboard', 'preferredVehicle'])
+      stop[field] &&= stop[field] % vehicles.length;
+    const next = stops[index + 1];
+    if (!stop.drop || !next) return delete stop.drop;
+    const unloaded = {
+      delivery: undefined,
+      pickup: undefined,
+      drop: undefined,
+      aboard: undefined,
+    };
+    Object.assign(stop, unloaded, { pickup: stop.drop, drop: index + 1 });
+    Object.assign(next, unloaded);
+  });
+  return stops;
+}
+
+/** Each problem has some of the `rules`, so that every mixture comes up. */
 export function problems(
   mostStops: number,
-  mostVehicles: number
+  mostVehicles: number,
+  rules = LIMITS
 ): fc.Arbitrary<Problem> {
-  return fc.record({
-    profiles: list(profile, 2),
-    stops: list(stop, 1, mostStops),
-    vehicles: list(vehicle, 1, mostVehicles),
-  });
+  return fc
+    .record({
+      profiles: list(profile, 2),
+      stops: list(stop, 1, mostStops),
+      vehicles: list(vehicle, 1, mostVehicles),
+      draws: list(whole(0, 2), rules.length),
+    })
+    .map(({ profiles, stops, vehicles, draws }) => {
+      const unused = [...LIMITS, ...PROMISES, ...WISHES].filter(
+        rule => !draws[rules.indexOf(rule)]
+      );
+      const used = (part: object) =>
+        Object.fromEntries(
+          Object.entries(part).filter(([field]) => !unused.includes(field))
+        );
+      return used({
+        profiles,
+        stops: linked(stops.map(used), vehicles),
+        vehicles: vehicles.map(used),
+        doorCost: 100,
+      });
+    });
 }
 
 export function forMany<T>(

@@ -12,10 +12,10 @@ const candidate = fc.record({
     stops: fc.subarray(STOPS, { minLength: 1, maxLength: 4 }),
     kind: fc.constantFrom(0, 2),
   }),
-  surplus: fc.integer({ min: -5, max: 60 }),
+  reducedCost: fc.integer({ min: -5, max: 60 }),
 });
 
-function leastSurplus(candidates, [van, ...others], unserved) {
+function leastReducedCost(candidates, [van, ...others], unserved) {
   if (!van) return unserved.length === 0 ? 0 : Infinity;
   const totals = candidates
     .filter(
@@ -24,19 +24,19 @@ function leastSurplus(candidates, [van, ...others], unserved) {
         route.stops.every(stop => unserved.includes(stop))
     )
     .map(
-      ({ route, surplus }) =>
-        surplus +
-        leastSurplus(
+      ({ route, reducedCost }) =>
+        reducedCost +
+        leastReducedCost(
           candidates,
           others,
           unserved.filter(stop => !route.stops.includes(stop))
         )
     );
-  return Math.min(leastSurplus(candidates, others, unserved), ...totals);
+  return Math.min(leastReducedCost(candidates, others, unserved), ...totals);
 }
 
 it('chooses the cheapest routes that serve each stop once with the vans at hand', () => {
-  const plan = [{ route: { stops: STOPS, kind: 0 }, surplus: 80 }];
+  const plan = [{ route: { stops: STOPS, kind: 0 }, reducedCost: 80 }];
   const pools = fc.array(candidate, {
     minLength: 20,
     maxLength: 120,
@@ -50,8 +50,8 @@ it('chooses the cheapest routes that serve each stop once with the vans at hand'
       () => true
     );
     expect(chosen.flatMap(({ route }) => route.stops).sort()).toEqual(STOPS);
-    expect(chosen.reduce((total, { surplus }) => total + surplus, 0)).toBe(
-      leastSurplus([...candidates, ...plan], vans, STOPS)
-    );
+    expect(
+      chosen.reduce((total, { reducedCost }) => total + reducedCost, 0)
+    ).toBe(leastReducedCost([...candidates, ...plan], vans, STOPS));
   });
 });

@@ -1,6 +1,6 @@
 // Reads a problem in VROOM's format, and refuses the parts that the planner cannot honour.
 import { z } from 'zod';
-import type { Interval, Problem, Profile } from '../types';
+import type { Interval, Problem, Profile, Stop } from '../types';
 
 const whole = z.int().nonnegative();
 
@@ -27,28 +27,42 @@ const only = <Shape extends z.ZodRawShape>(shape: Shape) =>
 const ignored = z.unknown().optional();
 const fixedAt = (value: number) =>
   z.literal(value, `Only ${value} is supported`).optional();
-const amount = atMostOne(whole, 'kind of load');
-const windows = atMostOne(interval, 'time window');
+const load = z.array(whole).optional();
+const skills = z.array(whole.transform(String)).optional();
+const priority = whole.max(100).optional();
 
-const job = only({
+const visit = {
   id: whole,
   location_index: whole,
   service: whole.default(0),
-  time_windows: windows,
-  delivery: amount,
-  amount,
-  pickup: z.array(fixedAt(0)).optional(),
-  skills: z.array(whole).max(0, 'Skills are not supported').optional(),
+  time_windows: z.array(interval).optional(),
   setup: fixedAt(0),
-  priority: fixedAt(0),
   description: ignored,
   location: ignored,
+};
+
+const job = only({
+  ...visit,
+  delivery: load,
+  amount: load,
+  pickup: load,
+  release: whole.optional(),
+  skills,
+  priority,
 });
 
-const pause = only({
+const shipment = only({
+  pickup: only(visit),
+  delivery: only(visit),
+  amount: load,
+  skills,
+  priority,
+});
+
+const vehicleBreak = only({
   id: whole,
   service: whole.default(0),
-  time_windows: windows,
+  time_windows: atMostOne(interval, 'time window'),
   description: ignored,
 });
 
@@ -57,9 +71,12 @@ const vehicle = only({
   profile: z.string().default('car'),
   start_index: whole.optional(),
   end_index: whole.optional(),
-  capacity: amount,
+  reload_index: whole.optional(),
+  capacity: load,
+  skills,
+  max_duration: whole.optional(),
   time_window: interval.optional(),
-  breaks: atMostOne(pause, 'break'),
+  breaks: atMostOne(vehicleBreak, 'break'),
   costs: only({
     fixed: fixedAt(0),
     per_hour: fixedAt(3600),
@@ -70,7 +87,6 @@ const vehicle = only({
   description: ignored,
   start: ignored,
   end: ignored,
-  skills: ignored,
   type: ignored,
 }).refine(
   ({ start, start_index, end, end_index }) =>
@@ -108,48 +124,90 @@ const profile = only({
   costs,
 }));
 
+const hasDistinctIds = (visits: { id: number }[]) =>
+  new Set(visits.map(({ id }) => id)).size === visits.length;
+
 const file = only({
   vehicles: z.array(vehicle),
   jobs: z
     .array(job)
+    .refine(hasDistinctIds, 'Two jobs have the same id')
+    .default([]),
+  shipments: z
+    .array(shipment)
     .refine(
-      jobs => new Set(jobs.map(({ id }) => id)).size === jobs.length,
-      'Two jobs have the same id'
-    ),
+      all =>
+        hasDistinctIds(all.map(({ pickup }) => pickup)) &&
+        hasDistinctIds(all.map(({ delivery }) => delivery)),
+      'Two pickups or two deliveries have the same id'
+    )
+    .default([]),
   matrices: z.record(z.string(), profile),
-  shipments: z.array(ignored).max(0, 'Shipments are not supported').optional(),
   options: ignored,
   meta: ignored,
 });
 
 const ALWAYS = { from: 0, to: Infinity };
 
+const stopAt = (visit: z.infer<typeof shipment>['pickup']): Stop => ({
+  place: visit.location_index,
+  service: visit.service,
+  windows: visit.time_windows,
+});
+
+/** `ids[i]` is the file's id for stop i: the jobs, and then each shipment's pickup and delivery. */
 export function readVroomProblem(json: unknown) {
   const parsed = file.safeParse(json);
   if (!parsed.success) {
     const { message, path } = parsed.error.issues[0]!;
     throw new Error(`${message} (at ${z.core.toDotPath(path) || 'the top'}).`);
   }
-  const { vehicles, jobs, matrices } = parsed.data;
+  const { vehicles, jobs, shipments, matrices } = parsed.data;
   const problem: Problem = {
     profiles: Object.values(matrices),
-    stops: jobs.map(job => ({
-      place: job.location_index,
-      service: job.service,
-      window: job.time_windows,
-      load: job.delivery ?? job.amount,
-    })),
+    stops: [
+      ...jobs.map(job => ({
+        ...stopAt(job),
+        delivery: job.delivery ?? job.amount,
+        pickup: job.pickup,
+        release: job.release,
+        skills: job.skills,
+        priority: job.priority,
+      })),
+      ...shipments.flatMap(
+        ({ pickup, delivery, amount, skills, priority }, index) => [
+          {
+            ...stopAt(pickup),
+            pickup: amount,
+            drop: jobs.length + 2 * index + 1,
+            skills,
+            priority,
+          },
+          stopAt(delivery),
+        ]
+      ),
+    ],
     vehicles: vehicles.map(vehicle => ({
       profile: Object.keys(matrices).indexOf(vehicle.profile),
       start: vehicle.start_index,
       end: vehicle.end_index,
       hours: vehicle.time_window ?? ALWAYS,
+      maxDuration: vehicle.max_duration,
       capacity: vehicle.capacity,
+      skills: vehicle.skills,
+      reload:
+        vehicle.reload_index === undefined
+          ? undefined
+          : { place: vehicle.reload_index, duration: 0 },
       break: vehicle.breaks && {
         duration: vehicle.breaks.service,
         window: vehicle.breaks.time_windows ?? ALWAYS,
       },
     })),
   };
-  return { problem, jobIds: jobs.map(({ id }) => id) };
+  const halves = shipments.flatMap(({ pickup, delivery }) => [
+    pickup,
+    delivery,
+  ]);
+  return { problem, ids: [...jobs, ...halves].map(({ id }) => id) };
 }

@@ -1,14 +1,13 @@
 // A few iterations at one temperature, which note the best valid plan and pool the routes.
 import { collectRoutes, type Pool } from '../recombine/pool';
-import { scaleOf, step, temperatureAt } from '../search/anneal';
+import { drivingCost, scaleOf, step, temperatureAt } from '../search/anneal';
 import type { Meter } from '../search/budget';
 import { surveyLegs } from '../search/steps/legs';
 import { acceptedPrice, isValid, reprice, type Search } from '../search/search';
-import { sum } from '../search/state/solution';
 import type { Watcher } from '../types';
-import { steerFaultPrices } from './faultPrices';
+import { steerPenalties } from './steering';
 
-/** Iterations between two looks at the clock, the prices and the temperature. */
+/** Iterations between two looks at the clock, the penalties and the temperature. */
 const BATCH = 16;
 
 /** How often each fault is wanted. A pool gains from the valid routes of a faulty plan too. */
@@ -23,8 +22,10 @@ const PROGRESS_STEP = 0.01;
 export interface Limits {
   meter: Meter;
   watcher: Watcher;
-  /** Milliseconds that each stop left out will take after the search. */
+  /** Milliseconds that each job left out will take after the search. */
   timeToExplain: number;
+  /** How many jobs are left out beyond those of the search. */
+  hopeless: number;
 }
 
 /** One call's work on a fleet. */
@@ -40,7 +41,7 @@ export function snapshot(search: Search) {
   return {
     next: search.solution.next.slice(),
     price: acceptedPrice(search),
-    cost: sum(search.solution.cost),
+    cost: drivingCost(search.solution),
     unplanned: search.absent.length,
   };
 }
@@ -51,7 +52,11 @@ function consultWatcher(run: Run) {
   const share = meter.spent();
   if (share < run.reported + PROGRESS_STEP) return;
   run.reported = share;
-  watcher.onProgress?.({ share, cost: best.cost, unplanned: best.unplanned });
+  watcher.onProgress?.({
+    share,
+    cost: best.cost,
+    unplanned: best.unplanned + run.hopeless,
+  });
 }
 
 export function runBatch(run: Run, cooled: number) {
@@ -73,8 +78,8 @@ export function runBatch(run: Run, cooled: number) {
       run.best = snapshot(search);
     }
   }
-  steerFaultPrices(search.prices, scale, surfeit);
+  steerPenalties(search.penalties, scale, surfeit);
   run.meter.iterations += BATCH;
-  run.meter.reserved = run.timeToExplain * run.best.unplanned;
+  run.meter.reserved = run.timeToExplain * (run.best.unplanned + run.hopeless);
   consultWatcher(run);
 }

@@ -3,9 +3,10 @@ import { createPool } from '../recombine/pool';
 import { recombine } from '../recombine/recombine';
 import { solutionFrom } from '../search/state/moves';
 import { Search } from '../search/search';
-import { routesOf } from '../search/state/solution';
+import { readRoutes } from '../search/state/solution';
+import type { Route } from '../types';
 import { runBatch, snapshot, type Limits, type Run } from './batch';
-import { openFaultPrices } from './faultPrices';
+import { openPenalties } from './steering';
 
 /** The share of the budget for rounds. The rest cools the best plan to the end. */
 const ROUNDS_UNTIL = 0.9;
@@ -23,7 +24,7 @@ const roundLength = (stops: number) => Math.max(10 * stops, stops ** 3 / 300);
 /** A round that would leave too little for another cools by the budget instead, and is the last. */
 function annealRound(run: Run) {
   const { meter } = run;
-  const length = roundLength(run.search.model.freeStops.length);
+  const length = roundLength(run.search.sweep.length);
   const began = { iterations: meter.iterations, spent: meter.spent() };
   for (let spent = began.spent; spent < ROUNDS_UNTIL; spent = meter.spent()) {
     const byLength =
@@ -36,9 +37,9 @@ function annealRound(run: Run) {
   }
 }
 
-function restartFrom(run: Run, routes: number[][]) {
-  const { model, prices } = run.search;
-  run.search = new Search(solutionFrom(model, routes), prices, run.search);
+function restartFrom(run: Run, routes: Route[]) {
+  const { model, penalties } = run.search;
+  run.search = new Search(solutionFrom(model, routes), penalties, run.search);
   run.best = snapshot(run.search);
 }
 
@@ -56,10 +57,10 @@ export function improve(search: Search, limits: Limits) {
     pool,
     reported: 0,
   };
-  const bestRoutes = () => routesOf(model, run.best.next);
+  const bestRoutes = () => readRoutes(model, run.best.next);
   const stage = () =>
     Math.floor((RECOMBINATIONS * meter.spent()) / ROUNDS_UNTIL);
-  openFaultPrices(search);
+  openPenalties(search);
 
   while (meter.spent() < ROUNDS_UNTIL) {
     const stageBefore = stage();

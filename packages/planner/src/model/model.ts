@@ -1,119 +1,167 @@
 // A problem as the search reads it: typed arrays over nodes, with every default filled in.
 import { scheduleRoute } from '../route/schedule';
-import type { Break, Problem } from '../types';
-import { breakOf } from './problem';
-import { arrangePlaces, copyRoads, END_OF_TIME, type Roads } from './roads';
+import type { Problem, Route } from '../types';
+import { NONE, readJobs, type Jobs } from './jobs';
+import { releaseOf, windowsOf, withWholePairs } from './problem';
+import { END_OF_TIME, type Network, type Roads } from './roads';
+import { readUnits, type Unit } from './units';
+import { buildVans, type Van } from './vans';
 
-/** A vehicle in the search. */
-export interface Van {
-  roads: Roads;
-  /** Its index in the problem. */
-  vehicle: number;
-  /** The nodes that begin and finish its route. */
-  head: number;
-  tail: number;
-  /** Capacity less what is already aboard. */
-  room: number;
-  pause: Break | undefined;
-  locked: number[];
-  /** The first van that differs from this one in nothing. */
-  kind: number;
-}
+/**
+ * The stops are nodes 0 to `stopCount - 1`. Then come nodes for reloads, if any van makes them,
+ * and from `firstEnd` each van's head and tail.
+ *
+ * A reload node takes its place and duration from the van that uses it, and it and the heads open
+ * as their trips are released. The solution in hand sets these, so a model serves one at a time.
+ */
+export class Model {
+  readonly stopCount: number;
+  readonly firstEnd: number;
+  readonly nodeCount: number;
+  readonly placeCount: number;
+  readonly vans: Van[];
+  readonly roads: Roads[];
+  readonly jobs: Jobs;
+  readonly units: Unit[];
 
-/** The stops are nodes 0 to `stopCount - 1`. Each van's head and tail follow. */
-export interface Model {
-  stopCount: number;
-  nodeCount: number;
-  placeCount: number;
-  vans: Van[];
-  roads: Roads[];
-  place: Int32Array;
-  opens: Float64Array;
-  closes: Float64Array;
-  service: Float64Array;
-  load: Float64Array;
-  isLocked: Uint8Array;
-  /** The stops that the search may move. */
-  freeStops: number[];
-}
+  // By node.
+  readonly place: Int32Array;
+  readonly service: Float64Array;
+  /** When its first window opens, and its last closes. */
+  readonly opens: Float64Array;
+  readonly closes: Float64Array;
+  /** When each window but the last closes, and the next opens. */
+  readonly gaps: (Float64Array | undefined)[];
 
-/** A vehicle that cannot drive between its locked stops gets no van, and so no more work. */
-function buildVans(problem: Problem, places: Int32Array) {
-  const roads: Roads[] = [];
-  const kinds = new Map<string, number>();
-  const vans: Van[] = [];
-  problem.vehicles.forEach((vehicle, index) => {
-    const {
-      profile = 0,
-      capacity = Infinity,
-      aboard = 0,
-      locked = [],
-    } = vehicle;
-    const { missingLegs, load } = scheduleRoute(problem, index, locked);
-    if (missingLegs > 0) return;
+  // By stop.
+  readonly release: Float64Array;
+  readonly preferredRoute: Int32Array;
 
-    const description = JSON.stringify(vehicle);
-    if (!kinds.has(description)) kinds.set(description, vans.length);
-    roads[profile] ??= copyRoads(problem.profiles[profile]!, places);
-    const head = problem.stops.length + 2 * vans.length;
-    vans.push({
-      roads: roads[profile],
-      vehicle: index,
-      head,
-      tail: head + 1,
-      room: Math.max(capacity, load) - aboard,
-      pause: breakOf(vehicle),
-      locked,
-      kind: kinds.get(description)!,
-    });
-  });
-  return vans;
-}
+  /** The stops at doors, each with its part of the cost of one visit. */
+  readonly doorShares: { stop: number; share: number }[] = [];
 
-/** Widens what the locked stops already overrun, so that they alone make a valid route. */
-function acceptLockedStops(model: Model, problem: Problem, van: Van) {
-  const { closes } = model;
-  const { visits, end } = scheduleRoute(problem, van.vehicle, van.locked);
-  for (const { stop, start } of visits) {
-    closes[stop] = Math.max(closes[stop]!, start);
+  readonly hasGaps: boolean;
+  readonly hasPairs: boolean;
+  readonly hasReleases: boolean;
+  readonly hasReloads: boolean;
+  /** Whether some part of a route may be unable to move to another van. */
+  readonly limitsSwaps: boolean;
+  /** Whether every van is fullest as it sets out, so that a route's load is one sum. */
+  readonly isLoadOneSum: boolean;
+
+  /** A vehicle that cannot drive between its locked stops gets no van, and so no more work. */
+  constructor(problem: Problem, network: Network) {
+    const { stops, vehicles } = problem;
+    const locked = vehicles.map(({ locked = [] }) =>
+      withWholePairs(problem, locked)
+    );
+    const fleet = new Map(
+      [...locked.entries()].filter(
+        ([vehicle, route]) =>
+          scheduleRoute(problem, vehicle, route).missingLegs === 0
+      )
+    );
+    const used = vehicles.filter((_, vehicle) => fleet.has(vehicle));
+    this.hasReloads = used.some(vehicle => vehicle.reload);
+    this.stopCount = stops.length;
+    // A stop follows each reload. One more node serves for trials, and one for a reload being added.
+    this.firstEnd = this.hasReloads ? 2 * stops.length + 2 : stops.length;
+    this.nodeCount = this.firstEnd + 2 * fleet.size;
+    this.placeCount = network.places.size;
+    this.jobs = readJobs(problem, locked, this.nodeCount);
+    this.vans = buildVans(problem, network, this.jobs, fleet, this.firstEnd);
+    this.roads = [...new Set(this.vans.map(van => van.roads))];
+    this.units = readUnits(problem, used, this.nodeCount);
+
+    const dawn = Math.min(...vehicles.map(vehicle => vehicle.hours.from));
+    this.place = new Int32Array(this.nodeCount);
+    this.service = new Float64Array(this.nodeCount);
+    this.opens = new Float64Array(this.nodeCount).fill(dawn);
+    this.closes = new Float64Array(this.nodeCount).fill(END_OF_TIME);
+    this.gaps = Array.from({ length: this.nodeCount });
+    this.release = Float64Array.from(stops, releaseOf);
+    this.preferredRoute = new Int32Array(this.nodeCount).fill(NONE);
+    this.readStops(problem, network);
+    this.readEnds(problem, network);
+
+    this.hasGaps = this.gaps.some(gaps => gaps);
+    this.hasPairs = stops.some(stop => stop.drop !== undefined);
+    this.hasReleases = this.release.some(time => time > dawn);
+    this.limitsSwaps =
+      this.hasPairs ||
+      this.hasReloads ||
+      this.vans.some(van => van.barred.includes(1));
+    this.isLoadOneSum =
+      !this.hasReloads &&
+      used.every(vehicle => !vehicle.underWay) &&
+      stops.every(({ pickup = [] }) => pickup.every(amount => amount === 0));
   }
-  closes[van.tail] = Math.max(closes[van.tail]!, end);
+
+  private readStops(
+    { stops, doorCost = 0 }: Problem,
+    { places, doors }: Network
+  ) {
+    const routeOfVehicle = new Map<number | undefined, number>(
+      this.vans.map((van, route) => [van.vehicle, route])
+    );
+    const stopsAtDoor = new Map(doors.map(door => [door, [] as number[]]));
+    stops.forEach((stop, node) => {
+      this.place[node] = places.get(stop.place)!;
+      this.service[node] = stop.service;
+      this.preferredRoute[node] =
+        routeOfVehicle.get(stop.preferredVehicle) ?? NONE;
+      stopsAtDoor.get(this.place[node]!)?.push(node);
+
+      const windows = windowsOf(stop);
+      if (windows.length === 0) return;
+      this.opens[node] = windows[0]!.from;
+      this.closes[node] = Math.min(windows.at(-1)!.to, END_OF_TIME);
+      if (windows.length === 1) return;
+      const times = windows.flatMap(({ from, to }) => [from, to]);
+      this.gaps[node] = Float64Array.from(times.slice(1, -1));
+    });
+    for (const nodes of stopsAtDoor.values()) {
+      const share = doorCost / nodes.length;
+      for (const stop of nodes) this.doorShares.push({ stop, share });
+    }
+  }
+
+  private readEnds({ vehicles }: Problem, { places }: Network) {
+    for (const { vehicle, head, tail } of this.vans) {
+      const { start, end, hours, underWay } = vehicles[vehicle]!;
+      this.place[head] = places.get(start)!;
+      this.place[tail] = places.get(end)!;
+      this.opens[head] = this.opens[tail] = hours.from;
+      this.closes[tail] = Math.min(hours.to, END_OF_TIME);
+      // A van that has left cannot wait for a release.
+      if (underWay) this.closes[head] = hours.from;
+    }
+  }
 }
 
-export function buildModel(problem: Problem): Model {
-  const { stops, vehicles } = problem;
-  const places = arrangePlaces(problem);
-  const renumbered = new Map<number | undefined, number>(
-    Array.from(places, (place, index) => [place, index])
-  );
-  const vans = buildVans(problem, places);
-  const ends = vans.flatMap(van => {
-    const { start, end, hours: window } = vehicles[van.vehicle]!;
-    return [start, end].map(place => ({ place, window, service: 0, load: 0 }));
-  });
-  const nodes = [...stops, ...ends];
-  const dawn = Math.min(...vehicles.map(vehicle => vehicle.hours.from));
-  const locked = new Set(vehicles.flatMap(vehicle => vehicle.locked ?? []));
+/** The jobs that no lock holds in place, the most urgent first. */
+export function freeJobs({ stopCount, jobs }: Model) {
+  const { isLocked, pickupOf, priority } = jobs;
+  return Array.from({ length: stopCount }, (_, stop) => stop)
+    .filter(stop => !isLocked[stop] && pickupOf[stop] === NONE)
+    .sort((a, b) => priority[b]! - priority[a]!);
+}
 
-  const model: Model = {
-    stopCount: stops.length,
-    nodeCount: nodes.length,
-    placeCount: places.length + 1,
-    vans,
-    roads: [...new Set(vans.map(van => van.roads))],
-    place: Int32Array.from(
-      nodes,
-      node => renumbered.get(node.place) ?? places.length
-    ),
-    opens: Float64Array.from(nodes, node => node.window?.from ?? dawn),
-    closes: Float64Array.from(nodes, node =>
-      Math.min(node.window?.to ?? Infinity, END_OF_TIME)
-    ),
-    service: Float64Array.from(nodes, node => node.service),
-    load: Float64Array.from(nodes, node => node.load ?? 0),
-    isLocked: Uint8Array.from(stops, (_, stop) => Number(locked.has(stop))),
-    freeStops: [...stops.keys()].filter(stop => !locked.has(stop)),
-  };
-  for (const van of vans) acceptLockedStops(model, problem, van);
-  return model;
+export function stopsOfJob({ jobs }: Model, job: number) {
+  return jobs.dropOf[job] === NONE ? [job] : [job, jobs.dropOf[job]!];
+}
+
+/** From one route for each vehicle of the problem to one for each van. */
+export const byVan = ({ vans }: Model, routes: readonly Route[]) =>
+  vans.map(van => routes[van.vehicle]!);
+
+/** And back. A vehicle without a van keeps its route in `others`. */
+export function byVehicle(
+  { vans }: Model,
+  routes: readonly Route[],
+  others: readonly Route[]
+) {
+  const all = [...others];
+  vans.forEach((van, route) => (all[van.vehicle] = routes[route]!));
+  return all;
 }

@@ -1,5 +1,6 @@
 // For each stop, the stops most likely to be next to it in a good route.
-import type { Model, Van } from './model';
+import { stopsOfJob, type Model } from './model';
+import type { Van } from './vans';
 
 const MOST_NEIGHBOURS = 64;
 const WAITING_WEIGHT = 0.02;
@@ -49,10 +50,14 @@ function fillRow(model: Model, van: Van, stop: number, row: Int32Array) {
   }
 }
 
-export function findNeighbours(model: Model): Neighbours {
+/** For a search that tries every place, and ruins nothing. */
+export const NO_NEIGHBOURS: Neighbours = { count: 0, rows: new Int32Array() };
+
+/** Only the stops of `jobs` get rows. */
+export function findNeighbours(model: Model, jobs: number[]): Neighbours {
   const count = Math.min(MOST_NEIGHBOURS, model.stopCount - 1);
   const rows = new Int32Array(model.stopCount * count);
-  for (const stop of model.freeStops) {
+  for (const stop of jobs.flatMap(job => stopsOfJob(model, job))) {
     const row = rows.subarray(stop * count, (stop + 1) * count);
     fillRow(model, model.vans[0]!, stop, row);
   }

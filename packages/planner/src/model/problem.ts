@@ -1,5 +1,8 @@
-// Reading a caller's problem: its defaults, and the checks that it must pass.
-import type { Interval, Matrix, Problem, Vehicle } from '../types';
+// Reading a caller's problem, with its defaults.
+import type { Interval, Matrix, Problem, Route, Stop, Vehicle } from '../types';
+
+/** Stands in a route wherever the vehicle reloads. */
+export const RELOAD = -1;
 
 /** Sums of fractions may overshoot a limit by this much and still meet it. */
 export const TOLERANCE = 1e-6;
@@ -7,6 +10,8 @@ export const TOLERANCE = 1e-6;
 export function excess(value: number, limit: number) {
   return value > limit + TOLERANCE ? value - limit : 0;
 }
+
+export const stopsIn = (route: Route) => route.filter(step => step !== RELOAD);
 
 export function profileOf(problem: Problem, vehicle: Vehicle) {
   return problem.profiles[vehicle.profile ?? 0]!;
@@ -18,62 +23,54 @@ export function between(matrix: Matrix, from?: number, to?: number) {
   return matrix[from * Math.sqrt(matrix.length) + to]!;
 }
 
-export function breakOf({ break: pause, hours }: Vehicle) {
-  if (!pause || pause.window.to < hours.from) return undefined;
-  const earliestEnd = Math.max(pause.window.from, hours.from) + pause.duration;
-  return earliestEnd <= hours.to ? pause : undefined;
+/** The break, if the hours leave room for it, with a window that opens no sooner than they do. */
+export function breakOf({ break: wanted, hours }: Vehicle) {
+  if (!wanted || wanted.window.to < hours.from) return undefined;
+  const { duration, window } = wanted;
+  const from = Math.max(window.from, hours.from);
+  if (from + duration > hours.to) return undefined;
+  return { duration, window: { from, to: window.to } };
 }
 
-function demand(condition: boolean, message: string) {
-  if (!condition) throw new RangeError(message);
-}
-
-const isIndex = (index: number | undefined, length: number) =>
-  index === undefined ||
-  (Number.isInteger(index) && index >= 0 && index < length);
-
-const isAmount = (amount = 0) => Number.isFinite(amount) && amount >= 0;
-
-const isInterval = (interval?: Interval) =>
-  !interval || (Number.isFinite(interval.from) && interval.from <= interval.to);
-
-/** Throws a RangeError that names the first fault. */
-export function checkProblem({ profiles, stops, vehicles }: Problem) {
-  const cells = profiles[0]?.durations.length ?? 0;
-  const places = Math.sqrt(cells);
-  for (const { durations, distances, costs = durations } of profiles) {
-    demand(
-      Number.isInteger(places) &&
-        [durations, distances, costs].every(({ length }) => length === cells),
-      'The matrices must be square and of one size.'
-    );
+/** In order, and with those that overlap joined. */
+export function windowsOf({ windows = [] }: Stop) {
+  if (windows.length < 2) return windows;
+  const joined: Interval[] = [];
+  for (const { from, to } of windows.toSorted((a, b) => a.from - b.from)) {
+    const last = joined.at(-1);
+    if (last && from <= last.to) last.to = Math.max(last.to, to);
+    else joined.push({ from, to });
   }
-  stops.forEach(({ place, service, load, window }, index) => {
-    const name = `Stop ${index}`;
-    demand(isIndex(place, places), `${name} lies outside the matrices.`);
-    demand(isAmount(service), `${name} has an invalid service time.`);
-    demand(isAmount(load), `${name} has an invalid load.`);
-    demand(isInterval(window), `${name} has an invalid window.`);
+  return joined;
+}
+
+/** Goods that are aboard wait for nothing. */
+export const releaseOf = ({ release = -Infinity, aboard }: Stop) =>
+  aboard === undefined ? release : -Infinity;
+
+export const hasLoad = ({ delivery = [], pickup = [] }: Stop) =>
+  [...delivery, ...pickup].some(amount => amount > 0);
+
+export const missingSkills = ({ skills }: Vehicle, stop: Stop) =>
+  stop.skills?.filter(skill => !skills?.includes(skill)) ?? [];
+
+/** The stops of the job that `stop` is part of, pickup first. */
+export function jobOf({ stops }: Problem, stop: number) {
+  const { drop } = stops[stop]!;
+  if (drop !== undefined) return [stop, drop];
+  const pickup = stops.findIndex(other => other.drop === stop);
+  return pickup < 0 ? [stop] : [pickup, stop];
+}
+
+/** The route less any pair that is not in it whole and pickup first. */
+export function withWholePairs({ stops }: Problem, route: Route) {
+  if (route.length === 0) return route;
+  const positions = new Map(route.map((step, position) => [step, position]));
+  const broken = new Set<number>();
+  stops.forEach(({ drop }, pickup) => {
+    if (drop === undefined) return;
+    const first = positions.get(pickup) ?? Infinity;
+    if (first > (positions.get(drop) ?? -1)) broken.add(pickup).add(drop);
   });
-  vehicles.forEach((vehicle, index) => {
-    const name = `Vehicle ${index}`;
-    const { profile = 0, start, end, hours, capacity = 0, aboard } = vehicle;
-    demand(isIndex(profile, profiles.length), `${name} has no profile.`);
-    demand(
-      isIndex(start, places) && isIndex(end, places),
-      `${name} starts or ends outside the matrices.`
-    );
-    demand(isInterval(hours), `${name} has invalid hours.`);
-    demand(
-      isInterval(vehicle.break?.window) && isAmount(vehicle.break?.duration),
-      `${name} has an invalid break.`
-    );
-    demand(capacity >= 0 && isAmount(aboard), `${name} has an invalid load.`);
-  });
-  const locked = vehicles.flatMap(vehicle => vehicle.locked ?? []);
-  demand(
-    locked.every(stop => isIndex(stop, stops.length)) &&
-      new Set(locked).size === locked.length,
-    'Each locked stop must exist and be locked once.'
-  );
+  return route.filter(step => !broken.has(step));
 }

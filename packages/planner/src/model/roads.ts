@@ -1,5 +1,5 @@
 // The search's own copy of the matrices: finite, and laid out for the processor's cache.
-import type { Matrix, Problem, Profile } from '../types';
+import type { Matrix, Problem, Profile, Vehicle } from '../types';
 
 export interface Roads {
   durations: Matrix;
@@ -10,17 +10,37 @@ export interface Roads {
   dearest: number;
 }
 
+/** The roads of a problem, which every model of it shares. */
+export interface Network {
+  /** The search's number for each place in use. Open route ends share one more. */
+  places: Map<number | undefined, number>;
+  /** By profile. */
+  roads: Roads[];
+  /** The places that have several stops and are no depot, in the search's numbers. */
+  doors: number[];
+}
+
 /** Later than any real time, yet small enough for sums with it to stay exact. */
 export const END_OF_TIME = 2 ** 36;
 
 /** So long that a route with such a leg always overruns. */
 const NO_ROAD = 4 * END_OF_TIME;
 
+const depotsOf = (vehicles: Vehicle[]) =>
+  vehicles
+    .flatMap(van => [
+      van.start,
+      van.end,
+      van.reload?.place,
+      van.possibleReload?.place,
+    ])
+    .filter(place => place !== undefined);
+
 /** The places in use, each followed by the nearest one left, so that neighbours lie together. */
-export function arrangePlaces({ profiles, stops, vehicles }: Problem) {
+function arrangePlaces({ profiles, stops, vehicles }: Problem) {
   const used = new Set([
     ...stops.map(stop => stop.place),
-    ...vehicles.flatMap(({ start, end }) => [start ?? [], end ?? []].flat()),
+    ...depotsOf(vehicles),
   ]);
   const places = Int32Array.from(used);
   for (let last = 0; last < places.length - 1; last++) {
@@ -89,9 +109,47 @@ function dearestIn(costs: Matrix) {
   return dearest;
 }
 
-export function copyRoads(profile: Profile, places: Int32Array): Roads {
-  const durations = copyMatrix(profile.durations, places);
-  const costs = profile.costs ? copyMatrix(profile.costs, places) : durations;
-  const costsInto = transpose(costs, places.length + 1);
-  return { durations, costs, costsInto, dearest: dearestIn(costs) };
+function findDoors({ stops, vehicles, doorCost }: Problem) {
+  const depots = new Set(depotsOf(vehicles));
+  const seen = new Set<number>();
+  const doors = new Set<number>();
+  for (const { place } of doorCost ? stops : []) {
+    if (seen.has(place) && !depots.has(place)) doors.add(place);
+    seen.add(place);
+  }
+  return [...doors];
+}
+
+/** Each arrival at a door from elsewhere pays, so that one visit is cheaper than two. */
+function chargeAtDoors(costs: Matrix, doors: number[], doorCost = 0) {
+  const size = Math.sqrt(costs.length);
+  for (let from = 0; from < size; from++) {
+    for (const door of doors) {
+      if (door !== from) costs[from * size + door]! += doorCost;
+    }
+  }
+  return costs;
+}
+
+export function copyNetwork(problem: Problem): Network {
+  const order = arrangePlaces(problem);
+  const places = new Map(
+    [...order, undefined].map((place, index) => [place, index])
+  );
+  const doors = findDoors(problem).map(place => places.get(place)!);
+
+  function copyRoads(profile: Profile): Roads {
+    const durations = copyMatrix(profile.durations, order);
+    const costs =
+      profile.costs || doors.length > 0
+        ? chargeAtDoors(
+            copyMatrix(profile.costs ?? profile.durations, order),
+            doors,
+            problem.doorCost
+          )
+        : durations;
+    const costsInto = transpose(costs, places.size);
+    return { durations, costs, costsInto, dearest: dearestIn(costs) };
+  }
+  return { places, roads: problem.profiles.map(copyRoads), doors };
 }

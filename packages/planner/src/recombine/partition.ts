@@ -15,11 +15,11 @@ import type { PricedRoute } from './pool';
 
 export interface Candidate {
   route: PricedRoute;
-  surplus: number;
+  reducedCost: number;
 }
 
 interface Tree {
-  /** Least surplus first. The sets below hold indexes into these. */
+  /** Least reduced cost first. The sets below hold indexes into these. */
   candidates: Candidate[];
   /** By stop. */
   serving: BitSet[];
@@ -29,12 +29,12 @@ interface Tree {
   idleVans: Int32Array;
   chosen: Candidate[];
   best: Candidate[];
-  bestSurplus: number;
+  bestReducedCost: number;
   mayGoOn: () => boolean;
 }
 
-const totalSurplus = (candidates: Candidate[]) =>
-  candidates.reduce((total, { surplus }) => total + surplus, 0);
+const totalReducedCost = (candidates: Candidate[]) =>
+  candidates.reduce((total, { reducedCost }) => total + reducedCost, 0);
 
 /** The stop with the fewest candidates left, which makes for the fewest branches. */
 function scarcestStop(
@@ -55,20 +55,20 @@ function scarcestStop(
 }
 
 function keepIfBest(tree: Tree) {
-  const surplus = totalSurplus(tree.chosen);
-  if (surplus >= tree.bestSurplus - TOLERANCE) return;
+  const reducedCost = totalReducedCost(tree.chosen);
+  if (reducedCost >= tree.bestReducedCost - TOLERANCE) return;
   tree.best = [...tree.chosen];
-  tree.bestSurplus = surplus;
+  tree.bestReducedCost = reducedCost;
 }
 
-/** No choice that extends the present one has less surplus than `bound`. */
+/** No choice that extends the present one has less reduced cost than `bound`. */
 function branch(tree: Tree, unserved: number[], bound: number, words: number) {
   if (unserved.length === 0) return keepIfBest(tree);
   const { candidates, serving, idleVans, chosen } = tree;
   // Dear candidates come last, so the sets get shorter as the bound rises.
   while (
     words > 0 &&
-    bound + candidates[32 * (words - 1)]!.surplus >= tree.bestSurplus
+    bound + candidates[32 * (words - 1)]!.reducedCost >= tree.bestReducedCost
   )
     words--;
   const free = tree.free[chosen.length]!;
@@ -76,9 +76,9 @@ function branch(tree: Tree, unserved: number[], bound: number, words: number) {
   const stop = scarcestStop(tree, unserved, free, words);
 
   for (const index of listShared(serving[stop]!, free, words)) {
-    const { route, surplus } = candidates[index]!;
-    const raised = bound + Math.max(0, surplus);
-    if (raised >= tree.bestSurplus - TOLERANCE || !tree.mayGoOn()) return;
+    const { route, reducedCost } = candidates[index]!;
+    const raised = bound + Math.max(0, reducedCost);
+    if (raised >= tree.bestReducedCost - TOLERANCE || !tree.mayGoOn()) return;
     if (idleVans[route.kind] === 0) continue;
 
     stillFree.set(free);
@@ -97,14 +97,14 @@ function branch(tree: Tree, unserved: number[], bound: number, words: number) {
   }
 }
 
-/** Gives candidates that serve the stops of `plan` with less surplus, or else `plan` itself. */
+/** Gives candidates that serve the stops of `plan` with less reduced cost, or else `plan` itself. */
 export function partition(
   model: Model,
   offered: Candidate[],
   plan: Candidate[],
   mayGoOn: () => boolean
 ) {
-  const candidates = offered.toSorted((a, b) => a.surplus - b.surplus);
+  const candidates = offered.toSorted((a, b) => a.reducedCost - b.reducedCost);
   const tree: Tree = {
     candidates,
     serving: bitSets(model.stopCount, candidates.length),
@@ -112,7 +112,7 @@ export function partition(
     idleVans: new Int32Array(model.vans.length),
     chosen: [],
     best: plan,
-    bestSurplus: totalSurplus(plan),
+    bestReducedCost: totalReducedCost(plan),
     mayGoOn,
   };
   candidates.forEach(({ route }, index) => {
@@ -121,7 +121,9 @@ export function partition(
   });
   for (const { kind } of model.vans) tree.idleVans[kind]!++;
   const stops = plan.flatMap(({ route }) => route.stops);
-  const bound = totalSurplus(candidates.filter(({ surplus }) => surplus < 0));
+  const bound = totalReducedCost(
+    candidates.filter(({ reducedCost }) => reducedCost < 0)
+  );
   branch(tree, stops, bound, wordsFor(candidates.length));
   return tree.best;
 }

@@ -1,9 +1,10 @@
 // The valid routes that the search has passed through, kept to be recombined.
 import type { Model } from '../model/model';
-import { excess } from '../model/problem';
+import { excess, stopsIn } from '../model/problem';
 import { below, seededRandom } from '../search/random';
 import type { Search } from '../search/search';
-import { overloadOf, stopsOf, sum } from '../search/state/solution';
+import { readRoute, sum } from '../search/state/solution';
+import type { Route } from '../types';
 
 const ROUTES_KEPT = 2000;
 const THINNED_AT = 4 * ROUTES_KEPT;
@@ -11,6 +12,8 @@ const HASHES = 2 ** 30;
 
 export interface PricedRoute {
   stops: number[];
+  /** The same, with its reloads. */
+  order: Route;
   /** The kind of van that drives it. */
   kind: number;
   price: number;
@@ -30,8 +33,8 @@ export function createPool(model: Model): Pool {
   const random = seededRandom(0);
   return {
     routes: new Map(),
-    stopHashes: new Int32Array(model.stopCount).map(() =>
-      below(random, HASHES)
+    stopHashes: new Int32Array(model.nodeCount).map((_, node) =>
+      node < model.stopCount ? below(random, HASHES) : 0
     ),
     seenPrices: new Float64Array(model.vans.length),
   };
@@ -41,8 +44,10 @@ export function pricedRoute(
   { model, solution, routePrices }: Search,
   route: number
 ): PricedRoute {
+  const order = readRoute(model, solution.next, route);
   return {
-    stops: stopsOf(model, solution.next, route),
+    stops: stopsIn(order),
+    order,
     kind: model.vans[route]!.kind,
     price: routePrices[route]!,
     seenAt: sum(routePrices),
@@ -70,7 +75,7 @@ export function collectRoutes(pool: Pool, search: Search) {
     const price = routePrices[route]!;
     if (price === pool.seenPrices[route]) continue;
     pool.seenPrices[route] = price;
-    const faults = solution.warp[route]! + overloadOf(solution, route);
+    const faults = solution.warp[route]! + solution.overload[route]!;
     if (solution.size[route] === 0 || faults > 0) continue;
 
     const hash = hashOf(pool, search, route);

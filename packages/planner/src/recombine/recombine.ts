@@ -10,18 +10,18 @@ import {
   type Pool,
   type PricedRoute,
 } from './pool';
-import { findShares, surplusOf } from './shares';
+import { findDuals, reducedCostOf } from './duals';
 
 /** The most promising routes are tried alone first, since each gain prunes the wider trials. */
 const FIRST_WIDTH = 125;
 const MOST_BRANCHES = 3000;
 
-/** A route promises more if its surplus is low, and if it was seen in a cheap solution. */
+/** A route promises more if its reduced cost is low, and if it was seen in a cheap solution. */
 const COMPANY_WEIGHT = 0.3;
-const doubtOf = ({ route, surplus }: Candidate) =>
-  surplus + COMPANY_WEIGHT * route.seenAt;
+const doubtOf = ({ route, reducedCost }: Candidate) =>
+  reducedCost + COMPANY_WEIGHT * route.seenAt;
 
-/** Gives each van's stops, in a plan that serves the same stops as `search` and is no dearer. */
+/** Gives each van's route, in a plan that serves the same stops as `search` and is no dearer. */
 export function recombine(pool: Pool, search: Search, meter: Meter) {
   const { model, solution } = search;
   // The routes in hand may have been thinned out since they were seen.
@@ -33,10 +33,10 @@ export function recombine(pool: Pool, search: Search, meter: Meter) {
   const plan = model.vans
     .map((_, route) => pricedRoute(search, route))
     .filter(({ stops }) => stops.length > 0);
-  const shares = findShares(model, routes, plan, meter);
+  const duals = findDuals(model, routes, plan, meter);
   const rate = (route: PricedRoute) => ({
     route,
-    surplus: surplusOf(route, shares),
+    reducedCost: reducedCostOf(route, duals),
   });
   const ranked = routes.map(rate).sort((a, b) => doubtOf(a) - doubtOf(b));
 
@@ -49,6 +49,6 @@ export function recombine(pool: Pool, search: Search, meter: Meter) {
   }
   return model.vans.map(({ kind }) => {
     const index = best.findIndex(({ route }) => route.kind === kind);
-    return index < 0 ? [] : best.splice(index, 1)[0]!.route.stops;
+    return index < 0 ? [] : best.splice(index, 1)[0]!.route.order;
   });
 }

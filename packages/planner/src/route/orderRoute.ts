@@ -1,16 +1,20 @@
-// Reorders one route. Every stop stays in, and lateness has a price instead of being forbidden.
-import { buildModel } from '../model/model';
+// Reorders one route. Every stop stays in, and lateness has a penalty instead of being forbidden.
+import { fillRoutes } from '../fleet/fill';
+import { checkProblem } from '../model/checkProblem';
+import { freeJobs, Model } from '../model/model';
 import { findNeighbours } from '../model/neighbours';
-import { checkProblem, profileOf } from '../model/problem';
+import { stopsIn, withWholePairs } from '../model/problem';
+import { copyNetwork } from '../model/roads';
 import { scaleOf, step, temperatureAt } from '../search/anneal';
 import { Meter } from '../search/budget';
 import { surveyLegs } from '../search/steps/legs';
 import { solutionFrom } from '../search/state/moves';
-import { FORBIDDEN, strictPrices } from '../search/prices';
+import { FORBIDDEN, lenientPenalties } from '../search/penalties';
 import { seededRandom } from '../search/random';
 import { acceptedPrice, reprice, Search } from '../search/search';
-import { stopsOf } from '../search/state/solution';
-import type { Budget, Problem } from '../types';
+import { readRoute } from '../search/state/solution';
+import type { Budget, Problem, Route } from '../types';
+import { isolate } from './isolate';
 import { scheduleRoute, type Schedule } from './schedule';
 import { Shortlist } from './shortlist';
 
@@ -32,73 +36,74 @@ export interface Orderings {
   punctual: Ordering | null;
 }
 
-/** Each round of annealing takes the next price, from punctual at any cost to merely short. */
-const LATENESS_PRICES = [1000, 3, 30, 0.3, 10, 1, 100, 0.03];
+/** Each round of annealing takes the next penalties, from punctual at any cost to merely short. */
+const LATENESS_PENALTIES = [1000, 3, 30, 0.3, 10, 1, 100, 0.03];
+const OVERLOAD_PENALTIES = [1e6, 5, 1e4];
 const STEPS_PER_STOP = 20;
 
-/** The route as a problem of its own, whose stop i is the route's i-th and whose cost is distance. */
-function isolate(
-  problem: Problem,
-  vehicleIndex: number,
-  order: readonly number[]
-): Problem {
-  const vehicle = problem.vehicles[vehicleIndex]!;
-  const profile = profileOf(problem, vehicle);
-  return {
-    profiles: [{ ...profile, costs: profile.distances }],
-    stops: order.map(stop => problem.stops[stop]!),
-    vehicles: [{ ...vehicle, profile: 0, locked: [] }],
-  };
-}
-
-function explore(route: Problem, shortlist: Shortlist, budget: Budget) {
+function explore(alone: Problem, shortlist: Shortlist, budget: Budget) {
   const meter = new Meter(budget);
-  const model = buildModel(route);
-  const solution = solutionFrom(model, [model.freeStops]);
-  const prices = { ...strictPrices(), overload: 0, absence: FORBIDDEN };
-  const search = new Search(solution, prices, {
-    neighbours: findNeighbours(model),
+  const model = new Model(alone, copyNetwork(alone));
+  const jobs = freeJobs(model);
+  // Pairs that are the wrong way round are put in afresh.
+  const start = [withWholePairs(alone, shortlist.current.order)];
+  const penalties = Object.assign(lenientPenalties(), { absence: FORBIDDEN });
+  const routes = fillRoutes(model, start, jobs, penalties);
+  shortlist.consider(routes[0]!);
+
+  const solution = solutionFrom(model, routes);
+  const search = new Search(solution, penalties, {
+    jobs,
+    neighbours: findNeighbours(model, jobs),
     random: seededRandom(budget.seed ?? 0),
   });
   const steps = STEPS_PER_STOP * model.stopCount;
 
   for (let round = 0; meter.spent() < 1; round++) {
     const scale = scaleOf(solution);
-    const price = LATENESS_PRICES[round % LATENESS_PRICES.length]!;
-    prices.warp = (price * scale.cost) / scale.work;
+    const lateness = LATENESS_PENALTIES[round % LATENESS_PENALTIES.length]!;
+    const overload = OVERLOAD_PENALTIES[round % OVERLOAD_PENALTIES.length]!;
+    penalties.warp = (lateness * scale.cost) / scale.work;
+    penalties.overload = overload * scale.cost;
     reprice(search);
     surveyLegs(search);
     for (let i = 0; i < steps && meter.spent() < 1; i++, meter.iterations++) {
       const priceBefore = acceptedPrice(search);
       step(search, temperatureAt(scale, i / steps));
       if (acceptedPrice(search) !== priceBefore)
-        shortlist.consider(stopsOf(model, solution.next, 0));
+        shortlist.consider(readRoute(model, solution.next, 0));
       shortlist.tryVariation(search.random);
     }
   }
 }
 
 /**
- * `order` holds the stops that may move, as they stand. To keep the first stop first, make it the
- * vehicle's start place.
+ * `order` holds the stops that may move, as they stand. Reloads may move, come or go. To keep the
+ * first stop first, make it the vehicle's start place.
  */
 export function orderRoute(
   problem: Problem,
   vehicle: number,
-  order: readonly number[],
+  order: Route,
   budget: Budget
 ): Orderings {
   checkProblem(problem);
-  const route = isolate(problem, vehicle, order);
-  const shortlist = new Shortlist(route);
-  if (order.length > 1) explore(route, shortlist, budget);
+  const { alone, inward, outward } = isolate(
+    problem,
+    vehicle,
+    stopsIn(order),
+    'distances'
+  );
+  const shortlist = new Shortlist(alone, inward(order));
+  if (alone.stops.length > 1) explore(alone, shortlist, budget);
 
-  const describe = (entry: { order: number[] }) => {
-    const stops = entry.order.map(position => order[position]!);
-    return { order: stops, schedule: scheduleRoute(problem, vehicle, stops) };
+  const describe = (entry: { order: Route }) => {
+    const order = outward(entry.order);
+    return { order, schedule: scheduleRoute(problem, vehicle, order) };
   };
   const { current, best, mostPunctual } = shortlist;
-  const savesWindows = mostPunctual.totals.lateStops < best.totals.lateStops;
+  const savesWindows =
+    mostPunctual.schedule.lateStops < best.schedule.lateStops;
   return {
     current: describe(current),
     best: describe(best),

@@ -1,134 +1,146 @@
-// The times and totals of a route that is driven in a given order.
-import { between, breakOf, excess, profileOf } from '../model/problem';
-import type { Interval, Problem, Vehicle } from '../types';
+// Has the shared scheduler time a route of a problem, and measures it against the vehicle's limits.
+import {
+  loadsAlong,
+  peakOf,
+  timeRoute,
+  type ItineraryStop,
+  type Timing,
+} from '@vanward/shared/schedule';
+import {
+  between,
+  excess,
+  profileOf,
+  releaseOf,
+  RELOAD,
+  windowsOf,
+} from '../model/problem';
+import { firstTripRoom } from '../model/units';
+import type { Load, Problem, Route, Vehicle } from '../types';
 
 export interface Visit {
+  /** An index into the problem's stops, or `RELOAD`. */
   stop: number;
-  arrival: number;
   start: number;
   departure: number;
-  /** Seconds from the close of the window to the start of service. */
+  /** Seconds from the close of the last window to the start of service. */
   lateness: number;
 }
 
-export interface Totals {
-  /** `before` is an index into the visits, or their count. Null if none is due. */
-  break: (Interval & { before: number }) | null;
-  end: number;
+export interface Schedule extends Omit<Timing, 'steps'> {
+  visits: Visit[];
   distance: number;
-  driving: number;
   service: number;
-  lateStops: number;
-  lateness: number;
-  overtime: number;
-  load: number;
-  overload: number;
   /** Legs without a road. They add nothing to the times or the distance. */
   missingLegs: number;
+  /** The most that is aboard at once, and the sum of its units' excess over the capacity. */
+  peakLoad: Load;
+  overload: number;
+  /** For a van that has left: the deliveries of its present trip that are not aboard. */
+  firstTripLoad: Load;
+  /** How much of that cannot join the trip, and the number of its stops whose goods are not ready. */
+  unloaded: number;
+  unreleased: number;
 }
 
-export interface Schedule extends Totals {
-  visits: Visit[];
+const negative = (load?: Load) => load?.map(amount => -amount);
+
+function itineraryStops({ stops }: Problem, vehicle: Vehicle, route: Route) {
+  const carriedTo = new Map<number | undefined, Load | undefined>();
+  return route.map((step): ItineraryStop => {
+    if (step === RELOAD)
+      return { service: vehicle.reload!.duration, reload: true };
+    const stop = stops[step]!;
+    const { drop, pickup, delivery } = stop;
+    const isAboard = stop.aboard !== undefined;
+    carriedTo.set(drop, pickup);
+    const unloads = carriedTo.get(step) ?? (isAboard ? delivery : undefined);
+    return {
+      service: stop.service,
+      windows: windowsOf(stop),
+      release: releaseOf(stop),
+      delivery: isAboard ? undefined : delivery,
+      pickup: drop === undefined ? pickup : undefined,
+      paired: drop === undefined ? negative(unloads) : pickup,
+    };
+  });
 }
 
-const NO_BREAK = -1;
-
-function totalsAtStart(vehicle: Vehicle): Totals {
-  return {
-    break: null,
-    end: vehicle.hours.from,
-    distance: 0,
-    driving: 0,
-    service: 0,
-    lateStops: 0,
-    lateness: 0,
-    overtime: 0,
-    load: vehicle.aboard ?? 0,
-    overload: 0,
-    missingLegs: 0,
-  };
-}
-
-/** Drives the route with the break on the leg to the visit `breakBefore`. */
-function drive(
-  problem: Problem,
-  vehicle: Vehicle,
-  order: readonly number[],
-  breakBefore: number,
-  visits?: Visit[]
-) {
+function legsOf(problem: Problem, vehicle: Vehicle, route: Route) {
   const { durations, distances } = profileOf(problem, vehicle);
-  const totals = totalsAtStart(vehicle);
-  const legs = order.length === 0 ? 0 : order.length + 1;
-  let place = vehicle.start;
+  const legs = { drives: [] as number[], distance: 0, missingLegs: 0 };
+  if (route.length === 0 && !vehicle.underWay) return legs;
 
-  for (let leg = 0; leg < legs; leg++) {
-    const stop = leg < order.length ? problem.stops[order[leg]!] : undefined;
-    const destination = stop ? stop.place : vehicle.end;
-    const driving = between(durations, place, destination);
-    let arrival = totals.end;
-    if (driving < Infinity) {
-      arrival += driving;
-      totals.driving += driving;
-      totals.distance += between(distances, place, destination);
-    } else totals.missingLegs++;
-    place = destination;
-
-    const pause = leg === breakBefore ? vehicle.break : undefined;
-    if (pause && (stop || arrival > pause.window.from)) {
-      const from = Math.max(totals.end, pause.window.from);
-      totals.break = { from, to: from + pause.duration, before: leg };
-      if (from < arrival) arrival += pause.duration;
-    }
-    totals.end = Math.max(arrival, totals.break?.to ?? arrival);
-    if (!stop) break;
-
-    const start = Math.max(totals.end, stop.window?.from ?? -Infinity);
-    const lateness = excess(start, stop.window?.to ?? Infinity);
-    const departure = start + stop.service;
-    visits?.push({ stop: order[leg]!, arrival, start, departure, lateness });
-    totals.end = departure;
-    totals.service += stop.service;
-    totals.load += stop.load ?? 0;
-    totals.lateness += lateness;
-    if (lateness > 0) totals.lateStops++;
+  const places = route.map(
+    step => (problem.stops[step] ?? vehicle.reload!).place
+  );
+  let from = vehicle.start;
+  for (const to of [...places, vehicle.end]) {
+    const drive = between(durations, from, to);
+    legs.drives.push(drive < Infinity ? drive : 0);
+    if (drive < Infinity) legs.distance += between(distances, from, to);
+    else legs.missingLegs++;
+    from = to;
   }
-  totals.overtime = excess(totals.end, vehicle.hours.to);
-  totals.overload = excess(totals.load, vehicle.capacity ?? Infinity);
-  return totals;
+  return legs;
 }
 
-/** Seconds past windows and past the end of the day. */
-export const delayOf = (totals: Totals) => totals.lateness + totals.overtime;
+const sumOfExcess = (load: Load, limitOf: (unit: number) => number) =>
+  load.reduce((sum, amount, unit) => sum + excess(amount, limitOf(unit)), 0);
 
-/** The break goes where it delays least, and then where the day ends soonest. */
-export function totalsOf(
-  problem: Problem,
-  vehicle: Vehicle,
-  order: readonly number[]
-) {
-  const pause = breakOf(vehicle);
-  if (!pause) return drive(problem, vehicle, order, NO_BREAK);
-
-  let best = drive(problem, vehicle, order, 0);
-  for (let leg = 1; leg <= order.length; leg++) {
-    const totals = drive(problem, vehicle, order, leg);
-    if (totals.break && excess(totals.break.from, pause.window.to)) break;
-    const worseBy = delayOf(totals) - delayOf(best) || totals.end - best.end;
-    if (worseBy <= 0) best = totals;
-  }
-  return best;
-}
-
-/** Sets out at the start of the hours and serves each stop as early as its window allows. */
 export function scheduleRoute(
   problem: Problem,
   vehicleIndex: number,
-  order: readonly number[]
+  route: Route
 ): Schedule {
   const vehicle = problem.vehicles[vehicleIndex]!;
-  const totals = totalsOf(problem, vehicle, order);
-  const visits: Visit[] = [];
-  drive(problem, vehicle, order, totals.break?.before ?? NO_BREAK, visits);
-  return { ...totals, visits };
+  const { hours, capacity, maxDuration, underWay } = vehicle;
+  const stops = itineraryStops(problem, vehicle, route);
+  const { drives, distance, missingLegs } = legsOf(problem, vehicle, route);
+  const { steps, ...timing } = timeRoute({
+    stops,
+    drives,
+    hours,
+    break: vehicle.break,
+    maxDuration,
+    departedAt: underWay?.since,
+  });
+  const peakLoad = peakOf(loadsAlong(stops, underWay?.collected));
+  const firstTrip = route.includes(RELOAD)
+    ? stops.slice(0, route.indexOf(RELOAD))
+    : stops;
+  const joining = underWay ? firstTrip : [];
+  const firstTripLoad = loadsAlong(
+    joining.map(({ delivery }) => ({ delivery }))
+  )[0]!;
+
+  return Object.assign(timing, {
+    visits: steps
+      .filter(({ kind }) => kind === 'stop' || kind === 'reload')
+      .map(({ index, start, end, lateness }) => ({
+        stop: route[index]!,
+        start,
+        departure: end,
+        lateness,
+      })),
+    distance,
+    service: stops.reduce((sum, stop) => sum + stop.service, 0),
+    missingLegs,
+    peakLoad,
+    overload: sumOfExcess(peakLoad, unit => capacity?.[unit] ?? Infinity),
+    firstTripLoad,
+    unloaded: sumOfExcess(firstTripLoad, unit => firstTripRoom(vehicle, unit)),
+    unreleased: joining.filter(stop => excess(stop.release!, hours.from))
+      .length,
+  });
 }
+
+/** Seconds past windows, the end of the hours and the longest day. */
+export const delayOf = ({ lateness, overtime, excessDuration }: Schedule) =>
+  lateness + overtime + excessDuration;
+
+/** Above zero if the van cannot have its goods aboard as the route needs. */
+export const misloadOf = ({ overload, unloaded, unreleased }: Schedule) =>
+  overload + unloaded + unreleased;
+
+export const keepsLimits = (schedule: Schedule) =>
+  delayOf(schedule) + misloadOf(schedule) === 0;

@@ -1,10 +1,11 @@
 // One iteration of simulated annealing, and the cooling that drives it.
-import { crossOver } from './steps/crossing';
+import { TOLERANCE } from '../model/problem';
+import { crossOver, swapTrips } from './steps/crossing';
 import { below, fraction } from './random';
 import { recreate } from './steps/recreate';
 import { ruin } from './steps/ruin';
 import { accept, priceChange, type Search } from './search';
-import { sum, undoChanges, type Solution } from './state/solution';
+import { sum, undoChanges, UNROUTED, type Solution } from './state/solution';
 
 // Temperatures are in the mean cost of a stop.
 /** The first temperature for short routes, what each further stop of a route adds, and its limit. */
@@ -35,7 +36,7 @@ function settle(search: Search, isAccepted: boolean) {
 
 /** Says whether any change was accepted. */
 export function step(search: Search, temperature: number) {
-  const { prices, random, sweep } = search;
+  const { penalties, random, sweep } = search;
   let hasCrossed = false;
   search.steps++;
   if (search.usedRoutes > 1) {
@@ -45,22 +46,34 @@ export function step(search: Search, temperature: number) {
       if (!crossOver(search, sweep[turn % sweep.length]!, allowance)) continue;
       if (settle(search, priceChange(search) < allowance)) hasCrossed = true;
     }
+    if (search.model.hasReloads && swapTrips(search, allowance)) {
+      if (settle(search, priceChange(search) < allowance)) hasCrossed = true;
+    }
   }
-  const refund = ruin(search) * prices.absence;
+  const refund = ruin(search) * penalties.absence;
   const allowance = refund + drawAllowance(search, temperature);
   return settle(search, recreate(search, allowance)) || hasCrossed;
 }
 
-/** What the mean stop adds to a solution. Temperatures and prices are multiples of these. */
+/** What the mean stop adds to a solution. Temperatures and penalties are multiples of these. */
 export interface Scale {
   cost: number;
   work: number;
-  load: number;
   stopsPerRoute: number;
   routes: number;
 }
 
-export function scaleOf({ size, cost, work, load }: Solution): Scale {
+/** Less what each door adds to even the best plan. */
+export function drivingCost({ model, cost, routeOf }: Solution) {
+  let total = sum(cost);
+  for (const { stop, share } of model.doorShares) {
+    if (routeOf[stop] !== UNROUTED) total -= share;
+  }
+  return total;
+}
+
+export function scaleOf(solution: Solution): Scale {
+  const { size, work } = solution;
   let stops = 0;
   let routes = 0;
   for (let route = 0; route < size.length; route++) {
@@ -68,16 +81,15 @@ export function scaleOf({ size, cost, work, load }: Solution): Scale {
     if (size[route]! > 0) routes++;
   }
   return {
-    cost: positiveMean(sum(cost), stops),
+    cost: positiveMean(drivingCost(solution), stops),
     work: positiveMean(sum(work), stops),
-    load: positiveMean(sum(load), stops),
     stopsPerRoute: positiveMean(stops, routes),
     routes,
   };
 }
 
 function positiveMean(total: number, count: number) {
-  return total > 0 && count > 0 ? total / count : 1;
+  return total > TOLERANCE && count > 0 ? total / count : 1;
 }
 
 /** Falls geometrically as `cooled` goes from 0 to 1. Long routes need more heat to change shape. */

@@ -1,10 +1,9 @@
-// How long a van is out, waiting included and its break left aside.
+// How long after its hours begin a van finishes, waiting included and its break left aside.
 import type { Solution } from './solution';
 
 export function spanOf({ model, timetable }: Solution, route: number) {
-  const { head, tail } = model.vans[route]!;
-  const { time } = timetable.earliest;
-  return time[tail]! - time[head]!;
+  const { freeFrom, tail } = model.vans[route]!;
+  return timetable.earliest.time[tail]! - freeFrom;
 }
 
 /** How much later the van finishes if it reaches `first` only at `arrival`. Each wait on the way absorbs some. */
@@ -16,7 +15,7 @@ export function addedSpan(
   const { time } = timetable.earliest;
   let node = first;
   let clock = arrival;
-  for (; node < model.stopCount; node = next[node]!) {
+  for (; node < model.firstEnd; node = next[node]!) {
     clock += model.service[node]!;
     if (clock <= time[node]!) return 0;
     clock += legTime[node]!;

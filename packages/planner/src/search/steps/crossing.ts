@@ -1,23 +1,63 @@
 // Finds tail swaps, which move whole runs of stops between routes as no insertion can.
+import { NONE } from '../../model/jobs';
 import { excess } from '../../model/problem';
+import type { Unit } from '../../model/units';
+import type { Van } from '../../model/vans';
+import { below } from '../random';
 import { swapTails } from '../state/moves';
 import type { Search } from '../search';
-import { overloadOf, UNROUTED, type Solution } from '../state/solution';
-import { warpOfJoin } from '../state/timetable';
+import { addedBySwap } from '../state/overloads';
+import { UNROUTED, type Solution } from '../state/solution';
+import { travelTime, warpOfJoin } from '../state/timetable';
 
 const NEIGHBOURS_TRIED = 12;
 
-function loadAfter({ model, next }: Solution, from: number) {
-  let load = 0;
-  for (let stop = next[from]!; stop < model.stopCount; stop = next[stop]!) {
-    load += model.load[stop]!;
+/** Whether `van` may take over all that follows `from`, which must part no pair. */
+function mayTakeTail({ model, next }: Solution, van: Van, from: number) {
+  const { dropOf, pickupOf } = model.jobs;
+  let openPairs = 0;
+  for (let node = next[from]!; node < model.firstEnd; node = next[node]!) {
+    if (node < model.stopCount ? van.barred[node] : van.reload === undefined)
+      return false;
+    if (dropOf[node] !== NONE) openPairs++;
+    if (pickupOf[node] !== NONE && --openPairs < 0) return false;
   }
-  return load;
+  return true;
+}
+
+function amountAfter(
+  { model, next }: Solution,
+  { amount }: Unit,
+  from: number
+) {
+  let total = 0;
+  for (let node = next[from]!; node < model.firstEnd; node = next[node]!) {
+    total += amount[node]!;
+  }
+  return total;
+}
+
+function addedOverload(solution: Solution, a: number, b: number) {
+  const { model, loads, routeOf, overload } = solution;
+  const routeA = routeOf[a]!;
+  const routeB = routeOf[b]!;
+  if (!model.isLoadOneSum) return addedBySwap(loads, routeA, a, routeB, b);
+
+  let added = -overload[routeA]! - overload[routeB]!;
+  for (const { unit, total } of loads.units) {
+    const moved =
+      amountAfter(solution, unit, b) - amountAfter(solution, unit, a);
+    added +=
+      unit.weight * excess(total[routeA]! + moved, unit.capacity[routeA]!);
+    added +=
+      unit.weight * excess(total[routeB]! - moved, unit.capacity[routeB]!);
+  }
+  return added;
 }
 
 /**
- * Whether swapping what follows `a` and `b` adds no more than `allowance` in faults.
- * A forecast that is exact for vans of one kind. The swap itself is always priced exactly.
+ * Whether swapping what follows `a` and `b` is allowed, and adds no more than `allowance` in faults.
+ * The faults are a forecast. The swap itself is always priced exactly.
  */
 export function maySwapTails(
   search: Search,
@@ -25,30 +65,38 @@ export function maySwapTails(
   b: number,
   allowance: number
 ) {
-  const { model, solution, prices } = search;
-  const { next, routeOf, timetable, warp, load } = solution;
+  const { model, solution, penalties } = search;
+  const { next, routeOf, timetable, warp, overload } = solution;
   const routeA = routeOf[a]!;
   const routeB = routeOf[b]!;
-  const vanA = model.vans[routeA]!;
-  const vanB = model.vans[routeB]!;
-  if (routeA === routeB || vanA.locked.length + vanB.locked.length > 0)
+  if (routeA === routeB || routeA === UNROUTED || routeB === UNROUTED)
     return false;
 
+  const vanA = model.vans[routeA]!;
+  const vanB = model.vans[routeB]!;
   const newWarp =
-    warpOfJoin(timetable, vanA, a, next[b]!) +
-    warpOfJoin(timetable, vanB, b, next[a]!);
-  const overload = overloadOf(solution, routeA) + overloadOf(solution, routeB);
+    warpOfJoin(
+      timetable,
+      vanA,
+      a,
+      next[b]!,
+      travelTime(model, vanA, a, next[b]!)
+    ) +
+    warpOfJoin(
+      timetable,
+      vanB,
+      b,
+      next[a]!,
+      travelTime(model, vanB, b, next[a]!)
+    );
   const left =
-    allowance -
-    prices.warp * (newWarp - warp[routeA]! - warp[routeB]!) +
-    prices.overload * overload;
-  if (left < 0) return false;
-
-  const moved = loadAfter(solution, b) - loadAfter(solution, a);
-  const newOverload =
-    excess(load[routeA]! + moved, vanA.room) +
-    excess(load[routeB]! - moved, vanB.room);
-  return prices.overload * newOverload <= left;
+    allowance - penalties.warp * (newWarp - warp[routeA]! - warp[routeB]!);
+  return (
+    left + penalties.overload * (overload[routeA]! + overload[routeB]!) >= 0 &&
+    (!model.limitsSwaps ||
+      (mayTakeTail(solution, vanB, a) && mayTakeTail(solution, vanA, b))) &&
+    penalties.overload * addedOverload(solution, a, b) <= left
+  );
 }
 
 /** Makes the first affordable swap that sends `stop` on to a neighbour. Says whether it did. */
@@ -77,4 +125,25 @@ export function crossOver(search: Search, stop: number, allowance: number) {
     }
   }
   return false;
+}
+
+/** The reload or head that begins the trip of a random stop. */
+function randomTripStart({ model, solution, sweep, random }: Search) {
+  let node = sweep[below(random, sweep.length)]!;
+  if (solution.routeOf[node] === UNROUTED) return node;
+  while (node < model.stopCount) node = solution.previous[node]!;
+  return node;
+}
+
+/**
+ * Has two vans swap the rest of their days where each begins a trip. At one depot that costs
+ * nothing, and moves their spare time to where a job may need it. Says whether it did.
+ */
+export function swapTrips(search: Search, allowance: number) {
+  const a = randomTripStart(search);
+  const b = randomTripStart(search);
+  const isWholeDays = a >= search.model.firstEnd && b >= search.model.firstEnd;
+  if (isWholeDays || !maySwapTails(search, a, b, allowance)) return false;
+  swapTails(search.solution, a, b);
+  return true;
 }

@@ -1,25 +1,80 @@
-// Finds the cheapest place in the routes for one stop.
+// Finds the cheapest place in the routes for a job of one stop.
+import { NONE } from '../../model/jobs';
 import { excess, TOLERANCE } from '../../model/problem';
 import type { Roads } from '../../model/roads';
-import type { NodeList } from '../state/nodeList';
-import { fraction } from '../random';
+import type { Van } from '../../model/vans';
 import type { Search } from '../search';
+import type { NodeList } from '../state/nodeList';
+import { addedInLeg, addedToSum } from '../state/overloads';
+import { NO_RELOAD } from '../state/placement';
+import type { Solution } from '../state/solution';
 import { addedSpan } from '../state/span';
-import { travelTime, warpOfInsertion } from '../state/timetable';
+import {
+  earliestStart,
+  overrun,
+  travelTime,
+  warpOfInsertion,
+} from '../state/timetable';
+import {
+  candidateFor,
+  judgeByTrial,
+  overloadPenaltyByTrial,
+  strayPenalty,
+  takeIfCheaper,
+  type Offer,
+} from './offer';
+import { tryWithReload } from './reloads';
 
-export const NOWHERE = -1;
-
-/** The cheapest place so far for a stop. */
-export interface Offer {
-  stop: number;
-  /** The node that it would follow. */
-  after: number;
-  price: number;
-  /** The chance of overlooking a place, which keeps the search from repeating itself. */
-  blinkChance: number;
+function overloadPenalty(
+  search: Search,
+  offer: Offer,
+  route: number,
+  from: number
+) {
+  const { model, solution, penalties } = search;
+  const { job } = offer;
+  const added = addedToSum(solution.loads, route, job);
+  if (added === 0 || model.isLoadOneSum) return penalties.overload * added;
+  return model.jobs.boundTo[job] === NONE
+    ? penalties.overload *
+        addedInLeg(solution.loads, route, from, job, NO_RELOAD)
+    : overloadPenaltyByTrial(
+        search,
+        candidateFor(offer, from, NONE, NO_RELOAD)
+      );
 }
 
-/** Adds the other prices to the detour, and takes the place if it is still the cheapest. */
+/** The head or reload that begins the trip of leg `from`, if it would have to wait for the stop's goods. */
+function startHeldBy(
+  { model, previous, timetable }: Solution,
+  stop: number,
+  from: number
+) {
+  let start = from;
+  while (start < model.stopCount) start = previous[start]!;
+  return model.release[stop]! > timetable.earliest.time[start]! ? start : NONE;
+}
+
+function unevennessPenalty(
+  { model, solution, penalties }: Search,
+  van: Van,
+  stop: number,
+  from: number,
+  margin: number
+) {
+  const to = solution.next[from]!;
+  const there = travelTime(model, van, from, stop);
+  const onward = model.service[stop]! + travelTime(model, van, stop, to);
+  const work = there + onward - solution.legTime[from]!;
+  const workBefore = solution.work[solution.routeOf[from]!]!;
+  const penalty = penalties.unevenness * work * (2 * workBefore + work);
+  if (penalty >= margin) return penalty;
+  const arrival = solution.timetable.earliest.time[from]! + there;
+  const start = earliestStart(model, stop, arrival);
+  return penalty + penalties.span * addedSpan(solution, to, start + onward);
+}
+
+/** Adds the penalties to the detour, the quickest first, and takes the place if it is still the cheapest. */
 function consider(
   search: Search,
   offer: Offer,
@@ -27,34 +82,49 @@ function consider(
   from: number,
   detour: number
 ) {
-  const { model, solution, prices } = search;
-  const { stop } = offer;
+  const { model, solution, penalties } = search;
+  const { timetable } = solution;
+  const stop = offer.job;
   const route = solution.routeOf[from]!;
   const van = model.vans[route]!;
-  const load = solution.load[route]!;
-  const overload =
-    excess(load + model.load[stop]!, van.room) - excess(load, van.room);
-  let price = detour + prices.overload * overload;
-  if (price >= offer.price || van.roads !== roads) return;
+  if (van.roads !== roads || van.barred[stop]) return;
 
-  const to = solution.next[from]!;
-  if (prices.unevenness > 0) {
-    const there = travelTime(model, van, from, stop);
-    const onward = model.service[stop]! + travelTime(model, van, stop, to);
-    const work = there + onward - solution.legTime[from]!;
-    price += prices.unevenness * work * (2 * solution.work[route]! + work);
-    if (price >= offer.price) return;
-    const arrival = solution.timetable.earliest.time[from]! + there;
-    const start = Math.max(arrival, model.opens[stop]!);
-    price += prices.span * addedSpan(solution, to, start + onward);
-    if (price >= offer.price) return;
+  const overload = overloadPenalty(search, offer, route, from);
+  const held = model.hasReleases ? startHeldBy(solution, stop, from) : NONE;
+  if (van.reload !== undefined && (overload > 0 || held !== NONE))
+    tryWithReload(search, offer, from);
+  const price = detour + overload + strayPenalty(search, stop, route);
+  if (price >= offer.price) return;
+
+  let total = price;
+  if (penalties.unevenness > 0) {
+    total += unevennessPenalty(search, van, stop, from, offer.price - price);
+    if (total >= offer.price) return;
   }
-  const warp = warpOfInsertion(solution.timetable, van, from, stop, to);
-  price += prices.warp * excess(warp, solution.warp[route]!);
-  if (price >= offer.price || fraction(search.random) < offer.blinkChance)
-    return;
-  offer.price = price;
-  offer.after = from;
+  if (held !== NONE) {
+    const setsOutBy = timetable.latest.time[held]! + model.service[held]!;
+    if (
+      total +
+        penalties.warp * overrun(model.release[stop]! - TOLERANCE, setsOutBy) >=
+      offer.price
+    )
+      return;
+  }
+  const warp = warpOfInsertion(
+    timetable,
+    van,
+    from,
+    stop,
+    solution.next[from]!,
+    from
+  );
+  total += penalties.warp * excess(warp, solution.warp[route]!);
+  if (total >= offer.price) return;
+
+  const placement = candidateFor(offer, from, NONE, NO_RELOAD);
+  if (held === NONE && van.maxDuration === Infinity)
+    takeIfCheaper(search, offer, placement, total);
+  else judgeByTrial(search, offer, placement, price);
 }
 
 /** The search's hottest loop. Nearly every leg loses on its detour or on the stop's own window. */
@@ -68,8 +138,8 @@ export function tryLegs(
   const { place } = model;
   const earliest = solution.timetable.earliest.time;
   const latest = solution.timetable.latest.time;
-  const warpPrice = search.prices.warp;
-  const { stop } = offer;
+  const warpPenalty = search.penalties.warp;
+  const stop = offer.job;
   const row = place[stop]! * model.placeCount;
   const closes = model.closes[stop]! + TOLERANCE;
   const served = model.opens[stop]! + model.service[stop]! - TOLERANCE;
@@ -87,8 +157,8 @@ export function tryLegs(
       const margin = offer.price - detour;
       if (
         margin > 0 &&
-        margin > warpPrice * (earliest[from]! - closes) &&
-        margin > warpPrice * (served - latest[to]!)
+        margin > warpPenalty * (earliest[from]! - closes) &&
+        margin > warpPenalty * (served - latest[to]!)
       ) {
         consider(search, offer, roads, from, detour);
       }

@@ -1,5 +1,7 @@
 // Which legs are worth trying for a stop.
-import { tryLegs, type Offer } from './insertion';
+import { NONE } from '../../model/jobs';
+import { tryLegs } from './insertion';
+import type { Offer } from './offer';
 import { append, type NodeList } from '../state/nodeList';
 import type { Search } from '../search';
 import { sum } from '../state/solution';
@@ -15,6 +17,16 @@ function appendAll(list: NodeList, { nodes, count }: NodeList) {
   for (let i = 0; i < count; i++) append(list, nodes[i]!);
 }
 
+function appendRoute(
+  { model, solution }: Search,
+  list: NodeList,
+  route: number
+) {
+  const { head, tail } = model.vans[route]!;
+  for (let node = head; node !== tail; node = solution.next[node]!)
+    append(list, node);
+}
+
 /** Fresh legs go first: one of them usually wins, and the rest then lose on their detour alone. */
 export function tryNearby(search: Search, offer: Offer) {
   const { neighbours, nearbyLegs } = search;
@@ -24,13 +36,15 @@ export function tryNearby(search: Search, offer: Offer) {
   nearbyLegs.count = 0;
   appendAll(nearbyLegs, search.freshLegs);
   const { previous } = search.solution;
-  const row = offer.stop * neighbours.count;
+  const row = offer.job * neighbours.count;
   for (let rank = 0; rank < TRIED_AFTER; rank++) {
     const neighbour = neighbours.rows[row + rank]!;
     append(nearbyLegs, neighbour);
     if (rank < TRIED_BEFORE) append(nearbyLegs, previous[neighbour]!);
   }
   appendAll(nearbyLegs, search.spareLegs);
+  const preferred = search.model.preferredRoute[offer.job]!;
+  if (preferred !== NONE) appendRoute(search, nearbyLegs, preferred);
   tryLegs(search, offer, nearbyLegs);
 }
 
@@ -39,8 +53,8 @@ export function surveyLegs(search: Search) {
   const { model, solution, longLegs, spareLegs } = search;
   const long = (LONG_LEG * sum(solution.cost)) / model.stopCount;
   longLegs.count = spareLegs.count = search.usedRoutes = 0;
-  for (let stop = 0; stop < model.stopCount; stop++) {
-    if (solution.legCost[stop]! > long) append(longLegs, stop);
+  for (let node = 0; node < model.firstEnd; node++) {
+    if (solution.legCost[node]! > long) append(longLegs, node);
   }
   const hasSpare: boolean[] = [];
   model.vans.forEach(({ head, kind }, route) => {

@@ -1,6 +1,8 @@
 // Ruin: takes strings of consecutive stops out of a few routes that pass one spot.
 import { maySwapTails } from './crossing';
-import { removeBetween, swapTails } from '../state/moves';
+import { addReloads } from './reloads';
+import { removeString } from './strings';
+import { swapTails } from '../state/moves';
 import { append } from '../state/nodeList';
 import { below, fraction } from '../random';
 import { isValid, type Search } from '../search';
@@ -13,75 +15,13 @@ const USUAL_STRING = 10;
 const LONG_STRING = 30;
 const LONG_STRING_CHANCE = 0.3;
 
-/** The chance that a string spares its middle, and that the spared part grows by one more stop. */
-const SPARING_CHANCE = 0.5;
-const SPARING_GROWTH = 0.9;
-
 const TAIL_SWAP_CHANCE = 0.5;
 const SPARE_VAN_CHANCE = 0.1;
 const REPAIR_CHANCE = 0.1;
 const MOST_RETRIED = 4;
 
-/** More left-out stops than this are unlikely all to fit. */
+/** More left-out jobs than this are unlikely all to fit. */
 export const CROWD = 12;
-
-/** Removes the free ones of up to `count` stops after `from`. Gives the node before the gap. */
-function removeAfter(search: Search, from: number, count: number) {
-  const { model, solution, pending } = search;
-  let kept = from;
-  let stop = solution.next[from]!;
-  for (let left = count; left > 0 && stop < model.stopCount; left--) {
-    if (model.isLocked[stop]) {
-      removeBetween(solution, kept, stop);
-      kept = stop;
-    } else append(pending, stop);
-    stop = solution.next[stop]!;
-  }
-  removeBetween(solution, kept, stop);
-  append(search.freshLegs, kept);
-  return kept;
-}
-
-/** The node before a random run of `length` stops that includes `stop`. */
-function nodeBeforeRun(
-  { model, solution, random }: Search,
-  stop: number,
-  length: number
-) {
-  const { next, previous } = solution;
-  let node = stop;
-  for (
-    let ahead = below(random, length);
-    ahead > 0 && next[node]! < model.stopCount;
-    ahead--
-  ) {
-    node = next[node]!;
-  }
-  for (let left = length; left > 0 && node < model.stopCount; left--)
-    node = previous[node]!;
-  return node;
-}
-
-function removeString(search: Search, stop: number, longest: number) {
-  const { solution, random } = search;
-  const size = solution.size[solution.routeOf[stop]!]!;
-  const length = 1 + below(random, Math.min(size, longest));
-  if (length === 1 || length === size || fraction(random) > SPARING_CHANCE) {
-    removeAfter(search, nodeBeforeRun(search, stop, length), length);
-    return;
-  }
-
-  let spared = 1;
-  while (length + spared < size && fraction(random) < SPARING_GROWTH) spared++;
-  const firstPart = 1 + below(random, length - 1);
-  let from = removeAfter(
-    search,
-    nodeBeforeRun(search, stop, length + spared),
-    firstPart
-  );
-  for (; spared > 0; spared--) from = solution.next[from]!;
-  removeAfter(search, from, length - firstPart);
-}
 
 /** Swaps tails at the first two gaps that allow it. With a spare van, that splits a route. */
 function swapAtGaps(search: Search) {
@@ -97,7 +37,7 @@ function swapAtGaps(search: Search) {
   }
 }
 
-/** Gives a few of the stops that are left out another try. */
+/** Gives a few of the jobs that are left out another try. */
 function retryAbsent(search: Search) {
   const { absent, pending, random } = search;
   // Many would crowd in faster than their faults can be repaired.
@@ -123,15 +63,17 @@ function chooseCentre(search: Search) {
   for (let left = below(random, solution.size[route]!); left >= 0; left--) {
     node = solution.next[node]!;
   }
-  return node;
+  return node < model.stopCount ? node : solution.next[node]!;
 }
 
-/** Fills `pending`, and says how many of those stops were already left out. */
+/** Fills `pending`, and gives the worth of those jobs in it that were already left out. */
 export function ruin(search: Search) {
   const { model, solution, neighbours, pending, random, usedRoutes } = search;
   pending.count = search.freshLegs.count = 0;
   retryAbsent(search);
-  const retried = pending.count;
+  let retried = 0;
+  for (let i = 0; i < pending.count; i++)
+    retried += model.jobs.worth[pending.nodes[i]!]!;
 
   const centre = chooseCentre(search);
   const limit =
@@ -150,5 +92,9 @@ export function ruin(search: Search) {
     strings--;
   }
   if (isFleet && fraction(random) < TAIL_SWAP_CHANCE) swapAtGaps(search);
+  if (model.hasReloads) {
+    const { rows, count } = solution.changedRoutes;
+    for (let i = 0; i < count; i++) addReloads(search, rows[i]!);
+  }
   return retried;
 }

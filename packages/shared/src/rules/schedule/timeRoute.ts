@@ -157,6 +157,9 @@ function driveWithBreak(itinerary: Itinerary, earliest: number) {
   );
 }
 
+const hasBreak = ({ steps }: Timing) =>
+  steps.some(step => step.kind === 'break' && step.end > step.start);
+
 /**
  * Serves each stop as early as it can. A van that has yet to leave also leaves
  * later to keep within `maxDuration`, as far as that delays nothing.
@@ -169,8 +172,15 @@ export function timeRoute(itinerary: Itinerary): Timing {
     itinerary,
     Math.max(hours.from, releaseOfTrip(stops, 0))
   );
-  for (let tried = best; tried.excessDuration > 0 && tried.waiting > 0;) {
-    tried = driveWithBreak(itinerary, tried.end - maxDuration);
+  for (let tried = best; tried.excessDuration > 0;) {
+    if (tried.waiting === 0 && !hasBreak(tried)) break;
+    // With no wait left to cut, only a day that begins after its break is shorter.
+    const earliest =
+      tried.waiting > 0 ? -Infinity : breakOf(itinerary)!.earliestEnd;
+    tried = driveWithBreak(
+      itinerary,
+      Math.max(earliest, tried.end - maxDuration)
+    );
     if (excess(delayOf(tried), delayOf(best))) break;
     if (tried.excessDuration < best.excessDuration) best = tried;
   }

@@ -1,5 +1,5 @@
 // Why a stop was left out and what would fit it, in a dispatcher's words.
-import type { Cause, Remedy, Unplanned } from '@vanward/planner';
+import type { Cause, Change, Unplanned } from '@vanward/planner';
 import {
   clockTimeIn,
   formatCount,
@@ -44,29 +44,30 @@ const inTurn = new Intl.ListFormat('en-GB');
 
 function changesFor(
   stop: number,
-  remedy: Remedy,
+  remedy: Change[],
+  vehicle: number,
   { date, problem, tasks }: Setting
 ): Changes {
-  const { extraWindow, extraHours, extraCapacity } = remedy;
-  const { hours, capacity = 0 } = problem.vehicles[remedy.vehicle]!;
-  const { place, window, service } = problem.stops[stop]!;
+  const arrival = remedy.find(change => change.kind === 'window')?.to;
+  const hoursEnd = remedy.find(change => change.kind === 'hours')?.to;
+  const { place, service } = problem.stops[stop]!;
   const { windowEnd } = tasks[place]!;
   const nextMinute = (seconds: number) =>
     toIso(Math.ceil(millisAt(date, seconds) / MINUTE_MS) * MINUTE_MS);
 
-  const arrival = window.to + extraWindow;
-  const neededEnd = extraWindow > 0 ? nextMinute(arrival + MARGIN_S) : null;
+  const neededEnd = arrival ? nextMinute(arrival + MARGIN_S) : null;
   // The planner's window may be only the end of the ordinary day.
   const missesOwn = neededEnd && windowEnd && neededEnd > windowEnd;
   const overruns = neededEnd && !missesOwn;
   const finish = Math.max(
-    hours.to + extraHours,
-    overruns ? arrival + service : 0
+    hoursEnd ?? problem.vehicles[vehicle]!.hours.to,
+    overruns ? arrival! + service : 0
   );
   return {
     windowEnd: missesOwn ? neededEnd : null,
-    hoursEnd: extraHours > 0 || overruns ? nextMinute(finish) : null,
-    capacity: extraCapacity > 0 ? capacity + extraCapacity : null,
+    hoursEnd: hoursEnd || overruns ? nextMinute(finish) : null,
+    capacity:
+      remedy.find(change => change.kind === 'capacity')?.capacity[0] ?? null,
   };
 }
 
@@ -88,7 +89,7 @@ function reasonFor(
   changes: Changes,
   { date, drivers, problem, nowMs }: Setting
 ): Pick<UnplannedStop, 'cause' | 'reason'> {
-  if (cause === 'too-heavy') {
+  if (cause === 'load') {
     const load = formatCount(task.load);
     const reason = drivers.every(van => task.load > (van.capacity ?? Infinity))
       ? `Its load of ${load} is too heavy for any chosen van`
@@ -109,13 +110,14 @@ function reasonFor(
 }
 
 export function explainLeftOut(
-  { stop, cause, remedy }: Unplanned,
+  { stops, cause, changes: remedy, vehicle }: Unplanned,
   setting: Setting
 ): UnplannedStop {
+  const stop = stops[0]!;
   const task = setting.tasks[setting.problem.stops[stop]!.place]!;
   if (!remedy) return explainNoRoad(task);
-  const driver = setting.drivers[remedy.vehicle]!;
-  const changes = changesFor(stop, remedy, setting);
+  const driver = setting.drivers[vehicle!]!;
+  const changes = changesFor(stop, remedy, vehicle!, setting);
   return {
     taskId: task.id,
     ...reasonFor(task, cause, changes, setting),

@@ -18,14 +18,18 @@ export function keepOrdinaryDays({ problem }: Posed, starts: number[]) {
 
   const dawn = Math.min(...starts);
   const dusk = Math.max(...vehicles.map(van => van.hours.to));
-  for (const { window } of stops) {
+  for (const {
+    windows: [window],
+  } of stops) {
     window.from = Math.max(window.from, Math.min(dawn, window.to - STRETCH_S));
     window.to = Math.min(window.to, Math.max(dusk, window.from + STRETCH_S));
   }
-  const evening = stops.filter(({ window }) => window.from + STRETCH_S > dusk);
+  const evening = stops.filter(
+    ({ windows: [window] }) => window.from + STRETCH_S > dusk
+  );
   for (const van of unbounded) {
     const homecomings = evening.map(
-      ({ window, service, place }) =>
+      ({ windows: [window], service, place }) =>
         window.to + service + driveSeconds(problem, van, place, van.end)
     );
     van.hours.to = Math.max(van.hours.to, ...homecomings);
@@ -33,7 +37,9 @@ export function keepOrdinaryDays({ problem }: Posed, starts: number[]) {
 }
 
 export function keepMargins({ problem }: Posed) {
-  for (const { window } of problem.stops)
+  for (const {
+    windows: [window],
+  } of problem.stops)
     window.to = Math.max(window.from, window.to - MARGIN_S);
 }
 

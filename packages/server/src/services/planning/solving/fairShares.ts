@@ -23,8 +23,8 @@ export function planFairShares(
   const capped = planFleet(
     {
       ...problem,
-      stops: stops.map(stop => ({ ...stop, load: 1 })),
-      vehicles: vehicles.map(van => ({ ...van, capacity, aboard: 0 })),
+      stops: stops.map(stop => ({ ...stop, delivery: [1] })),
+      vehicles: vehicles.map(van => ({ ...van, capacity: [capacity] })),
     },
     budget,
     watcher
@@ -35,5 +35,6 @@ export function planFairShares(
     ...van,
     locked: capped.routes[index],
   }));
-  return planFleet({ ...problem, vehicles: loaded }, { iterations: 1 });
+  const plan = planFleet({ ...problem, vehicles: loaded }, { iterations: 1 });
+  return { ...plan, price: capped.price };
 }

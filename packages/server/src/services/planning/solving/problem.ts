@@ -8,7 +8,7 @@ import {
   type Point,
   type Task,
 } from '@vanward/shared';
-import type { Problem, Stop, Vehicle } from '@vanward/planner';
+import type { Interval, Problem, Stop, Vehicle } from '@vanward/planner';
 import type { TableOptions } from '@vanward/region';
 import type { Roads, TravelMatrix } from '../../roads/types';
 import type { DayStart } from '../driverDays';
@@ -22,6 +22,10 @@ interface Question {
   tasks: Task[];
 }
 
+interface PosedStop extends Stop {
+  windows: [Interval];
+}
+
 /** The planner counts whole seconds from the date's midnight in UTC. */
 export const wholeSecondsInto = (date: string, instant: Instant) =>
   Math.round(secondsInto(date, instant));
@@ -30,13 +34,13 @@ function limitsOf({ day, freeMs }: DayStart, timezone: string) {
   const { driver, date, begun, tasks } = day;
   const working = workingDay(driver, date, timezone);
   const { endMs } = working;
+  const aboard = loadsOf({ begun, waiting: [] }, tasks).ahead[0]!.load;
   return {
     hours: {
       from: wholeSecondsInto(date, freeMs),
       to: endMs ? wholeSecondsInto(date, Math.max(freeMs, endMs)) : Infinity,
     },
-    capacity: driver.capacity ?? undefined,
-    aboard: loadsOf({ begun, waiting: [] }, tasks).ahead[0]!.load,
+    capacity: [Math.max(0, (driver.capacity ?? Infinity) - aboard)],
     break: breakIn(working, date),
   };
 }
@@ -59,7 +63,7 @@ function stopOf(
   place: number,
   fleet: Omit<Problem, 'stops'>,
   date: string
-): Required<Stop> {
+): PosedStop {
   const usualArrivals = fleet.vehicles.map(
     van => van.hours.from + driveSeconds(fleet, van, van.start, place)
   );
@@ -70,21 +74,22 @@ function stopOf(
   return {
     place,
     service: task.durationMin * 60,
-    load: task.load,
-    window: { from, to },
+    delivery: [task.load],
+    windows: [{ from, to }],
   };
 }
 
 /** The van's usual start, or sooner if it could not otherwise be at one of these stops as it opens. */
 const departureFor = (
-  stops: Required<Stop>[],
+  stops: PosedStop[],
   van: Vehicle,
   fleet: Omit<Problem, 'stops'>
 ) =>
   Math.min(
     van.hours.from,
     ...stops.map(
-      stop => stop.window.from - driveSeconds(fleet, van, van.start, stop.place)
+      stop =>
+        stop.windows[0].from - driveSeconds(fleet, van, van.start, stop.place)
     )
   );
 

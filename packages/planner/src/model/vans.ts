@@ -1,0 +1,83 @@
+// Vehicles as the search reads them.
+import type { Break, Problem, Reload, Route } from '../types';
+import { NONE, type Jobs } from './jobs';
+import { breakOf, hasLoad, missingSkills } from './problem';
+import type { Network, Roads } from './roads';
+
+export interface Van {
+  roads: Roads;
+  /** Its index in the problem. */
+  vehicle: number;
+  /** The nodes that begin and finish its route. */
+  head: number;
+  tail: number;
+  /** When its hours begin. */
+  freeFrom: number;
+  /** When it left, if it has. */
+  since: number | undefined;
+  break: Break | undefined;
+  /** `Infinity` unless the hours would allow a longer day. */
+  maxDuration: number;
+  reload: Reload | undefined;
+  locked: Route;
+  /** By job: whether this van may not serve it. */
+  barred: Uint8Array;
+  /** The first van that differs from this one in nothing. */
+  kind: number;
+}
+
+function barredJobs({ stops, vehicles }: Problem, jobs: Jobs, index: number) {
+  const vehicle = vehicles[index]!;
+  const barred = new Uint8Array(stops.length);
+  stops.forEach((stop, node) => {
+    const job = jobs.pickupOf[node] === NONE ? node : jobs.pickupOf[node]!;
+    const isBarred =
+      jobs.boundTo[job] === NONE
+        ? (stop.skills && missingSkills(vehicle, stop).length > 0) ||
+          (vehicle.full && hasLoad(stop))
+        : jobs.boundTo[job] !== index;
+    if (isBarred) barred[job] = 1;
+  });
+  return barred;
+}
+
+/** `fleet` gives the vehicles to search with, and their locked stops. */
+export function buildVans(
+  problem: Problem,
+  { places, roads }: Network,
+  jobs: Jobs,
+  fleet: Map<number, Route>,
+  firstEnd: number
+) {
+  const named = new Set(
+    problem.stops.flatMap(stop => [stop.aboard, stop.preferredVehicle])
+  );
+  const firstOfKind = new Map<string | number, Van>();
+
+  return Array.from(fleet, ([index, locked], route) => {
+    const vehicle = problem.vehicles[index]!;
+    const { hours, reload, underWay, maxDuration = Infinity } = vehicle;
+    const description = named.has(index) ? index : JSON.stringify(vehicle);
+    const twin = firstOfKind.get(description);
+    const longestDay = hours.to - (underWay?.since ?? hours.from);
+    const van: Van = {
+      roads: roads[vehicle.profile ?? 0]!,
+      vehicle: index,
+      head: firstEnd + 2 * route,
+      tail: firstEnd + 2 * route + 1,
+      freeFrom: hours.from,
+      since: underWay?.since,
+      break: breakOf(vehicle),
+      maxDuration: maxDuration < longestDay ? maxDuration : Infinity,
+      reload: reload && {
+        place: places.get(reload.place)!,
+        duration: reload.duration,
+      },
+      locked,
+      barred: twin?.barred ?? barredJobs(problem, jobs, index),
+      kind: twin?.kind ?? route,
+    };
+    firstOfKind.set(description, twin ?? van);
+    return van;
+  });
+}

@@ -1,0 +1,50 @@
+// One vehicle and some of the stops, as a problem of their own.
+import { profileOf, RELOAD } from '../model/problem';
+import type { Problem, Route } from '../types';
+
+/** Stop i of the result is `stops[i]`. The vehicle may serve them all, and its cost is `cost`. */
+export function isolate(
+  problem: Problem,
+  vehicle: number,
+  stops: readonly number[],
+  cost: 'distances' | 'durations'
+) {
+  const van = problem.vehicles[vehicle]!;
+  const profile = profileOf(problem, van);
+  const renumbered = new Map<number | undefined, number>(
+    stops.map((stop, index) => [stop, index])
+  );
+  const alone: Problem = {
+    profiles: [{ ...profile, costs: profile[cost] }],
+    stops: stops.map(index => {
+      const {
+        place,
+        service,
+        windows,
+        delivery,
+        pickup,
+        drop,
+        release,
+        aboard,
+      } = problem.stops[index]!;
+      return {
+        place,
+        service,
+        windows,
+        delivery,
+        pickup,
+        release,
+        drop: renumbered.get(drop),
+        aboard: aboard === undefined ? undefined : 0,
+        required: true,
+      };
+    }),
+    vehicles: [{ ...van, profile: 0, locked: [], full: false }],
+    doorCost: problem.doorCost,
+  };
+  return {
+    alone,
+    inward: (route: Route) => route.map(step => renumbered.get(step) ?? RELOAD),
+    outward: (route: Route) => route.map(step => stops[step] ?? RELOAD),
+  };
+}
