@@ -163,7 +163,7 @@ test('a task that changed hands shows each visit and edit, and counts for both d
   ).toHaveText([
     /^Created/,
     /^En route09:00/,
-    /^Handed from Van 1 to Van 209:40By Admin$/,
+    /^Handed over09:40By Admin.From Van 1 to Van 2$/s,
     /^En route09:45/,
     /^Arrived.*33 m from the pin/s,
     /^Completed/,

@@ -85,7 +85,7 @@ export const tasks = pgTable(
     seq: changeSeq(),
     /** The counter when its date last changed: only then can it have left a dispatcher's days. */
     redatedSeq: changeSeq().default(0),
-    /** The version at which it last changed hands or was closed over its driver's head. */
+    /** The version at which it last changed hands or someone other than its driver changed its state. */
     heldSinceVersion: integer().notNull().default(0),
     /** The version that first asked for a signature. */
     signatureSinceVersion: integer().notNull().default(0),

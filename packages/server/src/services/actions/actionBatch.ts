@@ -62,33 +62,39 @@ export async function loadBatch(
   actions: TaskAction[]
 ): Promise<ActionBatch> {
   const taskIds = [...new Set(actions.map(action => action.taskId))];
-  const [stored, answered, progress, histories, proofs] = await Promise.all([
+  const [stored, answered, progress, proofs] = await Promise.all([
     loadTasks(tx, orgId, taskIds),
     findAnswers(
       tx,
       actions.map(({ id }) => ({ memberId, id }))
     ),
     driverProgress(tx).execute({ memberId }),
-    loadHistories(tx, orgId, taskIds),
     actions.some(action => action.type === 'complete')
       ? listProofs(tx, orgId, taskIds)
       : [],
   ]);
-  const anyChangedHands = actions.some(
-    action =>
-      action.version < (stored.get(action.taskId)?.heldSinceVersion ?? 0)
-  );
+  // A task's past matters only to an action whose sender may have missed some of it.
+  const staleIds = actions.flatMap(({ taskId, version }) => {
+    const task = stored.get(taskId);
+    return version === task?.version && !task.blockedStart ? [] : taskId;
+  });
+  const [histories, holdings] = await Promise.all([
+    loadHistories(tx, orgId, staleIds),
+    findHoldings(
+      tx,
+      [...new Set(staleIds)].map(taskId => ({
+        orgId,
+        taskId,
+        driverId: memberId,
+      }))
+    ),
+  ]);
   return {
     ...onlyRow(progress),
     stored,
     tasks: new Map(stored),
     histories,
-    holdings: anyChangedHands
-      ? await findHoldings(
-          tx,
-          taskIds.map(taskId => ({ orgId, taskId, driverId: memberId }))
-        )
-      : [],
+    holdings,
     proofs,
     answers: new Map(
       answered.map(({ id, status, message }) => [

@@ -1,5 +1,6 @@
 // The visits and tasks behind the totals, sorted and a page at a time.
 import {
+  hasProof,
   LISTED_STATES,
   MAX_ANALYTICS_DAYS,
   type TaskFigures,
@@ -132,6 +133,7 @@ function showRow(
     driverId,
     driverName: names.get(driverId) ?? null,
     state,
+    recorded: visit !== undefined && hasProof(visit) && visit.recorded,
     windowStart: windowStart?.toISOString() ?? null,
     windowEnd: windowEnd?.toISOString() ?? null,
     arrivedAt: visit?.arrivedAt?.toISOString() ?? null,

@@ -58,6 +58,8 @@ const taskFiguresSchema = taskSchema
     ...figures,
     visitNumber: z.int().nullable(),
     state: z.enum(LISTED_STATES),
+    /** A completion or failure that the totals leave out, as it was not the task's outcome. */
+    recorded: z.boolean(),
     driverName: z.string().nullable(),
     arrivedAt: instantSchema.nullable(),
     onTime: z.boolean().nullable(),

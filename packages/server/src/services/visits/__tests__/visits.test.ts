@@ -210,6 +210,33 @@ test('work done offline keeps the day, address and window that the phone had', a
   expect(await totalsOf(admin, date)).toMatchObject({ driveSeconds: null });
 });
 
+test('re-dating a task under way leaves its driving on its day, and loses no offline work', async ({
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const task = await firm.addTask({ driverId: ana.id });
+  const [start, ...offline] = wholeStop(task, ago);
+  await act(ana, start);
+  const { date } = await editTask(admin, task, { date: addDays(task.date, 2) });
+  expect((await readTask(admin, task)).visits).toMatchObject([
+    { state: 'unfinished', date: task.date },
+  ]);
+
+  expect(await act(ana, ...offline)).toEqual([
+    'recorded',
+    'recorded',
+    'applied',
+  ]);
+  expect(await totalsOf(admin, task.date)).toMatchObject({
+    visits: 1,
+    completed: 1,
+    driveSeconds: 600,
+  });
+  expect(await totalsOf(admin, date)).toMatchObject({ visits: 0 });
+});
+
 test('a window changed on the way counts, and one changed after the arrival does not', async ({
   firm,
   admin,

@@ -91,6 +91,7 @@ export default function TaskList({
                 formatDate(task.date),
                 task.driverName,
                 task.onTime === false && 'Arrived late',
+                task.recorded && 'Not counted',
               ]
                 .filter(Boolean)
                 .join(' · ')}

@@ -28,6 +28,17 @@ const renderTask = ({ title, address }: TaskFigures) => (
   </>
 );
 
+const renderState = ({ state, recorded }: TaskFigures) => (
+  <>
+    <StateBadge state={state} />
+    {recorded && (
+      <AppText variant="detail" tone="neutral">
+        Not counted
+      </AppText>
+    )}
+  </>
+);
+
 const renderArrival = ({ arrivedAt, onTime }: TaskFigures, zone: string) => (
   <AppText tabular tone={onTime === false ? 'trouble' : undefined}>
     {arrivedAt ? clockTimeIn(arrivedAt, zone) : NO_DATA}
@@ -53,7 +64,7 @@ export function taskColumns({ timezone, distanceUnit }: Organisation) {
       key: 'state',
       title: 'State',
       width: 112,
-      render: task => <StateBadge state={task.state} />,
+      render: renderState,
     },
     {
       key: 'onTime',

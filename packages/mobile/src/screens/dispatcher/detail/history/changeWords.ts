@@ -88,6 +88,8 @@ function describeChange(field: string, change: Change, timezone: string) {
       FORMATS[field]?.(value as never) ??
       formatValue(value, at => formatTime(at, timezone))
   );
+  if (from === NO_DATA) return `${label}: ${to}`;
+  if (to === NO_DATA) return `${label} removed: ${from}`;
   return `${label}: ${from} → ${to}`;
 }
 

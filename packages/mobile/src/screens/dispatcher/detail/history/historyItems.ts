@@ -31,7 +31,7 @@ function nameAssignment(
 ) {
   if (!driverId) return null;
   const [from, to] = [nameOf(driverId.from), nameOf(driverId.to)];
-  if (from && to) return `Handed from ${from} to ${to}`;
+  if (from && to) return `From ${from} to ${to}`;
   if (to) return `Assigned to ${to}`;
   return from && `Taken from ${from}`;
 }
@@ -39,7 +39,7 @@ function nameAssignment(
 function nameEntry(entry: HistoryEntry) {
   const { created, fromState, toState, changes } = entry;
   if (created) return 'Created';
-  if (changes.driverId && toState !== 'completed') return null;
+  if (changes.driverId?.from && toState === 'assigned') return 'Handed over';
   if (!isStep(entry)) return 'Edited';
   return toState === 'assigned' && isActive(fromState)
     ? 'Back to assigned'
@@ -83,29 +83,23 @@ export function historyItems(
       (a, b) =>
         Number(b.created) - Number(a.created) || toMillis(a.at) - toMillis(b.at)
     )
-    .map((entry): TimelineItem => {
-      const [title = 'Edited', assignment] = [
-        nameEntry(entry),
+    .map((entry): TimelineItem => ({
+      key: entry.id,
+      title: nameEntry(entry),
+      detail: [
+        `By ${entry.memberName}`,
         nameAssignment(entry, nameOf),
-      ].flatMap(words => words || []);
-      return {
-        key: entry.id,
-        title,
-        detail: [
-          `By ${entry.memberName}`,
-          assignment,
-          ...listFacts(entry, organisation),
-        ]
-          .filter(Boolean)
-          .join('\n'),
-        time: timeOf(entry.at),
-        tone:
-          isStep(entry) || entry.changes.driverId
-            ? STATE_TONES[entry.toState]
-            : 'neutral',
-        faint: entry.recorded,
-      };
-    });
+        ...listFacts(entry, organisation),
+      ]
+        .filter(Boolean)
+        .join('\n'),
+      time: timeOf(entry.at),
+      tone:
+        isStep(entry) || entry.changes.driverId
+          ? STATE_TONES[entry.toState]
+          : 'neutral',
+      faint: entry.recorded,
+    }));
 
   // Releases before 2.0.0 did not record who created a task.
   if (!task.history[0]?.created)
