@@ -6,8 +6,9 @@ import {
   randomBytes,
 } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@vanward/shared';
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { prepared } from '../db/database';
 import { idempotentWrites as writes } from '../db/schema';
 import { ApiError } from './errors';
 
@@ -43,20 +44,37 @@ function decrypt(stored: string, key: Buffer) {
 const isFinal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status < 500 && error.status !== 429;
 
-async function claim({ db, clock }: ServerContext, id: string) {
-  const startedAt = clock.now();
-  const abandonedBefore = new Date(startedAt.getTime() - ABANDONED_AFTER_MS);
-  const { rowCount } = await db
+const claimWrite = prepared(db =>
+  db
     .insert(writes)
-    .values({ id, startedAt })
+    .values({ id: sql.placeholder('id'), startedAt: sql.placeholder('now') })
     .onConflictDoUpdate({
       target: writes.id,
-      set: { startedAt },
+      set: { startedAt: sql`excluded.started_at` },
       setWhere: and(
         isNull(writes.outcome),
-        lt(writes.startedAt, abandonedBefore)
+        lt(writes.startedAt, sql.placeholder('abandonedBefore'))
       ),
-    });
+    })
+    .prepare('claim_write')
+);
+
+const keepOutcome = prepared(db =>
+  db
+    .update(writes)
+    .set({ outcome: sql`${sql.placeholder('outcome')}` })
+    .where(eq(writes.id, sql.placeholder('id')))
+    .prepare('keep_outcome')
+);
+
+async function claim({ db, clock }: ServerContext, id: string) {
+  const now = clock.now();
+  const abandonedBefore = new Date(now.getTime() - ABANDONED_AFTER_MS);
+  const { rowCount } = await claimWrite(db).execute({
+    id,
+    now,
+    abandonedBefore,
+  });
   return rowCount === 1;
 }
 
@@ -85,12 +103,8 @@ export async function writeOnce(
   const id = hash('sha256', requestDigest, 'base64url');
   if (!(await claim(context, id))) return replay(context, id, requestDigest);
 
-  const isThisWrite = eq(writes.id, id);
   const keep = (outcome: Outcome) =>
-    db
-      .update(writes)
-      .set({ outcome: encrypt(outcome, requestDigest) })
-      .where(isThisWrite);
+    keepOutcome(db).execute({ id, outcome: encrypt(outcome, requestDigest) });
   const warn = (err: unknown) =>
     log.warn({ err }, 'The outcome of a write was not kept');
   try {
@@ -107,7 +121,7 @@ export async function writeOnce(
             { fields: error.details.fields },
           ],
         })
-      : db.delete(writes).where(isThisWrite);
+      : db.delete(writes).where(eq(writes.id, id));
     await settling.catch(warn);
     throw error;
   }

@@ -193,7 +193,7 @@ export const pastHoldings = pgTable(
     /** The first version at which it was no longer theirs. */
     untilVersion: integer().notNull(),
     seq: changeSeq(),
-    /** When a poll first answered them with the news. */
+    /** When a poll first told them of it. */
     toldAt: instant(),
   },
   table => [

@@ -118,16 +118,14 @@ export async function saveBatch(
   const edits = [...batch.stored.values()]
     .map(before => ({ before, after: requireTask(batch.tasks, before.id) }))
     .filter(edit => edit.after !== edit.before);
-  const { rows, routes } = await saveTasks(change, memberId, edits, {
-    steps: batch.steps,
-  });
-  await writeAnswers(
-    change.tx,
-    batch.newAnswers.map(answer => ({
-      ...answer,
-      memberId,
-      message: answer.message ?? null,
-    }))
-  );
+  const answers = batch.newAnswers.map(({ message = null, ...answer }) => ({
+    ...answer,
+    memberId,
+    message,
+  }));
+  const [, { rows, routes }] = await Promise.all([
+    writeAnswers(change.tx, answers),
+    saveTasks(change, memberId, edits, { steps: batch.steps }),
+  ]);
   return { rows: [...new Map([...batch.stored, ...rows]).values()], routes };
 }

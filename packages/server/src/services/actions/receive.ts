@@ -5,7 +5,7 @@ import {
   type TaskAction,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { changeOrg } from '../../db/changeOrg';
 import { currentEra, readCursor } from '../../db/cursor';
 import type { Actor } from '../actor';
 import { mayRead, showTasks } from '../rows/taskRows';
@@ -73,30 +73,20 @@ function answerAction(receipt: Receipt, action: TaskAction): ActionResult {
   return answer;
 }
 
-/** `era` is `currentEra`, read before the change began. */
-export async function takeActions(
-  change: OrgChange,
-  actor: Actor,
-  actions: TaskAction[],
-  era: string
-) {
-  const { tx, now } = change;
-  const batch = await loadBatch(change, actor, actions);
-  const results = withClockSet(actions, now).map(action =>
-    answerAction({ batch, actor, era, now }, action)
-  );
-  const { rows, routes } = await saveBatch(change, actor, batch);
-  const readable = rows.filter(row => mayRead(actor, row, now));
-  return { results, tasks: await showTasks(tx, readable, routes) };
-}
-
 export async function receiveActions(
   context: ServerContext,
   actor: Actor,
   actions: TaskAction[]
 ) {
   const era = await currentEra(context.db);
-  return changeOrg(context, actor.orgId, change =>
-    takeActions(change, actor, actions, era)
-  );
+  return changeOrg(context, actor.orgId, async change => {
+    const { tx, now } = change;
+    const batch = await loadBatch(change, actor, actions);
+    const results = withClockSet(actions, now).map(action =>
+      answerAction({ batch, actor, era, now }, action)
+    );
+    const { rows, routes } = await saveBatch(change, actor, batch);
+    const readable = rows.filter(row => mayRead(actor, row, now));
+    return { results, tasks: await showTasks(tx, readable, routes) };
+  });
 }

@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { taskSchema, type Task } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { addEvents, type NewEvent } from '../rows/eventRows';
-import { requireTask, touchTask, type TaskRow } from '../rows/taskRows';
+import { touchTask, type TaskRow } from '../rows/taskRows';
 import { queueFollowUps } from './followUps';
 
 export interface TaskEdit {
@@ -86,19 +86,6 @@ export function eventsOf(
   return events;
 }
 
-/** Writes the events, and queues whatever follows from them in the same transaction. */
-export async function recordEvents(
-  change: OrgChange,
-  events: NewEvent[],
-  tasks: Map<string, TaskRow>
-) {
-  await addEvents(change, events);
-  await queueFollowUps(
-    change,
-    events.map(event => ({ event, task: requireTask(tasks, event.taskId) }))
-  );
-}
-
 /** `from` names a file that was removed, and `to` one that was attached. */
 export async function recordFile(
   change: OrgChange,
@@ -111,5 +98,6 @@ export async function recordFile(
   const event = editEvent({ before: task, after: task }, memberId, change.now, {
     [kind]: file,
   });
-  await recordEvents(change, [event], new Map([[taskId, task]]));
+  await addEvents(change, [event]);
+  await queueFollowUps(change, [{ event, task }]);
 }

@@ -4,6 +4,7 @@ import { rowWriter } from '../../db/bulk';
 import { pastHoldings } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 import { openArrangement, type Arrangement } from '../routes/arrange';
+import { addEvents } from '../rows/eventRows';
 import {
   insertTasks,
   requireTask,
@@ -11,8 +12,9 @@ import {
   type TaskRow,
 } from '../rows/taskRows';
 import type { Step } from '../visits/advanceVisits';
-import { saveVisits } from '../visits/saveVisits';
-import { eventsOf, recordEvents, type TaskEdit } from './changeRecord';
+import { loadVisitsFor, saveVisits } from '../visits/saveVisits';
+import { eventsOf, type TaskEdit } from './changeRecord';
+import { queueFollowUps } from './followUps';
 import { withLinkedEdits } from './linkedTasks';
 
 interface SaveOptions {
@@ -77,19 +79,23 @@ export async function saveTasks(
   const days = edits.flatMap(({ before, after }) =>
     before ? [before, after] : after
   );
-  const [arrangement] = await Promise.all([
+  const events = eventsOf(edits, options.steps ?? [], byMemberId, now);
+  const holdings = edits
+    .flatMap(edit => endedHolding(edit, byMemberId) ?? [])
+    .map(holding => ({ ...holding, orgId, seq }));
+  // One statement each, run in this order in one round trip.
+  const [arrangement, visits] = await Promise.all([
     options.arrangement ?? openArrangement(change, days),
+    loadVisitsFor(change, events),
     insertTasks(change, created),
     writeTasks(change, changed),
+    addEvents(change, events),
+    writeHoldings(tx, holdings),
   ]);
-  const events = eventsOf(edits, options.steps ?? [], byMemberId, now);
-  await saveVisits(change, events, rows);
-  await recordEvents(change, events, rows);
-
-  const ended = edits.flatMap(edit => endedHolding(edit, byMemberId) ?? []);
-  await writeHoldings(
-    tx,
-    ended.map(holding => ({ ...holding, orgId, seq }))
+  await saveVisits(tx, visits, events, rows);
+  await queueFollowUps(
+    change,
+    events.map(event => ({ event, task: requireTask(rows, event.taskId) }))
   );
 
   for (const { before, after } of edits)

@@ -30,19 +30,21 @@ async function measureVisit(tx: Queryable, visit: VisitRow) {
 const bearsOnVisits = (event: NewEvent) =>
   'booking' in event || (isTransition(event) && isActive(event.fromState));
 
+export const loadVisitsFor = ({ tx, orgId }: OrgChange, events: NewEvent[]) =>
+  loadVisits(
+    tx,
+    orgId,
+    events.filter(bearsOnVisits).map(event => event.taskId)
+  );
+
 export async function saveVisits(
-  { tx, orgId }: OrgChange,
+  tx: Queryable,
+  stored: Map<string, VisitRow[]>,
   events: NewEvent[],
   tasks: Map<string, TaskRow>
 ) {
-  const bearing = events.filter(bearsOnVisits);
-  const stored = await loadVisits(
-    tx,
-    orgId,
-    bearing.map(event => event.taskId)
-  );
   const advanced = new Map(stored);
-  for (const event of bearing) {
+  for (const event of events.filter(bearsOnVisits)) {
     const task = requireTask(tasks, event.taskId);
     advanced.set(
       task.id,
