@@ -21,6 +21,7 @@ test('a pin is remembered on request, never follows a changed address, and can b
     .poll(async () => (await poll(firm.admin)).tasks)
     .toMatchObject([{ pinSource: 'house', lat: expect.closeTo(52.6156, 3) }]);
 
+  await expect(page).toHaveURL(/dispatch/);
   await page.goto('/settings');
   await press(page, /^Remembered pins/);
   await expectAccessible(page);

@@ -1,6 +1,7 @@
 // Address search: building the index from map features, and finding typed text in it.
 export { buildAddresses, type FeatureBatches } from './build/buildAddresses';
 export { isAddressFeature } from './build/records';
+export { groupBy } from './lists';
 export { addressKey } from './search/addressKey';
 export { withKnownDoor } from './search/answers';
 export type { SearchScope } from './search/candidates';

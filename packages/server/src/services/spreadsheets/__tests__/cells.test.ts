@@ -253,11 +253,6 @@ describe('a sheet', () => {
       [0, 0],
     ],
     [
-      'an order entered twice',
-      'Ref,Address,Qty,Notes\nA1,1 Mill Lane,2,Ring\nA1,1 Mill Lane,2,Knock',
-      [0, 0],
-    ],
-    [
       'orders that were called off',
       'Address,Status\n1 Mill Lane,partially_refunded\n2 Mill Lane,wc-cancelled\n3 Mill Lane,Remboursée',
       [0, 1, 1],

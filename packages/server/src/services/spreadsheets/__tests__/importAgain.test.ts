@@ -200,6 +200,21 @@ test('coordinates left beside a changed address do not place it', async ({
   expect(row!.problems).toMatchObject([{ field: 'address' }]);
 });
 
+test('an order entered twice is held, and one called off later points to its open task', async ({
+  admin,
+}) => {
+  const file = 'Ref,Status,Lat,Lng,Qty,Notes\nA1,paid,52,-1,2,Ring';
+  expect(
+    (await previewSheet(admin, `${file}\nA1,paid,52,-1,2,Knock`)).rows
+  ).toMatchObject([
+    { task: { load: 2 }, problems: [] },
+    { problems: [{ message: expect.stringContaining('Row 2 has the same') }] },
+  ]);
+  await importSheet(admin, file);
+  const { rows } = await previewSheet(admin, file.replace('paid', 'refunded'));
+  expect(rows[0]!.problems[0]!.message).toContain('its task is still open');
+});
+
 test('a sheet without references does not double its day', async ({
   admin,
 }) => {

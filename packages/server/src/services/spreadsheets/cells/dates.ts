@@ -7,7 +7,7 @@ import {
   formatDate,
   type DateOrder,
 } from '@vanward/shared';
-import { CellProblem } from './text';
+import { CellProblem, quote } from './text';
 
 /** The same date twice, unless day and month could be swapped. Undefined where there is no such day. */
 export type DateReadings = Record<DateOrder, string | undefined>;
@@ -136,11 +136,10 @@ export function chooseDate(
   const { dayFirst = readings.monthFirst, monthFirst = readings.dayFirst } =
     readings;
   if (!dayFirst || !monthFirst)
-    throw new CellProblem(text, 'is not a day from 2000 to 2099.');
+    throw new CellProblem(`${quote(text)} is not a day from 2000 to 2099.`);
   if (dayFirst !== monthFirst && !order)
     throw new CellProblem(
-      text,
-      `could be ${formatDate(dayFirst, 'd LLLL')} or ${formatDate(monthFirst, 'd LLLL')}. Say whether the day or the month comes first.`,
+      `${quote(text)} could be ${formatDate(dayFirst, 'd LLLL')} or ${formatDate(monthFirst, 'd LLLL')}. Say whether the day or the month comes first.`,
       'dateOrder'
     );
   return order === 'monthFirst' ? monthFirst : dayFirst;

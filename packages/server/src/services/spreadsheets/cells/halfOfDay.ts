@@ -1,6 +1,6 @@
 // Decides whether times typed without am or pm, such as 9-5, mean the morning or the afternoon.
 import { NOON, type Clock } from './moments';
-import { CellProblem } from './text';
+import { CellProblem, quote } from './text';
 
 const HOUR = 60;
 /** Nobody books a stop for "2" in the night, while "4" and "5" may be a baker's or an office's. */
@@ -21,7 +21,9 @@ function settleFirst(
     next?.style === 'exact' || (style === 'loose' && sheetUses24Hours);
   if (asTyped || minutes >= SURELY_MORNING) return minutes;
   if (minutes < SURELY_AFTERNOON) return minutes + NOON;
-  throw new CellProblem(text, 'could be morning or afternoon. Add am or pm.');
+  throw new CellProblem(
+    `${quote(text)} could be morning or afternoon. Add am or pm.`
+  );
 }
 
 /** Both ends in minutes since midnight. */

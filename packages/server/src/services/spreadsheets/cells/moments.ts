@@ -1,7 +1,7 @@
 // Reads a cell that holds a date, a time of day or both, or a range of them.
 import { addDays, instantSchema, toIso } from '@vanward/shared';
 import { certain, takeDate, type DateReadings } from './dates';
-import { CellProblem, plain } from './text';
+import { CellProblem, plain, quote } from './text';
 
 export interface Clock {
   minutes: number;
@@ -107,7 +107,9 @@ function matchMoment(text: string, today: string): Moment | undefined {
 export function readDay(text: string, today: string) {
   const moment = matchMoment(plain(text), today);
   if (!moment?.readings && !moment?.instant)
-    throw new CellProblem(text, `is not a date. Write it like ${today}.`);
+    throw new CellProblem(
+      `${quote(text)} is not a date. Write it like ${today}.`
+    );
   return moment;
 }
 
@@ -123,7 +125,7 @@ function matchTime(text: string, today: string): Moment | undefined {
 export function readTime(text: string, today: string) {
   const moment = matchTime(plain(text), today);
   if (!moment)
-    throw new CellProblem(text, 'is not a time. Write it like 14:30.');
+    throw new CellProblem(`${quote(text)} is not a time. Write it like 14:30.`);
   return moment;
 }
 
@@ -137,8 +139,7 @@ export function readSpan(text: string, today: string): Span {
   const start = matchTime(range, today);
   if (start?.readings && !start.clock)
     throw new CellProblem(
-      text,
-      'is a date, perhaps made from a window by the spreadsheet. Write it like 09:00-12:00.'
+      `${quote(text)} is a date, perhaps made from a window by the spreadsheet. Write it like 09:00-12:00.`
     );
   if (start) return { start };
   for (const gap of range.matchAll(RANGE_GAP)) {
@@ -150,7 +151,6 @@ export function readSpan(text: string, today: string): Span {
       return { start: ends[0], end: ends[1] };
   }
   throw new CellProblem(
-    text,
-    'is not a time window. Write it like 09:00-12:00.'
+    `${quote(text)} is not a time window. Write it like 09:00-12:00.`
   );
 }

@@ -1,6 +1,6 @@
 // Numbers with either decimal mark: loads, durations and coordinates.
 import type { Point } from '@vanward/shared';
-import { CellProblem, plain } from './text';
+import { CellProblem, plain, quote } from './text';
 
 export type DecimalMark = '.' | ',';
 
@@ -20,8 +20,7 @@ function readNumber(digits: string, mark?: DecimalMark) {
   const doubtful = TWO_READINGS.exec(digits)?.[1];
   if (doubtful && !mark)
     throw new CellProblem(
-      digits,
-      `could be ${digits.replace(doubtful, '')} or about ${Math.round(decimal(digits))}. Write it as a whole number.`
+      `${quote(digits)} could be ${digits.replace(doubtful, '')} or about ${Math.round(decimal(digits))}. Write it as a whole number.`
     );
   const grouping =
     doubtful && doubtful === mark ? undefined : GROUPED.exec(digits)?.[1];
@@ -41,7 +40,9 @@ export function readLoad(text: string, mark?: DecimalMark) {
     ? counts.reduce((sum, count) => sum + Number(count), 0)
     : withUnit(text, mark).amount;
   if (!(amount >= 0))
-    throw new CellProblem(text, 'is not an amount. Use a number such as 3.');
+    throw new CellProblem(
+      `${quote(text)} is not an amount. Use a number such as 3.`
+    );
   return amount;
 }
 
@@ -77,7 +78,9 @@ export function readMinutes(
   const { amount, unit } = withUnit(text, mark);
   const minutes = amount * (unit ? (minutesIn(unit) ?? NaN) : columnUnit);
   if (!(minutes >= 0))
-    throw new CellProblem(text, 'is not a duration. Use minutes, such as 15.');
+    throw new CellProblem(
+      `${quote(text)} is not a duration. Use minutes, such as 15.`
+    );
   return Math.round(minutes);
 }
 
@@ -94,8 +97,7 @@ export function readDegrees(text: string) {
     : decimal(figure);
   if (!Number.isFinite(degrees))
     throw new CellProblem(
-      text,
-      'is not a coordinate. Use degrees, such as 51.5072.'
+      `${quote(text)} is not a coordinate. Use degrees, such as 51.5072.`
     );
   return /[sw]/.test(before ?? after ?? '') ? -Math.abs(degrees) : degrees;
 }
@@ -108,8 +110,7 @@ export function readCoordinates(text: string): Point {
       .find(parts => parts.length === 2) ?? [];
   if (!lat || !lng)
     throw new CellProblem(
-      text,
-      'is not a latitude and a longitude, such as 51.5072, -0.1276.'
+      `${quote(text)} is not a latitude and a longitude, such as 51.5072, -0.1276.`
     );
   return { lat: readDegrees(lat), lng: readDegrees(lng) };
 }

@@ -43,11 +43,10 @@ export const quote = (text: string) => `“${shorten(text, QUOTED_LENGTH)}”`;
 /** Why a cell cannot be read, in words for the dispatcher. */
 export class CellProblem extends Error {
   constructor(
-    text: string,
-    complaint: string,
+    message: string,
     readonly kind: ImportProblem['kind'] = 'cell'
   ) {
-    super(`${quote(text)} ${complaint}`);
+    super(message);
   }
 }
 
@@ -56,7 +55,7 @@ const MAX_VALUE_LENGTH = 100;
 /** The form in which numbers, dates and times are matched. */
 export function plain(text: string) {
   if (text.length > MAX_VALUE_LENGTH)
-    throw new CellProblem(text, 'is too long for this column.');
+    throw new CellProblem(`${quote(text)} is too long for this column.`);
   return text
     .normalize('NFKC')
     .toLowerCase()

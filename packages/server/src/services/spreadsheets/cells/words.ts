@@ -1,7 +1,7 @@
 // Cells that hold one of a few words, or a code that must stay as it is.
 import { fold } from '@vanward/region';
 import { TASK_TYPES, type TaskType } from '@vanward/shared';
-import { CellProblem } from './text';
+import { CellProblem, quote } from './text';
 
 const YES = /^(y|yes|true|1|x|✓|✔|required|ja|j|wahr|oui|vrai|s[ií]|sì|sim)$/i;
 const NO = /^(n|no|false|0|not required|nein|nee|falsch|non|faux|não)$/i;
@@ -18,7 +18,8 @@ const TYPE_WORDS: Record<TaskType, RegExp> = {
 export const isYesOrNo = (text: string) => YES.test(text) || NO.test(text);
 
 export function readYesOrNo(text: string) {
-  if (!isYesOrNo(text)) throw new CellProblem(text, 'is neither yes nor no.');
+  if (!isYesOrNo(text))
+    throw new CellProblem(`${quote(text)} is neither yes nor no.`);
   return YES.test(text);
 }
 
@@ -46,8 +47,7 @@ export function readTaskType(text: string) {
   const type = taskTypeOf(text);
   if (!type)
     throw new CellProblem(
-      text,
-      'is not a type of task. Use delivery, pickup or service.'
+      `${quote(text)} is not a type of task. Use delivery, pickup or service.`
     );
   return type;
 }
@@ -56,8 +56,7 @@ export function readTaskType(text: string) {
 export function readCode(text: string) {
   if (/^\d([.,]\d+)?e\+\d\d$/i.test(text))
     throw new CellProblem(
-      text,
-      'was shortened by the spreadsheet and has lost digits. Type it in full.'
+      `${quote(text)} was shortened by the spreadsheet and has lost digits. Type it in full.`
     );
   return text;
 }

@@ -21,6 +21,8 @@ const PARTS: Partial<Record<ImportField | keyof TaskFields, Part>> = {
   window: 'window',
   windowStart: 'window',
   windowEnd: 'window',
+  secondWindowStart: 'window',
+  secondWindowEnd: 'window',
   isPickup: 'type',
   durationSec: 'durationMin',
   driver: 'driverId',
@@ -49,18 +51,19 @@ export function digestsOfFields(
   const onClock = (end?: string | null) =>
     end &&
     `${daysBetween(day, dateIn(end, timezone))} ${clockTimeIn(end, timezone)}`;
-  const values: Partial<Record<Part, unknown>> = {
-    ...fields,
-    place: pinSource || lat === undefined ? address : [address, lat, lng],
-    window: (windowStart ?? windowEnd) && [
-      onClock(windowStart),
-      onClock(windowEnd),
-    ],
-  };
+  function valueOf(part: Part) {
+    if (part === 'place')
+      return pinSource || lat === undefined ? address : [address, lat, lng];
+    if (part === 'window')
+      return (
+        (windowStart ?? windowEnd) && [windowStart, windowEnd].map(onClock)
+      );
+    return fields[part as keyof TaskFields];
+  }
   const digests: RowDigests = {};
   for (const name of keysOf(fields)) {
     const part = partOf(name)!;
-    digests[part] ??= digestOf(values[part]);
+    digests[part] ??= digestOf(valueOf(part));
   }
   return digests;
 }

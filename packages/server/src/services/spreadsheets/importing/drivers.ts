@@ -3,7 +3,7 @@ import { fold } from '@vanward/region';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { members } from '../../../db/schema';
-import { CellProblem } from '../cells/text';
+import { CellProblem, quote } from '../cells/text';
 
 export const loadDrivers = (db: Queryable, orgId: string) =>
   db
@@ -35,11 +35,11 @@ export function driverReader(team: Driver[]) {
         drivers.filter(each => each.firstName === name),
         drivers.filter(each => each.email.startsWith(`${email}@`)),
       ].find(found => found.length > 0) ?? [];
-    if (!driver) throw new CellProblem(text, 'is not a driver in your team.');
+    if (!driver)
+      throw new CellProblem(`${quote(text)} is not a driver in your team.`);
     if (namesake)
       throw new CellProblem(
-        text,
-        'fits several drivers. Use the full name or the e-mail address.'
+        `${quote(text)} fits several drivers. Use the full name or the e-mail address.`
       );
     return driver.id;
   };

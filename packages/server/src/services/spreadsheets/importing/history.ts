@@ -1,4 +1,5 @@
 // The imports of the last few days, each of which can be undone while its tasks are untouched.
+import { groupBy } from '@vanward/region';
 import {
   DAY_MS,
   IMPORT_UNDO_DAYS,
@@ -17,7 +18,6 @@ import { nextVersion } from '../../tasks/buildTask';
 import { updateTasks } from '../../tasks/updateTasks';
 import { quote } from '../cells/text';
 import { keepDigests } from './importedRows';
-import { groupedBy } from './matching';
 
 type ImportRecord = typeof imports.$inferSelect;
 
@@ -43,7 +43,7 @@ const showImport = ({
 });
 
 const countByDay = (tasks: ImportedTask[]) =>
-  Array.from(groupedBy(tasks, task => task.date).values(), ofDay => {
+  Array.from(groupBy(tasks, task => task.date).values(), ofDay => {
     const updated = ofDay.filter(task => task.before).length;
     return { date: ofDay[0]!.date, created: ofDay.length - updated, updated };
   }).sort((a, b) => a.date.localeCompare(b.date));

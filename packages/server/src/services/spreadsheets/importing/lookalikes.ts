@@ -1,5 +1,5 @@
 // Rows that no reference ties to a task, but that look like one which their day has already.
-import { addressKey, fold } from '@vanward/region';
+import { addressKey, fold, groupBy } from '@vanward/region';
 import { formatDate, type TaskFields, type TaskType } from '@vanward/shared';
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
@@ -9,7 +9,6 @@ import { complain, hasUnreadDay } from '../rows/sheetRow';
 import { EMPTY_DIGEST, keysOf } from './digests';
 import { findKnownTasks, isAmong } from './importedRows';
 import type { LinkedRow } from './linkRows';
-import { groupedBy } from './matching';
 
 /** Bounds the work where thousands of tasks share one address. */
 const MAX_COMPARED = 50;
@@ -50,7 +49,7 @@ export async function findRepeatedRows(
     sharing('date'),
     sharing('place')
   );
-  const earlier = groupedBy(
+  const earlier = groupBy(
     found.filter(({ stored }) => !taken.has(stored.id)),
     known => keyOf(known.lastImport)
   );
@@ -102,14 +101,11 @@ export async function findLookalikes(
     );
   if (stored.length === 0) return [];
 
-  const byAddress = groupedBy(
+  const byAddress = groupBy(
     stored,
     task => `${task.date} ${addressKey(task.address)}`
   );
-  const byPin = groupedBy(
-    stored,
-    task => `${task.date} ${task.lat} ${task.lng}`
-  );
+  const byPin = groupBy(stored, task => `${task.date} ${task.lat} ${task.lng}`);
   const taken = idsTakenBy(rows);
   return fresh.flatMap(row => {
     const { day, fields } = row;

@@ -1,4 +1,5 @@
 // Finds the stored task that a row stands for. An id always means its task; a reference, only on its own day.
+import { groupBy } from '@vanward/region';
 import { and, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { importedRows, tasks, type RowDigests } from '../../../db/schema';
@@ -33,15 +34,6 @@ export const REFERENCE_TAKEN =
 
 const WAITING: TaskRow['state'][] = ['unassigned', 'assigned'];
 export const isWaiting = (task: TaskRow) => WAITING.includes(task.state);
-
-export function groupedBy<Item>(items: Item[], keyOf: (item: Item) => unknown) {
-  const groups = new Map<unknown, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return groups;
-}
 
 /** A task that was moved between days by hand is still its row's, if the place agrees. */
 function isRowsTask(
@@ -81,7 +73,7 @@ export async function matchTasks(
   const days = unsettled.flatMap(({ id, day }) =>
     [day ?? [], byId.get(id)?.stored.date ?? []].flat()
   );
-  const byReference = groupedBy(
+  const byReference = groupBy(
     await findKnownTasks(
       db,
       orgId,
@@ -104,7 +96,7 @@ export async function matchTasks(
 
   return rows.map((row, index): TaskMatch => {
     const { id, reference, day } = row;
-    const namesakes = byReference.get(reference) ?? [];
+    const namesakes = byReference.get(reference ?? null) ?? [];
     const known = byId.get(id) ?? namesakes.find(each => isRowsTask(each, row));
     const { stored } = known ?? {};
     // A task may keep the reference that it has, as a second try shares the first's.

@@ -10,7 +10,13 @@ import type { TaskRow } from '../../rows/taskRows';
 import { shorten } from '../cells/text';
 import { complain, hasProblemIn, hasUnreadDay } from '../rows/sheetRow';
 import { describeChanges } from './changes';
-import { digestOf, digestsOfFields, EMPTY_DIGEST, keysOf } from './digests';
+import {
+  digestOf,
+  digestsOfFields,
+  EMPTY_DIGEST,
+  keysOf,
+  partOf,
+} from './digests';
 import type { Driver } from './drivers';
 import type { LinkedRow } from './linkRows';
 import { isWaiting } from './matching';
@@ -93,6 +99,14 @@ function sheetDigestsOf(row: LinkedRow, day: string, timezone: string) {
   );
 }
 
+/** Holding back a cancelled order's row does not stop the task that an earlier import made. */
+function warnOfOpenTask({ problems }: LinkedRow) {
+  for (const problem of problems)
+    if (partOf(problem.field) === 'status')
+      problem.message =
+        'This order has been called off, but its task is still open. Cancel the task on Dispatch.';
+}
+
 export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
   const { stored, fields, number, cells } = row;
   if (!cells.title) renewTitle(row);
@@ -104,6 +118,7 @@ export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
         'windowStart',
       BACKWARD_WINDOW
     );
+  if (stored) warnOfOpenTask(row);
   // A task that is left alone is shown on the day that it is on.
   if (action === 'skip') delete fields.date;
   const assumptions = assumptionsFor(row, sheet.usualType, after);

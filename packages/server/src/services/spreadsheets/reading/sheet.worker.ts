@@ -36,7 +36,7 @@ async function read({ source, choices, calendar, layouts }: SheetJob) {
   const reading = readRows(table, columns, choices.fixes ?? [], calendar);
 
   const { notices } = reading;
-  if (guessedWords?.length) notices.push(NOTICES.checkLetters(guessedWords));
+  if (guessedWords?.length) notices.unshift(NOTICES.checkLetters(guessedWords));
   if (hiddenRows > 0 && choices.hiddenRows !== 'include')
     notices.push(NOTICES.hiddenRows(hiddenRows));
   if (!choices.columns && !remembered)

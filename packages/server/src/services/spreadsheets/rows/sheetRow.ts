@@ -57,7 +57,7 @@ export function readCell<Value>(
   if (!text) return undefined;
   try {
     if (FORMULA_ERROR.test(text))
-      throw new CellProblem(text, 'is an error left by a formula.');
+      throw new CellProblem(`${quote(text)} is an error left by a formula.`);
     return read(text);
   } catch (error) {
     if (!(error instanceof CellProblem)) throw error;

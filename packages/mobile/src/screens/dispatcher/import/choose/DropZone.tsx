@@ -57,8 +57,8 @@ export default function DropZone({ progressId, onChoose }: DropZoneProps) {
           {invitesDrops ? 'Drop a spreadsheet here' : 'Add a spreadsheet'}
         </AppText>
         <AppText tone="neutral" centred>
-          Your own list, or an export from Shopify, Onfleet, Fleetbase or
-          CoopCycle. You see every stop before it is saved.
+          Your own list, or an export from your shop, office system or route
+          planner. You see every stop before it is saved.
         </AppText>
       </View>
       <View style={[styles.action, { maxWidth: actionWidth }]}>

@@ -52,7 +52,7 @@ function factsOf(
     formatWindow({ windowStart, windowEnd }, timezone),
     load && `Load ${load}`,
     task.driverId && !assumed.includes('driverId') && cells.driver,
-    reference,
+    reference && `Ref. ${reference}`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -40,7 +40,6 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
   );
   return (
     <>
-      <FileChoices review={review} />
       {hasUndated && (
         <FieldFrame label="Day for rows without a date">
           <DateStepper
@@ -75,6 +74,7 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
           />
         )}
       </Card>
+      <FileChoices review={review} />
     </>
   );
 }
