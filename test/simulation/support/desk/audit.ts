@@ -78,13 +78,12 @@ const among = (order: string[], ids: string[]) =>
 function replacedUnknown({ before, after }, known, waitingIds: string[]) {
   if (!before) return [];
   if (before.order) {
-    const kept = isDeepStrictEqual(
-      among(after.order, before.order),
-      before.order
-    );
+    // Only waiting stops count, since any change lifts those that were begun out of turn.
+    const waiting = among(before.order, waitingIds);
+    const kept = isDeepStrictEqual(among(after.order, waiting), waiting);
     const wasKnown = isDeepStrictEqual(
       among(known?.order ?? [], waitingIds),
-      among(before.order, waitingIds)
+      waiting
     );
     return kept || wasKnown ? [] : ['order'];
   }
