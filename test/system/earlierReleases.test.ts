@@ -83,6 +83,9 @@ test.each(releases)(
     expect(
       (await filesOf(admin, delivered)).map(bytes => bytes.length)
     ).toEqual(sizes);
+    expect((await poll(admin)).routes).toMatchObject([
+      { taskIds: [delivered.id, unsentTaskId] },
+    ]);
     await server.nobody.get(`/tracking/${sampleTokens.tracking}`).expect(200);
 
     const app = await launchApp(

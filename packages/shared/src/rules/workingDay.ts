@@ -20,11 +20,7 @@ export interface WorkingDay {
   break: { earliestMs: number; latestMs: number; lengthMs: number } | null;
 }
 
-export function workingDay(
-  driver: Member,
-  date: string,
-  timezone: string
-): WorkingDay {
+function momentsOf(driver: Member, date: string, timezone: string): WorkingDay {
   const { workHours, workBreak } = driverOn(driver, date);
   const at = (clockTime: string, nextDay = false) =>
     toMillis(instantAt(nextDay ? addDays(date, 1) : date, clockTime, timezone));
@@ -44,4 +40,13 @@ export function workingDay(
       lengthMs: workBreak.minutes * MINUTE_MS,
     },
   };
+}
+
+/** Zone look-ups are slow, and every timing of a route needs its day. */
+const knownDays = new WeakMap<Member, Record<string, WorkingDay>>();
+
+export function workingDay(driver: Member, date: string, timezone: string) {
+  const days = knownDays.get(driver) ?? {};
+  knownDays.set(driver, days);
+  return (days[`${date} ${timezone}`] ??= momentsOf(driver, date, timezone));
 }

@@ -5,7 +5,7 @@ import type { LiveState } from '../live/liveSlice';
 import type { Table } from '../live/tables';
 import type { SessionState } from '../session/sessionSlice';
 
-const NO_LIMITS = {
+export const NO_LIMITS = {
   skills: [],
   maxWeight: null,
   reloadMin: null,

@@ -44,12 +44,12 @@ import {
 function checkSize({ tasks }: DriverDay) {
   const open = tasks.filter(task => isOpen(task.state)).length;
   if (open >= OPTIMISE_MIN_TASKS && open <= OPTIMISE_MAX_TASKS) return;
-  const advice =
-    open > OPTIMISE_MAX_TASKS ? '. Plan day orders longer routes.' : '';
   throw new ApiError(
     422,
     'task_count',
-    `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}${advice}`
+    open > OPTIMISE_MAX_TASKS
+      ? `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}. Plan day orders longer routes.`
+      : `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}`
   );
 }
 

@@ -7,6 +7,7 @@ import {
   isTask,
   MAX_PRICED_ROUTE_STOPS,
   onDate,
+  type DriverOffer,
   type Moment,
   type MovePrice,
   type optimiseApi,
@@ -109,17 +110,21 @@ export async function priceMove(
   return { prices: prices.map(found => showPrice(found, taskIds)), estimated };
 }
 
-function obstacleOf({
-  fits,
-  addedOverload,
-  addedLateness,
-  addedOvertime,
-}: Insertion) {
-  if (fits) return null;
-  if (addedOverload > 0) return `${formatCount(addedOverload)} over capacity`;
-  return addedLateness > 0
-    ? `Adds ${formatDuration(addedLateness)} of lateness`
-    : `Adds ${formatDuration(addedOvertime)} past working hours`;
+function obstacleOf(
+  insertion: Insertion
+): Pick<DriverOffer, 'obstacle' | 'obstacleCode'> {
+  const { fits, addedOverload, addedLateness, addedOvertime } = insertion;
+  if (fits) return { obstacleCode: null, obstacle: null };
+  if (addedOverload > 0) {
+    const obstacle = `${formatCount(addedOverload)} over capacity`;
+    return { obstacleCode: 'over_capacity', obstacle };
+  }
+  if (addedLateness > 0) {
+    const obstacle = `Adds ${formatDuration(addedLateness)} of lateness`;
+    return { obstacleCode: 'late', obstacle };
+  }
+  const obstacle = `Adds ${formatDuration(addedOvertime)} past working hours`;
+  return { obstacleCode: 'overtime', obstacle };
 }
 
 /** For each driver, their day without the task, and then the task. */
@@ -180,7 +185,7 @@ export async function rankDrivers(
       return {
         ...showPrice(found, taskIds),
         driverId,
-        obstacle: obstacleOf(insertion),
+        ...obstacleOf(insertion),
       };
     }),
     estimated: posed.some(({ estimated }) => estimated),

@@ -1,9 +1,9 @@
 // Gathers a day's routes for printing.
 import {
-  countOf,
   formatCount,
   formatDate,
   formatDistance,
+  plural,
   type exportApi,
   type Organisation,
   type ParsedInput,
@@ -32,7 +32,7 @@ function summarise(
     (route.estimated ? ' (straight-line estimate)' : '');
   return joined(
     `Run sheet for ${formatDate(route.date, 'cccc d LLLL yyyy')}`,
-    countOf(stopCount, 'stop'),
+    plural(stopCount, { one: '1 stop', other: count => `${count} stops` }),
     route.measured && distance
   );
 }

@@ -1,5 +1,6 @@
 // Optimising one driver's route, and pricing a move before it is made.
 import { z } from 'zod';
+import { LIMIT_CODES } from '../../rules/limits';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, pointSchema } from '../fields';
 import { routeSchema, routeVersionsSchema } from '../work/routes';
@@ -52,8 +53,9 @@ export type MovePrice = z.infer<typeof movePriceSchema>;
 
 const driverOfferSchema = movePriceSchema.extend({
   driverId: idSchema,
-  /** Why the task does not fit this driver, if it does not. */
+  /** Why the task does not fit this driver, if it does not: in words, and by code. */
   obstacle: z.string().nullable(),
+  obstacleCode: z.enum(LIMIT_CODES).nullable(),
 });
 export type DriverOffer = z.infer<typeof driverOfferSchema>;
 

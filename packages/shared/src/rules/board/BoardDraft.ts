@@ -7,6 +7,7 @@ import { isWaiting, routeKey, type RouteDay } from '../routeSteps';
 import { isOpen } from '../taskStates';
 import { WINDOW_FIELDS } from '../windows';
 import { routeOn, type Board } from './board';
+import { placeFinder } from './findPlace';
 import { RouteDraft } from './RouteDraft';
 
 /** How a task comes to be placed: by a move, which may name the place, or behind its other half. */
@@ -19,6 +20,7 @@ const PLACING_FIELDS = [...WINDOW_FIELDS, 'pickupId'] as const;
 export class BoardDraft {
   readonly changed = new Map<string, Task>();
   private readonly routes = new Map<string, RouteDraft>();
+  private readonly findPlace = placeFinder();
   private dropIds?: Map<string, Set<string>>;
 
   constructor(
@@ -36,7 +38,10 @@ export class BoardDraft {
     const key = routeKey({ driverId, date });
     if (!this.routes.has(key)) {
       const route = routeOn(this.board, { driverId, date });
-      this.routes.set(key, new RouteDraft(route, this.board, this.moment));
+      this.routes.set(
+        key,
+        new RouteDraft(route, this.board, this.moment, this.findPlace)
+      );
     }
     return this.routes.get(key);
   }

@@ -18,7 +18,7 @@ import {
 import { driverOn } from '../workingDay';
 import type { Board, BoardRoute } from './board';
 import { ChangeRefusal, staleRoute } from './ChangeRefusal';
-import { findPlace } from './findPlace';
+import type { PlaceFinder } from './findPlace';
 
 /** What bears on the place of a task for which none is named. */
 interface Placing {
@@ -50,7 +50,8 @@ export class RouteDraft {
   constructor(
     private readonly route: BoardRoute,
     board: Board,
-    private readonly moment: Moment
+    private readonly moment: Moment,
+    private readonly findPlace: PlaceFinder
   ) {
     const tasks = taskIdsOf(route.steps).flatMap(id => board.tasks[id] ?? []);
     this.stops = stopsIn(route.steps, tasks);
@@ -125,14 +126,14 @@ export class RouteDraft {
 
     let index = range.usual;
     if (driver && (hasWindow(task) || hasWindow(drop))) {
-      const situation = {
+      const situationOf = () => ({
         ...moment,
         date: route.date,
         driver,
         tasks: stops.filter(isTask),
         route: { ...route, steps: stops.map(stepOf) },
-      };
-      index = findPlace(situation, waiting, { task, drop }, range);
+      });
+      index = this.findPlace(situationOf, waiting, { task, drop }, range);
     }
     const next = waiting[index];
     stops.splice(next ? stops.indexOf(next) : stops.length, 0, task);

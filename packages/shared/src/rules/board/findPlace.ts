@@ -1,5 +1,4 @@
 // Where a task with a window goes in a route when no one has named a place for it.
-import { MAX_PRICED_ROUTE_STOPS } from '../../api/planning/optimise';
 import type { Task } from '../../api/work/tasks';
 import { toIso, toMillis } from '../../time';
 import { secondsInto, timesOf } from '../forecast/itinerary';
@@ -15,6 +14,10 @@ import { windowsEnd } from '../windows';
 
 /** Only the most promising places are timed in full. */
 const PLACES_TRIED = 8;
+/** The routes that one change may time, in stops. A large import would otherwise take seconds. */
+const STOPS_TIMED = 15_000;
+/** Timing a shorter route takes as long. */
+const SHORTEST_TIMED = 15;
 
 /** Positions among the waiting stops. */
 export interface PlaceRange {
@@ -73,15 +76,19 @@ function rankPlaces(
   );
 }
 
-/** The task is in neither the situation nor `waiting`. `drop` is its other half, if that has yet to be placed. */
-export function findPlace(
+interface Wanted {
+  /** It is in neither the situation nor the waiting stops. */
+  task: Task;
+  /** Its other half, if that has yet to be placed. */
+  drop?: Task;
+}
+
+function mostPunctualPlace(
   present: RouteSituation,
   waiting: readonly RouteStop[],
-  wanted: { task: Task; drop?: Task },
+  wanted: Wanted,
   range: PlaceRange
 ) {
-  if (range.first >= range.last || waiting.length > MAX_PRICED_ROUTE_STOPS)
-    return range.usual;
   const situation = forPlanning(present);
   const timetable = openTimetable(situation, progressOf(situation).begun);
   const task = wanted.drop
@@ -106,3 +113,36 @@ export function findPlace(
   }
   return best.index;
 }
+
+/** In front of the first stop that is due later. */
+function placeByDeadline(
+  waiting: readonly RouteStop[],
+  { task, drop = task }: Wanted,
+  { first, usual }: PlaceRange
+) {
+  const deadlineOf = (stop: RouteStop) =>
+    isTask(stop) ? timesOf(stop).windows.at(-1)!.to : -Infinity;
+  const deadline = Math.min(deadlineOf(task), deadlineOf(drop));
+  let index = first;
+  while (index < usual && deadlineOf(waiting[index]!) <= deadline) index++;
+  return index;
+}
+
+/** Gives the function that finds the places of one change. Once it has timed its share, it goes by deadlines alone. */
+export function placeFinder() {
+  let stopsTimed = 0;
+  return (
+    situationOf: () => RouteSituation,
+    waiting: readonly RouteStop[],
+    wanted: Wanted,
+    range: PlaceRange
+  ) => {
+    if (range.first >= range.last) return range.usual;
+    stopsTimed += Math.max(waiting.length, SHORTEST_TIMED);
+    return stopsTimed > STOPS_TIMED
+      ? placeByDeadline(waiting, wanted, range)
+      : mostPunctualPlace(situationOf(), waiting, wanted, range);
+  };
+}
+
+export type PlaceFinder = ReturnType<typeof placeFinder>;

@@ -205,7 +205,11 @@ describe('a price', () => {
     expect(body.offers).toMatchObject([
       { driverId: near.id, obstacle: null },
       { driverId: far.id, obstacle: null },
-      { driverId: small.id, obstacle: '2 over capacity' },
+      {
+        driverId: small.id,
+        obstacle: '2 over capacity',
+        obstacleCode: 'over_capacity',
+      },
     ]);
 
     const { admin, drivers } = await makeFirm(day.server);

@@ -40,8 +40,6 @@ export const explainNoRoad = (task: Task): UnplannedStop => ({
   },
 });
 
-const inTurn = new Intl.ListFormat('en-GB');
-
 function changesFor(
   stop: number,
   remedy: Change[],
@@ -71,16 +69,23 @@ function changesFor(
   };
 }
 
-function describeChanges(
-  { windowEnd, hoursEnd, capacity }: Changes,
-  timezone: string
-) {
-  const conditions = [
-    windowEnd && `a window until ${clockTimeIn(windowEnd, timezone)}`,
-    hoursEnd && `working hours until ${clockTimeIn(hoursEnd, timezone)}`,
-    capacity && `a capacity of ${formatCount(capacity)}`,
-  ];
-  return inTurn.format(conditions.filter(words => typeof words === 'string'));
+function describeRemedy(name: string, changes: Changes, timezone: string) {
+  const [window, hours] = [changes.windowEnd, changes.hoursEnd].map(
+    time => time && clockTimeIn(time, timezone)
+  );
+  const capacity = changes.capacity && formatCount(changes.capacity);
+  if (window && hours && capacity)
+    return `${name} could take it with a window until ${window}, working hours until ${hours} and a capacity of ${capacity}`;
+  if (window && hours)
+    return `${name} could take it with a window until ${window} and working hours until ${hours}`;
+  if (window && capacity)
+    return `${name} could take it with a window until ${window} and a capacity of ${capacity}`;
+  if (hours && capacity)
+    return `${name} could take it with working hours until ${hours} and a capacity of ${capacity}`;
+  if (window) return `${name} could take it with a window until ${window}`;
+  if (hours) return `${name} could take it with working hours until ${hours}`;
+  if (capacity) return `${name} could take it with a capacity of ${capacity}`;
+  return `${name} could take it`;
 }
 
 function reasonFor(
@@ -122,7 +127,7 @@ export function explainLeftOut(
     taskId: task.id,
     ...reasonFor(task, cause, changes, setting),
     remedy: {
-      message: `${driver.name} could take it with ${describeChanges(changes, setting.timezone)}`,
+      message: describeRemedy(driver.name, changes, setting.timezone),
       driverId: driver.id,
       ...changes,
     },

@@ -94,6 +94,19 @@ test('stops with windows go where they are on time, in whatever order they are g
   }
 });
 
+test('so do the stops of an import too large to time one by one', () => {
+  const tasks = Array.from({ length: 400 }, (_, n) => {
+    const hour = 10 + ((n * 5) % 8);
+    const window = between(`${hour}:00`, `${hour}:30`);
+    return sampleTask(`${n}`, { driverId: 'ana', durationMin: 0, ...window });
+  });
+  const { steps } = placeTasks(boardWith({}), tasks, moment).routes[
+    `ana/${DATE}`
+  ];
+  const starts = taskIdsOf(steps).map(id => tasks[id].windowStart);
+  expect(starts).toEqual(starts.toSorted());
+});
+
 test('a named place is kept however late it is, and a new window moves a stop only if it must', () => {
   const long = { durationMin: 120 };
   const board = boardWith(

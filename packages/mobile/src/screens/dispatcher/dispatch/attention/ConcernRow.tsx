@@ -21,11 +21,7 @@ import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import {
-  describeFlag,
-  shortTitle,
-} from '../../../../components/tasks/taskWords';
-import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
+import { describeFlag } from '../../../../components/tasks/taskWords';
 import {
   Button,
   IconTile,
@@ -35,15 +31,15 @@ import {
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { stopsOf } from '../../../../store/board/changes';
-import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
+import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
-import { recordsReceived } from '../../../../store/live/liveSlice';
 import type { Table } from '../../../../store/live/tables';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import { useCramped } from '../list/useCramped';
 import DismissButton from './DismissButton';
+import { useMoveToToday } from './useLeftActive';
 
 interface ConcernRowProps {
   concern: Concern;
@@ -93,24 +89,14 @@ export default function ConcernRow({
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
   const cramped = useCramped();
-  const { today, offline, openSheet } = useTaskActions();
-  const { move } = useBoardChanges();
-  const dispatch = useAppDispatch();
+  const { offline, openSheet } = useTaskActions();
+  const moveToToday = useMoveToToday();
   const { onPick, onShowOnly } = useBoardHandlers();
   const members = useAppSelector(selectMembersById);
   const board = useAppSelector(selectBoard);
 
   const open = ({ id }: Task) =>
     navigation.navigate('TaskDetail', { taskId: id });
-
-  function moveToToday(task: Task) {
-    // Its day is not on the board, and a move is made on what the board holds.
-    dispatch(recordsReceived({ tasks: [task] }));
-    const to = { driverId: task.driverId, date: today };
-    return move([task], to, {
-      message: `Moved “${shortTitle(task)}” to today`,
-    });
-  }
 
   function remedyFor({ kind, task }: TaskConcern): UiAction {
     if (kind === 'left_active')

@@ -1,7 +1,15 @@
 // The tasks that are under way on a day other than today, which the poll of the shown day does not bring.
-import { taskApi } from '@vanward/shared';
+import { taskApi, type Task } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
+import {
+  shortTitle,
+  underWayQuestion,
+} from '../../../../components/tasks/taskWords';
+import { useConfirm, useToast } from '../../../../components/ui';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
+import { useAttempt } from '../../../../hooks/useAttempt';
+import { useToday } from '../../../../hooks/useNow';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { useAppSelector } from '../../../../store/hooks';
 
@@ -20,4 +28,21 @@ export function useLeftActive() {
       ({ id, version }) => (tasks[id]?.version ?? 0) <= version
     );
   }, shallowEqual);
+}
+
+/** The board may not hold such a task, so this edits it directly. */
+export function useMoveToToday() {
+  const date = useToday();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const attempt = useAttempt();
+  const [update] = useApiMutation(taskApi.update, taskApi.listLeftActive);
+  return async (task: Task) => {
+    if (!(await confirm(underWayQuestion([task])))) return;
+    const { id, version } = task;
+    await attempt(async () => {
+      await update({ params: { id }, body: { version, date } });
+      toast({ message: `Moved “${shortTitle(task)}” to today` });
+    });
+  };
 }
