@@ -283,6 +283,13 @@ test.each([
   ['unfit', 'Address=Ada Stone|Name=1 Mill Lane'],
   ['unfit', 'Address=1 Mill Lane|Service time=09:00'],
   ['unfit', 'Address=1 Mill Lane|time_window_start=39600'],
+  ['unfit', 'Address=1 Mill Lane|Date=39600'],
+  ['unfit', 'Address=1 Mill Lane|Time=10:31:22'],
+  ['byCells', 'GPS=52.5, -1|Pickup=9 Bank St|Dropoff=1 Mill Lane'],
+  [
+    'byCells',
+    'Address=1 Mill Lane|Invoice date=2031-03-01|Due date=2031-04-01',
+  ],
   ['billing', 'Billing address=9 Bank St|Billing city=Leeds'],
   ['seconds', 'Address=1 Mill Lane|time=300'],
   ['byCells', 'Address=1 Mill Lane|Round=2031-03-18'],

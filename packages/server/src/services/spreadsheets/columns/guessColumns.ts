@@ -84,7 +84,20 @@ function chooseField(columns: Column[], field: RuledField, sides: Sides) {
 
   const [best] = forStop;
   if (!best || !isFilled(best.column)) return;
-  if (isStranger(best)) best.column.doubt = { code: 'byCells' };
+  // Coordinates outweigh the address, so the only ones in a sheet of trips must be known to be the drop's.
+  const mayBePickups =
+    COORDINATES.includes(field) &&
+    hasPickups &&
+    !best.side &&
+    forPickup.length === 0;
+  // Beside an invoice's date, "Due date" is when it must be paid.
+  const mayBePayment =
+    field === 'date' &&
+    !best.side &&
+    best.column.words.has('wanted') &&
+    columns.some(({ words }) => words.has('invoice') && words.has('date'));
+  if (isStranger(best) || mayBePickups || mayBePayment)
+    best.column.doubt = { code: 'byCells' };
   else if (field === 'durationSec') best.column.doubt = { code: 'seconds' };
   else if (sideOf(best, field) !== stopSide)
     best.column.doubt ??= { code: 'guess' };

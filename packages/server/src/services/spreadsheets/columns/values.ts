@@ -28,7 +28,10 @@ export const hasLetters = (value: string) => /\p{L}/u.test(value);
 export const hasDigits = (value: string) => /\d/.test(value);
 const isNumber = (value: string) => /^-?\d+([.,]\d+)?$/.test(value);
 
-export const isDate = reads(value => readDay(value, SOME_DAY));
+/** As a spreadsheet's count of days, 39600 is in 2008, so it is more likely something else. */
+export const isDate = reads(
+  value => !/^(3\d|4[0-3])\d{3}$/.test(value) && readDay(value, SOME_DAY)
+);
 /** A bare number may be a spreadsheet's count of days, but nothing in it says so. */
 export const looksLikeDate = (value: string) =>
   !isNumber(value) && isDate(value);
@@ -37,8 +40,11 @@ export const looksLikeDate = (value: string) =>
 export const isTime = reads(
   value => !/^(\d{3}|\d{5})$/.test(value) && readTime(value, SOME_DAY)
 );
+/** A lone 10:31:22 is when something happened. */
 export const isWindow = reads(
-  value => !/^(\d{1,3}|\d{5})$/.test(value) && readSpan(value, SOME_DAY)
+  value =>
+    !/^(\d{1,3}|\d{5}|\d+:\d\d:(?!00)\d\d)$/.test(value) &&
+    readSpan(value, SOME_DAY)
 );
 export const looksLikeTime = (value: string) =>
   /\d(:\d\d|h| ?[ap]m| uhr)/i.test(value) && isWindow(value);

@@ -44,13 +44,13 @@ const SPELLINGS = {
   street: 'street road strasse str rue voie calle via straat',
   location: 'location where standort stelle lieu ubicacion lugar',
   line: 'line zeile ligne linea',
-  house: 'house building haus huis civico',
+  house: 'house building haus exterior huis civico',
   flat: `apartment apt flat suite ste floor zusatz wohnung etage complement batiment appartement
     piso puerta complemento interior`,
   unit: 'unit',
   city: 'city stadt ort wohnort ville ciudad citta stad cidade plaats woonplaats',
   town: 'town posttown gemeinde commune poblacion municipio comune',
-  suburb: 'suburb locality village localite localidad',
+  suburb: 'suburb locality village localite localidad colonia',
   state: 'state etat estado',
   province: 'province bundesland kanton provincia',
   county: 'county region departement',
@@ -70,7 +70,7 @@ const SPELLINGS = {
   window:
     'window tw slot range fenster creneau plage franja ventana tramo horaria fasciaoraria tijdvak',
   appointment: 'appointment appt when termin rdv rendezvous cita',
-  from: `from start begin open opens earliest after completeafter notbefore von ab beginn fruhestens
+  from: `from start ready begin open opens earliest after completeafter notbefore von ab beginn fruhestens
     de debut depart desde inicio dalle`,
   to: `to end until till close closes latest before completebefore by notafter deadline bis ende nach spatestens
     a fin limite hasta alle tot`,
