@@ -141,7 +141,7 @@ test("a visit that no one made is called missed, and its link lapses at the firm
   admin,
   ana,
 }) => {
-  const timezone = 'America/Los_Angeles';
+  const timezone = 'Pacific/Honolulu';
   await admin.patch('/organisation', { timezone }).expect(200);
   const date = addDays(firm.today(), 1);
   const open = await linkTo(
