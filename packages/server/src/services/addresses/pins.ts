@@ -7,7 +7,7 @@ import { rememberedPins } from '../../db/schema';
 
 type Pin = typeof rememberedPins.$inferSelect;
 
-export type PinnedMatch = Match & { pinKey?: string };
+type PinnedMatch = Match & { pinKey?: string };
 
 export interface Search {
   text: string;

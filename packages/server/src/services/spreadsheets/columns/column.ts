@@ -13,7 +13,7 @@ import {
 import { looksLikeAddress, mostly } from './values';
 
 /** Why a column's field is not certain. All but a `guess` are questions. */
-export type ColumnDoubt =
+type ColumnDoubt =
   | {
       code:
         'guess' | 'unfit' | 'billing' | 'seconds' | 'byCells' | 'newlyFilled';

@@ -24,7 +24,7 @@ import {
   type ValueTest,
 } from './values';
 
-export interface FieldRule {
+interface FieldRule {
   /**
    * Phrases in the words of `vocabulary.ts`, parted by commas, the surest first. Word order is free.
    * One that ends in "?" counts only where the cells bear it out, and one that starts with "=" only on its own.
@@ -53,7 +53,7 @@ const mayBeTime = (value: string) =>
   isTime(value) || (hasDigits(value) && !looksLikeAddress(value));
 
 /** Fields choose in this order, so a lone "Name" is the client's and a spare one the title. */
-export const FIELD_RULES = {
+const FIELD_RULES = {
   address: {
     headings: `address first, address first second, street first, line first, address, street, street name, street no?, street house no?,
       location?, delivery?, shipping?, recipient?, pickup?, sender?, billing?, to?, from?, stop?, site?`,
