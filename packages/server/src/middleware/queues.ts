@@ -11,9 +11,9 @@ import {
   type Endpoint,
 } from '@vanward/shared';
 import type { Request } from 'express';
-import type { Turns } from '../services/turns/turns';
+import type { QueueName } from '../services/turns/turns';
 
-export type Queue = keyof Turns | null;
+export type Queue = QueueName | null;
 
 const QUEUE_OF_CALL = new Map<Endpoint, Queue>([
   [changesApi.poll, null],

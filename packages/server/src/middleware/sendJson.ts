@@ -1,7 +1,8 @@
 // Answers with JSON, compressed if it is large.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
+import { MEGABYTE } from '@vanward/shared';
 import type { Request, Response } from 'express';
 import { memoize } from '../memoize';
 import { inSlices } from '../slices';
@@ -39,8 +40,13 @@ async function toJson(answer: object) {
 
 async function encode(answer: object) {
   const plain = await toJson(answer);
+  // A large answer must not hold a helper thread for long.
+  const level = plain.length > MEGABYTE ? constants.Z_BEST_SPEED : undefined;
   let compressed: Promise<Buffer> | undefined;
-  return { plain, compressed: () => (compressed ??= compress(plain)) };
+  return {
+    plain,
+    compressed: () => (compressed ??= compress(plain, { level })),
+  };
 }
 
 const encodeOnce = memoize(encode);

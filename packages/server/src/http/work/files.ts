@@ -2,7 +2,7 @@
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { fileApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { hangUpSignal, serve } from '../../middleware/serve';
 import { attachDocument, detachDocument } from '../../services/files/documents';
 import { locateFile } from '../../services/files/download';
 import { addProof, removePhoto } from '../../services/files/proofs';
@@ -14,8 +14,15 @@ export const fileRoutes = [
   serve(fileApi.detach, ({ context, actor, params }) =>
     detachDocument(context, actor, params.id)
   ),
-  serve(fileApi.addProof, ({ context, actor, params, body, file }) =>
-    addProof(context, actor, params.id, body, file.bytes)
+  serve(fileApi.addProof, ({ context, actor, params, body, file, response }) =>
+    addProof(
+      context,
+      actor,
+      params.id,
+      body,
+      file.bytes,
+      hangUpSignal(response)
+    )
   ),
   serve(fileApi.removePhoto, ({ context, actor, params }) =>
     removePhoto(context, actor, params.id, params.photoId)

@@ -69,6 +69,7 @@ interface BatchOptions {
   /** The share done, from 0 to 1. */
   onProgress?: (share: number) => void;
   signal?: AbortSignal;
+  giveWay?: () => Promise<void>;
 }
 
 /** A verdict for each whole address, in their order. */
@@ -76,7 +77,7 @@ export async function geocodeAll(
   db: Queryable,
   orgId: string,
   addresses: string[],
-  { onProgress, signal }: BatchOptions = {}
+  { onProgress, signal, giveWay }: BatchOptions = {}
 ): Promise<GeocodeVerdict[]> {
   const near = await centreOfWork(db, orgId);
   const waiting = [...new Set(addresses)];
@@ -101,6 +102,7 @@ export async function geocodeAll(
         verdicts.set(text, verdictOn(found[index]!))
       );
       onProgress?.(verdicts.size / total);
+      await giveWay?.();
     }
   }
   await Promise.all(Array.from({ length: LANES }, workThrough));

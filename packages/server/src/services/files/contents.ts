@@ -15,6 +15,11 @@ const MAX_MEGAPIXELS = 25;
 const MAX_IMAGE_SIDE = 4096;
 const MAX_NAME_LENGTH = 200;
 
+const READING = {
+  failOn: 'truncated',
+  limitInputPixels: MAX_MEGAPIXELS * 1e6,
+} as const;
+
 // No picture is read twice, so a cache would only hold memory.
 sharp.cache(false);
 
@@ -56,6 +61,16 @@ export async function readDocument({
   return { bytes, mime, fileName: safeName(name, ext) };
 }
 
+/** From the header alone. It is 0 for whatever `readProofImage` will refuse at once. */
+export async function countPixels(bytes: Buffer) {
+  try {
+    const { width, height } = await sharp(bytes, READING).metadata();
+    return width * height;
+  } catch {
+    return 0;
+  }
+}
+
 /** Writing the image anew turns it upright and drops its EXIF, with the place where it was taken. */
 export async function readProofImage(
   kind: Proof['kind'],
@@ -73,10 +88,7 @@ export async function readProofImage(
           IMAGE_TYPES,
           'Send the photo as a JPEG, PNG or WebP image'
         );
-  const bytes = await sharp(given, {
-    failOn: 'truncated',
-    limitInputPixels: MAX_MEGAPIXELS * 1e6,
-  })
+  const bytes = await sharp(given, READING)
     .autoOrient()
     .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, {
       fit: 'inside',

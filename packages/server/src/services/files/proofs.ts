@@ -15,7 +15,8 @@ import type { Actor } from '../actor';
 import { ApiError, conflict, invalidField, notFound } from '../errors';
 import { loadTask, touchTask } from '../rows/taskRows';
 import { recordFile } from '../tasks/changeRecord';
-import { readProofImage } from './contents';
+import { LARGE } from '../turns/turns';
+import { countPixels, readProofImage } from './contents';
 import { showProof } from '../rows/fileRows';
 import { storeUpload } from './upload';
 
@@ -102,7 +103,8 @@ export async function addProof(
   actor: Actor,
   taskId: string,
   fields: ProofFields,
-  bytes: Buffer
+  bytes: Buffer,
+  signal?: AbortSignal
 ) {
   const { id, kind, actionId = null } = fields;
   await checkEverHeld(context.db, actor, taskId);
@@ -111,9 +113,14 @@ export async function addProof(
       'actionId',
       'A signature needs the id of its Complete action'
     );
+  const contents = await context.turns.ifLarge(
+    (await countPixels(bytes)) > LARGE.pixels,
+    { orgId: actor.orgId, signal },
+    () => readProofImage(kind, bytes)
+  );
   const row = await storeUpload(context, actor, {
     taskId,
-    contents: await readProofImage(kind, bytes),
+    contents,
     admit: db => admitProof(db, actor, taskId, fields),
     async insert(change, columns) {
       const task = await touchTask(change, taskId);

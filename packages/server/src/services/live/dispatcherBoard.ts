@@ -85,6 +85,7 @@ const FROM_THE_START = -1;
 interface View extends Days {
   orgId: string;
   since: number;
+  giveWay(): Promise<void>;
 }
 
 /** Parts the tasks into those of the view's days, and those that have left them. */
@@ -110,9 +111,11 @@ async function splitTasks(
   return { tasks: shown, removedTaskIds };
 }
 
-async function* loadInSlices(db: Queryable, orgId: string, ids: string[]) {
-  for (const slice of inSlices(ids, TASKS_AT_ONCE))
-    yield [...(await loadTasks(db, orgId, slice)).values()];
+async function* loadInSlices(db: Queryable, view: View, ids: string[]) {
+  for (const slice of inSlices(ids, TASKS_AT_ONCE)) {
+    await view.giveWay();
+    yield [...(await loadTasks(db, view.orgId, slice)).values()];
+  }
 }
 
 async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
@@ -142,7 +145,7 @@ async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
       `These days have more than ${formatCount(MAX_POLL_TASKS)} tasks. Choose fewer days.`
     );
   }
-  const slices = ids ? loadInSlices(db, orgId, ids) : [taskRows];
+  const slices = ids ? loadInSlices(db, view, ids) : [taskRows];
   const changeSet = {
     ...NO_CHANGES,
     full,
@@ -162,8 +165,16 @@ async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
 }
 
 export const readBoard = (
-  { db }: ServerContext,
+  { db, turns }: ServerContext,
   { orgId }: Actor,
   days: Days,
   since = FROM_THE_START
-) => inSnapshot(db, snapshot => readView(snapshot, { orgId, ...days, since }));
+) =>
+  inSnapshot(db, snapshot =>
+    readView(snapshot, {
+      orgId,
+      ...days,
+      since,
+      giveWay: () => turns.giveWay(orgId),
+    })
+  );

@@ -17,6 +17,7 @@ import { loadDriverDays } from '../planning/driverDays';
 import { selectMembers } from '../rows/memberRows';
 import type { RouteRow } from '../rows/routeRows';
 import { readOrganisation } from '../rows/organisationRows';
+import { LARGE } from '../turns/turns';
 import { printPdf } from './printPdf';
 import { joined, runSheetRows } from './runSheetRows';
 
@@ -38,7 +39,7 @@ function summarise(
 }
 
 export async function printRunSheets(
-  { db, log, clock }: ServerContext,
+  { db, log, clock, turns }: ServerContext,
   { orgId }: Actor,
   { date, driverId }: ParsedInput<typeof exportApi.runSheets>['query'],
   signal: AbortSignal
@@ -85,5 +86,7 @@ export async function printRunSheets(
       'not_found',
       'There is no route to print for this date'
     );
-  return printPdf({ log, signal }, 'runSheets', sheets);
+  return turns.ifLarge(stopCount > LARGE.stops, { orgId, signal }, () =>
+    printPdf({ log, signal }, 'runSheets', sheets)
+  );
 }

@@ -1,4 +1,5 @@
 // A queue in which firms take turns, so that a firm with a backlog delays only itself.
+import { LRUCache } from 'lru-cache';
 import { ApiError } from '../errors';
 
 export interface Shares {
@@ -11,7 +12,7 @@ export interface Shares {
   refusal: string;
 }
 
-interface Turn {
+export interface Turn {
   orgId: string;
   /** Aborting leaves the queue. Work that has begun must watch the signal itself. */
   signal?: AbortSignal;
@@ -19,6 +20,8 @@ interface Turn {
 
 interface Firm {
   orgId: string;
+  /** Since when it has had a job here without a pause. */
+  busySince: number;
   running: number;
   waiting: Set<() => void>;
 }
@@ -29,6 +32,10 @@ export class FairQueue {
   private readonly firms = new Map<string, Firm>();
   /** Firms that could start a job, in the order in which they will. */
   private readonly ready = new Set<Firm>();
+  private readonly latestFirms = new LRUCache<string, true>({
+    max: 2,
+    ttl: 1000,
+  });
   private running = 0;
 
   constructor(private readonly shares: Shares) {}
@@ -37,6 +44,7 @@ export class FairQueue {
     signal?.throwIfAborted();
     const firm = this.firms.get(orgId) ?? {
       orgId,
+      busySince: performance.now(),
       running: 0,
       waiting: new Set(),
     };
@@ -45,6 +53,7 @@ export class FairQueue {
         retryAfterS: RETRY_AFTER_S,
       });
     this.firms.set(orgId, firm);
+    this.latestFirms.set(orgId, true);
     await this.waitForTurn(firm, signal);
     try {
       return await work();
@@ -54,6 +63,15 @@ export class FairQueue {
       this.place(firm);
       this.startJobs();
     }
+  }
+
+  backlogOf(orgId: string): Pick<Firm, 'busySince'> | undefined {
+    return this.firms.get(orgId);
+  }
+
+  /** Whether another firm has joined it within the last second. */
+  isUsedBesides(orgId: string) {
+    return [...this.latestFirms.keys()].some(id => id !== orgId);
   }
 
   private waitForTurn(firm: Firm, signal?: AbortSignal) {

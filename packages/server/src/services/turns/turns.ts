@@ -1,9 +1,13 @@
 // Each kind of heavy work, and a firm's share of it in one server process.
-import { FairQueue } from './FairQueue';
+import { FairQueue, type Turn } from './FairQueue';
+import { giveWay } from './giveWay';
 
 /** Each job of these kinds keeps a core busy, and holds much memory. */
 export const HEAVY_JOBS_AT_ONCE = 2;
 const heavy = { atOnce: HEAVY_JOBS_AT_ONCE, atOnceForFirm: 1 };
+
+/** Above these sizes, a job is large. */
+export const LARGE = { stops: 250, sheetBytes: 100_000, pixels: 5e6 };
 
 /** The database pool bounds these in all. The share keeps one firm from holding all of it. */
 const pooled = {
@@ -14,7 +18,13 @@ const pooled = {
     'Your organisation is asking for too much at once. Try again in a moment.',
 };
 
-export const openTurns = () => ({
+const openQueues = () => ({
+  /** A large plan, PDF, import or picture takes this turn after its own, so a firm runs one of them at a time. */
+  large: new FairQueue({
+    ...heavy,
+    waitingForFirm: 10,
+    refusal: pooled.refusal,
+  }),
   plans: new FairQueue({
     ...heavy,
     waitingForFirm: 5,
@@ -80,4 +90,19 @@ export const openTurns = () => ({
       'Your organisation has too many changes waiting to be saved. Try again in a moment.',
   }),
 });
+export type QueueName = keyof ReturnType<typeof openQueues>;
+
+export function openTurns() {
+  const queues = openQueues();
+  return {
+    ...queues,
+    ifLarge: <Result>(
+      isLarge: boolean,
+      turn: Turn,
+      work: () => Promise<Result>
+    ) => (isLarge ? queues.large.run(turn, work) : work()),
+    /** Call it between the slices of long work on the event loop. */
+    giveWay: (orgId: string) => giveWay(Object.values(queues), orgId),
+  };
+}
 export type Turns = ReturnType<typeof openTurns>;

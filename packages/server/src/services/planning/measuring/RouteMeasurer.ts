@@ -139,8 +139,9 @@ export class RouteMeasurer {
 
   private async measure(claimed: ClaimedRoute) {
     if (this.closed) return;
-    const { db, roads } = this.context;
+    const { db, roads, turns } = this.context;
     const { orgId, driverId, date } = claimed;
+    await turns.giveWay(orgId);
     const driver = await selectMembers(db, eq(members.id, driverId));
     const day = onlyRow(await loadDriverDays(db, orgId, driver, date));
     if (day.route?.seq !== claimed.seq) return;

@@ -15,6 +15,7 @@ import type { PlanRecord } from '../../../db/schema';
 import { inSnapshot } from '../../../db/snapshot';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
+import { LARGE } from '../../turns/turns';
 import { taskFingerprint, driverFingerprint } from '../fingerprints';
 import { assessDay, type Assessment } from '../measuring/measureDay';
 import { momentOf, waitingTasksOf, type DriverDay } from '../driverDays';
@@ -104,12 +105,20 @@ function recordOf(
 }
 
 async function makeProposal(job: PlanJob, orgId: string): Promise<Proposal> {
-  const { context, request } = job;
+  const { context, request, signal } = job;
   const { id = randomUUID(), date } = request;
   const workload = await inSnapshot(context.db, db =>
     loadWorkload(db, orgId, request)
   );
-  const { days, unplanned } = await solveFleet(job, workload);
+  const stopCount = workload.days.reduce(
+    (count, day) => count + day.waiting.length,
+    workload.unassigned.length
+  );
+  const { days, unplanned } = await context.turns.ifLarge(
+    stopCount > LARGE.stops,
+    { orgId, signal },
+    () => solveFleet(job, workload)
+  );
   const routes = await drawRoutes(job, workload.days, days);
   const record = recordOf(workload.days, days, routes);
   await storePlan(context, { orgId, id, date, record });

@@ -132,7 +132,7 @@ async function lookUp(
       context.db,
       orgId,
       asked.map(({ text }) => text),
-      isFirst ? watch : { signal: watch?.signal }
+      isFirst ? watch : { ...watch, onProgress: undefined }
     );
     asked.forEach(({ row }, index) => {
       const { quality, result, alternatives } = verdicts[index]!;

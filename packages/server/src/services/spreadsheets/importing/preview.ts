@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
+import { LARGE } from '../../turns/turns';
 import { NOTICES } from '../notices';
 import { readOnThread } from '../reading/readOnThread';
 import { loadDrivers } from './drivers';
@@ -21,7 +22,7 @@ import { showRow } from './showRow';
 /** Roughly how much of the wait is over once the file has been read. */
 const READING_SHARE = 0.2;
 
-export const previewImport = (
+const makePreview = (
   context: ServerContext,
   actor: Actor,
   source: Uint8Array | string,
@@ -81,6 +82,7 @@ export const previewImport = (
       for (const row of wanted) keepUnchangedParts(row, timezone);
       await placePins(context, orgId, wanted, {
         signal,
+        giveWay: () => context.turns.giveWay(orgId),
         onProgress: share =>
           report(
             'Finding addresses',
@@ -107,4 +109,17 @@ export const previewImport = (
           .size,
       };
     }
+  );
+
+export const previewImport: typeof makePreview = (
+  context,
+  actor,
+  source,
+  choices,
+  signal
+) =>
+  context.turns.ifLarge(
+    source.length > LARGE.sheetBytes,
+    { orgId: actor.orgId, signal },
+    () => makePreview(context, actor, source, choices, signal)
   );

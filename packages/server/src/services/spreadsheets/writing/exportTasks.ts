@@ -20,7 +20,7 @@ import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { loadVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv, type CsvColumns } from './csv';
 import { figureColumns } from './exportAnalytics';
-import { inPages } from './inPages';
+import { inPages, MAX_EXPORT_ROWS } from './inPages';
 
 type Range = ParsedInput<typeof importApi.exportTasks>['query'];
 type Team = Map<string | null, { name: string; email: string }>;
@@ -119,7 +119,8 @@ export async function exportTasks(
       tasks.windowStart,
       tasks.reference,
       tasks.title
-    );
+    )
+    .limit(MAX_EXPORT_ROWS + 1);
   return writeCsv(
     columnsFor(
       timezone,

@@ -16,7 +16,7 @@ import { readOrganisation } from '../../rows/organisationRows';
 import { findVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv } from './csv';
 import { figureColumns } from './exportAnalytics';
-import { inPages } from './inPages';
+import { inPages, MAX_EXPORT_ROWS } from './inPages';
 
 export async function exportVisits(
   { db }: ServerContext,
@@ -29,7 +29,8 @@ export async function exportVisits(
     .select({ taskId: visits.taskId, number: visits.number })
     .from(visits)
     .where(matchesFilter(visits, orgId, filter))
-    .orderBy(visits.date, visits.driverId, visits.endedAt);
+    .orderBy(visits.date, visits.driverId, visits.endedAt)
+    .limit(MAX_EXPORT_ROWS + 1);
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
 

@@ -1,5 +1,10 @@
 // Reads a long export's rows a page at a time.
 import { Readable } from 'node:stream';
+import { formatCount } from '@vanward/shared';
+import { inSlices } from '../../../slices';
+import { invalidField } from '../../errors';
+
+export const MAX_EXPORT_ROWS = 500_000;
 
 /** Small enough that writing one holds up no other request. */
 const PAGE_SIZE = 250;
@@ -9,9 +14,11 @@ export function inPages<Key, Row>(
   keys: Key[],
   load: (page: Key[]) => Promise<Row[]>
 ): AsyncIterable<Row[]> {
-  const pages = Array.from(
-    { length: Math.ceil(keys.length / PAGE_SIZE) },
-    (_, page) => keys.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)
-  );
+  if (keys.length > MAX_EXPORT_ROWS)
+    throw invalidField(
+      'to',
+      `An export can hold ${formatCount(MAX_EXPORT_ROWS)} rows. Choose fewer days.`
+    );
+  const pages = inSlices(keys, PAGE_SIZE);
   return Readable.from(pages).map(load, { concurrency: 2 });
 }

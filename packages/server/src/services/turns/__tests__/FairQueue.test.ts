@@ -1,6 +1,7 @@
 import { setImmediate as settle } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { FairQueue, type Shares } from '../FairQueue';
+import { giveWay } from '../giveWay';
 
 /** Jobs are named by their firm's letter and a number, and run until they are finished by name. */
 function openQueue(shares: Partial<Shares>) {
@@ -80,4 +81,18 @@ test('a job that fails frees its place', async () => {
   const next = queue.run(turn, () => Promise.resolve('Done'));
   await expect(failing).rejects.toThrow('Broken');
   expect(await next).toBe('Done');
+});
+
+test('only a firm that has long been busy gives way, and only while another is at work', async () => {
+  const { queue, add } = openQueue({});
+  const pauses = (orgId: string) =>
+    Promise.race([giveWay([queue], orgId).then(() => false), settle(true)]);
+  void add('a1');
+  const clock = vi
+    .spyOn(performance, 'now')
+    .mockReturnValue(performance.now() + 5000);
+  onTestFinished(() => clock.mockRestore());
+  expect(await pauses('a')).toBe(false);
+  void add('b1');
+  expect([await pauses('b'), await pauses('a')]).toEqual([false, true]);
 });
