@@ -116,6 +116,7 @@ function faultsOf(commit, write: Confirmed, commitsByWrite) {
       part,
       ...change,
       known,
+      original: original?.before,
     });
     const backwards = { before: change.after, after: change.before };
     return [

@@ -1,12 +1,13 @@
 // The server's data as last heard, by id. What has not changed keeps its identity.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type {
-  Member,
-  Position,
-  Proof,
-  Route,
-  Task,
-  TaskDocument,
+import {
+  routeKey,
+  type Member,
+  type Position,
+  type Proof,
+  type Route,
+  type Task,
+  type TaskDocument,
 } from '@vanward/shared';
 import { changesReceived, sessionEnded, type DateRange } from '../events';
 import { snapshot } from '../snapshot';
@@ -54,6 +55,13 @@ const byId = ({ id }: { id: string }) => id;
 const versionsAhead = (row: Versioned, held: Table<Versioned>) =>
   row.version - (held[row.id]?.version ?? -1);
 
+function countByRoute(tasks: Table<Task>) {
+  const counts: Table<number> = {};
+  for (const key of Object.values(tasks).map(routeKey))
+    counts[key] = (counts[key] ?? 0) + 1;
+  return counts;
+}
+
 export const liveSlice = createSlice({
   name: 'live',
   initialState,
@@ -69,8 +77,8 @@ export const liveSlice = createSlice({
     /**
      * Shows the answer to a write without waiting for the poll. A task that is
      * not held is left to the poll, which may already have moved it to other
-     * dates. So is a route with such a task: a route's version is held only
-     * with all of its stops.
+     * dates. So is a route that disagrees with the held tasks, since its
+     * version would vouch for stops that the screen shows otherwise.
      */
     recordsReceived(
       state,
@@ -86,18 +94,23 @@ export const liveSlice = createSlice({
         ),
         byId
       );
-      const isWhole = ({ driverId, date, taskIds }: Route) =>
-        covers(held.range, { from: date, to: date }) &&
-        taskIds.every(
-          id => merged[id]?.driverId === driverId && merged[id].date === date
+      const stopCounts = countByRoute(merged);
+      const agrees = (route: Route) => {
+        const { date, taskIds } = route;
+        const key = routeKey(route);
+        return (
+          covers(held.range, { from: date, to: date }) &&
+          taskIds.length === (stopCounts[key] ?? 0) &&
+          taskIds.every(id => merged[id] && routeKey(merged[id]) === key)
         );
+      };
       return {
         ...held,
         tasks: merged,
         routes: mergeRows(
           held.routes,
           routes.filter(
-            row => versionsAhead(row, held.routes) > 0 && isWhole(row)
+            row => versionsAhead(row, held.routes) > 0 && agrees(row)
           ),
           byId
         ),

@@ -51,3 +51,22 @@ test('a late answer does not bring back a task that has since moved to other dat
   const late = recordsReceived({ tasks: [task('b', 6)] });
   expect(after(answer({ removedTaskIds: ['b'] }), late).b).toBeUndefined();
 });
+
+test.each([
+  [['b', 'a'], 2],
+  [['a'], undefined],
+  [['a', 'b', 'c'], undefined],
+])(
+  'an answered route of %j is taken only if the held tasks agree',
+  (taskIds, version) => {
+    const day = { driverId: 'van', date: '2027-03-27' };
+    const { routes } = [
+      answer({
+        range: { from: day.date, to: day.date },
+        tasks: ['a', 'b'].map(id => ({ ...task(id, 9), ...day })),
+      }),
+      recordsReceived({ routes: [{ id: 'r', version: 2, taskIds, ...day }] }),
+    ].reduce(liveSlice.reducer, held);
+    expect(routes.r?.version).toBe(version);
+  }
+);

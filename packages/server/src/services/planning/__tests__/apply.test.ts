@@ -119,6 +119,20 @@ test('changes that do not matter stop neither applying nor undoing', async ({
   expect(waitingIn(await day.lists())).toEqual(waitingIn(before));
 });
 
+test('undoing leaves in front a stop that its driver has put back', async ({
+  day,
+}) => {
+  const [van] = day.drivers;
+  const [first] = await day.scatter(1, { driverId: van.id });
+  await day.work(van, first, 'start');
+  const { apply, undo } = await planAfresh(day);
+  const before = await day.lists();
+  await apply().expect(200);
+  await day.work(van, first, 'put_back');
+  await undo().expect(200);
+  expect(await day.lists()).toEqual(before);
+});
+
 test('undoing never takes a started task from its driver', async ({ day }) => {
   const { planned, apply, undo } = await planAfresh(day);
   await apply().expect(200);

@@ -115,7 +115,10 @@ function movesOf({ transfers }: Rearrangement): Move[] {
   return [...moves.values()];
 }
 
-/** Stops that neither layout knows are left out, and so are placed as by a move. */
+/**
+ * A stop that neither layout knows stays in front if it is there, as one that
+ * its driver has put back is. Any other is left out, and so is placed as by a move.
+ */
 function ordersOf(
   { date, to, days, transfers }: Rearrangement,
   breaks: Record<string, number>
@@ -125,7 +128,11 @@ function ordersOf(
     if (isMovable(task)) stops.set(task.id, showTask(task));
   return days.map(day => {
     const driverId = day.driver.id;
-    const waiting = to[driverId]!.flatMap(entry => stops.get(entry) ?? []);
+    const firstKnown = day.waiting.findIndex(stop => stops.has(entryOf(stop)));
+    const waiting = [
+      ...(firstKnown < 0 ? day.waiting : day.waiting.slice(0, firstKnown)),
+      ...to[driverId]!.flatMap(entry => stops.get(entry) ?? []),
+    ];
     const steps: RouteStep[] = stopsOf({ ...day, waiting }).map(stepOf);
     const breakIndex = breaks[driverId];
     if (breakIndex !== undefined)
