@@ -15,6 +15,7 @@ import {
 import { eachPhone } from './support/eachPhone';
 import { createHardware } from './support/memoryDevice';
 import { drawPicture } from '../support/pictures';
+import { poll } from '../support/work';
 
 const newPhone = eachPhone();
 
@@ -116,16 +117,25 @@ test('sampling pauses after two hours without work, and resumes in the backgroun
 });
 
 test('a phone that sleeps once sampling pauses tells the driver and dispatch first', async () => {
-  const { app, hardware, keeps, reported } = await startShift({
+  const { app, firm, driver, hardware, keeps, reported } = await startShift({
     withTask: false,
     runsWithoutWatch: false,
   });
+  await app.sendAll();
+  const { cursor } = await poll(firm.admin);
   app.dispatch(foregroundChanged(false));
   await keeps((2 * HOUR_MS) / 1000);
   expect(hardware.alerts).toMatchObject([
     { body: 'Location is paused. Open Vanward to check for new work.' },
   ]);
   await expect.poll(reported).toMatchObject({ locationState: 'paused' });
+  await expect
+    .poll(
+      async () =>
+        (await firm.admin.get('/changes').query({ cursor, hold: false })).body
+          .members
+    )
+    .toMatchObject([{ id: driver.id, locationPaused: true }]);
 });
 
 test('location that is switched off is told, but not a moment under a bridge', async () => {

@@ -38,20 +38,21 @@ export const keepEntries =
   };
 
 // Should one of these not reach the disk, the entry is sent again after a restart, which changes nothing.
-const inStoreThenOnDisk =
-  (
-    announce: typeof entriesKept | typeof entriesRemoved,
-    operation: 'write' | 'remove'
-  ) =>
+export const updateEntries =
+  (owner: string, entries: OutboxEntry[]): AppThunk =>
+  async (dispatch, _, { device }) => {
+    dispatch(entriesKept({ owner, entries }));
+    await Promise.allSettled(entries.map(outboxDisk(device, owner).write));
+  };
+
+/** The disk goes first, or a read meanwhile would take them for another tab's and bring them back. */
+export const removeEntries =
   (owner: string, entries: OutboxEntry[]): AppThunk =>
   async (dispatch, _, { device }) => {
     if (entries.length === 0) return;
-    dispatch(announce({ owner, entries }));
-    await Promise.allSettled(entries.map(outboxDisk(device, owner)[operation]));
+    await Promise.allSettled(entries.map(outboxDisk(device, owner).remove));
+    dispatch(entriesRemoved({ owner, entries }));
   };
-
-export const updateEntries = inStoreThenOnDisk(entriesKept, 'write');
-export const removeEntries = inStoreThenOnDisk(entriesRemoved, 'remove');
 
 /** Adds what an earlier run or another tab has left on disk. Rejects if the disk cannot be read. */
 export const restoreEntries =

@@ -143,10 +143,14 @@ export function createSenders({
     await note({ ...removal, sent: true });
   }
 
-  const isRemoved = ({ id }: ProofEntry) =>
-    selectWork(getState()).some(
-      entry => entry.kind === 'photo-removal' && entry.photoId === id
+  /** A photo can be removed while those before it upload. */
+  function isRemoved({ id }: ProofEntry) {
+    const work = selectWork(getState());
+    return (
+      !work.some(entry => entry.id === id) ||
+      work.some(entry => entry.kind === 'photo-removal' && entry.photoId === id)
     );
+  }
 
   async function sendPictures(entries: (ProofEntry | PhotoRemovalEntry)[]) {
     let sentAny = false;

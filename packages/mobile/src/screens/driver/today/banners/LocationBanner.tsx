@@ -28,7 +28,7 @@ export default function LocationBanner() {
         icon={MapPinOff}
         tone="info"
         message="Share your location from this device?"
-        detail="Your shift began on another"
+        detail="Your shift began on another device"
         onPress={() => changeShift(true)}
       />
     );
