@@ -17,7 +17,7 @@ beforeAll(async () => {
   server = await startTestServer();
   usualScene = await setScene(server);
   usualOutsiders = await makeFirm(server);
-  // Routes, the counter and mails move by themselves, as the server measures and sends.
+  // Routes, the counters and mails move by themselves, as the server measures and sends.
   const { rows } = await server.context.db.$client.query(
     `select table_name from information_schema.columns
      where column_name = 'org_id' and table_name not in ('routes', 'change_counters', 'mails')`
@@ -25,7 +25,7 @@ beforeAll(async () => {
   recordsQuery = rows
     .map(
       ({ table_name: table }) =>
-        `select '${table}' as name, sum(hashtext(t::text)) from ${table} t where org_id = $1`
+        `select '${table}' as name, sum(hashtext((to_jsonb(t) - 'list_seq')::text)) from ${table} t where org_id = $1`
     )
     .join(' union all ');
 });
