@@ -113,6 +113,9 @@ export const tasks = pgTable(
       .where(
         sql`${table.state} in ('unassigned', 'assigned') or ${isUnderWay(table.state)}`
       ),
+    index('tasks_cancelled')
+      .on(table.orgId, table.date)
+      .where(sql`${table.state} = 'cancelled'`),
     index('tasks_by_driver')
       .on(table.driverId, table.date)
       .where(sql`${table.driverId} is not null`),

@@ -6,7 +6,7 @@ import {
   type TaskFigures,
   type TaskPageQuery,
 } from '@vanward/shared';
-import { and, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { members, tasks, visits } from '../../db/schema';
@@ -19,11 +19,14 @@ import { matchesFilter } from './filter';
 
 type Listed = typeof tasks | typeof visits;
 
-/** A task in any other state is listed by its visit. */
+/** A task in any other state is listed by its visit. Each side of the `or` has its own index. */
 const isListedTask = (orgId: string, query: TaskPageQuery) =>
   and(
     matchesFilter(tasks, orgId, query),
-    inArray(tasks.state, ['unassigned', 'assigned', 'cancelled'])
+    or(
+      inArray(tasks.state, ['unassigned', 'assigned']),
+      eq(tasks.state, 'cancelled')
+    )
   );
 
 /** Each row's driver's place by name, found by binary search. A join would keep the sort to one core. */

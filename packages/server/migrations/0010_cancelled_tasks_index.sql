@@ -1,0 +1,1 @@
+CREATE INDEX "tasks_cancelled" ON "tasks" USING btree ("org_id","date") WHERE "tasks"."state" = 'cancelled';
