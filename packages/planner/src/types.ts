@@ -47,6 +47,8 @@ export interface Stop {
   required?: boolean;
   /** The vehicle that already has its delivery, and must serve it. */
   aboard?: number;
+  /** With `aboard`: it is served before that vehicle's first reload. */
+  thisTrip?: boolean;
 }
 
 /** Taken between two services, on the road if need be. */
@@ -65,6 +67,8 @@ export interface Reload {
 export interface UnderWay {
   /** When it left. */
   since: number;
+  /** Goods released after this are not on its present trip. The start of its hours, unless given. */
+  loadedAt?: number;
   /** The deliveries of its present trip, made or not. Unless it reloads, new ones may join while all fit. */
   loaded?: Load;
   /** Pickups that it has made, which stay until the next reload or the end. */

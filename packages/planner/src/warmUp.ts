@@ -4,7 +4,7 @@ import { below, seededRandom } from './search/random';
 import type { Problem, Stop, Vehicle } from './types';
 
 const STOPS = 40;
-const ITERATIONS = 2000;
+const ITERATIONS = 1200;
 
 function plainProblem(vans: number): Problem {
   const random = seededRandom(1);

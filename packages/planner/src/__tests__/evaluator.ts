@@ -154,7 +154,12 @@ function isOnTime(problem: Problem, index: number, route: Route) {
     punctualEnds(problem, index, route, leave).some(end =>
       within(end - (underWay?.since ?? leave), maxDuration)
     );
-  if (underWay) return earliest === hours.from && isShortEnough(earliest);
+  if (underWay)
+    return (
+      releaseAt(problem, route, 0) <=
+        Math.min(underWay.loadedAt ?? Infinity, hours.from) &&
+      isShortEnough(earliest)
+    );
   const leaves = [earliest];
   if (isBreakDue(vehicle)) leaves.push(endOfEarliestBreak(vehicle));
   if (maxDuration) leaves.push(...lateLeaves(problem, index, route));
@@ -238,6 +243,11 @@ export function isValid(problem: Problem, index: number, route: Route) {
     (!route.includes(RELOAD) || !!problem.vehicles[index].reload) &&
     stopsOf(route).every(stop => mayServe(problem, index, stop)) &&
     keepsPairs(problem, route) &&
+    route.every(
+      (step, position) =>
+        !problem.stops[step]?.thisTrip ||
+        route.lastIndexOf(RELOAD, position) < 0
+    ) &&
     fitsLoad(problem, index, route) &&
     isOnTime(problem, index, route)
   );

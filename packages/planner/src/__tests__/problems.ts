@@ -94,6 +94,7 @@ const vehicle = fc.record({
   underWay: seldom(
     fc.record({
       since: whole(-200, 0),
+      loadedAt: maybe(whole(0, 100)),
       loaded: load(0, 15),
       collected: load(0, 5),
     })
@@ -132,7 +133,10 @@ function linked(stops, vehicles) {
     Object.assign(stop, unloaded, { pickup: stop.drop, drop: index + 1 });
     Object.assign(next, unloaded);
   });
-  return stops;
+  return stops.map((stop, index) => ({
+    ...stop,
+    thisTrip: stop.aboard !== undefined && index % 2 === 1,
+  }));
 }
 
 /** Each problem has some of the `rules`, so that every mixture comes up. */

@@ -14,6 +14,10 @@ const BATCH = 16;
 const FAULTY_SHARE = 0.3;
 const FAULTY_SHARE_WITH_POOL = 0.5;
 
+/** Where skills bar vans from stops, cheap faults early on let whole districts change vans. */
+const FAULTY_SHARE_WHILE_HOT = 0.95;
+const HOT_UNTIL = 0.5;
+
 /** The routes of a hotter search are too poor to pool. */
 const POOLED_FROM = 0.15;
 
@@ -59,6 +63,14 @@ function consultWatcher(run: Run) {
   });
 }
 
+function faultyShareWanted({ search, pool, best }: Run, cooled: number) {
+  if (!pool) return FAULTY_SHARE;
+  const isHot = cooled < Math.min(search.model.barredShare, HOT_UNTIL);
+  return isHot && best.unplanned === 0
+    ? FAULTY_SHARE_WHILE_HOT
+    : FAULTY_SHARE_WITH_POOL;
+}
+
 export function runBatch(run: Run, cooled: number) {
   const { search, pool } = run;
   const scale = scaleOf(search.solution);
@@ -66,7 +78,7 @@ export function runBatch(run: Run, cooled: number) {
   reprice(search);
   surveyLegs(search);
 
-  const wanted = pool ? FAULTY_SHARE_WITH_POOL : FAULTY_SHARE;
+  const wanted = faultyShareWanted(run, cooled);
   const surfeit = { late: -wanted, overloaded: -wanted };
   for (let i = 0; i < BATCH; i++) {
     const hasMoved = step(search, temperature);

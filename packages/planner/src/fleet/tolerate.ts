@@ -1,10 +1,15 @@
 // Moves the limits that given routes already break to where they stand, so that no added stop makes them worse.
 import { breakOf, RELOAD } from '../model/problem';
 import { applyChanges, limitsPassed, loadedWith } from '../remedies/changes';
-import { keepsLimits, scheduleRoute, type Schedule } from '../route/schedule';
+import {
+  keepsLimits,
+  misloadOf,
+  scheduleRoute,
+  type Schedule,
+} from '../route/schedule';
 import type { Problem, Route } from '../types';
 
-/** Goods that a van on its way is to deliver before any reload are taken to be aboard. */
+/** The present trip is taken to be as the route has it, with its goods aboard. */
 function putAboard(
   problem: Problem,
   vehicle: number,
@@ -18,12 +23,14 @@ function putAboard(
   const loaded = loadedWith(van, firstTripLoad);
   return {
     ...problem,
-    stops: problem.stops.map((stop, index) =>
-      trip.includes(index) ? { ...stop, aboard: vehicle } : stop
-    ),
+    stops: problem.stops.map((stop, index) => {
+      if (trip.includes(index))
+        return { ...stop, aboard: vehicle, thisTrip: true };
+      return route.includes(index) ? { ...stop, thisTrip: false } : stop;
+    }),
     vehicles: problem.vehicles.with(vehicle, {
       ...van,
-      underWay: { ...van.underWay!, loaded },
+      underWay: van.underWay && { ...van.underWay, loaded },
     }),
   };
 }
@@ -37,7 +44,7 @@ function tolerateRoute(
   if (keepsLimits(schedule)) return problem;
 
   const loaded =
-    schedule.unloaded + schedule.unreleased > 0
+    misloadOf(schedule) > schedule.overload
       ? putAboard(problem, vehicle, route, schedule)
       : problem;
   const eased = applyChanges(

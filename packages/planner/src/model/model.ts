@@ -5,7 +5,7 @@ import { NONE, readJobs, type Jobs } from './jobs';
 import { releaseOf, windowsOf, withWholePairs } from './problem';
 import { END_OF_TIME, type Network, type Roads } from './roads';
 import { readUnits, type Unit } from './units';
-import { buildVans, type Van } from './vans';
+import { barredShareOf, buildVans, type Van } from './vans';
 
 /**
  * The stops are nodes 0 to `stopCount - 1`. Then come nodes for reloads, if any van makes them,
@@ -40,10 +40,13 @@ export class Model {
   /** The stops at doors, each with its part of the cost of one visit. */
   readonly doorShares: { stop: number; share: number }[] = [];
 
+  /** How often skills keep a van from a job. */
+  readonly barredShare: number;
   readonly hasGaps: boolean;
   readonly hasPairs: boolean;
   readonly hasReleases: boolean;
   readonly hasReloads: boolean;
+  readonly hasUnlikeVans: boolean;
   /** Whether some part of a route may be unable to move to another van. */
   readonly limitsSwaps: boolean;
   /** Whether every van is fullest as it sets out, so that a route's load is one sum. */
@@ -84,9 +87,11 @@ export class Model {
     this.readStops(problem, network);
     this.readEnds(problem, network);
 
+    this.barredShare = barredShareOf(this.vans, this.jobs);
+    this.hasUnlikeVans = this.vans.some(van => van.kind > 0);
     this.hasGaps = this.gaps.some(gaps => gaps);
     this.hasPairs = stops.some(stop => stop.drop !== undefined);
-    this.hasReleases = this.release.some(time => time > dawn);
+    this.hasReleases = this.release.some(time => time > -Infinity);
     this.limitsSwaps =
       this.hasPairs ||
       this.hasReloads ||

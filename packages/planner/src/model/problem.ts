@@ -48,6 +48,9 @@ export function windowsOf({ windows = [] }: Stop) {
 export const releaseOf = ({ release = -Infinity, aboard }: Stop) =>
   aboard === undefined ? release : -Infinity;
 
+export const loadedAtOf = ({ underWay, hours }: Vehicle) =>
+  Math.min(underWay?.loadedAt ?? Infinity, hours.from);
+
 export const hasLoad = ({ delivery = [], pickup = [] }: Stop) =>
   [...delivery, ...pickup].some(amount => amount > 0);
 

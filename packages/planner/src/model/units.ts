@@ -4,6 +4,8 @@ import type { Problem, Vehicle } from '../types';
 export interface Unit {
   /** Makes an overload of the mean job's load count as one, whatever the unit. */
   weight: number;
+  /** The most in deliveries on a trip after a reload. */
+  laterTripRoom: number;
 
   // By node.
   /** Loaded where its trip begins. */
@@ -69,6 +71,7 @@ function readUnit(
     if (off + on > 0) loadedJobs++;
   });
   return {
+    laterTripRoom: Infinity,
     weight: total > 0 ? loadedJobs / total : 0,
     delivery,
     pickup,
@@ -83,6 +86,29 @@ function readUnit(
   };
 }
 
+/** Stops that must come before any reload are a load that no later trip has room for. */
+function thisTripUnit(
+  problem: Problem,
+  vehicles: Vehicle[],
+  nodeCount: number
+): Unit {
+  const stops = problem.stops.map(({ place, service, thisTrip }) => ({
+    place,
+    service,
+    delivery: [thisTrip ? 1 : 0],
+  }));
+  const unlimited = vehicles.map(({ hours }) => ({ hours }));
+  return Object.assign(
+    readUnit({ ...problem, stops }, unlimited, nodeCount, 0),
+    {
+      laterTripRoom: 0,
+      sureRoom: Float64Array.from(vehicles, ({ reload }) =>
+        reload ? 0 : Infinity
+      ),
+    }
+  );
+}
+
 /** The units that some stop has a load in, and some vehicle a limit. */
 export function readUnits(
   problem: Problem,
@@ -94,9 +120,10 @@ export function readUnits(
       Math.max(most, delivery.length, pickup.length),
     0
   );
-  return Array.from({ length }, (_, index) =>
+  const units = Array.from({ length }, (_, index) =>
     readUnit(problem, vehicles, nodeCount, index)
-  ).filter(
+  );
+  return [...units, thisTripUnit(problem, vehicles, nodeCount)].filter(
     ({ weight, sureRoom }) =>
       weight > 0 && sureRoom.some(room => room < Infinity)
   );

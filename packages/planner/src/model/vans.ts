@@ -1,7 +1,7 @@
 // Vehicles as the search reads them.
 import type { Break, Problem, Reload, Route } from '../types';
 import { NONE, type Jobs } from './jobs';
-import { breakOf, hasLoad, missingSkills } from './problem';
+import { breakOf, hasLoad, loadedAtOf, missingSkills } from './problem';
 import type { Network, Roads } from './roads';
 
 export interface Van {
@@ -15,6 +15,8 @@ export interface Van {
   freeFrom: number;
   /** When it left, if it has. */
   since: number | undefined;
+  /** How long before its hours begin it was last loaded. */
+  loadedBefore: number;
   break: Break | undefined;
   /** `Infinity` unless the hours would allow a longer day. */
   maxDuration: number;
@@ -67,6 +69,7 @@ export function buildVans(
       tail: firstEnd + 2 * route + 1,
       freeFrom: hours.from,
       since: underWay?.since,
+      loadedBefore: hours.from - loadedAtOf(vehicle),
       break: breakOf(vehicle),
       maxDuration: maxDuration < longestDay ? maxDuration : Infinity,
       reload: reload && {
@@ -80,4 +83,14 @@ export function buildVans(
     firstOfKind.set(description, twin ?? van);
     return van;
   });
+}
+
+/** Of all matches of a van and a job that is bound to none, the share that is barred. */
+export function barredShareOf(vans: Van[], { boundTo, pickupOf }: Jobs) {
+  const open = [...boundTo.keys()].filter(
+    job => boundTo[job] === NONE && pickupOf[job] === NONE
+  );
+  let count = 0;
+  for (const { barred } of vans) for (const job of open) count += barred[job]!;
+  return count / (vans.length * open.length) || 0;
 }

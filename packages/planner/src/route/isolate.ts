@@ -17,25 +17,13 @@ export function isolate(
   const alone: Problem = {
     profiles: [{ ...profile, costs: profile[cost] }],
     stops: stops.map(index => {
-      const {
-        place,
-        service,
-        windows,
-        delivery,
-        pickup,
-        drop,
-        release,
-        aboard,
-      } = problem.stops[index]!;
+      const stop = problem.stops[index]!;
       return {
-        place,
-        service,
-        windows,
-        delivery,
-        pickup,
-        release,
-        drop: renumbered.get(drop),
-        aboard: aboard === undefined ? undefined : 0,
+        ...stop,
+        drop: renumbered.get(stop.drop),
+        aboard: stop.aboard === undefined ? undefined : 0,
+        skills: undefined,
+        preferredVehicle: undefined,
         required: true,
       };
     }),

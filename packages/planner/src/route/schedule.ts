@@ -9,6 +9,7 @@ import {
 import {
   between,
   excess,
+  loadedAtOf,
   profileOf,
   releaseOf,
   RELOAD,
@@ -40,6 +41,8 @@ export interface Schedule extends Omit<Timing, 'steps'> {
   /** How much of that cannot join the trip, and the number of its stops whose goods are not ready. */
   unloaded: number;
   unreleased: number;
+  /** Stops that belong to the present trip, and come after a reload. */
+  putOff: number;
 }
 
 const negative = (load?: Load) => load?.map(amount => -amount);
@@ -129,8 +132,12 @@ export function scheduleRoute(
     overload: sumOfExcess(peakLoad, unit => capacity?.[unit] ?? Infinity),
     firstTripLoad,
     unloaded: sumOfExcess(firstTripLoad, unit => firstTripRoom(vehicle, unit)),
-    unreleased: joining.filter(stop => excess(stop.release!, hours.from))
-      .length,
+    unreleased: joining.filter(stop =>
+      excess(stop.release!, loadedAtOf(vehicle))
+    ).length,
+    putOff: route
+      .slice(firstTrip.length)
+      .filter(step => problem.stops[step]?.thisTrip).length,
   });
 }
 
@@ -139,8 +146,12 @@ export const delayOf = ({ lateness, overtime, excessDuration }: Schedule) =>
   lateness + overtime + excessDuration;
 
 /** Above zero if the van cannot have its goods aboard as the route needs. */
-export const misloadOf = ({ overload, unloaded, unreleased }: Schedule) =>
-  overload + unloaded + unreleased;
+export const misloadOf = ({
+  overload,
+  unloaded,
+  unreleased,
+  putOff,
+}: Schedule) => overload + unloaded + unreleased + putOff;
 
 export const keepsLimits = (schedule: Schedule) =>
   delayOf(schedule) + misloadOf(schedule) === 0;

@@ -19,6 +19,10 @@ const COLD = 0.025;
 /** One route gets enough iterations to settle even its smallest differences. */
 const COLD_FOR_ONE_ROUTE = 0.002;
 
+/** Where skills bar vans from stops, a district changes vans only by way of much dearer plans. */
+const HEAT_OF_BARS = 6;
+const MOST_BARRED = 0.5;
+
 /** Crossings are tried at random among the next stops of the sweep. */
 const CROSSING_REACH = 16;
 const CROSSINGS_TRIED = 2;
@@ -36,7 +40,7 @@ function settle(search: Search, isAccepted: boolean) {
 
 /** Says whether any change was accepted. */
 export function step(search: Search, temperature: number) {
-  const { penalties, random, sweep } = search;
+  const { model, penalties, random, sweep } = search;
   let hasCrossed = false;
   search.steps++;
   if (search.usedRoutes > 1) {
@@ -46,7 +50,10 @@ export function step(search: Search, temperature: number) {
       if (!crossOver(search, sweep[turn % sweep.length]!, allowance)) continue;
       if (settle(search, priceChange(search) < allowance)) hasCrossed = true;
     }
-    if (search.model.hasReloads && swapTrips(search, allowance)) {
+    if (
+      (model.hasReloads || model.hasUnlikeVans) &&
+      swapTrips(search, allowance)
+    ) {
       if (settle(search, priceChange(search) < allowance)) hasCrossed = true;
     }
   }
@@ -61,6 +68,7 @@ export interface Scale {
   work: number;
   stopsPerRoute: number;
   routes: number;
+  barredShare: number;
 }
 
 /** Less what each door adds to even the best plan. */
@@ -85,6 +93,7 @@ export function scaleOf(solution: Solution): Scale {
     work: positiveMean(sum(work), stops),
     stopsPerRoute: positiveMean(stops, routes),
     routes,
+    barredShare: solution.model.barredShare,
   };
 }
 
@@ -94,11 +103,12 @@ function positiveMean(total: number, count: number) {
 
 /** Falls geometrically as `cooled` goes from 0 to 1. Long routes need more heat to change shape. */
 export function temperatureAt(
-  { cost, stopsPerRoute, routes }: Scale,
+  { cost, stopsPerRoute, routes, barredShare }: Scale,
   cooled: number
 ) {
   const extra = HEAT_PER_STOP * Math.max(0, stopsPerRoute - SHORT_ROUTE);
   const hot = Math.min(LEAST_HOT + extra, MOST_HOT);
   const cold = routes > 1 ? COLD : COLD_FOR_ONE_ROUTE;
-  return cost * hot * (cold / hot) ** cooled;
+  const heat = 1 + HEAT_OF_BARS * Math.min(barredShare, MOST_BARRED);
+  return heat * cost * hot * (cold / hot) ** cooled;
 }

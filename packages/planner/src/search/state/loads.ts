@@ -66,8 +66,10 @@ export function tripOverload(
   peak: number,
   delivery: number
 ) {
-  const unloaded = isFirst ? excess(delivery, unit.firstTripRoom[route]!) : 0;
-  return unit.weight * (excess(peak, unit.capacity[route]!) + unloaded);
+  const room = isFirst ? unit.firstTripRoom[route]! : unit.laterTripRoom;
+  return (
+    unit.weight * (excess(peak, unit.capacity[route]!) + excess(delivery, room))
+  );
 }
 
 function sumBackwards(

@@ -92,7 +92,7 @@ export function addedInLeg(
       );
       added +=
         tripOverload(unit, route, isFirst, peakBefore, earlier) +
-        tripOverload(unit, route, 0, peak, 0);
+        tripOverload(unit, route, 0, peak, delivery + toCome);
     } else {
       const peak = most(
         peakBefore + delivery,
@@ -100,7 +100,7 @@ export function addedInLeg(
       );
       added +=
         tripOverload(unit, route, isFirst, peak, earlier + delivery) +
-        tripOverload(unit, route, 0, peakAfter, 0);
+        tripOverload(unit, route, 0, peakAfter, toCome);
     }
   }
   return added;

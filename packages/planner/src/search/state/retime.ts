@@ -4,6 +4,7 @@ import type { Van } from '../../model/vans';
 import { note } from './journal';
 import { measureOverload } from './loads';
 import type { Solution } from './solution';
+import { excessOfPlainDay, hasPlainDay } from './span';
 import {
   advance,
   depart,
@@ -74,9 +75,11 @@ function reopenTrips(solution: Solution, van: Van) {
   return hasChanged;
 }
 
-function warpOf({ timetable, trial }: Solution, van: Van) {
+function warpOf(solution: Solution, van: Van) {
+  const { model, timetable, trial } = solution;
   const warp = excess(warpAtEnd(timetable, van, van.tail), 0);
   if (van.maxDuration === Infinity) return warp;
+  if (hasPlainDay(model, van)) return warp + excessOfPlainDay(solution, van);
   const end = timeAtEnd(timetable, van, van.tail);
   if (!mayBeTooLong(van, end)) return warp;
   writeOut(trial, van);

@@ -59,7 +59,13 @@ export const openingFor = (
   van: Van,
   node: number,
   release: number
-) => later(van.freeFrom, release - model.service[node]!);
+) =>
+  later(
+    van.freeFrom,
+    node === van.head
+      ? release + van.loadedBefore
+      : release - model.service[node]!
+  );
 
 /** Writes out the van's route, with a placement made in it if one is given. */
 export function writeOut(trial: Trial, van: Van, placement?: Placement) {

@@ -3,7 +3,7 @@ import { NONE } from '../../model/jobs';
 import { excess } from '../../model/problem';
 import type { Unit } from '../../model/units';
 import type { Van } from '../../model/vans';
-import { below } from '../random';
+import { below, fraction } from '../random';
 import { swapTails } from '../state/moves';
 import type { Search } from '../search';
 import { addedBySwap } from '../state/overloads';
@@ -11,6 +11,9 @@ import { UNROUTED, type Solution } from '../state/solution';
 import { travelTime, warpOfJoin } from '../state/timetable';
 
 const NEIGHBOURS_TRIED = 12;
+
+/** How often trips are offered to any van, idle ones included. */
+const ANY_VAN_CHANCE = 0.3;
 
 /** Whether `van` may take over all that follows `from`, which must part no pair. */
 function mayTakeTail({ model, next }: Solution, van: Van, from: number) {
@@ -137,13 +140,21 @@ function randomTripStart({ model, solution, sweep, random }: Search) {
 
 /**
  * Has two vans swap the rest of their days where each begins a trip. At one depot that costs
- * nothing, and moves their spare time to where a job may need it. Says whether it did.
+ * nothing, and moves their spare time, room and skills to where a job may need them.
+ * Says whether it did.
  */
 export function swapTrips(search: Search, allowance: number) {
+  const { model, solution, random } = search;
   const a = randomTripStart(search);
-  const b = randomTripStart(search);
-  const isWholeDays = a >= search.model.firstEnd && b >= search.model.firstEnd;
-  if (isWholeDays || !maySwapTails(search, a, b, allowance)) return false;
-  swapTails(search.solution, a, b);
+  const b =
+    fraction(random) < ANY_VAN_CHANCE
+      ? model.vans[below(random, model.vans.length)]!.head
+      : randomTripStart(search);
+  const changesNothing =
+    Math.min(a, b) >= model.firstEnd &&
+    model.vans[solution.routeOf[a]!]!.kind ===
+      model.vans[solution.routeOf[b]!]!.kind;
+  if (changesNothing || !maySwapTails(search, a, b, allowance)) return false;
+  swapTails(solution, a, b);
   return true;
 }

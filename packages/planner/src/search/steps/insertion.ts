@@ -8,13 +8,14 @@ import type { NodeList } from '../state/nodeList';
 import { addedInLeg, addedToSum } from '../state/overloads';
 import { NO_RELOAD } from '../state/placement';
 import type { Solution } from '../state/solution';
-import { addedSpan } from '../state/span';
+import { addedSpan, excessOfPlainDayWith, hasPlainDay } from '../state/span';
 import {
   earliestStart,
   overrun,
   travelTime,
   warpOfInsertion,
 } from '../state/timetable';
+import { openingFor } from '../state/trial';
 import {
   candidateFor,
   judgeByTrial,
@@ -47,12 +48,16 @@ function overloadPenalty(
 /** The head or reload that begins the trip of leg `from`, if it would have to wait for the stop's goods. */
 function startHeldBy(
   { model, previous, timetable }: Solution,
+  van: Van,
   stop: number,
   from: number
 ) {
   let start = from;
   while (start < model.stopCount) start = previous[start]!;
-  return model.release[stop]! > timetable.earliest.time[start]! ? start : NONE;
+  const opens = openingFor(model, van, start, model.release[stop]!);
+  return opens + model.service[start]! > timetable.earliest.time[start]!
+    ? start
+    : NONE;
 }
 
 function unevennessPenalty(
@@ -90,7 +95,9 @@ function consider(
   if (van.roads !== roads || van.barred[stop]) return;
 
   const overload = overloadPenalty(search, offer, route, from);
-  const held = model.hasReleases ? startHeldBy(solution, stop, from) : NONE;
+  const held = model.hasReleases
+    ? startHeldBy(solution, van, stop, from)
+    : NONE;
   if (van.reload !== undefined && (overload > 0 || held !== NONE))
     tryWithReload(search, offer, from);
   const price = detour + overload + strayPenalty(search, stop, route);
@@ -118,13 +125,18 @@ function consider(
     solution.next[from]!,
     from
   );
-  total += penalties.warp * excess(warp, solution.warp[route]!);
-  if (total >= offer.price) return;
+  const warpBefore = solution.warp[route]!;
+  if (total + penalties.warp * excess(warp, warpBefore) >= offer.price) return;
 
   const placement = candidateFor(offer, from, NONE, NO_RELOAD);
-  if (held === NONE && van.maxDuration === Infinity)
-    takeIfCheaper(search, offer, placement, total);
-  else judgeByTrial(search, offer, placement, price);
+  const isDayLimited = van.maxDuration < Infinity;
+  if (held !== NONE || (isDayLimited && !hasPlainDay(model, van)))
+    return judgeByTrial(search, offer, placement, price);
+  const tooLong = isDayLimited
+    ? excessOfPlainDayWith(solution, van, from, stop)
+    : 0;
+  total += penalties.warp * excess(warp + tooLong, warpBefore);
+  takeIfCheaper(search, offer, placement, total);
 }
 
 /** The search's hottest loop. Nearly every leg loses on its detour or on the stop's own window. */

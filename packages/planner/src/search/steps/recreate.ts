@@ -14,11 +14,14 @@ import { tryReloads } from './reloads';
 
 const BLINK_CHANCE = 0.01;
 
-/** A new route or trip seldom pays for its first job, so now and then one is opened regardless. */
-const NEW_ROUTE_CHANCE = 0.04;
+/**
+ * A new route or trip seldom pays for its first job, so now and then one is opened regardless.
+ * The chance of a route falls with the share of the vans that are idle.
+ */
+const NEW_ROUTE_CHANCE = 0.05;
 const NEW_TRIP_CHANCE = 0.05;
 
-/** Long legs are many and seldom win, so only some iterations try them. */
+/** Long legs are many and seldom win, so only some iterations try them: more, where skills bar the near ones. */
 const LONG_LEGS_CHANCE = 0.06;
 
 function tryAmong(search: Search, offer: Offer, legs: NodeList) {
@@ -50,8 +53,10 @@ function tryLikelyPlaces(search: Search, offer: Offer, triesLongLegs: boolean) {
 
 function tryFreshStart(search: Search, offer: Offer) {
   const draw = fraction(search.random);
-  if (draw < NEW_ROUTE_CHANCE) tryAmong(search, offer, search.spareLegs);
-  else if (search.model.hasReloads && draw < NEW_ROUTE_CHANCE + NEW_TRIP_CHANCE)
+  const routeChance =
+    NEW_ROUTE_CHANCE * (1 - search.usedRoutes / search.model.vans.length);
+  if (draw < routeChance) tryAmong(search, offer, search.spareLegs);
+  else if (search.model.hasReloads && draw < routeChance + NEW_TRIP_CHANCE)
     tryReloads(search, offer, 'own-trip');
 }
 
@@ -75,7 +80,8 @@ export function recreate(search: Search, allowance: number) {
   const { isRequired, worth } = search.model.jobs;
   let left = allowance - priceChange(search);
   let losses = 0;
-  const triesLongLegs = fraction(random) < LONG_LEGS_CHANCE;
+  const triesLongLegs =
+    fraction(random) < LONG_LEGS_CHANCE + search.model.barredShare;
   sortPending(search);
   for (let i = 0; i < pending.count; i++) {
     const job = pending.nodes[i]!;

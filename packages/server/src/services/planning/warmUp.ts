@@ -1,4 +1,4 @@
-// Orders a made-up route as the server starts, so that the first Optimise finds its engines running and compiled.
+// Solves made-up problems as the server starts, so that the first Optimise and Plan day find their engines running and compiled.
 import { emptyTable } from '@vanward/region';
 import type { ServerContext } from '../../context';
 import { findCurrentArea } from '../region/areas';
@@ -25,4 +25,6 @@ export async function warmUp(context: ServerContext) {
       vehicles: [{ hours: { from: 0, to: Infinity } }],
     }),
   ]);
+  // Last, so that it does not slow an Optimise that is asked for at once.
+  await context.solver.warmUp();
 }

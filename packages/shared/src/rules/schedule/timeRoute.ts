@@ -160,6 +160,23 @@ function driveWithBreak(itinerary: Itinerary, earliest: number) {
 const hasBreak = ({ steps }: Timing) =>
   steps.some(step => step.kind === 'break' && step.end > step.start);
 
+/** How much later the van could leave, with no step slipping from its window and the day ending no later. */
+function slackOf(itinerary: Itinerary, { steps, waiting }: Timing) {
+  let slack = waiting;
+  let waited = 0;
+  for (const { kind, index, wait, start } of steps) {
+    waited += wait;
+    const windows =
+      kind === 'break'
+        ? [itinerary.break!.window]
+        : itinerary.stops[index]?.windows;
+    if (!windows?.length) continue;
+    const closes = windows.find(({ to }) => !excess(start, to))?.to ?? start;
+    slack = Math.min(slack, waited + closes - start);
+  }
+  return slack;
+}
+
 /**
  * Serves each stop as early as it can. A van that has yet to leave also leaves
  * later to keep within `maxDuration`, as far as that delays nothing.
@@ -184,5 +201,11 @@ export function timeRoute(itinerary: Itinerary): Timing {
     if (excess(delayOf(tried), delayOf(best))) break;
     if (tried.excessDuration < best.excessDuration) best = tried;
   }
-  return best;
+  if (best.excessDuration === 0 || best.waiting === 0) return best;
+
+  const shortest = driveWithBreak(
+    itinerary,
+    best.departure + slackOf(itinerary, best)
+  );
+  return shortest.excessDuration < best.excessDuration ? shortest : best;
 }

@@ -1,31 +1,56 @@
 // The planner's threads. Whole-day plans have their own, so that a long one never holds up a quick question.
+import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
-import type { Plan } from '@vanward/planner';
+import type { Matrix, Plan, Problem } from '@vanward/planner';
 import type { Log } from '../../../config/log';
 import { Threads } from '../../threads';
 import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
 import type * as worker from './planner.worker';
 
-type Questions = Omit<typeof worker, 'plan'>;
+type Questions = Omit<typeof worker, 'plan' | 'warmUp'>;
 
 const WORKER = new URL('./planner.worker.ts', import.meta.url);
+
+/** The best of more searches than this is hardly better. */
+const CORES = Math.min(availableParallelism(), 4);
+/** While one plan has every core, each other that may run still finds a thread. */
+const PLAN_THREADS = CORES + HEAVY_JOBS_AT_ONCE - 1;
+
+const SMALL_PLAN = 30;
+const LARGE_PLAN = 1000;
+
+/** One search solves a small plan, and each search of a large one holds much memory. */
+function searchesFor({ stops }: Problem) {
+  if (stops.length <= SMALL_PLAN) return 1;
+  return stops.length <= LARGE_PLAN ? CORES : 2;
+}
+
+function inSharedMemory(matrix: Matrix) {
+  const copy = new Float32Array(
+    new SharedArrayBuffer(matrix.length * Float32Array.BYTES_PER_ELEMENT)
+  );
+  copy.set(matrix);
+  return copy;
+}
+
+const withSharedMatrices = (problem: Problem): Problem => ({
+  ...problem,
+  profiles: problem.profiles.map(({ durations, distances }) => ({
+    durations: inSharedMemory(durations),
+    distances: inSharedMemory(distances),
+  })),
+});
 
 export class Solver {
   private readonly quick: Threads;
   private readonly long: Threads;
+  private searching = 0;
 
   constructor(log: Log) {
-    this.quick = new Threads(WORKER, log, {
-      minThreads: 0,
-      maxThreads: 2,
-      // A new thread's first search takes ten times as long, while Node compiles it.
-      idleTimeout: Infinity,
-    });
-    this.long = new Threads(WORKER, log, {
-      minThreads: 0,
-      maxThreads: HEAVY_JOBS_AT_ONCE,
-      idleTimeout: 10_000,
-    });
+    // A new thread searches several times more slowly while Node compiles the engine, so none expires.
+    const kept = { minThreads: 0, idleTimeout: Infinity };
+    this.quick = new Threads(WORKER, log, { ...kept, maxThreads: 2 });
+    this.long = new Threads(WORKER, log, { ...kept, maxThreads: PLAN_THREADS });
   }
 
   ask<Name extends keyof Questions>(
@@ -35,28 +60,56 @@ export class Solver {
     return this.quick.run<ReturnType<Questions[Name]>>(question, { name });
   }
 
-  /** The matrices move to the thread, and are empty here afterwards. Aborting ends the thread at once. */
+  /** Searches on each free core with another seed, and gives the best plan. */
   async plan(
     question: worker.FleetQuestion,
     watch: { signal: AbortSignal; onProgress?: (share: number) => void }
   ) {
+    const { signal, onProgress } = watch;
+    signal.throwIfAborted();
+    const problem = withSharedMatrices(question.problem);
+    const count = Math.max(
+      1,
+      Math.min(searchesFor(problem), CORES - this.searching)
+    );
     const { port1: reports, port2: progress } = new MessageChannel();
-    reports.on('message', (share: number) => watch.onProgress?.(share));
-    const matrices = question.problem.profiles
-      .flatMap(({ durations, distances }) => [durations, distances])
-      .map(matrix => matrix.buffer as ArrayBuffer);
+    reports.on('message', (share: number) => onProgress?.(share));
+    // Ending a thread would lose its compiled code, so the searches are asked to stop instead.
+    const stop = new Int32Array(new SharedArrayBuffer(4));
+    const stopSearches = () => Atomics.store(stop, 0, 1);
+    signal.addEventListener('abort', stopSearches);
+
+    const search = (seed: number) => {
+      const ports = seed === 0 ? [progress] : [];
+      const budget = { ...question.budget, seed };
+      return this.long.run<Plan>(
+        { ...question, problem, budget, stop, progress: ports[0] },
+        { name: 'plan', transferList: ports }
+      );
+    };
+    this.searching += count;
     try {
-      return await this.long.run<Plan>(
-        { ...question, progress },
-        {
-          name: 'plan',
-          signal: watch.signal,
-          transferList: [progress, ...matrices],
-        }
+      const plans = await Promise.all(
+        Array.from({ length: count }, (_, seed) => search(seed))
+      );
+      signal.throwIfAborted();
+      return plans.reduce((best, plan) =>
+        plan.price < best.price ? plan : best
       );
     } finally {
+      this.searching -= count;
+      stopSearches();
       reports.close();
     }
+  }
+
+  /** Starts every thread for plans, and has each compile the engine. */
+  async warmUp() {
+    await Promise.all(
+      Array.from({ length: PLAN_THREADS }, () =>
+        this.long.run(null, { name: 'warmUp' })
+      )
+    );
   }
 
   async close() {

@@ -74,12 +74,23 @@ export interface FleetQuestion {
   fairShares: boolean;
 }
 
+/** How the server follows a search. */
+interface Controls {
+  progress?: MessagePort;
+  /** Shared with the server, which sets it to end the search. */
+  stop: Int32Array;
+}
+
 export const plan = ({
   problem,
   budget,
   fairShares,
   progress,
-}: FleetQuestion & { progress: MessagePort }) =>
+  stop,
+}: FleetQuestion & Controls) =>
   (fairShares ? planFairShares : planFleet)(problem, budget, {
-    onProgress: ({ share }) => progress.postMessage(share),
+    onProgress: ({ share }) => progress?.postMessage(share),
+    shouldStop: () => Atomics.load(stop, 0) !== 0,
   });
+
+export { warmUp } from '@vanward/planner';
