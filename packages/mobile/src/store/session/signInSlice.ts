@@ -9,7 +9,7 @@ export type AwaitedCode = EndpointOutput<typeof authApi.requestCode> & {
 };
 
 /** It holds no token, so whoever uses the device next cannot get back in with it. */
-export interface SignOut {
+interface SignOut {
   serverUrl: string | null;
   sessionId: string;
 }

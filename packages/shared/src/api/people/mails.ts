@@ -33,7 +33,6 @@ const mailRecordSchema = z.object({
   status: mailStatusSchema,
   statusAt: instantSchema,
 });
-export type MailRecord = z.infer<typeof mailRecordSchema>;
 
 export const mailApi = {
   listForTask: endpoint({
