@@ -25,6 +25,10 @@ export const organisation: Organisation = {
   loadUnit: '',
   weightUnit: 'kg',
   depots: [],
+  currency: 'GBP',
+  requirements: {},
+  checklists: [],
+  failReasons: [],
   createdAt: now,
 };
 
@@ -82,6 +86,8 @@ export const task: Task = {
   retryOfId: null,
   retriedAsId: null,
   goodsWithId: null,
+  outcome: null,
+  loaded: null,
   version: 1,
   createdAt: now,
   reviewed: false,

@@ -4,6 +4,9 @@ import { z } from 'zod';
 export const idSchema = z.guid('Use a UUID').toLowerCase();
 export const idParams = z.object({ id: idSchema });
 
+export const hasOwnIds = (list: { id: string }[]) =>
+  new Set(list.map(({ id }) => id)).size === list.length;
+
 /** Trimmed text. PostgreSQL cannot store NUL or half of a surrogate pair. */
 export const text = (max: number) =>
   z

@@ -14,7 +14,15 @@ export const NO_LIMITS = {
   weekdays: {},
   days: {},
 };
-const USUAL_UNITS = { loadUnit: '', weightUnit: 'kg', depots: [] };
+const USUAL_UNITS = {
+  loadUnit: '',
+  weightUnit: 'kg',
+  depots: [],
+  currency: 'USD',
+  requirements: {},
+  checklists: [],
+  failReasons: [],
+};
 
 const filled = <Row>(table: Table<Row> = {}, add: (row: Row) => Partial<Row>) =>
   Object.fromEntries(
@@ -25,7 +33,12 @@ function liveWithSteps(stored: PersistedState) {
   const { tasks, routes, members } = stored as Partial<LiveState>;
   return {
     ...stored!,
-    tasks: filled(tasks, () => ({ ...UNSET_FIELDS, goodsWithId: null })),
+    tasks: filled(tasks, () => ({
+      ...UNSET_FIELDS,
+      goodsWithId: null,
+      outcome: null,
+      loaded: null,
+    })),
     routes: filled(routes, route => ({
       steps: route.taskIds.map(taskStep),
       returnLegs: [],

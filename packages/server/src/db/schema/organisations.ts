@@ -4,10 +4,13 @@ import {
   INVITE_STATUSES,
   ROLES,
   VEHICLES,
+  type Checklist,
   type Depot,
   type DiagnosticsReport,
   type DriverProfile,
+  type FailReasonChoice,
   type Member,
+  type Organisation,
   type Place,
 } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
@@ -35,6 +38,14 @@ export const organisations = pgTable('organisations', {
   loadUnit: text().notNull().default(''),
   weightUnit: text().notNull().default('kg'),
   depots: jsonb().$type<Depot[]>().notNull().default([]),
+  /** Null stands for the currency of the time zone's country. */
+  currency: text(),
+  requirements: jsonb()
+    .$type<Organisation['requirements']>()
+    .notNull()
+    .default({}),
+  checklists: jsonb().$type<Checklist[]>().notNull().default([]),
+  failReasons: jsonb().$type<FailReasonChoice[]>().notNull().default([]),
   createdAt: instant().notNull(),
   seq: changeSeq(),
 });

@@ -1,5 +1,5 @@
 // Each driver's attempt at a task, with the booking as their phone had it.
-import { VISIT_STATES } from '@vanward/shared';
+import { VISIT_STATES, type Outcome } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -37,6 +37,8 @@ export const visits = pgTable(
     endEventId: uuid(),
     signerName: text(),
     failReason: text(),
+    outcome: jsonb().$type<Outcome>(),
+    mistakeReason: text(),
     driveSeconds: figure(),
     loadSeconds: figure(),
     /** Outlives the points that it came from. */

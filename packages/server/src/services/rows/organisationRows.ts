@@ -4,6 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { members, organisations } from '../../db/schema';
+import { currencyOfZone } from './zoneCurrency';
 
 const organisationById = prepared(db =>
   db
@@ -20,7 +21,11 @@ export async function readOrganisation(
   const { seq: _seq, ...row } = onlyRow(
     await organisationById(db).execute({ orgId })
   );
-  return { ...row, createdAt: row.createdAt.toISOString() };
+  return {
+    ...row,
+    currency: row.currency ?? currencyOfZone(row.timezone),
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 export async function saveOrganisation(

@@ -29,6 +29,8 @@ export const freshRecord = (
   signatureKey: null,
   signerName: null,
   failReason: null,
+  outcome: null,
+  loaded: null,
   flags: [],
   reviewed: false,
   retryOfId: null,

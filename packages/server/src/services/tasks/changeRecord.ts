@@ -20,6 +20,7 @@ const IMPLIED_FIELDS: string[] = [
   'signatureKey',
   'signerName',
   'failReason',
+  'outcome',
   'flags',
   'version',
   'updatedAt',

@@ -1,14 +1,42 @@
 // Creating tasks: one for a request, or any number inside a change.
 import { hash } from 'node:crypto';
-import type { ParsedInput, taskApi, TaskDraft } from '@vanward/shared';
+import {
+  requirementsSchema,
+  type ParsedInput,
+  type taskApi,
+  type TaskDraft,
+} from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import type { Actor } from '../actor';
 import { invalidField } from '../errors';
+import { readOrganisation } from '../rows/organisationRows';
 import { loadTasks, showTasks } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { newTask } from './buildTask';
+
+/** Gives a draft what its firm usually requires at that type of stop, where it does not say itself. */
+async function usualRequirements({ tx, orgId }: OrgChange) {
+  const { requirements } = await readOrganisation(tx, orgId);
+  return (draft: TaskDraft): TaskDraft => {
+    const usual = requirements[draft.type];
+    if (!usual) return draft;
+    const {
+      signatureRequired = usual.signatureRequired,
+      photoRequired = usual.photoRequired,
+      scanRequired = usual.scanRequired,
+      checklistId = usual.checklistId,
+    } = draft;
+    return {
+      ...draft,
+      signatureRequired,
+      photoRequired,
+      scanRequired,
+      checklistId,
+    };
+  };
+}
 
 /** Ids must be distinct. A task that already exists is given as it is. */
 export async function createTasks(
@@ -21,9 +49,10 @@ export async function createTasks(
     change.orgId,
     drafts.map(draft => draft.id)
   );
+  const withUsual = await usualRequirements(change);
   const edits = drafts.map(draft => {
     const before = stored.get(draft.id) ?? null;
-    return { before, after: before ?? newTask(change, draft) };
+    return { before, after: before ?? newTask(change, withUsual(draft)) };
   });
   return applyEdits(change, actor, edits);
 }
@@ -36,13 +65,13 @@ export async function createTask(
 ) {
   const draftDigest = hash('sha256', JSON.stringify(draft), 'base64url');
   try {
-    return await changeOrg(context, actor.orgId, async change =>
-      onlyRow(
-        await applyEdits(change, actor, [
-          { before: null, after: { ...newTask(change, draft), draftDigest } },
-        ])
-      )
-    );
+    return await changeOrg(context, actor.orgId, async change => {
+      const withUsual = await usualRequirements(change);
+      const after = { ...newTask(change, withUsual(draft)), draftDigest };
+      return onlyRow(
+        await applyEdits(change, actor, [{ before: null, after }])
+      );
+    });
   } catch (refusal) {
     const [stored] = (
       await loadTasks(context.db, actor.orgId, [draft.id])
@@ -50,7 +79,10 @@ export async function createTask(
     if (!stored) throw refusal;
     const asCreated =
       stored.draftDigest === draftDigest
-        ? newTask({ ...stored, now: stored.createdAt }, draft)
+        ? newTask(
+            { ...stored, now: stored.createdAt },
+            { ...requirementsSchema.parse(stored), ...draft }
+          )
         : undefined;
     return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
   }

@@ -1,15 +1,17 @@
-// What follows from a change to an organisation's zone or depots.
+// What follows from a change to an organisation's zone, depots or currency.
 import {
   convertTimes,
+  decimalsOf,
   inOtherZone,
   OPEN_STATES,
   type Depot,
   type Place,
 } from '@vanward/shared';
-import { and, eq, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { members, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
+import { invalidField } from '../errors';
 import { saveMember, selectMembers } from '../rows/memberRows';
 import { remeasureDriverRoutes } from '../rows/routeRows';
 import { showTask } from '../rows/taskRows';
@@ -70,4 +72,19 @@ export async function followDepots(
     await saveMember(change, member.id, { startPlace, endPlace });
     await remeasureDriverRoutes(change, member.id);
   }
+}
+
+/** Amounts are stored in minor units, so a currency with other decimals would change what they say. */
+export async function checkNewCurrency(
+  { tx, orgId }: OrgChange,
+  from: string,
+  to: string
+) {
+  if (decimalsOf(from) === decimalsOf(to)) return;
+  const hasAmount = sql`(${tasks.amountDue} > 0 or (${tasks.outcome} ->> 'amountCollected')::bigint > 0)`;
+  if (await tx.$count(tasks, and(eq(tasks.orgId, orgId), hasAmount)))
+    throw invalidField(
+      'currency',
+      `Your tasks already hold amounts in ${from}, and ${to} has a different number of decimals`
+    );
 }

@@ -6,7 +6,11 @@ import { changeOrg } from '../../db/changeOrg';
 import { changeCounters, organisations } from '../../db/schema';
 import type { Actor } from '../actor';
 import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
-import { followDepots, keepClockTimes } from './followSettings';
+import {
+  checkNewCurrency,
+  followDepots,
+  keepClockTimes,
+} from './followSettings';
 import { joinOrganisation } from './membership';
 import { claimNewOrganisation } from './signUp';
 
@@ -41,8 +45,14 @@ export const updateOrganisation = (
 ) =>
   changeOrg(context, actor.orgId, async change => {
     const before = await readOrganisation(change.tx, actor.orgId);
-    const { timezone = before.timezone, depots } = changes;
-    await saveOrganisation(change, changes);
+    const {
+      timezone = before.timezone,
+      currency = before.currency,
+      depots,
+    } = changes;
+    await checkNewCurrency(change, before.currency, currency);
+    // Stored even if unchanged, or a new zone would bring its own currency.
+    await saveOrganisation(change, { ...changes, currency });
     if (timezone !== before.timezone)
       await keepClockTimes(change, actor, before.timezone, timezone);
     if (depots) await followDepots(change, before.depots, depots);

@@ -61,6 +61,8 @@ const newVisit = (
   endEventId: null,
   signerName: null,
   failReason: null,
+  outcome: null,
+  mistakeReason: null,
   driveSeconds: null,
   loadSeconds: null,
   distanceM: null,

@@ -1,9 +1,11 @@
 // An organisation and its settings.
 import { z } from 'zod';
+import { isCurrency } from '../../money';
 import { isTimeZone } from '../../time';
 import { DISTANCE_UNITS } from '../../units';
 import { endpoint } from '../endpoint';
 import {
+  hasOwnIds,
   idSchema,
   instantSchema,
   placeSchema,
@@ -11,6 +13,12 @@ import {
   text,
   wholeNumber,
 } from '../fields';
+import {
+  checklistSchema,
+  failReasonChoiceSchema,
+  requirementsSchema,
+} from '../work/requirements';
+import { TASK_TYPES } from '../work/tasks';
 
 export const organisationDraftSchema = z.object({
   name: requiredText(120, 'Enter a name'),
@@ -35,10 +43,21 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
   depots: z
     .array(depotSchema)
     .max(100, 'Name at most 100 depots')
-    .refine(
-      depots => new Set(depots.map(depot => depot.id)).size === depots.length,
-      'Give each depot an id of its own'
-    ),
+    .refine(hasOwnIds, 'Give each depot an id of its own'),
+  /** Its ISO 4217 code. At first, that of the time zone's country. */
+  currency: text(3)
+    .toUpperCase()
+    .refine(isCurrency, 'Choose a currency such as EUR'),
+  /** What a new task of each type requires, unless it says otherwise. */
+  requirements: z.partialRecord(z.enum(TASK_TYPES), requirementsSchema),
+  checklists: z
+    .array(checklistSchema)
+    .max(50, 'Keep at most 50 checklists')
+    .refine(hasOwnIds, 'Give each checklist an id of its own'),
+  /** Offered to a driver who fails a stop. With none, the usual ones are. */
+  failReasons: z
+    .array(failReasonChoiceSchema)
+    .max(30, 'Give at most 30 reasons'),
 });
 
 export const organisationSchema = organisationSettingsSchema.extend({

@@ -17,6 +17,9 @@ import {
   wholeNumber,
 } from '../fields';
 import { documentSchema, proofSchema } from './files';
+import { itemList, itemSchema, loadedSchema, moneySchema } from './items';
+import { outcomeSchema } from './outcomes';
+import { requirementsSchema } from './requirements';
 import { figuresSchema, visitFactsSchema } from './visits';
 
 export const TASK_TYPES = ['delivery', 'pickup', 'service'] as const;
@@ -68,7 +71,10 @@ export const taskFieldsSchema = placeSchema.extend({
   driverId: idSchema.nullable(),
   /** Plan day leaves a locked task with its driver. */
   locked: z.boolean(),
-  signatureRequired: z.boolean(),
+  items: itemList(itemSchema),
+  /** For the driver to collect. */
+  amountDue: moneySchema.nullable(),
+  ...requirementsSchema.shape,
 });
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
@@ -100,10 +106,13 @@ export const taskSchema = taskFieldsSchema.extend({
   signatureKey: idSchema.nullable(),
   signerName: z.string().nullable(),
   failReason: z.string().nullable(),
+  /** What was recorded when it was completed or failed, if anything. */
+  outcome: outcomeSchema.nullable(),
+  loaded: loadedSchema.nullable(),
   flags: z.array(z.enum(TASK_FLAGS)),
   /** A dispatcher has dismissed its failure or flags from Attention. The next change of state clears it. */
   reviewed: z.boolean(),
-  /** The failed task that this one tries again, and the reverse link. */
+  /** The task that this one tries again, finishes or replaces, and the reverse link. */
   retryOfId: idSchema.nullable(),
   retriedAsId: idSchema.nullable(),
   /** On a drop that was moved after its pickup was made, the driver who holds the goods. */

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { VISIT_STATES } from '../../rules/visits';
 import { idSchema, instantSchema } from '../fields';
+import { outcomeSchema } from './outcomes';
 
 /** Null where nothing was measured. */
 export const figuresSchema = z.object({
@@ -32,6 +33,9 @@ export const visitFactsSchema = figuresSchema.extend({
   endEventId: idSchema.nullable(),
   signerName: z.string().nullable(),
   failReason: z.string().nullable(),
+  outcome: outcomeSchema.nullable(),
+  /** Set once its completion is marked as a mistake, which also makes it `recorded`. */
+  mistakeReason: z.string().nullable(),
   /** Its own signature and photos, among the task's `proofs`. */
   proofIds: z.array(idSchema),
 });

@@ -1,4 +1,5 @@
 // What a new or edited task looks like. The app shows this at once, and the server stores it.
+import { NO_REQUIREMENTS } from '../../api/work/requirements';
 import {
   DEFAULT_DURATION_MIN,
   type Task,
@@ -42,7 +43,9 @@ export const UNSET_FIELDS = {
   clientEmail: null,
   driverId: null,
   locked: false,
-  signatureRequired: false,
+  items: [],
+  amountDue: null,
+  ...NO_REQUIREMENTS,
 } satisfies Partial<TaskFields>;
 
 const STAYS_PUT: Partial<Record<Task['state'], string>> = {

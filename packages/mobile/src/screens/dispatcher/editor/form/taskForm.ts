@@ -25,6 +25,11 @@ const editorFieldsSchema = taskFieldsSchema.omit({
   skills: true,
   priority: true,
   pickupId: true,
+  items: true,
+  amountDue: true,
+  photoRequired: true,
+  scanRequired: true,
+  checklistId: true,
 });
 
 const plainFieldsSchema = editorFieldsSchema.omit({

@@ -1,0 +1,53 @@
+// What a task carries, and the money that changes hands for it.
+import { z } from 'zod';
+import {
+  dateSchema,
+  hasOwnIds,
+  idSchema,
+  instantSchema,
+  requiredText,
+  text,
+  wholeNumber,
+} from '../fields';
+
+export const MAX_ITEMS = 200;
+export const MAX_QUANTITY = 1_000_000;
+const MAX_MONEY = 1_000_000_000_000;
+
+/** Whole minor units of the firm's currency: 24050 is €240.50. */
+export const moneySchema = z
+  .int('Give the amount in whole minor units, such as cents')
+  .min(0, 'An amount cannot be negative')
+  .max(MAX_MONEY, 'That amount is too large');
+
+export const barcodeSchema = text(200);
+
+export const itemSchema = z.object({
+  id: idSchema,
+  name: requiredText(200, 'Name the item'),
+  quantity: wholeNumber(1, MAX_QUANTITY),
+  barcode: barcodeSchema.nullish(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+/** A list with at most one line for each item. */
+export const itemList = <Line extends z.ZodType<{ id: string }>>(line: Line) =>
+  z
+    .array(line, 'Give a list of items')
+    .max(MAX_ITEMS, { error: `List at most ${MAX_ITEMS} items`, abort: true })
+    .refine(hasOwnIds, 'Give each item an id of its own');
+
+export const itemCountSchema = z.object({
+  id: idSchema,
+  quantity: wholeNumber(0, MAX_QUANTITY),
+});
+export type ItemCount = z.infer<typeof itemCountSchema>;
+
+/** What a driver found of a task's items when they loaded the van for that day. */
+export const loadedSchema = z.object({
+  driverId: idSchema,
+  date: dateSchema,
+  at: instantSchema,
+  items: z.array(itemCountSchema),
+});
+export type Loaded = z.infer<typeof loadedSchema>;

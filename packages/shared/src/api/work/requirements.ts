@@ -1,0 +1,64 @@
+// What a firm asks of its drivers at the door.
+import { z } from 'zod';
+import { MIN_REASON_LENGTH } from '../../rules/taskStates';
+import { hasOwnIds, idSchema, requiredText, text } from '../fields';
+
+export const QUESTION_KINDS = ['tick', 'number', 'text', 'choice'] as const;
+export const MAX_QUESTIONS = 50;
+
+export const questionSchema = z
+  .object({
+    id: idSchema,
+    label: requiredText(200, 'Enter the question'),
+    kind: z.enum(QUESTION_KINDS, 'Choose tick, number, text or choice'),
+    required: z.boolean(),
+    /** For the kind `choice`. */
+    choices: z
+      .array(requiredText(80, 'Name the choice'))
+      .max(20, 'Give at most 20 choices')
+      .optional(),
+  })
+  .refine(
+    ({ kind, choices }) => kind !== 'choice' || new Set(choices).size > 1,
+    {
+      path: ['choices'],
+      error: 'Give at least two choices',
+    }
+  );
+export type Question = z.infer<typeof questionSchema>;
+
+export const checklistSchema = z.object({
+  id: idSchema,
+  name: requiredText(80, 'Name the checklist'),
+  questions: z
+    .array(questionSchema)
+    .min(1, 'Add a question')
+    .max(MAX_QUESTIONS, `Ask at most ${MAX_QUESTIONS} questions`)
+    .refine(hasOwnIds, 'Give each question an id of its own'),
+});
+export type Checklist = z.infer<typeof checklistSchema>;
+
+export const requirementsSchema = z.object({
+  signatureRequired: z.boolean(),
+  photoRequired: z.boolean(),
+  scanRequired: z.boolean(),
+  /** One of the firm's `checklists`. One that has been deleted asks nothing. */
+  checklistId: idSchema.nullable(),
+});
+export type Requirements = z.infer<typeof requirementsSchema>;
+
+export const NO_REQUIREMENTS: Requirements = {
+  signatureRequired: false,
+  photoRequired: false,
+  scanRequired: false,
+  checklistId: null,
+};
+
+export const failReasonChoiceSchema = z.object({
+  label: text(80).min(
+    MIN_REASON_LENGTH,
+    `Give a reason of at least ${MIN_REASON_LENGTH} characters`
+  ),
+  photoRequired: z.boolean(),
+});
+export type FailReasonChoice = z.infer<typeof failReasonChoiceSchema>;
