@@ -1,5 +1,5 @@
 // Three dispatchers' real stores against the real server, over a bad network. SIMULATION_STEPS and SIMULATION_SEED vary it.
-import { addDays, routeKey, taskIdsOf } from '@vanward/shared';
+import { addDays, instantAt, routeKey, taskIdsOf } from '@vanward/shared';
 import { expect, onTestFinished, vi } from 'vitest';
 import { ApiError } from '../../packages/mobile/src/services/ApiError';
 import {
@@ -147,4 +147,25 @@ test('Undo outlasts a fault, and brings tasks back one by one from a day that is
   expect((await poll(admin)).routes[0].taskIds).toEqual(
     tasks.map(task => task.id)
   );
+});
+
+test('Undo restores the order that the server made, not the one that was shown meanwhile', async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const date = addDays(firm.today(), 1);
+  const driverId = ana.id;
+  const windowEnd = instantAt(date, '11:00', firm.organisation.timezone);
+  const long = await firm.addTask({ date, driverId });
+  const timed = await firm.addTask({ date, windowEnd });
+  const last = await firm.addTask({ date });
+  const { drag, undo } = await quietDesk(server, { admin, today: () => date });
+  await admin
+    .patch(`/tasks/${long.id}`, { version: 1, durationMin: 720 })
+    .expect(200);
+  await Promise.all([drag(timed, { driverId }), drag(last, { driverId })]);
+  await undo();
+  expect((await poll(ana)).routes[0].taskIds).toEqual([timed.id, long.id]);
 });

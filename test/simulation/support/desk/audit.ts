@@ -110,6 +110,13 @@ function faultsOf(commit, write: Confirmed, commitsByWrite) {
   return [...changes].flatMap(([key, change]) => {
     const original = undone?.get(key);
     const known = undone ? original?.after : onScreen(write.screen, key);
+    // A plan is asked to take in every unassigned task, also one that has yet to reach the board.
+    if (
+      write.kind === 'plan' &&
+      !known &&
+      change.before?.state === 'unassigned'
+    )
+      return [];
     const fault = (name: string) => (part: string) => ({
       fault: name,
       kind: write.kind,

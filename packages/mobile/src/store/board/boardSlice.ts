@@ -135,7 +135,7 @@ export const selectUndoStep = (
 export const selectNextUndoStep = ({ board = initialState }: RootState) =>
   board.undoSteps.findLast(step => !step.requested);
 
-const selectSavedBoard = createSelector(
+export const selectSavedBoard = createSelector(
   [selectTasksById, selectRoutes, selectMembersById],
   boardOf
 );

@@ -22,6 +22,7 @@ import {
   selectBoard,
   selectIsPending,
   selectNextUndoStep,
+  selectSavedBoard,
   selectTimezone,
   selectUndoStep,
   type UndoStep,
@@ -34,7 +35,13 @@ import {
   type GuardedChange,
 } from './routeGuards';
 import { inTurn, UNTIL_ANSWERED } from './sendQueue';
-import { undoOf, versionsOf, type SavedRecords, type Undo } from './undo';
+import {
+  undoOf,
+  versionsOf,
+  withSavedOrders,
+  type SavedRecords,
+  type Undo,
+} from './undo';
 
 /** The server's answer, with the id to give to `undoChange`. */
 export type Undoable<Answer = SavedRecords> = Answer & { undoId: string };
@@ -69,7 +76,7 @@ const writeUndoably =
   (dispatch, getState, { http, slices }) => {
     slices.add(boardSlice);
     const id = nanoid();
-    const before = selectBoard(getState());
+    const shown = selectBoard(getState());
     dispatch(
       boardActions.changeBegan({
         ...asPending(getState(), id, change),
@@ -79,6 +86,7 @@ const writeUndoably =
     return inTurn(http, async () => {
       try {
         if (!selectIsPending(getState(), id)) throw builtOnFailedChange();
+        const before = withSavedOrders(shown, selectSavedBoard(getState()));
         const answer = await send(http);
         const undo = undoOf(before, answer);
         dispatch(recordsReceived(answer));

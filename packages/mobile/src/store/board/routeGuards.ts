@@ -10,7 +10,7 @@ import {
 } from '@vanward/shared';
 import { withChange } from './changes';
 
-export type RouteGuard = Pick<Route, 'driverId' | 'date' | 'version'>;
+type RouteGuard = Pick<Route, 'driverId' | 'date' | 'version'>;
 export type GuardedChange = Omit<BoardChange, 'routes'> & {
   routes: RouteGuard[];
 };

@@ -32,6 +32,17 @@ export const versionsOf = ({ tasks, routes }: SavedRecords): Versions =>
     ...routes.map(route => [routeKey(route), route.version] as const),
   ]);
 
+/** The server may have found another on-time place for a task than the one shown while its answer was awaited. */
+export const withSavedOrders = (shown: Board, saved: Board): Board => ({
+  ...shown,
+  routes: Object.fromEntries(
+    Object.entries(shown.routes).map(([key, route]) => [
+      key,
+      saved.routes[key]?.version === route.version ? saved.routes[key] : route,
+    ])
+  ),
+});
+
 /**
  * Undefined if nothing was changed. A record that is more than one version on
  * holds someone else's change too. Such a route keeps its order, and such a
