@@ -86,6 +86,8 @@ export const task: Task = {
   retryOfId: null,
   retriedAsId: null,
   goodsWithId: null,
+  openingHours: null,
+  standingOrderId: null,
   outcome: null,
   loaded: null,
   version: 1,

@@ -4,6 +4,7 @@ import type { Member } from '../api/people/team';
 import type { Task } from '../api/work/tasks';
 import { toMillis } from '../time';
 import { forecastRoute } from './forecast/forecast';
+import { timesOf } from './forecast/itinerary';
 import {
   progressOf,
   workedAt,
@@ -80,6 +81,8 @@ export function checkRoute(
     const skills = missingSkills(task, driver);
     if (skills.length > 0)
       broken.push({ code: 'skills_missing', taskId: task.id, skills });
+    if (timesOf(task).clientClosed)
+      broken.push({ code: 'client_closed', taskId: task.id });
   }
   for (const task of leftBehind(situation, progress))
     broken.push({ code: 'not_ready', taskId: task.id });

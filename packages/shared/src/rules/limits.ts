@@ -11,6 +11,7 @@ export const LIMIT_CODES = [
   'day_too_long',
   'skills_missing',
   'not_ready',
+  'client_closed',
   'late',
 ] as const satisfies BrokenLimit['code'][];
 
@@ -22,7 +23,7 @@ export type BrokenLimit =
       amount: number;
     }
   | { code: 'skills_missing'; taskId: string; skills: string[] }
-  | { code: 'not_ready'; taskId: string }
+  | { code: 'not_ready' | 'client_closed'; taskId: string }
   | { code: 'late'; taskId: string; amount: number };
 
 const inMinutes = (seconds: number) =>
@@ -51,6 +52,8 @@ export function describeLimit(
         : `The driver lacks the skills ${limit.skills.join(', ')}`;
     case 'not_ready':
       return 'The van left before the goods were ready';
+    case 'client_closed':
+      return 'The client is closed then';
     case 'late':
       return `${inMinutes(limit.amount)} late`;
   }

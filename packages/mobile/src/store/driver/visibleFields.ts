@@ -28,6 +28,8 @@ const UNSEEN_FIELDS: Field[] = [
   'skills',
   'pinSource',
   'clientEmail',
+  'clientId',
+  'outsideHours',
 ];
 
 export const VISIBLE_FIELDS = (

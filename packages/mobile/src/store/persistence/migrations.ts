@@ -36,6 +36,8 @@ function liveWithSteps(stored: PersistedState) {
     tasks: filled(tasks, () => ({
       ...UNSET_FIELDS,
       goodsWithId: null,
+      openingHours: null,
+      standingOrderId: null,
       outcome: null,
       loaded: null,
     })),

@@ -2,6 +2,7 @@
 export * from './accounts';
 export * from './addresses';
 export * from './areas';
+export * from './clients';
 export * from './files';
 export * from './idempotency';
 export * from './imports';

@@ -9,6 +9,7 @@ import {
   type Item,
   type Loaded,
   type Outcome,
+  type Task,
   type TaskAction,
   type TaskFlag,
 } from '@vanward/shared';
@@ -41,6 +42,7 @@ export const bookingColumns = () => ({
   title: text().notNull(),
   type: text({ enum: TASK_TYPES }).notNull(),
   reference: text(),
+  clientId: uuid(),
   clientName: text(),
   address: text().notNull(),
   lat: doublePrecision().notNull(),
@@ -71,6 +73,9 @@ export const tasks = pgTable(
     notes: text().notNull(),
     clientPhone: text(),
     clientEmail: text(),
+    openingHours: jsonb().$type<Task['openingHours']>(),
+    outsideHours: boolean().notNull().default(false),
+    standingOrderId: uuid(),
     driverId: memberReference(),
     locked: boolean().notNull(),
     items: jsonb().$type<Item[]>().notNull().default([]),
@@ -130,6 +135,9 @@ export const tasks = pgTable(
     index('tasks_by_driver')
       .on(table.driverId, table.date)
       .where(sql`${table.driverId} is not null`),
+    index('tasks_by_client')
+      .on(table.clientId, table.date)
+      .where(askedFor(table.clientId)),
     index('tasks_by_pickup').on(table.pickupId).where(askedFor(table.pickupId)),
     uniqueIndex('tasks_one_under_way')
       .on(table.driverId)

@@ -63,6 +63,9 @@ export const visits = pgTable(
         table.onTime
       )
       .where(askedFor(table.date)),
+    index('visits_by_client')
+      .on(table.clientId, table.date)
+      .where(askedFor(table.clientId)),
     index('visits_by_driver')
       .on(table.driverId, table.driveEndedAt)
       .where(sql`${table.driverId} is not null`),

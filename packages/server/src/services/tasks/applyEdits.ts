@@ -4,6 +4,7 @@ import type { Actor } from '../actor';
 import { showTasks } from '../rows/taskRows';
 import type { TaskEdit } from './changeRecord';
 import { checkEdits } from './checks';
+import { withOpeningHours } from './clientLinks';
 import { placeEdits } from './placeEdits';
 import { saveTasks } from './saveTasks';
 
@@ -18,7 +19,7 @@ export async function applyEdits(
   const { edits: placed, arrangement } = await placeEdits(
     change,
     actor.timezone,
-    real
+    await withOpeningHours(change, actor.timezone, real)
   );
   const { rows, routes } = await saveTasks(change, actor.memberId, placed, {
     arrangement,

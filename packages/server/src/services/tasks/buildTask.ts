@@ -36,6 +36,8 @@ export const freshRecord = (
   retryOfId: null,
   retriedAsId: null,
   goodsWithId: null,
+  openingHours: null,
+  standingOrderId: null,
   version: 1,
   createdAt: now,
   updatedAt: now,

@@ -5,6 +5,7 @@ import {
   type ParsedInput,
   type taskApi,
   type TaskDraft,
+  type TaskRequest,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -15,6 +16,7 @@ import { readOrganisation } from '../rows/organisationRows';
 import { loadTasks, showTasks } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { newTask } from './buildTask';
+import { fillFromClients, requirePlace } from './clientLinks';
 
 /** Gives a draft what its firm usually requires at that type of stop, where it does not say itself. */
 async function usualRequirements({ tx, orgId }: OrgChange) {
@@ -42,8 +44,9 @@ async function usualRequirements({ tx, orgId }: OrgChange) {
 export async function createTasks(
   change: OrgChange,
   actor: Actor,
-  drafts: TaskDraft[]
+  requests: TaskRequest[]
 ) {
+  const drafts = (await fillFromClients(change, requests)).map(requirePlace);
   const stored = await loadTasks(
     change.tx,
     change.orgId,
@@ -61,12 +64,15 @@ export async function createTasks(
 export async function createTask(
   context: ServerContext,
   actor: Actor,
-  draft: TaskDraft
+  request: TaskRequest
 ) {
-  const draftDigest = hash('sha256', JSON.stringify(draft), 'base64url');
+  const draftDigest = hash('sha256', JSON.stringify(request), 'base64url');
   try {
     return await changeOrg(context, actor.orgId, async change => {
       const withUsual = await usualRequirements(change);
+      const draft = requirePlace(
+        onlyRow(await fillFromClients(change, [request]))
+      );
       const after = { ...newTask(change, withUsual(draft)), draftDigest };
       return onlyRow(
         await applyEdits(change, actor, [{ before: null, after }])
@@ -78,10 +84,10 @@ export async function createTask(
     ).values();
     if (!stored) throw refusal;
     const asCreated =
-      stored.draftDigest === draftDigest
+      stored.draftDigest === draftDigest && !request.clientId
         ? newTask(
             { ...stored, now: stored.createdAt },
-            { ...requirementsSchema.parse(stored), ...draft }
+            { ...requirementsSchema.parse(stored), ...requirePlace(request) }
           )
         : undefined;
     return onlyRow(await showTasks(context.db, [asCreated ?? stored]));

@@ -23,6 +23,7 @@ import {
 } from '../rows/taskRows';
 import { byRule, staleTask } from './buildTask';
 import { checkDrivers, checkEdits } from './checks';
+import { withOpeningHours } from './clientLinks';
 import { loadBoard } from './placeEdits';
 import { saveTasks } from './saveTasks';
 
@@ -107,7 +108,12 @@ export async function applyBoardChange(
     byRule(() => applyChange(board, request, moment))
   );
   if (fields.length > 0) await checkEdits(change, edits);
-  const saved = await saveTasks(change, actor.memberId, edits, { arrangement });
+  const saved = await saveTasks(
+    change,
+    actor.memberId,
+    await withOpeningHours(change, actor.timezone, edits),
+    { arrangement }
+  );
   return {
     tasks: await showTasks(
       tx,

@@ -7,6 +7,7 @@ import type { Actor } from '../actor';
 import { loadTasks, requireTask } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { nextVersion, staleTask, withFields } from './buildTask';
+import { fillFromClients } from './clientLinks';
 
 /** Without a version it overwrites, and leaves a task alone if nothing differs. */
 export type TaskUpdate = TaskChanges & { id: string; version?: number };
@@ -22,7 +23,16 @@ export async function updateTasks(
     change.orgId,
     updates.map(update => update.id)
   );
-  const edits = updates.map(({ id, version, ...fields }) => {
+  const relinked = await fillFromClients(
+    change,
+    updates.filter(
+      ({ id, clientId }) => clientId && clientId !== stored.get(id)?.clientId
+    )
+  );
+  const byId = new Map(
+    [...updates, ...relinked].map(update => [update.id, update])
+  );
+  const edits = [...byId.values()].map(({ id, version, ...fields }) => {
     const before = requireTask(stored, id);
     if (version !== undefined && version !== before.version) throw staleTask();
     const edited = withFields(before, fields, actor.timezone, change.now);

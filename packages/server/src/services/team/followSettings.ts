@@ -34,7 +34,12 @@ export async function keepClockTimes(
         eq(tasks.orgId, orgId),
         inArray(tasks.state, [...OPEN_STATES]),
         or(
-          ...[tasks.windowStart, tasks.windowEnd, tasks.readyAt].map(isNotNull)
+          ...[
+            tasks.windowStart,
+            tasks.windowEnd,
+            tasks.readyAt,
+            tasks.openingHours,
+          ].map(isNotNull)
         )
       )
     );
@@ -42,7 +47,10 @@ export async function keepClockTimes(
     const times = convertTimes(showTask(before), time =>
       inOtherZone(time, from, to)
     );
-    const after = withFields(before, times, to, now);
+    const edited = withFields(before, times, to, now);
+    const after = edited.openingHours
+      ? { ...edited, openingHours: { ...edited.openingHours, timezone: to } }
+      : edited;
     return after === before ? [] : { before, after: nextVersion(after, now) };
   });
   await saveTasks(change, actor.memberId, edits);

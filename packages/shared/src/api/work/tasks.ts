@@ -1,6 +1,7 @@
 // Tasks, their history and their figures.
 import { z } from 'zod';
 import { TASK_STATES } from '../../rules/taskStates';
+import { openingHoursSchema } from '../clients/openingHours';
 import { endpoint } from '../endpoint';
 import {
   dateSchema,
@@ -65,6 +66,10 @@ export const taskFieldsSchema = placeSchema.extend({
   notes: text(5000),
   /** The firm's own order number, by which an import finds the task again. */
   reference: text(100).nullable(),
+  /** A client from the firm's list, whose details fill in what is left out. */
+  clientId: idSchema.nullable(),
+  /** The client's opening hours do not bind it. */
+  outsideHours: z.boolean(),
   clientName: text(200).nullable(),
   clientPhone: text(40).nullable(),
   clientEmail: emailSchema.nullable(),
@@ -91,7 +96,15 @@ export const taskDraftSchema = taskFieldsSchema.partial().extend({
 });
 export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
-const halfSchema = taskDraftSchema.omit({ type: true, pickupId: true });
+/** With a `clientId`, the place may be left out. */
+const taskRequestSchema = taskDraftSchema.partial({
+  address: true,
+  lat: true,
+  lng: true,
+});
+export type TaskRequest = z.infer<typeof taskRequestSchema>;
+
+const halfSchema = taskRequestSchema.omit({ type: true, pickupId: true });
 
 export const DEFAULT_DURATION_MIN = 5;
 
@@ -117,6 +130,13 @@ export const taskSchema = taskFieldsSchema.extend({
   retriedAsId: idSchema.nullable(),
   /** On a drop that was moved after its pickup was made, the driver who holds the goods. */
   goodsWithId: idSchema.nullable(),
+  /** Its client's, with the zone of their clock times. */
+  openingHours: z
+    .object({ week: openingHoursSchema, timezone: z.string() })
+    .nullable(),
+  /** Its client's standing note. Only a driver's own list has it. */
+  standingNote: z.string().optional(),
+  standingOrderId: idSchema.nullable(),
   version: versionSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -159,6 +179,7 @@ const visitSchema = taskFieldsSchema
     title: true,
     type: true,
     reference: true,
+    clientId: true,
     clientName: true,
     address: true,
     lat: true,
@@ -194,7 +215,7 @@ export const taskApi = {
     path: '/tasks',
     summary: 'Create a task; sending the same id again changes nothing',
     access: 'dispatcher',
-    body: taskDraftSchema,
+    body: taskRequestSchema,
     response: taskSchema,
     status: 201,
   }),

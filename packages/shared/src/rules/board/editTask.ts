@@ -38,6 +38,8 @@ export const UNSET_FIELDS = {
   pickupId: null,
   notes: '',
   reference: null,
+  clientId: null,
+  outsideHours: false,
   clientName: null,
   clientPhone: null,
   clientEmail: null,

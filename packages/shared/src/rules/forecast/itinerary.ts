@@ -1,6 +1,7 @@
 // A driver's day in the scheduler's terms: seconds from the date's midnight in UTC.
 import type { Task } from '../../api/work/tasks';
 import { toMillis, type Instant } from '../../time';
+import { openTimesOf } from '../clients/openingHours';
 import type { Interval, ItineraryStop } from '../schedule';
 import type { WorkingDay } from '../workingDay';
 
@@ -25,7 +26,25 @@ function windowsOf(task: Task) {
   return first.from > first.to ? [second] : [first, second];
 }
 
-type TaskTimes = ItineraryStop & { windows: Interval[] };
+/** The parts of the windows in which the client is open. */
+function whileOpen(task: Task, windows: Interval[]) {
+  const open = openTimesOf(task);
+  if (!open) return windows;
+  return windows
+    .flatMap(({ from, to }) =>
+      open.map(({ start, end }) => ({
+        from: Math.max(from, secondsInto(task.date, start)),
+        to: Math.min(to, secondsInto(task.date, end)),
+      }))
+    )
+    .filter(({ from, to }) => from <= to);
+}
+
+interface TaskTimes extends ItineraryStop {
+  windows: Interval[];
+  /** Its client is closed throughout its windows, which then stand as they are. */
+  clientClosed: boolean;
+}
 
 /** Placing one task times its route many times over, and reading dates is slow. */
 const known = new WeakMap<Task, TaskTimes>();
@@ -35,9 +54,12 @@ export function timesOf(task: Task) {
   if (!times) {
     const { date, type, readyAt, durationMin } = task;
     const waitsAtDepot = readyAt && type !== 'pickup';
+    const own = windowsOf(task);
+    const open = whileOpen(task, own);
     times = {
       service: durationMin * 60,
-      windows: windowsOf(task),
+      windows: open.length > 0 ? open : own,
+      clientClosed: open.length === 0 && own.some(({ from, to }) => from <= to),
       release: waitsAtDepot ? secondsInto(date, readyAt) : undefined,
     };
     known.set(task, times);

@@ -30,6 +30,8 @@ const editorFieldsSchema = taskFieldsSchema.omit({
   photoRequired: true,
   scanRequired: true,
   checklistId: true,
+  clientId: true,
+  outsideHours: true,
 });
 
 const plainFieldsSchema = editorFieldsSchema.omit({
