@@ -80,7 +80,7 @@ export async function createTask(
     });
   } catch (refusal) {
     const [stored] = (
-      await loadTasks(context.db, actor.orgId, [draft.id])
+      await loadTasks(context.db, actor.orgId, [request.id])
     ).values();
     if (!stored) throw refusal;
     const asCreated =

@@ -21,6 +21,7 @@ const LABELS: Record<string, string> = {
   durationMin: 'Duration',
   locked: 'Locked to the driver',
   readyAt: 'Goods ready',
+  outsideHours: 'Allowed outside opening hours',
 };
 
 const FORMATS: Record<string, (value: never) => string> = {
@@ -43,6 +44,14 @@ const SENTENCES: Record<string, (change: Change) => string> = {
     to
       ? 'Its goods stayed with the driver who picked them up'
       : 'Its goods are with its driver',
+  clientId: ({ to }) =>
+    to
+      ? 'Linked to a client in the list'
+      : 'No longer linked to a client in the list',
+  openingHours: ({ to }) =>
+    to ? "Took the client's opening hours" : 'No longer has opening hours',
+  standingOrderId: ({ to }) =>
+    to ? 'Made to repeat' : 'No longer part of a standing order',
   reviewed: ({ to }) =>
     to ? 'Dismissed from Attention' : 'Brought back to Attention',
   retriedAsId: ({ to }) =>
