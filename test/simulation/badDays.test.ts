@@ -1,9 +1,9 @@
 // The real outbox against the real server, through every kind of mishap. SIMULATION_STEPS and SIMULATION_SEED vary it.
-import { MESSAGES, STEPS, toMillis } from '@vanward/shared';
+import { MESSAGES, reloadsIn, STEPS, toMillis } from '@vanward/shared';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { locationPoints } from '../../packages/server/src/db/schema';
-import { readTask } from '../support/work';
+import { poll, readTask } from '../support/work';
 import { eachPhone } from './support/eachPhone';
 import { sizeOfPicture } from '../support/pictures';
 import { simulateWork } from './support/workingDays';
@@ -26,6 +26,7 @@ test(
       taskIds,
       steps,
       photos,
+      reloads,
       pointTimes,
       doubtfulPointTimes,
       refusals,
@@ -38,6 +39,7 @@ test(
         steps: steps.length,
         signatures: signed.length,
         photos: photos.length,
+        reloads: reloads.length,
         points: pointTimes.length,
         refusals: refusals.size,
         events,
@@ -93,6 +95,18 @@ test(
       }
       const onPhone = shown.find(other => other.id === id);
       if (onPhone) expect(onPhone.state).toBe(task.state);
+    }
+
+    for (const date of new Set(reloads.map(reload => reload.date))) {
+      const { routes } = await poll(firm.admin, { from: date, to: date });
+      const route = routes.find(found => found.driverId === driverId);
+      expect(
+        reloadsIn(route.steps).flatMap(({ doneAt }) =>
+          doneAt ? toMillis(doneAt) : []
+        )
+      ).toEqual(
+        reloads.filter(reload => reload.date === date).map(({ at }) => at)
+      );
     }
 
     const stored = await server.context.db

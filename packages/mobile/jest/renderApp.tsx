@@ -57,6 +57,7 @@ const detail: TaskDetail = {
   ...task,
   events: [],
   history: [],
+  otherHalf: null,
   visits: [],
   documents: [],
   proofs: [],

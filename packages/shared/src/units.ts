@@ -44,9 +44,27 @@ export const formatBytes = (bytes: number) =>
 const grouped = new Intl.NumberFormat('en-GB');
 export const formatCount = (count: number) => grouped.format(count);
 
+/** Only a regular plural is changed: "boxes" and "crates", but not "pastries". */
+const singularOf = (unit: string) =>
+  unit.replace(/(x|ch|sh|ss)es$|([^i]e|[^eisu])s$/, '$1$2');
+
 /** "12.5 kg", "40 crates", or "40" for a firm that has named no unit. */
 export const formatAmount = (amount: number, unit: string) =>
-  `${formatCount(amount)} ${unit}`.trimEnd();
+  `${formatCount(amount)} ${amount === 1 ? singularOf(unit) : unit}`.trimEnd();
+
+export type LoadUnits = Record<'loadUnit' | 'weightUnit', string>;
+
+/** "40 crates, 12.5 kg", or nothing for no goods. */
+export function formatLoad(
+  { load, weight }: Record<'load' | 'weight', number>,
+  { loadUnit, weightUnit }: LoadUnits
+) {
+  const amounts = [
+    load > 0 && formatAmount(load, loadUnit),
+    weight > 0 && formatAmount(weight, weightUnit),
+  ];
+  return amounts.filter(Boolean).join(', ');
+}
 
 /** "1 task", "1,200 tasks". */
 export const countOf = (count: number, noun: string, nouns = `${noun}s`) =>

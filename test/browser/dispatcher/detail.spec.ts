@@ -141,6 +141,8 @@ test('a task that changed hands shows each visit and edit, and counts for both d
   );
   await editTask(admin, task, {
     address: '2 New Road',
+    lat: 52,
+    lng: -1,
     windowEnd: at('12:00'),
   });
   await admin.patch(`/members/${first.id}`, { role: 'dispatcher' }).expect(200);

@@ -5,15 +5,19 @@ import {
   DAY_MS,
   isActive,
   isOpen,
+  RELOAD,
+  reloadsIn,
   type ActionType,
   type Task,
   type TaskState,
 } from '@vanward/shared';
 import { sendingRequested } from '../../../packages/mobile/src/store/driver/driverEvents';
+import { selectMyRoutes } from '../../../packages/mobile/src/store/driver/driverSelectors';
 import { selectRefusedWork } from '../../../packages/mobile/src/store/outbox/outboxSelectors';
 import { TapError } from '../../../packages/mobile/src/store/outbox/TapError';
 import {
   addPhoto,
+  confirmReload,
   discardRefused,
   holdTask,
   removePhoto,
@@ -30,7 +34,7 @@ import {
   fraction,
   seededRandom,
 } from '../../../packages/planner/src/search/random';
-import { readTask, tap } from '../../support/work';
+import { poll, readTask, tap } from '../../support/work';
 import type { Phone } from './eachPhone';
 import { MISHAPS } from './network';
 import { launchApp } from './phone';
@@ -48,6 +52,8 @@ export async function simulateWork(
   { seed, stepCount }: { seed: number; stepCount: number }
 ) {
   const colleague = await firm.addMember('driver');
+  const startPlace = { address: 'Depot', lat: 52, lng: -1 };
+  await firm.admin.patch(`/members/${driver.id}`, { startPlace }).expect(200);
   const [random, networkRandom] = [seededRandom(seed), seededRandom(-seed)];
   const pick = <Item>(items: readonly Item[], from = random) =>
     items[below(from, items.length)]!;
@@ -63,6 +69,7 @@ export async function simulateWork(
       signature?: number;
     }[],
     photos: [] as { id: string; taskId: string; at: number }[],
+    reloads: [] as { date: string; at: number }[],
     pointTimes: [] as number[],
     /** Taken in a shift that a change of role may have ended, unknown to the phone. */
     doubtfulPointTimes: [] as number[],
@@ -223,6 +230,32 @@ export async function simulateWork(
     ])();
   }
 
+  /** Dispatch plans a reload, or takes out those that it believes are still to come. */
+  async function replanReloads() {
+    const route = (await poll(firm.admin)).routes.find(
+      ({ driverId }) => driverId === driver.id
+    );
+    if (!route) return;
+    const steps = pick([
+      [...route.steps, RELOAD],
+      route.steps.filter(({ kind }) => kind !== 'reload'),
+    ]);
+    await firm.admin.post('/moves', { orders: [{ ...route, steps }] });
+  }
+
+  /** After a stop that the server holds as completed, so that the route stays theirs. */
+  async function reload() {
+    const { tasks } = app.getState().live;
+    const route = selectMyRoutes(app.getState()).find(({ taskIds }) =>
+      taskIds.some(id => tasks[id]?.state === 'completed')
+    );
+    if (!route) return;
+    const { date, steps } = route;
+    const number = reloadsIn(steps).filter(({ doneAt }) => doneAt).length + 1;
+    await app.dispatch(confirmReload({ date, number }));
+    record.reloads.push({ date, at: time.now() });
+  }
+
   async function restart() {
     pad = null;
     app.crash();
@@ -251,6 +284,8 @@ export async function simulateWork(
     ],
     photo: [3, onToday(photo)],
     dropPhoto: [1, onToday(dropPhoto)],
+    reload: [2, onToday(reload)],
+    replanReloads: [1, replanReloads],
     changeRole: [1, changeRole],
     restart: [3, restart],
     disk: [4, () => (hardware.diskFull = fraction(random) < 0.1)],

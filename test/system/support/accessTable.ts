@@ -128,6 +128,7 @@ export const ACCESS: Record<string, number[]> = {
   'GET /exports/run-sheets': office(200, 404),
   'GET /tasks/:id/proof.pdf': office(200, 404),
 
+  'POST /reloads': drivers(204),
   'PUT /shift': drivers(200),
   'POST /locations': drivers(204),
   'GET /me/trail': drivers(200),

@@ -237,6 +237,7 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
     params: { storageKey: delivered.signatureKey },
   }),
 
+  'POST /reloads': ({ date }) => ({ body: { date, number: 1, at: now() } }),
   'PUT /shift': () => ({ body: { onShift: true, at: now() } }),
   async 'POST /locations'({ driver }) {
     await driver.put('/shift', { onShift: true, at: now() });

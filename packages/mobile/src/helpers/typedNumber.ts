@@ -7,3 +7,7 @@ export function readTypedNumber(typed: string) {
   if (text === '') return null;
   return Number(GROUPED.test(text) ? text.replace(/[,\s]/g, '') : text);
 }
+
+/** Many phones' decimal keypads have only a comma. */
+export const readTypedDecimal = (typed: string) =>
+  readTypedNumber(GROUPED.test(typed.trim()) ? typed : typed.replace(',', '.'));

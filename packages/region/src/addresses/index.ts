@@ -2,7 +2,7 @@
 export { buildAddresses, type FeatureBatches } from './build/buildAddresses';
 export { isAddressFeature } from './build/records';
 export { groupBy } from './lists';
-export { addressKey } from './search/addressKey';
+export { addressKey, buildingKey } from './search/addressKey';
 export { withKnownDoor } from './search/answers';
 export type { SearchScope } from './search/candidates';
 export { boxAroundPin, nearestAddress } from './search/nearestAddress';

@@ -36,16 +36,17 @@ export const weightSchema = z
 export const isSameSkill = (a: string, b: string) =>
   a.toLowerCase() === b.toLowerCase();
 
+export const distinctSkills = (skills: string[]) =>
+  skills.filter(
+    (skill, index) =>
+      skills.findIndex(other => isSameSkill(skill, other)) === index
+  );
+
 /** Named by the firm. Letter case does not tell two skills apart. */
 export const skillsSchema = z
   .array(requiredText(60, 'Name the skill'), 'Give a list of skills')
   .max(50, { error: 'Choose at most 50 skills', abort: true })
-  .overwrite(skills =>
-    skills.filter(
-      (skill, index) =>
-        skills.findIndex(other => isSameSkill(skill, other)) === index
-    )
-  );
+  .overwrite(distinctSkills);
 
 export const emailSchema = z
   .string('Enter an e-mail address')

@@ -1,6 +1,5 @@
 // The limits that a route can break, by code and in words.
-import type { Organisation } from '../api/people/organisations';
-import { formatAmount, formatDuration } from '../units';
+import { formatAmount, formatDuration, type LoadUnits } from '../units';
 
 export const LIMIT_CODES = [
   'day_off',
@@ -31,7 +30,7 @@ const inMinutes = (seconds: number) =>
 
 export function describeLimit(
   limit: BrokenLimit,
-  { loadUnit, weightUnit }: Pick<Organisation, 'loadUnit' | 'weightUnit'>
+  { loadUnit, weightUnit }: LoadUnits
 ) {
   switch (limit.code) {
     case 'day_off':

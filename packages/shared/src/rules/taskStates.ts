@@ -127,3 +127,7 @@ export function refuseStep(attempt: StepAttempt): StepRefusal | null {
 /** An open task's state once its driver is set, changed or cleared. */
 export const stateWithDriver = (driverId: string | null): TaskState =>
   driverId ? 'assigned' : 'unassigned';
+
+/** Closed without its work being done. */
+export const isMissed = ({ state }: { state: TaskState }) =>
+  state === 'failed' || state === 'cancelled';

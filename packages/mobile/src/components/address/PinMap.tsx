@@ -2,6 +2,7 @@
 import type { Point } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
+import type { MapPin } from '../../device/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectTasks } from '../../store/live/liveSelectors';
 import { useTheme } from '../../theme/useTheme';
@@ -9,10 +10,12 @@ import type { Pin } from './addressValue';
 
 interface PinMapProps {
   pin: Pin | null;
+  /** Another place to keep in view. */
+  other?: MapPin | null;
   onChange: (pin: Pin) => void;
 }
 
-export default function PinMap({ pin, onChange }: PinMapProps) {
+export default function PinMap({ pin, other, onChange }: PinMapProps) {
   const { MapView } = useDevice();
   const { colours } = useTheme();
   const otherWork = useAppSelector(selectTasks);
@@ -25,13 +28,13 @@ export default function PinMap({ pin, onChange }: PinMapProps) {
   )
     setFramed(pin);
 
-  const fit = useMemo(
-    () =>
-      framed
-        ? { key: `${framed.lat} ${framed.lng}`, points: [framed] }
-        : { key: 'work', points: otherWork },
-    [framed, otherWork]
-  );
+  const others = useMemo(() => (other ? [other] : []), [other]);
+  const fit = useMemo(() => {
+    const points = framed ? [framed, ...others] : others;
+    return points.length > 0
+      ? { key: points.map(({ lat, lng }) => [lat, lng]).join(), points }
+      : { key: 'work', points: otherWork };
+  }, [framed, others, otherWork]);
   const marker = useMemo(
     () =>
       pin && {
@@ -46,6 +49,7 @@ export default function PinMap({ pin, onChange }: PinMapProps) {
   return (
     <MapView
       accessibilityLabel="Map for placing the pin"
+      pins={others}
       fit={fit}
       draggablePin={marker}
       onPinDragEnd={handlePlace}

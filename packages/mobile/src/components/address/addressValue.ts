@@ -38,3 +38,14 @@ export const addressOf = ({
   text: label,
   pin: { lat, lng, source: precision },
 });
+
+/** A checked address as a task's fields. */
+export const placeFieldsOf = ({
+  text,
+  pin: { lat, lng, source },
+}: z.output<typeof pinnedAddressSchema>) => ({
+  address: text,
+  lat,
+  lng,
+  pinSource: source,
+});

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { readTypedNumber } from '../../helpers/typedNumber';
+import { readTypedDecimal, readTypedNumber } from '../../helpers/typedNumber';
 import { space } from '../../theme/tokens';
 import { AppText, TextBox, type TextBoxProps } from '../ui';
 import FieldFrame from './FieldFrame';
@@ -28,19 +28,18 @@ export default function NumberField<Values extends FieldValues, Output>({
     label: box.label,
   });
   const [typed, setTyped] = useState('');
+  const read = box.inputMode === 'decimal' ? readTypedDecimal : readTypedNumber;
 
   const handleChangeText = (text: string) => {
     setTyped(text);
-    onChange(readTypedNumber(text));
+    onChange(read(text));
   };
   return (
     <FieldFrame {...frame}>
       <TextBox
         {...input}
         inputMode="numeric"
-        value={
-          Object.is(readTypedNumber(typed), value) ? typed : String(value ?? '')
-        }
+        value={Object.is(read(typed), value) ? typed : String(value ?? '')}
         trailing={
           !!unit && (
             <AppText tone="neutral" style={styles.unit}>

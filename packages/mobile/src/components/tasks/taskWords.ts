@@ -7,6 +7,7 @@ const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_fail: 'Completed after it was marked failed',
   signature_missing: 'Completed without the required signature',
   pickup_missed: 'Its pickup failed or was cancelled',
+  completed_before_pickup: 'Completed before its pickup',
   failed_after_reassign: 'An earlier driver could not do it',
 };
 
@@ -52,3 +53,17 @@ export const forTasks = (tasks: readonly Task[]) =>
     one: title => `For “${title}”`,
     other: count => `For ${count} tasks`,
   });
+
+/** Said of a linked task, about its other half. */
+export const describeOtherHalf = ({ type, address }: Task) =>
+  type === 'pickup'
+    ? `From the pickup at ${address}`
+    : `For the drop at ${address}`;
+
+/** The same in a route's list, where the other half may have a stop number. */
+export function pairLabel({ pickupId }: Task, otherNumber?: number) {
+  if (!otherNumber) return pickupId ? 'Drop' : 'Pickup';
+  return pickupId
+    ? `Drop from stop ${otherNumber}`
+    : `Pickup for stop ${otherNumber}`;
+}

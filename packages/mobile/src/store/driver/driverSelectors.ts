@@ -5,6 +5,7 @@ import {
   isActive,
   isOpen,
   STEPS,
+  withReloadMade,
   type Route,
   type Task,
 } from '@vanward/shared';
@@ -96,6 +97,25 @@ export const selectMyTasks = createSelector(
     if (held.length === 0) return latest;
     const others = latest.filter(({ id }) => !(id in inHand));
     return inRouteOrder([...others, ...held], routes);
+  }
+);
+
+/** The routes, with the reloads that the driver has confirmed. */
+export const selectMyRoutes = createSelector(
+  [selectRoutes, selectLatestTasks, selectWork],
+  (routes, tasks, work) => {
+    const reloads = work
+      .filter(stands)
+      .filter(entry => entry.kind === 'reload');
+    return routes.map(route => {
+      const steps = reloads
+        .filter(({ date }) => date === route.date)
+        .reduce(
+          (made, reload) => withReloadMade(made, tasks, reload),
+          route.steps
+        );
+      return steps === route.steps ? route : { ...route, steps };
+    });
   }
 );
 

@@ -8,15 +8,21 @@ import { pollNow } from '../live/polling';
 import { routeChanged } from '../shift/shiftSlice';
 import type { RootState } from '../types';
 import { shiftTicked } from './driverEvents';
-import { selectLatestTasks, selectZone, serverNow } from './driverSelectors';
+import {
+  selectLatestTasks,
+  selectMyRoutes,
+  selectZone,
+  serverNow,
+} from './driverSelectors';
 import type { DriverSession } from './driverSession';
-import { describeRouteChanges } from './routeChanges';
+import { describeReloads, describeRouteChanges } from './routeChanges';
 
 function viewOf(state: RootState) {
   const syncedAt = selectSyncedAt(state);
   return (
     syncedAt && {
       tasks: selectLatestTasks(state),
+      routes: selectMyRoutes(state),
       documents: selectDocuments(state),
       today: dateIn(syncedAt, selectZone(state)),
     }
@@ -60,7 +66,10 @@ export function followRoute(session: DriverSession) {
     const before = payload.full && viewOf(stateBefore);
     const after = before && viewOf(getState());
     if (!before || !after) return;
-    const changes = describeRouteChanges(before, after, selectZone(getState()));
+    const changes = [
+      ...describeReloads(before.routes, after.routes, after.today),
+      ...describeRouteChanges(before, after, selectZone(getState())),
+    ];
     if (changes.length > 0)
       dispatch(routeChanged({ changes, heardAt: serverNow(getState()) }));
   });

@@ -6,7 +6,9 @@ import {
   isActive,
   isOpen,
   plural,
+  reloadsIn,
   type ActionResult,
+  type Route,
   type Task,
   type TaskDocument,
 } from '@vanward/shared';
@@ -58,6 +60,17 @@ function describeState({ was, task: { state }, stop }: TaskEdit) {
     : null;
 }
 
+function describePickup({ was, task, stop }: TaskEdit) {
+  const [wasMissed, isMissed] = [was, task].map(({ flags }) =>
+    flags.includes('pickup_missed')
+  );
+  if (wasMissed === isMissed) return [];
+  const text = isMissed
+    ? `Nothing to deliver, as the pickup was not made: ${stop}`
+    : `To be delivered after all: ${stop}`;
+  return [about(task.id, 'pickupId', text)];
+}
+
 function describeDocuments(
   { task, stop }: TaskEdit,
   before: RouteView,
@@ -86,6 +99,7 @@ function describeTask(edit: TaskEdit, before: RouteView, after: RouteView) {
   return [
     ...stateChange,
     ...describeEdit(edit).map(({ topic, text }) => about(id, topic, text)),
+    ...describePickup(edit),
     ...describeDocuments(edit, before, after),
   ];
 }
@@ -168,6 +182,20 @@ export function describeRouteChanges(
     ...removed,
   ];
 }
+
+/** A route that is new or emptied has its stops announced instead. */
+export const describeReloads = (
+  before: Route[],
+  after: Route[],
+  today: string
+) =>
+  after.flatMap(({ date, steps }): RouteChange[] => {
+    const known = before.find(route => route.date === date)?.steps ?? [];
+    const more = reloadsIn(steps).length - reloadsIn(known).length;
+    if (date !== today || !more || !known.length || !steps.length) return [];
+    const text = more > 0 ? 'A reload was added' : 'A reload was taken out';
+    return [{ key: `${date} reloads`, text }];
+  });
 
 function overruledSentence(stop: string, { flags }: Task) {
   if (flags.includes('completed_after_cancel'))

@@ -1,5 +1,6 @@
 // The fields of a task that a driver can see, and how a change to each is told.
 import {
+  clockTimeIn,
   formatCount,
   formatDate,
   formatDuration,
@@ -68,6 +69,13 @@ const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
   durationMin: ({ task, stop }) =>
     `New duration for ${stop}: ${formatDuration(task.durationMin * 60)}`,
   load: ({ task, stop }) => `New load for ${stop}: ${formatCount(task.load)}`,
+  weight: ({ stop }) => `Weight changed: ${stop}`,
+  readyAt: ({ was, task, stop, zone }) => {
+    if (task.date !== was.date) return null;
+    return task.readyAt
+      ? `Goods ready from ${clockTimeIn(task.readyAt, zone)}: ${stop}`
+      : `Goods are ready: ${stop}`;
+  },
   notes: ({ stop }) => `Notes changed: ${stop}`,
   reference: ({ task, stop }) =>
     task.reference

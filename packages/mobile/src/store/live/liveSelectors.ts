@@ -21,3 +21,9 @@ export const selectDrivers = createSelector([selectMembersById], members =>
     .filter(({ role, active }) => role === 'driver' && active)
     .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }))
 );
+
+export const selectTeamSkills = createSelector([selectDrivers], drivers =>
+  [...new Set(drivers.flatMap(driver => driver.skills))].sort((a, b) =>
+    a.localeCompare(b, 'en')
+  )
+);

@@ -1,5 +1,10 @@
 // What the outbox holds. Entries lie on disk in these shapes, so later releases may only add to them.
-import type { LocationPoint, Proof, TaskAction } from '@vanward/shared';
+import type {
+  LocationPoint,
+  MadeReload,
+  Proof,
+  TaskAction,
+} from '@vanward/shared';
 import type { StoredFile } from '../../device/types';
 
 interface Envelope {
@@ -46,17 +51,22 @@ export interface ShiftEntry extends Envelope {
   onShift: boolean;
 }
 
+export interface ReloadEntry extends Envelope, MadeReload {
+  kind: 'reload';
+}
+
 export interface PointEntry extends Envelope {
   kind: 'point';
   point: Omit<LocationPoint, 'id'>;
 }
 
 /** What the driver did, as against where they were. */
-export type WorkEntry = StepEntry | ProofEntry | PhotoRemovalEntry | ShiftEntry;
+export type WorkEntry =
+  StepEntry | ProofEntry | PhotoRemovalEntry | ShiftEntry | ReloadEntry;
 export type OutboxEntry = WorkEntry | PointEntry;
 
 export const isWaiting = ({ sent, refusal }: OutboxEntry) =>
   !sent && refusal === undefined;
 
 export const isForTask = (taskId: string) => (entry: WorkEntry) =>
-  entry.kind !== 'shift' && entry.taskId === taskId;
+  'taskId' in entry && entry.taskId === taskId;

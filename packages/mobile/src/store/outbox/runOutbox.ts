@@ -14,8 +14,10 @@ export async function runOutbox(session: DriverSession) {
   const send = createSenders(session);
   const trail = startRetryLoop(send.trail);
   const photos = startRetryLoop(send.photos);
+  const steps = startRetryLoop(send.steps);
   const loops = {
-    step: startRetryLoop(send.steps),
+    step: steps,
+    reload: steps,
     signature: startRetryLoop(send.signatures),
     photo: photos,
     'photo-removal': photos,

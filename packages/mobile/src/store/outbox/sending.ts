@@ -22,6 +22,7 @@ import type {
   PhotoRemovalEntry,
   PointEntry,
   ProofEntry,
+  ReloadEntry,
   ShiftEntry,
   StepEntry,
   WorkEntry,
@@ -122,6 +123,24 @@ export function createSenders({
     );
   }
 
+  async function sendReload([reload]: [ReloadEntry, ...ReloadEntry[]]) {
+    const { date, number, at } = reload;
+    await http.call(actionApi.confirmReload, { body: { date, number, at } });
+    await note({ ...reload, sent: true });
+  }
+
+  /** A reload goes in its turn among the steps, so that the server sees each trip as it was driven. */
+  function sendProgress() {
+    const work = unsent();
+    const reload = work.find(entry => entry.kind === 'reload');
+    const steps = work
+      .slice(0, reload && work.indexOf(reload))
+      .filter(entry => entry.kind === 'step');
+    return reload && steps.length === 0
+      ? deliver([reload], sendReload)
+      : deliver(steps.slice(0, STEPS_A_CALL), sendSteps);
+  }
+
   async function sendProof([proof]: [ProofEntry, ...ProofEntry[]]) {
     const { id, kind, actionId, at: takenAt, taskId, file } = proof;
     await http.upload(
@@ -197,13 +216,7 @@ export function createSenders({
   }
 
   return {
-    steps: () =>
-      deliver(
-        unsent()
-          .filter(entry => entry.kind === 'step')
-          .slice(0, STEPS_A_CALL),
-        sendSteps
-      ),
+    steps: sendProgress,
 
     signatures: () => sendPictures(unsentProofs('signature')),
 

@@ -5,6 +5,7 @@ import {
   refuseStep,
   toIso,
   type ActionType,
+  type MadeReload,
   type Task,
 } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
@@ -37,10 +38,14 @@ export interface StepTap {
 /** An older fix says little about where a step was taken. */
 const FRESH_FIX_MS = 2 * MINUTE_MS;
 
-const stamp = (state: RootState, task: Task) => ({
+const envelope = (state: RootState) => ({
   id: uuid(),
   order: nextOrder(state),
   at: toIso(serverNow(state)),
+});
+
+const stamp = (state: RootState, task: Task) => ({
+  ...envelope(state),
   taskId: task.id,
   taskTitle: task.title,
 });
@@ -150,6 +155,13 @@ export const takeStep =
     }
     return step.id;
   };
+
+export const confirmReload =
+  (reload: Omit<MadeReload, 'at'>): AppThunk =>
+  (dispatch, getState) =>
+    dispatch(
+      keepEntries([{ ...envelope(getState()), ...reload, kind: 'reload' }])
+    );
 
 /** Gives the photo's id. */
 export const addPhoto =

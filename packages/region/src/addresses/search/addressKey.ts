@@ -20,3 +20,7 @@ export function addressKey(address: string): string {
     ...words.filter(isNumber),
   ].join(' ');
 }
+
+/** The same for every flat or unit of one building. */
+export const buildingKey = (address: string) =>
+  addressKey(tidyQuery(address).replace(FLAT, ','));

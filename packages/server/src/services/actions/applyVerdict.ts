@@ -159,7 +159,10 @@ export function applyVerdict(
     state: toState,
     stateAt: at,
     blockedStart: null,
-    flags: verdict.flags,
+    // Setting off does not bring a drop its goods.
+    flags: isOpen(toState)
+      ? task.flags.filter(flag => flag === 'pickup_missed')
+      : verdict.flags,
     ...(toState === 'failed' && {
       failReason: reason,
       failedUnderWay: isActive(task.state) || task.blockedStart !== null,

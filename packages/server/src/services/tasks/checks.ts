@@ -22,14 +22,24 @@ export async function checkDrivers(
     throw invalidField('driverId', 'Choose an active driver from your team');
 }
 
-/** A reference names one task of its day. Other days may use it again, as sheets numbered from 1 do. */
+type Linked = Pick<TaskRow, 'id' | 'pickupId'>;
+
+const arePair = (a: Linked, b: Linked) =>
+  a.pickupId === b.id || b.pickupId === a.id;
+
+/** A reference names one task or pair of its day. Other days may use it again, as sheets numbered from 1 do. */
 async function checkReferences({ tx, orgId }: OrgChange, named: TaskRow[]) {
   if (named.length === 0) return;
   const isAmongNamed = (field: 'reference' | 'date') =>
     sql`${tasks[field]} = any(${sql.param([...new Set(named.map(task => task[field]))])})`;
   // Not prepared, as no one plan suits both one reference and ten thousand.
   const rows = await tx
-    .select({ reference: tasks.reference, date: tasks.date })
+    .select({
+      id: tasks.id,
+      pickupId: tasks.pickupId,
+      reference: tasks.reference,
+      date: tasks.date,
+    })
     .from(tasks)
     .where(
       and(
@@ -39,14 +49,20 @@ async function checkReferences({ tx, orgId }: OrgChange, named: TaskRow[]) {
         isNull(tasks.retryOfId)
       )
     );
-  const taken = new Set(rows.map(row => `${row.date} ${row.reference}`));
-  for (const { date, reference } of named) {
-    if (taken.has(`${date} ${reference}`))
+  const holders = new Map<string, Linked[]>();
+  function holdersOf({ date, reference }: Pick<TaskRow, 'date' | 'reference'>) {
+    const key = `${date} ${reference}`;
+    if (!holders.has(key)) holders.set(key, []);
+    return holders.get(key)!;
+  }
+  for (const row of rows) holdersOf(row).push(row);
+  for (const task of named) {
+    if (holdersOf(task).some(holder => !arePair(holder, task)))
       throw invalidField(
         'reference',
-        `Another task of that day already has the reference ${reference}`
+        `Another task of that day already has the reference ${task.reference}`
       );
-    taken.add(`${date} ${reference}`);
+    holdersOf(task).push(task);
   }
 }
 

@@ -103,11 +103,11 @@ export function createPair(
   const pickupId = halves.pickup.id;
   if (halves.drop.id === pickupId)
     throw invalidField('drop.id', 'Give the drop an id of its own');
-  const { driverId, load, weight, skills, priority, locked } = {
+  const { driverId, locked } = {
     ...halves.drop,
     ...halves.pickup,
   };
-  const job = { driverId, load, weight, skills, priority, locked };
+  const job = { driverId, locked };
   return changeOrg(context, actor.orgId, async change => {
     const [pickup, drop] = await createTasks(change, actor, [
       { ...job, ...halves.pickup, type: 'pickup' },

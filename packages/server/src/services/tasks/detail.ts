@@ -5,7 +5,6 @@ import {
   type TaskDetail,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { onlyRow } from '../../db/database';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
@@ -16,6 +15,7 @@ import { loadTask, mayRead, showTasks } from '../rows/taskRows';
 import { encodePaths } from '../rows/trailRows';
 import { loadVisits } from '../rows/visitRows';
 import { showVisits } from '../visits/showVisits';
+import { loadOtherHalf } from './linkedTasks';
 
 const showEvent = (
   event: EventRow,
@@ -48,15 +48,23 @@ export const readTaskDetail = (
     const now = context.clock.now();
     const row = await loadTask(db, orgId, id);
     if (!mayRead(actor, row, now)) throw notFound('task');
-    const [shown, histories, visitRows, documents, proofs, names] =
-      await Promise.all([
-        showTasks(db, [row]),
-        loadHistories(db, orgId, [id]),
-        loadVisits(db, orgId, [id]),
-        listDocuments(db, orgId, [id]),
-        listProofs(db, orgId, [id]),
-        loadMemberNames(db, orgId),
-      ]);
+    const half = await loadOtherHalf(db, row);
+    const rows = half && mayRead(actor, half, now) ? [row, half] : [row];
+    const [
+      [task, otherHalf = null],
+      histories,
+      visitRows,
+      documents,
+      proofs,
+      names,
+    ] = await Promise.all([
+      showTasks(db, rows),
+      loadHistories(db, orgId, [id]),
+      loadVisits(db, orgId, [id]),
+      listDocuments(db, orgId, [id]),
+      listProofs(db, orgId, [id]),
+      loadMemberNames(db, orgId),
+    ]);
     const history = histories.get(id) ?? [];
     const visits = await showVisits(db, visitRows.get(id) ?? [], {
       proofs,
@@ -75,7 +83,8 @@ export const readTaskDetail = (
         mayFollow(event.memberId)
       );
     return {
-      ...onlyRow(shown),
+      ...task!,
+      otherHalf,
       events: history.filter(isTransition).map(show),
       history: (role === 'driver' ? [] : history).map(event => ({
         ...show(event),

@@ -1,10 +1,12 @@
 // The tasks that hang on another: a pair's other half, and the failed task that a second try stands for.
 import { isDeepStrictEqual } from 'node:util';
-import { afterPickup, isOpen } from '@vanward/shared';
+import { afterPickup, isOpen, otherHalves } from '@vanward/shared';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
+import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
+import type { Step } from '../visits/advanceVisits';
 import { nextVersion } from './buildTask';
 import type { TaskEdit } from './changeRecord';
 
@@ -20,23 +22,46 @@ export async function loadOpenDrops({ tx, orgId }: OrgChange, rows: TaskRow[]) {
   return drops.filter(drop => isOpen(drop.state));
 }
 
+export async function loadOtherHalf(db: Queryable, row: TaskRow) {
+  const { id, orgId, type, pickupId } = row;
+  if (pickupId) return (await loadTasks(db, orgId, [pickupId])).get(pickupId);
+  if (type !== 'pickup') return undefined;
+  const drops = await findDrops(db, [{ orgId, pickupId: id }]);
+  return otherHalves([row, ...drops]).get(id);
+}
+
+/** `pickup` is as it was before the steps. */
+function isMadeBefore(pickup: TaskRow, drop: TaskRow, steps: Step[]) {
+  const first = steps.find(
+    ({ taskId, toState }) =>
+      toState === 'completed' && (taskId === pickup.id || taskId === drop.id)
+  );
+  return pickup.state === 'completed' || first?.taskId === pickup.id;
+}
+
 /**
  * The edits, and what follows from those that close a task. A drop learns what
- * became of its pickup, and a failed task whose second try is cancelled can be
- * tried again.
+ * became of its pickup, and is flagged if it is completed first. A failed task
+ * whose second try is cancelled can be tried again.
  */
-export async function withLinkedEdits(change: OrgChange, edits: TaskEdit[]) {
+export async function withLinkedEdits(
+  change: OrgChange,
+  edits: TaskEdit[],
+  steps: Step[] = []
+) {
   const closing = edits.filter(
     ({ before, after }) => !isOpen(after.state) && after.state !== before?.state
   );
   if (closing.length === 0) return edits;
   const closed = new Map(closing.map(({ after }) => [after.id, after]));
-  const [drops, firstTries] = await Promise.all([
+  const [drops, earlier] = await Promise.all([
     loadOpenDrops(change, [...closed.values()]),
     loadTasks(
       change.tx,
       change.orgId,
-      closing.flatMap(({ after }) => after.retryOfId ?? [])
+      closing.flatMap(({ after }) =>
+        [after.retryOfId ?? [], after.pickupId ?? []].flat()
+      )
     ),
   ]);
 
@@ -52,7 +77,17 @@ export async function withLinkedEdits(change: OrgChange, edits: TaskEdit[]) {
   for (const drop of drops.filter(({ id }) => !closed.has(id)))
     amend(drop, task => afterPickup(task, closed.get(drop.pickupId!)!));
   for (const { before, after } of closing) {
-    const first = firstTries.get(after.retryOfId ?? '');
+    const pickup = earlier.get(after.pickupId ?? '');
+    if (
+      after.state === 'completed' &&
+      pickup &&
+      !isMadeBefore(pickup, after, steps)
+    )
+      amend(before!, ({ flags }) => ({
+        flags: [...flags, 'completed_before_pickup'],
+      }));
+
+    const first = earlier.get(after.retryOfId ?? '');
     const calledOff = after.state === 'cancelled' && before?.state !== 'failed';
     if (first && (first.retriedAsId ?? after.id) === after.id)
       amend(first, () => ({ retriedAsId: calledOff ? null : after.id }));

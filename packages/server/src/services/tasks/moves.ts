@@ -24,6 +24,7 @@ import {
 import { byRule, staleTask } from './buildTask';
 import { checkDrivers, checkEdits } from './checks';
 import { withOpeningHours } from './clientLinks';
+import { pinsForNewAddresses } from './movePins';
 import { loadBoard } from './placeEdits';
 import { saveTasks } from './saveTasks';
 
@@ -124,11 +125,21 @@ export async function applyBoardChange(
   };
 }
 
-export const moveTasks = (
+export async function moveTasks(
   context: ServerContext,
   actor: Actor,
   request: BoardChange
-) =>
-  changeOrg(context, actor.orgId, change =>
-    applyBoardChange(change, actor, request)
+) {
+  const pins = await pinsForNewAddresses(
+    context.db,
+    actor.orgId,
+    request.edits ?? []
   );
+  const edits = request.edits?.map(edit => ({
+    ...edit,
+    fields: { ...edit.fields, ...pins.get(edit.id) },
+  }));
+  return changeOrg(context, actor.orgId, change =>
+    applyBoardChange(change, actor, { ...request, edits })
+  );
+}

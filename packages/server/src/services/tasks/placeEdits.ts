@@ -1,5 +1,7 @@
 // Runs the board's shared rules on stored tasks: loads what a change touches, and gives back what to save.
 import {
+  isSameValue,
+  JOB_FIELDS,
   placeTasks,
   routeKey,
   taskIdsOf,
@@ -83,14 +85,17 @@ export async function loadBoard(change: OrgChange, reach: Reach) {
   return { board, changesTo };
 }
 
-/** Any other edit leaves every route as it is, or adds a plain task to the end of one. */
+/** Any other edit leaves every route and every other task as it is, or adds a plain task to the end of one. */
 function needsPlacing({ before, after }: TaskEdit) {
   const { driverId, pickupId, windowStart, windowEnd, load, weight } = after;
   if (!before)
     return (
       pickupId || (driverId && (windowStart || windowEnd || load || weight))
     );
+  const mayBeLinked = pickupId || after.type === 'pickup';
   return (
+    (mayBeLinked &&
+      JOB_FIELDS.some(name => !isSameValue(before[name], after[name]))) ||
     routeKey(before) !== routeKey(after) ||
     before.pickupId !== pickupId ||
     before.type !== after.type ||

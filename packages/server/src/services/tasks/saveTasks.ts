@@ -65,7 +65,7 @@ export async function saveTasks(
   options: SaveOptions = {}
 ) {
   const { tx, orgId, seq, now } = change;
-  const edits = await withLinkedEdits(change, given);
+  const edits = await withLinkedEdits(change, given, options.steps);
   const rows = new Map<string, TaskRow>();
   const [created, changed]: [TaskRow[], TaskRow[]] = [[], []];
   for (const edit of edits) {

@@ -8,6 +8,7 @@ import { loadTasks, requireTask } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { nextVersion, staleTask, withFields } from './buildTask';
 import { fillFromClients } from './clientLinks';
+import { pinsForNewAddresses } from './movePins';
 
 /** Without a version it overwrites, and leaves a task alone if nothing differs. */
 export type TaskUpdate = TaskChanges & { id: string; version?: number };
@@ -45,11 +46,16 @@ export async function updateTasks(
   return applyEdits(change, actor, edits);
 }
 
-export const updateTask = (
+export async function updateTask(
   context: ServerContext,
   actor: Actor,
   update: TaskUpdate
-) =>
-  changeOrg(context, actor.orgId, async change =>
-    onlyRow(await updateTasks(change, actor, [update]))
+) {
+  const { id, version } = update;
+  const pins = await pinsForNewAddresses(context.db, actor.orgId, [
+    { id, version, fields: update },
+  ]);
+  return changeOrg(context, actor.orgId, async change =>
+    onlyRow(await updateTasks(change, actor, [{ ...update, ...pins.get(id) }]))
   );
+}

@@ -3,12 +3,14 @@ import { z } from 'zod';
 import { ACTION_TYPES } from '../../rules/taskStates';
 import { endpoint } from '../endpoint';
 import {
+  dateSchema,
   deviceInstantSchema,
   idSchema,
   pointSchema,
   requiredText,
   text,
   versionSchema,
+  wholeNumber,
 } from '../fields';
 import { taskSchema } from '../work/tasks';
 
@@ -44,6 +46,16 @@ const actionResultSchema = z.object({
 });
 export type ActionResult = z.infer<typeof actionResultSchema>;
 
+const madeReloadSchema = z.object({
+  /** Of the route. */
+  date: dateSchema,
+  /** Which of the route's reloads, counted from 1. */
+  number: wholeNumber(1, 1000),
+  /** The time of the tap. */
+  at: deviceInstantSchema,
+});
+export type MadeReload = z.infer<typeof madeReloadSchema>;
+
 export const actionApi = {
   send: endpoint({
     method: 'post',
@@ -56,5 +68,13 @@ export const actionApi = {
       /** Those of the named tasks that the sender may read, as they are now. */
       tasks: z.array(taskSchema),
     }),
+  }),
+  confirmReload: endpoint({
+    method: 'post',
+    path: '/reloads',
+    summary: 'Confirm a reload of your route; sending it again changes nothing',
+    access: 'driver',
+    formerDrivers: true,
+    body: madeReloadSchema,
   }),
 };

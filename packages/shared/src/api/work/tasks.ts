@@ -39,6 +39,7 @@ export const TASK_FLAGS = [
   'signature_missing',
   'failed_after_reassign',
   'pickup_missed',
+  'completed_before_pickup',
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
@@ -194,6 +195,8 @@ const visitSchema = taskFieldsSchema
 export type Visit = z.infer<typeof visitSchema>;
 
 const taskDetailSchema = taskSchema.extend({
+  /** A drop's pickup, or a pickup's drop. */
+  otherHalf: taskSchema.nullable(),
   /** The changes of state, in order of receipt. */
   events: z.array(taskEventSchema),
   /** Every change, in order of receipt. Empty for a driver. */
@@ -248,7 +251,8 @@ export const taskApi = {
   update: endpoint({
     method: 'patch',
     path: '/tasks/:id',
-    summary: 'Change a task; a stale version gets 409',
+    summary:
+      'Change a task; a stale version gets 409, and a new address without coordinates is looked up',
     access: 'dispatcher',
     params: idParams,
     body: taskFieldsSchema.partial().extend({ version: versionSchema }),

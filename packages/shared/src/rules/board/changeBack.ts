@@ -12,6 +12,8 @@ function fieldsBack(before: Task, after: Task) {
   );
   // A new date would otherwise take the times with it.
   if (before.date !== after.date) names.push(...TIME_FIELDS);
+  // An address that comes without its pin would be looked up.
+  if (before.address !== after.address) names.push('lat', 'lng');
   return Object.fromEntries(
     names.map(name => [name, before[name as keyof Task]])
   );

@@ -120,14 +120,14 @@ export function onDate(task: Task, date: string, timezone: string): Task {
   return { ...task, ...times, date };
 }
 
-const isSame = (a: unknown, b: unknown) =>
+export const isSameValue = (a: unknown, b: unknown) =>
   a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
 /** The fields in which `task` differs from `other`, with its own values. */
 export const differencesFrom = (other: Task, task: Task): Partial<Task> =>
   Object.fromEntries(
     Object.entries(task).filter(
-      ([name, value]) => !isSame(value, other[name as keyof Task])
+      ([name, value]) => !isSameValue(value, other[name as keyof Task])
     )
   );
 
@@ -139,7 +139,7 @@ export const differencesFrom = (other: Task, task: Task): Partial<Task> =>
 export function editTask(task: Task, changes: TaskChanges, moment: Moment) {
   const fields = tidied(changes);
   const isUnchanged = Object.entries(fields).every(([name, value]) =>
-    isSame(value, task[name as keyof TaskChanges])
+    isSameValue(value, task[name as keyof TaskChanges])
   );
   if (isUnchanged) return task;
 

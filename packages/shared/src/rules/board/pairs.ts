@@ -1,15 +1,20 @@
 // A linked pickup and drop: on one day they have one driver, and they move together.
+import { distinctSkills } from '../../api/fields';
 import type { Task } from '../../api/work/tasks';
 import { routeKey } from '../routeSteps';
-import { isOpen } from '../taskStates';
+import { isMissed, isOpen } from '../taskStates';
 import type { BoardDraft } from './BoardDraft';
 import { ChangeRefusal, invalid } from './ChangeRefusal';
-import { editTask } from './editTask';
+import { editTask, isSameValue } from './editTask';
 
 interface Pair {
   pickup: Task;
   drop: Task;
 }
+
+/** What belongs to the job as a whole, and so is the same on both halves. */
+export const JOB_FIELDS = ['load', 'weight', 'skills', 'priority'] as const;
+type Job = Pick<Task, (typeof JOB_FIELDS)[number]>;
 
 /** The open drops whose pair the change has touched. */
 function touchedDrops(draft: BoardDraft) {
@@ -48,6 +53,32 @@ function checkTogether({ pickup, drop }: Pair) {
       `“${drop.title}” must have the same driver as its pickup`,
       'driverId'
     );
+  }
+}
+
+const greaterNeed = ({ pickup, drop }: Pair): Job => ({
+  load: Math.max(pickup.load, drop.load),
+  weight: Math.max(pickup.weight, drop.weight),
+  skills: distinctSkills([...pickup.skills, ...drop.skills]),
+  priority: pickup.priority === 'urgent' ? 'urgent' : drop.priority,
+});
+
+/** What is changed on one half goes to the other. Where both give a value, as two that are newly linked do, the greater need counts. */
+function shareJob(draft: BoardDraft, pair: Pair) {
+  const { tasks } = draft.board;
+  const halves = [pair.pickup, pair.drop];
+  const job = greaterNeed(pair);
+  if (tasks[pair.drop.id]?.pickupId === pair.pickup.id) {
+    for (const name of JOB_FIELDS) {
+      const [edited, alsoEdited] = halves.filter(
+        half => !isSameValue(half[name], tasks[half.id]?.[name])
+      );
+      if (edited && !alsoEdited) Object.assign(job, { [name]: edited[name] });
+    }
+  }
+  for (const half of halves) {
+    const shared = editTask(half, job, draft.moment);
+    if (shared !== half) draft.save(half, shared);
   }
 }
 
@@ -95,12 +126,32 @@ export function keepPairs(draft: BoardDraft, movedIds: Set<string>) {
       if (draft.board.tasks[id]?.pickupId === drop.pickupId) continue;
       throw invalid('pickupId', 'That pickup does not exist');
     }
-    checkLink(draft, { pickup, drop });
-    if (pickup.state === 'completed') trackGoods(draft, { pickup, drop });
+    const pair = () => ({
+      pickup: draft.task(pickup.id)!,
+      drop: draft.task(id)!,
+    });
+    checkLink(draft, pair());
+    shareJob(draft, pair());
+    if (pickup.state === 'completed') trackGoods(draft, pair());
     if (!isOpen(pickup.state)) continue;
-    follow(draft, { pickup, drop }, movedIds);
-    checkTogether({ pickup: draft.task(pickup.id)!, drop: draft.task(id)! });
+    follow(draft, pair(), movedIds);
+    checkTogether(pair());
   }
+}
+
+/** Each linked task's other half, by id. Of a pickup's several drops, the one that is open or made counts. */
+export function otherHalves<
+  Linked extends Pick<Task, 'id' | 'pickupId' | 'state'>,
+>(tasks: readonly Linked[]) {
+  const byId = new Map(tasks.map(task => [task.id, task]));
+  const halves = new Map<string, Linked>();
+  for (const drop of tasks) {
+    const pickup = byId.get(drop.pickupId ?? '');
+    if (!pickup) continue;
+    halves.set(drop.id, pickup);
+    if (!halves.has(pickup.id) || !isMissed(drop)) halves.set(pickup.id, drop);
+  }
+  return halves;
 }
 
 type Half = Pick<Task, 'state' | 'driverId' | 'date' | 'flags' | 'goodsWithId'>;

@@ -2,6 +2,7 @@
 import type { Task } from '../../api/work/tasks';
 import { isTask, type RouteStop } from '../routeSteps';
 import { loadsAlong, peakOf, type Amounts, type Cargo } from '../schedule';
+import { isMissed } from '../taskStates';
 import type { RouteProgress } from './situation';
 
 export type Load = Pick<Task, 'load' | 'weight'>;
@@ -14,8 +15,22 @@ const loadOf = ([load = 0, weight = 0]: Amounts): Load => ({
   weight: Math.max(0, Math.round(weight * 1000) / 1000),
 });
 
-const isMissed = ({ state }: Task) =>
-  state === 'failed' || state === 'cancelled';
+export const totalLoad = (tasks: readonly Load[]) =>
+  loadOf([
+    tasks.reduce((sum, task) => sum + task.load, 0),
+    tasks.reduce((sum, task) => sum + task.weight, 0),
+  ]);
+
+/** Those of a trip's tasks that take something from the depot. */
+export function loadedAtDepot(trip: readonly Task[], route: readonly Task[]) {
+  const ids = new Set(route.map(task => task.id));
+  return trip.filter(
+    ({ type, state, pickupId, load, weight }) =>
+      (type === 'delivery' || (type === 'service' && load + weight > 0)) &&
+      state !== 'cancelled' &&
+      !ids.has(pickupId ?? '')
+  );
+}
 
 /** A pair carries the larger of its two loads. A drop whose pickup is on another route is a delivery. */
 function cargoOf(stops: readonly RouteStop[], tasks: readonly Task[]) {

@@ -1,6 +1,6 @@
 // The fields that no other section shows.
 import {
-  formatCount,
+  formatAmount,
   formatDateTime,
   formatDuration,
   NO_DATA,
@@ -15,12 +15,18 @@ interface FieldsSectionProps {
 }
 
 export default function FieldsSection({ task }: FieldsSectionProps) {
+  const { timezone, loadUnit, weightUnit } = useOrganisation();
+  const { weight, skills, readyAt } = task;
   const fields = {
     Reference: task.reference,
     'Duration estimate': formatDuration(task.durationMin * 60),
-    Load: task.load > 0 ? formatCount(task.load) : null,
+    Load: task.load > 0 ? formatAmount(task.load, loadUnit) : null,
+    ...(weight > 0 && { Weight: formatAmount(weight, weightUnit) }),
+    ...(skills.length > 0 && { 'Skills needed': skills.join(', ') }),
+    ...(task.priority === 'urgent' && { Priority: 'Urgent' }),
+    ...(readyAt && { 'Goods ready from': formatDateTime(readyAt, timezone) }),
     Signature: task.signatureRequired ? 'Required' : 'Not required',
-    'Last changed': formatDateTime(task.updatedAt, useOrganisation().timezone),
+    'Last changed': formatDateTime(task.updatedAt, timezone),
   };
 
   return (

@@ -6,6 +6,7 @@ import {
   type TaskDetail,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
+import UrgentBadge from '../../../components/tasks/UrgentBadge';
 import { AppText, StateBadge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
@@ -28,6 +29,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
       </AppText>
       <View style={styles.facts}>
         <StateBadge state={task.state} />
+        <UrgentBadge task={task} />
         <AppText tone="neutral" tabular>
           {formatDate(task.date, 'ccc d LLL yyyy')}
         </AppText>

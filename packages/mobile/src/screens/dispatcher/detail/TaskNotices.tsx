@@ -21,6 +21,8 @@ const FLAG_ADVICE: Record<TaskFlag, string> = {
     'The driver’s phone had not heard that a signature was needed.',
   pickup_missed:
     'There is nothing to deliver. Try the pickup again, or cancel this task.',
+  completed_before_pickup:
+    'The driver had not recorded the pickup. Check that the goods were delivered.',
   failed_after_reassign:
     'They gave it up before their phone heard of the change, so it is still open. The history has their reason.',
 };

@@ -10,6 +10,7 @@ import { space } from '../../../theme/tokens';
 import FieldsSection from './FieldsSection';
 import HistorySection from './history/HistorySection';
 import MailsSection from './MailsSection';
+import OtherHalfCard from './OtherHalfCard';
 import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
 import TripCard from './TripCard';
@@ -28,6 +29,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <TaskHeadline task={task} />
         <TaskNotices task={task} />
         <TripCard task={task} />
+        <OtherHalfCard task={task} />
         <TripFigures metrics={task.metrics} />
       </View>
       <VisitsSection task={task} />

@@ -1,21 +1,17 @@
 // The task's form, beside its pin on a desk and around it on a phone.
 import { useNavigation } from '@react-navigation/native';
-import {
-  formatDate,
-  TASK_TYPES,
-  type Task,
-  type TaskDetail,
-} from '@vanward/shared';
+import { formatDate, type Task, type TaskDetail } from '@vanward/shared';
+import Link from 'lucide-react-native/icons/link';
 import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import {
-  FailureBanner,
-  SelectField,
-  TextField,
-} from '../../../components/forms';
+import { FailureBanner, TextField } from '../../../components/forms';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { shortTitle } from '../../../components/tasks/taskWords';
+import {
+  describeOtherHalf,
+  shortTitle,
+} from '../../../components/tasks/taskWords';
 import {
   Banner,
   Button,
@@ -23,7 +19,6 @@ import {
   useToast,
 } from '../../../components/ui';
 import { takeFocus } from '../../../helpers/keys/takeFocus';
-import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { usePanelWidth } from '../../../theme/textScale';
@@ -31,10 +26,14 @@ import { space } from '../../../theme/tokens';
 import ConflictNotice from './ConflictNotice';
 import AttachSection from './sections/AttachSection';
 import DetailSections from './sections/DetailSections';
+import NeedsSection from './sections/NeedsSection';
+import PairMap from './sections/PairMap';
+import PickupSection from './sections/PickupSection';
 import PlaceField from './sections/PlaceField';
 import PlaceMap from './sections/PlaceMap';
 import ScheduleSection from './sections/ScheduleSection';
-import { FIELD_LABELS, type TaskValues } from './form/taskForm';
+import TypeField from './sections/TypeField';
+import { FIELD_LABELS, type Half, type TaskValues } from './form/taskForm';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import { useTaskForm } from './form/useTaskForm';
 
@@ -45,11 +44,6 @@ interface TaskEditorProps {
   /** Offers to go on to another task, and gets the one just saved. */
   onAnother?: (saved: Task) => void;
 }
-
-const TYPE_OPTIONS = TASK_TYPES.map(value => ({
-  value,
-  label: TYPE_LABELS[value],
-}));
 
 export default function TaskEditor({
   task,
@@ -70,8 +64,10 @@ export default function TaskEditor({
     reviewing,
     documentsUnsent,
     saved,
+    isNew,
     documents,
   } = useTaskForm(task, initial, handleSaved);
+  const paired = useWatch({ control, name: 'pickup.wanted' });
   const liftGuard = useGuardedExit(dirty);
   const afterSaving = useRef<typeof onAnother>(undefined);
 
@@ -99,6 +95,13 @@ export default function TaskEditor({
     if (afterSaving.current) afterSaving.current(result);
     else navigation.goBack();
   }
+
+  const renderPlace = (half?: Half) => (
+    <PlaceField control={control} half={half}>
+      {!wide && <PlaceMap control={control} half={half} />}
+    </PlaceField>
+  );
+  const DeskMap = paired ? PairMap : PlaceMap;
 
   const footer = (
     <>
@@ -160,24 +163,27 @@ export default function TaskEditor({
                 autoComplete="off"
                 autoFocus={wide && !task}
               />
-              <SelectField
-                pills
-                control={control}
-                name="type"
-                label={FIELD_LABELS.type}
-                options={TYPE_OPTIONS}
-              />
-              <PlaceField control={control}>
-                {!wide && <PlaceMap control={control} />}
-              </PlaceField>
+              <TypeField control={control} isNew={isNew} />
+              {task?.otherHalf && (
+                <Banner
+                  tone="neutral"
+                  icon={Link}
+                  message={describeOtherHalf(task.otherHalf)}
+                  detail="Load, weight, skills and urgency change on both. On one day, so does the driver."
+                />
+              )}
+              {paired && renderPlace('pickup')}
+              {renderPlace(paired ? 'drop' : undefined)}
               <ScheduleSection control={control} saved={saved} />
+              {paired && <PickupSection control={control} />}
               <DetailSections control={control} />
+              <NeedsSection control={control} />
               <AttachSection documents={documents} saving={busy} />
             </View>
           </SubmitContext>
         </ScreenFrame>
       </View>
-      {wide && <PlaceMap control={control} />}
+      {wide && <DeskMap control={control} />}
     </View>
   );
 }

@@ -2,10 +2,11 @@
 import {
   clockTimeIn,
   countOf,
-  formatCount,
   formatDate,
+  formatLoad,
   formatWindow,
   isOpen,
+  secondsLate,
   toMillis,
   type Arrival,
   type Task,
@@ -13,9 +14,12 @@ import {
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Link from 'lucide-react-native/icons/link';
 import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Signature from 'lucide-react-native/icons/signature';
+import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText, type IconShape } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -24,6 +28,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectDocuments } from '../../../store/live/liveSelectors';
 import type { Tone } from '../../../theme/themes';
 import { space } from '../../../theme/tokens';
+import { usePairNote } from './usePairNote';
 
 interface TaskFactsProps {
   task: Task;
@@ -39,14 +44,15 @@ interface Fact {
 export default function TaskFacts({ task, arrival }: TaskFactsProps) {
   const now = useNow();
   const today = useToday();
-  const { timezone } = useOrganisation();
+  const { timezone, ...units } = useOrganisation();
+  const pairNote = usePairNote(task);
+  const goods = formatLoad(task, units);
   const window = formatWindow(task, timezone) ?? 'Any time';
   const documentCount = useAppSelector(selectDocuments).filter(
     ({ taskId }) => taskId === task.id
   ).length;
   const onTheWay = task.state === 'assigned' || task.state === 'en_route';
-  const late =
-    onTheWay && task.windowEnd !== null && toMillis(task.windowEnd) < now;
+  const late = onTheWay && secondsLate(task, now) > 0;
 
   const facts: Fact[] = [
     late
@@ -67,12 +73,19 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
         : { icon: Flag, label: expected }
     );
   }
-  if (task.load > 0)
-    facts.push({ icon: Package, label: `Load ${formatCount(task.load)}` });
+  if (task.priority === 'urgent' && isOpen(task.state))
+    facts.unshift({ icon: Zap, label: 'Urgent', tone: 'trouble' });
+  if (task.readyAt && toMillis(task.readyAt) > now && isOpen(task.state))
+    facts.push({
+      icon: Hourglass,
+      label: `Goods ready from ${clockTimeIn(task.readyAt, timezone)}`,
+    });
+  if (goods) facts.push({ icon: Package, label: `Load ${goods}` });
   if (task.signatureRequired && isOpen(task.state))
     facts.push({ icon: Signature, label: 'Signature' });
   if (documentCount > 0)
     facts.push({ icon: Paperclip, label: countOf(documentCount, 'file') });
+  if (pairNote) facts.push({ icon: Link, ...pairNote });
 
   return (
     <View style={styles.facts}>

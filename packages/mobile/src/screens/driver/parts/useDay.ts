@@ -2,8 +2,10 @@
 import {
   forecastRoute,
   isOpen,
+  reloadsAndBreak,
   toIso,
-  type Arrival,
+  type ListedReload,
+  type Route,
   type Task,
 } from '@vanward/shared';
 import { useMemo } from 'react';
@@ -12,11 +14,11 @@ import { useNow } from '../../../hooks/useNow';
 import { selectClockOffset } from '../../../store/connectionSlice';
 import {
   nextTask,
+  selectMyRoutes,
   selectMyTasks,
   selectOnShift,
 } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
-import { selectRoutes } from '../../../store/live/liveSelectors';
 import { selectLastFix } from '../../../store/shift/shiftSlice';
 
 export interface Stop {
@@ -25,9 +27,22 @@ export interface Stop {
   number: number;
 }
 
+/** The first reload that the driver has yet to make, if it comes before that waiting task. */
+export function reloadBefore(task: Task, tasks: Task[], route?: Route) {
+  if (task.state !== 'assigned' || task.date !== route?.date) return undefined;
+  const own = tasks.filter(({ date }) => date === route.date);
+  const reload = reloadsAndBreak(route.steps, own).find(
+    (step): step is ListedReload => step.kind === 'reload' && !step.doneAt
+  );
+  const earlier = own.slice(0, own.findIndex(({ id }) => id === task.id) + 1);
+  return earlier.some(({ id }) => id === reload?.beforeTaskId)
+    ? reload
+    : undefined;
+}
+
 export function useDay(date: string) {
   const tasks = useAppSelector(selectMyTasks);
-  const route = useAppSelector(selectRoutes).find(
+  const route = useAppSelector(selectMyRoutes).find(
     candidate => candidate.date === date
   );
   return useMemo(() => {
@@ -44,6 +59,8 @@ export function useDay(date: string) {
       next:
         upcoming &&
         stopsOn(upcoming.date).find(({ task }) => task === upcoming),
+      /** To be made before the next stop. */
+      reload: upcoming && reloadBefore(upcoming, tasks, route),
       later: stops.filter(
         ({ task }) => task !== upcoming && isOpen(task.state)
       ),
@@ -55,7 +72,7 @@ export function useDay(date: string) {
 export type Day = ReturnType<typeof useDay>;
 
 /** The times that dispatch and the client see, worked out here so that they stay true offline. */
-export function useArrivals({ date, stops, route }: Day): Map<string, Arrival> {
+export function useForecast({ date, stops, route }: Day) {
   const fix = useAppSelector(selectLastFix);
   const clockOffset = useAppSelector(selectClockOffset);
   return forecastRoute({
@@ -66,5 +83,7 @@ export function useArrivals({ date, stops, route }: Day): Map<string, Arrival> {
     route,
     driver: { ...useMember(), onShift: useAppSelector(selectOnShift) },
     position: fix && { ...fix, at: toIso(fix.takenAt + clockOffset) },
-  }).arrivals;
+  });
 }
+
+export const useArrivals = (day: Day) => useForecast(day).arrivals;

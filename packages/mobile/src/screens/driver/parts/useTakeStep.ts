@@ -1,20 +1,19 @@
 // Takes a step from a button, and says why if it cannot be taken.
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, type ActionType, type Task } from '@vanward/shared';
+import type { ActionType, Task } from '@vanward/shared';
 import { useRef, useState } from 'react';
 import { useConfirm } from '../../../components/ui';
 import { DOUBLE_TAP_MS } from '../../../components/ui/overlays/useDoubleTapGuard';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useToday } from '../../../hooks/useNow';
 import type { DriverNavigation } from '../../../navigation/driverRoutes';
-import { useAppDispatch } from '../../../store/hooks';
+import {
+  selectMyRoutes,
+  selectMyTasks,
+} from '../../../store/driver/driverSelectors';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { takeStep } from '../../../store/outbox/taps';
-
-const earlyStartQuestion = ({ title, date }: Task) => ({
-  title: 'Start tomorrow’s stop?',
-  message: `${title} is planned for ${formatDate(date)}. Dispatch and the client will see that you are on your way.`,
-  confirmLabel: 'Start today',
-});
+import { startQuestion } from './startQuestions';
 
 export function useTakeStep() {
   const dispatch = useAppDispatch();
@@ -22,6 +21,8 @@ export function useTakeStep() {
   const attempt = useAttempt();
   const confirm = useConfirm();
   const today = useToday();
+  const tasks = useAppSelector(selectMyTasks);
+  const routes = useAppSelector(selectMyRoutes);
   const taking = useRef(false);
   const [settling, setSettling] = useState(false);
 
@@ -34,8 +35,9 @@ export function useTakeStep() {
     if (taking.current) return;
     if (type === 'complete' && task.signatureRequired)
       return navigation.navigate('Signature', { taskId: task.id });
-    const early = type === 'start' && task.date > today;
-    if (early && !(await confirm(earlyStartQuestion(task)))) return;
+    const question =
+      type === 'start' && startQuestion(task, tasks, routes, today);
+    if (question && !(await confirm(question))) return;
     hold(true);
     await attempt(() => dispatch(takeStep({ taskId: task.id, type })));
     // The next step's button appears under the thumb, so a double tap must not reach it.

@@ -46,7 +46,11 @@ export default function TodayScreen() {
     navigation.navigate('DriverTask', { taskId });
   const handleShowUnsent = () => setShowingUnsent(true);
   const nextStep = day.next && (
-    <NextStepButtons stop={day.next} inCard={atDesk} />
+    <NextStepButtons
+      stop={day.next}
+      reloadNumber={day.reload?.number}
+      inCard={atDesk}
+    />
   );
 
   return (

@@ -11,6 +11,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Power from 'lucide-react-native/icons/power';
 import Signature from 'lucide-react-native/icons/signature';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { WorkEntry } from '../../../store/outbox/entries';
 
 export const UNREADABLE_WORK = 'Saved work cannot be read';
@@ -21,11 +22,13 @@ const ICONS = {
   photo: Camera,
   'photo-removal': ImageOff,
   shift: Power,
+  reload: Warehouse,
 };
 
 function titleOf(entry: WorkEntry) {
   if (entry.kind === 'shift')
     return entry.onShift ? 'Start of shift' : 'End of shift';
+  if (entry.kind === 'reload') return 'Reload';
   if (entry.kind === 'step')
     return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
   if (entry.kind === 'photo-removal')

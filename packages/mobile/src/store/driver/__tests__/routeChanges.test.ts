@@ -10,6 +10,7 @@ const task = (title, fields = {}) => ({
   id: title,
   title,
   date: today,
+  flags: [],
   state: 'assigned',
   address: '1 Mill Lane',
   ...fields,

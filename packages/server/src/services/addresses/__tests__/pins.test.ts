@@ -233,3 +233,32 @@ test('only the current area is searched, and pins outlast it', async () => {
   await db.update(areas).set({ current: false });
   expect(await first('1 New Walk')).toBeUndefined();
 });
+
+test('an address that is changed without coordinates never keeps the pin of another', async () => {
+  const task = await firm.addTask({
+    ...GATE,
+    address: 'Zzyzx Farm Road',
+    pinSource: 'manual',
+  });
+  const edit = (version: number, address: string) =>
+    firm.admin.patch(`/tasks/${task.id}`, { version, address });
+
+  expect(
+    (await edit(1, 'Flat 2, zzyzx farm rd').expect(200)).body
+  ).toMatchObject(GATE);
+  await edit(2, '99 Nowhere Lane').expect(422);
+  await edit(1, '99 Nowhere Lane').expect(409);
+  const edits = [
+    { id: task.id, version: 2, fields: { address: 'High Street' } },
+  ];
+  await firm.admin.post('/moves', { edits }).expect(422);
+
+  const address = '12 High Street, Aldham';
+  const { lat, lng } = await first(address);
+  expect((await edit(2, address).expect(200)).body).toMatchObject({
+    address,
+    lat,
+    lng,
+    pinSource: 'house',
+  });
+});

@@ -117,6 +117,101 @@ test('the drop of a failed pickup is flagged, and goes with the second try', asy
   });
 });
 
+test('a job has one reference and one load, and each half names the other', async ({
+  firm,
+  admin,
+}) => {
+  const halves = pairFor(firm, { reference: 'J1', load: 4 });
+  const { pickup, drop } = await addPair(firm, {
+    ...halves,
+    drop: { ...halves.drop, reference: 'J1' },
+  });
+  await admin
+    .post('/tasks', {
+      ...halves.drop,
+      id: randomUUID(),
+      type: 'delivery',
+      reference: 'J1',
+    })
+    .expect(422);
+
+  await editTask(admin, drop, { load: 1 });
+  await editTask(admin, pickup, { priority: 'urgent' });
+  const job = { load: 1, priority: 'urgent' };
+  for (const [half, { id }] of [
+    [pickup, drop],
+    [drop, pickup],
+  ])
+    expect(await readTask(admin, half)).toMatchObject({
+      ...job,
+      otherHalf: { ...job, id },
+    });
+});
+
+test('a drop that is completed before its pickup is kept and flagged', async ({
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const reversed = await addPair(firm, pairFor(firm, { driverId: ana.id }));
+  const inOrder = await addPair(firm, pairFor(firm, { driverId: ana.id }));
+  const stops = [reversed.drop, reversed.pickup, inOrder.pickup, inOrder.drop];
+  await act(ana, ...stops.flatMap(stop => wholeStop(stop, ago)));
+  expect(
+    await Promise.all(stops.map(stop => readTask(admin, stop)))
+  ).toMatchObject(
+    [['completed_before_pickup'], [], [], []].map(flags => ({
+      state: 'completed',
+      flags,
+    }))
+  );
+});
+
+test('a reload is confirmed once, and is kept though dispatch has taken it out', async ({
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const day = { driverId: ana.id, date: firm.today() };
+  await admin.patch(`/members/${ana.id}`, { startPlace: DEPOT }).expect(200);
+  const tasks = [
+    await firm.addTask(day),
+    await firm.addTask(day),
+    await firm.addTask(day),
+  ];
+  const [a, b, c] = tasks.map(task => taskStep(task.id));
+  const order = (...steps) =>
+    admin.post('/moves', { orders: [{ ...day, steps }] }).expect(200);
+  const confirm = (number, at) =>
+    ana.post('/reloads', { date: day.date, number, at }).expect(204);
+  const made = doneAt => ({ ...RELOAD, doneAt });
+
+  await order(a, RELOAD, b, RELOAD, c);
+  await act(ana, ...wholeStop(tasks[0], ago));
+  await confirm(1, ago(12));
+  await confirm(1, ago(11));
+  expect((await poll(admin)).routes[0].steps).toEqual([
+    a,
+    made(ago(12)),
+    b,
+    RELOAD,
+    c,
+  ]);
+
+  await order(a, RELOAD, b, c);
+  await act(ana, ...wholeStop(tasks[1], ago));
+  await confirm(2, ago(5));
+  expect((await poll(admin)).routes[0].steps).toEqual([
+    a,
+    made(ago(12)),
+    b,
+    made(ago(5)),
+    c,
+  ]);
+});
+
 test('a driver who is deactivated after the pickup is named as holding the goods', async ({
   firm,
   admin,

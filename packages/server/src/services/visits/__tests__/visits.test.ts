@@ -195,8 +195,8 @@ test('work done offline keeps the day, address and window that the phone had', a
 }) => {
   const task = await firm.addTask({ driverId: ana.id, windowEnd: ago(21) });
   const date = addDays(task.date, 9);
-  await editTask(admin, task, { date, address: 'Second' });
-  await editTask(admin, task, { address: 'Third' });
+  await editTask(admin, task, { date, address: 'Second', lat: 52, lng: -1 });
+  await editTask(admin, task, { address: 'Third', lat: 52, lng: -1 });
   await act(ana, ...wholeStop(task, ago));
   expect((await readTask(admin, task)).visits).toMatchObject([
     {

@@ -191,6 +191,36 @@ test('a new drop joins its pickup, which goes early enough for it', () => {
   expect(orderOf(placeTasks(board, pair, moment))).toBe('pda');
 });
 
+test('what is changed on one half of a job changes on the other, also after the pickup', () => {
+  const job = { load: 5, weight: 2.5, skills: ['Cold'], priority: 'urgent' };
+  const less = { load: 2, weight: 0, skills: [], priority: 'normal' };
+  for (const state of ['assigned', 'completed']) {
+    const board = boardWith({ ana: 'pd' }, { p: { ...job, state }, d: job });
+    expect(edit(board, 'p', less).tasks.d).toMatchObject(less);
+    expect(edit(board, 'd', less).tasks.p).toMatchObject(less);
+  }
+});
+
+test('two tasks that are linked take the greater of their needs', () => {
+  const board = boardWith(
+    { ana: 'pa' },
+    {
+      p: { load: 5, skills: ['Cold'] },
+      a: { load: 2, weight: 8, skills: ['cold', 'Lift'], priority: 'urgent' },
+    }
+  );
+  const job = {
+    load: 5,
+    weight: 8,
+    skills: ['Cold', 'Lift'],
+    priority: 'urgent',
+  };
+  expect(edit(board, 'a', { pickupId: 'p' }).tasks).toMatchObject({
+    p: job,
+    a: job,
+  });
+});
+
 test('after the pickup, a drop that is moved names who holds its goods', () => {
   const board = boardWith({ ana: 'pd' }, { p: { state: 'completed' } });
   const handedOver = move(board, 'd', 'ben');
@@ -261,6 +291,7 @@ const anyWish = fc.oneof(
     id: anyId,
     fields: fc.oneof(
       fc.record({ driverId: anyDriver, date: anyDate }),
+      fc.record({ load: fc.nat(3), skills: fc.subarray(['Gas', 'Lift']) }),
       fc.constantFrom(between('07:00', '07:20'), between('15:00', '16:00'))
     ),
   }),
@@ -314,6 +345,7 @@ test('after any change each task is once in its own route, and each pair of one 
     expect(orderOf(board)).toMatch(/^z(?!.*\|\|)/);
     for (const drop of [board.tasks.d, board.tasks.e]) {
       const pickup = board.tasks[drop.pickupId];
+      expect([drop.load, drop.skills]).toEqual([pickup.load, pickup.skills]);
       expect(drop.date >= pickup.date).toBe(true);
       if (drop.date > pickup.date) continue;
       expect(drop.driverId).toBe(pickup.driverId);

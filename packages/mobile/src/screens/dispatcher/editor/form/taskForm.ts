@@ -6,32 +6,34 @@ import {
 } from '@vanward/shared';
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
-import { pinnedAddressSchema } from '../../../../components/address/addressValue';
-import { changedFields } from '../../../../helpers/differences';
 import {
-  endsAtEarlierTime,
-  midnightsIn,
+  pinnedAddressSchema,
+  placeFieldsOf,
+} from '../../../../components/address/addressValue';
+import { changedFields } from '../../../../helpers/differences';
+import { fromOtherTimes, otherTimesSchema, toOtherTimes } from './otherTimes';
+import {
+  fromPickupValues,
+  NO_PICKUP,
+  pickupValuesSchema,
+} from './pickupValues';
+import {
   SAME_DAY,
   toWindow,
   toWindowValues,
+  windowOrderCheck,
   windowValuesSchema,
 } from './windowValues';
 
 const editorFieldsSchema = taskFieldsSchema.omit({
-  secondWindowStart: true,
-  secondWindowEnd: true,
-  readyAt: true,
-  weight: true,
-  skills: true,
-  priority: true,
   pickupId: true,
   items: true,
-  amountDue: true,
   photoRequired: true,
   scanRequired: true,
   checklistId: true,
   clientId: true,
   outsideHours: true,
+  amountDue: true,
 });
 
 const plainFieldsSchema = editorFieldsSchema.omit({
@@ -41,26 +43,37 @@ const plainFieldsSchema = editorFieldsSchema.omit({
   pinSource: true,
   windowStart: true,
   windowEnd: true,
+  secondWindowStart: true,
+  secondWindowEnd: true,
+  readyAt: true,
 });
+
+const zeroIfEmpty = (amount: z.ZodNumber) =>
+  amount.nullable().transform(value => value ?? 0);
 
 export const taskFormSchema = plainFieldsSchema
   .extend({
     place: pinnedAddressSchema,
     ...windowValuesSchema.shape,
-    load: taskFieldsSchema.shape.load.nullable().transform(load => load ?? 0),
+    ...otherTimesSchema.shape,
+    load: zeroIfEmpty(taskFieldsSchema.shape.load),
+    weight: zeroIfEmpty(taskFieldsSchema.shape.weight),
+    pickup: pickupValuesSchema,
   })
-  .refine(values => !endsAtEarlierTime(values) || midnightsIn(values) > 0, {
-    path: ['windowEnd'],
-    error: 'The window cannot end before it starts',
-    // A fault in another field would otherwise hide this one.
-    when: ({ value }) => windowValuesSchema.safeParse(value).success,
-  });
+  .check(windowOrderCheck);
 
 export type TaskValues = z.input<typeof taskFormSchema>;
 export type CheckedValues = z.output<typeof taskFormSchema>;
 export type TaskControl = Control<TaskValues, unknown, CheckedValues>;
 
-export type LabelledField = Exclude<keyof TaskValues, 'windowDays'>;
+/** Where the form holds the address of each end of a job. A plain task's is where a drop's is. */
+export const PLACE_NAMES = { pickup: 'pickup.place', drop: 'place' } as const;
+export type Half = keyof typeof PLACE_NAMES;
+
+export type LabelledField = Exclude<
+  keyof TaskValues,
+  'windowDays' | 'storedDays' | 'pickup'
+>;
 
 export const FIELD_LABELS: Record<LabelledField, string> = {
   title: 'Title',
@@ -69,6 +82,9 @@ export const FIELD_LABELS: Record<LabelledField, string> = {
   date: 'Date',
   windowStart: 'Window from',
   windowEnd: 'Window until',
+  secondWindowStart: 'Second from',
+  secondWindowEnd: 'Second until',
+  readyAt: 'Goods ready from',
   durationMin: 'Duration',
   driverId: 'Driver',
   locked: 'Lock to this driver',
@@ -77,6 +93,9 @@ export const FIELD_LABELS: Record<LabelledField, string> = {
   clientEmail: 'Client e-mail',
   reference: 'Reference',
   load: 'Load',
+  weight: 'Weight',
+  skills: 'Skills needed',
+  priority: 'Urgent',
   notes: 'Notes',
   signatureRequired: 'Signature required',
 };
@@ -96,6 +115,11 @@ export const blankValues = (
   windowStart: start,
   windowEnd: null,
   windowDays: SAME_DAY,
+  secondWindowStart: null,
+  secondWindowEnd: null,
+  readyAt: null,
+  storedDays: {},
+  pickup: NO_PICKUP,
   durationMin: DEFAULT_DURATION_MIN,
   driverId,
   locked: false,
@@ -104,6 +128,9 @@ export const blankValues = (
   clientEmail: null,
   reference: null,
   load: 0,
+  weight: 0,
+  skills: [],
+  priority: 'normal',
   notes: '',
   signatureRequired: false,
 });
@@ -113,22 +140,45 @@ export function toValues(task: TaskFields, timezone: string): CheckedValues {
   return {
     ...plainFieldsSchema.parse(task),
     ...toWindowValues(task, timezone),
+    ...toOtherTimes(task, timezone),
+    pickup: NO_PICKUP,
     place: { text: address, pin: { lat, lng, source: pinSource } },
   };
 }
 
-export function toFields(
-  { place, windowStart, windowEnd, windowDays, ...plain }: CheckedValues,
+export const toFields = (
+  values: CheckedValues,
   timezone: string
-): z.infer<typeof editorFieldsSchema> {
-  const { source, ...point } = place.pin;
+): z.infer<typeof editorFieldsSchema> => ({
+  ...plainFieldsSchema.parse(values),
+  ...placeFieldsOf(values.place),
+  ...toWindow(values.date, values, timezone),
+  ...fromOtherTimes(values.date, values, timezone),
+  // A job's goods are ready at its pickup.
+  ...(values.pickup.wanted && { readyAt: null }),
+});
+
+/** The server gives the pickup its drop's load, weight, skills and urgency. */
+export function toPickupFields(values: CheckedValues, timezone: string) {
+  const { title, reference, driverId, locked, date, pickup } = values;
   return {
-    ...plain,
-    ...point,
-    ...toWindow(plain.date, { windowStart, windowEnd, windowDays }, timezone),
-    address: place.text,
-    pinSource: source,
+    title,
+    reference,
+    driverId,
+    locked,
+    readyAt: fromOtherTimes(date, values, timezone).readyAt,
+    ...fromPickupValues(date, pickup, timezone),
   };
+}
+
+/** A changed address always goes with its pin, which the server would otherwise look up. */
+export function fieldsToSend(
+  before: Partial<TaskFields>,
+  after: Partial<TaskFields>
+) {
+  const changed = changedFields(before, after);
+  const { lat, lng } = after;
+  return changed.address ? { ...changed, lat, lng } : changed;
 }
 
 /** Only what differs from the saved task, so that the form's coarser times overwrite nothing. */
@@ -137,7 +187,7 @@ export const editedFields = (
   values: CheckedValues,
   timezone: string
 ) =>
-  changedFields(
+  fieldsToSend(
     toFields(toValues(saved, timezone), timezone),
     toFields(values, timezone)
   );

@@ -7,7 +7,7 @@ import {
   type TaskDetail,
   type TaskState,
 } from '@vanward/shared';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
 import { useZodForm } from '../../../../components/forms';
@@ -24,12 +24,12 @@ import { mergeEdits } from './mergeEdits';
 import {
   editedFields,
   taskFormSchema,
-  toFields,
   toValues,
   type CheckedValues,
   type TaskValues,
 } from './taskForm';
 import { useDocuments } from './useDocuments';
+import { useTaskWrites } from './useTaskWrites';
 
 export interface Conflict extends ReturnType<typeof mergeEdits> {
   theirs: TaskValues;
@@ -53,40 +53,18 @@ export function useTaskForm(
   const documents = useDocuments(opened?.documents ?? []);
   const [id] = useState(() => opened?.id ?? uuid());
   const [saved, setSaved] = useState<Task | null>(opened);
-  const unanswered = useRef<CheckedValues | null>(null);
+  const { create, change, mayExist } = useTaskWrites(id);
   const [conflict, setConflict] = useState<Conflict | null>(null);
   const reviewed = useSettled(conflict, REVIEW_MS);
   const [documentsUnsent, setDocumentsUnsent] = useState(false);
 
-  // An unanswered creation is repeated exactly, which gives its first version back.
-  // Later edits then follow as a change, which cannot overwrite someone else's.
-  async function create(values: CheckedValues) {
-    const sent = unanswered.current ?? values;
-    unanswered.current = sent;
-    try {
-      const task = await http.call(taskApi.create, {
-        body: { id, ...toFields(sent, timezone) },
-      });
-      setSaved(task);
-      return task;
-    } catch (error) {
-      if (error instanceof ApiError && !error.retryable)
-        unanswered.current = null;
-      throw error;
-    }
-  }
-
   /** Gives null if the dispatcher would rather leave the task with the driver who has started it. */
   async function update(task: Task, values: CheckedValues) {
     const changed = editedFields(task, values, timezone);
-    if (Object.keys(changed).length === 0) return task;
     const interrupts =
       isActive(task.state) && ('driverId' in changed || 'date' in changed);
     if (interrupts && !(await confirm(underWayQuestion([task])))) return null;
-    return http.call(taskApi.update, {
-      params: { id },
-      body: { ...changed, version: task.version },
-    });
+    return change(task, changed, values);
   }
 
   async function reload(before: Task) {
@@ -132,12 +110,14 @@ export function useTaskForm(
     taskFormSchema,
     initial,
     save,
-    useAddressesBeforeSaving('place')
+    useAddressesBeforeSaving('place', 'pickup.place')
   );
   return {
     ...state,
     dirty: dirty || documents.dirty,
     saved,
+    /** Nothing has been created yet, so it can still become a pair or stop being one. */
+    isNew: !saved && !mayExist,
     conflict,
     /** A conflict has only just been shown. */
     reviewing: !!conflict && conflict !== reviewed,

@@ -1,5 +1,5 @@
 // Any field's value as a person would read it.
-import { formatDate, type Member } from '@vanward/shared';
+import { addDays, dateSchema, formatDate, type Member } from '@vanward/shared';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import type { LabelledField, TaskValues } from './taskForm';
@@ -26,6 +26,7 @@ type OpaqueField = {
 
 const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
   type: type => TYPE_LABELS[type],
+  priority: priority => (priority === 'urgent' ? 'On' : 'Off'),
   place: ({ text }) => text,
   date: date => formatDate(date),
   driverId: (id, { members }) => driverName(members[id ?? '']),
@@ -45,3 +46,9 @@ export function formatValue<Name extends LabelledField>(
   const format = (FORMATTERS as Partial<Formatters>)[name];
   return format ? format(value, lookups) : formatPlain(value as PlainValue);
 }
+
+/** For a time that lies that many days after the typed date. */
+export const otherDayHint = (date: string, days: number) =>
+  days && dateSchema.safeParse(date).success
+    ? `On ${formatDate(addDays(date, days))}`
+    : undefined;

@@ -22,7 +22,7 @@ export const windowValuesSchema = z.object({
     longEnd: z.string().nullable(),
   }),
 });
-type WindowValues = z.infer<typeof windowValuesSchema>;
+export type WindowValues = z.infer<typeof windowValuesSchema>;
 
 export const SAME_DAY = { toStart: 0, toEnd: 0, longEnd: null };
 
@@ -38,6 +38,17 @@ export function midnightsIn(values: WindowValues) {
     windowEnd === windowDays.longEnd;
   return mayPassMidnight ? windowDays.toEnd : 0;
 }
+
+/** For any schema that has a window's values. */
+export const windowOrderCheck = z.refine<WindowValues>(
+  values => !endsAtEarlierTime(values) || midnightsIn(values) > 0,
+  {
+    path: ['windowEnd'],
+    error: 'The window cannot end before it starts',
+    // A fault in another field would otherwise hide this one.
+    when: ({ value }) => windowValuesSchema.safeParse(value).success,
+  }
+);
 
 export function toWindowValues(
   task: TaskWindow,

@@ -1,4 +1,5 @@
 // Who the task is for, and what else the driver should know.
+import { useWatch } from 'react-hook-form';
 import {
   FieldRow,
   NumberField,
@@ -18,7 +19,8 @@ interface DetailSectionsProps {
 }
 
 export default function DetailSections({ control }: DetailSectionsProps) {
-  const { mailTrackingLinks } = useOrganisation();
+  const { mailTrackingLinks, loadUnit } = useOrganisation();
+  const paired = useWatch({ control, name: 'pickup.wanted' });
   const field = (name: LabelledField) => ({
     control,
     name,
@@ -26,7 +28,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
   });
   return (
     <>
-      <FormSection title="Client" aside="Optional">
+      <FormSection title={paired ? 'At the drop' : 'Client'} aside="Optional">
         <FieldRow leastWidth={190}>
           <TextField nullable autoComplete="off" {...field('clientName')} />
           <TextField
@@ -58,6 +60,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
             {...field('reference')}
           />
           <NumberField
+            unit={loadUnit}
             hint="Counts towards a van’s capacity."
             {...field('load')}
           />

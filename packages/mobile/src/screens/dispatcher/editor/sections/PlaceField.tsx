@@ -5,25 +5,38 @@ import AddressField from '../../../../components/address/AddressField';
 import NearestAddress from '../../../../components/address/NearestAddress';
 import PinMemory from '../../../../components/address/PinMemory';
 import { Banner } from '../../../../components/ui';
-import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import {
+  FIELD_LABELS,
+  PLACE_NAMES,
+  type Half,
+  type TaskControl,
+} from '../form/taskForm';
 
 interface PlaceFieldProps {
   control: TaskControl;
+  /** Which end of a job with two. */
+  half?: Half;
   /** The map, where it has no pane of its own. */
   children?: ReactNode;
 }
 
-export default function PlaceField({ control, children }: PlaceFieldProps) {
+const HALF_LABELS = { pickup: 'Pickup address', drop: 'Drop address' };
+
+export default function PlaceField({
+  control,
+  half,
+  children,
+}: PlaceFieldProps) {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name: 'place' });
+  } = useController({ control, name: PLACE_NAMES[half ?? 'drop'] });
   const source = value.pin?.source;
   return (
     <>
       <AddressField
         ref={ref}
-        label={FIELD_LABELS.place}
+        label={half ? HALF_LABELS[half] : FIELD_LABELS.place}
         value={value}
         hint={source === 'manual' ? 'The pin was placed by hand.' : undefined}
         fallback="Place the pin on the map, or paste coordinates."

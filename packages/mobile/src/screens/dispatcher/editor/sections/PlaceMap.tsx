@@ -1,20 +1,35 @@
 // The map of the task's pin, and how to use it.
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import PinMap from '../../../../components/address/PinMap';
 import { AppText } from '../../../../components/ui';
+import type { MapPin } from '../../../../device/types';
 import { useWide } from '../../../../hooks/useWide';
 import { radius, shadows, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import type { TaskControl } from '../form/taskForm';
+import { PLACE_NAMES, type Half, type TaskControl } from '../form/taskForm';
 
 interface PlaceMapProps {
   control: TaskControl;
+  half?: Half;
+  /** The job's other end. */
+  other?: MapPin | null;
+  /** Floats over the map. */
+  children?: ReactNode;
 }
 
-export default function PlaceMap({ control }: PlaceMapProps) {
+export default function PlaceMap({
+  control,
+  half = 'drop',
+  other,
+  children,
+}: PlaceMapProps) {
   const { colours } = useTheme();
-  const { value, onChange } = useController({ control, name: 'place' }).field;
+  const { value, onChange } = {
+    pickup: useController({ control, name: PLACE_NAMES.pickup }),
+    drop: useController({ control, name: PLACE_NAMES.drop }),
+  }[half].field;
   return (
     <View
       style={[
@@ -22,7 +37,12 @@ export default function PlaceMap({ control }: PlaceMapProps) {
         { borderColor: colours.divider },
       ]}
     >
-      <PinMap pin={value.pin} onChange={pin => onChange({ ...value, pin })} />
+      <PinMap
+        pin={value.pin}
+        other={other}
+        onChange={pin => onChange({ ...value, pin })}
+      />
+      {children}
       <AppText
         variant="detail"
         maxFontSizeMultiplier={TIGHT_GROWTH}

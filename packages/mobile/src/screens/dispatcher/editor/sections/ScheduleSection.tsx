@@ -1,9 +1,14 @@
 // When the task is done, and by whom.
 import {
   dateSchema,
+  describeLimit,
+  driverOn,
   formatDate,
   isActive,
   isOpen,
+  missingSkills,
+  type BrokenLimit,
+  type Member,
   type Task,
 } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
@@ -15,12 +20,14 @@ import {
   SwitchField,
 } from '../../../../components/forms';
 import { driverOptions } from '../../../../components/tasks/driverOptions';
+import { Banner } from '../../../../components/ui';
 import { zoneCity } from '../../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
 import FormSection from './FormSection';
 import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import SecondWindowFields from './SecondWindowFields';
 import WindowFields from './WindowFields';
 
 interface ScheduleSectionProps {
@@ -36,19 +43,41 @@ function driverHint({ state }: Task) {
     : 'A task that is closed keeps its driver and date.';
 }
 
+function limitBroken(
+  member: Member,
+  date: string,
+  needed: string[]
+): BrokenLimit | null {
+  const driver = driverOn(member, date);
+  if (driver.off) return { code: 'day_off' };
+  const skills = missingSkills({ skills: needed }, driver);
+  return skills.length > 0
+    ? { code: 'skills_missing', taskId: '', skills }
+    : null;
+}
+
 export default function ScheduleSection({
   control,
   saved,
 }: ScheduleSectionProps) {
-  const { timezone } = useOrganisation();
+  const organisation = useOrganisation();
   const drivers = useAppSelector(selectDrivers);
-  const [date, driverId] = useWatch({ control, name: ['date', 'driverId'] });
+  const [date, driverId, skills, paired] = useWatch({
+    control,
+    name: ['date', 'driverId', 'skills', 'pickup.wanted'],
+  });
   const dayName = dateSchema.safeParse(date).success
     ? formatDate(date, 'cccc d LLLL')
     : undefined;
   const closed = !!saved && !isOpen(saved.state);
+  const driver = drivers.find(({ id }) => id === driverId);
+  const limit =
+    driver && !!dayName && !closed && limitBroken(driver, date, skills);
   return (
-    <FormSection title="Schedule" aside={`${zoneCity(timezone)} time`}>
+    <FormSection
+      title="Schedule"
+      aside={`${zoneCity(organisation.timezone)} time`}
+    >
       <FieldRow>
         <DateField
           control={control}
@@ -61,11 +90,13 @@ export default function ScheduleSection({
           control={control}
           name="durationMin"
           label={FIELD_LABELS.durationMin}
-          hint="Time spent at the stop."
+          hint={paired ? 'Time spent at the drop.' : 'Time spent at the stop.'}
           unit="min"
         />
       </FieldRow>
-      <WindowFields control={control} />
+      {paired && <WindowFields control={control} half="pickup" />}
+      <WindowFields control={control} half={paired ? 'drop' : undefined} />
+      <SecondWindowFields control={control} />
       <SelectField
         control={control}
         name="driverId"
@@ -75,6 +106,9 @@ export default function ScheduleSection({
         disabled={closed}
         hint={saved ? driverHint(saved) : undefined}
       />
+      {limit && (
+        <Banner tone="progress" message={describeLimit(limit, organisation)} />
+      )}
       {!!driverId && !closed && (
         <SwitchField
           control={control}

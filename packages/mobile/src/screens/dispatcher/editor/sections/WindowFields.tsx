@@ -1,24 +1,33 @@
 // The earliest and latest arrival, which may lie either side of midnight.
-import { addDays, dateSchema, formatDate } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
 import { CheckRow } from '../../../../components/ui';
-import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { FIELD_LABELS, type Half, type TaskControl } from '../form/taskForm';
+import { otherDayHint } from '../form/valueWords';
 import { endsAtEarlierTime, midnightsIn } from '../form/windowValues';
 
 interface WindowFieldsProps {
   control: TaskControl;
+  /** Which end of a job with two. */
+  half?: Half;
 }
 
-export default function WindowFields({ control }: WindowFieldsProps) {
+const HALF_LABELS = {
+  pickup: { windowStart: 'Pickup from', windowEnd: 'Pickup until' },
+  drop: { windowStart: 'Drop from', windowEnd: 'Drop until' },
+};
+
+export default function WindowFields({ control, half }: WindowFieldsProps) {
+  const labels = half ? HALF_LABELS[half] : FIELD_LABELS;
+  const prefix = half === 'pickup' ? 'pickup.' : '';
   const [date, windowStart, windowEnd] = useWatch({
     control,
-    name: ['date', 'windowStart', 'windowEnd'],
+    name: ['date', `${prefix}windowStart`, `${prefix}windowEnd`],
   });
   const { value: windowDays, onChange } = useController({
     control,
-    name: 'windowDays',
-    rules: { deps: ['windowEnd'] },
+    name: `${prefix}windowDays`,
+    rules: { deps: [`${prefix}windowEnd`] },
   }).field;
   const values = { windowStart, windowEnd, windowDays };
   const midnights = midnightsIn(values);
@@ -26,13 +35,9 @@ export default function WindowFields({ control }: WindowFieldsProps) {
     <TimeField
       clearable
       control={control}
-      name={name}
-      label={FIELD_LABELS[name]}
-      hint={
-        values[name] && day && dateSchema.safeParse(date).success
-          ? `On ${formatDate(addDays(date, day))}`
-          : undefined
-      }
+      name={`${prefix}${name}`}
+      label={labels[name]}
+      hint={values[name] ? otherDayHint(date, day) : undefined}
     />
   );
   return (

@@ -9,6 +9,7 @@ import { STATE_TONES } from '../../../../theme/stateTones';
 import { radius, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import TaskFacts from '../../parts/TaskFacts';
+import NextCard from './NextCard';
 import StopNumber from './StopNumber';
 import type { Stop } from '../../parts/useDay';
 
@@ -30,14 +31,7 @@ export default function NextStopCard({
   const active = isActive(task.state);
 
   return (
-    <View
-      role="region"
-      aria-label="Next stop"
-      style={[
-        styles.card,
-        { borderColor: colours.link, backgroundColor: colours.card },
-      ]}
-    >
+    <NextCard>
       <PressArea
         fill="transparent"
         onPress={() => onOpen(task.id)}
@@ -81,17 +75,11 @@ export default function NextStopCard({
         )}
       </PressArea>
       {children}
-    </View>
+    </NextCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.m,
-    padding: space.m,
-    borderWidth: 2,
-    borderRadius: radius.card + 2,
-  },
   summary: { gap: space.s - 2, borderRadius: radius.small },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   titles: { flex: 1 },

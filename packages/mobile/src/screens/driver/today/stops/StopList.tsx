@@ -1,6 +1,7 @@
 // A day's stops: the next one first, then those to come, then those that are finished.
 import {
   countOf,
+  driverOn,
   formatDate,
   formatDistance,
   formatDuration,
@@ -13,16 +14,19 @@ import { StyleSheet } from 'react-native';
 import MapScrollView from '../../../../components/layout/map/MapScrollView';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppText, Card, EmptyState } from '../../../../components/ui';
-import { useOrganisation } from '../../../../hooks/useMembership';
+import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSyncedAt } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
 import FirstLoadState from '../../parts/FirstLoadState';
+import NextReloadCard from '../reloads/NextReloadCard';
+import ReloadOrBreakRow from '../reloads/ReloadOrBreakRow';
 import DayDoneCard from './DayDoneCard';
 import DayProgress from './DayProgress';
+import { isStop, listRows, type Row } from './listRows';
 import NextStopCard from './NextStopCard';
 import StopRow from './StopRow';
-import { useArrivals, type Day, type Stop } from '../../parts/useDay';
+import { useForecast, type Day } from '../../parts/useDay';
 
 interface StopListProps {
   day: Day;
@@ -42,28 +46,48 @@ function summarise({ date, stops, route }: Day, unit: DistanceUnit) {
 
 export default function StopList({ day, nextStep, onOpen }: StopListProps) {
   const { distanceUnit } = useOrganisation();
+  const { off } = driverOn(useMember(), day.date);
   const loaded = useAppSelector(state => selectSyncedAt(state) !== null);
-  const { stops, next, later, finished } = day;
-  const arrivals = useArrivals(day);
+  const { stops, next } = day;
+  const forecast = useForecast(day);
+  const { arrivals } = forecast;
+  const { reload, later, finished } = listRows(day, forecast);
 
-  const section = (title: string, rows: Stop[]) =>
-    rows.length > 0 && (
-      <ScreenSection title={`${title} · ${rows.length}`}>
-        <Card rows>
-          {rows.map(stop => (
-            <StopRow
-              key={stop.task.id}
-              stop={stop}
-              arrival={arrivals.get(stop.task.id)}
-              onOpen={onOpen}
-            />
-          ))}
-        </Card>
-      </ScreenSection>
+  const renderRow = (row: Row) =>
+    isStop(row) ? (
+      <StopRow
+        key={row.task.id}
+        stop={row}
+        arrival={arrivals.get(row.task.id)}
+        onOpen={onOpen}
+      />
+    ) : (
+      <ReloadOrBreakRow
+        key={row.kind === 'reload' ? row.number : row.kind}
+        step={row}
+        stops={stops}
+      />
     );
+
+  function section(title: string, rows: Row[]) {
+    const count = rows.filter(isStop).length;
+    return (
+      rows.length > 0 && (
+        <ScreenSection title={count > 0 ? `${title} · ${count}` : title}>
+          <Card rows>{rows.map(renderRow)}</Card>
+        </ScreenSection>
+      )
+    );
+  }
 
   function renderLead() {
     if (!loaded) return <FirstLoadState />;
+    if (reload)
+      return (
+        <NextReloadCard reload={reload} stops={stops}>
+          {nextStep}
+        </NextReloadCard>
+      );
     if (next)
       return (
         <NextStopCard
@@ -79,7 +103,11 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
         <EmptyState
           icon={Coffee}
           title={MESSAGES.noTasks}
-          message="New work appears here as soon as dispatch assigns it."
+          message={
+            off
+              ? 'You have this day off.'
+              : 'New work appears here as soon as dispatch assigns it.'
+          }
         />
       );
     return <DayDoneCard day={day} />;

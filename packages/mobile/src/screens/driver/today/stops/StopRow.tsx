@@ -6,6 +6,7 @@ import {
   type Arrival,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
+import UrgentBadge from '../../../../components/tasks/UrgentBadge';
 import { AppText, PressArea, StateBadge } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
@@ -14,6 +15,7 @@ import { selectUnsentWork } from '../../../../store/outbox/outboxSelectors';
 import { useTextScale } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import type { Stop } from '../../parts/useDay';
+import { usePairNote } from '../../parts/usePairNote';
 import StopNumber from './StopNumber';
 
 interface StopRowProps {
@@ -32,6 +34,7 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
   const unsent = useAppSelector(state =>
     selectUnsentWork(state).some(isForTask(task.id))
   );
+  const pairNote = usePairNote(task);
   const open = isOpen(task.state);
   const late = !!arrival?.lateS;
   const needs = [
@@ -52,6 +55,7 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
           >
             {task.title}
           </AppText>
+          <UrgentBadge task={task} />
           {!open && <StateBadge state={task.state} />}
           {arrival && (
             <AppText variant="row" tone={late ? 'trouble' : undefined} tabular>
@@ -64,6 +68,11 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
           {task.address}
         </AppText>
         {open && !!needs && <AppText variant="detail">{needs}</AppText>}
+        {open && pairNote && (
+          <AppText variant="detail" tone={pairNote.tone} numberOfLines={2}>
+            {pairNote.label}
+          </AppText>
+        )}
         {unsent && (
           <AppText variant="detail" tone="progress">
             Not sent yet

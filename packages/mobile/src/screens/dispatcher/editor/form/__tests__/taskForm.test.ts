@@ -122,3 +122,33 @@ test('a task that was closed meanwhile takes the typed notes, but no driver or d
     dropped: ['date', 'driverId'],
   });
 });
+
+test('a second window may pass midnight, and a stored time keeps its day until it is typed anew', () => {
+  const typed = {
+    windowEnd: '18:00',
+    secondWindowStart: '22:00',
+    secondWindowEnd: '00:30',
+  };
+  const saved = {
+    ...toFields({ ...values, ...typed }, zone),
+    readyAt: '2027-03-26T16:00:00.000Z',
+  };
+  expect(saved.secondWindowEnd).toBe('2027-03-28T00:30:00.000Z');
+  const edit = changes =>
+    editedFields(saved, { ...toValues(saved, zone), ...changes }, zone);
+  expect(edit({ date: '2027-03-20' }).readyAt).toBe('2027-03-19T16:00:00.000Z');
+  expect(edit({ readyAt: '07:00' })).toEqual({
+    readyAt: '2027-03-27T07:00:00.000Z',
+  });
+});
+
+test('a new name for the same pin is sent with that pin', () => {
+  const place = { ...values.place, text: 'Behind the mill' };
+  expect(
+    editedFields(toFields(values, zone), { ...values, place }, zone)
+  ).toEqual({
+    address: 'Behind the mill',
+    lat: 52,
+    lng: -1,
+  });
+});

@@ -1,0 +1,13 @@
+// Marks an urgent task while it is open.
+import { isOpen, type Task } from '@vanward/shared';
+import Zap from 'lucide-react-native/icons/zap';
+import { Badge } from '../ui';
+
+interface UrgentBadgeProps {
+  task: Pick<Task, 'priority' | 'state'>;
+}
+
+export default function UrgentBadge({ task }: UrgentBadgeProps) {
+  if (task.priority !== 'urgent' || !isOpen(task.state)) return null;
+  return <Badge tone="trouble" icon={Zap} label="Urgent" />;
+}

@@ -1,0 +1,72 @@
+// The editor's calls: a task, or a pickup and its drop, is created once and changed from then on.
+import { routeApi, taskApi, type Task, type TaskFields } from '@vanward/shared';
+import { useRef, useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { useHttp } from '../../../../hooks/server/useHttp';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { ApiError } from '../../../../services/ApiError';
+import {
+  fieldsToSend,
+  toFields,
+  toPickupFields,
+  type CheckedValues,
+} from './taskForm';
+
+export function useTaskWrites(id: string) {
+  const http = useHttp();
+  const { timezone } = useOrganisation();
+  const [pickupId] = useState(() => uuid());
+  const [sent, setSent] = useState<CheckedValues | null>(null);
+  const savedPickup = useRef<Partial<TaskFields>>(null);
+
+  async function send(values: CheckedValues) {
+    const { type, ...task } = { id, ...toFields(values, timezone) };
+    if (!values.pickup.wanted)
+      return http.call(taskApi.create, { body: { ...task, type } });
+    const pickup = toPickupFields(values, timezone);
+    const { drop } = await http.call(taskApi.createPair, {
+      body: { pickup: { ...pickup, id: pickupId }, drop: task },
+    });
+    savedPickup.current = pickup;
+    return drop;
+  }
+
+  // An unanswered creation is repeated exactly, which gives its first version back.
+  // Later edits then follow as a change, which cannot overwrite someone else's.
+  async function create(values: CheckedValues) {
+    setSent(sent ?? values);
+    try {
+      return await send(sent ?? values);
+    } catch (error) {
+      if (error instanceof ApiError && !error.retryable) setSent(null);
+      throw error;
+    }
+  }
+
+  async function change(
+    task: Task,
+    fields: Partial<TaskFields>,
+    values: CheckedValues
+  ) {
+    const { version } = task;
+    const pickup = savedPickup.current && toPickupFields(values, timezone);
+    const pickupFields = fieldsToSend(savedPickup.current ?? {}, pickup ?? {});
+    if (Object.keys(pickupFields).length > 0) {
+      const other = await http.call(taskApi.get, { params: { id: pickupId } });
+      const edits = [
+        { id, version, fields },
+        { id: pickupId, version: other.version, fields: pickupFields },
+      ];
+      const { tasks } = await http.call(routeApi.move, { body: { edits } });
+      savedPickup.current = pickup;
+      return tasks.find(saved => saved.id === id)!;
+    }
+    if (Object.keys(fields).length === 0) return task;
+    return http.call(taskApi.update, {
+      params: { id },
+      body: { ...fields, version },
+    });
+  }
+
+  return { create, change, mayExist: sent !== null };
+}

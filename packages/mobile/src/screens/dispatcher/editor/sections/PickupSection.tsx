@@ -1,0 +1,46 @@
+// Who hands a job's goods over, and what the driver should know there.
+import { FieldRow, NumberField, TextField } from '../../../../components/forms';
+import type { TaskControl } from '../form/taskForm';
+import FormSection from './FormSection';
+
+interface PickupSectionProps {
+  control: TaskControl;
+}
+
+export default function PickupSection({ control }: PickupSectionProps) {
+  return (
+    <FormSection title="At the pickup" aside="Optional">
+      <FieldRow leastWidth={190}>
+        <TextField
+          nullable
+          control={control}
+          name="pickup.clientName"
+          label="Sender’s name"
+          autoComplete="off"
+        />
+        <TextField
+          nullable
+          control={control}
+          name="pickup.clientPhone"
+          label="Sender’s phone"
+          autoComplete="off"
+          inputMode="tel"
+        />
+      </FieldRow>
+      <FieldRow leastWidth={190}>
+        <TextField
+          control={control}
+          name="pickup.notes"
+          label="Pickup notes"
+          placeholder="Loading bay, who to ask…"
+        />
+        <NumberField
+          control={control}
+          name="pickup.durationMin"
+          label="Time at the pickup"
+          unit="min"
+        />
+      </FieldRow>
+    </FormSection>
+  );
+}

@@ -1,0 +1,41 @@
+// The kind of work: one stop, or for a new job a pickup with its drop.
+import { TASK_TYPES, type TaskType } from '@vanward/shared';
+import { useController } from 'react-hook-form';
+import { FieldFrame, useField } from '../../../../components/forms';
+import { PillGroup, type Option } from '../../../../components/ui';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+
+interface TypeFieldProps {
+  control: TaskControl;
+  isNew: boolean;
+}
+
+type Kind = TaskType | 'pair';
+
+const ONE_STOP: Option<Kind>[] = TASK_TYPES.map(value => ({
+  value,
+  label: TYPE_LABELS[value],
+}));
+const PAIR: Option<Kind>[] = [{ value: 'pair', label: 'Pickup and drop' }];
+
+export default function TypeField({ control, isNew }: TypeFieldProps) {
+  const label = FIELD_LABELS.type;
+  const type = useField({ control, name: 'type', label });
+  const paired = useController({ control, name: 'pickup.wanted' }).field;
+  const ownKind = paired.value ? PAIR : ONE_STOP;
+  const handleChange = (kind: Kind) => {
+    paired.onChange(kind === 'pair');
+    type.onChange(kind === 'pair' ? 'delivery' : kind);
+  };
+  return (
+    <FieldFrame {...type.frame}>
+      <PillGroup
+        label={label}
+        options={isNew ? [...ONE_STOP, ...PAIR] : ownKind}
+        value={paired.value ? 'pair' : (type.value as TaskType)}
+        onChange={handleChange}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,48 @@
+// What a driver is asked before starting a stop out of its turn.
+import {
+  formatDate,
+  isMissed,
+  isOpen,
+  loadedAtDepot,
+  type Route,
+  type Task,
+} from '@vanward/shared';
+import { reloadBefore } from './useDay';
+
+/** Also true offline, before the server has heard that the pickup failed. */
+export const hasNoGoods = (drop: Task, pickup?: Task) =>
+  pickup ? isMissed(pickup) : drop.flags.includes('pickup_missed');
+
+function goodsMissing(task: Task, tasks: Task[], routes: Route[]) {
+  const pickup = tasks.find(({ id }) => id === task.pickupId);
+  if (hasNoGoods(task, pickup))
+    return 'Its pickup was not made, so there may be nothing to deliver.';
+  if (pickup && isOpen(pickup.state))
+    return `Its goods are still to be picked up at ${pickup.address}.`;
+  const route = routes.find(({ date }) => date === task.date);
+  return reloadBefore(task, tasks, route) &&
+    loadedAtDepot([task], tasks).length > 0
+    ? 'It comes after a reload that you have not confirmed.'
+    : null;
+}
+
+export function startQuestion(
+  task: Task,
+  tasks: Task[],
+  routes: Route[],
+  today: string
+) {
+  if (task.date > today)
+    return {
+      title: 'Start tomorrow’s stop?',
+      message: `${task.title} is planned for ${formatDate(task.date)}. Dispatch and the client will see that you are on your way.`,
+      confirmLabel: 'Start today',
+    };
+  const message = goodsMissing(task, tasks, routes);
+  if (!message) return null;
+  return {
+    title: 'Start without the goods?',
+    message,
+    confirmLabel: 'Start anyway',
+  };
+}

@@ -1,0 +1,48 @@
+// What the driver is told about a stop's linked pickup or drop.
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  formatDate,
+  isMissed,
+  isOpen,
+  otherHalves,
+  type Task,
+} from '@vanward/shared';
+import { pairLabel } from '../../../components/tasks/taskWords';
+import { selectMyTasks } from '../../../store/driver/driverSelectors';
+import { useAppSelector } from '../../../store/hooks';
+import type { Tone } from '../../../theme/themes';
+import { hasNoGoods } from './startQuestions';
+
+const selectOtherHalves = createSelector([selectMyTasks], otherHalves<Task>);
+
+function warningFor(task: Task, other?: Task) {
+  if (!task.pickupId)
+    return other && isMissed(other)
+      ? 'Its drop was called off. Ask dispatch.'
+      : null;
+  if (hasNoGoods(task, other))
+    return 'Nothing to deliver: its pickup was not made';
+  return task.goodsWithId && task.goodsWithId !== task.driverId
+    ? 'Another driver picked the goods up. Ask dispatch.'
+    : null;
+}
+
+export function usePairNote(task: Task): { label: string; tone?: Tone } | null {
+  const tasks = useAppSelector(selectMyTasks);
+  const other = useAppSelector(selectOtherHalves).get(task.id);
+  const warning = isOpen(task.state) && warningFor(task, other);
+  if (warning) return { label: warning, tone: 'trouble' };
+  if (!other) return null;
+
+  if (other.date !== task.date) {
+    const day = formatDate(other.date);
+    return {
+      label: task.pickupId
+        ? `Pickup on ${day}: ${other.address}`
+        : `Drop on ${day}: ${other.address}`,
+    };
+  }
+  const number =
+    tasks.filter(({ date }) => date === task.date).indexOf(other) + 1;
+  return { label: `${pairLabel(task, number)} · ${other.address}` };
+}
