@@ -101,6 +101,8 @@ export interface Vehicle {
    * A pair that is locked by half, or drop first, keeps only its vehicle.
    */
   locked?: Route;
+  /** Its route as it stands. Required stops end up no later, in all, than these routes have them. */
+  current?: Route;
 }
 
 /** Results name stops and vehicles by their index here. */

@@ -176,6 +176,30 @@ describe('any plan', () => {
     });
   });
 
+  it('keeps every promise that the routes as they stand keep, however short the search', () => {
+    forMany(30, problems(30, 3), problem => {
+      const { routes } = planFleet(problem, { iterations: 200 });
+      const promised = {
+        ...problem,
+        stops: problem.stops.map((stop, index) => ({
+          ...stop,
+          required: routes.flat().includes(index),
+        })),
+        vehicles: problem.vehicles.map((vehicle, index) => ({
+          ...vehicle,
+          current: routes[index],
+        })),
+      };
+      const again = planFleet(promised, { iterations: 1 }).routes;
+      expect(again.flat()).toEqual(
+        expect.arrayContaining(stopsOf(routes.flat()))
+      );
+      expect(
+        again.filter((route, vehicle) => !isValid(problem, vehicle, route))
+      ).toEqual([]);
+    });
+  });
+
   it('is the same for the same seed and iterations', () => {
     forMany(6, problems(45, 5), problem => {
       const budget = { ...BUDGET, seed: 7 };

@@ -1,5 +1,5 @@
 // What holds of every plan, however short its search: urgent jobs first, no idle reload, nothing out that fits.
-import { NONE } from '../model/jobs';
+import { jobAt } from '../model/jobs';
 import type { Model } from '../model/model';
 import { RELOAD } from '../model/problem';
 import { keepsLimits, scheduleRoute } from '../route/schedule';
@@ -30,13 +30,13 @@ function makeRoom(
   routes: Route[],
   absent: number[]
 ) {
-  const { priority, isRequired, pickupOf } = model.jobs;
+  const { priority, isRequired } = model.jobs;
   const urgent = absent.filter(job => priority[job]! > 0);
   if (urgent.length === 0) return routes;
 
   function stays(step: number) {
     if (step === RELOAD) return true;
-    const job = pickupOf[step] === NONE ? step : pickupOf[step]!;
+    const job = jobAt(model.jobs, step);
     return isRequired[job] || priority[job]! > 0;
   }
   const cleared = model.vans.map(({ vehicle }, index) => {
@@ -58,14 +58,12 @@ export function finish(
   searched: Route[],
   jobs: number[]
 ) {
-  let routes = searched;
-  for (let before; before !== JSON.stringify(routes);) {
-    before = JSON.stringify(routes);
+  let routes = withoutIdleReloads(problem, model, searched);
+  while (absentFrom(routes, jobs).length > 0) {
+    const filled = fillRoutes(model, routes, jobs);
+    routes = makeRoom(problem, model, filled, absentFrom(filled, jobs));
     routes = withoutIdleReloads(problem, model, routes);
-    const absent = absentFrom(routes, jobs);
-    if (absent.length === 0) break;
-    routes = fillRoutes(model, routes, absent);
-    routes = makeRoom(problem, model, routes, absentFrom(routes, jobs));
+    if (routes.every((route, van) => route === filled[van])) break;
   }
   return routes;
 }

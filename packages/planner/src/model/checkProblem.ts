@@ -116,4 +116,9 @@ export function checkProblem(problem: Problem) {
     locked.every(stop => isIndex(stop, stops.length)) && areDistinct(locked),
     'Each locked stop must exist and be locked once.'
   );
+  const current = vehicles.flatMap(vehicle => stopsIn(vehicle.current ?? []));
+  demand(
+    current.every(stop => isIndex(stop, stops.length)) && areDistinct(current),
+    'Each stop of a current route must exist and be in one route.'
+  );
 }

@@ -20,6 +20,9 @@ export interface Jobs {
   worth: Float64Array;
 }
 
+export const jobAt = ({ pickupOf }: Jobs, stop: number) =>
+  pickupOf[stop] === NONE ? stop : pickupOf[stop]!;
+
 /** `ordered` holds, for each vehicle, the locked stops that keep their order. */
 export function readJobs(
   { stops, vehicles }: Problem,
@@ -36,11 +39,10 @@ export function readJobs(
     worth: new Float64Array(stops.length),
   };
   const { dropOf, pickupOf, priority } = jobs;
-  const jobAt = (stop: number) =>
-    pickupOf[stop] === NONE ? stop : pickupOf[stop]!;
+
   const bind = (stop: number, vehicle: number) => {
-    jobs.boundTo[jobAt(stop)] = vehicle;
-    jobs.isRequired[jobAt(stop)] = 1;
+    jobs.boundTo[jobAt(jobs, stop)] = vehicle;
+    jobs.isRequired[jobAt(jobs, stop)] = 1;
   };
 
   stops.forEach(({ drop }, pickup) => {
@@ -49,7 +51,7 @@ export function readJobs(
     pickupOf[drop] = pickup;
   });
   stops.forEach((stop, index) => {
-    const job = jobAt(index);
+    const job = jobAt(jobs, index);
     if (stop.aboard !== undefined) bind(index, stop.aboard);
     if (stop.required) jobs.isRequired[job] = 1;
     priority[job] = Math.max(priority[job]!, stop.priority ?? 0);

@@ -1,6 +1,6 @@
 // Vehicles as the search reads them.
 import type { Break, Problem, Reload, Route } from '../types';
-import { NONE, type Jobs } from './jobs';
+import { jobAt, NONE, type Jobs } from './jobs';
 import { breakOf, hasLoad, loadedAtOf, missingSkills } from './problem';
 import type { Network, Roads } from './roads';
 
@@ -32,7 +32,7 @@ function barredJobs({ stops, vehicles }: Problem, jobs: Jobs, index: number) {
   const vehicle = vehicles[index]!;
   const barred = new Uint8Array(stops.length);
   stops.forEach((stop, node) => {
-    const job = jobs.pickupOf[node] === NONE ? node : jobs.pickupOf[node]!;
+    const job = jobAt(jobs, node);
     const isBarred =
       jobs.boundTo[job] === NONE
         ? (stop.skills && missingSkills(vehicle, stop).length > 0) ||

@@ -2,6 +2,7 @@
 import {
   excess,
   hasLoad,
+  loadedAtOf,
   missingSkills,
   releaseOf,
   RELOAD,
@@ -113,9 +114,14 @@ export function limitsPassed(
 }
 
 /** The releases that would have to be sooner for each trip to leave as scheduled. */
-function releasesPassed({ stops }: Problem, { departure, visits }: Schedule) {
+function releasesPassed(
+  { stops, vehicles }: Problem,
+  vehicle: number,
+  { departure, visits }: Schedule
+) {
+  const van = vehicles[vehicle]!;
   const changes: Change[] = [];
-  let release = departure;
+  let release = van.underWay ? loadedAtOf(van) : departure;
   for (const { stop, departure } of visits) {
     if (stop === RELOAD) release = departure;
     else if (excess(releaseOf(stops[stop]!), release))
@@ -193,6 +199,6 @@ export function changesNeeded(
   return mergeChanges([
     ...permissions,
     ...limitsPassed(problem, vehicle, schedule),
-    ...releasesPassed(problem, schedule),
+    ...releasesPassed(problem, vehicle, schedule),
   ]);
 }

@@ -5,7 +5,7 @@ import { freeJobs, Model } from '../model/model';
 import { findNeighbours } from '../model/neighbours';
 import { stopsIn, withWholePairs } from '../model/problem';
 import { copyNetwork } from '../model/roads';
-import { scaleOf, step, temperatureAt } from '../search/anneal';
+import { drivingCost, scaleOf, step, temperatureAt } from '../search/anneal';
 import { Meter } from '../search/budget';
 import { surveyLegs } from '../search/steps/legs';
 import { solutionFrom } from '../search/state/moves';
@@ -70,7 +70,10 @@ function explore(alone: Problem, shortlist: Shortlist, budget: Budget) {
     for (let i = 0; i < steps && meter.spent() < 1; i++, meter.iterations++) {
       const priceBefore = acceptedPrice(search);
       step(search, temperatureAt(scale, i / steps));
-      if (acceptedPrice(search) !== priceBefore)
+      if (
+        acceptedPrice(search) !== priceBefore &&
+        shortlist.couldGainFrom(drivingCost(solution))
+      )
         shortlist.consider(readRoute(model, solution.next, 0));
       shortlist.tryVariation(search.random);
     }

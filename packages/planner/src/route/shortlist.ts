@@ -2,7 +2,13 @@
 import { excess, RELOAD, withWholePairs } from '../model/problem';
 import { below, fraction, type Random } from '../search/random';
 import type { Problem, Route } from '../types';
-import { delayOf, misloadOf, scheduleRoute, type Schedule } from './schedule';
+import {
+  delayOf,
+  keepsLimits,
+  misloadOf,
+  scheduleRoute,
+  type Schedule,
+} from './schedule';
 
 interface Entry {
   order: Route;
@@ -59,6 +65,16 @@ export class Shortlist {
     this.hasPairs = alone.stops.some(stop => stop.drop !== undefined);
     this.current = this.measure(order);
     this.best = this.mostPunctual = this.current;
+  }
+
+  /** Once the best order has no fault, no longer one is of use. */
+  couldGainFrom(distance: number) {
+    const { impossibilities, schedule } = this.best;
+    return (
+      impossibilities > 0 ||
+      !keepsLimits(schedule) ||
+      !excess(distance, schedule.distance)
+    );
   }
 
   consider(order: Route) {

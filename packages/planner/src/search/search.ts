@@ -2,6 +2,7 @@
 import { stopsOfJob, type Model } from '../model/model';
 import type { Neighbours } from '../model/neighbours';
 import { append, nodeList, type NodeList } from './state/nodeList';
+import { PairDetours } from './state/pairDetours';
 import { priceOfRoute, type Penalties } from './penalties';
 import type { Random } from './random';
 import { keepChanges, UNROUTED, type Solution } from './state/solution';
@@ -41,9 +42,7 @@ export class Search implements Setting {
 
   // For the pair in hand.
   readonly isRouteTried: Uint8Array;
-  /** By leg: the detour to its drop, and the least price of its drop in this leg or a later one. */
-  readonly dropDetour: Float64Array;
-  readonly cheapestDrop: Float64Array;
+  readonly detours: PairDetours;
 
   // The solution as last accepted.
   readonly routePrices: Float64Array;
@@ -78,8 +77,7 @@ export class Search implements Setting {
     this.spareLegs = nodeList(vans.length);
 
     this.isRouteTried = new Uint8Array(vans.length);
-    this.dropDetour = new Float64Array(nodeCount);
-    this.cheapestDrop = new Float64Array(nodeCount).fill(Infinity);
+    this.detours = new PairDetours(nodeCount);
 
     this.routePrices = new Float64Array(vans.length);
     this.absent = jobs.filter(job => routeOf[job] === UNROUTED);

@@ -106,6 +106,30 @@ export function addedInLeg(
   return added;
 }
 
+/** For a pair's load on one leg of its ride. The most over its legs is the least that it adds. */
+export function addedByRide(
+  loads: Loads,
+  route: number,
+  leg: number,
+  pickup: number
+) {
+  refreshSegments(loads, route);
+  let added = 0;
+  for (let i = 0; i < loads.units.length; i++) {
+    const sums = loads.units[i]!;
+    const { unit, carried, before, after } = sums;
+    const load =
+      carried[leg]! +
+      before.pickup[leg]! +
+      after.delivery[leg]! +
+      unit.amount[pickup]!;
+    added +=
+      unit.weight *
+      excess(load, most(unit.capacity[route]!, peakOfJoin(sums, leg, leg)));
+  }
+  return added;
+}
+
 /** For a swap of what follows legs `a` and `b`, on neither of which anything is carried. */
 export function addedBySwap(
   loads: Loads,

@@ -4,7 +4,7 @@ import type { Van } from '../../model/vans';
 import { note } from './journal';
 import { measureOverload } from './loads';
 import type { Solution } from './solution';
-import { excessOfPlainDay, hasPlainDay } from './span';
+import { isLeastExact, leastExcessDuration } from './span';
 import {
   advance,
   depart,
@@ -75,11 +75,18 @@ function reopenTrips(solution: Solution, van: Van) {
   return hasChanged;
 }
 
-function warpOf(solution: Solution, van: Van) {
+function warpOf(solution: Solution, route: number, van: Van) {
   const { model, timetable, trial } = solution;
   const warp = excess(warpAtEnd(timetable, van, van.tail), 0);
   if (van.maxDuration === Infinity) return warp;
-  if (hasPlainDay(model, van)) return warp + excessOfPlainDay(solution, van);
+  const least = leastExcessDuration(
+    van,
+    solution.work[route]!,
+    timetable.latest.time[van.head]!,
+    timetable.earliest.time[van.tail]!
+  );
+  if (least > 0 || isLeastExact(model, van)) return warp + least;
+
   const end = timeAtEnd(timetable, van, van.tail);
   if (!mayBeTooLong(van, end)) return warp;
   writeOut(trial, van);
@@ -100,7 +107,8 @@ export function retime(
   const to = isAllNew ? van.tail : last;
   advanceFrom(solution, van, from, to);
   retreatFrom(solution, van, from, to);
-  solution.warp[route] = solution.size[route] === 0 ? 0 : warpOf(solution, van);
+  solution.warp[route] =
+    solution.size[route] === 0 ? 0 : warpOf(solution, route, van);
   solution.overload[route] = measureOverload(solution.loads, route);
   note(solution.changedRoutes, route);
 }

@@ -3,7 +3,7 @@ import type { Model } from '../../model/model';
 import { excess } from '../../model/problem';
 import type { Van } from '../../model/vans';
 import type { Solution } from './solution';
-import { earliestStart, later, sooner, travelTime } from './timetable';
+import { later, sooner, travelTime } from './timetable';
 
 /** From the start of its hours. */
 export function spanOf({ model, timetable }: Solution, route: number) {
@@ -28,16 +28,20 @@ export function addedSpan(
   return clock > time[node]! ? clock - time[node]! : 0;
 }
 
-/** The latest departure of a van that must leave `last` by `limit`. */
-function latestDeparture(
-  { model, previous, legTime, timetable }: Solution,
+/** The latest that the van could set out, once `stop` follows `from`. */
+export function latestDepartureWith(
+  { model, next, previous, legTime, timetable }: Solution,
   van: Van,
-  last: number,
-  limit: number
+  from: number,
+  stop: number
 ) {
   const { time } = timetable.latest;
-  let clock = limit;
-  for (let node = last; node !== van.head; clock -= legTime[node]!) {
+  const to = next[from]!;
+  const onward = model.service[stop]! + travelTime(model, van, stop, to);
+  let clock =
+    sooner(model.closes[stop]!, time[to]! - onward) -
+    travelTime(model, van, from, stop);
+  for (let node = from; node !== van.head; clock -= legTime[node]!) {
     clock -= model.service[node]!;
     if (clock >= time[node]!) return time[van.head]!;
     node = previous[node]!;
@@ -45,38 +49,26 @@ function latestDeparture(
   return sooner(clock, time[van.head]!);
 }
 
-/**
- * With no break and no second window to slip into, a day is shortest if the van leaves as late as it
- * can. It then lasts until the earliest end, or for as long as its work, and needs no trial.
- */
-export const hasPlainDay = (model: Model, van: Van) =>
-  van.break === undefined && van.since === undefined && !model.hasGaps;
-
-export function excessOfPlainDay(
-  { timetable, work, routeOf }: Solution,
-  { head, tail, maxDuration }: Van
-) {
-  const span = timetable.earliest.time[tail]! - timetable.latest.time[head]!;
-  return excess(later(work[routeOf[head]!]!, span), maxDuration);
-}
-
-/** The same, once `stop` follows `from`. */
-export function excessOfPlainDayWith(
-  solution: Solution,
+/** A day lasts from its latest departure to its earliest end at least, and as long as its work and any break in it. */
+export function leastExcessDuration(
   van: Van,
-  from: number,
-  stop: number
+  work: number,
+  latestDeparture: number,
+  earliestEnd: number
 ) {
-  const { model, next, legTime, work, routeOf } = solution;
-  const { earliest, latest } = solution.timetable;
-  const to = next[from]!;
-  const there = travelTime(model, van, from, stop);
-  const onward = model.service[stop]! + travelTime(model, van, stop, to);
-  const start = earliestStart(model, stop, earliest.time[from]! + there);
-  const startBy = sooner(model.closes[stop]!, latest.time[to]! - onward);
-  const end =
-    earliest.time[van.tail]! + addedSpan(solution, to, start + onward);
-  const departure = latestDeparture(solution, van, from, startBy - there);
-  const newWork = work[routeOf[from]!]! + there + onward - legTime[from]!;
-  return excess(later(newWork, end - departure), van.maxDuration);
+  const departure = van.since ?? latestDeparture;
+  let busy = work;
+  if (van.break !== undefined) {
+    const { window, duration } = van.break;
+    if (
+      earliestEnd > window.from &&
+      excess(window.from + duration, departure) > 0
+    )
+      busy += duration;
+  }
+  return excess(later(busy, earliestEnd - departure), van.maxDuration);
 }
+
+/** With no break, and no second window to slip into, that least is the truth. */
+export const isLeastExact = (model: Model, van: Van) =>
+  van.maxDuration === Infinity || (van.break === undefined && !model.hasGaps);

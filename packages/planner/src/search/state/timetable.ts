@@ -80,8 +80,13 @@ function record(times: Times, row: number, time: number, warp: number) {
 }
 
 /** Fills `row` for a van that sets out no sooner than `time`. Its break may be over by then. */
-export function depart(table: Timetable, van: Van, row: number, time: number) {
-  const closes = table.model.closes[van.head]!;
+export function depart(
+  table: Timetable,
+  van: Van,
+  row: number,
+  time: number,
+  closes = table.model.closes[van.head]!
+) {
   const departure = sooner(time, closes);
   const warp = overrun(time, closes);
   if (van.break !== undefined) {

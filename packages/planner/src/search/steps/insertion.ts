@@ -8,20 +8,19 @@ import type { NodeList } from '../state/nodeList';
 import { addedInLeg, addedToSum } from '../state/overloads';
 import { NO_RELOAD } from '../state/placement';
 import type { Solution } from '../state/solution';
-import { addedSpan, excessOfPlainDayWith, hasPlainDay } from '../state/span';
-import {
-  earliestStart,
-  overrun,
-  travelTime,
-  warpOfInsertion,
-} from '../state/timetable';
+import { latestDepartureWith } from '../state/span';
+import { earliestStart, travelTime, warpOfInsertion } from '../state/timetable';
 import { openingFor } from '../state/trial';
 import {
   candidateFor,
+  dayPenalty,
+  isDayPriced,
   judgeByTrial,
+  needsTrial,
   overloadPenaltyByTrial,
   strayPenalty,
   takeIfCheaper,
+  workPenalty,
   type Offer,
 } from './offer';
 import { tryWithReload } from './reloads';
@@ -60,26 +59,78 @@ function startHeldBy(
     : NONE;
 }
 
-function unevennessPenalty(
-  { model, solution, penalties }: Search,
+function timePenalty(
+  search: Search,
   van: Van,
   stop: number,
   from: number,
-  margin: number
+  warp: number
 ) {
+  const { model, solution } = search;
   const to = solution.next[from]!;
   const there = travelTime(model, van, from, stop);
   const onward = model.service[stop]! + travelTime(model, van, stop, to);
-  const work = there + onward - solution.legTime[from]!;
-  const workBefore = solution.work[solution.routeOf[from]!]!;
-  const penalty = penalties.unevenness * work * (2 * workBefore + work);
-  if (penalty >= margin) return penalty;
-  const arrival = solution.timetable.earliest.time[from]! + there;
-  const start = earliestStart(model, stop, arrival);
-  return penalty + penalties.span * addedSpan(solution, to, start + onward);
+  const start = earliestStart(
+    model,
+    stop,
+    solution.timetable.earliest.time[from]! + there
+  );
+  const departure =
+    van.maxDuration < Infinity
+      ? latestDepartureWith(solution, van, from, stop)
+      : van.freeFrom;
+  return dayPenalty(
+    search,
+    there + onward - solution.legTime[from]!,
+    warp,
+    to,
+    start + onward,
+    departure
+  );
 }
 
-/** Adds the penalties to the detour, the quickest first, and takes the place if it is still the cheapest. */
+/** Prices a place in full, given the route's warp with the stop there, and takes it if it is the cheapest. */
+function judge(
+  search: Search,
+  offer: Offer,
+  from: number,
+  detour: number,
+  warp: number
+) {
+  const { model, solution, penalties } = search;
+  const stop = offer.job;
+  const route = solution.routeOf[from]!;
+  const van = model.vans[route]!;
+  const time = isDayPriced(search, van)
+    ? timePenalty(search, van, stop, from, warp)
+    : penalties.warp * excess(warp, solution.warp[route]!);
+  let price = detour + strayPenalty(search, stop, route);
+  if (price + time >= offer.price) return;
+
+  const overload = overloadPenalty(search, offer, route, from);
+  const held = model.hasReleases
+    ? startHeldBy(solution, van, stop, from)
+    : NONE;
+  if (van.reload !== undefined && (overload > 0 || held !== NONE))
+    tryWithReload(search, offer, from);
+  price += overload;
+  const setsOutBy =
+    held === NONE
+      ? Infinity
+      : solution.timetable.latest.time[held]! + model.service[held]!;
+  if (
+    price + time + penalties.warp * excess(model.release[stop]!, setsOutBy) >=
+    offer.price
+  )
+    return;
+
+  const placement = candidateFor(offer, from, NONE, NO_RELOAD);
+  if (held !== NONE || needsTrial(search, offer, van))
+    judgeByTrial(search, offer, placement, price);
+  else takeIfCheaper(search, offer, placement, price + time);
+}
+
+/** Rules out most places by the penalties that are quickest to find. */
 function consider(
   search: Search,
   offer: Offer,
@@ -88,55 +139,27 @@ function consider(
   detour: number
 ) {
   const { model, solution, penalties } = search;
-  const { timetable } = solution;
   const stop = offer.job;
   const route = solution.routeOf[from]!;
   const van = model.vans[route]!;
   if (van.roads !== roads || van.barred[stop]) return;
 
-  const overload = overloadPenalty(search, offer, route, from);
-  const held = model.hasReleases
-    ? startHeldBy(solution, van, stop, from)
-    : NONE;
-  if (van.reload !== undefined && (overload > 0 || held !== NONE))
-    tryWithReload(search, offer, from);
-  const price = detour + overload + strayPenalty(search, stop, route);
-  if (price >= offer.price) return;
-
-  let total = price;
-  if (penalties.unevenness > 0) {
-    total += unevennessPenalty(search, van, stop, from, offer.price - price);
-    if (total >= offer.price) return;
-  }
-  if (held !== NONE) {
-    const setsOutBy = timetable.latest.time[held]! + model.service[held]!;
-    if (
-      total +
-        penalties.warp * overrun(model.release[stop]! - TOLERANCE, setsOutBy) >=
-      offer.price
-    )
-      return;
-  }
+  let margin = offer.price - detour;
+  if (model.isLoadOneSum)
+    margin -= penalties.overload * addedToSum(solution.loads, route, stop);
+  if (isDayPriced(search, van))
+    margin -= workPenalty(search, route, model.service[stop]!);
+  if (margin <= 0) return;
   const warp = warpOfInsertion(
-    timetable,
+    solution.timetable,
     van,
     from,
     stop,
     solution.next[from]!,
     from
   );
-  const warpBefore = solution.warp[route]!;
-  if (total + penalties.warp * excess(warp, warpBefore) >= offer.price) return;
-
-  const placement = candidateFor(offer, from, NONE, NO_RELOAD);
-  const isDayLimited = van.maxDuration < Infinity;
-  if (held !== NONE || (isDayLimited && !hasPlainDay(model, van)))
-    return judgeByTrial(search, offer, placement, price);
-  const tooLong = isDayLimited
-    ? excessOfPlainDayWith(solution, van, from, stop)
-    : 0;
-  total += penalties.warp * excess(warp + tooLong, warpBefore);
-  takeIfCheaper(search, offer, placement, total);
+  if (penalties.warp * excess(warp, solution.warp[route]!) < margin)
+    judge(search, offer, from, detour, warp);
 }
 
 /** The search's hottest loop. Nearly every leg loses on its detour or on the stop's own window. */

@@ -1,14 +1,18 @@
 // Finds the cheapest places in one route for a pickup and its drop.
 import { NONE } from '../../model/jobs';
-import { excess, TOLERANCE } from '../../model/problem';
+import type { Model } from '../../model/model';
+import { excess } from '../../model/problem';
 import type { Van } from '../../model/vans';
 import type { Search } from '../search';
 import type { NodeList } from '../state/nodeList';
-import { addedToSum } from '../state/overloads';
-import { NO_RELOAD } from '../state/placement';
+import { addedByRide, addedToSum } from '../state/overloads';
+import { measureDetours, takeMostPromising } from '../state/pairDetours';
+import { NO_RELOAD, type Placement } from '../state/placement';
 import { UNROUTED } from '../state/solution';
+import { latestDepartureWith } from '../state/span';
 import {
   advance,
+  earliestStart,
   later,
   sooner,
   travelTime,
@@ -17,36 +21,110 @@ import {
 } from '../state/timetable';
 import {
   candidateFor,
+  dayPenalty,
+  isDayPriced,
   judgeByTrial,
-  overloadPenaltyByTrial,
   strayPenalty,
   takeIfCheaper,
+  workPenalty,
   type Offer,
 } from './offer';
 
 /** A pair is tried in the routes of this many neighbours of each of its stops. */
 const NEIGHBOURS_TRIED = 8;
 
-/**
- * Drives on from a pickup in leg `from`, and tries the drop in each leg on the way. `apart` is the
- * price of the pickup alone, and `together` that of both stops in this one leg.
- */
-function tryDrops(
-  search: Search,
-  offer: Offer,
+/** The timetable's row for a van that has made the pickup, as it drives on. */
+const rideRow = ({ solution }: Search) => solution.timetable.spareRow + 2;
+
+function workBetween(
+  model: Model,
   van: Van,
   from: number,
-  apart: number,
-  together: number
+  stop: number,
+  to: number
 ) {
-  const { model, solution, penalties, dropDetour, cheapestDrop } = search;
-  const { timetable, next, legTime } = solution;
-  const row = timetable.spareRow + 2;
+  return (
+    travelTime(model, van, from, stop) +
+    model.service[stop]! +
+    travelTime(model, van, stop, to)
+  );
+}
+
+function timePenalty(
+  search: Search,
+  van: Van,
+  { job, after, dropAfter }: Placement,
+  warp: number
+) {
+  const { model, solution } = search;
+  const { next, legTime, timetable } = solution;
+  const drop = model.jobs.dropOf[job]!;
+  const to = next[dropAfter === job ? after : dropAfter]!;
+  const added =
+    workBetween(model, van, after, job, next[after]!) -
+    legTime[after]! +
+    workBetween(model, van, dropAfter, drop, to) -
+    travelTime(model, van, dropAfter, to);
+  const atDrop =
+    timetable.earliest.time[rideRow(search)]! +
+    travelTime(model, van, dropAfter, drop);
+  const arrival =
+    earliestStart(model, drop, atDrop) +
+    model.service[drop]! +
+    travelTime(model, van, drop, to);
+  return dayPenalty(
+    search,
+    added,
+    warp,
+    to,
+    arrival,
+    latestDepartureWith(solution, van, after, job)
+  );
+}
+
+/** Adds the penalties for time to `price`, given the route's warp with the pair in it. */
+function judge(
+  search: Search,
+  offer: Offer,
+  placement: Placement,
+  price: number,
+  warp: number
+) {
+  const { model, solution, penalties } = search;
+  const { job } = offer;
+  const route = solution.routeOf[placement.after]!;
+  const van = model.vans[route]!;
+  let time = penalties.warp * excess(warp, solution.warp[route]!);
+  if (price + time < offer.price && isDayPriced(search, van))
+    time = timePenalty(search, van, placement, warp);
+  if (price + time >= offer.price) return;
+
+  const release = later(
+    model.release[job]!,
+    model.release[model.jobs.dropOf[job]!]!
+  );
+  if (release > -Infinity || (offer.isThorough && van.maxDuration < Infinity))
+    judgeByTrial(search, offer, placement, price);
+  else takeIfCheaper(search, offer, placement, price + time);
+}
+
+/** Drives on from a pickup in leg `from`, and tries the drop in each leg on the way. */
+function tryDrops(search: Search, offer: Offer, from: number, strays: number) {
+  const { model, solution, penalties, detours } = search;
+  const { timetable, loads, next, legTime } = solution;
+  const row = rideRow(search);
   const pickup = offer.job;
   const drop = model.jobs.dropOf[pickup]!;
   const route = solution.routeOf[from]!;
-  const warpBefore = solution.warp[route]!;
+  const van = model.vans[route]!;
   let to = next[from]!;
+  const work =
+    workBetween(model, van, from, pickup, to) -
+    legTime[from]! +
+    model.service[drop]!;
+  let floor = workPenalty(search, route, work);
+  if (strays + detours.cheapestPair[from]! + floor >= offer.price) return;
+
   let travel = travelTime(model, van, pickup, to);
   advance(
     timetable,
@@ -56,109 +134,69 @@ function tryDrops(
     travelTime(model, van, from, pickup),
     row
   );
-  const floor =
+  floor +=
     penalties.warp *
-    excess(warpOfJoin(timetable, van, row, to, travel), warpBefore);
+    excess(warpOfJoin(timetable, van, row, to, travel), solution.warp[route]!);
+  if (strays + detours.cheapestPair[from]! + floor >= offer.price) return;
 
-  for (let at = pickup, price = together; ;) {
-    if (price + floor < offer.price) {
-      const warp = warpOfInsertion(timetable, van, at, drop, to, row);
-      const lateness = penalties.warp * excess(warp, warpBefore);
-      if (
-        price + lateness < offer.price &&
-        !judgeDrop(search, offer, from, at, price, lateness)
-      )
-        return;
+  const mayOverload = addedToSum(loads, route, pickup) > 0;
+  const apart = strays + detours.pickup[from]!;
+  for (let at = pickup, price = strays + detours.both[from]!, overload = 0; ;) {
+    if (mayOverload) {
+      const added = addedByRide(
+        loads,
+        route,
+        at === pickup ? from : at,
+        pickup
+      );
+      overload = later(overload, penalties.overload * added);
     }
-    if (apart + floor + cheapestDrop[to]! >= offer.price) return;
+    if (price + overload + floor < offer.price) {
+      const warp = warpOfInsertion(timetable, van, at, drop, to, row);
+      judge(
+        search,
+        offer,
+        candidateFor(offer, from, at, NO_RELOAD),
+        price + overload,
+        warp
+      );
+    }
+    if (apart + overload + floor + detours.cheapestDrop[to]! >= offer.price)
+      return;
     advance(timetable, van, row, to, travel, row);
     at = to;
     to = next[at]!;
     travel = legTime[at]!;
-    price = apart + dropDetour[at]!;
+    price = apart + detours.drop[at]!;
   }
 }
 
-/** Says whether a later drop is worth trying, which it is not if the load is already too much. */
-function judgeDrop(
-  search: Search,
-  offer: Offer,
-  from: number,
-  dropAfter: number,
-  price: number,
-  lateness: number
-) {
-  const { model, solution, penalties } = search;
-  const route = solution.routeOf[from]!;
-  const placement = candidateFor(offer, from, dropAfter, NO_RELOAD);
-  const overload =
-    addedToSum(solution.loads, route, offer.job) > 0
-      ? overloadPenaltyByTrial(search, placement)
-      : 0;
-  if (overload > 0 && overload >= offer.price) return false;
-
-  if (
-    model.hasReleases ||
-    penalties.unevenness > 0 ||
-    model.vans[route]!.maxDuration < Infinity
-  )
-    judgeByTrial(search, offer, placement, price + overload);
-  else takeIfCheaper(search, offer, placement, price + overload + lateness);
-  return true;
-}
-
-/** Goes through the route backwards, so that the cheapest drop after each leg is known on reaching it. */
 function tryRoute(search: Search, offer: Offer, route: number) {
-  const { model, solution, dropDetour, cheapestDrop } = search;
+  const { model, solution, penalties, detours } = search;
   const van = model.vans[route]!;
   const pickup = offer.job;
   search.isRouteTried[route] = 1;
   if (van.barred[pickup]) return;
 
-  const { place, placeCount, opens, closes, service } = model;
-  const { previous, legCost } = solution;
-  const { costs, costsInto } = van.roads;
-  const earliest = solution.timetable.earliest.time;
-  const latest = solution.timetable.latest.time;
-  const warpPenalty = search.penalties.warp;
   const drop = model.jobs.dropOf[pickup]!;
-  const pickupRow = place[pickup]! * placeCount;
-  const dropRow = place[drop]! * placeCount;
-  const ride = service[pickup]! + travelTime(model, van, pickup, drop);
-  const pickupCloses =
-    sooner(closes[pickup]!, closes[drop]! - ride) + TOLERANCE;
-  const pickedUp = opens[pickup]! + service[pickup]! - TOLERANCE;
-  const dropCloses = closes[drop]! + TOLERANCE;
-  const dropped =
-    later(opens[drop]!, opens[pickup]! + ride) + service[drop]! - TOLERANCE;
   const strays =
     strayPenalty(search, pickup, route) + strayPenalty(search, drop, route);
-
-  for (let to = van.tail; to !== van.head; to = previous[to]!) {
-    const from = previous[to]!;
-    const cheapestLater = cheapestDrop[to]!;
-    if (warpPenalty * (pickedUp - latest[to]!) >= offer.price) return;
-    const dropLate = later(
-      0,
-      later(earliest[from]! - dropCloses, dropped - latest[to]!)
-    );
-    const fromDrop = costs[dropRow + place[to]!]! - legCost[from]!;
-    dropDetour[from] = costsInto[dropRow + place[from]!]! + fromDrop;
-    cheapestDrop[from] = sooner(
-      cheapestLater,
-      dropDetour[from]! + warpPenalty * dropLate
-    );
-
-    const pickupLate = warpPenalty * later(0, earliest[from]! - pickupCloses);
-    if (pickupLate >= offer.price) continue;
-    const toPickup = strays + costsInto[pickupRow + place[from]!]!;
-    const apart = toPickup + costs[pickupRow + place[to]!]! - legCost[from]!;
-    const together = toPickup + costs[pickupRow + place[drop]!]! + fromDrop;
-    if (
-      sooner(together + warpPenalty * dropLate, apart + cheapestLater) <
-      offer.price
-    )
-      tryDrops(search, offer, van, from, apart, together);
+  const floor =
+    strays +
+    workPenalty(search, route, model.service[pickup]! + model.service[drop]!);
+  if (floor >= offer.price) return;
+  measureDetours(
+    detours,
+    solution,
+    van,
+    pickup,
+    penalties.warp,
+    offer.price - floor
+  );
+  for (;;) {
+    const from = takeMostPromising(detours, offer.price - floor);
+    if (from === NONE) return;
+    tryDrops(search, offer, from, strays);
   }
 }
 

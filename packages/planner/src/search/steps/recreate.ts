@@ -11,8 +11,7 @@ import { tryNearby } from './legs';
 import { Offer } from './offer';
 import { tryPairInRoutesOf, tryPairNearby } from './pairs';
 import { tryReloads } from './reloads';
-
-const BLINK_CHANCE = 0.01;
+import { CROWD } from './ruin';
 
 /**
  * A new route or trip seldom pays for its first job, so now and then one is opened regardless.
@@ -80,22 +79,20 @@ export function recreate(search: Search, allowance: number) {
   const { isRequired, worth } = search.model.jobs;
   let left = allowance - priceChange(search);
   let losses = 0;
-  const triesLongLegs =
-    fraction(random) < LONG_LEGS_CHANCE + search.model.barredShare;
+  const draw = fraction(random);
+  const triesLongLegs = draw < LONG_LEGS_CHANCE + search.model.barredShare;
+  // With many jobs left out, most tries fail wherever they look.
+  const triesAllLegs = draw < LONG_LEGS_CHANCE || search.absent.length <= CROWD;
   sortPending(search);
   for (let i = 0; i < pending.count; i++) {
     const job = pending.nodes[i]!;
     // However urgent a job is, it may bring no more faults than any other, or they could not be repaired.
-    const offer = new Offer(
-      job,
-      Math.min(left, penalties.absence),
-      BLINK_CHANCE
-    );
+    const offer = new Offer(job, Math.min(left, penalties.absence), false);
     if (i === 0) tryFreshStart(search, offer);
     if (offer.after === NONE) tryLikelyPlaces(search, offer, triesLongLegs);
     if (offer.after === NONE) {
       if (left < penalties.absence) return false;
-      tryAmong(search, offer, search.allLegs);
+      if (triesAllLegs) tryAmong(search, offer, search.allLegs);
     }
     if (offer.after === NONE) {
       const loss = penalties.absence * worth[job]!;
@@ -112,7 +109,7 @@ export function recreate(search: Search, allowance: number) {
 
 /** The cheapest place for a job, overlooking none, or null if it is cheaper to leave it out. */
 export function bestOffer(search: Search, job: number) {
-  const offer = new Offer(job, search.penalties.absence, 0);
+  const offer = new Offer(job, search.penalties.absence, true);
   tryEverywhere(search, offer);
   return offer.after === NONE ? null : offer;
 }

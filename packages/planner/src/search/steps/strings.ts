@@ -1,5 +1,5 @@
 // Takes one string of consecutive nodes out of a route, with the other half of each pair in it.
-import { NONE } from '../../model/jobs';
+import { jobAt, NONE } from '../../model/jobs';
 import { below, fraction } from '../random';
 import type { Search } from '../search';
 import { remove } from '../state/moves';
@@ -38,12 +38,12 @@ function isLeaving({ leaving: { nodes, count } }: Search, node: number) {
 
 function markToLeave(search: Search, node: number) {
   const { model, leaving, pending, random } = search;
-  const { isLocked, pickupOf, dropOf } = model.jobs;
+  const { isLocked, dropOf } = model.jobs;
   if (node >= model.stopCount) {
     if (fraction(random) < RELOAD_REMOVAL_CHANCE) append(leaving, node);
     return;
   }
-  const job = pickupOf[node] === NONE ? node : pickupOf[node]!;
+  const job = jobAt(model.jobs, node);
   if (isLocked[job] || (job !== node && isLeaving(search, job))) return;
   append(pending, job);
   append(leaving, job);
