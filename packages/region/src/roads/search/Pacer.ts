@@ -13,23 +13,29 @@ export class Pacer {
     private readonly options: TableOptions = {}
   ) {}
 
+  /** Says whether it is time to stand aside. */
+  advance(steps: number): boolean {
+    this.done += steps;
+    return performance.now() > this.sliceEnd;
+  }
+
+  async standAside(): Promise<void> {
+    this.options.onProgress?.(this.done / this.steps);
+    await setImmediate();
+    this.options.signal?.throwIfAborted();
+    this.sliceEnd = performance.now() + SLICE_MS;
+  }
+
   /** Each item is one step. */
   async map<Item, Result>(
     items: readonly Item[],
     work: (item: Item, index: number) => Result
   ): Promise<Result[]> {
     const results = [];
-    for (let index = 0; index < items.length; index++, this.done++) {
-      if (performance.now() > this.sliceEnd) await this.standAside();
+    for (let index = 0; index < items.length; index++) {
       results.push(work(items[index]!, index));
+      if (this.advance(1)) await this.standAside();
     }
     return results;
-  }
-
-  private async standAside() {
-    this.options.onProgress?.(this.done / this.steps);
-    await setImmediate();
-    this.options.signal?.throwIfAborted();
-    this.sliceEnd = performance.now() + SLICE_MS;
   }
 }

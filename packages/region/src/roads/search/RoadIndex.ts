@@ -1,78 +1,125 @@
-// Tables and legs from one vehicle's part of the travel-time index.
+// Tables and legs from an area's travel-time index. Each vehicle's part is read when it is first needed.
 import { LRUCache } from 'lru-cache';
-import { LEAVING, REACHING } from '../arcs';
-import type { ShapeArrays, VehicleArrays } from '../indexFiles';
+import {
+  readIndexPart,
+  type ShapeArrays,
+  type VehicleArrays,
+} from '../indexFiles';
 import type { RoadLeg, RoadPoint, TableOptions, TravelTable } from '../types';
+import type { RoadVehicle } from '../vehicles';
 import { drawLeg } from './drawLeg';
-import { Labeller, type Place } from './labels';
+import { placeAt, type Place } from './labels';
 import { Pacer } from './Pacer';
-import { SpotFinder } from './spots';
-import { tableAmong } from './tableAmong';
+import { inTreeOrder, SpotFinder } from './spots';
+import { STEPS_PER_PLACE, tableAmong } from './tableAmong';
 import { bestTrip, toSeconds, verticesOf } from './trips';
 
 /** Enough for a few thousand stops, so that pricing a day's routes climbs from each stop only once. */
-const PLACES_BYTES = 32 * 1024 * 1024;
+const KNOWN_PLACES_BYTES = 48 * 1024 * 1024;
+const STEPS_PER_POINT = 2;
+
+interface Part {
+  vehicle: RoadVehicle;
+  shapes: ShapeArrays;
+  roads: VehicleArrays;
+  spots: SpotFinder;
+}
+
+/** Reads once, unless that fails: a file that is put back is then found without a restart. */
+function once<Value>(read: () => Promise<Value>) {
+  let reading: Promise<Value> | undefined;
+  return () =>
+    (reading ??= read().catch((error: unknown) => {
+      reading = undefined;
+      throw error;
+    }));
+}
+
+function legBetween(
+  { shapes, roads }: Part,
+  from: Place,
+  to: Place
+): RoadLeg | undefined {
+  const trip = bestTrip(roads, from, to);
+  if (!trip) return undefined;
+  const lanes = verticesOf(roads, from, to, trip).map(
+    vertex => roads.lanes[vertex]!
+  );
+  return {
+    distanceM: trip.metres,
+    durationS: toSeconds(trip.time),
+    line: drawLeg(shapes, lanes, from.spot, to.spot),
+  };
+}
 
 export class RoadIndex {
-  private readonly spots: SpotFinder;
-  private readonly labeller: Labeller;
-  private readonly places = new LRUCache<string, Place>({
-    maxSize: PLACES_BYTES,
-    sizeCalculation: ({ leaving, reaching }) =>
-      1000 + leaving.byteLength + reaching.byteLength,
+  private readonly parts: Record<RoadVehicle, () => Promise<Part>>;
+  private readonly knownPlaces = new LRUCache<string, Place>({
+    maxSize: KNOWN_PLACES_BYTES,
+    sizeCalculation: ({ ancestors }) => 1000 + ancestors.buffer.byteLength,
   });
 
-  constructor(
-    private readonly shapes: ShapeArrays,
-    private readonly roads: VehicleArrays
-  ) {
-    this.spots = new SpotFinder(shapes, roads);
-    this.labeller = new Labeller(shapes, roads);
+  constructor(folder: string) {
+    const readShapes = once(() => readIndexPart(folder, 'shapes'));
+    const partFor = (vehicle: RoadVehicle) =>
+      once(async () => {
+        const [shapes, roads] = await Promise.all([
+          readShapes(),
+          readIndexPart(folder, vehicle),
+        ]);
+        return { vehicle, shapes, roads, spots: new SpotFinder(shapes, roads) };
+      });
+    this.parts = {
+      car: partFor('car'),
+      truck: partFor('truck'),
+      bicycle: partFor('bicycle'),
+    };
   }
 
   async table(
     points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
     options?: TableOptions
   ): Promise<TravelTable> {
-    const pacer = new Pacer(2 * points.length, options);
-    const places = await pacer.map(points, point => this.placeOf(point));
-    return tableAmong(this.roads, places, pacer);
+    const part = await this.parts[vehicle]();
+    const pacer = new Pacer(
+      points.length * (STEPS_PER_POINT + STEPS_PER_PLACE),
+      options
+    );
+    return tableAmong(
+      part.roads,
+      await this.placesOf(points, part, pacer),
+      pacer
+    );
   }
 
-  async legs(points: readonly RoadPoint[]): Promise<(RoadLeg | undefined)[]> {
-    const pacer = new Pacer(2 * points.length);
-    const places = await pacer.map(points, point => this.placeOf(point));
+  async legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {
+    const part = await this.parts[vehicle]();
+    const pacer = new Pacer(points.length * (STEPS_PER_POINT + 1));
+    const places = await this.placesOf(points, part, pacer);
     return pacer.map(places.slice(1), (to, index) => {
       const from = places[index];
-      return from && to && this.leg(from, to);
+      return from && to && legBetween(part, from, to);
     });
   }
 
-  private placeOf(point: RoadPoint): Place | undefined {
-    const key = `${point.lat} ${point.lng} ${point.underWay}`;
-    const known = this.places.get(key);
-    if (known) return known;
-    const spot = this.spots.find(point);
-    const place = spot && {
-      spot,
-      leaving: this.labeller.label(spot, LEAVING),
-      reaching: this.labeller.label(spot, REACHING),
-    };
-    this.places.set(key, place);
-    return place;
-  }
-
-  private leg(from: Place, to: Place): RoadLeg | undefined {
-    const { shapes, roads } = this;
-    const trip = bestTrip(roads, from.leaving, to.reaching);
-    if (!trip) return undefined;
-    const lanes = verticesOf(roads, from.leaving, to.reaching, trip).map(
-      vertex => roads.lanes[vertex]!
+  private async placesOf(
+    points: readonly RoadPoint[],
+    part: Part,
+    pacer: Pacer
+  ) {
+    const keys = points.map(
+      ({ lat, lng, underWay }) => `${part.vehicle} ${lat} ${lng} ${underWay}`
     );
-    return {
-      distanceM: trip.metres,
-      durationS: toSeconds(trip.time),
-      line: drawLeg(shapes, lanes, from.spot, to.spot),
-    };
+    const places = keys.map(key => this.knownPlaces.get(key));
+    const spots = await pacer.map(points, (point, index) =>
+      places[index] ? undefined : part.spots.find(point)
+    );
+    // Neighbours climb the same arcs, and taken in turn they find them still in the processor's cache.
+    await pacer.map(inTreeOrder(spots), index => {
+      places[index] = placeAt(part.shapes, part.roads, spots[index]!);
+      this.knownPlaces.set(keys[index]!, places[index]);
+    });
+    return places;
   }
 }

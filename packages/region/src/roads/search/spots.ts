@@ -148,3 +148,9 @@ export class SpotFinder {
     };
   }
 }
+
+/** The indexes of the spots that exist, in the order of the hierarchy's tree, which keeps neighbours together. */
+export const inTreeOrder = (spots: (Spot | undefined)[]) =>
+  [...spots.keys()]
+    .filter(index => spots[index])
+    .sort((a, b) => spots[a]!.vertices[0]! - spots[b]!.vertices[0]!);

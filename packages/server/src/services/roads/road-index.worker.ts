@@ -1,7 +1,7 @@
 // The thread that holds an area's index. It takes questions side by side, so a large table holds up no small one.
 import type { MessagePort } from 'node:worker_threads';
 import type { RoadPoint, RoadVehicle } from '@vanward/region';
-import { openIndex } from '@vanward/region/openIndex';
+import { RoadIndex } from '@vanward/region/RoadIndex';
 import { move, transferableSymbol, valueSymbol, workerData } from 'piscina';
 
 interface Question {
@@ -11,14 +11,12 @@ interface Question {
   watcher?: MessagePort;
 }
 
-const index = openIndex(workerData as string);
+const index = new RoadIndex(workerData as string);
 
 export async function table({ points, vehicle, watcher }: Question) {
   const work = new AbortController();
   watcher?.on('close', () => work.abort());
-  const found = await (
-    await index[vehicle]()
-  ).table(points, {
+  const found = await index.table(points, vehicle, {
     signal: work.signal,
     onProgress: share => watcher?.postMessage(share),
   });
@@ -28,6 +26,5 @@ export async function table({ points, vehicle, watcher }: Question) {
   });
 }
 
-export async function legs({ points, vehicle }: Question) {
-  return (await index[vehicle]()).legs(points);
-}
+export const legs = ({ points, vehicle }: Question) =>
+  index.legs(points, vehicle);

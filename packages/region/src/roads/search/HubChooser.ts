@@ -1,0 +1,173 @@
+// Finds the hub of the trip between every two places. All trips from one neighbourhood to another lead over the
+// same few hubs, so the rest are ruled out for whole neighbourhoods at a time, and each trip has only those few to try.
+import { NO_WAY } from '../indexFiles';
+import type { Pacer } from './Pacer';
+
+/** Places that follow one another in the tree's order, and so lie together. */
+interface Group {
+  from: number;
+  to: number;
+}
+
+interface Block {
+  sources: Group;
+  targets: Group;
+  /** The depths of the hubs that are still in the running. */
+  hubs: number[];
+}
+
+/** About how many hubs are left however often a block is sifted. */
+const FEW_HUBS = 1.5;
+/** Sifting passes over a block's sides, and pays while its cells hold this many times as much work. */
+const WORTH_SIFTING = 2.5;
+const LEAST_SHARE = 0.25;
+const CELLS_BETWEEN_PAUSES = 20_000;
+
+const sizeOf = ({ from, to }: Group) => to - from;
+
+/** Parts a group where two places share the fewest ancestors, leaving at least `share` of it on each side. */
+function part(
+  joints: number[],
+  { from, to }: Group,
+  share: number
+): [Group, Group] {
+  const margin = Math.max(1, Math.floor((to - from) * share));
+  let middle = (from + to) >> 1;
+  for (let at = from + margin; at <= to - margin; at++)
+    if (joints[at]! < joints[middle]!) middle = at;
+  return [
+    { from, to: middle },
+    { from: middle, to },
+  ];
+}
+
+/** The least that any of the group loses by going over one hub and not the other, each given by where its costs begin. */
+function leastLoss(
+  costs: Int32Array,
+  { from, to }: Group,
+  hub: number,
+  other: number
+) {
+  const apart = (other - hub) | 0;
+  let least = NO_WAY | 0;
+  for (let at = (hub + from) | 0, end = (hub + to) | 0; at < end; at++) {
+    const loss = (costs[at]! - costs[(at + apart) | 0]!) | 0;
+    if (loss < least) least = loss;
+  }
+  return least;
+}
+
+export class HubChooser {
+  private readonly count: number;
+  private readonly chosen: Uint16Array;
+  private readonly blocks: Block[] = [];
+
+  /**
+   * The places are in the tree's order, and `joints` says how many ancestors each shares with the one before.
+   * The cost from place `p` up to its ancestor at depth `d` is `up[d * count + p]`, and likewise down to it.
+   */
+  constructor(
+    private readonly joints: number[],
+    private readonly up: Int32Array,
+    private readonly down: Int32Array
+  ) {
+    this.count = joints.length;
+    this.chosen = new Uint16Array(this.count ** 2);
+  }
+
+  /** Row by row, one more than the depth of each trip's hub, or 0 where there is no way. A row is one of the pacer's steps. */
+  async choose(pacer: Pacer): Promise<Uint16Array> {
+    const { joints, blocks, count } = this;
+    const groups = [{ from: 0, to: count }];
+    for (const group of groups) {
+      if (sizeOf(group) < 2) continue;
+      // Every trip between these two has the same ancestors to choose from.
+      const [one, other] = part(joints, group, 0);
+      const hubs = [];
+      for (let depth = 0; depth < joints[other.from]!; depth++)
+        hubs.push(depth);
+      groups.push(one, other);
+      blocks.push(
+        { sources: one, targets: other, hubs },
+        { sources: other, targets: one, hubs }
+      );
+      while (blocks.length > 0)
+        if (pacer.advance(this.settleSomeBlocks() / count))
+          await pacer.standAside();
+    }
+    return this.chosen;
+  }
+
+  /** Gives the number of trips settled. */
+  private settleSomeBlocks() {
+    const { blocks, joints } = this;
+    let settled = 0;
+    while (blocks.length > 0 && settled < CELLS_BETWEEN_PAUSES) {
+      const block = blocks.pop()!;
+      const [tall, wide] = [sizeOf(block.sources), sizeOf(block.targets)];
+      const running = block.hubs.length;
+      if (
+        tall * wide * (running - FEW_HUBS) <=
+        (tall + wide) * running * WORTH_SIFTING
+      ) {
+        this.settle(block);
+        settled += tall * wide;
+        continue;
+      }
+      const hubs = this.sift(block);
+      const rows =
+        tall * 2 > wide
+          ? part(joints, block.sources, LEAST_SHARE)
+          : [block.sources];
+      const columns =
+        wide * 2 > tall
+          ? part(joints, block.targets, LEAST_SHARE)
+          : [block.targets];
+      for (const sources of rows)
+        for (const targets of columns) blocks.push({ sources, targets, hubs });
+    }
+    return settled;
+  }
+
+  private settle({ sources, targets, hubs }: Block) {
+    const { chosen, count } = this;
+    for (let source = sources.from; source < sources.to; source++)
+      for (let target = targets.from; target < targets.to; target++)
+        chosen[source * count + target] = this.best(source, target, hubs) + 1;
+  }
+
+  /** Takes the best hub of one trip, and rules out those that it beats on every trip. */
+  private sift({ sources, targets, hubs }: Block) {
+    const { up, down, count } = this;
+    const favourite = this.best(
+      (sources.from + sources.to) >> 1,
+      (targets.from + targets.to) >> 1,
+      hubs
+    );
+    if (favourite < 0) return hubs;
+    const left = [];
+    for (const hub of hubs) {
+      const loss =
+        leastLoss(up, sources, hub * count, favourite * count) +
+        leastLoss(down, targets, hub * count, favourite * count);
+      if (loss <= 0) left.push(hub);
+    }
+    return left;
+  }
+
+  /** The first of the cheapest, or -1. */
+  private best(source: number, target: number, hubs: number[]) {
+    const { up, down, count } = this;
+    let best = -1;
+    let least = NO_WAY | 0;
+    for (let at = 0; at < hubs.length; at++) {
+      const start = Math.imul(hubs[at]!, count);
+      const cost =
+        (up[(start + source) | 0]! + down[(start + target) | 0]!) | 0;
+      if (cost >= least) continue;
+      least = cost;
+      best = hubs[at]!;
+    }
+    return best;
+  }
+}
