@@ -52,6 +52,16 @@ export class MapSketch {
     );
   }
 
+  /** Bans driving three or more ways in a row. */
+  banTurnOver(restriction: string, ways: number[]): void {
+    const roleOf = (index: number) =>
+      index === 0 ? 'from' : index === ways.length - 1 ? 'to' : 'via';
+    this.relation(
+      ways.map((ref, index) => ({ type: 'way', ref, role: roleOf(index) })),
+      { type: 'restriction', restriction }
+    );
+  }
+
   write(path: string): Promise<void> {
     const { nodes, ways, relations } = this;
     return writeExtract(path, [...nodes.values(), ...ways, ...relations]);

@@ -58,7 +58,7 @@ describe.each([TOWN, ...publicExtracts()])('%s', name => {
         .filter(stop => stop !== from)
         .sort((a, b) => row[a] - row[b]);
       const { durationS } = await roads.route([stops[from], stops[to]], 'car');
-      expect(Math.abs(durationS - row[to])).toBeLessThan(15);
+      expect(durationS).toBe(row[to]);
     }
   });
 

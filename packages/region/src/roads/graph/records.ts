@@ -34,7 +34,7 @@ export const Use = {
 
 export const IMPASSABLE_SURFACE = 7;
 
-export const JunctionKind = { gate: 1, tollBooth: 3 };
+export const JunctionKind = { gate: 1, bollard: 2, tollBooth: 3 };
 
 /** The field must not straddle two words. */
 const bits = (words: Int32Array, at: number, from: number, width: number) =>
@@ -87,6 +87,11 @@ export class Junction {
   }
   get isPrivate() {
     return this.field(173) === 1;
+  }
+
+  /** Degrees clockwise from north in which that arm leaves. */
+  heading(arm: number) {
+    return arm <= LAST_ARM ? (this.field(192 + arm * 8, 8) * 359) / 255 : 0;
   }
 }
 
@@ -157,9 +162,6 @@ export class Edge {
   /** None, shared, marked or separate. */
   get cycleLane() {
     return this.field(229, 2);
-  }
-  get isCycleRoute() {
-    return this.field(231) === 1;
   }
   get hasCyclePathBeside() {
     return this.field(232) === 1;

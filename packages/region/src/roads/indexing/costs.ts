@@ -29,21 +29,27 @@ const BACK = 4;
 const enters = (use: number, from: Edge, to: Edge) =>
   to.use === use && from.use !== use;
 
-const isShutGate = (at: Junction) =>
+const isUnmarkedGate = (at: Junction) =>
   at.kind === JunctionKind.gate && !at.hasStatedAccess;
 
+const isPrivateBarrier = (at: Junction) =>
+  at.isPrivate &&
+  (at.kind === JunctionKind.gate || at.kind === JunctionKind.bollard);
+
 const holdUpSeconds = (from: Edge, at: Junction, to: Edge) =>
-  (isShutGate(at) ? 30 : 0) + (to.isFerry && !from.isFerry ? 300 : 0);
+  (isUnmarkedGate(at) || isPrivateBarrier(at) ? 30 : 0) +
+  (to.isFerry && !from.isFerry ? 300 : 0);
 
 /** A gate may turn out to be locked, and each change of street has to be found. */
 const commonCost = (from: Edge, at: Junction, to: Edge) =>
   holdUpSeconds(from, at, to) +
-  (isShutGate(at) ? 300 : 0) +
-  (at.isPrivate ? 450 : 0) +
+  (isUnmarkedGate(at) ? 300 : 0) +
+  (isPrivateBarrier(at) ? 450 : 0) +
   (to.sharesNameWith(from.lastArm) || to.isSlipRoad ? 0 : 5);
 
 const MOTOR = {
-  bendSeconds: [0, 0, 2.4, 6.8, 27, 7.4, 5, 0.2],
+  sharpTurnSeconds: 7.5,
+  turnRoundSeconds: 27,
   bendBother: [0.5, 0.75, 1, 1.5, 10, 3.5, 2.5, 0.75],
   crossingBother: 2,
   roughness: [0, 0, 0, 0.1, 0.2, 0.4, 0.8],
@@ -56,13 +62,26 @@ function motorWeight(edge: Edge, extra = 0) {
   return (plain + extra) * slowness;
 }
 
+/** A gentle turn takes no time. A turn across traffic begins to sooner than one to the kerb's side. */
+function corneringSeconds(from: Edge, at: Junction, to: Edge) {
+  const right =
+    ((at.heading(to.firstArm) - at.heading(from.lastArm) + 360) % 360) - 180;
+  const degrees = Math.abs(right);
+  if (degrees >= 160) return MOTOR.turnRoundSeconds;
+  if (at.edgeCount <= 2) return 0;
+  const freeDegrees = right > 0 === at.drivesOnRight ? 70 : 45;
+  return (
+    MOTOR.sharpTurnSeconds *
+    Math.min(1, Math.max(0, (degrees - freeDegrees) / 68))
+  );
+}
+
 function motorTurnSeconds(from: Edge, at: Junction, to: Edge) {
-  const bend = bendOf(from, at, to);
   const pays =
     at.kind === JunctionKind.tollBooth || (to.hasToll && !from.hasToll);
   return (
     holdUpSeconds(from, at, to) +
-    (at.edgeCount > 2 || bend === BACK ? MOTOR.bendSeconds[bend]! : 0) +
+    corneringSeconds(from, at, to) +
     (at.hasLights ? 2 : 0) +
     (pays ? 15 : 0)
   );
@@ -137,8 +156,7 @@ function cyclingStress(edge: Edge) {
     CYCLING.classStress[edge.roadClass]! +
     Math.max(0, edge.laneCount - 1) * 0.075 +
     (edge.isTruckRoute ? 0.5 : 0);
-  const overForty = edge.speedKmh - 40;
-  const pace = 1 + overForty * (overForty > 0 ? 0.03 : 0.02);
+  const pace = edge.speedKmh / 40;
   const exposure = edge.hasCyclePathBeside
     ? 3
     : CYCLING.laneRelief[edge.cycleLane]!;

@@ -94,24 +94,21 @@ export class SpotFinder {
   /** Where the vehicle may stand on the road, and the marks of those lanes together. */
   private standOn(road: number, isOnRight: boolean) {
     const { roadVertices, lanes, kerbs } = this.roads;
-    const vertices = [];
-    let [marks, kerbLane] = [0, -1];
+    const anyLane = { vertices: [] as number[], marks: 0 };
+    const atKerb = { vertices: [] as number[], marks: 0 };
     for (let vertex = roadVertices[road]!; vertex < lanes.length; vertex++) {
-      const lane = lanes[vertex]!;
-      if (lane >> 1 !== road) break;
-      vertices.push(vertex);
-      marks |= kerbs[vertex]!;
-      const doorSide =
-        isOnRight === (lane === 2 * road) ? Kerb.onRight : Kerb.onLeft;
-      if (kerbs[vertex]! & doorSide && kerbs[vertex]! & Kerb.joined)
-        kerbLane = lane;
+      if (lanes[vertex]! >> 1 !== road) break;
+      const isAlong = lanes[vertex] === 2 * road;
+      const doorSide = isOnRight === isAlong ? Kerb.onRight : Kerb.onLeft;
+      for (const stand of kerbs[vertex]! & doorSide
+        ? [anyLane, atKerb]
+        : [anyLane]) {
+        stand.vertices.push(vertex);
+        stand.marks |= kerbs[vertex]!;
+      }
     }
-    return {
-      marks,
-      vertices: vertices.filter(
-        vertex => kerbLane < 0 || lanes[vertex] === kerbLane
-      ),
-    };
+    const isCutOff = anyLane.marks & ~atKerb.marks & Kerb.joined;
+    return atKerb.vertices.length === 0 || isCutOff ? anyLane : atKerb;
   }
 
   private spotAt(

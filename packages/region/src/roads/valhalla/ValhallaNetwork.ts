@@ -204,7 +204,7 @@ export class ValhallaNetwork implements RoadNetwork {
     asked: readonly { point: RoadPoint; vehicle: RoadVehicle }[]
   ) {
     const keyOf = ({ point, vehicle }: (typeof asked)[number]) =>
-      `${vehicle} ${pointKey(point)} ${point.underWay}`;
+      `${vehicle} ${pointKey(point)}`;
     const keys = asked.map(keyOf);
     const places = new Map(keys.map(key => [key, this.knownPlaces.get(key)]));
     const untried = asked.filter(

@@ -43,14 +43,20 @@ function withinLimits(
   });
 }
 
-/** Valhalla searches from each place on a block's shorter side until it has found all of the other, so far-off places get blocks of their own. */
-function blocksFor(engine: RoadEngine, group: Place[]): Block[] {
+/** Valhalla searches from each place on a block's shorter side until it has found all of the other, so those that are hard to find get blocks of their own. */
+function blocksFor(
+  engine: RoadEngine,
+  group: Place[],
+  joinedOneWay: Place[]
+): Block[] {
   const middle = middleOf(group);
   const awayM = (place: Place) => metresBetween(middle, place);
   const usualM = Float64Array.from(group, awayM).sort()[
-    Math.floor((group.length - 1) * 0.9)
+    Math.floor(group.length * 0.9)
   ]!;
-  const far = group.filter(place => awayM(place) > usualM * FAR_OFF);
+  const far = group.filter(
+    place => awayM(place) > usualM * FAR_OFF || joinedOneWay.includes(place)
+  );
   const near = group.filter(place => !far.includes(place));
   return [
     ...withinLimits(engine, { sources: near, targets: near }),
@@ -62,23 +68,27 @@ function blocksFor(engine: RoadEngine, group: Place[]): Block[] {
 }
 
 /** A search for a place that cannot be reached covers the whole graph, so that is found out once, and not for every row. */
-async function joinedGroups(
+async function planBlocks(
   engine: RoadEngine,
   places: Place[],
   vehicle: RoadVehicle,
   signal?: AbortSignal
 ) {
-  const groups = [];
+  const blocks = [];
   for (let [hub, ...others] = places; hub;) {
     const spokes = await askSpokes(engine, { hub, others }, vehicle, {
       signal,
     });
-    const isJoined = (index: number) =>
-      spokes[index]!.out && spokes[index]!.back;
-    groups.push([hub, ...others.filter((_, index) => isJoined(index))]);
-    [hub, ...others] = others.filter((_, index) => !isJoined(index));
+    const joined = (ways: number) =>
+      others.filter(
+        (_, at) => Object.values(spokes[at]!).filter(Boolean).length === ways
+      );
+    blocks.push(
+      ...blocksFor(engine, [hub, ...joined(2), ...joined(1)], joined(1))
+    );
+    [hub, ...others] = joined(0);
   }
-  return groups;
+  return blocks;
 }
 
 export async function fillTable(
@@ -87,8 +97,7 @@ export async function fillTable(
   note: (from: Place, to: Place, trip?: Trip) => void,
   { signal, onProgress }: TableOptions
 ): Promise<void> {
-  const groups = await joinedGroups(engine, places, vehicle, signal);
-  const blocks = groups.flatMap(group => blocksFor(engine, group));
+  const blocks = await planBlocks(engine, places, vehicle, signal);
   const bulk = places.length > MAX_QUICK_SEARCHES;
   let done = 0;
 

@@ -59,8 +59,8 @@ interface Kerb {
 }
 
 /** Points within about 10 cm of each other count as one. */
-export const pointKey = ({ lat, lng }: RoadPoint) =>
-  `${lat.toFixed(6)},${lng.toFixed(6)}`;
+export const pointKey = ({ lat, lng, underWay = false }: RoadPoint) =>
+  `${lat.toFixed(6)},${lng.toFixed(6)},${underWay}`;
 
 export function split<Item>(items: Item[], parts: number): Item[][] {
   const edge = (part: number) => Math.round((items.length * part) / parts);
@@ -182,19 +182,15 @@ export async function askMatrix(
   const reply = await engine.ask({ action: 'matrix', request }, options);
   // A stock server refuses the whole question for one stop on an island, so it is asked again in halves.
   if ('refusal' in reply && reply.refusal.code === UNCONNECTED) {
-    const ask = (block: { sources: Place[]; targets: Place[] }) =>
-      askMatrix(engine, block, vehicle, options);
-    if (sources.length > 1) {
-      const halves = split(sources, 2).map(half =>
-        ask({ sources: half, targets })
-      );
-      return (await Promise.all(halves)).flat();
-    }
-    if (targets.length === 1) return [[undefined]];
-    const halves = split(targets, 2).map(half =>
-      ask({ sources, targets: half })
-    );
-    return [(await Promise.all(halves)).flat(2)];
+    if (sources.length * targets.length === 1) return [[undefined]];
+    const halves =
+      sources.length > 1
+        ? split(sources, 2).map(half => ({ sources: half, targets }))
+        : split(targets, 2).map(half => ({ sources, targets: half }));
+    const rows = [];
+    for (const half of halves)
+      rows.push(...(await askMatrix(engine, half, vehicle, options)));
+    return sources.length > 1 ? rows : [rows.flat()];
   }
   const { durations, distances } = answerOf<{
     sources_to_targets: MatrixAnswer;

@@ -54,7 +54,7 @@ export const momentOf = (
 export const lastFixOf = ({ lastLat, lastLng, lastFixAt }: Member) =>
   lastLat === null || lastLng === null || lastFixAt === null
     ? null
-    : { lat: lastLat, lng: lastLng, at: lastFixAt };
+    : { lat: lastLat, lng: lastLng, at: lastFixAt, underWay: true };
 
 /** The active drivers: all of them, or those among `ids`. */
 export const listDrivers = (db: Queryable, orgId: string, ids?: string[]) =>

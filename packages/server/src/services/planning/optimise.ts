@@ -70,7 +70,7 @@ function chooseStart(
   const fixAgeS = Math.max(0, Math.round((nowMs - toMillis(at)) / 1000));
   return {
     start: { kind: 'last_fix', lat, lng, fixAgeS },
-    origin: { lat, lng },
+    origin: fix,
   };
 }
 

@@ -106,3 +106,17 @@ test('a new area replaces addresses and roads under the running server', async (
     true,
   ]);
 });
+
+test('an area too large to index says so, is searched by Valhalla, and leaves no scratch files', async () => {
+  const { file, ends } = await writeHamlet('Cedar Drive', 6);
+  const { roads } = await importArea(server.context, file, undefined, {
+    maxIndexedRoads: 0,
+  });
+  expect(roads).toBe('too_large_to_index');
+  expect(await server.context.roads.route(ends, 'car')).toMatchObject({
+    estimated: false,
+    distanceM: expect.closeTo(885, -1),
+  });
+  const folder = join(areasFolder(server.context), (await currentArea()).key);
+  expect(await readdir(folder)).toEqual(['roads', 'tiles']);
+});

@@ -1,47 +1,32 @@
-// Roads, on a grid small enough to work every answer out by eye.
+// Roads, as the index gives them and as Valhalla does for an area without one.
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import polyline from '@mapbox/polyline';
 import { openBundledEngine } from '@vanward/region';
 import { haversineM, MINUTE_MS } from '@vanward/shared';
 import express from 'express';
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { MapSketch } from '../../../../../../dev/town/MapSketch';
+import {
+  afterAll,
+  beforeAll,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import {
   startTestServer,
   type TestServer,
 } from '../../../../../../test/support/server';
-import { areaFolder, findCurrentArea } from '../../region/areas';
+import { areas } from '../../../db/schema';
+import { areaFolder, AreaFormat, findCurrentArea } from '../../region/areas';
 import { importArea } from '../../region/importArea';
 import { openRoads } from '../openRoads';
-
-/** Kilometres east and north of the grid's corner. */
-const at = (east: number, north: number) => ({
-  lat: 52 + north / 111.2,
-  lng: -1.1 + east / 68.46,
-});
-const line = (...spots: [number, number][]) =>
-  spots.map(spot => [at(...spot).lng, at(...spot).lat] as [number, number]);
-
-//  D ---- E ---- F        A to B is one-way. Turning left from B-C into C-F is banned.
-//  |      :      |        B-E is a cycle path, and F-E has a low bridge.
-//  A -->- B ---- C -- G   C-G-F is a way round, and the street at (6, 0) joins nothing.
-function drawGrid() {
-  const sketch = new MapSketch();
-  const street = { highway: 'residential' };
-  sketch.way(line([0, 0], [1, 0]), { ...street, oneway: 'yes' });
-  sketch.way(line([0, 0], [0, 1], [1, 1]), street);
-  sketch.way(line([1, 1], [2, 1]), { ...street, maxheight: '2.5' });
-  sketch.way(line([1, 0], [1, 1]), { highway: 'cycleway' });
-  sketch.way(line([2, 0], [3, 0], [3, 1], [2, 1]), street);
-  sketch.way(line([6, 0], [6, 1]), street);
-  const from = sketch.way(line([1, 0], [2, 0]), street);
-  const to = sketch.way(line([2, 0], [2, 1]), street);
-  sketch.banTurn('no_left_turn', from, line([2, 0])[0], to);
-  return sketch;
-}
+import type { Roads } from '../types';
+import { at, CROSSINGS, drawGrid } from './grid';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -52,53 +37,160 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-test.each([
-  ['with a one-way street', 'car', at(0.2, 0), at(0.8, 0), 0.6],
-  ['against it, and so round the town', 'car', at(0.8, 0), at(0.2, 0), 7.4],
-  ['through an allowed turn', 'car', at(2, 0.5), at(1.5, 0), 1],
-  ['round a banned turn', 'car', at(1.5, 0), at(2, 0.5), 4],
-  ['along a cycle path', 'bicycle', at(1.2, 0), at(1.2, 1), 1.4],
-  ['under a low bridge', 'car', at(0.5, 1), at(2.5, 1), 2],
-  ['round a low bridge', 'truck', at(0.5, 1), at(2.5, 1), 6],
-] as const)('%s by %s', async (_way, vehicle, from, to, kilometres) => {
-  const { roads } = server.context;
-  const route = await roads.route([from, to], vehicle);
-  expect(route).toMatchObject({ estimated: false, offRoad: [] });
-  expect(route.distanceM / 1000).toBeCloseTo(kilometres, 1);
-  expect(
-    (await roads.matrix([from, to], vehicle)).metres[1] / 1000
-  ).toBeCloseTo(kilometres, 1);
-  const [lat, lng] = polyline.decode(route.polyline).at(-1);
-  expect(haversineM({ lat, lng }, to)).toBeLessThan(5);
-});
+const eastSide = (count: number) =>
+  Array.from({ length: count }, (_, step) => at(3, (step + 1) / (count + 1)));
 
-test("a route's line passes every stop in turn, on the roads or off them", async () => {
-  const stops = [at(0.2, 0), at(2.5, 0), at(1, 9), at(3, 0.5), at(0, 0.5)];
-  const route = await server.context.roads.route(stops, 'car');
-  const passed = polyline
-    .decode(route.polyline)
-    .map(([lat, lng]) =>
-      stops.find(stop => haversineM(stop, { lat, lng }) < 5)
-    );
-  expect([...new Set(passed.filter(Boolean))]).toEqual(stops);
-});
+describe.each([
+  ['without an index', AreaFormat.graphOnly],
+  ['with its index', AreaFormat.indexed],
+])('an area %s', (_kind, format) => {
+  let roads: Roads;
+  beforeAll(async () => {
+    await server.context.db.update(areas).set({ format });
+    roads = openRoads(server.context);
+    return () => roads.close();
+  });
+  const kilometres = async (...question: Parameters<Roads['route']>) =>
+    (await roads.route(...question)).distanceM / 1000;
 
-test('a stop off the roads or out of reach is named, and the others keep their road distances', async () => {
-  const points = [at(1.5, 0), at(1, 9), at(2, 0.5), at(6, 0.5), at(3, 0.5)];
-  const matrix = await server.context.roads.matrix(points, 'car');
-  expect(matrix).toMatchObject({ offRoad: [1, 3], estimated: false });
-  expect(matrix.metres[2] / 1000).toBeCloseTo(4, 1);
-  expect((await server.context.roads.route(points, 'car')).offRoad).toEqual([
-    1, 3,
-  ]);
-});
+  test.each([
+    ['with a one-way street', 'car', at(0.2, 0), at(0.8, 0), 0.6],
+    ['against it, and so round the town', 'car', at(0.8, 0), at(0.2, 0), 7.4],
+    ['through an allowed turn', 'car', at(2, 0.5), at(1.5, 0), 1],
+    ['round a banned turn', 'car', at(1.5, 0), at(2, 0.5), 4],
+    ['along a cycle path', 'bicycle', at(1.2, 0), at(1.2, 1), 1.4],
+    ['under a low bridge', 'car', at(0.5, 1), at(2.5, 1), 2],
+    ['round a low bridge', 'truck', at(0.5, 1), at(2.5, 1), 6],
+  ] as const)('%s by %s', async (_way, vehicle, from, to, kilometres) => {
+    const route = await roads.route([from, to], vehicle);
+    expect(route).toMatchObject({ estimated: false, offRoad: [] });
+    expect(route.distanceM / 1000).toBeCloseTo(kilometres, 1);
+    expect(
+      (await roads.matrix([from, to], vehicle)).metres[1] / 1000
+    ).toBeCloseTo(kilometres, 1);
+    const [lat, lng] = polyline.decode(route.polyline).at(-1);
+    expect(haversineM({ lat, lng }, to)).toBeLessThan(5);
+  });
 
-test('stops in a town that was never imported get estimates, and no blame', async () => {
-  const route = await server.context.roads.route(
-    [at(500, 0), at(501, 0)],
-    'car'
+  test("a route's line passes every stop in turn, on the roads or off them", async () => {
+    const stops = [at(0.2, 0), at(2.5, 0), at(1, 9), at(3, 0.5), at(0, 0.5)];
+    const route = await roads.route(stops, 'car');
+    const passed = polyline
+      .decode(route.polyline)
+      .map(([lat, lng]) =>
+        stops.find(stop => haversineM(stop, { lat, lng }) < 5)
+      );
+    expect([...new Set(passed.filter(Boolean))]).toEqual(stops);
+  });
+
+  test('a stop off the roads or out of reach is named, and the others keep their road distances', async () => {
+    const points = [at(1.5, 0), at(1, 9), at(2, 0.5), at(6, 0.5), at(3, 0.5)];
+    const matrix = await roads.matrix(points, 'car');
+    expect(matrix).toMatchObject({ offRoad: [1, 3], estimated: false });
+    expect(matrix.metres[2] / 1000).toBeCloseTo(4, 1);
+    expect((await roads.route(points, 'car')).offRoad).toEqual([1, 3]);
+  });
+
+  test('stops in a town that was never imported get estimates, and no blame', async () => {
+    const route = await roads.route([at(500, 0), at(501, 0)], 'car');
+    expect(route).toMatchObject({ estimated: true, offRoad: [] });
+  });
+
+  test.each([
+    ['ban', 'car', 4],
+    ['bollard', 'car', 4],
+    ['bollard', 'bicycle', 2],
+    ['privateRoad', 'car', 4],
+    ['privateRoad', 'truck', 4],
+    ['weakBridge', 'car', 2],
+    ['weakBridge', 'truck', 4],
+  ] as const)('past the %s by %s is %i km', async (name, vehicle, length) => {
+    const x = CROSSINGS[name];
+    expect(
+      await kilometres([at(x + 0.5, 0), at(x + 2.5, 0)], vehicle)
+    ).toBeCloseTo(length, 1);
+  });
+
+  test('a ban over several roads leaves its parts open, and a private road its own doors', async () => {
+    const { ban, privateRoad } = CROSSINGS;
+    const trips = [
+      [ban + 0.5, ban + 1.5],
+      [ban + 1.5, ban + 2.5],
+      [ban + 2.5, ban + 0.5],
+      [privateRoad + 0.5, privateRoad + 1.5],
+    ];
+    for (const [from, to] of trips)
+      expect(await kilometres([at(from, 0), at(to, 0)], 'car')).toBeCloseTo(
+        Math.abs(to - from),
+        1
+      );
+  });
+
+  test.each(['tunnel', 'motorway'])(
+    'a door by a %s is served from the street, though a van may be on it',
+    async name => {
+      const x = CROSSINGS[name];
+      const [spot, end] = [at(x + 1.2, 0.01), at(x + 2.5, 0)];
+      expect(await kilometres([spot, end], 'car')).toBeCloseTo(1.5, 1);
+      expect(
+        await kilometres([{ ...spot, underWay: true }, end], 'car')
+      ).toBeCloseTo(1.3, 1);
+    }
   );
-  expect(route).toMatchObject({ estimated: true, offRoad: [] });
+
+  test('on a main road a car turns round at a stop, and a lorry drives on until it can', async () => {
+    const x = CROSSINGS.mainRoad;
+    const thereAndBack = [1.2, 1.8, 1.2].map(east => at(x + east, 0.02));
+    expect(await kilometres(thereAndBack, 'car')).toBeCloseTo(1.2, 1);
+    expect(await kilometres(thereAndBack, 'truck')).toBeCloseTo(4, 1);
+  });
+});
+
+test('the index sends no through traffic along a street that is closed in working hours', async () => {
+  const ends = [0.5, 2.5].map(east => at(CROSSINGS.schoolStreet + east, 0));
+  const { distanceM } = await server.context.roads.route(ends, 'car');
+  expect(distanceM / 1000).toBeCloseTo(4, 1);
+});
+
+test.each([
+  [
+    'has a changed byte',
+    (file, bytes) => writeFile(file, bytes.with(2000, bytes[2000] ^ 1)),
+  ],
+  ['is cut short', (file, bytes) => writeFile(file, bytes.subarray(0, -9))],
+  ['is missing', file => rm(file)],
+])(
+  'an index that %s is refused, until it is put back',
+  async (_fault, spoil) => {
+    const { key } = await findCurrentArea(server.context);
+    const file = join(areaFolder(server.context, key, 'index'), 'car.index');
+    const bytes = await readFile(file);
+    await spoil(file, bytes);
+    const roads = openRoads(server.context);
+    onTestFinished(() => roads.close());
+    await expect(roads.matrix(eastSide(3), 'car')).rejects.toMatchObject({
+      status: 502,
+      message: expect.stringContaining('import the area again'),
+    });
+    await writeFile(file, bytes);
+    expect((await roads.matrix(eastSide(3), 'car')).estimated).toBe(false);
+  }
+);
+
+test('a large table lets a small question by, and stops when told to', async () => {
+  const { roads } = server.context;
+  const caller = new AbortController();
+  const askBetween = vi.fn().mockImplementationOnce(async () => {
+    await roads.route(eastSide(2), 'car');
+    caller.abort();
+  });
+  await expect(
+    roads.matrix(eastSide(5000), 'car', {
+      signal: caller.signal,
+      onProgress: askBetween,
+    })
+  ).rejects.toMatchObject({ name: 'AbortError' });
+  expect((await roads.matrix(eastSide(3), 'car')).estimated).toBe(false);
 });
 
 async function openEngine() {
@@ -106,7 +198,8 @@ async function openEngine() {
   return openBundledEngine(areaFolder(server.context, key, 'roads'));
 }
 
-test('an engine that hangs is replaced, and its question answered', async () => {
+/** Gives an engine whose one process has answered a question and then hung. */
+async function openHungEngine() {
   const engine = await openEngine();
   const started = [];
   const noteStart = ({ process: child }) => started.push(child);
@@ -116,12 +209,18 @@ test('an engine that hangs is replaced, and its question answered', async () => 
     engine.close();
   });
   const request = { locations: [{ lat: 52, lon: -1.1 }] };
-  const usual = await engine.ask({ action: 'locate', request });
-
+  const ask = (signal?: AbortSignal) =>
+    engine.ask({ action: 'locate', request }, { signal });
+  const usual = await ask();
   started[0].kill('SIGSTOP');
+  return { ask, usual, started };
+}
+
+test('an engine that hangs is replaced, and its question answered', async () => {
+  const { ask, usual, started } = await openHungEngine();
   const timers = vi.spyOn(globalThis, 'setTimeout');
   onTestFinished(() => timers.mockRestore());
-  const reply = engine.ask({ action: 'locate', request });
+  const reply = ask();
   await setImmediate();
   const [runOut] = timers.mock.calls.find(([, ms]) => ms === 2 * MINUTE_MS);
   runOut();
@@ -129,24 +228,38 @@ test('an engine that hangs is replaced, and its question answered', async () => 
   expect(started).toHaveLength(2);
 });
 
-/** The bundled engine behind Valhalla's HTTP paths, counting the pairs that it is asked for. */
+test("cancelling ends Valhalla's search, and starts no other", async () => {
+  const { ask, started } = await openHungEngine();
+  await expect(ask(AbortSignal.timeout(50))).rejects.toMatchObject({
+    name: 'TimeoutError',
+  });
+  expect(started.map(child => child.signalCode)).toEqual(['SIGKILL']);
+});
+
+/** The bundled engine behind Valhalla's HTTP paths. Like a stock server, it refuses a matrix whose places are not all connected. */
 async function serveValhalla() {
   const engine = await openEngine();
-  const asked = { pairs: 0 };
-  const listener = express()
-    .post(
-      '/:path',
-      express.json(),
-      async ({ params: { path }, body }, response) => {
-        const action = path === 'sources_to_targets' ? 'matrix' : path;
-        if (action === 'matrix')
-          asked.pairs += body.sources.length * body.targets.length;
-        const { answer, refusal } = await engine.ask({ action, request: body });
-        response
-          .status(refusal ? 400 : 200)
-          .json(answer ?? { error_code: refusal.code, error: refusal.message });
-      }
+  const isCutOff = ({ lon }) => Math.abs(lon - at(6, 0).lng) < 0.001;
+  const matrices = [];
+  async function replyTo(path: string, request) {
+    if (path !== 'sources_to_targets')
+      return engine.ask({ action: path, request });
+    if (
+      new Set([...request.sources, ...request.targets].map(isCutOff)).size > 1
     )
+      return {
+        refusal: { code: 170, message: 'Locations are in unconnected regions' },
+      };
+    matrices.push(request);
+    return engine.ask({ action: 'matrix', request });
+  }
+  const listener = express()
+    .post('/:path', express.json(), async ({ params, body }, response) => {
+      const { answer, refusal } = await replyTo(params.path, body);
+      response
+        .status(refusal ? 400 : 200)
+        .json(answer ?? { error_code: refusal.code, error: refusal.message });
+    })
     .listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const stop = () => {
@@ -154,24 +267,63 @@ async function serveValhalla() {
     engine.close();
   };
   onTestFinished(stop);
-  const settings = {
-    ...server.context.settings,
-    VALHALLA_URL: `http://127.0.0.1:${listener.address().port}`,
-  };
+  const VALHALLA_URL = `http://127.0.0.1:${listener.address().port}`;
+  const settings = { ...server.context.settings, VALHALLA_URL };
   return {
-    asked,
     stop,
-    connect: () => openRoads({ db: server.context.db, settings }),
+    roads: openRoads({ ...server.context, settings }),
+    /** Valhalla runs one for each place on a matrix's shorter side. */
+    searches: (involving = _place => true) =>
+      matrices
+        .filter(({ sources, targets }) =>
+          [...sources, ...targets].some(involving)
+        )
+        .reduce(
+          (sum, { sources, targets }) =>
+            sum + Math.min(sources.length, targets.length),
+          0
+        ),
   };
 }
 
-const eastSide = Array.from({ length: 9 }, (_, step) => at(3, (step + 1) / 10));
+describe("the operator's own Valhalla server", () => {
+  test('a stop that is cut off or far off fails nothing, and is not searched for from every other', async () => {
+    const { roads, searches } = await serveValhalla();
+    const points = [at(6, 0.5), at(0.5, 1), ...eastSide(20)];
+    const { offRoad, metres } = await roads.matrix(points, 'car');
+    const indexed = await server.context.roads.matrix(points, 'car');
+    expect(offRoad).toEqual([0]);
+    expect([...metres]).toEqual(
+      [...indexed.metres].map(cell => expect.closeTo(cell, -1.5))
+    );
+    expect(searches(({ lon }) => lon === points[1].lng)).toBeLessThanOrEqual(4);
+  });
 
-test("a fault of the operator's Valhalla server is a failure, never an estimate", async () => {
-  const { connect, stop } = await serveValhalla();
-  expect((await connect().route(eastSide, 'car')).estimated).toBe(false);
-  stop();
-  await expect(connect().route(eastSide, 'car')).rejects.toMatchObject({
-    status: 502,
+  test('one stop is priced in many routes with two searches', async () => {
+    const { roads, searches } = await serveValhalla();
+    const stop = at(2.5, 0);
+    const paths = [eastSide(4), eastSide(5), eastSide(6)];
+    const matrices = await Promise.all(
+      paths.map(path =>
+        roads.matrix([stop, ...path], 'car', {
+          insertion: { stops: [stop], path },
+        })
+      )
+    );
+    expect(searches()).toBe(2);
+    const { size, metres, estimated } = matrices[0];
+    expect(estimated).toBe(false);
+    expect([metres[1], metres[2 * size], metres[size + 2]]).toEqual(
+      [700, 900, 200].map(length => expect.closeTo(length, -1.5))
+    );
+  });
+
+  test('its fault is a failure, never an estimate', async () => {
+    const { roads, stop } = await serveValhalla();
+    expect((await roads.route(eastSide(3), 'car')).estimated).toBe(false);
+    stop();
+    await expect(roads.route(eastSide(4), 'car')).rejects.toMatchObject({
+      status: 502,
+    });
   });
 });
