@@ -50,6 +50,7 @@ const changes: Changes = {
   organisation,
   documents: [],
   proofs: [],
+  payments: [],
   positions: [],
 };
 

@@ -126,11 +126,14 @@ export const ACCESS: Record<string, number[]> = {
   'GET /exports/visits': office(200),
   'GET /exports/analytics': office(200),
   'GET /exports/run-sheets': office(200, 404),
+  'GET /exports/labels': office(200, 404),
+  'GET /payments': office(200),
   'GET /tasks/:id/proof.pdf': office(200, 404),
 
   'POST /reloads': drivers(204),
   'PUT /shift': drivers(200),
   'POST /locations': drivers(204),
+  'POST /van-loads': drivers(204),
   'GET /me/trail': drivers(200),
   'PUT /diagnostics': drivers(204),
   'DELETE /tasks/:id/proofs/:photoId': [

@@ -238,6 +238,7 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   }),
 
   'POST /reloads': ({ date }) => ({ body: { date, number: 1, at: now() } }),
+  'POST /van-loads': ({ date, delivered }) => ({ body: { date, at: now(), tasks: [{ taskId: delivered.id, items: [{ id: delivered.id, quantity: 1 }] }] } }),
   'PUT /shift': () => ({ body: { onShift: true, at: now() } }),
   async 'POST /locations'({ driver }) {
     await driver.put('/shift', { onShift: true, at: now() });
@@ -329,6 +330,8 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   'GET /exports/visits': ofRange,
   'GET /exports/analytics': ofRange,
   'GET /exports/run-sheets': async scene => ({ query: await smallDay(scene) }),
+  'GET /exports/labels': async scene => ({ query: await smallDay(scene) }),
+  'GET /payments': async scene => ({ query: await smallDay(scene) }),
   'GET /tasks/:id/proof.pdf': ofDelivered,
   'POST /tasks/:id/tracking-link': ofDelivered,
   'GET /tasks/:id/tracking-link': ofDelivered,

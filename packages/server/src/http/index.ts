@@ -14,6 +14,7 @@ import { locationRoutes } from './driving/locations';
 import { mailRoutes } from './people/mails';
 import { optimiseRoutes } from './planning/optimise';
 import { organisationRoutes } from './people/organisations';
+import { paymentRoutes } from './reports/payments';
 import { planRoutes } from './planning/plans';
 import { progressRoutes } from './planning/progress';
 import { regionRoutes } from './map/region';
@@ -37,6 +38,7 @@ export const apiRoutes = [
   ...mailRoutes,
   ...optimiseRoutes,
   ...organisationRoutes,
+  ...paymentRoutes,
   ...planRoutes,
   ...progressRoutes,
   ...regionRoutes,

@@ -2,6 +2,7 @@
 import type { Member } from '../api/people/team';
 import type { Task, TaskFlag } from '../api/work/tasks';
 import { dateIn } from '../time';
+import { missingFromVan } from './door/parcels';
 import type { Arrival } from './forecast/forecast';
 import { isDayOver, type Moment } from './forecast/situation';
 import type { Presence } from './presence';
@@ -15,6 +16,9 @@ type Watched = Pick<
   | 'state'
   | 'windowEnd'
   | 'goodsWithId'
+  | 'date'
+  | 'items'
+  | 'loaded'
   | 'flags'
   | 'retriedAsId'
   | 'reviewed'
@@ -23,7 +27,11 @@ type Watched = Pick<
 export type Concern<T = Task> =
   | { kind: 'no_contact' | 'invited'; driverId: string; sinceMs: number | null }
   | { kind: 'late'; task: T; lateS: number }
-  | { kind: 'left_active' | 'goods_elsewhere' | 'failed' | TaskFlag; task: T };
+  | {
+      kind:
+        'left_active' | 'goods_elsewhere' | 'not_loaded' | 'failed' | TaskFlag;
+      task: T;
+    };
 
 interface AttentionInput<T> {
   nowMs: number;
@@ -75,8 +83,16 @@ export function listConcerns<T extends Watched>({
   const parted = unreviewed
     .filter(task => task.goodsWithId && NOT_STARTED.includes(task.state))
     .map(task => ({ kind: 'goods_elsewhere' as const, task }));
+  const unloaded = unreviewed
+    .filter(
+      task =>
+        NOT_REACHED.includes(task.state) && missingFromVan(task).length > 0
+    )
+    .map(task => ({ kind: 'not_loaded' as const, task }));
   const flagged = unreviewed.flatMap(task =>
-    task.flags.map(kind => ({ kind, task }))
+    task.flags
+      .filter(flag => flag !== 'items_short' || !task.retriedAsId)
+      .map(kind => ({ kind, task }))
   );
   const late = tasks
     .filter(task => NOT_REACHED.includes(task.state))
@@ -87,5 +103,13 @@ export function listConcerns<T extends Watched>({
     }))
     .filter(({ lateS }) => lateS > 0)
     .sort((a, b) => b.lateS - a.lateS);
-  return [...stuck, ...silent, ...failed, ...parted, ...flagged, ...late];
+  return [
+    ...stuck,
+    ...silent,
+    ...failed,
+    ...parted,
+    ...unloaded,
+    ...flagged,
+    ...late,
+  ];
 }

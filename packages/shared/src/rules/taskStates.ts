@@ -21,6 +21,7 @@ export const ACTION_TYPES = [
   'fail',
   'put_back',
   'cancel',
+  'mistake',
 ] as const;
 export type ActionType = (typeof ACTION_TYPES)[number];
 
@@ -71,6 +72,7 @@ export const STEPS: Record<ActionType, Step> = {
     from: [...OPEN_STATES, 'failed'],
     to: 'cancelled',
   },
+  mistake: { label: 'Mark as a mistake', from: ['completed'], to: 'completed' },
 };
 
 export const MIN_REASON_LENGTH = 3;
@@ -90,22 +92,31 @@ export interface StepRefusal {
   message: string;
 }
 
+const DRIVERS_OWN: ActionType[] = ['start', 'arrive', 'load', 'put_back'];
+
+/** The office may record an outcome for a driver however far their phone got. */
+export const HELD_STATES: readonly TaskState[] = ['assigned', ...ACTIVE_STATES];
+
 /** Why a step cannot be taken, or null when it can. */
 export function refuseStep(attempt: StepAttempt): StepRefusal | null {
   const { type, task, by, reason = '' } = attempt;
   if (by === 'driver' && type === 'cancel') {
     return { cause: 'role', message: 'Only a dispatcher can cancel a task' };
   }
-  if (by === 'dispatcher' && type !== 'cancel' && type !== 'fail') {
+  if (by === 'dispatcher' && DRIVERS_OWN.includes(type)) {
     return { cause: 'role', message: "Only the task's driver can do that" };
   }
-  if (type === 'fail' && reason.trim().length < MIN_REASON_LENGTH) {
+  const officeCompletes = by === 'dispatcher' && type === 'complete';
+  const needsReason = type === 'fail' || type === 'mistake' || officeCompletes;
+  if (needsReason && reason.trim().length < MIN_REASON_LENGTH) {
     return {
       cause: 'reason',
       message: `Give a reason of at least ${MIN_REASON_LENGTH} characters`,
     };
   }
-  if (!STEPS[type].from.includes(task.state)) {
+  if (
+    !(officeCompletes ? HELD_STATES : STEPS[type].from).includes(task.state)
+  ) {
     const state = STATE_LABELS[task.state].toLowerCase();
     return {
       cause: 'state',
@@ -115,7 +126,12 @@ export function refuseStep(attempt: StepAttempt): StepRefusal | null {
   if (type === 'start' && attempt.otherTaskActive) {
     return { cause: 'busy', message: MESSAGES.finishCurrentTask };
   }
-  if (type === 'complete' && task.signatureRequired && !attempt.signed) {
+  if (
+    by === 'driver' &&
+    type === 'complete' &&
+    task.signatureRequired &&
+    !attempt.signed
+  ) {
     return {
       cause: 'signature',
       message: "This task needs the client's signature",

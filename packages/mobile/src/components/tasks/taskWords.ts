@@ -9,6 +9,13 @@ const FLAG_LABELS: Record<TaskFlag, string> = {
   pickup_missed: 'Its pickup failed or was cancelled',
   completed_before_pickup: 'Completed before its pickup',
   failed_after_reassign: 'An earlier driver could not do it',
+  items_short: 'Some items did not change hands',
+  amount_differs: 'The amount collected is not the amount due',
+  scan_missing: 'Completed without a required scan',
+  checklist_missing: 'Completed without its checklist',
+  photo_missing: 'A required photo is missing',
+  mistake: 'Completed by mistake',
+  office_overruled: 'The driver’s own record replaced the office’s',
 };
 
 /** A newer server may raise a flag that this app has no words for. */

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   routeKey,
   type Member,
+  type Payment,
   type Position,
   type Proof,
   type Route,
@@ -29,6 +30,7 @@ export interface LiveState {
   positions: Table<Position>;
   documents: Table<TaskDocument>;
   proofs: Table<Proof>;
+  payments: Table<Payment>;
 }
 
 const initialState: LiveState = {
@@ -43,6 +45,7 @@ const initialState: LiveState = {
   positions: {},
   documents: {},
   proofs: {},
+  payments: {},
 };
 
 interface Versioned {
@@ -146,6 +149,7 @@ export const liveSlice = createSlice({
           members: apply(held.members, changes.members, byId),
           documents: apply(held.documents, changes.documents, byId),
           proofs: apply(held.proofs, changes.proofs, byId),
+          payments: apply(held.payments, changes.payments, byId),
           positions: replaceRows(
             held.positions,
             changes.positions,

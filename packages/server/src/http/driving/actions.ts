@@ -1,8 +1,9 @@
-// Steps that change a task's state, and reloads.
-import { actionApi } from '@vanward/shared';
+// Steps that change a task's state, reloads, and reports of what is aboard.
+import { actionApi, vanLoadApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
 import { receiveActions } from '../../services/actions/receive';
 import { confirmReload } from '../../services/actions/reloads';
+import { receiveVanLoad } from '../../services/actions/vanLoads';
 
 export const actionRoutes = [
   serve(actionApi.send, ({ context, actor, body }) =>
@@ -10,5 +11,8 @@ export const actionRoutes = [
   ),
   serve(actionApi.confirmReload, ({ context, actor, body }) =>
     confirmReload(context, actor, body)
+  ),
+  serve(vanLoadApi.report, ({ context, actor, body }) =>
+    receiveVanLoad(context, actor, body)
   ),
 ];

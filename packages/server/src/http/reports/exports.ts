@@ -2,6 +2,7 @@
 import { exportApi } from '@vanward/shared';
 import { sendCsv } from '../../middleware/sendCsv';
 import { hangUpSignal, serve } from '../../middleware/serve';
+import { printLabels } from '../../services/printing/labels';
 import { printProof } from '../../services/printing/proof';
 import { printRunSheets } from '../../services/printing/runSheets';
 import { exportAnalytics } from '../../services/spreadsheets/writing/exportAnalytics';
@@ -29,6 +30,15 @@ export const exportRoutes = [
       hangUpSignal(response)
     );
     response.attachment(`run-sheets-${query.date}.pdf`).send(pdf);
+  }),
+  serve(exportApi.labels, async ({ context, actor, query, response }) => {
+    const pdf = await printLabels(
+      context,
+      actor,
+      query,
+      hangUpSignal(response)
+    );
+    response.attachment(`labels-${query.date}.pdf`).send(pdf);
   }),
   serve(exportApi.visits, async ({ context, actor, query, response }) =>
     sendCsv(

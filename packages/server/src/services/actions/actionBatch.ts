@@ -1,5 +1,10 @@
 // What a batch of actions needs to know, read once, and what it changes, gathered for one write.
-import type { ActionResult, Proof, TaskAction } from '@vanward/shared';
+import type {
+  ActionResult,
+  Checklist,
+  Proof,
+  TaskAction,
+} from '@vanward/shared';
 import { and, eq, max, sql } from 'drizzle-orm';
 import { rowFinder, rowWriter } from '../../db/bulk';
 import { onlyRow, prepared } from '../../db/database';
@@ -14,6 +19,7 @@ import type { Actor } from '../actor';
 import { listProofs } from '../rows/fileRows';
 import type { OrgChange } from '../../db/changeOrg';
 import { loadHistories, type NewEvent } from '../rows/eventRows';
+import { readOrganisation } from '../rows/organisationRows';
 import { saveTasks } from '../tasks/saveTasks';
 import { loadTasks, requireTask, type TaskRow } from '../rows/taskRows';
 import type { Step } from '../visits/advanceVisits';
@@ -26,6 +32,7 @@ export interface ActionBatch {
   histories: Map<string, NewEvent[]>;
   holdings: Holding[];
   proofs: Proof[];
+  checklists: Checklist[];
   answers: Map<string, ActionResult>;
   activeTaskId: string | null;
   lastStepAt: Date | null;
@@ -78,7 +85,10 @@ export async function loadBatch(
     const task = stored.get(taskId);
     return version === task?.version && !task.blockedStart ? [] : taskId;
   });
-  const [histories, holdings] = await Promise.all([
+  const needsChecklists = actions.some(
+    ({ type, taskId }) => type === 'complete' && stored.get(taskId)?.checklistId
+  );
+  const [histories, holdings, organisation] = await Promise.all([
     loadHistories(tx, orgId, staleIds),
     findHoldings(
       tx,
@@ -88,6 +98,7 @@ export async function loadBatch(
         driverId: memberId,
       }))
     ),
+    needsChecklists ? readOrganisation(tx, orgId) : null,
   ]);
   return {
     ...onlyRow(progress),
@@ -96,6 +107,7 @@ export async function loadBatch(
     histories,
     holdings,
     proofs,
+    checklists: organisation?.checklists ?? [],
     answers: new Map(
       answered.map(({ id, status, message }) => [
         id,
@@ -123,6 +135,9 @@ export async function saveBatch(
     memberId,
     message,
   }));
+  // Money counts for whoever collected it, also on a task that is no longer theirs.
+  if (batch.steps.some(step => step.byDriver && step.outcome?.amountCollected))
+    change.driverIds.add(memberId);
   const [, { rows, routes }] = await Promise.all([
     writeAnswers(change.tx, answers),
     saveTasks(change, memberId, edits, { steps: batch.steps }),

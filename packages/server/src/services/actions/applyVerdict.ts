@@ -4,15 +4,17 @@ import {
   haversineM,
   isActive,
   isOpen,
+  outcomeOf,
   STEPS,
   type TaskAction,
   type TaskState,
 } from '@vanward/shared';
 import { nextVersion } from '../tasks/buildTask';
-import { isTransition } from '../rows/eventRows';
+import { isTransition, type NewEvent } from '../rows/eventRows';
 import type { TaskRow } from '../rows/taskRows';
-import { bookingOf } from '../visits/booking';
+import { bookingOf, valueBefore } from '../visits/booking';
 import type { ActionBatch } from './actionBatch';
+import { closingFlags } from './closingFlags';
 import type { Verdict } from './settle';
 
 export interface StepContext {
@@ -32,6 +34,29 @@ function stateOnPhone(
     .get(task.id)
     ?.findLast(event => event.byDriver && event.memberId === memberId);
   return type === 'start' ? 'assigned' : (own?.toState ?? 'assigned');
+}
+
+/** Set against the order as the sender had it, with any newer item that they have counted. */
+function outcomeOfStep(
+  { task, byDriver }: StepContext,
+  { type, reason, outcome }: TaskAction,
+  unseen: NewEvent[]
+) {
+  if (type !== 'complete' && type !== 'fail') return null;
+  const report = !byDriver && type === 'complete' ? { ...outcome } : outcome;
+  if (!report) return null;
+  const known = valueBefore(task, unseen, 'items');
+  const isAmong = (list: { id: string }[] = [], id: string) =>
+    list.some(other => other.id === id);
+  const newer = task.items.filter(
+    ({ id }) => !isAmong(known, id) && isAmong(report.items, id)
+  );
+  const order = {
+    ...task,
+    items: [...known, ...newer],
+    amountDue: valueBefore(task, unseen, 'amountDue'),
+  };
+  return outcomeOf(order, type, report, byDriver ? null : reason);
 }
 
 function addStep(
@@ -56,20 +81,25 @@ function addStep(
     id: action.id,
     taskId: task.id,
     memberId,
-    byDriver,
+    // A mistake is a remark on a completion, and must not read as a second one.
+    byDriver: byDriver && type !== 'mistake',
     fromState: recorded ? stateOnPhone(context, action) : task.state,
     toState: STEPS[type].to,
     at,
     recorded,
     reason: action.reason || null,
     signerName:
-      type === 'complete' ? (action.signature?.signerName ?? null) : null,
+      byDriver && type === 'complete'
+        ? (action.signature?.signerName ?? null)
+        : null,
     lat: place && place.lat,
     lng: place && place.lng,
     metresFromPin: place && Math.round(haversineM(place, booking)),
     created: false,
     changes: {},
     version: recorded ? task.version : task.version + 1,
+    type,
+    outcome: outcomeOfStep(context, action, unseen),
     booking,
     lostAt: loss?.at ?? null,
   };
@@ -112,6 +142,12 @@ const signatureKeyOf = (
       proof.uploadedBy === memberId
   )?.storageKey ?? null;
 
+/** Where the office has closed the task meanwhile, the driver's own steps tell. */
+const hadSetOff = ({ batch, task }: StepContext) =>
+  isOpen(task.state)
+    ? isActive(task.state) || task.blockedStart !== null
+    : !!batch.histories.get(task.id)?.some(event => isActive(event.toState));
+
 /** Gives the task's row afterwards: the same object if nothing about the task changed. */
 export function applyVerdict(
   context: StepContext,
@@ -129,8 +165,14 @@ export function applyVerdict(
     };
   }
 
+  if (action.type === 'mistake') {
+    if (verdict.status === 'recorded') return task;
+    addStep(context, action, at, false);
+    return { ...nextVersion(task, now), flags: verdict.flags, reviewed: false };
+  }
+
   if (action.type === 'arrive') recordBlockedStart(context);
-  const { toState, reason, signerName } = addStep(
+  const { toState, reason, signerName, outcome } = addStep(
     context,
     action,
     at,
@@ -154,25 +196,29 @@ export function applyVerdict(
 
   if (isActive(toState)) batch.activeTaskId = task.id;
   else if (batch.activeTaskId === task.id) batch.activeTaskId = null;
-  return {
+  const after: TaskRow = {
     ...nextVersion(task, now),
     state: toState,
     stateAt: at,
     blockedStart: null,
-    // Setting off does not bring a drop its goods.
-    flags: isOpen(toState)
-      ? task.flags.filter(flag => flag === 'pickup_missed')
-      : verdict.flags,
     ...(toState === 'failed' && {
+      outcome,
+      completionId: null,
       failReason: reason,
-      failedUnderWay: isActive(task.state) || task.blockedStart !== null,
+      failedUnderWay: hadSetOff(context),
     }),
     ...(toState === 'completed' && {
-      driverId: memberId,
+      outcome,
+      driverId: context.byDriver ? memberId : task.driverId,
       completionId: action.id,
       signerName,
       signatureKey: signatureKeyOf(context, action.id),
       failReason: null,
     }),
   };
+  // Setting off does not bring a drop its goods.
+  const flags = isOpen(toState)
+    ? task.flags.filter(flag => flag === 'pickup_missed')
+    : [...verdict.flags, ...closingFlags(batch, after)];
+  return { ...after, flags };
 }

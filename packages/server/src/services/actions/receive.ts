@@ -5,10 +5,11 @@ import {
   type TaskAction,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { changeOrg } from '../../db/changeOrg';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { currentEra, readCursor } from '../../db/cursor';
 import type { Actor } from '../actor';
 import { mayRead, showTasks } from '../rows/taskRows';
+import { replaceMistake } from '../tasks/replaceMistake';
 import { loadBatch, saveBatch, type ActionBatch } from './actionBatch';
 import { applyVerdict, type StepContext } from './applyVerdict';
 import {
@@ -73,6 +74,35 @@ function answerAction(receipt: Receipt, action: TaskAction): ActionResult {
   return answer;
 }
 
+/** A mistake makes a task that the actions after it may name, so it is saved on its own. */
+function splitAtMistakes(actions: TaskAction[]) {
+  const runs: TaskAction[][] = [];
+  for (const action of actions) {
+    const run = runs.at(-1);
+    if (run && action.type !== 'mistake' && run[0]?.type !== 'mistake')
+      run.push(action);
+    else runs.push([action]);
+  }
+  return runs;
+}
+
+async function takeRun(
+  change: OrgChange,
+  actor: Actor,
+  era: string,
+  actions: TaskAction[]
+) {
+  const batch = await loadBatch(change, actor, actions);
+  const results = actions.map(action =>
+    answerAction({ batch, actor, era, now: change.now }, action)
+  );
+  const saved = await saveBatch(change, actor, batch);
+  const [step] = batch.steps;
+  if (step?.type !== 'mistake') return { results, ...saved };
+  const rows = await replaceMistake(change, actor, step.taskId, step.at);
+  return { results, rows, routes: [] };
+}
+
 export async function receiveActions(
   context: ServerContext,
   actor: Actor,
@@ -81,12 +111,16 @@ export async function receiveActions(
   const era = await currentEra(context.db);
   return changeOrg(context, actor.orgId, async change => {
     const { tx, now } = change;
-    const batch = await loadBatch(change, actor, actions);
-    const results = withClockSet(actions, now).map(action =>
-      answerAction({ batch, actor, era, now }, action)
+    const runs = [];
+    for (const run of splitAtMistakes(withClockSet(actions, now)))
+      runs.push(await takeRun(change, actor, era, run));
+    const rows = new Map(
+      runs.flatMap(run => run.rows).map(row => [row.id, row])
     );
-    const { rows, routes } = await saveBatch(change, actor, batch);
-    const readable = rows.filter(row => mayRead(actor, row, now));
-    return { results, tasks: await showTasks(tx, readable, routes) };
+    const readable = [...rows.values()].filter(row => mayRead(actor, row, now));
+    return {
+      results: runs.flatMap(run => run.results),
+      tasks: await showTasks(tx, readable, runs.at(-1)?.routes),
+    };
   });
 }

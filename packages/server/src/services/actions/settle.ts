@@ -1,5 +1,6 @@
 // Decides what becomes of one action. Pure: docs/sync.md tells the same in words.
 import {
+  isMistake,
   isOpen,
   MESSAGES,
   refuseStep,
@@ -38,6 +39,10 @@ const STALE: Verdict = { status: 'refused', message: MESSAGES.taskChanged };
 const RECORDED: Verdict = {
   status: 'recorded',
   message: "Kept in the task's history without changing its state",
+};
+const ALREADY_MARKED: Verdict = {
+  status: 'recorded',
+  message: 'This completion is already marked as a mistake',
 };
 
 /**
@@ -114,14 +119,35 @@ function applied({ action, task, driverId }: DriverStep): Verdict {
     if (task.signatureRequired && !action.signature)
       flags.push('signature_missing');
   }
+  const changesWhatFollows = action.type === 'fail' || task.retriedAsId;
+  if (task.state === 'completed' && changesWhatFollows)
+    flags.push('office_overruled');
   return { status: 'applied', flags };
 }
 
 const byTheTable = (step: DriverStep, refusal: StepRefusal | null): Verdict =>
   refusal ? { status: 'refused', ...refusal } : applied(step);
 
+const MARKED: Verdict = { status: 'applied', flags: ['mistake'] };
+
+/** The version does not matter: nothing that happens to a completed task makes it less of a mistake. */
+function settleMistake(step: DriverStep): Verdict {
+  if (step.task.driverId !== step.driverId) return NO_SUCH_TASK;
+  if (isMistake(step.task)) return ALREADY_MARKED;
+  const refusal = tableRefusal(step);
+  return refusal ? byTheTable(step, refusal) : MARKED;
+}
+
+/** An outcome that the office recorded gives way to a completion, or to its own driver's Fail. */
+const displacesOffice = ({ action, task, driverId }: DriverStep) =>
+  !!task.outcome?.officeReason &&
+  task.state !== 'cancelled' &&
+  (action.type === 'complete' ||
+    (action.type === 'fail' && task.driverId === driverId));
+
 export function settleDriverStep(step: DriverStep): Verdict {
   const { action, task, holdings } = step;
+  if (action.type === 'mistake') return settleMistake(step);
   const standing = standingOf(step);
   if (standing === 'stranger')
     return task.driverId === step.driverId ? STALE : NO_SUCH_TASK;
@@ -130,6 +156,8 @@ export function settleDriverStep(step: DriverStep): Verdict {
   const refusal = tableRefusal(step);
   if (refusal?.cause === 'role' || refusal?.cause === 'reason')
     return byTheTable(step, refusal);
+  if (standing === 'lost' && holdings.length > 0 && displacesOffice(step))
+    return byTheTable(step, tableRefusal(step, 'arrived'));
   const completes = action.type === 'complete';
   if (
     completes &&
@@ -162,7 +190,9 @@ export function settleDispatcherStep(
   });
   if (refusal?.cause !== 'role' && action.version !== task.version)
     return STALE;
-  return refusal
-    ? { status: 'refused', ...refusal }
-    : { status: 'applied', flags: [] };
+  if (refusal) return { status: 'refused', ...refusal };
+  if (action.type === 'mistake')
+    return isMistake(task) ? ALREADY_MARKED : MARKED;
+  const unsigned = action.type === 'complete' && task.signatureRequired;
+  return { status: 'applied', flags: unsigned ? ['signature_missing'] : [] };
 }

@@ -18,6 +18,7 @@ import { recordFile } from '../tasks/changeRecord';
 import { LARGE } from '../turns/turns';
 import { countPixels, readProofImage } from './contents';
 import { showProof } from '../rows/fileRows';
+import { notePhotoAdded, notePhotoRemoved } from './photoFlag';
 import { storeUpload } from './upload';
 
 type ProofFields = ParsedInput<typeof fileApi.addProof>['body'];
@@ -130,6 +131,7 @@ export async function addProof(
         task.driverId === actor.memberId;
       if (signsCompletion && !task.signatureKey)
         await touchTask(change, taskId, { signatureKey: columns.storageKey });
+      if (kind === 'photo') await notePhotoAdded(change, task, actor.memberId);
       const takenAt = believableLoneTime(fields.takenAt, change.now);
       return onlyRow(
         await change.tx
@@ -169,4 +171,5 @@ export const removePhoto = (
       from: photoId,
       to: null,
     });
+    await notePhotoRemoved(change, taskId);
   });

@@ -14,6 +14,7 @@ export const NO_CHANGES: ChangeSet = {
   organisation: null,
   documents: [],
   proofs: [],
+  payments: [],
 };
 
 export interface Days {

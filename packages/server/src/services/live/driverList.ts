@@ -16,6 +16,7 @@ import { showRoute } from '../rows/routeRows';
 import { showTasks } from '../rows/taskRows';
 import { readMember } from '../rows/memberRows';
 import { readOrganisation } from '../rows/organisationRows';
+import { listDriverPayments } from '../visits/payments';
 import { isInDays, type ChangesUntil, type Days } from './changeSet';
 
 const driver = sql.placeholder('memberId');
@@ -67,10 +68,11 @@ async function readWholeList(
       readOrganisation(db, orgId),
     ]);
   const taskIds = taskRows.map(row => row.id);
-  const [shownTasks, documents, proofs] = await Promise.all([
+  const [shownTasks, documents, proofs, payments] = await Promise.all([
     showTasks(db, taskRows, routeRows),
     listDocuments(db, orgId, taskIds),
     listProofs(db, orgId, taskIds),
+    listDriverPayments(db, { orgId, driverId: memberId, ...days }),
   ]);
   const changeSet = {
     full: true,
@@ -81,6 +83,7 @@ async function readWholeList(
     organisation,
     documents,
     proofs,
+    payments,
   };
   return { changeSet, seq };
 }

@@ -1,6 +1,7 @@
 // Draws PDFs on a thread, away from the event loop.
 import { buffer } from 'node:stream/consumers';
 import PdfDocument from 'pdfkit';
+import { drawLabels, type PrintedLabels } from './pages/drawLabels';
 import { drawProof, type PrintedProof } from './pages/drawProof';
 import { drawRunSheet, type RunSheet } from './pages/drawRunSheet';
 
@@ -29,3 +30,8 @@ export const runSheets = ({ content, stop }: PrintJob<RunSheet[]>) =>
     for (const sheet of content)
       if (!Atomics.load(stop, 0)) drawRunSheet(pdf, sheet);
   });
+
+export const labels = ({ content, stop }: PrintJob<PrintedLabels>) =>
+  makePdf('Labels', pdf =>
+    drawLabels(pdf, content, () => Atomics.load(stop, 0) === 1)
+  );

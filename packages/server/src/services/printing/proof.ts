@@ -6,6 +6,7 @@ import {
   formatShortDistance,
   formatWindow,
   hasProof,
+  listOutcomeFacts,
   signatureAmong,
   VISIT_LABELS,
   type Organisation,
@@ -38,12 +39,13 @@ function listFacts(
   task: TaskDetail,
   visit: Visit,
   hasSignature: boolean,
-  { timezone, distanceUnit }: Organisation
+  { timezone, distanceUnit, currency }: Organisation
 ) {
   const ending = task.events.findLast(
     ({ id, toState }) => id === visit.endEventId && toState === visit.state
   );
   const facts = {
+    Mistake: visit.mistakeReason,
     Task: visit.title,
     Reference: visit.reference,
     Client: visit.clientName,
@@ -64,16 +66,24 @@ function listFacts(
     'From the pin':
       ending?.metresFromPin != null &&
       formatShortDistance(ending.metresFromPin, distanceUnit),
-    Reason: visit.failReason,
+    Reason: visit.failReason ?? visit.outcome?.officeReason,
     'Signed by': visit.signerName,
     Signature:
       visit.signerName &&
       !hasSignature &&
       'The driver’s phone has not yet sent the picture of the signature.',
   };
-  return Object.entries(facts).flatMap(([label, value]) =>
-    value ? { label, value } : []
-  );
+  return [
+    ...Object.entries(facts).flatMap(([label, value]) =>
+      value ? { label, value } : []
+    ),
+    ...listOutcomeFacts(visit.outcome, currency),
+  ];
+}
+
+function titleOf({ state, type, mistakeReason }: Visit) {
+  if (mistakeReason) return 'Completed by mistake';
+  return (state === 'failed' ? ATTEMPT_TITLES : TITLES)[type];
 }
 
 async function loadPicture(
@@ -106,7 +116,8 @@ export async function printProof(
   const task = await readTaskDetail(context, actor, taskId);
   const visit = visitNumber
     ? task.visits.find(({ number }) => number === visitNumber)
-    : closingVisit(task.visits);
+    : (closingVisit(task.visits) ??
+      task.visits.find(({ mistakeReason }) => mistakeReason));
   if (!visit || !hasProof(visit)) {
     throw conflict(
       'no_proof',
@@ -126,7 +137,7 @@ export async function printProof(
     pictures.push(await loadPicture(context, proof, timezone));
   }
   return printPdf({ log: context.log, signal }, 'proof', {
-    title: (visit.state === 'failed' ? ATTEMPT_TITLES : TITLES)[visit.type],
+    title: titleOf(visit),
     subtitle: name,
     organisationName: name,
     facts: listFacts(task, visit, signature !== undefined, organisation),

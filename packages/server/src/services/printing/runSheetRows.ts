@@ -1,8 +1,10 @@
 // A driver's day as the rows of a run sheet: its stops with their expected times, and what lies between them.
 import {
   clockTimeIn,
+  describeItem,
   forecastRoute,
   formatAmount,
+  formatMoney,
   formatWindow,
   isOpen,
   STATE_LABELS,
@@ -27,6 +29,16 @@ const describeLoad = (
     weight > 0 && formatAmount(weight, weightUnit)
   );
 
+const describeOrder = (
+  { items, amountDue, photoRequired }: Task,
+  { currency }: Organisation
+) =>
+  joined(
+    items.map(describeItem).join(', '),
+    !!amountDue && `Collect ${formatMoney(amountDue, currency)}`,
+    photoRequired && 'Photo required'
+  );
+
 function describeStop(
   task: Task,
   expectedMs: number | undefined,
@@ -38,7 +50,9 @@ function describeStop(
     number: task.routeIndex! + 1,
     address: task.address,
     details: joined(task.title, task.clientName, task.reference),
-    notes: task.notes,
+    notes: [describeOrder(task, organisation), task.notes]
+      .filter(Boolean)
+      .join('\n'),
     expected: expectedMs ? `About ${clockTimeIn(expectedMs, timezone)}` : '',
     window: formatWindow(task, timezone) ?? '',
     work: `${task.durationMin} min ${task.type}`,

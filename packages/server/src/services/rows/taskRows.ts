@@ -53,7 +53,7 @@ export const writeTasks = taskWriter(rowWriter(tasks, [tasks.orgId, tasks.id]));
 export async function touchTask(
   { tx, orgId, seq, now, driverIds }: OrgChange,
   taskId: string,
-  changes: { signatureKey?: string } = {}
+  changes: Partial<Pick<TaskRow, 'signatureKey' | 'flags' | 'reviewed'>> = {}
 ) {
   const [task] = await tx
     .update(tasks)

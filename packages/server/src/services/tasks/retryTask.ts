@@ -1,10 +1,14 @@
-// Trying a failed task again, as a linked new task.
+// A linked new task that tries a failed one again, sends the rest of a partial one, or replaces a mistake.
 import { randomUUID } from 'node:crypto';
 import {
+  isDelivered,
+  isMistake,
   onDate,
   oneWindow,
+  restOf,
   routeKey,
   windowsToCome,
+  type Item,
   type ParsedInput,
   type taskApi,
 } from '@vanward/shared';
@@ -62,6 +66,8 @@ function secondTry(
     locked: failed.locked && driverId === failed.driverId,
     goodsWithId: leavesGoods ? failed.driverId : null,
   };
+  // What replaces a mistake is the same booking, and may be late for it.
+  if (isMistake(failed) && date === failed.date) return copy;
   const windows =
     windowStart === undefined && windowEnd === undefined
       ? windowsToCome(redated, now.getTime())
@@ -85,6 +91,47 @@ async function relinkDrops(
   });
 }
 
+const countAll = (items: Item[]) =>
+  items.reduce((sum, item) => sum + item.quantity, 0);
+
+/** The rest takes its share of the load, and whatever is still owed. */
+function restFields(partial: TaskRow) {
+  const items = restOf(partial);
+  const share = countAll(items) / countAll(partial.items);
+  const owed =
+    (partial.amountDue ?? 0) - (partial.outcome?.amountCollected ?? 0);
+  return {
+    items,
+    load: Math.ceil(partial.load * share),
+    weight: Math.round(partial.weight * share * 1000) / 1000,
+    amountDue: owed > 0 ? owed : null,
+  };
+}
+
+export async function saveNextTry(
+  change: OrgChange,
+  actor: Actor,
+  last: TaskRow,
+  request: Retry
+) {
+  const { timezone } = actor;
+  const isRest = isDelivered(last);
+  const next = {
+    ...secondTry(change, last, request, timezone),
+    ...(isRest && restFields(last)),
+  };
+  const saved = await applyEdits(change, actor, [
+    { before: null, after: next },
+    {
+      before: last,
+      after: { ...nextVersion(last, change.now), retriedAsId: next.id },
+    },
+    ...(isRest ? [] : await relinkDrops(change, last, next, timezone)),
+  ]);
+  await copyDocuments(change, last.id, next.id);
+  return onlyRow(saved);
+}
+
 export const retryTask = (
   context: ServerContext,
   actor: Actor,
@@ -100,23 +147,19 @@ export const retryTask = (
       return onlyRow(await showTasks(change.tx, [existing]));
     if (existing)
       throw conflict('id_taken', 'Another task already has that id');
-    if (failed.state !== 'failed')
-      throw conflict('not_failed', 'Only a failed task can be tried again');
+    if (
+      failed.state !== 'failed' &&
+      !isMistake(failed) &&
+      restOf(failed).length === 0
+    )
+      throw conflict(
+        'not_failed',
+        'Only a task that failed or left items undelivered can be tried again'
+      );
     if (failed.retriedAsId)
       throw conflict(
         'already_retried',
         'This task is already being tried again'
       );
-
-    const retry = secondTry(change, failed, request, actor.timezone);
-    const saved = await applyEdits(change, actor, [
-      { before: null, after: retry },
-      {
-        before: failed,
-        after: { ...nextVersion(failed, change.now), retriedAsId: id },
-      },
-      ...(await relinkDrops(change, failed, retry, actor.timezone)),
-    ]);
-    await copyDocuments(change, failedId, id);
-    return onlyRow(saved);
+    return saveNextTry(change, actor, failed, request);
   });

@@ -3,6 +3,7 @@ import {
   addDays,
   DAY_MS,
   instantAt,
+  isDelivered,
   toMillis,
   type Moment,
 } from '@vanward/shared';
@@ -32,7 +33,7 @@ export function isWorking(
 /** A link follows a failed task to the one that tries it again. */
 export async function loadLatestTry(db: Queryable, orgId: string, id: string) {
   let task = await loadTask(db, orgId, id);
-  while (task.retriedAsId && task.state !== 'completed')
+  while (task.retriedAsId && !isDelivered(task))
     task = await loadTask(db, orgId, task.retriedAsId);
   return task;
 }

@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   isDayOver,
   isFresh,
+  isMistake,
   isTask,
   secondsLate,
   toIso,
@@ -127,7 +128,8 @@ export async function readTracking(
     organisationName: organisation.name,
     timezone: organisation.timezone,
     type: task.type,
-    state: task.state,
+    // Its replacement has been cancelled, or the link would have led there.
+    state: isMistake(task) ? 'cancelled' : task.state,
     stateAt: task.stateAt,
     date: task.date,
     address: task.address,

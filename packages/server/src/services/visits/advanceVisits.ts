@@ -4,6 +4,8 @@ import {
   wasOnTime,
   WINDOW_FIELDS,
   windowsEnd,
+  type ActionType,
+  type Outcome,
 } from '@vanward/shared';
 import type { NewEvent } from '../rows/eventRows';
 import type { VisitRow } from '../rows/visitRows';
@@ -11,6 +13,8 @@ import type { Booking } from './booking';
 
 /** An event that came from an action, with what its sender knew. */
 export interface Step extends NewEvent {
+  type: ActionType;
+  outcome: Outcome | null;
   /** As it stood in the version that the sender had. */
   booking: Booking;
   /** When the task was taken from the driver, if they had not heard. */
@@ -33,7 +37,9 @@ const secondsBetween = (from: Date | null, until: Date | null) =>
 
 /** Distance needs the points, so `measureVisit` adds it. */
 function withFigures(visit: VisitRow): VisitRow {
-  const { state, startedAt, arrivedAt, loadingAt, endedAt } = visit;
+  const { state, startedAt, arrivedAt, loadingAt } = visit;
+  // The office knows when it recorded an outcome, and not when the work ended.
+  const endedAt = visit.outcome?.officeReason ? null : visit.endedAt;
   const driveEndedAt = startedAt && (arrivedAt ?? loadingAt ?? endedAt);
   return {
     ...visit,
@@ -84,6 +90,7 @@ function visitContinuedBy(step: Step, visits: VisitRow[]) {
   const carriedOn =
     step.recorded ||
     step.toState === 'completed' ||
+    (last.byOffice && step.toState === 'failed') ||
     (last.recorded && last.date === step.booking.date);
   return endedByOthers && carriedOn ? last : undefined;
 }
@@ -102,12 +109,14 @@ function progressOf(visit: VisitRow, step: Step): Partial<VisitRow> {
     const confirmsOffice = visit.byOffice && visit.state === toState;
     return {
       state: toState,
-      recorded: confirmsOffice ? visit.recorded : recorded,
+      recorded: recorded && (!confirmsOffice || visit.recorded),
       byOffice: !step.byDriver,
       endedAt: at,
       endEventId: step.id,
       signerName: step.signerName,
       failReason: toState === 'failed' ? step.reason : null,
+      outcome: step.outcome,
+      mistakeReason: null,
     };
   }
   if (!isUnderWay(toState))
@@ -125,11 +134,11 @@ function progressOf(visit: VisitRow, step: Step): Partial<VisitRow> {
 }
 
 /** What becomes of a visit when someone else moves the task. */
-function overtaken(visit: VisitRow, { toState, at }: NewEvent) {
+function overtaken(visit: VisitRow, { byDriver, at }: NewEvent) {
   if (isUnderWay(visit.state))
     return withFigures({ ...visit, state: 'unfinished', endedAt: at });
-  return visit.byOffice && toState === 'completed'
-    ? { ...visit, recorded: true }
+  return visit.byOffice && byDriver
+    ? { ...visit, recorded: true, mistakeReason: null }
     : visit;
 }
 
@@ -139,6 +148,12 @@ export function advanceVisits(
   event: NewEvent | Step,
   task: Pick<VisitRow, 'orgId' | 'driverId'>
 ) {
+  if ('booking' in event && event.type === 'mistake')
+    return visits.map(visit =>
+      visit.state === 'completed' && !visit.recorded
+        ? { ...visit, recorded: true, mistakeReason: event.reason }
+        : visit
+    );
   const next = visits.map(visit =>
     event.recorded ? visit : overtaken(visit, event)
   );

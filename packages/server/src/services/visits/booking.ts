@@ -8,19 +8,23 @@ export type Booking = Pick<TaskRow, BookingField>;
 
 const BOOKING_FIELDS = Object.keys(bookingColumns()) as BookingField[];
 
-/** The booking as it stood before `laterEvents`, which are in order. */
+/** A field as it stood before `laterEvents`, which are in order. */
+export function valueBefore<Field extends keyof TaskRow>(
+  task: TaskRow,
+  laterEvents: NewEvent[],
+  field: Field
+) {
+  const change = laterEvents.find(event => field in event.changes)?.changes[
+    field
+  ];
+  if (!change) return task[field];
+  const { from } = change;
+  const isTime = typeof from === 'string' && tasks[field].dataType === 'date';
+  return (isTime ? new Date(from) : from) as TaskRow[Field];
+}
+
 export function bookingOf(task: TaskRow, laterEvents: NewEvent[] = []) {
-  function valueOf(field: BookingField) {
-    const change = laterEvents.find(event => field in event.changes)?.changes[
-      field
-    ];
-    if (!change) return task[field];
-    const { from } = change;
-    return typeof from === 'string' && tasks[field].dataType === 'date'
-      ? new Date(from)
-      : from;
-  }
   return Object.fromEntries(
-    BOOKING_FIELDS.map(field => [field, valueOf(field)])
+    BOOKING_FIELDS.map(field => [field, valueBefore(task, laterEvents, field)])
   ) as Booking;
 }

@@ -12,6 +12,7 @@ import {
   versionSchema,
   wholeNumber,
 } from '../fields';
+import { outcomeReportSchema } from '../work/outcomes';
 import { taskSchema } from '../work/tasks';
 
 export const MAX_ACTIONS = 1000;
@@ -32,6 +33,8 @@ const actionSchema = pointSchema.partial().extend({
   signature: z
     .object({ proofId: idSchema, signerName: signerNameSchema })
     .optional(),
+  /** With a Complete or Fail. A dispatcher who gives one records it on the driver's behalf. */
+  outcome: outcomeReportSchema.optional(),
   /** The poll cursor on screen at the tap: what the phone had learnt by then. */
   cursor: text(200).optional(),
 });
@@ -60,7 +63,8 @@ export const actionApi = {
   send: endpoint({
     method: 'post',
     path: '/actions',
-    summary: "Send a driver's steps, or cancel or fail tasks as a dispatcher",
+    summary:
+      "Send a driver's steps, or close tasks and mark mistakes as a dispatcher",
     access: 'member',
     body: z.object({ actions: z.array(actionSchema).max(MAX_ACTIONS) }),
     response: z.object({

@@ -1,8 +1,12 @@
-// Files to hand on: proof, run sheets and figures. None holds a client's phone number.
+// Files to hand on: proof, run sheets, labels and figures. None holds a client's phone number.
 import { z } from 'zod';
 import { analyticsFilterSchema } from './analytics';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, numeral } from '../fields';
+
+/** Eight to an A4 sheet, or one to each 4 by 6 inch label of a roll. */
+const LABEL_PAPERS = ['a4', 'roll'] as const;
+export type LabelPaper = (typeof LABEL_PAPERS)[number];
 
 export const exportApi = {
   proof: endpoint({
@@ -21,6 +25,19 @@ export const exportApi = {
     summary: "Download a day's routes to print, each driver on their own pages",
     access: 'dispatcher',
     query: z.object({ date: dateSchema, driverId: idSchema.optional() }),
+    produces: 'application/pdf',
+  }),
+  labels: endpoint({
+    method: 'get',
+    path: '/exports/labels',
+    summary: "Download barcode labels for a day's open tasks",
+    access: 'dispatcher',
+    query: z.object({
+      date: dateSchema,
+      driverId: idSchema.optional(),
+      taskId: idSchema.optional(),
+      paper: z.enum(LABEL_PAPERS).default('a4'),
+    }),
     produces: 'application/pdf',
   }),
   visits: endpoint({

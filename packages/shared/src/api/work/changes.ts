@@ -5,6 +5,7 @@ import { dateSchema, idSchema, instantSchema, text } from '../fields';
 import { documentSchema, proofSchema } from './files';
 import { positionSchema } from '../driving/locations';
 import { organisationSchema } from '../people/organisations';
+import { paymentSchema } from '../reports/payments';
 import { routeSchema } from './routes';
 import { taskSchema } from './tasks';
 import { memberSchema } from '../people/team';
@@ -33,6 +34,8 @@ const changesSchema = z.object({
   /** For a driver: the files of `tasks`. */
   documents: z.array(documentSchema),
   proofs: z.array(proofSchema),
+  /** For a driver: what they have collected. */
+  payments: z.array(paymentSchema),
   /** For a dispatcher: every driver's last position, in every answer. */
   positions: z.array(positionSchema),
 });

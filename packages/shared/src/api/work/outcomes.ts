@@ -40,6 +40,8 @@ const reportedSchema = z.object({
     .max(MAX_ITEMS),
   /** The barcodes that were read. */
   scans: z.array(barcodeSchema).max(MAX_ITEMS),
+  /** Photos travel as proof uploads with these ids, so they never hold the step up. */
+  photoIds: z.array(idSchema).max(MAX_PHOTOS),
   answers: z.array(answerSchema).max(MAX_QUESTIONS),
   amountCollected: moneySchema.nullable(),
   /** Cash, unless it says otherwise. */
@@ -58,8 +60,6 @@ export const outcomeReportSchema = reportedSchema
     items: itemList(
       itemCountSchema.extend({ reason: z.enum(SHORT_REASONS).nullish() })
     ),
-    /** Photos travel as proof uploads with these ids, so they never hold the step up. */
-    photoIds: z.array(idSchema).max(MAX_PHOTOS),
   })
   .partial();
 export type OutcomeReport = z.infer<typeof outcomeReportSchema>;

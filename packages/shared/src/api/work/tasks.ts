@@ -40,6 +40,13 @@ export const TASK_FLAGS = [
   'failed_after_reassign',
   'pickup_missed',
   'completed_before_pickup',
+  'items_short',
+  'amount_differs',
+  'scan_missing',
+  'checklist_missing',
+  'photo_missing',
+  'mistake',
+  'office_overruled',
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
@@ -271,7 +278,8 @@ export const taskApi = {
   retry: endpoint({
     method: 'post',
     path: '/tasks/:id/retry',
-    summary: 'Try a failed task again as a linked new task',
+    summary:
+      'Try a failed task again, or send the rest of a partial one, as a linked new task',
     access: 'dispatcher',
     params: idParams,
     body: z.object({

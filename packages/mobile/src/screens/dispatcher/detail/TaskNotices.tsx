@@ -11,6 +11,9 @@ interface TaskNoticesProps {
   task: Task;
 }
 
+const SKIP_ADVICE =
+  'The visit below has the driver’s reason, if their phone knew that it was needed.';
+
 const FLAG_ADVICE: Record<TaskFlag, string> = {
   completed_after_cancel:
     'The driver’s phone had not heard of the cancellation. Check with the client.',
@@ -18,13 +21,22 @@ const FLAG_ADVICE: Record<TaskFlag, string> = {
     'The first driver did the work before their phone heard of the change, so it is credited to them.',
   completed_after_fail: 'The work was done after all. Cancel any second try.',
   signature_missing:
-    'The driver’s phone had not heard that a signature was needed.',
+    'The office recorded it, or the driver’s phone had not heard that a signature was needed.',
   pickup_missed:
     'There is nothing to deliver. Try the pickup again, or cancel this task.',
   completed_before_pickup:
     'The driver had not recorded the pickup. Check that the goods were delivered.',
   failed_after_reassign:
     'They gave it up before their phone heard of the change, so it is still open. The history has their reason.',
+  items_short: 'The visit below says which, and why.',
+  amount_differs: 'The visit below says what was collected.',
+  scan_missing: SKIP_ADVICE,
+  checklist_missing: SKIP_ADVICE,
+  photo_missing: SKIP_ADVICE,
+  mistake:
+    'It does not count as done. Any money collected still counts for the driver.',
+  office_overruled:
+    'Check what the client was told, and any task that followed from the office’s entry.',
 };
 
 export default function TaskNotices({ task }: TaskNoticesProps) {

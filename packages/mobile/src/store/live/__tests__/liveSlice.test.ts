@@ -11,6 +11,7 @@ const answer = (changes: object) =>
     members: [],
     documents: [],
     proofs: [],
+    payments: [],
     positions: [],
     ...changes,
   });

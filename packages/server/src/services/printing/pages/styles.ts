@@ -13,6 +13,7 @@ const strong = (size: number, colour?: string): TextStyle => ({
 });
 
 export const STYLES = {
+  stop: strong(36),
   title: strong(20),
   subtitle: plain(10.5, BRAND.secondary),
   wordmark: strong(12),

@@ -17,13 +17,17 @@ import { findVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv } from './csv';
 import { figureColumns } from './exportAnalytics';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
+import { outcomeColumns } from './outcomeColumns';
 
 export async function exportVisits(
   { db }: ServerContext,
   { orgId }: Actor,
   filter: AnalyticsFilter
 ) {
-  const { timezone, distanceUnit } = await readOrganisation(db, orgId);
+  const { timezone, distanceUnit, currency } = await readOrganisation(
+    db,
+    orgId
+  );
   const names = await loadMemberNames(db, orgId);
   const keys = await db
     .select({ taskId: visits.taskId, number: visits.number })
@@ -51,6 +55,8 @@ export async function exportVisits(
       'Signed by': visit => visit.signerName,
       'Reason for failing': visit => visit.failReason,
       ...figureColumns(distanceUnit),
+      ...outcomeColumns(currency),
+      Mistake: visit => visit.mistakeReason,
       'Entered by the office': visit => visit.byOffice,
       'On record only': visit => visit.recorded,
       'Visit to task': visit => visit.taskId,

@@ -2,9 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   plural,
+  summariseItems,
   formatDate,
   formatDuration,
   isOpen,
+  missingFromVan,
+  restOf,
   secondsLate,
   type Concern,
   type Member,
@@ -59,7 +62,7 @@ function markOf({ kind }: Concern) {
     return <IconTile icon={MailQuestionMark} tone="progress" />;
   if (kind === 'left_active')
     return <IconTile icon={CalendarClock} tone="trouble" />;
-  if (kind === 'goods_elsewhere')
+  if (['goods_elsewhere', 'not_loaded', 'items_short'].includes(kind))
     return <IconTile icon={PackageSearch} tone="progress" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
   return (
@@ -72,6 +75,10 @@ function describe(concern: TaskConcern, members: Table<Member>, nowMs: number) {
     return `Left under way on ${formatDate(concern.task.date)}`;
   if (concern.kind === 'goods_elsewhere')
     return `${driverName(members[concern.task.goodsWithId ?? ''])} holds the goods`;
+  if (concern.kind === 'not_loaded')
+    return `Not in the van: ${summariseItems(missingFromVan(concern.task))}`;
+  if (concern.kind === 'items_short' && restOf(concern.task).length > 0)
+    return `Still owed: ${summariseItems(restOf(concern.task))}`;
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late') return describeFlag(concern.kind);
   const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
@@ -103,6 +110,11 @@ export default function ConcernRow({
       return { label: 'Move to today', onPress: () => moveToToday(task) };
     if (kind === 'failed')
       return { label: 'Try again', onPress: () => openSheet('retry', [task]) };
+    if (kind === 'items_short' && restOf(task).length > 0)
+      return {
+        label: 'Send the rest',
+        onPress: () => openSheet('retry', [task]),
+      };
     if (kind === 'late')
       return {
         label: 'Best driver',

@@ -1,0 +1,40 @@
+// What happened at the door, as columns of an export.
+import {
+  describeOutcome,
+  PAYMENT_LABELS,
+  toMajorUnits,
+  type Outcome,
+} from '@vanward/shared';
+import type { CsvColumns } from './csv';
+
+type Row = { outcome: Outcome | null };
+type Facts = ReturnType<typeof describeOutcome>;
+
+export const moneyCell = (
+  minor: number | null | undefined,
+  currency: string
+) => (minor == null ? null : toMajorUnits(minor, currency));
+
+export function outcomeColumns(currency: string): CsvColumns<Row> {
+  const described = new WeakMap<Outcome, Facts>();
+  const fact =
+    (name: keyof Facts) =>
+    ({ outcome }: Row) => {
+      if (!outcome) return null;
+      if (!described.has(outcome))
+        described.set(outcome, describeOutcome(outcome, currency));
+      return described.get(outcome)?.[name].join('; ');
+    };
+  return {
+    'Handed over': fact('Items'),
+    'Taken back': fact('Taken back'),
+    'Money received': ({ outcome }) =>
+      moneyCell(outcome?.amountCollected, currency),
+    'Paid with': ({ outcome }) =>
+      outcome?.paymentMethod && PAYMENT_LABELS[outcome.paymentMethod],
+    Answers: fact('Checklist'),
+    Scanned: fact('Scanned'),
+    Skipped: fact('Skipped'),
+    Reported: fact('Note'),
+  };
+}

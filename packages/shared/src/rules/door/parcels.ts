@@ -1,0 +1,85 @@
+// What is labelled, loaded and scanned: each of a task's items, or the task itself if it lists none.
+import type { Item, ItemCount } from '../../api/work/items';
+import type { Task } from '../../api/work/tasks';
+import { routeKey } from '../routeSteps';
+import { shortHash } from './shortHash';
+
+export type Consignment = Pick<
+  Task,
+  'id' | 'items' | 'reference' | 'pickupId' | 'retryOfId'
+>;
+
+export const parcelsOf = ({ id, items }: Pick<Task, 'id' | 'items'>): Item[] =>
+  items.length > 0 ? items : [{ id, name: 'Parcel', quantity: 1 }];
+
+/** Whether the firm keeps track of this task's parcels. */
+export const tracksParcels = ({
+  items,
+  scanRequired,
+}: Pick<Task, 'items' | 'scanRequired'>) => items.length > 0 || scanRequired;
+
+function madeCode(task: Consignment, parcel: Item, originId: string) {
+  const source = parcel.id === task.id ? originId : originId + parcel.id;
+  return `V${String(shortHash(source)).padStart(10, '0')}`;
+}
+
+/** What its printed label says. Both halves of a pair share one. */
+export const labelCodeOf = (task: Consignment, parcel: Item) =>
+  parcel.barcode || madeCode(task, parcel, task.pickupId ?? task.id);
+
+/** Scanners and spreadsheets disagree about letter case, spacing and a product code's leading zeros. */
+const comparable = (code: string) =>
+  code
+    .replace(/[^!-~\u00a1-\uffff]/g, '')
+    .toUpperCase()
+    .replace(/^0+(?=\d{6,}$)/, '');
+
+/** A parcel with no barcode answers to its label, the label of the last try, and its task's reference. */
+function codesOf(task: Consignment, parcel: Item) {
+  if (parcel.barcode) return [parcel.barcode];
+  const labels = [task.id, task.pickupId, task.retryOfId].flatMap(id =>
+    id ? madeCode(task, parcel, id) : []
+  );
+  return task.reference ? [...labels, task.reference] : labels;
+}
+
+/** One scan stands for the whole of an item's quantity. */
+export function scannedParcels(task: Consignment, scans: readonly string[]) {
+  const read = new Set(scans.map(comparable));
+  if (read.size === 0) return [];
+  return parcelsOf(task).filter(parcel =>
+    codesOf(task, parcel).some(code => read.has(comparable(code)))
+  );
+}
+
+/** Where scans are required: the items with barcodes, or every label if none has one. */
+export function parcelsToScan(
+  task: Pick<Task, 'id' | 'items' | 'scanRequired'>
+) {
+  if (!task.scanRequired) return [];
+  const coded = task.items.filter(item => item.barcode);
+  return coded.length > 0 ? coded : parcelsOf(task);
+}
+
+/** What is left of the items once the counts are taken off. */
+export function remainderOf(items: Item[], counts: ItemCount[]): Item[] {
+  const counted = new Map(counts.map(({ id, quantity }) => [id, quantity]));
+  return items
+    .map(item => ({
+      ...item,
+      quantity: item.quantity - (counted.get(item.id) ?? 0),
+    }))
+    .filter(item => item.quantity > 0);
+}
+
+type Loadable = Pick<Task, 'id' | 'items' | 'loaded' | 'driverId' | 'date'>;
+
+/** Null unless it was loaded by its present driver for its present day. */
+export const loadedCounts = ({ loaded, ...task }: Loadable) =>
+  loaded && routeKey(loaded) === routeKey(task) ? loaded.items : null;
+
+/** An item that was added after the van was loaded is missing too. */
+export function missingFromVan(task: Loadable) {
+  const counts = task.loaded && loadedCounts(task);
+  return counts ? remainderOf(parcelsOf(task), counts) : [];
+}
