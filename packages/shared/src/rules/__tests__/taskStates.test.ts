@@ -31,6 +31,7 @@ const allowedFor = (by: StepAttempt['by']) =>
 test('a driver may take exactly these steps', () => {
   expect(allowedFor('driver')).toEqual({
     start: 'assigned',
+    mistake: 'completed',
     arrive: 'en_route',
     load: 'arrived',
     complete: 'arrived loading',
@@ -42,6 +43,8 @@ test('a driver may take exactly these steps', () => {
 test('a dispatcher may take exactly these steps', () => {
   expect(allowedFor('dispatcher')).toEqual({
     fail: 'unassigned assigned en_route arrived loading',
+    complete: 'assigned en_route arrived loading',
+    mistake: 'completed',
     cancel: 'unassigned assigned en_route arrived loading failed',
   });
 });

@@ -1,5 +1,5 @@
 // A barcode as vectors, which stay sharp on any printer.
-import { raw } from '@bwip-js/node';
+import bwip from '@bwip-js/node';
 
 interface Box {
   x: number;
@@ -46,7 +46,7 @@ function drawSquares(
 }
 
 export function drawBarcode(pdf: PDFKit.PDFDocument, code: string, box: Box) {
-  for (const symbol of raw(
+  for (const symbol of bwip.raw(
     FITS_CODE_128.test(code) ? 'code128' : 'qrcode',
     code,
     ''
