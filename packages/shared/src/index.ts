@@ -1,6 +1,7 @@
 // The contract and the rules that the server and the app share.
 export * from './api/people/accounts';
 export * from './api/driving/actions';
+export * from './api/planning/adjustments';
 export * from './api/reports/analytics';
 export * from './api/people/apiKeys';
 export * from './api/work/changes';

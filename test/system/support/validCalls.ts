@@ -284,6 +284,18 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   'GET /tasks/:id/best-drivers': async scene =>
     byId({ id: (await smallDay(scene)).taskIds[0] }),
   'POST /plans': async scene => ({ body: await planRequest(scene) }),
+  async 'POST /plans/:id/remedy'(scene) {
+    const request = await planRequest(scene);
+    const { id } = await scene.addTask({
+      date: request.date,
+      driverId: null,
+      skills: ['gas'],
+    });
+    return {
+      ...byId(await made(scene, '/plans', request)),
+      body: { taskIds: [id] },
+    };
+  },
   'POST /plans/:id/apply': async scene => ({
     ...byId(await newPlan(scene)),
     body: { routes: [] },

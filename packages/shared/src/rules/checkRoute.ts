@@ -12,7 +12,7 @@ import {
   type RouteSituation,
 } from './forecast/situation';
 import type { BrokenLimit } from './limits';
-import { isTask, isWaiting, type RouteStop } from './routeSteps';
+import { isTask, isWaiting, untilReload, type RouteStop } from './routeSteps';
 import { isOpen } from './taskStates';
 import { driverOn } from './workingDay';
 
@@ -34,22 +34,26 @@ export const missingSkills = (
     skill => !driver.skills.some(held => isSameSkill(held, skill))
   );
 
-/** Tasks in the trip that the van is on, whose goods were not ready when it left. */
-function leftBehind({ route }: RouteSituation, progress: RouteProgress) {
-  const { begun, waiting } = progress;
-  if (!begun[0]) return [];
+/** When the van left on the trip that it is on, and that trip's waiting tasks. Null until it leaves. */
+export function presentTrip(
+  { route }: RouteSituation,
+  { begun, waiting }: RouteProgress
+) {
+  if (!begun[0]) return null;
   const reload = begun.findLast(stop => !isTask(stop));
   const leftMs = reload
     ? workedAt(reload)
     : toMillis(route?.departedAt ?? workedAt(begun[0]));
-  const tripEnd = waiting.findIndex(stop => !isTask(stop));
-  return waiting
-    .slice(0, tripEnd < 0 ? undefined : tripEnd)
-    .filter(isTask)
-    .filter(
-      ({ type, readyAt }) =>
-        type !== 'pickup' && readyAt && toMillis(readyAt) > leftMs
-    );
+  return { leftMs, tasks: untilReload(waiting) };
+}
+
+export const isReadyBy = ({ type, readyAt }: Task, leftMs: number) =>
+  type === 'pickup' || !readyAt || toMillis(readyAt) <= leftMs;
+
+/** Tasks in the trip that the van is on, whose goods were not ready when it left. */
+function leftBehind(situation: RouteSituation, progress: RouteProgress) {
+  const trip = presentTrip(situation, progress);
+  return trip?.tasks.filter(task => !isReadyBy(task, trip.leftMs)) ?? [];
 }
 
 /** Those of the whole route come first. A route with no open task breaks none. */

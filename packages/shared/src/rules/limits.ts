@@ -1,4 +1,6 @@
 // The limits that a route can break, by code and in words.
+import { z } from 'zod';
+import { idSchema } from '../api/fields';
 import { formatAmount, formatDuration, type LoadUnits } from '../units';
 
 export const LIMIT_CODES = [
@@ -15,15 +17,21 @@ export const LIMIT_CODES = [
 ] as const satisfies BrokenLimit['code'][];
 
 /** `amount` is how far past the limit, in the firm's units or in seconds. */
-export type BrokenLimit =
-  | { code: 'day_off' | 'no_reloads' }
-  | {
-      code: 'over_capacity' | 'over_weight' | 'overtime' | 'day_too_long';
-      amount: number;
-    }
-  | { code: 'skills_missing'; taskId: string; skills: string[] }
-  | { code: 'not_ready' | 'client_closed'; taskId: string }
-  | { code: 'late'; taskId: string; amount: number };
+export const brokenLimitSchema = z.discriminatedUnion('code', [
+  z.object({ code: z.enum(['day_off', 'no_reloads']) }),
+  z.object({
+    code: z.enum(['over_capacity', 'over_weight', 'overtime', 'day_too_long']),
+    amount: z.number(),
+  }),
+  z.object({
+    code: z.literal('skills_missing'),
+    taskId: idSchema,
+    skills: z.array(z.string()),
+  }),
+  z.object({ code: z.enum(['not_ready', 'client_closed']), taskId: idSchema }),
+  z.object({ code: z.literal('late'), taskId: idSchema, amount: z.number() }),
+]);
+export type BrokenLimit = z.infer<typeof brokenLimitSchema>;
 
 const inMinutes = (seconds: number) =>
   formatDuration(Math.ceil(seconds / 60) * 60);

@@ -37,6 +37,12 @@ export function stopsIn(steps: readonly RouteStep[], tasks: readonly Task[]) {
   return [...stops, ...unplaced.values()];
 }
 
+/** The tasks of the first trip. */
+export function untilReload(stops: readonly RouteStop[]) {
+  const end = stops.findIndex(stop => !isTask(stop));
+  return stops.slice(0, end < 0 ? undefined : end).filter(isTask);
+}
+
 export const withoutBreak = (steps: readonly RouteStep[]) =>
   steps.filter(step => step.kind !== 'break');
 

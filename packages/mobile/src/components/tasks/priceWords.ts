@@ -1,5 +1,12 @@
 // The price of a move, in words.
-import { formatDuration, plural, type MovePrice } from '@vanward/shared';
+import {
+  describeLimit,
+  formatDuration,
+  plural,
+  type BrokenLimit,
+  type MovePrice,
+  type Organisation,
+} from '@vanward/shared';
 
 function formatAddedTime(seconds: number) {
   const minutes = Math.round(seconds / 60);
@@ -23,3 +30,15 @@ export function describePrice(
     other: count => `${added}, makes ${count} stops late`,
   });
 }
+
+/** One sentence for each limit apart from lateness, which is counted by itself. */
+export const describeBrokenLimits = (
+  limits: readonly BrokenLimit[],
+  firm: Organisation
+) => [
+  ...new Set(
+    limits
+      .filter(({ code }) => code !== 'late')
+      .map(limit => describeLimit(limit, firm))
+  ),
+];

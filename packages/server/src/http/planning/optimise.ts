@@ -1,17 +1,18 @@
 // Optimising one route, and pricing moves.
 import { optimiseApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { hangUpSignal, serve } from '../../middleware/serve';
+import { rankDriversForTask } from '../../services/planning/offers/rankDrivers';
 import { optimiseRoute } from '../../services/planning/optimise';
-import { priceMove, rankDrivers } from '../../services/planning/prices';
+import { priceMove } from '../../services/planning/offers/prices';
 
 export const optimiseRoutes = [
-  serve(optimiseApi.optimise, ({ context, actor, body }) =>
-    optimiseRoute(context, actor, body)
+  serve(optimiseApi.optimise, ({ context, actor, body, response }) =>
+    optimiseRoute(context, actor, body, hangUpSignal(response))
   ),
   serve(optimiseApi.price, ({ context, actor, body }) =>
     priceMove(context, actor, body)
   ),
   serve(optimiseApi.bestDriver, ({ context, actor, params }) =>
-    rankDrivers(context, actor, params.id)
+    rankDriversForTask(context, actor, params.id)
   ),
 ];

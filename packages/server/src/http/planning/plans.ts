@@ -2,11 +2,22 @@
 import { planApi } from '@vanward/shared';
 import { hangUpSignal, serve } from '../../middleware/serve';
 import { applyPlan, undoPlan } from '../../services/planning/plans/apply';
-import { proposePlan } from '../../services/planning/plans/propose';
+import {
+  proposePlan,
+  proposeRemedy,
+} from '../../services/planning/plans/propose';
 
 export const planRoutes = [
   serve(planApi.propose, ({ context, actor, body, response }) =>
     proposePlan(context, actor, body, hangUpSignal(response))
+  ),
+  serve(planApi.remedy, ({ context, actor, params, body, response }) =>
+    proposeRemedy(
+      context,
+      actor,
+      { planId: params.id, ...body },
+      hangUpSignal(response)
+    )
   ),
   serve(planApi.apply, ({ context, actor, params, body }) =>
     applyPlan(context, actor, params.id, body.routes)

@@ -1,119 +1,120 @@
 // Has the planner suggest orders for a day, and judges them on the legs that would be driven.
-import type { Problem } from '@vanward/planner';
+import type { Problem, Route } from '@vanward/planner';
 import {
   findDropBeforePickup,
-  forecastRoute,
-  forPlanning,
   isTask,
   type BrokenLimit,
   type Moment,
   type Point,
-  type Task,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
-import { assessDay, type Assessment } from './measuring/measureDay';
 import {
-  situationOf,
-  startOf,
-  waitingTasksOf,
-  type DayStart,
-  type DriverDay,
-} from './driverDays';
+  assessDay,
+  worsenedLimits,
+  type Assessment,
+} from './measuring/measureDay';
+import { startOf, waitingTasksOf, type DriverDay } from './driverDays';
+import { TIME_LIMITS } from './solving/agreement';
 import { poseProblem } from './solving/problem';
 import type { Solver } from './solving/Solver';
+import { startAfter } from './solving/startAfter';
+import { measureTravel } from './solving/Travel';
 
 /** Counted in steps rather than time, so that the same route always gets the same answer. */
 const STEPS_PER_STOP = 80;
 /** Two short searches side by side answer sooner than one long one. */
 const SEEDS = [0, 1];
 
-/** The problem has one vehicle, and its stops in their present order. */
-export const searchOrders = (solver: Solver, problem: Problem) =>
+/** The problem has one vehicle. Its route is `current`, or else all the stops in order. */
+export const searchOrders = (
+  solver: Solver,
+  problem: Problem,
+  current: Route = [...problem.stops.keys()]
+) =>
   Promise.all(
     SEEDS.map(seed =>
       solver.ask('order', {
         problem,
-        current: [...problem.stops.keys()],
+        current,
         budget: { iterations: STEPS_PER_STOP * problem.stops.length, seed },
       })
     )
   );
 
-/** From the end of the first waiting task. */
-function startAfter(first: Task, start: DayStart, moment: Moment): DayStart {
-  const { steps } = forecastRoute(forPlanning(situationOf(start.day, moment)));
-  const freeMs = steps.find(step => step.kind === 'task')!.endMs;
-  return { ...start, place: first, freeMs, earliestMs: freeMs };
+interface Options {
+  /** Where orders are measured from, if not from the start place. */
+  origin?: Point;
+  signal: AbortSignal;
 }
-
-/** The waiting tasks in another order, around the same reloads. */
-const reordered = ({ waiting }: DriverDay, tasks: Task[]) =>
-  waiting.map(stop => (isTask(stop) ? tasks.shift()! : stop));
 
 async function suggestOrders(
   { roads, solver }: ServerContext,
   day: DriverDay,
   moment: Moment,
-  origin?: Point
+  { origin, signal }: Options
 ) {
   const usual = startOf(day, moment, origin);
-  const waiting = waitingTasksOf(day);
   // With nowhere else to start from, the first task is the start and stays first.
-  const held = waiting.slice(0, usual.place ? 0 : 1);
-  const tasks = waiting.slice(held.length);
+  const held = day.waiting.slice(0, usual.place ? 0 : 1).filter(isTask);
+  const start = startAfter(usual, held.length, moment);
+  const tasks = waitingTasksOf(start.day);
   if (tasks.length < 2) return [];
 
-  const { problem } = await poseProblem(roads, {
-    date: day.date,
-    timezone: moment.timezone,
-    starts: [held[0] ? startAfter(held[0], usual, moment) : usual],
-    tasks,
-  });
-  return (await searchOrders(solver, problem))
+  const question = { ...moment, date: day.date, starts: [start], tasks };
+  const posed = poseProblem(
+    await measureTravel(roads, question, { signal }),
+    question
+  );
+  const current = posed.routeOf(0, start.day.waiting);
+  return (await searchOrders(solver, posed.problem, current))
     .flatMap(({ best, improved, punctual }) => [
       improved ? best : null,
       punctual,
     ])
     .filter(found => found !== null)
-    .map(({ order }) =>
-      reordered(day, [...held, ...order.map(stop => tasks[stop]!)])
-    )
+    .map(({ order }) => [...held, ...posed.stopsOf(order)])
     .filter(stops => !findDropBeforePickup(stops));
 }
 
 const bestFirst = (a: Assessment, b: Assessment) =>
   a.lateCount - b.lateCount ||
   a.lateS - b.lateS ||
+  a.brokenLimits.length - b.brokenLimits.length ||
   a.figures.distanceM - b.figures.distanceM;
 
-const LOAD_LIMITS = ['over_capacity', 'over_weight'] as const;
+const reloadsIn = ({ day }: Assessment) =>
+  day.waiting.filter(stop => !isTask(stop)).length;
 
-function excessOf({ brokenLimits }: Assessment, code: BrokenLimit['code']) {
-  const limit = brokenLimits.find(broken => broken.code === code);
-  return limit && 'amount' in limit ? limit.amount : 0;
-}
-
-/** `chosen` is the best that is neither longer nor later than `current`. `punctual`, if any, misses fewer windows. */
+/**
+ * `chosen` is the best that is neither longer nor later than `current`, and no
+ * further past a limit. `punctual`, if any, misses fewer windows.
+ */
 export async function compareOrders(
   context: ServerContext,
   day: DriverDay,
   moment: Moment,
-  origin?: Point
+  { origin, signal }: Options
 ) {
   const assess = (waiting: DriverDay['waiting']) =>
     assessDay(context.roads, { ...day, waiting }, moment, origin);
   const [current, rivals] = await Promise.all([
     assess(day.waiting),
-    suggestOrders(context, day, moment, origin).then(orders =>
+    suggestOrders(context, day, moment, { origin, signal }).then(orders =>
       Promise.all(orders.map(assess))
     ),
   ]);
-  const isNoFuller = (rival: Assessment) =>
-    LOAD_LIMITS.every(code => excessOf(rival, code) <= excessOf(current, code));
-  const ranked = [current, ...rivals.filter(isNoFuller)].sort(bestFirst);
+  const worsensOnly = (rival: Assessment, codes: BrokenLimit['code'][]) =>
+    worsenedLimits(current, rival).every(({ code }) => codes.includes(code));
+  // A dispatcher may accept a longer day for the sake of a window.
+  const isPossible = (rival: Assessment) =>
+    worsensOnly(rival, TIME_LIMITS) &&
+    (day.driver.reloadMin !== null || reloadsIn(rival) <= reloadsIn(current));
+  const ranked = [current, ...rivals.filter(isPossible)].sort(bestFirst);
   const chosen = ranked.find(
-    ({ figures, lateS }) =>
-      figures.distanceM <= current.figures.distanceM && lateS <= current.lateS
+    rival =>
+      rival.figures.distanceM <= current.figures.distanceM &&
+      rival.lateS <= current.lateS &&
+      worsensOnly(rival, ['late'])
   )!;
   const punctual = ranked.find(({ lateCount }) => lateCount < chosen.lateCount);
   return { current, chosen, punctual };

@@ -2,8 +2,10 @@
 import {
   driverOn,
   forPlanning,
+  isReadyBy,
   isTask,
   isWaiting,
+  presentTrip,
   splitStops,
   stepOf,
   stopsIn,
@@ -37,14 +39,32 @@ export interface DriverDay extends RouteProgress {
   route?: RouteRow;
   /** Those of the stored route, closed ones too. */
   tasks: Task[];
+  /** Every drive takes this many times as long as measured. */
+  pace?: number;
 }
 
-export type DayStart = VehicleStart & { day: DriverDay };
+export interface DayStart extends VehicleStart {
+  day: DriverDay;
+  /** When the van left on the trip that it is on. Null until it leaves. */
+  loadedMs: number | null;
+  /** The waiting deliveries whose goods it took then. */
+  loaded: Task[];
+}
 
 export const idsOf = (items: readonly { id: string }[]) =>
   items.map(item => item.id);
 
 export const waitingTasksOf = (day: DriverDay) => day.waiting.filter(isTask);
+
+export const hasLoad = ({ load, weight }: Task) => load > 0 || weight > 0;
+
+/** Those of the tasks whose goods this van would take on at the depot. */
+export function fromDepot(day: DriverDay, tasks: Task[]) {
+  const own = new Set<string | null>(idsOf(day.tasks));
+  return tasks.filter(
+    task => task.type !== 'pickup' && hasLoad(task) && !own.has(task.pickupId)
+  );
+}
 
 export const momentOf = (
   { clock }: Pick<ServerContext, 'clock'>,
@@ -134,6 +154,7 @@ export function situationOf(
     date: day.date,
     driver: day.driver,
     position: lastFixOf(day.driver),
+    pace: day.pace,
     tasks: stops.filter(isTask),
     route: {
       steps: stops.map(stepOf),
@@ -144,14 +165,18 @@ export function situationOf(
   };
 }
 
-export const startOf = (
+export function startOf(
   day: DriverDay,
   moment: Moment,
   origin?: Point
-): DayStart => ({
-  ...vehicleStart(
-    forPlanning({ ...situationOf(day, moment), origin }),
-    day.begun
-  ),
-  day,
-});
+): DayStart {
+  const situation = forPlanning({ ...situationOf(day, moment), origin });
+  const trip = presentTrip(situation, day);
+  const ready = trip?.tasks.filter(task => isReadyBy(task, trip.leftMs));
+  return {
+    ...vehicleStart(situation, day.begun),
+    day,
+    loadedMs: trip?.leftMs ?? null,
+    loaded: fromDepot(day, ready ?? []),
+  };
+}

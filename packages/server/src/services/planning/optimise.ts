@@ -117,21 +117,29 @@ const saveOrder = (
 async function optimiseDay(
   context: ServerContext,
   day: DriverDay,
-  moment: Moment
+  moment: Moment,
+  signal: AbortSignal
 ): Promise<Optimisation> {
   const { start, origin } = chooseStart(day, moment);
   const { current, chosen, punctual } = await compareOrders(
     context,
     day,
     moment,
-    origin
+    { origin, signal }
   );
-  const summarise = ({ steps, figures, lateCount }: Assessment) => ({
+  signal.throwIfAborted();
+  const summarise = ({
+    steps,
+    figures,
+    lateCount,
+    brokenLimits,
+  }: Assessment) => ({
     taskIds: taskIdsOf(steps),
     steps,
     distanceM: figures.distanceM,
     durationS: figures.durationS,
     lateCount,
+    brokenLimits,
   });
   const order = summarise(chosen);
   const wholeDay = origin
@@ -163,7 +171,8 @@ async function optimiseDay(
 export async function optimiseRoute(
   context: ServerContext,
   actor: Actor,
-  request: ParsedInput<typeof optimiseApi.optimise>['body']
+  request: ParsedInput<typeof optimiseApi.optimise>['body'],
+  signal: AbortSignal
 ) {
   const { orgId } = actor;
   const day = await inSnapshot(context.db, async tx => {
@@ -172,8 +181,9 @@ export async function optimiseRoute(
   });
   checkSize(day);
   try {
-    return await optimiseDay(context, day, momentOf(context, actor));
+    return await optimiseDay(context, day, momentOf(context, actor), signal);
   } catch (cause) {
+    signal.throwIfAborted();
     const { status, code } =
       cause instanceof ApiError ? cause : { status: 503, code: 'unavailable' };
     throw new ApiError(status, code, MESSAGES.notOptimised, { cause });

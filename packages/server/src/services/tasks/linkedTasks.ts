@@ -12,7 +12,10 @@ import type { TaskEdit } from './changeRecord';
 
 const findDrops = rowFinder(tasks, ['orgId', 'pickupId'], [tasks.createdAt]);
 
-export async function loadOpenDrops({ tx, orgId }: OrgChange, rows: TaskRow[]) {
+export async function loadOpenDrops(
+  { tx, orgId }: Pick<OrgChange, 'tx' | 'orgId'>,
+  rows: TaskRow[]
+) {
   const pickups = rows.filter(row => row.type === 'pickup');
   const ids = new Set(pickups.map(row => row.id));
   const drops = await findDrops(

@@ -19,7 +19,7 @@ interface DriverDate {
 }
 
 /** Replaces what was set for that date. Null returns it to the ordinary week. */
-async function saveDriverDate(
+export async function saveDriverDate(
   change: OrgChange,
   { id, date }: DriverDate,
   exception: DayException | null

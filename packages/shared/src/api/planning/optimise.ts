@@ -1,9 +1,15 @@
 // Optimising one driver's route, and pricing a move before it is made.
 import { z } from 'zod';
-import { LIMIT_CODES } from '../../rules/limits';
+import { brokenLimitSchema, LIMIT_CODES } from '../../rules/limits';
 import { endpoint } from '../endpoint';
-import { dateSchema, idParams, idSchema, pointSchema } from '../fields';
-import { routeSchema, routeVersionsSchema } from '../work/routes';
+import {
+  dateSchema,
+  idParams,
+  idSchema,
+  instantSchema,
+  pointSchema,
+} from '../fields';
+import { routeApi, routeSchema, routeVersionsSchema } from '../work/routes';
 
 export const OPTIMISE_MIN_TASKS = 2;
 export const OPTIMISE_MAX_TASKS = 25;
@@ -16,6 +22,7 @@ const orderSchema = z.object({
   distanceM: z.int(),
   durationS: z.int(),
   lateCount: z.int(),
+  brokenLimits: z.array(brokenLimitSchema),
 });
 
 const optimisationSchema = orderSchema.extend({
@@ -43,21 +50,45 @@ export type Optimisation = z.infer<typeof optimisationSchema>;
 const movePriceSchema = z.object({
   /** Null for the end of the route. */
   beforeTaskId: idSchema.nullable(),
+  /** They go in front of the reload that comes just before that place. */
+  beforeReload: z.boolean(),
   /** Driving added to this driver's route; negative when it saves some. */
   addedS: z.int(),
   addedM: z.int(),
   /** Stops that this move would make late, the moved ones included. */
   lateTaskIds: z.array(idSchema),
+  /** The limits that it would break, or break further. */
+  brokenLimits: z.array(brokenLimitSchema),
 });
 export type MovePrice = z.infer<typeof movePriceSchema>;
+
+const obstacleCodeSchema = z.enum([...LIMIT_CODES, 'goods_elsewhere']);
 
 const driverOfferSchema = movePriceSchema.extend({
   driverId: idSchema,
   /** Why the task does not fit this driver, if it does not: in words, and by code. */
   obstacle: z.string().nullable(),
-  obstacleCode: z.enum(LIMIT_CODES).nullable(),
+  obstacleCode: obstacleCodeSchema.nullable(),
+  /** When the driver would be at the task, or at a pair's pickup and then its drop. */
+  arrivals: z.array(instantSchema),
+  /** Send this to `POST /moves` to take the offer, with a pair's other half and any reload that it needs. */
+  change: routeApi.move.body,
 });
 export type DriverOffer = z.infer<typeof driverOfferSchema>;
+
+const rankingSchema = z.object({
+  /** The best comes first. */
+  offers: z.array(driverOfferSchema),
+  /** Why no driver can take it within their limits. Null if the first can. */
+  nobody: z
+    .object({
+      code: obstacleCodeSchema.or(z.literal('no_drivers')),
+      reason: z.string(),
+    })
+    .nullable(),
+  estimated: z.boolean(),
+});
+export type DriverRanking = z.infer<typeof rankingSchema>;
 
 const driverDaySchema = z.object({ driverId: idSchema, date: dateSchema });
 
@@ -80,7 +111,10 @@ export const optimiseApi = {
       taskIds: z.array(idSchema).min(1).max(MAX_PRICED_TASKS),
     }),
     response: z.object({
+      /** A place that the move would be refused has none. */
       prices: z.array(movePriceSchema),
+      /** The price of a move that names no place. */
+      unplaced: movePriceSchema.nullable(),
       estimated: z.boolean(),
     }),
   }),
@@ -90,9 +124,6 @@ export const optimiseApi = {
     summary: 'Rank the drivers by the time that a task would add',
     access: 'dispatcher',
     params: idParams,
-    response: z.object({
-      offers: z.array(driverOfferSchema),
-      estimated: z.boolean(),
-    }),
+    response: rankingSchema,
   }),
 };

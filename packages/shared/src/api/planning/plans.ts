@@ -1,8 +1,10 @@
 // Planning a whole day: a proposal that changes nothing, then applying or undoing it.
 import { z } from 'zod';
+import { brokenLimitSchema } from '../../rules/limits';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, instantSchema } from '../fields';
 import { routeApi, routeSchema, routeVersionsSchema } from '../work/routes';
+import { adjustmentSchema } from './adjustments';
 
 export const MAX_PLAN_STOPS = 2500;
 export const MAX_PLAN_DRIVERS = 200;
@@ -36,6 +38,20 @@ const totalsSchema = z.object({
 });
 export type PlanTotals = z.infer<typeof totalsSchema>;
 
+const loadSchema = z.object({ load: z.number(), weight: z.number() });
+
+const plannedStepSchema = z.object({
+  kind: z.enum(['task', 'break', 'reload', 'end']),
+  taskId: idSchema.nullable(),
+  /** The drive that leads to it. */
+  driveS: z.int(),
+  startAt: instantSchema,
+  endAt: instantSchema,
+  /** In the van after this step. */
+  aboard: loadSchema,
+});
+export type PlannedStep = z.infer<typeof plannedStepSchema>;
+
 const plannedRouteSchema = z.object({
   driverId: idSchema,
   /** The route's whole list, started and closed tasks too. */
@@ -47,18 +63,43 @@ const plannedRouteSchema = z.object({
   arrivals: z.array(
     z.object({ taskId: idSchema, at: instantSchema, lateS: z.int() })
   ),
+  /** Each step that lies ahead, with the way to the end place. */
+  schedule: z.array(plannedStepSchema),
+  /** The most that is aboard at once, and the van's limits with the plan's adjustments. */
+  peakLoad: loadSchema,
+  capacity: z.int().nullable(),
+  maxWeight: z.number().nullable(),
+  /** The driver has the day off, and is given nothing. */
+  off: z.boolean(),
+  /** Only stops that must stay with the driver can break a limit. */
+  brokenLimits: z.array(brokenLimitSchema),
   before: totalsSchema,
   after: totalsSchema,
 });
 export type PlannedRoute = z.infer<typeof plannedRouteSchema>;
 
+const causeSchema = z.enum([
+  'too_heavy',
+  'no_hours',
+  'day_too_long',
+  'window',
+  'not_ready',
+  'skills',
+  'day_off',
+  'no_goods',
+  'route_full',
+  'no_road',
+]);
+export type LeftOutCause = z.infer<typeof causeSchema>;
+
 const unplannedSchema = z.object({
   taskId: idSchema,
-  cause: z.enum(['window', 'too_heavy', 'no_road', 'no_hours']),
+  cause: causeSchema,
   reason: z.string(),
   /** The smallest change that would fit this one stop into the plan. What need not change is null. */
   remedy: z.object({
     message: z.string(),
+    /** Null if no change would do. */
     driverId: idSchema.nullable(),
     windowEnd: instantSchema.nullable(),
     hoursEnd: instantSchema.nullable(),
@@ -67,6 +108,18 @@ const unplannedSchema = z.object({
 });
 export type UnplannedStop = z.infer<typeof unplannedSchema>;
 
+const leftOutGroupSchema = z.object({
+  cause: causeSchema,
+  /** Such as "137 crates too many". */
+  title: z.string(),
+  taskIds: z.array(idSchema),
+  /** What asking for the remedy of all these tasks would do: how many it puts in, and what it changes. */
+  remedy: z
+    .object({ stopCount: z.int(), adjustments: z.array(adjustmentSchema) })
+    .nullable(),
+});
+export type LeftOutGroup = z.infer<typeof leftOutGroupSchema>;
+
 const proposalSchema = z.object({
   id: idSchema,
   date: dateSchema,
@@ -74,6 +127,10 @@ const proposalSchema = z.object({
   routes: z.array(plannedRouteSchema),
   /** Applying leaves or puts these in Unassigned. */
   unplanned: z.array(unplannedSchema),
+  /** The same stops, by cause. */
+  leftOut: z.array(leftOutGroupSchema),
+  /** What the remedies taken so far change on that day, once the plan is applied. */
+  adjustments: z.array(adjustmentSchema),
   before: totalsSchema,
   after: totalsSchema,
   estimated: z.boolean(),
@@ -94,6 +151,17 @@ export const planApi = {
     summary: 'Propose routes for a day, changing nothing. Hang up to cancel',
     access: 'dispatcher',
     body: planRequestSchema,
+    response: proposalSchema,
+  }),
+  remedy: endpoint({
+    method: 'post',
+    path: '/plans/:id/remedy',
+    readOnly: true,
+    summary:
+      'Propose the same plan with some left-out tasks put in, changing nothing',
+    access: 'dispatcher',
+    params: idParams,
+    body: z.object({ taskIds: z.array(idSchema).min(1).max(MAX_PLAN_STOPS) }),
     response: proposalSchema,
   }),
   apply: endpoint({

@@ -1,7 +1,14 @@
 // Ranks the drivers by what a task would add to their day, and puts it at its best place.
-import { optimiseApi, type DriverOffer } from '@vanward/shared';
+import {
+  MESSAGES,
+  optimiseApi,
+  routeOn,
+  tasksNamedIn,
+  type DriverOffer,
+} from '@vanward/shared';
 import Users from 'lucide-react-native/icons/users';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { orderOf } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';
@@ -10,23 +17,27 @@ import {
   AppText,
   Avatar,
   Badge,
+  Banner,
   Card,
   EmptyState,
   ErrorState,
   FormSheet,
   ListRow,
   LoadingState,
+  useToast,
 } from '../../ui';
-import { describePrice } from '../priceWords';
+import { describeBrokenLimits, describePrice } from '../priceWords';
 import type { TaskSheetProps } from '../taskActions';
-import { forTasks } from '../taskWords';
+import { forTasks, shortTitle } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 import { useDriverFacts } from '../useDriverFacts';
 
 export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
   const [{ id, date, driverId: holderId }] = tasks;
   const factsOf = useDriverFacts(date);
-  const { move } = useBoardChanges();
+  const firm = useOrganisation();
+  const toast = useToast();
+  const { change } = useBoardChanges();
   const members = useAppSelector(selectMembersById);
   const board = useAppSelector(selectBoard);
   const { data, error, fetching, refetch } = useApiQuery(
@@ -34,16 +45,37 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
     { params: { id } }
   );
 
+  /** An offer gives its route a whole order, so one for a route that has changed is asked for again. */
+  const take = (offer: DriverOffer, name: string) => {
+    const { driverId } = offer;
+    const { version } = routeOn(board, { driverId, date });
+    if (offer.change.routes?.some(route => route.version !== version)) {
+      toast({ message: MESSAGES.routeChanged, tone: 'trouble' });
+      return refetch();
+    }
+    onClose();
+    const title = shortTitle(tasks[0]);
+    void change(
+      offer.change,
+      driverId === holderId
+        ? `Moved “${title}”`
+        : `Assigned “${title}” to ${name}`
+    );
+  };
+
   const renderOffer = (offer: DriverOffer, rank: number) => {
-    const { driverId, beforeTaskId, obstacle } = offer;
+    const { driverId, obstacle, obstacleCode, brokenLimits } = offer;
     const driver = members[driverId];
-    const price = describePrice(offer, orderOf(board, { driverId, date }), [
-      id,
-    ]);
-    const handlePress = () => {
-      onClose();
-      void move(tasks, { driverId, beforeTaskId });
-    };
+    const movedIds = tasksNamedIn(offer.change).map(task => task.id);
+    const price = describePrice(
+      offer,
+      orderOf(board, { driverId, date }),
+      movedIds
+    );
+    const isOff = obstacleCode === 'day_off';
+    const problems = isOff
+      ? []
+      : new Set([obstacle, ...describeBrokenLimits(brokenLimits, firm)]);
     return (
       driver && (
         <ListRow
@@ -54,17 +86,20 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
             driver,
             price,
             driverId === holderId && 'Has it now',
-            obstacle
+            ...problems
           )}
           trailing={null}
           aside={
             obstacle ? (
-              <Badge label="Poor fit" tone="progress" />
+              <Badge
+                label={isOff ? 'Day off' : 'Poor fit'}
+                tone={isOff ? 'neutral' : 'progress'}
+              />
             ) : (
               rank === 0 && <Badge label="Best" tone="success" />
             )
           }
-          onPress={handlePress}
+          onPress={() => take(offer, driver.name)}
         />
       )
     );
@@ -90,7 +125,10 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
       );
     return (
       <>
+        {data.nobody && <Banner tone="progress" message={data.nobody.reason} />}
         <AppText variant="detail" tone="neutral">
+          {data.offers[0]!.arrivals.length > 1 &&
+            'The pickup and its drop go together. '}
           {data.estimated
             ? 'By the driving that it would add. These times are straight-line estimates.'
             : 'By the driving that it would add.'}

@@ -119,6 +119,8 @@ export default function PlanBoard({
           proposal={step.proposal}
           viewpoint={viewpoint}
           onPlanAgain={handlePlan}
+          onRemedy={planning.remedy}
+          onTakeBack={step.undoId || step.busy ? undefined : planning.takeBack}
         />
       )}
     </MapLayout>

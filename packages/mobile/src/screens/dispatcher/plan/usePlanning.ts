@@ -14,11 +14,18 @@ import { selectUndoStep } from '../../../store/board/boardSlice';
 import { applyPlan, undoChange } from '../../../store/board/boardThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
+interface Preview {
+  kind: 'preview';
+  proposal: Proposal;
+  /** Set while it is applied. */
+  undoId?: string;
+  /** The plan that this one is a remedy for. */
+  earlier?: Preview;
+  busy?: boolean;
+}
+
 type Step = { failure?: unknown } & (
-  | { kind: 'choosing' }
-  | { kind: 'planning'; id: string }
-  // It has an `undoId` while it is applied.
-  | { kind: 'preview'; proposal: Proposal; undoId?: string; busy?: boolean }
+  { kind: 'choosing' } | { kind: 'planning'; id: string } | Preview
 );
 
 const LONGEST_PLAN_MS = 15 * MINUTE_MS;
@@ -59,30 +66,52 @@ export function usePlanning(date: string) {
     if (!signal.aborted) setStep(next);
   }
 
-  /** Applies the plan in the preview, or undoes it once it is applied. */
-  async function toggleApplied() {
-    if (step.kind !== 'preview') return;
-    const { proposal, undoId } = step;
-    const busy = { ...step, failure: undefined, busy: true };
-    const finish = (outcome: { undoId?: string; failure?: unknown }) =>
-      setStep(now =>
-        now === busy ? { kind: 'preview', proposal, ...outcome } : now
-      );
+  /** Takes the preview to what `work` gives, or shows why it could not. */
+  async function advance(work: (preview: Preview) => Promise<Preview>) {
+    if (step.kind !== 'preview' || step.busy) return;
+    const preview = { ...step, failure: undefined };
+    const busy = { ...preview, busy: true };
     setStep(busy);
-    try {
-      if (undoId) {
-        await dispatch(undoChange(undoId));
-        toast({ message: 'The routes are back as they were' });
-        return finish({});
-      }
-      const summary = `Applied the plan for ${formatDate(proposal.date)}`;
-      const applied = await dispatch(applyPlan(proposal, summary));
-      finish({ undoId: applied.undoId });
-    } catch (failure) {
-      finish({ undoId, failure });
-    }
+    const next = await work(preview).catch((failure: unknown) => ({
+      ...preview,
+      failure,
+    }));
+    setStep(now => (now === busy ? next : now));
   }
 
-  return { step, canUndo, start, discard, toggleApplied };
+  async function apply(preview: Preview, summary: string) {
+    const { undoId } = await dispatch(applyPlan(preview.proposal, summary));
+    return { ...preview, undoId };
+  }
+
+  /** Applies the plan in the preview, or undoes it once it is applied. */
+  const toggleApplied = () =>
+    advance(async ({ undoId, ...preview }) => {
+      if (!undoId)
+        return apply(preview, `Applied the plan for ${formatDate(date)}`);
+      await dispatch(undoChange(undoId));
+      toast({ message: 'The routes are back as they were' });
+      return preview.earlier?.undoId ? preview.earlier : preview;
+    });
+
+  /** Puts left-out tasks in. The remedy of an applied plan is applied at once. */
+  const remedy = (taskIds: string[]) =>
+    advance(async earlier => {
+      const { signal } = (running.current = new AbortController());
+      const proposal = await http.call(
+        planApi.remedy,
+        { params: { id: earlier.proposal.id }, body: { taskIds } },
+        { signal, timeoutMs: LONGEST_PLAN_MS }
+      );
+      const preview: Preview = { kind: 'preview', proposal, earlier };
+      return earlier.undoId
+        ? apply(preview, `Added to the plan for ${formatDate(date)}`)
+        : preview;
+    });
+
+  const takeBack = () =>
+    setStep(now => (now.kind === 'preview' && now.earlier) || now);
+
+  return { step, canUndo, start, discard, toggleApplied, remedy, takeBack };
 }
 export type Planning = ReturnType<typeof usePlanning>;

@@ -1,10 +1,14 @@
 // One server with the sample town for the test file, and a new firm with three vans for each test.
 import {
+  checkRoute,
+  forecastRoute,
   instantAt,
+  type DriverRanking,
   type Optimisation,
   type PlanRequest,
   type Point,
   type Proposal,
+  type Route,
   type TaskDraft,
 } from '@vanward/shared';
 import { afterAll, beforeAll, test as baseTest, vi } from 'vitest';
@@ -30,6 +34,21 @@ export const at = (clockTime: string, date = TODAY) =>
   instantAt(date, clockTime, 'Europe/London');
 export const placeAt = (point: Point) => ({ ...point, address: 'The depot' });
 
+/** The drafts of a pickup and its drop. */
+export function pair(
+  pickup: Point & Partial<TaskDraft>,
+  drop: Point & Partial<TaskDraft>
+) {
+  const id = crypto.randomUUID();
+  return [
+    { ...pickup, id, type: 'pickup' as const },
+    { ...drop, pickupId: id },
+  ];
+}
+
+export const kindsOf = ({ steps }: Pick<Route, 'steps'>) =>
+  steps.map(step => step.kind);
+
 export async function openDay(server: TestServer, houses: Point[]) {
   server.clock.set(at('06:00'));
   const firm = await makeFirm(server, { drivers: 3 });
@@ -44,6 +63,37 @@ export async function openDay(server: TestServer, houses: Point[]) {
     askForPlan,
     plan: async (fields?: Partial<PlanRequest>) =>
       (await askForPlan(fields).expect(200)).body as Proposal,
+    remedy: async ({ id }: Proposal, taskIds: string[]) =>
+      (await admin.post(`/plans/${id}/remedy`, { taskIds }).expect(200))
+        .body as Proposal,
+    apply: ({ id }: Proposal) => admin.post(`/plans/${id}/apply`).expect(200),
+    undo: ({ id }: Proposal) => admin.post(`/plans/${id}/undo`).expect(200),
+    offers: async (task: { id: string }) =>
+      (await admin.get(`/tasks/${task.id}/best-drivers`).expect(200))
+        .body as DriverRanking,
+    /** Each driver's stored day, timed and checked as the board does it. */
+    async board(date = TODAY) {
+      await measuredRoutes(admin, date);
+      const { routes, tasks, members, positions } = await poll(admin, {
+        from: date,
+      });
+      return drivers.map(({ id }) => {
+        const situation = {
+          date,
+          timezone: 'Europe/London',
+          nowMs: server.clock.now().getTime(),
+          driver: members.find(member => member.id === id),
+          tasks: tasks.filter(task => task.driverId === id),
+          route: routes.find(route => route.driverId === id),
+          position: positions.find(position => position.memberId === id),
+        };
+        return {
+          ...situation,
+          forecast: forecastRoute(situation),
+          brokenLimits: checkRoute(situation),
+        };
+      });
+    },
     /** Each driver's list. */
     async lists() {
       const { routes } = await poll(admin, { from: TODAY });

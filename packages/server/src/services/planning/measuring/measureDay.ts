@@ -6,11 +6,12 @@ import {
   isActive,
   isTask,
   stepsWithBreak,
+  type BrokenLimit,
   type Moment,
   type Point,
   type Route,
 } from '@vanward/shared';
-import type { Roads } from '../../roads/types';
+import type { MeasuredRoute, Roads } from '../../roads/types';
 import { situationOf, type DriverDay } from '../driverDays';
 
 export type Figures = Pick<
@@ -19,14 +20,17 @@ export type Figures = Pick<
 >;
 
 const NO_DRIVE = { distanceM: 0, durationS: 0 };
+const NO_FIGURES: Figures = {
+  ...NO_DRIVE,
+  polyline: '',
+  legs: [],
+  returnLegs: [],
+  estimated: false,
+};
 
-/** From an `origin`, only what lies ahead is measured. */
-export async function measureDay(
-  roads: Roads,
-  { driver, begun, waiting }: DriverDay,
-  origin?: Point
-): Promise<Figures> {
-  const { startPlace, endPlace, vehicle } = driver;
+/** The stops that are driven to, and the points along the way. From an `origin`, only what lies ahead. */
+export function pathOf({ driver, begun, waiting }: DriverDay, origin?: Point) {
+  const { startPlace, endPlace } = driver;
   const start = origin ?? startPlace;
   const counted = begun.filter(
     stop => !origin || (isTask(stop) && isActive(stop.state))
@@ -34,16 +38,20 @@ export async function measureDay(
   const stops = [...counted, ...waiting].filter(
     stop => isTask(stop) || startPlace
   );
+  const places = stops.map(stop => (isTask(stop) ? stop : startPlace));
+  const points: Point[] = stops.some(isTask)
+    ? [start, ...places, endPlace].filter(point => point !== null)
+    : [];
+  return { start, stops, endPlace, points };
+}
+
+export function figuresOf(
+  { start, stops, endPlace, points }: ReturnType<typeof pathOf>,
+  { offRoad, ...driven }: MeasuredRoute
+): Figures {
+  if (points.length === 0) return NO_FIGURES;
   const legs: Figures['legs'] = [];
   const returnLegs: Figures['returnLegs'] = [];
-  if (!stops.some(isTask))
-    return { ...NO_DRIVE, polyline: '', legs, returnLegs, estimated: false };
-
-  const places = stops.map(stop => (isTask(stop) ? stop : startPlace));
-  const { offRoad, ...driven } = await roads.route(
-    [start, ...places, endPlace].filter(point => point !== null),
-    vehicle
-  );
   let { estimated } = driven;
   let fromTaskId: string | null = null;
   [...stops, ...(endPlace ? [null] : [])].forEach((stop, index) => {
@@ -68,14 +76,19 @@ export async function measureDay(
   return { distanceM, durationS, polyline, estimated, legs, returnLegs };
 }
 
-/** The figures, and how the day would go by them. */
-export async function assessDay(
-  roads: Roads,
+export async function measureDay(roads: Roads, day: DriverDay, origin?: Point) {
+  const path = pathOf(day, origin);
+  if (path.points.length === 0) return NO_FIGURES;
+  return figuresOf(path, await roads.route(path.points, day.driver.vehicle));
+}
+
+/** How the day would go by these figures. */
+export function assess(
   day: DriverDay,
+  figures: Figures,
   moment: Moment,
   origin?: Point
 ) {
-  const figures = await measureDay(roads, day, origin);
   const situation = forPlanning({
     ...situationOf(day, moment, figures),
     origin,
@@ -85,6 +98,7 @@ export async function assessDay(
   return {
     day,
     figures,
+    situation,
     forecast,
     steps: stepsWithBreak(situation.route!.steps, forecast),
     brokenLimits: checkRoute(situation, forecast),
@@ -92,4 +106,25 @@ export async function assessDay(
     lateS: late.reduce((sum, { lateS }) => sum + lateS, 0),
   };
 }
-export type Assessment = Awaited<ReturnType<typeof assessDay>>;
+export type Assessment = ReturnType<typeof assess>;
+
+export const assessDay = async (
+  roads: Roads,
+  day: DriverDay,
+  moment: Moment,
+  origin?: Point
+) => assess(day, await measureDay(roads, day, origin), moment, origin);
+
+const keyOf = (limit: BrokenLimit) =>
+  'taskId' in limit ? `${limit.code} ${limit.taskId}` : limit.code;
+const amountOf = (limit: BrokenLimit) => ('amount' in limit ? limit.amount : 1);
+
+/** The limits that `after` breaks and `before` does not, or breaks by less. */
+export function worsenedLimits(before: Assessment, after: Assessment) {
+  const known = new Map(
+    before.brokenLimits.map(limit => [keyOf(limit), amountOf(limit)])
+  );
+  return after.brokenLimits.filter(
+    limit => amountOf(limit) > (known.get(keyOf(limit)) ?? 0)
+  );
+}

@@ -1,45 +1,17 @@
 // Applying a proposal and undoing it, each whole or not at all. Asking twice does it once.
-import { dateIn, HOUR_MS, type RouteVersions } from '@vanward/shared';
+import type { RouteVersions } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
-import type { PlanRecord } from '../../../db/schema';
+import { changeOrg } from '../../../db/changeOrg';
 import type { Actor } from '../../actor';
 import { conflict } from '../../errors';
-import { changeOrg } from '../../../db/changeOrg';
 import { checkRouteVersions } from '../../tasks/moves';
-import { waitingTasksOf } from '../driverDays';
-import { taskFingerprint, driverFingerprint } from '../fingerprints';
-import { loadPlan, setOutcome } from './planRows';
-import {
-  findClash,
-  prepareRearrangement,
-  rearrange,
-  type Rearrangement,
-} from './rearrange';
-import { cannotApply, cannotUndo, type Obstacle } from './refusals';
+import { restoreAdjusted, saveAdjustments } from '../remedies/saveAdjustments';
+import { loadPlan, savePlan } from './planRows';
+import { findClash, prepareRearrangement, rearrange } from './rearrange';
+import { cannotUndo } from './refusals';
+import { checkStillHolds } from './stillHolds';
 
 const NOTHING_MORE = { tasks: [], routes: [] };
-
-/** Something that the plan rested on and that no longer holds, if there is any. */
-function findChangedInput(
-  { days, transfers }: Rearrangement,
-  { fingerprints }: PlanRecord
-): Obstacle | undefined {
-  const known = new Set(transfers.map(({ task }) => task.id));
-  for (const day of days) {
-    const { id, name } = day.driver;
-    if (driverFingerprint(day.driver) !== fingerprints[id])
-      return { code: 'driver_changed', name };
-    if (waitingTasksOf(day).some(task => !known.has(task.id)))
-      return { code: 'task_added', name };
-  }
-  for (const { task, fromId, toId } of transfers) {
-    if (toId && taskFingerprint(task) !== fingerprints[task.id])
-      return { code: 'task_changed', name: task.title };
-    if (task.locked && fromId && fromId !== toId)
-      return { code: 'task_locked', name: task.title };
-  }
-  return undefined;
-}
 
 export const applyPlan = (
   context: ServerContext,
@@ -48,26 +20,31 @@ export const applyPlan = (
   routes?: RouteVersions
 ) =>
   changeOrg(context, actor.orgId, async change => {
-    const { date, record, outcome, createdAt } = await loadPlan(change, id);
+    const plan = await loadPlan(change, id);
+    const { record, outcome } = plan;
     if (outcome === 'applied') return NOTHING_MORE;
 
-    const rearrangement = await prepareRearrangement(
-      change,
-      date,
-      record.before,
-      record.after
-    );
-    const isOvertaken =
-      date === dateIn(change.now, actor.timezone) &&
-      change.now.getTime() - createdAt.getTime() > HOUR_MS;
-    if (isOvertaken) throw cannotApply({ code: 'hour_passed', name: '' });
-    const obstacle =
-      findClash(rearrangement) ?? findChangedInput(rearrangement, record);
-    if (obstacle) throw cannotApply(obstacle);
+    const { timezone } = actor;
+    const rearrangement = await checkStillHolds(change, plan, {
+      nowMs: change.now.getTime(),
+      timezone,
+    });
     await checkRouteVersions(change, routes);
 
-    await setOutcome(change, id, 'applied');
-    return rearrange(change, actor, rearrangement, record.breaks);
+    const { edits, replaced } = await saveAdjustments(
+      change,
+      rearrangement,
+      record.adjustments ?? [],
+      timezone
+    );
+    await savePlan(change, id, {
+      outcome: 'applied',
+      record: { ...record, replaced },
+    });
+    return rearrange(change, actor, rearrangement, {
+      breaks: record.breaks,
+      edits,
+    });
   });
 
 export const undoPlan = (
@@ -92,6 +69,7 @@ export const undoPlan = (
     if (clash) throw cannotUndo(clash);
     await checkRouteVersions(change, routes);
 
-    await setOutcome(change, id, 'undone');
-    return rearrange(change, actor, rearrangement);
+    await savePlan(change, id, { outcome: 'undone' });
+    const edits = await restoreAdjusted(change, rearrangement, record.replaced);
+    return rearrange(change, actor, rearrangement, { edits });
   });

@@ -8,7 +8,7 @@ export interface PlanJob {
   request: PlanRequest;
   moment: Moment;
   signal: AbortSignal;
-  report: ReportProgress;
+  report?: ReportProgress;
 }
 
 /** Each with the part of the whole that it stands for. */
@@ -26,6 +26,6 @@ export function enterStage(
 ) {
   signal.throwIfAborted();
   const { words, from, to } = STAGES[stage];
-  report(words, from);
-  return (done: number) => report(words, from + done * (to - from));
+  report?.(words, from);
+  return (done: number) => report?.(words, from + done * (to - from));
 }

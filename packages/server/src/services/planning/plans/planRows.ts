@@ -29,14 +29,19 @@ export async function storePlan(
     throw conflict('plan_exists', 'Another plan has that id. Use a new one.');
 }
 
-export async function loadPlan({ tx, orgId }: OrgChange, id: string) {
+export async function loadPlan(
+  { tx, orgId }: Pick<OrgChange, 'tx' | 'orgId'>,
+  id: string
+) {
   const [plan] = await tx.select().from(plans).where(isPlan(orgId, id));
   if (!plan) throw notFound('plan');
   return plan;
 }
 
-export const setOutcome = (
+export type PlanRow = typeof plans.$inferSelect;
+
+export const savePlan = (
   { tx, orgId }: OrgChange,
   id: string,
-  outcome: 'applied' | 'undone'
-) => tx.update(plans).set({ outcome }).where(isPlan(orgId, id));
+  changes: Partial<Pick<PlanRow, 'outcome' | 'record'>>
+) => tx.update(plans).set(changes).where(isPlan(orgId, id));

@@ -1,137 +1,66 @@
 // Plan day: works out a proposal, with the figures before and after, and changes no route.
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import {
-  taskIdsOf,
-  toIso,
-  type PlannedRoute,
-  type PlanRequest,
-  type PlanTotals,
-  type Proposal,
-} from '@vanward/shared';
-import pLimit from 'p-limit';
+import type { Adjustment, PlanRequest, Proposal } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
-import type { PlanRecord } from '../../../db/schema';
 import { inSnapshot } from '../../../db/snapshot';
 import type { Actor } from '../../actor';
+import { conflict, invalidField } from '../../errors';
 import { withProgress } from '../../progress';
 import { LARGE } from '../../turns/turns';
-import { taskFingerprint, driverFingerprint } from '../fingerprints';
-import { assessDay, type Assessment } from '../measuring/measureDay';
-import { momentOf, waitingTasksOf, type DriverDay } from '../driverDays';
+import { momentOf } from '../driverDays';
+import { adjustWorkload, mergeAdjustments } from '../remedies/adjust';
+import { explainLeftOut } from '../remedies/explainLeftOut';
+import { findRemedy } from '../remedies/findRemedy';
+import { jobsIn } from '../solving/goods';
+import { addUp, drawRoutes } from './drawRoutes';
 import { enterStage, type PlanJob } from './job';
-import { storePlan } from './planRows';
+import { loadPlan, storePlan } from './planRows';
+import { measureWorkload, type Ground } from './poseWorkload';
 import { layoutOf } from './rearrange';
-import { solveFleet } from './solveFleet';
-import { loadWorkload } from './workload';
+import { recordOf } from './record';
+import { solveFleet, type Solved } from './solveFleet';
+import { checkStillHolds } from './stillHolds';
+import { loadWorkload, tasksOf, type Workload } from './workload';
 
-const ROUTES_AT_ONCE = 2;
+type Solve = (
+  ground: Ground
+) => Promise<{ solved: Solved; adjustments: Adjustment[] }>;
 
-const totalsOf = ({ figures, lateCount, lateS }: Assessment): PlanTotals => ({
-  stopCount: figures.legs.length,
-  distanceM: figures.distanceM,
-  durationS: figures.durationS,
-  lateCount,
-  lateS,
-});
-
-function addUp(parts: PlanTotals[]): PlanTotals {
-  const sum = (key: keyof PlanTotals) =>
-    parts.reduce((total, part) => total + part[key], 0);
-  return {
-    stopCount: sum('stopCount'),
-    distanceM: sum('distanceM'),
-    durationS: sum('durationS'),
-    lateCount: sum('lateCount'),
-    lateS: sum('lateS'),
-  };
-}
-
-function drawRoutes(job: PlanJob, present: DriverDay[], planned: DriverDay[]) {
-  const { context, moment, signal } = job;
-  const report = enterStage(job, 'drawing');
-  return pLimit(ROUTES_AT_ONCE).map(
-    present,
-    async (day, index): Promise<PlannedRoute> => {
-      signal.throwIfAborted();
-      const before = await assessDay(context.roads, day, moment);
-      const after = await assessDay(context.roads, planned[index]!, moment);
-      report((index + 1) / present.length);
+function makeProposal(
+  job: PlanJob,
+  workload: Workload,
+  solve: Solve
+): Promise<Proposal> {
+  const { context, request, signal } = job;
+  const { id = randomUUID(), date } = request;
+  const orgId = workload.firm.id;
+  return context.turns.ifLarge(
+    tasksOf(workload).length > LARGE.stops,
+    { orgId, signal },
+    async () => {
+      const ground = await measureWorkload(job, workload);
+      const { solved, adjustments } = await solve(ground);
+      const [routes, explained] = await Promise.all([
+        drawRoutes(job, workload.days, solved.days),
+        explainLeftOut(job, adjustWorkload(ground, adjustments), solved),
+      ]);
+      const outcome = { routes, ...explained, adjustments };
+      const record = recordOf(request, workload, solved.days, outcome);
+      await storePlan(context, { orgId, id, date, record });
       return {
-        driverId: day.driver.id,
-        taskIds: taskIdsOf(after.steps),
-        steps: after.steps,
-        legs: after.figures.legs,
-        returnLegs: after.figures.returnLegs,
-        polyline: after.figures.polyline,
-        estimated: after.figures.estimated,
-        arrivals: [...after.forecast.arrivals].map(
-          ([taskId, { atMs, lateS }]) => ({
-            taskId,
-            at: toIso(atMs),
-            lateS,
-          })
-        ),
-        before: totalsOf(before),
-        after: totalsOf(after),
+        id,
+        date,
+        ...outcome,
+        before: addUp(routes.map(route => route.before)),
+        after: addUp(routes.map(route => route.after)),
+        estimated: routes.some(route => route.estimated),
+        changed:
+          !isDeepStrictEqual(record.before, record.after) ||
+          adjustments.length > 0,
       };
     }
   );
-}
-
-function recordOf(
-  present: DriverDay[],
-  planned: DriverDay[],
-  routes: PlannedRoute[]
-): PlanRecord {
-  const fingerprints = planned.flatMap(day => [
-    [day.driver.id, driverFingerprint(day.driver)] as const,
-    ...waitingTasksOf(day).map(
-      task => [task.id, taskFingerprint(task)] as const
-    ),
-  ]);
-  const breaks = routes.flatMap(({ driverId, steps }) =>
-    steps.flatMap(({ kind }, index) =>
-      kind === 'break' ? [[driverId, index] as const] : []
-    )
-  );
-  return {
-    version: 1,
-    breaks: Object.fromEntries(breaks),
-    before: layoutOf(present),
-    after: layoutOf(planned),
-    fingerprints: Object.fromEntries(fingerprints),
-  };
-}
-
-async function makeProposal(job: PlanJob, orgId: string): Promise<Proposal> {
-  const { context, request, signal } = job;
-  const { id = randomUUID(), date } = request;
-  const workload = await inSnapshot(context.db, db =>
-    loadWorkload(db, orgId, request)
-  );
-  const stopCount = workload.days.reduce(
-    (count, day) => count + day.waiting.length,
-    workload.unassigned.length
-  );
-  const { days, unplanned } = await context.turns.ifLarge(
-    stopCount > LARGE.stops,
-    { orgId, signal },
-    () => solveFleet(job, workload)
-  );
-  const routes = await drawRoutes(job, workload.days, days);
-  const record = recordOf(workload.days, days, routes);
-  await storePlan(context, { orgId, id, date, record });
-  return {
-    id,
-    date,
-    routes,
-    unplanned,
-    before: addUp(routes.map(route => route.before)),
-    after: addUp(routes.map(route => route.after)),
-    estimated: routes.some(route => route.estimated),
-    changed: !isDeepStrictEqual(record.before, record.after),
-  };
 }
 
 /** A plan reads its day only when its turn comes, so one that waits holds no memory and does not go stale. */
@@ -143,11 +72,102 @@ export function proposePlan(
 ) {
   const { orgId } = actor;
   return withProgress(context, { orgId, id: request.id }, report => {
-    const moment = momentOf(context, actor);
-    const job = { context, request, moment, signal, report };
-    enterStage(job, 'queue');
-    return context.turns.plans.run({ orgId, signal }, () =>
-      makeProposal({ ...job, moment: momentOf(context, actor) }, orgId)
-    );
+    const jobNow = () => ({
+      context,
+      request,
+      moment: momentOf(context, actor),
+      signal,
+      report,
+    });
+    enterStage(jobNow(), 'queue');
+    return context.turns.plans.run({ orgId, signal }, async () => {
+      const job = jobNow();
+      const workload = await inSnapshot(context.db, db =>
+        loadWorkload(db, orgId, request)
+      );
+      return makeProposal(job, workload, async ground => ({
+        solved: await solveFleet(job, ground),
+        adjustments: [],
+      }));
+    });
   });
 }
+
+interface RemedyRequest {
+  planId: string;
+  taskIds: string[];
+}
+
+/** What a remedy builds on: the plan's routes and adjustments, or once it is applied, the day as it now is. */
+const loadStanding = (
+  context: ServerContext,
+  actor: Actor,
+  { planId, taskIds }: RemedyRequest
+) =>
+  inSnapshot(context.db, async tx => {
+    const { orgId } = actor;
+    const plan = await loadPlan({ tx, orgId }, planId);
+    const { choices, leftOutIds, after, adjustments = [] } = plan.record;
+    if (!choices)
+      throw conflict(
+        'stale_plan',
+        'This plan was made before an upgrade. Plan again.'
+      );
+    const leftOut = new Set(leftOutIds);
+    if (!taskIds.every(id => leftOut.has(id)))
+      throw invalidField('taskIds', 'Choose tasks that this plan leaves out');
+
+    const isApplied = plan.outcome === 'applied';
+    if (!isApplied)
+      await checkStillHolds({ tx, orgId }, plan, momentOf(context, actor));
+    const request: PlanRequest = {
+      ...choices,
+      date: plan.date,
+      ...(isApplied && { scope: 'unassigned' }),
+    };
+    const workload = await loadWorkload(tx, orgId, request);
+    const known = new Set([
+      ...leftOut,
+      ...(isApplied ? [] : Object.values(after).flat()),
+    ]);
+    return {
+      request,
+      workload: {
+        ...workload,
+        unassigned: workload.unassigned.filter(task => known.has(task.id)),
+      },
+      standing: isApplied ? layoutOf(workload.days) : after,
+      earlier: isApplied ? [] : adjustments,
+    };
+  });
+
+/** A new proposal: that plan with the tasks put in, and with any other left-out task that then fits. */
+export const proposeRemedy = (
+  context: ServerContext,
+  actor: Actor,
+  asked: RemedyRequest,
+  signal: AbortSignal
+) =>
+  context.turns.plans.run({ orgId: actor.orgId, signal }, async () => {
+    const { request, workload, standing, earlier } = await loadStanding(
+      context,
+      actor,
+      asked
+    );
+    const job = { context, request, moment: momentOf(context, actor), signal };
+    const order = new Map(asked.taskIds.map((id, index) => [id, index]));
+    return makeProposal(job, workload, async ground => {
+      const adjusted = adjustWorkload(ground, earlier);
+      const jobs = jobsIn(tasksOf(adjusted))
+        .filter(tasks => tasks.some(task => order.has(task.id)))
+        .sort(([a], [b]) => (order.get(a!.id) ?? 0) - (order.get(b!.id) ?? 0));
+      const remedy = await findRemedy(job, adjusted, standing, jobs);
+      const adjustments = mergeAdjustments([...earlier, ...remedy.adjustments]);
+      const solved = await solveFleet(
+        job,
+        adjustWorkload(ground, adjustments),
+        layoutOf(remedy.days)
+      );
+      return { solved, adjustments };
+    });
+  });

@@ -4,12 +4,14 @@ import {
   isTask,
   RELOAD,
   stepOf,
+  type BoardChange,
   type Move,
   type RouteStep,
   type RouteStop,
+  type Task,
 } from '@vanward/shared';
 import type { OrgChange } from '../../../db/changeOrg';
-import type { Layout } from '../../../db/schema';
+import type { Layout, PlanRecord } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { loadTasks, showTask, type TaskRow } from '../../rows/taskRows';
 import { applyBoardChange } from '../../tasks/moves';
@@ -37,6 +39,12 @@ export const layoutOf = (days: DriverDay[]): Layout =>
     days.map(({ driver, waiting }) => [driver.id, waiting.map(entryOf)])
   );
 
+/** One driver's part of a layout. Tasks that are not among `tasks` are passed over. */
+export const stopsNamedBy = (entries: string[], tasks: Map<string, Task>) =>
+  entries.flatMap<RouteStop>(entry =>
+    entry === RELOAD.kind ? RELOAD : (tasks.get(entry) ?? [])
+  );
+
 const holdersIn = (layout: Layout) =>
   new Map(
     Object.entries(layout).flatMap(([driverId, entries]) =>
@@ -50,7 +58,7 @@ const isMovable = ({ state }: TaskRow) =>
   state === 'unassigned' || state === 'assigned';
 
 export async function prepareRearrangement(
-  { tx, orgId }: OrgChange,
+  { tx, orgId }: Pick<OrgChange, 'tx' | 'orgId'>,
   date: string,
   from: Layout,
   to: Layout
@@ -146,9 +154,13 @@ export const rearrange = (
   change: OrgChange,
   actor: Actor,
   rearrangement: Rearrangement,
-  breaks: Record<string, number> = {}
+  {
+    breaks = {},
+    edits,
+  }: Pick<PlanRecord, 'breaks'> & Pick<BoardChange, 'edits'>
 ) =>
   applyBoardChange(change, actor, {
+    edits,
     moves: movesOf(rearrangement),
     orders: ordersOf(rearrangement, breaks),
   });

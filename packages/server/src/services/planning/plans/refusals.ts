@@ -25,6 +25,8 @@ const CANNOT_APPLY = {
     'Over an hour has passed since this plan was made. Plan again.',
   driver_changed: (driver: string) =>
     `${driver}’s vehicle, hours or places have changed since this plan was made. Plan again.`,
+  van_left: (driver: string) =>
+    `${driver} has left the depot with other goods since this plan was made. Plan again.`,
   task_added: (driver: string) =>
     `${driver} has been given another task since this plan was made. Plan again.`,
   task_changed: (title: string) =>

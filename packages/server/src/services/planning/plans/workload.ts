@@ -1,7 +1,9 @@
 // What one plan works on: the chosen drivers' days and the tasks to share among them.
 import {
   formatCount,
+  isOpen,
   MAX_PLAN_STOPS,
+  type Organisation,
   type PlanRequest,
   type Task,
 } from '@vanward/shared';
@@ -9,13 +11,30 @@ import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
 import { ApiError, invalidField } from '../../errors';
-import { showTasks } from '../../rows/taskRows';
-import { listDrivers, loadDriverDays, type DriverDay } from '../driverDays';
+import { readOrganisation } from '../../rows/organisationRows';
+import { loadTasks, showTasks } from '../../rows/taskRows';
+import {
+  listDrivers,
+  loadDriverDays,
+  waitingTasksOf,
+  type DriverDay,
+} from '../driverDays';
 
 export interface Workload {
+  firm: Organisation;
   days: DriverDay[];
   unassigned: Task[];
+  /** By id, the pickups of that day that are closed while their drops wait. */
+  closedPickups: Map<string | null, Pick<Task, 'state' | 'driverId'>>;
 }
+
+export const tasksOf = ({
+  days,
+  unassigned,
+}: Pick<Workload, 'days' | 'unassigned'>) => [
+  ...days.flatMap(waitingTasksOf),
+  ...unassigned,
+];
 
 export async function loadWorkload(
   db: Queryable,
@@ -50,8 +69,21 @@ export async function loadWorkload(
     .from(tasks)
     .where(and(isOfDay, isUnassigned))
     .orderBy(tasks.createdAt, tasks.id);
+  const days = await loadDriverDays(db, orgId, drivers, date);
+  const unassigned = await showTasks(db, rows);
+  const pickups = await loadTasks(
+    db,
+    orgId,
+    tasksOf({ days, unassigned }).flatMap(task => task.pickupId ?? [])
+  );
   return {
-    days: await loadDriverDays(db, orgId, drivers, date),
-    unassigned: await showTasks(db, rows),
+    firm: await readOrganisation(db, orgId),
+    days,
+    unassigned,
+    closedPickups: new Map(
+      [...pickups].filter(
+        ([, pickup]) => pickup.date === date && !isOpen(pickup.state)
+      )
+    ),
   };
 }

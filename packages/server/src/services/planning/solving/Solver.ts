@@ -7,7 +7,7 @@ import { Threads } from '../../threads';
 import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
 import type * as worker from './planner.worker';
 
-type Questions = Omit<typeof worker, 'plan' | 'warmUp'>;
+type Questions = Omit<typeof worker, 'plan' | 'remedy' | 'warmUp'>;
 
 const WORKER = new URL('./planner.worker.ts', import.meta.url);
 
@@ -101,6 +101,12 @@ export class Solver {
       stopSearches();
       reports.close();
     }
+  }
+
+  insertJobs(question: worker.RemedyQuestion) {
+    return this.long.run<ReturnType<typeof worker.remedy>>(question, {
+      name: 'remedy',
+    });
   }
 
   /** Starts every thread for plans, and has each compile the engine. */

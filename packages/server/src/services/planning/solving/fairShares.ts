@@ -2,29 +2,49 @@
 import {
   planFleet,
   type Budget,
+  type Load,
   type Problem,
   type Watcher,
 } from '@vanward/planner';
 
 const MOST_OF_EVEN_SHARE = 1.5;
 
-/** Stops are counted as loads, so no van may have a capacity. */
+/** Stops are counted in a third unit, after load and weight. */
+const withCount = ([load = 0, weight = 0]: Load = [], count: number) => [
+  load,
+  weight,
+  count,
+];
+
+/** Pairs are not counted, since the planner lets them carry nothing from the depot. */
 export function planFairShares(
   problem: Problem,
   budget: Budget,
   watcher: Watcher
 ) {
   const { stops, vehicles } = problem;
-  const even = stops.length / vehicles.length;
-  const capacity = Math.max(
+  const paired = new Set(
+    stops.flatMap(({ drop }, pickup) =>
+      drop === undefined ? [] : [pickup, drop]
+    )
+  );
+  const even = (stops.length - paired.size) / vehicles.length;
+  const share = Math.max(
     Math.ceil(even),
     Math.floor(even * MOST_OF_EVEN_SHARE)
   );
   const capped = planFleet(
     {
       ...problem,
-      stops: stops.map(stop => ({ ...stop, delivery: [1] })),
-      vehicles: vehicles.map(van => ({ ...van, capacity: [capacity] })),
+      stops: stops.map((stop, index) =>
+        paired.has(index)
+          ? stop
+          : { ...stop, delivery: withCount(stop.delivery, 1) }
+      ),
+      vehicles: vehicles.map(van => ({
+        ...van,
+        capacity: withCount(van.capacity, share),
+      })),
     },
     budget,
     watcher

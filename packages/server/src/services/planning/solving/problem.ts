@@ -1,137 +1,154 @@
-// Turns drivers and tasks into the planner's problem: places, matrices and seconds.
+// Turns drivers and tasks into the planner's problem, and its routes back into stops.
 import {
-  breakIn,
-  loadsOf,
-  secondsInto,
-  workingDay,
-  type Instant,
-  type Point,
+  RELOAD as RELOAD_STEP,
+  type Interval,
+  type Problem,
+  type Route,
+  type Stop,
+  type Vehicle,
+} from '@vanward/planner';
+import {
+  isTask,
+  RELOAD,
+  type Moment,
+  type RouteStop,
   type Task,
 } from '@vanward/shared';
-import type { Interval, Problem, Stop, Vehicle } from '@vanward/planner';
-import type { TableOptions } from '@vanward/region';
-import type { Roads, TravelMatrix } from '../../roads/types';
 import type { DayStart } from '../driverDays';
+import { driveSeconds, wholeSecondsInto } from './clock';
+import { amountsOf, goodsAboard, jobsIn, loadOfJob } from './goods';
+import { termsOf } from './terms';
+import type { Travel } from './Travel';
+import { poseVehicle, skillKeys } from './vehicles';
 
-interface Question {
+interface Question extends Moment {
   date: string;
-  timezone: string;
   /** Vehicle `i` of the problem is start `i`. */
   starts: DayStart[];
-  /** Stop `i` and place `i` of the problem are task `i`. */
+  /** Stop `i` of the problem is task `i`. */
   tasks: Task[];
 }
 
+type Fleet = Omit<Problem, 'stops'>;
+
 interface PosedStop extends Stop {
-  windows: [Interval];
+  windows: Interval[];
 }
 
-/** The planner counts whole seconds from the date's midnight in UTC. */
-export const wholeSecondsInto = (date: string, instant: Instant) =>
-  Math.round(secondsInto(date, instant));
+/** The driving that is worth spending to serve one door in one visit. */
+const DOOR_COST_S = 900;
 
-function limitsOf({ day, freeMs }: DayStart, timezone: string) {
-  const { driver, date, begun, tasks } = day;
-  const working = workingDay(driver, date, timezone);
-  const { endMs } = working;
-  const aboard = loadsOf({ begun, waiting: [] }, tasks).ahead[0]!.load;
-  return {
-    hours: {
-      from: wholeSecondsInto(date, freeMs),
-      to: endMs ? wholeSecondsInto(date, Math.max(freeMs, endMs)) : Infinity,
-    },
-    capacity: [Math.max(0, (driver.capacity ?? Infinity) - aboard)],
-    break: breakIn(working, date),
-  };
-}
-
-/** No time at all where the route has no start or end place. */
-export function driveSeconds(
-  { profiles }: Pick<Problem, 'profiles'>,
-  { profile = 0 }: Vehicle,
-  from?: number,
-  to?: number
+/** By task id. */
+function poseGoods(
+  tasks: Task[],
+  aboard: ReturnType<typeof goodsAboard>[],
+  indexes: Map<string, number>
 ) {
-  if (from === undefined || to === undefined) return 0;
-  const { durations } = profiles[profile]!;
-  return durations[from * Math.sqrt(durations.length) + to]!;
+  const goods = new Map<string, Partial<PosedStop>>();
+  for (const job of jobsIn(tasks)) {
+    const [{ id, type }, drop] = job as [Task, Task?];
+    const amounts = amountsOf(loadOfJob(job));
+    goods.set(
+      id,
+      type === 'pickup'
+        ? { pickup: amounts, drop: drop && indexes.get(drop.id) }
+        : { delivery: amounts }
+    );
+  }
+  aboard.forEach((held, vehicle) => {
+    for (const { task, load, thisTrip } of held)
+      goods.set(task.id, {
+        delivery: amountsOf(load),
+        aboard: vehicle,
+        thisTrip,
+      });
+  });
+  return goods;
 }
 
-/** A task without a window's start opens when a van would usually reach it, so that it draws no one out early. */
-function stopOf(
-  task: Task,
-  place: number,
-  fleet: Omit<Problem, 'stops'>,
-  date: string
-): PosedStop {
+/** A window without a start opens when a van would usually reach it, so that it draws no one out early. */
+function poseWindows(windows: Interval[], place: number, fleet: Fleet) {
   const usualArrivals = fleet.vehicles.map(
     van => van.hours.from + driveSeconds(fleet, van, van.start, place)
   );
-  const to = task.windowEnd ? wholeSecondsInto(date, task.windowEnd) : Infinity;
-  const from = task.windowStart
-    ? wholeSecondsInto(date, task.windowStart)
-    : Math.min(to, ...usualArrivals);
-  return {
-    place,
-    service: task.durationMin * 60,
-    delivery: [task.load],
-    windows: [{ from, to }],
-  };
+  return windows.map(({ from, to }) =>
+    Number.isFinite(from)
+      ? { from, to: Math.max(from, to) }
+      : { from: Math.min(to, ...usualArrivals), to }
+  );
 }
 
+const isTimed = (task: Task) =>
+  termsOf(task).windows.some(
+    ({ from, to }) => from > -Infinity || to < Infinity
+  );
+
 /** The van's usual start, or sooner if it could not otherwise be at one of these stops as it opens. */
-const departureFor = (
-  stops: PosedStop[],
-  van: Vehicle,
-  fleet: Omit<Problem, 'stops'>
-) =>
+const departureFor = (stops: PosedStop[], van: Vehicle, fleet: Fleet) =>
   Math.min(
     van.hours.from,
     ...stops.map(
       stop =>
-        stop.windows[0].from - driveSeconds(fleet, van, van.start, stop.place)
+        stop.windows[0]!.from - driveSeconds(fleet, van, van.start, stop.place)
     )
   );
 
-export async function poseProblem(
-  roads: Roads,
-  { date, timezone, starts, tasks }: Question,
-  { onProgress, ...options }: TableOptions = {}
-) {
-  const points: Point[] = [...tasks];
-  const placeOf = (point: Point | null) =>
-    point ? points.push(point) - 1 : undefined;
-  const kinds = [...new Set(starts.map(({ day }) => day.driver.vehicle))];
-  const vehicles = starts.map((start): Vehicle => ({
-    ...limitsOf(start, timezone),
-    profile: kinds.indexOf(start.day.driver.vehicle),
-    start: placeOf(start.place),
-    end: placeOf(start.day.driver.endPlace),
-  }));
-
-  const matrices: TravelMatrix[] = [];
-  for (const [done, kind] of kinds.entries()) {
-    matrices.push(
-      await roads.matrix(points, kind, {
-        ...options,
-        onProgress: share => onProgress?.((done + share) / kinds.length),
-      })
-    );
-  }
-  const profiles = matrices.map(({ seconds, metres }) => ({
-    durations: seconds,
-    distances: metres,
-  }));
-  const fleet = { profiles, vehicles };
-  const stops = tasks.map((task, place) => stopOf(task, place, fleet, date));
-
-  const timed = stops.filter(
-    (_, index) => tasks[index]!.windowStart ?? tasks[index]!.windowEnd
+export function poseProblem(travel: Travel, question: Question) {
+  const { date, timezone, starts, tasks } = question;
+  const indexes = new Map(tasks.map((task, index) => [task.id, index]));
+  const drivers = new Map<unknown, number>(
+    starts.map(({ day }, vehicle) => [day.driver.id, vehicle])
   );
+  const aboard = starts.map(start => goodsAboard(start, tasks));
+  const vehicles = starts.map((start, vehicle) =>
+    poseVehicle(
+      start,
+      aboard[vehicle]!.map(({ task }) => task),
+      travel,
+      timezone
+    )
+  );
+  const fleet = { profiles: travel.profiles, vehicles };
+
+  const goods = poseGoods(tasks, aboard, indexes);
+  const stops = tasks.map((task): PosedStop => {
+    const { service, windows, release, promised, usualDriverId } =
+      termsOf(task);
+    const place = travel.placeOf(task);
+    return {
+      place,
+      service,
+      windows: poseWindows(windows, place, fleet),
+      release,
+      skills: skillKeys(task.skills),
+      priority: task.priority === 'urgent' ? 1 : 0,
+      required: promised,
+      preferredVehicle: drivers.get(usualDriverId),
+      ...goods.get(task.id),
+    };
+  });
+
+  const timed = stops.filter((_, index) => isTimed(tasks[index]!));
   vehicles.forEach((van, index) => {
     const earliest = wholeSecondsInto(date, starts[index]!.earliestMs);
     van.hours.from = Math.max(earliest, departureFor(timed, van, fleet));
   });
-  return { problem: { ...fleet, stops }, matrices };
+
+  return {
+    ...question,
+    travel,
+    problem: { ...fleet, stops, doorCost: DOOR_COST_S },
+    /** It passes over other tasks, and reloads that the vehicle cannot make. */
+    routeOf: (vehicle: number, waiting: RouteStop[]): Route =>
+      waiting
+        .filter(stop => isTask(stop) || vehicles[vehicle]!.reload)
+        .flatMap(stop =>
+          isTask(stop) ? (indexes.get(stop.id) ?? []) : RELOAD_STEP
+        ),
+    stopsOf: (route: Route) =>
+      route.map((step): RouteStop =>
+        step === RELOAD_STEP ? RELOAD : { ...tasks[step]!, state: 'assigned' }
+      ),
+  };
 }
-export type Posed = Awaited<ReturnType<typeof poseProblem>>;
+export type Posed = ReturnType<typeof poseProblem>;

@@ -1,6 +1,7 @@
 // What Optimise saved, with the way back and any order that trades distance for punctuality.
 import type { Optimisation, RouteStep } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { describeBrokenLimits } from '../../../../components/tasks/priceWords';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import { AppText, Banner, Button } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -21,9 +22,18 @@ interface OptimiseCardProps {
   onClose: () => void;
 }
 
+const asSentences = (lines: string[]) =>
+  lines.map(line => `${line}.`).join(' ');
+
 export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
   const { route, alreadyBest, alternative, offRoadTaskIds, estimated } = result;
-  const { distanceUnit: unit } = useOrganisation();
+  const firm = useOrganisation();
+  const unit = firm.distanceUnit;
+  const broken = describeBrokenLimits(result.brokenLimits, firm);
+  const brokenByAlternative = describeBrokenLimits(
+    alternative?.brokenLimits ?? [],
+    firm
+  ).filter(words => !broken.includes(words));
   const { change, undo } = useBoardChanges();
   const board = useAppSelector(selectBoard);
   const driver = useAppSelector(selectMembersById)[route.driverId];
@@ -54,10 +64,20 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
         {estimated &&
           ' These are straight-line estimates, as no map area covers the stops.'}
       </AppText>
+      {broken.length > 0 && (
+        <Banner
+          tone="trouble"
+          message="The route is still past a limit"
+          detail={asSentences(broken)}
+        />
+      )}
       {alternative && (
         <Banner
           message={describeAlternative(result, alternative, unit)}
-          detail="A longer order misses fewer windows."
+          detail={asSentences([
+            'A longer order misses fewer windows',
+            ...brokenByAlternative,
+          ])}
           action={{
             label: 'Use it',
             onPress: () => reorder(alternative.steps),

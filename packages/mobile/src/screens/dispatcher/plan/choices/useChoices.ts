@@ -1,9 +1,9 @@
 // What the dispatcher has chosen to plan, and how many tasks that comes to.
 import {
+  driverOn,
   hasJoined,
   type Member,
   type PlanRequest,
-  type Task,
 } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useLiveRange } from '../../../../hooks/server/useLiveRange';
@@ -20,10 +20,9 @@ export interface InitialDrivers {
 }
 
 /** Stops planned for an invited driver reach no phone yet, so only a new firm gives them any unasked. */
-const usuallyPlanned = (driver: Member, drivers: Member[], tasks: Task[]) =>
-  hasJoined(driver) ||
-  !drivers.some(hasJoined) ||
-  tasks.some(task => task.driverId === driver.id);
+const canTakeWork = (driver: Member, drivers: Member[], date: string) =>
+  !driverOn(driver, date).off &&
+  (hasJoined(driver) || !drivers.some(hasJoined));
 
 export function useChoices(date: string, { without, only }: InitialDrivers) {
   const live = useLiveRange(date);
@@ -41,11 +40,13 @@ export function useChoices(date: string, { without, only }: InitialDrivers) {
     const tickedAtFirst = (driver: Member) =>
       only
         ? driver.id === only
-        : driver.id !== without && usuallyPlanned(driver, drivers, tasks);
+        : driver.id !== without &&
+          (canTakeWork(driver, drivers, date) ||
+            tasks.some(task => task.driverId === driver.id));
     return drivers
       .filter(driver => ticks[driver.id] ?? tickedAtFirst(driver))
       .map(({ id }) => id);
-  }, [drivers, tasks, ticks, only, without]);
+  }, [drivers, date, tasks, ticks, only, without]);
   const unassigned = tasks.filter(task => task.state === 'unassigned').length;
   const assigned = tasks.filter(task => task.state === 'assigned');
   const movable = assigned.filter(

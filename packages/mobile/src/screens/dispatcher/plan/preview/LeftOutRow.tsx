@@ -1,17 +1,15 @@
 // A stop that the plan leaves out: why, and what would fit it.
 import { useNavigation } from '@react-navigation/native';
 import type { UnplannedStop } from '@vanward/shared';
-import Clock from 'lucide-react-native/icons/clock';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import RouteOff from 'lucide-react-native/icons/route-off';
-import Weight from 'lucide-react-native/icons/weight';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
+  Badge,
   IconButton,
-  IconTile,
   PressArea,
+  SplitLine,
 } from '../../../../components/ui';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../../store/hooks';
@@ -26,19 +24,14 @@ interface LeftOutRowProps {
   stop: UnplannedStop;
   selected: boolean;
   onPress: () => void;
+  onRemedy: () => unknown;
 }
 
-const ICONS = {
-  window: Clock,
-  too_heavy: Weight,
-  no_road: RouteOff,
-  no_hours: Hourglass,
-};
-
 export default function LeftOutRow({
-  stop: { taskId, cause, reason, remedy },
+  stop: { taskId, reason, remedy },
   selected,
   onPress,
+  onRemedy,
 }: LeftOutRowProps) {
   const { colours } = useTheme();
   const navigation = useNavigation<DispatcherNavigation>();
@@ -56,22 +49,29 @@ export default function LeftOutRow({
       ]}
     >
       <PressArea fill="transparent" onPress={onPress} style={styles.body}>
-        <IconTile icon={ICONS[cause]} tone="progress" size={32} />
-        <View style={styles.words}>
-          <AppText variant="row" weight={600}>
-            {task.title}
-          </AppText>
-          <AppText variant="detail">{reason}.</AppText>
-          <AppText variant="detail" tone="neutral">
-            {remedy.message}.
-          </AppText>
-          {holder && (
-            <AppText variant="detail" tone="progress">
-              The plan takes it from {holder.name}. Lock it to keep it there.
-            </AppText>
+        <SplitLine>
+          <AppText variant="row">{task.title}</AppText>
+          {task.priority === 'urgent' && (
+            <Badge label="Urgent" tone="trouble" />
           )}
-        </View>
+        </SplitLine>
+        <AppText variant="detail">{reason}.</AppText>
+        <AppText variant="detail" tone="neutral">
+          {remedy.message}.
+        </AppText>
+        {holder && (
+          <AppText variant="detail" tone="progress">
+            The plan takes it from {holder.name}. Lock it to keep it there.
+          </AppText>
+        )}
       </PressArea>
+      {!!remedy.driverId && (
+        <IconButton
+          icon={ListPlus}
+          label={`Put ${task.title} in`}
+          onPress={onRemedy}
+        />
+      )}
       <IconButton
         icon={Pencil}
         label={`Edit ${task.title}`}
@@ -88,12 +88,5 @@ const styles = StyleSheet.create({
     paddingRight: space.s,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    gap: space.m,
-    paddingVertical: space.m,
-    paddingLeft: GUTTER,
-  },
-  words: { flex: 1, gap: 2 },
+  body: { flex: 1, gap: 2, paddingVertical: space.m, paddingLeft: GUTTER },
 });

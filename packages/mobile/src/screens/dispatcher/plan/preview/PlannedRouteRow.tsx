@@ -3,10 +3,12 @@ import type { PlannedRoute } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { describeBrokenLimits } from '../../../../components/tasks/priceWords';
 import {
   AppIcon,
   AppText,
   Avatar,
+  Badge,
   PressArea,
   SplitLine,
 } from '../../../../components/ui';
@@ -15,7 +17,12 @@ import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { describeSpan, describeTotals } from './planWords';
+import {
+  describePeakLoad,
+  describeReloads,
+  describeSpan,
+  describeTotals,
+} from './planWords';
 
 interface PlannedRouteRowProps {
   route: PlannedRoute;
@@ -29,13 +36,17 @@ export default function PlannedRouteRow({
   onPress,
 }: PlannedRouteRowProps) {
   const { colours } = useTheme();
-  const { distanceUnit, timezone } = useOrganisation();
+  const firm = useOrganisation();
+  const { distanceUnit, timezone } = firm;
   const driver = useAppSelector(
     state => selectMembersById(state)[route.driverId]
   );
   if (!driver) return null;
   const before = describeTotals(route.before, distanceUnit);
   const after = describeTotals(route.after, distanceUnit);
+  const cargo = [describePeakLoad(route, firm), describeReloads(route)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <PressArea
       aria-expanded={open}
@@ -49,9 +60,13 @@ export default function PlannedRouteRow({
           <AppText variant="row" weight={600}>
             {driver.name}
           </AppText>
-          <AppText variant="detail" tone="neutral" tabular>
-            {describeSpan(route, timezone)}
-          </AppText>
+          {route.off ? (
+            <Badge label="Day off" />
+          ) : (
+            <AppText variant="detail" tone="neutral" tabular>
+              {describeSpan(route, timezone)}
+            </AppText>
+          )}
         </SplitLine>
         <AppText
           variant="detail"
@@ -59,6 +74,12 @@ export default function PlannedRouteRow({
         >
           {after}
         </AppText>
+        {!!cargo && <AppText variant="detail">{cargo}</AppText>}
+        {describeBrokenLimits(route.brokenLimits, firm).map(words => (
+          <AppText key={words} variant="detail" tone="trouble">
+            {words}
+          </AppText>
+        ))}
         {route.before.stopCount > 0 && before !== after && (
           <AppText variant="detail" tone="neutral">
             {`Was ${before}`}

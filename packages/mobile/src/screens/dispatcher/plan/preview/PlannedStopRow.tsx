@@ -6,7 +6,9 @@ import {
   type PlannedRoute,
 } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
+import { describeBrokenLimits } from '../../../../components/tasks/priceWords';
 import { AppText, ListRow } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectTasksById } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
@@ -26,12 +28,26 @@ export default function PlannedStopRow({
   onPress,
 }: PlannedStopRowProps) {
   const task = useAppSelector(state => selectTasksById(state)[taskId]);
+  const firm = useOrganisation();
   if (!task) return null;
+  const [problem] = describeBrokenLimits(
+    route.brokenLimits.filter(
+      limit => 'taskId' in limit && limit.taskId === taskId
+    ),
+    firm
+  );
+  const pickupNumber = route.taskIds.indexOf(task.pickupId ?? '') + 1;
+  const facts = [
+    task.priority === 'urgent' && 'Urgent',
+    pickupNumber > 0 && `From stop ${pickupNumber}`,
+    task.address,
+  ];
   const arrival = route.arrivals.find(found => found.taskId === taskId);
   return (
     <ListRow
       title={task.title}
-      detail={task.address}
+      detail={problem ?? facts.filter(Boolean).join(' · ')}
+      detailTone={problem ? 'trouble' : undefined}
       tone={isOpen(task.state) ? undefined : 'neutral'}
       selected={selected}
       onPress={onPress}

@@ -1,12 +1,20 @@
 // A proposal: its figures, then either each driver's route or the stops left out.
-import { plural, formatCount, type Proposal } from '@vanward/shared';
+import {
+  plural,
+  formatCount,
+  type PlannedRoute,
+  type Proposal,
+} from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import MapList from '../../../../components/layout/map/MapList';
 import { Banner, TabStrip } from '../../../../components/ui';
 import { GUTTER, space } from '../../../../theme/tokens';
+import AdjustmentsCard from './AdjustmentsCard';
 import ComparisonTable from './ComparisonTable';
+import LeftOutGroupRow from './LeftOutGroupRow';
 import LeftOutRow from './LeftOutRow';
 import PlannedRouteRow from './PlannedRouteRow';
+import PlannedStepRow from './PlannedStepRow';
 import PlannedStopRow from './PlannedStopRow';
 import type { Viewpoint } from './useViewpoint';
 
@@ -14,6 +22,32 @@ interface PreviewListProps {
   proposal: Proposal;
   viewpoint: Viewpoint;
   onPlanAgain: () => unknown;
+  onRemedy: (taskIds: string[]) => unknown;
+  onTakeBack?: () => void;
+}
+
+/** The stops that are behind the driver, and then every step ahead. */
+function stepRows(route: PlannedRoute, viewpoint: Viewpoint) {
+  const stopRow = (id: string) => (
+    <PlannedStopRow
+      key={id}
+      route={route}
+      taskId={id}
+      selected={id === viewpoint.taskId}
+      onPress={() => viewpoint.showTask(id)}
+    />
+  );
+  const ahead = new Set(route.schedule.map(step => step.taskId));
+  return [
+    ...route.taskIds.filter(id => !ahead.has(id)).map(stopRow),
+    ...route.schedule.map((step, index) =>
+      step.taskId ? (
+        stopRow(step.taskId)
+      ) : (
+        <PlannedStepRow key={`step ${index}`} step={step} />
+      )
+    ),
+  ];
 }
 
 function routeRows({ proposal, viewpoint }: PreviewListProps) {
@@ -26,31 +60,39 @@ function routeRows({ proposal, viewpoint }: PreviewListProps) {
         open={open}
         onPress={() => viewpoint.showDriver(open ? undefined : route.driverId)}
       />,
-      ...(open ? route.taskIds : []).map(id => (
-        <PlannedStopRow
-          key={id}
-          route={route}
-          taskId={id}
-          selected={id === viewpoint.taskId}
-          onPress={() => viewpoint.showTask(id)}
-        />
-      )),
+      ...(open ? stepRows(route, viewpoint) : []),
     ];
   });
 }
 
-const leftOutRows = ({ proposal, viewpoint }: PreviewListProps) =>
-  proposal.unplanned.map(stop => (
-    <LeftOutRow
-      key={stop.taskId}
-      stop={stop}
-      selected={stop.taskId === viewpoint.taskId}
-      onPress={() => viewpoint.showTask(stop.taskId)}
-    />
-  ));
+const leftOutRows = ({ proposal, viewpoint, onRemedy }: PreviewListProps) =>
+  proposal.leftOut.flatMap(group => {
+    const open = group.cause === viewpoint.cause;
+    const stops = proposal.unplanned.filter(
+      stop => open && stop.cause === group.cause
+    );
+    return [
+      <LeftOutGroupRow
+        key={group.cause}
+        group={group}
+        open={open}
+        onPress={() => viewpoint.showCause(open ? undefined : group.cause)}
+        onRemedy={() => onRemedy(group.taskIds)}
+      />,
+      ...stops.map(stop => (
+        <LeftOutRow
+          key={stop.taskId}
+          stop={stop}
+          selected={stop.taskId === viewpoint.taskId}
+          onPress={() => viewpoint.showTask(stop.taskId)}
+          onRemedy={() => onRemedy([stop.taskId])}
+        />
+      )),
+    ];
+  });
 
 export default function PreviewList(props: PreviewListProps) {
-  const { proposal, viewpoint, onPlanAgain } = props;
+  const { proposal, viewpoint, onPlanAgain, onTakeBack } = props;
   const leftOut = proposal.unplanned.length;
   const tabs = [
     { value: 'routes', label: 'Routes' },
@@ -75,6 +117,12 @@ export default function PreviewList(props: PreviewListProps) {
                     onPress: () => viewpoint.showTab('left_out'),
                   }
             }
+          />
+        )}
+        {proposal.adjustments.length > 0 && (
+          <AdjustmentsCard
+            adjustments={proposal.adjustments}
+            onTakeBack={onTakeBack}
           />
         )}
         <ComparisonTable proposal={proposal} />

@@ -2,10 +2,13 @@
 import {
   clockTimeIn,
   plural,
+  formatAmount,
   formatCount,
   formatDistance,
   formatDuration,
   type DistanceUnit,
+  type Load,
+  type Organisation,
   type PlannedRoute,
   type PlanTotals,
 } from '@vanward/shared';
@@ -36,10 +39,47 @@ export const measuresIn = (unit: DistanceUnit) =>
     { key: 'lateS', label: 'Lateness', format: formatDuration },
   ] as const;
 
-/** From the first arrival to the last. */
-export function describeSpan({ arrivals }: PlannedRoute, timezone: string) {
-  const ends = [arrivals[0], arrivals.at(-1)].flatMap(arrival =>
-    arrival ? clockTimeIn(arrival.at, timezone) : []
+/** From the first step ahead to the last. */
+export function describeSpan({ schedule }: PlannedRoute, timezone: string) {
+  const ends = [schedule[0], schedule.at(-1)].flatMap(step =>
+    step ? clockTimeIn(step.startAt, timezone) : []
   );
   return [...new Set(ends)].join('–');
+}
+
+/** Empty for an empty van. */
+export const describeLoad = (
+  { load, weight }: Load,
+  { loadUnit, weightUnit }: Organisation
+) =>
+  [
+    load > 0 && formatAmount(load, loadUnit),
+    weight > 0 && formatAmount(weight, weightUnit),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+/** The most that is aboard at once, against each limit that the van has. */
+export function describePeakLoad(
+  { peakLoad, capacity, maxWeight }: PlannedRoute,
+  { loadUnit, weightUnit }: Organisation
+) {
+  const against = (amount: number, limit: number | null, unit: string) =>
+    limit
+      ? `${formatCount(amount)} of ${formatAmount(limit, unit)}`
+      : formatAmount(amount, unit);
+  return [
+    peakLoad.load > 0 && `Load ${against(peakLoad.load, capacity, loadUnit)}`,
+    peakLoad.weight > 0 && against(peakLoad.weight, maxWeight, weightUnit),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function describeReloads({ schedule }: PlannedRoute) {
+  const reloads = schedule.filter(step => step.kind === 'reload').length;
+  return (
+    reloads > 0 &&
+    plural(reloads, { one: '1 reload', other: count => `${count} reloads` })
+  );
 }

@@ -1,5 +1,5 @@
 // Which part of a proposal the list and the map are showing.
-import type { Proposal } from '@vanward/shared';
+import type { LeftOutCause, Proposal } from '@vanward/shared';
 import { useState } from 'react';
 
 interface Shown {
@@ -7,15 +7,22 @@ interface Shown {
   tab: 'routes' | 'left_out';
   /** The driver whose route alone is drawn, with its stops listed. */
   driverId?: string;
+  /** The cause whose left-out stops are listed. */
+  cause?: LeftOutCause;
   taskId?: string;
 }
 
 const WHOLE_PLAN: Shown = { side: 'after', tab: 'routes' };
 
-/** Each proposal is first shown whole. */
+/** A new plan is first shown whole. After a remedy, what it still leaves out stays in view. */
+const firstShown = (proposal?: Proposal): Shown =>
+  proposal?.adjustments.length && proposal.leftOut.length
+    ? { ...WHOLE_PLAN, tab: 'left_out' }
+    : WHOLE_PLAN;
+
 export function useViewpoint(proposal?: Proposal) {
   const [kept, keep] = useState({ proposal, shown: WHOLE_PLAN });
-  const shown = kept.proposal === proposal ? kept.shown : WHOLE_PLAN;
+  const shown = kept.proposal === proposal ? kept.shown : firstShown(proposal);
   const show = (next: Shown) => keep({ proposal, shown: next });
   return {
     ...shown,
@@ -23,6 +30,8 @@ export function useViewpoint(proposal?: Proposal) {
     showTab: (tab: Shown['tab']) => show({ ...WHOLE_PLAN, tab }),
     showDriver: (driverId?: string) =>
       show({ ...shown, driverId, taskId: undefined }),
+    showCause: (cause?: LeftOutCause) =>
+      show({ ...shown, cause, taskId: undefined }),
     showTask: (taskId: string) => {
       const driverId = proposal?.routes.find(route =>
         route.taskIds.includes(taskId)
@@ -31,6 +40,7 @@ export function useViewpoint(proposal?: Proposal) {
         side: 'after',
         tab: driverId ? 'routes' : 'left_out',
         driverId,
+        cause: proposal?.unplanned.find(stop => stop.taskId === taskId)?.cause,
         taskId,
       });
     },

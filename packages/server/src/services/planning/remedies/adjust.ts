@@ -1,0 +1,101 @@
+// What adjustments make of a driver's date and of a task.
+import {
+  clockTimeIn,
+  driverOn,
+  isTask,
+  subjectOf,
+  type Adjustment,
+  type DayException,
+  type Task,
+  type TaskFields,
+} from '@vanward/shared';
+import type { DriverDay } from '../driverDays';
+import type { Workload } from '../plans/workload';
+
+/** Of several adjustments to one limit, the last stands. Skills add up. */
+export function mergeAdjustments(adjustments: Adjustment[]) {
+  const merged = new Map<string, Adjustment>();
+  for (const next of adjustments) {
+    const key = `${next.kind} ${subjectOf(next)}`;
+    const earlier = merged.get(key);
+    const addsSkills = earlier?.kind === 'skills' && next.kind === 'skills';
+    merged.set(
+      key,
+      addsSkills
+        ? { ...next, skills: [...earlier.skills, ...next.skills] }
+        : next
+    );
+  }
+  return [...merged.values()];
+}
+
+/** What changes in the driver's date. One without set hours has none to extend, and just works later. */
+export function exceptionFor(
+  { driver }: DriverDay,
+  adjustments: Adjustment[],
+  timezone: string
+) {
+  const { id, workHours, skills } = driver;
+  const exception: DayException = {};
+  for (const own of adjustments.filter(found => subjectOf(found) === id)) {
+    if (own.kind === 'call_in') exception.off = false;
+    if (own.kind === 'reloads') exception.reloadMin = own.minutes;
+    if (own.kind === 'longest_day') exception.maxDayMin = own.minutes;
+    if (own.kind === 'capacity') exception.capacity = own.amount;
+    if (own.kind === 'weight') exception.maxWeight = own.amount;
+    if (own.kind === 'skills')
+      exception.skills = [...new Set([...skills, ...own.skills])];
+    if (own.kind === 'hours' && workHours)
+      exception.workHours = {
+        ...workHours,
+        end: clockTimeIn(own.at, timezone),
+      };
+  }
+  return exception;
+}
+
+export function timesFor(task: Task, adjustments: Adjustment[]) {
+  const lastEnd = task.secondWindowStart ? 'secondWindowEnd' : 'windowEnd';
+  const times: Partial<Pick<TaskFields, typeof lastEnd | 'readyAt'>> = {};
+  for (const own of adjustments.filter(found => subjectOf(found) === task.id)) {
+    if (own.kind === 'window') times[lastEnd] = own.at;
+    if (own.kind === 'ready') times.readyAt = own.at;
+  }
+  return times;
+}
+
+const adjustTask = (task: Task, adjustments: Adjustment[]): Task => ({
+  ...task,
+  ...timesFor(task, adjustments),
+});
+
+export function adjustDay(
+  day: DriverDay,
+  adjustments: Adjustment[],
+  timezone: string
+): DriverDay {
+  const { driver, date, tasks, waiting } = day;
+  const exception = exceptionFor(day, adjustments, timezone);
+  const days = {
+    [date]: { ...driver.days[date], off: driver.off, ...exception },
+  };
+  return {
+    ...day,
+    driver: driverOn({ ...driver, days }, date),
+    tasks: tasks.map(task => adjustTask(task, adjustments)),
+    waiting: waiting.map(stop =>
+      isTask(stop) ? adjustTask(stop, adjustments) : stop
+    ),
+  };
+}
+
+export const adjustWorkload = <Adjusted extends Workload>(
+  workload: Adjusted,
+  adjustments: Adjustment[]
+): Adjusted => ({
+  ...workload,
+  days: workload.days.map(day =>
+    adjustDay(day, adjustments, workload.firm.timezone)
+  ),
+  unassigned: workload.unassigned.map(task => adjustTask(task, adjustments)),
+});

@@ -1,0 +1,185 @@
+// Why stops were left out and what would fit them, in a dispatcher's words.
+import {
+  describeAdjustment,
+  formatAmount,
+  formatCount,
+  MAX_ROUTE_STOPS,
+  missingSkills,
+  plural,
+  secondsLate,
+  toMillis,
+  workingDay,
+  type LeftOutCause,
+  type Load,
+  type Moment,
+} from '@vanward/shared';
+import { isReadyTooLate } from '../plans/setAside';
+import type { Workload } from '../plans/workload';
+import { loadOfJob, type Job } from '../solving/goods';
+import type { LeftOutJob } from './leftOut';
+
+type Setting = Pick<Workload, 'firm' | 'days'> & Moment;
+
+const list = new Intl.ListFormat('en-GB');
+
+const driversAtWork = ({ days }: Setting) =>
+  days.map(day => day.driver).filter(driver => !driver.off);
+
+/** The largest van's limits, and whether the weight fills more of them than the load does. */
+function measureAgainstVans({ load, weight }: Load, setting: Setting) {
+  const drivers = driversAtWork(setting);
+  const [capacity, maxWeight] = (['capacity', 'maxWeight'] as const).map(
+    limit => ({
+      least: Math.min(...drivers.map(driver => driver[limit] ?? Infinity)),
+      most: Math.max(...drivers.map(driver => driver[limit] ?? Infinity)),
+    })
+  );
+  const [overCapacity, overWeight] = [
+    load > capacity!.most,
+    weight > maxWeight!.most,
+  ];
+  return {
+    fitsNoVan: overCapacity || overWeight,
+    byWeight:
+      overWeight ||
+      (!overCapacity && weight / maxWeight!.least > load / capacity!.least),
+  };
+}
+
+function whyTooHeavy(job: Job, setting: Setting) {
+  const { loadUnit, weightUnit } = setting.firm;
+  const amounts = loadOfJob(job);
+  const { fitsNoVan, byWeight } = measureAgainstVans(amounts, setting);
+  const [load, weight] = [
+    formatAmount(amounts.load, loadUnit),
+    formatAmount(amounts.weight, weightUnit),
+  ];
+  if (byWeight)
+    return fitsNoVan
+      ? `Its weight of ${weight} is too much for any chosen van`
+      : `No van has room left for its weight of ${weight}`;
+  return fitsNoVan
+    ? `Its load of ${load} is too heavy for any chosen van`
+    : `No van has room left for its load of ${load}`;
+}
+
+function whyNotInWindow(job: Job, setting: Setting) {
+  const { nowMs, timezone } = setting;
+  if (job.some(task => secondsLate(task, nowMs) > 0))
+    return 'Its window has already closed';
+  if (job.some(isReadyTooLate))
+    return 'Its goods are not ready until its window has closed';
+  const opensAfterHours = job.some(
+    ({ windowStart, date }) =>
+      windowStart &&
+      driversAtWork(setting).every(
+        driver =>
+          toMillis(windowStart) >
+          (workingDay(driver, date, timezone).endMs ?? Infinity)
+      )
+  );
+  return opensAfterHours
+    ? 'Its window opens after working hours end'
+    : 'No chosen driver can reach it within its window';
+}
+
+/** Names the skills that nobody has, or else those that nobody has together. */
+function whoLacks(jobs: Job[], { days }: Setting) {
+  const needed = [
+    ...new Map(
+      jobs
+        .flat()
+        .flatMap(task => task.skills)
+        .map(skill => [skill.toLowerCase(), skill])
+    ).values(),
+  ];
+  const unheld = missingSkills(
+    { skills: needed },
+    { skills: days.flatMap(day => day.driver.skills) }
+  );
+  if (unheld.length === 0)
+    return `No chosen driver has all of the skills ${list.format(needed)}`;
+  return plural(unheld.length, {
+    one: `No chosen driver has the skill ${unheld[0]}`,
+    other: () => `No chosen driver has the skills ${list.format(unheld)}`,
+  });
+}
+
+export function reasonFor({ tasks, cause }: LeftOutJob, setting: Setting) {
+  switch (cause) {
+    case 'too_heavy':
+      return whyTooHeavy(tasks, setting);
+    case 'window':
+      return whyNotInWindow(tasks, setting);
+    case 'skills':
+      return whoLacks([tasks], setting);
+    case 'no_hours':
+      return tasks.some(task => task.skills.length > 0)
+        ? 'No driver with its skills has hours left for it'
+        : 'No chosen driver has hours left for it';
+    case 'day_too_long':
+      return 'It would take a driver past their longest day';
+    case 'not_ready':
+      return 'Its goods are not ready in time for any van';
+    case 'day_off':
+      return 'Every driver who could do it has the day off';
+    case 'no_goods':
+      return tasks[0]!.flags.includes('pickup_missed')
+        ? 'Its pickup was not made'
+        : 'Its goods are with a driver who is not in this plan';
+    case 'route_full':
+      return `A route takes up to ${MAX_ROUTE_STOPS} stops`;
+    case 'no_road':
+      return 'No road on the map leads there';
+  }
+}
+
+export function describeRemedy(
+  { cause, remedy }: LeftOutJob,
+  { firm }: Setting
+) {
+  if (cause === 'no_road')
+    return 'Move its pin to the nearest street, or assign it by hand';
+  if (cause === 'no_goods') return 'Assign it by hand, or cancel it';
+  if (!remedy) return 'Choose another driver too, or move it to another day';
+  const { name } = remedy.driver;
+  const changes = list.format(
+    remedy.adjustments.map(found => describeAdjustment(found, firm))
+  );
+  return changes
+    ? `${name} could take it with ${changes}`
+    : `${name} could take it`;
+}
+
+function excessOf(jobs: Job[], setting: Setting) {
+  const { loadUnit, weightUnit } = setting.firm;
+  const sum = (unit: keyof Load) =>
+    jobs.reduce((total, job) => total + loadOfJob(job)[unit], 0);
+  const [load, weight] = [sum('load'), sum('weight')];
+  if (
+    measureAgainstVans(
+      { load: load / jobs.length, weight: weight / jobs.length },
+      setting
+    ).byWeight
+  )
+    return `${formatAmount(weight, weightUnit)} too heavy`;
+  return loadUnit
+    ? `${formatAmount(load, loadUnit)} too many`
+    : `No room for a load of ${formatCount(load)}`;
+}
+
+const TITLES: Record<Exclude<LeftOutCause, 'too_heavy' | 'skills'>, string> = {
+  no_hours: 'Not enough working hours',
+  day_too_long: 'Past the longest day',
+  window: 'Cannot be reached in time',
+  not_ready: 'Goods not ready in time',
+  day_off: 'Needs a driver who is off',
+  no_goods: 'No goods to deliver',
+  route_full: 'The routes are full',
+  no_road: 'Off the roads',
+};
+
+export function titleFor(cause: LeftOutCause, jobs: Job[], setting: Setting) {
+  if (cause === 'too_heavy') return excessOf(jobs, setting);
+  return cause === 'skills' ? whoLacks(jobs, setting) : TITLES[cause];
+}

@@ -1,0 +1,134 @@
+// The drives between every two places of some drivers and tasks, for each kind of vehicle.
+import type { Profile } from '@vanward/planner';
+import type { RoadPoint, TableOptions, Trip } from '@vanward/region';
+import type { Moment, Task } from '@vanward/shared';
+import { straightTrip } from '../../roads/estimates';
+import type { Roads, TravelMatrix } from '../../roads/types';
+import type { DayStart, DriverDay } from '../driverDays';
+import { assess, figuresOf, pathOf } from '../measuring/measureDay';
+
+type Spot = RoadPoint & { id?: string };
+
+/** Tasks at one door, and drivers at one depot, share a place. */
+const placeKey = ({ lat, lng, underWay }: RoadPoint) =>
+  `${lat} ${lng} ${!!underWay}`;
+
+const profileKey = ({ driver, pace = 1 }: DriverDay) =>
+  `${driver.vehicle} ${pace}`;
+
+export class Travel {
+  /** One for each kind of vehicle and pace, with the places that are off its roads. */
+  readonly profiles: (Profile & Pick<TravelMatrix, 'offRoad'>)[] = [];
+  private readonly profileIndexes = new Map<string, number>();
+
+  constructor(
+    private readonly places: Map<string, number>,
+    private readonly matrices: Map<string, TravelMatrix>,
+    days: DriverDay[]
+  ) {
+    for (const day of days) {
+      if (this.profileIndexes.has(profileKey(day))) continue;
+      const { pace, driver } = day;
+      const { seconds, metres, offRoad } = matrices.get(driver.vehicle)!;
+      const durations = pace
+        ? seconds.map(usual => Math.round(usual * pace))
+        : seconds;
+      this.profileIndexes.set(profileKey(day), this.profiles.length);
+      this.profiles.push({ durations, distances: metres, offRoad });
+    }
+  }
+
+  get estimated() {
+    return [...this.matrices.values()].some(matrix => matrix.estimated);
+  }
+
+  placeOf(point: RoadPoint) {
+    return this.places.get(placeKey(point))!;
+  }
+
+  profileOf(day: DriverDay) {
+    return this.profileIndexes.get(profileKey(day))!;
+  }
+
+  /** How the day would go, as the board will tell it once the route is measured. It asks nothing more of the roads. */
+  assess(day: DriverDay, moment: Moment) {
+    const path = pathOf(day);
+    const legs = path.points
+      .slice(1)
+      .map((to, index) => this.trip(day, path.points[index]!, to));
+    const figures = figuresOf(path, {
+      legs,
+      distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
+      durationS: legs.reduce((sum, leg) => sum + leg.durationS, 0),
+      polyline: '',
+      offRoad: [],
+      estimated: this.estimated,
+    });
+    return assess(day, figures, moment);
+  }
+
+  /** The matrices leave out stops that are behind the driver, whose legs are stored. */
+  private trip({ driver, route }: DriverDay, from: Spot, to: Spot): Trip {
+    const [row, column] = [from, to].map(point =>
+      this.places.get(placeKey(point))
+    );
+    if (row === undefined || column === undefined)
+      return (
+        route?.legs.find(leg => leg.taskId === to.id) ??
+        straightTrip(from, to, driver.vehicle)
+      );
+    const { size, seconds, metres } = this.matrices.get(driver.vehicle)!;
+    const cell = row * size + column;
+    return { distanceM: metres[cell]!, durationS: seconds[cell]! };
+  }
+}
+
+/** Where a driver may be, apart from their waiting stops. */
+export const placesOf = ({ place, day: { driver, begun } }: DayStart) =>
+  [place, begun.at(-1), driver.startPlace, driver.endPlace].flatMap<RoadPoint>(
+    point => (point && 'lat' in point ? point : [])
+  );
+
+export async function measureTravel(
+  roads: Roads,
+  { starts, tasks }: { starts: DayStart[]; tasks: Task[] },
+  { onProgress, ...options }: TableOptions = {}
+) {
+  const points = new Map(
+    [...tasks, ...starts.flatMap(placesOf)].map(point => [
+      placeKey(point),
+      point,
+    ])
+  );
+  const days = starts.map(start => start.day);
+  const kinds = [...new Set(days.map(day => day.driver.vehicle))];
+  const matrices = new Map<string, TravelMatrix>();
+  for (const [done, kind] of kinds.entries()) {
+    const matrix = await roads.matrix([...points.values()], kind, {
+      ...options,
+      onProgress: share => onProgress?.((done + share) / kinds.length),
+    });
+    matrices.set(kind, matrix);
+  }
+  const places = new Map([...points.keys()].map((key, place) => [key, place]));
+  return new Travel(places, matrices, days);
+}
+
+/** For putting `added` into one driver's route, which needs fewer trips than any order would. */
+export function measureInsertion(
+  roads: Roads,
+  start: DayStart,
+  tasks: Task[],
+  added: Task[]
+) {
+  const { day, place } = start;
+  const { startPlace, reloadMin } = day.driver;
+  const path = pathOf({ ...day, begun: [] }, place ?? undefined).points;
+  const stops =
+    startPlace && reloadMin !== null ? [...added, startPlace] : added;
+  return measureTravel(
+    roads,
+    { starts: [start], tasks },
+    { insertion: { stops, path } }
+  );
+}
