@@ -61,6 +61,7 @@ const NOBODY: Record<NonNullable<DriverRanking['nobody']>['code'], string> = {
   over_weight: 'No van can take its weight',
   no_reloads: 'No driver can go back for its goods',
   not_ready: 'The vans left before its goods were ready',
+  client_closed: 'The client is closed then',
   late: 'No driver can fit it in without being late',
   overtime: 'No driver has hours left for it',
   day_too_long: 'It would make every driver’s day too long',

@@ -133,6 +133,7 @@ export function poseWorkload(job: PlanJob, ground: Ground, standing?: Layout) {
     const { startPlace } = day.driver;
     limitReloads(van, day.driver, lockedOf(day));
     van.locked = posed.routeOf(vehicle, lockedOf(day));
+    if (!standing) van.current = posed.routeOf(vehicle, day.waiting);
     if (startPlace)
       van.possibleReload = {
         place: travel.placeOf(startPlace),

@@ -10,6 +10,8 @@ import { closeFullRoutes } from './routeLimit';
 
 const LEAST_SEARCH_MS = 50;
 const SEARCH_MS_PER_STOP = 4;
+/** Pairs and reloads make each step of the search dearer, so they double its time, by up to this much. */
+const MOST_EXTRA_MS = 1000;
 
 const hasNothingSet = ({ driver }: DriverDay) =>
   !driver.workHours && !driver.capacity && !driver.startPlace;
@@ -17,7 +19,12 @@ const hasNothingSet = ({ driver }: DriverDay) =>
 function budgetFor({ stops, vehicles }: Problem) {
   const locked = new Set(vehicles.flatMap(van => van.locked ?? []));
   const free = stops.filter((_, stop) => !locked.has(stop)).length;
-  return { milliseconds: LEAST_SEARCH_MS + SEARCH_MS_PER_STOP * free };
+  const usualMs = SEARCH_MS_PER_STOP * free;
+  const isIntricate =
+    stops.some(stop => stop.drop !== undefined) ||
+    vehicles.some(van => van.reload);
+  const extraMs = isIntricate ? Math.min(usualMs, MOST_EXTRA_MS) : 0;
+  return { milliseconds: LEAST_SEARCH_MS + usualMs + extraMs };
 }
 
 function search(job: PlanJob, posed: PosedWorkload, onlyFills: boolean) {
