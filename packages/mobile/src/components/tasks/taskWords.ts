@@ -15,6 +15,7 @@ const FLAG_LABELS: Record<TaskFlag, string> = {
   checklist_missing: 'Completed without its checklist',
   photo_missing: 'A required photo is missing',
   mistake: 'Completed by mistake',
+  poor_rating: 'The client gave a poor rating',
   office_overruled: 'The driver’s own record replaced the office’s',
 };
 

@@ -15,6 +15,14 @@ export const NO_LIMITS = {
   days: {},
 };
 const USUAL_UNITS = {
+  phone: null,
+  logoStorageKey: null,
+  slotMin: 120,
+  tellRunningLate: false,
+  tellDone: false,
+  tellMissed: false,
+  wording: {},
+  showProofToClients: false,
   loadUnit: '',
   weightUnit: 'kg',
   depots: [],
@@ -40,6 +48,8 @@ function liveWithSteps(stored: PersistedState) {
       standingOrderId: null,
       outcome: null,
       loaded: null,
+      toldSlot: null,
+      clientNote: null,
     })),
     routes: filled(routes, route => ({
       steps: route.taskIds.map(taskStep),

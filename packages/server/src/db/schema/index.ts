@@ -11,6 +11,7 @@ export * from './mails';
 export * from './organisations';
 export * from './plans';
 export * from './progress';
+export * from './ratings';
 export * from './routes';
 export * from './tasks';
 export * from './tracking';

@@ -1,6 +1,13 @@
 // Each mail that an organisation sends to someone outside it, and what became of it.
 import { MAIL_KINDS, MAIL_STATUSES } from '@vanward/shared';
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { invites, orgReference } from './organisations';
 import { belongsToTask } from './tasks';
@@ -12,6 +19,10 @@ export const mails = pgTable(
     orgId: orgReference(),
     kind: text({ enum: MAIL_KINDS }).notNull(),
     recipient: text().notNull(),
+    /** The recipient is a phone number. */
+    byText: boolean().notNull().default(false),
+    /** Of the link in it, by which its recipient can opt out for good. */
+    linkHash: text().unique('mails_link'),
     taskId: uuid(),
     /** Renewing an invite replaces its mail. */
     inviteId: uuid()
@@ -33,4 +44,15 @@ export const mails = pgTable(
       table.recipient
     ),
   ]
+);
+
+/** The addresses and numbers that want no more messages from an organisation. */
+export const optOuts = pgTable(
+  'opt_outs',
+  {
+    orgId: orgReference(),
+    recipient: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [primaryKey({ columns: [table.orgId, table.recipient] })]
 );

@@ -12,6 +12,7 @@ import {
   type Task,
   type TaskAction,
   type TaskFlag,
+  type ToldSlot,
 } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import {
@@ -91,6 +92,8 @@ export const tasks = pgTable(
     failReason: text(),
     outcome: jsonb().$type<Outcome>(),
     loaded: jsonb().$type<Loaded>(),
+    toldSlot: jsonb().$type<ToldSlot>(),
+    clientNote: text(),
     flags: jsonb().$type<TaskFlag[]>().notNull().default([]),
     reviewed: boolean().notNull().default(false),
     retryOfId: uuid(),

@@ -9,6 +9,7 @@ export const taskFingerprint = (task: Task | TaskRow) =>
     task.lng,
     TIME_FIELDS.map(name => task[name]),
     task.durationMin,
+    task.toldSlot?.toldAt,
     task.type,
     task.load,
     task.weight,

@@ -132,6 +132,8 @@ export const showTask = (
   failReason: row.failReason,
   outcome: row.outcome,
   loaded: row.loaded,
+  toldSlot: row.toldSlot,
+  clientNote: row.clientNote,
   flags: row.flags,
   reviewed: row.reviewed,
   retryOfId: row.retryOfId,

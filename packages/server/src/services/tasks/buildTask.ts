@@ -31,6 +31,8 @@ export const freshRecord = (
   failReason: null,
   outcome: null,
   loaded: null,
+  toldSlot: null,
+  clientNote: null,
   flags: [],
   reviewed: false,
   retryOfId: null,

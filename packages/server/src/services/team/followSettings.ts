@@ -39,18 +39,23 @@ export async function keepClockTimes(
             tasks.windowEnd,
             tasks.readyAt,
             tasks.openingHours,
+            tasks.toldSlot,
           ].map(isNotNull)
         )
       )
     );
+  const convert = (time: string) => inOtherZone(time, from, to);
   const edits = booked.flatMap(before => {
-    const times = convertTimes(showTask(before), time =>
-      inOtherZone(time, from, to)
-    );
-    const edited = withFields(before, times, to, now);
-    const after = edited.openingHours
-      ? { ...edited, openingHours: { ...edited.openingHours, timezone: to } }
-      : edited;
+    const { openingHours, toldSlot } = before;
+    const times = convertTimes(showTask(before), convert);
+    let after = withFields(before, times, to, now);
+    if (openingHours)
+      after = { ...after, openingHours: { ...openingHours, timezone: to } };
+    if (toldSlot) {
+      const [start, end] = [convert(toldSlot.start), convert(toldSlot.end)];
+      const missedEnd = toldSlot.missedEnd && convert(toldSlot.missedEnd);
+      after = { ...after, toldSlot: { ...toldSlot, start, end, missedEnd } };
+    }
     return after === before ? [] : { before, after: nextVersion(after, now) };
   });
   await saveTasks(change, actor.memberId, edits);

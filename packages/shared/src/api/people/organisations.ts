@@ -13,6 +13,7 @@ import {
   text,
   wholeNumber,
 } from '../fields';
+import { clientSettingsSchema } from '../messages/settings';
 import {
   checklistSchema,
   failReasonChoiceSchema,
@@ -34,8 +35,7 @@ export type Depot = z.infer<typeof depotSchema>;
 
 export const organisationSettingsSchema = organisationDraftSchema.extend({
   locationRetentionDays: wholeNumber(1, 3650),
-  /** Mail the client a tracking link when the driver starts. */
-  mailTrackingLinks: z.boolean(),
+  ...clientSettingsSchema.shape,
   /** What a load counts, in the plural, such as "crates". Empty for a bare number. */
   loadUnit: text(20),
   weightUnit: requiredText(20, 'Enter a unit such as kg'),
@@ -62,6 +62,7 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
 
 export const organisationSchema = organisationSettingsSchema.extend({
   id: idSchema,
+  logoStorageKey: idSchema.nullable(),
   createdAt: instantSchema,
 });
 export type Organisation = z.infer<typeof organisationSchema>;

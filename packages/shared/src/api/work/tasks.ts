@@ -17,6 +17,7 @@ import {
   weightSchema,
   wholeNumber,
 } from '../fields';
+import { toldSlotSchema } from '../messages/toldSlot';
 import { documentSchema, proofSchema } from './files';
 import { itemList, itemSchema, loadedSchema, moneySchema } from './items';
 import { outcomeSchema } from './outcomes';
@@ -47,6 +48,7 @@ export const TASK_FLAGS = [
   'photo_missing',
   'mistake',
   'office_overruled',
+  'poor_rating',
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
@@ -130,6 +132,10 @@ export const taskSchema = taskFieldsSchema.extend({
   /** What was recorded when it was completed or failed, if anything. */
   outcome: outcomeSchema.nullable(),
   loaded: loadedSchema.nullable(),
+  /** What its client was last told. `slotOf` says whether that still holds. */
+  toldSlot: toldSlotSchema.nullable(),
+  /** Left for the driver, on the client's page. */
+  clientNote: z.string().nullable(),
   flags: z.array(z.enum(TASK_FLAGS)),
   /** A dispatcher has dismissed its failure or flags from Attention. The next change of state clears it. */
   reviewed: z.boolean(),

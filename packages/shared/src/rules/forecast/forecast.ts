@@ -1,9 +1,8 @@
 // The rest of a driver's day, step by step, given how it has gone so far.
 import type { RouteStep } from '../../api/work/routes';
 import { stepOf, withoutBreak } from '../routeSteps';
-import { secondsLate } from '../windows';
 import { loadsOf, type Load } from './cargo';
-import { millisAt } from './itinerary';
+import { millisAt, secondsPastDue } from './itinerary';
 import { isRouteOver, progressOf, type RouteSituation } from './situation';
 import { openTimetable, type VehicleStart } from './vehicleStart';
 
@@ -55,7 +54,7 @@ function stepsUnderWay(
       waitMs: startMs - arrivalMs,
       startMs,
       endMs: freeMs,
-      lateS: secondsLate(task, startMs),
+      lateS: secondsPastDue(task, startMs),
       aboard,
     },
   ];

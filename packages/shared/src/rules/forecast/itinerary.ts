@@ -40,10 +40,31 @@ function whileOpen(task: Task, windows: Interval[]) {
     .filter(({ from, to }) => from <= to);
 }
 
+/** The parts of the windows that the client was told. There are none once the task has left that slot. */
+function withinSlot({ date, toldSlot }: Task, windows: Interval[]) {
+  if (!toldSlot || toldSlot.date !== date) return [];
+  const start = secondsInto(date, toldSlot.start);
+  const end = secondsInto(date, toldSlot.end);
+  const last = windows.at(-1)!;
+  // A slot that was given because these windows would be missed takes their place.
+  if (toldSlot.missedEnd && secondsInto(date, toldSlot.missedEnd) === last.to)
+    return [{ from: Math.max(start, last.from), to: end }];
+  return windows
+    .filter(({ from, to }) =>
+      from === to ? start <= from && to <= end : start < to && from < end
+    )
+    .map(({ from, to }) => ({
+      from: Math.max(from, start),
+      to: Math.min(to, end),
+    }));
+}
+
 interface TaskTimes extends ItineraryStop {
   windows: Interval[];
   /** Its client is closed throughout its windows, which then stand as they are. */
   clientClosed: boolean;
+  /** Its client has been told a slot, to which the windows are cut. */
+  promised: boolean;
 }
 
 /** Placing one task times its route many times over, and reading dates is slow. */
@@ -56,9 +77,12 @@ export function timesOf(task: Task) {
     const waitsAtDepot = readyAt && type !== 'pickup';
     const own = windowsOf(task);
     const open = whileOpen(task, own);
+    const booked = open.length > 0 ? open : own;
+    const told = withinSlot(task, booked);
     times = {
       service: durationMin * 60,
-      windows: open.length > 0 ? open : own,
+      windows: told.length > 0 ? told : booked,
+      promised: told.length > 0,
       clientClosed: open.length === 0 && own.some(({ from, to }) => from <= to),
       release: waitsAtDepot ? secondsInto(date, readyAt) : undefined,
     };
@@ -66,6 +90,13 @@ export function timesOf(task: Task) {
   }
   return times;
 }
+
+/** The last moment at which work may start, by its windows, opening hours and slot. It may be infinite. */
+export const dueByMs = (task: Task) =>
+  millisAt(task.date, timesOf(task).windows.at(-1)!.to);
+
+export const secondsPastDue = (task: Task, atMs: number) =>
+  Math.max(0, Math.ceil((atMs - dueByMs(task)) / 1000));
 
 export const breakIn = (day: WorkingDay, date: string) =>
   day.break

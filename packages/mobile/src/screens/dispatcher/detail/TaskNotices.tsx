@@ -33,6 +33,7 @@ const FLAG_ADVICE: Record<TaskFlag, string> = {
   scan_missing: SKIP_ADVICE,
   checklist_missing: SKIP_ADVICE,
   photo_missing: SKIP_ADVICE,
+  poor_rating: 'What they said is below. A call may put it right.',
   mistake:
     'It does not count as done. Any money collected still counts for the driver.',
   office_overruled:

@@ -1,0 +1,92 @@
+// The messages that a firm sends its clients, in the standard words or its own.
+export const MESSAGE_KINDS = [
+  'slot',
+  'on_the_way',
+  'running_late',
+  'done',
+  'missed',
+] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
+
+/** The setting that switches each automatic message on. A dispatcher sends the slots. */
+export const MESSAGE_SWITCHES = {
+  on_the_way: 'mailTrackingLinks',
+  running_late: 'tellRunningLate',
+  done: 'tellDone',
+  missed: 'tellMissed',
+} as const;
+
+export interface Wording {
+  subject: string;
+  text: string;
+}
+
+export const STANDARD_WORDING: Record<MessageKind, Wording> = {
+  slot: {
+    subject: '{firm} is coming on {date}, {slot}',
+    text: 'We will be at {address} on {date}, {slot}.',
+  },
+  on_the_way: {
+    subject: '{firm} is on the way',
+    text: 'Our driver has set off for {address}.',
+  },
+  running_late: {
+    subject: '{firm} is running late',
+    text: 'We are sorry to keep you waiting. We now expect to reach {address} at about {time}.',
+  },
+  done: {
+    subject: 'Your visit from {firm} is complete',
+    text: 'Our driver finished at {address} at {time}. We would like to hear how it went.',
+  },
+  missed: {
+    subject: '{firm} could not complete your visit',
+    text: 'We could not complete our visit to {address} on {date}. If we book another, it will show on your page.',
+  },
+};
+
+const ALWAYS = ['firm', 'client', 'address', 'date', 'reference'] as const;
+
+/** What each kind's wording may name in braces. */
+export const PLACEHOLDERS: Record<MessageKind, readonly string[]> = {
+  slot: [...ALWAYS, 'slot'],
+  on_the_way: [...ALWAYS, 'time'],
+  running_late: [...ALWAYS, 'time'],
+  done: [...ALWAYS, 'time'],
+  missed: [...ALWAYS, 'time'],
+};
+
+export type MessageValues = Record<(typeof ALWAYS)[number], string | null> & {
+  slot?: string;
+  time?: string;
+};
+
+/** Other programs write two braces, so those are read too. */
+const PLACEHOLDER = /( ?)\{\{?([^{}]*)\}\}?/g;
+
+const plainName = (name: string) => name.trim().toLowerCase();
+
+export const placeholdersIn = (text: string) =>
+  Array.from(text.matchAll(PLACEHOLDER), ([, , name = '']) => plainName(name));
+
+/** An empty value takes the space before it along, so that "Hello {client}," still reads well. */
+const fill = (text: string, values: MessageValues) =>
+  text
+    .replace(PLACEHOLDER, (_whole, space: string, name: string) => {
+      const value = values[plainName(name) as keyof MessageValues];
+      return value ? space + value : '';
+    })
+    .trim();
+
+/** Words that name a time give way to the standard ones while no time is known. */
+export function wordMessage(
+  kind: MessageKind,
+  own: Wording | undefined,
+  values: MessageValues
+): Wording {
+  const isUsable =
+    own &&
+    (values.time ||
+      !placeholdersIn(`${own.subject} ${own.text}`).includes('time'));
+  const { subject, text } = isUsable ? own : STANDARD_WORDING[kind];
+  return { subject: fill(subject, values), text: fill(text, values) };
+}
