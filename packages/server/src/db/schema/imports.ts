@@ -5,7 +5,14 @@ import type {
   ImportSummary,
   TaskFields,
 } from '@vanward/shared';
-import { jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { orgReference } from './organisations';
 import { belongsToTask, taskColumns } from './tasks';
@@ -32,6 +39,8 @@ export const importLayouts = pgTable(
     key: text().notNull(),
     columns: jsonb().$type<ImportColumns>().notNull(),
     emptyColumns: jsonb().$type<number[]>().notNull().default([]),
+    /** False if it was chosen before 2.0.0, which offered billing addresses as the place to go. */
+    confirmed: boolean().notNull().default(false),
   },
   table => [primaryKey({ columns: [table.orgId, table.key] })]
 );

@@ -1,10 +1,10 @@
-// Which tasks or visits a range and a driver take in.
+// Which tasks, visits or routes a range and a driver take in.
 import type { AnalyticsFilter } from '@vanward/shared';
 import { and, between, eq } from 'drizzle-orm';
-import type { tasks, visits } from '../../db/schema';
+import type { routes, tasks, visits } from '../../db/schema';
 
 export const matchesFilter = (
-  table: typeof tasks | typeof visits,
+  table: typeof tasks | typeof visits | typeof routes,
   orgId: string,
   { from, to, driverId }: AnalyticsFilter
 ) =>

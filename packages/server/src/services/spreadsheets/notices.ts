@@ -6,8 +6,8 @@ const listed = (texts: string[]) => texts.map(quote).join(', ');
 
 export const NOTICES = {
   loadsRounded: 'Loads are whole numbers, so fractions were rounded up.',
-  pickupsLeftOut:
-    'A row with both addresses became a stop at its drop-off. Its pickup was left out.',
+  pairs:
+    'A row with both addresses is a linked pickup and drop. For goods that leave from your depot, leave the pickup’s columns out.',
   checkLetters: (words: string[]) =>
     `Check the letters in ${listed(words)}. If they are wrong, choose another encoding.`,
   hiddenRows: (count: number) =>

@@ -28,7 +28,8 @@ const arePair = (a: Linked, b: Linked) =>
   a.pickupId === b.id || b.pickupId === a.id;
 
 /** A reference names one task or pair of its day. Other days may use it again, as sheets numbered from 1 do. */
-async function checkReferences({ tx, orgId }: OrgChange, named: TaskRow[]) {
+async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
+  const named = givenNew(edits, 'reference');
   if (named.length === 0) return;
   const isAmongNamed = (field: 'reference' | 'date') =>
     sql`${tasks[field]} = any(${sql.param([...new Set(named.map(task => task[field]))])})`;
@@ -55,7 +56,8 @@ async function checkReferences({ tx, orgId }: OrgChange, named: TaskRow[]) {
     if (!holders.has(key)) holders.set(key, []);
     return holders.get(key)!;
   }
-  for (const row of rows) holdersOf(row).push(row);
+  const edited = new Map(edits.map(({ after }) => [after.id, after]));
+  for (const row of rows) holdersOf(row).push(edited.get(row.id) ?? row);
   for (const task of named) {
     if (holdersOf(task).some(holder => !arePair(holder, task)))
       throw invalidField(
@@ -78,6 +80,6 @@ export async function checkEdits(change: OrgChange, edits: TaskEdit[]) {
       change,
       givenNew(edits, 'driverId').map(task => task.driverId!)
     ),
-    checkReferences(change, givenNew(firstTries, 'reference')),
+    checkReferences(change, firstTries),
   ]);
 }

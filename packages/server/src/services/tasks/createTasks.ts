@@ -16,6 +16,7 @@ import { readOrganisation } from '../rows/organisationRows';
 import { loadTasks, showTasks } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { newTask } from './buildTask';
+import type { TaskEdit } from './changeRecord';
 import { fillFromClients, requirePlace } from './clientLinks';
 
 /** Gives a draft what its firm usually requires at that type of stop, where it does not say itself. */
@@ -40,11 +41,12 @@ async function usualRequirements({ tx, orgId }: OrgChange) {
   };
 }
 
-/** Ids must be distinct. A task that already exists is given as it is. */
+/** Ids must be distinct. A task that already exists is given as it is. Edits `alongside` may link stored tasks to the new ones. */
 export async function createTasks(
   change: OrgChange,
   actor: Actor,
-  requests: TaskRequest[]
+  requests: TaskRequest[],
+  alongside: TaskEdit[] = []
 ) {
   const drafts = (await fillFromClients(change, requests)).map(requirePlace);
   const stored = await loadTasks(
@@ -57,7 +59,7 @@ export async function createTasks(
     const before = stored.get(draft.id) ?? null;
     return { before, after: before ?? newTask(change, withUsual(draft)) };
   });
-  return applyEdits(change, actor, edits);
+  return applyEdits(change, actor, [...edits, ...alongside]);
 }
 
 /** A repeat is rare, so it is looked for only once the write has been refused. */

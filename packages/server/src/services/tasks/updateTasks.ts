@@ -14,7 +14,7 @@ import { pinsForNewAddresses } from './movePins';
 export type TaskUpdate = TaskChanges & { id: string; version?: number };
 
 /** Ids must be distinct. */
-export async function updateTasks(
+export async function editsFor(
   change: OrgChange,
   actor: Actor,
   updates: TaskUpdate[]
@@ -33,7 +33,7 @@ export async function updateTasks(
   const byId = new Map(
     [...updates, ...relinked].map(update => [update.id, update])
   );
-  const edits = [...byId.values()].map(({ id, version, ...fields }) => {
+  return [...byId.values()].map(({ id, version, ...fields }) => {
     const before = requireTask(stored, id);
     if (version !== undefined && version !== before.version) throw staleTask();
     const edited = withFields(before, fields, actor.timezone, change.now);
@@ -43,8 +43,13 @@ export async function updateTasks(
       after: untouched ? before : nextVersion(edited, change.now),
     };
   });
-  return applyEdits(change, actor, edits);
 }
+
+export const updateTasks = async (
+  change: OrgChange,
+  actor: Actor,
+  updates: TaskUpdate[]
+) => applyEdits(change, actor, await editsFor(change, actor, updates));
 
 export async function updateTask(
   context: ServerContext,

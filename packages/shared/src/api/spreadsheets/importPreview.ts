@@ -19,8 +19,12 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 
 export const importFieldSchema = z.enum(IMPORT_FIELDS);
 const cellsSchema = z.partialRecord(importFieldSchema, z.string());
-const rowsOf = <Row extends z.ZodType>(row: Row) =>
-  z.array(row).max(IMPORT_LIMITS.rows);
+
+/** A row with both addresses makes two tasks. */
+export const MAX_IMPORTED_TASKS = 2 * IMPORT_LIMITS.rows;
+
+/** Which of its two tasks is meant, for a row with both addresses. */
+const halfSchema = z.enum(['pickup', 'drop']).optional();
 
 /** What each column holds, from left to right; null leaves it out. */
 export const importColumnsSchema = z
@@ -31,6 +35,7 @@ export type ImportColumns = z.infer<typeof importColumnsSchema>;
 /** Replaces some of a row's cells. A `place` replaces its whole address, and is not doubted. */
 const fixSchema = z.object({
   row: z.int(),
+  half: halfSchema,
   cells: z.partialRecord(importFieldSchema, text(5000)).optional(),
   place: taskFieldsSchema
     .pick({ address: true, lat: true, lng: true, pinSource: true })
@@ -70,7 +75,7 @@ export const importChoicesSchema = z
     lookalikes: z.enum(['hold', 'add']),
     /** Rows that a workbook hides are left out by default. */
     hiddenRows: z.enum(['omit', 'include']),
-    fixes: asJson(rowsOf(fixSchema)),
+    fixes: asJson(z.array(fixSchema).max(MAX_IMPORTED_TASKS)),
     /** Answers with this row alone, as after a fix. */
     onlyRow: z.coerce.number<number>().int(),
   })
@@ -80,13 +85,14 @@ export type ImportChoices = z.output<typeof importChoicesSchema>;
 const problemSchema = z.object({
   /**
    * A `cell` cannot be read. `pin`, `oddDate` and `lookalikes` are doubts about a row that may be right, which a fix of that row ends.
-   * The others await the choice of that name.
+   * A `pair` waits for the problems of its other half. The others await the choice of that name.
    */
   kind: z.enum([
     'cell',
     'pin',
     'oddDate',
     'lookalikes',
+    'pair',
     'dateOrder',
     'columns',
     'knownReferences',
@@ -132,6 +138,9 @@ export type ImportChange = z.infer<typeof changeSchema>;
 const previewRowSchema = z.object({
   /** As the spreadsheet numbers it. */
   row: z.int(),
+  half: halfSchema,
+  /** The task of the row that it is paired with. */
+  otherHalfId: idSchema.optional(),
   /** Whole, unless there are problems. */
   task: importedTaskSchema.partial().required({ id: true, title: true }),
   assumed: assumedFieldsSchema,

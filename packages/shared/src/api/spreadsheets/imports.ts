@@ -10,6 +10,7 @@ import {
   importedTaskSchema,
   importFieldSchema,
   importPreviewSchema,
+  MAX_IMPORTED_TASKS,
 } from './importPreview';
 
 const savedRowSchema = z.object({
@@ -87,7 +88,7 @@ export const importApi = {
     access: 'dispatcher',
     maxBodyBytes: 2 * IMPORT_LIMITS.bytes,
     body: z.object({
-      rows: z.array(savedRowSchema).max(IMPORT_LIMITS.rows),
+      rows: z.array(savedRowSchema).max(MAX_IMPORTED_TASKS),
       /** Saves that share it are undone together. */
       importId: idSchema.optional(),
       name: text(255).optional(),

@@ -14,7 +14,7 @@ import { useImport, type Review } from './session/useImport';
 
 function subtitleOf({ source, preview }: Review) {
   const name = 'text' in source ? 'pasted cells' : source.fileName;
-  return plural(preview.rows.length, {
+  return plural(new Set(preview.rows.map(({ row }) => row)).size, {
     one: `1 row from ${name}`,
     other: count => `${count} rows from ${name}`,
   });

@@ -4,6 +4,7 @@ import {
   plural,
   type ImportOutcome,
   type ImportSummary,
+  type ImportRow,
 } from '@vanward/shared';
 
 const MAX_DAYS_NAMED = 4;
@@ -63,4 +64,9 @@ export function daysWords(days: ImportSummary['days'], today: string) {
     { one: 'And 1 more day', other: count => `And ${count} more days` },
   ]);
   return [...lines, rest].filter(Boolean).join('\n');
+}
+
+export function rowName({ row, half }: ImportRow) {
+  if (!half) return `Row ${row}`;
+  return half === 'pickup' ? `Pickup of row ${row}` : `Drop of row ${row}`;
 }

@@ -55,8 +55,9 @@ test('reads an Onfleet sheet, whose 03/18 shows that 03/04 is in March', async (
   ]);
 });
 
-test('reads a Fleetbase sheet as its drop-offs', async () => {
+test('reads a Fleetbase sheet as pairs', async () => {
   expect(await tasksIn(sampleSheet('fleetbase'))).toMatchObject([
+    { reference: 'FB-1', type: 'pickup', clientName: 'Depot', lat: 52.621499 },
     {
       reference: 'FB-1',
       clientName: 'Cy Marsh',
@@ -64,7 +65,9 @@ test('reads a Fleetbase sheet as its drop-offs', async () => {
       windowStart: at('09:00'),
       durationMin: 12,
       load: 2,
+      weight: 12.5,
     },
+    { reference: 'FB-2', type: 'pickup' },
     { address: '1 Rectory Lane, Sampleford, ZZ8 2XH', clientPhone: null },
   ]);
 });

@@ -15,6 +15,7 @@ export async function read(source: string, choices: ImportChoices = {}) {
     choices,
     calendar,
     layouts: new Map(),
+    weightUnit: 'kg',
   });
   const rows = reading!.rows.map(row =>
     showRow(

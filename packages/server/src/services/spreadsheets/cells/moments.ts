@@ -154,3 +154,14 @@ export function readSpan(text: string, today: string): Span {
     `${quote(text)} is not a time window. Write it like 09:00-12:00.`
   );
 }
+
+const PLAIN_CLOCK = String.raw`\d\d?(?:[:.h]\d\d|h)?(?: ?[ap]m)?`;
+const PLAIN_CLOCK_SPAN = `(${PLAIN_CLOCK} ?[-–] ?${PLAIN_CLOCK})`;
+const TWO_WINDOWS = new RegExp(
+  `^${PLAIN_CLOCK_SPAN} ?(?:[,;/&]|and|or) ?${PLAIN_CLOCK_SPAN}$`,
+  'i'
+);
+
+/** Both windows of a cell such as "9-12, 14-16", or else the whole cell. */
+export const windowsIn = (text: string) =>
+  TWO_WINDOWS.exec(text)?.slice(1) ?? [text];

@@ -46,6 +46,39 @@ export function readLoad(text: string, mark?: DecimalMark) {
   return amount;
 }
 
+const KILOS_IN: [RegExp, number][] = [
+  [/^(kgs?|kilos?|kilogram\w*)$/i, 1],
+  [/^(g|gr|gram\w*)$/i, 0.001],
+  [/^(t|tonnes?|tonnen)$/i, 1000],
+  [/^(lbs?|pounds?)$/i, 0.45359237],
+  [/^(oz|ounces?)$/i, 0.028349523125],
+];
+const kilosIn = (unit: string) =>
+  KILOS_IN.find(([pattern]) => pattern.test(unit))?.[1];
+
+/** The unit of a column such as "Weight (lb)". */
+export const weightUnitOf = (heading = '') =>
+  heading.match(/[A-Z]?[a-z]+|[A-Z]+/g)?.findLast(kilosIn);
+
+/** In the firm's unit, whichever one the cell or its column names. */
+export function readWeight(
+  text: string,
+  units: { column?: string; firm: string },
+  mark?: DecimalMark
+) {
+  const { amount, unit } = withUnit(text, mark);
+  const given = unit || units.column || units.firm;
+  const weight =
+    given.toLowerCase() === units.firm.toLowerCase()
+      ? amount
+      : (amount * (kilosIn(given) ?? NaN)) / (kilosIn(units.firm) ?? NaN);
+  if (!(weight >= 0))
+    throw new CellProblem(
+      `${quote(text)} is not a weight in ${units.firm}. Use a number such as 12.5.`
+    );
+  return weight;
+}
+
 const MINUTES_IN: [RegExp, number][] = [
   [/^(m|mn|mins?|minut\w+)$/, 1],
   [/^(h|hrs?|hours?|std|stunden?|heures?|horas?)$/, 60],

@@ -52,6 +52,31 @@ export function readTaskType(text: string) {
   return type;
 }
 
+const URGENT =
+  /^(urgent|urgente|high|highest|h|critical|rush|express|asap|emergency|dringend|eilig|hoch|haute|alta)$/;
+const NORMAL =
+  /^(normal|normale|standard|routine|medium|m|low|l|mittel|niedrig|moyenne|basse|media|baja)$/;
+
+export function priorityOf(text: string) {
+  if (YES.test(text) || URGENT.test(fold(text))) return 'urgent';
+  return NO.test(text) || NORMAL.test(fold(text)) ? 'normal' : undefined;
+}
+
+export function readPriority(text: string) {
+  const priority = priorityOf(text);
+  if (!priority)
+    throw new CellProblem(
+      `${quote(text)} is not a priority. Use normal or urgent.`
+    );
+  return priority;
+}
+
+export const readSkills = (text: string) =>
+  text
+    .split(/[,;|\n]/)
+    .map(skill => skill.trim())
+    .filter(Boolean);
+
 /** A phone or order number. A spreadsheet that shortens one gives its exponent two digits. */
 export function readCode(text: string) {
   if (/^\d([.,]\d+)?e\+\d\d$/i.test(text))

@@ -1,6 +1,11 @@
 // How each field is recognised: the headings that name it, and the cells that bear them out.
 import type { ImportField, PickupField } from '@vanward/shared';
-import { isOrderStatus, isYesOrNo, taskTypeOf } from '../cells/words';
+import {
+  isOrderStatus,
+  isYesOrNo,
+  priorityOf,
+  taskTypeOf,
+} from '../cells/words';
 import {
   areSeconds,
   countsRows,
@@ -151,11 +156,44 @@ const FIELD_RULES = {
     beside: TIME,
     fits: isWindow,
   },
+  secondWindowStart: {
+    headings: 'second window from, second time from, second from?',
+    beside: TIME,
+    fits: isTime,
+  },
+  secondWindowEnd: {
+    headings: 'second window to, second time to, second to?',
+    beside: TIME,
+    fits: isTime,
+  },
+  secondWindow: {
+    headings: 'second window, second time?',
+    beside: TIME,
+    fits: isWindow,
+  },
+  readyAt: {
+    headings: 'ready time, ready?',
+    beside: 'item order parcels shipping pickup time timeUnit from to',
+    fits: isTime,
+    shownBy: values => mostly(values, isTime) && !values.every(isYesOrNo),
+  },
   load: {
-    headings: 'load, quantity, parcels, items?, weight',
+    headings: 'load, quantity, parcels, items?',
     beside: `${WORK} shipping order item items line total parcels to`,
     shownBy: most(value => /^\d{1,3}$/.test(value)),
   },
+  weight: {
+    headings: 'weight',
+    beside: `${WORK} shipping consignment order item items line total parcels load`,
+  },
+  skills: { headings: 'skills', beside: `${WORK} wanted driver` },
+  priority: {
+    headings: 'urgent, priority?',
+    beside: `${WORK} order`,
+    // Systems disagree on whether 1 is the highest priority or the lowest.
+    shownBy: most(value => !hasDigits(value) && priorityOf(value)),
+  },
+  pair: { headings: 'pair', beside: 'id no' },
   type: {
     headings: 'type?, delivery pickup?, task?, service?',
     beside: 'task stop service order',

@@ -11,7 +11,7 @@ import {
   type Column,
 } from './column';
 import { RULED_FIELDS, type RuledField } from './fieldRules';
-import { isCode, looksLikeDate, mostly } from './values';
+import { isCode, isTime, looksLikeDate, mostly } from './values';
 
 /** Shops often keep these only with the bill. */
 const SHARED_WITH_BILLING: RuledField[] = [
@@ -69,7 +69,8 @@ function chooseField(columns: Column[], field: RuledField, sides: Sides) {
   const forStop = on(
     stopSide,
     SHARED_WITH_BILLING.includes(field) && 'billing',
-    SCHEDULE.includes(field) && !hasPickups && 'pickup'
+    SCHEDULE.includes(field) && !hasPickups && 'pickup',
+    field === 'readyAt' && 'pickup'
   );
   // Where the stops are pickups, the pickup's own time and name come first.
   if (stopSide === 'pickup')
@@ -127,11 +128,35 @@ function askAboutDates(columns: Column[], today: string) {
     Object.assign(dates, { field: 'date', doubt: { code: 'byCells' } });
 }
 
+/** Route planners call a window's two ends "Ready time" and "Due time". */
+function openWindowWhenReady(columns: Column[]) {
+  const holding = (field: ImportField) =>
+    columns.find(column => column.field === field);
+  const ready = holding('readyAt');
+  if (!ready || ready.words.has('item') || holding('windowStart')) return;
+  const due = holding('window');
+  if (
+    due?.words.has('wanted') &&
+    !holding('windowEnd') &&
+    mostly(due.values, isTime)
+  )
+    Object.assign(due, {
+      field: 'windowEnd',
+      doubt: due.doubt ?? { code: 'guess' },
+    });
+  if (holding('windowEnd'))
+    Object.assign(ready, {
+      field: 'windowStart',
+      doubt: ready.doubt ?? { code: 'guess' },
+    });
+}
+
 export function guessColumns(columns: Column[], today: string) {
   chooseOrderName(columns);
   const sides = chooseAddress(columns);
   for (const field of RULED_FIELDS)
     if (field !== 'address' && !columns.some(column => column.field === field))
       chooseField(columns, field, sides);
+  if (!sides.hasPickups) openWindowWhenReady(columns);
   askAboutDates(columns, today);
 }

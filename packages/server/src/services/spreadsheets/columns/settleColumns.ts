@@ -2,6 +2,7 @@
 import {
   IMPORT_FIELD_LABELS,
   isPickupField,
+  PLACE_FIELDS,
   type ImportColumn,
   type ImportColumns,
   type ImportLayout,
@@ -18,14 +19,16 @@ import {
   namesHouse,
 } from './values';
 
+export type RememberedLayout = Omit<ImportLayout, 'key'> & {
+  confirmed: boolean;
+};
+
 const EXAMPLES = 3;
 const EXAMPLE_LENGTH = 60;
 
 function questionAbout({ heading, field, doubt, values }: Column) {
   const asked = doubt?.code === 'rival' ? doubt.field : field;
-  // A row with both addresses is its drop, so nothing hangs on the pickup's columns.
-  if (!doubt || doubt.code === 'guess' || !asked || isPickupField(asked))
-    return null;
+  if (!doubt || doubt.code === 'guess' || !asked) return null;
   const [column, label, example] = [
     heading,
     IMPORT_FIELD_LABELS[asked],
@@ -34,7 +37,7 @@ function questionAbout({ heading, field, doubt, values }: Column) {
   const messages = {
     rival: `${column} and ${quote('heading' in doubt ? doubt.heading : '')} could both be ${label}. Choose one.`,
     unfit:
-      /^window/.test(asked) && /^\d{5}$/.test(values[0] ?? '')
+      /window/i.test(asked) && /^\d{5}$/.test(values[0] ?? '')
         ? `${column} holds numbers such as ${example}. Are they seconds since midnight?`
         : `${column} holds cells such as ${example}, which do not look like ${label}. Say what it is.`,
     billing: `${column} is a billing address, and the sheet has no other. Is that where the driver should go?`,
@@ -74,16 +77,30 @@ const describe = (column: Column): ImportColumn => {
   };
 };
 
+/** Choices that are not trusted become guesses, and never decide a place whose heading we know. */
+function guessFromEarlierChoices(columns: Column[], choices: ImportColumns) {
+  const taken = new Set(columns.map(column => column.field));
+  columns.forEach((column, index) => {
+    const field = choices[index];
+    if (!field || taken.has(field) || column.doubt) return;
+    if (column.field && isPickupField(column.field)) return;
+    if (PLACE_FIELDS.includes(field) && column.matches.size > 0) return;
+    Object.assign(column, { field, doubt: { code: 'guess' } });
+  });
+}
+
 export function settleColumns(
   table: Table,
   today: string,
   chosen?: ImportColumns,
-  remembered?: Omit<ImportLayout, 'key'>
+  remembered?: RememberedLayout
 ) {
   const columns = columnsOf(table);
   if (!chosen) guessColumns(columns, today);
   const given = chosen ?? remembered?.columns;
-  if (given)
+  if (!chosen && remembered?.confirmed === false)
+    guessFromEarlierChoices(columns, remembered.columns);
+  else if (given)
     columns.forEach((column, index) => {
       const field = given[index] ?? null;
       // Nobody could judge a column that was empty, so what was said of it is not held to.

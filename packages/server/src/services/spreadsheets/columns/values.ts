@@ -1,5 +1,5 @@
 // What a cell looks like, by which a column is judged beside its heading.
-import { readDay, readSpan, readTime } from '../cells/moments';
+import { readDay, readSpan, readTime, windowsIn } from '../cells/moments';
 import { readCoordinates, readDegrees, readMinutes } from '../cells/numbers';
 import { CellProblem } from '../cells/text';
 
@@ -44,7 +44,7 @@ export const isTime = reads(
 export const isWindow = reads(
   value =>
     !/^(\d{1,3}|\d{5}|\d+:\d\d:(?!00)\d\d)$/.test(value) &&
-    readSpan(value, SOME_DAY)
+    readSpan(windowsIn(value)[0]!, SOME_DAY)
 );
 export const looksLikeTime = (value: string) =>
   /\d(:\d\d|h| ?[ap]m| uhr)/i.test(value) && isWindow(value);

@@ -70,11 +70,12 @@ const SPELLINGS = {
   window:
     'window tw slot range fenster creneau plage franja ventana tramo horaria fasciaoraria tijdvak',
   appointment: 'appointment appt when termin rdv rendezvous cita',
-  from: `from start ready begin open opens earliest after completeafter notbefore von ab beginn fruhestens
+  from: `from start begin open opens earliest after completeafter notbefore von ab beginn fruhestens
     de debut depart desde inicio dalle`,
   to: `to end until till close closes latest before completebefore by notafter deadline bis ende nach spatestens
     a fin limite hasta alle tot`,
-  wanted: `requested required require requires needs req reqd scheduled planned preferred desired promised promise expected due
+  ready: 'ready release bereit abholbereit fertig pret prete listo',
+  wanted: `requested required require requires needs needed req reqd scheduled planned preferred desired promised promise expected due
     wunsch gewunschte gewunschtes geplante geplantes souhaite souhaitee prevu prevue demandee requise
     solicitada prevista programada deseada requerida`,
   duration:
@@ -116,13 +117,19 @@ const SPELLINGS = {
   description:
     'description desc descr details beschreibung descripcion detalles',
   type: 'type kind action typ art tipo',
+  skills: `skills skill qualification qualifications capabilities qualifikation qualifikationen fahigkeiten
+    competence competences habilidad habilidades competencias`,
+  priority:
+    'priority prio urgency prioritat dringlichkeit priorite urgence prioridad urgencia',
+  urgent: 'urgent rush dringend eilig urgente',
+  pair: 'pair paar paire pareja',
   status: 'status statut estatus',
   cancelled: 'cancelled canceled storniert annule annulee cancelado anulado',
   signature: 'signature sig unterschrift',
   locked: 'locked',
   vanward: 'vanward',
   first: '1',
-  second: '2',
+  second: '2 2nd second zweites deuxieme segunda segundo',
   third: '3 4 5',
   /** Words that change nothing. */
   filler:

@@ -1,6 +1,7 @@
 // What a row would change on its task, as old and new.
 import { isDeepStrictEqual } from 'node:util';
 import {
+  clockTimeIn,
   formatDate,
   formatWindow,
   IMPORT_FIELD_LABELS,
@@ -19,6 +20,7 @@ interface Wording {
 const LABELS: Partial<Record<Part, string>> = {
   ...IMPORT_FIELD_LABELS,
   place: IMPORT_FIELD_LABELS.address,
+  pickupId: IMPORT_FIELD_LABELS.pair,
   driverId: IMPORT_FIELD_LABELS.driver,
 };
 
@@ -29,6 +31,10 @@ function inWords(part: Part, task: TaskFields, { timezone, drivers }: Wording) {
   if (part === 'place') return task.address;
   if (part === 'window') return formatWindow(task, timezone);
   if (part === 'date') return formatDate(task.date, 'ccc d LLL yyyy');
+  if (part === 'readyAt')
+    return task.readyAt && clockTimeIn(task.readyAt, timezone);
+  if (part === 'skills') return task.skills.join(', ') || null;
+  if (part === 'pickupId') return task.pickupId && 'Linked to its pickup';
   if (part === 'driverId')
     return drivers.find(({ id }) => id === task.driverId)?.name ?? null;
   const value = task[part as keyof TaskFields];

@@ -6,6 +6,7 @@ import {
   daysBetween,
   PLACE_FIELDS,
   taskFieldsSchema,
+  WINDOW_FIELDS,
   type ImportField,
   type TaskFields,
 } from '@vanward/shared';
@@ -21,6 +22,7 @@ const PARTS: Partial<Record<ImportField | keyof TaskFields, Part>> = {
   window: 'window',
   windowStart: 'window',
   windowEnd: 'window',
+  secondWindow: 'window',
   secondWindowStart: 'window',
   secondWindowEnd: 'window',
   isPickup: 'type',
@@ -56,8 +58,10 @@ export function digestsOfFields(
       return pinSource || lat === undefined ? address : [address, lat, lng];
     if (part === 'window')
       return (
-        (windowStart ?? windowEnd) && [windowStart, windowEnd].map(onClock)
+        (windowStart ?? windowEnd ?? fields.secondWindowStart) &&
+        WINDOW_FIELDS.map(name => onClock(fields[name]))
       );
+    if (part === 'readyAt') return onClock(fields.readyAt);
     return fields[part as keyof TaskFields];
   }
   const digests: RowDigests = {};

@@ -17,11 +17,12 @@ export async function rememberLayout(
   orgId: string,
   layout: ImportLayout
 ) {
+  const row = { orgId, ...layout, confirmed: true };
   await db
     .insert(importLayouts)
-    .values({ orgId, ...layout })
+    .values(row)
     .onConflictDoUpdate({
       target: [importLayouts.orgId, importLayouts.key],
-      set: layout,
+      set: row,
     });
 }

@@ -1,4 +1,5 @@
 // Joins a sheet's rows to their drivers and their stored tasks.
+import { groupBy } from '@vanward/region';
 import {
   formatDate,
   idSchema,
@@ -39,6 +40,29 @@ export interface LinkedRow extends SheetRow, Partial<KnownTask> {
   kept: (keyof TaskFields)[];
   /** The places that a doubtful address may mean. */
   matches: GeocodeResult[];
+  otherHalf?: LinkedRow;
+}
+
+export const taskIdOf = ({ stored, id }: LinkedRow) => stored?.id ?? id;
+
+const isPickup = ({ fields }: SheetRow) => fields.type === 'pickup';
+
+/** It is whatever its drop is: new work, a repeat, or moved from another day. */
+export const followsDrop = (row: LinkedRow) => !!row.otherHalf && isPickup(row);
+
+/** Pairs the two stops of a row, and a pickup and a drop that have the same cell under Pair. */
+function pairRows(rows: LinkedRow[]) {
+  const groups = groupBy(
+    rows.filter(row => row.half ?? row.cells.pair),
+    row => (row.half ? row.number : row.cells.pair)
+  );
+  for (const group of groups.values()) {
+    const [pickup, drop] = [
+      group.find(isPickup),
+      group.find(row => !isPickup(row)),
+    ];
+    if (pickup && drop) [pickup.otherHalf, drop.otherHalf] = [drop, pickup];
+  }
 }
 
 const fixedParts = ({ fix }: SheetRow) =>
@@ -57,7 +81,11 @@ async function linkAcrossDays(
   answer: ImportChoices['knownReferences']
 ) {
   const unmatched = [...holders.keys()].filter(
-    row => !row.stored && row.fields.reference && !hasUnreadDay(row)
+    row =>
+      !row.stored &&
+      row.fields.reference &&
+      !hasUnreadDay(row) &&
+      !followsDrop(row)
   );
   const elsewhere = await likeliestTasks(
     db,
@@ -70,6 +98,7 @@ async function linkAcrossDays(
     const reference = row.fields.reference!;
     const known = holders.get(row) ?? elsewhere.get(reference);
     if (!known || taken.has(known.stored.id)) continue;
+    if (row.otherHalf && known.stored.type === 'pickup') continue;
     const { id, date } = known.stored;
     taken.add(id);
     if (!canMakeTask(row)) {
@@ -115,13 +144,17 @@ export async function linkRows(
       ...row,
       id:
         (row.cells.id && idSchema.safeParse(row.cells.id).data) ||
-        uuidFor(`${sheet.idSeed}/${row.number}`, uuidFor.URL),
+        uuidFor(
+          `${sheet.idSeed}/${row.number}/${row.half === 'pickup'}`,
+          uuidFor.URL
+        ),
       digests: digestsOfRow(row, timezone),
       decided: fixedParts(row),
       kept: [],
       matches: [],
     };
   });
+  pairRows(rows);
   const matches = await matchTasks(
     db,
     orgId,
@@ -130,6 +163,8 @@ export async function linkRows(
       reference: row.fields.reference,
       day: hasUnreadDay(row) ? undefined : row.day,
       digests: row.digests,
+      isPickup: isPickup(row),
+      isPaired: !!row.otherHalf,
     }))
   );
 

@@ -8,7 +8,7 @@ import { quote } from '../cells/text';
 import { complain, hasUnreadDay } from '../rows/sheetRow';
 import { EMPTY_DIGEST, keysOf } from './digests';
 import { findKnownTasks, isAmong } from './importedRows';
-import type { LinkedRow } from './linkRows';
+import { followsDrop, type LinkedRow } from './linkRows';
 
 /** Bounds the work where thousands of tasks share one address. */
 const MAX_COMPARED = 50;
@@ -23,7 +23,8 @@ export async function findRepeatedRows(
   rows: LinkedRow[]
 ) {
   const unnamed = rows.filter(
-    row => !row.stored && !(row.unfixed ?? row).cells.reference
+    row =>
+      !row.stored && !followsDrop(row) && !(row.unfixed ?? row).cells.reference
   );
   if (unnamed.length === 0) return [];
   const parts = [...new Set(unnamed.flatMap(row => keysOf(row.digests)))];
@@ -75,7 +76,11 @@ export async function findLookalikes(
   usualType: TaskType
 ) {
   const fresh = rows.filter(
-    row => !row.stored && row.fields.address && !hasUnreadDay(row)
+    row =>
+      !row.stored &&
+      !followsDrop(row) &&
+      row.fields.address &&
+      !hasUnreadDay(row)
   );
   if (fresh.length === 0) return [];
   const sharing = (name: 'lat' | 'address' | 'clientName') =>

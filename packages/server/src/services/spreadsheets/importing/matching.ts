@@ -19,6 +19,8 @@ interface Identity {
   /** Undefined while the row's date cannot be read. */
   day?: string;
   digests: RowDigests;
+  isPickup: boolean;
+  isPaired: boolean;
 }
 
 export interface TaskMatch {
@@ -50,6 +52,15 @@ function isRowsTask(
     (isOnDay || (wasForDay && namesOneDay)) &&
     lastImport.place === digests.place
   );
+}
+
+/** The two halves of a pair may share a reference, and are then told apart by their type. */
+function ofSameKind(namesakes: KnownTask[], { isPickup, isPaired }: Identity) {
+  const isLinkedToOne = ({ stored: { pickupId } }: KnownTask) =>
+    pickupId && namesakes.some(({ stored }) => stored.id === pickupId);
+  return isPaired || namesakes.some(isLinkedToOne)
+    ? namesakes.filter(({ stored }) => (stored.type === 'pickup') === isPickup)
+    : namesakes;
 }
 
 export async function matchTasks(
@@ -96,7 +107,7 @@ export async function matchTasks(
 
   return rows.map((row, index): TaskMatch => {
     const { id, reference, day } = row;
-    const namesakes = byReference.get(reference ?? null) ?? [];
+    const namesakes = ofSameKind(byReference.get(reference ?? null) ?? [], row);
     const known = byId.get(id) ?? namesakes.find(each => isRowsTask(each, row));
     const { stored } = known ?? {};
     // A task may keep the reference that it has, as a second try shares the first's.
@@ -104,7 +115,9 @@ export async function matchTasks(
       !!reference && !stored?.retryOfId && reference !== stored?.reference;
     const keys = [
       stored?.id ?? id,
-      ...(takesReference && day ? [`${day} ${reference}`] : []),
+      ...(takesReference && day
+        ? [`${day} ${row.isPaired && row.isPickup} ${reference}`]
+        : []),
     ];
     const [repeats] = keys.flatMap(key => seen.get(key) ?? []);
     if (repeats === undefined) for (const key of keys) seen.set(key, index);
@@ -115,7 +128,7 @@ export async function matchTasks(
   });
 }
 
-/** For each reference, the task of any day that it would most likely mean: one that still waits, or else the latest. */
+/** For each reference, the task of any day that it would most likely mean: one that still waits, or else the latest. Of a pair, the drop. */
 export async function likeliestTasks(
   db: Queryable,
   orgId: string,
@@ -135,7 +148,8 @@ export async function likeliestTasks(
     .orderBy(
       tasks.reference,
       desc(inArray(tasks.state, WAITING)),
-      desc(tasks.date)
+      desc(tasks.date),
+      isNull(tasks.pickupId)
     );
   return new Map(found.map(known => [known.stored.reference, known]));
 }

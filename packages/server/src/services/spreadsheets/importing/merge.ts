@@ -1,20 +1,35 @@
 // Importing again merges three ways: a part that the sheet gives as it did last time leaves its task as it is now.
 import {
   daysBetween,
+  fieldsOfDraft,
   shiftDays,
   taskFieldsSchema,
+  TIME_FIELDS,
+  type ImportOutcome,
   type ImportRow,
+  type TaskDraft,
   type TaskFields,
 } from '@vanward/shared';
 import { ApiError } from '../../errors';
 import type { TaskRow } from '../../rows/taskRows';
-import { withFields } from '../../tasks/buildTask';
+import { byRule, withFields } from '../../tasks/buildTask';
 import { tidyText } from '../cells/text';
+import { readSkills } from '../cells/words';
 import { keysOf, partOf, type Part } from './digests';
 import type { LinkedRow } from './linkRows';
 import { isWaiting } from './matching';
 
-export const BACKWARD_WINDOW = 'The window ends before it starts.';
+export type Refusal = Omit<ImportOutcome['refused'][number], 'index'>;
+
+const BACKWARD_WINDOW = 'The window ends before it starts.';
+const WINDOW_REFUSALS: Refusal[] = [
+  { field: 'windowEnd', message: BACKWARD_WINDOW },
+  {
+    field: 'secondWindowStart',
+    message: 'The second window must start after the first has ended.',
+  },
+  { field: 'secondWindowEnd', message: BACKWARD_WINDOW },
+];
 
 const FIELD_NAMES = taskFieldsSchema.keyof().options;
 
@@ -48,6 +63,9 @@ export function keepUnchangedParts(row: LinkedRow, timezone: string) {
     } else if (fields[name] !== stored[name] && isAsStored(name, fields[name]))
       Object.assign(fields, { [name]: stored[name] });
   }
+  // A stored skill may have a comma in its name.
+  if (fields.skills?.join() === readSkills(stored.skills.join()).join())
+    fields.skills = stored.skills;
   row.problems = row.problems.filter(
     ({ field, kind }) =>
       kind === 'columns' ||
@@ -67,14 +85,15 @@ export function moveWindowToTask(
   timezone: string
 ) {
   const daysOn = daysBetween(day, fields.date ?? stored.date);
-  for (const end of ['windowStart', 'windowEnd'] as const)
+  for (const end of TIME_FIELDS)
     if (daysOn && fields[end])
       fields[end] = shiftDays(fields[end], daysOn, timezone);
 }
 
 interface Effect {
-  /** Null when the window would end before it starts. */
-  action: ImportRow['action'] | null;
+  action: ImportRow['action'];
+  /** Why its windows will not do. */
+  refusal?: Refusal;
   /** The stored task as the row would leave it. */
   after?: TaskRow;
 }
@@ -84,20 +103,19 @@ export function effectOn(
   fields: Partial<TaskFields>,
   timezone: string
 ): Effect {
-  const { windowStart, windowEnd } = fields;
-  if (!stored) {
-    const isBackward =
-      windowStart &&
-      windowEnd &&
-      Date.parse(windowEnd) < Date.parse(windowStart);
-    return { action: isBackward ? null : 'create' };
-  }
-  if (!isWaiting(stored)) return { action: 'skip', after: stored };
+  if (stored && !isWaiting(stored)) return { action: 'skip', after: stored };
   try {
+    if (!stored) {
+      byRule(() => fieldsOfDraft(fields as TaskDraft));
+      return { action: 'create' };
+    }
     const after = withFields(stored, fields, timezone, stored.updatedAt);
     return { action: after === stored ? 'unchanged' : 'update', after };
   } catch (error) {
-    if (error instanceof ApiError) return { action: null, after: stored };
-    throw error;
+    const refusal = WINDOW_REFUSALS.find(
+      ({ field }) => error instanceof ApiError && error.details.fields?.[field]
+    );
+    if (!refusal) throw error;
+    return { action: stored ? 'update' : 'create', after: stored, refusal };
   }
 }

@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
+import { readOrganisation } from '../../rows/organisationRows';
 import { LARGE } from '../../turns/turns';
 import { NOTICES } from '../notices';
 import { readOnThread } from '../reading/readOnThread';
@@ -16,6 +17,7 @@ import { loadLayouts } from './layouts';
 import { linkRows } from './linkRows';
 import { doubtLookalike, findLookalikes, findRepeatedRows } from './lookalikes';
 import { keepUnchangedParts } from './merge';
+import { holdPairs, linkPairs, matchPickups } from './pairs';
 import { placePins } from './pins';
 import { showRow } from './showRow';
 
@@ -43,9 +45,10 @@ const makePreview = (
         onlyRow,
       } = choices;
       const calendar = { timezone, today, defaultDate, dateOrder };
-      const [layouts, drivers] = await Promise.all([
+      const [layouts, drivers, { weightUnit }] = await Promise.all([
         loadLayouts(db, orgId),
         loadDrivers(db, orgId),
+        readOrganisation(db, orgId),
       ]);
       const {
         rows: read,
@@ -54,7 +57,7 @@ const makePreview = (
         notices,
         ...sheet
       } = await readOnThread(
-        { source, choices, calendar, layouts },
+        { source, choices, calendar, layouts, weightUnit },
         log,
         signal
       );
@@ -76,10 +79,13 @@ const makePreview = (
         notices.push(NOTICES.importedBefore(repeated.length));
       }
 
-      const wanted = linked.filter(
-        row => row.number === (onlyRow ?? row.number)
+      await matchPickups(db, orgId, linked);
+
+      const wanted = linked.filter(row =>
+        [row.number, row.otherHalf?.number].includes(onlyRow ?? row.number)
       );
       for (const row of wanted) keepUnchangedParts(row, timezone);
+      linkPairs(wanted);
       await placePins(context, orgId, wanted, {
         signal,
         giveWay: () => context.turns.giveWay(orgId),
@@ -95,6 +101,7 @@ const makePreview = (
       const rows = wanted.map(row =>
         showRow(row, { timezone, usualType, headingOf, drivers })
       );
+      holdPairs(rows);
       const past = rows.filter(
         ({ action, task }) =>
           action === 'create' && (task.date ?? today) < today

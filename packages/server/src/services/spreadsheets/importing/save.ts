@@ -14,7 +14,7 @@ import type { ImportedTask, RowDigests } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import type { TaskRow } from '../../rows/taskRows';
 import { createTasks } from '../../tasks/createTasks';
-import { updateTasks, type TaskUpdate } from '../../tasks/updateTasks';
+import { editsFor, type TaskUpdate } from '../../tasks/updateTasks';
 import { changedFields } from './changes';
 import { digestOf, digestsOfFields, keysOf, partOf } from './digests';
 import { loadDrivers } from './drivers';
@@ -22,10 +22,10 @@ import { recordImport } from './history';
 import { keepDigests, type KnownTask } from './importedRows';
 import { rememberLayout } from './layouts';
 import { matchTasks, REFERENCE_TAKEN, type TaskMatch } from './matching';
-import { BACKWARD_WINDOW, effectOn, fieldsOf, moveWindowToTask } from './merge';
+import { effectOn, fieldsOf, moveWindowToTask, type Refusal } from './merge';
 import { keepsPin } from './pins';
+import { settlePairs } from './savePairs';
 
-type Refusal = Omit<ImportOutcome['refused'][number], 'index'>;
 type SentRow = ReturnType<typeof openRow>;
 
 const pick = (
@@ -36,6 +36,7 @@ const pick = (
 
 function openRow(
   { task: { sheetDigests, ...draft }, assumed }: ImportedRow,
+  pickupIds: Set<unknown>,
   timezone: string
 ) {
   const { id, ...fields } = draft;
@@ -52,6 +53,8 @@ function openRow(
     id,
     reference: draft.reference,
     day: draft.date,
+    isPickup: draft.type === 'pickup',
+    isPaired: !!draft.pickupId || pickupIds.has(id),
     draft,
     given,
     said,
@@ -62,16 +65,17 @@ function openRow(
 
 /** What an import has brought since the preview is not applied again, and a pin corrected since then stands. */
 function fieldsToApply(
-  { given, said, sheetDigests }: SentRow,
+  { draft, given, said, sheetDigests }: SentRow,
   known?: KnownTask
 ) {
-  if (!known) return given;
+  if (!known) return draft;
   const pinStands =
     given.pinSource !== 'manual' &&
     !!given.address &&
     keepsPin(known.stored, given);
   const applies = (name: keyof TaskFields) => {
     const part = partOf(name)!;
+    if (name === 'pickupId') return !known.stored.pickupId;
     if (pinStands && part === 'place' && name !== 'address') return false;
     return !!sheetDigests?.[part] || said[part] !== known.lastImport?.[part];
   };
@@ -115,7 +119,8 @@ export const saveImport = (
     ...body
   }: ParsedInput<typeof importApi.save>['body']
 ) => {
-  const rows = body.rows.map(row => openRow(row, actor.timezone));
+  const pickupIds = new Set(body.rows.map(row => row.task.pickupId));
+  const rows = body.rows.map(row => openRow(row, pickupIds, actor.timezone));
   return changeOrg(
     context,
     actor.orgId,
@@ -138,20 +143,20 @@ export const saveImport = (
         refused: [] as ImportOutcome['refused'],
       };
 
-      rows.forEach((row, index) => {
+      const judged = rows.map((row, index) => {
         const match = matches[index]!;
         const { known } = match;
         const fields = fieldsToApply(row, known);
         if (known)
           moveWindowToTask(fields, row.day, known.stored, actor.timezone);
-        const { action, after } = effectOn(
-          known?.stored,
-          fields,
-          actor.timezone
-        );
-        const refusal: Refusal | null = action
-          ? refusalOf(known ? fields : row.draft, match, driverIds)
-          : { field: 'windowEnd', message: BACKWARD_WINDOW };
+        const effect = effectOn(known?.stored, fields, actor.timezone);
+        const refusal = effect.refusal ?? refusalOf(fields, match, driverIds);
+        return { ...row, ...effect, known, fields, refusal };
+      });
+      await settlePairs(change, judged);
+
+      judged.forEach((row, index) => {
+        const { known, fields, action, after, refusal } = row;
         if (action === 'skip') rest.skipped++;
         else if (refusal) rest.refused.push({ index, ...refusal });
         else {
@@ -169,10 +174,8 @@ export const saveImport = (
         }
       });
 
-      const saved = [
-        ...(await updateTasks(change, actor, updates)),
-        ...(await createTasks(change, actor, drafts)),
-      ];
+      const edits = await editsFor(change, actor, updates);
+      const saved = await createTasks(change, actor, drafts, edits);
       await keepDigests(tx, orgId, imported);
       if (layout) await rememberLayout(tx, orgId, layout);
       const summary = await recordImport(

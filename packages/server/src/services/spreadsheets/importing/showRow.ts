@@ -1,7 +1,10 @@
 // Completes a row as a task, from its stored task or the defaults, and says what saving it would do.
 import {
   IMPORT_FIELD_LABELS,
+  dropFieldOf,
+  PICKUP_FIELDS,
   type ImportCells,
+  type ImportField,
   type ImportRow,
   type TaskFields,
   type TaskType,
@@ -18,9 +21,9 @@ import {
   partOf,
 } from './digests';
 import type { Driver } from './drivers';
-import type { LinkedRow } from './linkRows';
+import { taskIdOf, type LinkedRow } from './linkRows';
 import { isWaiting } from './matching';
-import { BACKWARD_WINDOW, effectOn, fieldsOf } from './merge';
+import { effectOn, fieldsOf } from './merge';
 
 interface SheetFacts {
   timezone: string;
@@ -107,17 +110,30 @@ function warnOfOpenTask({ problems }: LinkedRow) {
         'This order has been called off, but its task is still open. Cancel the task on Dispatch.';
 }
 
+function headingFor(
+  { half }: LinkedRow,
+  field: ImportField,
+  { headingOf }: SheetFacts
+) {
+  const twin = half === 'pickup' && PICKUP_FIELDS.get(dropFieldOf(field));
+  return (
+    headingOf[twin || field] ?? headingOf[field] ?? IMPORT_FIELD_LABELS[field]
+  );
+}
+
 export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
   const { stored, fields, number, cells } = row;
   if (!cells.title) renewTitle(row);
-  const { action, after } = effectOn(stored, fields, sheet.timezone);
-  if (!action)
+  const { action, after, refusal } = effectOn(stored, fields, sheet.timezone);
+  if (refusal) {
+    const whole = refusal.field === 'windowEnd' ? 'window' : 'secondWindow';
+    const columns = [refusal.field, whole, 'window', 'windowEnd'] as const;
     complain(
       row,
-      (['windowEnd', 'window'] as const).find(field => cells[field]) ??
-        'windowStart',
-      BACKWARD_WINDOW
+      columns.find(field => cells[field]) ?? 'windowStart',
+      refusal.message
     );
+  }
   if (stored) warnOfOpenTask(row);
   // A task that is left alone is shown on the day that it is on.
   if (action === 'skip') delete fields.date;
@@ -125,14 +141,16 @@ export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
   const day = fields.date ?? assumptions.date ?? row.day;
   return {
     row: number,
+    half: row.half,
+    otherHalfId: row.otherHalf && taskIdOf(row.otherHalf),
     task: {
-      id: stored?.id ?? row.id,
+      id: taskIdOf(row),
       ...assumptions,
       ...fields,
       ...sheetDigestsOf(row, day, sheet.timezone),
     },
     assumed: keysOf(assumptions).filter(name => !(name in fields)),
-    action: action ?? (stored ? 'update' : 'create'),
+    action,
     changes:
       stored && after && after !== stored
         ? describeChanges(
@@ -145,8 +163,7 @@ export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
     problems: (action === 'skip' ? [] : row.problems).map(problem => ({
       ...problem,
       row: number,
-      column:
-        sheet.headingOf[problem.field] ?? IMPORT_FIELD_LABELS[problem.field],
+      column: headingFor(row, problem.field, sheet),
     })),
     cells,
     matches: row.matches,

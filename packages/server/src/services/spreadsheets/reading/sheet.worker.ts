@@ -1,7 +1,7 @@
 // Reads a spreadsheet on a thread of its own, so that a large one holds up no other request.
-import type { ImportChoices, ImportLayout } from '@vanward/shared';
+import type { ImportChoices } from '@vanward/shared';
 import { findTable } from '../columns/findTable';
-import { settleColumns } from '../columns/settleColumns';
+import { settleColumns, type RememberedLayout } from '../columns/settleColumns';
 import { NOTICES, unusedColumnNotices } from '../notices';
 import { readRows } from '../rows/readRows';
 import type { Calendar } from '../rows/readSchedules';
@@ -13,10 +13,17 @@ export interface SheetJob {
   choices: ImportChoices;
   calendar: Calendar;
   /** The organisation's earlier choices of columns, by layout key. */
-  layouts: Map<string | null, ImportLayout>;
+  layouts: Map<string | null, RememberedLayout>;
+  weightUnit: string;
 }
 
-async function read({ source, choices, calendar, layouts }: SheetJob) {
+async function read({
+  source,
+  choices,
+  calendar,
+  layouts,
+  weightUnit,
+}: SheetJob) {
   const { grid, sheets } = await openSheet(source, choices);
   const table = findTable(grid, choices.hiddenRows === 'include');
   const {
@@ -33,13 +40,19 @@ async function read({ source, choices, calendar, layouts }: SheetJob) {
     choices.columns,
     remembered
   );
-  const reading = readRows(table, columns, choices.fixes ?? [], calendar);
+  const reading = readRows(
+    table,
+    columns,
+    choices.fixes ?? [],
+    calendar,
+    weightUnit
+  );
 
   const { notices } = reading;
   if (guessedWords?.length) notices.unshift(NOTICES.checkLetters(guessedWords));
   if (hiddenRows > 0 && choices.hiddenRows !== 'include')
     notices.push(NOTICES.hiddenRows(hiddenRows));
-  if (!choices.columns && !remembered)
+  if (!choices.columns && !remembered?.confirmed)
     notices.push(...unusedColumnNotices(columns));
   return {
     ...reading,
@@ -47,7 +60,7 @@ async function read({ source, choices, calendar, layouts }: SheetJob) {
     sheets,
     sheet,
     layoutKey,
-    layoutKnown: !!remembered,
+    layoutKnown: !!remembered?.confirmed,
     encoding,
     hiddenRows,
   };

@@ -12,11 +12,15 @@ interface Order {
 }
 
 /** What each item may add to its order, and how it is joined on. */
-const PER_ITEM = { load: ' + ', notes: '\n' };
+const PER_ITEM = { load: ' + ', weight: ' + ', notes: '\n' };
 
 function addItem(item: ImportCells, order: ImportCells) {
-  const isNew = { load: true, notes: !order.notes?.includes(item.notes ?? '') };
-  for (const field of ['load', 'notes'] as const)
+  const isNew = {
+    load: true,
+    weight: true,
+    notes: !order.notes?.includes(item.notes ?? ''),
+  };
+  for (const field of ['load', 'weight', 'notes'] as const)
     if (item[field] && isNew[field])
       order[field] = [order[field], item[field]]
         .filter(Boolean)

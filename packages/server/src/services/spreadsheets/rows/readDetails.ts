@@ -1,8 +1,15 @@
-// Reads what a row says beyond where and when. An empty cell clears a text, and leaves any other field as it is.
-import { readLoad, readMinutes, type DecimalMark } from '../cells/numbers';
+// Reads what a row says beyond where and when. An empty cell clears a text or a need, and leaves any other field as it is.
+import {
+  readLoad,
+  readMinutes,
+  readWeight,
+  type DecimalMark,
+} from '../cells/numbers';
 import { quote } from '../cells/text';
 import {
   readCode,
+  readPriority,
+  readSkills,
   readTaskType,
   readYesOrNo,
   saysCancelled,
@@ -14,10 +21,13 @@ export interface NumberHabits {
   decimalMark?: DecimalMark;
   /** The minutes in each unit of the duration column. */
   durationUnit: number;
+  weightUnits: Parameters<typeof readWeight>[1];
 }
 
 const WHEN_EMPTY = {
   notes: '',
+  skills: [],
+  priority: 'normal',
   clientName: null,
   clientPhone: null,
   clientEmail: null,
@@ -34,6 +44,8 @@ export function readDetails(
     title: oneLine,
     type: readTaskType,
     durationMin: (text: string) => readMinutes(text, durationUnit, decimalMark),
+    skills: readSkills,
+    priority: readPriority,
     locked: readYesOrNo,
     signatureRequired: readYesOrNo,
     clientName: oneLine,
@@ -67,15 +79,30 @@ export function readDetails(
     );
 }
 
-/** An order's items are weighed together, as "2 + 1". Gives whether the sum had to be rounded up. */
-export function readTotalLoad(row: SheetRow, { decimalMark }: NumberHabits) {
-  const load = readCell(row, 'load', text =>
-    Number(
-      text
-        .split(' + ')
-        .reduce((sum, item) => sum + readLoad(item, decimalMark), 0)
-        .toFixed(6)
-    )
+/** An order's items are added up, as "2 + 1". */
+const totalOf = (read: (item: string) => number) => (text: string) =>
+  Number(
+    text
+      .split(' + ')
+      .reduce((sum, item) => sum + read(item), 0)
+      .toFixed(6)
+  );
+
+/** Reads the load and the weight. Gives whether the load had to be rounded up. */
+export function readTotalLoad(
+  row: SheetRow,
+  { decimalMark, weightUnits }: NumberHabits
+) {
+  const weight = readCell(
+    row,
+    'weight',
+    totalOf(item => readWeight(item, weightUnits, decimalMark))
+  );
+  setField(row, 'weight', weight, 'weight');
+  const load = readCell(
+    row,
+    'load',
+    totalOf(item => readLoad(item, decimalMark))
   );
   if (load === undefined) return false;
   setField(row, 'load', Math.ceil(load), 'load');

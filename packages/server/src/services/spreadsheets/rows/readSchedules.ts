@@ -21,6 +21,7 @@ import {
   readSpan,
   readTime,
   WHOLE_DAY,
+  windowsIn,
   type Moment,
 } from '../cells/moments';
 import { complain, hasProblemIn, readCell, type SheetRow } from './sheetRow';
@@ -33,7 +34,10 @@ export interface Calendar {
 }
 
 type Sourced = Moment & { field: ImportField };
-type Schedule = Partial<Record<'day' | 'start' | 'end', Sourced>>;
+type Span = Partial<Record<'start' | 'end', Sourced>>;
+type WindowName = 'window' | 'secondWindow';
+type Schedule = Partial<Record<'day' | 'ready', Sourced>> &
+  Record<WindowName, Span>;
 type Habits = Calendar & { uses24Hours: boolean };
 
 const EVENING = 18 * 60;
@@ -48,13 +52,30 @@ function readMoments(row: SheetRow, today: string): Schedule {
       field,
       readCell(row, field, text => read(text, today))
     );
-  const span = readCell(row, 'window', text => readSpan(text, today));
+  function spanOf(name: WindowName, field: ImportField, part?: string) {
+    const span = readCell(row, field, text => readSpan(part ?? text, today));
+    return {
+      start: own(`${name}Start`, readTime) ?? from(field, span?.start),
+      end: own(`${name}End`, readTime) ?? from(field, span?.end),
+    };
+  }
+  const [first, second] = windowsIn(row.cells.window ?? '');
   return {
     day: own('date', readDay),
-    start: own('windowStart', readTime) ?? from('window', span?.start),
-    end: own('windowEnd', readTime) ?? from('window', span?.end),
+    ready: own('readyAt', readTime),
+    window: spanOf('window', 'window', first),
+    secondWindow: spanOf(
+      'secondWindow',
+      second ? 'window' : 'secondWindow',
+      second
+    ),
   };
 }
+
+const namesDay = ({ day, window }: Schedule) =>
+  [day, window.start, window.end].some(
+    moment => moment?.instant ?? moment?.readings
+  );
 
 /** Systems write a bare date as its midnight, here or in Greenwich. */
 const isGreenwichDate = ({ field, instant }: Sourced) =>
@@ -100,17 +121,13 @@ function windowEnd(
   return instants.memo(`${day} ${time} ${timezone}`);
 }
 
-function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
-  const { day, end } = schedule;
-  const [date, startDate, endDate] = [day, schedule.start, end].map(moment =>
-    dateOf(row, moment, habits)
+/** The span's two moments, each null if it is not given. */
+function settleSpan(row: SheetRow, { start, end }: Span, habits: Habits) {
+  const [startDate, endDate] = [start, end].map(moment =>
+    moment && hasProblemIn(row, moment.field)
+      ? undefined
+      : dateOf(row, moment, habits)
   );
-  const taskDate = date ?? startDate ?? endDate;
-  if (taskDate) row.day = row.fields.date = taskDate;
-
-  const start =
-    schedule.start ??
-    (day && !end && hasTimeOfDay(day, habits.timezone) ? day : undefined);
   const field = (start ?? end)?.field;
   const clocks =
     field &&
@@ -125,17 +142,38 @@ function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
     !endDate &&
     (to === 0 || (from >= EVENING && to < NOON));
 
-  const { cells, fields } = row;
   const { timezone } = habits;
-  if (start || 'window' in cells || 'windowStart' in cells)
-    fields.windowStart = windowEnd(start, from, startDate ?? row.day, timezone);
-  if ('window' in cells || 'windowEnd' in cells)
-    fields.windowEnd = windowEnd(
+  return [
+    windowEnd(start, from, startDate ?? row.day, timezone),
+    windowEnd(
       end,
       overnight ? to + WHOLE_DAY : to,
       endDate ?? startDate ?? row.day,
       timezone
-    );
+    ),
+  ];
+}
+
+function settle(row: SheetRow, schedule: Schedule, habits: Habits) {
+  const { cells, fields } = row;
+  const { day, ready, window } = schedule;
+  const date = [day, window.start, window.end]
+    .map(moment => dateOf(row, moment, habits))
+    .find(Boolean);
+  if (date) row.day = fields.date = date;
+  if (day && !window.end && hasTimeOfDay(day, habits.timezone))
+    window.start ??= day;
+
+  for (const name of ['window', 'secondWindow'] as const) {
+    const [start, end] = settleSpan(row, schedule[name], habits);
+    // A cell for the whole window speaks for the second one too.
+    const isWhole = 'window' in cells || name in cells;
+    if (start || isWhole || `${name}Start` in cells)
+      fields[`${name}Start`] = start;
+    if (isWhole || `${name}End` in cells) fields[`${name}End`] = end;
+  }
+  if ('readyAt' in cells)
+    [fields.readyAt] = settleSpan(row, { start: ready }, habits);
 }
 
 /** Among rows for another day, an empty date is more likely "as above" than today. */
@@ -185,12 +223,20 @@ function questionFrom(moments: Moment[]): ImportPreview['dateQuestion'] {
   return null;
 }
 
-/** Gives the question to ask, if the sheet does not show whether day or month comes first. */
-export function readSchedules(rows: SheetRow[], calendar: Calendar) {
-  const schedules = rows.map(row => readMoments(row, calendar.today));
-  const moments = schedules.flatMap(({ day, start, end }) =>
-    [day ?? [], start ?? [], end ?? []].flat()
+/** Each job is the one or two stops of a row. Gives the question to ask, if the sheet does not show whether day or month comes first. */
+export function readSchedules(jobs: SheetRow[][], calendar: Calendar) {
+  const rows = jobs.flat();
+  const schedules = new Map(
+    rows.map(row => [row, readMoments(row, calendar.today)])
   );
+  const moments = [...schedules.values()]
+    .flatMap(({ day, ready, window, secondWindow }) => [
+      day,
+      ready,
+      ...Object.values(window),
+      ...Object.values(secondWindow),
+    ])
+    .filter(moment => !!moment);
   const orders = [
     ...new Set(
       moments.flatMap(
@@ -206,7 +252,15 @@ export function readSchedules(rows: SheetRow[], calendar: Calendar) {
       ({ clock }) => clock && !clock.half && clock.minutes >= NOON + 60
     ),
   };
-  rows.forEach((row, index) => settle(row, schedules[index]!, habits));
+  for (const stops of jobs) {
+    // A half that names no day is on that of its other half.
+    const dated = stops.filter(stop => namesDay(schedules.get(stop)!));
+    for (const stop of new Set([...dated, ...stops])) {
+      const { date } = dated[0]?.fields ?? {};
+      if (date && !dated.includes(stop)) stop.day = stop.fields.date = date;
+      settle(stop, schedules.get(stop)!, habits);
+    }
+  }
   doubtEmptyDates(rows, calendar.defaultDate);
   doubtOddDates(rows);
   return shownOrder ? null : questionFrom(moments);

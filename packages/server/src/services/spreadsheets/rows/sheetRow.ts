@@ -11,6 +11,8 @@ import { CellProblem, quote } from '../cells/text';
 
 export interface SheetRow {
   number: number;
+  /** For a row with both addresses, which of its two tasks this is. */
+  half?: ImportFix['half'];
   cells: ImportCells;
   /** Only what the sheet gives. */
   fields: Partial<TaskFields>;

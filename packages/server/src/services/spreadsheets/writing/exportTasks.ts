@@ -10,9 +10,9 @@ import {
   type importApi,
   type ParsedInput,
 } from '@vanward/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
-import { members, tasks } from '../../../db/schema';
+import { members, routes, tasks } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { matchesFilter } from '../../analytics/filter';
 import { readOrganisation } from '../../rows/organisationRows';
@@ -40,6 +40,35 @@ function withFigures(task: TaskRow, visits: VisitRow[] = []) {
 }
 type ExportedTask = ReturnType<typeof withFigures>;
 
+/** The tasks in the order of their routes. They are listed first, so that one moved meanwhile is neither missed nor written twice. */
+function listTasks(db: Queryable, orgId: string, range: Range) {
+  const stops = sql`(
+    select stop.id::uuid, stop.number::int
+    from ${routes}, jsonb_array_elements_text(jsonb_path_query_array(${routes.steps}, '$[*].taskId'))
+      with ordinality as stop(id, number)
+    where ${matchesFilter(routes, orgId, range)}) stops`;
+  return db
+    .select({
+      id: tasks.id,
+      stopNumber: sql<number | null>`stops.number`,
+      hasDrop: sql<boolean>`${tasks.type} = 'pickup' and exists (
+        select from ${tasks} drops where drops.org_id = ${orgId} and drops.pickup_id = ${tasks.id})`,
+    })
+    .from(tasks)
+    .leftJoin(stops, sql`stops.id = ${tasks.id}`)
+    .where(matchesFilter(tasks, orgId, range))
+    .orderBy(
+      tasks.date,
+      tasks.driverId,
+      sql`stops.number`,
+      tasks.windowStart,
+      tasks.reference,
+      tasks.title
+    )
+    .limit(MAX_EXPORT_ROWS + 1);
+}
+type Listed = Awaited<ReturnType<typeof listTasks>>[number];
+
 /** A plain time where that says it all, and otherwise the exact moment. */
 function windowCell(end: Date | null, date: string, timezone: string) {
   if (!end) return null;
@@ -52,7 +81,8 @@ function windowCell(end: Date | null, date: string, timezone: string) {
 function columnsFor(
   timezone: string,
   distanceUnit: DistanceUnit,
-  team: Team
+  team: Team,
+  listed: Map<string, Listed>
 ): CsvColumns<ExportedTask> {
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
@@ -67,10 +97,19 @@ function columnsFor(
     [LABELS.windowStart]: task =>
       windowCell(task.windowStart, task.date, timezone),
     [LABELS.windowEnd]: task => windowCell(task.windowEnd, task.date, timezone),
+    [LABELS.secondWindowStart]: task =>
+      windowCell(task.secondWindowStart, task.date, timezone),
+    [LABELS.secondWindowEnd]: task =>
+      windowCell(task.secondWindowEnd, task.date, timezone),
+    [LABELS.readyAt]: task => windowCell(task.readyAt, task.date, timezone),
     [LABELS.durationMin]: task => task.durationMin,
     [LABELS.load]: task => task.load,
+    [LABELS.weight]: task => task.weight,
+    [LABELS.skills]: task => task.skills.join(', '),
+    [LABELS.priority]: task => task.priority,
     [LABELS.driver]: task => team.get(task.driverId)?.name,
     'Driver e-mail': task => team.get(task.driverId)?.email,
+    'Stop number': task => listed.get(task.id)?.stopNumber,
     [LABELS.locked]: task => task.locked,
     [LABELS.signatureRequired]: task => task.signatureRequired,
     [LABELS.clientName]: task => task.clientName,
@@ -84,6 +123,8 @@ function columnsFor(
     'Signed by': task => task.signerName,
     'Reason for failing': task => task.failReason,
     ...figureColumns(distanceUnit),
+    [LABELS.pair]: task =>
+      listed.get(task.id)?.hasDrop ? task.id : task.pickupId,
     [LABELS.id]: task => task.id,
   };
 }
@@ -108,24 +149,13 @@ export async function exportTasks(
     .select({ id: members.id, name: members.name, email: members.email })
     .from(members)
     .where(eq(members.orgId, orgId));
-  // The ids are listed first, so that a task moved meanwhile is neither missed nor written twice.
-  const listed = await db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(matchesFilter(tasks, orgId, range))
-    .orderBy(
-      tasks.date,
-      tasks.driverId,
-      tasks.windowStart,
-      tasks.reference,
-      tasks.title
-    )
-    .limit(MAX_EXPORT_ROWS + 1);
+  const listed = await listTasks(db, orgId, range);
   return writeCsv(
     columnsFor(
       timezone,
       distanceUnit,
-      new Map(team.map(member => [member.id, member]))
+      new Map(team.map(member => [member.id, member])),
+      new Map(listed.map(task => [task.id, task]))
     ),
     inPages(
       listed.map(task => task.id),

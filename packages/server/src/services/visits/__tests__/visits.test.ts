@@ -171,6 +171,8 @@ test('editing a closed task changes neither its visit nor its proof', async ({
   await editTask(admin, task, {
     windowEnd: ago(0),
     address: '9 Other Road',
+    lat: 52,
+    lng: -1,
     title: 'Piano',
   });
 

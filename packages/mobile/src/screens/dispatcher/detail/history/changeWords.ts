@@ -20,7 +20,6 @@ const LABELS: Record<string, string> = {
   ...IMPORT_FIELD_LABELS,
   durationMin: 'Duration',
   locked: 'Locked to the driver',
-  readyAt: 'Goods ready',
   outsideHours: 'Allowed outside opening hours',
 };
 

@@ -12,6 +12,8 @@ import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { Banner } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import { space } from '../../../../theme/tokens';
+import { rowName } from '../importWords';
+import { ownProblems } from '../session/rowStanding';
 import PlaceEditor from './PlaceEditor';
 import {
   editableFields,
@@ -52,7 +54,7 @@ export default function RowSheet({
 
   useEffect(() => {
     if (busy) return;
-    for (const { field, message } of row.problems)
+    for (const { field, message } of ownProblems(row))
       if (
         !isAboutPlace(field) &&
         form.getValues(`cells.${field}`)?.trim() === row.cells[field]
@@ -86,10 +88,11 @@ export default function RowSheet({
     </View>
   );
   const placeFirst =
-    !wide && asOpened.problems.every(problem => isAboutPlace(problem.field));
+    !wide &&
+    ownProblems(asOpened).every(problem => isAboutPlace(problem.field));
   return (
     <SaveSheet
-      title={`Row ${row.row}`}
+      title={rowName(row)}
       subtitle={row.task.title}
       width={cells ? 860 : 520}
       saving={saving}

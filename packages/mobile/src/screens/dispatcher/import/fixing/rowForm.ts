@@ -10,6 +10,7 @@ import {
 } from '@vanward/shared';
 import { z } from 'zod';
 import { pinnedAddressSchema } from '../../../../components/address/addressValue';
+import { ownProblems } from '../session/rowStanding';
 
 /** The address box and the map stand in for all of these. */
 export const isAboutPlace = (field: ImportField) =>
@@ -23,12 +24,12 @@ export type RowForm = z.input<typeof rowFormSchema>;
 export type CheckedRow = z.output<typeof rowFormSchema>;
 
 /** Those with a problem come first. */
-export function editableFields({ cells, problems }: ImportRow) {
+export function editableFields(row: ImportRow) {
   const present = IMPORT_FIELDS.filter(
-    field => field in cells && field !== 'id' && !isPickupField(field)
+    field => field in row.cells && field !== 'id' && !isPickupField(field)
   );
   return [
-    ...new Set([...problems.map(problem => problem.field), ...present]),
+    ...new Set([...ownProblems(row).map(problem => problem.field), ...present]),
   ].filter(field => !isAboutPlace(field));
 }
 
@@ -46,6 +47,7 @@ export const fixOf = (
   { place: { text, pin }, cells }: CheckedRow
 ): ImportFix => ({
   row: row.row,
+  half: row.half,
   cells: Object.fromEntries(
     IMPORT_FIELDS.flatMap(field =>
       cells[field] === row.cells[field] ? [] : [[field, cells[field]]]

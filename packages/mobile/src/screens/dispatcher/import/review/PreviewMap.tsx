@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useDevice } from '../../../../device/DeviceProvider';
 import type { MapInsets, MapPin } from '../../../../device/types';
 import { lightTheme } from '../../../../theme/themes';
-import type { ReviewRow } from '../session/rowStanding';
+import { rowName } from '../importWords';
+import { rowKey, type ReviewRow } from '../session/rowStanding';
 import { STANDING_PINS, STANDING_TONES } from './standingLooks';
 
 interface PreviewMapProps {
@@ -11,17 +12,17 @@ interface PreviewMapProps {
   /** The pins are framed again when this changes. */
   view: string;
   insets: MapInsets;
-  hovered: number | null;
-  onOpen: (row: number) => void;
+  hovered: string | null;
+  onOpen: (key: string) => void;
 }
 
 function pinOf(row: ReviewRow): MapPin | [] {
   const { lat, lng, title } = row.task;
   if (lat === undefined || lng === undefined) return [];
   return {
-    id: String(row.row),
+    id: rowKey(row),
     label: String(row.row),
-    title: `Row ${row.row}, ${title}`,
+    title: `${rowName(row)}, ${title}`,
     lat,
     lng,
     // A pin's label is white in both themes, so its fill stays dark.
@@ -51,8 +52,8 @@ export default function PreviewMap({
       pins={pins}
       fit={fit}
       insets={insets}
-      hoveredId={hovered === null ? null : String(hovered)}
-      onPinPress={id => onOpen(Number(id))}
+      hoveredId={hovered}
+      onPinPress={onOpen}
     />
   );
 }

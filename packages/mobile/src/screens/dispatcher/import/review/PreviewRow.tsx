@@ -1,5 +1,11 @@
 // One row of the spreadsheet as the task that it would become, with its changes and its problems.
-import { formatWindow, type ImportRow } from '@vanward/shared';
+import {
+  clockTimeIn,
+  formatLoad,
+  formatWindow,
+  type ImportRow,
+  type Organisation,
+} from '@vanward/shared';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -14,7 +20,7 @@ import { useToday } from '../../../../hooks/useNow';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { dayWords } from '../importWords';
-import type { ReviewRow } from '../session/rowStanding';
+import { rowKey, type ReviewRow } from '../session/rowStanding';
 import ChangeLine from './ChangeLine';
 import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
 
@@ -22,8 +28,8 @@ interface PreviewRowProps {
   row: ReviewRow;
   /** Tab stops at the first row alone, and arrows lead to the rest. */
   first: boolean;
-  onHover: (row: number | null) => void;
-  onOpen: (row: number) => void;
+  onHover: (key: string | null) => void;
+  onOpen: (key: string) => void;
 }
 
 const ACTION_LABELS = {
@@ -33,24 +39,30 @@ const ACTION_LABELS = {
   skip: 'Left alone',
 };
 
-function factsOf(
-  { task, cells, assumed }: ImportRow,
-  timezone: string,
-  today: string
-) {
+function kindOf({ task: { type }, otherHalfId }: ImportRow) {
+  if (otherHalfId) return type === 'pickup' ? 'Linked pickup' : 'Linked drop';
+  return type && type !== 'delivery' && TYPE_LABELS[type];
+}
+
+function factsOf(row: ImportRow, firm: Organisation, today: string) {
+  const { task, cells, assumed } = row;
   const {
     date,
-    type,
     reference,
-    load,
-    windowStart = null,
+    readyAt,
+    load = 0,
+    weight = 0,
     windowEnd = null,
   } = task;
+  const goods = formatLoad({ load, weight }, firm);
   return [
-    type && type !== 'delivery' && TYPE_LABELS[type],
+    kindOf(row),
+    task.priority === 'urgent' && 'Urgent',
     date && dayWords(date, today),
-    formatWindow({ windowStart, windowEnd }, timezone),
-    load && `Load ${load}`,
+    formatWindow({ ...task, windowEnd }, firm.timezone),
+    readyAt && `Ready from ${clockTimeIn(readyAt, firm.timezone)}`,
+    goods && `Load ${goods}`,
+    task.skills?.join(', '),
     task.driverId && !assumed.includes('driverId') && cells.driver,
     reference && `Ref. ${reference}`,
   ]
@@ -65,22 +77,22 @@ export default memo(function PreviewRow({
   onOpen,
 }: PreviewRowProps) {
   const { colours } = useTheme();
-  const { timezone } = useOrganisation();
+  const organisation = useOrganisation();
   const today = useToday();
   const { standing, task } = row;
   const lines = [
     row.task.address,
     row.action === 'skip' && task.date
       ? `Its task of ${dayWords(task.date, today)} is already under way or closed.`
-      : factsOf(row, timezone, today),
+      : factsOf(row, organisation, today),
   ];
   return (
     <PressArea
       tabIndex={first ? 0 : -1}
       dataSet={{ sheetRow: true }}
       fill={colours.page}
-      onPress={() => onOpen(row.row)}
-      onHoverIn={() => onHover(row.row)}
+      onPress={() => onOpen(rowKey(row))}
+      onHoverIn={() => onHover(rowKey(row))}
       onHoverOut={() => onHover(null)}
       style={[styles.row, { borderColor: colours.divider }]}
     >

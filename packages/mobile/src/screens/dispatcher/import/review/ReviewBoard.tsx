@@ -7,7 +7,12 @@ import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
 import { moveFocus } from '../../../../helpers/keys/moveFocus';
 import { space } from '../../../../theme/tokens';
 import RowSheet from '../fixing/RowSheet';
-import type { ReviewRow, Standing } from '../session/rowStanding';
+import {
+  ownProblems,
+  rowKey,
+  type ReviewRow,
+  type Standing,
+} from '../session/rowStanding';
 import type { Review } from '../session/useImport';
 import PreviewMap from './PreviewMap';
 import PreviewRow from './PreviewRow';
@@ -27,8 +32,8 @@ export default function ReviewBoard({
 }: ReviewBoardProps) {
   const { groups, preview } = review;
   const [chosen, setChosen] = useState<Standing | null>(null);
-  const [hovered, setHovered] = useState<number | null>(null);
-  const [opened, setOpened] = useState<number | null>(null);
+  const [hovered, setHovered] = useState<string | null>(null);
+  const [opened, setOpened] = useState<string | null>(null);
   const [checking, setChecking] = useState(false);
   const filter = chosen && groups[chosen].length > 0 ? chosen : null;
   const all = useMemo(
@@ -43,12 +48,15 @@ export default function ReviewBoard({
   const rows = filter ? groups[filter] : all;
   const openRow = review.progressId
     ? undefined
-    : all.find(({ row }) => row === opened);
+    : all.find(row => rowKey(row) === opened);
 
   function openHeldAfter(last: number) {
-    const next = groups.held.find(({ row }) => row > last);
+    const next = groups.held.find(
+      row =>
+        row.row >= last && rowKey(row) !== opened && ownProblems(row).length > 0
+    );
     setChecking(!!next);
-    setOpened(next?.row ?? null);
+    setOpened(next ? rowKey(next) : null);
   }
   function handleClose() {
     setChecking(false);
@@ -78,7 +86,7 @@ export default function ReviewBoard({
           aria-label="Rows"
           role="group"
           data={rows}
-          keyExtractor={({ row }) => String(row)}
+          keyExtractor={rowKey}
           onKeyDownCapture={event =>
             moveFocus(event, '[data-sheet-row]', ARROW_STEPS)
           }

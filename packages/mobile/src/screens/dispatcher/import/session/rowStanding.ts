@@ -11,6 +11,14 @@ export type Standing = 'held' | 'ready' | 'imported' | 'untouched';
 
 export type ReviewRow = ImportRow & { standing: Standing };
 
+/** Tells apart the two tasks of a row with both addresses. */
+export const rowKey = ({ row, half }: Pick<ImportRow, 'row' | 'half'>) =>
+  `${row} ${half}`;
+
+/** Without the one that only waits for its other half. */
+export const ownProblems = ({ problems }: ImportRow) =>
+  problems.filter(problem => problem.kind !== 'pair');
+
 export function standingOf(
   { problems, action, task }: ImportRow,
   savedIds: ReadonlySet<string>
@@ -22,29 +30,38 @@ export function standingOf(
     : 'untouched';
 }
 
-export const onlyPinInDoubt = ({ problems }: ImportRow) =>
-  problems.length > 0 && problems.every(problem => problem.kind === 'pin');
+export function onlyPinInDoubt(row: ImportRow) {
+  const problems = ownProblems(row);
+  return problems.length > 0 && problems.every(({ kind }) => kind === 'pin');
+}
 
 /** An acceptance lapses if the row's pin lands elsewhere, as after a change of columns. */
 export const pinKey = ({ row, task }: ImportRow) =>
   `${row} ${task.lat} ${task.lng}`;
 
-export const withAcceptedPins = (
+/** Accepting a pin also frees the other half that waited for it. */
+export function withAcceptedPins(
   rows: ImportRow[],
   accepted: ReadonlySet<string>
-) =>
-  rows.map(row =>
+) {
+  const settled = rows.map(row =>
     accepted.has(pinKey(row))
-      ? {
-          ...row,
-          problems: row.problems.filter(problem => problem.kind !== 'pin'),
-        }
+      ? { ...row, problems: row.problems.filter(({ kind }) => kind !== 'pin') }
       : row
   );
+  const heldIds = new Set(
+    settled.filter(row => ownProblems(row).length > 0).map(row => row.task.id)
+  );
+  return settled.map(row =>
+    row.otherHalfId && !heldIds.has(row.otherHalfId)
+      ? { ...row, problems: ownProblems(row) }
+      : row
+  );
+}
 
 export function withRows(rows: ImportRow[], changed: ImportRow[]) {
-  const byNumber = new Map(changed.map(row => [row.row, row]));
-  return rows.map(row => byNumber.get(row.row) ?? row);
+  const byKey = new Map(changed.map(row => [rowKey(row), row]));
+  return rows.map(row => byKey.get(rowKey(row)) ?? row);
 }
 
 /** Rows that were saved now match their tasks, and those that were refused are held back. */

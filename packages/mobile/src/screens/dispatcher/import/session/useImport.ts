@@ -15,7 +15,9 @@ import { errorMessage } from '../../../../helpers/words/errorMessage';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import {
   afterSaving,
+  ownProblems,
   pinKey,
+  rowKey,
   standingOf,
   withAcceptedPins,
   withRows,
@@ -134,12 +136,14 @@ export function useImport(date: string) {
     /** Gives the problems that remain. */
     async fixRow(fix: ImportFix) {
       const earlier = session.choices.fixes ?? [];
+      const isFixed = (row: ImportFix | ImportRow) =>
+        rowKey(row) === rowKey(fix);
       const cells = {
-        ...earlier.find(({ row }) => row === fix.row)?.cells,
+        ...earlier.find(isFixed)?.cells,
         ...fix.cells,
       };
       const fixes = [
-        ...earlier.filter(({ row }) => row !== fix.row),
+        ...earlier.filter(other => !isFixed(other)),
         { ...fix, cells },
       ];
       const { rows } = await askForPreview(session.source, {
@@ -148,7 +152,7 @@ export function useImport(date: string) {
         onlyRow: fix.row,
       });
       replaceRows(rows, { fixes });
-      return rows.flatMap(row => row.problems);
+      return rows.filter(isFixed).flatMap(ownProblems);
     },
     async saveReady() {
       const { source, choices } = session;
