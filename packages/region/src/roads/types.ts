@@ -21,8 +21,8 @@ export const DAMAGED_INDEX = 'damaged_index';
 /** Row by row: the trip from point `i` to point `j` is at `i * size + j`. */
 export interface TravelTable {
   size: number;
-  seconds: Float32Array<ArrayBuffer>;
-  metres: Float32Array<ArrayBuffer>;
+  seconds: Float32Array;
+  metres: Float32Array;
 }
 
 export interface TableOptions {

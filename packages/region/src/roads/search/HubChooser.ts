@@ -19,7 +19,7 @@ interface Block {
 /** About how many hubs are left however often a block is sifted. */
 const FEW_HUBS = 1.5;
 /** Sifting passes over a block's sides, and pays while its cells hold this many times as much work. */
-const WORTH_SIFTING = 2.5;
+const WORTH_SIFTING = 4;
 const LEAST_SHARE = 0.25;
 const CELLS_BETWEEN_PAUSES = 20_000;
 
@@ -41,16 +41,24 @@ function part(
   ];
 }
 
-/** The least that any of the group loses by going over one hub and not the other, each given by where its costs begin. */
+/**
+ * The least that any of the group loses by going over one hub and not the other, each given by
+ * where its costs begin. It looks no further once that is `enough` or less.
+ */
 function leastLoss(
   costs: Int32Array,
   { from, to }: Group,
   hub: number,
-  other: number
+  other: number,
+  enough: number
 ) {
   const apart = (other - hub) | 0;
   let least = NO_WAY | 0;
-  for (let at = (hub + from) | 0, end = (hub + to) | 0; at < end; at++) {
+  for (
+    let at = (hub + from) | 0, end = (hub + to) | 0;
+    at < end && least > enough;
+    at++
+  ) {
     const loss = (costs[at]! - costs[(at + apart) | 0]!) | 0;
     if (loss < least) least = loss;
   }
@@ -130,44 +138,84 @@ export class HubChooser {
   }
 
   private settle({ sources, targets, hubs }: Block) {
-    const { chosen, count } = this;
-    for (let source = sources.from; source < sources.to; source++)
-      for (let target = targets.from; target < targets.to; target++)
-        chosen[source * count + target] = this.best(source, target, hubs) + 1;
+    for (let top = sources.from; top < sources.to; top += 2) {
+      const bottom = Math.min(top + 1, sources.to - 1);
+      for (let left = targets.from; left < targets.to; left += 2)
+        this.settleSquare(
+          top,
+          bottom,
+          left,
+          Math.min(left + 1, targets.to - 1),
+          hubs
+        );
+    }
+  }
+
+  /** Gives each of four trips the first of its cheapest hubs. Together they read half as much as they would apart. */
+  private settleSquare(
+    top: number,
+    bottom: number,
+    left: number,
+    right: number,
+    hubs: number[]
+  ) {
+    const { up, down, count, chosen } = this;
+    const topRow = Math.imul(top, count);
+    const bottomRow = Math.imul(bottom, count);
+    let topLeft = NO_WAY | 0;
+    let topRight = topLeft;
+    let bottomLeft = topLeft;
+    let bottomRight = topLeft;
+    let hubTopLeft = -1,
+      hubTopRight = -1,
+      hubBottomLeft = -1,
+      hubBottomRight = -1;
+    for (let at = 0; at < hubs.length; at++) {
+      const hub = hubs[at]!;
+      const start = Math.imul(hub, count);
+      const fromTop = up[(start + top) | 0]!;
+      const fromBottom = up[(start + bottom) | 0]!;
+      const toLeft = down[(start + left) | 0]!;
+      const toRight = down[(start + right) | 0]!;
+      if (fromTop + toLeft < topLeft) {
+        topLeft = fromTop + toLeft;
+        hubTopLeft = hub;
+      }
+      if (fromTop + toRight < topRight) {
+        topRight = fromTop + toRight;
+        hubTopRight = hub;
+      }
+      if (fromBottom + toLeft < bottomLeft) {
+        bottomLeft = fromBottom + toLeft;
+        hubBottomLeft = hub;
+      }
+      if (fromBottom + toRight < bottomRight) {
+        bottomRight = fromBottom + toRight;
+        hubBottomRight = hub;
+      }
+    }
+    chosen[topRow + left] = hubTopLeft + 1;
+    chosen[topRow + right] = hubTopRight + 1;
+    chosen[bottomRow + left] = hubBottomLeft + 1;
+    chosen[bottomRow + right] = hubBottomRight + 1;
   }
 
   /** Takes the best hub of one trip, and rules out those that it beats on every trip. */
   private sift({ sources, targets, hubs }: Block) {
     const { up, down, count } = this;
-    const favourite = this.best(
-      (sources.from + sources.to) >> 1,
-      (targets.from + targets.to) >> 1,
-      hubs
-    );
+    const source = (sources.from + sources.to) >> 1;
+    const target = (targets.from + targets.to) >> 1;
+    this.settleSquare(source, source, target, target, hubs);
+    const favourite = this.chosen[source * count + target]! - 1;
     if (favourite < 0) return hubs;
     const left = [];
     for (const hub of hubs) {
-      const loss =
-        leastLoss(up, sources, hub * count, favourite * count) +
-        leastLoss(down, targets, hub * count, favourite * count);
-      if (loss <= 0) left.push(hub);
+      const ours = hub * count;
+      const theirs = favourite * count;
+      const lossUp = leastLoss(up, sources, ours, theirs, -NO_WAY | 0);
+      if (lossUp + leastLoss(down, targets, ours, theirs, -lossUp | 0) <= 0)
+        left.push(hub);
     }
     return left;
-  }
-
-  /** The first of the cheapest, or -1. */
-  private best(source: number, target: number, hubs: number[]) {
-    const { up, down, count } = this;
-    let best = -1;
-    let least = NO_WAY | 0;
-    for (let at = 0; at < hubs.length; at++) {
-      const start = Math.imul(hubs[at]!, count);
-      const cost =
-        (up[(start + source) | 0]! + down[(start + target) | 0]!) | 0;
-      if (cost >= least) continue;
-      least = cost;
-      best = hubs[at]!;
-    }
-    return best;
   }
 }
