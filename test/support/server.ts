@@ -46,6 +46,7 @@ export async function prepareSurroundings() {
     // Each test makes a firm of its own.
     SIGN_UP: 'open',
     MAILS_PER_DAY: '10000',
+    WEBHOOK_ALLOW: '127.0.0.1',
     LOG_LEVEL: 'error',
   };
   return {

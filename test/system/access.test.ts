@@ -3,7 +3,12 @@ import { errorSchema } from '@vanward/shared';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { makeFirm, type Firm } from '../support/firm';
 import { startTestServer, type TestServer } from '../support/server';
-import { ACCESS, CALLERS, CHANGES_THE_CALLER } from './support/accessTable';
+import {
+  ACCESS,
+  CALLERS,
+  CHANGES_THE_CALLER,
+  SHOP_ACCESS,
+} from './support/accessTable';
 import { ENDPOINTS, send } from './support/calls';
 import { setScene, type Scene } from './support/scene';
 import { validCall } from './support/validCalls';
@@ -25,7 +30,7 @@ beforeAll(async () => {
   recordsQuery = rows
     .map(
       ({ table_name: table }) =>
-        `select '${table}' as name, sum(hashtext((to_jsonb(t) - 'list_seq')::text)) from ${table} t where org_id = $1`
+        `select '${table}' as name, sum(hashtext((to_jsonb(t) - 'list_seq' - 'failing_since')::text)) from ${table} t where org_id = $1`
     )
     .join(' union all ');
 });
@@ -80,6 +85,15 @@ test.each(Object.keys(ACCESS))('%s', async route => {
     expect(text).not.toContain(scene.firm.organisation.id);
   }
   expect(await recordsOf(scene)).toEqual(before);
+
+  if (isKeptOut('nobody')) {
+    const { status, text } = await send(server.url, route, tokens.shop, call);
+    expect
+      .soft(status, `a shop got ${text.slice(0, 200)}`)
+      .toBe(SHOP_ACCESS[route] ?? 403);
+    expect(text).not.toMatch(/private/i);
+    if (status !== 201) expect(await recordsOf(scene)).toEqual(before);
+  }
 
   for (const caller of CALLERS.filter(caller => !isKeptOut(caller)))
     await callAs(

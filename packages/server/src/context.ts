@@ -1,4 +1,5 @@
 // What the server is built from, and what every service is given.
+import type { HistoryEntry } from '@vanward/shared';
 import type { Log } from './config/log';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
@@ -32,4 +33,6 @@ export interface ServerContext extends ServerParts {
   limits: Limits;
   turns: Turns;
   solver: Solver;
+  /** Set on a copy of the context, it marks the changes that are made with that copy. */
+  via?: HistoryEntry['via'];
 }

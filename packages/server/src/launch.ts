@@ -13,6 +13,7 @@ import { ChangeFeed } from './db/changeFeed';
 import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
 import { Solver } from './services/planning/solving/Solver';
 import { openTurns } from './services/turns/turns';
+import { WebhookSender } from './services/webhooks/WebhookSender';
 
 const DRAIN_MS = 10_000;
 // Longer than a proxy keeps an idle connection, or it would reuse one as we close it.
@@ -45,6 +46,7 @@ export async function launchServer(
   await changes.listen();
   await jobs.work(jobHandlers(context));
   const measurer = new RouteMeasurer(context);
+  const webhookSender = new WebhookSender(context);
 
   const app = buildApp(context, site);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
@@ -64,6 +66,7 @@ export async function launchServer(
       await Promise.all([
         jobs.close(),
         measurer.close(),
+        webhookSender.close(),
         context.solver.close(),
       ]);
       parts.roads.close();

@@ -13,6 +13,8 @@ export * from './api/reports/exports';
 export * from './api/fields';
 export * from './api/work/files';
 export * from './api/map/geocode';
+export * from './api/integrations/taskViews';
+export * from './api/integrations/webhooks';
 export * from './api/spreadsheets/encodings';
 export * from './api/spreadsheets/importFields';
 export * from './api/spreadsheets/importPreview';

@@ -86,8 +86,16 @@ export const ACCESS: Record<string, number[]> = {
   'GET /api-keys': admins(200),
   'POST /api-keys': admins(201),
   'DELETE /api-keys/:id': admins(204, 404),
+  'GET /webhooks': admins(200),
+  'POST /webhooks': admins(201, 422),
+  'PATCH /webhooks/:id': admins(200, 404),
+  'DELETE /webhooks/:id': admins(204, 404),
+  'POST /webhooks/:id/test': admins(200, 404),
+  'GET /webhooks/:id/deliveries': admins(200, 404),
+  'POST /webhooks/:id/deliveries/:deliveryId/resend': admins(200, 404),
 
   'GET /members': office(200),
+  'GET /senders': office(200),
   'POST /tasks': office(201, 422),
   'PATCH /tasks/:id': office(200, 404),
   'PUT /tasks/:id/review': office(200, 404),
@@ -146,6 +154,22 @@ export const ACCESS: Record<string, number[]> = {
   'POST /actions': [200, 200, 200, 200, 200, 403, 401, 401, 200, 200],
   'GET /tasks/:id': [200, 200, 200, 200, 404, 403, 401, 401, 404, 404],
   'GET /files/:storageKey': [200, 200, 200, 200, 404, 403, 401, 401, 404, 404],
+};
+
+/** What a shop's key gets when it names the firm's own records. Any other route that needs a token answers 403. */
+export const SHOP_ACCESS: Record<string, number> = {
+  // The call names a driver.
+  'POST /tasks': 403,
+  'POST /tasks/pairs': 201,
+  'GET /tasks/:id': 404,
+  'PATCH /tasks/:id': 404,
+  // Each action is refused.
+  'POST /actions': 200,
+  'POST /tasks/:id/documents': 404,
+  'DELETE /documents/:id': 404,
+  'GET /files/:storageKey': 404,
+  'GET /tasks/:id/proof.pdf': 404,
+  'POST /tasks/:id/tracking-link': 404,
 };
 
 /** Their callers are not what they were afterwards, so each needs a scene of its own. */

@@ -62,8 +62,12 @@ export async function setScene(server: TestServer) {
   const { body: key } = await admin
     .post('/api-keys', { name: 'Private key' })
     .expect(201);
+  const { body: shopKey } = await admin
+    .post('/api-keys', { name: 'Florist', scope: 'own_tasks' })
+    .expect(201);
   return {
     server,
+    shopKeyId: shopKey.id as string,
     firm,
     admin,
     driver,
@@ -80,6 +84,7 @@ export async function setScene(server: TestServer) {
       admin: admin.token,
       dispatcher: dispatcher.token,
       key: key.secret as string,
+      shop: shopKey.secret as string,
       driver: driver.token,
       colleague: colleague.token,
       deactivated: (await signedIn(server, deactivated.email)).token,

@@ -90,6 +90,22 @@ const newInvite = async (scene: Scene) =>
     })
   );
 
+/** It calls the test's own server, and carries only one shop's tasks. */
+const webhookFields = ({ server, shopKeyId }: Scene) => ({
+  url: `${server.url}/hook`,
+  keyId: shopKeyId,
+});
+
+async function removeWebhooks({ admin }: Scene) {
+  for (const { id } of (await admin.get('/webhooks')).body.webhooks)
+    await admin.delete(`/webhooks/${id}`);
+}
+
+async function newWebhook(scene: Scene) {
+  await removeWebhooks(scene);
+  return byId(await made(scene, '/webhooks', webhookFields(scene)));
+}
+
 const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   'POST /auth/codes': () => ({ body: { email: uniqueEmail() } }),
   async 'POST /auth/sessions'({ server }) {
@@ -137,7 +153,28 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   }),
   'DELETE /invites/:id': newInvite,
   'POST /invites/:id/accept': newInvite,
-  'POST /api-keys': () => ({ body: { name: 'Shop' } }),
+  'POST /api-keys': () => ({
+    body: { name: 'Shop', scope: 'own_tasks', senderId: null },
+  }),
+  async 'POST /webhooks'(scene) {
+    await removeWebhooks(scene);
+    return { body: webhookFields(scene) };
+  },
+  'PATCH /webhooks/:id': async scene => ({
+    ...(await newWebhook(scene)),
+    body: { url: webhookFields(scene).url, paused: false },
+  }),
+  'DELETE /webhooks/:id': newWebhook,
+  'POST /webhooks/:id/test': newWebhook,
+  'GET /webhooks/:id/deliveries': async scene => ({
+    ...(await newWebhook(scene)),
+    query: { only: 'undelivered', before: randomUUID() },
+  }),
+  async 'POST /webhooks/:id/deliveries/:deliveryId/resend'(scene) {
+    const { id } = (await newWebhook(scene)).params;
+    const test = await made(scene, `/webhooks/${id}/test`);
+    return { params: { id, deliveryId: test.id } };
+  },
   'DELETE /api-keys/:id': async scene =>
     byId(await made(scene, '/api-keys', { name: 'Private shop' })),
 
@@ -238,7 +275,15 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   }),
 
   'POST /reloads': ({ date }) => ({ body: { date, number: 1, at: now() } }),
-  'POST /van-loads': ({ date, delivered }) => ({ body: { date, at: now(), tasks: [{ taskId: delivered.id, items: [{ id: delivered.id, quantity: 1 }] }] } }),
+  'POST /van-loads': ({ date, delivered }) => ({
+    body: {
+      date,
+      at: now(),
+      tasks: [
+        { taskId: delivered.id, items: [{ id: delivered.id, quantity: 1 }] },
+      ],
+    },
+  }),
   'PUT /shift': () => ({ body: { onShift: true, at: now() } }),
   async 'POST /locations'({ driver }) {
     await driver.put('/shift', { onShift: true, at: now() });

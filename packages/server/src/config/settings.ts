@@ -71,6 +71,14 @@ export const serverSettings = storageSettings.extend({
     .enum(['open', 'invited'], wanted('open or invited'))
     .default('invited'),
   MAILS_PER_DAY: count(1, 10_000_000).optional(),
+  WEBHOOK_ALLOW: z
+    .stringFormat(
+      'hosts',
+      /^[^/*@]*$/,
+      wanted('hosts with commas between them, such as erp.internal,10.0.0.5')
+    )
+    .transform(list => list.toLowerCase().match(/[^,\s]+/g) ?? [])
+    .default([]),
   PROXY_COUNT: count(0, 10).default(0),
 });
 export type Settings = z.infer<typeof serverSettings>;

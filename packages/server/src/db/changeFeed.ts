@@ -16,7 +16,11 @@ const BETWEEN_BATCHES_MS = 10;
  * Notices follow the commit in batches, because a NOTIFY inside a transaction
  * makes all organisations commit one at a time.
  */
-export class ChangeFeed extends EventEmitter<{ change: [topic: string] }> {
+export class ChangeFeed extends EventEmitter<{
+  change: [topic: string];
+  /** Heard only in the process that queued them. */
+  deliveries: [webhook: { id: string; orgId: string }];
+}> {
   private readonly waiters = new Map<string, Set<() => void>>();
   private readonly unannounced = new Map<string, number>();
   private readonly lastHeard = new LRUCache<string, number>({ max: 10_000 });

@@ -1,10 +1,11 @@
 // The one way to write anything that a poll reports.
-import { eq, sql } from 'drizzle-orm';
+import type { HistoryEntry } from '@vanward/shared';
+import { eq, exists, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { JobData, JobName } from '../jobs/queue';
 import { isAnyOfFew } from './bulk';
 import { inTransaction, onlyRow, prepared, type Queryable } from './database';
-import { changeCounters, members } from './schema';
+import { changeCounters, members, organisations, webhooks } from './schema';
 
 export interface OrgChange {
   tx: Queryable;
@@ -12,8 +13,13 @@ export interface OrgChange {
   /** Stamp it on every row that polls should pick up. */
   seq: number;
   now: Date;
+  via: HistoryEntry['via'];
   /** The drivers whose lists it changes. The writers in `services/rows` add to it. */
   driverIds: Set<string>;
+  /** The webhooks for which it queues deliveries. */
+  webhookIds: Set<string>;
+  /** Read with the counter, so that a firm pays no statement for what it does not use. */
+  uses: { webhooks: boolean; autoDispatch: boolean };
   /** Queues one job for each item. They exist if, and only if, the change commits. */
   enqueue<Name extends JobName>(
     name: Name,
@@ -26,7 +32,16 @@ const raiseCounter = prepared(db =>
     .update(changeCounters)
     .set({ seq: sql`${changeCounters.seq} + 1` })
     .where(eq(changeCounters.orgId, sql.placeholder('orgId')))
-    .returning({ seq: changeCounters.seq })
+    .returning({
+      seq: changeCounters.seq,
+      webhooks: exists(
+        db
+          .select({ id: webhooks.id })
+          .from(webhooks)
+          .where(eq(webhooks.orgId, changeCounters.orgId))
+      ).mapWith(Boolean),
+      autoDispatch: sql<boolean>`${db.select({ on: organisations.autoDispatch }).from(organisations).where(eq(organisations.id, changeCounters.orgId))}`,
+    })
     .prepare('raise_change_counter')
 );
 
@@ -45,22 +60,26 @@ const raiseListSeqs = prepared(db =>
  * A new organisation inserts itself and its counter in `create`.
  */
 export async function changeOrg<Result>(
-  { db, clock, changes, jobs, turns }: ServerContext,
+  { db, clock, changes, jobs, turns, via = null }: ServerContext,
   orgId: string,
   work: (change: OrgChange) => Promise<Result>,
   create?: (tx: Queryable) => Promise<void>
 ) {
   const driverIds = new Set<string>();
+  const webhookIds = new Set<string>();
   const queued = new Set<JobName>();
   async function write(tx: Queryable) {
     await create?.(tx);
-    const { seq } = onlyRow(await raiseCounter(tx).execute({ orgId }));
+    const { seq, ...uses } = onlyRow(await raiseCounter(tx).execute({ orgId }));
     const result = await work({
       tx,
       orgId,
       seq,
       now: clock.now(),
+      via,
       driverIds,
+      webhookIds,
+      uses,
       async enqueue(name, items) {
         if (items.length === 0) return;
         queued.add(name);
@@ -76,5 +95,6 @@ export async function changeOrg<Result>(
   );
   for (const topic of [orgId, ...driverIds]) changes.publish(topic, seq);
   for (const name of queued) jobs.wakeWorker(name);
+  for (const id of webhookIds) changes.emit('deliveries', { id, orgId });
   return result;
 }

@@ -21,6 +21,7 @@ import { regionRoutes } from './map/region';
 import { taskRoutes } from './work/tasks';
 import { teamRoutes } from './people/team';
 import { trackingRoutes } from './work/tracking';
+import { webhookRoutes } from './integrations/webhooks';
 
 export const apiRoutes = [
   ...accountRoutes,
@@ -45,4 +46,5 @@ export const apiRoutes = [
   ...taskRoutes,
   ...teamRoutes,
   ...trackingRoutes,
+  ...webhookRoutes,
 ];

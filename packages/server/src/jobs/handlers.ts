@@ -11,9 +11,15 @@ import { purgeOrganisation } from '../services/organisationData/erase';
 import { writeInvite } from '../services/team/inviteMail';
 import { writeOnTheWay } from '../services/tracking/onTheWayMail';
 import { sweepOldImports } from '../services/spreadsheets/importing/history';
+import { writePausedNotice } from '../services/webhooks/health';
+import { sweepOldDeliveries } from '../services/webhooks/log';
 import type { JobHandlers } from './queue';
 
-const MAIL_WRITERS = { invite: writeInvite, on_the_way: writeOnTheWay };
+const MAIL_WRITERS = {
+  invite: writeInvite,
+  on_the_way: writeOnTheWay,
+  webhook_paused: writePausedNotice,
+};
 
 export const jobHandlers = (context: ServerContext): JobHandlers => ({
   'mail-code': ({ codeId }) => mailQueuedCode(context, codeId),
@@ -24,6 +30,7 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
     await sweepOrphanedFiles(context);
     await sweepIdempotentWrites(context);
     await sweepOldImports(context);
+    await sweepOldDeliveries(context);
     await sweepLapsedCodes(context);
     await sweepIdleSessions(context);
     await sweepSpentBudgets(context.db);

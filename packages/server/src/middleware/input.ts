@@ -13,6 +13,7 @@ import { ApiError } from '../services/errors';
 
 const MAX_JSON_BYTES = 2 * MEGABYTE;
 const MAX_NAMED_FAULTS = 20;
+const MAX_NAME_LENGTH = 100;
 
 /** A caller who stops sending or reading for this long is cut off, which frees their turn and memory. */
 export const STALL_MS = 60_000;
@@ -70,6 +71,14 @@ function check(schema: z.ZodType, value: unknown) {
   const result = schema.safeParse(value, { error: explainSize });
   if (result.success) return result.data;
   const faults = result.error.issues
+    .flatMap(issue =>
+      issue.code === 'unrecognized_keys'
+        ? issue.keys.map(key => ({
+            message: issue.message,
+            path: [...issue.path, key.slice(0, MAX_NAME_LENGTH)],
+          }))
+        : [issue]
+    )
     .slice(0, MAX_NAMED_FAULTS)
     .map(({ path, message }) => [path.join('.'), message] as const);
   const summary = faults.map(([field, message]) =>

@@ -8,6 +8,7 @@ import { admitCaller } from './access';
 import { withIdempotency } from './idempotency';
 import { inputReader, STALL_MS } from './input';
 import { sendJson } from './sendJson';
+import { checkScope, withinScope } from './shops';
 import { queueOfBody, queueOfCall, type Queue } from './queues';
 
 type Identity<E extends Endpoint> = E['access'] extends 'public'
@@ -54,6 +55,15 @@ const turnTaker =
         )
       : work();
 
+/** The record of changes names the key with which a change was made. */
+const contextFor = (
+  context: ServerContext,
+  actor?: Actor | null
+): ServerContext =>
+  actor?.sender
+    ? { ...context, via: { kind: 'key', name: actor.sender.name } }
+    : context;
+
 export function handleRoute(
   context: ServerContext,
   { endpoint, handler }: ApiRoute
@@ -77,14 +87,21 @@ export function handleRoute(
         ? null
         : await admitCaller(context, request, access, endpoint.formerDrivers);
     await context.limits.requests.spend(caller?.limitKey ?? String(request.ip));
+    checkScope(endpoint, caller?.actor);
     const inTurn = turnTaker(context.turns, caller?.actor, response);
     const answer = await inTurn(queueOfBody(request), async () => {
       const input = await readInput(request, response);
-      const call = { context, request, response, ...input, ...caller };
+      const call = {
+        context: contextFor(context, caller?.actor),
+        request,
+        response,
+        ...input,
+        ...caller,
+      };
       return inTurn(queue, () => {
         if (queue === 'downloads') response.setTimeout(STALL_MS);
         return withIdempotency(context, endpoint, request, () =>
-          handler(call as never)
+          withinScope(endpoint, call, () => handler(call as never))
         );
       });
     });

@@ -1,5 +1,5 @@
 // Who is calling.
-import type { Role } from '@vanward/shared';
+import type { Role, Sender } from '@vanward/shared';
 
 /** An active member of an organisation, or an API key acting in one's name. */
 export interface Actor {
@@ -11,7 +11,15 @@ export interface Actor {
   seq: number;
   /** The counter when a driver's own list last changed. */
   listSeq: number;
+  /** Whose API key it is, if it is one. */
+  sender?: Sender;
 }
+
+export const isShop = ({ sender }: Actor) => sender?.scope === 'own_tasks';
+
+/** To a shop, any task but its own does not exist. */
+export const mayReach = (actor: Actor, task: { senderId: string | null }) =>
+  !isShop(actor) || task.senderId === actor.sender?.id;
 
 /** A signed-in person, with or without an organisation. */
 export interface SignedInUser {

@@ -7,6 +7,7 @@ import {
   errorSchema,
   IDEMPOTENCY_HEADER,
   isWrite,
+  SHOP_CALLS,
   type Access,
   type Endpoint,
 } from '@vanward/shared';
@@ -68,13 +69,20 @@ function describeAnswer({ response, produces, status }: Endpoint) {
   };
 }
 
+function describeCallers(endpoint: Endpoint) {
+  if (endpoint.formerDrivers)
+    return 'For drivers, and members who have been one.';
+  const callers = WHO_MAY_CALL[endpoint.access];
+  return SHOP_CALLS.has(endpoint)
+    ? `${callers} A shop's key may also call it, for its own tasks, and gets fewer fields.`
+    : callers;
+}
+
 const describeEndpoint = (endpoint: Endpoint): RouteConfig => ({
   method: endpoint.method,
   path: endpoint.path.replaceAll(/:(\w+)/g, '{$1}'),
   summary: endpoint.summary,
-  description: endpoint.formerDrivers
-    ? 'For drivers, and members who have been one.'
-    : WHO_MAY_CALL[endpoint.access],
+  description: describeCallers(endpoint),
   security: endpoint.access === 'public' ? [] : [{ bearer: [] }],
   request: {
     params: endpoint.params && describePath(endpoint.params),

@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 /**
  * Who may call. `user` is anyone signed in, with or without an organisation.
- * `dispatcher` includes admins. An API key counts as a dispatcher.
+ * `dispatcher` includes admins. An API key counts as a dispatcher, but a shop's may make only the `SHOP_CALLS`.
  */
 export type Access =
   'public' | 'user' | 'member' | 'driver' | 'dispatcher' | 'admin';

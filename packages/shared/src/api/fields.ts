@@ -7,16 +7,16 @@ export const idParams = z.object({ id: idSchema });
 export const hasOwnIds = (list: { id: string }[]) =>
   new Set(list.map(({ id }) => id)).size === list.length;
 
-/** Trimmed text. PostgreSQL cannot store NUL or half of a surrogate pair. */
+/** PostgreSQL cannot store NUL or half of a surrogate pair. */
+export const isStorable = (value: string) => !/[\0\ud800-\udfff]/u.test(value);
+
+/** Trimmed text. */
 export const text = (max: number) =>
   z
     .string('Enter some text')
     .trim()
     .max(max, `Use at most ${max} characters`)
-    .refine(
-      value => !/[\0\ud800-\udfff]/u.test(value),
-      'Remove the unreadable characters'
-    );
+    .refine(isStorable, 'Remove the unreadable characters');
 
 export const requiredText = (max: number, message: string) =>
   text(max).min(1, message);

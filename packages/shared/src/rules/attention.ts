@@ -19,6 +19,7 @@ type Watched = Pick<
   | 'date'
   | 'items'
   | 'loaded'
+  | 'dispatchObstacle'
   | 'flags'
   | 'retriedAsId'
   | 'reviewed'
@@ -29,7 +30,12 @@ export type Concern<T = Task> =
   | { kind: 'late'; task: T; lateS: number }
   | {
       kind:
-        'left_active' | 'goods_elsewhere' | 'not_loaded' | 'failed' | TaskFlag;
+        | 'left_active'
+        | 'goods_elsewhere'
+        | 'not_loaded'
+        | 'not_dispatched'
+        | 'failed'
+        | TaskFlag;
       task: T;
     };
 
@@ -89,6 +95,9 @@ export function listConcerns<T extends Watched>({
         NOT_REACHED.includes(task.state) && missingFromVan(task).length > 0
     )
     .map(task => ({ kind: 'not_loaded' as const, task }));
+  const undispatched = unreviewed
+    .filter(task => task.dispatchObstacle && task.state === 'unassigned')
+    .map(task => ({ kind: 'not_dispatched' as const, task }));
   const flagged = unreviewed.flatMap(task =>
     task.flags
       .filter(flag => flag !== 'items_short' || !task.retriedAsId)
@@ -106,6 +115,7 @@ export function listConcerns<T extends Watched>({
   return [
     ...stuck,
     ...silent,
+    ...undispatched,
     ...failed,
     ...parted,
     ...unloaded,

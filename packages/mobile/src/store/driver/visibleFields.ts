@@ -29,6 +29,7 @@ const UNSEEN_FIELDS: Field[] = [
   'skills',
   'pinSource',
   'clientEmail',
+  'metadata',
   'clientId',
   'outsideHours',
 ];

@@ -30,6 +30,7 @@ const USUAL_UNITS = {
   requirements: {},
   checklists: [],
   failReasons: [],
+  autoDispatch: false,
 };
 
 const filled = <Row>(table: Table<Row> = {}, add: (row: Row) => Partial<Row>) =>
@@ -44,6 +45,9 @@ function liveWithSteps(stored: PersistedState) {
     tasks: filled(tasks, () => ({
       ...UNSET_FIELDS,
       goodsWithId: null,
+      senderId: null,
+      senderName: null,
+      dispatchObstacle: null,
       openingHours: null,
       standingOrderId: null,
       outcome: null,

@@ -16,3 +16,4 @@ export * from './routes';
 export * from './tasks';
 export * from './tracking';
 export * from './visits';
+export * from './webhooks';

@@ -2,6 +2,7 @@
 import {
   DISTANCE_UNITS,
   INVITE_STATUSES,
+  KEY_SCOPES,
   ROLES,
   VEHICLES,
   type Checklist,
@@ -43,6 +44,7 @@ export const organisations = pgTable('organisations', {
   showProofToClients: boolean().notNull().default(false),
   phone: text(),
   logoStorageKey: uuid(),
+  autoDispatch: boolean().notNull().default(false),
   loadUnit: text().notNull().default(''),
   weightUnit: text().notNull().default('kg'),
   depots: jsonb().$type<Depot[]>().notNull().default([]),
@@ -133,6 +135,18 @@ export const invites = pgTable(
   ]
 );
 
+/** Whoever calls with an API key. It outlives its keys, so that a new one finds the same tasks. */
+export const senders = pgTable(
+  'senders',
+  {
+    id: uuid().primaryKey(),
+    orgId: orgReference(),
+    name: text().notNull(),
+    scope: text({ enum: KEY_SCOPES }).notNull(),
+  },
+  table => [index('senders_org').on(table.orgId)]
+);
+
 export const apiKeys = pgTable(
   'api_keys',
   {
@@ -141,6 +155,9 @@ export const apiKeys = pgTable(
     /** The admin who made it, in whose name it acts. */
     memberId: memberReference().notNull(),
     name: text().notNull(),
+    senderId: uuid()
+      .notNull()
+      .references(() => senders.id),
     secretHash: text().notNull().unique('api_keys_secret'),
     hint: text().notNull(),
     createdAt: instant().notNull(),

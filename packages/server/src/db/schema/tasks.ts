@@ -98,6 +98,12 @@ export const tasks = pgTable(
     reviewed: boolean().notNull().default(false),
     retryOfId: uuid(),
     retriedAsId: uuid(),
+    metadata: jsonb().$type<Task['metadata']>().notNull().default({}),
+    senderId: uuid(),
+    senderName: text(),
+    /** Its sender is limited to its own tasks, and so has references of its own. */
+    fromShop: boolean().notNull().default(false),
+    dispatchObstacle: text(),
     version: integer().notNull(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
@@ -141,6 +147,9 @@ export const tasks = pgTable(
     index('tasks_by_client')
       .on(table.clientId, table.date)
       .where(askedFor(table.clientId)),
+    index('tasks_by_sender')
+      .on(table.senderId, table.date)
+      .where(askedFor(table.senderId)),
     index('tasks_by_pickup').on(table.pickupId).where(askedFor(table.pickupId)),
     uniqueIndex('tasks_one_under_way')
       .on(table.driverId)
@@ -190,6 +199,7 @@ export const taskEvents = pgTable(
     /** Outlives `lat` and `lng`, which expire with the driver's points. */
     metresFromPin: integer(),
     created: boolean().notNull().default(false),
+    via: jsonb().$type<HistoryEntry['via']>(),
     changes: jsonb().$type<HistoryEntry['changes']>().notNull().default({}),
     /** The task's version afterwards. */
     version: integer().notNull().default(0),

@@ -1,5 +1,5 @@
 // Tracking links. A task can have several, since a stored hash cannot give a link out again.
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { belongsToTask, taskColumns } from './tasks';
 
@@ -8,6 +8,8 @@ export const trackingLinks = pgTable(
   {
     tokenHash: text().primaryKey(),
     ...taskColumns(),
+    /** A shop may not follow a driver, so its links never show the van. */
+    byShop: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   table => [

@@ -1,6 +1,7 @@
-// API keys.
+// API keys, and the senders that hold them.
 import { apiKeyApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
+import { listSenders } from '../../services/shops/senders';
 import {
   createApiKey,
   listApiKeys,
@@ -12,9 +13,12 @@ export const apiKeyRoutes = [
     keys: await listApiKeys(context, actor),
   })),
   serve(apiKeyApi.create, ({ context, actor, body }) =>
-    createApiKey(context, actor, body.name)
+    createApiKey(context, actor, body)
   ),
   serve(apiKeyApi.revoke, ({ context, actor, params }) =>
     revokeApiKey(context, actor, params.id)
   ),
+  serve(apiKeyApi.listSenders, async ({ context, actor }) => ({
+    senders: await listSenders(context, actor),
+  })),
 ];

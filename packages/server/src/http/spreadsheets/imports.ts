@@ -40,7 +40,7 @@ export const importRoutes = [
     sendCsv(
       response,
       `tasks-${query.from}-to-${query.to}`,
-      await exportTasks(context.db, actor, query)
+      await exportTasks(context, actor, query)
     )
   ),
 ];

@@ -1,28 +1,44 @@
 // Tasks, and moving them between routes.
 import { routeApi, taskApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
+import {
+  checkShopDrafts,
+  checkShopUpdate,
+} from '../../services/shops/shopRules';
 import { listLeftActive } from '../../services/tasks/leftActive';
 import { moveTasks } from '../../services/tasks/moves';
 import { readTaskDetail } from '../../services/tasks/detail';
 import { createPair, createTask } from '../../services/tasks/createTasks';
 import { retryTask } from '../../services/tasks/retryTask';
 import { updateTask } from '../../services/tasks/updateTasks';
+import { readExpectedTime } from '../../services/tracking/view';
 
 export const taskRoutes = [
-  serve(taskApi.create, ({ context, actor, body }) =>
-    createTask(context, actor, body)
-  ),
-  serve(taskApi.createPair, ({ context, actor, body }) =>
-    createPair(context, actor, body)
-  ),
+  serve(taskApi.create, async ({ context, actor, body }) => {
+    await checkShopDrafts(context, actor, body);
+    return createTask(context, actor, body);
+  }),
+  serve(taskApi.createPair, async ({ context, actor, body }) => {
+    await checkShopDrafts(context, actor, body.pickup, body.drop);
+    return createPair(context, actor, body);
+  }),
   serve(taskApi.listLeftActive, async ({ context, actor }) => ({
     tasks: await listLeftActive(context, actor),
   })),
-  serve(taskApi.get, ({ context, actor, params }) =>
-    readTaskDetail(context, actor, params.id)
-  ),
-  serve(taskApi.update, ({ context, actor, params, body }) =>
-    updateTask(context, actor, { ...body, id: params.id })
+  serve(taskApi.get, async ({ context, actor, params }) => {
+    const task = await readTaskDetail(context, actor, params.id);
+    if (!actor.sender) return task;
+    return {
+      ...task,
+      expectedAt: await readExpectedTime(context, actor, task),
+    };
+  }),
+  serve(taskApi.update, async ({ context, actor, params, body }) =>
+    updateTask(
+      context,
+      actor,
+      await checkShopUpdate(context, actor, { ...body, id: params.id })
+    )
   ),
   serve(taskApi.review, ({ context, actor, params, body }) =>
     updateTask(context, actor, { ...body, id: params.id })

@@ -1,6 +1,7 @@
 // Tracking links.
 import { trackingApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
+import { isShop } from '../../services/actor';
 import {
   countTrackingLinks,
   createTrackingLink,
@@ -10,7 +11,9 @@ import { readTracking } from '../../services/tracking/view';
 
 export const trackingRoutes = [
   serve(trackingApi.createLink, ({ context, actor, params }) =>
-    createTrackingLink(context, actor.orgId, params.id)
+    createTrackingLink(context, actor.orgId, params.id, {
+      byShop: isShop(actor),
+    })
   ),
   serve(trackingApi.countLinks, ({ context, actor, params }) =>
     countTrackingLinks(context, actor.orgId, params.id)

@@ -9,6 +9,7 @@ import {
   changeCounters,
   members,
   organisations,
+  senders,
   sessions,
 } from '../../db/schema';
 import { sharedRead } from '../../db/sharedRead';
@@ -79,8 +80,13 @@ const readSessions = sharedRead(async (db, hashes: string[]) => {
 
 const keyByHash = prepared(db =>
   db
-    .select({ id: apiKeys.id, actor: actorFields(activeActors(db)) })
+    .select({
+      id: apiKeys.id,
+      actor: actorFields(activeActors(db)),
+      sender: { id: senders.id, name: senders.name, scope: senders.scope },
+    })
     .from(apiKeys)
+    .innerJoin(senders, eq(senders.id, apiKeys.senderId))
     .innerJoin(
       activeActors(db),
       eq(activeActors(db).memberId, apiKeys.memberId)
@@ -97,7 +103,7 @@ async function identifyKey(
   if (!key) return null;
   return {
     user: null,
-    actor: { ...key.actor, role: 'dispatcher' },
+    actor: { ...key.actor, role: 'dispatcher', sender: key.sender },
     limitKey: key.id,
   };
 }

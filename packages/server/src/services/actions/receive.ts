@@ -1,5 +1,6 @@
 // Takes a batch of actions in order, in one transaction.
 import {
+  isOpen,
   withClockSet,
   type ActionResult,
   type TaskAction,
@@ -7,7 +8,7 @@ import {
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { currentEra, readCursor } from '../../db/cursor';
-import type { Actor } from '../actor';
+import { isShop, mayReach, type Actor } from '../actor';
 import { mayRead, showTasks } from '../rows/taskRows';
 import { replaceMistake } from '../tasks/replaceMistake';
 import { loadBatch, saveBatch, type ActionBatch } from './actionBatch';
@@ -15,6 +16,7 @@ import { applyVerdict, type StepContext } from './applyVerdict';
 import {
   holdingAt,
   NO_SUCH_TASK,
+  NOT_FOR_SHOPS,
   settleDispatcherStep,
   settleDriverStep,
 } from './settle';
@@ -50,7 +52,9 @@ const tookAsDriver = ({ holdings }: ActionBatch, action: TaskAction) =>
 
 function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
   const task = batch.tasks.get(action.taskId);
-  if (!task) return NO_SUCH_TASK;
+  if (!task || !mayReach(actor, task)) return NO_SUCH_TASK;
+  if (isShop(actor) && !(action.type === 'cancel' && isOpen(task.state)))
+    return NOT_FOR_SHOPS;
   const byDriver = actor.role === 'driver' || tookAsDriver(batch, action);
   const context = { batch, memberId: actor.memberId, byDriver, task, now };
   const verdict = settle(context, action, era);

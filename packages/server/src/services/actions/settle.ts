@@ -30,6 +30,10 @@ export interface DriverStep {
   seen: { seq: number; inThisEra: boolean } | null;
 }
 
+export const NOT_FOR_SHOPS: Verdict = {
+  status: 'refused',
+  message: 'A key that is limited to its own tasks can only cancel an open one',
+};
 /** Also for a task that is not the sender's, which must look as if it did not exist. */
 export const NO_SUCH_TASK: Verdict = {
   status: 'refused',

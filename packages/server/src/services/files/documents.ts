@@ -5,7 +5,7 @@ import { and, eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow } from '../../db/database';
 import { documents } from '../../db/schema';
-import type { Actor } from '../actor';
+import { mayReach, type Actor } from '../actor';
 import { ApiError, notFound } from '../errors';
 import { changeOrg } from '../../db/changeOrg';
 import { loadTask } from '../rows/taskRows';
@@ -62,15 +62,20 @@ export async function attachDocument(
 
 export const detachDocument = (
   context: ServerContext,
-  { orgId, memberId }: Actor,
+  actor: Actor,
   id: string
 ) =>
-  changeOrg(context, orgId, async change => {
+  changeOrg(context, actor.orgId, async change => {
+    const { orgId, memberId } = actor;
     const [removed] = await change.tx
       .delete(documents)
       .where(and(eq(documents.orgId, orgId), eq(documents.id, id)))
       .returning();
-    if (!removed) throw notFound('document');
+    if (
+      !removed ||
+      !mayReach(actor, await loadTask(change.tx, orgId, removed.taskId))
+    )
+      throw notFound('document');
     await recordFile(change, memberId, removed.taskId, 'document', {
       from: removed.fileName,
       to: null,

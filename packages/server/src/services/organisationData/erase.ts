@@ -13,6 +13,7 @@ import {
   sessions,
   trackingLinks,
   users,
+  webhooks,
 } from '../../db/schema';
 import type { Actor } from '../actor';
 import { invalidField } from '../errors';
@@ -41,7 +42,7 @@ async function shutEveryoneOut(change: OrgChange, adminId: string) {
     .where(inArray(users.id, accountsOf(eq(members.id, adminId))));
   for (const { id } of await tx.select().from(members).where(isOfOrg))
     await saveMember(change, id, { active: false, authUserId: null });
-  for (const table of [mails, invites, trackingLinks])
+  for (const table of [mails, invites, trackingLinks, webhooks])
     await tx.delete(table).where(eq(table.orgId, orgId));
 }
 

@@ -3,12 +3,19 @@ import { rowFinder, rowWriter } from '../../db/bulk';
 import { taskEvents } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 import { groupedByTask } from './byTask';
+import type { TaskRow } from './taskRows';
 
 export type EventRow = typeof taskEvents.$inferSelect;
 export type NewEvent = Omit<
   EventRow,
-  'orgId' | 'seq' | 'ordinal' | 'receivedAt'
+  'orgId' | 'seq' | 'ordinal' | 'receivedAt' | 'via'
 >;
+
+export interface RecordedChange {
+  event: NewEvent;
+  /** As the whole transaction leaves it. */
+  task: TaskRow;
+}
 
 /** A driver's step counts even if it was only recorded. */
 export const isTransition = ({ byDriver, fromState, toState }: NewEvent) =>
@@ -20,7 +27,7 @@ const writeEvents = rowWriter(taskEvents);
 const writtenCounts = new WeakMap<OrgChange, number>();
 
 export async function addEvents(change: OrgChange, events: NewEvent[]) {
-  const { tx, orgId, seq, now } = change;
+  const { tx, orgId, seq, now, via } = change;
   const written = writtenCounts.get(change) ?? 0;
   writtenCounts.set(change, written + events.length);
   await writeEvents(
@@ -30,6 +37,7 @@ export async function addEvents(change: OrgChange, events: NewEvent[]) {
       seq,
       ordinal: written + index,
       receivedAt: now,
+      via,
       ...event,
     }))
   );

@@ -12,7 +12,7 @@ import { rowFinder, rowWriter } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
-import type { Actor } from '../actor';
+import { mayReach, type Actor } from '../actor';
 import { notFound } from '../errors';
 import { loadRoutes, type RouteRow } from './routeRows';
 
@@ -76,7 +76,7 @@ export const daysAround = (today: string) => ({
 });
 
 export function mayRead(actor: Actor, task: TaskRow, now: Date) {
-  if (actor.role !== 'driver') return true;
+  if (actor.role !== 'driver') return mayReach(actor, task);
   if (task.driverId !== actor.memberId) return false;
   const { from, to } = daysAround(dateIn(now, actor.timezone));
   return isActive(task.state) || (from <= task.date && task.date <= to);
@@ -138,6 +138,10 @@ export const showTask = (
   reviewed: row.reviewed,
   retryOfId: row.retryOfId,
   retriedAsId: row.retriedAsId,
+  metadata: row.metadata,
+  senderId: row.senderId,
+  senderName: row.senderName,
+  dispatchObstacle: row.dispatchObstacle,
   version: row.version,
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),

@@ -7,6 +7,7 @@ import {
   MESSAGES,
   stateWithDriver,
   TIME_FIELDS,
+  type Sender,
   type Task,
   type TaskChanges,
   type TaskDraft,
@@ -38,6 +39,7 @@ export const freshRecord = (
   retryOfId: null,
   retriedAsId: null,
   goodsWithId: null,
+  dispatchObstacle: null,
   openingHours: null,
   standingOrderId: null,
   version: 1,
@@ -84,10 +86,22 @@ export function byRule<Result>(rule: () => Result) {
 
 export const staleTask = () => conflict('stale', MESSAGES.taskChanged);
 
-export const newTask = (change: Origin, draft: TaskDraft): TaskRow =>
+export const idTaken = () =>
+  conflict('id_taken', 'Another task already has that id');
+
+export const newTask = (
+  change: Origin,
+  draft: TaskDraft,
+  sender?: Sender
+): TaskRow =>
   Object.assign(
     asColumns(byRule(() => fieldsOfDraft(draft))),
-    freshRecord(change, draft.driverId ?? null)
+    freshRecord(change, draft.driverId ?? null),
+    {
+      senderId: sender?.id ?? null,
+      senderName: sender?.name ?? null,
+      fromShop: sender?.scope === 'own_tasks',
+    }
   );
 
 export const nextVersion = (task: TaskRow, now: Date): TaskRow => ({

@@ -27,7 +27,7 @@ type Linked = Pick<TaskRow, 'id' | 'pickupId'>;
 const arePair = (a: Linked, b: Linked) =>
   a.pickupId === b.id || b.pickupId === a.id;
 
-/** A reference names one task or pair of its day. Other days may use it again, as sheets numbered from 1 do. */
+/** A reference names one task or pair of its day. Other days may use it again, and so may each shop. */
 async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
   const named = givenNew(edits, 'reference');
   if (named.length === 0) return;
@@ -40,6 +40,8 @@ async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
       pickupId: tasks.pickupId,
       reference: tasks.reference,
       date: tasks.date,
+      senderId: tasks.senderId,
+      fromShop: tasks.fromShop,
     })
     .from(tasks)
     .where(
@@ -51,8 +53,13 @@ async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
       )
     );
   const holders = new Map<string, Linked[]>();
-  function holdersOf({ date, reference }: Pick<TaskRow, 'date' | 'reference'>) {
-    const key = `${date} ${reference}`;
+  function holdersOf({
+    date,
+    reference,
+    fromShop,
+    senderId,
+  }: (typeof rows)[number]) {
+    const key = `${date} ${fromShop ? senderId : 'firm'} ${reference}`;
     if (!holders.has(key)) holders.set(key, []);
     return holders.get(key)!;
   }

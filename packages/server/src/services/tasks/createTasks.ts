@@ -10,14 +10,15 @@ import {
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
-import type { Actor } from '../actor';
+import { mayReach, type Actor } from '../actor';
 import { invalidField } from '../errors';
 import { readOrganisation } from '../rows/organisationRows';
 import { loadTasks, showTasks } from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
-import { newTask } from './buildTask';
+import { idTaken, newTask } from './buildTask';
 import type { TaskEdit } from './changeRecord';
 import { fillFromClients, requirePlace } from './clientLinks';
+import { withPin } from './findPin';
 
 /** Gives a draft what its firm usually requires at that type of stop, where it does not say itself. */
 async function usualRequirements({ tx, orgId }: OrgChange) {
@@ -57,7 +58,11 @@ export async function createTasks(
   const withUsual = await usualRequirements(change);
   const edits = drafts.map(draft => {
     const before = stored.get(draft.id) ?? null;
-    return { before, after: before ?? newTask(change, withUsual(draft)) };
+    if (before && !mayReach(actor, before)) throw idTaken();
+    return {
+      before,
+      after: before ?? newTask(change, withUsual(draft), actor.sender),
+    };
   });
   return applyEdits(change, actor, [...edits, ...alongside]);
 }
@@ -70,12 +75,16 @@ export async function createTask(
 ) {
   const draftDigest = hash('sha256', JSON.stringify(request), 'base64url');
   try {
+    const pinned = await withPin(context.db, actor.orgId, request);
     return await changeOrg(context, actor.orgId, async change => {
       const withUsual = await usualRequirements(change);
       const draft = requirePlace(
-        onlyRow(await fillFromClients(change, [request]))
+        onlyRow(await fillFromClients(change, [pinned]))
       );
-      const after = { ...newTask(change, withUsual(draft)), draftDigest };
+      const after = {
+        ...newTask(change, withUsual(draft), actor.sender),
+        draftDigest,
+      };
       return onlyRow(
         await applyEdits(change, actor, [{ before: null, after }])
       );
@@ -85,11 +94,18 @@ export async function createTask(
       await loadTasks(context.db, actor.orgId, [request.id])
     ).values();
     if (!stored) throw refusal;
+    if (!mayReach(actor, stored)) throw idTaken();
+    const { lat, lng, pinSource } = stored;
+    const found = request.lat === undefined && { lat, lng, pinSource };
     const asCreated =
       stored.draftDigest === draftDigest && !request.clientId
         ? newTask(
             { ...stored, now: stored.createdAt },
-            { ...requirementsSchema.parse(stored), ...requirePlace(request) }
+            {
+              ...requirementsSchema.parse(stored),
+              ...requirePlace({ ...request, ...found }),
+            },
+            actor.sender
           )
         : undefined;
     return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
@@ -97,7 +113,7 @@ export async function createTask(
 }
 
 /** What belongs to the job as a whole may be given on either half. */
-export function createPair(
+export async function createPair(
   context: ServerContext,
   actor: Actor,
   halves: ParsedInput<typeof taskApi.createPair>['body']
@@ -110,10 +126,13 @@ export function createPair(
     ...halves.pickup,
   };
   const job = { driverId, locked };
+  const pinned = (half: keyof typeof halves) =>
+    withPin(context.db, actor.orgId, halves[half], `${half}.`);
+  const [from, to] = [await pinned('pickup'), await pinned('drop')];
   return changeOrg(context, actor.orgId, async change => {
     const [pickup, drop] = await createTasks(change, actor, [
-      { ...job, ...halves.pickup, type: 'pickup' },
-      { ...job, ...halves.drop, type: 'delivery', pickupId },
+      { ...job, ...from, type: 'pickup' },
+      { ...job, ...to, type: 'delivery', pickupId },
     ]);
     return { pickup: pickup!, drop: drop! };
   });

@@ -6,7 +6,7 @@ import {
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { inSnapshot } from '../../db/snapshot';
-import type { Actor } from '../actor';
+import { isShop, type Actor } from '../actor';
 import { notFound } from '../errors';
 import { isTransition, loadHistories, type EventRow } from '../rows/eventRows';
 import { listDocuments, listProofs } from '../rows/fileRows';
@@ -21,7 +21,7 @@ const showEvent = (
   event: EventRow,
   memberName: string,
   located: boolean
-): Omit<HistoryEntry, 'created' | 'changes'> => ({
+): Omit<HistoryEntry, 'created' | 'changes' | 'via'> => ({
   id: event.id,
   taskId: event.taskId,
   memberId: event.memberId,
@@ -63,7 +63,8 @@ export const readTaskDetail = (
       loadVisits(db, orgId, [id]),
       listDocuments(db, orgId, [id]),
       listProofs(db, orgId, [id]),
-      loadMemberNames(db, orgId),
+      // A shop's proof is printed from this, and names no member and no position.
+      isShop(actor) ? new Map<string, string>() : loadMemberNames(db, orgId),
     ]);
     const history = histories.get(id) ?? [];
     const visits = await showVisits(db, visitRows.get(id) ?? [], {
@@ -80,7 +81,7 @@ export const readTaskDetail = (
       showEvent(
         event,
         names.get(event.memberId) ?? '',
-        mayFollow(event.memberId)
+        mayFollow(event.memberId) && !isShop(actor)
       );
     return {
       ...task!,
@@ -90,6 +91,7 @@ export const readTaskDetail = (
         ...show(event),
         created: event.created,
         changes: event.changes,
+        via: event.via,
       })),
       visits: followed.map(({ visit }) => visit),
       documents,

@@ -1,14 +1,8 @@
 // What follows from the record of changes. Jobs are queued in its transaction, so a crash loses none.
 import type { OrgChange } from '../../db/changeOrg';
 import { queueOnTheWay } from '../mail/onTheWay';
-import type { NewEvent } from '../rows/eventRows';
-import type { TaskRow } from '../rows/taskRows';
-
-interface RecordedChange {
-  event: NewEvent;
-  /** As the whole transaction leaves it. */
-  task: TaskRow;
-}
+import type { RecordedChange } from '../rows/eventRows';
+import { queueWebhooks } from '../webhooks/queueWebhooks';
 
 /** The tasks for which a driver has set off, and not yet arrived. */
 function startedTasks(record: RecordedChange[]) {
@@ -24,4 +18,5 @@ export async function queueFollowUps(
   record: RecordedChange[]
 ) {
   await queueOnTheWay(change, startedTasks(record));
+  await queueWebhooks(change, record);
 }

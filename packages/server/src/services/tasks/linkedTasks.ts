@@ -10,7 +10,11 @@ import type { Step } from '../visits/advanceVisits';
 import { nextVersion } from './buildTask';
 import type { TaskEdit } from './changeRecord';
 
-const findDrops = rowFinder(tasks, ['orgId', 'pickupId'], [tasks.createdAt]);
+export const findDrops = rowFinder(
+  tasks,
+  ['orgId', 'pickupId'],
+  [tasks.createdAt]
+);
 
 export async function loadOpenDrops(
   { tx, orgId }: Pick<OrgChange, 'tx' | 'orgId'>,

@@ -3,8 +3,8 @@ import { buildingKey } from '@vanward/region';
 import type { GeocodeVerdict, TaskChanges } from '@vanward/shared';
 import type { Queryable } from '../../db/database';
 import { geocodeAll } from '../addresses/geocode';
-import { invalidField } from '../errors';
 import { loadTasks } from '../rows/taskRows';
+import { certainPin } from './findPin';
 
 interface FieldEdit {
   id: string;
@@ -48,15 +48,7 @@ export async function pinsForNewAddresses(
   );
   moved.forEach(({ id, to }, index) => {
     const [before, after] = [verdicts[2 * index]!, verdicts[2 * index + 1]!];
-    if (isSameDoor(before, after)) return;
-    if (after.quality !== 'exact' || !after.result) {
-      throw invalidField(
-        'address',
-        `“${to}” was not found for certain. Send lat and lng with it.`
-      );
-    }
-    const { lat, lng, precision } = after.result;
-    pins.set(id, { lat, lng, pinSource: precision });
+    if (!isSameDoor(before, after)) pins.set(id, certainPin(after, to));
   });
   return pins;
 }

@@ -48,6 +48,8 @@ function stamp(edit: TaskEdit, byMemberId: string, seq: number): TaskRow {
   if (after.state !== before.state) row.reviewed = false;
   if (!isOpen(after.state)) row.closedAt ??= after.stateAt;
   if (after.date !== before.date) row.redatedSeq = seq;
+  if (after.state !== before.state || after.date !== before.date)
+    row.dispatchObstacle = null;
   if (after.signatureRequired && !before.signatureRequired)
     row.signatureSinceVersion = after.version;
   if (after.driverId !== before.driverId || endedHolding(edit, byMemberId)) {

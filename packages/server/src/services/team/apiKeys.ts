@@ -1,10 +1,11 @@
 // API keys. Only a hash is stored, so a secret is shown once.
-import type { ApiKey } from '@vanward/shared';
+import { randomUUID } from 'node:crypto';
+import type { ApiKey, apiKeyApi, ParsedInput } from '@vanward/shared';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
 import { onlyRow, type Queryable } from '../../db/database';
-import { apiKeys, members } from '../../db/schema';
+import { apiKeys, members, senders } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError, invalidField, notFound } from '../errors';
 import { readMember } from '../rows/memberRows';
@@ -13,10 +14,19 @@ import { API_KEY_PREFIX, hashSecret, makeSecret } from '../secrets';
 const MAX_KEYS = 100;
 
 async function selectKeys(db: Queryable, where: SQL): Promise<ApiKey[]> {
-  const { id, name, hint, createdAt } = apiKeys;
+  const { id, name, hint, senderId, createdAt } = apiKeys;
   const rows = await db
-    .select({ id, name, hint, createdAt, madeBy: members.name })
+    .select({
+      id,
+      name,
+      hint,
+      senderId,
+      createdAt,
+      scope: senders.scope,
+      madeBy: members.name,
+    })
     .from(apiKeys)
+    .innerJoin(senders, eq(senders.id, senderId))
     .innerJoin(members, eq(members.id, apiKeys.memberId))
     .where(where)
     .orderBy(createdAt);
@@ -26,11 +36,29 @@ async function selectKeys(db: Queryable, where: SQL): Promise<ApiKey[]> {
 export const listApiKeys = ({ db }: ServerContext, { orgId }: Actor) =>
   selectKeys(db, eq(apiKeys.orgId, orgId));
 
+async function requireSender(
+  db: Queryable,
+  orgId: string,
+  id: string,
+  scope: ApiKey['scope']
+) {
+  const isNamed = and(
+    eq(senders.orgId, orgId),
+    eq(senders.id, id),
+    eq(senders.scope, scope)
+  );
+  if (!(await db.$count(senders, isNamed)))
+    throw invalidField(
+      'senderId',
+      'Choose a sender whose keys have this scope'
+    );
+}
+
 /** Under the organisation's lock, so that neither parallel requests pass the limit nor a key outlives a demotion under way. */
 export const createApiKey = (
   context: ServerContext,
   { orgId, memberId }: Actor,
-  name: string
+  { name, scope, senderId }: ParsedInput<typeof apiKeyApi.create>['body']
 ) =>
   changeOrg(context, orgId, async ({ tx, now }) => {
     const { active, role } = await readMember(tx, memberId);
@@ -42,27 +70,33 @@ export const createApiKey = (
         `An organisation can have ${MAX_KEYS} keys. Revoke one first.`
       );
     }
+    const id = randomUUID();
+    if (senderId) await requireSender(tx, orgId, senderId, scope);
+    else await tx.insert(senders).values({ id, orgId, name, scope });
     const secret = API_KEY_PREFIX + makeSecret();
-    const secretHash = hashSecret(secret);
     await tx.insert(apiKeys).values({
+      id,
       orgId,
       memberId,
+      senderId: senderId ?? id,
       name,
-      secretHash,
+      secretHash: hashSecret(secret),
       hint: secret.slice(-4),
       createdAt: now,
     });
-    const made = await selectKeys(tx, eq(apiKeys.secretHash, secretHash));
+    const made = await selectKeys(tx, eq(apiKeys.id, id));
     return { ...onlyRow(made), secret };
   });
 
-export async function revokeApiKey(
-  { db }: ServerContext,
+/** Its webhooks go with it, so this waits for any change that is queueing their deliveries. */
+export const revokeApiKey = (
+  context: ServerContext,
   { orgId }: Actor,
   keyId: string
-) {
-  const { rowCount } = await db
-    .delete(apiKeys)
-    .where(and(eq(apiKeys.orgId, orgId), eq(apiKeys.id, keyId)));
-  if (!rowCount) throw notFound('key');
-}
+) =>
+  changeOrg(context, orgId, async ({ tx }) => {
+    const { rowCount } = await tx
+      .delete(apiKeys)
+      .where(and(eq(apiKeys.orgId, orgId), eq(apiKeys.id, keyId)));
+    if (!rowCount) throw notFound('key');
+  });

@@ -52,7 +52,8 @@ async function leadsTo(db: Queryable, task: TaskRow) {
 export async function createTrackingLink(
   { db, clock, settings }: ServerContext,
   orgId: string,
-  taskId: string
+  taskId: string,
+  { byShop = false } = {}
 ) {
   await loadTask(db, orgId, taskId);
   const token = makeSecret();
@@ -60,6 +61,7 @@ export async function createTrackingLink(
     tokenHash: hashSecret(token),
     orgId,
     taskId,
+    byShop,
     createdAt: clock.now(),
   });
   return { token, url: `${settings.PUBLIC_URL}/track/${token}` };

@@ -100,6 +100,16 @@ async function readApproach(db: Queryable, task: Task, moment: Moment) {
   };
 }
 
+/** The time that the task's client would be told. */
+export async function readExpectedTime(
+  context: ServerContext,
+  firm: Pick<Moment, 'timezone'>,
+  task: Task
+) {
+  const moment = momentOf(context, firm);
+  return (await readApproach(context.db, task, moment)).arrivalAt;
+}
+
 /** A link pasted into a sentence often keeps the full stop or bracket after it. */
 const bareToken = (token: string) => /^[\w-]*/.exec(token)![0];
 
@@ -141,5 +151,6 @@ export async function readTracking(
     secondWindowEnd: task.secondWindowEnd,
     secondTry: task.retryOfId !== null,
     ...(await readApproach(db, task, moment)),
+    ...(link.byShop && { van: null }),
   };
 }

@@ -81,6 +81,8 @@ const openQueues = () => ({
   }),
   reads: new FairQueue(pooled),
   polls: new FairQueue(pooled),
+  /** Only for claiming and noting deliveries. Nothing holds a turn while a receiver answers. */
+  webhooks: new FairQueue(pooled),
   /** Batches that arrive together share a statement, so more of them may run. */
   locations: new FairQueue({ ...pooled, atOnceForFirm: 4 }),
   /** One holds the firm's lock and one is ready to take it. The rest wait here, without a connection. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { idParams, idSchema, instantSchema } from '../fields';
 
-export const MAIL_KINDS = ['invite', 'on_the_way'] as const;
+export const MAIL_KINDS = ['invite', 'on_the_way', 'webhook_paused'] as const;
 export type MailKind = (typeof MAIL_KINDS)[number];
 
 export const MAIL_STATUSES = [

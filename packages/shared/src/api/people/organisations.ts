@@ -36,6 +36,8 @@ export type Depot = z.infer<typeof depotSchema>;
 export const organisationSettingsSchema = organisationDraftSchema.extend({
   locationRetentionDays: wholeNumber(1, 3650),
   ...clientSettingsSchema.shape,
+  /** Give each new task for today to the best driver on shift. */
+  autoDispatch: z.boolean(),
   /** What a load counts, in the plural, such as "crates". Empty for a bare number. */
   loadUnit: text(20),
   weightUnit: requiredText(20, 'Enter a unit such as kg'),

@@ -129,6 +129,7 @@ export const importApi = {
         from: dateSchema,
         to: dateSchema,
         driverId: idSchema.optional(),
+        senderId: idSchema.optional(),
       })
       .refine(({ from, to }) => from <= to, {
         path: ['to'],

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, versionSchema } from '../fields';
-import { taskFieldsSchema, taskSchema } from './tasks';
+import { ofKnownFields, taskFieldsSchema, taskSchema } from './tasks';
 
 export const MAX_ROUTE_STOPS = 500;
 export const MAX_MOVED_TASKS = 2000;
@@ -93,7 +93,11 @@ const boardChangeSchema = z
   .object({
     /** Undoing a move also names the other half of each pair. */
     edits: z
-      .array(versionedSchema.extend({ fields: taskFieldsSchema.partial() }))
+      .array(
+        versionedSchema.extend({
+          fields: ofKnownFields(taskFieldsSchema.partial()),
+        })
+      )
       .max(2 * MAX_MOVED_TASKS),
     moves: z.array(moveSchema).max(MAX_MOVED_TASKS),
     /** Whole orders, which also add and remove reloads. A task that one leaves out is placed as by a move. */

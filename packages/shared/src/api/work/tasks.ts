@@ -18,6 +18,7 @@ import {
   wholeNumber,
 } from '../fields';
 import { toldSlotSchema } from '../messages/toldSlot';
+import { metadataSchema } from '../integrations/metadata';
 import { documentSchema, proofSchema } from './files';
 import { itemList, itemSchema, loadedSchema, moneySchema } from './items';
 import { outcomeSchema } from './outcomes';
@@ -90,6 +91,8 @@ export const taskFieldsSchema = placeSchema.extend({
   /** For the driver to collect. */
   amountDue: moneySchema.nullable(),
   ...requirementsSchema.shape,
+  /** Any JSON object, kept for other software. An edit replaces all of it. */
+  metadata: metadataSchema,
 });
 export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
@@ -106,7 +109,7 @@ export const taskDraftSchema = taskFieldsSchema.partial().extend({
 });
 export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
-/** With a `clientId`, the place may be left out. */
+/** With a `clientId` the place may be left out, and with an address that is certain, its pin. */
 const taskRequestSchema = taskDraftSchema.partial({
   address: true,
   lat: true,
@@ -151,6 +154,11 @@ export const taskSchema = taskFieldsSchema.extend({
   /** Its client's standing note. Only a driver's own list has it. */
   standingNote: z.string().optional(),
   standingOrderId: idSchema.nullable(),
+  /** The shop or other software whose API key created it. */
+  senderId: idSchema.nullable(),
+  senderName: z.string().nullable(),
+  /** Why automatic dispatch gave it no driver. A new state or date clears it. */
+  dispatchObstacle: z.string().nullable(),
   version: versionSchema,
   createdAt: instantSchema,
   updatedAt: instantSchema,
@@ -180,6 +188,13 @@ const taskEventSchema = z.object({
 /** One change to a task: its creation, an edit, an assignment or a step. */
 const historyEntrySchema = taskEventSchema.extend({
   created: z.boolean(),
+  /** What made the change in that member's name, if they did not make it themselves. */
+  via: z
+    .discriminatedUnion('kind', [
+      z.object({ kind: z.literal('key'), name: z.string() }),
+      z.object({ kind: z.literal('auto_dispatch') }),
+    ])
+    .nullable(),
   /** By the name of each field that it changed. `document` gives the name of a file, and `photo` the id of one that was removed. */
   changes: z.record(
     z.string(),
@@ -222,8 +237,32 @@ const taskDetailSchema = taskSchema.extend({
   metrics: figuresSchema.extend({ taskId: idSchema }),
   /** The path driven, as one encoded polyline for each time en route. */
   paths: z.array(z.string()),
+  /** When the driver should be there, or null if that cannot be said. Only API keys get it: the app works it out itself. */
+  expectedAt: instantSchema.nullable().optional(),
 });
 export type TaskDetail = z.infer<typeof taskDetailSchema>;
+
+/** Refuses a field that tasks do not have. What can only be read is passed over, so a task can be sent back whole. */
+export function ofKnownFields<Shape extends z.ZodRawShape>({
+  shape,
+}: z.ZodObject<Shape>) {
+  const strict = z.strictObject(shape, {
+    error: ({ code }) =>
+      code === 'unrecognized_keys' ? 'Tasks have no such field' : undefined,
+  });
+  const readOnly = new Set(
+    Object.keys(taskDetailSchema.shape).filter(name => !(name in shape))
+  );
+  return z.preprocess(
+    (given: z.input<typeof strict>) =>
+      typeof given === 'object' && given && !Array.isArray(given)
+        ? Object.fromEntries(
+            Object.entries(given).filter(([name]) => !readOnly.has(name))
+          )
+        : given,
+    strict
+  );
+}
 
 export const taskApi = {
   create: endpoint({
@@ -231,7 +270,7 @@ export const taskApi = {
     path: '/tasks',
     summary: 'Create a task; sending the same id again changes nothing',
     access: 'dispatcher',
-    body: taskRequestSchema,
+    body: ofKnownFields(taskRequestSchema),
     response: taskSchema,
     status: 201,
   }),
@@ -241,7 +280,10 @@ export const taskApi = {
     summary:
       'Create a pickup and its drop together; sending the same ids again changes nothing',
     access: 'dispatcher',
-    body: z.object({ pickup: halfSchema, drop: halfSchema }),
+    body: z.object({
+      pickup: ofKnownFields(halfSchema),
+      drop: ofKnownFields(halfSchema),
+    }),
     response: z.object({ pickup: taskSchema, drop: taskSchema }),
     status: 201,
   }),
@@ -268,7 +310,9 @@ export const taskApi = {
       'Change a task; a stale version gets 409, and a new address without coordinates is looked up',
     access: 'dispatcher',
     params: idParams,
-    body: taskFieldsSchema.partial().extend({ version: versionSchema }),
+    body: ofKnownFields(
+      taskFieldsSchema.partial().extend({ version: versionSchema })
+    ),
     response: taskSchema,
   }),
   review: endpoint({

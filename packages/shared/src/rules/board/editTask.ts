@@ -48,6 +48,7 @@ export const UNSET_FIELDS = {
   items: [],
   amountDue: null,
   ...NO_REQUIREMENTS,
+  metadata: {},
 } satisfies Partial<TaskFields>;
 
 const STAYS_PUT: Partial<Record<Task['state'], string>> = {

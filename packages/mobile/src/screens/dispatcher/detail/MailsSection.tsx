@@ -21,6 +21,7 @@ const REFRESH_MS = 5000;
 
 const TITLES: Record<MailKind, string> = {
   invite: 'Invite',
+  webhook_paused: 'Webhook paused',
   on_the_way: 'On the way',
 };
 

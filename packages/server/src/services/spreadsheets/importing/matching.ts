@@ -1,6 +1,6 @@
 // Finds the stored task that a row stands for. An id always means its task; a reference, only on its own day.
 import { groupBy } from '@vanward/region';
-import { and, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, not, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { importedRows, tasks, type RowDigests } from '../../../db/schema';
 import type { TaskRow } from '../../rows/taskRows';
@@ -33,6 +33,9 @@ export interface TaskMatch {
 
 export const REFERENCE_TAKEN =
   'Another task of that day already has this reference.';
+
+/** A second try shares its reference with the first, and a shop's references are its own. */
+const HOLDS_REFERENCE = and(isNull(tasks.retryOfId), not(tasks.fromShop));
 
 const WAITING: TaskRow['state'][] = ['unassigned', 'assigned'];
 export const isWaiting = (task: TaskRow) => WAITING.includes(task.state);
@@ -92,7 +95,7 @@ export async function matchTasks(
         tasks.reference,
         unsettled.map(row => row.reference)
       ),
-      isNull(tasks.retryOfId),
+      HOLDS_REFERENCE,
       or(
         isAmong(tasks.date, days),
         isAmong(
@@ -142,7 +145,7 @@ export async function likeliestTasks(
       and(
         eq(tasks.orgId, orgId),
         isAmong(tasks.reference, references),
-        isNull(tasks.retryOfId)
+        HOLDS_REFERENCE
       )
     )
     .orderBy(

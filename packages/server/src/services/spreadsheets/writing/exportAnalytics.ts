@@ -12,7 +12,7 @@ import { readTotals } from '../../analytics/totals';
 import { readOrganisation } from '../../rows/organisationRows';
 import { writeCsv, type CsvColumns } from './csv';
 
-const toHundredths = (value: number) => Math.round(value * 100) / 100;
+export const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
 export const figureColumns = (unit: DistanceUnit): CsvColumns<Figures> => ({
   'Drive time (min)': ({ driveSeconds }) =>

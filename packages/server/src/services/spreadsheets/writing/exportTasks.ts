@@ -10,7 +10,8 @@ import {
   type importApi,
   type ParsedInput,
 } from '@vanward/shared';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../../context';
 import type { Queryable } from '../../../db/database';
 import { members, routes, tasks } from '../../../db/schema';
 import type { Actor } from '../../actor';
@@ -21,6 +22,7 @@ import { loadVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv, type CsvColumns } from './csv';
 import { figureColumns } from './exportAnalytics';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
+import { billingColumns, withJobDistances, type Billed } from './jobDistances';
 
 type Range = ParsedInput<typeof importApi.exportTasks>['query'];
 type Team = Map<string | null, { name: string; email: string }>;
@@ -38,7 +40,7 @@ function withFigures(task: TaskRow, visits: VisitRow[] = []) {
     onTime: arrival?.onTime ?? null,
   };
 }
-type ExportedTask = ReturnType<typeof withFigures>;
+type ExportedTask = Billed<ReturnType<typeof withFigures>>;
 
 /** The tasks in the order of their routes. They are listed first, so that one moved meanwhile is neither missed nor written twice. */
 function listTasks(db: Queryable, orgId: string, range: Range) {
@@ -56,7 +58,12 @@ function listTasks(db: Queryable, orgId: string, range: Range) {
     })
     .from(tasks)
     .leftJoin(stops, sql`stops.id = ${tasks.id}`)
-    .where(matchesFilter(tasks, orgId, range))
+    .where(
+      and(
+        matchesFilter(tasks, orgId, range),
+        range.senderId ? eq(tasks.senderId, range.senderId) : undefined
+      )
+    )
     .orderBy(
       tasks.date,
       tasks.driverId,
@@ -123,6 +130,7 @@ function columnsFor(
     'Signed by': task => task.signerName,
     'Reason for failing': task => task.failReason,
     ...figureColumns(distanceUnit),
+    ...billingColumns(distanceUnit),
     [LABELS.pair]: task =>
       listed.get(task.id)?.hasDrop ? task.id : task.pickupId,
     [LABELS.id]: task => task.id,
@@ -140,26 +148,29 @@ async function loadPage(db: Queryable, orgId: string, ids: string[]) {
 }
 
 export async function exportTasks(
-  db: Queryable,
+  context: ServerContext,
   { orgId, timezone }: Actor,
   range: Range
 ) {
-  const { distanceUnit } = await readOrganisation(db, orgId);
-  const team = await db
-    .select({ id: members.id, name: members.name, email: members.email })
-    .from(members)
-    .where(eq(members.orgId, orgId));
+  const { db } = context;
+  const { distanceUnit, depots } = await readOrganisation(db, orgId);
+  const team = await db.select().from(members).where(eq(members.orgId, orgId));
+  const drivers = new Map(team.map(member => [member.id, member]));
   const listed = await listTasks(db, orgId, range);
   return writeCsv(
     columnsFor(
       timezone,
       distanceUnit,
-      new Map(team.map(member => [member.id, member])),
+      drivers,
       new Map(listed.map(task => [task.id, task]))
     ),
     inPages(
       listed.map(task => task.id),
-      ids => loadPage(db, orgId, ids)
+      async ids =>
+        withJobDistances(context, orgId, await loadPage(db, orgId, ids), {
+          drivers,
+          depot: depots[0],
+        })
     )
   );
 }

@@ -19,6 +19,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
 import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import PackageSearch from 'lucide-react-native/icons/package-search';
+import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
@@ -64,6 +65,8 @@ function markOf({ kind }: Concern) {
     return <IconTile icon={CalendarClock} tone="trouble" />;
   if (['goods_elsewhere', 'not_loaded', 'items_short'].includes(kind))
     return <IconTile icon={PackageSearch} tone="progress" />;
+  if (kind === 'not_dispatched')
+    return <IconTile icon={UserRoundSearch} tone="trouble" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
   return (
     <IconTile icon={kind === 'late' ? ClockAlert : Flag} tone="progress" />
@@ -79,6 +82,7 @@ function describe(concern: TaskConcern, members: Table<Member>, nowMs: number) {
     return `Not in the van: ${summariseItems(missingFromVan(concern.task))}`;
   if (concern.kind === 'items_short' && restOf(concern.task).length > 0)
     return `Still owed: ${summariseItems(restOf(concern.task))}`;
+  if (concern.kind === 'not_dispatched') return concern.task.dispatchObstacle;
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late') return describeFlag(concern.kind);
   const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
@@ -115,7 +119,7 @@ export default function ConcernRow({
         label: 'Send the rest',
         onPress: () => openSheet('retry', [task]),
       };
-    if (kind === 'late')
+    if (kind === 'late' || kind === 'not_dispatched')
       return {
         label: 'Best driver',
         onPress: () => openSheet('bestDriver', [task]),

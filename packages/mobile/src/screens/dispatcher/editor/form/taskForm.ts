@@ -26,6 +26,7 @@ import {
 } from './windowValues';
 
 const editorFieldsSchema = taskFieldsSchema.omit({
+  metadata: true,
   pickupId: true,
   items: true,
   photoRequired: true,

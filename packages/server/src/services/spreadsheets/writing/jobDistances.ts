@@ -1,0 +1,134 @@
+// The distance by which a job is billed: straight from where its goods start, whatever else the route held.
+import { groupBy } from '@vanward/region';
+import {
+  inUnit,
+  type DistanceUnit,
+  type Member,
+  type Point,
+  type Vehicle,
+} from '@vanward/shared';
+import type { ServerContext } from '../../../context';
+import { inSlices } from '../../../slices';
+import { loadTasks, type TaskRow } from '../../rows/taskRows';
+import { findDrops } from '../../tasks/linkedTasks';
+import type { CsvColumns } from './csv';
+import { toHundredths } from './exportAnalytics';
+
+/** One table serves this many jobs. Its cost grows with the square. */
+const JOBS_AT_ONCE = 20;
+
+interface JobDistance {
+  metres: number;
+  from: 'pickup' | 'depot';
+  /** It is a straight-line estimate. */
+  estimated: boolean;
+}
+
+interface Fleet {
+  drivers: Map<string | null, Pick<Member, 'vehicle' | 'startPlace'>>;
+  /** For a task whose driver has no start place. */
+  depot?: Point;
+}
+
+interface Job extends Pick<JobDistance, 'from'> {
+  task: TaskRow;
+  origin: Point;
+  vehicle: Vehicle;
+}
+
+function jobOf(task: TaskRow, pickup: Point | undefined, fleet: Fleet): Job[] {
+  const { vehicle = 'car', startPlace } =
+    fleet.drivers.get(task.driverId) ?? {};
+  if (pickup) return [{ task, vehicle, origin: pickup, from: 'pickup' }];
+  const origin = startPlace ?? fleet.depot;
+  return origin && task.senderId
+    ? [{ task, vehicle, origin, from: 'depot' }]
+    : [];
+}
+
+/** By task. A pair's is on its drop, and a single task has one if it has a sender. */
+async function measureJobs(
+  { db, roads }: ServerContext,
+  orgId: string,
+  tasks: TaskRow[],
+  fleet: Fleet
+) {
+  const [pickups, drops] = await Promise.all([
+    loadTasks(
+      db,
+      orgId,
+      tasks.flatMap(task => task.pickupId ?? [])
+    ),
+    findDrops(
+      db,
+      tasks
+        .filter(task => task.type === 'pickup' && task.senderId)
+        .map(({ id }) => ({ orgId, pickupId: id }))
+    ),
+  ]);
+  const pairedIds = new Set(drops.map(drop => drop.pickupId));
+  const jobs = tasks
+    .filter(task => !pairedIds.has(task.id))
+    .flatMap(task => jobOf(task, pickups.get(task.pickupId ?? ''), fleet));
+
+  const distances = new Map<string, JobDistance>();
+  for (const [vehicle, ofVehicle] of groupBy(jobs, job => job.vehicle)) {
+    for (const slice of inSlices(ofVehicle, JOBS_AT_ONCE)) {
+      const points = slice
+        .flatMap(({ origin, task }) => [origin, task])
+        .map(({ lat, lng }) => ({ lat, lng }));
+      const { metres, offRoad, estimated } = await roads.matrix(
+        points,
+        vehicle
+      );
+      const isOffRoad = (point: number) =>
+        offRoad.length > 0 ? offRoad.includes(point) : estimated;
+      slice.forEach(({ task, from }, index) => {
+        const [start, end] = [2 * index, 2 * index + 1];
+        distances.set(task.id, {
+          from,
+          metres: metres[start * points.length + end]!,
+          estimated: isOffRoad(start) || isOffRoad(end),
+        });
+      });
+    }
+  }
+  return distances;
+}
+
+export type Billed<Row> = Row & { job?: JobDistance };
+
+export async function withJobDistances<Row extends TaskRow>(
+  context: ServerContext,
+  orgId: string,
+  tasks: Row[],
+  fleet: Fleet
+): Promise<Billed<Row>[]> {
+  const distances = await measureJobs(context, orgId, tasks, fleet);
+  return tasks.map(task =>
+    Object.assign(task, { job: distances.get(task.id) })
+  );
+}
+
+const BASES = {
+  pickup: {
+    road: 'By road from the pickup',
+    estimate: 'Straight-line estimate from the pickup',
+  },
+  depot: {
+    road: 'By road from the depot',
+    estimate: 'Straight-line estimate from the depot',
+  },
+};
+
+export const billingColumns = (
+  unit: DistanceUnit
+): CsvColumns<Billed<TaskRow>> => ({
+  'Sender (API key)': task => task.senderName,
+  [`Road distance (${unit})`]: ({ job }) =>
+    job && toHundredths(inUnit(job.metres, unit)),
+  'Distance method': ({ job }) =>
+    job && BASES[job.from][job.estimated ? 'estimate' : 'road'],
+  Metadata: ({ metadata }) =>
+    Object.keys(metadata).length > 0 ? JSON.stringify(metadata) : null,
+});

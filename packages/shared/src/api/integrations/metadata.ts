@@ -1,0 +1,33 @@
+// Whatever other software wants to keep on a task.
+import { z } from 'zod';
+import { isStorable } from '../fields';
+
+const MAX_LENGTH = 4000;
+const MAX_DEPTH = 5;
+
+const isNested = (value: unknown): value is object =>
+  typeof value === 'object' && value !== null;
+
+const fitsDepth = (value: unknown, levels: number): boolean =>
+  !isNested(value) ||
+  (levels > 0 &&
+    Object.values(value).every(part => fitsDepth(part, levels - 1)));
+
+const isReadable = (value: unknown): boolean =>
+  isNested(value)
+    ? Object.entries(value).every(
+        ([name, part]) => isStorable(name) && isReadable(part)
+      )
+    : isStorable(String(value));
+
+export const metadataSchema = z
+  .record(z.string(), z.unknown(), 'Give a JSON object')
+  .refine(value => fitsDepth(value, MAX_DEPTH), {
+    error: `Nest at most ${MAX_DEPTH} levels`,
+    abort: true,
+  })
+  .refine(value => JSON.stringify(value).length <= MAX_LENGTH, {
+    error: `Use at most ${MAX_LENGTH} characters of JSON`,
+    abort: true,
+  })
+  .refine(isReadable, 'Remove the unreadable characters');
