@@ -130,7 +130,7 @@ function judge(
   else takeIfCheaper(search, offer, placement, price + time);
 }
 
-/** Rules out most places by the penalties that are quickest to find. */
+/** Rules out most places by the penalties that are quickest to find, which for a plain day are all. */
 function consider(
   search: Search,
   offer: Offer,
@@ -144,12 +144,12 @@ function consider(
   const van = model.vans[route]!;
   if (van.roads !== roads || van.barred[stop]) return;
 
-  let margin = offer.price - detour;
+  const isPriced = isDayPriced(search, van);
+  let least = detour;
   if (model.isLoadOneSum)
-    margin -= penalties.overload * addedToSum(solution.loads, route, stop);
-  if (isDayPriced(search, van))
-    margin -= workPenalty(search, route, model.service[stop]!);
-  if (margin <= 0) return;
+    least += penalties.overload * addedToSum(solution.loads, route, stop);
+  if (isPriced) least += workPenalty(search, route, model.service[stop]!);
+  if (least >= offer.price) return;
   const warp = warpOfInsertion(
     solution.timetable,
     van,
@@ -158,8 +158,20 @@ function consider(
     solution.next[from]!,
     from
   );
-  if (penalties.warp * excess(warp, solution.warp[route]!) < margin)
+  least +=
+    penalties.warp * excess(warp, solution.warp[route]!) +
+    strayPenalty(search, stop, route);
+  if (least >= offer.price) return;
+
+  if (isPriced || model.hasReleases || !model.isLoadOneSum)
     judge(search, offer, from, detour, warp);
+  else
+    takeIfCheaper(
+      search,
+      offer,
+      candidateFor(offer, from, NONE, NO_RELOAD),
+      least
+    );
 }
 
 /** The search's hottest loop. Nearly every leg loses on its detour or on the stop's own window. */
@@ -175,6 +187,7 @@ export function tryLegs(
   const latest = solution.timetable.latest.time;
   const warpPenalty = search.penalties.warp;
   const stop = offer.job;
+  let { price } = offer;
   const row = place[stop]! * model.placeCount;
   const closes = model.closes[stop]! + TOLERANCE;
   const served = model.opens[stop]! + model.service[stop]! - TOLERANCE;
@@ -182,20 +195,22 @@ export function tryLegs(
   for (let profile = 0; profile < model.roads.length; profile++) {
     const roads = model.roads[profile]!;
     const { costs, costsInto } = roads;
+    // Where cost is time, the detour also tells how long the drives take.
+    const pace = costs === roads.durations ? 1 : 0;
     for (let i = 0; i < count; i++) {
       const from = nodes[i]!;
       const to = next[from]!;
-      const detour =
-        costsInto[row + place[from]!]! +
-        costs[row + place[to]!]! -
-        legCost[from]!;
-      const margin = offer.price - detour;
+      const there = costsInto[row + place[from]!]!;
+      const onward = costs[row + place[to]!]!;
+      const detour = there + onward - legCost[from]!;
+      const margin = price - detour;
       if (
         margin > 0 &&
-        margin > warpPenalty * (earliest[from]! - closes) &&
-        margin > warpPenalty * (served - latest[to]!)
+        margin > warpPenalty * (earliest[from]! + pace * there - closes) &&
+        margin > warpPenalty * (served + pace * onward - latest[to]!)
       ) {
         consider(search, offer, roads, from, detour);
+        price = offer.price;
       }
     }
   }
