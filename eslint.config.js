@@ -70,6 +70,8 @@ const SERVICE_LAYERS = [
   'visits',
   'tasks',
   'shops',
+  'clients',
+  'standingOrders',
   'files',
   'locations',
   'actions',
@@ -80,6 +82,7 @@ const SERVICE_LAYERS = [
   'analytics',
   'printing',
   'spreadsheets',
+  'erasure',
   'live',
 ];
 

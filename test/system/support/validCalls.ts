@@ -5,6 +5,7 @@ import { uniqueEmail } from '../../support/firm';
 import { askForCode } from '../../support/mail';
 import { act, poll, tap } from '../../support/work';
 import type { Call } from './calls';
+import { CLIENT_CALLS } from './clientCalls';
 import { attach, somePdf } from './files';
 import { CLIENT_PHONE, type Scene } from './scene';
 
@@ -107,6 +108,7 @@ async function newWebhook(scene: Scene) {
 }
 
 const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
+  ...CLIENT_CALLS,
   'POST /auth/codes': () => ({ body: { email: uniqueEmail() } }),
   async 'POST /auth/sessions'({ server }) {
     const email = uniqueEmail();

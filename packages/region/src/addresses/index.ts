@@ -8,7 +8,7 @@ export type { SearchScope } from './search/candidates';
 export { boxAroundPin, nearestAddress } from './search/nearestAddress';
 export { searchAddresses } from './search/searchAddresses';
 export type { AddressStore, NumberProbe, Probe } from './search/store';
-export { fold } from './text/tokens';
+export { fold, withDigraphs } from './text/tokens';
 export { typoHashes, withinOneTypo } from './text/typos';
 export type {
   AddressFeature,

@@ -5,6 +5,7 @@ import { analyticsRoutes } from './reports/analytics';
 import { apiKeyRoutes } from './people/apiKeys';
 import { authRoutes } from './people/auth';
 import { changeRoutes } from './work/changes';
+import { clientRoutes } from './clients/clients';
 import { exportRoutes } from './reports/exports';
 import { fileRoutes } from './work/files';
 import { geocodeRoutes } from './map/geocode';
@@ -18,6 +19,7 @@ import { paymentRoutes } from './reports/payments';
 import { planRoutes } from './planning/plans';
 import { progressRoutes } from './planning/progress';
 import { regionRoutes } from './map/region';
+import { standingOrderRoutes } from './clients/standingOrders';
 import { taskRoutes } from './work/tasks';
 import { teamRoutes } from './people/team';
 import { trackingRoutes } from './work/tracking';
@@ -30,6 +32,7 @@ export const apiRoutes = [
   ...apiKeyRoutes,
   ...authRoutes,
   ...changeRoutes,
+  ...clientRoutes,
   ...exportRoutes,
   ...fileRoutes,
   ...geocodeRoutes,
@@ -43,6 +46,7 @@ export const apiRoutes = [
   ...planRoutes,
   ...progressRoutes,
   ...regionRoutes,
+  ...standingOrderRoutes,
   ...taskRoutes,
   ...teamRoutes,
   ...trackingRoutes,

@@ -8,6 +8,10 @@ import { sweepSpentBudgets } from '../services/limits';
 import { sweepExpiredPoints } from '../services/locations/erase';
 import { sendQueuedMail } from '../services/mail/outgoing';
 import { purgeOrganisation } from '../services/organisationData/erase';
+import {
+  queueStandingOrders,
+  runStandingOrders,
+} from '../services/standingOrders/dailyRun';
 import { writeInvite } from '../services/team/inviteMail';
 import { writeOnTheWay } from '../services/tracking/onTheWayMail';
 import { sweepOldImports } from '../services/spreadsheets/importing/history';
@@ -25,7 +29,9 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
   'mail-code': ({ codeId }) => mailQueuedCode(context, codeId),
   'send-mail': ({ mailId }) => sendQueuedMail(context, MAIL_WRITERS, mailId),
   'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),
+  'standing-orders': ({ orgId }) => runStandingOrders(context, orgId),
   async sweep() {
+    await queueStandingOrders(context);
     await sweepExpiredPoints(context);
     await sweepOrphanedFiles(context);
     await sweepIdempotentWrites(context);

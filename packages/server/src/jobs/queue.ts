@@ -9,6 +9,7 @@ export interface JobData {
   'mail-code': { codeId: number };
   'send-mail': { mailId: string };
   'purge-organisation': { orgId: string };
+  'standing-orders': { orgId: string };
   sweep: Record<string, never>;
 }
 export type JobName = keyof JobData;
@@ -31,6 +32,8 @@ const RETRIES: Record<
   'mail-code': { retryLimit: 120, retryDelay: 5, expireInSeconds: 60 },
   'send-mail': FOR_HALF_A_DAY,
   'purge-organisation': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
+  // The hourly sweep queues it again for as long as any order is behind.
+  'standing-orders': { retryLimit: 0, expireInSeconds: 55 * 60 },
   sweep: { retryLimit: 0, expireInSeconds: 55 * 60 },
 };
 

@@ -17,6 +17,7 @@ export class ApiError extends Error {
 const NOT_FOUND = {
   account: 'That account does not exist',
   address: 'That address does not exist',
+  client: 'That client does not exist',
   delivery: 'That delivery is not in the log',
   document: 'That document does not exist',
   driver: 'That driver does not exist',
@@ -27,6 +28,7 @@ const NOT_FOUND = {
   member: 'That member does not exist',
   pin: 'That pin is not remembered',
   plan: 'That plan does not exist',
+  standingOrder: 'That standing order does not exist',
   task: 'That task does not exist',
   webhook: 'That webhook does not exist',
 };

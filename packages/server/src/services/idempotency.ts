@@ -8,7 +8,7 @@ import {
 import { DAY_MS, MINUTE_MS } from '@vanward/shared';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
-import { prepared } from '../db/database';
+import { prepared, type Queryable } from '../db/database';
 import { idempotentWrites as writes } from '../db/schema';
 import { ApiError } from './errors';
 
@@ -19,12 +19,13 @@ const KEPT_MS = DAY_MS;
 /** A write with no outcome after this long is taken to have died with its process. */
 const ABANDONED_AFTER_MS = 2 * MINUTE_MS;
 const CIPHER = 'aes-256-gcm';
+const ERASED = 'erased';
 
 /** An answer may hold a new API key or a client's details, so only the request itself can open it. */
-function encrypt(outcome: Outcome, key: Buffer) {
+function encrypt(json: string, key: Buffer) {
   const iv = randomBytes(12);
   const cipher = createCipheriv(CIPHER, key, iv);
-  const text = cipher.update(JSON.stringify(outcome));
+  const text = cipher.update(json);
   cipher.final();
   return [iv, cipher.getAuthTag(), text]
     .map(part => part.toString('base64'))
@@ -38,6 +39,12 @@ function decrypt(stored: string, key: Buffer) {
   const decipher = createDecipheriv(CIPHER, key, iv!).setAuthTag(tag!);
   const json = Buffer.concat([decipher.update(text!), decipher.final()]);
   return JSON.parse(json.toString()) as Outcome;
+}
+
+function subjectsOf(outcome: Outcome, json: string) {
+  const ownId = (outcome as { answer?: { id?: string } }).answer?.id;
+  const clientIds = json.match(/(?<="clientId":")[\da-f-]{36}/g) ?? [];
+  return [...new Set([ownId ?? [], clientIds].flat())];
 }
 
 /** A fault or a rate limit may pass, so a repeat gets another try. Any other refusal is final. */
@@ -62,7 +69,10 @@ const claimWrite = prepared(db =>
 const keepOutcome = prepared(db =>
   db
     .update(writes)
-    .set({ outcome: sql`${sql.placeholder('outcome')}` })
+    .set({
+      outcome: sql`${sql.placeholder('outcome')}`,
+      subjectIds: sql`${sql.placeholder('subjectIds')}`,
+    })
     .where(eq(writes.id, sql.placeholder('id')))
     .prepare('keep_outcome')
 );
@@ -88,6 +98,12 @@ async function replay({ db }: ServerContext, id: string, key: Buffer) {
       { retryAfterS: 1 }
     );
   }
+  if (first.outcome === ERASED)
+    throw new ApiError(
+      410,
+      'answer_erased',
+      'That request was made, but its answer named a client who has since been erased'
+    );
   const outcome = decrypt(first.outcome, key);
   if ('refusal' in outcome) throw new ApiError(...outcome.refusal);
   return outcome.answer;
@@ -103,8 +119,14 @@ export async function writeOnce(
   const id = hash('sha256', requestDigest, 'base64url');
   if (!(await claim(context, id))) return replay(context, id, requestDigest);
 
-  const keep = (outcome: Outcome) =>
-    keepOutcome(db).execute({ id, outcome: encrypt(outcome, requestDigest) });
+  function keep(outcome: Outcome) {
+    const json = JSON.stringify(outcome);
+    return keepOutcome(db).execute({
+      id,
+      outcome: encrypt(json, requestDigest),
+      subjectIds: subjectsOf(outcome, json),
+    });
+  }
   const warn = (err: unknown) =>
     log.warn({ err }, 'The outcome of a write was not kept');
   try {
@@ -126,6 +148,12 @@ export async function writeOnce(
     throw error;
   }
 }
+
+export const eraseAnswersAbout = (db: Queryable, ids: string[]) =>
+  db
+    .update(writes)
+    .set({ outcome: ERASED, subjectIds: [] })
+    .where(sql`${writes.subjectIds} && ${sql.param(ids)}`);
 
 export async function sweepIdempotentWrites({ db, clock }: ServerContext) {
   const keptSince = new Date(clock.now().getTime() - KEPT_MS);

@@ -39,6 +39,8 @@ export const clients = pgTable(
     nameKey: text().notNull(),
     /** All that a search looks through, folded in the same way. */
     searchText: text().notNull(),
+    /** Two clients who share one of these may be the same. */
+    likenesses: text().array().notNull().default([]),
     version: integer().notNull(),
     createdAt: instant().notNull(),
   },

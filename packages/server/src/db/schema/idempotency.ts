@@ -10,6 +10,8 @@ export const idempotentWrites = pgTable(
     startedAt: instant().notNull(),
     /** Encrypted. Null while the write is running. */
     outcome: text(),
+    /** The record that the answer is, and the clients that it names, by which an erasure finds it. */
+    subjectIds: text().array().notNull().default([]),
   },
   table => [index().on(table.startedAt)]
 );

@@ -6,7 +6,10 @@ import { documents, installation, proofs } from '../../db/schema';
 
 const BATCH_SIZE = 1000;
 
-async function removeUnnamed({ db, files }: ServerContext, keys: string[]) {
+export async function removeUnnamed(
+  { db, files }: ServerContext,
+  keys: string[]
+) {
   const wholeKeys = keys.filter(key => idSchema.safeParse(key).success);
   const namedIn = (table: typeof documents | typeof proofs) =>
     db

@@ -11,6 +11,7 @@ import {
 } from '../../db/schema';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
+import { withStandingNotes } from '../rows/clientRows';
 import { listDocuments, listProofs } from '../rows/fileRows';
 import { showRoute } from '../rows/routeRows';
 import { showTasks } from '../rows/taskRows';
@@ -76,7 +77,7 @@ async function readWholeList(
   ]);
   const changeSet = {
     full: true,
-    tasks: shownTasks,
+    tasks: await withStandingNotes(db, orgId, shownTasks),
     removedTaskIds: [],
     routes: routeRows.map(showRoute),
     members: [member],

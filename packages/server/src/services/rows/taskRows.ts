@@ -7,7 +7,8 @@ import {
   taskIdsOf,
   type Task,
 } from '@vanward/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { rowFinder, rowWriter } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
@@ -63,6 +64,20 @@ export async function touchTask(
   if (!task) throw notFound('task');
   if (task.driverId) driverIds.add(task.driverId);
   return task;
+}
+
+/** Rewrites tasks without a record of the change, as only merging and erasing clients may. */
+export async function rewriteTasks(
+  { tx, orgId, seq, driverIds }: OrgChange,
+  which: SQL,
+  values: PgUpdateSetSource<typeof tasks>
+) {
+  const rewritten = await tx
+    .update(tasks)
+    .set({ ...values, seq })
+    .where(and(eq(tasks.orgId, orgId), which))
+    .returning({ driverId: tasks.driverId });
+  for (const { driverId } of rewritten) if (driverId) driverIds.add(driverId);
 }
 
 /** Whether its route's line and figures include it. */

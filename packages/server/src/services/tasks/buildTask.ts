@@ -91,13 +91,14 @@ export const idTaken = () =>
 
 export const newTask = (
   change: Origin,
-  draft: TaskDraft,
+  draft: TaskDraft & Partial<Pick<Task, 'standingOrderId'>>,
   sender?: Sender
 ): TaskRow =>
   Object.assign(
     asColumns(byRule(() => fieldsOfDraft(draft))),
     freshRecord(change, draft.driverId ?? null),
     {
+      standingOrderId: draft.standingOrderId ?? null,
       senderId: sender?.id ?? null,
       senderName: sender?.name ?? null,
       fromShop: sender?.scope === 'own_tasks',
@@ -108,6 +109,12 @@ export const nextVersion = (task: TaskRow, now: Date): TaskRow => ({
   ...task,
   version: task.version + 1,
   updatedAt: now,
+});
+
+export const cancelled = (task: TaskRow, now: Date): TaskRow => ({
+  ...nextVersion(task, now),
+  state: 'cancelled',
+  stateAt: now,
 });
 
 /** The row with whatever a shared rule changed in its shown form. */

@@ -11,7 +11,8 @@ const findMembers = rowFinder(members, ['id']);
 
 export async function checkDrivers(
   { tx, orgId }: OrgChange,
-  driverIds: string[]
+  driverIds: string[],
+  field = 'driverId'
 ) {
   const keys = [...new Set(driverIds)].map(id => ({ id }));
   const drivers = (await findMembers(tx, keys)).filter(
@@ -19,7 +20,7 @@ export async function checkDrivers(
       member.orgId === orgId && member.role === 'driver' && member.active
   );
   if (drivers.length < keys.length)
-    throw invalidField('driverId', 'Choose an active driver from your team');
+    throw invalidField(field, 'Choose an active driver from your team');
 }
 
 type Linked = Pick<TaskRow, 'id' | 'pickupId'>;

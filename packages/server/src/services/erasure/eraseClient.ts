@@ -1,0 +1,107 @@
+// Erasing a client: their standing orders end, their unstarted tasks are cancelled, and their details go.
+import { isActive } from '@vanward/shared';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { clients, standingOrders, tasks } from '../../db/schema';
+import { inSlices } from '../../slices';
+import type { Actor } from '../actor';
+import { isUnstarted } from '../clients/followedChanges';
+import { conflict } from '../errors';
+import { removeUnnamed } from '../files/sweep';
+import { eraseAnswersAbout } from '../idempotency';
+import { loadClient } from '../rows/clientRows';
+import { loadDays, ordersNaming } from '../rows/standingOrderRows';
+import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { taskIdsOfDay } from '../standingOrders/dayChanges';
+import { cancelled } from '../tasks/buildTask';
+import { saveTasks } from '../tasks/saveTasks';
+import { findTraces } from './findTraces';
+import {
+  forgetContact,
+  scrubHistory,
+  scrubTasks,
+  scrubVisitsTo,
+} from './scrub';
+
+const FILES_AT_ONCE = 1000;
+
+/** Gives the tasks that those orders still had, at whichever client. */
+async function endOrders({ tx, orgId }: OrgChange, clientId: string) {
+  const orders = await ordersNaming(tx, orgId, clientId);
+  const days = await loadDays(tx, orders);
+  await tx.delete(standingOrders).where(
+    and(
+      eq(standingOrders.orgId, orgId),
+      inArray(
+        standingOrders.id,
+        orders.map(order => order.id)
+      )
+    )
+  );
+  return loadTasks(tx, orgId, days.flatMap(taskIdsOfDay));
+}
+
+async function cancelWork(
+  change: OrgChange,
+  actor: Actor,
+  clientId: string,
+  theirs: TaskRow[]
+) {
+  if (theirs.some(task => isActive(task.state)))
+    throw conflict(
+      'task_under_way',
+      'A driver is at work on one of their tasks. Erase them once it is closed.'
+    );
+  const work = await endOrders(change, clientId);
+  for (const task of theirs) work.set(task.id, task);
+  await saveTasks(
+    change,
+    actor.memberId,
+    [...work.values()].filter(isUnstarted).map(before => ({
+      before,
+      after: { ...cancelled(before, change.now), standingOrderId: null },
+    }))
+  );
+}
+
+export async function eraseClient(
+  context: ServerContext,
+  actor: Actor,
+  id: string
+) {
+  const { orgId } = actor;
+  const { unlinkedIds, formerIds } = await findTraces(
+    context,
+    await loadClient(context.db, orgId, id)
+  );
+  const fileKeys = await changeOrg(context, orgId, async change => {
+    const { tx } = change;
+    const client = await loadClient(tx, orgId, id);
+    const linked = await tx
+      .select()
+      .from(tasks)
+      .where(and(eq(tasks.orgId, orgId), eq(tasks.clientId, id)));
+    const unlinked = [
+      ...(await loadTasks(tx, orgId, unlinkedIds)).values(),
+    ].filter(task => !task.clientId);
+    const theirs = [...linked, ...unlinked];
+    const taskIds = theirs.map(task => task.id);
+
+    await cancelWork(change, actor, id, theirs);
+    await scrubHistory(change, [...taskIds, ...formerIds]);
+    await scrubVisitsTo(change, id);
+    await forgetContact(
+      change,
+      [...new Set([client, ...theirs].map(({ address }) => address))],
+      client.email ? [client.email] : []
+    );
+    await eraseAnswersAbout(tx, [id, ...taskIds]);
+    await tx
+      .delete(clients)
+      .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
+    return scrubTasks(change, taskIds);
+  });
+  for (const keys of inSlices(fileKeys, FILES_AT_ONCE))
+    await removeUnnamed(context, keys);
+}

@@ -1,0 +1,154 @@
+// Takes a client's details out of every table that holds them. Days, drivers, times and figures stay.
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { OrgChange } from '../../db/changeOrg';
+import {
+  documents,
+  importedRows,
+  imports,
+  mails,
+  proofs,
+  rememberedPins,
+  taskEvents,
+  tasks,
+  trackingLinks,
+  visits,
+} from '../../db/schema';
+import { keyOf } from '../addresses/pins';
+
+const ERASED = {
+  title: 'Erased client',
+  address: 'Address erased',
+  reason: 'Reason erased',
+};
+
+/** Whatever is not listed here may hold a name, so a new field is erased by default. */
+const IMPERSONAL_CHANGES = [
+  'type',
+  'date',
+  'windowStart',
+  'windowEnd',
+  'secondWindowStart',
+  'secondWindowEnd',
+  'readyAt',
+  'durationMin',
+  'load',
+  'weight',
+  'priority',
+  'driverId',
+  'locked',
+  'amountDue',
+  'reviewed',
+  'retriedAsId',
+];
+
+const isAmong = (column: PgColumn | SQL, values: string[]) =>
+  sql`${column} = any(${sql.param(values)})`;
+
+const ofTasks = (
+  table: { orgId: PgColumn; taskId: PgColumn },
+  orgId: string,
+  ids: string[]
+) => and(eq(table.orgId, orgId), isAmong(table.taskId, ids));
+
+/** What a task and a visit both have. The pin is rounded to about a kilometre. */
+const withoutDetails = (table: typeof tasks | typeof visits) => ({
+  title: ERASED.title,
+  address: ERASED.address,
+  lat: sql`round(${table.lat}::numeric, 2)`,
+  lng: sql`round(${table.lng}::numeric, 2)`,
+  clientId: null,
+  clientName: null,
+  signerName: null,
+  failReason: sql`case when ${table.failReason} is not null then ${ERASED.reason} end`,
+  outcome: sql`${table.outcome} || '{"note": "", "answers": [], "skipped": {}}'`,
+});
+
+export async function scrubHistory(
+  { tx, orgId }: OrgChange,
+  taskIds: string[]
+) {
+  await tx
+    .update(taskEvents)
+    .set({
+      changes: sql`coalesce((select jsonb_object_agg(key, value) from jsonb_each(${taskEvents.changes}) where ${isAmong(sql`key`, IMPERSONAL_CHANGES)}), '{}')`,
+    })
+    .where(ofTasks(taskEvents, orgId, taskIds));
+  await tx.delete(importedRows).where(ofTasks(importedRows, orgId, taskIds));
+  await tx
+    .delete(imports)
+    .where(
+      and(
+        eq(imports.orgId, orgId),
+        sql`exists (select from jsonb_array_elements(${imports.tasks}) task where ${isAmong(sql`task ->> 'id'`, taskIds)})`
+      )
+    );
+}
+
+export const scrubVisitsTo = ({ tx, orgId }: OrgChange, clientId: string) =>
+  tx
+    .update(visits)
+    .set(withoutDetails(visits))
+    .where(and(eq(visits.orgId, orgId), eq(visits.clientId, clientId)));
+
+export async function forgetContact(
+  { tx, orgId }: OrgChange,
+  addresses: string[],
+  emails: string[]
+) {
+  await tx
+    .delete(rememberedPins)
+    .where(
+      and(
+        eq(rememberedPins.orgId, orgId),
+        isAmong(rememberedPins.key, addresses.map(keyOf))
+      )
+    );
+  await tx
+    .delete(mails)
+    .where(
+      and(
+        eq(mails.orgId, orgId),
+        isNotNull(mails.taskId),
+        isAmong(mails.recipient, emails)
+      )
+    );
+}
+
+/** Gives the keys of the files that the tasks had. */
+export async function scrubTasks(change: OrgChange, ids: string[]) {
+  const { tx, orgId } = change;
+  await rewriteTasks(change, isAmong(tasks.id, ids), {
+    ...withoutDetails(tasks),
+    notes: '',
+    clientPhone: null,
+    clientEmail: null,
+    openingHours: null,
+    standingOrderId: null,
+    signatureKey: null,
+    blockedStart: null,
+    draftDigest: null,
+    version: sql`${tasks.version} + 1`,
+  });
+
+  await tx
+    .update(visits)
+    .set(withoutDetails(visits))
+    .where(ofTasks(visits, orgId, ids));
+  await tx
+    .update(taskEvents)
+    .set({ signerName: null, reason: null, lat: null, lng: null })
+    .where(ofTasks(taskEvents, orgId, ids));
+  for (const table of [mails, trackingLinks])
+    await tx.delete(table).where(ofTasks(table, orgId, ids));
+
+  const fileKeys: string[] = [];
+  for (const table of [documents, proofs]) {
+    const files = await tx
+      .delete(table)
+      .where(ofTasks(table, orgId, ids))
+      .returning({ key: table.storageKey });
+    for (const { key } of files) fileKeys.push(key);
+  }
+  return fileKeys;
+}
