@@ -9,6 +9,7 @@ import type { Actor } from '../actor';
 import { invalidField } from '../errors';
 import { loadClient, showClient, type ClientRow } from '../rows/clientRows';
 import { ordersNaming, writeOrders } from '../rows/standingOrderRows';
+import { rewriteTasks } from '../rows/taskRows';
 import { followClients } from './followClients';
 import { updateClients } from './saveClients';
 

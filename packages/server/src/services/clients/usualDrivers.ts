@@ -1,5 +1,5 @@
 // The driver whom plans prefer for each client.
-import { addDays } from '@vanward/shared';
+import { addDays, type Task } from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { clients, members, tasks } from '../../db/schema';
@@ -40,4 +40,25 @@ export async function loadClientDrivers(
     where client.org_id = ${orgId} and client.id = any(${sql.param([...new Set(clientIds)])})
   `);
   return new Map(rows.map(row => [row.clientId, row]));
+}
+
+/** By client, for those tasks of that date. */
+export async function loadUsualDrivers(
+  db: Queryable,
+  orgId: string,
+  work: Pick<Task, 'clientId'>[],
+  date: string
+) {
+  const drivers = await loadClientDrivers(
+    db,
+    orgId,
+    work.flatMap(task => task.clientId ?? []),
+    date
+  );
+  return new Map(
+    Array.from(drivers, ([id, { chosenId, recentId }]) => [
+      id,
+      chosenId ?? recentId,
+    ])
+  );
 }

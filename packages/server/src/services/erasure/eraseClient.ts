@@ -10,7 +10,7 @@ import { isUnstarted } from '../clients/followedChanges';
 import { conflict } from '../errors';
 import { removeUnnamed } from '../files/sweep';
 import { eraseAnswersAbout } from '../idempotency';
-import { loadClient } from '../rows/clientRows';
+import { loadClient, type ClientRow } from '../rows/clientRows';
 import { loadDays, ordersNaming } from '../rows/standingOrderRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { taskIdsOfDay } from '../standingOrders/dayChanges';
@@ -65,6 +65,16 @@ async function cancelWork(
   );
 }
 
+/** An address that another client shares, as a head office's may be, keeps its mails and its opt-out. */
+async function ownEmailsOf({ tx, orgId }: OrgChange, { email }: ClientRow) {
+  if (!email) return [];
+  const holders = await tx.$count(
+    clients,
+    and(eq(clients.orgId, orgId), eq(clients.email, email))
+  );
+  return holders > 1 ? [] : [email];
+}
+
 export async function eraseClient(
   context: ServerContext,
   actor: Actor,
@@ -94,7 +104,7 @@ export async function eraseClient(
     await forgetContact(
       change,
       [...new Set([client, ...theirs].map(({ address }) => address))],
-      client.email ? [client.email] : []
+      await ownEmailsOf(change, client)
     );
     await eraseAnswersAbout(tx, [id, ...taskIds]);
     await tx

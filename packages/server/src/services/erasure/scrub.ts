@@ -7,14 +7,16 @@ import {
   importedRows,
   imports,
   mails,
+  optOuts,
   proofs,
   rememberedPins,
   taskEvents,
   tasks,
-  trackingLinks,
   visits,
 } from '../../db/schema';
 import { keyOf } from '../addresses/pins';
+import { forgetMessages } from '../mail/forget';
+import { rewriteTasks } from '../rows/taskRows';
 
 const ERASED = {
   title: 'Erased client',
@@ -113,6 +115,9 @@ export async function forgetContact(
         isAmong(mails.recipient, emails)
       )
     );
+  await tx
+    .delete(optOuts)
+    .where(and(eq(optOuts.orgId, orgId), isAmong(optOuts.recipient, emails)));
 }
 
 /** Gives the keys of the files that the tasks had. */
@@ -139,8 +144,7 @@ export async function scrubTasks(change: OrgChange, ids: string[]) {
     .update(taskEvents)
     .set({ signerName: null, reason: null, lat: null, lng: null })
     .where(ofTasks(taskEvents, orgId, ids));
-  for (const table of [mails, trackingLinks])
-    await tx.delete(table).where(ofTasks(table, orgId, ids));
+  await forgetMessages(change, ids);
 
   const fileKeys: string[] = [];
   for (const table of [documents, proofs]) {

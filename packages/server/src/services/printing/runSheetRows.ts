@@ -1,6 +1,7 @@
 // A driver's day as the rows of a run sheet: its stops with their expected times, and what lies between them.
 import {
   clockTimeIn,
+  describeHoursOn,
   describeItem,
   forecastRoute,
   formatAmount,
@@ -49,8 +50,13 @@ function describeStop(
   return {
     number: task.routeIndex! + 1,
     address: task.address,
-    details: joined(task.title, task.clientName, task.reference),
-    notes: [describeOrder(task, organisation), task.notes]
+    details: joined(
+      task.title,
+      task.clientName,
+      task.reference,
+      describeHoursOn(task)
+    ),
+    notes: [describeOrder(task, organisation), task.standingNote, task.notes]
       .filter(Boolean)
       .join('\n'),
     expected: expectedMs ? `About ${clockTimeIn(expectedMs, timezone)}` : '',

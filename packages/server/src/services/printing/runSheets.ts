@@ -14,6 +14,7 @@ import { members, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError, invalidField } from '../errors';
 import { loadDriverDays } from '../planning/driverDays';
+import { withStandingNotes } from '../rows/clientRows';
 import { selectMembers } from '../rows/memberRows';
 import type { RouteRow } from '../rows/routeRows';
 import { readOrganisation } from '../rows/organisationRows';
@@ -70,7 +71,10 @@ export async function printRunSheets(
       `One PDF can hold ${formatCount(MAX_PRINTED_STOPS)} stops. Print one driver at a time.`
     );
 
-  const sheets = (await loadDriverDays(db, orgId, team, date)).flatMap(day => {
+  const days = await loadDriverDays(db, orgId, team, date);
+  for (const day of days)
+    day.tasks = await withStandingNotes(db, orgId, day.tasks);
+  const sheets = days.flatMap(day => {
     const stops = day.tasks.filter(task => task.state !== 'cancelled');
     if (!day.route || stops.length === 0) return [];
     return {

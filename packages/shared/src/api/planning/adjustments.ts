@@ -22,6 +22,7 @@ export const adjustmentSchema = z.discriminatedUnion('kind', [
     taskId: idSchema,
     at: instantSchema,
   }),
+  z.object({ kind: z.literal('outside_hours'), taskId: idSchema }),
 ]);
 export type Adjustment = z.infer<typeof adjustmentSchema>;
 
@@ -60,6 +61,8 @@ export function describeAdjustment(
     }
     case 'window':
       return `a window until ${clockTimeIn(adjustment.at, timezone)}`;
+    case 'outside_hours':
+      return 'a visit outside opening hours';
     case 'ready':
       return `goods ready by ${clockTimeIn(adjustment.at, timezone)}`;
   }

@@ -84,6 +84,7 @@ const causeSchema = z.enum([
   'day_too_long',
   'window',
   'not_ready',
+  'client_closed',
   'skills',
   'day_off',
   'no_goods',

@@ -1,4 +1,5 @@
 // A client's opening hours on one date.
+import type { OpeningHours, OpenSpan } from '../../api/clients/openingHours';
 import type { Task } from '../../api/work/tasks';
 import { addDays, instantAt, weekdayOf } from '../../time';
 
@@ -16,4 +17,18 @@ export function openTimesOf({ openingHours, outsideHours, date }: Task) {
     ...timesOn(addDays(date, -1)).filter(({ end }) => end > midnight),
     ...timesOn(date),
   ];
+}
+
+/** "08:00–12:00, 14:00–18:00", or empty for a closed day. */
+export const formatOpenSpans = (spans: OpenSpan[] = []) =>
+  spans.map(({ start, end }) => `${start}–${end}`).join(', ');
+
+/** "Open 08:00–12:00" for the task's date, or null if its client has no hours. */
+export function describeHoursOn({
+  openingHours,
+  date,
+}: Pick<Task, 'date'> & { openingHours?: { week: OpeningHours } | null }) {
+  if (!openingHours) return null;
+  const hours = formatOpenSpans(openingHours.week[weekdayOf(date)]);
+  return hours ? `Open ${hours}` : 'Closed on this day';
 }

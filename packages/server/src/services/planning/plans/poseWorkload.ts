@@ -7,6 +7,7 @@ import {
   type Task,
 } from '@vanward/shared';
 import type { Layout } from '../../../db/schema';
+import { loadUsualDrivers } from '../../clients/usualDrivers';
 import {
   idsOf,
   startOf,
@@ -27,9 +28,10 @@ import { tasksOf, type Workload } from './workload';
 /** What a remedy allows for a reload where no chosen driver has a time set. */
 const USUAL_RELOAD_MIN = 15;
 
-/** A workload with its roads. */
+/** A workload with its roads, and its clients' usual drivers. */
 export interface Ground extends Workload {
   travel: Travel;
+  usualDrivers: Awaited<ReturnType<typeof loadUsualDrivers>>;
 }
 
 export async function measureWorkload(
@@ -45,7 +47,13 @@ export async function measureWorkload(
     },
     { signal, onProgress: enterStage(job, 'roads') }
   );
-  return { ...workload, travel };
+  const usualDrivers = await loadUsualDrivers(
+    context.db,
+    workload.firm.id,
+    tasksOf(workload),
+    job.request.date
+  );
+  return { ...workload, travel, usualDrivers };
 }
 
 /** The stops that keep their driver and order. A drop that was handed over after its pickup does, and so do goods with a driver who is off. */
@@ -122,6 +130,7 @@ export function poseWorkload(job: PlanJob, ground: Ground, standing?: Layout) {
     date: request.date,
     starts,
     tasks,
+    usualDrivers: ground.usualDrivers,
   });
   keepMargins(posed);
   keepOrdinaryDays(posed);

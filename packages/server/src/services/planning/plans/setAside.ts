@@ -1,5 +1,10 @@
 // The jobs that no search could fit, and why.
-import { missingSkills, type LeftOutCause, type Task } from '@vanward/shared';
+import {
+  missingSkills,
+  timesOf,
+  type LeftOutCause,
+  type Task,
+} from '@vanward/shared';
 import type { DriverDay } from '../driverDays';
 import type { Job } from '../solving/goods';
 import { termsOf } from '../solving/terms';
@@ -15,6 +20,8 @@ export function isReadyTooLate(task: Task) {
   const { from, to } = termsOf(task).windows.at(-1)!;
   return from > to;
 }
+
+export const isClientClosed = (task: Task) => timesOf(task).clientClosed;
 
 /** An unassigned drop waits for a dispatcher if its pickup was missed, or made by a driver who is not in the plan. */
 function lacksGoods(
@@ -41,6 +48,8 @@ export function setAsideFrom(
     if (!working.some(isAbleTo(job)) && days.some(isAbleTo(job)))
       return 'day_off';
     if (working.length === 0) return 'skills';
+    if (job.some(isClientClosed) && !job.some(task => timesOf(task).promised))
+      return 'client_closed';
     return job.some(isReadyTooLate) ? 'window' : undefined;
   }
   return jobs.flatMap(tasks => {

@@ -56,10 +56,13 @@ export function exceptionFor(
 
 export function timesFor(task: Task, adjustments: Adjustment[]) {
   const lastEnd = task.secondWindowStart ? 'secondWindowEnd' : 'windowEnd';
-  const times: Partial<Pick<TaskFields, typeof lastEnd | 'readyAt'>> = {};
+  const times: Partial<
+    Pick<TaskFields, typeof lastEnd | 'readyAt' | 'outsideHours'>
+  > = {};
   for (const own of adjustments.filter(found => subjectOf(found) === task.id)) {
     if (own.kind === 'window') times[lastEnd] = own.at;
     if (own.kind === 'ready') times.readyAt = own.at;
+    if (own.kind === 'outside_hours') times.outsideHours = true;
   }
   return times;
 }

@@ -5,7 +5,7 @@ import { idsOf, type DriverDay } from '../driverDays';
 import type { PlanJob } from '../plans/job';
 import { poseWorkload, type Ground } from '../plans/poseWorkload';
 import { jobsPastLimit } from '../plans/routeLimit';
-import { isAbleTo, isReadyTooLate } from '../plans/setAside';
+import { isAbleTo, isClientClosed, isReadyTooLate } from '../plans/setAside';
 import { solveUntilAgreed } from '../solving/agreement';
 import { isUrgent, type Job } from '../solving/goods';
 import { termsOf } from '../solving/terms';
@@ -32,6 +32,10 @@ function preparationsFor(jobs: Job[], { days }: Ground): Adjustment[] {
     ...calledIn.map(
       ({ driver }) => ({ kind: 'call_in', driverId: driver.id }) as const
     ),
+    ...jobs
+      .flat()
+      .filter(isClientClosed)
+      .map(task => ({ kind: 'outside_hours' as const, taskId: task.id })),
     ...jobs
       .flat()
       .filter(isReadyTooLate)

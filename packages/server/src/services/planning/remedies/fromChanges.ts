@@ -3,6 +3,7 @@ import type { Change } from '@vanward/planner';
 import {
   millisAt,
   MINUTE_MS,
+  openTimesOf,
   toIso,
   windowsEnd,
   type Adjustment,
@@ -37,7 +38,12 @@ function forTask(
   }
   // The planner's window may be only the end of the ordinary day.
   const [at, end] = [windowEndFor(date, change.to), windowsEnd(task)];
-  return end && at > end ? [{ kind: 'window', taskId, at }] : [];
+  const adjustments: Adjustment[] =
+    end && at > end ? [{ kind: 'window', taskId, at }] : [];
+  const start = toIso(millisAt(date, change.to));
+  if (openTimesOf(task)?.every(open => start < open.start || at > open.end))
+    adjustments.push({ kind: 'outside_hours', taskId });
+  return adjustments;
 }
 
 function forDriver(

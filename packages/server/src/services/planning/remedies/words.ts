@@ -5,6 +5,7 @@ import {
   formatCount,
   MAX_ROUTE_STOPS,
   missingSkills,
+  openTimesOf,
   plural,
   secondsLate,
   toMillis,
@@ -69,6 +70,8 @@ function whyNotInWindow(job: Job, setting: Setting) {
     return 'Its window has already closed';
   if (job.some(isReadyTooLate))
     return 'Its goods are not ready until its window has closed';
+  if (job.some(task => openTimesOf(task) && !task.windowEnd))
+    return 'No chosen driver can reach it while its client is open';
   const opensAfterHours = job.some(
     ({ windowStart, date }) =>
       windowStart &&
@@ -119,6 +122,10 @@ export function reasonFor({ tasks, cause }: LeftOutJob, setting: Setting) {
         : 'No chosen driver has hours left for it';
     case 'day_too_long':
       return 'It would take a driver past their longest day';
+    case 'client_closed':
+      return tasks.some(task => openTimesOf(task)?.length === 0)
+        ? 'Its client is closed on this day'
+        : 'Its client is closed during its window';
     case 'not_ready':
       return 'Its goods are not ready in time for any van';
     case 'day_off':
@@ -172,6 +179,7 @@ const TITLES: Record<Exclude<LeftOutCause, 'too_heavy' | 'skills'>, string> = {
   no_hours: 'Not enough working hours',
   day_too_long: 'Past the longest day',
   window: 'Cannot be reached in time',
+  client_closed: 'The client is closed',
   not_ready: 'Goods not ready in time',
   day_off: 'Needs a driver who is off',
   no_goods: 'No goods to deliver',

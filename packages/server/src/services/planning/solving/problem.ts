@@ -27,6 +27,8 @@ interface Question extends Moment {
   starts: DayStart[];
   /** Stop `i` of the problem is task `i`. */
   tasks: Task[];
+  /** By client, the driver who gets their stops where that adds little driving. */
+  usualDrivers?: Map<unknown, string | null>;
 }
 
 type Fleet = Omit<Problem, 'stops'>;
@@ -112,8 +114,7 @@ export function poseProblem(travel: Travel, question: Question) {
 
   const goods = poseGoods(tasks, aboard, indexes);
   const stops = tasks.map((task): PosedStop => {
-    const { service, windows, release, promised, usualDriverId } =
-      termsOf(task);
+    const { service, windows, release, promised } = termsOf(task);
     const place = travel.placeOf(task);
     return {
       place,
@@ -123,7 +124,7 @@ export function poseProblem(travel: Travel, question: Question) {
       skills: skillKeys(task.skills),
       priority: task.priority === 'urgent' ? 1 : 0,
       required: promised,
-      preferredVehicle: drivers.get(usualDriverId),
+      preferredVehicle: drivers.get(question.usualDrivers?.get(task.clientId)),
       ...goods.get(task.id),
     };
   });

@@ -11,8 +11,6 @@ interface Terms {
   release?: number;
   /** It stays planned even when it will be late. */
   promised?: boolean;
-  /** This driver gets it where that adds little driving. */
-  usualDriverId?: string | null;
 }
 
 export const termsOf = (task: Task): Terms => timesOf(task);

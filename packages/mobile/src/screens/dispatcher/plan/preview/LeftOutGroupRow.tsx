@@ -4,6 +4,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import PackageX from 'lucide-react-native/icons/package-x';
 import RouteOff from 'lucide-react-native/icons/route-off';
@@ -38,6 +39,7 @@ const ICONS: Record<LeftOutCause, IconShape> = {
   day_too_long: Hourglass,
   window: Clock,
   not_ready: PackageX,
+  client_closed: DoorClosed,
   skills: Wrench,
   day_off: CalendarOff,
   no_goods: PackageX,

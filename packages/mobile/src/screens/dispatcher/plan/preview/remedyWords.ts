@@ -17,6 +17,7 @@ const LABELS: Record<string, string> = {
   'hours reloads': 'Allow reloads and extend hours',
   'hours window': 'Extend hours and windows',
   longest_day: 'Allow a longer day',
+  outside_hours: 'Go outside opening hours',
   ready: 'Have the goods ready sooner',
   reloads: 'Allow reloads',
   skills: 'Allow it for this day',
