@@ -16,6 +16,7 @@ import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { taskIdsOfDay } from '../standingOrders/dayChanges';
 import { cancelled } from '../tasks/buildTask';
 import { saveTasks } from '../tasks/saveTasks';
+import { eraseFromDeliveries } from '../webhooks/log';
 import { findTraces } from './findTraces';
 import {
   forgetContact,
@@ -110,7 +111,9 @@ export async function eraseClient(
     await tx
       .delete(clients)
       .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
-    return scrubTasks(change, taskIds);
+    const keys = await scrubTasks(change, taskIds);
+    await eraseFromDeliveries(change, [...taskIds, ...formerIds]);
+    return keys;
   });
   for (const keys of inSlices(fileKeys, FILES_AT_ONCE))
     await removeUnnamed(context, keys);

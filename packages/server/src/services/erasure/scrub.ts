@@ -126,6 +126,9 @@ export async function scrubTasks(change: OrgChange, ids: string[]) {
   await rewriteTasks(change, isAmong(tasks.id, ids), {
     ...withoutDetails(tasks),
     notes: '',
+    clientNote: null,
+    metadata: {},
+    dispatchObstacle: null,
     clientPhone: null,
     clientEmail: null,
     openingHours: null,
