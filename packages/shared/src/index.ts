@@ -51,7 +51,12 @@ export * from './rules/board/board';
 export * from './rules/board/changeBack';
 export { ChangeRefusal } from './rules/board/ChangeRefusal';
 export * from './rules/board/editTask';
-export { afterPickup, JOB_FIELDS, otherHalves } from './rules/board/pairs';
+export {
+  afterPickup,
+  JOB_FIELDS,
+  otherHalves,
+  pairLabel,
+} from './rules/board/pairs';
 export * from './rules/checkRoute';
 export * from './rules/clients/clientDetails';
 export * from './rules/clients/openingHours';

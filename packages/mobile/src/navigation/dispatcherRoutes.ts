@@ -11,7 +11,7 @@ export type DispatcherTabParams = {
   Dispatch: { date?: string; taskId?: string; driverId?: string } | undefined;
   Calendar: { date?: string; view?: string } | undefined;
   Analytics: { from?: string; to?: string; driverId?: string } | undefined;
-  Team: { memberId?: string } | undefined;
+  Team: { memberId?: string; view?: string } | undefined;
   Settings: undefined;
 };
 

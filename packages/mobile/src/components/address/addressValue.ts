@@ -2,6 +2,7 @@
 import {
   addressSchema,
   type GeocodeResult,
+  type Place,
   type Point,
   type TaskFields,
 } from '@vanward/shared';
@@ -48,4 +49,9 @@ export const placeFieldsOf = ({
   lat,
   lng,
   pinSource: source,
+});
+
+export const asTyped = (place: Place | null): AddressValue => ({
+  text: place?.address ?? '',
+  pin: place && { lat: place.lat, lng: place.lng, source: null },
 });

@@ -6,10 +6,16 @@ import { Button, IconButton, MenuButton, useToast } from '../ui';
 
 interface CallButtonProps {
   phone: string;
+  /** What a screen reader says of the bare icon. */
+  label?: string;
   showLabel?: boolean;
 }
 
-export default function CallButton({ phone, showLabel }: CallButtonProps) {
+export default function CallButton({
+  phone,
+  label: iconLabel = 'Call the client',
+  showLabel,
+}: CallButtonProps) {
   const { links } = useDevice();
   const toast = useToast();
   const calls = phoneNumbersIn(phone).map(({ label, dialled }) => ({
@@ -21,7 +27,7 @@ export default function CallButton({ phone, showLabel }: CallButtonProps) {
   }));
   const look = showLabel
     ? ({ icon: Phone, label: 'Call', variant: 'tinted' } as const)
-    : ({ icon: Phone, label: 'Call the client', variant: 'plain' } as const);
+    : ({ icon: Phone, label: iconLabel, variant: 'plain' } as const);
   const Trigger = showLabel ? Button : IconButton;
 
   if (calls.length > 1)

@@ -13,6 +13,7 @@ import { carryTarget } from './carryWords';
 import AssignSheet from './sheets/AssignSheet';
 import BestDriverSheet from './sheets/BestDriverSheet';
 import HandOverSheet from './sheets/HandOverSheet';
+import ReloadSheet from './sheets/ReloadSheet';
 import ReorderSheet from './sheets/ReorderSheet';
 import RescheduleSheet from './sheets/RescheduleSheet';
 import RetrySheet from './sheets/RetrySheet';
@@ -28,6 +29,7 @@ const SHEETS = {
   assign: AssignSheet,
   bestDriver: BestDriverSheet,
   handOver: HandOverSheet,
+  reload: ReloadSheet,
   reorder: ReorderSheet,
   reschedule: RescheduleSheet,
   retry: RetrySheet,

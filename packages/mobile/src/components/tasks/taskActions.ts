@@ -3,7 +3,13 @@ import type { Task } from '@vanward/shared';
 import { createContext, useContext } from 'react';
 
 export type TaskSheetName =
-  'assign' | 'bestDriver' | 'handOver' | 'reorder' | 'reschedule' | 'retry';
+  | 'assign'
+  | 'bestDriver'
+  | 'handOver'
+  | 'reload'
+  | 'reorder'
+  | 'reschedule'
+  | 'retry';
 
 export interface TaskSheetProps {
   tasks: readonly [Task, ...Task[]];

@@ -67,11 +67,3 @@ export const describeOtherHalf = ({ type, address }: Task) =>
   type === 'pickup'
     ? `From the pickup at ${address}`
     : `For the drop at ${address}`;
-
-/** The same in a route's list, where the other half may have a stop number. */
-export function pairLabel({ pickupId }: Task, otherNumber?: number) {
-  if (!otherNumber) return pickupId ? 'Drop' : 'Pickup';
-  return pickupId
-    ? `Drop from stop ${otherNumber}`
-    : `Pickup for stop ${otherNumber}`;
-}

@@ -1,5 +1,12 @@
-// The drivers to choose from for a day's work, each with how busy they are.
-import { plural, isOpen } from '@vanward/shared';
+// The drivers to choose from for a day's work, each with how busy they are and the skills that they lack for it.
+import {
+  distinctSkills,
+  driverOn,
+  isOpen,
+  missingSkills,
+  plural,
+  type Task,
+} from '@vanward/shared';
 import { selectBoard } from '../../store/board/boardSlice';
 import { stopsOf } from '../../store/board/changes';
 import { useAppSelector } from '../../store/hooks';
@@ -7,18 +14,23 @@ import { selectDrivers } from '../../store/live/liveSelectors';
 import { driverOptions } from './driverOptions';
 import { useDriverFacts } from './useDriverFacts';
 
-export function useDriverChoices(date: string) {
+export function useDriverChoices(date: string, tasks: readonly Task[]) {
   const board = useAppSelector(selectBoard);
   const factsOf = useDriverFacts(date);
+  const skills = distinctSkills([
+    ...new Set(tasks.flatMap(task => task.skills)),
+  ]);
   return driverOptions(useAppSelector(selectDrivers), driver => {
     const stops = stopsOf(board, { driverId: driver.id, date });
     const open = stops.filter(task => isOpen(task.state));
+    const lacking = missingSkills({ skills }, driverOn(driver, date));
     return factsOf(
       driver,
       plural(open.length, {
         one: '1 open task',
         other: count => `${count} open tasks`,
-      })
+      }),
+      lacking.length > 0 && `Lacks ${lacking.join(', ')}`
     );
   });
 }

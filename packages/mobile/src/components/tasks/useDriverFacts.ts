@@ -1,11 +1,11 @@
-// Says why a driver may not be the one to give today's work to.
-import { presenceOf, type Member } from '@vanward/shared';
+// Says why a driver may not be the one to give a day's work to.
+import { driverOn, presenceOf, type Member } from '@vanward/shared';
 import { useNow, useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectPositionsByMember } from '../../store/live/liveSelectors';
 import { describePresence, isAbsent } from './presenceWords';
 
-/** Gives a function that joins facts about a driver, adding "Invited", "Off shift" or "No contact for…" where true. */
+/** Gives a function that joins facts about a driver, adding "Day off", "Invited", "Off shift" or "No contact for…" where true. */
 export function useDriverFacts(date: string) {
   const positions = useAppSelector(selectPositionsByMember);
   const nowMs = useNow();
@@ -13,7 +13,9 @@ export function useDriverFacts(date: string) {
   return (driver: Member, ...facts: (string | null | false)[]) => {
     const presence = presenceOf(driver, positions[driver.id], nowMs);
     const matters = isToday ? isAbsent(presence) : presence.kind === 'invited';
-    const absence = matters && describePresence(presence, nowMs);
+    const absence = driverOn(driver, date).off
+      ? 'Day off'
+      : matters && describePresence(presence, nowMs);
     return [...facts, absence].filter(Boolean).join(' · ');
   };
 }

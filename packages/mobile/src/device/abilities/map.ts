@@ -25,6 +25,11 @@ export interface MapDriver extends MapMarker {
   stale: boolean;
 }
 
+export interface MapDepot extends MapPoint {
+  id: string;
+  name: string;
+}
+
 export interface MapLine {
   id: string;
   /** A route is the way ahead; a trail, drawn thinner, is where a van has been. */
@@ -47,6 +52,7 @@ export interface MapViewProps {
   accessibilityLabel: string;
   pins?: readonly MapPin[];
   drivers?: readonly MapDriver[];
+  depots?: readonly MapDepot[];
   lines?: readonly MapLine[];
   selectedIds?: readonly string[];
   /** The pins that keep their numbers where a crowd turns the rest into dots. */

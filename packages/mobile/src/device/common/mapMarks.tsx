@@ -1,4 +1,4 @@
-// How pins, drivers and lines look on every map.
+// How pins, drivers, depots and lines look on every map.
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { font } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -99,6 +99,27 @@ export function DriverMark({ colour, initials, stale }: MapDriver) {
         strokeDasharray={stale ? [3, 3] : undefined}
       />
       <MarkLabel text={initials} baseline={28.5} />
+    </Svg>
+  );
+}
+
+export function DepotMark() {
+  const { colours } = useTheme();
+  return (
+    <Svg width={MARK_SIZE} height={MARK_SIZE}>
+      <Path
+        d="M11 20 L24 11 L37 20 V36 H11 Z"
+        fill={colours.text}
+        stroke={colours.card}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Path
+        d="M18 23.5 h12 m-12 4 h12 m-12 4 h12"
+        stroke={colours.card}
+        strokeWidth={2}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 }

@@ -89,16 +89,22 @@ export function boardOf(
   return board;
 }
 
+/** The board after a change, or why the rules refuse it. */
+export function tryChange(board: Board, change: BoardChange, timezone: string) {
+  try {
+    return applyChange(board, change, { timezone, nowMs: Date.now() });
+  } catch (error) {
+    if (error instanceof ChangeRefusal) return error;
+    throw error;
+  }
+}
+
 /** A change that the rules refuse shows nothing: it has either arrived already, or the server will say why not. */
 export function withChange(
   board: Board,
   change: BoardChange,
   timezone: string
-): Board {
-  try {
-    return applyChange(board, change, { timezone, nowMs: Date.now() });
-  } catch (error) {
-    if (error instanceof ChangeRefusal) return board;
-    throw error;
-  }
+) {
+  const after = tryChange(board, change, timezone);
+  return after instanceof ChangeRefusal ? board : after;
 }

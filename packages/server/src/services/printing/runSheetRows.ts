@@ -4,10 +4,12 @@ import {
   describeHoursOn,
   describeItem,
   forecastRoute,
-  formatAmount,
+  formatLoad,
   formatMoney,
   formatWindow,
   isOpen,
+  otherHalves,
+  pairLabel,
   STATE_LABELS,
   type ForecastStep,
   type Load,
@@ -21,13 +23,17 @@ import type { PrintedEvent, PrintedStop } from './pages/drawRunSheet';
 export const joined = (...parts: (string | null | false)[]) =>
   [...new Set(parts)].filter(Boolean).join(' · ');
 
-const describeLoad = (
-  { load, weight }: Load,
-  { loadUnit, weightUnit }: Organisation
-) =>
+function describeLoad(load: Load, organisation: Organisation) {
+  const goods = formatLoad(load, organisation);
+  return goods && `Load ${goods}`;
+}
+
+const describeNeeds = (task: Task, other: Task | undefined, timezone: string) =>
   joined(
-    load > 0 && `Load ${formatAmount(load, loadUnit)}`,
-    weight > 0 && formatAmount(weight, weightUnit)
+    task.priority === 'urgent' && 'Urgent',
+    !!other && pairLabel(task, other.routeIndex! + 1),
+    !!task.readyAt && `Goods ready from ${clockTimeIn(task.readyAt, timezone)}`,
+    task.skills.length > 0 && `Needs ${task.skills.join(', ')}`
   );
 
 const describeOrder = (
@@ -44,7 +50,7 @@ function describeStop(
   task: Task,
   expectedMs: number | undefined,
   organisation: Organisation
-): PrintedStop {
+): Omit<PrintedStop, 'needs'> {
   const { timezone } = organisation;
   const asked = task.signatureRequired ? 'Time and signature' : 'Time';
   return {
@@ -90,6 +96,12 @@ export function runSheetRows(
       .map(task => [task.id, task])
   );
 
+  const halves = otherHalves(day.tasks);
+  const stopRow = (task: Task, expectedMs?: number): PrintedStop => ({
+    ...describeStop(task, expectedMs, organisation),
+    needs: describeNeeds(task, halves.get(task.id), timezone),
+  });
+
   function rowOf(step: ForecastStep) {
     const times = [step.startMs, step.endMs];
     if (step.kind === 'break') return event('Break', times);
@@ -98,7 +110,7 @@ export function runSheetRows(
     const task = unlisted.get(step.taskId)!;
     unlisted.delete(task.id);
     const expectedMs = forecast.arrivals.get(task.id)?.atMs;
-    return describeStop(task, expectedMs, organisation);
+    return stopRow(task, expectedMs);
   }
 
   const ahead = forecast.steps.map(rowOf);
@@ -108,8 +120,6 @@ export function runSheetRows(
     const title = `Leave ${startPlace.address}`;
     ahead.unshift(event(title, [leavesMs], forecast.tripLoad));
   }
-  const behind = [...unlisted.values()].map(task =>
-    describeStop(task, undefined, organisation)
-  );
+  const behind = [...unlisted.values()].map(task => stopRow(task));
   return [...behind, ...ahead];
 }

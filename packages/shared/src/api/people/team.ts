@@ -73,7 +73,7 @@ const dayExceptionSchema = driverProfileSchema
   .partial();
 export type DayException = z.infer<typeof dayExceptionSchema>;
 
-const driverDetailsSchema = driverLimitsSchema.extend({
+export const driverDetailsSchema = driverLimitsSchema.extend({
   phone: text(40).nullable(),
   /** Days off and other hours in an ordinary week. Monday is 1. */
   weekdays: z.partialRecord(

@@ -167,3 +167,11 @@ export function afterPickup(drop: Half, pickup: Half) {
   if (!made) flags.push('pickup_missed');
   return { flags, goodsWithId: made && isParted ? pickup.driverId : null };
 }
+
+/** Names a half of a pair in a route's list, where the other half may have a stop number. */
+export function pairLabel({ pickupId }: Task, otherNumber?: number) {
+  if (!otherNumber) return pickupId ? 'Drop' : 'Pickup';
+  return pickupId
+    ? `Drop from stop ${otherNumber}`
+    : `Pickup for stop ${otherNumber}`;
+}

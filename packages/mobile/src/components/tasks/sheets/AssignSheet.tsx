@@ -8,7 +8,7 @@ import { useDriverChoices } from '../useDriverChoices';
 export default function AssignSheet({ tasks, onClose }: TaskSheetProps) {
   const [{ date, driverId }] = tasks;
   const { move } = useBoardChanges();
-  const options = useDriverChoices(date);
+  const options = useDriverChoices(date, tasks);
   const together = tasks.every(task => task.driverId === driverId);
 
   const handleChange = (chosen: string | null) => {

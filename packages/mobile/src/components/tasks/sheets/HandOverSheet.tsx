@@ -1,17 +1,19 @@
 // Takes the rest of a route from its driver: for one other driver, or for Plan day to share out.
 import { useNavigation } from '@react-navigation/native';
-import { isOpen } from '@vanward/shared';
+import { isOpen, plural } from '@vanward/shared';
 import RouteIcon from 'lucide-react-native/icons/route';
+import { useOrganisation } from '../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { stopsOf } from '../../../store/board/changes';
+import { handOver } from '../../../store/board/reloads';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
-import { FormSheet, IconTile, OptionList } from '../../ui';
+import { Banner, FormSheet, IconTile, OptionList } from '../../ui';
 import { driverName } from '../driverOptions';
 import type { TaskSheetProps } from '../taskActions';
 import { aboutTasks } from '../taskWords';
-import { useBoardChanges } from '../useBoardChanges';
+import { describeMove, useBoardChanges } from '../useBoardChanges';
 import { useDriverChoices } from '../useDriverChoices';
 
 const SHARE = {
@@ -26,13 +28,19 @@ export default function HandOverSheet({
   onClose,
 }: TaskSheetProps) {
   // Read live, since the driver may gain or finish a task while the sheet is open.
-  const tasks = stopsOf(useAppSelector(selectBoard), { driverId, date }).filter(
-    task => isOpen(task.state)
+  const board = useAppSelector(selectBoard);
+  const tasks = stopsOf(board, { driverId, date }).filter(task =>
+    isOpen(task.state)
   );
   const holder = driverName(useAppSelector(selectMembersById)[driverId ?? '']);
   const navigation = useNavigation<DispatcherNavigation>();
-  const { move } = useBoardChanges();
-  const others = useDriverChoices(date).filter(
+  const { timezone } = useOrganisation();
+  const { change } = useBoardChanges();
+  const aboard = tasks.filter(({ pickupId }) => {
+    const pickup = board.tasks[pickupId ?? ''];
+    return pickup?.state === 'completed' && pickup.driverId === driverId;
+  });
+  const others = useDriverChoices(date, tasks).filter(
     ({ value }) => value !== driverId
   );
   const shareable = others.filter(({ value }) => value).length > 1;
@@ -40,7 +48,11 @@ export default function HandOverSheet({
   const handleChange = async (chosen: string | null) => {
     const sharing = chosen === SHARE.value;
     onClose();
-    const moved = await move(tasks, { driverId: sharing ? null : chosen });
+    const to = { driverId: sharing ? null : chosen };
+    const moved = await change(
+      handOver(board, tasks, to.driverId, timezone),
+      describeMove(board, tasks, to)
+    );
     if (moved && sharing)
       navigation.navigate('PlanDay', { date, without: driverId ?? undefined });
   };
@@ -52,6 +64,18 @@ export default function HandOverSheet({
         one: title => `“${title}” from ${holder}`,
         other: count => `${count} tasks from ${holder}`,
       })}
+      notice={
+        aboard.length > 0 && (
+          <Banner
+            tone="progress"
+            message={plural(aboard.length, {
+              one: `${holder} has picked up the goods for 1 of these drops`,
+              other: count =>
+                `${holder} has picked up the goods for ${count} of these drops`,
+            })}
+          />
+        )
+      }
       onClose={onClose}
     >
       <OptionList

@@ -80,7 +80,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
   const date = dateSchema
     .catch(today)
     .parse(useWatch({ control, name: 'date' }));
-  const drivers = useDriverChoices(date);
+  const drivers = useDriverChoices(date, [task]);
   const window = describeWindow(task, date, moment);
 
   const suggestedId = sameDriverOn(date);

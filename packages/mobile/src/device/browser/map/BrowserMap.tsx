@@ -6,7 +6,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectMember } from '../../../store/session/sessionSlice';
 import { MAP_COLOURS } from '../../../theme/mapColours';
 import { useTheme } from '../../../theme/useTheme';
-import { DriverMark } from '../../common/mapMarks';
+import { DepotMark, DriverMark } from '../../common/mapMarks';
 import type { MapViewProps } from '../../types';
 import { INHABITED_WORLD, zoomBy } from './camera';
 import { pixelIn } from './coordinates';
@@ -111,6 +111,18 @@ export default function BrowserMap(props: MapViewProps) {
           userSelect: 'none',
         }}
       />
+      {props.depots?.map(depot => (
+        <MarkButton
+          key={depot.id}
+          map={map}
+          point={depot}
+          level="closed"
+          title={depot.name}
+          style={{ cursor: 'default' }}
+        >
+          <DepotMark />
+        </MarkButton>
+      ))}
       {fullStacks.map(stack => {
         const pin = topPin(stack, raisedIds);
         return (

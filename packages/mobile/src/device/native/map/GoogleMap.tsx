@@ -13,7 +13,12 @@ import { useTheme } from '../../../theme/useTheme';
 import type { MapPoint, MapViewProps } from '../../types';
 import { FRAME_MARGIN, STREET_ZOOM } from './camera';
 import GoogleMarker from './GoogleMarker';
-import { DriverMark, lineLook, PinMark } from '../../common/mapMarks';
+import {
+  DepotMark,
+  DriverMark,
+  lineLook,
+  PinMark,
+} from '../../common/mapMarks';
 import { useFraming } from '../../common/useFraming';
 
 const CENTRE = { x: 0.5, y: 0.5 };
@@ -106,6 +111,16 @@ export default function GoogleMap(props: MapViewProps) {
           strokeWidth={lineLook(line).width}
           lineDashPattern={lineLook(line).dashes?.map(dash => dash * dashUnit)}
         />
+      ))}
+      {props.depots?.map(depot => (
+        <GoogleMarker
+          key={[depot.id, dark].join()}
+          coordinate={toLatLng(depot)}
+          title={depot.name}
+          anchor={CENTRE}
+        >
+          <DepotMark />
+        </GoogleMarker>
       ))}
       {pins?.map(pin => {
         const selected = selectedIds?.includes(pin.id);

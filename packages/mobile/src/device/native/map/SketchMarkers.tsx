@@ -1,8 +1,14 @@
-// The sketch map's pins and drivers, each a button at its place on screen.
-import { Pressable, StyleSheet } from 'react-native';
+// The sketch map's depots, pins and drivers, each at its place on screen.
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { MapPoint, MapViewProps } from '../../types';
 import { toPixel, type Camera, type Pixel, type Size } from './camera';
-import { DriverMark, MARK_SIZE, PinMark, tipAt } from '../../common/mapMarks';
+import {
+  DepotMark,
+  DriverMark,
+  MARK_SIZE,
+  PinMark,
+  tipAt,
+} from '../../common/mapMarks';
 
 const centreAt = ({ x, y }: Pixel) => tipAt({ x, y: y + MARK_SIZE / 2 });
 
@@ -16,6 +22,7 @@ export default function SketchMarkers({
   size,
   pins,
   drivers,
+  depots,
   selectedIds,
   onPinPress,
   onDriverPress,
@@ -27,6 +34,17 @@ export default function SketchMarkers({
 
   return (
     <>
+      {depots?.filter(isInView).map(depot => (
+        <View
+          key={depot.id}
+          accessible
+          role="img"
+          aria-label={depot.name}
+          style={[styles.mark, centreAt(toPixel(camera, depot))]}
+        >
+          <DepotMark />
+        </View>
+      ))}
       {pins?.filter(isInView).map(pin => {
         const selected = selectedIds?.includes(pin.id);
         return (

@@ -6,7 +6,7 @@ import {
   type TaskDetail,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import UrgentBadge from '../../../components/tasks/UrgentBadge';
+import UrgentBadge from '../../../components/ui/content/UrgentBadge';
 import { AppText, StateBadge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';

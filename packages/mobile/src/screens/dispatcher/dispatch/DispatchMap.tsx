@@ -5,6 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapInsets, MapViewProps } from '../../../device/types';
 import { useWatched } from '../../../helpers/watched';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { useBoardHandlers } from './boardContext';
 import FloatingCard from './cards/FloatingCard';
 import { linesOf, pinsOf, vansOf } from './day/mapMarks';
@@ -40,6 +41,7 @@ export default function DispatchMap({
   card,
 }: DispatchMapProps) {
   const { MapView } = useDevice();
+  const { depots } = useOrganisation();
   const { hovered, onShowOnly } = useBoardHandlers();
   const {
     groups,
@@ -77,6 +79,7 @@ export default function DispatchMap({
       pins={pins}
       lines={lines}
       drivers={vans}
+      depots={depots}
       selectedIds={selectedIds}
       featuredIds={featuredIds}
       hoveredId={hoveredId}

@@ -3,6 +3,7 @@ import type { PlanRequest, Proposal } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapInsets } from '../../../device/types';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import {
   selectMembersById,
@@ -26,6 +27,7 @@ export default function PlanMap({
   insets,
 }: PlanMapProps) {
   const { MapView } = useDevice();
+  const { depots } = useOrganisation();
   const tasks = useAppSelector(selectTasksById);
   const members = useAppSelector(selectMembersById);
   const liveRoutes = useAppSelector(selectRoutes);
@@ -70,6 +72,7 @@ export default function PlanMap({
         planned ? 'Map of the planned routes' : 'Map of the present routes'
       }
       pins={pins}
+      depots={depots}
       lines={lines}
       fit={fit}
       insets={insets}

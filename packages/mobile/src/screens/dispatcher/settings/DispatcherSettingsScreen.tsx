@@ -3,6 +3,7 @@ import { useMember } from '../../../hooks/useMembership';
 import SettingsScreen from '../../account/SettingsScreen';
 import ApiKeysSection from './ApiKeysSection';
 import DataSection from './DataSection';
+import DepotsSection from './depots/DepotsSection';
 import OrganisationSection from './OrganisationSection';
 import PinsSection from './PinsSection';
 
@@ -11,6 +12,7 @@ export default function DispatcherSettingsScreen() {
   return (
     <SettingsScreen>
       {admin && <OrganisationSection />}
+      {admin && <DepotsSection />}
       <PinsSection />
       {admin && <ApiKeysSection />}
       {admin && <DataSection />}

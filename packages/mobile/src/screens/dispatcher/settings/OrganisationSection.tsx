@@ -4,6 +4,7 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -12,6 +13,7 @@ import { Card, ListRow, SwitchRow } from '../../../components/ui';
 import { zoneCity } from '../../../helpers/words/zoneCity';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
+import LoadUnitsSheet from './LoadUnitsSheet';
 import OrganisationSheet from './OrganisationSheet';
 import RetentionSheet from './RetentionSheet';
 import { useOrganisationUpdate } from './useOrganisationUpdate';
@@ -20,7 +22,7 @@ export default function OrganisationSection() {
   const organisation = useOrganisation();
   const update = useOrganisationUpdate();
   const attempt = useAttempt();
-  const [sheet, setSheet] = useState<'basics' | 'retention'>();
+  const [sheet, setSheet] = useState<'basics' | 'units' | 'retention'>();
   const handleEdit = () => setSheet('basics');
   const handleClose = () => setSheet(undefined);
   return (
@@ -45,6 +47,14 @@ export default function OrganisationSection() {
           onPress={handleEdit}
         />
         <ListRow
+          icon={Package}
+          title="Load units"
+          value={[organisation.loadUnit, organisation.weightUnit]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => setSheet('units')}
+        />
+        <ListRow
           icon={MapPin}
           title="Location history"
           value={plural(organisation.locationRetentionDays, {
@@ -64,6 +74,7 @@ export default function OrganisationSection() {
         />
       </Card>
       {sheet === 'basics' && <OrganisationSheet onClose={handleClose} />}
+      {sheet === 'units' && <LoadUnitsSheet onClose={handleClose} />}
       {sheet === 'retention' && <RetentionSheet onClose={handleClose} />}
     </ScreenSection>
   );

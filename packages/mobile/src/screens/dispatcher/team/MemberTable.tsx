@@ -1,5 +1,10 @@
 // The members as a table, for a desk.
-import { hasJoined, NO_DATA, type TeamMember } from '@vanward/shared';
+import {
+  hasJoined,
+  NO_DATA,
+  type LoadUnits,
+  type TeamMember,
+} from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -10,6 +15,7 @@ import {
 } from '../../../components/ui';
 import { formatAge } from '../../../helpers/words/formatAge';
 import { ROLE_WORDS } from '../../../helpers/words/roles';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
 import { inviteTrouble } from './invites/inviteWords';
 import type { MembersProps } from './MemberList';
@@ -38,12 +44,14 @@ const renderPerson = (member: TeamMember) => (
   </View>
 );
 
-const renderVehicle = (member: TeamMember) =>
+const renderVehicle = (member: TeamMember, units: LoadUnits) =>
   member.role === 'driver' && (
     <>
-      <AppText>{VEHICLE_LOOKS[member.vehicle].label}</AppText>
+      <AppText>
+        {[VEHICLE_LOOKS[member.vehicle].label, ...member.skills].join(' · ')}
+      </AppText>
       <AppText variant="detail" tone="neutral">
-        {describeLimits(member)}
+        {describeLimits(member, units)}
       </AppText>
     </>
   );
@@ -61,6 +69,7 @@ function renderPosition(member: TeamMember, now: number) {
 }
 
 export default function MemberTable({ members, now, onOpen }: MembersProps) {
+  const units = useOrganisation();
   const columns: TableColumn<TeamMember>[] = [
     { key: 'name', title: 'Name', flex: 1.3, render: renderPerson },
     {
@@ -79,7 +88,7 @@ export default function MemberTable({ members, now, onOpen }: MembersProps) {
       key: 'vehicle',
       title: 'Vehicle and hours',
       flex: 1.1,
-      render: renderVehicle,
+      render: member => renderVehicle(member, units),
     },
     {
       key: 'position',

@@ -1,9 +1,10 @@
-// The organisation's members and invites.
-import { plural, teamApi } from '@vanward/shared';
+// The organisation's members and invites, and its drivers' week.
+import { plural, teamApi, type Member } from '@vanward/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Van from 'lucide-react-native/icons/van';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import {
@@ -12,12 +13,14 @@ import {
   ErrorState,
   LoadingState,
   SearchField,
+  TabStrip,
 } from '../../../components/ui';
 import { searchFor } from '../../../helpers/search';
 import { useMember } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
 import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
 import { useRoomFor } from '../../../theme/textScale';
+import { space } from '../../../theme/tokens';
 import InviteSheet from './invites/InviteSheet';
 import PendingInvites from './invites/PendingInvites';
 import MemberSheet from './member/MemberSheet';
@@ -25,9 +28,14 @@ import MemberList from './MemberList';
 import { inTeamOrder } from './memberStatus';
 import MemberTable from './MemberTable';
 import { useTeamQuery } from './useTeamQuery';
+import TeamWeek from './week/TeamWeek';
 
 const SEARCH_FROM = 12;
 const TABLE_FROM = 900;
+const VIEWS = [
+  { value: false, label: 'Members' },
+  { value: true, label: 'Week' },
+];
 
 export default function TeamScreen({
   navigation,
@@ -59,9 +67,11 @@ export default function TeamScreen({
   const { members } = data;
   const active = members.filter(member => member.active);
   const matches = searchFor(query);
-  const found = inTeamOrder(
-    members.filter(({ name, email, role }) => matches(name, email, role))
-  );
+  const isShown = ({ name, email, role, skills }: Member) =>
+    matches(name, email, role, ...skills);
+  const found = inTeamOrder(members.filter(isShown));
+  const hasDrivers = active.some(({ role }) => role === 'driver');
+  const showsWeek = hasDrivers && route.params?.view === 'week';
   const opened = members.find(({ id }) => id === route.params?.memberId);
   const open = (memberId?: string) => navigation.setParams({ memberId });
   const size = plural(active.length, {
@@ -82,6 +92,18 @@ export default function TeamScreen({
       }
     >
       <OfflineBanner />
+      {hasDrivers && (
+        <View style={styles.tabs}>
+          <TabStrip
+            label="View"
+            options={VIEWS}
+            value={showsWeek}
+            onChange={week =>
+              navigation.setParams({ view: week ? 'week' : undefined })
+            }
+          />
+        </View>
+      )}
       {members.length >= SEARCH_FROM && (
         <SearchField
           label="Search the team"
@@ -89,17 +111,19 @@ export default function TeamScreen({
           onChangeText={setQuery}
         />
       )}
-      {found.length > 0 ? (
+      {showsWeek && <TeamWeek isShown={isShown} />}
+      {!showsWeek && found.length > 0 && (
         <Members members={found} now={now} onOpen={({ id }) => open(id)} />
-      ) : (
+      )}
+      {found.length === 0 && (
         <EmptyState
           icon={SearchX}
           title="Nobody matches"
-          message="Try part of a name, an e-mail address or a role."
+          message="Try part of a name, an e-mail address, a role or a skill."
         />
       )}
-      {admin && <PendingInvites listed={active} now={now} />}
-      {admin && !active.some(({ role }) => role === 'driver') && (
+      {admin && !showsWeek && <PendingInvites listed={active} now={now} />}
+      {admin && !hasDrivers && (
         <EmptyState
           icon={Van}
           title="No drivers yet"
@@ -119,3 +143,7 @@ export default function TeamScreen({
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { maxWidth: 380, marginTop: -space.m, marginBottom: -space.s },
+});

@@ -12,7 +12,7 @@ import type {
 import { initials } from '../../../helpers/words/initials';
 import { pathPoints } from '../../../helpers/pathPoints';
 import { taskPin } from '../../../helpers/taskPin';
-import { useMember } from '../../../hooks/useMembership';
+import { useMember, useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastFix } from '../../../store/shift/shiftSlice';
 import { driverColour } from '../../../theme/driverColours';
@@ -38,6 +38,7 @@ const STOPS_AHEAD = 9;
 function framingOf(
   { next, later, stops }: Day,
   fix: MapPoint | null,
+  reloadAt: MapPoint | null,
   { top, bottom }: MapInsets = {}
 ) {
   const driving = !!fix && next?.task.state === 'en_route';
@@ -47,14 +48,15 @@ function framingOf(
     : stops;
   const tasks = framed.map(({ task }) => task);
   return {
-    key: [top, bottom, driving, ...tasks.map(({ id }) => id)].join(),
-    points: driving ? [fix, ...tasks] : tasks,
+    key: [top, bottom, driving, !reloadAt, ...tasks.map(({ id }) => id)].join(),
+    points: [driving ? fix : (reloadAt ?? []), tasks].flat(),
   };
 }
 
 export default function DayMap({ day, insets, chosen, onOpen }: DayMapProps) {
   const { MapView } = useDevice();
-  const { id, name, colourIndex } = useMember();
+  const { id, name, colourIndex, startPlace } = useMember();
+  const { depots } = useOrganisation();
   const fix = useAppSelector(selectLastFix);
   const colour = driverColour(colourIndex);
   const { route, next } = day;
@@ -69,8 +71,8 @@ export default function DayMap({ day, insets, chosen, onOpen }: DayMapProps) {
     () =>
       chosen
         ? { key: chosen.id, points: [chosen] }
-        : framingOf(day, fix, insets),
-    [chosen, day, fix, insets]
+        : framingOf(day, fix, day.reload ? startPlace : null, insets),
+    [chosen, day, fix, startPlace, insets]
   );
   const lines = useMemo<MapLine[]>(
     () =>
@@ -111,6 +113,7 @@ export default function DayMap({ day, insets, chosen, onOpen }: DayMapProps) {
       pins={pins}
       lines={lines}
       drivers={drivers}
+      depots={depots}
       selectedIds={selectedIds}
       fit={fit}
       insets={insets}

@@ -5,9 +5,9 @@ import {
   isMissed,
   isOpen,
   otherHalves,
+  pairLabel,
   type Task,
 } from '@vanward/shared';
-import { pairLabel } from '../../../components/tasks/taskWords';
 import { selectMyTasks } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import type { Tone } from '../../../theme/themes';

@@ -8,6 +8,8 @@ export interface PrintedStop {
   number: number;
   address: string;
   details: string;
+  /** Urgency, its other half, when its goods are ready, and skills. */
+  needs: string;
   notes: string;
   expected: string;
   window: string;
@@ -41,6 +43,7 @@ function drawStop(pages: Letterhead, stop: PrintedStop) {
   const place = [
     ...breakLines(pdf, stop.address, STYLES.leading, PLACE_WIDTH),
     ...breakLines(pdf, stop.details, STYLES.aside, PLACE_WIDTH),
+    ...breakLines(pdf, stop.needs, STYLES.detail, PLACE_WIDTH),
     ...breakLines(pdf, stop.notes, STYLES.detail, PLACE_WIDTH),
   ];
   const timing = [

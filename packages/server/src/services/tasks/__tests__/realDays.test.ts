@@ -62,6 +62,14 @@ test('a pair is made once in one call, moves together, and cannot be reversed', 
   const refused = await admin.post('/moves', { moves }).expect(422);
   expect(refused.body.error.code).toBe('drop_before_pickup');
 
+  const sheet = await admin
+    .get('/exports/run-sheets')
+    .query({ date: drop.date })
+    .expect(200);
+  expect((await readPdf(sheet.body)).text).toMatch(
+    /Urgent · Pickup for stop 2 · Needs Chilled.*2\.5 kg.*Drop from stop 1/s
+  );
+
   await editTask(admin, drop, { driverId: ben.id });
   expect((await poll(ben)).routes).toMatchObject([
     { taskIds: [pickup.id, drop.id] },

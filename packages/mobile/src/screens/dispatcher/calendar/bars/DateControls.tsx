@@ -1,9 +1,10 @@
 // Steps through days or weeks. A narrow window has room for the week's days only while a task is held.
-import { addDays, formatDate, startOfWeek } from '@vanward/shared';
+import { startOfWeek } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
+import { nameWeek } from '../../../../helpers/words/nameWeek';
 import { usePanelWidth, useRoomFor } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import { useCalendar } from '../calendarContext';
@@ -18,13 +19,6 @@ export interface PeriodProps {
 
 const STRIP_FROM = 1250;
 const STEPPER_WIDTH = 256;
-
-function nameWeek(monday: string, today: string) {
-  const sunday = addDays(monday, 6);
-  const oneMonth = monday.slice(0, 7) === sunday.slice(0, 7);
-  const thisYear = sunday.slice(0, 4) === today.slice(0, 4);
-  return `${formatDate(monday, oneMonth ? 'd' : 'd LLL')} – ${formatDate(sunday, thisYear ? 'd LLL' : 'd LLL yyyy')}`;
-}
 
 export default function DateControls({
   date,

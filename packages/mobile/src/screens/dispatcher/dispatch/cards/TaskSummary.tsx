@@ -1,12 +1,26 @@
 // The facts of a task that its row has no room for.
-import { formatWindow, type Task } from '@vanward/shared';
+import {
+  clockTimeIn,
+  formatLoad,
+  formatWindow,
+  otherHalves,
+  type Task,
+} from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Package from 'lucide-react-native/icons/package';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet, View } from 'react-native';
+import { describeOtherHalf } from '../../../../components/tasks/taskWords';
+import UrgentBadge from '../../../../components/ui/content/UrgentBadge';
 import { AppText, Avatar, Badge, StateBadge } from '../../../../components/ui';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
-import { selectMembersById } from '../../../../store/live/liveSelectors';
+import {
+  selectMembersById,
+  selectTasks,
+} from '../../../../store/live/liveSelectors';
 import { space } from '../../../../theme/tokens';
 
 interface TaskSummaryProps {
@@ -14,7 +28,10 @@ interface TaskSummaryProps {
 }
 
 export default function TaskSummary({ task }: TaskSummaryProps) {
-  const window = formatWindow(task, useOrganisation().timezone);
+  const { timezone, ...units } = useOrganisation();
+  const window = formatWindow(task, timezone);
+  const goods = formatLoad(task, units);
+  const otherHalf = otherHalves(useAppSelector(selectTasks)).get(task.id);
   const driver = useAppSelector(selectMembersById)[task.driverId ?? ''];
   const client = [task.clientName, task.clientPhone, task.reference]
     .filter(Boolean)
@@ -23,8 +40,19 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
     <View style={styles.summary}>
       <View style={styles.badges}>
         <StateBadge state={task.state} />
+        <UrgentBadge task={task} />
         <Badge label={`${TYPE_LABELS[task.type]}, ${task.durationMin} min`} />
         {!!window && <Badge icon={Clock} label={window} />}
+        {!!task.readyAt && (
+          <Badge
+            icon={Hourglass}
+            label={`Ready from ${clockTimeIn(task.readyAt, timezone)}`}
+          />
+        )}
+        {!!goods && <Badge icon={Package} label={`Load ${goods}`} />}
+        {task.skills.map(skill => (
+          <Badge key={skill} icon={Wrench} label={skill} />
+        ))}
         {task.pinSource === 'street' && (
           <Badge tone="progress" label="Approximate pin" />
         )}
@@ -41,6 +69,9 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
         <AppText tone="trouble" numberOfLines={3}>
           {task.failReason}
         </AppText>
+      )}
+      {otherHalf && (
+        <AppText numberOfLines={2}>{describeOtherHalf(otherHalf)}</AppText>
       )}
       {!!client && <AppText numberOfLines={2}>{client}</AppText>}
       {!!task.notes && (

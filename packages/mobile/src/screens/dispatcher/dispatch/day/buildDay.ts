@@ -1,24 +1,32 @@
 // One day of the board: each driver's stops with their arrivals, and what needs attention.
 import { lruMemoize } from '@reduxjs/toolkit';
 import {
+  checkRoute,
   dateIn,
+  driverOn,
   forecastRoute,
+  isOpen,
   listConcerns,
+  otherHalves,
   presenceOf,
+  reloadsAndBreak,
+  routeKey,
   type Arrival,
+  type BoardRoute,
+  type BrokenLimit,
   type Concern,
+  type Load,
   type Member,
   type Position,
   type Presence,
+  type ReloadOrBreak,
   type Route,
-  type RouteStep,
   type Task,
 } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
 import {
   byEntry,
   driversOn,
-  stepsOf,
   stopsOf,
   unassignedOn,
   type Board,
@@ -32,6 +40,13 @@ export interface Group {
   tasks: readonly Task[];
   arrivals: ReadonlyMap<string, Arrival>;
   route?: Route;
+  reloadsAndBreak: readonly ReloadOrBreak[];
+  /** The most that the van will hold. Missing once no task is open. */
+  peakLoad?: Load;
+  /** Apart from lateness, which `arrivals` has. */
+  brokenLimits: readonly BrokenLimit[];
+  /** The driver has the day off. */
+  off?: boolean;
   /** Only today. */
   presence?: Presence;
   position?: Position;
@@ -58,33 +73,48 @@ interface DaySources {
   leftActive: readonly Task[];
 }
 
+function withPairsTogether(tasks: Task[]) {
+  const halves = otherHalves(tasks);
+  const jobs = tasks.flatMap(task => {
+    const other = halves.get(task.id) ?? task;
+    return task.pickupId ? [other, task] : [task, other];
+  });
+  return [...new Set(jobs)];
+}
+
 const unassignedGroup = (tasks: readonly Task[]): Group => ({
   driverId: null,
   driver: null,
-  tasks: [...tasks].sort(byEntry),
+  tasks: withPairsTogether([...tasks].sort(byEntry)),
   arrivals: new Map(),
+  reloadsAndBreak: [],
+  brokenLimits: [],
 });
 
 function driverGroup(
   moment: Moment,
   tasks: Task[],
-  steps: readonly RouteStep[],
+  shown: BoardRoute | undefined,
   own: Pick<Group, 'route' | 'position'> & { driver: Member }
 ): Group {
   const { driver, route, position } = own;
   const today = dateIn(moment.nowMs, moment.timezone) === moment.date;
+  const situation = { ...moment, tasks, route: shown, driver, position };
+  const forecast = forecastRoute(situation);
   return {
     driverId: driver.id,
     driver,
     tasks,
     route,
-    arrivals: forecastRoute({
-      ...moment,
-      tasks,
-      route: route && { ...route, steps: [...steps] },
-      driver,
-      position,
-    }).arrivals,
+    arrivals: forecast.arrivals,
+    reloadsAndBreak: reloadsAndBreak(shown?.steps ?? [], tasks, forecast),
+    peakLoad: tasks.some(task => isOpen(task.state))
+      ? forecast.peakLoad
+      : undefined,
+    brokenLimits: checkRoute(situation, forecast).filter(
+      ({ code }) => code !== 'late'
+    ),
+    off: driverOn(driver, moment.date).off,
     ...(today && {
       position,
       presence: presenceOf(driver, position, moment.nowMs),
@@ -113,7 +143,7 @@ export function createDayBuilder() {
           found => found.driverId === driver.id && found.date === date
         );
         const day = { driverId: driver.id, date };
-        return build(moment, stopsOf(board, day), stepsOf(board, day), {
+        return build(moment, stopsOf(board, day), board.routes[routeKey(day)], {
           driver,
           route,
           position: positions[driver.id],

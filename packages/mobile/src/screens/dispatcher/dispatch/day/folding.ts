@@ -1,7 +1,8 @@
 // Which of a route's stops the list tucks away, so that the work ahead comes first.
-import type { Task } from '@vanward/shared';
+import type { ReloadOrBreak, Task } from '@vanward/shared';
+import { routeRows } from '../../../../helpers/routeRows';
 import type { Day, Group } from './buildDay';
-import type { ShownGroup } from './filters';
+import type { ShownGroup, Stop } from './filters';
 
 export type GroupId = Group['driverId'];
 
@@ -13,6 +14,8 @@ export interface Folds {
 }
 
 export interface ListedGroup extends ShownGroup {
+  /** Its stops, with the reloads and the break among them unless a filter hides any stop. */
+  rows: (Stop | ReloadOrBreak)[];
   collapsed: boolean;
   /** The line that stands for the earlier stops. */
   fold: { count: number; open: boolean } | null;
@@ -46,13 +49,16 @@ export function applyFolds(
   { collapsedIds, unfoldedIds, earlierIds }: Folds
 ): ListedGroup {
   if (collapsedIds.has(group.driverId))
-    return { group, stops: [], collapsed: true, fold: null };
+    return { group, stops: [], rows: [], collapsed: true, fold: null };
   const later = stops.filter(({ task }) => !earlierIds.has(task.id));
   const count = stops.length - later.length;
   const open = unfoldedIds.has(group.driverId);
+  const listed = open ? stops : later;
+  const isWhole = stops.length === group.tasks.length;
   return {
     group,
-    stops: open ? stops : later,
+    stops: listed,
+    rows: routeRows(listed, isWhole ? group.reloadsAndBreak : []),
     collapsed: false,
     fold: count > 0 ? { count, open } : null,
   };

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useTextScale } from '../../../../theme/textScale';
 import { useDropZone, useScroller } from '../../../../components/drag';
+import { isStop } from '../../../../helpers/routeRows';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { useBoardHandlers } from '../boardContext';
 import type { BoardView } from '../view/useBoardView';
@@ -79,8 +80,8 @@ export default function BoardList({
   useEffect(() => () => holdFolds(false), [date, holdFolds]);
 
   const scrollToTask = useStableHandler(({ id }: Task) => {
-    for (const { stops, headerHeight, rowsTop } of sections) {
-      const index = stops.findIndex(stop => stop.task.id === id);
+    for (const { rows, headerHeight, rowsTop } of sections) {
+      const index = rows.findIndex(row => isStop(row) && row.task.id === id);
       if (index < 0) continue;
       const y = rowsTop + index * rowHeight - scroller.offset().y;
       const inView = Math.max(headerHeight, Math.min(y, height - rowHeight));

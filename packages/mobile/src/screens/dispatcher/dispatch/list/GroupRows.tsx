@@ -1,12 +1,23 @@
 // Those of a group's rows that are drawn, each at its place, and the line where a drop would land.
-import { MINUTE_MS, type Task } from '@vanward/shared';
+import {
+  describeLimit,
+  MINUTE_MS,
+  otherHalves,
+  pairLabel,
+  type Task,
+} from '@vanward/shared';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
+import { isStop, keyOfStep } from '../../../../helpers/routeRows';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { driverColour } from '../../../../theme/driverColours';
+import type { Stop } from '../day/filters';
 import type { Selection } from '../view/useSelection';
 import DropLine from './DropLine';
 import FoldRow from '../rows/FoldRow';
 import type { Section } from './listLayout';
+import ReloadOrBreakRow from '../rows/ReloadOrBreakRow';
 import TaskRow from '../rows/TaskRow';
 
 interface GroupRowsProps {
@@ -26,31 +37,53 @@ export default function GroupRows({
   selection,
   onPickUp,
 }: GroupRowsProps) {
-  const { group, stops, fold, foldHeight, rowsTop } = section;
+  const { group, fold, foldHeight, rowsTop } = section;
   const { cursor } = selection;
-  const rows = stops.map(({ task, number }, index) => {
+  const units = useOrganisation();
+  const halves = useMemo(() => otherHalves(group.tasks), [group.tasks]);
+
+  function renderStop({ task, number }: Stop) {
+    const arrival = group.arrivals.get(task.id);
+    const other = halves.get(task.id);
+    const otherNumber =
+      other && number ? group.tasks.indexOf(other) + 1 : undefined;
+    const limit = group.brokenLimits.find(
+      broken => 'taskId' in broken && broken.taskId === task.id
+    );
+    return (
+      <TaskRow
+        task={task}
+        number={number}
+        colour={driverColour(group.driver?.colourIndex)}
+        arrivalMinute={arrival && Math.floor(arrival.atMs / MINUTE_MS)}
+        lateMinutes={Math.ceil((arrival?.lateS ?? 0) / 60)}
+        pair={other || task.pickupId ? pairLabel(task, otherNumber) : undefined}
+        warning={limit && describeLimit(limit, units)}
+        selected={selection.tasks.includes(task)}
+        reachedBy={
+          cursor?.by === 'keys' && cursor.task.id === task.id ? cursor : null
+        }
+        onPickUp={onPickUp}
+      />
+    );
+  }
+
+  const rows = section.rows.map((row, index) => {
     const top = index * rowHeight;
     const near = rowsTop + top > drawn.from && rowsTop + top < drawn.to;
-    if (!near && task.id !== grabbedId) return null;
-    const arrival = group.arrivals.get(task.id);
+    const key = isStop(row) ? row.task.id : keyOfStep(row);
+    if (!near && key !== grabbedId) return null;
     return (
       <View
-        key={task.id}
+        key={key}
         role="listitem"
         style={[styles.place, { top, height: rowHeight }]}
       >
-        <TaskRow
-          task={task}
-          number={number}
-          colour={driverColour(group.driver?.colourIndex)}
-          arrivalMinute={arrival && Math.floor(arrival.atMs / MINUTE_MS)}
-          lateMinutes={Math.ceil((arrival?.lateS ?? 0) / 60)}
-          selected={selection.tasks.includes(task)}
-          reachedBy={
-            cursor?.by === 'keys' && cursor.task.id === task.id ? cursor : null
-          }
-          onPickUp={onPickUp}
-        />
+        {isStop(row) ? (
+          renderStop(row)
+        ) : (
+          <ReloadOrBreakRow step={row} group={group} />
+        )}
       </View>
     );
   });
@@ -70,7 +103,7 @@ export default function GroupRows({
         <DropLine
           driverId={group.driverId}
           rowHeight={rowHeight}
-          rowCount={stops.length}
+          rowCount={rows.length}
         />
       </View>
     </>

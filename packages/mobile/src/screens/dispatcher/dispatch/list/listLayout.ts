@@ -1,6 +1,8 @@
 // Where each group and row lies in the list, and where a task dropped at some height would go.
 import type { Task } from '@vanward/shared';
+import { isMadeReload, isStop } from '../../../../helpers/routeRows';
 import type { ListedGroup } from '../day/folding';
+import { limitLines } from '../day/limitLines';
 
 export interface Section extends ListedGroup {
   top: number;
@@ -18,6 +20,8 @@ export interface ListLayout {
 export interface DropTarget {
   driverId: string | null;
   beforeTaskId: string | null;
+  /** The drop line is above the reload that comes before that task. */
+  beforeReload?: true;
   /** How many of the group's shown rows lie above the drop line. Null on the driver as a whole. */
   gap: number | null;
 }
@@ -28,6 +32,7 @@ const HEIGHTS = {
   crampedRow: { text: 57, room: 17 },
   unassigned: { text: 20, room: 32 },
   driver: { text: 54, room: 22 },
+  limit: { text: 17, room: 0 },
   fold: { text: 18, room: 26 },
 };
 
@@ -46,8 +51,8 @@ export const onDriver = (driverId: string | null): DropTarget => ({
 });
 
 /** A drop on the driver as a whole names no place. */
-export const destinationOf = ({ driverId, beforeTaskId, gap }: DropTarget) =>
-  gap === null ? { driverId } : { driverId, beforeTaskId };
+export const destinationOf = ({ gap, ...place }: DropTarget) =>
+  gap === null ? { driverId: place.driverId } : place;
 
 export function layOut(
   groups: readonly ListedGroup[],
@@ -58,12 +63,14 @@ export function layOut(
   const rowHeight = heightOf(cramped ? 'crampedRow' : 'row');
   let bottom = start;
   const sections = groups.map(listed => {
-    const { group, stops, fold } = listed;
+    const { group, rows, fold } = listed;
     const top = bottom;
-    const headerHeight = heightOf(group.driver ? 'driver' : 'unassigned');
+    const headerHeight =
+      heightOf(group.driver ? 'driver' : 'unassigned') +
+      limitLines(group).length * heightOf('limit');
     const foldHeight = fold ? heightOf('fold') : 0;
     const rowsTop = top + headerHeight + foldHeight;
-    bottom = rowsTop + stops.length * rowHeight;
+    bottom = rowsTop + rows.length * rowHeight;
     return { ...listed, top, headerHeight, foldHeight, rowsTop, bottom };
   });
   return { sections, rowHeight };
@@ -81,6 +88,7 @@ export function dropTargetAt(
   const {
     group: { driverId, tasks },
     stops,
+    rows,
     top,
     headerHeight,
     rowsTop,
@@ -93,16 +101,30 @@ export function dropTargetAt(
     0,
     Math.round((y + scrolled - rowsTop) / rowHeight)
   );
-  const aimed = stops[aimedGap]?.number ?? (stops.at(-1)?.number ?? 0) + 1;
+  const aimed =
+    rows.slice(aimedGap).find(isStop)?.number ??
+    (stops.at(-1)?.number ?? 0) + 1;
   // Nothing can go in front of a stop that is begun or closed.
   const behind = tasks
     .slice(aimed - 1)
     .filter(task => task.state === 'assigned');
   const place = behind[0] ? tasks.indexOf(behind[0]) : tasks.length;
   const heldIds = new Set(held.map(task => task.id));
+  const beforeTaskId = behind.find(task => !heldIds.has(task.id))?.id ?? null;
+  const firstFree =
+    rows.findLastIndex(row =>
+      isStop(row) ? (row.number ?? 0) <= place : isMadeReload(row)
+    ) + 1;
+  const gap = Math.min(rows.length, Math.max(aimedGap, firstFree));
+  const below = rows
+    .slice(gap)
+    .find(row =>
+      isStop(row) ? row.task.id === beforeTaskId : row.kind === 'reload'
+    );
   return {
     driverId,
-    beforeTaskId: behind.find(task => !heldIds.has(task.id))?.id ?? null,
-    gap: stops.filter(({ number }) => (number ?? 0) <= place).length,
+    beforeTaskId,
+    gap,
+    ...(below && !isStop(below) && { beforeReload: true }),
   };
 }

@@ -21,13 +21,14 @@ interface DockCellProps {
 }
 
 export default memo(function DockCell({
-  group: { driver, driverId, tasks, presence },
+  group: { driver, driverId, tasks, presence, off },
   ...size
 }: DockCellProps) {
   const nowMs = useNow();
   const openCount = tasks.filter(task => isOpen(task.state)).length;
   const facts = [`${openCount} open`];
-  if (presence && isAbsent(presence))
+  if (off) facts.push('Day off');
+  else if (presence && isAbsent(presence))
     facts.push(describePresence(presence, nowMs));
   return (
     <View style={[styles.cell, size, useDropHighlight(driverId)]}>

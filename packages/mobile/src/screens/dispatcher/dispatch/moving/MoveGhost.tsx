@@ -1,13 +1,19 @@
-// What the ghost says: which tasks are held, where they would go, and at what price.
+// What the ghost says: which tasks are held, where they would go, at what price, and what that would break.
 import {
   MAX_PRICED_TASKS,
   optimiseApi,
   plural,
+  type BrokenLimit,
+  type EndpointOutput,
   type Task,
 } from '@vanward/shared';
-import { describePrice } from '../../../../components/tasks/priceWords';
+import {
+  describeBrokenLimits,
+  describePrice,
+} from '../../../../components/tasks/priceWords';
 import { AppText } from '../../../../components/ui';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { useSettled } from '../../../../hooks/useSettled';
 import type { Day, Group } from '../day/buildDay';
 import type { DropTarget } from '../list/listLayout';
@@ -22,6 +28,30 @@ interface MoveGhostProps {
 
 /** Passing over a driver on the way to another asks for no price. */
 const LINGER_MS = 100;
+
+const MOST_WARNINGS = 3;
+
+/** These come with the price. The others are known at once. */
+const needsRoadTimes = ({ code }: BrokenLimit) =>
+  code === 'overtime' || code === 'day_too_long';
+
+const priceAt = (
+  { prices, unplaced }: EndpointOutput<typeof optimiseApi.price>,
+  { gap, beforeTaskId, beforeReload }: DropTarget
+) =>
+  gap === null
+    ? unplaced
+    : prices.find(
+        price =>
+          price.beforeTaskId === beforeTaskId &&
+          price.beforeReload === !!beforeReload
+      );
+
+const describeFollowers = (followers: Task[]) =>
+  plural(followers.length, {
+    one: followers[0]?.pickupId ? 'The drop goes too' : 'The pickup goes too',
+    other: count => `${count} linked stops go too`,
+  });
 
 function describeTarget(group: Group | undefined, stopNumber: number) {
   if (!group) return 'Drop on a driver, or between stops';
@@ -42,11 +72,21 @@ export default function MoveGhost({
     optimiseApi.price,
     priced ? { body: { driverId, date, taskIds } } : null
   );
-  const { number, beforeTaskId } = useLanding(tasks, target, date);
+  const organisation = useOrganisation();
+  const { number, followers, brokenLimits, refusal } = useLanding(
+    tasks,
+    target,
+    date
+  );
   const current = priced && !fetching && driverId === target?.driverId;
-  const price = current
-    ? data?.prices.find(found => found.beforeTaskId === beforeTaskId)
-    : undefined;
+  const price = current && data ? priceAt(data, target) : null;
+  const limits = [
+    ...brokenLimits.filter(limit => !needsRoadTimes(limit)),
+    ...(price?.brokenLimits.filter(needsRoadTimes) ?? []),
+  ];
+  const warnings = refusal
+    ? [refusal]
+    : describeBrokenLimits(limits, organisation);
 
   const group = day.groups.find(found => found.driverId === target?.driverId);
   const order = group?.tasks.map(task => task.id) ?? [];
@@ -60,8 +100,13 @@ export default function MoveGhost({
         })}
       </AppText>
       <AppText variant="detail" tone="neutral" numberOfLines={2}>
-        {describeTarget(group, number)}
+        {refusal ? 'Not here' : describeTarget(group, number)}
       </AppText>
+      {followers.length > 0 && (
+        <AppText variant="detail" tone="neutral">
+          {describeFollowers(followers)}
+        </AppText>
+      )}
       {price && (
         <AppText
           variant="label"
@@ -70,6 +115,11 @@ export default function MoveGhost({
           {data?.estimated ? `${cost} (estimated)` : cost}
         </AppText>
       )}
+      {warnings.slice(0, MOST_WARNINGS).map(warning => (
+        <AppText key={warning} variant="label" tone="trouble" numberOfLines={3}>
+          {warning}
+        </AppText>
+      ))}
     </>
   );
 }

@@ -1,13 +1,62 @@
-// Where held tasks would land. Dropped on a driver's name, one with a window need not go last.
-import type { Task } from '@vanward/shared';
+// Where held tasks would land, and what that would break. Dropped on a driver's name, one with a window need not go last.
+import {
+  ChangeRefusal,
+  checkRoute,
+  routeOn,
+  type Board,
+  type BrokenLimit,
+  type Task,
+} from '@vanward/shared';
 import { useMemo } from 'react';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { selectBoard } from '../../../../store/board/boardSlice';
-import { stopsOf, withChange } from '../../../../store/board/changes';
+import { stopsOf, tryChange } from '../../../../store/board/changes';
 import { useAppSelector } from '../../../../store/hooks';
 import { destinationOf, type DropTarget } from '../list/listLayout';
 
-/** `number` is that of the first held task, or 0 if it would be in no route. */
+interface Landing {
+  /** That of the first held task, or 0 if it would be in no route. */
+  number: number;
+  /** The other halves of pairs that would come too. */
+  followers: Task[];
+  /** Those of the whole route, and of the tasks that join it. */
+  brokenLimits: BrokenLimit[];
+  refusal?: string;
+}
+
+const NOWHERE: Landing = { number: 0, followers: [], brokenLimits: [] };
+
+function landingOf(
+  board: Board,
+  held: readonly Task[],
+  target: DropTarget,
+  { date, timezone }: Record<'date' | 'timezone', string>
+): Landing {
+  const driver = board.drivers[target.driverId ?? ''];
+  if (!driver) return NOWHERE;
+  const moves = [{ tasks: [...held], ...destinationOf(target) }];
+  const after = tryChange(board, { moves }, timezone);
+  if (after instanceof ChangeRefusal)
+    return { ...NOWHERE, refusal: after.message };
+
+  const route = routeOn(after, { driverId: driver.id, date });
+  const tasks = stopsOf(after, route);
+  const heldIds = new Set(held.map(task => task.id));
+  const joins = (id: string) => board.tasks[id]?.driverId !== driver.id;
+  return {
+    number: tasks.findIndex(({ id }) => heldIds.has(id)) + 1,
+    followers: tasks.filter(({ id }) => joins(id) && !heldIds.has(id)),
+    brokenLimits: checkRoute({
+      date,
+      timezone,
+      nowMs: Date.now(),
+      driver,
+      tasks,
+      route,
+    }).filter(limit => !('taskId' in limit) || joins(limit.taskId)),
+  };
+}
+
 export function useLanding(
   held: readonly Task[],
   target: DropTarget | null,
@@ -15,16 +64,9 @@ export function useLanding(
 ) {
   const board = useAppSelector(selectBoard);
   const { timezone } = useOrganisation();
-  return useMemo(() => {
-    if (!target?.driverId) return { number: 0 };
-    const moves = [{ tasks: [...held], ...destinationOf(target) }];
-    const after = withChange(board, { moves }, timezone);
-    const stops = stopsOf(after, { driverId: target.driverId, date });
-    const heldIds = new Set(held.map(task => task.id));
-    const number = stops.findIndex(stop => heldIds.has(stop.id)) + 1;
-    const next = stops
-      .slice(number)
-      .find(stop => stop.state === 'assigned' && !heldIds.has(stop.id));
-    return { number, beforeTaskId: next?.id ?? null };
-  }, [board, date, held, target, timezone]);
+  return useMemo(
+    () =>
+      target ? landingOf(board, held, target, { date, timezone }) : NOWHERE,
+    [board, date, held, target, timezone]
+  );
 }

@@ -1,6 +1,7 @@
 // Optimise, and the menu of what else can be done with a whole group.
 import { useNavigation } from '@react-navigation/native';
 import {
+  driverOn,
   isOpen,
   OPTIMISE_MAX_TASKS,
   OPTIMISE_MIN_TASKS,
@@ -10,9 +11,11 @@ import Focus from 'lucide-react-native/icons/focus';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import RouteIcon from 'lucide-react-native/icons/route';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
+import CallButton from '../../../../components/tasks/CallButton';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { carryItem } from '../../../../components/tasks/taskMenuItems';
 import { Button, MenuButton } from '../../../../components/ui';
@@ -20,6 +23,7 @@ import type { DispatcherNavigation } from '../../../../navigation/dispatcherRout
 import { space } from '../../../../theme/tokens';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
+import { isOverload } from '../day/limitLines';
 import { useCramped } from '../list/useCramped';
 
 interface GroupActionsProps {
@@ -28,7 +32,7 @@ interface GroupActionsProps {
 }
 
 export default function GroupActions({
-  group: { driver, tasks },
+  group: { driver, tasks, brokenLimits },
   date,
 }: GroupActionsProps) {
   const navigation = useNavigation<DispatcherNavigation>();
@@ -38,6 +42,10 @@ export default function GroupActions({
   const cramped = useCramped();
   const [optimising, setOptimising] = useState(false);
   const open = tasks.filter(task => isOpen(task.state));
+  const mayReload =
+    !!driver?.startPlace &&
+    (driverOn(driver, date).reloadMin !== null ||
+      brokenLimits.some(isOverload));
 
   const handleOptimise = async (driverId: string) => {
     setOptimising(true);
@@ -59,6 +67,9 @@ export default function GroupActions({
           {...optimise}
           style={styles.optimise}
         />
+      )}
+      {!!driver?.phone && !cramped && (
+        <CallButton phone={driver.phone} label={`Call ${driver.name}`} />
       )}
       <MenuButton
         label={
@@ -87,6 +98,13 @@ export default function GroupActions({
                 ...(driver && { driverId: driver.id }),
               }),
           },
+          mayReload &&
+            open.length > 0 && {
+              label: 'Add a reload…',
+              icon: Warehouse,
+              disabled: actions.offline,
+              onPress: () => actions.openSheet('reload', open),
+            },
           !!driver &&
             open.length > 0 && {
               label: 'Hand over the rest…',

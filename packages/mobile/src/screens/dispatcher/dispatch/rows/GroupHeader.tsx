@@ -17,6 +17,7 @@ import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
 import { useDropHighlight } from '../moving/useDropHighlight';
 import GroupActions from './GroupActions';
+import RouteLimits from './RouteLimits';
 import RouteProgress from './RouteProgress';
 
 interface GroupHeaderProps {
@@ -71,6 +72,12 @@ export default memo(function GroupHeader({
                 {driverName(driver)}
               </AppText>
               {!driver && <Badge label={formatCount(tasks.length)} />}
+              {group.off && (
+                <Badge
+                  label="Day off"
+                  tone={group.brokenLimits.length > 0 ? 'trouble' : 'neutral'}
+                />
+              )}
               {tasks.length > 0 && (
                 <AppIcon
                   icon={collapsed ? ChevronRight : ChevronDown}
@@ -92,6 +99,7 @@ export default memo(function GroupHeader({
         <GroupActions group={group} date={date} />
       </View>
       {driver && <RouteProgress group={group} />}
+      {driver && <RouteLimits group={group} driver={driver} date={date} />}
     </View>
   );
 });

@@ -30,7 +30,7 @@ function routeFigures(route: Route | undefined, unit: DistanceUnit) {
 }
 
 export default function RouteProgress({
-  group: { driver, tasks, route, arrivals },
+  group: { driver, tasks, route, arrivals, off },
 }: RouteProgressProps) {
   const { colours } = useTheme();
   const { distanceUnit } = useOrganisation();
@@ -42,9 +42,8 @@ export default function RouteProgress({
     `${done} of ${stops.length} done`,
     ...(cramped ? [] : routeFigures(route, distanceUnit)),
   ];
-  const emptyNote = cramped
-    ? 'No stops yet.'
-    : 'No stops yet. Drag a task here.';
+  const emptyNote =
+    cramped || off ? 'No stops yet.' : 'No stops yet. Drag a task here.';
   return (
     <View style={styles.progress}>
       <View style={[styles.track, { backgroundColor: colours.divider }]}>

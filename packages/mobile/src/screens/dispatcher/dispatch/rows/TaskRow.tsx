@@ -1,6 +1,7 @@
 // One task in the list: its stop number, where it is, and when the driver will be there.
 import { isOpen, type Task } from '@vanward/shared';
 import Lock from 'lucide-react-native/icons/lock';
+import Zap from 'lucide-react-native/icons/zap';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { Draggable } from '../../../../components/drag';
@@ -19,6 +20,10 @@ import TaskTiming, { type TaskTimingProps } from './TaskTiming';
 interface TaskRowProps extends TaskTimingProps {
   number: number | null;
   colour: string;
+  /** Says which half of a pair it is. */
+  pair?: string;
+  /** A limit that it breaks, which takes the place of its address. */
+  warning?: string;
   selected: boolean;
   /** The key press that brings the focus here. */
   reachedBy: Cursor | null;
@@ -38,6 +43,8 @@ function pickMode(event: GestureResponderEvent, usual: PickMode) {
 export default memo(function TaskRow({
   number,
   colour,
+  pair,
+  warning,
   selected,
   reachedBy,
   onPickUp,
@@ -114,11 +121,20 @@ export default memo(function TaskRow({
               >
                 {task.title}
               </AppText>
-              <AppText variant="detail" tone="neutral" numberOfLines={1}>
-                {task.address}
+              <AppText
+                variant="detail"
+                tone={warning ? 'trouble' : 'neutral'}
+                numberOfLines={1}
+              >
+                {warning ?? (pair ? `${pair} · ${task.address}` : task.address)}
               </AppText>
               {cramped && <TaskTiming inLine {...timing} />}
             </View>
+            {task.priority === 'urgent' && open && (
+              <View role="img" aria-label="Urgent">
+                <AppIcon icon={Zap} tone="trouble" size={16} />
+              </View>
+            )}
             {task.locked && open && (
               <View role="img" aria-label="Locked">
                 <AppIcon icon={Lock} size={14} />

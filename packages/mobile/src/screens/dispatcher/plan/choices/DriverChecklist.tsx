@@ -1,10 +1,11 @@
 // The drivers, each with a box to tick.
-import { formatCount, type Member } from '@vanward/shared';
+import { driverOn, formatCount, type Member } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
 import { Avatar, Card, CheckRow, ListRow } from '../../../../components/ui';
 import { takeFocus } from '../../../../helpers/keys/takeFocus';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
@@ -24,6 +25,7 @@ export default function DriverChecklist({
   chosenIds,
   onChange,
 }: DriverChecklistProps) {
+  const units = useOrganisation();
   const factsOf = useDriverFacts(date);
   const [partlyChosen] = useState(chosenIds.length < drivers.length);
   const [unfolded, setUnfolded] = useState(false);
@@ -49,7 +51,7 @@ export default function DriverChecklist({
           detail={factsOf(
             driver,
             driver.vehicle !== 'car' && VEHICLE_LOOKS[driver.vehicle].label,
-            describeLimits(driver)
+            describeLimits(driverOn(driver, date), units)
           )}
           value={chosenIds.includes(driver.id)}
           onChange={chosen => onChange([driver.id], chosen)}

@@ -1,7 +1,10 @@
 // Everything about one member, which an admin can change.
 import { hasJoined, type TeamMember } from '@vanward/shared';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wrench from 'lucide-react-native/icons/wrench';
 import { useState } from 'react';
 import {
   Badge,
@@ -18,7 +21,11 @@ import { useInvite } from '../invites/useInvite';
 import { diagnose, memberStatus } from '../memberStatus';
 import ProfileSheet from '../profile/ProfileSheet';
 import { describeProfile, VEHICLE_LOOKS } from '../profile/profileWords';
+import SkillsSheet from '../profile/SkillsSheet';
+import { describeWeekdays } from '../week/dayHours';
+import WeekdaysSheet from '../week/WeekdaysSheet';
 import AccessButton from './AccessButton';
+import PhoneNumberSheet from './PhoneNumberSheet';
 import PhoneSection from './PhoneSection';
 import RoleSheet from './RoleSheet';
 
@@ -29,14 +36,21 @@ interface MemberSheetProps {
   onClose: () => void;
 }
 
+const DRIVER_SHEETS = {
+  profile: ProfileSheet,
+  weekdays: WeekdaysSheet,
+  skills: SkillsSheet,
+  phone: PhoneNumberSheet,
+};
+
 export default function MemberSheet({
   member,
   now,
   editable,
   onClose,
 }: MemberSheetProps) {
-  const [editing, setEditing] = useState<'role' | 'profile'>();
-  const { timezone } = useOrganisation();
+  const [editing, setEditing] = useState<'role' | keyof typeof DRIVER_SHEETS>();
+  const { timezone, ...units } = useOrganisation();
   const attempt = useAttempt();
   const invite = useInvite();
   const drives = member.role === 'driver';
@@ -44,6 +58,33 @@ export default function MemberSheet({
   const edit = (part: typeof editing) =>
     editable && member.active ? () => setEditing(part) : undefined;
   const handleEdited = () => setEditing(undefined);
+  const DriverSheet = editing && editing !== 'role' && DRIVER_SHEETS[editing];
+  const driverRows = [
+    {
+      icon: VEHICLE_LOOKS[member.vehicle].icon,
+      title: 'Vehicle and hours',
+      detail: describeProfile(member, units),
+      onPress: edit('profile'),
+    },
+    {
+      icon: CalendarDays,
+      title: 'Ordinary week',
+      detail: describeWeekdays(member),
+      onPress: edit('weekdays'),
+    },
+    {
+      icon: Wrench,
+      title: 'Skills',
+      detail: member.skills.join(', ') || 'None',
+      onPress: edit('skills'),
+    },
+    {
+      icon: Phone,
+      title: 'Phone number',
+      detail: member.phone ?? 'None',
+      onPress: edit('phone'),
+    },
+  ];
 
   return (
     <FormSheet
@@ -61,14 +102,7 @@ export default function MemberSheet({
           detail={ROLE_WORDS[member.role].label}
           onPress={edit('role')}
         />
-        {drives && (
-          <ListRow
-            icon={VEHICLE_LOOKS[member.vehicle].icon}
-            title="Vehicle and hours"
-            detail={describeProfile(member)}
-            onPress={edit('profile')}
-          />
-        )}
+        {drives && driverRows.map(row => <ListRow key={row.title} {...row} />)}
         {editable && !hasJoined(member) && member.inviteExpiresAt && (
           <ListRow
             icon={Send}
@@ -88,9 +122,7 @@ export default function MemberSheet({
       {editing === 'role' && (
         <RoleSheet member={member} onClose={handleEdited} />
       )}
-      {editing === 'profile' && (
-        <ProfileSheet driver={member} onClose={handleEdited} />
-      )}
+      {DriverSheet && <DriverSheet driver={member} onClose={handleEdited} />}
     </FormSheet>
   );
 }

@@ -2,6 +2,7 @@
 import type { Member } from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import { MenuButton } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
 import { describeProfile } from './profileWords';
@@ -17,13 +18,24 @@ const isSetUp = ({
   workHours,
   workBreak,
   capacity,
+  maxWeight,
+  maxDayMin,
 }: Member) =>
-  [startPlace, endPlace, workHours, workBreak, capacity].some(Boolean);
+  [
+    startPlace,
+    endPlace,
+    workHours,
+    workBreak,
+    capacity,
+    maxWeight,
+    maxDayMin,
+  ].some(Boolean);
 
 export default function CopyFromButton({
   driver,
   onCopy,
 }: CopyFromButtonProps) {
+  const units = useOrganisation();
   const others = useAppSelector(selectDrivers).filter(
     other => other.id !== driver.id && isSetUp(other)
   );
@@ -36,7 +48,7 @@ export default function CopyFromButton({
       label="Copy from another driver"
       items={others.map(other => ({
         label: other.name,
-        detail: describeProfile(other),
+        detail: describeProfile(other, units),
         onPress: () => onCopy(other),
       }))}
     />

@@ -1,6 +1,7 @@
-// Edits what route planning knows of a driver: vehicle, hours, break, capacity and places.
-import { teamApi, VEHICLES, type Member } from '@vanward/shared';
+// Edits what route planning knows of a driver: vehicle, hours, break, limits and places.
+import { VEHICLES } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
+import { asTyped } from '../../../../components/address/addressValue';
 import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
 import {
   SaveSheet,
@@ -11,38 +12,36 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Divider, SwitchRow } from '../../../../components/ui';
-import { useApiMutation } from '../../../../hooks/server/useApiMutation';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
+import { USUAL_HOURS } from '../week/dayHours';
 import CopyFromButton from './CopyFromButton';
 import PlaceField from './PlaceField';
-import { asTyped, profileFormSchema, profileFormValues } from './profileForm';
+import { profileFormSchema, profileFormValues } from './profileForm';
 import { VEHICLE_LOOKS } from './profileWords';
-
-interface ProfileSheetProps {
-  driver: Member;
-  onClose: () => void;
-}
 
 const VEHICLE_OPTIONS = VEHICLES.map(value => ({
   value,
   ...VEHICLE_LOOKS[value],
 }));
 const USUAL = {
-  workHours: { start: '08:00', end: '17:00' },
+  workHours: USUAL_HOURS,
   workBreak: { earliest: '12:00', latest: '13:30', minutes: 30 },
+  reload: { minutes: 20 },
 };
 
-export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
-  const [update] = useApiMutation(teamApi.update, teamApi.list);
+export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
+  const { loadUnit, weightUnit } = useOrganisation();
+  const update = useMemberUpdate(driver);
   const { form, control, ...saving } = useZodForm(
     profileFormSchema,
     profileFormValues(driver),
-    (_values, changes) =>
-      update({ params: { id: driver.id }, body: changes }).then(onClose),
+    (_values, changes) => update(changes).then(onClose),
     useAddressesBeforeSaving('startPlace', 'endPlace')
   );
-  const [hours, workBreak, returns] = useWatch({
+  const [hours, workBreak, returns, reload] = useWatch({
     control,
-    name: ['workHours', 'workBreak', 'returns'],
+    name: ['workHours', 'workBreak', 'returns', 'reload'],
   });
   const toggle = (name: keyof typeof USUAL) => (on: boolean) =>
     form.setValue(name, on ? USUAL[name] : null, { shouldDirty: true });
@@ -65,20 +64,38 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
           form.reset(profileFormValues(other), { keepDefaultValues: true })
         }
       />
-      <FieldRow leastWidth={310}>
-        <SelectField
-          control={control}
-          name="vehicle"
-          label="Vehicle"
-          pills
-          options={VEHICLE_OPTIONS}
-        />
+      <SelectField
+        control={control}
+        name="vehicle"
+        label="Vehicle"
+        pills
+        options={VEHICLE_OPTIONS}
+      />
+      <FieldRow>
         <NumberField
           control={control}
           name="capacity"
           label="Capacity"
           placeholder="No limit"
-          hint="Counted like your tasks’ loads: parcels, kilograms…"
+          unit={loadUnit}
+          hint={loadUnit ? undefined : 'Counted like your tasks’ loads.'}
+        />
+        <NumberField
+          control={control}
+          name="maxWeight"
+          label="Weight limit"
+          placeholder="No limit"
+          inputMode="decimal"
+          unit={weightUnit}
+        />
+        <NumberField
+          control={control}
+          name="maxDayHours"
+          label="Longest day"
+          placeholder="No limit"
+          inputMode="decimal"
+          unit="hours"
+          hint="Between leaving and returning."
         />
       </FieldRow>
       <Divider />
@@ -88,6 +105,21 @@ export default function ProfileSheet({ driver, onClose }: ProfileSheetProps) {
         label="Starts the day at"
         hint="Left empty, a route starts at its first task."
       />
+      <SwitchRow
+        flush
+        label="Goes back there to reload"
+        detail="Plans can then give them several trips."
+        value={!!reload}
+        onChange={toggle('reload')}
+      />
+      {reload && (
+        <NumberField
+          control={control}
+          name="reload.minutes"
+          label="Each reload takes"
+          unit="min"
+        />
+      )}
       <SwitchRow
         flush
         label="Returns there at the end"

@@ -1,12 +1,15 @@
 // A driver's profile as a form, in which a place may be half typed.
 import {
+  driverDetailsSchema,
   driverProfileSchema,
-  type DriverProfile,
-  type Place,
+  type Member,
 } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
-import type { AddressValue } from '../../../../components/address/addressValue';
+import {
+  asTyped,
+  type AddressValue,
+} from '../../../../components/address/addressValue';
 
 const typedPlace = z
   .custom<AddressValue>()
@@ -18,29 +21,43 @@ const typedPlace = z
     pin && text.trim() ? { address: text, lat: pin.lat, lng: pin.lng } : null
   );
 
+const HOURS_MESSAGE = 'Enter up to 24 hours';
+const { maxWeight, reloadMin } = driverDetailsSchema.shape;
+
 export const profileFormSchema = driverProfileSchema
   .extend({
     startPlace: typedPlace,
     endPlace: typedPlace,
     returns: z.boolean(),
+    maxWeight,
+    reload: z.object({ minutes: reloadMin.unwrap() }).nullable(),
+    maxDayHours: z
+      .number(HOURS_MESSAGE)
+      .min(0.01, HOURS_MESSAGE)
+      .max(24, HOURS_MESSAGE)
+      .nullable(),
   })
-  .transform(({ returns, ...profile }) =>
-    returns ? { ...profile, endPlace: profile.startPlace } : profile
-  );
+  .refine(({ reload, startPlace }) => !reload || startPlace, {
+    path: ['startPlace'],
+    error: 'A driver who reloads needs a start place',
+  })
+  .transform(({ returns, reload, maxDayHours, ...profile }) => ({
+    ...profile,
+    endPlace: returns ? profile.startPlace : profile.endPlace,
+    reloadMin: reload && reload.minutes,
+    maxDayMin: maxDayHours && Math.round(maxDayHours * 60),
+  }));
 
-export const asTyped = (place: Place | null): AddressValue => ({
-  text: place?.address ?? '',
-  pin: place && { lat: place.lat, lng: place.lng, source: null },
-});
-
-export function profileFormValues({
-  startPlace,
-  endPlace,
-  vehicle,
-  capacity,
-  workHours,
-  workBreak,
-}: DriverProfile) {
+export function profileFormValues(driver: Member) {
+  const {
+    startPlace,
+    endPlace,
+    vehicle,
+    capacity,
+    workHours,
+    workBreak,
+    maxDayMin,
+  } = driver;
   const returns = !!startPlace && shallowEqual(startPlace, endPlace);
   return {
     vehicle,
@@ -50,5 +67,8 @@ export function profileFormValues({
     returns,
     startPlace: asTyped(startPlace),
     endPlace: asTyped(returns ? null : endPlace),
+    maxWeight: driver.maxWeight,
+    reload: driver.reloadMin === null ? null : { minutes: driver.reloadMin },
+    maxDayHours: maxDayMin && Number((maxDayMin / 60).toFixed(2)),
   };
 }

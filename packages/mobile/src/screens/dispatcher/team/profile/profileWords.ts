@@ -1,5 +1,11 @@
 // A driver's vehicle and hours, in words.
-import { formatCount, type DriverProfile, type Vehicle } from '@vanward/shared';
+import {
+  formatDuration,
+  formatLoad,
+  type LoadUnits,
+  type Member,
+  type Vehicle,
+} from '@vanward/shared';
 import Bike from 'lucide-react-native/icons/bike';
 import Truck from 'lucide-react-native/icons/truck';
 import Van from 'lucide-react-native/icons/van';
@@ -14,18 +20,25 @@ export const VEHICLE_LOOKS: Record<
   bicycle: { label: 'Bicycle', icon: Bike },
 };
 
-export const describeLimits = ({
-  workHours,
-  workBreak,
-  capacity,
-}: DriverProfile) =>
-  [
-    workHours ? `${workHours.start}–${workHours.end}` : 'No set hours',
+export const describeHours = ({ workHours }: Pick<Member, 'workHours'>) =>
+  workHours ? `${workHours.start}–${workHours.end}` : 'No set hours';
+
+export function describeLimits(driver: Member, units: LoadUnits) {
+  const { workBreak, capacity, maxWeight, maxDayMin, reloadMin } = driver;
+  const room = formatLoad(
+    { load: capacity ?? 0, weight: maxWeight ?? 0 },
+    units
+  );
+  return [
+    describeHours(driver),
+    maxDayMin && `At most ${formatDuration(maxDayMin * 60)}`,
     workBreak && `${workBreak.minutes} min break`,
-    capacity && `Holds ${formatCount(capacity)}`,
+    room && `Holds ${room}`,
+    reloadMin !== null && 'Reloads',
   ]
     .filter(Boolean)
     .join(' · ');
+}
 
-export const describeProfile = (profile: DriverProfile) =>
-  `${VEHICLE_LOOKS[profile.vehicle].label} · ${describeLimits(profile)}`;
+export const describeProfile = (driver: Member, units: LoadUnits) =>
+  `${VEHICLE_LOOKS[driver.vehicle].label} · ${describeLimits(driver, units)}`;

@@ -2,7 +2,7 @@
 import type { ListedReload } from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { reloadOrBreakWords } from '../../../../components/tasks/reloadWords';
+import { reloadOrBreakWords } from '../../../../helpers/words/reloadWords';
 import { AppText, IconTile } from '../../../../components/ui';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';

@@ -1,7 +1,7 @@
 // A reload or the break among the day's stops. A reload opens the list of what to load.
 import type { ReloadOrBreak } from '@vanward/shared';
 import { useState } from 'react';
-import { reloadOrBreakWords } from '../../../../components/tasks/reloadWords';
+import { reloadOrBreakWords } from '../../../../helpers/words/reloadWords';
 import {
   AppText,
   FormSheet,

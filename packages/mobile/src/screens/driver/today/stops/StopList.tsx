@@ -14,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import MapScrollView from '../../../../components/layout/map/MapScrollView';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppText, Card, EmptyState } from '../../../../components/ui';
+import { isStop, keyOfStep } from '../../../../helpers/routeRows';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSyncedAt } from '../../../../store/live/liveSelectors';
@@ -23,7 +24,7 @@ import NextReloadCard from '../reloads/NextReloadCard';
 import ReloadOrBreakRow from '../reloads/ReloadOrBreakRow';
 import DayDoneCard from './DayDoneCard';
 import DayProgress from './DayProgress';
-import { isStop, listRows, type Row } from './listRows';
+import { listRows, type Row } from './listRows';
 import NextStopCard from './NextStopCard';
 import StopRow from './StopRow';
 import { useForecast, type Day } from '../../parts/useDay';
@@ -62,11 +63,7 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
         onOpen={onOpen}
       />
     ) : (
-      <ReloadOrBreakRow
-        key={row.kind === 'reload' ? row.number : row.kind}
-        step={row}
-        stops={stops}
-      />
+      <ReloadOrBreakRow key={keyOfStep(row)} step={row} stops={stops} />
     );
 
   function section(title: string, rows: Row[]) {

@@ -1,15 +1,14 @@
-// Puts a day's reloads and break among the stops of its list.
+// A day's stops, reloads and break: what is next, later and finished.
 import {
   reloadsAndBreak,
   type Forecast,
   type ListedReload,
   type ReloadOrBreak,
 } from '@vanward/shared';
+import { isMadeReload, isStop, routeRows } from '../../../../helpers/routeRows';
 import type { Day, Stop } from '../../parts/useDay';
 
 export type Row = Stop | ReloadOrBreak;
-
-export const isStop = (row: Row) => 'task' in row;
 
 export function listRows(day: Day, forecast: Forecast) {
   const { route, stops, next, finished } = day;
@@ -18,12 +17,7 @@ export function listRows(day: Day, forecast: Forecast) {
     stops.map(stop => stop.task),
     forecast
   );
-  const before = (taskId: string | null) =>
-    steps.filter(step => step.beforeTaskId === taskId);
-  const rows = [
-    ...stops.flatMap((stop): Row[] => [...before(stop.task.id), stop]),
-    ...before(null),
-  ];
+  const rows = routeRows(stops, steps);
   const reload = steps.find(
     (step): step is ListedReload =>
       step.kind === 'reload' && step.number === day.reload?.number
@@ -32,9 +26,7 @@ export function listRows(day: Day, forecast: Forecast) {
   const isNext = (row: Row) =>
     reload ? row === reload : isStop(row) && row.task === next?.task;
   const isFinished = (row: Row) =>
-    isStop(row)
-      ? finished.includes(row)
-      : row.kind === 'reload' && !!row.doneAt;
+    isStop(row) ? finished.includes(row) : isMadeReload(row);
   return {
     reload,
     later: next ? rows.filter(row => !isFinished(row) && !isNext(row)) : [],

@@ -15,6 +15,7 @@ const group = {
   driver: {} as Member,
   tasks,
   arrivals: new Map(),
+  brokenLimits: [],
 };
 
 const NO_FOLDS = {
@@ -25,7 +26,8 @@ const NO_FOLDS = {
 function listOf(
   shown = tasks.map(task => task.id),
   textScale = 1,
-  earlier: string[] = []
+  earlier: string[] = [],
+  reloadsAndBreak = []
 ) {
   const stops = tasks
     .map((task, index) => ({ task, number: index + 1 }))
@@ -33,7 +35,7 @@ function listOf(
   const layout = layOut(
     [
       applyFolds(
-        { group, stops },
+        { group: { ...group, reloadsAndBreak }, stops },
         { ...NO_FOLDS, earlierIds: new Set(earlier) }
       ),
     ],
@@ -64,6 +66,22 @@ test('nothing lands in front of a stop that is done or begun, nor in front of it
     beforeTaskId: 'b',
     gap: 2,
   });
+});
+
+test('a drop lands on whichever side of a reload it is aimed at', () => {
+  const { atGap } = listOf(
+    undefined,
+    1,
+    [],
+    [
+      { kind: 'break', beforeTaskId: 'b' },
+      { kind: 'reload', beforeTaskId: 'b' },
+    ]
+  );
+  const place = { driverId: 'van', beforeTaskId: 'b' };
+  expect(atGap(3)).toEqual({ ...place, gap: 3, beforeReload: true });
+  expect(atGap(4)).toEqual({ ...place, gap: 4, beforeReload: true });
+  expect(atGap(5)).toEqual({ ...place, gap: 5 });
 });
 
 test('with a filter on, a drop lands right beside the row that was aimed at', () => {

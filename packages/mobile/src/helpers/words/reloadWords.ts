@@ -13,7 +13,7 @@ import {
 } from '@vanward/shared';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Warehouse from 'lucide-react-native/icons/warehouse';
-import { placeName } from '../../helpers/depots';
+import { placeName } from '../depots';
 
 function describeGoods({ toLoad }: ListedReload, units: LoadUnits) {
   if (toLoad.length === 0) return 'Nothing to load';

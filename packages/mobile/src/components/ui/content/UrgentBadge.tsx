@@ -1,7 +1,7 @@
 // Marks an urgent task while it is open.
 import { isOpen, type Task } from '@vanward/shared';
 import Zap from 'lucide-react-native/icons/zap';
-import { Badge } from '../ui';
+import Badge from './Badge';
 
 interface UrgentBadgeProps {
   task: Pick<Task, 'priority' | 'state'>;

@@ -1,0 +1,109 @@
+// Adds, changes or removes one depot.
+import { organisationSettingsSchema, type Depot } from '@vanward/shared';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import AddressField from '../../../../components/address/AddressField';
+import {
+  asTyped,
+  pinnedAddressSchema,
+} from '../../../../components/address/addressValue';
+import PinMap from '../../../../components/address/PinMap';
+import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
+import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
+import { Button } from '../../../../components/ui';
+import { changedFields } from '../../../../helpers/differences';
+import { useAttempt } from '../../../../hooks/useAttempt';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { radius } from '../../../../theme/tokens';
+import { useOrganisationUpdate } from '../useOrganisationUpdate';
+
+interface DepotSheetProps {
+  /** That of a stored depot, or a new one. */
+  id: string;
+  onClose: () => void;
+}
+
+const schema = organisationSettingsSchema.shape.depots.element
+  .pick({ name: true })
+  .extend({ place: pinnedAddressSchema });
+
+export default function DepotSheet({ id, onClose }: DepotSheetProps) {
+  const { depots } = useOrganisation();
+  const update = useOrganisationUpdate();
+  const attempt = useAttempt();
+  const stored = depots.find(depot => depot.id === id);
+  const others = depots.filter(depot => depot !== stored);
+  const [opened] = useState(stored);
+  const save = (list: Depot[]) => update({ depots: list }).then(onClose);
+
+  const { control, ...saving } = useZodForm(
+    schema,
+    { name: opened?.name ?? '', place: asTyped(opened ?? null) },
+    ({
+      name,
+      place: {
+        text: address,
+        pin: { lat, lng },
+      },
+    }) => {
+      const typed = { id, name, address, lat, lng };
+      const depot = {
+        ...typed,
+        ...stored,
+        ...changedFields(opened ?? {}, typed),
+      };
+      return save(
+        [...others, depot].sort((a, b) => a.name.localeCompare(b.name, 'en'))
+      );
+    },
+    useAddressesBeforeSaving('place')
+  );
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'place' });
+  return (
+    <SaveSheet
+      title={opened ? 'Depot' : 'New depot'}
+      width={560}
+      saving={saving}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoFocus={!opened}
+      />
+      <AddressField
+        ref={ref}
+        label="Address"
+        value={value}
+        hint={opened && 'Drivers who start or end here move with it.'}
+        error={fieldState.error?.message}
+        fallback="Place the pin on the map, or paste coordinates."
+        onChange={onChange}
+      />
+      <View style={styles.map}>
+        <PinMap pin={value.pin} onChange={pin => onChange({ ...value, pin })} />
+      </View>
+      {opened && (
+        <Button
+          variant="dangerTinted"
+          label="Remove this depot"
+          onPress={() =>
+            attempt(
+              () => save(others),
+              `Removed ${opened.name}. Drivers keep their places.`
+            )
+          }
+        />
+      )}
+    </SaveSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 240, overflow: 'hidden', borderRadius: radius.card },
+});

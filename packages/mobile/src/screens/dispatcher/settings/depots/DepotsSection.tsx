@@ -1,0 +1,42 @@
+// The organisation's depots.
+import Plus from 'lucide-react-native/icons/plus';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import { Card, ListRow } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import DepotSheet from './DepotSheet';
+
+export default function DepotsSection() {
+  const { depots } = useOrganisation();
+  const [openId, setOpenId] = useState<string>();
+  return (
+    <ScreenSection
+      title="Depots"
+      note="A depot shows on the maps, and is offered as a driver’s start or end place."
+    >
+      <Card rows>
+        {depots.map(({ id, name, address }) => (
+          <ListRow
+            key={id}
+            icon={Warehouse}
+            title={name}
+            detail={address}
+            onPress={() => setOpenId(id)}
+          />
+        ))}
+        <ListRow
+          icon={Plus}
+          tone="info"
+          title="Add a depot"
+          trailing={null}
+          onPress={() => setOpenId(uuid())}
+        />
+      </Card>
+      {!!openId && (
+        <DepotSheet id={openId} onClose={() => setOpenId(undefined)} />
+      )}
+    </ScreenSection>
+  );
+}

@@ -1,0 +1,31 @@
+// Edits what a driver is able to do.
+import { driverDetailsSchema } from '@vanward/shared';
+import { SaveSheet, useZodForm } from '../../../../components/forms';
+import SkillsField from '../../../../components/tasks/SkillsField';
+import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
+
+const schema = driverDetailsSchema.pick({ skills: true });
+
+export default function SkillsSheet({ driver, onClose }: DriverSheetProps) {
+  const update = useMemberUpdate(driver);
+  const saving = useZodForm(
+    schema,
+    { skills: driver.skills },
+    (_values, changes) => update(changes).then(onClose)
+  );
+  return (
+    <SaveSheet
+      title="Skills"
+      subtitle={driver.name}
+      saving={saving}
+      onClose={onClose}
+    >
+      <SkillsField
+        control={saving.control}
+        name="skills"
+        label="Skills of the driver or their vehicle"
+        hint="Such as Gas, Tail lift or Chilled. Plans give a task only to a driver who has all that it needs."
+      />
+    </SaveSheet>
+  );
+}

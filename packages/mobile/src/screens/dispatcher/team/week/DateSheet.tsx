@@ -1,0 +1,152 @@
+// Gives a driver a day off or other hours, for one date or a run of them.
+import { useNavigation } from '@react-navigation/native';
+import {
+  addDays,
+  dateSchema,
+  daysBetween,
+  driverOn,
+  formatDate,
+  plural,
+  teamApi,
+  type DayException,
+} from '@vanward/shared';
+import { z } from 'zod';
+import {
+  DateField,
+  SaveSheet,
+  SwitchField,
+  useZodForm,
+} from '../../../../components/forms';
+import { Banner } from '../../../../components/ui';
+import { isEqual } from '../../../../helpers/differences';
+import { useHttp } from '../../../../hooks/server/useHttp';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+import { describeHours, describeLimits } from '../profile/profileWords';
+import type { DriverSheetProps } from '../useMemberUpdate';
+import { dayHoursSchema, dayHoursValues } from './dayHours';
+import DayHoursFields from './DayHoursFields';
+
+interface DateSheetProps extends DriverSheetProps {
+  date: string;
+  openTaskCount: number;
+}
+
+const MOST_DAYS = 62;
+
+const schema = z
+  .object({
+    hours: dayHoursSchema,
+    keepsLimits: z.boolean(),
+    first: dateSchema,
+    last: dateSchema,
+  })
+  .refine(
+    ({ first, last }) => last >= first && daysBetween(first, last) < MOST_DAYS,
+    {
+      path: ['last'],
+      error: `Choose this day, or one of the ${MOST_DAYS - 1} after it`,
+    }
+  );
+
+/** Such as a plan's remedy sets for one day. */
+const limitsIn = ({
+  off: _off,
+  workHours: _hours,
+  ...limits
+}: DayException = {}) => limits;
+
+export default function DateSheet({
+  driver,
+  date,
+  openTaskCount,
+  onClose,
+}: DateSheetProps) {
+  const http = useHttp();
+  const navigation = useNavigation<DispatcherNavigation>();
+  const units = useOrganisation();
+  const usualOn = (day: string) => driverOn({ ...driver, days: {} }, day);
+  const [usual, actual] = [usualOn(date), driverOn(driver, date)];
+
+  async function save({ hours, keepsLimits, last }: z.output<typeof schema>) {
+    for (let day = date; day <= last; day = addDays(day, 1)) {
+      // Other hours for a fortnight do not make its weekends working days.
+      if (hours && day !== date && driverOn(driver, day).off) continue;
+      const stored = driver.days[day];
+      const staysOff = !hours && usualOn(day).off;
+      const body = {
+        ...(keepsLimits && !staysOff && limitsIn(stored)),
+        ...hours,
+      };
+      const params = { id: driver.id, date: day };
+      if (isEqual(body, stored ?? {})) continue;
+      if (isEqual(body, {})) await http.call(teamApi.clearDay, { params });
+      else await http.call(teamApi.setDay, { params, body });
+    }
+    onClose();
+  }
+  const { control, ...saving } = useZodForm(
+    schema,
+    {
+      hours: dayHoursValues(driver.days[date], usual.workHours),
+      keepsLimits: true,
+      first: date,
+      last: date,
+    },
+    save
+  );
+
+  function handleShowRoute() {
+    onClose();
+    navigation.navigate('Tabs', {
+      screen: 'Dispatch',
+      params: { date, driverId: driver.id },
+    });
+  }
+  return (
+    <SaveSheet
+      title={formatDate(date, 'cccc d LLLL')}
+      subtitle={driver.name}
+      saving={saving}
+      onClose={onClose}
+    >
+      <DayHoursFields
+        control={control}
+        name="hours"
+        label="Hours"
+        hint={
+          usual.off ? 'Usually a day off' : `Usually: ${describeHours(usual)}`
+        }
+      />
+      <DateField
+        control={control}
+        name="last"
+        label="Last day"
+        hint="Choose a later one for a holiday."
+      />
+      {!isEqual(limitsIn(driver.days[date]), {}) && (
+        <SwitchField
+          control={control}
+          name="keepsLimits"
+          label="Keep this day’s own limits"
+          hint={[describeLimits(actual, units), ...actual.skills].join(' · ')}
+        />
+      )}
+      {openTaskCount > 0 && (
+        <Banner
+          tone="neutral"
+          message={plural(openTaskCount, {
+            one: 'They have 1 open task that day',
+            other: count => `They have ${count} open tasks that day`,
+          })}
+          detail="A day off moves no task."
+          action={
+            saving.dirty
+              ? undefined
+              : { label: 'Show', onPress: handleShowRoute }
+          }
+        />
+      )}
+    </SaveSheet>
+  );
+}

@@ -1,0 +1,99 @@
+// One driver's hours on one date, in the team's week.
+import { driverOn, formatDate, plural, type Member } from '@vanward/shared';
+import { StyleSheet } from 'react-native';
+import { AppText, PressArea } from '../../../../components/ui';
+import type { Tone } from '../../../../theme/themes';
+import { radius, space, TARGET, TIGHT_GROWTH } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { describeHours } from '../profile/profileWords';
+
+interface DayCellProps {
+  driver: Member;
+  date: string;
+  openTaskCount: number;
+  roomy: boolean;
+  onPress: () => void;
+}
+
+type DriverOnDate = ReturnType<typeof driverOn>;
+
+function toneOf(
+  { off, days }: DriverOnDate,
+  date: string,
+  hasWork: boolean
+): Tone | undefined {
+  if (off && hasWork) return 'trouble';
+  if (date in days) return off ? 'progress' : 'info';
+  return off ? 'neutral' : undefined;
+}
+
+const shortHours = ({ workHours }: DriverOnDate) =>
+  workHours ? `${workHours.start}\n${workHours.end}` : 'On';
+
+export default function DayCell({
+  driver,
+  date,
+  openTaskCount,
+  roomy,
+  onPress,
+}: DayCellProps) {
+  const { colours, tones } = useTheme();
+  const day = driverOn(driver, date);
+  const tone = toneOf(day, date, openTaskCount > 0);
+  const isException = date in driver.days;
+  const hours = day.off ? 'Off' : describeHours(day);
+  const notes = [
+    openTaskCount > 0 &&
+      plural(openTaskCount, {
+        one: '1 task',
+        other: count => `${count} tasks`,
+      }),
+    isException && 'Changed',
+  ].filter(Boolean);
+  return (
+    <PressArea
+      aria-label={[driver.name, formatDate(date), hours, ...notes].join(', ')}
+      fill={tone ? tones[tone].tint : colours.card}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        roomy && styles.roomy,
+        {
+          borderColor: tone && isException ? tones[tone].text : colours.divider,
+        },
+      ]}
+    >
+      <AppText
+        variant={roomy ? 'label' : 'caption'}
+        tone={tone}
+        tabular
+        centred
+        maxFontSizeMultiplier={TIGHT_GROWTH}
+      >
+        {roomy || day.off ? hours : shortHours(day)}
+      </AppText>
+      {roomy && notes.length > 0 && (
+        <AppText
+          variant="detail"
+          tone={tone ?? 'neutral'}
+          centred
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+        >
+          {notes.join(' · ')}
+        </AppText>
+      )}
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: TARGET,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.small,
+  },
+  roomy: { minHeight: 52 },
+});

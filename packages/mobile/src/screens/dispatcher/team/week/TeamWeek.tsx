@@ -1,0 +1,138 @@
+// Who works when in one week. Pressing a day changes it.
+import {
+  addDays,
+  driverOn,
+  formatDate,
+  isOpen,
+  startOfWeek,
+  WEEKDAYS,
+  type Member,
+} from '@vanward/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  Avatar,
+  Button,
+  DateStepper,
+} from '../../../../components/ui';
+import { nameWeek } from '../../../../helpers/words/nameWeek';
+import { useLiveRange } from '../../../../hooks/server/useLiveRange';
+import { useToday } from '../../../../hooks/useNow';
+import { selectBoard } from '../../../../store/board/boardSlice';
+import { stopsOf } from '../../../../store/board/changes';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectDrivers } from '../../../../store/live/liveSelectors';
+import { useRoomFor } from '../../../../theme/textScale';
+import { space, TIGHT_GROWTH } from '../../../../theme/tokens';
+import DateSheet from './DateSheet';
+import DayCell from './DayCell';
+import WeekRow from './WeekRow';
+
+interface TeamWeekProps {
+  isShown: (driver: Member) => boolean;
+}
+
+const NAMES_BESIDE_FROM = 1100;
+
+export default function TeamWeek({ isShown }: TeamWeekProps) {
+  const today = useToday();
+  const roomy = useRoomFor(NAMES_BESIDE_FROM);
+  const drivers = useAppSelector(selectDrivers);
+  const board = useAppSelector(selectBoard);
+  const [chosen, setChosen] = useState<string>();
+  const [opened, setOpened] = useState<{ driverId: string; date: string }>();
+  const monday = startOfWeek(chosen ?? today);
+  const dates = WEEKDAYS.map((_, index) => addDays(monday, index));
+  useLiveRange(monday, dates.at(-1));
+  const openedDriver = drivers.find(({ id }) => id === opened?.driverId);
+  const openTaskCount = (driverId: string, date: string) =>
+    stopsOf(board, { driverId, date }).filter(task => isOpen(task.state))
+      .length;
+
+  const renderDate = (date: string) => (
+    <View key={date} style={styles.date}>
+      <AppText
+        variant="label"
+        weight={600}
+        tone={date === today ? 'info' : undefined}
+        centred
+        maxFontSizeMultiplier={TIGHT_GROWTH}
+      >
+        {formatDate(date, roomy ? 'ccc d' : 'ccc\nd')}
+      </AppText>
+      {roomy && (
+        <AppText variant="detail" tone="neutral" centred>
+          {`${drivers.filter(driver => !driverOn(driver, date).off).length} working`}
+        </AppText>
+      )}
+    </View>
+  );
+  const renderDriver = (driver: Member) => (
+    <WeekRow
+      key={driver.id}
+      roomy={roomy}
+      heading={
+        <>
+          <Avatar member={driver} size={roomy ? 32 : 24} />
+          <AppText variant="row" numberOfLines={2} style={styles.name}>
+            {driver.name}
+          </AppText>
+        </>
+      }
+    >
+      {dates.map(date => (
+        <DayCell
+          key={date}
+          driver={driver}
+          date={date}
+          openTaskCount={openTaskCount(driver.id, date)}
+          roomy={roomy}
+          onPress={() => setOpened({ driverId: driver.id, date })}
+        />
+      ))}
+    </WeekRow>
+  );
+
+  return (
+    <View style={{ gap: roomy ? 6 : space.m }}>
+      <View style={styles.controls}>
+        <DateStepper
+          step="week"
+          value={chosen ?? today}
+          today={today}
+          title={nameWeek(monday, today)}
+          onChange={setChosen}
+        />
+        {!dates.includes(today) && (
+          <Button
+            variant="secondary"
+            label="This week"
+            onPress={() => setChosen(undefined)}
+          />
+        )}
+      </View>
+      <WeekRow roomy={roomy}>{dates.map(renderDate)}</WeekRow>
+      {drivers.filter(isShown).map(renderDriver)}
+      <AppText variant="detail" tone="neutral" style={styles.note}>
+        Press a day for time off or other hours. Dates that differ from a
+        driver’s ordinary week are outlined.
+      </AppText>
+      {opened && openedDriver && (
+        <DateSheet
+          driver={openedDriver}
+          date={opened.date}
+          openTaskCount={openTaskCount(opened.driverId, opened.date)}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  date: { flex: 1 },
+  name: { flex: 1 },
+  note: { marginTop: space.s },
+});
