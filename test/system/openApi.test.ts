@@ -30,15 +30,7 @@ test('the OpenAPI document is valid, and lists every route', async ({
   expect(listed.sort()).toEqual(Object.keys(ENDPOINTS).sort());
   const { schema } =
     document.paths['/tasks'].post.requestBody.content['application/json'];
-  expect(schema.required.sort()).toEqual([
-    'address',
-    'date',
-    'id',
-    'lat',
-    'lng',
-    'title',
-    'type',
-  ]);
+  expect(schema.required.sort()).toEqual(['date', 'id', 'title', 'type']);
 });
 
 test.skipIf(spawnSync('curl', ['--version']).error)(

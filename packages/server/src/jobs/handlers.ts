@@ -2,6 +2,7 @@
 import type { ServerContext } from '../context';
 import { mailQueuedCode, sweepLapsedCodes } from '../services/accounts/codes';
 import { sweepIdleSessions } from '../services/accounts/sessions';
+import { dispatchTask } from '../services/autoDispatch/dispatchTask';
 import { sweepOrphanedFiles } from '../services/files/sweep';
 import { sweepIdempotentWrites } from '../services/idempotency';
 import { sweepSpentBudgets } from '../services/limits';
@@ -28,6 +29,7 @@ const MAIL_WRITERS = {
 export const jobHandlers = (context: ServerContext): JobHandlers => ({
   'mail-code': ({ codeId }) => mailQueuedCode(context, codeId),
   'send-mail': ({ mailId }) => sendQueuedMail(context, MAIL_WRITERS, mailId),
+  'auto-dispatch': job => dispatchTask(context, job),
   'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),
   'standing-orders': ({ orgId }) => runStandingOrders(context, orgId),
   async sweep() {

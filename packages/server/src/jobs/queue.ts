@@ -10,6 +10,8 @@ export interface JobData {
   'send-mail': { mailId: string };
   'purge-organisation': { orgId: string };
   'standing-orders': { orgId: string };
+  /** `memberId` created the task. */
+  'auto-dispatch': { orgId: string; taskId: string; memberId: string };
   sweep: Record<string, never>;
 }
 export type JobName = keyof JobData;
@@ -34,6 +36,7 @@ const RETRIES: Record<
   'purge-organisation': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
   // The hourly sweep queues it again for as long as any order is behind.
   'standing-orders': { retryLimit: 0, expireInSeconds: 55 * 60 },
+  'auto-dispatch': { retryLimit: 20, retryDelay: 5, expireInSeconds: 30 },
   sweep: { retryLimit: 0, expireInSeconds: 55 * 60 },
 };
 
@@ -45,7 +48,8 @@ const through = ({ $client }: Queryable): PgBoss.Db => ({
 });
 
 export async function openJobQueue(db: Database, log: Log) {
-  const boss = new PgBoss({ db: through(db) });
+  // Maintenance is what gives a dead process's jobs to another.
+  const boss = new PgBoss({ db: through(db), maintenanceIntervalSeconds: 15 });
   boss.on('error', err => log.warn({ err }, 'Background jobs interrupted'));
   const names = Object.keys(RETRIES) as JobName[];
   await withSchemaLock(db, async () => {

@@ -6,7 +6,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Sheet from 'lucide-react-native/icons/sheet';
 import { useDownload } from '../../hooks/server/useDownload';
 
-const daysOf = ({ from, to }: AnalyticsFilter) =>
+export const daysOf = ({ from, to }: AnalyticsFilter) =>
   from === to ? from : `${from}-to-${to}`;
 
 export function useExportItems() {

@@ -3,6 +3,7 @@ import type { OrgChange } from '../../db/changeOrg';
 import { queueOnTheWay } from '../mail/onTheWay';
 import type { RecordedChange } from '../rows/eventRows';
 import { queueWebhooks } from '../webhooks/queueWebhooks';
+import { queueDispatch } from './queueDispatch';
 
 /** The tasks for which a driver has set off, and not yet arrived. */
 function startedTasks(record: RecordedChange[]) {
@@ -19,4 +20,5 @@ export async function queueFollowUps(
 ) {
   await queueOnTheWay(change, startedTasks(record));
   await queueWebhooks(change, record);
+  await queueDispatch(change, record);
 }

@@ -39,6 +39,13 @@ const openQueues = () => ({
     refusal:
       'Your organisation is working out too many routes at once. Try again in a moment.',
   }),
+  /** One at a time, so that each task is placed knowing where the last one went. */
+  dispatching: new FairQueue({
+    atOnce: 4,
+    atOnceForFirm: 1,
+    waitingForFirm: 100,
+    refusal: 'Your organisation has too many tasks waiting for a driver.',
+  }),
   measuring: new FairQueue({
     atOnce: 3,
     atOnceForFirm: 2,

@@ -3,6 +3,7 @@ import { analyticsFilterSchema, type AnalyticsFilter } from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useExportItems } from '../../../components/exports/useExportItems';
+import { useSenderExport } from '../../../components/exports/useSenderExport';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { MenuButton } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -23,6 +24,7 @@ export default function AnalyticsScreen({
   const usual = usualRange(useOrganisation(), useToday());
   const filter = analyticsFilterSchema.safeParse({ ...usual, ...route.params })
     .data ?? { ...usual, driverId: undefined };
+  const senderExport = useSenderExport(filter);
   const [choosingDays, setChoosingDays] = useState(false);
   const handleChange = (change: Partial<AnalyticsFilter>) =>
     navigation.setParams({ ...filter, ...change });
@@ -50,6 +52,7 @@ export default function AnalyticsScreen({
               exportItems.figures(filter),
               exportItems.visits(filter),
               exportItems.tasks(filter),
+              senderExport.item,
             ]}
           />
         </>
@@ -58,6 +61,7 @@ export default function AnalyticsScreen({
     >
       {!wide && controls}
       <Dashboard filter={filter} />
+      {senderExport.sheet}
       {choosingDays && (
         <RangeSheet
           filter={filter}

@@ -64,6 +64,21 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
           detail={FLAG_ADVICE[flag]}
         />
       ))}
+      {!!task.dispatchObstacle && (
+        <Banner
+          tone="trouble"
+          message="Automatic dispatch found no driver"
+          detail={task.dispatchObstacle}
+          action={
+            offline
+              ? undefined
+              : {
+                  label: 'Best driver',
+                  onPress: () => openSheet('bestDriver', [task]),
+                }
+          }
+        />
+      )}
       {task.state === 'failed' && (
         <Banner
           tone="trouble"

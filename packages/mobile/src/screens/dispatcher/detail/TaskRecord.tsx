@@ -11,6 +11,7 @@ import FieldsSection from './FieldsSection';
 import HistorySection from './history/HistorySection';
 import MailsSection from './MailsSection';
 import OtherHalfCard from './OtherHalfCard';
+import SenderSection from './SenderSection';
 import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
 import TripCard from './TripCard';
@@ -42,6 +43,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
           </Card>
         </ScreenSection>
       )}
+      <SenderSection task={task} />
       <HistorySection task={task} />
       {task.documents.length > 0 && (
         <ScreenSection title="Documents">

@@ -1,9 +1,10 @@
 // A dispatcher's settings, which for an admin include the organisation's.
 import { useMember } from '../../../hooks/useMembership';
 import SettingsScreen from '../../account/SettingsScreen';
-import ApiKeysSection from './ApiKeysSection';
 import DataSection from './DataSection';
 import DepotsSection from './depots/DepotsSection';
+import ApiKeysSection from './integrations/ApiKeysSection';
+import WebhooksSection from './integrations/WebhooksSection';
 import OrganisationSection from './OrganisationSection';
 import PinsSection from './PinsSection';
 
@@ -15,6 +16,7 @@ export default function DispatcherSettingsScreen() {
       {admin && <DepotsSection />}
       <PinsSection />
       {admin && <ApiKeysSection />}
+      {admin && <WebhooksSection />}
       {admin && <DataSection />}
     </SettingsScreen>
   );

@@ -14,6 +14,7 @@ import { zoneCity } from '../../../helpers/words/zoneCity';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
 import LoadUnitsSheet from './LoadUnitsSheet';
+import AutoDispatchRow from './AutoDispatchRow';
 import OrganisationSheet from './OrganisationSheet';
 import RetentionSheet from './RetentionSheet';
 import { useOrganisationUpdate } from './useOrganisationUpdate';
@@ -72,6 +73,7 @@ export default function OrganisationSection() {
             attempt(() => update({ mailTrackingLinks }))
           }
         />
+        <AutoDispatchRow />
       </Card>
       {sheet === 'basics' && <OrganisationSheet onClose={handleClose} />}
       {sheet === 'units' && <LoadUnitsSheet onClose={handleClose} />}

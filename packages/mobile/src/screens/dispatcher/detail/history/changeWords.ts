@@ -35,6 +35,8 @@ const SENTENCES: Record<string, (change: Change) => string> = {
   lat: () => 'The pin was moved',
   lng: () => 'The pin was moved',
   pinSource: () => 'The pin was moved',
+  metadata: () => 'Its metadata was changed',
+  dispatchObstacle: ({ to }) => String(to),
   photo: () => 'Removed a photo',
   document: ({ from, to }) => (to ? `Attached ${to}` : `Removed ${from}`),
   pickupId: ({ to }) =>

@@ -36,9 +36,17 @@ function nameAssignment(
   return from && `Taken from ${from}`;
 }
 
+function nameAuthor({ via, memberName }: HistoryEntry) {
+  if (!via) return `By ${memberName}`;
+  return via.kind === 'key'
+    ? `By ${via.name}, through the API`
+    : 'By automatic dispatch';
+}
+
 function nameEntry(entry: HistoryEntry) {
   const { created, fromState, toState, changes } = entry;
   if (created) return 'Created';
+  if (changes.dispatchObstacle) return 'No driver found';
   if (changes.driverId?.from && toState === 'assigned') return 'Handed over';
   if (!isStep(entry)) return 'Edited';
   return toState === 'assigned' && isActive(fromState)
@@ -87,7 +95,7 @@ export function historyItems(
       key: entry.id,
       title: nameEntry(entry),
       detail: [
-        `By ${entry.memberName}`,
+        nameAuthor(entry),
         nameAssignment(entry, nameOf),
         ...listFacts(entry, organisation),
       ]

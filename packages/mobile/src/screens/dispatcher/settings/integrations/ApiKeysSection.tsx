@@ -2,20 +2,22 @@
 import { apiKeyApi, dateIn, formatDate, type ApiKey } from '@vanward/shared';
 import KeySquare from 'lucide-react-native/icons/key-square';
 import Plus from 'lucide-react-native/icons/plus';
+import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
-import ScreenSection from '../../../components/layout/ScreenSection';
+import ScreenSection from '../../../../components/layout/ScreenSection';
 import {
   Button,
   Card,
   ErrorState,
   ListRow,
   useConfirm,
-} from '../../../components/ui';
-import { useApiMutation } from '../../../hooks/server/useApiMutation';
-import { useAttempt } from '../../../hooks/useAttempt';
-import { useOrganisation } from '../../../hooks/useMembership';
-import { useTeamQuery } from '../team/useTeamQuery';
+} from '../../../../components/ui';
+import { useApiMutation } from '../../../../hooks/server/useApiMutation';
+import { useAttempt } from '../../../../hooks/useAttempt';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useTeamQuery } from '../../team/useTeamQuery';
 import ApiKeySheet from './ApiKeySheet';
+import { SCOPE_WORDS } from './integrationWords';
 
 export default function ApiKeysSection() {
   const { timezone } = useOrganisation();
@@ -28,7 +30,8 @@ export default function ApiKeysSection() {
   const handleRevoke = async ({ id, name }: ApiKey) => {
     const sure = await confirm({
       title: `Revoke “${name}”?`,
-      message: 'Software that uses this key stops working at once.',
+      message:
+        'Software that uses this key stops working at once, and any webhook tied to it is deleted. Its tasks stay.',
       confirmLabel: 'Revoke',
       destructive: true,
     });
@@ -37,7 +40,7 @@ export default function ApiKeysSection() {
   return (
     <ScreenSection
       title="API keys"
-      note="A key lets your own software do whatever a dispatcher can, for as long as its maker is an admin."
+      note="A key lets your own software do whatever a dispatcher can, or a shop send and follow its own tasks. It works for as long as its maker is an admin."
     >
       <Card rows>
         {!data && error && (
@@ -50,9 +53,9 @@ export default function ApiKeysSection() {
         {data?.keys.map(key => (
           <ListRow
             key={key.id}
-            icon={KeySquare}
+            icon={key.scope === 'all' ? KeySquare : Store}
             title={key.name}
-            detail={`Ends in ${key.hint} · Made by ${key.madeBy} on ${formatDate(dateIn(key.createdAt, timezone), 'd LLL yyyy')}`}
+            detail={`${SCOPE_WORDS[key.scope].label} · Ends in ${key.hint}\nMade by ${key.madeBy} on ${formatDate(dateIn(key.createdAt, timezone), 'd LLL yyyy')}`}
             aside={
               <Button
                 variant="secondary"

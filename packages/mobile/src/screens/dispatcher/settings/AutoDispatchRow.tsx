@@ -1,0 +1,20 @@
+// Switches automatic dispatch on or off.
+import Zap from 'lucide-react-native/icons/zap';
+import { SwitchRow } from '../../../components/ui';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useOrganisationUpdate } from './useOrganisationUpdate';
+
+export default function AutoDispatchRow() {
+  const update = useOrganisationUpdate();
+  const attempt = useAttempt();
+  return (
+    <SwitchRow
+      icon={Zap}
+      label="Automatic dispatch"
+      detail="A new task for today goes at once to the best driver on shift. If nobody can take it, it goes to Attention."
+      value={useOrganisation().autoDispatch}
+      onChange={autoDispatch => attempt(() => update({ autoDispatch }))}
+    />
+  );
+}

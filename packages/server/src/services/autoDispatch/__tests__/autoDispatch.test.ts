@@ -1,0 +1,174 @@
+// Automatic dispatch, at ten in the morning.
+import { addDays, instantAt, type Task } from '@vanward/shared';
+import { expect } from 'vitest';
+import { testWithFirm } from '../../../../../../test/support/eachFirm';
+import type { Person } from '../../../../../../test/support/firm';
+import { addShop } from '../../../../../../test/support/shop';
+import { editTask, poll, readTask } from '../../../../../../test/support/work';
+import { dispatchTask } from '../dispatchTask';
+
+const test = testWithFirm().extend({
+  async day({ server, firm, admin }, use) {
+    const at = (time: string) =>
+      instantAt(firm.today(), time, firm.organisation.timezone);
+    server.clock.set(at('10:00'));
+    const switchTo = (autoDispatch: boolean) =>
+      admin.patch('/organisation', { autoDispatch }).expect(200);
+    await switchTo(true);
+    await use({
+      at,
+      switchTo,
+      async startShift(driver: Person, lat: number, profile = {}) {
+        const startPlace = { address: 'Depot', lat, lng: -1 };
+        await admin
+          .patch(`/members/${driver.id}`, { startPlace, ...profile })
+          .expect(200);
+        await driver
+          .put('/shift', { onShift: true, at: at('09:00') })
+          .expect(200);
+      },
+      /** Its driver, or why it has none. */
+      async outcome(task: Task) {
+        const read = async () => {
+          const { driverId, dispatchObstacle } = await readTask(admin, task);
+          return driverId ?? dispatchObstacle;
+        };
+        await expect.poll(read, { timeout: 30_000 }).toBeTruthy();
+        return read();
+      },
+    });
+  },
+});
+
+test('a new task or pair for today goes to the nearest driver on shift who can do it', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  ben,
+  day,
+}) => {
+  expect(firm.organisation.autoDispatch).toBe(false);
+  await day.startShift(ana, 52.01);
+  await day.startShift(ben, 52.1, { skills: ['Chilled'] });
+  await firm.addMember('driver', 'At home');
+  const tomorrows = await firm.addTask({ date: addDays(firm.today(), 1) });
+  const chosen = await firm.addTask({ driverId: ben.id, lat: 52.11 });
+
+  const shop = await addShop(server, firm);
+  const { body: pair } = await shop
+    .post('/tasks/pairs', {
+      pickup: shop.order(),
+      drop: shop.order({ lat: 52.005 }),
+    })
+    .expect(201);
+  expect(await day.outcome(pair.drop)).toBe(ana.id);
+  expect((await poll(ana)).routes[0].taskIds).toEqual([
+    pair.pickup.id,
+    pair.drop.id,
+  ]);
+  const { expectedAt } = await readTask(shop, pair.drop);
+  expect(day.at('10:05') < expectedAt && expectedAt < day.at('10:30')).toBe(
+    true
+  );
+  expect((await readTask(admin, pair.drop)).history.at(-1).via).toEqual({
+    kind: 'auto_dispatch',
+  });
+
+  expect(await day.outcome(await firm.addTask({ skills: ['chilled'] }))).toBe(
+    ben.id
+  );
+  for (const task of [tomorrows, chosen])
+    expect((await readTask(admin, task)).version).toBe(1);
+});
+
+test('one that nobody can take says why, until it has a driver', async ({
+  firm,
+  admin,
+  ana,
+  day,
+}) => {
+  const early = await firm.addTask();
+  expect(await day.outcome(early)).toBe('No driver was on shift');
+  await day.startShift(ana, 52.3, { capacity: 5 });
+  expect(await day.outcome(await firm.addTask({ load: 6 }))).toBe(
+    'No van has room for its load'
+  );
+  expect(
+    await day.outcome(await firm.addTask({ windowEnd: day.at('10:10') }))
+  ).toBe('No driver can fit it in without being late');
+
+  await editTask(admin, early, { driverId: ana.id });
+  expect(await editTask(admin, early, { driverId: null })).toMatchObject({
+    dispatchObstacle: null,
+  });
+});
+
+test('tasks that arrive together, in several processes, fill the vans and overload none', async ({
+  server,
+  firm,
+  ana,
+  ben,
+  day,
+}) => {
+  for (const driver of [ana, ben])
+    await day.startShift(driver, 52.01, { capacity: 3 });
+  const tasks = await Promise.all(
+    Array.from({ length: 8 }, () => firm.addTask({ load: 1 }))
+  );
+  const { context } = server;
+  const unqueued = {
+    ...context,
+    turns: { ...context.turns, dispatching: { run: (_turn, work) => work() } },
+  };
+  await Promise.all(
+    tasks.map(({ id, orgId }) =>
+      dispatchTask(unqueued, { orgId, taskId: id, memberId: firm.admin.id })
+    )
+  );
+
+  const outcomes = await Promise.all(tasks.map(day.outcome));
+  const countOf = (outcome: string) =>
+    outcomes.filter(each => each === outcome).length;
+  expect([ana.id, ben.id, 'No van has room for its load'].map(countOf)).toEqual(
+    [3, 3, 2]
+  );
+});
+
+test('a fault leaves it in Attention, and the next try passes over a driver whose shift ends meanwhile', async ({
+  server,
+  firm,
+  ana,
+  ben,
+  day,
+}) => {
+  await day.startShift(ana, 52.01);
+  await day.startShift(ben, 52.1);
+  await day.switchTo(false);
+  const task = await firm.addTask();
+  await day.switchTo(true);
+  const { roads } = server.context;
+  const runAfter = (meanwhile: () => Promise<unknown>) =>
+    dispatchTask(
+      {
+        ...server.context,
+        roads: {
+          ...roads,
+          matrix: (...question) =>
+            meanwhile().then(() => roads.matrix(...question)),
+        },
+      },
+      { orgId: task.orgId, taskId: task.id, memberId: firm.admin.id }
+    );
+
+  await expect(
+    runAfter(() => Promise.reject(new Error('No roads')))
+  ).rejects.toThrow('No roads');
+  expect(await day.outcome(task)).toBe(
+    'The best driver could not be worked out'
+  );
+  await runAfter(() =>
+    ana.put('/shift', { onShift: false, at: day.at('10:00') })
+  );
+  expect(await day.outcome(task)).toBe(ben.id);
+});
