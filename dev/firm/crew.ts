@@ -1,4 +1,5 @@
 // The sample firm and its members, made through the same services as any other.
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { DAY_MS, type Member, type Place, type Vehicle } from '@vanward/shared';
 import type { ServerContext } from '../../packages/server/src/context';
@@ -9,7 +10,10 @@ import { openSession } from '../../packages/server/src/services/accounts/signIn'
 import type { Actor } from '../../packages/server/src/services/actor';
 import { createInvite } from '../../packages/server/src/services/team/invites';
 import { updateMember } from '../../packages/server/src/services/team/members';
-import { createOrganisation } from '../../packages/server/src/services/team/organisations';
+import {
+  createOrganisation,
+  updateOrganisation,
+} from '../../packages/server/src/services/team/organisations';
 import { backIn, HISTORY_DAYS } from './backIn';
 
 export const LOGINS = {
@@ -49,6 +53,10 @@ async function foundFirm(context: ServerContext, depot: Place) {
   });
   await setPassword(context, user, LOGINS.password);
   const admin = (await signInAs(context, LOGINS.dispatcher)).actor!;
+  await updateOrganisation(context, admin, {
+    loadUnit: 'parcels',
+    depots: [{ ...depot, id: randomUUID(), name: 'Main depot' }],
+  });
 
   for (const { name, email, vehicle } of DRIVERS) {
     await createInvite(context, admin, { name, email, role: 'driver' });

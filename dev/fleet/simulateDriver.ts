@@ -4,9 +4,11 @@ import {
   dateIn,
   isActive,
   MINUTE_MS,
+  reloadsAndBreak,
   toIso,
   toMillis,
   type Changes,
+  type MadeReload,
   type Point,
   type Task,
   type TaskAction,
@@ -51,6 +53,7 @@ function connect({ driver, port }: Simulation) {
       call('PUT', '/shift', { onShift, at: toIso(Date.now()) }),
     report: (point: Point) =>
       call('POST', '/locations', { points: [fixAt(point, Date.now())] }),
+    confirmReload: (reload: MadeReload) => call('POST', '/reloads', reload),
     async send(action: TaskAction) {
       await call('POST', '/actions', { actions: [action] });
       if (!action.signature) return;
@@ -77,18 +80,24 @@ export async function simulateDriver(simulation: Simulation) {
   const { member, actor } = driver;
   const phone = connect(simulation);
   let here = depot;
-  let drive: { taskId: string; ahead: Point[] } | undefined;
+  let drive: { toId: string; ahead: Point[] } | undefined;
 
-  async function driveOn(task: Task) {
-    if (drive?.taskId !== task.id) {
+  /** Drives on for one tick. */
+  async function hasReached(toId: string, to: Point) {
+    if (drive?.toId !== toId) {
       drive = {
-        taskId: task.id,
-        ahead: await driveBetween(roads, here, task, member.vehicle, TICK_S),
+        toId,
+        ahead: await driveBetween(roads, here, to, member.vehicle, TICK_S),
       };
     }
     const next = drive.ahead.shift();
-    if (next) here = next;
-    else await phone.send(tapOn(task, 'arrive', Date.now()));
+    here = next ?? here;
+    return !next;
+  }
+
+  async function driveOn(task: Task) {
+    if (await hasReached(task.id, task))
+      await phone.send(tapOn(task, 'arrive', Date.now()));
   }
 
   async function workOn(task: Task) {
@@ -103,7 +112,7 @@ export async function simulateDriver(simulation: Simulation) {
 
   async function tick() {
     // Tasks come in route order, so a dispatcher's changes are followed.
-    const { tasks, members } = await phone.read();
+    const { tasks, routes, members } = await phone.read();
     const today = dateIn(Date.now(), actor.timezone);
     const task =
       tasks.find(({ state }) => isActive(state)) ??
@@ -112,7 +121,22 @@ export async function simulateDriver(simulation: Simulation) {
     here = { lat: lastLat ?? depot.lat, lng: lastLng ?? depot.lng };
     if (onShift !== Boolean(task)) await phone.setShift(Boolean(task));
     if (!task) return;
-    await workOn(task);
+    const steps = routes.find(({ date }) => date === task.date)?.steps ?? [];
+    const reload = reloadsAndBreak(steps, tasks).find(
+      ({ beforeTaskId }) => beforeTaskId === task.id
+    );
+    if (reload?.kind !== 'reload' || reload.doneAt) await workOn(task);
+    else if (
+      await hasReached(
+        `reload ${reload.number}`,
+        members[0]?.startPlace ?? depot
+      )
+    )
+      await phone.confirmReload({
+        date: task.date,
+        number: reload.number,
+        at: toIso(Date.now()),
+      });
     await phone.report(here);
   }
 

@@ -34,6 +34,7 @@ const WEIGHTS = {
   retime: 5,
   optimise: 4,
   plan: 3,
+  reload: 3,
   lock: 2,
   carry: 2,
   cancel: 1,
@@ -73,6 +74,11 @@ export async function simulateDay(
     items[below(from, items.length)]!;
   server.clock.set(new Date().setUTCHours(7, 0, 0, 0));
   const firm = await makeFirm(server, { drivers: 3 });
+  const startPlace = { address: 'Depot', lat: 52, lng: -1 };
+  for (const { id } of firm.drivers)
+    await firm.admin
+      .patch(`/members/${id}`, { startPlace, reloadMin: 10 })
+      .expect(200);
   const day: Day = { server, firm, pick, confirmed: [], visits: [] };
   const refusals: string[] = [];
   const errors: unknown[] = [];

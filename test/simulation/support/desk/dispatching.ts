@@ -23,6 +23,10 @@ import {
   stopsOf,
   versioned,
 } from '../../../../packages/mobile/src/store/board/changes';
+import {
+  withoutReload,
+  withReloadsBefore,
+} from '../../../../packages/mobile/src/store/board/reloads';
 import { cancelTasks } from '../../../../packages/mobile/src/store/board/taskThunks';
 import { versionsOf } from '../../../../packages/mobile/src/store/board/undo';
 import { recordsReceived } from '../../../../packages/mobile/src/store/live/liveSlice';
@@ -153,6 +157,16 @@ export function dispatcherSteps(desk: Desk, { firm, pick, confirmed }: Day) {
       const task = anyTask();
       const fields = { locked: !task.locked };
       return change('lock', { edits: [{ ...versioned(task), fields }] });
+    },
+
+    reload() {
+      const { id, driverId, date } = anyTask();
+      if (!driverId) return;
+      const order = pick([
+        withReloadsBefore(board(), { driverId, date }, [id]),
+        withoutReload(board(), { driverId, date }, 1),
+      ]);
+      return change('reload', { orders: [order] });
     },
 
     carry() {

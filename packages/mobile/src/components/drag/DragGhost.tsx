@@ -1,5 +1,5 @@
 // The card that follows the pointer, above it so that neither a finger nor the card hides the target.
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWatched } from '../../helpers/watched';
 import { useTextScale } from '../../theme/textScale';
@@ -14,7 +14,6 @@ export interface DragGhostProps<Item, Target> {
 }
 
 const WIDTH = 248;
-const TALLEST = 112;
 const ROOM_FOR_RAIL = 96;
 
 const within = (value: Animated.Value, least: number, most: number) => {
@@ -34,6 +33,7 @@ export default function DragGhost<Item, Target>({
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   const cardWidth = Math.min(WIDTH * textScale, width - 2 * space.l);
+  const [cardHeight, setCardHeight] = useState(0);
   const { item, target, returning } = useWatched(drag.state, state => state);
   const shown = item ?? returning;
   if (!shown) return null;
@@ -41,13 +41,14 @@ export default function DragGhost<Item, Target>({
     // Gives the card a layer of its own, so that moving it repaints nothing.
     { perspective: 1000 },
     { translateX: within(drag.ghost.x, 0, width - cardWidth - ROOM_FOR_RAIL) },
-    { translateY: within(drag.ghost.y, TALLEST * textScale, height) },
+    { translateY: within(drag.ghost.y, cardHeight + space.xl, height) },
   ];
   return (
     <Animated.View style={[styles.anchor, { transform }]}>
       <View
         role="status"
         aria-label="Dragging"
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         style={[
           styles.card,
           {

@@ -1,6 +1,6 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
 import { useFocusEffect } from '@react-navigation/native';
-import { plural, type Task } from '@vanward/shared';
+import { isOpen, otherHalves, plural, type Task } from '@vanward/shared';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
@@ -40,7 +40,7 @@ export default function TaskActionsProvider({
 }: TaskActionsProviderProps) {
   const confirm = useConfirm();
   const toast = useToast();
-  const { attempt, change, withdrawUndo } = useBoardChanges();
+  const { attempt, boardNow, change, withdrawUndo } = useBoardChanges();
   const today = useToday();
   const offline = useAppSelector(selectOffline);
   const [sheet, setSheet] = useState<ReactNode>(null);
@@ -77,12 +77,21 @@ export default function TaskActionsProvider({
   );
 
   const cancel = useStableHandler(async (tasks: readonly Task[]) => {
+    const halves = otherHalves(
+      Object.values(boardNow().tasks).filter(task => isOpen(task.state))
+    );
+    const ids = new Set(tasks.map(task => task.id));
+    const leavesHalf = tasks.some(
+      task => !ids.has((halves.get(task.id) ?? task).id)
+    );
     const agreed = await confirm({
       title: aboutTasks(tasks, {
         one: title => `Cancel “${title}”?`,
         other: count => `Cancel ${count} tasks?`,
       }),
-      message: 'A cancelled task stays in the history, but cannot be reopened.',
+      message: leavesHalf
+        ? 'A cancelled task cannot be reopened. Its linked pickup or drop stays open until you cancel that too.'
+        : 'A cancelled task stays in the history, but cannot be reopened.',
       confirmLabel: plural(tasks.length, {
         one: 'Cancel task',
         other: () => 'Cancel tasks',

@@ -1,30 +1,54 @@
 // Chooses a new place for some stops within their route, without dragging.
+import { reloadsAndBreak, type Move, type Task } from '@vanward/shared';
+import { isMadeReload } from '../../../helpers/routeRows';
 import { selectBoard } from '../../../store/board/boardSlice';
-import { stopsOf } from '../../../store/board/changes';
+import { stepsOf, stopsOf } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';
 import { FormSheet, OptionList, type Option } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
 import { aboutTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 
+type RoutePlace = Pick<Move, 'beforeTaskId' | 'beforeReload'>;
+
 export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
   const { move } = useBoardChanges();
   const board = useAppSelector(selectBoard);
   const [first] = tasks;
-  const places = stopsOf(board, first).flatMap<Option<string | null>>(
-    (stop, index) =>
-      stop.state === 'assigned' && !tasks.some(({ id }) => id === stop.id)
-        ? {
-            value: stop.id,
-            label: `Before stop ${index + 1}, ${stop.title}`,
-            detail: stop.address,
-          }
-        : []
-  );
+  const isHeld = (stop: Task) => tasks.some(({ id }) => id === stop.id);
+  const stops = stopsOf(board, first);
+  const reloads = reloadsAndBreak(
+    stepsOf(board, first),
+    stops.filter(stop => !isHeld(stop))
+  ).filter(step => !isMadeReload(step));
 
-  const handleChange = (beforeTaskId: string | null) => {
+  function placesBefore(stop: Task | null): Option<RoutePlace>[] {
+    const value = { beforeTaskId: stop && stop.id };
+    const own = stop
+      ? {
+          value,
+          label: `Before stop ${stops.indexOf(stop) + 1}, ${stop.title}`,
+          detail: stop.address,
+        }
+      : { value, label: 'At the end' };
+    return reloads.some(reload => reload.beforeTaskId === value.beforeTaskId)
+      ? [
+          {
+            value: { ...value, beforeReload: true },
+            label: 'Before the reload',
+          },
+          own,
+        ]
+      : [own];
+  }
+  const waiting = stops.filter(
+    stop => stop.state === 'assigned' && !isHeld(stop)
+  );
+  const places = [...waiting, null].flatMap(placesBefore);
+
+  const handleChange = (index: number) => {
     onClose();
-    void move(tasks, { driverId: first.driverId, beforeTaskId });
+    void move(tasks, { driverId: first.driverId, ...places[index]?.value });
   };
   return (
     <FormSheet
@@ -38,8 +62,8 @@ export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
     >
       <OptionList
         label="Places"
-        options={[...places, { value: null, label: 'At the end' }]}
-        value=""
+        options={places.map((place, value) => ({ ...place, value }))}
+        value={-1}
         onChange={handleChange}
       />
     </FormSheet>

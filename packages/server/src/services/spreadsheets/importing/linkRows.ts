@@ -61,7 +61,10 @@ function pairRows(rows: LinkedRow[]) {
       group.find(isPickup),
       group.find(row => !isPickup(row)),
     ];
-    if (pickup && drop) [pickup.otherHalf, drop.otherHalf] = [drop, pickup];
+    if (!pickup || !drop) continue;
+    [pickup.otherHalf, drop.otherHalf] = [drop, pickup];
+    // Like drops from different pickups are different jobs.
+    drop.digests.pickupId = pickup.digests.place;
   }
 }
 

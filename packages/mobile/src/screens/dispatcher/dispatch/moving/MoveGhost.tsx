@@ -29,7 +29,7 @@ interface MoveGhostProps {
 /** Passing over a driver on the way to another asks for no price. */
 const LINGER_MS = 100;
 
-const MOST_WARNINGS = 3;
+const MOST_WARNINGS = 6;
 
 /** These come with the price. The others are known at once. */
 const needsRoadTimes = ({ code }: BrokenLimit) =>

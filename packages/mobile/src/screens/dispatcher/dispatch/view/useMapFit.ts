@@ -2,6 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import type { MapDriver, MapPoint } from '../../../../device/types';
+import { depotAt } from '../../../../helpers/depots';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { tasksIn } from '../day/filters';
 import type { BoardView } from './useBoardView';
@@ -14,6 +16,7 @@ export function useMapFit(
 ) {
   const { groups, tasks, framing, onlyDriverId } = view;
   const navigation = useNavigation();
+  const { depots } = useOrganisation();
   const frame = useStableHandler(view.frame);
   const hasPins = pins.length > 0;
 
@@ -24,13 +27,17 @@ export function useMapFit(
   }, [frame, navigation, tasks.length]);
 
   return useMemo(() => {
+    const framed = groups.filter(
+      ({ group }) => group.driverId === framing.driverId
+    );
+    const starts = (framed.length > 0 ? framed : groups)
+      .filter(({ stops }) => stops.length > 0)
+      .flatMap(({ group }) => depotAt(depots, group.driver?.startPlace) ?? []);
     const route = [
-      ...tasksIn(
-        groups.filter(({ group }) => group.driverId === framing.driverId)
-      ),
+      ...tasksIn(framed),
       ...vans.filter(van => van.id === framing.driverId && !van.stale),
     ];
     const points = [route, pins].find(list => list.length > 0) ?? vans;
-    return { key: String(framing.turn), points };
-  }, [framing, groups, pins, vans]);
+    return { key: String(framing.turn), points: [...points, ...starts] };
+  }, [depots, framing, groups, pins, vans]);
 }

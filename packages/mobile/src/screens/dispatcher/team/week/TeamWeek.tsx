@@ -8,7 +8,7 @@ import {
   WEEKDAYS,
   type Member,
 } from '@vanward/shared';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   AppText,
@@ -34,6 +34,8 @@ interface TeamWeekProps {
 }
 
 const NAMES_BESIDE_FROM = 1100;
+/** The dates are repeated after this many drivers, so that they are never far out of view. */
+const DATES_EVERY = 10;
 
 export default function TeamWeek({ isShown }: TeamWeekProps) {
   const today = useToday();
@@ -68,9 +70,9 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
       )}
     </View>
   );
+  const dateRow = <WeekRow roomy={roomy}>{dates.map(renderDate)}</WeekRow>;
   const renderDriver = (driver: Member) => (
     <WeekRow
-      key={driver.id}
       roomy={roomy}
       heading={
         <>
@@ -112,11 +114,15 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
           />
         )}
       </View>
-      <WeekRow roomy={roomy}>{dates.map(renderDate)}</WeekRow>
-      {drivers.filter(isShown).map(renderDriver)}
+      {drivers.filter(isShown).map((driver, index) => (
+        <Fragment key={driver.id}>
+          {index % DATES_EVERY === 0 && dateRow}
+          {renderDriver(driver)}
+        </Fragment>
+      ))}
       <AppText variant="detail" tone="neutral" style={styles.note}>
         Press a day for time off or other hours. Dates that differ from a
-        driver’s ordinary week are outlined.
+        driver’s ordinary week are in colour.
       </AppText>
       {opened && openedDriver && (
         <DateSheet
@@ -131,7 +137,12 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    marginBottom: space.s,
+  },
   date: { flex: 1 },
   name: { flex: 1 },
   note: { marginTop: space.s },
