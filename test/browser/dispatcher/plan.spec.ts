@@ -19,7 +19,7 @@ const unassignedIn = async ({ admin }: Firm) =>
 const stopsRow = (page: Page) =>
   page.getByRole('row', { name: /^Stops/ }).getByRole('cell');
 
-test('a day is previewed, applied and undone', async ({
+test('a day is previewed, remedied, applied and undone', async ({
   server,
   town,
   firm,
@@ -51,6 +51,7 @@ test('a day is previewed, applied and undone', async ({
   await press(page, /Van 2.*\d stop/);
   await expect(map.getByRole('button', { name: /^1\. / })).toHaveCount(1);
   await openTab(page, 'Left out (1)');
+  await press(page, /No room for a load of 90/);
   await expect(
     page.getByText('Its load of 90 is too heavy for any chosen van.')
   ).toBeVisible();
@@ -58,15 +59,25 @@ test('a day is previewed, applied and undone', async ({
     page.getByText(/could take it with a capacity of 90/)
   ).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'Put Piano in');
+  await expect(stopsRow(page)).toHaveText(['0', '11']);
+  await press(page, 'Take the last remedy back');
+  await expect(stopsRow(page)).toHaveText(['0', '10']);
   expect(await unassignedIn(firm)).toBe(11);
 
   await press(page, 'Apply plan');
   await expect(page.getByText('The plan is applied')).toBeVisible();
   expect(await unassignedIn(firm)).toBe(1);
+  await openTab(page, 'Left out (1)');
+  await press(page, 'Raise the capacity');
+  await expect(page.getByText('Load 90 of 90')).toBeVisible();
+  expect(await unassignedIn(firm)).toBe(0);
+
   await press(page, 'Undo');
-  await expect(
-    page.getByText('The routes are back as they were')
-  ).toBeVisible();
+  await expect(stopsRow(page)).toHaveText(['0', '10']);
+  expect(await unassignedIn(firm)).toBe(1);
+  await press(page, 'Undo');
+  await expect(page.getByRole('button', { name: 'Apply plan' })).toBeVisible();
   expect(await unassignedIn(firm)).toBe(11);
 });
 

@@ -67,7 +67,7 @@ export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
             </ScreenSection>
             <ScreenSection
               title="Drivers"
-              note="Hours, breaks, capacities and start places are set in Team."
+              note="Hours, days off, limits, skills and start places are set in Team."
             >
               <DriverChecklist
                 date={request.date}

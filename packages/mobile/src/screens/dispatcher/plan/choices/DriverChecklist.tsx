@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
 import { Avatar, Card, CheckRow, ListRow } from '../../../../components/ui';
 import { takeFocus } from '../../../../helpers/keys/takeFocus';
-import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
@@ -19,13 +18,24 @@ interface DriverChecklistProps {
 /** The rest of a large fleet is drawn only when asked for, so that the screen opens quickly. */
 const FIRST_SHOWN = 20;
 
+/** The driver's hours and limits on that date. A day off has none. */
+function describeDay(driver: Member, date: string) {
+  const day = driverOn(driver, date);
+  if (day.off) return [];
+  return [
+    day.vehicle !== 'car' && VEHICLE_LOOKS[day.vehicle].label,
+    describeLimits(day),
+    !!day.startPlace && day.reloadMin !== null && 'Reloads',
+    day.skills.join(', '),
+  ];
+}
+
 export default function DriverChecklist({
   date,
   drivers,
   chosenIds,
   onChange,
 }: DriverChecklistProps) {
-  const units = useOrganisation();
   const factsOf = useDriverFacts(date);
   const [partlyChosen] = useState(chosenIds.length < drivers.length);
   const [unfolded, setUnfolded] = useState(false);
@@ -48,11 +58,7 @@ export default function DriverChecklist({
           ref={unfolded && index === FIRST_SHOWN ? takeFocus : undefined}
           leading={<Avatar member={driver} size={32} />}
           label={driver.name}
-          detail={factsOf(
-            driver,
-            driver.vehicle !== 'car' && VEHICLE_LOOKS[driver.vehicle].label,
-            describeLimits(driverOn(driver, date), units)
-          )}
+          detail={factsOf(driver, ...describeDay(driver, date))}
           value={chosenIds.includes(driver.id)}
           onChange={chosen => onChange([driver.id], chosen)}
           style={styles.row}

@@ -4,9 +4,9 @@ import type { UnplannedStop } from '@vanward/shared';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
+import UrgentBadge from '../../../../components/tasks/UrgentBadge';
 import {
   AppText,
-  Badge,
   IconButton,
   PressArea,
   SplitLine,
@@ -51,9 +51,7 @@ export default function LeftOutRow({
       <PressArea fill="transparent" onPress={onPress} style={styles.body}>
         <SplitLine>
           <AppText variant="row">{task.title}</AppText>
-          {task.priority === 'urgent' && (
-            <Badge label="Urgent" tone="trouble" />
-          )}
+          <UrgentBadge task={task} />
         </SplitLine>
         <AppText variant="detail">{reason}.</AppText>
         <AppText variant="detail" tone="neutral">

@@ -2,7 +2,10 @@
 import {
   clockTimeIn,
   formatDuration,
+  formatLoad,
   toMillis,
+  type Member,
+  type Organisation,
   type PlannedStep,
 } from '@vanward/shared';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -10,33 +13,50 @@ import Flag from 'lucide-react-native/icons/flag';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText, ListRow } from '../../../../components/ui';
+import { placeName } from '../../../../helpers/depots';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
-import { describeLoad } from './planWords';
 
 interface PlannedStepRowProps {
+  driverId: string;
   step: PlannedStep;
 }
 
-export default function PlannedStepRow({ step }: PlannedStepRowProps) {
-  const firm = useOrganisation();
-  const { kind, driveS, startAt, endAt, aboard } = step;
-  if (kind === 'task') return null;
-  const length = formatDuration((toMillis(endAt) - toMillis(startAt)) / 1000);
-  const load = describeLoad(aboard, firm);
-  const { icon, title, detail } = {
-    reload: {
-      icon: Warehouse,
-      title: 'Reload',
-      detail: load ? `${length}, then leaves with ${load}` : length,
-    },
-    break: { icon: Coffee, title: 'Break', detail: length },
-    end: {
+function wordsFor(
+  { kind, driveS, startAt, endAt, aboard }: PlannedStep,
+  driver: Member | undefined,
+  firm: Organisation
+) {
+  const [start, end] = [driver?.startPlace, driver?.endPlace].map(
+    place => place && placeName(firm.depots, place)
+  );
+  if (kind === 'end') {
+    const detail = `After a drive of ${formatDuration(driveS)}`;
+    return {
       icon: Flag,
-      title: 'End of the route',
-      detail: `After a drive of ${formatDuration(driveS)}`,
-    },
-  }[kind];
+      title: end ? `Ends at ${end}` : 'End of the route',
+      detail,
+    };
+  }
+  const length = formatDuration((toMillis(endAt) - toMillis(startAt)) / 1000);
+  if (kind === 'break') return { icon: Coffee, title: 'Break', detail: length };
+  const load = formatLoad(aboard, firm);
+  return {
+    icon: Warehouse,
+    title: start ? `Reload at ${start}` : 'Reload',
+    detail: load ? `${length}, then leaves with ${load}` : length,
+  };
+}
+
+export default function PlannedStepRow({
+  driverId,
+  step,
+}: PlannedStepRowProps) {
+  const firm = useOrganisation();
+  const driver = useAppSelector(state => selectMembersById(state)[driverId]);
+  const { icon, title, detail } = wordsFor(step, driver, firm);
   return (
     <ListRow
       title={title}
@@ -50,7 +70,7 @@ export default function PlannedStepRow({ step }: PlannedStepRowProps) {
       }
       aside={
         <AppText variant="row" tone="neutral" tabular>
-          {clockTimeIn(startAt, firm.timezone)}
+          {clockTimeIn(step.startAt, firm.timezone)}
         </AppText>
       }
     />

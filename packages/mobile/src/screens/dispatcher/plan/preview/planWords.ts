@@ -7,7 +7,6 @@ import {
   formatDistance,
   formatDuration,
   type DistanceUnit,
-  type Load,
   type Organisation,
   type PlannedRoute,
   type PlanTotals,
@@ -46,18 +45,6 @@ export function describeSpan({ schedule }: PlannedRoute, timezone: string) {
   );
   return [...new Set(ends)].join('–');
 }
-
-/** Empty for an empty van. */
-export const describeLoad = (
-  { load, weight }: Load,
-  { loadUnit, weightUnit }: Organisation
-) =>
-  [
-    load > 0 && formatAmount(load, loadUnit),
-    weight > 0 && formatAmount(weight, weightUnit),
-  ]
-    .filter(Boolean)
-    .join(', ');
 
 /** The most that is aboard at once, against each limit that the van has. */
 export function describePeakLoad(
