@@ -27,14 +27,14 @@ const describeWork = (taskCount: number, driverCount: number) =>
 
 export default function PlanningState({
   id,
-  choices: { taskCount, request },
+  choices: { taskCount, chosenIds },
 }: PlanningStateProps) {
   const progress = useProgress(id, 'Reading the day');
   return (
     <MapScrollView tabIndex={0}>
       <Card style={styles.card}>
         <AppText variant="heading" level={2}>
-          {describeWork(taskCount, request.driverIds.length)}
+          {describeWork(taskCount, chosenIds.length)}
         </AppText>
         <ProgressBar {...progress} />
         <AppText tone="neutral">

@@ -72,7 +72,8 @@ export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
               <DriverChecklist
                 date={request.date}
                 drivers={drivers}
-                chosenIds={request.driverIds}
+                absent={choices.absent}
+                chosenIds={choices.chosenIds}
                 onChange={choices.setChosen}
               />
             </ScreenSection>

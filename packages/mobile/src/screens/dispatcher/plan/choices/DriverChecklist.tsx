@@ -1,9 +1,15 @@
-// The drivers, each with a box to tick.
+// The drivers, each with a box to tick, and then those who have the day off.
 import { driverOn, formatCount, type Member } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
-import { Avatar, Card, CheckRow, ListRow } from '../../../../components/ui';
+import {
+  Avatar,
+  Badge,
+  Card,
+  CheckRow,
+  ListRow,
+} from '../../../../components/ui';
 import { takeFocus } from '../../../../helpers/keys/takeFocus';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
@@ -11,6 +17,7 @@ import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 interface DriverChecklistProps {
   date: string;
   drivers: Member[];
+  absent: Member[];
   chosenIds: string[];
   onChange: (ids: string[], chosen: boolean) => void;
 }
@@ -25,18 +32,19 @@ function describeDay(driver: Member, date: string) {
   return [
     day.vehicle !== 'car' && VEHICLE_LOOKS[day.vehicle].label,
     describeLimits(day),
-    !!day.startPlace && day.reloadMin !== null && 'Reloads',
     day.skills.join(', '),
   ];
 }
 
 export default function DriverChecklist({
   date,
-  drivers,
+  drivers: everyone,
+  absent,
   chosenIds,
   onChange,
 }: DriverChecklistProps) {
   const factsOf = useDriverFacts(date);
+  const drivers = everyone.filter(driver => !absent.includes(driver));
   const [partlyChosen] = useState(chosenIds.length < drivers.length);
   const [unfolded, setUnfolded] = useState(false);
   const shown =
@@ -45,13 +53,15 @@ export default function DriverChecklist({
   const some = chosenIds.length > 0 && 'mixed';
   return (
     <Card rows>
-      <CheckRow
-        label="All drivers"
-        detail={`${chosenIds.length} of ${drivers.length} chosen`}
-        value={chosenIds.length === drivers.length || some}
-        onChange={chosen => onChange(allIds, chosen)}
-        style={styles.row}
-      />
+      {drivers.length > 0 && (
+        <CheckRow
+          label="All drivers"
+          detail={`${chosenIds.length} of ${drivers.length} chosen`}
+          value={chosenIds.length === drivers.length || some}
+          onChange={chosen => onChange(allIds, chosen)}
+          style={styles.row}
+        />
+      )}
       {shown.map((driver, index) => (
         <CheckRow
           key={driver.id}
@@ -72,6 +82,16 @@ export default function DriverChecklist({
           onPress={() => setUnfolded(true)}
         />
       )}
+      {absent.map(driver => (
+        <ListRow
+          key={driver.id}
+          leading={<Avatar member={driver} size={32} />}
+          title={driver.name}
+          tone="neutral"
+          aside={<Badge label="Day off" />}
+          style={styles.row}
+        />
+      ))}
     </Card>
   );
 }

@@ -20,9 +20,8 @@ export interface InitialDrivers {
 }
 
 /** Stops planned for an invited driver reach no phone yet, so only a new firm gives them any unasked. */
-const canTakeWork = (driver: Member, drivers: Member[], date: string) =>
-  !driverOn(driver, date).off &&
-  (hasJoined(driver) || !drivers.some(hasJoined));
+const isUsuallyPlanned = (driver: Member, drivers: Member[]) =>
+  hasJoined(driver) || !drivers.some(hasJoined);
 
 export function useChoices(date: string, { without, only }: InitialDrivers) {
   const live = useLiveRange(date);
@@ -36,16 +35,27 @@ export function useChoices(date: string, { without, only }: InitialDrivers) {
   const [chosenScope, setScope] = useState<PlanRequest['scope']>();
   const [goal, setGoal] = useState<PlanRequest['goal']>('even_work');
 
-  const driverIds = useMemo(() => {
+  const { absent, chosenIds, driverIds } = useMemo(() => {
+    const holders = new Set(tasks.map(task => task.driverId));
     const tickedAtFirst = (driver: Member) =>
       only
         ? driver.id === only
         : driver.id !== without &&
-          (canTakeWork(driver, drivers, date) ||
-            tasks.some(task => task.driverId === driver.id));
-    return drivers
-      .filter(driver => ticks[driver.id] ?? tickedAtFirst(driver))
-      .map(({ id }) => id);
+          (isUsuallyPlanned(driver, drivers) || holders.has(driver.id));
+    // They have no box to tick, and are in the plan only so that a remedy can call them in.
+    const absent = drivers.filter(
+      driver => driverOn(driver, date).off && !holders.has(driver.id)
+    );
+    const named = drivers.filter(
+      driver => ticks[driver.id] ?? tickedAtFirst(driver)
+    );
+    const chosen = named.filter(driver => !absent.includes(driver));
+    const hasNoneTicked = chosen.length === 0 && absent.length < drivers.length;
+    return {
+      absent,
+      chosenIds: chosen.map(({ id }) => id),
+      driverIds: hasNoneTicked ? [] : named.map(({ id }) => id),
+    };
   }, [drivers, date, tasks, ticks, only, without]);
   const unassigned = tasks.filter(task => task.state === 'unassigned').length;
   const assigned = tasks.filter(task => task.state === 'assigned');
@@ -59,6 +69,8 @@ export function useChoices(date: string, { without, only }: InitialDrivers) {
   return {
     live,
     drivers,
+    absent,
+    chosenIds,
     request: { date, driverIds, scope, goal },
     counts,
     taskCount: counts[scope],

@@ -99,10 +99,11 @@ export default function PreviewList(props: PreviewListProps) {
     { value: 'left_out', label: `Left out (${formatCount(leftOut)})` },
   ] as const;
 
+  const showsLeftOut = leftOut > 0 && viewpoint.tab === 'left_out';
   const header = (
-    <>
-      <View style={styles.summary}>
-        {leftOut > 0 && (
+    <View style={styles.header}>
+      {leftOut > 0 && (
+        <>
           <Banner
             tone="progress"
             message={plural(leftOut, {
@@ -110,51 +111,49 @@ export default function PreviewList(props: PreviewListProps) {
               other: count => `${count} tasks left out`,
             })}
             action={
-              viewpoint.tab === 'left_out'
+              showsLeftOut
                 ? { label: 'Plan again', onPress: onPlanAgain }
                 : {
                     label: 'See why',
                     onPress: () => viewpoint.showTab('left_out'),
                   }
             }
+            style={styles.banner}
           />
-        )}
-        {proposal.adjustments.length > 0 && (
+          <TabStrip
+            label="Parts of the plan"
+            options={tabs}
+            value={viewpoint.tab}
+            onChange={viewpoint.showTab}
+          />
+        </>
+      )}
+      {proposal.adjustments.length > 0 && (
+        <View style={styles.summary}>
           <AdjustmentsCard
             adjustments={proposal.adjustments}
             onTakeBack={onTakeBack}
           />
-        )}
-        <ComparisonTable proposal={proposal} />
-      </View>
-      {leftOut > 0 && (
-        <TabStrip
-          label="Parts of the plan"
-          options={tabs}
-          value={viewpoint.tab}
-          onChange={viewpoint.showTab}
-        />
+        </View>
       )}
-    </>
+      {!showsLeftOut && (
+        <View style={styles.summary}>
+          <ComparisonTable proposal={proposal} />
+        </View>
+      )}
+    </View>
   );
   return (
     <MapList
       ListHeaderComponent={header}
-      data={
-        leftOut > 0 && viewpoint.tab === 'left_out'
-          ? leftOutRows(props)
-          : routeRows(props)
-      }
+      data={showsLeftOut ? leftOutRows(props) : routeRows(props)}
       renderItem={({ item }) => item}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    gap: space.s,
-    paddingHorizontal: GUTTER,
-    paddingTop: space.m,
-    paddingBottom: space.s,
-  },
+  header: { paddingVertical: space.xs },
+  banner: { marginHorizontal: GUTTER, marginTop: space.s },
+  summary: { paddingHorizontal: GUTTER, paddingTop: space.s },
 });
