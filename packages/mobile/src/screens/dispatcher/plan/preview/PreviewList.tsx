@@ -44,7 +44,11 @@ function stepRows(route: PlannedRoute, viewpoint: Viewpoint) {
       step.taskId ? (
         stopRow(step.taskId)
       ) : (
-        <PlannedStepRow key={`step ${index}`} step={step} />
+        <PlannedStepRow
+          driverId={route.driverId}
+          key={`step ${index}`}
+          step={step}
+        />
       )
     ),
   ];
