@@ -1,5 +1,10 @@
 // The drivers, each with a box to tick, and then those who have the day off.
-import { driverOn, formatCount, type Member } from '@vanward/shared';
+import {
+  driverOn,
+  formatCount,
+  type LoadUnits,
+  type Member,
+} from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
@@ -11,6 +16,7 @@ import {
   ListRow,
 } from '../../../../components/ui';
 import { takeFocus } from '../../../../helpers/keys/takeFocus';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
 
@@ -26,12 +32,12 @@ interface DriverChecklistProps {
 const FIRST_SHOWN = 20;
 
 /** The driver's hours and limits on that date. A day off has none. */
-function describeDay(driver: Member, date: string) {
+function describeDay(driver: Member, date: string, units: LoadUnits) {
   const day = driverOn(driver, date);
   if (day.off) return [];
   return [
     day.vehicle !== 'car' && VEHICLE_LOOKS[day.vehicle].label,
-    describeLimits(day),
+    describeLimits(day, units),
     day.skills.join(', '),
   ];
 }
@@ -43,6 +49,7 @@ export default function DriverChecklist({
   chosenIds,
   onChange,
 }: DriverChecklistProps) {
+  const firm = useOrganisation();
   const factsOf = useDriverFacts(date);
   const drivers = everyone.filter(driver => !absent.includes(driver));
   const [partlyChosen] = useState(chosenIds.length < drivers.length);
@@ -68,7 +75,7 @@ export default function DriverChecklist({
           ref={unfolded && index === FIRST_SHOWN ? takeFocus : undefined}
           leading={<Avatar member={driver} size={32} />}
           label={driver.name}
-          detail={factsOf(driver, ...describeDay(driver, date))}
+          detail={factsOf(driver, ...describeDay(driver, date, firm))}
           value={chosenIds.includes(driver.id)}
           onChange={chosen => onChange([driver.id], chosen)}
           style={styles.row}

@@ -4,12 +4,12 @@ import type { UnplannedStop } from '@vanward/shared';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
-import UrgentBadge from '../../../../components/tasks/UrgentBadge';
 import {
   AppText,
   IconButton,
   PressArea,
   SplitLine,
+  UrgentBadge,
 } from '../../../../components/ui';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../../store/hooks';
