@@ -9,6 +9,7 @@ export { default as Divider } from './content/Divider';
 export { default as IconTile } from './content/IconTile';
 export { default as SplitLine } from './content/SplitLine';
 export { default as StateBadge } from './content/StateBadge';
+export { default as UrgentBadge } from './content/UrgentBadge';
 export { default as Button } from './controls/Button';
 export { default as CheckRow } from './controls/CheckRow';
 export type { Option, UiAction } from './controls/choices';
