@@ -1,6 +1,7 @@
-// Adds the poll-fed push channel and simulated GPS to a real device.
+// Adds the poll-fed push channel, simulated GPS and a pretend scanner to a real device.
 import type { Device } from '../../../packages/mobile/src/device/types';
 import { createPolledPushChannel } from './polledPushChannel';
+import { simulateScanner } from './SimulatedScanner';
 import { createSimulatedVan } from './simulatedVan';
 
 const FIX_INTERVAL_MS = 2000;
@@ -9,6 +10,7 @@ export function withStandIns(device: Device): Device {
   const van = createSimulatedVan();
   return {
     ...device,
+    Scanner: simulateScanner(device.Scanner),
     push: createPolledPushChannel(device.notices, van.follow),
     // Permission stays real, so that refusing it can be tried.
     location: {

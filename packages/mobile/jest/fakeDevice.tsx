@@ -52,6 +52,7 @@ export function createFakeDevice(): Device {
     MapView: LabelledView,
     PdfView: LabelledView,
     SignaturePad: LabelledView,
+    Scanner: LabelledView,
     DatePicker: LabelledView,
     TimePicker: LabelledView,
     CodeInput: LabelledView,

@@ -15,6 +15,7 @@ import type {
 import type {
   CodeInputProps,
   PdfViewProps,
+  ScannerProps,
   SignaturePadProps,
   TimePickerProps,
 } from './abilities/views';
@@ -35,6 +36,7 @@ export interface Device {
   /** Fetches the viewer ahead of need, where it does not come with the app. */
   loadPdfView?(): Promise<unknown>;
   SignaturePad: ComponentType<SignaturePadProps>;
+  Scanner: ComponentType<ScannerProps>;
   DatePicker: ComponentType<TimePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
   CodeInput: ComponentType<CodeInputProps>;

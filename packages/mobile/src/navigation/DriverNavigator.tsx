@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import DriverSessionGate from '../screens/driver/DriverSessionGate';
+import LoadVanScreen from '../screens/driver/loading/LoadVanScreen';
 import DriverSettingsScreen from '../screens/driver/settings/DriverSettingsScreen';
 import SignatureScreen from '../screens/driver/signature/SignatureScreen';
 import DriverTaskScreen from '../screens/driver/task/DriverTaskScreen';
@@ -45,6 +46,11 @@ export default function DriverNavigator() {
           component={DriverTaskScreen}
           getId={({ params }) => params.taskId}
           options={{ title: 'Task' }}
+        />
+        <Stack.Screen
+          name="LoadVan"
+          component={LoadVanScreen}
+          options={{ title: 'Load the van' }}
         />
         {/* A stroke from the pad's edge must not swipe the screen away. */}
         <Stack.Screen

@@ -17,6 +17,7 @@ export type DriverStackParams = {
   Tabs: NavigatorScreenParams<DriverTabParams> | undefined;
   DriverTask: { taskId: string };
   Signature: { taskId: string };
+  LoadVan: { date: string };
 };
 
 export type DriverScreenProps<Name extends keyof DriverStackParams> =
@@ -30,5 +31,6 @@ export const driverPaths: PathConfig<DriverStackParams> = {
     Tabs: { screens: { Today: 'today', Settings: 'settings' } },
     DriverTask: 'stops/:taskId',
     Signature: 'stops/:taskId/sign',
+    LoadVan: 'load/:date',
   },
 };

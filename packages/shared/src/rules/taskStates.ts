@@ -76,6 +76,7 @@ export const STEPS: Record<ActionType, Step> = {
 };
 
 export const MIN_REASON_LENGTH = 3;
+export const REASON_TOO_SHORT = `Give a reason of at least ${MIN_REASON_LENGTH} characters`;
 
 export interface StepAttempt {
   type: ActionType;
@@ -111,7 +112,7 @@ export function refuseStep(attempt: StepAttempt): StepRefusal | null {
   if (needsReason && reason.trim().length < MIN_REASON_LENGTH) {
     return {
       cause: 'reason',
-      message: `Give a reason of at least ${MIN_REASON_LENGTH} characters`,
+      message: REASON_TOO_SHORT,
     };
   }
   if (

@@ -13,6 +13,7 @@ export { default as UrgentBadge } from './content/UrgentBadge';
 export { default as Button } from './controls/Button';
 export { default as CheckRow } from './controls/CheckRow';
 export type { Option, UiAction } from './controls/choices';
+export { default as Counter } from './controls/Counter';
 export { default as IconButton } from './controls/IconButton';
 export { default as Pill } from './controls/Pill';
 export { default as PillGroup } from './controls/PillGroup';

@@ -48,3 +48,15 @@ export interface CodeInputProps {
   invalid?: boolean;
   autoFocus?: boolean;
 }
+
+export type CameraState =
+  { status: 'ready'; hasTorch: boolean } | { status: 'denied' | 'unavailable' };
+
+/** Fills its parent with the rear camera's picture, and asks for permission itself. It needs no connection. */
+export interface ScannerProps {
+  /** Called several times a second for as long as a barcode is in view. */
+  onScan: (code: string) => void;
+  onStateChange: (state: CameraState) => void;
+  torch: boolean;
+  accessibilityLabel: string;
+}

@@ -8,6 +8,7 @@ import { location } from './location';
 import { notices } from './notices';
 import PdfPages from './pdf/PdfPages';
 import { pickers } from './pickers';
+import VideoScanner from './scanner/VideoScanner';
 import { createKeyValueStore } from './storage';
 import { uncaughtErrors } from './uncaughtErrors';
 import CodeCells from './views/CodeCells';
@@ -23,6 +24,7 @@ export function createBrowserDevice(): Device {
     PdfView: PdfPages,
     loadPdfView: () => import('./pdf/openPdf'),
     SignaturePad: SignatureCanvas,
+    Scanner: VideoScanner,
     DatePicker: DateInput,
     TimePicker: TimeInput,
     CodeInput: CodeCells,

@@ -11,6 +11,7 @@ import { notices } from './notices';
 import { pickers } from './pickers';
 import { secrets, storage } from './storage';
 import { uncaughtErrors } from './uncaughtErrors';
+import CameraScanner from './views/CameraScanner';
 import CodeBoxes from './views/CodeBoxes';
 import { DateButton, TimeButton } from './views/DateTimeButtons';
 import PdfDocument from './views/PdfDocument';
@@ -29,6 +30,7 @@ export function createNativeDevice({
     MapView: hasGoogleMapsKey ? GoogleMap : SketchMap,
     PdfView: PdfDocument,
     SignaturePad: SignatureWebView,
+    Scanner: CameraScanner,
     DatePicker: DateButton,
     TimePicker: TimeButton,
     CodeInput: CodeBoxes,

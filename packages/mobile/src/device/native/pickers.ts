@@ -14,7 +14,6 @@ import {
   type ErrorCode,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
-import { PERMISSIONS, request } from 'react-native-permissions';
 import {
   CANCELLED,
   IMAGE_MIMES,
@@ -24,6 +23,7 @@ import {
   UNREADABLE,
 } from '../common/picking';
 import type { PickedFile, Pickers, PickResult } from '../types';
+import { askForCamera } from './cameraPermission';
 import { sizeOf, toPath } from './files/disk';
 import { isCancellation, toFileError } from './files/faults';
 
@@ -121,11 +121,8 @@ async function readPhotos({ errorCode, assets = [] }: ImagePickerResponse) {
 }
 
 async function takePhoto() {
-  // Once refused, iOS would open a black viewfinder. Android's camera app needs no permission.
-  const refused =
-    Platform.OS === 'ios' &&
-    (await request(PERMISSIONS.IOS.CAMERA)) === 'blocked';
-  return refused
+  // Once refused, iOS would open a black viewfinder. Android needs the permission because the scanner declares it.
+  return (await askForCamera()) === 'denied'
     ? PHOTO_FAULTS.permission
     : readPhotos(await launchCamera(PHOTO_OPTIONS));
 }

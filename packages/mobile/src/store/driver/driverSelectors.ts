@@ -4,7 +4,7 @@ import {
   dateIn,
   isActive,
   isOpen,
-  STEPS,
+  replacementIdOf,
   withReloadMade,
   type Route,
   type Task,
@@ -15,11 +15,12 @@ import {
   selectRoutes,
   selectTasks,
 } from '../live/liveSelectors';
-import { isForTask, type StepEntry, type WorkEntry } from '../outbox/entries';
+import { isForTask, type WorkEntry } from '../outbox/entries';
 import { selectWork } from '../outbox/outboxSelectors';
 import { selectMember, selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import { selectTasksInHand } from './inHandSlice';
+import { replacementFor, withStep } from './withStep';
 
 export const serverNow = (state: RootState) =>
   Date.now() + selectClockOffset(state);
@@ -29,21 +30,6 @@ export const selectZone = (state: RootState) =>
 
 export const serverToday = (state: RootState) =>
   dateIn(serverNow(state), selectZone(state));
-
-function withStep(task: Task, { action, at }: StepEntry): Task {
-  // A completion is the one step that outranks a dispatcher's closing the task.
-  const takesEffect =
-    isOpen(task.state) ||
-    (action.type === 'complete' && task.state !== 'completed');
-  if (!takesEffect) return task;
-  return {
-    ...task,
-    state: STEPS[action.type].to,
-    stateAt: at,
-    failReason: action.reason ?? null,
-    signerName: action.signature?.signerName ?? null,
-  };
-}
 
 const stands = ({ refusal }: WorkEntry) => refusal === undefined;
 
@@ -76,13 +62,34 @@ function inRouteOrder(tasks: Task[], routes: Route[]) {
   );
 }
 
+function withLatestLoad(task: Task, work: WorkEntry[]): Task {
+  for (const entry of work
+    .filter(entry => entry.kind === 'van-load')
+    .filter(stands)
+    .reverse()) {
+    const { date, at } = entry;
+    const { items } =
+      entry.tasks.find(({ taskId }) => taskId === task.id) ?? {};
+    if (items && task.driverId)
+      return { ...task, loaded: { driverId: task.driverId, date, at, items } };
+  }
+  return task;
+}
+
 /** All that the phone has heard, by day and then in route order. */
 export const selectLatestTasks = createSelector(
-  [selectTasks, selectRoutes, selectWork],
-  (tasks, routes, work) =>
-    inRouteOrder(tasks, routes).map(task =>
-      stepsAhead(task, work).reduce(withStep, task)
-    )
+  [selectTasks, selectRoutes, selectWork, selectZone],
+  (tasks, routes, work, zone) => {
+    function withTaps(known: Task): Task[] {
+      const steps = stepsAhead(known, work);
+      const task = withLatestLoad(steps.reduce(withStep, known), work);
+      const mistake = steps.find(({ action }) => action.type === 'mistake');
+      return mistake && !tasks.some(({ id }) => id === replacementIdOf(task.id))
+        ? [task, ...withTaps(replacementFor(task, mistake, zone))]
+        : [task];
+    }
+    return inRouteOrder(tasks.flatMap(withTaps), routes);
+  }
 );
 
 /** The same for the screens, on which a task in hand stays as it was taken up, whatever has arrived since. */

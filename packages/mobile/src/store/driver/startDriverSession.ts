@@ -1,4 +1,5 @@
 // Starts all that runs for a signed-in driver. It outlives the screens, which Android may drop during a shift.
+import { DOOR_PERSISTENCE, doorSlice } from '../door/doorSlice';
 import { selectOutboxOwner } from '../outbox/outboxDisk';
 import { outboxOwnerChanged, outboxSlice } from '../outbox/outboxSlice';
 import { runOutbox } from '../outbox/runOutbox';
@@ -45,6 +46,7 @@ export const startDriverSession =
   (): AppThunk => async (dispatch, getState, parts) => {
     parts.slices.add(outboxSlice);
     await parts.slices.addPersisted(shiftSlice, SHIFT_PERSISTENCE);
+    await parts.slices.addPersisted(doorSlice, DOOR_PERSISTENCE);
     const owner = selectOutboxOwner(getState());
     if (owner && !started.has(parts)) {
       const lifetime = new AbortController();

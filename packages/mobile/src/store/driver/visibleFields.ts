@@ -87,6 +87,20 @@ const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
       ? `New client for ${stop}: ${task.clientName}`
       : `Client removed: ${stop}`,
   clientPhone: ({ stop }) => `Phone number changed: ${stop}`,
+  items: ({ stop }) => `Items changed: ${stop}`,
+  amountDue: ({ task, stop }) =>
+    task.amountDue
+      ? `New amount to collect: ${stop}`
+      : `Nothing to collect any more: ${stop}`,
+  photoRequired: ({ task, stop }) =>
+    task.photoRequired
+      ? `Now needs a photo: ${stop}`
+      : `No longer needs a photo: ${stop}`,
+  scanRequired: ({ task, stop }) =>
+    task.scanRequired
+      ? `Now needs scanning: ${stop}`
+      : `No longer needs scanning: ${stop}`,
+  checklistId: ({ stop }) => `Checklist changed: ${stop}`,
   signatureRequired: ({ task, stop }) =>
     task.signatureRequired
       ? `Now needs a signature: ${stop}`

@@ -4,6 +4,7 @@ import type {
   MadeReload,
   Proof,
   TaskAction,
+  VanLoad,
 } from '@vanward/shared';
 import type { StoredFile } from '../../device/types';
 
@@ -55,6 +56,10 @@ export interface ReloadEntry extends Envelope, MadeReload {
   kind: 'reload';
 }
 
+export interface VanLoadEntry extends Envelope, VanLoad {
+  kind: 'van-load';
+}
+
 export interface PointEntry extends Envelope {
   kind: 'point';
   point: Omit<LocationPoint, 'id'>;
@@ -62,11 +67,19 @@ export interface PointEntry extends Envelope {
 
 /** What the driver did, as against where they were. */
 export type WorkEntry =
-  StepEntry | ProofEntry | PhotoRemovalEntry | ShiftEntry | ReloadEntry;
+  | StepEntry
+  | ProofEntry
+  | PhotoRemovalEntry
+  | ShiftEntry
+  | ReloadEntry
+  | VanLoadEntry;
 export type OutboxEntry = WorkEntry | PointEntry;
 
 export const isWaiting = ({ sent, refusal }: OutboxEntry) =>
   !sent && refusal === undefined;
+
+export const marksMistake = (entry: OutboxEntry): entry is StepEntry =>
+  entry.kind === 'step' && entry.action.type === 'mistake';
 
 export const isForTask = (taskId: string) => (entry: WorkEntry) =>
   'taskId' in entry && entry.taskId === taskId;

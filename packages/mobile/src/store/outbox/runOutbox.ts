@@ -22,11 +22,14 @@ export async function runOutbox(session: DriverSession) {
     photo: photos,
     'photo-removal': photos,
     shift: trail,
+    'van-load': startRetryLoop(send.vanLoads),
   };
 
   onEvent(entriesKept, ({ payload }) => {
     for (const { kind } of payload.entries.filter(isWaiting))
       if (kind !== 'point') loops[kind].runNow();
+    if (payload.entries.some(marksMistake))
+      for (const loop of [photos, loops.signature]) loop.runNow();
   });
   onEvent(
     outboxRestored,

@@ -4,8 +4,10 @@ import {
   fileApi,
   isUnset,
   locationApi,
+  replacementIdOf,
   toIso,
   toMillis,
+  vanLoadApi,
 } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
@@ -17,15 +19,17 @@ import {
   type RouteChange,
 } from '../driver/routeChanges';
 import { faultNoted, routeChanged, shiftSlice } from '../shift/shiftSlice';
-import type {
-  OutboxEntry,
-  PhotoRemovalEntry,
-  PointEntry,
-  ProofEntry,
-  ReloadEntry,
-  ShiftEntry,
-  StepEntry,
-  WorkEntry,
+import {
+  marksMistake,
+  type OutboxEntry,
+  type PhotoRemovalEntry,
+  type PointEntry,
+  type ProofEntry,
+  type ReloadEntry,
+  type ShiftEntry,
+  type StepEntry,
+  type VanLoadEntry,
+  type WorkEntry,
 } from './entries';
 import { removeEntries, updateEntries } from './outboxThunks';
 import {
@@ -141,6 +145,12 @@ export function createSenders({
       : deliver(steps.slice(0, STEPS_A_CALL), sendSteps);
   }
 
+  async function sendVanLoad([load]: [VanLoadEntry, ...VanLoadEntry[]]) {
+    const { date, at, tasks } = load;
+    await http.call(vanLoadApi.report, { body: { date, at, tasks } });
+    await note({ ...load, sent: true });
+  }
+
   async function sendProof([proof]: [ProofEntry, ...ProofEntry[]]) {
     const { id, kind, actionId, at: takenAt, taskId, file } = proof;
     await http.upload(
@@ -171,9 +181,15 @@ export function createSenders({
     );
   }
 
+  /** The server has no replacement task until it has heard of the mistake. */
+  const hasTaskOnServer = ({ taskId }: { taskId: string }) =>
+    !unsent().some(
+      entry => marksMistake(entry) && replacementIdOf(entry.taskId) === taskId
+    );
+
   async function sendPictures(entries: (ProofEntry | PhotoRemovalEntry)[]) {
     let sentAny = false;
-    await tryEach(entries, signal, async entry => {
+    await tryEach(entries.filter(hasTaskOnServer), signal, async entry => {
       if (entry.kind === 'photo-removal')
         sentAny = await deliver([entry], sendRemoval);
       else if (!isRemoved(entry)) sentAny = await deliver([entry], sendProof);
@@ -217,6 +233,14 @@ export function createSenders({
 
   return {
     steps: sendProgress,
+
+    vanLoads: () =>
+      deliver(
+        unsent()
+          .filter(entry => entry.kind === 'van-load')
+          .slice(0, 1),
+        sendVanLoad
+      ),
 
     signatures: () => sendPictures(unsentProofs('signature')),
 

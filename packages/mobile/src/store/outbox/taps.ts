@@ -6,7 +6,9 @@ import {
   toIso,
   type ActionType,
   type MadeReload,
+  type OutcomeReport,
   type Task,
+  type VanLoad,
 } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
 import type { PickedFile } from '../../device/types';
@@ -32,6 +34,7 @@ export interface StepTap {
   taskId: string;
   type: ActionType;
   reason?: string;
+  outcome?: OutcomeReport;
   signature?: { signerName: string; pngBase64: string };
 }
 
@@ -125,12 +128,13 @@ function taskThatAllows(
 export const takeStep =
   (tap: StepTap): AppThunk<Promise<string>> =>
   async (dispatch, getState, { device }) => {
-    const { type, reason, signature } = tap;
+    const { type, reason, outcome, signature } = tap;
     const state = getState();
     const task = taskThatAllows(state, tap);
     const action = {
       type,
       reason,
+      outcome,
       ...knowledgeOf(state, task),
       ...whereabouts(state),
     };
@@ -161,6 +165,13 @@ export const confirmReload =
   (dispatch, getState) =>
     dispatch(
       keepEntries([{ ...envelope(getState()), ...reload, kind: 'reload' }])
+    );
+
+export const reportVanLoad =
+  (load: Omit<VanLoad, 'at'>): AppThunk =>
+  (dispatch, getState) =>
+    dispatch(
+      keepEntries([{ ...envelope(getState()), ...load, kind: 'van-load' }])
     );
 
 /** Gives the photo's id. */

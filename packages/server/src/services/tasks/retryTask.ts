@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import {
   isDelivered,
   isMistake,
+  loadedAs,
   onDate,
   oneWindow,
   restOf,
   routeKey,
   windowsToCome,
-  type Item,
+  totalQuantity,
   type ParsedInput,
   type taskApi,
 } from '@vanward/shared';
@@ -63,6 +64,8 @@ function secondTry(
     ...freshRecord(change, driverId),
     id,
     retryOfId: failed.id,
+    // Its goods are still aboard, unless they are the ones that were lacking.
+    loaded: isDelivered(failed) ? null : loadedAs(failed, id),
     locked: failed.locked && driverId === failed.driverId,
     goodsWithId: leavesGoods ? failed.driverId : null,
   };
@@ -91,13 +94,10 @@ async function relinkDrops(
   });
 }
 
-const countAll = (items: Item[]) =>
-  items.reduce((sum, item) => sum + item.quantity, 0);
-
 /** The rest takes its share of the load, and whatever is still owed. */
 function restFields(partial: TaskRow) {
   const items = restOf(partial);
-  const share = countAll(items) / countAll(partial.items);
+  const share = totalQuantity(items) / totalQuantity(partial.items);
   const owed =
     (partial.amountDue ?? 0) - (partial.outcome?.amountCollected ?? 0);
   return {

@@ -1,6 +1,10 @@
 // Steps that change a task's state, sent in order and safe to send twice.
 import { z } from 'zod';
-import { ACTION_TYPES } from '../../rules/taskStates';
+import {
+  ACTION_TYPES,
+  MIN_REASON_LENGTH,
+  REASON_TOO_SHORT,
+} from '../../rules/taskStates';
 import { endpoint } from '../endpoint';
 import {
   dateSchema,
@@ -18,7 +22,8 @@ import { taskSchema } from '../work/tasks';
 export const MAX_ACTIONS = 1000;
 
 export const signerNameSchema = requiredText(200, "Enter the client's name");
-export const failReasonSchema = text(500);
+const reasonText = text(500);
+export const reasonSchema = reasonText.min(MIN_REASON_LENGTH, REASON_TOO_SHORT);
 
 const actionSchema = pointSchema.partial().extend({
   id: idSchema,
@@ -28,7 +33,7 @@ const actionSchema = pointSchema.partial().extend({
   type: z.enum(ACTION_TYPES),
   /** The time of the tap. */
   at: deviceInstantSchema,
-  reason: failReasonSchema.optional(),
+  reason: reasonText.optional(),
   /** The image travels as a proof upload with this id, so it never holds the step up. */
   signature: z
     .object({ proofId: idSchema, signerName: signerNameSchema })

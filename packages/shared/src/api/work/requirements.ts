@@ -1,6 +1,6 @@
 // What a firm asks of its drivers at the door.
 import { z } from 'zod';
-import { MIN_REASON_LENGTH } from '../../rules/taskStates';
+import { MIN_REASON_LENGTH, REASON_TOO_SHORT } from '../../rules/taskStates';
 import { hasOwnIds, idSchema, requiredText, text } from '../fields';
 
 export const QUESTION_KINDS = ['tick', 'number', 'text', 'choice'] as const;
@@ -55,10 +55,7 @@ export const NO_REQUIREMENTS: Requirements = {
 };
 
 export const failReasonChoiceSchema = z.object({
-  label: text(80).min(
-    MIN_REASON_LENGTH,
-    `Give a reason of at least ${MIN_REASON_LENGTH} characters`
-  ),
+  label: text(80).min(MIN_REASON_LENGTH, REASON_TOO_SHORT),
   photoRequired: z.boolean(),
 });
 export type FailReasonChoice = z.infer<typeof failReasonChoiceSchema>;

@@ -83,3 +83,15 @@ export function missingFromVan(task: Loadable) {
   const counts = task.loaded && loadedCounts(task);
   return counts ? remainderOf(parcelsOf(task), counts) : [];
 }
+
+/** What was loaded for a task, as it stands for its next try `id`. */
+export const loadedAs = ({ id: lastId, loaded }: Loadable, id: string) =>
+  loaded && {
+    ...loaded,
+    items: loaded.items.map(count =>
+      count.id === lastId ? { ...count, id } : count
+    ),
+  };
+
+export const totalQuantity = (lines: readonly { quantity: number }[]) =>
+  lines.reduce((sum, { quantity }) => sum + quantity, 0);

@@ -3,9 +3,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef, useState } from 'react';
 import { Dimensions, Platform } from 'react-native';
+import { request } from 'react-native-permissions';
 import { OverlayProvider } from '../../../components/ui';
 import GoogleMap from '../map/GoogleMap';
 import SketchMap from '../map/SketchMap';
+import CameraScanner from '../views/CameraScanner';
 import CodeBoxes from '../views/CodeBoxes';
 import { DateButton, TimeButton } from '../views/DateTimeButtons';
 import PdfDocument from '../views/PdfDocument';
@@ -15,6 +17,21 @@ jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-blob-util', () => ({
   fs: { dirs: { DocumentDir: '/App Data' } },
 }));
+jest.mock('react-native-permissions', () =>
+  jest.requireActual('react-native-permissions/mock')
+);
+// The library's own JavaScript runs, down to its native view.
+jest.mock('react-native-camera-kit', () =>
+  jest.requireActual('react-native-camera-kit/src')
+);
+jest.mock(
+  'react-native-camera-kit/src/specs/CameraNativeComponent',
+  () => 'CKCamera'
+);
+jest.mock(
+  'react-native-camera-kit/src/specs/NativeCameraKitModule',
+  () => ({})
+);
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-signature-canvas', () => 'Pad');
 jest.mock('react-native-maps', () => ({
@@ -221,4 +238,32 @@ describe('maps', () => {
     fireEvent.press(stop);
     expect(onPinPress).toHaveBeenCalledWith('a');
   });
+});
+
+it('scans once the camera is allowed, and says when it is not', async () => {
+  const events = { onScan: jest.fn(), onStateChange: jest.fn() };
+  const scanner = (
+    <CameraScanner {...events} torch accessibilityLabel="Scanner" />
+  );
+  request.mockResolvedValueOnce('blocked');
+  render(scanner);
+  await act(() => Promise.resolve());
+  expect(events.onStateChange).toHaveBeenLastCalledWith({ status: 'denied' });
+  expect(screen.queryByLabelText('Scanner')).toBeNull();
+
+  render(scanner);
+  const camera = await screen.findByLabelText(
+    'Scanner',
+    {},
+    { timeout: 60_000 }
+  );
+  expect(request).toHaveBeenLastCalledWith(`${Platform.OS}.permission.CAMERA`);
+  expect(camera.props).toMatchObject({
+    scanBarcode: true,
+    torchMode: 'on',
+    cameraType: 'back',
+  });
+  for (const codeStringValue of [null, 'CH-1'])
+    fireEvent(camera, 'readCode', { nativeEvent: { codeStringValue } });
+  expect(events.onScan.mock.calls).toEqual([['CH-1']]);
 });

@@ -4,13 +4,17 @@ import {
   countOf,
   formatDate,
   formatLoad,
+  formatMoney,
   formatWindow,
   isOpen,
   secondsLate,
   toMillis,
+  totalQuantity,
   type Arrival,
   type Task,
 } from '@vanward/shared';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Boxes from 'lucide-react-native/icons/boxes';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
@@ -18,10 +22,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link from 'lucide-react-native/icons/link';
 import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import Signature from 'lucide-react-native/icons/signature';
 import Zap from 'lucide-react-native/icons/zap';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText, type IconShape } from '../../../components/ui';
+import { listRequirements } from '../../../helpers/words/requirements';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { useAppSelector } from '../../../store/hooks';
@@ -44,7 +48,7 @@ interface Fact {
 export default function TaskFacts({ task, arrival }: TaskFactsProps) {
   const now = useNow();
   const today = useToday();
-  const { timezone, ...units } = useOrganisation();
+  const { timezone, currency, checklists, ...units } = useOrganisation();
   const pairNote = usePairNote(task);
   const goods = formatLoad(task, units);
   const window = formatWindow(task, timezone) ?? 'Any time';
@@ -81,8 +85,17 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
       label: `Goods ready from ${clockTimeIn(task.readyAt, timezone)}`,
     });
   if (goods) facts.push({ icon: Package, label: `Load ${goods}` });
-  if (task.signatureRequired && isOpen(task.state))
-    facts.push({ icon: Signature, label: 'Signature' });
+  if (task.items.length > 0)
+    facts.push({
+      icon: Boxes,
+      label: countOf(totalQuantity(task.items), 'item'),
+    });
+  if (task.amountDue && isOpen(task.state))
+    facts.push({
+      icon: Banknote,
+      label: `Collect ${formatMoney(task.amountDue, currency)}`,
+    });
+  if (isOpen(task.state)) facts.push(...listRequirements(task, checklists));
   if (documentCount > 0)
     facts.push({ icon: Paperclip, label: countOf(documentCount, 'file') });
   if (pairNote) facts.push({ icon: Link, ...pairNote });

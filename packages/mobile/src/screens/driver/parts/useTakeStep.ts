@@ -7,12 +7,14 @@ import { DOUBLE_TAP_MS } from '../../../components/ui/overlays/useDoubleTapGuard
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useToday } from '../../../hooks/useNow';
 import type { DriverNavigation } from '../../../navigation/driverRoutes';
+import { completeStop } from '../../../store/door/finishStop';
 import {
   selectMyRoutes,
   selectMyTasks,
 } from '../../../store/driver/driverSelectors';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { takeStep } from '../../../store/outbox/taps';
+import { openFinishSheet } from '../finish/openFinishSheet';
 import { startQuestion } from './startQuestions';
 
 export function useTakeStep() {
@@ -33,13 +35,18 @@ export function useTakeStep() {
 
   async function take(task: Task, type: ActionType) {
     if (taking.current) return;
+    if (type === 'complete' && dispatch(openFinishSheet(task))) return;
     if (type === 'complete' && task.signatureRequired)
       return navigation.navigate('Signature', { taskId: task.id });
     const question =
       type === 'start' && startQuestion(task, tasks, routes, today);
     if (question && !(await confirm(question))) return;
     hold(true);
-    await attempt(() => dispatch(takeStep({ taskId: task.id, type })));
+    await attempt(() =>
+      type === 'complete'
+        ? dispatch(completeStop(task))
+        : dispatch(takeStep({ taskId: task.id, type }))
+    );
     // The next step's button appears under the thumb, so a double tap must not reach it.
     setTimeout(() => hold(false), DOUBLE_TAP_MS);
   }

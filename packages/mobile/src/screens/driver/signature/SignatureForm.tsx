@@ -19,14 +19,15 @@ import { useDevice } from '../../../device/DeviceProvider';
 import type { Ink, SignaturePadHandle } from '../../../device/types';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import { useSideways, useWide } from '../../../hooks/useWide';
+import { completeStop } from '../../../store/door/finishStop';
 import { useAppDispatch } from '../../../store/hooks';
 import { TapError } from '../../../store/outbox/TapError';
-import { takeStep } from '../../../store/outbox/taps';
 import { lightTheme } from '../../../theme/themes';
 import { GUTTER, radius, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import InHandBanner from '../inHand/InHandBanner';
 import { useTaskInHand } from '../inHand/useTaskInHand';
+import SignedFor from './SignedFor';
 
 interface SignatureFormProps {
   task: Task;
@@ -69,13 +70,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
         throw new TapError(
           'The signature could not be read. Clear the pad and sign again.'
         );
-      await dispatch(
-        takeStep({
-          taskId: task.id,
-          type: 'complete',
-          signature: { ...values, pngBase64 },
-        })
-      );
+      await dispatch(completeStop(task, { ...values, pngBase64 }));
     }
   );
   const signerName = useWatch({ control, name: 'signerName' });
@@ -125,6 +120,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
     >
       <View style={[styles.content, beside && styles.beside]}>
         <View style={[styles.signer, beside && styles.narrow]}>
+          <SignedFor task={task} />
           <TextField
             control={control}
             name="signerName"

@@ -5,6 +5,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useWide } from '../../../hooks/useWide';
 import type { DriverScreenProps } from '../../../navigation/driverRoutes';
 import { useTheme } from '../../../theme/useTheme';
+import FinishSheetOutlet from '../finish/FinishSheetOutlet';
 import DayMap from '../parts/DayMap';
 import MissingTaskScreen from '../parts/MissingTaskScreen';
 import { useDay } from '../parts/useDay';
@@ -35,6 +36,7 @@ export default function DriverTaskScreen({
       >
         <StopPanel task={task} day={day} onBack={handleBack} />
       </View>
+      <FinishSheetOutlet />
       {wide && (
         <View style={styles.fill}>
           <DayMap

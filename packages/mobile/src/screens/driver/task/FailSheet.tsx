@@ -1,82 +1,78 @@
-// Asks why a stop failed, with the usual reasons one tap away.
-import {
-  failReasonSchema,
-  MIN_REASON_LENGTH,
-  refuseStep,
-  type Task,
-} from '@vanward/shared';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { TextField, useZodForm } from '../../../components/forms';
-import { AppText, FormSheet, PillGroup } from '../../../components/ui';
+// Asks why a stop failed, with the firm's reasons one tap away, and for a photo where a reason needs one.
+import { MAX_PHOTOS, reasonSchema, type Task } from '@vanward/shared';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState } from 'react';
+import ReasonFields, {
+  usualReasonIn,
+} from '../../../components/door/ReasonFields';
+import { useReasonForm } from '../../../components/door/useReasonForm';
+import { AppText, Banner, FormSheet } from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import { failReasonsOf } from '../../../helpers/words/failReasons';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { failStop } from '../../../store/door/finishStop';
 import { useAppDispatch } from '../../../store/hooks';
-import { takeStep } from '../../../store/outbox/taps';
+import SkipFields from '../finish/SkipFields';
 import InHandBanner from '../inHand/InHandBanner';
+import { useAddPhotos } from '../inHand/useAddPhotos';
 import { useTaskInHand } from '../inHand/useTaskInHand';
+import PhotoFields from './PhotoFields';
+import { useProof } from './useProof';
 
 interface FailSheetProps {
   task: Task;
   onClose: () => void;
 }
 
-const USUAL_REASONS = [
-  'Nobody there',
-  'Business closed',
-  'Refused by client',
-  'Wrong address',
-  'No access',
-  'Goods damaged',
-  'Out of time',
-];
-const OPTIONS = USUAL_REASONS.map(reason => ({ value: reason, label: reason }));
-
-const usualReasonIn = (text: string) =>
-  USUAL_REASONS.find(usual => text.startsWith(usual)) ?? '';
-
-/** A usual reason replaces another, and goes before a typed one. */
-function withUsualReason(usual: string, text: string) {
-  const typed = text.slice(usualReasonIn(text).length).replace(/^[\s.,:]+/, '');
-  return typed.trim().length < MIN_REASON_LENGTH ? usual : `${usual}. ${typed}`;
-}
-
-const schemaFor = (task: Task) =>
-  z.object({
-    reason: failReasonSchema.superRefine((reason, context) => {
-      const refusal = refuseStep({
-        type: 'fail',
-        task,
-        reason,
-        by: 'driver',
-        otherTaskActive: false,
-        signed: false,
-      });
-      if (refusal) context.addIssue(refusal.message);
-    }),
-  });
-
 export default function FailSheet({ task, onClose }: FailSheetProps) {
   const dispatch = useAppDispatch();
+  const { pickers } = useDevice();
   useTaskInHand(task.id);
-  const { form, control, submit, busy, dirty, failure } = useZodForm(
-    schemaFor(task),
-    { reason: '' },
-    async values => {
-      await dispatch(takeStep({ taskId: task.id, type: 'fail', ...values }));
+  const addPhotos = useAddPhotos(task, MAX_PHOTOS);
+  const hasPhoto = useProof(task).photos.some(photo => photo.own);
+  const [reasons] = useState(failReasonsOf(useOrganisation()));
+  const [excuse, setExcuse] = useState<string>();
+  const usual = reasons.map(({ label }) => label);
+  const needsPhoto = (reason: string) =>
+    reasons.some(
+      ({ label, photoRequired }) =>
+        photoRequired && label === usualReasonIn(usual, reason)
+    );
+
+  const { field, submit, busy, dirty, failure } = useReasonForm(
+    'Reason',
+    async reason => {
+      await dispatch(
+        failStop(
+          task,
+          reason,
+          needsPhoto(reason) && !hasPhoto ? excuse : undefined
+        )
+      );
       onClose();
     }
   );
-  const reason = useWatch({ control, name: 'reason' });
+  const lacksPhoto = needsPhoto(field.value) && !hasPhoto;
+  const action =
+    lacksPhoto && excuse === undefined
+      ? {
+          label: 'Take photo',
+          icon: Camera,
+          onPress: () => addPhotos(pickers.camera()),
+        }
+      : {
+          label: 'Mark as failed',
+          variant: 'danger' as const,
+          disabled: lacksPhoto && !reasonSchema.safeParse(excuse).success,
+          busy,
+          onPress: submit,
+        };
 
   return (
     <FormSheet
       title="What went wrong?"
-      dirty={dirty && !USUAL_REASONS.includes(reason)}
-      action={{
-        label: 'Mark as failed',
-        variant: 'danger',
-        busy,
-        onPress: submit,
-      }}
+      dirty={dirty && !usual.includes(field.value)}
+      action={action}
       failure={failure}
       notice={<InHandBanner taskId={task.id} />}
       onClose={onClose}
@@ -84,23 +80,19 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
       <AppText tone="neutral" numberOfLines={2}>
         {task.title}
       </AppText>
-      <PillGroup
-        label="Usual reasons"
-        options={OPTIONS}
-        value={usualReasonIn(reason)}
-        onChange={value =>
-          form.setValue('reason', withUsualReason(value, reason), {
-            shouldValidate: true,
-          })
-        }
-      />
-      <TextField
-        control={control}
-        name="reason"
-        label="Reason"
+      <ReasonFields
+        {...field}
+        usual={usual}
         hint="Dispatch sees this. A failed task cannot be reopened."
         multiline
       />
+      {lacksPhoto && (
+        <>
+          <Banner icon={Camera} message="This reason needs a photo." />
+          <SkipFields kind="photo" reason={excuse} onChange={setExcuse} />
+        </>
+      )}
+      {needsPhoto(field.value) && hasPhoto && <PhotoFields task={task} />}
     </FormSheet>
   );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../../components/files';
 import { Button, useConfirm } from '../../../components/ui';
 import { useAttempt } from '../../../hooks/useAttempt';
+import type { Picture } from '../../../store/door/doorSelectors';
 import { useAppDispatch } from '../../../store/hooks';
 import { removePhoto } from '../../../store/outbox/taps';
-import type { Picture } from './useProof';
 
 interface PhotoTileProps {
   task: Task;

@@ -1,9 +1,12 @@
-// The ways out of a stop other than completing it.
+// The ways out of a stop other than its usual Complete.
 import { STEPS, type Task } from '@vanward/shared';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { Card, ListRow } from '../../../components/ui';
+import { useAppDispatch } from '../../../store/hooks';
+import { openFinishSheet } from '../finish/openFinishSheet';
 import type { Stepper } from '../parts/useTakeStep';
 import FailSheet from './FailSheet';
 
@@ -13,10 +16,19 @@ interface SetbackRowsProps {
 }
 
 export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
+  const dispatch = useAppDispatch();
   const [failing, setFailing] = useState(false);
   return (
     <>
       <Card rows>
+        {STEPS.complete.from.includes(task.state) && (
+          <ListRow
+            icon={ClipboardPen}
+            title="Record goods or money"
+            detail="If you took something back, or were paid"
+            onPress={() => dispatch(openFinishSheet(task, true))}
+          />
+        )}
         {STEPS.put_back.from.includes(task.state) && (
           <ListRow
             icon={Undo2}

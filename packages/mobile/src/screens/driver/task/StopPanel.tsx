@@ -1,11 +1,14 @@
 // A stop's particulars: where it is, what to know, its documents and proof, and its next step.
 import { isOpen, type Task } from '@vanward/shared';
+import OrderSection from '../../../components/door/OrderSection';
+import TaskBadge from '../../../components/door/TaskBadge';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { Button, StateBadge } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import StepButtons from '../parts/StepButtons';
 import { useArrivals, type Day } from '../parts/useDay';
 import { useTakeStep } from '../parts/useTakeStep';
 import DocumentsSection from './DocumentsSection';
+import MistakeRow from './MistakeRow';
 import ProofSection from './ProofSection';
 import SetbackRows from './SetbackRows';
 import StopDetails from './StopDetails';
@@ -25,7 +28,7 @@ export default function StopPanel({ task, day, onBack }: StopPanelProps) {
   return (
     <ScreenFrame
       title={`Stop ${number} of ${day.stops.length}`}
-      actions={<StateBadge state={task.state} />}
+      actions={<TaskBadge task={task} />}
       onBack={onBack}
       footer={
         open ? (
@@ -42,9 +45,13 @@ export default function StopPanel({ task, day, onBack }: StopPanelProps) {
     >
       <TaskBanners task={task} />
       <StopDetails task={task} arrival={arrival} />
+      {(task.state !== 'completed' || !task.outcome) && (
+        <OrderSection task={task} />
+      )}
       <DocumentsSection taskId={task.id} />
       <ProofSection task={task} />
       {open && <SetbackRows task={task} stepper={stepper} />}
+      <MistakeRow task={task} />
     </ScreenFrame>
   );
 }

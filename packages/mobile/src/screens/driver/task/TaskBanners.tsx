@@ -1,6 +1,7 @@
 // How a stop ended, and whatever of its work has not reached dispatch.
 import {
   clockTimeIn,
+  isMistake,
   isOpen,
   plural,
   STATE_LABELS,
@@ -25,7 +26,9 @@ interface TaskBannersProps {
   task: Task;
 }
 
-function endingOf({ state, failReason, signerName }: Task) {
+function endingOf({ state, failReason, signerName, outcome }: Task) {
+  if (outcome?.officeReason)
+    return `Dispatch recorded this for you: ${outcome.officeReason}`;
   if (state === 'cancelled') return 'Dispatch no longer needs this stop.';
   if (state === 'failed') return failReason ?? undefined;
   return signerName ? `Signed by ${signerName}` : undefined;
@@ -43,7 +46,14 @@ export default function TaskBanners({ task }: TaskBannersProps) {
 
   return (
     <View style={styles.banners}>
-      {ended && (
+      {isMistake(task) && (
+        <Banner
+          tone="progress"
+          message="Completed by mistake"
+          detail={task.retriedAsId ? 'A new task takes its place.' : undefined}
+        />
+      )}
+      {ended && !isMistake(task) && (
         <Banner
           tone={STATE_TONES[task.state]}
           message={`${STATE_LABELS[task.state]} at ${clockTimeIn(task.stateAt, timezone)}`}

@@ -12,6 +12,7 @@ import type { DriverNavigation } from '../../../navigation/driverRoutes';
 import { dueTasks, selectMyTasks } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
+import FinishSheetOutlet from '../finish/FinishSheetOutlet';
 import DayMap from '../parts/DayMap';
 import { useDay } from '../parts/useDay';
 import UnsentButton from '../unsent/UnsentButton';
@@ -83,6 +84,7 @@ export default function TodayScreen() {
         </View>
         <StopList day={day} nextStep={atDesk && nextStep} onOpen={handleOpen} />
       </MapLayout>
+      <FinishSheetOutlet />
       {showingUnsent && <UnsentSheet onClose={() => setShowingUnsent(false)} />}
     </>
   );

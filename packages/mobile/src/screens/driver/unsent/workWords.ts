@@ -9,6 +9,7 @@ import {
 import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import Power from 'lucide-react-native/icons/power';
 import Signature from 'lucide-react-native/icons/signature';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -23,12 +24,14 @@ const ICONS = {
   'photo-removal': ImageOff,
   shift: Power,
   reload: Warehouse,
+  'van-load': PackageCheck,
 };
 
 function titleOf(entry: WorkEntry) {
   if (entry.kind === 'shift')
     return entry.onShift ? 'Start of shift' : 'End of shift';
   if (entry.kind === 'reload') return 'Reload';
+  if (entry.kind === 'van-load') return 'What is in the van';
   if (entry.kind === 'step')
     return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
   if (entry.kind === 'photo-removal')

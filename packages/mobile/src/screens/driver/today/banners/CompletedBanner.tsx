@@ -1,5 +1,5 @@
 // Confirms the stop just completed and leads back to it for a photo, until the driver sets off again.
-import { isActive, MINUTE_MS, toMillis } from '@vanward/shared';
+import { isActive, isDelivered, MINUTE_MS, toMillis } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useNow } from '../../../../hooks/useNow';
 import { selectMyTasks } from '../../../../store/driver/driverSelectors';
@@ -17,8 +17,7 @@ export default function CompletedBanner({ onOpen }: CompletedBannerProps) {
   const tasks = useAppSelector(selectMyTasks);
   const [latest] = tasks
     .filter(
-      ({ state, stateAt }) =>
-        state === 'completed' && now - toMillis(stateAt) < STILL_THERE_MS
+      task => isDelivered(task) && now - toMillis(task.stateAt) < STILL_THERE_MS
     )
     .sort((a, b) => toMillis(b.stateAt) - toMillis(a.stateAt));
   if (!latest || tasks.some(({ state }) => isActive(state))) return null;
@@ -26,7 +25,7 @@ export default function CompletedBanner({ onOpen }: CompletedBannerProps) {
     <BannerRow
       icon={CircleCheck}
       tone="success"
-      message="Completed. Add a photo?"
+      message={latest.photoRequired ? 'Completed' : 'Completed. Add a photo?'}
       detail={latest.title}
       onPress={() => onOpen(latest.id)}
     />

@@ -1,4 +1,5 @@
 // Takes the next stop's place once there is none: how the day went, and the way to end the shift.
+import { isMistake } from '@vanward/shared';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { Button, Card, IconTile, ListRow } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
@@ -20,7 +21,9 @@ export default function DayDoneCard({
   const onShift = useAppSelector(selectOnShift);
   const isToday = useToday() === date;
   const tally = ENDINGS.flatMap(ending => {
-    const { length } = finished.filter(({ task }) => task.state === ending);
+    const { length } = finished.filter(
+      ({ task }) => task.state === ending && !isMistake(task)
+    );
     return length > 0 ? `${length} ${ending}` : [];
   });
   return (

@@ -19,7 +19,9 @@ import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectSyncedAt } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
+import LoadVanCard from '../../loading/LoadVanCard';
 import FirstLoadState from '../../parts/FirstLoadState';
+import CollectedCard from '../CollectedCard';
 import NextReloadCard from '../reloads/NextReloadCard';
 import ReloadOrBreakRow from '../reloads/ReloadOrBreakRow';
 import DayDoneCard from './DayDoneCard';
@@ -112,10 +114,13 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
 
   return (
     <MapScrollView contentContainerStyle={styles.list}>
+      <LoadVanCard day={day} place="first" />
       {renderLead()}
       {later.length + finished.length > 0 && next && (
         <DayProgress day={day} arrivals={arrivals} />
       )}
+      <LoadVanCard day={day} place="later" />
+      <CollectedCard date={day.date} />
       {section('Later', later)}
       {section('Finished', finished)}
       {stops.length > 0 && (

@@ -1,13 +1,16 @@
 // A stop in the day's list, with when it should be reached or how it ended.
 import {
   clockTimeIn,
+  formatMoney,
   formatWindow,
   isOpen,
   type Arrival,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
+import TaskBadge from '../../../../components/door/TaskBadge';
 import UrgentBadge from '../../../../components/ui/content/UrgentBadge';
-import { AppText, PressArea, StateBadge } from '../../../../components/ui';
+import { AppText, PressArea } from '../../../../components/ui';
+import { describeRequirements } from '../../../../helpers/words/requirements';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { isForTask } from '../../../../store/outbox/entries';
@@ -29,7 +32,7 @@ const LEAST_TITLE_WIDTH = 120;
 
 export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
   const { task } = stop;
-  const { timezone } = useOrganisation();
+  const { timezone, currency, checklists } = useOrganisation();
   const flexBasis = LEAST_TITLE_WIDTH * useTextScale();
   const unsent = useAppSelector(state =>
     selectUnsentWork(state).some(isForTask(task.id))
@@ -39,7 +42,8 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
   const late = !!arrival?.lateS;
   const needs = [
     formatWindow(task, timezone),
-    task.signatureRequired && 'Signature',
+    describeRequirements(task, checklists),
+    !!task.amountDue && `Collect ${formatMoney(task.amountDue, currency)}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -56,7 +60,7 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
             {task.title}
           </AppText>
           <UrgentBadge task={task} />
-          {!open && <StateBadge state={task.state} />}
+          {!open && <TaskBadge task={task} />}
           {arrival && (
             <AppText variant="row" tone={late ? 'trouble' : undefined} tabular>
               {clockTimeIn(arrival.atMs, timezone)}

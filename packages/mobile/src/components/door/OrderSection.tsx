@@ -1,0 +1,69 @@
+// A task's items, with any that are not in the van, and the amount due.
+import {
+  formatCount,
+  formatMoney,
+  isOpen,
+  loadedCounts,
+  missingFromVan,
+  parcelsOf,
+  type Item,
+  type Task,
+} from '@vanward/shared';
+import { useOrganisation } from '../../hooks/useMembership';
+import ScreenSection from '../layout/ScreenSection';
+import { AppText, Badge, Card, ListRow } from '../ui';
+
+interface OrderSectionProps {
+  task: Task;
+}
+
+export default function OrderSection({ task }: OrderSectionProps) {
+  const { currency } = useOrganisation();
+  const { amountDue } = task;
+  const isLoaded = isOpen(task.state) && loadedCounts(task) !== null;
+  const items = isLoaded ? parcelsOf(task) : task.items;
+  const missing = missingFromVan(task);
+  if (items.length === 0 && !amountDue) return null;
+
+  function renderStanding({ id, quantity }: Item) {
+    const lacking = missing.find(item => item.id === id)?.quantity;
+    if (!lacking) return <Badge tone="success" label="In the van" />;
+    return (
+      <Badge
+        tone="trouble"
+        label={
+          lacking < quantity
+            ? `${formatCount(lacking)} not in the van`
+            : 'Not in the van'
+        }
+      />
+    );
+  }
+  const figure = (text: string) => (
+    <AppText variant="heading" tabular>
+      {text}
+    </AppText>
+  );
+
+  return (
+    <ScreenSection title={items.length > 0 ? 'Items' : 'Payment'}>
+      <Card rows>
+        {items.map(item => (
+          <ListRow
+            key={item.id}
+            title={item.name}
+            detail={item.barcode}
+            aside={isLoaded && renderStanding(item)}
+            trailing={figure(`× ${formatCount(item.quantity)}`)}
+          />
+        ))}
+        {!!amountDue && (
+          <ListRow
+            title="Amount due"
+            trailing={figure(formatMoney(amountDue, currency))}
+          />
+        )}
+      </Card>
+    </ScreenSection>
+  );
+}

@@ -1,0 +1,76 @@
+// How much was collected, and how. It starts as the amount due, in cash.
+import {
+  formatMoney,
+  PAYMENT_LABELS,
+  PAYMENT_METHODS,
+  plainMoney,
+} from '@vanward/shared';
+import { StyleSheet } from 'react-native';
+import {
+  amountOf,
+  type DraftProps,
+  type OutcomeDraft,
+} from '../../helpers/outcomeDraft';
+import { amountHint } from '../../helpers/typedMoney';
+import { useOrganisation } from '../../hooks/useMembership';
+import { space } from '../../theme/tokens';
+import { FieldFrame } from '../forms';
+import { AppText, PillGroup, TextBox, type Option } from '../ui';
+
+const METHODS: Option<OutcomeDraft['method']>[] = [
+  ...PAYMENT_METHODS.map(value => ({ value, label: PAYMENT_LABELS[value] })),
+  { value: 'unpaid', label: 'Not paid' },
+];
+
+function describeGap(due: number, amount: number, currency: string) {
+  const gap = formatMoney(Math.abs(due - amount), currency);
+  return amount < due
+    ? `That is ${gap} less than is due.`
+    : `That is ${gap} more than is due. Leave out any change that you gave.`;
+}
+
+export default function PaymentFields({ task, draft, onChange }: DraftProps) {
+  const { currency } = useOrganisation();
+  const { amountDue } = task;
+  const amount = amountOf(task, draft, currency);
+  const invalid = Number.isNaN(amount);
+  const differs = !!amountDue && amount !== null && amount !== amountDue;
+
+  return (
+    <>
+      <FieldFrame label="Paid with">
+        <PillGroup
+          label="Paid with"
+          options={METHODS}
+          value={draft.method}
+          onChange={method => onChange({ method })}
+        />
+      </FieldFrame>
+      {draft.method !== 'unpaid' && (
+        <FieldFrame
+          label="Amount collected"
+          hint={differs ? describeGap(amountDue, amount, currency) : undefined}
+          error={invalid ? amountHint(currency) : undefined}
+        >
+          <TextBox
+            label="Amount collected"
+            inputMode="decimal"
+            selectTextOnFocus
+            invalid={invalid}
+            value={
+              draft.amount ?? (amountDue ? plainMoney(amountDue, currency) : '')
+            }
+            onChangeText={typed => onChange({ amount: typed })}
+            trailing={
+              <AppText tone="neutral" style={styles.unit}>
+                {currency}
+              </AppText>
+            }
+          />
+        </FieldFrame>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ unit: { paddingRight: space.l } });

@@ -1,0 +1,83 @@
+// The fields of the stage that the completion sheet is at.
+import {
+  formatMoney,
+  missingFromVan,
+  summariseItems,
+  unansweredQuestions,
+} from '@vanward/shared';
+import ItemCounts from '../../../components/door/ItemCounts';
+import PaymentFields from '../../../components/door/PaymentFields';
+import TakenBackFields from '../../../components/door/TakenBackFields';
+import { AppText, Banner, StatRow, StatTile } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import PhotoFields from '../task/PhotoFields';
+import QuestionField from './QuestionField';
+import ScanStage from './ScanStage';
+import type { Finishing } from './useFinishing';
+
+export default function StageContent({
+  stage,
+  form,
+  report,
+  checklist,
+  unmet,
+  refused,
+}: Finishing) {
+  const { currency } = useOrganisation();
+  const { task } = form;
+  switch (stage) {
+    case 'scan':
+      return <ScanStage {...form} />;
+    case 'items': {
+      const missing = missingFromVan(task);
+      return (
+        <>
+          {missing.length > 0 && (
+            <Banner
+              tone="progress"
+              message={`Not loaded: ${summariseItems(missing)}`}
+            />
+          )}
+          <ItemCounts {...form} />
+          <TakenBackFields {...form} />
+        </>
+      );
+    }
+    case 'checklist': {
+      const questions = checklist?.questions ?? [];
+      const missed = refused
+        ? unansweredQuestions(questions, report.answers)
+        : [];
+      return questions.map(question => (
+        <QuestionField
+          key={question.id}
+          {...form}
+          question={question}
+          isMissed={missed.includes(question)}
+        />
+      ));
+    }
+    case 'photo':
+      return unmet ? (
+        <AppText variant="lead" centred>
+          This stop needs a photo.
+        </AppText>
+      ) : (
+        <PhotoFields task={task} />
+      );
+    case 'payment':
+      return (
+        <>
+          {!!task.amountDue && (
+            <StatRow>
+              <StatTile
+                label="To collect"
+                value={formatMoney(task.amountDue, currency)}
+              />
+            </StatRow>
+          )}
+          <PaymentFields {...form} />
+        </>
+      );
+  }
+}

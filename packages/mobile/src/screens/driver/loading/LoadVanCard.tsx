@@ -1,0 +1,64 @@
+// The way to Load the van, with how far loading has got.
+import { useNavigation } from '@react-navigation/native';
+import { plural, totalQuantity } from '@vanward/shared';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import { Card, IconTile, ListRow } from '../../../components/ui';
+import type { DriverNavigation } from '../../../navigation/driverRoutes';
+import { selectEntered } from '../../../store/door/doorSlice';
+import { useAppSelector } from '../../../store/hooks';
+import type { Day } from '../parts/useDay';
+import { listTrips, tally } from './trips';
+
+interface LoadVanCardProps {
+  day: Day;
+  /** It shows `first` while loading is the next thing to do, and `later` otherwise. */
+  place: 'first' | 'later';
+}
+
+function describe({ missing, isReported }: ReturnType<typeof tally>) {
+  const count = totalQuantity(missing);
+  if (count === 0)
+    return isReported
+      ? ({ tone: 'success', detail: 'Everything is aboard' } as const)
+      : ({
+          tone: 'info',
+          detail: 'Everything is ticked. Finish to tell dispatch.',
+        } as const);
+  return isReported
+    ? {
+        tone: 'progress' as const,
+        detail: plural(count, {
+          one: '1 item is missing',
+          other: many => `${many} items are missing`,
+        }),
+      }
+    : {
+        tone: 'info' as const,
+        detail: plural(count, {
+          one: '1 item to load',
+          other: many => `${many} items to load`,
+        }),
+      };
+}
+
+export default function LoadVanCard({ day, place }: LoadVanCardProps) {
+  const navigation = useNavigation<DriverNavigation>();
+  const entered = useAppSelector(selectEntered);
+  const [trip] = listTrips(day);
+  if (!trip) return null;
+  const progress = tally(trip, entered);
+  if (place !== (trip.isDue && !progress.isReported ? 'first' : 'later'))
+    return null;
+
+  const { tone, detail } = describe(progress);
+  return (
+    <Card rows>
+      <ListRow
+        leading={<IconTile icon={PackageCheck} tone={tone} />}
+        title="Load the van"
+        detail={detail}
+        onPress={() => navigation.navigate('LoadVan', { date: day.date })}
+      />
+    </Card>
+  );
+}

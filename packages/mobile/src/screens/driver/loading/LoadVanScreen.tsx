@@ -1,0 +1,161 @@
+// A trip's parcels, last stop first, ticked off by scan or by hand. Dispatch is told what is missing.
+import {
+  formatCount,
+  formatDate,
+  plural,
+  summariseItems,
+  totalQuantity,
+} from '@vanward/shared';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import {
+  Button,
+  EmptyState,
+  ProgressBar,
+  TabStrip,
+  useConfirm,
+} from '../../../components/ui';
+import { useAttempt } from '../../../hooks/useAttempt';
+import { useSideways, useWide } from '../../../hooks/useWide';
+import type { DriverScreenProps } from '../../../navigation/driverRoutes';
+import { parcelsTicked, selectEntered } from '../../../store/door/doorSlice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { GUTTER, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { useDay } from '../parts/useDay';
+import ScanPanel from '../scanning/ScanPanel';
+import { finishLoading, scanAboard } from './loadingThunks';
+import StopParcels from './StopParcels';
+import { listTrips, tally, type Line } from './trips';
+
+const TITLE = 'Load the van';
+
+const missingQuestion = (missing: Line[]) => ({
+  title: plural(totalQuantity(missing), {
+    one: 'Tell dispatch that 1 item is missing?',
+    other: count => `Tell dispatch that ${count} items are missing?`,
+  }),
+  message: `Not ticked: ${summariseItems(missing)}. You can come back and add what turns up.`,
+  confirmLabel: 'Tell dispatch',
+  cancelLabel: 'Keep loading',
+});
+
+export default function LoadVanScreen({
+  route: {
+    params: { date },
+  },
+  navigation,
+}: DriverScreenProps<'LoadVan'>) {
+  const dispatch = useAppDispatch();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const { colours } = useTheme();
+  const sideways = useSideways();
+  const beside = useWide() || sideways;
+  const entered = useAppSelector(selectEntered);
+  const trips = listTrips(useDay(date));
+  const [number, setNumber] = useState<number>();
+  const trip = trips.find(other => other.number === number) ?? trips[0];
+  const handleBack = () => navigation.popTo('Tabs', { screen: 'Today' });
+  if (!trip)
+    return (
+      <ScreenFrame title={TITLE} onBack={handleBack}>
+        <EmptyState
+          icon={PackageCheck}
+          title="Nothing to load"
+          message="None of the stops still to come on this day has items."
+        />
+      </ScreenFrame>
+    );
+
+  const { lines, missing } = tally(trip, entered);
+  const total = totalQuantity(lines);
+  const aboard = total - totalQuantity(missing);
+  const handleFinish = async () => {
+    if (missing.length > 0 && !(await confirm(missingQuestion(missing))))
+      return;
+    await attempt(() => dispatch(finishLoading(trip, date)).then(handleBack));
+  };
+
+  return (
+    <ScreenFrame
+      bare
+      title={TITLE}
+      subtitle={`${formatDate(date)} · Last stop first`}
+      onBack={handleBack}
+      actions={
+        missing.length > 0 && (
+          <Button
+            variant="plain"
+            label="Tick all"
+            onPress={() => dispatch(parcelsTicked(lines))}
+          />
+        )
+      }
+      footer={
+        <Button
+          large
+          variant={missing.length > 0 ? 'tinted' : 'primary'}
+          label="Finish loading"
+          onPress={handleFinish}
+        />
+      }
+    >
+      <View style={[styles.fill, beside && styles.beside]}>
+        <View
+          style={[
+            beside ? styles.side : styles.top,
+            { borderColor: colours.divider },
+          ]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {trips.length > 1 && (
+              <TabStrip
+                label="Trip"
+                options={trips.map(other => ({
+                  value: other.number,
+                  label: `Trip ${other.number}`,
+                }))}
+                value={trip.number}
+                onChange={setNumber}
+              />
+            )}
+            <ScanPanel
+              onScan={code => dispatch(scanAboard(trip, date, code))}
+            />
+          </ScrollView>
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.content}
+        >
+          <ProgressBar
+            stage={`${formatCount(aboard)} of ${formatCount(total)} aboard`}
+            share={aboard / total}
+          />
+          {trip.stops.map(stop => (
+            <StopParcels key={stop.task.id} {...stop} />
+          ))}
+        </ScrollView>
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+  top: { maxHeight: '60%', borderBottomWidth: StyleSheet.hairlineWidth },
+  side: { width: '42%', borderRightWidth: StyleSheet.hairlineWidth },
+  content: {
+    gap: space.m,
+    paddingVertical: space.m,
+    paddingHorizontal: GUTTER,
+  },
+});

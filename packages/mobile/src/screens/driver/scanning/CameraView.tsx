@@ -1,0 +1,86 @@
+// The camera's picture with its torch, or why there is none.
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import { useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Banner, IconButton } from '../../../components/ui';
+import { useDevice } from '../../../device/DeviceProvider';
+import type { CameraState } from '../../../device/types';
+import { radius, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+
+interface CameraViewProps {
+  /** Called once each time that a barcode comes into view. */
+  onScan: (code: string) => void;
+}
+
+const OUT_OF_VIEW_MS = 2000;
+const SHARE_OF_WINDOW = 0.2;
+
+const FAULTS = {
+  denied: 'Vanward is not allowed to use the camera',
+  unavailable: 'The camera is not available',
+};
+const ADVICE = {
+  denied: 'Allow it in your settings, or type the barcode.',
+  unavailable: 'Type the barcode, or use a scanner.',
+};
+
+export default function CameraView({ onScan }: CameraViewProps) {
+  const { Scanner } = useDevice();
+  const { colours } = useTheme();
+  const height = Math.round(useWindowDimensions().height * SHARE_OF_WINDOW);
+  const [state, setState] = useState<CameraState | null>(null);
+  const [torch, setTorch] = useState(false);
+  const lastSeen = useRef(new Map<string, number>());
+
+  function handleScan(code: string) {
+    const nowMs = performance.now();
+    const sinceMs = nowMs - (lastSeen.current.get(code) ?? -Infinity);
+    lastSeen.current.set(code, nowMs);
+    if (sinceMs > OUT_OF_VIEW_MS) onScan(code);
+  }
+
+  if (state && state.status !== 'ready')
+    return (
+      <Banner
+        tone="neutral"
+        message={FAULTS[state.status]}
+        detail={ADVICE[state.status]}
+        action={{ label: 'Try again', onPress: () => setState(null) }}
+      />
+    );
+  return (
+    <View
+      style={[
+        styles.frame,
+        {
+          height,
+          backgroundColor: colours.inset,
+          borderColor: colours.divider,
+        },
+      ]}
+    >
+      <Scanner
+        accessibilityLabel="Barcode scanner"
+        torch={torch}
+        onScan={handleScan}
+        onStateChange={setState}
+      />
+      {state?.hasTorch && (
+        <IconButton
+          variant="floating"
+          icon={torch ? FlashlightOff : Flashlight}
+          label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+          onPress={() => setTorch(!torch)}
+          style={styles.torch}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderWidth: 1, borderRadius: radius.card },
+  torch: { position: 'absolute', right: space.s, bottom: space.s },
+});

@@ -1,0 +1,47 @@
+// What the driver is told about a scan.
+import { formatDate, isOpen, scannedParcels, type Task } from '@vanward/shared';
+
+export interface ScanResult {
+  kind: 'ticked' | 'repeated' | 'elsewhere' | 'unknown';
+  message: string;
+  detail?: string;
+}
+
+/** Says whose parcel it is. `tasks` are all of the driver's, in route order. */
+export function describeStrayParcel(
+  code: string,
+  tasks: Task[],
+  date: string
+): ScanResult {
+  const owners = tasks.filter(task => scannedParcels(task, [code]).length > 0);
+  const open = owners.filter(({ state }) => isOpen(state));
+  const owner =
+    open.find(task => task.date === date) ?? open[0] ?? owners.at(-1);
+  if (!owner)
+    return {
+      kind: 'unknown',
+      message: 'This parcel is not on your route',
+      detail: code.slice(0, 60),
+    };
+
+  const number =
+    tasks.filter(task => task.date === owner.date).indexOf(owner) + 1;
+  const stop = `${number}, ${owner.title}`;
+  const result = { kind: 'elsewhere', detail: owner.address } as const;
+  if (owner.date !== date)
+    return {
+      ...result,
+      message: `This is for stop ${stop}, on ${formatDate(owner.date)}`,
+    };
+  if (owner.state === 'cancelled')
+    return {
+      ...result,
+      message: `This was for stop ${stop}, which is cancelled`,
+    };
+  return {
+    ...result,
+    message: isOpen(owner.state)
+      ? `This is for stop ${stop}`
+      : `This was for stop ${stop}, which is finished`,
+  };
+}

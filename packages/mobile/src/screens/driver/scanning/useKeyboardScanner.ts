@@ -1,0 +1,35 @@
+// Hears a scanner that types, in a browser, while no field has the focus.
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+
+/** A scanner types far faster than this, and a person who presses a button does not. */
+const LONGEST_GAP_MS = 300;
+
+export function useKeyboardScanner(onScan: (code: string) => void) {
+  const handleScan = useEffectEvent(onScan);
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    let typed = '';
+    let lastMs = 0;
+    function handleKey(event: KeyboardEvent) {
+      const { key, target, timeStamp } = event;
+      if (
+        (target as Element).closest('input, textarea') ||
+        event.ctrlKey ||
+        event.metaKey
+      )
+        return;
+      if (timeStamp - lastMs > LONGEST_GAP_MS) typed = '';
+      lastMs = timeStamp;
+      const ends = typed !== '' && (key === 'Enter' || key === 'Tab');
+      if (!ends && (key.length > 1 || typed + key === ' ')) return;
+      // Its Enter and spaces must not press the button that has the focus.
+      event.preventDefault();
+      event.stopPropagation();
+      if (ends) handleScan(typed);
+      typed = ends ? '' : typed + key;
+    }
+    window.addEventListener('keydown', handleKey, true);
+    return () => window.removeEventListener('keydown', handleKey, true);
+  }, []);
+}
