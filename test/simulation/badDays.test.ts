@@ -31,6 +31,10 @@ test(
       doubtfulPointTimes,
       refusals,
       shown,
+      shownPayments,
+      mistakes,
+      loads,
+      meddled,
       events,
     } = await simulateWork(phone, { seed, stepCount });
     const signed = steps.filter(step => step.signature !== undefined);
@@ -40,6 +44,8 @@ test(
         signatures: signed.length,
         photos: photos.length,
         reloads: reloads.length,
+        mistakes: mistakes.length,
+        loads: loads.size,
         points: pointTimes.length,
         refusals: refusals.size,
         events,
@@ -53,8 +59,10 @@ test(
         .map(([id, message]) => [steps.find(step => step.id === id), message])
     ).toEqual([]);
 
+    const visitDates = new Set<string>();
     for (const id of taskIds) {
       const task = await readTask(firm.admin, { id });
+      for (const { date } of task.visits) visitDates.add(date);
       const taken = steps.filter(
         step => step.taskId === id && !refusals.has(step.id)
       );
@@ -93,9 +101,30 @@ test(
         );
         expect(task.signerName).toBe(`Client ${completion.signature}`);
       }
+      if (completion?.outcome)
+        expect(task.outcome).toMatchObject({
+          ...completion.outcome,
+          officeReason: null,
+        });
+      expect(task.flags.includes('mistake')).toBe(mistakes.includes(id));
+      if (loads.has(id) && !meddled.has(id))
+        expect(task.loaded?.items).toEqual(loads.get(id));
       const onPhone = shown.find(other => other.id === id);
       if (onPhone) expect(onPhone.state).toBe(task.state);
     }
+
+    const payments = [];
+    for (const date of visitDates)
+      payments.push(
+        ...(await firm.admin.get('/payments').query({ date })).body.payments
+      );
+    expect(payments.map(({ id, amount }) => [id, amount]).sort()).toEqual(
+      steps
+        .filter(step => step.outcome)
+        .map(({ id, outcome }) => [id, outcome.amountCollected])
+        .sort()
+    );
+    expect(payments).toEqual(expect.arrayContaining(shownPayments));
 
     for (const date of new Set(reloads.map(reload => reload.date))) {
       const { routes } = await poll(firm.admin, { from: date, to: date });

@@ -192,7 +192,7 @@ test('the panel opens over its screen, and links a failed task with its retry', 
   await press(detail, 'Try again');
   await press(page.getByRole('dialog'), /^(Try again|Create)/);
   await press(detail, 'Open next try');
-  await expect(detail).toContainText('This is another try at a failed task');
+  await expect(detail).toContainText('This is another try at an earlier task');
   await press(detail, 'Open last try');
   await expect(detail).toContainText('Nobody home');
 

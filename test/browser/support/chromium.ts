@@ -1,5 +1,6 @@
 // The Chromium that is installed on this computer, and how tests start it.
 import { existsSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
@@ -35,7 +36,15 @@ const UNWANTED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+/** What the fake camera shows. Each worker has its own. */
+export const CAMERA_FILE = join(
+  tmpdir(),
+  `vanward-camera-${process.pid}.mjpeg`
+);
+
 export const TEST_SWITCHES = [
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-video-capture=${CAMERA_FILE}`,
   `--disable-features=${UNWANTED_FEATURES.join()}`,
   // A test's page closes before optimising its code or saving memory could pay off.
   '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=64',

@@ -1,16 +1,23 @@
 // A driver and a dispatcher at work on a bad network, with a record of all that the phone confirmed.
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import {
   addDays,
   DAY_MS,
   isActive,
+  isDelivered,
   isOpen,
+  parcelsOf,
   RELOAD,
   reloadsIn,
+  replacementIdOf,
   type ActionType,
+  type ItemCount,
+  type OutcomeReport,
   type Task,
   type TaskState,
 } from '@vanward/shared';
+import { selectMyPayments } from '../../../packages/mobile/src/store/door/doorSelectors';
 import { sendingRequested } from '../../../packages/mobile/src/store/driver/driverEvents';
 import { selectMyRoutes } from '../../../packages/mobile/src/store/driver/driverSelectors';
 import { selectRefusedWork } from '../../../packages/mobile/src/store/outbox/outboxSelectors';
@@ -21,6 +28,7 @@ import {
   discardRefused,
   holdTask,
   removePhoto,
+  reportVanLoad,
   takeStep,
 } from '../../../packages/mobile/src/store/outbox/taps';
 import { selectMember } from '../../../packages/mobile/src/store/session/sessionSlice';
@@ -67,7 +75,14 @@ export async function simulateWork(
       type: ActionType;
       at: number;
       signature?: number;
+      outcome?: OutcomeReport;
     }[],
+    /** The tasks whose completion the driver marked as a mistake. */
+    mistakes: [] as string[],
+    /** The last report of loading for each task. */
+    loads: new Map<string, ItemCount[]>(),
+    /** Tasks that dispatch changed, which may have made a report of loading void. */
+    meddled: new Set<string>(),
     photos: [] as { id: string; taskId: string; at: number }[],
     reloads: [] as { date: string; at: number }[],
     pointTimes: [] as number[],
@@ -105,6 +120,10 @@ export async function simulateWork(
       title: `Parcel ${record.taskIds.length}`,
       driverId: driver.id,
       signatureRequired: fraction(random) < 0.4,
+      ...(fraction(random) < 0.5 && {
+        items: [{ id: randomUUID(), name: 'Crate', quantity: 4 }],
+        amountDue: 1000,
+      }),
     };
     record.taskIds.push((await firm.addTask(fields)).id);
   }
@@ -112,7 +131,9 @@ export async function simulateWork(
   async function step() {
     const open = app.tasks().filter(({ state }) => isOpen(state));
     const task: Task | undefined =
-      open.find(({ state }) => isActive(state)) ?? open[0];
+      open.find(({ state }) => isActive(state)) ??
+      open.find(({ retryOfId }) => retryOfId) ??
+      open[0];
     if (!task) {
       if (role !== 'driver') await changeRole();
       for (let made = 0; made < 6; made++) await assign();
@@ -138,10 +159,52 @@ export async function simulateWork(
             pngBase64: (await drawPicture(serial)).toString('base64'),
           };
     const reason = type === 'fail' ? 'Nobody there' : undefined;
+    const { items } = app.tasks().find(task => task.id === taskId)!;
+    const outcome =
+      type === 'complete' && items.length > 0
+        ? {
+            items: items.map(({ id }) => ({ id, quantity: below(random, 5) })),
+            amountCollected: 1 + below(random, 1000),
+          }
+        : undefined;
     const id = await app.dispatch(
-      takeStep({ taskId, type, signature, reason })
+      takeStep({ taskId, type, signature, reason, outcome })
     );
-    record.steps.push({ id, taskId, type, at: time.now(), signature: serial });
+    record.steps.push({
+      id,
+      taskId,
+      type,
+      at: time.now(),
+      signature: serial,
+      outcome,
+    });
+  }
+
+  async function markMistake() {
+    const last = record.steps.findLast(({ type }) => type === 'complete');
+    const task = app.tasks().find(({ id }) => id === last?.taskId);
+    if (!task || !isDelivered(task)) return;
+    await app.dispatch(
+      takeStep({ taskId: task.id, type: 'mistake', reason: 'Wrong stop' })
+    );
+    record.mistakes.push(task.id);
+    record.taskIds.push(replacementIdOf(task.id));
+  }
+
+  async function loadVan() {
+    const date = firm.today();
+    const tasks = app
+      .tasks()
+      .filter(task => task.state === 'assigned' && task.date === date)
+      .map(task => ({
+        taskId: task.id,
+        items: parcelsOf(task).map(({ id }) => ({
+          id,
+          quantity: below(random, 2),
+        })),
+      }));
+    await app.dispatch(reportVanLoad({ date, tasks }));
+    for (const { taskId, items } of tasks) record.loads.set(taskId, items);
   }
 
   async function tapMainButton() {
@@ -204,7 +267,9 @@ export async function simulateWork(
             .filter(({ state }) => isOpen(state))
             .slice(0, 2)
         );
-    if (!target) return;
+    // A replacement that only the phone has is out of the office's reach.
+    if (!target || !(target.id in app.getState().live.tasks)) return;
+    record.meddled.add(target.id);
     const task = await readTask(firm.admin, target);
     const edit = (fields: object) =>
       firm.admin.patch(`/tasks/${task.id}`, {
@@ -226,7 +291,7 @@ export async function simulateWork(
       () => edit({ date: addDays(firm.today(), pick([1, 5])) }),
       () => edit({ driverId: pick([colleague.id, null]) }),
       () => edit({ driverId: driver.id }),
-      () => close(pick(['cancel', 'cancel', 'fail'])),
+      () => close(pick(['cancel', 'cancel', 'fail', 'complete', 'complete'])),
     ])();
   }
 
@@ -285,6 +350,8 @@ export async function simulateWork(
     photo: [3, onToday(photo)],
     dropPhoto: [1, onToday(dropPhoto)],
     reload: [2, onToday(reload)],
+    mistake: [2, onToday(markMistake)],
+    loadVan: [2, onToday(loadVan)],
     replanReloads: [1, replanReloads],
     changeRole: [1, changeRole],
     restart: [3, restart],
@@ -315,6 +382,7 @@ export async function simulateWork(
   await readRefusals();
   await app.poll();
   const shown = app.tasks();
+  const shownPayments = selectMyPayments(app.getState());
   app.crash();
-  return { ...record, shown };
+  return { ...record, shown, shownPayments };
 }

@@ -12,6 +12,11 @@ interface NumberFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, TextBoxProps {
   /** Such as "min". */
   unit?: string;
+  /** For a value that is not the number as typed. */
+  notation?: {
+    read: (typed: string) => number | null;
+    write: (value: number) => string;
+  };
 }
 
 export default function NumberField<Values extends FieldValues, Output>({
@@ -19,6 +24,7 @@ export default function NumberField<Values extends FieldValues, Output>({
   name,
   hint,
   unit,
+  notation,
   ...box
 }: NumberFieldProps<Values, Output>) {
   const { value, onChange, frame, input } = useTypedField({
@@ -28,7 +34,11 @@ export default function NumberField<Values extends FieldValues, Output>({
     label: box.label,
   });
   const [typed, setTyped] = useState('');
-  const read = box.inputMode === 'decimal' ? readTypedDecimal : readTypedNumber;
+  const { read, write } = notation ?? {
+    read: box.inputMode === 'decimal' ? readTypedDecimal : readTypedNumber,
+    write: String,
+  };
+  const written = value == null ? '' : write(value);
 
   const handleChangeText = (text: string) => {
     setTyped(text);
@@ -39,7 +49,7 @@ export default function NumberField<Values extends FieldValues, Output>({
       <TextBox
         {...input}
         inputMode="numeric"
-        value={Object.is(read(typed), value) ? typed : String(value ?? '')}
+        value={Object.is(read(typed), value) ? typed : written}
         trailing={
           !!unit && (
             <AppText tone="neutral" style={styles.unit}>

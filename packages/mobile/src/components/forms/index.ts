@@ -2,6 +2,7 @@
 export { default as FailureBanner } from './FailureBanner';
 export { default as FieldFrame } from './FieldFrame';
 export { default as FieldRow } from './FieldRow';
+export { default as MoneyField } from './MoneyField';
 export { default as NumberField } from './NumberField';
 export { default as PasswordField } from './PasswordField';
 export { DateField, TimeField } from './PickerField';

@@ -14,6 +14,10 @@ import AssignSheet from './sheets/AssignSheet';
 import BestDriverSheet from './sheets/BestDriverSheet';
 import HandOverSheet from './sheets/HandOverSheet';
 import ReloadSheet from './sheets/ReloadSheet';
+import LabelsSheet from './sheets/LabelsSheet';
+import MistakeSheet from './sheets/MistakeSheet';
+import PaymentsSheet from './sheets/PaymentsSheet';
+import RecordOutcomeSheet from './sheets/RecordOutcomeSheet';
 import ReorderSheet from './sheets/ReorderSheet';
 import RescheduleSheet from './sheets/RescheduleSheet';
 import RetrySheet from './sheets/RetrySheet';
@@ -30,6 +34,10 @@ const SHEETS = {
   bestDriver: BestDriverSheet,
   handOver: HandOverSheet,
   reload: ReloadSheet,
+  labels: LabelsSheet,
+  mistake: MistakeSheet,
+  payments: PaymentsSheet,
+  recordOutcome: RecordOutcomeSheet,
   reorder: ReorderSheet,
   reschedule: RescheduleSheet,
   retry: RetrySheet,

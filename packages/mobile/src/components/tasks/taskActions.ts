@@ -9,7 +9,11 @@ export type TaskSheetName =
   | 'reload'
   | 'reorder'
   | 'reschedule'
-  | 'retry';
+  | 'retry'
+  | 'labels'
+  | 'mistake'
+  | 'payments'
+  | 'recordOutcome';
 
 export interface TaskSheetProps {
   tasks: readonly [Task, ...Task[]];

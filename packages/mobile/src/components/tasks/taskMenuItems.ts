@@ -1,16 +1,30 @@
 // The changes that a menu offers for some tasks, each only where it applies.
-import { plural, isActive, isOpen, STEPS, type Task } from '@vanward/shared';
+import {
+  plural,
+  hasLabels,
+  HELD_STATES,
+  isActive,
+  isDelivered,
+  isOpen,
+  STEPS,
+  tracksParcels,
+  type Task,
+} from '@vanward/shared';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarArrowDown from 'lucide-react-native/icons/calendar-arrow-down';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Eraser from 'lucide-react-native/icons/eraser';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Tags from 'lucide-react-native/icons/tags';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { MenuItem } from '../ui';
 import { carryTarget } from './carryWords';
+import { nextTryWords } from './nextTryWords';
 import type { TaskActions } from './taskActions';
 
 /** Leaves a task that is under way with its day. */
@@ -40,6 +54,18 @@ export function carryItem(
   );
 }
 
+/** For one task, one driver's tasks or a whole day's. */
+export const labelsItem = (
+  tasks: readonly Task[],
+  { offline, openSheet }: TaskActions
+): MenuItem | false =>
+  tasks.some(task => isOpen(task.state) && hasLabels(task)) && {
+    label: 'Print labels…',
+    icon: Tags,
+    disabled: offline,
+    onPress: () => openSheet('labels', tasks),
+  };
+
 export function changeItems(
   tasks: readonly Task[],
   only: Task | undefined,
@@ -53,6 +79,7 @@ export function changeItems(
     STEPS.cancel.from.includes(task.state)
   );
   const onlyOpen = !!only && isOpen(only.state);
+  const nextTry = only && !only.retriedAsId && nextTryWords(only);
   return [
     open.length > 0 && {
       label: 'Assign to…',
@@ -82,12 +109,24 @@ export function changeItems(
         icon: only.locked ? LockOpen : Lock,
         onPress: () => actions.toggleLock(only),
       },
-    only?.state === 'failed' &&
-      !only.retriedAsId && {
-        label: 'Try again',
-        icon: RotateCcw,
-        onPress: () => openSheet('retry', tasks),
+    !!only && tracksParcels(only) && labelsItem(tasks, actions),
+    !!only &&
+      HELD_STATES.includes(only.state) && {
+        label: 'Record the outcome…',
+        icon: ClipboardPen,
+        onPress: () => openSheet('recordOutcome', tasks),
       },
+    !!only &&
+      isDelivered(only) && {
+        label: 'Mark as a mistake…',
+        icon: Eraser,
+        onPress: () => openSheet('mistake', tasks),
+      },
+    !!nextTry && {
+      label: nextTry.action,
+      icon: RotateCcw,
+      onPress: () => openSheet('retry', tasks),
+    },
     cancellable.length > 0 && {
       label: only
         ? 'Cancel task'

@@ -1,4 +1,4 @@
-// The dispatcher's changes to tasks that Undo does not cover. Each rejects with an `ApiError` when it is refused.
+// The dispatcher's changes to tasks that Undo does not cover. Each rejects when it is refused.
 import {
   actionApi,
   MAX_ACTIONS,
@@ -6,10 +6,13 @@ import {
   toIso,
   type EndpointInput,
   type Task,
+  type TaskAction,
 } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
 import { selectClockOffset } from '../connectionSlice';
 import { recordsReceived } from '../live/liveSlice';
+import { TapError } from '../outbox/TapError';
+import { refreshQueries } from '../queryCache';
 import type { AppThunk } from '../types';
 import { inTurn, UNTIL_ANSWERED } from './sendQueue';
 
@@ -61,4 +64,22 @@ export const retryTask =
       body: { id: uuid(), ...place },
     });
     dispatch(recordsReceived({ tasks: [task] }));
+  };
+
+/** Records an outcome for a driver, or marks a mistake. */
+export const takeOfficeStep =
+  (
+    { id: taskId, version }: Task,
+    step: Pick<TaskAction, 'type' | 'reason' | 'outcome'>
+  ): AppThunk =>
+  async (dispatch, getState, { http }) => {
+    const at = toIso(Date.now() + selectClockOffset(getState()));
+    const body = { actions: [{ id: uuid(), taskId, version, at, ...step }] };
+    const answer = await inTurn(http, () =>
+      http.call(actionApi.send, { body }, UNTIL_ANSWERED)
+    );
+    dispatch(recordsReceived(answer));
+    dispatch(refreshQueries([taskApi.get]));
+    const refusal = answer.results.find(({ status }) => status === 'refused');
+    if (refusal) throw new TapError(refusal.message);
   };

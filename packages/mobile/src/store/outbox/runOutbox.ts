@@ -2,7 +2,7 @@
 import { pointsDue } from '../driver/driverEvents';
 import type { DriverSession } from '../driver/driverSession';
 import { clearSentWork } from './clearSentWork';
-import { isWaiting } from './entries';
+import { isWaiting, marksMistake } from './entries';
 import { restoreEntries } from './outboxThunks';
 import { entriesKept, outboxRestored } from './outboxSlice';
 import { createSenders } from './sending';
@@ -29,7 +29,8 @@ export async function runOutbox(session: DriverSession) {
     for (const { kind } of payload.entries.filter(isWaiting))
       if (kind !== 'point') loops[kind].runNow();
     if (payload.entries.some(marksMistake))
-      for (const loop of [photos, loops.signature]) loop.runNow();
+      for (const loop of [photos, loops.signature, loops['van-load']])
+        loop.runNow();
   });
   onEvent(
     outboxRestored,

@@ -238,7 +238,8 @@ export function createSenders({
       deliver(
         unsent()
           .filter(entry => entry.kind === 'van-load')
-          .slice(0, 1),
+          .slice(0, 1)
+          .filter(({ tasks }) => tasks.every(hasTaskOnServer)),
         sendVanLoad
       ),
 

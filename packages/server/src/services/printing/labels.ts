@@ -3,10 +3,10 @@ import {
   describeItem,
   formatCount,
   formatDate,
+  hasLabels,
   labelCodeOf,
   OPEN_STATES,
   parcelsOf,
-  tracksParcels,
   type exportApi,
   type ParsedInput,
   type Task,
@@ -44,11 +44,7 @@ function labelsOf(task: Task, driverName: string): Label[] {
 /** A pair's label is its drop's. A pickup or service has one only if it has parcels to keep track of. */
 function withLabels(day: Task[]) {
   const pairedIds = new Set(day.map(task => task.pickupId));
-  return day.filter(
-    task =>
-      !pairedIds.has(task.id) &&
-      (task.type === 'delivery' || tracksParcels(task))
-  );
+  return day.filter(task => !pairedIds.has(task.id) && hasLabels(task));
 }
 
 export async function printLabels(

@@ -17,6 +17,7 @@ import { clientSettingsSchema } from '../messages/settings';
 import {
   checklistSchema,
   failReasonChoiceSchema,
+  MAX_FAIL_REASONS,
   requirementsSchema,
 } from '../work/requirements';
 import { TASK_TYPES } from '../work/tasks';
@@ -59,7 +60,7 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
   /** Offered to a driver who fails a stop. With none, the usual ones are. */
   failReasons: z
     .array(failReasonChoiceSchema)
-    .max(30, 'Give at most 30 reasons'),
+    .max(MAX_FAIL_REASONS, `Give at most ${MAX_FAIL_REASONS} reasons`),
 });
 
 export const organisationSchema = organisationSettingsSchema.extend({

@@ -54,6 +54,8 @@ export const NO_REQUIREMENTS: Requirements = {
   checklistId: null,
 };
 
+export const MAX_FAIL_REASONS = 30;
+
 export const failReasonChoiceSchema = z.object({
   label: text(80).min(MIN_REASON_LENGTH, REASON_TOO_SHORT),
   photoRequired: z.boolean(),

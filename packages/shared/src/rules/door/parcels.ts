@@ -95,3 +95,7 @@ export const loadedAs = ({ id: lastId, loaded }: Loadable, id: string) =>
 
 export const totalQuantity = (lines: readonly { quantity: number }[]) =>
   lines.reduce((sum, { quantity }) => sum + quantity, 0);
+
+export const hasLabels = (
+  task: Pick<Task, 'type' | 'items' | 'scanRequired'>
+) => task.type === 'delivery' || tracksParcels(task);

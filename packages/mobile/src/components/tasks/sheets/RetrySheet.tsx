@@ -1,7 +1,8 @@
-// Tries a failed task again as a new one, on a chosen day and with a chosen driver.
+// Tries a task again, or sends its rest, as a new one on a chosen day and with a chosen driver.
 import {
   addDays,
   dateSchema,
+  describeItem,
   driverOn,
   formatDate,
   formatWindow,
@@ -24,8 +25,8 @@ import {
 } from '../../../store/live/liveSelectors';
 import { DateField, FailureBanner, SelectField, useZodForm } from '../../forms';
 import { AppText, Banner, FormSheet, useToast } from '../../ui';
+import { nextTryWords } from '../nextTryWords';
 import type { TaskSheetProps } from '../taskActions';
-import { shortTitle } from '../taskWords';
 import { useDriverChoices } from '../useDriverChoices';
 
 const retrySchema = taskFieldsSchema.pick({ date: true, driverId: true });
@@ -60,6 +61,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
   const toast = useToast();
   const today = useToday();
   const moment = { nowMs: useNow(), timezone: useOrganisation().timezone };
+  const words = nextTryWords(task)!;
   const days = [
     { value: today, label: 'Today' },
     { value: addDays(today, 1), label: 'Tomorrow' },
@@ -72,7 +74,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
       await dispatch(retryTask(task, place));
       onClose();
       toast({
-        message: `“${shortTitle(task)}” will be tried again`,
+        message: words.done,
         detail: `On ${formatDate(place.date)}`,
       });
     }
@@ -91,11 +93,18 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
 
   return (
     <FormSheet
-      title="Try again"
-      subtitle={`As a copy of “${shortTitle(task)}”`}
+      title={words.action}
+      subtitle={words.subtitle}
       action={{ label: 'Create the task', onPress: submit, busy }}
       onClose={onClose}
     >
+      {words.items.length > 0 && (
+        <Banner
+          tone="neutral"
+          message="Still owed"
+          detail={words.items.map(describeItem).join('\n')}
+        />
+      )}
       {!!task.failReason && (
         <Banner
           tone="neutral"

@@ -1,5 +1,6 @@
 // The fields that no other section shows.
 import {
+  checklistOf,
   formatAmount,
   formatDateTime,
   formatDuration,
@@ -15,7 +16,8 @@ interface FieldsSectionProps {
 }
 
 export default function FieldsSection({ task }: FieldsSectionProps) {
-  const { timezone, loadUnit, weightUnit } = useOrganisation();
+  const { timezone, loadUnit, weightUnit, checklists } = useOrganisation();
+  const checklist = checklistOf(task, checklists);
   const { weight, skills, readyAt } = task;
   const fields = {
     Reference: task.reference,
@@ -26,6 +28,9 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
     ...(task.priority === 'urgent' && { Priority: 'Urgent' }),
     ...(readyAt && { 'Goods ready from': formatDateTime(readyAt, timezone) }),
     Signature: task.signatureRequired ? 'Required' : 'Not required',
+    ...(task.photoRequired && { Photo: 'Required' }),
+    ...(task.scanRequired && { Scan: 'Required' }),
+    ...(checklist && { Checklist: checklist.name }),
     'Last changed': formatDateTime(task.updatedAt, timezone),
   };
 

@@ -6,8 +6,9 @@ import {
   type TaskDetail,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
+import TaskBadge from '../../../components/door/TaskBadge';
 import UrgentBadge from '../../../components/ui/content/UrgentBadge';
-import { AppText, StateBadge } from '../../../components/ui';
+import { AppText } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
 import PunctualityBadge from './visits/PunctualityBadge';
@@ -28,7 +29,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         {task.title}
       </AppText>
       <View style={styles.facts}>
-        <StateBadge state={task.state} />
+        <TaskBadge task={task} />
         <UrgentBadge task={task} />
         <AppText tone="neutral" tabular>
           {formatDate(task.date, 'ccc d LLL yyyy')}

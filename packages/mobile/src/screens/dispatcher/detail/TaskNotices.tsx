@@ -1,7 +1,8 @@
 // What went wrong with a task, and the way to its earlier or later try.
 import { useNavigation } from '@react-navigation/native';
-import type { Task, TaskFlag } from '@vanward/shared';
+import { type Task, type TaskFlag } from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { nextTryWords } from '../../../components/tasks/nextTryWords';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { describeFlag } from '../../../components/tasks/taskWords';
 import { Banner } from '../../../components/ui';
@@ -49,10 +50,11 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
     label,
     onPress: () => navigation.setParams({ taskId }),
   });
-  const retry = {
-    label: 'Try again',
-    onPress: () => openSheet('retry', [task]),
-  };
+  const words = nextTryWords(task);
+  const retry =
+    words && !retriedAsId && !offline
+      ? { label: words.action, onPress: () => openSheet('retry', [task]) }
+      : undefined;
 
   return (
     <>
@@ -62,6 +64,9 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
           tone="progress"
           message={describeFlag(flag)}
           detail={FLAG_ADVICE[flag]}
+          action={
+            flag === 'items_short' || flag === 'mistake' ? retry : undefined
+          }
         />
       ))}
       {!!task.dispatchObstacle && (
@@ -84,14 +89,14 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
           tone="trouble"
           message="This task failed"
           detail={task.failReason ?? undefined}
-          action={retriedAsId || offline ? undefined : retry}
+          action={retry}
         />
       )}
       {retriedAsId && (
         <Banner
           tone="info"
           icon={RotateCcw}
-          message="A new task was made to try again"
+          message={words?.made ?? 'A new task was made to try again'}
           action={linkTo(retriedAsId, 'Open next try')}
         />
       )}
@@ -99,7 +104,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
         <Banner
           tone="info"
           icon={RotateCcw}
-          message="This is another try at a failed task"
+          message="This is another try at an earlier task"
           action={linkTo(retryOfId, 'Open last try')}
         />
       )}

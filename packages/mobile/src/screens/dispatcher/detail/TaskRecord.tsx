@@ -2,6 +2,7 @@
 import type { TaskDetail } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import ClientSection from './ClientSection';
+import OrderSection from '../../../components/door/OrderSection';
 import { DocumentRow } from '../../../components/files';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -34,6 +35,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <TripFigures metrics={task.metrics} />
       </View>
       <VisitsSection task={task} />
+      <OrderSection task={task} />
       <ClientSection task={task} />
       <MailsSection task={task} />
       {!!task.notes && (

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Button, Card } from '../../../components/ui';
 import { isEqual } from '../../../helpers/differences';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 import { space } from '../../../theme/tokens';
@@ -44,6 +45,7 @@ function ChangedField({
   conflict: { theirs, keepTheirs },
   control,
 }: ConflictNoticeProps & { name: LabelledField }) {
+  const organisation = useOrganisation();
   const members = useAppSelector(selectMembersById);
   const isReplaced = !isEqual(useWatch({ control, name }), theirs[name]);
   const label = FIELD_LABELS[name];
@@ -53,7 +55,7 @@ function ChangedField({
         <AppText variant="label">{label}</AppText>
         <AppText variant="detail" tone={isReplaced ? 'progress' : 'neutral'}>
           {describeChange(
-            formatValue(name, theirs[name], { members }),
+            formatValue(name, theirs[name], { members, organisation }),
             isReplaced
           )}
         </AppText>

@@ -1,6 +1,7 @@
 // The editor for one new task after another, each starting with the last one's day and driver.
 import type { Task } from '@vanward/shared';
 import { useState } from 'react';
+import { useOrganisation } from '../../../hooks/useMembership';
 import TaskEditor from './TaskEditor';
 import { blankValues, type TaskValues } from './form/taskForm';
 
@@ -10,11 +11,13 @@ interface NewTaskEditorProps {
 
 export default function NewTaskEditor({ initial }: NewTaskEditorProps) {
   const [last, setLast] = useState<Task>();
+  const { requirements } = useOrganisation();
+  const values = last ? blankValues(last.date, last.driverId, null) : initial;
   return (
     <TaskEditor
       key={last?.id}
       task={null}
-      initial={last ? blankValues(last.date, last.driverId, null) : initial}
+      initial={{ ...values, ...requirements[values.type] }}
       onAnother={setLast}
     />
   );

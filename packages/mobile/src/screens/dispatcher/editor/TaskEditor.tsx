@@ -26,6 +26,7 @@ import { space } from '../../../theme/tokens';
 import ConflictNotice from './ConflictNotice';
 import AttachSection from './sections/AttachSection';
 import DetailSections from './sections/DetailSections';
+import DoorSection from './sections/DoorSection';
 import NeedsSection from './sections/NeedsSection';
 import PairMap from './sections/PairMap';
 import PickupSection from './sections/PickupSection';
@@ -177,6 +178,7 @@ export default function TaskEditor({
               <ScheduleSection control={control} saved={saved} />
               {paired && <PickupSection control={control} />}
               <DetailSections control={control} />
+              <DoorSection control={control} />
               <NeedsSection control={control} />
               <AttachSection documents={documents} saving={busy} />
             </View>

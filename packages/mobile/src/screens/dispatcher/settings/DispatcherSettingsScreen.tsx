@@ -5,6 +5,7 @@ import DataSection from './DataSection';
 import DepotsSection from './depots/DepotsSection';
 import ApiKeysSection from './integrations/ApiKeysSection';
 import WebhooksSection from './integrations/WebhooksSection';
+import DoorSection from './door/DoorSection';
 import OrganisationSection from './OrganisationSection';
 import PinsSection from './PinsSection';
 
@@ -14,6 +15,7 @@ export default function DispatcherSettingsScreen() {
     <SettingsScreen>
       {admin && <OrganisationSection />}
       {admin && <DepotsSection />}
+      {admin && <DoorSection />}
       <PinsSection />
       {admin && <ApiKeysSection />}
       {admin && <WebhooksSection />}

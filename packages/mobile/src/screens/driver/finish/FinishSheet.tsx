@@ -8,6 +8,7 @@ import { FormSheet, TabStrip } from '../../../components/ui';
 import { DOUBLE_TAP_MS } from '../../../components/ui/overlays/useDoubleTapGuard';
 import { useDevice } from '../../../device/DeviceProvider';
 import { useSettled } from '../../../hooks/useSettled';
+import { space } from '../../../theme/tokens';
 import InHandBanner from '../inHand/InHandBanner';
 import { useAddPhotos } from '../inHand/useAddPhotos';
 import { useTaskInHand } from '../inHand/useTaskInHand';

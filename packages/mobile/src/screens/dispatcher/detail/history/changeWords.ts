@@ -1,15 +1,20 @@
 // One field's change in words. A field that is not listed here still shows, under its own name.
 import {
   clockTimeIn,
+  describeItem,
   formatCount,
   formatDate,
   formatDateTime,
   formatDuration,
+  formatMoney,
   IMPORT_FIELD_LABELS,
   idSchema,
   instantSchema,
   NO_DATA,
+  totalQuantity,
   type HistoryEntry,
+  type Item,
+  type Loaded,
   type TaskType,
 } from '@vanward/shared';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
@@ -27,6 +32,10 @@ const FORMATS: Record<string, (value: never) => string> = {
   type: (type: TaskType) => TYPE_LABELS[type],
   priority: (priority: string) => (priority === 'urgent' ? 'Urgent' : 'Normal'),
   date: (date: string) => formatDate(date, 'ccc d LLL yyyy'),
+  items: (items: Item[]) =>
+    items
+      .map(item => [describeItem(item), item.barcode].filter(Boolean).join(' '))
+      .join(', ') || NO_DATA,
   durationMin: (minutes: number) => formatDuration(minutes * 60),
 };
 
@@ -53,6 +62,10 @@ const SENTENCES: Record<string, (change: Change) => string> = {
     to ? "Took the client's opening hours" : 'No longer has opening hours',
   standingOrderId: ({ to }) =>
     to ? 'Made to repeat' : 'No longer part of a standing order',
+  checklistId: ({ to }) =>
+    to ? 'Given another checklist' : 'Checklist removed',
+  loaded: ({ to }) =>
+    `Items aboard: ${formatCount(totalQuantity((to as Loaded).items))}`,
   reviewed: ({ to }) =>
     to ? 'Dismissed from Attention' : 'Brought back to Attention',
   retriedAsId: ({ to }) =>
@@ -110,9 +123,18 @@ const keepsClockTime = ({ from, to }: Change, timezone: string) =>
 
 /** Leaves out what only follows from another change: a new address's pin, and a new date's window. */
 export function describeChanges(
-  changes: HistoryEntry['changes'],
-  timezone: string
+  stored: HistoryEntry['changes'],
+  timezone: string,
+  currency: string
 ) {
+  const changes = { ...stored };
+  const inMoney = (minor: unknown) =>
+    typeof minor === 'number' ? formatMoney(minor, currency) : null;
+  if (stored.amountDue)
+    changes.amountDue = {
+      from: inMoney(stored.amountDue.from),
+      to: inMoney(stored.amountDue.to),
+    };
   const follows = (field: string, change: Change) =>
     ('address' in changes && ['lat', 'lng', 'pinSource'].includes(field)) ||
     ('date' in changes && keepsClockTime(change, timezone));

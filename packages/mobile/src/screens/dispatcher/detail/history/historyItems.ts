@@ -22,8 +22,8 @@ type NameOf = (memberId: unknown) => string | undefined;
 /** A step that took longer than this to arrive was held up on the phone. */
 const PROMPT_MS = 2 * MINUTE_MS;
 
-const isStep = ({ fromState, toState, recorded }: HistoryEntry) =>
-  recorded || fromState !== toState;
+/** A driver's own outcome is a step even where it only takes the place of the office's. */
+type Entry = HistoryEntry & { isStep: boolean };
 
 function nameAssignment(
   { changes: { driverId } }: HistoryEntry,
@@ -43,12 +43,14 @@ function nameAuthor({ via, memberName }: HistoryEntry) {
     : 'By automatic dispatch';
 }
 
-function nameEntry(entry: HistoryEntry) {
+function nameEntry(entry: Entry) {
   const { created, fromState, toState, changes } = entry;
   if (created) return 'Created';
   if (changes.dispatchObstacle) return 'No driver found';
   if (changes.driverId?.from && toState === 'assigned') return 'Handed over';
-  if (!isStep(entry)) return 'Edited';
+  if (changes.loaded) return 'Checked into the van';
+  if (!entry.isStep && entry.reason) return 'Marked as a mistake';
+  if (!entry.isStep) return 'Edited';
   return toState === 'assigned' && isActive(fromState)
     ? 'Back to assigned'
     : STATE_LABELS[toState];
@@ -56,14 +58,14 @@ function nameEntry(entry: HistoryEntry) {
 
 function listFacts(
   entry: HistoryEntry,
-  { timezone, distanceUnit }: Organisation
+  { timezone, distanceUnit, currency }: Organisation
 ) {
   const { reason, metresFromPin, toState } = entry;
   const { driverId: _driverId, ...changes } = entry.changes;
   const delayMs = toMillis(entry.receivedAt) - toMillis(entry.at);
   const isAtTheDoor = !['en_route', 'assigned'].includes(toState);
   return [
-    ...describeChanges(changes, timezone),
+    ...describeChanges(changes, timezone, currency),
     reason && `“${reason}”`,
     isAtTheDoor &&
       metresFromPin !== null &&
@@ -75,7 +77,7 @@ function listFacts(
 }
 
 export function historyItems(
-  task: Pick<TaskDetail, 'createdAt' | 'date' | 'history'>,
+  task: Pick<TaskDetail, 'createdAt' | 'date' | 'history' | 'events'>,
   organisation: Organisation,
   nameOf: NameOf
 ): TimelineItem[] {
@@ -86,7 +88,11 @@ export function historyItems(
   }
 
   // A phone's taps may arrive after what a dispatcher did later.
-  const items = [...task.history]
+  const items = task.history
+    .map(entry => ({
+      ...entry,
+      isStep: task.events.some(({ id }) => id === entry.id),
+    }))
     .sort(
       (a, b) =>
         Number(b.created) - Number(a.created) || toMillis(a.at) - toMillis(b.at)
@@ -103,7 +109,7 @@ export function historyItems(
         .join('\n'),
       time: timeOf(entry.at),
       tone:
-        isStep(entry) || entry.changes.driverId
+        entry.isStep || entry.changes.driverId
           ? STATE_TONES[entry.toState]
           : 'neutral',
       faint: entry.recorded,

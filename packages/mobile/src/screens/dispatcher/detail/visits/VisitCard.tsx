@@ -2,14 +2,17 @@
 import {
   closingVisit,
   hasProof,
+  listOutcomeFacts,
   signatureAmong,
   type TaskDetail,
   type Visit,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
+import OutcomeFacts from '../../../../components/door/OutcomeFacts';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import {
   AppText,
+  Badge,
   Card,
   ListRow,
   SplitLine,
@@ -31,7 +34,7 @@ interface VisitCardProps {
 }
 
 export default function VisitCard({ task, visit }: VisitCardProps) {
-  const { timezone, distanceUnit } = useOrganisation();
+  const { timezone, distanceUnit, currency } = useOrganisation();
   const driver = useAppSelector(selectMembersById)[visit.driverId ?? ''];
   const { driverName, signerName, failReason } = visit;
   const proofs = task.proofs.filter(({ id }) => visit.proofIds.includes(id));
@@ -40,7 +43,9 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
   // The figures of a task's only visit already head the screen.
   const figures =
     task.visits.length > 1 && describeFigures(visit, distanceUnit);
+  const facts = listOutcomeFacts(visit.outcome, currency);
   const hasBody = [
+    facts.length,
     figures,
     failReason,
     remarks,
@@ -58,7 +63,13 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
         leading={<DriverMark driver={driver ?? null} />}
         title={driverName ?? 'No driver'}
         detail={describeTimes(visit, timezone)}
-        aside={<StateBadge state={visit.state} />}
+        aside={
+          visit.mistakeReason ? (
+            <Badge label="Mistake" />
+          ) : (
+            <StateBadge state={visit.state} />
+          )
+        }
       />
       {hasBody && (
         <View style={styles.body}>
@@ -76,6 +87,7 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
               {remarks}
             </AppText>
           )}
+          <OutcomeFacts facts={facts} />
           {!!signerName && (
             <SignatureBlock
               signerName={signerName}

@@ -8,7 +8,7 @@ import {
   formatWindow,
   hasProof,
   type DistanceUnit,
-  type Task,
+  type TaskDetail,
   type Visit,
 } from '@vanward/shared';
 
@@ -40,11 +40,17 @@ export const describeFigures = (
     .filter(Boolean)
     .join(' · ');
 
-export function listRemarks(visit: Visit, task: Task, timezone: string) {
+export function listRemarks(visit: Visit, task: TaskDetail, timezone: string) {
   const day = formatDate(visit.date);
   const window = formatWindow(visit, timezone);
   const rebooked =
     visit.date !== task.date || window !== formatWindow(task, timezone);
+  const { officeReason, photoIds = [] } = visit.outcome ?? {};
+  const photosAwaited = photoIds.some(
+    id =>
+      !task.history.some(({ changes }) => changes.photo?.from === id) &&
+      !task.proofs.some(proof => proof.id === id)
+  );
   return [
     visit.address !== task.address && `The address was ${visit.address} then.`,
     visit.clientName &&
@@ -55,6 +61,12 @@ export function listRemarks(visit: Visit, task: Task, timezone: string) {
         ? `It was booked for ${day}, ${window}.`
         : `It was booked for any time on ${day}.`),
     visit.byOffice && 'The office entered this, not the driver.',
+    visit.state === 'completed' &&
+      officeReason &&
+      `The office’s reason: “${officeReason}”`,
+    visit.mistakeReason &&
+      `It was marked as a mistake: “${visit.mistakeReason}”`,
+    photosAwaited && 'The driver’s phone has not sent its photos yet.',
     visit.recorded &&
       hasProof(visit) &&
       'It is kept on record only, and does not count as the task’s outcome.',

@@ -1,5 +1,6 @@
 // What can be done with the whole day. A phone has room for them only in the menu.
 import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Scan from 'lucide-react-native/icons/scan';
@@ -7,7 +8,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { carryItem } from '../../../../components/tasks/taskMenuItems';
+import {
+  carryItem,
+  labelsItem,
+} from '../../../../components/tasks/taskMenuItems';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import {
   Button,
@@ -75,6 +79,12 @@ export default function DayActions({
     carryItem(day.tasks, actions, 'unfinished'),
     day.groups.some(group => group.driver && group.tasks.length > 0) &&
       exportItems.runSheets({ date }),
+    labelsItem(day.tasks, actions),
+    day.tasks.some(task => task.amountDue || task.outcome?.amountCollected) && {
+      label: 'Money collected',
+      icon: Banknote,
+      onPress: () => actions.openSheet('payments', day.tasks),
+    },
     day.tasks.length > 0 && exportItems.tasks({ from: date, to: date }),
     wide && showKeys,
   ];

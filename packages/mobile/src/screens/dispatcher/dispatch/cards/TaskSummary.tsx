@@ -12,8 +12,9 @@ import Package from 'lucide-react-native/icons/package';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet, View } from 'react-native';
 import { describeOtherHalf } from '../../../../components/tasks/taskWords';
+import TaskBadge from '../../../../components/door/TaskBadge';
 import UrgentBadge from '../../../../components/ui/content/UrgentBadge';
-import { AppText, Avatar, Badge, StateBadge } from '../../../../components/ui';
+import { AppText, Avatar, Badge } from '../../../../components/ui';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
@@ -39,7 +40,7 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
   return (
     <View style={styles.summary}>
       <View style={styles.badges}>
-        <StateBadge state={task.state} />
+        <TaskBadge task={task} />
         <UrgentBadge task={task} />
         <Badge label={`${TYPE_LABELS[task.type]}, ${task.durationMin} min`} />
         {!!window && <Badge icon={Clock} label={window} />}

@@ -1,5 +1,6 @@
 // Narrows a day to the tasks that the dispatcher is looking for.
 import {
+  isDelivered,
   isOpen,
   type Concern,
   type Task,
@@ -46,6 +47,7 @@ export function inState(
   { concerns }: Day
 ): (task: Task) => boolean {
   if (state === 'to_do') return task => isOpen(task.state) && !!task.driverId;
+  if (state === 'completed') return isDelivered;
   if (state !== 'attention') return task => !state || task.state === state;
   const concerned = new Set(concerns.map(subjectOf));
   return task =>

@@ -17,7 +17,10 @@ import { StyleSheet } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
 import CallButton from '../../../../components/tasks/CallButton';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { carryItem } from '../../../../components/tasks/taskMenuItems';
+import {
+  carryItem,
+  labelsItem,
+} from '../../../../components/tasks/taskMenuItems';
 import { Button, MenuButton } from '../../../../components/ui';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';
@@ -116,6 +119,7 @@ export default function GroupActions({
           !!driver &&
             tasks.length > 0 &&
             exportItems.runSheets({ date, driverId: driver.id }),
+          !!driver && labelsItem(tasks, actions),
         ]}
       />
     </>

@@ -7,7 +7,8 @@ import {
   type Task,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { AppText, StateBadge } from '../../../../components/ui';
+import TaskBadge from '../../../../components/door/TaskBadge';
+import { AppText } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { space, TIGHT_GROWTH } from '../../../../theme/tokens';
 
@@ -45,7 +46,7 @@ export default function TaskTiming({
           {arrival}
         </AppText>
       ) : (
-        task.state !== 'unassigned' && <StateBadge state={task.state} />
+        task.state !== 'unassigned' && <TaskBadge task={task} />
       )}
       {!!note && (
         <AppText

@@ -1,6 +1,8 @@
 // The editor's values, with times as the organisation's clocks show them, and the way to and from a task's fields.
 import {
   DEFAULT_DURATION_MIN,
+  moneySchema,
+  NO_REQUIREMENTS,
   taskFieldsSchema,
   type TaskFields,
 } from '@vanward/shared';
@@ -28,13 +30,8 @@ import {
 const editorFieldsSchema = taskFieldsSchema.omit({
   metadata: true,
   pickupId: true,
-  items: true,
-  photoRequired: true,
-  scanRequired: true,
-  checklistId: true,
   clientId: true,
   outsideHours: true,
-  amountDue: true,
 });
 
 const plainFieldsSchema = editorFieldsSchema.omit({
@@ -59,6 +56,10 @@ export const taskFormSchema = plainFieldsSchema
     ...otherTimesSchema.shape,
     load: zeroIfEmpty(taskFieldsSchema.shape.load),
     weight: zeroIfEmpty(taskFieldsSchema.shape.weight),
+    amountDue: z
+      .number('Enter an amount, with no more decimals than the currency has')
+      .pipe(moneySchema)
+      .nullable(),
     pickup: pickupValuesSchema,
   })
   .check(windowOrderCheck);
@@ -99,6 +100,11 @@ export const FIELD_LABELS: Record<LabelledField, string> = {
   priority: 'Urgent',
   notes: 'Notes',
   signatureRequired: 'Signature required',
+  items: 'Items',
+  amountDue: 'Amount due',
+  scanRequired: 'Scan required',
+  photoRequired: 'Photo required',
+  checklistId: 'Checklist',
 };
 
 export const isLabelled = (name: string): name is LabelledField =>
@@ -133,7 +139,9 @@ export const blankValues = (
   skills: [],
   priority: 'normal',
   notes: '',
-  signatureRequired: false,
+  items: [],
+  amountDue: null,
+  ...NO_REQUIREMENTS,
 });
 
 export function toValues(task: TaskFields, timezone: string): CheckedValues {

@@ -1,11 +1,21 @@
 // Any field's value as a person would read it.
-import { addDays, dateSchema, formatDate, type Member } from '@vanward/shared';
+import {
+  addDays,
+  dateSchema,
+  formatDate,
+  checklistOf,
+  describeItem,
+  formatMoney,
+  type Member,
+  type Organisation,
+} from '@vanward/shared';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import type { LabelledField, TaskValues } from './taskForm';
 
 interface Lookups {
   members: Record<string, Member>;
+  organisation: Organisation;
 }
 
 type PlainValue = string | number | boolean | null | undefined | string[];
@@ -30,6 +40,11 @@ const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
   place: ({ text }) => text,
   date: date => formatDate(date),
   driverId: (id, { members }) => driverName(members[id ?? '']),
+  items: items => items.map(describeItem).join(', '),
+  amountDue: (amount, { organisation }) =>
+    amount ? formatMoney(amount, organisation.currency) : '',
+  checklistId: (checklistId, { organisation }) =>
+    checklistOf({ checklistId }, organisation.checklists)?.name ?? '',
 };
 
 function formatPlain(value: PlainValue) {

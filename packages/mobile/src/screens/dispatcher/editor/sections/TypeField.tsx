@@ -5,6 +5,7 @@ import { FieldFrame, useField } from '../../../../components/forms';
 import { PillGroup, type Option } from '../../../../components/ui';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { useUsualRequirements } from '../form/useUsualRequirements';
 
 interface TypeFieldProps {
   control: TaskControl;
@@ -23,10 +24,13 @@ export default function TypeField({ control, isNew }: TypeFieldProps) {
   const label = FIELD_LABELS.type;
   const type = useField({ control, name: 'type', label });
   const paired = useController({ control, name: 'pickup.wanted' }).field;
+  const followType = useUsualRequirements(control);
   const ownKind = paired.value ? PAIR : ONE_STOP;
   const handleChange = (kind: Kind) => {
     paired.onChange(kind === 'pair');
-    type.onChange(kind === 'pair' ? 'delivery' : kind);
+    const chosen = kind === 'pair' ? 'delivery' : kind;
+    if (isNew) followType(type.value as TaskType, chosen);
+    type.onChange(chosen);
   };
   return (
     <FieldFrame {...type.frame}>

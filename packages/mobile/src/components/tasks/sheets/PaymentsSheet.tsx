@@ -1,0 +1,128 @@
+// What each driver has collected on a day, and has still to collect.
+import { useNavigation } from '@react-navigation/native';
+import { formatDate, isOpen, paymentApi, POLL_HOLD_MS } from '@vanward/shared';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { describeTotals, formatTotal } from '../../../helpers/payments';
+import { useApiQuery } from '../../../hooks/server/useApiQuery';
+import { useOrganisation } from '../../../hooks/useMembership';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { useAppSelector } from '../../../store/hooks';
+import {
+  selectMembersById,
+  selectTasks,
+} from '../../../store/live/liveSelectors';
+import PaymentRow from '../../door/PaymentRow';
+import PaymentTotals from '../../door/PaymentTotals';
+import {
+  AppText,
+  Card,
+  ErrorState,
+  FormSheet,
+  ListRow,
+  LoadingState,
+} from '../../ui';
+import DriverMark from '../DriverMark';
+import { driverName } from '../driverOptions';
+import type { TaskSheetProps } from '../taskActions';
+
+export default function PaymentsSheet({
+  tasks: [{ date }],
+  onClose,
+}: TaskSheetProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { currency } = useOrganisation();
+  const members = useAppSelector(selectMembersById);
+  const owed = useAppSelector(selectTasks).flatMap(
+    ({ driverId, amountDue, ...task }) =>
+      amountDue && task.date === date && isOpen(task.state)
+        ? { driverId, amount: amountDue }
+        : []
+  );
+  const { data, error, refetch } = useApiQuery(
+    paymentApi.list,
+    { query: { date } },
+    { everyMs: POLL_HOLD_MS }
+  );
+  const [openedId, setOpenedId] = useState<string | null>();
+  const payments = data?.payments ?? [];
+  const nameOf = (id: string | null) => driverName(members[id ?? '']);
+  const driverIds = [
+    ...new Set([...payments, ...owed].map(({ driverId }) => driverId)),
+  ].sort((a, b) => nameOf(a).localeCompare(nameOf(b), 'en', { numeric: true }));
+
+  function handleOpen(taskId: string) {
+    onClose();
+    navigation.navigate('TaskDetail', { taskId });
+  }
+
+  function renderDriver(id: string | null) {
+    const own = payments.filter(({ driverId }) => driverId === id);
+    const toCome = owed.filter(({ driverId }) => driverId === id);
+    const opened = openedId === id;
+    const details = [
+      describeTotals(own, currency),
+      toCome.length > 0 && `${formatTotal(toCome, currency)} still to collect`,
+    ];
+    return [
+      <ListRow
+        key={id ?? 'nobody'}
+        aria-expanded={opened}
+        leading={<DriverMark driver={members[id ?? ''] ?? null} />}
+        title={nameOf(id)}
+        detail={details.filter(Boolean).join('\n')}
+        trailing={
+          <AppText variant="heading" tabular>
+            {formatTotal(own, currency)}
+          </AppText>
+        }
+        selected={opened}
+        onPress={
+          own.length > 0
+            ? () => setOpenedId(opened ? undefined : id)
+            : undefined
+        }
+      />,
+      ...(opened ? own : []).map(payment => (
+        <PaymentRow
+          key={payment.id}
+          payment={payment}
+          onPress={() => handleOpen(payment.taskId)}
+          style={styles.payment}
+        />
+      )),
+    ];
+  }
+
+  return (
+    <FormSheet
+      title="Money collected"
+      subtitle={formatDate(date)}
+      onClose={onClose}
+    >
+      {!data &&
+        (error ? (
+          <ErrorState
+            title="The payments could not be loaded"
+            error={error}
+            onRetry={refetch}
+          />
+        ) : (
+          <LoadingState />
+        ))}
+      <PaymentTotals payments={payments} />
+      {data && driverIds.length > 0 && (
+        <Card rows>{driverIds.flatMap(renderDriver)}</Card>
+      )}
+      {data && (
+        <AppText variant="detail" tone="neutral">
+          {payments.length > 0
+            ? 'Choose a driver to see each payment. A phone with no signal may hold more.'
+            : 'Nothing has been collected yet.'}
+        </AppText>
+      )}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ payment: { paddingLeft: 60 } });

@@ -1,0 +1,109 @@
+// A dispatcher records how a stop went, for a driver whose phone cannot.
+import { isOpen } from '@vanward/shared';
+import { useState } from 'react';
+import {
+  amountOf,
+  BLANK_DRAFT,
+  reportOf,
+  type DraftProps,
+} from '../../../helpers/outcomeDraft';
+import { failReasonsOf } from '../../../helpers/words/failReasons';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { takeOfficeStep } from '../../../store/board/taskThunks';
+import { useAppDispatch } from '../../../store/hooks';
+import ItemCounts from '../../door/ItemCounts';
+import NoteField from '../../door/NoteField';
+import PaymentFields from '../../door/PaymentFields';
+import ReasonFields from '../../door/ReasonFields';
+import TakenBackFields from '../../door/TakenBackFields';
+import { useReasonForm } from '../../door/useReasonForm';
+import { AppText, FormSheet, TabStrip, useToast } from '../../ui';
+import type { TaskSheetProps } from '../taskActions';
+import { forTasks, shortTitle } from '../taskWords';
+import { useLatestTask } from '../useLatestTask';
+
+const ENDINGS = [
+  { value: 'complete', label: 'Completed' },
+  { value: 'fail', label: 'Failed' },
+] as const;
+const USUAL = ['Phone is dead', 'No signal', 'Driver forgot'];
+
+export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const organisation = useOrganisation();
+  const { currency } = organisation;
+  const task = useLatestTask(tasks[0]);
+  const [type, setType] = useState<'complete' | 'fail'>('complete');
+  const [draft, setDraft] = useState(BLANK_DRAFT);
+  const fields: DraftProps = {
+    task,
+    draft,
+    onChange: changes => setDraft({ ...draft, ...changes }),
+  };
+  const completes = type === 'complete';
+
+  const { field, form, submit, busy, dirty, failure } = useReasonForm(
+    completes ? 'Why you are recording it' : 'What went wrong',
+    async reason => {
+      const outcome = completes
+        ? reportOf(task, draft, currency)
+        : { note: draft.note };
+      await dispatch(takeOfficeStep(task, { type, reason, outcome }));
+      onClose();
+      toast({ message: `Recorded the outcome of “${shortTitle(task)}”` });
+    }
+  );
+  const closedMeanwhile = !busy && !isOpen(task.state);
+  const disabled =
+    closedMeanwhile ||
+    (completes && Number.isNaN(amountOf(task, draft, currency)));
+
+  return (
+    <FormSheet
+      title="Record the outcome"
+      subtitle={forTasks(tasks)}
+      dirty={dirty || draft !== BLANK_DRAFT}
+      action={{
+        label: completes ? 'Record as completed' : 'Record as failed',
+        busy,
+        disabled,
+        onPress: submit,
+      }}
+      failure={
+        closedMeanwhile ? 'Someone else has just closed this task.' : failure
+      }
+      onClose={onClose}
+    >
+      <TabStrip
+        label="Outcome"
+        options={ENDINGS}
+        value={type}
+        onChange={ending => {
+          if (ending !== type) form.reset();
+          setType(ending);
+        }}
+      />
+      <AppText tone="neutral">
+        It is marked as the office’s entry. If the driver’s phone sends its own
+        later, that takes its place.
+      </AppText>
+      <ReasonFields
+        {...field}
+        usual={
+          completes
+            ? USUAL
+            : failReasonsOf(organisation).map(({ label }) => label)
+        }
+      />
+      {completes && task.items.length > 0 && (
+        <>
+          <ItemCounts {...fields} />
+          <TakenBackFields {...fields} />
+        </>
+      )}
+      {completes && !!task.amountDue && <PaymentFields {...fields} />}
+      <NoteField {...fields} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,107 @@
+// Makes, edits or deletes one of the firm's checklists.
+import { MAX_QUESTIONS, type Checklist } from '@vanward/shared';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
+import { Button, useConfirm } from '../../../../components/ui';
+import { useAttempt } from '../../../../hooks/useAttempt';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useOrganisationUpdate } from '../useOrganisationUpdate';
+import {
+  blankQuestion,
+  checklistFormSchema,
+  toChecklistValues,
+} from './checklistForm';
+import QuestionCard from './QuestionCard';
+
+interface ChecklistSheetProps {
+  /** Absent for a new one. */
+  checklist?: Checklist;
+  onClose: () => void;
+}
+
+const DELETE_QUESTION = {
+  title: 'Delete this checklist?',
+  message:
+    'Tasks that use it stop asking for it. Answers already given are kept.',
+  confirmLabel: 'Delete',
+  destructive: true,
+};
+
+export default function ChecklistSheet({
+  checklist,
+  onClose,
+}: ChecklistSheetProps) {
+  const update = useOrganisationUpdate();
+  const attempt = useAttempt();
+  const confirm = useConfirm();
+  const [initial] = useState(() => toChecklistValues(checklist));
+  const others = useOrganisation().checklists.filter(
+    ({ id }) => id !== initial.id
+  );
+  const saveWith = (...own: Checklist[]) =>
+    update({
+      checklists: [...others, ...own].sort((a, b) =>
+        a.name.localeCompare(b.name)
+      ),
+    }).then(onClose);
+  const { control, ...saving } = useZodForm(
+    checklistFormSchema,
+    initial,
+    values => saveWith(values)
+  );
+  const { fields, append, remove, swap } = useFieldArray({
+    control,
+    name: 'questions',
+    keyName: 'key',
+  });
+  const handleDelete = async () => {
+    if (await confirm(DELETE_QUESTION)) await attempt(() => saveWith());
+  };
+
+  return (
+    <SaveSheet
+      title={checklist ? 'Edit checklist' : 'New checklist'}
+      saving={saving}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        hint={
+          checklist
+            ? 'Changes reach every open task that uses it.'
+            : 'Choose it on a task, or under “What stops require”.'
+        }
+        autoComplete="off"
+        autoFocus={!checklist}
+      />
+      {fields.map(({ key }, index) => (
+        <QuestionCard
+          key={key}
+          control={control}
+          index={index}
+          onMoveUp={index > 0 ? () => swap(index, index - 1) : undefined}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
+      ))}
+      {fields.length < MAX_QUESTIONS && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label="Add a question"
+          onPress={() => append(blankQuestion())}
+        />
+      )}
+      {checklist && (
+        <Button
+          variant="dangerTinted"
+          label="Delete this checklist"
+          onPress={handleDelete}
+        />
+      )}
+    </SaveSheet>
+  );
+}
