@@ -1,6 +1,12 @@
 // Made-up orders.
 import { randomInt, randomUUID } from 'node:crypto';
-import { HOUR_MS, toIso, type Place, type TaskDraft } from '@vanward/shared';
+import {
+  HOUR_MS,
+  toIso,
+  type Item,
+  type Place,
+  type TaskDraft,
+} from '@vanward/shared';
 
 const JOBS = [
   { title: 'Two parcels', type: 'delivery', durationMin: 3, load: 2 },
@@ -34,6 +40,38 @@ const JOBS = [
   },
 ] as const;
 
+/** What some of those jobs carry, and charge for. */
+const GOODS: Record<
+  string,
+  { items: Omit<Item, 'id'>[]; amountDue?: number; scanRequired?: true }
+> = {
+  'Office chairs': {
+    items: [
+      { name: 'Office chair', quantity: 4, barcode: 'CHAIR-4' },
+      { name: 'Floor mat', quantity: 1 },
+    ],
+    amountDue: 24_000,
+  },
+  'Coffee beans': {
+    items: [{ name: 'House blend, 1 kg', quantity: 6 }],
+    amountDue: 8940,
+  },
+  Prescription: {
+    items: [{ name: 'Sealed bag', quantity: 1 }],
+    scanRequired: true,
+  },
+};
+
+function anyJob() {
+  const job = anyOf(JOBS);
+  const goods = GOODS[job.title];
+  return {
+    ...job,
+    ...goods,
+    items: goods?.items.map(item => ({ ...item, id: randomUUID() })),
+  };
+}
+
 const NOTES = [
   '',
   '',
@@ -62,7 +100,7 @@ export const anyOf = <Item>(items: readonly Item[]) =>
 export const makeOrder = (place: Place, date: string): TaskDraft => ({
   id: randomUUID(),
   ...place,
-  ...anyOf(JOBS),
+  ...anyJob(),
   date,
   notes: anyOf(NOTES),
   clientName: `Sample ${anyOf(CLIENTS)}`,

@@ -1,6 +1,8 @@
 // How a made-up driver moves and what they leave behind.
 import { randomInt, randomUUID } from 'node:crypto';
 import {
+  labelCodeOf,
+  parcelsToScan,
   toIso,
   type ActionType,
   type Point,
@@ -61,6 +63,12 @@ export function lastTapOn(task: Task, ms: number): TaskAction {
   return {
     ...tapOn(task, 'complete', ms),
     ...(task.signatureRequired && { signature }),
+    ...(task.items.length > 0 && {
+      outcome: {
+        scans: parcelsToScan(task).map(parcel => labelCodeOf(task, parcel)),
+        amountCollected: task.amountDue,
+      },
+    }),
   };
 }
 

@@ -66,8 +66,12 @@ test(
       const taken = steps.filter(
         step => step.taskId === id && !refusals.has(step.id)
       );
+      const [creation] = task.history;
       const history = task.events.filter(
-        event => event.memberId === driverId && !refusals.has(event.id)
+        event =>
+          event.memberId === driverId &&
+          event.id !== creation.id &&
+          !refusals.has(event.id)
       );
       expect(
         history.map(event => [event.id, event.toState, toMillis(event.at)])

@@ -20,6 +20,7 @@ it.each([
   ['TodayScreen', '/today', driver],
   ['DriverTaskScreen', `/stops/${task.id}`, driver],
   ['SignatureScreen', `/stops/${task.id}/sign`, driver],
+  ['LoadVanScreen', `/load/${task.date}`, driver],
   ['SettingsScreen', '/settings', driver],
 ])('%s opens at %s', async (name, path, member) => {
   const logError = jest.spyOn(console, 'error');

@@ -55,7 +55,10 @@ function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
   if (!task || !mayReach(actor, task)) return NO_SUCH_TASK;
   if (isShop(actor) && !(action.type === 'cancel' && isOpen(task.state)))
     return NOT_FOR_SHOPS;
-  const byDriver = actor.role === 'driver' || tookAsDriver(batch, action);
+  const isOwnMistake =
+    action.type === 'mistake' && task.driverId === actor.memberId;
+  const byDriver =
+    actor.role === 'driver' || isOwnMistake || tookAsDriver(batch, action);
   const context = { batch, memberId: actor.memberId, byDriver, task, now };
   const verdict = settle(context, action, era);
   batch.tasks.set(task.id, applyVerdict(context, action, verdict));

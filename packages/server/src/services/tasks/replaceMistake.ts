@@ -1,9 +1,10 @@
 // Makes the task that takes the place of a completion that was a mistake.
 import { dateIn, replacementDateOf, replacementIdOf } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
+import { pastHoldings } from '../../db/schema';
 import type { Actor } from '../actor';
 import { readMember } from '../rows/memberRows';
-import { loadTask, loadTasks } from '../rows/taskRows';
+import { loadTask, loadTasks, writeTasks } from '../rows/taskRows';
 import { nextVersion } from './buildTask';
 import { saveNextTry } from './retryTask';
 import { saveTasks } from './saveTasks';
@@ -26,6 +27,27 @@ async function callOffNextTry(
   ]);
 }
 
+/** Their phone showed the new task as theirs, so the work that they did on it must still arrive. */
+async function noteAsTakenFrom(
+  change: OrgChange,
+  driverId: string,
+  taskId: string
+) {
+  const { tx, orgId, seq, now } = change;
+  const task = nextVersion(await loadTask(tx, orgId, taskId), now);
+  await writeTasks(change, [task]);
+  await tx
+    .insert(pastHoldings)
+    .values({
+      orgId,
+      taskId,
+      driverId,
+      seq,
+      fromVersion: 0,
+      untilVersion: task.version,
+    });
+}
+
 /** Gives both tasks' rows. The new one stays with the driver, if they still drive for the firm. */
 export async function replaceMistake(
   change: OrgChange,
@@ -40,11 +62,13 @@ export async function replaceMistake(
     await callOffNextTry(change, actor, taskId);
     const mistake = await loadTask(tx, orgId, taskId);
     const driver = await readMember(tx, mistake.driverId!);
+    const stillDrives = driver.active && driver.role === 'driver';
     await saveNextTry(change, actor, mistake, {
       id,
       date: replacementDateOf(mistake, dateIn(markedAt, actor.timezone)),
-      driverId: driver.active && driver.role === 'driver' ? driver.id : null,
+      driverId: stillDrives ? driver.id : null,
     });
+    if (!stillDrives) await noteAsTakenFrom(change, driver.id, id);
   }
   return [...(await loadTasks(tx, orgId, [taskId, id])).values()];
 }

@@ -13,7 +13,13 @@ interface Pair {
 }
 
 /** What belongs to the job as a whole, and so is the same on both halves. */
-export const JOB_FIELDS = ['load', 'weight', 'skills', 'priority'] as const;
+export const JOB_FIELDS = [
+  'load',
+  'weight',
+  'skills',
+  'priority',
+  'items',
+] as const;
 type Job = Pick<Task, (typeof JOB_FIELDS)[number]>;
 
 /** The open drops whose pair the change has touched. */
@@ -61,13 +67,14 @@ const greaterNeed = ({ pickup, drop }: Pair): Job => ({
   weight: Math.max(pickup.weight, drop.weight),
   skills: distinctSkills([...pickup.skills, ...drop.skills]),
   priority: pickup.priority === 'urgent' ? 'urgent' : drop.priority,
+  items: drop.items.length > 0 ? drop.items : pickup.items,
 });
 
 /** What is changed on one half goes to the other. Where both give a value, as two that are newly linked do, the greater need counts. */
 function shareJob(draft: BoardDraft, pair: Pair) {
   const { tasks } = draft.board;
   const halves = [pair.pickup, pair.drop];
-  const job = greaterNeed(pair);
+  const job: Partial<Job> = greaterNeed(pair);
   if (tasks[pair.drop.id]?.pickupId === pair.pickup.id) {
     for (const name of JOB_FIELDS) {
       const [edited, alsoEdited] = halves.filter(
@@ -76,6 +83,12 @@ function shareJob(draft: BoardDraft, pair: Pair) {
       if (edited && !alsoEdited) Object.assign(job, { [name]: edited[name] });
     }
   }
+  // Halves that each had a list of their own keep it.
+  const [one = [], other = []] = halves.map(
+    half => (tasks[half.id] ?? half).items
+  );
+  if (one.length > 0 && other.length > 0 && !isSameValue(one, other))
+    delete job.items;
   for (const half of halves) {
     const shared = editTask(half, job, draft.moment);
     if (shared !== half) draft.save(half, shared);

@@ -170,7 +170,7 @@ export default function TaskEditor({
                   tone="neutral"
                   icon={Link}
                   message={describeOtherHalf(task.otherHalf)}
-                  detail="Load, weight, skills and urgency change on both. On one day, so does the driver."
+                  detail="Items, load, weight, skills and urgency change on both. On one day, so does the driver."
                 />
               )}
               {paired && renderPlace('pickup')}

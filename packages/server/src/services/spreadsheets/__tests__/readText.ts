@@ -16,6 +16,7 @@ export async function read(source: string, choices: ImportChoices = {}) {
     calendar,
     layouts: new Map(),
     weightUnit: 'kg',
+    currency: 'EUR',
   });
   const rows = reading!.rows.map(row =>
     showRow(

@@ -1,12 +1,12 @@
-// Numbers with either decimal mark: loads, durations and coordinates.
-import type { Point } from '@vanward/shared';
+// Numbers with either decimal mark: loads, money, durations and coordinates.
+import { plainMoney, toMinorUnits, type Point } from '@vanward/shared';
 import { CellProblem, plain, quote } from './text';
 
 export type DecimalMark = '.' | ',';
 
 /** 1,234 and 1.234 may each be a thousand or so, or one and a bit. */
 const TWO_READINGS = /^[1-9]\d{0,2}([.,])\d{3}$/;
-const GROUPED = /^\d{1,3}([., '’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+const GROUPED = /^[1-9]\d{0,2}([., '’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/;
 
 /** The mark that a cell shows beyond doubt. */
@@ -44,6 +44,34 @@ export function readLoad(text: string, mark?: DecimalMark) {
       `${quote(text)} is not an amount. Use a number such as 3.`
     );
   return amount;
+}
+
+/** Gives minor units. A sign or code beside the figure must be the firm's own, since nothing is converted. */
+export function moneyReader(currency: string, mark?: DecimalMark) {
+  const names = (['code', 'symbol', 'narrowSymbol'] as const).map(
+    currencyDisplay =>
+      plain(
+        (0).toLocaleString('en', {
+          style: 'currency',
+          currency,
+          currencyDisplay,
+        })
+      ).replace(/[\d.\s]/g, '')
+  );
+  return (text: string) => {
+    const [, before = '', digits = '', after = ''] =
+      /^([^\d.,]*)(.*\d)(\D*)$/.exec(plain(text)) ?? [];
+    const name = (before + after.replace(/^[.,][-–]/, '')).replace(
+      /[.\s]/g,
+      ''
+    );
+    const minor = toMinorUnits(readNumber(digits, mark), currency);
+    if (minor === null || (name && !names.includes(name)))
+      throw new CellProblem(
+        `${quote(text)} is not an amount in ${currency}. Use a number such as ${plainMoney(1250, currency)}.`
+      );
+    return minor || null;
+  };
 }
 
 const KILOS_IN: [RegExp, number][] = [

@@ -9,6 +9,7 @@ import {
 import {
   areSeconds,
   countsRows,
+  hasCents,
   hasDigits,
   hasLetters,
   isCode,
@@ -69,7 +70,7 @@ const FIELD_RULES = {
   },
   id: { headings: 'vanward id' },
   reference: {
-    headings: `reference, order no, order id, order code, task no, task id, delivery no, delivery id,
+    headings: `reference, order no, order id, order code, order cod, task no, task id, delivery no, delivery id,
       consignment no, consignment id, invoice no, invoice id, order?, invoice?, id?`,
     beside: 'task stop delivery order consignment invoice no',
     shownBy: values => mostly(values, isCode) && !countsRows(values),
@@ -101,16 +102,16 @@ const FIELD_RULES = {
   },
   region: {
     headings: 'province, state, county, province name, state name, st?',
-    beside: `${PLACE} state county code`,
+    beside: `${PLACE} state county code cod`,
     shownBy: most(value => /^[A-Z]{2,3}$/.test(value)),
   },
   postcode: {
     headings: 'postcode',
-    beside: `${PLACE} code`,
+    beside: `${PLACE} code cod`,
     fits: value => hasDigits(value) && value.length <= 10,
   },
   country: {
-    headings: 'country, country code, country name',
+    headings: 'country, country code, country cod, country name',
     beside: `${PLACE} county`,
     fits: hasLetters,
   },
@@ -179,12 +180,27 @@ const FIELD_RULES = {
   },
   load: {
     headings: 'load, quantity, parcels, items?',
-    beside: `${WORK} shipping order item items line total parcels to`,
+    beside: `${WORK} shipping order item sku items line total parcels to`,
     shownBy: most(value => /^\d{1,3}$/.test(value)),
+  },
+  items: {
+    headings: 'item name?, item?, items?, item description?, item title?, sku',
+    beside: `${WORK} order line`,
+    shownBy: most(hasLetters),
+  },
+  itemQuantity: { headings: 'quantity', beside: 'order item sku items line' },
+  barcode: {
+    headings: 'barcode',
+    beside: `${WORK} item parcels consignment no code`,
+  },
+  amountDue: {
+    headings: 'cashOnDelivery, cod amount, amount pickup, amount wanted, =cod?',
+    beside: 'amount to total delivery',
+    shownBy: any(hasCents),
   },
   weight: {
     headings: 'weight',
-    beside: `${WORK} shipping consignment order item items line total parcels load`,
+    beside: `${WORK} shipping consignment order item sku items line total parcels load`,
   },
   skills: { headings: 'skills', beside: `${WORK} wanted driver` },
   priority: {
@@ -209,6 +225,16 @@ const FIELD_RULES = {
   signatureRequired: {
     headings: 'signature?, firma?',
     beside: `${WORK} wanted client`,
+    shownBy: any(isYesOrNo),
+  },
+  photoRequired: {
+    headings: 'photo wanted?',
+    beside: WORK,
+    shownBy: any(isYesOrNo),
+  },
+  scanRequired: {
+    headings: 'scan wanted?',
+    beside: `${WORK} barcode`,
     shownBy: any(isYesOrNo),
   },
   clientName: {

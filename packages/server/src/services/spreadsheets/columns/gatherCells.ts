@@ -19,6 +19,7 @@ const CODES: ImportField[] = [
   'reference',
   'postcode',
   'houseNumber',
+  'barcode',
   'clientPhone',
 ];
 

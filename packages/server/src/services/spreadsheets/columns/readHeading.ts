@@ -49,8 +49,13 @@ const PLACE_QUALIFIERS: typeof QUALIFIERS = [
   ...QUALIFIERS.slice(1),
   [['to'], TIER.drop, 'drop'],
 ];
-/** "Invoice no." is the order's number, and "Pickup" a yes or no. */
-const WITHOUT_SIDE: RuledField[] = ['reference', 'type', 'isPickup'];
+/** "Invoice no." is the order's number, "Pickup" a yes or no, and "Cash to collect" is paid at the drop. */
+const WITHOUT_SIDE: RuledField[] = [
+  'reference',
+  'type',
+  'isPickup',
+  'amountDue',
+];
 
 const wordsIn = (text = '') => (text.match(/\w+/g) ?? []) as Word[];
 

@@ -26,6 +26,8 @@ const reads =
 
 export const hasLetters = (value: string) => /\p{L}/u.test(value);
 export const hasDigits = (value: string) => /\d/.test(value);
+export const hasCents = (value: string) =>
+  /\d[.,]\d\d?(?![\d.,])|\p{Sc}/u.test(value);
 const isNumber = (value: string) => /^-?\d+([.,]\d+)?$/.test(value);
 
 /** As a spreadsheet's count of days, 39600 is in 2008, so it is more likely something else. */

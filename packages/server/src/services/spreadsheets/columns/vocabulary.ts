@@ -23,9 +23,9 @@ const SPELLINGS = {
   /** What only the office cares about. No field takes a heading that has one of these. */
   office: `seller vendor supplier merchant warehouse depot hub return vehicle van ip web url payment payments paid
     created updated modified entered placed sale shipped fulfilled printed completed arrived delivered actual reporting
-    birth expiry tax price amount cost fee currency method zone timezone drive
-    lager lieferant fahrzeug zahlung erstellt geburts beleg preis betrag entrepot fournisseur paiement creation naissance prix montant
-    almacen proveedor vendedor pago creacion nacimiento precio importe`,
+    birth expiry tax price cost fee currency method zone timezone drive
+    lager lieferant fahrzeug zahlung erstellt geburts beleg preis entrepot fournisseur paiement creation naissance prix
+    almacen proveedor vendedor pago creacion nacimiento precio`,
 
   // What it is about
   task: 'task job visit besuch einsatz visite intervention visita tarea',
@@ -36,7 +36,10 @@ const SPELLINGS = {
     auftrag bestell bestellung commande cde pedido orden`,
   consignment:
     'consignment shipment tracking waybill external internal our sendung lieferschein bon bl albaran',
-  item: 'item lineitem product products sku article goods artikel produkt produit designation articulo producto',
+  item: 'item lineitem product products article goods artikel produkt produit designation articulo producto',
+  sku: 'sku',
+  barcode:
+    'barcode barcodes ean gtin upc strichcode codebarre codebarres codigodebarras',
 
   // Places
   address: `address addresses addr adress postaladdress adresse anschrift adressepostale
@@ -91,12 +94,17 @@ const SPELLINGS = {
     colis nombredecolis palettes bultos numerodebultos nobultos nodebultos paquetes cajas unidades colli`,
   items: 'items',
   weight: 'weight gewicht poids peso',
+  amount: 'amount balance cash betrag montant importe',
+  cashOnDelivery:
+    'cashondelivery nachnahme contreremboursement contrareembolso contrarreembolso',
+  /** Cash on delivery in English, and a code in Spanish. */
+  cod: 'cod',
   total: 'total gross gesamt brutto',
 
   // The rest
   no: 'no number num nr nbr n nummer numero nro',
   id: 'id',
-  code: 'code codigo cod',
+  code: 'code codigo',
   reference: 'reference ref referenz referencia riferimento referentie',
   name: 'name nom nombre nome naam',
   fullName: 'fullname nomcomplet nombrecompleto',
@@ -126,6 +134,8 @@ const SPELLINGS = {
   status: 'status statut estatus',
   cancelled: 'cancelled canceled storniert annule annulee cancelado anulado',
   signature: 'signature sig unterschrift',
+  photo: 'photo foto',
+  scan: 'scan',
   locked: 'locked',
   vanward: 'vanward',
   first: '1',

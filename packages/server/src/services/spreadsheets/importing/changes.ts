@@ -3,17 +3,20 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   clockTimeIn,
   formatDate,
+  formatMoney,
   formatWindow,
   IMPORT_FIELD_LABELS,
   type ImportChange,
   type TaskFields,
 } from '@vanward/shared';
 import type { RowDigests } from '../../../db/schema';
+import { writeItems } from '../cells/items';
 import { digestsOfFields, keysOf, partOf, type Part } from './digests';
 import type { Driver } from './drivers';
 
 interface Wording {
   timezone: string;
+  currency: string;
   drivers: Driver[];
 }
 
@@ -27,13 +30,21 @@ const LABELS: Partial<Record<Part, string>> = {
 export const changedFields = (before: TaskFields, after: TaskFields) =>
   keysOf(before).filter(name => !isDeepStrictEqual(before[name], after[name]));
 
-function inWords(part: Part, task: TaskFields, { timezone, drivers }: Wording) {
+function inWords(
+  part: Part,
+  task: TaskFields,
+  { timezone, currency, drivers }: Wording
+) {
   if (part === 'place') return task.address;
   if (part === 'window') return formatWindow(task, timezone);
   if (part === 'date') return formatDate(task.date, 'ccc d LLL yyyy');
   if (part === 'readyAt')
     return task.readyAt && clockTimeIn(task.readyAt, timezone);
   if (part === 'skills') return task.skills.join(', ') || null;
+  if (part === 'items')
+    return writeItems(task.items).replaceAll('\n', ', ') || null;
+  if (part === 'amountDue')
+    return task.amountDue ? formatMoney(task.amountDue, currency) : null;
   if (part === 'pickupId') return task.pickupId && 'Linked to its pickup';
   if (part === 'driverId')
     return drivers.find(({ id }) => id === task.driverId)?.name ?? null;

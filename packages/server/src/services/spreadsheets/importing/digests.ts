@@ -11,6 +11,7 @@ import {
   type TaskFields,
 } from '@vanward/shared';
 import type { RowDigests } from '../../../db/schema';
+import { writeItems } from '../cells/items';
 import { isUnread, type SheetRow } from '../rows/sheetRow';
 
 export type Part = keyof RowDigests;
@@ -61,6 +62,7 @@ export function digestsOfFields(
         (windowStart ?? windowEnd ?? fields.secondWindowStart) &&
         WINDOW_FIELDS.map(name => onClock(fields[name]))
       );
+    if (part === 'items') return writeItems(fields.items ?? []);
     if (part === 'readyAt') return onClock(fields.readyAt);
     return fields[part as keyof TaskFields];
   }

@@ -13,6 +13,7 @@ import {
 import { ApiError } from '../../errors';
 import type { TaskRow } from '../../rows/taskRows';
 import { byRule, withFields } from '../../tasks/buildTask';
+import { withStoredIds, writeItems } from '../cells/items';
 import { tidyText } from '../cells/text';
 import { readSkills } from '../cells/words';
 import { keysOf, partOf, type Part } from './digests';
@@ -66,6 +67,13 @@ export function keepUnchangedParts(row: LinkedRow, timezone: string) {
   // A stored skill may have a comma in its name.
   if (fields.skills?.join() === readSkills(stored.skills.join()).join())
     fields.skills = stored.skills;
+  if (fields.items) {
+    const asStored = tidyText(writeItems(stored.items));
+    const isSame = [cells.items, writeItems(fields.items)].includes(asStored);
+    fields.items = isSame
+      ? stored.items
+      : withStoredIds(fields.items, stored.items);
+  }
   row.problems = row.problems.filter(
     ({ field, kind }) =>
       kind === 'columns' ||

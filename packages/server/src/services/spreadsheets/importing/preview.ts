@@ -45,7 +45,7 @@ const makePreview = (
         onlyRow,
       } = choices;
       const calendar = { timezone, today, defaultDate, dateOrder };
-      const [layouts, drivers, { weightUnit }] = await Promise.all([
+      const [layouts, drivers, { weightUnit, currency }] = await Promise.all([
         loadLayouts(db, orgId),
         loadDrivers(db, orgId),
         readOrganisation(db, orgId),
@@ -57,7 +57,7 @@ const makePreview = (
         notices,
         ...sheet
       } = await readOnThread(
-        { source, choices, calendar, layouts, weightUnit },
+        { source, choices, calendar, layouts, weightUnit, currency },
         log,
         signal
       );
@@ -99,7 +99,7 @@ const makePreview = (
       if (holdsLookalikes) lookalikes.forEach(doubtLookalike);
 
       const rows = wanted.map(row =>
-        showRow(row, { timezone, usualType, headingOf, drivers })
+        showRow(row, { timezone, currency, usualType, headingOf, drivers })
       );
       holdPairs(rows);
       const past = rows.filter(

@@ -27,6 +27,7 @@ import { effectOn, fieldsOf } from './merge';
 
 interface SheetFacts {
   timezone: string;
+  currency: string;
   usualType: TaskType;
   headingOf: ImportCells;
   drivers: Driver[];

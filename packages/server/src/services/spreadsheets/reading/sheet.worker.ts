@@ -15,6 +15,7 @@ export interface SheetJob {
   /** The organisation's earlier choices of columns, by layout key. */
   layouts: Map<string | null, RememberedLayout>;
   weightUnit: string;
+  currency: string;
 }
 
 async function read({
@@ -22,7 +23,7 @@ async function read({
   choices,
   calendar,
   layouts,
-  weightUnit,
+  ...units
 }: SheetJob) {
   const { grid, sheets } = await openSheet(source, choices);
   const table = findTable(grid, choices.hiddenRows === 'include');
@@ -45,7 +46,7 @@ async function read({
     columns,
     choices.fixes ?? [],
     calendar,
-    weightUnit
+    units
   );
 
   const { notices } = reading;

@@ -1,5 +1,6 @@
 // One row for each order: a shop's export gives an order a further line for each item.
 import type { ImportCells, ImportField } from '@vanward/shared';
+import { itemCellOf } from '../cells/items';
 import type { Table } from '../columns/findTable';
 import { readHeading } from '../columns/readHeading';
 import type { GridRow } from '../reading/grid';
@@ -12,15 +13,28 @@ interface Order {
 }
 
 /** What each item may add to its order, and how it is joined on. */
-const PER_ITEM = { load: ' + ', weight: ' + ', notes: '\n' };
+const PER_ITEM = { load: ' + ', weight: ' + ', items: '\n', notes: '\n' };
+
+const GOODS_WORDS = ['item', 'items', 'sku', 'barcode', 'description'] as const;
+
+/** Makes one cell of a line's item, quantity and barcode. A lone quantity is both the item's and the load. */
+export function withItemCell(line: ImportCells, loadHeading = ''): ImportCells {
+  const { itemQuantity, barcode, ...cells } = line;
+  if (cells.items === undefined && barcode === undefined) return cells;
+  const { words } = readHeading(loadHeading);
+  const loadCountsItems = words.has('quantity') && !words.has('parcels');
+  const count = itemQuantity ?? (loadCountsItems ? cells.load : '');
+  return { ...cells, items: itemCellOf({ ...line, itemQuantity: count }) };
+}
 
 function addItem(item: ImportCells, order: ImportCells) {
   const isNew = {
     load: true,
     weight: true,
+    items: true,
     notes: !order.notes?.includes(item.notes ?? ''),
   };
-  for (const field of ['load', 'weight', 'notes'] as const)
+  for (const field of ['load', 'weight', 'items', 'notes'] as const)
     if (item[field] && isNew[field])
       order[field] = [order[field], item[field]]
         .filter(Boolean)
@@ -55,7 +69,7 @@ export function gatherOrders(
   const overflows = overflowTest(table);
   const aboutGoods = table.headings.map(heading => {
     const { words } = readHeading(heading);
-    return words.has('item') || words.has('items') || words.has('description');
+    return GOODS_WORDS.some(word => words.has(word));
   });
   const rows: SheetRow[] = [];
   const orders = new Map<string | undefined, Order>();

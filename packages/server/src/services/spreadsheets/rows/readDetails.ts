@@ -1,4 +1,5 @@
 // Reads what a row says beyond where and when. An empty cell clears a text or a need, and leaves any other field as it is.
+import { readItems } from '../cells/items';
 import {
   readLoad,
   readMinutes,
@@ -21,12 +22,15 @@ export interface NumberHabits {
   decimalMark?: DecimalMark;
   /** The minutes in each unit of the duration column. */
   durationUnit: number;
+  readMoney: (text: string) => number | null;
   weightUnits: Parameters<typeof readWeight>[1];
 }
 
 const WHEN_EMPTY = {
   notes: '',
   skills: [],
+  items: [],
+  amountDue: null,
   priority: 'normal',
   clientName: null,
   clientPhone: null,
@@ -37,7 +41,7 @@ const oneLine = (text: string) => text.replace(/[\n\t]+/g, ' ');
 
 export function readDetails(
   row: SheetRow,
-  { decimalMark, durationUnit }: NumberHabits
+  { decimalMark, durationUnit, readMoney }: NumberHabits
 ) {
   const readers = {
     reference: readCode,
@@ -48,6 +52,10 @@ export function readDetails(
     priority: readPriority,
     locked: readYesOrNo,
     signatureRequired: readYesOrNo,
+    photoRequired: readYesOrNo,
+    scanRequired: readYesOrNo,
+    items: (text: string) => readItems(text, decimalMark),
+    amountDue: readMoney,
     clientName: oneLine,
     clientPhone: readCode,
     clientEmail: String,

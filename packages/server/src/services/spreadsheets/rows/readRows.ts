@@ -4,14 +4,20 @@ import {
   dropFieldOf,
   type ImportColumn,
   type ImportFix,
+  type Organisation,
 } from '@vanward/shared';
-import { decimalMarkIn, durationUnitOf, weightUnitOf } from '../cells/numbers';
+import {
+  decimalMarkIn,
+  durationUnitOf,
+  moneyReader,
+  weightUnitOf,
+} from '../cells/numbers';
 import { ruleOf } from '../columns/fieldRules';
 import type { Table } from '../columns/findTable';
 import { cellGatherer } from '../columns/gatherCells';
 import { readHeading } from '../columns/readHeading';
 import { NOTICES } from '../notices';
-import { gatherOrders } from './gatherOrders';
+import { gatherOrders, withItemCell } from './gatherOrders';
 import { stopsOf } from './pickups';
 import { readDetails, readTotalLoad } from './readDetails';
 import { readPlace } from './readPlace';
@@ -27,6 +33,7 @@ function decimalMarkOf({ separator }: Table, rows: SheetRow[]) {
         cells.load,
         cells.weight,
         cells.durationMin,
+        cells.amountDue,
       ].flatMap(text => decimalMarkIn(text) ?? [])
     )
   );
@@ -71,14 +78,20 @@ export function readRows(
   columns: ImportColumn[],
   fixes: ImportFix[],
   calendar: Calendar,
-  weightUnit: string
+  { weightUnit, currency }: Pick<Organisation, 'weightUnit' | 'currency'>
 ) {
   const fields = columns.map(column => column.field);
   const { gather, headingOf } = cellGatherer(table, fields);
-  const jobs = gatherOrders(table, gather, calendar.defaultDate).map(stopsOf);
+  const jobs = gatherOrders(
+    table,
+    line => withItemCell(gather(line), headingOf.load),
+    calendar.defaultDate
+  ).map(stopsOf);
   const rows = jobs.flat();
+  const decimalMark = decimalMarkOf(table, rows);
   const habits = {
-    decimalMark: decimalMarkOf(table, rows),
+    decimalMark,
+    readMoney: moneyReader(currency, decimalMark),
     durationUnit: durationUnitOf(headingOf.durationMin),
     weightUnits: { column: weightUnitOf(headingOf.weight), firm: weightUnit },
   };

@@ -4,9 +4,10 @@ import {
   IMPORT_FIELD_LABELS as LABELS,
   instantAt,
   dateIn,
+  isMistake,
   STATE_LABELS,
   sumFigures,
-  type DistanceUnit,
+  type Organisation,
   type importApi,
   type ParsedInput,
 } from '@vanward/shared';
@@ -19,10 +20,12 @@ import { matchesFilter } from '../../analytics/filter';
 import { readOrganisation } from '../../rows/organisationRows';
 import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { loadVisits, type VisitRow } from '../../rows/visitRows';
+import { writeItems } from '../cells/items';
 import { writeCsv, type CsvColumns } from './csv';
 import { figureColumns } from './exportAnalytics';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
 import { billingColumns, withJobDistances, type Billed } from './jobDistances';
+import { moneyCell, outcomeColumns } from './outcomeColumns';
 
 type Range = ParsedInput<typeof importApi.exportTasks>['query'];
 type Team = Map<string | null, { name: string; email: string }>;
@@ -87,7 +90,7 @@ function windowCell(end: Date | null, date: string, timezone: string) {
 
 function columnsFor(
   timezone: string,
-  distanceUnit: DistanceUnit,
+  { distanceUnit, currency }: Organisation,
   team: Team,
   listed: Map<string, Listed>
 ): CsvColumns<ExportedTask> {
@@ -122,7 +125,8 @@ function columnsFor(
     [LABELS.clientName]: task => task.clientName,
     [LABELS.clientEmail]: task => task.clientEmail,
     [LABELS.notes]: task => task.notes,
-    Status: task => STATE_LABELS[task.state],
+    Status: task =>
+      isMistake(task) ? 'Completed by mistake' : STATE_LABELS[task.state],
     'Arrived at': task => localTime(task.arrivedAt),
     'Completed at': task =>
       task.state === 'completed' ? localTime(task.stateAt) : null,
@@ -131,6 +135,11 @@ function columnsFor(
     'Reason for failing': task => task.failReason,
     ...figureColumns(distanceUnit),
     ...billingColumns(distanceUnit),
+    [LABELS.items]: task => writeItems(task.items),
+    [LABELS.amountDue]: task => moneyCell(task.amountDue, currency),
+    [LABELS.photoRequired]: task => task.photoRequired,
+    [LABELS.scanRequired]: task => task.scanRequired,
+    ...outcomeColumns(currency),
     [LABELS.pair]: task =>
       listed.get(task.id)?.hasDrop ? task.id : task.pickupId,
     [LABELS.id]: task => task.id,
@@ -153,14 +162,14 @@ export async function exportTasks(
   range: Range
 ) {
   const { db } = context;
-  const { distanceUnit, depots } = await readOrganisation(db, orgId);
+  const organisation = await readOrganisation(db, orgId);
   const team = await db.select().from(members).where(eq(members.orgId, orgId));
   const drivers = new Map(team.map(member => [member.id, member]));
   const listed = await listTasks(db, orgId, range);
   return writeCsv(
     columnsFor(
       timezone,
-      distanceUnit,
+      organisation,
       drivers,
       new Map(listed.map(task => [task.id, task]))
     ),
@@ -169,7 +178,7 @@ export async function exportTasks(
       async ids =>
         withJobDistances(context, orgId, await loadPage(db, orgId, ids), {
           drivers,
-          depot: depots[0],
+          depot: organisation.depots[0],
         })
     )
   );

@@ -81,7 +81,7 @@ export default function RowSheet({
           control={control}
           name={`cells.${field}`}
           label={IMPORT_FIELD_LABELS[field]}
-          multiline={field === 'notes'}
+          multiline={field === 'notes' || field === 'items'}
           autoFocus={wide && field === asOpened.problems[0]?.field}
         />
       ))}
