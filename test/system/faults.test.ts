@@ -170,6 +170,7 @@ test('planner threads killed, at work and as they start', async () => {
     },
   };
 
+  await expect.poll(() => victim.output).toContain('Warming up');
   for (const moment of ['at work', 'as it starts']) {
     expect(await plan(), moment).toMatchObject(interrupted);
     await expect.poll(() => victim.output).toContain(`Killed ${moment}`);

@@ -1,16 +1,24 @@
 // Loaded into a server under test, since no signal reaches a single thread.
-const fates = [
-  // The two threads that the server starts with.
-  () => undefined,
-  () => undefined,
-  // Its first message says that it is ready, and is answered with a job.
-  thread => thread.once('message', () => setImmediate(kill, thread, 'at work')),
-  thread => kill(thread, 'as it starts'),
-];
+// Kills every thread as the first plan is handed to one, and then the next thread as it starts.
+import { MessagePort } from 'node:worker_threads';
 
-function kill(thread, moment) {
+const threads = [];
+const moments = ['at work', 'as it starts'];
+
+async function kill(victims) {
+  const moment = moments.shift();
+  await Promise.all(victims.map(thread => thread.terminate()));
   console.error(`Killed ${moment}`);
-  void thread.terminate();
 }
 
-process.on('worker', thread => fates.shift()?.(thread));
+process.on('worker', thread => {
+  threads.push(thread);
+  if (moments[0] === 'as it starts') void kill([thread]);
+});
+
+const { postMessage } = MessagePort.prototype;
+MessagePort.prototype.postMessage = function (job, transfers) {
+  if (job?.name === 'warmUp') console.error('Warming up');
+  if (job?.name === 'plan' && moments[0] === 'at work') void kill(threads);
+  postMessage.call(this, job, transfers);
+};

@@ -6,16 +6,14 @@ import {
   type Problem,
   type Progress,
 } from '../index';
+import { bruteForce, scoreOf, withJobAnywhere } from './bruteForce';
 import {
-  bruteForce,
   distanceOf,
   isValid,
   jobsOf,
   keepsPairs,
   mayServe,
-  scoreOf,
   stopsOf,
-  withJobAnywhere,
 } from './evaluator';
 import {
   DAY,

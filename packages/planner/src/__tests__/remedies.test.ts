@@ -1,13 +1,8 @@
 // Why jobs are left out, and the changes that put them in.
 import { describe, expect, it } from 'vitest';
 import { insertJobs, planFleet, RELOAD, type Problem } from '../index';
-import {
-  changed,
-  distanceOf,
-  isValid,
-  stopsOf,
-  withJobAnywhere,
-} from './evaluator';
+import { withJobAnywhere } from './bruteForce';
+import { changed, distanceOf, isValid, stopsOf } from './evaluator';
 import { DAY, forMany, problems, straightRoad } from './problems';
 
 const BUDGET = { iterations: 50 };
@@ -106,6 +101,20 @@ it('gives each job left out its own cause, and the least change', () => {
     { cause: 'release', changes: [{ kind: 'hours', to: 1050 }] },
     { cause: 'hours', changes: null },
   ]);
+});
+
+it('refuses to add jobs to routes that part a pair', () => {
+  const problem = {
+    profiles: straightRoad(0),
+    stops: [
+      { place: 0, service: 0, drop: 1 },
+      ...Array(2).fill({ place: 0, service: 0 }),
+    ],
+    vehicles: Array(2).fill({ hours: DAY }),
+  };
+  expect(() => insertJobs(problem, [[0], [1]], [2])).toThrow(
+    'Route 0 parts or reverses a pair.'
+  );
 });
 
 describe('more crates than the vans hold', () => {

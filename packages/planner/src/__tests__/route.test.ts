@@ -1,17 +1,16 @@
 // Reordering one route, and adding a job to it.
 import { describe, expect, it } from 'vitest';
 import { orderRoute, rankInsertions, RELOAD, type Problem } from '../index';
+import { everyOrder, withJobAnywhere } from './bruteForce';
 import {
   distanceOf,
   drive,
   earliestLeave,
-  everyOrder,
   fitsLoad,
   isValid,
   jobsOf,
   keepsPairs,
   stopsOf,
-  withJobAnywhere,
 } from './evaluator';
 import { DAY, forMany, problems, straightRoad } from './problems';
 

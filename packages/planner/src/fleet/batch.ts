@@ -13,6 +13,8 @@ const BATCH = 16;
 /** How often each fault is wanted. A pool gains from the valid routes of a faulty plan too. */
 const FAULTY_SHARE = 0.3;
 const FAULTY_SHARE_WITH_POOL = 0.5;
+/** Skills and reloads leave few valid ways from one plan to another. */
+const FAULTY_SHARE_WHEN_TIGHT = 0.75;
 
 /** Where skills bar vans from stops, cheap faults early on let whole districts change vans. */
 const FAULTY_SHARE_WHILE_HOT = 0.95;
@@ -65,10 +67,11 @@ function consultWatcher(run: Run) {
 
 function faultyShareWanted({ search, pool, best }: Run, cooled: number) {
   if (!pool) return FAULTY_SHARE;
-  const isHot = cooled < Math.min(search.model.barredShare, HOT_UNTIL);
-  return isHot && best.unplanned === 0
-    ? FAULTY_SHARE_WHILE_HOT
-    : FAULTY_SHARE_WITH_POOL;
+  const { barredShare, hasReloads } = search.model;
+  const isHot = cooled < Math.min(barredShare, HOT_UNTIL);
+  const isTight = hasReloads || barredShare > 0;
+  if (!isTight || best.unplanned > 0) return FAULTY_SHARE_WITH_POOL;
+  return isHot ? FAULTY_SHARE_WHILE_HOT : FAULTY_SHARE_WHEN_TIGHT;
 }
 
 export function runBatch(run: Run, cooled: number) {

@@ -8,7 +8,9 @@ import type { Problem } from '../types';
 const ABSENCE_IN_LEGS = 100;
 
 /** A stop away from its preferred van costs this much of the mean stop's driving. */
-const STRAY_IN_STOPS = 0.45;
+const STRAY_IN_STOPS = 0.36;
+/** Evening the work pulls harder at a stop than driving does. */
+const STRAY_FACTOR_FOR_EVEN_WORK = 4;
 
 /** At 1, a second of work moved to an idle van from an average one is worth two of driving. */
 const EVENNESS = 2;
@@ -23,7 +25,7 @@ function penaliseUnevenWork(penalties: Penalties, solution: Solution) {
     (driving > 0 && Math.max(0, drivingCost(solution) / driving)) || 1;
   const work = sum(solution.work) || 1;
   penalties.unevenness = (EVENNESS * costOfSecond * vans.length) / work;
-  penalties.stray *= 1 + EVENNESS;
+  penalties.stray *= STRAY_FACTOR_FOR_EVEN_WORK;
   penalties.span = SPAN_IN_DRIVING * costOfSecond;
   // More than any one job can add, even with all the work on one van.
   penalties.absence += 4 * penalties.unevenness * (work + sum(service)) ** 2;

@@ -1,6 +1,6 @@
 // The checks that a caller's problem must pass.
-import type { Interval, Load, Problem, Stop, Vehicle } from '../types';
-import { hasLoad, RELOAD, stopsIn } from './problem';
+import type { Interval, Load, Problem, Route, Stop, Vehicle } from '../types';
+import { hasLoad, RELOAD, stopsIn, withWholePairs } from './problem';
 
 function demand(condition: boolean, message: string) {
   if (!condition) throw new RangeError(message);
@@ -18,6 +18,11 @@ const isInterval = (interval?: Interval) =>
   !interval || (Number.isFinite(interval.from) && interval.from <= interval.to);
 
 const areDistinct = (stops: number[]) => new Set(stops).size === stops.length;
+
+function holdEachStopOnce({ stops }: Problem, routes: readonly Route[]) {
+  const held = routes.flatMap(stopsIn);
+  return held.every(stop => isIndex(stop, stops.length)) && areDistinct(held);
+}
 
 const placesIn = ({ profiles }: Problem) =>
   Math.sqrt(profiles[0]?.durations.length ?? 0);
@@ -111,14 +116,41 @@ export function checkProblem(problem: Problem) {
     ),
     'A stop can be in only one pair.'
   );
-  const locked = vehicles.flatMap(vehicle => stopsIn(vehicle.locked ?? []));
   demand(
-    locked.every(stop => isIndex(stop, stops.length)) && areDistinct(locked),
+    holdEachStopOnce(
+      problem,
+      vehicles.map(vehicle => vehicle.locked ?? [])
+    ),
     'Each locked stop must exist and be locked once.'
   );
-  const current = vehicles.flatMap(vehicle => stopsIn(vehicle.current ?? []));
   demand(
-    current.every(stop => isIndex(stop, stops.length)) && areDistinct(current),
+    holdEachStopOnce(
+      problem,
+      vehicles.map(vehicle => vehicle.current ?? [])
+    ),
     'Each stop of a current route must exist and be in one route.'
   );
+}
+
+/** The same for routes that are to stay as they are. */
+export function checkRoutes(problem: Problem, routes: readonly Route[]) {
+  const { vehicles } = problem;
+  demand(
+    routes.length === vehicles.length,
+    'There must be one route for each vehicle.'
+  );
+  demand(
+    holdEachStopOnce(problem, routes),
+    'Each stop of a route must exist and be in one route.'
+  );
+  routes.forEach((route, index) => {
+    demand(
+      withWholePairs(problem, route).length === route.length,
+      `Route ${index} parts or reverses a pair.`
+    );
+    demand(
+      !!vehicles[index]!.reload || !route.includes(RELOAD),
+      `Route ${index} has a reload that its vehicle cannot make.`
+    );
+  });
 }

@@ -2,7 +2,7 @@
 import { absentFrom, openRoutes } from '../fleet/fill';
 import { searchFleet } from '../fleet/searchFleet';
 import { tolerate } from '../fleet/tolerate';
-import { checkProblem } from '../model/checkProblem';
+import { checkProblem, checkRoutes } from '../model/checkProblem';
 import { byVan, byVehicle, Model } from '../model/model';
 import { jobOf, stopsIn } from '../model/problem';
 import { copyNetwork, type Network } from '../model/roads';
@@ -18,7 +18,7 @@ import {
 import { relax, STAGES, type Relaxation } from './relaxations';
 
 /** Counted in iterations, so that the same question always gets the same answer. */
-const ITERATIONS_PER_JOB = 40;
+const ITERATIONS_PER_JOB = 200;
 const MOST_ITERATIONS = 2000;
 
 interface Progress {
@@ -94,6 +94,7 @@ export function insertJobs(
   stops: readonly number[]
 ) {
   checkProblem(problem);
+  checkRoutes(problem, routes);
   const network = copyNetwork(problem);
   const firstStops = new Set(stops.map(stop => jobOf(problem, stop)[0]!));
   let progress: Progress = {

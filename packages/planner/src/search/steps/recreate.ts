@@ -18,7 +18,7 @@ import { CROWD } from './ruin';
  * The chance of a route falls with the share of the vans that are idle.
  */
 const NEW_ROUTE_CHANCE = 0.05;
-const NEW_TRIP_CHANCE = 0.05;
+const NEW_TRIP_CHANCE = 0.02;
 
 /** Long legs are many and seldom win, so only some iterations try them: more, where skills bar the near ones. */
 const LONG_LEGS_CHANCE = 0.06;

@@ -9,7 +9,7 @@ import { append } from '../state/nodeList';
 const SPARING_CHANCE = 0.5;
 const SPARING_GROWTH = 0.9;
 
-const RELOAD_REMOVAL_CHANCE = 0.3;
+const RELOAD_REMOVAL_CHANCE = 0.15;
 
 /** The node before a random run of `length` nodes that includes `stop`. */
 function nodeBeforeRun(
