@@ -96,6 +96,12 @@ export const WEEKDAYS = ['1', '2', '3', '4', '5', '6', '7'] as const;
 export const weekdayOf = (date: string) =>
   WEEKDAYS[(new Date(date).getUTCDay() + 6) % 7]!;
 
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** "Mon", or with the format 'cccc' "Monday". */
+export const formatWeekday = (weekday: Weekday | number, format = 'ccc') =>
+  formatDate(`2024-01-0${weekday}`, format);
+
 /** The Monday of that day's week. */
 export const startOfWeek = (date: string) =>
   addDays(date, 1 - zoned(date, 'utc').weekday);

@@ -94,6 +94,16 @@ export const CLIENT_CALLS: Record<
     body: { duplicateId: (await ofClient(scene)).params.id },
   }),
   'DELETE /clients/:id': ofClient,
+  'POST /client-imports/preview': () => ({
+    body: { columns: JSON.stringify(['clientName', 'coordinates', 'hours']) },
+    file: {
+      name: 'clients.csv',
+      bytes: Buffer.from('Name,Coordinates,Hours\nMill,"52, -1",Mon-Fri 9-5'),
+    },
+  }),
+  'POST /client-imports': scene => ({
+    body: { clients: [clientDraft(scene)] },
+  }),
   'POST /standing-orders': async scene => ({ body: await orderDraft(scene) }),
   'GET /standing-orders/:id': ofOrder,
   'POST /standing-orders/:id/preview': async scene => ({

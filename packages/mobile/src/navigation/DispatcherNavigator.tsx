@@ -1,6 +1,7 @@
 // The dispatcher's screens, each loaded when first opened.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -19,6 +20,18 @@ const DispatchScreen = lazy(
 );
 const CalendarScreen = lazy(
   () => import('../screens/dispatcher/calendar/CalendarScreen')
+);
+const ClientsScreen = lazy(
+  () => import('../screens/dispatcher/clients/ClientsScreen')
+);
+const ClientDetailScreen = lazy(
+  () => import('../screens/dispatcher/clients/detail/ClientDetailScreen')
+);
+const ClosedDaysScreen = lazy(
+  () => import('../screens/dispatcher/clients/closed/ClosedDaysScreen')
+);
+const ImportClientsScreen = lazy(
+  () => import('../screens/dispatcher/clients/import/ImportClientsScreen')
 );
 const AnalyticsScreen = lazy(
   () => import('../screens/dispatcher/analytics/AnalyticsScreen')
@@ -46,6 +59,7 @@ const Tab = createBottomTabNavigator<DispatcherTabParams>();
 const frame = roleFrame([
   { name: 'Dispatch', icon: MapIcon },
   { name: 'Calendar', icon: CalendarDays },
+  { name: 'Clients', icon: BookUser },
   { name: 'Analytics', icon: ChartColumn },
   { name: 'Team', icon: Users },
   { name: 'Settings', icon: Settings },
@@ -62,6 +76,7 @@ function DispatcherTabs() {
     <Tab.Navigator {...frame.tabs}>
       <Tab.Screen name="Dispatch" component={DispatchScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Clients" component={ClientsScreen} />
       <Tab.Screen name="Analytics" component={AnalyticsScreen} />
       <Tab.Screen name="Team" component={TeamScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
@@ -88,6 +103,21 @@ export default function DispatcherNavigator() {
         name="TaskDetail"
         component={TaskDetailScreen}
         options={{ title: 'Task', ...(wide && SIDE_PANEL) }}
+      />
+      <Stack.Screen
+        name="ClientDetail"
+        component={ClientDetailScreen}
+        options={{ title: 'Client', ...(wide && SIDE_PANEL) }}
+      />
+      <Stack.Screen
+        name="ClosedDays"
+        component={ClosedDaysScreen}
+        options={{ title: 'Closed days', ...(wide && SIDE_PANEL) }}
+      />
+      <Stack.Screen
+        name="ImportClients"
+        component={ImportClientsScreen}
+        options={{ title: 'Import clients' }}
       />
       <Stack.Screen
         name="PlanDay"

@@ -10,6 +10,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type DispatcherTabParams = {
   Dispatch: { date?: string; taskId?: string; driverId?: string } | undefined;
   Calendar: { date?: string; view?: string } | undefined;
+  Clients: undefined;
   Analytics: { from?: string; to?: string; driverId?: string } | undefined;
   Team: { memberId?: string; view?: string } | undefined;
   Settings: undefined;
@@ -17,12 +18,17 @@ export type DispatcherTabParams = {
 
 export type DispatcherStackParams = {
   Tabs: NavigatorScreenParams<DispatcherTabParams> | undefined;
-  NewTask: { date?: string; driverId?: string; start?: string } | undefined;
+  NewTask:
+    | { date?: string; driverId?: string; start?: string; clientId?: string }
+    | undefined;
   EditTask: { taskId: string };
   TaskDetail: { taskId: string };
   /** `without` is a driver to leave unticked, and `only` is the one driver to tick. */
   PlanDay: { date?: string; without?: string; only?: string } | undefined;
   Import: { date?: string } | undefined;
+  ClientDetail: { clientId: string };
+  ClosedDays: undefined;
+  ImportClients: undefined;
 };
 
 export type DispatcherScreenProps<Name extends keyof DispatcherStackParams> =
@@ -44,11 +50,15 @@ export const dispatcherPaths: PathConfig<DispatcherStackParams> = {
       screens: {
         Dispatch: 'dispatch',
         Calendar: 'calendar',
+        Clients: 'clients',
         Analytics: 'analytics',
         Team: 'team',
         Settings: 'settings',
       },
     },
+    ImportClients: 'clients/import',
+    ClosedDays: 'clients/closed-days',
+    ClientDetail: 'clients/:clientId',
     NewTask: 'tasks/new',
     EditTask: 'tasks/:taskId/edit',
     TaskDetail: 'tasks/:taskId',

@@ -6,6 +6,7 @@ import { apiKeyRoutes } from './people/apiKeys';
 import { authRoutes } from './people/auth';
 import { changeRoutes } from './work/changes';
 import { clientRoutes } from './clients/clients';
+import { clientSheetRoutes } from './spreadsheets/clientSheets';
 import { exportRoutes } from './reports/exports';
 import { fileRoutes } from './work/files';
 import { geocodeRoutes } from './map/geocode';
@@ -33,6 +34,7 @@ export const apiRoutes = [
   ...authRoutes,
   ...changeRoutes,
   ...clientRoutes,
+  ...clientSheetRoutes,
   ...exportRoutes,
   ...fileRoutes,
   ...geocodeRoutes,

@@ -1,6 +1,7 @@
 // Which queue a call waits in. Plans, polls and writes take their turns inside their services.
 import {
   changesApi,
+  clientSheetApi,
   fileApi,
   importApi,
   isWrite,
@@ -23,6 +24,8 @@ const QUEUE_OF_CALL = new Map<Endpoint, Queue>([
   [importApi.preview, 'imports'],
   [importApi.previewPasted, 'imports'],
   [importApi.save, 'imports'],
+  [clientSheetApi.preview, 'imports'],
+  [clientSheetApi.save, 'imports'],
   ...Object.values(optimiseApi).map(call => [call, 'questions'] as const),
 ]);
 

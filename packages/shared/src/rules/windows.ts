@@ -27,12 +27,14 @@ export function secondsLate(task: Windows, atMs: number) {
   return end ? Math.max(0, Math.ceil((atMs - toMillis(end)) / 1000)) : 0;
 }
 
-function formatSpan(zone: string, ...ends: (Instant | null | undefined)[]) {
-  const [start, end] = ends.map(time => time && clockTimeIn(time, zone));
+export function formatClockSpan(start?: string | null, end?: string | null) {
   if (start && end) return `${start}–${end}`;
   if (start) return `From ${start}`;
   return end ? `By ${end}` : null;
 }
+
+const formatSpan = (zone: string, ...ends: (Instant | null | undefined)[]) =>
+  formatClockSpan(...ends.map(time => (time ? clockTimeIn(time, zone) : null)));
 
 /** "09:00–12:00", "From 09:00", "By 12:00", "09:00–12:00, 14:00–16:00", or null without a window. */
 export function formatWindow(task: Windows, zone: string) {

@@ -12,9 +12,10 @@ import {
 import { ARROW_STEPS } from '../../helpers/keys/arrowSteps';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { FieldFrame } from '../forms';
+import SuggestionList, { comboboxProps } from '../forms/SuggestionList';
 import { Banner, TextBox } from '../ui';
+import { addressSuggestions } from './addressSuggestions';
 import { addressOf, type AddressValue, type Pin } from './addressValue';
-import SuggestionList from './SuggestionList';
 import { useExactAddress } from './useExactAddress';
 import { useSuggestions } from './useSuggestions';
 
@@ -107,10 +108,7 @@ export default function AddressField({
           <TextBox
             {...box}
             label={label}
-            role="combobox"
-            aria-expanded={listed}
-            aria-controls={listed ? id : undefined}
-            aria-activedescendant={listed ? `${id}${activeIndex}` : undefined}
+            {...comboboxProps(id, listed, activeIndex)}
             aria-describedby={error || hint ? `${id}note` : undefined}
             icon={value.pin ? CircleCheck : Search}
             placeholder="Address or place"
@@ -128,9 +126,8 @@ export default function AddressField({
           {listed && (
             <SuggestionList
               id={id}
-              results={results}
+              suggestions={addressSuggestions(results, handleChoose)}
               activeIndex={activeIndex}
-              onChoose={handleChoose}
             />
           )}
         </View>

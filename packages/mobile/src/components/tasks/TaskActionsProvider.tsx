@@ -19,6 +19,7 @@ import MistakeSheet from './sheets/MistakeSheet';
 import PaymentsSheet from './sheets/PaymentsSheet';
 import RecordOutcomeSheet from './sheets/RecordOutcomeSheet';
 import ReorderSheet from './sheets/ReorderSheet';
+import RepeatSheet from './sheets/RepeatSheet';
 import RescheduleSheet from './sheets/RescheduleSheet';
 import RetrySheet from './sheets/RetrySheet';
 import { TaskActionsContext, type TaskSheetName } from './taskActions';
@@ -39,6 +40,7 @@ const SHEETS = {
   payments: PaymentsSheet,
   recordOutcome: RecordOutcomeSheet,
   reorder: ReorderSheet,
+  repeat: RepeatSheet,
   reschedule: RescheduleSheet,
   retry: RetrySheet,
 };

@@ -8,6 +8,7 @@ export type TaskSheetName =
   | 'handOver'
   | 'reload'
   | 'reorder'
+  | 'repeat'
   | 'reschedule'
   | 'retry'
   | 'labels'

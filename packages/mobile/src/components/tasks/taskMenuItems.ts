@@ -18,6 +18,7 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Tags from 'lucide-react-native/icons/tags';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -103,6 +104,12 @@ export function changeItems(
       onPress: () => openSheet('reschedule', open),
     },
     carryItem(tasks, actions, 'chosen'),
+    !!only &&
+      !only.standingOrderId && {
+        label: 'Repeat…',
+        icon: Repeat,
+        onPress: () => openSheet('repeat', tasks),
+      },
     onlyOpen &&
       !!only.driverId && {
         label: only.locked ? 'Unlock' : 'Lock to this driver',

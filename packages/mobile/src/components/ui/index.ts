@@ -32,6 +32,7 @@ export { default as LoadingState } from './feedback/LoadingState';
 export { default as ProgressBar } from './feedback/ProgressBar';
 export { default as DataTable } from './lists/DataTable';
 export { default as ListRow } from './lists/ListRow';
+export { default as PageControls } from './lists/PageControls';
 export type { TableColumn, TableSort } from './lists/tableColumns';
 export { default as Timeline, type TimelineItem } from './lists/Timeline';
 export { default as FormSheet } from './overlays/FormSheet';

@@ -119,5 +119,7 @@ export function describeEdit(edit: TaskEdit) {
     const first = VISIBLE_FIELDS.find(other => SENTENCES[other] === sentence);
     if (text) lines.set(first ?? field, text);
   }
+  if (was.standingNote !== task.standingNote)
+    lines.set('notes', SENTENCES.notes!(edit)!);
   return Array.from(lines, ([topic, text]) => ({ topic, text }));
 }

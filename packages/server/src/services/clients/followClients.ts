@@ -16,6 +16,7 @@ import { applyEdits } from '../tasks/applyEdits';
 import { nextVersion, withFields } from '../tasks/buildTask';
 import { withHoursOf } from '../tasks/clientLinks';
 import { followedChanges, isUnstarted } from './followedChanges';
+import { fromClientList } from './fromClientList';
 
 /** In a merge, the tasks of one client become another's. */
 export interface ClientEdit {
@@ -85,5 +86,9 @@ export async function followClients(
     if (driverId && before.notes !== after.notes)
       change.driverIds.add(driverId);
   }
-  await applyEdits(change, actor, open.filter(isUnstarted).flatMap(follow));
+  await applyEdits(
+    fromClientList(change),
+    actor,
+    open.filter(isUnstarted).flatMap(follow)
+  );
 }

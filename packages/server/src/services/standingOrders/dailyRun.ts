@@ -105,8 +105,11 @@ export async function runStandingOrders(
   const { db, clock, turns } = context;
   // The firm may have been deleted since this was queued.
   if (!(await db.$count(organisations, eq(organisations.id, orgId)))) return;
+  const via = { kind: byMemberId ? 'client_list' : 'standing_order' } as const;
   while (
-    await changeOrg(context, orgId, change => runNextOrders(change, byMemberId))
+    await changeOrg({ ...context, via }, orgId, change =>
+      runNextOrders(change, byMemberId)
+    )
   )
     await turns.giveWay(orgId);
   await forgetPastDays(db, orgId, dateIn(clock.now(), 'utc'));

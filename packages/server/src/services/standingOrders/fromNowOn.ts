@@ -1,6 +1,7 @@
 // "From now on": what was changed on one task goes to its standing order, and so to the tasks after it.
 import {
   dayOfMonth,
+  hasOwnWindow,
   isDueOn,
   JOB_FIELDS,
   REPEATED_FIELDS,
@@ -28,7 +29,7 @@ import {
 import { loadTask, showTask } from '../rows/taskRows';
 import { taskIdsOfDay } from './dayChanges';
 import { changeOrder } from './saveOrders';
-import { hasOwnWindow, inClockTimes } from './stopFields';
+import { inClockTimes } from './stopFields';
 import { stopOfTask } from './stopOfTask';
 
 type Name = keyof TaskFields;

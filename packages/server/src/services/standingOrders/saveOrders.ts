@@ -15,6 +15,7 @@ import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { standingOrders } from '../../db/schema';
 import type { Actor } from '../actor';
+import { fromClientList } from '../clients/fromClientList';
 import { conflict } from '../errors';
 import {
   loadDays,
@@ -96,7 +97,7 @@ export const createOrder = (
     );
     if (stored) return showOrder(stored);
     const order = await insertOrder(change, actor, draft);
-    await runOrders(change, actor, [order]);
+    await runOrders(fromClientList(change), actor, [order]);
     return showOrder(order);
   });
 
@@ -132,8 +133,8 @@ export async function changeOrder(
     version: before.version + 1,
   };
   await checkTerms(change.tx, change.orgId, order.terms, before.terms);
-  await followOrder(change, actor, order, before.terms, since);
-  await runOrders(change, actor, [order], before.terms);
+  await followOrder(fromClientList(change), actor, order, before.terms, since);
+  await runOrders(fromClientList(change), actor, [order], before.terms);
   return showOrder(order);
 }
 

@@ -10,7 +10,7 @@ import {
   type OrderTerms,
   type Task,
   type TaskFields,
-  type WeekdayTerms,
+  termsOnWeekday,
   REPEATED_FIELDS,
   JOB_FIELDS,
   oneWindow,
@@ -31,17 +31,9 @@ const CLIENTS_IF_NULL: string[] = [
   'clientEmail',
 ];
 
-export const hasOwnWindow = (weekday: WeekdayTerms = {}) =>
-  WINDOW_FIELDS.some(name => name in weekday);
-
 /** What the order itself says of that half on a date on which it is due. The rest is the client's, or as usual. */
 export function stopFieldsOf(terms: OrderTerms, half: Half, date: string) {
-  const weekday = terms.byWeekday[weekdayOf(date)];
-  const day = {
-    ...terms,
-    ...(hasOwnWindow(weekday) && oneWindow(null, null)),
-    ...weekday,
-  };
+  const day = termsOnWeekday(terms, weekdayOf(date));
   const stop =
     half === 'task'
       ? day

@@ -7,7 +7,7 @@ import { clockTimeSchema } from '../fields';
 const spanSchema = z.object({ start: clockTimeSchema, end: clockTimeSchema });
 export type OpenSpan = z.infer<typeof spanSchema>;
 
-export const dayHoursSchema = z
+export const openSpansSchema = z
   .array(spanSchema)
   .max(2, { error: 'Give at most two spans for a day', abort: true })
   .refine(
@@ -18,7 +18,7 @@ export const dayHoursSchema = z
 
 /** Monday is 1. A weekday without hours is closed. */
 export const openingHoursSchema = z
-  .partialRecord(z.enum(WEEKDAYS), dayHoursSchema)
+  .partialRecord(z.enum(WEEKDAYS), openSpansSchema)
   .refine(
     week => Object.values(week).some(spans => spans.length > 0),
     'Give hours for at least one day'

@@ -85,7 +85,7 @@ const jobSchema = taskFieldsSchema
   .partial();
 
 /** Any of its window's times replaces all of the order's own. */
-const weekdayTermsSchema = clockWindowsSchema
+export const weekdayTermsSchema = clockWindowsSchema
   .partial()
   .extend(jobSchema.pick({ load: true, weight: true }).shape);
 export type WeekdayTerms = z.infer<typeof weekdayTermsSchema>;

@@ -39,6 +39,7 @@ export const IMPORT_FIELD_LABELS = {
   barcode: 'Barcode',
   amountDue: 'Amount due',
   clientName: 'Client name',
+  clientNumber: 'Client number',
   clientPhone: 'Client phone',
   clientEmail: 'Client e-mail',
   notes: 'Notes',

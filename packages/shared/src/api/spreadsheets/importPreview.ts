@@ -44,7 +44,7 @@ const fixSchema = z.object({
 export type ImportFix = z.infer<typeof fixSchema>;
 
 /** A form's fields are text, so a list travels as JSON. */
-const asJson = <Schema extends z.ZodType>(schema: Schema) =>
+export const asJson = <Schema extends z.ZodType>(schema: Schema) =>
   z
     .string()
     .transform((json, check): unknown => {
@@ -155,7 +155,7 @@ const previewRowSchema = z.object({
 });
 export type ImportRow = z.infer<typeof previewRowSchema>;
 
-const columnSchema = z.object({
+export const importColumnSchema = z.object({
   heading: z.string(),
   /** The first of `examples`. */
   example: z.string(),
@@ -181,11 +181,11 @@ const columnSchema = z.object({
   /** What it holds, if it is left out and that may be a mistake. */
   unused: z.enum(['dates', 'times', 'addresses']).nullable(),
 });
-export type ImportColumn = z.infer<typeof columnSchema>;
+export type ImportColumn = z.infer<typeof importColumnSchema>;
 
 export const importPreviewSchema = z.object({
   rows: z.array(previewRowSchema),
-  columns: z.array(columnSchema),
+  columns: z.array(importColumnSchema),
   /** Stands for these headings when the choice of columns is saved. Null without headings. */
   layoutKey: z.string().nullable(),
   /** Columns were chosen for these headings before. */

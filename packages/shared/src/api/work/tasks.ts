@@ -192,7 +192,9 @@ const historyEntrySchema = taskEventSchema.extend({
   via: z
     .discriminatedUnion('kind', [
       z.object({ kind: z.literal('key'), name: z.string() }),
-      z.object({ kind: z.literal('auto_dispatch') }),
+      z.object({
+        kind: z.enum(['auto_dispatch', 'standing_order', 'client_list']),
+      }),
     ])
     .nullable(),
   /** By the name of each field that it changed. `document` gives the name of a file, and `photo` the id of one that was removed. */

@@ -1,7 +1,14 @@
 // A client's opening hours on one date.
 import type { OpeningHours, OpenSpan } from '../../api/clients/openingHours';
 import type { Task } from '../../api/work/tasks';
-import { addDays, instantAt, weekdayOf } from '../../time';
+import {
+  addDays,
+  formatWeekday,
+  instantAt,
+  weekdayOf,
+  WEEKDAYS,
+  type Weekday,
+} from '../../time';
 
 /** The times of its date at which the task's client is open, or null if hours do not bind it. */
 export function openTimesOf({ openingHours, outsideHours, date }: Task) {
@@ -31,4 +38,20 @@ export function describeHoursOn({
   if (!openingHours) return null;
   const hours = formatOpenSpans(openingHours.week[weekdayOf(date)]);
   return hours ? `Open ${hours}` : 'Closed on this day';
+}
+
+/** A line for each run of open weekdays with the same hours, such as "Mon–Fri 08:00–18:00". */
+export function describeWeekHours(week: OpeningHours) {
+  const runs: { first: Weekday; last: Weekday; hours: string }[] = [];
+  for (const day of WEEKDAYS) {
+    const [run, hours] = [runs.at(-1), formatOpenSpans(week[day])];
+    if (run?.hours === hours) run.last = day;
+    else runs.push({ first: day, last: day, hours });
+  }
+  return runs
+    .filter(run => run.hours)
+    .map(
+      ({ first, last, hours }) =>
+        `${[...new Set([first, last])].map(day => formatWeekday(day)).join('–')} ${hours}`
+    );
 }

@@ -22,10 +22,12 @@ export default function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   destructive,
+  details,
+  alternative,
   onAnswer,
 }: ConfirmDialogProps) {
   const { colours } = useTheme();
-  const maxWidth = usePanelWidth(420);
+  const maxWidth = usePanelWidth(alternative || details ? 500 : 420);
   const { modalProps, dismissThen } = useAfterDismissal();
   const handleCancel = () => dismissThen(() => onAnswer(false));
   return (
@@ -44,6 +46,7 @@ export default function ConfirmDialog({
           </AppText>
           <AppText tone="neutral">{message}</AppText>
           {!!warning && <Banner tone="progress" message={warning} />}
+          {details}
         </ScrollView>
         <View style={styles.buttons}>
           <Button
@@ -52,6 +55,17 @@ export default function ConfirmDialog({
             onPress={handleCancel}
             style={styles.button}
           />
+          {alternative && (
+            <Button
+              variant="tinted"
+              label={alternative.label}
+              onPress={() => {
+                alternative.onPress();
+                dismissThen(() => onAnswer(true));
+              }}
+              style={styles.button}
+            />
+          )}
           <Button
             variant={destructive ? 'danger' : 'primary'}
             label={confirmLabel}

@@ -1,5 +1,5 @@
 // How any screen raises a toast or asks a question.
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import type { Tone } from '../../../theme/themes';
 import type { UiAction } from '../controls/choices';
 
@@ -21,6 +21,10 @@ export interface Question {
   /** Stands out below the message. */
   warning?: string | null;
   destructive?: boolean;
+  /** Such as a list of what the answer affects. */
+  details?: ReactNode;
+  /** Another way to say yes. */
+  alternative?: UiAction;
 }
 
 interface OverlayActions {

@@ -13,6 +13,8 @@ import { useTheme } from '../../../theme/useTheme';
 
 interface SidePanelProps {
   title: string;
+  /** What a screen reader calls the panel. */
+  label?: string;
   actions?: ReactNode;
   onClose: () => void;
   children: ReactNode;
@@ -20,6 +22,7 @@ interface SidePanelProps {
 
 export default function SidePanel({
   title,
+  label = 'Task detail',
   actions,
   onClose,
   children,
@@ -44,7 +47,7 @@ export default function SidePanel({
         tabIndex={-1}
         dataSet={{ ringless: true }}
         role="region"
-        aria-label="Task detail"
+        aria-label={label}
         style={wide ? [shadows.overlay, { width }] : styles.whole}
       >
         <ScreenFrame

@@ -12,6 +12,7 @@ import FieldsSection from './FieldsSection';
 import HistorySection from './history/HistorySection';
 import MailsSection from './MailsSection';
 import OtherHalfCard from './OtherHalfCard';
+import RegularCard from './RegularCard';
 import SenderSection from './SenderSection';
 import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
@@ -32,6 +33,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <TaskNotices task={task} />
         <TripCard task={task} />
         <OtherHalfCard task={task} />
+        <RegularCard task={task} />
         <TripFigures metrics={task.metrics} />
       </View>
       <VisitsSection task={task} />

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDate, type Task, type TaskDetail } from '@vanward/shared';
 import Link from 'lucide-react-native/icons/link';
 import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { FailureBanner, TextField } from '../../../components/forms';
+import { FailureBanner } from '../../../components/forms';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import {
@@ -25,6 +25,7 @@ import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import ConflictNotice from './ConflictNotice';
 import AttachSection from './sections/AttachSection';
+import ClientNameField from './sections/ClientNameField';
 import DetailSections from './sections/DetailSections';
 import DoorSection from './sections/DoorSection';
 import NeedsSection from './sections/NeedsSection';
@@ -56,6 +57,7 @@ export default function TaskEditor({
   const wide = useWide();
   const width = usePanelWidth(520);
   const {
+    form,
     control,
     submit,
     busy,
@@ -156,32 +158,32 @@ export default function TaskEditor({
         >
           {/* A phone's return key only puts its keyboard away. */}
           <SubmitContext value={wide ? () => handleSave() : undefined}>
-            <View style={styles.fields}>
-              <TextField
-                control={control}
-                name="title"
-                label={FIELD_LABELS.title}
-                autoComplete="off"
-                autoFocus={wide && !task}
-              />
-              <TypeField control={control} isNew={isNew} />
-              {task?.otherHalf && (
-                <Banner
-                  tone="neutral"
-                  icon={Link}
-                  message={describeOtherHalf(task.otherHalf)}
-                  detail="Items, load, weight, skills and urgency change on both. On one day, so does the driver."
+            <FormProvider {...form}>
+              <View style={styles.fields}>
+                <ClientNameField
+                  name="title"
+                  label={FIELD_LABELS.title}
+                  autoFocus={wide && !task}
                 />
-              )}
-              {paired && renderPlace('pickup')}
-              {renderPlace(paired ? 'drop' : undefined)}
-              <ScheduleSection control={control} saved={saved} />
-              {paired && <PickupSection control={control} />}
-              <DetailSections control={control} />
-              <DoorSection control={control} />
-              <NeedsSection control={control} />
-              <AttachSection documents={documents} saving={busy} />
-            </View>
+                <TypeField control={control} isNew={isNew} />
+                {task?.otherHalf && (
+                  <Banner
+                    tone="neutral"
+                    icon={Link}
+                    message={describeOtherHalf(task.otherHalf)}
+                    detail="Items, load, weight, skills and urgency change on both. On one day, so does the driver."
+                  />
+                )}
+                {paired && renderPlace('pickup')}
+                {renderPlace(paired ? 'drop' : undefined)}
+                <ScheduleSection control={control} saved={saved} />
+                {paired && <PickupSection control={control} />}
+                <DetailSections control={control} />
+                <DoorSection control={control} />
+                <NeedsSection control={control} />
+                <AttachSection documents={documents} saving={busy} />
+              </View>
+            </FormProvider>
           </SubmitContext>
         </ScreenFrame>
       </View>

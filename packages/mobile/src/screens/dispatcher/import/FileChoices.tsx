@@ -1,11 +1,17 @@
 // How the file itself is read: which of a workbook's sheets, and in which encoding.
-import { ENCODING_LABELS, TEXT_ENCODINGS } from '@vanward/shared';
+import {
+  ENCODING_LABELS,
+  TEXT_ENCODINGS,
+  type ImportPreview,
+  type TextEncoding,
+} from '@vanward/shared';
 import { FieldFrame } from '../../../components/forms';
 import { SelectBox } from '../../../components/ui';
-import type { Review } from './session/useImport';
 
 interface FileChoicesProps {
-  review: Review;
+  preview: Pick<ImportPreview, 'sheets' | 'sheet' | 'encoding'>;
+  onSheet: (sheet: string) => unknown;
+  onEncoding: (encoding: TextEncoding) => unknown;
 }
 
 const ENCODING_OPTIONS = TEXT_ENCODINGS.map(value => ({
@@ -13,8 +19,12 @@ const ENCODING_OPTIONS = TEXT_ENCODINGS.map(value => ({
   label: ENCODING_LABELS[value],
 }));
 
-export default function FileChoices({ review }: FileChoicesProps) {
-  const { sheets, sheet, encoding } = review.preview;
+export default function FileChoices({
+  preview,
+  onSheet,
+  onEncoding,
+}: FileChoicesProps) {
+  const { sheets, sheet, encoding } = preview;
   return (
     <>
       {sheets.length > 1 && (
@@ -23,7 +33,7 @@ export default function FileChoices({ review }: FileChoicesProps) {
             label="Sheet"
             options={sheets.map(value => ({ value, label: value }))}
             value={sheet ?? ''}
-            onChange={chosen => void review.chooseSheet(chosen)}
+            onChange={onSheet}
           />
         </FieldFrame>
       )}
@@ -33,7 +43,7 @@ export default function FileChoices({ review }: FileChoicesProps) {
             label="Encoding"
             options={ENCODING_OPTIONS}
             value={encoding}
-            onChange={chosen => void review.choose({ encoding: chosen })}
+            onChange={onEncoding}
           />
         </FieldFrame>
       )}

@@ -27,7 +27,7 @@ import MemberSheet from './member/MemberSheet';
 import MemberList from './MemberList';
 import { inTeamOrder } from './memberStatus';
 import MemberTable from './MemberTable';
-import { useTeamQuery } from './useTeamQuery';
+import { useFocusedQuery } from '../../../hooks/server/useFocusedQuery';
 import TeamWeek from './week/TeamWeek';
 
 const SEARCH_FROM = 12;
@@ -44,7 +44,7 @@ export default function TeamScreen({
   const admin = useMember().role === 'admin';
   const now = useNow();
   const Members = useRoomFor(TABLE_FROM) ? MemberTable : MemberList;
-  const { data, error, refetch } = useTeamQuery(teamApi.list, {});
+  const { data, error, refetch } = useFocusedQuery(teamApi.list, {});
   const [inviting, setInviting] = useState(false);
   const [query, setQuery] = useState('');
 

@@ -12,6 +12,7 @@ import { AppText, Card, ListRow } from '../../../components/ui';
 import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { space } from '../../../theme/tokens';
 import NavigateButton from '../parts/NavigateButton';
+import { notesOf } from '../parts/notesOf';
 import TaskFacts from '../parts/TaskFacts';
 
 interface StopDetailsProps {
@@ -28,7 +29,8 @@ const describeWork = ({ type, durationMin }: Task) =>
     .join(' · ');
 
 export default function StopDetails({ task, arrival }: StopDetailsProps) {
-  const { address, notes, clientName, clientPhone } = task;
+  const notes = notesOf(task);
+  const { address, clientName, clientPhone } = task;
   const [client, clientDetail] = [clientName, clientPhone].filter(Boolean);
 
   return (

@@ -252,6 +252,10 @@ const FIELD_RULES = {
     shownBy: most(isPhone),
     repeats: true,
   },
+  clientNumber: {
+    headings: 'client no, client id, client code',
+    beside: 'no',
+  },
   clientEmail: {
     headings: 'email, contact?',
     beside: `${PARTY} address second`,

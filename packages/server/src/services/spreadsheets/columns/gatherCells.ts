@@ -20,6 +20,7 @@ const CODES: ImportField[] = [
   'postcode',
   'houseNumber',
   'barcode',
+  'clientNumber',
   'clientPhone',
 ];
 

@@ -72,7 +72,10 @@ export function describeChanges(
     return lastImport[part] !== asStored[part];
   };
   const parts = new Set(
-    changedFields(before, after).map(name => partOf(name)!)
+    changedFields(before, after)
+      // Another client shows in the name and address that come with them.
+      .filter(name => name !== 'clientId')
+      .map(name => partOf(name)!)
   );
   return (
     [...parts]

@@ -74,14 +74,15 @@ export function digestsOfFields(
   return digests;
 }
 
-/** A sheet that says nothing of places can only change tasks that exist. */
-export const canMakeTask = ({ cells }: SheetRow) =>
-  PLACE_FIELDS.some(field => field in cells);
+/** A row that names neither a place nor a client in the list can only change tasks that exist. */
+export const canMakeTask = ({ cells, fields }: SheetRow) =>
+  !!fields.clientId || PLACE_FIELDS.some(field => field in cells);
 
 /** What the sheet says, before any fix. A part that cannot be read stands for its text. */
 export function digestsOfRow(fixed: SheetRow, timezone: string): RowDigests {
   const row = fixed.unfixed ?? fixed;
   const digests = digestsOfFields(row.fields, row.day, timezone);
+  if (row.fields.clientId) digests.place = digests.clientId;
   if (canMakeTask(row)) digests.date = digestOf(row.day);
   const columns = keysOf(row.cells);
   for (const part of columns.map(partOf))

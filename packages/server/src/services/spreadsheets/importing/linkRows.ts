@@ -12,6 +12,7 @@ import { v5 as uuidFor } from 'uuid';
 import type { Queryable } from '../../../db/database';
 import type { RowDigests } from '../../../db/schema';
 import type { Actor } from '../../actor';
+import type { ClientRow } from '../../rows/clientRows';
 import {
   complain,
   hasUnreadDay,
@@ -19,6 +20,7 @@ import {
   setField,
   type SheetRow,
 } from '../rows/sheetRow';
+import { clientFinder } from './clientFinder';
 import {
   canMakeTask,
   digestsOfRow,
@@ -29,6 +31,7 @@ import {
 import { driverReader, type Driver } from './drivers';
 import type { KnownTask } from './importedRows';
 import { likeliestTasks, matchTasks, REFERENCE_TAKEN } from './matching';
+import { clientsNamedBy, clientTextsOf, readClient } from './rowClients';
 
 export interface LinkedRow extends SheetRow, Partial<KnownTask> {
   /** For its task, if that is new. */
@@ -40,6 +43,9 @@ export interface LinkedRow extends SheetRow, Partial<KnownTask> {
   kept: (keyof TaskFields)[];
   /** The places that a doubtful address may mean. */
   matches: GeocodeResult[];
+  /** The clients in the list that it may mean. */
+  clients: ClientRow[];
+  hasClientsPin?: boolean;
   otherHalf?: LinkedRow;
 }
 
@@ -135,14 +141,21 @@ export async function linkRows(
   }
 ) {
   const readDriver = driverReader(sheet.drivers);
+  const findClient = await clientFinder(
+    db,
+    orgId,
+    read.flatMap(row => [row, row.unfixed ?? []].flat().flatMap(clientTextsOf))
+  );
   const rows = read.map((row): LinkedRow => {
-    for (const each of [row, row.unfixed ?? []].flat())
+    for (const each of [row, row.unfixed ?? []].flat()) {
       setField(
         each,
         'driverId',
         readCell(each, 'driver', readDriver),
         'driver'
       );
+      readClient(each, findClient);
+    }
     return {
       ...row,
       id:
@@ -155,6 +168,7 @@ export async function linkRows(
       decided: fixedParts(row),
       kept: [],
       matches: [],
+      clients: clientsNamedBy(row, findClient),
     };
   });
   pairRows(rows);

@@ -17,6 +17,14 @@ import { joinAddress } from '../rows/readPlace';
 import { complain, hasProblemIn, type SheetRow } from '../rows/sheetRow';
 import type { LinkedRow } from './linkRows';
 
+type PinnedPlace = Pick<TaskRow, 'address' | 'lat' | 'lng' | 'pinSource'>;
+
+/** A row for a task or for a client. */
+export interface PlacedRow
+  extends SheetRow, Pick<LinkedRow, 'matches' | 'hasClientsPin'> {
+  stored?: PinnedPlace;
+}
+
 type Watch = Parameters<typeof geocodeAll>[3];
 
 /** A pin is far when it is past both: this distance, and this many times the reach of most others. */
@@ -46,7 +54,7 @@ const isSameAddress = (one: string, other: string) =>
 const hasOldCoordinates = ({
   stored,
   fields: { address, lat, lng },
-}: LinkedRow) =>
+}: PlacedRow) =>
   !!stored &&
   !!address &&
   lat === stored.lat &&
@@ -55,7 +63,7 @@ const hasOldCoordinates = ({
 
 /** The same address keeps its pin. Only a pin that nobody corrected gives way to a sheet's coordinates. */
 export function keepsPin(
-  stored: TaskRow | undefined,
+  stored: PinnedPlace | undefined,
   { address, lat }: Partial<TaskFields>
 ) {
   if (!stored) return false;
@@ -67,7 +75,7 @@ export function keepsPin(
 }
 
 function takePin(
-  row: LinkedRow,
+  row: PlacedRow,
   quality: GeocodeVerdict['quality'],
   result: GeocodeResult,
   alternatives: GeocodeResult[]
@@ -114,7 +122,7 @@ const GUESSES: Attempt[] = [
 async function lookUp(
   context: ServerContext,
   orgId: string,
-  rows: LinkedRow[],
+  rows: PlacedRow[],
   watch: Watch
 ) {
   if (!(await findCurrentArea(context))) {
@@ -147,7 +155,7 @@ async function lookUp(
   for (const row of missing) complain(row, 'address', NOT_FOUND);
 }
 
-function doubtStrays(rows: LinkedRow[]) {
+function doubtStrays(rows: PlacedRow[]) {
   const pinned = rows.flatMap(row => {
     const { lat, lng } = { ...row.stored, ...row.fields };
     return lat === undefined || lng === undefined ? [] : { row, lat, lng };
@@ -161,6 +169,7 @@ function doubtStrays(rows: LinkedRow[]) {
   for (const { row, lat, lng } of pinned) {
     if (
       row.fix?.place ||
+      row.hasClientsPin ||
       row.fields.lat === undefined ||
       away({ lat, lng }) <= limit
     )
@@ -181,14 +190,15 @@ function doubtStrays(rows: LinkedRow[]) {
 export async function placePins(
   context: ServerContext,
   orgId: string,
-  rows: LinkedRow[],
+  rows: PlacedRow[],
   watch: Watch
 ) {
-  const unplaced: LinkedRow[] = [];
+  const unplaced: PlacedRow[] = [];
   for (const row of rows) {
     const { fields } = row;
     if (
       row.fix?.place ||
+      row.hasClientsPin ||
       hasProblemIn(row, 'address', 'lat', 'lng', 'coordinates')
     )
       continue;

@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
+import { hasClients } from '../../rows/clientRows';
 import { readOrganisation } from '../../rows/organisationRows';
 import { LARGE } from '../../turns/turns';
 import { NOTICES } from '../notices';
@@ -19,6 +20,7 @@ import { doubtLookalike, findLookalikes, findRepeatedRows } from './lookalikes';
 import { keepUnchangedParts } from './merge';
 import { holdPairs, linkPairs, matchPickups } from './pairs';
 import { placePins } from './pins';
+import { takeClientDetails } from './rowClients';
 import { showRow } from './showRow';
 
 /** Roughly how much of the wait is over once the file has been read. */
@@ -57,7 +59,15 @@ const makePreview = (
         notices,
         ...sheet
       } = await readOnThread(
-        { source, choices, calendar, layouts, weightUnit, currency },
+        {
+          source,
+          choices,
+          calendar,
+          layouts,
+          weightUnit,
+          currency,
+          hasClients: await hasClients(db, orgId),
+        },
         log,
         signal
       );
@@ -85,6 +95,7 @@ const makePreview = (
         [row.number, row.otherHalf?.number].includes(onlyRow ?? row.number)
       );
       for (const row of wanted) keepUnchangedParts(row, timezone);
+      wanted.forEach(takeClientDetails);
       linkPairs(wanted);
       await placePins(context, orgId, wanted, {
         signal,

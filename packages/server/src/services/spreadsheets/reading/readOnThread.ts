@@ -3,8 +3,10 @@ import type { Log } from '../../../config/log';
 import { ApiError } from '../../errors';
 import { Threads } from '../../threads';
 import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
-import type readSheet from './sheet.worker';
-import type { SheetJob } from './sheet.worker';
+import type { SheetRefusal } from './grid';
+import type * as worker from './sheet.worker';
+
+type Readers = typeof worker;
 
 const WORKER = new URL('./sheet.worker.ts', import.meta.url);
 const PATIENCE_MS = 60_000;
@@ -13,7 +15,17 @@ const STATUSES = { unreadable: 422, too_large: 413 };
 /** An idle thread does not keep the process alive, so there is nothing to close. */
 let threads: Threads | undefined;
 
-async function run(job: SheetJob, log: Log, hangUp: AbortSignal) {
+interface Answer<Reading> {
+  reading?: Reading;
+  refusal?: Pick<SheetRefusal, 'code' | 'message'>;
+}
+
+async function run<Reading>(
+  name: string,
+  job: object,
+  log: Log,
+  hangUp: AbortSignal
+) {
   threads ??= new Threads(WORKER, log, {
     minThreads: 0,
     maxThreads: HEAVY_JOBS_AT_ONCE,
@@ -22,7 +34,8 @@ async function run(job: SheetJob, log: Log, hangUp: AbortSignal) {
   });
   const timeUp = AbortSignal.timeout(PATIENCE_MS);
   try {
-    return await threads.run<Awaited<ReturnType<typeof readSheet>>>(job, {
+    return await threads.run<Answer<Reading>>(job, {
+      name,
       signal: AbortSignal.any([timeUp, hangUp]),
     });
   } catch (error) {
@@ -39,13 +52,15 @@ async function run(job: SheetJob, log: Log, hangUp: AbortSignal) {
   }
 }
 
-export async function readOnThread(
-  job: SheetJob,
-  log: Log,
-  hangUp: AbortSignal
-) {
-  const { reading, refusal } = await run(job, log, hangUp);
-  if (refusal)
-    throw new ApiError(STATUSES[refusal.code], refusal.code, refusal.message);
-  return reading;
-}
+const onThread =
+  <Name extends keyof Readers>(name: Name) =>
+  async (job: Parameters<Readers[Name]>[0], log: Log, hangUp: AbortSignal) => {
+    type Reading = Awaited<ReturnType<Readers[Name]>>['reading'];
+    const { reading, refusal } = await run<Reading>(name, job, log, hangUp);
+    if (refusal)
+      throw new ApiError(STATUSES[refusal.code], refusal.code, refusal.message);
+    return reading!;
+  };
+
+export const readOnThread = onThread('default');
+export const readClientsOnThread = onThread('readClients');

@@ -1,5 +1,10 @@
 // Reads a spreadsheet on a thread of its own, so that a large one holds up no other request.
 import type { ImportChoices } from '@vanward/shared';
+import {
+  readClientSheet,
+  type ClientSheetJob,
+} from '../clients/readClientSheet';
+import { guessClientNumber } from '../columns/clientNumbers';
 import { findTable } from '../columns/findTable';
 import { settleColumns, type RememberedLayout } from '../columns/settleColumns';
 import { NOTICES, unusedColumnNotices } from '../notices';
@@ -12,6 +17,8 @@ export interface SheetJob {
   source: Uint8Array | string;
   choices: ImportChoices;
   calendar: Calendar;
+  /** Without a client list, a client's number means nothing. */
+  hasClients?: boolean;
   /** The organisation's earlier choices of columns, by layout key. */
   layouts: Map<string | null, RememberedLayout>;
   weightUnit: string;
@@ -23,6 +30,7 @@ async function read({
   choices,
   calendar,
   layouts,
+  hasClients = false,
   ...units
 }: SheetJob) {
   const { grid, sheets } = await openSheet(source, choices);
@@ -41,6 +49,7 @@ async function read({
     choices.columns,
     remembered
   );
+  if (!choices.columns && !remembered) guessClientNumber(columns, hasClients);
   const reading = readRows(
     table,
     columns,
@@ -67,12 +76,19 @@ async function read({
   };
 }
 
-export default async function readSheet(job: SheetJob) {
+async function orRefusal<Reading>(reading: Promise<Reading>) {
   try {
-    return { reading: await read(job) };
+    return { reading: await reading };
   } catch (error) {
     if (!(error instanceof SheetRefusal)) throw error;
     // An error would lose its class on the way to the main thread.
     return { refusal: { code: error.code, message: error.message } };
   }
+}
+
+export const readClients = (job: ClientSheetJob) =>
+  orRefusal(readClientSheet(job));
+
+export default function readSheet(job: SheetJob) {
+  return orRefusal(read(job));
 }

@@ -46,7 +46,10 @@ export function stopsOf(row: SheetRow): SheetRow[] {
     cellsWhere(cells, field => SHARED.includes(field))
   );
   if (!namesPlace(pickup)) return [row];
-  if (!namesPlace(cells))
+  const namesClient =
+    type !== 'pickup' &&
+    (cells.clientNumber || cells.clientName || cells.title);
+  if (!namesPlace(cells) && !namesClient)
     return [
       type === 'pickup' ? { ...row, cells: pickupCells(cells, cells) } : row,
     ];

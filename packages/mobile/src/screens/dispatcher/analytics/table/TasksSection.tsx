@@ -8,12 +8,16 @@ import {
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import ScreenSection from '../../../../components/layout/ScreenSection';
-import { DataTable, ErrorState, LoadingState } from '../../../../components/ui';
+import {
+  DataTable,
+  ErrorState,
+  LoadingState,
+  PageControls,
+} from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { useRoomFor } from '../../../../theme/textScale';
 import { useFreshQuery } from '../useFreshQuery';
-import PageControls from './PageControls';
 import { rowKey, taskColumns } from './taskColumns';
 import TaskList, { type TaskListProps } from './TaskList';
 

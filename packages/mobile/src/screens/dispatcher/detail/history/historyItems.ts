@@ -38,6 +38,8 @@ function nameAssignment(
 
 function nameAuthor({ via, memberName }: HistoryEntry) {
   if (!via) return `By ${memberName}`;
+  if (via.kind === 'standing_order') return 'By its standing order';
+  if (via.kind === 'client_list') return `By ${memberName}, in Clients`;
   return via.kind === 'key'
     ? `By ${via.name}, through the API`
     : 'By automatic dispatch';

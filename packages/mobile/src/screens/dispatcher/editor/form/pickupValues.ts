@@ -13,7 +13,13 @@ import {
 } from './windowValues';
 
 const pickupSchema = taskFieldsSchema
-  .pick({ durationMin: true, clientName: true, clientPhone: true, notes: true })
+  .pick({
+    clientId: true,
+    durationMin: true,
+    clientName: true,
+    clientPhone: true,
+    notes: true,
+  })
   .extend({ place: pinnedAddressSchema, ...windowValuesSchema.shape })
   .check(windowOrderCheck);
 
@@ -36,6 +42,7 @@ export const NO_PICKUP: PickupValues = {
   windowEnd: null,
   windowDays: SAME_DAY,
   durationMin: DEFAULT_DURATION_MIN,
+  clientId: null,
   clientName: null,
   clientPhone: null,
   notes: '',
@@ -46,10 +53,18 @@ export function fromPickupValues(
   values: PickupValues,
   timezone: string
 ) {
-  const { place, durationMin, clientName, clientPhone, notes, ...window } =
-    pickupSchema.parse(values);
+  const {
+    place,
+    durationMin,
+    clientId,
+    clientName,
+    clientPhone,
+    notes,
+    ...window
+  } = pickupSchema.parse(values);
   return {
     durationMin,
+    clientId,
     clientName,
     clientPhone,
     notes,

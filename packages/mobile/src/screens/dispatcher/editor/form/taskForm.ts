@@ -30,8 +30,6 @@ import {
 const editorFieldsSchema = taskFieldsSchema.omit({
   metadata: true,
   pickupId: true,
-  clientId: true,
-  outsideHours: true,
 });
 
 const plainFieldsSchema = editorFieldsSchema.omit({
@@ -90,6 +88,8 @@ export const FIELD_LABELS: Record<LabelledField, string> = {
   durationMin: 'Duration',
   driverId: 'Driver',
   locked: 'Lock to this driver',
+  clientId: 'Client in the list',
+  outsideHours: 'Allow outside opening hours',
   clientName: 'Client name',
   clientPhone: 'Client phone',
   clientEmail: 'Client e-mail',
@@ -130,6 +130,8 @@ export const blankValues = (
   durationMin: DEFAULT_DURATION_MIN,
   driverId,
   locked: false,
+  clientId: null,
+  outsideHours: false,
   clientName: null,
   clientPhone: null,
   clientEmail: null,
@@ -180,13 +182,32 @@ export function toPickupFields(values: CheckedValues, timezone: string) {
   };
 }
 
-/** A changed address always goes with its pin, which the server would otherwise look up. */
+/** A changed address goes with its pin, and a new client with their details, which the server would otherwise fill in. */
 export function fieldsToSend(
   before: Partial<TaskFields>,
   after: Partial<TaskFields>
 ) {
   const changed = changedFields(before, after);
-  const { lat, lng } = after;
+  const {
+    address,
+    lat,
+    lng,
+    clientName,
+    clientPhone,
+    clientEmail,
+    durationMin,
+  } = after;
+  if (changed.clientId)
+    return {
+      ...changed,
+      address,
+      lat,
+      lng,
+      clientName,
+      clientPhone,
+      clientEmail,
+      durationMin,
+    };
   return changed.address ? { ...changed, lat, lng } : changed;
 }
 

@@ -30,6 +30,7 @@ import {
 } from './taskForm';
 import { useDocuments } from './useDocuments';
 import { useTaskWrites } from './useTaskWrites';
+import { useThisDayOrOnwards } from './useThisDayOrOnwards';
 
 export interface Conflict extends ReturnType<typeof mergeEdits> {
   theirs: TaskValues;
@@ -49,6 +50,7 @@ export function useTaskForm(
   const http = useHttp();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const thisDayOrOnwards = useThisDayOrOnwards();
   const { timezone } = useOrganisation();
   const documents = useDocuments(opened?.documents ?? []);
   const [id] = useState(() => opened?.id ?? uuid());
@@ -64,7 +66,7 @@ export function useTaskForm(
     const interrupts =
       isActive(task.state) && ('driverId' in changed || 'date' in changed);
     if (interrupts && !(await confirm(underWayQuestion([task])))) return null;
-    return change(task, changed, values);
+    return thisDayOrOnwards(task, changed, () => change(task, changed, values));
   }
 
   async function reload(before: Task) {
@@ -114,6 +116,7 @@ export function useTaskForm(
   );
   return {
     ...state,
+    form,
     dirty: dirty || documents.dirty,
     saved,
     /** Nothing has been created yet, so it can still become a pair or stop being one. */

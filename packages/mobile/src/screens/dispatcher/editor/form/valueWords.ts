@@ -39,6 +39,7 @@ const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
   priority: priority => (priority === 'urgent' ? 'On' : 'Off'),
   place: ({ text }) => text,
   date: date => formatDate(date),
+  clientId: id => (id ? 'Linked' : ''),
   driverId: (id, { members }) => driverName(members[id ?? '']),
   items: items => items.map(describeItem).join(', '),
   amountDue: (amount, { organisation }) =>

@@ -7,7 +7,9 @@ import {
   TextField,
 } from '../../../../components/forms';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import ClientNameField from './ClientNameField';
 import FormSection from './FormSection';
+import LinkedClient from './LinkedClient';
 import {
   FIELD_LABELS,
   type LabelledField,
@@ -29,8 +31,9 @@ export default function DetailSections({ control }: DetailSectionsProps) {
   return (
     <>
       <FormSection title={paired ? 'At the drop' : 'Client'} aside="Optional">
+        <LinkedClient control={control} name="clientId" />
         <FieldRow leastWidth={190}>
-          <TextField nullable autoComplete="off" {...field('clientName')} />
+          <ClientNameField name="clientName" label={FIELD_LABELS.clientName} />
           <TextField
             nullable
             autoComplete="off"

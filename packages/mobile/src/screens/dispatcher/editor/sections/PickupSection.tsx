@@ -1,7 +1,9 @@
 // Who hands a job's goods over, and what the driver should know there.
 import { FieldRow, NumberField, TextField } from '../../../../components/forms';
 import type { TaskControl } from '../form/taskForm';
+import ClientNameField from './ClientNameField';
 import FormSection from './FormSection';
+import LinkedClient from './LinkedClient';
 
 interface PickupSectionProps {
   control: TaskControl;
@@ -10,14 +12,9 @@ interface PickupSectionProps {
 export default function PickupSection({ control }: PickupSectionProps) {
   return (
     <FormSection title="At the pickup" aside="Optional">
+      <LinkedClient control={control} name="pickup.clientId" />
       <FieldRow leastWidth={190}>
-        <TextField
-          nullable
-          control={control}
-          name="pickup.clientName"
-          label="Sender’s name"
-          autoComplete="off"
-        />
+        <ClientNameField name="pickup.clientName" label="Sender’s name" />
         <TextField
           nullable
           control={control}

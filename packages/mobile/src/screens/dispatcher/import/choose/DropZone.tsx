@@ -15,11 +15,16 @@ import { useTheme } from '../../../../theme/useTheme';
 import ReadingProgress from '../ReadingProgress';
 
 interface DropZoneProps {
+  invitation: string;
   progressId?: string;
   onChoose: (file: PickedFile) => unknown;
 }
 
-export default function DropZone({ progressId, onChoose }: DropZoneProps) {
+export default function DropZone({
+  invitation,
+  progressId,
+  onChoose,
+}: DropZoneProps) {
   const { pickers } = useDevice();
   const { colours } = useTheme();
   const toast = useToast();
@@ -57,8 +62,7 @@ export default function DropZone({ progressId, onChoose }: DropZoneProps) {
           {invitesDrops ? 'Drop a spreadsheet here' : 'Add a spreadsheet'}
         </AppText>
         <AppText tone="neutral" centred>
-          Your own list, or an export from your shop, office system or route
-          planner. You see every stop before it is saved.
+          {invitation}
         </AppText>
       </View>
       <View style={[styles.action, { maxWidth: actionWidth }]}>

@@ -32,7 +32,11 @@ export default function SourceChooser({
     download(importApi.template, {}, 'vanward-template.csv');
   return (
     <>
-      <DropZone progressId={progressId} onChoose={onChoose} />
+      <DropZone
+        invitation="Your own list, or an export from your shop, office system or route planner. You see every stop before it is saved."
+        progressId={progressId}
+        onChoose={onChoose}
+      />
       <Card rows>
         <ListRow
           icon={ClipboardPaste}

@@ -1,10 +1,5 @@
 // One column of the sheet: its heading and some of its cells, beside what it will become.
-import {
-  IMPORT_FIELD_LABELS,
-  IMPORT_FIELDS,
-  type ImportColumn,
-  type ImportField,
-} from '@vanward/shared';
+import type { ImportColumn } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { FieldRow } from '../../../../components/forms';
 import {
@@ -14,19 +9,22 @@ import {
   type Option,
 } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
-import type { ColumnAnswer } from './columnAnswers';
 
-interface ColumnRowProps {
-  column: ImportColumn;
-  answer: ColumnAnswer;
-  onAnswer: (field: ImportField | null) => void;
+type Column<Field> = Omit<ImportColumn, 'field' | 'question'> & {
+  field: Field | null;
+  question: { field: Field; message: string } | null;
+};
+
+interface ColumnRowProps<Field extends string> {
+  column: Column<Field>;
+  /** Each field that it could become. */
+  labels: Record<Field, string>;
+  /** Undefined while its question is open. */
+  answer: Field | null | undefined;
+  onAnswer: (field: Field | null) => void;
 }
 
 const LEAVE_OUT = { value: null, label: 'Leave out' };
-const OPTIONS: Option<ColumnAnswer>[] = [
-  LEAVE_OUT,
-  ...IMPORT_FIELDS.map(value => ({ value, label: IMPORT_FIELD_LABELS[value] })),
-];
 
 const UNUSED = {
   dates: 'These dates will not be used.',
@@ -34,9 +32,9 @@ const UNUSED = {
   addresses: 'These addresses will not be used.',
 };
 
-function remarkOn(
-  { field, guessed, question, unused }: ImportColumn,
-  answer: ColumnAnswer
+function remarkOn<Field>(
+  { field, guessed, question, unused }: Column<Field>,
+  answer?: Field | null
 ) {
   if (question) return question.message;
   if (answer !== field) return null;
@@ -45,14 +43,22 @@ function remarkOn(
     : unused && UNUSED[unused];
 }
 
-export default function ColumnRow({
+export default function ColumnRow<Field extends string>({
   column,
+  labels,
   answer,
   onAnswer,
-}: ColumnRowProps) {
+}: ColumnRowProps<Field>) {
   const { heading, examples, question } = column;
   const remark = remarkOn(column, answer);
-  const handleChange = (field: ColumnAnswer) => onAnswer(field ?? null);
+  const options: Option<typeof answer>[] = [
+    LEAVE_OUT,
+    ...(Object.keys(labels) as Field[]).map(value => ({
+      value,
+      label: labels[value],
+    })),
+  ];
+  const handleChange = (field: typeof answer) => onAnswer(field ?? null);
   return (
     <View style={styles.column}>
       <FieldRow leastWidth={150} style={styles.pair}>
@@ -67,7 +73,7 @@ export default function ColumnRow({
         <SelectBox
           label={heading}
           placeholder="Choose"
-          options={OPTIONS}
+          options={options}
           quiet={answer === null}
           value={answer}
           onChange={handleChange}
@@ -82,12 +88,12 @@ export default function ColumnRow({
         </AppText>
       )}
       {question && (
-        <PillGroup<ColumnAnswer>
+        <PillGroup<typeof answer>
           label={heading}
           options={[
             {
               value: question.field,
-              label: IMPORT_FIELD_LABELS[question.field],
+              label: labels[question.field],
             },
             LEAVE_OUT,
           ]}

@@ -1,15 +1,14 @@
 // Before the rows: each column with examples and what it will become, the questions first.
-import { plural, type ImportColumn } from '@vanward/shared';
+import { IMPORT_FIELD_LABELS, type ImportColumn } from '@vanward/shared';
 import { useState } from 'react';
-import { FailureBanner } from '../../../../components/forms';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import ScreenSection from '../../../../components/layout/ScreenSection';
-import { AppText, Button, Card } from '../../../../components/ui';
+import { AppText, Card } from '../../../../components/ui';
 import FileChoices from '../FileChoices';
-import ReadingProgress from '../ReadingProgress';
 import type { Review } from '../session/useImport';
 import { firstAnswers, withAnswer } from './columnAnswers';
 import ColumnRow from './ColumnRow';
+import ColumnsFooter from './ColumnsFooter';
 
 interface ColumnsStepProps {
   review: Review;
@@ -47,31 +46,18 @@ export default function ColumnsStep({
   const { preview, progressId, failure } = review;
   const { columns } = preview;
   const [answers, setAnswers] = useState(() => firstAnswers(columns));
-  const unanswered = answers.filter(answer => answer === undefined).length;
 
   const handleContinue = async () => {
     await review.chooseColumns(answers.map(answer => answer ?? null));
     onDone();
   };
-  const footer = progressId ? (
-    <ReadingProgress key={progressId} id={progressId} />
-  ) : (
-    <>
-      <FailureBanner pinned failure={failure} />
-      <Button
-        large
-        label={
-          unanswered > 0
-            ? plural(unanswered, {
-                one: '1 column needs an answer',
-                other: count => `${count} columns need an answer`,
-              })
-            : 'Use these columns'
-        }
-        disabled={unanswered > 0}
-        onPress={handleContinue}
-      />
-    </>
+  const footer = (
+    <ColumnsFooter
+      progressId={progressId}
+      failure={failure}
+      answers={answers}
+      onContinue={handleContinue}
+    />
   );
   return (
     <ScreenFrame
@@ -85,13 +71,18 @@ export default function ColumnsStep({
           ? 'Once you import, sheets with these headings are read the same way.'
           : 'This sheet has no headings, so its columns were judged by their cells.'}
       </AppText>
-      <FileChoices review={review} />
+      <FileChoices
+        preview={review.preview}
+        onSheet={review.chooseSheet}
+        onEncoding={encoding => review.choose({ encoding })}
+      />
       {Object.entries(GROUP_TITLES).map(([group, title]) => {
         const rows = columns.flatMap((column, index) =>
           groupOf(column) === group ? (
             <ColumnRow
               key={index}
               column={column}
+              labels={IMPORT_FIELD_LABELS}
               answer={answers[index]}
               onAnswer={field =>
                 setAnswers(withAnswer(columns, answers, index, field))

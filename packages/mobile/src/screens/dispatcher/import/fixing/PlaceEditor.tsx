@@ -1,19 +1,11 @@
 // A row's address, the other places that it may mean, and its pin on a map.
 import type { GeocodeResult } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import AddressField from '../../../../components/address/AddressField';
-import {
-  addressOf,
-  type AddressValue,
-} from '../../../../components/address/addressValue';
-import PinMap from '../../../../components/address/PinMap';
-import PinMemory from '../../../../components/address/PinMemory';
-import { useField } from '../../../../components/forms';
+import { useController, type Control } from 'react-hook-form';
+import { addressOf } from '../../../../components/address/addressValue';
+import PinnedAddressField from '../../../../components/address/PinnedAddressField';
 import { Card, ListRow } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
-import { radius } from '../../../../theme/tokens';
 import type { CheckedRow, RowForm } from './rowForm';
 
 interface PlaceEditorProps {
@@ -25,26 +17,18 @@ const MAX_MATCHES = 3;
 
 export default function PlaceEditor({ control, matches }: PlaceEditorProps) {
   const wide = useWide();
-  const { ref, value, onChange, frame } = useField({
+  const { value: place, onChange } = useController({
     control,
     name: 'place',
-    label: 'Address',
-  });
-  const place = value as AddressValue;
+  }).field;
   return (
     <>
-      <AddressField
-        {...frame}
-        ref={ref}
-        hint={place.pin ? 'Drag the pin if it is not at the door.' : undefined}
-        fallback="Check the spelling, or place the pin on the map."
-        value={place}
-        onChange={onChange}
+      <PinnedAddressField
+        control={control}
+        name="place"
+        label="Address"
+        mapHeight={wide ? 340 : undefined}
       />
-      <View style={[styles.map, { height: wide ? 340 : 220 }]}>
-        <PinMap pin={place.pin} onChange={pin => onChange({ ...place, pin })} />
-      </View>
-      <PinMemory value={place} />
       {matches.length > 1 && (
         <Card rows>
           {matches.slice(0, MAX_MATCHES).map((match, index) => (
@@ -63,7 +47,3 @@ export default function PlaceEditor({ control, matches }: PlaceEditorProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { overflow: 'hidden', borderRadius: radius.card },
-});

@@ -9,17 +9,33 @@ import {
   type ImportRow,
 } from '@vanward/shared';
 import { z } from 'zod';
-import { pinnedAddressSchema } from '../../../../components/address/addressValue';
+import {
+  pinnedAddressSchema,
+  placeFieldsOf,
+  type AddressValue,
+} from '../../../../components/address/addressValue';
 import { ownProblems } from '../session/rowStanding';
 
 /** The address box and the map stand in for all of these. */
 export const isAboutPlace = (field: ImportField) =>
   PLACE_FIELDS.includes(field);
 
-export const rowFormSchema = z.object({
-  place: pinnedAddressSchema,
-  cells: z.custom<ImportCells>(),
-});
+/** A row that names a client may leave its address empty. */
+export const rowFormSchema = z
+  .object({ place: z.custom<AddressValue>(), cells: z.custom<ImportCells>() })
+  .transform(({ place, cells }) => ({
+    cells,
+    place:
+      !place.text.trim() && (cells.clientName || cells.clientNumber)
+        ? null
+        : place,
+  }))
+  .pipe(
+    z.object({
+      place: pinnedAddressSchema.nullable(),
+      cells: z.custom<ImportCells>(),
+    })
+  );
 export type RowForm = z.input<typeof rowFormSchema>;
 export type CheckedRow = z.output<typeof rowFormSchema>;
 
@@ -44,7 +60,7 @@ export function formOf({ task, cells }: ImportRow): RowForm {
 
 export const fixOf = (
   row: ImportRow,
-  { place: { text, pin }, cells }: CheckedRow
+  { place, cells }: CheckedRow
 ): ImportFix => ({
   row: row.row,
   half: row.half,
@@ -53,5 +69,5 @@ export const fixOf = (
       cells[field] === row.cells[field] ? [] : [[field, cells[field]]]
     )
   ),
-  place: { address: text, lat: pin.lat, lng: pin.lng, pinSource: pin.source },
+  place: place ? placeFieldsOf(place) : undefined,
 });

@@ -74,7 +74,11 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
           />
         )}
       </Card>
-      <FileChoices review={review} />
+      <FileChoices
+        preview={review.preview}
+        onSheet={review.chooseSheet}
+        onEncoding={encoding => review.choose({ encoding })}
+      />
     </>
   );
 }

@@ -15,13 +15,13 @@ import {
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { useTeamQuery } from '../../team/useTeamQuery';
+import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import ApiKeySheet from './ApiKeySheet';
 import { SCOPE_WORDS } from './integrationWords';
 
 export default function ApiKeysSection() {
   const { timezone } = useOrganisation();
-  const { data, error, refetch } = useTeamQuery(apiKeyApi.list, {});
+  const { data, error, refetch } = useFocusedQuery(apiKeyApi.list, {});
   const [revoke] = useApiMutation(apiKeyApi.revoke, apiKeyApi.list);
   const attempt = useAttempt();
   const confirm = useConfirm();

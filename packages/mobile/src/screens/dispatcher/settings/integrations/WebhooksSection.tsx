@@ -5,7 +5,7 @@ import WebhookIcon from 'lucide-react-native/icons/webhook';
 import { useState } from 'react';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Badge, Card, ErrorState, ListRow } from '../../../../components/ui';
-import { useTeamQuery } from '../../team/useTeamQuery';
+import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import {
   describeAudience,
   shortAddress,
@@ -15,7 +15,7 @@ import NewWebhookSheet from './NewWebhookSheet';
 import WebhookSheet from './WebhookSheet';
 
 export default function WebhooksSection() {
-  const { data, error, refetch } = useTeamQuery(webhookApi.list, {});
+  const { data, error, refetch } = useFocusedQuery(webhookApi.list, {});
   const [adding, setAdding] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const open = data?.webhooks.find(({ id }) => id === openId);

@@ -17,7 +17,7 @@ import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useWide } from '../../../../hooks/useWide';
-import { useTeamQuery } from '../useTeamQuery';
+import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import { describeExpiry, inviteTrouble } from './inviteWords';
 import { useInvite } from './useInvite';
 
@@ -32,7 +32,7 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
   const sendAgain = useInvite();
   const wide = useWide();
   const attempt = useAttempt();
-  const { data, error, refetch } = useTeamQuery(teamApi.listInvites, {});
+  const { data, error, refetch } = useFocusedQuery(teamApi.listInvites, {});
   const [revoke] = useApiMutation(teamApi.revokeInvite, teamApi.listInvites);
 
   if (!data && error)

@@ -1,10 +1,10 @@
 // Edits the days that a driver has off, or works other hours, every week.
-import { WEEKDAYS } from '@vanward/shared';
+import { formatWeekday, WEEKDAYS } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, useZodForm } from '../../../../components/forms';
 import { describeHours } from '../profile/profileWords';
 import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
-import { dayHoursSchema, dayHoursValues, weekdayName } from './dayHours';
+import { dayHoursSchema, dayHoursValues } from './dayHours';
 import DayHoursFields from './DayHoursFields';
 
 const schema = z.record(z.string(), dayHoursSchema);
@@ -41,7 +41,7 @@ export default function WeekdaysSheet({ driver, onClose }: DriverSheetProps) {
           key={day}
           control={saving.control}
           name={fieldOf(day)}
-          label={weekdayName(day)}
+          label={formatWeekday(day, 'cccc')}
         />
       ))}
     </SaveSheet>

@@ -1,8 +1,7 @@
 // One day's hours as a form holds them, whether for a weekday or for a date.
 import {
-  addDays,
   driverProfileSchema,
-  formatDate,
+  formatWeekday,
   WEEKDAYS,
   type DayException,
   type Member,
@@ -11,11 +10,6 @@ import { z } from 'zod';
 import { describeHours } from '../profile/profileWords';
 
 export const USUAL_HOURS = { start: '08:00', end: '17:00' };
-
-const A_SUNDAY = '2023-12-31';
-
-export const weekdayName = (weekday: string, format = 'cccc') =>
-  formatDate(addDays(A_SUNDAY, Number(weekday)), format);
 
 /** Hours that are out of sight are not checked. */
 export const dayHoursSchema = z
@@ -50,7 +44,7 @@ export function dayHoursValues(
 
 export function describeWeekdays(driver: Member) {
   const days = WEEKDAYS.flatMap(weekday => {
-    const [own, name] = [driver.weekdays[weekday], weekdayName(weekday, 'ccc')];
+    const [own, name] = [driver.weekdays[weekday], formatWeekday(weekday)];
     if (!own) return [];
     return own.off
       ? `${name} off`

@@ -8,6 +8,7 @@ import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { STATE_TONES } from '../../../../theme/stateTones';
 import { radius, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
+import { notesOf } from '../../parts/notesOf';
 import TaskFacts from '../../parts/TaskFacts';
 import NextCard from './NextCard';
 import StopNumber from './StopNumber';
@@ -68,9 +69,9 @@ export default function NextStopCard({
           {task.address}
         </AppText>
         <TaskFacts task={task} arrival={arrival} />
-        {!!task.notes && (
+        {!!notesOf(task) && (
           <AppText tone="neutral" numberOfLines={2}>
-            {task.notes}
+            {notesOf(task)}
           </AppText>
         )}
       </PressArea>

@@ -5,7 +5,8 @@ import ChevronLast from 'lucide-react-native/icons/chevron-last';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton } from '../../../../components/ui';
+import AppText from '../content/AppText';
+import IconButton from '../controls/IconButton';
 
 interface PageControlsProps {
   page: number;

@@ -1,17 +1,25 @@
-// The matching addresses, below the box in which one is typed.
-import type { GeocodeResult } from '@vanward/shared';
-import MapPin from 'lucide-react-native/icons/map-pin';
+// What matches the text being typed, below its box.
+import type { ComponentProps } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { shadows } from '../../theme/tokens';
-import { Badge, Card, LISTBOX_ROLE, ListRow } from '../ui';
+import { Card, LISTBOX_ROLE, ListRow } from '../ui';
+
+export interface Suggestion extends Pick<
+  ComponentProps<typeof ListRow>,
+  'icon' | 'title' | 'detail' | 'aside'
+> {
+  key: string;
+  onChoose: () => void;
+}
 
 interface SuggestionListProps {
   /** An option's id is this and its index. */
   id: string;
-  results: GeocodeResult[];
+  suggestions: Suggestion[];
   activeIndex: number;
-  onChoose: (result: GeocodeResult) => void;
+  /** It takes room even on a desk, where it would otherwise float over the fields below. */
+  inFlow?: boolean;
 }
 
 // A browser would move the focus out of the box, which closes the list before the click lands.
@@ -19,24 +27,24 @@ const keepFocus = {
   onMouseDown: (event: Event) => event.preventDefault(),
 } as ViewProps;
 
-const DOUBT_LABELS = {
-  postcode: 'Other postcode',
-  compass: 'Check the street',
-};
-
-function badgeOf({ doubt, precision, pinKey }: GeocodeResult) {
-  if (doubt) return <Badge label={DOUBT_LABELS[doubt]} tone="progress" />;
-  if (pinKey) return <Badge label="Remembered" tone="neutral" />;
-  return (
-    precision === 'street' && <Badge label="Approximate" tone="progress" />
-  );
-}
+/** Tells screen readers that a text box has this list. */
+export const comboboxProps = (
+  id: string,
+  listed: boolean,
+  activeIndex: number
+) => ({
+  role: 'combobox' as const,
+  'aria-expanded': listed,
+  'aria-controls': listed ? id : undefined,
+  'aria-activedescendant':
+    listed && activeIndex >= 0 ? `${id}${activeIndex}` : undefined,
+});
 
 export default function SuggestionList({
   id,
-  results,
+  suggestions,
   activeIndex,
-  onChoose,
+  inFlow,
 }: SuggestionListProps) {
   const wide = useWide();
   return (
@@ -45,22 +53,20 @@ export default function SuggestionList({
       id={id}
       role={LISTBOX_ROLE}
       aria-label="Suggestions"
-      style={[styles.list, wide && styles.floating]}
+      style={[styles.list, wide && !inFlow && styles.floating]}
       {...keepFocus}
     >
-      {results.map((result, index) => (
+      {suggestions.map(({ key, onChoose, ...looks }, index) => (
         <ListRow
-          key={`${result.label} ${result.lat} ${result.lng}`}
+          key={key}
           id={`${id}${index}`}
           role="option"
           tabIndex={-1}
           aria-selected={index === activeIndex}
           selected={index === activeIndex}
-          icon={MapPin}
-          title={result.label}
           trailing={null}
-          aside={badgeOf(result)}
-          onPress={() => onChoose(result)}
+          onPress={onChoose}
+          {...looks}
         />
       ))}
     </Card>

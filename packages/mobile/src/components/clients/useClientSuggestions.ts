@@ -1,0 +1,18 @@
+// The clients whose name or number fits what has been typed so far.
+import { clientApi } from '@vanward/shared';
+import { useApiQuery } from '../../hooks/server/useApiQuery';
+import { useSettled } from '../../hooks/useSettled';
+
+const TYPING_PAUSE_MS = 60;
+const MAX_LENGTH = 200;
+
+export function useClientSuggestions(text: string) {
+  const typed = text.trim().slice(0, MAX_LENGTH);
+  const q = useSettled(typed, TYPING_PAUSE_MS);
+  const { data, error } = useApiQuery(
+    clientApi.suggest,
+    q ? { query: { q } } : null,
+    { keepPrevious: true }
+  );
+  return typed && q && data && !error ? data.clients : [];
+}

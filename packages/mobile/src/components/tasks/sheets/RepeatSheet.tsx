@@ -1,0 +1,54 @@
+// Makes a task, or its pair, the first of a standing order.
+import { DAYS_AHEAD, standingOrderApi, weekdayNumber } from '@vanward/shared';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { describeRhythm } from '../../clients/orderWords';
+import RecurrenceFields from '../../clients/RecurrenceFields';
+import {
+  recurrenceValues,
+  recurrenceValuesSchema,
+} from '../../clients/recurrenceValues';
+import { useClientWrites } from '../../clients/useClientWrites';
+import { SaveSheet, useZodForm } from '../../forms';
+import { AppText, useToast } from '../../ui';
+import type { TaskSheetProps } from '../taskActions';
+import { shortTitle } from '../taskWords';
+
+export default function RepeatSheet({
+  tasks: [task],
+  onClose,
+}: TaskSheetProps) {
+  const write = useClientWrites();
+  const toast = useToast();
+  const [id] = useState(() => uuid());
+  const saving = useZodForm(
+    recurrenceValuesSchema,
+    recurrenceValues(task.date, { weekdays: [weekdayNumber(task.date)] }),
+    async recurrence => {
+      const order = await write(standingOrderApi.repeatTask, {
+        params: { id: task.id },
+        body: { ...recurrence, id },
+      });
+      toast({
+        message: `“${shortTitle(task)}” now repeats`,
+        detail: describeRhythm(order),
+      });
+      onClose();
+    }
+  );
+  return (
+    <SaveSheet
+      title="Repeat"
+      subtitle={task.title}
+      width={520}
+      saving={saving}
+      saveLabel="Repeat"
+      onClose={onClose}
+    >
+      <RecurrenceFields control={saving.control} />
+      <AppText variant="detail" tone="neutral">
+        {`Its tasks are made ${DAYS_AHEAD} days ahead, both halves for a pair. Change, pause or end it under its client in Clients.`}
+      </AppText>
+    </SaveSheet>
+  );
+}

@@ -1,0 +1,80 @@
+// A client's history of visits, the latest first.
+import { useNavigation } from '@react-navigation/native';
+import {
+  clientApi,
+  clockTimeIn,
+  VISITS_PAGE_SIZE,
+  type ClientVisit,
+} from '@vanward/shared';
+import { useState } from 'react';
+import { formatDay } from '../../../../components/clients/orderWords';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import {
+  Card,
+  ListRow,
+  PageControls,
+  StateBadge,
+} from '../../../../components/ui';
+import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useToday } from '../../../../hooks/useNow';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
+
+interface ClientVisitsProps {
+  clientId: string;
+}
+
+function describeArrival({ arrivedAt, onTime }: ClientVisit, timezone: string) {
+  if (!arrivedAt) return null;
+  const time = clockTimeIn(arrivedAt, timezone);
+  return onTime === false ? `Arrived late, at ${time}` : `Arrived ${time}`;
+}
+
+export default function ClientVisits({ clientId }: ClientVisitsProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { timezone } = useOrganisation();
+  const today = useToday();
+  const [page, setPage] = useState(1);
+  const { data } = useFocusedQuery(
+    clientApi.visits,
+    { params: { id: clientId }, query: { page } },
+    { keepPrevious: true }
+  );
+  if (!data) return null;
+
+  return (
+    <ScreenSection title="Visits">
+      <Card rows>
+        {data.total === 0 && (
+          <ListRow tone="neutral" title="No driver has been there yet" />
+        )}
+        {data.visits.map(visit => (
+          <ListRow
+            key={`${visit.taskId} ${visit.number}`}
+            title={formatDay(visit.date, today)}
+            detail={[
+              visit.title,
+              visit.driverName,
+              describeArrival(visit, timezone),
+              visit.failReason,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            aside={<StateBadge state={visit.state} />}
+            onPress={() =>
+              navigation.push('TaskDetail', { taskId: visit.taskId })
+            }
+          />
+        ))}
+      </Card>
+      {data.total > VISITS_PAGE_SIZE && (
+        <PageControls
+          page={page}
+          pageSize={VISITS_PAGE_SIZE}
+          total={data.total}
+          onChange={setPage}
+        />
+      )}
+    </ScreenSection>
+  );
+}

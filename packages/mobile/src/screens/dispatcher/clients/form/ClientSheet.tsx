@@ -1,0 +1,155 @@
+// Adds a client, or changes one.
+import { clientApi, type Client, type ClientFields } from '@vanward/shared';
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { placeFieldsOf } from '../../../../components/address/addressValue';
+import PinnedAddressField from '../../../../components/address/PinnedAddressField';
+import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
+import { useClientWrites } from '../../../../components/clients/useClientWrites';
+import {
+  FieldRow,
+  NumberField,
+  SaveSheet,
+  SelectField,
+  TextField,
+  useZodForm,
+} from '../../../../components/forms';
+import { driverOptions } from '../../../../components/tasks/driverOptions';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectDrivers } from '../../../../store/live/liveSelectors';
+import { clientFormSchema, clientValues } from './clientForm';
+import OpeningHoursField from './OpeningHoursField';
+
+interface ClientSheetProps {
+  /** The client to change. */
+  client?: Client;
+  /** What a new client's form starts with. */
+  draft?: Partial<ClientFields>;
+  onSaved?: (client: Client) => void;
+  onClose: () => void;
+}
+
+const NO_DRIVER = { value: null, label: 'Whoever had them lately' };
+
+export default function ClientSheet({
+  client,
+  draft = {},
+  onSaved,
+  onClose,
+}: ClientSheetProps) {
+  const write = useClientWrites();
+  const drivers = useAppSelector(selectDrivers);
+  const [id] = useState(() => client?.id ?? uuid());
+  const saving = useZodForm(
+    clientFormSchema,
+    clientValues(client ?? draft),
+    async (
+      { place, number, ...fields },
+      { place: newPlace, number: newNumber, ...changes }
+    ) => {
+      const saved = await (client
+        ? write(clientApi.update, {
+            params: { id },
+            body: {
+              ...changes,
+              ...(newPlace && placeFieldsOf(newPlace)),
+              number: newNumber ?? undefined,
+            },
+          })
+        : write(clientApi.create, {
+            body: {
+              ...fields,
+              ...placeFieldsOf(place),
+              number: number ?? undefined,
+              id,
+            },
+          }));
+      onClose();
+      onSaved?.(saved);
+    },
+    useAddressesBeforeSaving('place')
+  );
+  const { control } = saving;
+
+  return (
+    <SaveSheet
+      title={client ? 'Edit client' : 'New client'}
+      subtitle={
+        client && 'Their unstarted tasks follow, except where changed by hand.'
+      }
+      width={600}
+      saving={saving}
+      onClose={onClose}
+    >
+      <FieldRow leastWidth={190}>
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          autoComplete="off"
+        />
+        <TextField
+          nullable
+          control={control}
+          name="number"
+          label="Client number"
+          autoComplete="off"
+          placeholder={client?.number ?? 'The next one'}
+        />
+      </FieldRow>
+      <PinnedAddressField
+        control={control}
+        name="place"
+        label="Address"
+        mapHeight={200}
+      />
+      <FieldRow leastWidth={190}>
+        <TextField
+          nullable
+          control={control}
+          name="phone"
+          label="Phone"
+          inputMode="tel"
+          autoComplete="off"
+        />
+        <TextField
+          nullable
+          control={control}
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          autoComplete="off"
+        />
+      </FieldRow>
+      <TextField
+        multiline
+        control={control}
+        name="notes"
+        label="Standing note"
+        placeholder="Gate code, where to park…"
+        hint="Drivers see it on each of this client’s tasks. Nobody outside your firm does."
+      />
+      <FieldRow leastWidth={190}>
+        <NumberField
+          control={control}
+          name="durationMin"
+          label="Usual duration"
+          unit="min"
+        />
+        <SelectField
+          control={control}
+          name="usualDriverId"
+          label="Usual driver"
+          placeholder="No longer a driver"
+          options={[NO_DRIVER, ...driverOptions(drivers).slice(1)]}
+        />
+      </FieldRow>
+      <OpeningHoursField
+        control={control}
+        name="openingHours"
+        label="Opening hours"
+        hint="Plans send a van only while they are open."
+      />
+    </SaveSheet>
+  );
+}

@@ -1,0 +1,70 @@
+// Each column of a sheet of clients, with examples and what it will become.
+import { CLIENT_COLUMN_LABELS } from '@vanward/shared';
+import { useState } from 'react';
+import ScreenFrame from '../../../../components/layout/ScreenFrame';
+import { Card } from '../../../../components/ui';
+import ColumnRow from '../../import/columns/ColumnRow';
+import ColumnsFooter from '../../import/columns/ColumnsFooter';
+import FileChoices from '../../import/FileChoices';
+import type { ImportStepProps } from './useClientImport';
+
+export default function ClientColumnsStep({
+  session,
+  preview,
+  onDone,
+  onBack,
+}: ImportStepProps) {
+  const { progressId, failure, choose } = session;
+  const { columns } = preview;
+  const [answers, setAnswers] = useState(() =>
+    columns.map(({ field, question }) => (question ? undefined : field))
+  );
+
+  const handleContinue = async () => {
+    const isAsRead = columns.every(
+      ({ field, question }, index) => !question && field === answers[index]
+    );
+    if (
+      isAsRead ||
+      (await choose({ columns: answers.map(answer => answer ?? null) }))
+    )
+      onDone();
+  };
+  const footer = (
+    <ColumnsFooter
+      progressId={progressId}
+      failure={failure}
+      answers={answers}
+      onContinue={handleContinue}
+    />
+  );
+  return (
+    <ScreenFrame
+      title="Check the columns"
+      subtitle={session.fileName}
+      footer={footer}
+      onBack={onBack}
+    >
+      <FileChoices
+        preview={preview}
+        onSheet={sheet => choose({ sheet })}
+        onEncoding={encoding => choose({ encoding })}
+      />
+      <Card rows>
+        {columns.map((column, index) => (
+          <ColumnRow
+            key={index}
+            column={column}
+            labels={CLIENT_COLUMN_LABELS}
+            answer={answers[index]}
+            onAnswer={field =>
+              setAnswers(
+                answers.map((answer, at) => (at === index ? field : answer))
+              )
+            }
+          />
+        ))}
+      </Card>
+    </ScreenFrame>
+  );
+}

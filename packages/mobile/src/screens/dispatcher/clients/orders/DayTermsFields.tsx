@@ -1,0 +1,51 @@
+// The window and load of a standing order, or of one of its weekdays.
+import { formatClockSpan, formatWeekday } from '@vanward/shared';
+import { useWatch } from 'react-hook-form';
+import { FieldRow, NumberField, TimeField } from '../../../../components/forms';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useWide } from '../../../../hooks/useWide';
+import type { OrderControl } from './orderForm';
+
+interface DayTermsFieldsProps {
+  control: OrderControl;
+  /** From 1 for Monday. */
+  weekday?: number;
+}
+
+export default function DayTermsFields({
+  control,
+  weekday,
+}: DayTermsFieldsProps) {
+  const { loadUnit } = useOrganisation();
+  const wide = useWide();
+  const name = weekday ? (`days.${weekday - 1}` as const) : 'usual';
+  const { windowStart, windowEnd, secondWindowStart, secondWindowEnd } =
+    useWatch({ control, name });
+  const day = weekday && formatWeekday(weekday);
+  const second = formatClockSpan(secondWindowStart, secondWindowEnd);
+  const isOvernight = !!windowStart && !!windowEnd && windowEnd < windowStart;
+  return (
+    <FieldRow leastWidth={wide ? 140 : 104}>
+      <TimeField
+        clearable
+        control={control}
+        name={`${name}.windowStart`}
+        label={day ? `${day} from` : 'Window from'}
+        hint={second ? `Or ${second}` : undefined}
+      />
+      <TimeField
+        clearable
+        control={control}
+        name={`${name}.windowEnd`}
+        label={day ? `${day} until` : 'Window until'}
+        hint={isOvernight ? 'On the next day' : undefined}
+      />
+      <NumberField
+        control={control}
+        name={`${name}.load`}
+        label={day ? `${day} load` : 'Load'}
+        unit={wide ? loadUnit : undefined}
+      />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,129 @@
+// Adds a standing order, or changes one from now on.
+import {
+  standingOrderApi,
+  TASK_TYPES,
+  WEEKDAYS,
+  type Client,
+  type StandingOrder,
+} from '@vanward/shared';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import RecurrenceFields from '../../../../components/clients/RecurrenceFields';
+import { useClientWrites } from '../../../../components/clients/useClientWrites';
+import {
+  NumberField,
+  SaveSheet,
+  SelectField,
+  TextField,
+  useZodForm,
+} from '../../../../components/forms';
+import { Divider, SwitchRow } from '../../../../components/ui';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { useToday } from '../../../../hooks/useNow';
+import DayTermsFields from './DayTermsFields';
+import { orderFormSchema, orderValues } from './orderForm';
+import { useChangeOrder } from './useChangeOrder';
+
+interface OrderSheetProps {
+  client: Client;
+  order?: StandingOrder;
+  onClose: () => void;
+}
+
+const TYPES = TASK_TYPES.map(value => ({ value, label: TYPE_LABELS[value] }));
+
+export default function OrderSheet({
+  client,
+  order,
+  onClose,
+}: OrderSheetProps) {
+  const write = useClientWrites();
+  const changeOrder = useChangeOrder(onClose);
+  const [id] = useState(() => uuid());
+  const saving = useZodForm(
+    orderFormSchema,
+    orderValues(client, useToday(), order),
+    (terms, changes) =>
+      order
+        ? changeOrder(order, changes)
+        : write(standingOrderApi.create, {
+            body: { ...terms, id, clientId: client.id },
+          }).then(onClose)
+  );
+  const { control, form } = saving;
+  const [weekdays, kind, differs] = useWatch({
+    control,
+    name: ['weekdays', 'rhythm.kind', 'differs'],
+  });
+  const hasWeekdays = kind !== 'month_day' && (differs || weekdays.length > 1);
+
+  const handleDiffers = (on: boolean) => {
+    if (on && !form.formState.defaultValues?.differs)
+      form.setValue(
+        'days',
+        WEEKDAYS.map(() => ({ ...form.getValues('usual') }))
+      );
+    form.setValue('differs', on, { shouldDirty: true });
+  };
+  return (
+    <SaveSheet
+      title={order ? 'Edit standing order' : 'New standing order'}
+      subtitle={
+        order
+          ? 'From now on. For one day only, edit that day’s task.'
+          : client.name
+      }
+      width={560}
+      saving={saving}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        autoComplete="off"
+      />
+      {!order?.pickup && (
+        <SelectField
+          pills
+          control={control}
+          name="type"
+          label="Type"
+          options={TYPES}
+        />
+      )}
+      <RecurrenceFields control={control} pauses={order?.pauses} />
+      <Divider />
+      {hasWeekdays && (
+        <SwitchRow
+          flush
+          label="A window and load for each weekday"
+          value={differs}
+          onChange={handleDiffers}
+        />
+      )}
+      {hasWeekdays && differs ? (
+        weekdays.map(weekday => (
+          <DayTermsFields key={weekday} control={control} weekday={weekday} />
+        ))
+      ) : (
+        <DayTermsFields control={control} />
+      )}
+      <NumberField
+        control={control}
+        name="durationMin"
+        label="Duration"
+        unit="min"
+        placeholder="The client’s usual"
+      />
+      <TextField
+        multiline
+        control={control}
+        name="notes"
+        label="Notes"
+        hint="For items, skills, proof and the rest, edit one of its tasks and choose “From now on”."
+      />
+    </SaveSheet>
+  );
+}

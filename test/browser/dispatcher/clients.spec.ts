@@ -1,0 +1,85 @@
+// A regular, from an imported list to a standing order with a change and a pause.
+import { comingTasks } from '../../support/clients';
+import { editTask } from '../../support/work';
+import { chooseFile } from '../support/driving';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  PHONE,
+  press,
+  test,
+} from '../support/fixtures';
+
+const LIST = `Customer no,Name,Address,Lat,Lng,Phone,Gate code
+17,Café Müller,4 Market Street,52.01,-1.01,07700900123,Gate 4711
+18,Hotel Alpina,9 Quay Road,52.02,-1.02,,`;
+
+test('a regular is entered once, and their work follows by itself', async ({
+  dispatcherPage: page,
+  firm,
+  openAs,
+}) => {
+  const sheet = page.getByRole('dialog').last();
+  const field = (name: string) => page.getByLabel(name, { exact: true }).last();
+  const loads = async () => (await comingTasks(firm)).map(task => task.load);
+  const choose = (name: string | RegExp) =>
+    page.getByRole('menuitem', { name }).click();
+
+  await openTab(page, 'Clients');
+  await press(page, 'Import clients');
+  await chooseFile(page, 'Choose a file', {
+    name: 'clients.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(LIST),
+  });
+  await press(page, 'Use these columns');
+  await press(page, 'Import 2 clients');
+  await page.getByRole('row', { name: /Café Müller/ }).click();
+
+  await press(page, 'Add a standing order');
+  for (const name of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'])
+    await sheet.getByRole('checkbox', { name, exact: true }).click();
+  await field('Load').fill('4');
+  await expectAccessible(page);
+  await press(sheet, 'Save');
+  await expect.poll(loads).toEqual(Array(14).fill(4));
+
+  await page
+    .getByRole('button', { name: /Unassigned/ })
+    .nth(2)
+    .click();
+  await press(page.getByRole('region', { name: 'Task detail' }), 'Edit');
+  await field('Load').fill('9');
+  await press(page, 'Save');
+  await press(page, 'From now on');
+  await expect.poll(loads).toEqual([4, 4, ...Array(12).fill(9)]);
+
+  await press(page, /Standing order$/);
+  await press(page, 'Change Café Müller');
+  await choose('Pause or end…');
+  await press(page, 'Add a pause');
+  await press(sheet, 'Save');
+  await expect(sheet).toContainText('7 tasks will be cancelled');
+  await press(sheet, 'Save');
+  await expect.poll(loads).toHaveLength(7);
+  await expect(sheet).toBeHidden();
+  await expectAccessible(page);
+
+  await openTab(page, 'Dispatch');
+  await page.getByRole('button', { name: 'New task' }).first().click();
+  await field('Title').fill('mull');
+  await page.getByRole('option', { name: /Café Müller/ }).click();
+  await expect(field('Client phone')).toHaveValue('07700900123');
+  await press(page, 'Save');
+  await expect.poll(loads).toHaveLength(8);
+
+  const [today] = await comingTasks(firm);
+  expect(today).toMatchObject({
+    title: 'Café Müller',
+    address: '4 Market Street',
+  });
+  await editTask(firm.admin, today, { driverId: firm.drivers[0].id });
+  const phone = await openAs(firm.drivers[0], PHONE);
+  await expect(phone.getByText('Gate 4711')).toBeVisible();
+});
