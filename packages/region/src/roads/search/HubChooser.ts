@@ -86,15 +86,21 @@ export class HubChooser {
   /** Row by row, one more than the depth of each trip's hub, or 0 where there is no way. A row is one of the pacer's steps. */
   async choose(pacer: Pacer): Promise<Uint16Array> {
     const { joints, blocks, count } = this;
-    const groups = [{ from: 0, to: count }];
-    for (const group of groups) {
+    const jobs = [
+      { group: { from: 0, to: count }, inherited: [] as number[], above: 0 },
+    ];
+    for (const { group, inherited, above } of jobs) {
       if (sizeOf(group) < 2) continue;
       // Every trip between these two has the same ancestors to choose from.
       const [one, other] = part(joints, group, 0);
-      const hubs = [];
-      for (let depth = 0; depth < joints[other.from]!; depth++)
-        hubs.push(depth);
-      groups.push(one, other);
+      const shared = joints[other.from]!;
+      const common = inherited.slice();
+      for (let depth = above; depth < shared; depth++) common.push(depth);
+      const hubs = this.sift({ sources: group, targets: group, hubs: common });
+      jobs.push(
+        { group: one, inherited: hubs, above: shared },
+        { group: other, inherited: hubs, above: shared }
+      );
       blocks.push(
         { sources: one, targets: other, hubs },
         { sources: other, targets: one, hubs }

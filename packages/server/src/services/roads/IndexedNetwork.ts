@@ -19,8 +19,8 @@ export class IndexedNetwork implements RoadNetwork {
   private unanswered = 0;
   private closed = false;
 
-  constructor(folder: string, log: Log) {
-    this.thread = new Threads(WORKER, log, {
+  constructor(folder: string, log: Log, worker = WORKER) {
+    this.thread = new Threads(worker, log, {
       workerData: folder,
       minThreads: 0,
       maxThreads: 1,

@@ -82,18 +82,21 @@ export function forecastRoute(situation: RouteSituation): Forecast {
 
   const timing = time(waiting);
   const steps = stepsUnderWay(start, nowMs, ahead[0]!);
-  for (const { kind, index, ...step } of timing.steps) {
+  const midnightMs = millisAt(date, 0);
+  for (const step of timing.steps) {
+    const { kind, index } = step;
     const stop = waiting[index];
     if (!stop && !driver.endPlace) break;
     const isStop = kind === 'stop' || kind === 'reload';
     steps.push({
-      ...(isStop ? stepOf(stop!) : { kind }),
       driveMs: Math.round(step.drive * 1000),
       waitMs: Math.round(step.wait * 1000),
-      startMs: millisAt(date, step.start),
-      endMs: millisAt(date, step.end),
+      startMs: midnightMs + Math.round(step.start * 1000),
+      endMs: midnightMs + Math.round(step.end * 1000),
       lateS: Math.ceil(Math.round(step.lateness * 1000) / 1000),
       aboard: ahead[index + Number(isStop)]!,
+      // Last, because V8 is slow to add fields after a spread, and Best driver makes thousands of these.
+      ...(isStop ? stepOf(stop!) : { kind }),
     });
   }
 
