@@ -79,6 +79,7 @@ const SERVICE_LAYERS = [
   'accounts',
   'planning',
   'tracking',
+  'messages',
   'analytics',
   'printing',
   'spreadsheets',

@@ -12,7 +12,7 @@ import { serveAppFromSource } from './site';
 async function main(extractFile?: string) {
   const mailbox = await openMailbox();
   const settings = await prepareSettings(mailbox.url, extractFile);
-  const parts = await openParts(settings);
+  const parts = { ...(await openParts(settings)), sms: mailbox.sms };
   const app = await serveAppFromSource();
   await ensureMapArea(parts, extractFile);
 

@@ -41,7 +41,7 @@ export async function prepareSettings(
     SMTP_URL: mailboxUrl,
     MAIL_FROM: 'Vanward <vanward@example.com>',
     SIGN_UP: 'open',
-    MAILS_PER_DAY: '10000',
+    MAILS_PER_DAY: '20000',
     LOG_LEVEL: 'warn',
     ...env,
     DATA_DIR: dataDir,

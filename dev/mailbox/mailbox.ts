@@ -1,14 +1,17 @@
-// A real SMTP server on this computer that keeps what it receives instead of delivering it.
+// A real SMTP server on this computer that keeps what it receives instead of delivering it, and a channel that keeps texts beside it.
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+import type { SmsChannel } from '../../packages/server/src/services/mail/channels';
 
 export interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  /** Empty for a text message. */
   html: string;
+  headers: string[];
   receivedAt: Date;
 }
 
@@ -33,18 +36,22 @@ export async function openMailbox(
       done(Object.assign(new Error(answer.slice(4)), { responseCode }));
     },
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        for (const { address } of envelope.rcptTo) {
-          mails.push({
-            to: address,
-            subject,
-            text,
-            html: html || '',
-            receivedAt: new Date(),
-          });
-        }
-        done();
-      }, done);
+      simpleParser(stream).then(
+        ({ subject = '', text = '', html, headerLines }) => {
+          for (const { address } of envelope.rcptTo) {
+            mails.push({
+              to: address,
+              subject,
+              text,
+              html: html || '',
+              headers: headerLines.map(({ line }) => line.replace(/\s+/g, ' ')),
+              receivedAt: new Date(),
+            });
+          }
+          done();
+        },
+        done
+      );
     },
     ...options,
   });
@@ -52,8 +59,22 @@ export async function openMailbox(
   smtp.on('error', () => undefined);
   const listener = smtp.listen(port, host);
   await once(listener, 'listening');
+  const sms: SmsChannel = {
+    send(to, text) {
+      mails.push({
+        to,
+        subject: 'Text message',
+        text,
+        html: '',
+        headers: [],
+        receivedAt: new Date(),
+      });
+      return Promise.resolve();
+    },
+  };
   return {
     mails,
+    sms,
     refusals,
     url: `smtp://${host}:${(listener.address() as AddressInfo).port}`,
     close: () => new Promise<void>(closed => smtp.close(closed)),

@@ -14,10 +14,10 @@ interface Fixtures {
   ago: (minutes: number) => string;
 }
 
-export function testWithFirm() {
+export function testWithFirm(...options: Parameters<typeof startTestServer>) {
   let running: TestServer;
   beforeAll(async () => {
-    running = await startTestServer();
+    running = await startTestServer(...options);
   });
   afterAll(() => running.stop());
   return baseTest.extend<Fixtures>({

@@ -1,5 +1,11 @@
 // Reading what the server mailed, as its recipient would.
-import { codeIn, linkIn, type Mailbox } from '../../dev/mailbox/mailbox';
+import { setTimeout as pause } from 'node:timers/promises';
+import {
+  codeIn,
+  linkIn,
+  type Mailbox,
+  type ReceivedMail,
+} from '../../dev/mailbox/mailbox';
 import { apiClient } from './apiClient';
 
 export async function askForCode(
@@ -15,3 +21,20 @@ export async function askForCode(
     link: new URL(linkIn(mail)!).searchParams.get('link')!,
   };
 }
+
+/** Waits until that address or number has had `count` messages. */
+export async function lastMailTo(
+  { mailbox }: { mailbox: Mailbox },
+  to: string,
+  count = 1
+) {
+  for (;;) {
+    const mails = mailbox.mails.filter(mail => mail.to === to);
+    if (mails.length >= count) return mails.at(-1)!;
+    await pause(20);
+  }
+}
+
+/** Of the tracking link in a message to a client. */
+export const tokenIn = ({ text }: ReceivedMail) =>
+  /\/track\/([\w-]+)/.exec(text)![1]!;

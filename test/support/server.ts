@@ -65,6 +65,8 @@ interface TestServerOptions {
   /** Replaces some of the real parts. */
   parts?(real: ServerParts): Partial<ServerParts>;
   site?: RequestHandler[];
+  /** Hands in a channel for texts, which go to the mailbox too. */
+  texts?: boolean;
 }
 
 export async function startTestServer(options: TestServerOptions = {}) {
@@ -73,7 +75,12 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const clock = movableClock();
   const real = await openParts(readSettings(serverSettings, environment));
   const server = await launchServer(
-    { ...real, clock, ...options.parts?.(real) },
+    {
+      ...real,
+      clock,
+      sms: options.texts ? surroundings.mailbox.sms : undefined,
+      ...options.parts?.(real),
+    },
     options.site
   );
   const url = `http://127.0.0.1:${server.port}`;

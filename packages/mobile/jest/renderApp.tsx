@@ -63,6 +63,7 @@ const detail: TaskDetail = {
   documents: [],
   proofs: [],
   paths: [],
+  rating: null,
   metrics: {
     taskId: task.id,
     driveSeconds: null,

@@ -7,7 +7,7 @@ import type { JobQueue } from './jobs/queue';
 import type { FileStore } from './services/files/fileStore';
 import type { Limits } from './services/limits';
 import type { ChangeFeed } from './db/changeFeed';
-import type { MailChannel } from './services/mail/channels';
+import type { MailChannel, SmsChannel } from './services/mail/channels';
 import type { Solver } from './services/planning/solving/Solver';
 import type { Roads } from './services/roads/types';
 import type { Turns } from './services/turns/turns';
@@ -23,6 +23,7 @@ export interface ServerParts {
   clock: Clock;
   db: Database;
   mail: MailChannel;
+  sms?: SmsChannel;
   files: FileStore;
   roads: Roads;
 }

@@ -60,6 +60,7 @@ export async function send(
     `${url}/api${path}?${new URLSearchParams(fieldsOf(call.query))}`,
     {
       method,
+      redirect: 'manual',
       headers: token ? { authorization: `Bearer ${token}` } : {},
       body: encodeBody(call),
     }

@@ -49,6 +49,12 @@ const TaskDetailScreen = lazy(
 const PlanDayScreen = lazy(
   () => import('../screens/dispatcher/plan/PlanDayScreen')
 );
+const TellClientsScreen = lazy(
+  () => import('../screens/dispatcher/tell/TellClientsScreen')
+);
+const MessageSettingsScreen = lazy(
+  () => import('../screens/dispatcher/settings/messages/MessageSettingsScreen')
+);
 const ImportScreen = lazy(
   () => import('../screens/dispatcher/import/ImportScreen')
 );
@@ -123,6 +129,16 @@ export default function DispatcherNavigator() {
         name="PlanDay"
         component={PlanDayScreen}
         options={{ title: 'Plan day' }}
+      />
+      <Stack.Screen
+        name="TellClients"
+        component={TellClientsScreen}
+        options={{ title: 'Tell clients' }}
+      />
+      <Stack.Screen
+        name="MessageSettings"
+        component={MessageSettingsScreen}
+        options={{ title: 'Messages and tracking' }}
       />
       <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>

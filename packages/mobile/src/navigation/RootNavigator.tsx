@@ -17,6 +17,7 @@ const SwitchAccountScreen = lazy(
   () => import('../screens/auth/SwitchAccountScreen')
 );
 const TrackingScreen = lazy(() => import('../screens/tracking/TrackingScreen'));
+const OptOutScreen = lazy(() => import('../screens/tracking/OptOutScreen'));
 const DispatcherNavigator = lazy(() => import('./DispatcherNavigator'));
 const DriverNavigator = lazy(() => import('./DriverNavigator'));
 
@@ -70,6 +71,11 @@ export default function RootNavigator() {
           {props => <SwitchAccountScreen {...props} onCarry={carryInvite} />}
         </Stack.Screen>
         <Stack.Screen name="Tracking" component={TrackingScreen} />
+        <Stack.Screen
+          name="OptOut"
+          component={OptOutScreen}
+          options={{ title: 'Messages' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -29,6 +29,8 @@ export type DispatcherStackParams = {
   ClientDetail: { clientId: string };
   ClosedDays: undefined;
   ImportClients: undefined;
+  TellClients: { date?: string } | undefined;
+  MessageSettings: undefined;
 };
 
 export type DispatcherScreenProps<Name extends keyof DispatcherStackParams> =
@@ -64,5 +66,7 @@ export const dispatcherPaths: PathConfig<DispatcherStackParams> = {
     TaskDetail: 'tasks/:taskId',
     PlanDay: 'plan',
     Import: 'import',
+    TellClients: 'tell',
+    MessageSettings: 'settings/messages',
   },
 };

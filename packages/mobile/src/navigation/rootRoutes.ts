@@ -23,12 +23,16 @@ export type RootParams = {
   Dispatcher: NavigatorScreenParams<DispatcherStackParams>;
   Driver: NavigatorScreenParams<DriverStackParams>;
   Tracking: { token: string };
+  OptOut: { token: string };
 };
 
 export type RootScreenProps<Name extends keyof RootParams> =
   NativeStackScreenProps<RootParams, Name>;
 
-export type Home = Exclude<keyof RootParams, 'Tracking' | 'SwitchAccount'>;
+export type Home = Exclude<
+  keyof RootParams,
+  'Tracking' | 'OptOut' | 'SwitchAccount'
+>;
 
 export function homeOf(account: Account | null): Home {
   if (!account) return 'SignIn';
@@ -48,4 +52,5 @@ export const pathsFor = (home: Home): PathConfigMap<RootParams> => ({
   [home]: HOME_PATHS[home],
   ...(home !== 'SignIn' && { SwitchAccount: HOME_PATHS.SignIn }),
   Tracking: 'track/:token',
+  OptOut: 'opt-out/:token',
 });

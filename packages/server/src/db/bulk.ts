@@ -15,7 +15,11 @@ import { prepared, type Queryable } from './database';
 export const isAnyOf = (column: PgColumn, name: string) =>
   sql`${column} = any(${sql.placeholder(name)})`;
 
-/** The same for short lists on busy paths. It hides their length, for which PostgreSQL would plan each call anew. */
+/** The same for a statement that is not prepared. Unlike `inArray`, it takes any number of values. */
+export const isAmong = (column: PgColumn | SQL, values: unknown[]) =>
+  sql`${column} = any(${sql.param(values)})`;
+
+/** `isAnyOf` for short lists on busy paths. It hides their length, for which PostgreSQL would plan each call anew. */
 export const isAnyOfFew = (column: PgColumn, name: string) =>
   sql`${column} = any(array(select unnest(${sql.placeholder(name)}::${sql.raw(column.getSQLType())}[])))`;
 

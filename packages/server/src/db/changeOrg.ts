@@ -10,6 +10,8 @@ import { changeCounters, members, organisations, webhooks } from './schema';
 export interface OrgChange {
   tx: Queryable;
   orgId: string;
+  /** The server has a channel for texts. */
+  canText: boolean;
   /** Stamp it on every row that polls should pick up. */
   seq: number;
   now: Date;
@@ -60,7 +62,7 @@ const raiseListSeqs = prepared(db =>
  * A new organisation inserts itself and its counter in `create`.
  */
 export async function changeOrg<Result>(
-  { db, clock, changes, jobs, turns, via = null }: ServerContext,
+  { db, clock, changes, jobs, sms, turns, via = null }: ServerContext,
   orgId: string,
   work: (change: OrgChange) => Promise<Result>,
   create?: (tx: Queryable) => Promise<void>
@@ -74,6 +76,7 @@ export async function changeOrg<Result>(
     const result = await work({
       tx,
       orgId,
+      canText: !!sms,
       seq,
       now: clock.now(),
       via,

@@ -14,6 +14,7 @@ import { healthRoutes } from './health';
 import { importRoutes } from './spreadsheets/imports';
 import { locationRoutes } from './driving/locations';
 import { mailRoutes } from './people/mails';
+import { messageRoutes } from './work/messages';
 import { optimiseRoutes } from './planning/optimise';
 import { organisationRoutes } from './people/organisations';
 import { paymentRoutes } from './reports/payments';
@@ -42,6 +43,7 @@ export const apiRoutes = [
   ...importRoutes,
   ...locationRoutes,
   ...mailRoutes,
+  ...messageRoutes,
   ...optimiseRoutes,
   ...organisationRoutes,
   ...paymentRoutes,

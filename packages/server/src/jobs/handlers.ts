@@ -8,13 +8,14 @@ import { sweepIdempotentWrites } from '../services/idempotency';
 import { sweepSpentBudgets } from '../services/limits';
 import { sweepExpiredPoints } from '../services/locations/erase';
 import { sendQueuedMail } from '../services/mail/outgoing';
+import { warnLateClients } from '../services/messages/runningLate';
+import { writeMessage } from '../services/messages/writeMessage';
 import { purgeOrganisation } from '../services/organisationData/erase';
 import {
   queueStandingOrders,
   runStandingOrders,
 } from '../services/standingOrders/dailyRun';
 import { writeInvite } from '../services/team/inviteMail';
-import { writeOnTheWay } from '../services/tracking/onTheWayMail';
 import { sweepOldImports } from '../services/spreadsheets/importing/history';
 import { writePausedNotice } from '../services/webhooks/health';
 import { sweepOldDeliveries } from '../services/webhooks/log';
@@ -22,7 +23,11 @@ import type { JobHandlers } from './queue';
 
 const MAIL_WRITERS = {
   invite: writeInvite,
-  on_the_way: writeOnTheWay,
+  slot: writeMessage,
+  on_the_way: writeMessage,
+  running_late: writeMessage,
+  done: writeMessage,
+  missed: writeMessage,
   webhook_paused: writePausedNotice,
 };
 
@@ -30,6 +35,7 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
   'mail-code': ({ codeId }) => mailQueuedCode(context, codeId),
   'send-mail': ({ mailId }) => sendQueuedMail(context, MAIL_WRITERS, mailId),
   'auto-dispatch': job => dispatchTask(context, job),
+  'warn-late-clients': () => warnLateClients(context),
   'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),
   'standing-orders': ({ orgId }) => runStandingOrders(context, orgId),
   async sweep() {

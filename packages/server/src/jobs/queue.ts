@@ -8,6 +8,7 @@ import { withSchemaLock } from '../db/migrate';
 export interface JobData {
   'mail-code': { codeId: number };
   'send-mail': { mailId: string };
+  'warn-late-clients': Record<string, never>;
   'purge-organisation': { orgId: string };
   'standing-orders': { orgId: string };
   /** `memberId` created the task. */
@@ -33,6 +34,7 @@ const RETRIES: Record<
   // Someone is waiting, and the code lasts only ten minutes.
   'mail-code': { retryLimit: 120, retryDelay: 5, expireInSeconds: 60 },
   'send-mail': FOR_HALF_A_DAY,
+  'warn-late-clients': { retryLimit: 0, expireInSeconds: 5 * 60 },
   'purge-organisation': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
   // The hourly sweep queues it again for as long as any order is behind.
   'standing-orders': { retryLimit: 0, expireInSeconds: 55 * 60 },
@@ -41,6 +43,7 @@ const RETRIES: Record<
 };
 
 const HOURLY = '17 * * * *';
+const EVERY_MINUTE = '* * * * *';
 const BATCH_SIZE = 10;
 
 const through = ({ $client }: Queryable): PgBoss.Db => ({
@@ -113,6 +116,12 @@ export async function openJobQueue(db: Database, log: Log) {
     wakeWorker,
     async work(handlers: JobHandlers) {
       for (const name of names) await startWorker(name, handlers);
+      await boss.schedule(
+        'warn-late-clients',
+        EVERY_MINUTE,
+        {},
+        RETRIES['warn-late-clients']
+      );
       await boss.schedule('sweep', HOURLY, {}, RETRIES.sweep);
     },
     close: () => boss.stop({ timeout: 5000 }),

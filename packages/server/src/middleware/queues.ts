@@ -8,6 +8,7 @@ import {
   locationApi,
   MEGABYTE,
   optimiseApi,
+  organisationApi,
   planApi,
   type Endpoint,
 } from '@vanward/shared';
@@ -21,6 +22,7 @@ const QUEUE_OF_CALL = new Map<Endpoint, Queue>([
   [planApi.propose, null],
   [locationApi.send, 'locations'],
   [fileApi.addProof, 'pictures'],
+  [organisationApi.setLogo, 'pictures'],
   [importApi.preview, 'imports'],
   [importApi.previewPasted, 'imports'],
   [importApi.save, 'imports'],

@@ -25,6 +25,7 @@ const NOT_FOUND = {
   import: 'That import does not exist',
   invite: 'That invite does not exist',
   key: 'That key does not exist',
+  link: 'This link has expired or was withdrawn',
   member: 'That member does not exist',
   pin: 'That pin is not remembered',
   plan: 'That plan does not exist',

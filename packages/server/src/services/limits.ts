@@ -42,6 +42,15 @@ function budget(
       }
     },
     refund: (key: string) => limiter.reward(hashSecret(key)),
+    /** Spends nothing. An untouched budget has no time of refilling. */
+    async peek(key: string) {
+      const used = await limiter.get(hashSecret(key));
+      return {
+        points,
+        left: used?.remainingPoints ?? points,
+        refillsInMs: used?.msBeforeNext,
+      };
+    },
   };
 }
 export type Budget = ReturnType<typeof budget>;
@@ -66,8 +75,11 @@ function inBatches(shared: Budget) {
   };
 }
 
-/** Where anyone can create an organisation, its mail is a stranger's. */
-const MAILS_PER_DAY = { invited: 10_000, open: 100 };
+/**
+ * Twice what 2,000 stops need with every message on and each slot told twice.
+ * Where anyone can create an organisation, its mail is a stranger's.
+ */
+const MAILS_PER_DAY = { invited: 20_000, open: 100 };
 
 export const openLimits = (db: Database, settings: Settings) => ({
   /** By person, API key or, for public calls, network address. */
@@ -101,6 +113,14 @@ export const openLimits = (db: Database, settings: Settings) => ({
     settings.MAILS_PER_DAY ?? MAILS_PER_DAY[settings.SIGN_UP],
     24 * HOUR,
     'Your organisation has used up its mails for the day.'
+  ),
+  /** A client's notes and ratings, by task. */
+  clientAnswers: budget(
+    db,
+    'answers',
+    20,
+    HOUR,
+    'This has been changed many times. Try again in an hour.'
   ),
   invites: budget(
     db,

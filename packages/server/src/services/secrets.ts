@@ -8,3 +8,7 @@ export const hashSecret = (secret: string) =>
 
 /** Session tokens never hold a dot, so the two kinds cannot be mistaken. */
 export const API_KEY_PREFIX = 'vwk.';
+
+/** A link pasted into a sentence often keeps the full stop or bracket after it. */
+export const hashLinkToken = (token: string) =>
+  hashSecret(/^[\w-]*/.exec(token)![0]);

@@ -21,6 +21,9 @@ export const text = (max: number) =>
 export const requiredText = (max: number, message: string) =>
   text(max).min(1, message);
 
+/** The secret in a client's link. */
+export const tokenParams = z.object({ token: text(200) });
+
 export const wholeNumber = (min: number, max: number) => {
   const message = `Enter a whole number from ${min} to ${max}`;
   return z.int(message).min(min, message).max(max, message);

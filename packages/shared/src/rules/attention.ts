@@ -4,53 +4,40 @@ import type { Task, TaskFlag } from '../api/work/tasks';
 import { dateIn } from '../time';
 import { missingFromVan } from './door/parcels';
 import type { Arrival } from './forecast/forecast';
+import { secondsPastDue } from './forecast/itinerary';
 import { isDayOver, type Moment } from './forecast/situation';
+import { slotOf } from './messages/slots';
 import type { Presence } from './presence';
-import { isActive, isOpen, type TaskState } from './taskStates';
-import { secondsLate } from './windows';
+import { isActive, isNotReached, isOpen, type TaskState } from './taskStates';
 
-type Watched = Pick<
-  Task,
-  | 'id'
-  | 'driverId'
-  | 'state'
-  | 'windowEnd'
-  | 'goodsWithId'
-  | 'date'
-  | 'items'
-  | 'loaded'
-  | 'dispatchObstacle'
-  | 'flags'
-  | 'retriedAsId'
-  | 'reviewed'
->;
-
-export type Concern<T = Task> =
+export type Concern =
   | { kind: 'no_contact' | 'invited'; driverId: string; sinceMs: number | null }
-  | { kind: 'late'; task: T; lateS: number }
+  | { kind: 'late'; task: Task; lateS: number }
   | {
       kind:
         | 'left_active'
         | 'goods_elsewhere'
         | 'not_loaded'
         | 'not_dispatched'
+        | 'slot_outdated'
         | 'failed'
         | TaskFlag;
-      task: T;
+      task: Task;
     };
 
-interface AttentionInput<T> {
+interface AttentionInput {
   nowMs: number;
-  tasks: readonly T[];
+  tasks: readonly Task[];
   /** Of any day. Each keeps its driver from starting anything else. */
-  leftActive?: readonly T[];
+  leftActive?: readonly Task[];
+  /** Of other days, since a rating often comes after its own is over. */
+  poorlyRated?: readonly Task[];
   arrivals: ReadonlyMap<string, Arrival>;
   /** By driver. Empty for any day but today. */
   presences: ReadonlyMap<string, Presence>;
 }
 
 const NOT_STARTED: readonly TaskState[] = ['unassigned', 'assigned'];
-const NOT_REACHED: readonly TaskState[] = [...NOT_STARTED, 'en_route'];
 
 /** Under way on a day that is over or yet to come. */
 export const isLeftActive = (
@@ -62,13 +49,14 @@ export const isLeftActive = (
   (date > dateIn(moment.nowMs, moment.timezone) ||
     isDayOver(driver, date, moment));
 
-export function listConcerns<T extends Watched>({
+export function listConcerns({
   nowMs,
   tasks,
   leftActive = [],
+  poorlyRated = [],
   arrivals,
   presences,
-}: AttentionInput<T>): Concern<T>[] {
+}: AttentionInput): Concern[] {
   // A phone with no work left stops reporting by design.
   const busy = new Set(
     tasks.filter(task => isOpen(task.state)).map(task => task.driverId)
@@ -90,25 +78,31 @@ export function listConcerns<T extends Watched>({
     .filter(task => task.goodsWithId && NOT_STARTED.includes(task.state))
     .map(task => ({ kind: 'goods_elsewhere' as const, task }));
   const unloaded = unreviewed
-    .filter(
-      task =>
-        NOT_REACHED.includes(task.state) && missingFromVan(task).length > 0
-    )
+    .filter(task => isNotReached(task.state) && missingFromVan(task).length > 0)
     .map(task => ({ kind: 'not_loaded' as const, task }));
   const undispatched = unreviewed
     .filter(task => task.dispatchObstacle && task.state === 'unassigned')
     .map(task => ({ kind: 'not_dispatched' as const, task }));
+  const misinformed = unreviewed
+    .filter(
+      task => task.toldSlot && NOT_STARTED.includes(task.state) && !slotOf(task)
+    )
+    .map(task => ({ kind: 'slot_outdated' as const, task }));
+  const displeased = poorlyRated.map(task => ({
+    kind: 'poor_rating' as const,
+    task,
+  }));
   const flagged = unreviewed.flatMap(task =>
     task.flags
       .filter(flag => flag !== 'items_short' || !task.retriedAsId)
       .map(kind => ({ kind, task }))
   );
   const late = tasks
-    .filter(task => NOT_REACHED.includes(task.state))
+    .filter(task => isNotReached(task.state))
     .map(task => ({
       kind: 'late' as const,
       task,
-      lateS: arrivals.get(task.id)?.lateS ?? secondsLate(task, nowMs),
+      lateS: arrivals.get(task.id)?.lateS ?? secondsPastDue(task, nowMs),
     }))
     .filter(({ lateS }) => lateS > 0)
     .sort((a, b) => b.lateS - a.lateS);
@@ -120,6 +114,8 @@ export function listConcerns<T extends Watched>({
     ...parted,
     ...unloaded,
     ...flagged,
+    ...displeased,
+    ...misinformed,
     ...late,
   ];
 }

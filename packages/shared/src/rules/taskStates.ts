@@ -148,3 +148,7 @@ export const stateWithDriver = (driverId: string | null): TaskState =>
 /** Closed without its work being done. */
 export const isMissed = ({ state }: { state: TaskState }) =>
   state === 'failed' || state === 'cancelled';
+
+/** Open, and no driver has arrived. */
+export const isNotReached = (state: TaskState) =>
+  state === 'unassigned' || state === 'assigned' || state === 'en_route';

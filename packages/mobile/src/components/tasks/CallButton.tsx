@@ -1,7 +1,7 @@
-// Rings a client. Where their phone field holds several numbers, it asks which.
+// Rings someone. Where their phone field holds several numbers, it asks which.
+import { phoneNumbersIn } from '@vanward/shared';
 import Phone from 'lucide-react-native/icons/phone';
 import { useDevice } from '../../device/DeviceProvider';
-import { phoneNumbersIn } from '../../helpers/phoneNumbers';
 import { Button, IconButton, MenuButton, useToast } from '../ui';
 
 interface CallButtonProps {

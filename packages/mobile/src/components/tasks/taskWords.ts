@@ -1,5 +1,11 @@
 // How tasks are named in the dispatcher's messages.
-import { plural, type Task, type TaskFlag } from '@vanward/shared';
+import {
+  plural,
+  slotValues,
+  type Slot,
+  type Task,
+  type TaskFlag,
+} from '@vanward/shared';
 
 const FLAG_LABELS: Record<TaskFlag, string> = {
   completed_after_cancel: 'Completed after it was cancelled',
@@ -67,3 +73,8 @@ export const describeOtherHalf = ({ type, address }: Task) =>
   type === 'pickup'
     ? `From the pickup at ${address}`
     : `For the drop at ${address}`;
+
+export function describeToldSlot(told: Slot, timezone: string) {
+  const { date, slot } = slotValues(told, timezone);
+  return `Was told ${date}, ${slot}`;
+}

@@ -40,4 +40,21 @@ export const MAIL_STATUS_WORDS: Record<
     tone: 'neutral',
     reason: 'It was out of date before it could be sent.',
   },
+  opted_out: {
+    label: 'Not sent',
+    tone: 'neutral',
+    reason: 'The client has asked for no more messages.',
+  },
 };
+
+const TEXT_REASONS: Partial<Record<MailStatus, string>> = {
+  delayed: 'The text service has not taken it yet. We will keep trying.',
+  address_refused: 'The text service refused the number. Check it.',
+  server_refused:
+    'The text service refused it. Ask whoever runs your server to check.',
+  gave_up: 'The text service did not take it, though we tried for hours.',
+};
+
+export const reasonFor = (status: MailStatus, byText: boolean) =>
+  (byText ? TEXT_REASONS[status] : undefined) ??
+  MAIL_STATUS_WORDS[status].reason;

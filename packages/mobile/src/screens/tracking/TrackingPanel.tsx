@@ -1,40 +1,62 @@
 // Who is coming, when, where to, and how far things have got.
-import { formatWindow, isOpen, MESSAGES, type Tracking } from '@vanward/shared';
+import { formatSlot, formatWindow, isOpen, MESSAGES } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Banner, Card, ListRow } from '../../components/ui';
+import { AppText, Banner, Card, Divider, ListRow } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { space, TIGHT_GROWTH } from '../../theme/tokens';
+import FirmHeader from './FirmHeader';
+import NoteSheet from './NoteSheet';
+import OptOutButton from './OptOutButton';
+import ProofSections from './ProofSections';
+import RatingCard from './RatingCard';
 import StageBar from './StageBar';
 import TrackingColumn from './TrackingColumn';
+import type { TrackingProps } from './trackingProps';
 import { describeTracking, progressOf, WORK } from './trackingWords';
 
-interface TrackingPanelProps {
-  tracking: Tracking;
+interface TrackingPanelProps extends TrackingProps {
   /** The last attempt to read it again failed. */
   outdated: boolean;
 }
 
 export default function TrackingPanel({
-  tracking,
   outdated,
+  ...link
 }: TrackingPanelProps) {
-  const { type, organisationName, timezone, estimated, arrivalAt } = tracking;
+  const { tracking } = link;
+  const {
+    type,
+    state,
+    timezone,
+    estimated,
+    arrivalAt,
+    slot,
+    clientNote,
+    takesAnswers,
+  } = tracking;
+  const [noting, setNoting] = useState(false);
   const { headline, detail } = describeTracking(tracking, useNow());
-  const window = formatWindow(tracking, timezone);
+  const window = slot
+    ? formatSlot(slot, timezone)
+    : formatWindow(tracking, timezone);
   const progress = progressOf(tracking);
 
   return (
     <TrackingColumn>
       {outdated && <Banner tone="progress" message={MESSAGES.offline} />}
+      <FirmHeader {...link} />
+      <Divider />
       <View aria-live="polite" style={styles.headline}>
         <AppText
           variant="label"
           tone="neutral"
           maxFontSizeMultiplier={TIGHT_GROWTH}
         >
-          {WORK[type](organisationName)}
+          {WORK[type]}
         </AppText>
         <AppText variant="display" level={1}>
           {headline}
@@ -48,16 +70,39 @@ export default function TrackingPanel({
           </AppText>
         )}
       </View>
-      {tracking.secondTry && isOpen(tracking.state) && progress && (
+      {tracking.runningLate && (
+        <Banner
+          tone="progress"
+          icon={Clock}
+          message="Sorry, we are running late"
+        />
+      )}
+      {tracking.secondTry && isOpen(state) && progress && (
         <Banner message="The last visit could not be completed, so a new one is booked" />
       )}
       {progress && <StageBar {...progress} />}
+      {takesAnswers && state === 'completed' && <RatingCard {...link} />}
+      <ProofSections {...link} />
       <Card rows>
         <ListRow icon={MapPin} title={tracking.address} />
-        {window && progress && (
+        {window && progress && isOpen(state) && (
           <ListRow icon={Clock} title={window} value="Your time slot" />
         )}
+        {takesAnswers && progress && isOpen(state) && (
+          <ListRow
+            icon={MessageSquareText}
+            title={
+              clientNote
+                ? 'Your note for the driver'
+                : 'Leave a note for the driver'
+            }
+            detail={clientNote}
+            onPress={() => setNoting(true)}
+          />
+        )}
       </Card>
+      <OptOutButton token={link.token} />
+      {noting && <NoteSheet {...link} onClose={() => setNoting(false)} />}
     </TrackingColumn>
   );
 }

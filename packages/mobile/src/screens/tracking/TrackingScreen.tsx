@@ -1,54 +1,41 @@
 // The page behind a tracking link, for a client with no account.
 import { trackingApi } from '@vanward/shared';
-import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 import { useListWidth } from '../../components/layout/map/useListWidth';
-import { EmptyState, ErrorState, LoadingState } from '../../components/ui';
 import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { useSideways, useWide } from '../../hooks/useWide';
 import type { RootScreenProps } from '../../navigation/rootRoutes';
 import { radius, shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import OptOutButton from './OptOutButton';
 import TrackingColumn from './TrackingColumn';
 import TrackingMap from './TrackingMap';
 import TrackingPanel from './TrackingPanel';
+import UnreadState, { isExpired } from './UnreadState';
 
 const REFRESH_MS = 5000;
 const UNDER_SHEET = { bottom: radius.sheet };
 
 export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
+  const { token } = route.params;
   const { colours } = useTheme();
   const sideways = useSideways();
   const beside = useWide() || sideways;
   const width = useListWidth(sideways);
   const { data, error, refetch } = useApiQuery(
     trackingApi.read,
-    { params: route.params },
+    { params: { token } },
     { everyMs: REFRESH_MS }
   );
-  const expired = error?.status === 404 && !error.retryable;
-
-  function renderWithoutTask() {
-    if (!error) return <LoadingState />;
-    return expired ? (
-      <EmptyState
-        icon={Unlink}
-        tone="neutral"
-        title={error.message}
-        message="Ask the firm that sent it for a new one."
-      />
-    ) : (
-      <ErrorState
-        title="This page could not be loaded"
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  }
 
   function renderContent() {
-    if (!data || expired)
-      return <TrackingColumn>{renderWithoutTask()}</TrackingColumn>;
+    if (!data || isExpired(error))
+      return (
+        <TrackingColumn>
+          <UnreadState error={error} onRetry={refetch} />
+          {isExpired(error) && <OptOutButton token={token} />}
+        </TrackingColumn>
+      );
     return (
       <View style={[styles.fill, beside && styles.sideBySide]}>
         <View style={styles.fill}>
@@ -64,7 +51,7 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
             { backgroundColor: colours.page, borderColor: colours.divider },
           ]}
         >
-          <TrackingPanel tracking={data} outdated={!!error} />
+          <TrackingPanel token={token} tracking={data} outdated={!!error} />
         </View>
       </View>
     );
@@ -83,7 +70,7 @@ const styles = StyleSheet.create({
   panel: { borderRightWidth: StyleSheet.hairlineWidth },
   sheet: {
     ...shadows.sheet,
-    maxHeight: '64%',
+    maxHeight: '68%',
     marginTop: -radius.sheet,
     overflow: 'hidden',
     borderTopLeftRadius: radius.sheet,

@@ -4,16 +4,19 @@ import {
   dateIn,
   formatDate,
   formatDateTime,
+  formatSlot,
+  MINUTE_MS,
   plural,
+  toMillis,
   type TaskState,
   type Tracking,
 } from '@vanward/shared';
 import type { Tone } from '../../theme/themes';
 
 export const WORK = {
-  delivery: (firm: string) => `Your delivery from ${firm}`,
-  pickup: (firm: string) => `Your pickup by ${firm}`,
-  service: (firm: string) => `Your visit from ${firm}`,
+  delivery: 'Your delivery',
+  pickup: 'Your pickup',
+  service: 'Your visit',
 };
 
 const DONE = {
@@ -31,23 +34,29 @@ const NOT_DONE = {
 const unbrokenDate = (date: string) =>
   formatDate(date).replaceAll(' ', '\u00a0');
 
-function expectation({ arrivalAt, date, timezone }: Tracking, nowMs: number) {
-  if (!arrivalAt) return `Booked for ${unbrokenDate(date)}`;
-  const day = dateIn(arrivalAt, timezone);
-  const time = clockTimeIn(arrivalAt, timezone);
-  return day === dateIn(nowMs, timezone)
-    ? `Arriving about ${time}`
-    : `${unbrokenDate(day)}, about ${time}`;
+function expectation(tracking: Tracking, nowMs: number) {
+  const { expected, slot, date, timezone } = tracking;
+  const span = expected ?? slot;
+  if (!span || toMillis(span.end) < nowMs - MINUTE_MS)
+    return `Booked for ${unbrokenDate(date)}`;
+  const day = dateIn(span.start, timezone);
+  // A word joiner keeps the two times on one line.
+  const times = formatSlot(span, timezone).replace('–', '–\u2060');
+  return day > dateIn(nowMs, timezone)
+    ? `${unbrokenDate(day)}, ${times}`
+    : `Today, ${times}`;
 }
 
 function placeInQueue(
-  { stopsBefore, date, timezone }: Tracking,
+  { stopsBefore, slot, date, timezone }: Tracking,
   nowMs: number
 ) {
-  if (stopsBefore === null)
+  if (stopsBefore === null && !slot)
     return 'A time will show here once a driver is chosen.';
-  if (stopsBefore === 0 && date > dateIn(nowMs, timezone))
-    return 'Yours is the first stop of that day.';
+  if (stopsBefore === null || date > dateIn(nowMs, timezone))
+    return slot
+      ? 'This narrows on the day, as your driver gets closer.'
+      : 'This is our present plan, and may still change.';
   return stopsBefore === 0
     ? 'Yours is the next stop.'
     : plural(stopsBefore, {
@@ -75,7 +84,7 @@ export function describeTracking(tracking: Tracking, nowMs: number) {
     case 'en_route':
       return {
         headline: tracking.arrivalAt
-          ? expectation(tracking, nowMs)
+          ? `Arriving about ${clockTimeIn(tracking.arrivalAt, tracking.timezone)}`
           : 'Coming to you next',
         detail: 'Your driver is on the way.',
       };

@@ -50,6 +50,8 @@ export const reviewTask =
       body: { version, reviewed },
     });
     dispatch(recordsReceived({ tasks: [task] }));
+    if (task.flags.includes('poor_rating'))
+      dispatch(refreshQueries([taskApi.listPoorlyRated]));
     return task;
   };
 

@@ -12,7 +12,7 @@ import {
 import { isEqual } from '../../helpers/differences';
 import { TYPE_LABELS } from '../../helpers/words/taskTypes';
 
-type Field = keyof TaskFields;
+type Field = keyof TaskFields | 'clientNote';
 
 export interface TaskEdit {
   was: Task;
@@ -35,7 +35,7 @@ const UNSEEN_FIELDS: Field[] = [
 ];
 
 export const VISIBLE_FIELDS = (
-  Object.keys(taskFieldsSchema.shape) as Field[]
+  [...Object.keys(taskFieldsSchema.shape), 'clientNote'] as Field[]
 ).filter(field => !UNSEEN_FIELDS.includes(field));
 
 const pinMoved = ({ was, task, stop }: TaskEdit) =>
@@ -78,6 +78,10 @@ const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
       : `Goods are ready: ${stop}`;
   },
   notes: ({ stop }) => `Notes changed: ${stop}`,
+  clientNote: ({ task, stop }) =>
+    task.clientNote
+      ? `Note from the client: ${stop}`
+      : `The client withdrew their note: ${stop}`,
   reference: ({ task, stop }) =>
     task.reference
       ? `New reference for ${stop}: ${task.reference}`

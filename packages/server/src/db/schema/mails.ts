@@ -1,7 +1,9 @@
 // Each mail that an organisation sends to someone outside it, and what became of it.
 import { MAIL_KINDS, MAIL_STATUSES } from '@vanward/shared';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
+  index,
   pgTable,
   primaryKey,
   text,
@@ -36,6 +38,9 @@ export const mails = pgTable(
   },
   table => [
     belongsToTask(table),
+    index('mails_waiting')
+      .on(table.orgId)
+      .where(sql`${table.status} = 'waiting'`),
     uniqueIndex('mails_once').on(
       table.orgId,
       table.taskId,

@@ -1,6 +1,7 @@
 // Organisations.
 import { organisationApi } from '@vanward/shared';
 import { serve } from '../../middleware/serve';
+import { removeLogo, setLogo } from '../../services/files/logo';
 import { downloadOrganisation } from '../../services/organisationData/download';
 import { eraseOrganisation } from '../../services/organisationData/erase';
 import {
@@ -14,6 +15,12 @@ export const organisationRoutes = [
   ),
   serve(organisationApi.update, ({ context, actor, body }) =>
     updateOrganisation(context, actor, body)
+  ),
+  serve(organisationApi.setLogo, ({ context, actor, file }) =>
+    setLogo(context, actor.orgId, file.bytes)
+  ),
+  serve(organisationApi.removeLogo, ({ context, actor }) =>
+    removeLogo(context, actor.orgId)
   ),
   serve(organisationApi.download, ({ context, actor, response }) =>
     downloadOrganisation(

@@ -1,7 +1,6 @@
 // Documents and proof.
-import { resolve } from 'node:path';
-import { promisify } from 'node:util';
 import { fileApi } from '@vanward/shared';
+import { sendFile } from '../../middleware/sendFile';
 import { hangUpSignal, serve } from '../../middleware/serve';
 import { attachDocument, detachDocument } from '../../services/files/documents';
 import { locateFile } from '../../services/files/download';
@@ -27,20 +26,7 @@ export const fileRoutes = [
   serve(fileApi.removePhoto, ({ context, actor, params }) =>
     removePhoto(context, actor, params.id, params.photoId)
   ),
-  serve(fileApi.download, async ({ context, actor, params, response }) => {
-    const { path, mime, fileName } = await locateFile(
-      context,
-      actor,
-      params.storageKey
-    );
-    response
-      .attachment(fileName)
-      .type(mime)
-      .set('Content-Security-Policy', "default-src 'none'; sandbox");
-    // The data folder itself may be a hidden one.
-    const options = { dotfiles: 'allow', cacheControl: false } as const;
-    await promisify((done: (error?: Error) => void) =>
-      response.sendFile(resolve(path), options, done)
-    )();
-  }),
+  serve(fileApi.download, async ({ context, actor, params, response }) =>
+    sendFile(response, await locateFile(context, actor, params.storageKey))
+  ),
 ];

@@ -11,7 +11,7 @@ import { readTaskDetail } from '../../services/tasks/detail';
 import { createPair, createTask } from '../../services/tasks/createTasks';
 import { retryTask } from '../../services/tasks/retryTask';
 import { updateTask } from '../../services/tasks/updateTasks';
-import { readExpectedTime } from '../../services/tracking/view';
+import { readExpectedTime } from '../../services/tracking/approach';
 
 export const taskRoutes = [
   serve(taskApi.create, async ({ context, actor, body }) => {

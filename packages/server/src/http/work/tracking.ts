@@ -1,5 +1,6 @@
-// Tracking links.
-import { trackingApi } from '@vanward/shared';
+// Tracking links, and what a client does through one.
+import { taskApi, trackingApi } from '@vanward/shared';
+import { sendFile } from '../../middleware/sendFile';
 import { serve } from '../../middleware/serve';
 import { isShop } from '../../services/actor';
 import {
@@ -7,6 +8,9 @@ import {
   createTrackingLink,
   revokeTrackingLinks,
 } from '../../services/tracking/links';
+import { leaveNote } from '../../services/tracking/note';
+import { locateTrackedFile } from '../../services/tracking/proof';
+import { listPoorlyRated, rateVisit } from '../../services/tracking/ratings';
 import { readTracking } from '../../services/tracking/view';
 
 export const trackingRoutes = [
@@ -24,4 +28,19 @@ export const trackingRoutes = [
   serve(trackingApi.read, ({ context, params }) =>
     readTracking(context, params.token)
   ),
+  serve(trackingApi.file, async ({ context, params, response }) =>
+    sendFile(
+      response,
+      await locateTrackedFile(context, params.token, params.storageKey)
+    )
+  ),
+  serve(trackingApi.leaveNote, ({ context, params, body }) =>
+    leaveNote(context, params.token, body.note)
+  ),
+  serve(trackingApi.rate, ({ context, params, body }) =>
+    rateVisit(context, params.token, body)
+  ),
+  serve(taskApi.listPoorlyRated, async ({ context, actor }) => ({
+    tasks: await listPoorlyRated(context, actor),
+  })),
 ];

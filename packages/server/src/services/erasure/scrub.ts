@@ -1,6 +1,7 @@
 // Takes a client's details out of every table that holds them. Days, drivers, times and figures stay.
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { isAmong } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import {
   documents,
@@ -43,9 +44,6 @@ const IMPERSONAL_CHANGES = [
   'reviewed',
   'retriedAsId',
 ];
-
-const isAmong = (column: PgColumn | SQL, values: string[]) =>
-  sql`${column} = any(${sql.param(values)})`;
 
 const ofTasks = (
   table: { orgId: PgColumn; taskId: PgColumn },

@@ -71,6 +71,13 @@ export async function countPixels(bytes: Buffer) {
   }
 }
 
+function refuseDamaged(cause: unknown): never {
+  throw unsupported(
+    `This image is damaged, or has more than ${MAX_MEGAPIXELS} megapixels`,
+    cause
+  );
+}
+
 /** Writing the image anew turns it upright and drops its EXIF, with the place where it was taken. */
 export async function readProofImage(
   kind: Proof['kind'],
@@ -95,11 +102,17 @@ export async function readProofImage(
       withoutEnlargement: true,
     })
     .toBuffer()
-    .catch((cause: unknown) => {
-      throw unsupported(
-        `This image is damaged, or has more than ${MAX_MEGAPIXELS} megapixels`,
-        cause
-      );
-    });
+    .catch(refuseDamaged);
   return { bytes, mime };
+}
+
+/** A PNG that is small enough to go with every mail. */
+export async function readLogo(given: Buffer) {
+  await typeAmong(given, IMAGE_TYPES, 'Choose a JPEG, PNG or WebP image');
+  return sharp(given, READING)
+    .autoOrient()
+    .resize(576, 144, { fit: 'inside', withoutEnlargement: true })
+    .png({ palette: true })
+    .toBuffer()
+    .catch(refuseDamaged);
 }

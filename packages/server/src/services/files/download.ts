@@ -1,11 +1,13 @@
-// Finds a stored file for whoever may read its task.
+// Finds a stored file for whoever may read its task. Any member may read the logo.
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { documents, proofs } from '../../db/schema';
 import type { Actor } from '../actor';
 import { notFound } from '../errors';
+import { readOrganisation } from '../rows/organisationRows';
 import { loadTasks, mayRead, requireTask } from '../rows/taskRows';
+import { LOGO_FILE } from './logo';
 
 async function findUses(db: Queryable, orgId: string, storageKey: string) {
   const hasKey = (table: typeof documents | typeof proofs) =>
@@ -25,6 +27,11 @@ export async function locateFile(
   storageKey: string
 ) {
   const uses = await findUses(db, actor.orgId, storageKey);
+  if (uses.length === 0) {
+    const { logoStorageKey } = await readOrganisation(db, actor.orgId);
+    if (logoStorageKey === storageKey)
+      return { path: files.pathOf(storageKey), ...LOGO_FILE };
+  }
   const tasks = await loadTasks(
     db,
     actor.orgId,

@@ -1,8 +1,13 @@
-// Deletes stored files that no document or proof names.
+// Deletes stored files that no document, proof or logo names.
 import { DAY_MS, idSchema } from '@vanward/shared';
 import { inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { documents, installation, proofs } from '../../db/schema';
+import {
+  documents,
+  installation,
+  organisations,
+  proofs,
+} from '../../db/schema';
 
 const BATCH_SIZE = 1000;
 
@@ -16,9 +21,12 @@ export async function removeUnnamed(
       .select({ key: table.storageKey })
       .from(table)
       .where(inArray(table.storageKey, wholeKeys));
-  const named = new Set(
-    (await namedIn(documents).union(namedIn(proofs))).map(row => row.key)
-  );
+  const logos = db
+    .select({ key: organisations.logoStorageKey })
+    .from(organisations)
+    .where(inArray(organisations.logoStorageKey, wholeKeys));
+  const rows = await logos.union(namedIn(documents)).union(namedIn(proofs));
+  const named = new Set(rows.map(row => row.key));
   for (const key of keys) if (!named.has(key)) await files.remove(key);
 }
 

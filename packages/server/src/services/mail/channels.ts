@@ -4,6 +4,10 @@ export interface Mail {
   subject: string;
   text: string;
   html: string;
+  /** Shown in place of the operator's name, beside the operator's address. */
+  fromName?: string;
+  /** A POST to it opts the recipient out. */
+  unsubscribeUrl?: string;
 }
 
 /** Trying again would not help. Any other failure of a channel is a delay. */
@@ -23,7 +27,8 @@ export interface MailChannel {
   check(): Promise<void>;
 }
 
-/** For an operator who wants codes by text message. None ships. @public */
+/** Texts to clients who have no e-mail address. None ships. */
 export interface SmsChannel {
+  /** The number is digits, with a leading plus only if it was typed with one. */
   send(phoneNumber: string, text: string): Promise<void>;
 }

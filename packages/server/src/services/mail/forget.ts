@@ -1,5 +1,6 @@
 // Takes an erased client out of what was sent to them and what they answered.
-import { and, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, eq, notExists } from 'drizzle-orm';
+import { isAmong } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import { mails, optOuts, ratings, trackingLinks } from '../../db/schema';
 
@@ -10,11 +11,7 @@ export async function forgetMessages(
 ) {
   const ofTasks = (
     table: typeof mails | typeof ratings | typeof trackingLinks
-  ) =>
-    and(
-      eq(table.orgId, orgId),
-      sql`${table.taskId} = any(${sql.param(taskIds)})`
-    );
+  ) => and(eq(table.orgId, orgId), isAmong(table.taskId, taskIds));
   await tx.update(ratings).set({ comment: '' }).where(ofTasks(ratings));
   await tx.delete(trackingLinks).where(ofTasks(trackingLinks));
   const sent = await tx
@@ -30,7 +27,7 @@ export async function forgetMessages(
     .where(
       and(
         eq(optOuts.orgId, orgId),
-        inArray(optOuts.recipient, [...new Set(sent.map(({ to }) => to))]),
+        isAmong(optOuts.recipient, [...new Set(sent.map(({ to }) => to))]),
         notExists(tx.select({ id: mails.id }).from(mails).where(isMailed))
       )
     );

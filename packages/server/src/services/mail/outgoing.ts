@@ -2,62 +2,94 @@
 import { MINUTE_MS, type MailKind, type MailStatus } from '@vanward/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { mails } from '../../db/schema';
+import { inSlices } from '../../slices';
 import { ApiError } from '../errors';
 import { loadTask } from '../rows/taskRows';
 import { MailRefusal } from './channels';
 import { composeMail, type Letter } from './letter';
+import { findOptedOut } from './optOuts';
 
-type MailRow = typeof mails.$inferSelect;
+export type MailRow = typeof mails.$inferSelect;
 
 type MailRequest = Pick<
   typeof mails.$inferInsert,
-  'kind' | 'recipient' | 'taskId' | 'inviteId' | 'occasion'
+  'kind' | 'recipient' | 'byText' | 'taskId' | 'inviteId' | 'occasion'
 >;
 
-/**
- * Words a mail at each try, from how things then stand, or gives null if it no longer applies.
- * `discard` takes back whatever was made for a try that fails, such as a link.
- */
+interface Draft extends Omit<Letter, 'to'> {
+  /** The whole message, where it goes by text. */
+  sms?: string;
+  /** Takes back whatever was made for a try that fails, such as a link. */
+  discard?(): Promise<unknown>;
+}
+
+/** Words a mail at each try, from how things then stand, or gives null if it no longer applies. */
 export type MailWriter = (
   context: ServerContext,
   mail: MailRow
-) => Promise<(Omit<Letter, 'to'> & { discard?(): Promise<unknown> }) | null>;
+) => Promise<Draft | null>;
+
+const ROWS_PER_STATEMENT = 2000;
 
 /** Shorter than the job's retries last, so that no mail is left as delayed for ever. */
 const GIVE_UP_AFTER_MS = 8 * 60 * MINUTE_MS;
 
-const WORTH_ANOTHER_TRY: MailStatus[] = [
+export const WORTH_ANOTHER_TRY: MailStatus[] = [
   'outdated',
   'over_budget',
   'server_refused',
   'gave_up',
+  'opted_out',
 ];
 
 /** Leaves out a mail that was sent, or is being sent, for that task and occasion. Name none twice in one call. */
 export async function queueMails(change: OrgChange, requests: MailRequest[]) {
-  if (requests.length === 0) return;
   const { tx, orgId, now } = change;
-  const queued = await tx
-    .insert(mails)
-    .values(
-      requests.map(mail => ({ ...mail, orgId, createdAt: now, statusAt: now }))
-    )
-    .onConflictDoUpdate({
-      target: [
-        mails.orgId,
-        mails.taskId,
-        mails.kind,
-        mails.occasion,
-        mails.recipient,
-      ],
-      set: { status: 'waiting', createdAt: now, statusAt: now },
-      setWhere: inArray(mails.status, WORTH_ANOTHER_TRY),
-    })
-    .returning({ mailId: mails.id });
-  await change.enqueue('send-mail', queued);
+  for (const slice of inSlices(requests, ROWS_PER_STATEMENT)) {
+    const queued = await tx
+      .insert(mails)
+      .values(
+        slice.map(mail => ({ ...mail, orgId, createdAt: now, statusAt: now }))
+      )
+      .onConflictDoUpdate({
+        target: [
+          mails.orgId,
+          mails.taskId,
+          mails.kind,
+          mails.occasion,
+          mails.recipient,
+        ],
+        set: { status: 'waiting', createdAt: now, statusAt: now },
+        setWhere: inArray(mails.status, WORTH_ANOTHER_TRY),
+      })
+      .returning({ mailId: mails.id });
+    await change.enqueue('send-mail', queued);
+  }
+}
+
+const findMails = rowFinder(mails, [
+  'orgId',
+  'taskId',
+  'kind',
+  'occasion',
+  'recipient',
+]);
+
+/** By task, what became of those of the mails that have been queued before. */
+export async function findStatuses(
+  db: Queryable,
+  orgId: string,
+  wanted: Pick<MailRow, 'taskId' | 'kind' | 'occasion' | 'recipient'>[]
+) {
+  const rows = await findMails(
+    db,
+    wanted.map(mail => ({ ...mail, orgId }))
+  );
+  return new Map(rows.map(row => [row.taskId, row.status]));
 }
 
 async function spendBudget({ limits }: ServerContext, orgId: string) {
@@ -67,6 +99,31 @@ async function spendBudget({ limits }: ServerContext, orgId: string) {
   } catch (error) {
     if (error instanceof ApiError) return false;
     throw error;
+  }
+}
+
+const PHONE_NUMBER = /\d[\d ().-]{4,}\d/g;
+
+async function deliver(
+  { mail, sms }: ServerContext,
+  { recipient, byText }: MailRow,
+  draft: Draft
+) {
+  if (!byText) return mail.send(composeMail({ ...draft, to: recipient }));
+  if (!sms)
+    throw new MailRefusal(
+      'server_refused',
+      new Error('The server has no channel for texts')
+    );
+  try {
+    await sms.send(recipient, draft.sms!);
+  } catch (error) {
+    // A gateway's errors quote the number, which no log may hold.
+    const cause = error instanceof MailRefusal ? error.cause : error;
+    const masked = new Error(String(cause).replace(PHONE_NUMBER, '…'));
+    throw error instanceof MailRefusal
+      ? new MailRefusal(error.status, masked)
+      : masked;
   }
 }
 
@@ -90,12 +147,17 @@ export async function sendQueuedMail(
 
   const [mail] = await db.select().from(mails).where(isUnsettled);
   if (!mail) return;
-  if (mail.status === 'waiting' && !(await spendBudget(context, mail.orgId)))
-    return record('over_budget');
+  const { orgId, taskId, recipient } = mail;
+  if (taskId && (await findOptedOut(db, orgId, [recipient])).has(recipient))
+    return record('opted_out');
   const letter = await writers[mail.kind](context, mail);
   if (!letter) return record('outdated');
+  if (mail.status === 'waiting' && !(await spendBudget(context, orgId))) {
+    await letter.discard?.();
+    return record('over_budget');
+  }
   try {
-    await context.mail.send(composeMail({ ...letter, to: mail.recipient }));
+    await deliver(context, mail, letter);
   } catch (err) {
     await letter.discard?.();
     if (err instanceof MailRefusal) {
@@ -117,9 +179,9 @@ export async function listTaskMails(
   taskId: string
 ) {
   await loadTask(db, orgId, taskId);
-  const { id, kind, recipient, status, statusAt } = mails;
+  const { id, kind, recipient, byText, status, statusAt } = mails;
   const rows = await db
-    .select({ id, kind, recipient, status, statusAt })
+    .select({ id, kind, recipient, byText, status, statusAt })
     .from(mails)
     .where(and(eq(mails.orgId, orgId), eq(mails.taskId, taskId)))
     .orderBy(mails.createdAt);

@@ -1,5 +1,6 @@
 // Mail through the operator's SMTP server.
 import nodemailer from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import { MailRefusal, type MailChannel } from './channels';
 
 const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/i;
@@ -34,12 +35,17 @@ export function openSmtpChannel(url: string, from: string): MailChannel {
     greetingTimeout: 8000,
     socketTimeout: 20_000,
   });
+  const address = addressparser(from)[0]?.address ?? from;
   return {
-    async send({ to, ...mail }) {
+    async send({ to, fromName, unsubscribeUrl, ...mail }) {
       await transport
         .sendMail({
           ...mail,
-          from,
+          from: fromName ? { name: fromName, address } : from,
+          ...(unsubscribeUrl && {
+            list: { unsubscribe: unsubscribeUrl },
+            headers: { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+          }),
           to: { name: '', address: to },
           // Many mail apps show a picture only if it comes attached.
           attachDataUrls: true,

@@ -4,9 +4,9 @@ import {
   describeHoursOn,
   describeItem,
   forecastRoute,
+  formatDue,
   formatLoad,
   formatMoney,
-  formatWindow,
   isOpen,
   otherHalves,
   pairLabel,
@@ -62,11 +62,11 @@ function describeStop(
       task.reference,
       describeHoursOn(task)
     ),
-    notes: [describeOrder(task, organisation), task.standingNote, task.notes]
+    notes: [describeOrder(task, organisation), task.standingNote, task.notes, task.clientNote && `From the client: ${task.clientNote}`]
       .filter(Boolean)
       .join('\n'),
     expected: expectedMs ? `About ${clockTimeIn(expectedMs, timezone)}` : '',
-    window: formatWindow(task, timezone) ?? '',
+    window: formatDue(task, timezone) ?? '',
     work: `${task.durationMin} min ${task.type}`,
     load: describeLoad(task, organisation),
     signOff: isOpen(task.state) ? asked : STATE_LABELS[task.state],

@@ -11,6 +11,7 @@ import { notFound } from '../errors';
 import { isTransition, loadHistories, type EventRow } from '../rows/eventRows';
 import { listDocuments, listProofs } from '../rows/fileRows';
 import { loadMemberNames } from '../rows/memberRows';
+import { loadRating } from '../rows/ratingRows';
 import { loadTask, mayRead, showTasks } from '../rows/taskRows';
 import { encodePaths } from '../rows/trailRows';
 import { loadVisits } from '../rows/visitRows';
@@ -96,6 +97,7 @@ export const readTaskDetail = (
       visits: followed.map(({ visit }) => visit),
       documents,
       proofs,
+      rating: role === 'driver' ? null : await loadRating(db, row),
       metrics: { taskId: id, ...sumFigures(visits.map(({ visit }) => visit)) },
       paths: encodePaths(followed.map(({ fixes }) => fixes)),
     };

@@ -51,8 +51,9 @@ export const updateOrganisation = (
       depots,
     } = changes;
     await checkNewCurrency(change, before.currency, currency);
+    const wording = { ...before.wording, ...changes.wording };
     // Stored even if unchanged, or a new zone would bring its own currency.
-    await saveOrganisation(change, { ...changes, currency });
+    await saveOrganisation(change, { ...changes, currency, wording });
     if (timezone !== before.timezone)
       await keepClockTimes(change, actor, before.timezone, timezone);
     if (depots) await followDepots(change, before.depots, depots);

@@ -10,7 +10,7 @@ import { loadFixes } from '../rows/trailRows';
 import type { VisitRow } from '../rows/visitRows';
 
 /** A signature names its Complete. A photo belongs to its driver's visit at that time, or else to their last. */
-function visitOf(proof: Proof, visits: VisitRow[]) {
+export function visitOf(proof: Proof, visits: VisitRow[]) {
   const own = visits.filter(visit => visit.driverId === proof.uploadedBy);
   const named = own.find(
     visit => visit.endEventId && visit.endEventId === proof.actionId

@@ -36,14 +36,14 @@ export const clientSettingsSchema = z.object({
   tellRunningLate: z.boolean(),
   tellDone: z.boolean(),
   tellMissed: z.boolean(),
-  /** A kind that is left out has the standard words. */
+  /** Null stands for the standard words. A change leaves the kinds that it does not name as they are. */
   wording: z
     .object({
-      slot: wordingSchema('slot'),
-      on_the_way: wordingSchema('on_the_way'),
-      running_late: wordingSchema('running_late'),
-      done: wordingSchema('done'),
-      missed: wordingSchema('missed'),
+      slot: wordingSchema('slot').nullable(),
+      on_the_way: wordingSchema('on_the_way').nullable(),
+      running_late: wordingSchema('running_late').nullable(),
+      done: wordingSchema('done').nullable(),
+      missed: wordingSchema('missed').nullable(),
     })
     .partial(),
   /** After a visit, the client's page shows its items and photos. */

@@ -1,9 +1,14 @@
 // What became of each mail that an organisation sent to someone outside it.
 import { z } from 'zod';
+import { MESSAGE_KINDS } from '../../rules/messages/wording';
 import { endpoint } from '../endpoint';
 import { idParams, idSchema, instantSchema } from '../fields';
 
-export const MAIL_KINDS = ['invite', 'on_the_way', 'webhook_paused'] as const;
+export const MAIL_KINDS = [
+  'invite',
+  'webhook_paused',
+  ...MESSAGE_KINDS,
+] as const;
 export type MailKind = (typeof MAIL_KINDS)[number];
 
 export const MAIL_STATUSES = [
@@ -22,6 +27,8 @@ export const MAIL_STATUSES = [
   'gave_up',
   /** What it would have said no longer held when its turn came. */
   'outdated',
+  /** Its recipient has asked for no more. */
+  'opted_out',
 ] as const;
 export type MailStatus = (typeof MAIL_STATUSES)[number];
 export const mailStatusSchema = z.enum(MAIL_STATUSES);
@@ -30,6 +37,7 @@ const mailRecordSchema = z.object({
   id: idSchema,
   kind: z.enum(MAIL_KINDS),
   recipient: z.string(),
+  byText: z.boolean(),
   status: mailStatusSchema,
   statusAt: instantSchema,
 });
@@ -38,7 +46,8 @@ export const mailApi = {
   listForTask: endpoint({
     method: 'get',
     path: '/tasks/:id/mails',
-    summary: "List the mails to a task's client, with what became of each",
+    summary:
+      "List the mails and texts to a task's client, with what became of each",
     access: 'dispatcher',
     params: idParams,
     response: z.object({ mails: z.array(mailRecordSchema) }),

@@ -14,6 +14,7 @@ import {
   wholeNumber,
 } from '../fields';
 import { clientSettingsSchema } from '../messages/settings';
+import { MAX_FILE_BYTES } from '../work/files';
 import {
   checklistSchema,
   failReasonChoiceSchema,
@@ -86,6 +87,21 @@ export const organisationApi = {
     summary: 'Change the settings of your organisation',
     access: 'admin',
     body: organisationSettingsSchema.partial(),
+    response: organisationSchema,
+  }),
+  setLogo: endpoint({
+    method: 'post',
+    path: '/organisation/logo',
+    summary: 'Set the logo that clients see, from a JPEG, PNG or WebP file',
+    access: 'admin',
+    upload: { maxBytes: MAX_FILE_BYTES },
+    response: organisationSchema,
+  }),
+  removeLogo: endpoint({
+    method: 'delete',
+    path: '/organisation/logo',
+    summary: 'Remove the logo',
+    access: 'admin',
     response: organisationSchema,
   }),
   download: endpoint({

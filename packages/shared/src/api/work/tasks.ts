@@ -17,6 +17,7 @@ import {
   weightSchema,
   wholeNumber,
 } from '../fields';
+import { ratingSchema } from '../messages/ratings';
 import { toldSlotSchema } from '../messages/toldSlot';
 import { metadataSchema } from '../integrations/metadata';
 import { documentSchema, proofSchema } from './files';
@@ -193,7 +194,7 @@ const historyEntrySchema = taskEventSchema.extend({
     .discriminatedUnion('kind', [
       z.object({ kind: z.literal('key'), name: z.string() }),
       z.object({
-        kind: z.enum(['auto_dispatch', 'standing_order', 'client_list']),
+        kind: z.enum(['auto_dispatch', 'standing_order', 'client_list', 'client']),
       }),
     ])
     .nullable(),
@@ -235,6 +236,8 @@ const taskDetailSchema = taskSchema.extend({
   visits: z.array(visitSchema),
   documents: z.array(documentSchema),
   proofs: z.array(proofSchema),
+  /** Null for a driver. */
+  rating: ratingSchema.nullable(),
   /** Summed over all of its visits. */
   metrics: figuresSchema.extend({ taskId: idSchema }),
   /** The path driven, as one encoded polyline for each time en route. */
@@ -293,6 +296,14 @@ export const taskApi = {
     method: 'get',
     path: '/attention/left-active',
     summary: 'List the tasks that are under way on a day other than today',
+    access: 'dispatcher',
+    response: z.object({ tasks: z.array(taskSchema) }),
+  }),
+  listPoorlyRated: endpoint({
+    method: 'get',
+    path: '/attention/poor-ratings',
+    summary:
+      'List the tasks of the last 30 days whose poor ratings no one has dismissed',
     access: 'dispatcher',
     response: z.object({ tasks: z.array(taskSchema) }),
   }),

@@ -1,7 +1,16 @@
 // The link on which a client, who has no account, follows one task.
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { idParams, instantSchema, pointSchema, text } from '../fields';
+import {
+  idParams,
+  idSchema,
+  instantSchema,
+  pointSchema,
+  text,
+  tokenParams,
+} from '../fields';
+import { ratingDraftSchema, ratingSchema } from '../messages/ratings';
+import { slotSchema } from '../messages/toldSlot';
 import { taskSchema } from './tasks';
 
 const trackingSchema = taskSchema
@@ -17,9 +26,12 @@ const trackingSchema = taskSchema
     address: true,
     lat: true,
     lng: true,
+    clientNote: true,
   })
   .extend({
     organisationName: z.string(),
+    organisationPhone: z.string().nullable(),
+    logoStorageKey: idSchema.nullable(),
     timezone: z.string(),
     /** Its day is over, and no one has come. */
     missed: z.boolean(),
@@ -28,12 +40,30 @@ const trackingSchema = taskSchema
     /** Both are null unless a driver has yet to reach it. So is the time if nothing says where they are. */
     arrivalAt: instantSchema.nullable(),
     stopsBefore: z.int().nullable(),
+    /** The slot that the client was told, while it holds. */
+    slot: slotSchema.nullable(),
+    /** The slot until the van sets off, and then ever narrower. */
+    expected: slotSchema.nullable(),
+    runningLate: z.boolean(),
     /** The arrival time rests on straight-line distances. */
     estimated: z.boolean(),
     /** Only while it is en route to this task, and once it has left the stop before. */
     van: pointSchema.extend({ at: instantSchema }).nullable(),
+    /** It takes a note and a rating. */
+    takesAnswers: z.boolean(),
+    rating: ratingSchema.nullable(),
+    /** Once it is completed, if the organisation allows it. */
+    proof: z
+      .object({
+        items: z.array(z.string()),
+        takenBack: z.array(z.string()),
+        photoKeys: z.array(idSchema),
+      })
+      .nullable(),
   });
 export type Tracking = z.infer<typeof trackingSchema>;
+
+export const clientNoteSchema = z.object({ note: text(500) });
 
 const linksOfTask = {
   path: '/tasks/:id/tracking-link',
@@ -65,7 +95,31 @@ export const trackingApi = {
     path: '/tracking/:token',
     summary: 'Read what a tracking link shows',
     access: 'public',
-    params: z.object({ token: text(200) }),
+    params: tokenParams,
     response: trackingSchema,
+  }),
+  file: endpoint({
+    method: 'get',
+    path: '/tracking/:token/files/:storageKey',
+    summary: 'Download the logo or a photo that a tracking link shows',
+    access: 'public',
+    params: tokenParams.extend({ storageKey: idSchema }),
+    produces: 'image/*',
+  }),
+  leaveNote: endpoint({
+    method: 'put',
+    path: '/tracking/:token/note',
+    summary: "Replace the client's note for the driver",
+    access: 'public',
+    params: tokenParams,
+    body: clientNoteSchema,
+  }),
+  rate: endpoint({
+    method: 'put',
+    path: '/tracking/:token/rating',
+    summary: 'Rate a completed visit, or change the rating',
+    access: 'public',
+    params: tokenParams,
+    body: ratingDraftSchema,
   }),
 };

@@ -1,7 +1,15 @@
 // The slot that a client is told: choosing it, whether it still holds, and how it narrows.
 import type { Slot } from '../../api/messages/toldSlot';
 import type { Task } from '../../api/work/tasks';
-import { clockTimeIn, MINUTE_MS, toIso, toMillis } from '../../time';
+import {
+  clockTimeIn,
+  dateIn,
+  formatDate,
+  MINUTE_MS,
+  toIso,
+  toMillis,
+} from '../../time';
+import type { Forecast } from '../forecast/forecast';
 import { millisAt, timesOf } from '../forecast/itinerary';
 import { formatWindow } from '../windows';
 
@@ -29,15 +37,28 @@ export const isInSlot = ({ start, end }: Slot, atMs: number) =>
 export const formatSlot = ({ start, end }: Slot, zone: string) =>
   [...new Set([start, end].map(time => clockTimeIn(time, zone)))].join('–');
 
+/** For a message. A night shift's slot may lie after its task's date. */
+export const slotValues = (slot: Slot, zone: string) => ({
+  date: formatDate(dateIn(slot.start, zone)),
+  slot: formatSlot(slot, zone),
+});
+
 /** The slot that its client was told, or else its window. */
 export function formatDue(task: Task, zone: string) {
   const slot = slotOf(task);
   return slot ? `Told ${formatSlot(slot, zone)}` : formatWindow(task, zone);
 }
 
-interface Expectation {
+/** When the van sets off, or the present if it has. */
+export function setsOffMs({ steps: [first] }: Forecast, nowMs: number) {
+  return first
+    ? Math.max(nowMs, first.startMs - first.waitMs - first.driveMs)
+    : nowMs;
+}
+
+export interface Expectation {
   arrivalMs: number;
-  /** When the van sets off, or the present if it has. */
+  /** From `setsOffMs`. */
   fromMs: number;
 }
 

@@ -16,6 +16,11 @@ export const MESSAGE_SWITCHES = {
   missed: 'tellMissed',
 } as const;
 
+/** For a stop that goes to plan: its slot, and whichever of "on the way" and "done" are switched on. */
+export const messagesPerStop = (
+  settings: Record<'mailTrackingLinks' | 'tellDone', boolean>
+) => 1 + Number(settings.mailTrackingLinks) + Number(settings.tellDone);
+
 export interface Wording {
   subject: string;
   text: string;
@@ -80,7 +85,7 @@ const fill = (text: string, values: MessageValues) =>
 /** Words that name a time give way to the standard ones while no time is known. */
 export function wordMessage(
   kind: MessageKind,
-  own: Wording | undefined,
+  own: Wording | null | undefined,
   values: MessageValues
 ): Wording {
   const isUsable =

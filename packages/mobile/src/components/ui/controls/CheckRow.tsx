@@ -9,7 +9,7 @@ import ListRow from '../lists/ListRow';
 
 interface CheckRowProps extends Pick<
   ComponentProps<typeof ListRow>,
-  'ref' | 'detail' | 'leading' | 'flush' | 'style'
+  'ref' | 'detail' | 'leading' | 'aside' | 'flush' | 'style'
 > {
   label: string;
   value: boolean | 'mixed';

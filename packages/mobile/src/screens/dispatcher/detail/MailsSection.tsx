@@ -1,14 +1,19 @@
-// The mails to a task's client, and what became of each.
+// The mails and texts to a task's client, and what became of each.
 import {
   formatDateTime,
   mailApi,
-  type MailKind,
+  type MessageKind,
   type Task,
 } from '@vanward/shared';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Badge, Card, ListRow } from '../../../components/ui';
-import { MAIL_STATUS_WORDS } from '../../../helpers/words/mailStatuses';
+import {
+  MAIL_STATUS_WORDS,
+  reasonFor,
+} from '../../../helpers/words/mailStatuses';
+import { MESSAGE_WORDS } from '../../../helpers/words/messageKinds';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../hooks/useMembership';
 
@@ -19,33 +24,33 @@ interface MailsSectionProps {
 /** A mail's outcome does not wake the poll. */
 const REFRESH_MS = 5000;
 
-const TITLES: Record<MailKind, string> = {
-  invite: 'Invite',
-  webhook_paused: 'Webhook paused',
-  on_the_way: 'On the way',
-};
-
 export default function MailsSection({ task }: MailsSectionProps) {
   const { timezone } = useOrganisation();
   const { data } = useApiQuery(
     mailApi.listForTask,
     { params: { id: task.id } },
-    { everyMs: task.clientEmail ? REFRESH_MS : 0 }
+    { everyMs: task.clientEmail || task.clientPhone ? REFRESH_MS : 0 }
   );
   if (!data?.mails.length) return null;
   return (
-    <ScreenSection title="Mail to the client">
+    <ScreenSection title="Messages to the client">
       <Card rows>
-        {data.mails.map(({ id, kind, recipient, status, statusAt }) => {
-          const { reason, ...badge } = MAIL_STATUS_WORDS[status];
+        {data.mails.map(({ id, kind, recipient, byText, status, statusAt }) => {
+          const { label, tone } = MAIL_STATUS_WORDS[status];
+          const reason = reasonFor(status, byText);
           const facts = `${recipient} · ${formatDateTime(statusAt, timezone)}`;
           return (
             <ListRow
               key={id}
-              icon={Mail}
-              title={TITLES[kind]}
+              icon={byText ? MessageSquare : Mail}
+              title={MESSAGE_WORDS[kind as MessageKind].title}
               detail={reason ? `${facts}\n${reason}` : facts}
-              aside={<Badge {...badge} />}
+              aside={
+                <Badge
+                  label={status === 'address_refused' ? 'Bounced' : label}
+                  tone={tone}
+                />
+              }
             />
           );
         })}

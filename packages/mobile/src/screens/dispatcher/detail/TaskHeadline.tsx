@@ -2,13 +2,16 @@
 import {
   closingVisit,
   formatDate,
+  formatSlot,
   formatWindow,
+  slotOf,
   type TaskDetail,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import TaskBadge from '../../../components/door/TaskBadge';
+import { describeToldSlot } from '../../../components/tasks/taskWords';
 import UrgentBadge from '../../../components/ui/content/UrgentBadge';
-import { AppText } from '../../../components/ui';
+import { AppText, Badge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
 import PunctualityBadge from './visits/PunctualityBadge';
@@ -18,7 +21,9 @@ interface TaskHeadlineProps {
 }
 
 export default function TaskHeadline({ task }: TaskHeadlineProps) {
-  const window = formatWindow(task, useOrganisation().timezone) ?? 'Any time';
+  const { timezone } = useOrganisation();
+  const slot = slotOf(task);
+  const window = formatWindow(task, timezone) ?? 'Any time';
   const visit =
     closingVisit(task.visits) ??
     task.visits.find(({ state }) => state === task.state);
@@ -37,6 +42,15 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         <AppText weight={500} tabular>
           {window}
         </AppText>
+        {slot && (
+          <Badge tone="info" label={`Told ${formatSlot(slot, timezone)}`} />
+        )}
+        {task.toldSlot && !slot && (
+          <Badge
+            tone="progress"
+            label={describeToldSlot(task.toldSlot, timezone)}
+          />
+        )}
         {visit && <PunctualityBadge visit={visit} />}
       </View>
     </View>

@@ -9,6 +9,7 @@ import ScreenSection from '../../../components/layout/ScreenSection';
 import { AppText, Card } from '../../../components/ui';
 import { space } from '../../../theme/tokens';
 import FieldsSection from './FieldsSection';
+import FromClientSection from './FromClientSection';
 import HistorySection from './history/HistorySection';
 import MailsSection from './MailsSection';
 import OtherHalfCard from './OtherHalfCard';
@@ -36,6 +37,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <RegularCard task={task} />
         <TripFigures metrics={task.metrics} />
       </View>
+      <FromClientSection task={task} />
       <VisitsSection task={task} />
       <OrderSection task={task} />
       <ClientSection task={task} />

@@ -1,10 +1,12 @@
 // The buttons of each step, below whatever went wrong with the last press.
+import { useNavigation } from '@react-navigation/native';
 import { plural } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps } from 'react';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import { Banner, Button } from '../../../components/ui';
 import { errorMessage } from '../../../helpers/words/errorMessage';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { ApiError } from '../../../services/ApiError';
 import type { Choices } from './choices/useChoices';
 import type { Planning } from './usePlanning';
@@ -68,6 +70,7 @@ function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
 }
 
 export default function PlanActions(props: PlanActionsProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
   const { step } = props.planning;
   const { main, other } = actionsFor(props);
   return (
@@ -77,7 +80,18 @@ export default function PlanActions(props: PlanActionsProps) {
       ) : (
         step.kind === 'preview' &&
         !!step.undoId && (
-          <Banner pinned tone="success" message="The plan is applied" />
+          <Banner
+            pinned
+            tone="success"
+            message="The plan is applied"
+            action={{
+              label: 'Tell clients',
+              onPress: () =>
+                navigation.navigate('TellClients', {
+                  date: step.proposal.date,
+                }),
+            }}
+          />
         )
       )}
       <ButtonRow>

@@ -1,4 +1,5 @@
 // The settings that an admin makes for the whole organisation.
+import { useNavigation } from '@react-navigation/native';
 import { plural } from '@vanward/shared';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
@@ -9,20 +10,18 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { UNIT_NAMES } from '../../../components/organisation/OrganisationFields';
-import { Card, ListRow, SwitchRow } from '../../../components/ui';
+import { Card, ListRow } from '../../../components/ui';
 import { zoneCity } from '../../../helpers/words/zoneCity';
-import { useAttempt } from '../../../hooks/useAttempt';
 import { useOrganisation } from '../../../hooks/useMembership';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import LoadUnitsSheet from './LoadUnitsSheet';
 import AutoDispatchRow from './AutoDispatchRow';
 import OrganisationSheet from './OrganisationSheet';
 import RetentionSheet from './RetentionSheet';
-import { useOrganisationUpdate } from './useOrganisationUpdate';
 
 export default function OrganisationSection() {
   const organisation = useOrganisation();
-  const update = useOrganisationUpdate();
-  const attempt = useAttempt();
+  const navigation = useNavigation<DispatcherNavigation>();
   const [sheet, setSheet] = useState<'basics' | 'units' | 'retention'>();
   const handleEdit = () => setSheet('basics');
   const handleClose = () => setSheet(undefined);
@@ -64,14 +63,11 @@ export default function OrganisationSection() {
           })}
           onPress={() => setSheet('retention')}
         />
-        <SwitchRow
+        <ListRow
           icon={Mail}
-          label="Mail tracking links"
-          detail="A client with an e-mail address gets a link when the driver starts."
-          value={organisation.mailTrackingLinks}
-          onChange={mailTrackingLinks =>
-            attempt(() => update({ mailTrackingLinks }))
-          }
+          title="Messages and tracking"
+          detail="What clients are told, and the logo and phone number on their page"
+          onPress={() => navigation.navigate('MessageSettings')}
         />
         <AutoDispatchRow />
       </Card>

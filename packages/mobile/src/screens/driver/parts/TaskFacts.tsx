@@ -3,11 +3,11 @@ import {
   clockTimeIn,
   countOf,
   formatDate,
+  formatDue,
   formatLoad,
   formatMoney,
-  formatWindow,
   isOpen,
-  secondsLate,
+  secondsPastDue,
   toMillis,
   totalQuantity,
   type Arrival,
@@ -20,6 +20,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link from 'lucide-react-native/icons/link';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Zap from 'lucide-react-native/icons/zap';
@@ -51,12 +52,12 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
   const { timezone, currency, checklists, ...units } = useOrganisation();
   const pairNote = usePairNote(task);
   const goods = formatLoad(task, units);
-  const window = formatWindow(task, timezone) ?? 'Any time';
+  const window = formatDue(task, timezone) ?? 'Any time';
   const documentCount = useAppSelector(selectDocuments).filter(
     ({ taskId }) => taskId === task.id
   ).length;
   const onTheWay = task.state === 'assigned' || task.state === 'en_route';
-  const late = onTheWay && secondsLate(task, now) > 0;
+  const late = onTheWay && secondsPastDue(task, now) > 0;
 
   const facts: Fact[] = [
     late
@@ -98,6 +99,12 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
   if (isOpen(task.state)) facts.push(...listRequirements(task, checklists));
   if (documentCount > 0)
     facts.push({ icon: Paperclip, label: countOf(documentCount, 'file') });
+  if (task.clientNote && isOpen(task.state))
+    facts.push({
+      icon: MessageSquareText,
+      label: 'Note from the client',
+      tone: 'progress',
+    });
   if (pairNote) facts.push({ icon: Link, ...pairNote });
 
   return (

@@ -28,6 +28,17 @@ const describeWork = ({ type, durationMin }: Task) =>
     .filter(Boolean)
     .join(' · ');
 
+const renderNote = (title: string, note?: string | null) =>
+  !!note && (
+    <ScreenSection title={title}>
+      <Card>
+        <AppText variant="lead" weight={400} selectable>
+          {note}
+        </AppText>
+      </Card>
+    </ScreenSection>
+  );
+
 export default function StopDetails({ task, arrival }: StopDetailsProps) {
   const notes = notesOf(task);
   const { address, clientName, clientPhone } = task;
@@ -60,15 +71,8 @@ export default function StopDetails({ task, arrival }: StopDetailsProps) {
         )}
         <NavigateButton to={task} />
       </Card>
-      {!!notes && (
-        <ScreenSection title="Notes">
-          <Card>
-            <AppText variant="lead" weight={400} selectable>
-              {notes}
-            </AppText>
-          </Card>
-        </ScreenSection>
-      )}
+      {renderNote('From the client', task.clientNote)}
+      {renderNote('Notes', notes)}
       {!!client && (
         <ScreenSection title="Client">
           <Card rows>

@@ -95,7 +95,7 @@ test('a delayed mail is sent later, and leaves one link', async () => {
 test.each([
   ['address_refused', '550 No such user', () => undefined],
   ['outdated', '451 Try later', task => task.take('arrive', 'complete')],
-  ['gave_up', '451 Try later', () => server.clock.advance(540 * MINUTE_MS)],
+  ['outdated', '451 Try later', () => server.clock.advance(61 * MINUTE_MS)],
 ])(
   'a mail that ends as %s is not tried again',
   async (status, answer, meanwhile) => {
@@ -113,6 +113,36 @@ test.each([
     expect([mailsTo(email).length, await task.linkCount()]).toEqual([0, 0]);
   }
 );
+
+test('a mail that is held up for hours is given up', async () => {
+  const { admin, drivers, addTask } = await makeFirm(server);
+  const [date, clientEmail] = ['2099-01-01', refusedAddress('451 Try later')];
+  const { id } = await addTask({ date, clientEmail, driverId: drivers[0].id });
+  await admin.post('/slots', { date });
+  const record = async () =>
+    (await admin.get(`/tasks/${id}/mails`)).body.mails[0];
+  server.clock.advance(540 * MINUTE_MS);
+  await jobHandlers(server.context)['send-mail']({
+    mailId: (await record()).id,
+  });
+  expect((await record()).status).toBe('gave_up');
+});
+
+test('a day that the budget does not cover is refused whole, and promises nothing', async () => {
+  const { admin, drivers, addTask } = await makeFirm(server);
+  const date = '2099-01-01';
+  for (let count = 0; count < 4; count++)
+    await addTask({
+      date,
+      clientEmail: uniqueEmail(),
+      driverId: drivers[0].id,
+    });
+  const { body } = await admin.post('/slots', { date }).expect(422);
+  expect(body.error.message).toMatch('this needs 4 messages');
+  const { offers, allowance } = (await admin.get(`/slots?date=${date}`)).body;
+  expect(allowance).toMatchObject({ perDay: 3, canText: false });
+  expect(offers.map(offer => offer.toldSlot)).toEqual(Array(4).fill(null));
+});
 
 test("a firm's budget stops its own mail, and not another's or its members' codes", async () => {
   const { admin } = await makeFirm(server, { drivers: 0 });

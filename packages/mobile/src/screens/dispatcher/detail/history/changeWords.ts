@@ -7,19 +7,23 @@ import {
   formatDateTime,
   formatDuration,
   formatMoney,
+  formatSlot,
   IMPORT_FIELD_LABELS,
   idSchema,
+  IMPORT_FIELD_LABELS,
   instantSchema,
   NO_DATA,
   totalQuantity,
   type HistoryEntry,
   type Item,
   type Loaded,
+  type Slot,
   type TaskType,
 } from '@vanward/shared';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 
 type Change = HistoryEntry['changes'][string];
+type Sentence = (change: Change, timezone: string) => string;
 
 const LABELS: Record<string, string> = {
   ...IMPORT_FIELD_LABELS,
@@ -40,7 +44,7 @@ const FORMATS: Record<string, (value: never) => string> = {
 };
 
 /** Changes that read better as a sentence than as two values. */
-const SENTENCES: Record<string, (change: Change) => string> = {
+const SENTENCES: Record<string, Sentence> = {
   lat: () => 'The pin was moved',
   lng: () => 'The pin was moved',
   pinSource: () => 'The pin was moved',
@@ -66,6 +70,10 @@ const SENTENCES: Record<string, (change: Change) => string> = {
     to ? 'Given another checklist' : 'Checklist removed',
   loaded: ({ to }) =>
     `Items aboard: ${formatCount(totalQuantity((to as Loaded).items))}`,
+    toldSlot: ({ to }, timezone) =>
+      `The client’s slot: ${formatSlot(to as Slot, timezone)}`,
+    clientNote: ({ to }) =>
+      to ? `Note for the driver: “${to}”` : 'Removed the note for the driver',
   reviewed: ({ to }) =>
     to ? 'Dismissed from Attention' : 'Brought back to Attention',
   retriedAsId: ({ to }) =>
@@ -98,7 +106,7 @@ function formatValue(
 
 function describeChange(field: string, change: Change, timezone: string) {
   const sentence = SENTENCES[field];
-  if (sentence) return sentence(change);
+  if (sentence) return sentence(change, timezone);
   const label = labelOf(field);
   const values = [change.from, change.to];
   if (values.some(value => idSchema.safeParse(value).success) && !LABELS[field])

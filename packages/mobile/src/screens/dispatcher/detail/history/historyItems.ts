@@ -40,6 +40,7 @@ function nameAuthor({ via, memberName }: HistoryEntry) {
   if (!via) return `By ${memberName}`;
   if (via.kind === 'standing_order') return 'By its standing order';
   if (via.kind === 'client_list') return `By ${memberName}, in Clients`;
+  if (via.kind === 'client') return 'By the client';
   return via.kind === 'key'
     ? `By ${via.name}, through the API`
     : 'By automatic dispatch';
@@ -50,6 +51,7 @@ function nameEntry(entry: Entry) {
   if (created) return 'Created';
   if (changes.dispatchObstacle) return 'No driver found';
   if (changes.driverId?.from && toState === 'assigned') return 'Handed over';
+  if (changes.toldSlot) return 'Client told';
   if (changes.loaded) return 'Checked into the van';
   if (!entry.isStep && entry.reason) return 'Marked as a mistake';
   if (!entry.isStep) return 'Edited';

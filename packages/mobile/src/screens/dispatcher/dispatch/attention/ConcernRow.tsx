@@ -1,16 +1,17 @@
 // One thing that needs attention, beside its most likely remedy.
 import { useNavigation } from '@react-navigation/native';
 import {
-  plural,
-  summariseItems,
   formatDate,
   formatDuration,
   isOpen,
   missingFromVan,
+  plural,
   restOf,
-  secondsLate,
+  secondsPastDue,
+  summariseItems,
   type Concern,
   type Member,
+  type Moment,
   type Task,
 } from '@vanward/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -20,18 +21,23 @@ import Flag from 'lucide-react-native/icons/flag';
 import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
+import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
 import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import { describeFlag } from '../../../../components/tasks/taskWords';
+import {
+  describeFlag,
+  describeToldSlot,
+} from '../../../../components/tasks/taskWords';
 import {
   Button,
   IconTile,
   ListRow,
   type UiAction,
 } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { stopsOf } from '../../../../store/board/changes';
@@ -67,13 +73,20 @@ function markOf({ kind }: Concern) {
     return <IconTile icon={PackageSearch} tone="progress" />;
   if (kind === 'not_dispatched')
     return <IconTile icon={UserRoundSearch} tone="trouble" />;
+  if (kind === 'slot_outdated')
+    return <IconTile icon={CalendarClock} tone="progress" />;
+  if (kind === 'poor_rating') return <IconTile icon={Star} tone="trouble" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
   return (
     <IconTile icon={kind === 'late' ? ClockAlert : Flag} tone="progress" />
   );
 }
 
-function describe(concern: TaskConcern, members: Table<Member>, nowMs: number) {
+function describe(
+  concern: TaskConcern,
+  members: Table<Member>,
+  { nowMs, timezone }: Moment
+) {
   if (concern.kind === 'left_active')
     return `Left under way on ${formatDate(concern.task.date)}`;
   if (concern.kind === 'goods_elsewhere')
@@ -83,10 +96,12 @@ function describe(concern: TaskConcern, members: Table<Member>, nowMs: number) {
   if (concern.kind === 'items_short' && restOf(concern.task).length > 0)
     return `Still owed: ${summariseItems(restOf(concern.task))}`;
   if (concern.kind === 'not_dispatched') return concern.task.dispatchObstacle;
+  if (concern.kind === 'slot_outdated')
+    return describeToldSlot(concern.task.toldSlot!, timezone);
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late') return describeFlag(concern.kind);
   const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
-  return concern.lateS > secondsLate(concern.task, nowMs)
+  return concern.lateS > secondsPastDue(concern.task, nowMs)
     ? `Will be ${delay} late`
     : `Already ${delay} late`;
 }
@@ -99,6 +114,7 @@ export default function ConcernRow({
 }: ConcernRowProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
+  const { timezone } = useOrganisation();
   const cramped = useCramped();
   const { offline, openSheet } = useTaskActions();
   const moveToToday = useMoveToToday();
@@ -114,6 +130,11 @@ export default function ConcernRow({
       return { label: 'Move to today', onPress: () => moveToToday(task) };
     if (kind === 'failed')
       return { label: 'Try again', onPress: () => openSheet('retry', [task]) };
+    if (kind === 'slot_outdated')
+      return {
+        label: 'Tell again',
+        onPress: () => navigation.navigate('TellClients', { date: task.date }),
+      };
     if (kind === 'items_short' && restOf(task).length > 0)
       return {
         label: 'Send the rest',
@@ -130,7 +151,7 @@ export default function ConcernRow({
   function present() {
     if ('task' in concern) {
       const { task } = concern;
-      const detail = `${describe(concern, members, nowMs)} · ${driverName(members[task.driverId ?? ''])}`;
+      const detail = `${describe(concern, members, { nowMs, timezone })} · ${driverName(members[task.driverId ?? ''])}`;
       return {
         title: task.title,
         detail,

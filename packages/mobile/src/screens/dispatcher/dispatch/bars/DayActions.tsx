@@ -4,6 +4,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Scan from 'lucide-react-native/icons/scan';
+import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
@@ -75,6 +76,11 @@ export default function DayActions({
       icon: Undo2,
       disabled: actions.offline || !lastStep,
       onPress: () => undo(),
+    },
+    day.tasks.some(task => task.state === 'assigned') && {
+      label: 'Tell clients',
+      icon: Send,
+      onPress: () => navigation.navigate('TellClients', { date }),
     },
     carryItem(day.tasks, actions, 'unfinished'),
     day.groups.some(group => group.driver && group.tasks.length > 0) &&

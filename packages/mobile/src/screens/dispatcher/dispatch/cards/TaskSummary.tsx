@@ -1,11 +1,5 @@
 // The facts of a task that its row has no room for.
-import {
-  clockTimeIn,
-  formatLoad,
-  formatWindow,
-  otherHalves,
-  type Task,
-} from '@vanward/shared';
+import { clockTimeIn, formatDue, formatLoad, otherHalves, type Task } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Package from 'lucide-react-native/icons/package';
@@ -30,7 +24,7 @@ interface TaskSummaryProps {
 
 export default function TaskSummary({ task }: TaskSummaryProps) {
   const { timezone, ...units } = useOrganisation();
-  const window = formatWindow(task, timezone);
+  const window = formatDue(task, timezone);
   const goods = formatLoad(task, units);
   const otherHalf = otherHalves(useAppSelector(selectTasks)).get(task.id);
   const driver = useAppSelector(selectMembersById)[task.driverId ?? ''];

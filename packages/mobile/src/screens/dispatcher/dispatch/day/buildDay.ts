@@ -71,6 +71,7 @@ interface DaySources {
   routes: readonly Route[];
   positions: Record<string, Position>;
   leftActive: readonly Task[];
+  poorlyRated?: readonly Task[];
 }
 
 function withPairsTogether(tasks: Task[]) {
@@ -129,7 +130,15 @@ export function createDayBuilder() {
 
   return (
     moment: Moment,
-    { board, drivers, members, routes, positions, leftActive }: DaySources
+    {
+      board,
+      drivers,
+      members,
+      routes,
+      positions,
+      leftActive,
+      poorlyRated,
+    }: DaySources
   ): Day => {
     const { date, nowMs } = moment;
     const groups = [
@@ -160,7 +169,14 @@ export function createDayBuilder() {
     return {
       groups,
       tasks,
-      concerns: listConcerns({ nowMs, tasks, leftActive, arrivals, presences }),
+      concerns: listConcerns({
+        nowMs,
+        tasks,
+        leftActive,
+        poorlyRated,
+        arrivals,
+        presences,
+      }),
     };
   };
 }

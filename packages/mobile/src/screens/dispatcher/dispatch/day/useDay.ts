@@ -10,6 +10,7 @@ import {
   selectRoutes,
 } from '../../../../store/live/liveSelectors';
 import { useLeftActive } from '../attention/useLeftActive';
+import { usePoorlyRated } from '../attention/usePoorlyRated';
 import { createDayBuilder } from './buildDay';
 
 export function useDay(date: string, nowMs: number) {
@@ -20,12 +21,13 @@ export function useDay(date: string, nowMs: number) {
   const routes = useAppSelector(selectRoutes);
   const positions = useAppSelector(selectPositionsByMember);
   const leftActive = useLeftActive();
+  const poorlyRated = usePoorlyRated(date);
   const [buildDay] = useState(createDayBuilder);
   return useMemo(
     () =>
       buildDay(
         { date, timezone, nowMs },
-        { board, drivers, members, routes, positions, leftActive }
+        { board, drivers, members, routes, positions, leftActive, poorlyRated }
       ),
     [
       buildDay,
@@ -38,6 +40,7 @@ export function useDay(date: string, nowMs: number) {
       routes,
       positions,
       leftActive,
+      poorlyRated,
     ]
   );
 }

@@ -1,8 +1,8 @@
 // A row's state or arrival time, above its window or how late it will be.
 import {
   clockTimeIn,
+  formatDue,
   formatDuration,
-  formatWindow,
   MINUTE_MS,
   type Task,
 } from '@vanward/shared';
@@ -21,7 +21,7 @@ export interface TaskTimingProps {
 
 function noteFor(task: Task, arrival: string | null, timezone: string) {
   if (task.state === 'unassigned' || task.state === 'assigned')
-    return formatWindow(task, timezone);
+    return formatDue(task, timezone);
   return arrival ? `Due ${arrival}` : clockTimeIn(task.stateAt, timezone);
 }
 

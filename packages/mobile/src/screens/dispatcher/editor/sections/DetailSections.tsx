@@ -49,7 +49,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
           hint={
             mailTrackingLinks
               ? 'Gets a tracking link when the driver starts.'
-              : 'Gets no mail while “Mail tracking links” is off in Settings.'
+              : 'Gets a time slot when you press Tell clients.'
           }
           {...field('clientEmail')}
         />

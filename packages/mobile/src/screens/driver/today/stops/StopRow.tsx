@@ -1,11 +1,5 @@
 // A stop in the day's list, with when it should be reached or how it ended.
-import {
-  clockTimeIn,
-  formatMoney,
-  formatWindow,
-  isOpen,
-  type Arrival,
-} from '@vanward/shared';
+import { clockTimeIn, formatDue, formatMoney, isOpen, type Arrival } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import TaskBadge from '../../../../components/door/TaskBadge';
 import UrgentBadge from '../../../../components/ui/content/UrgentBadge';
@@ -41,7 +35,7 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
   const open = isOpen(task.state);
   const late = !!arrival?.lateS;
   const needs = [
-    formatWindow(task, timezone),
+    formatDue(task, timezone),
     describeRequirements(task, checklists),
     !!task.amountDue && `Collect ${formatMoney(task.amountDue, currency)}`,
   ]

@@ -1,0 +1,25 @@
+// The messages to clients, and the widths of slots, in words.
+import { formatDuration, type MessageKind } from '@vanward/shared';
+
+export const MESSAGE_WORDS: Record<
+  MessageKind,
+  { title: string; when: string }
+> = {
+  slot: { title: 'Time slot', when: 'When a dispatcher presses Tell clients' },
+  on_the_way: { title: 'On the way', when: 'When the driver presses Start' },
+  running_late: {
+    title: 'Running late',
+    when: 'When the van will miss its slot or window by 10 minutes',
+  },
+  done: {
+    title: 'Done',
+    when: 'When the task is completed. It asks for a rating',
+  },
+  missed: { title: 'Missed', when: 'When the task fails' },
+};
+
+/** The usual widths, and the firm's own if it was set to another through the API. */
+export const slotWidthOptions = (slotMin: number) =>
+  [...new Set([30, 60, 120, 180, 240, slotMin])]
+    .sort((a, b) => a - b)
+    .map(value => ({ value, label: formatDuration(value * 60) }));

@@ -1,0 +1,39 @@
+// The note and the rating that a task's client has left on their page.
+import { formatDateTime, type TaskDetail } from '@vanward/shared';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Star from 'lucide-react-native/icons/star';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import StarRow from '../../../components/tasks/StarRow';
+import { Card, ListRow } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+
+interface FromClientSectionProps {
+  task: TaskDetail;
+}
+
+export default function FromClientSection({ task }: FromClientSectionProps) {
+  const { timezone } = useOrganisation();
+  const { rating, clientNote } = task;
+  if (!rating && !clientNote) return null;
+  return (
+    <ScreenSection title="From the client">
+      <Card rows>
+        {rating && (
+          <ListRow
+            icon={Star}
+            title={rating.comment || 'No comment'}
+            detail={`Rated on ${formatDateTime(rating.ratedAt, timezone)}`}
+            aside={<StarRow stars={rating.stars} />}
+          />
+        )}
+        {!!clientNote && (
+          <ListRow
+            icon={MessageSquareText}
+            title={clientNote}
+            detail="Note for the driver"
+          />
+        )}
+      </Card>
+    </ScreenSection>
+  );
+}

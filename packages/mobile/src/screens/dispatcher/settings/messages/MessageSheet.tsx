@@ -1,0 +1,134 @@
+// Switches one kind of message on or off, and words it.
+import {
+  formatDate,
+  MESSAGE_SWITCHES,
+  PLACEHOLDERS,
+  slotWidthSchema,
+  STANDARD_WORDING,
+  wordingSchema,
+  wordMessage,
+  type MessageKind,
+} from '@vanward/shared';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  SaveSheet,
+  SelectField,
+  SwitchField,
+  TextField,
+  useZodForm,
+} from '../../../../components/forms';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import MessagePreview from '../../../../components/organisation/MessagePreview';
+import { Button } from '../../../../components/ui';
+import { isEqual } from '../../../../helpers/differences';
+import {
+  MESSAGE_WORDS,
+  slotWidthOptions,
+} from '../../../../helpers/words/messageKinds';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useToday } from '../../../../hooks/useNow';
+import { useOrganisationUpdate } from '../useOrganisationUpdate';
+
+interface MessageSheetProps {
+  kind: MessageKind;
+  onClose: () => void;
+}
+
+const EXAMPLE = {
+  client: 'Sam',
+  address: '12 High Street',
+  reference: 'A-1042',
+  slot: '10:00–12:00',
+  time: '10:40',
+};
+
+export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
+  const organisation = useOrganisation();
+  const update = useOrganisationUpdate();
+  const today = useToday();
+  const standard = STANDARD_WORDING[kind];
+  const setting = kind === 'slot' ? null : MESSAGE_SWITCHES[kind];
+  const schema = useMemo(
+    () =>
+      wordingSchema(kind).extend({ on: z.boolean(), slotMin: slotWidthSchema }),
+    [kind]
+  );
+  const { form, control, ...saving } = useZodForm(
+    schema,
+    {
+      ...(organisation.wording[kind] ?? standard),
+      on: !setting || organisation[setting],
+      slotMin: organisation.slotMin,
+    },
+    ({ subject, text }, changes) => {
+      const own = isEqual({ subject, text }, standard)
+        ? null
+        : { subject, text };
+      return update({
+        slotMin: changes.slotMin,
+        ...(setting && { [setting]: changes.on }),
+        ...((changes.subject || changes.text) && { wording: { [kind]: own } }),
+      }).then(onClose);
+    }
+  );
+  const [subject, text] = useWatch({ control, name: ['subject', 'text'] });
+  const placeholders = PLACEHOLDERS[kind].map(name => `{${name}}`).join(' ');
+  const values = {
+    ...EXAMPLE,
+    firm: organisation.name,
+    date: formatDate(today),
+  };
+
+  function handleRestore() {
+    for (const field of ['subject', 'text'] as const)
+      form.setValue(field, standard[field], {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+  }
+
+  return (
+    <SaveSheet
+      title={MESSAGE_WORDS[kind].title}
+      saving={saving}
+      onClose={onClose}
+    >
+      {setting ? (
+        <SwitchField
+          control={control}
+          name="on"
+          label="Send this message"
+          hint={MESSAGE_WORDS[kind].when}
+        />
+      ) : (
+        <SelectField
+          pills
+          control={control}
+          name="slotMin"
+          label="Usual width of a slot"
+          options={slotWidthOptions(organisation.slotMin)}
+        />
+      )}
+      <TextField control={control} name="subject" label="Subject" />
+      <TextField
+        control={control}
+        name="text"
+        label="Message"
+        hint={`These are filled in for each client: ${placeholders}`}
+        multiline
+      />
+      <ScreenSection title="Example">
+        <MessagePreview {...wordMessage(kind, { subject, text }, values)} />
+      </ScreenSection>
+      {!isEqual({ subject, text }, standard) && (
+        <Button
+          variant="plain"
+          label="Use the standard words"
+          onPress={handleRestore}
+        />
+      )}
+    </SaveSheet>
+  );
+}

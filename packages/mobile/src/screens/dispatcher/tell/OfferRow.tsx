@@ -1,0 +1,75 @@
+// One client, their slot, and where its message goes.
+import { useNavigation } from '@react-navigation/native';
+import { clockTimeIn, formatSlot, type SlotOffer } from '@vanward/shared';
+import { StyleSheet } from 'react-native';
+import DriverMark from '../../../components/tasks/DriverMark';
+import { describeToldSlot } from '../../../components/tasks/taskWords';
+import { AppText, CheckRow, ListRow } from '../../../components/ui';
+import {
+  MAIL_STATUS_WORDS,
+  reasonFor,
+} from '../../../helpers/words/mailStatuses';
+import { useOrganisation } from '../../../hooks/useMembership';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectMembersById } from '../../../store/live/liveSelectors';
+import { GUTTER } from '../../../theme/tokens';
+
+interface OfferRowProps {
+  offer: SlotOffer;
+  ticked: boolean;
+  onTick: (wanted: boolean) => void;
+}
+
+function listFacts(offer: SlotOffer, timezone: string) {
+  const { standing, recipient, arrivalAt, mailStatus, toldSlot, slot } = offer;
+  const state = mailStatus
+    ? (reasonFor(mailStatus, offer.byText) ??
+      MAIL_STATUS_WORDS[mailStatus].label)
+    : arrivalAt && `Expected ${clockTimeIn(arrivalAt, timezone)}`;
+  return [
+    recipient ?? offer.address,
+    standing !== 'opted_out' && state,
+    !offer.driverId && 'No driver yet',
+    offer.missesWindow && 'After its window',
+    toldSlot &&
+      toldSlot.start !== slot?.start &&
+      describeToldSlot(toldSlot, timezone),
+  ];
+}
+
+export default function OfferRow({ offer, ticked, onTick }: OfferRowProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const { timezone } = useOrganisation();
+  const driver = useAppSelector(selectMembersById)[offer.driverId ?? ''];
+  const { taskId, slot, standing } = offer;
+  const name = offer.clientName ?? offer.title;
+  const row = {
+    leading: <DriverMark driver={driver ?? null} />,
+    detail: listFacts(offer, timezone).filter(Boolean).join(' · '),
+    aside: slot && (
+      <AppText
+        variant="row"
+        weight={600}
+        tabular
+        tone={offer.missesWindow ? 'trouble' : undefined}
+      >
+        {formatSlot(slot, timezone)}
+      </AppText>
+    ),
+    style: styles.row,
+  };
+
+  return standing === 'to_tell' ? (
+    <CheckRow {...row} label={name} value={ticked} onChange={onTick} />
+  ) : (
+    <ListRow
+      {...row}
+      title={name}
+      detailTone={standing === 'bounced' ? 'trouble' : undefined}
+      onPress={() => navigation.navigate('TaskDetail', { taskId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: GUTTER } });
