@@ -1,1 +1,0 @@
-CREATE INDEX "mails_waiting" ON "mails" USING btree ("org_id") WHERE "mails"."status" = 'waiting';

@@ -1,0 +1,1 @@
+CREATE INDEX "mails_waiting" ON "mails" USING btree ("org_id") WHERE "mails"."status" = 'waiting';
