@@ -106,6 +106,8 @@ export const makeOrder = (place: Place, date: string): TaskDraft => ({
   clientName: `Sample ${anyOf(CLIENTS)}`,
   // Ofcom keeps this range for fiction.
   clientPhone: `07700 900${randomInt(100, 1000)}`,
+  // The others get their messages by text.
+  clientEmail: anyOf([`client${randomInt(1000)}@example.com`, null]),
 });
 
 /** Two whole hours that hold the given moment. */

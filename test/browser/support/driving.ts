@@ -30,7 +30,7 @@ export async function signPad(page: Page) {
 
 export async function chooseFile(
   page: Page,
-  button: string,
+  button: string | RegExp,
   files: Parameters<FileChooser['setFiles']>[0]
 ) {
   const chooser = page.waitForEvent('filechooser');

@@ -66,11 +66,13 @@ function secondTry(
     retryOfId: failed.id,
     // Its goods are still aboard, unless they are the ones that were lacking.
     loaded: isDelivered(failed) ? null : loadedAs(failed, id),
+    clientNote: failed.clientNote,
     locked: failed.locked && driverId === failed.driverId,
     goodsWithId: leavesGoods ? failed.driverId : null,
   };
   // What replaces a mistake is the same booking, and may be late for it.
-  if (isMistake(failed) && date === failed.date) return copy;
+  if (isMistake(failed) && date === failed.date)
+    return { ...copy, toldSlot: failed.toldSlot };
   const windows =
     windowStart === undefined && windowEnd === undefined
       ? windowsToCome(redated, now.getTime())

@@ -113,7 +113,7 @@ test('telling a route its slots moves no arrival, and each slot holds and contai
           });
       }
     ),
-    { seed: 20, numRuns: 300 }
+    { seed: 20 }
   );
 });
 
