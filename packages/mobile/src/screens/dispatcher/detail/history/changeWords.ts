@@ -8,7 +8,6 @@ import {
   formatDuration,
   formatMoney,
   formatSlot,
-  IMPORT_FIELD_LABELS,
   idSchema,
   IMPORT_FIELD_LABELS,
   instantSchema,
@@ -70,10 +69,10 @@ const SENTENCES: Record<string, Sentence> = {
     to ? 'Given another checklist' : 'Checklist removed',
   loaded: ({ to }) =>
     `Items aboard: ${formatCount(totalQuantity((to as Loaded).items))}`,
-    toldSlot: ({ to }, timezone) =>
-      `The client’s slot: ${formatSlot(to as Slot, timezone)}`,
-    clientNote: ({ to }) =>
-      to ? `Note for the driver: “${to}”` : 'Removed the note for the driver',
+  toldSlot: ({ to }, timezone) =>
+    `The client’s slot: ${formatSlot(to as Slot, timezone)}`,
+  clientNote: ({ to }) =>
+    to ? `Note for the driver: “${to}”` : 'Removed the note for the driver',
   reviewed: ({ to }) =>
     to ? 'Dismissed from Attention' : 'Brought back to Attention',
   retriedAsId: ({ to }) =>
