@@ -11,8 +11,10 @@ import {
   serverSettings,
 } from '../../packages/server/src/config/settings';
 import type { ServerParts } from '../../packages/server/src/context';
+import { ChangeFeed } from '../../packages/server/src/db/changeFeed';
 import { launchServer } from '../../packages/server/src/launch';
 import { openParts } from '../../packages/server/src/parts';
+import { openTurns } from '../../packages/server/src/services/turns/turns';
 import { apiClient } from './apiClient';
 
 /** Runs with real time, from wherever a test puts it. */
@@ -101,3 +103,31 @@ export async function startTestServer(options: TestServerOptions = {}) {
   };
 }
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** For a server in another process. The `context` signs people in and queries the database, but runs no jobs. */
+export async function lookInto(
+  url: string,
+  environment: Record<string, string>,
+  mailbox: TestServer['mailbox']
+) {
+  const parts = await openParts(
+    readSettings(serverSettings, {
+      ...environment,
+      DATABASE_POOL_SIZE: '2',
+      LOG_LEVEL: 'silent',
+    })
+  );
+  const context = {
+    ...parts,
+    changes: new ChangeFeed(parts.db, parts.log),
+    turns: openTurns(),
+  };
+  return {
+    url,
+    context,
+    environment,
+    mailbox,
+    clock: parts.clock,
+    nobody: apiClient(url),
+  } as TestServer;
+}

@@ -1,4 +1,4 @@
-// The production server with TLS on every side: to its mail server, to its database, and from a proxy in front.
+// The production server with TLS on every side: to its mail server, to its database, to a webhook, and from a proxy in front.
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
@@ -12,8 +12,8 @@ import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { linkIn, openMailbox } from '../../dev/mailbox/mailbox';
 import { openLimits } from '../../packages/server/src/services/limits';
 import { openSmtpChannel } from '../../packages/server/src/services/mail/smtp';
-import { uniqueEmail } from '../support/firm';
-import { inProduction } from './support/production';
+import { makeFirm, uniqueEmail } from '../support/firm';
+import { inProduction, through } from './support/production';
 
 const PASSWORD = 'p@ss/word';
 const A_MAIL = { to: 'a@example.com', subject: 'Hi', text: 'Hi', html: 'Hi' };
@@ -108,6 +108,29 @@ test('on this machine TLS is not needed, and a wrong password is a refusal', asy
   });
   await sendThrough(account.urlWith(PASSWORD));
   expect(account.mails).toHaveLength(1);
+});
+
+test('a webhook goes over HTTPS, to a trusted certificate only', async () => {
+  const port = await listen(
+    httpsServer(identity, (_, response) => response.end())
+  );
+  const servers = await Promise.all([
+    production.start(),
+    production.start(trusting),
+  ]);
+  const { admin } = await makeFirm(servers[0], { drivers: 0 });
+  const { body } = await admin.post('/webhooks', {
+    url: `https://127.0.0.1:${port}`,
+  });
+  const faults = [];
+  for (const server of servers) {
+    onTestFinished(() => server.stop());
+    faults.push(
+      (await through(server, admin).post(`/webhooks/${body.id}/test`)).body
+        .fault
+    );
+  }
+  expect(faults).toEqual(['bad_certificate', null]);
 });
 
 test('a database with a private CA stops the start with the way to trust it', async () => {

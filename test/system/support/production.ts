@@ -1,16 +1,9 @@
 // Production processes for one test file, on one database, data folder and mailbox.
 import { afterAll, beforeAll } from 'vitest';
-import {
-  readSettings,
-  serverSettings,
-} from '../../../packages/server/src/config/settings';
-import { openParts } from '../../../packages/server/src/parts';
-import { openTurns } from '../../../packages/server/src/services/turns/turns';
-import { ChangeFeed } from '../../../packages/server/src/db/changeFeed';
 import { apiClient } from '../../support/apiClient';
 import type { Person } from '../../support/firm';
 import { buildRelease, type Release } from '../../support/release';
-import { prepareSurroundings, type TestServer } from '../../support/server';
+import { lookInto, prepareSurroundings } from '../../support/server';
 
 type Surroundings = Awaited<ReturnType<typeof prepareSurroundings>>;
 
@@ -41,29 +34,13 @@ export function inProduction() {
       };
       const running = await production.release.start(environment);
       cleanUps.push(() => running.stop('SIGKILL'));
-      const parts = await openParts(
-        readSettings(serverSettings, {
-          ...environment,
-          DATABASE_POOL_SIZE: '2',
-          LOG_LEVEL: 'silent',
-        })
-      );
-      cleanUps.push(() => parts.db.$client.end());
-      const context = {
-        ...parts,
-        changes: new ChangeFeed(parts.db, parts.log),
-        turns: openTurns(),
-      };
+      const server = await lookInto(running.url, environment, mailbox);
+      const pool = server.context.db.$client;
+      cleanUps.push(() => pool.end());
       const query = async (text: string, values?: unknown[]) =>
-        (await parts.db.$client.query(text, values)).rows;
+        (await pool.query(text, values)).rows;
       return {
-        ...({
-          context,
-          environment,
-          mailbox,
-          clock: parts.clock,
-          nobody: apiClient(running.url),
-        } as TestServer),
+        ...server,
         ...running,
         query,
         /** Only those to this test's own database. */

@@ -1,9 +1,13 @@
 // Pauses a webhook whose receiver has taken nothing for a day, and tells the admins.
 import { DAY_MS } from '@vanward/shared';
-import { and, eq, isNotNull, isNull, lte } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, notExists } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
-import { members, webhooks } from '../../db/schema';
+import {
+  members,
+  webhookDeliveries as deliveries,
+  webhooks,
+} from '../../db/schema';
 import { queueMails, type MailWriter } from '../mail/outgoing';
 import { readOrganisation } from '../rows/organisationRows';
 import { KEPT_DAYS } from './log';
@@ -44,23 +48,49 @@ const pause = (context: ServerContext, webhook: WebhookRow, deadSince: Date) =>
     );
   });
 
+/** A receiver that has accepted something newer is alive, and only objects to these. */
+function noteFailing(
+  { db, clock }: ServerContext,
+  id: string,
+  failed: DeliveryRow[]
+) {
+  const newestId = failed
+    .map(delivery => delivery.id)
+    .sort()
+    .at(-1)!;
+  const acceptedSince = db
+    .select()
+    .from(deliveries)
+    .where(
+      and(
+        eq(deliveries.webhookId, id),
+        gt(deliveries.id, newestId),
+        eq(deliveries.delivered, true)
+      )
+    );
+  return db
+    .update(webhooks)
+    .set({ failingSince: clock.now() })
+    .where(and(eq(webhooks.id, id), notExists(acceptedSince)));
+}
+
 export async function noteHealth(
   context: ServerContext,
   webhook: WebhookRow,
   tried: DeliveryRow[]
 ) {
   if (tried.length === 0) return;
+  const { db, clock } = context;
   const { id, failingSince } = webhook;
-  const now = context.clock.now();
-  const isFailing = tried.every(delivery => delivery.fault);
-  const deadSince = new Date(now.getTime() - DAY_MS);
-  if (isFailing !== (failingSince !== null))
-    await context.db
-      .update(webhooks)
-      .set({ failingSince: isFailing ? now : null })
-      .where(eq(webhooks.id, id));
-  else if (failingSince && failingSince <= deadSince)
-    await pause(context, webhook, deadSince);
+  const deadSince = new Date(clock.now().getTime() - DAY_MS);
+  if (tried.some(delivery => !delivery.fault)) {
+    if (failingSince)
+      await db
+        .update(webhooks)
+        .set({ failingSince: null })
+        .where(eq(webhooks.id, id));
+  } else if (!failingSince) await noteFailing(context, id, tried);
+  else if (failingSince <= deadSince) await pause(context, webhook, deadSince);
 }
 
 export const writePausedNotice: MailWriter = async ({ db, settings }, mail) => {

@@ -10,6 +10,7 @@ import { and, desc, eq, inArray, lt, not, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
+import { inLongTransaction } from '../../db/longWork';
 import {
   tasks,
   webhookDeliveries as deliveries,
@@ -103,15 +104,20 @@ export async function eraseFromDeliveries(
     );
 }
 
-export async function sweepOldDeliveries({ db, clock }: ServerContext) {
+export async function sweepOldDeliveries(context: ServerContext) {
   const isOlderThan = (days: number) =>
-    lt(deliveries.createdAt, new Date(clock.now().getTime() - days * DAY_MS));
-  await db
-    .delete(deliveries)
-    .where(
-      or(
-        and(sql`${deliveries.delivered}`, isOlderThan(KEPT_DAYS.delivered)),
-        isOlderThan(KEPT_DAYS.undelivered)
-      )
+    lt(
+      deliveries.createdAt,
+      new Date(context.clock.now().getTime() - days * DAY_MS)
     );
+  await inLongTransaction(context, tx =>
+    tx
+      .delete(deliveries)
+      .where(
+        or(
+          and(sql`${deliveries.delivered}`, isOlderThan(KEPT_DAYS.delivered)),
+          isOlderThan(KEPT_DAYS.undelivered)
+        )
+      )
+  );
 }

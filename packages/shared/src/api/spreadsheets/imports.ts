@@ -12,9 +12,10 @@ import {
   importPreviewSchema,
   MAX_IMPORTED_TASKS,
 } from './importPreview';
+import { ofKnownFields } from '../work/tasks';
 
 const savedRowSchema = z.object({
-  task: importedTaskSchema,
+  task: ofKnownFields(importedTaskSchema),
   assumed: assumedFieldsSchema.default([]),
 });
 export type ImportedRow = z.infer<typeof savedRowSchema>;

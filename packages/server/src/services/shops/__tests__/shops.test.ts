@@ -171,6 +171,31 @@ test('it can move or cancel a task that waits, but not rewrite one that is close
   expect(await patch(pickup, { load: 9 })).toBe('task_paired');
 });
 
+test('it sees nothing of a client to whom the office links its task', async ({
+  server,
+  firm,
+  admin,
+}) => {
+  const shop = await addShop(server, firm);
+  const client = {
+    id: randomUUID(),
+    name: 'Private client',
+    phone: '07700900123',
+    email: 'private@example.com',
+    notes: 'Private gate code',
+    ...depot,
+  };
+  await admin.post('/clients', client).expect(201);
+  const task = await editTask(admin, await shop.addTask(), {
+    clientId: client.id,
+  });
+  expect(task.clientPhone).toBe(client.phone);
+  const { text } = await shop.get(`/tasks/${task.id}`).expect(200);
+  expect(text).not.toMatch(
+    new RegExp(`private|${client.phone}|${client.id}`, 'i')
+  );
+});
+
 test('each shop has references of its own, which a new key takes on with its tasks', async ({
   server,
   firm,

@@ -198,6 +198,47 @@ test('a dead receiver is tried for a day, then paused with a mail, and resuming 
   ).toEqual([first.id, second.id].sort());
 });
 
+test('a receiver that refuses one delivery and accepts later ones is not paused', async ({
+  server,
+  firm,
+  admin,
+}) => {
+  const hook = await listen(admin, ({ data }) =>
+    data.title === 'Odd' ? 400 : 200
+  );
+  await firm.addTask({ title: 'Odd' });
+  await firm.addTask();
+  for (const tries of [1, 2, 3, 4]) {
+    await expect
+      .poll(async () => (await hook.log())[1].tries)
+      .toBeGreaterThanOrEqual(tries);
+    await expect
+      .poll(hook.shown)
+      .toMatchObject({ undelivered: 1, failingSince: null });
+    server.clock.advance(DAY_MS);
+  }
+  expect(await hook.shown()).toMatchObject({ pausedAt: null });
+});
+
+test('a completion that was a mistake is taken back, and its shop hears of the task in its place', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const shop = await addShop(server, firm);
+  const task = await editTask(admin, await shop.addTask(), {
+    driverId: ana.id,
+  });
+  await act(ana, ...wholeStop(task, ago));
+  const hook = await listen(admin, undefined, shop.key.id);
+  await act(ana, tap(task, 'mistake', { reason: 'Wrong door' }));
+  await expect
+    .poll(() => hook.types().sort())
+    .toEqual(['task.created', 'task.mistake', 'task.updated']);
+});
+
 test('a delivery that a dead process had claimed is sent within two minutes', async ({
   server,
   firm,

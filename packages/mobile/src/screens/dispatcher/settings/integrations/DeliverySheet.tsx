@@ -68,7 +68,7 @@ export default function DeliverySheet({
         )}
       </Card>
       <ScreenSection title="Contents">
-        <Card style={{ backgroundColor: colours.inset }}>
+        <Card tabIndex={0} style={{ backgroundColor: colours.inset }}>
           <AppText variant="detail" selectable>{`webhook-id: ${id}`}</AppText>
           <AppText variant="detail" selectable>
             {JSON.stringify({ type, timestamp, data }, null, 4)}

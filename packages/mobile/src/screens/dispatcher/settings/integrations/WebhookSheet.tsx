@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  AppText,
   Badge,
   Banner,
   Button,
@@ -23,6 +24,7 @@ import {
   countUndelivered,
   describeAudience,
   describeFailing,
+  hostOf,
   shortAddress,
   webhookStanding,
 } from './integrationWords';
@@ -50,7 +52,7 @@ export default function WebhookSheet({ webhook, onClose }: WebhookSheetProps) {
   async function handleDelete() {
     const sure = await confirm({
       title: 'Delete this webhook?',
-      message: `${shortAddress(webhook)} will hear of no more changes. Its log and secret are deleted too.`,
+      message: `${hostOf(webhook)} will hear of no more changes. Its log and secret are deleted too.`,
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -63,11 +65,14 @@ export default function WebhookSheet({ webhook, onClose }: WebhookSheetProps) {
     : { label: 'Try now', onPress: () => setPaused(false, 'Trying again') };
   return (
     <FormSheet
-      title={shortAddress(webhook)}
+      title={hostOf(webhook)}
       subtitle={describeAudience(webhook)}
       width={600}
       onClose={onClose}
     >
+      <AppText variant="detail" tone="neutral" selectable>
+        {shortAddress(webhook)}
+      </AppText>
       <View style={styles.controls}>
         <View style={styles.standing}>
           <Badge {...standing} />

@@ -37,6 +37,9 @@ const FAULTS: Record<Exclude<DeliveryFault, 'refused'>, string> = {
 export const shortAddress = ({ url }: Webhook) =>
   url.replace(/^\w+:\/\/([^/]*@)?/, '').replace(/\/?([?#].*)?$/, '');
 
+export const hostOf = (webhook: Webhook) =>
+  shortAddress(webhook).replace(/\/.*/, '');
+
 export const describeAudience = ({ keyName }: Webhook) =>
   keyName ? `What the key “${keyName}” can read` : 'Every task';
 
