@@ -62,19 +62,20 @@ test('a day is previewed, remedied, applied and undone', async ({
   await press(page, 'Put Piano in');
   await expect(stopsRow(page)).toHaveText(['0', '11']);
   await press(page, 'Take the last remedy back');
-  await expect(stopsRow(page)).toHaveText(['0', '10']);
+  await expect(page.getByText('No room for a load of 90')).toBeVisible();
   expect(await unassignedIn(firm)).toBe(11);
 
   await press(page, 'Apply plan');
   await expect(page.getByText('The plan is applied')).toBeVisible();
   expect(await unassignedIn(firm)).toBe(1);
-  await openTab(page, 'Left out (1)');
   await press(page, 'Raise the capacity');
-  await expect(page.getByText('Load 90 of 90')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Load 90 of 90' })
+  ).toBeVisible();
   expect(await unassignedIn(firm)).toBe(0);
 
   await press(page, 'Undo');
-  await expect(stopsRow(page)).toHaveText(['0', '10']);
+  await expect(page.getByText('No room for a load of 90')).toBeVisible();
   expect(await unassignedIn(firm)).toBe(1);
   await press(page, 'Undo');
   await expect(page.getByRole('button', { name: 'Apply plan' })).toBeVisible();

@@ -3,6 +3,7 @@ import type { Problem, Route } from '@vanward/planner';
 import {
   findDropBeforePickup,
   isTask,
+  reloadsIn,
   type BrokenLimit,
   type Moment,
   type Point,
@@ -82,9 +83,6 @@ const bestFirst = (a: Assessment, b: Assessment) =>
   a.brokenLimits.length - b.brokenLimits.length ||
   a.figures.distanceM - b.figures.distanceM;
 
-const reloadsIn = ({ day }: Assessment) =>
-  day.waiting.filter(stop => !isTask(stop)).length;
-
 /**
  * `chosen` is the best that is neither longer nor later than `current`, and no
  * further past a limit. `punctual`, if any, misses fewer windows.
@@ -108,7 +106,8 @@ export async function compareOrders(
   // A dispatcher may accept a longer day for the sake of a window.
   const isPossible = (rival: Assessment) =>
     worsensOnly(rival, TIME_LIMITS) &&
-    (day.driver.reloadMin !== null || reloadsIn(rival) <= reloadsIn(current));
+    (day.driver.reloadMin !== null ||
+      reloadsIn(rival.steps).length <= reloadsIn(current.steps).length);
   const ranked = [current, ...rivals.filter(isPossible)].sort(bestFirst);
   const chosen = ranked.find(
     rival =>

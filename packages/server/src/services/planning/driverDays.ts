@@ -1,15 +1,18 @@
 // One driver's day as planning sees it: what is begun, and what may still move.
 import {
+  dateIn,
   driverOn,
   forPlanning,
   isReadyBy,
   isTask,
   isWaiting,
+  loadedAtDepot,
   presentTrip,
   splitStops,
   stepOf,
   stopsIn,
   taskIdsOf,
+  untilReload,
   vehicleStart,
   withBegunFirst,
   type Member,
@@ -56,15 +59,11 @@ export const idsOf = (items: readonly { id: string }[]) =>
 
 export const waitingTasksOf = (day: DriverDay) => day.waiting.filter(isTask);
 
-export const hasLoad = ({ load, weight }: Task) => load > 0 || weight > 0;
-
-/** Those of the tasks whose goods this van would take on at the depot. */
-export function fromDepot(day: DriverDay, tasks: Task[]) {
-  const own = new Set<string | null>(idsOf(day.tasks));
-  return tasks.filter(
-    task => task.type !== 'pickup' && hasLoad(task) && !own.has(task.pickupId)
+/** Those of the tasks whose load this van would take on at the depot. */
+export const fromDepot = (day: DriverDay, tasks: Task[]) =>
+  loadedAtDepot(tasks, day.tasks).filter(
+    ({ load, weight }) => load + weight > 0
   );
-}
 
 export const momentOf = (
   { clock }: Pick<ServerContext, 'clock'>,
@@ -165,13 +164,23 @@ export function situationOf(
   };
 }
 
+/** A van that reached its first stop and put it back has still left, unless that was before its day. */
+function tripPutBack(
+  { route, date, waiting }: DriverDay,
+  { timezone }: Moment
+) {
+  if (!route?.departedAt || dateIn(route.departedAt, timezone) < date)
+    return null;
+  return { leftMs: route.departedAt.getTime(), tasks: untilReload(waiting) };
+}
+
 export function startOf(
   day: DriverDay,
   moment: Moment,
   origin?: Point
 ): DayStart {
   const situation = forPlanning({ ...situationOf(day, moment), origin });
-  const trip = presentTrip(situation, day);
+  const trip = presentTrip(situation, day) ?? tripPutBack(day, moment);
   const ready = trip?.tasks.filter(task => isReadyBy(task, trip.leftMs));
   return {
     ...vehicleStart(situation, day.begun),

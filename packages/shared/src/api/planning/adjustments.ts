@@ -41,7 +41,7 @@ export function describeAdjustment(
 ) {
   switch (adjustment.kind) {
     case 'call_in':
-      return 'no day off';
+      return 'their day off cancelled';
     case 'reloads':
       return `reloads of ${formatDuration(adjustment.minutes * 60)}`;
     case 'longest_day':

@@ -91,10 +91,7 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
           trailing={null}
           aside={
             obstacle ? (
-              <Badge
-                label={isOff ? 'Day off' : 'Poor fit'}
-                tone={isOff ? 'neutral' : 'progress'}
-              />
+              <Badge label="Poor fit" tone="progress" />
             ) : (
               rank === 0 && <Badge label="Best" tone="success" />
             )

@@ -1,7 +1,7 @@
 // Holds the planner to the board's times for a van's first drive. The board lets a driver without
 // set hours leave early only for their first stop, and estimates the drive from a live position.
 import { isTask, openTimetable, type BrokenLimit } from '@vanward/shared';
-import type { DriverDay } from '../driverDays';
+import type { DayStart, DriverDay } from '../driverDays';
 import { driveSeconds, wholeSecondsInto } from './clock';
 import type { Posed } from './problem';
 
@@ -13,11 +13,14 @@ export const TIME_LIMITS: BrokenLimit['code'][] = [
   'day_too_long',
 ];
 
+const isInDoubt = ({ place, earliestMs, freeMs }: DayStart) =>
+  earliestMs < freeMs || (!!place && 'underWay' in place);
+
 /** If the board finds the day past a limit and setting out later than the planner did, starts the van that much later. */
 function delayStart(posed: Posed, day: DriverDay, vehicle: number) {
   const { problem, travel, date } = posed;
   const [first] = day.waiting;
-  if (!first) return false;
+  if (!first || !isInDoubt(posed.starts[vehicle]!)) return false;
   const { situation, brokenLimits } = travel.assess(day, {
     nowMs: posed.nowMs,
     timezone: posed.timezone,

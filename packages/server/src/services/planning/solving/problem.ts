@@ -95,6 +95,9 @@ const departureFor = (stops: PosedStop[], van: Vehicle, fleet: Fleet) =>
     )
   );
 
+const asAssigned = (task: Task): Task =>
+  task.state === 'assigned' ? task : { ...task, state: 'assigned' };
+
 export function poseProblem(travel: Travel, question: Question) {
   const { date, timezone, starts, tasks } = question;
   const indexes = new Map(tasks.map((task, index) => [task.id, index]));
@@ -148,7 +151,7 @@ export function poseProblem(travel: Travel, question: Question) {
         ),
     stopsOf: (route: Route) =>
       route.map((step): RouteStop =>
-        step === RELOAD_STEP ? RELOAD : { ...tasks[step]!, state: 'assigned' }
+        step === RELOAD_STEP ? RELOAD : asAssigned(tasks[step]!)
       ),
   };
 }

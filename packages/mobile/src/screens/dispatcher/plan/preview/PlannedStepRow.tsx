@@ -1,6 +1,5 @@
 // A step of a planned route that is no task: a reload, the break or the way home.
 import {
-  clockTimeIn,
   formatDuration,
   formatLoad,
   toMillis,
@@ -18,6 +17,7 @@ import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { GUTTER, space } from '../../../../theme/tokens';
+import { startTimeOf } from './planWords';
 
 interface PlannedStepRowProps {
   driverId: string;
@@ -70,7 +70,7 @@ export default function PlannedStepRow({
       }
       aside={
         <AppText variant="row" tone="neutral" tabular>
-          {clockTimeIn(step.startAt, firm.timezone)}
+          {startTimeOf(step, firm.timezone)}
         </AppText>
       }
     />

@@ -158,6 +158,6 @@ export default function PreviewList(props: PreviewListProps) {
 
 const styles = StyleSheet.create({
   header: { paddingVertical: space.xs },
-  banner: { marginHorizontal: GUTTER, marginTop: space.s },
+  banner: { marginHorizontal: GUTTER, marginVertical: space.s },
   summary: { paddingHorizontal: GUTTER, paddingTop: space.s },
 });

@@ -6,9 +6,12 @@ import {
   formatCount,
   formatDistance,
   formatDuration,
+  MINUTE_MS,
+  toMillis,
   type DistanceUnit,
   type Organisation,
   type PlannedRoute,
+  type PlannedStep,
   type PlanTotals,
 } from '@vanward/shared';
 
@@ -38,10 +41,14 @@ export const measuresIn = (unit: DistanceUnit) =>
     { key: 'lateS', label: 'Lateness', format: formatDuration },
   ] as const;
 
+/** To the nearest minute, as the board gives its times. */
+export const startTimeOf = ({ startAt }: PlannedStep, timezone: string) =>
+  clockTimeIn(toMillis(startAt) + MINUTE_MS / 2, timezone);
+
 /** From the first step ahead to the last. */
 export function describeSpan({ schedule }: PlannedRoute, timezone: string) {
   const ends = [schedule[0], schedule.at(-1)].flatMap(step =>
-    step ? clockTimeIn(step.startAt, timezone) : []
+    step ? startTimeOf(step, timezone) : []
   );
   return [...new Set(ends)].join('–');
 }

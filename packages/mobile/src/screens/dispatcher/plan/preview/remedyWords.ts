@@ -32,9 +32,9 @@ export function remedyLabel(adjustments: Adjustment[]) {
 
 export function describeGroupSize({ taskIds, remedy }: LeftOutGroup) {
   if (remedy && remedy.stopCount < taskIds.length)
-    return `${formatCount(taskIds.length)} stops, of which this puts in ${formatCount(remedy.stopCount)}`;
+    return `${formatCount(taskIds.length)} tasks, of which this puts in ${formatCount(remedy.stopCount)}`;
   return plural(taskIds.length, {
-    one: '1 stop',
-    other: count => `${count} stops`,
+    one: '1 task',
+    other: count => `${count} tasks`,
   });
 }
