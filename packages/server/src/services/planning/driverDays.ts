@@ -1,6 +1,5 @@
 // One driver's day as planning sees it: what is begun, and what may still move.
 import {
-  dateIn,
   driverOn,
   forPlanning,
   isReadyBy,
@@ -12,7 +11,6 @@ import {
   stepOf,
   stopsIn,
   taskIdsOf,
-  untilReload,
   vehicleStart,
   withBegunFirst,
   type Member,
@@ -164,23 +162,13 @@ export function situationOf(
   };
 }
 
-/** A van that reached its first stop and put it back has still left, unless that was before its day. */
-function tripPutBack(
-  { route, date, waiting }: DriverDay,
-  { timezone }: Moment
-) {
-  if (!route?.departedAt || dateIn(route.departedAt, timezone) < date)
-    return null;
-  return { leftMs: route.departedAt.getTime(), tasks: untilReload(waiting) };
-}
-
 export function startOf(
   day: DriverDay,
   moment: Moment,
   origin?: Point
 ): DayStart {
   const situation = forPlanning({ ...situationOf(day, moment), origin });
-  const trip = presentTrip(situation, day) ?? tripPutBack(day, moment);
+  const trip = presentTrip(situation, day);
   const ready = trip?.tasks.filter(task => isReadyBy(task, trip.leftMs));
   return {
     ...vehicleStart(situation, day.begun),
