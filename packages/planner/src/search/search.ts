@@ -7,7 +7,7 @@ import { priceOfRoute, type Penalties } from './penalties';
 import type { Random } from './random';
 import { keepChanges, UNROUTED, type Solution } from './state/solution';
 
-export interface Setting {
+interface Setting {
   /** The jobs that the search may move, or bring in. */
   jobs: number[];
   neighbours: Neighbours;

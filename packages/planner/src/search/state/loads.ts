@@ -7,7 +7,7 @@ import type { Unit } from '../../model/units';
 import { later as most } from './timetable';
 
 /** For each leg, named by the node that it leaves, a part of its trip seen as a trip of its own. */
-export class LoadSegments {
+class LoadSegments {
   readonly delivery: Float64Array;
   readonly pickup: Float64Array;
   readonly peak: Float64Array;

@@ -44,7 +44,7 @@ export class Timetable {
 // Math.max and Math.min also order NaN and -0, which makes them several times slower.
 export const later = (a: number, b: number) => (a > b ? a : b);
 export const sooner = (a: number, b: number) => (a < b ? a : b);
-export const overrun = (time: number, limit: number) =>
+const overrun = (time: number, limit: number) =>
   time > limit ? time - limit : 0;
 
 export function travelTime(model: Model, van: Van, from: number, to: number) {
