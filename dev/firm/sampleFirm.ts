@@ -9,7 +9,7 @@ import {
   type Place,
   type TaskDraft,
 } from '@vanward/shared';
-import { and, eq, lte, max } from 'drizzle-orm';
+import { and, eq, isNull, lte, max } from 'drizzle-orm';
 import { SetupError } from '../../packages/server/src/config/settings';
 import type { ServerContext } from '../../packages/server/src/context';
 import { tasks } from '../../packages/server/src/db/schema';
@@ -21,6 +21,7 @@ import { assembleCrew, LOGINS, type CrewMember } from './crew';
 import { anyOf, makeOrder, windowAround } from './orders';
 import { recordRound } from './pastWork';
 import { closestFirst, findPlaces, splitIntoPatches } from './places';
+import { addRegulars } from './regulars';
 
 const MIN_PLACES = 50;
 const STOP_EVERY_MS = 11 * MINUTE_MS;
@@ -119,7 +120,13 @@ async function catchUp(firm: Firm) {
   const [latest] = await firm.context.db
     .select({ date: max(tasks.date) })
     .from(tasks)
-    .where(and(eq(tasks.orgId, orgId), lte(tasks.date, today)));
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        lte(tasks.date, today),
+        isNull(tasks.standingOrderId)
+      )
+    );
   if (latest?.date === today) return;
 
   console.log("Making the sample firm's work…");
@@ -128,6 +135,7 @@ async function catchUp(firm: Firm) {
     if (date > (latest?.date ?? '')) await addPastDay(firm, date);
   }
   await addToday(firm, today);
+  await addRegulars(firm.context, firm.dispatcher, firm.places);
 }
 
 export async function prepareSampleFirm(context: ServerContext) {

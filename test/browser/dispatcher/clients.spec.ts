@@ -61,7 +61,7 @@ test('a regular is entered once, and their work follows by itself', async ({
   await press(page, 'Add a pause');
   await press(sheet, 'Save');
   await expect(sheet).toContainText('7 tasks will be cancelled');
-  await press(sheet, 'Save');
+  await press(sheet, 'Go ahead');
   await expect.poll(loads).toHaveLength(7);
   await expect(sheet).toBeHidden();
   await expectAccessible(page);

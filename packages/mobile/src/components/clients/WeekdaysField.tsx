@@ -18,6 +18,7 @@ export default function WeekdaysField<Values extends FieldValues, Output>(
       <View role="group" aria-label={field.label} style={styles.days}>
         {DAYS.map(day => (
           <Pill
+            even
             key={day}
             label={formatWeekday(day)}
             selected={chosen.includes(day)}

@@ -26,10 +26,7 @@ export function useConfirmAffected() {
   const confirm = useConfirm();
   const members = useAppSelector(selectMembersById);
 
-  return async (
-    { cancelled, moved, tasks }: AffectedTasks,
-    confirmLabel: string
-  ) => {
+  return async ({ cancelled, moved, tasks }: AffectedTasks) => {
     const total = cancelled + moved;
     const details = (
       <Card rows tabIndex={0}>
@@ -42,7 +39,7 @@ export function useConfirmAffected() {
               movesTo ? (
                 <Badge tone="info" label={`To ${formatDate(movesTo)}`} />
               ) : (
-                <Badge tone="trouble" label="Cancel" />
+                <Badge tone="trouble" label="Cancelled" />
               )
             }
           />
@@ -69,7 +66,7 @@ export function useConfirmAffected() {
           .filter(Boolean)
           .join(' '),
         details,
-        confirmLabel,
+        confirmLabel: 'Go ahead',
         cancelLabel: 'Go back',
         destructive: cancelled > 0,
       })

@@ -10,7 +10,11 @@ import type { OrgChange } from '../../db/changeOrg';
 import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import type { ClientRow } from '../rows/clientRows';
-import { loadOrders } from '../rows/standingOrderRows';
+import {
+  loadOrders,
+  ordersNaming,
+  writeOrders,
+} from '../rows/standingOrderRows';
 import { showTask, type TaskRow } from '../rows/taskRows';
 import { applyEdits } from '../tasks/applyEdits';
 import { nextVersion, withFields } from '../tasks/buildTask';
@@ -29,6 +33,27 @@ const givenBy = (client: ClientRow): Partial<TaskFields> => ({
   ...withClientDetails({ clientId: client.id, title: client.name }, client),
   durationMin: client.durationMin ?? DEFAULT_DURATION_MIN,
 });
+
+/** So does a standing order, or its next tasks would bring the old name back. */
+async function renameOrders(
+  { tx, orgId }: OrgChange,
+  { before, after }: ClientEdit
+) {
+  const orders = await ordersNaming(tx, orgId, before.id);
+  await writeOrders(
+    tx,
+    orders
+      .filter(
+        ({ terms }) =>
+          terms.clientId === before.id && terms.title === before.name
+      )
+      .map(order => ({
+        ...order,
+        version: order.version + 1,
+        terms: { ...order.terms, title: after.name },
+      }))
+  );
+}
 
 export async function followClients(
   change: OrgChange,
@@ -80,6 +105,8 @@ export async function followClients(
       : { before: row, after: nextVersion(edited, now) };
   }
 
+  for (const edit of edits)
+    if (edit.before.name !== edit.after.name) await renameOrders(change, edit);
   // The standing note is not on the task, but its driver's phone has it.
   for (const { clientId, driverId } of open) {
     const { before, after } = byId.get(clientId)!;

@@ -5,6 +5,7 @@ import {
   MAX_CLIENTS,
   type ClientDraft,
   type ClientFields,
+  type Place,
 } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
@@ -12,7 +13,7 @@ import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import { clients } from '../../db/schema';
 import type { Actor } from '../actor';
-import { conflict, invalidField } from '../errors';
+import { conflict } from '../errors';
 import {
   loadClient,
   loadClients,
@@ -21,6 +22,7 @@ import {
   type ClientRow,
 } from '../rows/clientRows';
 import { checkDrivers } from '../tasks/checks';
+import { withPin } from '../tasks/findPin';
 import { followClients } from './followClients';
 import { keysOf } from './keys';
 import { checkNumbers, withNumbers } from './numbers';
@@ -117,20 +119,25 @@ export const createClient = (
     showClient(onlyRow(await createClients(change, [draft])))
   );
 
-export const updateClient = (
+/** A new address without its pin is looked up, and refused unless it is certain. */
+export async function updateClient(
   context: ServerContext,
   actor: Actor,
   id: string,
-  { version, ...fields }: Partial<ClientFields> & { version?: number }
-) =>
-  changeOrg(context, actor.orgId, async change => {
-    const before = await loadClient(change.tx, actor.orgId, id);
+  { version, ...given }: Partial<ClientFields> & { version?: number }
+) {
+  const { orgId } = actor;
+  const { address } = await loadClient(context.db, orgId, id);
+  const fields =
+    given.address === address
+      ? given
+      : await withPin(context.db, orgId, given as Partial<Place>);
+  return changeOrg(context, orgId, async change => {
+    const before = await loadClient(change.tx, orgId, id);
     if (version !== undefined && version !== before.version)
       throw conflict('stale', 'This client changed; review and retry');
-    const { address = before.address, lat, lng } = fields;
-    if (address !== before.address && (lat === undefined || lng === undefined))
-      throw invalidField('lat', 'Give the lat and lng of the new address');
     return showClient(
       onlyRow(await updateClients(change, actor, [{ before, fields }]))
     );
   });
+}

@@ -15,6 +15,7 @@ import { loadDays, ordersNaming } from '../rows/standingOrderRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { taskIdsOfDay } from '../standingOrders/dayChanges';
 import { cancelled } from '../tasks/buildTask';
+import { loadOtherHalf } from '../tasks/linkedTasks';
 import { saveTasks } from '../tasks/saveTasks';
 import { eraseFromDeliveries } from '../webhooks/log';
 import { findTraces } from './findTraces';
@@ -22,6 +23,7 @@ import {
   forgetContact,
   scrubHistory,
   scrubTasks,
+  scrubTitles,
   scrubVisitsTo,
 } from './scrub';
 
@@ -41,6 +43,17 @@ async function endOrders({ tx, orgId }: OrgChange, clientId: string) {
     )
   );
   return loadTasks(tx, orgId, days.flatMap(taskIdsOfDay));
+}
+
+/** The other halves of their pairs, which are at someone else's door. */
+async function loadOtherHalves({ tx }: OrgChange, theirs: TaskRow[]) {
+  const ids = new Set(theirs.map(task => task.id));
+  const halves: TaskRow[] = [];
+  for (const task of theirs) {
+    const half = await loadOtherHalf(tx, task);
+    if (half && !ids.has(half.id)) halves.push(half);
+  }
+  return halves;
 }
 
 async function cancelWork(
@@ -99,20 +112,32 @@ export async function eraseClient(
     const theirs = [...linked, ...unlinked];
     const taskIds = theirs.map(task => task.id);
 
-    await cancelWork(change, actor, id, theirs);
-    await scrubHistory(change, [...taskIds, ...formerIds]);
+    const halves = await loadOtherHalves(change, theirs);
+    const halfIds = halves.map(half => half.id);
+    const touchedIds = [...taskIds, ...halfIds, ...formerIds];
+
+    await cancelWork(change, actor, id, [
+      ...theirs,
+      ...halves.filter(half => half.type === 'pickup'),
+    ]);
+    await scrubTitles(
+      change,
+      halfIds,
+      theirs.map(task => task.title)
+    );
+    await scrubHistory(change, touchedIds);
     await scrubVisitsTo(change, id);
     await forgetContact(
       change,
       [...new Set([client, ...theirs].map(({ address }) => address))],
       await ownEmailsOf(change, client)
     );
-    await eraseAnswersAbout(tx, [id, ...taskIds]);
+    await eraseAnswersAbout(tx, [id, ...touchedIds]);
     await tx
       .delete(clients)
       .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
     const keys = await scrubTasks(change, taskIds);
-    await eraseFromDeliveries(change, [...taskIds, ...formerIds]);
+    await eraseFromDeliveries(change, touchedIds);
     return keys;
   });
   for (const keys of inSlices(fileKeys, FILES_AT_ONCE))

@@ -51,6 +51,9 @@ const ofTasks = (
   ids: string[]
 ) => and(eq(table.orgId, orgId), isAmong(table.taskId, ids));
 
+const erasedReason = (reason: PgColumn | SQL) =>
+  sql`case when ${reason} is not null then ${ERASED.reason} end`;
+
 /** What a task and a visit both have. The pin is rounded to about a kilometre. */
 const withoutDetails = (table: typeof tasks | typeof visits) => ({
   title: ERASED.title,
@@ -60,8 +63,8 @@ const withoutDetails = (table: typeof tasks | typeof visits) => ({
   clientId: null,
   clientName: null,
   signerName: null,
-  failReason: sql`case when ${table.failReason} is not null then ${ERASED.reason} end`,
-  outcome: sql`${table.outcome} || '{"note": "", "answers": [], "skipped": {}}'`,
+  failReason: erasedReason(table.failReason),
+  outcome: sql`${table.outcome} || '{"note": "", "answers": [], "skipped": {}}'::jsonb || jsonb_build_object('officeReason', ${erasedReason(sql`${table.outcome} ->> 'officeReason'`)})`,
 });
 
 export async function scrubHistory(
@@ -82,6 +85,26 @@ export async function scrubHistory(
         eq(imports.orgId, orgId),
         sql`exists (select from jsonb_array_elements(${imports.tasks}) task where ${isAmong(sql`task ->> 'id'`, taskIds)})`
       )
+    );
+}
+
+/** The halves of a pair often share a title, which may name the client. */
+export async function scrubTitles(
+  change: OrgChange,
+  taskIds: string[],
+  titles: string[]
+) {
+  const { title } = ERASED;
+  await rewriteTasks(
+    change,
+    and(isAmong(tasks.id, taskIds), isAmong(tasks.title, titles))!,
+    { title }
+  );
+  await change.tx
+    .update(visits)
+    .set({ title })
+    .where(
+      and(ofTasks(visits, change.orgId, taskIds), isAmong(visits.title, titles))
     );
 }
 

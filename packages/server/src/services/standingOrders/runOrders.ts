@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, type OrderTerms } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Actor } from '../actor';
+import { ApiError } from '../errors';
 import {
   loadDays,
   writeDays,
@@ -38,6 +39,24 @@ const draftsFor = ({ order, day }: DayChange, timezone: string) =>
       standingOrderId: order.id,
     };
   });
+
+/** A moved task is planned afresh with the rest of its new day. */
+async function moveTasks(change: OrgChange, actor: Actor, days: DayChange[]) {
+  const updates = days
+    .flatMap(day => day.moves ?? [])
+    .flatMap(({ task, to }) =>
+      to ? { id: task.id, date: to, driverId: null, locked: false } : []
+    );
+  if (updates.length === 0) return;
+  try {
+    await updateTasks(change, actor, updates);
+  } catch (error) {
+    // One that was paired by hand with another day's task may be unable to move. It stays, and holds up no other.
+    if (!(error instanceof ApiError)) throw error;
+    if (days.length > 1)
+      for (const day of days) await moveTasks(change, actor, [day]);
+  }
+}
 
 /** Writes the orders too. `before` is what a single order's terms were until now. */
 export async function runOrders(
@@ -77,15 +96,11 @@ export async function runOrders(
   const cancellations = moves.flatMap(({ task, to }) =>
     to ? [] : { before: task, after: cancelled(task, now) }
   );
-  // A moved task is planned afresh with the rest of its new day.
-  const updates = moves.flatMap(({ task, to }) =>
-    to ? { id: task.id, date: to, driverId: null, locked: false } : []
-  );
   const drafts = changes
     .filter(each => each.makes)
     .flatMap(each => draftsFor(each, actor.timezone));
   if (cancellations.length > 0)
     await saveTasks(change, actor.memberId, cancellations);
-  if (updates.length > 0) await updateTasks(change, actor, updates);
+  await moveTasks(change, actor, changes);
   if (drafts.length > 0) await createTasks(change, actor, drafts);
 }

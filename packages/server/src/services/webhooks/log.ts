@@ -84,6 +84,10 @@ export async function eraseFromDeliveries(
   const erased = PERSONAL_FIELDS.map(
     name => sql`${name}::text, ${tasks[name]}`
   );
+  // Only the parts that the delivery had, since a shop's has fewer.
+  const outcome = sql`case when jsonb_typeof(${deliveries.data} -> 'outcome') = 'object' then (
+    select jsonb_object_agg(part, ${tasks.outcome} -> part) from jsonb_object_keys(${deliveries.data} -> 'outcome') part
+  ) end`;
   const ofFirm = tx
     .select({ id: webhooks.id })
     .from(webhooks)
@@ -91,7 +95,7 @@ export async function eraseFromDeliveries(
   await tx
     .update(deliveries)
     .set({
-      data: sql`${deliveries.data} || jsonb_build_object(${sql.join(erased, sql`, `)})`,
+      data: sql`${deliveries.data} || jsonb_build_object(${sql.join(erased, sql`, `)}, 'outcome', ${outcome})`,
     })
     .from(tasks)
     .where(

@@ -13,9 +13,17 @@ interface PillProps {
   icon?: IconShape;
   role?: 'radio' | 'checkbox';
   tabIndex?: 0 | -1;
+  /** Takes an even share of its row, so that many short ones fit a phone. */
+  even?: boolean;
 }
 
-export default function Pill({ label, selected, icon, ...rest }: PillProps) {
+export default function Pill({
+  label,
+  selected,
+  icon,
+  even,
+  ...rest
+}: PillProps) {
   const { colours } = useTheme();
   const ink = selected ? colours.onPrimary : colours.text;
   const backgroundColor = selected ? colours.primary : colours.inset;
@@ -25,9 +33,9 @@ export default function Pill({ label, selected, icon, ...rest }: PillProps) {
       aria-checked={selected}
       fill="transparent"
       {...rest}
-      style={styles.target}
+      style={[styles.target, even && styles.evenTarget]}
     >
-      <View style={[styles.pill, { backgroundColor }]}>
+      <View style={[styles.pill, even && styles.evenPill, { backgroundColor }]}>
         {icon && <AppIcon icon={icon} size={16} colour={ink} />}
         <AppText
           variant="label"
@@ -60,5 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.round,
   },
+  evenTarget: { flexGrow: 1 },
+  evenPill: { paddingHorizontal: space.s },
   label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,12 +1,13 @@
 // Erasing a client, checked against every row of every table.
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import {
   addClient,
   addOrder,
   comingTasks,
 } from '../../../../../../test/support/clients';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
+import { openReceiver } from '../../../../../../test/support/receiver';
 import {
   act,
   editTask,
@@ -43,6 +44,9 @@ test('nothing is left of an erased client but the figures of their visits', asyn
   ana,
 }) => {
   await admin.patch('/organisation', { mailTrackingLinks: true }).expect(200);
+  const receiver = await openReceiver();
+  onTestFinished(receiver.close);
+  await admin.post('/webhooks', { url: receiver.url }).expect(201);
   const earlier = await firm.addTask({ ...PLACE, clientName: PERSON.name });
   const client = await addClient(firm, {
     ...PERSON,
@@ -71,6 +75,26 @@ test('nothing is left of an erased client but the figures of their visits', asyn
     title: 'Private pills',
   });
   await admin.post('/pins', PLACE).expect(200);
+  const pickup = await firm.addTask({ title: details.title, type: 'pickup' });
+  await firm.addTask({ ...details, pickupId: pickup.id });
+  const rated = await firm.addTask({
+    ...details,
+    driverId: ana.id,
+    metadata: { buyer: PERSON.name },
+  });
+  const page = `/tracking/${(await admin.post(`/tasks/${rated.id}/tracking-link`)).body.token}`;
+  await server.nobody
+    .put(`${page}/note`, { note: 'Private porch' })
+    .expect(204);
+  await act(
+    ana,
+    tap(rated, 'start'),
+    tap(rated, 'arrive'),
+    tap(rated, 'complete', { outcome: { note: 'Mr Private took it' } })
+  );
+  await server.nobody
+    .put(`${page}/rating`, { stars: 2, comment: 'Regards, Z. Private' })
+    .expect(204);
   const draft = {
     ...details,
     id: randomUUID(),
@@ -99,7 +123,7 @@ test('nothing is left of an erased client but the figures of their visits', asyn
   await send().expect(410);
   expect((await readTask(admin, earlier)).state).toBe('cancelled');
   expect((await comingTasks(firm)).map(task => task.id).sort()).toEqual(
-    [done.id, mistaken.id].sort()
+    [done.id, mistaken.id, rated.id].sort()
   );
 });
 

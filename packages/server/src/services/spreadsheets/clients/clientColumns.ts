@@ -16,7 +16,7 @@ const HOURS =
   /(opening|open|business|delivery|receiving)?(hours|times)|offnungszeiten|oeffnungszeiten|horaires?(douverture)?|horarios?/;
 const OWN_HEADINGS: [RegExp, ClientColumn][] = [
   [/^(usual|regular|default|preferred)driver$|^stammfahrer$/, 'driver'],
-  [/^usualduration(min|minutes)?$/, 'durationMin'],
+  [/^usualduration/, 'durationMin'],
   [/^standingnotes?$|^(gate|door|access)code$/, 'notes'],
 ];
 const NUMBER = /^(number|no|nr|nummer|numero|id|code|account)$/;

@@ -216,6 +216,28 @@ test("a closed day skips its orders or moves them beside an open day's own, and 
   await admin.put('/closed-days', NEVER_CLOSED).expect(409);
 });
 
+test('a task that cannot move holds up no other', async ({ firm, admin }) => {
+  await addOrder(firm, { weekdays: [2], type: 'pickup', until: march(23) });
+  await addOrder(firm, { weekdays: [2], until: march(23) });
+  const [pickup] = await comingTasks(firm);
+  await firm.addTask({ pickupId: pickup.id, date: march(24) });
+  await close(firm, [{ from: march(23), to: march(24), orders: 'after' }]);
+  expect(await days(firm)).toEqual([23, 24, 25]);
+  expect((await readTask(admin, pickup)).date).toBe(march(23));
+});
+
+test('an order that is called after its client takes their new name', async ({
+  firm,
+  admin,
+}) => {
+  const order = await addOrder(firm, { weekdays: [2], title: CAFE.name });
+  await admin
+    .patch(`/clients/${order.clientId}`, { name: 'Quay Café' })
+    .expect(200);
+  await change(firm, order, { weekdays: [2, 3] });
+  expect(await valuesOf(firm, 'title')).toEqual(Array(4).fill('Quay Café'));
+});
+
 test('work from a closure past the fortnight is made in time to be done before it', async ({
   firm,
 }) => {

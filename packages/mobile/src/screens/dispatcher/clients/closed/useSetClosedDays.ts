@@ -27,10 +27,7 @@ export function useSetClosedDays(onSaved?: () => void) {
 
   return async (body: ClosedDays) => {
     if (
-      !(await confirmAffected(
-        await http.call(closedDaysApi.preview, { body }),
-        'Save'
-      ))
+      !(await confirmAffected(await http.call(closedDaysApi.preview, { body })))
     )
       return;
     await write(closedDaysApi.set, { body });

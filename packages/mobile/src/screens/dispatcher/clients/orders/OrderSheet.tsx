@@ -9,6 +9,7 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
+import { formatWeekdays } from '../../../../components/clients/orderWords';
 import RecurrenceFields from '../../../../components/clients/RecurrenceFields';
 import { useClientWrites } from '../../../../components/clients/useClientWrites';
 import {
@@ -18,7 +19,7 @@ import {
   TextField,
   useZodForm,
 } from '../../../../components/forms';
-import { Divider, SwitchRow } from '../../../../components/ui';
+import { Banner, Divider, SwitchRow } from '../../../../components/ui';
 import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
 import { useToday } from '../../../../hooks/useNow';
 import DayTermsFields from './DayTermsFields';
@@ -57,6 +58,14 @@ export default function OrderSheet({
     name: ['weekdays', 'rhythm.kind', 'differs'],
   });
   const hasWeekdays = kind !== 'month_day' && (differs || weekdays.length > 1);
+  const { openingHours } = client;
+  const closedDays = weekdays.filter(
+    day =>
+      kind !== 'month_day' &&
+      openingHours &&
+      !order?.outsideHours &&
+      !openingHours[WEEKDAYS[day - 1]!]?.length
+  );
 
   const handleDiffers = (on: boolean) => {
     if (on && !form.formState.defaultValues?.differs)
@@ -94,6 +103,12 @@ export default function OrderSheet({
         />
       )}
       <RecurrenceFields control={control} pauses={order?.pauses} />
+      {closedDays.length > 0 && (
+        <Banner
+          tone="progress"
+          message={`This client is closed on ${formatWeekdays(closedDays)}`}
+        />
+      )}
       <Divider />
       {hasWeekdays && (
         <SwitchRow

@@ -27,6 +27,7 @@ import {
 } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
+import { useWide } from '../../../../hooks/useWide';
 import OrderSheet from './OrderSheet';
 import PauseSheet from './PauseSheet';
 
@@ -61,6 +62,7 @@ function describeWork(order: StandingOrder, firm: Organisation) {
 export default function OrdersSection({ client }: OrdersSectionProps) {
   const firm = useOrganisation();
   const today = useToday();
+  const wide = useWide();
   const [sheet, setSheet] = useState<{
     kind: 'terms' | 'dates';
     id?: string;
@@ -90,11 +92,13 @@ export default function OrdersSection({ client }: OrdersSectionProps) {
       <ListRow
         key={id}
         leading={
-          <IconTile
-            icon={Repeat}
-            tone={hasEndedBy(order, today) ? 'neutral' : 'info'}
-            size={32}
-          />
+          wide && (
+            <IconTile
+              icon={Repeat}
+              tone={hasEndedBy(order, today) ? 'neutral' : 'info'}
+              size={32}
+            />
+          )
         }
         title={title}
         detail={describeWork(order, firm)}

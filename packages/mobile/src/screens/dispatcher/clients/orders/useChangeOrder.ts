@@ -22,7 +22,7 @@ export function useChangeOrder(onChanged: () => void) {
       params,
       body: changes,
     });
-    if (!(await confirmAffected(affected, 'Save'))) return;
+    if (!(await confirmAffected(affected))) return;
     await write(standingOrderApi.update, {
       params,
       body: { ...changes, version },

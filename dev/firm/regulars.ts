@@ -1,0 +1,74 @@
+// The sample firm's client list, with a few standing orders.
+import { randomUUID } from 'node:crypto';
+import { addDays, dateIn, type Place } from '@vanward/shared';
+import type { ServerContext } from '../../packages/server/src/context';
+import type { Actor } from '../../packages/server/src/services/actor';
+import { createClient } from '../../packages/server/src/services/clients/saveClients';
+import { hasClients } from '../../packages/server/src/services/rows/clientRows';
+import { createOrder } from '../../packages/server/src/services/standingOrders/saveOrders';
+import { anyOf } from './orders';
+
+const OPEN = [{ start: '07:00', end: '18:00' }];
+const SHOP_HOURS = {
+  1: OPEN,
+  2: OPEN,
+  3: OPEN,
+  4: OPEN,
+  5: OPEN,
+  6: [{ start: '08:00', end: '13:00' }],
+};
+
+const REGULARS = [
+  {
+    name: 'Sample Corner Café',
+    notes: 'Gate code 4711.',
+    openingHours: SHOP_HOURS,
+    title: 'Bread and pastries',
+    weekdays: [1, 2, 3, 4, 5],
+  },
+  {
+    name: 'Sample Grand Hotel',
+    notes: 'Use the loading bay.',
+    durationMin: 15,
+    title: 'Clean linen',
+    weekdays: [2, 5],
+  },
+  {
+    name: 'Sample Primary School',
+    openingHours: SHOP_HOURS,
+    title: 'Milk',
+    weekdays: [1, 4],
+  },
+  { name: 'Sample Farm Shop', openingHours: SHOP_HOURS },
+  {
+    name: 'Sample Care Home',
+    notes: 'Ask for the nurse on duty.',
+    durationMin: 10,
+  },
+];
+
+export async function addRegulars(
+  context: ServerContext,
+  dispatcher: Actor,
+  places: Place[]
+) {
+  if (await hasClients(context.db, dispatcher.orgId)) return;
+  const from = addDays(dateIn(Date.now(), dispatcher.timezone), 1);
+  for (const { title, weekdays, ...client } of REGULARS) {
+    const { id: clientId } = await createClient(context, dispatcher, {
+      ...anyOf(places),
+      ...client,
+      id: randomUUID(),
+    });
+    if (title)
+      await createOrder(context, dispatcher, {
+        id: randomUUID(),
+        clientId,
+        title,
+        type: 'delivery',
+        load: 3,
+        weekdays,
+        from,
+      });
+  }
+}
