@@ -1,5 +1,5 @@
 // Takes a client's details out of every table that holds them. Days, drivers, times and figures stay.
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { isAmong } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
