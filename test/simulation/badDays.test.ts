@@ -34,7 +34,6 @@ test(
       shownPayments,
       mistakes,
       loads,
-      meddled,
       events,
     } = await simulateWork(phone, { seed, stepCount });
     const signed = steps.filter(step => step.signature !== undefined);
@@ -111,7 +110,12 @@ test(
           officeReason: null,
         });
       expect(task.flags.includes('mistake')).toBe(mistakes.includes(id));
-      if (loads.has(id) && !meddled.has(id))
+      const stayedTheirs =
+        creation.toState === 'assigned' &&
+        task.history
+          .slice(1)
+          .every(({ changes }) => !changes.driverId && !changes.date);
+      if (loads.has(id) && stayedTheirs)
         expect(task.loaded?.items).toEqual(loads.get(id));
       const onPhone = shown.find(other => other.id === id);
       if (onPhone) expect(onPhone.state).toBe(task.state);

@@ -39,7 +39,7 @@ const accountOf = (member: Member | null): Account => ({
   sessionId: 'session',
 });
 
-const changes: Changes = {
+export const changes: Changes = {
   cursor: '1',
   serverTime: toIso(Date.now()),
   full: true,

@@ -1,5 +1,8 @@
 // An outcome while it is being entered, with numbers as they were typed, and the report that it makes.
 import {
+  MAX_ITEMS,
+  MAX_QUESTIONS,
+  storableText,
   type Answer,
   type Item,
   type OutcomeReport,
@@ -62,7 +65,7 @@ export function amountOf(
 /** Empty for no answer, and NaN for what should be a number and is not. */
 export function answerOf({ kind, typed }: TypedAnswer) {
   if (typeof typed === 'boolean') return typed;
-  if (kind !== 'number') return typed.trim();
+  if (kind !== 'number') return storableText(typed);
   const number = readTypedDecimal(typed) ?? '';
   return number === '' || Number.isFinite(number) ? number : NaN;
 }
@@ -76,6 +79,7 @@ const listAnswers = ({ answers }: OutcomeDraft): Answer[] =>
     }))
     .filter(({ value }) => value !== '' && !Number.isNaN(value));
 
+/** Always one that the server takes, as a refusal would cost the completion. */
 export function reportOf(
   task: Task,
   draft: OutcomeDraft,
@@ -90,15 +94,17 @@ export function reportOf(
       ...counts[id],
     })),
     takenBack: draft.takenBack
-      .filter(({ name }) => name.trim() !== '')
-      .map(({ name, quantity }) => ({ name, quantity })),
-    scans,
-    answers: listAnswers(draft),
+      .map(({ name, quantity }) => ({ name: storableText(name), quantity }))
+      .filter(({ name }) => name !== ''),
+    scans: scans.slice(-MAX_ITEMS),
+    answers: listAnswers(draft).slice(-MAX_QUESTIONS),
     amountCollected: Number.isNaN(amount) ? null : amount,
     paymentMethod: method === 'unpaid' ? null : method,
-    note: draft.note.trim(),
+    note: storableText(draft.note),
     skipped: Object.fromEntries(
-      Object.entries(draft.skipped).filter(([, reason]) => reason?.trim())
+      Object.entries(draft.skipped)
+        .map(([kind, reason = '']) => [kind, storableText(reason)])
+        .filter(([, reason]) => reason)
     ),
   };
 }

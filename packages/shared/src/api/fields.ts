@@ -4,11 +4,17 @@ import { z } from 'zod';
 export const idSchema = z.guid('Use a UUID').toLowerCase();
 export const idParams = z.object({ id: idSchema });
 
+/** PostgreSQL cannot store NUL or half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
+export const isStorable = (value: string) => !UNSTORABLE.test(value);
+
+/** For text that must not be refused, such as a note that travels with a completion. */
+export const storableText = (typed: string) =>
+  typed.split(UNSTORABLE).join('').trim();
+
 export const hasOwnIds = (list: { id: string }[]) =>
   new Set(list.map(({ id }) => id)).size === list.length;
-
-/** PostgreSQL cannot store NUL or half of a surrogate pair. */
-export const isStorable = (value: string) => !/[\0\ud800-\udfff]/u.test(value);
 
 /** Trimmed text. */
 export const text = (max: number) =>

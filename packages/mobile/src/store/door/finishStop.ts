@@ -2,6 +2,7 @@
 import {
   checklistOf,
   SKIPPABLE,
+  storableText,
   unmetRequirements,
   type OutcomeReport,
   type Task,
@@ -49,12 +50,13 @@ export const completeStop =
 export const failStop =
   (task: Task, reason: string, noPhotoReason?: string): AppThunk =>
   async (dispatch, getState) => {
-    const note = selectDraft(getState(), task).note.trim();
+    const note = storableText(selectDraft(getState(), task).note);
+    const photo = storableText(noPhotoReason ?? '');
     const report: OutcomeReport = {
       note,
-      skipped: noPhotoReason ? { photo: noPhotoReason } : {},
+      skipped: photo ? { photo } : {},
     };
-    const outcome = note || noPhotoReason ? report : undefined;
+    const outcome = note || photo ? report : undefined;
     await dispatch(
       takeStep({ taskId: task.id, type: 'fail', reason, outcome })
     );

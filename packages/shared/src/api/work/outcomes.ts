@@ -12,7 +12,7 @@ import {
 } from './items';
 import { MAX_QUESTIONS, questionSchema } from './requirements';
 
-export const SHORT_REASONS = ['short', 'refused', 'damaged'] as const;
+const SHORT_REASONS = ['short', 'refused', 'damaged'] as const;
 export type ShortReason = (typeof SHORT_REASONS)[number];
 
 export const PAYMENT_METHODS = ['cash', 'card', 'cheque', 'other'] as const;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MIN_REASON_LENGTH, REASON_TOO_SHORT } from '../../rules/taskStates';
 import { hasOwnIds, idSchema, requiredText, text } from '../fields';
 
-export const QUESTION_KINDS = ['tick', 'number', 'text', 'choice'] as const;
+const QUESTION_KINDS = ['tick', 'number', 'text', 'choice'] as const;
 export const MAX_QUESTIONS = 50;
 
 export const questionSchema = z

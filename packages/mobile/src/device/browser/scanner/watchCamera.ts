@@ -5,6 +5,7 @@ const CAMERA = {
   video: { facingMode: 'environment', width: 1280, height: 720 },
 };
 const PAUSE_MS = 80;
+const REPEAT_MS = 400;
 
 function readFrames(
   video: HTMLVideoElement,
@@ -27,6 +28,22 @@ function readFrames(
   sendFrame();
 }
 
+/** What was last read counts as in view until the next frame has been, however long a slow phone takes. */
+function reportCodes(
+  reader: Worker,
+  onScan: ScannerProps['onScan'],
+  signal: AbortSignal
+) {
+  let inView: string[] = [];
+  const report = () => inView.forEach(code => onScan(code));
+  const repeating = setInterval(report, REPEAT_MS);
+  signal.addEventListener('abort', () => clearInterval(repeating));
+  reader.addEventListener('message', ({ data }: MessageEvent<string[]>) => {
+    inView = data;
+    report();
+  });
+}
+
 /** Runs until the signal aborts. */
 export async function watchCamera(
   video: HTMLVideoElement,
@@ -40,9 +57,7 @@ export async function watchCamera(
   reader.addEventListener('error', () =>
     onStateChange({ status: 'unavailable' })
   );
-  reader.addEventListener('message', ({ data }: MessageEvent<string[]>) =>
-    data.forEach(code => onScan(code))
-  );
+  reportCodes(reader, onScan, signal);
   try {
     const stream = await navigator.mediaDevices.getUserMedia(CAMERA);
     const track = stream.getVideoTracks()[0]!;

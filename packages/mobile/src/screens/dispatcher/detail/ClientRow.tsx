@@ -2,7 +2,7 @@
 import type { Task } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet } from 'react-native';
-import CallButton from '../../../components/tasks/CallButton';
+import CallButton from '../../../components/door/CallButton';
 import { IconTile, ListRow } from '../../../components/ui';
 
 interface ClientRowProps {

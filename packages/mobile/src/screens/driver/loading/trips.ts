@@ -29,7 +29,7 @@ export interface Line extends Item {
 export function listTrips({ stops, route, next }: Day): Trip[] {
   const byId = new Map(stops.map(stop => [stop.task.id, stop]));
   const isLoaded = ({ task }: Stop) =>
-    task.state === 'assigned' &&
+    (task.state === 'assigned' || task.state === 'en_route') &&
     task.type !== 'pickup' &&
     tracksParcels(task) &&
     !byId.has(task.pickupId ?? '');

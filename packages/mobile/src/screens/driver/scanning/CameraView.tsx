@@ -1,7 +1,7 @@
 // The camera's picture with its torch, or why there is none.
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, IconButton } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
@@ -14,7 +14,9 @@ interface CameraViewProps {
   onScan: (code: string) => void;
 }
 
-const OUT_OF_VIEW_MS = 2000;
+/** Counted in ticks, so that a page that stalls does not take a barcode for a second parcel. */
+const OUT_OF_VIEW_TICKS = 4;
+const TICK_MS = 400;
 const SHARE_OF_WINDOW = 0.2;
 
 const FAULTS = {
@@ -33,12 +35,16 @@ export default function CameraView({ onScan }: CameraViewProps) {
   const [state, setState] = useState<CameraState | null>(null);
   const [torch, setTorch] = useState(false);
   const lastSeen = useRef(new Map<string, number>());
+  const ticks = useRef(0);
+  useEffect(() => {
+    const ticking = setInterval(() => (ticks.current += 1), TICK_MS);
+    return () => clearInterval(ticking);
+  }, []);
 
   function handleScan(code: string) {
-    const nowMs = performance.now();
-    const sinceMs = nowMs - (lastSeen.current.get(code) ?? -Infinity);
-    lastSeen.current.set(code, nowMs);
-    if (sinceMs > OUT_OF_VIEW_MS) onScan(code);
+    const unseen = ticks.current - (lastSeen.current.get(code) ?? -Infinity);
+    lastSeen.current.set(code, ticks.current);
+    if (unseen >= OUT_OF_VIEW_TICKS) onScan(code);
   }
 
   if (state && state.status !== 'ready')

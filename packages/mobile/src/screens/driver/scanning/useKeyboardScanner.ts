@@ -2,8 +2,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-/** A scanner types far faster than this, and a person who presses a button does not. */
-const LONGEST_GAP_MS = 300;
+/** A stray key is forgotten after this long. */
+const LONGEST_GAP_MS = 2000;
 
 export function useKeyboardScanner(onScan: (code: string) => void) {
   const handleScan = useEffectEvent(onScan);

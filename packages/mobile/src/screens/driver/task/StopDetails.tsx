@@ -7,7 +7,7 @@ import {
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import CallButton from '../../../components/tasks/CallButton';
+import CallButton from '../../../components/door/CallButton';
 import { AppText, Card, ListRow } from '../../../components/ui';
 import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
 import { space } from '../../../theme/tokens';

@@ -336,3 +336,23 @@ test('labels come in route order with their stop numbers, and hold no phone numb
     .query({ date: addDays(date, 1) })
     .expect(404);
 });
+
+test('a pickup and its drop share their items, unless each had its own', async ({
+  firm,
+  admin,
+}) => {
+  const namesOn = async task =>
+    (await readTask(admin, task)).items.map(({ name }) => name);
+  const pickup = await firm.addTask({ type: 'pickup' });
+  const drop = await firm.addTask({
+    pickupId: pickup.id,
+    items: [item('Sofa')],
+  });
+  expect(await namesOn(pickup)).toEqual(['Sofa']);
+  await editTask(admin, pickup, { items: [item('Bed')] });
+  expect(await namesOn(drop)).toEqual(['Bed']);
+
+  const parts = await firm.addTask({ type: 'pickup', items: [item('Parts')] });
+  await firm.addTask({ pickupId: parts.id, items: [item('Boiler')] });
+  expect(await namesOn(parts)).toEqual(['Parts']);
+});

@@ -1,4 +1,5 @@
 // Saving previews, importing again, and the round trip through our own export. There is no map area here.
+import { randomUUID } from 'node:crypto';
 import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
@@ -272,5 +273,29 @@ test('the export keeps to its days and driver, and a second try in it is no dupl
     unchanged: 1,
     skipped: 1,
     refused: [],
+  });
+});
+
+test('items and amounts import back unchanged, and a new quantity keeps its item', async ({
+  admin,
+  firm,
+}) => {
+  await admin.patch('/organisation', { currency: 'EUR' }).expect(200);
+  const items = [
+    { id: randomUUID(), name: 'Chair, oak', quantity: 4, barcode: '007' },
+    { id: randomUUID(), name: 'Mat', quantity: 1, barcode: null },
+  ];
+  const task = await firm.addTask({ items, amountDue: 124_050 });
+  const file = await exported(admin, `from=${task.date}&to=${task.date}`);
+  const preview = await previewSheet(admin, file);
+  expect(preview).toMatchObject({
+    rows: [{ action: 'unchanged', problems: [] }],
+    notices: [],
+  });
+
+  await importSheet(admin, file.replace('4 × Chair', '6 × Chair'));
+  expect(await readTask(admin, task)).toMatchObject({
+    items: [{ ...items[0], quantity: 6 }, { id: items[1].id }],
+    amountDue: 124_050,
   });
 });

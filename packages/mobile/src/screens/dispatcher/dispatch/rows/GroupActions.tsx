@@ -15,7 +15,7 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExportItems } from '../../../../components/exports/useExportItems';
-import CallButton from '../../../../components/tasks/CallButton';
+import CallButton from '../../../../components/door/CallButton';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import {
   carryItem,
