@@ -1,7 +1,7 @@
 // Whose page this is, and how to ring them.
 import { StyleSheet, View } from 'react-native';
 import FirmLogo from '../../components/organisation/FirmLogo';
-import CallButton from '../../components/tasks/CallButton';
+import CallButton from '../../components/door/CallButton';
 import { AppText } from '../../components/ui';
 import { space, TIGHT_GROWTH } from '../../theme/tokens';
 import type { TrackingProps } from './trackingProps';

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   isActive,
   isOpen,
+  JOB_FIELDS,
   shopFieldsSchema,
   taskFieldsSchema,
   UNSET_FIELDS,
@@ -27,7 +28,7 @@ const OFFICE_FIELDS = taskFieldsSchema
 /** A change to one of these may take a task out of its route. */
 const MOVING_FIELDS = ['date', 'type', 'pickupId'];
 /** And one to these may reach a pair's other half. */
-const PAIR_FIELDS = [...MOVING_FIELDS, 'load', 'weight', 'skills', 'priority'];
+const PAIR_FIELDS = [...MOVING_FIELDS, ...JOB_FIELDS];
 
 async function findOwnTask(db: Queryable, shop: Actor, id: string) {
   const task = (await loadTasks(db, shop.orgId, [id])).get(id);

@@ -2,10 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Task, type TaskFlag } from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { explainFlag } from '../../../components/tasks/flagFacts';
 import { nextTryWords } from '../../../components/tasks/nextTryWords';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { describeFlag } from '../../../components/tasks/taskWords';
 import { Banner } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
 import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 
 interface TaskNoticesProps {
@@ -13,7 +15,7 @@ interface TaskNoticesProps {
 }
 
 const SKIP_ADVICE =
-  'The visit below has the driver’s reason, if their phone knew that it was needed.';
+  'No reason was given. The driver’s phone may not have heard that it was needed.';
 
 const FLAG_ADVICE: Record<TaskFlag, string> = {
   completed_after_cancel:
@@ -35,8 +37,7 @@ const FLAG_ADVICE: Record<TaskFlag, string> = {
   checklist_missing: SKIP_ADVICE,
   photo_missing: SKIP_ADVICE,
   poor_rating: 'What they said is below. A call may put it right.',
-  mistake:
-    'It does not count as done. Any money collected still counts for the driver.',
+  mistake: 'It does not count as done.',
   office_overruled:
     'Check what the client was told, and any task that followed from the office’s entry.',
 };
@@ -50,6 +51,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
     label,
     onPress: () => navigation.setParams({ taskId }),
   });
+  const { currency } = useOrganisation();
   const words = nextTryWords(task);
   const retry =
     words && !retriedAsId && !offline
@@ -63,7 +65,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
           key={flag}
           tone="progress"
           message={describeFlag(flag)}
-          detail={FLAG_ADVICE[flag]}
+          detail={explainFlag(flag, task, currency) ?? FLAG_ADVICE[flag]}
           action={
             flag === 'items_short' || flag === 'mistake' ? retry : undefined
           }

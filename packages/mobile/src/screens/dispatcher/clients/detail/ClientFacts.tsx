@@ -12,7 +12,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../../components/layout/OfflineBanner';
-import CallButton from '../../../../components/tasks/CallButton';
+import CallButton from '../../../../components/door/CallButton';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import {
   AppText,

@@ -25,6 +25,7 @@ import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { driverName } from '../../../../components/tasks/driverOptions';
+import { explainFlag } from '../../../../components/tasks/flagFacts';
 import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import {
@@ -93,13 +94,15 @@ function describe(
     return `${driverName(members[concern.task.goodsWithId ?? ''])} holds the goods`;
   if (concern.kind === 'not_loaded')
     return `Not in the van: ${summariseItems(missingFromVan(concern.task))}`;
-  if (concern.kind === 'items_short' && restOf(concern.task).length > 0)
-    return `Still owed: ${summariseItems(restOf(concern.task))}`;
   if (concern.kind === 'not_dispatched') return concern.task.dispatchObstacle;
   if (concern.kind === 'slot_outdated')
     return describeToldSlot(concern.task.toldSlot!, timezone);
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
-  if (concern.kind !== 'late') return describeFlag(concern.kind);
+  if (concern.kind !== 'late')
+    return (
+      explainFlag(concern.kind, concern.task, currency) ??
+      describeFlag(concern.kind)
+    );
   const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
   return concern.lateS > secondsPastDue(concern.task, nowMs)
     ? `Will be ${delay} late`
@@ -115,6 +118,7 @@ export default function ConcernRow({
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
   const { timezone } = useOrganisation();
+  const { currency } = useOrganisation();
   const cramped = useCramped();
   const { offline, openSheet } = useTaskActions();
   const moveToToday = useMoveToToday();
@@ -151,7 +155,7 @@ export default function ConcernRow({
   function present() {
     if ('task' in concern) {
       const { task } = concern;
-      const detail = `${describe(concern, members, { nowMs, timezone })} · ${driverName(members[task.driverId ?? ''])}`;
+      const detail = `${describe(concern, members, { nowMs, currency, timezone })} · ${driverName(members[task.driverId ?? ''])}`;
       return {
         title: task.title,
         detail,
