@@ -176,6 +176,7 @@ test('with no connection, a van is loaded by camera and a stop is led through al
   const desk = await openAs(admin);
   await press(desk, /Attention/);
   await expect(desk.getByText('Not in the van: 1 × Lamp')).toBeVisible();
+  await expect(desk.getByText('Collected €240.00 of €300.00')).toBeVisible();
   await press(desk, 'Send the rest');
   await press(desk, 'Create the task');
   await expect

@@ -16,7 +16,7 @@ import {
 } from '@vanward/shared';
 import sharp from 'sharp';
 import type { ServerContext } from '../../context';
-import type { Actor } from '../actor';
+import { isShop, type Actor } from '../actor';
 import { conflict } from '../errors';
 import { readTaskDetail } from '../tasks/detail';
 import { readOrganisation } from '../rows/organisationRows';
@@ -81,6 +81,12 @@ function listFacts(
   ];
 }
 
+/** The checklist and the reasons for skipping are between the firm and its driver. */
+const withoutFirmsOwn = ({ outcome, ...visit }: Visit): Visit => ({
+  ...visit,
+  outcome: outcome && { ...outcome, answers: [], skipped: {} },
+});
+
 function titleOf({ state, type, mistakeReason }: Visit) {
   if (mistakeReason) return 'Completed by mistake';
   return (state === 'failed' ? ATTEMPT_TITLES : TITLES)[type];
@@ -140,7 +146,12 @@ export async function printProof(
     title: titleOf(visit),
     subtitle: name,
     organisationName: name,
-    facts: listFacts(task, visit, signature !== undefined, organisation),
+    facts: listFacts(
+      task,
+      isShop(actor) ? withoutFirmsOwn(visit) : visit,
+      signature !== undefined,
+      organisation
+    ),
     pictures,
   });
 }

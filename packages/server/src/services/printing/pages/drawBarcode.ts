@@ -14,17 +14,36 @@ const FITS_CODE_128 = /^[ -~]{1,24}$/;
 const QUIET_MODULES = 10;
 const WIDEST_MODULE = 1.8;
 
+/** Takes PDF's own rectangles, in modules. One write for all of them is much quicker than a call for each. */
+function fillModules(
+  pdf: PDFKit.PDFDocument,
+  rectangles: string[],
+  module: Box
+) {
+  pdf
+    .save()
+    .transform(module.width, 0, 0, module.height, module.x, module.y)
+    .addContent(rectangles.join(' '))
+    .fill('black')
+    .restore();
+}
+
 function drawBars(pdf: PDFKit.PDFDocument, widths: number[], box: Box) {
-  const modules = widths.reduce((sum, width) => sum + width, 0);
-  const unit = Math.min(
+  const bars = [];
+  let modules = 0;
+  for (const [index, width] of widths.entries()) {
+    if (index % 2 === 0) bars.push(`${modules} 0 ${width} 1 re`);
+    modules += width;
+  }
+  const width = Math.min(
     WIDEST_MODULE,
     box.width / (modules + 2 * QUIET_MODULES)
   );
-  let x = box.x + (box.width - modules * unit) / 2;
-  for (const [index, width] of widths.entries()) {
-    if (index % 2 === 0) pdf.rect(x, box.y, width * unit, box.height);
-    x += width * unit;
-  }
+  fillModules(pdf, bars, {
+    ...box,
+    width,
+    x: box.x + (box.width - modules * width) / 2,
+  });
 }
 
 function drawSquares(
@@ -33,16 +52,16 @@ function drawSquares(
   side: number,
   box: Box
 ) {
+  const squares = cells.flatMap((dark, index) =>
+    dark ? `${index % side} ${Math.floor(index / side)} 1 1 re` : []
+  );
   const unit = box.height / side;
-  const left = box.x + (box.width - box.height) / 2;
-  for (const [index, dark] of cells.entries())
-    if (dark)
-      pdf.rect(
-        left + (index % side) * unit,
-        box.y + Math.floor(index / side) * unit,
-        unit,
-        unit
-      );
+  fillModules(pdf, squares, {
+    x: box.x + (box.width - box.height) / 2,
+    y: box.y,
+    width: unit,
+    height: unit,
+  });
 }
 
 export function drawBarcode(pdf: PDFKit.PDFDocument, code: string, box: Box) {
@@ -54,5 +73,4 @@ export function drawBarcode(pdf: PDFKit.PDFDocument, code: string, box: Box) {
     if ('sbs' in symbol) drawBars(pdf, symbol.sbs, box);
     else drawSquares(pdf, symbol.pixs, symbol.pixx, box);
   }
-  pdf.fill('black');
 }

@@ -86,7 +86,8 @@ function markOf({ kind }: Concern) {
 function describe(
   concern: TaskConcern,
   members: Table<Member>,
-  { nowMs, timezone }: Moment
+  { nowMs, timezone }: Moment,
+  currency: string
 ) {
   if (concern.kind === 'left_active')
     return `Left under way on ${formatDate(concern.task.date)}`;
@@ -117,8 +118,7 @@ export default function ConcernRow({
 }: ConcernRowProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
-  const { timezone } = useOrganisation();
-  const { currency } = useOrganisation();
+  const { timezone, currency } = useOrganisation();
   const cramped = useCramped();
   const { offline, openSheet } = useTaskActions();
   const moveToToday = useMoveToToday();
@@ -155,7 +155,7 @@ export default function ConcernRow({
   function present() {
     if ('task' in concern) {
       const { task } = concern;
-      const detail = `${describe(concern, members, { nowMs, currency, timezone })} · ${driverName(members[task.driverId ?? ''])}`;
+      const detail = `${describe(concern, members, { nowMs, timezone }, currency)} · ${driverName(members[task.driverId ?? ''])}`;
       return {
         title: task.title,
         detail,
