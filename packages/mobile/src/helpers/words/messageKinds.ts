@@ -5,15 +5,15 @@ export const MESSAGE_WORDS: Record<
   MessageKind,
   { title: string; when: string }
 > = {
-  slot: { title: 'Time slot', when: 'When a dispatcher presses Tell clients' },
+  slot: { title: 'Time slot', when: 'When you press Tell clients' },
   on_the_way: { title: 'On the way', when: 'When the driver presses Start' },
   running_late: {
     title: 'Running late',
-    when: 'When the van will miss its slot or window by 10 minutes',
+    when: 'When a van falls behind',
   },
   done: {
     title: 'Done',
-    when: 'When the task is completed. It asks for a rating',
+    when: 'When the task is completed',
   },
   missed: { title: 'Missed', when: 'When the task fails' },
 };

@@ -28,7 +28,7 @@ import { readApproach } from '../tracking/approach';
 import { createTrackingLink } from '../tracking/links';
 
 const ACTIONS: Record<MessageKind, string> = {
-  slot: 'Follow your visit, or leave a note',
+  slot: 'Follow your visit',
   on_the_way: 'See when they arrive',
   running_late: 'See when they arrive',
   done: 'Rate your visit',

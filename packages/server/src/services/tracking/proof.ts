@@ -1,6 +1,7 @@
 // What a client may see of a completed visit: its items and photos, and never its notes, checklist or money.
 import {
   closingVisit,
+  describeItem,
   describeOutcome,
   isDelivered,
   type Organisation,
@@ -47,7 +48,7 @@ export async function readProof(
   const facts =
     task.outcome && describeOutcome(task.outcome, organisation.currency);
   return {
-    items: facts?.Items ?? [],
+    items: facts?.Items ?? task.items.map(describeItem),
     takenBack: facts?.['Taken back'] ?? [],
     photoKeys: (await listPhotos(db, task)).map(photo => photo.storageKey),
   };

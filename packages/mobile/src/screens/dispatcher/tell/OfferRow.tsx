@@ -10,6 +10,7 @@ import {
   reasonFor,
 } from '../../../helpers/words/mailStatuses';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
@@ -43,18 +44,22 @@ export default function OfferRow({ offer, ticked, onTick }: OfferRowProps) {
   const { timezone } = useOrganisation();
   const driver = useAppSelector(selectMembersById)[offer.driverId ?? ''];
   const { taskId, slot, standing } = offer;
-  const name = offer.clientName ?? offer.title;
+  const wide = useWide();
+  const times = slot && formatSlot(slot, timezone);
+  const name = [!wide && times, offer.clientName ?? offer.title]
+    .filter(Boolean)
+    .join(' · ');
   const row = {
     leading: <DriverMark driver={driver ?? null} />,
     detail: listFacts(offer, timezone).filter(Boolean).join(' · '),
-    aside: slot && (
+    aside: wide && times && (
       <AppText
         variant="row"
         weight={600}
         tabular
         tone={offer.missesWindow ? 'trouble' : undefined}
       >
-        {formatSlot(slot, timezone)}
+        {times}
       </AppText>
     ),
     style: styles.row,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, instantAt, MINUTE_MS } from '@vanward/shared';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
@@ -10,6 +11,7 @@ import {
   readTask,
   tap,
 } from '../../../../../../test/support/work';
+import { tablesOf } from '../../organisationData/tables';
 import { warnLateClients } from '../runningLate';
 
 const test = testWithFirm({ texts: true }).extend({
@@ -150,7 +152,8 @@ test('plans and Optimise keep told slots, and a promised stop stays planned when
   const { date } = day;
   await measuredRoutes(admin, date);
   const plan = async () =>
-    (await admin.post('/plans', { date, driverIds: [ana.id], scope: 'open' })).body;
+    (await admin.post('/plans', { date, driverIds: [ana.id], scope: 'open' }))
+      .body;
   expect((await plan()).routes[0].taskIds).not.toEqual(ids);
 
   await day.tell();
@@ -265,4 +268,49 @@ test("a late van's client is warned once, and not on the strength of a silent ph
     runningLate: true,
     expected: { start: day.at('10:20'), end: day.at('10:30') },
   });
+});
+
+test('erasing a client leaves nothing of their number, note, comment or opt-out', async ({
+  server,
+  firm,
+  admin,
+  ana,
+  day,
+}) => {
+  const client = {
+    id: randomUUID(),
+    name: 'Zoë',
+    address: '2 Mill Lane',
+    lat: 52,
+    lng: -1,
+    phone: '07700900333',
+  };
+  await admin.post('/clients', client).expect(201);
+  const task = await day.addStop({
+    clientId: client.id,
+    clientEmail: undefined,
+  });
+  await day.tell();
+  const token = tokenIn(await lastMailTo(server, client.phone));
+  const page = `/tracking/${token}`;
+  await server.nobody.put(`${page}/note`, { note: 'Personal' }).expect(204);
+  server.clock.set(day.at('09:00'));
+  await act(
+    ana,
+    ...['start', 'arrive', 'complete'].map(type =>
+      day.step(task, type, '08:30')
+    )
+  );
+  await server.nobody
+    .put(`${page}/rating`, { stars: 4, comment: 'Personal' })
+    .expect(204);
+  await server.nobody.post(`/messages/${token}/opt-out`).expect(200);
+
+  await admin.delete(`/clients/${client.id}`).expect(204);
+  for (const { table, where } of tablesOf(firm.organisation.id)) {
+    const rows = await server.context.db.select().from(table).where(where);
+    expect(JSON.stringify(rows)).not.toMatch(/07700900333|Personal/);
+  }
+  expect((await readTask(admin, task)).rating.stars).toBe(4);
+  await server.nobody.get(page).expect(404);
 });

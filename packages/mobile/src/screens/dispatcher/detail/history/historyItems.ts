@@ -51,7 +51,7 @@ function nameEntry(entry: Entry) {
   if (created) return 'Created';
   if (changes.dispatchObstacle) return 'No driver found';
   if (changes.driverId?.from && toState === 'assigned') return 'Handed over';
-  if (changes.toldSlot) return 'Client told';
+  if (changes.toldSlot) return 'Slot set';
   if (changes.loaded) return 'Checked into the van';
   if (!entry.isStep && entry.reason) return 'Marked as a mistake';
   if (!entry.isStep) return 'Edited';

@@ -87,9 +87,12 @@ export function applyFilters(
     .filter(({ stops }) => keepsEmpty || stops.length > 0);
 }
 
+/** Their tasks need not be on the board, so no filter hides them. */
+const OF_ANY_DAY: Concern['kind'][] = ['left_active', 'poor_rating'];
+
 export function concernsAmong({ concerns }: Day, shown: readonly Task[]) {
   const ids = new Set(shown.flatMap(task => [task.id, task.driverId]));
   return concerns.filter(
-    concern => concern.kind === 'left_active' || ids.has(subjectOf(concern))
+    concern => OF_ANY_DAY.includes(concern.kind) || ids.has(subjectOf(concern))
   );
 }
