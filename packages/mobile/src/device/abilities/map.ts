@@ -25,7 +25,7 @@ export interface MapDriver extends MapMarker {
   stale: boolean;
 }
 
-export interface MapDepot extends MapPoint {
+interface MapDepot extends MapPoint {
   id: string;
   name: string;
 }

@@ -56,8 +56,7 @@ function listTasks(db: Queryable, orgId: string, range: Range) {
     .select({
       id: tasks.id,
       stopNumber: sql<number | null>`stops.number`,
-      hasDrop: sql<boolean>`${tasks.type} = 'pickup' and exists (
-        select from ${tasks} drops where drops.org_id = ${orgId} and drops.pickup_id = ${tasks.id})`,
+      pickupId: tasks.pickupId,
     })
     .from(tasks)
     .leftJoin(stops, sql`stops.id = ${tasks.id}`)
@@ -94,6 +93,7 @@ function columnsFor(
   team: Team,
   listed: Map<string, Listed>
 ): CsvColumns<ExportedTask> {
+  const pickupIds = new Set(Array.from(listed.values(), task => task.pickupId));
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
   return {
@@ -140,8 +140,7 @@ function columnsFor(
     [LABELS.photoRequired]: task => task.photoRequired,
     [LABELS.scanRequired]: task => task.scanRequired,
     ...outcomeColumns(currency),
-    [LABELS.pair]: task =>
-      listed.get(task.id)?.hasDrop ? task.id : task.pickupId,
+    [LABELS.pair]: task => (pickupIds.has(task.id) ? task.id : task.pickupId),
     [LABELS.id]: task => task.id,
   };
 }

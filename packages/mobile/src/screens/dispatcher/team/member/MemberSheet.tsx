@@ -95,7 +95,7 @@ export default function MemberSheet({
     >
       <Badge {...memberStatus(member, now)} />
       {trouble && <Banner tone="progress" {...trouble} />}
-      <Card rows>
+      <Card rows tabIndex={editable ? undefined : 0}>
         <ListRow
           icon={UserRound}
           title="Name and role"
