@@ -61,6 +61,7 @@ const SERVICES = 'packages/server/src/services';
 const SERVICE_LAYERS = [
   'turns',
   'rows',
+  'search',
   'mail',
   'webhooks',
   'addresses',

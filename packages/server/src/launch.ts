@@ -12,6 +12,7 @@ import { openLimits } from './services/limits';
 import { ChangeFeed } from './db/changeFeed';
 import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
 import { Solver } from './services/planning/solving/Solver';
+import { queueEarlierTasks } from './services/search/earlierTasks';
 import { queueStandingOrders } from './services/standingOrders/dailyRun';
 import { openTurns } from './services/turns/turns';
 import { WebhookSender } from './services/webhooks/WebhookSender';
@@ -47,6 +48,7 @@ export async function launchServer(
   await changes.listen();
   await jobs.work(jobHandlers(context));
   await queueStandingOrders(context);
+  await queueEarlierTasks(context);
   const measurer = new RouteMeasurer(context);
   const webhookSender = new WebhookSender(context);
 

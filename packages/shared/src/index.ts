@@ -40,6 +40,7 @@ export * from './api/planning/progress';
 export * from './api/map/region';
 export * from './api/work/requirements';
 export * from './api/work/routes';
+export * from './api/work/search';
 export * from './api/system';
 export * from './api/work/tasks';
 export * from './api/people/team';

@@ -7,7 +7,7 @@ interface PhoneNumber {
   dialled: string;
 }
 
-const TRUNK_PREFIX = /(\+\d+\s*)\(0\)/g;
+const TRUNK_PREFIX = /((?:\+|\b00)\d+\s*)\(0\)/g;
 const TIME_OF_DAY = /\b(\d{1,2}-)?\d{1,2}(:\d\d|(\.\d\d)?[ap]m\b)/gi;
 const NUMBER =
   /(\(?\+?\d[\d\s()./‐-–-]*)(?:,?\s*(?:ext[a-z]*\.?|x)\s*(\d+))?/gi;

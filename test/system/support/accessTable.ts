@@ -110,6 +110,8 @@ export const ACCESS: Record<string, number[]> = {
   'PUT /tasks/:id/review': office(200, 404),
   'POST /tasks/:id/retry': office(201, 404),
   'POST /tasks/pairs': office(201),
+  'GET /tasks': office(200),
+  'POST /expected-times': office(200),
   'GET /attention/left-active': office(200),
   'POST /moves': office(200, 404),
   'POST /tasks/:id/documents': office(201, 404),
@@ -195,6 +197,7 @@ export const SHOP_ACCESS: Record<string, number> = {
   // The call names a driver.
   'POST /tasks': 403,
   'POST /tasks/pairs': 201,
+  'GET /tasks': 200,
   'GET /tasks/:id': 404,
   'PATCH /tasks/:id': 404,
   // Each action is refused.

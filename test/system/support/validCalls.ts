@@ -239,6 +239,8 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
       },
     };
   },
+  'GET /tasks': ({ task }) => ({ query: { q: task.title, limit: '5' } }),
+  'POST /expected-times': ({ task }) => ({ body: { taskIds: [task.id] } }),
   async 'POST /moves'({ addTask, driver, date }) {
     const { id, version } = await addTask({ driverId: null });
     return {

@@ -8,6 +8,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { lazy } from 'react';
+import SearchProvider from '../components/search/SearchProvider';
 import { useWide } from '../hooks/useWide';
 import type {
   DispatcherStackParams,
@@ -71,6 +72,14 @@ const frame = roleFrame([
   { name: 'Settings', icon: Settings },
 ]);
 
+const withSearch: typeof frame.stack.layout = stack => (
+  <SearchProvider
+    onOpenTask={taskId => stack.navigation.navigate('TaskDetail', { taskId })}
+  >
+    {frame.stack.layout(stack)}
+  </SearchProvider>
+);
+
 /** Leaves the screen that opened it in view. */
 const SIDE_PANEL = {
   presentation: 'containedTransparentModal',
@@ -93,7 +102,7 @@ function DispatcherTabs() {
 export default function DispatcherNavigator() {
   const wide = useWide();
   return (
-    <Stack.Navigator {...frame.stack}>
+    <Stack.Navigator {...frame.stack} layout={withSearch}>
       <Stack.Screen name="Tabs" component={DispatcherTabs} />
       <Stack.Screen
         name="NewTask"

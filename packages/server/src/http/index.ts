@@ -21,6 +21,7 @@ import { paymentRoutes } from './reports/payments';
 import { planRoutes } from './planning/plans';
 import { progressRoutes } from './planning/progress';
 import { regionRoutes } from './map/region';
+import { searchRoutes } from './work/search';
 import { standingOrderRoutes } from './clients/standingOrders';
 import { taskRoutes } from './work/tasks';
 import { teamRoutes } from './people/team';
@@ -50,6 +51,7 @@ export const apiRoutes = [
   ...planRoutes,
   ...progressRoutes,
   ...regionRoutes,
+  ...searchRoutes,
   ...standingOrderRoutes,
   ...taskRoutes,
   ...teamRoutes,

@@ -11,6 +11,7 @@ import { sendQueuedMail } from '../services/mail/outgoing';
 import { warnLateClients } from '../services/messages/runningLate';
 import { writeMessage } from '../services/messages/writeMessage';
 import { purgeOrganisation } from '../services/organisationData/erase';
+import { indexEarlierTasks } from '../services/search/earlierTasks';
 import {
   queueStandingOrders,
   runStandingOrders,
@@ -38,6 +39,7 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
   'warn-late-clients': () => warnLateClients(context),
   'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),
   'standing-orders': ({ orgId }) => runStandingOrders(context, orgId),
+  'index-earlier-tasks': () => indexEarlierTasks(context),
   async sweep() {
     await queueStandingOrders(context);
     await sweepExpiredPoints(context);

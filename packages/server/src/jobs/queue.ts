@@ -13,6 +13,7 @@ export interface JobData {
   'standing-orders': { orgId: string };
   /** `memberId` created the task. */
   'auto-dispatch': { orgId: string; taskId: string; memberId: string };
+  'index-earlier-tasks': Record<string, never>;
   sweep: Record<string, never>;
 }
 export type JobName = keyof JobData;
@@ -39,6 +40,7 @@ const RETRIES: Record<
   // The hourly sweep queues it again for as long as any order is behind.
   'standing-orders': { retryLimit: 0, expireInSeconds: 55 * 60 },
   'auto-dispatch': { retryLimit: 20, retryDelay: 5, expireInSeconds: 30 },
+  'index-earlier-tasks': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
   sweep: { retryLimit: 0, expireInSeconds: 55 * 60 },
 };
 

@@ -16,7 +16,8 @@ export interface Destination {
 }
 
 interface DestinationLinkProps extends Destination {
-  current: boolean;
+  /** Left out for a button that only looks like a tab. */
+  current?: boolean;
   /** The room that it has, which limits how far its label grows. */
   width: number;
   onPress: () => void;
@@ -38,7 +39,7 @@ export default function DestinationLink({
   const tone = current ? 'info' : 'neutral';
   return (
     <PressArea
-      role="tab"
+      role={current === undefined ? 'button' : 'tab'}
       aria-selected={current}
       onPress={onPress}
       style={[styles.link, style]}

@@ -1,8 +1,10 @@
 // The navigation rail beside every screen on a desk.
+import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenSearch } from '../../components/search/searchContext';
 import { BrandMark } from '../../components/ui';
 import { moveFocus } from '../../helpers/keys/moveFocus';
 import { useWide } from '../../hooks/useWide';
@@ -31,6 +33,7 @@ export default function RailFrame({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const wide = useWide();
   const linkWidth = usePanelWidth(LINK_WIDTH);
+  const openSearch = useOpenSearch();
   return (
     <GestureHandlerRootView
       style={[styles.frame, { paddingLeft: left, paddingRight: right }]}
@@ -52,6 +55,15 @@ export default function RailFrame({
           <View style={styles.mark}>
             <BrandMark size={36} />
           </View>
+          {openSearch && (
+            <DestinationLink
+              name="Search"
+              icon={Search}
+              width={linkWidth}
+              onPress={() => openSearch()}
+              style={styles.search}
+            />
+          )}
           <ScrollView
             role="tablist"
             aria-label="Screens"
@@ -82,6 +94,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row' },
   rail: { borderRightWidth: StyleSheet.hairlineWidth },
   mark: { alignItems: 'center', paddingVertical: space.l },
+  search: { marginHorizontal: PADDING, marginBottom: space.s - PADDING },
   links: {
     flexGrow: 1,
     gap: space.s,

@@ -13,6 +13,7 @@ export * from './plans';
 export * from './progress';
 export * from './ratings';
 export * from './routes';
+export * from './search';
 export * from './standingOrders';
 export * from './tasks';
 export * from './tracking';

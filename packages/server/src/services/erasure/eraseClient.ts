@@ -13,6 +13,7 @@ import { eraseAnswersAbout } from '../idempotency';
 import { loadClient, type ClientRow } from '../rows/clientRows';
 import { loadDays, ordersNaming } from '../rows/standingOrderRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { indexStoredTasks } from '../search/entries';
 import { taskIdsOfDay } from '../standingOrders/dayChanges';
 import { cancelled } from '../tasks/buildTask';
 import { loadOtherHalf } from '../tasks/linkedTasks';
@@ -137,6 +138,7 @@ export async function eraseClient(
       .delete(clients)
       .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
     const keys = await scrubTasks(change, taskIds);
+    await indexStoredTasks(change, touchedIds);
     await eraseFromDeliveries(change, touchedIds);
     return keys;
   });

@@ -11,6 +11,7 @@ import {
   writeTasks,
   type TaskRow,
 } from '../rows/taskRows';
+import { indexEdits } from '../search/entries';
 import type { Step } from '../visits/advanceVisits';
 import { loadVisitsFor, saveVisits } from '../visits/saveVisits';
 import { eventsOf, type TaskEdit } from './changeRecord';
@@ -93,6 +94,7 @@ export async function saveTasks(
     writeTasks(change, changed),
     addEvents(change, events),
     writeHoldings(tx, holdings),
+    indexEdits(change, edits),
   ]);
   await saveVisits(tx, visits, events, rows);
   await queueFollowUps(

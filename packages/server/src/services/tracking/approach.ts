@@ -61,22 +61,41 @@ const isAbandoned = ({ driver, date, begun }: DriverDay, moment: Moment) =>
     .filter(isTask)
     .every(stop => moment.nowMs - toMillis(stop.stateAt) > STILL_WORKING_MS);
 
+/** A window may run past the date's midnight. */
+const isPast = (task: Task, nowMs: number) =>
+  !task.windowEnd || secondsLate(task, nowMs) > 0;
+
+const isAwaited = ({ state }: Task) =>
+  state === 'assigned' || state === 'en_route';
+
 export async function readApproach(db: Queryable, task: Task, moment: Moment) {
   const { nowMs, timezone } = moment;
   const { orgId, driverId, date, state } = task;
-  // A window may run past the date's midnight.
-  const isPast = !task.windowEnd || secondsLate(task, nowMs) > 0;
   if (state === 'unassigned')
-    return { ...NOT_COMING, missed: isPast && date < dateIn(nowMs, timezone) };
-  if (!driverId || (state !== 'assigned' && state !== 'en_route'))
-    return NOT_COMING;
+    return {
+      ...NOT_COMING,
+      missed: isPast(task, nowMs) && date < dateIn(nowMs, timezone),
+    };
+  if (!driverId || !isAwaited(task)) return NOT_COMING;
 
   const driver = await readMember(db, driverId);
   const day = onlyRow(await loadDriverDays(db, orgId, [driver], date));
-  if (isPast && isAbandoned(day, moment))
+  const positions = await listPositions(db, orgId, { fresh: false });
+  return approachIn(day, task, positions, moment);
+}
+
+/** The same for a task whose driver's day has been read. */
+export function approachIn(
+  day: DriverDay,
+  task: Task,
+  positions: Position[],
+  moment: Moment
+) {
+  const [{ nowMs }, { driverId, state }] = [moment, task];
+  if (!isAwaited(task)) return NOT_COMING;
+  if (isPast(task, nowMs) && isAbandoned(day, moment))
     return { ...NOT_COMING, missed: true };
 
-  const positions = await listPositions(db, orgId, { fresh: false });
   const position = positions.find(({ memberId }) => memberId === driverId);
   const fix = position && isFresh(position, nowMs) ? position : null;
   const forecast = forecastRoute({

@@ -5,6 +5,7 @@ import type { Endpoint } from '../endpoint';
 import { exportApi } from '../reports/exports';
 import { documentSchema, fileApi, proofSchema } from '../work/files';
 import { outcomeSchema } from '../work/outcomes';
+import { searchApi } from '../work/search';
 import { taskApi, taskFieldsSchema, taskSchema } from '../work/tasks';
 import { trackingApi } from '../work/tracking';
 
@@ -129,6 +130,7 @@ export const SHOP_CALLS = new Map<Endpoint, z.ZodType | null>([
     taskApi.createPair,
     z.object({ pickup: shopTaskSchema, drop: shopTaskSchema }),
   ],
+  [searchApi.find, z.object({ tasks: z.array(shopTaskSchema) })],
   [taskApi.get, shopDetailSchema],
   [taskApi.update, shopTaskSchema],
   [

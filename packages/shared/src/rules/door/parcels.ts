@@ -43,6 +43,9 @@ function codesOf(task: Consignment, parcel: Item) {
   return task.reference ? [...labels, task.reference] : labels;
 }
 
+export const parcelCodesOf = (task: Consignment) =>
+  parcelsOf(task).flatMap(parcel => codesOf(task, parcel));
+
 /** One scan stands for the whole of an item's quantity. */
 export function scannedParcels(task: Consignment, scans: readonly string[]) {
   const read = new Set(scans.map(comparable));

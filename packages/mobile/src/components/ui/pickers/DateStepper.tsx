@@ -1,8 +1,9 @@
 // Steps through days or weeks, and opens a month to jump further.
-import { addDays, daysBetween, formatDate } from '@vanward/shared';
+import { addDays } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { nameDay } from '../../../helpers/words/nameDay';
 import { radius, shadows, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import AppText from '../content/AppText';
@@ -21,19 +22,6 @@ interface DateStepperProps {
   /** Over a map. */
   floating?: boolean;
   style?: StyleProp<ViewStyle>;
-}
-
-const NEAR_DAYS: Record<number, string> = {
-  [-1]: 'Yesterday',
-  0: 'Today',
-  1: 'Tomorrow',
-};
-
-function nameDay(date: string, today: string) {
-  const near = NEAR_DAYS[daysBetween(today, date)];
-  if (near) return `${near}, ${formatDate(date, 'd LLL')}`;
-  const thisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, thisYear ? undefined : 'd LLL yyyy');
 }
 
 const STEPS = {

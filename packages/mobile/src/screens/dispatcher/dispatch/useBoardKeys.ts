@@ -13,7 +13,10 @@ import { tasksIn } from './day/filters';
 import type { BoardView } from './view/useBoardView';
 
 export const BOARD_KEYS = {
-  anywhere: { '/': 'Search', Escape: 'Cancel a drag, or close a card' },
+  anywhere: {
+    '/': 'Search this day',
+    Escape: 'Cancel a drag, or close a card',
+  },
   onTask: {
     '↑ ↓': 'Select the one above or below',
     'Shift + ↑ ↓': 'Select several',

@@ -1,11 +1,16 @@
 // The ways to narrow the list and the map: by tile, by search and by state.
 import { STATE_LABELS, TASK_STATES } from '@vanward/shared';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import {
+  SEARCH_LABEL,
+  useOpenSearch,
+} from '../../../../components/search/searchContext';
 import {
   IconButton,
   MenuButton,
@@ -14,6 +19,7 @@ import {
 } from '../../../../components/ui';
 import { isBareKey } from '../../../../helpers/keys/isBareKey';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
+import { useWide } from '../../../../hooks/useWide';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
 import type { BoardView } from '../view/useBoardView';
@@ -32,6 +38,8 @@ export default function FilterBar({
   onSearchFocus,
   onSearchSubmit,
 }: FilterBarProps) {
+  const wide = useWide();
+  const openSearch = useOpenSearch();
   const search = useRef<TextInput>(null);
   useScreenKeys(event => {
     if (!isBareKey(event, '/')) return;
@@ -66,6 +74,14 @@ export default function FilterBar({
             onSubmitEditing={onSearchSubmit}
           />
         </View>
+        {!wide && (
+          <IconButton
+            variant="secondary"
+            icon={CalendarSearch}
+            label={SEARCH_LABEL}
+            onPress={() => openSearch?.(filters.query)}
+          />
+        )}
         <IconButton
           variant="secondary"
           icon={anyCollapsed ? ChevronsUpDown : ChevronsDownUp}

@@ -2,12 +2,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { MESSAGES } from '@vanward/shared';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView } from 'react-native';
+import {
+  SEARCH_LABEL,
+  useOpenSearch,
+} from '../../../../components/search/searchContext';
 import Skippable from '../../../../components/tasks/keys/Skippable';
 import UnloadedState from '../../../../components/tasks/UnloadedState';
-import { EmptyState } from '../../../../components/ui';
+import { Button, EmptyState } from '../../../../components/ui';
 import type { useLiveRange } from '../../../../hooks/server/useLiveRange';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
@@ -43,6 +48,15 @@ export default function DayList({
   const { date } = moment;
   const navigation = useNavigation<DispatcherNavigation>();
   const wide = useWide();
+  const openSearch = useOpenSearch();
+  const searchButton = (
+    <Button
+      variant="plain"
+      icon={CalendarSearch}
+      label={SEARCH_LABEL}
+      onPress={() => openSearch?.(view.filters.query)}
+    />
+  );
   const firstSteps = <FirstSteps day={day} {...moment} />;
 
   if (!loaded) {
@@ -66,7 +80,9 @@ export default function DayList({
             icon: Plus,
             onPress: () => navigation.navigate('NewTask', { date }),
           }}
-        />
+        >
+          {!wide && searchButton}
+        </EmptyState>
         {firstSteps}
       </ScrollView>
     );
@@ -94,7 +110,9 @@ export default function DayList({
           label: 'Show all tasks',
           onPress: () => view.filter(NO_FILTERS),
         }}
-      />
+      >
+        {view.filters.query !== '' && searchButton}
+      </EmptyState>
     );
   }
   function goToFirstMatch() {

@@ -1,0 +1,88 @@
+// The ways in which a search can be meant, best first.
+import { fold } from '@vanward/region';
+import { PHONE_RUN, phoneKeys, startKey, wordKey } from './keys';
+import {
+  codeWordOf,
+  PHONE_MARK,
+  phonesIn,
+  typedWordsOf,
+  withoutLeadingZeros,
+} from './words';
+
+/** An entry matches if it has the keys, and its words are LIKE all of some patterns and any of others. */
+export interface Reading {
+  keys: string[];
+  allOf: string[];
+  anyOf: string[];
+}
+
+const MAX_WORDS = 16;
+/** Fewer digits are more likely a house number than the end of a phone's. */
+const LEAST_PHONE_END = 4;
+/** From here on, a number may begin with a country code even without its plus. */
+const LONG_NUMBER = 10;
+const COUNTRY_CODE_LENGTHS = [1, 2, 3];
+
+const asWholeWords = (words: string[]): Reading => ({
+  keys: words.map(wordKey),
+  allOf: words.map(word => `% ${word} %`),
+  anyOf: ['%'],
+});
+
+const asWordStarts = (words: string[]): Reading => ({
+  keys: words.map(startKey),
+  allOf: words.map(word => `% ${word}%`),
+  anyOf: ['%'],
+});
+
+/** What may be left without the country code or trunk zero, and what a stored number may have in their place. */
+function nationalForms(phone: string, digits: string) {
+  const significant = withoutLeadingZeros(digits);
+  const mayHaveCountry =
+    /^(\+|00)/.test(phone) ||
+    (significant === digits && digits.length >= LONG_NUMBER);
+  return [
+    ...(phone.startsWith('0')
+      ? [{ rest: significant, leads: ['', '_', '__', '___'] }]
+      : []),
+    ...(mayHaveCountry ? COUNTRY_CODE_LENGTHS : []).map(length => ({
+      rest: withoutLeadingZeros(significant.slice(length)),
+      leads: ['', '0', significant.slice(0, length)],
+    })),
+  ].filter(({ rest }) => rest.length >= LEAST_PHONE_END);
+}
+
+function asPhone(phone: string, part: 'end' | 'any'): Reading[] {
+  const digits = phone.replace('+', '');
+  if (digits.length < (part === 'end' ? LEAST_PHONE_END : PHONE_RUN)) return [];
+  const forms = [
+    { rest: digits, leads: ['%'] },
+    ...nationalForms(phone, digits),
+  ];
+  const tail = part === 'end' ? ' %' : '%';
+  return [
+    {
+      // Every form ends with the last one.
+      keys: phoneKeys(forms.at(-1)!.rest),
+      allOf: [],
+      anyOf: forms.flatMap(({ rest, leads }) =>
+        leads.map(lead => `%${PHONE_MARK}${lead}${rest}${tail}`)
+      ),
+    },
+  ];
+}
+
+export function readingsOf(query: string): Reading[] {
+  const words = typedWordsOf(query).slice(0, MAX_WORDS);
+  if (words.length === 0) return [];
+  const [phone = ''] = /\p{L}/u.test(query) ? [] : phonesIn(query);
+  const joined = fold(query);
+  return [
+    asWholeWords([codeWordOf(query)]),
+    ...asPhone(phone, 'end'),
+    asWholeWords(words),
+    asWordStarts(words),
+    ...asPhone(phone, 'any'),
+    ...(joined === words[0] ? [] : [asWordStarts([joined])]),
+  ];
+}
