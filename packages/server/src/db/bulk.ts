@@ -15,9 +15,12 @@ import { prepared, type Queryable } from './database';
 export const isAnyOf = (column: PgColumn, name: string) =>
   sql`${column} = any(${sql.placeholder(name)})`;
 
-/** The same for a statement that is not prepared. Unlike `inArray`, it takes any number of values. */
+/**
+ * The same for a statement that is not prepared, where no one plan suits both
+ * one value and ten thousand. Unlike `inArray`, it takes any number of values.
+ */
 export const isAmong = (column: PgColumn | SQL, values: unknown[]) =>
-  sql`${column} = any(${sql.param(values)})`;
+  sql`${column} = any(${sql.param([...new Set(values)])})`;
 
 /** `isAnyOf` for short lists on busy paths. It hides their length, for which PostgreSQL would plan each call anew. */
 export const isAnyOfFew = (column: PgColumn, name: string) =>

@@ -5,7 +5,8 @@ import {
   withClientDetails,
   type TaskFields,
 } from '@vanward/shared';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import { isAmong } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
@@ -71,7 +72,7 @@ export async function followClients(
     .where(
       and(
         eq(tasks.orgId, orgId),
-        sql`${tasks.clientId} = any(${sql.param([...byId.keys()])})`,
+        isAmong(tasks.clientId, [...byId.keys()]),
         inArray(tasks.state, [...OPEN_STATES])
       )
     );

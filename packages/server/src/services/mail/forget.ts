@@ -22,13 +22,14 @@ export async function forgetMessages(
     eq(mails.orgId, orgId),
     eq(mails.recipient, optOuts.recipient)
   );
-  await tx
-    .delete(optOuts)
-    .where(
-      and(
-        eq(optOuts.orgId, orgId),
-        isAmong(optOuts.recipient, [...new Set(sent.map(({ to }) => to))]),
-        notExists(tx.select({ id: mails.id }).from(mails).where(isMailed))
-      )
-    );
+  await tx.delete(optOuts).where(
+    and(
+      eq(optOuts.orgId, orgId),
+      isAmong(
+        optOuts.recipient,
+        sent.map(({ to }) => to)
+      ),
+      notExists(tx.select({ id: mails.id }).from(mails).where(isMailed))
+    )
+  );
 }

@@ -1,6 +1,6 @@
 // The rules of a task edit that need the database.
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { rowFinder } from '../../db/bulk';
+import { and, eq, isNull } from 'drizzle-orm';
+import { isAmong, rowFinder } from '../../db/bulk';
 import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
 import type { OrgChange } from '../../db/changeOrg';
@@ -33,8 +33,10 @@ async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
   const named = givenNew(edits, 'reference');
   if (named.length === 0) return;
   const isAmongNamed = (field: 'reference' | 'date') =>
-    sql`${tasks[field]} = any(${sql.param([...new Set(named.map(task => task[field]))])})`;
-  // Not prepared, as no one plan suits both one reference and ten thousand.
+    isAmong(
+      tasks[field],
+      named.map(task => task[field])
+    );
   const rows = await tx
     .select({
       id: tasks.id,

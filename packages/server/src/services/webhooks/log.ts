@@ -8,6 +8,7 @@ import {
 } from '@vanward/shared';
 import { and, desc, eq, inArray, lt, not, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
+import { isAmong } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { inLongTransaction } from '../../db/longWork';
@@ -103,7 +104,7 @@ export async function eraseFromDeliveries(
         inArray(deliveries.webhookId, ofFirm),
         eq(tasks.orgId, orgId),
         eq(tasks.id, deliveries.taskId),
-        sql`${tasks.id} = any(${sql.param(taskIds)})`
+        isAmong(tasks.id, taskIds)
       )
     );
 }

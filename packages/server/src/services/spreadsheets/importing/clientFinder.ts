@@ -1,10 +1,10 @@
 // Finds the clients that a sheet's rows name, by number or by name.
 import { addressKey, fold, groupBy } from '@vanward/region';
 import { and, eq, or, sql } from 'drizzle-orm';
+import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { clients } from '../../../db/schema';
 import type { ClientRow } from '../../rows/clientRows';
-import { isAmong } from './importedRows';
 
 export const isAt = (client: ClientRow, address?: string) =>
   !!address &&

@@ -1,6 +1,6 @@
 // What each task's row said when it was last imported.
-import { and, eq, sql, type AnyColumn, type SQL } from 'drizzle-orm';
-import { rowWriter } from '../../../db/bulk';
+import { and, eq, type SQL } from 'drizzle-orm';
+import { isAmong, rowWriter } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { importedRows, tasks, type RowDigests } from '../../../db/schema';
 import type { TaskRow } from '../../rows/taskRows';
@@ -10,10 +10,6 @@ export interface KnownTask {
   /** Null for a task that no kept import has named. */
   lastImport: RowDigests | null;
 }
-
-/** For statements that are not prepared, since no one plan suits both one value and ten thousand. */
-export const isAmong = (column: AnyColumn | SQL, values: unknown[]) =>
-  sql`${column} = any(${sql.param([...new Set(values)])})`;
 
 export const KNOWN_TASK = { stored: tasks, lastImport: importedRows.digests };
 export const OF_TASK = and(

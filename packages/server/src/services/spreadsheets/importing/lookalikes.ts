@@ -2,12 +2,13 @@
 import { addressKey, fold, groupBy } from '@vanward/region';
 import { formatDate, type TaskFields, type TaskType } from '@vanward/shared';
 import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { importedRows, tasks, type RowDigests } from '../../../db/schema';
 import { quote } from '../cells/text';
 import { complain, hasUnreadDay } from '../rows/sheetRow';
 import { EMPTY_DIGEST, keysOf } from './digests';
-import { findKnownTasks, isAmong } from './importedRows';
+import { findKnownTasks } from './importedRows';
 import { followsDrop, type LinkedRow } from './linkRows';
 
 /** Bounds the work where thousands of tasks share one address. */

@@ -1,13 +1,13 @@
 // Finds the stored task that a row stands for. An id always means its task; a reference, only on its own day.
 import { groupBy } from '@vanward/region';
 import { and, desc, eq, inArray, isNull, not, or, sql } from 'drizzle-orm';
+import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { importedRows, tasks, type RowDigests } from '../../../db/schema';
 import type { TaskRow } from '../../rows/taskRows';
 import { digestOf } from './digests';
 import {
   findKnownTasks,
-  isAmong,
   KNOWN_TASK,
   OF_TASK,
   type KnownTask,

@@ -4,10 +4,11 @@ import {
   JOB_FIELDS,
   type ImportRow,
 } from '@vanward/shared';
+import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
 import { complain, hasUnreadDay } from '../rows/sheetRow';
-import { findKnownTasks, isAmong } from './importedRows';
+import { findKnownTasks } from './importedRows';
 import { followsDrop, taskIdOf, type LinkedRow } from './linkRows';
 
 const pairsIn = (rows: LinkedRow[]) =>
