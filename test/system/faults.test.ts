@@ -5,8 +5,9 @@ import { addDays } from '@vanward/shared';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { codeIn, openMailbox } from '../../dev/mailbox/mailbox';
 import { sampleTown } from '../../dev/town';
+import { importArea } from '../../packages/server/src/services/region/importArea';
 import { makeFirm, uniqueEmail, type Firm } from '../support/firm';
-import { importHouses, someOf } from '../support/planning';
+import { sampleExtract, someOf } from '../support/planning';
 import { poll, readTask, tap } from '../support/work';
 import { send, type Call } from './support/calls';
 import { filesOf, somePdf } from './support/files';
@@ -123,11 +124,14 @@ test('database connections cut amid writes and uploads', async () => {
 test.runIf(process.platform === 'linux')(
   'the road engine killed',
   async ({ skip }) => {
-    const houses = await importHouses(server);
+    // Only an area with no index is left to an engine in a process of its own.
+    await importArea(server.context, await sampleExtract(server), undefined, {
+      maxIndexedRoads: 0,
+    });
     const { admin, drivers, addTask, today } = await makeFirm(server);
     async function optimiseWithMore(seed: number) {
-      for (const house of someOf(houses, 3, seed))
-        await addTask({ ...house, driverId: drivers[0].id });
+      for (const { lat, lng } of someOf(sampleTown().addresses, 3, seed))
+        await addTask({ lat, lng, driverId: drivers[0].id });
       return (
         await admin
           .post('/routes/optimise', { driverId: drivers[0].id, date: today() })

@@ -1,4 +1,3 @@
 // Documents, signatures and photos, shown from the device's own copies.
 export { default as DocumentRow } from './DocumentRow';
 export { default as StoredImage } from './StoredImage';
-export type { ViewableFile } from './useDeviceFile';

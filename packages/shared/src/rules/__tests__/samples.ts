@@ -5,7 +5,7 @@ import { UNSET_FIELDS } from '../board/editTask';
 
 /** The day before the clocks go forward in London, whose time is UTC until then. */
 export const DATE = '2027-03-27';
-export const DEPOT = { address: 'Depot', lat: 52, lng: -1 };
+const DEPOT = { address: 'Depot', lat: 52, lng: -1 };
 
 export const at = (time: string) => `${DATE}T${time}:00.000Z`;
 

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, taskApi, type TaskDraft } from '@vanward/shared';
+import {
+  addDays,
+  MAX_ROUTE_STOPS,
+  taskApi,
+  type TaskDraft,
+} from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
@@ -279,11 +284,11 @@ test('a review can be undone, and lasts until the next change of state', async (
 
 test('thousands of tasks are created and changed in one go', async ({
   server,
-  firm,
-  admin,
-  ana,
 }) => {
-  const { id: orgId, timezone } = firm.organisation;
+  const { organisation, admin, drivers } = await makeFirm(server, {
+    drivers: 4,
+  });
+  const { id: orgId, timezone } = organisation;
   const actor = {
     orgId,
     timezone,
@@ -291,13 +296,16 @@ test('thousands of tasks are created and changed in one go', async ({
     role: 'admin',
     seq: 0,
   } as const;
-  const drafts = Array.from({ length: 2000 }, (_, index) =>
-    draft({ reference: `R${index}`, driverId: ana.id })
+  const fullRoute = [...Array(MAX_ROUTE_STOPS).keys()];
+  const drafts = drivers.flatMap(({ id }, van) =>
+    fullRoute.map(stop => draft({ reference: `R${van}-${stop}`, driverId: id }))
   );
   const created = await changeOrg(server.context, orgId, change =>
     createTasks(change, actor, drafts)
   );
-  expect(created.map(task => task.routeIndex)).toEqual([...drafts.keys()]);
+  expect(created.map(task => task.routeIndex)).toEqual(
+    drivers.flatMap(() => fullRoute)
+  );
   const updates = drafts.map(({ id }, index) => ({
     id,
     title: index % 2 ? 'Pallet' : 'Parcel',
