@@ -69,6 +69,7 @@ const SERVICE_LAYERS = [
   'roads',
   'routes',
   'visits',
+  'learning',
   'tasks',
   'shops',
   'clients',

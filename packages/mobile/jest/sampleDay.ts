@@ -31,6 +31,8 @@ export const organisation: Organisation = {
   wording: {},
   showProofToClients: false,
   autoDispatch: false,
+  learnTimes: true,
+  paces: {},
   loadUnit: '',
   weightUnit: 'kg',
   depots: [],

@@ -10,6 +10,7 @@ import { jobHandlers } from './jobs/handlers';
 import { openJobQueue } from './jobs/queue';
 import { openLimits } from './services/limits';
 import { ChangeFeed } from './db/changeFeed';
+import { Learner } from './services/learning/Learner';
 import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
 import { Solver } from './services/planning/solving/Solver';
 import { queueEarlierTasks } from './services/search/earlierTasks';
@@ -50,6 +51,7 @@ export async function launchServer(
   await queueStandingOrders(context);
   await queueEarlierTasks(context);
   const measurer = new RouteMeasurer(context);
+  const learner = new Learner(context);
   const webhookSender = new WebhookSender(context);
 
   const app = buildApp(context, site);
@@ -70,6 +72,7 @@ export async function launchServer(
       await Promise.all([
         jobs.close(),
         measurer.close(),
+        learner.close(),
         webhookSender.close(),
         context.solver.close(),
       ]);

@@ -350,6 +350,14 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
       y: 1,
     },
   }),
+  'POST /better-pins': () => ({
+    body: {
+      address: 'The Old Forge',
+      lat: 52.2,
+      lng: -1.2,
+      better: { lat: 52.201, lng: -1.2 },
+    },
+  }),
   'POST /routes/optimise': async scene => ({ body: await smallDay(scene) }),
   'POST /routes/prices': async scene => ({ body: await smallDay(scene) }),
   'GET /tasks/:id/best-drivers': async scene =>

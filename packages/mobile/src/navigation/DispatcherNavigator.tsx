@@ -56,6 +56,9 @@ const TellClientsScreen = lazy(
 const MessageSettingsScreen = lazy(
   () => import('../screens/dispatcher/settings/messages/MessageSettingsScreen')
 );
+const LearningScreen = lazy(
+  () => import('../screens/dispatcher/settings/learning/LearningScreen')
+);
 const ImportScreen = lazy(
   () => import('../screens/dispatcher/import/ImportScreen')
 );
@@ -148,6 +151,11 @@ export default function DispatcherNavigator() {
         name="MessageSettings"
         component={MessageSettingsScreen}
         options={{ title: 'Messages and tracking' }}
+      />
+      <Stack.Screen
+        name="Learning"
+        component={LearningScreen}
+        options={{ title: 'Learnt times' }}
       />
       <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>

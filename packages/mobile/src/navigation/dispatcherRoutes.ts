@@ -31,6 +31,7 @@ export type DispatcherStackParams = {
   ImportClients: undefined;
   TellClients: { date?: string } | undefined;
   MessageSettings: undefined;
+  Learning: undefined;
 };
 
 export type DispatcherScreenProps<Name extends keyof DispatcherStackParams> =
@@ -68,5 +69,6 @@ export const dispatcherPaths: PathConfig<DispatcherStackParams> = {
     Import: 'import',
     TellClients: 'tell',
     MessageSettings: 'settings/messages',
+    Learning: 'settings/times',
   },
 };

@@ -20,6 +20,8 @@ export class ChangeFeed extends EventEmitter<{
   change: [topic: string];
   /** Heard only in the process that queued them. */
   deliveries: [webhook: { id: string; orgId: string }];
+  /** Heard only in the process that wrote it. */
+  timed: [visit: { orgId: string; endedAt: Date }];
 }> {
   private readonly waiters = new Map<string, Set<() => void>>();
   private readonly unannounced = new Map<string, number>();

@@ -1,6 +1,7 @@
 // The one way to write anything that a poll reports.
 import type { HistoryEntry } from '@vanward/shared';
 import { eq, exists, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../context';
 import type { JobData, JobName } from '../jobs/queue';
 import { isAnyOfFew } from './bulk';
@@ -20,14 +21,19 @@ export interface OrgChange {
   driverIds: Set<string>;
   /** The webhooks for which it queues deliveries. */
   webhookIds: Set<string>;
+  /** When each visit ended whose time at the door it sets or takes back. */
+  timedVisits: Date[];
   /** Read with the counter, so that a firm pays no statement for what it does not use. */
-  uses: { webhooks: boolean; autoDispatch: boolean };
+  uses: { webhooks: boolean; autoDispatch: boolean; learning: boolean };
   /** Queues one job for each item. They exist if, and only if, the change commits. */
   enqueue<Name extends JobName>(
     name: Name,
     items: JobData[Name][]
   ): Promise<void>;
 }
+
+const firmsSetting = (db: Queryable, on: PgColumn) =>
+  sql<boolean>`${db.select({ on }).from(organisations).where(eq(organisations.id, changeCounters.orgId))}`;
 
 const raiseCounter = prepared(db =>
   db
@@ -42,7 +48,8 @@ const raiseCounter = prepared(db =>
           .from(webhooks)
           .where(eq(webhooks.orgId, changeCounters.orgId))
       ).mapWith(Boolean),
-      autoDispatch: sql<boolean>`${db.select({ on: organisations.autoDispatch }).from(organisations).where(eq(organisations.id, changeCounters.orgId))}`,
+      autoDispatch: firmsSetting(db, organisations.autoDispatch),
+      learning: firmsSetting(db, organisations.learnTimes),
     })
     .prepare('raise_change_counter')
 );
@@ -69,6 +76,7 @@ export async function changeOrg<Result>(
 ) {
   const driverIds = new Set<string>();
   const webhookIds = new Set<string>();
+  const timedVisits: Date[] = [];
   const queued = new Set<JobName>();
   async function write(tx: Queryable) {
     await create?.(tx);
@@ -82,6 +90,7 @@ export async function changeOrg<Result>(
       via,
       driverIds,
       webhookIds,
+      timedVisits,
       uses,
       async enqueue(name, items) {
         if (items.length === 0) return;
@@ -99,5 +108,6 @@ export async function changeOrg<Result>(
   for (const topic of [orgId, ...driverIds]) changes.publish(topic, seq);
   for (const name of queued) jobs.wakeWorker(name);
   for (const id of webhookIds) changes.emit('deliveries', { id, orgId });
+  for (const endedAt of timedVisits) changes.emit('timed', { orgId, endedAt });
   return result;
 }

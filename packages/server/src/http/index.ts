@@ -12,6 +12,7 @@ import { fileRoutes } from './work/files';
 import { geocodeRoutes } from './map/geocode';
 import { healthRoutes } from './health';
 import { importRoutes } from './spreadsheets/imports';
+import { learningRoutes } from './planning/learning';
 import { locationRoutes } from './driving/locations';
 import { mailRoutes } from './people/mails';
 import { messageRoutes } from './work/messages';
@@ -42,6 +43,7 @@ export const apiRoutes = [
   ...geocodeRoutes,
   ...healthRoutes,
   ...importRoutes,
+  ...learningRoutes,
   ...locationRoutes,
   ...mailRoutes,
   ...messageRoutes,

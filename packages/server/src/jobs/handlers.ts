@@ -5,6 +5,7 @@ import { sweepIdleSessions } from '../services/accounts/sessions';
 import { dispatchTask } from '../services/autoDispatch/dispatchTask';
 import { sweepOrphanedFiles } from '../services/files/sweep';
 import { sweepIdempotentWrites } from '../services/idempotency';
+import { learn, queueLearning } from '../services/learning/learn';
 import { sweepSpentBudgets } from '../services/limits';
 import { sweepExpiredPoints } from '../services/locations/erase';
 import { sendQueuedMail } from '../services/mail/outgoing';
@@ -40,8 +41,10 @@ export const jobHandlers = (context: ServerContext): JobHandlers => ({
   'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),
   'standing-orders': ({ orgId }) => runStandingOrders(context, orgId),
   'index-earlier-tasks': () => indexEarlierTasks(context),
+  learn: ({ orgId }) => learn(context, orgId),
   async sweep() {
     await queueStandingOrders(context);
+    await queueLearning(context);
     await sweepExpiredPoints(context);
     await sweepOrphanedFiles(context);
     await sweepIdempotentWrites(context);

@@ -11,6 +11,7 @@ export interface JobData {
   'warn-late-clients': Record<string, never>;
   'purge-organisation': { orgId: string };
   'standing-orders': { orgId: string };
+  learn: { orgId: string };
   /** `memberId` created the task. */
   'auto-dispatch': { orgId: string; taskId: string; memberId: string };
   'index-earlier-tasks': Record<string, never>;
@@ -39,6 +40,7 @@ const RETRIES: Record<
   'purge-organisation': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
   // The hourly sweep queues it again for as long as any order is behind.
   'standing-orders': { retryLimit: 0, expireInSeconds: 55 * 60 },
+  learn: { ...FOR_HALF_A_DAY, expireInSeconds: 30 * 60 },
   'auto-dispatch': { retryLimit: 20, retryDelay: 5, expireInSeconds: 30 },
   'index-earlier-tasks': { ...FOR_HALF_A_DAY, expireInSeconds: 60 * 60 },
   sweep: { retryLimit: 0, expireInSeconds: 55 * 60 },

@@ -2,6 +2,7 @@
 import {
   clientApi,
   closedDaysApi,
+  learningApi,
   standingOrderApi,
   taskApi,
   type Endpoint,
@@ -17,6 +18,7 @@ const READS = [
   clientApi.visits,
   standingOrderApi.get,
   closedDaysApi.get,
+  learningApi.durations,
   taskApi.get,
 ];
 

@@ -68,7 +68,9 @@ const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
       ? `Now urgent: ${stop}`
       : `No longer urgent: ${stop}`,
   durationMin: ({ task, stop }) =>
-    `New duration for ${stop}: ${formatDuration(task.durationMin * 60)}`,
+    task.durationTyped
+      ? `New duration for ${stop}: ${formatDuration(task.durationMin * 60)}`
+      : null,
   load: ({ task, stop }) => `New load for ${stop}: ${formatCount(task.load)}`,
   weight: ({ stop }) => `Weight changed: ${stop}`,
   readyAt: ({ was, task, stop, zone }) => {

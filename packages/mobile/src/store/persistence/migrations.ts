@@ -31,6 +31,8 @@ const USUAL_UNITS = {
   checklists: [],
   failReasons: [],
   autoDispatch: false,
+  learnTimes: true,
+  paces: {},
 };
 
 const filled = <Row>(table: Table<Row> = {}, add: (row: Row) => Partial<Row>) =>
@@ -44,6 +46,7 @@ function liveWithSteps(stored: PersistedState) {
     ...stored!,
     tasks: filled(tasks, () => ({
       ...UNSET_FIELDS,
+      durationTyped: true,
       goodsWithId: null,
       senderId: null,
       senderName: null,

@@ -6,6 +6,7 @@ export * from './clients';
 export * from './files';
 export * from './idempotency';
 export * from './imports';
+export * from './learning';
 export * from './locations';
 export * from './mails';
 export * from './organisations';

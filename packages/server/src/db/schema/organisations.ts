@@ -45,6 +45,8 @@ export const organisations = pgTable('organisations', {
   phone: text(),
   logoStorageKey: uuid(),
   autoDispatch: boolean().notNull().default(false),
+  learnTimes: boolean().notNull().default(true),
+  paces: jsonb().$type<Organisation['paces']>().notNull().default({}),
   loadUnit: text().notNull().default(''),
   weightUnit: text().notNull().default('kg'),
   depots: jsonb().$type<Depot[]>().notNull().default([]),

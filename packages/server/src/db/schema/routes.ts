@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -32,6 +33,8 @@ export const routes = pgTable(
     legs: jsonb().$type<RouteLeg[]>().notNull(),
     returnLegs: jsonb().$type<Route['returnLegs']>().notNull().default([]),
     estimated: boolean().notNull(),
+    /** Its driving times are this many times the map's. */
+    pace: doublePrecision().notNull().default(1),
     optimisedAt: instant(),
     departedAt: instant(),
     seq: changeSeq(),

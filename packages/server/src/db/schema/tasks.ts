@@ -38,6 +38,15 @@ import { memberReference, orgReference } from './organisations';
 export const isUnderWay = (state: AnyPgColumn) =>
   sql`${state} in ('en_route', 'arrived', 'loading')`;
 
+/** A completion at least this far from its pin may show a better one. */
+export const AWAY_FROM_PIN_M = 75;
+
+/** Spelt out for the partial index, too. */
+export const isCompletedAway = (
+  event: Record<'toState' | 'lat' | 'metresFromPin', AnyPgColumn>
+) =>
+  sql`${event.toState} = 'completed' and ${event.lat} is not null and ${event.metresFromPin} >= ${sql.raw(String(AWAY_FROM_PIN_M))}`;
+
 /** What a visit keeps of its task, as it stood. */
 export const bookingColumns = () => ({
   title: text().notNull(),
@@ -65,6 +74,7 @@ export const tasks = pgTable(
     pinSource: text({ enum: PIN_SOURCES }),
     readyAt: instant(),
     durationMin: integer().notNull(),
+    durationTyped: boolean().notNull().default(true),
     load: integer().notNull(),
     weight: doublePrecision().notNull().default(0),
     skills: jsonb().$type<string[]>().notNull().default([]),
@@ -212,6 +222,9 @@ export const taskEvents = pgTable(
     index('task_events_driver_steps')
       .on(table.memberId, table.at)
       .where(sql`${table.byDriver}`),
+    index('task_events_completed_away')
+      .on(table.orgId, table.at)
+      .where(isCompletedAway(table)),
     index('task_events_located')
       .on(table.orgId, table.at)
       .where(sql`${table.lat} is not null`),

@@ -42,6 +42,8 @@ export const visits = pgTable(
     mistakeReason: text(),
     driveSeconds: figure(),
     loadSeconds: figure(),
+    /** Its time at the door without any wait, if its taps can be believed. Times are learnt from it. */
+    doorSeconds: integer(),
     /** Outlives the points that it came from. */
     distanceM: figure(),
     onTime: boolean(),
@@ -66,6 +68,9 @@ export const visits = pgTable(
     index('visits_by_client')
       .on(table.clientId, table.date)
       .where(askedFor(table.clientId)),
+    index('visits_timed')
+      .on(table.orgId, table.type, table.endedAt)
+      .where(sql`${table.doorSeconds} is not null`),
     index('visits_by_driver')
       .on(table.driverId, table.driveEndedAt)
       .where(sql`${table.driverId} is not null`),

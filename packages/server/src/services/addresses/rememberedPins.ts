@@ -63,9 +63,11 @@ async function forgetOtherSpellings(
     );
 }
 
+export const isInWords = (address: string) => /\p{L}/u.test(openingOf(address));
+
 export async function rememberPin(db: Database, orgId: string, place: Place) {
   const opening = openingOf(place.address);
-  if (!/\p{L}/u.test(opening))
+  if (!isInWords(place.address))
     throw invalidField('address', 'Enter the address in words');
   const corrected = await answerCorrected(db, place);
   const pin = {

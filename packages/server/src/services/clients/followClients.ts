@@ -1,7 +1,7 @@
 // Brings unstarted tasks up to date with their clients.
 import {
-  DEFAULT_DURATION_MIN,
   OPEN_STATES,
+  typedDuration,
   withClientDetails,
   type TaskFields,
 } from '@vanward/shared';
@@ -32,7 +32,7 @@ export interface ClientEdit {
 /** A task that is called after its client keeps up with their name. */
 const givenBy = (client: ClientRow): Partial<TaskFields> => ({
   ...withClientDetails({ clientId: client.id, title: client.name }, client),
-  durationMin: client.durationMin ?? DEFAULT_DURATION_MIN,
+  durationMin: client.durationMin,
 });
 
 /** So does a standing order, or its next tasks would bring the old name back. */
@@ -91,7 +91,7 @@ export async function followClients(
   function follow(row: TaskRow) {
     const { before, after } = byId.get(row.clientId)!;
     const fields = followedChanges(
-      showTask(row),
+      { ...showTask(row), durationMin: typedDuration(row) },
       givenBy(before),
       givenBy(after)
     );

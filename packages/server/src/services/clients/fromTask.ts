@@ -1,7 +1,7 @@
 // Saving a task's client to the list.
 import { randomUUID } from 'node:crypto';
 import { addressKey, fold } from '@vanward/region';
-import { DEFAULT_DURATION_MIN } from '@vanward/shared';
+import { typedDuration } from '@vanward/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -15,7 +15,7 @@ import { nextVersion } from '../tasks/buildTask';
 import { createClients } from './saveClients';
 
 async function findOrCreate(change: OrgChange, task: TaskRow) {
-  const { address, lat, lng, pinSource, durationMin } = task;
+  const { address, lat, lng, pinSource } = task;
   const name = task.clientName ?? task.title;
   const namesakes = await change.tx
     .select()
@@ -35,7 +35,7 @@ async function findOrCreate(change: OrgChange, task: TaskRow) {
     pinSource,
     phone: task.clientPhone,
     email: task.clientEmail,
-    durationMin: durationMin === DEFAULT_DURATION_MIN ? null : durationMin,
+    durationMin: typedDuration(task),
   };
   return known ?? onlyRow(await createClients(change, [draft]));
 }

@@ -27,6 +27,7 @@ import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { members } from '../../db/schema';
 import { notFound } from '../errors';
+import { loadPaces, routePace } from '../learning/paces';
 import { selectMembers } from '../rows/memberRows';
 import { loadRoutes, type RouteRow } from '../rows/routeRows';
 import { isDrivenTo, loadTasks, showTask } from '../rows/taskRows';
@@ -40,8 +41,8 @@ export interface DriverDay extends RouteProgress {
   route?: RouteRow;
   /** Those of the stored route, closed ones too. */
   tasks: Task[];
-  /** Every drive takes this many times as long as measured. */
-  pace?: number;
+  /** Every drive takes this many times as long as the map says. */
+  pace: number;
 }
 
 export interface DayStart extends VehicleStart {
@@ -91,10 +92,13 @@ export async function loadDriverDays(
   drivers: Member[],
   date: string
 ): Promise<DriverDay[]> {
-  const routes = await loadRoutes(
-    db,
-    drivers.map(driver => ({ driverId: driver.id, date }))
-  );
+  const [routes, paces] = await Promise.all([
+    loadRoutes(
+      db,
+      drivers.map(driver => ({ driverId: driver.id, date }))
+    ),
+    loadPaces(db, orgId),
+  ]);
   const rows = await loadTasks(
     db,
     orgId,
@@ -113,6 +117,7 @@ export async function loadDriverDays(
       date,
       route,
       tasks,
+      pace: routePace(paces, driver, date),
       ...splitStops(stopsIn(steps, drivenTo)),
     };
   });
@@ -151,7 +156,6 @@ export function situationOf(
     date: day.date,
     driver: day.driver,
     position: lastFixOf(day.driver),
-    pace: day.pace,
     tasks: stops.filter(isTask),
     route: {
       steps: stops.map(stepOf),

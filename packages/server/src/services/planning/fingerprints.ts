@@ -1,5 +1,5 @@
 // The fields that planning depends on, as text that tells whether any has changed.
-import { TIME_FIELDS, type Task } from '@vanward/shared';
+import { TIME_FIELDS, typedDuration, type Task } from '@vanward/shared';
 import type { TaskRow } from '../rows/taskRows';
 import type { DriverDay } from './driverDays';
 
@@ -8,7 +8,7 @@ export const taskFingerprint = (task: Task | TaskRow) =>
     task.lat,
     task.lng,
     TIME_FIELDS.map(name => task[name]),
-    task.durationMin,
+    typedDuration(task),
     task.toldSlot?.toldAt,
     task.type,
     task.load,

@@ -106,6 +106,7 @@ const saveOrder = (
       ...figures,
       steps: ordered.steps,
       version: ordered.version,
+      pace: seen.pace,
       measured: true,
       optimisedAt: change.now,
       seq: change.seq,

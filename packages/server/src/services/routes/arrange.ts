@@ -22,6 +22,7 @@ const NO_FIGURES = {
   legs: [],
   returnLegs: [],
   estimated: false,
+  pace: 1,
   measured: true,
 };
 

@@ -8,7 +8,7 @@ import {
   type RouteDay,
 } from '@vanward/shared';
 import { and, eq, gte, sql } from 'drizzle-orm';
-import { rowFinder, rowWriter } from '../../db/bulk';
+import { isAmong, rowFinder, rowWriter } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { routes } from '../../db/schema';
@@ -41,6 +41,7 @@ export function writeRoutes({ tx, driverIds }: OrgChange, rows: RouteRow[]) {
 export const showRoute = ({
   orgId: _orgId,
   seq: _seq,
+  pace: _pace,
   ...row
 }: RouteRow): Route => ({
   ...row,
@@ -48,6 +49,18 @@ export const showRoute = ({
   departedAt: row.departedAt?.toISOString() ?? null,
   optimisedAt: row.optimisedAt?.toISOString() ?? null,
 });
+
+export async function remeasureRoutes(
+  { tx, seq, driverIds }: OrgChange,
+  outdated: Pick<RouteRow, 'id' | 'driverId'>[]
+) {
+  for (const { driverId } of outdated) driverIds.add(driverId);
+  const ids = outdated.map(route => route.id);
+  await tx
+    .update(routes)
+    .set({ measured: false, seq })
+    .where(isAmong(routes.id, ids));
+}
 
 /** After a change of vehicle, places, hours or break. Past days keep the figures that they had. */
 export async function remeasureDriverRoutes(

@@ -66,7 +66,7 @@ export async function touchTask(
   return task;
 }
 
-/** Rewrites tasks without a record of the change, as only merging and erasing clients may. */
+/** Rewrites tasks without a record of the change, as only learning, and merging and erasing clients, may. */
 export async function rewriteTasks(
   { tx, orgId, seq, driverIds }: OrgChange,
   which: SQL,
@@ -116,6 +116,7 @@ export const showTask = (
   secondWindowEnd: row.secondWindowEnd?.toISOString() ?? null,
   readyAt: row.readyAt?.toISOString() ?? null,
   durationMin: row.durationMin,
+  durationTyped: row.durationTyped,
   load: row.load,
   weight: row.weight,
   skills: row.skills,

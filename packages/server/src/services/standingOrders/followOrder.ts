@@ -1,5 +1,6 @@
 // Brings a standing order's unstarted tasks up to date with its terms.
 import {
+  typedDuration,
   UNSET_FIELDS,
   withClientDetails,
   type OrderTerms,
@@ -47,7 +48,7 @@ export async function followOrder(
   function givenBy(terms: OrderTerms, half: Half, date: string) {
     const own = stopFieldsOf(terms, half, date);
     const client = clients.get(own.clientId);
-    const { durationMin = UNSET_FIELDS.durationMin, ...said } = client
+    const { durationMin = null, ...said } = client
       ? withClientDetails(own, client)
       : own;
     return { ...UNSET_FIELDS, ...requirements[own.type], ...said, durationMin };
@@ -68,7 +69,10 @@ export async function followOrder(
         continue;
       }
       const fields = followedChanges(
-        inClockTimes(showTask(task), timezone),
+        {
+          ...inClockTimes(showTask(task), timezone),
+          durationMin: typedDuration(task),
+        },
         { ...was, ...outdated },
         now,
         changed

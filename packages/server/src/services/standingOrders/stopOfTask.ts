@@ -1,8 +1,8 @@
 // A task as a standing order would repeat it.
 import {
-  DEFAULT_DURATION_MIN,
   JOB_FIELDS,
   REPEATED_FIELDS,
+  typedDuration,
   type RepeatedStop,
   type Task,
   type TaskFields,
@@ -20,14 +20,14 @@ export function stopOfTask(
   names: (keyof TaskFields)[] = REPEATED_FIELDS
 ) {
   const stop: Partial<RepeatedStop> = pickFields(
-    task,
+    { ...task, durationMin: typedDuration(task) },
     names.filter(name => !NOT_OF_A_STOP.includes(name))
   );
   const fromClient = {
     clientName: client?.name,
     clientPhone: client?.phone,
     clientEmail: client?.email,
-    durationMin: client?.durationMin ?? DEFAULT_DURATION_MIN,
+    durationMin: client?.durationMin,
   };
   for (const name of Object.keys(fromClient) as (keyof typeof fromClient)[])
     if (name in stop && stop[name] === fromClient[name]) stop[name] = null;

@@ -7,6 +7,7 @@ import { checkEdits } from './checks';
 import { withOpeningHours } from './clientLinks';
 import { placeEdits } from './placeEdits';
 import { saveTasks } from './saveTasks';
+import { withUsualDurations } from './usualDurations';
 
 /** Saves the edits that change something, and gives every task in order. */
 export async function applyEdits(
@@ -16,10 +17,11 @@ export async function applyEdits(
 ) {
   const real = edits.filter(edit => edit.after !== edit.before);
   await checkEdits(change, real);
+  const timed = await withUsualDurations(change, real);
   const { edits: placed, arrangement } = await placeEdits(
     change,
     actor.timezone,
-    await withOpeningHours(change, actor.timezone, real)
+    await withOpeningHours(change, actor.timezone, timed)
   );
   const { rows, routes } = await saveTasks(change, actor.memberId, placed, {
     arrangement,

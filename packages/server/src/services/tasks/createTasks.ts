@@ -108,6 +108,8 @@ export async function createTask(
             actor.sender
           )
         : undefined;
+    if (asCreated && !asCreated.durationTyped)
+      asCreated.durationMin = stored.durationMin;
     return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
   }
 }

@@ -27,6 +27,7 @@ import { withOpeningHours } from './clientLinks';
 import { pinsForNewAddresses } from './movePins';
 import { loadBoard } from './placeEdits';
 import { saveTasks } from './saveTasks';
+import { withUsualDurations } from './usualDurations';
 
 const findRoutes = rowFinder(routes, ['orgId', 'id']);
 
@@ -109,10 +110,11 @@ export async function applyBoardChange(
     byRule(() => applyChange(board, request, moment))
   );
   if (fields.length > 0) await checkEdits(change, edits);
+  const timed = await withUsualDurations(change, edits);
   const saved = await saveTasks(
     change,
     actor.memberId,
-    await withOpeningHours(change, actor.timezone, edits),
+    await withOpeningHours(change, actor.timezone, timed),
     { arrangement }
   );
   return {

@@ -57,5 +57,7 @@ export const updateOrganisation = (
     if (timezone !== before.timezone)
       await keepClockTimes(change, actor, before.timezone, timezone);
     if (depots) await followDepots(change, before.depots, depots);
+    if (changes.paces || changes.learnTimes !== undefined)
+      await change.enqueue('learn', [{ orgId: actor.orgId }]);
     return readOrganisation(change.tx, actor.orgId);
   });

@@ -71,6 +71,7 @@ const newVisit = (
   mistakeReason: null,
   driveSeconds: null,
   loadSeconds: null,
+  doorSeconds: null,
   distanceM: null,
   onTime: null,
   ...key,

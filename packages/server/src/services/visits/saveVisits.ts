@@ -9,6 +9,7 @@ import { requireTask, type TaskRow } from '../rows/taskRows';
 import { loadFixes, settleTrail } from '../rows/trailRows';
 import { loadVisits, writeVisits, type VisitRow } from '../rows/visitRows';
 import { advanceVisits } from './advanceVisits';
+import { secondsAtDoor } from './doorTime';
 
 /** A drive whose points have begun to expire keeps the distance that it has. */
 async function measureVisit(tx: Queryable, visit: VisitRow) {
@@ -38,7 +39,7 @@ export const loadVisitsFor = ({ tx, orgId }: OrgChange, events: NewEvent[]) =>
   );
 
 export async function saveVisits(
-  tx: Queryable,
+  { tx, timedVisits }: OrgChange,
   stored: Map<string, VisitRow[]>,
   events: NewEvent[],
   tasks: Map<string, TaskRow>
@@ -58,7 +59,13 @@ export async function saveVisits(
     if (visit === before) continue;
     const sameDrive =
       visit.driveEndedAt?.getTime() === before?.driveEndedAt?.getTime();
-    changed.push(sameDrive ? visit : await measureVisit(tx, visit));
+    const doorSeconds = secondsAtDoor(visit, requireTask(tasks, visit.taskId));
+    if (visit.endedAt && doorSeconds !== visit.doorSeconds)
+      timedVisits.push(visit.endedAt);
+    changed.push({
+      ...(sameDrive ? visit : await measureVisit(tx, visit)),
+      doorSeconds,
+    });
   }
   await writeVisits(tx, changed);
 }

@@ -46,7 +46,8 @@ export const showVisits = (
 ) =>
   Promise.all(
     rows.map(async row => {
-      const { orgId, taskId, driveEndedAt, loadingAt, ...shown } = row;
+      const { orgId, taskId, driveEndedAt, loadingAt, doorSeconds, ...shown } =
+        row;
       const fixes = await loadDrive(db, row, now);
       const visit: Visit = {
         ...shown,

@@ -26,7 +26,7 @@ export const clientFieldsSchema = taskFieldsSchema
     notes: text(2000),
     /** Null for a client who can be visited at any time. */
     openingHours: openingHoursSchema.nullable(),
-    durationMin: ofTask.durationMin.nullable(),
+    durationMin: ofTask.durationMin,
     /** Without one, plans prefer the driver of their recent tasks. */
     usualDriverId: idSchema.nullable(),
   });

@@ -69,7 +69,7 @@ const repeatedStopSchema = taskFieldsSchema
   .extend({
     ...clockWindowsSchema.shape,
     readyAt: clockTime,
-    durationMin: taskFieldsSchema.shape.durationMin.nullable(),
+    durationMin: taskFieldsSchema.shape.durationMin,
     place: taskFieldsSchema
       .pick({ address: true, lat: true, lng: true, pinSource: true })
       .partial({ pinSource: true })

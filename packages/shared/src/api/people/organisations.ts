@@ -14,6 +14,7 @@ import {
   wholeNumber,
 } from '../fields';
 import { clientSettingsSchema } from '../messages/settings';
+import { paceSchema } from '../planning/learning';
 import { MAX_FILE_BYTES } from '../work/files';
 import {
   checklistSchema,
@@ -22,6 +23,7 @@ import {
   requirementsSchema,
 } from '../work/requirements';
 import { TASK_TYPES } from '../work/tasks';
+import { VEHICLES } from './team';
 
 export const organisationDraftSchema = z.object({
   name: requiredText(120, 'Enter a name'),
@@ -40,6 +42,10 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
   ...clientSettingsSchema.shape,
   /** Give each new task for today to the best driver on shift. */
   autoDispatch: z.boolean(),
+  /** Learn times at the door, and the pace of driving, from the firm's own visits. */
+  learnTimes: z.boolean(),
+  /** Each holds until that vehicle's pace is learnt, or while learning is off. */
+  paces: z.partialRecord(z.enum(VEHICLES), paceSchema),
   /** What a load counts, in the plural, such as "crates". Empty for a bare number. */
   loadUnit: text(20),
   weightUnit: requiredText(20, 'Enter a unit such as kg'),

@@ -54,6 +54,8 @@ export const TASK_FLAGS = [
 ] as const;
 export type TaskFlag = (typeof TASK_FLAGS)[number];
 
+const durationSchema = wholeNumber(0, 1440);
+
 /** Everything that a dispatcher can set. */
 export const taskFieldsSchema = placeSchema.extend({
   title: requiredText(200, 'Enter a title'),
@@ -67,7 +69,8 @@ export const taskFieldsSchema = placeSchema.extend({
   secondWindowEnd: instantSchema.nullable(),
   /** When the goods are ready: at the stop for a pickup, else at the depot. */
   readyAt: instantSchema.nullable(),
-  durationMin: wholeNumber(0, 1440),
+  /** Null, or left out of a new task, it is the client's usual or the learnt one. */
+  durationMin: durationSchema.nullable(),
   load: wholeNumber(0, 1_000_000),
   weight: weightSchema,
   /** Its driver should have every one. */
@@ -125,6 +128,9 @@ export const DEFAULT_DURATION_MIN = 5;
 export const taskSchema = taskFieldsSchema.extend({
   id: idSchema,
   orgId: idSchema,
+  durationMin: durationSchema,
+  /** Someone gave the duration, on the task or its client. Any other follows what is learnt until the task starts. */
+  durationTyped: z.boolean(),
   state: z.enum(TASK_STATES),
   /** When it entered this state, by the time of the tap. */
   stateAt: instantSchema,
@@ -194,7 +200,12 @@ const historyEntrySchema = taskEventSchema.extend({
     .discriminatedUnion('kind', [
       z.object({ kind: z.literal('key'), name: z.string() }),
       z.object({
-        kind: z.enum(['auto_dispatch', 'standing_order', 'client_list', 'client']),
+        kind: z.enum([
+          'auto_dispatch',
+          'standing_order',
+          'client_list',
+          'client',
+        ]),
       }),
     ])
     .nullable(),

@@ -4,19 +4,23 @@ import { taskFieldsSchema, type Task } from '../../api/work/tasks';
 import { isSameOrder, routeKey } from '../routeSteps';
 import { TIME_FIELDS } from '../windows';
 import { routeOn, type Board } from './board';
-import { differencesFrom } from './editTask';
+import { differencesFrom, typedDuration } from './editTask';
 
 function fieldsBack(before: Task, after: Task) {
   const names = Object.keys(differencesFrom(after, before)).filter(
-    name => name in taskFieldsSchema.shape
+    name => name in taskFieldsSchema.shape && name !== 'durationMin'
   );
   // A new date would otherwise take the times with it.
   if (before.date !== after.date) names.push(...TIME_FIELDS);
   // An address that comes without its pin would be looked up.
   if (before.address !== after.address) names.push('lat', 'lng');
-  return Object.fromEntries(
-    names.map(name => [name, before[name as keyof Task]])
-  );
+  const durationMin = typedDuration(before);
+  return {
+    ...Object.fromEntries(
+      names.map(name => [name, before[name as keyof Task]])
+    ),
+    ...(durationMin !== typedDuration(after) && { durationMin }),
+  };
 }
 
 /** Restores every task's fields, and every route's order with its reloads. It names the tasks' versions in `after`. */

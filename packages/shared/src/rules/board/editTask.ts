@@ -31,6 +31,7 @@ export const UNSET_FIELDS = {
   secondWindowEnd: null,
   readyAt: null,
   durationMin: DEFAULT_DURATION_MIN,
+  durationTyped: false,
   load: 0,
   weight: 0,
   skills: [],
@@ -49,7 +50,12 @@ export const UNSET_FIELDS = {
   amountDue: null,
   ...NO_REQUIREMENTS,
   metadata: {},
-} satisfies Partial<TaskFields>;
+} satisfies Partial<Task>;
+
+/** The duration as a copy or an edit of the task should give it: null unless someone typed it. */
+export const typedDuration = (
+  task: Pick<Task, 'durationMin' | 'durationTyped'>
+) => (task.durationTyped ? task.durationMin : null);
 
 const STAYS_PUT: Partial<Record<Task['state'], string>> = {
   completed: 'A completed task keeps its driver and date',
@@ -58,10 +64,13 @@ const STAYS_PUT: Partial<Record<Task['state'], string>> = {
 };
 
 /** The given fields in their stored form, in which times can be compared as text. */
-function tidied(fields: TaskChanges) {
-  const given: TaskChanges = Object.fromEntries(
+function tidied({ durationMin, ...fields }: TaskChanges) {
+  const given: Partial<Task> = Object.fromEntries(
     Object.entries<unknown>(fields).filter(([, value]) => value !== undefined)
   );
+  // The server replaces a duration that is no longer typed.
+  if (durationMin !== undefined) given.durationTyped = durationMin !== null;
+  if (typeof durationMin === 'number') given.durationMin = durationMin;
   for (const name of OPTIONAL_TEXTS) if (given[name] === '') given[name] = null;
   for (const name of TIME_FIELDS)
     if (given[name]) given[name] = toIso(given[name]);
@@ -84,7 +93,9 @@ function checkWindows<Checked extends Times>(task: Checked) {
   return task;
 }
 
-export function fieldsOfDraft(draft: TaskDraft): TaskFields & { id: string } {
+export function fieldsOfDraft(
+  draft: TaskDraft
+): Pick<Task, keyof TaskFields | 'id' | 'durationTyped'> {
   // Spread first, the draft would make this object twenty times slower to build.
   const { id, title, type, address, lat, lng, date } = draft;
   return checkWindows({
@@ -140,7 +151,7 @@ export const differencesFrom = (other: Task, task: Task): Partial<Task> =>
 export function editTask(task: Task, changes: TaskChanges, moment: Moment) {
   const fields = tidied(changes);
   const isUnchanged = Object.entries(fields).every(([name, value]) =>
-    isSameValue(value, task[name as keyof TaskChanges])
+    isSameValue(value, task[name as keyof Task])
   );
   if (isUnchanged) return task;
 

@@ -11,7 +11,6 @@ export function withClientDetails<Fields extends Partial<TaskFields>>(
     clientName = client.name,
     clientPhone = client.phone,
     clientEmail = client.email,
-    durationMin = client.durationMin ?? undefined,
     address = client.address,
   } = fields;
   const { lat, lng, pinSource } = client;
@@ -21,7 +20,7 @@ export function withClientDetails<Fields extends Partial<TaskFields>>(
     clientName,
     clientPhone,
     clientEmail,
-    durationMin,
+    durationMin: fields.durationMin ?? client.durationMin ?? fields.durationMin,
     address,
     ...(address === client.address && !hasOwnPin && { lat, lng, pinSource }),
   };

@@ -43,7 +43,7 @@ function measuredLegs({ route, tasks, driver, origin }: RouteSituation) {
  * From nowhere known, it gives the stop's own leg.
  */
 export function driveTimes(situation: RouteSituation) {
-  const { driver, pace = 1 } = situation;
+  const { driver } = situation;
   const measured = measuredLegs(situation);
   let [totalS, totalM] = [0, 0];
   for (const { seconds, crowM } of measured.values()) {
@@ -56,11 +56,11 @@ export function driveTimes(situation: RouteSituation) {
     if (!to) return 0;
     const { seconds, crowM } = measured.get(key) ?? { seconds: 0, crowM: 0 };
     const awayM = from ? haversineM(from, to) : crowM;
-    const usual =
+    return Math.round(
       awayM < crowM
         ? (seconds * awayM) / crowM
-        : seconds + (awayM - crowM) * sPerM;
-    return Math.round(usual * pace);
+        : seconds + (awayM - crowM) * sPerM
+    );
   }
 
   return (from: From, to?: RouteStop) => {

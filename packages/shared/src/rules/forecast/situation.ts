@@ -31,8 +31,6 @@ export interface RouteSituation extends Moment {
   position?: Pick<Position, 'lat' | 'lng' | 'at'> | null;
   /** Where the van is taken to be, when the legs are measured from there and not from the start place. */
   origin?: Point;
-  /** Every drive takes this many times as long as measured. */
-  pace?: number;
 }
 
 const isUnderWay = (stop: RouteStop) => isTask(stop) && isActive(stop.state);

@@ -3,13 +3,13 @@ import {
   checklistOf,
   formatAmount,
   formatDateTime,
-  formatDuration,
   NO_DATA,
   type Task,
 } from '@vanward/shared';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
+import DurationRow from './DurationRow';
 
 interface FieldsSectionProps {
   task: Task;
@@ -21,7 +21,6 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
   const { weight, skills, readyAt } = task;
   const fields = {
     Reference: task.reference,
-    'Duration estimate': formatDuration(task.durationMin * 60),
     Load: task.load > 0 ? formatAmount(task.load, loadUnit) : null,
     ...(weight > 0 && { Weight: formatAmount(weight, weightUnit) }),
     ...(skills.length > 0 && { 'Skills needed': skills.join(', ') }),
@@ -37,6 +36,7 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
   return (
     <ScreenSection title="Details">
       <Card rows>
+        <DurationRow task={task} />
         {Object.entries(fields).map(([title, value]) => (
           <ListRow key={title} title={title} value={value ?? NO_DATA} />
         ))}

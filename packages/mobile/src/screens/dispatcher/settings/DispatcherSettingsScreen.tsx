@@ -1,4 +1,5 @@
 // A dispatcher's settings, which for an admin include the organisation's.
+import BetterPinsSection from '../../../components/learning/BetterPinsSection';
 import { useMember } from '../../../hooks/useMembership';
 import SettingsScreen from '../../account/SettingsScreen';
 import DataSection from './DataSection';
@@ -6,6 +7,7 @@ import DepotsSection from './depots/DepotsSection';
 import ApiKeysSection from './integrations/ApiKeysSection';
 import WebhooksSection from './integrations/WebhooksSection';
 import DoorSection from './door/DoorSection';
+import LearningSection from './learning/LearningSection';
 import OrganisationSection from './OrganisationSection';
 import PinsSection from './PinsSection';
 
@@ -16,6 +18,8 @@ export default function DispatcherSettingsScreen() {
       {admin && <OrganisationSection />}
       {admin && <DepotsSection />}
       {admin && <DoorSection />}
+      <LearningSection />
+      <BetterPinsSection />
       <PinsSection />
       {admin && <ApiKeysSection />}
       {admin && <WebhooksSection />}

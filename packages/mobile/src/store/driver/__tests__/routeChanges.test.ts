@@ -43,9 +43,19 @@ test.each([
 });
 
 test.each(VISIBLE_FIELDS)('no change of %s goes untold', field => {
-  const now = task('Flour', { type: 'delivery', load: 0, durationMin: 5 });
+  const now = task('Flour', {
+    type: 'delivery',
+    load: 0,
+    durationTyped: true,
+    durationMin: 5,
+  });
   const was = { ...now, [field]: '2027-01-06' };
   expect(lines([was], [now])).toHaveLength(1);
+});
+
+test('a duration that was learnt is no news', () => {
+  const was = task('Flour', { durationMin: 5, durationTyped: false });
+  expect(lines([was], [{ ...was, durationMin: 7 }])).toEqual([]);
 });
 
 test('what a driver cannot see, or an earlier release did not store, is no change', () => {

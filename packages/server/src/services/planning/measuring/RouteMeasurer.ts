@@ -153,7 +153,7 @@ export class RouteMeasurer {
       // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
       if (route.seq === claimed.seq)
         await writeRoutes(change, [
-          { ...route, ...figures, steps, measured: true, seq },
+          { ...route, ...figures, steps, pace: day.pace, measured: true, seq },
         ]);
     });
   }

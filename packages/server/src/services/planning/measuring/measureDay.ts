@@ -29,7 +29,10 @@ const NO_FIGURES: Figures = {
 };
 
 /** The stops that are driven to, and the points along the way. From an `origin`, only what lies ahead. */
-export function pathOf({ driver, begun, waiting }: DriverDay, origin?: Point) {
+export function pathOf(
+  { driver, begun, waiting, pace }: DriverDay,
+  origin?: Point
+) {
   const { startPlace, endPlace } = driver;
   const start = origin ?? startPlace;
   const counted = begun.filter(
@@ -42,21 +45,30 @@ export function pathOf({ driver, begun, waiting }: DriverDay, origin?: Point) {
   const points: Point[] = stops.some(isTask)
     ? [start, ...places, endPlace].filter(point => point !== null)
     : [];
-  return { start, stops, endPlace, points };
+  return { start, stops, endPlace, points, pace };
 }
 
+export const atPace = (mapSeconds: number, pace: number) =>
+  Math.round(mapSeconds * pace);
+
 export function figuresOf(
-  { start, stops, endPlace, points }: ReturnType<typeof pathOf>,
-  { offRoad, ...driven }: MeasuredRoute
+  { start, stops, endPlace, points, pace }: ReturnType<typeof pathOf>,
+  { offRoad, ...driven }: Omit<MeasuredRoute, 'durationS'>
 ): Figures {
   if (points.length === 0) return NO_FIGURES;
   const legs: Figures['legs'] = [];
   const returnLegs: Figures['returnLegs'] = [];
   let { estimated } = driven;
+  let durationS = 0;
   let fromTaskId: string | null = null;
   [...stops, ...(endPlace ? [null] : [])].forEach((stop, index) => {
     const point = index + (start ? 1 : 0);
-    const drive = driven.legs[point - 1] ?? NO_DRIVE;
+    const trip = driven.legs[point - 1] ?? NO_DRIVE;
+    const drive = {
+      distanceM: trip.distanceM,
+      durationS: atPace(trip.durationS, pace),
+    };
+    durationS += drive.durationS;
     if (stop && isTask(stop)) {
       legs.push({
         taskId: stop.id,
@@ -70,7 +82,7 @@ export function figuresOf(
       estimated ||= offRoad.includes(point);
     }
   });
-  const { distanceM, durationS, polyline } = driven;
+  const { distanceM, polyline } = driven;
   // A task off the roads is named on its leg. A start or end that is makes the whole an estimate.
   estimated ||= !!start && offRoad.includes(0);
   return { distanceM, durationS, polyline, estimated, legs, returnLegs };

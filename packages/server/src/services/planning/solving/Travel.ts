@@ -5,7 +5,7 @@ import type { Moment, Task } from '@vanward/shared';
 import { straightTrip } from '../../roads/estimates';
 import type { Roads, TravelMatrix } from '../../roads/types';
 import type { DayStart, DriverDay } from '../driverDays';
-import { assess, figuresOf, pathOf } from '../measuring/measureDay';
+import { assess, atPace, figuresOf, pathOf } from '../measuring/measureDay';
 
 type Spot = RoadPoint & { id?: string };
 
@@ -13,8 +13,7 @@ type Spot = RoadPoint & { id?: string };
 const placeKey = ({ lat, lng, underWay }: RoadPoint) =>
   `${lat} ${lng} ${!!underWay}`;
 
-const profileKey = ({ driver, pace = 1 }: DriverDay) =>
-  `${driver.vehicle} ${pace}`;
+const profileKey = ({ driver, pace }: DriverDay) => `${driver.vehicle} ${pace}`;
 
 export class Travel {
   /** One for each kind of vehicle and pace, with the places that are off its roads. */
@@ -30,9 +29,8 @@ export class Travel {
       if (this.profileIndexes.has(profileKey(day))) continue;
       const { pace, driver } = day;
       const { seconds, metres, offRoad } = matrices.get(driver.vehicle)!;
-      const durations = pace
-        ? seconds.map(usual => Math.round(usual * pace))
-        : seconds;
+      const durations =
+        pace === 1 ? seconds : seconds.map(usual => atPace(usual, pace));
       this.profileIndexes.set(profileKey(day), this.profiles.length);
       this.profiles.push({ durations, distances: metres, offRoad });
     }
@@ -59,7 +57,6 @@ export class Travel {
     const figures = figuresOf(path, {
       legs,
       distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
-      durationS: legs.reduce((sum, leg) => sum + leg.durationS, 0),
       polyline: '',
       offRoad: [],
       estimated: this.estimated,
@@ -67,16 +64,17 @@ export class Travel {
     return assess(day, figures, moment);
   }
 
-  /** The matrices leave out stops that are behind the driver, whose legs are stored. */
+  /** By the map's own time. The matrices leave out stops that are behind the driver, whose legs are stored. */
   private trip({ driver, route }: DriverDay, from: Spot, to: Spot): Trip {
     const [row, column] = [from, to].map(point =>
       this.places.get(placeKey(point))
     );
-    if (row === undefined || column === undefined)
-      return (
-        route?.legs.find(leg => leg.taskId === to.id) ??
-        straightTrip(from, to, driver.vehicle)
-      );
+    if (row === undefined || column === undefined) {
+      const stored = route?.legs.find(leg => leg.taskId === to.id);
+      return route && stored
+        ? { ...stored, durationS: stored.durationS / route.pace }
+        : straightTrip(from, to, driver.vehicle);
+    }
     const { size, seconds, metres } = this.matrices.get(driver.vehicle)!;
     const cell = row * size + column;
     return { distanceM: metres[cell]!, durationS: seconds[cell]! };

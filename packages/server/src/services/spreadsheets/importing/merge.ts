@@ -5,6 +5,7 @@ import {
   shiftDays,
   taskFieldsSchema,
   TIME_FIELDS,
+  typedDuration,
   type ImportOutcome,
   type ImportRow,
   type TaskDraft,
@@ -38,7 +39,7 @@ const FIELD_NAMES = taskFieldsSchema.keyof().options;
 export const fieldsOf = (task: TaskRow) =>
   Object.fromEntries(
     FIELD_NAMES.map(name => {
-      const value = task[name];
+      const value = name === 'durationMin' ? typedDuration(task) : task[name];
       return [name, value instanceof Date ? value.toISOString() : value];
     })
   ) as TaskFields;
@@ -64,6 +65,9 @@ export function keepUnchangedParts(row: LinkedRow, timezone: string) {
     } else if (fields[name] !== stored[name] && isAsStored(name, fields[name]))
       Object.assign(fields, { [name]: stored[name] });
   }
+  // An export gives learnt durations too, and nobody typed those.
+  if (fields.durationMin === stored.durationMin)
+    fields.durationMin = typedDuration(stored);
   // A stored skill may have a comma in its name.
   if (fields.skills?.join() === readSkills(stored.skills.join()).join())
     fields.skills = stored.skills;

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { describeClient } from '../../../../components/clients/clientWords';
+import BetterPinsSection from '../../../../components/learning/BetterPinsSection';
 import {
   Banner,
   Button,
@@ -117,6 +118,7 @@ export default function ClientDetailScreen({
           />
         )}
       </ClientFacts>
+      <BetterPinsSection clientId={clientId} />
       <OrdersSection client={client} />
       <OpenTasksSection client={client} />
       <ClientVisits clientId={clientId} />

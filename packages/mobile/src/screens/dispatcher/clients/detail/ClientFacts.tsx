@@ -2,6 +2,8 @@
 import {
   formatDuration,
   describeWeekHours,
+  learningApi,
+  TASK_TYPES,
   type ClientDetail,
 } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,6 +15,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../../components/layout/OfflineBanner';
 import CallButton from '../../../../components/door/CallButton';
+import { describeGrounds } from '../../../../components/learning/useUsualDuration';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import {
   AppText,
@@ -22,6 +25,8 @@ import {
   type IconShape,
 } from '../../../../components/ui';
 import { useDevice } from '../../../../device/DeviceProvider';
+import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
 import { space } from '../../../../theme/tokens';
@@ -57,6 +62,9 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
   const usual =
     chosen ?? drivers.find(driver => driver.id === client.recentDriverId);
   const [contact, otherContact] = [phone, email].filter(line => line !== null);
+  const { data: durations } = useApiQuery(learningApi.durations, {
+    query: { clientId: id },
+  });
   const marks = useMemo(
     () => ({
       pins: [
@@ -131,6 +139,17 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
             title={formatDuration(durationMin * 60)}
             detail="Usual duration"
           />
+        )}
+        {TASK_TYPES.map(
+          type =>
+            durations?.[type].source === 'client' && (
+              <ListRow
+                key={type}
+                leading={tile(Timer)}
+                title={`${TYPE_LABELS[type]}: ${formatDuration(durations[type].durationMin * 60)}`}
+                detail={describeGrounds(durations[type])}
+              />
+            )
         )}
         {usual && (
           <ListRow

@@ -1,5 +1,5 @@
 // The pickup of a job that is entered with both of its ends. The form's other values describe the drop.
-import { DEFAULT_DURATION_MIN, taskFieldsSchema } from '@vanward/shared';
+import { taskFieldsSchema } from '@vanward/shared';
 import { z } from 'zod';
 import {
   pinnedAddressSchema,
@@ -41,7 +41,7 @@ export const NO_PICKUP: PickupValues = {
   windowStart: null,
   windowEnd: null,
   windowDays: SAME_DAY,
-  durationMin: DEFAULT_DURATION_MIN,
+  durationMin: null,
   clientId: null,
   clientName: null,
   clientPhone: null,

@@ -1,9 +1,10 @@
 // The editor's values, with times as the organisation's clocks show them, and the way to and from a task's fields.
 import {
-  DEFAULT_DURATION_MIN,
   moneySchema,
   NO_REQUIREMENTS,
   taskFieldsSchema,
+  typedDuration,
+  type Task,
   type TaskFields,
 } from '@vanward/shared';
 import type { Control } from 'react-hook-form';
@@ -127,7 +128,7 @@ export const blankValues = (
   readyAt: null,
   storedDays: {},
   pickup: NO_PICKUP,
-  durationMin: DEFAULT_DURATION_MIN,
+  durationMin: null,
   driverId,
   locked: false,
   clientId: null,
@@ -146,10 +147,11 @@ export const blankValues = (
   ...NO_REQUIREMENTS,
 });
 
-export function toValues(task: TaskFields, timezone: string): CheckedValues {
+export function toValues(task: Task, timezone: string): CheckedValues {
   const { address, lat, lng, pinSource } = task;
   return {
     ...plainFieldsSchema.parse(task),
+    durationMin: typedDuration(task),
     ...toWindowValues(task, timezone),
     ...toOtherTimes(task, timezone),
     pickup: NO_PICKUP,
@@ -213,7 +215,7 @@ export function fieldsToSend(
 
 /** Only what differs from the saved task, so that the form's coarser times overwrite nothing. */
 export const editedFields = (
-  saved: TaskFields,
+  saved: Task,
   values: CheckedValues,
   timezone: string
 ) =>

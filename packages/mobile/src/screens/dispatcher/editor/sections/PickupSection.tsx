@@ -1,7 +1,8 @@
 // Who hands a job's goods over, and what the driver should know there.
-import { FieldRow, NumberField, TextField } from '../../../../components/forms';
+import { FieldRow, TextField } from '../../../../components/forms';
 import type { TaskControl } from '../form/taskForm';
 import ClientNameField from './ClientNameField';
+import DurationField from './DurationField';
 import FormSection from './FormSection';
 import LinkedClient from './LinkedClient';
 
@@ -31,12 +32,7 @@ export default function PickupSection({ control }: PickupSectionProps) {
           label="Pickup notes"
           placeholder="Loading bay, who to ask…"
         />
-        <NumberField
-          control={control}
-          name="pickup.durationMin"
-          label="Time at the pickup"
-          unit="min"
-        />
+        <DurationField control={control} half="pickup" />
       </FieldRow>
     </FormSection>
   );

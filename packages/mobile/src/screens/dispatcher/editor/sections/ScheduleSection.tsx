@@ -15,7 +15,6 @@ import { useWatch } from 'react-hook-form';
 import {
   DateField,
   FieldRow,
-  NumberField,
   SelectField,
   SwitchField,
 } from '../../../../components/forms';
@@ -25,6 +24,7 @@ import { zoneCity } from '../../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
+import DurationField from './DurationField';
 import FormSection from './FormSection';
 import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
 import SecondWindowFields from './SecondWindowFields';
@@ -86,13 +86,7 @@ export default function ScheduleSection({
           hint={dayName}
           disabled={closed}
         />
-        <NumberField
-          control={control}
-          name="durationMin"
-          label={FIELD_LABELS.durationMin}
-          hint={paired ? 'Time spent at the drop.' : 'Time spent at the stop.'}
-          unit="min"
-        />
+        <DurationField control={control} half={paired ? 'drop' : undefined} />
       </FieldRow>
       {paired && <WindowFields control={control} half="pickup" />}
       <WindowFields control={control} half={paired ? 'drop' : undefined} />

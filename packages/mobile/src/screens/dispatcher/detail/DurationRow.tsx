@@ -1,0 +1,24 @@
+// A task's duration, and what it rests on if nobody typed it.
+import { formatDuration, isWaiting, type Task } from '@vanward/shared';
+import {
+  describeGrounds,
+  useUsualDuration,
+} from '../../../components/learning/useUsualDuration';
+import { ListRow } from '../../../components/ui';
+
+interface DurationRowProps {
+  task: Task;
+}
+
+export default function DurationRow({ task }: DurationRowProps) {
+  const follows =
+    !task.durationTyped && (isWaiting(task) || task.state === 'unassigned');
+  const usual = useUsualDuration(follows ? task : null);
+  return (
+    <ListRow
+      title="Duration estimate"
+      detail={usual && describeGrounds(usual)}
+      value={formatDuration(task.durationMin * 60)}
+    />
+  );
+}

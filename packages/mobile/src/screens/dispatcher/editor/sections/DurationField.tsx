@@ -1,0 +1,39 @@
+// The time at a stop. Left empty, it shows the one that the task will get.
+import { useWatch } from 'react-hook-form';
+import { NumberField } from '../../../../components/forms';
+import {
+  describeGrounds,
+  useUsualDuration,
+} from '../../../../components/learning/useUsualDuration';
+import { FIELD_LABELS, type Half, type TaskControl } from '../form/taskForm';
+
+interface DurationFieldProps {
+  control: TaskControl;
+  half?: Half;
+}
+
+const LABELS = { pickup: 'Time at the pickup', drop: 'Time at the drop' };
+
+export default function DurationField({ control, half }: DurationFieldProps) {
+  const prefix = half === 'pickup' ? 'pickup.' : '';
+  const name = `${prefix}durationMin` as const;
+  const [typed, type, clientId] = useWatch({
+    control,
+    name: [name, 'type', `${prefix}clientId`],
+  });
+  const usual = useUsualDuration({ type: prefix ? 'pickup' : type, clientId });
+  return (
+    <NumberField
+      control={control}
+      name={name}
+      label={half ? LABELS[half] : FIELD_LABELS.durationMin}
+      placeholder={usual?.durationMin.toString()}
+      hint={
+        usual && typed === null
+          ? describeGrounds(usual)
+          : 'Time spent at the stop'
+      }
+      unit="min"
+    />
+  );
+}

@@ -1,0 +1,50 @@
+// Sets one kind of vehicle's pace by hand.
+import { paceSchema, type Vehicle } from '@vanward/shared';
+import { z } from 'zod';
+import {
+  NumberField,
+  SaveSheet,
+  useZodForm,
+} from '../../../../components/forms';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { VEHICLE_LOOKS } from '../../team/profile/profileWords';
+import { useLearningUpdate } from './useLearningUpdate';
+
+interface PaceSheetProps {
+  vehicle: Vehicle;
+  onClose: () => void;
+}
+
+const schema = z.object({ pace: paceSchema.nullable() });
+
+export default function PaceSheet({ vehicle, onClose }: PaceSheetProps) {
+  const { paces } = useOrganisation();
+  const update = useLearningUpdate();
+  const { control, ...saving } = useZodForm(
+    schema,
+    { pace: paces[vehicle] ?? null },
+    ({ pace }) =>
+      update({ paces: { ...paces, [vehicle]: pace ?? undefined } }).then(
+        onClose
+      )
+  );
+  return (
+    <SaveSheet
+      title="Pace"
+      subtitle={VEHICLE_LOOKS[vehicle].label}
+      saving={saving}
+      onClose={onClose}
+    >
+      <NumberField
+        control={control}
+        name="pace"
+        label="A drive takes"
+        unit="× the map’s time"
+        placeholder="1"
+        inputMode="decimal"
+        hint="With 1.3, ten minutes on the map become thirteen. It holds until a pace is learnt, and whenever learning is off."
+        autoFocus
+      />
+    </SaveSheet>
+  );
+}

@@ -1,0 +1,29 @@
+// Gives a duration to each task that is left without a typed one.
+import { isOpen } from '@vanward/shared';
+import type { OrgChange } from '../../db/changeOrg';
+import { loadUsualDurations } from '../learning/durations';
+import type { TaskEdit } from './changeRecord';
+
+const needsDuration = ({ before, after }: TaskEdit) =>
+  !after.durationTyped &&
+  isOpen(after.state) &&
+  (!before ||
+    before.durationTyped ||
+    before.type !== after.type ||
+    before.clientId !== after.clientId);
+
+export async function withUsualDurations(
+  { tx, orgId, uses }: OrgChange,
+  edits: TaskEdit[]
+) {
+  const stops = edits.filter(needsDuration).map(edit => edit.after);
+  if (stops.length === 0) return edits;
+  const firm = { orgId, learnTimes: uses.learning };
+  const usualFor = await loadUsualDurations(tx, firm, stops);
+  return edits.map(edit => {
+    if (!needsDuration(edit)) return edit;
+    const { durationMin, source } = usualFor(edit.after);
+    const durationTyped = source === 'typed';
+    return { ...edit, after: { ...edit.after, durationMin, durationTyped } };
+  });
+}
