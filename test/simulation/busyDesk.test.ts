@@ -1,5 +1,5 @@
 // Three dispatchers' real stores against the real server, over a bad network. SIMULATION_STEPS and SIMULATION_SEED vary it.
-import { addDays, instantAt, routeKey, taskIdsOf } from '@vanward/shared';
+import { addDays, instantAt, routeKey } from '@vanward/shared';
 import { expect, onTestFinished, vi } from 'vitest';
 import { ApiError } from '../../packages/mobile/src/services/ApiError';
 import {
@@ -9,7 +9,7 @@ import {
 import { versioned } from '../../packages/mobile/src/store/board/changes';
 import { testWithFirm } from '../support/eachFirm';
 import { poll, readTask } from '../support/work';
-import { findFaults, startAudit } from './support/desk/audit';
+import { findFaults, orderIn, startAudit } from './support/desk/audit';
 import { simulateDay } from './support/desk/busyDay';
 import { openDesk, type Desk } from './support/desk/dispatcher';
 
@@ -25,7 +25,7 @@ function contentOf({ tasks, routes }, { from, to }) {
     ...shown(tasks).map(task => [task.id, { ...task, routeIndex: null }]),
     ...shown(routes).map(route => [
       routeKey(route),
-      [route.version, ...taskIdsOf(route.steps)],
+      [route.version, ...orderIn(route.steps)],
     ]),
   ]);
 }

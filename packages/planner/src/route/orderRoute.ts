@@ -15,7 +15,7 @@ import { acceptedPrice, reprice, Search } from '../search/search';
 import { readRoute } from '../search/state/solution';
 import type { Budget, Problem, Route } from '../types';
 import { isolate } from './isolate';
-import { scheduleRoute, type Schedule } from './schedule';
+import { misloadOf, scheduleRoute, type Schedule } from './schedule';
 import { Shortlist } from './shortlist';
 
 export interface Ordering {
@@ -34,6 +34,8 @@ export interface Orderings {
   improved: boolean;
   /** Longer than `current`, but with fewer late stops than `best`. */
   punctual: Ordering | null;
+  /** Longer or later than `current`, but the vehicle can carry it, and cannot carry `best`. */
+  fitting: Ordering | null;
 }
 
 /** Each round of annealing takes the next penalties, from punctual at any cost to merely short. */
@@ -104,7 +106,7 @@ export function orderRoute(
     const order = outward(entry.order);
     return { order, schedule: scheduleRoute(problem, vehicle, order) };
   };
-  const { current, best, mostPunctual } = shortlist;
+  const { current, best, mostPunctual, fitting } = shortlist;
   const savesWindows =
     mostPunctual.schedule.lateStops < best.schedule.lateStops;
   return {
@@ -112,5 +114,6 @@ export function orderRoute(
     best: describe(best),
     improved: best !== current,
     punctual: savesWindows ? describe(mostPunctual) : null,
+    fitting: fitting && misloadOf(best.schedule) > 0 ? describe(fitting) : null,
   };
 }

@@ -55,6 +55,8 @@ export class Shortlist {
   best: Entry;
   /** The best at any length. */
   mostPunctual: Entry;
+  /** The best that the vehicle can carry, at any length or lateness. */
+  fitting?: Entry;
   private readonly hasPairs: boolean;
 
   /** `alone` has one vehicle, and only the stops of its route. */
@@ -88,6 +90,9 @@ export class Shortlist {
     )
       return;
     if (isBetter(entry, this.mostPunctual)) this.mostPunctual = entry;
+    const fits = misloadOf(entry.schedule) === 0;
+    if (fits && (!this.fitting || isBetter(entry, this.fitting)))
+      this.fitting = entry;
     if (!mends && isLongerOrLater(entry.schedule, current.schedule)) return;
     if (isBetter(entry, this.best)) this.best = entry;
   }

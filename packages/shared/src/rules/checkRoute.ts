@@ -14,7 +14,7 @@ import {
 import type { BrokenLimit } from './limits';
 import { isTask, isWaiting, untilReload, type RouteStop } from './routeSteps';
 import { isOpen } from './taskStates';
-import { driverOn } from './workingDay';
+import { canReload, driverOn } from './workingDay';
 
 /** A waiting drop that stands above its waiting pickup. No change may leave one. */
 export function findDropBeforePickup(stops: readonly RouteStop[]) {
@@ -69,8 +69,7 @@ export function checkRoute(
   const broken: BrokenLimit[] = [];
 
   if (driver.off) broken.push({ code: 'day_off' });
-  const canReload = driver.startPlace && driver.reloadMin !== null;
-  if (!canReload && !progress.waiting.every(isTask))
+  if (!canReload(driver) && !progress.waiting.every(isTask))
     broken.push({ code: 'no_reloads' });
   const excesses = [
     ['over_capacity', peakLoad.load - (driver.capacity ?? Infinity)],

@@ -73,3 +73,20 @@ export function withBegunFirst(stops: readonly RouteStop[]) {
     ...tail.filter(stop => !isBegun(stop)),
   ];
 }
+
+/** A reload needs a trip before it and a task after it. With `awaitsTasks`, one may end the route, as when it has just been added by hand. */
+export function withoutIdleReloads(
+  stops: readonly RouteStop[],
+  { hasLeft, awaitsTasks }: Record<'hasLeft' | 'awaitsTasks', boolean>
+) {
+  const waiting = stops.filter(isWaiting);
+  let position = -1;
+  return stops.filter(stop => {
+    if (!isWaiting(stop)) return true;
+    position++;
+    if (isTask(stop)) return true;
+    const next = waiting[position + 1];
+    const endsTrip = hasLeft || waiting.slice(0, position).some(isTask);
+    return endsTrip && (next ? isTask(next) : awaitsTasks);
+  });
+}

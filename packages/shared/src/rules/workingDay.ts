@@ -13,6 +13,10 @@ export function driverOn(driver: Member, date: string) {
   return { ...driver, ...weekday, ...exception, off };
 }
 
+/** Takes the driver as `driverOn` gives them, since a date may allow reloads. */
+export const canReload = ({ startPlace, reloadMin }: Member) =>
+  startPlace !== null && reloadMin !== null;
+
 export interface WorkingDay {
   startMs: number;
   /** Null without working hours. */

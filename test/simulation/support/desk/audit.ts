@@ -1,6 +1,12 @@
 // Holds what the dispatchers were told against every version of a task or route that the database committed.
 import { isDeepStrictEqual } from 'node:util';
-import { routeKey, taskIdsOf, toIso, type Board } from '@vanward/shared';
+import {
+  routeKey,
+  toIso,
+  withoutBreak,
+  type Board,
+  type RouteStep,
+} from '@vanward/shared';
 import type { TestServer } from '../../../support/server';
 
 /** A write that its maker was told had been made. */
@@ -31,19 +37,41 @@ const TASK_FIELDS = {
   title: row => row.title,
   notes: row => row.notes,
   locked: row => row.locked,
+  pickupId: row => row.pickup_id,
 };
+
+/** Tasks by id, and reloads by their number along the route. */
+export function orderIn(steps: RouteStep[]) {
+  let count = 0;
+  return withoutBreak(steps).map(step => step.taskId ?? `reload ${++count}`);
+}
 
 function recordOf(row) {
   const { id, version, state, date } = row;
   if (!state) {
     const key = routeKey({ driverId: row.driver_id, date });
-    return { key, version, order: taskIdsOf(row.steps) };
+    return { key, version, order: orderIn(row.steps) };
   }
   const fields = Object.entries(TASK_FIELDS).map(([name, read]) => [
     name,
     read(row),
   ]);
   return { key: id, version, state, ...Object.fromEntries(fields) };
+}
+
+/** The waiting drops that are not behind their waiting pickup, on its route or on a later day. */
+function strayDrops(records: Map<string, ReturnType<typeof recordOf>>) {
+  const waits = ({ state }) => state === 'assigned' || state === 'unassigned';
+  return [...records.values()].filter(drop => {
+    const pickup = records.get(drop.pickupId);
+    if (!pickup || !waits(pickup) || !waits(drop) || pickup.date < drop.date)
+      return false;
+    const order = records.get(routeKey(drop))?.order ?? [];
+    return (
+      routeKey(pickup) !== routeKey(drop) ||
+      order.indexOf(drop.key) < order.indexOf(pickup.key)
+    );
+  });
 }
 
 /** Empties the log. Each commit has the records whose versions it raised, and the tasks that were waiting before it. */
@@ -53,7 +81,7 @@ async function takeCommits({ context }: TestServer) {
   );
   const latest = new Map();
   const commits = new Map();
-  for (const { tx, row } of rows) {
+  for (const [index, { tx, row }] of rows.entries()) {
     const after = recordOf(row);
     const before = latest.get(after.key);
     if (after.version !== before?.version) {
@@ -67,6 +95,8 @@ async function takeCommits({ context }: TestServer) {
       changes.set(after.key, { before, ...changes.get(after.key), after });
     }
     latest.set(after.key, after);
+    if (commits.has(tx) && rows[index + 1]?.tx !== tx)
+      commits.get(tx).strays = strayDrops(latest);
   }
   return [...commits.values()];
 }
@@ -93,7 +123,7 @@ function replacedUnknown({ before, after }, known, waitingIds: string[]) {
 }
 
 function onScreen({ tasks, routes }: Confirmed['screen'], key: string) {
-  return routes[key] ? { order: taskIdsOf(routes[key].steps) } : tasks[key];
+  return routes[key] ? { order: orderIn(routes[key].steps) } : tasks[key];
 }
 
 /** Stands for the write behind a commit that nobody was told of. Whatever it replaced is a fault. */
@@ -161,6 +191,9 @@ export async function findFaults(server: TestServer, confirmed: Confirmed[]) {
     }
   }
   return faults.concat(
+    commits.flatMap(({ strays }) =>
+      strays.map(drop => ({ fault: 'pair broken', drop }))
+    ),
     commits.flatMap(commit =>
       faultsOf(
         commit,

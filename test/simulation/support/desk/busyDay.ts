@@ -1,6 +1,7 @@
 // One firm's day: three dispatchers and three drivers act at random, often before their last step has been answered.
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { addDays, isOpen } from '@vanward/shared';
+import { addDays, isOpen, type TaskDraft } from '@vanward/shared';
 import { ApiError } from '../../../../packages/mobile/src/services/ApiError';
 import {
   below,
@@ -37,6 +38,7 @@ const WEIGHTS = {
   reload: 3,
   lock: 2,
   carry: 2,
+  moveTheRest: 2,
   cancel: 1,
 };
 const LOTS = Object.entries(WEIGHTS).flatMap(([name, weight]) =>
@@ -46,23 +48,48 @@ const OPEN_TASKS = 18;
 const MISHAP_SHARE = 0.15;
 const MOST_STEPS_AT_ONCE = 4;
 
+const EXPECTED_CODES = [
+  'task_count',
+  'drop_before_pickup',
+  'pair_split',
+  'unreachable',
+];
+
 /** A write may be refused, and a read may be lost. Anything else is a fault. */
 const isExpected = (error: unknown) =>
   error instanceof ApiError &&
-  (error.status === 409 || ['task_count', 'unreachable'].includes(error.code));
+  (error.status === 409 || EXPECTED_CODES.includes(error.code));
 
 async function topUpTasks({ firm, pick, confirmed }: Day) {
   const { tasks } = await poll(firm.admin);
   const spread = () => pick([...Array(100).keys()]) / 2000;
   let open = tasks.filter(task => isOpen(task.state)).length;
-  for (; open < OPEN_TASKS; open++) {
-    const { id, version } = await firm.addTask({
+  async function add(fields: Partial<TaskDraft>) {
+    const place = { lat: 52 + spread(), lng: -1 + spread() };
+    const { id, version } = await firm.addTask({ ...place, ...fields });
+    confirmed.push({ kind: 'create', versions: { [id]: version } });
+    open++;
+  }
+  async function addPair(job: Partial<TaskDraft>) {
+    const half = () => ({
+      ...job,
+      id: randomUUID(),
+      title: 'Half',
+      address: '1 Test Street',
       lat: 52 + spread(),
       lng: -1 + spread(),
+      date: firm.today(),
+    });
+    const [pickup, drop] = [half(), half()];
+    await firm.admin.post('/tasks/pairs', { pickup, drop }).expect(201);
+    confirmed.push({ kind: 'create pair', versions: { [pickup.id]: 1 } });
+    open += 2;
+  }
+  while (open < OPEN_TASKS)
+    await pick([add, add, addPair])({
+      load: pick([0, 1, 2, 3]),
       driverId: pick([undefined, ...firm.drivers])?.id,
     });
-    confirmed.push({ kind: 'create', versions: { [id]: version } });
-  }
 }
 
 export async function simulateDay(
@@ -77,7 +104,7 @@ export async function simulateDay(
   const startPlace = { address: 'Depot', lat: 52, lng: -1 };
   for (const { id } of firm.drivers)
     await firm.admin
-      .patch(`/members/${id}`, { startPlace, reloadMin: 10 })
+      .patch(`/members/${id}`, { startPlace, capacity: 6, reloadMin: 10 })
       .expect(200);
   const day: Day = { server, firm, pick, confirmed: [], visits: [] };
   const refusals: string[] = [];

@@ -20,6 +20,7 @@ import {
   undoChange,
 } from '../../../../packages/mobile/src/store/board/boardThunks';
 import {
+  carryTo,
   stopsOf,
   versioned,
 } from '../../../../packages/mobile/src/store/board/changes';
@@ -170,9 +171,20 @@ export function dispatcherSteps(desk: Desk, { firm, pick, confirmed }: Day) {
     },
 
     carry() {
-      const task = anyTask();
-      const move = { tasks: [versioned(task)], driverId: task.driverId };
-      return change('carry', { moves: [{ ...move, date: addDays(date, 1) }] });
+      return change('carry', carryTo(addDays(date, 1), [anyTask()]));
+    },
+
+    /** Hands over a route's open tasks, or carries them to the next day. */
+    moveTheRest() {
+      const rest = stopsOf(board(), { driverId: pick(driverIds), date }).filter(
+        task => isOpen(task.state)
+      );
+      if (rest.length === 0) return;
+      const moves = [{ tasks: rest.map(versioned), driverId: pick(driverIds) }];
+      return change(
+        'move the rest',
+        pick([{ moves }, { moves }, carryTo(addDays(date, 1), rest)])
+      );
     },
 
     /** Opens the editor and types in one step, and saves in a later one. */

@@ -1,5 +1,5 @@
 // A driver who works through their list, which may be out of date, and notes each visit as it first stands.
-import { isActive, toIso, type Task } from '@vanward/shared';
+import { isActive, reloadsAndBreak, toIso, type Task } from '@vanward/shared';
 import type { Person } from '../../../support/firm';
 import { poll, readTask, tap } from '../../../support/work';
 import type { Day } from './busyDay';
@@ -21,12 +21,21 @@ export function driverStep(
   let isBusy = false;
 
   async function chooseStop() {
-    const { tasks, cursor } = await poll(driver);
+    const { tasks, routes, cursor } = await poll(driver);
     const active = tasks.find(({ state }) => isActive(state));
     if (active) return { task: active, cursor, types: ['put_back'] };
     const waiting = tasks
       .filter(task => task.state === 'assigned' && task.date === firm.today())
       .sort((a, b) => a.routeIndex - b.routeIndex);
+    const date = firm.today();
+    const steps = routes.find(route => route.date === date)?.steps ?? [];
+    const reload = reloadsAndBreak(steps, tasks).find(
+      step => !step.doneAt && step.beforeTaskId === waiting[0]?.id
+    );
+    if (reload) {
+      const made = { date, number: reload.number, at: server.clock.now() };
+      await driver.post('/reloads', made).expect(204);
+    }
     const task = pick([waiting[0], waiting[0], pick(waiting)]);
     const last = pick(['complete', 'complete', 'fail', 'put_back']);
     return task && { task, cursor, types: ['start', 'arrive', last] };

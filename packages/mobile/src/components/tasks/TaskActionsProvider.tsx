@@ -5,7 +5,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import { cancelTasks } from '../../store/board/taskThunks';
-import { versioned } from '../../store/board/changes';
+import { carryTo, versioned } from '../../store/board/changes';
 import { selectOffline } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
 import { useConfirm, useToast } from '../ui';
@@ -69,12 +69,7 @@ export default function TaskActionsProvider({
 
   const carry = useStableHandler((tasks: readonly Task[]) => {
     const { date, summarise } = carryTarget(tasks[0]?.date ?? today, today);
-    const moves = tasks.map(task => ({
-      tasks: [versioned(task)],
-      driverId: task.driverId,
-      date,
-    }));
-    return change({ moves }, summarise(tasks));
+    return change(carryTo(date, tasks), summarise(tasks));
   });
 
   const toggleLock = useStableHandler((task: Task) =>

@@ -33,6 +33,15 @@ export const orderOf = (board: Board, day: RouteDay): readonly string[] =>
 export const stopsOf = (board: Board, day: RouteDay) =>
   orderOf(board, day).flatMap(id => board.tasks[id] ?? []);
 
+/** Each driver keeps their tasks. They go in one move, so that the rest of a route takes its reloads along. */
+export const carryTo = (date: string, tasks: readonly Task[]): BoardChange => ({
+  moves: [...new Set(tasks.map(task => task.driverId))].map(driverId => ({
+    tasks: tasks.filter(task => task.driverId === driverId).map(versioned),
+    driverId,
+    date,
+  })),
+});
+
 /** The active drivers, then whoever no longer drives but has stops on one of those days. */
 export const driversOn = (
   board: Board,

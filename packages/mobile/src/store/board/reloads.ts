@@ -1,14 +1,6 @@
-// Changes that add reloads to a route, take them out or carry them over.
-import {
-  driverOn,
-  RELOAD,
-  reloadsAndBreak,
-  type Board,
-  type BoardChange,
-  type Route,
-  type Task,
-} from '@vanward/shared';
-import { stepsOf, versioned, withChange } from './changes';
+// Orders that add reloads to a route, or take one out.
+import { RELOAD, type Board, type Route } from '@vanward/shared';
+import { stepsOf } from './changes';
 
 type DriverDay = Pick<Route, 'driverId' | 'date'>;
 
@@ -33,32 +25,4 @@ export function withoutReload(board: Board, day: DriverDay, number: number) {
     step => step.kind !== 'reload' || ++count !== number
   );
   return { ...day, steps };
-}
-
-/** Moves one route's open tasks. A driver who reloads gets them trip by trip, with their reloads. */
-export function handOver(
-  board: Board,
-  tasks: readonly Task[],
-  driverId: string | null,
-  timezone: string
-): BoardChange {
-  const move = { tasks: tasks.map(versioned), driverId };
-  const [from] = tasks;
-  const driver = board.drivers[driverId ?? ''];
-  if (
-    !from ||
-    !driver?.startPlace ||
-    driverOn(driver, from.date).reloadMin === null
-  )
-    return { moves: [move] };
-  const tripStarts = reloadsAndBreak(stepsOf(board, from), tasks).flatMap(
-    step =>
-      step.kind === 'reload' && !step.doneAt ? (step.beforeTaskId ?? []) : []
-  );
-  if (tripStarts.length === 0) return { moves: [move] };
-
-  const moves = [{ ...move, beforeTaskId: null }];
-  const moved = withChange(board, { moves }, timezone);
-  const day = { driverId: driver.id, date: from.date };
-  return { moves, orders: [withReloadsBefore(moved, day, tripStarts)] };
 }

@@ -3,6 +3,7 @@ import type {
   ImportColumns,
   ImportedRow,
   ImportSummary,
+  Route,
   TaskFields,
 } from '@vanward/shared';
 import {
@@ -30,6 +31,12 @@ export interface ImportedTask {
   before: Partial<TaskFields> | null;
   digestsBefore: RowDigests | null;
 }
+
+/** A route that an import changed: its `steps` before, and the `version` that the import left. */
+export type ImportedRoute = Pick<
+  Route,
+  'driverId' | 'date' | 'steps' | 'version'
+>;
 
 export const importLayouts = pgTable(
   'import_layouts',
@@ -65,6 +72,7 @@ export const imports = pgTable(
     undoneAt: instant(),
     days: jsonb().$type<ImportSummary['days']>().notNull(),
     tasks: jsonb().$type<ImportedTask[]>().notNull(),
+    routes: jsonb().$type<ImportedRoute[]>().notNull().default([]),
   },
   table => [primaryKey({ columns: [table.orgId, table.id] })]
 );

@@ -68,14 +68,20 @@ async function suggestOrders(
   );
   const current = posed.routeOf(0, start.day.waiting);
   return (await searchOrders(solver, posed.problem, current))
-    .flatMap(({ best, improved, punctual }) => [
+    .flatMap(({ best, improved, punctual, fitting }) => [
       improved ? best : null,
       punctual,
+      fitting,
     ])
     .filter(found => found !== null)
     .map(({ order }) => [...held, ...posed.stopsOf(order)])
     .filter(stops => !findDropBeforePickup(stops));
 }
+
+const isOverloaded = ({ brokenLimits }: Assessment) =>
+  brokenLimits.some(
+    ({ code }) => code === 'over_capacity' || code === 'over_weight'
+  );
 
 const bestFirst = (a: Assessment, b: Assessment) =>
   a.lateCount - b.lateCount ||
@@ -85,7 +91,8 @@ const bestFirst = (a: Assessment, b: Assessment) =>
 
 /**
  * `chosen` is the best that is neither longer nor later than `current`, and no
- * further past a limit. `punctual`, if any, misses fewer windows.
+ * further past a limit. `alternative`, if any, misses fewer windows, or else
+ * mends an overload.
  */
 export async function compareOrders(
   context: ServerContext,
@@ -116,5 +123,8 @@ export async function compareOrders(
       worsensOnly(rival, ['late'])
   )!;
   const punctual = ranked.find(({ lateCount }) => lateCount < chosen.lateCount);
-  return { current, chosen, punctual };
+  const fitting = isOverloaded(chosen)
+    ? ranked.find(rival => !isOverloaded(rival))
+    : undefined;
+  return { current, chosen, alternative: punctual ?? fitting };
 }

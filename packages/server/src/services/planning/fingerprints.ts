@@ -10,6 +10,8 @@ export const taskFingerprint = (task: Task | TaskRow) =>
     TIME_FIELDS.map(name => task[name]),
     typedDuration(task),
     task.toldSlot?.toldAt,
+    task.openingHours,
+    task.outsideHours,
     task.type,
     task.load,
     task.weight,

@@ -122,7 +122,7 @@ async function optimiseDay(
   signal: AbortSignal
 ): Promise<Optimisation> {
   const { start, origin } = chooseStart(day, moment);
-  const { current, chosen, punctual } = await compareOrders(
+  const { current, chosen, alternative } = await compareOrders(
     context,
     day,
     moment,
@@ -158,7 +158,7 @@ async function optimiseDay(
     previousDurationS: current.figures.durationS,
     previousLateCount: current.lateCount,
     start,
-    alternative: punctual ? summarise(punctual) : null,
+    alternative: alternative ? summarise(alternative) : null,
     offRoadTaskIds: legs.filter(leg => leg.offRoad).map(leg => leg.taskId),
     route: await saveOrder(
       context,

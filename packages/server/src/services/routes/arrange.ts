@@ -1,19 +1,30 @@
 // Keeps routes in step with their tasks: each task with a driver is in exactly one.
 import { randomUUID } from 'node:crypto';
 import {
+  isMissed,
   isSameOrder,
+  isWaiting,
   MAX_ROUTE_STOPS,
+  reloadsIn,
   routeKey,
+  stepOf,
+  stopsIn,
   taskIdsOf,
   taskStep,
   TIME_FIELDS,
+  withoutIdleReloads,
   type RouteDay,
   type RouteStep,
 } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { invalidField } from '../errors';
 import { loadRoutes, writeRoutes, type RouteRow } from '../rows/routeRows';
-import { isDrivenTo, type TaskRow } from '../rows/taskRows';
+import {
+  isDrivenTo,
+  loadTasks,
+  showTask,
+  type TaskRow,
+} from '../rows/taskRows';
 
 const NO_FIGURES = {
   distanceM: 0,
@@ -31,6 +42,8 @@ interface Draft extends Pick<RouteRow, 'steps' | 'departedAt'> {
   taskIds: Set<string>;
   /** Its figures no longer hold, although its order may. */
   outdated: boolean;
+  /** One of its waiting tasks has been cancelled or has failed. */
+  shortened: boolean;
 }
 
 const TIMING_FIELDS = [...TIME_FIELDS, 'durationMin'] as const;
@@ -51,6 +64,17 @@ function checkLength({ route, taskIds }: Draft) {
       'driverId',
       `A driver can have at most ${MAX_ROUTE_STOPS} stops in a day. Give the rest to another driver.`
     );
+}
+
+/** A trip whose every task is called off needs no reload. The tasks must have been written. */
+async function dropIdleReloads({ tx, orgId }: OrgChange, draft: Draft) {
+  if (!reloadsIn(draft.steps).some(isWaiting)) return;
+  const rows = await loadTasks(tx, orgId, [...draft.taskIds]);
+  const tasks = Array.from(rows.values(), row => showTask(row));
+  draft.steps = withoutIdleReloads(stopsIn(draft.steps, tasks), {
+    hasLeft: draft.departedAt !== null,
+    awaitsTasks: false,
+  }).map(stepOf);
 }
 
 /** The row to write, or null if nothing about the route has changed. */
@@ -100,6 +124,7 @@ export async function openArrangement(change: OrgChange, days: RouteDay[]) {
         taskIds: new Set(taskIdsOf(route.steps)),
         departedAt: route.departedAt,
         outdated: false,
+        shortened: false,
       });
     }
     return drafts.get(key);
@@ -122,6 +147,8 @@ export async function openArrangement(change: OrgChange, days: RouteDay[]) {
         (after.state === 'assigned' || after.state === 'unassigned') &&
         Number(from?.departedAt) === Number(before.stateAt);
       if (from && takesBackFirstStart) from.departedAt = null;
+      if (to && before?.state === 'assigned' && isMissed(after))
+        to.shortened = true;
 
       if (from !== to) from?.taskIds.delete(after.id);
       if (to && !to.taskIds.has(after.id)) {
@@ -139,6 +166,8 @@ export async function openArrangement(change: OrgChange, days: RouteDay[]) {
     /** Gives every opened route as it now is, changed or not. */
     async save() {
       drafts.forEach(checkLength);
+      for (const draft of drafts.values())
+        if (draft.shortened) await dropIdleReloads(change, draft);
       const changed = [...drafts.values()].flatMap(
         draft => changedRow(draft, seq) ?? []
       );

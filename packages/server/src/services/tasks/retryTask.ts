@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   isDelivered,
+  isMissed,
   isMistake,
   loadedAs,
   onDate,
@@ -13,11 +14,11 @@ import {
   type ParsedInput,
   type taskApi,
 } from '@vanward/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
-import { documents } from '../../db/schema';
+import { documents, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { conflict } from '../errors';
 import {
@@ -80,20 +81,44 @@ function secondTry(
   return withFields(copy, windows, timezone, now);
 }
 
-/** The drop of a failed pickup goes with the second try. */
+/** The drop of a failed pickup goes with the next try, also from a try that was cancelled. */
 async function relinkDrops(
   change: OrgChange,
   failed: TaskRow,
   { id: pickupId, driverId, date }: TaskRow,
   timezone: string
 ) {
-  const { now } = change;
-  return (await loadOpenDrops(change, [failed])).map(before => {
+  if (failed.type !== 'pickup') return [];
+  const { tx, orgId, now } = change;
+  const calledOff = await tx
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        gte(tasks.date, failed.date),
+        eq(tasks.retryOfId, failed.id)
+      )
+    );
+  return (await loadOpenDrops(change, [failed, ...calledOff])).map(before => {
     const fields = { pickupId, ...(before.date <= date && { driverId, date }) };
     const after = nextVersion(withFields(before, fields, timezone, now), now);
-    const flags = before.flags.filter(flag => flag !== 'pickup_missed');
-    return { before, after: { ...after, flags } };
+    return { before, after };
   });
+}
+
+/** The pickup for a drop's next try: the latest try of its own, where the earlier ones did not bring these goods. */
+async function pickupIdFor(change: OrgChange, drop: TaskRow) {
+  let pickupId = drop.pickupId;
+  while (pickupId) {
+    const stored = await loadTasks(change.tx, change.orgId, [pickupId]);
+    const pickup = requireTask(stored, pickupId);
+    const fellShort =
+      isMissed(pickup) || isMistake(pickup) || isDelivered(drop);
+    if (!fellShort || !pickup.retriedAsId) break;
+    pickupId = pickup.retriedAsId;
+  }
+  return pickupId;
 }
 
 /** The rest takes its share of the load, and whatever is still owed. */
@@ -121,6 +146,7 @@ export async function saveNextTry(
   const next = {
     ...secondTry(change, last, request, timezone),
     ...(isRest && restFields(last)),
+    pickupId: await pickupIdFor(change, last),
   };
   const saved = await applyEdits(change, actor, [
     { before: null, after: next },

@@ -1,10 +1,13 @@
 // The team as its dispatchers see it and its admins change it.
 import {
   ACTIVE_STATES,
+  driverProfileSchema,
   hasJoined,
   MAX_APP_ERRORS,
   OPEN_STATES,
   type DiagnosticsReport,
+  type ParsedInput,
+  type teamApi,
   type TeamMember,
 } from '@vanward/shared';
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
@@ -17,7 +20,8 @@ import {
   tasks,
 } from '../../db/schema';
 import type { Actor } from '../actor';
-import { changeOrg } from '../../db/changeOrg';
+import { changeOrg, type OrgChange } from '../../db/changeOrg';
+import { invalidField, notFound } from '../errors';
 import { listInvites } from './invites';
 import {
   readMember,
@@ -92,18 +96,49 @@ export async function listTeam(
   });
 }
 
+type MemberUpdate = ParsedInput<typeof teamApi.update>['body'] &
+  Pick<MemberChanges, 'welcomeFrom'>;
+
+const hoursSchema = driverProfileSchema
+  .pick({ workHours: true, workBreak: true })
+  .partial();
+
+/** Hours or a break that are given in part keep their other parts. */
+async function withWholeHours(
+  { tx, orgId }: OrgChange,
+  memberId: string,
+  { workHours, workBreak, ...rest }: MemberUpdate
+): Promise<MemberChanges> {
+  const [stored] = await selectMembers(
+    tx,
+    and(eq(members.orgId, orgId), eq(members.id, memberId))
+  );
+  if (!stored) throw notFound('member');
+  const { data, error } = hoursSchema.safeParse({
+    ...(workHours !== undefined && {
+      workHours: workHours && { ...stored.workHours, ...workHours },
+    }),
+    ...(workBreak !== undefined && {
+      workBreak: workBreak && { ...stored.workBreak, ...workBreak },
+    }),
+  });
+  const [fault] = error?.issues ?? [];
+  if (fault) throw invalidField(fault.path.join('.'), fault.message);
+  return { ...rest, ...data };
+}
+
 export const updateMember = (
   context: ServerContext,
   actor: Actor,
   memberId: string,
-  changes: MemberChanges
+  changes: MemberUpdate
 ) =>
   changeOrg(context, actor.orgId, async change => {
     const before = await changeMembership(
       change,
       actor.memberId,
       memberId,
-      changes
+      await withWholeHours(change, memberId, changes)
     );
     if (before.active && changes.active === false && before.authUserId) {
       await change.tx

@@ -30,19 +30,23 @@ export const INVITE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
 
 export const memberNameSchema = requiredText(120, 'Enter a name');
 
+/** An end at or before the start lies on the next day. */
+const workHoursSchema = z.object({
+  start: clockTimeSchema,
+  end: clockTimeSchema,
+});
+
+/** A break of `minutes` that begins between `earliest` and `latest`. */
+const workBreakSchema = z.object({
+  earliest: clockTimeSchema,
+  latest: clockTimeSchema,
+  minutes: wholeNumber(1, 240),
+});
+
 export const driverProfileSchema = z.object({
   vehicle: z.enum(VEHICLES, 'Choose car, truck or bicycle'),
-  /** An end at or before the start lies on the next day. */
-  workHours: z
-    .object({ start: clockTimeSchema, end: clockTimeSchema })
-    .nullable(),
-  /** A break of `minutes` that begins between `earliest` and `latest`. */
-  workBreak: z
-    .object({
-      earliest: clockTimeSchema,
-      latest: clockTimeSchema,
-      minutes: wholeNumber(1, 240),
-    })
+  workHours: workHoursSchema.nullable(),
+  workBreak: workBreakSchema
     .refine(({ earliest, latest }) => earliest <= latest, {
       path: ['latest'],
       error: 'The latest start cannot come before the earliest',
@@ -168,6 +172,11 @@ export const teamApi = {
     body: driverProfileSchema
       .extend(driverDetailsSchema.shape)
       .extend({ active: z.boolean(), role: roleSchema, name: memberNameSchema })
+      .extend({
+        /** A part of either that is left out stays as it is. */
+        workHours: workHoursSchema.partial().nullable(),
+        workBreak: workBreakSchema.partial().nullable(),
+      })
       .partial(),
     response: memberSchema,
   }),

@@ -40,7 +40,7 @@ const optimisationSchema = orderSchema.extend({
     kind: z.enum(['last_fix', 'start_place', 'first_task']),
     fixAgeS: z.int().nullable(),
   }),
-  /** A longer order that misses fewer windows. */
+  /** A longer order that misses fewer windows, or else one that mends an overload, as by a reload. */
   alternative: orderSchema.nullable(),
   offRoadTaskIds: z.array(idSchema),
   route: routeSchema,

@@ -88,6 +88,7 @@ export class BoardDraft {
       return;
     }
 
+    const isInOtherVan = from?.hasLoaded(task.id);
     from?.remove(task.id);
     if (cause?.beforeTaskId !== undefined) return to?.insertAt(task, cause);
     const isFromDepot = task.type !== 'pickup' && !otherHalf;
@@ -96,7 +97,7 @@ export class BoardDraft {
       follows: cause?.follows,
       // Goods that are out in another van are handed over on the road.
       needsLoading:
-        isFromDepot && (task.load > 0 || task.weight > 0) && !from?.hasLeft,
+        isFromDepot && (task.load > 0 || task.weight > 0) && !isInOtherVan,
     });
   }
 

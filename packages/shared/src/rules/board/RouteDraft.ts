@@ -13,9 +13,11 @@ import {
   stopsIn,
   taskIdsOf,
   withBegunFirst,
+  withoutIdleReloads,
   type RouteStop,
 } from '../routeSteps';
-import { driverOn } from '../workingDay';
+import { isOpen } from '../taskStates';
+import { canReload, driverOn } from '../workingDay';
 import type { Board, BoardRoute } from './board';
 import { ChangeRefusal, staleRoute } from './ChangeRefusal';
 import type { PlaceFinder } from './findPlace';
@@ -59,8 +61,32 @@ export class RouteDraft {
     this.breakIndex = breakIndexIn(route.steps);
   }
 
-  get hasLeft() {
+  private get hasLeft() {
     return this.route.departedAt !== null;
+  }
+
+  /** The van has left on the trip that this task is part of. */
+  hasLoaded(id: string) {
+    const earlier = this.stops.slice(0, indexIn(this.stops, id) + 1);
+    return this.hasLeft && !earlier.some(isWaitingReload);
+  }
+
+  get canReload() {
+    const { driver, route } = this;
+    return !!driver && canReload(driverOn(driver, route.date));
+  }
+
+  /** The open tasks, and the reloads that are still to be made. */
+  get stopsAhead() {
+    return this.stops.filter(stop =>
+      isTask(stop) ? isOpen(stop.state) : isWaiting(stop)
+    );
+  }
+
+  /** It stays only if a task follows it. */
+  appendReload() {
+    this.stops.push(RELOAD);
+    this.mayHaveIdleReloads = true;
   }
 
   replace(task: Task) {
@@ -92,8 +118,7 @@ export class RouteDraft {
 
   /** A van that has left goes back for new goods, if its driver reloads. */
   private planReload() {
-    if (!this.driver?.startPlace || this.stops.some(isWaitingReload)) return;
-    if (driverOn(this.driver, this.route.date).reloadMin !== null)
+    if (this.canReload && !this.stops.some(isWaitingReload))
       this.stops.push(RELOAD);
   }
 
@@ -175,19 +200,6 @@ export class RouteDraft {
     return tasks.filter(isLeftOut);
   }
 
-  /** A reload goes with the last task of the trip before or after it. One that was just added by hand may await its tasks. */
-  private withoutIdleReloads(stops: RouteStop[]) {
-    const waiting = stops.filter(isWaiting);
-    let position = -1;
-    return stops.filter(stop => {
-      if (isWaiting(stop)) position++;
-      if (!isWaitingReload(stop)) return true;
-      const next = waiting[position + 1];
-      const isFirst = !this.hasLeft && !waiting.slice(0, position).some(isTask);
-      return !isFirst && !isReload(next) && (next || !this.mayHaveIdleReloads);
-    });
-  }
-
   /** The route as it now is: the same object if its order is. */
   finish(): BoardRoute {
     const { route } = this;
@@ -200,7 +212,10 @@ export class RouteDraft {
       );
     }
     if (isSameOrder(this.stops.map(stepOf), route.steps)) return route;
-    const stops = this.withoutIdleReloads(withBegunFirst(this.stops));
+    const stops = withoutIdleReloads(withBegunFirst(this.stops), {
+      hasLeft: this.hasLeft,
+      awaitsTasks: !this.mayHaveIdleReloads,
+    });
     const steps: RouteStep[] = stops.map(stepOf);
     if (isSameOrder(steps, route.steps)) return route;
     if (this.breakIndex >= 0 && stops.some(isWaiting))

@@ -3,6 +3,7 @@ import type { BoardChange, Move } from '../../api/work/routes';
 import type { Task } from '../../api/work/tasks';
 import { MESSAGES } from '../../messages';
 import type { Moment } from '../forecast/situation';
+import { isTask, isWaiting, type RouteStop } from '../routeSteps';
 import { isOpen } from '../taskStates';
 import type { Board } from './board';
 import { BoardDraft } from './BoardDraft';
@@ -35,9 +36,45 @@ function pickupsFirst(tasks: Task[]) {
   ];
 }
 
+/** If a move that names no place takes the rest of one route to another that can reload: those tasks, with the reloads among them. */
+function tripsMovedWhole(draft: BoardDraft, tasks: Task[], move: Move) {
+  const [first, second] = tasks;
+  if (!first || !second || move.beforeTaskId !== undefined) return undefined;
+  const { driverId, date = first.date } = move;
+  const [from, to] = [draft.route(first), draft.route({ driverId, date })];
+  if (!from || from === to || !to?.canReload) return undefined;
+  const ids = new Set(tasks.map(task => task.id));
+  const isMoved = (stop: RouteStop) => !isTask(stop) || ids.has(stop.id);
+  const ahead = from.stopsAhead;
+  const stops = ahead.filter(isMoved);
+  const isTheRest =
+    stops.filter(isTask).length === ids.size &&
+    ahead.filter(isWaiting).every(isMoved);
+  return isTheRest && !stops.every(isTask) ? { stops, to } : undefined;
+}
+
+function moveTrips(
+  draft: BoardDraft,
+  { stops, to }: NonNullable<ReturnType<typeof tripsMovedWhole>>,
+  { driverId, date }: Move
+) {
+  for (const stop of stops) {
+    if (!isTask(stop)) {
+      to.appendReload();
+      continue;
+    }
+    const moved = editTask(stop, { driverId, date }, draft.moment);
+    const dropIsThere = draft.dropsOf(stop).some(drop => to.has(drop.id));
+    draft.save(stop, moved, dropIsThere ? {} : { beforeTaskId: null });
+  }
+}
+
 function makeMove(draft: BoardDraft, move: Move) {
   const { driverId, date, beforeTaskId } = move;
   const tasks = pickupsFirst(move.tasks.map(({ id }) => draft.task(id)!));
+  const trips = tripsMovedWhole(draft, tasks, move);
+  if (trips) return moveTrips(draft, trips, move);
+
   let placeExists = !beforeTaskId || !driverId;
   for (const task of tasks) {
     if (!isOpen(task.state))

@@ -129,8 +129,27 @@ function trackGoods(draft: BoardDraft, { pickup, drop }: Pair) {
   draft.save(drop, { ...drop, goodsWithId, reviewed: false });
 }
 
+/** A drop that is linked anew, or unlinked, no longer says what became of its former pickup. */
+function followNewLinks(draft: BoardDraft) {
+  for (const drop of [...draft.changed.values()]) {
+    const formerId = draft.board.tasks[drop.id]?.pickupId ?? null;
+    if (drop.pickupId === formerId || !isOpen(drop.state)) continue;
+    const pickup = draft.task(drop.pickupId ?? '');
+    const { flags, goodsWithId } = afterPickup(drop, pickup);
+    // A second try already names the driver who was left with its goods.
+    const knowsHolder = !formerId && pickup?.state === 'completed';
+    draft.save(drop, {
+      ...drop,
+      flags,
+      goodsWithId: (knowsHolder && drop.goodsWithId) || goodsWithId,
+      reviewed: false,
+    });
+  }
+}
+
 /** Brings the other half of each touched pair along, or refuses the change. `movedIds` are the tasks that its moves name. */
 export function keepPairs(draft: BoardDraft, movedIds: Set<string>) {
+  followNewLinks(draft);
   for (const id of touchedDrops(draft)) {
     const drop = draft.task(id)!;
     const pickup = draft.task(drop.pickupId!);
@@ -169,16 +188,17 @@ export function otherHalves<
 
 type Half = Pick<Task, 'state' | 'driverId' | 'date' | 'flags' | 'goodsWithId'>;
 
-/** What an open drop says once its pickup has closed. A completion can arrive late, from a driver who no longer has the pair. */
-export function afterPickup(drop: Half, pickup: Half) {
-  const made = pickup.state === 'completed';
+/** What an open drop says of its pickup. A completion can arrive late, from a driver who no longer has the pair. */
+export function afterPickup(drop: Half, pickup?: Half) {
   const isParted =
-    drop.date === pickup.date && drop.driverId !== pickup.driverId;
+    pickup?.state === 'completed' &&
+    drop.date === pickup.date &&
+    drop.driverId !== pickup.driverId;
   const flags: Half['flags'] = drop.flags.filter(
     flag => flag !== 'pickup_missed'
   );
-  if (!made) flags.push('pickup_missed');
-  return { flags, goodsWithId: made && isParted ? pickup.driverId : null };
+  if (pickup && isMissed(pickup)) flags.push('pickup_missed');
+  return { flags, goodsWithId: isParted ? pickup.driverId : null };
 }
 
 /** Names a half of a pair in a route's list, where the other half may have a stop number. */

@@ -2,18 +2,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpen, plural } from '@vanward/shared';
 import RouteIcon from 'lucide-react-native/icons/route';
-import { useOrganisation } from '../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { stopsOf } from '../../../store/board/changes';
-import { handOver } from '../../../store/board/reloads';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 import { Banner, FormSheet, IconTile, OptionList } from '../../ui';
 import { driverName } from '../driverOptions';
 import type { TaskSheetProps } from '../taskActions';
 import { aboutTasks } from '../taskWords';
-import { describeMove, useBoardChanges } from '../useBoardChanges';
+import { useBoardChanges } from '../useBoardChanges';
 import { useDriverChoices } from '../useDriverChoices';
 
 const SHARE = {
@@ -34,8 +32,7 @@ export default function HandOverSheet({
   );
   const holder = driverName(useAppSelector(selectMembersById)[driverId ?? '']);
   const navigation = useNavigation<DispatcherNavigation>();
-  const { timezone } = useOrganisation();
-  const { change } = useBoardChanges();
+  const { move } = useBoardChanges();
   const aboard = tasks.filter(({ pickupId }) => {
     const pickup = board.tasks[pickupId ?? ''];
     return pickup?.state === 'completed' && pickup.driverId === driverId;
@@ -48,11 +45,7 @@ export default function HandOverSheet({
   const handleChange = async (chosen: string | null) => {
     const sharing = chosen === SHARE.value;
     onClose();
-    const to = { driverId: sharing ? null : chosen };
-    const moved = await change(
-      handOver(board, tasks, to.driverId, timezone),
-      describeMove(board, tasks, to)
-    );
+    const moved = await move(tasks, { driverId: sharing ? null : chosen });
     if (moved && sharing)
       navigation.navigate('PlanDay', { date, without: driverId ?? undefined });
   };

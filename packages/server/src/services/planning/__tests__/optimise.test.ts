@@ -277,3 +277,22 @@ test("works again once the planner's thread has died", async ({ day }) => {
   await Promise.all(threads.map(thread => thread.terminate()));
   expect((await day.optimise(second)).alreadyBest).toBe(false);
 });
+
+test('an overloaded route is offered an order with a reload, if its driver reloads', async ({
+  day,
+}) => {
+  const [van] = day.drivers;
+  await day.equip(van, { startPlace: placeAt(day.houses[0]), capacity: 20 });
+  await day.scatter(8, { load: 4, driverId: van.id });
+  expect((await day.optimise(van)).alternative).toBeNull();
+
+  await day.equip(van, { reloadMin: 10 });
+  const { brokenLimits, alternative } = await day.optimise(van);
+  expect(brokenLimits).toEqual([{ code: 'over_capacity', amount: 12 }]);
+  const orders = [{ driverId: van.id, date: TODAY, steps: alternative.steps }];
+  await day.admin.post('/moves', { orders }).expect(200);
+  expect(await day.optimise(van)).toMatchObject({
+    brokenLimits: [],
+    alternative: null,
+  });
+});

@@ -254,3 +254,14 @@ test('a long plan reports progress, holds up no Optimise, and ends when the call
   await expect.poll(stage, patiently).toBeUndefined();
   expect((await day.plan({ id })).unplanned).toEqual([]);
 });
+
+test('one remedy puts in a whole group, however large', async ({ day }) => {
+  for (const van of day.drivers)
+    await day.equip(van, { startPlace: placeAt(day.houses[0]), capacity: 10 });
+  await day.scatter(260, { load: 1, durationMin: 1 });
+  const plan = await day.plan();
+  expect(plan.leftOut).toMatchObject([{ remedy: { stopCount: 230 } }]);
+  expect((await day.remedy(plan, plan.leftOut[0].taskIds)).unplanned).toEqual(
+    []
+  );
+});

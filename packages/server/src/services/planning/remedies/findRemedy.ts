@@ -7,13 +7,10 @@ import { poseWorkload, type Ground } from '../plans/poseWorkload';
 import { jobsPastLimit } from '../plans/routeLimit';
 import { isAbleTo, isClientClosed, isReadyTooLate } from '../plans/setAside';
 import { solveUntilAgreed } from '../solving/agreement';
-import { isUrgent, type Job } from '../solving/goods';
+import type { Job } from '../solving/goods';
 import { termsOf } from '../solving/terms';
 import { adjustDay, adjustWorkload, mergeAdjustments } from './adjust';
 import { adjustmentsFor, windowEndFor } from './fromChanges';
-
-/** One remedy puts in no more, the urgent ones first, so that working it out stays quick. */
-const MOST_JOBS = 200;
 
 interface Remedy {
   days: DriverDay[];
@@ -120,11 +117,8 @@ export async function findRemedy(
   planJob: PlanJob,
   ground: Ground,
   standing: Layout,
-  asked: Job[]
+  jobs: Job[]
 ): Promise<Remedy> {
-  const jobs = asked
-    .toSorted((a, b) => Number(isUrgent(b)) - Number(isUrgent(a)))
-    .slice(0, MOST_JOBS);
   const remedy = await insert(planJob, ground, standing, jobs);
   const wrong = wronglyPlaced(remedy, ground);
   if (wrong.length === 0) return remedy;

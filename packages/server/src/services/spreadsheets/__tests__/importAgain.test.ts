@@ -286,3 +286,65 @@ test('Undo is refused whole once a task is touched, even if the import saves it 
   expect(body.error.message).toContain('“Eve” has been planned');
   expect(await tasksOn(admin, MONDAY)).toHaveLength(2);
 });
+
+async function importAwayFromRoute(admin: Person, from: Person, to: Person) {
+  const file = (second: Person) =>
+    `Ref,Name,Driver,Lat,Lng\n1,A,${from.email},52.1,-1\n2,B,${second.email},52.2,-1\n3,C,${from.email},52.3,-1`;
+  await importSheet(admin, file(from), { date: MONDAY });
+  const saved = await importSheet(admin, file(to), { date: MONDAY });
+  return {
+    tasks: await tasksOn(admin, MONDAY),
+    async undo() {
+      await admin.post(`/imports/${saved.import.id}/undo`).expect(200);
+      return (await tasksOn(admin, MONDAY)).map(task => task.routeIndex);
+    },
+  };
+}
+
+test('Undo gives a task its place in its route back', async ({
+  admin,
+  ana,
+  ben,
+}) => {
+  const { undo } = await importAwayFromRoute(admin, ana, ben);
+  expect(await undo()).toEqual([0, 1, 2]);
+});
+
+test('Undo keeps an order that someone has set since', async ({
+  admin,
+  ana,
+  ben,
+}) => {
+  const { tasks, undo } = await importAwayFromRoute(admin, ana, ben);
+  const moves = [{ tasks: [tasks[0]], driverId: ana.id, beforeTaskId: null }];
+  await admin.post('/moves', { moves }).expect(200);
+  expect(await undo()).toEqual([1, 2, 0]);
+});
+
+test('Undo leaves a task unassigned if its driver has gone', async ({
+  admin,
+  ana,
+  ben,
+}) => {
+  const { undo } = await importAwayFromRoute(admin, ana, ben);
+  await admin.patch(`/members/${ana.id}`, { active: false }).expect(200);
+  expect(await undo()).toEqual([null, null, null]);
+});
+
+test('a drop’s row cannot take its pickup from a driver who has set off', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const pickup = await firm.addTask({ type: 'pickup', driverId: ana.id });
+  const drop = await firm.addTask({ pickupId: pickup.id });
+  await act(ana, tap(pickup, 'start'));
+  expect(
+    await importSheet(admin, `Vanward ID,Driver\n${drop.id},${ben.email}`)
+  ).toMatchObject({
+    updated: 0,
+    refused: [{ field: 'driver' }],
+  });
+  expect((await readTask(admin, pickup)).state).toBe('en_route');
+});

@@ -9,14 +9,21 @@ import {
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { changeOrg, type OrgChange } from '../../../db/changeOrg';
-import { imports, type ImportedTask } from '../../../db/schema';
+import {
+  imports,
+  type ImportedRoute,
+  type ImportedTask,
+} from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { conflict, notFound } from '../../errors';
 import { loadTasks, requireTask } from '../../rows/taskRows';
 import { applyEdits } from '../../tasks/applyEdits';
-import { nextVersion } from '../../tasks/buildTask';
+import { cancelled } from '../../tasks/buildTask';
+import { applyBoardChange } from '../../tasks/moves';
 import { updateTasks } from '../../tasks/updateTasks';
 import { quote } from '../cells/text';
+import { loadDrivers } from './drivers';
+import { joinRoutes, untouchedRoutes } from './formerRoutes';
 import { keepDigests } from './importedRows';
 
 type ImportRecord = typeof imports.$inferSelect;
@@ -34,7 +41,7 @@ const showImport = ({
   savedAt,
   undoneAt,
   days,
-}: Omit<ImportRecord, 'orgId' | 'tasks'>): ImportSummary => ({
+}: Omit<ImportRecord, 'orgId' | 'tasks' | 'routes'>): ImportSummary => ({
   id,
   name,
   savedAt: savedAt.toISOString(),
@@ -61,11 +68,12 @@ const followedBy = (
   before: first.before && { ...second.before, ...first.before },
 });
 
-/** Adds a save's tasks to its import. Gives the whole import, unless it has changed nothing. */
+/** Adds a save's tasks and routes to its import. Gives the whole import, unless it has changed nothing. */
 export async function recordImport(
   { tx, orgId, now }: OrgChange,
   { id, name }: { id: string; name?: string },
-  saved: ImportedTask[]
+  saved: ImportedTask[],
+  routes: ImportedRoute[]
 ) {
   const [earlier] = await tx.select().from(imports).where(isImport(orgId, id));
   if (saved.length === 0) return earlier && showImport(earlier);
@@ -81,6 +89,7 @@ export async function recordImport(
     undoneAt: null,
     days: countByDay(tasks),
     tasks,
+    routes: joinRoutes(earlier?.routes ?? [], routes),
   };
   if (earlier) await tx.update(imports).set(record).where(isImport(orgId, id));
   else await tx.insert(imports).values({ orgId, id, ...record });
@@ -136,6 +145,13 @@ export const undoImport = (context: ServerContext, actor: Actor, id: string) =>
         requireTask(stored, touched[0].id).title
       );
 
+    const driverIds = new Set(
+      (await loadDrivers(tx, orgId)).map(({ id }) => id)
+    );
+    const orders = await untouchedRoutes(
+      change,
+      record.routes.filter(route => driverIds.has(route.driverId))
+    );
     const made = record.tasks.flatMap(task =>
       task.before ? [] : requireTask(stored, task.id)
     );
@@ -144,21 +160,20 @@ export const undoImport = (context: ServerContext, actor: Actor, id: string) =>
       actor,
       made.map(before => ({
         before,
-        after: {
-          ...nextVersion(before, now),
-          state: 'cancelled',
-          stateAt: now,
-          reference: null,
-        },
+        after: { ...cancelled(before, now), reference: null },
       }))
     );
     await updateTasks(
       change,
       actor,
-      record.tasks.flatMap(task =>
-        task.before ? { ...task.before, id: task.id } : []
-      )
+      record.tasks.flatMap(({ id, before }) => {
+        if (!before) return [];
+        const driverHasGone =
+          before.driverId && !driverIds.has(before.driverId);
+        return { ...before, id, ...(driverHasGone && { driverId: null }) };
+      })
     );
+    if (orders.length > 0) await applyBoardChange(change, actor, { orders });
     await keepDigests(
       tx,
       orgId,
@@ -167,7 +182,7 @@ export const undoImport = (context: ServerContext, actor: Actor, id: string) =>
         digests: task.digestsBefore,
       }))
     );
-    const undone = { undoneAt: now, tasks: [] };
+    const undone = { undoneAt: now, tasks: [], routes: [] };
     await tx.update(imports).set(undone).where(isImport(orgId, id));
     return showImport({ ...record, ...undone });
   });

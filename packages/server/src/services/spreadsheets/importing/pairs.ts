@@ -10,6 +10,7 @@ import { tasks } from '../../../db/schema';
 import { complain, hasUnreadDay } from '../rows/sheetRow';
 import { findKnownTasks } from './importedRows';
 import { followsDrop, taskIdOf, type LinkedRow } from './linkRows';
+import { interruptsPickup, PICKUP_UNDER_WAY } from './savePairs';
 
 const pairsIn = (rows: LinkedRow[]) =>
   rows.filter(followsDrop).map(pickup => ({ pickup, drop: pickup.otherHalf! }));
@@ -54,6 +55,11 @@ function checkTogether(pickup: LinkedRow, drop: LinkedRow) {
     complain(drop, 'date', 'The drop is on a day before its pickup.');
   else if (pickup.day === drop.day && one && other && one !== other)
     complain(drop, 'driver', 'A pickup and its drop need the same driver.');
+  else if (
+    drop.stored &&
+    interruptsPickup(drop.stored, drop.fields, pickup.stored)
+  )
+    complain(drop, PICKUP_UNDER_WAY.field, PICKUP_UNDER_WAY.message);
 }
 
 /** Links each drop to its pickup. A pickup that shares its drop's row also gets what the row says of the whole job. */

@@ -12,12 +12,14 @@ import type { ServerContext } from '../../../context';
 import { changeOrg } from '../../../db/changeOrg';
 import type { ImportedTask, RowDigests } from '../../../db/schema';
 import type { Actor } from '../../actor';
+import { loadRoutes } from '../../rows/routeRows';
 import type { TaskRow } from '../../rows/taskRows';
 import { createTasks } from '../../tasks/createTasks';
 import { editsFor, type TaskUpdate } from '../../tasks/updateTasks';
 import { changedFields } from './changes';
 import { digestOf, digestsOfFields, keysOf, partOf } from './digests';
 import { loadDrivers } from './drivers';
+import { changedRoutes } from './formerRoutes';
 import { recordImport } from './history';
 import { keepDigests, type KnownTask } from './importedRows';
 import { rememberLayout } from './layouts';
@@ -175,6 +177,10 @@ export const saveImport = (
       });
 
       const edits = await editsFor(change, actor, updates);
+      const routesBefore = await loadRoutes(tx, [
+        ...edits.flatMap(({ before, after }) => [before, after]),
+        ...drafts.map(({ driverId = null, date }) => ({ driverId, date })),
+      ]);
       const saved = await createTasks(change, actor, drafts, edits);
       await keepDigests(tx, orgId, imported);
       if (layout) await rememberLayout(tx, orgId, layout);
@@ -186,7 +192,8 @@ export const saveImport = (
           date,
           version,
           ...(undoing.get(id) ?? { before: null, digestsBefore: null }),
-        }))
+        })),
+        await changedRoutes(change, routesBefore)
       );
       return {
         created: drafts.length,

@@ -1,7 +1,7 @@
-// Keeps a save from making half of a pair, whatever has happened since its preview.
-import type { TaskFields } from '@vanward/shared';
+// Keeps a save from making half of a pair or interrupting one, whatever has happened since its preview.
+import { isActive, routeKey, type TaskFields } from '@vanward/shared';
 import type { OrgChange } from '../../../db/changeOrg';
-import { loadTasks } from '../../rows/taskRows';
+import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { loadOpenDrops } from '../../tasks/linkedTasks';
 import type { KnownTask } from './importedRows';
 import type { Refusal } from './merge';
@@ -23,7 +23,41 @@ const NO_DROP: Refusal = {
   message: 'Its drop was not imported.',
 };
 
+export const PICKUP_UNDER_WAY = {
+  field: 'driver',
+  message:
+    'Its pickup is under way, so it keeps its driver. Hand it over on Dispatch.',
+} as const satisfies Refusal;
+
+/** A pickup follows its drop to another driver, and an import stops no task that is under way. */
+export const interruptsPickup = (
+  drop: TaskRow,
+  { driverId = drop.driverId, date = drop.date }: Partial<TaskFields>,
+  pickup?: TaskRow
+) =>
+  !!pickup &&
+  isActive(pickup.state) &&
+  date <= pickup.date &&
+  routeKey({ driverId, date }) !== routeKey(pickup);
+
+async function keepPickupsUnderWay(
+  { tx, orgId }: OrgChange,
+  rows: RowToSave[]
+) {
+  const pickupIds = rows.flatMap(row => row.known?.stored.pickupId ?? []);
+  const pickups = await loadTasks(tx, orgId, pickupIds);
+  for (const row of rows) {
+    const drop = row.known?.stored;
+    if (
+      drop?.pickupId &&
+      interruptsPickup(drop, row.fields, pickups.get(drop.pickupId))
+    )
+      row.refusal ??= PICKUP_UNDER_WAY;
+  }
+}
+
 export async function settlePairs(change: OrgChange, rows: RowToSave[]) {
+  await keepPickupsUnderWay(change, rows);
   const drops = rows.filter(row => row.fields.pickupId);
   if (drops.length === 0) return;
   const byId = new Map(rows.map(row => [row.id, row]));

@@ -363,7 +363,7 @@ test('parallel requests make no more than 100 keys, and each names its maker', a
   expect((await memberOf(firm, firm.admin.id)).apiKeyCount).toBe(100);
 });
 
-test('a break must fit within the working hours, whichever of the two changes', async () => {
+test('a break must fit within the working hours, whichever of their parts changes', async () => {
   const { admin, drivers } = await makeFirm(server);
   const change = (body: object) =>
     admin.patch(`/members/${drivers[0].id}`, body);
@@ -385,4 +385,14 @@ test('a break must fit within the working hours, whichever of the two changes', 
     }).expect(status);
   }
   await change({ workHours: { start: '08:00', end: '17:00' } }).expect(422);
+
+  await change({ workHours: { start: '21:00' } }).expect(200);
+  await change({ workBreak: { latest: '01:00' } }).expect(422);
+  const parts = { workHours: { end: '05:00' }, workBreak: { minutes: 45 } };
+  expect((await change(parts).expect(200)).body).toMatchObject({
+    workHours: { start: '21:00', end: '05:00' },
+    workBreak: { earliest: '02:00', latest: '03:00', minutes: 45 },
+  });
+  await change({ workHours: null }).expect(200);
+  await change(parts).expect(422);
 });

@@ -1,4 +1,4 @@
-// What Optimise saved, with the way back and any order that trades distance for punctuality.
+// What Optimise saved, with the way back and any order that trades distance for punctuality or for a load that fits.
 import type { Optimisation, RouteStep } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { describeBrokenLimits } from '../../../../components/tasks/priceWords';
@@ -34,13 +34,14 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
     alternative?.brokenLimits ?? [],
     firm
   ).filter(words => !broken.includes(words));
+  const offer = alternative && describeAlternative(result, alternative, unit);
   const { change, undo } = useBoardChanges();
   const board = useAppSelector(selectBoard);
   const driver = useAppSelector(selectMembersById)[route.driverId];
-  const reorder = (steps: RouteStep[]) =>
+  const reorder = (steps: RouteStep[], summary: string) =>
     change(
       { orders: [{ driverId: route.driverId, date: route.date, steps }] },
-      'Switched to the more punctual order'
+      summary
     );
   const handleUndo = () => {
     onClose();
@@ -71,16 +72,13 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
           detail={asSentences(broken)}
         />
       )}
-      {alternative && (
+      {alternative && offer && (
         <Banner
-          message={describeAlternative(result, alternative, unit)}
-          detail={asSentences([
-            'A longer order misses fewer windows',
-            ...brokenByAlternative,
-          ])}
+          message={offer.price}
+          detail={asSentences([offer.reason, ...brokenByAlternative])}
           action={{
             label: 'Use it',
-            onPress: () => reorder(alternative.steps),
+            onPress: () => reorder(alternative.steps, offer.summary),
           }}
         />
       )}

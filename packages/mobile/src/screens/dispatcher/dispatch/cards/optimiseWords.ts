@@ -2,6 +2,7 @@
 import {
   formatDistance,
   formatDuration,
+  reloadsIn,
   type DistanceUnit,
   type Optimisation,
 } from '@vanward/shared';
@@ -43,5 +44,21 @@ export function describeAlternative(
   const addedM = Math.max(0, other.distanceM - result.distanceM);
   const rescued = result.lateCount - other.lateCount;
   const added = formatDistance(addedM, unit);
-  return `${rescued} more on time, +${added}`;
+  if (rescued > 0)
+    return {
+      price: `${rescued} more on time, +${added}`,
+      reason: 'A longer order misses fewer windows',
+      summary: 'Switched to the more punctual order',
+    };
+  return {
+    price:
+      rescued < 0
+        ? `Fits the van, +${added}, ${-rescued} more late`
+        : `Fits the van, +${added}`,
+    reason:
+      reloadsIn(other.steps).length > reloadsIn(result.steps).length
+        ? 'The driver goes back to reload'
+        : 'Another order has less aboard at once',
+    summary: 'Switched to the order that fits the van',
+  };
 }

@@ -1,5 +1,6 @@
 // Edits what route planning knows of a driver: vehicle, hours, break, limits and places.
 import { VEHICLES } from '@vanward/shared';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { asTyped } from '../../../../components/address/addressValue';
 import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
@@ -17,7 +18,11 @@ import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
 import { USUAL_HOURS } from '../week/dayHours';
 import CopyFromButton from './CopyFromButton';
 import PlaceField from './PlaceField';
-import { profileFormSchema, profileFormValues } from './profileForm';
+import {
+  profileFormSchema,
+  profileFormValues,
+  withChangedParts,
+} from './profileForm';
 import { VEHICLE_LOOKS } from './profileWords';
 
 const VEHICLE_OPTIONS = VEHICLES.map(value => ({
@@ -33,10 +38,12 @@ const USUAL = {
 export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
   const { loadUnit, weightUnit } = useOrganisation();
   const update = useMemberUpdate(driver);
+  const [opened] = useState(driver);
   const { form, control, ...saving } = useZodForm(
     profileFormSchema,
     profileFormValues(driver),
-    (_values, changes) => update(changes).then(onClose),
+    (_values, changes) =>
+      update(withChangedParts(changes, opened, driver)).then(onClose),
     useAddressesBeforeSaving('startPlace', 'endPlace')
   );
   const [hours, workBreak, returns, reload] = useWatch({

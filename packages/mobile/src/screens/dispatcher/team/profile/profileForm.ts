@@ -10,6 +10,7 @@ import {
   asTyped,
   type AddressValue,
 } from '../../../../components/address/addressValue';
+import { changedFields } from '../../../../helpers/differences';
 
 const typedPlace = z
   .custom<AddressValue>()
@@ -70,5 +71,25 @@ export function profileFormValues(driver: Member) {
     maxWeight: driver.maxWeight,
     reload: driver.reloadMin === null ? null : { minutes: driver.reloadMin },
     maxDayHours: maxDayMin && Number((maxDayMin / 60).toFixed(2)),
+  };
+}
+
+/** Of hours or a break that the driver had and still has, only the edited parts are sent, so a colleague's change to another part stands. */
+export function withChangedParts(
+  changes: Partial<z.output<typeof profileFormSchema>>,
+  opened: Member,
+  present: Member
+) {
+  function partsOf<Whole extends object>(
+    name: 'workHours' | 'workBreak',
+    edited?: Whole | null
+  ) {
+    const was = opened[name];
+    return was && edited && present[name] ? changedFields(was, edited) : edited;
+  }
+  return {
+    ...changes,
+    workHours: partsOf('workHours', changes.workHours),
+    workBreak: partsOf('workBreak', changes.workBreak),
   };
 }
