@@ -1,1 +1,0 @@
-ALTER TABLE "imports" ADD COLUMN "routes" jsonb DEFAULT '[]'::jsonb NOT NULL;

@@ -1,0 +1,1 @@
+ALTER TABLE "imports" ADD COLUMN "routes" jsonb DEFAULT '[]'::jsonb NOT NULL;
