@@ -5,6 +5,7 @@ export * from './api/planning/adjustments';
 export * from './api/reports/analytics';
 export * from './api/people/apiKeys';
 export * from './api/map/betterPins';
+export * from './api/planning/bookings';
 export * from './api/work/changes';
 export * from './api/clients/client';
 export * from './api/clients/clients';

@@ -155,6 +155,8 @@ export const ACCESS: Record<string, number[]> = {
   'GET /learnt/paces': office(200),
   'GET /better-pins': office(200),
   'POST /better-pins': office(204),
+  'POST /bookings/offers': office(200, 404),
+  'POST /bookings': office(201, 404),
   'POST /routes/optimise': office(200, 404),
   'POST /routes/prices': office(200, 404),
   'GET /tasks/:id/best-drivers': office(200, 404),

@@ -358,6 +358,28 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
       better: { lat: 52.201, lng: -1.2 },
     },
   }),
+  async 'POST /bookings/offers'({ addTask }) {
+    const { id, version } = await addTask();
+    return {
+      body: { edit: { id, version }, from: '2094-01-01', slotMin: 240 },
+    };
+  },
+  async 'POST /bookings'({ admin, addTask }) {
+    const { id, version } = await addTask();
+    const edit = { id, version };
+    const found = await admin.post('/bookings/offers', {
+      edit,
+      from: '2094-01-01',
+    });
+    const { date, windowStart, windowEnd, driverId, routeVersion } =
+      found.body.offers[0];
+    return {
+      body: {
+        edit,
+        offer: { date, windowStart, windowEnd, driverId, routeVersion },
+      },
+    };
+  },
   'POST /routes/optimise': async scene => ({ body: await smallDay(scene) }),
   'POST /routes/prices': async scene => ({ body: await smallDay(scene) }),
   'GET /tasks/:id/best-drivers': async scene =>

@@ -8,7 +8,7 @@ import {
   type Organisation,
 } from '@vanward/shared';
 
-function formatAddedTime(seconds: number) {
+export function formatAddedTime(seconds: number) {
   const minutes = Math.round(seconds / 60);
   return `${minutes < 0 ? '−' : '+'}${formatDuration(Math.abs(minutes) * 60)}`;
 }

@@ -1,6 +1,8 @@
-// Optimising one route, and pricing moves.
-import { optimiseApi } from '@vanward/shared';
+// Optimising one route, pricing moves, and finding a slot.
+import { bookingApi, optimiseApi } from '@vanward/shared';
 import { hangUpSignal, serve } from '../../middleware/serve';
+import { bookOffer } from '../../services/booking/book';
+import { findOffers } from '../../services/booking/findOffers';
 import { rankDriversForTask } from '../../services/planning/offers/rankDrivers';
 import { optimiseRoute } from '../../services/planning/optimise';
 import { priceMove } from '../../services/planning/offers/prices';
@@ -14,5 +16,11 @@ export const optimiseRoutes = [
   ),
   serve(optimiseApi.bestDriver, ({ context, actor, params }) =>
     rankDriversForTask(context, actor, params.id)
+  ),
+  serve(bookingApi.offers, ({ context, actor, body }) =>
+    findOffers(context, actor, body)
+  ),
+  serve(bookingApi.book, ({ context, actor, body }) =>
+    bookOffer(context, actor, body)
   ),
 ];

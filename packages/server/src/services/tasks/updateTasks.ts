@@ -15,7 +15,7 @@ export type TaskUpdate = TaskChanges & { id: string; version?: number };
 
 /** Ids must be distinct. */
 export async function editsFor(
-  change: OrgChange,
+  change: Pick<OrgChange, 'tx' | 'orgId' | 'now'>,
   actor: Actor,
   updates: TaskUpdate[]
 ) {

@@ -13,7 +13,11 @@ const needsDuration = ({ before, after }: TaskEdit) =>
     before.clientId !== after.clientId);
 
 export async function withUsualDurations(
-  { tx, orgId, uses }: OrgChange,
+  {
+    tx,
+    orgId,
+    uses,
+  }: Pick<OrgChange, 'tx' | 'orgId'> & { uses: { learning: boolean } },
   edits: TaskEdit[]
 ) {
   const stops = edits.filter(needsDuration).map(edit => edit.after);

@@ -114,14 +114,17 @@ export const taskDraftSchema = taskFieldsSchema.partial().extend({
 export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
 /** With a `clientId` the place may be left out, and with an address that is certain, its pin. */
-const taskRequestSchema = taskDraftSchema.partial({
+export const taskRequestSchema = taskDraftSchema.partial({
   address: true,
   lat: true,
   lng: true,
 });
 export type TaskRequest = z.infer<typeof taskRequestSchema>;
 
-const halfSchema = taskRequestSchema.omit({ type: true, pickupId: true });
+export const halfSchema = taskRequestSchema.omit({
+  type: true,
+  pickupId: true,
+});
 
 export const DEFAULT_DURATION_MIN = 5;
 

@@ -19,6 +19,7 @@ import {
   useToast,
 } from '../../../components/ui';
 import { takeFocus } from '../../../helpers/keys/takeFocus';
+import { useOrganisation } from '../../../hooks/useMembership';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { usePanelWidth } from '../../../theme/textScale';
@@ -38,6 +39,8 @@ import TypeField from './sections/TypeField';
 import { FIELD_LABELS, type Half, type TaskValues } from './form/taskForm';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import { useTaskForm } from './form/useTaskForm';
+import FindSlotSheet from './slots/FindSlotSheet';
+import { describeSlot } from './slots/offerWords';
 
 interface TaskEditorProps {
   /** Null for a new task. Like `initial`, it is read only once. */
@@ -55,6 +58,7 @@ export default function TaskEditor({
   const navigation = useNavigation<DispatcherNavigation>();
   const toast = useToast();
   const wide = useWide();
+  const { timezone } = useOrganisation();
   const width = usePanelWidth(520);
   const {
     form,
@@ -69,6 +73,8 @@ export default function TaskEditor({
     saved,
     isNew,
     documents,
+    findSlot,
+    slotSearch,
   } = useTaskForm(task, initial, handleSaved);
   const paired = useWatch({ control, name: 'pickup.wanted' });
   const liftGuard = useGuardedExit(dirty);
@@ -80,7 +86,7 @@ export default function TaskEditor({
     submit();
   }
 
-  function handleSaved(result: Task) {
+  function handleSaved(result: Task, booked: boolean) {
     const { id: taskId, date } = result;
     const show = () =>
       navigation.popTo('Tabs', {
@@ -93,9 +99,13 @@ export default function TaskEditor({
         detail: `For ${formatDate(date)}`,
         action: { label: 'Show', onPress: show },
       }),
+      ...(booked && {
+        message: `Booked “${shortTitle(result)}”`,
+        detail: describeSlot(result, timezone),
+      }),
     });
     liftGuard();
-    if (afterSaving.current) afterSaving.current(result);
+    if (afterSaving.current && !booked) afterSaving.current(result);
     else navigation.goBack();
   }
 
@@ -176,7 +186,11 @@ export default function TaskEditor({
                 )}
                 {paired && renderPlace('pickup')}
                 {renderPlace(paired ? 'drop' : undefined)}
-                <ScheduleSection control={control} saved={saved} />
+                <ScheduleSection
+                  control={control}
+                  saved={saved}
+                  onFindSlot={findSlot}
+                />
                 {paired && <PickupSection control={control} />}
                 <DetailSections control={control} />
                 <DoorSection control={control} />
@@ -188,6 +202,7 @@ export default function TaskEditor({
         </ScreenFrame>
       </View>
       {wide && <DeskMap control={control} />}
+      {slotSearch && <FindSlotSheet {...slotSearch} />}
     </View>
   );
 }

@@ -46,7 +46,7 @@ interface Enquiry {
   holderId?: string;
 }
 
-function withoutJob(day: DriverDay, job: Job): DriverDay {
+export function withoutJob(day: DriverDay, job: Job): DriverDay {
   const isOther = (stop: RouteStop) =>
     !isTask(stop) || !idsOf(job).includes(stop.id);
   const waiting = day.waiting.filter(isOther);

@@ -48,6 +48,14 @@ export class Travel {
     return this.profileIndexes.get(profileKey(day))!;
   }
 
+  /** Gives the seconds between two places at that day's pace. From or to nowhere takes none. */
+  drivesOf(day: DriverDay) {
+    const { durations } = this.profiles[this.profileOf(day)]!;
+    const { size } = this.places;
+    return (from?: number | null, to?: number | null) =>
+      from == null || to == null ? 0 : durations[from * size + to]!;
+  }
+
   /** How the day would go, as the board will tell it once the route is measured. It asks nothing more of the roads. */
   assess(day: DriverDay, moment: Moment) {
     const path = pathOf(day);

@@ -3,7 +3,7 @@ import { driveSeconds, wholeSecondsInto } from './clock';
 import type { Posed } from './problem';
 
 const HOUR_S = 3600;
-const ORDINARY_DAY_S = 10 * HOUR_S;
+export const ORDINARY_DAY_S = 10 * HOUR_S;
 /** How much of a window that lies outside the ordinary day may be used. */
 const STRETCH_S = 2 * HOUR_S;
 

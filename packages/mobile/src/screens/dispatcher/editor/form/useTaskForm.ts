@@ -3,6 +3,7 @@ import {
   isActive,
   isOpen,
   taskApi,
+  type BookingOffer,
   type Task,
   type TaskDetail,
   type TaskState,
@@ -42,10 +43,13 @@ export interface Conflict extends ReturnType<typeof mergeEdits> {
 /** Save is off for this long after a conflict shows, so that a double press cannot pass it unread. */
 const REVIEW_MS = 1500;
 
+const isStale = (error: unknown) =>
+  error instanceof ApiError && error.code === 'stale';
+
 export function useTaskForm(
   opened: TaskDetail | null,
   initial: TaskValues,
-  onSaved: (task: Task) => void
+  onSaved: (task: Task, booked: boolean) => void
 ) {
   const http = useHttp();
   const dispatch = useAppDispatch();
@@ -55,10 +59,13 @@ export function useTaskForm(
   const documents = useDocuments(opened?.documents ?? []);
   const [id] = useState(() => opened?.id ?? uuid());
   const [saved, setSaved] = useState<Task | null>(opened);
-  const { create, change, mayExist } = useTaskWrites(id);
+  const { create, change, jobOf, book, mayExist } = useTaskWrites(id);
   const [conflict, setConflict] = useState<Conflict | null>(null);
   const reviewed = useSettled(conflict, REVIEW_MS);
   const [documentsUnsent, setDocumentsUnsent] = useState(false);
+
+  const findAddresses = useAddressesBeforeSaving('place', 'pickup.place');
+  const [seekingFor, setSeekingFor] = useState<CheckedValues | null>(null);
 
   /** Gives null if the dispatcher would rather leave the task with the driver who has started it. */
   async function update(task: Task, values: CheckedValues) {
@@ -88,23 +95,44 @@ export function useTaskForm(
     setConflict({ ...merged, theirs, newState, keepTheirs });
   }
 
+  async function finish(task: Task, booked: boolean) {
+    setSaved(task);
+    setConflict(null);
+    dispatch(recordsReceived({ tasks: [task] }));
+    const whole = await documents.save(id);
+    dispatch(refreshQueries([taskApi.get]));
+    if (whole) onSaved(task, booked);
+    else setDocumentsUnsent(true);
+  }
+
   async function save(values: CheckedValues): Promise<void> {
     setDocumentsUnsent(false);
     const before = saved ?? (await create(values));
     try {
       const task = await update(before, values);
-      if (!task) return;
-      setSaved(task);
-      setConflict(null);
-      dispatch(recordsReceived({ tasks: [task] }));
-      const whole = await documents.save(id);
-      dispatch(refreshQueries([taskApi.get]));
-      if (whole) onSaved(task);
-      else setDocumentsUnsent(true);
+      if (task) await finish(task, false);
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'stale')
-        await reload(before);
+      if (isStale(error)) await reload(before);
       else throw error;
+    }
+  }
+
+  async function findSlot() {
+    await findAddresses(form);
+    await form.handleSubmit(values => setSeekingFor(values))();
+  }
+
+  async function saveInSlot(values: CheckedValues, offer: BookingOffer) {
+    try {
+      const task = await book(jobOf(saved, values), offer);
+      setSeekingFor(null);
+      // The form stays open if a document is refused, and must not undo the booking.
+      form.reset(toValues(task, timezone));
+      await finish(task, true);
+    } catch (error) {
+      if (!saved || !isStale(error)) throw error;
+      setSeekingFor(null);
+      await reload(saved);
     }
   }
 
@@ -112,7 +140,7 @@ export function useTaskForm(
     taskFormSchema,
     initial,
     save,
-    useAddressesBeforeSaving('place', 'pickup.place')
+    findAddresses
   );
   return {
     ...state,
@@ -126,5 +154,14 @@ export function useTaskForm(
     reviewing: !!conflict && conflict !== reviewed,
     documentsUnsent,
     documents,
+    findSlot,
+    /** For the sheet of Find a slot, while it is open. */
+    slotSearch: seekingFor && {
+      job: jobOf(saved, seekingFor),
+      driverId: seekingFor.driverId,
+      locked: seekingFor.locked,
+      onBook: (offer: BookingOffer) => saveInSlot(seekingFor, offer),
+      onClose: () => setSeekingFor(null),
+    },
   };
 }

@@ -1,11 +1,20 @@
 // The editor's calls: a task, or a pickup and its drop, is created once and changed from then on.
-import { routeApi, taskApi, type Task, type TaskFields } from '@vanward/shared';
+import {
+  bookingApi,
+  routeApi,
+  taskApi,
+  type BookingOffer,
+  type JobRequest,
+  type Task,
+  type TaskFields,
+} from '@vanward/shared';
 import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useHttp } from '../../../../hooks/server/useHttp';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { ApiError } from '../../../../services/ApiError';
 import {
+  editedFields,
   fieldsToSend,
   toFields,
   toPickupFields,
@@ -68,5 +77,22 @@ export function useTaskWrites(id: string) {
     });
   }
 
-  return { create, change, mayExist: sent !== null };
+  /** What Find a slot asks about, and books. */
+  function jobOf(saved: Task | null, values: CheckedValues): JobRequest {
+    if (saved) {
+      const fields = editedFields(saved, values, timezone);
+      return { edit: { id, version: saved.version, fields } };
+    }
+    const task = { id, ...toFields(values, timezone) };
+    if (!values.pickup.wanted) return { task };
+    return {
+      task: { ...task, type: 'delivery' },
+      pickup: { id: pickupId, ...toPickupFields(values, timezone) },
+    };
+  }
+
+  const book = (job: JobRequest, offer: BookingOffer) =>
+    http.call(bookingApi.book, { body: { ...job, offer } });
+
+  return { create, change, jobOf, book, mayExist: sent !== null };
 }

@@ -11,6 +11,7 @@ import {
   type Member,
   type Task,
 } from '@vanward/shared';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useWatch } from 'react-hook-form';
 import {
   DateField,
@@ -19,7 +20,7 @@ import {
   SwitchField,
 } from '../../../../components/forms';
 import { driverOptions } from '../../../../components/tasks/driverOptions';
-import { Banner } from '../../../../components/ui';
+import { Banner, Button } from '../../../../components/ui';
 import { zoneCity } from '../../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
@@ -33,6 +34,7 @@ import WindowFields from './WindowFields';
 interface ScheduleSectionProps {
   control: TaskControl;
   saved: Task | null;
+  onFindSlot: () => unknown;
 }
 
 function driverHint({ state }: Task) {
@@ -59,6 +61,7 @@ function limitBroken(
 export default function ScheduleSection({
   control,
   saved,
+  onFindSlot,
 }: ScheduleSectionProps) {
   const organisation = useOrganisation();
   const drivers = useAppSelector(selectDrivers);
@@ -91,6 +94,14 @@ export default function ScheduleSection({
       {paired && <WindowFields control={control} half="pickup" />}
       <WindowFields control={control} half={paired ? 'drop' : undefined} />
       <SecondWindowFields control={control} />
+      {!closed && !(saved && isActive(saved.state)) && (
+        <Button
+          variant="tinted"
+          icon={CalendarSearch}
+          label="Find a slot"
+          onPress={onFindSlot}
+        />
+      )}
       <SelectField
         control={control}
         name="driverId"

@@ -1,0 +1,85 @@
+// The cheapest few slots, and then all of them by day.
+import { formatDate, type BookingOffer } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import DriverMark from '../../../../components/tasks/DriverMark';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { AppText, Card, ListRow } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { space } from '../../../../theme/tokens';
+import OfferTile from './OfferTile';
+import { describeArrival, describeOffer } from './offerWords';
+
+interface OfferListProps {
+  /** The cheapest first. */
+  offers: BookingOffer[];
+  disabled: boolean;
+  onBook: (offer: BookingOffer) => void;
+}
+
+const CHEAPEST_SHOWN = 3;
+
+export default function OfferList({
+  offers,
+  disabled,
+  onBook,
+}: OfferListProps) {
+  const { timezone } = useOrganisation();
+  const members = useAppSelector(selectMembersById);
+  const dates = [...new Set(offers.map(offer => offer.date))];
+  const offersOn = (date: string) =>
+    offers.filter(offer => offer.date === date);
+  // Each is on a day of its own, to give the client a real choice.
+  const cheapest = dates
+    .slice(0, CHEAPEST_SHOWN)
+    .map(date => offersOn(date)[0]!);
+  return (
+    <>
+      <ScreenSection title="Cheapest">
+        <Card rows>
+          {cheapest.map(offer => (
+            <ListRow
+              key={offer.date}
+              leading={<DriverMark driver={members[offer.driverId] ?? null} />}
+              title={describeOffer(offer, timezone)}
+              detail={describeArrival(
+                offer,
+                driverName(members[offer.driverId]),
+                timezone
+              )}
+              trailing={
+                <AppText variant="row" tone="info">
+                  Book
+                </AppText>
+              }
+              disabled={disabled}
+              onPress={() => onBook(offer)}
+            />
+          ))}
+        </Card>
+      </ScreenSection>
+      {[...dates].sort().map(date => (
+        <ScreenSection key={date} title={formatDate(date, 'cccc d LLLL')}>
+          <View style={styles.tiles}>
+            {offersOn(date)
+              .sort((a, b) => a.windowStart.localeCompare(b.windowStart))
+              .map(offer => (
+                <OfferTile
+                  key={offer.windowStart}
+                  offer={offer}
+                  disabled={disabled}
+                  onPress={() => onBook(offer)}
+                />
+              ))}
+          </View>
+        </ScreenSection>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});

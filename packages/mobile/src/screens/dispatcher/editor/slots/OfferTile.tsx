@@ -1,0 +1,58 @@
+// One window of a day, with what it adds. A press books it.
+import {
+  formatDuration,
+  formatWindow,
+  type BookingOffer,
+} from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
+import { driverName } from '../../../../components/tasks/driverOptions';
+import { formatAddedTime } from '../../../../components/tasks/priceWords';
+import { AppText, PressArea } from '../../../../components/ui';
+import { useOrganisation } from '../../../../hooks/useMembership';
+import { useAppSelector } from '../../../../store/hooks';
+import { selectMembersById } from '../../../../store/live/liveSelectors';
+import { usePanelWidth } from '../../../../theme/textScale';
+import { radius, space } from '../../../../theme/tokens';
+import { useTheme } from '../../../../theme/useTheme';
+import { describeArrival, describeOffer, hasLongWait } from './offerWords';
+
+interface OfferTileProps {
+  offer: BookingOffer;
+  disabled: boolean;
+  onPress: () => void;
+}
+
+export default function OfferTile({ offer, ...press }: OfferTileProps) {
+  const { colours } = useTheme();
+  const { timezone } = useOrganisation();
+  const driver = driverName(useAppSelector(selectMembersById)[offer.driverId]);
+  const width = usePanelWidth(108);
+  return (
+    <PressArea
+      role="button"
+      aria-label={`${describeOffer(offer, timezone)}. ${describeArrival(offer, driver, timezone)}`}
+      fill={colours.inset}
+      style={[styles.tile, { minWidth: width }]}
+      {...press}
+    >
+      <AppText variant="label" tone="info" tabular>
+        {formatWindow(offer, timezone)}
+      </AppText>
+      <View style={{ maxWidth: width - 2 * space.s }}>
+        <AppText variant="detail">{formatAddedTime(offer.addedS)}</AppText>
+        <AppText variant="detail" tone="neutral" numberOfLines={1}>
+          {driver}
+        </AppText>
+        {hasLongWait(offer) && (
+          <AppText variant="detail" tone="progress">
+            {`Idle ${formatDuration(offer.waitS)}`}
+          </AppText>
+        )}
+      </View>
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: space.s, borderRadius: radius.control },
+});

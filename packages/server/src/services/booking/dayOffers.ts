@@ -1,0 +1,174 @@
+// The cheapest way to serve a job in each window of one day.
+import {
+  MAX_PRICED_ROUTE_STOPS,
+  millisAt,
+  missingSkills,
+  oneWindow,
+  secondsInto,
+  timesOf,
+  toIso,
+  type BookingOffer,
+  type Moment,
+  type Task,
+} from '@vanward/shared';
+import type { Interval } from '@vanward/shared/schedule';
+import {
+  startOf,
+  waitingTasksOf,
+  type DriverDay,
+} from '../planning/driverDays';
+import { priceOf } from '../planning/offers/priceOf';
+import { measureInsertion } from '../planning/solving/Travel';
+import type { Roads } from '../roads/types';
+import { canCarry, findOpenings, hoursOf } from './openings';
+import { roomForUnplanned } from './unplanned';
+
+/** A wait costs less than a drive, because later bookings may fill it. */
+const COST_OF_WAITING = 0.25;
+/** Of one route's openings for one window, only the cheapest are timed in full. */
+const OPENINGS_TRIED = 3;
+const ROUND_S = 15 * 60;
+
+/** One date's work without the job, and the job on that date. */
+export interface BookingDay {
+  job: Task[];
+  days: DriverDay[];
+  unplanned: Task[];
+}
+
+export const costOf = ({
+  addedS,
+  waitS,
+}: Pick<BookingOffer, 'addedS' | 'waitS'>) => addedS + waitS * COST_OF_WAITING;
+
+export const hasSkills = (driver: DriverDay['driver'], job: Task[]) =>
+  job.every(task => missingSkills(task, driver).length === 0);
+
+/** One after another, through the times at which a driver is at work and the client is open. */
+export function windowsOf(
+  { job, days }: BookingDay,
+  widthS: number,
+  moment: Moment
+) {
+  const task = job.at(-1)!;
+  const hours = days.map(day => hoursOf(day, moment.timezone));
+  const soonest = Math.max(
+    Math.min(...hours.map(({ from }) => from)),
+    secondsInto(task.date, moment.nowMs)
+  );
+  const latest = Math.max(...hours.map(({ to }) => to));
+  const windows: Interval[] = [];
+  for (const open of timesOf(task).windows) {
+    const first = Math.ceil(Math.max(open.from, soonest) / ROUND_S) * ROUND_S;
+    const end = Math.min(open.to, latest);
+    for (let from = first; from + ROUND_S <= end; from += widthS)
+      windows.push({ from, to: Math.min(from + widthS, end) });
+  }
+  return windows;
+}
+
+async function openRoute(
+  roads: Roads,
+  day: DriverDay,
+  job: Task[],
+  moment: Moment
+) {
+  const start = startOf(day, moment);
+  const travel = await measureInsertion(
+    roads,
+    start,
+    [...job, ...waitingTasksOf(day)],
+    job
+  );
+  const before = travel.assess(day, moment);
+  return {
+    day,
+    travel,
+    before,
+    openings: findOpenings(start, before, travel, job),
+  };
+}
+type OpenRoute = Awaited<ReturnType<typeof openRoute>>;
+
+function candidatesIn(route: OpenRoute, window: Interval) {
+  // With no other stop, the van simply leaves later.
+  const waits = route.day.tasks.length > 0;
+  return route.openings
+    .filter(
+      ({ earliest, latest }) =>
+        Math.max(earliest, window.from) <= Math.min(latest, window.to)
+    )
+    .map(opening => ({
+      route,
+      opening,
+      addedS: opening.addedS,
+      waitS: waits ? Math.max(0, window.from - opening.earliest) : 0,
+    }))
+    .sort((a, b) => costOf(a) - costOf(b))
+    .slice(0, OPENINGS_TRIED);
+}
+
+/** Each offer comes with its route's steps. The board's own scheduler and checks have passed every one. */
+export async function findDayOffers(
+  roads: Roads,
+  { job, days, unplanned }: BookingDay,
+  { windows, driverId }: { windows: Interval[]; driverId?: string },
+  moment: Moment
+) {
+  if (windows.length === 0 || job.some(task => timesOf(task).clientClosed))
+    return [];
+  const task = job.at(-1)!;
+  const { date } = task;
+  const able = days.filter(
+    ({ driver, waiting }) =>
+      driver.id === (driverId ?? driver.id) &&
+      waiting.length <= MAX_PRICED_ROUTE_STOPS &&
+      hasSkills(driver, job) &&
+      canCarry(driver, job)
+  );
+  const routes = await Promise.all(
+    able.map(day => openRoute(roads, day, job, moment))
+  );
+  const canSpare = roomForUnplanned(days, unplanned, moment);
+
+  return windows.flatMap(window => {
+    const windowStart = toIso(millisAt(date, window.from));
+    const windowEnd = toIso(millisAt(date, window.to));
+    const booked = { ...task, ...oneWindow(windowStart, windowEnd) };
+    const candidates = routes
+      .flatMap(route => candidatesIn(route, window))
+      .sort((a, b) => costOf(a) - costOf(b));
+    for (const { route, opening, waitS } of candidates) {
+      const { day, travel, before } = route;
+      const hasTime = [
+        Math.max(opening.earliest, window.from),
+        Math.min(opening.latest, window.to),
+      ].some(begins =>
+        canSpare(day, {
+          from: begins - opening.addedS,
+          to: begins + timesOf(task).service,
+        })
+      );
+      if (!hasTime) continue;
+      const waiting = opening
+        .stops()
+        .map(stop => (stop === task ? booked : stop));
+      const after = travel.assess({ ...day, waiting }, moment);
+      const { addedS, addedM, brokenLimits } = priceOf(before, after, job);
+      if (brokenLimits.length > 0) continue;
+      const offer: BookingOffer = {
+        date,
+        windowStart,
+        windowEnd,
+        driverId: day.driver.id,
+        routeVersion: day.route?.version ?? 0,
+        addedS,
+        addedM,
+        waitS: Math.round(waitS),
+        arrivalAt: toIso(after.forecast.arrivals.get(task.id)!.atMs),
+      };
+      return { offer, steps: after.steps, estimated: travel.estimated };
+    }
+    return [];
+  });
+}
