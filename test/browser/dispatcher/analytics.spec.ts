@@ -89,6 +89,29 @@ test('the figures follow the days and the driver, and the table sorts and pages'
   await press(page, 'Close');
   await expect(rows.nth(1)).toBeFocused();
 
+  await test.step('a day, a driver’s figure and a reason each open their tasks', async () => {
+    async function expectOpened(title: string, task: RegExp) {
+      await expect(
+        page.getByRole('heading', { name: title, level: 1 })
+      ).toBeVisible();
+      await expect(rows).toHaveText([/^Task/, task]);
+      await press(page, 'Back');
+    }
+    const { width } = (await chart.boundingBox())!;
+    await chart.click({ position: { x: width - 20, y: 60 } });
+    await expectOpened('Driving time', /^Sofa/);
+    await openTab(page, 'Drivers');
+    await expect(rows).toHaveCount(3);
+    await expectAccessible(page);
+    await press(rows.filter({ hasText: 'Van 2' }), '100%');
+    await expectOpened('Failed tasks', /^Lamp.*Nobody home$/);
+    await openTab(page, 'Service');
+    await expect(card('Ratings')).toBeHidden();
+    await press(card('Why tasks failed'), /^Nobody home/);
+    await expectOpened('Nobody home', /^Lamp/);
+    await openTab(page, 'Overview');
+  });
+
   await press(page, 'Driver: All drivers');
   await page.getByRole('option', { name: 'Van 2' }).click();
   await expect(card('Driving time')).toContainText('Driving time—');

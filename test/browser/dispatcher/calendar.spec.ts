@@ -1,7 +1,8 @@
 // The calendar of a London firm, from a browser in Auckland, in the week that the clocks go forward.
 import { instantAt, type TaskDraft } from '@vanward/shared';
 import { makeFirm, type Firm } from '../../support/firm';
-import { readTask } from '../../support/work';
+import { addTasks } from '../../support/planning';
+import { act, readTask, tap } from '../../support/work';
 import { carryTo, dragOnto, ghost, pickUp, touch } from '../support/board';
 import {
   cell,
@@ -87,13 +88,13 @@ test('a day shows overlaps side by side, a shared window in route order, and now
 
   await expect
     .poll(() => numberedStops(cell(page, 'Van 1', SATURDAY)))
-    .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '6. Sofa']);
+    .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '6. Sofa', '7. Whenever']);
   const zinc = (await chip(page, 'Zinc').boundingBox())!;
   const sofa = (await chip(page, 'Sofa').boundingBox())!;
   expect(sofa.x).toBeGreaterThan(zinc.x + zinc.width);
   expect(sofa.y - zinc.y).toBe(HOUR_HEIGHT);
   await expect(page.getByRole('img', { name: /^Now, 10:3/ })).toBeInViewport();
-  expect(await numberedStops(tray(page))).toEqual(['7. Whenever']);
+  expect(await numberedStops(tray(page))).toEqual([]);
   await expectAccessible(page);
 
   await driverHeading(page, 'Van 2').press('ArrowLeft');
@@ -177,6 +178,76 @@ test('tasks from the tray land at the time that they are dropped on, and the rou
   const sunday = cell(page, 'Van 2', SUNDAY);
   await dragOnto(chip(tray(page), 'Vase'), sunday);
   await expect(chip(sunday, 'Vase')).toContainText(/1\d:\d\d–1\d:\d\d/);
+});
+
+test('eight drivers show their planned stops, hours and days off, and a planned stop drags', async ({
+  server,
+  openAs,
+  firm: _,
+}) => {
+  const firm = await makeFirm(server, { drivers: 8 });
+  const [first, second, third] = firm.drivers;
+  const at = (time: string) => ({ at: `${SATURDAY}T${time}:00Z` });
+  for (const { id } of [first, second])
+    await firm.admin
+      .patch(`/members/${id}`, { workHours: { start: '11:00', end: '15:00' } })
+      .expect(200);
+  await firm.admin
+    .put(`/members/${third.id}/days/${SATURDAY}`, { off: true })
+    .expect(200);
+  const [done, , boiler] = await addTasks(
+    server,
+    firm,
+    ['Tap', 'Sink', 'Boiler', 'Fuse', 'Meter', 'Socket'].map(
+      (title, index) => ({
+        title,
+        lat: 52,
+        lng: -1,
+        durationMin: 60,
+        driverId: (index < 3 ? first : second).id,
+      })
+    )
+  );
+  await act(
+    first,
+    tap(done, 'start', at('09:00')),
+    tap(done, 'arrive', at('09:20')),
+    tap(done, 'complete', at('10:10'))
+  );
+  const page = await openAs(firm.admin, {
+    viewport: { width: 1440, height: 900 },
+  });
+  await openTab(page, 'Calendar');
+  const day = cell(page, 'Van 2', SATURDAY);
+
+  await expect(chip(page, 'Tap')).toContainText('10:10 · Done');
+  await expect(chip(day, 'Meter')).toContainText('About 12:00');
+  await expect(day).toContainText('Starts at 11:00Ends at 15:00');
+  await expect(cell(page, 'Van 3', SATURDAY)).toHaveText('Day off');
+  await expect(driverHeading(page, 'Van 8')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText('Nothing is scheduled here')).toBeHidden();
+  await expectAccessible(page);
+
+  async function dragBoiler(hours: number) {
+    await pickUp(chip(page, 'Boiler'));
+    const { y, height } = (await chip(page, 'Boiler').boundingBox())!;
+    const { x } = (await day.boundingBox())!;
+    await page.mouse.move(x + 60, y + height / 2 + hours * HOUR_HEIGHT, {
+      steps: 3,
+    });
+    await page.mouse.up();
+  }
+  await dragBoiler(0.15);
+  await expect
+    .poll(() => numberedStops(day))
+    .toEqual(['1. Fuse', '2. Boiler', '3. Meter', '4. Socket']);
+  await expect(page.getByText('Moved “Boiler” to Van 2')).toBeVisible();
+  expect(await readTask(firm.admin, boiler)).toMatchObject({
+    driverId: second.id,
+    windowStart: null,
+  });
+  await dragBoiler(2);
+  await expect(chip(day, 'Boiler')).toContainText('14:00–15:00');
 });
 
 test('the keyboard and the menu make the same moves', async ({

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@vanward/shared';
 import sharp from 'sharp';
 import { makeFirm } from '../../support/firm';
 import { act, editTask, readTask, tap } from '../../support/work';
-import { chip, tray } from '../support/calendar';
+import { chip } from '../support/calendar';
 import { expect, expectAccessible, press, test } from '../support/fixtures';
 
 const detailOn = (page: Page) =>
@@ -183,7 +183,7 @@ test('the panel opens over its screen, and links a failed task with its retry', 
     driverId: firm.drivers[0]!.id,
   });
   await page.goto('/calendar');
-  await chip(tray(page), 'Sofa').click();
+  await chip(page, 'Sofa').click();
   const detail = detailOn(page);
   await expect(page).toHaveURL(`/tasks/${task.id}`);
   await expect(page.getByText('Unscheduled', { exact: true })).toBeVisible();

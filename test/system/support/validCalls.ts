@@ -430,6 +430,11 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
     },
   }),
   'GET /analytics': ofRange,
+  'GET /analytics/drivers': ofRange,
+  'GET /analytics/failures': ofRange,
+  'GET /analytics/ratings': ofRange,
+  'GET /analytics/plan': ofRange,
+  'GET /analytics/clients': ofRange,
   'GET /analytics/tasks': scene => ({
     query: {
       ...ofRange(scene).query,

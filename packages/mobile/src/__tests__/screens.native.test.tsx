@@ -21,6 +21,7 @@ it.each([
   ['ClosedDaysScreen', '/clients/closed-days', admin],
   ['ImportClientsScreen', '/clients/import', admin],
   ['AnalyticsScreen', '/analytics', admin],
+  ['FigureTasksScreen', '/analytics/tasks?only=failed', admin],
   ['TeamScreen', '/team', admin],
   ['SettingsScreen', '/settings', admin],
   ['MessageSettingsScreen', '/settings/messages', admin],

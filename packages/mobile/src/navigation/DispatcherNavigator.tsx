@@ -37,6 +37,9 @@ const ImportClientsScreen = lazy(
 const AnalyticsScreen = lazy(
   () => import('../screens/dispatcher/analytics/AnalyticsScreen')
 );
+const FigureTasksScreen = lazy(
+  () => import('../screens/dispatcher/analytics/FigureTasksScreen')
+);
 const TeamScreen = lazy(() => import('../screens/dispatcher/team/TeamScreen'));
 const SettingsScreen = lazy(
   () => import('../screens/dispatcher/settings/DispatcherSettingsScreen')
@@ -136,6 +139,11 @@ export default function DispatcherNavigator() {
         name="ImportClients"
         component={ImportClientsScreen}
         options={{ title: 'Import clients' }}
+      />
+      <Stack.Screen
+        name="FigureTasks"
+        component={FigureTasksScreen}
+        options={{ title: 'Analytics' }}
       />
       <Stack.Screen
         name="PlanDay"

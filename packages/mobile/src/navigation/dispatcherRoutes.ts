@@ -6,12 +6,15 @@ import type {
   PathConfig,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { VisitSelection } from '@vanward/shared';
 
 export type DispatcherTabParams = {
   Dispatch: { date?: string; taskId?: string; driverId?: string } | undefined;
   Calendar: { date?: string; view?: string } | undefined;
   Clients: undefined;
-  Analytics: { from?: string; to?: string; driverId?: string } | undefined;
+  Analytics:
+    | { from?: string; to?: string; driverId?: string; view?: string }
+    | undefined;
   Team: { memberId?: string; view?: string } | undefined;
   Settings: undefined;
 };
@@ -26,6 +29,7 @@ export type DispatcherStackParams = {
   /** `without` is a driver to leave unticked, and `only` is the one driver to tick. */
   PlanDay: { date?: string; without?: string; only?: string } | undefined;
   Import: { date?: string } | undefined;
+  FigureTasks: Partial<VisitSelection> | undefined;
   ClientDetail: { clientId: string };
   ClosedDays: undefined;
   ImportClients: undefined;
@@ -59,6 +63,7 @@ export const dispatcherPaths: PathConfig<DispatcherStackParams> = {
         Settings: 'settings',
       },
     },
+    FigureTasks: 'analytics/tasks',
     ImportClients: 'clients/import',
     ClosedDays: 'clients/closed-days',
     ClientDetail: 'clients/:clientId',

@@ -18,6 +18,8 @@ import { useBoardChanges } from './useBoardChanges';
 export interface Placement extends Pick<Task, 'driverId' | 'date'> {
   /** For the window's anchor. Null keeps its wall-clock times. */
   minute: number | null;
+  /** Its place in the new route, for a task that keeps its times. Null is the end. */
+  beforeTaskId?: string | null;
 }
 
 /** A second window stays for as long as the first still ends before it. */
@@ -50,7 +52,7 @@ export function useReschedule() {
   }
 
   async function reschedule(task: Task, to: Placement) {
-    const { driverId, date, minute } = to;
+    const { driverId, date, minute, beforeTaskId } = to;
     const message = `Moved “${shortTitle(task)}” to ${describe(task, to)}`;
     if (minute !== null) {
       const fields = {
@@ -61,7 +63,7 @@ export function useReschedule() {
       return change({ edits: [{ ...versioned(task), fields }] }, message);
     }
     const stays = driverId === task.driverId && date === task.date;
-    return stays || move([task], { driverId, date }, { message });
+    return stays || move([task], { driverId, date, beforeTaskId }, { message });
   }
 
   return { describe, reschedule };

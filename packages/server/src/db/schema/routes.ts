@@ -12,9 +12,22 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { changeSeq, instant } from './columns';
 import { memberReference, orgReference } from './organisations';
+
+/** Each stop's times by its task's id. A drive from nowhere known has no arrival. */
+export type RoutePlan = Record<
+  string,
+  { arrivalMs: number | null; waitS: number; driveS: number; doorS: number }
+>;
+
+/** It lacks its figures, or has set out and lacks its plan. */
+export const awaitsMeasurer = (
+  route: Record<'measured' | 'departedAt' | 'plan', AnyPgColumn>
+) =>
+  sql`(not ${route.measured} or (${route.departedAt} is not null and ${route.plan} is null))`;
 
 /** A route that loses its last stop stays, empty, so that polls report it. */
 export const routes = pgTable(
@@ -37,14 +50,14 @@ export const routes = pgTable(
     pace: doublePrecision().notNull().default(1),
     optimisedAt: instant(),
     departedAt: instant(),
+    /** As it stood at `departedAt`. */
+    plan: jsonb().$type<RoutePlan>(),
     seq: changeSeq(),
   },
   table => [
     uniqueIndex('routes_driver_day').on(table.driverId, table.date),
     index('routes_by_day').on(table.orgId, table.date),
     index('routes_changes').on(table.orgId, table.seq),
-    index('routes_unmeasured')
-      .on(table.orgId)
-      .where(sql`not ${table.measured}`),
+    index('routes_unmeasured').on(table.orgId).where(awaitsMeasurer(table)),
   ]
 );

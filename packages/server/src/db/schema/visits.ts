@@ -11,12 +11,19 @@ import {
   primaryKey,
   text,
   uuid,
+  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { askedFor, instant } from './columns';
 import { memberReference } from './organisations';
 import { belongsToTask, bookingColumns, taskColumns } from './tasks';
 
 const figure = () => bigint({ mode: 'number' });
+
+/** An ending that counts. It is spelt out, so that a statement can use the partial index. */
+export const endedAs = (
+  visit: Record<'state' | 'recorded', AnyPgColumn>,
+  state: 'completed' | 'failed'
+) => sql`${visit.state} = '${sql.raw(state)}' and not ${visit.recorded}`;
 
 export const visits = pgTable(
   'visits',
@@ -47,6 +54,12 @@ export const visits = pgTable(
     /** Outlives the points that it came from. */
     distanceM: figure(),
     onTime: boolean(),
+    /** These three are as they stood when the van set out. */
+    plannedArrivalAt: instant(),
+    plannedDriveSeconds: integer(),
+    plannedDoorSeconds: integer(),
+    /** From the planned arrival to the true one. */
+    delaySeconds: figure(),
   },
   table => [
     primaryKey({ columns: [table.orgId, table.taskId, table.number] }),
@@ -62,9 +75,39 @@ export const visits = pgTable(
         table.driveSeconds,
         table.loadSeconds,
         table.distanceM,
-        table.onTime
+        table.onTime,
+        table.doorSeconds
       )
       .where(askedFor(table.date)),
+    index('visits_planned')
+      .on(
+        table.orgId,
+        table.date,
+        table.driverId,
+        table.delaySeconds,
+        table.driveSeconds,
+        table.plannedDriveSeconds,
+        table.doorSeconds,
+        table.plannedDoorSeconds
+      )
+      .where(sql`${table.delaySeconds} is not null`),
+    index('visits_named')
+      .on(
+        table.orgId,
+        table.date,
+        table.driverId,
+        table.driveSeconds,
+        table.doorSeconds,
+        table.clientId,
+        table.clientName
+      )
+      .where(sql`${table.clientName} is not null`),
+    index('visits_failed')
+      .on(table.orgId, table.date)
+      .where(endedAs(table, 'failed')),
+    index('visits_mistaken')
+      .on(table.orgId, table.date)
+      .where(sql`${table.mistakeReason} is not null`),
     index('visits_by_client')
       .on(table.clientId, table.date)
       .where(askedFor(table.clientId)),

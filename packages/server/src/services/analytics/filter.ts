@@ -1,10 +1,10 @@
-// Which tasks, visits or routes a range and a driver take in.
+// Which tasks, visits, ratings or routes a range and a driver take in.
 import type { AnalyticsFilter } from '@vanward/shared';
 import { and, between, eq } from 'drizzle-orm';
-import type { routes, tasks, visits } from '../../db/schema';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 export const matchesFilter = (
-  table: typeof tasks | typeof visits | typeof routes,
+  table: Record<'orgId' | 'date' | 'driverId', PgColumn>,
   orgId: string,
   { from, to, driverId }: AnalyticsFilter
 ) =>

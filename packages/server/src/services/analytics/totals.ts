@@ -6,17 +6,26 @@ import {
   type AnalyticsFilter,
   type Totals,
 } from '@vanward/shared';
-import { count, eq, sql, sum, type SQL } from 'drizzle-orm';
+import { and, count, eq, isNotNull, sql, sum, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
-import { members, tasks, visits } from '../../db/schema';
+import { endedAs, members, ratings, tasks, visits } from '../../db/schema';
 import type { Actor } from '../actor';
 import { matchesFilter } from './filter';
+import { isCountedRating } from './ratings';
 
 const countWhere = (condition: SQL) =>
   sql`count(*) filter (where ${condition})`.mapWith(Number);
 
-const countEndings = (state: 'completed' | 'failed') =>
-  countWhere(sql`${visits.state} = ${state} and not ${visits.recorded}`);
+export const VISIT_TOTALS = {
+  visits: count(),
+  completed: countWhere(endedAs(visits, 'completed')),
+  failed: countWhere(endedAs(visits, 'failed')),
+  onTime: countWhere(eq(visits.onTime, true)),
+  late: countWhere(eq(visits.onTime, false)),
+  driveSeconds: sum(visits.driveSeconds).mapWith(Number),
+  loadSeconds: sum(visits.loadSeconds).mapWith(Number),
+  distanceM: sum(visits.distanceM).mapWith(Number),
+};
 
 function addUp(parts: Totals[]): Totals {
   const total = (name: keyof Totals) =>
@@ -41,7 +50,18 @@ export async function readTotals(
   { orgId }: Actor,
   filter: AnalyticsFilter
 ) {
-  const [booked, worked, drivers] = await Promise.all([
+  const inRange = matchesFilter(visits, orgId, filter);
+  // Without the order, PostgreSQL would hope to meet one soon among every firm's rows.
+  const hasAny = async (table: typeof visits | typeof ratings, where?: SQL) =>
+    (
+      await db
+        .select({ date: table.date })
+        .from(table)
+        .where(where)
+        .orderBy(table.date)
+        .limit(1)
+    ).length > 0;
+  const [booked, worked, drivers, rated, plans, clients] = await Promise.all([
     db
       .select({ date: tasks.date, tasks: count() })
       .from(tasks)
@@ -49,19 +69,9 @@ export async function readTotals(
       .groupBy(tasks.date)
       .then(byDate),
     db
-      .select({
-        date: visits.date,
-        visits: count(),
-        completed: countEndings('completed'),
-        failed: countEndings('failed'),
-        onTime: countWhere(eq(visits.onTime, true)),
-        late: countWhere(eq(visits.onTime, false)),
-        driveSeconds: sum(visits.driveSeconds).mapWith(Number),
-        loadSeconds: sum(visits.loadSeconds).mapWith(Number),
-        distanceM: sum(visits.distanceM).mapWith(Number),
-      })
+      .select({ date: visits.date, ...VISIT_TOTALS })
       .from(visits)
-      .where(matchesFilter(visits, orgId, filter))
+      .where(inRange)
       .groupBy(visits.date)
       .then(byDate),
     db
@@ -76,6 +86,9 @@ export async function readTotals(
           .as('one_visit')
       )
       .where(eq(members.orgId, orgId)),
+    hasAny(ratings, isCountedRating(db, orgId, filter)),
+    hasAny(visits, and(inRange, isNotNull(visits.delaySeconds))),
+    hasAny(visits, and(inRange, isNotNull(visits.clientName))),
   ]);
 
   const days = Array.from(
@@ -85,5 +98,10 @@ export async function readTotals(
       return { date, ...addUp([]), ...booked.get(date), ...worked.get(date) };
     }
   );
-  return { totals: addUp(days), days, driverIds: drivers.map(({ id }) => id) };
+  return {
+    totals: addUp(days),
+    days,
+    driverIds: drivers.map(({ id }) => id),
+    has: { ratings: rated, plans, clients },
+  };
 }

@@ -89,9 +89,10 @@ function changedRow(draft: Draft, seq: number): RouteRow | null {
     ...route,
     seq,
     departedAt,
+    plan: departedAt === route.departedAt ? route.plan : null,
     measured: route.measured && !reordered && !outdated,
     ...(reordered && { steps, version: route.version + 1, optimisedAt: null }),
-    ...(taskIds.size === 0 && { ...NO_FIGURES, departedAt: null }),
+    ...(taskIds.size === 0 && { ...NO_FIGURES, departedAt: null, plan: null }),
   };
 }
 
@@ -116,6 +117,7 @@ export async function openArrangement(change: OrgChange, days: RouteDay[]) {
         version: 0,
         optimisedAt: null,
         departedAt: null,
+        plan: null,
         seq,
       };
       drafts.set(key, {

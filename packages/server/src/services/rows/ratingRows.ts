@@ -5,7 +5,9 @@ import type { Queryable } from '../../db/database';
 import { ratings } from '../../db/schema';
 import type { TaskRow } from './taskRows';
 
-const findRatings = rowFinder(ratings, ['orgId', 'taskId']);
+export type RatingRow = typeof ratings.$inferSelect;
+
+export const findRatings = rowFinder(ratings, ['orgId', 'taskId']);
 
 export const writeRatings = rowWriter(ratings, [ratings.orgId, ratings.taskId]);
 

@@ -38,9 +38,14 @@ export function writeRoutes({ tx, driverIds }: OrgChange, rows: RouteRow[]) {
   return upsertRoutes(tx, rows);
 }
 
+/** No poll shows a plan, so this wakes no driver. */
+export const writePlan = (tx: Queryable, { id, plan }: RouteRow) =>
+  tx.update(routes).set({ plan }).where(eq(routes.id, id));
+
 export const showRoute = ({
   orgId: _orgId,
   seq: _seq,
+  plan: _plan,
   pace: _pace,
   ...row
 }: RouteRow): Route => ({

@@ -96,7 +96,7 @@ export async function saveTasks(
     writeHoldings(tx, holdings),
     indexEdits(change, edits),
   ]);
-  await saveVisits(change, visits, events, rows);
+  await saveVisits(change, visits, events, rows, arrangement.routes);
   await queueFollowUps(
     change,
     events.map(event => ({ event, task: requireTask(rows, event.taskId) }))

@@ -74,6 +74,10 @@ const newVisit = (
   doorSeconds: null,
   distanceM: null,
   onTime: null,
+  plannedArrivalAt: null,
+  plannedDriveSeconds: null,
+  plannedDoorSeconds: null,
+  delaySeconds: null,
   ...key,
   ...booking,
 });

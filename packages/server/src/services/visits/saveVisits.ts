@@ -5,11 +5,13 @@ import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { visits } from '../../db/schema';
 import { isTransition, type NewEvent } from '../rows/eventRows';
+import type { RouteRow } from '../rows/routeRows';
 import { requireTask, type TaskRow } from '../rows/taskRows';
 import { loadFixes, settleTrail } from '../rows/trailRows';
 import { loadVisits, writeVisits, type VisitRow } from '../rows/visitRows';
 import { advanceVisits } from './advanceVisits';
 import { secondsAtDoor } from './doorTime';
+import { withPlan } from './plannedStops';
 
 /** A drive whose points have begun to expire keeps the distance that it has. */
 async function measureVisit(tx: Queryable, visit: VisitRow) {
@@ -42,7 +44,8 @@ export async function saveVisits(
   { tx, timedVisits }: OrgChange,
   stored: Map<string, VisitRow[]>,
   events: NewEvent[],
-  tasks: Map<string, TaskRow>
+  tasks: Map<string, TaskRow>,
+  routes: RouteRow[]
 ) {
   const advanced = new Map(stored);
   for (const event of events.filter(bearsOnVisits)) {
@@ -67,7 +70,10 @@ export async function saveVisits(
       doorSeconds,
     });
   }
-  await writeVisits(tx, changed);
+  await writeVisits(
+    tx,
+    changed.map(visit => withPlan(visit, routes))
+  );
 }
 
 /** For points of that period that came late, or were found to be off shift. */

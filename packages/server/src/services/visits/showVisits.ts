@@ -46,8 +46,18 @@ export const showVisits = (
 ) =>
   Promise.all(
     rows.map(async row => {
-      const { orgId, taskId, driveEndedAt, loadingAt, doorSeconds, ...shown } =
-        row;
+      const {
+        orgId,
+        taskId,
+        driveEndedAt,
+        loadingAt,
+        doorSeconds,
+        plannedArrivalAt,
+        plannedDriveSeconds,
+        plannedDoorSeconds,
+        delaySeconds,
+        ...shown
+      } = row;
       const fixes = await loadDrive(db, row, now);
       const visit: Visit = {
         ...shown,

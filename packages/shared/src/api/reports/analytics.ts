@@ -4,7 +4,8 @@ import { TASK_STATES } from '../../rules/taskStates';
 import { VISIT_STATES } from '../../rules/visits';
 import { daysBetween } from '../../time';
 import { endpoint } from '../endpoint';
-import { dateSchema, idSchema, instantSchema, numeral } from '../fields';
+import { dateSchema, idSchema, instantSchema, numeral, text } from '../fields';
+import { MOST_STARS } from '../messages/ratings';
 import { taskSchema } from '../work/tasks';
 import { figuresSchema } from '../work/visits';
 
@@ -25,7 +26,7 @@ export type AnalyticsFilter = z.infer<typeof analyticsFilterSchema>;
 
 const figures = figuresSchema.shape;
 
-const totalsSchema = z.object({
+export const totalsSchema = z.object({
   ...figures,
   tasks: z.int(),
   visits: z.int(),
@@ -39,6 +40,49 @@ export type Totals = z.infer<typeof totalsSchema>;
 
 const dayTotalsSchema = totalsSchema.extend({ date: dateSchema });
 export type DayTotals = z.infer<typeof dayTotalsSchema>;
+
+export const delayBandSchema = z.enum([
+  'early',
+  'as_planned',
+  'over_15',
+  'over_30',
+  'over_60',
+]);
+export type DelayBand = z.infer<typeof delayBandSchema>;
+
+/** The seconds after the planned arrival at which each band begins. */
+export const DELAY_BANDS: Record<DelayBand, number> = {
+  early: -Infinity,
+  as_planned: -15 * 60,
+  over_15: 15 * 60 + 1,
+  over_30: 30 * 60 + 1,
+  over_60: 60 * 60 + 1,
+};
+
+/** The visits behind a figure: those that meet all that is given. */
+export const visitSelectionSchema = analyticsFilterSchema.safeExtend({
+  /** `timed` arrivals had a window, and `tracked` visits have a distance. */
+  only: z
+    .enum([
+      'completed',
+      'failed',
+      'timed',
+      'driven',
+      'loaded',
+      'tracked',
+      'at_door',
+      'planned',
+      'rated',
+    ])
+    .optional(),
+  reason: text(2000).optional(),
+  stars: numeral(MOST_STARS).optional(),
+  delay: delayBandSchema.optional(),
+  clientId: idSchema.optional(),
+  /** For someone who is not in the list of clients. */
+  clientName: text(2000).optional(),
+});
+export type VisitSelection = z.infer<typeof visitSelectionSchema>;
 
 /** In the order in which they sort. */
 export const LISTED_STATES = [...new Set([...TASK_STATES, ...VISIT_STATES])];
@@ -63,6 +107,16 @@ const taskFiguresSchema = taskSchema
     driverName: z.string().nullable(),
     arrivedAt: instantSchema.nullable(),
     onTime: z.boolean().nullable(),
+    failReason: z.string().nullable(),
+    rating: z.object({ stars: z.int(), comment: z.string() }).nullable(),
+    /** From Arrived to Complete, less any wait for the window. */
+    doorSeconds: z.int().nullable(),
+    /** These three are as they stood when the van set out. */
+    plannedArrivalAt: instantSchema.nullable(),
+    plannedDriveSeconds: z.int().nullable(),
+    plannedDoorSeconds: z.int().nullable(),
+    /** How long after the planned arrival the van came, or less than 0 if before. */
+    delaySeconds: z.int().nullable(),
   });
 export type TaskFigures = z.infer<typeof taskFiguresSchema>;
 
@@ -78,13 +132,15 @@ export const taskOrderSchema = z.object({
       'driveSeconds',
       'loadSeconds',
       'distanceM',
+      'doorSeconds',
+      'delaySeconds',
     ])
     .default('date'),
   direction: z.enum(['ascending', 'descending']).default('descending'),
 });
 export type TaskOrder = z.infer<typeof taskOrderSchema>;
 
-const taskPageQuerySchema = analyticsFilterSchema.safeExtend({
+const taskPageQuerySchema = visitSelectionSchema.safeExtend({
   ...taskOrderSchema.shape,
   page: numeral(1_000_000).default(1),
   pageSize: numeral(1000).default(25),
@@ -103,6 +159,12 @@ export const analyticsApi = {
       days: z.array(dayTotalsSchema),
       /** Everyone who has ever made a visit, whatever their role now. */
       driverIds: z.array(idSchema),
+      /** Whether any visit of the range has a rating, a plan or a client. */
+      has: z.object({
+        ratings: z.boolean(),
+        plans: z.boolean(),
+        clients: z.boolean(),
+      }),
     }),
   }),
   tasks: endpoint({

@@ -1,5 +1,5 @@
 // A dispatcher records how a stop went, for a driver whose phone cannot.
-import { isOpen } from '@vanward/shared';
+import { failReasonsOf, isOpen } from '@vanward/shared';
 import { useState } from 'react';
 import {
   amountOf,
@@ -7,7 +7,6 @@ import {
   reportOf,
   type DraftProps,
 } from '../../../helpers/outcomeDraft';
-import { failReasonsOf } from '../../../helpers/words/failReasons';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { takeOfficeStep } from '../../../store/board/taskThunks';
 import { useAppDispatch } from '../../../store/hooks';

@@ -1,4 +1,4 @@
-// A figure above its name. Given `onPress`, it is also a filter.
+// A figure above its name. Given `onPress` it is a button, and with `selected` a filter.
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../../theme/textScale';
 import type { Tone } from '../../../theme/themes';
@@ -24,7 +24,7 @@ export default function StatTile({
   value,
   detail,
   tone,
-  selected = false,
+  selected,
   onPress,
 }: StatTileProps) {
   const { colours } = useTheme();

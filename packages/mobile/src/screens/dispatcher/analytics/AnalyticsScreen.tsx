@@ -1,5 +1,9 @@
-// Analytics: driving time, loading time and distance on task, for some days and drivers.
-import { analyticsFilterSchema, type AnalyticsFilter } from '@vanward/shared';
+// Analytics: how the work went, for some days and drivers.
+import {
+  analyticsApi,
+  analyticsFilterSchema,
+  type AnalyticsFilter,
+} from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useExportItems } from '../../../components/exports/useExportItems';
@@ -14,6 +18,7 @@ import Dashboard from './Dashboard';
 import FilterControls from './filter/FilterControls';
 import { formatRange, usualRange } from './filter/ranges';
 import RangeSheet from './filter/RangeSheet';
+import Answer from './parts/Answer';
 
 export default function AnalyticsScreen({
   navigation,
@@ -60,7 +65,20 @@ export default function AnalyticsScreen({
       maxWidth={1440}
     >
       {!wide && controls}
-      <Dashboard filter={filter} />
+      <Answer to={analyticsApi.totals} input={{ query: filter }}>
+        {(figures, busy) => (
+          <Dashboard
+            figures={figures}
+            busy={busy}
+            filter={filter}
+            viewName={route.params?.view}
+            onViewChange={view => navigation.setParams({ view })}
+            onOpen={selection =>
+              navigation.navigate('FigureTasks', { ...filter, ...selection })
+            }
+          />
+        )}
+      </Answer>
       {senderExport.sheet}
       {choosingDays && (
         <RangeSheet

@@ -1,37 +1,48 @@
-// The totals, charts and tasks that a filter takes in.
-import { analyticsApi, type AnalyticsFilter } from '@vanward/shared';
+// The views of a range's figures. One that would be empty is not offered.
+import {
+  breakdownApi,
+  type analyticsApi,
+  type EndpointOutput,
+} from '@vanward/shared';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ErrorState, LoadingState } from '../../../components/ui';
+import ScreenSection from '../../../components/layout/ScreenSection';
+import { EmptyState, TabStrip } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import MeasureCard from './charts/MeasureCard';
 import { measuresIn } from './charts/measures';
-import OutcomeCards from './OutcomeCards';
-import TasksSection from './table/TasksSection';
-import { useFreshQuery } from './useFreshQuery';
+import type { ViewProps } from './openTasks';
+import Answer from './parts/Answer';
+import CardRow from './parts/CardRow';
+import TaskTable from './table/TaskTable';
+import ClientsView from './views/ClientsView';
+import DriverComparison from './views/DriverComparison';
+import OutcomeCards from './views/OutcomeCards';
+import PlanView from './views/PlanView';
+import ServiceView from './views/ServiceView';
 
-interface DashboardProps {
-  filter: AnalyticsFilter;
+interface DashboardProps extends ViewProps {
+  figures: EndpointOutput<typeof analyticsApi.totals>;
+  busy: boolean;
+  viewName?: string;
+  onViewChange: (viewName?: string) => void;
 }
 
-export default function Dashboard({ filter }: DashboardProps) {
-  const { distanceUnit } = useOrganisation();
-  const { data, error, fetching, refetch } = useFreshQuery(
-    analyticsApi.totals,
-    { query: filter }
-  );
+const TAB_WIDTH = 112;
 
-  if (error)
-    return (
-      <ErrorState
-        title="The figures could not be loaded"
-        error={error}
-        onRetry={refetch}
-      />
-    );
-  if (!data) return <LoadingState />;
-  if (data.totals.tasks + data.totals.visits === 0)
+export default function Dashboard({
+  figures: { totals, days, driverIds, has },
+  busy,
+  viewName,
+  onViewChange,
+  ...view
+}: DashboardProps) {
+  const { filter, onOpen } = view;
+  const { distanceUnit } = useOrganisation();
+  const tabWidth = usePanelWidth(TAB_WIDTH);
+  if (totals.tasks + totals.visits === 0)
     return (
       <EmptyState
         icon={ChartColumn}
@@ -40,22 +51,89 @@ export default function Dashboard({ filter }: DashboardProps) {
       />
     );
 
-  return (
-    <>
-      <View aria-busy={fetching} style={styles.cards}>
-        <OutcomeCards totals={data.totals} />
-        <View style={[styles.cards, styles.charts]}>
+  const overview = {
+    value: undefined,
+    label: 'Overview',
+    content: (
+      <>
+        <OutcomeCards totals={totals} onOpen={onOpen} />
+        <CardRow>
           {measuresIn(distanceUnit).map(measure => (
-            <MeasureCard key={measure.key} measure={measure} {...data} />
+            <MeasureCard
+              key={measure.key}
+              measure={measure}
+              totals={totals}
+              days={days}
+              onOpen={onOpen}
+            />
           ))}
+        </CardRow>
+        <ScreenSection
+          title="Tasks"
+          note="A task that was visited more than once has a row for each visit."
+        >
+          <TaskTable selection={filter} />
+        </ScreenSection>
+      </>
+    ),
+  };
+  const views = [
+    overview,
+    {
+      value: 'drivers',
+      label: 'Drivers',
+      content: driverIds.length > 1 && totals.visits > 0 && (
+        <Answer to={breakdownApi.drivers} input={{ query: filter }}>
+          {({ drivers }) => (
+            <DriverComparison drivers={drivers} onOpen={onOpen} />
+          )}
+        </Answer>
+      ),
+    },
+    {
+      value: 'service',
+      label: 'Service',
+      content: (totals.onTime + totals.late + totals.failed > 0 ||
+        has.ratings) && (
+        <ServiceView
+          totals={totals}
+          days={days}
+          rated={has.ratings}
+          {...view}
+        />
+      ),
+    },
+    {
+      value: 'plan',
+      label: 'Plan',
+      content: has.plans && <PlanView {...view} />,
+    },
+    {
+      value: 'clients',
+      label: 'By client',
+      content: has.clients && <ClientsView {...view} />,
+    },
+  ].filter(({ content }) => content);
+  const shown = views.find(({ value }) => value === viewName) ?? overview;
+
+  return (
+    <View aria-busy={busy} style={styles.parts}>
+      {views.length > 1 && (
+        <View style={[styles.tabs, { maxWidth: views.length * tabWidth }]}>
+          <TabStrip
+            label="Views"
+            options={views}
+            value={shown.value}
+            onChange={onViewChange}
+          />
         </View>
-      </View>
-      <TasksSection filter={filter} />
-    </>
+      )}
+      {shown.content}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: space.l },
-  charts: { flexDirection: 'row', flexWrap: 'wrap' },
+  parts: { gap: space.l },
+  tabs: { marginTop: -space.m },
 });

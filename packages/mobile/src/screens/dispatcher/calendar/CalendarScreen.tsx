@@ -1,4 +1,4 @@
-// Calendar: a day or a week, with a column for each driver and tasks at their windows.
+// Calendar: a day or a week, with a column for each driver and tasks at their windows or expected times.
 import { dateSchema } from '@vanward/shared';
 import TaskActionsProvider from '../../../components/tasks/TaskActionsProvider';
 import { useToday } from '../../../hooks/useNow';

@@ -15,6 +15,8 @@ import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useCalendar } from './calendarContext';
 import { spanOf } from './layout/bands';
+import type { StopTime } from './layout/stopTimes';
+import { snapped } from './moving/placements';
 import { useFollowed } from './useFollowed';
 import { useRowHeight } from './useRowHeight';
 
@@ -22,6 +24,8 @@ interface StopChipProps {
   task: Task;
   number: number | null;
   colour: string;
+  /** Given where it is drawn at this time, for want of a window. */
+  time?: StopTime;
   /** From the top of its day. Null in the tray. */
   top: number | null;
   height: number;
@@ -31,6 +35,7 @@ export default memo(function StopChip({
   task,
   number,
   colour,
+  time,
   top,
   height,
 }: StopChipProps) {
@@ -49,8 +54,8 @@ export default memo(function StopChip({
   const hold = () => ({
     task,
     top,
-    anchor: anchorOf(task, timezone),
-    span: spanOf(task, timezone),
+    anchor: time ? snapped(time.from) : anchorOf(task, timezone),
+    span: time ?? spanOf(task, timezone),
   });
   const dragging = { drag, disabled: offline || !open, onPickUp: hold };
   const window = formatWindow(task, timezone);
@@ -91,7 +96,7 @@ export default memo(function StopChip({
             aria-label={[
               number ? `${number}. ${title}` : title,
               window,
-              progress,
+              time?.words ?? progress,
             ]
               .filter(Boolean)
               .join(', ')}
@@ -116,7 +121,7 @@ export default memo(function StopChip({
             >
               {inTray
                 ? [progress, window, task.address].filter(Boolean).join(' · ')
-                : progress || window}
+                : (time?.words ?? (progress || window))}
             </AppText>
           </PressArea>
         </View>

@@ -1,5 +1,10 @@
 // Asks why a stop failed, with the firm's reasons one tap away, and for a photo where a reason needs one.
-import { MAX_PHOTOS, reasonSchema, type Task } from '@vanward/shared';
+import {
+  failReasonsOf,
+  MAX_PHOTOS,
+  reasonSchema,
+  type Task,
+} from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import ReasonFields, {
@@ -8,7 +13,6 @@ import ReasonFields, {
 import { useReasonForm } from '../../../components/door/useReasonForm';
 import { AppText, Banner, FormSheet } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
-import { failReasonsOf } from '../../../helpers/words/failReasons';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { failStop } from '../../../store/door/finishStop';
 import { useAppDispatch } from '../../../store/hooks';

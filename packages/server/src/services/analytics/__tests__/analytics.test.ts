@@ -100,6 +100,14 @@ test('every sort lists each task once across its pages, in order and with blanks
   await act(ben, ...wholeStop(slow, minutes => ago(2 * minutes)));
   for (const driverId of [null, null, ana.id, ben.id, ben.id])
     await firm.addTask({ driverId, date: range.from });
+  // Each van's plan is kept a moment after its first Start.
+  await expect
+    .poll(async () =>
+      (await read(admin, '/analytics/tasks', range)).tasks.filter(
+        task => task.plannedDoorSeconds
+      )
+    )
+    .toHaveLength(2);
 
   for (const sort of taskOrderSchema.shape.sort.unwrap().options) {
     for (const direction of ['ascending', 'descending']) {

@@ -16,6 +16,7 @@ import { loadRoutes, writeRoutes } from '../../rows/routeRows';
 import { selectMembers } from '../../rows/memberRows';
 import { loadDriverDays } from '../driverDays';
 import { BEGIN_CLAIMS, claimRoutes, type ClaimedRoute } from './claims';
+import { keepPlan } from './keepPlan';
 import { measureDay } from './measureDay';
 import { placeBreak } from './placeBreak';
 
@@ -145,6 +146,7 @@ export class RouteMeasurer {
     const driver = await selectMembers(db, eq(members.id, driverId));
     const day = onlyRow(await loadDriverDays(db, orgId, driver, date));
     if (day.route?.seq !== claimed.seq) return;
+    if (day.route.measured) return keepPlan(this.context, day);
     const figures = await measureDay(roads, day);
     const steps = await placeBreak(this.context, day, figures);
     await changeOrg(this.context, orgId, async change => {

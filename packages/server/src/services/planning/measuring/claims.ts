@@ -2,7 +2,7 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import { isAnyOf } from '../../../db/bulk';
 import { prepared } from '../../../db/database';
-import { routes } from '../../../db/schema';
+import { awaitsMeasurer, routes } from '../../../db/schema';
 import type { RouteRow } from '../../rows/routeRows';
 
 const ROUTES_OF_EACH = 10;
@@ -20,7 +20,7 @@ export type ClaimedRoute = Pick<
 /** Claims, until the transaction ends, the routes nearest to today that no other process has claimed. */
 export const claimRoutes = prepared(db => {
   const { id, orgId, driverId, date, seq } = routes;
-  const isWanted = and(not(routes.measured), not(isAnyOf(id, 'exceptIds')));
+  const isWanted = and(awaitsMeasurer(routes), not(isAnyOf(id, 'exceptIds')));
   const firms = db
     .selectDistinct({ orgId })
     .from(routes)

@@ -14,11 +14,12 @@ import { writeCsv, type CsvColumns } from './csv';
 
 export const toHundredths = (value: number) => Math.round(value * 100) / 100;
 
+export const inMinutes = (seconds: number | null) =>
+  seconds && toHundredths(seconds / 60);
+
 export const figureColumns = (unit: DistanceUnit): CsvColumns<Figures> => ({
-  'Drive time (min)': ({ driveSeconds }) =>
-    driveSeconds && toHundredths(driveSeconds / 60),
-  'Load time (min)': ({ loadSeconds }) =>
-    loadSeconds && toHundredths(loadSeconds / 60),
+  'Drive time (min)': ({ driveSeconds }) => inMinutes(driveSeconds),
+  'Load time (min)': ({ loadSeconds }) => inMinutes(loadSeconds),
   [`Distance (${unit})`]: ({ distanceM }) =>
     distanceM && toHundredths(inUnit(distanceM, unit)),
 });

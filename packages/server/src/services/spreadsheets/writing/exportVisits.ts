@@ -15,7 +15,7 @@ import { loadMemberNames } from '../../rows/memberRows';
 import { readOrganisation } from '../../rows/organisationRows';
 import { findVisits, type VisitRow } from '../../rows/visitRows';
 import { writeCsv } from './csv';
-import { figureColumns } from './exportAnalytics';
+import { figureColumns, inMinutes } from './exportAnalytics';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
 import { outcomeColumns } from './outcomeColumns';
 
@@ -55,6 +55,10 @@ export async function exportVisits(
       'Signed by': visit => visit.signerName,
       'Reason for failing': visit => visit.failReason,
       ...figureColumns(distanceUnit),
+      'Door time (min)': visit => inMinutes(visit.doorSeconds),
+      'Planned arrival': visit => localTime(visit.plannedArrivalAt),
+      'Planned drive time (min)': visit => inMinutes(visit.plannedDriveSeconds),
+      'Planned door time (min)': visit => inMinutes(visit.plannedDoorSeconds),
       ...outcomeColumns(currency),
       Mistake: visit => visit.mistakeReason,
       'Entered by the office': visit => visit.byOffice,

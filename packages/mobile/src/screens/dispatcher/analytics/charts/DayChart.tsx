@@ -1,48 +1,71 @@
-// A bar for each day. Mouse, finger, arrow keys and screen readers all pick a day to read its value.
+// A value for each day. Mouse, finger, keys and screen readers all pick a day, to read it or open its tasks.
 import { formatDate } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { AppText } from '../../../../components/ui';
+import { AppText, Button } from '../../../../components/ui';
 import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
 import { clamp } from '../../../../helpers/clamp';
 import { useTextScale } from '../../../../theme/textScale';
 import { radius, shadows, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import BarPlot, { CHART_HEIGHT, PLOT } from './BarPlot';
+import { formatRange } from '../filter/ranges';
+import ChartPlot, { CHART_HEIGHT, PLOT } from './ChartPlot';
 import { chartShape, type DayValue } from './chartShape';
 
 interface DayChartProps {
   label: string;
   unit: string;
   days: readonly DayValue[];
+  /** In place of bars. */
+  line?: boolean;
+  onOpen: (range: { from: string; to: string }) => void;
 }
 
 const TIP_WIDTH = 124;
-const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const WIDE_TIP_WIDTH = 180;
+const READER_ACTIONS = [
+  { name: 'increment' },
+  { name: 'decrement' },
+  { name: 'activate' },
+];
 
-export default function DayChart({ label, unit, days }: DayChartProps) {
+export default function DayChart({
+  label,
+  unit,
+  days,
+  line = false,
+  onOpen,
+}: DayChartProps) {
   const { colours } = useTheme();
   // The whole drawing grows with its lettering.
   const zoom = Math.min(useTextScale(), TIGHT_GROWTH);
   const [laidWidth, setWidth] = useState(0);
   const width = laidWidth / zoom;
   const [picked, setPicked] = useState<number | null>(null);
+  // A finger cannot hover, so its touch only picks a day, which a button then opens.
+  const [touched, setTouched] = useState(false);
   const plotWidth = Math.max(1, width - PLOT.left - PLOT.right);
   const shape = useMemo(
-    () => chartShape(days, plotWidth, PLOT.height),
-    [days, plotWidth]
+    () => chartShape(days, plotWidth, PLOT.height, line),
+    [days, line, plotWidth]
   );
 
   const index = clamp(picked ?? days.length, 0, days.length - 1);
   const day = days[index];
-  const dayName = day && formatDate(day.date, 'ccc d LLL yyyy');
+  const range = day && { from: day.from ?? day.date, to: day.date };
+  const several = range?.from !== range?.to;
+  const dayName =
+    range &&
+    (several ? formatRange(range) : formatDate(range.to, 'ccc d LLL yyyy'));
+  const tipWidth = several ? WIDE_TIP_WIDTH : TIP_WIDTH;
+  const open = () => range && day.value !== null && onOpen(range);
 
   const pickAt = (x: number) =>
     setPicked(Math.floor(((x / zoom - PLOT.left) / plotWidth) * days.length));
   const handleTouch = ({ nativeEvent }: GestureResponderEvent) =>
     pickAt(nativeEvent.locationX);
 
-  return (
+  const chart = (
     <View
       accessible
       tabIndex={0}
@@ -54,10 +77,18 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
       aria-valuetext={`${dayName}: ${day?.value === null ? 'nothing measured' : day?.text}`}
       accessibilityActions={READER_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
-        setPicked(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        nativeEvent.actionName === 'activate'
+          ? open()
+          : setPicked(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
       }
-      onKeyDown={({ key }) => setPicked(index + (SIDEWAYS_STEPS[key] ?? 0))}
-      onBlur={() => setPicked(null)}
+      onKeyDown={({ key }) =>
+        key === 'Enter' ? open() : setPicked(index + (SIDEWAYS_STEPS[key] ?? 0))
+      }
+      onBlur={() => !touched && setPicked(null)}
+      onTouchStart={() => setTouched(true)}
+      onPointerUp={({ nativeEvent: { pointerType, button } }) =>
+        pointerType === 'mouse' && button === 0 && open()
+      }
       onPointerMove={({ nativeEvent }) => pickAt(nativeEvent.offsetX)}
       onPointerLeave={({ nativeEvent }) =>
         nativeEvent.pointerType === 'mouse' && setPicked(null)
@@ -70,11 +101,12 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
     >
       <View aria-hidden style={styles.drawing}>
         {width > 0 && (
-          <BarPlot
+          <ChartPlot
             shape={shape}
             width={width}
             zoom={zoom}
             unit={unit}
+            line={line}
             chosen={picked === null ? null : index}
           />
         )}
@@ -83,14 +115,14 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
             style={[
               styles.tip,
               {
-                minWidth: TIP_WIDTH * zoom,
+                minWidth: tipWidth * zoom,
                 bottom: (CHART_HEIGHT - PLOT.top) * zoom,
                 left:
                   zoom *
                   clamp(
-                    PLOT.left + shape.centreOf(index) - TIP_WIDTH / 2,
+                    PLOT.left + shape.centreOf(index) - tipWidth / 2,
                     0,
-                    width - TIP_WIDTH
+                    width - tipWidth
                   ),
                 backgroundColor: colours.card,
                 borderColor: colours.divider,
@@ -119,10 +151,25 @@ export default function DayChart({ label, unit, days }: DayChartProps) {
       </View>
     </View>
   );
+
+  return (
+    <View style={styles.foot}>
+      {chart}
+      {touched && picked !== null && (
+        <Button
+          variant="plain"
+          label={`Show the tasks of ${dayName}`}
+          disabled={day?.value === null}
+          onPress={open}
+        />
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  chart: { borderRadius: radius.small },
+  foot: { marginTop: 'auto' },
+  chart: { borderRadius: radius.small, cursor: 'pointer' },
   drawing: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   tip: {
     ...shadows.floating,

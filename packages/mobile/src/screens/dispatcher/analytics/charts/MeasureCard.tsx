@@ -1,9 +1,7 @@
 // One measure's total above its chart.
 import type { DayTotals, Totals } from '@vanward/shared';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../../../components/ui';
-import { usePanelWidth } from '../../../../theme/textScale';
-import FigureHeading from '../FigureHeading';
+import type { OpenTasks } from '../openTasks';
+import FigureCard from '../parts/FigureCard';
 import DayChart from './DayChart';
 import type { Measure } from './measures';
 
@@ -11,17 +9,18 @@ interface MeasureCardProps {
   measure: Measure;
   totals: Totals;
   days: readonly DayTotals[];
+  onOpen: OpenTasks;
 }
 
 /** More days than this need the screen's whole width. */
 const MOST_DAYS_ABREAST = 62;
 
 export default function MeasureCard({
-  measure: { key, label, icon, format, axisFor },
+  measure: { key, label, chartLabel, only, icon, format, axisFor },
   totals,
   days,
+  onOpen,
 }: MeasureCardProps) {
-  const flexBasis = usePanelWidth(320);
   const total = totals[key];
   const measured = days.flatMap(day => day[key] ?? []);
   const { unit, factor } = axisFor(Math.max(...measured));
@@ -32,32 +31,24 @@ export default function MeasureCard({
   }));
 
   return (
-    <Card
-      role="group"
-      aria-label={label}
-      style={
-        days.length > MOST_DAYS_ABREAST
-          ? styles.alone
-          : [styles.abreast, { flexBasis }]
+    <FigureCard
+      label={label}
+      icon={icon}
+      value={format(total)}
+      detail={
+        total === null
+          ? 'Nothing measured on these days'
+          : `${format(total / measured.length)} on an average working day`
       }
+      abreastFrom={days.length > MOST_DAYS_ABREAST ? null : undefined}
+      onPress={() => onOpen({ only })}
     >
-      <FigureHeading
-        label={label}
-        icon={icon}
-        tone="neutral"
-        value={format(total)}
-        detail={
-          total === null
-            ? 'Nothing measured on these days'
-            : `${format(total / measured.length)} on an average working day`
-        }
+      <DayChart
+        label={chartLabel}
+        unit={unit}
+        days={values}
+        onOpen={range => onOpen({ ...range, only })}
       />
-      <DayChart label={`${label} by day`} unit={unit} days={values} />
-    </Card>
+    </FigureCard>
   );
 }
-
-const styles = StyleSheet.create({
-  abreast: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
-  alone: { width: '100%' },
-});

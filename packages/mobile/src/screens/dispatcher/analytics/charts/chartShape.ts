@@ -4,6 +4,8 @@ import { scaleLinear } from 'd3-scale';
 
 export interface DayValue {
   date: string;
+  /** The first day, where the value is that of several up to `date`. */
+  from?: string;
   /** In the axis's unit. Null where nothing was measured. */
   value: number | null;
   /** The value in words. */
@@ -12,6 +14,7 @@ export interface DayValue {
 
 const WIDEST_BAR = 44;
 const LEAST_LABEL_GAP = 48;
+const LEAST_LINE_RANGE = 10;
 
 const everyNth = (dates: string[], gap: number) =>
   dates.filter((_, index) => index % Math.ceil(LEAST_LABEL_GAP / gap) === 0);
@@ -40,12 +43,16 @@ function dateLabels(dates: string[], step: number) {
 export function chartShape(
   days: readonly DayValue[],
   width: number,
-  height: number
+  height: number,
+  line = false
 ) {
-  const y = scaleLinear(
-    [0, Math.max(1, ...days.map(day => day.value ?? 0))],
-    [height, 0]
-  ).nice(3);
+  const values = days.flatMap(day => day.value ?? []);
+  const most = Math.max(1, ...values);
+  // A bar's length is its value. A line shows change, so its axis may begin higher up.
+  const least = line
+    ? Math.max(0, Math.min(most - LEAST_LINE_RANGE, ...values))
+    : 0;
+  const y = scaleLinear([least, most], [height, 0]).nice(3);
   const step = width / days.length;
   const centreOf = (index: number) => (index + 0.5) * step;
   // Gaps thinner than a pixel would only make the bars shimmer.
@@ -59,11 +66,18 @@ export function chartShape(
     return `M${centreOf(index) - barWidth / 2} ${height}V${top + r}q0 ${-r} ${r} ${-r}h${barWidth - 2 * r}q${r} 0 ${r} ${r}V${height}z`;
   }
 
+  const pointAt = (index: number) => {
+    const value = days[index]?.value ?? null;
+    return value === null ? [] : [{ x: centreOf(index), y: y(value) }];
+  };
+
   const dates = days.map(day => day.date);
   const { shown, format } = dateLabels(dates, step);
   return {
     centreOf,
     barPath,
+    pointAt,
+    points: days.flatMap((_, index) => pointAt(index)),
     bars: days.map((_, index) => barPath(index)).join(''),
     levels: y.ticks(3).map(value => ({ value, y: y(value) })),
     labels: shown.map(date => ({

@@ -5,6 +5,7 @@ import {
   inUnit,
   type DistanceUnit,
   type Figures,
+  type VisitSelection,
 } from '@vanward/shared';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Route from 'lucide-react-native/icons/route';
@@ -14,8 +15,9 @@ import type { IconShape } from '../../../../components/ui';
 export interface Measure {
   key: keyof Figures;
   label: string;
-  /** Above a column. */
-  shortLabel: string;
+  chartLabel: string;
+  /** The visits behind it. */
+  only: VisitSelection['only'];
   icon: IconShape;
   format: (value: number | null) => string;
   /** Chooses the axis for the largest value; `factor` turns a value into its unit. */
@@ -34,21 +36,24 @@ export const measuresIn = (unit: DistanceUnit): Measure[] => [
   {
     key: 'driveSeconds',
     label: 'Driving time',
-    shortLabel: 'Driving',
+    chartLabel: 'Driving time by day',
+    only: 'driven',
     icon: Truck,
     ...TIME,
   },
   {
     key: 'loadSeconds',
     label: 'Loading and unloading time',
-    shortLabel: 'Loading',
+    chartLabel: 'Loading and unloading time by day',
+    only: 'loaded',
     icon: PackageOpen,
     ...TIME,
   },
   {
     key: 'distanceM',
     label: 'Distance on task',
-    shortLabel: 'Distance',
+    chartLabel: 'Distance on task by day',
+    only: 'tracked',
     icon: Route,
     format: metres => formatDistance(metres, unit),
     axisFor: () => ({ unit, factor: inUnit(1, unit) }),

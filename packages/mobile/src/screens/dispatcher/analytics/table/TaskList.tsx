@@ -11,16 +11,13 @@ import {
   SelectBox,
   SplitLine,
   StateBadge,
-  type TableColumn,
   type TableSort,
 } from '../../../../components/ui';
-import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
-import { measuresIn } from '../charts/measures';
-import { rowKey } from './taskColumns';
+import { rowKey, type TaskColumn } from './taskColumns';
 
 export interface TaskListProps {
-  columns: readonly TableColumn<TaskFigures>[];
+  columns: readonly TaskColumn[];
   rows: readonly TaskFigures[];
   sort: TableSort;
   onSort: (sort: TableSort) => void;
@@ -34,16 +31,11 @@ export default function TaskList({
   onSort,
   onRowPress,
 }: TaskListProps) {
-  const measures = measuresIn(useOrganisation().distanceUnit);
   const ascending = sort.direction === 'ascending';
   const direction = ascending ? 'descending' : 'ascending';
 
   function renderFigures(task: TaskFigures) {
-    const figures = measures
-      .filter(({ key }) => task[key] !== null)
-      .map(
-        ({ key, shortLabel, format }) => `${shortLabel} ${format(task[key])}`
-      );
+    const figures = columns.flatMap(({ describe }) => describe?.(task) || []);
     return (
       figures.length > 0 && (
         <AppText variant="detail" tabular>
@@ -60,10 +52,9 @@ export default function TaskList({
           <SelectBox
             quiet
             label="Sort"
-            options={columns.map(({ key, title }) => ({
-              value: key,
-              label: `By ${title.toLowerCase()}`,
-            }))}
+            options={columns.flatMap(({ key, sortLabel }) =>
+              sortLabel ? { value: key, label: sortLabel } : []
+            )}
             value={sort.key}
             onChange={key => onSort({ ...sort, key })}
           />
@@ -71,7 +62,7 @@ export default function TaskList({
         <IconButton
           variant="secondary"
           icon={ascending ? ArrowUp : ArrowDown}
-          label={`Sort ${direction}`}
+          label={ascending ? 'Sort descending' : 'Sort ascending'}
           onPress={() => onSort({ ...sort, direction })}
         />
       </View>

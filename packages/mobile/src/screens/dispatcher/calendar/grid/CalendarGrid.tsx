@@ -6,10 +6,12 @@ import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { useWatched } from '../../../../helpers/watched';
 import { useTextScale } from '../../../../theme/textScale';
 import { useCalendar } from '../calendarContext';
-import { layOutGrid, openingHeight, type DriverDay } from '../layout/grid';
+import { heightAt } from '../layout/bands';
+import type { DriverDay } from '../layout/driverDays';
+import { layOutGrid, openingHeight } from '../layout/grid';
 import { neighbourOf, partsOf } from '../layout/neighbours';
 import DropOutline from '../moving/DropOutline';
-import { driverAt, placementAt } from '../moving/placements';
+import { columnAt, placementAt } from '../moving/placements';
 import { useRowHeight } from '../useRowHeight';
 import DriverCell from './DriverCell';
 import DriverHeading, { headingHeight } from './DriverHeading';
@@ -37,7 +39,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
     [driverDays, rowHeight, viewWidth]
   );
   const scroll = useGridScroll(viewWidth);
-  const opened = useRef(false);
+  const shownHour = useRef<number>(null);
 
   // What is being moved or has the focus stays drawn however far the grid scrolls from it.
   const heldId = useWatched(drag.state, ({ item }) => item?.task.id);
@@ -50,7 +52,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
 
   const headings = useDropZone(drag, {
     targetAt(spot, { task }) {
-      const driver = driverAt(grid, scroll.inContent(spot).x);
+      const driver = columnAt(grid, scroll.inContent(spot).x)?.driver;
       return driver
         ? { driverId: driver.id, date: task.date, minute: null }
         : null;
@@ -63,10 +65,14 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
     scrollBy: scroll.scrollBy,
   });
 
+  /** Opens at the work, and again if a day's hours change their height. */
   function handleContentSize() {
-    if (!opened.current)
-      scroll.scrollBy({ x: 0, y: openingHeight(grid, today) });
-    opened.current = true;
+    const [day, otherDay] = grid.bands;
+    const hour =
+      day && !otherDay ? Math.round(heightAt(day, day.from + 60)) : 0;
+    if (hour !== shownHour.current)
+      scroll.scrollDownTo(openingHeight(grid, today));
+    shownHour.current = hour;
   }
 
   function scrollToDriver(id: string | null) {

@@ -13,21 +13,23 @@ import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { Cell, Column } from '../layout/grid';
 import { snappedMinuteAt } from '../moving/placements';
-import WindowBlock, { type WindowBlockProps } from './WindowBlock';
+import OffHours from './OffHours';
+import StopBlock, { type StopBlockProps } from './StopBlock';
 
-interface DriverCellProps extends Pick<WindowBlockProps, 'onArrow'> {
+interface DriverCellProps extends Pick<StopBlockProps, 'onArrow'> {
   column: Column;
   cell: Cell;
 }
 
 export default function DriverCell({
   column: { driver, left, width },
-  cell: { band, blocks },
+  cell,
   onArrow,
 }: DriverCellProps) {
   const { colours } = useTheme();
   const { onNewTask } = useCalendar();
   const ground = useRef<View>(null);
+  const { band, blocks } = cell;
   const { date, top, height } = band;
 
   const handlePress = ({ nativeEvent: { pageY } }: GestureResponderEvent) =>
@@ -56,8 +58,9 @@ export default function DriverCell({
         onPress={handlePress}
         style={styles.ground}
       />
+      <OffHours cell={cell} />
       {blocks.map(block => (
-        <WindowBlock
+        <StopBlock
           key={block.key}
           block={block}
           onArrow={onArrow}

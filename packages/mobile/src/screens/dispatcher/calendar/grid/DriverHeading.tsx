@@ -3,14 +3,14 @@ import { plural } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
-import { GUTTER, space, TIGHT_GROWTH } from '../../../../theme/tokens';
+import { GUTTER, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { Column } from '../layout/grid';
 import { useFollowed } from '../useFollowed';
-import type { WindowBlockProps } from './WindowBlock';
+import type { StopBlockProps } from './StopBlock';
 
-interface DriverHeadingProps extends Pick<WindowBlockProps, 'onArrow'> {
+interface DriverHeadingProps extends Pick<StopBlockProps, 'onArrow'> {
   column: Column;
 }
 
@@ -18,6 +18,16 @@ const TEXT_HEIGHT = 37;
 
 export const headingHeight = (textScale: number) =>
   Math.round(TEXT_HEIGHT * Math.min(textScale, TIGHT_GROWTH)) + GUTTER;
+
+function describeStops(stops: number, off: boolean) {
+  if (!off)
+    return plural(stops, { one: '1 stop', other: count => `${count} stops` });
+  if (stops === 0) return 'Day off';
+  return plural(stops, {
+    one: '1 stop, but off',
+    other: count => `${count} stops, but off`,
+  });
+}
 
 export default function DriverHeading({
   column: { driver, cells, left, width },
@@ -30,18 +40,9 @@ export default function DriverHeading({
     drag.state,
     ({ target }) => target?.driverId === driver.id
   );
-  const stops = cells.flatMap(cell => cell.stops);
-  const untimed = stops.filter(stop => !stop.span).length;
-  const counts =
-    untimed > 0
-      ? plural(stops.length, {
-          one: `1 stop, ${untimed} any time`,
-          other: count => `${count} stops, ${untimed} any time`,
-        })
-      : plural(stops.length, {
-          one: '1 stop',
-          other: count => `${count} stops`,
-        });
+  const stops = cells.flatMap(cell => cell.stops).length;
+  const off = cells.every(cell => cell.off);
+  const counts = describeStops(stops, off);
 
   return (
     <PressArea
@@ -54,7 +55,7 @@ export default function DriverHeading({
       onPress={() => onList({ driverId: driver.id })}
       style={[styles.heading, { width, borderColor: colours.divider }]}
     >
-      <Avatar member={driver} size={28} />
+      <Avatar member={driver} size={24} />
       <View style={styles.words}>
         <AppText
           variant="row"
@@ -66,7 +67,7 @@ export default function DriverHeading({
         </AppText>
         <AppText
           variant="detail"
-          tone="neutral"
+          tone={off && stops > 0 ? 'trouble' : 'neutral'}
           numberOfLines={1}
           maxFontSizeMultiplier={TIGHT_GROWTH}
         >
@@ -81,9 +82,8 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
-    paddingLeft: space.s,
-    paddingRight: space.xs,
+    gap: 6,
+    paddingLeft: 6,
     borderLeftWidth: 1,
     borderBottomWidth: 1,
   },

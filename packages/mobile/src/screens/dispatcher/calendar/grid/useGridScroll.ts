@@ -45,6 +45,8 @@ export function useGridScroll(viewWidth: number) {
       across.scrollBy({ x, y: 0 });
       down.scrollBy({ x: 0, y });
     },
+    scrollDownTo: (y: number) =>
+      down.scrollBy({ x: 0, y: y - down.offset().y }),
     isNear: ({ left, width }: Column) =>
       left + width > roughX - MARGIN && left < roughX + viewWidth + MARGIN,
   };

@@ -1,14 +1,6 @@
-// Lays out one driver's day. Stops that share a window share a block, and blocks that overlap stand side by side.
-import type { Task } from '@vanward/shared';
-import { boxOf, type Band, type Span } from './bands';
-
-export interface Stop {
-  task: Task;
-  /** Its place in the route, as on its pin. Null without a driver. */
-  number: number | null;
-  /** Null without a window. */
-  span: Span | null;
-}
+// Lays out one driver's day. Stops that share a window share a block, others have their own, and blocks that overlap stand side by side.
+import { boxOf, type Band } from './bands';
+import { timedStops, type Stop } from './driverDays';
 
 interface Block {
   key: string;
@@ -32,6 +24,9 @@ export interface FilledBlock extends Block {
   rows: Row[];
 }
 
+/** A stop without a window may be pushed this many rows below its time by those before it. */
+const MOST_DRIFT_ROWS = 2;
+
 function blocksByWindow(stops: readonly Stop[], band: Band, rowHeight: number) {
   const blocks = new Map<string, Block>();
   for (const stop of stops) {
@@ -46,15 +41,38 @@ function blocksByWindow(stops: readonly Stop[], band: Band, rowHeight: number) {
     };
     blocks.set(key, { ...block, stops: [...block.stops, stop] });
   }
-  return [...blocks.values()].sort(
-    (a, b) => a.top - b.top || b.bottom - a.bottom
-  );
+  return [...blocks.values()];
+}
+
+/** One below the other. A stop that there is no room for joins the block before it. */
+function blocksByTime(stops: readonly Stop[], band: Band, rowHeight: number) {
+  const blocks: Block[] = [];
+  for (const stop of timedStops(stops)) {
+    const box = boxOf(band, stop.time, rowHeight);
+    const last = blocks.at(-1);
+    const top = Math.max(box.top, last?.bottom ?? 0);
+    const bottom = Math.max(box.bottom, top + rowHeight);
+    const fits =
+      top <= box.top + MOST_DRIFT_ROWS * rowHeight && bottom <= band.height;
+    if (last && !fits) last.stops.push(stop);
+    else
+      blocks.push({
+        key: stop.task.id,
+        stops: [stop],
+        lane: 0,
+        lanes: 1,
+        top,
+        bottom,
+      });
+  }
+  return blocks;
 }
 
 /** Runs of blocks that overlap, directly or through one another. */
 function clustersOf(blocks: Block[]) {
   const clusters: Block[][] = [];
   let bottom = -Infinity;
+  blocks.sort((a, b) => a.top - b.top || b.bottom - a.bottom);
   for (const block of blocks) {
     if (block.top >= bottom) clusters.push([]);
     clusters.at(-1)?.push(block);
@@ -82,14 +100,17 @@ function shareLanes(cluster: Block[], mostLanes: number) {
   return placed.map(block => ({ ...block, lanes: lastInLane.length }));
 }
 
-/** A stop is drawn only where its row begins within its own window. */
-function rowsAbove(bottom: number, stops: Stop[], band: Band, height: number) {
+/** A stop is drawn only where its row begins within its own window, or near its time. */
+function rowsAbove(bottom: number, block: Block, band: Band, height: number) {
   const rows: Row[] = [];
-  let free = 0;
-  for (const stop of stops) {
-    const window = boxOf(band, stop.span ?? band, height);
-    const top = Math.max(free, window.top);
-    if (top >= window.bottom || top + height > bottom) continue;
+  let free = block.top;
+  for (const stop of block.stops) {
+    const box = boxOf(band, stop.span ?? stop.time ?? band, height);
+    const top = Math.max(free, box.top);
+    const isNear = stop.span
+      ? top < box.bottom
+      : top <= box.top + MOST_DRIFT_ROWS * height;
+    if (!isNear || top + height > bottom) continue;
     rows.push({ ...stop, top, height });
     free = top + height;
   }
@@ -103,13 +124,13 @@ function fill(block: Block, band: Band, rowHeight: number): FilledBlock {
       ...block,
       rows: stops.map(stop => ({ ...stop, top, height: bottom - top })),
     };
-  const rows = rowsAbove(bottom, stops, band, rowHeight);
+  const rows = rowsAbove(bottom, block, band, rowHeight);
   return {
     ...block,
     rows:
       rows.length === stops.length
         ? rows
-        : rowsAbove(bottom - rowHeight, stops, band, rowHeight),
+        : rowsAbove(bottom - rowHeight, block, band, rowHeight),
   };
 }
 
@@ -119,6 +140,9 @@ export const layOutBlocks = (
   rowHeight: number,
   mostLanes: number
 ) =>
-  clustersOf(blocksByWindow(stops, band, rowHeight))
+  clustersOf([
+    ...blocksByWindow(stops, band, rowHeight),
+    ...blocksByTime(stops, band, rowHeight),
+  ])
     .flatMap(cluster => shareLanes(cluster, mostLanes))
     .map(block => fill(block, band, rowHeight));

@@ -2,31 +2,17 @@
 import { isOpen, type Member } from '@vanward/shared';
 import { clamp } from '../../../../helpers/clamp';
 import {
-  byEntry,
-  stopsOf,
-  unassignedOn,
-  type Board,
-} from '../../../../store/board/changes';
-import {
   heightAt,
   hoursAround,
   OFFICE_HOURS,
-  spanOf,
   WHOLE_DAY,
   type Band,
 } from './bands';
-import { layOutBlocks, type FilledBlock, type Stop } from './blocks';
+import { layOutBlocks, type FilledBlock } from './blocks';
+import { timedStops, type DriverDay } from './driverDays';
 
-/** One driver's stops on one day, or that day's unassigned tasks. */
-export interface DriverDay {
-  driver: Member | null;
-  date: string;
-  stops: Stop[];
-}
-
-export interface Cell {
+export interface Cell extends Pick<DriverDay, 'stops' | 'off' | 'hours'> {
   band: Band;
-  stops: Stop[];
   blocks: FilledBlock[];
 }
 
@@ -46,39 +32,36 @@ export interface Grid {
 }
 
 /** Heights, in rows of one stop. */
-const ROWS = { hour: 2, quietDay: 2.4, busyDay: 6 };
+const ROWS = {
+  hour: 2,
+  busiestHour: 10,
+  quietDay: 2.4,
+  busyDay: 6,
+  timedStop: 1.4,
+};
+/** A week makes room to name up to this many of a day's stops. More are mostly counted. */
+const MOST_NAMED_STOPS = 12;
 const QUIET_DAY_STOPS = 2;
 /** Columns narrow to this share of their width, if that brings every driver into view. */
 const TIGHTEST_FIT = 0.85;
+/** With one lane each they narrow further, so that eight fit a desk 1440 wide. */
+const TIGHTEST_SINGLE_FIT = 0.7;
 
 /** Widths, in rows too, so that they grow with the text. */
 const WIDTH = { lane: 3.3, leastColumn: 4 };
 const MOST_LANES = 3;
 
-/** Day by day, with Unassigned first. */
-export function driverDaysOf(
-  board: Board,
-  drivers: readonly Member[],
-  dates: readonly string[],
-  zone: string
-): DriverDay[] {
-  return dates.flatMap(date =>
-    [null, ...drivers].map(driver => {
-      const tasks = driver
-        ? stopsOf(board, { driverId: driver.id, date })
-        : unassignedOn(board, date).sort(byEntry);
-      const stops = tasks.map((task, index) => ({
-        task,
-        number: driver && index + 1,
-        span: spanOf(task, zone),
-      }));
-      return { driver, date, stops };
-    })
-  );
-}
-
 const spansOf = ({ driver, stops }: DriverDay) =>
-  driver ? stops.flatMap(stop => stop.span ?? []) : [];
+  driver ? stops.flatMap(stop => stop.span ?? stop.time ?? []) : [];
+
+/** How many stops without a window come in an hour, over the driver's busiest two. */
+function stopsAnHour({ stops }: DriverDay) {
+  const starts = timedStops(stops).map(({ time }) => time.from);
+  const counts = starts.map(
+    (start, index) => index - starts.findIndex(other => other > start - 120)
+  );
+  return Math.ceil(Math.max(0, ...counts) / 2);
+}
 
 function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
   const dates = new Set(driverDays.map(driverDay => driverDay.date));
@@ -86,15 +69,23 @@ function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
   const hours = hoursAround([
     oneDay ? WHOLE_DAY : OFFICE_HOURS,
     ...driverDays.flatMap(spansOf),
+    ...driverDays.flatMap(driverDay => driverDay.hours ?? []),
   ]);
 
+  /** A day grows taller where its stops follow closely. */
   function rowsOn(date: string) {
-    if (oneDay) return (ROWS.hour * (hours.to - hours.from)) / 60;
-    const busy = driverDays.some(
-      driverDay =>
-        driverDay.date === date && spansOf(driverDay).length > QUIET_DAY_STOPS
-    );
-    return busy ? ROWS.busyDay : ROWS.quietDay;
+    const most = (count: (driverDay: DriverDay) => number) =>
+      Math.max(...driverDays.filter(day => day.date === date).map(count));
+    if (oneDay) {
+      const perHour = clamp(most(stopsAnHour), ROWS.hour, ROWS.busiestHour);
+      return (perHour * (hours.to - hours.from)) / 60;
+    }
+    if (most(day => spansOf(day).length) <= QUIET_DAY_STOPS)
+      return ROWS.quietDay;
+    const timed = most(day => timedStops(day.stops).length);
+    return timed > MOST_NAMED_STOPS
+      ? ROWS.busyDay
+      : Math.max(ROWS.busyDay, timed * ROWS.timedStop);
   }
 
   let height = 0;
@@ -131,9 +122,10 @@ export function layOutGrid(
   function columnFor(driver: Member, mostLanes: number) {
     const own = driverDays.filter(driverDay => driverDay.driver === driver);
     const cells = bands.map(band => {
-      const stops =
-        own.find(driverDay => driverDay.date === band.date)?.stops ?? [];
+      const day = own.find(driverDay => driverDay.date === band.date);
+      const stops = day?.stops ?? [];
       return {
+        ...day,
         band,
         stops,
         blocks: layOutBlocks(stops, band, rowHeight, mostLanes),
@@ -161,10 +153,20 @@ export function layOutGrid(
 
   const fitOf = (columns: { width: number }[]) =>
     viewWidth / sumOf(columns.map(column => column.width));
-  const roomy = [...drivers].map(driver => columnFor(driver, lanesInView));
-  const needs = fitOf(roomy) >= TIGHTEST_FIT ? roomy : roomy.map(narrowed);
-  const fit = fitOf(needs);
-  const stretch = fit >= TIGHTEST_FIT ? fit : 1;
+  const withLanes = (lanes: number) =>
+    [...drivers].map(driver => columnFor(driver, lanes));
+
+  function fitted() {
+    const roomy = withLanes(lanesInView);
+    const needs = fitOf(roomy) >= TIGHTEST_FIT ? roomy : roomy.map(narrowed);
+    if (fitOf(needs) >= TIGHTEST_FIT) return { needs, stretch: fitOf(needs) };
+    const single = withLanes(1);
+    return fitOf(single) >= TIGHTEST_SINGLE_FIT
+      ? { needs: single, stretch: fitOf(single) }
+      : { needs, stretch: 1 };
+  }
+
+  const { needs, stretch } = fitted();
   let width = 0;
   const columns = needs.map(need => {
     const left = width;

@@ -29,7 +29,10 @@ export default function DropOutline({ grid }: DropOutlineProps) {
       : windowAt(item.task, target.date, target.minute, timezone);
   const { top, bottom } = boxOf(
     band,
-    spanOf(window, timezone) ?? band,
+    spanOf(window, timezone) ??
+      (target.beforeTaskId !== undefined && grid.bands.length === 1 && item.span
+        ? item.span
+        : band),
     grid.rowHeight
   );
 

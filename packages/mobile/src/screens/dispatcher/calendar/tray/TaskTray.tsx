@@ -1,4 +1,4 @@
-// Tasks without a driver or a window: beside the grid on a desk, and a drawer below it on a phone.
+// Tasks without a driver: beside the grid on a desk, and a drawer below it on a phone.
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
@@ -13,7 +13,7 @@ import { usePanelWidth } from '../../../../theme/textScale';
 import { radius, shadows, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar, type Listing } from '../calendarContext';
-import type { DriverDay } from '../layout/grid';
+import type { DriverDay } from '../layout/driverDays';
 import { useRowHeight } from '../useRowHeight';
 import TrayHeader from './TrayHeader';
 import { trayLines } from './trayLines';
@@ -26,7 +26,7 @@ interface TaskTrayProps {
   docked: boolean;
 }
 
-const DOCKED_WIDTH = 280;
+const DOCKED_WIDTH = 260;
 const RAISED_ROWS = 6;
 
 export default function TaskTray({
@@ -116,7 +116,7 @@ export default function TaskTray({
             <AppText tone="neutral" style={styles.empty}>
               {listing
                 ? 'No stops here.'
-                : 'Tasks without a driver or a time window wait here. Drag one onto the calendar to schedule it.'}
+                : 'Tasks without a driver wait here. Drag one onto the calendar to schedule it.'}
             </AppText>
           }
         />

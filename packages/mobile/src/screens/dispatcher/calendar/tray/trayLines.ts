@@ -1,8 +1,7 @@
 // The tray's lines: each driver's name, then their stops in route order.
 import { isOpen } from '@vanward/shared';
 import type { Listing } from '../calendarContext';
-import type { Stop } from '../layout/blocks';
-import type { DriverDay } from '../layout/grid';
+import type { DriverDay, Stop } from '../layout/driverDays';
 
 export interface TrayLine {
   key: string;
@@ -12,9 +11,8 @@ export interface TrayLine {
   stop?: Stop;
 }
 
-/** Without a driver or a window, a task has no place on the grid. */
-const isUnscheduled = ({ task, span }: Stop) =>
-  isOpen(task.state) && (!task.driverId || !span);
+/** Without a driver, a task has no place on the grid. */
+const isUnscheduled = ({ task }: Stop) => isOpen(task.state) && !task.driverId;
 
 const isListed = ({ task }: Stop, { driverId, taskIds }: Listing) =>
   task.driverId === driverId && (taskIds?.includes(task.id) ?? true);

@@ -1,5 +1,9 @@
 // Edits the reasons that drivers are offered when a stop fails.
-import { MAX_FAIL_REASONS, organisationSettingsSchema } from '@vanward/shared';
+import {
+  failReasonsOf,
+  MAX_FAIL_REASONS,
+  organisationSettingsSchema,
+} from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -11,7 +15,6 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Button, IconButton, Pill, TextBox } from '../../../../components/ui';
-import { failReasonsOf } from '../../../../helpers/words/failReasons';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';

@@ -1,5 +1,5 @@
 // The reasons offered to a driver who fails a stop.
-import type { Organisation } from '@vanward/shared';
+import type { Organisation } from '../../api/people/organisations';
 
 const USUAL = [
   'Nobody there',
@@ -11,5 +11,7 @@ const USUAL = [
   'Out of time',
 ].map(label => ({ label, photoRequired: false }));
 
-export const failReasonsOf = ({ failReasons }: Organisation) =>
+export const failReasonsOf = ({
+  failReasons,
+}: Pick<Organisation, 'failReasons'>) =>
   failReasons.length > 0 ? failReasons : USUAL;

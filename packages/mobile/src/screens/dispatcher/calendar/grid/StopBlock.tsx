@@ -1,4 +1,4 @@
-// A window's block, with as many of its stops as fit. The tray lists the rest.
+// A block, tinted for a window and outlined for an expected time, with as many of its stops as fit. The tray lists the rest.
 import { plural } from '@vanward/shared';
 import type { KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,25 +12,33 @@ import StopChip from '../StopChip';
 import { useFollowed } from '../useFollowed';
 import { useRowHeight } from '../useRowHeight';
 
-export interface WindowBlockProps {
+export interface StopBlockProps {
   block: FilledBlock;
   driverId: string;
   colour: string;
   onArrow: (fromId: string, event: KeyboardEvent) => void;
 }
 
-export default function WindowBlock({
+export default function StopBlock({
   block,
   driverId,
   colour,
   onArrow,
-}: WindowBlockProps) {
+}: StopBlockProps) {
   const { colours, dark } = useTheme();
   const { onList } = useCalendar();
   const rowHeight = useRowHeight();
   const { stops, rows, top, bottom, lane, lanes } = block;
   const followed = useFollowed(countIdOf(block));
   const others = stops.length - rows.length;
+  const hasWindow = stops.some(stop => stop.span);
+  const outline = (
+    <View style={[styles.ground, { backgroundColor: colours.card }]}>
+      <View
+        style={[styles.outline, !dark && styles.faint, { borderColor: colour }]}
+      />
+    </View>
+  );
 
   return (
     <View
@@ -44,15 +52,29 @@ export default function WindowBlock({
         },
       ]}
     >
-      <View style={[styles.ground, { backgroundColor: colours.page }]}>
-        <View
-          style={[
-            styles.tint,
-            dark && styles.darkTint,
-            { backgroundColor: colour },
-          ]}
-        />
-      </View>
+      {hasWindow ? (
+        <View style={[styles.ground, { backgroundColor: colours.page }]}>
+          <View
+            style={[
+              styles.tint,
+              dark && styles.darkTint,
+              { backgroundColor: colour },
+            ]}
+          />
+        </View>
+      ) : (
+        outline
+      )}
+      {rows
+        .filter(row => hasWindow && !row.span)
+        .map(row => (
+          <View
+            key={row.task.id}
+            style={[styles.inset, { top: row.top - top, height: row.height }]}
+          >
+            {outline}
+          </View>
+        ))}
       {rows.map(({ task, number, ...row }) => (
         <View
           key={task.id}
@@ -63,6 +85,7 @@ export default function WindowBlock({
             task={task}
             number={number}
             colour={colour}
+            time={row.span ? undefined : row.time}
             top={row.top}
             height={row.height}
           />
@@ -85,6 +108,11 @@ export default function WindowBlock({
                   other: count => `${count} stops`,
                 })}
           </AppText>
+          {!hasWindow && rows.length === 0 && (
+            <AppText variant="detail" tone="neutral" numberOfLines={1}>
+              {stops[0]?.time?.words}
+            </AppText>
+          )}
         </PressArea>
       )}
     </View>
@@ -93,6 +121,7 @@ export default function WindowBlock({
 
 const styles = StyleSheet.create({
   place: { position: 'absolute' },
+  inset: { position: 'absolute', left: 0, right: 0 },
   row: { position: 'absolute', left: 2, right: 2 },
   ground: {
     position: 'absolute',
@@ -105,6 +134,8 @@ const styles = StyleSheet.create({
   },
   tint: { flex: 1, opacity: 0.11 },
   darkTint: { opacity: 0.28 },
+  outline: { flex: 1, borderWidth: 1, borderRadius: radius.small },
+  faint: { opacity: 0.5 },
   more: {
     bottom: 0,
     justifyContent: 'center',

@@ -3,13 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import {
   analyticsApi,
   taskOrderSchema,
-  type AnalyticsFilter,
+  type VisitSelection,
 } from '@vanward/shared';
+import ListX from 'lucide-react-native/icons/list-x';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import ScreenSection from '../../../../components/layout/ScreenSection';
 import {
   DataTable,
+  EmptyState,
   ErrorState,
   LoadingState,
   PageControls,
@@ -17,25 +19,30 @@ import {
 import { useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { useRoomFor } from '../../../../theme/textScale';
+import { space } from '../../../../theme/tokens';
 import { useFreshQuery } from '../useFreshQuery';
+import { presentationOf } from './selections';
 import { rowKey, taskColumns } from './taskColumns';
 import TaskList, { type TaskListProps } from './TaskList';
 
-interface TasksSectionProps {
-  filter: AnalyticsFilter;
+interface TaskTableProps {
+  selection: VisitSelection;
 }
 
 const PAGE_SIZE = 25;
 const TABLE_FROM = 1100;
 
-export default function TasksSection({ filter }: TasksSectionProps) {
+export default function TaskTable({ selection }: TaskTableProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const roomy = useRoomFor(TABLE_FROM);
-  const columns = taskColumns(useOrganisation());
-  const [order, setOrder] = useState(() => taskOrderSchema.parse({}));
+  const shown = presentationOf(selection);
+  const columns = taskColumns(useOrganisation(), shown.columns);
+  const [order, setOrder] = useState(() =>
+    taskOrderSchema.parse({ ...shown.order })
+  );
 
   // Another filter or order starts again from the first page.
-  const listing = { ...filter, ...order };
+  const listing = { ...selection, ...order };
   const [turned, setTurned] = useState({ listing, page: 1 });
   const page = shallowEqual(turned.listing, listing) ? turned.page : 1;
   const { data, error, refetch } = useFreshQuery(analyticsApi.tasks, {
@@ -51,6 +58,14 @@ export default function TasksSection({ filter }: TasksSectionProps) {
       />
     );
   if (!data) return <LoadingState />;
+  if (data.total === 0)
+    return (
+      <EmptyState
+        icon={ListX}
+        title="No such tasks on these days"
+        message="Go back to choose other days or another figure."
+      />
+    );
 
   const table: TaskListProps = {
     columns,
@@ -62,10 +77,7 @@ export default function TasksSection({ filter }: TasksSectionProps) {
   };
 
   return (
-    <ScreenSection
-      title="Tasks"
-      note="A task that was visited more than once has a row for each visit."
-    >
+    <View style={styles.parts}>
       {roomy ? (
         <DataTable label="Tasks" rowKey={rowKey} {...table} />
       ) : (
@@ -77,6 +89,8 @@ export default function TasksSection({ filter }: TasksSectionProps) {
         total={data.total}
         onChange={to => setTurned({ listing, page: to })}
       />
-    </ScreenSection>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ parts: { gap: space.s } });

@@ -1,15 +1,16 @@
-// Draws a chart's bars and axes.
+// Draws a chart's axes, and its bars or line.
 import { formatCount } from '@vanward/shared';
-import Svg, { G, Line, Path, Text } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Polyline, Text } from 'react-native-svg';
 import { font } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import type { ChartShape } from './chartShape';
 
-interface BarPlotProps {
+interface ChartPlotProps {
   shape: ChartShape;
   width: number;
   zoom: number;
   unit: string;
+  line: boolean;
   /** The day that stands out. */
   chosen: number | null;
 }
@@ -18,15 +19,55 @@ interface BarPlotProps {
 export const PLOT = { left: 52, right: 12, top: 8, bottom: 22, height: 140 };
 export const CHART_HEIGHT = PLOT.top + PLOT.height + PLOT.bottom;
 
-export default function BarPlot({
+/** More dots than this would run together. */
+const MOST_DOTS = 31;
+
+export default function ChartPlot({
   shape,
   width,
   zoom,
   unit,
+  line,
   chosen,
-}: BarPlotProps) {
+}: ChartPlotProps) {
   const { colours } = useTheme();
   const lettering = { ...font(400), fontSize: 11, fill: colours.secondaryText };
+
+  const renderBars = () => (
+    <>
+      <Path
+        d={shape.bars}
+        fill={colours.link}
+        opacity={chosen === null ? 1 : 0.4}
+      />
+      {chosen !== null && (
+        <Path
+          d={shape.barPath(chosen)}
+          fill={colours.link}
+          stroke={colours.link}
+        />
+      )}
+    </>
+  );
+  const renderDots = (points: ChartShape['points'], radius: number) =>
+    points.map(({ x, y }) => (
+      <Circle key={x} cx={x} cy={y} r={radius} fill={colours.link} />
+    ));
+  const renderLine = () => (
+    <>
+      <Polyline
+        points={shape.points.map(({ x, y }) => `${x},${y}`).join(' ')}
+        fill="none"
+        stroke={colours.link}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      {shape.points.length <= MOST_DOTS && renderDots(shape.points, 2.5)}
+      {chosen !== null && renderDots(shape.pointAt(chosen), 5)}
+    </>
+  );
+  const withUnit = (value: number) =>
+    unit === '%' ? `${value}%` : `${value} ${unit}`;
 
   return (
     <Svg
@@ -45,24 +86,11 @@ export default function BarPlot({
               stroke={colours.divider}
             />
             <Text {...lettering} x={-6} y={y + 4} textAnchor="end">
-              {value > 0 && value < 1000
-                ? `${value} ${unit}`
-                : formatCount(value)}
+              {value > 0 && value < 1000 ? withUnit(value) : formatCount(value)}
             </Text>
           </G>
         ))}
-        <Path
-          d={shape.bars}
-          fill={colours.link}
-          opacity={chosen === null ? 1 : 0.4}
-        />
-        {chosen !== null && (
-          <Path
-            d={shape.barPath(chosen)}
-            fill={colours.link}
-            stroke={colours.link}
-          />
-        )}
+        {line ? renderLine() : renderBars()}
         {shape.labels.map(({ date, text, x }) => (
           <Text
             key={date}

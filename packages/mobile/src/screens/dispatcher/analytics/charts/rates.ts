@@ -1,0 +1,71 @@
+// The two shares that say how well the work went, and their course over the days.
+import type { DayTotals, Totals, VisitSelection } from '@vanward/shared';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import {
+  describeFailed,
+  describeOnTime,
+  formatShare,
+  shareOf,
+} from '../figureWords';
+import type { OpenTasks } from '../openTasks';
+import type { FigureCardProps } from '../parts/FigureCard';
+
+export interface Rate extends Pick<FigureCardProps, 'label' | 'icon' | 'tone'> {
+  chartLabel: string;
+  only: VisitSelection['only'];
+  part: (totals: Totals) => number;
+  whole: (totals: Totals) => number;
+  describe: (part: number, whole: number) => string;
+}
+
+export const RATES: Rate[] = [
+  {
+    label: 'On time',
+    chartLabel: 'On time by day',
+    icon: Clock,
+    tone: 'info',
+    only: 'timed',
+    part: ({ onTime }) => onTime,
+    whole: ({ onTime, late }) => onTime + late,
+    describe: describeOnTime,
+  },
+  {
+    label: 'Failed',
+    chartLabel: 'Failed by day',
+    icon: CircleX,
+    tone: 'trouble',
+    only: 'failed',
+    part: ({ failed }) => failed,
+    whole: ({ completed, failed }) => completed + failed,
+    describe: describeFailed,
+  },
+];
+
+export const figureOf = (
+  { label, icon, tone, only, part, whole, describe }: Rate,
+  totals: Totals,
+  onOpen: OpenTasks
+): FigureCardProps => ({
+  label,
+  icon,
+  tone,
+  value: formatShare(shareOf(part(totals), whole(totals))),
+  detail: describe(part(totals), whole(totals)),
+  onPress: () => onOpen({ only }),
+});
+
+/** Over more days than this, single days' ups and downs would hide the trend. */
+const MOST_SINGLE_DAYS = 31;
+
+/** In a long range, each day stands for the week that ends on it. */
+export function trendOf({ part, whole }: Rate, days: readonly DayTotals[]) {
+  const length = days.length > MOST_SINGLE_DAYS ? 7 : 1;
+  return days.map(({ date }, index) => {
+    const taken = days.slice(Math.max(0, index + 1 - length), index + 1);
+    const sum = (count: Rate['part']) =>
+      taken.reduce((total, day) => total + count(day), 0);
+    const value = shareOf(sum(part), sum(whole));
+    return { date, from: taken[0]?.date, value, text: formatShare(value) };
+  });
+}

@@ -1,0 +1,59 @@
+// The clients who take the most time.
+import {
+  breakdownApi,
+  formatDuration,
+  type ClientFigures,
+} from '@vanward/shared';
+import ScreenSection from '../../../../components/layout/ScreenSection';
+import { AppText, Card } from '../../../../components/ui';
+import { formatVisits } from '../figureWords';
+import type { ViewProps } from '../openTasks';
+import Answer from '../parts/Answer';
+import BarList from '../parts/BarList';
+
+export default function ClientsView({ filter, onOpen }: ViewProps) {
+  function barOf({
+    clientId,
+    name,
+    visits,
+    driveSeconds,
+    doorSeconds,
+  }: ClientFigures) {
+    const seconds = (driveSeconds ?? 0) + (doorSeconds ?? 0);
+    return {
+      label: name,
+      length: seconds,
+      value: formatDuration(seconds),
+      detail: [
+        formatVisits(visits),
+        visits > 1 && `${formatDuration(seconds / visits)} each`,
+        driveSeconds && `Driving ${formatDuration(driveSeconds)}`,
+        doorSeconds && `At the door ${formatDuration(doorSeconds)}`,
+      ]
+        .filter(Boolean)
+        .join(' · '),
+      onPress: () => onOpen(clientId ? { clientId } : { clientName: name }),
+    };
+  }
+
+  return (
+    <ScreenSection
+      title="Clients who take the most time"
+      note="A client’s time is the drives to them, failed visits included, and the work at their door."
+    >
+      <Answer to={breakdownApi.clients} input={{ query: filter }}>
+        {({ clients }) => (
+          <Card>
+            {clients.length > 0 ? (
+              <BarList bars={clients.map(barOf)} />
+            ) : (
+              <AppText tone="neutral">
+                No visit to a client has been timed on these days.
+              </AppText>
+            )}
+          </Card>
+        )}
+      </Answer>
+    </ScreenSection>
+  );
+}

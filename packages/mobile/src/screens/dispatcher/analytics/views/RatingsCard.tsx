@@ -1,0 +1,42 @@
+// What clients made of their visits.
+import { breakdownApi, MOST_STARS, plural } from '@vanward/shared';
+import Star from 'lucide-react-native/icons/star';
+import { formatStars, formatTenths } from '../figureWords';
+import type { ViewProps } from '../openTasks';
+import Answer from '../parts/Answer';
+import BarList, { partOf } from '../parts/BarList';
+import FigureCard from '../parts/FigureCard';
+
+export default function RatingsCard({ filter, onOpen }: ViewProps) {
+  return (
+    <Answer to={breakdownApi.ratings} input={{ query: filter }}>
+      {({ ratings }) => {
+        const all = ratings.reduce((sum, { visits }) => sum + visits, 0);
+        const given = ratings.reduce(
+          (sum, { stars, visits }) => sum + stars * visits,
+          0
+        );
+        return (
+          <FigureCard
+            label="Ratings"
+            icon={Star}
+            value={formatTenths(all ? given / all : null)}
+            detail={plural(all, {
+              one: `Out of ${MOST_STARS}, from 1 rating`,
+              other: count => `Out of ${MOST_STARS}, from ${count} ratings`,
+            })}
+            onPress={() => onOpen({ only: 'rated' })}
+          >
+            <BarList
+              bars={ratings.map(({ stars, visits }) => ({
+                label: formatStars(stars),
+                ...partOf(visits, all),
+                onPress: () => onOpen({ only: 'rated', stars }),
+              }))}
+            />
+          </FigureCard>
+        );
+      }}
+    </Answer>
+  );
+}

@@ -1,0 +1,49 @@
+// Why visits failed, the commonest reason first.
+import { breakdownApi, formatCount } from '@vanward/shared';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import { useState } from 'react';
+import { Button } from '../../../../components/ui';
+import type { ViewProps } from '../openTasks';
+import Answer from '../parts/Answer';
+import BarList, { partOf } from '../parts/BarList';
+import FigureCard from '../parts/FigureCard';
+
+const FIRST_SHOWN = 5;
+
+export default function ReasonsCard({
+  filter,
+  failed,
+  onOpen,
+}: ViewProps & { failed: number }) {
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  return (
+    <FigureCard
+      label="Why tasks failed"
+      icon={MessageSquareWarning}
+      value={formatCount(failed)}
+      detail="Failed tasks, by the reason given"
+      onPress={() => onOpen({ only: 'failed' })}
+    >
+      <Answer to={breakdownApi.failures} input={{ query: filter }}>
+        {({ reasons }) => (
+          <>
+            <BarList
+              bars={reasons.slice(0, shown).map(({ reason, visits }) => ({
+                label: reason,
+                ...partOf(visits, failed),
+                onPress: () => onOpen({ only: 'failed', reason }),
+              }))}
+            />
+            {reasons.length > shown && (
+              <Button
+                variant="plain"
+                label="Show more reasons"
+                onPress={() => setShown(Infinity)}
+              />
+            )}
+          </>
+        )}
+      </Answer>
+    </FigureCard>
+  );
+}
