@@ -17,19 +17,20 @@ const POSTCODE = /\b(?=\w{0,3}\d)\w{2,4} \w{2,3}\b/g;
 export const withoutLeadingZeros = (word: string) => word.replace(/^0+/, '');
 
 const distinct = (words: string[]) => [...new Set(words)].filter(Boolean);
-const folded = (text: string, part: RegExp) =>
-  (text.match(part) ?? []).map(fold);
+const foldedOnce = (words: string[]) => distinct(distinct(words).map(fold));
+const wordsIn = (text: string) =>
+  text.replace(UNSPACED, ' $& ').match(WORD) ?? [];
 
-export const typedWordsOf = (text: string) =>
-  distinct(folded(text.replace(UNSPACED, ' $& '), WORD));
+export const typedWordsOf = (text: string) => foldedOnce(wordsIn(text));
 
 /** Every way in which one of the text's words may be typed. */
 export function spellingsOf(text: string) {
   const plain = text.normalize().toLowerCase();
-  const words = distinct([plain, withDigraphs(plain)]).flatMap(spelt => [
-    ...typedWordsOf(spelt),
-    ...[WORD_PART, POSTCODE, /\S+/g].flatMap(part => folded(spelt, part)),
+  const written = distinct([
+    ...wordsIn(plain),
+    ...[WORD_PART, POSTCODE, /\S+/g].flatMap(part => plain.match(part) ?? []),
   ]);
+  const words = foldedOnce([...written, ...written.map(withDigraphs)]);
   return distinct([...words, ...words.map(withoutLeadingZeros)]);
 }
 
