@@ -43,6 +43,7 @@ export * from './api/planning/plans';
 export * from './api/planning/progress';
 export * from './api/map/region';
 export * from './api/work/requirements';
+export * from './api/work/routeCopies';
 export * from './api/work/routes';
 export * from './api/work/search';
 export * from './api/system';

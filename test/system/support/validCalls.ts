@@ -1,5 +1,6 @@
 // For each route that takes input, a call that works, naming the real records of the scene's firm.
 import { randomUUID } from 'node:crypto';
+import { addDays } from '@vanward/shared';
 import { drawPicture } from '../../support/pictures';
 import { uniqueEmail } from '../../support/firm';
 import { askForCode, lastMailTo, tokenIn } from '../../support/mail';
@@ -39,6 +40,9 @@ const taskFields = ({ date, driver }: Scene) => ({
   signatureRequired: false,
 });
 const newTask = (scene: Scene) => ({ id: randomUUID(), ...taskFields(scene) });
+const routeCopy = ({ date, driver }: Scene) => ({
+  body: { from: date, to: addDays(date, 60), driverIds: [driver.id] },
+});
 const importChoices = ({ date }: Scene) => ({
   date,
   importId: randomUUID(),
@@ -241,6 +245,8 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   },
   'GET /tasks': ({ task }) => ({ query: { q: task.title, limit: '5' } }),
   'POST /expected-times': ({ task }) => ({ body: { taskIds: [task.id] } }),
+  'POST /route-copies/preview': routeCopy,
+  'POST /route-copies': routeCopy,
   async 'POST /moves'({ addTask, driver, date }) {
     const { id, version } = await addTask({ driverId: null });
     return {

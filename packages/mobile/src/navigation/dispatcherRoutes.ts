@@ -22,7 +22,13 @@ export type DispatcherTabParams = {
 export type DispatcherStackParams = {
   Tabs: NavigatorScreenParams<DispatcherTabParams> | undefined;
   NewTask:
-    | { date?: string; driverId?: string; start?: string; clientId?: string }
+    | {
+        date?: string;
+        driverId?: string;
+        start?: string;
+        clientId?: string;
+        copyOf?: string;
+      }
     | undefined;
   EditTask: { taskId: string };
   TaskDetail: { taskId: string };

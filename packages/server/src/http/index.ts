@@ -22,6 +22,7 @@ import { paymentRoutes } from './reports/payments';
 import { planRoutes } from './planning/plans';
 import { progressRoutes } from './planning/progress';
 import { regionRoutes } from './map/region';
+import { routeCopyRoutes } from './work/routeCopies';
 import { searchRoutes } from './work/search';
 import { standingOrderRoutes } from './clients/standingOrders';
 import { taskRoutes } from './work/tasks';
@@ -53,6 +54,7 @@ export const apiRoutes = [
   ...planRoutes,
   ...progressRoutes,
   ...regionRoutes,
+  ...routeCopyRoutes,
   ...searchRoutes,
   ...standingOrderRoutes,
   ...taskRoutes,

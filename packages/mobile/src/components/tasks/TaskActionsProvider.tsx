@@ -10,8 +10,10 @@ import { selectOffline } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
 import { useConfirm, useToast } from '../ui';
 import { carryTarget } from './carryWords';
+import CopyRoutesSheet from './copying/CopyRoutesSheet';
 import AssignSheet from './sheets/AssignSheet';
 import BestDriverSheet from './sheets/BestDriverSheet';
+import EditTogetherSheet from './sheets/EditTogetherSheet';
 import HandOverSheet from './sheets/HandOverSheet';
 import ReloadSheet from './sheets/ReloadSheet';
 import LabelsSheet from './sheets/LabelsSheet';
@@ -33,6 +35,8 @@ interface TaskActionsProviderProps {
 const SHEETS = {
   assign: AssignSheet,
   bestDriver: BestDriverSheet,
+  copyRoutes: CopyRoutesSheet,
+  editTogether: EditTogetherSheet,
   handOver: HandOverSheet,
   reload: ReloadSheet,
   labels: LabelsSheet,

@@ -1,6 +1,7 @@
 // The menu of everything that can be done to one task, or to several together.
 import { useNavigation } from '@react-navigation/native';
 import { plural, type Task } from '@vanward/shared';
+import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
@@ -21,6 +22,13 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
   const items: MenuItem[] = changeItems(tasks, only, actions)
     .filter(item => item !== false)
     .map(item => ({ ...item, disabled: actions.offline }));
+  if (only)
+    items.unshift({
+      label: 'Duplicate',
+      icon: Copy,
+      disabled: actions.offline,
+      onPress: () => navigation.navigate('NewTask', { copyOf: only.id }),
+    });
   if (only && !changesOnly) {
     const params = { taskId: only.id };
     items.unshift(

@@ -5,6 +5,8 @@ import { createContext, useContext } from 'react';
 export type TaskSheetName =
   | 'assign'
   | 'bestDriver'
+  | 'copyRoutes'
+  | 'editTogether'
   | 'handOver'
   | 'reload'
   | 'reorder'

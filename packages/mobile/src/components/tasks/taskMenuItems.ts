@@ -18,6 +18,7 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Tags from 'lucide-react-native/icons/tags';
@@ -103,6 +104,13 @@ export function changeItems(
       icon: CalendarClock,
       onPress: () => openSheet('reschedule', open),
     },
+    !only &&
+      open.length > 0 && {
+        label: 'Edit together…',
+        detail: 'Date, window, duration, priority',
+        icon: Pencil,
+        onPress: () => openSheet('editTogether', open),
+      },
     carryItem(tasks, actions, 'chosen'),
     !!only &&
       !only.standingOrderId && {

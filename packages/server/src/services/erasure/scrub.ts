@@ -17,11 +17,11 @@ import {
 } from '../../db/schema';
 import { keyOf } from '../addresses/pins';
 import { forgetMessages } from '../mail/forget';
-import { rewriteTasks } from '../rows/taskRows';
+import { ERASED_ADDRESS, rewriteTasks } from '../rows/taskRows';
 
 const ERASED = {
   title: 'Erased client',
-  address: 'Address erased',
+  address: ERASED_ADDRESS,
   reason: 'Reason erased',
 };
 

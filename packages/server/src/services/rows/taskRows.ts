@@ -80,6 +80,9 @@ export async function rewriteTasks(
   for (const { driverId } of rewritten) if (driverId) driverIds.add(driverId);
 }
 
+/** Stands in for the address of a client who was erased. */
+export const ERASED_ADDRESS = 'Address erased';
+
 /** Whether its route's line and figures include it. */
 export const isDrivenTo = ({ state, failedUnderWay }: TaskRow) =>
   state === 'failed' ? failedUnderWay : state !== 'cancelled';

@@ -92,12 +92,15 @@ export function useBoardKeys(
     if (next) view.selection.pick(next, extending ? 'range' : 'only', 'keys');
   }
 
+  const changeTimes = (tasks: readonly Task[]) =>
+    openSheet(tasks.length > 1 ? 'editTogether' : 'reschedule', tasks);
+
   return useStableHandler((task: Task, event: KeyboardEvent) => {
     lastPlace.current = tasksIn(view.listed).indexOf(onPickUp(task)[0] ?? task);
     const step = ARROW_STEPS[event.key];
     const open = isOpen(task.state);
     if (open && isBareKey(event, 'a')) openSheet('assign', onPickUp(task));
-    else if (open && isBareKey(event, 'm')) openSheet('reschedule', [task]);
+    else if (open && isBareKey(event, 'm')) changeTimes(onPickUp(task));
     else if (task.driverId && isBareKey(event, 'o'))
       void onOptimise(task.driverId);
     else if (!step) return;

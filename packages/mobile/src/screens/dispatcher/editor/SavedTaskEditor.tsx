@@ -1,4 +1,4 @@
-// Reads a task afresh, then opens it in the editor.
+// Reads a task afresh, then opens it or its duplicate in the editor.
 import { useNavigation } from '@react-navigation/native';
 import { taskApi, type TaskDetail } from '@vanward/shared';
 import { useState } from 'react';
@@ -8,14 +8,19 @@ import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTasksById } from '../../../store/live/liveSelectors';
 import AbsentTask from '../detail/AbsentTask';
+import DuplicateTaskEditor from './DuplicateTaskEditor';
 import TaskEditor from './TaskEditor';
 import { toValues } from './form/taskForm';
 
 interface SavedTaskEditorProps {
   id: string;
+  duplicating?: boolean;
 }
 
-export default function SavedTaskEditor({ id }: SavedTaskEditorProps) {
+export default function SavedTaskEditor({
+  id,
+  duplicating,
+}: SavedTaskEditorProps) {
   const navigation = useNavigation();
   const { timezone } = useOrganisation();
   const { data, error, fetching, refetch } = useApiQuery(taskApi.get, {
@@ -28,10 +33,14 @@ export default function SavedTaskEditor({ id }: SavedTaskEditorProps) {
   const [task, setTask] = useState<TaskDetail>();
   if (!task && data && !fetching && data.version >= leastVersion) setTask(data);
 
+  if (task && duplicating) return <DuplicateTaskEditor original={task} />;
   if (task)
     return <TaskEditor task={task} initial={toValues(task, timezone)} />;
   return (
-    <ScreenFrame title="Edit task" onBack={navigation.goBack}>
+    <ScreenFrame
+      title={duplicating ? 'New task' : 'Edit task'}
+      onBack={navigation.goBack}
+    >
       <AbsentTask error={fetching ? undefined : error} onRetry={refetch} />
     </ScreenFrame>
   );

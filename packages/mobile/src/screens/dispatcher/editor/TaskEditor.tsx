@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate, type Task, type TaskDetail } from '@vanward/shared';
 import Link from 'lucide-react-native/icons/link';
-import { useRef } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../../components/forms';
@@ -46,6 +46,8 @@ interface TaskEditorProps {
   /** Null for a new task. Like `initial`, it is read only once. */
   task: TaskDetail | null;
   initial: TaskValues;
+  /** Above the fields. */
+  notice?: ReactNode;
   /** Offers to go on to another task, and gets the one just saved. */
   onAnother?: (saved: Task) => void;
 }
@@ -53,6 +55,7 @@ interface TaskEditorProps {
 export default function TaskEditor({
   task,
   initial,
+  notice,
   onAnother,
 }: TaskEditorProps) {
   const navigation = useNavigation<DispatcherNavigation>();
@@ -170,6 +173,7 @@ export default function TaskEditor({
           <SubmitContext value={wide ? () => handleSave() : undefined}>
             <FormProvider {...form}>
               <View style={styles.fields}>
+                {notice}
                 <ClientNameField
                   name="title"
                   label={FIELD_LABELS.title}

@@ -19,6 +19,8 @@ export default function TaskEditorScreen({
     return (
       <SavedTaskEditor key={route.params.taskId} id={route.params.taskId} />
     );
+  const copyOf = route.params?.copyOf;
+  if (copyOf) return <SavedTaskEditor key={copyOf} id={copyOf} duplicating />;
   const { date, driverId, start } = route.params ?? {};
   const initial = blankValues(
     dateSchema.safeParse(date).data ?? today,

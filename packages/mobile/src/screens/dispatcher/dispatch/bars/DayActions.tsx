@@ -1,6 +1,7 @@
 // What can be done with the whole day. A phone has room for them only in the menu.
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
+import Copy from 'lucide-react-native/icons/copy';
 import FileUp from 'lucide-react-native/icons/file-up';
 import RouteIcon from 'lucide-react-native/icons/route';
 import Scan from 'lucide-react-native/icons/scan';
@@ -83,6 +84,12 @@ export default function DayActions({
       onPress: () => navigation.navigate('TellClients', { date }),
     },
     carryItem(day.tasks, actions, 'unfinished'),
+    day.tasks.some(task => task.driverId && task.state !== 'cancelled') && {
+      label: 'Copy routes to…',
+      icon: Copy,
+      disabled: actions.offline,
+      onPress: () => actions.openSheet('copyRoutes', day.tasks),
+    },
     day.groups.some(group => group.driver && group.tasks.length > 0) &&
       exportItems.runSheets({ date }),
     labelsItem(day.tasks, actions),
