@@ -25,10 +25,11 @@ export interface OrgChange {
   timedVisits: Date[];
   /** Read with the counter, so that a firm pays no statement for what it does not use. */
   uses: { webhooks: boolean; autoDispatch: boolean; learning: boolean };
-  /** Queues one job for each item. They exist if, and only if, the change commits. */
+  /** Queues one job for each item. They exist if, and only if, the change commits. A higher priority runs sooner. */
   enqueue<Name extends JobName>(
     name: Name,
-    items: JobData[Name][]
+    items: JobData[Name][],
+    priorities?: number[]
   ): Promise<void>;
 }
 
@@ -92,10 +93,10 @@ export async function changeOrg<Result>(
       webhookIds,
       timedVisits,
       uses,
-      async enqueue(name, items) {
+      async enqueue(name, items, priorities) {
         if (items.length === 0) return;
         queued.add(name);
-        await jobs.enqueueIn(tx, name, items);
+        await jobs.enqueueIn(tx, name, items, priorities);
       },
     });
     if (driverIds.size > 0)

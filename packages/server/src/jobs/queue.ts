@@ -12,7 +12,7 @@ export interface JobData {
   'purge-organisation': { orgId: string };
   'standing-orders': { orgId: string };
   learn: { orgId: string };
-  /** `memberId` created the task. */
+  /** It acts in the name of `memberId`. */
   'auto-dispatch': { orgId: string; taskId: string; memberId: string };
   'index-earlier-tasks': Record<string, never>;
   sweep: Record<string, never>;
@@ -48,7 +48,9 @@ const RETRIES: Record<
 
 const HOURLY = '17 * * * *';
 const EVERY_MINUTE = '* * * * *';
-const BATCH_SIZE = 10;
+
+/** A firm's tasks are dispatched one by one, and another firm's wait for the batch to end. */
+const batchSizeOf = (name: JobName) => (name === 'auto-dispatch' ? 4 : 10);
 
 const through = ({ $client }: Queryable): PgBoss.Db => ({
   executeSql: (text, values) => $client.query(text, values),
@@ -75,7 +77,9 @@ export async function openJobQueue(db: Database, log: Log) {
     name: Name,
     handlers: JobHandlers
   ) {
-    const runBatch = async (jobs: PgBoss.Job<JobData[Name]>[]) => {
+    const runBatch = async (jobs: PgBoss.JobWithMetadata<JobData[Name]>[]) => {
+      // They are chosen by priority, but come in any order.
+      jobs.sort((a, b) => b.priority - a.priority);
       const failedIds: string[] = [];
       await Promise.all(
         jobs.map(({ id, data }) =>
@@ -91,7 +95,11 @@ export async function openJobQueue(db: Database, log: Log) {
     };
     workerIds.set(
       name,
-      await boss.work(name, { batchSize: BATCH_SIZE }, runBatch)
+      await boss.work(
+        name,
+        { batchSize: batchSizeOf(name), includeMetadata: true },
+        runBatch
+      )
     );
   }
 
@@ -104,14 +112,15 @@ export async function openJobQueue(db: Database, log: Log) {
     async enqueueIn<Name extends JobName>(
       tx: Queryable,
       name: Name,
-      items: JobData[Name][]
+      items: JobData[Name][],
+      priorities?: number[]
     ) {
       await boss.insert(
-        // Each batch's first job goes before any batch's second, so a long one holds up no other.
+        // By default each batch's first job goes before any batch's second, so a long one holds up no other.
         items.map((data, index) => ({
           name,
           data,
-          priority: -index,
+          priority: priorities?.[index] ?? -index,
           ...RETRIES[name],
         })),
         { db: through(tx) }

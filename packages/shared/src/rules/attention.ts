@@ -19,7 +19,7 @@ export type Concern =
         | 'goods_elsewhere'
         | 'not_loaded'
         | 'not_dispatched'
-        | 'slot_outdated'
+        | 'slot_untold'
         | 'failed'
         | TaskFlag;
       task: Task;
@@ -85,9 +85,12 @@ export function listConcerns({
     .map(task => ({ kind: 'not_dispatched' as const, task }));
   const misinformed = unreviewed
     .filter(
-      task => task.toldSlot && NOT_STARTED.includes(task.state) && !slotOf(task)
+      task =>
+        task.toldSlot &&
+        NOT_STARTED.includes(task.state) &&
+        (task.toldSlot.undelivered || !slotOf(task))
     )
-    .map(task => ({ kind: 'slot_outdated' as const, task }));
+    .map(task => ({ kind: 'slot_untold' as const, task }));
   const displeased = poorlyRated.map(task => ({
     kind: 'poor_rating' as const,
     task,

@@ -49,6 +49,7 @@ export default function MistakeForm({
         <Banner
           tone="progress"
           message={`The ${formatMoney(collected, currency)} recorded here still counts in the day’s total.`}
+          detail="The new task will not ask for it again. If the client has not paid, it must still be collected."
         />
       )}
       <ReasonFields {...field} usual={USUAL} />

@@ -23,7 +23,7 @@ export function explainFlag(flag: TaskFlag, task: Task, currency: string) {
       skipped.checklist && `Checklist skipped: ${skipped.checklist}`,
     mistake:
       !!amountCollected &&
-      `Marked as a mistake, with ${collected} still counted`,
+      `Marked as a mistake, with ${collected} still counted and not asked for again`,
   };
   return facts[flag] || undefined;
 }

@@ -2,9 +2,9 @@
 import {
   plural,
   slotValues,
-  type Slot,
   type Task,
   type TaskFlag,
+  type ToldSlot,
 } from '@vanward/shared';
 
 const FLAG_LABELS: Record<TaskFlag, string> = {
@@ -74,7 +74,8 @@ export const describeOtherHalf = ({ type, address }: Task) =>
     ? `From the pickup at ${address}`
     : `For the drop at ${address}`;
 
-export function describeToldSlot(told: Slot, timezone: string) {
+export function describeToldSlot(told: ToldSlot, timezone: string) {
+  if (told.undelivered) return 'Their slot did not reach them';
   const { date, slot } = slotValues(told, timezone);
   return `Was told ${date}, ${slot}`;
 }

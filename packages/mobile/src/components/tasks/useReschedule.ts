@@ -53,7 +53,10 @@ export function useReschedule() {
 
   async function reschedule(task: Task, to: Placement) {
     const { driverId, date, minute, beforeTaskId } = to;
-    const message = `Moved “${shortTitle(task)}” to ${describe(task, to)}`;
+    const [title, place] = [shortTitle(task), describe(task, to)];
+    const message = task.standingOrderId
+      ? `Moved “${title}” to ${place}, for this day only`
+      : `Moved “${title}” to ${place}`;
     if (minute !== null) {
       const fields = {
         driverId,

@@ -1,5 +1,6 @@
 // What a step does to a task on the phone, until the server's own answer comes.
 import {
+  amountStillDue,
   dateIn,
   isMistake,
   isOpen,
@@ -49,6 +50,7 @@ export const replacementFor = (
   stateAt: at,
   flags: [],
   outcome: null,
+  amountDue: amountStillDue(task),
   loaded: loadedAs(task, replacementIdOf(task.id)),
   signerName: null,
   signatureKey: null,

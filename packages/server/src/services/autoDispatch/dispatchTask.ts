@@ -73,12 +73,20 @@ const takeOffer = (
 
 const noteObstacle = (
   context: ServerContext,
-  { orgId, memberId, task }: Waiting,
+  { orgId, memberId, task, seq }: Waiting,
   dispatchObstacle: string
 ) =>
   changeOrg(context, orgId, async change => {
     const before = await loadTask(change.tx, orgId, task.id);
-    if (before.version !== task.version) throw staleTask();
+    const newOnShift = await change.tx.$count(
+      members,
+      and(
+        eq(members.orgId, orgId),
+        gt(members.seq, seq),
+        sql`${members.onShift}`
+      )
+    );
+    if (before.version !== task.version || newOnShift > 0) throw staleTask();
     if (before.dispatchObstacle === dispatchObstacle) return;
     const after = { ...nextVersion(before, change.now), dispatchObstacle };
     await saveTasks(change, memberId, [{ before, after }]);

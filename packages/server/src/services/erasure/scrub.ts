@@ -67,6 +67,11 @@ const withoutDetails = (table: typeof tasks | typeof visits) => ({
   outcome: sql`${table.outcome} || '{"note": "", "answers": [], "skipped": {}}'::jsonb || jsonb_build_object('officeReason', ${erasedReason(sql`${table.outcome} ->> 'officeReason'`)})`,
 });
 
+const erasedVisit = () => ({
+  ...withoutDetails(visits),
+  mistakeReason: erasedReason(visits.mistakeReason),
+});
+
 export async function scrubHistory(
   { tx, orgId }: OrgChange,
   taskIds: string[]
@@ -111,7 +116,7 @@ export async function scrubTitles(
 export const scrubVisitsTo = ({ tx, orgId }: OrgChange, clientId: string) =>
   tx
     .update(visits)
-    .set(withoutDetails(visits))
+    .set(erasedVisit())
     .where(and(eq(visits.orgId, orgId), eq(visits.clientId, clientId)));
 
 export async function forgetContact(
@@ -162,7 +167,7 @@ export async function scrubTasks(change: OrgChange, ids: string[]) {
 
   await tx
     .update(visits)
-    .set(withoutDetails(visits))
+    .set(erasedVisit())
     .where(ofTasks(visits, orgId, ids));
   await tx
     .update(taskEvents)

@@ -10,6 +10,7 @@ import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { readMember, saveMember } from '../rows/memberRows';
 import { reviseTrail } from './revise';
 import { settleTrail } from '../rows/trailRows';
+import { queueUnplaced } from '../tasks/queueDispatch';
 
 const writeShiftChanges = rowWriter(shiftChanges, [
   shiftChanges.memberId,
@@ -40,6 +41,7 @@ export async function recordShiftChange(
   const latest = onlyRow(await latestChange(tx, memberId));
   await saveMember(change, memberId, { onShift: latest.onShift });
   if (!onShift) await reviseTrail(change, memberId, at, now);
+  else if (latest.onShift) await queueUnplaced(change, memberId);
 }
 
 interface ShiftChange {

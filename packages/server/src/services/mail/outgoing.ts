@@ -12,6 +12,7 @@ import { loadTask } from '../rows/taskRows';
 import { MailRefusal } from './channels';
 import { composeMail, type Letter } from './letter';
 import { findOptedOut } from './optOuts';
+import { noteSlotDelivery } from './slotDelivery';
 
 export type MailRow = typeof mails.$inferSelect;
 
@@ -138,15 +139,16 @@ export async function sendQueuedMail(
     eq(mails.id, mailId),
     inArray(mails.status, ['waiting', 'delayed'])
   );
-  async function record(status: MailStatus) {
+  const [mail] = await db.select().from(mails).where(isUnsettled);
+  if (!mail) return;
+  const record = async (status: MailStatus) => {
     await db
       .update(mails)
       .set({ status, statusAt: clock.now() })
       .where(isUnsettled);
-  }
+    await noteSlotDelivery(context, { ...mail, status });
+  };
 
-  const [mail] = await db.select().from(mails).where(isUnsettled);
-  if (!mail) return;
   const { orgId, taskId, recipient } = mail;
   if (taskId && (await findOptedOut(db, orgId, [recipient])).has(recipient))
     return record('opted_out');

@@ -81,10 +81,17 @@ function listFacts(
   ];
 }
 
-/** The checklist and the reasons for skipping are between the firm and its driver. */
-const withoutFirmsOwn = ({ outcome, ...visit }: Visit): Visit => ({
+/** A shop's proof holds no more of the firm's own records than its key may read. */
+const withoutFirmsOwn = (visit: Visit): Visit => ({
   ...visit,
-  outcome: outcome && { ...outcome, answers: [], skipped: {} },
+  clientName: visit.clientId ? null : visit.clientName,
+  mistakeReason: null,
+  outcome: visit.outcome && {
+    ...visit.outcome,
+    answers: [],
+    skipped: {},
+    officeReason: null,
+  },
 });
 
 function titleOf({ state, type, mistakeReason }: Visit) {

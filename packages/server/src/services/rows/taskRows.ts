@@ -54,7 +54,9 @@ export const writeTasks = taskWriter(rowWriter(tasks, [tasks.orgId, tasks.id]));
 export async function touchTask(
   { tx, orgId, seq, now, driverIds }: OrgChange,
   taskId: string,
-  changes: Partial<Pick<TaskRow, 'signatureKey' | 'flags' | 'reviewed'>> = {}
+  changes: Partial<
+    Pick<TaskRow, 'signatureKey' | 'flags' | 'reviewed' | 'toldSlot'>
+  > = {}
 ) {
   const [task] = await tx
     .update(tasks)

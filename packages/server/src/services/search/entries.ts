@@ -12,7 +12,8 @@ import {
   senderKey,
   WEEK_DAYS,
 } from './keys';
-import { codeWordOf, PHONE_MARK, phonesIn, spellingsOf } from './words';
+import { phonesIn } from './phones';
+import { codeWordOf, PHONE_MARK, spellingsOf } from './words';
 
 /** No step or assignment changes any of these. */
 const SEARCHED_FIELDS = [

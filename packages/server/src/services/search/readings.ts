@@ -1,13 +1,8 @@
 // The ways in which a search can be meant, best first.
 import { fold } from '@vanward/region';
 import { PHONE_RUN, phoneKeys, startKey, wordKey } from './keys';
-import {
-  codeWordOf,
-  PHONE_MARK,
-  phonesIn,
-  typedWordsOf,
-  withoutLeadingZeros,
-} from './words';
+import { LEAST_PHONE_END, nationalForms, phonesIn } from './phones';
+import { codeWordOf, PHONE_MARK, typedWordsOf } from './words';
 
 /** An entry matches if it has the keys, and its words are LIKE all of some patterns and any of others. */
 export interface Reading {
@@ -17,11 +12,6 @@ export interface Reading {
 }
 
 const MAX_WORDS = 16;
-/** Fewer digits are more likely a house number than the end of a phone's. */
-const LEAST_PHONE_END = 4;
-/** From here on, a number may begin with a country code even without its plus. */
-const LONG_NUMBER = 10;
-const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 
 const asWholeWords = (words: string[]): Reading => ({
   keys: words.map(wordKey),
@@ -34,23 +24,6 @@ const asWordStarts = (words: string[]): Reading => ({
   allOf: words.map(word => `% ${word}%`),
   anyOf: ['%'],
 });
-
-/** What may be left without the country code or trunk zero, and what a stored number may have in their place. */
-function nationalForms(phone: string, digits: string) {
-  const significant = withoutLeadingZeros(digits);
-  const mayHaveCountry =
-    /^(\+|00)/.test(phone) ||
-    (significant === digits && digits.length >= LONG_NUMBER);
-  return [
-    ...(phone.startsWith('0')
-      ? [{ rest: significant, leads: ['', '_', '__', '___'] }]
-      : []),
-    ...(mayHaveCountry ? COUNTRY_CODE_LENGTHS : []).map(length => ({
-      rest: withoutLeadingZeros(significant.slice(length)),
-      leads: ['', '0', significant.slice(0, length)],
-    })),
-  ].filter(({ rest }) => rest.length >= LEAST_PHONE_END);
-}
 
 function asPhone(phone: string, part: 'end' | 'any'): Reading[] {
   const digits = phone.replace('+', '');

@@ -1,6 +1,5 @@
 // Cuts a task's details, and what is typed to find them, into words without case or accents.
 import { fold, withDigraphs } from '@vanward/region';
-import { phoneNumbersIn } from '@vanward/shared';
 
 /** A whole reference or barcode, and a phone number, are words that begin with these. */
 export const CODE_MARK = '=';
@@ -37,9 +36,3 @@ export function spellingsOf(text: string) {
 /** Scanners and spreadsheets disagree about a code's leading zeros. */
 export const codeWordOf = (code: string) =>
   CODE_MARK + withoutLeadingZeros(fold(code));
-
-/** Each number's digits, after a plus if it has a country code, and without its extension. */
-export const phonesIn = (text: string) =>
-  phoneNumbersIn(text).map(({ dialled }) =>
-    dialled.replace(/,.*/, '').replace(/^00(?=\d{7})/, '+')
-  );

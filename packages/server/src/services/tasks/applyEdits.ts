@@ -6,6 +6,7 @@ import type { TaskEdit } from './changeRecord';
 import { checkEdits } from './checks';
 import { withOpeningHours } from './clientLinks';
 import { placeEdits } from './placeEdits';
+import { releaseNewPairs } from './releaseNewPairs';
 import { saveTasks } from './saveTasks';
 import { withUsualDurations } from './usualDurations';
 
@@ -15,7 +16,11 @@ export async function applyEdits(
   actor: Actor,
   edits: TaskEdit[]
 ) {
-  const real = edits.filter(edit => edit.after !== edit.before);
+  const real = await releaseNewPairs(
+    change,
+    actor.timezone,
+    edits.filter(edit => edit.after !== edit.before)
+  );
   await checkEdits(change, real);
   const timed = await withUsualDurations(change, real);
   const { edits: placed, arrangement } = await placeEdits(

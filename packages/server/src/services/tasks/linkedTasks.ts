@@ -1,11 +1,11 @@
 // The tasks that hang on another: a pair's other half, and the failed task that a second try stands for.
 import { isDeepStrictEqual } from 'node:util';
-import { afterPickup, isOpen, otherHalves } from '@vanward/shared';
+import { afterPickup, isDelivered, isOpen, otherHalves } from '@vanward/shared';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
-import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { loadTask, loadTasks, type TaskRow } from '../rows/taskRows';
 import type { Step } from '../visits/advanceVisits';
 import { nextVersion } from './buildTask';
 import type { TaskEdit } from './changeRecord';
@@ -35,6 +35,14 @@ export async function loadOtherHalf(db: Queryable, row: TaskRow) {
   if (type !== 'pickup') return undefined;
   const drops = await findDrops(db, [{ orgId, pickupId: id }]);
   return otherHalves([row, ...drops]).get(id);
+}
+
+/** The task itself, or the last of those that have taken its place. */
+export async function loadLatestTry(db: Queryable, orgId: string, id: string) {
+  let task = await loadTask(db, orgId, id);
+  while (task.retriedAsId && !isDelivered(task))
+    task = await loadTask(db, orgId, task.retriedAsId);
+  return task;
 }
 
 /** `pickup` is as it was before the steps. */

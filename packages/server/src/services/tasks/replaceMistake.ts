@@ -5,7 +5,7 @@ import { pastHoldings } from '../../db/schema';
 import type { Actor } from '../actor';
 import { readMember } from '../rows/memberRows';
 import { loadTask, loadTasks, writeTasks } from '../rows/taskRows';
-import { nextVersion } from './buildTask';
+import { cancelled, nextVersion } from './buildTask';
 import { saveNextTry } from './retryTask';
 import { saveTasks } from './saveTasks';
 
@@ -20,10 +20,7 @@ async function callOffNextTry(
   const before = retriedAsId ? await loadTask(tx, orgId, retriedAsId) : null;
   if (before?.state !== 'unassigned' && before?.state !== 'assigned') return;
   await saveTasks(change, memberId, [
-    {
-      before,
-      after: { ...nextVersion(before, now), state: 'cancelled', stateAt: now },
-    },
+    { before, after: cancelled(before, now) },
   ]);
 }
 
@@ -36,16 +33,14 @@ async function noteAsTakenFrom(
   const { tx, orgId, seq, now } = change;
   const task = nextVersion(await loadTask(tx, orgId, taskId), now);
   await writeTasks(change, [task]);
-  await tx
-    .insert(pastHoldings)
-    .values({
-      orgId,
-      taskId,
-      driverId,
-      seq,
-      fromVersion: 0,
-      untilVersion: task.version,
-    });
+  await tx.insert(pastHoldings).values({
+    orgId,
+    taskId,
+    driverId,
+    seq,
+    fromVersion: 0,
+    untilVersion: task.version,
+  });
 }
 
 /** Gives both tasks' rows. The new one stays with the driver, if they still drive for the firm. */

@@ -9,7 +9,8 @@ import { momentOf } from '../planning/driverDays';
 import { readOrganisation } from '../rows/organisationRows';
 import type { TaskRow } from '../rows/taskRows';
 import { hashLinkToken } from '../secrets';
-import { isWorking, loadLatestTry } from './links';
+import { loadLatestTry } from '../tasks/linkedTasks';
+import { isWorking } from './links';
 
 export async function openLink(
   context: Pick<ServerContext, 'clock'> & { db: Queryable },

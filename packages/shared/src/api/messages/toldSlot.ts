@@ -16,5 +16,7 @@ export const toldSlotSchema = slotSchema.extend({
   toldAt: instantSchema,
   /** The end of its last window, if the van was already expected after that. */
   missedEnd: instantSchema.nullable(),
+  /** Its message bounced, or could not be sent. */
+  undelivered: z.boolean().optional(),
 });
 export type ToldSlot = z.infer<typeof toldSlotSchema>;

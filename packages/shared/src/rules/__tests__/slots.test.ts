@@ -132,7 +132,7 @@ test.each([
     presences: new Map(),
   });
   expect(concerns.map(({ kind }) => kind)).toEqual(
-    due?.startsWith('Told') ? [] : ['slot_outdated']
+    due?.startsWith('Told') ? [] : ['slot_untold']
   );
 });
 

@@ -163,7 +163,8 @@ export function keepPairs(draft: BoardDraft, movedIds: Set<string>) {
       drop: draft.task(id)!,
     });
     checkLink(draft, pair());
-    shareJob(draft, pair());
+    // The rest of a drop carries less than its pickup did.
+    if (isOpen(pickup.state) || !drop.retryOfId) shareJob(draft, pair());
     if (pickup.state === 'completed') trackGoods(draft, pair());
     if (!isOpen(pickup.state)) continue;
     follow(draft, pair(), movedIds);

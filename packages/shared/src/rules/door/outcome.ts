@@ -63,6 +63,18 @@ export const restOf = ({
 }: Pick<Task, 'state' | 'items' | 'outcome'>) =>
   state === 'completed' && outcome ? remainderOf(items, outcome.items) : [];
 
+/** What a task's next try asks for. Money that was collected still counts, so nobody pays twice. */
+export function amountStillDue(
+  task: Pick<Task, 'amountDue' | 'outcome'>,
+  laterTries: Pick<Task, 'outcome'>[] = []
+) {
+  const owed = [task, ...laterTries].reduce(
+    (left, { outcome }) => left - (outcome?.amountCollected ?? 0),
+    task.amountDue ?? 0
+  );
+  return owed > 0 ? owed : null;
+}
+
 export const amountDiffers = (
   amountDue: number | null,
   amountCollected: number | null

@@ -46,7 +46,9 @@ export const slotValues = (slot: Slot, zone: string) => ({
 /** The slot that its client was told, or else its window. */
 export function formatDue(task: Task, zone: string) {
   const slot = slotOf(task);
-  return slot ? `Told ${formatSlot(slot, zone)}` : formatWindow(task, zone);
+  if (!slot) return formatWindow(task, zone);
+  const times = formatSlot(slot, zone);
+  return task.toldSlot?.undelivered ? `Not told ${times}` : `Told ${times}`;
 }
 
 /** When the van sets off, or the present if it has. */

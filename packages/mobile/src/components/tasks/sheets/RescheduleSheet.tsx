@@ -15,7 +15,7 @@ import {
   TimeField,
   useZodForm,
 } from '../../forms';
-import { AppText } from '../../ui';
+import { AppText, Banner } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
 import { forTasks } from '../taskWords';
 import { useReschedule } from '../useReschedule';
@@ -64,6 +64,13 @@ export default function RescheduleSheet({
       </FieldRow>
       {chosen && (
         <AppText tone="neutral">{describe(task, placementOf(chosen))}</AppText>
+      )}
+      {!!task.standingOrderId && (
+        <Banner
+          tone="info"
+          message="This changes this day only"
+          detail="To change its standing order too, edit the task and choose From now on."
+        />
       )}
     </SaveSheet>
   );

@@ -2,7 +2,7 @@
 import {
   closingVisit,
   formatDate,
-  formatSlot,
+  formatDue,
   formatWindow,
   slotOf,
   type TaskDetail,
@@ -43,7 +43,10 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
           {window}
         </AppText>
         {slot && (
-          <Badge tone="info" label={`Told ${formatSlot(slot, timezone)}`} />
+          <Badge
+            tone={task.toldSlot?.undelivered ? 'trouble' : 'info'}
+            label={formatDue(task, timezone)!}
+          />
         )}
         {task.toldSlot && !slot && (
           <Badge

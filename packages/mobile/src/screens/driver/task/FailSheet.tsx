@@ -7,6 +7,7 @@ import {
 } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
+import NoteField from '../../../components/door/NoteField';
 import ReasonFields, {
   usualReasonIn,
 } from '../../../components/door/ReasonFields';
@@ -17,6 +18,7 @@ import { useOrganisation } from '../../../hooks/useMembership';
 import { failStop } from '../../../store/door/finishStop';
 import { useAppDispatch } from '../../../store/hooks';
 import SkipFields from '../finish/SkipFields';
+import { useDraft } from '../finish/useDraft';
 import InHandBanner from '../inHand/InHandBanner';
 import { useAddPhotos } from '../inHand/useAddPhotos';
 import { useTaskInHand } from '../inHand/useTaskInHand';
@@ -32,6 +34,7 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
   const dispatch = useAppDispatch();
   const { pickers } = useDevice();
   useTaskInHand(task.id);
+  const form = useDraft(task);
   const addPhotos = useAddPhotos(task, MAX_PHOTOS);
   const hasPhoto = useProof(task).photos.some(photo => photo.own);
   const [reasons] = useState(failReasonsOf(useOrganisation()));
@@ -97,6 +100,7 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
         </>
       )}
       {needsPhoto(field.value) && hasPhoto && <PhotoFields task={task} />}
+      <NoteField {...form} />
     </FormSheet>
   );
 }

@@ -49,7 +49,7 @@ describe('a mistake', () => {
     expect(await readTask(ana, replacementOf(task))).toMatchObject({
       state: 'assigned',
       retryOfId: task.id,
-      amountDue: 900,
+      amountDue: null,
     });
     expect((await totalsOn(admin, task.date)).completed).toBe(0);
     expect(await paymentsOn(admin, task.date)).toMatchObject([

@@ -2,9 +2,12 @@
 import { addDays, instantAt, type Task } from '@vanward/shared';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
-import type { Person } from '../../../../../../test/support/firm';
+import { makeFirm, type Person } from '../../../../../../test/support/firm';
 import { addShop } from '../../../../../../test/support/shop';
 import { editTask, poll, readTask } from '../../../../../../test/support/work';
+import { inTransaction } from '../../../db/database';
+import { loadTask } from '../../rows/taskRows';
+import { queueDispatch } from '../../tasks/queueDispatch';
 import { dispatchTask } from '../dispatchTask';
 
 const test = testWithFirm().extend({
@@ -82,7 +85,7 @@ test('a new task or pair for today goes to the nearest driver on shift who can d
     expect((await readTask(admin, task)).version).toBe(1);
 });
 
-test('one that nobody can take says why, until it has a driver', async ({
+test('one that nobody can take says why, and is tried again after a shift starts or it is edited', async ({
   firm,
   admin,
   ana,
@@ -90,18 +93,89 @@ test('one that nobody can take says why, until it has a driver', async ({
 }) => {
   const early = await firm.addTask();
   expect(await day.outcome(early)).toBe('No driver was on shift');
-  await day.startShift(ana, 52.3, { capacity: 5 });
-  expect(await day.outcome(await firm.addTask({ load: 6 }))).toBe(
-    'No van has room for its load'
-  );
-  expect(
-    await day.outcome(await firm.addTask({ windowEnd: day.at('10:10') }))
-  ).toBe('No driver can fit it in without being late');
+  const dismissed = await firm.addTask();
+  await day.outcome(dismissed);
+  await admin
+    .put(`/tasks/${dismissed.id}/review`, { version: 2, reviewed: true })
+    .expect(200);
 
-  await editTask(admin, early, { driverId: ana.id });
-  expect(await editTask(admin, early, { driverId: null })).toMatchObject({
+  await day.startShift(ana, 52.3, { capacity: 5 });
+  const heavy = await firm.addTask({ load: 6 });
+  const late = await firm.addTask({ windowEnd: day.at('10:10') });
+  expect(await day.outcome(heavy)).toBe('No van has room for its load');
+  expect(await day.outcome(late)).toBe(
+    'No driver can fit it in without being late'
+  );
+  expect(await day.outcome(early)).toBe(ana.id);
+  expect(await day.outcome(dismissed)).toBe('No driver was on shift');
+
+  await editTask(admin, heavy, { load: 5 });
+  await expect.poll(() => day.outcome(heavy), { timeout: 30_000 }).toBe(ana.id);
+  await editTask(admin, late, { driverId: ana.id });
+  expect(await editTask(admin, late, { driverId: null })).toMatchObject({
     dispatchObstacle: null,
   });
+});
+
+test('a drop that comes after its pickup is placed with it afresh, unless a person chose the driver', async ({
+  firm,
+  ana,
+  ben,
+  day,
+}) => {
+  await day.startShift(ana, 52.01, { capacity: 5 });
+  await day.startShift(ben, 52.2, { capacity: 10 });
+  const [pickup, other] = [
+    await firm.addTask({ type: 'pickup' }),
+    await firm.addTask({ type: 'pickup' }),
+  ];
+  for (const half of [pickup, other])
+    expect(await day.outcome(half)).toBe(ana.id);
+  const addDrop = ({ id }: Task, load: number) =>
+    firm.addTask({ type: 'delivery', pickupId: id, load });
+
+  expect(await day.outcome(await addDrop(pickup, 8))).toBe(ben.id);
+  expect(await day.outcome(pickup)).toBe(ben.id);
+  expect(await day.outcome(await addDrop(other, 11))).toBe(
+    'No van has room for its load'
+  );
+  const chosen = await firm.addTask({ type: 'pickup', driverId: ana.id });
+  expect((await addDrop(chosen, 8)).driverId).toBe(ana.id);
+});
+
+test("a firm's rush waits in turn, behind another firm's task and its own urgent one", async ({
+  server,
+  firm,
+  day,
+}) => {
+  const other = await makeFirm(server, { drivers: 0 });
+  await day.switchTo(false);
+  const arrivals: Task[] = [];
+  for (const title of ['First', 'Second', 'Third'])
+    arrivals.push(await firm.addTask({ title }));
+  arrivals.push(
+    await other.addTask({ title: 'Other firm' }),
+    await firm.addTask({ title: 'Urgent', priority: 'urgent' })
+  );
+
+  // No worker sees the jobs before their one transaction ends.
+  const { db, jobs, clock } = server.context;
+  const priorities = new Map<string, number>();
+  await inTransaction(db, async tx => {
+    for (const { orgId, id, title } of arrivals) {
+      const enqueue = (name, items, given) => {
+        priorities.set(title, given[0]);
+        return jobs.enqueueIn(tx, name, items, given);
+      };
+      await queueDispatch(
+        { tx, orgId, enqueue, now: clock.now(), uses: { autoDispatch: true } },
+        [{ event: { created: true }, task: await loadTask(tx, orgId, id) }]
+      );
+    }
+  });
+  expect(
+    [...priorities].sort((a, b) => b[1] - a[1]).map(([title]) => title)
+  ).toEqual(['Other firm', 'First', 'Urgent', 'Second', 'Third']);
 });
 
 test('tasks that arrive together, in several processes, fill the vans and overload none', async ({

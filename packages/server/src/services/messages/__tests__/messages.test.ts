@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, instantAt, MINUTE_MS } from '@vanward/shared';
+import {
+  addDays,
+  formatDue,
+  instantAt,
+  listConcerns,
+  MINUTE_MS,
+} from '@vanward/shared';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { uniqueEmail } from '../../../../../../test/support/firm';
@@ -60,6 +66,7 @@ const standings = async day =>
 
 test('each client is told once, by mail or else by text, and a bounce shows until it is mended', async ({
   server,
+  firm,
   admin,
   day,
 }) => {
@@ -98,11 +105,57 @@ test('each client is told once, by mail or else by text, and a bounce shows unti
     toldSlot: { start: day.at('08:00'), end: day.at('10:00') },
   });
 
+  async function onTheBoard() {
+    const task = await readTask(admin, mistyped);
+    const concerns = listConcerns({
+      nowMs: 0,
+      tasks: [task],
+      arrivals: new Map(),
+      presences: new Map(),
+    });
+    return [
+      formatDue(task, firm.organisation.timezone),
+      ...concerns.map(({ kind }) => kind),
+    ];
+  }
+  await expect
+    .poll(onTheBoard)
+    .toEqual(['Not told 08:00–10:00', 'slot_untold']);
+
   const { clientEmail } = await editTask(admin, mistyped, {
     clientEmail: uniqueEmail(),
   });
   expect((await day.tell()).told).toBe(1);
   expect((await lastMailTo(server, clientEmail)).text).toMatch('08:00–10:00');
+  await expect.poll(onTheBoard).toEqual(['Told 08:00–10:00']);
+});
+
+test('opting out of texts covers every spelling of that number, and no other number', async ({
+  server,
+  day,
+}) => {
+  const addTexted = clientPhone =>
+    day.addStop({ clientEmail: null, clientPhone });
+  await addTexted('07700 900444');
+  await addTexted('+44 7700 900444');
+  await day.tell();
+  const optOutOf = async number =>
+    `/messages/${tokenIn(await lastMailTo(server, number))}/opt-out`;
+  const [national, international] = [
+    await optOutOf('07700900444'),
+    await optOutOf('+447700900444'),
+  ];
+  await server.nobody.post(national).expect(200);
+  for (const number of ['0044 (0)7700-900444', '+447700900444', '07701 900444'])
+    await addTexted(number);
+  expect((await standings(day)).slice(2)).toEqual([
+    'opted_out',
+    'opted_out',
+    'to_tell',
+  ]);
+
+  await server.nobody.delete(international).expect(200);
+  expect(await standings(day)).not.toContain('opted_out');
 });
 
 test('a client is told again only when the van leaves their slot, and never a slot that has just gone stale', async ({

@@ -74,7 +74,7 @@ function markOf({ kind }: Concern) {
     return <IconTile icon={PackageSearch} tone="progress" />;
   if (kind === 'not_dispatched')
     return <IconTile icon={UserRoundSearch} tone="trouble" />;
-  if (kind === 'slot_outdated')
+  if (kind === 'slot_untold')
     return <IconTile icon={CalendarClock} tone="progress" />;
   if (kind === 'poor_rating') return <IconTile icon={Star} tone="trouble" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
@@ -96,7 +96,7 @@ function describe(
   if (concern.kind === 'not_loaded')
     return `Not in the van: ${summariseItems(missingFromVan(concern.task))}`;
   if (concern.kind === 'not_dispatched') return concern.task.dispatchObstacle;
-  if (concern.kind === 'slot_outdated')
+  if (concern.kind === 'slot_untold')
     return describeToldSlot(concern.task.toldSlot!, timezone);
   if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
   if (concern.kind !== 'late')
@@ -134,7 +134,7 @@ export default function ConcernRow({
       return { label: 'Move to today', onPress: () => moveToToday(task) };
     if (kind === 'failed')
       return { label: 'Try again', onPress: () => openSheet('retry', [task]) };
-    if (kind === 'slot_outdated')
+    if (kind === 'slot_untold')
       return {
         label: 'Tell again',
         onPress: () => navigation.navigate('TellClients', { date: task.date }),
