@@ -1,5 +1,9 @@
 // The firm's list of clients.
-import { PIN_SOURCES, type OpeningHours } from '@vanward/shared';
+import {
+  PIN_SOURCES,
+  type OpeningHours,
+  type TaskFields,
+} from '@vanward/shared';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -16,6 +20,11 @@ import {
 import { askedFor, instant } from './columns';
 import { memberReference, orgReference } from './organisations';
 
+interface FormerDetails {
+  until: string;
+  details: Partial<TaskFields>;
+}
+
 export const clients = pgTable(
   'clients',
   {
@@ -24,6 +33,8 @@ export const clients = pgTable(
     number: text().notNull(),
     /** Of the clients who were merged into this one. Order sheets may still use them. */
     formerNumbers: jsonb().$type<string[]>().notNull().default([]),
+    /** What tasks were given before each of the last few edits, oldest first. */
+    formerDetails: jsonb().$type<FormerDetails[]>().notNull().default([]),
     name: text().notNull(),
     address: text().notNull(),
     lat: doublePrecision().notNull(),

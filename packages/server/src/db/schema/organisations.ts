@@ -57,6 +57,8 @@ export const organisations = pgTable('organisations', {
     .notNull()
     .default({}),
   checklists: jsonb().$type<Checklist[]>().notNull().default([]),
+  /** Tasks and standing orders may still name these. */
+  deletedChecklistIds: jsonb().$type<string[]>().notNull().default([]),
   failReasons: jsonb().$type<FailReasonChoice[]>().notNull().default([]),
   createdAt: instant().notNull(),
   seq: changeSeq(),

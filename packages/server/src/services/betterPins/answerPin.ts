@@ -7,7 +7,7 @@ import { clients, pinAnswers, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { keyOf } from '../addresses/pins';
 import { isInWords, rememberPin } from '../addresses/rememberedPins';
-import { UNSTARTED_STATES } from '../clients/followedChanges';
+import { UNSTARTED_STATES } from '../tasks/followedChanges';
 import { updateClients } from '../clients/saveClients';
 import { updateTasks } from '../tasks/updateTasks';
 import { answerKey } from './findBetterPins';

@@ -20,7 +20,7 @@ import { showTask, type TaskRow } from '../rows/taskRows';
 import { applyEdits } from '../tasks/applyEdits';
 import { nextVersion, withFields } from '../tasks/buildTask';
 import { withHoursOf } from '../tasks/clientLinks';
-import { followedChanges, isUnstarted } from './followedChanges';
+import { followedChanges, isUnstarted } from '../tasks/followedChanges';
 import { fromClientList } from './fromClientList';
 
 /** In a merge, the tasks of one client become another's. */

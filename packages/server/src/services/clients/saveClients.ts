@@ -23,6 +23,7 @@ import {
 } from '../rows/clientRows';
 import { checkDrivers } from '../tasks/checks';
 import { withPin } from '../tasks/findPin';
+import { formerDetailsAfter } from '../tasks/formerDetails';
 import { followClients } from './followClients';
 import { keysOf } from './keys';
 import { checkNumbers, withNumbers } from './numbers';
@@ -41,6 +42,7 @@ const UNSET = {
   durationMin: null,
   usualDriverId: null,
   formerNumbers: [],
+  formerDetails: [],
 };
 
 const completeRow = (client: Parameters<typeof keysOf>[0]): ClientRow => ({
@@ -93,7 +95,14 @@ export async function updateClients(
     const after = completeRow({ ...before, ...fields });
     return isDeepStrictEqual(after, before)
       ? { before, after: before }
-      : { before, after: { ...after, version: before.version + 1 } };
+      : {
+          before,
+          after: {
+            ...after,
+            version: before.version + 1,
+            formerDetails: formerDetailsAfter(before, after, change.now),
+          },
+        };
   });
   const edits = all.filter(({ before, after }) => after !== before);
   const givenNew = (field: 'number' | 'usualDriverId') =>

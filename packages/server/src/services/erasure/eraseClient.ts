@@ -6,7 +6,7 @@ import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { clients, standingOrders, tasks } from '../../db/schema';
 import { inSlices } from '../../slices';
 import type { Actor } from '../actor';
-import { isUnstarted } from '../clients/followedChanges';
+import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { removeUnnamed } from '../files/sweep';
 import { eraseAnswersAbout } from '../idempotency';
@@ -128,9 +128,14 @@ export async function eraseClient(
     );
     await scrubHistory(change, touchedIds);
     await scrubVisitsTo(change, id);
+    const places = [
+      client,
+      ...theirs,
+      ...client.formerDetails.map(({ details }) => details),
+    ];
     await forgetContact(
       change,
-      [...new Set([client, ...theirs].map(({ address }) => address))],
+      [...new Set(places.map(({ address }) => address!))],
       await ownEmailsOf(change, client)
     );
     await eraseAnswersAbout(tx, [id, ...touchedIds]);

@@ -18,9 +18,11 @@ export async function readOrganisation(
   db: Queryable,
   orgId: string
 ): Promise<Organisation> {
-  const { seq: _seq, ...row } = onlyRow(
-    await organisationById(db).execute({ orgId })
-  );
+  const {
+    seq: _seq,
+    deletedChecklistIds: _deleted,
+    ...row
+  } = onlyRow(await organisationById(db).execute({ orgId }));
   return {
     ...row,
     currency: row.currency ?? currencyOfZone(row.timezone),

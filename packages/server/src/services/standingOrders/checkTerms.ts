@@ -3,6 +3,7 @@ import type { OrderTerms, WeekdayTerms } from '@vanward/shared';
 import type { Queryable } from '../../db/database';
 import { invalidField } from '../errors';
 import { loadClients } from '../rows/clientRows';
+import { checkChecklists } from '../tasks/checklists';
 
 function checkSecondWindow({
   windowEnd,
@@ -44,6 +45,7 @@ export async function checkTerms(
     throw invalidField('until', 'It cannot end before it starts');
   [terms, pickup ?? {}, ...Object.values(byWeekday)].forEach(checkSecondWindow);
   checkPickup(terms, before);
+  await checkChecklists({ tx: db, orgId }, [terms, pickup]);
 
   const clients = await loadClients(db, orgId, [clientId, pickup?.clientId]);
   if (!clients.has(clientId))

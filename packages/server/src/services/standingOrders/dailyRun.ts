@@ -24,7 +24,7 @@ import {
   tasks,
 } from '../../db/schema';
 import type { Actor } from '../actor';
-import { UNSTARTED_STATES } from '../clients/followedChanges';
+import { UNSTARTED_STATES } from '../tasks/followedChanges';
 import { readOrganisation } from '../rows/organisationRows';
 import { runOrders } from './runOrders';
 

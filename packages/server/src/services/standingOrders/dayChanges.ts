@@ -15,7 +15,7 @@ import {
   type OrderTerms,
 } from '@vanward/shared';
 import type { Queryable } from '../../db/database';
-import { isUnstarted } from '../clients/followedChanges';
+import { isUnstarted } from '../tasks/followedChanges';
 import type { DayRow, OrderRow } from '../rows/standingOrderRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { HALVES } from './stopFields';

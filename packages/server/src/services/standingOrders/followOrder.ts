@@ -12,7 +12,7 @@ import {
   followedChanges,
   isUnstarted,
   pickFields,
-} from '../clients/followedChanges';
+} from '../tasks/followedChanges';
 import { loadClients } from '../rows/clientRows';
 import { readOrganisation } from '../rows/organisationRows';
 import { loadDays, writeDays, type OrderRow } from '../rows/standingOrderRows';

@@ -17,7 +17,7 @@ import {
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
 import type { Actor } from '../actor';
-import { pickFields } from '../clients/followedChanges';
+import { pickFields } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { loadClients, type ClientRow } from '../rows/clientRows';
 import {

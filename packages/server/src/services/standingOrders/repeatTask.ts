@@ -9,7 +9,7 @@ import {
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
 import type { Actor } from '../actor';
-import { pickFields } from '../clients/followedChanges';
+import { pickFields } from '../tasks/followedChanges';
 import { clientOfTask } from '../clients/fromTask';
 import { conflict } from '../errors';
 import { loadClients } from '../rows/clientRows';

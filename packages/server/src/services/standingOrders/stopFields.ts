@@ -15,7 +15,7 @@ import {
   JOB_FIELDS,
   oneWindow,
 } from '@vanward/shared';
-import { pickFields } from '../clients/followedChanges';
+import { pickFields } from '../tasks/followedChanges';
 
 export const HALVES = ['pickup', 'task'] as const;
 export type Half = (typeof HALVES)[number];

@@ -7,7 +7,7 @@ import {
   type Task,
   type TaskFields,
 } from '@vanward/shared';
-import { pickFields } from '../clients/followedChanges';
+import { pickFields } from '../tasks/followedChanges';
 import type { ClientRow } from '../rows/clientRows';
 
 const PLACE = ['address', 'lat', 'lng'] as const;

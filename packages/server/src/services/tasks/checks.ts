@@ -5,6 +5,7 @@ import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
 import type { OrgChange } from '../../db/changeOrg';
 import type { TaskEdit } from './changeRecord';
+import { checkChecklists } from './checklists';
 import type { TaskRow } from '../rows/taskRows';
 
 const findMembers = rowFinder(members, ['id']);
@@ -78,7 +79,10 @@ async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
   }
 }
 
-const givenNew = (edits: TaskEdit[], field: 'driverId' | 'reference') =>
+const givenNew = (
+  edits: TaskEdit[],
+  field: 'driverId' | 'reference' | 'checklistId'
+) =>
   edits.flatMap(({ before, after }) =>
     after[field] && after[field] !== before?.[field] ? after : []
   );
@@ -91,5 +95,6 @@ export async function checkEdits(change: OrgChange, edits: TaskEdit[]) {
       givenNew(edits, 'driverId').map(task => task.driverId!)
     ),
     checkReferences(change, firstTries),
+    checkChecklists(change, givenNew(edits, 'checklistId')),
   ]);
 }

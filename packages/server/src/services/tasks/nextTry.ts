@@ -17,6 +17,7 @@ import type { OrgChange } from '../../db/changeOrg';
 import { loadTask, showTask, type TaskRow } from '../rows/taskRows';
 import { freshRecord, nextVersion, rowWith, withFields } from './buildTask';
 import type { TaskEdit } from './changeRecord';
+import { missedClientEdits } from './formerDetails';
 
 export type Retry = ParsedInput<typeof taskApi.retry>['body'];
 
@@ -47,12 +48,14 @@ export async function nextTry(
   timezone: string
 ): Promise<TaskRow> {
   const { now } = change;
-  const shown = showTask(last);
+  const edits = await missedClientEdits(change.tx, last);
+  const updated = withFields(last, edits, timezone, now);
+  const shown = showTask(updated);
   const redated = onDate(shown, date, timezone);
   const leavesGoods =
     last.pickupId && routeKey(last) !== routeKey({ driverId, date });
   const copy = {
-    ...rowWith(last, shown, redated),
+    ...rowWith(updated, shown, redated),
     ...freshRecord(change, driverId),
     id,
     retryOfId: last.id,

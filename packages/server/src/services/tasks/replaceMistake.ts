@@ -6,6 +6,7 @@ import type { Actor } from '../actor';
 import { readMember } from '../rows/memberRows';
 import { loadTask, loadTasks, writeTasks } from '../rows/taskRows';
 import { cancelled, nextVersion } from './buildTask';
+import { isUnstarted } from './followedChanges';
 import { saveNextTry } from './retryTask';
 import { saveTasks } from './saveTasks';
 
@@ -18,7 +19,7 @@ async function callOffNextTry(
   const { tx, orgId, now } = change;
   const { retriedAsId } = await loadTask(tx, orgId, taskId);
   const before = retriedAsId ? await loadTask(tx, orgId, retriedAsId) : null;
-  if (before?.state !== 'unassigned' && before?.state !== 'assigned') return;
+  if (!before || !isUnstarted(before)) return;
   await saveTasks(change, memberId, [
     { before, after: cancelled(before, now) },
   ]);

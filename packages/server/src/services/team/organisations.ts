@@ -6,6 +6,7 @@ import { changeOrg } from '../../db/changeOrg';
 import { changeCounters, organisations } from '../../db/schema';
 import type { Actor } from '../actor';
 import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
+import { checkChecklists, noteDeletedChecklists } from '../tasks/checklists';
 import {
   checkNewCurrency,
   followDepots,
@@ -54,6 +55,13 @@ export const updateOrganisation = (
     const wording = { ...before.wording, ...changes.wording };
     // Stored even if unchanged, or a new zone would bring its own currency.
     await saveOrganisation(change, { ...changes, currency, wording });
+    if (changes.checklists)
+      await noteDeletedChecklists(
+        change,
+        before.checklists,
+        changes.checklists
+      );
+    await checkChecklists(change, Object.values(changes.requirements ?? {}));
     if (timezone !== before.timezone)
       await keepClockTimes(change, actor, before.timezone, timezone);
     if (depots) await followDepots(change, before.depots, depots);

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { replacementIdOf } from '@vanward/shared';
 import { describe, expect } from 'vitest';
+import { addClient } from '../../../../../../test/support/clients';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { act, readTask, tap } from '../../../../../../test/support/work';
 import { item, visit } from './door';
@@ -146,4 +147,37 @@ test('no try asks for money that another has collected', async ({
   expect([second, rest, replacement].map(task => task.amountDue)).toEqual([
     900, 400, 100,
   ]);
+});
+
+test("a second try takes its client's corrected details, except where it had its own", async ({
+  firm,
+  admin,
+  ana,
+  retry,
+}) => {
+  const { id: clientId, address, lat, lng } = await addClient(firm);
+  const usual = await firm.addTask({
+    clientId,
+    address,
+    lat,
+    lng,
+    driverId: ana.id,
+  });
+  const elsewhere = await firm.addTask({
+    clientId,
+    address: '2 Side Street',
+    driverId: ana.id,
+  });
+  await act(ana, fail(usual), fail(elsewhere));
+  const corrected = { address: '14 Market Street', lat: 52.02, lng: -1.02 };
+  for (const edit of [corrected, { phone: '07700 900555' }])
+    await admin.patch(`/clients/${clientId}`, edit).expect(200);
+
+  const clientPhone = '07700 900555';
+  expect(await retry(usual)).toMatchObject({ ...corrected, clientPhone });
+  expect(await retry(elsewhere)).toMatchObject({
+    address: '2 Side Street',
+    clientPhone,
+  });
+  expect((await readTask(admin, usual)).address).toBe(address);
 });

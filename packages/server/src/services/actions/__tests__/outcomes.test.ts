@@ -8,6 +8,7 @@ import {
 } from '@vanward/shared';
 import { parse } from 'csv-parse/sync';
 import { describe, expect } from 'vitest';
+import { addOrder } from '../../../../../../test/support/clients';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { readPdf } from '../../../../../../test/support/pdf';
 import {
@@ -355,4 +356,37 @@ test('a pickup and its drop share their items, unless each had its own', async (
   const parts = await firm.addTask({ type: 'pickup', items: [item('Parts')] });
   await firm.addTask({ pickupId: parts.id, items: [item('Boiler')] });
   expect(await namesOn(parts)).toEqual(['Parts']);
+});
+
+test('a checklist that the firm never had is refused, and one that it has deleted is not', async ({
+  firm,
+  admin,
+}) => {
+  const checklistId = randomUUID();
+  const task = await firm.addTask();
+  const order = await addOrder(firm, { weekdays: [1] });
+  const requirements = { service: { ...NO_REQUIREMENTS, checklistId } };
+  const statuses = async () =>
+    (
+      await Promise.all([
+        admin.post('/tasks', { ...task, id: randomUUID(), checklistId }),
+        admin.patch(`/tasks/${task.id}`, { version: 1, checklistId }),
+        admin.patch(`/standing-orders/${order.id}`, {
+          version: 1,
+          checklistId,
+        }),
+        admin.patch('/organisation', { requirements }),
+      ])
+    ).map(({ status }) => status);
+  expect(await statuses()).toEqual([422, 422, 422, 422]);
+
+  const questions = [
+    { id: randomUUID(), label: 'Tested', kind: 'tick', required: true },
+  ];
+  for (const checklists of [
+    [{ id: checklistId, name: 'Boiler', questions }],
+    [],
+  ])
+    await admin.patch('/organisation', { checklists }).expect(200);
+  expect(await statuses()).toEqual([201, 200, 200, 200]);
 });

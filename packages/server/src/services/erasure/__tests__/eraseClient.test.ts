@@ -53,6 +53,10 @@ test('nothing is left of an erased client but the figures of their visits', asyn
     ...PLACE,
     notes: 'Private gate',
   });
+  const lodging = { ...PLACE, address: '9 Quillon Yard' };
+  await admin.post('/pins', lodging).expect(200);
+  for (const place of [lodging, PLACE])
+    await admin.patch(`/clients/${client.id}`, place).expect(200);
   const other = await addClient(firm);
   const details = {
     ...PLACE,
@@ -95,6 +99,7 @@ test('nothing is left of an erased client but the figures of their visits', asyn
   await server.nobody
     .put(`${page}/rating`, { stars: 2, comment: 'Regards, Z. Private' })
     .expect(204);
+  await act(ana, tap(rated, 'mistake', { reason: 'Not Ms Private’s' }));
   const draft = {
     ...details,
     id: randomUUID(),

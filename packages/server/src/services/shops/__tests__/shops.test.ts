@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, haversineM } from '@vanward/shared';
 import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
+import { addClient } from '../../../../../../test/support/clients';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { readPdf } from '../../../../../../test/support/pdf';
 import { addShop } from '../../../../../../test/support/shop';
@@ -365,4 +366,30 @@ test("the export gives one sender's jobs with their distances, and imports again
     null,
   ]);
   expect(preview.rows.flatMap(row => row.changes)).toEqual([]);
+});
+
+test("its proof has neither a listed client's name nor the office's reasons", async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const shop = await addShop(server, firm);
+  const { id: clientId } = await addClient(firm, { name: 'Private client' });
+  const task = await editTask(admin, await shop.addTask(), {
+    clientId,
+    driverId: ana.id,
+  });
+  for (const type of ['complete', 'mistake'])
+    await act(
+      admin,
+      tap(await readTask(admin, task), type, { reason: 'Private reason' })
+    );
+  const proof = await shop
+    .get(`/tasks/${task.id}/proof.pdf`)
+    .responseType('blob')
+    .expect(200);
+  const { text } = await readPdf(proof.body);
+  expect(text).toContain('Completed by mistake');
+  expect(text).not.toContain('Private');
 });
