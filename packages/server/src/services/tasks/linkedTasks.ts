@@ -1,11 +1,11 @@
 // The tasks that hang on another: a pair's other half, and the failed task that a second try stands for.
 import { isDeepStrictEqual } from 'node:util';
-import { afterPickup, isDelivered, isOpen, otherHalves } from '@vanward/shared';
+import { afterPickup, isOpen, otherHalves } from '@vanward/shared';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
-import { loadTask, loadTasks, type TaskRow } from '../rows/taskRows';
+import { loadTasks, type TaskRow } from '../rows/taskRows';
 import type { Step } from '../visits/advanceVisits';
 import { nextVersion } from './buildTask';
 import type { TaskEdit } from './changeRecord';
@@ -35,14 +35,6 @@ export async function loadOtherHalf(db: Queryable, row: TaskRow) {
   if (type !== 'pickup') return undefined;
   const drops = await findDrops(db, [{ orgId, pickupId: id }]);
   return otherHalves([row, ...drops]).get(id);
-}
-
-/** The task itself, or the last of those that have taken its place. */
-export async function loadLatestTry(db: Queryable, orgId: string, id: string) {
-  let task = await loadTask(db, orgId, id);
-  while (task.retriedAsId && !isDelivered(task))
-    task = await loadTask(db, orgId, task.retriedAsId);
-  return task;
 }
 
 /** `pickup` is as it was before the steps. */
@@ -104,6 +96,8 @@ export async function withLinkedEdits(
 
     const first = earlier.get(after.retryOfId ?? '');
     const calledOff = after.state === 'cancelled' && before?.state !== 'failed';
+    // The drop of a pickup's rest names that pickup, yet does not stand for it.
+    if (first?.type === 'pickup' && after.pickupId) continue;
     if (first && (first.retriedAsId ?? after.id) === after.id)
       amend(first, () => ({ retriedAsId: calledOff ? null : after.id }));
   }

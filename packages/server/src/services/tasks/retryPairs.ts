@@ -10,42 +10,64 @@ import {
   routeKey,
   type Item,
 } from '@vanward/shared';
+import { and, eq, gte } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
+import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
-import type { TaskRow } from '../rows/taskRows';
+import { loadTask, type TaskRow } from '../rows/taskRows';
 import { nextVersion, withFields } from './buildTask';
 import type { TaskEdit } from './changeRecord';
-import { findDrops, loadLatestTry, loadOpenDrops } from './linkedTasks';
+import { findDrops, loadOpenDrops } from './linkedTasks';
 import { nextTry, triedAs } from './nextTry';
 import { saveTasks } from './saveTasks';
 
-/** A drop's next try belongs to the latest try of its pickup. A driver's mistake is never refused, so one that cannot join it stands alone. */
-export async function withLatestPickup(
+/** The latest try of a drop's pickup, where the earlier ones did not bring these goods. */
+async function loadLatestPickup({ tx, orgId }: OrgChange, drop: TaskRow) {
+  const fellShort = (pickup: TaskRow) =>
+    !isDelivered(pickup) || isDelivered(drop);
+  let pickup = await loadTask(tx, orgId, drop.pickupId!);
+  while (pickup.retriedAsId && fellShort(pickup))
+    pickup = await loadTask(tx, orgId, pickup.retriedAsId);
+  return pickup;
+}
+
+/** A driver's mistake is never refused, so a next try that cannot join its pickup stands alone. */
+export async function pickupIdFor(
   change: OrgChange,
   last: TaskRow,
   next: TaskRow
-): Promise<TaskRow> {
-  if (!next.pickupId) return next;
-  const pickup = await loadLatestTry(change.tx, change.orgId, next.pickupId);
+) {
+  if (!last.pickupId) return null;
+  const pickup = await loadLatestPickup(change, last);
   const isTaken = (await loadOpenDrops(change, [pickup])).length > 0;
   const isApart =
     isOpen(pickup.state) &&
     next.date <= pickup.date &&
     routeKey(next) !== routeKey(pickup);
-  if (isTaken || (isApart && isMistake(last)))
-    return { ...next, pickupId: null };
-  const drop = { ...next, pickupId: pickup.id };
-  if (pickup.state === 'completed') return drop;
-  return {
-    ...drop,
-    goodsWithId: null,
-    flags: isOpen(pickup.state) ? [] : ['pickup_missed'],
-  };
+  return isTaken || (isApart && isMistake(last)) ? null : pickup.id;
+}
+
+/** A pickup's drops, with those of its next tries that were cancelled. */
+async function loadDrops({ tx, orgId }: OrgChange, pickup: TaskRow) {
+  const calledOff = await tx
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        gte(tasks.date, pickup.date),
+        eq(tasks.state, 'cancelled'),
+        eq(tasks.retryOfId, pickup.id)
+      )
+    );
+  return findDrops(
+    tx,
+    [pickup, ...calledOff].map(({ id }) => ({ orgId, pickupId: id }))
+  );
 }
 
 /** The part of a drop's items that its pickup collected and no drop has yet delivered. */
 function itemsAboard(pickup: TaskRow, drop: TaskRow, drops: TaskRow[]) {
-  if (!isDelivered(pickup)) return [];
   const aboard = drops
     .filter(isDelivered)
     .reduce<Item[]>(
@@ -62,14 +84,13 @@ function relink(drop: TaskRow, pickup: TaskRow, timezone: string): TaskEdit {
   const { id: pickupId, driverId, date, createdAt: now } = pickup;
   const fields = { pickupId, ...(drop.date <= date && { driverId, date }) };
   const after = nextVersion(withFields(drop, fields, timezone, now), now);
-  const flags = drop.flags.filter(flag => flag !== 'pickup_missed');
-  return { before: drop, after: { ...after, flags, goodsWithId: null } };
+  return { before: drop, after };
 }
 
 /**
- * Gives a pickup's next try its drop. A drop with nothing to deliver moves
- * over, or is tried again if it has closed. One that has goods keeps those,
- * and the rest gets a drop of its own.
+ * Gives a pickup's next try its drop. An open drop with nothing to deliver
+ * moves over. The rest of a pickup otherwise gets a new drop, and the first
+ * one keeps what was collected.
  */
 export async function dropForNextTry(
   change: OrgChange,
@@ -78,15 +99,17 @@ export async function dropForNextTry(
   next: TaskRow
 ): Promise<TaskEdit[]> {
   if (last.type !== 'pickup') return [];
-  const { tx, orgId, now } = change;
-  const drops = await findDrops(tx, [{ orgId, pickupId: last.id }]);
+  const { now } = change;
+  const drops = await loadDrops(change, last);
   const drop =
-    drops.find(({ state }) => isOpen(state)) ??
+    drops.findLast(({ state }) => isOpen(state)) ??
     drops.findLast(task => task.state !== 'cancelled' && !task.retriedAsId);
-  if (!drop || (isDelivered(drop) && !isDelivered(last))) return [];
-  const items = itemsAboard(last, drop, drops);
+  if (!drop) return [];
+  const hasGoods = isDelivered(last) && drop.pickupId === last.id;
+  const items = hasGoods ? itemsAboard(last, drop, drops) : [];
   if (isOpen(drop.state) && items.length === 0)
     return [relink(drop, next, timezone)];
+  if (!isDelivered(last)) return [];
 
   const day =
     drop.date > next.date

@@ -17,7 +17,7 @@ import {
 import { applyEdits } from './applyEdits';
 import { idTaken } from './buildTask';
 import { nextTry, triedAs, type Retry } from './nextTry';
-import { dropForNextTry, withLatestPickup } from './retryPairs';
+import { dropForNextTry, pickupIdFor } from './retryPairs';
 
 async function copyDocuments(
   { tx, orgId }: OrgChange,
@@ -41,7 +41,7 @@ export async function saveNextTry(
   request: Retry
 ) {
   const copy = await nextTry(change, last, request, actor.timezone);
-  const next = await withLatestPickup(change, last, copy);
+  const next = { ...copy, pickupId: await pickupIdFor(change, last, copy) };
   const edits = [
     ...triedAs(last, next),
     ...(await dropForNextTry(change, actor, last, next)),

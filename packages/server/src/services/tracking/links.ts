@@ -3,6 +3,7 @@ import {
   addDays,
   DAY_MS,
   instantAt,
+  isDelivered,
   toMillis,
   type Moment,
 } from '@vanward/shared';
@@ -13,7 +14,6 @@ import { trackingLinks } from '../../db/schema';
 import { readOrganisation } from '../rows/organisationRows';
 import { hashSecret, makeSecret } from '../secrets';
 import { loadTask, type TaskRow } from '../rows/taskRows';
-import { loadLatestTry } from '../tasks/linkedTasks';
 
 const GRACE_MS = 2 * DAY_MS;
 
@@ -28,6 +28,14 @@ export function isWorking(
   return (
     nowMs < Math.max(toMillis(overAt), toMillis(link.createdAt)) + GRACE_MS
   );
+}
+
+/** A link follows a failed task to the one that tries it again. */
+export async function loadLatestTry(db: Queryable, orgId: string, id: string) {
+  let task = await loadTask(db, orgId, id);
+  while (task.retriedAsId && !isDelivered(task))
+    task = await loadTask(db, orgId, task.retriedAsId);
+  return task;
 }
 
 /** Its own links, and those of earlier tries, which lead to it. */

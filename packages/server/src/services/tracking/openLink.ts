@@ -9,8 +9,7 @@ import { momentOf } from '../planning/driverDays';
 import { readOrganisation } from '../rows/organisationRows';
 import type { TaskRow } from '../rows/taskRows';
 import { hashLinkToken } from '../secrets';
-import { loadLatestTry } from '../tasks/linkedTasks';
-import { isWorking } from './links';
+import { isWorking, loadLatestTry } from './links';
 
 export async function openLink(
   context: Pick<ServerContext, 'clock'> & { db: Queryable },
