@@ -5,6 +5,7 @@ import type { OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import { organisations } from '../../db/schema';
 import { invalidField } from '../errors';
+import { saveOrganisation } from '../rows/organisationRows';
 
 type Firm = Pick<OrgChange, 'tx' | 'orgId'>;
 
