@@ -12,7 +12,7 @@ import { changeOrg } from '../../db/changeOrg';
 import { onlyRow, type Queryable } from '../../db/database';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
-import { pickFields } from '../clients/followedChanges';
+import { pickFields } from '../tasks/followedChanges';
 import { conflict, invalidField } from '../errors';
 import { momentOf } from '../planning/driverDays';
 import { readOrganisation } from '../rows/organisationRows';

@@ -10,7 +10,7 @@ import {
 import type { ServerContext } from '../../context';
 import { onlyRow } from '../../db/database';
 import type { Actor } from '../actor';
-import { isUnstarted } from '../clients/followedChanges';
+import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { loadOtherHalves } from '../planning/offers/otherHalves';
 import { showTask } from '../rows/taskRows';
