@@ -81,7 +81,7 @@ test.each(routes.filter(takesInput))('%s', async route => {
 });
 
 test('whatever was accepted can be read again', async () => {
-  const query = {
+  const today = {
     from: usualScene.date,
     to: usualScene.date,
     date: usualScene.date,
@@ -93,7 +93,7 @@ test('whatever was accepted can be read again', async () => {
       server.url,
       route,
       usualScene.tokens[usualCaller(route)],
-      { query }
+      { query: { ...(await validCall(usualScene, route)).query, ...today } }
     );
     expect.soft(status, route).toBe(200);
   }

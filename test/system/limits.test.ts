@@ -28,7 +28,11 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 test('every route refuses a body past its limit, and names the limit', async () => {
-  const megabytes = { 'POST /imports': 20, 'POST /imports/preview-pasted': 10 };
+  const megabytes = {
+    'POST /imports': 20,
+    'POST /client-imports': 20,
+    'POST /imports/preview-pasted': 10,
+  };
   for (const [route, { body, upload }] of Object.entries(ENDPOINTS)) {
     if (!body) continue;
     const limit = megabytes[route] ?? (upload ? 10 : 2);

@@ -243,10 +243,14 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
       },
     };
   },
-  'GET /tasks': ({ task }) => ({ query: { q: task.title, limit: '5' } }),
-  'POST /expected-times': ({ task }) => ({ body: { taskIds: [task.id] } }),
   'POST /route-copies/preview': routeCopy,
   'POST /route-copies': routeCopy,
+  'GET /tasks': ({ delivered }) => ({
+    query: { q: delivered.title, limit: '5' },
+  }),
+  'POST /expected-times': ({ delivered }) => ({
+    body: { taskIds: [delivered.id] },
+  }),
   async 'POST /moves'({ addTask, driver, date }) {
     const { id, version } = await addTask({ driverId: null });
     return {

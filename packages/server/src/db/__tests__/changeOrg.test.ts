@@ -15,16 +15,16 @@ test('a job exists only if the change that queued it commits', async ({
 }) => {
   const { orgId } = await firm.addTask();
   async function jobsLeftBy(ending) {
-    const inviteId = randomUUID();
+    const mailId = randomUUID();
     const outcome = await changeOrg(context, orgId, async change => {
-      await change.enqueue('mail-invite', [{ inviteId }]);
+      await change.enqueue('send-mail', [{ mailId }]);
       await ending(change.tx);
     }).then(
       () => 'confirmed',
       () => 'refused'
     );
     const { rowCount } = await context.db.execute(
-      sql`select from pgboss.job where data->>'inviteId' = ${inviteId} and retry_limit > 2`
+      sql`select from pgboss.job where data->>'mailId' = ${mailId} and retry_limit > 2`
     );
     return [outcome, rowCount];
   }

@@ -20,7 +20,7 @@ test('a job that fails in a slow batch is tried again only when the batch is ove
     Object.fromEntries(
       (
         await db.$client.query({
-          text: "select data->>'inviteId', state from pgboss.job where name = 'mail-invite'",
+          text: "select data->>'mailId', state from pgboss.job where name = 'send-mail'",
           rowMode: 'array',
         })
       ).rows
@@ -28,18 +28,19 @@ test('a job that fails in a slow batch is tried again only when the batch is ove
 
   const tries: string[] = [];
   let midBatch: object | undefined;
-  for (const inviteId of ['bounces', 'slow'])
-    await queue.enqueue('mail-invite', { inviteId });
+  for (const mailId of ['bounces', 'slow'])
+    await queue.enqueue('send-mail', { mailId });
   await queue.work({
-    async 'mail-invite'({ inviteId }) {
-      const isFirstTry = !tries.includes(inviteId);
-      tries.push(inviteId);
-      if (inviteId === 'bounces' && isFirstTry) throw new Error('Refused');
-      if (inviteId === 'bounces') return;
+    async 'send-mail'({ mailId }) {
+      const isFirstTry = !tries.includes(mailId);
+      tries.push(mailId);
+      if (mailId === 'bounces' && isFirstTry) throw new Error('Refused');
+      if (mailId === 'bounces') return;
       // Round trips enough for a hasty failure to reach the database.
       for (let trip = 0; trip < 20; trip++) midBatch = await states();
     },
     async sweep() {},
+    async 'warn-late-clients'() {},
   } as JobHandlers);
 
   await expect

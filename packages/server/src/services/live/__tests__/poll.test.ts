@@ -266,6 +266,8 @@ test('a cursor from before a restore gives a full answer, even once the counter 
   const lost = await firm.addTask();
   const { cursor } = await poll(admin);
   const era = await currentEra(db);
+  for (const table of [sql`task_events`, sql`search_entries`])
+    await db.execute(sql`delete from ${table} where task_id = ${lost.id}`);
   await db.execute(sql`delete from tasks where id = ${lost.id}`);
   await db.execute(
     sql`truncate change_counters; insert into change_counters table backup`
