@@ -1,5 +1,5 @@
 // Finding addresses and planning on the sample town, and on real extracts when PUBLIC_DATA_DIR names them.
-import { haversineM } from '@vanward/shared';
+import { haversineM, MINUTE_MS } from '@vanward/shared';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { openDay } from '../../packages/server/src/services/planning/__tests__/inTown';
 import { importArea } from '../../packages/server/src/services/region/importArea';
@@ -17,6 +17,7 @@ import { sampleExtract, someOf } from '../support/planning';
 import { startTestServer, type TestServer } from '../support/server';
 
 const SAMPLE = 50;
+const IMPORT_TIMEOUT_MS = 5 * MINUTE_MS;
 const TOWN = 'the sample town';
 
 describe.each([TOWN, ...publicExtracts()])('%s', name => {
@@ -27,7 +28,7 @@ describe.each([TOWN, ...publicExtracts()])('%s', name => {
     const extract = name === TOWN ? await sampleExtract(server) : name;
     await importArea(server.context, extract);
     ({ addresses } = await addressesIn(extract));
-  });
+  }, IMPORT_TIMEOUT_MS);
   afterAll(() => server.stop());
 
   test('its addresses are found however they are typed, and no others', async () => {

@@ -3,7 +3,10 @@ import {
   toIso,
   untilReload,
   progressOf,
-  withoutBreak,
+  stepOf,
+  stepsWithBreak,
+  stopsIn,
+  withBegunFirst,
   type BrokenLimit,
   type Proposal,
 } from '@vanward/shared';
@@ -34,7 +37,8 @@ async function expectAppliedAsPreviewed(day: Day, proposal: Proposal) {
     expect(
       proposal.routes.find(({ driverId }) => driverId === driver.id)
     ).toMatchObject({
-      steps: route?.steps ?? [],
+      // The board shows the break where it now falls, not where it was last stored.
+      steps: stepsWithBreak(route?.steps ?? [], forecast),
       after: {
         distanceM: route?.distanceM ?? 0,
         durationS: route?.durationS ?? 0,
@@ -50,7 +54,7 @@ async function expectAppliedAsPreviewed(day: Day, proposal: Proposal) {
   return board;
 }
 
-/** Everything that a plan may change. */
+/** Everything that a plan may change. A stop that was begun out of turn comes first, as in a forecast. */
 async function snapshot({ admin }: Day) {
   const { tasks, members, routes } = await poll(admin, { from: TODAY });
   return Object.fromEntries([
@@ -61,7 +65,15 @@ async function snapshot({ admin }: Day) {
     ...members.map(member => [member.id, member]),
     ...routes
       .filter(route => route.taskIds.length > 0)
-      .map(route => [route.id, withoutBreak(route.steps)]),
+      .map(route => [
+        route.id,
+        withBegunFirst(
+          stopsIn(
+            route.steps,
+            tasks.filter(task => route.taskIds.includes(task.id))
+          )
+        ).map(stepOf),
+      ]),
   ]);
 }
 

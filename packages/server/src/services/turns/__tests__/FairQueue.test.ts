@@ -85,8 +85,11 @@ test('a job that fails frees its place', async () => {
 
 test('only a firm that has long been busy gives way, and only while another is at work', async () => {
   const { queue, add } = openQueue({});
+  // After every ready promise, and before any timer, however slow the machine.
+  const endOfTurn = () =>
+    new Promise(done => queueMicrotask(() => process.nextTick(done, true)));
   const pauses = (orgId: string) =>
-    Promise.race([giveWay([queue], orgId).then(() => false), settle(true)]);
+    Promise.race([giveWay([queue], orgId).then(() => false), endOfTurn()]);
   void add('a1');
   const clock = vi
     .spyOn(performance, 'now')
