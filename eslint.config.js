@@ -44,6 +44,11 @@ const adapters = forbid(
   'An entry point hands the device in.'
 );
 
+const dispatcherCode = forbid(
+  '/(dispatcher|store/board|components/(address|drag|exports|tasks))/',
+  "A driver's or client's browser keeps no dispatcher code."
+);
+
 const restrictImports = (files, ...patterns) => ({
   files: [files],
   ignores: TESTS,
@@ -190,6 +195,13 @@ export default defineConfig(
     allButShared,
     axios,
     adapters
+  ),
+  restrictImports(
+    'packages/mobile/src/screens/{driver,tracking}/**/*.{ts,tsx}',
+    allButShared,
+    axios,
+    adapters,
+    dispatcherCode
   ),
   restrictImports(
     'packages/mobile/src/services/**/*.ts',

@@ -67,7 +67,11 @@ test("tabs have addresses that the browser's Back follows, after closing any she
   await expect(page).toHaveURL('/settings');
   await page.goBack();
   await expect(page).toHaveTitle('Team · Vanward');
-  await expect(page.getByRole('tab', { selected: true })).toHaveText('Team');
+  await expect(
+    page
+      .getByRole('tablist', { name: 'Screens' })
+      .getByRole('tab', { selected: true })
+  ).toHaveText('Team');
   expect(await loadedBy(page)).toContain(DISPATCHER_FOLDER);
 
   await page.goto('/tasks/new');

@@ -2,7 +2,7 @@
 import { POOR_STARS, trackingApi, type Rating } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import StarRow from '../../components/tasks/StarRow';
+import StarRow from '../../components/ratings/StarRow';
 import { AppText, Button, Card } from '../../components/ui';
 import { useApiMutation } from '../../hooks/server/useApiMutation';
 import { useAttempt } from '../../hooks/useAttempt';

@@ -3,7 +3,7 @@ import { formatDateTime, type TaskDetail } from '@vanward/shared';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Star from 'lucide-react-native/icons/star';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import StarRow from '../../../components/tasks/StarRow';
+import StarRow from '../../../components/ratings/StarRow';
 import { Card, ListRow } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 

@@ -8,7 +8,7 @@ import {
   type Organisation,
   type TaskFigures,
 } from '@vanward/shared';
-import StarRow from '../../../../components/tasks/StarRow';
+import StarRow from '../../../../components/ratings/StarRow';
 import {
   AppText,
   StateBadge,
