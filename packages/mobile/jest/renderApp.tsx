@@ -51,6 +51,7 @@ export const changes: Changes = {
   documents: [],
   proofs: [],
   payments: [],
+  visits: [],
   positions: [],
 };
 

@@ -22,6 +22,7 @@ declare module 'react-native' {
   interface ViewStyle {
     scrollPaddingTop?: number;
     overflowX?: 'auto';
+    touchAction?: 'none';
   }
 
   interface ViewProps {

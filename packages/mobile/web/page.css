@@ -45,3 +45,8 @@ body {
 [data-filled]:focus-visible {
   outline-offset: 2px;
 }
+
+[data-drawing] {
+  cursor: crosshair;
+  user-select: none;
+}

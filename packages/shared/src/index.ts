@@ -56,6 +56,7 @@ export * from './geo';
 export * from './messages';
 export * from './money';
 export * from './phoneNumbers';
+export * from './rules/adjustDriver';
 export * from './rules/attention';
 export * from './rules/board/applyChange';
 export * from './rules/board/board';

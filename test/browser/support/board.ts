@@ -82,3 +82,7 @@ export async function touch(element: Locator) {
     lift: () => send('touchEnd'),
   };
 }
+
+/** A driver's row of the timeline. */
+export const lane = (page: Page, name: string) =>
+  page.getByRole('group', { name: `${name}’s day`, exact: true });

@@ -164,6 +164,7 @@ export const ACCESS: Record<string, number[]> = {
   'GET /tasks/:id/best-drivers': office(200, 404),
   'POST /plans': office(200, 422),
   'POST /plans/:id/remedy': office(200, 404),
+  'POST /plans/:id/moves': office(200, 404),
   'POST /plans/:id/apply': office(200, 404),
   'POST /plans/:id/undo': office(200, 404),
   'GET /progress/:id': office(200),

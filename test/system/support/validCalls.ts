@@ -395,6 +395,15 @@ const VALID_CALLS: Record<string, (scene: Scene) => Call | Promise<Call>> = {
   'GET /tasks/:id/best-drivers': async scene =>
     byId({ id: (await smallDay(scene)).taskIds[0] }),
   'POST /plans': async scene => ({ body: await planRequest(scene) }),
+  async 'POST /plans/:id/moves'(scene) {
+    const request = await planRequest(scene);
+    const [driverId] = request.driverIds;
+    const { id } = await scene.addTask({ date: request.date, driverId });
+    return {
+      ...byId(await made(scene, '/plans', request)),
+      body: { taskIds: [id], driverId, beforeTaskId: null },
+    };
+  },
   async 'POST /plans/:id/remedy'(scene) {
     const request = await planRequest(scene);
     const { id } = await scene.addTask({

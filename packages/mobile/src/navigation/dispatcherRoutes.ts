@@ -9,7 +9,10 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { VisitSelection } from '@vanward/shared';
 
 export type DispatcherTabParams = {
-  Dispatch: { date?: string; taskId?: string; driverId?: string } | undefined;
+  /** `taskId` is a task to select, and `open` the one whose detail is beside the board. */
+  Dispatch:
+    | { date?: string; taskId?: string; driverId?: string; open?: string }
+    | undefined;
   Calendar: { date?: string; view?: string } | undefined;
   Clients: undefined;
   Analytics:

@@ -4,9 +4,11 @@ import type { ThemePreference } from '../theme/themes';
 
 export interface PreferencesState {
   theme: ThemePreference;
+  /** Its height on a desk. */
+  timeline: 'hidden' | 'usual' | 'tall';
 }
 
-const initialState: PreferencesState = { theme: 'system' };
+const initialState: PreferencesState = { theme: 'system', timeline: 'usual' };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -15,9 +17,19 @@ export const preferencesSlice = createSlice({
     themeChosen(state, { payload }: PayloadAction<ThemePreference>) {
       state.theme = payload;
     },
+    timelineSized(
+      state,
+      { payload }: PayloadAction<PreferencesState['timeline']>
+    ) {
+      state.timeline = payload;
+    },
   },
-  selectors: { selectThemePreference: state => state.theme },
+  selectors: {
+    selectThemePreference: state => state.theme,
+    selectTimelineSize: state => state.timeline,
+  },
 });
 
-export const { themeChosen } = preferencesSlice.actions;
-export const { selectThemePreference } = preferencesSlice.selectors;
+export const { themeChosen, timelineSized } = preferencesSlice.actions;
+export const { selectThemePreference, selectTimelineSize } =
+  preferencesSlice.selectors;

@@ -14,6 +14,8 @@ export interface DropZone<Item, Target> {
   /** `spot` is from the zone's corner, before scrolling; `grip` is where the item was taken hold of. */
   targetAt: (spot: Spot, item: Item, grip: Spot) => Target | null;
   scrollBy?: (step: Spot) => void;
+  /** How near its edge the pointer must be to scroll it, if not the usual. */
+  edge?: number;
 }
 
 type PlacedZone<Item, Target> = DropZone<Item, Target> & { view: View };
@@ -63,6 +65,12 @@ export class DragController<Item, Target> {
   /** A browser ends a mouse drag with a click on what was dragged, which must not count as a press. */
   get swallowsPress() {
     return this.pressed;
+  }
+
+  /** How far the pointer is from where the drag began. */
+  get travelled() {
+    const { x, y } = offsetFrom(this.home, this.pointer);
+    return Math.hypot(x, y);
   }
 
   readonly setSurface = (view: View | null) => {
@@ -152,8 +160,10 @@ export class DragController<Item, Target> {
   private scrollAtEdge(elapsedMs: number) {
     const under = this.zoneUnderPointer();
     if (!under) return;
-    const x = edgeSpeed(under.spot.x, under.box.width) * elapsedMs;
-    const y = edgeSpeed(under.spot.y, under.box.height) * elapsedMs;
+    const x =
+      edgeSpeed(under.spot.x, under.box.width, under.zone.edge) * elapsedMs;
+    const y =
+      edgeSpeed(under.spot.y, under.box.height, under.zone.edge) * elapsedMs;
     if (x || y) under.zone.scrollBy?.({ x, y });
   }
 

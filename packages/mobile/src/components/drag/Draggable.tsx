@@ -9,13 +9,16 @@ import {
 } from 'react-native-gesture-handler';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import type { DragController } from './DragController';
+import type { Spot } from './geometry';
 
 interface DraggableProps<Item, Target> {
   drag: DragController<Item, Target>;
-  /** Says what is picked up. */
-  onPickUp: () => Item;
+  /** Says what is picked up at that spot of the child, if anything. */
+  onPickUp: (spot: Spot) => Item | null;
   /** A finger drags it at once. A browser has no other way by touch, as it decides on scrolling at the first contact. */
   grip?: boolean;
+  /** For a child that has grips within it, each styled with `touchAction: 'none'`. */
+  isGripAt?: (spot: Spot) => boolean;
   disabled?: boolean;
   /** A plain view, not a button. Unmounting it ends the drag. */
   children: ReactElement;
@@ -34,12 +37,14 @@ export default function Draggable<Item, Target>({
   drag,
   onPickUp,
   grip,
+  isGripAt,
   disabled,
   children,
 }: DraggableProps<Item, Target>) {
   const contact = useRef({ absoluteX: 0, absoluteY: 0, x: 0, y: 0 });
   const holding = useRef(false);
   const handlePickUp = useStableHandler(onPickUp);
+  const isGripped = useStableHandler((spot: Spot) => grip || isGripAt?.(spot));
   // Written inside `usePanGesture`, these handlers would be compiled into worklets.
   const config = useMemo<PanGestureConfig>(
     () => ({
@@ -53,10 +58,13 @@ export default function Draggable<Item, Target>({
       },
       onActivate: event => {
         const scrolling =
-          inBrowser && !grip && event.pointerType === PointerType.TOUCH;
-        if (scrolling) return;
+          inBrowser &&
+          event.pointerType === PointerType.TOUCH &&
+          !isGripped(contact.current);
+        const item = !scrolling && handlePickUp(contact.current);
+        if (!item) return;
         holding.current = true;
-        drag.pickUp(handlePickUp(), spotOf(contact.current), contact.current);
+        drag.pickUp(item, spotOf(contact.current), contact.current);
         drag.moveTo(spotOf(event));
       },
       onUpdate: event => drag.moveTo(spotOf(event)),
@@ -65,7 +73,7 @@ export default function Draggable<Item, Target>({
         drag.release(event.canceled ? null : spotOf(event));
       },
     }),
-    [disabled, drag, grip, handlePickUp]
+    [disabled, drag, grip, handlePickUp, isGripped]
   );
   const gesture = usePanGesture(config);
   // Someone else's change can take the child off the screen in mid-drag.

@@ -21,11 +21,11 @@ export function contains(box: LayoutRectangle, spot: Spot) {
 }
 
 /** Negative near the start, positive near the end, and nothing in between. */
-export function edgeSpeed(position: number, length: number) {
-  const edge = Math.min(EDGE, length / 6);
+export function edgeSpeed(position: number, length: number, reach = EDGE) {
+  const edge = Math.min(reach, length / 6);
   const depth =
     (Math.min(0, position - edge) + Math.max(0, position - length + edge)) /
-    EDGE;
+    reach;
   return depth * Math.abs(depth) * TOP_SPEED;
 }
 

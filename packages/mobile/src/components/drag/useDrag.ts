@@ -13,10 +13,10 @@ import type { Spot } from './geometry';
 /** Targets are compared field by field, so keep them flat. */
 export function useDrag<Item, Target>(
   onDrop: DropHandler<Item, Target>,
-  onInterrupt: (item: Item) => void
+  onInterrupt?: (item: Item) => void
 ) {
   const handleDrop = useStableHandler(onDrop);
-  const handleInterrupt = useStableHandler(onInterrupt);
+  const handleInterrupt = useStableHandler((item: Item) => onInterrupt?.(item));
   const [drag] = useState(
     () => new DragController(handleDrop, handleInterrupt)
   );
@@ -32,10 +32,11 @@ export function useDropZone<Item, Target>(
 ) {
   const targetAt = useStableHandler(zone.targetAt);
   const scrollBy = useStableHandler((step: Spot) => zone.scrollBy?.(step));
+  const { edge } = zone;
   const ref = useCallback(
     (view: View | null) =>
-      drag.setZone(targetAt, view && { view, targetAt, scrollBy }),
-    [drag, targetAt, scrollBy]
+      drag.setZone(targetAt, view && { view, targetAt, scrollBy, edge }),
+    [drag, targetAt, scrollBy, edge]
   );
   return { ref, collapsable: false, onLayout: drag.measureAll };
 }

@@ -1,9 +1,10 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { isOpen, otherHalves, plural, type Task } from '@vanward/shared';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
+import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
 import { cancelTasks } from '../../store/board/taskThunks';
 import { carryTo, versioned } from '../../store/board/changes';
 import { selectOffline } from '../../store/connectionSlice';
@@ -29,6 +30,8 @@ import { aboutTasks, shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
 
 interface TaskActionsProviderProps {
+  /** For a screen that shows a task's detail in a place of its own. */
+  onOpen?: (taskId: string) => void;
   children: ReactNode;
 }
 
@@ -50,8 +53,10 @@ const SHEETS = {
 };
 
 export default function TaskActionsProvider({
+  onOpen,
   children,
 }: TaskActionsProviderProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
   const confirm = useConfirm();
   const toast = useToast();
   const { attempt, boardNow, change, withdrawUndo } = useBoardChanges();
@@ -60,6 +65,11 @@ export default function TaskActionsProvider({
   const [sheet, setSheet] = useState<ReactNode>(null);
   // On another screen, Undo would seem to be about that screen's work.
   useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]));
+
+  const open = useStableHandler(
+    onOpen ??
+      ((taskId: string) => navigation.navigate('TaskDetail', { taskId }))
+  );
 
   const openSheet = useStableHandler(
     (name: TaskSheetName, [first, ...others]: readonly Task[]) => {
@@ -131,8 +141,8 @@ export default function TaskActionsProvider({
   });
 
   const actions = useMemo(
-    () => ({ today, offline, openSheet, carry, toggleLock, cancel }),
-    [today, offline, openSheet, carry, toggleLock, cancel]
+    () => ({ today, offline, open, openSheet, carry, toggleLock, cancel }),
+    [today, offline, open, openSheet, carry, toggleLock, cancel]
   );
   return (
     <TaskActionsContext value={actions}>

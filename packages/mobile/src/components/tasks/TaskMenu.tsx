@@ -30,17 +30,16 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
       onPress: () => navigation.navigate('NewTask', { copyOf: only.id }),
     });
   if (only && !changesOnly) {
-    const params = { taskId: only.id };
     items.unshift(
       {
         label: 'Open',
         icon: FileText,
-        onPress: () => navigation.navigate('TaskDetail', params),
+        onPress: () => actions.open(only.id),
       },
       {
         label: 'Edit',
         icon: Pencil,
-        onPress: () => navigation.navigate('EditTask', params),
+        onPress: () => navigation.navigate('EditTask', { taskId: only.id }),
       }
     );
   }

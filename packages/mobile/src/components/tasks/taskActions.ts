@@ -26,6 +26,8 @@ export interface TaskSheetProps {
 export interface TaskActions {
   today: string;
   offline: boolean;
+  /** Shows a task's detail. */
+  open: (taskId: string) => void;
   openSheet: (name: TaskSheetName, tasks: readonly Task[]) => void;
   /** To the next day, each with its driver. */
   carry: (tasks: readonly Task[]) => unknown;

@@ -47,6 +47,20 @@ export interface MapInsets {
   left?: number;
 }
 
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
+/** Lets pins be carried off the map. Each spot is in the window. */
+export interface PinDrag {
+  canLift: (id: string) => boolean;
+  onLift: (id: string, spot: Pixel) => void;
+  onMove: (spot: Pixel) => void;
+  /** Without a spot, the drag was interrupted. */
+  onRelease: (spot: Pixel | null) => void;
+}
+
 /** Fills its parent. */
 export interface MapViewProps {
   accessibilityLabel: string;
@@ -65,7 +79,10 @@ export interface MapViewProps {
   /** Edges covered by a sheet or bar, which `fit` and `focus` keep clear of. */
   insets?: MapInsets;
   /** The far corner of a card over the top left, from under which a lone selected pin is moved. */
-  cardCorner?: { x: number; y: number };
+  cardCorner?: Pixel;
+  pinDrag?: PinDrag;
+  /** While it is given, a drag draws a loop and does not move the map. It gets the pins inside. */
+  onLasso?: (ids: string[]) => void;
   draggablePin?: MapMarker | null;
   onPinDragEnd?: (point: MapPoint) => void;
   onPinPress?: (id: string) => void;

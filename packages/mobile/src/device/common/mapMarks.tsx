@@ -24,12 +24,28 @@ export const lineLook = ({ kind, estimated }: MapLine) => ({
   dashes: estimated ? [8, 8] : undefined,
 });
 
+/** A stop that is on no route is a ring, as it is in the list. */
+export function dotLook({ colour, look, label }: MapPin, halo: string) {
+  const radius = look === 'done' ? 3 : 5;
+  return label
+    ? { radius, fill: colour, edge: halo, edgeWidth: 1.25 }
+    : { radius, fill: halo, edge: colour, edgeWidth: 3 };
+}
+
 interface PinMarkProps extends Pick<MapPin, 'colour' | 'look'> {
   label?: string;
   selected?: boolean;
+  /** How many more stops share its address. */
+  others?: number;
 }
 
-export function PinMark({ colour, look, label, selected }: PinMarkProps) {
+export function PinMark({
+  colour,
+  look,
+  label,
+  selected,
+  others,
+}: PinMarkProps) {
   const { colours, tones } = useTheme();
   const sign = look === 'done' || look === 'failed' ? SIGNS[look] : null;
   const text = look === 'doubtful' ? `${label ?? ''}?` : label;
@@ -68,15 +84,49 @@ export function PinMark({ colour, look, label, selected }: PinMarkProps) {
             <Circle cx={24} cy={26} r={4} fill={ink} />
           ))}
       </G>
+      {!!others && <OthersBadge text={`+${others}`} />}
     </Svg>
   );
 }
 
-export function DriverMark({ colour, initials, stale }: MapDriver) {
+function OthersBadge({ text }: { text: string }) {
   const { colours } = useTheme();
+  const width = 6 + 7 * text.length;
+  return (
+    <>
+      <Rect
+        x={MARK_SIZE - width}
+        y={3}
+        width={width}
+        height={15}
+        rx={7.5}
+        fill={colours.text}
+      />
+      <Text
+        x={MARK_SIZE - width / 2}
+        y={14.5}
+        textAnchor="middle"
+        fill={colours.card}
+        {...font(600)}
+        fontSize={11}
+      >
+        {text}
+      </Text>
+    </>
+  );
+}
+
+export function DriverMark({
+  colour,
+  initials,
+  stale,
+  small,
+}: MapDriver & { small?: boolean }) {
+  const { colours } = useTheme();
+  const side = small ? 14 : 30;
   return (
     <Svg width={MARK_SIZE} height={MARK_SIZE} opacity={stale ? 0.6 : 1}>
-      {!stale && (
+      {!stale && !small && (
         <Rect
           x={2}
           y={2}
@@ -88,17 +138,17 @@ export function DriverMark({ colour, initials, stale }: MapDriver) {
         />
       )}
       <Rect
-        x={9}
-        y={9}
-        width={30}
-        height={30}
-        rx={9}
+        x={(MARK_SIZE - side) / 2}
+        y={(MARK_SIZE - side) / 2}
+        width={side}
+        height={side}
+        rx={0.3 * side}
         fill={colour}
         stroke={colours.onPrimary}
         strokeWidth={2}
         strokeDasharray={stale ? [3, 3] : undefined}
       />
-      <MarkLabel text={initials} baseline={28.5} />
+      {!small && <MarkLabel text={initials} baseline={28.5} />}
     </Svg>
   );
 }

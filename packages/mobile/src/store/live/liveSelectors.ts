@@ -13,6 +13,7 @@ const rowsOf = <Row>(selectTable: (state: RootState) => Record<string, Row>) =>
 export const selectTasks = rowsOf(selectTasksById);
 export const selectRoutes = rowsOf(({ live }) => live.routes);
 export const selectDocuments = rowsOf(({ live }) => live.documents);
+export const selectVisits = rowsOf(({ live }) => live.visits);
 export const selectProofs = rowsOf(({ live }) => live.proofs);
 
 /** The active drivers, by name. */

@@ -9,6 +9,7 @@ import {
   type Route,
   type Task,
   type TaskDocument,
+  type VisitTimes,
 } from '@vanward/shared';
 import { changesReceived, sessionEnded, type DateRange } from '../events';
 import { snapshot } from '../snapshot';
@@ -31,6 +32,7 @@ export interface LiveState {
   documents: Table<TaskDocument>;
   proofs: Table<Proof>;
   payments: Table<Payment>;
+  visits: Table<VisitTimes>;
 }
 
 const initialState: LiveState = {
@@ -46,6 +48,7 @@ const initialState: LiveState = {
   documents: {},
   proofs: {},
   payments: {},
+  visits: {},
 };
 
 interface Versioned {
@@ -150,6 +153,11 @@ export const liveSlice = createSlice({
           documents: apply(held.documents, changes.documents, byId),
           proofs: apply(held.proofs, changes.proofs, byId),
           payments: apply(held.payments, changes.payments, byId),
+          visits: apply(
+            held.visits,
+            changes.visits,
+            ({ taskId, number }) => `${taskId} ${number}`
+          ),
           positions: replaceRows(
             held.positions,
             changes.positions,

@@ -2,6 +2,7 @@
 import { planApi } from '@vanward/shared';
 import { hangUpSignal, serve } from '../../middleware/serve';
 import { applyPlan, undoPlan } from '../../services/planning/plans/apply';
+import { moveInPlan } from '../../services/planning/plans/moveInPlan';
 import {
   proposePlan,
   proposeRemedy,
@@ -18,6 +19,9 @@ export const planRoutes = [
       { planId: params.id, ...body },
       hangUpSignal(response)
     )
+  ),
+  serve(planApi.move, ({ context, actor, params, body }) =>
+    moveInPlan(context, actor, params.id, body)
   ),
   serve(planApi.apply, ({ context, actor, params, body }) =>
     applyPlan(context, actor, params.id, body.routes)

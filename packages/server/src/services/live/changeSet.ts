@@ -15,6 +15,7 @@ export const NO_CHANGES: ChangeSet = {
   documents: [],
   proofs: [],
   payments: [],
+  visits: [],
 };
 
 export interface Days {

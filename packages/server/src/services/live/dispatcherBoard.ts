@@ -4,6 +4,7 @@ import {
   MAX_POLL_TASKS,
   routeKey,
   type Task,
+  type VisitTimes,
 } from '@vanward/shared';
 import { and, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
@@ -24,6 +25,7 @@ import { showRoute, type RouteRow } from '../rows/routeRows';
 import { loadTasks, showTasks, type TaskRow } from '../rows/taskRows';
 import { selectMembers } from '../rows/memberRows';
 import { readOrganisation } from '../rows/organisationRows';
+import { listVisitTimes } from './boardVisits';
 import {
   isInDays,
   NO_CHANGES,
@@ -88,27 +90,31 @@ interface View extends Days {
   giveWay(): Promise<void>;
 }
 
-/** Parts the tasks into those of the view's days, and those that have left them. */
+/** Parts the tasks into those of the view's days, with their visits, and those that have left them. */
 async function splitTasks(
   db: Queryable,
-  { from, to }: View,
+  { orgId, from, to }: View,
   slices: Iterable<TaskRow[]> | AsyncIterable<TaskRow[]>,
   routeRows: RouteRow[]
 ) {
   const routeOf = new Map(routeRows.map(route => [routeKey(route), route]));
   const isShown = ({ date }: TaskRow) => from <= date && date <= to;
   const shown: Task[] = [];
+  const visits: VisitTimes[] = [];
   const removedTaskIds: string[] = [];
   for await (const rows of slices) {
     const theirRoutes = [...new Set(rows.map(routeKey))].flatMap(
       key => routeOf.get(key) ?? []
     );
-    shown.push(...(await showTasks(db, rows.filter(isShown), theirRoutes)));
+    const inView = rows.filter(isShown);
+    const taskIds = inView.map(row => row.id);
+    shown.push(...(await showTasks(db, inView, theirRoutes)));
+    visits.push(...(await listVisitTimes(db, { orgId, taskIds })));
     removedTaskIds.push(
       ...rows.filter(row => !isShown(row)).map(row => row.id)
     );
   }
-  return { tasks: shown, removedTaskIds };
+  return { tasks: shown, visits, removedTaskIds };
 }
 
 async function* loadInSlices(db: Queryable, view: View, ids: string[]) {

@@ -85,6 +85,7 @@ async function readWholeList(
     documents,
     proofs,
     payments,
+    visits: [],
   };
   return { changeSet, seq };
 }

@@ -109,6 +109,8 @@ export const optimiseApi = {
     access: 'dispatcher',
     body: driverDaySchema.extend({
       taskIds: z.array(idSchema).min(1).max(MAX_PRICED_TASKS),
+      /** Prices the move within a plan that is not applied yet. */
+      planId: idSchema.optional(),
     }),
     response: z.object({
       /** A place that the move would be refused has none. */

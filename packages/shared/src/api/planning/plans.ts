@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { brokenLimitSchema } from '../../rules/limits';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, instantSchema } from '../fields';
-import { routeApi, routeSchema, routeVersionsSchema } from '../work/routes';
+import {
+  MAX_ROUTE_STOPS,
+  moveSchema,
+  routeApi,
+  routeSchema,
+  routeVersionsSchema,
+} from '../work/routes';
 import { adjustmentSchema } from './adjustments';
 
 export const MAX_PLAN_STOPS = 2500;
@@ -38,15 +44,29 @@ const totalsSchema = z.object({
 });
 export type PlanTotals = z.infer<typeof totalsSchema>;
 
+export function addUpTotals(parts: PlanTotals[]): PlanTotals {
+  const sum = (key: keyof PlanTotals) =>
+    parts.reduce((total, part) => total + part[key], 0);
+  return {
+    stopCount: sum('stopCount'),
+    distanceM: sum('distanceM'),
+    durationS: sum('durationS'),
+    lateCount: sum('lateCount'),
+    lateS: sum('lateS'),
+  };
+}
+
 const loadSchema = z.object({ load: z.number(), weight: z.number() });
 
 const plannedStepSchema = z.object({
   kind: z.enum(['task', 'break', 'reload', 'end']),
   taskId: idSchema.nullable(),
-  /** The drive that leads to it. */
+  /** The drive that leads to it, and the wait after that. */
   driveS: z.int(),
+  waitS: z.int(),
   startAt: instantSchema,
   endAt: instantSchema,
+  lateS: z.int(),
   /** In the van after this step. */
   aboard: loadSchema,
 });
@@ -164,6 +184,22 @@ export const planApi = {
     params: idParams,
     body: z.object({ taskIds: z.array(idSchema).min(1).max(MAX_PLAN_STOPS) }),
     response: proposalSchema,
+  }),
+  move: endpoint({
+    method: 'post',
+    path: '/plans/:id/moves',
+    readOnly: true,
+    summary: 'Propose the same plan with some stops moved, changing nothing',
+    access: 'dispatcher',
+    params: idParams,
+    body: moveSchema.pick({ beforeTaskId: true, beforeReload: true }).extend({
+      taskIds: z.array(idSchema).min(1).max(MAX_ROUTE_STOPS),
+      driverId: idSchema,
+    }),
+    response: proposalSchema.pick({ id: true, changed: true }).extend({
+      /** Only those that the move changes. */
+      routes: z.array(plannedRouteSchema.omit({ before: true })),
+    }),
   }),
   apply: endpoint({
     method: 'post',

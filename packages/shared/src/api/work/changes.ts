@@ -9,6 +9,7 @@ import { paymentSchema } from '../reports/payments';
 import { routeSchema } from './routes';
 import { taskSchema } from './tasks';
 import { memberSchema } from '../people/team';
+import { visitTimesSchema } from './visits';
 
 export const POLL_HOLD_MS = 5000;
 export const MAX_POLL_DAYS = 400;
@@ -36,6 +37,8 @@ const changesSchema = z.object({
   proofs: z.array(proofSchema),
   /** For a driver: what they have collected. */
   payments: z.array(paymentSchema),
+  /** For a dispatcher: the visits of `tasks`. */
+  visits: z.array(visitTimesSchema),
   /** For a dispatcher: every driver's last position, in every answer. */
   positions: z.array(positionSchema),
 });

@@ -71,7 +71,7 @@ export const routeVersionsSchema = z
   .max(500);
 export type RouteVersions = z.infer<typeof routeVersionsSchema>;
 
-const moveSchema = z.object({
+export const moveSchema = z.object({
   /** They keep this order. */
   tasks: z.array(versionedSchema).min(1).max(MAX_MOVED_TASKS),
   /** Null moves them to Unassigned. */

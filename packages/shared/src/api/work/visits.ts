@@ -1,7 +1,7 @@
 // A visit: one driver's attempt at a task, which no later change to the task alters.
 import { z } from 'zod';
 import { VISIT_STATES } from '../../rules/visits';
-import { idSchema, instantSchema } from '../fields';
+import { dateSchema, idSchema, instantSchema } from '../fields';
 import { outcomeSchema } from './outcomes';
 
 /** Null where nothing was measured. */
@@ -39,3 +39,15 @@ export const visitFactsSchema = figuresSchema.extend({
   /** Its own signature and photos, among the task's `proofs`. */
   proofIds: z.array(idSchema),
 });
+
+/** What the board's timeline draws of a visit. */
+export const visitTimesSchema = visitFactsSchema
+  .pick({
+    number: true,
+    driverId: true,
+    startedAt: true,
+    arrivedAt: true,
+    endedAt: true,
+  })
+  .extend({ taskId: idSchema, date: dateSchema });
+export type VisitTimes = z.infer<typeof visitTimesSchema>;

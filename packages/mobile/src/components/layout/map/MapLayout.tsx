@@ -47,6 +47,8 @@ interface MapLayoutProps {
   footer?: ReactNode;
   /** Comes and goes at the foot of the list, without moving the sheet or the map. */
   card?: ReactNode;
+  /** Lies under the map, beside the list. */
+  belowMap?: ReactNode;
   /** The sheet moves only by its handle, and holds a plain list that scrolls at any height. */
   locked?: boolean;
   /** Puts the list beside the map on a phone too. */
@@ -66,6 +68,7 @@ export default function MapLayout({
   overlayInView,
   footer,
   card,
+  belowMap,
   locked,
   sideways,
   children,
@@ -141,65 +144,71 @@ export default function MapLayout({
           {actionBar}
         </View>
       )}
-      <View
-        style={styles.map}
-        // A screen that is covered by another measures as nothing.
-        onLayout={({ nativeEvent }) =>
-          setHeight(nativeEvent.layout.height || height)
-        }
-      >
-        {height > 0 && renderMap(insets)}
+      <View style={styles.fill}>
         <View
-          style={[
-            styles.overlay,
-            { paddingTop: top + space.m, maxHeight: overlayRoom || undefined },
-          ]}
+          style={styles.map}
+          // A screen that is covered by another measures as nothing.
           onLayout={({ nativeEvent }) =>
-            setOverlayHeight(nativeEvent.layout.height || overlayHeight)
+            setHeight(nativeEvent.layout.height || height)
           }
         >
-          {overlay}
-        </View>
-        {!beside && (
+          {height > 0 && renderMap(insets)}
           <View
-            onScroll={handleScroll}
-            style={[StyleSheet.absoluteFill, styles.sheetFrame]}
+            style={[
+              styles.overlay,
+              {
+                paddingTop: top + space.m,
+                maxHeight: overlayRoom || undefined,
+              },
+            ]}
+            onLayout={({ nativeEvent }) =>
+              setOverlayHeight(nativeEvent.layout.height || overlayHeight)
+            }
           >
-            <BottomSheet
-              ref={sheet}
-              index={stop}
-              snapPoints={snapPoints}
-              // Leaves the clipping to the view around it.
-              detached
-              enableOverDrag={false}
-              enableDynamicSizing={false}
-              enableContentPanningGesture={!locked}
-              animateOnMount={false}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              backgroundComponent={SheetBackground}
-              handleComponent={SheetHandle}
-              animatedPosition={position}
-              onChange={onChange}
-            >
-              {locked ? (
-                <SheetWindow bottom={height - (card ? cardHeight : 0)}>
-                  {children}
-                </SheetWindow>
-              ) : (
-                <View
-                  style={styles.fill}
-                  onWheel={({ deltaY }) => deltaY > 0 && raise()}
-                  onKeyDown={({ key }) => key === 'Tab' && raise()}
-                >
-                  <InSheet value>{children}</InSheet>
-                </View>
-              )}
-            </BottomSheet>
+            {overlay}
           </View>
-        )}
-        {!beside && cardBar}
+          {!beside && (
+            <View
+              onScroll={handleScroll}
+              style={[StyleSheet.absoluteFill, styles.sheetFrame]}
+            >
+              <BottomSheet
+                ref={sheet}
+                index={stop}
+                snapPoints={snapPoints}
+                // Leaves the clipping to the view around it.
+                detached
+                enableOverDrag={false}
+                enableDynamicSizing={false}
+                enableContentPanningGesture={!locked}
+                animateOnMount={false}
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHandle}
+                animatedPosition={position}
+                onChange={onChange}
+              >
+                {locked ? (
+                  <SheetWindow bottom={height - (card ? cardHeight : 0)}>
+                    {children}
+                  </SheetWindow>
+                ) : (
+                  <View
+                    style={styles.fill}
+                    onWheel={({ deltaY }) => deltaY > 0 && raise()}
+                    onKeyDown={({ key }) => key === 'Tab' && raise()}
+                  >
+                    <InSheet value>{children}</InSheet>
+                  </View>
+                )}
+              </BottomSheet>
+            </View>
+          )}
+          {!beside && cardBar}
+        </View>
+        {belowMap}
       </View>
       {!beside && actionBar}
     </View>

@@ -1,12 +1,10 @@
 // What each driver has collected on a day, and has still to collect.
-import { useNavigation } from '@react-navigation/native';
 import { formatDate, isOpen, paymentApi, POLL_HOLD_MS } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeTotals, formatTotal } from '../../../helpers/payments';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../hooks/useMembership';
-import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../store/hooks';
 import {
   selectMembersById,
@@ -24,13 +22,13 @@ import {
 } from '../../ui';
 import DriverMark from '../DriverMark';
 import { driverName } from '../driverOptions';
-import type { TaskSheetProps } from '../taskActions';
+import { useTaskActions, type TaskSheetProps } from '../taskActions';
 
 export default function PaymentsSheet({
   tasks: [{ date }],
   onClose,
 }: TaskSheetProps) {
-  const navigation = useNavigation<DispatcherNavigation>();
+  const actions = useTaskActions();
   const { currency } = useOrganisation();
   const members = useAppSelector(selectMembersById);
   const owed = useAppSelector(selectTasks).flatMap(
@@ -53,7 +51,7 @@ export default function PaymentsSheet({
 
   function handleOpen(taskId: string) {
     onClose();
-    navigation.navigate('TaskDetail', { taskId });
+    actions.open(taskId);
   }
 
   function renderDriver(id: string | null) {

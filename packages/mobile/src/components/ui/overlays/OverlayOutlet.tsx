@@ -7,6 +7,7 @@ import { useRoomFor } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
 import { OverlayStateContext, useOverlayActions } from './overlayContext';
+import { useToastFloor } from './toastFloor';
 import ToastList from './ToastList';
 
 interface OverlayOutletProps {
@@ -33,7 +34,10 @@ export default function OverlayOutlet(props: OverlayOutletProps) {
   const { question, outlets, toastSlots } = useContext(OverlayStateContext);
   const { top } = useSafeAreaInsets();
   const wide = useWide();
-  const bottom = useRoomFor(BESIDE_PANEL_FROM) ? space.xxl : ABOVE_BUTTONS;
+  const bottom = Math.max(
+    useToastFloor() + space.xxl,
+    useRoomFor(BESIDE_PANEL_FROM) ? 0 : ABOVE_BUTTONS
+  );
   useEffect(() => claimOutlet(id), [claimOutlet, id]);
 
   if (outlets.at(-1) !== id) return null;

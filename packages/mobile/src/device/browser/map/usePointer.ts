@@ -3,7 +3,7 @@ import type { MapBrowserEvent } from 'ol';
 import type BaseLayer from 'ol/layer/Base';
 import type OlMap from 'ol/Map';
 import { unByKey } from 'ol/Observable';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { MapPoint } from '../../types';
 import { toMapPoint } from './coordinates';
 import { HEAD_SIZE } from './marks/MarkButton';
@@ -11,6 +11,7 @@ import { HEAD_SIZE } from './marks/MarkButton';
 const REACH_PX = { mouse: 3, finger: 17 };
 
 interface PointerHandlers {
+  onDotHover: (id?: string) => void;
   onDotPress: (id: string) => void;
   onGroundPress: (point: MapPoint) => void;
 }
@@ -54,13 +55,12 @@ function directClicks(map: OlMap, signal: AbortSignal) {
   return map.on('pointerdrag', () => (panned = true));
 }
 
-/** Gives the id of the dot under the mouse. */
 export function usePointer(
   map: OlMap,
   dots: BaseLayer,
   handlers: PointerHandlers
 ) {
-  const [hoveredDot, setHoveredDot] = useState<string>();
+  const hoverDot = useEffectEvent(handlers.onDotHover);
   const pressDot = useEffectEvent(handlers.onDotPress);
   const pressGround = useEffectEvent(handlers.onGroundPress);
 
@@ -75,7 +75,7 @@ export function usePointer(
       directClicks(map, listening.signal),
       map.on('pointermove', event => {
         if (!event.dragging && !isOnMark(event))
-          setHoveredDot(dotAt(event, REACH_PX.mouse));
+          hoverDot(dotAt(event, REACH_PX.mouse));
       }),
       map.on('singleclick', event => {
         if (isOnMark(event)) return;
@@ -89,6 +89,4 @@ export function usePointer(
       unByKey(keys);
     };
   }, [map, dots]);
-
-  return hoveredDot;
 }

@@ -37,6 +37,7 @@ jest.mock('react-native-signature-canvas', () => 'Pad');
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   default: 'Map',
+  Circle: 'Circle',
   Marker: 'Marker',
   Polyline: 'Polyline',
 }));
@@ -218,6 +219,78 @@ describe('maps', () => {
       nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
     });
     expect(onPinDragEnd).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+  });
+
+  /** A thousand pins and forty vans in a square of about 170 points, in the middle of the map. */
+  function renderCrowd(props) {
+    const pins = Array.from({ length: 1000 }, (_, n) => ({
+      ...pin,
+      id: String(n),
+      lat: ((n % 40) - 20) / 1000,
+      lng: (Math.floor(n / 40) - 12) / 600,
+    }));
+    const drivers = pins
+      .slice(0, 40)
+      .map(van => ({ ...van, initials: 'AB', title: 'Van' }));
+    render(<GoogleMap pins={pins} drivers={drivers} {...props} />);
+    fireEvent(screen.root, 'layout', {
+      nativeEvent: { layout: { width: 400, height: 400 } },
+    });
+    act(() =>
+      propsOf('Map').onRegionChangeComplete({
+        latitude: 0,
+        longitude: 0,
+        latitudeDelta: 0.1,
+        longitudeDelta: 0.1,
+      })
+    );
+  }
+  const fingerAt = (x, y) => ({
+    nativeEvent: { pageX: x, pageY: y, locationX: x, locationY: y },
+  });
+
+  it('Google thins a crowd to dots that can be pressed, and to vans that do not overlap', () => {
+    const onPinPress = jest.fn();
+    renderCrowd({ onPinPress });
+    const marks = screen
+      .UNSAFE_getAllByType('Marker')
+      .map(({ props }) => props.children.props);
+    expect(marks.filter(mark => !mark.small).map(mark => mark.title)).toEqual(
+      Array(4).fill('Van')
+    );
+    expect(screen.UNSAFE_getAllByType('Circle').length).toBeLessThan(300);
+    act(() =>
+      propsOf('Map').onPress({
+        nativeEvent: { coordinate: { latitude: -0.021, longitude: -0.021 } },
+      })
+    );
+    expect(onPinPress).toHaveBeenCalledWith('0');
+  });
+
+  it('a loop selects the pins inside it, and a selected pin is carried off', () => {
+    const onLasso = jest.fn();
+    const pinDrag = {
+      canLift: () => true,
+      onLift: jest.fn(),
+      onRelease: jest.fn(),
+    };
+    renderCrowd({ onLasso, pinDrag, selectedIds: ['7'] });
+    const lasso = screen.getByTestId('lasso');
+    fireEvent(lasso, 'responderGrant', fingerAt(197, 198));
+    for (const [x, y] of [
+      [203, 198],
+      [203, 206],
+      [197, 206],
+    ])
+      fireEvent(lasso, 'responderMove', fingerAt(x, y));
+    fireEvent(lasso, 'responderRelease');
+    expect(onLasso).toHaveBeenCalledWith(['499', '500']);
+
+    const grip = screen.getByTestId('pin-grip');
+    fireEvent(grip, 'responderGrant', fingerAt(120, 230));
+    fireEvent(grip, 'responderRelease', fingerAt(50, 600));
+    expect(pinDrag.onLift).toHaveBeenCalledWith('7', { x: 120, y: 230 });
+    expect(pinDrag.onRelease.mock.calls).toEqual([[{ x: 50, y: 600 }]]);
   });
 
   it('the sketch centres a stop above the sheet, where it can be pressed', () => {

@@ -1,20 +1,31 @@
 // The Google street map. Mounting it in a build without a key crashes the app.
 import { haversineM } from '@vanward/shared';
-import { useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, {
+  Circle,
   Polyline,
   PROVIDER_GOOGLE,
   type LatLng,
   type MapPressEvent,
   type Region,
 } from 'react-native-maps';
+import { MAP_COLOURS } from '../../../theme/mapColours';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapPoint, MapViewProps } from '../../types';
-import { FRAME_MARGIN, STREET_ZOOM } from './camera';
+import {
+  clearArea,
+  FRAME_MARGIN,
+  showing,
+  STREET_ZOOM,
+  type Size,
+} from './camera';
 import GoogleMarker from './GoogleMarker';
+import MapTools from './MapTools';
+import { useNativeCrowd } from './useNativeCrowd';
 import {
   DepotMark,
+  dotLook,
   DriverMark,
   lineLook,
   PinMark,
@@ -56,14 +67,29 @@ const widthInMetres = ({ latitude: lat, longitudeDelta }: Region) =>
 
 export default function GoogleMap(props: MapViewProps) {
   const { dark } = useTheme();
-  const { pins, drivers, lines, selectedIds, draggablePin, insets } = props;
+  const { halo } = MAP_COLOURS[dark ? 'dark' : 'light'];
+  const { lines, draggablePin, insets } = props;
   const mapRef = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
-  const [widthM, setWidthM] = useState(FIRST_WIDTH_M);
-  const { width } = useWindowDimensions();
+  const window = useWindowDimensions();
+  const [size, setSize] = useState<Size>(window);
+  const [region, setRegion] = useState<Region>();
+  const camera = useMemo(
+    () =>
+      region &&
+      showing(
+        fromLatLng(region),
+        { lat: region.latitudeDelta, lng: region.longitudeDelta },
+        clearArea(size, insets)
+      ),
+    [region, size, insets]
+  );
+  const crowd = useNativeCrowd(props, camera, size);
+  const metresAPoint =
+    (region ? widthInMetres(region) : FIRST_WIDTH_M) / size.width;
   // iOS reads a dash pattern in metres on the ground.
   const dashUnit =
-    Platform.OS === 'ios' ? Math.max(LEAST_METRES_A_POINT, widthM / width) : 1;
+    Platform.OS === 'ios' ? Math.max(LEAST_METRES_A_POINT, metresAPoint) : 1;
 
   useFraming({
     ready,
@@ -83,10 +109,10 @@ export default function GoogleMap(props: MapViewProps) {
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     if (nativeEvent.action !== 'marker-press')
-      props.onMapPress?.(fromLatLng(nativeEvent.coordinate));
+      crowd.pressGround(fromLatLng(nativeEvent.coordinate));
   }
 
-  return (
+  const map = (
     <MapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
@@ -99,7 +125,8 @@ export default function GoogleMap(props: MapViewProps) {
       pitchEnabled={false}
       rotateEnabled={false}
       onMapReady={() => setReady(true)}
-      onRegionChangeComplete={region => setWidthM(widthInMetres(region))}
+      // The region is what lies inside the padding.
+      onRegionChangeComplete={setRegion}
       onPress={handlePress}
       style={styles.map}
     >
@@ -122,27 +149,51 @@ export default function GoogleMap(props: MapViewProps) {
           <DepotMark />
         </GoogleMarker>
       ))}
-      {pins?.map(pin => {
-        const selected = selectedIds?.includes(pin.id);
+      {crowd.dots.map(dot => {
+        const { radius, fill, edge, edgeWidth } = dotLook(dot, halo);
         return (
-          <GoogleMarker
-            key={[pin.id, pin.label, pin.colour, pin.look, selected].join()}
-            coordinate={toLatLng(pin)}
-            accessibilityLabel={pin.title}
-            zIndex={selected ? 2 : 0}
-            onPress={() => props.onPinPress?.(pin.id)}
-          >
-            <PinMark {...pin} selected={selected} />
-          </GoogleMarker>
+          <Circle
+            key={dot.id}
+            center={toLatLng(dot)}
+            radius={radius * metresAPoint}
+            fillColor={fill}
+            strokeColor={edge}
+            strokeWidth={edgeWidth}
+            zIndex={1}
+          />
         );
       })}
-      {drivers?.map(driver => (
+      {crowd.pins.map(pin => (
         <GoogleMarker
-          key={[driver.id, driver.initials, driver.colour, driver.stale].join()}
+          key={[
+            pin.id,
+            pin.label,
+            pin.colour,
+            pin.look,
+            pin.selected,
+            pin.others,
+          ].join()}
+          coordinate={toLatLng(pin)}
+          accessibilityLabel={pin.title}
+          zIndex={pin.selected ? 2 : 0}
+          onPress={() => crowd.press(pin.id)}
+        >
+          <PinMark {...pin} />
+        </GoogleMarker>
+      ))}
+      {crowd.vans.map(driver => (
+        <GoogleMarker
+          key={[
+            driver.id,
+            driver.initials,
+            driver.colour,
+            driver.stale,
+            driver.small,
+          ].join()}
           coordinate={toLatLng(driver)}
           accessibilityLabel={driver.title}
           anchor={CENTRE}
-          zIndex={1}
+          zIndex={driver.small ? 0 : 1}
           onPress={() => props.onDriverPress?.(driver.id)}
         >
           <DriverMark {...driver} />
@@ -163,6 +214,17 @@ export default function GoogleMap(props: MapViewProps) {
         </GoogleMarker>
       )}
     </MapView>
+  );
+  return (
+    <View
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize(layout)
+      }
+      style={styles.map}
+    >
+      {map}
+      <MapTools {...props} crowd={crowd} />
+    </View>
   );
 }
 

@@ -1,13 +1,14 @@
-// The sketch map's lines, over a grid that shows the map moving.
-import Svg, { Path, Polyline } from 'react-native-svg';
+// The sketch map's lines and dots, over a grid that shows the map moving.
+import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapLine } from '../../types';
 import { toPixel, type Camera, type Size } from './camera';
-import { lineLook } from '../../common/mapMarks';
+import { dotLook, lineLook } from '../../common/mapMarks';
+import type { NativeCrowd } from './useNativeCrowd';
 
 const GRID_POINTS = 48;
 
-interface SketchGroundProps {
+interface SketchGroundProps extends Pick<NativeCrowd, 'dots'> {
   camera: Camera;
   size: Size;
   lines?: readonly MapLine[];
@@ -30,6 +31,7 @@ export default function SketchGround({
   camera,
   size,
   lines,
+  dots,
 }: SketchGroundProps) {
   const { colours } = useTheme();
   return (
@@ -50,6 +52,20 @@ export default function SketchGround({
           strokeLinejoin="round"
         />
       ))}
+      {dots.map(dot => {
+        const { radius, fill, edge, edgeWidth } = dotLook(dot, colours.inset);
+        return (
+          <Circle
+            key={dot.id}
+            cx={dot.x}
+            cy={dot.y}
+            r={radius}
+            fill={fill}
+            stroke={edge}
+            strokeWidth={edgeWidth}
+          />
+        );
+      })}
     </Svg>
   );
 }

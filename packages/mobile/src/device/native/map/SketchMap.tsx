@@ -21,16 +21,19 @@ import {
   zoomed,
 } from './camera';
 import DraggablePin from './DraggablePin';
+import MapTools from './MapTools';
 import SketchGround from './SketchGround';
 import SketchMarkers from './SketchMarkers';
+import { useNativeCrowd } from './useNativeCrowd';
 import { useFraming } from '../../common/useFraming';
 
 export default function SketchMap(props: MapViewProps) {
-  const { accessibilityLabel, lines, fit, focus, insets, onMapPress } = props;
+  const { accessibilityLabel, lines, fit, focus, insets } = props;
   const { colours } = useTheme();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [camera, setCamera] = useState(WHOLE_WORLD);
   const area = clearArea(size, insets);
+  const crowd = useNativeCrowd(props, camera, size);
 
   useFraming({
     ready: size.width > 0,
@@ -58,7 +61,7 @@ export default function SketchMap(props: MapViewProps) {
   });
   const tap = useTapGesture({
     runOnJS: true,
-    onActivate: ({ x, y }) => onMapPress?.(toPoint(camera, { x, y })),
+    onActivate: ({ x, y }) => crowd.pressGround(toPoint(camera, { x, y })),
   });
   const moves = useSimultaneousGestures(pan, pinch);
   const taps = useExclusiveGestures(doubleTap, tap);
@@ -74,13 +77,19 @@ export default function SketchMap(props: MapViewProps) {
         >
           <GestureDetector gesture={taps}>
             <View style={StyleSheet.absoluteFill}>
-              <SketchGround camera={camera} size={size} lines={lines} />
+              <SketchGround
+                camera={camera}
+                size={size}
+                lines={lines}
+                dots={crowd.dots}
+              />
             </View>
           </GestureDetector>
-          <SketchMarkers {...props} camera={camera} size={size} />
+          <SketchMarkers {...props} crowd={crowd} camera={camera} size={size} />
         </View>
       </GestureDetector>
-      {/* Outside the map's gestures, so that dragging it does not pan. */}
+      {/* Outside the map's gestures, so that dragging on these does not pan. */}
+      <MapTools {...props} crowd={crowd} />
       {props.draggablePin && (
         <DraggablePin
           camera={camera}

@@ -1,7 +1,7 @@
 // The sketch map's depots, pins and drivers, each at its place on screen.
 import { Pressable, StyleSheet, View } from 'react-native';
-import type { MapPoint, MapViewProps } from '../../types';
-import { toPixel, type Camera, type Pixel, type Size } from './camera';
+import type { MapPoint, MapViewProps, Pixel } from '../../types';
+import { toPixel, type Camera, type Size } from './camera';
 import {
   DepotMark,
   DriverMark,
@@ -9,10 +9,12 @@ import {
   PinMark,
   tipAt,
 } from '../../common/mapMarks';
+import type { NativeCrowd } from './useNativeCrowd';
 
 const centreAt = ({ x, y }: Pixel) => tipAt({ x, y: y + MARK_SIZE / 2 });
 
 interface SketchMarkersProps extends MapViewProps {
+  crowd: NativeCrowd;
   camera: Camera;
   size: Size;
 }
@@ -20,11 +22,8 @@ interface SketchMarkersProps extends MapViewProps {
 export default function SketchMarkers({
   camera,
   size,
-  pins,
-  drivers,
+  crowd,
   depots,
-  selectedIds,
-  onPinPress,
   onDriverPress,
 }: SketchMarkersProps) {
   function isInView(point: MapPoint) {
@@ -45,31 +44,32 @@ export default function SketchMarkers({
           <DepotMark />
         </View>
       ))}
-      {pins?.filter(isInView).map(pin => {
-        const selected = selectedIds?.includes(pin.id);
-        return (
-          <Pressable
-            key={pin.id}
-            role="button"
-            aria-label={pin.title}
-            onPress={() => onPinPress?.(pin.id)}
-            style={[
-              styles.mark,
-              selected && styles.raised,
-              tipAt(toPixel(camera, pin)),
-            ]}
-          >
-            <PinMark {...pin} selected={selected} />
-          </Pressable>
-        );
-      })}
-      {drivers?.filter(isInView).map(driver => (
+      {crowd.pins.filter(isInView).map(pin => (
+        <Pressable
+          key={pin.spot}
+          role="button"
+          aria-label={pin.title}
+          onPress={() => crowd.press(pin.id)}
+          style={[
+            styles.mark,
+            pin.selected && styles.raised,
+            tipAt(toPixel(camera, pin)),
+          ]}
+        >
+          <PinMark {...pin} />
+        </Pressable>
+      ))}
+      {crowd.vans.filter(isInView).map(driver => (
         <Pressable
           key={driver.id}
           role="button"
           aria-label={driver.title}
           onPress={() => onDriverPress?.(driver.id)}
-          style={[styles.mark, centreAt(toPixel(camera, driver))]}
+          style={[
+            styles.mark,
+            !driver.small && styles.van,
+            centreAt(toPixel(camera, driver)),
+          ]}
         >
           <DriverMark {...driver} />
         </Pressable>
@@ -80,5 +80,6 @@ export default function SketchMarkers({
 
 const styles = StyleSheet.create({
   mark: { position: 'absolute' },
-  raised: { zIndex: 1 },
+  van: { zIndex: 1 },
+  raised: { zIndex: 2 },
 });

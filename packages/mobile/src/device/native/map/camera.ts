@@ -1,11 +1,6 @@
-// The Web Mercator arithmetic behind the map that the app draws itself.
+// The Web Mercator arithmetic behind the phone's maps.
 import { clamp } from '../../../helpers/clamp';
-import type { MapInsets, MapPoint } from '../../types';
-
-export interface Pixel {
-  x: number;
-  y: number;
-}
+import type { MapInsets, MapPoint, Pixel } from '../../types';
 
 export interface Size {
   width: number;
@@ -85,6 +80,15 @@ export const focused = (camera: Camera, point: MapPoint, area: Area) =>
     Math.max(camera.scale, scaleAt(STREET_ZOOM - 2)),
     area
   );
+
+/** The camera of a map whose clear area shows that much around its middle. */
+export function showing(middle: MapPoint, degrees: MapPoint, area: Area) {
+  const [north, south] = [1, -1].map(side =>
+    project({ ...middle, lat: middle.lat + (side * degrees.lat) / 2 })
+  );
+  const scale = (area.width * 360) / ((degrees.lng + 360) % 360 || 360);
+  return centredOn({ x: north!.x, y: (north!.y + south!.y) / 2 }, scale, area);
+}
 
 function extent(values: number[]) {
   const min = values.reduce((least, value) => Math.min(least, value));

@@ -1,5 +1,4 @@
 // The pickup of a drop, or the drop of a pickup, and who holds the goods if that is someone else.
-import { useNavigation } from '@react-navigation/native';
 import {
   formatDate,
   formatWindow,
@@ -11,7 +10,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import { describeOtherHalf } from '../../../components/tasks/taskWords';
 import { Card, ListRow, StateBadge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
-import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
+import { useTaskActions } from '../../../components/tasks/taskActions';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 
@@ -20,8 +19,7 @@ interface OtherHalfCardProps {
 }
 
 export default function OtherHalfCard({ task }: OtherHalfCardProps) {
-  const navigation =
-    useNavigation<DispatcherScreenProps<'TaskDetail'>['navigation']>();
+  const { open } = useTaskActions();
   const { timezone } = useOrganisation();
   const holder = useAppSelector(selectMembersById)[task.goodsWithId ?? ''];
   const { otherHalf } = task;
@@ -39,7 +37,7 @@ export default function OtherHalfCard({ task }: OtherHalfCardProps) {
         title={describeOtherHalf(otherHalf)}
         detail={facts.filter(Boolean).join(' · ')}
         aside={<StateBadge state={otherHalf.state} />}
-        onPress={() => navigation.setParams({ taskId: otherHalf.id })}
+        onPress={() => open(otherHalf.id)}
       />
       {holder && isOpen(task.state) && (
         <ListRow

@@ -1,6 +1,6 @@
-// On a desk, a panel over the screen that opened it; on a phone, the whole screen.
+// On a desk, a panel at the side of the screen that opened it; on a phone, the whole screen.
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { IconButton } from '../../../components/ui';
@@ -11,11 +11,15 @@ import { usePanelWidth } from '../../../theme/textScale';
 import { shadows } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
-interface SidePanelProps {
+export interface SidePanelProps {
   title: string;
   /** What a screen reader calls the panel. */
   label?: string;
   actions?: ReactNode;
+  /** The screen gives it a place, and stays in use. Otherwise a press outside closes it. */
+  docked?: boolean;
+  /** It opens without taking the keyboard's focus. */
+  keepsFocusAway?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -24,31 +28,38 @@ export default function SidePanel({
   title,
   label = 'Task detail',
   actions,
+  docked,
+  keepsFocusAway,
   onClose,
   children,
 }: SidePanelProps) {
   const { colours } = useTheme();
   const wide = useWide();
   const width = usePanelWidth(520);
+  const floats = wide && !docked;
+  const [takesFocus] = useState(!keepsFocusAway);
   useScreenKeys(({ key }) => key === 'Escape' && onClose());
 
   return (
     <View style={styles.screen}>
-      {wide && (
+      {floats && (
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[styles.scrim, { backgroundColor: colours.scrim }]}
+          style={styles.outside}
         />
       )}
       <View
-        ref={takeFocus}
+        ref={takesFocus ? takeFocus : undefined}
         tabIndex={-1}
         dataSet={{ ringless: true }}
         role="region"
         aria-label={label}
-        style={wide ? [shadows.overlay, { width }] : styles.whole}
+        style={[
+          floats ? [shadows.overlay, { width }] : styles.whole,
+          wide && [styles.edge, { borderColor: colours.divider }],
+        ]}
       >
         <ScreenFrame
           title={title}
@@ -69,6 +80,7 @@ export default function SidePanel({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
-  scrim: { flex: 1, opacity: 0.5, cursor: 'auto' },
+  outside: { flex: 1, cursor: 'auto' },
+  edge: { borderLeftWidth: StyleSheet.hairlineWidth },
   whole: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-// A task's title, state, day and window, and whether the driver came in time.
+// A task's expected time, title, state, day and window, and whether the driver came in time.
 import {
   closingVisit,
   formatDate,
@@ -14,6 +14,7 @@ import UrgentBadge from '../../../components/ui/content/UrgentBadge';
 import { AppText, Badge } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
+import ExpectedTime from './ExpectedTime';
 import PunctualityBadge from './visits/PunctualityBadge';
 
 interface TaskHeadlineProps {
@@ -30,6 +31,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
 
   return (
     <View style={styles.headline}>
+      <ExpectedTime id={task.id} />
       <AppText variant="display" level={2} selectable>
         {task.title}
       </AppText>

@@ -1,5 +1,4 @@
 // What went wrong with a task, and the way to its earlier or later try.
-import { useNavigation } from '@react-navigation/native';
 import { type Task, type TaskFlag } from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { explainFlag } from '../../../components/tasks/flagFacts';
@@ -8,7 +7,6 @@ import { useTaskActions } from '../../../components/tasks/taskActions';
 import { describeFlag } from '../../../components/tasks/taskWords';
 import { Banner } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
-import type { DispatcherScreenProps } from '../../../navigation/dispatcherRoutes';
 
 interface TaskNoticesProps {
   task: Task;
@@ -43,13 +41,11 @@ const FLAG_ADVICE: Record<TaskFlag, string> = {
 };
 
 export default function TaskNotices({ task }: TaskNoticesProps) {
-  const navigation =
-    useNavigation<DispatcherScreenProps<'TaskDetail'>['navigation']>();
-  const { openSheet, offline } = useTaskActions();
+  const { open: openTask, openSheet, offline } = useTaskActions();
   const { retryOfId, retriedAsId } = task;
   const linkTo = (taskId: string, label: string) => ({
     label,
-    onPress: () => navigation.setParams({ taskId }),
+    onPress: () => openTask(taskId),
   });
   const { currency } = useOrganisation();
   const words = nextTryWords(task);

@@ -1,14 +1,20 @@
 // The shown tasks as numbered pins, with each route's line and each van's last position.
 import { lruMemoize } from '@reduxjs/toolkit';
+import { isOpen } from '@vanward/shared';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapInsets, MapViewProps } from '../../../device/types';
 import { useWatched } from '../../../helpers/watched';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { space } from '../../../theme/tokens';
+import TimelineButton from '../timeline/TimelineButton';
+import LassoButton from './bars/LassoButton';
 import { useBoardHandlers } from './boardContext';
 import FloatingCard from './cards/FloatingCard';
 import { linesOf, pinsOf, vansOf } from './day/mapMarks';
+import { usePinDrag } from './moving/usePinDrag';
 import WhileDragging from './moving/WhileDragging';
 import type { BoardView } from './view/useBoardView';
 import { useMapFit } from './view/useMapFit';
@@ -49,6 +55,9 @@ export default function DispatchMap({
     selection: { cursor, tasks: selected },
   } = view;
   const [cardCorner, setCardCorner] = useState<MapViewProps['cardCorner']>();
+  const [width, setWidth] = useState(Infinity);
+  const [lassoChosen, setDrawing] = useState(false);
+  const pinDrag = usePinDrag(view.tasks);
   const hoveredId = useWatched(hovered, id => id);
   const withCancelled = filters.state === 'cancelled';
 
@@ -72,6 +81,13 @@ export default function DispatchMap({
     const task = view.tasks.find(found => found.id === id);
     if (task) view.reveal(task, 'map');
   };
+  const selectable = view.tasks.filter(task => isOpen(task.state));
+  const drawing = lassoChosen && selectable.length > 1;
+  const handleLasso = (ids: string[]) => {
+    const inside = new Set(ids);
+    view.selection.select(selectable.filter(task => inside.has(task.id)));
+    setDrawing(false);
+  };
   // The list shows a change first, and the map follows.
   const map = useDeferredValue(
     <MapView
@@ -91,13 +107,16 @@ export default function DispatchMap({
       }
       insets={insets}
       cardCorner={card && cursor?.by !== 'tick' ? cardCorner : undefined}
+      pinDrag={pinDrag}
+      onLasso={drawing ? handleLasso : undefined}
       onPinPress={handlePinPress}
       onPinHover={hovered.set}
       onDriverPress={onShowOnly}
     />
   );
-  const floating = card && (
+  const floating = card && !drawing && (
     <FloatingCard
+      mapWidth={width}
       buttonsHeight={insets.top ?? 0}
       onLayout={({
         nativeEvent: {
@@ -109,9 +128,20 @@ export default function DispatchMap({
     </FloatingCard>
   );
   return (
-    <>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setWidth(nativeEvent.layout.width || width)
+      }
+      style={styles.fill}
+    >
       {map}
+<View style={[styles.tools, { bottom: (insets.bottom ?? 0) + space.xl }]}>
+{!view.asTimeline && routes.some(group => group.timed?.tasks.length) && <TimelineButton onPress={() => view.showTimeline(true)} />}
+{selectable.length > 1 && <LassoButton drawing={drawing} onChange={setDrawing} />}
+</View>
       <WhileDragging otherwise={floating} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, tools: { position: 'absolute', left: space.m, right: space.m, flexDirection: 'row', alignItems: 'flex-end', gap: space.s, pointerEvents: 'box-none' } });

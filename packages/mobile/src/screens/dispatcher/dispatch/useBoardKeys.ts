@@ -15,6 +15,7 @@ import type { BoardView } from './view/useBoardView';
 export const BOARD_KEYS = {
   anywhere: {
     '/': 'Search this day',
+    L: 'Draw round pins',
     Escape: 'Cancel a drag, or close a card',
   },
   onTask: {

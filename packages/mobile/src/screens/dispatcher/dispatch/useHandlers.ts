@@ -8,6 +8,7 @@ import {
 } from '@vanward/shared';
 import { useRef, useState } from 'react';
 import { useDrag } from '../../../components/drag';
+import { useTaskActions } from '../../../components/tasks/taskActions';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import { createWatched } from '../../../helpers/watched';
 import { useStableHandler } from '../../../hooks/useStableHandler';
@@ -26,6 +27,7 @@ export function useHandlers(
 ): BoardHandlers {
   const navigation = useNavigation<DispatcherNavigation>();
   const { boardNow, move, explainInterruption } = useBoardChanges();
+  const actions = useTaskActions();
   const { selection } = view;
   const [hovered] = useState(() => createWatched<string | null>(null));
   // A colleague's reorder that arrives in mid-drag has not been seen, though the list shows it.
@@ -48,7 +50,7 @@ export function useHandlers(
       mode === 'only' &&
       selection.tasks.length === 1 &&
       selection.tasks.includes(task);
-    if (again) navigation.navigate('TaskDetail', { taskId: task.id });
+    if (again) actions.open(task.id);
     else selection.pick(task, mode, mode === 'only' ? 'list' : 'tick');
   });
   const onEnterGroup = useStableHandler((driverId: string | null) => {

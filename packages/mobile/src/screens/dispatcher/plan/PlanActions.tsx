@@ -71,7 +71,7 @@ function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
 
 export default function PlanActions(props: PlanActionsProps) {
   const navigation = useNavigation<DispatcherNavigation>();
-  const { step } = props.planning;
+  const { step, undoMove } = props.planning;
   const { main, other } = actionsFor(props);
   return (
     <>
@@ -94,6 +94,17 @@ export default function PlanActions(props: PlanActionsProps) {
           />
         )
       )}
+      {step.kind === 'preview' &&
+        step.moved &&
+        !step.undoId &&
+        !step.failure && (
+          <Banner
+            pinned
+            tone="info"
+            message={step.moved.summary}
+            action={{ label: 'Undo', onPress: undoMove }}
+          />
+        )}
       <ButtonRow>
         {other && <Button large variant="secondary" {...other} />}
         <Button large variant="primary" {...main} />

@@ -1,15 +1,20 @@
 // The life of one plan on screen: asked for, previewed, applied and perhaps undone.
 import {
+  addUpTotals,
   formatDate,
   MINUTE_MS,
   planApi,
+  type EndpointInput,
+  type EndpointOutput,
   type PlanRequest,
   type Proposal,
 } from '@vanward/shared';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useToast } from '../../../components/ui';
+import { errorMessage } from '../../../helpers/words/errorMessage';
 import { useHttp } from '../../../hooks/server/useHttp';
+import { ApiError } from '../../../services/ApiError';
 import { selectUndoStep } from '../../../store/board/boardSlice';
 import { applyPlan, undoChange } from '../../../store/board/boardThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -21,6 +26,8 @@ interface Preview {
   undoId?: string;
   /** The plan that this one is a remedy for. */
   earlier?: Preview;
+  /** The last move by hand, in words, and the plan as it was before. */
+  moved?: { summary: string; from: Preview };
   busy?: boolean;
 }
 
@@ -29,6 +36,23 @@ type Step = { failure?: unknown } & (
 );
 
 const LONGEST_PLAN_MS = 15 * MINUTE_MS;
+
+function withMove(
+  proposal: Proposal,
+  moved: EndpointOutput<typeof planApi.move>
+): Proposal {
+  const routes = proposal.routes.map(route => ({
+    ...route,
+    ...moved.routes.find(({ driverId }) => driverId === route.driverId),
+  }));
+  return {
+    ...proposal,
+    ...moved,
+    routes,
+    after: addUpTotals(routes.map(route => route.after)),
+    estimated: routes.some(route => route.estimated),
+  };
+}
 
 export function usePlanning(date: string) {
   const http = useHttp();
@@ -109,9 +133,42 @@ export function usePlanning(date: string) {
         : preview;
     });
 
+  /** A move that is refused leaves the plan as good as it was, unless the plan has gone stale. */
+  const move = (
+    body: EndpointInput<typeof planApi.move>['body'],
+    summary: string
+  ) =>
+    advance(async from => {
+      try {
+        const params = { id: from.proposal.id };
+        const answer = await http.call(planApi.move, { params, body });
+        if (answer.routes.length === 0) return from;
+        const proposal = withMove(from.proposal, answer);
+        return { ...from, proposal, moved: { summary, from } };
+      } catch (error) {
+        if (error instanceof ApiError && error.code === 'stale_plan')
+          throw error;
+        toast({ message: errorMessage(error), tone: 'trouble' });
+        return from;
+      }
+    });
+
+  const undoMove = () =>
+    setStep(now => (now.kind === 'preview' && now.moved?.from) || now);
+
   const takeBack = () =>
     setStep(now => (now.kind === 'preview' && now.earlier) || now);
 
-  return { step, canUndo, start, discard, toggleApplied, remedy, takeBack };
+  return {
+    step,
+    canUndo,
+    start,
+    discard,
+    toggleApplied,
+    remedy,
+    takeBack,
+    move,
+    undoMove,
+  };
 }
 export type Planning = ReturnType<typeof usePlanning>;

@@ -12,6 +12,7 @@ const answer = (changes: object) =>
     documents: [],
     proofs: [],
     payments: [],
+    visits: [],
     positions: [],
     ...changes,
   });

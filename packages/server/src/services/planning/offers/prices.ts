@@ -6,16 +6,15 @@ import {
   isTask,
   isWaiting,
   MAX_PRICED_ROUTE_STOPS,
+  otherHalves,
   routeKey,
-  routeOn,
-  stopsIn,
-  taskIdsOf,
   type Board,
   type Moment,
   type Move,
   type MovePrice,
   type optimiseApi,
   type ParsedInput,
+  type Task,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import type { Queryable } from '../../../db/database';
@@ -31,6 +30,7 @@ import {
   waitingTasksOf,
   type DriverDay,
 } from '../driverDays';
+import { dayOn, loadPlannedBoard } from '../plans/plannedBoard';
 import { measureInsertion } from '../solving/Travel';
 import { loadOtherHalves } from './otherHalves';
 import { priceOf } from './priceOf';
@@ -55,6 +55,15 @@ async function loadMove(db: Queryable, orgId: string, request: PriceRequest) {
     drivers: { [day.driver.id]: day.driver },
   };
   return { day, board, moving, named: moving.slice(0, rows.length) };
+}
+
+function withOtherHalves<Loaded extends { board: Board; named: Task[] }>(
+  loaded: Loaded
+) {
+  const { board, named } = loaded;
+  const halves = otherHalves(Object.values(board.tasks).filter(isWaiting));
+  const others = named.flatMap(task => halves.get(task.id) ?? []);
+  return { ...loaded, moving: [...new Set([...named, ...others])] };
 }
 
 /** In front of each waiting task, at the end, and then in front of each reload. */
@@ -83,13 +92,7 @@ function dayAfter(
   moment: Moment
 ): DriverDay | null {
   try {
-    const next = applyChange(board, { moves: [move] }, moment);
-    const { steps } = routeOn(next, {
-      driverId: day.driver.id,
-      date: day.date,
-    });
-    const tasks = taskIdsOf(steps).map(id => next.tasks[id]!);
-    return { ...day, waiting: stopsIn(steps, tasks).filter(isWaiting) };
+    return dayOn(applyChange(board, { moves: [move] }, moment), day);
   } catch (error) {
     if (error instanceof ChangeRefusal) return null;
     throw error;
@@ -101,8 +104,17 @@ export async function priceMove(
   actor: Actor,
   request: PriceRequest
 ) {
+  const moment = momentOf(context, actor);
+  const { planId } = request;
   const { day, board, moving, named } = await inSnapshot(context.db, db =>
-    loadMove(db, actor.orgId, request)
+    planId
+      ? loadPlannedBoard(
+          { tx: db, orgId: actor.orgId },
+          planId,
+          request,
+          moment
+        ).then(withOtherHalves)
+      : loadMove(db, actor.orgId, request)
   );
   if (day.waiting.length > MAX_PRICED_ROUTE_STOPS) {
     throw invalidField(
@@ -110,7 +122,6 @@ export async function priceMove(
       `Moves are priced in routes of up to ${MAX_PRICED_ROUTE_STOPS} open stops`
     );
   }
-  const moment = momentOf(context, actor);
   const travel = await measureInsertion(
     context.roads,
     startOf(day, moment),
@@ -123,7 +134,7 @@ export async function priceMove(
       ...place,
       tasks: named,
       driverId: request.driverId,
-      date: request.date,
+      date: day.date,
     };
     const after = dayAfter(day, board, move, moment);
     return (

@@ -22,28 +22,18 @@ const totalsOf = ({ figures, lateCount, lateS }: Assessment): PlanTotals => ({
   lateS,
 });
 
-export function addUp(parts: PlanTotals[]): PlanTotals {
-  const sum = (key: keyof PlanTotals) =>
-    parts.reduce((total, part) => total + part[key], 0);
-  return {
-    stopCount: sum('stopCount'),
-    distanceM: sum('distanceM'),
-    durationS: sum('durationS'),
-    lateCount: sum('lateCount'),
-    lateS: sum('lateS'),
-  };
-}
-
 const showStep = (step: ForecastStep): PlannedStep => ({
   kind: step.kind,
   taskId: step.kind === 'task' ? step.taskId : null,
   driveS: Math.round(step.driveMs / 1000),
+  waitS: Math.round(step.waitMs / 1000),
   startAt: toIso(step.startMs),
   endAt: toIso(step.endMs),
+  lateS: step.lateS,
   aboard: step.aboard,
 });
 
-function showRoute(before: Assessment, after: Assessment): PlannedRoute {
+export function showRoute(after: Assessment): Omit<PlannedRoute, 'before'> {
   const { day, steps, figures, forecast, brokenLimits } = after;
   const { legs, returnLegs, polyline, estimated } = figures;
   const { id: driverId, capacity, maxWeight, off } = day.driver;
@@ -66,7 +56,6 @@ function showRoute(before: Assessment, after: Assessment): PlannedRoute {
     maxWeight,
     off,
     brokenLimits,
-    before: totalsOf(before),
     after: totalsOf(after),
   };
 }
@@ -83,6 +72,6 @@ export function drawRoutes(
     const before = await assessDay(context.roads, day, moment);
     const after = await assessDay(context.roads, planned[index]!, moment);
     report((index + 1) / present.length);
-    return showRoute(before, after);
+    return { ...showRoute(after), before: totalsOf(before) };
   });
 }

@@ -13,7 +13,13 @@ const isPlan = (orgId: string, id: string) =>
 
 export async function storePlan(
   { db, clock }: ServerContext,
-  plan: { orgId: string; id: string; date: string; record: PlanRecord }
+  plan: {
+    orgId: string;
+    id: string;
+    date: string;
+    record: PlanRecord;
+    createdAt?: Date;
+  }
 ) {
   const createdAt = clock.now();
   const hasLapsed = lt(
@@ -23,7 +29,7 @@ export async function storePlan(
   await db.delete(plans).where(and(eq(plans.orgId, plan.orgId), hasLapsed));
   const { rowCount } = await db
     .insert(plans)
-    .values({ ...plan, createdAt })
+    .values({ createdAt, ...plan })
     .onConflictDoNothing();
   if (!rowCount)
     throw conflict('plan_exists', 'Another plan has that id. Use a new one.');

@@ -1,7 +1,11 @@
 // Plan day: works out a proposal, with the figures before and after, and changes no route.
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import type { Adjustment, PlanRequest, Proposal } from '@vanward/shared';
+import {
+  addUpTotals,
+  type Adjustment,
+  type PlanRequest,
+  type Proposal,
+} from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import { inSnapshot } from '../../../db/snapshot';
 import type { Actor } from '../../actor';
@@ -13,12 +17,12 @@ import { adjustWorkload, mergeAdjustments } from '../remedies/adjust';
 import { explainLeftOut } from '../remedies/explainLeftOut';
 import { findRemedy } from '../remedies/findRemedy';
 import { jobsIn } from '../solving/goods';
-import { addUp, drawRoutes } from './drawRoutes';
+import { drawRoutes } from './drawRoutes';
 import { enterStage, type PlanJob } from './job';
 import { loadPlan, storePlan } from './planRows';
 import { measureWorkload, type Ground } from './poseWorkload';
 import { layoutOf } from './rearrange';
-import { recordOf } from './record';
+import { changesAnything, recordOf } from './record';
 import { solveFleet, type Solved } from './solveFleet';
 import { checkStillHolds } from './stillHolds';
 import { loadWorkload, tasksOf, type Workload } from './workload';
@@ -52,12 +56,10 @@ function makeProposal(
         id,
         date,
         ...outcome,
-        before: addUp(routes.map(route => route.before)),
-        after: addUp(routes.map(route => route.after)),
+        before: addUpTotals(routes.map(route => route.before)),
+        after: addUpTotals(routes.map(route => route.after)),
         estimated: routes.some(route => route.estimated),
-        changed:
-          !isDeepStrictEqual(record.before, record.after) ||
-          adjustments.length > 0,
+        changed: changesAnything(record),
       };
     }
   );

@@ -54,7 +54,7 @@ const holdersIn = (layout: Layout) =>
     )
   );
 
-const isMovable = ({ state }: TaskRow) =>
+export const isMovable = ({ state }: TaskRow) =>
   state === 'unassigned' || state === 'assigned';
 
 export async function prepareRearrangement(

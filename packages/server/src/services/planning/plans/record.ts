@@ -1,10 +1,21 @@
 // What is kept of a proposal, so that it can be applied, undone or built on.
-import type { PlanRequest, Proposal } from '@vanward/shared';
+import { isDeepStrictEqual } from 'node:util';
+import type { PlannedRoute, PlanRequest, Proposal } from '@vanward/shared';
 import type { PlanRecord } from '../../../db/schema';
 import type { DriverDay } from '../driverDays';
 import { driverFingerprint, taskFingerprint } from '../fingerprints';
 import { layoutOf } from './rearrange';
 import { tasksOf, type Workload } from './workload';
+
+export const breaksOf = (routes: Pick<PlannedRoute, 'driverId' | 'steps'>[]) =>
+  routes.flatMap(({ driverId, steps }) =>
+    steps.flatMap(({ kind }, index) =>
+      kind === 'break' ? [[driverId, index] as const] : []
+    )
+  );
+
+export const changesAnything = ({ before, after, adjustments }: PlanRecord) =>
+  !isDeepStrictEqual(before, after) || !!adjustments?.length;
 
 /** `workload` is as stored, without the adjustments. */
 export function recordOf(
@@ -18,14 +29,9 @@ export function recordOf(
   }: Pick<Proposal, 'routes' | 'unplanned' | 'adjustments'>
 ): PlanRecord {
   const { days } = workload;
-  const breaks = routes.flatMap(({ driverId, steps }) =>
-    steps.flatMap(({ kind }, index) =>
-      kind === 'break' ? [[driverId, index] as const] : []
-    )
-  );
   return {
     version: 1,
-    breaks: Object.fromEntries(breaks),
+    breaks: Object.fromEntries(breaksOf(routes)),
     before: layoutOf(days),
     after: layoutOf(planned),
     fingerprints: Object.fromEntries([

@@ -1,11 +1,9 @@
 // What adjustments make of a driver's date and of a task.
 import {
-  clockTimeIn,
-  driverOn,
+  adjustDriver,
   isTask,
   subjectOf,
   type Adjustment,
-  type DayException,
   type Task,
   type TaskFields,
 } from '@vanward/shared';
@@ -27,31 +25,6 @@ export function mergeAdjustments(adjustments: Adjustment[]) {
     );
   }
   return [...merged.values()];
-}
-
-/** What changes in the driver's date. One without set hours has none to extend, and just works later. */
-export function exceptionFor(
-  { driver }: DriverDay,
-  adjustments: Adjustment[],
-  timezone: string
-) {
-  const { id, workHours, skills } = driver;
-  const exception: DayException = {};
-  for (const own of adjustments.filter(found => subjectOf(found) === id)) {
-    if (own.kind === 'call_in') exception.off = false;
-    if (own.kind === 'reloads') exception.reloadMin = own.minutes;
-    if (own.kind === 'longest_day') exception.maxDayMin = own.minutes;
-    if (own.kind === 'capacity') exception.capacity = own.amount;
-    if (own.kind === 'weight') exception.maxWeight = own.amount;
-    if (own.kind === 'skills')
-      exception.skills = [...new Set([...skills, ...own.skills])];
-    if (own.kind === 'hours' && workHours)
-      exception.workHours = {
-        ...workHours,
-        end: clockTimeIn(own.at, timezone),
-      };
-  }
-  return exception;
 }
 
 export function timesFor(task: Task, adjustments: Adjustment[]) {
@@ -78,13 +51,9 @@ export function adjustDay(
   timezone: string
 ): DriverDay {
   const { driver, date, tasks, waiting } = day;
-  const exception = exceptionFor(day, adjustments, timezone);
-  const days = {
-    [date]: { ...driver.days[date], off: driver.off, ...exception },
-  };
   return {
     ...day,
-    driver: driverOn({ ...driver, days }, date),
+    driver: adjustDriver(driver, date, adjustments, timezone),
     tasks: tasks.map(task => adjustTask(task, adjustments)),
     waiting: waiting.map(stop =>
       isTask(stop) ? adjustTask(stop, adjustments) : stop

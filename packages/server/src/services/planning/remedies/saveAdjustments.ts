@@ -1,12 +1,16 @@
 // Stores a plan's adjustments as it is applied, and takes them back as it is undone.
 import { isDeepStrictEqual } from 'node:util';
-import type { Adjustment, BoardChange } from '@vanward/shared';
+import {
+  exceptionFor,
+  type Adjustment,
+  type BoardChange,
+} from '@vanward/shared';
 import type { OrgChange } from '../../../db/changeOrg';
 import type { Replaced } from '../../../db/schema';
 import { showTask } from '../../rows/taskRows';
 import { saveDriverDate } from '../../team/driverDates';
 import type { Rearrangement } from '../plans/rearrange';
-import { exceptionFor, timesFor } from './adjust';
+import { timesFor } from './adjust';
 
 type Edits = NonNullable<BoardChange['edits']>;
 
@@ -26,7 +30,7 @@ export async function saveAdjustments(
     const { id } = day.driver;
     const [from = {}, to] = [
       day.driver.days[date],
-      exceptionFor(day, adjustments, timezone),
+      exceptionFor(day.driver, adjustments, timezone),
     ];
     if (keysOf(to).length === 0) continue;
     replaced.days[id] = { from, to };

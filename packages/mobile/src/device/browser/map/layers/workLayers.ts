@@ -5,7 +5,7 @@ import VectorLayer from 'ol/layer/Vector';
 import VectorImageLayer from 'ol/layer/VectorImage';
 import { Circle, Fill, Stroke, Style } from 'ol/style';
 import type { MapColours } from '../../../../theme/mapColours';
-import { lineLook } from '../../../common/mapMarks';
+import { dotLook, lineLook } from '../../../common/mapMarks';
 import type { MapLine, MapPin, MapPoint } from '../../../types';
 import { toCoordinate } from '../coordinates';
 import { LAYER_ORDER } from './layerOrder';
@@ -68,12 +68,9 @@ export function dotLayer({ halo }: MapColours) {
       !before.label === !now.label &&
       isSameSpot(before, now),
     geometryOf: pin => new Point(toCoordinate(pin)),
-    styleOf({ colour, look, label }) {
-      const radius = look === 'done' ? 3 : 5;
-      // A stop that is on no route is a ring, as it is in the list.
-      return label
-        ? dot(radius, colour, halo, 1.25)
-        : dot(radius, halo, colour, 3);
+    styleOf(pin) {
+      const { radius, fill, edge, edgeWidth } = dotLook(pin, halo);
+      return dot(radius, fill, edge, edgeWidth);
     },
   });
 }

@@ -120,14 +120,13 @@ export default function ConcernRow({
   const { colours } = useTheme();
   const { timezone, currency } = useOrganisation();
   const cramped = useCramped();
-  const { offline, openSheet } = useTaskActions();
+  const { offline, open: openTask, openSheet } = useTaskActions();
   const moveToToday = useMoveToToday();
   const { onPick, onShowOnly } = useBoardHandlers();
   const members = useAppSelector(selectMembersById);
   const board = useAppSelector(selectBoard);
 
-  const open = ({ id }: Task) =>
-    navigation.navigate('TaskDetail', { taskId: id });
+  const open = ({ id }: Task) => openTask(id);
 
   function remedyFor({ kind, task }: TaskConcern): UiAction {
     if (kind === 'left_active')

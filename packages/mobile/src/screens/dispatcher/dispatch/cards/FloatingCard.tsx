@@ -1,34 +1,29 @@
 // The surface of a card over the map's top left corner, below the map's buttons where both do not fit side by side.
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  type ViewProps,
-} from 'react-native';
-import { useListWidth } from '../../../../components/layout/map/useListWidth';
+import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { Card } from '../../../../components/ui';
 import { usePanelWidth, useTextScale } from '../../../../theme/textScale';
 import { shadows, space } from '../../../../theme/tokens';
 
 interface FloatingCardProps extends Pick<ViewProps, 'children' | 'onLayout'> {
+  mapWidth: number;
   /** How far down the map's buttons reach. */
   buttonsHeight: number;
 }
 
 const WIDTH = 340;
-/** The room beside the list that holds the rail, this card and the buttons. */
-const BESIDE_BUTTONS_FROM = 810;
+/** The width of map that holds this card and the buttons. */
+const BESIDE_BUTTONS_FROM = 780;
 
 export default function FloatingCard({
+  mapWidth,
   buttonsHeight,
   onLayout,
   children,
 }: FloatingCardProps) {
   const textScale = useTextScale();
-  const room = useWindowDimensions().width - useListWidth();
   const place = {
     width: usePanelWidth(WIDTH),
-    marginTop: room < BESIDE_BUTTONS_FROM * textScale ? buttonsHeight : 0,
+    marginTop: mapWidth < BESIDE_BUTTONS_FROM * textScale ? buttonsHeight : 0,
   };
   return (
     <Card rows onLayout={onLayout} style={[styles.card, place]}>

@@ -1,12 +1,10 @@
 // The selected task in brief, or how many are selected, with what can be done next.
-import { useNavigation } from '@react-navigation/native';
 import { plural, isOpen, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import TaskMenu from '../../../../components/tasks/TaskMenu';
 import { Button } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
-import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';
 import BoardCard from './BoardCard';
 import TaskSummary from './TaskSummary';
@@ -17,8 +15,7 @@ interface SelectionCardProps {
 }
 
 export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
-  const navigation = useNavigation<DispatcherNavigation>();
-  const { offline, openSheet } = useTaskActions();
+  const { offline, open: openTask, openSheet } = useTaskActions();
   const wide = useWide();
   const only = tasks.length === 1 ? tasks[0] : undefined;
   const open = tasks.filter(task => isOpen(task.state));
@@ -52,9 +49,7 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
           <Button
             variant="secondary"
             label="Open"
-            onPress={() =>
-              navigation.navigate('TaskDetail', { taskId: only.id })
-            }
+            onPress={() => openTask(only.id)}
             style={styles.action}
           />
         )}

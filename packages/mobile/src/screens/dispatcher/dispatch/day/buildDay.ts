@@ -31,6 +31,7 @@ import {
   unassignedOn,
   type Board,
 } from '../../../../store/board/changes';
+import type { LaneRoute } from '../../timeline/lanes';
 
 export interface Group {
   /** Null for Unassigned. */
@@ -40,6 +41,8 @@ export interface Group {
   tasks: readonly Task[];
   arrivals: ReadonlyMap<string, Arrival>;
   route?: Route;
+  /** What the timeline draws. Missing for Unassigned. */
+  timed?: LaneRoute;
   reloadsAndBreak: readonly ReloadOrBreak[];
   /** The most that the van will hold. Missing once no task is open. */
   peakLoad?: Load;
@@ -102,13 +105,15 @@ function driverGroup(
   const today = dateIn(moment.nowMs, moment.timezone) === moment.date;
   const situation = { ...moment, tasks, route: shown, driver, position };
   const forecast = forecastRoute(situation);
+  const steps = shown?.steps ?? [];
   return {
     driverId: driver.id,
     driver,
     tasks,
     route,
     arrivals: forecast.arrivals,
-    reloadsAndBreak: reloadsAndBreak(shown?.steps ?? [], tasks, forecast),
+    timed: { driver, tasks, steps, ahead: forecast.steps },
+    reloadsAndBreak: reloadsAndBreak(steps, tasks, forecast),
     peakLoad: tasks.some(task => isOpen(task.state))
       ? forecast.peakLoad
       : undefined,

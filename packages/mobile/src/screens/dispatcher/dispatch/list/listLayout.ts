@@ -17,11 +17,15 @@ export interface ListLayout {
   rowHeight: number;
 }
 
-export interface DropTarget {
-  driverId: string | null;
+/** A place in a route. */
+export interface Place {
   beforeTaskId: string | null;
   /** The drop line is above the reload that comes before that task. */
   beforeReload?: true;
+}
+
+export interface DropTarget extends Place {
+  driverId: string | null;
   /** How many of the group's shown rows lie above the drop line. Null on the driver as a whole. */
   gap: number | null;
 }
@@ -53,6 +57,21 @@ export const onDriver = (driverId: string | null): DropTarget => ({
 /** A drop on the driver as a whole names no place. */
 export const destinationOf = ({ gap, ...place }: DropTarget) =>
   gap === null ? { driverId: place.driverId } : place;
+
+/** How many of a group's rows lie above a place. */
+export function gapAt(
+  rows: ListedGroup['rows'],
+  { beforeTaskId, beforeReload }: Place
+) {
+  const found = rows.findIndex(
+    row => isStop(row) && row.task.id === beforeTaskId
+  );
+  const above = found < 0 ? rows : rows.slice(0, found);
+  const reload = above.findLastIndex(
+    row => !isStop(row) && row.kind === 'reload'
+  );
+  return beforeReload && reload >= 0 ? reload : above.length;
+}
 
 export function layOut(
   groups: readonly ListedGroup[],

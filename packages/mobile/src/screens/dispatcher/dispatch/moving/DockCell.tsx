@@ -11,6 +11,7 @@ import {
 import { AppText } from '../../../../components/ui';
 import { useNow } from '../../../../hooks/useNow';
 import { radius, space } from '../../../../theme/tokens';
+import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
 import { useDropHighlight } from './useDropHighlight';
 
@@ -25,13 +26,14 @@ export default memo(function DockCell({
   ...size
 }: DockCellProps) {
   const nowMs = useNow();
+  const { drag } = useBoardHandlers();
   const openCount = tasks.filter(task => isOpen(task.state)).length;
   const facts = [`${openCount} open`];
   if (off) facts.push('Day off');
   else if (presence && isAbsent(presence))
     facts.push(describePresence(presence, nowMs));
   return (
-    <View style={[styles.cell, size, useDropHighlight(driverId)]}>
+    <View style={[styles.cell, size, useDropHighlight(drag, driverId)]}>
       <DriverMark driver={driver} size={26} />
       <View style={styles.words}>
         <AppText variant="label" numberOfLines={1}>

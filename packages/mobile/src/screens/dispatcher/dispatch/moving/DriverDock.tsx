@@ -20,6 +20,8 @@ import DockCell from './DockCell';
 
 interface DriverDockProps {
   groups: Group[];
+  /** The height of the timeline, which it must not cover. */
+  clearBelow: number;
 }
 
 const DESK_CELL_WIDTH = 184;
@@ -27,7 +29,7 @@ const PHONE_CELL_WIDTH = 110;
 const ROOM_FOR_RAIL = 100;
 const ROOM_FOR_GHOST = 60;
 
-function useGrid(count: number) {
+function useGrid(count: number, clearBelow: number) {
   const { width, height } = useWindowDimensions();
   const textScale = useTextScale();
   const top = useSafeAreaInsets().top + space.m;
@@ -51,7 +53,7 @@ function useGrid(count: number) {
     };
   }
   const cellWidth = DESK_CELL_WIDTH * textScale;
-  const maxHeight = height - 2 * top;
+  const maxHeight = height - 2 * top - clearBelow;
   const columns = Math.min(
     Math.ceil((count * cellHeight) / maxHeight),
     Math.max(1, Math.floor((width - listWidth - ROOM_FOR_RAIL) / cellWidth))
@@ -66,14 +68,19 @@ function useGrid(count: number) {
   };
 }
 
-export default function DriverDock({ groups }: DriverDockProps) {
+export default function DriverDock({ groups, clearBelow }: DriverDockProps) {
   const { colours } = useTheme();
   const { drag } = useBoardHandlers();
   const scroller = useScroller();
-  const { columns, cellWidth, cellHeight, ...place } = useGrid(groups.length);
+  const { columns, cellWidth, cellHeight, ...place } = useGrid(
+    groups.length,
+    clearBelow
+  );
   const zone = useDropZone(drag, {
     scrollBy: scroller.scrollBy,
     targetAt: spot => {
+      // It may appear right under a pin that has only been nudged.
+      if (drag.travelled < TARGET / 2) return null;
       const { x, y } = scroller.inContent(spot);
       const group =
         groups[

@@ -3,6 +3,7 @@ import {
   MAX_PRICED_TASKS,
   optimiseApi,
   plural,
+  type Board,
   type BrokenLimit,
   type EndpointOutput,
   type Task,
@@ -15,15 +16,18 @@ import { AppText } from '../../../../components/ui';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useSettled } from '../../../../hooks/useSettled';
-import type { Day, Group } from '../day/buildDay';
+import { selectBoard } from '../../../../store/board/boardSlice';
+import { orderOf } from '../../../../store/board/changes';
+import { useAppSelector } from '../../../../store/hooks';
 import type { DropTarget } from '../list/listLayout';
 import { useLanding } from './useLanding';
 
 interface MoveGhostProps {
   tasks: readonly Task[];
   target: DropTarget | null;
-  day: Day;
   date: string;
+  /** The proposal within which they move, if not on the live board. */
+  plan?: { id: string; board: Board };
 }
 
 /** Passing over a driver on the way to another asks for no price. */
@@ -53,27 +57,33 @@ const describeFollowers = (followers: Task[]) =>
     other: count => `${count} linked stops go too`,
   });
 
-function describeTarget(group: Group | undefined, stopNumber: number) {
-  if (!group) return 'Drop on a driver, or between stops';
-  const name = group.driver?.name;
+function describeTarget(
+  board: Board,
+  target: DropTarget | null,
+  stopNumber: number
+) {
+  if (!target) return 'Drop on a driver, or between stops';
+  const name = board.drivers[target.driverId ?? '']?.name;
   return name ? `To ${name}, stop ${stopNumber}` : 'To Unassigned';
 }
 
 export default function MoveGhost({
   tasks,
   target,
-  day,
   date,
+  plan,
 }: MoveGhostProps) {
+  const board = useAppSelector(state => plan?.board ?? selectBoard(state));
   const taskIds = tasks.map(task => task.id);
   const driverId = useSettled(target?.driverId, LINGER_MS);
   const priced = driverId && taskIds.length <= MAX_PRICED_TASKS;
   const { data, fetching } = useApiQuery(
     optimiseApi.price,
-    priced ? { body: { driverId, date, taskIds } } : null
+    priced ? { body: { driverId, date, taskIds, planId: plan?.id } } : null
   );
   const organisation = useOrganisation();
   const { number, followers, brokenLimits, refusal } = useLanding(
+    board,
     tasks,
     target,
     date
@@ -88,8 +98,7 @@ export default function MoveGhost({
     ? [refusal]
     : describeBrokenLimits(limits, organisation);
 
-  const group = day.groups.find(found => found.driverId === target?.driverId);
-  const order = group?.tasks.map(task => task.id) ?? [];
+  const order = orderOf(board, { driverId: target?.driverId ?? null, date });
   const cost = price && describePrice(price, order, taskIds);
   return (
     <>
@@ -100,7 +109,7 @@ export default function MoveGhost({
         })}
       </AppText>
       <AppText variant="detail" tone="neutral" numberOfLines={2}>
-        {refusal ? 'Not here' : describeTarget(group, number)}
+        {refusal ? 'Not here' : describeTarget(board, target, number)}
       </AppText>
       {followers.length > 0 && (
         <AppText variant="detail" tone="neutral">

@@ -1,11 +1,10 @@
 // The style that lights a driver up while a drop would go to them as a whole.
 import { useWatched } from '../../../../helpers/watched';
 import { useTheme } from '../../../../theme/useTheme';
-import { useBoardHandlers } from '../boardContext';
+import type { TaskDrag } from '../boardContext';
 
-export function useDropHighlight(driverId: string | null) {
+export function useDropHighlight(drag: TaskDrag, driverId: string | null) {
   const { colours } = useTheme();
-  const { drag } = useBoardHandlers();
   const isTarget = useWatched(
     drag.state,
     ({ target }) => target?.driverId === driverId && target.gap === null

@@ -9,9 +9,7 @@ import {
 } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { selectBoard } from '../../../../store/board/boardSlice';
 import { stopsOf, tryChange } from '../../../../store/board/changes';
-import { useAppSelector } from '../../../../store/hooks';
 import { destinationOf, type DropTarget } from '../list/listLayout';
 
 interface Landing {
@@ -58,11 +56,11 @@ function landingOf(
 }
 
 export function useLanding(
+  board: Board,
   held: readonly Task[],
   target: DropTarget | null,
   date: string
 ) {
-  const board = useAppSelector(selectBoard);
   const { timezone } = useOrganisation();
   return useMemo(
     () =>

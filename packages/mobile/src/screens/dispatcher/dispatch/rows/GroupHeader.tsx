@@ -35,8 +35,8 @@ export default memo(function GroupHeader({
 }: GroupHeaderProps) {
   const { driver, driverId, presence, tasks } = group;
   const { colours } = useTheme();
-  const { onEnterGroup, onToggleGroup } = useBoardHandlers();
-  const dropHighlight = useDropHighlight(driverId);
+  const { drag, onEnterGroup, onToggleGroup } = useBoardHandlers();
+  const dropHighlight = useDropHighlight(drag, driverId);
   const handleKey = (event: KeyboardEvent) => {
     if (event.key !== 'ArrowDown') return;
     event.preventDefault();

@@ -3,7 +3,7 @@ import { isOpen, type Task } from '@vanward/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Draggable } from '../../../../components/drag';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import TaskMenu from '../../../../components/tasks/TaskMenu';
@@ -11,9 +11,10 @@ import { AppIcon, AppText, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { useBoardHandlers, type PickMode } from '../boardContext';
+import { useBoardHandlers } from '../boardContext';
 import { useCramped } from '../list/useCramped';
 import type { Cursor } from '../view/useSelection';
+import { pickMode } from './pickMode';
 import StopHandle from './StopHandle';
 import TaskTiming, { type TaskTimingProps } from './TaskTiming';
 
@@ -32,13 +33,6 @@ interface TaskRowProps extends TaskTimingProps {
 
 /** A row that is drawn again, after a search or a scroll, must not take the focus a second time. */
 const followed = new WeakSet<Cursor>();
-
-function pickMode(event: GestureResponderEvent, usual: PickMode) {
-  const { shiftKey, ctrlKey, metaKey } =
-    event.nativeEvent as object as Partial<MouseEvent>;
-  if (shiftKey) return 'range';
-  return ctrlKey || metaKey ? 'toggle' : usual;
-}
 
 export default memo(function TaskRow({
   number,

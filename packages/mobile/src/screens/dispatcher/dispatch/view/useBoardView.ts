@@ -21,6 +21,7 @@ interface Framing {
 export function useBoardView(day: Day) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [framing, setFraming] = useState<Framing>({ turn: 0 });
+  const [asTimeline, showTimeline] = useState(false);
   const applied = useDeferredValue(filters);
   const { folds, uncover, ...folding } = useFolds(day, applied);
   const groups = useMemo(() => applyFilters(day, applied), [day, applied]);
@@ -43,6 +44,10 @@ export function useBoardView(day: Day) {
     listed,
     selection,
     framing,
+    /** On a phone, the timeline has taken the list's place. */
+    asTimeline,
+    showTimeline,
+    uncover,
     frame: (driverId?: string) =>
       setFraming(({ turn }) => ({ turn: turn + 1, driverId })),
     filter: (change: Partial<Filters>) => setFilters({ ...filters, ...change }),

@@ -1,7 +1,7 @@
-// Groups the pins that share an address, and chooses which to draw in full.
-import { clamp } from '../../../../helpers/clamp';
-import { MARK_SIZE } from '../../../common/mapMarks';
-import type { MapPin } from '../../../types';
+// Groups the pins that share an address, and chooses which pins and vans to draw in full.
+import { clamp } from '../../helpers/clamp';
+import { MARK_SIZE } from './mapMarks';
+import type { MapDriver, MapPin, MapPoint, Pixel } from '../types';
 
 /** One whole route keeps its numbers on the smallest map. */
 export const ALWAYS_IN_FULL = 30;
@@ -15,10 +15,13 @@ export interface PinStack {
   pins: MapPin[];
 }
 
+export const spotOf = ({ lat, lng }: MapPoint) =>
+  `${lat.toFixed(5)},${lng.toFixed(5)}`;
+
 export function stackPins(pins: readonly MapPin[]): PinStack[] {
   const stacks = new Map<string, PinStack>();
   for (const pin of pins) {
-    const spot = `${pin.lat.toFixed(5)},${pin.lng.toFixed(5)}`;
+    const spot = spotOf(pin);
     const stack = stacks.get(spot) ?? { spot, pins: [] };
     stack.pins.push(pin);
     stacks.set(spot, stack);
@@ -32,14 +35,20 @@ const isOpen = ({ look }: MapPin) => look !== 'done' && look !== 'failed';
 export const topPin = ({ pins }: PinStack, raisedIds: ReadonlySet<unknown>) =>
   pins.find(pin => raisedIds.has(pin.id)) ?? pins.find(isOpen) ?? pins[0]!;
 
-interface Scene {
-  raisedIds: ReadonlySet<unknown>;
-  featuredIds: ReadonlySet<string>;
-  /** Of the part of the map that no sheet covers. */
+export interface MapScene {
   width: number;
   height: number;
-  pixelOf: (pin: MapPin) => { x: number; y: number } | undefined;
+  pixelOf: (point: MapPoint) => Pixel | undefined;
 }
+
+/** Its size is that of the part of the map that no sheet covers. */
+interface Scene extends MapScene {
+  raisedIds: ReadonlySet<unknown>;
+  featuredIds: ReadonlySet<string>;
+}
+
+const isClearOf = (others: readonly Pixel[], pixel: Pixel, gap: number) =>
+  others.every(({ x, y }) => Math.hypot(x - pixel.x, y - pixel.y) >= gap);
 
 /** The rest are dots. The raised and the failed always stand out, then the featured and, given room, all that hide no other. */
 export function stacksInFull(
@@ -63,12 +72,7 @@ export function stacksInFull(
   const featured = holding(pin => featuredIds.has(pin.id) && isOpen(pin));
   const others = inView.length > room ? [] : [...holding(isOpen), ...inView];
   for (const stack of [...featured, ...others]) {
-    if (
-      standing.every(
-        ({ x, y }) => Math.hypot(x - stack.x, y - stack.y) >= LEAST_GAP
-      )
-    )
-      standing.push(stack);
+    if (isClearOf(standing, stack, LEAST_GAP)) standing.push(stack);
   }
   // Raising a pin displaces none, or the map would flicker under the mouse.
   const shown = new Set([
@@ -76,4 +80,20 @@ export function stacksInFull(
     ...holding(pin => raisedIds.has(pin.id)).slice(0, room),
   ]);
   return inView.filter(stack => shown.has(stack));
+}
+
+/** A van that would touch another shrinks. Those that are out of contact give way first. */
+export function thinVans(
+  vans: readonly MapDriver[],
+  pixelOf: MapScene['pixelOf']
+) {
+  const standing: Pixel[] = [];
+  return [...vans]
+    .sort((a, b) => Number(a.stale) - Number(b.stale))
+    .map(van => {
+      const pixel = pixelOf(van);
+      const small = !!pixel && !isClearOf(standing, pixel, MARK_SIZE);
+      if (pixel && !small) standing.push(pixel);
+      return { ...van, small };
+    });
 }

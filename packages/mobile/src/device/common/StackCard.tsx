@@ -1,11 +1,11 @@
 // Lets the user choose among the stops at one address.
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText, IconButton, ListRow } from '../../../components/ui';
-import { radius, shadows, space } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
-import { PinMark } from '../../common/mapMarks';
-import type { MapPin } from '../../types';
+import { AppText, IconButton, ListRow } from '../../components/ui';
+import { radius, shadows, space } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { PinMark } from './mapMarks';
+import type { MapPin } from '../types';
 
 interface StackCardProps {
   pins: readonly MapPin[];

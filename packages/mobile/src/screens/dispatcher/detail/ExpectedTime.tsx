@@ -1,0 +1,94 @@
+// When the driver should be there: the first thing that a client on the phone asks.
+import {
+  clockTimeIn,
+  dateIn,
+  forecastRoute,
+  formatDate,
+  formatDuration,
+  plural,
+  routeOn,
+  type Task,
+} from '@vanward/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, AppText } from '../../../components/ui';
+import { useOrganisation } from '../../../hooks/useMembership';
+import { useNow } from '../../../hooks/useNow';
+import { selectBoard } from '../../../store/board/boardSlice';
+import { stopsOf } from '../../../store/board/changes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectPositionsByMember } from '../../../store/live/liveSelectors';
+import { radius, space } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+
+function describeWayThere(name: string, task: Task, stopsBefore: number) {
+  if (task.state === 'en_route') return `${name} is on the way`;
+  if (stopsBefore === 0) return `It is the next stop for ${name}`;
+  return plural(stopsBefore, {
+    one: `${name} has 1 stop before it`,
+    other: count => `${name} has ${count} stops before it`,
+  });
+}
+
+export default function ExpectedTime({ id }: Pick<Task, 'id'>) {
+  const { tones } = useTheme();
+  const { timezone } = useOrganisation();
+  const nowMs = useNow();
+  const board = useAppSelector(selectBoard);
+  const positions = useAppSelector(selectPositionsByMember);
+  const task = board.tasks[id];
+  const driver = board.drivers[task?.driverId ?? ''];
+  if (!task || !driver) return null;
+
+  const route = routeOn(board, { driverId: driver.id, date: task.date });
+  const { arrivals, steps } = forecastRoute({
+    date: task.date,
+    timezone,
+    nowMs,
+    driver,
+    route,
+    tasks: stopsOf(board, route),
+    position: positions[driver.id],
+  });
+  const arrival = arrivals.get(id);
+  if (!arrival) return null;
+
+  const { atMs, lateS } = arrival;
+  const time = clockTimeIn(atMs, timezone);
+  const date = dateIn(atMs, timezone);
+  const tone = lateS > 0 ? 'trouble' : 'info';
+  const stopsBefore = steps
+    .filter(step => step.kind === 'task')
+    .findIndex(step => step.taskId === id);
+  return (
+    <View style={[styles.card, { backgroundColor: tones[tone].tint }]}>
+      <AppIcon icon={Clock} size={24} tone={tone} />
+      <View style={styles.words}>
+        <AppText variant="figure" tone={tone}>
+          {date === dateIn(nowMs, timezone)
+            ? `Expected at ${time}`
+            : `Expected ${formatDate(date)} at ${time}`}
+        </AppText>
+        {lateS > 0 && (
+          <AppText tone="trouble" weight={600}>
+            {`That is ${formatDuration(Math.ceil(lateS / 60) * 60)} late`}
+          </AppText>
+        )}
+        <AppText>{describeWayThere(driver.name, task, stopsBefore)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    marginBottom: space.s,
+    paddingVertical: space.m,
+    paddingHorizontal: space.l,
+    borderRadius: radius.card,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,47 @@
+// One task's record in a panel, with the ways to change it.
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import TaskMenu from '../../../components/tasks/TaskMenu';
+import { Button } from '../../../components/ui';
+import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
+import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import AbsentTask from './AbsentTask';
+import SidePanel, { type SidePanelProps } from './SidePanel';
+import TaskRecord from './TaskRecord';
+import type { useTaskDetail } from './useTaskDetail';
+
+type TaskPanelProps = ReturnType<typeof useTaskDetail> &
+  Pick<SidePanelProps, 'docked' | 'keepsFocusAway' | 'onClose'>;
+
+export default function TaskPanel({
+  task,
+  error,
+  refetch,
+  ...panel
+}: TaskPanelProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
+  const actions = task && (
+    <>
+      <Button
+        variant="tinted"
+        icon={Pencil}
+        label="Edit"
+        onPress={() => navigation.navigate('EditTask', { taskId: task.id })}
+      />
+      <TaskMenu changesOnly tasks={[task]} />
+    </>
+  );
+  return (
+    <SidePanel
+      {...panel}
+      title={task ? TYPE_LABELS[task.type] : 'Task'}
+      actions={actions}
+    >
+      {task ? (
+        <TaskRecord task={task} />
+      ) : (
+        <AbsentTask error={error} onRetry={refetch} />
+      )}
+    </SidePanel>
+  );
+}

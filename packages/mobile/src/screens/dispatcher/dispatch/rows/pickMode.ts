@@ -1,0 +1,10 @@
+// What the keys that are held during a press do to the selection.
+import type { GestureResponderEvent } from 'react-native';
+import type { PickMode } from '../boardContext';
+
+export function pickMode(event: GestureResponderEvent, usual: PickMode) {
+  const { shiftKey, ctrlKey, metaKey } =
+    event.nativeEvent as object as Partial<MouseEvent>;
+  if (shiftKey) return 'range';
+  return ctrlKey || metaKey ? 'toggle' : usual;
+}
