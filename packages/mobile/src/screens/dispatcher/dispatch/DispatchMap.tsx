@@ -135,13 +135,29 @@ export default function DispatchMap({
       style={styles.fill}
     >
       {map}
-<View style={[styles.tools, { bottom: (insets.bottom ?? 0) + space.xl }]}>
-{!view.asTimeline && routes.some(group => group.timed?.tasks.length) && <TimelineButton onPress={() => view.showTimeline(true)} />}
-{selectable.length > 1 && <LassoButton drawing={drawing} onChange={setDrawing} />}
-</View>
+      <View style={[styles.tools, { bottom: (insets.bottom ?? 0) + space.xl }]}>
+        {!view.asTimeline &&
+          routes.some(group => group.timed?.tasks.length) && (
+            <TimelineButton onPress={() => view.showTimeline(true)} />
+          )}
+        {selectable.length > 1 && (
+          <LassoButton drawing={drawing} onChange={setDrawing} />
+        )}
+      </View>
       <WhileDragging otherwise={floating} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, tools: { position: 'absolute', left: space.m, right: space.m, flexDirection: 'row', alignItems: 'flex-end', gap: space.s, pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tools: {
+    position: 'absolute',
+    left: space.m,
+    right: space.m,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+});

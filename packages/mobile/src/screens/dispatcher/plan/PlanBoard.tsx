@@ -70,7 +70,9 @@ export default function PlanBoard({
           style={styles.back}
         />
       )}
-{planned && !asTimeline && <TimelineButton onPress={() => showTimeline(true)} />}
+      {planned && !asTimeline && (
+        <TimelineButton onPress={() => showTimeline(true)} />
+      )}
       {step.kind === 'preview' && !step.undoId && (
         <SideSwitch side={viewpoint.side} onChange={viewpoint.showSide} />
       )}

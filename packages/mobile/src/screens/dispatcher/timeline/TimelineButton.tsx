@@ -1,9 +1,16 @@
 // Floats over a phone's map, and puts the timeline in the list's place.
-import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import { IconButton } from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
 
 export default function TimelineButton({ onPress }: { onPress: () => void }) {
   if (useWide()) return null;
-  return <IconButton variant="floating" icon={ChartNoAxesGantt} label="Show the timeline" onPress={onPress} />;
+  return (
+    <IconButton
+      variant="floating"
+      icon={ChartGantt}
+      label="Show the timeline"
+      onPress={onPress}
+    />
+  );
 }

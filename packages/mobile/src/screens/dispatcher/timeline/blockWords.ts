@@ -37,7 +37,7 @@ export function describeLane(lane: Lane, firm: Organisation) {
   if (loads.length > 0)
     return {
       text: describeLoad(peakLoad, driver, firm),
-      trouble: loads.some(({ share }) => share > 1),
+      trouble: lane.overloaded,
     };
   if (open > 0 && last?.past !== false)
     return {

@@ -39,6 +39,7 @@ export interface Lane {
   /** How full the van is from here on. Above 1, it is overloaded. */
   loads: (Span & { share: number })[];
   peakLoad: Load;
+  overloaded: boolean;
 }
 
 export interface LaneRoute {
@@ -109,7 +110,11 @@ function loadsAhead(
       share: shareOf(before?.aboard ?? aboard[0]!),
     };
   });
-  return { peakLoad, loads: loads.filter(({ share }) => share > 0) };
+  return {
+    peakLoad,
+    overloaded: shareOf(peakLoad) > 1,
+    loads: loads.filter(({ share }) => share > 0),
+  };
 }
 
 /** `visits` are the driver's own on that date. */

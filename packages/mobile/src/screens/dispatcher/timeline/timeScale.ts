@@ -7,7 +7,6 @@ import {
   type Task,
 } from '@vanward/shared';
 import { clamp } from '../../../helpers/clamp';
-import { TARGET } from '../../../theme/tokens';
 import type { Place } from '../dispatch/list/listLayout';
 import type { Block, Lane, Span } from './lanes';
 
@@ -17,6 +16,7 @@ export interface TimeScale extends Span {
 
 const LEAST_HOURS = 3;
 const LEAST_BAR = 3;
+const THUMB_WIDTH = 44;
 /** Room for the first and last hour's words. */
 const MARGIN = 22;
 
@@ -109,7 +109,7 @@ export function placeBlocks(
     return bar && next && (bar.left + bar.width + next.left) / 2;
   };
   return bars.map((bar, index) => {
-    const spare = Math.max(0, TARGET - bar.width) / 2;
+    const spare = Math.max(0, THUMB_WIDTH - bar.width) / 2;
     const left = Math.max(bar.left - spare, borderAfter(index - 1) ?? 0);
     const right = Math.min(
       bar.left + bar.width + spare,
@@ -160,7 +160,8 @@ export function xOfPlace(
   let index = found < 0 ? stops.length : found;
   if (beforeReload)
     index = stops.findLastIndex(({ block }, at) => at < index && !block.task);
-  const [before, after] = [stops[index - 1], stops[index]];
+  const after = stops[index];
+  const before = after ? placed[placed.indexOf(after) - 1] : stops.at(-1);
   const end = before && before.left + before.width;
   if (end === undefined) return after ? after.left - 2 * LEAST_BAR : MARGIN;
   return after ? (end + after.left) / 2 : end + 2 * LEAST_BAR;

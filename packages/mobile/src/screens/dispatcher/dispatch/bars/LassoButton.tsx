@@ -13,22 +13,14 @@ interface LassoButtonProps {
   onChange: (drawing: boolean) => void;
 }
 
-export default function LassoButton({
-  drawing,
-  onChange,
-}: LassoButtonProps) {
+export default function LassoButton({ drawing, onChange }: LassoButtonProps) {
   const { colours } = useTheme();
   useScreenKeys(event => {
     if (isBareKey(event, 'l')) onChange(!drawing);
     if (event.key === 'Escape') onChange(false);
   });
   return (
-    <View
-      style={[
-        styles.tool,
-        { backgroundColor: colours.card },
-      ]}
-    >
+    <View style={[styles.tool, { backgroundColor: colours.card }]}>
       <IconButton
         variant={drawing ? 'primary' : 'floating'}
         icon={drawing ? X : LassoSelect}
