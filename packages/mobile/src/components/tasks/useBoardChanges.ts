@@ -33,7 +33,11 @@ const interruptedTasks = (before: Board, after: Board) =>
       isActive(task.state) && routeKey(task) !== routeKey(after.tasks[task.id]!)
   );
 
-function describeMove(board: Board, tasks: readonly Task[], to: Destination) {
+export function describeMove(
+  board: Board,
+  tasks: readonly Task[],
+  to: Destination
+) {
   const name = board.drivers[to.driverId ?? '']?.name;
   if (!name) {
     return aboutTasks(tasks, {
