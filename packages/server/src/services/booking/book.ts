@@ -3,6 +3,7 @@ import {
   oneWindow,
   secondsInto,
   TIME_FIELDS,
+  toMillis,
   type bookingApi,
   type ParsedInput,
   type Task,
@@ -44,7 +45,8 @@ async function stepsFor(
   const next = await inSnapshot(context.db, db =>
     loadBookingDays(db, actor, job, [date]).next()
   );
-  if (next.done) throw offerGone();
+  const moment = momentOf(context, actor);
+  if (next.done || toMillis(windowEnd) <= moment.nowMs) throw offerGone();
   const windows = [
     { from: secondsInto(date, windowStart), to: secondsInto(date, windowEnd) },
   ];
@@ -52,7 +54,7 @@ async function stepsFor(
     context.roads,
     next.value,
     { windows, driverId },
-    momentOf(context, actor)
+    moment
   );
   if (found?.offer.routeVersion !== offer.routeVersion) throw offerGone();
   return found.steps;

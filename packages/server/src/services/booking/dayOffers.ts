@@ -20,7 +20,7 @@ import {
 import { priceOf } from '../planning/offers/priceOf';
 import { measureInsertion } from '../planning/solving/Travel';
 import type { Roads } from '../roads/types';
-import { canCarry, findOpenings, hoursOf } from './openings';
+import { canCarry, findOpenings, hoursOf, type Opening } from './openings';
 import { roomForUnplanned } from './unplanned';
 
 /** A wait costs less than a drive, because later bookings may fill it. */
@@ -58,7 +58,7 @@ export function windowsOf(
   );
   const latest = Math.max(...hours.map(({ to }) => to));
   const windows: Interval[] = [];
-  for (const open of timesOf(task).windows) {
+  for (const open of timesOf({ ...task, toldSlot: null }).windows) {
     const first = Math.ceil(Math.max(open.from, soonest) / ROUND_S) * ROUND_S;
     const end = Math.min(open.to, latest);
     for (let from = first; from + ROUND_S <= end; from += widthS)
@@ -90,22 +90,26 @@ async function openRoute(
 }
 type OpenRoute = Awaited<ReturnType<typeof openRoute>>;
 
+interface Candidate extends Pick<BookingOffer, 'addedS' | 'waitS'> {
+  route: OpenRoute;
+  opening: Opening;
+}
+
 function candidatesIn(route: OpenRoute, window: Interval) {
   // With no other stop, the van simply leaves later.
   const waits = route.day.tasks.length > 0;
-  return route.openings
-    .filter(
-      ({ earliest, latest }) =>
-        Math.max(earliest, window.from) <= Math.min(latest, window.to)
-    )
-    .map(opening => ({
-      route,
-      opening,
-      addedS: opening.addedS,
-      waitS: waits ? Math.max(0, window.from - opening.earliest) : 0,
-    }))
-    .sort((a, b) => costOf(a) - costOf(b))
-    .slice(0, OPENINGS_TRIED);
+  const cheapest: Candidate[] = [];
+  for (const opening of route.openings) {
+    const { earliest, latest, addedS } = opening;
+    if (Math.max(earliest, window.from) > Math.min(latest, window.to)) continue;
+    const waitS = waits ? Math.max(0, window.from - earliest) : 0;
+    const candidate = { route, opening, addedS, waitS };
+    const dearest = cheapest[OPENINGS_TRIED - 1];
+    if (dearest && costOf(candidate) >= costOf(dearest)) continue;
+    cheapest.splice(OPENINGS_TRIED - 1, 1, candidate);
+    cheapest.sort((a, b) => costOf(a) - costOf(b));
+  }
+  return cheapest;
 }
 
 /** Each offer comes with its route's steps. The board's own scheduler and checks have passed every one. */

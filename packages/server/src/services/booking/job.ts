@@ -106,7 +106,6 @@ export async function loadJob(
     ...showTask(after),
     ...(index === edits.length - 1 && oneWindow(null, null)),
     state: 'assigned',
-    toldSlot: null,
   }));
 }
 

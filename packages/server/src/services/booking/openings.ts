@@ -117,19 +117,21 @@ export function findOpenings(
   const drive = travel.drivesOf(day);
   const task = job.at(-1)!;
   const door = travel.placeOf(task);
-  const hasRoom = (gap: Gap) => canCarry(driver, job, gap.aboard);
+  const { service: doorS } = timesOf(task);
+  const full = gaps.filter(gap => !canCarry(driver, job, gap.aboard));
+  const hasRoom = (gap: Gap) => !full.includes(gap);
 
   /** The task in that gap, for a van that may have made a detour on the way. */
   function inGap(
     gap: Gap,
     stops: Opening['stops'],
-    { from, free, addedS }: Van = { ...gap, addedS: 0 }
+    { from, free, addedS }: Van = { from: gap.from, free: gap.free, addedS: 0 }
   ): Opening {
     const [there, onward] = [drive(from, door), drive(door, gap.to)];
     return {
       addedS: addedS + there + onward - gap.directS,
       earliest: free + there,
-      latest: gap.dueBy - onward - timesOf(task).service,
+      latest: gap.dueBy - onward - doorS,
       stops,
     };
   }

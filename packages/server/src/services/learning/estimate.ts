@@ -12,6 +12,8 @@ const OUTLIER_FACTOR = 3;
 const OUTLIER_GRACE_S = 120;
 /** Taps are not exact enough to show a smaller difference. */
 const LEAST_DIFFERENCE = 0.05;
+/** Among hundreds of clients, some would differ by two through chance alone. */
+const STANDARD_ERRORS = 2.5;
 
 export const sumOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
   items.reduce((sum, item) => sum + valueOf(item), 0);
@@ -31,7 +33,7 @@ function withoutOutliers(samples: Sample[]) {
 
 /**
  * A mean, because a route's times add up. It leaves `assumed` only where the
- * samples differ from that by more than chance would: two standard errors.
+ * samples differ from that by more than chance would.
  */
 export function estimateRatio(samples: Sample[], assumed: number) {
   if (samples.length < VISITS_TO_LEARN) return assumed;
@@ -46,7 +48,7 @@ export function estimateRatio(samples: Sample[], assumed: number) {
   );
   const error =
     Math.sqrt((squares * kept.length) / (kept.length - 1)) / expected;
-  const doubt = Math.max(2 * error, LEAST_DIFFERENCE * assumed);
+  const doubt = Math.max(STANDARD_ERRORS * error, LEAST_DIFFERENCE * assumed);
   const difference = ratio - assumed;
   // Eased in, so that one more sample never makes the estimate jump.
   return assumed + difference * Math.max(0, 1 - (doubt / difference) ** 4);

@@ -259,6 +259,9 @@ test('today has only the time that is left, and a van that has left goes back fo
   expect(windowsOn(found, date)).toEqual(['11:30–13:30', '13:30–15:00']);
 
   const offer = found.offers.find(one => one.date === date);
+  server.clock.set(at('08:00', addDays(date, 1)));
+  await admin.post('/bookings', { task, offer }).expect(409);
+  server.clock.set(at('11:21', date));
   await admin.post('/bookings', { task, offer }).expect(201);
   const [route] = await measuredRoutes(admin, date);
   expect(route.steps.map(step => step.kind)).toEqual([

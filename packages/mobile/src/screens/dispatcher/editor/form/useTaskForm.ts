@@ -122,6 +122,11 @@ export function useTaskForm(
     await form.handleSubmit(values => setSeekingFor(values))();
   }
 
+  async function backToReview() {
+    if (saved) await reload(saved);
+    setSeekingFor(null);
+  }
+
   async function saveInSlot(values: CheckedValues, offer: BookingOffer) {
     try {
       const task = await book(jobOf(saved, values), offer);
@@ -130,9 +135,8 @@ export function useTaskForm(
       form.reset(toValues(task, timezone));
       await finish(task, true);
     } catch (error) {
-      if (!saved || !isStale(error)) throw error;
-      setSeekingFor(null);
-      await reload(saved);
+      if (isStale(error)) await backToReview();
+      else throw error;
     }
   }
 
@@ -161,6 +165,7 @@ export function useTaskForm(
       driverId: seekingFor.driverId,
       locked: seekingFor.locked,
       onBook: (offer: BookingOffer) => saveInSlot(seekingFor, offer),
+      onStale: backToReview,
       onClose: () => setSeekingFor(null),
     },
   };

@@ -40,6 +40,8 @@ interface FindSlotSheetProps {
   driverId: string | null;
   locked: boolean;
   onBook: (offer: BookingOffer) => Promise<void>;
+  /** Someone else has changed the task. */
+  onStale: () => unknown;
   onClose: () => void;
 }
 
@@ -50,6 +52,7 @@ export default function FindSlotSheet({
   driverId,
   locked,
   onBook,
+  onStale,
   onClose,
 }: FindSlotSheetProps) {
   const organisation = useOrganisation();
@@ -91,7 +94,7 @@ export default function FindSlotSheet({
         <ErrorState
           title="The free times could not be found"
           error={error}
-          onRetry={refetch}
+          onRetry={error.code === 'stale' ? onStale : refetch}
         />
       );
     if (!data) return <LoadingState />;
