@@ -20,6 +20,7 @@ export type Queue = QueueName | null;
 const QUEUE_OF_CALL = new Map<Endpoint, Queue>([
   [changesApi.poll, null],
   [planApi.propose, null],
+  [planApi.remedy, null],
   [locationApi.send, 'locations'],
   [fileApi.addProof, 'pictures'],
   [organisationApi.setLogo, 'pictures'],

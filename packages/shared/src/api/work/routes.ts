@@ -81,6 +81,7 @@ export const moveSchema = z.object({
   /**
    * The task that they go in front of, or null for the route's end. Left out,
    * a task with a window goes where it is on time, and any other at the end.
+   * Several that are on that route already go to its end.
    */
   beforeTaskId: idSchema.nullish(),
   /** Where a reload comes just before that place, they go in front of it too. */

@@ -75,6 +75,15 @@ function makeMove(draft: BoardDraft, move: Move) {
   const trips = tripsMovedWhole(draft, tasks, move);
   if (trips) return moveTrips(draft, trips, move);
 
+  // Several tasks that stay in their route are being put in that order.
+  const isReorder =
+    tasks.length > 1 &&
+    tasks.every(
+      task => task.driverId === driverId && task.date === (date ?? task.date)
+    );
+  const place = isReorder
+    ? { ...move, beforeTaskId: beforeTaskId ?? null }
+    : move;
   let placeExists = !beforeTaskId || !driverId;
   for (const task of tasks) {
     if (!isOpen(task.state))
@@ -84,7 +93,7 @@ function makeMove(draft: BoardDraft, move: Move) {
     const moved = editTask(task, { driverId, date }, draft.moment);
     // Tasks of several days go to several routes, of which only one has the place.
     const hasPlace = !beforeTaskId || !!draft.route(moved)?.has(beforeTaskId);
-    draft.save(task, moved, hasPlace ? move : {});
+    draft.save(task, moved, hasPlace ? place : {});
     placeExists ||= hasPlace;
   }
   if (!placeExists) throw staleRoute();

@@ -19,6 +19,16 @@ const morning = { date: DAY, windowStart: at('09:00'), windowEnd: at('11:00') };
 
 describe('a layout is read without a question', () => {
   test.each([
+    ...['Due=11:00', 'Due time=11:00'].map(due => [
+      due,
+      `Address=1 Mill Lane|Date=${DAY}|${due}`,
+      { date: DAY, windowEnd: at('11:00') },
+    ]),
+    [
+      'a due date with a time',
+      `Address=1 Mill Lane|Due date=${DAY} 11:00`,
+      { date: DAY, windowEnd: at('11:00') },
+    ],
     [
       'WooCommerce, with brackets',
       `Order Number=51|Order Status=Processing|Order Date=2031-03-01 10:00|Customer Note=Ring|First Name (Billing)=Pat|Last Name (Billing)=Payer|Company (Billing)=Payers Ltd|

@@ -225,3 +225,21 @@ test('columns that were chosen under an earlier release are shown again, without
   });
   expect((await previewSheet(admin, text)).layoutKnown).toBe(true);
 });
+
+test.for(['Ready,Due', 'Ready time,Due time'])(
+  'under %s, a job’s goods are ready at one time and must arrive by the other',
+  async (headings, { admin }) => {
+    const file = `Origin,Destination,${headings}\n1 Mill Lane,9 Bank Street,09:00,11:00`;
+    const { rows } = await previewSheet(admin, file, { date: '2031-03-18' });
+    expect(
+      rows.map(({ task }) =>
+        [task.readyAt, task.windowStart, task.windowEnd].map(time =>
+          time?.slice(11, 16)
+        )
+      )
+    ).toEqual([
+      ['09:00', undefined, undefined],
+      [undefined, undefined, '11:00'],
+    ]);
+  }
+);

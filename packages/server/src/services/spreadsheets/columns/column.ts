@@ -11,6 +11,7 @@ import {
   type HeadingReading,
 } from './readHeading';
 import { looksLikeAddress, mostly } from './values';
+import type { Word } from './vocabulary';
 
 /** Why a column's field is not certain. All but a `guess` are questions. */
 type ColumnDoubt =
@@ -51,7 +52,7 @@ export function columnsOf({ headings, rows }: Table) {
 export const isFilled = (column: Column) => column.values.length > 0;
 
 /** The heading is this one word. */
-export const isNamed = ({ words, unknown }: Column, word: 'name' | 'no') =>
+export const isNamed = ({ words, unknown }: Column, word: Word) =>
   !unknown && words.size === 1 && words.has(word);
 
 function fits({ values }: Column, field: RuledField) {

@@ -11,7 +11,7 @@ import {
   type Column,
 } from './column';
 import { RULED_FIELDS, type RuledField } from './fieldRules';
-import { isCode, isTime, looksLikeDate, mostly } from './values';
+import { isCode, isTime, looksLikeDate, looksLikeTime, mostly } from './values';
 
 /** Shops often keep these only with the bill. */
 const SHARED_WITH_BILLING: RuledField[] = [
@@ -128,23 +128,48 @@ function askAboutDates(columns: Column[], today: string) {
     Object.assign(dates, { field: 'date', doubt: { code: 'byCells' } });
 }
 
-/** Route planners call a window's two ends "Ready time" and "Due time". */
-function openWindowWhenReady(columns: Column[]) {
-  const holding = (field: ImportField) =>
-    columns.find(column => column.field === field);
-  const ready = holding('readyAt');
-  if (!ready || ready.words.has('item') || holding('windowStart')) return;
-  const due = holding('window');
-  if (
-    due?.words.has('wanted') &&
-    !holding('windowEnd') &&
-    mostly(due.values, isTime)
-  )
+const holding = (columns: Column[], field: ImportField) =>
+  columns.find(column => column.field === field);
+
+/** A spreadsheet gives a bare date the time 00:00. */
+const isLoneTime = (value: string) =>
+  looksLikeTime(value) &&
+  isTime(value) &&
+  !/[ T]0?0:00|12:00(:00)? ?am/i.test(value);
+
+/** A lone time is a deadline under "Due", and beside a ready time also under "Required time" and the like. */
+function endWindowWhenDue(columns: Column[]) {
+  if (holding(columns, 'windowEnd')) return;
+  const window = holding(columns, 'window');
+  const due = (window ? [window] : columns).find(
+    ({ field, doubt, heading, words, matches, values }) => {
+      if (!words.has('wanted') || doubt?.code === 'rival') return false;
+      const saysDue = /due/i.test(heading);
+      if (field === 'window')
+        return (
+          (saysDue || holding(columns, 'readyAt')) && mostly(values, isTime)
+        );
+      return (
+        saysDue &&
+        matches.has('date') &&
+        values.length > 0 &&
+        values.every(isLoneTime)
+      );
+    }
+  );
+  if (due)
     Object.assign(due, {
       field: 'windowEnd',
       doubt: due.doubt ?? { code: 'guess' },
     });
-  if (holding('windowEnd'))
+}
+
+/** Route planners call a window's start its "Ready time". */
+function openWindowWhenReady(columns: Column[]) {
+  const ready = holding(columns, 'readyAt');
+  if (!ready || ready.words.has('item') || holding(columns, 'windowStart'))
+    return;
+  if (holding(columns, 'windowEnd'))
     Object.assign(ready, {
       field: 'windowStart',
       doubt: ready.doubt ?? { code: 'guess' },
@@ -157,6 +182,7 @@ export function guessColumns(columns: Column[], today: string) {
   for (const field of RULED_FIELDS)
     if (field !== 'address' && !columns.some(column => column.field === field))
       chooseField(columns, field, sides);
+  endWindowWhenDue(columns);
   if (!sides.hasPickups) openWindowWhenReady(columns);
   askAboutDates(columns, today);
 }

@@ -1,4 +1,4 @@
-import { addDays, type Move, type Task } from '@vanward/shared';
+import { addDays, instantAt, type Move, type Task } from '@vanward/shared';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
@@ -180,4 +180,21 @@ test('after 200 random moves by two dispatchers at once, each task is in exactly
   expect((await poll(ana)).tasks).toEqual(
     tasks.filter(task => task.driverId === ana.id)
   );
+});
+
+test('several tasks that are moved within their route take the order given, late or not', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const day = { driverId: ana.id, date: addDays(firm.today(), 1) };
+  const at = (time: string) => instantAt(day.date, time, 'Europe/London');
+  const a = await firm.addTask({ ...day, title: 'a', windowEnd: at('09:00') });
+  const b = await firm.addTask({
+    ...day,
+    title: 'b',
+    windowStart: at('15:00'),
+  });
+  await move(admin, { tasks: [b, a], driverId: ana.id }).expect(200);
+  expect(await titlesOf(ana)).toBe('ba');
 });
