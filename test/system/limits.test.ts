@@ -40,7 +40,7 @@ test('every route refuses a body past its limit, and names the limit', async () 
     const { token } =
       usualCaller(route) === 'driver' ? firm.drivers[0] : firm.admin;
     const answer = await send(server.url, route, token, {
-      params: { id: randomUUID() },
+      params: { id: randomUUID(), date: firm.today(), token: randomUUID() },
       ...(upload
         ? { file: { name: 'big', bytes: filling } }
         : { body: { filling } }),
