@@ -32,11 +32,14 @@ const SUGGESTIONS = 5;
 const hasWordsOf = (query: string) =>
   searchWordsOf(query).map(word => like(clients.searchText, `%${word}%`));
 
+const hasNumber = (query: string) =>
+  sql`lower(${clients.number}) = lower(${query})`;
+
 /** The client with that number, then names that start so, then names that hold it. */
 const bestFirst = (query: string) => [
   ...(query
     ? [
-        sql`lower(${clients.number}) = lower(${query})`,
+        hasNumber(query),
         like(clients.nameKey, `${fold(query)}%`),
         like(clients.nameKey, `%${fold(query)}%`),
       ].map(test => desc(test))
@@ -112,6 +115,26 @@ export async function listClients(
   };
 }
 
+/** Where enough names start so, as with the first letters typed, the indexes give the best without reading the whole list. */
+async function suggestByStart(db: Queryable, orgId: string, query: string) {
+  const start = fold(query);
+  const isOfFirm = eq(clients.orgId, orgId);
+  const named = await db
+    .select()
+    .from(clients)
+    .where(and(isOfFirm, gte(clients.nameKey, start)))
+    .orderBy(clients.nameKey, clients.id)
+    .limit(SUGGESTIONS);
+  if (named.filter(row => row.nameKey.startsWith(start)).length < SUGGESTIONS)
+    return null;
+  const numbered = await db
+    .select()
+    .from(clients)
+    .where(and(isOfFirm, hasNumber(query)));
+  const others = named.filter(({ id }) => id !== numbered[0]?.id);
+  return [...numbered, ...others].slice(0, SUGGESTIONS);
+}
+
 export async function suggestClients(
   db: Queryable,
   orgId: string,
@@ -119,11 +142,13 @@ export async function suggestClients(
 ) {
   const words = hasWordsOf(query);
   if (words.length === 0) return [];
-  const rows = await db
-    .select()
-    .from(clients)
-    .where(and(eq(clients.orgId, orgId), ...words))
-    .orderBy(...bestFirst(query))
-    .limit(SUGGESTIONS);
+  const rows =
+    (await suggestByStart(db, orgId, query)) ??
+    (await db
+      .select()
+      .from(clients)
+      .where(and(eq(clients.orgId, orgId), ...words))
+      .orderBy(...bestFirst(query))
+      .limit(SUGGESTIONS));
   return rows.map(showClient);
 }

@@ -33,37 +33,70 @@ const SEARCHED_FIELDS = [
 ] as const;
 type Searched = Pick<TaskRow, (typeof SEARCHED_FIELDS)[number]>;
 
+const textOf = ({ title, clientName, address, reference, items }: Searched) =>
+  [
+    title,
+    clientName,
+    address,
+    reference,
+    ...items.map(item => item.barcode),
+  ].join('\n');
+
+/** The slow part of an entry, which all of a standing order's tasks share. */
+function readDetails(task: Searched) {
+  const spellings = spellingsOf(textOf(task));
+  const phones = phonesIn(task.clientPhone ?? '').map(
+    phone => PHONE_MARK + phone.replace('+', '')
+  );
+  const keys = hashKeys(
+    task.orgId,
+    [...spellings, ...phones].flatMap(keysOfWord)
+  );
+  return { spellings, phones, keys };
+}
+type Details = ReturnType<typeof readDetails>;
+
 /** Phone numbers come last, so that whatever follows their mark is one. */
-function wordsOf(task: Searched) {
-  const { title, clientName, address, reference, items, clientPhone } = task;
-  const barcodes = items.map(item => item.barcode);
-  const codes = [...parcelCodesOf(task), ...(reference ? [reference] : [])];
-  return [
-    ...spellingsOf(
-      [title, clientName, address, reference, ...barcodes].join('\n')
-    ),
-    ...new Set(codes.map(codeWordOf)),
-    ...phonesIn(clientPhone ?? '').map(
-      phone => PHONE_MARK + phone.replace('+', '')
+const wordsOf = ({ spellings, phones }: Details, codes: string[]) =>
+  ` ${[...spellings, ...codes, ...phones].join(' ')} `;
+
+function entryOf(task: Searched, details: Details) {
+  const { orgId, id: taskId, date, senderId, clientId, reference } = task;
+  const codes = [
+    ...new Set(
+      [...parcelCodesOf(task), ...(reference ? [reference] : [])].map(
+        codeWordOf
+      )
     ),
   ];
-}
-
-const spaced = (words: string[]) => ` ${words.join(' ')} `;
-
-export function entryOf(task: Searched) {
-  const { orgId, id: taskId, date, senderId, clientId } = task;
-  const words = wordsOf(task);
-  const keys = hashKeys(orgId, [
-    ...words.flatMap(keysOfWord),
+  const ownKeys = hashKeys(orgId, [
+    ...codes.flatMap(keysOfWord),
     ...[1, WEEK_DAYS].map(days => periodKey(dayNumber(date), days)),
     ...(senderId ? [senderKey(senderId)] : []),
   ]);
-  const shopWords =
-    senderId &&
-    clientId &&
-    spaced(wordsOf({ ...task, clientName: null, clientPhone: null }));
-  return { orgId, taskId, date, keys, words: spaced(words), shopWords };
+  return {
+    orgId,
+    taskId,
+    date,
+    keys: details.keys.concat(ownKeys),
+    words: wordsOf(details, codes),
+    shopWords:
+      senderId &&
+      clientId &&
+      wordsOf(
+        readDetails({ ...task, clientName: null, clientPhone: null }),
+        codes
+      ),
+  };
+}
+
+export function entriesOf(tasks: Searched[]) {
+  const known = new Map<string, Details>();
+  return tasks.map(task => {
+    const key = JSON.stringify([task.orgId, task.clientPhone, textOf(task)]);
+    if (!known.has(key)) known.set(key, readDetails(task));
+    return entryOf(task, known.get(key)!);
+  });
 }
 
 const writeEntries = rowWriter(searchEntries, [
@@ -77,11 +110,15 @@ export const indexEdits = (
 ) =>
   writeEntries(
     tx,
-    edits
-      .filter(({ before, after }) =>
-        SEARCHED_FIELDS.some(name => !isSameValue(before?.[name], after[name]))
-      )
-      .map(edit => entryOf(edit.after))
+    entriesOf(
+      edits
+        .filter(({ before, after }) =>
+          SEARCHED_FIELDS.some(
+            name => !isSameValue(before?.[name], after[name])
+          )
+        )
+        .map(edit => edit.after)
+    )
   );
 
 /** For tasks that were written some other way than by `saveTasks`. */
@@ -90,5 +127,5 @@ export async function indexStoredTasks(
   ids: string[]
 ) {
   const stored = await loadTasks(tx, orgId, ids);
-  await writeEntries(tx, [...stored.values()].map(entryOf));
+  await writeEntries(tx, entriesOf([...stored.values()]));
 }

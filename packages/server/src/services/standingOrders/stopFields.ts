@@ -15,6 +15,7 @@ import {
   JOB_FIELDS,
   oneWindow,
 } from '@vanward/shared';
+import { LRUCache } from 'lru-cache';
 import { pickFields } from '../tasks/followedChanges';
 
 export const HALVES = ['pickup', 'task'] as const;
@@ -57,6 +58,12 @@ export function stopFieldsOf(terms: OrderTerms, half: Half, date: string) {
   };
 }
 
+/** By "date time zone". Thousands of orders share a few clock times, and reading one is slow. */
+const instants = new LRUCache<string, string>({
+  max: 2000,
+  memoMethod: key => instantAt(...(key.split(' ') as [string, string, string])),
+});
+
 /** The same fields with moments on that date. A window's time that is earlier than the one before it is past midnight. */
 export function onClockOf<Fields extends ClockFields>(
   date: string,
@@ -76,7 +83,7 @@ export function onClockOf<Fields extends ClockFields>(
     latest = time;
   }
   const times = convertTimes(local, time =>
-    instantAt(time.slice(0, 10), time.slice(11), timezone)
+    instants.memo(`${time} ${timezone}`)
   );
   return {
     ...fields,

@@ -28,6 +28,7 @@ export async function withUsualDurations(
     if (!needsDuration(edit)) return edit;
     const { durationMin, source } = usualFor(edit.after);
     const durationTyped = source === 'typed';
+    if (!durationTyped && durationMin === edit.after.durationMin) return edit;
     return { ...edit, after: { ...edit.after, durationMin, durationTyped } };
   });
 }

@@ -228,3 +228,20 @@ test("a merge moves a duplicate's work and keeps both notes", async ({
   });
   expect(await namesIn(admin, '/clients?show=repeating')).toEqual([CAFE.name]);
 });
+
+test('among many names that start so, the client with that number is still suggested first', async ({
+  firm,
+  admin,
+}) => {
+  for (const letter of 'FEDCBA')
+    await addClient(firm, { name: `Hôtel ${letter}` });
+  await addClient(firm, { name: 'Zoo', number: 'HO' });
+  const { body } = await admin.get('/client-suggestions?q=ho').expect(200);
+  expect(body.clients.map(({ name }) => name)).toEqual([
+    'Zoo',
+    'Hôtel A',
+    'Hôtel B',
+    'Hôtel C',
+    'Hôtel D',
+  ]);
+});
