@@ -28,6 +28,7 @@ const COST_OF_WAITING = 0.25;
 /** Of one route's openings for one window, only the cheapest are timed in full. */
 const OPENINGS_TRIED = 3;
 const ROUND_S = 15 * 60;
+const HALF_HOUR_S = 30 * 60;
 
 /** One date's work without the job, and the job on that date. */
 export interface BookingDay {
@@ -54,7 +55,7 @@ export function windowsOf(
   const hours = days.map(day => hoursOf(day, moment.timezone));
   const soonest = Math.max(
     Math.min(...hours.map(({ from }) => from)),
-    secondsInto(task.date, moment.nowMs)
+    Math.ceil(secondsInto(task.date, moment.nowMs) / HALF_HOUR_S) * HALF_HOUR_S
   );
   const latest = Math.max(...hours.map(({ to }) => to));
   const windows: Interval[] = [];

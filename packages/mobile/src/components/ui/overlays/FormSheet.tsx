@@ -134,11 +134,11 @@ export default function FormSheet({
             {children}
           </ScrollView>
         )}
-        {action && (
+        {(action || !!failure) && (
           <View style={[styles.footer, { borderColor: colours.divider }]}>
             {notice}
             {!!failure && <Banner pinned tone="trouble" message={failure} />}
-            {wide ? (
+            {action && wide && (
               <View style={styles.buttons}>
                 <Button
                   variant="secondary"
@@ -147,9 +147,8 @@ export default function FormSheet({
                 />
                 <Button {...action} />
               </View>
-            ) : (
-              <Button large {...action} />
             )}
+            {action && !wide && <Button large {...action} />}
           </View>
         )}
       </RisingView>
