@@ -183,8 +183,8 @@ test('tasks from the tray land at the time that they are dropped on, and the rou
 test('eight drivers show their planned stops, hours and days off, and a planned stop drags', async ({
   server,
   openAs,
-  firm: _,
 }) => {
+  server.clock.set(`${SATURDAY}T10:30:00Z`);
   const firm = await makeFirm(server, { drivers: 8 });
   const [first, second, third] = firm.drivers;
   const at = (time: string) => ({ at: `${SATURDAY}T${time}:00Z` });

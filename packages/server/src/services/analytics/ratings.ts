@@ -1,6 +1,10 @@
 // Counts clients' ratings.
-import { MOST_STARS, type AnalyticsFilter } from '@vanward/shared';
-import { and, count, isNotNull, notInArray } from 'drizzle-orm';
+import {
+  MOST_STARS,
+  type AnalyticsFilter,
+  type VisitSelection,
+} from '@vanward/shared';
+import { and, count, eq, isNotNull, notInArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { ratings, visits } from '../../db/schema';
@@ -26,6 +30,19 @@ export const isCountedRating = (
             isNotNull(visits.mistakeReason)
           )
         )
+    )
+  );
+
+export const countRatings = (
+  db: Queryable,
+  orgId: string,
+  { stars, ...filter }: VisitSelection
+) =>
+  db.$count(
+    ratings,
+    and(
+      isCountedRating(db, orgId, filter),
+      stars ? eq(ratings.stars, stars) : undefined
     )
   );
 

@@ -14,11 +14,17 @@ type Listed = typeof tasks | typeof visits;
 interface Listing {
   isVisit: SQL | undefined;
   isTask: SQL | undefined;
-  total: number;
+  count: () => Promise<number>;
 }
 
-/** Nearer to an end of the list than this many rows, one pass is quickest. */
-const DEEP_FROM = 40_000;
+/** Up to this many rows into the list, one pass is quickest. */
+const DEEP_FROM = 10_000;
+/** Ranks a blank beyond any figure. */
+const BLANK_RANK = 1e12;
+
+const STATE_RANKS = LISTED_STATES.map(
+  (state, rank) => `when '${state}' then ${rank}`
+).join(' ');
 
 /** Each row's driver's place by name, found by binary search. A join would keep the sort to one core. */
 async function driverRanksIn(db: Queryable, orgId: string) {
@@ -43,8 +49,9 @@ function sortKey(
   driverRank: SQLWrapper
 ) {
   const day = sql`(${table.date} - ${from}::date)`;
+  const blank = direction === 'ascending' ? BLANK_RANK : -BLANK_RANK;
   const thenByDay = (rank: SQLWrapper) =>
-    sql`${rank} * ${MAX_ANALYTICS_DAYS} + ${day}`;
+    sql`coalesce(${rank}, ${blank}::bigint) * ${MAX_ANALYTICS_DAYS} + ${day}`;
   const ofVisit = (figure: SQLWrapper) =>
     table === visits ? sql`${figure}::bigint` : sql`null::bigint`;
 
@@ -57,9 +64,7 @@ function sortKey(
     case 'driverName':
       return thenByDay(driverRank);
     case 'state':
-      return thenByDay(
-        sql`array_position(${sql.param(LISTED_STATES)}::text[], ${table.state})`
-      );
+      return thenByDay(sql`case ${table.state} ${sql.raw(STATE_RANKS)} end`);
     case 'onTime':
       return thenByDay(ofVisit(sql`${visits.onTime}::int`));
     default:
@@ -67,22 +72,17 @@ function sortKey(
   }
 }
 
-/** Works from whichever end of the list is nearer to the page. Number 0 is the task itself. */
+/** Gives the page's rows and the list's length. Number 0 is the task itself. */
 export async function selectPage(
   db: Queryable,
   orgId: string,
   query: TaskPageQuery,
-  { isVisit, isTask, total }: Listing,
+  { isVisit, isTask, count }: Listing,
   deepFrom = DEEP_FROM
 ) {
-  const before = Math.min(total, (query.page - 1) * query.pageSize);
-  const size = Math.min(query.pageSize, total - before);
-  const after = total - before - size;
-  const backwards = after < before;
-  const offset = Math.min(before, after);
-  const way =
-    (query.direction === 'ascending') === backwards ? sql`desc` : sql`asc`;
-  const order = sql`${way} ${backwards ? sql`nulls first` : sql`nulls last`}`;
+  const size = query.pageSize;
+  const offset = (query.page - 1) * size;
+  const way = query.direction === 'ascending' ? sql`asc` : sql`desc`;
   const keyType = query.sort === 'title' ? 'text' : 'bigint';
   const rankOf = await driverRanksIn(db, orgId);
   const keyOf = (table: Listed) =>
@@ -94,6 +94,7 @@ export async function selectPage(
     db
       .select({
         key: keyOf(visits),
+        date: visits.date,
         taskId: visits.taskId,
         number: visits.number,
       })
@@ -102,7 +103,12 @@ export async function selectPage(
   const rows = listedVisits()
     .unionAll(
       db
-        .select({ key: keyOf(tasks), taskId: tasks.id, number: sql<number>`0` })
+        .select({
+          key: keyOf(tasks),
+          date: tasks.date,
+          taskId: tasks.id,
+          number: sql<number>`0`,
+        })
         .from(tasks)
         .where(isTask)
     )
@@ -120,20 +126,19 @@ export async function selectPage(
       .from(some)
       .orderBy(sql`1`);
     const sample = keys.map(row => row.key);
-    return stretchAround(
-      db,
-      { rows, key, keyType, sample, order },
-      { offset, size }
-    );
+    return stretchAround(db, { rows, keyType, sample, way }, { offset, size });
   }
-  const stretch = offset < deepFrom ? null : await findStretch();
+  const stretch =
+    offset < deepFrom
+      ? { isWanted: undefined, skipped: 0, total: await count() }
+      : await findStretch();
   const page = await db
     .select({ taskId, number })
     .from(rows)
-    .where(stretch?.isWanted)
+    .where(stretch.isWanted)
     // Ties go by id, so that no row is on two pages.
-    .orderBy(sql`${key} ${order}, ${taskId} ${way}, ${number} ${way}`)
-    .offset(offset - (stretch?.skipped ?? 0))
+    .orderBy(sql`${key} ${way}, ${taskId} ${way}, ${number} ${way}`)
+    .offset(offset - stretch.skipped)
     .limit(size);
-  return backwards ? page.reverse() : page;
+  return { page, total: stretch.total };
 }

@@ -8,6 +8,16 @@ import { reasonOfVisit } from './failures';
 import { matchesFilter } from './filter';
 import { isDelayed } from './plan';
 
+/** Such a selection can be counted without looking at its visits. */
+export const isOfRatingsAlone = ({
+  only,
+  reason,
+  delay,
+  clientId,
+  clientName,
+}: VisitSelection) =>
+  only === 'rated' && (reason ?? delay ?? clientId ?? clientName) === undefined;
+
 /** Undefined where the query picks out none. */
 export async function isSelected(
   db: Queryable,

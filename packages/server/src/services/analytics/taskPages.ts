@@ -13,7 +13,8 @@ import { findRatings, type RatingRow } from '../rows/ratingRows';
 import { loadTasks, requireTask, type TaskRow } from '../rows/taskRows';
 import { loadVisits, type VisitRow } from '../rows/visitRows';
 import { matchesFilter } from './filter';
-import { isSelected } from './selection';
+import { countRatings } from './ratings';
+import { isOfRatingsAlone, isSelected } from './selection';
 import { selectPage } from './selectPage';
 import { withRoomToSort } from './withRoomToSort';
 
@@ -75,9 +76,15 @@ export const readTaskPage = (
     const selected = await isSelected(db, orgId, query);
     const isVisit = and(matchesFilter(visits, orgId, query), selected);
     const isTask = selected ? sql`false` : isListedTask(orgId, query);
-    const total =
-      (await db.$count(visits, isVisit)) + (await db.$count(tasks, isTask));
-    const page = await selectPage(db, orgId, query, { isVisit, isTask, total });
+    const count = async () =>
+      isOfRatingsAlone(query)
+        ? countRatings(db, orgId, query)
+        : (await db.$count(visits, isVisit)) + (await db.$count(tasks, isTask));
+    const { page, total } = await selectPage(db, orgId, query, {
+      isVisit,
+      isTask,
+      count,
+    });
     const taskIds = page.map(row => row.taskId);
     const [taskRows, visitRows, names, ratings] = await Promise.all([
       loadTasks(db, orgId, taskIds),
