@@ -55,12 +55,15 @@ export const figureOf = (
   onPress: () => onOpen({ only }),
 });
 
-/** Over more days than this, single days' ups and downs would hide the trend. */
-const MOST_SINGLE_DAYS = 31;
+/** In a long range, single days' ups and downs would hide the trend. */
+function daysInPoint(days: number) {
+  if (days > 120) return 28;
+  return days > 31 ? 7 : 1;
+}
 
-/** In a long range, each day stands for the week that ends on it. */
+/** Each point stands for the days that end on its date. */
 export function trendOf({ part, whole }: Rate, days: readonly DayTotals[]) {
-  const length = days.length > MOST_SINGLE_DAYS ? 7 : 1;
+  const length = daysInPoint(days.length);
   return days.map(({ date }, index) => {
     const taken = days.slice(Math.max(0, index + 1 - length), index + 1);
     const sum = (count: Rate['part']) =>

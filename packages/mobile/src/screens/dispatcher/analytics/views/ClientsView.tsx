@@ -6,12 +6,15 @@ import {
 } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppText, Card } from '../../../../components/ui';
+import { useWide } from '../../../../hooks/useWide';
 import { formatVisits } from '../figureWords';
 import type { ViewProps } from '../openTasks';
 import Answer from '../parts/Answer';
 import BarList from '../parts/BarList';
 
 export default function ClientsView({ filter, onOpen }: ViewProps) {
+  const wide = useWide();
+
   function barOf({
     clientId,
     name,
@@ -25,13 +28,17 @@ export default function ClientsView({ filter, onOpen }: ViewProps) {
       length: seconds,
       value: formatDuration(seconds),
       detail: [
-        formatVisits(visits),
-        visits > 1 && `${formatDuration(seconds / visits)} each`,
-        driveSeconds && `Driving ${formatDuration(driveSeconds)}`,
-        doorSeconds && `At the door ${formatDuration(doorSeconds)}`,
+        [
+          formatVisits(visits),
+          visits > 1 && `${formatDuration(seconds / visits)} each`,
+        ],
+        [
+          driveSeconds && `Driving ${formatDuration(driveSeconds)}`,
+          doorSeconds && `At the door ${formatDuration(doorSeconds)}`,
+        ],
       ]
-        .filter(Boolean)
-        .join(' · '),
+        .map(facts => facts.filter(Boolean).join(' · '))
+        .join(wide ? ' · ' : '\n'),
       onPress: () => onOpen(clientId ? { clientId } : { clientName: name }),
     };
   }
