@@ -2,7 +2,7 @@
 import type { HistoryEntry } from '@vanward/shared';
 import type { Log } from './config/log';
 import type { Settings } from './config/settings';
-import type { Database } from './db/database';
+import type { Database, Queryable } from './db/database';
 import type { JobQueue } from './jobs/queue';
 import type { FileStore } from './services/files/fileStore';
 import type { Limits } from './services/limits';
@@ -36,4 +36,8 @@ export interface ServerContext extends ServerParts {
   solver: Solver;
   /** Set on a copy of the context, it marks the changes that are made with that copy. */
   via?: HistoryEntry['via'];
+  /** Set on a copy of the context, it is given each change's result inside that transaction. */
+  beforeCommit?(tx: Queryable, result: unknown): Promise<void>;
+  /** Settles once a new process plans at full speed. */
+  warmedUp?: Promise<void>;
 }

@@ -9,14 +9,21 @@ import { warmUp } from './services/planning/warmUp';
 
 /** A database that has gone silent would never answer a goodbye. */
 const STOP_WITHIN_MS = 15_000;
+/** Calls are answered during the warm-up, but only after it, or after this long, does the process say that it is ready. */
+const READY_WITHIN_MS = 3000;
 
 async function main() {
   const parts = await openParts(readSettings(serverSettings));
   const { log, settings } = parts;
   const server = await launchServer(parts, serveWebApp(WEB_APP_DIR));
-  log.info({ port: server.port, url: settings.PUBLIC_URL }, 'Vanward is ready');
-  warmUp(server.context).catch(err =>
-    log.warn({ err }, 'The road engine or the planner did not start')
+  const { context, port } = server;
+  context.warmedUp = Promise.race([
+    warmUp(context).catch(err =>
+      log.warn({ err }, 'The road engine or the planner did not start')
+    ),
+    sleep(READY_WITHIN_MS),
+  ]).then(() =>
+    log.info({ port, url: settings.PUBLIC_URL }, 'Vanward is ready')
   );
   parts.mail
     .check()

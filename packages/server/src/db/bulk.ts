@@ -39,10 +39,22 @@ function givenRows(columns: Columns) {
   return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(definitions.join())})`;
 }
 
+/** Turns a table's instants, which JSON holds as text, back into dates. */
+function dateReviver(table: PgTable) {
+  const instants = columnsOf(table).flatMap(([key, column]) =>
+    column.dataType === 'date' ? key : []
+  );
+  return (row: Record<string, unknown>) => {
+    for (const key of instants) row[key] &&= new Date(row[key] as string);
+    return row;
+  };
+}
+
 /**
  * Finds whole rows with one index look-up for each key. For a list or a plain
  * join, a plan made while the table was small would go on scanning it. A key
- * that is not unique needs the `order` of its rows.
+ * that is not unique needs the `order` of its rows. Each row comes as one JSON
+ * value, which Node reads in half the time that it takes over many columns.
  */
 export function rowFinder<
   Table extends PgTable,
@@ -59,19 +71,26 @@ export function rowFinder<
     )
   );
   const statement = prepared(db => {
-    const matches = db.select().from<PgTable>(table).where(isGiven);
+    const fields = Object.fromEntries(
+      columnsOf(table).map(([field, column]) => [
+        field,
+        sql`${column}`.as(field),
+      ])
+    );
+    const matches = db.select(fields).from<PgTable>(table).where(isGiven);
     return db
-      .select(getTableColumns<PgTable>(table))
+      .select({ row: sql`to_json(found)`.mapWith(dateReviver(table)) })
       .from(givenRows(columns))
       .crossJoinLateral(
-        (order ? matches.orderBy(...order) : matches.limit(1)).as(name)
+        (order ? matches.orderBy(...order) : matches.limit(1)).as('found')
       )
       .prepare(`find_${name}_by_${key.join('_')}`);
   });
-  return async (db: Queryable, keys: Pick<Row, Key>[]): Promise<Row[]> =>
-    keys.length > 0
-      ? statement(db).execute({ rows: JSON.stringify(keys) })
-      : [];
+  return async (db: Queryable, keys: Pick<Row, Key>[]): Promise<Row[]> => {
+    if (keys.length === 0) return [];
+    const found = await statement(db).execute({ rows: JSON.stringify(keys) });
+    return found.map(({ row }) => row);
+  };
 }
 
 const newValues = (table: PgTable): Record<string, SQL> =>

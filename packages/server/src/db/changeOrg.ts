@@ -70,11 +70,12 @@ const raiseListSeqs = prepared(db =>
  * A new organisation inserts itself and its counter in `create`.
  */
 export async function changeOrg<Result>(
-  { db, clock, changes, jobs, sms, turns, via = null }: ServerContext,
+  context: ServerContext,
   orgId: string,
   work: (change: OrgChange) => Promise<Result>,
   create?: (tx: Queryable) => Promise<void>
 ) {
+  const { db, clock, changes, jobs, sms, turns, via = null } = context;
   const driverIds = new Set<string>();
   const webhookIds = new Set<string>();
   const timedVisits: Date[] = [];
@@ -99,8 +100,11 @@ export async function changeOrg<Result>(
         await jobs.enqueueIn(tx, name, items, priorities);
       },
     });
-    if (driverIds.size > 0)
-      await raiseListSeqs(tx).execute({ seq, ids: [...driverIds] });
+    await Promise.all([
+      driverIds.size > 0 &&
+        raiseListSeqs(tx).execute({ seq, ids: [...driverIds] }),
+      context.beforeCommit?.(tx, result),
+    ]);
     return { seq, result };
   }
   const { seq, result } = await turns.writes.run({ orgId }, () =>

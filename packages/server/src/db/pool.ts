@@ -18,6 +18,13 @@ const SILENCE_MS = 2000;
 /** node-postgres gives this no code. */
 const SILENT_SOCKET = 'Query read timeout';
 
+/** node-postgres corks its socket for each statement. Uncorking later sends those of one tick in one packet. */
+class GatheringSocket extends Socket {
+  override uncork() {
+    process.nextTick(() => super.uncork());
+  }
+}
+
 export function openPool(settings: PoolSettings, log: Log) {
   const timeoutMs = settings.DATABASE_TIMEOUT_S * 1000;
   const sockets = new Set<Socket>();
@@ -39,7 +46,7 @@ export function openPool(settings: PoolSettings, log: Log) {
         `set statement_timeout = ${timeoutMs}; set idle_in_transaction_session_timeout = ${timeoutMs}`
       ),
     stream() {
-      const socket = new Socket();
+      const socket = new GatheringSocket();
       sockets.add(socket);
       return socket.once('close', () => sockets.delete(socket));
     },

@@ -8,17 +8,17 @@ import { writeOnce } from '../services/idempotency';
 /** Call it once the body has been read. */
 export async function withIdempotency(
   context: ServerContext,
-  endpoint: Endpoint,
+  { endpoint, isOneChange }: { endpoint: Endpoint; isOneChange?: boolean },
   request: Request,
-  handle: () => unknown
+  handle: (context: ServerContext) => unknown
 ) {
   const key = request.get(IDEMPOTENCY_HEADER);
-  if (!key || !isWrite(endpoint)) return await handle();
+  if (!key || !isWrite(endpoint)) return await handle(context);
   const { headers, method, originalUrl, file } = request;
   const digest = createHash('sha256')
     .update(JSON.stringify([headers.authorization, key, method, originalUrl]))
     .update(JSON.stringify([request.body]))
     .update(file?.buffer ?? '')
     .digest();
-  return writeOnce(context, digest, handle);
+  return writeOnce(context, digest, handle, isOneChange);
 }

@@ -28,6 +28,7 @@ type Call<E extends Endpoint> = ParsedInput<E> &
 export interface ApiRoute {
   endpoint: Endpoint;
   handler(call: never): unknown;
+  isOneChange?: boolean;
 }
 
 /** The handler returns the JSON answer; one whose endpoint `produces` a file sends it itself. */
@@ -35,6 +36,13 @@ export const serve = <E extends Endpoint>(
   endpoint: E,
   handler: (call: Call<E>) => EndpointOutput<E> | Promise<EndpointOutput<E>>
 ): ApiRoute => ({ endpoint, handler });
+
+/** For a handler that makes one `changeOrg`, writes nothing else, and answers with what that gives. No crash can part its answer from its change. */
+export const serveChange: typeof serve = (endpoint, handler) => ({
+  endpoint,
+  handler,
+  isOneChange: true,
+});
 
 /** Aborts when the caller hangs up, so that work for nobody can stop. */
 export function hangUpSignal(response: Response) {
@@ -66,8 +74,9 @@ const contextFor = (
 
 export function handleRoute(
   context: ServerContext,
-  { endpoint, handler }: ApiRoute
+  route: ApiRoute
 ): RequestHandler {
+  const { endpoint, handler } = route;
   const readInput = inputReader(endpoint);
   const queue = queueOfCall(endpoint);
   const {
@@ -100,8 +109,10 @@ export function handleRoute(
       };
       return inTurn(queue, () => {
         if (queue === 'downloads') response.setTimeout(STALL_MS);
-        return withIdempotency(context, endpoint, request, () =>
-          withinScope(endpoint, call, () => handler(call as never))
+        return withinScope(endpoint, call, () =>
+          withIdempotency(call.context, route, request, context =>
+            handler({ ...call, context } as never)
+          )
         );
       });
     });

@@ -68,14 +68,31 @@ const claimWrite = prepared(db =>
 
 const keepOutcome = prepared(db =>
   db
-    .update(writes)
-    .set({
-      outcome: sql`${sql.placeholder('outcome')}`,
-      subjectIds: sql`${sql.placeholder('subjectIds')}`,
+    .insert(writes)
+    .values({
+      id: sql.placeholder('id'),
+      startedAt: sql.placeholder('now'),
+      outcome: sql.placeholder('outcome'),
+      subjectIds: sql.placeholder('subjectIds'),
     })
-    .where(eq(writes.id, sql.placeholder('id')))
+    .onConflictDoUpdate({
+      target: writes.id,
+      set: {
+        outcome: sql`excluded.outcome`,
+        subjectIds: sql`excluded.subject_ids`,
+      },
+      setWhere: isNull(writes.outcome),
+    })
     .prepare('keep_outcome')
 );
+
+const inProgress = () =>
+  new ApiError(
+    409,
+    'in_progress',
+    'The first request with this Idempotency-Key is still running',
+    { retryAfterS: 1 }
+  );
 
 async function claim({ db, clock }: ServerContext, id: string) {
   const now = clock.now();
@@ -90,14 +107,7 @@ async function claim({ db, clock }: ServerContext, id: string) {
 
 async function replay({ db }: ServerContext, id: string, key: Buffer) {
   const [first] = await db.select().from(writes).where(eq(writes.id, id));
-  if (!first?.outcome) {
-    throw new ApiError(
-      409,
-      'in_progress',
-      'The first request with this Idempotency-Key is still running',
-      { retryAfterS: 1 }
-    );
-  }
+  if (!first?.outcome) throw inProgress();
   if (first.outcome === ERASED)
     throw new ApiError(
       410,
@@ -109,42 +119,54 @@ async function replay({ db }: ServerContext, id: string, key: Buffer) {
   return outcome.answer;
 }
 
-/** `requestDigest` is 32 bytes that only the same caller, key and request give again. It is never stored. */
+/**
+ * `requestDigest` is 32 bytes that only the same caller, key and request give
+ * again. It is never stored. A write that is one change keeps its answer in
+ * that transaction, so a repeat is rolled back. Any other is claimed first.
+ */
 export async function writeOnce(
   context: ServerContext,
   requestDigest: Buffer,
-  write: () => unknown
+  write: (context: ServerContext) => unknown,
+  isOneChange = false
 ) {
-  const { db, log } = context;
+  const { db, clock, log } = context;
   const id = hash('sha256', requestDigest, 'base64url');
-  if (!(await claim(context, id))) return replay(context, id, requestDigest);
+  if (!isOneChange && !(await claim(context, id)))
+    return replay(context, id, requestDigest);
 
-  function keep(outcome: Outcome) {
+  async function keep(tx: Queryable, outcome: Outcome) {
     const json = JSON.stringify(outcome);
-    return keepOutcome(db).execute({
+    const { rowCount } = await keepOutcome(tx).execute({
       id,
+      now: clock.now(),
       outcome: encrypt(json, requestDigest),
       subjectIds: subjectsOf(outcome, json),
     });
+    return { isRepeat: rowCount === 0 };
+  }
+  async function beforeCommit(tx: Queryable, answer: unknown) {
+    if ((await keep(tx, { answer })).isRepeat) throw inProgress();
   }
   const warn = (err: unknown) =>
     log.warn({ err }, 'The outcome of a write was not kept');
+
   try {
-    const answer = await write();
-    await keep({ answer }).catch(warn);
+    if (isOneChange) return await write({ ...context, beforeCommit });
+    const answer = await write(context);
+    await keep(db, { answer }).catch(warn);
     return answer;
   } catch (error) {
-    const settling = isFinal(error)
-      ? keep({
-          refusal: [
-            error.status,
-            error.code,
-            error.message,
-            { fields: error.details.fields },
-          ],
-        })
-      : db.delete(writes).where(eq(writes.id, id));
-    await settling.catch(warn);
+    if (!isFinal(error)) {
+      const isClaim = and(eq(writes.id, id), isNull(writes.outcome));
+      await db.delete(writes).where(isClaim).catch(warn);
+      throw error;
+    }
+    const { status, code, message, details } = error;
+    const kept = await keep(db, {
+      refusal: [status, code, message, { fields: details.fields }],
+    }).catch(warn);
+    if (kept?.isRepeat) return replay(context, id, requestDigest);
     throw error;
   }
 }

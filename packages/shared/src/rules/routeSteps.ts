@@ -11,7 +11,8 @@ export const RELOAD: Reload = { kind: 'reload' };
 export type RouteDay = Pick<Task, 'driverId' | 'date'>;
 export const routeKey = ({ driverId, date }: RouteDay) => `${driverId}/${date}`;
 
-export const isTask = (stop: RouteStop): stop is Task => 'id' in stop;
+export const isTask = (stop: RouteStop): stop is Task =>
+  (stop as Task).id !== undefined;
 
 export const taskStep = (taskId: string): RouteStep => ({
   kind: 'task',

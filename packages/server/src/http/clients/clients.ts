@@ -1,6 +1,6 @@
 // The client list.
 import { clientApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import {
   listClientVisits,
   readClientDetail,
@@ -24,7 +24,7 @@ export const clientRoutes = [
   serve(clientApi.create, ({ context, actor, body }) =>
     createClient(context, actor, body)
   ),
-  serve(clientApi.saveFromTask, ({ context, actor, params }) =>
+  serveChange(clientApi.saveFromTask, ({ context, actor, params }) =>
     saveTaskAsClient(context, actor, params.id)
   ),
   serve(clientApi.get, ({ context, actor, params }) =>
@@ -33,10 +33,10 @@ export const clientRoutes = [
   serve(clientApi.visits, ({ context, actor, params, query }) =>
     listClientVisits(context.db, actor.orgId, params.id, query.page)
   ),
-  serve(clientApi.update, ({ context, actor, params, body }) =>
+  serveChange(clientApi.update, ({ context, actor, params, body }) =>
     updateClient(context, actor, params.id, body)
   ),
-  serve(clientApi.merge, ({ context, actor, params, body }) =>
+  serveChange(clientApi.merge, ({ context, actor, params, body }) =>
     mergeClients(context, actor, params.id, body.duplicateId)
   ),
   serve(clientApi.erase, ({ context, actor, params }) =>

@@ -1,6 +1,6 @@
 // Standing orders and the firm's closed days.
 import { closedDaysApi, standingOrderApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import { loadOrder, showOrder } from '../../services/rows/standingOrderRows';
 import { readClosedDays } from '../../services/standingOrders/calendar';
 import {
@@ -16,7 +16,7 @@ import {
 } from '../../services/standingOrders/saveOrders';
 
 export const standingOrderRoutes = [
-  serve(standingOrderApi.create, ({ context, actor, body }) =>
+  serveChange(standingOrderApi.create, ({ context, actor, body }) =>
     createOrder(context, actor, body)
   ),
   serve(standingOrderApi.get, async ({ context, actor, params }) =>
@@ -25,14 +25,16 @@ export const standingOrderRoutes = [
   serve(standingOrderApi.preview, ({ context, actor, params, body }) =>
     previewOrder(context, actor, params.id, body)
   ),
-  serve(standingOrderApi.update, ({ context, actor, params, body }) =>
+  serveChange(standingOrderApi.update, ({ context, actor, params, body }) =>
     updateOrder(context, actor, params.id, body)
   ),
-  serve(standingOrderApi.repeatTask, ({ context, actor, params, body }) =>
+  serveChange(standingOrderApi.repeatTask, ({ context, actor, params, body }) =>
     repeatTask(context, actor, params.id, body)
   ),
-  serve(standingOrderApi.keepFromNowOn, ({ context, actor, params, body }) =>
-    keepFromNowOn(context, actor, params.id, body.fields)
+  serveChange(
+    standingOrderApi.keepFromNowOn,
+    ({ context, actor, params, body }) =>
+      keepFromNowOn(context, actor, params.id, body.fields)
   ),
   serve(closedDaysApi.get, ({ context, actor }) =>
     readClosedDays(context.db, actor.orgId)

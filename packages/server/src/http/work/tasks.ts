@@ -1,6 +1,6 @@
 // Tasks, and moving them between routes.
 import { routeApi, taskApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import {
   checkShopDrafts,
   checkShopUpdate,
@@ -18,7 +18,7 @@ export const taskRoutes = [
     await checkShopDrafts(context, actor, body);
     return createTask(context, actor, body);
   }),
-  serve(taskApi.createPair, async ({ context, actor, body }) => {
+  serveChange(taskApi.createPair, async ({ context, actor, body }) => {
     await checkShopDrafts(context, actor, body.pickup, body.drop);
     return createPair(context, actor, body);
   }),
@@ -33,20 +33,20 @@ export const taskRoutes = [
       expectedAt: await readExpectedTime(context, actor, task),
     };
   }),
-  serve(taskApi.update, async ({ context, actor, params, body }) =>
+  serveChange(taskApi.update, async ({ context, actor, params, body }) =>
     updateTask(
       context,
       actor,
       await checkShopUpdate(context, actor, { ...body, id: params.id })
     )
   ),
-  serve(taskApi.review, ({ context, actor, params, body }) =>
+  serveChange(taskApi.review, ({ context, actor, params, body }) =>
     updateTask(context, actor, { ...body, id: params.id })
   ),
-  serve(taskApi.retry, ({ context, actor, params, body }) =>
+  serveChange(taskApi.retry, ({ context, actor, params, body }) =>
     retryTask(context, actor, params.id, body)
   ),
-  serve(routeApi.move, ({ context, actor, body }) =>
+  serveChange(routeApi.move, ({ context, actor, body }) =>
     moveTasks(context, actor, body)
   ),
 ];

@@ -30,7 +30,7 @@ import { notFound } from '../errors';
 import { loadPaces, routePace } from '../learning/paces';
 import { selectMembers } from '../rows/memberRows';
 import { loadRoutes, type RouteRow } from '../rows/routeRows';
-import { isDrivenTo, loadTasks, showTask } from '../rows/taskRows';
+import { loadRouteTasks } from './routeTasks';
 
 /** A copy with other `waiting` stops is a proposal for that day. */
 export interface DriverDay extends RouteProgress {
@@ -99,19 +99,13 @@ export async function loadDriverDays(
     ),
     loadPaces(db, orgId),
   ]);
-  const rows = await loadTasks(
-    db,
-    orgId,
-    routes.flatMap(route => taskIdsOf(route.steps))
-  );
+  const stored = await loadRouteTasks(db, { orgId, date }, routes);
 
   return drivers.map(driver => {
     const route = routes.find(({ driverId }) => driverId === driver.id);
     const steps = route?.steps ?? [];
-    const tasks = taskIdsOf(steps).map((id, index) =>
-      showTask(rows.get(id)!, index)
-    );
-    const drivenTo = tasks.filter(task => isDrivenTo(rows.get(task.id)!));
+    const tasks = taskIdsOf(steps).map(id => stored.get(id)!.task);
+    const drivenTo = tasks.filter(task => stored.get(task.id)!.isDrivenTo);
     return {
       driver: driverOn(driver, date),
       date,

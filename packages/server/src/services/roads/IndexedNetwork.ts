@@ -37,6 +37,8 @@ export class IndexedNetwork implements RoadNetwork {
     vehicle: RoadVehicle,
     { signal, onProgress }: TableOptions = {}
   ) {
+    if (!signal && !onProgress)
+      return this.ask<TravelTable>('table', points, vehicle);
     signal?.throwIfAborted();
     const { port1: reports, port2: watcher } = new MessageChannel();
     const hangUp = () => reports.close();

@@ -20,20 +20,21 @@ function measuredLegs({ route, tasks, driver, origin }: RouteSituation) {
   const note = (key: string, seconds: number, from?: From, to?: From) =>
     from && to && measured.set(key, { seconds, crowM: haversineM(from, to) });
 
+  const beforeReloads = new Set<string | null>();
   for (const { kind, fromTaskId, durationS } of route?.returnLegs ?? []) {
-    note(
+    const noted = note(
       returnKey(kind, fromTaskId),
       durationS,
       fromTaskId ? byId.get(fromTaskId) : driver.startPlace,
       kind === 'end' ? driver.endPlace : driver.startPlace
     );
+    if (noted && kind === 'reload') beforeReloads.add(fromTaskId);
   }
   let previous: From | undefined = origin ?? driver.startPlace;
   for (const { taskId, durationS } of route?.legs ?? []) {
-    note(taskId, durationS, previous, byId.get(taskId));
-    previous = measured.has(returnKey('reload', taskId))
-      ? driver.startPlace
-      : byId.get(taskId);
+    const task = byId.get(taskId);
+    note(taskId, durationS, previous, task);
+    previous = beforeReloads.has(taskId) ? driver.startPlace : task;
   }
   return measured;
 }

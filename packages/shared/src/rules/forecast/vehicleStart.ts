@@ -41,7 +41,7 @@ function approach(
   situation: RouteSituation,
   task: Task,
   previous: RouteStop | undefined,
-  drive: DriveTimes
+  drive = driveTimes(situation)
 ): CurrentStop {
   const { date, nowMs, position } = situation;
   const sinceMs = toMillis(task.stateAt);
@@ -65,7 +65,7 @@ function approach(
 export function vehicleStart(
   situation: RouteSituation,
   begun: readonly RouteStop[],
-  drive = driveTimes(situation)
+  drive?: DriveTimes
 ): VehicleStart {
   const { date, timezone, nowMs, driver, position, route } = situation;
   const latest = begun.at(-1);

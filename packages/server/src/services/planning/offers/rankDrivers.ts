@@ -86,11 +86,13 @@ async function insertInto(
       days: [{ ...day, waiting: posed.stopsOf(insertion.route) }],
     };
   });
-  return {
-    insertion,
-    before: travel.assess(day, moment),
-    after: travel.assess(days[0]!, moment),
-  };
+  const after = travel.assess(days[0]!, moment);
+  // A day that breaks no limit has worsened none, so only the driving is compared.
+  const before =
+    after.brokenLimits.length > 0
+      ? travel.assess(day, moment)
+      : { ...after, figures: travel.measure(day) };
+  return { insertion, before, after };
 }
 
 async function offerFor(present: DriverDay, enquiry: Enquiry) {

@@ -50,7 +50,12 @@ export class Solver {
     // A new thread searches several times more slowly while Node compiles the engine, so none expires.
     const kept = { minThreads: 0, idleTimeout: Infinity };
     this.quick = new Threads(WORKER, log, { ...kept, maxThreads: 2 });
-    this.long = new Threads(WORKER, log, { ...kept, maxThreads: PLAN_THREADS });
+    this.long = new Threads(WORKER, log, {
+      ...kept,
+      maxThreads: PLAN_THREADS,
+      // An idle thread keeps all the room that it has taken for new objects.
+      resourceLimits: { maxYoungGenerationSizeMb: 6 },
+    });
   }
 
   ask<Name extends keyof Questions>(

@@ -2,6 +2,7 @@
 import type { Profile } from '@vanward/planner';
 import type { RoadPoint, TableOptions, Trip } from '@vanward/region';
 import type { Moment, Task } from '@vanward/shared';
+import { memoize } from '../../../memoize';
 import { straightTrip } from '../../roads/estimates';
 import type { Roads, TravelMatrix } from '../../roads/types';
 import type { DayStart, DriverDay } from '../driverDays';
@@ -10,8 +11,9 @@ import { assess, atPace, figuresOf, pathOf } from '../measuring/measureDay';
 type Spot = RoadPoint & { id?: string };
 
 /** Tasks at one door, and drivers at one depot, share a place. */
-const placeKey = ({ lat, lng, underWay }: RoadPoint) =>
-  `${lat} ${lng} ${!!underWay}`;
+const placeKey = memoize(
+  ({ lat, lng, underWay }: RoadPoint) => `${lat} ${lng} ${!!underWay}`
+);
 
 const profileKey = ({ driver, pace }: DriverDay) => `${driver.vehicle} ${pace}`;
 
@@ -58,25 +60,27 @@ export class Travel {
 
   /** How the day would go, as the board will tell it once the route is measured. It asks nothing more of the roads. */
   assess(day: DriverDay, moment: Moment) {
+    return assess(day, this.measure(day), moment);
+  }
+
+  measure(day: DriverDay) {
     const path = pathOf(day);
     const legs = path.points
       .slice(1)
       .map((to, index) => this.trip(day, path.points[index]!, to));
-    const figures = figuresOf(path, {
+    return figuresOf(path, {
       legs,
       distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
       polyline: '',
       offRoad: [],
       estimated: this.estimated,
     });
-    return assess(day, figures, moment);
   }
 
   /** By the map's own time. The matrices leave out stops that are behind the driver, whose legs are stored. */
   private trip({ driver, route }: DriverDay, from: Spot, to: Spot): Trip {
-    const [row, column] = [from, to].map(point =>
-      this.places.get(placeKey(point))
-    );
+    const row = this.places.get(placeKey(from));
+    const column = this.places.get(placeKey(to));
     if (row === undefined || column === undefined) {
       const stored = route?.legs.find(leg => leg.taskId === to.id);
       return route && stored
