@@ -35,6 +35,10 @@ async function ofClient(scene: Scene) {
   return { params: { id: draft.id } };
 }
 
+const aboutClient = async (scene: Scene) => ({
+  query: { clientId: (await ofClient(scene)).params.id },
+});
+
 const orderDraft = async (scene: Scene) => ({
   ...RECURRENCE,
   id: randomUUID(),
@@ -81,6 +85,8 @@ export const CLIENT_CALLS: Record<
   'POST /clients': scene => ({ body: clientDraft(scene) }),
   'POST /tasks/:id/client': ofTask,
   'GET /clients/:id': ofClient,
+  'GET /learnt/durations': aboutClient,
+  'GET /better-pins': aboutClient,
   'GET /clients/:id/visits': async scene => ({
     ...(await ofClient(scene)),
     query: { page: 1 },

@@ -28,7 +28,7 @@ const pacesOfFirm = prepared(db =>
 
 export const loadPaces = async (db: Queryable, orgId: string) =>
   onlyRow(await pacesOfFirm(db).execute({ orgId }));
-export type Paces = Awaited<ReturnType<typeof loadPaces>>;
+type Paces = Awaited<ReturnType<typeof loadPaces>>;
 
 const hoursAt = (clockTime: string) =>
   Number(clockTime.slice(0, 2)) + Number(clockTime.slice(3)) / 60;

@@ -44,7 +44,7 @@ export default function PacesSection({
   return (
     <ScreenSection
       title="Driving"
-      note="Beside the map’s time, which assumes empty roads. A route has one pace throughout: that of its driver’s hours on that weekday."
+      note="Compared with the map’s time, which assumes empty roads. A route has one pace throughout: that of its driver’s hours on that weekday."
     >
       {vehicles
         .filter(({ vehicle }) => driven.includes(vehicle))
