@@ -1,10 +1,10 @@
 // Find a slot, from the editor to the board.
-import { addDays } from '@vanward/shared';
+import { addDays, instantAt } from '@vanward/shared';
 import { addClient, CAFE } from '../../support/clients';
 import { poll } from '../../support/work';
 import { expect, expectAccessible, press, test } from '../support/fixtures';
 
-test('a slot is booked with one press, and one that has gone is not', async ({
+test('the slot pressed last is booked, though an answer was lost, and one that has gone is not', async ({
   firm,
   dispatcherPage: page,
 }) => {
@@ -33,10 +33,28 @@ test('a slot is booked with one press, and one that has gone is not', async ({
   await expect(page.getByText('so nothing was booked')).toBeVisible();
   expect((await poll(firm.admin, { from: date })).tasks).toHaveLength(2);
 
+  await page.route('**/api/bookings', async route => {
+    await route.fetch();
+    await route.abort();
+  });
   await cheapest.click();
+  await expect(page.getByText('so nothing was booked')).toBeHidden();
+  await expect(cheapest).toBeEnabled();
+  await page.unroute('**/api/bookings');
+  expect((await poll(firm.admin, { from: date })).tasks).toHaveLength(3);
+
+  await page
+    .getByRole('button', { name: /10:00–12:00, \+0 min/ })
+    .first()
+    .click();
   await expect(page.getByText(`Booked “${CAFE.name}”`).first()).toBeVisible();
   const { tasks } = await poll(firm.admin, { from: date });
   expect(tasks.filter(task => task.windowStart)).toMatchObject([
-    { clientId: client.id, driverId, durationTyped: false },
+    {
+      clientId: client.id,
+      driverId,
+      durationTyped: false,
+      windowStart: instantAt(date, '10:00', firm.organisation.timezone),
+    },
   ]);
 });

@@ -1,10 +1,11 @@
 // Brings the work that lies ahead up to date with what is learnt. No version changes, so no one's edit is made stale.
 import { addDays, dateIn, isDayOver } from '@vanward/shared';
-import { and, eq, gte, not, sql } from 'drizzle-orm';
+import { and, eq, gte, ne, not, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isAmong } from '../../db/bulk';
 import { changeOrg } from '../../db/changeOrg';
 import { members, routes, tasks } from '../../db/schema';
+import { inSlices } from '../../slices';
 import { selectMembers } from '../rows/memberRows';
 import { remeasureRoutes } from '../rows/routeRows';
 import { rewriteTasks } from '../rows/taskRows';
@@ -19,12 +20,44 @@ interface Firm {
 
 /** Over a half, or an estimate near 4.5 minutes would keep rewriting every task. */
 const DRIFT_MIN = 0.6;
+/** Few, as a driver's step may wait for them, and a type's new time reaches every standing order's tasks. */
+const TASKS_AT_ONCE = 250;
 
 const followsLearning = and(
   sql`${tasks.state} in ('unassigned', 'assigned')`,
   not(tasks.durationTyped)
 )!;
 const kindOfStop = sql<string>`concat(${tasks.type}, ${tasks.clientId})`;
+
+async function setDuration(
+  context: ServerContext,
+  { orgId, learnTimes }: Firm,
+  kinds: string[],
+  durationMin: number
+) {
+  const isOutdated = and(
+    followsLearning,
+    isAmong(kindOfStop, kinds),
+    ne(tasks.durationMin, durationMin)
+  );
+  const rows = await context.db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .where(and(eq(tasks.orgId, orgId), isOutdated))
+    .orderBy(tasks.date, tasks.driverId);
+  const ids = rows.map(row => row.id);
+  for (const slice of inSlices(ids, TASKS_AT_ONCE)) {
+    if (context.changes.closed) return;
+    await changeOrg(context, orgId, async change => {
+      // It was switched meanwhile, which has queued another run.
+      if (change.uses.learning !== learnTimes) return;
+      await rewriteTasks(change, and(isAmong(tasks.id, slice), isOutdated)!, {
+        durationMin,
+      });
+    });
+    await context.turns.giveWay(orgId);
+  }
+}
 
 export async function applyDurations(context: ServerContext, firm: Firm) {
   const { type, clientId, durationMin } = tasks;
@@ -40,18 +73,8 @@ export async function applyDurations(context: ServerContext, firm: Firm) {
     if (!kindsByMinutes.has(minutes)) kindsByMinutes.set(minutes, []);
     kindsByMinutes.get(minutes)!.push(stop.kind);
   }
-  if (kindsByMinutes.size === 0) return;
-
-  await changeOrg(context, firm.orgId, async change => {
-    // It was switched meanwhile, which has queued another run.
-    if (change.uses.learning !== firm.learnTimes) return;
-    for (const [minutes, kinds] of kindsByMinutes)
-      await rewriteTasks(
-        change,
-        and(followsLearning, isAmong(kindOfStop, kinds))!,
-        { durationMin: minutes }
-      );
-  });
+  for (const [minutes, kinds] of kindsByMinutes)
+    await setDuration(context, firm, kinds, minutes);
 }
 
 /** A day that is over keeps the figures that it had. */

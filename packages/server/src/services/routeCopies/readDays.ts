@@ -8,6 +8,7 @@ import { tasks } from '../../db/schema';
 import { loadClients } from '../rows/clientRows';
 import { loadRoutes } from '../rows/routeRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { missedClientEdits } from '../tasks/formerDetails';
 import { driverOf, findTwins, jobsAmong, stopsOf, type Job } from './jobs';
 
 /** Always the same, which is why no task is copied to a day twice. */
@@ -49,14 +50,15 @@ export async function readDays(
   from: string,
   to: string
 ) {
-  const jobsOn = async (date: string) =>
-    jobsAmong(
-      await db
-        .select()
-        .from(tasks)
-        .where(and(eq(tasks.orgId, orgId), eq(tasks.date, date)))
-        .orderBy(tasks.windowStart, tasks.createdAt, tasks.id)
-    );
+  async function jobsOn(date: string) {
+    const rows = await db
+      .select()
+      .from(tasks)
+      .where(and(eq(tasks.orgId, orgId), eq(tasks.date, date)))
+      .orderBy(tasks.windowStart, tasks.createdAt, tasks.id);
+    const missed = await missedClientEdits(db, orgId, rows);
+    return jobsAmong(rows.map(row => ({ ...row, ...missed[row.id] })));
+  }
   const jobs = (await jobsOn(from)).filter(driverOf);
   const stops = jobs.flatMap(stopsOf);
   const copies = await loadTasks(

@@ -16,6 +16,7 @@ import { loadTask, mayRead, showTasks } from '../rows/taskRows';
 import { encodePaths } from '../rows/trailRows';
 import { loadVisits } from '../rows/visitRows';
 import { showVisits } from '../visits/showVisits';
+import { missedClientEdits } from './formerDetails';
 import { loadOtherHalf } from './linkedTasks';
 
 const showEvent = (
@@ -87,6 +88,10 @@ export const readTaskDetail = (
     return {
       ...task!,
       otherHalf,
+      ...(role !== 'driver' &&
+        !isShop(actor) && {
+          clientEdits: await missedClientEdits(db, orgId, rows),
+        }),
       events: history.filter(isTransition).map(show),
       history: (role === 'driver' ? [] : history).map(event => ({
         ...show(event),

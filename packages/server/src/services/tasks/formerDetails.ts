@@ -1,10 +1,10 @@
-// A closed task keeps its client's details as they were. Its next try catches up with any edits since.
+// A closed task keeps its client's details as they were. Its next try, or a copy, catches up with any edits since.
 import { isDeepStrictEqual } from 'node:util';
-import { toIso, withClientDetails, type TaskFields } from '@vanward/shared';
+import { toIso, withClientDetails, type ClientEdits } from '@vanward/shared';
 import type { Queryable } from '../../db/database';
 import { loadClients, type ClientRow } from '../rows/clientRows';
 import { showTask, type TaskRow } from '../rows/taskRows';
-import { followedChanges, pickFields } from './followedChanges';
+import { followedChanges, isUnstarted, pickFields } from './followedChanges';
 
 const EDITS_KEPT = 5;
 
@@ -33,14 +33,32 @@ export function formerDetailsAfter(
 }
 
 /** The client's present details, wherever the task still has ones that it took from them. */
-export async function missedClientEdits(db: Queryable, row: TaskRow) {
-  const { orgId, clientId } = row;
-  const client = (await loadClients(db, orgId, [clientId])).get(clientId);
-  const fields: Partial<TaskFields> = {};
-  if (!client) return fields;
+function missedEdits(row: TaskRow, client: ClientRow) {
+  const fields: ClientEdits = {};
   const task = showTask(row);
   for (const { until, details } of client.formerDetails)
     if (until >= task.createdAt)
       Object.assign(fields, followedChanges(task, details, detailsOf(client)));
   return fields;
+}
+
+/** By task id, for those that missed any. An unstarted task follows its client already. */
+export async function missedClientEdits(
+  db: Queryable,
+  orgId: string,
+  rows: TaskRow[]
+) {
+  const begun = rows.filter(row => !isUnstarted(row));
+  const clients = await loadClients(
+    db,
+    orgId,
+    begun.map(row => row.clientId)
+  );
+  const missed: Record<string, ClientEdits> = {};
+  for (const row of begun) {
+    const client = clients.get(row.clientId);
+    const fields = client ? missedEdits(row, client) : {};
+    if (Object.keys(fields).length > 0) missed[row.id] = fields;
+  }
+  return missed;
 }

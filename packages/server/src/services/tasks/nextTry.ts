@@ -48,8 +48,8 @@ export async function nextTry(
   timezone: string
 ): Promise<TaskRow> {
   const { now } = change;
-  const edits = await missedClientEdits(change.tx, last);
-  const updated = withFields(last, edits, timezone, now);
+  const edits = await missedClientEdits(change.tx, change.orgId, [last]);
+  const updated = withFields(last, edits[last.id] ?? {}, timezone, now);
   const shown = showTask(updated);
   const redated = onDate(shown, date, timezone);
   const leavesGoods =

@@ -239,9 +239,24 @@ const visitSchema = taskFieldsSchema
   .extend(visitFactsSchema.shape);
 export type Visit = z.infer<typeof visitSchema>;
 
+const clientEditsSchema = taskFieldsSchema
+  .pick({
+    address: true,
+    lat: true,
+    lng: true,
+    pinSource: true,
+    clientName: true,
+    clientPhone: true,
+    clientEmail: true,
+  })
+  .partial();
+export type ClientEdits = z.infer<typeof clientEditsSchema>;
+
 const taskDetailSchema = taskSchema.extend({
   /** A drop's pickup, or a pickup's drop. */
   otherHalf: taskSchema.nullable(),
+  /** By the id of either half: what has changed in the client list since its work began. Only the office gets it. */
+  clientEdits: z.record(z.string(), clientEditsSchema).optional(),
   /** The changes of state, in order of receipt. */
   events: z.array(taskEventSchema),
   /** Every change, in order of receipt. Empty for a driver. */

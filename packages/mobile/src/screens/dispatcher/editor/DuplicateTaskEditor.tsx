@@ -20,8 +20,10 @@ export default function DuplicateTaskEditor({
   const { timezone } = useOrganisation();
   const today = useToday();
   const drivers = useAppSelector(selectDrivers);
-  const { reference, documents, otherHalf, date } = original;
+  const { reference, documents, otherHalf, date, clientEdits = {} } = original;
   const differences = [
+    Object.keys(clientEdits).length > 0 &&
+      'It has the client’s present details, which have changed since.',
     reference && 'The reference is not copied.',
     documents.length > 0 && 'Documents are not copied.',
     otherHalf &&

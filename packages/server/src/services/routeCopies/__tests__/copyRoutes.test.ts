@@ -1,9 +1,19 @@
 // Copying a day's routes keeps their order and clock times, and doubles nothing.
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { addClient, addOrder } from '../../../../../../test/support/clients';
+import {
+  addClient,
+  addOrder,
+  CAFE,
+} from '../../../../../../test/support/clients';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
-import { act, editTask, poll, tap } from '../../../../../../test/support/work';
+import {
+  act,
+  editTask,
+  poll,
+  readTask,
+  tap,
+} from '../../../../../../test/support/work';
 
 /** The clocks go forward between Friday and Monday. */
 const [FRIDAY, MONDAY, TUESDAY, NEXT_FRIDAY] = [
@@ -172,6 +182,39 @@ test('a second try counts once, and an erased client not at all', async ({
   await admin.delete(`/clients/${client.id}`).expect(204);
   await copy(admin, FRIDAY, MONDAY);
   expect((await dayOf(admin, MONDAY)).stops(ana)).toEqual(['Parcel']);
+});
+
+test('a copy or a duplicate goes to where the client is now', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const { id: clientId } = await addClient(firm, { phone: '01632 960001' });
+  const { address, lat, lng } = CAFE;
+  const past = await firm.addTask({
+    address,
+    lat,
+    lng,
+    driverId: ana.id,
+    clientId,
+  });
+  await act(admin, tap(past, 'fail', { reason: 'Moved away' }));
+  const place = { address: '9 New Road', lat: 52.2, lng: -1.2 };
+  await admin
+    .patch(`/clients/${clientId}`, { ...place, phone: '01632 960002' })
+    .expect(200);
+  const present = { ...place, clientPhone: '01632 960002' };
+
+  await copy(admin, FRIDAY, MONDAY);
+  expect((await dayOf(admin, MONDAY)).tasks).toMatchObject([present]);
+  await firm.addTask({ ...place, clientId, date: TUESDAY });
+  expect((await copy(admin, FRIDAY, TUESDAY)).routes).toMatchObject([
+    { copied: 0, placed: 1 },
+  ]);
+  expect((await readTask(admin, past)).clientEdits).toMatchObject({
+    [past.id]: present,
+  });
+  expect((await readTask(ana, past)).clientEdits).toBeUndefined();
 });
 
 test('a drop is linked to the copy of a pickup on an earlier day', async ({

@@ -299,3 +299,27 @@ test('items and amounts import back unchanged, and a new quantity keeps its item
     amountDue: 124_050,
   });
 });
+
+test('an export leaves a learnt duration to learning, and an imported one is typed', async ({
+  admin,
+  firm,
+}) => {
+  const date = '2031-03-18';
+  const task = await firm.addTask({ reference: 'A1', date });
+  await firm.addTask({ reference: 'A2', date, durationMin: 12 });
+  const csv = await exported(admin, `from=${date}&to=${date}`);
+  expect(
+    parse(csv, { columns: true, bom: true }).map(row => row['Duration (min)'])
+  ).toEqual(['', '12']);
+  await importSheet(admin, csv);
+  expect(await readTask(admin, task)).toMatchObject({
+    durationTyped: false,
+    version: task.version,
+  });
+
+  await importSheet(admin, `Ref,Date,Duration (min)\nA1,${date},5`);
+  expect(await readTask(admin, task)).toMatchObject({
+    durationMin: 5,
+    durationTyped: true,
+  });
+});

@@ -65,9 +65,6 @@ export function keepUnchangedParts(row: LinkedRow, timezone: string) {
     } else if (fields[name] !== stored[name] && isAsStored(name, fields[name]))
       Object.assign(fields, { [name]: stored[name] });
   }
-  // An export gives learnt durations too, and nobody typed those.
-  if (fields.durationMin === stored.durationMin)
-    fields.durationMin = typedDuration(stored);
   // A stored skill may have a comma in its name.
   if (fields.skills?.join() === readSkills(stored.skills.join()).join())
     fields.skills = stored.skills;

@@ -7,6 +7,7 @@ import {
   isMistake,
   STATE_LABELS,
   sumFigures,
+  typedDuration,
   type Organisation,
   type importApi,
   type ParsedInput,
@@ -112,7 +113,7 @@ function columnsFor(
     [LABELS.secondWindowEnd]: task =>
       windowCell(task.secondWindowEnd, task.date, timezone),
     [LABELS.readyAt]: task => windowCell(task.readyAt, task.date, timezone),
-    [LABELS.durationMin]: task => task.durationMin,
+    [LABELS.durationMin]: typedDuration,
     [LABELS.load]: task => task.load,
     [LABELS.weight]: task => task.weight,
     [LABELS.skills]: task => task.skills.join(', '),

@@ -47,6 +47,8 @@ const SENTENCES: Record<string, Sentence> = {
   lat: () => 'The pin was moved',
   lng: () => 'The pin was moved',
   pinSource: () => 'The pin was moved',
+  durationTyped: ({ to }) =>
+    to ? 'Its duration was set by hand' : 'Its duration is now the usual one',
   metadata: () => 'Its metadata was changed',
   dispatchObstacle: ({ to }) => String(to),
   photo: () => 'Removed a photo',
@@ -128,7 +130,7 @@ const keepsClockTime = ({ from, to }: Change, timezone: string) =>
   isInstant(to) &&
   clockTimeIn(from, timezone) === clockTimeIn(to, timezone);
 
-/** Leaves out what only follows from another change: a new address's pin, and a new date's window. */
+/** Leaves out what only follows from another change: a new address's pin, a new date's window, and that a new duration was typed. */
 export function describeChanges(
   stored: HistoryEntry['changes'],
   timezone: string,
@@ -144,6 +146,7 @@ export function describeChanges(
     };
   const follows = (field: string, change: Change) =>
     ('address' in changes && ['lat', 'lng', 'pinSource'].includes(field)) ||
+    ('durationMin' in changes && field === 'durationTyped' && change.to) ||
     ('date' in changes && keepsClockTime(change, timezone));
   const lines = Object.entries(changes)
     .filter(([field, change]) => !follows(field, change))

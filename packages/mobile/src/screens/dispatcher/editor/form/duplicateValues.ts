@@ -32,11 +32,16 @@ export function duplicateValues(
   today: string,
   timezone: string
 ): TaskValues {
-  const { otherHalf } = original;
+  const upToDate = (half: Task): Task => ({
+    ...half,
+    ...original.clientEdits?.[half.id],
+  });
+  const own = upToDate(original);
+  const otherHalf = original.otherHalf && upToDate(original.otherHalf);
   const [task, pickup] =
     otherHalf && original.type === 'pickup'
-      ? [otherHalf, original]
-      : [original, otherHalf];
+      ? [otherHalf, own]
+      : [own, otherHalf];
   const date = original.date < today ? today : original.date;
   const driver = drivers.find(
     one => one.id === original.driverId && !driverOn(one, date).off

@@ -91,8 +91,16 @@ export function useTaskWrites(id: string) {
     };
   }
 
-  const book = (job: JobRequest, offer: BookingOffer) =>
-    http.call(bookingApi.book, { body: { ...job, offer } });
+  async function book(job: JobRequest, offer: BookingOffer) {
+    const task = await http.call(bookingApi.book, { body: { ...job, offer } });
+    const { version, windowStart, windowEnd } = task;
+    if (windowStart === offer.windowStart && windowEnd === offer.windowEnd)
+      return task;
+    // An earlier press, whose answer was lost, booked it at another time.
+    return http.call(bookingApi.book, {
+      body: { edit: { id, version }, offer },
+    });
+  }
 
   return { create, change, jobOf, book, mayExist: sent !== null };
 }
