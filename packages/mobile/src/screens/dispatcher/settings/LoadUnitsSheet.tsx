@@ -1,8 +1,7 @@
 // Names what the organisation's loads count, and the unit of its weights.
 import { organisationSettingsSchema } from '@vanward/shared';
-import { SaveSheet, TextField, useZodForm } from '../../../components/forms';
-import { useOrganisation } from '../../../hooks/useMembership';
-import { useOrganisationUpdate } from './useOrganisationUpdate';
+import { SaveSheet, TextField } from '../../../components/forms';
+import { useSettingsForm } from './useSettingsForm';
 
 interface LoadUnitsSheetProps {
   onClose: () => void;
@@ -14,12 +13,7 @@ const schema = organisationSettingsSchema.pick({
 });
 
 export default function LoadUnitsSheet({ onClose }: LoadUnitsSheetProps) {
-  const update = useOrganisationUpdate();
-  const { control, ...saving } = useZodForm(
-    schema,
-    useOrganisation(),
-    (_values, changes) => update(changes).then(onClose)
-  );
+  const { control, ...saving } = useSettingsForm(schema, onClose);
   return (
     <SaveSheet title="Load units" saving={saving} onClose={onClose}>
       <TextField

@@ -1,12 +1,7 @@
 // Chooses the currency in which drivers collect money.
 import { CURRENCIES, organisationSettingsSchema } from '@vanward/shared';
-import {
-  SaveSheet,
-  SelectField,
-  useZodForm,
-} from '../../../../components/forms';
-import { useOrganisation } from '../../../../hooks/useMembership';
-import { useOrganisationUpdate } from '../useOrganisationUpdate';
+import { SaveSheet, SelectField } from '../../../../components/forms';
+import { useSettingsForm } from '../useSettingsForm';
 
 interface CurrencySheetProps {
   onClose: () => void;
@@ -19,12 +14,7 @@ const OPTIONS = CURRENCIES.map(({ code, name }) => ({
 }));
 
 export default function CurrencySheet({ onClose }: CurrencySheetProps) {
-  const update = useOrganisationUpdate();
-  const { control, ...saving } = useZodForm(
-    schema,
-    useOrganisation(),
-    (_values, changes) => update(changes).then(onClose)
-  );
+  const { control, ...saving } = useSettingsForm(schema, onClose);
   return (
     <SaveSheet title="Currency" saving={saving} onClose={onClose}>
       <SelectField

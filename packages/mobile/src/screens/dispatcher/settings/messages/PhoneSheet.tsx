@@ -1,8 +1,7 @@
 // Changes the number on which clients ring the firm.
 import { organisationSettingsSchema } from '@vanward/shared';
-import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
-import { useOrganisation } from '../../../../hooks/useMembership';
-import { useOrganisationUpdate } from '../useOrganisationUpdate';
+import { SaveSheet, TextField } from '../../../../components/forms';
+import { useSettingsForm } from '../useSettingsForm';
 
 interface PhoneSheetProps {
   onClose: () => void;
@@ -11,12 +10,7 @@ interface PhoneSheetProps {
 const schema = organisationSettingsSchema.pick({ phone: true });
 
 export default function PhoneSheet({ onClose }: PhoneSheetProps) {
-  const update = useOrganisationUpdate();
-  const { control, ...saving } = useZodForm(
-    schema,
-    useOrganisation(),
-    (_values, changes) => update(changes).then(onClose)
-  );
+  const { control, ...saving } = useSettingsForm(schema, onClose);
   return (
     <SaveSheet title="Phone number" saving={saving} onClose={onClose}>
       <TextField
