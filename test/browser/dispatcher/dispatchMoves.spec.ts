@@ -203,7 +203,7 @@ test('every drag can be done by keyboard or menu', async ({
   await test.step('the shortcuts are listed, and do as they say', async () => {
     await page.keyboard.press('?');
     const sheet = page.getByRole('dialog', { name: 'Keyboard shortcuts' });
-    await expect(sheet).toContainText(/Next dayJ.*TodayT.*Search\//);
+    await expect(sheet).toContainText(/Next dayJ.*TodayT.*Search this day\//);
     await expectAccessible(page);
     await page.keyboard.press('Escape');
     await expect(sheet).toBeHidden();
