@@ -93,8 +93,9 @@ test('a client is told a slot, leaves a note, rates the visit and opts out', asy
   await expectAccessible(client);
 
   await desk.goto(`/dispatch?date=${date}`);
-  await desk.getByText('Attention').click();
-  await expect(desk.getByText(/The client gave a poor rating/)).toBeVisible();
+  await expect(
+    desk.getByRole('region', { name: 'Needs attention' })
+  ).toContainText('The client gave a poor rating');
   await press(desk, 'Review');
   await expect(desk.getByText('Two were squashed')).toBeVisible();
 
