@@ -171,6 +171,9 @@ it('opens a PDF from the disk only', () => {
 });
 
 describe('maps', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   const pin = {
     id: 'a',
     lat: 51.5,

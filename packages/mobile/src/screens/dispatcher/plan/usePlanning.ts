@@ -154,7 +154,9 @@ export function usePlanning(date: string) {
     });
 
   const undoMove = () =>
-    setStep(now => (now.kind === 'preview' && now.moved?.from) || now);
+    setStep(
+      now => (now.kind === 'preview' && !now.busy && now.moved?.from) || now
+    );
 
   const takeBack = () =>
     setStep(now => (now.kind === 'preview' && now.earlier) || now);

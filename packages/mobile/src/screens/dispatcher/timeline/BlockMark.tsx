@@ -61,7 +61,7 @@ export default memo(function BlockMark({
       ? `0 0 0 1px ${colours.page}, 0 0 0 ${selected ? 3 : 2.5}px ${ring}`
       : undefined,
   };
-  const label = { left: bar.left + (width - LABEL_WIDTH) / 2, height: barTop };
+  const label = { left: bar.left + (width - LABEL_WIDTH) / 2 };
   return (
     <Pressable
       role={task ? 'button' : 'img'}
@@ -96,22 +96,24 @@ export default memo(function BlockMark({
           </AppText>
         )}
       </View>
-      {labelled && !faded && (
-        <View style={[styles.label, label]}>
-          {sign ? (
+      {labelled &&
+        !faded &&
+        (sign ? (
+          <View style={[styles.label, styles.sign, label]}>
             <AppIcon icon={sign} size={13} tone={tone} />
-          ) : (
-            <AppText
-              variant="caption"
-              weight={selected || trouble ? 700 : 500}
-              tone={selected ? 'info' : tone}
-              maxFontSizeMultiplier={TIGHT_GROWTH}
-            >
-              {block.kind === 'task' && block.number}
-            </AppText>
-          )}
-        </View>
-      )}
+          </View>
+        ) : (
+          <AppText
+            variant="caption"
+            weight={selected || trouble ? 700 : 500}
+            tone={selected ? 'info' : tone}
+            centred
+            maxFontSizeMultiplier={TIGHT_GROWTH}
+            style={[styles.label, label]}
+          >
+            {block.kind === 'task' && block.number}
+          </AppText>
+        ))}
     </Pressable>
   );
 });
@@ -132,9 +134,9 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%', paddingHorizontal: space.xs },
   label: {
     position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
+    top: 2,
     width: LABEL_WIDTH,
     pointerEvents: 'none',
   },
+  sign: { alignItems: 'center' },
 });

@@ -1,5 +1,11 @@
 // A day as a row for each driver. It draws only the rows near the view, and the one that a drag began in.
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDropZone, useScroller } from '../../../components/drag';
 import { clamp } from '../../../helpers/clamp';
@@ -37,7 +43,7 @@ export interface DayTimelineProps extends Pick<
 }
 
 const NAMES_WIDTH = { full: 184, brief: 52 };
-const ROWS_BEYOND_VIEW = 2;
+const ROWS_BEYOND_VIEW = 3;
 /** Less than half a row, so that aiming at the first or last row in view does not scroll it away. */
 const SCROLL_EDGE = 20;
 
@@ -143,7 +149,10 @@ export default function DayTimeline({
           }
           onScroll={event => {
             down.props.onScroll(event);
-            setFirstRow(Math.floor(down.offset().y / rowHeight));
+            // New rows are drawn between frames, so that scrolling never waits for them.
+            startTransition(() =>
+              setFirstRow(Math.floor(down.offset().y / rowHeight))
+            );
           }}
         >
           <View

@@ -40,12 +40,14 @@ export default memo(function LaneGround({
     parts: Part[],
     lookOf: (part: Part) => ViewStyle
   ) =>
-    parts.map((part, index) => (
-      <View
-        key={index}
-        style={[styles.part, boxOf(scale, part), lookOf(part)]}
-      />
-    ));
+    parts.map((part, index) => {
+      const box = boxOf(scale, part);
+      return (
+        box.width >= 1 && (
+          <View key={index} style={[styles.part, box, lookOf(part)]} />
+        )
+      );
+    });
   return (
     <View style={[StyleSheet.absoluteFill, styles.ground]}>
       {draw(outsideHours(lane), () => ({
