@@ -169,3 +169,24 @@ test('Undo restores the order that the server made, not the one that was shown m
   await undo();
   expect((await poll(ana)).routes[0].taskIds).toEqual([timed.id, long.id]);
 });
+
+test('half of a pair cannot be dragged while a change to its other half is unseen', async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const pickup = await firm.addTask({ type: 'pickup' });
+  const drop = await firm.addTask({ pickupId: pickup.id });
+  const desk = await quietDesk(server, firm);
+  await admin
+    .patch(`/tasks/${pickup.id}`, { version: 1, notes: 'Today only' })
+    .expect(200);
+  const tomorrow = { driverId: ana.id, date: addDays(firm.today(), 1) };
+  await expect(desk.drag(drop, tomorrow)).rejects.toMatchObject({
+    code: 'stale',
+  });
+  await desk.poll();
+  await desk.drag(drop, tomorrow);
+  expect(await readTask(admin, pickup)).toMatchObject(tomorrow);
+});

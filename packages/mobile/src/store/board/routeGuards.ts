@@ -1,5 +1,7 @@
-// The route versions that a change carries, so that the server refuses it if it would replace an order that its maker has not seen.
+// The versions that a change carries, so that the server refuses it if it would replace something that its maker has not seen.
 import {
+  isOpen,
+  otherHalves,
   routeKey,
   routeOn,
   tasksNamedIn,
@@ -8,7 +10,7 @@ import {
   type Route,
   type RouteDay,
 } from '@vanward/shared';
-import { withChange } from './changes';
+import { versioned, withChange } from './changes';
 
 type RouteGuard = Pick<Route, 'driverId' | 'date' | 'version'>;
 export type GuardedChange = Omit<BoardChange, 'routes'> & {
@@ -24,8 +26,24 @@ export function guardsFor(board: Board, days: readonly RouteDay[]) {
   );
 }
 
+/** A pair's other half may follow, so an edit of no fields names its version too. */
+function withOtherHalves(change: BoardChange, seen: Board): BoardChange {
+  const named = new Set(tasksNamedIn(change).map(task => task.id));
+  const halves = otherHalves(Object.values(seen.tasks));
+  const unnamed = [...named].flatMap(id => {
+    const half = halves.get(id);
+    return half && isOpen(half.state) && !named.has(half.id)
+      ? { ...versioned(half), fields: {} }
+      : [];
+  });
+  return unnamed.length > 0
+    ? { ...change, edits: [...(change.edits ?? []), ...unnamed] }
+    : change;
+}
+
 /** A route that tasks join at no named place is not guarded, so two dispatchers can both give a driver work. */
-export function withGuards(change: BoardChange, seen: Board): GuardedChange {
+export function withGuards(wanted: BoardChange, seen: Board): GuardedChange {
+  const change = withOtherHalves(wanted, seen);
   const { moves = [], orders = [] } = change;
   const taskIds = [
     ...tasksNamedIn(change).map(task => task.id),

@@ -1,6 +1,7 @@
 // Keeps routes in step with their tasks: each task with a driver is in exactly one.
 import { randomUUID } from 'node:crypto';
 import {
+  isActive,
   isMissed,
   isSameOrder,
   isWaiting,
@@ -64,6 +65,15 @@ function checkLength({ route, taskIds }: Draft) {
       'driverId',
       `A driver can have at most ${MAX_ROUTE_STOPS} stops in a day. Give the rest to another driver.`
     );
+}
+
+/** A drop that was started out of turn may have come above its pickup, where no waiting drop may stay. */
+function returnBehindPickup({ steps }: Draft, { id, pickupId }: TaskRow) {
+  const indexOf = (taskId: string | null) =>
+    steps.findIndex(step => step.kind === 'task' && step.taskId === taskId);
+  const [drop, pickup] = [indexOf(id), indexOf(pickupId)];
+  if (drop >= 0 && drop < pickup)
+    steps.splice(pickup, 0, ...steps.splice(drop, 1));
 }
 
 /** A trip whose every task is called off needs no reload. The tasks must have been written. */
@@ -151,6 +161,9 @@ export async function openArrangement(change: OrgChange, days: RouteDay[]) {
       if (from && takesBackFirstStart) from.departedAt = null;
       if (to && before?.state === 'assigned' && isMissed(after))
         to.shortened = true;
+      const isPutBack =
+        before && isActive(before.state) && after.state === 'assigned';
+      if (to && isPutBack) returnBehindPickup(to, after);
 
       if (from !== to) from?.taskIds.delete(after.id);
       if (to && !to.taskIds.has(after.id)) {

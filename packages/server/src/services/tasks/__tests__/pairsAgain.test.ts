@@ -1,4 +1,4 @@
-// Pairs that are tried again, linked anew or unlinked.
+// Pairs that are tried again, put back, linked anew or unlinked.
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@vanward/shared';
 import { expect } from 'vitest';
@@ -77,4 +77,19 @@ test('a drop is flagged only while it is linked to the pickup that failed', asyn
   for (const pickupId of [null, pickup.id, other.id])
     flags.push((await editTask(admin, drop, { pickupId })).flags);
   expect(flags).toEqual([[], ['pickup_missed'], []]);
+});
+
+test('a drop that was started out of turn is put back behind its pickup', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const pickup = await firm.addTask({ type: 'pickup', driverId: ana.id });
+  const drop = await firm.addTask({ pickupId: pickup.id });
+  await act(ana, tap(drop, 'start'));
+  const moves = [{ tasks: [await firm.addTask()], driverId: ana.id }];
+  await admin.post('/moves', { moves }).expect(200);
+  expect((await readTask(admin, drop)).routeIndex).toBe(0);
+  await act(ana, tap(drop, 'put_back'));
+  expect((await readTask(admin, drop)).routeIndex).toBe(1);
 });
