@@ -12,6 +12,8 @@ const LEAST_SEARCH_MS = 50;
 const SEARCH_MS_PER_STOP = 4;
 /** Pairs and reloads make each step of the search dearer, so they double its time, by up to this much. */
 const MOST_EXTRA_MS = 1000;
+/** The search of a very large day is still gaining fast as that time ends, so stops past this many count twice, up to a limit. */
+const LARGE_DAY = { stops: 1000, mostExtraMs: 3500 };
 
 const hasNothingSet = ({ driver }: DriverDay) =>
   !driver.workHours && !driver.capacity && !driver.startPlace;
@@ -24,7 +26,11 @@ function budgetFor({ stops, vehicles }: Problem) {
     stops.some(stop => stop.drop !== undefined) ||
     vehicles.some(van => van.reload);
   const extraMs = isIntricate ? Math.min(usualMs, MOST_EXTRA_MS) : 0;
-  return { milliseconds: LEAST_SEARCH_MS + usualMs + extraMs };
+  const largeDayMs = Math.min(
+    SEARCH_MS_PER_STOP * Math.max(0, free - LARGE_DAY.stops),
+    LARGE_DAY.mostExtraMs
+  );
+  return { milliseconds: LEAST_SEARCH_MS + usualMs + extraMs + largeDayMs };
 }
 
 function search(job: PlanJob, posed: PosedWorkload, onlyFills: boolean) {
