@@ -190,3 +190,28 @@ test('half of a pair cannot be dragged while a change to its other half is unsee
   await desk.drag(drop, tomorrow);
   expect(await readTask(admin, pickup)).toMatchObject(tomorrow);
 });
+
+test('Undo does not restore an order that was shown but refused', async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const driverId = ana.id;
+  const add = () => firm.addTask({ driverId });
+  const [a, b, c, joining] = [
+    await add(),
+    await add(),
+    await add(),
+    await firm.addTask(),
+  ];
+  const { drag, undo } = await quietDesk(server, firm);
+  const move = { tasks: [versioned(b)], driverId, beforeTaskId: a.id };
+  await admin.post('/moves', { moves: [move] }).expect(200);
+  await Promise.allSettled([
+    drag(c, { driverId, beforeTaskId: a.id }),
+    drag(joining, { driverId }),
+  ]);
+  await undo();
+  expect((await poll(ana)).routes[0].taskIds).toEqual([b.id, a.id, c.id]);
+});

@@ -32,13 +32,15 @@ export const versionsOf = ({ tasks, routes }: SavedRecords): Versions =>
     ...routes.map(route => [routeKey(route), route.version] as const),
   ]);
 
-/** The server may have found another on-time place for a task than the one shown while its answer was awaited. */
+/** An order that was shown while earlier changes were awaited gives way to the saved one: the server may have placed their tasks otherwise, or refused them. */
 export const withSavedOrders = (shown: Board, saved: Board): Board => ({
   ...shown,
   routes: Object.fromEntries(
     Object.entries(shown.routes).map(([key, route]) => [
       key,
-      saved.routes[key]?.version === route.version ? saved.routes[key] : route,
+      saved.routes[key] && saved.routes[key].version <= route.version
+        ? saved.routes[key]
+        : route,
     ])
   ),
 });
