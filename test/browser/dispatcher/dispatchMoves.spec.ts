@@ -223,6 +223,8 @@ test('on a phone a finger drags a stop by its number, and scrolls the list anywh
   await addTasks(firm, numbered(12), firm.drivers[0]!.id);
   const page = await openAs(firm.admin, PHONE);
   await expect(taskRow(page, 'Stop 2.')).toBeInViewport({ ratio: 1 });
+  // A row's gestures are attached just after it first shows, and the map's pins come later still.
+  await expect(page.getByLabel('2. Stop 2., Assigned')).toBeVisible();
 
   const dragging = await touch(taskRow(page, 'Stop 2.').getByRole('checkbox'));
   await dragging.moveTo(taskRow(page, 'Stop 1.'), 0.2);
