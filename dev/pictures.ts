@@ -19,7 +19,7 @@ const FOLDER = 'docs/pictures';
 const PORT = '3099';
 const url = `http://127.0.0.1:${PORT}`;
 /** Map tiles fade in, and nothing on the page says when they have. */
-const SETTLE_MS = 4000;
+const SETTLE_MS = 8000;
 
 const { environment, mailbox, remove } = await prepareSurroundings();
 
@@ -66,9 +66,9 @@ async function photographDesk(browser: Browser) {
   await press(page, /^Plan \d+ tasks/);
   await page.getByRole('button', { name: 'Apply plan' }).waitFor();
   await save('plan', sharp(await shoot(page)));
-  for (const screen of ['calendar', 'analytics']) {
-    await page.goto(`/${screen}`);
-    await save(screen, sharp(await shoot(page)));
+  for (const name of ['Calendar', 'Analytics']) {
+    await page.getByRole('tab', { name }).click();
+    await save(name.toLowerCase(), sharp(await shoot(page)));
   }
 }
 
@@ -80,6 +80,7 @@ async function photographPhone(browser: Browser) {
     hasTouch: true,
     permissions: ['geolocation'],
   });
+  await page.getByText('OpenStreetMap').waitFor();
   const shots = [await shoot(page)];
   await press(page, 'Start');
   await page.emulateMedia({ colorScheme: 'dark' });

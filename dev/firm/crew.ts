@@ -1,13 +1,21 @@
 // The sample firm and its members, made through the same services as any other.
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { DAY_MS, type Member, type Place, type Vehicle } from '@vanward/shared';
+import {
+  addDays,
+  dateIn,
+  DAY_MS,
+  NO_REQUIREMENTS,
+  type Member,
+  type Place,
+} from '@vanward/shared';
 import type { ServerContext } from '../../packages/server/src/context';
 import { members } from '../../packages/server/src/db/schema';
 import { setPassword } from '../../packages/server/src/services/accounts/passwords';
 import { identifyCaller } from '../../packages/server/src/services/accounts/sessions';
 import { openSession } from '../../packages/server/src/services/accounts/signIn';
 import type { Actor } from '../../packages/server/src/services/actor';
+import { setDriverDate } from '../../packages/server/src/services/team/driverDates';
 import { createInvite } from '../../packages/server/src/services/team/invites';
 import { updateMember } from '../../packages/server/src/services/team/members';
 import {
@@ -15,6 +23,7 @@ import {
   updateOrganisation,
 } from '../../packages/server/src/services/team/organisations';
 import { backIn, HISTORY_DAYS } from './backIn';
+import { CHECKLIST } from './checklist';
 
 export const LOGINS = {
   dispatcher: 'dispatcher@example.com',
@@ -22,12 +31,38 @@ export const LOGINS = {
   password: 'sample-password',
 };
 
-const DRIVERS: { name: string; email: string; vehicle: Vehicle }[] = [
+type SampleDriver = Pick<Member, 'name' | 'email' | 'vehicle'> &
+  Partial<Pick<Member, 'skills' | 'capacity' | 'reloadMin'>> & {
+    offTomorrow?: true;
+  };
+
+const DRIVERS: SampleDriver[] = [
   { name: 'Your Van', email: LOGINS.driver, vehicle: 'car' },
-  { name: 'Parcel Van', email: 'parcel-van@example.com', vehicle: 'car' },
-  { name: 'Box Truck', email: 'box-truck@example.com', vehicle: 'truck' },
-  { name: 'Service Van', email: 'service-van@example.com', vehicle: 'car' },
-  { name: 'Cargo Bike', email: 'cargo-bike@example.com', vehicle: 'bicycle' },
+  {
+    name: 'Parcel Van',
+    email: 'parcel-van@example.com',
+    vehicle: 'car',
+    offTomorrow: true,
+  },
+  {
+    name: 'Box Truck',
+    email: 'box-truck@example.com',
+    vehicle: 'truck',
+    skills: ['Tail lift'],
+  },
+  {
+    name: 'Service Van',
+    email: 'service-van@example.com',
+    vehicle: 'car',
+    skills: ['Electrician'],
+  },
+  {
+    name: 'Cargo Bike',
+    email: 'cargo-bike@example.com',
+    vehicle: 'bicycle',
+    capacity: 15,
+    reloadMin: 5,
+  },
 ];
 
 export interface CrewMember {
@@ -35,6 +70,9 @@ export interface CrewMember {
   actor: Actor;
   member: Member;
 }
+
+export const isSimulated = ({ member }: CrewMember) =>
+  member.email !== LOGINS.driver;
 
 async function signInAs(context: ServerContext, email: string) {
   const { token, member } = await openSession(context, email);
@@ -55,18 +93,28 @@ async function foundFirm(context: ServerContext, depot: Place) {
   const admin = (await signInAs(context, LOGINS.dispatcher)).actor!;
   await updateOrganisation(context, admin, {
     loadUnit: 'parcels',
+    phone: '020 7946 0100',
+    checklists: [CHECKLIST],
+    requirements: {
+      service: { ...NO_REQUIREMENTS, checklistId: CHECKLIST.id },
+    },
     depots: [{ ...depot, id: randomUUID(), name: 'Main depot' }],
   });
 
-  for (const { name, email, vehicle } of DRIVERS) {
+  for (const { name, email, offTomorrow, ...profile } of DRIVERS) {
     await createInvite(context, admin, { name, email, role: 'driver' });
     const driver = await signInAs(context, email);
     await setPassword(context, driver.user, LOGINS.password);
-    await updateMember(context, admin, driver.member!.id, {
-      vehicle,
+    const { id } = driver.member!;
+    await updateMember(context, admin, id, {
+      ...profile,
       startPlace: depot,
       welcomeFrom: null,
     });
+    if (offTomorrow) {
+      const date = addDays(dateIn(Date.now(), timezone), 1);
+      await setDriverDate(context, admin, { id, date }, { off: true });
+    }
   }
 }
 

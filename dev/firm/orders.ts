@@ -4,6 +4,7 @@ import {
   HOUR_MS,
   toIso,
   type Item,
+  type Member,
   type Place,
   type TaskDraft,
 } from '@vanward/shared';
@@ -13,7 +14,13 @@ const JOBS = [
   { title: 'Grocery boxes', type: 'delivery', durationMin: 5, load: 4 },
   { title: 'Flowers', type: 'delivery', durationMin: 3, load: 1 },
   { title: 'Printer paper', type: 'delivery', durationMin: 5, load: 6 },
-  { title: 'Office chairs', type: 'delivery', durationMin: 10, load: 8 },
+  {
+    title: 'Office chairs',
+    type: 'delivery',
+    durationMin: 10,
+    load: 8,
+    weight: 56,
+  },
   { title: 'Coffee beans', type: 'delivery', durationMin: 4, load: 3 },
   {
     title: 'Prescription',
@@ -62,15 +69,19 @@ const GOODS: Record<
   },
 };
 
-function anyJob() {
-  const job = anyOf(JOBS);
-  const goods = GOODS[job.title];
-  return {
-    ...job,
-    ...goods,
-    items: goods?.items.map(item => ({ ...item, id: randomUUID() })),
-  };
-}
+type Job = (typeof JOBS)[number];
+
+const SKILLS: Partial<Record<Job['title'], string[]>> = {
+  'Office chairs': ['Tail lift'],
+  'Fit a card reader': ['Electrician'],
+};
+
+/** A vehicle with a capacity gets only jobs of which it can carry this many. */
+const STOPS_A_TRIP = 5;
+
+const suits = (job: Job, { skills, capacity }: Member) =>
+  (SKILLS[job.title] ?? []).every(skill => skills.includes(skill)) &&
+  ('load' in job ? job.load : 0) * STOPS_A_TRIP <= (capacity ?? Infinity);
 
 const NOTES = [
   '',
@@ -97,10 +108,17 @@ const CLIENTS = [
 export const anyOf = <Item>(items: readonly Item[]) =>
   items[randomInt(items.length)]!;
 
-export const makeOrder = (place: Place, date: string): TaskDraft => ({
+export const makeOrder = (
+  place: Place,
+  date: string,
+  title: Job['title']
+): TaskDraft => ({
   id: randomUUID(),
   ...place,
-  ...anyJob(),
+  ...JOBS.find(job => job.title === title)!,
+  ...GOODS[title],
+  items: GOODS[title]?.items.map(item => ({ ...item, id: randomUUID() })),
+  skills: SKILLS[title],
   date,
   notes: anyOf(NOTES),
   clientName: `Sample ${anyOf(CLIENTS)}`,
@@ -109,6 +127,30 @@ export const makeOrder = (place: Place, date: string): TaskDraft => ({
   // The others get their messages by text.
   clientEmail: anyOf([`client${randomInt(1000)}@example.com`, null]),
 });
+
+export function makeOrders(
+  count: number,
+  places: Place[],
+  date: string,
+  driver?: Member
+) {
+  const jobs = JOBS.filter(job => !driver || suits(job, driver));
+  return Array.from({ length: count }, () =>
+    makeOrder(anyOf(places), date, anyOf(jobs).title)
+  );
+}
+
+export function makePair(from: Place, to: Place, date: string): TaskDraft[] {
+  const half = (place: Place) => ({
+    ...makeOrder(place, date, 'Flowers'),
+    title: 'Wedding cake',
+  });
+  const pickup = half(from);
+  return [
+    { ...pickup, type: 'pickup' },
+    { ...half(to), pickupId: pickup.id },
+  ];
+}
 
 /** Two whole hours that hold the given moment. */
 export function windowAround(ms: number) {

@@ -3,8 +3,10 @@ import { randomInt } from 'node:crypto';
 import {
   MINUTE_MS,
   toIso,
+  toMillis,
   type LocationPoint,
   type Point,
+  type Rating,
   type Task,
   type TaskAction,
 } from '@vanward/shared';
@@ -13,6 +15,8 @@ import { receiveActions } from '../../packages/server/src/services/actions/recei
 import { addProof } from '../../packages/server/src/services/files/proofs';
 import { receivePoints } from '../../packages/server/src/services/locations/points';
 import { setShift } from '../../packages/server/src/services/locations/shifts';
+import { createTrackingLink } from '../../packages/server/src/services/tracking/links';
+import { rateVisit } from '../../packages/server/src/services/tracking/ratings';
 import {
   driveBetween,
   fixAt,
@@ -25,22 +29,26 @@ import type { CrewMember } from './crew';
 
 const FIX_EVERY_S = 15;
 
-interface Round {
+interface DrivenRound {
   driver: CrewMember;
   from: Point;
   tasks: Task[];
   startMs: number;
+  /** It starts as much later as leaves no gap before the driver's next step. */
+  endsNow?: boolean;
+  /** From the client of its first completed stop. */
+  rating?: Omit<Rating, 'ratedAt'>;
 }
 
 async function imagineRound(
   { roads }: ServerContext,
-  { driver, from, tasks, startMs }: Round
+  { driver, from, tasks, startMs, endsNow }: DrivenRound
 ) {
   const points: LocationPoint[] = [];
   const actions: TaskAction[] = [];
   let ms = startMs;
   for (const [index, task] of tasks.entries()) {
-    actions.push(tapOn(task, 'start', (ms += MINUTE_MS)));
+    actions.push(tapOn(task, 'start', (ms += 5000)));
     const path = await driveBetween(
       roads,
       tasks[index - 1] ?? from,
@@ -48,7 +56,7 @@ async function imagineRound(
       driver.member.vehicle,
       FIX_EVERY_S
     );
-    for (const point of path)
+    for (const point of path.slice(1))
       points.push(fixAt(point, (ms += FIX_EVERY_S * 1000)));
     const { lat, lng } = task;
     actions.push(
@@ -64,15 +72,29 @@ async function imagineRound(
       }
     );
   }
-  return { points, actions, endMs: ms + MINUTE_MS };
+  const endMs = ms + MINUTE_MS;
+  const delayMs = endsNow ? Math.max(0, Date.now() - endMs) : 0;
+  const delayed = <Timed extends { at: string }>(timed: Timed) => ({
+    ...timed,
+    at: toIso(toMillis(timed.at) + delayMs),
+  });
+  return {
+    points: points.map(delayed),
+    actions: actions.map(delayed),
+    startMs: startMs + delayMs,
+    endMs: endMs + delayMs,
+  };
 }
 
-export async function recordRound(context: ServerContext, round: Round) {
+export async function recordRound(context: ServerContext, round: DrivenRound) {
   const { actor } = round.driver;
-  const { points, actions, endMs } = await imagineRound(context, round);
+  const { points, actions, startMs, endMs } = await imagineRound(
+    context,
+    round
+  );
   const then = backIn(context, endMs);
 
-  await setShift(then, actor, { onShift: true, at: toIso(round.startMs) });
+  await setShift(then, actor, { onShift: true, at: toIso(startMs) });
   await receivePoints(then, actor, points);
   await receiveActions(then, actor, actions);
   for (const { id: actionId, taskId, signature, at } of actions) {
@@ -86,4 +108,9 @@ export async function recordRound(context: ServerContext, round: Round) {
     );
   }
   await setShift(then, actor, { onShift: false, at: toIso(endMs) });
+
+  const completion = actions.find(({ type }) => type === 'complete');
+  if (!round.rating || !completion) return;
+  const link = await createTrackingLink(then, actor.orgId, completion.taskId);
+  await rateVisit(then, link.token, round.rating);
 }

@@ -1,7 +1,9 @@
 // The sample firm's client list, with a few standing orders.
 import { randomUUID } from 'node:crypto';
-import { addDays, dateIn, type Place } from '@vanward/shared';
+import { addDays, dateIn, type Place, type TaskDraft } from '@vanward/shared';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../packages/server/src/context';
+import { clients } from '../../packages/server/src/db/schema';
 import type { Actor } from '../../packages/server/src/services/actor';
 import { createClient } from '../../packages/server/src/services/clients/saveClients';
 import { hasClients } from '../../packages/server/src/services/rows/clientRows';
@@ -54,10 +56,12 @@ export async function addRegulars(
 ) {
   if (await hasClients(context.db, dispatcher.orgId)) return;
   const from = addDays(dateIn(Date.now(), dispatcher.timezone), 1);
-  for (const { title, weekdays, ...client } of REGULARS) {
+  for (const [index, { title, weekdays, ...client }] of REGULARS.entries()) {
     const { id: clientId } = await createClient(context, dispatcher, {
       ...anyOf(places),
       ...client,
+      phone: `020 7946 020${index}`,
+      email: `regular${index}@example.com`,
       id: randomUUID(),
     });
     if (title)
@@ -71,4 +75,27 @@ export async function addRegulars(
         from,
       });
   }
+}
+
+/** One for each. They take longer than most stops, which gives Vanward something to learn. */
+export async function ordersOfRegulars(
+  { db }: ServerContext,
+  { orgId }: Actor,
+  date: string
+) {
+  const { id: clientId, address, lat, lng, durationMin } = clients;
+  const names = REGULARS.map(({ name }) => name);
+  const regulars = await db
+    .select({ clientId, address, lat, lng, durationMin })
+    .from(clients)
+    .where(and(eq(clients.orgId, orgId), inArray(clients.name, names)));
+  return regulars.map((regular): TaskDraft => ({
+    ...regular,
+    id: randomUUID(),
+    title: 'The usual order',
+    type: 'delivery',
+    load: 2,
+    durationMin: regular.durationMin ?? 8,
+    date,
+  }));
 }

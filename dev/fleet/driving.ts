@@ -12,6 +12,7 @@ import {
 } from '@vanward/shared';
 import sharp from 'sharp';
 import type { Roads } from '../../packages/server/src/services/roads/types';
+import { ANSWERS, CHECKLIST } from '../firm/checklist';
 import { anyOf } from '../firm/orders';
 import { cornersOf, driveAlong } from './way';
 
@@ -63,10 +64,11 @@ export function lastTapOn(task: Task, ms: number): TaskAction {
   return {
     ...tapOn(task, 'complete', ms),
     ...(task.signatureRequired && { signature }),
-    ...(task.items.length > 0 && {
+    ...((task.items.length > 0 || task.checklistId) && {
       outcome: {
         scans: parcelsToScan(task).map(parcel => labelCodeOf(task, parcel)),
         amountCollected: task.amountDue,
+        answers: task.checklistId === CHECKLIST.id ? ANSWERS : [],
       },
     }),
   };
