@@ -12,6 +12,16 @@ import {
   type SignInParams,
 } from './rootRoutes';
 
+/** A screen lies over the tab with which its address begins, so /clients/import closes to Clients. */
+const screensAt: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const stack = state?.routes[0]?.state?.routes ?? [];
+  const [firstPart = ''] = /[^/?]+/.exec(path) ?? [];
+  const tab = getStateFromPath(firstPart, config)?.routes[0]?.state?.routes[0];
+  if (tab && stack.length > 1) stack[0] = tab;
+  return state;
+};
+
 /** `visit` changes whenever the screens start afresh. */
 export function useLinking(home: Home, visit: string) {
   const openedAt = useRef<string | null>(undefined);
@@ -24,10 +34,10 @@ export function useLinking(home: Home, visit: string) {
       config: { screens: pathsFor(home) },
       getStateFromPath(path, config) {
         if (openedAt.current === undefined) openedAt.current = path;
-        if (readyFor.current === visit) return getStateFromPath(path, config);
+        if (readyFor.current === visit) return screensAt(path, config);
         // The account has just changed, so a sign-in link has done its work.
         return [path, openedAt.current ?? path]
-          .map(address => getStateFromPath(address, config))
+          .map(address => screensAt(address, config))
           .find(state => state && state.routes[0]?.name !== 'SwitchAccount');
       },
     }),

@@ -21,9 +21,16 @@ export default function FromClientSection({ task }: FromClientSectionProps) {
         {rating && (
           <ListRow
             icon={Star}
-            title={rating.comment || 'No comment'}
-            detail={`Rated on ${formatDateTime(rating.ratedAt, timezone)}`}
+            title="Rating"
+            detail={formatDateTime(rating.ratedAt, timezone)}
             aside={<StarRow stars={rating.stars} />}
+          />
+        )}
+        {!!rating?.comment && (
+          <ListRow
+            icon={MessageSquareText}
+            title={rating.comment}
+            detail="Comment on the visit"
           />
         )}
         {!!clientNote && (

@@ -96,12 +96,13 @@ export default function ClientTable({ clients, onOpen }: ClientRowsProps) {
       flex: 1.3,
       render: client => renderOrders(client, today),
     },
-    {
+  ];
+  if (clients.some(client => client.usualDriverId))
+    columns.push({
       key: 'driver',
       title: 'Usual driver',
       render: ({ usualDriverId }) => renderDriver(members[usualDriverId ?? '']),
-    },
-  ];
+    });
   return (
     <DataTable
       label="Clients"

@@ -65,7 +65,7 @@ export default function DayCell({
     >
       <AppText
         variant={roomy ? 'label' : 'caption'}
-        tone={tone}
+        tone={tone ?? (day.workHours ? undefined : 'neutral')}
         tabular
         centred
         maxFontSizeMultiplier={TIGHT_GROWTH}
