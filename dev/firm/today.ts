@@ -70,18 +70,31 @@ function setRoute(
   });
 }
 
+async function besideDepot(
+  { context, depot, places }: Firm,
+  { member }: CrewMember
+) {
+  const drives = await Promise.all(
+    places.slice(0, 20).map(async place => ({
+      place,
+      ...(await context.roads.route([place, depot], member.vehicle)),
+    }))
+  );
+  return drives.sort((a, b) => a.durationS - b.durationS)[0]?.place;
+}
+
 async function addSimulatedRound(
   today: Today,
   { driver, patch }: Round,
   rating?: typeof COMPLAINT
 ) {
-  const { context, depot, places, date, startMs } = today;
-  const reloads = canReload(driver.member);
-  const [nextDoor] = closestFirst(depot, places.slice(0, 20));
+  const { context, depot, date, startMs } = today;
+  const nextDoor =
+    canReload(driver.member) && (await besideDepot(today, driver));
   const orders = closestFirst(depot, makeOrders(12, patch, date, driver.member))
     // The last stop made is beside the depot, so that the reload comes within a minute.
     .map((order, stop) =>
-      reloads && stop === STOPS_DONE - 1 ? { ...order, ...nextDoor } : order
+      nextDoor && stop === STOPS_DONE - 1 ? { ...order, ...nextDoor } : order
     );
   const round = asRound(orders, driver, Date.now() - UNDER_WAY_MS);
   const tasks = await enter(today, round, startMs);

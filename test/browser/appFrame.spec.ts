@@ -150,3 +150,14 @@ test('the app opens with no network, and catches up when it returns', async ({
   await expect(page.getByText('Later parcel')).toBeVisible();
   await expect(page.getByText('Offline – showing last data')).toBeHidden();
 });
+
+test('a screen that is opened by its address closes to its own tab', async ({
+  openAs,
+  firm,
+}) => {
+  const page = await openAs(firm.admin);
+  await page.goto('/settings/messages');
+  await press(page, 'Back');
+  await expect(page.getByText('API keys', { exact: true })).toBeVisible();
+  await expect(page).toHaveURL(({ pathname }) => pathname === '/settings');
+});

@@ -17,7 +17,8 @@ const screensAt: typeof getStateFromPath = (path, config) => {
   const state = getStateFromPath(path, config);
   const stack = state?.routes[0]?.state?.routes ?? [];
   const [firstPart = ''] = /[^/?]+/.exec(path) ?? [];
-  const tab = getStateFromPath(firstPart, config)?.routes[0]?.state?.routes[0];
+  const tab = getStateFromPath(`/${firstPart}`, config)?.routes[0]?.state
+    ?.routes[0];
   if (tab && stack.length > 1) stack[0] = tab;
   return state;
 };
