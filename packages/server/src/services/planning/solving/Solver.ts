@@ -44,6 +44,7 @@ const withSharedMatrices = (problem: Problem): Problem => ({
 export class Solver {
   private readonly quick: Threads;
   private readonly long: Threads;
+  private readonly large: Threads;
   private searching = 0;
 
   constructor(log: Log) {
@@ -56,6 +57,16 @@ export class Solver {
       // An idle thread keeps all the room that it has taken for new objects.
       resourceLimits: { maxYoungGenerationSizeMb: 6 },
     });
+    // An idle thread collects no garbage, so those that have held large matrices end with their search.
+    this.large = new Threads(WORKER, log, {
+      minThreads: 0,
+      maxThreads: PLAN_THREADS,
+      idleTimeout: 0,
+    });
+  }
+
+  private threadsFor({ stops }: Problem) {
+    return stops.length <= LARGE_PLAN ? this.long : this.large;
   }
 
   ask<Name extends keyof Questions>(
@@ -87,7 +98,7 @@ export class Solver {
     const search = (seed: number) => {
       const ports = seed === 0 ? [progress] : [];
       const budget = { ...question.budget, seed };
-      return this.long.run<Plan>(
+      return this.threadsFor(problem).run<Plan>(
         { ...question, problem, budget, stop, progress: ports[0] },
         { name: 'plan', transferList: ports }
       );
@@ -109,12 +120,14 @@ export class Solver {
   }
 
   insertJobs(question: worker.RemedyQuestion) {
-    return this.long.run<ReturnType<typeof worker.remedy>>(question, {
+    return this.threadsFor(question.problem).run<
+      ReturnType<typeof worker.remedy>
+    >(question, {
       name: 'remedy',
     });
   }
 
-  /** Starts every thread for plans, and has each compile the engine. */
+  /** Starts every kept thread for plans, and has each compile the engine. */
   async warmUp() {
     await Promise.all(
       Array.from({ length: PLAN_THREADS }, () =>
@@ -124,6 +137,8 @@ export class Solver {
   }
 
   async close() {
-    await Promise.all([this.quick.close(), this.long.close()]);
+    await Promise.all(
+      [this.quick, this.long, this.large].map(threads => threads.close())
+    );
   }
 }
