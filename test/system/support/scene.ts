@@ -51,6 +51,8 @@ export async function deliver(server: TestServer, firm: Firm, driver: Person) {
 export async function setScene(server: TestServer) {
   const firm = await makeFirm(server, { drivers: 0, name: 'Private Couriers' });
   const { admin } = firm;
+  // Learning writes in the background, which a test of what a call changed would take for that call's doing.
+  await admin.patch('/organisation', { learnTimes: false }).expect(200);
   const [dispatcher, driver, colleague, deactivated] = await Promise.all(
     (['dispatcher', 'driver', 'driver', 'admin', 'admin'] as const).map(role =>
       firm.addMember(role, `Private ${role}`)
