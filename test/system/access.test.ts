@@ -13,6 +13,16 @@ import { ENDPOINTS, send } from './support/calls';
 import { setScene, type Scene } from './support/scene';
 import { validCall } from './support/validCalls';
 
+/** Columns that the server fills in by itself, as it measures routes and calls webhooks. */
+const SELF_MOVING = [
+  'list_seq',
+  'failing_since',
+  'planned_arrival_at',
+  'planned_drive_seconds',
+  'planned_door_seconds',
+  'delay_seconds',
+];
+
 let server: TestServer;
 let usualScene: Scene;
 let recordsQuery: string;
@@ -30,7 +40,7 @@ beforeAll(async () => {
   recordsQuery = rows
     .map(
       ({ table_name: table }) =>
-        `select '${table}' as name, sum(hashtext((to_jsonb(t) - 'list_seq' - 'failing_since')::text)) from ${table} t where org_id = $1`
+        `select '${table}' as name, sum(hashtext((to_jsonb(t) - '{${SELF_MOVING}}'::text[])::text)) from ${table} t where org_id = $1`
     )
     .join(' union all ');
 });
