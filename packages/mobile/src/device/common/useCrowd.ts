@@ -73,5 +73,3 @@ export function useCrowd(
     closeStack,
   };
 }
-
-export type Crowd = ReturnType<typeof useCrowd>;

@@ -62,7 +62,12 @@ function describeStop(
       task.reference,
       describeHoursOn(task)
     ),
-    notes: [describeOrder(task, organisation), task.standingNote, task.notes, task.clientNote && `From the client: ${task.clientNote}`]
+    notes: [
+      describeOrder(task, organisation),
+      task.standingNote,
+      task.notes,
+      task.clientNote && `From the client: ${task.clientNote}`,
+    ]
       .filter(Boolean)
       .join('\n'),
     expected: expectedMs ? `About ${clockTimeIn(expectedMs, timezone)}` : '',

@@ -1,5 +1,11 @@
 // The facts of a task that its row has no room for.
-import { clockTimeIn, formatDue, formatLoad, otherHalves, type Task } from '@vanward/shared';
+import {
+  clockTimeIn,
+  formatDue,
+  formatLoad,
+  otherHalves,
+  type Task,
+} from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Package from 'lucide-react-native/icons/package';

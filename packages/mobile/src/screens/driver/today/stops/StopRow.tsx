@@ -1,5 +1,11 @@
 // A stop in the day's list, with when it should be reached or how it ended.
-import { clockTimeIn, formatDue, formatMoney, isOpen, type Arrival } from '@vanward/shared';
+import {
+  clockTimeIn,
+  formatDue,
+  formatMoney,
+  isOpen,
+  type Arrival,
+} from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import TaskBadge from '../../../../components/door/TaskBadge';
 import UrgentBadge from '../../../../components/ui/content/UrgentBadge';
