@@ -215,3 +215,49 @@ test('Undo does not restore an order that was shown but refused', async ({
   await undo();
   expect((await poll(ana)).routes[0].taskIds).toEqual([b.id, a.id, c.id]);
 });
+
+test('a drag does not pass on a version that was only predicted, once a colleague has reached it', async ({
+  server,
+  firm,
+  admin,
+  ana,
+}) => {
+  const date = addDays(firm.today(), 1);
+  const driverId = ana.id;
+  const long = await firm.addTask({ date, driverId, durationMin: 720 });
+  const timed = await firm.addTask({ date, driverId });
+  const last = await firm.addTask({ date, driverId });
+  const { http, dispatch, drag } = await quietDesk(server, {
+    admin,
+    today: () => date,
+  });
+  // The desk expects the window to lift its task over the long one. The server knows that there is no need.
+  await admin
+    .patch(`/tasks/${long.id}`, { version: 1, durationMin: 5 })
+    .expect(200);
+  const call = http.call.bind(http);
+  vi.spyOn(http, 'call').mockImplementationOnce(async (...request) => {
+    const answer = await call(...request);
+    const move = { tasks: [versioned(last)], driverId, beforeTaskId: long.id };
+    await admin.post('/moves', { moves: [move] }).expect(200);
+    return answer;
+  });
+  const fields = {
+    windowEnd: instantAt(date, '11:00', firm.organisation.timezone),
+  };
+  const outcomes = await Promise.allSettled([
+    dispatch(
+      changeBoard({ edits: [{ ...versioned(timed), fields }] }, 'Retimed')
+    ),
+    drag(last, { driverId, beforeTaskId: null }),
+  ]);
+  expect(outcomes).toMatchObject([
+    { status: 'fulfilled' },
+    { reason: { code: 'stale_route' } },
+  ]);
+  expect((await poll(ana)).routes[0].taskIds).toEqual([
+    last.id,
+    long.id,
+    timed.id,
+  ]);
+});

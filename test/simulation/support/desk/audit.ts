@@ -187,7 +187,10 @@ export async function findFaults(server: TestServer, confirmed: Confirmed[]) {
       writesByCommit.set(commit, write);
       commitsByWrite.set(write, commit);
     } else if (write.screen) {
-      faults.push({ fault: 'confirmed, but never made', kind: write.kind });
+      const [own, other] = [write, writesByCommit.get(commit)].map(one =>
+        JSON.stringify([one?.kind, one?.versions])
+      );
+      faults.push({ fault: 'confirmed, but never made', own, other });
     }
   }
   return faults.concat(

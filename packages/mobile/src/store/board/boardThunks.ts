@@ -32,6 +32,7 @@ import {
   keysChanged,
   withGuardedChange,
   withGuards,
+  withinSaved,
   type GuardedChange,
 } from './routeGuards';
 import { inTurn, UNTIL_ANSWERED } from './sendQueue';
@@ -50,7 +51,7 @@ interface UndoableWrite<Answer> {
   summary: string;
   /** What the board shows at once. Where only the server knows the outcome, it holds just the route versions. */
   change: GuardedChange;
-  send: (http: Http) => Promise<Answer>;
+  send: (http: Http, routes: GuardedChange['routes']) => Promise<Answer>;
   planId?: string;
 }
 
@@ -86,8 +87,9 @@ const writeUndoably =
     return inTurn(http, async () => {
       try {
         if (!selectIsPending(getState(), id)) throw builtOnFailedChange();
-        const before = withSavedOrders(shown, selectSavedBoard(getState()));
-        const answer = await send(http);
+        const saved = selectSavedBoard(getState());
+        const before = withSavedOrders(shown, saved);
+        const answer = await send(http, withinSaved(change.routes, saved));
         const undo = undoOf(before, answer);
         dispatch(recordsReceived(answer));
         dispatch(
@@ -115,8 +117,12 @@ export const changeBoard =
       writeUndoably({
         summary,
         change,
-        send: http =>
-          http.call(routeApi.move, { body: change }, UNTIL_ANSWERED),
+        send: (http, routes) =>
+          http.call(
+            routeApi.move,
+            { body: { ...change, routes } },
+            UNTIL_ANSWERED
+          ),
       })
     );
   };
@@ -127,8 +133,8 @@ export const optimiseRoute =
     summary: string
   ): AppThunk<Promise<Undoable<Optimisation>>> =>
   (dispatch, getState) => {
-    const routes = guardsFor(selectBoard(getState()), [day]);
-    async function send(http: Http) {
+    const change = { routes: guardsFor(selectBoard(getState()), [day]) };
+    async function send(http: Http, routes: GuardedChange['routes']) {
       const body = { ...day, routes };
       const result = await http.call(
         optimiseApi.optimise,
@@ -137,7 +143,7 @@ export const optimiseRoute =
       );
       return { ...result, tasks: [], routes: [result.route] };
     }
-    return dispatch(writeUndoably({ summary, change: { routes }, send }));
+    return dispatch(writeUndoably({ summary, change, send }));
   };
 
 export const applyPlan =
@@ -145,10 +151,14 @@ export const applyPlan =
   (dispatch, getState) => {
     const { id, date } = plan;
     const days = plan.routes.map(({ driverId }) => ({ driverId, date }));
-    const body = { routes: guardsFor(selectBoard(getState()), days) };
-    const send = (http: Http) =>
-      http.call(planApi.apply, { params: { id }, body }, UNTIL_ANSWERED);
-    return dispatch(writeUndoably({ summary, change: body, send, planId: id }));
+    const change = { routes: guardsFor(selectBoard(getState()), days) };
+    const send = (http: Http, routes: GuardedChange['routes']) =>
+      http.call(
+        planApi.apply,
+        { params: { id }, body: { routes } },
+        UNTIL_ANSWERED
+      );
+    return dispatch(writeUndoably({ summary, change, send, planId: id }));
   };
 
 const sendUndo = (http: Http, { planId, reverse }: Undo) =>

@@ -53,6 +53,13 @@ export function withGuards(wanted: BoardChange, seen: Board): GuardedChange {
   return { ...change, routes: guardsFor(seen, [...tasks, ...orders]) };
 }
 
+/** An earlier change may not have raised a version as was predicted. That number must not pass for a colleague's. */
+export const withinSaved = (guards: RouteGuard[], saved: Board) =>
+  guards.map(guard => ({
+    ...guard,
+    version: Math.min(guard.version, routeOn(saved, guard).version),
+  }));
+
 /** With a route at another version, the change has either arrived already or will be refused. */
 export const withGuardedChange = (
   board: Board,
