@@ -242,3 +242,17 @@ test('what was entered at the door outlasts a crash, and is sent once with the c
     note: 'Scratched',
   });
 });
+
+test("a board that the phone holds from another role puts no colleague's task on the driver's list", async () => {
+  const { firm, driver, launch } = await newPhone();
+  const colleague = await firm.addMember('driver');
+  const task = await firm.addTask({ driverId: colleague.id });
+  const app = await launch();
+  await firm.admin
+    .patch(`/members/${driver.id}`, { role: 'dispatcher' })
+    .expect(200);
+  await expect
+    .poll(() => app.poll().then(() => app.getState().live.tasks))
+    .toHaveProperty(task.id);
+  expect(app.tasks()).toEqual([]);
+});

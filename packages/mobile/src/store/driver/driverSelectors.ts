@@ -76,9 +76,15 @@ function withLatestLoad(task: Task, work: WorkEntry[]): Task {
   return task;
 }
 
+/** The role and the tasks are stored apart, so after a change of role a restart can find a dispatcher's board. */
+const selectOwnTasks = createSelector(
+  [selectTasks, (state: RootState) => selectMember(state)?.id],
+  (tasks, memberId) => tasks.filter(task => task.driverId === memberId)
+);
+
 /** All that the phone has heard, by day and then in route order. */
 export const selectLatestTasks = createSelector(
-  [selectTasks, selectRoutes, selectWork, selectZone],
+  [selectOwnTasks, selectRoutes, selectWork, selectZone],
   (tasks, routes, work, zone) => {
     function withTaps(known: Task): Task[] {
       const steps = stepsAhead(known, work);
