@@ -1,5 +1,6 @@
 // Money is whole minor units of the firm's currency, by ISO 4217.
 import { data } from 'currency-codes';
+import { currentLocale, perLocale } from './i18n/currentLocale';
 
 /** From the standard's own table, since JavaScript engines disagree about some currencies. */
 const DECIMALS = new Map(data.map(({ code, digits }) => [code, digits]));
@@ -26,11 +27,12 @@ export function toMinorUnits(major: number, currency: string) {
 export const plainMoney = (minor: number, currency: string) =>
   toMajorUnits(minor, currency).toFixed(decimalsOf(currency));
 
-const formats: Record<string, Intl.NumberFormat> = {};
+const moneyFormats = perLocale((): Record<string, Intl.NumberFormat> => ({}));
 
 /** "€240.50". */
 export function formatMoney(minor: number, currency: string) {
-  formats[currency] ??= new Intl.NumberFormat('en', {
+  const formats = moneyFormats();
+  formats[currency] ??= new Intl.NumberFormat(currentLocale(), {
     style: 'currency',
     currency,
     minimumFractionDigits: decimalsOf(currency),

@@ -8,8 +8,6 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const locale = 'en-US';
-
 export const toMillis = (instant: Instant) => new Date(instant).getTime();
 export const toIso = (instant: Instant) => new Date(instant).toISOString();
 
@@ -40,7 +38,7 @@ function zoneNamed(name: string) {
 }
 
 const zoned = (instant: Instant, zone: string) =>
-  DateTime.fromMillis(toMillis(instant), { zone: zoneNamed(zone), locale });
+  DateTime.fromMillis(toMillis(instant), { zone: zoneNamed(zone) });
 
 // Newer engines also accept offsets such as +02:00, which know no daylight saving.
 export const isTimeZone = (name: string) =>
@@ -98,18 +96,5 @@ export const weekdayOf = (date: string) =>
 
 export type Weekday = (typeof WEEKDAYS)[number];
 
-/** "Mon", or with the format 'cccc' "Monday". */
-export const formatWeekday = (weekday: Weekday | number, format = 'ccc') =>
-  formatDate(`2024-01-0${weekday}`, format);
-
-/** The Monday of that day's week. */
-export const startOfWeek = (date: string) =>
-  addDays(date, 1 - zoned(date, 'utc').weekday);
-
-/** "Thu 7 Jan", or another of Luxon's formats. */
-export const formatDate = (date: string, format = 'ccc d LLL') =>
-  zoned(date, 'utc').toFormat(format);
-
-/** "7 Jan 2027, 14:05". */
-export const formatDateTime = (instant: Instant, zone: string) =>
-  zoned(instant, zone).toFormat('d LLL yyyy, HH:mm');
+export const mondayOf = (date: string) =>
+  addDays(date, 1 - Number(weekdayOf(date)));

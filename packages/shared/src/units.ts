@@ -1,4 +1,6 @@
 // Distances, durations and sizes as people read them.
+import { formatCount, formatTenths } from './i18n/numbers';
+
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
 
@@ -15,7 +17,7 @@ export const inUnit = (metres: number, unit: DistanceUnit) =>
 export function formatDistance(metres: number | null, unit: DistanceUnit) {
   if (metres === null) return NO_DATA;
   const value = inUnit(metres, unit);
-  return `${value < 100 ? value.toFixed(1) : formatCount(Math.round(value))} ${unit}`;
+  return `${value < 100 ? formatTenths(value) : formatCount(Math.round(value))} ${unit}`;
 }
 
 const METRES_IN_FOOT = 0.3048;
@@ -39,10 +41,7 @@ export function formatDuration(seconds: number | null) {
 export const formatBytes = (bytes: number) =>
   bytes < MEGABYTE
     ? `${Math.ceil(bytes / 1024)} KB`
-    : `${Number((bytes / MEGABYTE).toFixed(1))} MB`;
-
-const grouped = new Intl.NumberFormat('en-GB');
-export const formatCount = (count: number) => grouped.format(count);
+    : `${formatCount(Number((bytes / MEGABYTE).toFixed(1)))} MB`;
 
 /** Only a regular plural is changed: "boxes" and "crates", but not "pastries". */
 const singularOf = (unit: string) =>

@@ -70,7 +70,7 @@ test('the figures follow the days and the driver, and the table sorts and pages'
   await card('Failed').hover();
   await expect(chart).toHaveAttribute(
     'aria-valuetext',
-    `${formatDate(today, 'ccc d LLL yyyy')}: 10 min`
+    `${formatDate(today, 'mediumWithYear')}: 10 min`
   );
   await chart.press('ArrowLeft');
   await expect(chart).toHaveAttribute('aria-valuetext', /nothing measured/);

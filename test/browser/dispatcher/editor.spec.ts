@@ -117,7 +117,9 @@ test('by keyboard alone, Save and add another keeps the day and the driver and n
   const toastBox = (await toast.boundingBox())!;
   const buttonBox = (await button('Save and add another').boundingBox())!;
   expect(toastBox.x).toBeGreaterThan(buttonBox.x + buttonBox.width);
-  await expect(field(page, 'Date')).toHaveValue(formatDate(date, 'd LLL yyyy'));
+  await expect(field(page, 'Date')).toHaveValue(
+    formatDate(date, 'shortWithYear')
+  );
   await describe('Pears');
   await field(page, 'Title').press('Enter');
 

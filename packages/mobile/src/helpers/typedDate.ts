@@ -4,7 +4,7 @@ import { addDays, dateSchema, daysBetween, formatDate } from '@vanward/shared';
 const twoDigits = (number: string | number) => String(number).padStart(2, '0');
 
 const MONTHS = Array.from({ length: 12 }, (_, index) =>
-  formatDate(`2000-${twoDigits(index + 1)}-01`, 'LLLL').toLowerCase()
+  formatDate(`2000-${twoDigits(index + 1)}-01`, 'longMonth').toLowerCase()
 );
 
 // 7/1 is left out, since it is another day on each side of the Atlantic.
@@ -21,7 +21,9 @@ function namedDay(word: string, today: string) {
   if (word.length < 3) return undefined;
   return [1, 2, 3, 4, 5, 6, 7]
     .map(days => addDays(today, days))
-    .find(date => formatDate(date, 'cccc').toLowerCase().startsWith(word));
+    .find(date =>
+      formatDate(date, 'longWeekday').toLowerCase().startsWith(word)
+    );
 }
 
 /** Gives YYYY-MM-DD, or nothing for text that is not plainly one day. Without a year, it is the nearest such day. */

@@ -2,7 +2,7 @@
 import type { ErrorBody } from '@vanward/shared';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Log } from '../config/log';
-import { ApiError, notFound } from '../services/errors';
+import { ApiError, notFound, worded } from '../services/errors';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 const STATEMENT_TIMEOUT = '57014';
@@ -85,7 +85,18 @@ export const answerError =
     response.removeHeader('Content-Disposition');
     response.removeHeader('Content-Encoding');
     const body: ErrorBody = {
-      error: { code, message, fields: details.fields },
+      error: {
+        code,
+        message,
+        fields:
+          details.fields &&
+          Object.fromEntries(
+            Object.entries(details.fields).map(([field, words]) => [
+              field,
+              worded(words),
+            ])
+          ),
+      },
     };
     response
       .status(status)

@@ -1,18 +1,24 @@
 // Refusals that reach the caller with their status and cause.
+import type { Words } from '@vanward/shared';
+
+/** Its words wait until the answer is written, when the caller's locale is in force. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
+    readonly words: string | Words,
     readonly details: {
-      fields?: Record<string, string>;
+      fields?: Record<string, string | Words>;
       retryAfterS?: number;
       cause?: unknown;
     } = {}
   ) {
-    super(message, { cause: details.cause });
+    super(worded(words), { cause: details.cause });
   }
 }
+
+export const worded = (words: string | Words) =>
+  typeof words === 'string' ? words : words();
 
 const NOT_FOUND = {
   account: 'That account does not exist',
@@ -38,9 +44,9 @@ const NOT_FOUND = {
 export const notFound = (thing: keyof typeof NOT_FOUND) =>
   new ApiError(404, 'not_found', NOT_FOUND[thing]);
 
-export const conflict = (code: string, message: string) =>
+export const conflict = (code: string, message: string | Words) =>
   new ApiError(409, code, message);
 
 /** Well-formed input that breaks a rule; forms show the message beside `field`. */
-export const invalidField = (field: string, message: string) =>
+export const invalidField = (field: string, message: string | Words) =>
   new ApiError(422, 'invalid', message, { fields: { [field]: message } });

@@ -8,8 +8,8 @@ import {
   instantAt,
   isTimeZone,
   shiftDays,
-  startOfWeek,
 } from '../time';
+import { startOfWeek } from '../i18n/dates';
 
 test("the day is the organisation's, not UTC's", () => {
   expect(dateIn('2027-01-07T23:30:00Z', 'Pacific/Auckland')).toBe('2027-01-08');

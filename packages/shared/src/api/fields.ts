@@ -1,5 +1,6 @@
 // Field rules that forms and the server share, with messages written for people.
 import { z } from 'zod';
+import type { Words } from '../i18n/translate';
 
 export const idSchema = z.guid('Use a UUID').toLowerCase();
 export const idParams = z.object({ id: idSchema });
@@ -24,7 +25,7 @@ export const text = (max: number) =>
     .max(max, `Use at most ${max} characters`)
     .refine(isStorable, 'Remove the unreadable characters');
 
-export const requiredText = (max: number, message: string) =>
+export const requiredText = (max: number, message: string | { error: Words }) =>
   text(max).min(1, message);
 
 /** The secret in a client's link. */

@@ -21,7 +21,7 @@ const WEEKS_OF_MONTH = [
 /** "Tuesday", "Mon, Thu" or "Mon–Fri". */
 export function formatWeekdays(weekdays: number[]) {
   const names = weekdays.map(day =>
-    formatWeekday(day, weekdays.length === 1 ? 'cccc' : 'ccc')
+    formatWeekday(day, weekdays.length === 1 ? 'longWeekday' : 'weekday')
   );
   const isRun =
     weekdays.length > 2 &&
@@ -41,7 +41,7 @@ export function describeRhythm({ rhythm, weekdays }: Recurrence) {
 export const formatDay = (date: string, today: string) =>
   formatDate(
     date,
-    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'ccc d LLL yyyy'
+    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'mediumWithYear'
   );
 
 export const formatPeriod = ({ from, to }: Period, today: string) =>

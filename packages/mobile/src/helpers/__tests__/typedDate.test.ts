@@ -30,6 +30,8 @@ it.each(['', 't', '4', '3/4', '31 Apr', '4 Mar 202', '4 marble', '1.0.2027'])(
 it('reads back every day as the field shows it', () => {
   for (let days = -400; days < 800; days++) {
     const date = addDays(THURSDAY, days);
-    expect(readTypedDate(formatDate(date, 'd LLL yyyy'), THURSDAY)).toBe(date);
+    expect(readTypedDate(formatDate(date, 'shortWithYear'), THURSDAY)).toBe(
+      date
+    );
   }
 });

@@ -9,7 +9,7 @@ const NEAR_DAYS: Record<number, string> = {
 
 export function nameDay(date: string, today: string) {
   const near = NEAR_DAYS[daysBetween(today, date)];
-  if (near) return `${near}, ${formatDate(date, 'd LLL')}`;
+  if (near) return `${near}, ${formatDate(date, 'short')}`;
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, thisYear ? undefined : 'd LLL yyyy');
+  return formatDate(date, thisYear ? undefined : 'shortWithYear');
 }

@@ -51,7 +51,7 @@ function listFacts(
     Client: visit.clientName,
     Address: visit.address,
     'Booked for': [
-      formatDate(visit.date, 'd LLL yyyy'),
+      formatDate(visit.date, 'shortWithYear'),
       formatWindow(visit, timezone),
     ]
       .filter(Boolean)

@@ -33,7 +33,7 @@ function summarise(
     formatDistance(route.distanceM, distanceUnit) +
     (route.estimated ? ' (straight-line estimate)' : '');
   return joined(
-    `Run sheet for ${formatDate(route.date, 'cccc d LLLL yyyy')}`,
+    `Run sheet for ${formatDate(route.date, 'fullWithYear')}`,
     plural(stopCount, { one: '1 stop', other: count => `${count} stops` }),
     route.measured && distance
   );

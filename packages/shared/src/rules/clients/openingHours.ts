@@ -3,12 +3,12 @@ import type { OpeningHours, OpenSpan } from '../../api/clients/openingHours';
 import type { Task } from '../../api/work/tasks';
 import {
   addDays,
-  formatWeekday,
   instantAt,
   weekdayOf,
   WEEKDAYS,
   type Weekday,
 } from '../../time';
+import { formatWeekday } from '../../i18n/dates';
 
 /** The times of its date at which the task's client is open, or null if hours do not bind it. */
 export function openTimesOf({ openingHours, outsideHours, date }: Task) {

@@ -9,7 +9,7 @@ import {
   type Skippable,
 } from '../../api/work/outcomes';
 import { formatMoney } from '../../money';
-import { formatCount } from '../../units';
+import { formatCount } from '../../i18n/numbers';
 import { amountDiffers } from './outcome';
 
 export const PAYMENT_LABELS: Record<PaymentMethod, string> = {

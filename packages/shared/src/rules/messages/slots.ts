@@ -1,14 +1,8 @@
 // The slot that a client is told: choosing it, whether it still holds, and how it narrows.
 import type { Slot } from '../../api/messages/toldSlot';
 import type { Task } from '../../api/work/tasks';
-import {
-  clockTimeIn,
-  dateIn,
-  formatDate,
-  MINUTE_MS,
-  toIso,
-  toMillis,
-} from '../../time';
+import { clockTimeIn, dateIn, MINUTE_MS, toIso, toMillis } from '../../time';
+import { formatDate } from '../../i18n/dates';
 import type { Forecast } from '../forecast/forecast';
 import { millisAt, timesOf } from '../forecast/itinerary';
 import { formatWindow } from '../windows';

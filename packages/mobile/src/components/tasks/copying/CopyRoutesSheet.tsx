@@ -118,7 +118,7 @@ export default function CopyRoutesSheet({
   return (
     <FormSheet
       title="Copy routes"
-      subtitle={`From ${formatDate(from, 'cccc d LLLL')}`}
+      subtitle={`From ${formatDate(from, 'full')}`}
       action={{ label, busy, disabled: chosen.length === 0, onPress: submit }}
       failure={failure}
       onClose={onClose}

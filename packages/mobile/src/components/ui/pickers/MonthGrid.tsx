@@ -69,7 +69,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
           aria-live="polite"
           style={styles.cell}
         >
-          {formatDate(month, 'LLLL yyyy')}
+          {formatDate(month, 'monthAndYear')}
         </AppText>
         <IconButton
           icon={ChevronRight}
@@ -87,7 +87,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
             maxFontSizeMultiplier={TIGHT_GROWTH}
             style={styles.cell}
           >
-            {formatDate(date, 'ccc')}
+            {formatDate(date, 'weekday')}
           </AppText>
         ))}
       </View>
@@ -98,7 +98,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
               key={date}
               ref={date === cursor.date && cursor.focused ? takeFocus : null}
               tabIndex={date === cursor.date ? 0 : -1}
-              aria-label={formatDate(date, 'cccc d LLLL yyyy')}
+              aria-label={formatDate(date, 'fullWithYear')}
               aria-pressed={date === value}
               dataSet={{ filled: lookOf(date)?.fill }}
               fill={lookOf(date)?.fill}
@@ -113,7 +113,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
                 centred
                 maxFontSizeMultiplier={TIGHT_GROWTH}
               >
-                {formatDate(date, 'd')}
+                {formatDate(date, 'day')}
               </AppText>
             </PressArea>
           ))}

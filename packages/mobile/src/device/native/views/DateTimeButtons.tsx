@@ -20,7 +20,7 @@ const MODES = {
     toDate: (day: string | null) =>
       noonOn(day ?? toIso(Date.now()).slice(0, 10)),
     toText: (date: Date) => toIso(date).slice(0, 10),
-    describe: (day: string) => formatDate(day, 'ccc d LLL yyyy'),
+    describe: (day: string) => formatDate(day, 'mediumWithYear'),
   },
   time: {
     placeholder: 'Choose a time',

@@ -39,7 +39,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         <TaskBadge task={task} />
         <UrgentBadge task={task} />
         <AppText tone="neutral" tabular>
-          {formatDate(task.date, 'ccc d LLL yyyy')}
+          {formatDate(task.date, 'mediumWithYear')}
         </AppText>
         <AppText weight={500} tabular>
           {window}

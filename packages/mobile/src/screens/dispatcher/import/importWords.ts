@@ -13,7 +13,7 @@ const MAX_DAYS_NAMED = 4;
 export const dayWords = (date: string, today: string) =>
   formatDate(
     date,
-    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'ccc d LLL yyyy'
+    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'mediumWithYear'
   );
 
 type Forms = Parameters<typeof plural>[1];

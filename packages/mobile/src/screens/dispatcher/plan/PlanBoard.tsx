@@ -121,7 +121,7 @@ export default function PlanBoard({
         {wide ? (
           <ScreenHeader
             title="Plan day"
-            subtitle={formatDate(date, 'cccc d LLLL')}
+            subtitle={formatDate(date, 'full')}
             onBack={onLeave}
           />
         ) : (

@@ -25,7 +25,7 @@ interface TrailSheetProps {
 }
 
 function describeExpiry(pointCount: number, deletedOn: string) {
-  const date = formatDate(deletedOn, 'd LLLL yyyy');
+  const date = formatDate(deletedOn, 'longWithYear');
   return plural(pointCount, {
     one: `1 point, to be deleted on ${date}`,
     other: count => `${count} points, to be deleted on ${date}`,

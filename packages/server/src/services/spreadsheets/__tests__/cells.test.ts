@@ -1,6 +1,7 @@
 // How single cells and headings are read, without a server.
-import { formatDate, formatWindow } from '@vanward/shared';
+import { formatWindow } from '@vanward/shared';
 import fc from 'fast-check';
+import { DateTime } from 'luxon';
 import { describe, expect, test } from 'vitest';
 import { cleanCell, guardText, tidyText } from '../cells/text';
 import { calendar, read } from './readText';
@@ -147,7 +148,10 @@ describe('a cell', () => {
     await fc.assert(
       fc.asyncProperty(days, formats, async (day, format) => {
         const date = day.toISOString().slice(0, 10);
-        const { task, problems } = await cell('Date', formatDate(date, format));
+        const { task, problems } = await cell(
+          'Date',
+          DateTime.fromISO(date, { locale: 'en-US' }).toFormat(format)
+        );
         expect([date, 'dateOrder']).toContain(task.date ?? problems[0]?.kind);
       }),
       { seed: 7, numRuns: 200 }

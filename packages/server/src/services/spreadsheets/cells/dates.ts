@@ -139,7 +139,7 @@ export function chooseDate(
     throw new CellProblem(`${quote(text)} is not a day from 2000 to 2099.`);
   if (dayFirst !== monthFirst && !order)
     throw new CellProblem(
-      `${quote(text)} could be ${formatDate(dayFirst, 'd LLLL')} or ${formatDate(monthFirst, 'd LLLL')}. Say whether the day or the month comes first.`,
+      `${quote(text)} could be ${formatDate(dayFirst, 'long')} or ${formatDate(monthFirst, 'long')}. Say whether the day or the month comes first.`,
       'dateOrder'
     );
   return order === 'monthFirst' ? monthFirst : dayFirst;

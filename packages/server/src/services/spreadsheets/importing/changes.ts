@@ -37,7 +37,7 @@ function inWords(
 ) {
   if (part === 'place') return task.address;
   if (part === 'window') return formatWindow(task, timezone);
-  if (part === 'date') return formatDate(task.date, 'ccc d LLL yyyy');
+  if (part === 'date') return formatDate(task.date, 'mediumWithYear');
   if (part === 'readyAt')
     return task.readyAt && clockTimeIn(task.readyAt, timezone);
   if (part === 'skills') return task.skills.join(', ') || null;

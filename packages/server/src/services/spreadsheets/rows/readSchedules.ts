@@ -197,7 +197,7 @@ function doubtEmptyDates(rows: SheetRow[], defaultDate: string) {
 function doubtOddDates(rows: SheetRow[]) {
   const dated = rows.filter(row => row.fields.date);
   const usual = dated.map(row => row.day).sort()[dated.length >> 1]!;
-  const spelt = (date: string) => formatDate(date, 'd LLLL yyyy');
+  const spelt = (date: string) => formatDate(date, 'longWithYear');
   for (const row of dated)
     if (
       !row.fix &&

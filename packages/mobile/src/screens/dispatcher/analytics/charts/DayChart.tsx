@@ -56,7 +56,7 @@ export default function DayChart({
   const several = range?.from !== range?.to;
   const dayName =
     range &&
-    (several ? formatRange(range) : formatDate(range.to, 'ccc d LLL yyyy'));
+    (several ? formatRange(range) : formatDate(range.to, 'mediumWithYear'));
   const tipWidth = several ? WIDE_TIP_WIDTH : TIP_WIDTH;
   const open = () => range && day.value !== null && onOpen(range);
 

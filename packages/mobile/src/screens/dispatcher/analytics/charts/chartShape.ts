@@ -22,21 +22,21 @@ const everyNth = (dates: string[], gap: number) =>
 /** Days, Mondays or the first days of months, as many as have room. */
 function dateLabels(dates: string[], step: number) {
   if (dates.length <= 14)
-    return { shown: everyNth(dates, step), format: 'ccc d' };
+    return { shown: everyNth(dates, step), format: 'weekdayAndDay' as const };
   if (dates.length <= 70)
     return {
       shown: everyNth(
         dates.filter(date => date === startOfWeek(date)),
         step * 7
       ),
-      format: 'd LLL',
+      format: 'short' as const,
     };
   return {
     shown: everyNth(
       dates.filter(date => date.endsWith('-01')),
       step * 28
     ),
-    format: 'LLL',
+    format: 'month' as const,
   };
 }
 

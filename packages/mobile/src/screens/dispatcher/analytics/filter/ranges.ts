@@ -43,5 +43,5 @@ export function presetRanges(today: string) {
 
 export const formatRange = ({ from, to }: AnalyticsFilter) =>
   [...new Set([from, to])]
-    .map(date => formatDate(date, 'd LLL yyyy'))
+    .map(date => formatDate(date, 'shortWithYear'))
     .join(' – ');

@@ -102,7 +102,7 @@ const columnsFor = ({ timezone, distanceUnit }: Organisation) =>
       title: 'Date',
       sortLabel: 'By date',
       width: 108,
-      render: task => formatDate(task.date, 'd LLL yyyy'),
+      render: task => formatDate(task.date, 'shortWithYear'),
     },
     driverName: {
       key: 'driverName',

@@ -59,7 +59,7 @@ export default function DayStrip({ date, onDateChange }: DayStripProps) {
                 tone={shown ? 'info' : 'neutral'}
                 maxFontSizeMultiplier={MOST_SCALE}
               >
-                {formatDate(day, 'ccc')}
+                {formatDate(day, 'weekday')}
               </AppText>
               <AppText
                 variant="row"
@@ -68,7 +68,7 @@ export default function DayStrip({ date, onDateChange }: DayStripProps) {
                 tabular
                 maxFontSizeMultiplier={MOST_SCALE}
               >
-                {formatDate(day, 'd')}
+                {formatDate(day, 'day')}
               </AppText>
             </PressArea>
           );

@@ -45,7 +45,7 @@ export default function DayButton({
           centred
           maxFontSizeMultiplier={scale}
         >
-          {formatDate(date, 'ccc')}
+          {formatDate(date, 'weekday')}
         </AppText>
         <AppText
           variant="title"
@@ -53,7 +53,7 @@ export default function DayButton({
           centred
           maxFontSizeMultiplier={scale}
         >
-          {formatDate(date, 'd')}
+          {formatDate(date, 'day')}
         </AppText>
       </Animated.View>
     </PressArea>

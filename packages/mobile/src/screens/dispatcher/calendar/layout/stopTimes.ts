@@ -40,7 +40,7 @@ export function timeStops(situation: RouteSituation) {
     const sooner = minuteOf(ms) < 0;
     if (sooner || isDayOver(driver, date, { nowMs: ms, timezone })) {
       const at = sooner ? OFFICE_HOURS.from : Math.max(free, OFFICE_HOURS.to);
-      const day = formatDate(dateIn(ms, timezone), 'd LLL');
+      const day = formatDate(dateIn(ms, timezone), 'short');
       times.set(task.id, { from: at, to: at, words: withState(day, task) });
       continue;
     }

@@ -26,7 +26,7 @@ export default function DayHoursRow({
 }: DayHoursRowProps) {
   const { TimePicker } = useDevice();
   const scale = useTextScale();
-  const name = formatWeekday(day, 'cccc');
+  const name = formatWeekday(day, 'longWeekday');
   const labels = [
     { start: `${name} opens`, end: `${name} closes` },
     { start: `${name} opens again`, end: `${name} closes again` },

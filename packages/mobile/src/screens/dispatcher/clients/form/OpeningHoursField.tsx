@@ -54,7 +54,7 @@ export default function OpeningHoursField<Values extends FieldValues, Output>(
         <Button
           variant="plain"
           icon={Copy}
-          label={`Use ${formatWeekday(first, 'cccc')}’s hours on all open days`}
+          label={`Use ${formatWeekday(first, 'longWeekday')}’s hours on all open days`}
           onPress={() =>
             onChange(Object.fromEntries(openDays.map(day => [day, model])))
           }

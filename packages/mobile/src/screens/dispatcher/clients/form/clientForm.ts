@@ -18,7 +18,7 @@ const hoursValueSchema = z
     const issue = week && openingHoursSchema.safeParse(week).error?.issues[0];
     if (!issue) return;
     const [day, span] = issue.path;
-    const weekday = day && formatWeekday(Number(day), 'cccc');
+    const weekday = day && formatWeekday(Number(day), 'longWeekday');
     if (!weekday) context.addIssue(issue.message);
     else if (span === undefined)
       context.addIssue(

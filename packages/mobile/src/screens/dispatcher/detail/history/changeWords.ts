@@ -34,7 +34,7 @@ const LABELS: Record<string, string> = {
 const FORMATS: Record<string, (value: never) => string> = {
   type: (type: TaskType) => TYPE_LABELS[type],
   priority: (priority: string) => (priority === 'urgent' ? 'Urgent' : 'Normal'),
-  date: (date: string) => formatDate(date, 'ccc d LLL yyyy'),
+  date: (date: string) => formatDate(date, 'mediumWithYear'),
   items: (items: Item[]) =>
     items
       .map(item => [describeItem(item), item.barcode].filter(Boolean).join(' '))

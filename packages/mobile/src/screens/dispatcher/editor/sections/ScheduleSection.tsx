@@ -70,7 +70,7 @@ export default function ScheduleSection({
     name: ['date', 'driverId', 'skills', 'pickup.wanted'],
   });
   const dayName = dateSchema.safeParse(date).success
-    ? formatDate(date, 'cccc d LLLL')
+    ? formatDate(date, 'full')
     : undefined;
   const closed = !!saved && !isOpen(saved.state);
   const driver = drivers.find(({ id }) => id === driverId);

@@ -157,7 +157,7 @@ export default function FindSlotSheet({
             onPress={() => setFrom(addDays(from, -DAYS_OFFERED))}
           />
           <AppText variant="label" tabular>
-            {`${formatDate(from, 'd LLL')} – ${formatDate(until, 'd LLL')}`}
+            {`${formatDate(from, 'short')} – ${formatDate(until, 'short')}`}
           </AppText>
           <IconButton
             icon={ChevronRight}

@@ -61,7 +61,7 @@ export default function OfferList({
         </Card>
       </ScreenSection>
       {[...dates].sort().map(date => (
-        <ScreenSection key={date} title={formatDate(date, 'cccc d LLLL')}>
+        <ScreenSection key={date} title={formatDate(date, 'full')}>
           <View style={styles.tiles}>
             {offersOn(date)
               .sort((a, b) => a.windowStart.localeCompare(b.windowStart))

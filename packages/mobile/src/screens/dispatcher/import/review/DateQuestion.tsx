@@ -19,7 +19,7 @@ export default function DateQuestion({ review }: DateQuestionProps) {
         label={question}
         options={(['dayFirst', 'monthFirst'] as const).map(value => ({
           value,
-          label: formatDate(dateQuestion[value], 'ccc d LLLL'),
+          label: formatDate(dateQuestion[value], 'full'),
         }))}
         value={choices.dateOrder}
         onChange={dateOrder => void choose({ dateOrder })}

@@ -55,7 +55,7 @@ export default function ApiKeysSection() {
             key={key.id}
             icon={key.scope === 'all' ? KeySquare : Store}
             title={key.name}
-            detail={`${SCOPE_WORDS[key.scope].label} · Ends in ${key.hint}\nMade by ${key.madeBy} on ${formatDate(dateIn(key.createdAt, timezone), 'd LLL yyyy')}`}
+            detail={`${SCOPE_WORDS[key.scope].label} · Ends in ${key.hint}\nMade by ${key.madeBy} on ${formatDate(dateIn(key.createdAt, timezone), 'shortWithYear')}`}
             aside={
               <Button
                 variant="secondary"

@@ -105,7 +105,7 @@ export default function DateSheet({
   }
   return (
     <SaveSheet
-      title={formatDate(date, 'cccc d LLLL')}
+      title={formatDate(date, 'full')}
       subtitle={driver.name}
       saving={saving}
       onClose={onClose}

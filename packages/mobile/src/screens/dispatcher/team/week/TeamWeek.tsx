@@ -61,7 +61,9 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
         centred
         maxFontSizeMultiplier={TIGHT_GROWTH}
       >
-        {formatDate(date, roomy ? 'ccc d' : 'ccc\nd')}
+        {roomy
+          ? formatDate(date, 'weekdayAndDay')
+          : `${formatDate(date, 'weekday')}\n${formatDate(date, 'day')}`}
       </AppText>
       {roomy && (
         <AppText variant="detail" tone="neutral" centred>

@@ -41,7 +41,7 @@ export default function WeekdaysSheet({ driver, onClose }: DriverSheetProps) {
           key={day}
           control={saving.control}
           name={fieldOf(day)}
-          label={formatWeekday(day, 'cccc')}
+          label={formatWeekday(day, 'longWeekday')}
         />
       ))}
     </SaveSheet>

@@ -1,0 +1,96 @@
+// Days, times and weeks as the current locale writes them.
+import { Info } from 'luxon';
+import {
+  addDays,
+  clockTimeIn,
+  dateIn,
+  weekdayOf,
+  WEEKDAYS,
+  type Instant,
+  type Weekday,
+} from '../time';
+import { perLocale } from './currentLocale';
+
+const formatter = (options: Intl.DateTimeFormatOptions) =>
+  perLocale(
+    locale => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })
+  );
+
+const day = 'numeric';
+const year = 'numeric';
+
+/** The examples are British. */
+const DATE_STYLES = {
+  /** 7 */
+  day: formatter({ day }),
+  /** Thu */
+  weekday: formatter({ weekday: 'short' }),
+  /** Thursday */
+  longWeekday: formatter({ weekday: 'long' }),
+  /** Thu 7 */
+  weekdayAndDay: formatter({ weekday: 'short', day }),
+  /** Jan */
+  month: formatter({ month: 'short' }),
+  /** January */
+  longMonth: formatter({ month: 'long' }),
+  /** January 2027 */
+  monthAndYear: formatter({ month: 'long', year }),
+  /** 7 Jan */
+  short: formatter({ day, month: 'short' }),
+  /** 7 Jan 2027 */
+  shortWithYear: formatter({ day, month: 'short', year }),
+  /** Thu 7 Jan */
+  medium: formatter({ weekday: 'short', day, month: 'short' }),
+  /** Thu, 7 Jan 2027 */
+  mediumWithYear: formatter({ weekday: 'short', day, month: 'short', year }),
+  /** 7 January */
+  long: formatter({ day, month: 'long' }),
+  /** 7 January 2027 */
+  longWithYear: formatter({ day, month: 'long', year }),
+  /** Thursday 7 January */
+  full: formatter({ weekday: 'long', day, month: 'long' }),
+  /** Thursday, 7 January 2027 */
+  fullWithYear: formatter({ weekday: 'long', day, month: 'long', year }),
+};
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export const formatDate = (date: string, style: DateStyle = 'medium') =>
+  DATE_STYLES[style]().format(new Date(date));
+
+/** 1 January 2024 was a Monday. */
+export const formatWeekday = (
+  weekday: Weekday | number,
+  style: 'weekday' | 'longWeekday' = 'weekday'
+) => formatDate(`2024-01-0${weekday}`, style);
+
+const clock = formatter({ timeStyle: 'short' });
+
+export const hasTwelveHourClock = perLocale(
+  () => clock().resolvedOptions().hour12 === true
+);
+
+/** A day has few minutes, and a board shows thousands of times. */
+const writtenTimes = perLocale((): Record<string, string> => ({}));
+
+/** An 'HH:mm' as people read it: "14:05" or "2:05 PM". */
+export const formatClockTime = (clockTime: string) =>
+  (writtenTimes()[clockTime] ??= clock().format(
+    new Date(`2024-01-01T${clockTime}Z`)
+  ));
+
+export const formatTime = (instant: Instant, zone: string) =>
+  formatClockTime(clockTimeIn(instant, zone));
+
+/** "7 Jan 2027, 14:05". */
+export const formatDateTime = (instant: Instant, zone: string) =>
+  `${formatDate(dateIn(instant, zone), 'shortWithYear')}, ${formatTime(instant, zone)}`;
+
+/** From the locale's first day of the week. */
+export const weekdaysInOrder = perLocale((locale): readonly Weekday[] => {
+  const first = Info.getStartOfWeek({ locale }) - 1;
+  return [...WEEKDAYS.slice(first), ...WEEKDAYS.slice(0, first)];
+});
+
+/** The first day of that day's week on the reader's calendar. Rules use `mondayOf`. */
+export const startOfWeek = (date: string) =>
+  addDays(date, -weekdaysInOrder().indexOf(weekdayOf(date)));
