@@ -5,6 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import words from './scripts/wordRules.js';
 
 const TESTS = ['**/__tests__/**', 'test/**', 'packages/mobile/jest/**'];
 
@@ -142,6 +143,13 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+  {
+    files: ['packages/{shared,server,mobile}/{src,web}/**/*.{ts,tsx}'],
+    // Whoever runs the server reads English.
+    ignores: [...TESTS, 'packages/server/src/{commands,config,db}/**'],
+    plugins: { words },
+    rules: { 'words/untranslated': 'error', 'words/well-formed': 'error' },
   },
   {
     // React Native's tools load their configuration as CommonJS.

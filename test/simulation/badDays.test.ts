@@ -54,7 +54,7 @@ test(
     // A Start while the server holds another task open is the one honest refusal of a confirmed tap.
     expect(
       [...refusals]
-        .filter(([, message]) => message !== MESSAGES.finishCurrentTask)
+        .filter(([, message]) => message !== MESSAGES.finishCurrentTask())
         .map(([id, message]) => [steps.find(step => step.id === id), message])
     ).toEqual([]);
 

@@ -208,7 +208,7 @@ test('a refusal is kept for the driver to see, and the rest of the day still arr
     ['photo', next.id],
     ['step', next.id],
   ]);
-  expect(refused[2].refusal).toBe(MESSAGES.finishCurrentTask);
+  expect(refused[2].refusal).toBe(MESSAGES.finishCurrentTask());
   expect(hardware.files.has(refused[1].file.name)).toBe(true);
   expect(await readTask(firm.admin, next)).toMatchObject({
     state: 'completed',

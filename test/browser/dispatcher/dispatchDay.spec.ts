@@ -64,7 +64,7 @@ test('check 4: Optimise renumbers the pins and never lengthens the route', async
     { times: 1 }
   );
   await press(page, 'Optimise');
-  await expect(page.getByRole('alert')).toContainText(MESSAGES.notOptimised);
+  await expect(page.getByRole('alert')).toContainText(MESSAGES.notOptimised());
   await expectStops(page, 'Van 1', entered);
 
   const answered = page.waitForResponse('**/api/routes/optimise');

@@ -208,7 +208,7 @@ test('every drag can be done by keyboard or menu', async ({
     await page.keyboard.press('Escape');
     await expect(sheet).toBeHidden();
     await page.keyboard.press('j');
-    await expect(page.getByText(MESSAGES.noTasks)).toBeVisible();
+    await expect(page.getByText(MESSAGES.noTasks())).toBeVisible();
     await page.keyboard.press('t');
     await expect(taskRow(page, 'Apples')).toBeVisible();
     await page.keyboard.press('/');
@@ -275,12 +275,12 @@ test('a drop shows before the server answers, springs back if stale, and is off 
     .patch(`/tasks/${task.id}`, { version: task.version, notes: 'Fragile' })
     .expect(200);
   answer();
-  await expect(page.getByRole('alert')).toHaveText(MESSAGES.taskChanged);
+  await expect(page.getByRole('alert')).toHaveText(MESSAGES.taskChanged());
   await expectStops(page, 'Unassigned', ['Apples']);
   await expect(ghost(page)).toBeHidden();
 
   await page.context().setOffline(true);
-  await expect(page.getByText(MESSAGES.offline)).toBeVisible();
+  await expect(page.getByText(MESSAGES.offline())).toBeVisible();
   await pickUp(taskRow(page, 'Apples'));
   await carryTo(groupHeader(page, 'Van 1'));
   await expect(ghost(page)).toBeHidden();
@@ -288,7 +288,7 @@ test('a drop shows before the server answers, springs back if stale, and is off 
   await expectStops(page, 'Unassigned', ['Apples']);
 
   await page.context().setOffline(false);
-  await expect(page.getByText(MESSAGES.offline)).toBeHidden();
+  await expect(page.getByText(MESSAGES.offline())).toBeHidden();
   await dragOnto(taskRow(page, 'Apples'), groupHeader(page, 'Van 1'));
   await expect.poll(() => routeOnPhone(firm)).toEqual(['Apples']);
 });

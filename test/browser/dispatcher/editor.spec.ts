@@ -148,7 +148,7 @@ test('check 12: the second of two saves reports the change, reloads and keeps wh
   await expectStops(desk, 'Unassigned', ['Crate']);
 
   await press(phone, 'Save');
-  await expect(phone.getByText(MESSAGES.taskChanged)).toBeInViewport();
+  await expect(phone.getByText(MESSAGES.taskChanged())).toBeInViewport();
   await expect(field(phone, 'Title')).toHaveValue('Crate');
   await expect(field(phone, 'Notes')).toHaveValue('Ring twice');
   expect((await onlyTask(firm)).notes).toBe('');
@@ -278,7 +278,7 @@ test('bad input is named beside its field, an unknown address gets a pin by hand
       .expect(200);
     await field(page, 'Title').fill('Straw');
     await press(page, 'Save');
-    await expect(page.getByText(MESSAGES.taskChanged)).toBeVisible();
+    await expect(page.getByText(MESSAGES.taskChanged())).toBeVisible();
     await expect(field(page, 'Notes')).toHaveValue('Top barn');
   });
 

@@ -37,7 +37,7 @@ test('nothing replaces a colleague’s work unseen, and nothing that was made re
   const undo = () => page.keyboard.press('ControlOrMeta+z');
   const expectRefusal = async () => {
     const alert = page.getByRole('alert');
-    await expect(alert).toHaveText(MESSAGES.routeChanged);
+    await expect(alert).toHaveText(MESSAGES.routeChanged());
     await alert.getByRole('button', { name: 'Dismiss' }).click();
   };
   await expectStops(page, 'Van 1', ['Apples', 'Bread', 'Cheese']);

@@ -54,7 +54,7 @@ test.describe('with a push channel', () => {
     dispatcherPage: desk,
     driverPage: page,
   }) => {
-    await expect(page.getByText(MESSAGES.noTasks)).toBeVisible();
+    await expect(page.getByText(MESSAGES.noTasks())).toBeVisible();
     // Headless Chromium has no notification centre to look into.
     const notices = await page.evaluateHandle(() => {
       const raised: string[] = [];
@@ -171,7 +171,7 @@ test('check 7: work done offline outlasts a reload, and arrives with the times o
 
   await expect(page).toHaveURL('/today');
   await page.reload();
-  await expect(page.getByText(MESSAGES.offline)).toBeVisible();
+  await expect(page.getByText(MESSAGES.offline())).toBeVisible();
   await expect(
     page.getByRole('button', { name: /^1 Parcel Completed.*Not sent yet/ })
   ).toBeVisible();
@@ -280,7 +280,7 @@ test('check 11: a second task cannot be started, even offline', async ({
   driverPage: page,
 }) => {
   const driverId = firm.drivers[0]!.id;
-  await expect(page.getByText(MESSAGES.noTasks)).toBeVisible();
+  await expect(page.getByText(MESSAGES.noTasks())).toBeVisible();
   await firm.addTask({ driverId, title: 'Apples' });
   await firm.addTask({ driverId, title: 'Bread', lat: 52.01 });
   await expect(page.getByText('(straight-line estimate)')).toBeAttached();
@@ -291,7 +291,7 @@ test('check 11: a second task cannot be started, even offline', async ({
   await page.context().setOffline(true);
   await tapButtons(page, 'Start');
 
-  await expect(page.getByText(MESSAGES.finishCurrentTask)).toBeVisible();
+  await expect(page.getByText(MESSAGES.finishCurrentTask())).toBeVisible();
   await expect(shownText(page, /^Assigned$/)).toBeVisible();
   await expectAccessible(page);
   await tapButtons(page, 'Back');
@@ -300,7 +300,7 @@ test('check 11: a second task cannot be started, even offline', async ({
   await page.setViewportSize({ width: 360, height: 740 });
   await doubleText(page);
   await expect(page.getByText('Off shift')).toHaveCSS('font-size', '28px');
-  for (const words of ['Off shift', MESSAGES.offline, 'Apples', 'Arrived'])
+  for (const words of ['Off shift', MESSAGES.offline(), 'Apples', 'Arrived'])
     await expect(page.getByText(words, { exact: true })).toBeInViewport({
       ratio: 1,
     });

@@ -70,7 +70,7 @@ test('nothing in hand is lost, and no notice is hidden or erased unseen', async 
     await tapButtons(page, 'Start');
     for (const words of [
       'Go on shift to record this drive',
-      MESSAGES.offline,
+      MESSAGES.offline(),
       'Cancelled: Salt',
     ])
       await expectUncovered(page.getByText(words));

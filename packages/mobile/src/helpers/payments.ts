@@ -1,7 +1,7 @@
 // Sums of what was collected.
 import {
   formatMoney,
-  PAYMENT_LABELS,
+  paymentLabels,
   PAYMENT_METHODS,
   type Payment,
 } from '@vanward/shared';
@@ -20,7 +20,7 @@ export const totalsByMethod = (payments: Payment[], currency: string) =>
   PAYMENT_METHODS.flatMap(method => {
     const made = payments.filter(payment => payment.method === method);
     return made.length > 0
-      ? { label: PAYMENT_LABELS[method], value: formatTotal(made, currency) }
+      ? { label: paymentLabels()[method], value: formatTotal(made, currency) }
       : [];
   });
 

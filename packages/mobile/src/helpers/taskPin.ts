@@ -1,5 +1,5 @@
 // A task as a pin on a map.
-import { STATE_LABELS, type Task, type TaskState } from '@vanward/shared';
+import { stateLabels, type Task, type TaskState } from '@vanward/shared';
 import type { MapPin } from '../device/types';
 
 const LOOKS: Partial<Record<TaskState, MapPin['look']>> = {
@@ -18,6 +18,6 @@ export const taskPin = (
   lng,
   colour,
   label: String(number ?? ''),
-  title: `${number ? `${number}. ` : ''}${title}, ${STATE_LABELS[state]}`,
+  title: `${number ? `${number}. ` : ''}${title}, ${stateLabels()[state]}`,
   look: LOOKS[state] ?? (pinSource === 'street' ? 'doubtful' : 'open'),
 });

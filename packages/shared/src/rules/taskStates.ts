@@ -39,7 +39,7 @@ export const OPEN_STATES: readonly TaskState[] = [
 export const isActive = (state: TaskState) => ACTIVE_STATES.includes(state);
 export const isOpen = (state: TaskState) => OPEN_STATES.includes(state);
 
-export const STATE_LABELS: Record<TaskState, string> = {
+export const stateLabels = (): Record<TaskState, string> => ({
   unassigned: 'Unassigned',
   assigned: 'Assigned',
   en_route: 'En route',
@@ -48,7 +48,7 @@ export const STATE_LABELS: Record<TaskState, string> = {
   completed: 'Completed',
   failed: 'Failed',
   cancelled: 'Cancelled',
-};
+});
 
 interface Step {
   label: string;
@@ -76,7 +76,8 @@ export const STEPS: Record<ActionType, Step> = {
 };
 
 export const MIN_REASON_LENGTH = 3;
-export const REASON_TOO_SHORT = `Give a reason of at least ${MIN_REASON_LENGTH} characters`;
+export const reasonTooShort = () =>
+  `Give a reason of at least ${MIN_REASON_LENGTH} characters`;
 
 export interface StepAttempt {
   type: ActionType;
@@ -112,20 +113,20 @@ export function refuseStep(attempt: StepAttempt): StepRefusal | null {
   if (needsReason && reason.trim().length < MIN_REASON_LENGTH) {
     return {
       cause: 'reason',
-      message: REASON_TOO_SHORT,
+      message: reasonTooShort(),
     };
   }
   if (
     !(officeCompletes ? HELD_STATES : STEPS[type].from).includes(task.state)
   ) {
-    const state = STATE_LABELS[task.state].toLowerCase();
+    const state = stateLabels()[task.state].toLowerCase();
     return {
       cause: 'state',
       message: `“${STEPS[type].label}” is not possible while the task is marked ${state}`,
     };
   }
   if (type === 'start' && attempt.otherTaskActive) {
-    return { cause: 'busy', message: MESSAGES.finishCurrentTask };
+    return { cause: 'busy', message: MESSAGES.finishCurrentTask() };
   }
   if (
     by === 'driver' &&

@@ -2,7 +2,7 @@
 import type { Proof } from '../api/work/files';
 import type { Figures } from '../api/work/visits';
 import { sumOfKnown } from './metrics';
-import { STATE_LABELS } from './taskStates';
+import { stateLabels } from './taskStates';
 
 /** A visit is `unfinished` once the task is cancelled, re-dated or taken away in the middle of it. */
 export const VISIT_STATES = [
@@ -16,11 +16,11 @@ export const VISIT_STATES = [
 ] as const;
 export type VisitState = (typeof VISIT_STATES)[number];
 
-export const VISIT_LABELS = {
-  ...STATE_LABELS,
+export const visitLabels = () => ({
+  ...stateLabels(),
   put_back: 'Put back',
   unfinished: 'Not finished',
-};
+});
 
 /** A failed attempt has its proof too. */
 export const hasProof = ({ state }: { state: VisitState }) =>

@@ -1,7 +1,7 @@
 // How much was collected, and how. It starts as the amount due, in cash.
 import {
   formatMoney,
-  PAYMENT_LABELS,
+  paymentLabels,
   PAYMENT_METHODS,
   plainMoney,
 } from '@vanward/shared';
@@ -18,7 +18,7 @@ import { FieldFrame } from '../forms';
 import { AppText, PillGroup, TextBox, type Option } from '../ui';
 
 const METHODS: Option<OutcomeDraft['method']>[] = [
-  ...PAYMENT_METHODS.map(value => ({ value, label: PAYMENT_LABELS[value] })),
+  ...PAYMENT_METHODS.map(value => ({ value, label: paymentLabels()[value] })),
   { value: 'unpaid', label: 'Not paid' },
 ];
 

@@ -1,5 +1,5 @@
 // One payment, which leads to its task.
-import { formatMoney, PAYMENT_LABELS, type Payment } from '@vanward/shared';
+import { formatMoney, paymentLabels, type Payment } from '@vanward/shared';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useOrganisation } from '../../hooks/useMembership';
 import { AppText, ListRow } from '../ui';
@@ -21,8 +21,8 @@ export default function PaymentRow({
       title={title}
       detail={
         mistake
-          ? `${PAYMENT_LABELS[method]} · Completed by mistake`
-          : PAYMENT_LABELS[method]
+          ? `${paymentLabels()[method]} · Completed by mistake`
+          : paymentLabels()[method]
       }
       detailTone={mistake ? 'progress' : 'neutral'}
       trailing={

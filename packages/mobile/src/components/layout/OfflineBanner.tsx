@@ -18,7 +18,7 @@ export default function OfflineBanner(props: OfflineBannerProps) {
     <Banner
       tone="progress"
       icon={CloudOff}
-      message={MESSAGES.offline}
+      message={MESSAGES.offline()}
       {...props}
     />
   );

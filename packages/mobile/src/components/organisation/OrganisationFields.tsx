@@ -13,8 +13,8 @@ interface OrganisationFieldsProps<Values extends Draft, Output> {
 
 type Draft = z.input<typeof organisationDraftSchema>;
 
-export const UNIT_NAMES = { km: 'Kilometres', mi: 'Miles' };
-const UNITS = Object.entries(UNIT_NAMES).map(([value, label]) => ({
+export const unitNames = () => ({ km: 'Kilometres', mi: 'Miles' });
+const UNITS = Object.entries(unitNames()).map(([value, label]) => ({
   value,
   label,
 }));

@@ -7,7 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { TYPE_LABELS } from '../../helpers/words/taskTypes';
+import { typeLabels } from '../../helpers/words/taskTypes';
 import TaskBadge from '../door/TaskBadge';
 import { AppText, PressArea } from '../ui';
 import { describeTiming } from './foundWords';
@@ -51,7 +51,7 @@ export default function FoundTaskRow({
     timezone
   );
   const details = [
-    inLine(type === 'pickup' && TYPE_LABELS.pickup, address),
+    inLine(type === 'pickup' && typeLabels().pickup, address),
     inLine(clientName !== title && clientName, reference, clientPhone),
   ];
   return (

@@ -13,7 +13,7 @@ import { comboboxProps } from '../forms/SuggestionList';
 import { Button, Divider, SearchField } from '../ui';
 import ModalLayer from '../ui/overlays/ModalLayer';
 import { useAfterDismissal } from '../ui/overlays/useAfterDismissal';
-import { SEARCH_LABEL } from './searchContext';
+import { searchLabel } from './searchContext';
 import SearchResults from './SearchResults';
 import { useTaskSearch } from './useTaskSearch';
 
@@ -74,7 +74,7 @@ export default function SearchSheet({
 
   return (
     <ModalLayer
-      label={SEARCH_LABEL}
+      label={searchLabel()}
       {...modalProps}
       onClose={close}
       style={wide && styles.nearTop}
@@ -106,7 +106,7 @@ export default function SearchSheet({
               })}
               autoFocus
               selectTextOnFocus
-              label={SEARCH_LABEL}
+              label={searchLabel()}
               maxLength={MAX_SEARCH_LENGTH}
               value={text}
               onChangeText={handleChangeText}

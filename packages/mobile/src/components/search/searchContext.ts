@@ -1,7 +1,7 @@
 // How any of a dispatcher's screens opens the search of every day.
 import { createContext, useContext } from 'react';
 
-export const SEARCH_LABEL = 'Search every day';
+export const searchLabel = () => 'Search every day';
 
 /** Null for a driver, who has no search. */
 export const OpenSearchContext = createContext<

@@ -1,10 +1,10 @@
 // Unassigned and the drivers, as the options of a choice.
-import { STATE_LABELS, type Member } from '@vanward/shared';
+import { stateLabels, type Member } from '@vanward/shared';
 import type { Option } from '../ui';
 import DriverMark from './DriverMark';
 
 export const driverName = (driver?: Member | null) =>
-  driver?.name ?? STATE_LABELS.unassigned;
+  driver?.name ?? stateLabels().unassigned;
 
 export const driverOptions = (
   drivers: readonly Member[],

@@ -75,7 +75,7 @@ export function useBoardChanges() {
     ) {
       if (selectOffline(store.getState())) {
         toast({
-          message: MESSAGES.offline,
+          message: MESSAGES.offline(),
           detail: 'Nothing was changed.',
           tone: 'trouble',
         });
@@ -148,9 +148,9 @@ export function useBoardChanges() {
     function explainInterruption(tasks: readonly Task[], seen = boardNow()) {
       const board = boardNow();
       if (tasks.some(task => task.version !== board.tasks[task.id]?.version))
-        toast({ message: MESSAGES.taskChanged, tone: 'trouble' });
+        toast({ message: MESSAGES.taskChanged(), tone: 'trouble' });
       else if (!isEqual(guardsFor(seen, tasks), guardsFor(board, tasks)))
-        toast({ message: MESSAGES.routeChanged, tone: 'trouble' });
+        toast({ message: MESSAGES.routeChanged(), tone: 'trouble' });
     }
 
     return {

@@ -2,10 +2,10 @@
 import type { MailStatus } from '@vanward/shared';
 import type { Tone } from '../../theme/themes';
 
-export const MAIL_STATUS_WORDS: Record<
+export const mailStatusWords = (): Record<
   MailStatus,
   { label: string; tone: Tone; reason?: string }
-> = {
+> => ({
   waiting: { label: 'Sending', tone: 'neutral' },
   sent: { label: 'Sent', tone: 'success' },
   delayed: {
@@ -45,7 +45,7 @@ export const MAIL_STATUS_WORDS: Record<
     tone: 'neutral',
     reason: 'The client has asked for no more messages.',
   },
-};
+});
 
 const TEXT_REASONS: Partial<Record<MailStatus, string>> = {
   delayed: 'The text service has not taken it yet. We will keep trying.',
@@ -57,4 +57,4 @@ const TEXT_REASONS: Partial<Record<MailStatus, string>> = {
 
 export const reasonFor = (status: MailStatus, byText: boolean) =>
   (byText ? TEXT_REASONS[status] : undefined) ??
-  MAIL_STATUS_WORDS[status].reason;
+  mailStatusWords()[status].reason;

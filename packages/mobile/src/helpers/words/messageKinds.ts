@@ -1,10 +1,10 @@
 // The messages to clients, and the widths of slots, in words.
 import { formatDuration, type MessageKind } from '@vanward/shared';
 
-export const MESSAGE_WORDS: Record<
+export const messageWords = (): Record<
   MessageKind,
   { title: string; when: string }
-> = {
+> => ({
   slot: { title: 'Time slot', when: 'When you press Tell clients' },
   on_the_way: { title: 'On the way', when: 'When the driver presses Start' },
   running_late: {
@@ -16,7 +16,7 @@ export const MESSAGE_WORDS: Record<
     when: 'When the task is completed',
   },
   missed: { title: 'Missed', when: 'When the task fails' },
-};
+});
 
 /** The usual widths, and the firm's own if it was set to another through the API. */
 export const slotWidthOptions = (slotMin: number) =>

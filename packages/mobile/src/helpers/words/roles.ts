@@ -8,7 +8,7 @@ interface RoleWords {
   change: (name: string) => string;
 }
 
-export const ROLE_WORDS: Record<Role, RoleWords> = {
+export const roleWords = (): Record<Role, RoleWords> => ({
   admin: {
     label: 'Admin',
     duties: 'Dispatches, and also manages the team and the settings.',
@@ -27,9 +27,9 @@ export const ROLE_WORDS: Record<Role, RoleWords> = {
     invitedBy: inviter => `${inviter} invited you to join as a driver.`,
     change: name => `Make ${name} a driver?`,
   },
-};
+});
 
 export const ROLE_OPTIONS = ROLES.map(value => ({
   value,
-  label: ROLE_WORDS[value].label,
+  label: roleWords()[value].label,
 })).reverse();

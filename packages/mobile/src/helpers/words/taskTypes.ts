@@ -1,8 +1,8 @@
 // The name of each type of task.
 import type { TaskType } from '@vanward/shared';
 
-export const TYPE_LABELS: Record<TaskType, string> = {
+export const typeLabels = (): Record<TaskType, string> => ({
   delivery: 'Delivery',
   pickup: 'Pickup',
   service: 'Service',
-};
+});

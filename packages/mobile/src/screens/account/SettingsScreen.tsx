@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenSection from '../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../components/ui';
-import { ROLE_WORDS } from '../../helpers/words/roles';
+import { roleWords } from '../../helpers/words/roles';
 import { useAccountExits, type ExitCare } from '../../hooks/useAccountExits';
 import { useMember, useOrganisation } from '../../hooks/useMembership';
 import AppearanceSection from './AppearanceSection';
@@ -26,7 +26,7 @@ export default function SettingsScreen({
   return (
     <ScreenFrame
       title="Settings"
-      subtitle={`${ROLE_WORDS[role].label} at ${name}`}
+      subtitle={`${roleWords()[role].label} at ${name}`}
     >
       <ProfileSection />
       {children}

@@ -47,7 +47,7 @@ export default function TrackingPanel({
 
   return (
     <TrackingColumn>
-      {outdated && <Banner tone="progress" message={MESSAGES.offline} />}
+      {outdated && <Banner tone="progress" message={MESSAGES.offline()} />}
       <FirmHeader {...link} />
       <Divider />
       <View aria-live="polite" style={styles.headline}>

@@ -63,7 +63,7 @@ function asPending(state: RootState, id: string, change: GuardedChange) {
 
 const builtOnFailedChange = () =>
   new ApiError(409, {
-    error: { code: 'stale_route', message: MESSAGES.routeChanged },
+    error: { code: 'stale_route', message: MESSAGES.routeChanged() },
   });
 
 /** Shows a write, sends it in its turn and keeps the way back. */

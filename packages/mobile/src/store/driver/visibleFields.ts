@@ -10,7 +10,7 @@ import {
   type TaskFields,
 } from '@vanward/shared';
 import { isEqual } from '../../helpers/differences';
-import { TYPE_LABELS } from '../../helpers/words/taskTypes';
+import { typeLabels } from '../../helpers/words/taskTypes';
 
 type Field = keyof TaskFields | 'clientNote';
 
@@ -54,7 +54,7 @@ const detailsChanged = ({ stop }: TaskEdit) => `Details changed: ${stop}`;
 /** These show on a locked screen too, so none quotes a phone number or a note. */
 const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
   title: ({ was, task }) => `${was.title} is now called ${task.title}`,
-  type: ({ task, stop }) => `New type for ${stop}: ${TYPE_LABELS[task.type]}`,
+  type: ({ task, stop }) => `New type for ${stop}: ${typeLabels()[task.type]}`,
   address: ({ task, stop }) => `New address for ${stop}: ${task.address}`,
   lat: pinMoved,
   lng: pinMoved,

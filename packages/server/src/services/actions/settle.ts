@@ -39,7 +39,7 @@ export const NO_SUCH_TASK: Verdict = {
   status: 'refused',
   message: 'This task is not on your list',
 };
-const STALE: Verdict = { status: 'refused', message: MESSAGES.taskChanged };
+const STALE: Verdict = { status: 'refused', message: MESSAGES.taskChanged() };
 const RECORDED: Verdict = {
   status: 'recorded',
   message: "Kept in the task's history without changing its state",

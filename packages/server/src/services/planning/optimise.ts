@@ -92,7 +92,7 @@ const saveOrder = (
   changeOrg(context, seen.driver.orgId, async change => {
     const day = await loadDriverDay(change.tx, change.orgId, seen.route!);
     if (!isDeepStrictEqual(groundsOf(day), groundsOf(seen)))
-      throw conflict('stale_route', MESSAGES.notOptimised);
+      throw conflict('stale_route', MESSAGES.notOptimised());
     const route = day.route!;
     const board = {
       tasks: Object.fromEntries(day.tasks.map(task => [task.id, task])),
@@ -187,6 +187,6 @@ export async function optimiseRoute(
     signal.throwIfAborted();
     const { status, code } =
       cause instanceof ApiError ? cause : { status: 503, code: 'unavailable' };
-    throw new ApiError(status, code, MESSAGES.notOptimised, { cause });
+    throw new ApiError(status, code, MESSAGES.notOptimised(), { cause });
   }
 }

@@ -8,7 +8,7 @@ import {
   hasProof,
   listOutcomeFacts,
   signatureAmong,
-  VISIT_LABELS,
+  visitLabels,
   type Organisation,
   type Proof,
   type TaskDetail,
@@ -57,7 +57,7 @@ function listFacts(
       .filter(Boolean)
       .join(', '),
     Arrived: visit.arrivedAt && formatDateTime(visit.arrivedAt, timezone),
-    [VISIT_LABELS[visit.state]]:
+    [visitLabels()[visit.state]]:
       ending && `${formatDateTime(ending.at, timezone)} (${timezone})`,
     [visit.byOffice ? 'Office entry by' : 'Recorded by']: ending?.memberName,
     'Recorded at':

@@ -10,7 +10,7 @@ import {
   isOpen,
   otherHalves,
   pairLabel,
-  STATE_LABELS,
+  stateLabels,
   type ForecastStep,
   type Load,
   type Organisation,
@@ -74,7 +74,7 @@ function describeStop(
     window: formatDue(task, timezone) ?? '',
     work: `${task.durationMin} min ${task.type}`,
     load: describeLoad(task, organisation),
-    signOff: isOpen(task.state) ? asked : STATE_LABELS[task.state],
+    signOff: isOpen(task.state) ? asked : stateLabels()[task.state],
     needsSignature: isOpen(task.state) && task.signatureRequired,
   };
 }

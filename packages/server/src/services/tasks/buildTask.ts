@@ -84,7 +84,7 @@ export function byRule<Result>(rule: () => Result) {
   }
 }
 
-export const staleTask = () => conflict('stale', MESSAGES.taskChanged);
+export const staleTask = () => conflict('stale', MESSAGES.taskChanged());
 
 export const idTaken = () =>
   conflict('id_taken', 'Another task already has that id');

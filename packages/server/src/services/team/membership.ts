@@ -168,7 +168,7 @@ export async function changeMembership(
   if (!before) throw notFound('member');
   const after = { ...before, ...changes };
   if ((changes.workHours || changes.workBreak) && !breakFitsHours(after))
-    throw invalidField('workBreak.earliest', MESSAGES.breakOutsideHours);
+    throw invalidField('workBreak.earliest', MESSAGES.breakOutsideHours());
   const stopsBeing = (role: Role) =>
     before.active &&
     before.role === role &&

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import {
   ACTION_TYPES,
   MIN_REASON_LENGTH,
-  REASON_TOO_SHORT,
+  reasonTooShort,
 } from '../../rules/taskStates';
 import { endpoint } from '../endpoint';
 import {
@@ -23,7 +23,7 @@ export const MAX_ACTIONS = 1000;
 
 export const signerNameSchema = requiredText(200, "Enter the client's name");
 const reasonText = text(500);
-export const reasonSchema = reasonText.min(MIN_REASON_LENGTH, REASON_TOO_SHORT);
+export const reasonSchema = reasonText.min(MIN_REASON_LENGTH, reasonTooShort());
 
 const actionSchema = pointSchema.partial().extend({
   id: idSchema,

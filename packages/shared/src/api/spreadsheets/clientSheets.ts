@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { clientFieldsSchema } from '../clients/client';
 import { endpoint } from '../endpoint';
 import { idSchema } from '../fields';
-import { IMPORT_FIELD_LABELS as TASK_LABELS } from './importFields';
+import { importFieldLabels } from './importFields';
 import {
   asJson,
   IMPORT_LIMITS,
@@ -13,37 +13,38 @@ import {
 } from './importPreview';
 
 /** Those that a sheet of tasks has too go by the same names. */
-export const CLIENT_COLUMN_LABELS = {
-  clientNumber: TASK_LABELS.clientNumber,
-  clientName: 'Name',
-  title: 'Company',
-  address: TASK_LABELS.address,
-  houseNumber: TASK_LABELS.houseNumber,
-  addressExtra: TASK_LABELS.addressExtra,
-  town: TASK_LABELS.town,
-  region: TASK_LABELS.region,
-  postcode: TASK_LABELS.postcode,
-  country: TASK_LABELS.country,
-  lat: TASK_LABELS.lat,
-  lng: TASK_LABELS.lng,
-  coordinates: TASK_LABELS.coordinates,
-  clientPhone: 'Phone',
-  clientEmail: 'E-mail',
-  notes: 'Standing note',
-  durationMin: 'Usual duration (min)',
-  driver: 'Usual driver',
-  hours: 'Opening hours',
-  hours1: 'Monday',
-  hours2: 'Tuesday',
-  hours3: 'Wednesday',
-  hours4: 'Thursday',
-  hours5: 'Friday',
-  hours6: 'Saturday',
-  hours7: 'Sunday',
-} as const;
-export type ClientColumn = keyof typeof CLIENT_COLUMN_LABELS;
+export const clientColumnLabels = () =>
+  ({
+    clientNumber: importFieldLabels().clientNumber,
+    clientName: 'Name',
+    title: 'Company',
+    address: importFieldLabels().address,
+    houseNumber: importFieldLabels().houseNumber,
+    addressExtra: importFieldLabels().addressExtra,
+    town: importFieldLabels().town,
+    region: importFieldLabels().region,
+    postcode: importFieldLabels().postcode,
+    country: importFieldLabels().country,
+    lat: importFieldLabels().lat,
+    lng: importFieldLabels().lng,
+    coordinates: importFieldLabels().coordinates,
+    clientPhone: 'Phone',
+    clientEmail: 'E-mail',
+    notes: 'Standing note',
+    durationMin: 'Usual duration (min)',
+    driver: 'Usual driver',
+    hours: 'Opening hours',
+    hours1: 'Monday',
+    hours2: 'Tuesday',
+    hours3: 'Wednesday',
+    hours4: 'Thursday',
+    hours5: 'Friday',
+    hours6: 'Saturday',
+    hours7: 'Sunday',
+  }) as const;
+export type ClientColumn = keyof ReturnType<typeof clientColumnLabels>;
 
-const fieldSchema = z.enum(Object.keys(CLIENT_COLUMN_LABELS) as ClientColumn[]);
+const fieldSchema = z.enum(Object.keys(clientColumnLabels()) as ClientColumn[]);
 
 const choicesSchema = importChoicesSchema
   .pick({ progressId: true, sheet: true, encoding: true })

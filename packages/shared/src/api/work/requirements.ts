@@ -1,6 +1,6 @@
 // What a firm asks of its drivers at the door.
 import { z } from 'zod';
-import { MIN_REASON_LENGTH, REASON_TOO_SHORT } from '../../rules/taskStates';
+import { MIN_REASON_LENGTH, reasonTooShort } from '../../rules/taskStates';
 import { hasOwnIds, idSchema, requiredText, text } from '../fields';
 
 const QUESTION_KINDS = ['tick', 'number', 'text', 'choice'] as const;
@@ -57,7 +57,7 @@ export const NO_REQUIREMENTS: Requirements = {
 export const MAX_FAIL_REASONS = 30;
 
 export const failReasonChoiceSchema = z.object({
-  label: text(80).min(MIN_REASON_LENGTH, REASON_TOO_SHORT),
+  label: text(80).min(MIN_REASON_LENGTH, reasonTooShort()),
   photoRequired: z.boolean(),
 });
 export type FailReasonChoice = z.infer<typeof failReasonChoiceSchema>;

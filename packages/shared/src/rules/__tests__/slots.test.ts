@@ -16,7 +16,7 @@ import {
 } from '../messages/slots';
 import {
   MESSAGE_KINDS,
-  STANDARD_WORDING,
+  standardWording,
   wordMessage,
 } from '../messages/wording';
 import { taskStep } from '../routeSteps';
@@ -178,7 +178,7 @@ test('words are refused that name what is not known, or leave the slot out', () 
   );
   expect(faultOf('Soon')).toMatch('Put {slot} in');
   for (const kind of MESSAGE_KINDS)
-    expect(wordingSchema(kind).safeParse(STANDARD_WORDING[kind]).success).toBe(
+    expect(wordingSchema(kind).safeParse(standardWording()[kind]).success).toBe(
       true
     );
 });

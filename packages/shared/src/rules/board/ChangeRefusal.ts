@@ -25,4 +25,4 @@ export const invalid = (field: string, message: string) =>
   new ChangeRefusal('invalid', message, field);
 
 export const staleRoute = () =>
-  new ChangeRefusal('stale_route', MESSAGES.routeChanged);
+  new ChangeRefusal('stale_route', MESSAGES.routeChanged());

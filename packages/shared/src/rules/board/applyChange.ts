@@ -105,7 +105,7 @@ export function applyChange(board: Board, change: BoardChange, moment: Moment) {
   const isStale = tasksNamedIn(change).some(
     ({ id, version }) => board.tasks[id]?.version !== version
   );
-  if (isStale) throw new ChangeRefusal('stale', MESSAGES.taskChanged);
+  if (isStale) throw new ChangeRefusal('stale', MESSAGES.taskChanged());
 
   const draft = new BoardDraft(board, moment);
   for (const { id, fields } of edits) {

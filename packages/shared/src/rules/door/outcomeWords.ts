@@ -12,12 +12,12 @@ import { formatMoney } from '../../money';
 import { formatCount } from '../../i18n/numbers';
 import { amountDiffers } from './outcome';
 
-export const PAYMENT_LABELS: Record<PaymentMethod, string> = {
+export const paymentLabels = (): Record<PaymentMethod, string> => ({
   cash: 'Cash',
   card: 'Card',
   cheque: 'Cheque',
   other: 'Other',
-};
+});
 
 export const describeItem = ({
   name,
@@ -65,7 +65,7 @@ export function describeOutcome(outcome: Outcome, currency: string) {
   const collected =
     paymentMethod && amountCollected
       ? [
-          `${formatMoney(amountCollected, currency)} · ${PAYMENT_LABELS[paymentMethod]}`,
+          `${formatMoney(amountCollected, currency)} · ${paymentLabels()[paymentMethod]}`,
         ]
       : [];
   if (amountDue && amountDiffers(amountDue, amountCollected))

@@ -26,7 +26,7 @@ export interface Wording {
   text: string;
 }
 
-export const STANDARD_WORDING: Record<MessageKind, Wording> = {
+export const standardWording = (): Record<MessageKind, Wording> => ({
   slot: {
     subject: '{firm} is coming on {date}, {slot}',
     text: 'We will be at {address} on {date}, {slot}.',
@@ -47,7 +47,7 @@ export const STANDARD_WORDING: Record<MessageKind, Wording> = {
     subject: '{firm} could not complete your visit',
     text: 'We could not complete our visit to {address} on {date}. If we book another, it will show on your page.',
   },
-};
+});
 
 const ALWAYS = ['firm', 'client', 'address', 'date', 'reference'] as const;
 
@@ -92,6 +92,6 @@ export function wordMessage(
     own &&
     (values.time ||
       !placeholdersIn(`${own.subject} ${own.text}`).includes('time'));
-  const { subject, text } = isUsable ? own : STANDARD_WORDING[kind];
+  const { subject, text } = isUsable ? own : standardWording()[kind];
   return { subject: fill(subject, values), text: fill(text, values) };
 }

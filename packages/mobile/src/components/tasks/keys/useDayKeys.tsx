@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { isBareKey } from '../../../helpers/keys/isBareKey';
 import { useScreenKeys } from '../../../hooks/useScreenKeys';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
-import { SEARCH_LABEL } from '../../search/searchContext';
+import { searchLabel } from '../../search/searchContext';
 import { useTaskActions } from '../taskActions';
 import { useBoardChanges } from '../useBoardChanges';
 import KeysSheet, { type Shortcuts } from './KeysSheet';
@@ -66,7 +66,7 @@ export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
     Anywhere: {
       ...Object.fromEntries(commands.map(([key, effect]) => [key, effect])),
       ...listed.anywhere,
-      'Ctrl + K or ⌘ K': SEARCH_LABEL,
+      'Ctrl + K or ⌘ K': searchLabel(),
       'Ctrl + Z or ⌘ Z': 'Undo',
     },
     'On a task': {

@@ -50,7 +50,7 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
     const { driverId } = offer;
     const { version } = routeOn(board, { driverId, date });
     if (offer.change.routes?.some(route => route.version !== version)) {
-      toast({ message: MESSAGES.routeChanged, tone: 'trouble' });
+      toast({ message: MESSAGES.routeChanged(), tone: 'trouble' });
       return refetch();
     }
     onClose();

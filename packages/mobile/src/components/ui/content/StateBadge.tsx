@@ -1,5 +1,5 @@
 // The state of a task or visit, in words and in its tone.
-import { VISIT_LABELS, type TaskState, type VisitState } from '@vanward/shared';
+import { visitLabels, type TaskState, type VisitState } from '@vanward/shared';
 import { STATE_TONES } from '../../../theme/stateTones';
 import Badge from './Badge';
 
@@ -8,5 +8,5 @@ interface StateBadgeProps {
 }
 
 export default function StateBadge({ state }: StateBadgeProps) {
-  return <Badge label={VISIT_LABELS[state]} tone={STATE_TONES[state]} />;
+  return <Badge label={visitLabels()[state]} tone={STATE_TONES[state]} />;
 }

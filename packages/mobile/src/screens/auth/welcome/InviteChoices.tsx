@@ -1,7 +1,7 @@
 // The invites from which someone without an organisation chooses.
 import { accountApi, type OfferedInvite } from '@vanward/shared';
 import { Button, Card, ListRow } from '../../../components/ui';
-import { ROLE_WORDS } from '../../../helpers/words/roles';
+import { roleWords } from '../../../helpers/words/roles';
 import { useAccountMutation } from '../../../hooks/server/useAccountMutation';
 import { useAttempt } from '../../../hooks/useAttempt';
 
@@ -17,7 +17,7 @@ export default function InviteChoices({ invites }: InviteChoicesProps) {
       <ListRow
         flush
         title={organisationName}
-        detail={ROLE_WORDS[role].invitedBy(inviterName)}
+        detail={roleWords()[role].invitedBy(inviterName)}
       />
       <Button
         label="Join"

@@ -1,7 +1,7 @@
 // Names the firm and the inviter, before someone starts work for them.
 import { accountApi } from '@vanward/shared';
 import { Button } from '../../../components/ui';
-import { ROLE_WORDS } from '../../../helpers/words/roles';
+import { roleWords } from '../../../helpers/words/roles';
 import { useAccountExits } from '../../../hooks/useAccountExits';
 import { useAccountMutation } from '../../../hooks/server/useAccountMutation';
 import { useAttempt } from '../../../hooks/useAttempt';
@@ -21,7 +21,7 @@ export default function JoinedStep({ inviterName }: JoinedStepProps) {
   return (
     <AuthFrame
       title={`Welcome to ${name}`}
-      intro={`${ROLE_WORDS[role].invitedBy(inviterName)} ${role === 'driver' ? 'Your stops for each day will be here, in order.' : 'Plan the day and follow it from here.'}`}
+      intro={`${roleWords()[role].invitedBy(inviterName)} ${role === 'driver' ? 'Your stops for each day will be here, in order.' : 'Plan the day and follow it from here.'}`}
     >
       <Button
         large

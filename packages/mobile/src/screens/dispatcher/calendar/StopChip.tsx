@@ -1,5 +1,5 @@
 // One task in a block or in the tray: press it to open it, or drag it to move it.
-import { formatWindow, isOpen, STATE_LABELS, type Task } from '@vanward/shared';
+import { formatWindow, isOpen, stateLabels, type Task } from '@vanward/shared';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -60,7 +60,7 @@ export default memo(function StopChip({
   const dragging = { drag, disabled: offline || !open, onPickUp: hold };
   const window = formatWindow(task, timezone);
   const progress =
-    state !== 'assigned' && state !== 'unassigned' && STATE_LABELS[state];
+    state !== 'assigned' && state !== 'unassigned' && stateLabels()[state];
 
   return (
     <View style={[styles.chip, { height }, held && styles.held]}>

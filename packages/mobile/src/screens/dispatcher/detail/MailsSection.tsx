@@ -10,10 +10,10 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Badge, Card, ListRow } from '../../../components/ui';
 import {
-  MAIL_STATUS_WORDS,
+  mailStatusWords,
   reasonFor,
 } from '../../../helpers/words/mailStatuses';
-import { MESSAGE_WORDS } from '../../../helpers/words/messageKinds';
+import { messageWords } from '../../../helpers/words/messageKinds';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../hooks/useMembership';
 
@@ -36,14 +36,14 @@ export default function MailsSection({ task }: MailsSectionProps) {
     <ScreenSection title="Messages to the client">
       <Card rows>
         {data.mails.map(({ id, kind, recipient, byText, status, statusAt }) => {
-          const { label, tone } = MAIL_STATUS_WORDS[status];
+          const { label, tone } = mailStatusWords()[status];
           const reason = reasonFor(status, byText);
           const facts = `${recipient} · ${formatDateTime(statusAt, timezone)}`;
           return (
             <ListRow
               key={id}
               icon={byText ? MessageSquare : Mail}
-              title={MESSAGE_WORDS[kind as MessageKind].title}
+              title={messageWords()[kind as MessageKind].title}
               detail={reason ? `${facts}\n${reason}` : facts}
               aside={
                 <Badge

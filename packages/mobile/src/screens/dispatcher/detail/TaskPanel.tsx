@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TaskMenu from '../../../components/tasks/TaskMenu';
 import { Button } from '../../../components/ui';
-import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../helpers/words/taskTypes';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import AbsentTask from './AbsentTask';
 import SidePanel, { type SidePanelProps } from './SidePanel';
@@ -34,7 +34,7 @@ export default function TaskPanel({
   return (
     <SidePanel
       {...panel}
-      title={task ? TYPE_LABELS[task.type] : 'Task'}
+      title={task ? typeLabels()[task.type] : 'Task'}
       actions={actions}
     >
       {task ? (

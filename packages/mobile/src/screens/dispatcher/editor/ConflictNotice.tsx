@@ -1,5 +1,5 @@
 // What someone else changed while the editor was open, and which of it saving would replace.
-import { MESSAGES, STATE_LABELS, type TaskState } from '@vanward/shared';
+import { MESSAGES, stateLabels, type TaskState } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Button, Card } from '../../../components/ui';
@@ -9,7 +9,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 import { space } from '../../../theme/tokens';
 import {
-  FIELD_LABELS,
+  fieldLabels,
   isLabelled,
   type LabelledField,
   type TaskControl,
@@ -29,7 +29,7 @@ const CLOSED_NOW: Partial<Record<TaskState, string>> = {
 };
 
 const describeState = (state: TaskState) =>
-  CLOSED_NOW[state] ?? `Its state is now “${STATE_LABELS[state]}”.`;
+  CLOSED_NOW[state] ?? `Its state is now “${stateLabels()[state]}”.`;
 
 function describeChange(value: string, isReplaced: boolean) {
   if (isReplaced) {
@@ -48,7 +48,7 @@ function ChangedField({
   const organisation = useOrganisation();
   const members = useAppSelector(selectMembersById);
   const isReplaced = !isEqual(useWatch({ control, name }), theirs[name]);
-  const label = FIELD_LABELS[name];
+  const label = fieldLabels()[name];
   return (
     <View role="group" aria-label={`Change to ${label}`} style={styles.row}>
       <View style={styles.words}>
@@ -85,7 +85,7 @@ export default function ConflictNotice(props: ConflictNoticeProps) {
       <Banner
         pinned
         tone="progress"
-        message={MESSAGES.taskChanged}
+        message={MESSAGES.taskChanged()}
         detail={sentences.filter(Boolean).join(' ')}
       />
       {names.length > 0 && (

@@ -36,7 +36,7 @@ import PlaceField from './sections/PlaceField';
 import PlaceMap from './sections/PlaceMap';
 import ScheduleSection from './sections/ScheduleSection';
 import TypeField from './sections/TypeField';
-import { FIELD_LABELS, type Half, type TaskValues } from './form/taskForm';
+import { fieldLabels, type Half, type TaskValues } from './form/taskForm';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
 import { useTaskForm } from './form/useTaskForm';
 import FindSlotSheet from './slots/FindSlotSheet';
@@ -176,7 +176,7 @@ export default function TaskEditor({
                 {notice}
                 <ClientNameField
                   name="title"
-                  label={FIELD_LABELS.title}
+                  label={fieldLabels().title}
                   autoFocus={wide && !task}
                 />
                 <TypeField control={control} isNew={isNew} />

@@ -1,6 +1,6 @@
 // How the file itself is read: which of a workbook's sheets, and in which encoding.
 import {
-  ENCODING_LABELS,
+  encodingLabels,
   TEXT_ENCODINGS,
   type ImportPreview,
   type TextEncoding,
@@ -16,7 +16,7 @@ interface FileChoicesProps {
 
 const ENCODING_OPTIONS = TEXT_ENCODINGS.map(value => ({
   value,
-  label: ENCODING_LABELS[value],
+  label: encodingLabels()[value],
 }));
 
 export default function FileChoices({

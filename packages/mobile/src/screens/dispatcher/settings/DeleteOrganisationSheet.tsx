@@ -27,7 +27,10 @@ export default function DeleteOrganisationSheet({
   const [erase] = useApiMutation(organisationApi.erase);
   const name = z
     .string()
-    .refine(typed => isNameOf(organisation, typed), MESSAGES.typeNameToDelete);
+    .refine(
+      typed => isNameOf(organisation, typed),
+      MESSAGES.typeNameToDelete()
+    );
   const { control, submit, busy, failure } = useZodForm(
     z.object({ name }),
     { name: '' },

@@ -9,7 +9,7 @@ import Package from 'lucide-react-native/icons/package';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { UNIT_NAMES } from '../../../components/organisation/OrganisationFields';
+import { unitNames } from '../../../components/organisation/OrganisationFields';
 import { Card, ListRow } from '../../../components/ui';
 import { zoneCity } from '../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -43,7 +43,7 @@ export default function OrganisationSection() {
         <ListRow
           icon={Ruler}
           title="Distance unit"
-          value={UNIT_NAMES[organisation.distanceUnit]}
+          value={unitNames()[organisation.distanceUnit]}
           onPress={handleEdit}
         />
         <ListRow

@@ -1,7 +1,7 @@
 // The members as rows, where a table has no room.
 import type { TeamMember } from '@vanward/shared';
 import { Avatar, Badge, Card, ListRow } from '../../../components/ui';
-import { ROLE_WORDS } from '../../../helpers/words/roles';
+import { roleWords } from '../../../helpers/words/roles';
 import { diagnose, memberStatus } from './memberStatus';
 
 export interface MembersProps {
@@ -20,7 +20,7 @@ export default function MemberList({ members, now, onOpen }: MembersProps) {
             key={member.id}
             leading={<Avatar member={member} />}
             title={member.name}
-            detail={trouble?.message ?? ROLE_WORDS[member.role].label}
+            detail={trouble?.message ?? roleWords()[member.role].label}
             detailTone={trouble ? 'progress' : 'neutral'}
             trailing={null}
             aside={<Badge {...memberStatus(member, now)} />}

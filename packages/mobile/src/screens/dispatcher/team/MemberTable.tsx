@@ -14,13 +14,13 @@ import {
   type TableColumn,
 } from '../../../components/ui';
 import { formatAge } from '../../../helpers/words/formatAge';
-import { ROLE_WORDS } from '../../../helpers/words/roles';
+import { roleWords } from '../../../helpers/words/roles';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space } from '../../../theme/tokens';
 import { inviteTrouble } from './invites/inviteWords';
 import type { MembersProps } from './MemberList';
 import { diagnose, memberStatus } from './memberStatus';
-import { describeLimits, VEHICLE_LOOKS } from './profile/profileWords';
+import { describeLimits, vehicleLooks } from './profile/profileWords';
 
 const renderTrouble = (trouble: { message: string } | null) =>
   trouble && (
@@ -48,7 +48,7 @@ const renderVehicle = (member: TeamMember, units: LoadUnits) =>
   member.role === 'driver' && (
     <>
       <AppText>
-        {[VEHICLE_LOOKS[member.vehicle].label, ...member.skills].join(' · ')}
+        {[vehicleLooks()[member.vehicle].label, ...member.skills].join(' · ')}
       </AppText>
       <AppText variant="detail" tone="neutral">
         {describeLimits(member, units)}
@@ -76,7 +76,7 @@ export default function MemberTable({ members, now, onOpen }: MembersProps) {
       key: 'role',
       title: 'Role',
       width: 110,
-      render: ({ role }) => ROLE_WORDS[role].label,
+      render: ({ role }) => roleWords()[role].label,
     },
     {
       key: 'status',

@@ -2,7 +2,7 @@
 import type { Role } from '@vanward/shared';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { SelectField, type FieldProps } from '../../../components/forms';
-import { ROLE_OPTIONS, ROLE_WORDS } from '../../../helpers/words/roles';
+import { ROLE_OPTIONS, roleWords } from '../../../helpers/words/roles';
 
 export default function RoleField<Values extends FieldValues, Output>(
   field: Omit<FieldProps<Values, Output>, 'label'>
@@ -13,7 +13,7 @@ export default function RoleField<Values extends FieldValues, Output>(
       {...field}
       pills
       label="Role"
-      hint={ROLE_WORDS[role].duties}
+      hint={roleWords()[role].duties}
       options={ROLE_OPTIONS}
     />
   );

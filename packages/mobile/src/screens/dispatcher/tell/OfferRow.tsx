@@ -6,7 +6,7 @@ import DriverMark from '../../../components/tasks/DriverMark';
 import { describeToldSlot } from '../../../components/tasks/taskWords';
 import { AppText, CheckRow, ListRow } from '../../../components/ui';
 import {
-  MAIL_STATUS_WORDS,
+  mailStatusWords,
   reasonFor,
 } from '../../../helpers/words/mailStatuses';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -26,7 +26,7 @@ function listFacts(offer: SlotOffer, timezone: string) {
   const { standing, recipient, arrivalAt, mailStatus, toldSlot, slot } = offer;
   const state = mailStatus
     ? (reasonFor(mailStatus, offer.byText) ??
-      MAIL_STATUS_WORDS[mailStatus].label)
+      mailStatusWords()[mailStatus].label)
     : arrivalAt && `Expected ${clockTimeIn(arrivalAt, timezone)}`;
   return [
     recipient ?? offer.address,

@@ -4,7 +4,7 @@ import {
   formatDuration,
   isOpen,
   plural,
-  STATE_LABELS,
+  stateLabels,
   type Organisation,
 } from '@vanward/shared';
 import { describeLoad } from '../../../components/tasks/loadWords';
@@ -22,7 +22,7 @@ export function describeBlock(block: Block, timezone: string) {
   return [
     times,
     task.title,
-    task.state !== 'assigned' && STATE_LABELS[task.state],
+    task.state !== 'assigned' && stateLabels()[task.state],
     lateS > 0 && `${formatDuration(Math.ceil(lateS / 60) * 60)} late`,
   ]
     .filter(Boolean)

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import CallButton from '../../../components/door/CallButton';
 import { AppText, Card, ListRow } from '../../../components/ui';
-import { TYPE_LABELS } from '../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../helpers/words/taskTypes';
 import { space } from '../../../theme/tokens';
 import NavigateButton from '../parts/NavigateButton';
 import { notesOf } from '../parts/notesOf';
@@ -22,7 +22,7 @@ interface StopDetailsProps {
 
 const describeWork = ({ type, durationMin }: Task) =>
   [
-    TYPE_LABELS[type],
+    typeLabels()[type],
     durationMin > 0 && `about ${formatDuration(durationMin * 60)}`,
   ]
     .filter(Boolean)

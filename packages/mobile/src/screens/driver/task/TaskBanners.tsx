@@ -4,7 +4,7 @@ import {
   isMistake,
   isOpen,
   plural,
-  STATE_LABELS,
+  stateLabels,
   type Task,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
@@ -56,7 +56,7 @@ export default function TaskBanners({ task }: TaskBannersProps) {
       {ended && !isMistake(task) && (
         <Banner
           tone={STATE_TONES[task.state]}
-          message={`${STATE_LABELS[task.state]} at ${clockTimeIn(task.stateAt, timezone)}`}
+          message={`${stateLabels()[task.state]} at ${clockTimeIn(task.stateAt, timezone)}`}
           detail={endingOf(task)}
         />
       )}

@@ -173,7 +173,7 @@ test('a road fault keeps the order', async ({ day }) => {
     new ApiError(502, 'road_engine', 'Down')
   );
   const { body } = await ask(day).expect(502);
-  expect(body.error.message).toBe(MESSAGES.notOptimised);
+  expect(body.error.message).toBe(MESSAGES.notOptimised());
   expect((await day.routeOf(van)).taskIds).toEqual(idsOf(tasks));
 });
 
@@ -193,7 +193,7 @@ test.for([
     return roads.matrix(...question);
   });
   const { body } = await ask(day).expect(409);
-  expect(body.error.message).toBe(MESSAGES.notOptimised);
+  expect(body.error.message).toBe(MESSAGES.notOptimised());
   expect((await day.routeOf(van)).taskIds).toEqual(idsOf(tasks));
 });
 

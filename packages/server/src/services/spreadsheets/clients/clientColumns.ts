@@ -1,6 +1,6 @@
 // The columns of a sheet of clients: those that a sheet of tasks has too, and a few of its own.
 import {
-  CLIENT_COLUMN_LABELS,
+  clientColumnLabels,
   type ClientColumn,
   type ClientSheetPreview,
   type ImportColumn,
@@ -22,7 +22,7 @@ const OWN_HEADINGS: [RegExp, ClientColumn][] = [
 const NUMBER = /^(number|no|nr|nummer|numero|id|code|account)$/;
 
 const isClientColumn = (field?: string | null): field is ClientColumn =>
-  !!field && field in CLIENT_COLUMN_LABELS;
+  !!field && field in clientColumnLabels();
 
 function ownFieldOf({
   heading,

@@ -1,9 +1,5 @@
 // The client list as CSV, under the headings that its import knows.
-import {
-  CLIENT_COLUMN_LABELS as LABELS,
-  formatOpenSpans,
-  WEEKDAYS,
-} from '@vanward/shared';
+import { clientColumnLabels, formatOpenSpans, WEEKDAYS } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { clients } from '../../../db/schema';
@@ -15,7 +11,7 @@ import { inPages } from '../writing/inPages';
 
 const HOURS_COLUMNS: CsvColumns<ClientRow> = Object.fromEntries(
   WEEKDAYS.map(day => [
-    LABELS[`hours${day}`],
+    clientColumnLabels()[`hours${day}`],
     ({ openingHours }: ClientRow) =>
       openingHours && (formatOpenSpans(openingHours[day]) || 'Closed'),
   ])
@@ -39,16 +35,19 @@ export async function exportClients(db: Queryable, { orgId, role }: Actor) {
     .orderBy(clients.nameKey, clients.id);
   return writeCsv<ClientRow>(
     {
-      [LABELS.clientNumber]: client => client.number,
-      [LABELS.clientName]: client => client.name,
-      [LABELS.address]: client => client.address,
-      [LABELS.lat]: client => client.lat,
-      [LABELS.lng]: client => client.lng,
-      ...(role === 'admin' && { [LABELS.clientPhone]: client => client.phone }),
-      [LABELS.clientEmail]: client => client.email,
-      [LABELS.notes]: client => client.notes,
-      [LABELS.durationMin]: client => client.durationMin,
-      [LABELS.driver]: client => driverNames.get(client.usualDriverId),
+      [clientColumnLabels().clientNumber]: client => client.number,
+      [clientColumnLabels().clientName]: client => client.name,
+      [clientColumnLabels().address]: client => client.address,
+      [clientColumnLabels().lat]: client => client.lat,
+      [clientColumnLabels().lng]: client => client.lng,
+      ...(role === 'admin' && {
+        [clientColumnLabels().clientPhone]: client => client.phone,
+      }),
+      [clientColumnLabels().clientEmail]: client => client.email,
+      [clientColumnLabels().notes]: client => client.notes,
+      [clientColumnLabels().durationMin]: client => client.durationMin,
+      [clientColumnLabels().driver]: client =>
+        driverNames.get(client.usualDriverId),
       ...HOURS_COLUMNS,
     },
     inPages(

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
-  CLIENT_COLUMN_LABELS as COLUMNS,
+  clientColumnLabels,
   clientFieldsSchema,
   describeWeekHours,
   type ClientFields,
@@ -23,17 +23,17 @@ export interface MatchedClient extends ReadClient, PlacedRow {
 const someFieldsSchema = clientFieldsSchema.partial();
 
 const LABELS = {
-  number: COLUMNS.clientNumber,
-  name: COLUMNS.clientName,
-  address: COLUMNS.address,
-  lat: COLUMNS.lat,
-  lng: COLUMNS.lng,
-  phone: COLUMNS.clientPhone,
-  email: COLUMNS.clientEmail,
-  notes: COLUMNS.notes,
-  openingHours: COLUMNS.hours,
-  durationMin: COLUMNS.durationMin,
-  usualDriverId: COLUMNS.driver,
+  number: clientColumnLabels().clientNumber,
+  name: clientColumnLabels().clientName,
+  address: clientColumnLabels().address,
+  lat: clientColumnLabels().lat,
+  lng: clientColumnLabels().lng,
+  phone: clientColumnLabels().clientPhone,
+  email: clientColumnLabels().clientEmail,
+  notes: clientColumnLabels().notes,
+  openingHours: clientColumnLabels().hours,
+  durationMin: clientColumnLabels().durationMin,
+  usualDriverId: clientColumnLabels().driver,
 };
 
 /** A company is the client, and a person beside it their contact. */

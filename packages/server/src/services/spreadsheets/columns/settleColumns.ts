@@ -1,6 +1,6 @@
 // The columns as this preview reads them: as chosen now, as remembered for these headings, or as guessed.
 import {
-  IMPORT_FIELD_LABELS,
+  importFieldLabels,
   isPickupField,
   PLACE_FIELDS,
   type ImportColumn,
@@ -31,7 +31,7 @@ function questionAbout({ heading, field, doubt, values }: Column) {
   if (!doubt || doubt.code === 'guess' || !asked) return null;
   const [column, label, example] = [
     heading,
-    IMPORT_FIELD_LABELS[asked],
+    importFieldLabels()[asked],
     values[0] ?? '',
   ].map(quote);
   const messages = {

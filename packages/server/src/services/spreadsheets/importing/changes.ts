@@ -5,7 +5,7 @@ import {
   formatDate,
   formatMoney,
   formatWindow,
-  IMPORT_FIELD_LABELS,
+  importFieldLabels,
   type ImportChange,
   type TaskFields,
 } from '@vanward/shared';
@@ -21,10 +21,10 @@ interface Wording {
 }
 
 const LABELS: Partial<Record<Part, string>> = {
-  ...IMPORT_FIELD_LABELS,
-  place: IMPORT_FIELD_LABELS.address,
-  pickupId: IMPORT_FIELD_LABELS.pair,
-  driverId: IMPORT_FIELD_LABELS.driver,
+  ...importFieldLabels(),
+  place: importFieldLabels().address,
+  pickupId: importFieldLabels().pair,
+  driverId: importFieldLabels().driver,
 };
 
 export const changedFields = (before: TaskFields, after: TaskFields) =>

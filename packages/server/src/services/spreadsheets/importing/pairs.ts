@@ -1,9 +1,5 @@
 // A sheet's pickups and drops, which are matched, linked and held back together.
-import {
-  IMPORT_FIELD_LABELS,
-  JOB_FIELDS,
-  type ImportRow,
-} from '@vanward/shared';
+import { importFieldLabels, JOB_FIELDS, type ImportRow } from '@vanward/shared';
 import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
@@ -92,7 +88,7 @@ export function holdPairs(rows: ImportRow[]) {
       kind: 'pair',
       row: row.row,
       field: 'pair',
-      column: IMPORT_FIELD_LABELS.pair,
+      column: importFieldLabels().pair,
       message: row.task.pickupId
         ? 'It waits until its pickup has been checked.'
         : 'It waits until its drop has been checked.',

@@ -1,6 +1,6 @@
 // Completes a row as a task, from its stored task or the defaults, and says what saving it would do.
 import {
-  IMPORT_FIELD_LABELS,
+  importFieldLabels,
   dropFieldOf,
   PICKUP_FIELDS,
   type ImportCells,
@@ -118,7 +118,7 @@ function headingFor(
 ) {
   const twin = half === 'pickup' && PICKUP_FIELDS.get(dropFieldOf(field));
   return (
-    headingOf[twin || field] ?? headingOf[field] ?? IMPORT_FIELD_LABELS[field]
+    headingOf[twin || field] ?? headingOf[field] ?? importFieldLabels()[field]
   );
 }
 

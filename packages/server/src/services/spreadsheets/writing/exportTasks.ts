@@ -1,11 +1,11 @@
 // The tasks of a range of days as CSV, under the headings that an import knows. It holds no phone number.
 import {
   clockTimeIn,
-  IMPORT_FIELD_LABELS as LABELS,
+  importFieldLabels,
   instantAt,
   dateIn,
   isMistake,
-  STATE_LABELS,
+  stateLabels,
   sumFigures,
   typedDuration,
   type Organisation,
@@ -98,36 +98,38 @@ function columnsFor(
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
   return {
-    [LABELS.reference]: task => task.reference,
-    [LABELS.title]: task => task.title,
-    [LABELS.type]: task => task.type,
-    [LABELS.address]: task => task.address,
-    [LABELS.lat]: task => task.lat,
-    [LABELS.lng]: task => task.lng,
-    [LABELS.date]: task => task.date,
-    [LABELS.windowStart]: task =>
+    [importFieldLabels().reference]: task => task.reference,
+    [importFieldLabels().title]: task => task.title,
+    [importFieldLabels().type]: task => task.type,
+    [importFieldLabels().address]: task => task.address,
+    [importFieldLabels().lat]: task => task.lat,
+    [importFieldLabels().lng]: task => task.lng,
+    [importFieldLabels().date]: task => task.date,
+    [importFieldLabels().windowStart]: task =>
       windowCell(task.windowStart, task.date, timezone),
-    [LABELS.windowEnd]: task => windowCell(task.windowEnd, task.date, timezone),
-    [LABELS.secondWindowStart]: task =>
+    [importFieldLabels().windowEnd]: task =>
+      windowCell(task.windowEnd, task.date, timezone),
+    [importFieldLabels().secondWindowStart]: task =>
       windowCell(task.secondWindowStart, task.date, timezone),
-    [LABELS.secondWindowEnd]: task =>
+    [importFieldLabels().secondWindowEnd]: task =>
       windowCell(task.secondWindowEnd, task.date, timezone),
-    [LABELS.readyAt]: task => windowCell(task.readyAt, task.date, timezone),
-    [LABELS.durationMin]: typedDuration,
-    [LABELS.load]: task => task.load,
-    [LABELS.weight]: task => task.weight,
-    [LABELS.skills]: task => task.skills.join(', '),
-    [LABELS.priority]: task => task.priority,
-    [LABELS.driver]: task => team.get(task.driverId)?.name,
+    [importFieldLabels().readyAt]: task =>
+      windowCell(task.readyAt, task.date, timezone),
+    [importFieldLabels().durationMin]: typedDuration,
+    [importFieldLabels().load]: task => task.load,
+    [importFieldLabels().weight]: task => task.weight,
+    [importFieldLabels().skills]: task => task.skills.join(', '),
+    [importFieldLabels().priority]: task => task.priority,
+    [importFieldLabels().driver]: task => team.get(task.driverId)?.name,
     'Driver e-mail': task => team.get(task.driverId)?.email,
     'Stop number': task => listed.get(task.id)?.stopNumber,
-    [LABELS.locked]: task => task.locked,
-    [LABELS.signatureRequired]: task => task.signatureRequired,
-    [LABELS.clientName]: task => task.clientName,
-    [LABELS.clientEmail]: task => task.clientEmail,
-    [LABELS.notes]: task => task.notes,
+    [importFieldLabels().locked]: task => task.locked,
+    [importFieldLabels().signatureRequired]: task => task.signatureRequired,
+    [importFieldLabels().clientName]: task => task.clientName,
+    [importFieldLabels().clientEmail]: task => task.clientEmail,
+    [importFieldLabels().notes]: task => task.notes,
     Status: task =>
-      isMistake(task) ? 'Completed by mistake' : STATE_LABELS[task.state],
+      isMistake(task) ? 'Completed by mistake' : stateLabels()[task.state],
     'Arrived at': task => localTime(task.arrivedAt),
     'Completed at': task =>
       task.state === 'completed' ? localTime(task.stateAt) : null,
@@ -136,13 +138,15 @@ function columnsFor(
     'Reason for failing': task => task.failReason,
     ...figureColumns(distanceUnit),
     ...billingColumns(distanceUnit),
-    [LABELS.items]: task => writeItems(task.items),
-    [LABELS.amountDue]: task => moneyCell(task.amountDue, currency),
-    [LABELS.photoRequired]: task => task.photoRequired,
-    [LABELS.scanRequired]: task => task.scanRequired,
+    [importFieldLabels().items]: task => writeItems(task.items),
+    [importFieldLabels().amountDue]: task =>
+      moneyCell(task.amountDue, currency),
+    [importFieldLabels().photoRequired]: task => task.photoRequired,
+    [importFieldLabels().scanRequired]: task => task.scanRequired,
     ...outcomeColumns(currency),
-    [LABELS.pair]: task => (pickupIds.has(task.id) ? task.id : task.pickupId),
-    [LABELS.id]: task => task.id,
+    [importFieldLabels().pair]: task =>
+      pickupIds.has(task.id) ? task.id : task.pickupId,
+    [importFieldLabels().id]: task => task.id,
   };
 }
 

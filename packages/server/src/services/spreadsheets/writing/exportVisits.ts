@@ -3,8 +3,8 @@ import {
   clockTimeIn,
   dateIn,
   formatWindow,
-  IMPORT_FIELD_LABELS as LABELS,
-  VISIT_LABELS,
+  importFieldLabels,
+  visitLabels,
   type AnalyticsFilter,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
@@ -40,14 +40,14 @@ export async function exportVisits(
 
   return writeCsv<VisitRow>(
     {
-      [LABELS.date]: visit => visit.date,
-      [LABELS.driver]: visit => names.get(visit.driverId),
-      [LABELS.reference]: visit => visit.reference,
-      [LABELS.title]: visit => visit.title,
-      [LABELS.clientName]: visit => visit.clientName,
-      [LABELS.address]: visit => visit.address,
-      [LABELS.window]: visit => formatWindow(visit, timezone),
-      Status: visit => VISIT_LABELS[visit.state],
+      [importFieldLabels().date]: visit => visit.date,
+      [importFieldLabels().driver]: visit => names.get(visit.driverId),
+      [importFieldLabels().reference]: visit => visit.reference,
+      [importFieldLabels().title]: visit => visit.title,
+      [importFieldLabels().clientName]: visit => visit.clientName,
+      [importFieldLabels().address]: visit => visit.address,
+      [importFieldLabels().window]: visit => formatWindow(visit, timezone),
+      Status: visit => visitLabels()[visit.state],
       'Started at': visit => localTime(visit.startedAt),
       'Arrived at': visit => localTime(visit.arrivedAt),
       'Ended at': visit => localTime(visit.endedAt),

@@ -1,7 +1,7 @@
 // What happened at the door, as columns of an export.
 import {
   describeOutcome,
-  PAYMENT_LABELS,
+  paymentLabels,
   toMajorUnits,
   type Outcome,
 } from '@vanward/shared';
@@ -31,7 +31,7 @@ export function outcomeColumns(currency: string): CsvColumns<Row> {
     'Money received': ({ outcome }) =>
       moneyCell(outcome?.amountCollected, currency),
     'Paid with': ({ outcome }) =>
-      outcome?.paymentMethod && PAYMENT_LABELS[outcome.paymentMethod],
+      outcome?.paymentMethod && paymentLabels()[outcome.paymentMethod],
     Answers: fact('Checklist'),
     Scanned: fact('Scanned'),
     Skipped: fact('Skipped'),

@@ -1,5 +1,5 @@
 // A spreadsheet to fill in, with an example row that imports as it stands.
-import { IMPORT_FIELD_LABELS, type ImportField } from '@vanward/shared';
+import { importFieldLabels, type ImportField } from '@vanward/shared';
 import type { Queryable } from '../../../db/database';
 import { centreOfWork } from '../../addresses/scope';
 import { writeCsv } from './csv';
@@ -29,7 +29,7 @@ export async function writeTemplate(db: Queryable, orgId: string) {
   };
   const columns = Object.entries(example).map(
     ([field, cell]) =>
-      [IMPORT_FIELD_LABELS[field as ImportField], () => cell] as const
+      [importFieldLabels()[field as ImportField], () => cell] as const
   );
   return writeCsv(Object.fromEntries(columns), [[example]]);
 }

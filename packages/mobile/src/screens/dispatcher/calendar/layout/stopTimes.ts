@@ -6,7 +6,7 @@ import {
   formatDate,
   forPlanning,
   isDayOver,
-  STATE_LABELS,
+  stateLabels,
   toMillis,
   type RouteSituation,
   type Task,
@@ -25,7 +25,7 @@ const closedInOrder = (tasks: readonly Task[]) =>
 
 /** "Completed" is too long for a narrow column. */
 const withState = (when: string, { state }: Task) =>
-  [when, state === 'completed' ? 'Done' : STATE_LABELS[state]].join(' · ');
+  [when, state === 'completed' ? 'Done' : stateLabels()[state]].join(' · ');
 
 /** By task id. A cancelled stop has none. */
 export function timeStops(situation: RouteSituation) {
@@ -65,7 +65,7 @@ export function timeStops(situation: RouteSituation) {
     if (task.state === 'assigned') return `About ${time}`;
     return arrivals.has(task.id)
       ? withState(time, task)
-      : STATE_LABELS[task.state];
+      : stateLabels()[task.state];
   }
   const byId = new Map(tasks.map(task => [task.id, task]));
   for (const step of steps) {

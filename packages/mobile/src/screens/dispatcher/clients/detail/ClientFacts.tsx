@@ -25,7 +25,7 @@ import {
   type IconShape,
 } from '../../../../components/ui';
 import { useDevice } from '../../../../device/DeviceProvider';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
@@ -146,7 +146,7 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
               <ListRow
                 key={type}
                 leading={tile(Timer)}
-                title={`${TYPE_LABELS[type]}: ${formatDuration(durations[type].durationMin * 60)}`}
+                title={`${typeLabels()[type]}: ${formatDuration(durations[type].durationMin * 60)}`}
                 detail={describeGrounds(durations[type])}
               />
             )

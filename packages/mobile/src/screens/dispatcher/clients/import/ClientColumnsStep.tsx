@@ -1,5 +1,5 @@
 // Each column of a sheet of clients, with examples and what it will become.
-import { CLIENT_COLUMN_LABELS } from '@vanward/shared';
+import { clientColumnLabels } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import { Card } from '../../../../components/ui';
@@ -55,7 +55,7 @@ export default function ClientColumnsStep({
           <ColumnRow
             key={index}
             column={column}
-            labels={CLIENT_COLUMN_LABELS}
+            labels={clientColumnLabels()}
             answer={answers[index]}
             onAnswer={field =>
               setAnswers(

@@ -20,7 +20,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Banner, Divider, SwitchRow } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useToday } from '../../../../hooks/useNow';
 import DayTermsFields from './DayTermsFields';
 import { orderFormSchema, orderValues } from './orderForm';
@@ -32,7 +32,7 @@ interface OrderSheetProps {
   onClose: () => void;
 }
 
-const TYPES = TASK_TYPES.map(value => ({ value, label: TYPE_LABELS[value] }));
+const TYPES = TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 
 export default function OrderSheet({
   client,

@@ -9,7 +9,7 @@ import {
   formatMoney,
   formatSlot,
   idSchema,
-  IMPORT_FIELD_LABELS,
+  importFieldLabels,
   instantSchema,
   NO_DATA,
   totalQuantity,
@@ -19,20 +19,20 @@ import {
   type Slot,
   type TaskType,
 } from '@vanward/shared';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 
 type Change = HistoryEntry['changes'][string];
 type Sentence = (change: Change, timezone: string) => string;
 
 const LABELS: Record<string, string> = {
-  ...IMPORT_FIELD_LABELS,
+  ...importFieldLabels(),
   durationMin: 'Duration',
   locked: 'Locked to the driver',
   outsideHours: 'Allowed outside opening hours',
 };
 
 const FORMATS: Record<string, (value: never) => string> = {
-  type: (type: TaskType) => TYPE_LABELS[type],
+  type: (type: TaskType) => typeLabels()[type],
   priority: (priority: string) => (priority === 'urgent' ? 'Urgent' : 'Normal'),
   date: (date: string) => formatDate(date, 'mediumWithYear'),
   items: (items: Item[]) =>

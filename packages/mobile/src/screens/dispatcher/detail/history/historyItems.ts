@@ -7,7 +7,7 @@ import {
   formatShortDistance,
   isActive,
   MINUTE_MS,
-  STATE_LABELS,
+  stateLabels,
   toMillis,
   type HistoryEntry,
   type Organisation,
@@ -57,7 +57,7 @@ function nameEntry(entry: Entry) {
   if (!entry.isStep) return 'Edited';
   return toState === 'assigned' && isActive(fromState)
     ? 'Back to assigned'
-    : STATE_LABELS[toState];
+    : stateLabels()[toState];
 }
 
 function listFacts(

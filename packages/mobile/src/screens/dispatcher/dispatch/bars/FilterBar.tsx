@@ -1,5 +1,5 @@
 // The ways to narrow the list and the map: by tile, by search and by state.
-import { STATE_LABELS, TASK_STATES } from '@vanward/shared';
+import { stateLabels, TASK_STATES } from '@vanward/shared';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
@@ -8,7 +8,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import {
-  SEARCH_LABEL,
+  searchLabel,
   useOpenSearch,
 } from '../../../../components/search/searchContext';
 import {
@@ -53,7 +53,7 @@ export default function FilterBar({
     state => state === filters.state && !TILES.has(state)
   );
   const states = [null, ...TASK_STATES].map(state => ({
-    label: state ? STATE_LABELS[state] : 'All states',
+    label: state ? stateLabels()[state] : 'All states',
     onPress: () => onChange({ state }),
   }));
   return (
@@ -78,7 +78,7 @@ export default function FilterBar({
           <IconButton
             variant="secondary"
             icon={CalendarSearch}
-            label={SEARCH_LABEL}
+            label={searchLabel()}
             onPress={() => openSearch?.(filters.query)}
           />
         )}
@@ -109,7 +109,7 @@ export default function FilterBar({
             <Pill
               selected
               icon={X}
-              label={STATE_LABELS[untiled]}
+              label={stateLabels()[untiled]}
               onPress={() => onChange({ state: null })}
             />
           )}

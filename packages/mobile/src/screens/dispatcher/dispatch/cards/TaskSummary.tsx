@@ -15,7 +15,7 @@ import { describeOtherHalf } from '../../../../components/tasks/taskWords';
 import TaskBadge from '../../../../components/door/TaskBadge';
 import UrgentBadge from '../../../../components/ui/content/UrgentBadge';
 import { AppText, Avatar, Badge } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import {
@@ -42,7 +42,7 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
       <View style={styles.badges}>
         <TaskBadge task={task} />
         <UrgentBadge task={task} />
-        <Badge label={`${TYPE_LABELS[task.type]}, ${task.durationMin} min`} />
+        <Badge label={`${typeLabels()[task.type]}, ${task.durationMin} min`} />
         {!!window && <Badge icon={Clock} label={window} />}
         {!!task.readyAt && (
           <Badge

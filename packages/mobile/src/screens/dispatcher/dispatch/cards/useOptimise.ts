@@ -14,7 +14,7 @@ import { selectRoutes } from '../../../../store/live/liveSelectors';
 function explain(error: unknown) {
   const refusal = error instanceof ApiError ? error : undefined;
   if (refusal?.code === 'task_count') return refusal.message;
-  if (refusal?.code === 'stale_route') return MESSAGES.routeChanged;
+  if (refusal?.code === 'stale_route') return MESSAGES.routeChanged();
   return 'The order stays as it was.';
 }
 
@@ -35,7 +35,7 @@ export function useOptimise(date: string) {
     const name = boardNow().drivers[driverId]?.name;
     const optimised = await attempt(
       optimiseRoute({ driverId, date }, `Optimised ${name}’s route`),
-      error => ({ message: MESSAGES.notOptimised, detail: explain(error) })
+      error => ({ message: MESSAGES.notOptimised(), detail: explain(error) })
     );
     if (!optimised) return;
     setResult(optimised);

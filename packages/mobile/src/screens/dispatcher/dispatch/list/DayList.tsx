@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView } from 'react-native';
 import {
-  SEARCH_LABEL,
+  searchLabel,
   useOpenSearch,
 } from '../../../../components/search/searchContext';
 import Skippable from '../../../../components/tasks/keys/Skippable';
@@ -53,7 +53,7 @@ export default function DayList({
     <Button
       variant="plain"
       icon={CalendarSearch}
-      label={SEARCH_LABEL}
+      label={searchLabel()}
       onPress={() => openSearch?.(view.filters.query)}
     />
   );
@@ -74,7 +74,7 @@ export default function DayList({
         )}
         <EmptyState
           icon={CalendarOff}
-          title={MESSAGES.noTasks}
+          title={MESSAGES.noTasks()}
           action={{
             label: 'New task',
             icon: Plus,

@@ -76,7 +76,7 @@ export type LabelledField = Exclude<
   'windowDays' | 'storedDays' | 'pickup'
 >;
 
-export const FIELD_LABELS: Record<LabelledField, string> = {
+export const fieldLabels = (): Record<LabelledField, string> => ({
   title: 'Title',
   type: 'Type',
   place: 'Address',
@@ -106,10 +106,10 @@ export const FIELD_LABELS: Record<LabelledField, string> = {
   scanRequired: 'Scan required',
   photoRequired: 'Photo required',
   checklistId: 'Checklist',
-};
+});
 
 export const isLabelled = (name: string): name is LabelledField =>
-  name in FIELD_LABELS;
+  name in fieldLabels();
 
 export const blankValues = (
   date: string,

@@ -10,7 +10,7 @@ import {
   type Organisation,
 } from '@vanward/shared';
 import { driverName } from '../../../../components/tasks/driverOptions';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import type { LabelledField, TaskValues } from './taskForm';
 
 interface Lookups {
@@ -35,7 +35,7 @@ type OpaqueField = {
 }[LabelledField];
 
 const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
-  type: type => TYPE_LABELS[type],
+  type: type => typeLabels()[type],
   priority: priority => (priority === 'urgent' ? 'On' : 'Off'),
   place: ({ text }) => text,
   date: date => formatDate(date),

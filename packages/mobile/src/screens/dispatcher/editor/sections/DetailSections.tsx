@@ -11,7 +11,7 @@ import ClientNameField from './ClientNameField';
 import FormSection from './FormSection';
 import LinkedClient from './LinkedClient';
 import {
-  FIELD_LABELS,
+  fieldLabels,
   type LabelledField,
   type TaskControl,
 } from '../form/taskForm';
@@ -26,14 +26,14 @@ export default function DetailSections({ control }: DetailSectionsProps) {
   const field = (name: LabelledField) => ({
     control,
     name,
-    label: FIELD_LABELS[name],
+    label: fieldLabels()[name],
   });
   return (
     <>
       <FormSection title={paired ? 'At the drop' : 'Client'} aside="Optional">
         <LinkedClient control={control} name="clientId" />
         <FieldRow leastWidth={190}>
-          <ClientNameField name="clientName" label={FIELD_LABELS.clientName} />
+          <ClientNameField name="clientName" label={fieldLabels().clientName} />
           <TextField
             nullable
             autoComplete="off"

@@ -8,7 +8,7 @@ import {
 } from '../../../../components/forms';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import {
-  FIELD_LABELS,
+  fieldLabels,
   type LabelledField,
   type TaskControl,
 } from '../form/taskForm';
@@ -34,7 +34,7 @@ export default function DoorSection({ control }: DoorSectionProps) {
   const field = (name: LabelledField) => ({
     control,
     name,
-    label: FIELD_LABELS[name],
+    label: fieldLabels()[name],
   });
   return (
     <FoldedSection

@@ -5,7 +5,7 @@ import {
   describeGrounds,
   useUsualDuration,
 } from '../../../../components/learning/useUsualDuration';
-import { FIELD_LABELS, type Half, type TaskControl } from '../form/taskForm';
+import { fieldLabels, type Half, type TaskControl } from '../form/taskForm';
 
 interface DurationFieldProps {
   control: TaskControl;
@@ -26,7 +26,7 @@ export default function DurationField({ control, half }: DurationFieldProps) {
     <NumberField
       control={control}
       name={name}
-      label={half ? LABELS[half] : FIELD_LABELS.durationMin}
+      label={half ? LABELS[half] : fieldLabels().durationMin}
       placeholder={usual?.durationMin.toString()}
       hint={
         usual && typed === null

@@ -5,7 +5,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useClient } from '../../../../components/clients/useClient';
 import { SwitchField } from '../../../../components/forms';
 import { Banner } from '../../../../components/ui';
-import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { fieldLabels, type TaskControl } from '../form/taskForm';
 
 interface LinkedClientProps {
   control: TaskControl;
@@ -46,7 +46,7 @@ export default function LinkedClient({ control, name }: LinkedClientProps) {
         <SwitchField
           control={control}
           name="outsideHours"
-          label={FIELD_LABELS.outsideHours}
+          label={fieldLabels().outsideHours}
         />
       )}
     </>

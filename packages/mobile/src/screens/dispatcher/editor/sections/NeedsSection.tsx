@@ -7,7 +7,7 @@ import { SwitchRow } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
-import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { fieldLabels, type TaskControl } from '../form/taskForm';
 import FoldedSection from './FoldedSection';
 import OtherTimeField from './OtherTimeField';
 
@@ -39,7 +39,7 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
     >
       <SwitchRow
         flush
-        label={FIELD_LABELS.priority}
+        label={fieldLabels().priority}
         detail="Plan day never leaves it out to make room for normal work."
         value={isUrgent}
         onChange={on => priority.onChange(on ? 'urgent' : 'normal')}
@@ -47,7 +47,7 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
       <SkillsField
         control={control}
         name="skills"
-        label={FIELD_LABELS.skills}
+        label={fieldLabels().skills}
         hint={
           nobodyCan
             ? 'No driver has all of these yet. An admin can add them in Team.'
@@ -58,7 +58,7 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
         <NumberField
           control={control}
           name="weight"
-          label={FIELD_LABELS.weight}
+          label={fieldLabels().weight}
           inputMode="decimal"
           unit={weightUnit}
           hint="Counts towards a van’s limit."

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { TimeField } from '../../../../components/forms';
 import { dayOfTime, type OtherTime } from '../form/otherTimes';
 import {
-  FIELD_LABELS,
+  fieldLabels,
   type TaskControl,
   type TaskValues,
 } from '../form/taskForm';
@@ -31,7 +31,7 @@ export default function OtherTimeField({
       clearable
       control={control}
       name={name}
-      label={FIELD_LABELS[name]}
+      label={fieldLabels()[name]}
       hint={dayHint || hint}
     />
   );

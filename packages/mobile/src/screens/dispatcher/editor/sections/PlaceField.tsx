@@ -6,7 +6,7 @@ import NearestAddress from '../../../../components/address/NearestAddress';
 import PinMemory from '../../../../components/address/PinMemory';
 import { Banner } from '../../../../components/ui';
 import {
-  FIELD_LABELS,
+  fieldLabels,
   PLACE_NAMES,
   type Half,
   type TaskControl,
@@ -36,7 +36,7 @@ export default function PlaceField({
     <>
       <AddressField
         ref={ref}
-        label={half ? HALF_LABELS[half] : FIELD_LABELS.place}
+        label={half ? HALF_LABELS[half] : fieldLabels().place}
         value={value}
         hint={source === 'manual' ? 'The pin was placed by hand.' : undefined}
         fallback="Place the pin on the map, or paste coordinates."

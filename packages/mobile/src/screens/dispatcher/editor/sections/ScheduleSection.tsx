@@ -27,7 +27,7 @@ import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
 import DurationField from './DurationField';
 import FormSection from './FormSection';
-import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { fieldLabels, type TaskControl } from '../form/taskForm';
 import SecondWindowFields from './SecondWindowFields';
 import WindowFields from './WindowFields';
 
@@ -85,7 +85,7 @@ export default function ScheduleSection({
         <DateField
           control={control}
           name="date"
-          label={FIELD_LABELS.date}
+          label={fieldLabels().date}
           hint={dayName}
           disabled={closed}
         />
@@ -105,7 +105,7 @@ export default function ScheduleSection({
       <SelectField
         control={control}
         name="driverId"
-        label={FIELD_LABELS.driverId}
+        label={fieldLabels().driverId}
         options={driverOptions(drivers)}
         placeholder="A former driver"
         disabled={closed}
@@ -118,7 +118,7 @@ export default function ScheduleSection({
         <SwitchField
           control={control}
           name="locked"
-          label={FIELD_LABELS.locked}
+          label={fieldLabels().locked}
           hint="Plan day will not give it to anyone else."
         />
       )}

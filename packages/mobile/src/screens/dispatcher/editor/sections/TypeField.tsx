@@ -3,8 +3,8 @@ import { TASK_TYPES, type TaskType } from '@vanward/shared';
 import { useController } from 'react-hook-form';
 import { FieldFrame, useField } from '../../../../components/forms';
 import { PillGroup, type Option } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
-import { FIELD_LABELS, type TaskControl } from '../form/taskForm';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
+import { fieldLabels, type TaskControl } from '../form/taskForm';
 import { useUsualRequirements } from '../form/useUsualRequirements';
 
 interface TypeFieldProps {
@@ -16,12 +16,12 @@ type Kind = TaskType | 'pair';
 
 const ONE_STOP: Option<Kind>[] = TASK_TYPES.map(value => ({
   value,
-  label: TYPE_LABELS[value],
+  label: typeLabels()[value],
 }));
 const PAIR: Option<Kind>[] = [{ value: 'pair', label: 'Pickup and drop' }];
 
 export default function TypeField({ control, isNew }: TypeFieldProps) {
-  const label = FIELD_LABELS.type;
+  const label = fieldLabels().type;
   const type = useField({ control, name: 'type', label });
   const paired = useController({ control, name: 'pickup.wanted' }).field;
   const followType = useUsualRequirements(control);

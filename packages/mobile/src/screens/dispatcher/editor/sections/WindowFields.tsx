@@ -2,7 +2,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
 import { CheckRow } from '../../../../components/ui';
-import { FIELD_LABELS, type Half, type TaskControl } from '../form/taskForm';
+import { fieldLabels, type Half, type TaskControl } from '../form/taskForm';
 import { otherDayHint } from '../form/valueWords';
 import { endsAtEarlierTime, midnightsIn } from '../form/windowValues';
 
@@ -18,7 +18,7 @@ const HALF_LABELS = {
 };
 
 export default function WindowFields({ control, half }: WindowFieldsProps) {
-  const labels = half ? HALF_LABELS[half] : FIELD_LABELS;
+  const labels = half ? HALF_LABELS[half] : fieldLabels();
   const prefix = half === 'pickup' ? 'pickup.' : '';
   const [date, windowStart, windowEnd] = useWatch({
     control,

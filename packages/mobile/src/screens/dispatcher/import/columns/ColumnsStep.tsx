@@ -1,5 +1,5 @@
 // Before the rows: each column with examples and what it will become, the questions first.
-import { IMPORT_FIELD_LABELS, type ImportColumn } from '@vanward/shared';
+import { importFieldLabels, type ImportColumn } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import ScreenSection from '../../../../components/layout/ScreenSection';
@@ -82,7 +82,7 @@ export default function ColumnsStep({
             <ColumnRow
               key={index}
               column={column}
-              labels={IMPORT_FIELD_LABELS}
+              labels={importFieldLabels()}
               answer={answers[index]}
               onAnswer={field =>
                 setAnswers(withAnswer(columns, answers, index, field))

@@ -1,6 +1,6 @@
 // Corrects one row's cells and pin. Saving it also accepts the pin as shown.
 import {
-  IMPORT_FIELD_LABELS,
+  importFieldLabels,
   type ImportFix,
   type ImportProblem,
   type ImportRow,
@@ -80,7 +80,7 @@ export default function RowSheet({
           key={field}
           control={control}
           name={`cells.${field}`}
-          label={IMPORT_FIELD_LABELS[field]}
+          label={importFieldLabels()[field]}
           multiline={field === 'notes' || field === 'items'}
           autoFocus={wide && field === asOpened.problems[0]?.field}
         />

@@ -14,7 +14,7 @@ import {
   PressArea,
   SplitLine,
 } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
 import { GUTTER, space } from '../../../../theme/tokens';
@@ -41,7 +41,7 @@ const ACTION_LABELS = {
 
 function kindOf({ task: { type }, otherHalfId }: ImportRow) {
   if (otherHalfId) return type === 'pickup' ? 'Linked pickup' : 'Linked drop';
-  return type && type !== 'delivery' && TYPE_LABELS[type];
+  return type && type !== 'delivery' && typeLabels()[type];
 }
 
 function factsOf(row: ImportRow, firm: Organisation, today: string) {

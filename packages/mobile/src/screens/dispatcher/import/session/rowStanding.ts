@@ -3,7 +3,7 @@ import {
   type ImportOutcome,
   type ImportRow,
   type ImportSummary,
-  IMPORT_FIELD_LABELS,
+  importFieldLabels,
 } from '@vanward/shared';
 
 /** `untouched` is a row that changes nothing: it matches its task, or that task has started. */
@@ -79,7 +79,7 @@ export function afterSaving(sent: ImportRow[], { refused }: ImportOutcome) {
           ...refusal,
           kind: 'cell',
           row: row.row,
-          column: IMPORT_FIELD_LABELS[refusal.field],
+          column: importFieldLabels()[refusal.field],
         },
       ],
     };

@@ -18,7 +18,7 @@ import {
 import { takeFocus } from '../../../../helpers/keys/takeFocus';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
-import { describeLimits, VEHICLE_LOOKS } from '../../team/profile/profileWords';
+import { describeLimits, vehicleLooks } from '../../team/profile/profileWords';
 
 interface DriverChecklistProps {
   date: string;
@@ -36,7 +36,7 @@ function describeDay(driver: Member, date: string, units: LoadUnits) {
   const day = driverOn(driver, date);
   if (day.off) return [];
   return [
-    day.vehicle !== 'car' && VEHICLE_LOOKS[day.vehicle].label,
+    day.vehicle !== 'car' && vehicleLooks()[day.vehicle].label,
     describeLimits(day, units),
     day.skills.join(', '),
   ];

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../../../components/ui';
 import { describeRequirements } from '../../../../helpers/words/requirements';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import ChecklistSheet from './ChecklistSheet';
 import CurrencySheet from './CurrencySheet';
@@ -26,7 +26,7 @@ export default function DoorSection() {
     const words =
       requirements[type] &&
       describeRequirements(requirements[type], checklists);
-    return words ? `${TYPE_LABELS[type]}: ${words}` : [];
+    return words ? `${typeLabels()[type]}: ${words}` : [];
   });
 
   return (

@@ -15,7 +15,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { AppText, TabStrip } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';
 
@@ -24,7 +24,7 @@ interface RequirementsSheetProps {
 }
 
 const schema = z.record(z.enum(TASK_TYPES), requirementsSchema);
-const TABS = TASK_TYPES.map(value => ({ value, label: TYPE_LABELS[value] }));
+const TABS = TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 const SWITCHES = [
   ['signatureRequired', 'Signature', 'It cannot be skipped.'],
   ['photoRequired', 'Photo', 'A driver who cannot take one gives a reason.'],

@@ -10,7 +10,7 @@ import {
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { describeGrounds } from '../../../../components/learning/useUsualDuration';
 import { Card, ListRow } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 
 interface DurationsSectionProps {
   durations: Record<TaskType, UsualDuration>;
@@ -31,7 +31,7 @@ export default function DurationsSection({ durations }: DurationsSectionProps) {
         {TASK_TYPES.map(type => (
           <ListRow
             key={type}
-            title={TYPE_LABELS[type]}
+            title={typeLabels()[type]}
             detail={describe(durations[type])}
             value={formatDuration(durations[type].durationMin * 60)}
           />

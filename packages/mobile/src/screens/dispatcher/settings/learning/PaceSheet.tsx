@@ -7,7 +7,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { VEHICLE_LOOKS } from '../../team/profile/profileWords';
+import { vehicleLooks } from '../../team/profile/profileWords';
 import { useLearningUpdate } from './useLearningUpdate';
 
 interface PaceSheetProps {
@@ -31,7 +31,7 @@ export default function PaceSheet({ vehicle, onClose }: PaceSheetProps) {
   return (
     <SaveSheet
       title="Pace"
-      subtitle={VEHICLE_LOOKS[vehicle].label}
+      subtitle={vehicleLooks()[vehicle].label}
       saving={saving}
       onClose={onClose}
     >

@@ -11,7 +11,7 @@ import { Card, ListRow } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
-import { VEHICLE_LOOKS } from '../../team/profile/profileWords';
+import { vehicleLooks } from '../../team/profile/profileWords';
 import PaceSheet from './PaceSheet';
 
 interface PacesSectionProps {
@@ -51,8 +51,8 @@ export default function PacesSection({
         .map(({ vehicle, partsOfDay, ...overall }) => (
           <Card key={vehicle} rows>
             <ListRow
-              icon={VEHICLE_LOOKS[vehicle].icon}
-              title={VEHICLE_LOOKS[vehicle].label}
+              icon={vehicleLooks()[vehicle].icon}
+              title={vehicleLooks()[vehicle].label}
               detail={describe(overall, paces[vehicle])}
               value={formatPace(
                 isLearnt(overall) ? overall.pace : (paces[vehicle] ?? 1)

@@ -4,7 +4,7 @@ import {
   MESSAGE_SWITCHES,
   PLACEHOLDERS,
   slotWidthSchema,
-  STANDARD_WORDING,
+  standardWording,
   wordingSchema,
   wordMessage,
   type MessageKind,
@@ -24,7 +24,7 @@ import MessagePreview from '../../../../components/organisation/MessagePreview';
 import { Button } from '../../../../components/ui';
 import { isEqual } from '../../../../helpers/differences';
 import {
-  MESSAGE_WORDS,
+  messageWords,
   slotWidthOptions,
 } from '../../../../helpers/words/messageKinds';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -48,7 +48,7 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
   const organisation = useOrganisation();
   const update = useOrganisationUpdate();
   const today = useToday();
-  const standard = STANDARD_WORDING[kind];
+  const standard = standardWording()[kind];
   const setting = kind === 'slot' ? null : MESSAGE_SWITCHES[kind];
   const schema = useMemo(
     () =>
@@ -91,7 +91,7 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
 
   return (
     <SaveSheet
-      title={MESSAGE_WORDS[kind].title}
+      title={messageWords()[kind].title}
       saving={saving}
       onClose={onClose}
     >
@@ -100,7 +100,7 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
           control={control}
           name="on"
           label="Send this message"
-          hint={MESSAGE_WORDS[kind].when}
+          hint={messageWords()[kind].when}
         />
       ) : (
         <SelectField

@@ -19,7 +19,7 @@ import { useState } from 'react';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import AllowanceBanner from '../../../../components/organisation/AllowanceBanner';
 import { Card, ListRow } from '../../../../components/ui';
-import { MESSAGE_WORDS } from '../../../../helpers/words/messageKinds';
+import { messageWords } from '../../../../helpers/words/messageKinds';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import MessageSheet from './MessageSheet';
@@ -65,8 +65,8 @@ export default function MessagesSection() {
           <ListRow
             key={kind}
             icon={ICONS[kind]}
-            title={MESSAGE_WORDS[kind].title}
-            detail={MESSAGE_WORDS[kind].when}
+            title={messageWords()[kind].title}
+            detail={messageWords()[kind].when}
             value={summarise(kind, organisation)}
             onPress={() => setEditing(kind)}
           />

@@ -12,7 +12,7 @@ import {
   MenuButton,
   type MenuItem,
 } from '../../../../components/ui';
-import { ROLE_WORDS } from '../../../../helpers/words/roles';
+import { roleWords } from '../../../../helpers/words/roles';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -83,7 +83,7 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
               detail={
                 trouble
                   ? `${trouble.message}\n${trouble.detail}`
-                  : `${ROLE_WORDS[invite.role].label} · ${describeExpiry(invite.expiresAt, now, timezone)}`
+                  : `${roleWords()[invite.role].label} · ${describeExpiry(invite.expiresAt, now, timezone)}`
               }
               detailTone={trouble ? 'progress' : 'neutral'}
               trailing={

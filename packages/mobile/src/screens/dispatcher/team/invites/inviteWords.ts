@@ -1,6 +1,6 @@
 // When an invite lapses and what became of its mail, in words.
 import { dateIn, formatDate, toMillis, type MailStatus } from '@vanward/shared';
-import { MAIL_STATUS_WORDS } from '../../../../helpers/words/mailStatuses';
+import { mailStatusWords } from '../../../../helpers/words/mailStatuses';
 
 export function describeExpiry(
   expiresAt: string,
@@ -22,6 +22,6 @@ export const describeInviteMail = (status: MailStatus) =>
 
 /** Null unless the mail is held up or was not sent. */
 export function inviteTrouble(status: MailStatus | null) {
-  const detail = status && MAIL_STATUS_WORDS[status].reason;
+  const detail = status && mailStatusWords()[status].reason;
   return detail ? { message: describeInviteMail(status), detail } : null;
 }

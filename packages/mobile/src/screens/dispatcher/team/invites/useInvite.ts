@@ -1,7 +1,7 @@
 // Invites someone or renews their invite, and then says what became of the mail.
 import { teamApi, type EndpointInput, type Invite } from '@vanward/shared';
 import { useToast } from '../../../../components/ui';
-import { MAIL_STATUS_WORDS } from '../../../../helpers/words/mailStatuses';
+import { mailStatusWords } from '../../../../helpers/words/mailStatuses';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useHttp } from '../../../../hooks/server/useHttp';
 import type { Http } from '../../../../services/http';
@@ -32,7 +32,7 @@ export function useInvite() {
   return async (body: EndpointInput<typeof teamApi.invite>['body']) => {
     const status = await awaitMail(http, await invite({ body }));
     dispatch(refreshQueries([teamApi.list, teamApi.listInvites]));
-    const { tone, reason } = MAIL_STATUS_WORDS[status];
+    const { tone, reason } = mailStatusWords()[status];
     toast({
       tone,
       message: describeInviteMail(status),

@@ -13,14 +13,14 @@ import {
   FormSheet,
   ListRow,
 } from '../../../../components/ui';
-import { ROLE_WORDS } from '../../../../helpers/words/roles';
+import { roleWords } from '../../../../helpers/words/roles';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { describeExpiry } from '../invites/inviteWords';
 import { useInvite } from '../invites/useInvite';
 import { diagnose, memberStatus } from '../memberStatus';
 import ProfileSheet from '../profile/ProfileSheet';
-import { describeProfile, VEHICLE_LOOKS } from '../profile/profileWords';
+import { describeProfile, vehicleLooks } from '../profile/profileWords';
 import SkillsSheet from '../profile/SkillsSheet';
 import { describeWeekdays } from '../week/dayHours';
 import WeekdaysSheet from '../week/WeekdaysSheet';
@@ -61,7 +61,7 @@ export default function MemberSheet({
   const DriverSheet = editing && editing !== 'role' && DRIVER_SHEETS[editing];
   const driverRows = [
     {
-      icon: VEHICLE_LOOKS[member.vehicle].icon,
+      icon: vehicleLooks()[member.vehicle].icon,
       title: 'Vehicle and hours',
       detail: describeProfile(member, units),
       onPress: edit('profile'),
@@ -99,7 +99,7 @@ export default function MemberSheet({
         <ListRow
           icon={UserRound}
           title="Name and role"
-          detail={ROLE_WORDS[member.role].label}
+          detail={roleWords()[member.role].label}
           onPress={edit('role')}
         />
         {drives && driverRows.map(row => <ListRow key={row.title} {...row} />)}

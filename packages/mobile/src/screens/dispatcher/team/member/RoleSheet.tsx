@@ -8,7 +8,7 @@ import {
 } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
-import { ROLE_WORDS } from '../../../../helpers/words/roles';
+import { roleWords } from '../../../../helpers/words/roles';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useMember } from '../../../../hooks/useMembership';
 import RoleField from '../RoleField';
@@ -40,7 +40,7 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
     { name, role },
     async (values, changes) => {
       const loss = changes.role && lossOf(role, id === me.id);
-      const question = ROLE_WORDS[values.role].change(name);
+      const question = roleWords()[values.role].change(name);
       if (loss && !(await standDown(question, loss, 'Change role'))) return;
       await update({ params: { id }, body: changes });
       onClose();

@@ -23,11 +23,11 @@ import {
   profileFormValues,
   withChangedParts,
 } from './profileForm';
-import { VEHICLE_LOOKS } from './profileWords';
+import { vehicleLooks } from './profileWords';
 
 const VEHICLE_OPTIONS = VEHICLES.map(value => ({
   value,
-  ...VEHICLE_LOOKS[value],
+  ...vehicleLooks()[value],
 }));
 const USUAL = {
   workHours: USUAL_HOURS,

@@ -11,14 +11,14 @@ import Truck from 'lucide-react-native/icons/truck';
 import Van from 'lucide-react-native/icons/van';
 import type { IconShape } from '../../../../components/ui';
 
-export const VEHICLE_LOOKS: Record<
+export const vehicleLooks = (): Record<
   Vehicle,
   { label: string; icon: IconShape }
-> = {
+> => ({
   car: { label: 'Car or van', icon: Van },
   truck: { label: 'Truck', icon: Truck },
   bicycle: { label: 'Bicycle', icon: Bike },
-};
+});
 
 export const describeHours = ({ workHours }: Pick<Member, 'workHours'>) =>
   workHours ? `${workHours.start}–${workHours.end}` : 'No set hours';
@@ -41,4 +41,4 @@ export function describeLimits(driver: Member, units: LoadUnits) {
 }
 
 export const describeProfile = (driver: Member, units: LoadUnits) =>
-  `${VEHICLE_LOOKS[driver.vehicle].label} · ${describeLimits(driver, units)}`;
+  `${vehicleLooks()[driver.vehicle].label} · ${describeLimits(driver, units)}`;

@@ -52,7 +52,7 @@ export default function DayBanners({ onOpen, onShowUnsent }: DayBannersProps) {
         <BannerRow
           icon={CloudOff}
           tone="progress"
-          message={MESSAGES.offline}
+          message={MESSAGES.offline()}
           onPress={onShowUnsent}
         />
       )}

@@ -1,10 +1,10 @@
 // The next stop, outlined, with its step right there.
-import { isActive, STATE_LABELS, type Arrival } from '@vanward/shared';
+import { isActive, stateLabels, type Arrival } from '@vanward/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText, PressArea } from '../../../../components/ui';
-import { TYPE_LABELS } from '../../../../helpers/words/taskTypes';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { STATE_TONES } from '../../../../theme/stateTones';
 import { radius, space, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
@@ -55,9 +55,9 @@ export default function NextStopCard({
                 maxFontSizeMultiplier={TIGHT_GROWTH}
                 tone={active ? STATE_TONES[task.state] : 'info'}
               >
-                {active ? STATE_LABELS[task.state] : 'Next'}
+                {active ? stateLabels()[task.state] : 'Next'}
               </AppText>
-              {` · ${TYPE_LABELS[task.type]}`}
+              {` · ${typeLabels()[task.type]}`}
               {!!task.clientName &&
                 task.clientName !== task.title &&
                 ` · ${task.clientName}`}

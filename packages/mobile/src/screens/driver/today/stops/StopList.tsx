@@ -101,7 +101,7 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
       return (
         <EmptyState
           icon={Coffee}
-          title={MESSAGES.noTasks}
+          title={MESSAGES.noTasks()}
           message={
             off
               ? 'You have this day off.'
