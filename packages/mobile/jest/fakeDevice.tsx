@@ -49,6 +49,7 @@ export function createFakeDevice(): Device {
   const cancelled = resolves(CANCELLED);
   return {
     serverUrl: null,
+    languages: () => ['en-GB'],
     MapView: LabelledView,
     PdfView: LabelledView,
     SignaturePad: LabelledView,

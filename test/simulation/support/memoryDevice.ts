@@ -148,6 +148,7 @@ export function bootDevice(hardware: Hardware, serverUrl: string) {
   };
   const device: Partial<Device> = {
     serverUrl,
+    languages: () => ['en-GB'],
     storage,
     secrets: storage,
     location,

@@ -30,6 +30,8 @@ export type * from './abilities/views';
 export interface Device {
   /** The page's origin. Null on a phone, where the driver supplies it. */
   serverUrl: string | null;
+  /** Language tags, most wanted first. */
+  languages(): string[];
 
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;

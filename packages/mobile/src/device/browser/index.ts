@@ -20,6 +20,7 @@ import TimeInput from './views/TimeInput';
 export function createBrowserDevice(): Device {
   return {
     serverUrl: window.location.origin,
+    languages: () => [...navigator.languages],
     MapView: LazyMap,
     PdfView: PdfPages,
     loadPdfView: () => import('./pdf/openPdf'),

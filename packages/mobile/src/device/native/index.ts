@@ -27,6 +27,7 @@ export function createNativeDevice({
 }: BuildSettings): Device {
   return {
     serverUrl: null,
+    languages: () => [new Intl.DateTimeFormat().resolvedOptions().locale],
     MapView: hasGoogleMapsKey ? GoogleMap : SketchMap,
     PdfView: PdfDocument,
     SignaturePad: SignatureWebView,
