@@ -48,6 +48,7 @@ export function addTasks(
     timezone,
     seq: 0,
     listSeq: 0,
+    locale: 'en-GB',
   } as const;
   const date = today();
   return changeOrg(context, orgId, change =>

@@ -30,6 +30,7 @@ interface Scene {
 const accountOf = (member: Member | null): Account => ({
   email: member?.email ?? 'newcomer@example.com',
   hasPassword: false,
+  locale: null,
   member,
   organisation: member && organisation,
   welcomeFrom: null,

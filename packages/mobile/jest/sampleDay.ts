@@ -19,6 +19,7 @@ export const organisation: Organisation = {
   id: sampleId(1),
   name: 'Sample Couriers',
   timezone: 'Europe/London',
+  locale: null,
   distanceUnit: 'km',
   locationRetentionDays: 90,
   mailTrackingLinks: false,

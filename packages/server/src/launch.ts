@@ -4,6 +4,7 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { buildApp } from './app';
+import { addCatalogues } from './catalogues';
 import { SetupError } from './config/settings';
 import type { ServerContext, ServerParts } from './context';
 import { jobHandlers } from './jobs/handlers';
@@ -36,6 +37,7 @@ export async function launchServer(
   site: RequestHandler[] = []
 ) {
   const { db, log, settings } = parts;
+  addCatalogues();
   const changes = new ChangeFeed(db, log);
   const jobs = await openJobQueue(db, log);
   const context: ServerContext = {

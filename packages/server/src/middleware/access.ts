@@ -6,6 +6,7 @@ import { identifyCaller } from '../services/accounts/sessions';
 import type { Caller } from '../services/actor';
 import { ApiError } from '../services/errors';
 import { hasBeenDriver } from '../services/locations/shifts';
+import { answerIn, askedLocale } from './locale';
 
 type SignedInAccess = Exclude<Access, 'public'>;
 
@@ -52,8 +53,10 @@ export async function admitCaller(
   formerDrivers = false
 ) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const caller = token && (await identifyCaller(context, token));
+  const caller =
+    token && (await identifyCaller(context, token, askedLocale(request)));
   if (!caller) throw new ApiError(401, 'unauthorised', 'Sign in to continue');
+  answerIn(request, caller.locale);
   if (formerDrivers && (await isFormerDriver(context, caller))) return caller;
   checkAccess(caller, access);
   return caller;

@@ -2,7 +2,8 @@
 import type { ErrorBody } from '@vanward/shared';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Log } from '../config/log';
-import { ApiError, notFound, worded } from '../services/errors';
+import { ApiError, notFound } from '../services/errors';
+import { localeOf } from './locale';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 const STATEMENT_TIMEOUT = '57014';
@@ -70,7 +71,8 @@ export const answerError =
   (log: Log): ErrorRequestHandler =>
   (err: Fault, request, response, _next) => {
     if (response.closed) return;
-    const { status, code, message, details } = explain(err);
+    const refusal = explain(err);
+    const { status, code, details } = refusal;
     const route = request.route as { path: string } | undefined;
     const entry = { method: request.method, path: route?.path, status, code };
     if (status >= 500) log.error({ ...entry, err }, 'Request failed');
@@ -85,18 +87,7 @@ export const answerError =
     response.removeHeader('Content-Disposition');
     response.removeHeader('Content-Encoding');
     const body: ErrorBody = {
-      error: {
-        code,
-        message,
-        fields:
-          details.fields &&
-          Object.fromEntries(
-            Object.entries(details.fields).map(([field, words]) => [
-              field,
-              worded(words),
-            ])
-          ),
-      },
+      error: { code, ...refusal.wordedIn(localeOf(request)) },
     };
     response
       .status(status)

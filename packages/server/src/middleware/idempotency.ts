@@ -4,6 +4,7 @@ import { IDEMPOTENCY_HEADER, isWrite, type Endpoint } from '@vanward/shared';
 import type { Request } from 'express';
 import type { ServerContext } from '../context';
 import { writeOnce } from '../services/idempotency';
+import { localeOf } from './locale';
 
 /** Call it once the body has been read. */
 export async function withIdempotency(
@@ -20,5 +21,8 @@ export async function withIdempotency(
     .update(JSON.stringify([request.body]))
     .update(file?.buffer ?? '')
     .digest();
-  return writeOnce(context, digest, handle, isOneChange);
+  return writeOnce(context, digest, handle, {
+    isOneChange,
+    locale: localeOf(request),
+  });
 }

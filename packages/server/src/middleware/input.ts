@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import {
   formatBytes,
   formatCount,
+  inLocale,
   MEGABYTE,
   type Endpoint,
 } from '@vanward/shared';
@@ -10,6 +11,7 @@ import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
 import { ApiError } from '../services/errors';
+import { localeOf } from './locale';
 
 const MAX_JSON_BYTES = 2 * MEGABYTE;
 const MAX_NAMED_FAULTS = 20;
@@ -112,7 +114,7 @@ export function inputReader(endpoint: Endpoint) {
         'Send a JSON body with Content-Type: application/json'
       );
     }
-    return {
+    return inLocale(localeOf(request), () => ({
       params: params && check(params, request.params),
       query: query && check(query, request.query),
       body: body && check(body, request.body),
@@ -120,6 +122,6 @@ export function inputReader(endpoint: Endpoint) {
         name: request.file.originalname,
         bytes: request.file.buffer,
       },
-    };
+    }));
   };
 }

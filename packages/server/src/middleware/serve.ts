@@ -1,5 +1,10 @@
 // Joins an endpoint's definition to its handler: access, rate limit, validation, its turn, then the answer.
-import type { Endpoint, EndpointOutput, ParsedInput } from '@vanward/shared';
+import type {
+  Endpoint,
+  EndpointOutput,
+  Locale,
+  ParsedInput,
+} from '@vanward/shared';
 import type { Request, RequestHandler, Response } from 'express';
 import type { ServerContext } from '../context';
 import type { Actor, SignedInUser } from '../services/actor';
@@ -7,6 +12,7 @@ import type { Turns } from '../services/turns/turns';
 import { admitCaller } from './access';
 import { withIdempotency } from './idempotency';
 import { inputReader, STALL_MS } from './input';
+import { localeOf } from './locale';
 import { sendJson } from './sendJson';
 import { checkScope, withinScope } from './shops';
 import { queueOfBody, queueOfCall, type Queue } from './queues';
@@ -23,7 +29,12 @@ type Upload<E extends Endpoint> = E extends { upload: object }
 
 type Call<E extends Endpoint> = ParsedInput<E> &
   Identity<E> &
-  Upload<E> & { context: ServerContext; request: Request; response: Response };
+  Upload<E> & {
+    context: ServerContext;
+    locale: Locale;
+    request: Request;
+    response: Response;
+  };
 
 export interface ApiRoute {
   endpoint: Endpoint;
@@ -106,6 +117,7 @@ export function handleRoute(
         response,
         ...input,
         ...caller,
+        locale: localeOf(request),
       };
       return inTurn(queue, () => {
         if (queue === 'downloads') response.setTimeout(STALL_MS);

@@ -1,5 +1,5 @@
 // Who is calling.
-import type { Role, Sender } from '@vanward/shared';
+import type { Locale, Role, Sender } from '@vanward/shared';
 
 /** An active member of an organisation, or an API key acting in one's name. */
 export interface Actor {
@@ -7,6 +7,8 @@ export interface Actor {
   orgId: string;
   role: Role;
   timezone: string;
+  /** The caller's, which need not be the organisation's. */
+  locale: Locale;
   /** The organisation's change counter, read with the session and so before any row. */
   seq: number;
   /** The counter when a driver's own list last changed. */
@@ -31,6 +33,8 @@ export interface Caller {
   /** Null for an API key. */
   user: SignedInUser | null;
   actor: Actor | null;
+  /** Their own choice, else what the request asks for, else their firm's. An API key has only the request's. */
+  locale: Locale;
   /** What the caller's requests are counted against. */
   limitKey: string;
 }

@@ -1,5 +1,5 @@
 // Refusals that reach the caller with their status and cause.
-import type { Words } from '@vanward/shared';
+import { inLocale, type Locale, type Words } from '@vanward/shared';
 
 /** Its words wait until the answer is written, when the caller's locale is in force. */
 export class ApiError extends Error {
@@ -15,9 +15,21 @@ export class ApiError extends Error {
   ) {
     super(worded(words), { cause: details.cause });
   }
+
+  wordedIn(locale: Locale) {
+    const { fields } = this.details;
+    return inLocale(locale, () => ({
+      message: worded(this.words),
+      fields:
+        fields &&
+        Object.fromEntries(
+          Object.entries(fields).map(([field, words]) => [field, worded(words)])
+        ),
+    }));
+  }
 }
 
-export const worded = (words: string | Words) =>
+const worded = (words: string | Words) =>
   typeof words === 'string' ? words : words();
 
 const NOT_FOUND = {

@@ -5,7 +5,7 @@ import {
   hash,
   randomBytes,
 } from 'node:crypto';
-import { DAY_MS, MINUTE_MS } from '@vanward/shared';
+import { DAY_MS, DEFAULT_LOCALE, MINUTE_MS } from '@vanward/shared';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { prepared, type Queryable } from '../db/database';
@@ -128,7 +128,7 @@ export async function writeOnce(
   context: ServerContext,
   requestDigest: Buffer,
   write: (context: ServerContext) => unknown,
-  isOneChange = false
+  { isOneChange = false, locale = DEFAULT_LOCALE } = {}
 ) {
   const { db, clock, log } = context;
   const id = hash('sha256', requestDigest, 'base64url');
@@ -162,9 +162,9 @@ export async function writeOnce(
       await db.delete(writes).where(isClaim).catch(warn);
       throw error;
     }
-    const { status, code, message, details } = error;
+    const { message, fields } = error.wordedIn(locale);
     const kept = await keep(db, {
-      refusal: [status, code, message, { fields: details.fields }],
+      refusal: [error.status, error.code, message, { fields }],
     }).catch(warn);
     if (kept?.isRepeat) return replay(context, id, requestDigest);
     throw error;

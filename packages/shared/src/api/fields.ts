@@ -1,6 +1,7 @@
 // Field rules that forms and the server share, with messages written for people.
 import { z } from 'zod';
-import type { Words } from '../i18n/translate';
+import { LOCALES, matchLocale } from '../i18n/locales';
+import { withError, type Words } from '../i18n/translate';
 
 export const idSchema = z.guid('Use a UUID').toLowerCase();
 export const idParams = z.object({ id: idSchema });
@@ -27,6 +28,18 @@ export const text = (max: number) =>
 
 export const requiredText = (max: number, message: string | { error: Words }) =>
   text(max).min(1, message);
+
+export const localeSchema = z.enum(
+  LOCALES,
+  withError(
+    'Choose English, German, Spanish or French, with a tag such as de or fr-CA'
+  )
+);
+
+/** Takes any language tag, and gives the nearest locale that Vanward speaks. */
+export const languageTagSchema = text(100)
+  .overwrite(tag => matchLocale([tag]) ?? tag)
+  .pipe(localeSchema);
 
 /** The secret in a client's link. */
 export const tokenParams = z.object({ token: text(200) });

@@ -1,4 +1,5 @@
 // People, how they sign in, and the counters that limit requests.
+import type { Locale } from '@vanward/shared';
 import {
   bigint,
   boolean,
@@ -21,6 +22,7 @@ export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
   passwordHash: text(),
+  locale: text().$type<Locale>(),
   /** They deleted their organisation, and may create one in its place even on a closed server. */
   mayReplaceOrganisation: boolean().notNull().default(false),
   createdAt: instant().notNull(),

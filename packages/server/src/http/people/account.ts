@@ -5,7 +5,7 @@ import {
   eraseAccount,
   leaveOrganisation,
   readAccount,
-  updateOwnMember,
+  updateAccount,
 } from '../../services/accounts/account';
 import { setPassword } from '../../services/accounts/passwords';
 import { acceptInvite } from '../../services/team/invites';
@@ -13,7 +13,7 @@ import { acceptInvite } from '../../services/team/invites';
 export const accountRoutes = [
   serve(accountApi.get, ({ context, user }) => readAccount(context, user)),
   serve(accountApi.update, async ({ context, user, actor, body }) => {
-    await updateOwnMember(context, actor, body);
+    await updateAccount(context, user, actor, body);
     return readAccount(context, user);
   }),
   serve(accountApi.setPassword, async ({ context, user, body }) => {

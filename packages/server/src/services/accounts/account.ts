@@ -1,5 +1,10 @@
 // A person's own account: reading it, changing it, leaving a firm and erasing it.
-import { hasJoined, type Account } from '@vanward/shared';
+import {
+  hasJoined,
+  type Account,
+  type accountApi,
+  type ParsedInput,
+} from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { inTransaction } from '../../db/database';
@@ -38,6 +43,7 @@ export async function readAccount(
     .select({
       email: users.email,
       passwordHash: users.passwordHash,
+      locale: users.locale,
       mayReplace: users.mayReplaceOrganisation,
       welcomeFrom: members.welcomeFrom,
     })
@@ -49,6 +55,7 @@ export async function readAccount(
   return {
     email: user.email,
     hasPassword: user.passwordHash !== null,
+    locale: user.locale,
     welcomeFrom: user.welcomeFrom,
     member,
     organisation: member && (await readOrganisation(db, member.orgId)),
@@ -66,15 +73,21 @@ function requireMembership(actor: Actor | null) {
   return actor;
 }
 
-export async function updateOwnMember(
+/** The locale is the person's, and needs no organisation. All else is their membership's. */
+export async function updateAccount(
   context: ServerContext,
+  user: SignedInUser,
   actor: Actor | null,
-  changes: MemberChanges
+  { locale, ...changes }: ParsedInput<typeof accountApi.update>['body']
 ) {
-  const { orgId, memberId } = requireMembership(actor);
-  await changeOrg(context, orgId, change =>
-    saveMember(change, memberId, changes)
-  );
+  if (Object.keys(changes).length > 0) {
+    const { orgId, memberId } = requireMembership(actor);
+    await changeOrg(context, orgId, change =>
+      saveMember(change, memberId, changes)
+    );
+  }
+  if (locale !== undefined)
+    await context.db.update(users).set({ locale }).where(eq(users.id, user.id));
 }
 
 export async function leaveOrganisation(

@@ -1,5 +1,5 @@
 // Sessions, and finding the caller behind a bearer token in one query.
-import { DAY_MS } from '@vanward/shared';
+import { DAY_MS, DEFAULT_LOCALE, type Locale } from '@vanward/shared';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isAnyOfFew } from '../../db/bulk';
@@ -11,6 +11,7 @@ import {
   organisations,
   senders,
   sessions,
+  users,
 } from '../../db/schema';
 import { sharedRead } from '../../db/sharedRead';
 import type { Caller } from '../actor';
@@ -26,6 +27,7 @@ const activeActors = prepared(db =>
       orgId: members.orgId,
       role: members.role,
       timezone: organisations.timezone,
+      locale: organisations.locale,
       seq: changeCounters.seq,
       listSeq: members.listSeq,
     })
@@ -41,6 +43,7 @@ const actorFields = ({
   orgId,
   role,
   timezone,
+  locale,
   seq,
   listSeq,
 }: ReturnType<typeof activeActors>) => ({
@@ -48,6 +51,7 @@ const actorFields = ({
   orgId,
   role,
   timezone,
+  locale,
   seq,
   listSeq,
 });
@@ -60,11 +64,16 @@ const sessionsByHash = prepared(db => {
     .where(eq(activeActors(db).userId, sessions.userId))
     .limit(1)
     .as('actors');
+  const chosenLocale = db
+    .select({ locale: users.locale })
+    .from(users)
+    .where(eq(users.id, sessions.userId));
   return db
     .select({
       hash: sessions.tokenHash,
       userId: sessions.userId,
       usedAt: sessions.usedAt,
+      chosenLocale: sql<Locale | null>`${chosenLocale}`,
       actor: actorFields(actor),
     })
     .from(sessions)
@@ -97,20 +106,24 @@ const keyByHash = prepared(db =>
 
 async function identifyKey(
   { db }: ServerContext,
-  hash: string
+  hash: string,
+  asked: Locale | null
 ): Promise<Caller | null> {
   const [key] = await keyByHash(db).execute({ hash });
   if (!key) return null;
+  const locale = asked ?? DEFAULT_LOCALE;
   return {
     user: null,
-    actor: { ...key.actor, role: 'dispatcher', sender: key.sender },
+    actor: { ...key.actor, role: 'dispatcher', sender: key.sender, locale },
+    locale,
     limitKey: key.id,
   };
 }
 
 async function identifySession(
   { db, clock }: ServerContext,
-  hash: string
+  hash: string,
+  asked: Locale | null
 ): Promise<Caller | null> {
   const session = (await readSessions(db, hash)).get(hash);
   if (!session) return null;
@@ -123,18 +136,26 @@ async function identifySession(
       .set({ usedAt: now })
       .where(eq(sessions.tokenHash, hash));
   }
+  const { actor, chosenLocale } = session;
+  const locale = chosenLocale ?? asked ?? actor?.locale ?? DEFAULT_LOCALE;
   return {
     user: { id: session.userId, tokenHash: hash },
-    actor: session.actor,
+    actor: actor && { ...actor, locale },
+    locale,
     limitKey: session.userId,
   };
 }
 
-export function identifyCaller(context: ServerContext, token: string) {
+/** `asked` is the locale that the request asks for. */
+export function identifyCaller(
+  context: ServerContext,
+  token: string,
+  asked: Locale | null = null
+) {
   const identify = token.startsWith(API_KEY_PREFIX)
     ? identifyKey
     : identifySession;
-  return identify(context, hashSecret(token));
+  return identify(context, hashSecret(token), asked);
 }
 
 export async function startSession(

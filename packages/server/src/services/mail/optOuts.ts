@@ -62,11 +62,11 @@ async function loadMessage(db: Queryable, token: string) {
 
 export async function readSubscription(db: Queryable, token: string) {
   const { orgId, recipient } = await loadMessage(db, token);
-  const [{ name }, optedOut] = await Promise.all([
+  const [{ name, locale }, optedOut] = await Promise.all([
     readOrganisation(db, orgId),
     findOptedOut(db, orgId, [recipient]),
   ]);
-  return { organisationName: name, optedOut: optedOut.has(recipient) };
+  return { organisationName: name, locale, optedOut: optedOut.has(recipient) };
 }
 
 export async function setOptedOut(

@@ -1,6 +1,6 @@
 // Keeps every standing order a fortnight ahead, a few orders at a time so that no driver's step waits long.
 import { groupBy } from '@vanward/region';
-import { addDays, dateIn, DAYS_AHEAD } from '@vanward/shared';
+import { addDays, dateIn, DAYS_AHEAD, DEFAULT_LOCALE } from '@vanward/shared';
 import {
   and,
   eq,
@@ -42,7 +42,7 @@ const mayHaveTasks = (today: string) =>
 /** Gives whether more orders may be waiting. The firm's lock keeps two processes from taking the same ones. */
 async function runNextOrders(change: OrgChange, byMemberId?: string) {
   const { tx, orgId, seq, now } = change;
-  const { timezone } = await readOrganisation(tx, orgId);
+  const { timezone, locale } = await readOrganisation(tx, orgId);
   const today = dateIn(now, timezone);
   const orders = await tx
     .select()
@@ -64,6 +64,7 @@ async function runNextOrders(change: OrgChange, byMemberId?: string) {
       orgId,
       role: 'dispatcher',
       timezone,
+      locale: locale ?? DEFAULT_LOCALE,
       seq,
       listSeq: 0,
     };

@@ -23,6 +23,7 @@ export async function readTracking(
     organisationPhone: organisation.phone,
     logoStorageKey: organisation.logoStorageKey,
     timezone: organisation.timezone,
+    locale: organisation.locale,
     type: task.type,
     // Its replacement has been cancelled, or the link would have led there.
     state: isMistake(task) ? 'cancelled' : task.state,

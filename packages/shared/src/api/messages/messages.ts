@@ -1,7 +1,7 @@
 // How many messages an organisation may still send, and a client's way to stop them.
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { instantSchema, tokenParams } from '../fields';
+import { instantSchema, localeSchema, tokenParams } from '../fields';
 
 export const allowanceSchema = z.object({
   perDay: z.int(),
@@ -15,6 +15,8 @@ export type Allowance = z.infer<typeof allowanceSchema>;
 
 const subscriptionSchema = z.object({
   organisationName: z.string(),
+  /** The organisation's, if it has chosen one. */
+  locale: localeSchema.nullable(),
   optedOut: z.boolean(),
 });
 

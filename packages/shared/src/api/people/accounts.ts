@@ -1,7 +1,14 @@
 // Signing in, and what a person can do with their own account.
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { emailSchema, idParams, idSchema, text } from '../fields';
+import {
+  emailSchema,
+  idParams,
+  idSchema,
+  languageTagSchema,
+  localeSchema,
+  text,
+} from '../fields';
 import { organisationSchema } from './organisations';
 import { memberNameSchema, memberSchema, roleSchema } from './team';
 
@@ -24,6 +31,8 @@ export type OfferedInvite = z.infer<typeof offeredInviteSchema>;
 const accountSchema = z.object({
   email: z.string(),
   hasPassword: z.boolean(),
+  /** Their own choice. Null follows their device, and then their firm. */
+  locale: localeSchema.nullable(),
   member: memberSchema.nullable(),
   organisation: organisationSchema.nullable(),
   /** Who invited them, until they confirm that this is their firm. */
@@ -110,11 +119,12 @@ export const accountApi = {
   update: endpoint({
     method: 'patch',
     path: '/me',
-    summary: 'Change your name or push device, or confirm your firm',
+    summary: 'Change your name, language or push device, or confirm your firm',
     access: 'user',
     body: z
       .object({
         name: memberNameSchema,
+        locale: languageTagSchema.nullable(),
         pushDeviceId: text(500).nullable(),
         welcomeFrom: z.null(),
       })

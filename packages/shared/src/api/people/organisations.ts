@@ -8,6 +8,8 @@ import {
   hasOwnIds,
   idSchema,
   instantSchema,
+  languageTagSchema,
+  localeSchema,
   placeSchema,
   requiredText,
   text,
@@ -29,6 +31,7 @@ export const organisationDraftSchema = z.object({
   name: requiredText(120, 'Enter a name'),
   timezone: text(64).refine(isTimeZone, 'Choose a zone such as Europe/London'),
   distanceUnit: z.enum(DISTANCE_UNITS, 'Choose km or mi'),
+  locale: languageTagSchema.nullish(),
 });
 
 const depotSchema = placeSchema.extend({
@@ -72,6 +75,8 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
 
 export const organisationSchema = organisationSettingsSchema.extend({
   id: idSchema,
+  /** What its clients read. Null leaves that to each client's browser. */
+  locale: localeSchema.nullable(),
   logoStorageKey: idSchema.nullable(),
   createdAt: instantSchema,
 });

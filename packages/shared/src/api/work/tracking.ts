@@ -5,6 +5,7 @@ import {
   idParams,
   idSchema,
   instantSchema,
+  localeSchema,
   pointSchema,
   text,
   tokenParams,
@@ -33,6 +34,8 @@ const trackingSchema = taskSchema
     organisationPhone: z.string().nullable(),
     logoStorageKey: idSchema.nullable(),
     timezone: z.string(),
+    /** The organisation's, if it has chosen one. */
+    locale: localeSchema.nullable(),
     /** Its day is over, and no one has come. */
     missed: z.boolean(),
     /** An earlier visit failed, and this is the task that tries it again. */
