@@ -3,6 +3,7 @@ import {
   closedDaysApi,
   NEVER_CLOSED,
   nextTaskDays,
+  t,
   type Period,
 } from '@vanward/shared';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -23,18 +24,19 @@ interface RecurrenceFieldsProps<Values extends RecurrenceValues, Output> {
   pauses?: Period[];
 }
 
-const KINDS = [
-  { value: 'weeks', label: 'By the week' },
-  { value: 'month_week', label: 'Monthly, on a weekday' },
-  { value: 'month_day', label: 'Monthly, on a date' },
+const kindOptions = () => [
+  { value: 'weeks', label: t('By the week') },
+  { value: 'month_week', label: t('Monthly, on a weekday') },
+  { value: 'month_day', label: t('Monthly, on a date') },
 ];
-const WEEKS = [
-  'The first',
-  'The second',
-  'The third',
-  'The fourth',
-  'The last',
-].map((label, index) => ({ value: index + 1, label }));
+const weekOptions = () =>
+  [
+    t('The first', { context: 'weekday of a month' }),
+    t('The second', { context: 'weekday of a month' }),
+    t('The third', { context: 'weekday of a month' }),
+    t('The fourth', { context: 'weekday of a month' }),
+    t('The last', { context: 'weekday of a month' }),
+  ].map((label, index) => ({ value: index + 1, label }));
 const DAYS_SHOWN = 4;
 
 export default function RecurrenceFields<
@@ -57,52 +59,60 @@ export default function RecurrenceFields<
         <SelectField
           control={control}
           name="rhythm.kind"
-          label="Repeats"
-          options={KINDS}
+          label={t('Repeats')}
+          options={kindOptions()}
         />
         {kind === 'weeks' && (
           <NumberField
             control={control}
             name="rhythm.every"
-            label="Every"
-            unit={values.rhythm?.every === 1 ? 'week' : 'weeks'}
+            label={t('Every', { context: 'so many weeks' })}
+            unit={t('{count, plural, one {week} other {weeks}}', {
+              count: values.rhythm?.every ?? 0,
+            })}
           />
         )}
         {kind === 'month_week' && (
           <SelectField
             control={control}
             name="rhythm.week"
-            label="Which in the month"
-            options={WEEKS}
+            label={t('Which in the month')}
+            options={weekOptions()}
           />
         )}
         {kind === 'month_day' && (
           <NumberField
             control={control}
             name="rhythm.day"
-            label="Day of the month"
-            hint="31 is always the last day."
+            label={t('Day of the month')}
+            hint={t('31 is always the last day.')}
           />
         )}
       </FieldRow>
       {kind !== 'month_day' && (
-        <WeekdaysField control={control} name="weekdays" label="Weekdays" />
+        <WeekdaysField
+          control={control}
+          name="weekdays"
+          label={t('Weekdays')}
+        />
       )}
       <FieldRow>
-        <DateField control={control} name="from" label="First day" />
+        <DateField control={control} name="from" label={t('First day')} />
         <DateField
           clearable
           control={control}
           name="until"
-          label="Last day"
-          hint="Empty for no end."
+          label={t('Last day')}
+          hint={t('Empty for no end.')}
         />
       </FieldRow>
       {days.length > 0 && (
         <Banner
           tone="neutral"
           icon={CalendarCheck}
-          message={`Next: ${days.map(day => formatDay(day, today)).join(', ')}`}
+          message={t('Next: {dates}', {
+            dates: days.map(day => formatDay(day, today)).join(', '),
+          })}
         />
       )}
     </>

@@ -1,5 +1,5 @@
 // A form's field for any of the weekdays, with 1 for Monday.
-import { formatWeekday, WEEKDAYS } from '@vanward/shared';
+import { formatWeekday, WEEKDAYS, weekdaysInOrder } from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/tokens';
@@ -16,19 +16,21 @@ export default function WeekdaysField<Values extends FieldValues, Output>(
   return (
     <FieldFrame {...frame}>
       <View role="group" aria-label={field.label} style={styles.days}>
-        {DAYS.map(day => (
-          <Pill
-            even
-            key={day}
-            label={formatWeekday(day)}
-            selected={chosen.includes(day)}
-            onPress={() =>
-              onChange(
-                DAYS.filter(each => chosen.includes(each) !== (each === day))
-              )
-            }
-          />
-        ))}
+        {weekdaysInOrder()
+          .map(Number)
+          .map(day => (
+            <Pill
+              even
+              key={day}
+              label={formatWeekday(day)}
+              selected={chosen.includes(day)}
+              onPress={() =>
+                onChange(
+                  DAYS.filter(each => chosen.includes(each) !== (each === day))
+                )
+              }
+            />
+          ))}
       </View>
     </FieldFrame>
   );

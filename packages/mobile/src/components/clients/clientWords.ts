@@ -1,5 +1,5 @@
 // What tells one client from a namesake.
-import type { Client } from '@vanward/shared';
+import { t, type Client } from '@vanward/shared';
 
 export const describeClient = ({ number, address }: Client) =>
-  `No. ${number} · ${address}`;
+  `${t('No. {number}', { number })} · ${address}`;

@@ -5,37 +5,54 @@ import {
   formatWeekday,
   hasEndedBy,
   pauseOn,
+  t,
+  weekdaysInOrder,
   type Period,
   type Recurrence,
 } from '@vanward/shared';
 import type { Tone } from '../../theme/themes';
 
 const WEEKS_OF_MONTH = [
-  (days: string) => `The first ${days} of each month`,
-  (days: string) => `The second ${days} of each month`,
-  (days: string) => `The third ${days} of each month`,
-  (days: string) => `The fourth ${days} of each month`,
-  (days: string) => `The last ${days} of each month`,
+  (days: string) => t('The first {weekdays} of each month', { weekdays: days }),
+  (days: string) =>
+    t('The second {weekdays} of each month', { weekdays: days }),
+  (days: string) => t('The third {weekdays} of each month', { weekdays: days }),
+  (days: string) =>
+    t('The fourth {weekdays} of each month', { weekdays: days }),
+  (days: string) => t('The last {weekdays} of each month', { weekdays: days }),
 ];
+
+/** From the first day of the reader's week. */
+export const inWeekOrder = (weekdays: number[]) =>
+  weekdaysInOrder()
+    .map(Number)
+    .filter(day => weekdays.includes(day));
 
 /** "Tuesday", "Mon, Thu" or "Mon–Fri". */
 export function formatWeekdays(weekdays: number[]) {
-  const names = weekdays.map(day =>
+  const days = inWeekOrder(weekdays);
+  const names = days.map(day =>
     formatWeekday(day, weekdays.length === 1 ? 'longWeekday' : 'weekday')
   );
   const isRun =
-    weekdays.length > 2 &&
-    weekdays.at(-1)! - weekdays[0]! === weekdays.length - 1;
+    days.length > 2 && (days.at(-1)! - days[0]! + 7) % 7 === days.length - 1;
   return isRun ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
 export function describeRhythm({ rhythm, weekdays }: Recurrence) {
   const days = formatWeekdays(weekdays);
-  if (rhythm.kind === 'month_day') return `Day ${rhythm.day} of each month`;
+  if (rhythm.kind === 'month_day')
+    return t('Day {day} of each month', { day: rhythm.day });
   if (rhythm.kind === 'month_week')
     return WEEKS_OF_MONTH[rhythm.week - 1]!(days);
-  if (rhythm.every > 1) return `${days}, every ${rhythm.every} weeks`;
-  return weekdays.length === 7 ? 'Every day' : `Every ${days}`;
+  if (rhythm.every > 1)
+    return t(
+      '{count, plural, one {{weekdays}, every week} other {{weekdays}, every # weeks}}',
+      { count: rhythm.every, weekdays: days }
+    );
+  return weekdays.length === 7
+    ? t('Every day')
+    : t('Every {weekdays}', { weekdays: days });
 }
 
 export const formatDay = (date: string, today: string) =>
@@ -58,17 +75,29 @@ export function describeStanding(
     .sort()
     .find(from => from > today);
   if (hasEndedBy(order, today) || hasEndedBy(order, order.from))
-    return { label: 'Ended', tone: 'neutral' };
+    return {
+      label: t('Ended', { context: 'standing order' }),
+      tone: 'neutral',
+    };
   if (pause)
     return {
-      label: `Paused until ${formatDay(pause.to, today)}`,
+      label: t('Paused until {date}', { date: formatDay(pause.to, today) }),
       tone: 'progress',
     };
   if (nextPause)
-    return { label: `Pauses ${formatDay(nextPause, today)}`, tone: 'progress' };
+    return {
+      label: t('Pauses {date}', { date: formatDay(nextPause, today) }),
+      tone: 'progress',
+    };
   if (order.from > addDays(today, 7))
-    return { label: `Starts ${formatDay(order.from, today)}`, tone: 'info' };
+    return {
+      label: t('Starts {date}', { date: formatDay(order.from, today) }),
+      tone: 'info',
+    };
   return order.until
-    ? { label: `Ends ${formatDay(order.until, today)}`, tone: 'neutral' }
+    ? {
+        label: t('Ends {date}', { date: formatDay(order.until, today) }),
+        tone: 'neutral',
+      }
     : null;
 }

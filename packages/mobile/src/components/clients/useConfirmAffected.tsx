@@ -1,26 +1,21 @@
 // Lists the tasks that a pause, an end or a closed day would cancel or move, and asks.
-import {
-  formatCount,
-  formatDate,
-  plural,
-  type AffectedTasks,
-} from '@vanward/shared';
+import { formatDate, t, type AffectedTasks } from '@vanward/shared';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
 import { driverName } from '../tasks/driverOptions';
 import { Badge, Card, ListRow, useConfirm } from '../ui';
 
 const describeCancelled = (count: number) =>
-  plural(count, {
-    one: '1 task will be cancelled.',
-    other: tasks => `${tasks} tasks will be cancelled.`,
-  });
+  t(
+    '{count, plural, one {# task will be cancelled.} other {# tasks will be cancelled.}}',
+    { count }
+  );
 
 const describeMoved = (count: number) =>
-  plural(count, {
-    one: '1 task will move, and wait under Unassigned.',
-    other: tasks => `${tasks} tasks will move, and wait under Unassigned.`,
-  });
+  t(
+    '{count, plural, one {# task will move, and wait under Unassigned.} other {# tasks will move, and wait under Unassigned.}}',
+    { count }
+  );
 
 export function useConfirmAffected() {
   const confirm = useConfirm();
@@ -37,9 +32,15 @@ export function useConfirmAffected() {
             detail={`${formatDate(date)} · ${driverName(members[driverId ?? ''])}`}
             aside={
               movesTo ? (
-                <Badge tone="info" label={`To ${formatDate(movesTo)}`} />
+                <Badge
+                  tone="info"
+                  label={t('To {date}', {
+                    date: formatDate(movesTo),
+                    context: 'a task moves there',
+                  })}
+                />
               ) : (
-                <Badge tone="trouble" label="Cancelled" />
+                <Badge tone="trouble" label={t('Cancelled')} />
               )
             }
           />
@@ -47,7 +48,9 @@ export function useConfirmAffected() {
         {total > tasks.length && (
           <ListRow
             tone="neutral"
-            title={`And ${formatCount(total - tasks.length)} more`}
+            title={t('And {count, number} more', {
+              count: total - tasks.length,
+            })}
           />
         )}
       </Card>
@@ -55,10 +58,10 @@ export function useConfirmAffected() {
     return (
       total === 0 ||
       confirm({
-        title: plural(total, {
-          one: 'This affects 1 task',
-          other: count => `This affects ${count} tasks`,
-        }),
+        title: t(
+          '{count, plural, one {This affects # task} other {This affects # tasks}}',
+          { count: total }
+        ),
         message: [
           cancelled > 0 && describeCancelled(cancelled),
           moved > 0 && describeMoved(moved),
@@ -66,8 +69,8 @@ export function useConfirmAffected() {
           .filter(Boolean)
           .join(' '),
         details,
-        confirmLabel: 'Go ahead',
-        cancelLabel: 'Go back',
+        confirmLabel: t('Go ahead'),
+        cancelLabel: t('Go back'),
         destructive: cancelled > 0,
       })
     );

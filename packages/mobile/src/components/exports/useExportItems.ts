@@ -1,5 +1,5 @@
 // Menu items that download a day's or a range's files.
-import { exportApi, importApi, type AnalyticsFilter } from '@vanward/shared';
+import { exportApi, importApi, t, type AnalyticsFilter } from '@vanward/shared';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Printer from 'lucide-react-native/icons/printer';
@@ -13,7 +13,7 @@ export function useExportItems() {
   const download = useDownload();
   return {
     tasks: (query: AnalyticsFilter) => ({
-      label: 'Export tasks as CSV',
+      label: t('Export tasks as CSV'),
       icon: Sheet,
       onPress: () =>
         download(
@@ -23,13 +23,13 @@ export function useExportItems() {
         ),
     }),
     visits: (query: AnalyticsFilter) => ({
-      label: 'Export visits as CSV',
+      label: t('Export visits as CSV'),
       icon: MapPinCheck,
       onPress: () =>
         download(exportApi.visits, { query }, `visits-${daysOf(query)}.csv`),
     }),
     figures: (query: AnalyticsFilter) => ({
-      label: 'Export daily figures as CSV',
+      label: t('Export daily figures as CSV'),
       icon: ChartColumn,
       onPress: () =>
         download(
@@ -39,7 +39,7 @@ export function useExportItems() {
         ),
     }),
     runSheets: (query: { date: string; driverId?: string }) => ({
-      label: query.driverId ? 'Print the run sheet' : 'Print run sheets',
+      label: query.driverId ? t('Print the run sheet') : t('Print run sheets'),
       icon: Printer,
       onPress: () =>
         download(

@@ -1,5 +1,10 @@
 // Exports one sender's tasks, for billing. It is offered once anyone has sent a task.
-import { importApi, type AnalyticsFilter, type Sender } from '@vanward/shared';
+import {
+  importApi,
+  t,
+  type AnalyticsFilter,
+  type Sender,
+} from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
@@ -26,14 +31,16 @@ export function useSenderExport(filter: AnalyticsFilter) {
   }
   return {
     item: senders.length > 0 && {
-      label: 'Export one sender’s tasks',
+      label: t('Export one sender’s tasks'),
       icon: Store,
       onPress: () => setChoosing(true),
     },
     sheet: choosing && (
       <FormSheet
-        title="Export one sender’s tasks"
-        subtitle="The file covers the days on screen, and gives each job’s road distance for billing."
+        title={t('Export one sender’s tasks')}
+        subtitle={t(
+          'The file covers the days on screen, and gives each job’s road distance for billing.'
+        )}
         onClose={() => setChoosing(false)}
       >
         <Card rows>

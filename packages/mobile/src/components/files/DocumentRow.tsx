@@ -1,5 +1,5 @@
 // A task's document in a list, which opens when pressed.
-import { formatBytes, type TaskDocument } from '@vanward/shared';
+import { formatBytes, t, type TaskDocument } from '@vanward/shared';
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
@@ -25,9 +25,9 @@ export default function DocumentRow({
   const [open, setOpen] = useState(false);
   const { copy, error, retry } = useDeviceFile(keepOffline ? document : null);
   const image = document.mime.startsWith('image/');
-  const missing = error ? 'Not downloaded yet' : 'Downloading';
-  const facts = [image ? 'Image' : 'PDF', formatBytes(document.sizeBytes)];
-  if (keepOffline) facts.push(copy ? 'Available offline' : missing);
+  const missing = error ? t('Not downloaded yet') : t('Downloading');
+  const facts = [image ? t('Image') : 'PDF', formatBytes(document.sizeBytes)];
+  if (keepOffline) facts.push(copy ? t('Available offline') : missing);
 
   const handleClose = () => {
     setOpen(false);

@@ -1,4 +1,5 @@
 // A file's pages or picture, or why they cannot be shown.
+import { t } from '@vanward/shared';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
@@ -23,20 +24,22 @@ export default function FileContent({ file, title }: FileContentProps) {
   if (error)
     return (
       <ErrorState
-        title="The file could not be downloaded"
+        title={t('The file could not be downloaded')}
         error={error}
         onRetry={retry}
       />
     );
-  if (!copy) return <LoadingState label="Opening the file" />;
+  if (!copy) return <LoadingState label={t('Opening the file')} />;
   if (unreadable) {
     return (
       <EmptyState
         icon={FileX}
         tone="trouble"
-        title="The file could not be opened"
-        message="If it does not open with a connection either, it is damaged or has a password. Ask for another copy."
-        action={{ label: 'Try again', onPress: () => setUnreadable(false) }}
+        title={t('The file could not be opened')}
+        message={t(
+          'If it does not open with a connection either, it is damaged or has a password. Ask for another copy.'
+        )}
+        action={{ label: t('Try again'), onPress: () => setUnreadable(false) }}
       />
     );
   }

@@ -1,7 +1,7 @@
 // A PDF or image over the whole screen. It is open while it is mounted.
 import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
-import { fileApi } from '@vanward/shared';
+import { fileApi, t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDownload } from '../../hooks/server/useDownload';
@@ -51,11 +51,15 @@ export default function FileViewer({ file, title, onClose }: FileViewerProps) {
               {'storageKey' in file && !offline && (
                 <IconButton
                   icon={Download}
-                  label="Save a copy"
+                  label={t('Save a copy')}
                   onPress={() => handleSave(file)}
                 />
               )}
-              <IconButton icon={X} label="Close" onPress={onClose} />
+              <IconButton
+                icon={X}
+                label={t('Close', { context: 'verb' })}
+                onPress={onClose}
+              />
             </>
           }
         />

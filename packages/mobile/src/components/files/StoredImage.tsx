@@ -9,6 +9,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { t } from '@vanward/shared';
 import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppIcon, PressArea } from '../ui';
@@ -41,7 +42,7 @@ export default function StoredImage({
   return (
     <>
       <PressArea
-        aria-label={`Open: ${label}`}
+        aria-label={t('Open: {picture}', { picture: label })}
         fill={colours.inset}
         onPress={() => setOpen(true)}
         style={[styles.frame, { borderColor: colours.divider }, style]}

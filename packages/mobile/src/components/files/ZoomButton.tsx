@@ -1,4 +1,5 @@
 // The button that enlarges a page or picture, for a driver with one hand free.
+import { t } from '@vanward/shared';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ export default function ZoomButton({ scale, onChange }: ZoomButtonProps) {
     <IconButton
       variant="floating"
       icon={zoomed ? ZoomOut : ZoomIn}
-      label={zoomed ? 'Zoom out' : 'Zoom in'}
+      label={zoomed ? t('Zoom out') : t('Zoom in')}
       onPress={() => onChange(zoomed ? 1 : ENLARGED)}
       style={styles.button}
     />

@@ -4,6 +4,7 @@ import {
   clientApi,
   formatShortDistance,
   haversineM,
+  t,
   type BetterPin,
   type Point,
 } from '@vanward/shared';
@@ -40,14 +41,14 @@ export default function BetterPinCard({ pin }: BetterPinCardProps) {
         lat,
         lng,
         label: 'A',
-        title: 'The pin',
+        title: t('The pin'),
         colour: colours.secondaryText,
       },
       {
         id: 'better',
         ...better,
         label: 'B',
-        title: 'Where drivers complete',
+        title: t('Where drivers complete'),
         colour: colours.primary,
       },
     ];
@@ -64,7 +65,7 @@ export default function BetterPinCard({ pin }: BetterPinCardProps) {
     <Card rows>
       <View style={styles.map}>
         <MapView
-          accessibilityLabel="Map of the pin and the better place"
+          accessibilityLabel={t('Map of the pin and the better place')}
           {...marks}
         />
       </View>
@@ -74,22 +75,25 @@ export default function BetterPinCard({ pin }: BetterPinCardProps) {
             {[clientName, address].filter(Boolean).join(' · ')}
           </AppText>
           <AppText tone="neutral">
-            {`On ${visits} days, drivers completed at B, which is ${distance} from the pin at A.`}
+            {t(
+              '{count, plural, one {On # day, drivers completed at B, which is {distance} from the pin at A.} other {On # days, drivers completed at B, which is {distance} from the pin at A.}}',
+              { count: visits, distance }
+            )}
           </AppText>
         </View>
         <ButtonRow>
           <Button
-            label="Move the pin to B"
+            label={t('Move the pin to B')}
             busy={busy}
             onPress={() =>
-              answer(better, 'The pin has moved, also for tasks to come')
+              answer(better, t('The pin has moved, also for tasks to come'))
             }
           />
           <Button
             variant="secondary"
-            label="Keep it"
+            label={t('Keep it', { context: 'pin' })}
             disabled={busy}
-            onPress={() => answer(null, 'The pin stays where it is')}
+            onPress={() => answer(null, t('The pin stays where it is'))}
           />
         </ButtonRow>
       </View>

@@ -1,5 +1,5 @@
 // The suggested pins of the firm or of one client, one at a time. It is absent while there are none.
-import { betterPinApi, formatCount } from '@vanward/shared';
+import { betterPinApi, t } from '@vanward/shared';
 import { useFocusedQuery } from '../../hooks/server/useFocusedQuery';
 import ScreenSection from '../layout/ScreenSection';
 import BetterPinCard from './BetterPinCard';
@@ -18,8 +18,8 @@ export default function BetterPinsSection({
     <ScreenSection
       title={
         pins.length > 1
-          ? `A better pin, 1 of ${formatCount(pins.length)}`
-          : 'A better pin'
+          ? t('A better pin, 1 of {count, number}', { count: pins.length })
+          : t('A better pin')
       }
     >
       <BetterPinCard pin={pins[0]} />

@@ -1,10 +1,5 @@
 // The duration that a task gets if nobody types one, and what that rests on.
-import {
-  formatCount,
-  learningApi,
-  type Task,
-  type UsualDuration,
-} from '@vanward/shared';
+import { learningApi, t, type Task, type UsualDuration } from '@vanward/shared';
 import { useApiQuery } from '../../hooks/server/useApiQuery';
 
 export function useUsualDuration(stop: Pick<Task, 'type' | 'clientId'> | null) {
@@ -17,8 +12,14 @@ export function useUsualDuration(stop: Pick<Task, 'type' | 'clientId'> | null) {
 
 export const describeGrounds = ({ source, visits }: UsualDuration) =>
   ({
-    typed: 'This client’s usual duration',
-    client: `Learnt from ${formatCount(visits)} visits to this client`,
-    type: `Learnt from ${formatCount(visits)} visits of this type`,
-    default: 'The standard time at a stop',
+    typed: t('This client’s usual duration'),
+    client: t(
+      '{count, plural, one {Learnt from # visit to this client} other {Learnt from # visits to this client}}',
+      { count: visits }
+    ),
+    type: t(
+      '{count, plural, one {Learnt from # visit of this type} other {Learnt from # visits of this type}}',
+      { count: visits }
+    ),
+    default: t('The standard time at a stop'),
   })[source];

@@ -1,5 +1,5 @@
 // A rating as a row of stars, to read or to choose.
-import { MOST_STARS } from '@vanward/shared';
+import { MOST_STARS, t } from '@vanward/shared';
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
@@ -13,7 +13,8 @@ interface StarRowProps {
 
 const CHOICES = Array.from({ length: MOST_STARS }, (_, index) => index + 1);
 
-const describe = (stars: number) => `${stars} of ${MOST_STARS} stars`;
+const describe = (stars: number) =>
+  t('{stars} of {most} stars', { stars, most: MOST_STARS });
 
 export default function StarRow({ stars, onChange }: StarRowProps) {
   const { colours } = useTheme();
@@ -39,7 +40,7 @@ export default function StarRow({ stars, onChange }: StarRowProps) {
       </View>
     );
   return (
-    <View role="radiogroup" aria-label="Your rating" style={styles.row}>
+    <View role="radiogroup" aria-label={t('Your rating')} style={styles.row}>
       {CHOICES.map(choice => (
         <PressArea
           key={choice}

@@ -2,6 +2,7 @@
 import {
   analyticsApi,
   analyticsFilterSchema,
+  t,
   type AnalyticsFilter,
 } from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
@@ -43,13 +44,13 @@ export default function AnalyticsScreen({
 
   return (
     <ScreenFrame
-      title="Analytics"
+      title={t('Analytics')}
       subtitle={formatRange(filter)}
       actions={
         <>
           {wide && controls}
           <MenuButton
-            label="Export"
+            label={t('Export', { context: 'verb' })}
             icon={Download}
             variant="secondary"
             showLabel={wide}

@@ -1,6 +1,7 @@
 // The views of a range's figures. One that would be empty is not offered.
 import {
   breakdownApi,
+  t,
   type analyticsApi,
   type EndpointOutput,
 } from '@vanward/shared';
@@ -46,14 +47,16 @@ export default function Dashboard({
     return (
       <EmptyState
         icon={ChartColumn}
-        title="No tasks on these days"
-        message="Choose other days or another driver. Figures appear as drivers work their tasks."
+        title={t('No tasks on these days')}
+        message={t(
+          'Choose other days or another driver. Figures appear as drivers work their tasks.'
+        )}
       />
     );
 
   const overview = {
     value: undefined,
-    label: 'Overview',
+    label: t('Overview'),
     content: (
       <>
         <OutcomeCards totals={totals} onOpen={onOpen} />
@@ -69,8 +72,10 @@ export default function Dashboard({
           ))}
         </CardRow>
         <ScreenSection
-          title="Tasks"
-          note="A task that was visited more than once has a row for each visit."
+          title={t('Tasks')}
+          note={t(
+            'A task that was visited more than once has a row for each visit.'
+          )}
         >
           <TaskTable selection={filter} />
         </ScreenSection>
@@ -81,7 +86,7 @@ export default function Dashboard({
     overview,
     {
       value: 'drivers',
-      label: 'Drivers',
+      label: t('Drivers'),
       content: driverIds.length > 1 && totals.visits > 0 && (
         <Answer to={breakdownApi.drivers} input={{ query: filter }}>
           {({ drivers }) => (
@@ -92,7 +97,7 @@ export default function Dashboard({
     },
     {
       value: 'service',
-      label: 'Service',
+      label: t('Service', { context: 'quality of service' }),
       content: (totals.onTime + totals.late + totals.failed > 0 ||
         has.ratings) && (
         <ServiceView
@@ -105,12 +110,12 @@ export default function Dashboard({
     },
     {
       value: 'plan',
-      label: 'Plan',
+      label: t('Plan'),
       content: has.plans && <PlanView {...view} />,
     },
     {
       value: 'clients',
-      label: 'By client',
+      label: t('By client'),
       content: has.clients && <ClientsView {...view} />,
     },
   ].filter(({ content }) => content);
@@ -121,7 +126,7 @@ export default function Dashboard({
       {views.length > 1 && (
         <View style={[styles.tabs, { maxWidth: views.length * tabWidth }]}>
           <TabStrip
-            label="Views"
+            label={t('Views')}
             options={views}
             value={shown.value}
             onChange={onViewChange}

@@ -1,9 +1,10 @@
 // How shares, delays and ratings are written.
 import {
-  formatCount,
   formatDuration,
+  formatTenths,
   NO_DATA,
-  plural,
+  perLocale,
+  t,
   type DelayBand,
 } from '@vanward/shared';
 
@@ -11,45 +12,55 @@ import {
 export const shareOf = (part: number, whole: number) =>
   whole === 0 ? null : (100 * part) / whole;
 
-export const formatShare = (share: number | null) =>
-  share === null ? NO_DATA : `${Number(share.toFixed(1))}%`;
+const shareFormat = perLocale(
+  locale =>
+    new Intl.NumberFormat(locale, {
+      style: 'percent',
+      maximumFractionDigits: 1,
+    })
+);
 
-export const formatTenths = (value: number | null) =>
-  value?.toFixed(1) ?? NO_DATA;
+export const formatShare = (share: number | null) =>
+  share === null ? NO_DATA : shareFormat().format(share / 100);
+
+export const formatAverage = (value: number | null) =>
+  value === null ? NO_DATA : formatTenths(value);
 
 export function formatDelay(seconds: number | null) {
   if (seconds === null) return NO_DATA;
   const time = formatDuration(Math.abs(seconds));
-  if (Math.abs(seconds) < 60) return 'As planned';
-  return seconds > 0 ? `${time} behind` : `${time} ahead`;
+  if (Math.abs(seconds) < 60) return t('As planned');
+  return seconds > 0
+    ? t('{duration} behind', { duration: time })
+    : t('{duration} ahead', { duration: time });
 }
 
-export const DELAY_LABELS: Record<DelayBand, string> = {
-  early: 'Over 15 min ahead',
-  as_planned: 'Within 15 min of the plan',
-  over_15: '15 to 30 min behind',
-  over_30: '30 to 60 min behind',
-  over_60: 'Over an hour behind',
-};
+export const delayLabels = (): Record<DelayBand, string> => ({
+  early: t('Over 15 min ahead'),
+  as_planned: t('Within 15 min of the plan'),
+  over_15: t('15 to 30 min behind'),
+  over_30: t('30 to 60 min behind'),
+  over_60: t('Over an hour behind'),
+});
 
 export const formatStars = (stars: number) =>
-  plural(stars, { one: '1 star', other: count => `${count} stars` });
+  t('{count, plural, one {# star} other {# stars}}', { count: stars });
 
 export const formatVisits = (visits: number) =>
-  plural(visits, { one: '1 visit', other: count => `${count} visits` });
+  t('{count, plural, one {# visit} other {# visits}}', { count: visits });
 
 export const describeOnTime = (onTime: number, arrivals: number) =>
   arrivals === 0
-    ? 'No timed arrivals'
-    : plural(arrivals, {
-        one: `${onTime} of 1 timed arrival`,
-        other: count => `${formatCount(onTime)} of ${count} timed arrivals`,
-      });
+    ? t('No timed arrivals')
+    : t(
+        '{count, plural, one {{onTime, number} of # timed arrival} other {{onTime, number} of # timed arrivals}}',
+        { count: arrivals, onTime }
+      );
 
 export const describeFailed = (failed: number, finished: number) =>
   finished === 0
-    ? 'No finished tasks'
-    : plural(finished, {
-        one: `${failed} of 1 finished task`,
-        other: count => `${formatCount(failed)} of ${count} finished tasks`,
-      });
+    ? t('No finished tasks')
+    : t(
+        '{count, plural, one {{failed, number} of # finished task} other {{failed, number} of # finished tasks}}',
+        { count: finished, failed }
+      );

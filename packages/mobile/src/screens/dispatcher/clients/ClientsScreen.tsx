@@ -1,10 +1,5 @@
 // The firm's clients.
-import {
-  clientApi,
-  clientSheetApi,
-  plural,
-  type Client,
-} from '@vanward/shared';
+import { clientApi, clientSheetApi, t, type Client } from '@vanward/shared';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Download from 'lucide-react-native/icons/download';
@@ -31,12 +26,12 @@ export default function ClientsScreen({
   const open = ({ id }: Client) =>
     navigation.navigate('ClientDetail', { clientId: id });
   const add = {
-    label: 'New client',
+    label: t('New client'),
     icon: Plus,
     onPress: () => setAdding(true),
   };
   const bringIn = {
-    label: 'Import clients',
+    label: t('Import clients'),
     icon: Upload,
     onPress: () => navigation.navigate('ImportClients'),
   };
@@ -44,17 +39,17 @@ export default function ClientsScreen({
     <>
       <Button {...add} />
       <MenuButton
-        label="More for clients"
+        label={t('More for clients')}
         items={[
           {
-            label: 'Closed days',
-            detail: 'Holidays, and what becomes of their orders',
+            label: t('Closed days'),
+            detail: t('Holidays, and what becomes of their orders'),
             icon: CalendarOff,
             onPress: () => navigation.navigate('ClosedDays'),
           },
           bringIn,
           !!total && {
-            label: 'Export clients as CSV',
+            label: t('Export clients as CSV'),
             icon: Download,
             onPress: () => download(clientSheetApi.download, {}, 'clients.csv'),
           },
@@ -65,12 +60,11 @@ export default function ClientsScreen({
 
   return (
     <ScreenFrame
-      title="Clients"
+      title={t('Clients')}
       subtitle={
         total
-          ? plural(total, {
-              one: '1 client',
-              other: count => `${count} clients`,
+          ? t('{count, plural, one {# client} other {# clients}}', {
+              count: total,
             })
           : undefined
       }
@@ -81,8 +75,10 @@ export default function ClientsScreen({
       {total === 0 ? (
         <EmptyState
           icon={BookUser}
-          title="No clients yet"
-          message="Keep your regulars here. Typing a name then fills a task in, and standing orders make their own tasks."
+          title={t('No clients yet')}
+          message={t(
+            'Keep your regulars here. Typing a name then fills a task in, and standing orders make their own tasks.'
+          )}
           action={bringIn}
         />
       ) : (

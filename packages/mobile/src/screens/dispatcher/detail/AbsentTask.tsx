@@ -1,5 +1,6 @@
 // What stands in for a task that is on its way, could not be read, or does not exist.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState, ErrorState, LoadingState } from '../../../components/ui';
 import type { ApiError } from '../../../services/ApiError';
@@ -17,13 +18,13 @@ export default function AbsentTask({ error, onRetry }: AbsentTaskProps) {
     <EmptyState
       icon={SearchX}
       tone="neutral"
-      title="There is no such task"
-      message="Check that the whole link was copied."
-      action={{ label: 'Go back', onPress: navigation.goBack }}
+      title={t('There is no such task')}
+      message={t('Check that the whole link was copied.')}
+      action={{ label: t('Go back'), onPress: navigation.goBack }}
     />
   ) : (
     <ErrorState
-      title="The task could not be loaded"
+      title={t('The task could not be loaded')}
       error={error}
       onRetry={onRetry}
     />

@@ -1,10 +1,5 @@
 // What a dispatcher can hand a task's client: a tracking link and, afterwards, the proof.
-import {
-  closingVisit,
-  plural,
-  trackingApi,
-  type TaskDetail,
-} from '@vanward/shared';
+import { closingVisit, t, trackingApi, type TaskDetail } from '@vanward/shared';
 import Link from 'lucide-react-native/icons/link';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useRef, useState } from 'react';
@@ -46,7 +41,9 @@ export default function ClientSection({ task }: ClientSectionProps) {
     setShownUrl(url);
     const copied = await links.copy(url);
     toast({
-      message: copied ? 'Tracking link copied' : 'Select the link to copy it',
+      message: copied
+        ? t('Tracking link copied')
+        : t('Select the link to copy it'),
     });
   }
 
@@ -57,21 +54,21 @@ export default function ClientSection({ task }: ClientSectionProps) {
   }
 
   return (
-    <ScreenSection title="For the client">
+    <ScreenSection title={t('For the client')}>
       <Card rows>
         {closing && (
           <ProofDownloadRow
             taskId={task.id}
             visit={closing}
-            title="Download the proof"
-            detail="A PDF with times, place, signature and photos"
+            title={t('Download the proof')}
+            detail={t('A PDF with times, place, signature and photos')}
           />
         )}
         <ListRow
           ref={copyRow}
           icon={Link}
-          title="Copy a tracking link"
-          detail="Shows the arrival time, and no other stop"
+          title={t('Copy a tracking link')}
+          detail={t('Shows the arrival time, and no other stop')}
           trailing={null}
           onPress={() => attempt(copyLink)}
         />
@@ -90,11 +87,11 @@ export default function ClientSection({ task }: ClientSectionProps) {
             icon={Unlink}
             tone="trouble"
             trailing={null}
-            title={plural(linkCount, {
-              one: 'Revoke 1 link',
-              other: count => `Revoke ${count} links`,
-            })}
-            onPress={() => attempt(revoke, 'Tracking revoked')}
+            title={t(
+              '{count, plural, one {Revoke # link} other {Revoke # links}}',
+              { count: linkCount }
+            )}
+            onPress={() => attempt(revoke, t('Tracking revoked'))}
           />
         )}
       </Card>

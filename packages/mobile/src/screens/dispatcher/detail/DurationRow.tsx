@@ -1,5 +1,5 @@
 // A task's duration, and what it rests on if nobody typed it.
-import { formatDuration, isWaiting, type Task } from '@vanward/shared';
+import { formatDuration, isWaiting, t, type Task } from '@vanward/shared';
 import {
   describeGrounds,
   useUsualDuration,
@@ -16,7 +16,7 @@ export default function DurationRow({ task }: DurationRowProps) {
   const usual = useUsualDuration(follows ? task : null);
   return (
     <ListRow
-      title="Duration estimate"
+      title={t('Duration estimate')}
       detail={usual && describeGrounds(usual)}
       value={formatDuration(task.durationMin * 60)}
     />

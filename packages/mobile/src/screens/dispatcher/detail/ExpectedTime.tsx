@@ -1,12 +1,12 @@
 // When the driver should be there: the first thing that a client on the phone asks.
 import {
-  clockTimeIn,
   dateIn,
   forecastRoute,
   formatDate,
   formatDuration,
-  plural,
+  formatTime,
   routeOn,
+  t,
   type Task,
 } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,12 +22,14 @@ import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
 function describeWayThere(name: string, task: Task, stopsBefore: number) {
-  if (task.state === 'en_route') return `${name} is on the way`;
-  if (stopsBefore === 0) return `It is the next stop for ${name}`;
-  return plural(stopsBefore, {
-    one: `${name} has 1 stop before it`,
-    other: count => `${name} has ${count} stops before it`,
-  });
+  if (task.state === 'en_route')
+    return t('{driver} is on the way', { driver: name });
+  if (stopsBefore === 0)
+    return t('It is the next stop for {driver}', { driver: name });
+  return t(
+    '{count, plural, one {{driver} has # stop before it} other {{driver} has # stops before it}}',
+    { count: stopsBefore, driver: name }
+  );
 }
 
 export default function ExpectedTime({ id }: Pick<Task, 'id'>) {
@@ -54,7 +56,7 @@ export default function ExpectedTime({ id }: Pick<Task, 'id'>) {
   if (!arrival) return null;
 
   const { atMs, lateS } = arrival;
-  const time = clockTimeIn(atMs, timezone);
+  const time = formatTime(atMs, timezone);
   const date = dateIn(atMs, timezone);
   const tone = lateS > 0 ? 'trouble' : 'info';
   const stopsBefore = steps
@@ -66,12 +68,14 @@ export default function ExpectedTime({ id }: Pick<Task, 'id'>) {
       <View style={styles.words}>
         <AppText variant="figure" tone={tone}>
           {date === dateIn(nowMs, timezone)
-            ? `Expected at ${time}`
-            : `Expected ${formatDate(date)} at ${time}`}
+            ? t('Expected at {time}', { time })
+            : t('Expected {date} at {time}', { date: formatDate(date), time })}
         </AppText>
         {lateS > 0 && (
           <AppText tone="trouble" weight={600}>
-            {`That is ${formatDuration(Math.ceil(lateS / 60) * 60)} late`}
+            {t('That is {duration} late', {
+              duration: formatDuration(Math.ceil(lateS / 60) * 60),
+            })}
           </AppText>
         )}
         <AppText>{describeWayThere(driver.name, task, stopsBefore)}</AppText>

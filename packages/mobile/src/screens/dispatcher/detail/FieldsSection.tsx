@@ -4,6 +4,7 @@ import {
   formatAmount,
   formatDateTime,
   NO_DATA,
+  t,
   type Task,
 } from '@vanward/shared';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -19,27 +20,32 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
   const { timezone, loadUnit, weightUnit, checklists } = useOrganisation();
   const checklist = checklistOf(task, checklists);
   const { weight, skills, readyAt } = task;
-  const fields = {
-    Reference: task.reference,
-    Load: task.load > 0 ? formatAmount(task.load, loadUnit) : null,
-    ...(weight > 0 && { Weight: formatAmount(weight, weightUnit) }),
-    ...(skills.length > 0 && { 'Skills needed': skills.join(', ') }),
-    ...(task.priority === 'urgent' && { Priority: 'Urgent' }),
-    ...(readyAt && { 'Goods ready from': formatDateTime(readyAt, timezone) }),
-    Signature: task.signatureRequired ? 'Required' : 'Not required',
-    ...(task.photoRequired && { Photo: 'Required' }),
-    ...(task.scanRequired && { Scan: 'Required' }),
-    ...(checklist && { Checklist: checklist.name }),
-    'Last changed': formatDateTime(task.updatedAt, timezone),
-  };
+  const fields: (false | null | undefined | [string, string | null])[] = [
+    [t('Reference'), task.reference],
+    [t('Load'), task.load > 0 ? formatAmount(task.load, loadUnit) : null],
+    weight > 0 && [t('Weight'), formatAmount(weight, weightUnit)],
+    skills.length > 0 && [t('Skills needed'), skills.join(', ')],
+    task.priority === 'urgent' && [t('Priority'), t('Urgent')],
+    !!readyAt && [t('Goods ready from'), formatDateTime(readyAt, timezone)],
+    [
+      t('Signature'),
+      task.signatureRequired ? t('Required') : t('Not required'),
+    ],
+    task.photoRequired && [t('Photo'), t('Required')],
+    task.scanRequired && [t('Scan'), t('Required')],
+    checklist && [t('Checklist'), checklist.name],
+    [t('Last changed'), formatDateTime(task.updatedAt, timezone)],
+  ];
 
   return (
-    <ScreenSection title="Details">
+    <ScreenSection title={t('Details')}>
       <Card rows>
         <DurationRow task={task} />
-        {Object.entries(fields).map(([title, value]) => (
-          <ListRow key={title} title={title} value={value ?? NO_DATA} />
-        ))}
+        {fields
+          .filter(field => !!field)
+          .map(([title, value], index) => (
+            <ListRow key={index} title={title} value={value ?? NO_DATA} />
+          ))}
       </Card>
     </ScreenSection>
   );

@@ -1,5 +1,5 @@
 // The note and the rating that a task's client has left on their page.
-import { formatDateTime, type TaskDetail } from '@vanward/shared';
+import { formatDateTime, t, type TaskDetail } from '@vanward/shared';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Star from 'lucide-react-native/icons/star';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -16,12 +16,12 @@ export default function FromClientSection({ task }: FromClientSectionProps) {
   const { rating, clientNote } = task;
   if (!rating && !clientNote) return null;
   return (
-    <ScreenSection title="From the client">
+    <ScreenSection title={t('From the client')}>
       <Card rows>
         {rating && (
           <ListRow
             icon={Star}
-            title="Rating"
+            title={t('Rating')}
             detail={formatDateTime(rating.ratedAt, timezone)}
             aside={<StarRow stars={rating.stars} />}
           />
@@ -30,14 +30,14 @@ export default function FromClientSection({ task }: FromClientSectionProps) {
           <ListRow
             icon={MessageSquareText}
             title={rating.comment}
-            detail="Comment on the visit"
+            detail={t('Comment on the visit')}
           />
         )}
         {!!clientNote && (
           <ListRow
             icon={MessageSquareText}
             title={clientNote}
-            detail="Note for the driver"
+            detail={t('Note for the driver')}
           />
         )}
       </Card>

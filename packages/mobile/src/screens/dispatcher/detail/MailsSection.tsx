@@ -2,6 +2,7 @@
 import {
   formatDateTime,
   mailApi,
+  t,
   type MessageKind,
   type Task,
 } from '@vanward/shared';
@@ -33,7 +34,7 @@ export default function MailsSection({ task }: MailsSectionProps) {
   );
   if (!data?.mails.length) return null;
   return (
-    <ScreenSection title="Messages to the client">
+    <ScreenSection title={t('Messages to the client')}>
       <Card rows>
         {data.mails.map(({ id, kind, recipient, byText, status, statusAt }) => {
           const { label, tone } = mailStatusWords()[status];
@@ -47,7 +48,7 @@ export default function MailsSection({ task }: MailsSectionProps) {
               detail={reason ? `${facts}\n${reason}` : facts}
               aside={
                 <Badge
-                  label={status === 'address_refused' ? 'Bounced' : label}
+                  label={status === 'address_refused' ? t('Bounced') : label}
                   tone={tone}
                 />
               }

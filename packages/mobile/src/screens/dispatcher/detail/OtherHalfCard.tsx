@@ -3,6 +3,7 @@ import {
   formatDate,
   formatWindow,
   isOpen,
+  t,
   type TaskDetail,
 } from '@vanward/shared';
 import Link from 'lucide-react-native/icons/link';
@@ -43,7 +44,7 @@ export default function OtherHalfCard({ task }: OtherHalfCardProps) {
         <ListRow
           icon={PackageSearch}
           tone="progress"
-          title={`${holder.name} holds the goods`}
+          title={t('{driver} holds the goods', { driver: holder.name })}
         />
       )}
     </Card>

@@ -4,6 +4,7 @@ import {
   clientApi,
   describeHoursOn,
   standingOrderApi,
+  t,
   type Task,
 } from '@vanward/shared';
 import BookUser from 'lucide-react-native/icons/book-user';
@@ -46,7 +47,7 @@ export default function RegularCard({ task }: RegularCardProps) {
   const save = () =>
     attempt(
       () => write(clientApi.saveFromTask, { params: { id } }),
-      'Saved to Clients'
+      t('Saved to Clients')
     );
 
   return (
@@ -54,7 +55,14 @@ export default function RegularCard({ task }: RegularCardProps) {
       {clientId ? (
         <ListRow
           leading={tile(BookUser)}
-          title={client ? `${client.name}, no. ${client.number}` : 'In Clients'}
+          title={
+            client
+              ? t('{client}, no. {number}', {
+                  client: client.name,
+                  number: client.number,
+                })
+              : t('In Clients')
+          }
           detail={describeHoursOn(task)}
           onPress={() => open(clientId)}
         />
@@ -62,7 +70,7 @@ export default function RegularCard({ task }: RegularCardProps) {
         <ListRow
           leading={tile(UserRoundPlus)}
           tone="info"
-          title="Save as a client"
+          title={t('Save as a client')}
           trailing={null}
           onPress={save}
         />
@@ -71,14 +79,14 @@ export default function RegularCard({ task }: RegularCardProps) {
         <ListRow
           leading={tile(KeyRound)}
           title={client.notes}
-          detail="Standing note"
+          detail={t('Standing note')}
         />
       )}
       {order && (
         <ListRow
           leading={tile(Repeat)}
           title={describeRhythm(order)}
-          detail="Standing order"
+          detail={t('Standing order')}
           onPress={() => open(order.clientId)}
         />
       )}

@@ -1,5 +1,5 @@
 // The shop or software that sent a task, and the metadata that it keeps there.
-import { NO_DATA, type Task } from '@vanward/shared';
+import { NO_DATA, t, type Task } from '@vanward/shared';
 import Store from 'lucide-react-native/icons/store';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../../components/ui';
@@ -16,7 +16,7 @@ export default function SenderSection({ task }: SenderSectionProps) {
   const entries = Object.entries(task.metadata);
   if (!senderName && entries.length === 0) return null;
   return (
-    <ScreenSection title={senderName ? 'Sender' : 'Metadata'}>
+    <ScreenSection title={senderName ? t('Sender') : t('Metadata')}>
       <Card rows>
         {!!senderName && <ListRow icon={Store} title={senderName} />}
         {entries.map(([name, value]) => (

@@ -1,4 +1,5 @@
 // On a desk, a panel at the side of the screen that opened it; on a phone, the whole screen.
+import { t } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -26,7 +27,7 @@ export interface SidePanelProps {
 
 export default function SidePanel({
   title,
-  label = 'Task detail',
+  label = t('Task detail'),
   actions,
   docked,
   keepsFocusAway,
@@ -67,7 +68,13 @@ export default function SidePanel({
           actions={
             <>
               {actions}
-              {wide && <IconButton icon={X} label="Close" onPress={onClose} />}
+              {wide && (
+                <IconButton
+                  icon={X}
+                  label={t('Close', { context: 'verb' })}
+                  onPress={onClose}
+                />
+              )}
             </>
           }
         >

@@ -5,6 +5,7 @@ import {
   formatDue,
   formatWindow,
   slotOf,
+  t,
   type TaskDetail,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ interface TaskHeadlineProps {
 export default function TaskHeadline({ task }: TaskHeadlineProps) {
   const { timezone } = useOrganisation();
   const slot = slotOf(task);
-  const window = formatWindow(task, timezone) ?? 'Any time';
+  const window = formatWindow(task, timezone) ?? t('Any time');
   const visit =
     closingVisit(task.visits) ??
     task.visits.find(({ state }) => state === task.state);

@@ -1,5 +1,6 @@
 // One task's record in a panel, with the ways to change it.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TaskMenu from '../../../components/tasks/TaskMenu';
 import { Button } from '../../../components/ui';
@@ -25,7 +26,7 @@ export default function TaskPanel({
       <Button
         variant="tinted"
         icon={Pencil}
-        label="Edit"
+        label={t('Edit')}
         onPress={() => navigation.navigate('EditTask', { taskId: task.id })}
       />
       <TaskMenu changesOnly tasks={[task]} />
@@ -34,7 +35,7 @@ export default function TaskPanel({
   return (
     <SidePanel
       {...panel}
-      title={task ? typeLabels()[task.type] : 'Task'}
+      title={task ? typeLabels()[task.type] : t('Task')}
       actions={actions}
     >
       {task ? (

@@ -1,5 +1,5 @@
 // A task's sections, with what happened before what was asked for.
-import type { TaskDetail } from '@vanward/shared';
+import { t, type TaskDetail } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import ClientSection from './ClientSection';
 import OrderSection from '../../../components/door/OrderSection';
@@ -43,7 +43,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
       <ClientSection task={task} />
       <MailsSection task={task} />
       {!!task.notes && (
-        <ScreenSection title="Notes">
+        <ScreenSection title={t('Notes')}>
           <Card>
             <AppText selectable>{task.notes}</AppText>
           </Card>
@@ -52,7 +52,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
       <SenderSection task={task} />
       <HistorySection task={task} />
       {task.documents.length > 0 && (
-        <ScreenSection title="Documents">
+        <ScreenSection title={t('Documents')}>
           <Card rows>
             {task.documents.map(document => (
               <DocumentRow key={document.id} document={document} />

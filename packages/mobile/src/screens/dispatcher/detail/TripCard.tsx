@@ -1,6 +1,6 @@
 // Where the task is, the path driven to it, who it is for and who has it.
 import { useNavigation } from '@react-navigation/native';
-import type { TaskDetail } from '@vanward/shared';
+import { t, type TaskDetail } from '@vanward/shared';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
@@ -29,12 +29,12 @@ interface TripCardProps {
   task: TaskDetail;
 }
 
-const PIN_NOTES = {
+const pinNotes = () => ({
   house: null,
   place: null,
-  street: 'Only the street was found, so the pin is approximate',
-  manual: 'Pin placed by hand',
-};
+  street: t('Only the street was found, so the pin is approximate'),
+  manual: t('Pin placed by hand'),
+});
 
 const stopNumber = ({ routeIndex }: TaskDetail) =>
   routeIndex === null ? null : routeIndex + 1;
@@ -71,7 +71,7 @@ export default function TripCard({ task }: TripCardProps) {
       { screen: 'Dispatch', params: { date: task.date, taskId: task.id } },
       { pop: true }
     );
-  const show = { label: 'Show on Dispatch', onPress: handleShow };
+  const show = { label: t('Show on Dispatch'), onPress: handleShow };
 
   return (
     <Card rows>
@@ -79,8 +79,8 @@ export default function TripCard({ task }: TripCardProps) {
         <MapView
           accessibilityLabel={
             task.paths.length > 0
-              ? 'Map of the path driven'
-              : 'Map of the address'
+              ? t('Map of the path driven')
+              : t('Map of the address')
           }
           {...marks}
         />
@@ -88,7 +88,7 @@ export default function TripCard({ task }: TripCardProps) {
       <ListRow
         leading={<IconTile icon={MapPin} tone="neutral" size={32} />}
         title={task.address}
-        detail={task.pinSource && PIN_NOTES[task.pinSource]}
+        detail={task.pinSource && pinNotes()[task.pinSource]}
       />
       {!!(task.clientName || task.clientPhone || task.clientEmail) && (
         <ClientRow task={task} />
@@ -97,8 +97,8 @@ export default function TripCard({ task }: TripCardProps) {
         leading={<DriverMark driver={driver} />}
         title={driverName(driver)}
         detail={[
-          number && `Stop ${number}`,
-          task.locked && 'Locked to this driver',
+          number && t('Stop {number}', { number }),
+          task.locked && t('Locked to this driver'),
         ]
           .filter(Boolean)
           .join(' · ')}

@@ -1,4 +1,5 @@
 // Switches automatic dispatch on or off.
+import { t } from '@vanward/shared';
 import Zap from 'lucide-react-native/icons/zap';
 import { SwitchRow } from '../../../components/ui';
 import { useAttempt } from '../../../hooks/useAttempt';
@@ -11,8 +12,10 @@ export default function AutoDispatchRow() {
   return (
     <SwitchRow
       icon={Zap}
-      label="Automatic dispatch"
-      detail="A new task for today goes at once to the best driver on shift. If nobody can take it, it goes to Attention."
+      label={t('Automatic dispatch')}
+      detail={t(
+        'A new task for today goes at once to the best driver on shift. If nobody can take it, it goes to Attention.'
+      )}
       value={useOrganisation().autoDispatch}
       onChange={autoDispatch => attempt(() => update({ autoDispatch }))}
     />

@@ -1,5 +1,5 @@
 // Taking all of the organisation's data away, and deleting it.
-import { dateIn, organisationApi } from '@vanward/shared';
+import { dateIn, organisationApi, t } from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -28,24 +28,24 @@ export default function DataSection() {
   const downloadRow = (
     <ListRow
       icon={Download}
-      title="Download all data"
+      title={t('Download all data')}
       detail={
         downloading
-          ? 'Downloading. Keep Vanward open until the file is saved.'
-          : 'One ZIP file with every record, document, signature and photo'
+          ? t('Downloading. Keep Vanward open until the file is saved.')
+          : t('One ZIP file with every record, document, signature and photo')
       }
       trailing={null}
       onPress={handleDownload}
     />
   );
   return (
-    <ScreenSection title="Your data">
+    <ScreenSection title={t('Your data')}>
       <Card rows>
         {downloadRow}
         <ListRow
           icon={Trash}
           tone="trouble"
-          title="Delete organisation"
+          title={t('Delete organisation')}
           trailing={null}
           onPress={() => setDeleting(true)}
         />

@@ -1,5 +1,5 @@
 // Deletes the organisation, once its name has been typed.
-import { isNameOf, MESSAGES, organisationApi } from '@vanward/shared';
+import { isNameOf, MESSAGES, organisationApi, t } from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { TextField, useZodForm } from '../../../components/forms';
@@ -41,11 +41,11 @@ export default function DeleteOrganisationSheet({
   );
   return (
     <FormSheet
-      title="Delete organisation"
+      title={t('Delete organisation')}
       subtitle={organisation.name}
       failure={failure}
       action={{
-        label: 'Delete for good',
+        label: t('Delete for good'),
         variant: 'danger',
         busy,
         disabled: downloading,
@@ -55,14 +55,16 @@ export default function DeleteOrganisationSheet({
     >
       <Banner
         tone="trouble"
-        message="This cannot be undone"
-        detail="Every task, signature, photo, document and location is deleted. Everyone else is signed out, and API keys and tracking links stop working."
+        message={t('This cannot be undone')}
+        detail={t(
+          'Every task, signature, photo, document and location is deleted. Everyone else is signed out, and API keys and tracking links stop working.'
+        )}
       />
       {children}
       <TextField
         control={control}
         name="name"
-        label="Type the organisation’s name to confirm"
+        label={t('Type the organisation’s name to confirm')}
         autoComplete="off"
         autoCorrect={false}
       />

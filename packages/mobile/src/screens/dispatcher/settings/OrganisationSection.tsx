@@ -1,6 +1,6 @@
 // The settings that an admin makes for the whole organisation.
 import { useNavigation } from '@react-navigation/native';
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Mail from 'lucide-react-native/icons/mail';
@@ -26,29 +26,29 @@ export default function OrganisationSection() {
   const handleEdit = () => setSheet('basics');
   const handleClose = () => setSheet(undefined);
   return (
-    <ScreenSection title="Organisation">
+    <ScreenSection title={t('Organisation')}>
       <Card rows>
         <ListRow
           icon={Building2}
-          title="Name"
+          title={t('Name')}
           value={organisation.name}
           onPress={handleEdit}
         />
         <ListRow
           icon={Globe}
-          title="Time zone"
+          title={t('Time zone')}
           value={zoneCity(organisation.timezone)}
           onPress={handleEdit}
         />
         <ListRow
           icon={Ruler}
-          title="Distance unit"
+          title={t('Distance unit')}
           value={unitNames()[organisation.distanceUnit]}
           onPress={handleEdit}
         />
         <ListRow
           icon={Package}
-          title="Load units"
+          title={t('Load units')}
           value={[organisation.loadUnit, organisation.weightUnit]
             .filter(Boolean)
             .join(', ')}
@@ -56,17 +56,18 @@ export default function OrganisationSection() {
         />
         <ListRow
           icon={MapPin}
-          title="Location history"
-          value={plural(organisation.locationRetentionDays, {
-            one: '1 day',
-            other: count => `${count} days`,
+          title={t('Location history')}
+          value={t('{count, plural, one {# day} other {# days}}', {
+            count: organisation.locationRetentionDays,
           })}
           onPress={() => setSheet('retention')}
         />
         <ListRow
           icon={Mail}
-          title="Messages and tracking"
-          detail="What clients are told, and the logo and phone number on their page"
+          title={t('Messages and tracking')}
+          detail={t(
+            'What clients are told, and the logo and phone number on their page'
+          )}
           onPress={() => navigation.navigate('MessageSettings')}
         />
         <AutoDispatchRow />

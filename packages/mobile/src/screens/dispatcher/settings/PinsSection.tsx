@@ -1,5 +1,5 @@
 // The way to the remembered pins, once the organisation has any.
-import { formatCount, pinApi } from '@vanward/shared';
+import { formatCount, pinApi, t } from '@vanward/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useState } from 'react';
 import RememberedPinsSheet from '../../../components/address/RememberedPinsSheet';
@@ -18,11 +18,11 @@ export default function PinsSection() {
   const [open, setOpen] = useState(false);
   if (!data || (data.total === 0 && !open)) return null;
   return (
-    <ScreenSection title="Addresses">
+    <ScreenSection title={t('Addresses')}>
       <Card rows>
         <ListRow
           icon={Bookmark}
-          title="Remembered pins"
+          title={t('Remembered pins')}
           value={formatCount(data.total)}
           onPress={() => setOpen(true)}
         />

@@ -1,5 +1,5 @@
 // Changes how long drivers' location points are kept.
-import { organisationSettingsSchema, plural } from '@vanward/shared';
+import { organisationSettingsSchema, t } from '@vanward/shared';
 import { SaveSheet, NumberField, useZodForm } from '../../../components/forms';
 import { useConfirm } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -23,26 +23,27 @@ export default function RetentionSheet({ onClose }: RetentionSheetProps) {
       const agreed =
         days >= organisation.locationRetentionDays ||
         (await confirm({
-          title: 'Delete older locations?',
-          message: plural(days, {
-            one: 'Location points older than a day will be deleted for good.',
-            other: count =>
-              `Location points older than ${count} days will be deleted for good.`,
-          }),
-          confirmLabel: 'Delete them',
+          title: t('Delete older locations?'),
+          message: t(
+            '{count, plural, one {Location points older than a day will be deleted for good.} other {Location points older than # days will be deleted for good.}}',
+            { count: days }
+          ),
+          confirmLabel: t('Delete them', { context: 'location points' }),
           destructive: true,
         }));
       if (agreed) await update(changes).then(onClose);
     }
   );
   return (
-    <SaveSheet title="Location history" saving={saving} onClose={onClose}>
+    <SaveSheet title={t('Location history')} saving={saving} onClose={onClose}>
       <NumberField
         control={control}
         name="locationRetentionDays"
-        label="Keep location points for"
-        unit="days"
-        hint="Older points are deleted. Each task keeps its times and distance."
+        label={t('Keep location points for')}
+        unit={t('days')}
+        hint={t(
+          'Older points are deleted. Each task keeps its times and distance.'
+        )}
         autoFocus
       />
     </SaveSheet>

@@ -2,6 +2,7 @@
 import {
   hasJoined,
   NO_DATA,
+  t,
   type LoadUnits,
   type TeamMember,
 } from '@vanward/shared';
@@ -71,34 +72,34 @@ function renderPosition(member: TeamMember, now: number) {
 export default function MemberTable({ members, now, onOpen }: MembersProps) {
   const units = useOrganisation();
   const columns: TableColumn<TeamMember>[] = [
-    { key: 'name', title: 'Name', flex: 1.3, render: renderPerson },
+    { key: 'name', title: t('Name'), flex: 1.3, render: renderPerson },
     {
       key: 'role',
-      title: 'Role',
+      title: t('Role'),
       width: 110,
       render: ({ role }) => roleWords()[role].label,
     },
     {
       key: 'status',
-      title: 'Status',
+      title: t('Status'),
       width: 130,
       render: member => <Badge {...memberStatus(member, now)} />,
     },
     {
       key: 'vehicle',
-      title: 'Vehicle and hours',
+      title: t('Vehicle and hours'),
       flex: 1.1,
       render: member => renderVehicle(member, units),
     },
     {
       key: 'position',
-      title: 'Last position',
+      title: t('Last position'),
       render: member => renderPosition(member, now),
     },
   ];
   return (
     <DataTable
-      label="Members"
+      label={t('Members')}
       columns={columns}
       rows={members}
       rowKey={({ id }) => id}

@@ -1,5 +1,5 @@
 // A form's choice of role, with what that role can do.
-import type { Role } from '@vanward/shared';
+import { t, type Role } from '@vanward/shared';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { SelectField, type FieldProps } from '../../../components/forms';
 import { ROLE_OPTIONS, roleWords } from '../../../helpers/words/roles';
@@ -12,7 +12,7 @@ export default function RoleField<Values extends FieldValues, Output>(
     <SelectField
       {...field}
       pills
-      label="Role"
+      label={t('Role')}
       hint={roleWords()[role].duties}
       options={ROLE_OPTIONS}
     />

@@ -1,5 +1,5 @@
 // The organisation's members and invites, and its drivers' week.
-import { plural, teamApi, type Member } from '@vanward/shared';
+import { t, teamApi, type Member } from '@vanward/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Van from 'lucide-react-native/icons/van';
@@ -16,6 +16,7 @@ import {
   TabStrip,
 } from '../../../components/ui';
 import { searchFor } from '../../../helpers/search';
+import { roleWords } from '../../../helpers/words/roles';
 import { useMember } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
 import type { DispatcherTabProps } from '../../../navigation/dispatcherRoutes';
@@ -32,9 +33,9 @@ import TeamWeek from './week/TeamWeek';
 
 const SEARCH_FROM = 12;
 const TABLE_FROM = 900;
-const VIEWS = [
-  { value: false, label: 'Members' },
-  { value: true, label: 'Week' },
+const viewOptions = () => [
+  { value: false, label: t('Members') },
+  { value: true, label: t('Week') },
 ];
 
 export default function TeamScreen({
@@ -50,10 +51,10 @@ export default function TeamScreen({
 
   if (!data) {
     return (
-      <ScreenFrame title="Team">
+      <ScreenFrame title={t('Team')}>
         {error ? (
           <ErrorState
-            title="The team could not be loaded"
+            title={t('The team could not be loaded')}
             error={error}
             onRetry={refetch}
           />
@@ -68,26 +69,32 @@ export default function TeamScreen({
   const active = members.filter(member => member.active);
   const matches = searchFor(query);
   const isShown = ({ name, email, role, skills }: Member) =>
-    matches(name, email, role, ...skills);
+    matches(name, email, roleWords()[role].label, ...skills);
   const found = inTeamOrder(members.filter(isShown));
   const hasDrivers = active.some(({ role }) => role === 'driver');
   const showsWeek = hasDrivers && route.params?.view === 'week';
   const opened = members.find(({ id }) => id === route.params?.memberId);
   const open = (memberId?: string) => navigation.setParams({ memberId });
-  const size = plural(active.length, {
-    one: '1 member',
-    other: count => `${count} members`,
+  const size = t('{count, plural, one {# member} other {# members}}', {
+    count: active.length,
+  });
+  const working = t('{count, number} on shift', {
+    count: active.filter(({ onShift }) => onShift).length,
   });
   const handleInvite = () => setInviting(true);
 
   return (
     <ScreenFrame
-      title="Team"
-      subtitle={`${size} · ${active.filter(({ onShift }) => onShift).length} on shift`}
+      title={t('Team')}
+      subtitle={`${size} · ${working}`}
       maxWidth={1360}
       actions={
         admin && (
-          <Button label="Invite" icon={UserPlus} onPress={handleInvite} />
+          <Button
+            label={t('Invite', { context: 'verb' })}
+            icon={UserPlus}
+            onPress={handleInvite}
+          />
         )
       }
     >
@@ -95,8 +102,8 @@ export default function TeamScreen({
       {hasDrivers && (
         <View style={styles.tabs}>
           <TabStrip
-            label="View"
-            options={VIEWS}
+            label={t('View')}
+            options={viewOptions()}
             value={showsWeek}
             onChange={week =>
               navigation.setParams({ view: week ? 'week' : undefined })
@@ -106,7 +113,7 @@ export default function TeamScreen({
       )}
       {members.length >= SEARCH_FROM && (
         <SearchField
-          label="Search the team"
+          label={t('Search the team')}
           value={query}
           onChangeText={setQuery}
         />
@@ -118,17 +125,21 @@ export default function TeamScreen({
       {found.length === 0 && (
         <EmptyState
           icon={SearchX}
-          title="Nobody matches"
-          message="Try part of a name, an e-mail address, a role or a skill."
+          title={t('Nobody matches')}
+          message={t(
+            'Try part of a name, an e-mail address, a role or a skill.'
+          )}
         />
       )}
       {admin && !showsWeek && <PendingInvites listed={active} now={now} />}
       {admin && !hasDrivers && (
         <EmptyState
           icon={Van}
-          title="No drivers yet"
-          message="You can plan a driver’s route as soon as they are invited."
-          action={{ label: 'Invite a driver', onPress: handleInvite }}
+          title={t('No drivers yet')}
+          message={t(
+            'You can plan a driver’s route as soon as they are invited.'
+          )}
+          action={{ label: t('Invite a driver'), onPress: handleInvite }}
         />
       )}
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}

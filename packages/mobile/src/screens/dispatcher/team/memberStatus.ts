@@ -1,8 +1,9 @@
 // What a member is doing, and why a driver's van may have gone quiet.
 import {
+  currentLocale,
   hasJoined,
   isFresh,
-  plural,
+  t,
   toMillis,
   type TeamMember,
 } from '@vanward/shared';
@@ -11,22 +12,24 @@ import { inviteTrouble } from './invites/inviteWords';
 
 const LOW_BATTERY = 0.1;
 
-const LOCATION_TROUBLES = {
+const locationTroubles = () => ({
   off: {
-    message: 'Location is not shared from their latest device',
-    detail:
-      'Ask the driver to open Vanward on their phone and tap the banner that offers it.',
+    message: t('Location is not shared from their latest device'),
+    detail: t(
+      'Ask the driver to open Vanward on their phone and tap the banner that offers it.'
+    ),
   },
   paused: {
-    message: 'Location paused after two hours without a task',
-    detail:
-      'An iPhone or a browser hears of new work only once Vanward is opened, so call the driver.',
+    message: t('Location paused after two hours without a task'),
+    detail: t(
+      'An iPhone or a browser hears of new work only once Vanward is opened, so call the driver.'
+    ),
   },
   no_position: {
-    message: 'The phone cannot find its location',
-    detail: 'Ask the driver to switch Location on in the phone’s settings.',
+    message: t('The phone cannot find its location'),
+    detail: t('Ask the driver to switch Location on in the phone’s settings.'),
   },
-};
+});
 
 const isQuiet = ({ onShift, lastFixAt }: TeamMember, now: number) =>
   onShift && !(lastFixAt && isFresh({ at: lastFixAt }, now));
@@ -36,18 +39,23 @@ export function memberStatus(
   now: number
 ): { label: string; tone: Tone } {
   if (!member.active)
-    return { label: member.leftAt ? 'Left' : 'Deactivated', tone: 'trouble' };
+    return {
+      label: member.leftAt
+        ? t('Left', { context: 'left the team' })
+        : t('Deactivated'),
+      tone: 'trouble',
+    };
   if (!hasJoined(member))
     return toMillis(member.inviteExpiresAt ?? 0) > now
-      ? { label: 'Invited', tone: 'neutral' }
-      : { label: 'Invite expired', tone: 'progress' };
-  if (member.role !== 'driver') return { label: 'Active', tone: 'info' };
+      ? { label: t('Invited'), tone: 'neutral' }
+      : { label: t('Invite expired'), tone: 'progress' };
+  if (member.role !== 'driver') return { label: t('Active'), tone: 'info' };
   if (member.onShift && member.locationPaused)
-    return { label: 'Location paused', tone: 'progress' };
-  if (isQuiet(member, now)) return { label: 'No contact', tone: 'progress' };
+    return { label: t('Location paused'), tone: 'progress' };
+  if (isQuiet(member, now)) return { label: t('No contact'), tone: 'progress' };
   return member.onShift
-    ? { label: 'On shift', tone: 'success' }
-    : { label: 'Off shift', tone: 'neutral' };
+    ? { label: t('On shift'), tone: 'success' }
+    : { label: t('Off shift'), tone: 'neutral' };
 }
 
 /** The likeliest cause of trouble with a driver's invite or phone, and what to do about it. */
@@ -58,39 +66,41 @@ export function diagnose(member: TeamMember, now: number) {
     member.diagnostics ?? {};
   if (locationPermission === 'denied') {
     return {
-      message: 'Location is turned off',
-      detail: 'Ask the driver to allow it, under Settings in the app.',
+      message: t('Location is turned off'),
+      detail: t('Ask the driver to allow it, under Settings in the app.'),
     };
   }
   if (isQuiet(member, now)) {
     if (locationState && locationState !== 'on')
-      return LOCATION_TROUBLES[locationState];
+      return locationTroubles()[locationState];
     if ((batteryLevel ?? 1) <= LOW_BATTERY) {
       return {
-        message: 'The battery may be flat',
-        detail: 'It was nearly empty when the phone last reported.',
+        message: t('The battery may be flat'),
+        detail: t('It was nearly empty when the phone last reported.'),
       };
     }
     if (locationPermission === 'foreground_only') {
       return {
-        message: 'Location stops in the background',
-        detail:
-          'Ask the driver to keep Vanward on screen, or to allow location all the time in the phone app.',
+        message: t('Location stops in the background'),
+        detail: t(
+          'Ask the driver to keep Vanward on screen, or to allow location all the time in the phone app.'
+        ),
       };
     }
     return {
-      message: 'No position is arriving',
-      detail:
-        'The phone may have no signal, or the app was closed. Work done meanwhile arrives when it reconnects.',
+      message: t('No position is arriving'),
+      detail: t(
+        'The phone may have no signal, or the app was closed. Work done meanwhile arrives when it reconnects.'
+      ),
     };
   }
   if (!unsentCount) return null;
   return {
-    message: plural(unsentCount, {
-      one: '1 item waiting to be sent',
-      other: count => `${count} items waiting to be sent`,
-    }),
-    detail: 'The phone keeps trying by itself.',
+    message: t(
+      '{count, plural, one {# item waiting to be sent} other {# items waiting to be sent}}',
+      { count: unsentCount }
+    ),
+    detail: t('The phone keeps trying by itself.'),
   };
 }
 
@@ -99,5 +109,5 @@ export const inTeamOrder = (members: TeamMember[]) =>
   [...members].sort(
     (a, b) =>
       Number(b.active) - Number(a.active) ||
-      a.name.localeCompare(b.name, 'en', { numeric: true })
+      a.name.localeCompare(b.name, currentLocale(), { numeric: true })
   );

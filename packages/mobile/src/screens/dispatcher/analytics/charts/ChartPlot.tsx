@@ -3,6 +3,7 @@ import { formatCount } from '@vanward/shared';
 import Svg, { Circle, G, Line, Path, Polyline, Text } from 'react-native-svg';
 import { font } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
+import { formatShare } from '../figureWords';
 import type { ChartShape } from './chartShape';
 
 interface ChartPlotProps {
@@ -67,7 +68,7 @@ export default function ChartPlot({
     </>
   );
   const withUnit = (value: number) =>
-    unit === '%' ? `${value}%` : `${value} ${unit}`;
+    unit === '%' ? formatShare(value) : `${formatCount(value)} ${unit}`;
 
   return (
     <Svg

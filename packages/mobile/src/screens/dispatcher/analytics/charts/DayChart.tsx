@@ -1,5 +1,5 @@
 // A value for each day. Mouse, finger, keys and screen readers all pick a day, to read it or open its tasks.
-import { formatDate } from '@vanward/shared';
+import { formatDate, t } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { AppText, Button } from '../../../../components/ui';
@@ -29,6 +29,11 @@ const READER_ACTIONS = [
   { name: 'activate' },
 ];
 
+const nameDays = (range: { from: string; to: string }) =>
+  range.from === range.to
+    ? formatDate(range.to, 'mediumWithYear')
+    : formatRange(range);
+
 export default function DayChart({
   label,
   unit,
@@ -54,9 +59,7 @@ export default function DayChart({
   const day = days[index];
   const range = day && { from: day.from ?? day.date, to: day.date };
   const several = range?.from !== range?.to;
-  const dayName =
-    range &&
-    (several ? formatRange(range) : formatDate(range.to, 'mediumWithYear'));
+  const dayName = range ? nameDays(range) : '';
   const tipWidth = several ? WIDE_TIP_WIDTH : TIP_WIDTH;
   const open = () => range && day.value !== null && onOpen(range);
 
@@ -74,7 +77,7 @@ export default function DayChart({
       aria-valuemin={1}
       aria-valuemax={days.length}
       aria-valuenow={index + 1}
-      aria-valuetext={`${dayName}: ${day?.value === null ? 'nothing measured' : day?.text}`}
+      aria-valuetext={`${dayName}: ${day?.value === null ? t('nothing measured') : day?.text}`}
       accessibilityActions={READER_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'activate'
@@ -158,7 +161,7 @@ export default function DayChart({
       {touched && picked !== null && (
         <Button
           variant="plain"
-          label={`Show the tasks of ${dayName}`}
+          label={t('Show the tasks of {dates}', { dates: dayName })}
           disabled={day?.value === null}
           onPress={open}
         />

@@ -1,5 +1,5 @@
 // One measure's total above its chart.
-import type { DayTotals, Totals } from '@vanward/shared';
+import { t, type DayTotals, type Totals } from '@vanward/shared';
 import type { OpenTasks } from '../openTasks';
 import FigureCard from '../parts/FigureCard';
 import DayChart from './DayChart';
@@ -37,8 +37,10 @@ export default function MeasureCard({
       value={format(total)}
       detail={
         total === null
-          ? 'Nothing measured on these days'
-          : `${format(total / measured.length)} on an average working day`
+          ? t('Nothing measured on these days')
+          : t('{amount} on an average working day', {
+              amount: format(total / measured.length),
+            })
       }
       abreastFrom={days.length > MOST_DAYS_ABREAST ? null : undefined}
       onPress={() => onOpen({ only })}

@@ -19,7 +19,7 @@ const LEAST_LINE_RANGE = 10;
 const everyNth = (dates: string[], gap: number) =>
   dates.filter((_, index) => index % Math.ceil(LEAST_LABEL_GAP / gap) === 0);
 
-/** Days, Mondays or the first days of months, as many as have room. */
+/** Days, or the first days of weeks or months, as many as have room. */
 function dateLabels(dates: string[], step: number) {
   if (dates.length <= 14)
     return { shown: everyNth(dates, step), format: 'weekdayAndDay' as const };

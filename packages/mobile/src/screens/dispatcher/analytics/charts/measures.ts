@@ -3,6 +3,7 @@ import {
   formatDistance,
   formatDuration,
   inUnit,
+  t,
   type DistanceUnit,
   type Figures,
   type VisitSelection,
@@ -28,31 +29,31 @@ const TIME = {
   format: formatDuration,
   axisFor: (most: number) =>
     most > 2 * 3600
-      ? { unit: 'h', factor: 1 / 3600 }
-      : { unit: 'min', factor: 1 / 60 },
+      ? { unit: t('h'), factor: 1 / 3600 }
+      : { unit: t('min'), factor: 1 / 60 },
 };
 
 export const measuresIn = (unit: DistanceUnit): Measure[] => [
   {
     key: 'driveSeconds',
-    label: 'Driving time',
-    chartLabel: 'Driving time by day',
+    label: t('Driving time'),
+    chartLabel: t('Driving time by day'),
     only: 'driven',
     icon: Truck,
     ...TIME,
   },
   {
     key: 'loadSeconds',
-    label: 'Loading and unloading time',
-    chartLabel: 'Loading and unloading time by day',
+    label: t('Loading and unloading time'),
+    chartLabel: t('Loading and unloading time by day'),
     only: 'loaded',
     icon: PackageOpen,
     ...TIME,
   },
   {
     key: 'distanceM',
-    label: 'Distance on task',
-    chartLabel: 'Distance on task by day',
+    label: t('Distance on task'),
+    chartLabel: t('Distance on task by day'),
     only: 'tracked',
     icon: Route,
     format: metres => formatDistance(metres, unit),

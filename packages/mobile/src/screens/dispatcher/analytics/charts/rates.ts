@@ -1,5 +1,10 @@
 // The two shares that say how well the work went, and their course over the days.
-import type { DayTotals, Totals, VisitSelection } from '@vanward/shared';
+import {
+  t,
+  type DayTotals,
+  type Totals,
+  type VisitSelection,
+} from '@vanward/shared';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import {
@@ -19,10 +24,10 @@ export interface Rate extends Pick<FigureCardProps, 'label' | 'icon' | 'tone'> {
   describe: (part: number, whole: number) => string;
 }
 
-export const RATES: Rate[] = [
+export const rates = (): Rate[] => [
   {
-    label: 'On time',
-    chartLabel: 'On time by day',
+    label: t('On time'),
+    chartLabel: t('On time by day'),
     icon: Clock,
     tone: 'info',
     only: 'timed',
@@ -31,8 +36,8 @@ export const RATES: Rate[] = [
     describe: describeOnTime,
   },
   {
-    label: 'Failed',
-    chartLabel: 'Failed by day',
+    label: t('Failed'),
+    chartLabel: t('Failed by day'),
     icon: CircleX,
     tone: 'trouble',
     only: 'failed',

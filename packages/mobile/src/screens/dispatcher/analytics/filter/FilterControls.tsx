@@ -2,6 +2,7 @@
 import {
   analyticsApi,
   hasJoined,
+  t,
   type AnalyticsFilter,
   type Member,
 } from '@vanward/shared';
@@ -28,11 +29,11 @@ interface FilterControlsProps {
 }
 
 /** Like a preset's option, but with the index of none. */
-const OTHER_DAYS = { value: -1, label: 'Other days…' };
+const otherDays = () => ({ value: -1, label: t('Other days…') });
 
 function describeFormer({ active, role }: Member) {
-  if (!active) return 'No longer on the team';
-  return role === 'driver' ? undefined : 'No longer a driver';
+  if (!active) return t('No longer on the team');
+  return role === 'driver' ? undefined : t('No longer a driver');
 }
 
 function useDriverOptions(
@@ -49,7 +50,7 @@ function useDriverOptions(
   );
 
   return [
-    { value: undefined, label: 'All drivers', icon: Users },
+    { value: undefined, label: t('All drivers'), icon: Users },
     ...[...drivers, ...former].map(driver => ({
       value: driver.id,
       label: driver.name,
@@ -78,7 +79,7 @@ export default function FilterControls({
   );
   const rangeOptions = [
     ...presets.map(({ label }, value) => ({ value, label })),
-    OTHER_DAYS,
+    otherDays(),
   ];
 
   function handlePreset(index: number) {
@@ -92,7 +93,7 @@ export default function FilterControls({
       <View style={sized(163)}>
         <SelectBox
           quiet
-          label="Days"
+          label={t('Days')}
           options={rangeOptions.map(option => ({
             ...option,
             icon: CalendarRange,
@@ -104,7 +105,7 @@ export default function FilterControls({
       <View style={sized(147)}>
         <SelectBox
           quiet
-          label="Driver"
+          label={t('Driver')}
           options={driverOptions}
           value={filter.driverId}
           onChange={driverId => onChange({ driverId })}

@@ -1,5 +1,9 @@
 // Chooses a first and a last day.
-import { analyticsFilterSchema, type AnalyticsFilter } from '@vanward/shared';
+import {
+  analyticsFilterSchema,
+  t,
+  type AnalyticsFilter,
+} from '@vanward/shared';
 import {
   DateField,
   FieldRow,
@@ -29,14 +33,14 @@ export default function RangeSheet({
 
   return (
     <SaveSheet
-      title="Choose the days"
-      saveLabel="Show"
+      title={t('Choose the days')}
+      saveLabel={t('Show')}
       saving={saving}
       onClose={onClose}
     >
       <FieldRow>
-        <DateField control={control} name="from" label="First day" />
-        <DateField control={control} name="to" label="Last day" />
+        <DateField control={control} name="from" label={t('First day')} />
+        <DateField control={control} name="to" label={t('Last day')} />
       </FieldRow>
     </SaveSheet>
   );

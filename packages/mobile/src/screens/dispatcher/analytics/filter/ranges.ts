@@ -3,6 +3,7 @@ import {
   addDays,
   dateIn,
   formatDate,
+  t,
   type AnalyticsFilter,
   type Organisation,
 } from '@vanward/shared';
@@ -28,16 +29,16 @@ export function usualRange(
 
 export function presetRanges(today: string) {
   return [
-    { label: 'Today', range: lastDays(1, today) },
-    { label: 'Yesterday', range: lastDays(1, addDays(today, -1)) },
-    { label: 'Last 7 days', range: lastDays(7, today) },
-    { label: 'Last 30 days', range: lastDays(30, today) },
-    { label: 'This month', range: { from: startOfMonth(today), to: today } },
+    { label: t('Today'), range: lastDays(1, today) },
+    { label: t('Yesterday'), range: lastDays(1, addDays(today, -1)) },
+    { label: t('Last 7 days'), range: lastDays(7, today) },
+    { label: t('Last 30 days'), range: lastDays(30, today) },
+    { label: t('This month'), range: { from: startOfMonth(today), to: today } },
     {
-      label: 'Last month',
+      label: t('Last month'),
       range: { from: startOfLastMonth(today), to: endOfLastMonth(today) },
     },
-    { label: 'Last 365 days', range: lastDays(365, today) },
+    { label: t('Last 365 days'), range: lastDays(365, today) },
   ];
 }
 

@@ -1,5 +1,10 @@
 // Shows a call's answer once it is in, and until then that it is awaited or has failed.
-import type { Endpoint, EndpointInput, EndpointOutput } from '@vanward/shared';
+import {
+  t,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointOutput,
+} from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { ErrorState, LoadingState } from '../../../../components/ui';
 import { useFreshQuery } from '../useFreshQuery';
@@ -19,7 +24,7 @@ export default function Answer<E extends Endpoint>({
   if (error)
     return (
       <ErrorState
-        title="The figures could not be loaded"
+        title={t('The figures could not be loaded')}
         error={error}
         onRetry={refetch}
       />

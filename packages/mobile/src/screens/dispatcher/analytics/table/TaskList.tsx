@@ -1,5 +1,5 @@
 // The task table as a phone has room for it: rows, with the sort chosen above them.
-import { formatDate, type TaskFigures } from '@vanward/shared';
+import { formatDate, t, type TaskFigures } from '@vanward/shared';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export default function TaskList({
         <View style={styles.fill}>
           <SelectBox
             quiet
-            label="Sort"
+            label={t('Sort')}
             options={columns.flatMap(({ key, sortLabel }) =>
               sortLabel ? { value: key, label: sortLabel } : []
             )}
@@ -62,7 +62,7 @@ export default function TaskList({
         <IconButton
           variant="secondary"
           icon={ascending ? ArrowUp : ArrowDown}
-          label={ascending ? 'Sort descending' : 'Sort ascending'}
+          label={ascending ? t('Sort descending') : t('Sort ascending')}
           onPress={() => onSort({ ...sort, direction })}
         />
       </View>
@@ -81,8 +81,8 @@ export default function TaskList({
               {[
                 formatDate(task.date),
                 task.driverName,
-                task.onTime === false && 'Arrived late',
-                task.recorded && 'Not counted',
+                task.onTime === false && t('Arrived late'),
+                task.recorded && t('Not counted'),
               ]
                 .filter(Boolean)
                 .join(' · ')}

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   analyticsApi,
+  t,
   taskOrderSchema,
   type VisitSelection,
 } from '@vanward/shared';
@@ -52,7 +53,7 @@ export default function TaskTable({ selection }: TaskTableProps) {
   if (error)
     return (
       <ErrorState
-        title="The tasks could not be loaded"
+        title={t('The tasks could not be loaded')}
         error={error}
         onRetry={refetch}
       />
@@ -62,8 +63,8 @@ export default function TaskTable({ selection }: TaskTableProps) {
     return (
       <EmptyState
         icon={ListX}
-        title="No such tasks on these days"
-        message="Go back to choose other days or another figure."
+        title={t('No such tasks on these days')}
+        message={t('Go back to choose other days or another figure.')}
       />
     );
 
@@ -79,7 +80,7 @@ export default function TaskTable({ selection }: TaskTableProps) {
   return (
     <View style={styles.parts}>
       {roomy ? (
-        <DataTable label="Tasks" rowKey={rowKey} {...table} />
+        <DataTable label={t('Tasks')} rowKey={rowKey} {...table} />
       ) : (
         <TaskList {...table} />
       )}

@@ -1,6 +1,6 @@
 // What the tasks behind each figure are called, how they are first sorted, and what is shown of them.
-import type { TaskOrder, VisitSelection } from '@vanward/shared';
-import { DELAY_LABELS, formatStars } from '../figureWords';
+import { t, type TaskOrder, type VisitSelection } from '@vanward/shared';
+import { delayLabels, formatStars } from '../figureWords';
 import type { ColumnName } from './taskColumns';
 
 interface Presentation {
@@ -19,41 +19,44 @@ const USUAL: ColumnName[] = [
 ];
 const TIMES: ColumnName[] = ['state', 'onTime', 'driveSeconds', 'doorSeconds'];
 
-const KINDS: Record<NonNullable<VisitSelection['only']>, Presentation> = {
-  completed: { title: 'Completed tasks', columns: USUAL },
-  failed: { title: 'Failed tasks', columns: ['onTime', 'failReason'] },
+const presentations = (): Record<
+  NonNullable<VisitSelection['only']>,
+  Presentation
+> => ({
+  completed: { title: t('Completed tasks'), columns: USUAL },
+  failed: { title: t('Failed tasks'), columns: ['onTime', 'failReason'] },
   timed: {
-    title: 'Timed arrivals',
+    title: t('Timed arrivals'),
     order: { sort: 'onTime', direction: 'ascending' },
     columns: USUAL,
   },
   driven: {
-    title: 'Driving time',
+    title: t('Driving time'),
     order: { sort: 'driveSeconds' },
     columns: USUAL,
   },
   loaded: {
-    title: 'Loading and unloading time',
+    title: t('Loading and unloading time'),
     order: { sort: 'loadSeconds' },
     columns: USUAL,
   },
   tracked: {
-    title: 'Distance on task',
+    title: t('Distance on task'),
     order: { sort: 'distanceM' },
     columns: USUAL,
   },
   at_door: {
-    title: 'Time at the door',
+    title: t('Time at the door'),
     order: { sort: 'doorSeconds' },
     columns: TIMES,
   },
   planned: {
-    title: 'Planned against actual',
+    title: t('Planned against actual'),
     order: { sort: 'delaySeconds' },
     columns: ['delaySeconds', 'driveAndPlan', 'doorAndPlan'],
   },
-  rated: { title: 'Ratings', columns: ['rating'] },
-};
+  rated: { title: t('Ratings'), columns: ['rating'] },
+});
 
 export function presentationOf({
   only,
@@ -65,14 +68,14 @@ export function presentationOf({
 }: VisitSelection): Presentation {
   const ofClient = clientId ?? clientName;
   const usual = only
-    ? KINDS[only]
+    ? presentations()[only]
     : ofClient
-      ? { title: 'Visits to this client', columns: TIMES }
-      : { title: 'Tasks', columns: USUAL };
+      ? { title: t('Visits to this client'), columns: TIMES }
+      : { title: t('Tasks'), columns: USUAL };
   const title =
     reason ||
     clientName ||
-    (delay && DELAY_LABELS[delay]) ||
+    (delay && delayLabels()[delay]) ||
     (stars && formatStars(stars));
   return title ? { ...usual, title } : usual;
 }

@@ -1,10 +1,11 @@
 // The columns of the task table. Their keys are what the server sorts by.
 import {
-  clockTimeIn,
   formatDate,
   formatDistance,
   formatDuration,
+  formatTime,
   NO_DATA,
+  t,
   type Organisation,
   type TaskFigures,
 } from '@vanward/shared';
@@ -45,15 +46,15 @@ const renderTask = ({ title, address }: TaskFigures) => (
 const renderState = ({ state, recorded }: TaskFigures) => (
   <>
     <StateBadge state={state} />
-    {recorded && renderNote('Not counted')}
+    {recorded && renderNote(t('Not counted'))}
   </>
 );
 
 function describeArrival({ arrivedAt, onTime }: TaskFigures, zone: string) {
   if (!arrivedAt) return NO_DATA;
-  const time = clockTimeIn(arrivedAt, zone);
+  const time = formatTime(arrivedAt, zone);
   if (onTime === null) return time;
-  return onTime ? `${time}, on time` : `${time}, late`;
+  return onTime ? t('{time}, on time', { time }) : t('{time}, late', { time });
 }
 
 const renderAgainst = (actual: string, planned: string) => (
@@ -64,63 +65,67 @@ const renderAgainst = (actual: string, planned: string) => (
 );
 
 const renderTimes = (actual: number | null, planned: number | null) =>
-  renderAgainst(formatDuration(actual), `${formatDuration(planned)} planned`);
+  renderAgainst(
+    formatDuration(actual),
+    t('{duration} planned', { duration: formatDuration(planned) })
+  );
 
 const renderRating = ({ rating }: TaskFigures) =>
   rating && (
     <>
       <StarRow stars={rating.stars} />
-      {!!rating.comment && renderNote(`“${rating.comment}”`, 3)}
+      {!!rating.comment &&
+        renderNote(t('“{text}”', { text: rating.comment }), 3)}
     </>
   );
 
 const FIGURE = { width: 104, numeric: true };
-const DRIVE = {
+const driveColumn = () => ({
   ...FIGURE,
   key: 'driveSeconds',
-  title: 'Driving',
-  sortLabel: 'By driving time',
-};
-const DOOR = {
+  title: t('Driving'),
+  sortLabel: t('By driving time'),
+});
+const doorColumn = () => ({
   ...FIGURE,
   key: 'doorSeconds',
-  title: 'At the door',
-  sortLabel: 'By time at the door',
-};
+  title: t('At the door'),
+  sortLabel: t('By time at the door'),
+});
 
 const columnsFor = ({ timezone, distanceUnit }: Organisation) =>
   ({
     title: {
       key: 'title',
-      title: 'Task',
-      sortLabel: 'By task',
+      title: t('Task'),
+      sortLabel: t('By task'),
       flex: 2,
       render: renderTask,
     },
     date: {
       key: 'date',
-      title: 'Date',
-      sortLabel: 'By date',
+      title: t('Date'),
+      sortLabel: t('By date'),
       width: 108,
       render: task => formatDate(task.date, 'shortWithYear'),
     },
     driverName: {
       key: 'driverName',
-      title: 'Driver',
-      sortLabel: 'By driver',
+      title: t('Driver'),
+      sortLabel: t('By driver'),
       render: task => task.driverName ?? NO_DATA,
     },
     state: {
       key: 'state',
-      title: 'State',
-      sortLabel: 'By state',
+      title: t('State'),
+      sortLabel: t('By state'),
       width: 112,
       render: renderState,
     },
     onTime: {
       key: 'onTime',
-      title: 'Arrival',
-      sortLabel: 'By arrival',
+      title: t('Arrival'),
+      sortLabel: t('By arrival'),
       width: 128,
       render: task => (
         <AppText tabular tone={task.onTime === false ? 'trouble' : undefined}>
@@ -129,84 +134,101 @@ const columnsFor = ({ timezone, distanceUnit }: Organisation) =>
       ),
     },
     driveSeconds: {
-      ...DRIVE,
+      ...driveColumn(),
       render: task => formatDuration(task.driveSeconds),
       describe: ({ driveSeconds }) =>
-        driveSeconds !== null && `Driving ${formatDuration(driveSeconds)}`,
+        driveSeconds !== null &&
+        t('Driving {duration}', { duration: formatDuration(driveSeconds) }),
     },
     loadSeconds: {
       ...FIGURE,
       key: 'loadSeconds',
-      title: 'Loading',
-      sortLabel: 'By loading time',
+      title: t('Loading', { context: 'time spent on goods' }),
+      sortLabel: t('By loading time'),
       render: task => formatDuration(task.loadSeconds),
       describe: ({ loadSeconds }) =>
-        loadSeconds !== null && `Loading ${formatDuration(loadSeconds)}`,
+        loadSeconds !== null &&
+        t('Loading {duration}', { duration: formatDuration(loadSeconds) }),
     },
     distanceM: {
       ...FIGURE,
       key: 'distanceM',
-      title: 'Distance',
-      sortLabel: 'By distance',
+      title: t('Distance'),
+      sortLabel: t('By distance'),
       render: task => formatDistance(task.distanceM, distanceUnit),
       describe: ({ distanceM }) =>
         distanceM !== null &&
-        `Distance ${formatDistance(distanceM, distanceUnit)}`,
+        t('Distance {distance}', {
+          distance: formatDistance(distanceM, distanceUnit),
+        }),
     },
     doorSeconds: {
-      ...DOOR,
+      ...doorColumn(),
       render: task => formatDuration(task.doorSeconds),
       describe: ({ doorSeconds }) =>
-        doorSeconds !== null && `At the door ${formatDuration(doorSeconds)}`,
+        doorSeconds !== null &&
+        t('At the door {duration}', { duration: formatDuration(doorSeconds) }),
     },
     delaySeconds: {
       ...FIGURE,
       key: 'delaySeconds',
-      title: 'Arrival',
-      sortLabel: 'By delay',
+      title: t('Arrival'),
+      sortLabel: t('By delay'),
       width: 200,
       render({ delaySeconds, arrivedAt, plannedArrivalAt }) {
-        const [actual, planned] = [arrivedAt, plannedArrivalAt].map(at =>
-          at ? clockTimeIn(at, timezone) : NO_DATA
-        );
+        const timeOf = (at: string | null) =>
+          at ? formatTime(at, timezone) : NO_DATA;
         return renderAgainst(
           formatDelay(delaySeconds),
-          `${actual}, planned for ${planned}`
+          t('{time}, planned for {plannedTime}', {
+            time: timeOf(arrivedAt),
+            plannedTime: timeOf(plannedArrivalAt),
+          })
         );
       },
       describe: task => formatDelay(task.delaySeconds),
     },
     driveAndPlan: {
-      ...DRIVE,
+      ...driveColumn(),
       width: 140,
       render: task => renderTimes(task.driveSeconds, task.plannedDriveSeconds),
       describe: ({ driveSeconds, plannedDriveSeconds }) =>
         driveSeconds !== null &&
-        `Driving ${formatDuration(driveSeconds)}, planned ${formatDuration(plannedDriveSeconds)}`,
+        t('Driving {duration}, planned {planned}', {
+          duration: formatDuration(driveSeconds),
+          planned: formatDuration(plannedDriveSeconds),
+        }),
     },
     doorAndPlan: {
-      ...DOOR,
+      ...doorColumn(),
       width: 140,
       render: task => renderTimes(task.doorSeconds, task.plannedDoorSeconds),
       describe: ({ doorSeconds, plannedDoorSeconds }) =>
         doorSeconds !== null &&
-        `At the door ${formatDuration(doorSeconds)}, planned ${formatDuration(plannedDoorSeconds)}`,
+        t('At the door {duration}, planned {planned}', {
+          duration: formatDuration(doorSeconds),
+          planned: formatDuration(plannedDoorSeconds),
+        }),
     },
     failReason: {
       key: 'failReason',
-      title: 'Reason',
+      title: t('Reason'),
       flex: 2,
       render: task => task.failReason ?? NO_DATA,
-      describe: ({ failReason }) => failReason && `“${failReason}”`,
+      describe: ({ failReason }) =>
+        failReason && t('“{text}”', { text: failReason }),
     },
     rating: {
       key: 'rating',
-      title: 'Rating',
+      title: t('Rating'),
       flex: 2,
       render: renderRating,
       describe: ({ rating }) =>
         rating &&
-        [formatStars(rating.stars), rating.comment && `“${rating.comment}”`]
+        [
+          formatStars(rating.stars),
+          rating.comment && t('“{text}”', { text: rating.comment }),
+        ]
           .filter(Boolean)
           .join(' · '),
     },

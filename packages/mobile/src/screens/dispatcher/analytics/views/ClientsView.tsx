@@ -2,6 +2,7 @@
 import {
   breakdownApi,
   formatDuration,
+  t,
   type ClientFigures,
 } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
@@ -30,11 +31,19 @@ export default function ClientsView({ filter, onOpen }: ViewProps) {
       detail: [
         [
           formatVisits(visits),
-          visits > 1 && `${formatDuration(seconds / visits)} each`,
+          visits > 1 &&
+            t('{duration} each', {
+              duration: formatDuration(seconds / visits),
+              context: 'visit',
+            }),
         ],
         [
-          driveSeconds && `Driving ${formatDuration(driveSeconds)}`,
-          doorSeconds && `At the door ${formatDuration(doorSeconds)}`,
+          driveSeconds &&
+            t('Driving {duration}', { duration: formatDuration(driveSeconds) }),
+          doorSeconds &&
+            t('At the door {duration}', {
+              duration: formatDuration(doorSeconds),
+            }),
         ],
       ]
         .map(facts => facts.filter(Boolean).join(' · '))
@@ -45,8 +54,10 @@ export default function ClientsView({ filter, onOpen }: ViewProps) {
 
   return (
     <ScreenSection
-      title="Clients who take the most time"
-      note="A client’s time is the drives to them, failed visits included, and the work at their door."
+      title={t('Clients who take the most time')}
+      note={t(
+        'A client’s time is the drives to them, failed visits included, and the work at their door.'
+      )}
     >
       <Answer to={breakdownApi.clients} input={{ query: filter }}>
         {({ clients }) => (
@@ -55,7 +66,7 @@ export default function ClientsView({ filter, onOpen }: ViewProps) {
               <BarList bars={clients.map(barOf)} />
             ) : (
               <AppText tone="neutral">
-                No visit to a client has been timed on these days.
+                {t('No visit to a client has been timed on these days.')}
               </AppText>
             )}
           </Card>

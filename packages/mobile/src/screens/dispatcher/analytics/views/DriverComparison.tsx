@@ -1,5 +1,5 @@
 // Drivers side by side: every figure in a table on a desk, and one at a time as bars on a phone.
-import type { DriverFigures } from '@vanward/shared';
+import { t, type DriverFigures } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
@@ -20,7 +20,7 @@ import { radius, space, TARGET } from '../../../../theme/tokens';
 import type { OpenTasks } from '../openTasks';
 import BarList from '../parts/BarList';
 import {
-  COMPLETED,
+  completedMeasure,
   driverMeasures,
   type DriverMeasure,
 } from './driverMeasures';
@@ -60,7 +60,7 @@ export default function DriverComparison({
   const roomy = useRoomFor(TABLE_FROM);
   const members = useAppSelector(selectMembersById);
   const [sort, setSort] = useState<TableSort>({
-    key: COMPLETED.key,
+    key: completedMeasure().key,
     direction: 'descending',
   });
   const measures = driverMeasures(useOrganisation().distanceUnit).filter(
@@ -108,7 +108,7 @@ export default function DriverComparison({
       <>
         <SelectBox
           quiet
-          label="Compare by"
+          label={t('Compare by')}
           options={measures.map(({ key, title }) => ({
             value: key,
             label: title,
@@ -133,16 +133,18 @@ export default function DriverComparison({
 
   return (
     <ScreenSection
-      title="Drivers side by side"
-      note="Ratings and times are averages. Stops a day counts only the days on which the driver made a visit."
+      title={t('Drivers side by side')}
+      note={t(
+        'Ratings and times are averages. Stops a day counts only the days on which the driver made a visit.'
+      )}
     >
       {roomy ? (
         <DataTable
-          label="Drivers"
+          label={t('Drivers')}
           columns={[
             {
               key: 'name',
-              title: 'Driver',
+              title: t('Driver'),
               flex: 1.8,
               sortable: true,
               render: renderName,
@@ -156,7 +158,7 @@ export default function DriverComparison({
           onRowPress={({ driverId }) => onOpen({ driverId })}
         />
       ) : (
-        renderBars(sorted ?? COMPLETED)
+        renderBars(sorted ?? completedMeasure())
       )}
     </ScreenSection>
   );

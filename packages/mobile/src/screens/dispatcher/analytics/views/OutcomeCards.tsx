@@ -1,9 +1,9 @@
 // How the tasks turned out: completed, on time and failed.
-import { formatCount, plural, type Totals } from '@vanward/shared';
+import { formatCount, t, type Totals } from '@vanward/shared';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { StatRow, StatTile } from '../../../../components/ui';
 import { useRoomFor } from '../../../../theme/textScale';
-import { figureOf, RATES } from '../charts/rates';
+import { figureOf, rates } from '../charts/rates';
 import type { OpenTasks } from '../openTasks';
 import CardRow from '../parts/CardRow';
 import FigureCard, { type FigureCardProps } from '../parts/FigureCard';
@@ -17,29 +17,29 @@ export default function OutcomeCards({ totals, onOpen }: OutcomeCardsProps) {
   const roomy = useRoomFor(700);
   const outcomes: FigureCardProps[] = [
     {
-      label: 'Completed',
+      label: t('Completed'),
       icon: CircleCheckBig,
       tone: 'success',
       value: formatCount(totals.completed),
-      detail: plural(totals.tasks, {
-        one: 'Out of 1 task in all',
-        other: count => `Out of ${count} tasks in all`,
-      }),
+      detail: t(
+        '{count, plural, one {Out of # task in all} other {Out of # tasks in all}}',
+        { count: totals.tasks }
+      ),
       onPress: () => onOpen({ only: 'completed' }),
     },
-    ...RATES.map(rate => figureOf(rate, totals, onOpen)),
+    ...rates().map(rate => figureOf(rate, totals, onOpen)),
   ];
 
   return roomy ? (
     <CardRow>
-      {outcomes.map(outcome => (
-        <FigureCard key={outcome.label} {...outcome} abreastFrom={180} />
+      {outcomes.map((outcome, index) => (
+        <FigureCard key={index} {...outcome} abreastFrom={180} />
       ))}
     </CardRow>
   ) : (
     <StatRow>
-      {outcomes.map(outcome => (
-        <StatTile key={outcome.label} {...outcome} tone={undefined} />
+      {outcomes.map((outcome, index) => (
+        <StatTile key={index} {...outcome} tone={undefined} />
       ))}
     </StatRow>
   );

@@ -1,11 +1,16 @@
 // Arrivals, drives and times at the door, against what was planned when each van set out.
-import { breakdownApi, formatDuration, type Comparison } from '@vanward/shared';
+import {
+  breakdownApi,
+  formatDuration,
+  t,
+  type Comparison,
+} from '@vanward/shared';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Truck from 'lucide-react-native/icons/truck';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import type { IconShape } from '../../../../components/ui';
-import { DELAY_LABELS, formatShare, shareOf } from '../figureWords';
+import { delayLabels, formatShare, shareOf } from '../figureWords';
 import type { ViewProps } from '../openTasks';
 import Answer from '../parts/Answer';
 import BarList, { partOf } from '../parts/BarList';
@@ -14,9 +19,11 @@ import FigureCard from '../parts/FigureCard';
 
 function describeGap({ plannedSeconds, actualSeconds }: Comparison) {
   const gap = Math.round((100 * actualSeconds) / plannedSeconds) - 100;
-  if (gap === 0) return 'As planned';
+  if (gap === 0) return t('As planned');
   const share = formatShare(Math.abs(gap));
-  return gap > 0 ? `${share} longer` : `${share} shorter`;
+  return gap > 0
+    ? t('{percent} longer', { percent: share })
+    : t('{percent} shorter', { percent: share });
 }
 
 export default function PlanView({ filter, onOpen }: ViewProps) {
@@ -24,9 +31,8 @@ export default function PlanView({ filter, onOpen }: ViewProps) {
 
   function renderTimes(label: string, icon: IconShape, times: Comparison) {
     const { visits, plannedSeconds, actualSeconds } = times;
-    const [planned, actual] = [plannedSeconds, actualSeconds].map(seconds =>
-      formatDuration(seconds / visits)
-    );
+    const planned = formatDuration(plannedSeconds / visits);
+    const actual = formatDuration(actualSeconds / visits);
     const bar = (length: number) => ({
       length,
       value: formatDuration(length),
@@ -38,13 +44,16 @@ export default function PlanView({ filter, onOpen }: ViewProps) {
           label={label}
           icon={icon}
           value={describeGap(times)}
-          detail={`${actual} for an average stop, against ${planned} planned`}
+          detail={t(
+            '{duration} for an average stop, against {planned} planned',
+            { duration: actual, planned }
+          )}
           onPress={onPress}
         >
           <BarList
             bars={[
-              { label: 'Planned', quiet: true, ...bar(plannedSeconds) },
-              { label: 'Actual', ...bar(actualSeconds) },
+              { label: t('Planned'), quiet: true, ...bar(plannedSeconds) },
+              { label: t('Actual'), ...bar(actualSeconds) },
             ]}
           />
         </FigureCard>
@@ -54,8 +63,10 @@ export default function PlanView({ filter, onOpen }: ViewProps) {
 
   return (
     <ScreenSection
-      title="Planned against actual"
-      note="The plan is each route as it stood when its van set out. Stops that were added later are left out."
+      title={t('Planned against actual')}
+      note={t(
+        'The plan is each route as it stood when its van set out. Stops that were added later are left out.'
+      )}
     >
       <Answer to={breakdownApi.plan} input={{ query: filter }}>
         {({ arrivals, drive, door }) => {
@@ -64,22 +75,22 @@ export default function PlanView({ filter, onOpen }: ViewProps) {
           return (
             <CardRow>
               <FigureCard
-                label="Arrivals"
+                label={t('Arrivals')}
                 icon={MapPin}
                 value={formatShare(shareOf(close?.visits ?? 0, all))}
-                detail={DELAY_LABELS.as_planned}
+                detail={delayLabels().as_planned}
                 onPress={onPress}
               >
                 <BarList
                   bars={arrivals.map(({ delay, visits }) => ({
-                    label: DELAY_LABELS[delay],
+                    label: delayLabels()[delay],
                     ...partOf(visits, all),
                     onPress: () => onOpen({ only: 'planned', delay }),
                   }))}
                 />
               </FigureCard>
-              {renderTimes('Driving', Truck, drive)}
-              {renderTimes('At the door', DoorOpen, door)}
+              {renderTimes(t('Driving'), Truck, drive)}
+              {renderTimes(t('At the door'), DoorOpen, door)}
             </CardRow>
           );
         }}

@@ -1,7 +1,7 @@
 // What clients made of their visits.
-import { breakdownApi, MOST_STARS, plural } from '@vanward/shared';
+import { breakdownApi, MOST_STARS, t } from '@vanward/shared';
 import Star from 'lucide-react-native/icons/star';
-import { formatStars, formatTenths } from '../figureWords';
+import { formatStars, formatAverage } from '../figureWords';
 import type { ViewProps } from '../openTasks';
 import Answer from '../parts/Answer';
 import BarList, { partOf } from '../parts/BarList';
@@ -18,13 +18,13 @@ export default function RatingsCard({ filter, onOpen }: ViewProps) {
         );
         return (
           <FigureCard
-            label="Ratings"
+            label={t('Ratings')}
             icon={Star}
-            value={formatTenths(all ? given / all : null)}
-            detail={plural(all, {
-              one: `Out of ${MOST_STARS}, from 1 rating`,
-              other: count => `Out of ${MOST_STARS}, from ${count} ratings`,
-            })}
+            value={formatAverage(all ? given / all : null)}
+            detail={t(
+              '{count, plural, one {Out of {most}, from # rating} other {Out of {most}, from # ratings}}',
+              { count: all, most: MOST_STARS }
+            )}
             onPress={() => onOpen({ only: 'rated' })}
           >
             <BarList

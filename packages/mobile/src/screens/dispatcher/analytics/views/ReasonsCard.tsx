@@ -1,5 +1,5 @@
 // Why visits failed, the commonest reason first.
-import { breakdownApi, formatCount } from '@vanward/shared';
+import { breakdownApi, formatCount, t } from '@vanward/shared';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { useState } from 'react';
 import { Button } from '../../../../components/ui';
@@ -18,10 +18,10 @@ export default function ReasonsCard({
   const [shown, setShown] = useState(FIRST_SHOWN);
   return (
     <FigureCard
-      label="Why tasks failed"
+      label={t('Why tasks failed')}
       icon={MessageSquareWarning}
       value={formatCount(failed)}
-      detail="Failed tasks, by the reason given"
+      detail={t('Failed tasks, by the reason given')}
       onPress={() => onOpen({ only: 'failed' })}
     >
       <Answer to={breakdownApi.failures} input={{ query: filter }}>
@@ -37,7 +37,7 @@ export default function ReasonsCard({
             {reasons.length > shown && (
               <Button
                 variant="plain"
-                label="Show more reasons"
+                label={t('Show more reasons')}
                 onPress={() => setShown(Infinity)}
               />
             )}

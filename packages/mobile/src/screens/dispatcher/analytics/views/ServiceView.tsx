@@ -1,7 +1,7 @@
 // How well clients were served: the trends, why tasks failed, and the ratings.
-import type { DayTotals, Totals } from '@vanward/shared';
+import { type DayTotals, type Totals } from '@vanward/shared';
 import DayChart from '../charts/DayChart';
-import { figureOf, RATES, trendOf } from '../charts/rates';
+import { figureOf, rates, trendOf } from '../charts/rates';
 import type { ViewProps } from '../openTasks';
 import CardRow from '../parts/CardRow';
 import FigureCard from '../parts/FigureCard';
@@ -24,17 +24,22 @@ export default function ServiceView({
   return (
     <>
       <CardRow>
-        {RATES.filter(rate => rate.whole(totals) > 0).map(rate => (
-          <FigureCard key={rate.only} {...figureOf(rate, totals, view.onOpen)}>
-            <DayChart
-              line
-              label={rate.chartLabel}
-              unit="%"
-              days={trendOf(rate, days)}
-              onOpen={range => view.onOpen({ ...range, only: rate.only })}
-            />
-          </FigureCard>
-        ))}
+        {rates()
+          .filter(rate => rate.whole(totals) > 0)
+          .map(rate => (
+            <FigureCard
+              key={rate.only}
+              {...figureOf(rate, totals, view.onOpen)}
+            >
+              <DayChart
+                line
+                label={rate.chartLabel}
+                unit="%"
+                days={trendOf(rate, days)}
+                onOpen={range => view.onOpen({ ...range, only: rate.only })}
+              />
+            </FigureCard>
+          ))}
       </CardRow>
       {(failed > 0 || rated) && (
         <CardRow>

@@ -3,6 +3,7 @@ import {
   formatCount,
   formatDistance,
   formatDuration,
+  t,
   type DistanceUnit,
   type DriverFigures,
   type VisitSelection,
@@ -10,7 +11,7 @@ import {
 import {
   formatDelay,
   formatShare,
-  formatTenths,
+  formatAverage,
   shareOf,
 } from '../figureWords';
 
@@ -23,68 +24,68 @@ export interface DriverMeasure {
   format: (value: number | null) => string;
 }
 
-export const COMPLETED: DriverMeasure = {
+export const completedMeasure = (): DriverMeasure => ({
   key: 'completed',
-  title: 'Completed',
+  title: t('Completed'),
   only: 'completed',
   of: driver => driver.completed,
   format: count => formatCount(count ?? 0),
-};
+});
 
 export const driverMeasures = (unit: DistanceUnit): DriverMeasure[] => [
-  COMPLETED,
+  completedMeasure(),
   {
     key: 'perDay',
-    title: 'Stops a day',
+    title: t('Stops a day'),
     only: 'completed',
     of: ({ completed, days }) => completed / days,
-    format: formatTenths,
+    format: formatAverage,
   },
   {
     key: 'onTime',
-    title: 'On time',
+    title: t('On time'),
     only: 'timed',
     of: ({ onTime, late }) => shareOf(onTime, onTime + late),
     format: formatShare,
   },
   {
     key: 'failed',
-    title: 'Failed',
+    title: t('Failed'),
     only: 'failed',
     of: ({ completed, failed }) => shareOf(failed, completed + failed),
     format: formatShare,
   },
   {
     key: 'stars',
-    title: 'Rating',
+    title: t('Rating'),
     only: 'rated',
     of: driver => driver.meanStars,
-    format: formatTenths,
+    format: formatAverage,
   },
   {
     key: 'delay',
-    title: 'Against plan',
+    title: t('Against plan'),
     only: 'planned',
     of: driver => driver.meanDelaySeconds,
     format: formatDelay,
   },
   {
     key: 'drive',
-    title: 'Each drive',
+    title: t('Each drive'),
     only: 'driven',
     of: driver => driver.meanDriveSeconds,
     format: formatDuration,
   },
   {
     key: 'door',
-    title: 'Each door',
+    title: t('Each door'),
     only: 'at_door',
     of: driver => driver.meanDoorSeconds,
     format: formatDuration,
   },
   {
     key: 'distance',
-    title: 'Distance',
+    title: t('Distance'),
     only: 'tracked',
     of: driver => driver.distanceM,
     format: metres => formatDistance(metres, unit),

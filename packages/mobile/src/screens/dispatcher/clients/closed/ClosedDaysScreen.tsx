@@ -1,5 +1,10 @@
 // The days on which the firm is closed, and what becomes of their standing orders.
-import { closedDaysApi, type Closure, type ClosureRule } from '@vanward/shared';
+import {
+  closedDaysApi,
+  t,
+  type Closure,
+  type ClosureRule,
+} from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -25,11 +30,11 @@ import ClosedWeekdaysSheet from './ClosedWeekdaysSheet';
 import ClosureSheet from './ClosureSheet';
 import { useSetClosedDays } from './useSetClosedDays';
 
-const RULE_WORDS: Record<ClosureRule, string> = {
-  skip: 'Orders are skipped',
-  before: 'Orders move to the open day before',
-  after: 'Orders move to the open day after',
-};
+const ruleWords = (): Record<ClosureRule, string> => ({
+  skip: t('Orders are skipped'),
+  before: t('Orders move to the open day before'),
+  after: t('Orders move to the open day after'),
+});
 
 export default function ClosedDaysScreen({
   navigation,
@@ -45,8 +50,8 @@ export default function ClosedDaysScreen({
   const [sheet, setSheet] = useState<'weekdays' | 'closure'>();
   const closeSheet = () => setSheet(undefined);
   const panel = {
-    title: 'Closed days',
-    label: 'Closed days',
+    title: t('Closed days'),
+    label: t('Closed days'),
     onClose: navigation.goBack,
   };
 
@@ -55,7 +60,7 @@ export default function ClosedDaysScreen({
       <SidePanel {...panel}>
         {error ? (
           <ErrorState
-            title="The closed days could not be loaded"
+            title={t('The closed days could not be loaded')}
             error={error}
             onRetry={refetch}
           />
@@ -79,11 +84,11 @@ export default function ClosedDaysScreen({
       <ListRow
         key={index}
         title={closure.name ? `${closure.name} · ${days}` : days}
-        detail={RULE_WORDS[closure.orders]}
+        detail={ruleWords()[closure.orders]}
         trailing={
           <IconButton
             icon={X}
-            label={`Open again on ${days}`}
+            label={t('Open again on {dates}', { dates: days })}
             onPress={reopen}
           />
         }
@@ -94,26 +99,30 @@ export default function ClosedDaysScreen({
 
   return (
     <SidePanel {...panel}>
-      <ScreenSection title="Every week">
+      <ScreenSection title={t('Every week')}>
         <Card rows>
           <ListRow
             title={
               weekdays.length > 0
-                ? `Closed on ${formatWeekdays(weekdays)}`
-                : 'Open on all seven days'
+                ? t('Closed on {weekdays}', {
+                    weekdays: formatWeekdays(weekdays),
+                  })
+                : t('Open on all seven days')
             }
             detail={
               weekdays.length > 0
-                ? RULE_WORDS[weekdayOrders]
-                : 'A holiday’s orders may move to any of them'
+                ? ruleWords()[weekdayOrders]
+                : t('A holiday’s orders may move to any of them')
             }
             onPress={() => setSheet('weekdays')}
           />
         </Card>
       </ScreenSection>
       <ScreenSection
-        title="Holidays"
-        note="Only standing orders follow these. A task that was entered or moved by hand stays on its day."
+        title={t('Holidays')}
+        note={t(
+          'Only standing orders follow these. A task that was entered or moved by hand stays on its day.'
+        )}
       >
         <Card rows>
           {closures
@@ -123,7 +132,7 @@ export default function ClosedDaysScreen({
           <ListRow
             icon={Plus}
             tone="info"
-            title="Add closed days"
+            title={t('Add closed days')}
             trailing={null}
             onPress={() => setSheet('closure')}
           />

@@ -1,5 +1,5 @@
 // The weekdays on which the firm is always closed.
-import { closedDaysApi } from '@vanward/shared';
+import { closedDaysApi, t } from '@vanward/shared';
 import WeekdaysField from '../../../../components/clients/WeekdaysField';
 import {
   SaveSheet,
@@ -7,7 +7,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import {
-  RULE_OPTIONS,
+  ruleOptions,
   useSetClosedDays,
   type ClosedSheetProps,
 } from './useSetClosedDays';
@@ -30,7 +30,7 @@ export default function ClosedWeekdaysSheet({
   const { control } = saving;
   return (
     <SaveSheet
-      title="Closed every week"
+      title={t('Closed every week')}
       width={520}
       saving={saving}
       onClose={onClose}
@@ -38,14 +38,14 @@ export default function ClosedWeekdaysSheet({
       <WeekdaysField
         control={control}
         name="weekdays"
-        label="Closed on"
-        hint="A holiday’s orders never move to these days."
+        label={t('Closed on')}
+        hint={t('A holiday’s orders never move to these days.')}
       />
       <SelectField
         control={control}
         name="weekdayOrders"
-        label="Standing orders that fall on them"
-        options={RULE_OPTIONS}
+        label={t('Standing orders that fall on them')}
+        options={ruleOptions()}
       />
     </SaveSheet>
   );

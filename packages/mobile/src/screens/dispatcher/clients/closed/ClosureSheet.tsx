@@ -1,5 +1,5 @@
 // Closes the firm for a day, or several in a row.
-import { addDays, closureSchema, dateSchema } from '@vanward/shared';
+import { addDays, closureSchema, dateSchema, t } from '@vanward/shared';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../../../components/forms';
 import { useToday } from '../../../../hooks/useNow';
 import {
-  RULE_OPTIONS,
+  ruleOptions,
   useSetClosedDays,
   type ClosedSheetProps,
 } from './useSetClosedDays';
@@ -38,23 +38,23 @@ export default function ClosureSheet({ closed, onClose }: ClosedSheetProps) {
   }, [form, from]);
 
   return (
-    <SaveSheet title="Add closed days" saving={saving} onClose={onClose}>
+    <SaveSheet title={t('Add closed days')} saving={saving} onClose={onClose}>
       <TextField
         control={control}
         name="name"
-        label="Name"
-        placeholder="Easter Monday"
+        label={t('Name')}
+        placeholder={t('Easter Monday')}
         autoComplete="off"
       />
       <FieldRow>
-        <DateField control={control} name="from" label="First day" />
-        <DateField control={control} name="to" label="Last day" />
+        <DateField control={control} name="from" label={t('First day')} />
+        <DateField control={control} name="to" label={t('Last day')} />
       </FieldRow>
       <SelectField
         control={control}
         name="orders"
-        label="Standing orders on those days"
-        options={RULE_OPTIONS}
+        label={t('Standing orders on those days')}
+        options={ruleOptions()}
       />
     </SaveSheet>
   );

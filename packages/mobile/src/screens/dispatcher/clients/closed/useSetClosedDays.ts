@@ -1,6 +1,7 @@
 // Changes the firm's closed days, after showing the tasks that this would cancel or move.
 import {
   closedDaysApi,
+  t,
   type ClosedDays,
   type ClosureRule,
 } from '@vanward/shared';
@@ -9,10 +10,10 @@ import { useConfirmAffected } from '../../../../components/clients/useConfirmAff
 import type { Option } from '../../../../components/ui';
 import { useHttp } from '../../../../hooks/server/useHttp';
 
-export const RULE_OPTIONS: Option<ClosureRule>[] = [
-  { value: 'skip', label: 'Skip them' },
-  { value: 'before', label: 'Move them to the open day before' },
-  { value: 'after', label: 'Move them to the open day after' },
+export const ruleOptions = (): Option<ClosureRule>[] => [
+  { value: 'skip', label: t('Skip them') },
+  { value: 'before', label: t('Move them to the open day before') },
+  { value: 'after', label: t('Move them to the open day after') },
 ];
 
 export interface ClosedSheetProps {

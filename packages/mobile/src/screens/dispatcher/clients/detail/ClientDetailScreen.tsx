@@ -1,5 +1,5 @@
 // One client: their details, standing orders, open tasks and visits.
-import { clientApi } from '@vanward/shared';
+import { clientApi, t } from '@vanward/shared';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -43,8 +43,8 @@ export default function ClientDetailScreen({
   const [sheet, setSheet] = useState<'edit' | 'merge'>();
   const closeSheet = () => setSheet(undefined);
   const panel = {
-    title: 'Client',
-    label: 'Client detail',
+    title: t('Client'),
+    label: t('Client detail'),
     onClose: navigation.goBack,
   };
 
@@ -54,8 +54,8 @@ export default function ClientDetailScreen({
         <EmptyState
           icon={SearchX}
           tone="neutral"
-          title="There is no such client"
-          message="They may have been merged with another, or erased."
+          title={t('There is no such client')}
+          message={t('They may have been merged with another, or erased.')}
         />
       </SidePanel>
     );
@@ -64,7 +64,7 @@ export default function ClientDetailScreen({
       <SidePanel key={clientId} {...panel}>
         {error ? (
           <ErrorState
-            title="The client could not be loaded"
+            title={t('The client could not be loaded')}
             error={error}
             onRetry={refetch}
           />
@@ -79,24 +79,24 @@ export default function ClientDetailScreen({
       <Button
         variant="tinted"
         icon={Pencil}
-        label="Edit"
+        label={t('Edit')}
         onPress={() => setSheet('edit')}
       />
       <MenuButton
-        label="More for this client"
+        label={t('More for this client')}
         items={[
           {
-            label: 'New task',
+            label: t('New task'),
             icon: Plus,
             onPress: () => navigation.navigate('NewTask', { clientId }),
           },
           {
-            label: 'Merge with a duplicate…',
+            label: t('Merge with a duplicate…'),
             icon: Merge,
             onPress: () => setSheet('merge'),
           },
           admin && {
-            label: 'Erase…',
+            label: t('Erase…'),
             icon: Eraser,
             destructive: true,
             onPress: () => erase(client),
@@ -112,9 +112,11 @@ export default function ClientDetailScreen({
         {lookalike && (
           <Banner
             tone="progress"
-            message={`${lookalike.name} may be the same client`}
+            message={t('{client} may be the same client', {
+              client: lookalike.name,
+            })}
             detail={describeClient(lookalike)}
-            action={{ label: 'Merge', onPress: () => setSheet('merge') }}
+            action={{ label: t('Merge'), onPress: () => setSheet('merge') }}
           />
         )}
       </ClientFacts>

@@ -1,8 +1,9 @@
 // Who and where a client is, and how they are usually served.
 import {
-  formatDuration,
   describeWeekHours,
+  formatDuration,
   learningApi,
+  t,
   TASK_TYPES,
   type ClientDetail,
 } from '@vanward/shared';
@@ -92,21 +93,24 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
         </AppText>
         <AppText tone="neutral" selectable>
           {client.formerNumbers.length > 0
-            ? `No. ${client.number}, and formerly ${client.formerNumbers.join(', ')}`
-            : `No. ${client.number}`}
+            ? t('No. {number}, and formerly {formerNumbers}', {
+                number: client.number,
+                formerNumbers: client.formerNumbers.join(', '),
+              })
+            : t('No. {number}', { number: client.number })}
         </AppText>
       </View>
       {children}
       <Card rows>
         <View style={styles.map}>
-          <MapView accessibilityLabel="Map of the address" {...marks} />
+          <MapView accessibilityLabel={t('Map of the address')} {...marks} />
         </View>
         <ListRow
           leading={tile(MapPin)}
           title={address}
           detail={
             client.pinSource === 'street'
-              ? 'The pin marks only the street'
+              ? t('The pin marks only the street')
               : null
           }
         />
@@ -123,21 +127,21 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
           <ListRow
             leading={tile(KeyRound)}
             title={notes}
-            detail="Standing note"
+            detail={t('Standing note')}
           />
         )}
         {openingHours && (
           <ListRow
             leading={tile(Clock)}
             title={describeWeekHours(openingHours).join('\n')}
-            detail="Opening hours"
+            detail={t('Opening hours')}
           />
         )}
         {durationMin !== null && (
           <ListRow
             leading={tile(Timer)}
             title={formatDuration(durationMin * 60)}
-            detail="Usual duration"
+            detail={t('Usual duration')}
           />
         )}
         {TASK_TYPES.map(
@@ -156,7 +160,9 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
             leading={<DriverMark driver={usual} />}
             title={usual.name}
             detail={
-              chosen ? 'Usual driver' : 'Usual driver, by their recent tasks'
+              chosen
+                ? t('Usual driver')
+                : t('Usual driver, by their recent tasks')
             }
           />
         )}

@@ -2,7 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   clientApi,
-  clockTimeIn,
+  formatTime,
+  t,
   VISITS_PAGE_SIZE,
   type ClientVisit,
 } from '@vanward/shared';
@@ -26,8 +27,10 @@ interface ClientVisitsProps {
 
 function describeArrival({ arrivedAt, onTime }: ClientVisit, timezone: string) {
   if (!arrivedAt) return null;
-  const time = clockTimeIn(arrivedAt, timezone);
-  return onTime === false ? `Arrived late, at ${time}` : `Arrived ${time}`;
+  const time = formatTime(arrivedAt, timezone);
+  return onTime === false
+    ? t('Arrived late, at {time}', { time })
+    : t('Arrived {time}', { time });
 }
 
 export default function ClientVisits({ clientId }: ClientVisitsProps) {
@@ -43,10 +46,10 @@ export default function ClientVisits({ clientId }: ClientVisitsProps) {
   if (!data) return null;
 
   return (
-    <ScreenSection title="Visits">
+    <ScreenSection title={t('Visits')}>
       <Card rows>
         {data.total === 0 && (
-          <ListRow tone="neutral" title="No driver has been there yet" />
+          <ListRow tone="neutral" title={t('No driver has been there yet')} />
         )}
         {data.visits.map(visit => (
           <ListRow

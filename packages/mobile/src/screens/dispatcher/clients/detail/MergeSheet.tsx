@@ -1,5 +1,5 @@
 // Chooses a duplicate, and merges it into the client who stays.
-import { clientApi, type Client, type ClientDetail } from '@vanward/shared';
+import { clientApi, t, type Client, type ClientDetail } from '@vanward/shared';
 import { useState } from 'react';
 import { describeClient } from '../../../../components/clients/clientWords';
 import { useClientSuggestions } from '../../../../components/clients/useClientSuggestions';
@@ -44,7 +44,12 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
         params: { id: client.id },
         body: { duplicateId: id },
       });
-      toast({ message: `Merged ${name} into ${client.name}` });
+      toast({
+        message: t('Merged {duplicate} into {client}', {
+          duplicate: name,
+          client: client.name,
+        }),
+      });
       onClose();
     } catch (error) {
       setFailure(errorMessage(error));
@@ -54,11 +59,11 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
 
   return (
     <FormSheet
-      title={`Merge into ${client.name}`}
+      title={t('Merge into {client}', { client: client.name })}
       subtitle={describeClient(client)}
       failure={failure}
       action={{
-        label: 'Merge',
+        label: t('Merge'),
         busy,
         disabled: !duplicate,
         onPress: () => merge(duplicate!),
@@ -66,7 +71,7 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
       onClose={onClose}
     >
       <SearchField
-        label="Find the duplicate"
+        label={t('Find the duplicate')}
         value={typed}
         onChangeText={setTyped}
       />
@@ -84,7 +89,10 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
         </Card>
       )}
       <AppText tone="neutral">
-        {`${client.name} keeps their name, number and address, and takes over the duplicate’s tasks, visits, standing orders and note. The duplicate leaves the list. This cannot be undone.`}
+        {t(
+          '{client} keeps their name, number and address, and takes over the duplicate’s tasks, visits, standing orders and note. The duplicate leaves the list. This cannot be undone.',
+          { client: client.name }
+        )}
       </AppText>
     </FormSheet>
   );

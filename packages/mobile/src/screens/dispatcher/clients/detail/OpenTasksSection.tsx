@@ -1,9 +1,9 @@
 // A client's open tasks, the earliest first.
 import { useNavigation } from '@react-navigation/native';
 import {
-  formatCount,
   formatLoad,
   formatWindow,
+  t,
   type ClientDetail,
 } from '@vanward/shared';
 import { useState } from 'react';
@@ -35,10 +35,13 @@ export default function OpenTasksSection({
   const shown = unfolded ? openTasks : openTasks.slice(0, FIRST_SHOWN);
   return (
     <ScreenSection
-      title="Open tasks"
+      title={t('Open tasks')}
       note={
         unfolded && shown.length < openTaskCount
-          ? `These are the first ${shown.length} of ${formatCount(openTaskCount)}.`
+          ? t('These are the first {count, number} of {total, number}.', {
+              count: shown.length,
+              total: openTaskCount,
+            })
           : undefined
       }
     >
@@ -62,7 +65,9 @@ export default function OpenTasksSection({
         {shown.length < openTasks.length && (
           <ListRow
             tone="info"
-            title={`Show ${openTasks.length - shown.length} more`}
+            title={t('Show {count, number} more', {
+              count: openTasks.length - shown.length,
+            })}
             trailing={null}
             onPress={() => setUnfolded(true)}
           />

@@ -1,5 +1,5 @@
 // Erases a client, after saying what goes and what stays.
-import { clientApi, plural, type ClientDetail } from '@vanward/shared';
+import { clientApi, t, type ClientDetail } from '@vanward/shared';
 import { useClientWrites } from '../../../../components/clients/useClientWrites';
 import { useConfirm } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
@@ -11,23 +11,24 @@ export function useEraseClient(onErased: () => void) {
 
   return async ({ id, name, openTaskCount }: ClientDetail) => {
     const agreed = await confirm({
-      title: `Erase ${name} for good?`,
-      message:
-        'Their name, address, contact details and notes go from every task, visit and record, and so do signatures, photos and documents. Their standing orders end. Days, times and figures stay. This cannot be undone.',
+      title: t('Erase {client} for good?', { client: name }),
+      message: t(
+        'Their name, address, contact details and notes go from every task, visit and record, and so do signatures, photos and documents. Their standing orders end. Days, times and figures stay. This cannot be undone.'
+      ),
       warning:
         openTaskCount > 0
-          ? plural(openTaskCount, {
-              one: '1 open task will be cancelled.',
-              other: count => `${count} open tasks will be cancelled.`,
-            })
+          ? t(
+              '{count, plural, one {# open task will be cancelled.} other {# open tasks will be cancelled.}}',
+              { count: openTaskCount }
+            )
           : null,
-      confirmLabel: 'Erase',
+      confirmLabel: t('Erase'),
       destructive: true,
     });
     if (agreed)
       await attempt(
         () => write(clientApi.erase, { params: { id } }).then(onErased),
-        'The client is erased'
+        t('The client is erased')
       );
   };
 }

@@ -1,5 +1,5 @@
 // Adds a client, or changes one.
-import { clientApi, type Client, type ClientFields } from '@vanward/shared';
+import { clientApi, t, type Client, type ClientFields } from '@vanward/shared';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { placeFieldsOf } from '../../../../components/address/addressValue';
@@ -29,7 +29,10 @@ interface ClientSheetProps {
   onClose: () => void;
 }
 
-const NO_DRIVER = { value: null, label: 'Whoever had them lately' };
+const noDriverOption = () => ({
+  value: null,
+  label: t('Whoever had them lately'),
+});
 
 export default function ClientSheet({
   client,
@@ -73,9 +76,10 @@ export default function ClientSheet({
 
   return (
     <SaveSheet
-      title={client ? 'Edit client' : 'New client'}
+      title={client ? t('Edit client') : t('New client')}
       subtitle={
-        client && 'Their unstarted tasks follow, except where changed by hand.'
+        client &&
+        t('Their unstarted tasks follow, except where changed by hand.')
       }
       width={600}
       saving={saving}
@@ -85,22 +89,24 @@ export default function ClientSheet({
         <TextField
           control={control}
           name="name"
-          label="Name"
+          label={t('Name')}
           autoComplete="off"
         />
         <TextField
           nullable
           control={control}
           name="number"
-          label="Client number"
+          label={t('Client number')}
           autoComplete="off"
-          placeholder={client?.number ?? 'The next one'}
+          placeholder={
+            client?.number ?? t('The next one', { context: 'client number' })
+          }
         />
       </FieldRow>
       <PinnedAddressField
         control={control}
         name="place"
-        label="Address"
+        label={t('Address')}
         mapHeight={200}
       />
       <FieldRow leastWidth={190}>
@@ -108,7 +114,7 @@ export default function ClientSheet({
           nullable
           control={control}
           name="phone"
-          label="Phone"
+          label={t('Phone')}
           inputMode="tel"
           autoComplete="off"
         />
@@ -116,7 +122,7 @@ export default function ClientSheet({
           nullable
           control={control}
           name="email"
-          label="E-mail"
+          label={t('E-mail')}
           inputMode="email"
           autoComplete="off"
         />
@@ -125,30 +131,32 @@ export default function ClientSheet({
         multiline
         control={control}
         name="notes"
-        label="Standing note"
-        placeholder="Gate code, where to park…"
-        hint="Drivers see it on each of this client’s tasks. Nobody outside your firm does."
+        label={t('Standing note')}
+        placeholder={t('Gate code, where to park…')}
+        hint={t(
+          'Drivers see it on each of this client’s tasks. Nobody outside your firm does.'
+        )}
       />
       <FieldRow leastWidth={190}>
         <NumberField
           control={control}
           name="durationMin"
-          label="Usual duration"
-          unit="min"
+          label={t('Usual duration')}
+          unit={t('min')}
         />
         <SelectField
           control={control}
           name="usualDriverId"
-          label="Usual driver"
-          placeholder="No longer a driver"
-          options={[NO_DRIVER, ...driverOptions(drivers).slice(1)]}
+          label={t('Usual driver')}
+          placeholder={t('No longer a driver')}
+          options={[noDriverOption(), ...driverOptions(drivers).slice(1)]}
         />
       </FieldRow>
       <OpeningHoursField
         control={control}
         name="openingHours"
-        label="Opening hours"
-        hint="Plans send a van only while they are open."
+        label={t('Opening hours')}
+        hint={t('Plans send a van only while they are open.')}
       />
     </SaveSheet>
   );

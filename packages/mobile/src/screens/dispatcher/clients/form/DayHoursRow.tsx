@@ -1,5 +1,5 @@
 // One weekday's opening hours: closed, or one or two spans.
-import { formatWeekday, type OpenSpan, type Weekday } from '@vanward/shared';
+import { formatWeekday, t, type OpenSpan, type Weekday } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
@@ -28,8 +28,14 @@ export default function DayHoursRow({
   const scale = useTextScale();
   const name = formatWeekday(day, 'longWeekday');
   const labels = [
-    { start: `${name} opens`, end: `${name} closes` },
-    { start: `${name} opens again`, end: `${name} closes again` },
+    {
+      start: t('{weekday} opens', { weekday: name }),
+      end: t('{weekday} closes', { weekday: name }),
+    },
+    {
+      start: t('{weekday} opens again', { weekday: name }),
+      end: t('{weekday} closes again', { weekday: name }),
+    },
   ];
 
   const renderSpan = (span: OpenSpan, index: number) => (
@@ -52,13 +58,16 @@ export default function DayHoursRow({
       {spans.length > 1 ? (
         <IconButton
           icon={X}
-          label={`Remove span ${index + 1} of ${name}`}
+          label={t('Remove span {number} of {weekday}', {
+            number: index + 1,
+            weekday: name,
+          })}
           onPress={() => onChange(spans.filter((_, at) => at !== index))}
         />
       ) : (
         <IconButton
           icon={Plus}
-          label={`Add a second span to ${name}`}
+          label={t('Add a second span to {weekday}', { weekday: name })}
           onPress={() => onChange([span, { start: '', end: '' }])}
         />
       )}
@@ -78,7 +87,9 @@ export default function DayHoursRow({
         {spans.length > 0 ? (
           spans.map(renderSpan)
         ) : (
-          <AppText tone="neutral">Closed</AppText>
+          <AppText tone="neutral">
+            {t('Closed', { context: 'opening hours' })}
+          </AppText>
         )}
       </View>
     </View>

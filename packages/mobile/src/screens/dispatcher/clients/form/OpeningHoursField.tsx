@@ -1,5 +1,11 @@
 // A form's field for a week of opening hours, folded behind a switch.
-import { formatWeekday, WEEKDAYS, type OpeningHours } from '@vanward/shared';
+import {
+  formatWeekday,
+  t,
+  WEEKDAYS,
+  weekdaysInOrder,
+  type OpeningHours,
+} from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -23,7 +29,7 @@ export default function OpeningHoursField<Values extends FieldValues, Output>(
   const { value, onChange, frame } = useField(field);
   const week = value as OpeningHours | null;
   const [putAway, setPutAway] = useState(USUAL_WEEK);
-  const openDays = WEEKDAYS.filter(day => week?.[day]?.length);
+  const openDays = weekdaysInOrder().filter(day => week?.[day]?.length);
   const [first] = openDays;
   const model = (first && week?.[first]) ?? USUAL_DAY;
 
@@ -41,7 +47,7 @@ export default function OpeningHoursField<Values extends FieldValues, Output>(
         onChange={handleSwitch}
       />
       {week &&
-        WEEKDAYS.map(day => (
+        weekdaysInOrder().map(day => (
           <DayHoursRow
             key={day}
             day={day}
@@ -54,7 +60,9 @@ export default function OpeningHoursField<Values extends FieldValues, Output>(
         <Button
           variant="plain"
           icon={Copy}
-          label={`Use ${formatWeekday(first, 'longWeekday')}’s hours on all open days`}
+          label={t('Use {weekday}’s hours on all open days', {
+            weekday: formatWeekday(first, 'longWeekday'),
+          })}
           onPress={() =>
             onChange(Object.fromEntries(openDays.map(day => [day, model])))
           }

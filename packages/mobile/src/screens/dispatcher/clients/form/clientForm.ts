@@ -3,6 +3,7 @@ import {
   clientFieldsSchema,
   formatWeekday,
   openingHoursSchema,
+  t,
   type ClientFields,
   type OpeningHours,
 } from '@vanward/shared';
@@ -22,9 +23,15 @@ const hoursValueSchema = z
     if (!weekday) context.addIssue(issue.message);
     else if (span === undefined)
       context.addIssue(
-        `On ${weekday}, the second span must start after the first has ended`
+        t(
+          'On {weekday}, the second span must start after the first has ended',
+          { weekday }
+        )
       );
-    else context.addIssue(`Enter both times for ${weekday}, such as 09:30`);
+    else
+      context.addIssue(
+        t('Enter both times for {weekday}, such as 09:30', { weekday })
+      );
   });
 
 export const clientFormSchema = clientFieldsSchema

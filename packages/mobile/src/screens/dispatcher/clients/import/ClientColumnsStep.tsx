@@ -1,5 +1,5 @@
 // Each column of a sheet of clients, with examples and what it will become.
-import { clientColumnLabels } from '@vanward/shared';
+import { clientColumnLabels, t } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import { Card } from '../../../../components/ui';
@@ -40,7 +40,7 @@ export default function ClientColumnsStep({
   );
   return (
     <ScreenFrame
-      title="Check the columns"
+      title={t('Check the columns')}
       subtitle={session.fileName}
       footer={footer}
       onBack={onBack}

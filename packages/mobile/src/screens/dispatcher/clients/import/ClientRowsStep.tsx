@@ -1,5 +1,5 @@
 // What importing a sheet of clients would do, row by row.
-import { formatCount, plural, type ClientSheetRow } from '@vanward/shared';
+import { formatCount, t, type ClientSheetRow } from '@vanward/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FailureBanner } from '../../../../components/forms';
@@ -22,11 +22,11 @@ import type { ImportStepProps } from './useClientImport';
 
 type Standing = ClientSheetRow['action'] | 'held';
 
-const STANDINGS: [Standing, string, Tone][] = [
-  ['create', 'New', 'success'],
-  ['update', 'Changed', 'info'],
-  ['unchanged', 'Same', 'neutral'],
-  ['held', 'To fix', 'progress'],
+const standingLooks = (): [Standing, string, Tone][] => [
+  ['create', t('New'), 'success'],
+  ['update', t('Changed'), 'info'],
+  ['unchanged', t('Same'), 'neutral'],
+  ['held', t('To fix'), 'progress'],
 ];
 const PAGE_SIZE = 50;
 
@@ -71,10 +71,10 @@ export default function ClientRowsStep({
   async function handleImport() {
     if (!(await session.save(ready))) return;
     toast({
-      message: plural(ready.length, {
-        one: 'Imported 1 client',
-        other: count => `Imported ${count} clients`,
-      }),
+      message: t(
+        '{count, plural, one {Imported # client} other {Imported # clients}}',
+        { count: ready.length }
+      ),
     });
     if (held.length === 0) onDone();
     else setSaved(new Set([...saved, ...ready]));
@@ -82,14 +82,18 @@ export default function ClientRowsStep({
 
   const renderRow = (row: ClientSheetRow) => {
     const standing = standingOf(row);
-    const [, label, tone] = STANDINGS.find(([each]) => each === standing)!;
+    const [, label, tone] = standingLooks().find(
+      ([each]) => each === standing
+    )!;
     const remarks = standing === 'held' ? row.problems : describeChanges(row);
     return (
       <ListRow
         key={row.row}
-        title={row.name || `Row ${row.row}`}
+        title={row.name || t('Row {number}', { number: row.row })}
         detail={[
-          [`Row ${row.row}`, row.address].filter(Boolean).join(' · '),
+          [t('Row {number}', { number: row.row }), row.address]
+            .filter(Boolean)
+            .join(' · '),
           ...remarks,
         ].join('\n')}
         detailTone={standing === 'held' ? 'progress' : 'neutral'}
@@ -109,27 +113,27 @@ export default function ClientRowsStep({
       {ready.length > 0 ? (
         <Button
           large
-          label={plural(ready.length, {
-            one: 'Import 1 client',
-            other: count => `Import ${count} clients`,
-          })}
+          label={t(
+            '{count, plural, one {Import # client} other {Import # clients}}',
+            { count: ready.length }
+          )}
           busy={!!session.progressId}
           onPress={handleImport}
         />
       ) : (
-        <Button large variant="secondary" label="Done" onPress={onDone} />
+        <Button large variant="secondary" label={t('Done')} onPress={onDone} />
       )}
     </>
   );
   return (
     <ScreenFrame
-      title="Import clients"
+      title={t('Import clients')}
       subtitle={session.fileName}
       footer={footer}
       onBack={onBack}
     >
       <StatRow>
-        {STANDINGS.map(([standing, label]) => (
+        {standingLooks().map(([standing, label]) => (
           <StatTile
             key={standing}
             label={label}
@@ -150,11 +154,11 @@ export default function ClientRowsStep({
       {doubtful > 0 && (
         <SwitchRow
           flush
-          label={plural(doubtful, {
-            one: 'Accept 1 doubtful pin',
-            other: count => `Accept ${count} doubtful pins`,
-          })}
-          detail="A client’s pin can be moved later."
+          label={t(
+            '{count, plural, one {Accept # doubtful pin} other {Accept # doubtful pins}}',
+            { count: doubtful }
+          )}
+          detail={t('A client’s pin can be moved later.')}
           value={trustsPins}
           onChange={setTrustsPins}
         />

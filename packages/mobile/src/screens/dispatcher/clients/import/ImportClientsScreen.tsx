@@ -1,5 +1,5 @@
 // Importing clients: a file, its columns, and then its rows.
-import { clientSheetApi } from '@vanward/shared';
+import { clientSheetApi, t } from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { FailureBanner } from '../../../../components/forms';
@@ -40,18 +40,20 @@ export default function ImportClientsScreen({
       />
     );
   return (
-    <ScreenFrame title="Import clients" onBack={navigation.goBack}>
+    <ScreenFrame title={t('Import clients')} onBack={navigation.goBack}>
       <FailureBanner failure={session.failure} />
       <DropZone
-        invitation="Your own list, or an export from your office system. A name and an address are enough, and you see every client before they are saved."
+        invitation={t(
+          'Your own list, or an export from your office system. A name and an address are enough, and you see every client before they are saved.'
+        )}
         progressId={session.progressId}
         onChoose={session.readFile}
       />
       <Card rows>
         <ListRow
           icon={Download}
-          title="Download your list"
-          detail="With every column, to fill in and import again"
+          title={t('Download your list')}
+          detail={t('With every column, to fill in and import again')}
           onPress={() => download(clientSheetApi.download, {}, 'clients.csv')}
         />
       </Card>

@@ -2,6 +2,7 @@
 import {
   clientApi,
   CLIENTS_PAGE_SIZE,
+  t,
   type Client,
   type ClientFilter,
 } from '@vanward/shared';
@@ -30,25 +31,25 @@ interface ClientBrowserProps {
 
 export const WHOLE_LIST = { q: '', show: 'all' as ClientFilter, page: 1 };
 
-const FILTERS: Option<ClientFilter>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'repeating', label: 'Standing orders' },
-  { value: 'duplicates', label: 'Duplicates' },
+const filterOptions = (): Option<ClientFilter>[] => [
+  { value: 'all', label: t('All') },
+  { value: 'repeating', label: t('Standing orders') },
+  { value: 'duplicates', label: t('Duplicates') },
 ];
-const NOBODY = {
+const emptyWords = () => ({
   all: {
-    title: 'No client matches',
-    message: 'Try part of a name, a number, a street or a phone number.',
+    title: t('No client matches'),
+    message: t('Try part of a name, a number, a street or a phone number.'),
   },
   repeating: {
-    title: 'No standing orders',
-    message: 'Open a client to add one, or choose Repeat on any task.',
+    title: t('No standing orders'),
+    message: t('Open a client to add one, or choose Repeat on any task.'),
   },
   duplicates: {
-    title: 'No duplicates',
-    message: 'Clients who look alike are listed here, ready to be merged.',
+    title: t('No duplicates'),
+    message: t('Clients who look alike are listed here, ready to be merged.'),
   },
-};
+});
 const TYPING_PAUSE_MS = 120;
 const TABLE_FROM = 900;
 
@@ -66,7 +67,7 @@ export default function ClientBrowser({ onOpen }: ClientBrowserProps) {
     if (!data)
       return error ? (
         <ErrorState
-          title="The clients could not be loaded"
+          title={t('The clients could not be loaded')}
           error={error}
           onRetry={refetch}
         />
@@ -78,7 +79,7 @@ export default function ClientBrowser({ onOpen }: ClientBrowserProps) {
         <EmptyState
           icon={SearchX}
           tone="neutral"
-          {...NOBODY[q ? 'all' : show]}
+          {...emptyWords()[q ? 'all' : show]}
         />
       );
     return (
@@ -101,15 +102,15 @@ export default function ClientBrowser({ onOpen }: ClientBrowserProps) {
       <View style={styles.controls}>
         <View style={styles.search}>
           <SearchField
-            label="Search the clients"
+            label={t('Search the clients')}
             maxLength={200}
             value={typed}
             onChangeText={next => setView({ q: next, show, page: 1 })}
           />
         </View>
         <PillGroup
-          label="Show"
-          options={FILTERS}
+          label={t('Show')}
+          options={filterOptions()}
           value={show}
           onChange={next => setView({ q: typed, show: next, page: 1 })}
         />

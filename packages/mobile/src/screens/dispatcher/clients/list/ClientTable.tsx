@@ -1,5 +1,5 @@
 // The clients as a table, for a desk.
-import type { ListedClient, Member } from '@vanward/shared';
+import { t, type ListedClient, type Member } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import {
   describeRhythm,
@@ -40,7 +40,10 @@ function renderOrders(
   if (!first) return null;
   const standing = describeStanding(first, today);
   return others.length > 0
-    ? renderLines(describeRhythm(first), `And ${others.length} more`)
+    ? renderLines(
+        describeRhythm(first),
+        t('And {count, number} more', { count: others.length })
+      )
     : renderLines(describeRhythm(first), standing?.label, standing?.tone);
 }
 
@@ -60,7 +63,7 @@ export default function ClientTable({ clients, onOpen }: ClientRowsProps) {
   const columns: TableColumn<ListedClient>[] = [
     {
       key: 'number',
-      title: 'No.',
+      title: t('No.', { context: 'number' }),
       width: 100,
       render: ({ number }) => (
         <AppText tone="neutral" tabular numberOfLines={1}>
@@ -70,7 +73,7 @@ export default function ClientTable({ clients, onOpen }: ClientRowsProps) {
     },
     {
       key: 'name',
-      title: 'Name',
+      title: t('Name'),
       flex: 1.2,
       render: ({ name }) => (
         <AppText variant="row" numberOfLines={2}>
@@ -80,19 +83,19 @@ export default function ClientTable({ clients, onOpen }: ClientRowsProps) {
     },
     {
       key: 'address',
-      title: 'Address',
+      title: t('Address'),
       flex: 1.4,
       render: ({ address }) => address,
     },
     {
       key: 'contact',
-      title: 'Contact',
+      title: t('Contact'),
       flex: 1.1,
       render: ({ phone, email }) => renderLines(phone, email),
     },
     {
       key: 'orders',
-      title: 'Standing orders',
+      title: t('Standing orders'),
       flex: 1.3,
       render: client => renderOrders(client, today),
     },
@@ -100,12 +103,12 @@ export default function ClientTable({ clients, onOpen }: ClientRowsProps) {
   if (clients.some(client => client.usualDriverId))
     columns.push({
       key: 'driver',
-      title: 'Usual driver',
+      title: t('Usual driver'),
       render: ({ usualDriverId }) => renderDriver(members[usualDriverId ?? '']),
     });
   return (
     <DataTable
-      label="Clients"
+      label={t('Clients')}
       columns={columns}
       rows={clients}
       rowKey={({ id }) => id}

@@ -1,5 +1,5 @@
 // The window and load of a standing order, or of one of its weekdays.
-import { formatClockSpan, formatWeekday } from '@vanward/shared';
+import { formatClockSpan, formatWeekday, t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { FieldRow, NumberField, TimeField } from '../../../../components/forms';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -30,20 +30,20 @@ export default function DayTermsFields({
         clearable
         control={control}
         name={`${name}.windowStart`}
-        label={day ? `${day} from` : 'Window from'}
-        hint={second ? `Or ${second}` : undefined}
+        label={day ? t('{weekday} from', { weekday: day }) : t('Window from')}
+        hint={second ? t('Or {window}', { window: second }) : undefined}
       />
       <TimeField
         clearable
         control={control}
         name={`${name}.windowEnd`}
-        label={day ? `${day} until` : 'Window until'}
-        hint={isOvernight ? 'On the next day' : undefined}
+        label={day ? t('{weekday} until', { weekday: day }) : t('Window until')}
+        hint={isOvernight ? t('On the next day') : undefined}
       />
       <NumberField
         control={control}
         name={`${name}.load`}
-        label={day ? `${day} load` : 'Load'}
+        label={day ? t('{weekday} load', { weekday: day }) : t('Load')}
         unit={wide ? loadUnit : undefined}
       />
     </FieldRow>

@@ -1,6 +1,7 @@
 // Adds a standing order, or changes one from now on.
 import {
   standingOrderApi,
+  t,
   TASK_TYPES,
   WEEKDAYS,
   type Client,
@@ -9,7 +10,10 @@ import {
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { formatWeekdays } from '../../../../components/clients/orderWords';
+import {
+  formatWeekdays,
+  inWeekOrder,
+} from '../../../../components/clients/orderWords';
 import RecurrenceFields from '../../../../components/clients/RecurrenceFields';
 import { useClientWrites } from '../../../../components/clients/useClientWrites';
 import {
@@ -32,7 +36,8 @@ interface OrderSheetProps {
   onClose: () => void;
 }
 
-const TYPES = TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
+const typeOptions = () =>
+  TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 
 export default function OrderSheet({
   client,
@@ -77,10 +82,10 @@ export default function OrderSheet({
   };
   return (
     <SaveSheet
-      title={order ? 'Edit standing order' : 'New standing order'}
+      title={order ? t('Edit standing order') : t('New standing order')}
       subtitle={
         order
-          ? 'From now on. For one day only, edit that day’s task.'
+          ? t('From now on. For one day only, edit that day’s task.')
           : client.name
       }
       width={560}
@@ -90,7 +95,7 @@ export default function OrderSheet({
       <TextField
         control={control}
         name="title"
-        label="Title"
+        label={t('Title')}
         autoComplete="off"
       />
       {!order?.pickup && (
@@ -98,28 +103,30 @@ export default function OrderSheet({
           pills
           control={control}
           name="type"
-          label="Type"
-          options={TYPES}
+          label={t('Type')}
+          options={typeOptions()}
         />
       )}
       <RecurrenceFields control={control} pauses={order?.pauses} />
       {closedDays.length > 0 && (
         <Banner
           tone="progress"
-          message={`This client is closed on ${formatWeekdays(closedDays)}`}
+          message={t('This client is closed on {weekdays}', {
+            weekdays: formatWeekdays(closedDays),
+          })}
         />
       )}
       <Divider />
       {hasWeekdays && (
         <SwitchRow
           flush
-          label="A window and load for each weekday"
+          label={t('A window and load for each weekday')}
           value={differs}
           onChange={handleDiffers}
         />
       )}
       {hasWeekdays && differs ? (
-        weekdays.map(weekday => (
+        inWeekOrder(weekdays).map(weekday => (
           <DayTermsFields key={weekday} control={control} weekday={weekday} />
         ))
       ) : (
@@ -128,16 +135,18 @@ export default function OrderSheet({
       <NumberField
         control={control}
         name="durationMin"
-        label="Duration"
-        unit="min"
-        placeholder="The client’s usual"
+        label={t('Duration')}
+        unit={t('min')}
+        placeholder={t('The client’s usual', { context: 'duration' })}
       />
       <TextField
         multiline
         control={control}
         name="notes"
-        label="Notes"
-        hint="For items, skills, proof and the rest, edit one of its tasks and choose “From now on”."
+        label={t('Notes')}
+        hint={t(
+          'For items, skills, proof and the rest, edit one of its tasks and choose “From now on”.'
+        )}
       />
     </SaveSheet>
   );

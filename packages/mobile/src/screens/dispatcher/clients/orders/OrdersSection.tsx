@@ -3,6 +3,7 @@ import {
   formatClockSpan,
   formatLoad,
   hasEndedBy,
+  t,
   type ClientDetail,
   type Organisation,
   type StandingOrder,
@@ -48,12 +49,12 @@ function describeWork(order: StandingOrder, firm: Organisation) {
   return [
     describeRhythm(order),
     ...(differs
-      ? ['Window and load by weekday']
+      ? [t('Window and load by weekday')]
       : [
           formatClockSpan(windowStart, windowEnd),
           formatLoad({ load, weight }, firm),
         ]),
-    pickup && 'With a pickup',
+    pickup && t('With a pickup'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -78,12 +79,12 @@ export default function OrdersSection({ client }: OrdersSectionProps) {
     const standing = describeStanding(order, today);
     const items = [
       {
-        label: 'Edit',
+        label: t('Edit'),
         icon: Pencil,
         onPress: () => setSheet({ kind: 'terms', id }),
       },
       {
-        label: 'Pause or end…',
+        label: t('Pause or end…'),
         icon: CirclePause,
         onPress: () => setSheet({ kind: 'dates', id }),
       },
@@ -103,20 +104,25 @@ export default function OrdersSection({ client }: OrdersSectionProps) {
         title={title}
         detail={describeWork(order, firm)}
         aside={standing && <Badge {...standing} />}
-        trailing={<MenuButton label={`Change ${title}`} items={items} />}
+        trailing={
+          <MenuButton
+            label={t('Change {order}', { order: title })}
+            items={items}
+          />
+        }
         style={styles.order}
       />
     );
   }
 
   return (
-    <ScreenSection title="Standing orders">
+    <ScreenSection title={t('Standing orders')}>
       <Card rows>
         {orders.map(renderOrder)}
         <ListRow
           icon={Plus}
           tone="info"
-          title="Add a standing order"
+          title={t('Add a standing order')}
           trailing={null}
           onPress={() => setSheet({ kind: 'terms' })}
         />

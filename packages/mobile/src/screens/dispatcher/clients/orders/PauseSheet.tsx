@@ -1,5 +1,10 @@
 // A standing order's pauses and its last day.
-import { addDays, recurrenceSchema, type StandingOrder } from '@vanward/shared';
+import {
+  addDays,
+  recurrenceSchema,
+  t,
+  type StandingOrder,
+} from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray } from 'react-hook-form';
@@ -45,7 +50,7 @@ export default function PauseSheet({ order, onClose }: PauseSheetProps) {
     );
   return (
     <SaveSheet
-      title="Pause or end"
+      title={t('Pause or end')}
       subtitle={`${order.title} · ${describeRhythm(order)}`}
       width={520}
       saving={saving}
@@ -55,24 +60,27 @@ export default function PauseSheet({ order, onClose }: PauseSheetProps) {
         <View
           key={id}
           role="group"
-          aria-label={`Pause ${index + 1}`}
+          aria-label={t('Pause {number}', {
+            number: index + 1,
+            context: 'noun',
+          })}
           style={styles.pause}
         >
           <FieldRow style={styles.days}>
             <DateField
               control={control}
               name={`pauses.${index}.from`}
-              label="Paused from"
+              label={t('Paused from')}
             />
             <DateField
               control={control}
               name={`pauses.${index}.to`}
-              label="Up to and including"
+              label={t('Up to and including')}
             />
           </FieldRow>
           <IconButton
             icon={X}
-            label="Remove this pause"
+            label={t('Remove this pause')}
             onPress={() => remove(index)}
             style={styles.remove}
           />
@@ -81,7 +89,7 @@ export default function PauseSheet({ order, onClose }: PauseSheetProps) {
       <Button
         variant="tinted"
         icon={Plus}
-        label="Add a pause"
+        label={t('Add a pause')}
         onPress={handleAdd}
       />
       <Divider />
@@ -89,8 +97,8 @@ export default function PauseSheet({ order, onClose }: PauseSheetProps) {
         clearable
         control={control}
         name="until"
-        label="Last day"
-        hint="It makes nothing after this day. Empty for no end."
+        label={t('Last day')}
+        hint={t('It makes nothing after this day. Empty for no end.')}
       />
     </SaveSheet>
   );

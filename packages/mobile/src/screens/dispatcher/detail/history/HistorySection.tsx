@@ -1,5 +1,5 @@
 // Who changed what in a task, and when.
-import type { TaskDetail } from '@vanward/shared';
+import { t, type TaskDetail } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Card, Timeline } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -20,7 +20,7 @@ export default function HistorySection({ task }: HistorySectionProps) {
   );
 
   return (
-    <ScreenSection title="History">
+    <ScreenSection title={t('History')}>
       <Card>
         <Timeline items={items} />
       </Card>

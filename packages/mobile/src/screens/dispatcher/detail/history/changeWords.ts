@@ -12,6 +12,7 @@ import {
   importFieldLabels,
   instantSchema,
   NO_DATA,
+  t,
   totalQuantity,
   type HistoryEntry,
   type Item,
@@ -24,16 +25,17 @@ import { typeLabels } from '../../../../helpers/words/taskTypes';
 type Change = HistoryEntry['changes'][string];
 type Sentence = (change: Change, timezone: string) => string;
 
-const LABELS: Record<string, string> = {
+const fieldLabels = (): Record<string, string> => ({
   ...importFieldLabels(),
-  durationMin: 'Duration',
-  locked: 'Locked to the driver',
-  outsideHours: 'Allowed outside opening hours',
-};
+  durationMin: t('Duration'),
+  locked: t('Locked to the driver'),
+  outsideHours: t('Allowed outside opening hours'),
+});
 
 const FORMATS: Record<string, (value: never) => string> = {
   type: (type: TaskType) => typeLabels()[type],
-  priority: (priority: string) => (priority === 'urgent' ? 'Urgent' : 'Normal'),
+  priority: (priority: string) =>
+    priority === 'urgent' ? t('Urgent') : t('Normal'),
   date: (date: string) => formatDate(date, 'mediumWithYear'),
   items: (items: Item[]) =>
     items
@@ -44,45 +46,58 @@ const FORMATS: Record<string, (value: never) => string> = {
 
 /** Changes that read better as a sentence than as two values. */
 const SENTENCES: Record<string, Sentence> = {
-  lat: () => 'The pin was moved',
-  lng: () => 'The pin was moved',
-  pinSource: () => 'The pin was moved',
+  lat: () => t('The pin was moved'),
+  lng: () => t('The pin was moved'),
+  pinSource: () => t('The pin was moved'),
   durationTyped: ({ to }) =>
-    to ? 'Its duration was set by hand' : 'Its duration is now the usual one',
-  metadata: () => 'Its metadata was changed',
+    to
+      ? t('Its duration was set by hand')
+      : t('Its duration is now the usual one'),
+  metadata: () => t('Its metadata was changed'),
   dispatchObstacle: ({ to }) => String(to),
-  photo: () => 'Removed a photo',
-  document: ({ from, to }) => (to ? `Attached ${to}` : `Removed ${from}`),
+  photo: () => t('Removed a photo'),
+  document: ({ from, to }) =>
+    to
+      ? t('Attached {file}', { file: String(to) })
+      : t('Removed {file}', { file: String(from) }),
   pickupId: ({ to }) =>
-    to ? 'Linked to a pickup' : 'No longer linked to a pickup',
+    to ? t('Linked to a pickup') : t('No longer linked to a pickup'),
   goodsWithId: ({ to }) =>
     to
-      ? 'Its goods stayed with the driver who picked them up'
-      : 'Its goods are with its driver',
+      ? t('Its goods stayed with the driver who picked them up')
+      : t('Its goods are with its driver'),
   clientId: ({ to }) =>
     to
-      ? 'Linked to a client in the list'
-      : 'No longer linked to a client in the list',
+      ? t('Linked to a client in the list')
+      : t('No longer linked to a client in the list'),
   openingHours: ({ to }) =>
-    to ? "Took the client's opening hours" : 'No longer has opening hours',
+    to
+      ? t("Took the client's opening hours")
+      : t('No longer has opening hours'),
   standingOrderId: ({ to }) =>
-    to ? 'Made to repeat' : 'No longer part of a standing order',
+    to ? t('Made to repeat') : t('No longer part of a standing order'),
   checklistId: ({ to }) =>
-    to ? 'Given another checklist' : 'Checklist removed',
+    to ? t('Given another checklist') : t('Checklist removed'),
   loaded: ({ to }) =>
-    `Items aboard: ${formatCount(totalQuantity((to as Loaded).items))}`,
+    t('Items aboard: {count, number}', {
+      count: totalQuantity((to as Loaded).items),
+    }),
   toldSlot: ({ to }, timezone) =>
-    `The client’s slot: ${formatSlot(to as Slot, timezone)}`,
+    t('The client’s slot: {slot}', { slot: formatSlot(to as Slot, timezone) }),
   clientNote: ({ to }) =>
-    to ? `Note for the driver: “${to}”` : 'Removed the note for the driver',
+    to
+      ? t('Note for the driver: “{note}”', { note: String(to) })
+      : t('Removed the note for the driver'),
   reviewed: ({ to }) =>
-    to ? 'Dismissed from Attention' : 'Brought back to Attention',
+    to ? t('Dismissed from Attention') : t('Brought back to Attention'),
   retriedAsId: ({ to }) =>
-    to ? 'A new task was made to try again' : 'Its next try was called off',
+    to
+      ? t('A new task was made to try again')
+      : t('Its next try was called off'),
 };
 
 const labelOf = (field: string) =>
-  LABELS[field] ??
+  fieldLabels()[field] ??
   field
     .replaceAll(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`)
     .replace(/^./, letter => letter.toUpperCase());
@@ -95,7 +110,7 @@ function formatValue(
   formatInstant: (at: string) => string
 ): string {
   if (value == null || value === '') return NO_DATA;
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'boolean') return value ? t('Yes') : t('No');
   if (typeof value === 'number') return formatCount(value);
   if (typeof value !== 'object')
     return isInstant(value) ? formatInstant(value) : String(value);
@@ -110,18 +125,21 @@ function describeChange(field: string, change: Change, timezone: string) {
   if (sentence) return sentence(change, timezone);
   const label = labelOf(field);
   const values = [change.from, change.to];
-  if (values.some(value => idSchema.safeParse(value).success) && !LABELS[field])
-    return `${label} changed`;
-  const formatTime = keepsClockTime(change, timezone)
+  if (
+    values.some(value => idSchema.safeParse(value).success) &&
+    !fieldLabels()[field]
+  )
+    return t('{field} changed', { field: label });
+  const formatInstant = keepsClockTime(change, timezone)
     ? formatDateTime
-    : clockTimeIn;
-  const [from, to] = values.map(
-    value =>
-      FORMATS[field]?.(value as never) ??
-      formatValue(value, at => formatTime(at, timezone))
-  );
+    : formatTime;
+  const format = (value: unknown) =>
+    FORMATS[field]?.(value as never) ??
+    formatValue(value, at => formatInstant(at, timezone));
+  const [from, to] = [format(change.from), format(change.to)];
   if (from === NO_DATA) return `${label}: ${to}`;
-  if (to === NO_DATA) return `${label} removed: ${from}`;
+  if (to === NO_DATA)
+    return t('{field} removed: {value}', { field: label, value: from });
   return `${label}: ${from} → ${to}`;
 }
 

@@ -1,13 +1,14 @@
 // A task's history in words, in the order in which it happened.
 import {
-  clockTimeIn,
   dateIn,
   formatDate,
   formatDuration,
   formatShortDistance,
+  formatTime,
   isActive,
   MINUTE_MS,
   stateLabels,
+  t,
   toMillis,
   type HistoryEntry,
   type Organisation,
@@ -31,32 +32,37 @@ function nameAssignment(
 ) {
   if (!driverId) return null;
   const [from, to] = [nameOf(driverId.from), nameOf(driverId.to)];
-  if (from && to) return `From ${from} to ${to}`;
-  if (to) return `Assigned to ${to}`;
-  return from && `Taken from ${from}`;
+  if (from && to)
+    return t('From {formerDriver} to {driver}', {
+      formerDriver: from,
+      driver: to,
+    });
+  if (to) return t('Assigned to {driver}', { driver: to });
+  return from && t('Taken from {driver}', { driver: from });
 }
 
 function nameAuthor({ via, memberName }: HistoryEntry) {
-  if (!via) return `By ${memberName}`;
-  if (via.kind === 'standing_order') return 'By its standing order';
-  if (via.kind === 'client_list') return `By ${memberName}, in Clients`;
-  if (via.kind === 'client') return 'By the client';
+  if (!via) return t('By {member}', { member: memberName });
+  if (via.kind === 'standing_order') return t('By its standing order');
+  if (via.kind === 'client_list')
+    return t('By {member}, in Clients', { member: memberName });
+  if (via.kind === 'client') return t('By the client');
   return via.kind === 'key'
-    ? `By ${via.name}, through the API`
-    : 'By automatic dispatch';
+    ? t('By {sender}, through the API', { sender: via.name })
+    : t('By automatic dispatch');
 }
 
 function nameEntry(entry: Entry) {
   const { created, fromState, toState, changes } = entry;
-  if (created) return 'Created';
-  if (changes.dispatchObstacle) return 'No driver found';
-  if (changes.driverId?.from && toState === 'assigned') return 'Handed over';
-  if (changes.toldSlot) return 'Slot set';
-  if (changes.loaded) return 'Checked into the van';
-  if (!entry.isStep && entry.reason) return 'Marked as a mistake';
-  if (!entry.isStep) return 'Edited';
+  if (created) return t('Created');
+  if (changes.dispatchObstacle) return t('No driver found');
+  if (changes.driverId?.from && toState === 'assigned') return t('Handed over');
+  if (changes.toldSlot) return t('Slot set');
+  if (changes.loaded) return t('Checked into the van');
+  if (!entry.isStep && entry.reason) return t('Marked as a mistake');
+  if (!entry.isStep) return t('Edited');
   return toState === 'assigned' && isActive(fromState)
-    ? 'Back to assigned'
+    ? t('Back to assigned')
     : stateLabels()[toState];
 }
 
@@ -70,13 +76,18 @@ function listFacts(
   const isAtTheDoor = !['en_route', 'assigned'].includes(toState);
   return [
     ...describeChanges(changes, timezone, currency),
-    reason && `“${reason}”`,
+    reason && t('“{text}”', { text: reason }),
     isAtTheDoor &&
       metresFromPin !== null &&
-      `${formatShortDistance(metresFromPin, distanceUnit)} from the pin`,
+      t('{distance} from the pin', {
+        distance: formatShortDistance(metresFromPin, distanceUnit),
+      }),
     delayMs > PROMPT_MS &&
-      `Sent from the phone ${formatDuration(delayMs / 1000)} later`,
-    entry.recorded && 'Kept on record only; it did not change the task’s state',
+      t('Sent from the phone {duration} later', {
+        duration: formatDuration(delayMs / 1000),
+      }),
+    entry.recorded &&
+      t('Kept on record only; it did not change the task’s state'),
   ];
 }
 
@@ -87,7 +98,7 @@ export function historyItems(
 ): TimelineItem[] {
   function timeOf(at: string) {
     const date = dateIn(at, organisation.timezone);
-    const time = clockTimeIn(at, organisation.timezone);
+    const time = formatTime(at, organisation.timezone);
     return date === task.date ? time : `${formatDate(date)}, ${time}`;
   }
 
@@ -123,7 +134,7 @@ export function historyItems(
   if (!task.history[0]?.created)
     items.unshift({
       key: 'created',
-      title: 'Created',
+      title: t('Created'),
       time: timeOf(task.createdAt),
       tone: 'neutral',
     });

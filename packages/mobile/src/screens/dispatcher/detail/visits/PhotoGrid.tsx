@@ -1,5 +1,5 @@
 // Proof photos, each of which opens large.
-import { formatDateTime, type Proof } from '@vanward/shared';
+import { formatDateTime, t, type Proof } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../../../components/files';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -19,7 +19,10 @@ export default function PhotoGrid({ photos }: PhotoGridProps) {
         <StoredImage
           key={photo.id}
           file={photo}
-          label={`Photo ${index + 1}, ${formatDateTime(photo.takenAt, timezone)}`}
+          label={t('Photo {number}, {time}', {
+            number: index + 1,
+            time: formatDateTime(photo.takenAt, timezone),
+          })}
         />
       ))}
     </View>

@@ -2,6 +2,7 @@
 import {
   formatDuration,
   secondsLate,
+  t,
   toMillis,
   type Visit,
 } from '@vanward/shared';
@@ -14,7 +15,12 @@ interface PunctualityBadgeProps {
 export default function PunctualityBadge({ visit }: PunctualityBadgeProps) {
   const { onTime, arrivedAt } = visit;
   if (onTime === null || !arrivedAt) return null;
-  if (onTime) return <Badge tone="success" label="On time" />;
+  if (onTime) return <Badge tone="success" label={t('On time')} />;
   const lateS = secondsLate(visit, toMillis(arrivedAt));
-  return <Badge tone="trouble" label={`${formatDuration(lateS)} late`} />;
+  return (
+    <Badge
+      tone="trouble"
+      label={t('{duration} late', { duration: formatDuration(lateS) })}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 // Who signed on a visit, with the signature once it has come.
-import type { Proof } from '@vanward/shared';
+import { t, type Proof } from '@vanward/shared';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../../../components/files';
@@ -21,7 +21,7 @@ export default function SignatureBlock({
       {image ? (
         <StoredImage
           file={image}
-          label={`Signature of ${signerName}`}
+          label={t('Signature of {name}', { name: signerName })}
           resizeMode="contain"
           style={styles.signature}
         />
@@ -29,11 +29,13 @@ export default function SignatureBlock({
         <Banner
           tone="neutral"
           icon={CloudUpload}
-          message="The signature is on its way"
-          detail="It appears here once the driver’s phone has sent it."
+          message={t('The signature is on its way')}
+          detail={t('It appears here once the driver’s phone has sent it.')}
         />
       )}
-      <AppText variant="row">Signed by {signerName}</AppText>
+      <AppText variant="row">
+        {t('Signed by {name}', { name: signerName })}
+      </AppText>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import {
   hasProof,
   listOutcomeFacts,
   signatureAmong,
+  t,
   type TaskDetail,
   type Visit,
 } from '@vanward/shared';
@@ -57,15 +58,19 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
     <Card
       rows
       role="group"
-      aria-label={driverName ? `Visit by ${driverName}` : 'Entry by the office'}
+      aria-label={
+        driverName
+          ? t('Visit by {driver}', { driver: driverName })
+          : t('Entry by the office')
+      }
     >
       <ListRow
         leading={<DriverMark driver={driver ?? null} />}
-        title={driverName ?? 'No driver'}
+        title={driverName ?? t('No driver')}
         detail={describeTimes(visit, timezone)}
         aside={
           visit.mistakeReason ? (
-            <Badge label="Mistake" />
+            <Badge label={t('Mistake')} />
           ) : (
             <StateBadge state={visit.state} />
           )
@@ -81,7 +86,9 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
               <PunctualityBadge visit={visit} />
             </SplitLine>
           )}
-          {!!failReason && <AppText selectable>“{failReason}”</AppText>}
+          {!!failReason && (
+            <AppText selectable>{t('“{text}”', { text: failReason })}</AppText>
+          )}
           {!!remarks && (
             <AppText variant="detail" tone="neutral" selectable>
               {remarks}
@@ -101,7 +108,7 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
         <ProofDownloadRow
           taskId={task.id}
           visit={visit}
-          title="Download this visit’s proof"
+          title={t('Download this visit’s proof')}
         />
       )}
     </Card>

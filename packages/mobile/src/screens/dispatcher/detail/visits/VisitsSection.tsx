@@ -1,5 +1,5 @@
 // Every attempt at a task, earliest first.
-import type { TaskDetail } from '@vanward/shared';
+import { t, type TaskDetail } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Card } from '../../../../components/ui';
 import PhotoGrid from './PhotoGrid';
@@ -23,14 +23,14 @@ export default function VisitsSection({ task }: VisitsSectionProps) {
   return (
     <>
       {visits.length > 0 && (
-        <ScreenSection title={visits.length === 1 ? 'Visit' : 'Visits'}>
+        <ScreenSection title={visits.length === 1 ? t('Visit') : t('Visits')}>
           {visits.map(visit => (
             <VisitCard key={visit.number} task={task} visit={visit} />
           ))}
         </ScreenSection>
       )}
       {otherPhotos.length > 0 && (
-        <ScreenSection title="Photos">
+        <ScreenSection title={t('Photos')}>
           <Card>
             <PhotoGrid photos={otherPhotos} />
           </Card>

@@ -1,12 +1,13 @@
 // A visit in words: when it was, its figures, and what sets it apart from the task as it now is.
 import {
-  clockTimeIn,
   dateIn,
   formatDate,
   formatDistance,
   formatDuration,
+  formatTime,
   formatWindow,
   hasProof,
+  t,
   type DistanceUnit,
   type TaskDetail,
   type Visit,
@@ -20,11 +21,11 @@ export function describeTimes(visit: Visit, timezone: string) {
   const from = timeOfVisit(visit);
   if (!from) return formatDate(visit.date);
   const withDay = (at: string) =>
-    `${formatDate(dateIn(at, timezone))}, ${clockTimeIn(at, timezone)}`;
+    `${formatDate(dateIn(at, timezone))}, ${formatTime(at, timezone)}`;
   const { endedAt } = visit;
   if (!endedAt || withDay(endedAt) === withDay(from)) return withDay(from);
   return dateIn(endedAt, timezone) === dateIn(from, timezone)
-    ? `${withDay(from)}–${clockTimeIn(endedAt, timezone)}`
+    ? `${withDay(from)}–${formatTime(endedAt, timezone)}`
     : `${withDay(from)} – ${withDay(endedAt)}`;
 }
 
@@ -33,9 +34,12 @@ export const describeFigures = (
   unit: DistanceUnit
 ) =>
   [
-    driveSeconds !== null && `Driving ${formatDuration(driveSeconds)}`,
-    loadSeconds !== null && `Loading ${formatDuration(loadSeconds)}`,
-    distanceM !== null && `Distance ${formatDistance(distanceM, unit)}`,
+    driveSeconds !== null &&
+      t('Driving {duration}', { duration: formatDuration(driveSeconds) }),
+    loadSeconds !== null &&
+      t('Loading {duration}', { duration: formatDuration(loadSeconds) }),
+    distanceM !== null &&
+      t('Distance {distance}', { distance: formatDistance(distanceM, unit) }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -52,23 +56,26 @@ export function listRemarks(visit: Visit, task: TaskDetail, timezone: string) {
       !task.proofs.some(proof => proof.id === id)
   );
   return [
-    visit.address !== task.address && `The address was ${visit.address} then.`,
+    visit.address !== task.address &&
+      t('The address was {address} then.', { address: visit.address }),
     visit.clientName &&
       visit.clientName !== task.clientName &&
-      `The client was ${visit.clientName} then.`,
+      t('The client was {client} then.', { client: visit.clientName }),
     rebooked &&
       (window
-        ? `It was booked for ${day}, ${window}.`
-        : `It was booked for any time on ${day}.`),
-    visit.byOffice && 'The office entered this, not the driver.',
+        ? t('It was booked for {date}, {window}.', { date: day, window })
+        : t('It was booked for any time on {date}.', { date: day })),
+    visit.byOffice && t('The office entered this, not the driver.'),
     visit.state === 'completed' &&
       officeReason &&
-      `The office’s reason: “${officeReason}”`,
+      t('The office’s reason: “{reason}”', { reason: officeReason }),
     visit.mistakeReason &&
-      `It was marked as a mistake: “${visit.mistakeReason}”`,
-    photosAwaited && 'The driver’s phone has not sent its photos yet.',
+      t('It was marked as a mistake: “{reason}”', {
+        reason: visit.mistakeReason,
+      }),
+    photosAwaited && t('The driver’s phone has not sent its photos yet.'),
     visit.recorded &&
       hasProof(visit) &&
-      'It is kept on record only, and does not count as the task’s outcome.',
+      t('It is kept on record only, and does not count as the task’s outcome.'),
   ].filter(Boolean);
 }

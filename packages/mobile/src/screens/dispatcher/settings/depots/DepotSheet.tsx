@@ -1,5 +1,10 @@
 // Adds, changes or removes one depot.
-import { organisationSettingsSchema, type Depot } from '@vanward/shared';
+import {
+  currentLocale,
+  organisationSettingsSchema,
+  t,
+  type Depot,
+} from '@vanward/shared';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -54,7 +59,9 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
         ...changedFields(opened ?? {}, typed),
       };
       return save(
-        [...others, depot].sort((a, b) => a.name.localeCompare(b.name, 'en'))
+        [...others, depot].sort((a, b) =>
+          a.name.localeCompare(b.name, currentLocale())
+        )
       );
     },
     useAddressesBeforeSaving('place')
@@ -65,7 +72,7 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
   } = useController({ control, name: 'place' });
   return (
     <SaveSheet
-      title={opened ? 'Depot' : 'New depot'}
+      title={opened ? t('Depot') : t('New depot')}
       width={560}
       saving={saving}
       onClose={onClose}
@@ -73,16 +80,16 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
       <TextField
         control={control}
         name="name"
-        label="Name"
+        label={t('Name')}
         autoFocus={!opened}
       />
       <AddressField
         ref={ref}
-        label="Address"
+        label={t('Address')}
         value={value}
-        hint={opened && 'Drivers who start or end here move with it.'}
+        hint={opened && t('Drivers who start or end here move with it.')}
         error={fieldState.error?.message}
-        fallback="Place the pin on the map, or paste coordinates."
+        fallback={t('Place the pin on the map, or paste coordinates.')}
         onChange={onChange}
       />
       <View style={styles.map}>
@@ -91,11 +98,13 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
       {opened && (
         <Button
           variant="dangerTinted"
-          label="Remove this depot"
+          label={t('Remove this depot')}
           onPress={() =>
             attempt(
               () => save(others),
-              `Removed ${opened.name}. Drivers keep their places.`
+              t('Removed {depot}. Drivers keep their places.', {
+                depot: opened.name,
+              })
             )
           }
         />

@@ -1,4 +1,5 @@
 // The organisation's depots.
+import { t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
@@ -13,8 +14,10 @@ export default function DepotsSection() {
   const [openId, setOpenId] = useState<string>();
   return (
     <ScreenSection
-      title="Depots"
-      note="A depot shows on the maps, and is offered as a driver’s start or end place."
+      title={t('Depots')}
+      note={t(
+        'A depot shows on the maps, and is offered as a driver’s start or end place.'
+      )}
     >
       <Card rows>
         {depots.map(({ id, name, address }) => (
@@ -29,7 +32,7 @@ export default function DepotsSection() {
         <ListRow
           icon={Plus}
           tone="info"
-          title="Add a depot"
+          title={t('Add a depot')}
           trailing={null}
           onPress={() => setOpenId(uuid())}
         />

@@ -1,5 +1,10 @@
 // Makes, edits or deletes one of the firm's checklists.
-import { MAX_QUESTIONS, type Checklist } from '@vanward/shared';
+import {
+  currentLocale,
+  MAX_QUESTIONS,
+  t,
+  type Checklist,
+} from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -21,13 +26,14 @@ interface ChecklistSheetProps {
   onClose: () => void;
 }
 
-const DELETE_QUESTION = {
-  title: 'Delete this checklist?',
-  message:
-    'Tasks that use it stop asking for it. Answers already given are kept.',
-  confirmLabel: 'Delete',
+const deleteQuestion = () => ({
+  title: t('Delete this checklist?'),
+  message: t(
+    'Tasks that use it stop asking for it. Answers already given are kept.'
+  ),
+  confirmLabel: t('Delete'),
   destructive: true,
-};
+});
 
 export default function ChecklistSheet({
   checklist,
@@ -43,7 +49,7 @@ export default function ChecklistSheet({
   const saveWith = (...own: Checklist[]) =>
     update({
       checklists: [...others, ...own].sort((a, b) =>
-        a.name.localeCompare(b.name)
+        a.name.localeCompare(b.name, currentLocale())
       ),
     }).then(onClose);
   const { control, ...saving } = useZodForm(
@@ -57,23 +63,23 @@ export default function ChecklistSheet({
     keyName: 'key',
   });
   const handleDelete = async () => {
-    if (await confirm(DELETE_QUESTION)) await attempt(() => saveWith());
+    if (await confirm(deleteQuestion())) await attempt(() => saveWith());
   };
 
   return (
     <SaveSheet
-      title={checklist ? 'Edit checklist' : 'New checklist'}
+      title={checklist ? t('Edit checklist') : t('New checklist')}
       saving={saving}
       onClose={onClose}
     >
       <TextField
         control={control}
         name="name"
-        label="Name"
+        label={t('Name')}
         hint={
           checklist
-            ? 'Changes reach every open task that uses it.'
-            : 'Choose it on a task, or under “What stops require”.'
+            ? t('Changes reach every open task that uses it.')
+            : t('Choose it on a task, or under “What stops require”.')
         }
         autoComplete="off"
         autoFocus={!checklist}
@@ -91,14 +97,14 @@ export default function ChecklistSheet({
         <Button
           variant="secondary"
           icon={Plus}
-          label="Add a question"
+          label={t('Add a question')}
           onPress={() => append(blankQuestion())}
         />
       )}
       {checklist && (
         <Button
           variant="dangerTinted"
-          label="Delete this checklist"
+          label={t('Delete this checklist')}
           onPress={handleDelete}
         />
       )}

@@ -1,5 +1,5 @@
 // What the firm asks of its drivers at the door.
-import { countOf, TASK_TYPES, type Checklist } from '@vanward/shared';
+import { t, TASK_TYPES, type Checklist } from '@vanward/shared';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -30,23 +30,27 @@ export default function DoorSection() {
   });
 
   return (
-    <ScreenSection title="At the door">
+    <ScreenSection title={t('At the door')}>
       <Card rows>
         <ListRow
           icon={Signature}
-          title="What stops require"
-          detail={usual.join('\n') || 'Nothing, unless a task says so'}
+          title={t('What stops require')}
+          detail={usual.join('\n') || t('Nothing, unless a task says so')}
           onPress={() => setSheet('requirements')}
         />
         <ListRow
           icon={CircleX}
-          title="Reasons for failing"
-          value={failReasons.length > 0 ? 'Your own' : 'The usual'}
+          title={t('Reasons for failing')}
+          value={
+            failReasons.length > 0
+              ? t('Your own', { context: 'reasons' })
+              : t('The usual', { context: 'reasons' })
+          }
           onPress={() => setSheet('reasons')}
         />
         <ListRow
           icon={Banknote}
-          title="Currency"
+          title={t('Currency')}
           value={currency}
           onPress={() => setSheet('currency')}
         />
@@ -55,14 +59,16 @@ export default function DoorSection() {
             key={checklist.id}
             icon={ListChecks}
             title={checklist.name}
-            value={countOf(checklist.questions.length, 'question')}
+            value={t('{count, plural, one {# question} other {# questions}}', {
+              count: checklist.questions.length,
+            })}
             onPress={() => setSheet({ checklist })}
           />
         ))}
         <ListRow
           icon={Plus}
           tone="info"
-          title="Add a checklist"
+          title={t('Add a checklist')}
           trailing={null}
           onPress={() => setSheet({})}
         />

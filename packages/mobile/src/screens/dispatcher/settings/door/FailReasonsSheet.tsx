@@ -3,6 +3,7 @@ import {
   failReasonsOf,
   MAX_FAIL_REASONS,
   organisationSettingsSchema,
+  t,
 } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
@@ -39,8 +40,8 @@ export default function FailReasonsSheet({ onClose }: FailReasonsSheetProps) {
 
   return (
     <SaveSheet
-      title="Reasons for failing"
-      subtitle="Drivers can also type their own."
+      title={t('Reasons for failing')}
+      subtitle={t('Drivers can also type their own.')}
       saving={saving}
       onClose={onClose}
     >
@@ -49,7 +50,7 @@ export default function FailReasonsSheet({ onClose }: FailReasonsSheetProps) {
           <View
             key={id}
             role="group"
-            aria-label={`Reason ${index + 1}`}
+            aria-label={t('Reason {number}', { number: index + 1 })}
             style={styles.line}
           >
             <Controller
@@ -62,14 +63,16 @@ export default function FailReasonsSheet({ onClose }: FailReasonsSheetProps) {
                 <FieldFrame error={error?.message} style={styles.label}>
                   <TextBox
                     ref={ref}
-                    label="Reason"
+                    label={t('Reason')}
                     invalid={invalid}
                     value={value}
                     onChangeText={onChange}
                     trailing={
                       <IconButton
                         icon={X}
-                        label={`Remove reason ${index + 1}`}
+                        label={t('Remove reason {number}', {
+                          number: index + 1,
+                        })}
                         onPress={() => remove(index)}
                       />
                     }
@@ -83,7 +86,7 @@ export default function FailReasonsSheet({ onClose }: FailReasonsSheetProps) {
               render={({ field: { value, onChange } }) => (
                 <Pill
                   icon={Camera}
-                  label="Needs a photo"
+                  label={t('Needs a photo')}
                   selected={value}
                   onPress={() => onChange(!value)}
                 />
@@ -96,7 +99,7 @@ export default function FailReasonsSheet({ onClose }: FailReasonsSheetProps) {
         <Button
           variant="secondary"
           icon={Plus}
-          label="Add a reason"
+          label={t('Add a reason')}
           onPress={() => append({ label: '', photoRequired: false })}
         />
       )}

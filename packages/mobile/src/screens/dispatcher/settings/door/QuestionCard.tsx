@@ -1,5 +1,5 @@
 // One question of a checklist that is being edited.
-import type { Question } from '@vanward/shared';
+import { t, type Question } from '@vanward/shared';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useWatch } from 'react-hook-form';
@@ -18,11 +18,11 @@ interface QuestionCardProps {
   onRemove?: () => void;
 }
 
-const KINDS: Option<Question['kind']>[] = [
-  { value: 'tick', label: 'Tick' },
-  { value: 'number', label: 'Number' },
-  { value: 'text', label: 'Text' },
-  { value: 'choice', label: 'Choice' },
+const kindOptions = (): Option<Question['kind']>[] => [
+  { value: 'tick', label: t('Tick', { context: 'kind of answer' }) },
+  { value: 'number', label: t('Number', { context: 'kind of answer' }) },
+  { value: 'text', label: t('Text') },
+  { value: 'choice', label: t('Choice', { context: 'kind of answer' }) },
 ];
 
 export default function QuestionCard({
@@ -35,26 +35,26 @@ export default function QuestionCard({
   const number = index + 1;
   const kind = useWatch({ control, name: `${name}.kind` });
   return (
-    <Card role="group" aria-label={`Question ${number}`}>
+    <Card role="group" aria-label={t('Question {number}', { number })}>
       <TextField
         control={control}
         name={`${name}.label`}
-        label={`Question ${number}`}
-        placeholder="Client’s ID checked"
+        label={t('Question {number}', { number })}
+        placeholder={t('Client’s ID checked')}
         autoComplete="off"
         trailing={
           <>
             {onMoveUp && (
               <IconButton
                 icon={ArrowUp}
-                label={`Move question ${number} up`}
+                label={t('Move question {number} up', { number })}
                 onPress={onMoveUp}
               />
             )}
             {onRemove && (
               <IconButton
                 icon={Trash}
-                label={`Remove question ${number}`}
+                label={t('Remove question {number}', { number })}
                 onPress={onRemove}
               />
             )}
@@ -65,22 +65,22 @@ export default function QuestionCard({
         pills
         control={control}
         name={`${name}.kind`}
-        label="Answer"
-        options={KINDS}
+        label={t('Answer')}
+        options={kindOptions()}
       />
       {kind === 'choice' && (
         <TextField
           multiline
           control={control}
           name={`${name}.choices`}
-          label="Choices"
-          hint="One on each line."
+          label={t('Choices')}
+          hint={t('One on each line.')}
         />
       )}
       <SwitchField
         control={control}
         name={`${name}.required`}
-        label="Required"
+        label={t('Required')}
       />
     </Card>
   );

@@ -2,6 +2,7 @@
 import {
   NO_REQUIREMENTS,
   requirementsSchema,
+  t,
   TASK_TYPES,
   type TaskType,
 } from '@vanward/shared';
@@ -24,12 +25,18 @@ interface RequirementsSheetProps {
 }
 
 const schema = z.record(z.enum(TASK_TYPES), requirementsSchema);
-const TABS = TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
-const SWITCHES = [
-  ['signatureRequired', 'Signature', 'It cannot be skipped.'],
-  ['photoRequired', 'Photo', 'A driver who cannot take one gives a reason.'],
-  ['scanRequired', 'Scan', 'Of each barcode, or each printed label.'],
-] as const;
+const typeTabs = () =>
+  TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
+const switches = () =>
+  [
+    ['signatureRequired', t('Signature'), t('It cannot be skipped.')],
+    [
+      'photoRequired',
+      t('Photo'),
+      t('A driver who cannot take one gives a reason.'),
+    ],
+    ['scanRequired', t('Scan'), t('Of each barcode, or each printed label.')],
+  ] as const;
 
 export default function RequirementsSheet({ onClose }: RequirementsSheetProps) {
   const { requirements, checklists } = useOrganisation();
@@ -44,14 +51,18 @@ export default function RequirementsSheet({ onClose }: RequirementsSheetProps) {
       update({ requirements: { ...requirements, ...changes } }).then(onClose)
   );
   return (
-    <SaveSheet title="What stops require" saving={saving} onClose={onClose}>
+    <SaveSheet
+      title={t('What stops require')}
+      saving={saving}
+      onClose={onClose}
+    >
       <TabStrip
-        label="Type of task"
-        options={TABS}
+        label={t('Type of task')}
+        options={typeTabs()}
         value={type}
         onChange={setType}
       />
-      {SWITCHES.map(([name, label, hint]) => (
+      {switches().map(([name, label, hint]) => (
         <SwitchField
           key={type + name}
           control={control}
@@ -65,14 +76,15 @@ export default function RequirementsSheet({ onClose }: RequirementsSheetProps) {
           key={type}
           control={control}
           name={`${type}.checklistId`}
-          label="Checklist"
+          label={t('Checklist')}
           options={checklistOptions(checklists)}
-          placeholder="No checklist"
+          placeholder={t('No checklist')}
         />
       )}
       <AppText variant="detail" tone="neutral">
-        New tasks start with these, also from a spreadsheet or the API. Tasks
-        that exist keep what they have.
+        {t(
+          'New tasks start with these, also from a spreadsheet or the API. Tasks that exist keep what they have.'
+        )}
       </AppText>
     </SaveSheet>
   );

@@ -1,5 +1,5 @@
 // Makes an API key, for the firm's own software or for one shop.
-import { apiKeyApi, apiKeyDraftSchema, KEY_SCOPES } from '@vanward/shared';
+import { apiKeyApi, apiKeyDraftSchema, KEY_SCOPES, t } from '@vanward/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
@@ -10,17 +10,18 @@ import {
 } from '../../../../components/forms';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useSenders } from '../../../../hooks/server/useSenders';
-import { SCOPE_WORDS } from './integrationWords';
+import { scopeWords } from './integrationWords';
 import SecretSheet from './SecretSheet';
 
 interface ApiKeySheetProps {
   onClose: () => void;
 }
 
-const SCOPE_OPTIONS = KEY_SCOPES.map(value => ({
-  value,
-  label: SCOPE_WORDS[value].label,
-}));
+const scopeOptions = () =>
+  KEY_SCOPES.map(value => ({
+    value,
+    label: scopeWords()[value].label,
+  }));
 
 export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
   const [create] = useApiMutation(apiKeyApi.create, apiKeyApi.list);
@@ -39,34 +40,36 @@ export default function ApiKeySheet({ onClose }: ApiKeySheetProps) {
   if (secret) return <SecretSheet of="key" secret={secret} onClose={onClose} />;
   return (
     <SaveSheet
-      title="New API key"
+      title={t('New API key')}
       saving={saving}
-      saveLabel="Create key"
+      saveLabel={t('Create key')}
       onClose={onClose}
     >
       <TextField
         control={control}
         name="name"
-        label="What it is for"
-        placeholder="Web shop"
+        label={t('What it is for')}
+        placeholder={t('Web shop')}
         autoFocus
       />
       <SelectField
         control={control}
         name="scope"
-        label="What it can reach"
+        label={t('What it can reach')}
         pills
-        options={SCOPE_OPTIONS}
-        hint={SCOPE_WORDS[scope].reach}
+        options={scopeOptions()}
+        hint={scopeWords()[scope].reach}
       />
       {scope === 'own_tasks' && shops.length > 0 && (
         <SelectField
           control={control}
           name="senderId"
-          label="Shop"
-          hint="To replace a shop’s key, choose that shop. The new key finds its earlier tasks."
+          label={t('Shop')}
+          hint={t(
+            'To replace a shop’s key, choose that shop. The new key finds its earlier tasks.'
+          )}
           options={[
-            { value: null, label: 'A new shop' },
+            { value: null, label: t('A new shop') },
             ...shops.map(({ id, name }) => ({ value: id, label: name })),
           ]}
         />

@@ -1,5 +1,5 @@
 // The keys with which the firm's own software calls the API.
-import { apiKeyApi, dateIn, formatDate, type ApiKey } from '@vanward/shared';
+import { apiKeyApi, dateIn, formatDate, t, type ApiKey } from '@vanward/shared';
 import KeySquare from 'lucide-react-native/icons/key-square';
 import Plus from 'lucide-react-native/icons/plus';
 import Store from 'lucide-react-native/icons/store';
@@ -17,7 +17,19 @@ import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import ApiKeySheet from './ApiKeySheet';
-import { SCOPE_WORDS } from './integrationWords';
+import { scopeWords } from './integrationWords';
+
+function describeKey(
+  { scope, hint, madeBy, createdAt }: ApiKey,
+  timezone: string
+) {
+  const ending = t('Ends in {characters}', { characters: hint });
+  const origin = t('Made by {member} on {date}', {
+    member: madeBy,
+    date: formatDate(dateIn(createdAt, timezone), 'shortWithYear'),
+  });
+  return `${scopeWords()[scope].label} · ${ending}\n${origin}`;
+}
 
 export default function ApiKeysSection() {
   const { timezone } = useOrganisation();
@@ -29,23 +41,26 @@ export default function ApiKeysSection() {
 
   const handleRevoke = async ({ id, name }: ApiKey) => {
     const sure = await confirm({
-      title: `Revoke “${name}”?`,
-      message:
-        'Software that uses this key stops working at once, and any webhook tied to it is deleted. Its tasks stay.',
-      confirmLabel: 'Revoke',
+      title: t('Revoke “{name}”?', { name }),
+      message: t(
+        'Software that uses this key stops working at once, and any webhook tied to it is deleted. Its tasks stay.'
+      ),
+      confirmLabel: t('Revoke'),
       destructive: true,
     });
-    if (sure) await attempt(() => revoke({ params: { id } }), 'Key revoked');
+    if (sure) await attempt(() => revoke({ params: { id } }), t('Key revoked'));
   };
   return (
     <ScreenSection
-      title="API keys"
-      note="A key lets your own software do whatever a dispatcher can, or a shop send and follow its own tasks. It works for as long as its maker is an admin."
+      title={t('API keys')}
+      note={t(
+        'A key lets your own software do whatever a dispatcher can, or a shop send and follow its own tasks. It works for as long as its maker is an admin.'
+      )}
     >
       <Card rows>
         {!data && error && (
           <ErrorState
-            title="The keys could not be loaded"
+            title={t('The keys could not be loaded')}
             error={error}
             onRetry={refetch}
           />
@@ -55,12 +70,12 @@ export default function ApiKeysSection() {
             key={key.id}
             icon={key.scope === 'all' ? KeySquare : Store}
             title={key.name}
-            detail={`${SCOPE_WORDS[key.scope].label} · Ends in ${key.hint}\nMade by ${key.madeBy} on ${formatDate(dateIn(key.createdAt, timezone), 'shortWithYear')}`}
+            detail={describeKey(key, timezone)}
             aside={
               <Button
                 variant="secondary"
-                label="Revoke"
-                aria-label={`Revoke ${key.name}`}
+                label={t('Revoke')}
+                aria-label={t('Revoke {name}', { name: key.name })}
                 onPress={() => handleRevoke(key)}
               />
             }
@@ -69,7 +84,7 @@ export default function ApiKeysSection() {
         <ListRow
           icon={Plus}
           tone="info"
-          title="New API key"
+          title={t('New API key')}
           trailing={null}
           onPress={() => setCreating(true)}
         />

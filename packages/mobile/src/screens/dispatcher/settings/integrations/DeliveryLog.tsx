@@ -1,6 +1,7 @@
 // A webhook's deliveries, newest first.
 import {
   formatDateTime,
+  t,
   webhookApi,
   type Webhook,
   type WebhookDelivery,
@@ -38,19 +39,23 @@ type Filter = 'all' | 'undelivered';
 /** A delivery does not wake the poll. */
 const REFRESH_MS = 3000;
 
-const FILTERS = [
-  { value: 'all', label: 'All' },
-  { value: 'undelivered', label: 'Not delivered' },
-] as const;
+const filterOptions = () =>
+  [
+    { value: 'all', label: t('All') },
+    { value: 'undelivered', label: t('Not delivered', { context: 'webhook' }) },
+  ] as const;
 
-const WHEN_EMPTY = {
+const emptyWords = () => ({
   all: {
     icon: Inbox,
-    title: 'No recent deliveries',
-    message: 'Send a test, or change a task.',
+    title: t('No recent deliveries', { context: 'webhook' }),
+    message: t('Send a test, or change a task.'),
   },
-  undelivered: { icon: CircleCheck, title: 'Every change has been delivered' },
-};
+  undelivered: {
+    icon: CircleCheck,
+    title: t('Every change has been delivered'),
+  },
+});
 
 export default function DeliveryLog({ webhook }: DeliveryLogProps) {
   const { timezone } = useOrganisation();
@@ -82,24 +87,24 @@ export default function DeliveryLog({ webhook }: DeliveryLogProps) {
   }
 
   return (
-    <ScreenSection title="Deliveries">
+    <ScreenSection title={t('Deliveries', { context: 'webhook' })}>
       <PillGroup
-        label="Deliveries to show"
-        options={FILTERS}
+        label={t('Deliveries to show', { context: 'webhook' })}
+        options={filterOptions()}
         value={filter}
         onChange={handleFilter}
       />
       {!data &&
         (error ? (
           <ErrorState
-            title="The log could not be loaded"
+            title={t('The log could not be loaded')}
             error={error}
             onRetry={refetch}
           />
         ) : (
           <LoadingState />
         ))}
-      {data && !lastId && <EmptyState {...WHEN_EMPTY[filter]} />}
+      {data && !lastId && <EmptyState {...emptyWords()[filter]} />}
       {!!lastId && (
         <Card rows>
           {deliveries.map(delivery => (
@@ -118,14 +123,14 @@ export default function DeliveryLog({ webhook }: DeliveryLogProps) {
         {pageEnds.length > 0 && (
           <Button
             variant="secondary"
-            label="Newer"
+            label={t('Newer')}
             onPress={() => setPageEnds(pageEnds.slice(0, -1))}
           />
         )}
         {!!lastId && data?.more && (
           <Button
             variant="secondary"
-            label="Older"
+            label={t('Older')}
             onPress={() => setPageEnds([...pageEnds, lastId])}
           />
         )}

@@ -2,6 +2,7 @@
 import {
   formatCount,
   formatDateTime,
+  t,
   webhookApi,
   type Webhook,
   type WebhookDelivery,
@@ -42,18 +43,24 @@ export default function DeliverySheet({
     params: { id: webhook.id, deliveryId: id },
   });
   const { label, tone } = deliveryStanding(delivery, webhook);
-  const facts = {
-    Tries: formatCount(tries),
-    'Last try': triedAt && formatDateTime(triedAt, timezone),
-    'Next try': !webhook.pausedAt && dueAt && formatDateTime(dueAt, timezone),
-  };
+  const facts = [
+    { title: t('Tries'), value: formatCount(tries) },
+    {
+      title: t('Last try'),
+      value: triedAt && formatDateTime(triedAt, timezone),
+    },
+    {
+      title: t('Next try'),
+      value: !webhook.pausedAt && dueAt && formatDateTime(dueAt, timezone),
+    },
+  ];
   return (
     <FormSheet
       title={deliveryTitle(delivery)}
       subtitle={type}
       width={600}
       action={{
-        label: 'Send again',
+        label: t('Send again'),
         icon: RotateCw,
         busy,
         onPress: () => onPress().then(onClose),
@@ -62,12 +69,12 @@ export default function DeliverySheet({
     >
       <Banner tone={tone} message={label} detail={describeTry(delivery)} />
       <Card rows>
-        {Object.entries(facts).map(
-          ([title, value]) =>
-            !!value && <ListRow key={title} title={title} value={value} />
+        {facts.map(
+          ({ title, value }, index) =>
+            !!value && <ListRow key={index} title={title} value={value} />
         )}
       </Card>
-      <ScreenSection title="Contents">
+      <ScreenSection title={t('Contents')}>
         <Card tabIndex={0} style={{ backgroundColor: colours.inset }}>
           <AppText variant="detail" selectable>{`webhook-id: ${id}`}</AppText>
           <AppText variant="detail" selectable>

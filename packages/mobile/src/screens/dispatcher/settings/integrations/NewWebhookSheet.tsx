@@ -1,5 +1,11 @@
 // Adds a webhook, for every task or for one shop's.
-import { apiKeyApi, webhookApi, webhookDraftSchema } from '@vanward/shared';
+import {
+  apiKeyApi,
+  t,
+  webhookApi,
+  webhookDraftSchema,
+  withError,
+} from '@vanward/shared';
 import { useState } from 'react';
 import {
   SaveSheet,
@@ -21,7 +27,7 @@ const withAudienceSchema = webhookDraftSchema.refine(
   ({ keyId }) => keyId !== undefined,
   {
     path: ['keyId'],
-    error: 'Choose whose tasks it carries',
+    ...withError('Choose whose tasks it carries'),
   }
 );
 
@@ -47,9 +53,9 @@ export default function NewWebhookSheet({
     return <SecretSheet of="webhook" secret={secret} onClose={onClose} />;
   return (
     <SaveSheet
-      title="New webhook"
+      title={t('New webhook')}
       saving={saving}
-      saveLabel="Add webhook"
+      saveLabel={t('Add webhook')}
       onClose={onClose}
     >
       <UrlField control={control} name="url" />
@@ -57,18 +63,20 @@ export default function NewWebhookSheet({
         <SelectField
           control={control}
           name="keyId"
-          label="Tasks"
-          placeholder="Choose whose tasks"
+          label={t('Tasks')}
+          placeholder={t('Choose whose tasks')}
           options={[
             ...shopKeys.map(({ id, name, hint }) => ({
               value: id,
-              label: `Only those of ${name}`,
-              detail: `The key that ends in ${hint}`,
+              label: t('Only those of {shop}', { shop: name }),
+              detail: t('The key that ends in {characters}', {
+                characters: hint,
+              }),
             })),
             {
               value: null,
-              label: 'Every task',
-              detail: 'For your own software',
+              label: t('Every task'),
+              detail: t('For your own software'),
             },
           ]}
         />

@@ -1,5 +1,6 @@
 // Shows a new secret, the one time that it can be shown.
 import Copy from 'lucide-react-native/icons/copy';
+import { t } from '@vanward/shared';
 import {
   Banner,
   Button,
@@ -10,31 +11,32 @@ import {
 import { useDevice } from '../../../../device/DeviceProvider';
 import { useTextScale } from '../../../../theme/textScale';
 
-const WORDS = {
+const secretWords = () => ({
   key: {
-    title: 'New API key',
-    warning: { message: 'Copy this key now. It is never shown again.' },
-    label: 'API key',
-    copy: 'Copy key',
-    copied: 'Key copied',
-    notCopied: 'Select the key and copy it by hand',
+    title: t('New API key'),
+    warning: { message: t('Copy this key now. It is never shown again.') },
+    label: t('API key'),
+    copy: t('Copy key'),
+    copied: t('Key copied'),
+    notCopied: t('Select the key and copy it by hand'),
   },
   webhook: {
-    title: 'Webhook added',
+    title: t('Webhook added'),
     warning: {
-      message: 'Copy this secret now. It is never shown again.',
-      detail:
-        'The receiver needs it to check that a delivery comes from Vanward.',
+      message: t('Copy this secret now. It is never shown again.'),
+      detail: t(
+        'The receiver needs it to check that a delivery comes from Vanward.'
+      ),
     },
-    label: 'Signing secret',
-    copy: 'Copy secret',
-    copied: 'Secret copied',
-    notCopied: 'Select the secret and copy it by hand',
+    label: t('Signing secret'),
+    copy: t('Copy secret'),
+    copied: t('Secret copied'),
+    notCopied: t('Select the secret and copy it by hand'),
   },
-};
+});
 
 interface SecretSheetProps {
-  of: keyof typeof WORDS;
+  of: 'key' | 'webhook';
   secret: string;
   onClose: () => void;
 }
@@ -45,7 +47,7 @@ export default function SecretSheet({ of, secret, onClose }: SecretSheetProps) {
   const { links } = useDevice();
   const toast = useToast();
   const lines = Math.ceil(SECRET_LINES * useTextScale());
-  const words = WORDS[of];
+  const words = secretWords()[of];
   const handleCopy = async () =>
     toast(
       (await links.copy(secret))

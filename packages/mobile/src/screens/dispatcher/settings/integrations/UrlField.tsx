@@ -1,4 +1,5 @@
 // A form's field for the address that a webhook calls.
+import { t } from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
 import { TextField, type FieldProps } from '../../../../components/forms';
 
@@ -8,7 +9,7 @@ export default function UrlField<Values extends FieldValues, Output>(
   return (
     <TextField
       {...field}
-      label="Address to call"
+      label={t('Address to call')}
       placeholder="https://shop.example.com/vanward"
       inputMode="url"
       autoCapitalize="none"

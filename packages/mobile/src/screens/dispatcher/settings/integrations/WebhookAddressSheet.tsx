@@ -1,5 +1,10 @@
 // Changes the address that a webhook calls.
-import { webhookApi, webhookDraftSchema, type Webhook } from '@vanward/shared';
+import {
+  t,
+  webhookApi,
+  webhookDraftSchema,
+  type Webhook,
+} from '@vanward/shared';
 import { SaveSheet, useZodForm } from '../../../../components/forms';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import UrlField from './UrlField';
@@ -20,11 +25,13 @@ export default function WebhookAddressSheet({
     update({ params: { id }, body }).then(onClose)
   );
   return (
-    <SaveSheet title="Webhook address" saving={saving} onClose={onClose}>
+    <SaveSheet title={t('Webhook address')} saving={saving} onClose={onClose}>
       <UrlField
         control={control}
         name="url"
-        hint="The signing secret stays the same. Whatever has not been delivered goes to the new address."
+        hint={t(
+          'The signing secret stays the same. Whatever has not been delivered goes to the new address.'
+        )}
       />
     </SaveSheet>
   );

@@ -1,5 +1,5 @@
 // One webhook: how it is doing, what an admin can do with it, and its log.
-import { webhookApi, type Webhook } from '@vanward/shared';
+import { t, webhookApi, type Webhook } from '@vanward/shared';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
@@ -51,18 +51,27 @@ export default function WebhookSheet({ webhook, onClose }: WebhookSheetProps) {
     attempt(() => update({ params, body: { paused } }), done);
   async function handleDelete() {
     const sure = await confirm({
-      title: 'Delete this webhook?',
-      message: `${hostOf(webhook)} will hear of no more changes. Its log and secret are deleted too.`,
-      confirmLabel: 'Delete',
+      title: t('Delete this webhook?'),
+      message: t(
+        '{host} will hear of no more changes. Its log and secret are deleted too.',
+        { host: hostOf(webhook) }
+      ),
+      confirmLabel: t('Delete'),
       destructive: true,
     });
-    if (sure) await attempt(() => remove({ params }), 'Webhook deleted');
+    if (sure) await attempt(() => remove({ params }), t('Webhook deleted'));
   }
 
   const standing = webhookStanding(webhook);
   const remedy = pausedAt
-    ? { label: 'Resume', onPress: () => setPaused(false, 'Webhook resumed') }
-    : { label: 'Try now', onPress: () => setPaused(false, 'Trying again') };
+    ? {
+        label: t('Resume'),
+        onPress: () => setPaused(false, t('Webhook resumed')),
+      }
+    : {
+        label: t('Try now'),
+        onPress: () => setPaused(false, t('Trying again')),
+      };
   return (
     <FormSheet
       title={hostOf(webhook)}
@@ -77,23 +86,28 @@ export default function WebhookSheet({ webhook, onClose }: WebhookSheetProps) {
         <View style={styles.standing}>
           <Badge {...standing} />
         </View>
-        <Button variant="tinted" icon={Send} label="Send a test" {...testing} />
+        <Button
+          variant="tinted"
+          icon={Send}
+          label={t('Send a test')}
+          {...testing}
+        />
         <MenuButton
-          label="More for this webhook"
+          label={t('More for this webhook')}
           variant="secondary"
           items={[
             {
-              label: 'Change the address',
+              label: t('Change the address'),
               icon: Pencil,
               onPress: () => setEditing(true),
             },
             !pausedAt && {
-              label: 'Pause',
+              label: t('Pause', { context: 'verb' }),
               icon: Pause,
-              onPress: () => setPaused(true, 'Webhook paused'),
+              onPress: () => setPaused(true, t('Webhook paused')),
             },
             {
-              label: 'Delete',
+              label: t('Delete'),
               icon: Trash,
               destructive: true,
               onPress: handleDelete,
@@ -107,7 +121,7 @@ export default function WebhookSheet({ webhook, onClose }: WebhookSheetProps) {
           message={
             failingSince
               ? describeFailing(failingSince, timezone)
-              : 'Changes are kept, and sent when you resume'
+              : t('Changes are kept, and sent when you resume')
           }
           detail={undelivered > 0 ? countUndelivered(webhook) : undefined}
           action={remedy}

@@ -1,5 +1,5 @@
 // The addresses that Vanward calls when a task changes.
-import { webhookApi } from '@vanward/shared';
+import { t, webhookApi } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import WebhookIcon from 'lucide-react-native/icons/webhook';
 import { useState } from 'react';
@@ -21,13 +21,15 @@ export default function WebhooksSection() {
   const open = data?.webhooks.find(({ id }) => id === openId);
   return (
     <ScreenSection
-      title="Webhooks"
-      note="A webhook tells other software at once when a task is created, changed or completed."
+      title={t('Webhooks')}
+      note={t(
+        'A webhook tells other software at once when a task is created, changed or completed.'
+      )}
     >
       <Card rows>
         {!data && error && (
           <ErrorState
-            title="The webhooks could not be loaded"
+            title={t('The webhooks could not be loaded')}
             error={error}
             onRetry={refetch}
           />
@@ -46,7 +48,7 @@ export default function WebhooksSection() {
         <ListRow
           icon={Plus}
           tone="info"
-          title="New webhook"
+          title={t('New webhook')}
           trailing={null}
           onPress={() => setAdding(true)}
         />

@@ -1,5 +1,5 @@
 // Sends a test or a delivery now, and says in a toast how it went.
-import { webhookApi, type EndpointInput } from '@vanward/shared';
+import { t, webhookApi, type EndpointInput } from '@vanward/shared';
 import { useToast } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
@@ -24,7 +24,7 @@ export function useSendByHand<E extends Call>(
     toast(
       tried.fault
         ? { message: describeTry(tried), tone: 'trouble' }
-        : { message: 'The receiver accepted it' }
+        : { message: t('The receiver accepted it') }
     );
   }
   return { busy, onPress: () => attempt(sendAndTell) };

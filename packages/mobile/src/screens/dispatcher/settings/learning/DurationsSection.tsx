@@ -1,7 +1,7 @@
 // The time at the door of each type of task.
 import {
-  formatCount,
   formatDuration,
+  t,
   TASK_TYPES,
   VISITS_TO_LEARN,
   type TaskType,
@@ -18,14 +18,20 @@ interface DurationsSectionProps {
 
 const describe = (usual: UsualDuration) =>
   usual.source === 'default' && usual.visits > 0
-    ? `The standard time, with ${formatCount(usual.visits)} of ${VISITS_TO_LEARN} visits so far`
+    ? t(
+        'The standard time, with {count, number} of {needed, number} visits so far',
+        { count: usual.visits, needed: VISITS_TO_LEARN }
+      )
     : describeGrounds(usual);
 
 export default function DurationsSection({ durations }: DurationsSectionProps) {
   return (
     <ScreenSection
-      title="Time at the door"
-      note={`A client in your list gets a time of their own after ${VISITS_TO_LEARN} visits. A duration that someone typed is never replaced.`}
+      title={t('Time at the door')}
+      note={t(
+        'A client in your list gets a time of their own after {needed, number} visits. A duration that someone typed is never replaced.',
+        { needed: VISITS_TO_LEARN }
+      )}
     >
       <Card rows>
         {TASK_TYPES.map(type => (

@@ -1,5 +1,5 @@
 // The times that the firm has learnt, what they rest on, and the switch.
-import { learningApi } from '@vanward/shared';
+import { learningApi, t } from '@vanward/shared';
 import Timer from 'lucide-react-native/icons/timer';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import {
@@ -36,7 +36,7 @@ export default function LearningScreen({
       );
     return error ? (
       <ErrorState
-        title="The learnt times could not be loaded"
+        title={t('The learnt times could not be loaded')}
         error={error}
         onRetry={() => Promise.all([durations.refetch(), paces.refetch()])}
       />
@@ -47,14 +47,16 @@ export default function LearningScreen({
 
   return (
     <ScreenFrame
-      title="Learnt times"
+      title={t('Learnt times')}
       onBack={() => navigation.popTo('Tabs', { screen: 'Settings' })}
     >
       <Card rows>
         <SwitchRow
           icon={Timer}
-          label="Learn from our visits"
-          detail="Plans, prices and expected times follow how long your stops and drives really take. It needs only the drivers’ taps."
+          label={t('Learn from our visits')}
+          detail={t(
+            'Plans, prices and expected times follow how long your stops and drives really take. It needs only the drivers’ taps.'
+          )}
           value={useOrganisation().learnTimes}
           disabled={!admin}
           onChange={learnTimes => attempt(() => update({ learnTimes }))}

@@ -1,5 +1,6 @@
 // The way to the learnt times.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import Timer from 'lucide-react-native/icons/timer';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../../../components/ui';
@@ -9,13 +10,13 @@ import type { DispatcherNavigation } from '../../../../navigation/dispatcherRout
 export default function LearningSection() {
   const navigation = useNavigation<DispatcherNavigation>();
   return (
-    <ScreenSection title="Expected times">
+    <ScreenSection title={t('Expected times')}>
       <Card rows>
         <ListRow
           icon={Timer}
-          title="Learnt times"
-          detail="How long your stops and drives take"
-          value={useOrganisation().learnTimes ? 'On' : 'Off'}
+          title={t('Learnt times')}
+          detail={t('How long your stops and drives take')}
+          value={useOrganisation().learnTimes ? t('On') : t('Off')}
           onPress={() => navigation.navigate('Learning')}
         />
       </Card>

@@ -1,5 +1,5 @@
 // Sets one kind of vehicle's pace by hand.
-import { paceSchema, type Vehicle } from '@vanward/shared';
+import { paceSchema, t, type Vehicle } from '@vanward/shared';
 import { z } from 'zod';
 import {
   NumberField,
@@ -30,7 +30,7 @@ export default function PaceSheet({ vehicle, onClose }: PaceSheetProps) {
   );
   return (
     <SaveSheet
-      title="Pace"
+      title={t('Pace')}
       subtitle={vehicleLooks()[vehicle].label}
       saving={saving}
       onClose={onClose}
@@ -38,11 +38,14 @@ export default function PaceSheet({ vehicle, onClose }: PaceSheetProps) {
       <NumberField
         control={control}
         name="pace"
-        label="A drive takes"
-        unit="× the map’s time"
+        label={t('A drive takes')}
+        unit={t('× the map’s time')}
         placeholder="1"
         inputMode="decimal"
-        hint="With 1.3, ten minutes on the map become thirteen. It holds until a pace is learnt, and whenever learning is off."
+        hint={t(
+          'With {pace, number}, ten minutes on the map become thirteen. It holds until a pace is learnt, and whenever learning is off.',
+          { pace: 1.3 }
+        )}
         autoFocus
       />
     </SaveSheet>

@@ -1,6 +1,8 @@
 // The pace of each kind of vehicle that the firm drives, by part of the day.
 import {
-  formatCount,
+  formatOpenSpans,
+  formatPercent,
+  t,
   VISITS_TO_LEARN,
   type Vehicle,
   type VehiclePace,
@@ -20,16 +22,23 @@ interface PacesSectionProps {
 }
 
 function formatPace(pace: number) {
-  const percent = Math.round(Math.abs(pace - 1) * 100);
-  if (percent === 0) return 'As the map';
-  return pace > 1 ? `${percent}% longer` : `${percent}% shorter`;
+  const gap = Math.round(Math.abs(pace - 1) * 100);
+  if (gap === 0) return t('As the map');
+  const percent = formatPercent(gap / 100);
+  return pace > 1
+    ? t('{percent} longer', { percent })
+    : t('{percent} shorter', { percent });
 }
 
 const isLearnt = ({ drives }: { drives: number }) => drives >= VISITS_TO_LEARN;
 
 function describe({ drives }: { drives: number }, byHand?: number) {
-  if (isLearnt({ drives })) return `Learnt from ${formatCount(drives)} drives`;
-  return byHand ? 'Set by hand' : 'Not learnt yet';
+  if (isLearnt({ drives }))
+    return t(
+      '{count, plural, one {Learnt from # drive} other {Learnt from # drives}}',
+      { count: drives }
+    );
+  return byHand ? t('Set by hand') : t('Not learnt yet');
 }
 
 export default function PacesSection({
@@ -43,8 +52,10 @@ export default function PacesSection({
     drivers.length > 0 ? drivers.map(driver => driver.vehicle) : ['car'];
   return (
     <ScreenSection
-      title="Driving"
-      note="Compared with the map’s time, which assumes empty roads. A route has one pace throughout: that of its driver’s hours on that weekday."
+      title={t('Driving')}
+      note={t(
+        'Compared with the map’s time, which assumes empty roads. A route has one pace throughout: that of its driver’s hours on that weekday.'
+      )}
     >
       {vehicles
         .filter(({ vehicle }) => driven.includes(vehicle))
@@ -66,7 +77,7 @@ export default function PacesSection({
             {partsOfDay.filter(isLearnt).map(part => (
               <ListRow
                 key={part.from}
-                title={`${part.from}–${part.until}`}
+                title={formatOpenSpans([{ start: part.from, end: part.until }])}
                 detail={describe(part)}
                 value={formatPace(part.pace)}
               />

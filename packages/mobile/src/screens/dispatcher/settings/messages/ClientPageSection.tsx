@@ -1,4 +1,5 @@
 // The logo and phone number on a client's page, and whether it shows the proof.
+import { t } from '@vanward/shared';
 import ImageIcon from 'lucide-react-native/icons/image';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Phone from 'lucide-react-native/icons/phone';
@@ -25,15 +26,15 @@ export default function ClientPageSection() {
   const [editingPhone, setEditingPhone] = useState(false);
   return (
     <ScreenSection
-      title="The client’s page"
-      note="Your name, logo and phone number are on each mail too."
+      title={t('The client’s page')}
+      note={t('Your name, logo and phone number are on each mail too.')}
     >
       <Card rows>
         <ListRow
           icon={ImageIcon}
-          title="Logo"
-          detail="A PNG, JPEG or WebP image"
-          value={logoStorageKey ? undefined : 'None'}
+          title={t('Logo')}
+          detail={t('A PNG, JPEG or WebP image')}
+          value={logoStorageKey ? undefined : t('None', { context: 'logo' })}
           aside={copy && <FirmLogo uri={copy.uri} height={28} />}
           onPress={() => attempt(logo.choose)}
         />
@@ -41,21 +42,23 @@ export default function ClientPageSection() {
           <ListRow
             icon={Trash}
             tone="trouble"
-            title="Remove the logo"
+            title={t('Remove the logo')}
             trailing={null}
             onPress={() => attempt(logo.remove)}
           />
         )}
         <ListRow
           icon={Phone}
-          title="Phone number"
-          value={phone || 'None'}
+          title={t('Phone number')}
+          value={phone || t('None', { context: 'phone number' })}
           onPress={() => setEditingPhone(true)}
         />
         <SwitchRow
           icon={PackageCheck}
-          label="Show items and photos"
-          detail="Once a task is completed. Notes, checklists and money never show."
+          label={t('Show items and photos')}
+          detail={t(
+            'Once a task is completed. Notes, checklists and money never show.'
+          )}
           value={showProofToClients}
           onChange={shown =>
             attempt(() => update({ showProofToClients: shown }))

@@ -1,4 +1,5 @@
 // What an organisation's clients are sent, and what their page shows.
+import { t } from '@vanward/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import { EmptyState } from '../../../../components/ui';
@@ -13,7 +14,7 @@ export default function MessageSettingsScreen({
   const admin = useMember().role === 'admin';
   return (
     <ScreenFrame
-      title="Messages and tracking"
+      title={t('Messages and tracking')}
       onBack={() => navigation.popTo('Tabs', { screen: 'Settings' })}
     >
       {admin ? (
@@ -25,7 +26,7 @@ export default function MessageSettingsScreen({
         <EmptyState
           icon={Lock}
           tone="neutral"
-          title="Only an admin can change these settings"
+          title={t('Only an admin can change these settings')}
         />
       )}
     </ScreenFrame>

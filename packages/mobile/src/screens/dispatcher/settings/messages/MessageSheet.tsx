@@ -5,6 +5,7 @@ import {
   PLACEHOLDERS,
   slotWidthSchema,
   standardWording,
+  t,
   wordingSchema,
   wordMessage,
   type MessageKind,
@@ -99,7 +100,7 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
         <SwitchField
           control={control}
           name="on"
-          label="Send this message"
+          label={t('Send this message')}
           hint={messageWords()[kind].when}
         />
       ) : (
@@ -107,25 +108,27 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
           pills
           control={control}
           name="slotMin"
-          label="Usual width of a slot"
+          label={t('Usual width of a slot')}
           options={slotWidthOptions(organisation.slotMin)}
         />
       )}
-      <TextField control={control} name="subject" label="Subject" />
+      <TextField control={control} name="subject" label={t('Subject')} />
       <TextField
         control={control}
         name="text"
-        label="Message"
-        hint={`These are filled in for each client: ${placeholders}`}
+        label={t('Message')}
+        hint={t('These are filled in for each client: {placeholders}', {
+          placeholders,
+        })}
         multiline
       />
-      <ScreenSection title="Example">
+      <ScreenSection title={t('Example')}>
         <MessagePreview {...wordMessage(kind, { subject, text }, values)} />
       </ScreenSection>
       {!isEqual({ subject, text }, standard) && (
         <Button
           variant="plain"
-          label="Use the standard words"
+          label={t('Use the standard words')}
           onPress={handleRestore}
         />
       )}

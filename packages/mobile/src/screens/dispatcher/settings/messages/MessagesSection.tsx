@@ -1,11 +1,11 @@
 // Each kind of message, whether it is sent, and how many the organisation may send.
 import {
-  formatCount,
   formatDuration,
   MESSAGE_KINDS,
   MESSAGE_SWITCHES,
   messageApi,
   messagesPerStop,
+  t,
   type Allowance,
   type MessageKind,
   type Organisation,
@@ -34,19 +34,24 @@ const ICONS = {
 
 function summarise(kind: MessageKind, organisation: Organisation) {
   if (kind === 'slot') return formatDuration(organisation.slotMin * 60);
-  return organisation[MESSAGE_SWITCHES[kind]] ? 'On' : 'Off';
+  return organisation[MESSAGE_SWITCHES[kind]] ? t('On') : t('Off');
 }
 
 function describeReach(
   { canText, perDay }: Allowance,
   organisation: Organisation
 ) {
-  const stops = formatCount(Math.floor(perDay / messagesPerStop(organisation)));
+  const stops = Math.floor(perDay / messagesPerStop(organisation));
   return [
     canText
-      ? 'A client gets a mail, or a text if you have only their phone number.'
-      : 'These go to each client who has an e-mail address.',
-    `You may send ${formatCount(perDay)} a day, which with these settings covers about ${stops} stops.`,
+      ? t(
+          'A client gets a mail, or a text if you have only their phone number.'
+        )
+      : t('These go to each client who has an e-mail address.'),
+    t(
+      '{count, plural, one {You may send {messages, number} a day, which with these settings covers about # stop.} other {You may send {messages, number} a day, which with these settings covers about # stops.}}',
+      { count: stops, messages: perDay }
+    ),
   ].join(' ');
 }
 
@@ -56,7 +61,7 @@ export default function MessagesSection() {
   const [editing, setEditing] = useState<MessageKind>();
   return (
     <ScreenSection
-      title="Messages to clients"
+      title={t('Messages to clients')}
       note={allowance && describeReach(allowance, organisation)}
     >
       {allowance && <AllowanceBanner allowance={allowance} />}

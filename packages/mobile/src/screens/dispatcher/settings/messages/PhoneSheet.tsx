@@ -1,5 +1,5 @@
 // Changes the number on which clients ring the firm.
-import { organisationSettingsSchema } from '@vanward/shared';
+import { organisationSettingsSchema, t } from '@vanward/shared';
 import { SaveSheet, TextField } from '../../../../components/forms';
 import { useSettingsForm } from '../useSettingsForm';
 
@@ -12,11 +12,11 @@ const schema = organisationSettingsSchema.pick({ phone: true });
 export default function PhoneSheet({ onClose }: PhoneSheetProps) {
   const { control, ...saving } = useSettingsForm(schema, onClose);
   return (
-    <SaveSheet title="Phone number" saving={saving} onClose={onClose}>
+    <SaveSheet title={t('Phone number')} saving={saving} onClose={onClose}>
       <TextField
         control={control}
         name="phone"
-        label="The number that clients ring"
+        label={t('The number that clients ring')}
         inputMode="tel"
         nullable
         autoFocus

@@ -1,5 +1,5 @@
 // Invites someone by e-mail.
-import { inviteDraftSchema, memberNameSchema } from '@vanward/shared';
+import { inviteDraftSchema, memberNameSchema, t } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import RoleField from '../RoleField';
@@ -25,16 +25,16 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
   );
   return (
     <SaveSheet
-      title="Invite someone"
-      subtitle="They get a mail with a link to sign in."
+      title={t('Invite someone')}
+      subtitle={t('They get a mail with a link to sign in.')}
       saving={saving}
-      saveLabel="Send invite"
+      saveLabel={t('Send invite')}
       onClose={onClose}
     >
       <TextField
         control={control}
         name="email"
-        label="E-mail address"
+        label={t('E-mail address')}
         placeholder="name@example.com"
         inputMode="email"
         autoComplete="off"
@@ -43,7 +43,7 @@ export default function InviteSheet({ onClose }: InviteSheetProps) {
       <TextField
         control={control}
         name="name"
-        label="Name (optional)"
+        label={t('Name (optional)')}
         autoComplete="off"
         autoCapitalize="words"
       />

@@ -1,5 +1,11 @@
 // The invites that nobody has accepted yet.
-import { teamApi, toMillis, type Invite, type Member } from '@vanward/shared';
+import {
+  t,
+  teamApi,
+  toMillis,
+  type Invite,
+  type Member,
+} from '@vanward/shared';
 import Ban from 'lucide-react-native/icons/ban';
 import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
@@ -38,7 +44,7 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
   if (!data && error)
     return (
       <ErrorState
-        title="The invites could not be loaded"
+        title={t('The invites could not be loaded')}
         error={error}
         onRetry={refetch}
       />
@@ -50,20 +56,20 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
 
   const actionsFor = ({ id, email, role }: Invite): MenuItem[] => [
     {
-      label: 'Send again',
+      label: t('Send again'),
       icon: Send,
       onPress: () => attempt(() => sendAgain({ email, role })),
     },
     {
-      label: 'Revoke',
+      label: t('Revoke'),
       icon: Ban,
       destructive: true,
       onPress: () =>
-        attempt(() => revoke({ params: { id } }), 'Invite revoked'),
+        attempt(() => revoke({ params: { id } }), t('Invite revoked')),
     },
   ];
   return (
-    <ScreenSection title="Invited">
+    <ScreenSection title={t('Invited')}>
       <Card rows>
         {invites.map(invite => {
           const expired = toMillis(invite.expiresAt) <= now;
@@ -88,7 +94,7 @@ export default function PendingInvites({ listed, now }: PendingInvitesProps) {
               detailTone={trouble ? 'progress' : 'neutral'}
               trailing={
                 <MenuButton
-                  label={`Invite for ${invite.email}`}
+                  label={t('Invite for {email}', { email: invite.email })}
                   items={actionsFor(invite)}
                 />
               }

@@ -1,5 +1,11 @@
 // When an invite lapses and what became of its mail, in words.
-import { dateIn, formatDate, toMillis, type MailStatus } from '@vanward/shared';
+import {
+  dateIn,
+  formatDate,
+  t,
+  toMillis,
+  type MailStatus,
+} from '@vanward/shared';
 import { mailStatusWords } from '../../../../helpers/words/mailStatuses';
 
 export function describeExpiry(
@@ -8,17 +14,19 @@ export function describeExpiry(
   timezone: string
 ) {
   const date = formatDate(dateIn(expiresAt, timezone));
-  return toMillis(expiresAt) <= now ? `Expired ${date}` : `Expires ${date}`;
+  return toMillis(expiresAt) <= now
+    ? t('Expired {date}', { date })
+    : t('Expires {date}', { date });
 }
 
-const SO_FAR: Partial<Record<MailStatus, string>> = {
-  waiting: 'The invite is being sent',
-  delayed: 'The invite is held up',
-  sent: 'Invite sent',
-};
+const progressWords = (): Partial<Record<MailStatus, string>> => ({
+  waiting: t('The invite is being sent'),
+  delayed: t('The invite is held up'),
+  sent: t('Invite sent'),
+});
 
 export const describeInviteMail = (status: MailStatus) =>
-  SO_FAR[status] ?? 'The invite was not sent';
+  progressWords()[status] ?? t('The invite was not sent');
 
 /** Null unless the mail is held up or was not sent. */
 export function inviteTrouble(status: MailStatus | null) {

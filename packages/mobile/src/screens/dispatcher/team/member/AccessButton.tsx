@@ -1,5 +1,5 @@
 // Deactivates a member or revokes their invite, or lets them back in.
-import { hasJoined, teamApi, type TeamMember } from '@vanward/shared';
+import { hasJoined, t, teamApi, type TeamMember } from '@vanward/shared';
 import { AppText, Button } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
@@ -18,20 +18,20 @@ export default function AccessButton({ member }: AccessButtonProps) {
   if (!active && leftAt)
     return (
       <AppText tone="neutral">
-        They chose to leave. A new invite brings them back.
+        {t('They chose to leave. A new invite brings them back.')}
       </AppText>
     );
 
   const [label, question, consequence] = hasJoined(member)
     ? [
-        'Deactivate',
-        `Deactivate ${name}?`,
-        'They will be signed out and lose access. Their history stays.',
+        t('Deactivate'),
+        t('Deactivate {member}?', { member: name }),
+        t('They will be signed out and lose access. Their history stays.'),
       ]
     : [
-        'Revoke invite',
-        `Revoke the invite of ${name}?`,
-        'They will no longer be able to join.',
+        t('Revoke invite'),
+        t('Revoke the invite of {member}?', { member: name }),
+        t('They will no longer be able to join.'),
       ];
   const handlePress = () =>
     attempt(async () => {
@@ -41,7 +41,7 @@ export default function AccessButton({ member }: AccessButtonProps) {
   return (
     <Button
       variant={active ? 'dangerTinted' : 'tinted'}
-      label={active ? label : 'Reactivate'}
+      label={active ? label : t('Reactivate')}
       busy={busy}
       onPress={handlePress}
     />

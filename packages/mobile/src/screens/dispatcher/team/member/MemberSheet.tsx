@@ -1,5 +1,5 @@
 // Everything about one member, which an admin can change.
-import { hasJoined, type TeamMember } from '@vanward/shared';
+import { hasJoined, t, type TeamMember } from '@vanward/shared';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
@@ -62,26 +62,26 @@ export default function MemberSheet({
   const driverRows = [
     {
       icon: vehicleLooks()[member.vehicle].icon,
-      title: 'Vehicle and hours',
+      title: t('Vehicle and hours'),
       detail: describeProfile(member, units),
       onPress: edit('profile'),
     },
     {
       icon: CalendarDays,
-      title: 'Ordinary week',
+      title: t('Ordinary week'),
       detail: describeWeekdays(member),
       onPress: edit('weekdays'),
     },
     {
       icon: Wrench,
-      title: 'Skills',
-      detail: member.skills.join(', ') || 'None',
+      title: t('Skills'),
+      detail: member.skills.join(', ') || t('None', { context: 'skills' }),
       onPress: edit('skills'),
     },
     {
       icon: Phone,
-      title: 'Phone number',
-      detail: member.phone ?? 'None',
+      title: t('Phone number'),
+      detail: member.phone ?? t('None', { context: 'phone number' }),
       onPress: edit('phone'),
     },
   ];
@@ -98,15 +98,16 @@ export default function MemberSheet({
       <Card rows tabIndex={editable ? undefined : 0}>
         <ListRow
           icon={UserRound}
-          title="Name and role"
+          title={t('Name and role')}
           detail={roleWords()[member.role].label}
           onPress={edit('role')}
         />
-        {drives && driverRows.map(row => <ListRow key={row.title} {...row} />)}
+        {drives &&
+          driverRows.map((row, index) => <ListRow key={index} {...row} />)}
         {editable && !hasJoined(member) && member.inviteExpiresAt && (
           <ListRow
             icon={Send}
-            title="Send the invite again"
+            title={t('Send the invite again')}
             detail={describeExpiry(member.inviteExpiresAt, now, timezone)}
             trailing={null}
             onPress={() =>

@@ -1,5 +1,5 @@
 // Edits the number on which dispatch rings a driver.
-import { driverDetailsSchema } from '@vanward/shared';
+import { driverDetailsSchema, t } from '@vanward/shared';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
 
@@ -17,7 +17,7 @@ export default function PhoneNumberSheet({
   );
   return (
     <SaveSheet
-      title="Phone number"
+      title={t('Phone number')}
       subtitle={driver.name}
       saving={saving}
       onClose={onClose}
@@ -26,9 +26,11 @@ export default function PhoneNumberSheet({
         nullable
         control={saving.control}
         name="phone"
-        label="Number"
+        label={t('Number', { context: 'phone number' })}
         inputMode="tel"
-        hint="Dispatchers can ring it from the driver’s route. Clients never see it."
+        hint={t(
+          'Dispatchers can ring it from the driver’s route. Clients never see it.'
+        )}
         autoFocus
       />
     </SaveSheet>

@@ -2,7 +2,9 @@
 import {
   formatCount,
   formatDateTime,
+  formatPercent,
   NO_DATA,
+  t,
   type Diagnostics,
   type TeamMember,
 } from '@vanward/shared';
@@ -16,12 +18,15 @@ interface PhoneSectionProps {
   now: number;
 }
 
-const PERMISSION_WORDS: Record<Diagnostics['locationPermission'], string> = {
-  granted: 'All the time',
-  foreground_only: 'Only while on screen',
-  denied: 'Not allowed',
-  not_asked: 'Not asked yet',
-};
+const permissionWords = (): Record<
+  Diagnostics['locationPermission'],
+  string
+> => ({
+  granted: t('All the time'),
+  foreground_only: t('Only while on screen'),
+  denied: t('Not allowed'),
+  not_asked: t('Not asked yet'),
+});
 
 export default function PhoneSection({
   driver: { diagnostics, lastFixAt },
@@ -30,9 +35,11 @@ export default function PhoneSection({
   const { timezone } = useOrganisation();
   if (!diagnostics) {
     return (
-      <ScreenSection title="Phone">
+      <ScreenSection title={t('Phone')}>
         <AppText tone="neutral">
-          Nothing reported yet. The phone reports once the driver opens Vanward.
+          {t(
+            'Nothing reported yet. The phone reports once the driver opens Vanward.'
+          )}
         </AppText>
       </ScreenSection>
     );
@@ -48,33 +55,41 @@ export default function PhoneSection({
   } = diagnostics;
   return (
     <>
-      <ScreenSection title="Phone" note={`${device} · Vanward ${appVersion}`}>
+      <ScreenSection
+        title={t('Phone')}
+        note={`${device} · ${t('Vanward {version}', { version: appVersion })}`}
+      >
         <Card rows>
           <ListRow
-            title="Last position"
+            title={t('Last position')}
             value={lastFixAt ? formatAge(lastFixAt, now) : NO_DATA}
           />
-          <ListRow title="Last report" value={formatAge(reportedAt, now)} />
           <ListRow
-            title="Location access"
-            value={PERMISSION_WORDS[locationPermission]}
+            title={t('Last report')}
+            value={formatAge(reportedAt, now)}
           />
           <ListRow
-            title="Battery"
+            title={t('Location access')}
+            value={permissionWords()[locationPermission]}
+          />
+          <ListRow
+            title={t('Battery')}
             value={
-              batteryLevel === null
-                ? NO_DATA
-                : `${Math.round(batteryLevel * 100)}%`
+              batteryLevel === null ? NO_DATA : formatPercent(batteryLevel)
             }
           />
           <ListRow
-            title="Unsent work"
-            value={unsentCount ? formatCount(unsentCount) : 'None'}
+            title={t('Unsent work')}
+            value={
+              unsentCount
+                ? formatCount(unsentCount)
+                : t('None', { context: 'unsent work' })
+            }
           />
         </Card>
       </ScreenSection>
       {errors.length > 0 && (
-        <ScreenSection title="Recent app errors">
+        <ScreenSection title={t('Recent app errors')}>
           <Card rows>
             {errors.map(({ at, message }, index) => (
               <ListRow

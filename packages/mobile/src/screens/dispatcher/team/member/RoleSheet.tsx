@@ -2,6 +2,7 @@
 import {
   memberNameSchema,
   roleSchema,
+  t,
   teamApi,
   type Role,
   type TeamMember,
@@ -23,11 +24,13 @@ const schema = z.object({ name: memberNameSchema, role: roleSchema });
 
 /** What someone gives up with their role, if that calls for a question. */
 function lossOf(role: Role, isMe: boolean) {
-  if (role === 'driver') return 'They will no longer have a route.';
+  if (role === 'driver') return t('They will no longer have a route.');
   if (role === 'dispatcher') return null;
   return isMe
-    ? 'You will no longer manage the team or the settings. Only another admin can make you one again.'
-    : 'They will no longer manage the team or the settings.';
+    ? t(
+        'You will no longer manage the team or the settings. Only another admin can make you one again.'
+      )
+    : t('They will no longer manage the team or the settings.');
 }
 
 export default function RoleSheet({ member, onClose }: RoleSheetProps) {
@@ -41,14 +44,14 @@ export default function RoleSheet({ member, onClose }: RoleSheetProps) {
     async (values, changes) => {
       const loss = changes.role && lossOf(role, id === me.id);
       const question = roleWords()[values.role].change(name);
-      if (loss && !(await standDown(question, loss, 'Change role'))) return;
+      if (loss && !(await standDown(question, loss, t('Change role')))) return;
       await update({ params: { id }, body: changes });
       onClose();
     }
   );
   return (
-    <SaveSheet title="Name and role" saving={saving} onClose={onClose}>
-      <TextField control={control} name="name" label="Name" />
+    <SaveSheet title={t('Name and role')} saving={saving} onClose={onClose}>
+      <TextField control={control} name="name" label={t('Name')} />
       <RoleField control={control} name="role" />
     </SaveSheet>
   );

@@ -1,5 +1,5 @@
 // Offers the other drivers' vehicles, hours and places, so that a fleet is typed only once.
-import type { Member } from '@vanward/shared';
+import { t, type Member } from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import { MenuButton } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -45,7 +45,7 @@ export default function CopyFromButton({
       showLabel
       variant="tinted"
       icon={Copy}
-      label="Copy from another driver"
+      label={t('Copy from another driver')}
       items={others.map(other => ({
         label: other.name,
         detail: describeProfile(other, units),

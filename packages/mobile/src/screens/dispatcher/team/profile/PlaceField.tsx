@@ -1,4 +1,5 @@
 // A form's field for a place: one of the depots, or any address.
+import { t } from '@vanward/shared';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
@@ -21,7 +22,7 @@ export default function PlaceField<Values extends FieldValues, Output>(
       {depots.length > 0 && (
         <View style={{ marginTop: -space.s }}>
           <PillGroup
-            label="Depots"
+            label={t('Depots')}
             options={depots.map(({ id, name }) => ({
               value: id,
               label: name,

@@ -1,5 +1,5 @@
 // Edits what route planning knows of a driver: vehicle, hours, break, limits and places.
-import { VEHICLES } from '@vanward/shared';
+import { t, VEHICLES } from '@vanward/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { asTyped } from '../../../../components/address/addressValue';
@@ -25,10 +25,11 @@ import {
 } from './profileForm';
 import { vehicleLooks } from './profileWords';
 
-const VEHICLE_OPTIONS = VEHICLES.map(value => ({
-  value,
-  ...vehicleLooks()[value],
-}));
+const vehicleOptions = () =>
+  VEHICLES.map(value => ({
+    value,
+    ...vehicleLooks()[value],
+  }));
 const USUAL = {
   workHours: USUAL_HOURS,
   workBreak: { earliest: '12:00', latest: '13:30', minutes: 30 },
@@ -59,7 +60,7 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
 
   return (
     <SaveSheet
-      title="Vehicle and hours"
+      title={t('Vehicle and hours')}
       subtitle={driver.name}
       width={680}
       saving={saving}
@@ -74,48 +75,48 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
       <SelectField
         control={control}
         name="vehicle"
-        label="Vehicle"
+        label={t('Vehicle')}
         pills
-        options={VEHICLE_OPTIONS}
+        options={vehicleOptions()}
       />
       <FieldRow>
         <NumberField
           control={control}
           name="capacity"
-          label="Capacity"
-          placeholder="No limit"
+          label={t('Capacity')}
+          placeholder={t('No limit')}
           unit={loadUnit}
-          hint={loadUnit ? undefined : 'Counted like your tasks’ loads.'}
+          hint={loadUnit ? undefined : t('Counted like your tasks’ loads.')}
         />
         <NumberField
           control={control}
           name="maxWeight"
-          label="Weight limit"
-          placeholder="No limit"
+          label={t('Weight limit')}
+          placeholder={t('No limit')}
           inputMode="decimal"
           unit={weightUnit}
         />
         <NumberField
           control={control}
           name="maxDayHours"
-          label="Longest day"
-          placeholder="No limit"
+          label={t('Longest day')}
+          placeholder={t('No limit')}
           inputMode="decimal"
-          unit="hours"
-          hint="Between leaving and returning."
+          unit={t('hours')}
+          hint={t('Between leaving and returning.')}
         />
       </FieldRow>
       <Divider />
       <PlaceField
         control={control}
         name="startPlace"
-        label="Starts the day at"
-        hint="Left empty, a route starts at its first task."
+        label={t('Starts the day at')}
+        hint={t('Left empty, a route starts at its first task.')}
       />
       <SwitchRow
         flush
-        label="Goes back there to reload"
-        detail="Plans can then give them several trips."
+        label={t('Goes back there to reload')}
+        detail={t('Plans can then give them several trips.')}
         value={!!reload}
         onChange={toggle('reload')}
       />
@@ -123,13 +124,13 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
         <NumberField
           control={control}
           name="reload.minutes"
-          label="Each reload takes"
-          unit="min"
+          label={t('Each reload takes')}
+          unit={t('min')}
         />
       )}
       <SwitchRow
         flush
-        label="Returns there at the end"
+        label={t('Returns there at the end')}
         value={returns}
         onChange={handleReturns}
       />
@@ -137,31 +138,35 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
         <PlaceField
           control={control}
           name="endPlace"
-          label="Ends the day at"
-          hint="Left empty, a route ends at its last task."
+          label={t('Ends the day at')}
+          hint={t('Left empty, a route ends at its last task.')}
         />
       )}
       <Divider />
       <SwitchRow
         flush
-        label="Working hours"
+        label={t('Working hours')}
         value={!!hours}
         onChange={toggle('workHours')}
       />
       {hours && (
         <FieldRow>
-          <TimeField control={control} name="workHours.start" label="From" />
+          <TimeField
+            control={control}
+            name="workHours.start"
+            label={t('From', { context: 'time' })}
+          />
           <TimeField
             control={control}
             name="workHours.end"
-            label="Until"
-            hint={hours.end <= hours.start ? 'On the next day' : undefined}
+            label={t('Until')}
+            hint={hours.end <= hours.start ? t('On the next day') : undefined}
           />
         </FieldRow>
       )}
       <SwitchRow
         flush
-        label="Break"
+        label={t('Break')}
         value={!!workBreak}
         onChange={toggle('workBreak')}
       />
@@ -170,18 +175,18 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
           <TimeField
             control={control}
             name="workBreak.earliest"
-            label="Earliest start"
+            label={t('Earliest start')}
           />
           <TimeField
             control={control}
             name="workBreak.latest"
-            label="Latest start"
+            label={t('Latest start')}
           />
           <NumberField
             control={control}
             name="workBreak.minutes"
-            label="Length"
-            unit="min"
+            label={t('Length', { context: 'duration' })}
+            unit={t('min')}
           />
         </FieldRow>
       )}

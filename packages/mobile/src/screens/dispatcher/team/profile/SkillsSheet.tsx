@@ -1,5 +1,5 @@
 // Edits what a driver is able to do.
-import { driverDetailsSchema } from '@vanward/shared';
+import { driverDetailsSchema, t } from '@vanward/shared';
 import { SaveSheet, useZodForm } from '../../../../components/forms';
 import SkillsField from '../../../../components/tasks/SkillsField';
 import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
@@ -15,7 +15,7 @@ export default function SkillsSheet({ driver, onClose }: DriverSheetProps) {
   );
   return (
     <SaveSheet
-      title="Skills"
+      title={t('Skills')}
       subtitle={driver.name}
       saving={saving}
       onClose={onClose}
@@ -23,8 +23,10 @@ export default function SkillsSheet({ driver, onClose }: DriverSheetProps) {
       <SkillsField
         control={saving.control}
         name="skills"
-        label="Skills of the driver or their vehicle"
-        hint="Such as Gas, Tail lift or Chilled. Plans give a task only to a driver who has all that it needs."
+        label={t('Skills of the driver or their vehicle')}
+        hint={t(
+          'Such as Gas, Tail lift or Chilled. Plans give a task only to a driver who has all that it needs.'
+        )}
       />
     </SaveSheet>
   );

@@ -2,6 +2,7 @@
 import {
   driverDetailsSchema,
   driverProfileSchema,
+  withError,
   type Member,
 } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
@@ -16,13 +17,13 @@ const typedPlace = z
   .custom<AddressValue>()
   .refine(
     ({ text, pin }) => pin || !text.trim(),
-    'Choose a suggested address, or leave this empty'
+    withError('Choose a suggested address, or leave this empty')
   )
   .transform(({ text, pin }) =>
     pin && text.trim() ? { address: text, lat: pin.lat, lng: pin.lng } : null
   );
 
-const HOURS_MESSAGE = 'Enter up to 24 hours';
+const HOURS_MESSAGE = withError('Enter up to 24 hours');
 const { maxWeight, reloadMin } = driverDetailsSchema.shape;
 
 export const profileFormSchema = driverProfileSchema
@@ -40,7 +41,7 @@ export const profileFormSchema = driverProfileSchema
   })
   .refine(({ reload, startPlace }) => !reload || startPlace, {
     path: ['startPlace'],
-    error: 'A driver who reloads needs a start place',
+    ...withError('A driver who reloads needs a start place'),
   })
   .transform(({ returns, reload, maxDayHours, ...profile }) => ({
     ...profile,

@@ -2,6 +2,8 @@
 import {
   formatDuration,
   formatLoad,
+  formatOpenSpans,
+  t,
   type LoadUnits,
   type Member,
   type Vehicle,
@@ -15,13 +17,13 @@ export const vehicleLooks = (): Record<
   Vehicle,
   { label: string; icon: IconShape }
 > => ({
-  car: { label: 'Car or van', icon: Van },
-  truck: { label: 'Truck', icon: Truck },
-  bicycle: { label: 'Bicycle', icon: Bike },
+  car: { label: t('Car or van'), icon: Van },
+  truck: { label: t('Truck'), icon: Truck },
+  bicycle: { label: t('Bicycle'), icon: Bike },
 });
 
 export const describeHours = ({ workHours }: Pick<Member, 'workHours'>) =>
-  workHours ? `${workHours.start}–${workHours.end}` : 'No set hours';
+  workHours ? formatOpenSpans([workHours]) : t('No set hours');
 
 export function describeLimits(driver: Member, units: LoadUnits) {
   const { workBreak, capacity, maxWeight, maxDayMin, reloadMin } = driver;
@@ -31,10 +33,11 @@ export function describeLimits(driver: Member, units: LoadUnits) {
   );
   return [
     describeHours(driver),
-    maxDayMin && `At most ${formatDuration(maxDayMin * 60)}`,
-    workBreak && `${workBreak.minutes} min break`,
-    room && `Holds ${room}`,
-    reloadMin !== null && 'Reloads',
+    maxDayMin &&
+      t('At most {duration}', { duration: formatDuration(maxDayMin * 60) }),
+    workBreak && t('{minutes} min break', { minutes: workBreak.minutes }),
+    room && t('Holds {load}', { load: room }),
+    reloadMin !== null && t('Reloads', { context: 'the driver does' }),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -6,8 +6,9 @@ import {
   daysBetween,
   driverOn,
   formatDate,
-  plural,
+  t,
   teamApi,
+  withError,
   type DayException,
 } from '@vanward/shared';
 import { z } from 'zod';
@@ -45,7 +46,9 @@ const schema = z
     ({ first, last }) => last >= first && daysBetween(first, last) < MOST_DAYS,
     {
       path: ['last'],
-      error: `Choose this day, or one of the ${MOST_DAYS - 1} after it`,
+      ...withError('Choose this day, or one of the {count} after it', {
+        count: MOST_DAYS - 1,
+      }),
     }
   );
 
@@ -113,37 +116,39 @@ export default function DateSheet({
       <DayHoursFields
         control={control}
         name="hours"
-        label="Hours"
+        label={t('Hours')}
         hint={
-          usual.off ? 'Usually a day off' : `Usually: ${describeHours(usual)}`
+          usual.off
+            ? t('Usually a day off')
+            : t('Usually: {hours}', { hours: describeHours(usual) })
         }
       />
       <DateField
         control={control}
         name="last"
-        label="Last day"
-        hint="Choose a later one for a holiday."
+        label={t('Last day')}
+        hint={t('Choose a later one for a holiday.')}
       />
       {!isEqual(limitsIn(driver.days[date]), {}) && (
         <SwitchField
           control={control}
           name="keepsLimits"
-          label="Keep this day’s own limits"
+          label={t('Keep this day’s own limits')}
           hint={[describeLimits(actual, units), ...actual.skills].join(' · ')}
         />
       )}
       {openTaskCount > 0 && (
         <Banner
           tone="neutral"
-          message={plural(openTaskCount, {
-            one: 'They have 1 open task that day',
-            other: count => `They have ${count} open tasks that day`,
-          })}
-          detail="A day off moves no task."
+          message={t(
+            '{count, plural, one {They have # open task that day} other {They have # open tasks that day}}',
+            { count: openTaskCount }
+          )}
+          detail={t('A day off moves no task.')}
           action={
             saving.dirty
               ? undefined
-              : { label: 'Show', onPress: handleShowRoute }
+              : { label: t('Show'), onPress: handleShowRoute }
           }
         />
       )}

@@ -1,5 +1,11 @@
 // One driver's hours on one date, in the team's week.
-import { driverOn, formatDate, plural, type Member } from '@vanward/shared';
+import {
+  driverOn,
+  formatClockTime,
+  formatDate,
+  t,
+  type Member,
+} from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import { AppText, PressArea } from '../../../../components/ui';
 import type { Tone } from '../../../../theme/themes';
@@ -27,8 +33,13 @@ function toneOf(
   return off ? 'neutral' : undefined;
 }
 
+/** Plain spaces let "AM" take a line of its own in a narrow cell. */
 const shortHours = ({ workHours }: DriverOnDate) =>
-  workHours ? `${workHours.start}\n${workHours.end}` : 'On';
+  workHours
+    ? [workHours.start, workHours.end]
+        .map(time => formatClockTime(time).replace(/\s/, ' '))
+        .join('\n')
+    : t('On', { context: 'working that day' });
 
 export default function DayCell({
   driver,
@@ -41,14 +52,13 @@ export default function DayCell({
   const day = driverOn(driver, date);
   const tone = toneOf(day, date, openTaskCount > 0);
   const isException = date in driver.days;
-  const hours = day.off ? 'Off' : describeHours(day);
+  const hours = day.off ? t('Off', { context: 'day off' }) : describeHours(day);
   const notes = [
     openTaskCount > 0 &&
-      plural(openTaskCount, {
-        one: '1 task',
-        other: count => `${count} tasks`,
+      t('{count, plural, one {# task} other {# tasks}}', {
+        count: openTaskCount,
       }),
-    isException && 'Changed',
+    isException && t('Changed'),
   ].filter(Boolean);
   return (
     <PressArea

@@ -1,4 +1,5 @@
 // A form's fields for one day: as usual, other hours, or off.
+import { t } from '@vanward/shared';
 import { useWatch, type FieldValues, type Path } from 'react-hook-form';
 import {
   FieldRow,
@@ -7,10 +8,10 @@ import {
   type FieldProps,
 } from '../../../../components/forms';
 
-const OPTIONS = [
-  { value: 'usual', label: 'As usual' },
-  { value: 'hours', label: 'Other hours' },
-  { value: 'off', label: 'Day off' },
+const kindOptions = () => [
+  { value: 'usual', label: t('As usual') },
+  { value: 'hours', label: t('Other hours') },
+  { value: 'off', label: t('Day off') },
 ];
 
 export default function DayHoursFields<Values extends FieldValues, Output>({
@@ -22,20 +23,27 @@ export default function DayHoursFields<Values extends FieldValues, Output>({
   const part = (path: string) => `${name}.${path}` as Path<Values>;
   return (
     <>
-      <SelectField pills {...field} name={part('kind')} options={OPTIONS} />
+      <SelectField
+        pills
+        {...field}
+        name={part('kind')}
+        options={kindOptions()}
+      />
       {kind === 'hours' && (
         <FieldRow>
           <TimeField
             control={control}
             name={part('workHours.start')}
-            label="From"
+            label={t('From', { context: 'time' })}
           />
           <TimeField
             control={control}
             name={part('workHours.end')}
-            label="Until"
+            label={t('Until')}
             hint={
-              workHours.end <= workHours.start ? 'On the next day' : undefined
+              workHours.end <= workHours.start
+                ? t('On the next day')
+                : undefined
             }
           />
         </FieldRow>

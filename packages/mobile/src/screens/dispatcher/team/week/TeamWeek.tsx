@@ -5,6 +5,7 @@ import {
   formatDate,
   isOpen,
   startOfWeek,
+  t,
   WEEKDAYS,
   type Member,
 } from '@vanward/shared';
@@ -44,9 +45,9 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
   const board = useAppSelector(selectBoard);
   const [chosen, setChosen] = useState<string>();
   const [opened, setOpened] = useState<{ driverId: string; date: string }>();
-  const monday = startOfWeek(chosen ?? today);
-  const dates = WEEKDAYS.map((_, index) => addDays(monday, index));
-  useLiveRange(monday, dates.at(-1));
+  const firstDay = startOfWeek(chosen ?? today);
+  const dates = WEEKDAYS.map((_, index) => addDays(firstDay, index));
+  useLiveRange(firstDay, dates.at(-1));
   const openedDriver = drivers.find(({ id }) => id === opened?.driverId);
   const openTaskCount = (driverId: string, date: string) =>
     stopsOf(board, { driverId, date }).filter(task => isOpen(task.state))
@@ -67,7 +68,10 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
       </AppText>
       {roomy && (
         <AppText variant="detail" tone="neutral" centred>
-          {`${drivers.filter(driver => !driverOn(driver, date).off).length} working`}
+          {t('{count, number} working', {
+            count: drivers.filter(driver => !driverOn(driver, date).off).length,
+            context: 'drivers',
+          })}
         </AppText>
       )}
     </View>
@@ -105,13 +109,13 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
           step="week"
           value={chosen ?? today}
           today={today}
-          title={nameWeek(monday, today)}
+          title={nameWeek(firstDay, today)}
           onChange={setChosen}
         />
         {!dates.includes(today) && (
           <Button
             variant="secondary"
-            label="This week"
+            label={t('This week')}
             onPress={() => setChosen(undefined)}
           />
         )}
@@ -123,8 +127,9 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
         </Fragment>
       ))}
       <AppText variant="detail" tone="neutral" style={styles.note}>
-        Press a day for time off or other hours. Dates that differ from a
-        driver’s ordinary week are in colour.
+        {t(
+          'Press a day for time off or other hours. Dates that differ from a driver’s ordinary week are in colour.'
+        )}
       </AppText>
       {opened && openedDriver && (
         <DateSheet

@@ -1,5 +1,5 @@
 // Edits the days that a driver has off, or works other hours, every week.
-import { formatWeekday, WEEKDAYS } from '@vanward/shared';
+import { formatWeekday, t, WEEKDAYS, weekdaysInOrder } from '@vanward/shared';
 import { z } from 'zod';
 import { SaveSheet, useZodForm } from '../../../../components/forms';
 import { describeHours } from '../profile/profileWords';
@@ -31,12 +31,12 @@ export default function WeekdaysSheet({ driver, onClose }: DriverSheetProps) {
   );
   return (
     <SaveSheet
-      title="Ordinary week"
+      title={t('Ordinary week')}
       subtitle={`${driver.name} · ${describeHours(driver)}`}
       saving={saving}
       onClose={onClose}
     >
-      {WEEKDAYS.map(day => (
+      {weekdaysInOrder().map(day => (
         <DayHoursFields
           key={day}
           control={saving.control}

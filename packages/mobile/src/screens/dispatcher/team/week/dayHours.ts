@@ -2,7 +2,8 @@
 import {
   driverProfileSchema,
   formatWeekday,
-  WEEKDAYS,
+  t,
+  weekdaysInOrder,
   type DayException,
   type Member,
 } from '@vanward/shared';
@@ -43,12 +44,12 @@ export function dayHoursValues(
 }
 
 export function describeWeekdays(driver: Member) {
-  const days = WEEKDAYS.flatMap(weekday => {
+  const days = weekdaysInOrder().flatMap(weekday => {
     const [own, name] = [driver.weekdays[weekday], formatWeekday(weekday)];
     if (!own) return [];
     return own.off
-      ? `${name} off`
+      ? t('{weekday} off', { weekday: name })
       : `${name} ${describeHours({ ...driver, ...own })}`;
   });
-  return days.join(' · ') || 'The same every day';
+  return days.join(' · ') || t('The same every day');
 }
