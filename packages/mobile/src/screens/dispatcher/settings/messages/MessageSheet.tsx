@@ -1,6 +1,8 @@
 // Switches one kind of message on or off, and words it.
 import {
+  formatClockTime,
   formatDate,
+  formatOpenSpans,
   MESSAGE_SWITCHES,
   PLACEHOLDERS,
   slotWidthSchema,
@@ -37,13 +39,13 @@ interface MessageSheetProps {
   onClose: () => void;
 }
 
-const EXAMPLE = {
-  client: 'Sam',
-  address: '12 High Street',
+const exampleValues = () => ({
+  client: t('Sam', { context: 'a client’s first name, as an example' }),
+  address: t('12 High Street'),
   reference: 'A-1042',
-  slot: '10:00–12:00',
-  time: '10:40',
-};
+  slot: formatOpenSpans([{ start: '10:00', end: '12:00' }]),
+  time: formatClockTime('10:40'),
+});
 
 export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
   const organisation = useOrganisation();
@@ -77,7 +79,7 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
   const [subject, text] = useWatch({ control, name: ['subject', 'text'] });
   const placeholders = PLACEHOLDERS[kind].map(name => `{${name}}`).join(' ');
   const values = {
-    ...EXAMPLE,
+    ...exampleValues(),
     firm: organisation.name,
     date: formatDate(today),
   };
