@@ -1,5 +1,5 @@
 // Changes the organisation's name, zone and unit.
-import { formatClockTime, organisationDraftSchema, t } from '@vanward/shared';
+import { organisationDraftSchema } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { SaveSheet, useZodForm } from '../../../components/forms';
 import OrganisationFields from '../../../components/organisation/OrganisationFields';
@@ -22,16 +22,13 @@ export default function OrganisationSheet({ onClose }: OrganisationSheetProps) {
   );
   const timezone = useWatch({ control, name: 'timezone' });
   return (
-    <SaveSheet title={t('Organisation')} saving={saving} onClose={onClose}>
+    <SaveSheet title="Organisation" saving={saving} onClose={onClose}>
       <OrganisationFields control={control} onSubmit={saving.submit} />
       {timezone !== organisation.timezone && (
         <Banner
           tone="progress"
-          message={t('Open tasks keep their clock times')}
-          detail={t(
-            'A window at {time} becomes {time} in {city}. Work that is finished is shown in the new zone.',
-            { time: formatClockTime('09:00'), city: zoneCity(timezone) }
-          )}
+          message="Open tasks keep their clock times"
+          detail={`A window at 09:00 becomes 09:00 in ${zoneCity(timezone)}. Work that is finished is shown in the new zone.`}
         />
       )}
     </SaveSheet>

@@ -8,6 +8,7 @@ import {
   formatDuration,
   formatMoney,
   formatSlot,
+  formatTime,
   idSchema,
   importFieldLabels,
   instantSchema,
@@ -72,7 +73,7 @@ const SENTENCES: Record<string, Sentence> = {
       : t('No longer linked to a client in the list'),
   openingHours: ({ to }) =>
     to
-      ? t("Took the client's opening hours")
+      ? t('Took the client’s opening hours')
       : t('No longer has opening hours'),
   standingOrderId: ({ to }) =>
     to ? t('Made to repeat') : t('No longer part of a standing order'),
