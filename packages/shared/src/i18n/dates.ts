@@ -81,6 +81,17 @@ export const formatClockTime = (clockTime: string) =>
 export const formatTime = (instant: Instant, zone: string) =>
   formatClockTime(clockTimeIn(instant, zone));
 
+const hourAlone = formatter({ hour: 'numeric' });
+
+/** An 'HH:mm' on an axis, where a 12-hour clock has room only for "2 PM" and, between the hours, "2:15". */
+export function formatAxisTime(clockTime: string) {
+  if (!hasTwelveHourClock()) return formatClockTime(clockTime);
+  const [hour, minute] = clockTime.split(':');
+  return minute === '00'
+    ? hourAlone().format(new Date(`2024-01-01T${clockTime}Z`))
+    : `${Number(hour) % 12 || 12}:${minute}`;
+}
+
 /** "7 Jan 2027, 14:05". */
 export const formatDateTime = (instant: Instant, zone: string) =>
   `${formatDate(dateIn(instant, zone), 'shortWithYear')}, ${formatTime(instant, zone)}`;

@@ -1,5 +1,5 @@
 // A labelled box for an address, which suggests matches as it is typed.
-import type { GeocodeResult } from '@vanward/shared';
+import { t, type GeocodeResult } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import { useId, useRef, useState, type Ref } from 'react';
@@ -38,7 +38,7 @@ export default function AddressField({
   onChange,
   hint,
   error,
-  fallback = 'Check the spelling, or paste coordinates.',
+  fallback = t('Check the spelling, or paste coordinates.'),
   ...box
 }: AddressFieldProps) {
   const findExact = useExactAddress();
@@ -51,8 +51,8 @@ export default function AddressField({
   const { results, current, failed } = useSuggestions(open ? value.text : null);
   const listed = results.length > 0;
   const trouble = failed
-    ? 'Address search is not available.'
-    : 'No address matches.';
+    ? t('Address search is not available.')
+    : t('No address matches.');
 
   const handleChangeText = (text: string) => {
     setOpen(true);
@@ -111,7 +111,7 @@ export default function AddressField({
             {...comboboxProps(id, listed, activeIndex)}
             aria-describedby={error || hint ? `${id}note` : undefined}
             icon={value.pin ? CircleCheck : Search}
-            placeholder="Address or place"
+            placeholder={t('Address or place')}
             autoComplete="off"
             autoCorrect={false}
             blurOnSubmit={false}
@@ -135,10 +135,10 @@ export default function AddressField({
       {droppedPin && value.pin?.source !== 'manual' && (
         <Banner
           tone="neutral"
-          message="The pin placed by hand was removed"
-          detail="It was for the old address."
+          message={t('The pin placed by hand was removed')}
+          detail={t('It was for the old address.')}
           action={{
-            label: 'Put it back',
+            label: t('Put it back', { context: 'pin' }),
             onPress: () => onChange({ text: value.text, pin: droppedPin }),
           }}
         />

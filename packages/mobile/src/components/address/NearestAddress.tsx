@@ -1,5 +1,5 @@
 // Offers the address nearest to a pin that was placed by hand.
-import { geocodeApi } from '@vanward/shared';
+import { geocodeApi, t } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { Banner } from '../ui';
@@ -25,9 +25,9 @@ export default function NearestAddress({
     <Banner
       icon={MapPin}
       message={nearest}
-      detail="The address nearest to the pin"
+      detail={t('The address nearest to the pin')}
       action={{
-        label: 'Use it',
+        label: t('Use it', { context: 'address' }),
         onPress: () => onChange({ text: nearest, pin }),
       }}
     />

@@ -1,5 +1,5 @@
 // A map on which an address's pin is checked, placed or dragged.
-import type { Point } from '@vanward/shared';
+import { t, type Point } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
 import type { MapPin } from '../../device/types';
@@ -40,7 +40,7 @@ export default function PinMap({ pin, other, onChange }: PinMapProps) {
       pin && {
         ...pin,
         colour: colours.primary,
-        title: 'The pin. Drag it to correct it.',
+        title: t('The pin. Drag it to correct it.'),
       },
     [pin, colours]
   );
@@ -48,7 +48,7 @@ export default function PinMap({ pin, other, onChange }: PinMapProps) {
     onChange({ lat, lng, source: 'manual' });
   return (
     <MapView
-      accessibilityLabel="Map for placing the pin"
+      accessibilityLabel={t('Map for placing the pin')}
       pins={others}
       fit={fit}
       draggablePin={marker}

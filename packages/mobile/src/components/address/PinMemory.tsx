@@ -1,5 +1,5 @@
 // Offers to remember a pin that was placed by hand, or to forget the one that an address is given.
-import { geocodeApi, haversineM, pinApi } from '@vanward/shared';
+import { geocodeApi, haversineM, pinApi, t } from '@vanward/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useApiMutation } from '../../hooks/server/useApiMutation';
@@ -36,10 +36,10 @@ export default function PinMemory({ value: { text, pin } }: PinMemoryProps) {
       <Banner
         tone="neutral"
         icon={BookmarkCheck}
-        message="This pin is remembered"
-        detail="New tasks at this address get it."
+        message={t('This pin is remembered')}
+        detail={t('New tasks at this address get it.')}
         action={{
-          label: 'Forget',
+          label: t('Forget'),
           onPress: () => attempt(() => forget({ params: { key } })),
         }}
       />
@@ -49,10 +49,10 @@ export default function PinMemory({ value: { text, pin } }: PinMemoryProps) {
     <Banner
       tone="neutral"
       icon={Bookmark}
-      message="This pin is for this task only"
-      detail="Remember it, and new tasks at this address get it too."
+      message={t('This pin is for this task only')}
+      detail={t('Remember it, and new tasks at this address get it too.')}
       action={{
-        label: 'Remember',
+        label: t('Remember', { context: 'pin' }),
         onPress: () => attempt(() => remember({ body: { address, lat, lng } })),
       }}
     />

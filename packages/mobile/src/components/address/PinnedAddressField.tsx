@@ -1,4 +1,5 @@
 // A form's address with its pin on a map, for a sheet.
+import { t } from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../theme/tokens';
@@ -26,8 +27,10 @@ export default function PinnedAddressField<Values extends FieldValues, Output>({
       <AddressField
         {...frame}
         ref={ref}
-        hint={place.pin ? 'Drag the pin if it is not at the door.' : undefined}
-        fallback="Check the spelling, or place the pin on the map."
+        hint={
+          place.pin ? t('Drag the pin if it is not at the door.') : undefined
+        }
+        fallback={t('Check the spelling, or place the pin on the map.')}
         value={place}
         onChange={onChange}
       />

@@ -1,5 +1,5 @@
 // The pins that the organisation has asked to have remembered: on a map, and each to be forgotten.
-import { formatCount, pinApi, type RememberedPin } from '@vanward/shared';
+import { pinApi, t, type RememberedPin } from '@vanward/shared';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -63,28 +63,33 @@ export default function RememberedPinsSheet({
 
   const handleForget = async ({ key, address }: RememberedPin) => {
     const sure = await confirm({
-      title: 'Forget this pin?',
-      message: `New tasks at ${address} will be placed by the map. Tasks that have this pin keep it.`,
-      confirmLabel: 'Forget',
+      title: t('Forget this pin?'),
+      message: t(
+        'New tasks at {address} will be placed by the map. Tasks that have this pin keep it.',
+        { address }
+      ),
+      confirmLabel: t('Forget'),
       destructive: true,
     });
     if (sure) await attempt(() => forget({ params: { key } }));
   };
   return (
     <FormSheet
-      title="Remembered pins"
-      subtitle="New tasks at these addresses get your pin instead of the map’s."
+      title={t('Remembered pins')}
+      subtitle={t(
+        'New tasks at these addresses get your pin instead of the map’s.'
+      )}
       width={560}
       onClose={onClose}
     >
       <SearchField
-        label="Find an address"
+        label={t('Find an address')}
         value={typed}
         onChangeText={setTyped}
       />
       {!data && error && (
         <ErrorState
-          title="The pins could not be loaded"
+          title={t('The pins could not be loaded')}
           error={error}
           onRetry={refetch}
         />
@@ -92,15 +97,17 @@ export default function RememberedPinsSheet({
       {data?.total === 0 && (
         <EmptyState
           icon={Bookmark}
-          title={q ? 'No remembered address matches' : 'No pins are remembered'}
-          message="Place a task’s pin by hand, then press Remember."
+          title={
+            q ? t('No remembered address matches') : t('No pins are remembered')
+          }
+          message={t('Place a task’s pin by hand, then press Remember.')}
         />
       )}
       {!!data?.total && (
         <>
           <View style={styles.map}>
             <MapView
-              accessibilityLabel="Map of the remembered pins"
+              accessibilityLabel={t('Map of the remembered pins')}
               pins={fit.points}
               fit={fit}
             />
@@ -118,8 +125,10 @@ export default function RememberedPinsSheet({
                 aside={
                   <Button
                     variant="secondary"
-                    label="Forget"
-                    aria-label={`Forget the pin of ${pin.address}`}
+                    label={t('Forget')}
+                    aria-label={t('Forget the pin of {address}', {
+                      address: pin.address,
+                    })}
                     onPress={() => handleForget(pin)}
                   />
                 }
@@ -128,7 +137,10 @@ export default function RememberedPinsSheet({
           </Card>
           {data.total > data.pins.length && (
             <AppText variant="detail" tone="neutral">
-              {`These are the newest of ${formatCount(data.total)}. Search to find the others.`}
+              {t(
+                'These are the newest of {count, number}. Search to find the others.',
+                { count: data.total }
+              )}
             </AppText>
           )}
         </>

@@ -1,19 +1,20 @@
 // Matching addresses as the rows of a list of suggestions.
-import type { GeocodeResult } from '@vanward/shared';
+import { t, type GeocodeResult } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { Suggestion } from '../forms/SuggestionList';
 import { Badge } from '../ui';
 
-const DOUBT_LABELS = {
-  postcode: 'Other postcode',
-  compass: 'Check the street',
-};
+const doubtLabels = () => ({
+  postcode: t('Other postcode'),
+  compass: t('Check the street'),
+});
 
 function badgeOf({ doubt, precision, pinKey }: GeocodeResult) {
-  if (doubt) return <Badge label={DOUBT_LABELS[doubt]} tone="progress" />;
-  if (pinKey) return <Badge label="Remembered" tone="neutral" />;
+  if (doubt) return <Badge label={doubtLabels()[doubt]} tone="progress" />;
+  if (pinKey)
+    return <Badge label={t('Remembered', { context: 'pin' })} tone="neutral" />;
   return (
-    precision === 'street' && <Badge label="Approximate" tone="progress" />
+    precision === 'street' && <Badge label={t('Approximate')} tone="progress" />
   );
 }
 

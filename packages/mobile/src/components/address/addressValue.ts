@@ -1,6 +1,7 @@
 // An address while it is being entered, which may not have its pin yet.
 import {
   addressSchema,
+  t,
   type GeocodeResult,
   type Place,
   type Point,
@@ -25,7 +26,7 @@ export const pinnedAddressSchema = z
     if (address && pin) return { text: address, pin };
     context.addIssue(
       error?.issues[0]?.message ??
-        'Choose a suggestion, or place the pin on the map'
+        t('Choose a suggestion, or place the pin on the map')
     );
     return z.NEVER;
   });

@@ -1,5 +1,10 @@
 // The tasks that a search found, or what to type, or why there are none.
-import { MAX_FOUND_TASKS, USUAL_FOUND_TASKS, type Task } from '@vanward/shared';
+import {
+  MAX_FOUND_TASKS,
+  t,
+  USUAL_FOUND_TASKS,
+  type Task,
+} from '@vanward/shared';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -39,14 +44,16 @@ export default function SearchResults({
       return (
         <EmptyState
           icon={CalendarSearch}
-          title="Find a task on any day"
-          message="Type a client, phone number, reference, address, title or barcode."
+          title={t('Find a task on any day')}
+          message={t(
+            'Type a client, phone number, reference, address, title or barcode.'
+          )}
         />
       );
     if (error)
       return (
         <ErrorState
-          title="The search could not be made"
+          title={t('The search could not be made')}
           error={error}
           onRetry={refetch}
         />
@@ -57,13 +64,15 @@ export default function SearchResults({
         <EmptyState
           icon={SearchX}
           tone="neutral"
-          title="No task matches on any day"
-          message="Try fewer words, or the last digits of their phone number."
+          title={t('No task matches on any day')}
+          message={t(
+            'Try fewer words, or the last digits of their phone number.'
+          )}
         />
       );
     return (
       <>
-        <View id={id} role={LISTBOX_ROLE} aria-label="Tasks found">
+        <View id={id} role={LISTBOX_ROLE} aria-label={t('Tasks found')}>
           {tasks.map((task, index) => (
             <FoundTaskRow
               key={task.id}
@@ -77,11 +86,11 @@ export default function SearchResults({
           ))}
         </View>
         {tasks.length === USUAL_FOUND_TASKS && (
-          <Button variant="plain" label="Show more" onPress={showMore} />
+          <Button variant="plain" label={t('Show more')} onPress={showMore} />
         )}
         {tasks.length === MAX_FOUND_TASKS && (
           <AppText tone="neutral" centred style={styles.more}>
-            There may be more. Add a word to narrow the search.
+            {t('There may be more. Add a word to narrow the search.')}
           </AppText>
         )}
       </>
@@ -91,7 +100,7 @@ export default function SearchResults({
   return (
     <ScrollView
       role="region"
-      aria-label="Results"
+      aria-label={t('Results')}
       tabIndex={0}
       dataSet={{ ringless: true }}
       keyboardShouldPersistTaps="handled"

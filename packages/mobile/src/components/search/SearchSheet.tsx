@@ -1,5 +1,5 @@
 // The search of every day: a box with its results, over the whole of a phone and near the top of a desk.
-import { MAX_SEARCH_LENGTH, type Task } from '@vanward/shared';
+import { MAX_SEARCH_LENGTH, t, type Task } from '@vanward/shared';
 import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -113,7 +113,11 @@ export default function SearchSheet({
               onKeyPress={handleKeyPress}
             />
           </View>
-          <Button variant="plain" label="Close" onPress={close} />
+          <Button
+            variant="plain"
+            label={t('Close', { context: 'verb' })}
+            onPress={close}
+          />
         </View>
         <Divider />
         <SearchResults

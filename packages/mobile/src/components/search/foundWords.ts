@@ -1,8 +1,9 @@
 // What a caller wants to know of a task that was found: when it happened, or when it will.
 import {
-  clockTimeIn,
   dateIn,
   formatDue,
+  formatTime,
+  t,
   type ExpectedTime,
   type Task,
 } from '@vanward/shared';
@@ -23,19 +24,21 @@ export function describeTiming(
 ) {
   const dayOf = (instant: string) => nameDay(dateIn(instant, timezone), today);
   if (HAS_HAPPENED.includes(task.state)) {
-    const time = clockTimeIn(task.stateAt, timezone);
-    return { day: dayOf(task.stateAt), time: `At ${time}` };
+    const time = formatTime(task.stateAt, timezone);
+    return { day: dayOf(task.stateAt), time: t('At {time}', { time }) };
   }
   if (task.state === 'cancelled') return { day: nameDay(task.date, today) };
 
   const due = formatDue(task, timezone);
   if (!expected) return { day: nameDay(task.date, today), due };
   const { expectedAt, late } = expected;
-  const time = clockTimeIn(expectedAt, timezone);
+  const time = formatTime(expectedAt, timezone);
   return {
     day: dayOf(expectedAt),
     due,
     late,
-    time: late ? `Late, expected ${time}` : `Expected ${time}`,
+    time: late
+      ? t('Late, expected {time}', { time })
+      : t('Expected {time}', { time }),
   };
 }

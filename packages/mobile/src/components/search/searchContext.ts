@@ -1,7 +1,8 @@
 // How any of a dispatcher's screens opens the search of every day.
+import { t } from '@vanward/shared';
 import { createContext, useContext } from 'react';
 
-export const searchLabel = () => 'Search every day';
+export const searchLabel = () => t('Search every day');
 
 /** Null for a driver, who has no search. */
 export const OpenSearchContext = createContext<

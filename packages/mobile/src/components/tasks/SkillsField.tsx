@@ -1,5 +1,5 @@
 // A form's field for skills: the team's own to tick, and a box for new ones.
-import { distinctSkills, isSameSkill } from '@vanward/shared';
+import { distinctSkills, isSameSkill, t } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -60,7 +60,9 @@ export default function SkillsField<Values extends FieldValues, Output>(
     <FieldFrame
       {...frame}
       error={
-        invalid ? (frame.error ?? 'Give each skill a shorter name') : undefined
+        invalid
+          ? (frame.error ?? t('Give each skill a shorter name'))
+          : undefined
       }
     >
       {offered.length > 0 && (
@@ -70,8 +72,8 @@ export default function SkillsField<Values extends FieldValues, Output>(
       )}
       <TextBox
         ref={ref}
-        label="Add a skill"
-        placeholder="Add a skill"
+        label={t('Add a skill')}
+        placeholder={t('Add a skill')}
         icon={Plus}
         autoComplete="off"
         blurOnSubmit={false}

@@ -1,6 +1,6 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { isOpen, otherHalves, plural, type Task } from '@vanward/shared';
+import { isOpen, otherHalves, t, type Task } from '@vanward/shared';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
@@ -26,7 +26,7 @@ import RepeatSheet from './sheets/RepeatSheet';
 import RescheduleSheet from './sheets/RescheduleSheet';
 import RetrySheet from './sheets/RetrySheet';
 import { TaskActionsContext, type TaskSheetName } from './taskActions';
-import { aboutTasks, shortTitle } from './taskWords';
+import { firstTitle, shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
 
 interface TaskActionsProviderProps {
@@ -90,8 +90,10 @@ export default function TaskActionsProvider({
     change(
       { edits: [{ ...versioned(task), fields: { locked: !task.locked } }] },
       task.locked
-        ? `Unlocked “${shortTitle(task)}”`
-        : `Plan day will leave “${shortTitle(task)}” with its driver`
+        ? t('Unlocked “{task}”', { task: shortTitle(task) })
+        : t('Plan day will leave “{task}” with its driver', {
+            task: shortTitle(task),
+          })
     )
   );
 
@@ -104,18 +106,20 @@ export default function TaskActionsProvider({
       task => !ids.has((halves.get(task.id) ?? task).id)
     );
     const agreed = await confirm({
-      title: aboutTasks(tasks, {
-        one: title => `Cancel “${title}”?`,
-        other: count => `Cancel ${count} tasks?`,
-      }),
+      title: t(
+        '{count, plural, =1 {Cancel “{task}”?} other {Cancel # tasks?}}',
+        { count: tasks.length, task: firstTitle(tasks) }
+      ),
       message: leavesHalf
-        ? 'A cancelled task cannot be reopened. Its linked pickup or drop stays open until you cancel that too.'
-        : 'A cancelled task stays in the history, but cannot be reopened.',
-      confirmLabel: plural(tasks.length, {
-        one: 'Cancel task',
-        other: () => 'Cancel tasks',
-      }),
-      cancelLabel: 'Keep',
+        ? t(
+            'A cancelled task cannot be reopened. Its linked pickup or drop stays open until you cancel that too.'
+          )
+        : t('A cancelled task stays in the history, but cannot be reopened.'),
+      confirmLabel: t(
+        '{count, plural, one {Cancel task} other {Cancel tasks}}',
+        { count: tasks.length }
+      ),
+      cancelLabel: t('Keep'),
       destructive: true,
     });
     if (!agreed) return;
@@ -124,16 +128,16 @@ export default function TaskActionsProvider({
     toast(
       refusals.length === 0
         ? {
-            message: aboutTasks(tasks, {
-              one: title => `Cancelled “${title}”`,
-              other: count => `Cancelled ${count} tasks`,
-            }),
+            message: t(
+              '{count, plural, =1 {Cancelled “{task}”} other {Cancelled # tasks}}',
+              { count: tasks.length, task: firstTitle(tasks) }
+            ),
           }
         : {
-            message: plural(refusals.length, {
-              one: '1 task could not be cancelled',
-              other: count => `${count} tasks could not be cancelled`,
-            }),
+            message: t(
+              '{count, plural, one {# task could not be cancelled} other {# tasks could not be cancelled}}',
+              { count: refusals.length }
+            ),
             detail: refusals[0],
             tone: 'trouble',
           }

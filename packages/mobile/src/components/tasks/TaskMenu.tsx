@@ -1,6 +1,6 @@
 // The menu of everything that can be done to one task, or to several together.
 import { useNavigation } from '@react-navigation/native';
-import { plural, type Task } from '@vanward/shared';
+import { t, type Task } from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -24,7 +24,7 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
     .map(item => ({ ...item, disabled: actions.offline }));
   if (only)
     items.unshift({
-      label: 'Duplicate',
+      label: t('Duplicate', { context: 'verb' }),
       icon: Copy,
       disabled: actions.offline,
       onPress: () => navigation.navigate('NewTask', { copyOf: only.id }),
@@ -32,12 +32,12 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
   if (only && !changesOnly) {
     items.unshift(
       {
-        label: 'Open',
+        label: t('Open', { context: 'verb' }),
         icon: FileText,
         onPress: () => actions.open(only.id),
       },
       {
-        label: 'Edit',
+        label: t('Edit'),
         icon: Pencil,
         onPress: () => navigation.navigate('EditTask', { taskId: only.id }),
       }
@@ -46,10 +46,10 @@ export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
   if (items.length === 0) return null;
   return (
     <MenuButton
-      label={plural(tasks.length, {
-        one: `Actions for ${only?.title}`,
-        other: count => `Actions for ${count} tasks`,
-      })}
+      label={t(
+        '{count, plural, =1 {Actions for {task}} other {Actions for # tasks}}',
+        { count: tasks.length, task: only?.title ?? '' }
+      )}
       items={items}
     />
   );

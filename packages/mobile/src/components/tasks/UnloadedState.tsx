@@ -1,4 +1,5 @@
 // What stands in for a day's or a week's tasks until they have been read.
+import { t } from '@vanward/shared';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { selectPollRefusal } from '../../store/connectionSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -10,10 +11,10 @@ interface UnloadedStateProps {
   reload: () => unknown;
 }
 
-const TITLES = {
-  day: 'This day could not be loaded',
-  week: 'This week could not be loaded',
-};
+const titles = () => ({
+  day: t('This day could not be loaded'),
+  week: t('This week could not be loaded'),
+});
 
 export default function UnloadedState({
   period,
@@ -26,9 +27,9 @@ export default function UnloadedState({
     <EmptyState
       icon={CloudOff}
       tone="progress"
-      title={TITLES[period]}
-      message={refusal ?? 'It will appear when the connection returns.'}
-      action={{ label: 'Try again', onPress: reload }}
+      title={titles()[period]}
+      message={refusal ?? t('It will appear when the connection returns.')}
+      action={{ label: t('Try again'), onPress: reload }}
     />
   );
 }

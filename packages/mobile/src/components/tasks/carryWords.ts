@@ -1,6 +1,6 @@
 // Where unfinished work is carried to, and how that is put.
-import { addDays, formatDate, type Task } from '@vanward/shared';
-import { aboutTasks } from './taskWords';
+import { addDays, formatDate, t, type Task } from '@vanward/shared';
+import { firstTitle } from './taskWords';
 
 /** The next day, but never one that is over. */
 export function carryTarget(from: string, today: string) {
@@ -8,14 +8,14 @@ export function carryTarget(from: string, today: string) {
     return {
       date: today,
       labels: {
-        chosen: 'Carry to today',
-        unfinished: 'Carry unfinished to today',
+        chosen: t('Carry to today'),
+        unfinished: t('Carry unfinished to today'),
       },
       summarise: (tasks: readonly Task[]) =>
-        aboutTasks(tasks, {
-          one: title => `Carried “${title}” to today`,
-          other: count => `Carried ${count} tasks to today`,
-        }),
+        t(
+          '{count, plural, =1 {Carried “{task}” to today} other {Carried # tasks to today}}',
+          { count: tasks.length, task: firstTitle(tasks) }
+        ),
     };
   }
   const date = addDays(from, 1);
@@ -23,27 +23,27 @@ export function carryTarget(from: string, today: string) {
     return {
       date,
       labels: {
-        chosen: 'Carry to tomorrow',
-        unfinished: 'Carry unfinished to tomorrow',
+        chosen: t('Carry to tomorrow'),
+        unfinished: t('Carry unfinished to tomorrow'),
       },
       summarise: (tasks: readonly Task[]) =>
-        aboutTasks(tasks, {
-          one: title => `Carried “${title}” to tomorrow`,
-          other: count => `Carried ${count} tasks to tomorrow`,
-        }),
+        t(
+          '{count, plural, =1 {Carried “{task}” to tomorrow} other {Carried # tasks to tomorrow}}',
+          { count: tasks.length, task: firstTitle(tasks) }
+        ),
     };
   }
   const day = formatDate(date);
   return {
     date,
     labels: {
-      chosen: `Carry to ${day}`,
-      unfinished: `Carry unfinished to ${day}`,
+      chosen: t('Carry to {date}', { date: day }),
+      unfinished: t('Carry unfinished to {date}', { date: day }),
     },
     summarise: (tasks: readonly Task[]) =>
-      aboutTasks(tasks, {
-        one: title => `Carried “${title}” to ${day}`,
-        other: count => `Carried ${count} tasks to ${day}`,
-      }),
+      t(
+        '{count, plural, =1 {Carried “{task}” to {date}} other {Carried # tasks to {date}}}',
+        { count: tasks.length, task: firstTitle(tasks), date: day }
+      ),
   };
 }

@@ -1,17 +1,24 @@
 // A van's load against its limits, in words.
 import {
   formatAmount,
-  formatCount,
+  t,
   type Load,
   type LoadUnits,
   type Member,
 } from '@vanward/shared';
 
-const against = (amount: number, limit: number | null, unit: string) =>
-  amount > 0 &&
-  (limit
-    ? `${formatCount(amount)} of ${formatAmount(limit, unit)}`
-    : formatAmount(amount, unit));
+/** "30 of 40 crates", or "30 crates" where there is no limit. */
+export const againstLimit = (
+  amount: number,
+  limit: number | null,
+  unit: string
+) =>
+  limit
+    ? t('{amount, number} of {limit}', {
+        amount,
+        limit: formatAmount(limit, unit),
+      })
+    : formatAmount(amount, unit);
 
 /** "Load 30 of 40 crates, 120 kg". */
 export function describeLoad(
@@ -20,13 +27,15 @@ export function describeLoad(
   { loadUnit, weightUnit }: LoadUnits
 ) {
   const amounts = [
-    against(load, capacity, loadUnit),
-    against(weight, maxWeight, weightUnit),
+    load > 0 && againstLimit(load, capacity, loadUnit),
+    weight > 0 && againstLimit(weight, maxWeight, weightUnit),
   ]
     .filter(Boolean)
     .join(', ');
   const isOver =
     load > (capacity ?? Infinity) || weight > (maxWeight ?? Infinity);
   if (!amounts) return undefined;
-  return isOver ? `Overloaded: ${amounts}` : `Load ${amounts}`;
+  return isOver
+    ? t('Overloaded: {load}', { load: amounts })
+    : t('Load {load}', { load: amounts, context: 'noun' });
 }

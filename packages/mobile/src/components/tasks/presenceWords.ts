@@ -1,5 +1,5 @@
 // A driver's presence, in words and in its tone.
-import { formatDuration, type Presence } from '@vanward/shared';
+import { formatDuration, t, type Presence } from '@vanward/shared';
 import { formatAge } from '../../helpers/words/formatAge';
 import type { Tone } from '../../theme/themes';
 
@@ -15,15 +15,20 @@ export function describePresence(
   { kind, sinceMs, paused }: Presence,
   nowMs: number
 ) {
-  if (kind === 'invited') return 'Invited';
-  if (paused) return 'Location paused';
+  if (kind === 'invited') return t('Invited');
+  if (paused) return t('Location paused');
   if (sinceMs === null)
-    return kind === 'off_shift' ? 'Off shift' : 'On shift, no position yet';
+    return kind === 'off_shift'
+      ? t('Off shift')
+      : t('On shift, no position yet');
   const age = formatAge(sinceMs, nowMs);
-  if (kind === 'off_shift') return `Off shift · seen ${age}`;
-  if (kind === 'moving') return `Moving · ${age}`;
+  if (kind === 'off_shift')
+    return t('Off shift · seen {timeAgo}', { timeAgo: age });
+  if (kind === 'moving') return t('Moving · {timeAgo}', { timeAgo: age });
   const span = formatDuration((nowMs - sinceMs) / 1000);
-  return kind === 'parked' ? `Parked for ${span}` : `No contact for ${span}`;
+  return kind === 'parked'
+    ? t('Parked for {duration}', { duration: span })
+    : t('No contact for {duration}', { duration: span });
 }
 
 export const isAbsent = ({ kind }: Presence) =>

@@ -2,7 +2,7 @@
 import {
   describeLimit,
   formatDuration,
-  plural,
+  t,
   type BrokenLimit,
   type MovePrice,
   type Organisation,
@@ -19,16 +19,16 @@ export function describePrice(
   order: readonly string[],
   movedIds: readonly string[]
 ) {
-  const added = formatAddedTime(price.addedS);
+  const addedTime = formatAddedTime(price.addedS);
   const [lateId] = price.lateTaskIds;
-  if (!lateId) return added;
-  const stopNumber = order.indexOf(lateId) + 1;
-  return plural(price.lateTaskIds.length, {
-    one: movedIds.includes(lateId)
-      ? `${added}, arrives late`
-      : `${added}, makes stop ${stopNumber} late`,
-    other: count => `${added}, makes ${count} stops late`,
-  });
+  if (!lateId) return addedTime;
+  const count = price.lateTaskIds.length;
+  if (count === 1 && movedIds.includes(lateId))
+    return t('{addedTime}, arrives late', { addedTime });
+  return t(
+    '{count, plural, =1 {{addedTime}, makes stop {number} late} other {{addedTime}, makes # stops late}}',
+    { count, addedTime, number: order.indexOf(lateId) + 1 }
+  );
 }
 
 /** One sentence for each limit apart from lateness, which is counted by itself. */

@@ -1,12 +1,12 @@
 // The changes that a menu offers for some tasks, each only where it applies.
 import {
-  plural,
   hasLabels,
   HELD_STATES,
   isActive,
   isDelivered,
   isOpen,
   STEPS,
+  t,
   tracksParcels,
   type Task,
 } from '@vanward/shared';
@@ -44,10 +44,10 @@ export function carryItem(
       label: carryTarget(first.date, today).labels[which],
       detail:
         tasks.length > 1
-          ? plural(waiting.length, {
-              one: '1 task not yet started',
-              other: count => `${count} tasks not yet started`,
-            })
+          ? t(
+              '{count, plural, one {# task not yet started} other {# tasks not yet started}}',
+              { count: waiting.length }
+            )
           : undefined,
       icon: CalendarArrowDown,
       disabled: offline,
@@ -62,7 +62,7 @@ export const labelsItem = (
   { offline, openSheet }: TaskActions
 ): MenuItem | false =>
   tasks.some(task => isOpen(task.state) && hasLabels(task)) && {
-    label: 'Print labels…',
+    label: t('Print labels…'),
     icon: Tags,
     disabled: offline,
     onPress: () => openSheet('labels', tasks),
@@ -84,56 +84,56 @@ export function changeItems(
   const nextTry = only && !only.retriedAsId && nextTryWords(only);
   return [
     open.length > 0 && {
-      label: 'Assign to…',
+      label: t('Assign to…'),
       icon: UserRound,
       onPress: () => openSheet('assign', open),
     },
     onlyOpen && {
-      label: 'Best driver',
+      label: t('Best driver'),
       icon: UserRoundSearch,
       onPress: () => openSheet('bestDriver', open),
     },
     !!first?.driverId &&
       waiting.every(task => task.driverId === first.driverId) && {
-        label: 'Move within the route…',
+        label: t('Move within the route…'),
         icon: ArrowUpDown,
         onPress: () => openSheet('reorder', waiting),
       },
     onlyOpen && {
-      label: 'Change day or time…',
+      label: t('Change day or time…'),
       icon: CalendarClock,
       onPress: () => openSheet('reschedule', open),
     },
     !only &&
       open.length > 0 && {
-        label: 'Edit together…',
-        detail: 'Date, window, duration, priority',
+        label: t('Edit together…'),
+        detail: t('Date, window, duration, priority'),
         icon: Pencil,
         onPress: () => openSheet('editTogether', open),
       },
     carryItem(tasks, actions, 'chosen'),
     !!only &&
       !only.standingOrderId && {
-        label: 'Repeat…',
+        label: t('Repeat…'),
         icon: Repeat,
         onPress: () => openSheet('repeat', tasks),
       },
     onlyOpen &&
       !!only.driverId && {
-        label: only.locked ? 'Unlock' : 'Lock to this driver',
+        label: only.locked ? t('Unlock') : t('Lock to this driver'),
         icon: only.locked ? LockOpen : Lock,
         onPress: () => actions.toggleLock(only),
       },
     !!only && tracksParcels(only) && labelsItem(tasks, actions),
     !!only &&
       HELD_STATES.includes(only.state) && {
-        label: 'Record the outcome…',
+        label: t('Record the outcome…'),
         icon: ClipboardPen,
         onPress: () => openSheet('recordOutcome', tasks),
       },
     !!only &&
       isDelivered(only) && {
-        label: 'Mark as a mistake…',
+        label: t('Mark as a mistake…'),
         icon: Eraser,
         onPress: () => openSheet('mistake', tasks),
       },
@@ -144,10 +144,9 @@ export function changeItems(
     },
     cancellable.length > 0 && {
       label: only
-        ? 'Cancel task'
-        : plural(cancellable.length, {
-            one: 'Cancel 1 task',
-            other: count => `Cancel ${count} tasks`,
+        ? t('Cancel task')
+        : t('{count, plural, one {Cancel # task} other {Cancel # tasks}}', {
+            count: cancellable.length,
           }),
       icon: Ban,
       destructive: true,

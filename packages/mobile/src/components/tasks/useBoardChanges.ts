@@ -3,6 +3,7 @@ import {
   isActive,
   MESSAGES,
   routeKey,
+  t,
   type Board,
   type BoardChange,
   type Move,
@@ -20,7 +21,7 @@ import { selectOffline } from '../../store/connectionSlice';
 import { selectMember } from '../../store/session/sessionSlice';
 import type { AppStore, AppThunk } from '../../store/types';
 import { useOverlayActions, type Toast } from '../ui/overlays/overlayContext';
-import { aboutTasks, underWayQuestion } from './taskWords';
+import { firstTitle, underWayQuestion } from './taskWords';
 
 type Destination = Omit<Move, 'tasks'>;
 
@@ -40,21 +41,21 @@ export function describeMove(
 ) {
   const name = board.drivers[to.driverId ?? '']?.name;
   if (!name) {
-    return aboutTasks(tasks, {
-      one: title => `Moved “${title}” to Unassigned`,
-      other: count => `Moved ${count} tasks to Unassigned`,
-    });
+    return t(
+      '{count, plural, =1 {Moved “{task}” to Unassigned} other {Moved # tasks to Unassigned}}',
+      { count: tasks.length, task: firstTitle(tasks) }
+    );
   }
   if (tasks.every(task => task.driverId === to.driverId)) {
-    return aboutTasks(tasks, {
-      one: title => `Moved “${title}”`,
-      other: count => `Moved ${count} tasks`,
+    return t('{count, plural, =1 {Moved “{task}”} other {Moved # tasks}}', {
+      count: tasks.length,
+      task: firstTitle(tasks),
     });
   }
-  return aboutTasks(tasks, {
-    one: title => `Assigned “${title}” to ${name}`,
-    other: count => `Assigned ${count} tasks to ${name}`,
-  });
+  return t(
+    '{count, plural, =1 {Assigned “{task}” to {driver}} other {Assigned # tasks to {driver}}}',
+    { count: tasks.length, task: firstTitle(tasks), driver: name }
+  );
 }
 
 /** The one toast that offers Undo, whichever part of the board raised it. */
@@ -76,14 +77,14 @@ export function useBoardChanges() {
       if (selectOffline(store.getState())) {
         toast({
           message: MESSAGES.offline(),
-          detail: 'Nothing was changed.',
+          detail: t('Nothing was changed.'),
           tone: 'trouble',
         });
         return null;
       }
       const waiting: Toast = {
-        message: 'Waiting for the server',
-        detail: 'Your change is not confirmed yet. Keep Vanward open.',
+        message: t('Waiting for the server'),
+        detail: t('Your change is not confirmed yet. Keep Vanward open.'),
         tone: 'progress',
         lasting: true,
       };
@@ -108,9 +109,9 @@ export function useBoardChanges() {
     async function undo(undoId?: string) {
       const step = await attempt(undoChange(undoId));
       withdrawUndo();
-      if (step) toast({ message: 'Undone', detail: step.summary });
+      if (step) toast({ message: t('Undone'), detail: step.summary });
       else if (step !== null)
-        toast({ message: 'Nothing to undo', tone: 'info' });
+        toast({ message: t('Nothing to undo'), tone: 'info' });
     }
 
     async function change(wanted: BoardChange, message: string, seen?: Board) {
@@ -126,7 +127,7 @@ export function useBoardChanges() {
       if (!made) return false;
       undoOffer = {
         message,
-        action: { label: 'Undo', onPress: () => undo(made.undoId) },
+        action: { label: t('Undo'), onPress: () => undo(made.undoId) },
       };
       toast(undoOffer);
       return true;

@@ -4,7 +4,7 @@ import {
   driverOn,
   isOpen,
   missingSkills,
-  plural,
+  t,
   type Task,
 } from '@vanward/shared';
 import { selectBoard } from '../../store/board/boardSlice';
@@ -26,11 +26,10 @@ export function useDriverChoices(date: string, tasks: readonly Task[]) {
     const lacking = missingSkills({ skills }, driverOn(driver, date));
     return factsOf(
       driver,
-      plural(open.length, {
-        one: '1 open task',
-        other: count => `${count} open tasks`,
+      t('{count, plural, one {# open task} other {# open tasks}}', {
+        count: open.length,
       }),
-      lacking.length > 0 && `Lacks ${lacking.join(', ')}`
+      lacking.length > 0 && t('Lacks {skills}', { skills: lacking.join(', ') })
     );
   });
 }

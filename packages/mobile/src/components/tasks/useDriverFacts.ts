@@ -1,5 +1,5 @@
 // Says why a driver may not be the one to give a day's work to.
-import { driverOn, presenceOf, type Member } from '@vanward/shared';
+import { driverOn, presenceOf, t, type Member } from '@vanward/shared';
 import { useNow, useToday } from '../../hooks/useNow';
 import { useAppSelector } from '../../store/hooks';
 import { selectPositionsByMember } from '../../store/live/liveSelectors';
@@ -14,7 +14,7 @@ export function useDriverFacts(date: string) {
     const presence = presenceOf(driver, positions[driver.id], nowMs);
     const matters = isToday ? isAbsent(presence) : presence.kind === 'invited';
     const absence = driverOn(driver, date).off
-      ? 'Day off'
+      ? t('Day off')
       : matters && describePresence(presence, nowMs);
     return [...facts, absence].filter(Boolean).join(' · ');
   };

@@ -4,6 +4,7 @@ import {
   formatWindow,
   onDate,
   oneWindow,
+  t,
   type Task,
 } from '@vanward/shared';
 import { windowAt } from '../../helpers/taskWindow';
@@ -55,8 +56,14 @@ export function useReschedule() {
     const { driverId, date, minute, beforeTaskId } = to;
     const [title, place] = [shortTitle(task), describe(task, to)];
     const message = task.standingOrderId
-      ? `Moved “${title}” to ${place}, for this day only`
-      : `Moved “${title}” to ${place}`;
+      ? t('Moved “{task}” to {driverDayAndWindow}, for this day only', {
+          task: title,
+          driverDayAndWindow: place,
+        })
+      : t('Moved “{task}” to {driverDayAndWindow}', {
+          task: title,
+          driverDayAndWindow: place,
+        });
     if (minute !== null) {
       const fields = {
         driverId,

@@ -5,8 +5,8 @@ import {
   dateSchema,
   daysBetween,
   formatDate,
-  plural,
   routeCopyApi,
+  t,
   type RouteCopy,
 } from '@vanward/shared';
 import { useState } from 'react';
@@ -33,7 +33,7 @@ import {
 } from '../../ui';
 import DriverMark from '../DriverMark';
 import type { TaskSheetProps } from '../taskActions';
-import { ABSENCES, describeCopy } from './copyWords';
+import { absenceLabels, describeCopy } from './copyWords';
 
 const schema = z.object({ to: dateSchema });
 
@@ -64,12 +64,12 @@ export default function CopyRoutesSheet({
     await copy({ body: { from, to: date, driverIds } });
     onClose();
     toast({
-      message: plural(driverIds.length, {
-        one: `Copied 1 route to ${formatDate(date)}`,
-        other: count => `Copied ${count} routes to ${formatDate(date)}`,
-      }),
+      message: t(
+        '{count, plural, one {Copied # route to {date}} other {Copied # routes to {date}}}',
+        { count: driverIds.length, date: formatDate(date) }
+      ),
       action: {
-        label: 'Show',
+        label: t('Show'),
         onPress: () =>
           navigation.popTo('Tabs', { screen: 'Dispatch', params: { date } }),
       },
@@ -92,7 +92,7 @@ export default function CopyRoutesSheet({
 
   function renderRoute(route: RouteCopy) {
     const { driverId, driverName } = route;
-    const absence = ABSENCES[route.driver];
+    const absence = absenceLabels()[route.driver];
     const looks = {
       detail: describeCopy(route),
       leading: <DriverMark driver={members[driverId] ?? null} />,
@@ -111,14 +111,16 @@ export default function CopyRoutesSheet({
     );
   }
 
-  const label = plural(chosen.length, {
-    one: 'Copy 1 route',
-    other: count => `Copy ${count} routes`,
+  const label = t('{count, plural, one {Copy # route} other {Copy # routes}}', {
+    count: chosen.length,
   });
   return (
     <FormSheet
-      title="Copy routes"
-      subtitle={`From ${formatDate(from, 'full')}`}
+      title={t('Copy routes')}
+      subtitle={t('From {date}', {
+        date: formatDate(from, 'full'),
+        context: 'the day to copy from',
+      })}
       action={{ label, busy, disabled: chosen.length === 0, onPress: submit }}
       failure={failure}
       onClose={onClose}
@@ -127,10 +129,10 @@ export default function CopyRoutesSheet({
         pills
         control={control}
         name="to"
-        label="To"
+        label={t('To', { context: 'the day to copy to' })}
         options={days.map(value => ({ value, label: nameDay(value, today) }))}
       />
-      <DateField control={control} name="to" label="Date" />
+      <DateField control={control} name="to" label={t('Date')} />
       {!!to && !preview && !error && <LoadingState />}
       {!!to && error && (
         <Banner
@@ -138,13 +140,16 @@ export default function CopyRoutesSheet({
           message={errorMessage(error)}
           action={
             error.retryable
-              ? { label: 'Try again', onPress: refetch }
+              ? { label: t('Try again'), onPress: refetch }
               : undefined
           }
         />
       )}
       {preview?.closed && (
-        <Banner tone="progress" message="That is one of your closed days" />
+        <Banner
+          tone="progress"
+          message={t('That is one of your closed days')}
+        />
       )}
       {preview && <Card rows>{preview.routes.map(renderRoute)}</Card>}
     </FormSheet>

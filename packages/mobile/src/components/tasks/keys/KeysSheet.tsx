@@ -1,34 +1,33 @@
 // A screen's keyboard shortcuts.
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { AppText, FormSheet } from '../../ui';
 
-/** What each key does, by the key. */
-export type Shortcuts = Record<string, string>;
+export type Shortcut = [keys: string, effect: string];
 
 interface KeysSheetProps {
-  /** By their heading. */
-  groups: Record<string, Shortcuts>;
+  groups: { heading: string; shortcuts: Shortcut[] }[];
   onClose: () => void;
 }
 
 export default function KeysSheet({ groups, onClose }: KeysSheetProps) {
   const backgroundColor = useTheme().colours.inset;
   return (
-    <FormSheet title="Keyboard shortcuts" width={760} onClose={onClose}>
+    <FormSheet title={t('Keyboard shortcuts')} width={760} onClose={onClose}>
       <View
         role="group"
-        aria-label="Shortcuts"
+        aria-label={t('Shortcuts')}
         tabIndex={0}
         style={styles.groups}
       >
-        {Object.entries(groups).map(([heading, shortcuts]) => (
+        {groups.map(({ heading, shortcuts }) => (
           <View key={heading} style={styles.group}>
             <AppText variant="section" tone="neutral" level={3}>
               {heading}
             </AppText>
-            {Object.entries(shortcuts).map(([keys, effect]) => (
+            {shortcuts.map(([keys, effect]) => (
               <View key={keys} style={styles.row}>
                 <AppText style={styles.effect}>{effect}</AppText>
                 <AppText

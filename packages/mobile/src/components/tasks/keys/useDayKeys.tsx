@@ -1,6 +1,6 @@
 // The keys that work anywhere on Dispatch and Calendar, and the sheet that lists them with a screen's own.
 import { useNavigation } from '@react-navigation/native';
-import { addDays } from '@vanward/shared';
+import { addDays, t } from '@vanward/shared';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
 import { isBareKey } from '../../../helpers/keys/isBareKey';
@@ -9,16 +9,21 @@ import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes'
 import { searchLabel } from '../../search/searchContext';
 import { useTaskActions } from '../taskActions';
 import { useBoardChanges } from '../useBoardChanges';
-import KeysSheet, { type Shortcuts } from './KeysSheet';
+import KeysSheet, { type Shortcut } from './KeysSheet';
 
 type Command = [key: string, effect: string, run: () => void];
+
+export interface ScreenShortcuts {
+  anywhere: Shortcut[];
+  onTask: Shortcut[];
+}
 
 interface DayKeys {
   date: string;
   week?: boolean;
   onDateChange: (date: string) => void;
   /** The screen's own, which it listens for itself. */
-  listed: { anywhere?: Shortcuts; onTask: Shortcuts };
+  listed: ScreenShortcuts;
 }
 
 export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
@@ -28,26 +33,30 @@ export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
   const [showing, setShowing] = useState(false);
   const days = week ? 7 : 1;
   const showKeys = {
-    label: 'Keyboard shortcuts',
+    label: t('Keyboard shortcuts'),
     icon: Keyboard,
     onPress: () => setShowing(true),
   };
   const commands: Command[] = [
-    ['N', 'New task', () => navigation.navigate('NewTask', { date })],
-    ['I', 'Import', () => navigation.navigate('Import', { date })],
-    ['P', 'Plan day', () => navigation.navigate('PlanDay', { date })],
+    ['N', t('New task'), () => navigation.navigate('NewTask', { date })],
+    [
+      'I',
+      t('Import', { context: 'verb' }),
+      () => navigation.navigate('Import', { date }),
+    ],
+    ['P', t('Plan day'), () => navigation.navigate('PlanDay', { date })],
     [
       'J',
-      week ? 'Next week' : 'Next day',
+      week ? t('Next week') : t('Next day'),
       () => onDateChange(addDays(date, days)),
     ],
     [
       'K',
-      week ? 'Previous week' : 'Previous day',
+      week ? t('Previous week') : t('Previous day'),
       () => onDateChange(addDays(date, -days)),
     ],
-    ['T', 'Today', () => onDateChange(today)],
-    ['?', 'These shortcuts', showKeys.onPress],
+    ['T', t('Today'), () => onDateChange(today)],
+    ['?', t('These shortcuts'), showKeys.onPress],
   ];
 
   useScreenKeys(event => {
@@ -62,19 +71,25 @@ export function useDayKeys({ date, week, onDateChange, listed }: DayKeys) {
     if (!event.repeat) void run();
   });
 
-  const groups = {
-    Anywhere: {
-      ...Object.fromEntries(commands.map(([key, effect]) => [key, effect])),
-      ...listed.anywhere,
-      'Ctrl + K or ⌘ K': searchLabel(),
-      'Ctrl + Z or ⌘ Z': 'Undo',
+  const withControl = (key: string) => t('Ctrl + {key} or ⌘ {key}', { key });
+  const anywhere: Shortcut[] = [
+    ...commands.map(([key, effect]): Shortcut => [key, effect]),
+    ...listed.anywhere,
+    [withControl('K'), searchLabel()],
+    [withControl('Z'), t('Undo')],
+  ];
+  const onTask: Shortcut[] = [
+    ...listed.onTask,
+    ['A', t('Choose its driver')],
+    ['M', t('Change its day or time')],
+  ];
+  const groups = [
+    {
+      heading: t('Anywhere', { context: 'on the screen' }),
+      shortcuts: anywhere,
     },
-    'On a task': {
-      ...listed.onTask,
-      A: 'Choose its driver',
-      M: 'Change its day or time',
-    },
-  };
+    { heading: t('On a task'), shortcuts: onTask },
+  ];
   return {
     showKeys,
     keysSheet: showing && (

@@ -1,4 +1,5 @@
 // Chooses the driver for some tasks.
+import { t } from '@vanward/shared';
 import { FormSheet, OptionList } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
 import { forTasks } from '../taskWords';
@@ -21,12 +22,12 @@ export default function AssignSheet({ tasks, onClose }: TaskSheetProps) {
   return (
     <FormSheet
       bare
-      title="Choose a driver"
+      title={t('Choose a driver')}
       subtitle={forTasks(tasks)}
       onClose={onClose}
     >
       <OptionList
-        label="Drivers"
+        label={t('Drivers')}
         options={options}
         value={together ? driverId : ''}
         onChange={handleChange}

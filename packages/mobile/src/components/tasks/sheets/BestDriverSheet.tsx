@@ -3,6 +3,7 @@ import {
   MESSAGES,
   optimiseApi,
   routeOn,
+  t,
   tasksNamedIn,
   type DriverOffer,
 } from '@vanward/shared';
@@ -58,8 +59,8 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
     void change(
       offer.change,
       driverId === holderId
-        ? `Moved “${title}”`
-        : `Assigned “${title}” to ${name}`
+        ? t('Moved “{task}”', { task: title })
+        : t('Assigned “{task}” to {driver}', { task: title, driver: name })
     );
   };
 
@@ -85,15 +86,21 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
           detail={factsOf(
             driver,
             price,
-            driverId === holderId && 'Has it now',
+            driverId === holderId &&
+              t('Has it now', { context: 'the driver has the task' }),
             ...problems
           )}
           trailing={null}
           aside={
             obstacle ? (
-              <Badge label="Poor fit" tone="progress" />
+              <Badge label={t('Poor fit')} tone="progress" />
             ) : (
-              rank === 0 && <Badge label="Best" tone="success" />
+              rank === 0 && (
+                <Badge
+                  label={t('Best', { context: 'driver' })}
+                  tone="success"
+                />
+              )
             )
           }
           onPress={() => take(offer, driver.name)}
@@ -103,11 +110,11 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
   };
 
   const renderOffers = () => {
-    if (fetching) return <LoadingState label="Comparing routes" />;
+    if (fetching) return <LoadingState label={t('Comparing routes')} />;
     if (error || !data)
       return (
         <ErrorState
-          title="The drivers could not be compared"
+          title={t('The drivers could not be compared')}
           error={error}
           onRetry={refetch}
         />
@@ -116,8 +123,8 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
       return (
         <EmptyState
           icon={Users}
-          title="No drivers yet"
-          message="Invite one from Team."
+          title={t('No drivers yet')}
+          message={t('Invite one from Team.')}
         />
       );
     return (
@@ -125,10 +132,12 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
         {data.nobody && <Banner tone="progress" message={data.nobody.reason} />}
         <AppText variant="detail" tone="neutral">
           {data.offers[0]!.arrivals.length > 1 &&
-            'The pickup and its drop go together. '}
+            `${t('The pickup and its drop go together.')} `}
           {data.estimated
-            ? 'By the driving that it would add. These times are straight-line estimates.'
-            : 'By the driving that it would add.'}
+            ? t(
+                'By the driving that it would add. These times are straight-line estimates.'
+              )
+            : t('By the driving that it would add.')}
         </AppText>
         <Card rows>{data.offers.map(renderOffer)}</Card>
       </>
@@ -136,7 +145,11 @@ export default function BestDriverSheet({ tasks, onClose }: TaskSheetProps) {
   };
 
   return (
-    <FormSheet title="Best driver" subtitle={forTasks(tasks)} onClose={onClose}>
+    <FormSheet
+      title={t('Best driver')}
+      subtitle={forTasks(tasks)}
+      onClose={onClose}
+    >
       {renderOffers()}
     </FormSheet>
   );

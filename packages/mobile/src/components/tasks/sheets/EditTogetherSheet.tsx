@@ -1,5 +1,5 @@
 // Gives several tasks one date, window, duration or priority.
-import { dateSchema, driverOn, isOpen, plural } from '@vanward/shared';
+import { dateSchema, driverOn, isOpen, t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
@@ -16,7 +16,7 @@ import {
 } from '../../forms';
 import { Banner } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { aboutTasks, forTasks } from '../taskWords';
+import { firstTitle, forTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 import {
   changeTogether,
@@ -25,18 +25,21 @@ import {
   UNCHANGED,
 } from './changeTogether';
 
-const KEEP = { value: null, label: 'Keep' };
-const WINDOWS = [
-  KEEP,
-  { value: 'set', label: 'New window' },
-  { value: 'none', label: 'Any time' },
+const keepOption = () => ({
+  value: null,
+  label: t('Keep', { context: 'leave unchanged' }),
+});
+const windowOptions = () => [
+  keepOption(),
+  { value: 'set', label: t('New window') },
+  { value: 'none', label: t('Any time') },
 ];
-const PRIORITIES = [
-  KEEP,
-  { value: 'normal', label: 'Normal' },
-  { value: 'urgent', label: 'Urgent' },
+const priorityOptions = () => [
+  keepOption(),
+  { value: 'normal', label: t('Normal') },
+  { value: 'urgent', label: t('Urgent') },
 ];
-const KEPT_IF_EMPTY = 'Leave empty to keep.';
+const keptIfEmpty = () => t('Leave empty to keep.');
 
 export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
   const { timezone } = useOrganisation();
@@ -50,10 +53,10 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
       const latest = tasks
         .map(task => held[task.id] ?? task)
         .filter(task => isOpen(task.state));
-      const message = aboutTasks(latest, {
-        one: title => `Changed “${title}”`,
-        other: count => `Changed ${count} tasks`,
-      });
+      const message = t(
+        '{count, plural, =1 {Changed “{task}”} other {Changed # tasks}}',
+        { count: latest.length, task: firstTitle(latest) }
+      );
       if (await change(changeTogether(latest, values, timezone), message))
         onClose();
     }
@@ -66,7 +69,7 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
 
   return (
     <SaveSheet
-      title="Edit together"
+      title={t('Edit together')}
       subtitle={forTasks(tasks)}
       saving={saving}
       onClose={onClose}
@@ -76,32 +79,32 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
           clearable
           control={control}
           name="date"
-          label="Date"
-          hint={KEPT_IF_EMPTY}
+          label={t('Date')}
+          hint={keptIfEmpty()}
         />
         <NumberField
           control={control}
           name="durationMin"
-          label="Duration"
+          label={t('Duration')}
           unit="min"
-          hint={KEPT_IF_EMPTY}
+          hint={keptIfEmpty()}
         />
       </FieldRow>
       {off[0] && (
         <Banner
           tone="progress"
-          message={plural(off.length, {
-            one: `${off[0].name} is off that day`,
-            other: count => `${count} of their drivers are off that day`,
-          })}
+          message={t(
+            '{count, plural, =1 {{driver} is off that day} other {# of their drivers are off that day}}',
+            { count: off.length, driver: off[0].name }
+          )}
         />
       )}
       <SelectField
         pills
         control={control}
         name="window"
-        label="Window"
-        options={WINDOWS}
+        label={t('Window', { context: 'time' })}
+        options={windowOptions()}
       />
       {values.window === 'set' && (
         <FieldRow>
@@ -109,13 +112,13 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
             clearable
             control={control}
             name="windowStart"
-            label="Window from"
+            label={t('Window from')}
           />
           <TimeField
             clearable
             control={control}
             name="windowEnd"
-            label="Window until"
+            label={t('Window until')}
           />
         </FieldRow>
       )}
@@ -123,15 +126,15 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
         <SwitchField
           control={control}
           name="overnight"
-          label="The window ends after midnight"
+          label={t('The window ends after midnight')}
         />
       )}
       <SelectField
         pills
         control={control}
         name="priority"
-        label="Priority"
-        options={PRIORITIES}
+        label={t('Priority')}
+        options={priorityOptions()}
       />
     </SaveSheet>
   );

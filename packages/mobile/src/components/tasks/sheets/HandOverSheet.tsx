@@ -1,6 +1,6 @@
 // Takes the rest of a route from its driver: for one other driver, or for Plan day to share out.
 import { useNavigation } from '@react-navigation/native';
-import { isOpen, plural } from '@vanward/shared';
+import { isOpen, t } from '@vanward/shared';
 import RouteIcon from 'lucide-react-native/icons/route';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../store/board/boardSlice';
@@ -10,16 +10,18 @@ import { selectMembersById } from '../../../store/live/liveSelectors';
 import { Banner, FormSheet, IconTile, OptionList } from '../../ui';
 import { driverName } from '../driverOptions';
 import type { TaskSheetProps } from '../taskActions';
-import { aboutTasks } from '../taskWords';
+import { firstTitle } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 import { useDriverChoices } from '../useDriverChoices';
 
-const SHARE = {
-  value: 'share',
-  label: 'Share among the others',
-  detail: 'Unassigns the tasks, then opens Plan day',
+const SHARE = 'share';
+
+const shareOption = () => ({
+  value: SHARE,
+  label: t('Share among the others'),
+  detail: t('Unassigns the tasks, then opens Plan day'),
   leading: <IconTile icon={RouteIcon} tone="info" size={32} />,
-};
+});
 
 export default function HandOverSheet({
   tasks: [{ date, driverId }],
@@ -43,7 +45,7 @@ export default function HandOverSheet({
   const shareable = others.filter(({ value }) => value).length > 1;
 
   const handleChange = async (chosen: string | null) => {
-    const sharing = chosen === SHARE.value;
+    const sharing = chosen === SHARE;
     onClose();
     const moved = await move(tasks, { driverId: sharing ? null : chosen });
     if (moved && sharing)
@@ -52,28 +54,27 @@ export default function HandOverSheet({
   return (
     <FormSheet
       bare
-      title="Hand over the rest"
-      subtitle={aboutTasks(tasks, {
-        one: title => `“${title}” from ${holder}`,
-        other: count => `${count} tasks from ${holder}`,
-      })}
+      title={t('Hand over the rest')}
+      subtitle={t(
+        '{count, plural, =1 {“{task}” from {driver}} other {# tasks from {driver}}}',
+        { count: tasks.length, task: firstTitle(tasks), driver: holder }
+      )}
       notice={
         aboard.length > 0 && (
           <Banner
             tone="progress"
-            message={plural(aboard.length, {
-              one: `${holder} has picked up the goods for 1 of these drops`,
-              other: count =>
-                `${holder} has picked up the goods for ${count} of these drops`,
-            })}
+            message={t(
+              '{count, plural, one {{driver} has picked up the goods for # of these drops} other {{driver} has picked up the goods for # of these drops}}',
+              { count: aboard.length, driver: holder }
+            )}
           />
         )
       }
       onClose={onClose}
     >
       <OptionList
-        label="Drivers"
-        options={shareable ? [SHARE, ...others] : others}
+        label={t('Drivers')}
+        options={shareable ? [shareOption(), ...others] : others}
         value=""
         onChange={chosen => void handleChange(chosen)}
       />

@@ -1,5 +1,5 @@
 // Downloads the labels of one task, one route or a whole day, for a chosen paper.
-import { exportApi, formatDate, type LabelPaper } from '@vanward/shared';
+import { exportApi, formatDate, t, type LabelPaper } from '@vanward/shared';
 import FileText from 'lucide-react-native/icons/file-text';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
@@ -8,20 +8,21 @@ import { AppText, Card, FormSheet, ListRow } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
 import { forTasks } from '../taskWords';
 
-const PAPERS = [
-  {
-    paper: 'a4',
-    icon: FileText,
-    title: 'A4 sheets',
-    detail: 'Eight labels of 105 × 74 mm on each',
-  },
-  {
-    paper: 'roll',
-    icon: Tag,
-    title: 'Label printer',
-    detail: 'One label of 4 × 6 inches on each page',
-  },
-] as const;
+const papers = () =>
+  [
+    {
+      paper: 'a4',
+      icon: FileText,
+      title: t('A4 sheets'),
+      detail: t('Eight labels of 105 × 74 mm on each'),
+    },
+    {
+      paper: 'roll',
+      icon: Tag,
+      title: t('Label printer'),
+      detail: t('One label of 4 × 6 inches on each page'),
+    },
+  ] as const;
 
 function scopeOf([first, ...others]: TaskSheetProps['tasks']) {
   const { id: taskId, date, driverId } = first;
@@ -46,12 +47,12 @@ export default function LabelsSheet({ tasks, onClose }: TaskSheetProps) {
   }
   return (
     <FormSheet
-      title="Print labels"
+      title={t('Print labels')}
       subtitle={tasks.length === 1 ? forTasks(tasks) : formatDate(scope.date)}
       onClose={onClose}
     >
       <Card rows>
-        {PAPERS.map(({ paper, ...words }) => (
+        {papers().map(({ paper, ...words }) => (
           <ListRow
             key={paper}
             {...words}
@@ -61,8 +62,9 @@ export default function LabelsSheet({ tasks, onClose }: TaskSheetProps) {
         ))}
       </Card>
       <AppText variant="detail" tone="neutral">
-        Each item gets a label with its barcode and stop number, so print once
-        the routes are settled.
+        {t(
+          'Each item gets a label with its barcode and stop number, so print once the routes are settled.'
+        )}
       </AppText>
     </FormSheet>
   );

@@ -1,5 +1,12 @@
 // What each driver has collected on a day, and has still to collect.
-import { formatDate, isOpen, paymentApi, POLL_HOLD_MS } from '@vanward/shared';
+import {
+  currentLocale,
+  formatDate,
+  isOpen,
+  paymentApi,
+  POLL_HOLD_MS,
+  t,
+} from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeTotals, formatTotal } from '../../../helpers/payments';
@@ -47,7 +54,9 @@ export default function PaymentsSheet({
   const nameOf = (id: string | null) => driverName(members[id ?? '']);
   const driverIds = [
     ...new Set([...payments, ...owed].map(({ driverId }) => driverId)),
-  ].sort((a, b) => nameOf(a).localeCompare(nameOf(b), 'en', { numeric: true }));
+  ].sort((a, b) =>
+    nameOf(a).localeCompare(nameOf(b), currentLocale(), { numeric: true })
+  );
 
   function handleOpen(taskId: string) {
     onClose();
@@ -60,7 +69,10 @@ export default function PaymentsSheet({
     const opened = openedId === id;
     const details = [
       describeTotals(own, currency),
-      toCome.length > 0 && `${formatTotal(toCome, currency)} still to collect`,
+      toCome.length > 0 &&
+        t('{amount} still to collect', {
+          amount: formatTotal(toCome, currency),
+        }),
     ];
     return [
       <ListRow
@@ -94,14 +106,14 @@ export default function PaymentsSheet({
 
   return (
     <FormSheet
-      title="Money collected"
+      title={t('Money collected')}
       subtitle={formatDate(date)}
       onClose={onClose}
     >
       {!data &&
         (error ? (
           <ErrorState
-            title="The payments could not be loaded"
+            title={t('The payments could not be loaded')}
             error={error}
             onRetry={refetch}
           />
@@ -115,8 +127,10 @@ export default function PaymentsSheet({
       {data && (
         <AppText variant="detail" tone="neutral">
           {payments.length > 0
-            ? 'Choose a driver to see each payment. A phone with no signal may hold more.'
-            : 'Nothing has been collected yet.'}
+            ? t(
+                'Choose a driver to see each payment. A phone with no signal may hold more.'
+              )
+            : t('Nothing has been collected yet.')}
         </AppText>
       )}
     </FormSheet>

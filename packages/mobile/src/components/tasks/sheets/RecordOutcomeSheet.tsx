@@ -1,5 +1,5 @@
 // A dispatcher records how a stop went, for a driver whose phone cannot.
-import { failReasonsOf, isOpen } from '@vanward/shared';
+import { failReasonsOf, isOpen, t } from '@vanward/shared';
 import { useState } from 'react';
 import {
   amountOf,
@@ -21,11 +21,16 @@ import type { TaskSheetProps } from '../taskActions';
 import { forTasks, shortTitle } from '../taskWords';
 import { useLatestTask } from '../useLatestTask';
 
-const ENDINGS = [
-  { value: 'complete', label: 'Completed' },
-  { value: 'fail', label: 'Failed' },
-] as const;
-const USUAL = ['Phone is dead', 'No signal', 'Driver forgot'];
+const endings = () =>
+  [
+    { value: 'complete', label: t('Completed') },
+    { value: 'fail', label: t('Failed') },
+  ] as const;
+const usualReasons = () => [
+  t('Phone is dead'),
+  t('No signal'),
+  t('Driver forgot'),
+];
 
 export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
   const dispatch = useAppDispatch();
@@ -43,14 +48,18 @@ export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
   const completes = type === 'complete';
 
   const { field, form, submit, busy, dirty, failure } = useReasonForm(
-    completes ? 'Why you are recording it' : 'What went wrong',
+    completes ? t('Why you are recording it') : t('What went wrong'),
     async reason => {
       const outcome = completes
         ? reportOf(task, draft, currency)
         : { note: draft.note };
       await dispatch(takeOfficeStep(task, { type, reason, outcome }));
       onClose();
-      toast({ message: `Recorded the outcome of “${shortTitle(task)}”` });
+      toast({
+        message: t('Recorded the outcome of “{task}”', {
+          task: shortTitle(task),
+        }),
+      });
     }
   );
   const closedMeanwhile = !busy && !isOpen(task.state);
@@ -60,23 +69,23 @@ export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
 
   return (
     <FormSheet
-      title="Record the outcome"
+      title={t('Record the outcome')}
       subtitle={forTasks(tasks)}
       dirty={dirty || draft !== BLANK_DRAFT}
       action={{
-        label: completes ? 'Record as completed' : 'Record as failed',
+        label: completes ? t('Record as completed') : t('Record as failed'),
         busy,
         disabled,
         onPress: submit,
       }}
       failure={
-        closedMeanwhile ? 'Someone else has just closed this task.' : failure
+        closedMeanwhile ? t('Someone else has just closed this task.') : failure
       }
       onClose={onClose}
     >
       <TabStrip
-        label="Outcome"
-        options={ENDINGS}
+        label={t('Outcome')}
+        options={endings()}
         value={type}
         onChange={ending => {
           if (ending !== type) form.reset();
@@ -84,14 +93,15 @@ export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
         }}
       />
       <AppText tone="neutral">
-        It is marked as the office’s entry. If the driver’s phone sends its own
-        later, that takes its place.
+        {t(
+          'It is marked as the office’s entry. If the driver’s phone sends its own later, that takes its place.'
+        )}
       </AppText>
       <ReasonFields
         {...field}
         usual={
           completes
-            ? USUAL
+            ? usualReasons()
             : failReasonsOf(organisation).map(({ label }) => label)
         }
       />

@@ -6,6 +6,7 @@ import {
   RELOAD,
   splitStops,
   stopsIn,
+  t,
 } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -44,8 +45,11 @@ export default function ReloadSheet({
       return {
         value: stop && stop.id,
         label: stop
-          ? `Before stop ${tasks.indexOf(stop) + 1}, ${stop.title}`
-          : 'At the end, for tasks still to come',
+          ? t('Before stop {number}, {task}', {
+              number: tasks.indexOf(stop) + 1,
+              task: stop.title,
+            })
+          : t('At the end, for tasks still to come'),
         detail: describeLoad(peakLoad, driverOn(driver, first.date), units),
       };
     });
@@ -56,18 +60,20 @@ export default function ReloadSheet({
     onClose();
     void change(
       { orders: [withReloadsBefore(board, day, [beforeTaskId])] },
-      `Added a reload to ${driver.name}’s route`
+      t('Added a reload to {driver}’s route', { driver: driver.name })
     );
   };
   return (
     <FormSheet
       bare
-      title="Add a reload"
-      subtitle={`${driver.name} goes back to their start place`}
+      title={t('Add a reload')}
+      subtitle={t('{driver} goes back to their start place', {
+        driver: driver.name,
+      })}
       onClose={onClose}
     >
       <OptionList
-        label="Places"
+        label={t('Places', { context: 'positions in a route' })}
         options={places}
         value=""
         onChange={handleChange}

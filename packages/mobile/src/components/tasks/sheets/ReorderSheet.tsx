@@ -1,12 +1,12 @@
 // Chooses a new place for some stops within their route, without dragging.
-import { reloadsAndBreak, type Move, type Task } from '@vanward/shared';
+import { reloadsAndBreak, t, type Move, type Task } from '@vanward/shared';
 import { isMadeReload } from '../../../helpers/routeRows';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { stepsOf, stopsOf } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';
 import { FormSheet, OptionList, type Option } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { aboutTasks } from '../taskWords';
+import { firstTitle } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
 
 type RoutePlace = Pick<Move, 'beforeTaskId' | 'beforeReload'>;
@@ -27,15 +27,18 @@ export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
     const own = stop
       ? {
           value,
-          label: `Before stop ${stops.indexOf(stop) + 1}, ${stop.title}`,
+          label: t('Before stop {number}, {task}', {
+            number: stops.indexOf(stop) + 1,
+            task: stop.title,
+          }),
           detail: stop.address,
         }
-      : { value, label: 'At the end' };
+      : { value, label: t('At the end') };
     return reloads.some(reload => reload.beforeTaskId === value.beforeTaskId)
       ? [
           {
             value: { ...value, beforeReload: true },
-            label: 'Before the reload',
+            label: t('Before the reload'),
           },
           own,
         ]
@@ -53,15 +56,15 @@ export default function ReorderSheet({ tasks, onClose }: TaskSheetProps) {
   return (
     <FormSheet
       bare
-      title="Move within the route"
-      subtitle={aboutTasks(tasks, {
-        one: title => `A new place for “${title}”`,
-        other: count => `A new place for ${count} tasks`,
-      })}
+      title={t('Move within the route')}
+      subtitle={t(
+        '{count, plural, =1 {A new place for “{task}”} other {A new place for # tasks}}',
+        { count: tasks.length, task: firstTitle(tasks) }
+      )}
       onClose={onClose}
     >
       <OptionList
-        label="Places"
+        label={t('Places', { context: 'positions in a route' })}
         options={places.map((place, value) => ({ ...place, value }))}
         value={-1}
         onChange={handleChange}

@@ -1,5 +1,10 @@
 // Makes a task, or its pair, the first of a standing order.
-import { DAYS_AHEAD, standingOrderApi, weekdayNumber } from '@vanward/shared';
+import {
+  DAYS_AHEAD,
+  standingOrderApi,
+  t,
+  weekdayNumber,
+} from '@vanward/shared';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { describeRhythm } from '../../clients/orderWords';
@@ -30,7 +35,7 @@ export default function RepeatSheet({
         body: { ...recurrence, id },
       });
       toast({
-        message: `“${shortTitle(task)}” now repeats`,
+        message: t('“{task}” now repeats', { task: shortTitle(task) }),
         detail: describeRhythm(order),
       });
       onClose();
@@ -38,16 +43,19 @@ export default function RepeatSheet({
   );
   return (
     <SaveSheet
-      title="Repeat"
+      title={t('Repeat', { context: 'verb' })}
       subtitle={task.title}
       width={520}
       saving={saving}
-      saveLabel="Repeat"
+      saveLabel={t('Repeat', { context: 'verb' })}
       onClose={onClose}
     >
       <RecurrenceFields control={saving.control} />
       <AppText variant="detail" tone="neutral">
-        {`Its tasks are made ${DAYS_AHEAD} days ahead, both halves for a pair. Change, pause or end it under its client in Clients.`}
+        {t(
+          'Its tasks are made {days, number} days ahead, both halves for a pair. Change, pause or end it under its client in Clients.',
+          { days: DAYS_AHEAD }
+        )}
       </AppText>
     </SaveSheet>
   );

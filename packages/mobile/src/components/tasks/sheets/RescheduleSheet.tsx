@@ -1,5 +1,5 @@
 // Chooses another day or time for a task.
-import { clockTimeSchema, dateSchema } from '@vanward/shared';
+import { clockTimeSchema, dateSchema, t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import {
@@ -46,19 +46,21 @@ export default function RescheduleSheet({
 
   return (
     <SaveSheet
-      title="Change day or time"
+      title={t('Change day or time')}
       subtitle={forTasks([task])}
-      saveLabel="Move"
+      saveLabel={t('Move', { context: 'verb' })}
       saving={saving}
       onClose={onClose}
     >
       <FieldRow>
-        <DateField control={control} name="date" label="Date" />
+        <DateField control={control} name="date" label={t('Date')} />
         <TimeField
           control={control}
           name="time"
           label={
-            task.windowEnd && !task.windowStart ? 'Window until' : 'Window from'
+            task.windowEnd && !task.windowStart
+              ? t('Window until')
+              : t('Window from')
           }
         />
       </FieldRow>
@@ -68,8 +70,10 @@ export default function RescheduleSheet({
       {!!task.standingOrderId && (
         <Banner
           tone="info"
-          message="This changes this day only"
-          detail="To change its standing order too, edit the task and choose From now on."
+          message={t('This changes this day only')}
+          detail={t(
+            'To change its standing order too, edit the task and choose From now on.'
+          )}
         />
       )}
     </SaveSheet>

@@ -8,6 +8,7 @@ import {
   formatWindow,
   onDate,
   presenceOf,
+  t,
   taskFieldsSchema,
   windowsToCome,
   type Moment,
@@ -37,8 +38,13 @@ function describeWindow(task: Task, date: string, { nowMs, timezone }: Moment) {
     windowsToCome(onDate(task, date, timezone), nowMs),
     timezone
   );
-  if (kept) return `It keeps its window, ${kept}.`;
-  return booked && `Its window, ${booked}, has passed, so the copy has none.`;
+  if (kept) return t('It keeps its window, {window}.', { window: kept });
+  return (
+    booked &&
+    t('Its window, {window}, has passed, so the copy has none.', {
+      window: booked,
+    })
+  );
 }
 
 /** Gives the driver who tried it, for a date on which they work and can be reached. */
@@ -63,8 +69,8 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
   const moment = { nowMs: useNow(), timezone: useOrganisation().timezone };
   const words = nextTryWords(task)!;
   const days = [
-    { value: today, label: 'Today' },
-    { value: addDays(today, 1), label: 'Tomorrow' },
+    { value: today, label: t('Today') },
+    { value: addDays(today, 1), label: t('Tomorrow') },
   ];
   const sameDriverOn = useSameDriver(task);
   const { control, submit, busy, failure, form } = useZodForm(
@@ -75,7 +81,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
       onClose();
       toast({
         message: words.done,
-        detail: `On ${formatDate(place.date)}`,
+        detail: t('On {date}', { date: formatDate(place.date) }),
       });
     }
   );
@@ -95,20 +101,20 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
     <FormSheet
       title={words.action}
       subtitle={words.subtitle}
-      action={{ label: 'Create the task', onPress: submit, busy }}
+      action={{ label: t('Create the task'), onPress: submit, busy }}
       onClose={onClose}
     >
       {words.items.length > 0 && (
         <Banner
           tone="neutral"
-          message="Still owed"
+          message={t('Still owed')}
           detail={words.items.map(describeItem).join('\n')}
         />
       )}
       {!!task.failReason && (
         <Banner
           tone="neutral"
-          message="Why it failed"
+          message={t('Why it failed')}
           detail={task.failReason}
         />
       )}
@@ -116,10 +122,10 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
         pills
         control={control}
         name="date"
-        label="When"
+        label={t('When')}
         options={days}
       />
-      <DateField control={control} name="date" label="Date" />
+      <DateField control={control} name="date" label={t('Date')} />
       {window && (
         <AppText variant="detail" tone="neutral" aria-live="polite">
           {window}
@@ -128,7 +134,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
       <SelectField
         control={control}
         name="driverId"
-        label="Driver"
+        label={t('Driver')}
         options={drivers}
       />
       <FailureBanner failure={failure} />

@@ -5,6 +5,7 @@ import {
   dateSchema,
   instantAt,
   oneWindow,
+  t,
   taskFieldsSchema,
   type BoardChange,
   type Task,
@@ -46,9 +47,9 @@ export const togetherSchema = valuesSchema.superRefine((values, context) => {
       .error?.issues ?? [])
       refuse(name, message);
   if (!values.windowStart && !values.windowEnd)
-    refuse('windowEnd', 'Enter one time or both');
+    refuse('windowEnd', t('Enter one time or both'));
   if (endsEarlier(values) && !values.overnight)
-    refuse('overnight', 'The window cannot end before it starts');
+    refuse('overnight', t('The window cannot end before it starts'));
 });
 
 function windowOn(date: string, values: Values, timezone: string) {

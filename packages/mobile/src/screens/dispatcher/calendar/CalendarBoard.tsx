@@ -1,4 +1,5 @@
 // A day or a week of the calendar: its bars, grid and tray, and the drag between them.
+import { t } from '@vanward/shared';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DragSurface } from '../../../components/drag';
@@ -35,7 +36,7 @@ export default function CalendarBoard(period: PeriodProps) {
     if (!loaded)
       return <UnloadedState period={week ? 'week' : 'day'} {...reading} />;
     return driverDays.some(driverDay => driverDay.driver) ? (
-      <Skippable label="Skip the schedule">
+      <Skippable label={t('Skip the schedule')}>
         <CalendarGrid key={`${week} ${rowHeight}`} driverDays={driverDays} />
       </Skippable>
     ) : (
@@ -53,7 +54,7 @@ export default function CalendarBoard(period: PeriodProps) {
       >
         <ScreenFrame
           bare
-          title="Calendar"
+          title={t('Calendar')}
           actions={
             <>
               {beside && dateControls}

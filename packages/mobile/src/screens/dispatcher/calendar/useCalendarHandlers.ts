@@ -1,7 +1,8 @@
 // Joins the calendar's drags, keys and presses to what they do.
 import { useNavigation } from '@react-navigation/native';
-import { isOpen } from '@vanward/shared';
+import { isOpen, t } from '@vanward/shared';
 import { useMemo, useState, type KeyboardEvent } from 'react';
+import type { ScreenShortcuts } from '../../../components/tasks/keys/useDayKeys';
 import { useDrag } from '../../../components/drag';
 import {
   useTaskActions,
@@ -26,16 +27,28 @@ const SHEET_KEYS: Record<string, TaskSheetName> = {
   m: 'reschedule',
 };
 
-export const calendarKeys = (week: boolean) => ({
-  anywhere: { Escape: 'Cancel a drag, or close a driver’s list' },
-  onTask: {
-    '↑ ↓ ← →': 'Go to the next one that way',
-    Enter: 'Open it',
-    'Alt + ← →': 'Move it one driver',
-    'Alt + ↑ ↓': week ? 'Move it a day' : 'Move it 15 minutes',
-    ...(!week && { 'Alt + Page ↑ ↓': 'Move it a day' }),
-  },
-});
+export function calendarKeys(week: boolean): ScreenShortcuts {
+  const onTask: ScreenShortcuts['onTask'] = [
+    ['↑ ↓ ← →', t('Go to the next one that way')],
+    [t('Enter', { context: 'key' }), t('Open it', { context: 'task' })],
+    [t('Alt + ← →', { context: 'key' }), t('Move it one driver')],
+    [
+      t('Alt + ↑ ↓', { context: 'key' }),
+      week ? t('Move it a day') : t('Move it 15 minutes'),
+    ],
+  ];
+  if (!week)
+    onTask.push([t('Alt + Page ↑ ↓', { context: 'key' }), t('Move it a day')]);
+  return {
+    anywhere: [
+      [
+        t('Escape', { context: 'key' }),
+        t('Cancel a drag, or close a driver’s list'),
+      ],
+    ],
+    onTask,
+  };
+}
 
 export function useCalendarHandlers(
   week: boolean,

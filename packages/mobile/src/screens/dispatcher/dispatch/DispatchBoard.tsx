@@ -31,7 +31,7 @@ import MoveGhost from './moving/MoveGhost';
 import WhileDragging from './moving/WhileDragging';
 import { useBoardLinks } from './view/useBoardLinks';
 import { useBoardView } from './view/useBoardView';
-import { BOARD_KEYS } from './useBoardKeys';
+import { boardKeys } from './useBoardKeys';
 import { useHandlers } from './useHandlers';
 
 interface DispatchBoardProps {
@@ -60,7 +60,7 @@ export default function DispatchBoard({
   const { showKeys, keysSheet } = useDayKeys({
     date,
     onDateChange,
-    listed: BOARD_KEYS,
+    listed: boardKeys(),
   });
   useBoardLinks(day, view);
   const routes = useMemo(

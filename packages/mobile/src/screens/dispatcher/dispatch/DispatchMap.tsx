@@ -1,6 +1,6 @@
 // The shown tasks as numbered pins, with each route's line and each van's last position.
 import { lruMemoize } from '@reduxjs/toolkit';
-import { isOpen } from '@vanward/shared';
+import { isOpen, t } from '@vanward/shared';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -91,7 +91,7 @@ export default function DispatchMap({
   // The list shows a change first, and the map follows.
   const map = useDeferredValue(
     <MapView
-      accessibilityLabel="Map of the day’s tasks"
+      accessibilityLabel={t('Map of the day’s tasks')}
       pins={pins}
       lines={lines}
       drivers={vans}

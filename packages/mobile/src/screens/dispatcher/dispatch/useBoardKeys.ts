@@ -1,6 +1,7 @@
 // The board's keyboard: every drag has its keys.
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import { useRef, type KeyboardEvent } from 'react';
+import type { ScreenShortcuts } from '../../../components/tasks/keys/useDayKeys';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
@@ -12,20 +13,20 @@ import type { Day } from './day/buildDay';
 import { tasksIn } from './day/filters';
 import type { BoardView } from './view/useBoardView';
 
-export const BOARD_KEYS = {
-  anywhere: {
-    '/': 'Search this day',
-    L: 'Draw round pins',
-    Escape: 'Cancel a drag, or close a card',
-  },
-  onTask: {
-    '↑ ↓': 'Select the one above or below',
-    'Shift + ↑ ↓': 'Select several',
-    Enter: 'Select it; again, open it',
-    'Alt + ↑ ↓': 'Move it one stop',
-    O: 'Optimise its route',
-  },
-};
+export const boardKeys = (): ScreenShortcuts => ({
+  anywhere: [
+    ['/', t('Search this day')],
+    ['L', t('Draw round pins')],
+    [t('Escape', { context: 'key' }), t('Cancel a drag, or close a card')],
+  ],
+  onTask: [
+    ['↑ ↓', t('Select the one above or below')],
+    [t('Shift + ↑ ↓', { context: 'key' }), t('Select several')],
+    [t('Enter', { context: 'key' }), t('Select it; again, open it')],
+    [t('Alt + ↑ ↓', { context: 'key' }), t('Move it one stop')],
+    ['O', t('Optimise its route')],
+  ],
+});
 
 /** The stop in front of which the moving ones land one place up or down. Undefined at the top of the route. */
 function beforeTaskAfterNudge(

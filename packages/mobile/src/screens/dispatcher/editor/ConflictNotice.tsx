@@ -1,5 +1,5 @@
 // What someone else changed while the editor was open, and which of it saving would replace.
-import { MESSAGES, stateLabels, type TaskState } from '@vanward/shared';
+import { MESSAGES, stateLabels, t, type TaskState } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Button, Card } from '../../../components/ui';
@@ -22,22 +22,23 @@ interface ConflictNoticeProps {
   control: TaskControl;
 }
 
-const CLOSED_NOW: Partial<Record<TaskState, string>> = {
-  completed: 'The task has been completed.',
-  failed: 'The task has been marked as failed.',
-  cancelled: 'The task has been cancelled.',
-};
+const closedNow = (): Partial<Record<TaskState, string>> => ({
+  completed: t('The task has been completed.'),
+  failed: t('The task has been marked as failed.'),
+  cancelled: t('The task has been cancelled.'),
+});
 
 const describeState = (state: TaskState) =>
-  CLOSED_NOW[state] ?? `Its state is now “${stateLabels()[state]}”.`;
+  closedNow()[state] ??
+  t('Its state is now “{state}”.', { state: stateLabels()[state] });
 
 function describeChange(value: string, isReplaced: boolean) {
   if (isReplaced) {
     return value
-      ? `Saving replaces theirs: “${value}”`
-      : 'They emptied it. Saving puts yours in.';
+      ? t('Saving replaces theirs: “{value}”', { value })
+      : t('They emptied it. Saving puts yours in.');
   }
-  return value ? `Changed to “${value}”` : 'Now empty';
+  return value ? t('Changed to “{value}”', { value }) : t('Now empty');
 }
 
 function ChangedField({
@@ -50,7 +51,14 @@ function ChangedField({
   const isReplaced = !isEqual(useWatch({ control, name }), theirs[name]);
   const label = fieldLabels()[name];
   return (
-    <View role="group" aria-label={`Change to ${label}`} style={styles.row}>
+    <View
+      role="group"
+      aria-label={t('Change to {field}', {
+        field: label,
+        context: 'noun: what was changed in this field',
+      })}
+      style={styles.row}
+    >
       <View style={styles.words}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="detail" tone={isReplaced ? 'progress' : 'neutral'}>
@@ -63,7 +71,7 @@ function ChangedField({
       {isReplaced && (
         <Button
           variant="plain"
-          label="Keep theirs"
+          label={t('Keep theirs')}
           onPress={() => keepTheirs(name)}
         />
       )}
@@ -77,8 +85,10 @@ export default function ConflictNotice(props: ConflictNoticeProps) {
   const sentences = [
     newState && describeState(newState),
     dropped.length > 0
-      ? 'It keeps its driver and date. The rest of what you typed is still here.'
-      : 'What you typed is still here.',
+      ? t(
+          'It keeps its driver and date. The rest of what you typed is still here.'
+        )
+      : t('What you typed is still here.'),
   ];
   return (
     <>

@@ -1,5 +1,5 @@
 // The editor for a new task that starts with another's details.
-import type { TaskDetail } from '@vanward/shared';
+import { t, type TaskDetail } from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import { shortTitle } from '../../../components/tasks/taskWords';
 import { Banner } from '../../../components/ui';
@@ -23,12 +23,12 @@ export default function DuplicateTaskEditor({
   const { reference, documents, otherHalf, date, clientEdits = {} } = original;
   const differences = [
     Object.keys(clientEdits).length > 0 &&
-      'It has the client’s present details, which have changed since.',
-    reference && 'The reference is not copied.',
-    documents.length > 0 && 'Documents are not copied.',
+      t('It has the client’s present details, which have changed since.'),
+    reference && t('The reference is not copied.'),
+    documents.length > 0 && t('Documents are not copied.'),
     otherHalf &&
       otherHalf.date !== date &&
-      'Its pickup and drop are on one day until you move either.',
+      t('Its pickup and drop are on one day until you move either.'),
   ];
   return (
     <TaskEditor
@@ -38,7 +38,7 @@ export default function DuplicateTaskEditor({
         <Banner
           tone="neutral"
           icon={Copy}
-          message={`A duplicate of “${shortTitle(original)}”`}
+          message={t('A duplicate of “{task}”', { task: shortTitle(original) })}
           detail={differences.filter(Boolean).join(' ')}
         />
       }

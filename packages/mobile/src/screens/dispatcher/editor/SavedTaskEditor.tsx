@@ -1,6 +1,6 @@
 // Reads a task afresh, then opens it or its duplicate in the editor.
 import { useNavigation } from '@react-navigation/native';
-import { taskApi, type TaskDetail } from '@vanward/shared';
+import { t, taskApi, type TaskDetail } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
@@ -38,7 +38,7 @@ export default function SavedTaskEditor({
     return <TaskEditor task={task} initial={toValues(task, timezone)} />;
   return (
     <ScreenFrame
-      title={duplicating ? 'New task' : 'Edit task'}
+      title={duplicating ? t('New task') : t('Edit task')}
       onBack={navigation.goBack}
     >
       <AbsentTask error={fetching ? undefined : error} onRetry={refetch} />

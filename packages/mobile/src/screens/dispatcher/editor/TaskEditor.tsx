@@ -1,6 +1,6 @@
 // The task's form, beside its pin on a desk and around it on a phone.
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, type Task, type TaskDetail } from '@vanward/shared';
+import { formatDate, t, type Task, type TaskDetail } from '@vanward/shared';
 import Link from 'lucide-react-native/icons/link';
 import { useRef, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
@@ -97,13 +97,13 @@ export default function TaskEditor({
         params: { date, taskId },
       });
     toast({
-      message: `Saved “${shortTitle(result)}”`,
+      message: t('Saved “{task}”', { task: shortTitle(result) }),
       ...(date !== initial.date && {
-        detail: `For ${formatDate(date)}`,
-        action: { label: 'Show', onPress: show },
+        detail: t('For {date}', { date: formatDate(date) }),
+        action: { label: t('Show'), onPress: show },
       }),
       ...(booked && {
-        message: `Booked “${shortTitle(result)}”`,
+        message: t('Booked “{task}”', { task: shortTitle(result) }),
         detail: describeSlot(result, timezone),
       }),
     });
@@ -137,15 +137,15 @@ export default function TaskEditor({
         <Banner
           pinned
           tone="progress"
-          message="The task is saved, but not all of its documents"
-          detail="Remove those marked below, or save again to retry."
+          message={t('The task is saved, but not all of its documents')}
+          detail={t('Remove those marked below, or save again to retry.')}
         />
       )}
       <FailureBanner pinned failure={failure} />
       <ButtonRow>
         <Button
           large
-          label="Save"
+          label={t('Save')}
           busy={busy}
           disabled={reviewing}
           onPress={() => handleSave()}
@@ -154,7 +154,7 @@ export default function TaskEditor({
           <Button
             large
             variant="secondary"
-            label="Save and add another"
+            label={t('Save and add another')}
             onPress={() => handleSave(onAnother)}
           />
         )}
@@ -165,7 +165,7 @@ export default function TaskEditor({
     <View style={styles.editor}>
       <View style={wide ? [styles.panel, { width }] : styles.whole}>
         <ScreenFrame
-          title={task ? 'Edit task' : 'New task'}
+          title={task ? t('Edit task') : t('New task')}
           onBack={navigation.goBack}
           footer={footer}
         >
@@ -185,7 +185,9 @@ export default function TaskEditor({
                     tone="neutral"
                     icon={Link}
                     message={describeOtherHalf(task.otherHalf)}
-                    detail="Items, load, weight, skills and urgency change on both. On one day, so does the driver."
+                    detail={t(
+                      'Items, load, weight, skills and urgency change on both. On one day, so does the driver.'
+                    )}
                   />
                 )}
                 {paired && renderPlace('pickup')}

@@ -1,6 +1,6 @@
 // The buttons of each step, below whatever went wrong with the last press.
 import { useNavigation } from '@react-navigation/native';
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ComponentProps } from 'react';
 import ButtonRow from '../../../components/layout/ButtonRow';
@@ -21,15 +21,14 @@ interface PlanActionsProps {
 type Action = ComponentProps<typeof Button>;
 
 function planLabel({ request, drivers, taskCount, live }: Choices) {
-  if (!live.loaded) return 'Plan';
+  if (!live.loaded) return t('Plan', { context: 'verb' });
   if (drivers.length > 0 && request.driverIds.length === 0)
-    return 'Choose at least one driver';
+    return t('Choose at least one driver');
   return taskCount > 0
-    ? plural(taskCount, {
-        one: 'Plan 1 task',
-        other: count => `Plan ${count} tasks`,
+    ? t('{count, plural, one {Plan # task} other {Plan # tasks}}', {
+        count: taskCount,
       })
-    : 'Nothing to plan';
+    : t('Nothing to plan');
 }
 
 function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
@@ -44,24 +43,29 @@ function actionsFor({ choices, planning, onPlan, onLeave }: PlanActionsProps): {
   }
   if (step.kind === 'planning')
     return {
-      main: { label: 'Cancel', variant: 'secondary', onPress: discard },
+      main: { label: t('Cancel'), variant: 'secondary', onPress: discard },
     };
 
   const { proposal, undoId, busy, failure } = step;
   if (undoId) {
-    const undo = { label: 'Undo', icon: Undo2, busy, onPress: toggleApplied };
+    const undo = {
+      label: t('Undo'),
+      icon: Undo2,
+      busy,
+      onPress: toggleApplied,
+    };
     return {
       other: canUndo ? undo : undefined,
-      main: { label: 'Go to Dispatch', onPress: onLeave },
+      main: { label: t('Go to Dispatch'), onPress: onLeave },
     };
   }
   const stale = failure instanceof ApiError && !failure.retryable;
   return {
-    other: { label: 'Discard', disabled: busy, onPress: discard },
+    other: { label: t('Discard'), disabled: busy, onPress: discard },
     main: stale
-      ? { label: 'Plan again', onPress: onPlan }
+      ? { label: t('Plan again'), onPress: onPlan }
       : {
-          label: proposal.changed ? 'Apply plan' : 'Nothing to change',
+          label: proposal.changed ? t('Apply plan') : t('Nothing to change'),
           disabled: !proposal.changed,
           busy,
           onPress: toggleApplied,
@@ -83,9 +87,9 @@ export default function PlanActions(props: PlanActionsProps) {
           <Banner
             pinned
             tone="success"
-            message="The plan is applied"
+            message={t('The plan is applied')}
             action={{
-              label: 'Tell clients',
+              label: t('Tell clients'),
               onPress: () =>
                 navigation.navigate('TellClients', {
                   date: step.proposal.date,
@@ -102,7 +106,7 @@ export default function PlanActions(props: PlanActionsProps) {
             pinned
             tone="info"
             message={step.moved.summary}
-            action={{ label: 'Undo', onPress: undoMove }}
+            action={{ label: t('Undo'), onPress: undoMove }}
           />
         )}
       <ButtonRow>

@@ -1,5 +1,5 @@
 // The choices, the wait and the preview in turn, beside the map.
-import { formatDate } from '@vanward/shared';
+import { formatDate, t } from '@vanward/shared';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -65,7 +65,7 @@ export default function PlanBoard({
         <IconButton
           variant="floating"
           icon={ArrowLeft}
-          label="Back"
+          label={t('Back')}
           onPress={onLeave}
           style={styles.back}
         />
@@ -120,7 +120,7 @@ export default function PlanBoard({
       >
         {wide ? (
           <ScreenHeader
-            title="Plan day"
+            title={t('Plan day')}
             subtitle={formatDate(date, 'full')}
             onBack={onLeave}
           />
@@ -129,7 +129,7 @@ export default function PlanBoard({
             <>
               <SplitLine style={styles.title}>
                 <AppText variant="title" level={1}>
-                  Plan day
+                  {t('Plan day')}
                 </AppText>
                 {step.kind !== 'choosing' && (
                   <AppText tone="neutral">{formatDate(date)}</AppText>

@@ -1,5 +1,5 @@
 // The chosen drivers' routes as they are, or as the plan would have them.
-import type { PlanRequest, Proposal } from '@vanward/shared';
+import { t, type PlanRequest, type Proposal } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { MapInsets } from '../../../device/types';
@@ -69,7 +69,9 @@ export default function PlanMap({
   return (
     <MapView
       accessibilityLabel={
-        planned ? 'Map of the planned routes' : 'Map of the present routes'
+        planned
+          ? t('Map of the planned routes')
+          : t('Map of the present routes')
       }
       pins={pins}
       depots={depots}

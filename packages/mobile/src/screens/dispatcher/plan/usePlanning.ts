@@ -4,6 +4,7 @@ import {
   formatDate,
   MINUTE_MS,
   planApi,
+  t,
   type EndpointInput,
   type EndpointOutput,
   type PlanRequest,
@@ -112,9 +113,12 @@ export function usePlanning(date: string) {
   const toggleApplied = () =>
     advance(async ({ undoId, ...preview }) => {
       if (!undoId)
-        return apply(preview, `Applied the plan for ${formatDate(date)}`);
+        return apply(
+          preview,
+          t('Applied the plan for {date}', { date: formatDate(date) })
+        );
       await dispatch(undoChange(undoId));
-      toast({ message: 'The routes are back as they were' });
+      toast({ message: t('The routes are back as they were') });
       return preview.earlier?.undoId ? preview.earlier : preview;
     });
 
@@ -129,7 +133,10 @@ export function usePlanning(date: string) {
       );
       const preview: Preview = { kind: 'preview', proposal, earlier };
       return earlier.undoId
-        ? apply(preview, `Added to the plan for ${formatDate(date)}`)
+        ? apply(
+            preview,
+            t('Added to the plan for {date}', { date: formatDate(date) })
+          )
         : preview;
     });
 

@@ -1,4 +1,5 @@
 // A day as a row for each driver. It draws only the rows near the view, and the one that a drag began in.
+import { t } from '@vanward/shared';
 import {
   startTransition,
   useEffect,
@@ -131,7 +132,7 @@ export default function DayTimeline({
   const height = lanes.length * rowHeight;
 
   return (
-    <View role="region" aria-label="Timeline" style={styles.fill}>
+    <View role="region" aria-label={t('Timeline')} style={styles.fill}>
       <TimelineHeader
         time={time}
         nowMs={nowMs}
@@ -175,7 +176,7 @@ export default function DayTimeline({
             {...time.props}
             horizontal
             role="group"
-            aria-label="Hours of the day"
+            aria-label={t('Hours of the day')}
             tabIndex={time.zoomOut ? 0 : -1}
             showsHorizontalScrollIndicator={false}
             onLayout={({ nativeEvent }) =>

@@ -1,5 +1,5 @@
 // The hours and the present moment: named above the rows, and ruled through them.
-import { clockTimeIn } from '@vanward/shared';
+import { clockTimeIn, formatAxisTime } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
@@ -14,7 +14,7 @@ interface HourMarksProps {
 }
 
 function useMarks({ scale, nowMs }: HourMarksProps) {
-  const width = usePanelWidth(42);
+  const width = usePanelWidth(12 + 6 * formatAxisTime('22:00').length);
   const marks = ticksOf(scale, 1.3 * width).map(ms => ({ ms, isNow: false }));
   if (nowMs >= scale.fromMs && nowMs <= scale.toMs)
     marks.push({ ms: nowMs, isNow: true });
@@ -46,7 +46,7 @@ export function HourNames(props: HourMarksProps) {
           isNow && { backgroundColor: colours.primary },
         ]}
       >
-        {clockTimeIn(ms, timezone)}
+        {formatAxisTime(clockTimeIn(ms, timezone))}
       </AppText>
     ));
 }

@@ -1,4 +1,5 @@
 // Whose row it is, with their load or when they finish. A phone has room only for their initials.
+import { t } from '@vanward/shared';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../components/ui';
@@ -33,7 +34,7 @@ export default memo(function LaneName({
   const { text, trouble } = describeLane(lane, useOrganisation());
   return (
     <PressArea
-      aria-label={`Show only ${driver.name}`}
+      aria-label={t('Show only {driver}', { driver: driver.name })}
       aria-pressed={chosen}
       onPress={() => onDriverPress(driver.id)}
       style={[

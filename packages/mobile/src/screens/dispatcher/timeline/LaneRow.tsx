@@ -1,5 +1,5 @@
 // One driver's row. A mouse drags any waiting stop; a finger drags one that is selected or, in the app, held.
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import { memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Draggable } from '../../../components/drag';
@@ -101,7 +101,7 @@ export default memo(function LaneRow({
       <View
         collapsable={false}
         role="group"
-        aria-label={`${driver.name}’s day`}
+        aria-label={t('{driver}’s day', { driver: driver.name })}
         style={[
           styles.row,
           { top, height, width: scale.width, borderColor: colours.divider },

@@ -1,4 +1,5 @@
 // Floats over a phone's map, and puts the timeline in the list's place.
+import { t } from '@vanward/shared';
 import ChartGantt from 'lucide-react-native/icons/chart-gantt';
 import { IconButton } from '../../../components/ui';
 import { useWide } from '../../../hooks/useWide';
@@ -9,7 +10,7 @@ export default function TimelineButton({ onPress }: { onPress: () => void }) {
     <IconButton
       variant="floating"
       icon={ChartGantt}
-      label="Show the timeline"
+      label={t('Show the timeline')}
       onPress={onPress}
     />
   );

@@ -1,4 +1,5 @@
 // The timeline's buttons and hours: side by side on a desk, and one above the other where room is short.
+import { t } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -49,13 +50,13 @@ export default function TimelineHeader({
         <View style={[styles.line, styles.fill]}>{tools}</View>
         <IconButton
           icon={ZoomOut}
-          label="Show more hours"
+          label={t('Show more hours')}
           disabled={!zoomOut}
           onPress={() => zoomOut?.()}
         />
         <IconButton
           icon={ZoomIn}
-          label="Show fewer hours"
+          label={t('Show fewer hours')}
           disabled={!zoomIn}
           onPress={() => zoomIn?.()}
         />
@@ -74,13 +75,13 @@ export default function TimelineHeader({
           <>
             <IconButton
               icon={ChevronLeft}
-              label="Earlier hours"
+              label={t('Earlier hours')}
               onPress={() => page(-1)}
               style={ground}
             />
             <IconButton
               icon={ChevronRight}
-              label="Later hours"
+              label={t('Later hours')}
               onPress={() => page(1)}
               style={ground}
             />

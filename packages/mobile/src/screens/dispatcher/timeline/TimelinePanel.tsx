@@ -1,4 +1,5 @@
 // The timeline in its frame: under the map on a desk, and in place of the list on a phone.
+import { t } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FoldVertical from 'lucide-react-native/icons/fold-vertical';
@@ -49,7 +50,7 @@ export default function TimelinePanel({
       <Button
         variant="plain"
         icon={List}
-        label="Show the list"
+        label={t('Show the list')}
         onPress={onShowList}
       />
     );
@@ -62,13 +63,13 @@ export default function TimelinePanel({
     <>
       <IconButton
         icon={ChevronDown}
-        label="Hide the timeline"
+        label={t('Hide the timeline')}
         onPress={resize('hidden')}
       />
       {canGrow && (
         <IconButton
           icon={tall ? FoldVertical : UnfoldVertical}
-          label={tall ? 'Show fewer drivers' : 'Show more drivers'}
+          label={tall ? t('Show fewer drivers') : t('Show more drivers')}
           onPress={resize(tall ? 'usual' : 'tall')}
         />
       )}
@@ -91,7 +92,7 @@ export default function TimelinePanel({
         <Button
           variant="plain"
           icon={ChevronUp}
-          label="Show the timeline"
+          label={t('Show the timeline')}
           onPress={resize('usual')}
           style={styles.show}
         />

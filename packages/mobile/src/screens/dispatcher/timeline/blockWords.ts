@@ -1,29 +1,36 @@
 // What the timeline says of a block, and under a driver's name.
 import {
-  clockTimeIn,
   formatDuration,
+  formatTime,
   isOpen,
-  plural,
   stateLabels,
+  t,
   type Organisation,
 } from '@vanward/shared';
 import { describeLoad } from '../../../components/tasks/loadWords';
 import type { Block, Lane } from './lanes';
 
-const NAMES = { break: 'Break', reload: 'Reload', end: 'End of the route' };
+const stepNames = () => ({
+  break: t('Break'),
+  reload: t('Reload'),
+  end: t('End of the route'),
+});
 
 export function describeBlock(block: Block, timezone: string) {
   const [from, to] = [block.fromMs, block.toMs].map(ms =>
-    clockTimeIn(ms, timezone)
+    formatTime(ms, timezone)
   );
   const times = from === to ? from : `${from}–${to}`;
-  if (block.kind !== 'task') return `${times} · ${NAMES[block.kind]}`;
+  if (block.kind !== 'task') return `${times} · ${stepNames()[block.kind]}`;
   const { task, lateS } = block;
   return [
     times,
     task.title,
     task.state !== 'assigned' && stateLabels()[task.state],
-    lateS > 0 && `${formatDuration(Math.ceil(lateS / 60) * 60)} late`,
+    lateS > 0 &&
+      t('{duration} late', {
+        duration: formatDuration(Math.ceil(lateS / 60) * 60),
+      }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -33,7 +40,7 @@ export function describeLane(lane: Lane, firm: Organisation) {
   const { driver, tasks, blocks, loads, peakLoad } = lane;
   const last = blocks.at(-1);
   const open = tasks.filter(task => isOpen(task.state)).length;
-  if (driver.off) return { text: 'Has the day off', trouble: open > 0 };
+  if (driver.off) return { text: t('Has the day off'), trouble: open > 0 };
   if (loads.length > 0)
     return {
       text: describeLoad(peakLoad, driver, firm),
@@ -41,15 +48,17 @@ export function describeLane(lane: Lane, firm: Organisation) {
     };
   if (open > 0 && last?.past !== false)
     return {
-      text: plural(open, {
-        one: '1 stop was not made',
-        other: count => `${count} stops were not made`,
-      }),
+      text: t(
+        '{count, plural, one {# stop was not made} other {# stops were not made}}',
+        { count: open }
+      ),
     };
-  if (!last) return { text: 'Free all day' };
-  const time = clockTimeIn(last.toMs, firm.timezone);
+  if (!last) return { text: t('Free all day') };
+  const time = formatTime(last.toMs, firm.timezone);
   return {
-    text: last.past ? `Finished at ${time}` : `Busy until ${time}`,
+    text: last.past
+      ? t('Finished at {time}', { time })
+      : t('Busy until {time}', { time }),
     trouble: !last.past && last.toMs > (lane.hours?.toMs ?? Infinity),
   };
 }

@@ -1,5 +1,5 @@
 // Steps through days or weeks. A narrow window has room for the week's days only while a task is held.
-import { startOfWeek } from '@vanward/shared';
+import { startOfWeek, t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { Button, DateStepper } from '../../../../components/ui';
@@ -30,16 +30,16 @@ export default function DateControls({
   const roomy = useRoomFor(STRIP_FROM);
   const { today } = useTaskActions();
   const dragging = useWatched(useCalendar().drag.state, ({ item }) => !!item);
-  const monday = startOfWeek(date);
+  const firstDay = startOfWeek(date);
   const strip = !week && <DayStrip date={date} onDateChange={onDateChange} />;
   if (!roomy && dragging && strip) return strip;
 
   // It comes and goes at the row's free end, so the arrows stay under the pointer.
-  const away = week ? monday !== startOfWeek(today) : date !== today;
+  const away = week ? firstDay !== startOfWeek(today) : date !== today;
   const backToToday = away && (
     <Button
       variant="secondary"
-      label="Today"
+      label={t('Today')}
       onPress={() => onDateChange(today)}
     />
   );
@@ -51,7 +51,7 @@ export default function DateControls({
         value={date}
         today={today}
         step={week ? 'week' : 'day'}
-        title={week ? nameWeek(monday, today) : undefined}
+        title={week ? nameWeek(firstDay, today) : undefined}
         onChange={onDateChange}
         style={{ width }}
       />

@@ -1,4 +1,5 @@
 // The choice of day or week, New task, and the keys that do the same.
+import { t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDayKeys } from '../../../../components/tasks/keys/useDayKeys';
 import { Button, IconButton, PillGroup } from '../../../../components/ui';
@@ -7,9 +8,9 @@ import { useCalendar } from '../calendarContext';
 import { calendarKeys } from '../useCalendarHandlers';
 import type { PeriodProps } from './DateControls';
 
-const VIEWS = [
-  { value: false, label: 'Day' },
-  { value: true, label: 'Week' },
+const viewOptions = () => [
+  { value: false, label: t('Day') },
+  { value: true, label: t('Week') },
 ];
 
 export default function ViewControls({ onWeekChange, ...period }: PeriodProps) {
@@ -25,15 +26,15 @@ export default function ViewControls({ onWeekChange, ...period }: PeriodProps) {
   return (
     <>
       <PillGroup
-        label="View"
-        options={VIEWS}
+        label={t('View', { context: 'of the calendar' })}
+        options={viewOptions()}
         value={week}
         onChange={onWeekChange}
       />
       <NewTaskButton
         variant="primary"
         icon={Plus}
-        label="New task"
+        label={t('New task')}
         onPress={() => onNewTask({ date })}
       />
       {wide && <IconButton {...showKeys} />}

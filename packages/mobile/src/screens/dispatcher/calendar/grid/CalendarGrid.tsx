@@ -1,4 +1,5 @@
 // The grid, which scrolls both ways under its drivers' names and beside its hours.
+import { t } from '@vanward/shared';
 import { useMemo, useRef, useState, type KeyboardEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDropZone } from '../../../../components/drag';
@@ -94,7 +95,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
   );
 
   return (
-    <View role="region" aria-label="Schedule" style={styles.grid}>
+    <View role="region" aria-label={t('Schedule')} style={styles.grid}>
       <HourGutter bands={grid.bands} top={top} lift={scroll.lift} />
       <View
         onLayout={({ nativeEvent: { layout } }) =>
@@ -118,7 +119,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
             <ScrollView
               nestedScrollEnabled
               role="group"
-              aria-label="Hours"
+              aria-label={t('Hours', { context: 'of the day' })}
               tabIndex={0}
               showsVerticalScrollIndicator={false}
               onContentSizeChange={handleContentSize}

@@ -1,5 +1,5 @@
 // A day's name beside its band of the week. It stays in view while any of the band does, and opens that day.
-import { formatDate } from '@vanward/shared';
+import { formatDate, t } from '@vanward/shared';
 import { Animated, StyleSheet } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { AppText, PressArea } from '../../../../components/ui';
@@ -32,7 +32,7 @@ export default function DayButton({
   });
   return (
     <PressArea
-      aria-label={`Show ${formatDate(date)}`}
+      aria-label={t('Show {date}', { date: formatDate(date) })}
       fill={isToday ? colours.selected : undefined}
       onPress={() => onShowDay(date)}
       tabIndex={-1}

@@ -1,5 +1,5 @@
 // A button that asks which driver to go to, for a fleet too large to page through.
-import type { Member } from '@vanward/shared';
+import { t, type Member } from '@vanward/shared';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -11,14 +11,13 @@ export interface DriverFinderProps {
   onFind: (driverId: string | null) => void;
 }
 
-const LABEL = 'Go to a driver';
-
 export default function DriverFinder({
   drivers,
   onFind,
   style,
 }: DriverFinderProps & { style: StyleProp<ViewStyle> }) {
   const [asking, setAsking] = useState(false);
+  const label = t('Go to a driver');
   const handleChange = (driverId: string | null) => {
     setAsking(false);
     onFind(driverId);
@@ -28,14 +27,14 @@ export default function DriverFinder({
       <IconButton
         variant="secondary"
         icon={Search}
-        label={LABEL}
+        label={label}
         onPress={() => setAsking(true)}
         style={style}
       />
       {asking && (
-        <FormSheet bare title={LABEL} onClose={() => setAsking(false)}>
+        <FormSheet bare title={label} onClose={() => setAsking(false)}>
           <OptionList
-            label="Drivers"
+            label={t('Drivers')}
             options={driverOptions(drivers).filter(({ value }) => value)}
             value={null}
             onChange={handleChange}

@@ -1,5 +1,5 @@
 // A driver's name above their column. Pressing it lists their whole route.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
@@ -21,11 +21,10 @@ export const headingHeight = (textScale: number) =>
 
 function describeStops(stops: number, off: boolean) {
   if (!off)
-    return plural(stops, { one: '1 stop', other: count => `${count} stops` });
-  if (stops === 0) return 'Day off';
-  return plural(stops, {
-    one: '1 stop, but off',
-    other: count => `${count} stops, but off`,
+    return t('{count, plural, one {# stop} other {# stops}}', { count: stops });
+  if (stops === 0) return t('Day off');
+  return t('{count, plural, one {# stop, but off} other {# stops, but off}}', {
+    count: stops,
   });
 }
 

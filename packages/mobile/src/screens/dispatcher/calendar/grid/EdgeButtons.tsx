@@ -1,4 +1,5 @@
 // Arrows at the ends of the drivers' names, shown while more columns lie that way.
+import { t } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
@@ -40,7 +41,7 @@ export default function EdgeButtons({
         <IconButton
           variant="secondary"
           icon={ChevronLeft}
-          label="Previous drivers"
+          label={t('Previous drivers')}
           onPress={() => onPage(-1)}
           style={[look, styles.left]}
         />
@@ -55,7 +56,7 @@ export default function EdgeButtons({
         <IconButton
           variant="secondary"
           icon={ChevronRight}
-          label="More drivers"
+          label={t('More drivers')}
           onPress={() => onPage(1)}
           style={[look, styles.right]}
         />

@@ -1,4 +1,5 @@
 // Says why a grid is blank, without getting in the way of a press on it.
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
@@ -12,8 +13,8 @@ export default function EmptyNote({ top }: EmptyNoteProps) {
     <View style={[styles.place, { top }]}>
       <Banner
         tone="neutral"
-        message="Nothing is scheduled here"
-        detail="Press an hour to add a task, or drag one from Unscheduled."
+        message={t('Nothing is scheduled here')}
+        detail={t('Press an hour to add a task, or drag one from Unscheduled.')}
         style={styles.note}
       />
     </View>

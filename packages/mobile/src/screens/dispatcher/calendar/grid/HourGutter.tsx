@@ -1,4 +1,5 @@
 // The hours, and in a week the days, down the grid's left side.
+import { formatAxisTime } from '@vanward/shared';
 import { Animated, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { clockTimeAt } from '../../../../helpers/taskWindow';
@@ -17,7 +18,8 @@ interface HourGutterProps {
   lift: Animated.Value;
 }
 
-const HOURS_WIDTH = 48;
+/** Grows with the locale's way of naming an hour: "22:00", "10 p. m.". */
+const hoursWidth = () => 18 + 6 * formatAxisTime('22:00').length;
 const LABEL_HEIGHT = 16;
 
 export default function HourGutter({ bands, top, lift }: HourGutterProps) {
@@ -44,7 +46,7 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
         styles.gutter,
         {
           marginTop: top - 1,
-          width: (HOURS_WIDTH + (week ? TARGET : 0)) * scale,
+          width: (hoursWidth() + (week ? TARGET : 0)) * scale,
           borderColor,
         },
       ]}
@@ -71,7 +73,7 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
                   tone="neutral"
                   style={[styles.hour, { top: heightAt(band, minute) }]}
                 >
-                  {clockTimeAt(minute)}
+                  {formatAxisTime(clockTimeAt(minute))}
                 </AppText>
               ))}
           </View>
@@ -86,7 +88,7 @@ export default function HourGutter({ bands, top, lift }: HourGutterProps) {
               { top: now.top, backgroundColor: colours.danger },
             ]}
           >
-            {clockTimeAt(now.minute)}
+            {formatAxisTime(clockTimeAt(now.minute))}
           </AppText>
         )}
       </Animated.View>

@@ -1,5 +1,6 @@
 // What stands in for the grid until the firm has a driver.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import Users from 'lucide-react-native/icons/users';
 import { EmptyState } from '../../../../components/ui';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
@@ -10,10 +11,10 @@ export default function NoDriversState() {
   return (
     <EmptyState
       icon={Users}
-      title="No drivers yet"
-      message="Each driver that you invite gets a column here."
+      title={t('No drivers yet')}
+      message={t('Each driver that you invite gets a column here.')}
       action={{
-        label: 'Open Team',
+        label: t('Open Team'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Team' }),
       }}
     />

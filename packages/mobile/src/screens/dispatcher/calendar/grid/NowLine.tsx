@@ -1,4 +1,5 @@
 // The line across the grid at the present time.
+import { formatClockTime, t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { clockTimeAt } from '../../../../helpers/taskWindow';
 import { useTheme } from '../../../../theme/useTheme';
@@ -16,7 +17,9 @@ export default function NowLine({ bands }: NowLineProps) {
     now && (
       <View
         role="img"
-        aria-label={`Now, ${clockTimeAt(now.minute)}`}
+        aria-label={t('Now, {time}', {
+          time: formatClockTime(clockTimeAt(now.minute)),
+        })}
         style={[
           styles.line,
           { top: now.top - 1, backgroundColor: colours.danger },

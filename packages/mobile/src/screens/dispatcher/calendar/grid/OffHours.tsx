@@ -1,4 +1,5 @@
 // Shades the part of a driver's day in which they do not work.
+import { formatClockTime, t } from '@vanward/shared';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { clockTimeAt } from '../../../../helpers/taskWindow';
@@ -47,20 +48,22 @@ export default function OffHours({
     </View>
   );
 
-  if (off) return shade('Day off', 0, band.height, styles.after);
+  if (off) return shade(t('Day off'), 0, band.height, styles.after);
   if (!hours) return null;
   const start = Math.round(heightAt(band, hours.from));
   const end = Math.round(heightAt(band, hours.to));
   return (
     <>
       {shade(
-        `Starts at ${clockTimeAt(hours.from)}`,
+        t('Starts at {time}', {
+          time: formatClockTime(clockTimeAt(hours.from)),
+        }),
         start - LABEL_HEIGHT,
         start,
         styles.before
       )}
       {shade(
-        `Ends at ${clockTimeAt(hours.to)}`,
+        t('Ends at {time}', { time: formatClockTime(clockTimeAt(hours.to)) }),
         end,
         band.height - end,
         styles.after

@@ -1,5 +1,5 @@
 // A block, tinted for a window and outlined for an expected time, with as many of its stops as fit. The tray lists the rest.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import type { KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, PressArea } from '../../../../components/ui';
@@ -102,10 +102,12 @@ export default function StopBlock({
         >
           <AppText variant="detail" weight={600} numberOfLines={1}>
             {rows.length > 0
-              ? `+${others} more`
-              : plural(others, {
-                  one: '1 stop',
-                  other: count => `${count} stops`,
+              ? t('{count, plural, one {+# more} other {+# more}}', {
+                  count: others,
+                  context: 'stops',
+                })
+              : t('{count, plural, one {# stop} other {# stops}}', {
+                  count: others,
                 })}
           </AppText>
           {!hasWindow && rows.length === 0 && (

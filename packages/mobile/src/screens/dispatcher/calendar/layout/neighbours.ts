@@ -5,7 +5,7 @@ import type { FilledBlock } from './blocks';
 import type { Column, Grid } from './grid';
 
 export const countIdOf = ({ stops }: FilledBlock) =>
-  `others than ${stops[0]?.task.id}`;
+  `othersThan:${stops[0]?.task.id}`;
 
 /** From the top down. */
 export const partsOf = ({ driver, cells }: Column) =>

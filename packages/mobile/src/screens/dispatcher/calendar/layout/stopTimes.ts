@@ -1,12 +1,13 @@
 // When each stop of a route is expected, or was closed.
 import {
-  clockTimeIn,
   dateIn,
   forecastRoute,
   formatDate,
+  formatTime,
   forPlanning,
   isDayOver,
   stateLabels,
+  t,
   toMillis,
   type RouteSituation,
   type Task,
@@ -25,7 +26,12 @@ const closedInOrder = (tasks: readonly Task[]) =>
 
 /** "Completed" is too long for a narrow column. */
 const withState = (when: string, { state }: Task) =>
-  [when, state === 'completed' ? 'Done' : stateLabels()[state]].join(' · ');
+  [
+    when,
+    state === 'completed'
+      ? t('Done', { context: 'state' })
+      : stateLabels()[state],
+  ].join(' · ');
 
 /** By task id. A cancelled stop has none. */
 export function timeStops(situation: RouteSituation) {
@@ -48,7 +54,7 @@ export function timeStops(situation: RouteSituation) {
     times.set(task.id, {
       from: Math.max(free, to - task.durationMin),
       to,
-      words: withState(clockTimeIn(ms, timezone), task),
+      words: withState(formatTime(ms, timezone), task),
     });
     [free, workedMs] = [to, ms];
   }
@@ -60,9 +66,10 @@ export function timeStops(situation: RouteSituation) {
     nowMs: Math.max(planned.nowMs, workedMs),
   });
   function describe(task: Task, ms: number) {
-    const time = clockTimeIn(ms, timezone);
-    if (planned !== situation) return 'Not done';
-    if (task.state === 'assigned') return `About ${time}`;
+    const time = formatTime(ms, timezone);
+    if (planned !== situation) return t('Not done');
+    if (task.state === 'assigned')
+      return t('About {time}', { time, context: 'approximately' });
     return arrivals.has(task.id)
       ? withState(time, task)
       : stateLabels()[task.state];

@@ -1,5 +1,5 @@
 // What the ghost says: which task is held, and where it would go.
-import type { Task } from '@vanward/shared';
+import { t, type Task } from '@vanward/shared';
 import {
   useReschedule,
   type Placement,
@@ -20,7 +20,9 @@ export default function PlacementGhost({ task, target }: PlacementGhostProps) {
         {task.title}
       </AppText>
       <AppText variant="label" tone={target ? 'info' : 'neutral'} tabular>
-        {target ? describe(task, target) : 'Drop on a driver, a time or a day'}
+        {target
+          ? describe(task, target)
+          : t('Drop on a driver, a time or a day')}
       </AppText>
     </>
   );

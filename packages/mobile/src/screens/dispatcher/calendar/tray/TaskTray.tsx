@@ -1,4 +1,5 @@
 // Tasks without a driver: beside the grid on a desk, and a drawer below it on a phone.
+import { t } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
@@ -46,7 +47,7 @@ export default function TaskTray({
   );
   const title =
     useAppSelector(selectMembersById)[listing?.driverId ?? '']?.name ??
-    'Unscheduled';
+    t('Unscheduled');
   const open = docked || raised || !!listing;
 
   const aimedAt = useWatched(
@@ -67,14 +68,16 @@ export default function TaskTray({
 
   const close = {
     icon: X,
-    label: 'Back to unscheduled tasks',
+    label: t('Back to unscheduled tasks'),
     onPress: () => onList(null),
   };
   const toggle = docked
     ? undefined
     : {
         icon: raised ? ChevronDown : ChevronUp,
-        label: raised ? 'Hide unscheduled tasks' : 'Show unscheduled tasks',
+        label: raised
+          ? t('Hide unscheduled tasks')
+          : t('Show unscheduled tasks'),
         onPress: () => setRaised(!raised),
       };
 
@@ -115,8 +118,10 @@ export default function TaskTray({
           ListEmptyComponent={
             <AppText tone="neutral" style={styles.empty}>
               {listing
-                ? 'No stops here.'
-                : 'Tasks without a driver wait here. Drag one onto the calendar to schedule it.'}
+                ? t('No stops here.')
+                : t(
+                    'Tasks without a driver wait here. Drag one onto the calendar to schedule it.'
+                  )}
             </AppText>
           }
         />

@@ -1,5 +1,5 @@
 // Everything that is going wrong or about to, in one list.
-import { formatCount, type Concern, type Task } from '@vanward/shared';
+import { t, type Concern, type Task } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -26,13 +26,15 @@ export default function AttentionList({
 }: AttentionListProps) {
   const [shown, setShown] = useState(PAGE);
   return (
-    <View role="region" aria-label="Needs attention">
+    <View role="region" aria-label={t('Needs attention')}>
       {concerns.length === 0 && (
         <EmptyState
           icon={CircleCheck}
           tone="success"
-          title="All is well"
-          message="Late or failed tasks and drivers out of contact will show here."
+          title={t('All is well')}
+          message={t(
+            'Late or failed tasks and drivers out of contact will show here.'
+          )}
         />
       )}
       {concerns.slice(0, shown).map(concern => (
@@ -47,7 +49,9 @@ export default function AttentionList({
       {concerns.length > shown && (
         <Button
           variant="plain"
-          label={`Show more of the other ${formatCount(concerns.length - shown)}`}
+          label={t('Show more of the other {count, number}', {
+            count: concerns.length - shown,
+          })}
           onPress={() => setShown(shown + PAGE)}
         />
       )}

@@ -5,10 +5,10 @@ import {
   formatDuration,
   isOpen,
   missingFromVan,
-  plural,
   restOf,
   secondsPastDue,
   summariseItems,
+  t,
   type Concern,
   type Member,
   type Moment,
@@ -90,15 +90,22 @@ function describe(
   currency: string
 ) {
   if (concern.kind === 'left_active')
-    return `Left under way on ${formatDate(concern.task.date)}`;
+    return t('Left under way on {date}', {
+      date: formatDate(concern.task.date),
+    });
   if (concern.kind === 'goods_elsewhere')
-    return `${driverName(members[concern.task.goodsWithId ?? ''])} holds the goods`;
+    return t('{driver} holds the goods', {
+      driver: driverName(members[concern.task.goodsWithId ?? '']),
+    });
   if (concern.kind === 'not_loaded')
-    return `Not in the van: ${summariseItems(missingFromVan(concern.task))}`;
+    return t('Not in the van: {items}', {
+      items: summariseItems(missingFromVan(concern.task)),
+    });
   if (concern.kind === 'not_dispatched') return concern.task.dispatchObstacle;
   if (concern.kind === 'slot_untold')
     return describeToldSlot(concern.task.toldSlot!, timezone);
-  if (concern.kind === 'failed') return `Failed: ${concern.task.failReason}`;
+  if (concern.kind === 'failed')
+    return t('Failed: {reason}', { reason: concern.task.failReason ?? '' });
   if (concern.kind !== 'late')
     return (
       explainFlag(concern.kind, concern.task, currency) ??
@@ -106,8 +113,8 @@ function describe(
     );
   const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
   return concern.lateS > secondsPastDue(concern.task, nowMs)
-    ? `Will be ${delay} late`
-    : `Already ${delay} late`;
+    ? t('Will be {duration} late', { duration: delay })
+    : t('Already {duration} late', { duration: delay });
 }
 
 export default function ConcernRow({
@@ -130,25 +137,31 @@ export default function ConcernRow({
 
   function remedyFor({ kind, task }: TaskConcern): UiAction {
     if (kind === 'left_active')
-      return { label: 'Move to today', onPress: () => moveToToday(task) };
+      return { label: t('Move to today'), onPress: () => moveToToday(task) };
     if (kind === 'failed')
-      return { label: 'Try again', onPress: () => openSheet('retry', [task]) };
+      return {
+        label: t('Try again'),
+        onPress: () => openSheet('retry', [task]),
+      };
     if (kind === 'slot_untold')
       return {
-        label: 'Tell again',
+        label: t('Tell again'),
         onPress: () => navigation.navigate('TellClients', { date: task.date }),
       };
     if (kind === 'items_short' && restOf(task).length > 0)
       return {
-        label: 'Send the rest',
+        label: t('Send the rest'),
         onPress: () => openSheet('retry', [task]),
       };
     if (kind === 'late' || kind === 'not_dispatched')
       return {
-        label: 'Best driver',
+        label: t('Best driver'),
         onPress: () => openSheet('bestDriver', [task]),
       };
-    return { label: 'Review', onPress: () => open(task) };
+    return {
+      label: t('Review', { context: 'verb' }),
+      onPress: () => open(task),
+    };
   }
 
   function present() {
@@ -168,17 +181,14 @@ export default function ConcernRow({
     );
     const silence =
       concern.kind === 'invited'
-        ? 'Has not signed in yet'
+        ? t('Has not signed in yet')
         : describePresence(concern, nowMs);
     return {
       title: driverName(members[driverId]),
-      detail: plural(held.length, {
-        one: `${silence} · 1 open task`,
-        other: count => `${silence} · ${count} open tasks`,
-      }),
+      detail: `${silence} · ${t('{count, plural, one {# open task} other {# open tasks}}', { count: held.length })}`,
       onPress: () => onShowOnly(driverId),
       remedy: {
-        label: 'Hand over',
+        label: t('Hand over'),
         onPress: () => openSheet('handOver', held),
       },
     };

@@ -1,5 +1,5 @@
 // Takes a failure or a flagged completion out of Attention, for every dispatcher.
-import type { Task } from '@vanward/shared';
+import { t, type Task } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { shortTitle } from '../../../../components/tasks/taskWords';
@@ -22,14 +22,16 @@ export default function DismissButton({ task }: DismissButtonProps) {
     const dismissed = await dispatch(reviewTask(task, true));
     const restore = () => dispatch(reviewTask(dismissed, false));
     toast({
-      message: `Dismissed “${shortTitle(task)}” from Attention`,
-      action: { label: 'Undo', onPress: () => attempt(restore) },
+      message: t('Dismissed “{task}” from Attention', {
+        task: shortTitle(task),
+      }),
+      action: { label: t('Undo'), onPress: () => attempt(restore) },
     });
   }
   return (
     <IconButton
       icon={X}
-      label={`Dismiss ${task.title}`}
+      label={t('Dismiss {task}', { task: task.title })}
       disabled={offline}
       onPress={() => attempt(dismiss)}
     />

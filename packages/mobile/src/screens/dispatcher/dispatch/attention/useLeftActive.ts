@@ -1,5 +1,5 @@
 // The tasks that are under way on a day other than today, which the poll of the shown day does not bring.
-import { taskApi, type Task } from '@vanward/shared';
+import { t, taskApi, type Task } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
 import {
   shortTitle,
@@ -42,7 +42,9 @@ export function useMoveToToday() {
     const { id, version } = task;
     await attempt(async () => {
       await update({ params: { id }, body: { version, date } });
-      toast({ message: `Moved “${shortTitle(task)}” to today` });
+      toast({
+        message: t('Moved “{task}” to today', { task: shortTitle(task) }),
+      });
     });
   };
 }

@@ -1,5 +1,6 @@
 // The date and New task: above the list on a desk, and floating over the map on a phone.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ export default function DateBar({
         <NewTaskButton
           variant="primary"
           icon={Plus}
-          label="New task"
+          label={t('New task')}
           onPress={() => navigation.navigate('NewTask', { date })}
           style={!wide && styles.floating}
         />

@@ -1,5 +1,6 @@
 // What can be done with the whole day. A phone has room for them only in the menu.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Copy from 'lucide-react-native/icons/copy';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -53,18 +54,18 @@ export default function DayActions({
   const wide = useWide();
   const asButtons = useRoomFor(BUTTONS_FROM) && wide;
   const fitMap = day.tasks.length > 0 && {
-    label: 'Fit the map to the tasks',
+    label: t('Fit the map to the tasks'),
     icon: Scan,
     onPress: () => view.frame(),
   };
   const screens = [
     {
-      label: 'Import',
+      label: t('Import', { context: 'verb' }),
       icon: FileUp,
       onPress: () => navigation.navigate('Import', { date }),
     },
     {
-      label: 'Plan day',
+      label: t('Plan day'),
       icon: RouteIcon,
       onPress: () => navigation.navigate('PlanDay', { date }),
     },
@@ -72,20 +73,20 @@ export default function DayActions({
   const items = [
     ...(asButtons ? [] : [...screens, fitMap]),
     {
-      label: 'Undo the last change',
+      label: t('Undo the last change'),
       detail: lastStep?.summary,
       icon: Undo2,
       disabled: actions.offline || !lastStep,
       onPress: () => undo(),
     },
     day.tasks.some(task => task.state === 'assigned') && {
-      label: 'Tell clients',
+      label: t('Tell clients'),
       icon: Send,
       onPress: () => navigation.navigate('TellClients', { date }),
     },
     carryItem(day.tasks, actions, 'unfinished'),
     day.tasks.some(task => task.driverId && task.state !== 'cancelled') && {
-      label: 'Copy routes to…',
+      label: t('Copy routes to…'),
       icon: Copy,
       disabled: actions.offline,
       onPress: () => actions.openSheet('copyRoutes', day.tasks),
@@ -94,7 +95,7 @@ export default function DayActions({
       exportItems.runSheets({ date }),
     labelsItem(day.tasks, actions),
     day.tasks.some(task => task.amountDue || task.outcome?.amountCollected) && {
-      label: 'Money collected',
+      label: t('Money collected'),
       icon: Banknote,
       onPress: () => actions.openSheet('payments', day.tasks),
     },
@@ -109,7 +110,7 @@ export default function DayActions({
         ))}
       {asButtons && fitMap && <IconButton variant="floating" {...fitMap} />}
       <MenuButton
-        label="Actions for the day"
+        label={t('Actions for the day')}
         variant="floating"
         items={items}
       />

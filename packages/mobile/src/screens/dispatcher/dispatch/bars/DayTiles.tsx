@@ -1,5 +1,5 @@
 // The day in four figures, each of which is also a filter.
-import { formatCount } from '@vanward/shared';
+import { formatCount, t } from '@vanward/shared';
 import { StatRow, StatTile } from '../../../../components/ui';
 import type { Day } from '../day/buildDay';
 import { inState, type StateFilter } from '../day/filters';
@@ -11,16 +11,17 @@ interface DayTilesProps {
   onChange: (state: StateFilter | null) => void;
 }
 
-export const TILES = new Map<StateFilter, string>([
-  ['unassigned', 'Unassigned'],
-  ['to_do', 'To do'],
-  ['completed', 'Completed'],
-  ['attention', 'Attention'],
-]);
+export const tileLabels = () =>
+  new Map<StateFilter, string>([
+    ['unassigned', t('Unassigned')],
+    ['to_do', t('To do')],
+    ['completed', t('Completed')],
+    ['attention', t('Attention')],
+  ]);
 
 export default function DayTiles({ day, value, onChange }: DayTilesProps) {
   const cramped = useCramped();
-  const tiles = [...TILES].map(([state, label]) => {
+  const tiles = [...tileLabels()].map(([state, label]) => {
     const attention = state === 'attention';
     const { length } = attention
       ? day.concerns

@@ -1,5 +1,5 @@
 // The ways to narrow the list and the map: by tile, by search and by state.
-import { stateLabels, TASK_STATES } from '@vanward/shared';
+import { stateLabels, t, TASK_STATES } from '@vanward/shared';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
@@ -23,7 +23,7 @@ import { useWide } from '../../../../hooks/useWide';
 import { space } from '../../../../theme/tokens';
 import type { Day } from '../day/buildDay';
 import type { BoardView } from '../view/useBoardView';
-import DayTiles, { TILES } from './DayTiles';
+import DayTiles, { tileLabels } from './DayTiles';
 
 interface FilterBarProps {
   day: Day;
@@ -50,10 +50,10 @@ export default function FilterBar({
     group => group.driverId === filters.driverId
   )?.driver;
   const untiled = TASK_STATES.find(
-    state => state === filters.state && !TILES.has(state)
+    state => state === filters.state && !tileLabels().has(state)
   );
   const states = [null, ...TASK_STATES].map(state => ({
-    label: state ? stateLabels()[state] : 'All states',
+    label: state ? stateLabels()[state] : t('All states'),
     onPress: () => onChange({ state }),
   }));
   return (
@@ -67,7 +67,7 @@ export default function FilterBar({
         <View style={styles.search}>
           <SearchField
             ref={search}
-            label="Search tasks"
+            label={t('Search tasks')}
             value={filters.query}
             onChangeText={query => onChange({ query })}
             onFocus={onSearchFocus}
@@ -85,11 +85,11 @@ export default function FilterBar({
         <IconButton
           variant="secondary"
           icon={anyCollapsed ? ChevronsUpDown : ChevronsDownUp}
-          label={anyCollapsed ? 'Expand all' : 'Collapse the routes'}
+          label={anyCollapsed ? t('Expand all') : t('Collapse the routes')}
           onPress={toggleAll}
         />
         <MenuButton
-          label="Filter by state"
+          label={t('Filter by state')}
           icon={ListFilter}
           variant="secondary"
           items={states}
@@ -101,7 +101,7 @@ export default function FilterBar({
             <Pill
               selected
               icon={X}
-              label={`Only ${driver.name}`}
+              label={t('Only {driver}', { driver: driver.name })}
               onPress={() => onChange({ driverId: undefined })}
             />
           )}

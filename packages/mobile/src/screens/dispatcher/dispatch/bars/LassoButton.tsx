@@ -1,4 +1,5 @@
 // Switches the map between being moved and being drawn on.
+import { t } from '@vanward/shared';
 import LassoSelect from 'lucide-react-native/icons/lasso-select';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ export default function LassoButton({ drawing, onChange }: LassoButtonProps) {
       <IconButton
         variant={drawing ? 'primary' : 'floating'}
         icon={drawing ? X : LassoSelect}
-        label={drawing ? 'Stop drawing' : 'Draw round pins'}
+        label={drawing ? t('Stop drawing') : t('Draw round pins')}
         onPress={() => onChange(!drawing)}
         style={styles.button}
       />
@@ -35,7 +36,7 @@ export default function LassoButton({ drawing, onChange }: LassoButtonProps) {
           maxFontSizeMultiplier={TIGHT_GROWTH}
           style={styles.hint}
         >
-          Draw round the pins to select
+          {t('Draw round the pins to select')}
         </AppText>
       )}
     </View>

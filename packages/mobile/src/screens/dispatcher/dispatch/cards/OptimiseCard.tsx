@@ -1,5 +1,5 @@
 // What Optimise saved, with the way back and any order that trades distance for punctuality or for a load that fits.
-import type { Optimisation, RouteStep } from '@vanward/shared';
+import { t, type Optimisation, type RouteStep } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { describeBrokenLimits } from '../../../../components/tasks/priceWords';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
@@ -50,8 +50,8 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
 
   return (
     <BoardCard
-      label="Optimise result"
-      closeLabel="Close optimise result"
+      label={t('Optimise result')}
+      closeLabel={t('Close optimise result')}
       title={describeOutcome(result)}
       detail={driver?.name}
       takesFocus={!!alternative}
@@ -63,12 +63,12 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
       <AppText variant="detail" tone="neutral">
         {describeLength(result, unit)}
         {estimated &&
-          ' These are straight-line estimates, as no map area covers the stops.'}
+          ` ${t('These are straight-line estimates, as no map area covers the stops.')}`}
       </AppText>
       {broken.length > 0 && (
         <Banner
           tone="trouble"
-          message="The route is still past a limit"
+          message={t('The route is still past a limit')}
           detail={asSentences(broken)}
         />
       )}
@@ -77,7 +77,7 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
           message={offer.price}
           detail={asSentences([offer.reason, ...brokenByAlternative])}
           action={{
-            label: 'Use it',
+            label: t('Use it', { context: 'order of stops' }),
             onPress: () => reorder(alternative.steps, offer.summary),
           }}
         />
@@ -85,15 +85,19 @@ export default function OptimiseCard({ result, onClose }: OptimiseCardProps) {
       {offRoadTaskIds.length > 0 && (
         <Banner
           tone="progress"
-          message={`No road reaches ${offRoadTaskIds.map(id => `“${board.tasks[id]?.title}”`).join(', ')}`}
-          detail="Counted as a straight line. Check the pin."
+          message={t('No road reaches {tasks}', {
+            tasks: offRoadTaskIds
+              .map(id => t('“{task}”', { task: board.tasks[id]?.title ?? '' }))
+              .join(', '),
+          })}
+          detail={t('Counted as a straight line. Check the pin.')}
         />
       )}
       {!alreadyBest && (
         <Button
           variant="secondary"
           icon={Undo2}
-          label="Undo"
+          label={t('Undo')}
           onPress={handleUndo}
         />
       )}

@@ -1,5 +1,5 @@
 // The selected task in brief, or how many are selected, with what can be done next.
-import { plural, isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import TaskMenu from '../../../../components/tasks/TaskMenu';
@@ -21,13 +21,12 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
   const open = tasks.filter(task => isOpen(task.state));
   return (
     <BoardCard
-      label="Selection"
-      closeLabel="Close selection"
+      label={t('Selection')}
+      closeLabel={t('Close selection')}
       title={
         only?.title ??
-        plural(tasks.length, {
-          one: '1 task selected',
-          other: count => `${count} tasks selected`,
+        t('{count, plural, one {# task selected} other {# tasks selected}}', {
+          count: tasks.length,
         })
       }
       detail={only?.address}
@@ -39,7 +38,7 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
         {open.length > 0 && (
           <Button
             variant="tinted"
-            label="Assign to…"
+            label={t('Assign to…')}
             disabled={offline}
             onPress={() => openSheet('assign', open)}
             style={styles.action}
@@ -48,7 +47,7 @@ export default function SelectionCard({ tasks, onClose }: SelectionCardProps) {
         {only && (
           <Button
             variant="secondary"
-            label="Open"
+            label={t('Open', { context: 'verb' })}
             onPress={() => openTask(only.id)}
             style={styles.action}
           />

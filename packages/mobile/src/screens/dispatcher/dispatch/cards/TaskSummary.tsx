@@ -1,9 +1,10 @@
 // The facts of a task that its row has no room for.
 import {
-  clockTimeIn,
   formatDue,
   formatLoad,
+  formatTime,
   otherHalves,
+  t,
   type Task,
 } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
@@ -42,20 +43,29 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
       <View style={styles.badges}>
         <TaskBadge task={task} />
         <UrgentBadge task={task} />
-        <Badge label={`${typeLabels()[task.type]}, ${task.durationMin} min`} />
+        <Badge
+          label={`${typeLabels()[task.type]}, ${t('{minutes, number} min', { minutes: task.durationMin })}`}
+        />
         {!!window && <Badge icon={Clock} label={window} />}
         {!!task.readyAt && (
           <Badge
             icon={Hourglass}
-            label={`Ready from ${clockTimeIn(task.readyAt, timezone)}`}
+            label={t('Ready from {time}', {
+              time: formatTime(task.readyAt, timezone),
+            })}
           />
         )}
-        {!!goods && <Badge icon={Package} label={`Load ${goods}`} />}
+        {!!goods && (
+          <Badge
+            icon={Package}
+            label={t('Load {load}', { load: goods, context: 'noun' })}
+          />
+        )}
         {task.skills.map(skill => (
           <Badge key={skill} icon={Wrench} label={skill} />
         ))}
         {task.pinSource === 'street' && (
-          <Badge tone="progress" label="Approximate pin" />
+          <Badge tone="progress" label={t('Approximate pin')} />
         )}
       </View>
       {driver && (

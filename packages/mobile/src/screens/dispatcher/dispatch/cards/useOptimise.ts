@@ -1,5 +1,5 @@
 // Optimises a route, and holds the outcome for as long as it describes that route.
-import { MESSAGES, type Optimisation } from '@vanward/shared';
+import { MESSAGES, t, type Optimisation } from '@vanward/shared';
 import { useState } from 'react';
 import { useBoardChanges } from '../../../../components/tasks/useBoardChanges';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
@@ -15,7 +15,7 @@ function explain(error: unknown) {
   const refusal = error instanceof ApiError ? error : undefined;
   if (refusal?.code === 'task_count') return refusal.message;
   if (refusal?.code === 'stale_route') return MESSAGES.routeChanged();
-  return 'The order stays as it was.';
+  return t('The order stays as it was.');
 }
 
 export function useOptimise(date: string) {
@@ -32,9 +32,12 @@ export function useOptimise(date: string) {
 
   async function optimise(driverId: string) {
     setResult(null);
-    const name = boardNow().drivers[driverId]?.name;
+    const name = boardNow().drivers[driverId]?.name ?? '';
     const optimised = await attempt(
-      optimiseRoute({ driverId, date }, `Optimised ${name}’s route`),
+      optimiseRoute(
+        { driverId, date },
+        t('Optimised {driver}’s route', { driver: name })
+      ),
       error => ({ message: MESSAGES.notOptimised(), detail: explain(error) })
     );
     if (!optimised) return;

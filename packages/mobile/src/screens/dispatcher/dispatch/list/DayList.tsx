@@ -1,6 +1,6 @@
 // What the list shows: the day's groups, the attention list, or why there is nothing.
 import { useNavigation } from '@react-navigation/native';
-import { MESSAGES } from '@vanward/shared';
+import { MESSAGES, t } from '@vanward/shared';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Plus from 'lucide-react-native/icons/plus';
@@ -76,7 +76,7 @@ export default function DayList({
           icon={CalendarOff}
           title={MESSAGES.noTasks()}
           action={{
-            label: 'New task',
+            label: t('New task'),
             icon: Plus,
             onPress: () => navigation.navigate('NewTask', { date }),
           }}
@@ -105,9 +105,9 @@ export default function DayList({
       <EmptyState
         icon={SearchX}
         tone="neutral"
-        title="No task matches"
+        title={t('No task matches')}
         action={{
-          label: 'Show all tasks',
+          label: t('Show all tasks'),
           onPress: () => view.filter(NO_FILTERS),
         }}
       >
@@ -131,7 +131,7 @@ export default function DayList({
   return (
     <>
       {wide && filterBar}
-      <Skippable label="Skip the list">
+      <Skippable label={t('Skip the list')}>
         <BoardList
           view={view}
           groups={showsAttention ? [] : view.listed}

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   OPTIMISE_MAX_TASKS,
   OPTIMISE_MIN_TASKS,
+  t,
   toMillis,
   type Task,
 } from '@vanward/shared';
@@ -64,40 +65,40 @@ export default function FirstSteps({
 
   const setUp: Step[] = [
     {
-      title: 'Invite a driver',
+      title: t('Invite a driver'),
       detail: isAdmin
-        ? 'You can plan their route before they sign in.'
-        : 'Ask an admin to invite one.',
+        ? t('You can plan their route before they sign in.')
+        : t('Ask an admin to invite one.'),
       done: routes.length > 0,
       onPress: isAdmin ? () => setInviting(true) : undefined,
     },
     {
-      title: 'Add a few tasks',
-      detail: 'Type an address, or import a spreadsheet.',
+      title: t('Add a few tasks'),
+      detail: t('Type an address, or import a spreadsheet.'),
       done: tasks.length >= OPTIMISE_MIN_TASKS,
       onPress: () => navigation.navigate('NewTask', { date }),
     },
   ];
   const byHand: Step[] = [
     {
-      title: 'Drag them onto the driver',
-      detail: 'They reach the driver’s phone at once.',
+      title: t('Drag them onto the driver'),
+      detail: t('They reach the driver’s phone at once.'),
       done: routes.some(route => route.tasks.length >= OPTIMISE_MIN_TASKS),
     },
     {
-      title: 'Press Optimise',
-      detail: 'The stops are put in the best order.',
+      title: t('Press Optimise'),
+      detail: t('The stops are put in the best order.'),
     },
   ];
   const byPlan: Step = {
-    title: 'Plan the day',
-    detail: 'The tasks are shared out and put in the best order.',
+    title: t('Plan the day'),
+    detail: t('The tasks are shared out and put in the best order.'),
     onPress: () => navigation.navigate('PlanDay', { date }),
   };
   const steps = setUp.concat(needsPlan(tasks) ? byPlan : byHand);
   return (
     <View style={styles.steps}>
-      <ScreenSection title="Your first route">
+      <ScreenSection title={t('Your first route')}>
         <Card rows>
           {steps.map(({ title, detail, done, onPress }) => (
             <ListRow
@@ -109,7 +110,9 @@ export default function FirstSteps({
                 />
               }
               title={title}
-              {...(done ? { value: 'Done' } : { detail, onPress })}
+              {...(done
+                ? { value: t('Done', { context: 'state' }) }
+                : { detail, onPress })}
             />
           ))}
         </Card>

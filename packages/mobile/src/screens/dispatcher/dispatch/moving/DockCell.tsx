@@ -1,5 +1,5 @@
 // One driver in the dock, lit while the pointer is over them.
-import { isOpen } from '@vanward/shared';
+import { isOpen, t } from '@vanward/shared';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
@@ -28,8 +28,13 @@ export default memo(function DockCell({
   const nowMs = useNow();
   const { drag } = useBoardHandlers();
   const openCount = tasks.filter(task => isOpen(task.state)).length;
-  const facts = [`${openCount} open`];
-  if (off) facts.push('Day off');
+  const facts = [
+    t('{count, plural, one {# open} other {# open}}', {
+      count: openCount,
+      context: 'tasks',
+    }),
+  ];
+  if (off) facts.push(t('Day off'));
   else if (presence && isAbsent(presence))
     facts.push(describePresence(presence, nowMs));
   return (

@@ -1,4 +1,5 @@
 // Every driver at a glance, over the map while a task is dragged, so that none needs a long scroll.
+import { t } from '@vanward/shared';
 import {
   ScrollView,
   StyleSheet,
@@ -93,7 +94,7 @@ export default function DriverDock({ groups, clearBelow }: DriverDockProps) {
     <View
       {...zone}
       role="region"
-      aria-label="Drop on a driver"
+      aria-label={t('Drop on a driver')}
       style={[
         styles.dock,
         place,

@@ -2,7 +2,7 @@
 import {
   MAX_PRICED_TASKS,
   optimiseApi,
-  plural,
+  t,
   type Board,
   type BrokenLimit,
   type EndpointOutput,
@@ -51,20 +51,27 @@ const priceAt = (
           price.beforeReload === !!beforeReload
       );
 
-const describeFollowers = (followers: Task[]) =>
-  plural(followers.length, {
-    one: followers[0]?.pickupId ? 'The drop goes too' : 'The pickup goes too',
-    other: count => `${count} linked stops go too`,
-  });
+function describeFollowers(followers: Task[]) {
+  if (followers.length > 1)
+    return t(
+      '{count, plural, one {# linked stop goes too} other {# linked stops go too}}',
+      { count: followers.length }
+    );
+  return followers[0]?.pickupId
+    ? t('The drop goes too')
+    : t('The pickup goes too');
+}
 
 function describeTarget(
   board: Board,
   target: DropTarget | null,
   stopNumber: number
 ) {
-  if (!target) return 'Drop on a driver, or between stops';
+  if (!target) return t('Drop on a driver, or between stops');
   const name = board.drivers[target.driverId ?? '']?.name;
-  return name ? `To ${name}, stop ${stopNumber}` : 'To Unassigned';
+  return name
+    ? t('To {driver}, stop {number}', { driver: name, number: stopNumber })
+    : t('To Unassigned');
 }
 
 export default function MoveGhost({
@@ -103,13 +110,14 @@ export default function MoveGhost({
   return (
     <>
       <AppText variant="row" weight={600} numberOfLines={1}>
-        {plural(tasks.length, {
-          one: tasks[0]?.title ?? '',
-          other: count => `${count} tasks`,
-        })}
+        {tasks.length === 1
+          ? tasks[0]?.title
+          : t('{count, plural, one {# task} other {# tasks}}', {
+              count: tasks.length,
+            })}
       </AppText>
       <AppText variant="detail" tone="neutral" numberOfLines={2}>
-        {refusal ? 'Not here' : describeTarget(board, target, number)}
+        {refusal ? t('Not here') : describeTarget(board, target, number)}
       </AppText>
       {followers.length > 0 && (
         <AppText variant="detail" tone="neutral">
@@ -121,7 +129,9 @@ export default function MoveGhost({
           variant="label"
           tone={price.lateTaskIds.length > 0 ? 'trouble' : 'info'}
         >
-          {data?.estimated ? `${cost} (estimated)` : cost}
+          {cost && data?.estimated
+            ? t('{addedTime} (estimated)', { addedTime: cost })
+            : cost}
         </AppText>
       )}
       {warnings.slice(0, MOST_WARNINGS).map(warning => (

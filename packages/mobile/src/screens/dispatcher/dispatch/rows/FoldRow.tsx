@@ -1,5 +1,5 @@
 // Stands for a route's earlier stops, and shows or hides them.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import ChevronsDownUp from 'lucide-react-native/icons/chevrons-down-up';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { StyleSheet } from 'react-native';
@@ -14,17 +14,6 @@ interface FoldRowProps {
   open: boolean;
   height: number;
 }
-
-const LABELS = {
-  hide: {
-    one: 'Hide 1 earlier stop',
-    other: (count: string) => `Hide ${count} earlier stops`,
-  },
-  show: {
-    one: 'Show 1 earlier stop',
-    other: (count: string) => `Show ${count} earlier stops`,
-  },
-};
 
 export default function FoldRow({
   driverId,
@@ -41,7 +30,15 @@ export default function FoldRow({
     >
       <AppIcon icon={open ? ChevronsDownUp : ChevronsUpDown} size={16} />
       <AppText variant="label" tone="neutral" numberOfLines={1}>
-        {plural(count, LABELS[open ? 'hide' : 'show'])}
+        {open
+          ? t(
+              '{count, plural, one {Hide # earlier stop} other {Hide # earlier stops}}',
+              { count }
+            )
+          : t(
+              '{count, plural, one {Show # earlier stop} other {Show # earlier stops}}',
+              { count }
+            )}
       </AppText>
     </PressArea>
   );

@@ -5,6 +5,7 @@ import {
   isOpen,
   OPTIMISE_MAX_TASKS,
   OPTIMISE_MIN_TASKS,
+  t,
 } from '@vanward/shared';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Focus from 'lucide-react-native/icons/focus';
@@ -57,7 +58,7 @@ export default function GroupActions({
   };
   const optimise = !!driver &&
     open.length >= OPTIMISE_MIN_TASKS && {
-      label: open.length > OPTIMISE_MAX_TASKS ? 'Plan route' : 'Optimise',
+      label: open.length > OPTIMISE_MAX_TASKS ? t('Plan route') : t('Optimise'),
       disabled: actions.offline,
       onPress: () => handleOptimise(driver.id),
     };
@@ -72,28 +73,31 @@ export default function GroupActions({
         />
       )}
       {!!driver?.phone && !cramped && (
-        <CallButton phone={driver.phone} label={`Call ${driver.name}`} />
+        <CallButton
+          phone={driver.phone}
+          label={t('Call {driver}', { driver: driver.name })}
+        />
       )}
       <MenuButton
         label={
           driver
-            ? `Actions for ${driver.name}’s route`
-            : 'Actions for unassigned tasks'
+            ? t('Actions for {driver}’s route', { driver: driver.name })
+            : t('Actions for unassigned tasks')
         }
         items={[
           cramped && optimise && { ...optimise, icon: RouteIcon },
           !!driver && {
-            label: 'Show only this route',
+            label: t('Show only this route'),
             icon: Focus,
             onPress: () => onShowOnly(driver.id),
           },
           open.length > 0 && {
-            label: 'Select the open tasks',
+            label: t('Select the open tasks'),
             icon: ListChecks,
             onPress: () => onSelect(open),
           },
           driver?.active !== false && {
-            label: 'Add a task',
+            label: t('Add a task'),
             icon: Plus,
             onPress: () =>
               navigation.navigate('NewTask', {
@@ -103,14 +107,14 @@ export default function GroupActions({
           },
           mayReload &&
             open.length > 0 && {
-              label: 'Add a reload…',
+              label: t('Add a reload…'),
               icon: Warehouse,
               disabled: actions.offline,
               onPress: () => actions.openSheet('reload', open),
             },
           !!driver &&
             open.length > 0 && {
-              label: 'Hand over the rest…',
+              label: t('Hand over the rest…'),
               icon: ArrowRightLeft,
               disabled: actions.offline,
               onPress: () => actions.openSheet('handOver', open),

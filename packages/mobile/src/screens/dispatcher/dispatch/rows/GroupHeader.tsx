@@ -1,5 +1,5 @@
 // The head of a group: whose it is, how they are getting on, and what can be done with their route.
-import { formatCount } from '@vanward/shared';
+import { formatCount, t } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type KeyboardEvent } from 'react';
@@ -74,7 +74,7 @@ export default memo(function GroupHeader({
               {!driver && <Badge label={formatCount(tasks.length)} />}
               {group.off && (
                 <Badge
-                  label="Day off"
+                  label={t('Day off')}
                   tone={group.brokenLimits.length > 0 ? 'trouble' : 'neutral'}
                 />
               )}

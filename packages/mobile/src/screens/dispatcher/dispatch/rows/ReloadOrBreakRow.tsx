@@ -1,5 +1,5 @@
 // A reload or the break among a route's stops. A reload that is still to come can be removed.
-import type { ReloadOrBreak } from '@vanward/shared';
+import { t, type ReloadOrBreak } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { reloadOrBreakWords } from '../../../../helpers/words/reloadWords';
@@ -34,7 +34,7 @@ export default function ReloadOrBreakRow({
     const day = { driverId: driver.id, date: group.tasks[0]!.date };
     return change(
       { orders: [withoutReload(boardNow(), day, number)] },
-      `Removed a reload from ${driver.name}’s route`
+      t('Removed a reload from {driver}’s route', { driver: driver.name })
     );
   }
   return (
@@ -59,7 +59,7 @@ export default function ReloadOrBreakRow({
         {isToCome && (
           <IconButton
             icon={X}
-            label="Remove the reload"
+            label={t('Remove the reload')}
             disabled={offline}
             onPress={() => handleRemove(step.number)}
           />

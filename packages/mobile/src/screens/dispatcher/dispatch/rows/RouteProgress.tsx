@@ -3,6 +3,7 @@ import {
   formatDistance,
   formatDuration,
   isOpen,
+  t,
   type DistanceUnit,
   type Route,
 } from '@vanward/shared';
@@ -20,12 +21,14 @@ interface RouteProgressProps {
 }
 
 function routeFigures(route: Route | undefined, unit: DistanceUnit) {
-  if (!route?.measured) return ['measuring…'];
+  if (!route?.measured) return [t('measuring…')];
   if (route.distanceM === 0) return [];
   const duration = formatDuration(route.durationS);
   return [
     formatDistance(route.distanceM, unit),
-    route.estimated ? `${duration} (estimated)` : `${duration} driving`,
+    route.estimated
+      ? t('{duration} (estimated)', { duration })
+      : t('{duration} driving', { duration }),
   ];
 }
 
@@ -39,11 +42,11 @@ export default function RouteProgress({
   const done = stops.filter(task => !isOpen(task.state)).length;
   const late = [...arrivals.values()].filter(({ lateS }) => lateS > 0).length;
   const facts = [
-    `${done} of ${stops.length} done`,
+    t('{done, number} of {total, number} done', { done, total: stops.length }),
     ...(cramped ? [] : routeFigures(route, distanceUnit)),
   ];
   const emptyNote =
-    cramped || off ? 'No stops yet.' : 'No stops yet. Drag a task here.';
+    cramped || off ? t('No stops yet.') : t('No stops yet. Drag a task here.');
   return (
     <View style={styles.progress}>
       <View style={[styles.track, { backgroundColor: colours.divider }]}>
@@ -64,7 +67,10 @@ export default function RouteProgress({
       </AppText>
       {late > 0 && (
         <AppText variant="detail" weight={600} tone="trouble">
-          {`${late} late`}
+          {t('{count, plural, one {# late} other {# late}}', {
+            count: late,
+            context: 'stops',
+          })}
         </AppText>
       )}
     </View>

@@ -1,5 +1,5 @@
 // A stop's number, as on its pin. Pressing it ticks the task, and dragging it moves the task.
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -33,7 +33,9 @@ export default function StopHandle({
       role="checkbox"
       aria-checked={selected}
       aria-label={
-        number ? `Select stop ${number}, ${task.title}` : `Select ${task.title}`
+        number
+          ? t('Select stop {number}, {task}', { number, task: task.title })
+          : t('Select {task}', { task: task.title })
       }
       fill="transparent"
       onPress={onPress}

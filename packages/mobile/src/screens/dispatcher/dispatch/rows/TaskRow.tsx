@@ -1,5 +1,5 @@
 // One task in the list: its stop number, where it is, and when the driver will be there.
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import Lock from 'lucide-react-native/icons/lock';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo, useEffect, useRef } from 'react';
@@ -125,12 +125,12 @@ export default memo(function TaskRow({
               {cramped && <TaskTiming inLine {...timing} />}
             </View>
             {task.priority === 'urgent' && open && (
-              <View role="img" aria-label="Urgent">
+              <View role="img" aria-label={t('Urgent')}>
                 <AppIcon icon={Zap} tone="trouble" size={16} />
               </View>
             )}
             {task.locked && open && (
-              <View role="img" aria-label="Locked">
+              <View role="img" aria-label={t('Locked')}>
                 <AppIcon icon={Lock} size={14} />
               </View>
             )}

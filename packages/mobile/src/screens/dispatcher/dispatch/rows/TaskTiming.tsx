@@ -1,9 +1,10 @@
 // A row's state or arrival time, above its window or how late it will be.
 import {
-  clockTimeIn,
   formatDue,
   formatDuration,
+  formatTime,
   MINUTE_MS,
+  t,
   type Task,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +23,9 @@ export interface TaskTimingProps {
 function noteFor(task: Task, arrival: string | null, timezone: string) {
   if (task.state === 'unassigned' || task.state === 'assigned')
     return formatDue(task, timezone);
-  return arrival ? `Due ${arrival}` : clockTimeIn(task.stateAt, timezone);
+  return arrival
+    ? t('Due {time}', { time: arrival, context: 'expected arrival' })
+    : formatTime(task.stateAt, timezone);
 }
 
 export default function TaskTiming({
@@ -33,11 +36,11 @@ export default function TaskTiming({
 }: TaskTimingProps & { inLine?: boolean }) {
   const { timezone } = useOrganisation();
   const arrival = arrivalMinute
-    ? clockTimeIn(arrivalMinute * MINUTE_MS, timezone)
+    ? formatTime(arrivalMinute * MINUTE_MS, timezone)
     : null;
   const late = lateMinutes > 0;
   const note = late
-    ? `${formatDuration(lateMinutes * 60)} late`
+    ? t('{duration} late', { duration: formatDuration(lateMinutes * 60) })
     : noteFor(task, arrival, timezone);
   return (
     <View style={inLine ? styles.line : styles.timing}>

@@ -2,8 +2,10 @@
 import {
   moneySchema,
   NO_REQUIREMENTS,
+  t,
   taskFieldsSchema,
   typedDuration,
+  withError,
   type Task,
   type TaskFields,
 } from '@vanward/shared';
@@ -56,7 +58,11 @@ export const taskFormSchema = plainFieldsSchema
     load: zeroIfEmpty(taskFieldsSchema.shape.load),
     weight: zeroIfEmpty(taskFieldsSchema.shape.weight),
     amountDue: z
-      .number('Enter an amount, with no more decimals than the currency has')
+      .number(
+        withError(
+          'Enter an amount, with no more decimals than the currency has'
+        )
+      )
       .pipe(moneySchema)
       .nullable(),
     pickup: pickupValuesSchema,
@@ -77,35 +83,35 @@ export type LabelledField = Exclude<
 >;
 
 export const fieldLabels = (): Record<LabelledField, string> => ({
-  title: 'Title',
-  type: 'Type',
-  place: 'Address',
-  date: 'Date',
-  windowStart: 'Window from',
-  windowEnd: 'Window until',
-  secondWindowStart: 'Second window from',
-  secondWindowEnd: 'Second window until',
-  readyAt: 'Goods ready from',
-  durationMin: 'Duration',
-  driverId: 'Driver',
-  locked: 'Lock to this driver',
-  clientId: 'Client in the list',
-  outsideHours: 'Allow outside opening hours',
-  clientName: 'Client name',
-  clientPhone: 'Client phone',
-  clientEmail: 'Client e-mail',
-  reference: 'Reference',
-  load: 'Load',
-  weight: 'Weight',
-  skills: 'Skills needed',
-  priority: 'Urgent',
-  notes: 'Notes',
-  signatureRequired: 'Signature required',
-  items: 'Items',
-  amountDue: 'Amount due',
-  scanRequired: 'Scan required',
-  photoRequired: 'Photo required',
-  checklistId: 'Checklist',
+  title: t('Title'),
+  type: t('Type'),
+  place: t('Address'),
+  date: t('Date'),
+  windowStart: t('Window from'),
+  windowEnd: t('Window until'),
+  secondWindowStart: t('Second window from'),
+  secondWindowEnd: t('Second window until'),
+  readyAt: t('Goods ready from'),
+  durationMin: t('Duration'),
+  driverId: t('Driver'),
+  locked: t('Lock to this driver'),
+  clientId: t('Client in the list'),
+  outsideHours: t('Allow outside opening hours'),
+  clientName: t('Client name'),
+  clientPhone: t('Client phone'),
+  clientEmail: t('Client e-mail'),
+  reference: t('Reference'),
+  load: t('Load'),
+  weight: t('Weight'),
+  skills: t('Skills needed'),
+  priority: t('Urgent'),
+  notes: t('Notes'),
+  signatureRequired: t('Signature required'),
+  items: t('Items'),
+  amountDue: t('Amount due'),
+  scanRequired: t('Scan required'),
+  photoRequired: t('Photo required'),
+  checklistId: t('Checklist'),
 });
 
 export const isLabelled = (name: string): name is LabelledField =>

@@ -4,6 +4,7 @@ import {
   formatBytes,
   MAX_DOCUMENTS,
   MAX_FILE_BYTES,
+  t,
   type TaskDocument,
 } from '@vanward/shared';
 import { useState } from 'react';
@@ -23,9 +24,15 @@ export interface Attachment {
 
 function refusalOf({ fileName, sizeBytes }: PickedFile, held: number) {
   if (sizeBytes > MAX_FILE_BYTES)
-    return `${fileName} is larger than the limit of ${formatBytes(MAX_FILE_BYTES)}.`;
+    return t('{file} is larger than the limit of {size}.', {
+      file: fileName,
+      size: formatBytes(MAX_FILE_BYTES),
+    });
   if (held >= MAX_DOCUMENTS)
-    return `${fileName} was left out: a task can have at most ${MAX_DOCUMENTS} documents.`;
+    return t(
+      '{file} was left out: a task can have at most {max, number} documents.',
+      { file: fileName, max: MAX_DOCUMENTS }
+    );
   return null;
 }
 

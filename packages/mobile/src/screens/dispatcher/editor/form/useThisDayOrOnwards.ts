@@ -3,6 +3,7 @@ import {
   isOpen,
   REPEATED_FIELDS,
   standingOrderApi,
+  t,
   type Task,
   type TaskFields,
 } from '@vanward/shared';
@@ -28,14 +29,19 @@ export function useThisDayOrOnwards() {
 
     let onwards = false;
     const agreed = await confirm({
-      title: 'This day, or from now on?',
-      message: `“${shortTitle(task)}” repeats. From now on also changes its standing order and the tasks after this one.`,
+      title: t('This day, or from now on?'),
+      message: t(
+        '“{task}” repeats. From now on also changes its standing order and the tasks after this one.',
+        { task: shortTitle(task) }
+      ),
       warning:
         changed.date &&
-        'From now on, its later tasks on the old day are cancelled, and made again for the new one.',
-      confirmLabel: 'This day',
-      cancelLabel: 'Go back',
-      alternative: { label: 'From now on', onPress: () => (onwards = true) },
+        t(
+          'From now on, its later tasks on the old day are cancelled, and made again for the new one.'
+        ),
+      confirmLabel: t('This day'),
+      cancelLabel: t('Go back'),
+      alternative: { label: t('From now on'), onPress: () => (onwards = true) },
     });
     if (!agreed) return null;
     const saved = await save();
@@ -46,7 +52,7 @@ export function useThisDayOrOnwards() {
             params: { id: task.id },
             body: { fields },
           }),
-        'Its standing order has changed too'
+        t('Its standing order has changed too')
       );
     return saved;
   };

@@ -1,11 +1,14 @@
 // Any field's value as a person would read it.
 import {
   addDays,
-  dateSchema,
-  formatDate,
   checklistOf,
+  dateSchema,
   describeItem,
+  formatClockTime,
+  formatCount,
+  formatDate,
   formatMoney,
+  t,
   type Member,
   type Organisation,
 } from '@vanward/shared';
@@ -34,12 +37,23 @@ type OpaqueField = {
       : Name;
 }[LabelledField];
 
+const formatTimeField = (time: string | null) =>
+  time ? formatClockTime(time) : '';
+
 const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
   type: type => typeLabels()[type],
-  priority: priority => (priority === 'urgent' ? 'On' : 'Off'),
+  priority: priority =>
+    priority === 'urgent'
+      ? t('On', { context: 'switch' })
+      : t('Off', { context: 'switch' }),
   place: ({ text }) => text,
   date: date => formatDate(date),
-  clientId: id => (id ? 'Linked' : ''),
+  windowStart: formatTimeField,
+  windowEnd: formatTimeField,
+  secondWindowStart: formatTimeField,
+  secondWindowEnd: formatTimeField,
+  readyAt: formatTimeField,
+  clientId: id => (id ? t('Linked') : ''),
   driverId: (id, { members }) => driverName(members[id ?? '']),
   items: items => items.map(describeItem).join(', '),
   amountDue: (amount, { organisation }) =>
@@ -49,7 +63,11 @@ const FORMATTERS: Partial<Formatters> & Pick<Formatters, OpaqueField> = {
 };
 
 function formatPlain(value: PlainValue) {
-  if (typeof value === 'boolean') return value ? 'On' : 'Off';
+  if (typeof value === 'boolean')
+    return value
+      ? t('On', { context: 'switch' })
+      : t('Off', { context: 'switch' });
+  if (typeof value === 'number') return formatCount(value);
   return [value].flat().join(', ');
 }
 
@@ -66,5 +84,5 @@ export function formatValue<Name extends LabelledField>(
 /** For a time that lies that many days after the typed date. */
 export const otherDayHint = (date: string, days: number) =>
   days && dateSchema.safeParse(date).success
-    ? `On ${formatDate(addDays(date, days))}`
+    ? t('On {date}', { date: formatDate(addDays(date, days)) })
     : undefined;

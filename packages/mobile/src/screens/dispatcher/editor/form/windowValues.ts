@@ -6,6 +6,7 @@ import {
   dateIn,
   daysBetween,
   instantAt,
+  withError,
 } from '@vanward/shared';
 import { z } from 'zod';
 import type { TaskWindow } from '../../../../helpers/taskWindow';
@@ -44,7 +45,7 @@ export const windowOrderCheck = z.refine<WindowValues>(
   values => !endsAtEarlierTime(values) || midnightsIn(values) > 0,
   {
     path: ['windowEnd'],
-    error: 'The window cannot end before it starts',
+    ...withError('The window cannot end before it starts'),
     // A fault in another field would otherwise hide this one.
     when: ({ value }) => windowValuesSchema.safeParse(value).success,
   }

@@ -1,5 +1,5 @@
 // The task's documents, and the buttons that add more.
-import { formatBytes, MAX_DOCUMENTS, MAX_FILE_BYTES } from '@vanward/shared';
+import { formatBytes, MAX_DOCUMENTS, MAX_FILE_BYTES, t } from '@vanward/shared';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
@@ -16,7 +16,11 @@ interface AttachSectionProps {
   saving: boolean;
 }
 
-const LIMITS = `Up to ${MAX_DOCUMENTS} PDFs or images, ${formatBytes(MAX_FILE_BYTES)} each`;
+const describeFileLimits = () =>
+  t('Up to {max, number} PDFs or images, {size} each', {
+    max: MAX_DOCUMENTS,
+    size: formatBytes(MAX_FILE_BYTES),
+  });
 
 export default function AttachSection({
   documents,
@@ -27,13 +31,13 @@ export default function AttachSection({
   const removeButton = (id: string, fileName: string) => (
     <IconButton
       icon={X}
-      label={`Remove ${fileName}`}
+      label={t('Remove {file}', { file: fileName })}
       disabled={saving}
       onPress={() => remove(id)}
     />
   );
   return (
-    <FormSection title="Documents" aside={LIMITS}>
+    <FormSection title={t('Documents')} aside={describeFileLimits()}>
       {kept.length + attachments.length > 0 && (
         <Card rows>
           {kept.map(document => (
@@ -57,14 +61,14 @@ export default function AttachSection({
         <Button
           variant="secondary"
           icon={Paperclip}
-          label="Attach files"
+          label={t('Attach files')}
           disabled={saving}
           onPress={() => pickers.documents().then(add)}
         />
         <Button
           variant="secondary"
           icon={ImagePlus}
-          label="Add photos"
+          label={t('Add photos')}
           disabled={saving}
           onPress={() => pickers.images().then(add)}
         />

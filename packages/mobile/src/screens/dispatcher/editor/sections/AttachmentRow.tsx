@@ -1,5 +1,5 @@
 // A picked file that is not yet on the server: waiting, on its way, or refused.
-import { formatBytes } from '@vanward/shared';
+import { formatBytes, formatPercent, t } from '@vanward/shared';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +20,9 @@ export default function AttachmentRow({
   const { colours } = useTheme();
   const percent = progress === undefined ? null : Math.round(progress * 100);
   const status =
-    percent === null ? 'Uploads when you save' : `Uploading, ${percent}%`;
+    percent === null
+      ? t('Uploads when you save')
+      : t('Uploading, {percent}', { percent: formatPercent(percent / 100) });
   return (
     <View>
       <ListRow
@@ -37,7 +39,7 @@ export default function AttachmentRow({
       {percent !== null && (
         <View
           role="progressbar"
-          aria-label={`Uploading ${file.fileName}`}
+          aria-label={t('Uploading {file}', { file: file.fileName })}
           aria-valuenow={percent}
           style={[
             styles.bar,

@@ -1,4 +1,5 @@
 // Who the task is for, and what else the driver should know.
+import { t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import {
   FieldRow,
@@ -30,7 +31,10 @@ export default function DetailSections({ control }: DetailSectionsProps) {
   });
   return (
     <>
-      <FormSection title={paired ? 'At the drop' : 'Client'} aside="Optional">
+      <FormSection
+        title={paired ? t('At the drop') : t('Client')}
+        aside={t('Optional')}
+      >
         <LinkedClient control={control} name="clientId" />
         <FieldRow leastWidth={190}>
           <ClientNameField name="clientName" label={fieldLabels().clientName} />
@@ -38,7 +42,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
             nullable
             autoComplete="off"
             inputMode="tel"
-            hint="Never printed or exported."
+            hint={t('Never printed or exported.')}
             {...field('clientPhone')}
           />
         </FieldRow>
@@ -48,33 +52,33 @@ export default function DetailSections({ control }: DetailSectionsProps) {
           inputMode="email"
           hint={
             mailTrackingLinks
-              ? 'Gets a tracking link when the driver starts.'
-              : 'Gets a time slot when you press Tell clients.'
+              ? t('Gets a tracking link when the driver starts.')
+              : t('Gets a time slot when you press Tell clients.')
           }
           {...field('clientEmail')}
         />
       </FormSection>
-      <FormSection title="Details" aside="Optional">
+      <FormSection title={t('Details')} aside={t('Optional')}>
         <FieldRow>
           <TextField
             nullable
             autoComplete="off"
-            hint="Your own order number."
+            hint={t('Your own order number.')}
             {...field('reference')}
           />
           <NumberField
             unit={loadUnit}
-            hint="Counts towards a van’s capacity."
+            hint={t('Counts towards a van’s capacity.')}
             {...field('load')}
           />
         </FieldRow>
         <TextField
           multiline
-          placeholder="Door code, where to park…"
+          placeholder={t('Door code, where to park…')}
           {...field('notes')}
         />
         <SwitchField
-          hint="The client signs on the driver’s phone."
+          hint={t('The client signs on the driver’s phone.')}
           {...field('signatureRequired')}
         />
       </FormSection>

@@ -1,4 +1,5 @@
 // What changes hands at the door, and what the driver must record of it.
+import { t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { checklistOptions } from '../../../../components/door/checklistOptions';
 import {
@@ -38,28 +39,28 @@ export default function DoorSection({ control }: DoorSectionProps) {
   });
   return (
     <FoldedSection
-      title="At the door"
-      summary="Items, money to collect, scans and a photo"
+      title={t('At the door')}
+      summary={t('Items, money to collect, scans and a photo')}
       inUse={items.length > 0 || others.some(Boolean)}
     >
       <ItemFields control={control} />
       <MoneyField
         currency={currency}
-        hint="The driver collects it, and records how it was paid."
+        hint={t('The driver collects it, and records how it was paid.')}
         {...field('amountDue')}
       />
       <SwitchField
-        hint="The driver scans each barcode, or each printed label."
+        hint={t('The driver scans each barcode, or each printed label.')}
         {...field('scanRequired')}
       />
       <SwitchField
-        hint="The driver takes one, or says why they cannot."
+        hint={t('The driver takes one, or says why they cannot.')}
         {...field('photoRequired')}
       />
       {checklists.length > 0 && (
         <SelectField
           options={checklistOptions(checklists)}
-          placeholder="No checklist"
+          placeholder={t('No checklist')}
           {...field('checklistId')}
         />
       )}

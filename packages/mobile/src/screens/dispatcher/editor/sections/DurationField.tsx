@@ -1,4 +1,5 @@
 // The time at a stop. Left empty, it shows the one that the task will get.
+import { t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { NumberField } from '../../../../components/forms';
 import {
@@ -12,7 +13,10 @@ interface DurationFieldProps {
   half?: Half;
 }
 
-const LABELS = { pickup: 'Time at the pickup', drop: 'Time at the drop' };
+const halfLabels = () => ({
+  pickup: t('Time at the pickup'),
+  drop: t('Time at the drop'),
+});
 
 export default function DurationField({ control, half }: DurationFieldProps) {
   const prefix = half === 'pickup' ? 'pickup.' : '';
@@ -26,12 +30,12 @@ export default function DurationField({ control, half }: DurationFieldProps) {
     <NumberField
       control={control}
       name={name}
-      label={half ? LABELS[half] : fieldLabels().durationMin}
+      label={half ? halfLabels()[half] : fieldLabels().durationMin}
       placeholder={usual?.durationMin.toString()}
       hint={
         usual && typed === null
           ? describeGrounds(usual)
-          : 'Time spent at the stop'
+          : t('Time spent at the stop')
       }
       unit="min"
     />

@@ -1,4 +1,5 @@
 // A run of the editor's fields that stays folded away until it is opened or has a value.
+import { t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +33,7 @@ export default function FoldedSection({
         tabIndex={-1}
         dataSet={{ ringless: true }}
       >
-        <FormSection title={title} aside="Optional">
+        <FormSection title={title} aside={t('Optional')}>
           {children}
         </FormSection>
       </View>

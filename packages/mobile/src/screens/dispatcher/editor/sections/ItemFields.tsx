@@ -1,5 +1,5 @@
 // A task's items, one line each.
-import { MAX_ITEMS } from '@vanward/shared';
+import { MAX_ITEMS, t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
@@ -40,7 +40,7 @@ export default function ItemFields({ control }: ItemFieldsProps) {
         <View
           key={key}
           role="group"
-          aria-label={`Item ${index + 1}`}
+          aria-label={t('Item {number}', { number: index + 1 })}
           style={styles.line}
         >
           <View style={styles.fields}>
@@ -48,7 +48,7 @@ export default function ItemFields({ control }: ItemFieldsProps) {
               <TextField
                 control={control}
                 name={`items.${index}.name`}
-                label="Item"
+                label={t('Item')}
                 autoComplete="off"
               />
             </View>
@@ -56,7 +56,7 @@ export default function ItemFields({ control }: ItemFieldsProps) {
               <NumberField
                 control={control}
                 name={`items.${index}.quantity`}
-                label="Quantity"
+                label={t('Quantity')}
                 selectTextOnFocus
               />
             </View>
@@ -65,8 +65,8 @@ export default function ItemFields({ control }: ItemFieldsProps) {
                 nullable
                 control={control}
                 name={`items.${index}.barcode`}
-                label="Barcode"
-                placeholder="Optional"
+                label={t('Barcode')}
+                placeholder={t('Optional')}
                 autoCapitalize="none"
                 autoComplete="off"
                 autoCorrect={false}
@@ -75,7 +75,7 @@ export default function ItemFields({ control }: ItemFieldsProps) {
           </View>
           <IconButton
             icon={Trash}
-            label={`Remove item ${index + 1}`}
+            label={t('Remove item {number}', { number: index + 1 })}
             onPress={() => remove(index)}
             style={{ marginTop: typography.label.lineHeight * scale + space.s }}
           />
@@ -85,7 +85,7 @@ export default function ItemFields({ control }: ItemFieldsProps) {
         <Button
           variant="secondary"
           icon={Plus}
-          label="Add an item"
+          label={t('Add an item')}
           onPress={handleAdd}
         />
       )}

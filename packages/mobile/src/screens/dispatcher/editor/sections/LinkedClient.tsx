@@ -1,5 +1,5 @@
 // The client in the list that a task is linked to: their note, and their hours on its date.
-import { dateSchema, describeHoursOn, weekdayOf } from '@vanward/shared';
+import { dateSchema, describeHoursOn, t, weekdayOf } from '@vanward/shared';
 import BookUser from 'lucide-react-native/icons/book-user';
 import { useController, useWatch } from 'react-hook-form';
 import { useClient } from '../../../../components/clients/useClient';
@@ -34,13 +34,16 @@ export default function LinkedClient({ control, name }: LinkedClientProps) {
         icon={BookUser}
         message={
           client
-            ? `${client.name}, no. ${client.number}`
-            : 'Linked to a client in the list'
+            ? t('{client}, no. {number}', {
+                client: client.name,
+                number: client.number,
+              })
+            : t('Linked to a client in the list')
         }
         detail={
           error?.message ?? [hours, client?.notes].filter(Boolean).join('\n')
         }
-        action={{ label: 'Unlink', onPress: () => onChange(null) }}
+        action={{ label: t('Unlink'), onPress: () => onChange(null) }}
       />
       {week && name === 'clientId' && (
         <SwitchField

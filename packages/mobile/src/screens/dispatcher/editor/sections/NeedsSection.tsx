@@ -1,5 +1,5 @@
 // What a task asks of a plan: urgency, skills, room for its weight, and time for its goods to be ready.
-import { missingSkills } from '@vanward/shared';
+import { missingSkills, t } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, NumberField } from '../../../../components/forms';
 import SkillsField from '../../../../components/tasks/SkillsField';
@@ -33,14 +33,14 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
     drivers.every(driver => missingSkills({ skills }, driver).length > 0);
   return (
     <FoldedSection
-      title="Planning"
-      summary="Urgency, skills, weight and when the goods are ready"
+      title={t('Planning')}
+      summary={t('Urgency, skills, weight and when the goods are ready')}
       inUse={hasNeeds || teamHasLimits || paired}
     >
       <SwitchRow
         flush
         label={fieldLabels().priority}
-        detail="Plan day never leaves it out to make room for normal work."
+        detail={t('Plan day never leaves it out to make room for normal work.')}
         value={isUrgent}
         onChange={on => priority.onChange(on ? 'urgent' : 'normal')}
       />
@@ -50,8 +50,10 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
         label={fieldLabels().skills}
         hint={
           nobodyCan
-            ? 'No driver has all of these yet. An admin can add them in Team.'
-            : 'Plans give it only to a driver who has them all.'
+            ? t(
+                'No driver has all of these yet. An admin can add them in Team.'
+              )
+            : t('Plans give it only to a driver who has them all.')
         }
       />
       <FieldRow>
@@ -61,13 +63,15 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
           label={fieldLabels().weight}
           inputMode="decimal"
           unit={weightUnit}
-          hint="Counts towards a van’s limit."
+          hint={t('Counts towards a van’s limit.')}
         />
         <OtherTimeField
           control={control}
           name="readyAt"
           hint={
-            paired || type === 'pickup' ? 'At the pickup.' : 'At the depot.'
+            paired || type === 'pickup'
+              ? t('At the pickup.')
+              : t('At the depot.')
           }
         />
       </FieldRow>

@@ -1,4 +1,5 @@
 // One map for both ends of a job. The pin that can be moved is that of the address last typed in.
+import { t } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -13,9 +14,9 @@ interface PairMapProps {
   control: TaskControl;
 }
 
-const OPTIONS: Option<Half>[] = [
-  { value: 'pickup', label: 'Pickup pin' },
-  { value: 'drop', label: 'Drop pin' },
+const pinOptions = (): Option<Half>[] => [
+  { value: 'pickup', label: t('Pickup pin') },
+  { value: 'drop', label: t('Drop pin') },
 ];
 
 export default function PairMap({ control }: PairMapProps) {
@@ -47,8 +48,8 @@ export default function PairMap({ control }: PairMapProps) {
     <PlaceMap control={control} half={half} other={other}>
       <View style={[styles.choice, { backgroundColor: colours.card }]}>
         <PillGroup
-          label="Pin to move"
-          options={OPTIONS}
+          label={t('Pin to move')}
+          options={pinOptions()}
           value={half}
           onChange={choose}
         />

@@ -1,4 +1,5 @@
 // Who hands a job's goods over, and what the driver should know there.
+import { t } from '@vanward/shared';
 import { FieldRow, TextField } from '../../../../components/forms';
 import type { TaskControl } from '../form/taskForm';
 import ClientNameField from './ClientNameField';
@@ -12,15 +13,15 @@ interface PickupSectionProps {
 
 export default function PickupSection({ control }: PickupSectionProps) {
   return (
-    <FormSection title="At the pickup" aside="Optional">
+    <FormSection title={t('At the pickup')} aside={t('Optional')}>
       <LinkedClient control={control} name="pickup.clientId" />
       <FieldRow leastWidth={190}>
-        <ClientNameField name="pickup.clientName" label="Sender’s name" />
+        <ClientNameField name="pickup.clientName" label={t('Sender’s name')} />
         <TextField
           nullable
           control={control}
           name="pickup.clientPhone"
-          label="Sender’s phone"
+          label={t('Sender’s phone')}
           autoComplete="off"
           inputMode="tel"
         />
@@ -29,8 +30,8 @@ export default function PickupSection({ control }: PickupSectionProps) {
         <TextField
           control={control}
           name="pickup.notes"
-          label="Pickup notes"
-          placeholder="Loading bay, who to ask…"
+          label={t('Pickup notes')}
+          placeholder={t('Loading bay, who to ask…')}
         />
         <DurationField control={control} half="pickup" />
       </FieldRow>

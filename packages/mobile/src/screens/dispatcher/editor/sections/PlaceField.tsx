@@ -1,4 +1,5 @@
 // The task's address, with a word on how far its pin can be trusted.
+import { t } from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import AddressField from '../../../../components/address/AddressField';
@@ -20,7 +21,10 @@ interface PlaceFieldProps {
   children?: ReactNode;
 }
 
-const HALF_LABELS = { pickup: 'Pickup address', drop: 'Drop address' };
+const halfLabels = () => ({
+  pickup: t('Pickup address'),
+  drop: t('Drop address'),
+});
 
 export default function PlaceField({
   control,
@@ -36,10 +40,12 @@ export default function PlaceField({
     <>
       <AddressField
         ref={ref}
-        label={half ? HALF_LABELS[half] : fieldLabels().place}
+        label={half ? halfLabels()[half] : fieldLabels().place}
         value={value}
-        hint={source === 'manual' ? 'The pin was placed by hand.' : undefined}
-        fallback="Place the pin on the map, or paste coordinates."
+        hint={
+          source === 'manual' ? t('The pin was placed by hand.') : undefined
+        }
+        fallback={t('Place the pin on the map, or paste coordinates.')}
         error={fieldState.error?.message}
         onChange={onChange}
       />
@@ -47,8 +53,8 @@ export default function PlaceField({
       {source === 'street' && (
         <Banner
           tone="progress"
-          message="The pin is approximate"
-          detail="Only the street was found. Drag the pin to the door."
+          message={t('The pin is approximate')}
+          detail={t('Only the street was found. Drag the pin to the door.')}
         />
       )}
       {fieldState.isDirty && (

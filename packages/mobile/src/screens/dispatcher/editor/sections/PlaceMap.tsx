@@ -1,4 +1,5 @@
 // The map of the task's pin, and how to use it.
+import { t } from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -49,8 +50,8 @@ export default function PlaceMap({
         style={[styles.hint, { backgroundColor: colours.card }]}
       >
         {value.pin
-          ? 'Drag the pin to correct it'
-          : 'Type an address, or press the map'}
+          ? t('Drag the pin to correct it')
+          : t('Type an address, or press the map')}
       </AppText>
     </View>
   );

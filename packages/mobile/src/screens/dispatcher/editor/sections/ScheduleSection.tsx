@@ -7,6 +7,7 @@ import {
   isActive,
   isOpen,
   missingSkills,
+  t,
   type BrokenLimit,
   type Member,
   type Task,
@@ -39,10 +40,12 @@ interface ScheduleSectionProps {
 
 function driverHint({ state }: Task) {
   if (isActive(state))
-    return 'The task is under way. With another driver or date, it must be started again.';
+    return t(
+      'The task is under way. With another driver or date, it must be started again.'
+    );
   return isOpen(state)
     ? undefined
-    : 'A task that is closed keeps its driver and date.';
+    : t('A task that is closed keeps its driver and date.');
 }
 
 function limitBroken(
@@ -78,8 +81,8 @@ export default function ScheduleSection({
     driver && !!dayName && !closed && limitBroken(driver, date, skills);
   return (
     <FormSection
-      title="Schedule"
-      aside={`${zoneCity(organisation.timezone)} time`}
+      title={t('Schedule')}
+      aside={t('{city} time', { city: zoneCity(organisation.timezone) })}
     >
       <FieldRow>
         <DateField
@@ -98,7 +101,7 @@ export default function ScheduleSection({
         <Button
           variant="tinted"
           icon={CalendarSearch}
-          label="Find a slot"
+          label={t('Find a slot')}
           onPress={onFindSlot}
         />
       )}
@@ -107,7 +110,7 @@ export default function ScheduleSection({
         name="driverId"
         label={fieldLabels().driverId}
         options={driverOptions(drivers)}
-        placeholder="A former driver"
+        placeholder={t('A former driver')}
         disabled={closed}
         hint={saved ? driverHint(saved) : undefined}
       />
@@ -119,7 +122,7 @@ export default function ScheduleSection({
           control={control}
           name="locked"
           label={fieldLabels().locked}
-          hint="Plan day will not give it to anyone else."
+          hint={t('Plan day will not give it to anyone else.')}
         />
       )}
     </FormSection>

@@ -1,4 +1,5 @@
 // Another chance to arrive, offered once the first window has an end.
+import { t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -34,7 +35,7 @@ export default function SecondWindowFields({
       flush
       tone="info"
       icon={Plus}
-      title="Add a second window"
+      title={t('Add a second window')}
       trailing={null}
       onPress={() => setOpen(true)}
     />

@@ -1,5 +1,5 @@
 // The kind of work: one stop, or for a new job a pickup with its drop.
-import { TASK_TYPES, type TaskType } from '@vanward/shared';
+import { t, TASK_TYPES, type TaskType } from '@vanward/shared';
 import { useController } from 'react-hook-form';
 import { FieldFrame, useField } from '../../../../components/forms';
 import { PillGroup, type Option } from '../../../../components/ui';
@@ -14,18 +14,21 @@ interface TypeFieldProps {
 
 type Kind = TaskType | 'pair';
 
-const ONE_STOP: Option<Kind>[] = TASK_TYPES.map(value => ({
-  value,
-  label: typeLabels()[value],
-}));
-const PAIR: Option<Kind>[] = [{ value: 'pair', label: 'Pickup and drop' }];
+const oneStopOptions = (): Option<Kind>[] =>
+  TASK_TYPES.map(value => ({
+    value,
+    label: typeLabels()[value],
+  }));
+const pairOptions = (): Option<Kind>[] => [
+  { value: 'pair', label: t('Pickup and drop') },
+];
 
 export default function TypeField({ control, isNew }: TypeFieldProps) {
   const label = fieldLabels().type;
   const type = useField({ control, name: 'type', label });
   const paired = useController({ control, name: 'pickup.wanted' }).field;
   const followType = useUsualRequirements(control);
-  const ownKind = paired.value ? PAIR : ONE_STOP;
+  const ownKind = paired.value ? pairOptions() : oneStopOptions();
   const handleChange = (kind: Kind) => {
     paired.onChange(kind === 'pair');
     const chosen = kind === 'pair' ? 'delivery' : kind;
@@ -36,7 +39,7 @@ export default function TypeField({ control, isNew }: TypeFieldProps) {
     <FieldFrame {...type.frame}>
       <PillGroup
         label={label}
-        options={isNew ? [...ONE_STOP, ...PAIR] : ownKind}
+        options={isNew ? [...oneStopOptions(), ...pairOptions()] : ownKind}
         value={paired.value ? 'pair' : (type.value as TaskType)}
         onChange={handleChange}
       />

@@ -1,4 +1,5 @@
 // The earliest and latest arrival, which may lie either side of midnight.
+import { t } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
 import { CheckRow } from '../../../../components/ui';
@@ -12,13 +13,13 @@ interface WindowFieldsProps {
   half?: Half;
 }
 
-const HALF_LABELS = {
-  pickup: { windowStart: 'Pickup from', windowEnd: 'Pickup until' },
-  drop: { windowStart: 'Drop from', windowEnd: 'Drop until' },
-};
+const halfLabels = () => ({
+  pickup: { windowStart: t('Pickup from'), windowEnd: t('Pickup until') },
+  drop: { windowStart: t('Drop from'), windowEnd: t('Drop until') },
+});
 
 export default function WindowFields({ control, half }: WindowFieldsProps) {
-  const labels = half ? HALF_LABELS[half] : fieldLabels();
+  const labels = half ? halfLabels()[half] : fieldLabels();
   const prefix = half === 'pickup' ? 'pickup.' : '';
   const [date, windowStart, windowEnd] = useWatch({
     control,
@@ -49,7 +50,7 @@ export default function WindowFields({ control, half }: WindowFieldsProps) {
       {!!windowEnd && (midnights > 0 || endsAtEarlierTime(values)) && (
         <CheckRow
           flush
-          label="The window ends after midnight"
+          label={t('The window ends after midnight')}
           value={midnights > 0}
           onChange={on => onChange({ ...windowDays, toEnd: Number(on) })}
         />

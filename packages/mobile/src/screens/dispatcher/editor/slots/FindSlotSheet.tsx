@@ -5,6 +5,7 @@ import {
   DAYS_OFFERED,
   formatDate,
   formatDuration,
+  t,
   type BookingOffer,
   type JobRequest,
 } from '@vanward/shared';
@@ -32,7 +33,7 @@ import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
 import { space } from '../../../../theme/tokens';
 import OfferList from './OfferList';
-import { OBSTACLE_WORDS } from './offerWords';
+import { obstacleWords } from './offerWords';
 
 interface FindSlotSheetProps {
   job: JobRequest;
@@ -92,7 +93,7 @@ export default function FindSlotSheet({
     if (error)
       return (
         <ErrorState
-          title="The free times could not be found"
+          title={t('The free times could not be found')}
           error={error}
           onRetry={error.code === 'stale' ? onStale : refetch}
         />
@@ -103,8 +104,8 @@ export default function FindSlotSheet({
         <EmptyState
           icon={CalendarX}
           tone="neutral"
-          title="No slot in these two weeks"
-          message={OBSTACLE_WORDS[data.obstacle]}
+          title={t('No slot in these two weeks')}
+          message={obstacleWords()[data.obstacle]}
         />
       );
     return (
@@ -122,11 +123,13 @@ export default function FindSlotSheet({
   const until = addDays(from, DAYS_OFFERED - 1);
   return (
     <FormSheet
-      title="Find a slot"
+      title={t('Find a slot')}
       subtitle={
         data?.estimated
-          ? 'Each shows the driving that it adds, as a straight-line estimate. One press books it.'
-          : 'Each shows the driving that it adds. One press books it.'
+          ? t(
+              'Each shows the driving that it adds, as a straight-line estimate. One press books it.'
+            )
+          : t('Each shows the driving that it adds. One press books it.')
       }
       width={630}
       failure={failure}
@@ -134,7 +137,7 @@ export default function FindSlotSheet({
     >
       <View style={styles.controls}>
         <PillGroup
-          label="Width of the slot"
+          label={t('Width of the slot')}
           options={widths.map(value => ({
             value,
             label: formatDuration(value * 60),
@@ -144,7 +147,9 @@ export default function FindSlotSheet({
         />
         {!!driverId && (
           <Pill
-            label={`Only ${driverName(members[driverId])}`}
+            label={t('Only {driver}', {
+              driver: driverName(members[driverId]),
+            })}
             selected={oneDriver}
             onPress={() => setOneDriver(!oneDriver)}
           />
@@ -152,7 +157,7 @@ export default function FindSlotSheet({
         <View style={styles.days}>
           <IconButton
             icon={ChevronLeft}
-            label="Earlier days"
+            label={t('Earlier days')}
             disabled={from <= today}
             onPress={() => setFrom(addDays(from, -DAYS_OFFERED))}
           />
@@ -161,7 +166,7 @@ export default function FindSlotSheet({
           </AppText>
           <IconButton
             icon={ChevronRight}
-            label="Later days"
+            label={t('Later days')}
             onPress={() => setFrom(addDays(from, DAYS_OFFERED))}
           />
         </View>

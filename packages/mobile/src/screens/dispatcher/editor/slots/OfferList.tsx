@@ -1,5 +1,5 @@
 // The cheapest few slots, and then all of them by day.
-import { formatDate, type BookingOffer } from '@vanward/shared';
+import { formatDate, t, type BookingOffer } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import DriverMark from '../../../../components/tasks/DriverMark';
@@ -37,7 +37,9 @@ export default function OfferList({
     .map(date => offersOn(date)[0]!);
   return (
     <>
-      <ScreenSection title="Cheapest">
+      <ScreenSection
+        title={t('Cheapest', { context: 'slots that add the least driving' })}
+      >
         <Card rows>
           {cheapest.map(offer => (
             <ListRow
@@ -51,7 +53,7 @@ export default function OfferList({
               )}
               trailing={
                 <AppText variant="row" tone="info">
-                  Book
+                  {t('Book', { context: 'verb' })}
                 </AppText>
               }
               disabled={disabled}

@@ -2,6 +2,7 @@
 import {
   formatDuration,
   formatWindow,
+  t,
   type BookingOffer,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ export default function OfferTile({ offer, ...press }: OfferTileProps) {
         </AppText>
         {hasLongWait(offer) && (
           <AppText variant="detail" tone="progress">
-            {`Idle ${formatDuration(offer.waitS)}`}
+            {t('Idle {duration}', { duration: formatDuration(offer.waitS) })}
           </AppText>
         )}
       </View>

@@ -1,9 +1,10 @@
 // An offered slot, and why there may be none, in words.
 import {
-  clockTimeIn,
   formatDate,
   formatDuration,
+  formatTime,
   formatWindow,
+  t,
   type BookingOffer,
   type BookingOffers,
   type Task,
@@ -29,19 +30,24 @@ export function describeArrival(
   driver: string,
   timezone: string
 ) {
-  const time = clockTimeIn(offer.arrivalAt, timezone);
+  const time = formatTime(offer.arrivalAt, timezone);
   return hasLongWait(offer)
-    ? `${driver} at about ${time}, after waiting ${formatDuration(offer.waitS)}`
-    : `${driver} at about ${time}`;
+    ? t('{driver} at about {time}, after waiting {duration}', {
+        driver,
+        time,
+        duration: formatDuration(offer.waitS),
+      })
+    : t('{driver} at about {time}', { driver, time });
 }
 
-export const OBSTACLE_WORDS: Record<
+export const obstacleWords = (): Record<
   NonNullable<BookingOffers['obstacle']>,
   string
-> = {
-  no_drivers: 'No driver is at work on these days.',
-  skills_missing: 'No driver at work has the skills that it needs.',
-  no_room: 'Its load or weight is more than any van takes.',
-  no_time:
-    'No route has time or room for it while the client is open. Try a wider slot, or later days.',
-};
+> => ({
+  no_drivers: t('No driver is at work on these days.'),
+  skills_missing: t('No driver at work has the skills that it needs.'),
+  no_room: t('Its load or weight is more than any van takes.'),
+  no_time: t(
+    'No route has time or room for it while the client is open. Try a wider slot, or later days.'
+  ),
+});

@@ -1,5 +1,5 @@
 // The day, the tasks, the goal and the drivers of a plan.
-import { formatCount } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import MapScrollView from '../../../../components/layout/map/MapScrollView';
 import ScreenSection from '../../../../components/layout/ScreenSection';
@@ -15,18 +15,22 @@ interface ChoiceFormProps {
   onDateChange: (date: string) => void;
 }
 
-const GOALS = [
-  { value: 'even_work', label: 'Evenly shared work' },
-  { value: 'least_driving', label: 'Least driving' },
-] as const;
+const goalOptions = () =>
+  [
+    { value: 'even_work', label: t('Evenly shared work') },
+    { value: 'least_driving', label: t('Least driving') },
+  ] as const;
 
-const NOTES = {
-  unassigned: 'Fits them in between the stops that drivers already have.',
-  open: 'Shares everything out afresh. Started and locked tasks stay with their drivers.',
-  even_work: 'Everyone gets about the same hours, on short routes.',
-  least_driving:
-    'The least time on the road, even if some drivers do more than others.',
-};
+const choiceNotes = () => ({
+  unassigned: t('Fits them in between the stops that drivers already have.'),
+  open: t(
+    'Shares everything out afresh. Started and locked tasks stay with their drivers.'
+  ),
+  even_work: t('Everyone gets about the same hours, on short routes.'),
+  least_driving: t(
+    'The least time on the road, even if some drivers do more than others.'
+  ),
+});
 
 export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
   const today = useToday();
@@ -34,9 +38,12 @@ export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
   const scopes = [
     {
       value: 'unassigned',
-      label: `Unassigned (${formatCount(counts.unassigned)})`,
+      label: t('Unassigned ({count, number})', { count: counts.unassigned }),
     },
-    { value: 'open', label: `Everything open (${formatCount(counts.open)})` },
+    {
+      value: 'open',
+      label: t('Everything open ({count, number})', { count: counts.open }),
+    },
   ] as const;
 
   return (
@@ -49,25 +56,30 @@ export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
         />
         {live.loaded && drivers.length > 0 && hasWork ? (
           <>
-            <ScreenSection title="Tasks" note={NOTES[request.scope]}>
+            <ScreenSection
+              title={t('Tasks')}
+              note={choiceNotes()[request.scope]}
+            >
               <PillGroup
-                label="Tasks to plan"
+                label={t('Tasks to plan')}
                 options={scopes}
                 value={request.scope}
                 onChange={choices.setScope}
               />
             </ScreenSection>
-            <ScreenSection title="Goal" note={NOTES[request.goal]}>
+            <ScreenSection title={t('Goal')} note={choiceNotes()[request.goal]}>
               <PillGroup
-                label="Goal"
-                options={GOALS}
+                label={t('Goal')}
+                options={goalOptions()}
                 value={request.goal}
                 onChange={choices.setGoal}
               />
             </ScreenSection>
             <ScreenSection
-              title="Drivers"
-              note="Hours, days off, limits, skills and start places are set in Team."
+              title={t('Drivers')}
+              note={t(
+                'Hours, days off, limits, skills and start places are set in Team.'
+              )}
             >
               <DriverChecklist
                 date={request.date}

@@ -1,10 +1,5 @@
 // The drivers, each with a box to tick, and then those who have the day off.
-import {
-  driverOn,
-  formatCount,
-  type LoadUnits,
-  type Member,
-} from '@vanward/shared';
+import { driverOn, t, type LoadUnits, type Member } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriverFacts } from '../../../../components/tasks/useDriverFacts';
@@ -62,8 +57,12 @@ export default function DriverChecklist({
     <Card rows>
       {drivers.length > 0 && (
         <CheckRow
-          label="All drivers"
-          detail={`${chosenIds.length} of ${drivers.length} chosen`}
+          label={t('All drivers')}
+          detail={t('{chosen, number} of {total, number} chosen', {
+            chosen: chosenIds.length,
+            total: drivers.length,
+            context: 'drivers',
+          })}
           value={chosenIds.length === drivers.length || some}
           onChange={chosen => onChange(allIds, chosen)}
           style={styles.row}
@@ -84,7 +83,9 @@ export default function DriverChecklist({
       {shown.length < drivers.length && (
         <ListRow
           tone="info"
-          title={`Show all ${formatCount(drivers.length)} drivers`}
+          title={t('Show all {count, number} drivers', {
+            count: drivers.length,
+          })}
           trailing={null}
           onPress={() => setUnfolded(true)}
         />
@@ -95,7 +96,7 @@ export default function DriverChecklist({
           leading={<Avatar member={driver} size={32} />}
           title={driver.name}
           tone="neutral"
-          aside={<Badge label="Day off" />}
+          aside={<Badge label={t('Day off')} />}
           style={styles.row}
         />
       ))}

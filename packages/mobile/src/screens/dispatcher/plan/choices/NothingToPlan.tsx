@@ -1,5 +1,6 @@
 // Why there is nothing to choose yet, and what to do about it.
 import { useNavigation } from '@react-navigation/native';
+import { t } from '@vanward/shared';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -21,8 +22,8 @@ export default function NothingToPlan({
       <EmptyState
         icon={CloudOff}
         tone="progress"
-        title="Planning needs a connection"
-        action={{ label: 'Try again', onPress: live.reload }}
+        title={t('Planning needs a connection')}
+        action={{ label: t('Try again'), onPress: live.reload }}
       />
     ) : (
       <LoadingState />
@@ -31,20 +32,20 @@ export default function NothingToPlan({
   return drivers.length === 0 ? (
     <EmptyState
       icon={Users}
-      title="No drivers yet"
-      message="Invite a driver, then plan their day here."
+      title={t('No drivers yet')}
+      message={t('Invite a driver, then plan their day here.')}
       action={{
-        label: 'Go to Team',
+        label: t('Go to Team'),
         onPress: () => navigation.popTo('Tabs', { screen: 'Team' }),
       }}
     />
   ) : (
     <EmptyState
       icon={CalendarOff}
-      title="No tasks are waiting on this date"
-      message="Add some, or choose another date."
+      title={t('No tasks are waiting on this date')}
+      message={t('Add some, or choose another date.')}
       action={{
-        label: 'New task',
+        label: t('New task'),
         icon: Plus,
         onPress: () => navigation.navigate('NewTask', { date: request.date }),
       }}

@@ -1,8 +1,8 @@
 // What remedies change: a line for each change, with the drivers or tasks that get it.
 import {
   describeAdjustment,
-  formatCount,
   subjectOf,
+  t,
   type Adjustment,
 } from '@vanward/shared';
 import { useState } from 'react';
@@ -50,7 +50,7 @@ export default function AdjustmentList({ adjustments }: AdjustmentListProps) {
         <ListRow
           flush
           tone="info"
-          title={`Show all ${formatCount(lines.length)} changes`}
+          title={t('Show all {count, number} changes', { count: lines.length })}
           trailing={null}
           onPress={() => setUnfolded(true)}
         />

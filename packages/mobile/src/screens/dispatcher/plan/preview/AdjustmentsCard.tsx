@@ -1,5 +1,5 @@
 // What the remedies in a plan change, with the way to take the last one back.
-import type { Adjustment } from '@vanward/shared';
+import { t, type Adjustment } from '@vanward/shared';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton } from '../../../../components/ui';
@@ -21,14 +21,14 @@ export default function AdjustmentsCard({
     <View style={[styles.card, { backgroundColor: colours.selected }]}>
       <View role="status" style={styles.words}>
         <AppText variant="row" weight={600}>
-          With this plan, for this day only
+          {t('With this plan, for this day only')}
         </AppText>
         <AdjustmentList adjustments={adjustments} />
       </View>
       {onTakeBack && (
         <IconButton
           icon={Undo2}
-          label="Take the last remedy back"
+          label={t('Take the last remedy back')}
           onPress={onTakeBack}
         />
       )}

@@ -1,5 +1,5 @@
 // The day's figures before and after the plan.
-import type { PlanTotals, Proposal } from '@vanward/shared';
+import { t, type PlanTotals, type Proposal } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -26,11 +26,15 @@ export default function ComparisonTable({ proposal }: ComparisonTableProps) {
   );
   return (
     <View style={[styles.table, { backgroundColor: colours.inset }]}>
-      <View role="table" aria-label="Before and after" style={styles.rows}>
+      <View role="table" aria-label={t('Before and after')} style={styles.rows}>
         <View role="row" style={styles.row}>
-          {['Whole day', 'Before', 'After'].map((heading, column) => (
+          {[
+            t('Whole day'),
+            t('Before', { context: 'the plan' }),
+            t('After', { context: 'the plan' }),
+          ].map((heading, column) => (
             <AppText
-              key={heading}
+              key={column}
               role="columnheader"
               maxFontSizeMultiplier={TIGHT_GROWTH}
               variant="detail"
@@ -75,8 +79,9 @@ export default function ComparisonTable({ proposal }: ComparisonTableProps) {
       </View>
       {estimated && (
         <AppText variant="detail" tone="neutral">
-          These are straight-line estimates, because the map does not cover
-          these stops.
+          {t(
+            'These are straight-line estimates, because the map does not cover these stops.'
+          )}
         </AppText>
       )}
     </View>

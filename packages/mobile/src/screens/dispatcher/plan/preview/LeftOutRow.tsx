@@ -1,6 +1,6 @@
 // A stop that the plan leaves out: why, and what would fit it.
 import { useNavigation } from '@react-navigation/native';
-import type { UnplannedStop } from '@vanward/shared';
+import { t, type UnplannedStop } from '@vanward/shared';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
@@ -59,20 +59,22 @@ export default function LeftOutRow({
         </AppText>
         {holder && (
           <AppText variant="detail" tone="progress">
-            The plan takes it from {holder.name}. Lock it to keep it there.
+            {t('The plan takes it from {driver}. Lock it to keep it there.', {
+              driver: holder.name,
+            })}
           </AppText>
         )}
       </PressArea>
       {!!remedy.driverId && (
         <IconButton
           icon={ListPlus}
-          label={`Put ${task.title} in`}
+          label={t('Put {task} in', { task: task.title, context: 'the plan' })}
           onPress={onRemedy}
         />
       )}
       <IconButton
         icon={Pencil}
-        label={`Edit ${task.title}`}
+        label={t('Edit {task}', { task: task.title })}
         onPress={() => navigation.navigate('EditTask', { taskId })}
       />
     </View>

@@ -1,5 +1,5 @@
 // One driver's share of the plan, above what they had.
-import type { PlannedRoute } from '@vanward/shared';
+import { t, type PlannedRoute } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
@@ -61,7 +61,7 @@ export default function PlannedRouteRow({
             {driver.name}
           </AppText>
           {route.off ? (
-            <Badge label="Day off" />
+            <Badge label={t('Day off')} />
           ) : (
             <AppText variant="detail" tone="neutral" tabular>
               {describeSpan(route, timezone)}
@@ -82,7 +82,10 @@ export default function PlannedRouteRow({
         ))}
         {route.before.stopCount > 0 && before !== after && (
           <AppText variant="detail" tone="neutral">
-            {`Was ${before}`}
+            {t('Was {figures}', {
+              figures: before,
+              context: 'a route before the plan',
+            })}
           </AppText>
         )}
       </View>

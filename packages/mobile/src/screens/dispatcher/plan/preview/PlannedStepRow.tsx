@@ -2,6 +2,7 @@
 import {
   formatDuration,
   formatLoad,
+  t,
   toMillis,
   type Member,
   type Organisation,
@@ -33,20 +34,25 @@ function wordsFor(
     place => place && placeName(firm.depots, place)
   );
   if (kind === 'end') {
-    const detail = `After a drive of ${formatDuration(driveS)}`;
+    const detail = t('After a drive of {duration}', {
+      duration: formatDuration(driveS),
+    });
     return {
       icon: Flag,
-      title: end ? `Ends at ${end}` : 'End of the route',
+      title: end ? t('Ends at {place}', { place: end }) : t('End of the route'),
       detail,
     };
   }
   const length = formatDuration((toMillis(endAt) - toMillis(startAt)) / 1000);
-  if (kind === 'break') return { icon: Coffee, title: 'Break', detail: length };
+  if (kind === 'break')
+    return { icon: Coffee, title: t('Break'), detail: length };
   const load = formatLoad(aboard, firm);
   return {
     icon: Warehouse,
-    title: start ? `Reload at ${start}` : 'Reload',
-    detail: load ? `${length}, then leaves with ${load}` : length,
+    title: start ? t('Reload at {place}', { place: start }) : t('Reload'),
+    detail: load
+      ? t('{duration}, then leaves with {load}', { duration: length, load })
+      : length,
   };
 }
 

@@ -2,6 +2,7 @@
 import {
   isOpen,
   MINUTE_MS,
+  t,
   toMillis,
   type PlannedRoute,
 } from '@vanward/shared';
@@ -38,8 +39,8 @@ export default function PlannedStopRow({
   );
   const pickupNumber = route.taskIds.indexOf(task.pickupId ?? '') + 1;
   const facts = [
-    task.priority === 'urgent' && 'Urgent',
-    pickupNumber > 0 && `From stop ${pickupNumber}`,
+    task.priority === 'urgent' && t('Urgent'),
+    pickupNumber > 0 && t('From stop {number}', { number: pickupNumber }),
     task.address,
   ];
   const arrival = route.arrivals.find(found => found.taskId === taskId);

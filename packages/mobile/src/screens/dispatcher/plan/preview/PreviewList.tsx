@@ -1,10 +1,5 @@
 // A proposal: its figures, then either each driver's route or the stops left out.
-import {
-  plural,
-  formatCount,
-  type PlannedRoute,
-  type Proposal,
-} from '@vanward/shared';
+import { t, type PlannedRoute, type Proposal } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import MapList from '../../../../components/layout/map/MapList';
 import { Banner, TabStrip } from '../../../../components/ui';
@@ -99,8 +94,11 @@ export default function PreviewList(props: PreviewListProps) {
   const { proposal, viewpoint, onPlanAgain, onTakeBack } = props;
   const leftOut = proposal.unplanned.length;
   const tabs = [
-    { value: 'routes', label: 'Routes' },
-    { value: 'left_out', label: `Left out (${formatCount(leftOut)})` },
+    { value: 'routes', label: t('Routes') },
+    {
+      value: 'left_out',
+      label: t('Left out ({count, number})', { count: leftOut }),
+    },
   ] as const;
 
   const showsLeftOut = leftOut > 0 && viewpoint.tab === 'left_out';
@@ -110,22 +108,22 @@ export default function PreviewList(props: PreviewListProps) {
         <>
           <Banner
             tone="progress"
-            message={plural(leftOut, {
-              one: '1 task left out',
-              other: count => `${count} tasks left out`,
-            })}
+            message={t(
+              '{count, plural, one {# task left out} other {# tasks left out}}',
+              { count: leftOut }
+            )}
             action={
               showsLeftOut
-                ? { label: 'Plan again', onPress: onPlanAgain }
+                ? { label: t('Plan again'), onPress: onPlanAgain }
                 : {
-                    label: 'See why',
+                    label: t('See why'),
                     onPress: () => viewpoint.showTab('left_out'),
                   }
             }
             style={styles.banner}
           />
           <TabStrip
-            label="Parts of the plan"
+            label={t('Parts of the plan')}
             options={tabs}
             value={viewpoint.tab}
             onChange={viewpoint.showTab}

@@ -1,4 +1,5 @@
 // Flips the map between the routes as they are and as planned.
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { PillGroup } from '../../../../components/ui';
 import { radius, shadows } from '../../../../theme/tokens';
@@ -10,18 +11,19 @@ interface SideSwitchProps {
   onChange: Viewpoint['showSide'];
 }
 
-const SIDES = [
-  { value: 'before', label: 'Before' },
-  { value: 'after', label: 'After' },
-] as const;
+const sideOptions = () =>
+  [
+    { value: 'before', label: t('Before', { context: 'the plan' }) },
+    { value: 'after', label: t('After', { context: 'the plan' }) },
+  ] as const;
 
 export default function SideSwitch({ side, onChange }: SideSwitchProps) {
   const { colours } = useTheme();
   return (
     <View style={[styles.tray, { backgroundColor: colours.card }]}>
       <PillGroup
-        label="Routes on the map"
-        options={SIDES}
+        label={t('Routes on the map')}
+        options={sideOptions()}
         value={side}
         onChange={onChange}
       />

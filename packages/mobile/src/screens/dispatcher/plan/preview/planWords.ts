@@ -1,12 +1,11 @@
 // A plan's figures in words.
 import {
-  clockTimeIn,
-  plural,
-  formatAmount,
   formatCount,
   formatDistance,
   formatDuration,
+  formatTime,
   MINUTE_MS,
+  t,
   toMillis,
   type DistanceUnit,
   type Organisation,
@@ -14,36 +13,43 @@ import {
   type PlannedStep,
   type PlanTotals,
 } from '@vanward/shared';
+import { againstLimit } from '../../../../components/tasks/loadWords';
 
 export function describeTotals(totals: PlanTotals, unit: DistanceUnit) {
   const { stopCount, distanceM, durationS, lateCount } = totals;
-  if (stopCount === 0) return 'No stops';
+  if (stopCount === 0) return t('No stops');
   const facts = [
-    plural(stopCount, { one: '1 stop', other: count => `${count} stops` }),
+    t('{count, plural, one {# stop} other {# stops}}', { count: stopCount }),
     formatDistance(distanceM, unit),
-    `${formatDuration(durationS)} driving`,
+    t('{duration} driving', { duration: formatDuration(durationS) }),
   ];
-  if (lateCount > 0) facts.push(`${formatCount(lateCount)} late`);
+  if (lateCount > 0)
+    facts.push(
+      t('{count, plural, one {# late} other {# late}}', {
+        count: lateCount,
+        context: 'stops',
+      })
+    );
   return facts.join(' · ');
 }
 
 /** The lines of the comparison, each with the figure that it shows. */
 export const measuresIn = (unit: DistanceUnit) =>
   [
-    { key: 'stopCount', label: 'Stops', format: formatCount },
+    { key: 'stopCount', label: t('Stops'), format: formatCount },
     {
       key: 'distanceM',
-      label: 'Distance',
+      label: t('Distance'),
       format: (metres: number) => formatDistance(metres, unit),
     },
-    { key: 'durationS', label: 'Driving time', format: formatDuration },
-    { key: 'lateCount', label: 'Late stops', format: formatCount },
-    { key: 'lateS', label: 'Lateness', format: formatDuration },
+    { key: 'durationS', label: t('Driving time'), format: formatDuration },
+    { key: 'lateCount', label: t('Late stops'), format: formatCount },
+    { key: 'lateS', label: t('Lateness'), format: formatDuration },
   ] as const;
 
 /** To the nearest minute, as the board gives its times. */
 export const startTimeOf = ({ startAt }: PlannedStep, timezone: string) =>
-  clockTimeIn(toMillis(startAt) + MINUTE_MS / 2, timezone);
+  formatTime(toMillis(startAt) + MINUTE_MS / 2, timezone);
 
 /** From the first step ahead to the last. */
 export function describeSpan({ schedule }: PlannedRoute, timezone: string) {
@@ -58,13 +64,13 @@ export function describePeakLoad(
   { peakLoad, capacity, maxWeight }: PlannedRoute,
   { loadUnit, weightUnit }: Organisation
 ) {
-  const against = (amount: number, limit: number | null, unit: string) =>
-    limit
-      ? `${formatCount(amount)} of ${formatAmount(limit, unit)}`
-      : formatAmount(amount, unit);
   return [
-    peakLoad.load > 0 && `Load ${against(peakLoad.load, capacity, loadUnit)}`,
-    peakLoad.weight > 0 && against(peakLoad.weight, maxWeight, weightUnit),
+    peakLoad.load > 0 &&
+      t('Load {load}', {
+        load: againstLimit(peakLoad.load, capacity, loadUnit),
+        context: 'noun',
+      }),
+    peakLoad.weight > 0 && againstLimit(peakLoad.weight, maxWeight, weightUnit),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -74,6 +80,6 @@ export function describeReloads({ schedule }: PlannedRoute) {
   const reloads = schedule.filter(step => step.kind === 'reload').length;
   return (
     reloads > 0 &&
-    plural(reloads, { one: '1 reload', other: count => `${count} reloads` })
+    t('{count, plural, one {# reload} other {# reloads}}', { count: reloads })
   );
 }

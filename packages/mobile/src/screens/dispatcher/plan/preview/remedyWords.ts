@@ -1,40 +1,37 @@
 // A group of left-out stops and its remedy, in words.
-import {
-  formatCount,
-  plural,
-  type Adjustment,
-  type LeftOutGroup,
-} from '@vanward/shared';
+import { t, type Adjustment, type LeftOutGroup } from '@vanward/shared';
 
 /** By the kinds of change, in alphabetical order. */
-const LABELS: Record<string, string> = {
-  '': 'Add to the plan',
-  call_in: 'Call in',
-  capacity: 'Raise the capacity',
-  'capacity weight': 'Raise the limits',
-  hours: 'Extend hours',
-  'hours longest_day': 'Extend hours',
-  'hours reloads': 'Allow reloads and extend hours',
-  'hours window': 'Extend hours and windows',
-  longest_day: 'Allow a longer day',
-  outside_hours: 'Go outside opening hours',
-  ready: 'Have the goods ready sooner',
-  reloads: 'Allow reloads',
-  skills: 'Allow it for this day',
-  weight: 'Raise the weight limit',
-  window: 'Extend windows',
-};
+const remedyLabels = (): Record<string, string> => ({
+  '': t('Add to the plan'),
+  call_in: t('Call in'),
+  capacity: t('Raise the capacity'),
+  'capacity weight': t('Raise the limits'),
+  hours: t('Extend hours'),
+  'hours longest_day': t('Extend hours'),
+  'hours reloads': t('Allow reloads and extend hours'),
+  'hours window': t('Extend hours and windows'),
+  longest_day: t('Allow a longer day'),
+  outside_hours: t('Go outside opening hours'),
+  ready: t('Have the goods ready sooner'),
+  reloads: t('Allow reloads'),
+  skills: t('Allow it for this day'),
+  weight: t('Raise the weight limit'),
+  window: t('Extend windows'),
+});
 
 export function remedyLabel(adjustments: Adjustment[]) {
   const kinds = [...new Set(adjustments.map(({ kind }) => kind))].sort();
-  return LABELS[kinds.join(' ')] ?? 'Make these changes';
+  return remedyLabels()[kinds.join(' ')] ?? t('Make these changes');
 }
 
 export function describeGroupSize({ taskIds, remedy }: LeftOutGroup) {
   if (remedy && remedy.stopCount < taskIds.length)
-    return `${formatCount(taskIds.length)} tasks, of which this puts in ${formatCount(remedy.stopCount)}`;
-  return plural(taskIds.length, {
-    one: '1 task',
-    other: count => `${count} tasks`,
+    return t(
+      '{count, plural, one {# task, of which this puts in {added, number}} other {# tasks, of which this puts in {added, number}}}',
+      { count: taskIds.length, added: remedy.stopCount }
+    );
+  return t('{count, plural, one {# task} other {# tasks}}', {
+    count: taskIds.length,
   });
 }
