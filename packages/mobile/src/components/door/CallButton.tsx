@@ -1,5 +1,5 @@
 // Rings someone. Where their phone field holds several numbers, it asks which.
-import { phoneNumbersIn } from '@vanward/shared';
+import { phoneNumbersIn, t } from '@vanward/shared';
 import Phone from 'lucide-react-native/icons/phone';
 import { useDevice } from '../../device/DeviceProvider';
 import { Button, IconButton, MenuButton, useToast } from '../ui';
@@ -13,7 +13,7 @@ interface CallButtonProps {
 
 export default function CallButton({
   phone,
-  label: iconLabel = 'Call the client',
+  label: iconLabel = t('Call the client'),
   showLabel,
 }: CallButtonProps) {
   const { links } = useDevice();
@@ -22,11 +22,15 @@ export default function CallButton({
     label,
     async onPress() {
       if (!(await links.call(dialled)))
-        toast({ tone: 'trouble', message: 'This device cannot make calls' });
+        toast({ tone: 'trouble', message: t('This device cannot make calls') });
     },
   }));
   const look = showLabel
-    ? ({ icon: Phone, label: 'Call', variant: 'tinted' } as const)
+    ? ({
+        icon: Phone,
+        label: t('Call', { context: 'verb' }),
+        variant: 'tinted',
+      } as const)
     : ({ icon: Phone, label: iconLabel, variant: 'plain' } as const);
   const Trigger = showLabel ? Button : IconButton;
 

@@ -1,19 +1,14 @@
 // A task's items, each of which can be counted down with a reason.
-import {
-  formatCount,
-  MAX_QUANTITY,
-  type Item,
-  type ShortReason,
-} from '@vanward/shared';
+import { MAX_QUANTITY, t, type Item, type ShortReason } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import type { DraftProps } from '../../helpers/outcomeDraft';
 import { space } from '../../theme/tokens';
 import { Card, Counter, ListRow, PillGroup, type Option } from '../ui';
 
-const REASONS: Option<ShortReason>[] = [
-  { value: 'short', label: 'Short' },
-  { value: 'refused', label: 'Refused' },
-  { value: 'damaged', label: 'Damaged' },
+const reasonOptions = (): Option<ShortReason>[] => [
+  { value: 'short', label: t('Short', { context: 'goods' }) },
+  { value: 'refused', label: t('Refused', { context: 'goods' }) },
+  { value: 'damaged', label: t('Damaged', { context: 'goods' }) },
 ];
 
 export default function ItemCounts({
@@ -32,7 +27,9 @@ export default function ItemCounts({
           detail={
             count.quantity === ordered
               ? null
-              : `${formatCount(ordered)} ordered`
+              : t('{count, plural, one {# ordered} other {# ordered}}', {
+                  count: ordered,
+                })
           }
           detailTone="progress"
           aside={
@@ -48,8 +45,8 @@ export default function ItemCounts({
         {count.quantity < ordered && (
           <View style={styles.reasons}>
             <PillGroup
-              label={`Why fewer: ${name}`}
-              options={REASONS}
+              label={t('Why fewer: {item}', { item: name })}
+              options={reasonOptions()}
               value={count.reason}
               onChange={reason => change({ reason })}
             />

@@ -1,5 +1,5 @@
 // Asks why a completion was a mistake, and says what marking it does.
-import { formatMoney, STEPS, type Task } from '@vanward/shared';
+import { formatMoney, STEPS, t, type Task } from '@vanward/shared';
 import { useOrganisation } from '../../hooks/useMembership';
 import { AppText, Banner, FormSheet } from '../ui';
 import ReasonFields from './ReasonFields';
@@ -11,7 +11,11 @@ interface MistakeFormProps {
   onClose: () => void;
 }
 
-const USUAL = ['Tapped by accident', 'Wrong stop', 'Wrong goods'];
+const usualReasons = () => [
+  t('Tapped by accident'),
+  t('Wrong stop'),
+  t('Wrong goods'),
+];
 
 export default function MistakeForm({
   task,
@@ -21,7 +25,7 @@ export default function MistakeForm({
   const { currency } = useOrganisation();
   const collected = task.outcome?.amountCollected;
   const { field, submit, busy, dirty, failure } = useReasonForm(
-    'What happened',
+    t('What happened'),
     async reason => {
       await onMark(reason);
       onClose();
@@ -29,9 +33,9 @@ export default function MistakeForm({
   );
   return (
     <FormSheet
-      title="Completed by mistake?"
+      title={t('Completed by mistake?')}
       subtitle={task.title}
-      dirty={dirty && !USUAL.includes(field.value)}
+      dirty={dirty && !usualReasons().includes(field.value)}
       action={{
         label: STEPS.mistake.label,
         variant: 'danger',
@@ -42,17 +46,23 @@ export default function MistakeForm({
       onClose={onClose}
     >
       <AppText>
-        It stays on record but no longer counts as done. A new task for the same
-        stop joins the route. This cannot be undone.
+        {t(
+          'It stays on record but no longer counts as done. A new task for the same stop joins the route. This cannot be undone.'
+        )}
       </AppText>
       {!!collected && (
         <Banner
           tone="progress"
-          message={`The ${formatMoney(collected, currency)} recorded here still counts in the day’s total.`}
-          detail="The new task will not ask for it again. If the client has not paid, it must still be collected."
+          message={t(
+            'The {amount} recorded here still counts in the day’s total.',
+            { amount: formatMoney(collected, currency) }
+          )}
+          detail={t(
+            'The new task will not ask for it again. If the client has not paid, it must still be collected.'
+          )}
         />
       )}
-      <ReasonFields {...field} usual={USUAL} />
+      <ReasonFields {...field} usual={usualReasons()} />
     </FormSheet>
   );
 }

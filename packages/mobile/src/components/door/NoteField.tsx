@@ -1,5 +1,5 @@
 // A note on how a stop went, which is only a button until it is wanted.
-import { MAX_NOTE_LENGTH } from '@vanward/shared';
+import { MAX_NOTE_LENGTH, t } from '@vanward/shared';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import type { DraftProps } from '../../helpers/outcomeDraft';
@@ -24,15 +24,15 @@ export default function NoteField({
       <Button
         variant={variant}
         icon={NotebookPen}
-        label="Add a note"
+        label={t('Add a note')}
         onPress={() => setOpened(true)}
       />
     );
   return (
-    <FieldFrame label="Your note" hint={hint}>
+    <FieldFrame label={t('Your note')} hint={hint}>
       <TextBox
         multiline
-        label="Your note"
+        label={t('Your note')}
         autoFocus={opened}
         maxLength={MAX_NOTE_LENGTH}
         value={note}

@@ -6,6 +6,7 @@ import {
   loadedCounts,
   missingFromVan,
   parcelsOf,
+  t,
   type Item,
   type Task,
 } from '@vanward/shared';
@@ -27,14 +28,17 @@ export default function OrderSection({ task }: OrderSectionProps) {
 
   function renderStanding({ id, quantity }: Item) {
     const lacking = missing.find(item => item.id === id)?.quantity;
-    if (!lacking) return <Badge tone="success" label="In the van" />;
+    if (!lacking) return <Badge tone="success" label={t('In the van')} />;
     return (
       <Badge
         tone="trouble"
         label={
           lacking < quantity
-            ? `${formatCount(lacking)} not in the van`
-            : 'Not in the van'
+            ? t(
+                '{count, plural, one {# not in the van} other {# not in the van}}',
+                { count: lacking }
+              )
+            : t('Not in the van')
         }
       />
     );
@@ -46,7 +50,7 @@ export default function OrderSection({ task }: OrderSectionProps) {
   );
 
   return (
-    <ScreenSection title={items.length > 0 ? 'Items' : 'Payment'}>
+    <ScreenSection title={items.length > 0 ? t('Items') : t('Payment')}>
       <Card rows>
         {items.map(item => (
           <ListRow
@@ -59,7 +63,7 @@ export default function OrderSection({ task }: OrderSectionProps) {
         ))}
         {!!amountDue && (
           <ListRow
-            title="Amount due"
+            title={t('Amount due')}
             trailing={figure(formatMoney(amountDue, currency))}
           />
         )}

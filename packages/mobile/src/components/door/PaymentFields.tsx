@@ -1,9 +1,10 @@
 // How much was collected, and how. It starts as the amount due, in cash.
 import {
   formatMoney,
-  paymentLabels,
   PAYMENT_METHODS,
+  paymentLabels,
   plainMoney,
+  t,
 } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import {
@@ -17,16 +18,19 @@ import { space } from '../../theme/tokens';
 import { FieldFrame } from '../forms';
 import { AppText, PillGroup, TextBox, type Option } from '../ui';
 
-const METHODS: Option<OutcomeDraft['method']>[] = [
+const methodOptions = (): Option<OutcomeDraft['method']>[] => [
   ...PAYMENT_METHODS.map(value => ({ value, label: paymentLabels()[value] })),
-  { value: 'unpaid', label: 'Not paid' },
+  { value: 'unpaid', label: t('Not paid') },
 ];
 
 function describeGap(due: number, amount: number, currency: string) {
   const gap = formatMoney(Math.abs(due - amount), currency);
   return amount < due
-    ? `That is ${gap} less than is due.`
-    : `That is ${gap} more than is due. Leave out any change that you gave.`;
+    ? t('That is {amount} less than is due.', { amount: gap })
+    : t(
+        'That is {amount} more than is due. Leave out any change that you gave.',
+        { amount: gap }
+      );
 }
 
 export default function PaymentFields({ task, draft, onChange }: DraftProps) {
@@ -38,22 +42,22 @@ export default function PaymentFields({ task, draft, onChange }: DraftProps) {
 
   return (
     <>
-      <FieldFrame label="Paid with">
+      <FieldFrame label={t('Paid with')}>
         <PillGroup
-          label="Paid with"
-          options={METHODS}
+          label={t('Paid with')}
+          options={methodOptions()}
           value={draft.method}
           onChange={method => onChange({ method })}
         />
       </FieldFrame>
       {draft.method !== 'unpaid' && (
         <FieldFrame
-          label="Amount collected"
+          label={t('Amount collected')}
           hint={differs ? describeGap(amountDue, amount, currency) : undefined}
           error={invalid ? amountHint(currency) : undefined}
         >
           <TextBox
-            label="Amount collected"
+            label={t('Amount collected')}
             inputMode="decimal"
             selectTextOnFocus
             invalid={invalid}

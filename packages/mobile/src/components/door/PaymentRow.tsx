@@ -1,5 +1,5 @@
 // One payment, which leads to its task.
-import { formatMoney, paymentLabels, type Payment } from '@vanward/shared';
+import { formatMoney, paymentLabels, t, type Payment } from '@vanward/shared';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useOrganisation } from '../../hooks/useMembership';
 import { AppText, ListRow } from '../ui';
@@ -21,7 +21,7 @@ export default function PaymentRow({
       title={title}
       detail={
         mistake
-          ? `${paymentLabels()[method]} · Completed by mistake`
+          ? `${paymentLabels()[method]} · ${t('Completed by mistake')}`
           : paymentLabels()[method]
       }
       detailTone={mistake ? 'progress' : 'neutral'}

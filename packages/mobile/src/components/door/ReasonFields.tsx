@@ -1,5 +1,5 @@
 // A reason to type, with the usual ones one tap away.
-import { MAX_ANSWER_LENGTH, MIN_REASON_LENGTH } from '@vanward/shared';
+import { MAX_ANSWER_LENGTH, MIN_REASON_LENGTH, t } from '@vanward/shared';
 import { FieldFrame } from '../forms';
 import { PillGroup, TextBox } from '../ui';
 
@@ -38,7 +38,7 @@ export default function ReasonFields({
   return (
     <>
       <PillGroup
-        label="Usual reasons"
+        label={t('Usual reasons')}
         options={[...new Set(usual)].map(reason => ({
           value: reason,
           label: reason,

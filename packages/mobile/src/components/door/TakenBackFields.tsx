@@ -1,5 +1,5 @@
 // Goods that leave with the driver, such as empties or an old sofa.
-import { MAX_ITEMS, MAX_QUANTITY, type Item } from '@vanward/shared';
+import { MAX_ITEMS, MAX_QUANTITY, t, type Item } from '@vanward/shared';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
@@ -25,13 +25,13 @@ export default function TakenBackFields({
     });
 
   return (
-    <FieldFrame label={takenBack.length > 0 ? 'Taken back' : undefined}>
+    <FieldFrame label={takenBack.length > 0 ? t('Taken back') : undefined}>
       {takenBack.map(line => (
         <View key={line.id} style={styles.line}>
           <View style={styles.name}>
             <TextBox
-              label="What was taken back"
-              placeholder="Empty crates"
+              label={t('What was taken back')}
+              placeholder={t('Empty crates')}
               autoFocus={line.name === ''}
               maxLength={LONGEST_NAME}
               value={line.name}
@@ -39,7 +39,7 @@ export default function TakenBackFields({
               trailing={
                 <IconButton
                   icon={X}
-                  label="Remove this line"
+                  label={t('Remove this line')}
                   onPress={() => replace(line)}
                 />
               }
@@ -58,7 +58,7 @@ export default function TakenBackFields({
         <Button
           variant="secondary"
           icon={PackagePlus}
-          label="Take something back"
+          label={t('Take something back')}
           onPress={handleAdd}
         />
       )}

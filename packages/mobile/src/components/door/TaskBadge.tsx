@@ -1,5 +1,5 @@
 // A task's state, which says so when a completion was partial or a mistake.
-import { isMistake, restOf, type Task } from '@vanward/shared';
+import { isMistake, restOf, t, type Task } from '@vanward/shared';
 import { Badge, StateBadge } from '../ui';
 
 interface TaskBadgeProps {
@@ -7,8 +7,8 @@ interface TaskBadgeProps {
 }
 
 export default function TaskBadge({ task }: TaskBadgeProps) {
-  if (isMistake(task)) return <Badge label="Mistake" />;
+  if (isMistake(task)) return <Badge label={t('Mistake')} />;
   if (restOf(task).length > 0)
-    return <Badge tone="progress" label="Completed in part" />;
+    return <Badge tone="progress" label={t('Completed in part')} />;
   return <StateBadge state={task.state} />;
 }

@@ -1,7 +1,7 @@
 // The firm's checklists as a choice.
-import type { Checklist } from '@vanward/shared';
+import { t, type Checklist } from '@vanward/shared';
 
 export const checklistOptions = (checklists: Checklist[]) => [
-  { value: null, label: 'No checklist' },
+  { value: null, label: t('No checklist') },
   ...checklists.map(({ id, name }) => ({ value: id, label: name })),
 ];

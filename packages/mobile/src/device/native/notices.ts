@@ -6,6 +6,7 @@ import notifee, {
   type Event,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
+import { t } from '@vanward/shared';
 import type { Notice, Notices } from '../types';
 
 export const ANDROID_NOTICE = {
@@ -52,7 +53,7 @@ export const notices: Notices = {
     if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return;
     const channelId = await notifee.createChannel({
       id: 'route',
-      name: 'Route changes',
+      name: t('Route changes'),
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });

@@ -6,6 +6,7 @@ import {
   type DocumentPickerOptionsBase,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import { t } from '@vanward/shared';
 import { Platform } from 'react-native';
 import {
   launchCamera,
@@ -41,21 +42,22 @@ const IMAGE_TYPES =
     ? ['public.jpeg', 'public.png', 'org.webmproject.webp']
     : IMAGE_MIMES;
 
-const PHOTO_FAULTS: Record<ErrorCode, PickResult> = {
+const photoFaults = (): Record<ErrorCode, PickResult> => ({
   permission: {
     status: 'denied',
-    message:
-      'Vanward is not allowed to use the camera or photos. Allow it in your phone’s settings.',
+    message: t(
+      'Vanward is not allowed to use the camera or photos. Allow it in your phone’s settings.'
+    ),
   },
   camera_unavailable: {
     status: 'failed',
-    message: 'The camera is not available. Choose a photo instead.',
+    message: t('The camera is not available. Choose a photo instead.'),
   },
   others: {
     status: 'failed',
-    message: 'The photo could not be added. Try again.',
+    message: t('The photo could not be added. Try again.'),
   },
-};
+});
 
 function toFailure(error: unknown): PickResult {
   if (isCancellation(error)) return CANCELLED;
@@ -63,7 +65,8 @@ function toFailure(error: unknown): PickResult {
   return code === 'disk-full' ? { status: 'failed', message } : UNREADABLE;
 }
 
-const documentName = ({ name }: DocumentPickerResponse) => name ?? 'Document';
+const documentName = ({ name }: DocumentPickerResponse) =>
+  name ?? t('Document');
 
 /** Some of Android's providers ignore the types that were asked for. */
 const isWrongType = ({ type, hasRequestedType }: DocumentPickerResponse) =>
@@ -116,14 +119,14 @@ async function describePhoto(photo: Asset): Promise<PickedFile> {
 }
 
 async function readPhotos({ errorCode, assets = [] }: ImagePickerResponse) {
-  if (errorCode) return PHOTO_FAULTS[errorCode];
+  if (errorCode) return photoFaults()[errorCode];
   return readChosen(assets, photoName, describePhoto);
 }
 
 async function takePhoto() {
   // Once refused, iOS would open a black viewfinder. Android needs the permission because the scanner declares it.
   return (await askForCamera()) === 'denied'
-    ? PHOTO_FAULTS.permission
+    ? photoFaults().permission
     : readPhotos(await launchCamera(PHOTO_OPTIONS));
 }
 
@@ -131,12 +134,12 @@ export const pickers: Pickers = {
   documents: () =>
     pickDocuments(
       { type: [types.pdf, ...IMAGE_TYPES], allowMultiSelection: true },
-      'Choose a PDF or an image.'
+      t('Choose a PDF or an image.')
     ),
   spreadsheet: () =>
     pickDocuments(
       { type: [types.csv, types.plainText, types.xlsx, types.xls].flat() },
-      'Choose a CSV or Excel file.'
+      t('Choose a CSV or Excel file.')
     ),
   images: () =>
     launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: 0 })

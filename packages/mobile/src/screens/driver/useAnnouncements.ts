@@ -9,7 +9,7 @@ import { useDevice } from '../../device/DeviceProvider';
 import type { DriverNavigation } from '../../navigation/driverRoutes';
 import { selectAnyInHand } from '../../store/driver/inHandSlice';
 import {
-  ROUTE_CHANGED,
+  routeChangedTitle,
   summariseChanges,
 } from '../../store/driver/routeChanges';
 import { useAppSelector } from '../../store/hooks';
@@ -33,7 +33,7 @@ export function useAnnouncements(todayChosen: boolean) {
     if (!fresh || onToday) return;
     const shown: Toast = {
       tone: 'info',
-      message: ROUTE_CHANGED,
+      message: routeChangedTitle(),
       detail: summariseChanges(changes),
     };
     toast(shown);

@@ -1,12 +1,11 @@
 // Says in words what dispatch has changed about a driver's route.
 import {
   addDays,
-  formatCount,
   formatDate,
   isActive,
   isOpen,
-  plural,
   reloadsIn,
+  t,
   type ActionResult,
   type Route,
   type Task,
@@ -15,7 +14,7 @@ import {
 import type { StepEntry } from '../outbox/entries';
 import { describeEdit, type TaskEdit } from './visibleFields';
 
-export const ROUTE_CHANGED = 'Your route changed';
+export const routeChangedTitle = () => t('Your route changed');
 
 export interface RouteChange {
   /** Names one thing about one stop or day. A later change with the same key replaces this one. */
@@ -52,11 +51,12 @@ function stopNames(before: RouteView, after: RouteView): NameOf {
 }
 
 function describeState({ was, task: { state }, stop }: TaskEdit) {
-  if (state === 'cancelled') return `Cancelled: ${stop}`;
-  if (state === 'failed') return `Marked as failed: ${stop}`;
-  if (state === 'completed') return `Marked as completed: ${stop}`;
+  if (state === 'cancelled') return t('Cancelled: {task}', { task: stop });
+  if (state === 'failed') return t('Marked as failed: {task}', { task: stop });
+  if (state === 'completed')
+    return t('Marked as completed: {task}', { task: stop });
   return isActive(was.state) && !isActive(state)
-    ? `No longer under way: ${stop}`
+    ? t('No longer under way: {task}', { task: stop })
     : null;
 }
 
@@ -66,8 +66,10 @@ function describePickup({ was, task, stop }: TaskEdit) {
   );
   if (wasMissed === isMissed) return [];
   const text = isMissed
-    ? `Nothing to deliver, as the pickup was not made: ${stop}`
-    : `To be delivered after all: ${stop}`;
+    ? t('Nothing to deliver, as the pickup was not made: {task}', {
+        task: stop,
+      })
+    : t('To be delivered after all: {task}', { task: stop });
   return [about(task.id, 'pickupId', text)];
 }
 
@@ -83,10 +85,18 @@ function describeDocuments(
     );
   return [
     ...onlyIn(before, after).map(({ id, fileName }) =>
-      about(task.id, id, `Document removed from ${stop}: ${fileName}`)
+      about(
+        task.id,
+        id,
+        t('Document removed from {task}: {fileName}', { task: stop, fileName })
+      )
     ),
     ...onlyIn(after, before).map(({ id, fileName }) =>
-      about(task.id, id, `New document for ${stop}: ${fileName}`)
+      about(
+        task.id,
+        id,
+        t('New document for {task}: {fileName}', { task: stop, fileName })
+      )
     ),
   ];
 }
@@ -107,22 +117,27 @@ function describeTask(edit: TaskEdit, before: RouteView, after: RouteView) {
 function describeAdded(added: Task[], today: string, nameOf: NameOf) {
   return [...new Set(added.map(({ date }) => date))].flatMap(date => {
     const tasks = added.filter(task => task.date === date);
-    const [day, count] = [formatDate(date), formatCount(tasks.length)];
+    const [day, count] = [formatDate(date), tasks.length];
     if (tasks.length > MOST_NAMED)
       return {
         key: `${tasks[0]?.id} route`,
         text:
           date === today
-            ? `Added: ${count} stops`
-            : `Added for ${day}: ${count} stops`,
+            ? t('{count, plural, one {Added: # stop} other {Added: # stops}}', {
+                count,
+              })
+            : t(
+                '{count, plural, one {Added for {date}: # stop} other {Added for {date}: # stops}}',
+                { count, date: day }
+              ),
       };
     return tasks.map(task =>
       about(
         task.id,
         'state',
         date === today
-          ? `Added: ${nameOf(task)}`
-          : `Added for ${day}: ${nameOf(task)}`
+          ? t('Added: {task}', { task: nameOf(task) })
+          : t('Added for {date}: {task}', { date: day, task: nameOf(task) })
       )
     );
   });
@@ -143,7 +158,11 @@ function describeOrder(before: RouteView, after: RouteView, nameOf: NameOf) {
     if (!first || !displaced) return [];
     return {
       key: `${date} order`,
-      text: `New order: ${nameOf(first)} now comes before ${nameOf(displaced)}`,
+      text: t('New order: {task} now comes before {otherTask}', {
+        task: nameOf(first),
+        otherTask: nameOf(displaced),
+        context: 'sequence',
+      }),
     };
   });
 }
@@ -173,7 +192,11 @@ export function describeRouteChanges(
       ({ state, date }) => isActive(state) || date >= addDays(after.today, -1)
     )
     .map(task =>
-      about(task.id, 'state', `Taken off your route: ${nameOf(task)}`)
+      about(
+        task.id,
+        'state',
+        t('Taken off your route: {task}', { task: nameOf(task) })
+      )
     );
   return [
     ...describeOrder(before, after, nameOf),
@@ -193,28 +216,50 @@ export const describeReloads = (
     const known = before.find(route => route.date === date)?.steps ?? [];
     const more = reloadsIn(steps).length - reloadsIn(known).length;
     if (date !== today || !more || !known.length || !steps.length) return [];
-    const text = more > 0 ? 'A reload was added' : 'A reload was taken out';
+    const text =
+      more > 0 ? t('A reload was added') : t('A reload was taken out');
     return [{ key: `${date} reloads`, text }];
   });
 
 function overruledSentence(stop: string, { flags }: Task) {
   if (flags.includes('completed_after_cancel'))
-    return `${stop} had been cancelled. Your completion stands, and dispatch has been told.`;
+    return t(
+      '{task} had been cancelled. Your completion stands, and dispatch has been told.',
+      { task: stop }
+    );
   if (flags.includes('completed_after_fail'))
-    return `${stop} had been marked as failed. Your completion stands, and dispatch has been told.`;
+    return t(
+      '{task} had been marked as failed. Your completion stands, and dispatch has been told.',
+      { task: stop }
+    );
   if (flags.includes('completed_after_reassign'))
-    return `${stop} had been taken off your route. Your completion stands, and dispatch has been told.`;
+    return t(
+      '{task} had been taken off your route. Your completion stands, and dispatch has been told.',
+      { task: stop }
+    );
   return null;
 }
 
 function recordedSentence(stop: string, task?: Task) {
   if (task?.state === 'cancelled')
-    return `${stop} had been cancelled. What you recorded is in its history.`;
+    return t(
+      '{task} had been cancelled. What you recorded is in its history.',
+      { task: stop }
+    );
   if (task?.state === 'failed')
-    return `${stop} had been marked as failed. What you recorded is in its history.`;
+    return t(
+      '{task} had been marked as failed. What you recorded is in its history.',
+      { task: stop }
+    );
   if (task?.state === 'completed')
-    return `${stop} had already been completed. What you recorded is in its history.`;
-  return `${stop} had been taken off your route. What you recorded is in its history.`;
+    return t(
+      '{task} had already been completed. What you recorded is in its history.',
+      { task: stop }
+    );
+  return t(
+    '{task} had been taken off your route. What you recorded is in its history.',
+    { task: stop }
+  );
 }
 
 /** What had become of a stop before its Complete or Fail arrived. `task` is absent once it is no longer theirs. */
@@ -235,8 +280,8 @@ export function describeOvertakenStep(
 /** The latest change, and how many others there are. */
 export function summariseChanges(changes: RouteChange[]) {
   const latest = changes.at(-1)?.text ?? '';
-  return plural(changes.length, {
-    one: latest,
-    other: count => `${count} changes · ${latest}`,
-  });
+  const count = changes.length;
+  return count === 1
+    ? latest
+    : `${t('{count, plural, one {# change} other {# changes}}', { count })} · ${latest}`;
 }

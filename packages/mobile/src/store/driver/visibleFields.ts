@@ -1,10 +1,11 @@
 // The fields of a task that a driver can see, and how a change to each is told.
 import {
-  clockTimeIn,
   formatCount,
   formatDate,
   formatDuration,
+  formatTime,
   formatWindow,
+  t,
   taskFieldsSchema,
   type Task,
   type TaskFields,
@@ -39,78 +40,108 @@ export const VISIBLE_FIELDS = (
 ).filter(field => !UNSEEN_FIELDS.includes(field));
 
 const pinMoved = ({ was, task, stop }: TaskEdit) =>
-  task.address === was.address ? `Pin moved: ${stop}` : null;
+  task.address === was.address ? t('Pin moved: {task}', { task: stop }) : null;
 
 function newWindow({ was, task, stop, zone }: TaskEdit) {
   const window = formatWindow(task, zone);
   if (window === formatWindow(was, zone) && task.date !== was.date) return null;
   return window
-    ? `New time for ${stop}: ${window}`
-    : `Now at any time: ${stop}`;
+    ? t('New time for {task}: {window}', { task: stop, window })
+    : t('Now at any time: {task}', { task: stop });
 }
 
-const detailsChanged = ({ stop }: TaskEdit) => `Details changed: ${stop}`;
+const detailsChanged = ({ stop }: TaskEdit) =>
+  t('Details changed: {task}', { task: stop });
 
 /** These show on a locked screen too, so none quotes a phone number or a note. */
 const SENTENCES: Partial<Record<Field, (edit: TaskEdit) => string | null>> = {
-  title: ({ was, task }) => `${was.title} is now called ${task.title}`,
-  type: ({ task, stop }) => `New type for ${stop}: ${typeLabels()[task.type]}`,
-  address: ({ task, stop }) => `New address for ${stop}: ${task.address}`,
+  title: ({ was, task }) =>
+    t('{oldTitle} is now called {newTitle}', {
+      oldTitle: was.title,
+      newTitle: task.title,
+    }),
+  type: ({ task, stop }) =>
+    t('New type for {task}: {type}', {
+      task: stop,
+      type: typeLabels()[task.type],
+    }),
+  address: ({ task, stop }) =>
+    t('New address for {task}: {address}', {
+      task: stop,
+      address: task.address,
+    }),
   lat: pinMoved,
   lng: pinMoved,
-  date: ({ task, stop }) => `Moved to ${formatDate(task.date)}: ${stop}`,
+  date: ({ task, stop }) =>
+    t('Moved to {date}: {task}', { date: formatDate(task.date), task: stop }),
   windowStart: newWindow,
   windowEnd: newWindow,
   secondWindowStart: newWindow,
   secondWindowEnd: newWindow,
   priority: ({ task, stop }) =>
     task.priority === 'urgent'
-      ? `Now urgent: ${stop}`
-      : `No longer urgent: ${stop}`,
+      ? t('Now urgent: {task}', { task: stop })
+      : t('No longer urgent: {task}', { task: stop }),
   durationMin: ({ task, stop }) =>
     task.durationTyped
-      ? `New duration for ${stop}: ${formatDuration(task.durationMin * 60)}`
+      ? t('New duration for {task}: {duration}', {
+          task: stop,
+          duration: formatDuration(task.durationMin * 60),
+        })
       : null,
-  load: ({ task, stop }) => `New load for ${stop}: ${formatCount(task.load)}`,
-  weight: ({ stop }) => `Weight changed: ${stop}`,
+  load: ({ task, stop }) =>
+    t('New load for {task}: {load}', {
+      task: stop,
+      load: formatCount(task.load),
+    }),
+  weight: ({ stop }) => t('Weight changed: {task}', { task: stop }),
   readyAt: ({ was, task, stop, zone }) => {
     if (task.date !== was.date) return null;
     return task.readyAt
-      ? `Goods ready from ${clockTimeIn(task.readyAt, zone)}: ${stop}`
-      : `Goods are ready: ${stop}`;
+      ? t('Goods ready from {time}: {task}', {
+          time: formatTime(task.readyAt, zone),
+          task: stop,
+        })
+      : t('Goods are ready: {task}', { task: stop });
   },
-  notes: ({ stop }) => `Notes changed: ${stop}`,
+  notes: ({ stop }) => t('Notes changed: {task}', { task: stop }),
   clientNote: ({ task, stop }) =>
     task.clientNote
-      ? `Note from the client: ${stop}`
-      : `The client withdrew their note: ${stop}`,
+      ? t('Note from the client: {task}', { task: stop })
+      : t('The client withdrew their note: {task}', { task: stop }),
   reference: ({ task, stop }) =>
     task.reference
-      ? `New reference for ${stop}: ${task.reference}`
-      : `Reference removed: ${stop}`,
+      ? t('New reference for {task}: {reference}', {
+          task: stop,
+          reference: task.reference,
+        })
+      : t('Reference removed: {task}', { task: stop }),
   clientName: ({ task, stop }) =>
     task.clientName
-      ? `New client for ${stop}: ${task.clientName}`
-      : `Client removed: ${stop}`,
-  clientPhone: ({ stop }) => `Phone number changed: ${stop}`,
-  items: ({ stop }) => `Items changed: ${stop}`,
+      ? t('New client for {task}: {name}', {
+          task: stop,
+          name: task.clientName,
+        })
+      : t('Client removed: {task}', { task: stop }),
+  clientPhone: ({ stop }) => t('Phone number changed: {task}', { task: stop }),
+  items: ({ stop }) => t('Items changed: {task}', { task: stop }),
   amountDue: ({ task, stop }) =>
     task.amountDue
-      ? `New amount to collect: ${stop}`
-      : `Nothing to collect any more: ${stop}`,
+      ? t('New amount to collect: {task}', { task: stop })
+      : t('Nothing to collect any more: {task}', { task: stop }),
   photoRequired: ({ task, stop }) =>
     task.photoRequired
-      ? `Now needs a photo: ${stop}`
-      : `No longer needs a photo: ${stop}`,
+      ? t('Now needs a photo: {task}', { task: stop })
+      : t('No longer needs a photo: {task}', { task: stop }),
   scanRequired: ({ task, stop }) =>
     task.scanRequired
-      ? `Now needs scanning: ${stop}`
-      : `No longer needs scanning: ${stop}`,
-  checklistId: ({ stop }) => `Checklist changed: ${stop}`,
+      ? t('Now needs scanning: {task}', { task: stop })
+      : t('No longer needs scanning: {task}', { task: stop }),
+  checklistId: ({ stop }) => t('Checklist changed: {task}', { task: stop }),
   signatureRequired: ({ task, stop }) =>
     task.signatureRequired
-      ? `Now needs a signature: ${stop}`
-      : `No longer needs a signature: ${stop}`,
+      ? t('Now needs a signature: {task}', { task: stop })
+      : t('No longer needs a signature: {task}', { task: stop }),
 };
 
 /** Fields that share a sentence share a line, under the first one's name. */

@@ -1,6 +1,6 @@
 // Reads the outbox.
 import { createSelector } from '@reduxjs/toolkit';
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import { selectOffline } from '../connectionSlice';
 import type { RootState } from '../types';
 import { isWaiting } from './entries';
@@ -29,15 +29,15 @@ export function selectUnsentWarning(state: RootState) {
   const points = selectStrandedPointCount(state);
   const sentences = [
     updates > 0 &&
-      plural(updates, {
-        one: 'Not sent yet: 1 update.',
-        other: count => `Not sent yet: ${count} updates.`,
-      }),
+      t(
+        '{count, plural, one {Not sent yet: # update.} other {Not sent yet: # updates.}}',
+        { count: updates }
+      ),
     points > 0 &&
-      plural(points, {
-        one: '1 location point is waiting.',
-        other: count => `${count} location points are waiting.`,
-      }),
+      t(
+        '{count, plural, one {# location point is waiting.} other {# location points are waiting.}}',
+        { count: points }
+      ),
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }

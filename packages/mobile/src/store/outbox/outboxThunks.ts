@@ -1,4 +1,5 @@
 // Moves entries in and out of the outbox, on disk and in the store together.
+import { t } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { faultNoted } from '../shift/shiftSlice';
 import type { AppThunk, RootState } from '../types';
@@ -14,8 +15,10 @@ export const nextOrder = ({ outbox }: RootState) =>
 const notSaved = (cause: unknown) =>
   new TapError(
     cause instanceof FileError && cause.code === 'disk-full'
-      ? `That was not saved. ${cause.message}`
-      : 'That was not saved, because this device could not store it. Try again.',
+      ? t('That was not saved. {reason}', { reason: cause.message })
+      : t(
+          'That was not saved, because this device could not store it. Try again.'
+        ),
     { cause }
   );
 
@@ -24,7 +27,8 @@ export const keepEntries =
   (entries: OutboxEntry[], saveFiles?: () => Promise<void>): AppThunk =>
   async (dispatch, getState, { device }) => {
     const { owner } = getState().outbox;
-    if (!owner) throw new TapError('That was not saved. Sign in again first.');
+    if (!owner)
+      throw new TapError(t('That was not saved. Sign in again first.'));
     const disk = outboxDisk(device, owner);
     try {
       await saveFiles?.();

@@ -5,6 +5,7 @@ import {
   isUnset,
   locationApi,
   replacementIdOf,
+  t,
   toIso,
   toMillis,
   vanLoadApi,
@@ -121,7 +122,7 @@ export function createSenders({
     await note(
       ...answered.map(({ step, result, task }) =>
         result.status === 'refused'
-          ? { ...step, refusal: result.message ?? 'The server refused it' }
+          ? { ...step, refusal: result.message ?? t('The server refused it') }
           : { ...step, sent: true, heldAtVersion: task?.version }
       )
     );

@@ -3,6 +3,7 @@ import {
   isActive,
   MINUTE_MS,
   refuseStep,
+  t,
   toIso,
   type ActionType,
   type MadeReload,
@@ -108,7 +109,7 @@ function taskThatAllows(
 ) {
   const tasks = selectMyTasks(state);
   const task = tasks.find(({ id }) => id === taskId);
-  if (!task) throw new TapError('This task is no longer on your route');
+  if (!task) throw new TapError(t('This task is no longer on your route'));
   const otherTaskActive = tasks.some(
     other => other !== task && isActive(other.state)
   );

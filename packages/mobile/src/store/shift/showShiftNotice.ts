@@ -1,4 +1,5 @@
 // Keeps the on-shift notification up, and sounds an alert for what happens while the app is out of view.
+import { t } from '@vanward/shared';
 import type { Notice, ShiftNotice } from '../../device/types';
 import { selectForeground } from '../connectionSlice';
 import {
@@ -7,7 +8,7 @@ import {
   serverToday,
 } from '../driver/driverSelectors';
 import type { DriverSession } from '../driver/driverSession';
-import { ROUTE_CHANGED, summariseChanges } from '../driver/routeChanges';
+import { routeChangedTitle, summariseChanges } from '../driver/routeChanges';
 import type { RootState } from '../types';
 import { selectSharing } from './sampling';
 import {
@@ -21,13 +22,18 @@ import {
 function noticeFor(state: RootState, pausedText: string): ShiftNotice {
   const next = nextTask(selectMyTasks(state), serverToday(state));
   const changes = selectUnreadChanges(state);
-  const title = next ? `Next: ${next.title}` : 'On shift';
+  const title = next ? t('Next: {task}', { task: next.title }) : t('On shift');
   if (changes.length > 0)
-    return { title, body: `Your route changed. ${summariseChanges(changes)}` };
+    return {
+      title,
+      body: t('Your route changed. {changes}', {
+        changes: summariseChanges(changes),
+      }),
+    };
   if (selectNoPosition(state))
-    return { title, body: 'Your location cannot be found' };
+    return { title, body: t('Your location cannot be found') };
   if (selectPaused(state)) return { title, body: pausedText };
-  return { title, body: next?.address ?? 'Sharing your location' };
+  return { title, body: next?.address ?? t('Sharing your location') };
 }
 
 export function showShiftNotice({
@@ -39,13 +45,14 @@ export function showShiftNotice({
   during,
 }: DriverSession) {
   const fault = noteFault('show a notification');
-  const pausedText = location.runsWithoutWatch
-    ? 'Location is paused until you have a task'
-    : 'Location is paused. Open Vanward to check for new work.';
+  const pausedText = () =>
+    location.runsWithoutWatch
+      ? t('Location is paused until you have a task')
+      : t('Location is paused. Open Vanward to check for new work.');
 
   function show() {
     if (selectSharing(getState()))
-      location.keepRunning(noticeFor(getState(), pausedText)).catch(fault);
+      location.keepRunning(noticeFor(getState(), pausedText())).catch(fault);
   }
   // It stays up while sampling is paused, or Android could not hear of new work.
   during(selectSharing, () => {
@@ -68,7 +75,7 @@ export function showShiftNotice({
   onEvent(routeChanged, () =>
     alert({
       id: 'route-changed',
-      title: ROUTE_CHANGED,
+      title: routeChangedTitle(),
       body: summariseChanges(selectUnreadChanges(getState())),
     })
   );
@@ -76,8 +83,8 @@ export function showShiftNotice({
     if (paused && !location.runsWithoutWatch)
       alert({
         id: 'paused',
-        title: 'You have had no task for two hours',
-        body: pausedText,
+        title: t('You have had no task for two hours'),
+        body: pausedText(),
       });
   });
 }

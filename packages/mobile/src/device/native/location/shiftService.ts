@@ -4,6 +4,7 @@ import notifee, {
   AndroidImportance,
 } from '@notifee/react-native';
 import { AppState } from 'react-native';
+import { t } from '@vanward/shared';
 import type { ShiftNotice } from '../../types';
 import { ANDROID_NOTICE, noticeText } from '../notices';
 import { checkPermission } from './permission';
@@ -17,7 +18,7 @@ let lastChange = Promise.resolve();
 async function show(notice: ShiftNotice) {
   const channelId = await notifee.createChannel({
     id: NOTICE_ID,
-    name: 'On shift',
+    name: t('On shift'),
     importance: AndroidImportance.LOW,
   });
   await notifee.displayNotification({

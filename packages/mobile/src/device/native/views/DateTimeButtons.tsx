@@ -2,7 +2,14 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { formatDate, toIso } from '@vanward/shared';
+import {
+  currentLocale,
+  formatClockTime,
+  formatDate,
+  hasTwelveHourClock,
+  t,
+  toIso,
+} from '@vanward/shared';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { AppText, Button, FormSheet, PressArea } from '../../../components/ui';
@@ -16,18 +23,18 @@ const noonOn = (day: string) => new Date(`${day}T12:00:00Z`);
 // The pickers run in UTC, so that what they show is the text itself, whatever the phone's zone.
 const MODES = {
   date: {
-    placeholder: 'Choose a date',
+    placeholder: () => t('Choose a date'),
     toDate: (day: string | null) =>
       noonOn(day ?? toIso(Date.now()).slice(0, 10)),
     toText: (date: Date) => toIso(date).slice(0, 10),
     describe: (day: string) => formatDate(day, 'mediumWithYear'),
   },
   time: {
-    placeholder: 'Choose a time',
+    placeholder: () => t('Choose a time'),
     toDate: (time: string | null) =>
       new Date(`2000-01-01T${time ?? '09:00'}:00Z`),
     toText: (date: Date) => toIso(date).slice(11, 16),
-    describe: (time: string) => time,
+    describe: formatClockTime,
   },
 };
 
@@ -56,7 +63,7 @@ function PickerButton({
   const { backgroundColor, ...box } = useFieldBox({ invalid, disabled });
   const [draft, setDraft] = useState<Date | null>(null);
   const { placeholder, toDate, toText, describe } = MODES[mode];
-  const text = value ? describe(value) : placeholder;
+  const text = value ? describe(value) : placeholder();
   const options = { mode, timeZoneName: 'UTC' };
 
   function finish(date: Date | null) {
@@ -70,8 +77,8 @@ function PickerButton({
     DateTimePickerAndroid.open({
       ...options,
       value: toDate(value),
-      is24Hour: true,
-      neutralButton: clearable ? { label: 'Clear' } : undefined,
+      is24Hour: !hasTwelveHourClock(),
+      neutralButton: clearable ? { label: t('Clear') } : undefined,
       onValueChange: (_, date) => finish(date),
       onNeutralButtonPress: () => finish(null),
     });
@@ -96,14 +103,14 @@ function PickerButton({
       {draft && (
         <FormSheet
           title={accessibilityLabel}
-          action={{ label: 'Done', onPress: () => finish(draft) }}
+          action={{ label: t('Done'), onPress: () => finish(draft) }}
           onClose={() => setDraft(null)}
         >
           <DateTimePicker
             {...options}
             value={draft}
             display={mode === 'date' ? 'inline' : 'spinner'}
-            locale="en-GB"
+            locale={currentLocale()}
             themeVariant={dark ? 'dark' : 'light'}
             accentColor={colours.link}
             onValueChange={(_, date) => setDraft(date)}
@@ -112,7 +119,7 @@ function PickerButton({
           {clearable && (
             <Button
               variant="secondary"
-              label="Clear"
+              label={t('Clear')}
               onPress={() => finish(null)}
             />
           )}

@@ -14,6 +14,7 @@ import {
 } from '../../common/signature';
 import type { SignaturePadProps } from '../../types';
 
+// eslint-disable-next-line words/untranslated -- a style sheet
 const BARE_PAD = `
   .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas { border: 0; box-shadow: none; }
   .m-signature-pad--footer { display: none; }`;

@@ -1,6 +1,6 @@
 // The one sheet that leads through whatever a stop needs, with each move under the thumb.
 import { useIsFocused } from '@react-navigation/native';
-import { MAX_PHOTOS, type Task } from '@vanward/shared';
+import { MAX_PHOTOS, t, type Task } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import { StyleSheet, View } from 'react-native';
 import NoteField from '../../../components/door/NoteField';
@@ -14,7 +14,7 @@ import { useAddPhotos } from '../inHand/useAddPhotos';
 import { useTaskInHand } from '../inHand/useTaskInHand';
 import SkipFields from './SkipFields';
 import StageContent from './StageContent';
-import { STAGE_LABELS } from './stages';
+import { stageLabels } from './stages';
 import { useFinishing } from './useFinishing';
 
 interface FinishSheetProps {
@@ -23,11 +23,11 @@ interface FinishSheetProps {
   onClose: () => void;
 }
 
-const REFUSALS = {
-  scan: 'Scan every item, or say why you cannot.',
-  checklist: 'Answer what is required, or say why you cannot.',
-  photo: 'Say why there is no photo.',
-};
+const refusals = () => ({
+  scan: t('Scan every item, or say why you cannot.'),
+  checklist: t('Answer what is required, or say why you cannot.'),
+  photo: t('Say why there is no photo.'),
+});
 
 export default function FinishSheet({
   task,
@@ -48,7 +48,7 @@ export default function FinishSheet({
   const wantsPhoto = unmet === 'photo' && skipped.photo === undefined;
   const action = wantsPhoto
     ? {
-        label: 'Take photo',
+        label: t('Take photo'),
         icon: Camera,
         onPress: () => addPhotos(pickers.camera()),
       }
@@ -59,14 +59,14 @@ export default function FinishSheet({
       title={task.title}
       subtitle={task.address}
       action={{ ...action, disabled: settling }}
-      failure={refused && unmet ? REFUSALS[unmet] : finishing.failure}
+      failure={refused && unmet ? refusals()[unmet] : finishing.failure}
       notice={<InHandBanner taskId={task.id} />}
       onClose={onClose}
     >
       {tabs.length > 1 && (
         <TabStrip
-          label="Stage"
-          options={tabs.map(value => ({ value, label: STAGE_LABELS[value] }))}
+          label={t('Stage')}
+          options={tabs.map(value => ({ value, label: stageLabels()[value] }))}
           value={stage}
           onChange={finishing.showStage}
         />

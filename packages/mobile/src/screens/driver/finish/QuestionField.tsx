@@ -1,5 +1,5 @@
 // One question of the firm's checklist.
-import { MAX_ANSWER_LENGTH, type Question } from '@vanward/shared';
+import { MAX_ANSWER_LENGTH, t, type Question } from '@vanward/shared';
 import Diff from 'lucide-react-native/icons/diff';
 import { FieldFrame } from '../../../components/forms';
 import {
@@ -28,9 +28,9 @@ export default function QuestionField({
   const typed = typeof answer?.typed === 'string' ? answer.typed : '';
   const handleChange = (value: string | boolean) =>
     onChange({ answers: { ...answers, [id]: { label, kind, typed: value } } });
-  const missed = isMissed ? 'This is required' : undefined;
+  const missed = isMissed ? t('This is required') : undefined;
   const error =
-    answer && Number.isNaN(answerOf(answer)) ? 'Enter a number' : missed;
+    answer && Number.isNaN(answerOf(answer)) ? t('Enter a number') : missed;
 
   if (kind === 'tick')
     return (
@@ -38,7 +38,7 @@ export default function QuestionField({
         <Card rows>
           <CheckRow
             label={label}
-            detail={required ? null : 'Optional'}
+            detail={required ? null : t('Optional')}
             value={answer?.typed === true}
             onChange={handleChange}
           />
@@ -52,7 +52,7 @@ export default function QuestionField({
     trailing: (
       <IconButton
         icon={Diff}
-        label={`Change the sign: ${label}`}
+        label={t('Change the sign: {question}', { question: label })}
         onPress={() =>
           handleChange(typed.startsWith('-') ? typed.slice(1) : `-${typed}`)
         }
@@ -60,7 +60,10 @@ export default function QuestionField({
     ),
   };
   return (
-    <FieldFrame label={required ? label : `${label} (optional)`} error={error}>
+    <FieldFrame
+      label={required ? label : t('{label} (optional)', { label })}
+      error={error}
+    >
       {kind === 'choice' ? (
         <PillGroup
           label={label}

@@ -4,6 +4,7 @@ import {
   labelCodeOf,
   parcelsToScan,
   scannedParcels,
+  t,
 } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -35,7 +36,7 @@ export default function ScanStage({ task, draft }: DraftProps) {
                 )
               }
               title={describeItem(parcel)}
-              detail={scanned ? 'Scanned' : labelCodeOf(task, parcel)}
+              detail={scanned ? t('Scanned') : labelCodeOf(task, parcel)}
               detailTone={scanned ? 'success' : 'neutral'}
             />
           );

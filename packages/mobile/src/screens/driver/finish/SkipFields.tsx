@@ -1,5 +1,5 @@
 // The way past a requirement that cannot be met: a reason, which dispatch is shown.
-import type { Skippable } from '@vanward/shared';
+import { t, type Skippable } from '@vanward/shared';
 import ReasonFields from '../../../components/door/ReasonFields';
 import { Button } from '../../../components/ui';
 
@@ -10,33 +10,38 @@ interface SkipFieldsProps {
   onChange: (reason: string | undefined) => void;
 }
 
-const WORDS = {
+const skipWords = () => ({
   scan: {
-    offer: 'I cannot scan it',
-    label: 'Why it was not scanned',
-    back: 'Scan it after all',
-    usual: ['Label damaged', 'No label', 'Not in the van', 'Scanner broken'],
+    offer: t('I cannot scan it'),
+    label: t('Why it was not scanned'),
+    back: t('Scan it after all'),
+    usual: [
+      t('Label damaged'),
+      t('No label'),
+      t('Not in the van'),
+      t('Scanner broken'),
+    ],
   },
   photo: {
-    offer: 'I cannot take a photo',
-    label: 'Why there is no photo',
-    back: 'Take a photo after all',
-    usual: ['Client objected', 'Too dark', 'Camera broken'],
+    offer: t('I cannot take a photo'),
+    label: t('Why there is no photo'),
+    back: t('Take a photo after all'),
+    usual: [t('Client objected'), t('Too dark'), t('Camera broken')],
   },
   checklist: {
-    offer: 'I cannot answer everything',
-    label: 'Why it is not answered',
-    back: 'Answer it after all',
-    usual: ['Does not apply', 'Client declined'],
+    offer: t('I cannot answer everything'),
+    label: t('Why it is not answered'),
+    back: t('Answer it after all'),
+    usual: [t('Does not apply'), t('Client declined')],
   },
-};
+});
 
 export default function SkipFields({
   kind,
   reason,
   onChange,
 }: SkipFieldsProps) {
-  const { offer, back, ...words } = WORDS[kind];
+  const { offer, back, ...words } = skipWords()[kind];
   if (reason === undefined)
     return (
       <Button variant="plain" label={offer} onPress={() => onChange('')} />
@@ -45,7 +50,7 @@ export default function SkipFields({
     <>
       <ReasonFields
         {...words}
-        hint="Dispatch is told."
+        hint={t('Dispatch is told.')}
         value={reason}
         onChange={onChange}
       />

@@ -3,6 +3,7 @@ import {
   formatMoney,
   missingFromVan,
   summariseItems,
+  t,
   unansweredQuestions,
 } from '@vanward/shared';
 import ItemCounts from '../../../components/door/ItemCounts';
@@ -35,7 +36,9 @@ export default function StageContent({
           {missing.length > 0 && (
             <Banner
               tone="progress"
-              message={`Not loaded: ${summariseItems(missing)}`}
+              message={t('Not loaded: {items}', {
+                items: summariseItems(missing),
+              })}
             />
           )}
           <ItemCounts {...form} />
@@ -60,7 +63,7 @@ export default function StageContent({
     case 'photo':
       return unmet ? (
         <AppText variant="lead" centred>
-          This stop needs a photo.
+          {t('This stop needs a photo.')}
         </AppText>
       ) : (
         <PhotoFields task={task} />
@@ -71,7 +74,7 @@ export default function StageContent({
           {!!task.amountDue && (
             <StatRow>
               <StatTile
-                label="To collect"
+                label={t('To collect')}
                 value={formatMoney(task.amountDue, currency)}
               />
             </StatRow>

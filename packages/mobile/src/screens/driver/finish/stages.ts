@@ -1,8 +1,8 @@
 // The stages through which the completion sheet leads, and what each one's button says.
 import {
   checklistOf,
-  formatCount,
   formatMoney,
+  t,
   totalQuantity,
   type Checklist,
   type OutcomeReport,
@@ -10,17 +10,19 @@ import {
 } from '@vanward/shared';
 import type { OutcomeDraft } from '../../../helpers/outcomeDraft';
 
-export const STAGE_LABELS = {
-  scan: 'Scan',
-  items: 'Items',
-  checklist: 'Checklist',
-  photo: 'Photo',
-  payment: 'Payment',
-};
-export type Stage = keyof typeof STAGE_LABELS;
+const STAGES = ['scan', 'items', 'checklist', 'photo', 'payment'] as const;
+export type Stage = (typeof STAGES)[number];
+
+export const stageLabels = (): Record<Stage, string> => ({
+  scan: t('Scan'),
+  items: t('Items'),
+  checklist: t('Checklist'),
+  photo: t('Photo'),
+  payment: t('Payment'),
+});
 
 const stagesWhere = (wanted: Record<Stage, unknown>) =>
-  (Object.keys(STAGE_LABELS) as Stage[]).filter(stage => wanted[stage]);
+  STAGES.filter(stage => wanted[stage]);
 
 /** None for a plain stop. `inFull` adds those that any stop may use. */
 export const stagesOf = (
@@ -47,19 +49,24 @@ function itemsLabel(
       ({ quantity }, index) => items[index]?.quantity === quantity
     )
   )
-    return completes ? 'Confirm all and complete' : 'Confirm all';
-  const [given, ordered] = [items, task.items]
-    .map(totalQuantity)
-    .map(formatCount);
+    return completes ? t('Confirm all and complete') : t('Confirm all');
+  const given = totalQuantity(items);
+  const ordered = totalQuantity(task.items);
   return completes
-    ? `Complete with ${given} of ${ordered}`
-    : `Confirm ${given} of ${ordered}`;
+    ? t('Complete with {given, number} of {ordered, number}', {
+        given,
+        ordered,
+      })
+    : t('Confirm {given, number} of {ordered, number}', { given, ordered });
 }
 
 function paymentLabel(amount: number, currency: string, completes: boolean) {
-  if (amount === 0) return completes ? 'Complete unpaid' : 'Nothing collected';
+  if (amount === 0)
+    return completes ? t('Complete unpaid') : t('Nothing collected');
   const money = formatMoney(amount, currency);
-  return completes ? `Complete with ${money}` : `Collected ${money}`;
+  return completes
+    ? t('Complete with {amount}', { amount: money })
+    : t('Collected {amount}', { amount: money });
 }
 
 /** It names what the driver is vouching for. */
@@ -77,6 +84,8 @@ export function confirmLabel(
     return itemsLabel(task, report, completes);
   if (stage === 'payment' && report.amountCollected != null)
     return paymentLabel(report.amountCollected, currency, completes);
-  if (!isLast) return 'Next';
-  return completes ? 'Complete' : 'Get the signature';
+  if (!isLast) return t('Next', { context: 'go on' });
+  return completes
+    ? t('Complete', { context: 'verb' })
+    : t('Get the signature');
 }

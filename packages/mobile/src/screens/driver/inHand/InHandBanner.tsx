@@ -1,4 +1,5 @@
 // Says what has changed about a task since it was taken in hand, as the screen itself does not show it.
+import { t } from '@vanward/shared';
 import { useState } from 'react';
 import { Banner } from '../../../components/ui';
 import { summariseChanges } from '../../../store/driver/routeChanges';
@@ -21,7 +22,7 @@ export default function InHandBanner({ taskId }: InHandBannerProps) {
       pinned
       tone="progress"
       message={summariseChanges(changes)}
-      detail="You can still finish this."
+      detail={t('You can still finish this.')}
     />
   );
 }

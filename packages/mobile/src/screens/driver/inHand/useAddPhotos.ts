@@ -1,5 +1,5 @@
 // Takes or chooses photos for a task, and says which of them could not be kept.
-import { MAX_PHOTOS, plural, type Task } from '@vanward/shared';
+import { MAX_PHOTOS, t, type Task } from '@vanward/shared';
 import { useState } from 'react';
 import { useToast } from '../../../components/ui';
 import type { PickResult } from '../../../device/types';
@@ -8,7 +8,8 @@ import { useAppDispatch } from '../../../store/hooks';
 import { addPhoto } from '../../../store/outbox/taps';
 import { useTaskInHand } from './useTaskInHand';
 
-export const PHOTO_LIMIT = `A task can have at most ${MAX_PHOTOS} photos.`;
+export const describePhotoLimit = () =>
+  t('A task can have at most {max, number} photos.', { max: MAX_PHOTOS });
 
 /** `room` is how many more the task can take. */
 export function useAddPhotos(task: Task, room: number) {
@@ -23,7 +24,7 @@ export function useAddPhotos(task: Task, room: number) {
       return toast({ tone: 'trouble', message: result.message });
     const reasons = [
       ...result.leftOut,
-      ...result.files.slice(room).map(() => PHOTO_LIMIT),
+      ...result.files.slice(room).map(() => describePhotoLimit()),
     ];
     for (const photo of result.files.slice(0, room))
       await dispatch(addPhoto(task, photo)).catch((error: unknown) =>
@@ -32,10 +33,10 @@ export function useAddPhotos(task: Task, room: number) {
     if (reasons.length > 0)
       toast({
         tone: 'trouble',
-        message: plural(reasons.length, {
-          one: '1 photo was not added',
-          other: count => `${count} photos were not added`,
-        }),
+        message: t(
+          '{count, plural, one {# photo was not added} other {# photos were not added}}',
+          { count: reasons.length }
+        ),
         detail: [...new Set(reasons)].join(' '),
       });
   }

@@ -1,6 +1,6 @@
 // The way to Load the van, with how far loading has got.
 import { useNavigation } from '@react-navigation/native';
-import { plural, totalQuantity } from '@vanward/shared';
+import { t, totalQuantity } from '@vanward/shared';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { Card, IconTile, ListRow } from '../../../components/ui';
 import type { DriverNavigation } from '../../../navigation/driverRoutes';
@@ -19,25 +19,25 @@ function describe({ missing, isReported }: ReturnType<typeof tally>) {
   const count = totalQuantity(missing);
   if (count === 0)
     return isReported
-      ? ({ tone: 'success', detail: 'Everything is aboard' } as const)
+      ? ({ tone: 'success', detail: t('Everything is aboard') } as const)
       : ({
           tone: 'info',
-          detail: 'Everything is ticked. Finish to tell dispatch.',
+          detail: t('Everything is ticked. Finish to tell dispatch.'),
         } as const);
   return isReported
     ? {
         tone: 'progress' as const,
-        detail: plural(count, {
-          one: '1 item is missing',
-          other: many => `${many} items are missing`,
-        }),
+        detail: t(
+          '{count, plural, one {# item is missing} other {# items are missing}}',
+          { count }
+        ),
       }
     : {
         tone: 'info' as const,
-        detail: plural(count, {
-          one: '1 item to load',
-          other: many => `${many} items to load`,
-        }),
+        detail: t(
+          '{count, plural, one {# item to load} other {# items to load}}',
+          { count }
+        ),
       };
 }
 
@@ -55,7 +55,7 @@ export default function LoadVanCard({ day, place }: LoadVanCardProps) {
     <Card rows>
       <ListRow
         leading={<IconTile icon={PackageCheck} tone={tone} />}
-        title="Load the van"
+        title={t('Load the van')}
         detail={detail}
         onPress={() => navigation.navigate('LoadVan', { date: day.date })}
       />

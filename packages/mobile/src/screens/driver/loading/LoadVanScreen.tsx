@@ -1,11 +1,5 @@
 // A trip's parcels, last stop first, ticked off by scan or by hand. Dispatch is told what is missing.
-import {
-  formatCount,
-  formatDate,
-  plural,
-  summariseItems,
-  totalQuantity,
-} from '@vanward/shared';
+import { formatDate, summariseItems, t, totalQuantity } from '@vanward/shared';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -30,16 +24,16 @@ import { finishLoading, scanAboard } from './loadingThunks';
 import StopParcels from './StopParcels';
 import { listTrips, tally, type Line } from './trips';
 
-const TITLE = 'Load the van';
-
 const missingQuestion = (missing: Line[]) => ({
-  title: plural(totalQuantity(missing), {
-    one: 'Tell dispatch that 1 item is missing?',
-    other: count => `Tell dispatch that ${count} items are missing?`,
+  title: t(
+    '{count, plural, one {Tell dispatch that # item is missing?} other {Tell dispatch that # items are missing?}}',
+    { count: totalQuantity(missing) }
+  ),
+  message: t('Not ticked: {items}. You can come back and add what turns up.', {
+    items: summariseItems(missing),
   }),
-  message: `Not ticked: ${summariseItems(missing)}. You can come back and add what turns up.`,
-  confirmLabel: 'Tell dispatch',
-  cancelLabel: 'Keep loading',
+  confirmLabel: t('Tell dispatch'),
+  cancelLabel: t('Keep loading'),
 });
 
 export default function LoadVanScreen({
@@ -61,11 +55,11 @@ export default function LoadVanScreen({
   const handleBack = () => navigation.popTo('Tabs', { screen: 'Today' });
   if (!trip)
     return (
-      <ScreenFrame title={TITLE} onBack={handleBack}>
+      <ScreenFrame title={t('Load the van')} onBack={handleBack}>
         <EmptyState
           icon={PackageCheck}
-          title="Nothing to load"
-          message="None of the stops still to come on this day has items."
+          title={t('Nothing to load')}
+          message={t('None of the stops still to come on this day has items.')}
         />
       </ScreenFrame>
     );
@@ -82,14 +76,14 @@ export default function LoadVanScreen({
   return (
     <ScreenFrame
       bare
-      title={TITLE}
-      subtitle={`${formatDate(date)} · Last stop first`}
+      title={t('Load the van')}
+      subtitle={`${formatDate(date)} · ${t('Last stop first')}`}
       onBack={handleBack}
       actions={
         missing.length > 0 && (
           <Button
             variant="plain"
-            label="Tick all"
+            label={t('Tick all')}
             onPress={() => dispatch(parcelsTicked(lines))}
           />
         )
@@ -98,7 +92,7 @@ export default function LoadVanScreen({
         <Button
           large
           variant={missing.length > 0 ? 'tinted' : 'primary'}
-          label="Finish loading"
+          label={t('Finish loading')}
           onPress={handleFinish}
         />
       }
@@ -116,10 +110,10 @@ export default function LoadVanScreen({
           >
             {trips.length > 1 && (
               <TabStrip
-                label="Trip"
+                label={t('Trip')}
                 options={trips.map(other => ({
                   value: other.number,
-                  label: `Trip ${other.number}`,
+                  label: t('Trip {number}', { number: other.number }),
                 }))}
                 value={trip.number}
                 onChange={setNumber}
@@ -136,7 +130,10 @@ export default function LoadVanScreen({
           contentContainerStyle={styles.content}
         >
           <ProgressBar
-            stage={`${formatCount(aboard)} of ${formatCount(total)} aboard`}
+            stage={t('{aboard, number} of {total, number} aboard', {
+              aboard,
+              total,
+            })}
             share={aboard / total}
           />
           {trip.stops.map(stop => (

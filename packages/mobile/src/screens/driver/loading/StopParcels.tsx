@@ -1,5 +1,5 @@
 // One stop's parcels, to tick off as they go aboard.
-import { describeItem } from '@vanward/shared';
+import { describeItem, t } from '@vanward/shared';
 import Diff from 'lucide-react-native/icons/diff';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -39,7 +39,7 @@ export default memo(function StopParcels(stop: Stop) {
               <IconButton
                 variant="plain"
                 icon={Diff}
-                label={`Only some are aboard: ${name}`}
+                label={t('Only some are aboard: {item}', { item: name })}
                 onPress={() => tick(quantity - 1)}
               />
             )}
@@ -54,7 +54,7 @@ export default memo(function StopParcels(stop: Stop) {
         </View>
         {partly && (
           <ListRow
-            title="Aboard"
+            title={t('Aboard')}
             tone="progress"
             aside={
               <Counter
@@ -73,7 +73,14 @@ export default memo(function StopParcels(stop: Stop) {
   }
 
   return (
-    <Card rows role="group" aria-label={`Stop ${stop.number}: ${task.title}`}>
+    <Card
+      rows
+      role="group"
+      aria-label={t('Stop {number}: {task}', {
+        number: stop.number,
+        task: task.title,
+      })}
+    >
       <ListRow
         leading={<StopNumber stop={stop} />}
         title={task.title}

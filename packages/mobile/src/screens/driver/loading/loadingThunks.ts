@@ -1,5 +1,5 @@
 // What scanning and finishing do while the van is loaded.
-import { scannedParcels, summariseItems } from '@vanward/shared';
+import { scannedParcels, summariseItems, t } from '@vanward/shared';
 import {
   loadReported,
   parcelsTicked,
@@ -21,7 +21,10 @@ export const scanAboard =
         ids.includes(id)
       );
       return lines.length > 0
-        ? { lines, detail: `Stop ${number}: ${task.title}` }
+        ? {
+            lines,
+            detail: t('Stop {number}: {task}', { number, task: task.title }),
+          }
         : [];
     });
     const waiting = owners.find(({ lines }) =>
@@ -31,7 +34,7 @@ export const scanAboard =
     if (!owner) {
       const stray = describeStrayParcel(code, selectMyTasks(getState()), date);
       return stray.kind === 'elsewhere'
-        ? { ...stray, detail: 'It is not on this trip’s list.' }
+        ? { ...stray, detail: t('It is not on this trip’s list.') }
         : stray;
     }
 
@@ -39,13 +42,13 @@ export const scanAboard =
     if (!waiting)
       return {
         kind: 'repeated',
-        message: `Already aboard: ${summariseItems(lines)}`,
+        message: t('Already aboard: {items}', { items: summariseItems(lines) }),
         detail,
       };
     dispatch(parcelsTicked(lines));
     return {
       kind: 'ticked',
-      message: `Aboard: ${summariseItems(lines)}`,
+      message: t('Aboard: {items}', { items: summariseItems(lines) }),
       detail,
     };
   };

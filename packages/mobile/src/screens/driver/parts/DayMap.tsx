@@ -1,5 +1,5 @@
 // The day's stops, the way between them and the driver's own position.
-import type { Task } from '@vanward/shared';
+import { t, type Task } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../../device/DeviceProvider';
 import type {
@@ -98,7 +98,7 @@ export default function DayMap({ day, insets, chosen, onOpen }: DayMapProps) {
               lat: fix.lat,
               lng: fix.lng,
               colour,
-              title: 'You',
+              title: t('You'),
               initials: initials(name),
               stale: false,
             },
@@ -109,7 +109,7 @@ export default function DayMap({ day, insets, chosen, onOpen }: DayMapProps) {
 
   return (
     <MapView
-      accessibilityLabel="Map of your route"
+      accessibilityLabel={t('Map of your route')}
       pins={pins}
       lines={lines}
       drivers={drivers}

@@ -1,5 +1,5 @@
 // Hands a stop to the device's maps app.
-import type { Point } from '@vanward/shared';
+import { t, type Point } from '@vanward/shared';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { Button, useToast } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
@@ -17,7 +17,7 @@ export default function NavigateButton({
     if (!(await links.navigate({ lat, lng })))
       toast({
         tone: 'trouble',
-        message: 'No maps app could be opened on this device',
+        message: t('No maps app could be opened on this device'),
       });
   };
   return (
@@ -25,7 +25,7 @@ export default function NavigateButton({
       large
       variant="tinted"
       icon={Navigation}
-      label="Navigate"
+      label={t('Navigate')}
       onPress={handlePress}
     />
   );

@@ -1,5 +1,5 @@
 // The step that moves an open task on, beside whatever else suits its state.
-import { STEPS, type ActionType, type TaskState } from '@vanward/shared';
+import { STEPS, t, type ActionType, type TaskState } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Play from 'lucide-react-native/icons/play';
@@ -37,7 +37,7 @@ export default function StepButtons({
 }: StepButtonsProps) {
   const main = MAIN_STEPS[task.state];
   if (!main) return null;
-  const caption = `Stop ${number}: ${task.title}`;
+  const caption = t('Stop {number}: {task}', { number, task: task.title });
   return (
     <View role="group" aria-label={caption} style={styles.group}>
       {captioned && (

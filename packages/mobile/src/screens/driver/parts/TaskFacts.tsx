@@ -1,13 +1,13 @@
 // What to know about a stop at a glance: its window, whether it is late, and what it needs.
 import {
-  clockTimeIn,
-  countOf,
   formatDate,
   formatDue,
   formatLoad,
   formatMoney,
+  formatTime,
   isOpen,
   secondsPastDue,
+  t,
   toMillis,
   totalQuantity,
   type Arrival,
@@ -52,7 +52,7 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
   const { timezone, currency, checklists, ...units } = useOrganisation();
   const pairNote = usePairNote(task);
   const goods = formatLoad(task, units);
-  const window = formatDue(task, timezone) ?? 'Any time';
+  const window = formatDue(task, timezone) ?? t('Any time');
   const documentCount = useAppSelector(selectDocuments).filter(
     ({ taskId }) => taskId === task.id
   ).length;
@@ -61,7 +61,11 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
 
   const facts: Fact[] = [
     late
-      ? { icon: Clock, label: `${window}, late`, tone: 'trouble' }
+      ? {
+          icon: Clock,
+          label: t('{time}, late', { time: window }),
+          tone: 'trouble',
+        }
       : { icon: Clock, label: window },
   ];
   if (task.date !== today)
@@ -71,38 +75,57 @@ export default function TaskFacts({ task, arrival }: TaskFactsProps) {
       tone: 'progress',
     });
   if (arrival) {
-    const expected = `Expected ${clockTimeIn(arrival.atMs, timezone)}`;
+    const time = formatTime(arrival.atMs, timezone);
     facts.push(
       arrival.lateS > 0 && !late
-        ? { icon: Flag, label: `${expected}, late`, tone: 'trouble' }
-        : { icon: Flag, label: expected }
+        ? {
+            icon: Flag,
+            label: t('Expected {time}, late', { time }),
+            tone: 'trouble',
+          }
+        : { icon: Flag, label: t('Expected {time}', { time }) }
     );
   }
   if (task.priority === 'urgent' && isOpen(task.state))
-    facts.unshift({ icon: Zap, label: 'Urgent', tone: 'trouble' });
+    facts.unshift({ icon: Zap, label: t('Urgent'), tone: 'trouble' });
   if (task.readyAt && toMillis(task.readyAt) > now && isOpen(task.state))
     facts.push({
       icon: Hourglass,
-      label: `Goods ready from ${clockTimeIn(task.readyAt, timezone)}`,
+      label: t('Goods ready from {time}', {
+        time: formatTime(task.readyAt, timezone),
+      }),
     });
-  if (goods) facts.push({ icon: Package, label: `Load ${goods}` });
+  if (goods)
+    facts.push({
+      icon: Package,
+      label: t('Load {amount}', { amount: goods, context: 'noun' }),
+    });
   if (task.items.length > 0)
     facts.push({
       icon: Boxes,
-      label: countOf(totalQuantity(task.items), 'item'),
+      label: t('{count, plural, one {# item} other {# items}}', {
+        count: totalQuantity(task.items),
+      }),
     });
   if (task.amountDue && isOpen(task.state))
     facts.push({
       icon: Banknote,
-      label: `Collect ${formatMoney(task.amountDue, currency)}`,
+      label: t('Collect {amount}', {
+        amount: formatMoney(task.amountDue, currency),
+      }),
     });
   if (isOpen(task.state)) facts.push(...listRequirements(task, checklists));
   if (documentCount > 0)
-    facts.push({ icon: Paperclip, label: countOf(documentCount, 'file') });
+    facts.push({
+      icon: Paperclip,
+      label: t('{count, plural, one {# file} other {# files}}', {
+        count: documentCount,
+      }),
+    });
   if (task.clientNote && isOpen(task.state))
     facts.push({
       icon: MessageSquareText,
-      label: 'Note from the client',
+      label: t('Note from the client'),
       tone: 'progress',
     });
   if (pairNote) facts.push({ icon: Link, ...pairNote });

@@ -4,6 +4,7 @@ import {
   isMissed,
   isOpen,
   loadedAtDepot,
+  t,
   type Route,
   type Task,
 } from '@vanward/shared';
@@ -16,13 +17,15 @@ export const hasNoGoods = (drop: Task, pickup?: Task) =>
 function goodsMissing(task: Task, tasks: Task[], routes: Route[]) {
   const pickup = tasks.find(({ id }) => id === task.pickupId);
   if (hasNoGoods(task, pickup))
-    return 'Its pickup was not made, so there may be nothing to deliver.';
+    return t('Its pickup was not made, so there may be nothing to deliver.');
   if (pickup && isOpen(pickup.state))
-    return `Its goods are still to be picked up at ${pickup.address}.`;
+    return t('Its goods are still to be picked up at {address}.', {
+      address: pickup.address,
+    });
   const route = routes.find(({ date }) => date === task.date);
   return reloadBefore(task, tasks, route) &&
     loadedAtDepot([task], tasks).length > 0
-    ? 'It comes after a reload that you have not confirmed.'
+    ? t('It comes after a reload that you have not confirmed.')
     : null;
 }
 
@@ -34,15 +37,18 @@ export function startQuestion(
 ) {
   if (task.date > today)
     return {
-      title: 'Start tomorrow’s stop?',
-      message: `${task.title} is planned for ${formatDate(task.date)}. Dispatch and the client will see that you are on your way.`,
-      confirmLabel: 'Start today',
+      title: t('Start tomorrow’s stop?'),
+      message: t(
+        '{task} is planned for {date}. Dispatch and the client will see that you are on your way.',
+        { task: task.title, date: formatDate(task.date) }
+      ),
+      confirmLabel: t('Start today'),
     };
   const message = goodsMissing(task, tasks, routes);
   if (!message) return null;
   return {
-    title: 'Start without the goods?',
+    title: t('Start without the goods?'),
     message,
-    confirmLabel: 'Start anyway',
+    confirmLabel: t('Start anyway'),
   };
 }

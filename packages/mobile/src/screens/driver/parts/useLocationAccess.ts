@@ -1,4 +1,5 @@
 // How location stands, in words, and the way to put it right.
+import { t } from '@vanward/shared';
 import type { UiAction } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import type { LocationPermission } from '../../../device/types';
@@ -17,17 +18,19 @@ interface AccessWords {
   detail?: string;
 }
 
-const NO_POSITION = {
-  problem: 'Your location cannot be found',
-  detail:
-    'Tasks still work, but no drive is recorded. Check that Location is switched on in this device’s settings.',
-};
+const noPositionWords = () => ({
+  problem: t('Your location cannot be found'),
+  detail: t(
+    'Tasks still work, but no drive is recorded. Check that Location is switched on in this device’s settings.'
+  ),
+});
 
-const ASLEEP = {
-  problem: 'Location is paused',
-  detail:
-    'You have had no task for two hours. Vanward now hears of new work only while it is on screen, and then shares your location again.',
-};
+const asleepWords = () => ({
+  problem: t('Location is paused'),
+  detail: t(
+    'You have had no task for two hours. Vanward now hears of new work only while it is on screen, and then shares your location again.'
+  ),
+});
 
 function wordsFor(
   { status, approximate }: LocationPermission,
@@ -35,40 +38,45 @@ function wordsFor(
 ): AccessWords {
   if (status === 'not-asked') {
     return {
-      summary: 'Not asked yet',
-      problem: 'Location permission is missing',
-      detail: 'Tasks still work, but dispatch cannot see where you are.',
+      summary: t('Not asked yet', { context: 'permission' }),
+      problem: t('Location permission is missing'),
+      detail: t('Tasks still work, but dispatch cannot see where you are.'),
     };
   }
   if (status === 'denied') {
     return {
-      summary: 'Denied',
-      problem: 'Location permission is denied',
+      summary: t('Denied', { context: 'permission' }),
+      problem: t('Location permission is denied'),
       detail: onPhone
-        ? 'Tasks still work. To share your location, allow it in system settings.'
-        : 'Tasks still work. To share your location, allow it in your browser’s site settings.',
+        ? t(
+            'Tasks still work. To share your location, allow it in system settings.'
+          )
+        : t(
+            'Tasks still work. To share your location, allow it in your browser’s site settings.'
+          ),
     };
   }
   if (status === 'foreground-only') {
     return {
-      summary: 'While in use',
-      problem: 'Background location is denied',
-      detail: 'Your location is shared only while Vanward is on screen.',
+      summary: t('While in use', { context: 'permission' }),
+      problem: t('Background location is denied'),
+      detail: t('Your location is shared only while Vanward is on screen.'),
     };
   }
   if (approximate) {
     return {
-      summary: 'Approximate',
-      problem: 'Precise location is off',
-      detail: 'The distance that you drive cannot be measured.',
+      summary: t('Approximate', { context: 'permission' }),
+      problem: t('Precise location is off'),
+      detail: t('The distance that you drive cannot be measured.'),
     };
   }
   return onPhone
-    ? { summary: 'Always' }
+    ? { summary: t('Always', { context: 'permission' }) }
     : {
-        summary: 'Allowed',
-        detail:
-          'A browser shares where you are only while Vanward is on screen.',
+        summary: t('Allowed', { context: 'permission' }),
+        detail: t(
+          'A browser shares where you are only while Vanward is on screen.'
+        ),
       };
 }
 
@@ -89,22 +97,22 @@ export function useLocationAccess() {
 
   const asked = permission.status !== 'not-asked';
   const ask: UiAction = {
-    label: 'Allow location',
+    label: t('Allow location'),
     onPress: () =>
       attempt(() => dispatch(askForLocation({ background: false }))),
   };
   const opening = (open?: (() => Promise<void>) | null) =>
     open
-      ? { label: 'Open system settings', onPress: () => attempt(open) }
+      ? { label: t('Open system settings'), onPress: () => attempt(open) }
       : undefined;
   const words = { ...wordsFor(permission, worksInBackground), asked };
   if (noPosition)
     return {
       ...words,
-      ...NO_POSITION,
+      ...noPositionWords(),
       remedy: opening(openLocationSwitch ?? openSettings),
     };
   if (asleep && !words.problem)
-    return { ...words, ...ASLEEP, remedy: undefined };
+    return { ...words, ...asleepWords(), remedy: undefined };
   return { ...words, remedy: asked ? opening(openSettings) : ask };
 }

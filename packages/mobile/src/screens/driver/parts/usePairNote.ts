@@ -6,6 +6,7 @@ import {
   isOpen,
   otherHalves,
   pairLabel,
+  t,
   type Task,
 } from '@vanward/shared';
 import { selectMyTasks } from '../../../store/driver/driverSelectors';
@@ -18,12 +19,12 @@ const selectOtherHalves = createSelector([selectMyTasks], otherHalves<Task>);
 function warningFor(task: Task, other?: Task) {
   if (!task.pickupId)
     return other && isMissed(other)
-      ? 'Its drop was called off. Ask dispatch.'
+      ? t('Its drop was called off. Ask dispatch.')
       : null;
   if (hasNoGoods(task, other))
-    return 'Nothing to deliver: its pickup was not made';
+    return t('Nothing to deliver: its pickup was not made');
   return task.goodsWithId && task.goodsWithId !== task.driverId
-    ? 'Another driver picked the goods up. Ask dispatch.'
+    ? t('Another driver picked the goods up. Ask dispatch.')
     : null;
 }
 
@@ -38,8 +39,11 @@ export function usePairNote(task: Task): { label: string; tone?: Tone } | null {
     const day = formatDate(other.date);
     return {
       label: task.pickupId
-        ? `Pickup on ${day}: ${other.address}`
-        : `Drop on ${day}: ${other.address}`,
+        ? t('Pickup on {date}: {address}', {
+            date: day,
+            address: other.address,
+          })
+        : t('Drop on {date}: {address}', { date: day, address: other.address }),
     };
   }
   const number =

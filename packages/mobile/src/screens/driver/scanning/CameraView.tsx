@@ -1,4 +1,5 @@
 // The camera's picture with its torch, or why there is none.
+import { t } from '@vanward/shared';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useRef, useState } from 'react';
@@ -19,14 +20,14 @@ const OUT_OF_VIEW_TICKS = 4;
 const TICK_MS = 400;
 const SHARE_OF_WINDOW = 0.2;
 
-const FAULTS = {
-  denied: 'Vanward is not allowed to use the camera',
-  unavailable: 'The camera is not available',
-};
-const ADVICE = {
-  denied: 'Allow it in your settings, or type the barcode.',
-  unavailable: 'Type the barcode, or use a scanner.',
-};
+const faults = () => ({
+  denied: t('Vanward is not allowed to use the camera'),
+  unavailable: t('The camera is not available'),
+});
+const advice = () => ({
+  denied: t('Allow it in your settings, or type the barcode.'),
+  unavailable: t('Type the barcode, or use a scanner.'),
+});
 
 export default function CameraView({ onScan }: CameraViewProps) {
   const { Scanner } = useDevice();
@@ -51,9 +52,9 @@ export default function CameraView({ onScan }: CameraViewProps) {
     return (
       <Banner
         tone="neutral"
-        message={FAULTS[state.status]}
-        detail={ADVICE[state.status]}
-        action={{ label: 'Try again', onPress: () => setState(null) }}
+        message={faults()[state.status]}
+        detail={advice()[state.status]}
+        action={{ label: t('Try again'), onPress: () => setState(null) }}
       />
     );
   return (
@@ -68,7 +69,7 @@ export default function CameraView({ onScan }: CameraViewProps) {
       ]}
     >
       <Scanner
-        accessibilityLabel="Barcode scanner"
+        accessibilityLabel={t('Barcode scanner')}
         torch={torch}
         onScan={handleScan}
         onStateChange={setState}
@@ -77,7 +78,7 @@ export default function CameraView({ onScan }: CameraViewProps) {
         <IconButton
           variant="floating"
           icon={torch ? FlashlightOff : Flashlight}
-          label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+          label={torch ? t('Turn the torch off') : t('Turn the torch on')}
           onPress={() => setTorch(!torch)}
           style={styles.torch}
         />

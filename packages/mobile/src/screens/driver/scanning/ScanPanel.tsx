@@ -1,4 +1,5 @@
 // Takes barcodes from the camera, a keyboard scanner or typing, and says what each one was.
+import { t } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
@@ -57,17 +58,17 @@ export default function ScanPanel({ onScan }: ScanPanelProps) {
   const switchButton = byCamera
     ? {
         icon: CameraOff,
-        label: 'Turn the camera off',
+        label: t('Turn the camera off'),
         onPress: () => dispatch(scannerChosen('keyboard')),
       }
     : {
         icon: Camera,
-        label: 'Scan with the camera',
+        label: t('Scan with the camera'),
         onPress: () => dispatch(scannerChosen('camera')),
       };
   const enterButton = {
     icon: CornerDownLeft,
-    label: 'Enter this barcode',
+    label: t('Enter this barcode'),
     onPress: () => handleTyped(typed),
   };
 
@@ -77,9 +78,9 @@ export default function ScanPanel({ onScan }: ScanPanelProps) {
       <TextBox
         // Without the camera it takes the focus, which a keyboard scanner needs on a phone.
         key={String(byCamera)}
-        label="Barcode"
+        label={t('Barcode')}
         placeholder={
-          byCamera ? 'Or type the barcode' : 'Scan or type a barcode'
+          byCamera ? t('Or type the barcode') : t('Scan or type a barcode')
         }
         icon={ScanBarcode}
         autoFocus={!byCamera}

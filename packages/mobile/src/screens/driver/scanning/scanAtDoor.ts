@@ -3,6 +3,7 @@ import {
   labelCodeOf,
   scannedParcels,
   summariseItems,
+  t,
   type Task,
 } from '@vanward/shared';
 import { draftChanged, selectDraft } from '../../../store/door/doorSlice';
@@ -26,7 +27,10 @@ export const scanAtDoor =
     ];
     const names = summariseItems(parcels);
     if (scans.length === before.length)
-      return { kind: 'repeated', message: `Already scanned: ${names}` };
+      return {
+        kind: 'repeated',
+        message: t('Already scanned: {items}', { items: names }),
+      };
     dispatch(draftChanged({ task, changes: { scans } }));
-    return { kind: 'ticked', message: `Scanned: ${names}` };
+    return { kind: 'ticked', message: t('Scanned: {items}', { items: names }) };
   };

@@ -1,5 +1,11 @@
 // What the driver is told about a scan.
-import { formatDate, isOpen, scannedParcels, type Task } from '@vanward/shared';
+import {
+  formatDate,
+  isOpen,
+  scannedParcels,
+  t,
+  type Task,
+} from '@vanward/shared';
 
 export interface ScanResult {
   kind: 'ticked' | 'repeated' | 'elsewhere' | 'unknown';
@@ -20,28 +26,38 @@ export function describeStrayParcel(
   if (!owner)
     return {
       kind: 'unknown',
-      message: 'This parcel is not on your route',
+      message: t('This parcel is not on your route'),
       detail: code.slice(0, 60),
     };
 
   const number =
     tasks.filter(task => task.date === owner.date).indexOf(owner) + 1;
-  const stop = `${number}, ${owner.title}`;
+  const { title } = owner;
   const result = { kind: 'elsewhere', detail: owner.address } as const;
   if (owner.date !== date)
     return {
       ...result,
-      message: `This is for stop ${stop}, on ${formatDate(owner.date)}`,
+      message: t('This is for stop {number}, {task}, on {date}', {
+        number,
+        task: title,
+        date: formatDate(owner.date),
+      }),
     };
   if (owner.state === 'cancelled')
     return {
       ...result,
-      message: `This was for stop ${stop}, which is cancelled`,
+      message: t('This was for stop {number}, {task}, which is cancelled', {
+        number,
+        task: title,
+      }),
     };
   return {
     ...result,
     message: isOpen(owner.state)
-      ? `This is for stop ${stop}`
-      : `This was for stop ${stop}, which is finished`,
+      ? t('This is for stop {number}, {task}', { number, task: title })
+      : t('This was for stop {number}, {task}, which is finished', {
+          number,
+          task: title,
+        }),
   };
 }

@@ -14,7 +14,7 @@ export function useKeyboardScanner(onScan: (code: string) => void) {
     function handleKey(event: KeyboardEvent) {
       const { key, target, timeStamp } = event;
       if (
-        (target as Element).closest('input, textarea') ||
+        (target as Element).closest('input,textarea') ||
         event.ctrlKey ||
         event.metaKey
       )

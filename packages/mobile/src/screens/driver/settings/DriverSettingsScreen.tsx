@@ -1,5 +1,5 @@
 // Settings with the driver's own sections: location, their trail, and what the device sends.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -28,11 +28,10 @@ export default function DriverSettingsScreen() {
   const unsentWarning = useAppSelector(selectUnsentWarning);
   const [sheet, setSheet] = useState<'trail' | 'unsent'>();
   const handleClose = () => setSheet(undefined);
-  const privacy = plural(locationRetentionDays, {
-    one: `Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after 1 day.`,
-    other: days =>
-      `Your location is collected only on shift. It is linked to you, seen by ${name}, and deleted after ${days} days.`,
-  });
+  const privacy = t(
+    '{count, plural, one {Your location is collected only on shift. It is linked to you, seen by {firm}, and deleted after # day.} other {Your location is collected only on shift. It is linked to you, seen by {firm}, and deleted after # days.}}',
+    { count: locationRetentionDays, firm: name }
+  );
 
   return (
     <SettingsScreen
@@ -40,14 +39,14 @@ export default function DriverSettingsScreen() {
       onBeforeSignOut={() => dispatch(windDown())}
     >
       <ScreenSection
-        title="Location"
+        title={t('Location')}
         note={[access?.detail, privacy].filter(Boolean).join(' ')}
       >
         <Card rows>
           <ListRow
             icon={access?.problem ? MapPinOff : MapPin}
             tone={access?.problem ? 'progress' : undefined}
-            title="Permission"
+            title={t('Permission')}
             value={access?.summary}
           />
           {access?.remedy && (
@@ -60,20 +59,22 @@ export default function DriverSettingsScreen() {
           )}
           <ListRow
             icon={Footprints}
-            title="Your trail"
+            title={t('Your trail')}
             onPress={() => setSheet('trail')}
           />
         </Card>
       </ScreenSection>
       <ScreenSection
-        title="This device"
-        note="Diagnostics go to your firm’s own server, linked to you: the app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work. They help dispatch to tell why a van has gone quiet."
+        title={t('This device')}
+        note={t(
+          'Diagnostics go to your firm’s own server, linked to you: the app’s version and errors, the device’s model and battery level, the location permission and the amount of unsent work. They help dispatch to tell why a van has gone quiet.'
+        )}
       >
         <OpenInAppCard email={email} />
         <Card rows>
           <ListRow
             icon={CloudUpload}
-            title="Unsent work"
+            title={t('Unsent work')}
             value={sending.label}
             onPress={() => setSheet('unsent')}
           />

@@ -1,5 +1,5 @@
 // Where the firm has a driver on record for a day, and when that is deleted.
-import { formatDate, locationApi, plural } from '@vanward/shared';
+import { formatDate, locationApi, t } from '@vanward/shared';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,10 +26,10 @@ interface TrailSheetProps {
 
 function describeExpiry(pointCount: number, deletedOn: string) {
   const date = formatDate(deletedOn, 'longWithYear');
-  return plural(pointCount, {
-    one: `1 point, to be deleted on ${date}`,
-    other: count => `${count} points, to be deleted on ${date}`,
-  });
+  return t(
+    '{count, plural, one {# point, to be deleted on {date}} other {# points, to be deleted on {date}}}',
+    { count: pointCount, date }
+  );
 }
 
 export default function TrailSheet({ onClose }: TrailSheetProps) {
@@ -66,7 +66,7 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
         id: 'last',
         colour,
         label: '',
-        title: 'Last recorded position',
+        title: t('Last recorded position'),
       })),
     [fit, colour]
   );
@@ -75,7 +75,7 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
     if (error)
       return (
         <ErrorState
-          title="Your trail could not be loaded"
+          title={t('Your trail could not be loaded')}
           error={error}
           onRetry={refetch}
         />
@@ -86,13 +86,13 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
         <EmptyState
           icon={Footprints}
           tone="neutral"
-          title="Nothing is stored for this day"
-          message="A trail is recorded only while you are on shift."
+          title={t('Nothing is stored for this day')}
+          message={t('A trail is recorded only while you are on shift.')}
         />
       );
     return (
       <MapView
-        accessibilityLabel="Map of your trail"
+        accessibilityLabel={t('Map of your trail')}
         lines={lines}
         pins={pins}
         fit={fit}
@@ -101,7 +101,7 @@ export default function TrailSheet({ onClose }: TrailSheetProps) {
   }
 
   return (
-    <FormSheet title="Your trail" width={640} onClose={onClose}>
+    <FormSheet title={t('Your trail')} width={640} onClose={onClose}>
       <DateStepper value={date} today={today} onChange={setDate} />
       <View style={styles.map}>{renderTrail()}</View>
       <AppText tone="neutral" centred style={styles.caption}>

@@ -1,6 +1,6 @@
 // The full-screen pad on which a client signs, which completes the task.
 import { useNavigation } from '@react-navigation/native';
-import { signerNameSchema, STEPS, type Task } from '@vanward/shared';
+import { signerNameSchema, STEPS, t, type Task } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -36,10 +36,10 @@ interface SignatureFormProps {
 const schema = z.object({ signerName: signerNameSchema });
 
 function hintFor(ink: Ink, named: boolean) {
-  if (ink === 'dots') return 'A dot is not enough. Please sign.';
+  if (ink === 'dots') return t('A dot is not enough. Please sign.');
   return ink === 'signature' && !named
-    ? 'Now add the client’s name'
-    : 'Sign to confirm the work was done';
+    ? t('Now add the client’s name')
+    : t('Sign to confirm the work was done');
 }
 
 export default function SignatureForm({ task }: SignatureFormProps) {
@@ -68,7 +68,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
       const pngBase64 = await pad.current?.exportPng();
       if (!pngBase64)
         throw new TapError(
-          'The signature could not be read. Clear the pad and sign again.'
+          t('The signature could not be read. Clear the pad and sign again.')
         );
       await dispatch(completeStop(task, { ...values, pngBase64 }));
     }
@@ -86,13 +86,13 @@ export default function SignatureForm({ task }: SignatureFormProps) {
       <Button
         large
         variant="secondary"
-        label="Clear"
+        label={t('Clear', { context: 'signature' })}
         disabled={!hasStrokes}
         onPress={() => pad.current?.clear()}
       />
       <Button
         large
-        label="Confirm"
+        label={t('Confirm')}
         disabled={ink !== 'signature' || !named}
         busy={busy}
         onPress={submit}
@@ -104,7 +104,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
   return (
     <ScreenFrame
       bare
-      title="Signature"
+      title={t('Signature')}
       subtitle={`${task.title} · ${task.address}`}
       onBack={() => navigation.goBack()}
       {...(beside
@@ -124,7 +124,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
           <TextField
             control={control}
             name="signerName"
-            label="Client name"
+            label={t('Client name')}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
@@ -132,7 +132,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
           />
           {!!clientName && (
             <PillGroup
-              label="Expected signer"
+              label={t('Expected signer')}
               options={[
                 { value: clientName, label: clientName, icon: UserRound },
               ]}
@@ -151,7 +151,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
         >
           <SignaturePad
             ref={pad}
-            accessibilityLabel="Signature pad"
+            accessibilityLabel={t('Signature pad')}
             onInkChange={setInk}
           />
           <View style={styles.line}>

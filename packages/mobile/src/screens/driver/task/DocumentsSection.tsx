@@ -1,4 +1,5 @@
 // The documents that dispatch has attached to a stop.
+import { t } from '@vanward/shared';
 import { DocumentRow } from '../../../components/files';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { Card } from '../../../components/ui';
@@ -15,7 +16,7 @@ export default function DocumentsSection({ taskId }: DocumentsSectionProps) {
   );
   if (documents.length === 0) return null;
   return (
-    <ScreenSection title="Documents">
+    <ScreenSection title={t('Documents')}>
       <Card rows>
         {documents.map(document => (
           <DocumentRow key={document.id} document={document} keepOffline />

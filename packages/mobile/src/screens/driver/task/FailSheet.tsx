@@ -3,6 +3,7 @@ import {
   failReasonsOf,
   MAX_PHOTOS,
   reasonSchema,
+  t,
   type Task,
 } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
@@ -47,7 +48,7 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
     );
 
   const { field, submit, busy, dirty, failure } = useReasonForm(
-    'Reason',
+    t('Reason'),
     async reason => {
       await dispatch(
         failStop(
@@ -63,12 +64,12 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
   const action =
     lacksPhoto && excuse === undefined
       ? {
-          label: 'Take photo',
+          label: t('Take photo'),
           icon: Camera,
           onPress: () => addPhotos(pickers.camera()),
         }
       : {
-          label: 'Mark as failed',
+          label: t('Mark as failed'),
           variant: 'danger' as const,
           disabled: lacksPhoto && !reasonSchema.safeParse(excuse).success,
           busy,
@@ -77,7 +78,7 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
 
   return (
     <FormSheet
-      title="What went wrong?"
+      title={t('What went wrong?')}
       dirty={dirty && !usual.includes(field.value)}
       action={action}
       failure={failure}
@@ -90,12 +91,12 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
       <ReasonFields
         {...field}
         usual={usual}
-        hint="Dispatch sees this. A failed task cannot be reopened."
+        hint={t('Dispatch sees this. A failed task cannot be reopened.')}
         multiline
       />
       {lacksPhoto && (
         <>
-          <Banner icon={Camera} message="This reason needs a photo." />
+          <Banner icon={Camera} message={t('This reason needs a photo.')} />
           <SkipFields kind="photo" reason={excuse} onChange={setExcuse} />
         </>
       )}

@@ -1,5 +1,5 @@
 // The way to say that a stop was completed by mistake.
-import { isDelivered, type Task } from '@vanward/shared';
+import { isDelivered, t, type Task } from '@vanward/shared';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import MistakeForm from '../../../components/door/MistakeForm';
@@ -22,8 +22,8 @@ export default function MistakeRow({ task }: MistakeRowProps) {
         <Card rows>
           <ListRow
             icon={Eraser}
-            title="Mark as a mistake"
-            detail="If this stop was not really done"
+            title={t('Mark as a mistake')}
+            detail={t('If this stop was not really done')}
             onPress={() => setMarking(true)}
           />
         </Card>

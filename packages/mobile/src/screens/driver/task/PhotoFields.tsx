@@ -1,5 +1,5 @@
 // A stop's photos, and the buttons that add more.
-import { MAX_PHOTOS, plural, type Task } from '@vanward/shared';
+import { MAX_PHOTOS, t, type Task } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import ButtonRow from '../../../components/layout/ButtonRow';
 import { AppText, Banner, Button } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import { space } from '../../../theme/tokens';
-import { PHOTO_LIMIT, useAddPhotos } from '../inHand/useAddPhotos';
+import { describePhotoLimit, useAddPhotos } from '../inHand/useAddPhotos';
 import PhotoTile from './PhotoTile';
 import { useProof } from './useProof';
 
@@ -38,11 +38,11 @@ export default function PhotoFields({ task }: PhotoFieldsProps) {
       {refusedCount > 0 && (
         <Banner
           tone="trouble"
-          message={plural(refusedCount, {
-            one: '1 picture was refused',
-            other: count => `${count} pictures were refused`,
-          })}
-          detail="Scroll up to see why, and to try again."
+          message={t(
+            '{count, plural, one {# picture was refused} other {# pictures were refused}}',
+            { count: refusedCount }
+          )}
+          detail={t('Scroll up to see why, and to try again.')}
         />
       )}
       {room > 0 && (
@@ -50,20 +50,20 @@ export default function PhotoFields({ task }: PhotoFieldsProps) {
           <Button
             variant="secondary"
             icon={Camera}
-            label="Take photo"
+            label={t('Take photo')}
             onPress={() => addPhotos(pickers.camera())}
           />
           <Button
             variant="secondary"
             icon={Images}
-            label="Choose photos"
+            label={t('Choose photos')}
             onPress={() => addPhotos(pickers.images())}
           />
         </ButtonRow>
       )}
       {room <= 0 && (
         <AppText variant="detail" tone="neutral">
-          {PHOTO_LIMIT}
+          {describePhotoLimit()}
         </AppText>
       )}
     </>

@@ -1,5 +1,5 @@
 // One of a stop's photos, which the driver who took it can remove.
-import type { Task } from '@vanward/shared';
+import { t, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { StoredImage } from '../../../components/files';
 import { Button, useConfirm } from '../../../components/ui';
@@ -14,30 +14,31 @@ interface PhotoTileProps {
   number: number;
 }
 
-const QUESTION = {
-  title: 'Remove this photo?',
-  message:
-    'It is deleted here and for dispatch. The task’s history notes that you removed a photo.',
-  confirmLabel: 'Remove',
+const removalQuestion = () => ({
+  title: t('Remove this photo?'),
+  message: t(
+    'It is deleted here and for dispatch. The task’s history notes that you removed a photo.'
+  ),
+  confirmLabel: t('Remove'),
   destructive: true,
-};
+});
 
 export default function PhotoTile({ task, photo, number }: PhotoTileProps) {
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const handleRemove = async () => {
-    if (await confirm(QUESTION))
+    if (await confirm(removalQuestion()))
       await attempt(() => dispatch(removePhoto(task, photo.id)));
   };
   return (
     <View style={styles.tile}>
-      <StoredImage file={photo.file} label={`Photo ${number}`} />
+      <StoredImage file={photo.file} label={t('Photo {number}', { number })} />
       {photo.own && (
         <Button
           variant="plain"
-          label="Remove"
-          aria-label={`Remove photo ${number}`}
+          label={t('Remove')}
+          aria-label={t('Remove photo {number}', { number })}
           onPress={handleRemove}
           style={styles.remove}
         />

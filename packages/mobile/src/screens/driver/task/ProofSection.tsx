@@ -1,5 +1,5 @@
 // What the driver records at a stop. Photos can be added after it has ended too.
-import { isOpen, listOutcomeFacts, type Task } from '@vanward/shared';
+import { isOpen, listOutcomeFacts, t, type Task } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import NoteField from '../../../components/door/NoteField';
 import OutcomeFacts from '../../../components/door/OutcomeFacts';
@@ -22,7 +22,7 @@ export default function ProofSection({ task }: ProofSectionProps) {
   const facts = listOutcomeFacts(task.outcome, useOrganisation().currency);
 
   return (
-    <ScreenSection title="Proof">
+    <ScreenSection title={t('Proof')}>
       {facts.length > 0 && (
         <Card>
           <OutcomeFacts facts={facts} />
@@ -31,7 +31,11 @@ export default function ProofSection({ task }: ProofSectionProps) {
       {signature && (
         <StoredImage
           file={signature.file}
-          label={`Signature of ${task.signerName ?? 'the client'}`}
+          label={
+            task.signerName
+              ? t('Signature of {name}', { name: task.signerName })
+              : t('Signature of the client')
+          }
           resizeMode="contain"
           style={styles.signature}
         />
@@ -41,7 +45,7 @@ export default function ProofSection({ task }: ProofSectionProps) {
         <NoteField
           {...form}
           variant="secondary"
-          hint="It goes to dispatch when you complete or fail this stop."
+          hint={t('It goes to dispatch when you complete or fail this stop.')}
         />
       )}
     </ScreenSection>

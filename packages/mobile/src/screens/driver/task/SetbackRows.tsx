@@ -1,5 +1,5 @@
 // The ways out of a stop other than its usual Complete.
-import { STEPS, type Task } from '@vanward/shared';
+import { STEPS, t, type Task } from '@vanward/shared';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -24,8 +24,8 @@ export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
         {STEPS.complete.from.includes(task.state) && (
           <ListRow
             icon={ClipboardPen}
-            title="Record goods or money"
-            detail="If you took something back, or were paid"
+            title={t('Record goods or money')}
+            detail={t('If you took something back, or were paid')}
             onPress={() => dispatch(openFinishSheet(task, true))}
           />
         )}
@@ -35,8 +35,8 @@ export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
             title={STEPS.put_back.label}
             detail={
               task.state === 'en_route'
-                ? 'If you started the wrong stop'
-                : 'If you tapped Arrived by mistake'
+                ? t('If you started the wrong stop')
+                : t('If you tapped Arrived by mistake')
             }
             trailing={null}
             disabled={stepper.settling}
@@ -46,8 +46,8 @@ export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
         <ListRow
           icon={CircleX}
           tone="trouble"
-          title="Fail task"
-          detail="If it cannot be done"
+          title={t('Fail task')}
+          detail={t('If it cannot be done')}
           onPress={() => setFailing(true)}
         />
       </Card>

@@ -2,6 +2,7 @@
 import {
   formatDuration,
   isOpen,
+  t,
   type Arrival,
   type Task,
 } from '@vanward/shared';
@@ -23,7 +24,8 @@ interface StopDetailsProps {
 const describeWork = ({ type, durationMin }: Task) =>
   [
     typeLabels()[type],
-    durationMin > 0 && `about ${formatDuration(durationMin * 60)}`,
+    durationMin > 0 &&
+      t('about {duration}', { duration: formatDuration(durationMin * 60) }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -59,22 +61,22 @@ export default function StopDetails({ task, arrival }: StopDetailsProps) {
           </AppText>
           {!!task.reference && (
             <AppText tone="neutral" selectable>
-              Reference {task.reference}
+              {t('Reference {reference}', { reference: task.reference })}
             </AppText>
           )}
         </View>
         <TaskFacts task={task} arrival={arrival} />
         {task.pinSource === 'street' && isOpen(task.state) && (
           <AppText tone="progress">
-            The pin marks only the street. Look for the number.
+            {t('The pin marks only the street. Look for the number.')}
           </AppText>
         )}
         <NavigateButton to={task} />
       </Card>
-      {renderNote('From the client', task.clientNote)}
-      {renderNote('Notes', notes)}
+      {renderNote(t('From the client'), task.clientNote)}
+      {renderNote(t('Notes'), notes)}
       {!!client && (
-        <ScreenSection title="Client">
+        <ScreenSection title={t('Client')}>
           <Card rows>
             <ListRow
               title={client}

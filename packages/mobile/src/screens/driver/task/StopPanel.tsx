@@ -1,5 +1,5 @@
 // A stop's particulars: where it is, what to know, its documents and proof, and its next step.
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import OrderSection from '../../../components/door/OrderSection';
 import TaskBadge from '../../../components/door/TaskBadge';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
@@ -27,7 +27,10 @@ export default function StopPanel({ task, day, onBack }: StopPanelProps) {
   const open = isOpen(task.state);
   return (
     <ScreenFrame
-      title={`Stop ${number} of ${day.stops.length}`}
+      title={t('Stop {number} of {total, number}', {
+        number,
+        total: day.stops.length,
+      })}
       actions={<TaskBadge task={task} />}
       onBack={onBack}
       footer={
@@ -36,7 +39,7 @@ export default function StopPanel({ task, day, onBack }: StopPanelProps) {
         ) : (
           <Button
             large
-            label="Back to your route"
+            label={t('Back to your route')}
             disabled={stepper.settling}
             onPress={onBack}
           />

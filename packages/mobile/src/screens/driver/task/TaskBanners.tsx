@@ -1,12 +1,5 @@
 // How a stop ended, and whatever of its work has not reached dispatch.
-import {
-  clockTimeIn,
-  isMistake,
-  isOpen,
-  plural,
-  stateLabels,
-  type Task,
-} from '@vanward/shared';
+import { formatTime, isMistake, isOpen, t, type Task } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import { Banner } from '../../../components/ui';
@@ -26,12 +19,21 @@ interface TaskBannersProps {
   task: Task;
 }
 
+function whenEnded({ state, stateAt }: Task, zone: string) {
+  const time = formatTime(stateAt, zone);
+  if (state === 'cancelled') return t('Cancelled at {time}', { time });
+  if (state === 'failed') return t('Failed at {time}', { time });
+  return t('Completed at {time}', { time });
+}
+
 function endingOf({ state, failReason, signerName, outcome }: Task) {
   if (outcome?.officeReason)
-    return `Dispatch recorded this for you: ${outcome.officeReason}`;
-  if (state === 'cancelled') return 'Dispatch no longer needs this stop.';
+    return t('Dispatch recorded this for you: {reason}', {
+      reason: outcome.officeReason,
+    });
+  if (state === 'cancelled') return t('Dispatch no longer needs this stop.');
   if (state === 'failed') return failReason ?? undefined;
-  return signerName ? `Signed by ${signerName}` : undefined;
+  return signerName ? t('Signed by {name}', { name: signerName }) : undefined;
 }
 
 export default function TaskBanners({ task }: TaskBannersProps) {
@@ -49,26 +51,27 @@ export default function TaskBanners({ task }: TaskBannersProps) {
       {isMistake(task) && (
         <Banner
           tone="progress"
-          message="Completed by mistake"
-          detail={task.retriedAsId ? 'A new task takes its place.' : undefined}
+          message={t('Completed by mistake')}
+          detail={
+            task.retriedAsId ? t('A new task takes its place.') : undefined
+          }
         />
       )}
       {ended && !isMistake(task) && (
         <Banner
           tone={STATE_TONES[task.state]}
-          message={`${stateLabels()[task.state]} at ${clockTimeIn(task.stateAt, timezone)}`}
+          message={whenEnded(task, timezone)}
           detail={endingOf(task)}
         />
       )}
       <OfflineBanner
         detail={
           unsentCount > 0
-            ? plural(unsentCount, {
-                one: '1 update saved on this device, to be sent later.',
-                other: count =>
-                  `${count} updates saved on this device, to be sent later.`,
-              })
-            : 'Carry on: your work is saved on this device.'
+            ? t(
+                '{count, plural, one {# update saved on this device, to be sent later.} other {# updates saved on this device, to be sent later.}}',
+                { count: unsentCount }
+              )
+            : t('Carry on: your work is saved on this device.')
         }
       />
       {refused.map(entry => (

@@ -1,5 +1,5 @@
 // The money that the driver has collected on a day, which opens into each payment.
-import { formatDate } from '@vanward/shared';
+import { formatDate, t } from '@vanward/shared';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState } from 'react';
 import PaymentRow from '../../../components/door/PaymentRow';
@@ -22,7 +22,9 @@ export default function CollectedCard({ date }: CollectedCardProps) {
   const [open, setOpen] = useState(false);
   if (payments.length === 0) return null;
 
-  const title = `Collected ${formatTotal(payments, currency)}`;
+  const title = t('Collected {amount}', {
+    amount: formatTotal(payments, currency),
+  });
   return (
     <>
       <Card rows>

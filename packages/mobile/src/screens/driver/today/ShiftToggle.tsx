@@ -1,4 +1,5 @@
 // The switch that starts and ends a shift, and with it the sharing of location.
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { SwitchRow } from '../../../components/ui';
 import { selectOnShift } from '../../../store/driver/driverSelectors';
@@ -15,9 +16,9 @@ import { useTheme } from '../../../theme/useTheme';
 import { useChangeShift } from './useChangeShift';
 
 function selectSharingLabel(state: RootState) {
-  if (selectNoPosition(state)) return 'Location not found';
-  if (selectSampling(state)) return 'Sharing your location';
-  return selectPaused(state) ? 'Location paused' : 'Location not shared';
+  if (selectNoPosition(state)) return t('Location not found');
+  if (selectSampling(state)) return t('Sharing your location');
+  return selectPaused(state) ? t('Location paused') : t('Location not shared');
 }
 
 export default function ShiftToggle() {
@@ -35,7 +36,7 @@ export default function ShiftToggle() {
       ]}
     >
       <SwitchRow
-        label={onShift ? 'On shift' : 'Off shift'}
+        label={onShift ? t('On shift') : t('Off shift')}
         detail={roomy ? sharing : undefined}
         value={onShift}
         onChange={changeShift}

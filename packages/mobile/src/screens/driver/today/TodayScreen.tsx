@@ -1,6 +1,6 @@
 // The driver's day: the route on a map, and its stops in order with the next one ready to act on.
 import { useNavigation } from '@react-navigation/native';
-import { addDays } from '@vanward/shared';
+import { addDays, t } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapLayout from '../../../components/layout/map/MapLayout';
@@ -38,10 +38,16 @@ export default function TodayScreen() {
   const days = [
     {
       value: -1,
-      label: leftOpen > 0 ? `Yesterday (${leftOpen} open)` : 'Yesterday',
+      label:
+        leftOpen > 0
+          ? t(
+              '{count, plural, one {Yesterday (# open)} other {Yesterday (# open)}}',
+              { count: leftOpen }
+            )
+          : t('Yesterday'),
     },
-    { value: 0, label: 'Today' },
-    { value: 1, label: 'Tomorrow' },
+    { value: 0, label: t('Today') },
+    { value: 1, label: t('Tomorrow') },
   ];
   const handleOpen = (taskId: string) =>
     navigation.navigate('DriverTask', { taskId });
@@ -76,7 +82,7 @@ export default function TodayScreen() {
       >
         <View style={atDesk && styles.deskTabs}>
           <TabStrip
-            label="Day"
+            label={t('Day')}
             options={days}
             value={daysAhead}
             onChange={setDaysAhead}

@@ -1,4 +1,5 @@
 // Starts or ends a shift. Before the first, it explains what is shared and what that costs the battery.
+import { t } from '@vanward/shared';
 import { useConfirm } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
@@ -12,12 +13,9 @@ import {
 } from '../../../store/shift/shiftSlice';
 import { askForLocation, setShift } from '../../../store/shift/shiftThunks';
 
-const STOPS =
-  'Sharing stops when you end your shift, sign out, or have had no open task for two hours.';
-
 export function useChangeShift() {
   const { location } = useDevice();
-  const { name } = useOrganisation();
+  const { name: firm } = useOrganisation();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const confirm = useConfirm();
@@ -26,14 +24,21 @@ export function useChangeShift() {
 
   const seconds = SAMPLE_MS / 1000;
   const explanation = {
-    title: 'Share your location on shift?',
+    title: t('Share your location on shift?'),
     message: location.worksInBackground
-      ? `${name} sees where you are every ${seconds} seconds or ${SAMPLE_M} metres, even while the app is in the background. ${STOPS}`
-      : `${name} sees where you are every ${seconds} seconds or ${SAMPLE_M} metres, while Vanward is on screen. ${STOPS}`,
-    warning:
-      'GPS can drain the battery heavily. Keep your phone on a charger while you drive.',
-    confirmLabel: begunElsewhere ? 'Share location' : 'Start shift',
-    cancelLabel: 'Not now',
+      ? t(
+          '{firm} sees where you are every {seconds, number} seconds or {metres, number} metres, even while the app is in the background. Sharing stops when you end your shift, sign out, or have had no open task for two hours.',
+          { firm, seconds, metres: SAMPLE_M }
+        )
+      : t(
+          '{firm} sees where you are every {seconds, number} seconds or {metres, number} metres, while Vanward is on screen. Sharing stops when you end your shift, sign out, or have had no open task for two hours.',
+          { firm, seconds, metres: SAMPLE_M }
+        ),
+    warning: t(
+      'GPS can drain the battery heavily. Keep your phone on a charger while you drive.'
+    ),
+    confirmLabel: begunElsewhere ? t('Share location') : t('Start shift'),
+    cancelLabel: t('Not now'),
   };
 
   async function start() {

@@ -1,4 +1,5 @@
 // One piece of work that the server refused, with the reason and what can be done about it.
+import { t } from '@vanward/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StoredImage } from '../../../components/files';
 import ButtonRow from '../../../components/layout/ButtonRow';
@@ -26,9 +27,12 @@ export default function RefusedWorkCard({ entry }: RefusedWorkCardProps) {
 
   const handleDelete = async () => {
     const question = {
-      title: `Delete this ${entry.kind}?`,
-      message: 'This device has the only copy.',
-      confirmLabel: 'Delete',
+      title:
+        entry.kind === 'signature'
+          ? t('Delete this signature?')
+          : t('Delete this photo?'),
+      message: t('This device has the only copy.'),
+      confirmLabel: t('Delete'),
       destructive: true,
     };
     if (await confirm(question)) await discard();
@@ -49,18 +53,18 @@ export default function RefusedWorkCard({ entry }: RefusedWorkCardProps) {
           <ButtonRow>
             <Button
               variant="dangerTinted"
-              label="Delete"
+              label={t('Delete')}
               onPress={handleDelete}
             />
             <Button
               variant="tinted"
-              label="Try again"
+              label={t('Try again')}
               onPress={() => dispatch(resendRefused(entry))}
             />
           </ButtonRow>
         </>
       ) : (
-        <Button variant="secondary" label="Dismiss" onPress={discard} />
+        <Button variant="secondary" label={t('Dismiss')} onPress={discard} />
       )}
     </Card>
   );

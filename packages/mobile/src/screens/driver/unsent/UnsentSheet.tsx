@@ -1,5 +1,5 @@
 // Everything that this device has yet to get to the server.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -22,7 +22,7 @@ import {
   selectUnsentWork,
 } from '../../../store/outbox/outboxSelectors';
 import RefusedWorkCard from './RefusedWorkCard';
-import { UNREADABLE_WORK, workWords } from './workWords';
+import { workWords } from './workWords';
 
 interface UnsentSheetProps {
   onClose: () => void;
@@ -39,21 +39,23 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
   const pointCount = useAppSelector(selectUnsentPointCount);
   const waiting = unsent.length + pointCount > 0;
   const sendNow = {
-    label: 'Send now',
+    label: t('Send now'),
     onPress: () => dispatch(sendingRequested()),
   };
 
   return (
     <FormSheet
-      title="Unsent work"
+      title={t('Unsent work')}
       action={waiting ? sendNow : undefined}
       onClose={onClose}
     >
       {!restored && (
         <Banner
           tone="trouble"
-          message={UNREADABLE_WORK}
-          detail="It is still on this device. Sending waits until it can be read, so restart the app if this stays."
+          message={t('Saved work cannot be read')}
+          detail={t(
+            'It is still on this device. Sending waits until it can be read, so restart the app if this stays.'
+          )}
         />
       )}
       {refused.map(entry => (
@@ -63,8 +65,10 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
         <Banner
           tone="progress"
           icon={CloudOff}
-          message="No connection"
-          detail="Carry on. Your work is saved here with its real times, and is sent when the connection returns."
+          message={t('No connection')}
+          detail={t(
+            'Carry on. Your work is saved here with its real times, and is sent when the connection returns.'
+          )}
         />
       )}
       {waiting && (
@@ -76,10 +80,10 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
           {pointCount > 0 && (
             <ListRow
               icon={MapPin}
-              title={plural(pointCount, {
-                one: '1 location point',
-                other: count => `${count} location points`,
-              })}
+              title={t(
+                '{count, plural, one {# location point} other {# location points}}',
+                { count: pointCount }
+              )}
             />
           )}
         </Card>
@@ -88,8 +92,8 @@ export default function UnsentSheet({ onClose }: UnsentSheetProps) {
         <EmptyState
           icon={CloudCheck}
           tone="success"
-          title="Everything is sent"
-          message="Dispatch has all of your work."
+          title={t('Everything is sent')}
+          message={t('Dispatch has all of your work.')}
         />
       )}
     </FormSheet>

@@ -1,4 +1,5 @@
 // How the driver's work stands with the server, in two words.
+import { t } from '@vanward/shared';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -23,8 +24,21 @@ export function useSendingStatus() {
       selectUnsentWork(state).length +
       Math.sign(selectStrandedPointCount(state))
   );
-  if (!restored) return { ...STUCK, label: 'On hold' };
-  if (unsent > 0) return { ...WAITING, label: `${unsent} unsent` };
-  if (refused > 0) return { ...STUCK, label: `${refused} refused` };
-  return { ...SENT, label: 'All sent' };
+  if (!restored) return { ...STUCK, label: t('On hold') };
+  if (unsent > 0)
+    return {
+      ...WAITING,
+      label: t('{count, plural, one {# unsent} other {# unsent}}', {
+        count: unsent,
+      }),
+    };
+  if (refused > 0)
+    return {
+      ...STUCK,
+      label: t('{count, plural, one {# refused} other {# refused}}', {
+        count: refused,
+        context: 'updates',
+      }),
+    };
+  return { ...SENT, label: t('All sent') };
 }

@@ -1,9 +1,10 @@
 // How an entry of the outbox is named to the driver.
 import {
   dateIn,
-  clockTimeIn,
   formatDateTime,
+  formatTime,
   STEPS,
+  t,
   type Instant,
 } from '@vanward/shared';
 import Camera from 'lucide-react-native/icons/camera';
@@ -14,8 +15,6 @@ import Power from 'lucide-react-native/icons/power';
 import Signature from 'lucide-react-native/icons/signature';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { WorkEntry } from '../../../store/outbox/entries';
-
-export const UNREADABLE_WORK = 'Saved work cannot be read';
 
 const ICONS = {
   step: Flag,
@@ -29,21 +28,21 @@ const ICONS = {
 
 function titleOf(entry: WorkEntry) {
   if (entry.kind === 'shift')
-    return entry.onShift ? 'Start of shift' : 'End of shift';
-  if (entry.kind === 'reload') return 'Reload';
-  if (entry.kind === 'van-load') return 'What is in the van';
+    return entry.onShift ? t('Start of shift') : t('End of shift');
+  if (entry.kind === 'reload') return t('Reload');
+  if (entry.kind === 'van-load') return t('What is in the van');
   if (entry.kind === 'step')
     return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
   if (entry.kind === 'photo-removal')
-    return `Photo removed: ${entry.taskTitle}`;
+    return t('Photo removed: {task}', { task: entry.taskTitle });
   return entry.kind === 'photo'
-    ? `Photo: ${entry.taskTitle}`
-    : `Signature: ${entry.taskTitle}`;
+    ? t('Photo: {task}', { task: entry.taskTitle })
+    : t('Signature: {task}', { task: entry.taskTitle });
 }
 
 /** The time alone for today, and with its date for any other day. */
 export const formatMoment = (at: Instant, today: string, zone: string) =>
-  (dateIn(at, zone) === today ? clockTimeIn : formatDateTime)(at, zone);
+  (dateIn(at, zone) === today ? formatTime : formatDateTime)(at, zone);
 
 export const workWords = (entry: WorkEntry, today: string, zone: string) => ({
   icon: ICONS[entry.kind],

@@ -1,4 +1,5 @@
 // One line of the notices over the map. Pressing it tells more.
+import { t } from '@vanward/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +60,9 @@ export default function BannerRow({
           <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
         )}
       </PressArea>
-      {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton icon={X} label={t('Dismiss')} onPress={onDismiss} />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 // Confirms the stop just completed and leads back to it for a photo, until the driver sets off again.
-import { isActive, isDelivered, MINUTE_MS, toMillis } from '@vanward/shared';
+import { isActive, isDelivered, MINUTE_MS, t, toMillis } from '@vanward/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useNow } from '../../../../hooks/useNow';
 import { selectMyTasks } from '../../../../store/driver/driverSelectors';
@@ -25,7 +25,9 @@ export default function CompletedBanner({ onOpen }: CompletedBannerProps) {
     <BannerRow
       icon={CircleCheck}
       tone="success"
-      message={latest.photoRequired ? 'Completed' : 'Completed. Add a photo?'}
+      message={
+        latest.photoRequired ? t('Completed') : t('Completed. Add a photo?')
+      }
       detail={latest.title}
       onPress={() => onOpen(latest.id)}
     />

@@ -1,5 +1,5 @@
 // What the driver should know before the next stop: a line each, on one card over the map.
-import { MESSAGES, plural } from '@vanward/shared';
+import { MESSAGES, t } from '@vanward/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -11,7 +11,6 @@ import {
 } from '../../../../store/outbox/outboxSelectors';
 import { radius, shadows } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { UNREADABLE_WORK } from '../../unsent/workWords';
 import BannerRow from './BannerRow';
 import CompletedBanner from './CompletedBanner';
 import LocationBanner from './LocationBanner';
@@ -29,11 +28,11 @@ export default function DayBanners({ onOpen, onShowUnsent }: DayBannersProps) {
   const refusedCount = useAppSelector(selectRefusedWork).length;
   const trouble = restored
     ? refusedCount > 0 &&
-      plural(refusedCount, {
-        one: '1 update was refused',
-        other: count => `${count} updates were refused`,
-      })
-    : UNREADABLE_WORK;
+      t(
+        '{count, plural, one {# update was refused} other {# updates were refused}}',
+        { count: refusedCount }
+      )
+    : t('Saved work cannot be read');
   return (
     <ScrollView
       style={[styles.card, { backgroundColor: colours.card }]}

@@ -1,4 +1,5 @@
 // Says why dispatch cannot follow the van, and leads to the remedy.
+import { t } from '@vanward/shared';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState } from 'react';
 import { AppText, FormSheet } from '../../../../components/ui';
@@ -27,8 +28,8 @@ export default function LocationBanner() {
       <BannerRow
         icon={MapPinOff}
         tone="info"
-        message="Share your location from this device?"
-        detail="Your shift began on another device"
+        message={t('Share your location from this device?')}
+        detail={t('Your shift began on another device')}
         onPress={() => changeShift(true)}
       />
     );
@@ -40,7 +41,7 @@ export default function LocationBanner() {
         <BannerRow
           icon={MapPinOff}
           tone="info"
-          message="Go on shift to record this drive"
+          message={t('Go on shift to record this drive')}
           onPress={() => changeShift(true)}
         />
       )
@@ -61,9 +62,12 @@ export default function LocationBanner() {
       />
       {open && (
         <FormSheet
-          title="Your location"
+          title={t('Your location')}
           subtitle={problem}
-          action={{ label: remedy?.label ?? 'Got it', onPress: handleRemedy }}
+          action={{
+            label: remedy?.label ?? t('Got it'),
+            onPress: handleRemedy,
+          }}
           onClose={() => setOpen(false)}
         >
           <AppText variant="lead" weight={400}>

@@ -1,11 +1,12 @@
 // Says what dispatch has changed, until the driver has seen all of it.
+import { t } from '@vanward/shared';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { Button, Card, FormSheet, ListRow } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
 import {
-  ROUTE_CHANGED,
+  routeChangedTitle,
   summariseChanges,
 } from '../../../../store/driver/routeChanges';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
@@ -40,13 +41,13 @@ export default function RouteChangesBanner() {
       <BannerRow
         icon={Route}
         tone="info"
-        message={ROUTE_CHANGED}
+        message={routeChangedTitle()}
         detail={summary}
         onPress={() => setOpened([...unread].reverse())}
         onDismiss={whole ? () => handleRead(unread) : undefined}
       />
       {opened && (
-        <FormSheet title={ROUTE_CHANGED} onClose={() => setOpened(null)}>
+        <FormSheet title={routeChangedTitle()} onClose={() => setOpened(null)}>
           <Card rows>
             {opened.map(({ key, text, heardAt }) => (
               <ListRow
@@ -57,7 +58,11 @@ export default function RouteChangesBanner() {
             ))}
           </Card>
           {/* Below the list, so that it is reached only past every line. */}
-          <Button large label="Got it" onPress={() => handleRead(opened)} />
+          <Button
+            large
+            label={t('Got it')}
+            onPress={() => handleRead(opened)}
+          />
         </FormSheet>
       )}
     </>

@@ -1,5 +1,5 @@
 // The reload that comes next, with what to load.
-import type { ListedReload } from '@vanward/shared';
+import { t, type ListedReload } from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reloadOrBreakWords } from '../../../../helpers/words/reloadWords';
@@ -36,7 +36,8 @@ export default function NextReloadCard({
             {title}
           </AppText>
           <AppText variant="label" weight={600} tone="info">
-            {time ? `Next · Expected ${time}` : 'Next'}
+            {t('Next', { context: 'stop' })}
+            {!!time && ` · ${t('Expected {time}', { time })}`}
           </AppText>
         </View>
       </View>

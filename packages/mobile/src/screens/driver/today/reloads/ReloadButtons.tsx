@@ -1,4 +1,5 @@
 // The way back to the depot, and the driver's word that the van is loaded again.
+import { t } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import ButtonRow from '../../../../components/layout/ButtonRow';
 import { Button } from '../../../../components/ui';
@@ -27,7 +28,7 @@ export default function ReloadButtons({
       <Button
         large
         icon={Check}
-        label="Reloaded"
+        label={t('Reloaded')}
         disabled={settling}
         onPress={() => attempt(() => dispatch(confirmReload(reload)))}
       />

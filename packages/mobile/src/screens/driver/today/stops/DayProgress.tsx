@@ -1,5 +1,5 @@
 // How much of the day is behind the driver, and when the rest should be.
-import { clockTimeIn, countOf, MINUTE_MS, type Arrival } from '@vanward/shared';
+import { formatTime, MINUTE_MS, t, type Arrival } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, SplitLine } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -27,12 +27,19 @@ export default function DayProgress({
       <SplitLine>
         <AppText variant="row">
           {finished.length > 0
-            ? `${finished.length} of ${stops.length} finished`
-            : countOf(stops.length, 'stop')}
+            ? t('{finished, number} of {total, number} finished', {
+                finished: finished.length,
+                total: stops.length,
+              })
+            : t('{count, plural, one {# stop} other {# stops}}', {
+                count: stops.length,
+              })}
         </AppText>
         {departures.length > 0 && (
           <AppText tone="neutral">
-            Ends about {clockTimeIn(Math.max(...departures), timezone)}
+            {t('Ends about {time}', {
+              time: formatTime(Math.max(...departures), timezone),
+            })}
           </AppText>
         )}
       </SplitLine>

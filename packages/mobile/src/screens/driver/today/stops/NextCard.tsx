@@ -1,4 +1,5 @@
 // The outline around whatever the driver does next.
+import { t } from '@vanward/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../../theme/tokens';
@@ -13,7 +14,7 @@ export default function NextCard({ children }: NextCardProps) {
   return (
     <View
       role="region"
-      aria-label="Next stop"
+      aria-label={t('Next stop')}
       style={[
         styles.card,
         { borderColor: colours.link, backgroundColor: colours.card },

@@ -1,5 +1,5 @@
 // The next stop, outlined, with its step right there.
-import { isActive, stateLabels, type Arrival } from '@vanward/shared';
+import { isActive, stateLabels, t, type Arrival } from '@vanward/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,7 +55,9 @@ export default function NextStopCard({
                 maxFontSizeMultiplier={TIGHT_GROWTH}
                 tone={active ? STATE_TONES[task.state] : 'info'}
               >
-                {active ? stateLabels()[task.state] : 'Next'}
+                {active
+                  ? stateLabels()[task.state]
+                  : t('Next', { context: 'stop' })}
               </AppText>
               {` · ${typeLabels()[task.type]}`}
               {!!task.clientName &&

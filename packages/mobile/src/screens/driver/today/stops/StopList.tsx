@@ -1,11 +1,11 @@
 // A day's stops: the next one first, then those to come, then those that are finished.
 import {
-  countOf,
   driverOn,
   formatDate,
   formatDistance,
   formatDuration,
   MESSAGES,
+  t,
   type DistanceUnit,
 } from '@vanward/shared';
 import Coffee from 'lucide-react-native/icons/coffee';
@@ -39,10 +39,21 @@ interface StopListProps {
 }
 
 function summarise({ date, stops, route }: Day, unit: DistanceUnit) {
-  const parts = [formatDate(date), countOf(stops.length, 'stop')];
+  const parts = [
+    formatDate(date),
+    t('{count, plural, one {# stop} other {# stops}}', { count: stops.length }),
+  ];
   if (route?.measured && route.distanceM > 0) {
-    const drive = `${formatDistance(route.distanceM, unit)}, ${formatDuration(route.durationS)} of driving`;
-    parts.push(route.estimated ? `${drive} (straight-line estimate)` : drive);
+    const distance = formatDistance(route.distanceM, unit);
+    const duration = formatDuration(route.durationS);
+    parts.push(
+      route.estimated
+        ? t('{distance}, {duration} of driving (straight-line estimate)', {
+            distance,
+            duration,
+          })
+        : t('{distance}, {duration} of driving', { distance, duration })
+    );
   }
   return parts.join(' · ');
 }
@@ -104,8 +115,8 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
           title={MESSAGES.noTasks()}
           message={
             off
-              ? 'You have this day off.'
-              : 'New work appears here as soon as dispatch assigns it.'
+              ? t('You have this day off.')
+              : t('New work appears here as soon as dispatch assigns it.')
           }
         />
       );
@@ -121,8 +132,8 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
       )}
       <LoadVanCard day={day} place="later" />
       <CollectedCard date={day.date} />
-      {section('Later', later)}
-      {section('Finished', finished)}
+      {section(t('Later'), later)}
+      {section(t('Finished'), finished)}
       {stops.length > 0 && (
         <AppText variant="detail" tone="neutral" centred>
           {summarise(day, distanceUnit)}

@@ -1,9 +1,10 @@
 // A stop in the day's list, with when it should be reached or how it ended.
 import {
-  clockTimeIn,
   formatDue,
   formatMoney,
+  formatTime,
   isOpen,
+  t,
   type Arrival,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
@@ -39,11 +40,13 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
   );
   const pairNote = usePairNote(task);
   const open = isOpen(task.state);
+  const time = arrival && formatTime(arrival.atMs, timezone);
   const late = !!arrival?.lateS;
   const needs = [
     formatDue(task, timezone),
     describeRequirements(task, checklists),
-    !!task.amountDue && `Collect ${formatMoney(task.amountDue, currency)}`,
+    !!task.amountDue &&
+      t('Collect {amount}', { amount: formatMoney(task.amountDue, currency) }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -61,10 +64,9 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
           </AppText>
           <UrgentBadge task={task} />
           {!open && <TaskBadge task={task} />}
-          {arrival && (
+          {!!time && (
             <AppText variant="row" tone={late ? 'trouble' : undefined} tabular>
-              {clockTimeIn(arrival.atMs, timezone)}
-              {late && ', late'}
+              {late ? t('{time}, late', { time }) : time}
             </AppText>
           )}
         </View>
@@ -79,7 +81,7 @@ export default function StopRow({ stop, arrival, onOpen }: StopRowProps) {
         )}
         {unsent && (
           <AppText variant="detail" tone="progress">
-            Not sent yet
+            {t('Not sent yet')}
           </AppText>
         )}
       </View>
