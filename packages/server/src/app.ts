@@ -13,6 +13,7 @@ const compress = compression({ threshold: COMPRESS_FROM_BYTES });
 
 export function buildApp(context: ServerContext, site: RequestHandler[]) {
   const app = express();
+  // eslint-disable-next-line words/untranslated -- A setting of Express.
   app.set('trust proxy', context.settings.PROXY_COUNT);
   app.disable('etag');
   app.use(securityHeaders(context.settings));

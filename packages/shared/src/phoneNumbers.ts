@@ -1,4 +1,5 @@
 // Finds the numbers in a phone field, which people also fill with second numbers and remarks.
+import { t } from './i18n/translate';
 
 interface PhoneNumber {
   /** As it was written. */
@@ -51,7 +52,10 @@ function toNumber(written: string, extension?: string): PhoneNumber {
   const label = written.replace(/^[^\d(+]+|\D+$/g, '');
   const digits = label.replace(/[^\d+]/g, '');
   return extension
-    ? { label: `${label} ext. ${extension}`, dialled: `${digits},${extension}` }
+    ? {
+        label: t('{phone} ext. {extension}', { phone: label, extension }),
+        dialled: `${digits},${extension}`,
+      }
     : { label, dialled: digits };
 }
 

@@ -1,4 +1,7 @@
 // Distances, durations and sizes as people read them.
+import { currentLocale } from './i18n/currentLocale';
+import { languageOf } from './i18n/locales';
+import { t } from './i18n/translate';
 import { formatCount, formatTenths } from './i18n/numbers';
 
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
@@ -26,26 +29,31 @@ const METRES_IN_FOOT = 0.3048;
 export function formatShortDistance(metres: number, unit: DistanceUnit) {
   const small = Math.round(unit === 'km' ? metres : metres / METRES_IN_FOOT);
   if (small >= 1000) return formatDistance(metres, unit);
-  return unit === 'km' ? `${small} m` : `${small} ft`;
+  return unit === 'km' ? `${small} m` : t('{feet} ft', { feet: small });
 }
 
 export function formatDuration(seconds: number | null) {
   if (seconds === null) return NO_DATA;
-  if (seconds > 0 && seconds < 59.5) return `${Math.round(seconds)} s`;
+  if (seconds > 0 && seconds < 59.5)
+    return t('{seconds} s', { seconds: Math.round(seconds) });
   const minutes = Math.round(seconds / 60);
-  if (minutes < 60) return `${minutes} min`;
-  const hours = `${formatCount(Math.floor(minutes / 60))} h`;
-  return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
+  if (minutes < 60) return t('{minutes} min', { minutes });
+  const hours = formatCount(Math.floor(minutes / 60));
+  return minutes % 60
+    ? t('{hours} h {minutes} min', { hours, minutes: minutes % 60 })
+    : t('{hours} h', { hours });
 }
 
 export const formatBytes = (bytes: number) =>
   bytes < MEGABYTE
-    ? `${Math.ceil(bytes / 1024)} KB`
-    : `${formatCount(Number((bytes / MEGABYTE).toFixed(1)))} MB`;
+    ? t('{size} KB', { size: Math.ceil(bytes / 1024) })
+    : t('{size, number} MB', { size: Number((bytes / MEGABYTE).toFixed(1)) });
 
-/** Only a regular plural is changed: "boxes" and "crates", but not "pastries". */
+/** Only a regular English plural is changed: "boxes" and "crates", but not "pastries". */
 const singularOf = (unit: string) =>
-  unit.replace(/(x|ch|sh|ss)es$|([^i]e|[^eisu])s$/, '$1$2');
+  languageOf(currentLocale()) === 'en'
+    ? unit.replace(/(x|ch|sh|ss)es$|([^i]e|[^eisu])s$/, '$1$2')
+    : unit;
 
 /** "12.5 kg", "40 crates", or "40" for a firm that has named no unit. */
 export const formatAmount = (amount: number, unit: string) =>

@@ -1,5 +1,5 @@
 // Lets a request in when its bearer token gives the access that the endpoint asks for.
-import type { Access, Role } from '@vanward/shared';
+import { t, type Access, type Role, type Words } from '@vanward/shared';
 import type { Request } from 'express';
 import type { ServerContext } from '../context';
 import { identifyCaller } from '../services/accounts/sessions';
@@ -12,27 +12,27 @@ type SignedInAccess = Exclude<Access, 'public'>;
 
 const ALLOWED: Record<
   Exclude<SignedInAccess, 'user' | 'member'>,
-  { roles: Role[]; refusal: string }
+  { roles: Role[]; refusal: Words }
 > = {
-  driver: { roles: ['driver'], refusal: 'Only a driver can do that' },
+  driver: { roles: ['driver'], refusal: () => t('Only a driver can do that') },
   dispatcher: {
     roles: ['admin', 'dispatcher'],
-    refusal: 'Only a dispatcher can do that',
+    refusal: () => t('Only a dispatcher can do that'),
   },
-  admin: { roles: ['admin'], refusal: 'Only an admin can do that' },
+  admin: { roles: ['admin'], refusal: () => t('Only an admin can do that') },
 };
 
 function checkAccess({ user, actor }: Caller, access: SignedInAccess) {
   if (access === 'user') {
     if (!user)
-      throw new ApiError(403, 'forbidden', 'An API key cannot do that');
+      throw new ApiError(403, 'forbidden', () =>
+        t('An API key cannot do that')
+      );
     return;
   }
   if (!actor)
-    throw new ApiError(
-      403,
-      'no_organisation',
-      'Create or join an organisation first'
+    throw new ApiError(403, 'no_organisation', () =>
+      t('Create or join an organisation first')
     );
   if (access === 'member') return;
   const { roles, refusal } = ALLOWED[access];
@@ -55,7 +55,8 @@ export async function admitCaller(
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   const caller =
     token && (await identifyCaller(context, token, askedLocale(request)));
-  if (!caller) throw new ApiError(401, 'unauthorised', 'Sign in to continue');
+  if (!caller)
+    throw new ApiError(401, 'unauthorised', () => t('Sign in to continue'));
   answerIn(request, caller.locale);
   if (formerDrivers && (await isFormerDriver(context, caller))) return caller;
   checkAccess(caller, access);

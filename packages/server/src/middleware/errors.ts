@@ -1,5 +1,5 @@
 // Turns every failure into the API's one error shape, in words that a user can act on.
-import type { ErrorBody } from '@vanward/shared';
+import { t, type ErrorBody } from '@vanward/shared';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Log } from '../config/log';
 import { ApiError, notFound } from '../services/errors';
@@ -28,19 +28,17 @@ function explain(fault: Fault): ApiError {
   const { code = '', message = '', status = 500, syscall } = fault;
   if (status === 404) return notFound('file');
   if (status < 500)
-    return new ApiError(status, 'invalid', 'The request is not valid');
+    return new ApiError(status, 'invalid', () => t('The request is not valid'));
   if (DISK_FULL.test(code)) {
-    return new ApiError(
-      507,
-      'storage_full',
-      "The server's disk is full. Tell whoever runs it, then try again."
+    return new ApiError(507, 'storage_full', () =>
+      t("The server's disk is full. Tell whoever runs it, then try again.")
     );
   }
   if (code === STATEMENT_TIMEOUT) {
     return new ApiError(
       503,
       'unavailable',
-      'The database took too long to answer. Try again in a moment.',
+      () => t('The database took too long to answer. Try again in a moment.'),
       { retryAfterS: 2 }
     );
   }
@@ -52,14 +50,12 @@ function explain(fault: Fault): ApiError {
     return new ApiError(
       503,
       'unavailable',
-      'The server cannot reach its database. Try again in a moment.',
+      () => t('The server cannot reach its database. Try again in a moment.'),
       { retryAfterS: 2 }
     );
   }
-  return new ApiError(
-    500,
-    'internal',
-    'The server hit a fault. Try again in a moment.'
+  return new ApiError(500, 'internal', () =>
+    t('The server hit a fault. Try again in a moment.')
   );
 }
 

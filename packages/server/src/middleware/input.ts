@@ -2,10 +2,11 @@
 import { promisify } from 'node:util';
 import {
   formatBytes,
-  formatCount,
   inLocale,
   MEGABYTE,
+  t,
   type Endpoint,
+  type Words,
 } from '@vanward/shared';
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
@@ -20,17 +21,21 @@ const MAX_NAME_LENGTH = 100;
 /** A caller who stops sending or reading for this long is cut off, which frees their turn and memory. */
 export const STALL_MS = 60_000;
 
-const tooLarge = (message: string) => new ApiError(413, 'too_large', message);
+const tooLarge = (words: Words) => new ApiError(413, 'too_large', words);
 
 function jsonReader(maxBytes: number) {
   const read = promisify(express.json({ limit: maxBytes }));
   return (request: Request, response: Response) =>
     read(request, response).catch((error: { status?: number }) => {
       if (error.status === 413)
-        throw tooLarge(
-          `The request is larger than the limit of ${formatBytes(maxBytes)}`
+        throw tooLarge(() =>
+          t('The request is larger than the limit of {size}', {
+            size: formatBytes(maxBytes),
+          })
         );
-      throw new ApiError(400, 'invalid', 'The request is not valid JSON');
+      throw new ApiError(400, 'invalid', () =>
+        t('The request is not valid JSON')
+      );
     });
 }
 
@@ -40,16 +45,16 @@ function uploadReader(maxBytes: number) {
     multer({ limits, defParamCharset: 'utf8' }).single('file')
   );
   const malformed = () =>
-    new ApiError(
-      400,
-      'invalid',
-      'Send one file, as multipart form data in the field "file"'
+    new ApiError(400, 'invalid', () =>
+      t('Send one file, as multipart form data in the field "file"')
     );
   return async (request: Request, response: Response) => {
     await read(request, response).catch((error: { code?: string }) => {
       throw error.code === 'LIMIT_FILE_SIZE'
-        ? tooLarge(
-            `This file is larger than the limit of ${formatBytes(maxBytes)}`
+        ? tooLarge(() =>
+            t('This file is larger than the limit of {size}', {
+              size: formatBytes(maxBytes),
+            })
           )
         : malformed();
     });
@@ -57,20 +62,8 @@ function uploadReader(maxBytes: number) {
   };
 }
 
-/** For a list or text whose schema has no words of its own. */
-const explainSize: z.core.$ZodErrorMap = issue => {
-  if (issue.code === 'too_small' && issue.origin === 'array')
-    return `Send at least ${formatCount(Number(issue.minimum))}`;
-  if (issue.code !== 'too_big') return undefined;
-  const most = formatCount(Number(issue.maximum));
-  if (issue.origin === 'array') return `Send at most ${most} at a time`;
-  return issue.origin === 'string'
-    ? `Use at most ${most} characters`
-    : `Enter at most ${most}`;
-};
-
 function check(schema: z.ZodType, value: unknown) {
-  const result = schema.safeParse(value, { error: explainSize });
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
   const faults = result.error.issues
     .flatMap(issue =>
@@ -108,10 +101,8 @@ export function inputReader(endpoint: Endpoint) {
       request.setTimeout(0);
     }
     if (request.body === undefined && body?.safeParse(undefined).error) {
-      throw new ApiError(
-        400,
-        'invalid',
-        'Send a JSON body with Content-Type: application/json'
+      throw new ApiError(400, 'invalid', () =>
+        t('Send a JSON body with Content-Type: application/json')
       );
     }
     return inLocale(localeOf(request), () => ({

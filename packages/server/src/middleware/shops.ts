@@ -1,5 +1,5 @@
 // Holds a shop's key to its few calls, its own tasks and what it may see of them, whatever a handler does.
-import { SHOP_CALLS, type Endpoint } from '@vanward/shared';
+import { SHOP_CALLS, t, type Endpoint } from '@vanward/shared';
 import type { ServerContext } from '../context';
 import { isShop, type Actor } from '../services/actor';
 import { ApiError } from '../services/errors';
@@ -14,10 +14,8 @@ interface Call {
 
 export function checkScope(endpoint: Endpoint, actor?: Actor | null) {
   if (actor && isShop(actor) && !SHOP_CALLS.has(endpoint)) {
-    throw new ApiError(
-      403,
-      'forbidden',
-      'A key that is limited to its own tasks cannot do that'
+    throw new ApiError(403, 'forbidden', () =>
+      t('A key that is limited to its own tasks cannot do that')
     );
   }
 }

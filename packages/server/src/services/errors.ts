@@ -1,5 +1,5 @@
 // Refusals that reach the caller with their status and cause.
-import { inLocale, type Locale, type Words } from '@vanward/shared';
+import { inLocale, t, type Locale, type Words } from '@vanward/shared';
 
 /** Its words wait until the answer is written, when the caller's locale is in force. */
 export class ApiError extends Error {
@@ -33,23 +33,23 @@ const worded = (words: string | Words) =>
   typeof words === 'string' ? words : words();
 
 const NOT_FOUND = {
-  account: 'That account does not exist',
-  address: 'That address does not exist',
-  client: 'That client does not exist',
-  delivery: 'That delivery is not in the log',
-  document: 'That document does not exist',
-  driver: 'That driver does not exist',
-  file: 'That file does not exist',
-  import: 'That import does not exist',
-  invite: 'That invite does not exist',
-  key: 'That key does not exist',
-  link: 'This link has expired or was withdrawn',
-  member: 'That member does not exist',
-  pin: 'That pin is not remembered',
-  plan: 'That plan does not exist',
-  standingOrder: 'That standing order does not exist',
-  task: 'That task does not exist',
-  webhook: 'That webhook does not exist',
+  account: () => t('That account does not exist'),
+  address: () => t('That address does not exist'),
+  client: () => t('That client does not exist'),
+  delivery: () => t('That delivery is not in the log'),
+  document: () => t('That document does not exist'),
+  driver: () => t('That driver does not exist'),
+  file: () => t('That file does not exist'),
+  import: () => t('That import does not exist'),
+  invite: () => t('That invite does not exist'),
+  key: () => t('That key does not exist'),
+  link: () => t('This link has expired or was withdrawn'),
+  member: () => t('That member does not exist'),
+  pin: () => t('That pin is not remembered'),
+  plan: () => t('That plan does not exist'),
+  standingOrder: () => t('That standing order does not exist'),
+  task: () => t('That task does not exist'),
+  webhook: () => t('That webhook does not exist'),
 };
 
 /** Also for what belongs to another organisation, which must look as if it did not exist. */

@@ -5,7 +5,7 @@ import {
   hash,
   randomBytes,
 } from 'node:crypto';
-import { DAY_MS, DEFAULT_LOCALE, MINUTE_MS } from '@vanward/shared';
+import { DAY_MS, DEFAULT_LOCALE, MINUTE_MS, t } from '@vanward/shared';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { prepared, type Queryable } from '../db/database';
@@ -90,7 +90,7 @@ const inProgress = () =>
   new ApiError(
     409,
     'in_progress',
-    'The first request with this Idempotency-Key is still running',
+    () => t('The first request with this Idempotency-Key is still running'),
     { retryAfterS: 1 }
   );
 
@@ -109,10 +109,10 @@ async function replay({ db }: ServerContext, id: string, key: Buffer) {
   const [first] = await db.select().from(writes).where(eq(writes.id, id));
   if (!first?.outcome) throw inProgress();
   if (first.outcome === ERASED)
-    throw new ApiError(
-      410,
-      'answer_erased',
-      'That request was made, but its answer named a client who has since been erased'
+    throw new ApiError(410, 'answer_erased', () =>
+      t(
+        'That request was made, but its answer named a client who has since been erased'
+      )
     );
   const outcome = decrypt(first.outcome, key);
   if ('refusal' in outcome) throw new ApiError(...outcome.refusal);

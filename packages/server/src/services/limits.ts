@@ -1,4 +1,5 @@
 // Rate limits, counted in PostgreSQL so that every server process shares them.
+import { t, type Words } from '@vanward/shared';
 import { lt } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
@@ -10,14 +11,14 @@ import { hashSecret } from './secrets';
 
 const MINUTE = 60;
 const HOUR = 3600;
-const SLOW_DOWN = 'Too many requests. Wait a moment and try again.';
+const SLOW_DOWN = () => t('Too many requests. Wait a moment and try again.');
 
 function budget(
   db: Database,
   name: string,
   points: number,
   duration: number,
-  message: string
+  refusalWords: Words
 ) {
   const limiter = new RateLimiterPostgres({
     storeClient: db.$client,
@@ -36,7 +37,7 @@ function budget(
         return (await limiter.consume(hashSecret(key), cost)).msBeforeNext;
       } catch (refusal) {
         if (!(refusal instanceof RateLimiterRes)) throw refusal;
-        throw new ApiError(429, 'rate_limited', message, {
+        throw new ApiError(429, 'rate_limited', refusalWords, {
           retryAfterS: Math.ceil(refusal.msBeforeNext / 1000),
         });
       }
@@ -86,48 +87,28 @@ export const openLimits = (db: Database, settings: Settings) => ({
   requests: inBatches(budget(db, 'requests', 6000, MINUTE, SLOW_DOWN)),
   signInsByNetwork: budget(db, 'network', 1000, 10 * MINUTE, SLOW_DOWN),
   // No longer than a code lasts, so a full mailbox always holds a link that works.
-  codeMails: budget(
-    db,
-    'mails',
-    15,
-    10 * MINUTE,
-    'Several codes were asked for just now. Use the newest mail.'
+  codeMails: budget(db, 'mails', 15, 10 * MINUTE, () =>
+    t('Several codes were asked for just now. Use the newest mail.')
   ),
-  codeTries: budget(
-    db,
-    'codes',
-    20,
-    HOUR,
-    'Too many wrong codes. Open the link in the mail instead.'
+  codeTries: budget(db, 'codes', 20, HOUR, () =>
+    t('Too many wrong codes. Open the link in the mail instead.')
   ),
-  passwordTries: budget(
-    db,
-    'passwords',
-    20,
-    HOUR,
-    'Too many wrong passwords. Sign in with a mailed code instead.'
+  passwordTries: budget(db, 'passwords', 20, HOUR, () =>
+    t('Too many wrong passwords. Sign in with a mailed code instead.')
   ),
   mails: budget(
     db,
     'outgoing',
     settings.MAILS_PER_DAY ?? MAILS_PER_DAY[settings.SIGN_UP],
     24 * HOUR,
-    'Your organisation has used up its mails for the day.'
+    () => t('Your organisation has used up its mails for the day.')
   ),
   /** A client's notes and ratings, by task. */
-  clientAnswers: budget(
-    db,
-    'answers',
-    20,
-    HOUR,
-    'This has been changed many times. Try again in an hour.'
+  clientAnswers: budget(db, 'answers', 20, HOUR, () =>
+    t('This has been changed many times. Try again in an hour.')
   ),
-  invites: budget(
-    db,
-    'invites',
-    1000,
-    HOUR,
-    'Too many invites. Try again in an hour.'
+  invites: budget(db, 'invites', 1000, HOUR, () =>
+    t('Too many invites. Try again in an hour.')
   ),
 });
 export type Limits = ReturnType<typeof openLimits>;

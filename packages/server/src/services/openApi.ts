@@ -1,4 +1,5 @@
 // The OpenAPI document, made from the same definitions that validate requests.
+/* eslint-disable words/untranslated -- The document is for programmers, and in English. */
 import {
   OpenApiGeneratorV31,
   type RouteConfig,

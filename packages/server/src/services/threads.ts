@@ -1,4 +1,5 @@
 // Pools of threads for work that would hold up the event loop.
+import { t } from '@vanward/shared';
 import { Piscina } from 'piscina';
 import type { Log } from '../config/log';
 import { ApiError } from './errors';
@@ -13,6 +14,7 @@ const LOST_THREAD = /^worker exited|^Terminating worker thread/;
 function threadArguments(worker: URL) {
   if (worker.pathname.endsWith('.js')) return [];
   const tsx = JSON.stringify(import.meta.resolve('tsx/esm/api'));
+  // eslint-disable-next-line words/untranslated -- Code.
   const preamble = `import { register } from ${tsx}; register();`;
   return ['--import', `data:text/javascript,${encodeURIComponent(preamble)}`];
 }
@@ -56,7 +58,7 @@ export class Threads {
       throw new ApiError(
         503,
         'unavailable',
-        'The server was interrupted. Try again in a moment.',
+        () => t('The server was interrupted. Try again in a moment.'),
         { retryAfterS: 1, cause }
       );
     }

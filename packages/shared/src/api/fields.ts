@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LOCALES, matchLocale } from '../i18n/locales';
 import { withError, type Words } from '../i18n/translate';
 
-export const idSchema = z.guid('Use a UUID').toLowerCase();
+export const idSchema = z.guid(withError('Use a UUID')).toLowerCase();
 export const idParams = z.object({ id: idSchema });
 
 /** PostgreSQL cannot store NUL or half of a surrogate pair. */
@@ -21,10 +21,10 @@ export const hasOwnIds = (list: { id: string }[]) =>
 /** Trimmed text. */
 export const text = (max: number) =>
   z
-    .string('Enter some text')
+    .string(withError('Enter some text'))
     .trim()
-    .max(max, `Use at most ${max} characters`)
-    .refine(isStorable, 'Remove the unreadable characters');
+    .max(max, withError('Use at most {max} characters', { max }))
+    .refine(isStorable, withError('Remove the unreadable characters'));
 
 export const requiredText = (max: number, message: string | { error: Words }) =>
   text(max).min(1, message);
@@ -45,15 +45,20 @@ export const languageTagSchema = text(100)
 export const tokenParams = z.object({ token: text(200) });
 
 export const wholeNumber = (min: number, max: number) => {
-  const message = `Enter a whole number from ${min} to ${max}`;
+  const message = withError('Enter a whole number from {min} to {max}', {
+    min,
+    max,
+  });
   return z.int(message).min(min, message).max(max, message);
 };
 
+const WEIGHT_MESSAGE = withError('Enter a weight from 0 to 1000000');
+
 /** In the firm's own unit, with any decimals. */
 export const weightSchema = z
-  .number('Enter a weight from 0 to 1000000')
-  .min(0, 'Enter a weight from 0 to 1000000')
-  .max(1_000_000, 'Enter a weight from 0 to 1000000')
+  .number(WEIGHT_MESSAGE)
+  .min(0, WEIGHT_MESSAGE)
+  .max(1_000_000, WEIGHT_MESSAGE)
   .overwrite(weight => Math.round(weight * 1000) / 1000);
 
 export const isSameSkill = (a: string, b: string) =>
@@ -67,29 +72,35 @@ export const distinctSkills = (skills: string[]) =>
 
 /** Named by the firm. Letter case does not tell two skills apart. */
 export const skillsSchema = z
-  .array(requiredText(60, 'Name the skill'), 'Give a list of skills')
-  .max(50, { error: 'Choose at most 50 skills', abort: true })
+  .array(
+    requiredText(60, withError('Name the skill')),
+    withError('Give a list of skills')
+  )
+  .max(50, { ...withError('Choose at most 50 skills'), abort: true })
   .overwrite(distinctSkills);
 
 export const emailSchema = z
-  .string('Enter an e-mail address')
+  .string(withError('Enter an e-mail address'))
   .trim()
   .toLowerCase()
-  .max(254, { error: 'That address is too long', abort: true })
-  .regex(z.regexes.html5Email, 'Enter an address such as name@example.com');
+  .max(254, { ...withError('That address is too long'), abort: true })
+  .regex(
+    z.regexes.html5Email,
+    withError('Enter an address such as name@example.com')
+  );
 
 const inThisCentury = (value: string) => value.startsWith('20');
-const YEAR_MESSAGE = 'Use a year from 2000 to 2099';
+const YEAR_MESSAGE = withError('Use a year from 2000 to 2099');
 
 /** A calendar day in the organisation's zone, as YYYY-MM-DD. */
 export const dateSchema = z.iso
-  .date({ error: 'Enter a date as YYYY-MM-DD', abort: true })
+  .date({ ...withError('Enter a date as YYYY-MM-DD'), abort: true })
   .refine(inThisCentury, YEAR_MESSAGE);
 
 /** A wall-clock time in the organisation's zone, as HH:mm. */
 export const clockTimeSchema = z.iso.time({
   precision: -1,
-  error: 'Enter a time as HH:mm',
+  ...withError('Enter a time as HH:mm'),
 });
 
 /** A moment by a phone's clock, which may be years out and must not cost the work that it stamps. */
@@ -98,7 +109,7 @@ export const deviceInstantSchema = z.union(
     z.iso.datetime({ offset: true, abort: true }),
     z.iso.datetime({ offset: true, abort: true, precision: -1 }),
   ],
-  'Enter an ISO 8601 time with its zone'
+  withError('Enter an ISO 8601 time with its zone')
 );
 
 export const instantSchema = deviceInstantSchema.refine(
@@ -111,22 +122,20 @@ export const versionSchema = wholeNumber(0, 2_000_000_000);
 /** Squaring a vanishingly small number is an error in PostgreSQL. */
 const zeroIfTiny = (value: number) => (Math.abs(value) < 1e-12 ? 0 : value);
 
-const degrees = (name: string, limit: number) => {
-  const message = `Enter a ${name} from -${limit} to ${limit}`;
-  return z
+const degrees = (limit: number, message: { error: Words }) =>
+  z
     .number(message)
     .min(-limit, message)
     .max(limit, message)
     .overwrite(zeroIfTiny);
-};
 
 export const pointSchema = z.object({
-  lat: degrees('latitude', 90),
-  lng: degrees('longitude', 180),
+  lat: degrees(90, withError('Enter a latitude from -90 to 90')),
+  lng: degrees(180, withError('Enter a longitude from -180 to 180')),
 });
 export type Point = z.infer<typeof pointSchema>;
 
-export const addressSchema = requiredText(500, 'Enter an address');
+export const addressSchema = requiredText(500, withError('Enter an address'));
 
 export const placeSchema = pointSchema.extend({ address: addressSchema });
 export type Place = z.infer<typeof placeSchema>;

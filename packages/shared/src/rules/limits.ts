@@ -1,6 +1,7 @@
 // The limits that a route can break, by code and in words.
 import { z } from 'zod';
 import { idSchema } from '../api/fields';
+import { t } from '../i18n/translate';
 import { formatAmount, formatDuration, type LoadUnits } from '../units';
 
 export const LIMIT_CODES = [
@@ -42,26 +43,35 @@ export function describeLimit(
 ) {
   switch (limit.code) {
     case 'day_off':
-      return 'The driver has this day off';
+      return t('The driver has this day off');
     case 'no_reloads':
-      return 'The driver is not set up to reload';
+      return t('The driver is not set up to reload');
     case 'over_capacity':
-      return `${formatAmount(limit.amount, loadUnit)} over capacity`;
+      return t('{amount} over capacity', {
+        amount: formatAmount(limit.amount, loadUnit),
+      });
     case 'over_weight':
-      return `${formatAmount(limit.amount, weightUnit)} over the weight limit`;
+      return t('{weight} over the weight limit', {
+        weight: formatAmount(limit.amount, weightUnit),
+      });
     case 'overtime':
-      return `Ends ${inMinutes(limit.amount)} past working hours`;
+      return t('Ends {duration} past working hours', {
+        duration: inMinutes(limit.amount),
+      });
     case 'day_too_long':
-      return `${inMinutes(limit.amount)} over the longest day`;
+      return t('{duration} over the longest day', {
+        duration: inMinutes(limit.amount),
+      });
     case 'skills_missing':
-      return limit.skills.length === 1
-        ? `The driver lacks the skill ${limit.skills[0]}`
-        : `The driver lacks the skills ${limit.skills.join(', ')}`;
+      return t(
+        '{count, plural, one {The driver lacks the skill {skills}} other {The driver lacks the skills {skills}}}',
+        { count: limit.skills.length, skills: limit.skills.join(', ') }
+      );
     case 'not_ready':
-      return 'The van left before the goods were ready';
+      return t('The van left before the goods were ready');
     case 'client_closed':
-      return 'The client is closed then';
+      return t('The client is closed then');
     case 'late':
-      return `${inMinutes(limit.amount)} late`;
+      return t('{duration} late', { duration: inMinutes(limit.amount) });
   }
 }

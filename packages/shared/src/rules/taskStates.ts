@@ -1,4 +1,6 @@
 // The task state table. The phone and the server both decide with it.
+import { perLocale } from '../i18n/currentLocale';
+import { t, type Words } from '../i18n/translate';
 import { MESSAGES } from '../messages';
 
 export const TASK_STATES = [
@@ -39,45 +41,47 @@ export const OPEN_STATES: readonly TaskState[] = [
 export const isActive = (state: TaskState) => ACTIVE_STATES.includes(state);
 export const isOpen = (state: TaskState) => OPEN_STATES.includes(state);
 
-export const stateLabels = (): Record<TaskState, string> => ({
-  unassigned: 'Unassigned',
-  assigned: 'Assigned',
-  en_route: 'En route',
-  arrived: 'Arrived',
-  loading: 'Loading',
-  completed: 'Completed',
-  failed: 'Failed',
-  cancelled: 'Cancelled',
-});
+export const stateLabels = perLocale((): Record<TaskState, string> => ({
+  unassigned: t('Unassigned'),
+  assigned: t('Assigned'),
+  en_route: t('En route'),
+  arrived: t('Arrived'),
+  loading: t('Loading', { context: 'task state' }),
+  completed: t('Completed'),
+  failed: t('Failed'),
+  cancelled: t('Cancelled'),
+}));
+
+export const stepLabels = perLocale((): Record<ActionType, string> => ({
+  start: t('Start', { context: 'verb' }),
+  arrive: t('Arrived'),
+  load: t('Load/unload'),
+  complete: t('Complete', { context: 'verb' }),
+  fail: t('Fail', { context: 'verb' }),
+  put_back: t('Put back', { context: 'verb' }),
+  cancel: t('Cancel', { context: 'task' }),
+  mistake: t('Mark as a mistake'),
+}));
 
 interface Step {
-  label: string;
   from: readonly TaskState[];
   to: TaskState;
 }
 
 export const STEPS: Record<ActionType, Step> = {
-  start: { label: 'Start', from: ['assigned'], to: 'en_route' },
-  arrive: { label: 'Arrived', from: ['en_route'], to: 'arrived' },
-  load: { label: 'Load/unload', from: ['arrived'], to: 'loading' },
-  complete: {
-    label: 'Complete',
-    from: ['arrived', 'loading'],
-    to: 'completed',
-  },
-  fail: { label: 'Fail', from: OPEN_STATES, to: 'failed' },
-  put_back: { label: 'Put back', from: ACTIVE_STATES, to: 'assigned' },
-  cancel: {
-    label: 'Cancel',
-    from: [...OPEN_STATES, 'failed'],
-    to: 'cancelled',
-  },
-  mistake: { label: 'Mark as a mistake', from: ['completed'], to: 'completed' },
+  start: { from: ['assigned'], to: 'en_route' },
+  arrive: { from: ['en_route'], to: 'arrived' },
+  load: { from: ['arrived'], to: 'loading' },
+  complete: { from: ['arrived', 'loading'], to: 'completed' },
+  fail: { from: OPEN_STATES, to: 'failed' },
+  put_back: { from: ACTIVE_STATES, to: 'assigned' },
+  cancel: { from: [...OPEN_STATES, 'failed'], to: 'cancelled' },
+  mistake: { from: ['completed'], to: 'completed' },
 };
 
 export const MIN_REASON_LENGTH = 3;
 export const reasonTooShort = () =>
-  `Give a reason of at least ${MIN_REASON_LENGTH} characters`;
+  t('Give a reason of at least {min} characters', { min: MIN_REASON_LENGTH });
 
 export interface StepAttempt {
   type: ActionType;
@@ -91,7 +95,7 @@ export interface StepAttempt {
 
 export interface StepRefusal {
   cause: 'role' | 'state' | 'busy' | 'reason' | 'signature';
-  message: string;
+  words: Words;
 }
 
 const DRIVERS_OWN: ActionType[] = ['start', 'arrive', 'load', 'put_back'];
@@ -103,30 +107,36 @@ export const HELD_STATES: readonly TaskState[] = ['assigned', ...ACTIVE_STATES];
 export function refuseStep(attempt: StepAttempt): StepRefusal | null {
   const { type, task, by, reason = '' } = attempt;
   if (by === 'driver' && type === 'cancel') {
-    return { cause: 'role', message: 'Only a dispatcher can cancel a task' };
+    return {
+      cause: 'role',
+      words: () => t('Only a dispatcher can cancel a task'),
+    };
   }
   if (by === 'dispatcher' && DRIVERS_OWN.includes(type)) {
-    return { cause: 'role', message: "Only the task's driver can do that" };
+    return {
+      cause: 'role',
+      words: () => t("Only the task's driver can do that"),
+    };
   }
   const officeCompletes = by === 'dispatcher' && type === 'complete';
   const needsReason = type === 'fail' || type === 'mistake' || officeCompletes;
   if (needsReason && reason.trim().length < MIN_REASON_LENGTH) {
-    return {
-      cause: 'reason',
-      message: reasonTooShort(),
-    };
+    return { cause: 'reason', words: reasonTooShort };
   }
   if (
     !(officeCompletes ? HELD_STATES : STEPS[type].from).includes(task.state)
   ) {
-    const state = stateLabels()[task.state].toLowerCase();
     return {
       cause: 'state',
-      message: `“${STEPS[type].label}” is not possible while the task is marked ${state}`,
+      words: () =>
+        t(
+          '“{step}” is not possible while the task is marked {state, select, unassigned {unassigned} assigned {assigned} en_route {en route} arrived {arrived} loading {loading} completed {completed} failed {failed} other {cancelled}}',
+          { step: stepLabels()[type], state: task.state }
+        ),
     };
   }
   if (type === 'start' && attempt.otherTaskActive) {
-    return { cause: 'busy', message: MESSAGES.finishCurrentTask() };
+    return { cause: 'busy', words: MESSAGES.finishCurrentTask };
   }
   if (
     by === 'driver' &&
@@ -136,7 +146,7 @@ export function refuseStep(attempt: StepAttempt): StepRefusal | null {
   ) {
     return {
       cause: 'signature',
-      message: "This task needs the client's signature",
+      words: () => t("This task needs the client's signature"),
     };
   }
   return null;

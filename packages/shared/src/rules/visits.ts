@@ -1,6 +1,8 @@
 // What a task's visits add up to.
 import type { Proof } from '../api/work/files';
 import type { Figures } from '../api/work/visits';
+import { perLocale } from '../i18n/currentLocale';
+import { t } from '../i18n/translate';
 import { sumOfKnown } from './metrics';
 import { stateLabels } from './taskStates';
 
@@ -16,11 +18,11 @@ export const VISIT_STATES = [
 ] as const;
 export type VisitState = (typeof VISIT_STATES)[number];
 
-export const visitLabels = () => ({
+export const visitLabels = perLocale(() => ({
   ...stateLabels(),
-  put_back: 'Put back',
-  unfinished: 'Not finished',
-});
+  put_back: t('Put back'),
+  unfinished: t('Not finished'),
+}));
 
 /** A failed attempt has its proof too. */
 export const hasProof = ({ state }: { state: VisitState }) =>

@@ -1,4 +1,6 @@
 // A task's one or two windows.
+import { formatClockTime } from '../i18n/dates';
+import { t } from '../i18n/translate';
 import { clockTimeIn, toMillis, type Instant } from '../time';
 
 interface Windows {
@@ -27,10 +29,11 @@ export function secondsLate(task: Windows, atMs: number) {
   return end ? Math.max(0, Math.ceil((atMs - toMillis(end)) / 1000)) : 0;
 }
 
+/** Takes each end as 'HH:mm'. */
 export function formatClockSpan(start?: string | null, end?: string | null) {
-  if (start && end) return `${start}–${end}`;
-  if (start) return `From ${start}`;
-  return end ? `By ${end}` : null;
+  if (start && end) return `${formatClockTime(start)}–${formatClockTime(end)}`;
+  if (start) return t('From {time}', { time: formatClockTime(start) });
+  return end ? t('By {time}', { time: formatClockTime(end) }) : null;
 }
 
 const formatSpan = (zone: string, ...ends: (Instant | null | undefined)[]) =>

@@ -1,5 +1,5 @@
 // Asks why a completion was a mistake, and says what marking it does.
-import { formatMoney, STEPS, t, type Task } from '@vanward/shared';
+import { formatMoney, stepLabels, t, type Task } from '@vanward/shared';
 import { useOrganisation } from '../../hooks/useMembership';
 import { AppText, Banner, FormSheet } from '../ui';
 import ReasonFields from './ReasonFields';
@@ -37,7 +37,7 @@ export default function MistakeForm({
       subtitle={task.title}
       dirty={dirty && !usualReasons().includes(field.value)}
       action={{
-        label: STEPS.mistake.label,
+        label: stepLabels().mistake,
         variant: 'danger',
         busy,
         onPress: submit,

@@ -1,5 +1,6 @@
 // A form checked by a shared schema, which also shows what the server refuses.
 import { zodResolver } from '@hookform/resolvers/zod';
+import { explainIssue } from '@vanward/shared';
 import { useState } from 'react';
 import {
   get,
@@ -9,10 +10,12 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { changedFields } from '../../helpers/differences';
 import { errorMessage } from '../../helpers/words/errorMessage';
 import { ApiError } from '../../services/ApiError';
+
+z.config({ customError: explainIssue });
 
 /** A form that edits a stored record must send only `changes`, or it would undo what a colleague saved while it was open. */
 export function useZodForm<Values extends FieldValues, Output extends object>(

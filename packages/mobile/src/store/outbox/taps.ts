@@ -121,7 +121,7 @@ function taskThatAllows(
     signed: !!signature,
     reason,
   });
-  if (refusal) throw new TapError(refusal.message);
+  if (refusal) throw new TapError(refusal.words());
   return task;
 }
 

@@ -28,7 +28,7 @@ export const accountRoutes = [
     await leaveOrganisation(context, actor);
     return readAccount(context, user);
   }),
-  serve(accountApi.erase, ({ context, user, actor }) =>
-    eraseAccount(context, user, actor)
+  serve(accountApi.erase, ({ context, user, actor, locale }) =>
+    eraseAccount(context, user, actor, locale)
   ),
 ];

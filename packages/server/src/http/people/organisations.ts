@@ -23,11 +23,7 @@ export const organisationRoutes = [
     removeLogo(context, actor.orgId)
   ),
   serve(organisationApi.download, ({ context, actor, response }) =>
-    downloadOrganisation(
-      context,
-      actor.orgId,
-      response.attachment('vanward.zip')
-    )
+    downloadOrganisation(context, actor, response.attachment('vanward.zip'))
   ),
   serve(organisationApi.erase, ({ context, actor, query }) =>
     eraseOrganisation(context, actor, query.name)

@@ -25,8 +25,8 @@ export const trackingRoutes = [
   serve(trackingApi.revokeLinks, ({ context, actor, params }) =>
     revokeTrackingLinks(context, actor.orgId, params.id)
   ),
-  serve(trackingApi.read, ({ context, params }) =>
-    readTracking(context, params.token)
+  serve(trackingApi.read, ({ context, params, locale }) =>
+    readTracking(context, params.token, locale)
   ),
   serve(trackingApi.file, async ({ context, params, response }) =>
     sendFile(

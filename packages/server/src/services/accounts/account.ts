@@ -1,8 +1,11 @@
 // A person's own account: reading it, changing it, leaving a firm and erasing it.
 import {
   hasJoined,
+  inLocale,
+  t,
   type Account,
   type accountApi,
+  type Locale,
   type ParsedInput,
 } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
@@ -69,7 +72,9 @@ export async function readAccount(
 
 function requireMembership(actor: Actor | null) {
   if (!actor)
-    throw conflict('no_organisation', 'You are not in an organisation');
+    throw conflict('no_organisation', () =>
+      t('You are not in an organisation')
+    );
   return actor;
 }
 
@@ -107,7 +112,6 @@ const NAMELESS: MemberChanges = {
   phone: null,
   days: {},
   authUserId: null,
-  name: 'Former member',
   email: '',
   pushDeviceId: null,
   startPlace: null,
@@ -118,7 +122,8 @@ const NAMELESS: MemberChanges = {
 export async function eraseAccount(
   context: ServerContext,
   user: SignedInUser,
-  actor: Actor | null
+  actor: Actor | null,
+  ownLocale: Locale
 ) {
   const { db } = context;
   // First, since a last admin is refused and must then lose nothing.
@@ -135,7 +140,9 @@ export async function eraseAccount(
     await changeOrg(context, orgId, async change => {
       const leftAt = hasJoined(member) ? change.now : null;
       await changeMembership(change, id, id, { active: false, leftAt });
-      await saveMember(change, id, NAMELESS);
+      const { locale } = await readOrganisation(change.tx, orgId);
+      const name = inLocale(locale ?? ownLocale, () => t('Former member'));
+      await saveMember(change, id, { ...NAMELESS, name });
     });
   }
   await inTransaction(db, async tx => {

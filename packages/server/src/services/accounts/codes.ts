@@ -1,7 +1,7 @@
 // One-time codes and links, which prove that someone reads an address's mail.
 import { randomInt } from 'node:crypto';
 import * as argon2 from '@node-rs/argon2';
-import { CODE_LENGTH, CODE_LIFETIME_MIN, MINUTE_MS } from '@vanward/shared';
+import { CODE_LENGTH, CODE_LIFETIME_MIN, MINUTE_MS, t } from '@vanward/shared';
 import { and, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow, type Queryable } from '../../db/database';
@@ -58,14 +58,16 @@ async function mailCode(context: ServerContext, codeId: number) {
 
 function explainRefusal({ status, cause }: MailRefusal) {
   return status === 'address_refused'
-    ? invalidField(
-        'email',
-        'The mail server refused this address. Check its spelling.'
+    ? invalidField('email', () =>
+        t('The mail server refused this address. Check its spelling.')
       )
     : new ApiError(
         502,
         'mail_refused',
-        'This server cannot send mail, so no code was sent. Sign in with your password, or tell whoever runs it.',
+        () =>
+          t(
+            'This server cannot send mail, so no code was sent. Sign in with your password, or tell whoever runs it.'
+          ),
         { cause }
       );
 }
@@ -135,8 +137,10 @@ export async function redeemCode(
   const isRight =
     tried?.codeHash && (await argon2.verify(tried.codeHash, code));
   if (!isRight || !(await useUp(context, eq(signInCodes.id, tried.id)))) {
-    const message =
-      'That code is wrong or has expired. Use the newest mail, or ask for another.';
+    const message = () =>
+      t(
+        'That code is wrong or has expired. Use the newest mail, or ask for another.'
+      );
     throw new ApiError(401, 'wrong_code', message, {
       fields: { code: message },
     });
@@ -151,10 +155,8 @@ export async function redeemLink(context: ServerContext, link: string) {
     eq(signInCodes.linkHash, hashSecret(link))
   );
   if (!email)
-    throw new ApiError(
-      401,
-      'wrong_link',
-      'That link was used or has expired. Ask for a new code.'
+    throw new ApiError(401, 'wrong_link', () =>
+      t('That link was used or has expired. Ask for a new code.')
     );
   return email;
 }

@@ -1,5 +1,6 @@
 // Passwords. Every account begins with a mailed code, so only an address's owner can set one.
 import * as argon2 from '@node-rs/argon2';
+import { t } from '@vanward/shared';
 import { and, eq, ne } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { inTransaction } from '../../db/database';
@@ -24,7 +25,7 @@ export async function checkPassword(
       password.normalize()
     ))
   ) {
-    const message = 'That address and password do not match';
+    const message = () => t('That address and password do not match');
     throw new ApiError(401, 'wrong_password', message, {
       fields: { password: message },
     });

@@ -1,5 +1,6 @@
 // Takes a batch of actions in order, in one transaction.
 import {
+  inLocale,
   isOpen,
   withClockSet,
   type ActionResult,
@@ -74,7 +75,10 @@ function answerAction(receipt: Receipt, action: TaskAction): ActionResult {
   const answer = {
     id: action.id,
     status: verdict.status,
-    message: verdict.status === 'applied' ? undefined : verdict.message,
+    message:
+      verdict.status === 'applied'
+        ? undefined
+        : inLocale(receipt.actor.locale, verdict.words),
   };
   answers.set(action.id, answer);
   newAnswers.push(answer);

@@ -4,10 +4,12 @@ import {
   isOpen,
   MESSAGES,
   refuseStep,
+  t,
   toMillis,
   type StepRefusal,
   type TaskAction,
   type TaskFlag,
+  type Words,
 } from '@vanward/shared';
 import type { pastHoldings } from '../../db/schema';
 import type { TaskRow } from '../rows/taskRows';
@@ -16,8 +18,8 @@ export type Holding = typeof pastHoldings.$inferSelect;
 
 export type Verdict =
   | { status: 'applied'; flags: TaskFlag[] }
-  | { status: 'recorded'; message: string }
-  | { status: 'refused'; message: string; cause?: StepRefusal['cause'] };
+  | { status: 'recorded'; words: Words }
+  | { status: 'refused'; words: Words; cause?: StepRefusal['cause'] };
 
 export interface DriverStep {
   action: TaskAction;
@@ -32,21 +34,22 @@ export interface DriverStep {
 
 export const NOT_FOR_SHOPS: Verdict = {
   status: 'refused',
-  message: 'A key that is limited to its own tasks can only cancel an open one',
+  words: () =>
+    t('A key that is limited to its own tasks can only cancel an open one'),
 };
 /** Also for a task that is not the sender's, which must look as if it did not exist. */
 export const NO_SUCH_TASK: Verdict = {
   status: 'refused',
-  message: 'This task is not on your list',
+  words: () => t('This task is not on your list'),
 };
-const STALE: Verdict = { status: 'refused', message: MESSAGES.taskChanged() };
+const STALE: Verdict = { status: 'refused', words: MESSAGES.taskChanged };
 const RECORDED: Verdict = {
   status: 'recorded',
-  message: "Kept in the task's history without changing its state",
+  words: () => t("Kept in the task's history without changing its state"),
 };
 const ALREADY_MARKED: Verdict = {
   status: 'recorded',
-  message: 'This completion is already marked as a mistake',
+  words: () => t('This completion is already marked as a mistake'),
 };
 
 /**

@@ -1,6 +1,6 @@
 // Remembering, listing and forgetting pins. One is remembered only when someone asks for that.
 import { searchAddresses } from '@vanward/region';
-import { haversineM, type Place, type RememberedPin } from '@vanward/shared';
+import { haversineM, t, type Place, type RememberedPin } from '@vanward/shared';
 import { and, desc, eq, like, ne, sql } from 'drizzle-orm';
 import {
   inTransaction,
@@ -68,7 +68,7 @@ export const isInWords = (address: string) => /\p{L}/u.test(openingOf(address));
 export async function rememberPin(db: Database, orgId: string, place: Place) {
   const opening = openingOf(place.address);
   if (!isInWords(place.address))
-    throw invalidField('address', 'Enter the address in words');
+    throw invalidField('address', () => t('Enter the address in words'));
   const corrected = await answerCorrected(db, place);
   const pin = {
     ...place,

@@ -1,5 +1,5 @@
 // Merging a duplicate into the client who stays.
-import { clientFieldsSchema, type RepeatedStop } from '@vanward/shared';
+import { clientFieldsSchema, t, type RepeatedStop } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -19,9 +19,10 @@ function mergedFields(kept: ClientRow, duplicate: ClientRow) {
     ? kept.notes
     : `${kept.notes}\n${duplicate.notes}`.trim();
   if (!clientFieldsSchema.shape.notes.safeParse(notes).success)
-    throw invalidField(
-      'duplicateId',
-      'Their standing notes are too long to be joined. Shorten one of them first.'
+    throw invalidField('duplicateId', () =>
+      t(
+        'Their standing notes are too long to be joined. Shorten one of them first.'
+      )
     );
   return {
     notes,
@@ -80,7 +81,9 @@ export const mergeClients = (
     const kept = await loadClient(tx, orgId, id);
     const duplicate = await loadClient(tx, orgId, duplicateId);
     if (id === duplicateId)
-      throw invalidField('duplicateId', 'Choose another client to merge with');
+      throw invalidField('duplicateId', () =>
+        t('Choose another client to merge with')
+      );
     // As it stood, since a driver who has left could not be chosen afresh.
     const before = {
       ...kept,

@@ -1,4 +1,5 @@
 // Clients' numbers: each is the firm's own or the next in line, and names one client.
+import { t } from '@vanward/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { clientCounters, clients } from '../../db/schema';
@@ -27,9 +28,11 @@ export async function checkNumbers(
   for (const { number, name } of [...holders, ...numbered]) {
     const holder = names.get(number.toLowerCase());
     if (holder)
-      throw invalidField(
-        'number',
-        `${holder} already has the number ${number}`
+      throw invalidField('number', () =>
+        t('{client} already has the number {number}', {
+          client: holder,
+          number,
+        })
       );
     names.set(number.toLowerCase(), name);
   }

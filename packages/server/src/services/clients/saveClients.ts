@@ -1,8 +1,8 @@
 // Creating and changing clients: one for a request, or any number inside a change.
 import { isDeepStrictEqual } from 'node:util';
 import {
-  formatCount,
   MAX_CLIENTS,
+  t,
   type ClientDraft,
   type ClientFields,
   type Place,
@@ -71,9 +71,8 @@ export async function createClients(change: OrgChange, drafts: ClientDraft[]) {
     (await tx.$count(clients, eq(clients.orgId, orgId))) + added.length >
     MAX_CLIENTS
   )
-    throw conflict(
-      'too_many_clients',
-      `A firm can have at most ${formatCount(MAX_CLIENTS)} clients`
+    throw conflict('too_many_clients', () =>
+      t('A firm can have at most {max, number} clients', { max: MAX_CLIENTS })
     );
   await checkUsualDrivers(change, added);
   const rows = (await withNumbers(change, added)).map(draft =>
@@ -144,7 +143,7 @@ export async function updateClient(
   return changeOrg(context, orgId, async change => {
     const before = await loadClient(change.tx, orgId, id);
     if (version !== undefined && version !== before.version)
-      throw conflict('stale', 'This client changed; review and retry');
+      throw conflict('stale', () => t('This client changed; review and retry'));
     return showClient(
       onlyRow(await updateClients(change, actor, [{ before, fields }]))
     );

@@ -1,5 +1,5 @@
 // Erasing a client: their standing orders end, their unstarted tasks are cancelled, and their details go.
-import { isActive } from '@vanward/shared';
+import { inLocale, isActive, t } from '@vanward/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -12,6 +12,7 @@ import { removeUnnamed } from '../files/sweep';
 import { eraseAnswersAbout } from '../idempotency';
 import { loadClient, type ClientRow } from '../rows/clientRows';
 import { loadDays, ordersNaming } from '../rows/standingOrderRows';
+import { readOrganisation } from '../rows/organisationRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { indexStoredTasks } from '../search/entries';
 import { taskIdsOfDay } from '../standingOrders/dayChanges';
@@ -21,6 +22,7 @@ import { saveTasks } from '../tasks/saveTasks';
 import { eraseFromDeliveries } from '../webhooks/log';
 import { findTraces } from './findTraces';
 import {
+  erasedWords,
   forgetContact,
   scrubHistory,
   scrubTasks,
@@ -64,9 +66,10 @@ async function cancelWork(
   theirs: TaskRow[]
 ) {
   if (theirs.some(task => isActive(task.state)))
-    throw conflict(
-      'task_under_way',
-      'A driver is at work on one of their tasks. Erase them once it is closed.'
+    throw conflict('task_under_way', () =>
+      t(
+        'A driver is at work on one of their tasks. Erase them once it is closed.'
+      )
     );
   const work = await endOrders(change, clientId);
   for (const task of theirs) work.set(task.id, task);
@@ -121,13 +124,16 @@ export async function eraseClient(
       ...theirs,
       ...halves.filter(half => half.type === 'pickup'),
     ]);
+    const { locale } = await readOrganisation(tx, orgId);
+    const erased = inLocale(locale ?? actor.locale, erasedWords);
     await scrubTitles(
       change,
       halfIds,
-      theirs.map(task => task.title)
+      theirs.map(task => task.title),
+      erased
     );
     await scrubHistory(change, touchedIds);
-    await scrubVisitsTo(change, id);
+    await scrubVisitsTo(change, id, erased);
     const places = [
       client,
       ...theirs,
@@ -142,7 +148,7 @@ export async function eraseClient(
     await tx
       .delete(clients)
       .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
-    const keys = await scrubTasks(change, taskIds);
+    const keys = await scrubTasks(change, taskIds, erased);
     await indexStoredTasks(change, touchedIds);
     await eraseFromDeliveries(change, touchedIds);
     return keys;

@@ -1,4 +1,5 @@
 // Takes a client's details out of every table that holds them. Days, drivers, times and figures stay.
+import { t } from '@vanward/shared';
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { isAmong } from '../../db/bulk';
@@ -19,11 +20,12 @@ import { keyOf } from '../addresses/pins';
 import { forgetMessages } from '../mail/forget';
 import { ERASED_ADDRESS, rewriteTasks } from '../rows/taskRows';
 
-const ERASED = {
-  title: 'Erased client',
-  address: ERASED_ADDRESS,
-  reason: 'Reason erased',
-};
+/** Stored in place of what people wrote. */
+export const erasedWords = () => ({
+  title: t('Erased client'),
+  reason: t('Reason erased'),
+});
+type Erased = ReturnType<typeof erasedWords>;
 
 /** Whatever is not listed here may hold a name, so a new field is erased by default. */
 const IMPERSONAL_CHANGES = [
@@ -51,25 +53,28 @@ const ofTasks = (
   ids: string[]
 ) => and(eq(table.orgId, orgId), isAmong(table.taskId, ids));
 
-const erasedReason = (reason: PgColumn | SQL) =>
-  sql`case when ${reason} is not null then ${ERASED.reason} end`;
+const erasedReason = (reason: PgColumn | SQL, erased: Erased) =>
+  sql`case when ${reason} is not null then ${erased.reason} end`;
 
 /** What a task and a visit both have. The pin is rounded to about a kilometre. */
-const withoutDetails = (table: typeof tasks | typeof visits) => ({
-  title: ERASED.title,
-  address: ERASED.address,
+const withoutDetails = (
+  table: typeof tasks | typeof visits,
+  erased: Erased
+) => ({
+  title: erased.title,
+  address: ERASED_ADDRESS,
   lat: sql`round(${table.lat}::numeric, 2)`,
   lng: sql`round(${table.lng}::numeric, 2)`,
   clientId: null,
   clientName: null,
   signerName: null,
-  failReason: erasedReason(table.failReason),
-  outcome: sql`${table.outcome} || '{"note": "", "answers": [], "skipped": {}}'::jsonb || jsonb_build_object('officeReason', ${erasedReason(sql`${table.outcome} ->> 'officeReason'`)})`,
+  failReason: erasedReason(table.failReason, erased),
+  outcome: sql`${table.outcome} || '{"note": "", "answers": [], "skipped": {}}'::jsonb || jsonb_build_object('officeReason', ${erasedReason(sql`${table.outcome} ->> 'officeReason'`, erased)})`,
 });
 
-const erasedVisit = () => ({
-  ...withoutDetails(visits),
-  mistakeReason: erasedReason(visits.mistakeReason),
+const erasedVisit = (erased: Erased) => ({
+  ...withoutDetails(visits, erased),
+  mistakeReason: erasedReason(visits.mistakeReason, erased),
 });
 
 export async function scrubHistory(
@@ -97,9 +102,9 @@ export async function scrubHistory(
 export async function scrubTitles(
   change: OrgChange,
   taskIds: string[],
-  titles: string[]
+  titles: string[],
+  { title }: Erased
 ) {
-  const { title } = ERASED;
   await rewriteTasks(
     change,
     and(isAmong(tasks.id, taskIds), isAmong(tasks.title, titles))!,
@@ -113,10 +118,14 @@ export async function scrubTitles(
     );
 }
 
-export const scrubVisitsTo = ({ tx, orgId }: OrgChange, clientId: string) =>
+export const scrubVisitsTo = (
+  { tx, orgId }: OrgChange,
+  clientId: string,
+  erased: Erased
+) =>
   tx
     .update(visits)
-    .set(erasedVisit())
+    .set(erasedVisit(erased))
     .where(and(eq(visits.orgId, orgId), eq(visits.clientId, clientId)));
 
 export async function forgetContact(
@@ -147,10 +156,14 @@ export async function forgetContact(
 }
 
 /** Gives the keys of the files that the tasks had. */
-export async function scrubTasks(change: OrgChange, ids: string[]) {
+export async function scrubTasks(
+  change: OrgChange,
+  ids: string[],
+  erased: Erased
+) {
   const { tx, orgId } = change;
   await rewriteTasks(change, isAmong(tasks.id, ids), {
-    ...withoutDetails(tasks),
+    ...withoutDetails(tasks, erased),
     notes: '',
     clientNote: null,
     metadata: {},
@@ -167,7 +180,7 @@ export async function scrubTasks(change: OrgChange, ids: string[]) {
 
   await tx
     .update(visits)
-    .set(erasedVisit())
+    .set(erasedVisit(erased))
     .where(ofTasks(visits, orgId, ids));
   await tx
     .update(taskEvents)

@@ -1,5 +1,11 @@
 // What an upload really is, judged by its bytes, and the form in which it is kept.
-import type { Proof } from '@vanward/shared';
+import {
+  inLocale,
+  t,
+  type Locale,
+  type Proof,
+  type Words,
+} from '@vanward/shared';
 import { fileTypeFromBuffer } from 'file-type';
 import sharp from 'sharp';
 import { ApiError } from '../errors';
@@ -23,10 +29,10 @@ const READING = {
 // No picture is read twice, so a cache would only hold memory.
 sharp.cache(false);
 
-const unsupported = (message: string, cause?: unknown) =>
-  new ApiError(415, 'unsupported_type', message, { cause });
+const unsupported = (words: Words, cause?: unknown) =>
+  new ApiError(415, 'unsupported_type', words, { cause });
 
-async function typeAmong(bytes: Buffer, allowed: string[], otherwise: string) {
+async function typeAmong(bytes: Buffer, allowed: string[], otherwise: Words) {
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
   if (!type || !allowed.includes(type.mime)) throw unsupported(otherwise);
   return type;
@@ -39,26 +45,29 @@ function safeName(given: string, extension: string) {
     .replaceAll(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '')
     .trim();
   const name =
-    Array.from(visible).slice(0, MAX_NAME_LENGTH).join('') || 'Document';
+    Array.from(visible).slice(0, MAX_NAME_LENGTH).join('') || t('Document');
   const endings = extension === 'jpg' ? ['.jpg', '.jpeg'] : [`.${extension}`];
   return endings.some(ending => name.toLowerCase().endsWith(ending))
     ? name
     : `${name}.${extension}`;
 }
 
-export async function readDocument({
-  name,
-  bytes,
-}: {
-  name: string;
-  bytes: Buffer;
-}) {
+export async function readDocument(
+  {
+    name,
+    bytes,
+  }: {
+    name: string;
+    bytes: Buffer;
+  },
+  locale: Locale
+) {
   const { mime, ext } = await typeAmong(
     bytes,
     ['application/pdf', ...IMAGE_TYPES],
-    'Attach a PDF, or a JPEG, PNG or WebP image'
+    () => t('Attach a PDF, or a JPEG, PNG or WebP image')
   );
-  return { bytes, mime, fileName: safeName(name, ext) };
+  return { bytes, mime, fileName: inLocale(locale, () => safeName(name, ext)) };
 }
 
 /** From the header alone. It is 0 for whatever `readProofImage` will refuse at once. */
@@ -73,7 +82,10 @@ export async function countPixels(bytes: Buffer) {
 
 function refuseDamaged(cause: unknown): never {
   throw unsupported(
-    `This image is damaged, or has more than ${MAX_MEGAPIXELS} megapixels`,
+    () =>
+      t('This image is damaged, or has more than {max} megapixels', {
+        max: MAX_MEGAPIXELS,
+      }),
     cause
   );
 }
@@ -85,15 +97,11 @@ export async function readProofImage(
 ): Promise<Contents> {
   const { mime } =
     kind === 'signature'
-      ? await typeAmong(
-          given,
-          ['image/png'],
-          'Send the signature as a PNG image'
+      ? await typeAmong(given, ['image/png'], () =>
+          t('Send the signature as a PNG image')
         )
-      : await typeAmong(
-          given,
-          IMAGE_TYPES,
-          'Send the photo as a JPEG, PNG or WebP image'
+      : await typeAmong(given, IMAGE_TYPES, () =>
+          t('Send the photo as a JPEG, PNG or WebP image')
         );
   const bytes = await sharp(given, READING)
     .autoOrient()
@@ -108,7 +116,9 @@ export async function readProofImage(
 
 /** A PNG that is small enough to go with every mail. */
 export async function readLogo(given: Buffer) {
-  await typeAmong(given, IMAGE_TYPES, 'Choose a JPEG, PNG or WebP image');
+  await typeAmong(given, IMAGE_TYPES, () =>
+    t('Choose a JPEG, PNG or WebP image')
+  );
   return sharp(given, READING)
     .autoOrient()
     .resize(576, 144, { fit: 'inside', withoutEnlargement: true })

@@ -1,6 +1,6 @@
 // Attaching documents to a task and removing them.
 import { randomUUID } from 'node:crypto';
-import { MAX_DOCUMENTS } from '@vanward/shared';
+import { MAX_DOCUMENTS, t } from '@vanward/shared';
 import { and, eq, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow } from '../../db/database';
@@ -22,7 +22,7 @@ export async function attachDocument(
   id: string = randomUUID()
 ) {
   await loadTask(context.db, actor.orgId, taskId);
-  const { fileName, ...contents } = await readDocument(file);
+  const { fileName, ...contents } = await readDocument(file, actor.locale);
   const row = await storeUpload(context, actor, {
     taskId,
     contents,
@@ -38,10 +38,8 @@ export async function attachDocument(
         );
       const earlier = related.find(document => document.id === id);
       if (earlier || related.length < MAX_DOCUMENTS) return earlier;
-      throw new ApiError(
-        422,
-        'too_many_files',
-        `A task can have at most ${MAX_DOCUMENTS} documents`
+      throw new ApiError(422, 'too_many_files', () =>
+        t('A task can have at most {max} documents', { max: MAX_DOCUMENTS })
       );
     },
     async insert(change, columns) {

@@ -3,6 +3,7 @@ import {
   believableLoneTime,
   DAY_MS,
   MAX_PHOTOS,
+  t,
   type fileApi,
   type ParsedInput,
 } from '@vanward/shared';
@@ -80,7 +81,7 @@ async function admitProof(
 ) {
   const { orgId, memberId } = actor;
   if (kind === 'photo' && (await wasRemoved(db, actor, taskId, id)))
-    throw conflict('photo_removed', 'That photo has been removed');
+    throw conflict('photo_removed', () => t('That photo has been removed'));
   const isOfSameSort = and(
     eq(proofs.taskId, taskId),
     eq(proofs.kind, kind),
@@ -92,10 +93,11 @@ async function admitProof(
     .where(and(eq(proofs.orgId, orgId), or(eq(proofs.id, id), isOfSameSort)));
   const earlier = related.find(proof => proof.id === id);
   if (earlier || related.length < MAX_PHOTOS) return earlier;
-  throw new ApiError(
-    422,
-    'too_many_files',
-    `You can add at most ${MAX_PHOTOS} ${kind}s to a task`
+  throw new ApiError(422, 'too_many_files', () =>
+    t(
+      '{kind, select, photo {You can add at most {max} photos to a task} other {You can add at most {max} signatures to a task}}',
+      { kind, max: MAX_PHOTOS }
+    )
   );
 }
 
@@ -110,9 +112,8 @@ export async function addProof(
   const { id, kind, actionId = null } = fields;
   await checkEverHeld(context.db, actor, taskId);
   if (kind === 'signature' && !actionId)
-    throw invalidField(
-      'actionId',
-      'A signature needs the id of its Complete action'
+    throw invalidField('actionId', () =>
+      t('A signature needs the id of its Complete action')
     );
   const contents = await context.turns.ifLarge(
     (await countPixels(bytes)) > LARGE.pixels,
@@ -164,7 +165,9 @@ export const removePhoto = (
         stored.uploadedBy === actor.memberId;
       if (!isOwnPhoto) throw notFound('file');
       if (now.getTime() - stored.createdAt.getTime() > REMOVABLE_FOR_MS)
-        throw conflict('too_late', 'A photo can be removed only within a week');
+        throw conflict('too_late', () =>
+          t('A photo can be removed only within a week')
+        );
       await tx.delete(proofs).where(isThisPhoto);
     }
     await recordFile(change, actor.memberId, taskId, 'photo', {

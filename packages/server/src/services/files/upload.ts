@@ -1,5 +1,6 @@
 // The order of every upload: bytes safely on disk first, then the row that names them.
 import { randomUUID } from 'node:crypto';
+import { t } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import type { proofs } from '../../db/schema';
@@ -31,7 +32,9 @@ export async function storeUpload<Row extends { taskId: string }>(
   async function findEarlier(db: Queryable) {
     const earlier = await upload.admit(db);
     if (earlier && earlier.taskId !== taskId)
-      throw conflict('id_taken', 'A file of another task already has that id');
+      throw conflict('id_taken', () =>
+        t('A file of another task already has that id')
+      );
     return earlier;
   }
 

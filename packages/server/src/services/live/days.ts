@@ -1,5 +1,5 @@
 // The days that a poll covers.
-import { dateIn, daysBetween, MAX_POLL_DAYS } from '@vanward/shared';
+import { dateIn, daysBetween, MAX_POLL_DAYS, t } from '@vanward/shared';
 import type { Actor } from '../actor';
 import { invalidField } from '../errors';
 import { daysAround } from '../rows/taskRows';
@@ -11,8 +11,12 @@ export function daysFor(actor: Actor, asked: Partial<Days>, now: Date): Days {
   const from = asked.from ?? asked.to ?? today;
   const to = asked.to ?? from;
   if (to < from)
-    throw invalidField('to', 'The last day cannot come before the first');
+    throw invalidField('to', () =>
+      t('The last day cannot come before the first')
+    );
   if (daysBetween(from, to) >= MAX_POLL_DAYS)
-    throw invalidField('to', `Ask for at most ${MAX_POLL_DAYS} days at a time`);
+    throw invalidField('to', () =>
+      t('Ask for at most {max} days at a time', { max: MAX_POLL_DAYS })
+    );
   return { from, to };
 }

@@ -1,8 +1,8 @@
 // A dispatcher's days: whole at first, then only what changed.
 import {
-  formatCount,
   MAX_POLL_TASKS,
   routeKey,
+  t,
   type Task,
   type VisitTimes,
 } from '@vanward/shared';
@@ -146,9 +146,10 @@ async function readView(db: Queryable, view: View): Promise<ChangesUntil> {
     (await select.taskIds.execute({ ...view })).map(row => row.id);
   if (ids && ids.length > MAX_POLL_TASKS) {
     if (!full) return readView(db, { ...view, since: FROM_THE_START });
-    throw invalidField(
-      'to',
-      `These days have more than ${formatCount(MAX_POLL_TASKS)} tasks. Choose fewer days.`
+    throw invalidField('to', () =>
+      t('These days have more than {max, number} tasks. Choose fewer days.', {
+        max: MAX_POLL_TASKS,
+      })
     );
   }
   const slices = ids ? loadInSlices(db, view, ids) : [taskRows];

@@ -2,27 +2,37 @@
 import { readFile } from 'node:fs/promises';
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { t, inLocale } from '@vanward/shared';
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import ZipStream, { type FileDataInput } from 'zip-stream';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { inLongTransaction, readPages } from '../../db/longWork';
+import type { Actor } from '../actor';
 import { filesOf, tablesOf, type StoredFile } from './tables';
 
 /** Such columns would let a reader of the download act as the organisation. */
 const SECRET_COLUMN = /(hash|secret|token)$/i;
 
 const BEGIN_SNAPSHOT =
+  // eslint-disable-next-line words/untranslated -- SQL.
   "begin isolation level repeatable read, read only; set local timezone = 'UTC'";
 
-const README = `This is everything that Vanward holds for your organisation.
-
-tables/ has one JSON file for each kind of record. Times are in UTC, and records name each other by id.
-files/ has every document, signature and photo, named by the storageKey of its record.
-
-Passwords and the secrets of keys and links are left out.
-`;
+const readme = () =>
+  [
+    t('This is everything that Vanward holds for your organisation.'),
+    '',
+    t(
+      'tables/ has one JSON file for each kind of record. Times are in UTC, and records name each other by id.'
+    ),
+    t(
+      'files/ has every document, signature and photo, named by the storageKey of its record.'
+    ),
+    '',
+    t('Passwords and the secrets of keys and links are left out.'),
+    '',
+  ].join('\n');
 
 async function* asJsonArray(tx: Queryable, table: PgTable, where: SQL) {
   const columns = Object.entries(getTableColumns(table))
@@ -82,14 +92,14 @@ async function addFiles(
 
 export async function downloadOrganisation(
   context: ServerContext,
-  orgId: string,
+  { orgId, locale }: Actor,
   destination: Writable
 ) {
   const zip = new ZipStream();
   const filling = inLongTransaction(
     context,
     async tx => {
-      await addEntry(zip, { name: 'README.txt' }, README);
+      await addEntry(zip, { name: 'README.txt' }, inLocale(locale, readme));
       for (const { table, where } of tablesOf(orgId))
         await addEntry(
           zip,

@@ -71,7 +71,7 @@ export async function eraseOrganisation(
 ) {
   await changeOrg(context, orgId, async change => {
     if (!isNameOf(await readOrganisation(change.tx, orgId), typedName))
-      throw invalidField('name', MESSAGES.typeNameToDelete());
+      throw invalidField('name', MESSAGES.typeNameToDelete);
     await shutEveryoneOut(change, memberId);
     await change.enqueue('purge-organisation', [{ orgId }]);
   });

@@ -5,6 +5,7 @@ import {
   openRemoteEngine,
   ValhallaNetwork,
 } from '@vanward/region';
+import { t } from '@vanward/shared';
 import { ApiError } from '../errors';
 import {
   AreaFormat,
@@ -38,8 +39,12 @@ const failUnlessAborted = (signal?: AbortSignal) => (cause: Error) => {
     502,
     'road_engine',
     cause.cause === DAMAGED_INDEX
-      ? "The map area's road index is damaged. Ask whoever runs the server to import the area again."
-      : 'Road distances could not be worked out. Try again in a moment.',
+      ? () =>
+          t(
+            "The map area's road index is damaged. Ask whoever runs the server to import the area again."
+          )
+      : () =>
+          t('Road distances could not be worked out. Try again in a moment.'),
     { cause }
   );
 };

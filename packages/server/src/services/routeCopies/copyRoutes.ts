@@ -3,8 +3,8 @@ import { groupBy } from '@vanward/region';
 import {
   closureRuleOn,
   dateIn,
-  formatCount,
   MAX_COPIED_TASKS,
+  t,
   type RouteCopyRequest,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
@@ -28,9 +28,9 @@ async function planCopy(
   { from, to, driverIds }: RouteCopyRequest,
   now: Date
 ) {
-  if (to === from) throw invalidField('to', 'Choose another day');
+  if (to === from) throw invalidField('to', () => t('Choose another day'));
   if (to < dateIn(now, timezone))
-    throw invalidField('to', 'Choose today or a later day');
+    throw invalidField('to', () => t('Choose today or a later day'));
 
   const days = await readDays(db, orgId, from, to);
   const routes = groupBy(days.jobs, job => driverOf(job)!);
@@ -68,9 +68,11 @@ export const copyRoutes = (
     );
     const drafts = plans.flatMap(plan => plan.drafts);
     if (drafts.length > MAX_COPIED_TASKS)
-      throw invalidField(
-        'driverIds',
-        `At most ${formatCount(MAX_COPIED_TASKS)} tasks can be copied at once. Choose fewer routes.`
+      throw invalidField('driverIds', () =>
+        t(
+          'At most {max, number} tasks can be copied at once. Choose fewer routes.',
+          { max: MAX_COPIED_TASKS }
+        )
       );
     await createTasks(change, actor, drafts);
     await applyBoardChange(change, actor, {

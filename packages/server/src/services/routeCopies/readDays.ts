@@ -13,6 +13,7 @@ import { driverOf, findTwins, jobsAmong, stopsOf, type Job } from './jobs';
 
 /** Always the same, which is why no task is copied to a day twice. */
 export const copyIdOf = ({ orgId, id }: TaskRow, date: string) =>
+  // eslint-disable-next-line words/untranslated -- It is only hashed.
   nameBasedId(`copy of ${id} on ${date}`, orgId);
 
 /** For pickups of earlier days, their copies that lie as far ahead and still lack a drop. */

@@ -10,6 +10,7 @@ import {
   routeKey,
   stepOf,
   stopsIn,
+  t,
   taskIdsOf,
   taskStep,
   TIME_FIELDS,
@@ -61,9 +62,11 @@ function outdates({ steps }: Draft, before: TaskRow, after: TaskRow) {
 /** A longer route from an earlier release can still be worked and shortened. */
 function checkLength({ route, taskIds }: Draft) {
   if (taskIds.size > Math.max(MAX_ROUTE_STOPS, taskIdsOf(route.steps).length))
-    throw invalidField(
-      'driverId',
-      `A driver can have at most ${MAX_ROUTE_STOPS} stops in a day. Give the rest to another driver.`
+    throw invalidField('driverId', () =>
+      t(
+        'A driver can have at most {max} stops in a day. Give the rest to another driver.',
+        { max: MAX_ROUTE_STOPS }
+      )
     );
 }
 

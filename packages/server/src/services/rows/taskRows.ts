@@ -82,8 +82,8 @@ export async function rewriteTasks(
   for (const { driverId } of rewritten) if (driverId) driverIds.add(driverId);
 }
 
-/** Stands in for the address of a client who was erased. */
-export const ERASED_ADDRESS = 'Address erased';
+/** Stands in for the address of a client who was erased. It is in no language, since such tasks are known by it. */
+export const ERASED_ADDRESS = '[…]';
 
 /** Whether its route's line and figures include it. */
 export const isDrivenTo = ({ state, failedUnderWay }: TaskRow) =>

@@ -5,6 +5,7 @@ import {
   isOpen,
   JOB_FIELDS,
   shopFieldsSchema,
+  t,
   taskFieldsSchema,
   UNSET_FIELDS,
   type Task,
@@ -53,7 +54,10 @@ function refuseOfficeFields(fields: Fields, harmless: Fields = {}) {
       !isDeepStrictEqual(fields[name], harmless[name])
   );
   if (!name) return;
-  const message = `A key that is limited to its own tasks cannot set ${name}`;
+  const message = () =>
+    t('A key that is limited to its own tasks cannot set {field}', {
+      field: name,
+    });
   throw new ApiError(403, 'forbidden', message, {
     fields: { [name]: message },
   });
@@ -61,7 +65,7 @@ function refuseOfficeFields(fields: Fields, harmless: Fields = {}) {
 
 async function checkPickup(db: Queryable, shop: Actor, { pickupId }: Fields) {
   if (pickupId && !(await findOwnTask(db, shop, pickupId)))
-    throw invalidField('pickupId', 'That pickup does not exist');
+    throw invalidField('pickupId', () => t('That pickup does not exist'));
 }
 
 export async function checkShopDrafts(
@@ -106,21 +110,20 @@ export async function checkShopUpdate<
         !isDeepStrictEqual(update[name], task[name])
     );
   if (!isOpen(task.state) && changed.some(name => name !== 'metadata'))
-    throw conflict(
-      'task_closed',
-      'Only the metadata of a closed task can change'
+    throw conflict('task_closed', () =>
+      t('Only the metadata of a closed task can change')
     );
   const touches = (names: string[]) =>
     changed.some(name => names.includes(name));
   if (touches(MOVING_FIELDS) && isActive(task.state))
-    throw conflict(
-      'task_started',
-      'The driver has set off. Ask the office to make this change.'
+    throw conflict('task_started', () =>
+      t('The driver has set off. Ask the office to make this change.')
     );
   if (touches(PAIR_FIELDS) && (await isPairedByOffice(context.db, actor, row)))
-    throw conflict(
-      'task_paired',
-      'The office has paired this task with another. Ask them to make this change.'
+    throw conflict('task_paired', () =>
+      t(
+        'The office has paired this task with another. Ask them to make this change.'
+      )
     );
   if (touches(['pickupId'])) await checkPickup(context.db, actor, update);
   const leavesDriver = changed.includes('date') && !task.locked;

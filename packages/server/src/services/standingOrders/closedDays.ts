@@ -1,5 +1,5 @@
 // Changing the firm's closed days, and seeing first what that would do.
-import { workDayFor, type ClosedDays } from '@vanward/shared';
+import { t, workDayFor, type ClosedDays } from '@vanward/shared';
 import { and, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
@@ -67,7 +67,9 @@ export async function setClosedDays(
   await changeOrg(context, orgId, async ({ tx, now }) => {
     const { today, closed } = await loadCalendar(tx, actor, now);
     if (given.version !== closed.version)
-      throw conflict('stale', 'The closed days changed; review and retry');
+      throw conflict('stale', () =>
+        t('The closed days changed; review and retry')
+      );
     await tx
       .insert(closedDays)
       .values({ orgId, ...saved })

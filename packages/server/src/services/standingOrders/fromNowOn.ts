@@ -5,6 +5,7 @@ import {
   isDueOn,
   JOB_FIELDS,
   REPEATED_FIELDS,
+  t,
   weekdayNumber,
   weekdayOf,
   weekOfMonth,
@@ -123,9 +124,8 @@ export const keepFromNowOn = (
     const days = await loadDays(tx, [order]);
     const day = days.find(each => taskIdsOfDay(each).includes(taskId));
     if (!day)
-      throw conflict(
-        'day_over',
-        "This task's day is over. Change its standing order itself."
+      throw conflict('day_over', () =>
+        t("This task's day is over. Change its standing order itself.")
       );
 
     const client = (await loadClients(tx, orgId, [task.clientId])).get(

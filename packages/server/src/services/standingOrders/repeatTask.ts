@@ -3,6 +3,7 @@ import {
   daysBetween,
   isDueOn,
   JOB_FIELDS,
+  t,
   type ParsedInput,
   type standingOrderApi,
 } from '@vanward/shared';
@@ -44,9 +45,8 @@ export const repeatTask = (
     if (stored) return showOrder(stored);
     const other = await loadOtherHalf(tx, named);
     if (named.standingOrderId || other?.standingOrderId)
-      throw conflict(
-        'already_repeats',
-        'This task is already part of a standing order'
+      throw conflict('already_repeats', () =>
+        t('This task is already part of a standing order')
       );
 
     const [main, pickup] =

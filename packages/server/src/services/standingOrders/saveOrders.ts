@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   addDays,
   dateIn,
-  formatCount,
   MAX_ORDERS_OF_CLIENT,
   MAX_STANDING_ORDERS,
+  t,
   type OrderTerms,
   type ParsedInput,
   type standingOrderApi,
@@ -45,9 +45,10 @@ const USUAL_TERMS = {
 async function checkRoom({ tx, orgId }: OrgChange, clientId: string) {
   const isOfFirm = eq(standingOrders.orgId, orgId);
   if ((await tx.$count(standingOrders, isOfFirm)) >= MAX_STANDING_ORDERS)
-    throw conflict(
-      'too_many_orders',
-      `A firm can have at most ${formatCount(MAX_STANDING_ORDERS)} standing orders`
+    throw conflict('too_many_orders', () =>
+      t('A firm can have at most {max, number} standing orders', {
+        max: MAX_STANDING_ORDERS,
+      })
     );
   if (
     (await tx.$count(
@@ -55,9 +56,10 @@ async function checkRoom({ tx, orgId }: OrgChange, clientId: string) {
       and(isOfFirm, eq(standingOrders.clientId, clientId))
     )) >= MAX_ORDERS_OF_CLIENT
   )
-    throw conflict(
-      'too_many_orders',
-      `A client can have at most ${MAX_ORDERS_OF_CLIENT} standing orders`
+    throw conflict('too_many_orders', () =>
+      t('A client can have at most {max} standing orders', {
+        max: MAX_ORDERS_OF_CLIENT,
+      })
     );
 }
 
@@ -147,7 +149,9 @@ export const updateOrder = (
   changeOrg(context, actor.orgId, async change => {
     const order = await loadOrder(change.tx, actor.orgId, id);
     if (version !== order.version)
-      throw conflict('stale', 'This standing order changed; review and retry');
+      throw conflict('stale', () =>
+        t('This standing order changed; review and retry')
+      );
     return changeOrder(change, actor, order, changes);
   });
 

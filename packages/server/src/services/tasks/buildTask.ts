@@ -6,6 +6,7 @@ import {
   fieldsOfDraft,
   MESSAGES,
   stateWithDriver,
+  t,
   TIME_FIELDS,
   type Sender,
   type Task,
@@ -77,17 +78,17 @@ export function byRule<Result>(rule: () => Result) {
     return rule();
   } catch (error) {
     if (!(error instanceof ChangeRefusal)) throw error;
-    const { code, message, field } = error;
+    const { code, words, field } = error;
     throw field
-      ? new ApiError(422, code, message, { fields: { [field]: message } })
-      : conflict(code, message);
+      ? new ApiError(422, code, words, { fields: { [field]: words } })
+      : conflict(code, words);
   }
 }
 
-export const staleTask = () => conflict('stale', MESSAGES.taskChanged());
+export const staleTask = () => conflict('stale', MESSAGES.taskChanged);
 
 export const idTaken = () =>
-  conflict('id_taken', 'Another task already has that id');
+  conflict('id_taken', () => t('Another task already has that id'));
 
 export const newTask = (
   change: Origin,

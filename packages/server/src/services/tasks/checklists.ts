@@ -1,5 +1,5 @@
 // A checklist that the firm never had is refused. One that it has deleted asks nothing, so copies of older tasks can still be made.
-import type { Checklist } from '@vanward/shared';
+import { t, type Checklist } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
@@ -31,9 +31,8 @@ export async function checkChecklists(
     ...firm.deletedChecklistIds,
   ]);
   if (ids.some(id => !known.has(id)))
-    throw invalidField(
-      'checklistId',
-      'Your organisation has no such checklist'
+    throw invalidField('checklistId', () =>
+      t('Your organisation has no such checklist')
     );
 }
 

@@ -1,4 +1,5 @@
 // The rules of a task edit that need the database.
+import { t } from '@vanward/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import { isAmong, rowFinder } from '../../db/bulk';
 import { members, tasks } from '../../db/schema';
@@ -21,7 +22,9 @@ export async function checkDrivers(
       member.orgId === orgId && member.role === 'driver' && member.active
   );
   if (drivers.length < keys.length)
-    throw invalidField(field, 'Choose an active driver from your team');
+    throw invalidField(field, () =>
+      t('Choose an active driver from your team')
+    );
 }
 
 type Linked = Pick<TaskRow, 'id' | 'pickupId'>;
@@ -71,9 +74,10 @@ async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
   for (const row of rows) holdersOf(row).push(edited.get(row.id) ?? row);
   for (const task of named) {
     if (holdersOf(task).some(holder => !arePair(holder, task)))
-      throw invalidField(
-        'reference',
-        `Another task of that day already has the reference ${task.reference}`
+      throw invalidField('reference', () =>
+        t('Another task of that day already has the reference {reference}', {
+          reference: task.reference!,
+        })
       );
     holdersOf(task).push(task);
   }

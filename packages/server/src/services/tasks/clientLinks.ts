@@ -1,6 +1,7 @@
 // What a task takes from the client that it names.
 import { isDeepStrictEqual } from 'node:util';
 import {
+  t,
   withClientDetails,
   type TaskDraft,
   type TaskFields,
@@ -21,7 +22,7 @@ async function loadNamedClients(
   const ids = naming.map(({ clientId }) => clientId);
   const clients = await loadClients(tx, orgId, ids);
   if (ids.some(id => id && !clients.has(id)))
-    throw invalidField('clientId', 'That client is not in your list');
+    throw invalidField('clientId', () => t('That client is not in your list'));
   return clients;
 }
 
@@ -39,9 +40,9 @@ export async function fillFromClients<Fields extends Partial<TaskFields>>(
 
 export function requirePlace(request: TaskRequest) {
   if (request.address === undefined)
-    throw invalidField('address', 'Give an address, or a clientId');
+    throw invalidField('address', () => t('Give an address, or a clientId'));
   if (request.lat === undefined || request.lng === undefined)
-    throw invalidField('lat', 'Give the lat and lng of that address');
+    throw invalidField('lat', () => t('Give the lat and lng of that address'));
   return request as TaskDraft;
 }
 

@@ -2,6 +2,7 @@
 import { hash } from 'node:crypto';
 import {
   requirementsSchema,
+  t,
   type ParsedInput,
   type taskApi,
   type TaskDraft,
@@ -122,7 +123,7 @@ export async function createPair(
 ) {
   const pickupId = halves.pickup.id;
   if (halves.drop.id === pickupId)
-    throw invalidField('drop.id', 'Give the drop an id of its own');
+    throw invalidField('drop.id', () => t('Give the drop an id of its own'));
   const { driverId, locked } = {
     ...halves.drop,
     ...halves.pickup,

@@ -1,5 +1,5 @@
 // The pin of a task that comes with an address alone.
-import type { GeocodeVerdict, TaskFields } from '@vanward/shared';
+import { t, type GeocodeVerdict, type TaskFields } from '@vanward/shared';
 import { onlyRow, type Queryable } from '../../db/database';
 import { geocodeOne } from '../addresses/geocode';
 import { invalidField } from '../errors';
@@ -16,8 +16,16 @@ export function certainPin(
   throw invalidField(
     field,
     result
-      ? `“${address}” was not found for certain. The nearest match is “${result.label}”. Correct the address, or send lat and lng with it.`
-      : `“${address}” was not found for certain. Correct the address, or send lat and lng with it.`
+      ? () =>
+          t(
+            '“{address}” was not found for certain. The nearest match is “{match}”. Correct the address, or send lat and lng with it.',
+            { address, match: result.label }
+          )
+      : () =>
+          t(
+            '“{address}” was not found for certain. Correct the address, or send lat and lng with it.',
+            { address }
+          )
   );
 }
 

@@ -55,7 +55,7 @@ export async function checkRouteVersions(
         ? versions.get(route.id)
         : (versions.get(routeKey(route)) ?? 0))
   );
-  if (isStale) throw conflict('stale_route', MESSAGES.routeChanged());
+  if (isStale) throw conflict('stale_route', MESSAGES.routeChanged);
 }
 
 /** Every route that a task is sent to on its way, and those that are given an order. */

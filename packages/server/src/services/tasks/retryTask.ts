@@ -1,6 +1,6 @@
 // A linked new task that tries a failed one again, sends the rest of a partial one, or replaces a mistake.
 import { randomUUID } from 'node:crypto';
-import { isMistake, restOf } from '@vanward/shared';
+import { isMistake, restOf, t } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -71,14 +71,14 @@ export const retryTask = (
       !isMistake(failed) &&
       restOf(failed).length === 0
     )
-      throw conflict(
-        'not_failed',
-        'Only a task that failed or left items undelivered can be tried again'
+      throw conflict('not_failed', () =>
+        t(
+          'Only a task that failed or left items undelivered can be tried again'
+        )
       );
     if (failed.retriedAsId)
-      throw conflict(
-        'already_retried',
-        'This task is already being tried again'
+      throw conflict('already_retried', () =>
+        t('This task is already being tried again')
       );
     return saveNextTry(change, actor, failed, request);
   });

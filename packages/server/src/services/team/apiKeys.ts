@@ -1,6 +1,11 @@
 // API keys. Only a hash is stored, so a secret is shown once.
 import { randomUUID } from 'node:crypto';
-import type { ApiKey, apiKeyApi, ParsedInput } from '@vanward/shared';
+import {
+  t,
+  type ApiKey,
+  type apiKeyApi,
+  type ParsedInput,
+} from '@vanward/shared';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
@@ -48,9 +53,8 @@ async function requireSender(
     eq(senders.scope, scope)
   );
   if (!(await db.$count(senders, isNamed)))
-    throw invalidField(
-      'senderId',
-      'Choose a sender whose keys have this scope'
+    throw invalidField('senderId', () =>
+      t('Choose a sender whose keys have this scope')
     );
 }
 
@@ -63,11 +67,14 @@ export const createApiKey = (
   changeOrg(context, orgId, async ({ tx, now }) => {
     const { active, role } = await readMember(tx, memberId);
     if (!active || role !== 'admin')
-      throw new ApiError(403, 'forbidden', 'You are no longer an admin');
+      throw new ApiError(403, 'forbidden', () =>
+        t('You are no longer an admin')
+      );
     if ((await tx.$count(apiKeys, eq(apiKeys.orgId, orgId))) >= MAX_KEYS) {
-      throw invalidField(
-        'name',
-        `An organisation can have ${MAX_KEYS} keys. Revoke one first.`
+      throw invalidField('name', () =>
+        t('An organisation can have {max} keys. Revoke one first.', {
+          max: MAX_KEYS,
+        })
       );
     }
     const id = randomUUID();

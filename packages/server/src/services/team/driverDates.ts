@@ -1,5 +1,5 @@
 // A driver's days off, and the dates on which their hours or limits differ.
-import { addDays, toIso, type DayException } from '@vanward/shared';
+import { addDays, t, toIso, type DayException } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -35,9 +35,11 @@ export async function saveDriverDate(
   );
   if (exception) entries.push([date, exception]);
   if (entries.length > MAX_DATES) {
-    throw invalidField(
-      'date',
-      `A driver can have up to ${MAX_DATES} dates that differ from their ordinary week`
+    throw invalidField('date', () =>
+      t(
+        'A driver can have up to {max} dates that differ from their ordinary week',
+        { max: MAX_DATES }
+      )
     );
   }
   const days = Object.fromEntries(entries);

@@ -4,6 +4,7 @@ import {
   decimalsOf,
   inOtherZone,
   OPEN_STATES,
+  t,
   type Depot,
   type Place,
 } from '@vanward/shared';
@@ -96,8 +97,10 @@ export async function checkNewCurrency(
   if (decimalsOf(from) === decimalsOf(to)) return;
   const hasAmount = sql`(${tasks.amountDue} > 0 or (${tasks.outcome} ->> 'amountCollected')::bigint > 0)`;
   if (await tx.$count(tasks, and(eq(tasks.orgId, orgId), hasAmount)))
-    throw invalidField(
-      'currency',
-      `Your tasks already hold amounts in ${from}, and ${to} has a different number of decimals`
+    throw invalidField('currency', () =>
+      t(
+        'Your tasks already hold amounts in {oldCurrency}, and {newCurrency} has a different number of decimals',
+        { oldCurrency: from, newCurrency: to }
+      )
     );
 }

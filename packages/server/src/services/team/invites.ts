@@ -1,8 +1,8 @@
 // Invites: made by an admin, mailed, then accepted, revoked or left to expire.
 import {
   DAY_MS,
-  formatCount,
   hasJoined,
+  t,
   type Invite,
   type ParsedInput,
   type teamApi,
@@ -106,9 +106,10 @@ async function checkTeamSize({ tx, orgId }: OrgChange) {
         .where(and(eq(invites.orgId, orgId), isPending))
     );
   if ((await tx.$count(addresses.as('addresses'))) > MAX_TEAM_SIZE)
-    throw invalidField(
-      'email',
-      `A team can have ${formatCount(MAX_TEAM_SIZE)} people, those invited included`
+    throw invalidField('email', () =>
+      t('A team can have {max, number} people, those invited included', {
+        max: MAX_TEAM_SIZE,
+      })
     );
 }
 
@@ -122,7 +123,7 @@ export async function createInvite(
   const invite = await changeOrg(context, orgId, async change => {
     const known = await findByAddress(change, draft.email);
     if (known?.authUserId && known.active)
-      throw invalidField('email', 'They are already in your team');
+      throw invalidField('email', () => t('They are already in your team'));
     if (draft.role !== 'driver')
       await dropInvitedDriver(change, memberId, draft.email);
     const saved = await saveInvite(change, memberId, draft);

@@ -3,9 +3,11 @@ import {
   ACTIVE_STATES,
   driverProfileSchema,
   hasJoined,
+  inLocale,
   MAX_APP_ERRORS,
   OPEN_STATES,
   type DiagnosticsReport,
+  type Locale,
   type ParsedInput,
   type teamApi,
   type TeamMember,
@@ -107,23 +109,27 @@ const hoursSchema = driverProfileSchema
 async function withWholeHours(
   { tx, orgId }: OrgChange,
   memberId: string,
-  { workHours, workBreak, ...rest }: MemberUpdate
+  { workHours, workBreak, ...rest }: MemberUpdate,
+  locale: Locale
 ): Promise<MemberChanges> {
   const [stored] = await selectMembers(
     tx,
     and(eq(members.orgId, orgId), eq(members.id, memberId))
   );
   if (!stored) throw notFound('member');
-  const { data, error } = hoursSchema.safeParse({
+  const hours = {
     ...(workHours !== undefined && {
       workHours: workHours && { ...stored.workHours, ...workHours },
     }),
     ...(workBreak !== undefined && {
       workBreak: workBreak && { ...stored.workBreak, ...workBreak },
     }),
+  };
+  const { data, fault } = inLocale(locale, () => {
+    const { data, error } = hoursSchema.safeParse(hours);
+    return { data, fault: error?.issues[0] };
   });
-  const [fault] = error?.issues ?? [];
-  if (fault) throw invalidField(fault.path.join('.'), fault.message);
+  if (fault) throw invalidField(fault.path.join('.'), () => fault.message);
   return { ...rest, ...data };
 }
 
@@ -138,7 +144,7 @@ export const updateMember = (
       change,
       actor.memberId,
       memberId,
-      await withWholeHours(change, memberId, changes)
+      await withWholeHours(change, memberId, changes, actor.locale)
     );
     if (before.active && changes.active === false && before.authUserId) {
       await change.tx

@@ -3,7 +3,9 @@ import {
   breakFitsHours,
   hasJoined,
   MESSAGES,
+  t,
   type Role,
+  type Words,
 } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import { apiKeys, invites, members, users } from '../../db/schema';
@@ -25,7 +27,7 @@ interface Terms {
 async function lockFreeUser(
   { tx }: OrgChange,
   userId: string,
-  whenTaken: string
+  whenTaken: Words
 ) {
   const [user] = await tx
     .select()
@@ -89,10 +91,8 @@ export async function joinOrganisation(
   userId: string,
   terms: Terms
 ) {
-  const { email } = await lockFreeUser(
-    change,
-    userId,
-    'You already belong to an organisation. Leave it first.'
+  const { email } = await lockFreeUser(change, userId, () =>
+    t('You already belong to an organisation. Leave it first.')
   );
   await enrol(change, { ...terms, email, authUserId: userId });
 }
@@ -107,9 +107,10 @@ async function stopBeingAdmin({ tx, orgId }: OrgChange, memberId: string) {
     )
   );
   if (admins === 1)
-    throw conflict(
-      'last_admin',
-      'An organisation needs an admin. Make someone else an admin first, or delete the organisation in Settings.'
+    throw conflict('last_admin', () =>
+      t(
+        'An organisation needs an admin. Make someone else an admin first, or delete the organisation in Settings.'
+      )
     );
   // They have seen these secrets, which act in their name.
   await tx.delete(apiKeys).where(eq(apiKeys.memberId, memberId));
@@ -120,14 +121,11 @@ async function reactivate(
   { leftAt, authUserId }: MemberRow
 ) {
   if (leftAt || !authUserId)
-    throw conflict(
-      'member_left',
-      'They left by choice, or never joined. Invite them again instead.'
+    throw conflict('member_left', () =>
+      t('They left by choice, or never joined. Invite them again instead.')
     );
-  await lockFreeUser(
-    change,
-    authUserId,
-    'They cannot be reactivated now. Invite them again instead.'
+  await lockFreeUser(change, authUserId, () =>
+    t('They cannot be reactivated now. Invite them again instead.')
   );
 }
 
@@ -168,7 +166,7 @@ export async function changeMembership(
   if (!before) throw notFound('member');
   const after = { ...before, ...changes };
   if ((changes.workHours || changes.workBreak) && !breakFitsHours(after))
-    throw invalidField('workBreak.earliest', MESSAGES.breakOutsideHours());
+    throw invalidField('workBreak.earliest', MESSAGES.breakOutsideHours);
   const stopsBeing = (role: Role) =>
     before.active &&
     before.role === role &&
@@ -176,9 +174,8 @@ export async function changeMembership(
 
   if (stopsBeing('admin')) await stopBeingAdmin(change, memberId);
   if (stopsBeing('driver') && after.active && !before.authUserId)
-    throw conflict(
-      'only_invited',
-      'They have not signed in yet. Invite them again in the new role.'
+    throw conflict('only_invited', () =>
+      t('They have not signed in yet. Invite them again in the new role.')
     );
   if (after.active !== before.active)
     await revokeInviteOf(change, before.email);

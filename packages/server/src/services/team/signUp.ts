@@ -1,4 +1,5 @@
 // Who may get in, and who may create an organisation. Unless it is set to be open, a server closes with its first one.
+import { t } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
@@ -6,10 +7,8 @@ import { installation, invites, users } from '../../db/schema';
 import { ApiError } from '../errors';
 
 export const invitedOnly = () =>
-  new ApiError(
-    403,
-    'invited_only',
-    'This server is for invited people only. Ask your admin for an invite.'
+  new ApiError(403, 'invited_only', () =>
+    t('This server is for invited people only. Ask your admin for an invite.')
   );
 
 export const isSignUpOpen = async ({ db, settings }: ServerContext) =>

@@ -1,5 +1,5 @@
 // The note that a client leaves for their driver.
-import { isOpen } from '@vanward/shared';
+import { isOpen, t } from '@vanward/shared';
 import { and, eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { members } from '../../db/schema';
@@ -17,9 +17,8 @@ export const leaveNote = (
   changeAsClient(context, token, async (change, before) => {
     const { tx, orgId, now } = change;
     if (!isOpen(before.state))
-      throw conflict(
-        'not_open',
-        'This visit is over, so the driver would not see a note'
+      throw conflict('not_open', () =>
+        t('This visit is over, so the driver would not see a note')
       );
     // The record needs a member, in whose name the client acts.
     const [admin] = await selectMembers(

@@ -1,4 +1,5 @@
 // From the token in a client's link to the task that it leads to.
+import { t } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -47,7 +48,9 @@ export async function changeAsClient(
         token
       );
       if (!takesAnswers)
-        throw new ApiError(403, 'forbidden', 'This link only shows the visit');
+        throw new ApiError(403, 'forbidden', () =>
+          t('This link only shows the visit')
+        );
       await work(change, row);
     }
   );

@@ -3,7 +3,9 @@ import {
   closingVisit,
   describeItem,
   describeOutcome,
+  inLocale,
   isDelivered,
+  type Locale,
   type Organisation,
   type Tracking,
 } from '@vanward/shared';
@@ -42,16 +44,20 @@ async function listPhotos(db: Queryable, task: TaskRow) {
 export async function readProof(
   db: Queryable,
   organisation: Organisation,
-  task: TaskRow
+  task: TaskRow,
+  locale: Locale
 ): Promise<Tracking['proof']> {
   if (!showsProof(organisation, task)) return null;
-  const facts =
-    task.outcome && describeOutcome(task.outcome, organisation.currency);
-  return {
-    items: facts?.Items ?? task.items.map(describeItem),
-    takenBack: facts?.['Taken back'] ?? [],
-    photoKeys: (await listPhotos(db, task)).map(photo => photo.storageKey),
-  };
+  const photos = await listPhotos(db, task);
+  return inLocale(locale, () => {
+    const facts =
+      task.outcome && describeOutcome(task.outcome, organisation.currency);
+    return {
+      items: facts?.items ?? task.items.map(describeItem),
+      takenBack: facts?.takenBack ?? [],
+      photoKeys: photos.map(photo => photo.storageKey),
+    };
+  });
 }
 
 export async function locateTrackedFile(

@@ -1,5 +1,5 @@
 // A client's rating of their visit. A poor one goes to Attention.
-import { addDays, dateIn, POOR_STARS, type Rating } from '@vanward/shared';
+import { addDays, dateIn, POOR_STARS, t, type Rating } from '@vanward/shared';
 import { and, desc, eq, getTableColumns, gte, lte, not } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { ratings, tasks } from '../../db/schema';
@@ -22,7 +22,9 @@ export const rateVisit = (
     const { tx, orgId, now } = change;
     const completion = await loadCompletion(tx, task);
     if (!completion)
-      throw conflict('not_completed', 'Only a completed visit can be rated');
+      throw conflict('not_completed', () =>
+        t('Only a completed visit can be rated')
+      );
     const before = await loadRating(tx, task);
     if (before?.stars === stars && before.comment === comment) return;
 

@@ -1,5 +1,5 @@
 // What a client sees through a tracking link: their own stop, and nothing of anyone else's.
-import { isMistake, slotOf, type Tracking } from '@vanward/shared';
+import { isMistake, slotOf, type Locale, type Tracking } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { loadRating } from '../rows/ratingRows';
 import { showTask } from '../rows/taskRows';
@@ -9,7 +9,8 @@ import { readProof } from './proof';
 
 export async function readTracking(
   context: ServerContext,
-  token: string
+  token: string,
+  askedLocale: Locale
 ): Promise<Tracking> {
   const { db } = context;
   const { link, row, organisation, moment, takesAnswers } = await openLink(
@@ -44,6 +45,11 @@ export async function readTracking(
     takesAnswers,
     clientNote: takesAnswers ? task.clientNote : null,
     rating: takesAnswers ? await loadRating(db, row) : null,
-    proof: await readProof(db, organisation, row),
+    proof: await readProof(
+      db,
+      organisation,
+      row,
+      organisation.locale ?? askedLocale
+    ),
   };
 }

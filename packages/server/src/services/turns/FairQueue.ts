@@ -1,4 +1,5 @@
 // A queue in which firms take turns, so that a firm with a backlog delays only itself.
+import type { Words } from '@vanward/shared';
 import { LRUCache } from 'lru-cache';
 import { ApiError } from '../errors';
 
@@ -9,7 +10,7 @@ export interface Shares {
   atOnceForFirm: number;
   waitingForFirm: number;
   /** Said to a firm whose part of the queue is full. */
-  refusal: string;
+  refusal: Words;
 }
 
 export interface Turn {

@@ -1,4 +1,5 @@
 // Each kind of heavy work, and a firm's share of it in one server process.
+import { t } from '@vanward/shared';
 import { FairQueue, type Turn } from './FairQueue';
 import { giveWay } from './giveWay';
 
@@ -14,8 +15,10 @@ const pooled = {
   atOnce: Infinity,
   atOnceForFirm: 2,
   waitingForFirm: 2000,
-  refusal:
-    'Your organisation is asking for too much at once. Try again in a moment.',
+  refusal: () =>
+    t(
+      'Your organisation is asking for too much at once. Try again in a moment.'
+    ),
 };
 
 const openQueues = () => ({
@@ -28,63 +31,77 @@ const openQueues = () => ({
   plans: new FairQueue({
     ...heavy,
     waitingForFirm: 5,
-    refusal:
-      'Your organisation has too many plans waiting. Try again when one has finished.',
+    refusal: () =>
+      t(
+        'Your organisation has too many plans waiting. Try again when one has finished.'
+      ),
   }),
   /** Optimise, the price of a move, and the best driver for a task. */
   questions: new FairQueue({
     atOnce: 4,
     atOnceForFirm: 1,
     waitingForFirm: 100,
-    refusal:
-      'Your organisation is working out too many routes at once. Try again in a moment.',
+    refusal: () =>
+      t(
+        'Your organisation is working out too many routes at once. Try again in a moment.'
+      ),
   }),
   /** One at a time, so that each task is placed knowing where the last one went. */
   dispatching: new FairQueue({
     atOnce: 4,
     atOnceForFirm: 1,
     waitingForFirm: 100,
-    refusal: 'Your organisation has too many tasks waiting for a driver.',
+    refusal: () =>
+      t('Your organisation has too many tasks waiting for a driver.'),
   }),
   measuring: new FairQueue({
     atOnce: 3,
     atOnceForFirm: 2,
     waitingForFirm: 100,
-    refusal: 'Your organisation has too many routes waiting to be measured.',
+    refusal: () =>
+      t('Your organisation has too many routes waiting to be measured.'),
   }),
   pdfs: new FairQueue({
     ...heavy,
     waitingForFirm: 20,
-    refusal:
-      'Your organisation has too many PDFs waiting. Try again in a moment.',
+    refusal: () =>
+      t('Your organisation has too many PDFs waiting. Try again in a moment.'),
   }),
   imports: new FairQueue({
     ...heavy,
     waitingForFirm: 10,
-    refusal:
-      'Your organisation has too many imports waiting. Try again when one has finished.',
+    refusal: () =>
+      t(
+        'Your organisation has too many imports waiting. Try again when one has finished.'
+      ),
   }),
   /** Two at once leave half of Node's four helper threads for files and compression. */
   pictures: new FairQueue({
     ...heavy,
     waitingForFirm: 100,
-    refusal:
-      'Your organisation has too many pictures waiting. Try again in a moment.',
+    refusal: () =>
+      t(
+        'Your organisation has too many pictures waiting. Try again in a moment.'
+      ),
   }),
   /** A large body is not read into memory until its turn. */
   uploads: new FairQueue({
     atOnce: 9,
     atOnceForFirm: 3,
     waitingForFirm: 100,
-    refusal:
-      'Your organisation has too many uploads waiting. Try again in a moment.',
+    refusal: () =>
+      t(
+        'Your organisation has too many uploads waiting. Try again in a moment.'
+      ),
   }),
   downloads: new FairQueue({
     atOnce: 8,
     atOnceForFirm: 2,
     waitingForFirm: 10,
-    refusal:
-      'Your organisation has too many downloads under way. Try again when one has finished.',
+    refusal: () =>
+      t(
+        'Your organisation has too many downloads under way. Try again when one has finished.'
+      ),
   }),
   reads: new FairQueue(pooled),
   polls: new FairQueue(pooled),
@@ -95,8 +112,10 @@ const openQueues = () => ({
   /** One holds the firm's lock and one is ready to take it. The rest wait here, without a connection. */
   writes: new FairQueue({
     ...pooled,
-    refusal:
-      'Your organisation has too many changes waiting to be saved. Try again in a moment.',
+    refusal: () =>
+      t(
+        'Your organisation has too many changes waiting to be saved. Try again in a moment.'
+      ),
   }),
 });
 export type QueueName = keyof ReturnType<typeof openQueues>;

@@ -2,10 +2,15 @@
 import type { LookupAddress } from 'node:dns';
 import { lookup } from 'node:dns/promises';
 import { isIP } from 'node:net';
+import { t, type Words } from '@vanward/shared';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 
-export class ForbiddenAddress extends Error {}
+export class ForbiddenAddress extends Error {
+  constructor(readonly words: Words) {
+    super(words());
+  }
+}
 
 export type Resolve = (host: string) => Promise<LookupAddress[]>;
 
@@ -30,8 +35,10 @@ function isPublic({ address }: LookupAddress) {
 }
 
 const notPublic = () =>
-  new ForbiddenAddress(
-    'That address is on a private network. Whoever runs the server can allow its host in WEBHOOK_ALLOW.'
+  new ForbiddenAddress(() =>
+    t(
+      'That address is on a private network. Whoever runs the server can allow its host in WEBHOOK_ALLOW.'
+    )
   );
 
 /**
@@ -45,14 +52,18 @@ export async function guardAddress(
 ) {
   const url = URL.canParse(address) ? new URL(address) : null;
   if (!url || !['https:', 'http:'].includes(url.protocol))
-    throw new ForbiddenAddress('Enter an address that starts with https://');
+    throw new ForbiddenAddress(() =>
+      t('Enter an address that starts with https://')
+    );
 
   const host = url.hostname.replace(/^\[|\]$/g, '');
   const isAllowed = [host, url.hostname, url.host].some(name =>
     allowedHosts.includes(name)
   );
   if (!isAllowed && url.protocol !== 'https:')
-    throw new ForbiddenAddress('Enter an address that starts with https://');
+    throw new ForbiddenAddress(() =>
+      t('Enter an address that starts with https://')
+    );
   if (!isAllowed && /(^|\.)localhost\.?$/.test(host)) throw notPublic();
 
   const family = isIP(host);

@@ -26,6 +26,7 @@ function signedHeaders(secret: string, id: string, body: string) {
   const sentAt = new Date();
   return {
     'content-type': 'application/json',
+    // eslint-disable-next-line words/untranslated -- A header.
     'user-agent': 'Vanward',
     'webhook-id': id,
     'webhook-timestamp': Math.floor(sentAt.getTime() / 1000),

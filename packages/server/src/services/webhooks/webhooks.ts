@@ -1,6 +1,11 @@
 // An admin's webhooks: adding, pausing, resuming and deleting them.
 import { randomBytes } from 'node:crypto';
-import type { ParsedInput, Webhook, webhookApi } from '@vanward/shared';
+import {
+  t,
+  type ParsedInput,
+  type Webhook,
+  type webhookApi,
+} from '@vanward/shared';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -60,7 +65,7 @@ export const listWebhooks = ({ db }: ServerContext, { orgId }: Actor) =>
 async function checkUrl({ settings }: ServerContext, url: string) {
   await guardAddress(url, settings.WEBHOOK_ALLOW).catch((error: unknown) => {
     if (error instanceof ForbiddenAddress)
-      throw invalidField('url', error.message);
+      throw invalidField('url', error.words);
   });
 }
 
@@ -70,7 +75,7 @@ async function shopOfKey({ tx, orgId }: OrgChange, keyId: string) {
     .from(apiKeys)
     .innerJoin(senders, eq(senders.id, apiKeys.senderId))
     .where(and(eq(apiKeys.orgId, orgId), eq(apiKeys.id, keyId)));
-  if (!sender) throw invalidField('keyId', 'That key does not exist');
+  if (!sender) throw invalidField('keyId', () => t('That key does not exist'));
   return sender.scope === 'own_tasks' ? sender.id : null;
 }
 
@@ -88,9 +93,10 @@ export async function createWebhook(
       shopId ? eq(webhooks.shopId, shopId) : isNull(webhooks.shopId)
     );
     if ((await tx.$count(webhooks, forSameTasks)) >= MAX_WEBHOOKS) {
-      throw invalidField(
-        'url',
-        `${MAX_WEBHOOKS} webhooks already carry these tasks. Delete one first.`
+      throw invalidField('url', () =>
+        t('{max} webhooks already carry these tasks. Delete one first.', {
+          max: MAX_WEBHOOKS,
+        })
       );
     }
     const secret = `whsec_${randomBytes(32).toString('base64')}`;

@@ -1,5 +1,6 @@
 // A client of the firm, whose details its tasks copy.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import {
   idSchema,
   instantSchema,
@@ -18,8 +19,8 @@ export const clientFieldsSchema = taskFieldsSchema
   .pick({ address: true, lat: true, lng: true, pinSource: true })
   .extend({
     /** Unique in the firm, whatever its letter case. A new client without one gets the next. */
-    number: requiredText(40, 'Enter a number'),
-    name: requiredText(200, 'Enter a name'),
+    number: requiredText(40, withError('Enter a number')),
+    name: requiredText(200, withError('Enter a name')),
     phone: ofTask.clientPhone,
     email: ofTask.clientEmail,
     /** The standing note, such as a gate code. It is for the firm's own members only. */

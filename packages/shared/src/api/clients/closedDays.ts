@@ -1,5 +1,6 @@
 // The days on which the firm is closed, and what becomes of their standing orders.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { daysBetween } from '../../time';
 import { endpoint } from '../endpoint';
 import {
@@ -15,8 +16,11 @@ export const MAX_AFFECTED_LISTED = 200;
 
 /** Monday is 1. */
 export const weekdayListSchema = z
-  .array(wholeNumber(1, 7), 'Give a list of weekdays, with 1 for Monday')
-  .max(7, { error: 'Give each weekday once', abort: true })
+  .array(
+    wholeNumber(1, 7),
+    withError('Give a list of weekdays, with 1 for Monday')
+  )
+  .max(7, { ...withError('Give each weekday once'), abort: true })
   .overwrite(days => [...new Set(days)].sort());
 
 /** Both days are included. */
@@ -24,14 +28,14 @@ export const periodSchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
-    error: 'The last day cannot come before the first',
+    ...withError('The last day cannot come before the first'),
   });
 export type Period = z.infer<typeof periodSchema>;
 
 /** Its orders are skipped, or move to the open day before or after. */
 const closureRuleSchema = z.enum(
   ['skip', 'before', 'after'],
-  'Choose skip, before or after'
+  withError('Choose skip, before or after')
 );
 export type ClosureRule = z.infer<typeof closureRuleSchema>;
 
@@ -39,7 +43,7 @@ export const closureSchema = periodSchema
   .safeExtend({ name: text(80).default(''), orders: closureRuleSchema })
   .refine(({ from, to }) => daysBetween(from, to) < MAX_CLOSURE_DAYS, {
     path: ['to'],
-    error: 'Close for at most a year at a time',
+    ...withError('Close for at most a year at a time'),
   });
 export type Closure = z.infer<typeof closureSchema>;
 
@@ -48,10 +52,12 @@ const closedDaysSchema = z.object({
   /** Closed in every week. */
   weekdays: weekdayListSchema.refine(
     days => days.length < 7,
-    'Leave at least one weekday open'
+    withError('Leave at least one weekday open')
   ),
   weekdayOrders: closureRuleSchema,
-  closures: z.array(closureSchema).max(200, 'List at most 200 closures'),
+  closures: z
+    .array(closureSchema)
+    .max(200, withError('List at most 200 closures')),
 });
 export type ClosedDays = z.infer<typeof closedDaysSchema>;
 

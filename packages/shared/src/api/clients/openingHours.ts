@@ -1,5 +1,6 @@
 // When a client is open, by weekday.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { WEEKDAYS } from '../../time';
 import { clockTimeSchema } from '../fields';
 
@@ -9,11 +10,11 @@ export type OpenSpan = z.infer<typeof spanSchema>;
 
 export const openSpansSchema = z
   .array(spanSchema)
-  .max(2, { error: 'Give at most two spans for a day', abort: true })
+  .max(2, { ...withError('Give at most two spans for a day'), abort: true })
   .refine(
     ([first, second]) =>
       !second || (first!.start < first!.end && first!.end <= second.start),
-    'The second span must start after the first has ended'
+    withError('The second span must start after the first has ended')
   );
 
 /** Monday is 1. A weekday without hours is closed. */
@@ -21,6 +22,6 @@ export const openingHoursSchema = z
   .partialRecord(z.enum(WEEKDAYS), openSpansSchema)
   .refine(
     week => Object.values(week).some(spans => spans.length > 0),
-    'Give hours for at least one day'
+    withError('Give hours for at least one day')
   );
 export type OpeningHours = z.infer<typeof openingHoursSchema>;

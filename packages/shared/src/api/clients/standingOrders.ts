@@ -1,5 +1,6 @@
 // Standing orders: work that repeats, and makes its own tasks ahead of time.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { WEEKDAYS } from '../../time';
 import { endpoint } from '../endpoint';
 import {
@@ -37,7 +38,7 @@ export const recurrenceSchema = z.object({
   from: dateSchema,
   /** Its last day. */
   until: dateSchema.nullable(),
-  pauses: z.array(periodSchema).max(50, 'List at most 50 pauses'),
+  pauses: z.array(periodSchema).max(50, withError('List at most 50 pauses')),
 });
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 

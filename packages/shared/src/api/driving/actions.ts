@@ -1,5 +1,6 @@
 // Steps that change a task's state, sent in order and safe to send twice.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import {
   ACTION_TYPES,
   MIN_REASON_LENGTH,
@@ -21,7 +22,10 @@ import { taskSchema } from '../work/tasks';
 
 export const MAX_ACTIONS = 1000;
 
-export const signerNameSchema = requiredText(200, "Enter the client's name");
+export const signerNameSchema = requiredText(
+  200,
+  withError("Enter the client's name")
+);
 const reasonText = text(500);
 export const reasonSchema = reasonText.min(MIN_REASON_LENGTH, reasonTooShort());
 

@@ -1,5 +1,6 @@
 // Whatever other software wants to keep on a task.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { isStorable } from '../fields';
 
 const MAX_LENGTH = 4000;
@@ -21,13 +22,13 @@ const isReadable = (value: unknown): boolean =>
     : isStorable(String(value));
 
 export const metadataSchema = z
-  .record(z.string(), z.unknown(), 'Give a JSON object')
+  .record(z.string(), z.unknown(), withError('Give a JSON object'))
   .refine(value => fitsDepth(value, MAX_DEPTH), {
-    error: `Nest at most ${MAX_DEPTH} levels`,
+    ...withError('Nest at most {max} levels', { max: MAX_DEPTH }),
     abort: true,
   })
   .refine(value => JSON.stringify(value).length <= MAX_LENGTH, {
-    error: `Use at most ${MAX_LENGTH} characters of JSON`,
+    ...withError('Use at most {max} characters of JSON', { max: MAX_LENGTH }),
     abort: true,
   })
-  .refine(isReadable, 'Remove the unreadable characters');
+  .refine(isReadable, withError('Remove the unreadable characters'));

@@ -6,7 +6,8 @@ import { exportApi } from '../reports/exports';
 import { documentSchema, fileApi, proofSchema } from '../work/files';
 import { outcomeSchema } from '../work/outcomes';
 import { searchApi } from '../work/search';
-import { taskApi, taskFieldsSchema, taskSchema } from '../work/tasks';
+import { taskApi } from '../work/taskCalls';
+import { taskFieldsSchema, taskSchema } from '../work/tasks';
 import { trackingApi } from '../work/tracking';
 
 /** The fields that a shop may set. */

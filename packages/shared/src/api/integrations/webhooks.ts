@@ -1,5 +1,6 @@
 // Addresses that Vanward calls at each change of a task, and the log of those calls.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import { idParams, idSchema, instantSchema, requiredText } from '../fields';
 
@@ -33,7 +34,7 @@ export type DeliveryFault = (typeof DELIVERY_FAULTS)[number];
 export const DELIVERIES_SHOWN = 50;
 
 export const webhookDraftSchema = z.object({
-  url: requiredText(2000, 'Enter the address to call'),
+  url: requiredText(2000, withError('Enter the address to call')),
   /** It then carries only what that API key may read, and ends with the key. */
   keyId: idSchema.nullish(),
 });

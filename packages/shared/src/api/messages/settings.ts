@@ -1,5 +1,6 @@
 // An organisation's settings for what its clients are sent and shown.
 import { z } from 'zod';
+import { t, withError } from '../../i18n/translate';
 import {
   PLACEHOLDERS,
   placeholdersIn,
@@ -14,15 +15,25 @@ const template = (kind: MessageKind, field: z.ZodString) =>
       name => !PLACEHOLDERS[kind].includes(name)
     );
     if (unknown !== undefined)
-      context.addIssue(`This message cannot fill in {${unknown}}`);
+      context.addIssue(
+        t('This message cannot fill in {placeholder}', {
+          placeholder: `{${unknown}}`,
+        })
+      );
   });
 
 export const wordingSchema = (kind: MessageKind) =>
   z.object({
-    subject: template(kind, requiredText(150, 'Enter a subject')),
-    text: template(kind, requiredText(1000, 'Enter the message')).refine(
+    subject: template(kind, requiredText(150, withError('Enter a subject'))),
+    text: template(
+      kind,
+      requiredText(1000, withError('Enter the message'))
+    ).refine(
       value => kind !== 'slot' || placeholdersIn(value).includes('slot'),
-      'Put {slot} in the message, or the client is not told the time'
+      withError(
+        'Put {placeholder} in the message, or the client is not told the time',
+        { placeholder: '{slot}' }
+      )
     ),
   });
 

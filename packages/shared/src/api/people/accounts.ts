@@ -1,5 +1,6 @@
 // Signing in, and what a person can do with their own account.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import {
   emailSchema,
@@ -16,9 +17,9 @@ export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MIN = 10;
 
 export const passwordSchema = z
-  .string('Enter a password')
-  .min(10, 'Use at least 10 characters')
-  .max(200, 'Use at most 200 characters');
+  .string(withError('Enter a password'))
+  .min(10, withError('Use at least 10 characters'))
+  .max(200, withError('Use at most 200 characters'));
 
 const offeredInviteSchema = z.object({
   id: idSchema,
@@ -58,15 +59,15 @@ const credentialsSchema = z
     code: z
       .string()
       .trim()
-      .regex(/^\d{6}$/, 'Enter the six digits from the mail'),
-    password: z.string().min(1, 'Enter your password').max(200),
+      .regex(/^\d{6}$/, withError('Enter the six digits from the mail')),
+    password: z.string().min(1, withError('Enter your password')).max(200),
     /** The secret of the mailed link, which needs no address. */
     link: text(100),
   })
   .partial()
   .refine(
     ({ email, code, password, link }) => link || (email && (code || password)),
-    'Give an e-mail address with a code or a password'
+    withError('Give an e-mail address with a code or a password')
   );
 export type Credentials = z.infer<typeof credentialsSchema>;
 

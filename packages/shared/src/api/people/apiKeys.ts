@@ -1,15 +1,16 @@
 // Keys with which a firm's own software, or a shop that sends it work, calls the API.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import { idParams, idSchema, instantSchema, requiredText } from '../fields';
 
 /** A key for `own_tasks` is a shop's: it finds only the tasks that its sender made. */
 export const KEY_SCOPES = ['all', 'own_tasks'] as const;
 export type KeyScope = (typeof KEY_SCOPES)[number];
-const scopeSchema = z.enum(KEY_SCOPES, 'Choose all or own_tasks');
+const scopeSchema = z.enum(KEY_SCOPES, withError('Choose all or own_tasks'));
 
 export const apiKeyDraftSchema = z.object({
-  name: requiredText(80, 'Say what the key is for'),
+  name: requiredText(80, withError('Say what the key is for')),
   scope: scopeSchema.default('all'),
   /** An earlier key's sender, whose tasks and references this key takes on. */
   senderId: idSchema.nullish(),

@@ -1,5 +1,6 @@
 // An organisation and its settings.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { isCurrency } from '../../money';
 import { isTimeZone } from '../../time';
 import { DISTANCE_UNITS } from '../../units';
@@ -28,15 +29,18 @@ import { TASK_TYPES } from '../work/tasks';
 import { VEHICLES } from './team';
 
 export const organisationDraftSchema = z.object({
-  name: requiredText(120, 'Enter a name'),
-  timezone: text(64).refine(isTimeZone, 'Choose a zone such as Europe/London'),
-  distanceUnit: z.enum(DISTANCE_UNITS, 'Choose km or mi'),
+  name: requiredText(120, withError('Enter a name')),
+  timezone: text(64).refine(
+    isTimeZone,
+    withError('Choose a zone such as Europe/London')
+  ),
+  distanceUnit: z.enum(DISTANCE_UNITS, withError('Choose km or mi')),
   locale: languageTagSchema.nullish(),
 });
 
 const depotSchema = placeSchema.extend({
   id: idSchema,
-  name: requiredText(120, 'Enter a name'),
+  name: requiredText(120, withError('Enter a name')),
 });
 export type Depot = z.infer<typeof depotSchema>;
 
@@ -51,26 +55,29 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
   paces: z.partialRecord(z.enum(VEHICLES), paceSchema),
   /** What a load counts, in the plural, such as "crates". Empty for a bare number. */
   loadUnit: text(20),
-  weightUnit: requiredText(20, 'Enter a unit such as kg'),
+  weightUnit: requiredText(20, withError('Enter a unit such as kg')),
   /** Drivers who start or end at a depot follow it when it moves. */
   depots: z
     .array(depotSchema)
-    .max(100, 'Name at most 100 depots')
-    .refine(hasOwnIds, 'Give each depot an id of its own'),
+    .max(100, withError('Name at most 100 depots'))
+    .refine(hasOwnIds, withError('Give each depot an id of its own')),
   /** Its ISO 4217 code. At first, that of the time zone's country. */
   currency: text(3)
     .toUpperCase()
-    .refine(isCurrency, 'Choose a currency such as EUR'),
+    .refine(isCurrency, withError('Choose a currency such as EUR')),
   /** What a new task of each type requires, unless it says otherwise. */
   requirements: z.partialRecord(z.enum(TASK_TYPES), requirementsSchema),
   checklists: z
     .array(checklistSchema)
-    .max(50, 'Keep at most 50 checklists')
-    .refine(hasOwnIds, 'Give each checklist an id of its own'),
+    .max(50, withError('Keep at most 50 checklists'))
+    .refine(hasOwnIds, withError('Give each checklist an id of its own')),
   /** Offered to a driver who fails a stop. With none, the usual ones are. */
   failReasons: z
     .array(failReasonChoiceSchema)
-    .max(MAX_FAIL_REASONS, `Give at most ${MAX_FAIL_REASONS} reasons`),
+    .max(
+      MAX_FAIL_REASONS,
+      withError('Give at most {max} reasons', { max: MAX_FAIL_REASONS })
+    ),
 });
 
 export const organisationSchema = organisationSettingsSchema.extend({

@@ -1,5 +1,6 @@
 // Members, what each driver drives and when, and invites.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { WEEKDAYS } from '../../time';
 import { diagnosticsSchema } from '../driving/diagnostics';
 import { endpoint } from '../endpoint';
@@ -21,14 +22,17 @@ import { mailStatusSchema } from './mails';
 
 export const ROLES = ['admin', 'dispatcher', 'driver'] as const;
 export type Role = (typeof ROLES)[number];
-export const roleSchema = z.enum(ROLES, 'Choose admin, dispatcher or driver');
+export const roleSchema = z.enum(
+  ROLES,
+  withError('Choose admin, dispatcher or driver')
+);
 
 export const VEHICLES = ['car', 'truck', 'bicycle'] as const;
 export type Vehicle = (typeof VEHICLES)[number];
 
 export const INVITE_STATUSES = ['pending', 'accepted', 'revoked'] as const;
 
-export const memberNameSchema = requiredText(120, 'Enter a name');
+export const memberNameSchema = requiredText(120, withError('Enter a name'));
 
 /** An end at or before the start lies on the next day. */
 const workHoursSchema = z.object({
@@ -44,12 +48,12 @@ const workBreakSchema = z.object({
 });
 
 export const driverProfileSchema = z.object({
-  vehicle: z.enum(VEHICLES, 'Choose car, truck or bicycle'),
+  vehicle: z.enum(VEHICLES, withError('Choose car, truck or bicycle')),
   workHours: workHoursSchema.nullable(),
   workBreak: workBreakSchema
     .refine(({ earliest, latest }) => earliest <= latest, {
       path: ['latest'],
-      error: 'The latest start cannot come before the earliest',
+      ...withError('The latest start cannot come before the earliest'),
     })
     .nullable(),
   /** In the same unit as a task's load, whichever the firm uses. */
@@ -62,7 +66,7 @@ export type DriverProfile = z.infer<typeof driverProfileSchema>;
 const driverLimitsSchema = z.object({
   skills: skillsSchema,
   maxWeight: weightSchema
-    .refine(weight => weight > 0, 'Enter a weight above 0')
+    .refine(weight => weight > 0, withError('Enter a weight above 0'))
     .nullable(),
   /** Minutes at the start place for each reload. Null for a driver who does not reload. */
   reloadMin: wholeNumber(0, 480).nullable(),
@@ -186,7 +190,7 @@ export const teamApi = {
     summary: 'Give a driver a day off, or other hours or limits for one date',
     body: dayExceptionSchema.refine(day => Object.keys(day).length > 0, {
       path: ['off'],
-      error: 'Give a day off, or what differs on that date',
+      ...withError('Give a day off, or what differs on that date'),
     }),
   }),
   clearDay: endpoint({

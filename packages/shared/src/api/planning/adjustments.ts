@@ -1,7 +1,8 @@
 // What a plan's remedies change for one day, and those changes in words.
 import { z } from 'zod';
-import { clockTimeIn } from '../../time';
-import { formatAmount, formatDuration, plural } from '../../units';
+import { formatTime } from '../../i18n/dates';
+import { t } from '../../i18n/translate';
+import { formatAmount, formatDuration } from '../../units';
 import { idSchema, instantSchema } from '../fields';
 import type { Organisation } from '../people/organisations';
 
@@ -41,29 +42,54 @@ export function describeAdjustment(
 ) {
   switch (adjustment.kind) {
     case 'call_in':
-      return 'their day off cancelled';
+      return t('their day off cancelled', { context: 'in a list of changes' });
     case 'reloads':
-      return `reloads of ${formatDuration(adjustment.minutes * 60)}`;
-    case 'longest_day':
-      return `a longest day of ${formatDuration(adjustment.minutes * 60)}`;
-    case 'hours':
-      return `working hours until ${clockTimeIn(adjustment.at, timezone)}`;
-    case 'capacity':
-      return `a capacity of ${formatAmount(adjustment.amount, loadUnit)}`;
-    case 'weight':
-      return `a weight limit of ${formatAmount(adjustment.amount, weightUnit)}`;
-    case 'skills': {
-      const skills = adjustment.skills.join(', ');
-      return plural(adjustment.skills.length, {
-        one: `the skill ${skills}`,
-        other: () => `the skills ${skills}`,
+      return t('reloads of {duration}', {
+        duration: formatDuration(adjustment.minutes * 60),
+        context: 'in a list of changes',
       });
-    }
+    case 'longest_day':
+      return t('a longest day of {duration}', {
+        duration: formatDuration(adjustment.minutes * 60),
+        context: 'in a list of changes',
+      });
+    case 'hours':
+      return t('working hours until {time}', {
+        time: formatTime(adjustment.at, timezone),
+        context: 'in a list of changes',
+      });
+    case 'capacity':
+      return t('a capacity of {amount}', {
+        amount: formatAmount(adjustment.amount, loadUnit),
+        context: 'in a list of changes',
+      });
+    case 'weight':
+      return t('a weight limit of {weight}', {
+        weight: formatAmount(adjustment.amount, weightUnit),
+        context: 'in a list of changes',
+      });
+    case 'skills':
+      return t(
+        '{count, plural, one {the skill {skills}} other {the skills {skills}}}',
+        {
+          count: adjustment.skills.length,
+          skills: adjustment.skills.join(', '),
+          context: 'in a list of changes',
+        }
+      );
     case 'window':
-      return `a window until ${clockTimeIn(adjustment.at, timezone)}`;
+      return t('a window until {time}', {
+        time: formatTime(adjustment.at, timezone),
+        context: 'in a list of changes',
+      });
     case 'outside_hours':
-      return 'a visit outside opening hours';
+      return t('a visit outside opening hours', {
+        context: 'in a list of changes',
+      });
     case 'ready':
-      return `goods ready by ${clockTimeIn(adjustment.at, timezone)}`;
+      return t('goods ready by {time}', {
+        time: formatTime(adjustment.at, timezone),
+        context: 'in a list of changes',
+      });
   }
 }

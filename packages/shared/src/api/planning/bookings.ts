@@ -1,11 +1,12 @@
 // Find a slot: the cheapest windows for a task or pair, and booking one.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, versionSchema } from '../fields';
 import { slotWidthSchema } from '../messages/toldSlot';
+import { ofKnownFields } from '../work/taskCalls';
 import {
   halfSchema,
-  ofKnownFields,
   taskFieldsSchema,
   taskRequestSchema,
   taskSchema,
@@ -29,7 +30,7 @@ const jobSchema = z
   .partial()
   .refine(({ task, pickup, edit }) => (edit ? !task && !pickup : task), {
     path: ['task'],
-    error: 'Give either a new task or an edit of a stored one',
+    ...withError('Give either a new task or an edit of a stored one'),
   });
 export type JobRequest = z.infer<typeof jobSchema>;
 

@@ -1,5 +1,6 @@
 // The times that a firm has learnt from its own visits, and what they rest on.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import { clockTimeSchema, idSchema } from '../fields';
 import { VEHICLES } from '../people/team';
@@ -9,7 +10,10 @@ import { TASK_TYPES } from '../work/tasks';
 export const VISITS_TO_LEARN = 5;
 
 export const PACE_RANGE = { min: 0.5, max: 4 };
-const OUT_OF_RANGE = `Enter ${PACE_RANGE.min} to ${PACE_RANGE.max} times the map’s time`;
+const OUT_OF_RANGE = withError(
+  'Enter {min, number} to {max, number} times the map’s time',
+  { min: PACE_RANGE.min, max: PACE_RANGE.max }
+);
 
 /** A drive takes this many times as long as the map says. */
 export const paceSchema = z

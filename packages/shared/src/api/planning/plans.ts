@@ -1,5 +1,6 @@
 // Planning a whole day: a proposal that changes nothing, then applying or undoing it.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { brokenLimitSchema } from '../../rules/limits';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, instantSchema } from '../fields';
@@ -20,15 +21,21 @@ const planRequestSchema = z.object({
   id: idSchema.optional(),
   date: dateSchema,
   driverIds: z
-    .array(idSchema, 'Choose at least one driver')
-    .min(1, 'Choose at least one driver')
-    .max(MAX_PLAN_DRIVERS, `Choose at most ${MAX_PLAN_DRIVERS} drivers`),
+    .array(idSchema, withError('Choose at least one driver'))
+    .min(1, withError('Choose at least one driver'))
+    .max(
+      MAX_PLAN_DRIVERS,
+      withError('Choose at most {max} drivers', { max: MAX_PLAN_DRIVERS })
+    ),
   /** `open` also shares out anew what the chosen drivers hold, unless it is started or locked. */
   scope: z
-    .enum(['unassigned', 'open'], 'Choose unassigned or open')
+    .enum(['unassigned', 'open'], withError('Choose unassigned or open'))
     .default('unassigned'),
   goal: z
-    .enum(['even_work', 'least_driving'], 'Choose even_work or least_driving')
+    .enum(
+      ['even_work', 'least_driving'],
+      withError('Choose even_work or least_driving')
+    )
     .default('even_work'),
 });
 export type PlanRequest = z.output<typeof planRequestSchema>;

@@ -1,5 +1,6 @@
 // Figures over a range of days: their totals, each day's share, and the tasks behind them.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { TASK_STATES } from '../../rules/taskStates';
 import { VISIT_STATES } from '../../rules/visits';
 import { daysBetween } from '../../time';
@@ -16,11 +17,11 @@ export const analyticsFilterSchema = z
   .object({ from: dateSchema, to: dateSchema, driverId: idSchema.optional() })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
-    error: 'The last day cannot come before the first',
+    ...withError('The last day cannot come before the first'),
   })
   .refine(({ from, to }) => daysBetween(from, to) < MAX_ANALYTICS_DAYS, {
     path: ['to'],
-    error: `Choose at most ${MAX_ANALYTICS_DAYS} days`,
+    ...withError('Choose at most {max} days', { max: MAX_ANALYTICS_DAYS }),
   });
 export type AnalyticsFilter = z.infer<typeof analyticsFilterSchema>;
 

@@ -12,7 +12,7 @@ import {
   importPreviewSchema,
   MAX_IMPORTED_TASKS,
 } from './importPreview';
-import { ofKnownFields } from '../work/tasks';
+import { ofKnownFields } from '../work/taskCalls';
 
 const savedRowSchema = z.object({
   task: ofKnownFields(importedTaskSchema),

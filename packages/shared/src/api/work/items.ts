@@ -1,5 +1,6 @@
 // What a task carries, and the money that changes hands for it.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import {
   dateSchema,
   hasOwnIds,
@@ -16,15 +17,15 @@ const MAX_MONEY = 1_000_000_000_000;
 
 /** Whole minor units of the firm's currency: 24050 is €240.50. */
 export const moneySchema = z
-  .int('Give the amount in whole minor units, such as cents')
-  .min(0, 'An amount cannot be negative')
-  .max(MAX_MONEY, 'That amount is too large');
+  .int(withError('Give the amount in whole minor units, such as cents'))
+  .min(0, withError('An amount cannot be negative'))
+  .max(MAX_MONEY, withError('That amount is too large'));
 
 export const barcodeSchema = text(200);
 
 export const itemSchema = z.object({
   id: idSchema,
-  name: requiredText(200, 'Name the item'),
+  name: requiredText(200, withError('Name the item')),
   quantity: wholeNumber(1, MAX_QUANTITY),
   barcode: barcodeSchema.nullish(),
 });
@@ -33,9 +34,12 @@ export type Item = z.infer<typeof itemSchema>;
 /** A list with at most one line for each item. */
 export const itemList = <Line extends z.ZodType<{ id: string }>>(line: Line) =>
   z
-    .array(line, 'Give a list of items')
-    .max(MAX_ITEMS, { error: `List at most ${MAX_ITEMS} items`, abort: true })
-    .refine(hasOwnIds, 'Give each item an id of its own');
+    .array(line, withError('Give a list of items'))
+    .max(MAX_ITEMS, {
+      ...withError('List at most {max} items', { max: MAX_ITEMS }),
+      abort: true,
+    })
+    .refine(hasOwnIds, withError('Give each item an id of its own'));
 
 export const itemCountSchema = z.object({
   id: idSchema,

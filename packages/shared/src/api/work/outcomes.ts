@@ -1,5 +1,6 @@
 // What happened at the door: as a driver reports it, and as it is kept.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { idSchema, requiredText, text } from '../fields';
 import { MAX_PHOTOS } from './files';
 import {
@@ -50,7 +51,7 @@ const reportedSchema = z.object({
   /** The reason for each requirement that was left out. */
   skipped: z.partialRecord(
     z.enum(SKIPPABLE),
-    requiredText(MAX_ANSWER_LENGTH, 'Give a reason')
+    requiredText(MAX_ANSWER_LENGTH, withError('Give a reason'))
   ),
 });
 

@@ -1,5 +1,6 @@
 // What a firm asks of its drivers at the door.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { MIN_REASON_LENGTH, reasonTooShort } from '../../rules/taskStates';
 import { hasOwnIds, idSchema, requiredText, text } from '../fields';
 
@@ -9,32 +10,38 @@ export const MAX_QUESTIONS = 50;
 export const questionSchema = z
   .object({
     id: idSchema,
-    label: requiredText(200, 'Enter the question'),
-    kind: z.enum(QUESTION_KINDS, 'Choose tick, number, text or choice'),
+    label: requiredText(200, withError('Enter the question')),
+    kind: z.enum(
+      QUESTION_KINDS,
+      withError('Choose tick, number, text or choice')
+    ),
     required: z.boolean(),
     /** For the kind `choice`. */
     choices: z
-      .array(requiredText(80, 'Name the choice'))
-      .max(20, 'Give at most 20 choices')
+      .array(requiredText(80, withError('Name the choice')))
+      .max(20, withError('Give at most 20 choices'))
       .optional(),
   })
   .refine(
     ({ kind, choices }) => kind !== 'choice' || new Set(choices).size > 1,
     {
       path: ['choices'],
-      error: 'Give at least two choices',
+      ...withError('Give at least two choices'),
     }
   );
 export type Question = z.infer<typeof questionSchema>;
 
 export const checklistSchema = z.object({
   id: idSchema,
-  name: requiredText(80, 'Name the checklist'),
+  name: requiredText(80, withError('Name the checklist')),
   questions: z
     .array(questionSchema)
-    .min(1, 'Add a question')
-    .max(MAX_QUESTIONS, `Ask at most ${MAX_QUESTIONS} questions`)
-    .refine(hasOwnIds, 'Give each question an id of its own'),
+    .min(1, withError('Add a question'))
+    .max(
+      MAX_QUESTIONS,
+      withError('Ask at most {max} questions', { max: MAX_QUESTIONS })
+    )
+    .refine(hasOwnIds, withError('Give each question an id of its own')),
 });
 export type Checklist = z.infer<typeof checklistSchema>;
 

@@ -1,8 +1,10 @@
 // A driver's route for a day, and moving tasks within and between routes.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import { dateSchema, idSchema, instantSchema, versionSchema } from '../fields';
-import { ofKnownFields, taskFieldsSchema, taskSchema } from './tasks';
+import { ofKnownFields } from './taskCalls';
+import { taskFieldsSchema, taskSchema } from './tasks';
 
 export const MAX_ROUTE_STOPS = 500;
 export const MAX_MOVED_TASKS = 2000;
@@ -115,7 +117,7 @@ const boardChangeSchema = z
   .refine(
     ({ edits, moves, orders }) =>
       [edits, moves, orders].some(part => part?.length),
-    { path: ['moves'], error: 'Give at least one move, edit or order' }
+    { path: ['moves'], ...withError('Give at least one move, edit or order') }
   );
 export type BoardChange = z.infer<typeof boardChangeSchema>;
 

@@ -55,7 +55,7 @@ test('failing needs three characters besides spaces', () => {
 });
 
 test('a second task cannot be started', () => {
-  expect(attempt({ otherTaskActive: true })?.message).toBe(
+  expect(attempt({ otherTaskActive: true })?.words()).toBe(
     'Finish your current task first'
   );
 });

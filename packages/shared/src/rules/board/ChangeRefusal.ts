@@ -1,4 +1,5 @@
 // Why a dispatcher's change cannot be made.
+import type { Words } from '../../i18n/translate';
 import { MESSAGES } from '../../messages';
 
 type RefusalCode =
@@ -13,16 +14,16 @@ type RefusalCode =
 export class ChangeRefusal extends Error {
   constructor(
     readonly code: RefusalCode,
-    message: string,
+    readonly words: Words,
     /** The input at fault. Without one, the change was made on a board that is out of date. */
     readonly field?: string
   ) {
-    super(message);
+    super(words());
   }
 }
 
-export const invalid = (field: string, message: string) =>
-  new ChangeRefusal('invalid', message, field);
+export const invalid = (field: string, words: Words) =>
+  new ChangeRefusal('invalid', words, field);
 
 export const staleRoute = () =>
-  new ChangeRefusal('stale_route', MESSAGES.routeChanged());
+  new ChangeRefusal('stale_route', MESSAGES.routeChanged);

@@ -2,6 +2,7 @@
 import type { Member } from '../../api/people/team';
 import type { Move, RouteStep } from '../../api/work/routes';
 import type { Task } from '../../api/work/tasks';
+import { t } from '../../i18n/translate';
 import { findDropBeforePickup } from '../checkRoute';
 import type { Moment } from '../forecast/situation';
 import {
@@ -190,7 +191,7 @@ export class RouteDraft {
     if (addsReload && !this.driver?.startPlace) {
       throw new ChangeRefusal(
         'no_start_place',
-        'Give this driver a start place before adding a reload',
+        () => t('Give this driver a start place before adding a reload'),
         'orders'
       );
     }
@@ -207,7 +208,7 @@ export class RouteDraft {
     if (drop) {
       throw new ChangeRefusal(
         'drop_before_pickup',
-        `“${drop.title}” cannot come before its pickup`,
+        () => t('“{task}” cannot come before its pickup', { task: drop.title }),
         'beforeTaskId'
       );
     }

@@ -1,6 +1,7 @@
 // What a dispatcher's change does to the board. The app shows this at once, and the server stores it.
 import type { BoardChange, Move } from '../../api/work/routes';
 import type { Task } from '../../api/work/tasks';
+import { t, type Words } from '../../i18n/translate';
 import { MESSAGES } from '../../messages';
 import type { Moment } from '../forecast/situation';
 import { isTask, isWaiting, type RouteStop } from '../routeSteps';
@@ -11,10 +12,10 @@ import { ChangeRefusal, invalid, staleRoute } from './ChangeRefusal';
 import { editTask } from './editTask';
 import { keepPairs } from './pairs';
 
-const CANNOT_MOVE: Partial<Record<Task['state'], string>> = {
-  completed: 'A completed task cannot be moved',
-  failed: 'A failed task cannot be moved',
-  cancelled: 'A cancelled task cannot be moved',
+const CANNOT_MOVE: Partial<Record<Task['state'], Words>> = {
+  completed: () => t('A completed task cannot be moved'),
+  failed: () => t('A failed task cannot be moved'),
+  cancelled: () => t('A cancelled task cannot be moved'),
 };
 
 /** Each task that the change names, with the version that it expects. */
@@ -89,7 +90,9 @@ function makeMove(draft: BoardDraft, move: Move) {
     if (!isOpen(task.state))
       throw new ChangeRefusal('task_closed', CANNOT_MOVE[task.state]!);
     if (task.id === beforeTaskId)
-      throw invalid('beforeTaskId', 'A task cannot go in front of itself');
+      throw invalid('beforeTaskId', () =>
+        t('A task cannot go in front of itself')
+      );
     const moved = editTask(task, { driverId, date }, draft.moment);
     // Tasks of several days go to several routes, of which only one has the place.
     const hasPlace = !beforeTaskId || !!draft.route(moved)?.has(beforeTaskId);
@@ -105,7 +108,7 @@ export function applyChange(board: Board, change: BoardChange, moment: Moment) {
   const isStale = tasksNamedIn(change).some(
     ({ id, version }) => board.tasks[id]?.version !== version
   );
-  if (isStale) throw new ChangeRefusal('stale', MESSAGES.taskChanged());
+  if (isStale) throw new ChangeRefusal('stale', MESSAGES.taskChanged);
 
   const draft = new BoardDraft(board, moment);
   for (const { id, fields } of edits) {

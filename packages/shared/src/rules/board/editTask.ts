@@ -6,6 +6,7 @@ import {
   type TaskDraft,
   type TaskFields,
 } from '../../api/work/tasks';
+import { t, type Words } from '../../i18n/translate';
 import { daysBetween, shiftDays, toIso } from '../../time';
 import type { Moment } from '../forecast/situation';
 import { isActive, isOpen, stateWithDriver } from '../taskStates';
@@ -57,10 +58,10 @@ export const typedDuration = (
   task: Pick<Task, 'durationMin' | 'durationTyped'>
 ) => (task.durationTyped ? task.durationMin : null);
 
-const STAYS_PUT: Partial<Record<Task['state'], string>> = {
-  completed: 'A completed task keeps its driver and date',
-  failed: 'A failed task keeps its driver and date',
-  cancelled: 'A cancelled task keeps its driver and date',
+const STAYS_PUT: Partial<Record<Task['state'], Words>> = {
+  completed: () => t('A completed task keeps its driver and date'),
+  failed: () => t('A failed task keeps its driver and date'),
+  cancelled: () => t('A cancelled task keeps its driver and date'),
 };
 
 /** The given fields in their stored form, in which times can be compared as text. */
@@ -80,16 +81,19 @@ function tidied({ durationMin, ...fields }: TaskChanges) {
 function checkWindows<Checked extends Times>(task: Checked) {
   const { windowStart, windowEnd, secondWindowStart, secondWindowEnd } = task;
   if (windowStart && windowEnd && windowEnd < windowStart)
-    throw invalid('windowEnd', 'The window cannot end before it starts');
+    throw invalid('windowEnd', () =>
+      t('The window cannot end before it starts')
+    );
   if (!secondWindowStart && !secondWindowEnd) return task;
   if (!windowEnd || !secondWindowStart || secondWindowStart < windowEnd) {
-    throw invalid(
-      'secondWindowStart',
-      'The second window must start after the first has ended'
+    throw invalid('secondWindowStart', () =>
+      t('The second window must start after the first has ended')
     );
   }
   if (secondWindowEnd && secondWindowEnd < secondWindowStart)
-    throw invalid('secondWindowEnd', 'The window cannot end before it starts');
+    throw invalid('secondWindowEnd', () =>
+      t('The window cannot end before it starts')
+    );
   return task;
 }
 

@@ -1,6 +1,7 @@
 // A linked pickup and drop: on one day they have one driver, and they move together.
 import { distinctSkills } from '../../api/fields';
 import type { Task } from '../../api/work/tasks';
+import { t } from '../../i18n/translate';
 import { routeKey } from '../routeSteps';
 import { isMissed, isOpen } from '../taskStates';
 import type { BoardDraft } from './BoardDraft';
@@ -36,27 +37,32 @@ function touchedDrops(draft: BoardDraft) {
 function checkLink(draft: BoardDraft, { pickup, drop }: Pair) {
   if (pickup.type !== 'pickup' || drop.type === 'pickup') {
     const wasLinked = draft.board.tasks[drop.id]?.pickupId === pickup.id;
-    throw invalid(
-      wasLinked ? 'type' : 'pickupId',
-      'A pair links one pickup to one delivery or service'
+    throw invalid(wasLinked ? 'type' : 'pickupId', () =>
+      t('A pair links one pickup to one delivery or service')
     );
   }
   if (draft.dropsOf(pickup).length > 1)
-    throw invalid('pickupId', 'That pickup already has a drop');
+    throw invalid('pickupId', () => t('That pickup already has a drop'));
 }
 
 function checkTogether({ pickup, drop }: Pair) {
   if (drop.date < pickup.date) {
     throw new ChangeRefusal(
       'drop_before_pickup',
-      `“${drop.title}” cannot be on a day before its pickup`,
+      () =>
+        t('“{task}” cannot be on a day before its pickup', {
+          task: drop.title,
+        }),
       'date'
     );
   }
   if (drop.date === pickup.date && drop.driverId !== pickup.driverId) {
     throw new ChangeRefusal(
       'pair_split',
-      `“${drop.title}” must have the same driver as its pickup`,
+      () =>
+        t('“{task}” must have the same driver as its pickup', {
+          task: drop.title,
+        }),
       'driverId'
     );
   }
@@ -156,7 +162,7 @@ export function keepPairs(draft: BoardDraft, movedIds: Set<string>) {
     if (!pickup) {
       // The board may not reach back to the day of a pickup that was linked before.
       if (draft.board.tasks[id]?.pickupId === drop.pickupId) continue;
-      throw invalid('pickupId', 'That pickup does not exist');
+      throw invalid('pickupId', () => t('That pickup does not exist'));
     }
     const pair = () => ({
       pickup: draft.task(pickup.id)!,
@@ -204,8 +210,8 @@ export function afterPickup(drop: Half, pickup?: Half) {
 
 /** Names a half of a pair in a route's list, where the other half may have a stop number. */
 export function pairLabel({ pickupId }: Task, otherNumber?: number) {
-  if (!otherNumber) return pickupId ? 'Drop' : 'Pickup';
+  if (!otherNumber) return pickupId ? t('Drop') : t('Pickup');
   return pickupId
-    ? `Drop from stop ${otherNumber}`
-    : `Pickup for stop ${otherNumber}`;
+    ? t('Drop from stop {number}', { number: otherNumber })
+    : t('Pickup for stop {number}', { number: otherNumber });
 }

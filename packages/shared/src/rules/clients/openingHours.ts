@@ -1,14 +1,10 @@
 // A client's opening hours on one date.
 import type { OpeningHours, OpenSpan } from '../../api/clients/openingHours';
 import type { Task } from '../../api/work/tasks';
-import {
-  addDays,
-  instantAt,
-  weekdayOf,
-  WEEKDAYS,
-  type Weekday,
-} from '../../time';
-import { formatWeekday } from '../../i18n/dates';
+import { t } from '../../i18n/translate';
+import { addDays, instantAt, weekdayOf, type Weekday } from '../../time';
+import { formatWeekday, weekdaysInOrder } from '../../i18n/dates';
+import { formatClockSpan } from '../windows';
 
 /** The times of its date at which the task's client is open, or null if hours do not bind it. */
 export function openTimesOf({ openingHours, outsideHours, date }: Task) {
@@ -28,7 +24,7 @@ export function openTimesOf({ openingHours, outsideHours, date }: Task) {
 
 /** "08:00–12:00, 14:00–18:00", or empty for a closed day. */
 export const formatOpenSpans = (spans: OpenSpan[] = []) =>
-  spans.map(({ start, end }) => `${start}–${end}`).join(', ');
+  spans.map(({ start, end }) => formatClockSpan(start, end)).join(', ');
 
 /** "Open 08:00–12:00" for the task's date, or null if its client has no hours. */
 export function describeHoursOn({
@@ -37,13 +33,13 @@ export function describeHoursOn({
 }: Pick<Task, 'date'> & { openingHours?: { week: OpeningHours } | null }) {
   if (!openingHours) return null;
   const hours = formatOpenSpans(openingHours.week[weekdayOf(date)]);
-  return hours ? `Open ${hours}` : 'Closed on this day';
+  return hours ? t('Open {hours}', { hours }) : t('Closed on this day');
 }
 
 /** A line for each run of open weekdays with the same hours, such as "Mon–Fri 08:00–18:00". */
 export function describeWeekHours(week: OpeningHours) {
   const runs: { first: Weekday; last: Weekday; hours: string }[] = [];
-  for (const day of WEEKDAYS) {
+  for (const day of weekdaysInOrder()) {
     const [run, hours] = [runs.at(-1), formatOpenSpans(week[day])];
     if (run?.hours === hours) run.last = day;
     else runs.push({ first: day, last: day, hours });

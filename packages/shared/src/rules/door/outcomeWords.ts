@@ -8,15 +8,16 @@ import {
   type ShortReason,
   type Skippable,
 } from '../../api/work/outcomes';
+import { t } from '../../i18n/translate';
 import { formatMoney } from '../../money';
-import { formatCount } from '../../i18n/numbers';
+import { formatCount, formatExact } from '../../i18n/numbers';
 import { amountDiffers } from './outcome';
 
 export const paymentLabels = (): Record<PaymentMethod, string> => ({
-  cash: 'Cash',
-  card: 'Card',
-  cheque: 'Cheque',
-  other: 'Other',
+  cash: t('Cash'),
+  card: t('Card'),
+  cheque: t('Cheque'),
+  other: t('Other', { context: 'way of paying' }),
 });
 
 export const describeItem = ({
@@ -30,34 +31,47 @@ const MOST_NAMED = 2;
 export function summariseItems(items: Pick<Item, 'name' | 'quantity'>[]) {
   const named = items.slice(0, MOST_NAMED).map(describeItem).join(', ');
   const more = items.length - MOST_NAMED;
-  return more > 0 ? `${named} and ${formatCount(more)} more` : named;
+  return more > 0
+    ? t('{items} and {count, number} more', { items: named, count: more })
+    : named;
 }
 
-const SHORTFALLS: Record<ShortReason, (count: string) => string> = {
-  short: count => `${count} short`,
-  refused: count => `${count} refused`,
-  damaged: count => `${count} damaged`,
+const SHORTFALLS: Record<ShortReason, (count: number) => string> = {
+  short: count => t('{count, number} short', { count, context: 'items' }),
+  refused: count => t('{count, number} refused', { count, context: 'items' }),
+  damaged: count => t('{count, number} damaged', { count, context: 'items' }),
 };
 
 const SKIPS: Record<Skippable, (reason: string) => string> = {
-  scan: reason => `Scan: ${reason}`,
-  photo: reason => `Photo: ${reason}`,
-  checklist: reason => `Checklist: ${reason}`,
+  scan: reason => t('Scan: {reason}', { reason }),
+  photo: reason => t('Photo: {reason}', { reason }),
+  checklist: reason => t('Checklist: {reason}', { reason }),
 };
 
 function describeLine(line: Outcome['items'][number]) {
-  const { name, ordered, quantity, reason } = line;
+  const { name: item, ordered, quantity, reason } = line;
   if (quantity === ordered) return describeItem(line);
   if (!reason)
-    return `${formatCount(quantity)} × ${name} (${formatCount(ordered)} ordered)`;
-  const shortfall = SHORTFALLS[reason](formatCount(ordered - quantity));
-  return `${formatCount(quantity)} of ${formatCount(ordered)} × ${name} (${shortfall})`;
+    return t('{quantity, number} × {item} ({ordered, number} ordered)', {
+      quantity,
+      item,
+      ordered,
+    });
+  const handedOver = t('{quantity, number} of {ordered, number} × {item}', {
+    quantity,
+    ordered,
+    item,
+  });
+  return `${handedOver} (${SHORTFALLS[reason](ordered - quantity)})`;
 }
 
-function describeAnswer({ label, value }: Answer) {
-  const yesOrNo = value ? 'Yes' : 'No';
-  return `${label.replace(/[:?]$/, '')}: ${typeof value === 'boolean' ? yesOrNo : value}`;
+function describeValue(value: Answer['value']) {
+  if (typeof value === 'boolean') return value ? t('Yes') : t('No');
+  return typeof value === 'number' ? formatExact(value) : value;
 }
+
+const describeAnswer = ({ label, value }: Answer) =>
+  `${label.replace(/\s?[:?]$/, '')}: ${describeValue(value)}`;
 
 /** Each kind of fact with its lines, of which there may be none. */
 export function describeOutcome(outcome: Outcome, currency: string) {
@@ -71,24 +85,37 @@ export function describeOutcome(outcome: Outcome, currency: string) {
   if (amountDue && amountDiffers(amountDue, amountCollected))
     collected.push(
       amountCollected
-        ? `${formatMoney(amountDue, currency)} was due`
-        : `Nothing, though ${formatMoney(amountDue, currency)} was due`
+        ? t('{amount} was due', { amount: formatMoney(amountDue, currency) })
+        : t('Nothing, though {amount} was due', {
+            amount: formatMoney(amountDue, currency),
+          })
     );
   return {
-    Items: outcome.items.map(describeLine),
-    'Taken back': outcome.takenBack.map(describeItem),
-    Collected: collected,
-    Checklist: outcome.answers.map(describeAnswer),
-    Scanned: outcome.scans,
-    Skipped: SKIPPABLE.flatMap(kind =>
+    items: outcome.items.map(describeLine),
+    takenBack: outcome.takenBack.map(describeItem),
+    collected,
+    checklist: outcome.answers.map(describeAnswer),
+    scanned: outcome.scans,
+    skipped: SKIPPABLE.flatMap(kind =>
       skipped[kind] ? SKIPS[kind](skipped[kind]) : []
     ),
-    Note: note ? [note] : [],
+    note: note ? [note] : [],
   };
 }
 
 /** Those that have something to say. */
-export const listOutcomeFacts = (outcome: Outcome | null, currency: string) =>
-  Object.entries<string[]>(outcome ? describeOutcome(outcome, currency) : {})
-    .filter(([, lines]) => lines.length > 0)
-    .map(([label, lines]) => ({ label, value: lines.join('\n') }));
+export function listOutcomeFacts(outcome: Outcome | null, currency: string) {
+  if (!outcome) return [];
+  const facts = describeOutcome(outcome, currency);
+  return [
+    { label: t('Items'), lines: facts.items },
+    { label: t('Taken back'), lines: facts.takenBack },
+    { label: t('Collected', { context: 'money' }), lines: facts.collected },
+    { label: t('Checklist'), lines: facts.checklist },
+    { label: t('Scanned'), lines: facts.scanned },
+    { label: t('Skipped'), lines: facts.skipped },
+    { label: t('Note'), lines: facts.note },
+  ]
+    .filter(({ lines }) => lines.length > 0)
+    .map(({ label, lines }) => ({ label, value: lines.join('\n') }));
+}

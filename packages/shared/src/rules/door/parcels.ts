@@ -1,6 +1,7 @@
 // What is labelled, loaded and scanned: each of a task's items, or the task itself if it lists none.
 import type { Item, ItemCount } from '../../api/work/items';
 import type { Task } from '../../api/work/tasks';
+import { t } from '../../i18n/translate';
 import { routeKey } from '../routeSteps';
 import { shortHash } from './shortHash';
 
@@ -10,7 +11,7 @@ export type Consignment = Pick<
 >;
 
 export const parcelsOf = ({ id, items }: Pick<Task, 'id' | 'items'>): Item[] =>
-  items.length > 0 ? items : [{ id, name: 'Parcel', quantity: 1 }];
+  items.length > 0 ? items : [{ id, name: t('Parcel'), quantity: 1 }];
 
 /** Whether the firm keeps track of this task's parcels. */
 export const tracksParcels = ({

@@ -1,5 +1,10 @@
 // The step that moves an open task on, beside whatever else suits its state.
-import { STEPS, t, type ActionType, type TaskState } from '@vanward/shared';
+import {
+  stepLabels,
+  t,
+  type ActionType,
+  type TaskState,
+} from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import Play from 'lucide-react-native/icons/play';
@@ -55,7 +60,7 @@ export default function StepButtons({
           <Button
             large
             variant="tinted"
-            label={STEPS.load.label}
+            label={stepLabels().load}
             disabled={settling}
             onPress={() => take(task, 'load')}
           />
@@ -63,7 +68,7 @@ export default function StepButtons({
         <Button
           large
           icon={main.icon}
-          label={STEPS[main.type].label}
+          label={stepLabels()[main.type]}
           disabled={settling}
           onPress={() => take(task, main.type)}
           style={styles.main}

@@ -20,7 +20,7 @@ export default function SignedFor({ task }: SignedForProps) {
   // A long order is cut short, so what differs from it comes first.
   outcome.items.sort((a, b) => Number(!a.reason) - Number(!b.reason));
   const facts = describeOutcome(outcome, currency);
-  const lines = [facts.Collected, facts.Items].filter(
+  const lines = [facts.collected, facts.items].filter(
     parts => parts.length > 0
   );
   if (lines.length === 0) return null;

@@ -1,5 +1,5 @@
 // The ways out of a stop other than its usual Complete.
-import { STEPS, t, type Task } from '@vanward/shared';
+import { stepLabels, STEPS, t, type Task } from '@vanward/shared';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -32,7 +32,7 @@ export default function SetbackRows({ task, stepper }: SetbackRowsProps) {
         {STEPS.put_back.from.includes(task.state) && (
           <ListRow
             icon={Undo2}
-            title={STEPS.put_back.label}
+            title={stepLabels().put_back}
             detail={
               task.state === 'en_route'
                 ? t('If you started the wrong stop')

@@ -3,7 +3,7 @@ import {
   dateIn,
   formatDateTime,
   formatTime,
-  STEPS,
+  stepLabels,
   t,
   type Instant,
 } from '@vanward/shared';
@@ -32,7 +32,7 @@ function titleOf(entry: WorkEntry) {
   if (entry.kind === 'reload') return t('Reload');
   if (entry.kind === 'van-load') return t('What is in the van');
   if (entry.kind === 'step')
-    return `${STEPS[entry.action.type].label}: ${entry.taskTitle}`;
+    return `${stepLabels()[entry.action.type]}: ${entry.taskTitle}`;
   if (entry.kind === 'photo-removal')
     return t('Photo removed: {task}', { task: entry.taskTitle });
   return entry.kind === 'photo'

@@ -26,15 +26,15 @@ export function outcomeColumns(currency: string): CsvColumns<Row> {
       return described.get(outcome)?.[name].join('; ');
     };
   return {
-    'Handed over': fact('Items'),
-    'Taken back': fact('Taken back'),
+    'Handed over': fact('items'),
+    'Taken back': fact('takenBack'),
     'Money received': ({ outcome }) =>
       moneyCell(outcome?.amountCollected, currency),
     'Paid with': ({ outcome }) =>
       outcome?.paymentMethod && paymentLabels()[outcome.paymentMethod],
-    Answers: fact('Checklist'),
-    Scanned: fact('Scanned'),
-    Skipped: fact('Skipped'),
-    Reported: fact('Note'),
+    Answers: fact('checklist'),
+    Scanned: fact('scanned'),
+    Skipped: fact('skipped'),
+    Reported: fact('note'),
   };
 }

@@ -9,7 +9,7 @@ function openQueue(shares: Partial<Shares>) {
     atOnce: 2,
     atOnceForFirm: 1,
     waitingForFirm: 3,
-    refusal: 'Too many',
+    refusal: () => 'Too many',
     ...shares,
   });
   const started: string[] = [];
