@@ -33,6 +33,9 @@ function isForPeople(node, source) {
   const name = (parent.key ?? parent.name)?.name ?? '';
   if (NEVER_SHOWN.test(parent.type) || UNTRANSLATED_NAMES.test(name))
     return false;
+  // A route's name.
+  if (name === 'name' && parent.parent.name?.property?.name === 'Screen')
+    return false;
   if (parent.key === node || /^[=!]==?$/.test(parent.operator ?? ''))
     return false;
   if (parent.callee)

@@ -1,5 +1,5 @@
 // Keeps the app on the device for offline use, and offers each new release when it is ready.
-import { HOUR_MS } from '@vanward/shared';
+import { HOUR_MS, t } from '@vanward/shared';
 import { useEffect, useRef, useState } from 'react';
 import { registerSW } from 'virtual:pwa-register';
 import { useToast, type UiAction } from '../src/components/ui';
@@ -21,7 +21,10 @@ export default function ReleaseWatcher() {
     const switchRelease = registerSW({
       // Reloading unasked could cost a half-typed task.
       onNeedRefresh: () =>
-        setUpdate({ label: 'Update', onPress: () => switchRelease() }),
+        setUpdate({
+          label: t('Update', { context: 'verb' }),
+          onPress: () => switchRelease(),
+        }),
       onRegisteredSW: (_, registration) =>
         setInterval(
           () => registration?.update().catch(() => undefined),
@@ -34,7 +37,7 @@ export default function ReleaseWatcher() {
   useEffect(() => {
     if (update && home !== 'SignIn')
       toast({
-        message: 'A new version of Vanward is ready',
+        message: t('A new version of Vanward is ready'),
         tone: 'info',
         lasting: true,
         action: update,

@@ -1,18 +1,21 @@
 // Why a file could not be stored, read or transferred, in words fit to show.
+import { t } from '@vanward/shared';
 
-const MESSAGES = {
-  'disk-full': 'This device is out of storage. Free some space and try again.',
-  storage: 'The file could not be saved on this device. Try again.',
-  missing: 'The file is no longer on this device.',
-  network: 'The server could not be reached. Check your connection.',
-  refused: 'The server did not send the file.',
-  incomplete: 'The download was cut short. Try again.',
-  cancelled: 'The transfer was cancelled.',
-};
+const messages = () => ({
+  'disk-full': t(
+    'This device is out of storage. Free some space and try again.'
+  ),
+  storage: t('The file could not be saved on this device. Try again.'),
+  missing: t('The file is no longer on this device.'),
+  network: t('The server could not be reached. Check your connection.'),
+  refused: t('The server did not send the file.'),
+  incomplete: t('The download was cut short. Try again.'),
+  cancelled: t('The transfer was cancelled.'),
+});
 
 export class FileError extends Error {
   override readonly name = 'FileError';
-  readonly code: keyof typeof MESSAGES;
+  readonly code: keyof ReturnType<typeof messages>;
   /** The HTTP status of a `refused` download. */
   readonly status?: number;
 
@@ -20,7 +23,7 @@ export class FileError extends Error {
     code: FileError['code'],
     details: { cause?: unknown; status?: number } = {}
   ) {
-    super(MESSAGES[code], { cause: details.cause });
+    super(messages()[code], { cause: details.cause });
     this.code = code;
     this.status = details.status;
   }

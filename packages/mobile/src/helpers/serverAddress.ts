@@ -1,4 +1,5 @@
 // Reads a server's address from what a driver types or pastes.
+import { withError } from '@vanward/shared';
 import { z } from 'zod';
 
 const ADDRESS =
@@ -8,7 +9,7 @@ const ADDRESS =
 export const serverAddressSchema = z
   .string()
   .trim()
-  .regex(ADDRESS, 'Enter an address such as dispatch.example.com')
+  .regex(ADDRESS, withError('Enter an address such as dispatch.example.com'))
   .transform(text => {
     const [, scheme = 'https://', host] = ADDRESS.exec(text) ?? [];
     return `${scheme}${host}`.toLowerCase();

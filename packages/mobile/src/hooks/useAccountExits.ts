@@ -1,5 +1,5 @@
 // The three ways out: signing out, leaving the organisation and deleting the account.
-import { accountApi, teamApi } from '@vanward/shared';
+import { accountApi, t, teamApi } from '@vanward/shared';
 import { useConfirm, useToast } from '../components/ui';
 import { apiKeyWarning } from '../helpers/words/apiKeyWarning';
 import { sessionEnded } from '../store/events';
@@ -46,7 +46,9 @@ export function useAccountExits({
   /** What the organisation loses when this member goes: a driver's unsent work, or an admin's keys. */
   async function leavingWarning() {
     if (member?.role !== 'admin')
-      return unsentWarning && `${unsentWarning} Dispatch will not get them.`;
+      return (
+        unsentWarning && `${unsentWarning} ${t('Dispatch will not get them.')}`
+      );
     const { members } = await http.call(teamApi.list, {});
     const me = members.find(({ id }) => id === member.id);
     return me && apiKeyWarning(me.apiKeyCount, me.name);
@@ -54,11 +56,12 @@ export function useAccountExits({
 
   return {
     signOut: async () => {
-      const message =
-        'Unsent work stays on this device, and is sent when you next sign in here.';
+      const message = t(
+        'Unsent work stays on this device, and is sent when you next sign in here.'
+      );
       if (
         unsentWarning &&
-        !(await ask('Sign out?', message, 'Sign out', unsentWarning))
+        !(await ask(t('Sign out?'), message, t('Sign out'), unsentWarning))
       )
         return;
       await sendLastWork();
@@ -67,9 +70,11 @@ export function useAccountExits({
     leave: () =>
       attempt(async () => {
         const sure = await ask(
-          `Leave ${organisation?.name}?`,
-          'You lose access at once, and need a new invite to come back.',
-          'Leave',
+          t('Leave {organisation}?', {
+            organisation: organisation?.name ?? '',
+          }),
+          t('You lose access at once, and need a new invite to come back.'),
+          t('Leave', { context: 'an organisation' }),
           await leavingWarning()
         );
         if (sure) await sendLastWork().then(() => leave({}));
@@ -77,16 +82,18 @@ export function useAccountExits({
     erase: () =>
       attempt(async () => {
         const sure = await ask(
-          'Delete your account?',
-          'Your name, e-mail address and locations are erased for good. Any firm that you worked for keeps its task history and proof.',
-          'Delete account',
+          t('Delete your account?'),
+          t(
+            'Your name, e-mail address and locations are erased for good. Any firm that you worked for keeps its task history and proof.'
+          ),
+          t('Delete account'),
           await leavingWarning()
         );
         if (!sure) return;
         await sendLastWork();
         await erase({});
         dispatch(sessionEnded({ byServer: false }));
-        toast({ message: 'Your account was deleted' });
+        toast({ message: t('Your account was deleted') });
       }),
   };
 }

@@ -1,6 +1,7 @@
 // The dispatcher's screens, each loaded when first opened.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { t } from '@vanward/shared';
 import BookUser from 'lucide-react-native/icons/book-user';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -70,12 +71,12 @@ const Stack = createNativeStackNavigator<DispatcherStackParams>();
 const Tab = createBottomTabNavigator<DispatcherTabParams>();
 
 const frame = roleFrame([
-  { name: 'Dispatch', icon: MapIcon },
-  { name: 'Calendar', icon: CalendarDays },
-  { name: 'Clients', icon: BookUser },
-  { name: 'Analytics', icon: ChartColumn },
-  { name: 'Team', icon: Users },
-  { name: 'Settings', icon: Settings },
+  { screen: 'Dispatch', label: () => t('Dispatch'), icon: MapIcon },
+  { screen: 'Calendar', label: () => t('Calendar'), icon: CalendarDays },
+  { screen: 'Clients', label: () => t('Clients'), icon: BookUser },
+  { screen: 'Analytics', label: () => t('Analytics'), icon: ChartColumn },
+  { screen: 'Team', label: () => t('Team'), icon: Users },
+  { screen: 'Settings', label: () => t('Settings'), icon: Settings },
 ]);
 
 const withSearch: typeof frame.stack.layout = stack => (
@@ -113,59 +114,63 @@ export default function DispatcherNavigator() {
       <Stack.Screen
         name="NewTask"
         component={TaskEditorScreen}
-        options={{ title: 'New task' }}
+        options={{ title: t('New task') }}
       />
       <Stack.Screen
         name="EditTask"
         component={TaskEditorScreen}
-        options={{ title: 'Edit task' }}
+        options={{ title: t('Edit task') }}
       />
       <Stack.Screen
         name="TaskDetail"
         component={TaskDetailScreen}
-        options={{ title: 'Task', ...(wide && SIDE_PANEL) }}
+        options={{ title: t('Task'), ...(wide && SIDE_PANEL) }}
       />
       <Stack.Screen
         name="ClientDetail"
         component={ClientDetailScreen}
-        options={{ title: 'Client', ...(wide && SIDE_PANEL) }}
+        options={{ title: t('Client'), ...(wide && SIDE_PANEL) }}
       />
       <Stack.Screen
         name="ClosedDays"
         component={ClosedDaysScreen}
-        options={{ title: 'Closed days', ...(wide && SIDE_PANEL) }}
+        options={{ title: t('Closed days'), ...(wide && SIDE_PANEL) }}
       />
       <Stack.Screen
         name="ImportClients"
         component={ImportClientsScreen}
-        options={{ title: 'Import clients' }}
+        options={{ title: t('Import clients') }}
       />
       <Stack.Screen
         name="FigureTasks"
         component={FigureTasksScreen}
-        options={{ title: 'Analytics' }}
+        options={{ title: t('Analytics') }}
       />
       <Stack.Screen
         name="PlanDay"
         component={PlanDayScreen}
-        options={{ title: 'Plan day' }}
+        options={{ title: t('Plan day') }}
       />
       <Stack.Screen
         name="TellClients"
         component={TellClientsScreen}
-        options={{ title: 'Tell clients' }}
+        options={{ title: t('Tell clients') }}
       />
       <Stack.Screen
         name="MessageSettings"
         component={MessageSettingsScreen}
-        options={{ title: 'Messages and tracking' }}
+        options={{ title: t('Messages and tracking') }}
       />
       <Stack.Screen
         name="Learning"
         component={LearningScreen}
-        options={{ title: 'Learnt times' }}
+        options={{ title: t('Learnt times') }}
       />
-      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen
+        name="Import"
+        component={ImportScreen}
+        options={{ title: t('Import') }}
+      />
     </Stack.Navigator>
   );
 }

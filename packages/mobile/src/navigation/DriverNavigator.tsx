@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { t } from '@vanward/shared';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import DriverSessionGate from '../screens/driver/DriverSessionGate';
@@ -22,8 +23,8 @@ const Stack = createNativeStackNavigator<DriverStackParams>();
 const Tab = createBottomTabNavigator<DriverTabParams>();
 
 const frame = roleFrame([
-  { name: 'Today', icon: Route },
-  { name: 'Settings', icon: Settings },
+  { screen: 'Today', label: () => t('Today'), icon: Route },
+  { screen: 'Settings', label: () => t('Settings'), icon: Settings },
 ]);
 
 function DriverTabs({ route }: DriverScreenProps<'Tabs'>) {
@@ -45,18 +46,18 @@ export default function DriverNavigator() {
           name="DriverTask"
           component={DriverTaskScreen}
           getId={({ params }) => params.taskId}
-          options={{ title: 'Task' }}
+          options={{ title: t('Task') }}
         />
         <Stack.Screen
           name="LoadVan"
           component={LoadVanScreen}
-          options={{ title: 'Load the van' }}
+          options={{ title: t('Load the van') }}
         />
         {/* A stroke from the pad's edge must not swipe the screen away. */}
         <Stack.Screen
           name="Signature"
           component={SignatureScreen}
-          options={{ gestureEnabled: false }}
+          options={{ title: t('Signature'), gestureEnabled: false }}
         />
       </Stack.Navigator>
     </DriverSessionGate>

@@ -1,6 +1,7 @@
 // Mounts the screens that suit who is signed in, and loads no other role's code.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { t } from '@vanward/shared';
 import { lazy, useMemo } from 'react';
 import { useAppSelector } from '../store/hooks';
 import { selectAccount } from '../store/session/sessionSlice';
@@ -23,20 +24,26 @@ const DriverNavigator = lazy(() => import('./DriverNavigator'));
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-const HOMES = {
+const homeScreens = () => ({
   SignIn: (
     <Stack.Screen
       name="SignIn"
       component={SignInScreen}
-      options={{ title: 'Sign in' }}
+      options={{ title: t('Sign in') }}
     />
   ),
-  Welcome: <Stack.Screen name="Welcome" component={WelcomeScreen} />,
+  Welcome: (
+    <Stack.Screen
+      name="Welcome"
+      component={WelcomeScreen}
+      options={{ title: t('Welcome') }}
+    />
+  ),
   Dispatcher: (
     <Stack.Screen name="Dispatcher" component={DispatcherNavigator} />
   ),
   Driver: <Stack.Screen name="Driver" component={DriverNavigator} />,
-};
+});
 
 // Its own titles miss screens that load lazily, so `ScreenBoundary` sets them.
 const documentTitle = { enabled: false };
@@ -63,18 +70,22 @@ export default function RootNavigator() {
       {...container}
     >
       <Stack.Navigator {...plainStack}>
-        {HOMES[home]}
+        {homeScreens()[home]}
         <Stack.Screen
           name="SwitchAccount"
-          options={{ title: 'Switch account' }}
+          options={{ title: t('Switch account') }}
         >
           {props => <SwitchAccountScreen {...props} onCarry={carryInvite} />}
         </Stack.Screen>
-        <Stack.Screen name="Tracking" component={TrackingScreen} />
+        <Stack.Screen
+          name="Tracking"
+          component={TrackingScreen}
+          options={{ title: t('Tracking') }}
+        />
         <Stack.Screen
           name="OptOut"
           component={OptOutScreen}
-          options={{ title: 'Messages' }}
+          options={{ title: t('Messages') }}
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -34,11 +34,13 @@ export type Home = Exclude<
   'Tracking' | 'OptOut' | 'SwitchAccount'
 >;
 
+/* eslint-disable words/untranslated -- These name routes. */
 export function homeOf(account: Account | null): Home {
   if (!account) return 'SignIn';
   if (!account.member || account.welcomeFrom !== null) return 'Welcome';
   return account.member.role === 'driver' ? 'Driver' : 'Dispatcher';
 }
+/* eslint-enable words/untranslated */
 
 const HOME_PATHS = {
   SignIn: { path: 'sign-in', alias: ['join'] },

@@ -1,5 +1,5 @@
 // The one error that any call to the server can end in.
-import { errorSchema } from '@vanward/shared';
+import { errorSchema, t } from '@vanward/shared';
 
 export class ApiError extends Error {
   override name = 'ApiError';
@@ -15,8 +15,10 @@ export class ApiError extends Error {
     super(
       error?.message ??
         (status === 0
-          ? 'The server could not be reached. Check your connection and try again.'
-          : 'The server could not answer. Try again in a moment.')
+          ? t(
+              'The server could not be reached. Check your connection and try again.'
+            )
+          : t('The server could not answer. Try again in a moment.'))
     );
     this.status = status;
     this.code = error?.code ?? 'unreachable';
@@ -33,10 +35,10 @@ export class ApiError extends Error {
 
 /** A write that went unanswered however often it was sent, so nobody knows whether it was made. */
 export class UnconfirmedError extends ApiError {
-  override message =
-    'The server could not be reached, so this is not confirmed. Check your connection and try again; it will not be done twice.';
-
   constructor() {
     super(0);
+    this.message = t(
+      'The server could not be reached, so this is not confirmed. Check your connection and try again; it will not be done twice.'
+    );
   }
 }

@@ -1,4 +1,5 @@
 // The card that follows the pointer, above it so that neither a finger nor the card hides the target.
+import { t } from '@vanward/shared';
 import { useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWatched } from '../../helpers/watched';
@@ -47,7 +48,7 @@ export default function DragGhost<Item, Target>({
     <Animated.View style={[styles.anchor, { transform }]}>
       <View
         role="status"
-        aria-label="Dragging"
+        aria-label={t('Dragging')}
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
         style={[
           styles.card,

@@ -1,4 +1,5 @@
 // A form's field for a password, which can be shown to check it.
+import { t } from '@vanward/shared';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
@@ -18,7 +19,7 @@ export default function PasswordField<Values extends FieldValues, Output>(
       trailing={
         <IconButton
           icon={shown ? EyeOff : Eye}
-          label={shown ? 'Hide what I type' : 'Show what I type'}
+          label={shown ? t('Hide what I type') : t('Show what I type')}
           onPress={() => setShown(!shown)}
         />
       }

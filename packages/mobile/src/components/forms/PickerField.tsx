@@ -1,5 +1,11 @@
 // A form's fields for a day and for a time of day, in the device's own pickers.
-import { clockTimeSchema, dateSchema } from '@vanward/shared';
+import {
+  clockTimeSchema,
+  dateSchema,
+  formatClockTime,
+  formatDate,
+  t,
+} from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
 import { useDevice } from '../../device/DeviceProvider';
 import type { TimePickerProps } from '../../device/types';
@@ -13,8 +19,18 @@ interface PickerFieldProps<Values extends FieldValues, Output>
 
 /** The schemas' own messages name the API's formats, which nobody has to type. */
 const PICKERS = {
-  DatePicker: { schema: dateSchema, advice: 'Enter a day such as 14 Mar' },
-  TimePicker: { schema: clockTimeSchema, advice: 'Enter a time such as 09:30' },
+  DatePicker: {
+    schema: dateSchema,
+    advice: () =>
+      t('Enter a day such as {date}', {
+        date: formatDate('2000-03-14', 'short'),
+      }),
+  },
+  TimePicker: {
+    schema: clockTimeSchema,
+    advice: () =>
+      t('Enter a time such as {time}', { time: formatClockTime('09:30') }),
+  },
 };
 
 const fieldWith = (view: keyof typeof PICKERS) =>
@@ -35,7 +51,7 @@ const fieldWith = (view: keyof typeof PICKERS) =>
     const { schema, advice } = PICKERS[view];
     const unread = invalid && !schema.nullable().safeParse(value).success;
     return (
-      <FieldFrame {...frame} error={unread ? advice : frame.error}>
+      <FieldFrame {...frame} error={unread ? advice() : frame.error}>
         <Picker
           inputRef={ref}
           accessibilityLabel={label}

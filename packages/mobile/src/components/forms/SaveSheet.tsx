@@ -1,4 +1,5 @@
 // A sheet that holds a form: its button or Enter submits, its failure shows, and closing asks first.
+import { t } from '@vanward/shared';
 import type { ComponentProps } from 'react';
 import { FormSheet, SubmitContext } from '../ui';
 
@@ -18,7 +19,7 @@ interface SaveSheetProps extends Omit<
 
 export default function SaveSheet({
   saving,
-  saveLabel = 'Save',
+  saveLabel = t('Save'),
   children,
   ...sheet
 }: SaveSheetProps) {

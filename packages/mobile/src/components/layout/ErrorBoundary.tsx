@@ -1,4 +1,5 @@
 // Catches a screen that fails to draw, so that the rest of the app carries on.
+import { t } from '@vanward/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -30,9 +31,9 @@ export default class ErrorBoundary extends Component<ErrorBoundaryProps> {
       <EmptyState
         icon={TriangleAlert}
         tone="trouble"
-        title="This screen could not be shown"
-        message="Everything that you saved is safe."
-        action={{ label: 'Try again', onPress: this.handleRetry }}
+        title={t('This screen could not be shown')}
+        message={t('Everything that you saved is safe.')}
+        action={{ label: t('Try again'), onPress: this.handleRetry }}
       />
     );
   }

@@ -1,4 +1,5 @@
 // A screen's title, between the way back and its actions.
+import { t } from '@vanward/shared';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +39,7 @@ export default function ScreenHeader({
       {onBack && (
         <IconButton
           icon={ArrowLeft}
-          label="Back"
+          label={t('Back')}
           onPress={onBack}
           style={styles.back}
         />

@@ -1,8 +1,8 @@
 // Says so when the organisation's daily allowance of messages will not cover its work.
 import {
-  formatCount,
   formatDateTime,
   messagesPerStop,
+  t,
   type Allowance,
 } from '@vanward/shared';
 import { useOrganisation } from '../../hooks/useMembership';
@@ -16,22 +16,23 @@ interface AllowanceBannerProps {
   stops?: number;
 }
 
-const ADVICE =
-  'Whoever runs your server can raise the limit with MAILS_PER_DAY.';
-
 export default function AllowanceBanner({
   allowance,
   toSend = 0,
   stops = 0,
 }: AllowanceBannerProps) {
   const organisation = useOrganisation();
-  const { left, refillsAt } = allowance;
-  const perDay = formatCount(allowance.perDay);
+  const { left, perDay, refillsAt } = allowance;
+  const advice = t(
+    'Whoever runs your server can raise the limit with MAILS_PER_DAY.'
+  );
   const needed = stops * messagesPerStop(organisation);
   const detail = [
     refillsAt &&
-      `The allowance refills on ${formatDateTime(refillsAt, organisation.timezone)}.`,
-    ADVICE,
+      t('The allowance refills on {dateAndTime}.', {
+        dateAndTime: formatDateTime(refillsAt, organisation.timezone),
+      }),
+    advice,
   ]
     .filter(Boolean)
     .join(' ');
@@ -40,7 +41,10 @@ export default function AllowanceBanner({
     return (
       <Banner
         tone="trouble"
-        message={`Your daily allowance of ${perDay} messages is used up`}
+        message={t(
+          '{perDay, plural, one {Your daily allowance of # message is used up} other {Your daily allowance of # messages is used up}}',
+          { perDay }
+        )}
         detail={detail}
       />
     );
@@ -48,16 +52,22 @@ export default function AllowanceBanner({
     return (
       <Banner
         tone="trouble"
-        message={`Your daily allowance covers only the earliest ${formatCount(left)} of these ${formatCount(toSend)} clients`}
+        message={t(
+          'Your daily allowance covers only the earliest {covered, number} of these {total, number} clients',
+          { covered: left, total: toSend }
+        )}
         detail={detail}
       />
     );
-  if (needed <= allowance.perDay) return null;
+  if (needed <= perDay) return null;
   return (
     <Banner
       tone="progress"
-      message={`With its automatic messages this day needs about ${formatCount(needed)}, and your daily allowance is ${perDay}`}
-      detail={ADVICE}
+      message={t(
+        'With its automatic messages this day needs about {needed, number}, and your daily allowance is {perDay, number}',
+        { needed, perDay }
+      )}
+      detail={advice}
     />
   );
 }

@@ -1,4 +1,5 @@
 // A firm's logo at its own shape, on white, since most are drawn for paper.
+import { t } from '@vanward/shared';
 import { useEffect, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { lightTheme } from '../../theme/themes';
@@ -23,7 +24,7 @@ export default function FirmLogo({ uri, height = 36 }: FirmLogoProps) {
   return (
     <View style={styles.paper}>
       <Image
-        aria-label="Logo"
+        aria-label={t('Logo')}
         source={{ uri }}
         resizeMode="contain"
         style={{ height, width: height * ratio }}

@@ -1,5 +1,5 @@
 // A message as its client will read it.
-import type { Wording } from '@vanward/shared';
+import { t, type Wording } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -14,7 +14,7 @@ export default function MessagePreview({ subject, text }: Wording) {
       </AppText>
       <AppText>{text}</AppText>
       <AppText variant="detail" tone="neutral">
-        Below this come a link to their page and a way to opt out.
+        {t('Below this come a link to their page and a way to opt out.')}
       </AppText>
     </View>
   );

@@ -1,5 +1,5 @@
 // The fields for an organisation's name, time zone and unit.
-import type { organisationDraftSchema } from '@vanward/shared';
+import { t, type organisationDraftSchema } from '@vanward/shared';
 import { rawTimeZones } from '@vvo/tzdb';
 import { useWatch, type Control, type Path } from 'react-hook-form';
 import type { z } from 'zod';
@@ -13,11 +13,12 @@ interface OrganisationFieldsProps<Values extends Draft, Output> {
 
 type Draft = z.input<typeof organisationDraftSchema>;
 
-export const unitNames = () => ({ km: 'Kilometres', mi: 'Miles' });
-const UNITS = Object.entries(unitNames()).map(([value, label]) => ({
-  value,
-  label,
-}));
+export const unitNames = () => ({ km: t('Kilometres'), mi: t('Miles') });
+const unitOptions = () =>
+  Object.entries(unitNames()).map(([value, label]) => ({
+    value,
+    label,
+  }));
 
 const zoneName = (zone: string) => zone.replaceAll('_', ' ');
 
@@ -52,22 +53,22 @@ export default function OrganisationFields<Values extends Draft, Output>({
     <>
       <TextField
         {...field('name')}
-        label="Organisation name"
+        label={t('Organisation name')}
         autoComplete="organization"
         autoFocus={autoFocus}
         onSubmitEditing={onSubmit}
       />
       <SelectField
         {...field('timezone')}
-        label="Time zone"
-        hint="Every date and time is shown in this zone, on every device."
+        label={t('Time zone')}
+        hint={t('Every date and time is shown in this zone, on every device.')}
         options={zonesFrom(zone)}
       />
       <SelectField
         {...field('distanceUnit')}
         pills
-        label="Distance unit"
-        options={UNITS}
+        label={t('Distance unit')}
+        options={unitOptions()}
       />
     </>
   );

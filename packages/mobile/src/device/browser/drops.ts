@@ -8,6 +8,7 @@ export function watchDrops(
 ) {
   const watching = new AbortController();
   function handleDrag(event: DragEvent) {
+    // eslint-disable-next-line words/untranslated -- The browser's name for it.
     if (!event.dataTransfer?.types.includes('Files')) return;
     // Otherwise the browser would leave the app to open the file.
     event.preventDefault();

@@ -8,7 +8,7 @@ interface BatteryNavigator extends Navigator {
 }
 
 const words = (...parts: (string | undefined)[]) =>
-  parts.filter(Boolean).join(' ') || 'Unknown';
+  parts.filter(Boolean).join(' ') || '?';
 
 export async function readInfo(): Promise<DeviceInfo> {
   // Only a driver's page reports, so no other loads the parser.

@@ -1,4 +1,5 @@
 // Lets the user choose among the stops at one address.
+import { t } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, IconButton, ListRow } from '../../components/ui';
@@ -15,7 +16,10 @@ interface StackCardProps {
 
 export default function StackCard({ pins, onChoose, onClose }: StackCardProps) {
   const { colours } = useTheme();
-  const title = `${pins.length} stops at this address`;
+  const title = t(
+    '{count, plural, one {# stop at this address} other {# stops at this address}}',
+    { count: pins.length }
+  );
   return (
     <View
       role="group"
@@ -26,7 +30,11 @@ export default function StackCard({ pins, onChoose, onClose }: StackCardProps) {
         <AppText variant="row" weight={600} style={styles.title}>
           {title}
         </AppText>
-        <IconButton icon={X} label="Close" onPress={onClose} />
+        <IconButton
+          icon={X}
+          label={t('Close', { context: 'verb' })}
+          onPress={onClose}
+        />
       </View>
       <ScrollView>
         {pins.map(pin => (

@@ -1,4 +1,5 @@
 // What the phone's and the browser's pickers share: results, wording and photo size.
+import { t } from '@vanward/shared';
 import { FileError } from '../FileError';
 import type { PickedFile, PickResult } from '../types';
 
@@ -11,10 +12,10 @@ export const IMAGE_MIMES = ['image/jpeg', 'image/png', 'image/webp'];
 
 export const CANCELLED: PickResult = { status: 'cancelled' };
 
-export const UNREADABLE: PickResult = {
+export const unreadable = (): PickResult => ({
   status: 'failed',
-  message: 'That file could not be opened. Choose another.',
-};
+  message: t('That file could not be opened. Choose another.'),
+});
 
 /**
  * Reads the chosen files one at a time, as a decoded photo takes tens of
@@ -35,11 +36,15 @@ export async function readChosen<Chosen>(
       const full = error instanceof FileError && error.code === 'disk-full';
       withoutFiles = full
         ? { status: 'failed', message: error.message }
-        : UNREADABLE;
+        : unreadable();
       leftOut.push(
         full
-          ? `${nameOf(item)} was left out: this device is out of storage.`
-          : `${nameOf(item)} was left out: it could not be opened.`
+          ? t('{file} was left out: this device is out of storage.', {
+              file: nameOf(item),
+            })
+          : t('{file} was left out: it could not be opened.', {
+              file: nameOf(item),
+            })
       );
     }
   }

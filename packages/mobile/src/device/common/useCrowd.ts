@@ -1,4 +1,5 @@
 // What every map draws of its pins and vans once they crowd, and what pressing a pin does.
+import { t } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import type { MapPin, MapViewProps } from '../types';
@@ -58,7 +59,13 @@ export function useCrowd(
         spot: stack.spot,
         others,
         selected: raisedIds.has(pin.id),
-        title: others > 0 ? `${pin.title}, and ${others} more here` : pin.title,
+        title:
+          others > 0
+            ? t('{task}, and {count, number} more here', {
+                task: pin.title,
+                count: others,
+              })
+            : pin.title,
       };
     }),
     /** In a crowd every pin has a dot, also beneath those that are drawn in full. */

@@ -21,7 +21,7 @@ import {
   PHOTO_MAX_PIXELS,
   PHOTO_QUALITY,
   readChosen,
-  UNREADABLE,
+  unreadable,
 } from '../common/picking';
 import type { PickedFile, Pickers, PickResult } from '../types';
 import { askForCamera } from './cameraPermission';
@@ -62,7 +62,7 @@ const photoFaults = (): Record<ErrorCode, PickResult> => ({
 function toFailure(error: unknown): PickResult {
   if (isCancellation(error)) return CANCELLED;
   const { code, message } = toFileError(error, 'storage');
-  return code === 'disk-full' ? { status: 'failed', message } : UNREADABLE;
+  return code === 'disk-full' ? { status: 'failed', message } : unreadable();
 }
 
 const documentName = ({ name }: DocumentPickerResponse) =>

@@ -1,4 +1,5 @@
 // Words for a failure that are fit to show.
+import { t } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
 import { TapError } from '../../store/outbox/TapError';
@@ -8,4 +9,4 @@ export const errorMessage = (error: unknown) =>
   error instanceof FileError ||
   error instanceof TapError
     ? error.message
-    : 'Something went wrong. Try again.';
+    : t('Something went wrong. Try again.');

@@ -1,21 +1,24 @@
 // The messages to clients, and the widths of slots, in words.
-import { formatDuration, type MessageKind } from '@vanward/shared';
+import { formatDuration, t, type MessageKind } from '@vanward/shared';
 
 export const messageWords = (): Record<
   MessageKind,
   { title: string; when: string }
 > => ({
-  slot: { title: 'Time slot', when: 'When you press Tell clients' },
-  on_the_way: { title: 'On the way', when: 'When the driver presses Start' },
+  slot: { title: t('Time slot'), when: t('When you press Tell clients') },
+  on_the_way: {
+    title: t('On the way'),
+    when: t('When the driver presses Start'),
+  },
   running_late: {
-    title: 'Running late',
-    when: 'When a van falls behind',
+    title: t('Running late'),
+    when: t('When a van falls behind'),
   },
   done: {
-    title: 'Done',
-    when: 'When the task is completed',
+    title: t('Done'),
+    when: t('When the task is completed'),
   },
-  missed: { title: 'Missed', when: 'When the task fails' },
+  missed: { title: t('Missed'), when: t('When the task fails') },
 });
 
 /** The usual widths, and the firm's own if it was set to another through the API. */

@@ -1,9 +1,15 @@
-// A week's first and last day, as briefly as they can be put.
+// A week's first and last day, as briefly as they can be put: "4 – 10 Jan", or "Jan 3 – 9".
 import { addDays, formatDate } from '@vanward/shared';
 
-export function nameWeek(monday: string, today: string) {
-  const sunday = addDays(monday, 6);
-  const oneMonth = monday.slice(0, 7) === sunday.slice(0, 7);
-  const thisYear = sunday.slice(0, 4) === today.slice(0, 4);
-  return `${formatDate(monday, oneMonth ? 'day' : 'short')} – ${formatDate(sunday, thisYear ? 'short' : 'shortWithYear')}`;
+export function nameWeek(firstDay: string, today: string) {
+  const lastDay = addDays(firstDay, 6);
+  const thisYear = lastDay.slice(0, 4) === today.slice(0, 4);
+  const from = formatDate(firstDay, 'short');
+  const to = formatDate(lastDay, thisYear ? 'short' : 'shortWithYear');
+  if (firstDay.slice(0, 7) !== lastDay.slice(0, 7)) return `${from} – ${to}`;
+
+  const [leadingDay] = /^\d+\.?/.exec(from) ?? [];
+  return leadingDay
+    ? `${leadingDay} – ${to}`
+    : `${from} – ${thisYear ? formatDate(lastDay, 'day') : to}`;
 }

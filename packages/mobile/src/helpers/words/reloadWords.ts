@@ -1,9 +1,10 @@
 // How a reload or the break is put in a route's list.
 import {
-  clockTimeIn,
   formatDuration,
   formatLoad,
+  formatTime,
   plural,
+  t,
   totalLoad,
   type ListedReload,
   type LoadUnits,
@@ -16,17 +17,17 @@ import Warehouse from 'lucide-react-native/icons/warehouse';
 import { placeName } from '../depots';
 
 function describeGoods({ toLoad }: ListedReload, units: LoadUnits) {
-  if (toLoad.length === 0) return 'Nothing to load';
+  if (toLoad.length === 0) return t('Nothing to load');
   const goods = formatLoad(totalLoad(toLoad), units);
-  return plural(
-    toLoad.length,
-    goods
-      ? {
-          one: `Load ${goods} for 1 stop`,
-          other: count => `Load ${goods} for ${count} stops`,
-        }
-      : { one: 'Load for 1 stop', other: count => `Load for ${count} stops` }
-  );
+  const count = toLoad.length;
+  return goods
+    ? t(
+        '{count, plural, one {Load {goods} for # stop} other {Load {goods} for # stops}}',
+        { count, goods }
+      )
+    : t('{count, plural, one {Load for # stop} other {Load for # stops}}', {
+        count,
+      });
 }
 
 function reloadTitle(
@@ -34,9 +35,11 @@ function reloadTitle(
   { startPlace }: Member,
   { depots }: Organisation
 ) {
-  if (!startPlace) return doneAt ? 'Reloaded' : 'Reload';
+  if (!startPlace) return doneAt ? t('Reloaded') : t('Reload');
   const place = placeName(depots, startPlace);
-  return doneAt ? `Reloaded at ${place}` : `Reload at ${place}`;
+  return doneAt
+    ? t('Reloaded at {place}', { place })
+    : t('Reload at {place}', { place });
 }
 
 export function reloadOrBreakWords(
@@ -46,10 +49,10 @@ export function reloadOrBreakWords(
 ) {
   const { startMs = 0, endMs = 0 } = step.expected ?? {};
   const at = (step.kind === 'reload' && step.doneAt) || startMs;
-  const time = at ? clockTimeIn(at, organisation.timezone) : undefined;
+  const time = at ? formatTime(at, organisation.timezone) : undefined;
   if (step.kind === 'break') {
     const detail = formatDuration((endMs - startMs) / 1000);
-    return { icon: Coffee, title: 'Break', detail, time };
+    return { icon: Coffee, title: t('Break'), detail, time };
   }
   return {
     icon: Warehouse,

@@ -1,6 +1,7 @@
 // What a stop requires, in a word each.
 import {
   checklistOf,
+  t,
   type Checklist,
   type Requirements,
 } from '@vanward/shared';
@@ -12,10 +13,10 @@ import Signature from 'lucide-react-native/icons/signature';
 export function listRequirements(stop: Requirements, checklists: Checklist[]) {
   const checklist = checklistOf(stop, checklists);
   return [
-    stop.scanRequired && { icon: ScanBarcode, label: 'Scan' },
+    stop.scanRequired && { icon: ScanBarcode, label: t('Scan') },
     checklist && { icon: ListChecks, label: checklist.name },
-    stop.photoRequired && { icon: Camera, label: 'Photo' },
-    stop.signatureRequired && { icon: Signature, label: 'Signature' },
+    stop.photoRequired && { icon: Camera, label: t('Photo') },
+    stop.signatureRequired && { icon: Signature, label: t('Signature') },
   ].filter(requirement => !!requirement);
 }
 

@@ -1,5 +1,5 @@
 // The roles, in words.
-import { ROLES, type Role } from '@vanward/shared';
+import { ROLES, t, type Role } from '@vanward/shared';
 
 interface RoleWords {
   label: string;
@@ -10,26 +10,30 @@ interface RoleWords {
 
 export const roleWords = (): Record<Role, RoleWords> => ({
   admin: {
-    label: 'Admin',
-    duties: 'Dispatches, and also manages the team and the settings.',
-    invitedBy: inviter => `${inviter} invited you to join as an admin.`,
-    change: name => `Make ${name} an admin?`,
+    label: t('Admin'),
+    duties: t('Dispatches, and also manages the team and the settings.'),
+    invitedBy: inviter =>
+      t('{inviter} invited you to join as an admin.', { inviter }),
+    change: name => t('Make {name} an admin?', { name }),
   },
   dispatcher: {
-    label: 'Dispatcher',
-    duties: 'Enters tasks, plans routes and watches the day.',
-    invitedBy: inviter => `${inviter} invited you to join as a dispatcher.`,
-    change: name => `Make ${name} a dispatcher?`,
+    label: t('Dispatcher'),
+    duties: t('Enters tasks, plans routes and watches the day.'),
+    invitedBy: inviter =>
+      t('{inviter} invited you to join as a dispatcher.', { inviter }),
+    change: name => t('Make {name} a dispatcher?', { name }),
   },
   driver: {
-    label: 'Driver',
-    duties: 'Works their own route, and sees only their own tasks.',
-    invitedBy: inviter => `${inviter} invited you to join as a driver.`,
-    change: name => `Make ${name} a driver?`,
+    label: t('Driver'),
+    duties: t('Works their own route, and sees only their own tasks.'),
+    invitedBy: inviter =>
+      t('{inviter} invited you to join as a driver.', { inviter }),
+    change: name => t('Make {name} a driver?', { name }),
   },
 });
 
-export const ROLE_OPTIONS = ROLES.map(value => ({
-  value,
-  label: roleWords()[value].label,
-})).reverse();
+export const roleOptions = () =>
+  ROLES.map(value => ({
+    value,
+    label: roleWords()[value].label,
+  })).reverse();

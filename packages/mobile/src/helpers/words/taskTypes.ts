@@ -1,8 +1,8 @@
 // The name of each type of task.
-import type { TaskType } from '@vanward/shared';
+import { t, type TaskType } from '@vanward/shared';
 
 export const typeLabels = (): Record<TaskType, string> => ({
-  delivery: 'Delivery',
-  pickup: 'Pickup',
-  service: 'Service',
+  delivery: t('Delivery'),
+  pickup: t('Pickup'),
+  service: t('Service'),
 });

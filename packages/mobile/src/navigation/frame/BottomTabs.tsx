@@ -1,5 +1,6 @@
 // The tabs along the bottom of a phone.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { t } from '@vanward/shared';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { useTheme } from '../../theme/useTheme';
@@ -24,7 +25,7 @@ export default function BottomTabs({
   return (
     <View
       role="tablist"
-      aria-label="Screens"
+      aria-label={t('Screens')}
       style={[
         styles.bar,
         {
@@ -34,14 +35,16 @@ export default function BottomTabs({
         },
       ]}
     >
-      {destinations.map(({ name, icon }) => (
+      {destinations.map(({ screen, label, icon }) => (
         <DestinationLink
-          key={name}
-          name={name}
+          key={screen}
+          label={label()}
           icon={icon}
-          current={name === state.routes[state.index]?.name}
+          current={screen === state.routes[state.index]?.name}
           width={Math.min(width / destinations.length, WIDEST_TAB)}
-          onPress={() => navigation.navigate(name, undefined, { merge: true })}
+          onPress={() =>
+            navigation.navigate(screen, undefined, { merge: true })
+          }
           style={styles.tab}
         />
       ))}
@@ -51,5 +54,6 @@ export default function BottomTabs({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1 },
+  // A long label takes the room that short ones leave.
+  tab: { flexGrow: 1, flexShrink: 1 },
 });

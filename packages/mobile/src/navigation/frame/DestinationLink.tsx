@@ -1,4 +1,5 @@
 // One place to go, in the rail or the bottom tabs.
+import type { Words } from '@vanward/shared';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   AppIcon,
@@ -10,12 +11,14 @@ import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 export interface Destination {
-  /** The tab's route, which is also its label. */
-  name: string;
+  screen: string;
+  label: Words;
   icon: IconShape;
 }
 
-interface DestinationLinkProps extends Destination {
+interface DestinationLinkProps {
+  label: string;
+  icon: IconShape;
   /** Left out for a button that only looks like a tab. */
   current?: boolean;
   /** The room that it has, which limits how far its label grows. */
@@ -28,7 +31,7 @@ interface DestinationLinkProps extends Destination {
 const LABEL_WIDTH = 60;
 
 export default function DestinationLink({
-  name,
+  label,
   icon,
   current,
   width,
@@ -56,7 +59,7 @@ export default function DestinationLink({
         numberOfLines={1}
         maxFontSizeMultiplier={Math.max(1, width / LABEL_WIDTH)}
       >
-        {name}
+        {label}
       </AppText>
     </PressArea>
   );
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 2,
     paddingVertical: 6,
+    paddingHorizontal: 1,
     borderRadius: radius.control,
   },
   icon: {

@@ -1,4 +1,5 @@
 // The navigation rail beside every screen on a desk.
+import { t } from '@vanward/shared';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -16,7 +17,7 @@ import DestinationLink, { type Destination } from './DestinationLink';
 interface RailFrameProps {
   destinations: readonly Destination[];
   current?: string;
-  onChoose: (name: string) => void;
+  onChoose: (screen: string) => void;
   children: ReactNode;
 }
 
@@ -45,7 +46,7 @@ export default function RailFrame({
           style={[
             styles.rail,
             {
-              width: linkWidth + 2 * PADDING,
+              minWidth: linkWidth + 2 * PADDING,
               paddingTop: top,
               paddingBottom: bottom,
               borderColor: colours.divider,
@@ -57,7 +58,7 @@ export default function RailFrame({
           </View>
           {openSearch && (
             <DestinationLink
-              name="Search"
+              label={t('Search', { context: 'verb' })}
               icon={Search}
               width={linkWidth}
               onPress={() => openSearch()}
@@ -66,17 +67,17 @@ export default function RailFrame({
           )}
           <ScrollView
             role="tablist"
-            aria-label="Screens"
+            aria-label={t('Screens')}
             contentContainerStyle={styles.links}
           >
-            {destinations.map(({ name, icon }, index) => (
+            {destinations.map(({ screen, label, icon }, index) => (
               <DestinationLink
-                key={name}
-                name={name}
+                key={screen}
+                label={label()}
                 icon={icon}
-                current={name === current}
+                current={screen === current}
                 width={linkWidth}
-                onPress={() => onChoose(name)}
+                onPress={() => onChoose(screen)}
                 style={index === destinations.length - 1 && styles.last}
               />
             ))}

@@ -4,29 +4,26 @@ import { Suspense, useCallback, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import ErrorBoundary from '../../components/layout/ErrorBoundary';
 import { LoadingState } from '../../components/ui';
+import { PRODUCT_NAME } from '../../helpers/words/productName';
 import { screenFailed } from '../../store/events';
 import { useAppDispatch } from '../../store/hooks';
 
 export interface ScreenBoundaryProps {
   route: { name: string };
+  /** A screen that only holds others has no title. */
   options: { title?: string };
   children: ReactNode;
 }
 
-/** These only hold other screens, which name the page. */
-const NAVIGATORS = ['Dispatcher', 'Driver', 'Tabs'];
-
 export default function ScreenBoundary({
-  route,
-  options,
+  options: { title },
   children,
 }: ScreenBoundaryProps) {
   const dispatch = useAppDispatch();
-  const title = options.title ?? route.name;
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS === 'web' && !NAVIGATORS.includes(title))
-        document.title = `${title} · Vanward`;
+      if (Platform.OS === 'web' && title)
+        document.title = `${title} · ${PRODUCT_NAME}`;
     }, [title])
   );
   return (

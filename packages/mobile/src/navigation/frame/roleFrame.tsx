@@ -29,7 +29,7 @@ export const roleFrame = (destinations: readonly Destination[]) => ({
         destinations={destinations}
         current={
           getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ??
-          destinations[0]?.name
+          destinations[0]?.screen
         }
         onChoose={screen =>
           navigation.navigate('Tabs', { screen, merge: true }, { pop: true })
@@ -40,7 +40,10 @@ export const roleFrame = (destinations: readonly Destination[]) => ({
     ),
   },
   tabs: {
-    screenOptions: plainStack.screenOptions,
+    screenOptions: ({ route }: Pick<ScreenBoundaryProps, 'route'>) => ({
+      ...plainStack.screenOptions,
+      title: destinations.find(({ screen }) => screen === route.name)?.label(),
+    }),
     backBehavior: 'fullHistory' as const,
     screenLayout: (props: ScreenBoundaryProps) => <TabScene {...props} />,
     tabBar: (props: BottomTabBarProps) => (

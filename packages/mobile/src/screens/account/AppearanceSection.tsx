@@ -1,4 +1,5 @@
 // Chooses the light or dark theme for this device.
+import { t } from '@vanward/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -11,20 +12,20 @@ import {
 } from '../../store/preferencesSlice';
 import type { ThemePreference } from '../../theme/themes';
 
-const THEMES: Option<ThemePreference>[] = [
-  { value: 'system', label: 'Automatic', icon: SunMoon },
-  { value: 'light', label: 'Light', icon: Sun },
-  { value: 'dark', label: 'Dark', icon: Moon },
+const themeOptions = (): Option<ThemePreference>[] => [
+  { value: 'system', label: t('Automatic'), icon: SunMoon },
+  { value: 'light', label: t('Light', { context: 'theme' }), icon: Sun },
+  { value: 'dark', label: t('Dark', { context: 'theme' }), icon: Moon },
 ];
 
 export default function AppearanceSection() {
   const dispatch = useAppDispatch();
   const preference = useAppSelector(selectThemePreference);
   return (
-    <ScreenSection title="Appearance">
+    <ScreenSection title={t('Appearance')}>
       <PillGroup
-        label="Theme"
-        options={THEMES}
+        label={t('Theme')}
+        options={themeOptions()}
         value={preference}
         onChange={theme => dispatch(themeChosen(theme))}
       />

@@ -1,5 +1,5 @@
 // Changes the name by which colleagues and clients know a member.
-import { accountApi } from '@vanward/shared';
+import { accountApi, t } from '@vanward/shared';
 import { SaveSheet, TextField, useZodForm } from '../../components/forms';
 import { useAccountMutation } from '../../hooks/server/useAccountMutation';
 import { useMember } from '../../hooks/useMembership';
@@ -17,11 +17,11 @@ export default function NameSheet({ onClose }: NameSheetProps) {
     body => update({ body }).then(onClose)
   );
   return (
-    <SaveSheet title="Your name" saving={saving} onClose={onClose}>
+    <SaveSheet title={t('Your name')} saving={saving} onClose={onClose}>
       <TextField
         control={control}
         name="name"
-        label="Name"
+        label={t('Name')}
         autoComplete="name"
         autoFocus
       />

@@ -1,5 +1,5 @@
 // Sets or changes the password.
-import { accountApi } from '@vanward/shared';
+import { accountApi, t } from '@vanward/shared';
 import { SaveSheet, PasswordField, useZodForm } from '../../components/forms';
 import { useToast } from '../../components/ui';
 import { useAccountMutation } from '../../hooks/server/useAccountMutation';
@@ -17,22 +17,22 @@ export default function PasswordSheet({ title, onClose }: PasswordSheetProps) {
     { password: '' },
     async body => {
       await setPassword({ body });
-      toast({ message: 'Your password is saved' });
+      toast({ message: t('Your password is saved') });
       onClose();
     }
   );
   return (
     <SaveSheet
       title={title}
-      subtitle="This signs you out on your other devices."
+      subtitle={t('This signs you out on your other devices.')}
       saving={saving}
       onClose={onClose}
     >
       <PasswordField
         control={control}
         name="password"
-        label="New password"
-        hint="At least 10 characters. A mailed code always works too."
+        label={t('New password')}
+        hint={t('At least 10 characters. A mailed code always works too.')}
         autoComplete="new-password"
         autoFocus
       />

@@ -1,4 +1,5 @@
 // Who is signed in, and their password.
+import { t } from '@vanward/shared';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import ScreenSection from '../../components/layout/ScreenSection';
@@ -11,16 +12,18 @@ export default function ProfileSection() {
   const { email, hasPassword } = useAccount();
   const member = useMember();
   const [sheet, setSheet] = useState<'name' | 'password'>();
-  const passwordTitle = hasPassword ? 'Change password' : 'Set a password';
+  const passwordTitle = hasPassword
+    ? t('Change password')
+    : t('Set a password');
   const handleClose = () => setSheet(undefined);
   return (
-    <ScreenSection title="Profile">
+    <ScreenSection title={t('Profile')}>
       <Card rows>
         <ListRow
           leading={<Avatar member={member} size={44} />}
           title={member.name}
           detail={email}
-          accessibilityHint="Changes your name"
+          accessibilityHint={t('Changes your name')}
           onPress={() => setSheet('name')}
         />
         <ListRow

@@ -1,4 +1,5 @@
 // The settings that every member has. Each role adds its own sections.
+import { t } from '@vanward/shared';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,7 +7,6 @@ import type { ReactNode } from 'react';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenSection from '../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../components/ui';
-import { roleWords } from '../../helpers/words/roles';
 import { useAccountExits, type ExitCare } from '../../hooks/useAccountExits';
 import { useMember, useOrganisation } from '../../hooks/useMembership';
 import AppearanceSection from './AppearanceSection';
@@ -25,31 +25,34 @@ export default function SettingsScreen({
   const exits = useAccountExits(care);
   return (
     <ScreenFrame
-      title="Settings"
-      subtitle={`${roleWords()[role].label} at ${name}`}
+      title={t('Settings')}
+      subtitle={t(
+        '{role, select, admin {Admin at {organisation}} dispatcher {Dispatcher at {organisation}} other {Driver at {organisation}}}',
+        { role, organisation: name }
+      )}
     >
       <ProfileSection />
       {children}
       <AppearanceSection />
-      <ScreenSection title="Account">
+      <ScreenSection title={t('Account')}>
         <Card rows>
           <ListRow
             icon={LogOut}
-            title="Sign out"
+            title={t('Sign out')}
             trailing={null}
             onPress={exits.signOut}
           />
           <ListRow
             icon={DoorOpen}
             tone="trouble"
-            title="Leave organisation"
+            title={t('Leave organisation')}
             trailing={null}
             onPress={exits.leave}
           />
           <ListRow
             icon={Trash}
             tone="trouble"
-            title="Delete account"
+            title={t('Delete account')}
             trailing={null}
             onPress={exits.erase}
           />

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, BrandMark } from '../../components/ui';
+import { PRODUCT_NAME } from '../../helpers/words/productName';
 import { useWide } from '../../hooks/useWide';
 import { usePanelWidth } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
@@ -36,7 +37,7 @@ export default function AuthFrame({ title, intro, children }: AuthFrameProps) {
           <View style={styles.brand}>
             <BrandMark />
             <AppText aria-hidden variant="figure" allowFontScaling={false}>
-              Vanward
+              {PRODUCT_NAME}
             </AppText>
           </View>
           <View style={styles.words}>

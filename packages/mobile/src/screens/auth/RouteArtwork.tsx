@@ -1,4 +1,5 @@
 // The picture beside the sign-in form: a route through a town, stop by stop.
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { AppText } from '../../components/ui';
@@ -103,14 +104,14 @@ export default function RouteArtwork() {
         colour={white}
         style={styles.slogan}
       >
-        {'Every stop, in the\nright order.'}
+        {t('Every stop, in the\nright order.')}
       </AppText>
       <AppText
         variant="lead"
         maxFontSizeMultiplier={TIGHT_GROWTH}
         colour={white}
       >
-        Plan the day, watch it happen and keep the proof.
+        {t('Plan the day, watch it happen and keep the proof.')}
       </AppText>
     </View>
   );

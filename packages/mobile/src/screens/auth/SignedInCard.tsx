@@ -1,4 +1,5 @@
 // Who is signed in on this device, and for which firm.
+import { t } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Banner, Card, ListRow } from '../../components/ui';
 import { useAccount } from '../../hooks/useMembership';
@@ -17,7 +18,11 @@ export default function SignedInCard({ warning }: SignedInCardProps) {
           icon={UserRound}
           title={breakable(email)}
           detail={
-            organisation ? `Signed in to ${organisation.name}` : 'Signed in'
+            organisation
+              ? t('Signed in to {organisation}', {
+                  organisation: organisation.name,
+                })
+              : t('Signed in')
           }
         />
       </Card>
@@ -25,7 +30,9 @@ export default function SignedInCard({ warning }: SignedInCardProps) {
         <Banner
           tone="progress"
           message={warning}
-          detail="It stays on this device, and is sent when this account next signs in here."
+          detail={t(
+            'It stays on this device, and is sent when this account next signs in here.'
+          )}
         />
       )}
     </>

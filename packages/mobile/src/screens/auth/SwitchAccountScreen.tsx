@@ -1,4 +1,5 @@
 // Where a mailed link or an invite leads while someone is already signed in.
+import { t } from '@vanward/shared';
 import { useState } from 'react';
 import { FailureBanner } from '../../components/forms';
 import { Button } from '../../components/ui';
@@ -62,39 +63,53 @@ export default function SwitchAccountScreen({
   if (!link && !elsewhere && invitee === account.email) {
     return (
       <AuthFrame
-        title="You are signed in"
+        title={t('You are signed in')}
         intro={
           account.organisation
-            ? 'You can belong to one organisation at a time. If this invite is from another, first leave or delete yours in Settings.'
-            : 'Your invites are on the next screen.'
+            ? t(
+                'You can belong to one organisation at a time. If this invite is from another, first leave or delete yours in Settings.'
+              )
+            : t('Your invites are on the next screen.')
         }
       >
         <SignedInCard />
-        <Button large label="Continue" onPress={handleStay} />
+        <Button large label={t('Continue')} onPress={handleStay} />
         <OpenInAppCard email={invitee} />
       </AuthFrame>
     );
   }
   return (
     <AuthFrame
-      title="Switch account?"
+      title={t('Switch account?')}
       intro={
         link
-          ? 'This link signs in whoever it was mailed to, in place of the account below.'
+          ? t(
+              'This link signs in whoever it was mailed to, in place of the account below.'
+            )
           : elsewhere
-            ? `This invite is for ${breakable(invitee)} at ${server}. Switching to it signs out the account below.`
-            : `This invite is for ${breakable(invitee)}. Switching to it signs out the account below.`
+            ? t(
+                'This invite is for {email} at {server}. Switching to it signs out the account below.',
+                { email: breakable(invitee), server }
+              )
+            : t(
+                'This invite is for {email}. Switching to it signs out the account below.',
+                { email: breakable(invitee) }
+              )
       }
     >
       <SignedInCard warning={warning} />
       <FailureBanner failure={failure} />
       <Button
         large
-        label={spent ? 'Sign out and ask for a code' : 'Switch account'}
+        label={spent ? t('Sign out and ask for a code') : t('Switch account')}
         busy={busy}
         onPress={handleSwitch}
       />
-      <Button variant="plain" label="Stay signed in" onPress={handleStay} />
+      <Button
+        variant="plain"
+        label={t('Stay signed in')}
+        onPress={handleStay}
+      />
     </AuthFrame>
   );
 }

@@ -1,5 +1,5 @@
 // The words that go with a client's rating.
-import { ratingDraftSchema } from '@vanward/shared';
+import { ratingDraftSchema, t } from '@vanward/shared';
 import { SaveSheet, TextField, useZodForm } from '../../components/forms';
 
 interface CommentSheetProps {
@@ -20,16 +20,16 @@ export default function CommentSheet({
   );
   return (
     <SaveSheet
-      title="How did it go?"
-      saveLabel="Send"
+      title={t('How did it go?')}
+      saveLabel={t('Send')}
       saving={saving}
       onClose={onClose}
     >
       <TextField
         control={control}
         name="comment"
-        label="Your comment"
-        hint="It goes to the office, and not to the driver."
+        label={t('Your comment')}
+        hint={t('It goes to the office, and not to the driver.')}
         multiline
         autoFocus
       />

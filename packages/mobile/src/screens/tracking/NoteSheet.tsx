@@ -1,5 +1,5 @@
 // Writes or changes the client's note for the driver.
-import { clientNoteSchema, trackingApi } from '@vanward/shared';
+import { clientNoteSchema, t, trackingApi } from '@vanward/shared';
 import { SaveSheet, TextField, useZodForm } from '../../components/forms';
 import { useApiMutation } from '../../hooks/server/useApiMutation';
 import type { TrackingProps } from './trackingProps';
@@ -21,16 +21,16 @@ export default function NoteSheet({
   );
   return (
     <SaveSheet
-      title="Note for the driver"
-      saveLabel="Save note"
+      title={t('Note for the driver')}
+      saveLabel={t('Save note')}
       saving={saving}
       onClose={onClose}
     >
       <TextField
         control={control}
         name="note"
-        label="Your note"
-        hint="Such as which bell to ring, or where to park."
+        label={t('Your note')}
+        hint={t('Such as which bell to ring, or where to park.')}
         multiline
         autoFocus
       />

@@ -1,6 +1,6 @@
 // The way to stop a firm's messages, on a link that came in one. It outlasts the link.
 import { useNavigation } from '@react-navigation/native';
-import { messageApi } from '@vanward/shared';
+import { messageApi, t } from '@vanward/shared';
 import { Button } from '../../components/ui';
 import { useApiQuery } from '../../hooks/server/useApiQuery';
 import type { RootScreenProps } from '../../navigation/rootRoutes';
@@ -16,7 +16,7 @@ export default function OptOutButton({ token }: OptOutButtonProps) {
   return (
     <Button
       variant="plain"
-      label={data.optedOut ? 'Get messages again' : 'Stop these messages'}
+      label={data.optedOut ? t('Get messages again') : t('Stop these messages')}
       onPress={() => navigation.navigate('OptOut', { token })}
     />
   );

@@ -1,5 +1,5 @@
 // Where a client stops a firm's messages. It takes a press, so that a mail scanner which opens it changes nothing.
-import { messageApi } from '@vanward/shared';
+import { messageApi, t } from '@vanward/shared';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet, View } from 'react-native';
@@ -28,13 +28,16 @@ export default function OptOutScreen({ route }: RootScreenProps<'OptOut'>) {
         <EmptyState
           icon={BellOff}
           tone="success"
-          title="The messages have stopped"
-          message={`${firm} will send you no more. Your visits go ahead as booked.`}
+          title={t('The messages have stopped')}
+          message={t(
+            '{firm} will send you no more. Your visits go ahead as booked.',
+            { firm }
+          )}
         >
           <Button
             key="resume"
             variant="plain"
-            label="Get messages again"
+            label={t('Get messages again')}
             onPress={() => attempt(() => optIn(input))}
           />
         </EmptyState>
@@ -42,14 +45,16 @@ export default function OptOutScreen({ route }: RootScreenProps<'OptOut'>) {
     return (
       <EmptyState
         icon={Bell}
-        title={`Stop messages from ${firm}?`}
-        message="You will no longer hear when a driver is coming. Your visits go ahead as booked."
+        title={t('Stop messages from {firm}?', { firm })}
+        message={t(
+          'You will no longer hear when a driver is coming. Your visits go ahead as booked.'
+        )}
       >
         <Button
           key="stop"
           large
           variant="primary"
-          label="Stop the messages"
+          label={t('Stop the messages')}
           onPress={() => attempt(() => optOut(input))}
         />
       </EmptyState>

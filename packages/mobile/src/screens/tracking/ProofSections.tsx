@@ -1,4 +1,5 @@
 // What changed hands, and the driver's photos.
+import { t } from '@vanward/shared';
 import { Image, StyleSheet } from 'react-native';
 import ScreenSection from '../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../components/ui';
@@ -25,14 +26,14 @@ export default function ProofSections({ token, tracking }: TrackingProps) {
   const { items, takenBack, photoKeys } = tracking.proof;
   return (
     <>
-      {renderLines('Items', items)}
-      {renderLines('Taken back', takenBack)}
+      {renderLines(t('Items'), items)}
+      {renderLines(t('Taken back'), takenBack)}
       {photoKeys.length > 0 && (
-        <ScreenSection title="Photos">
+        <ScreenSection title={t('Photos')}>
           {photoKeys.map((key, index) => (
             <Image
               key={key}
-              aria-label={`Photo ${index + 1}`}
+              aria-label={t('Photo {number}', { number: index + 1 })}
               source={{ uri: uriOf(key) }}
               resizeMode="contain"
               style={[styles.photo, { backgroundColor: colours.inset }]}

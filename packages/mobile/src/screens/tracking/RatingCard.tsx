@@ -1,5 +1,5 @@
 // Asks the client how it went. One press rates, and a comment can follow.
-import { POOR_STARS, trackingApi, type Rating } from '@vanward/shared';
+import { POOR_STARS, t, trackingApi, type Rating } from '@vanward/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import StarRow from '../../components/ratings/StarRow';
@@ -18,12 +18,12 @@ export default function RatingCard({ token, tracking }: TrackingProps) {
   const rate = (changes: Partial<Rating>) =>
     send({ params: { token }, body: { stars, comment, ...changes } });
   const invitation =
-    stars > POOR_STARS ? 'Add a comment' : 'Tell us what went wrong';
+    stars > POOR_STARS ? t('Add a comment') : t('Tell us what went wrong');
 
   return (
     <Card style={styles.card}>
       <AppText variant="heading" level={2} aria-live="polite" centred>
-        {stars ? 'Thank you for your rating' : 'How did it go?'}
+        {stars ? t('Thank you for your rating') : t('How did it go?')}
       </AppText>
       <StarRow
         stars={stars}
@@ -37,7 +37,7 @@ export default function RatingCard({ token, tracking }: TrackingProps) {
       {stars > 0 && (
         <Button
           variant="plain"
-          label={comment ? 'Change your comment' : invitation}
+          label={comment ? t('Change your comment') : invitation}
           onPress={() => setCommenting(true)}
         />
       )}

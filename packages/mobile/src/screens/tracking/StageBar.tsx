@@ -1,4 +1,5 @@
 // The stages of a task side by side, filled as far as it has got.
+import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui';
 import type { Tone } from '../../theme/themes';
@@ -20,7 +21,7 @@ export default function StageBar({ stages, reached, tone }: StageBarProps) {
     <View
       accessible
       role="progressbar"
-      aria-label="Progress"
+      aria-label={t('Progress')}
       aria-valuemin={0}
       aria-valuemax={stages.length - 1}
       aria-valuenow={reached}
@@ -28,7 +29,7 @@ export default function StageBar({ stages, reached, tone }: StageBarProps) {
       style={styles.bar}
     >
       {stages.map((stage, index) => (
-        <View key={stage} style={styles.stage}>
+        <View key={index} style={styles.stage}>
           <View
             style={[
               styles.track,

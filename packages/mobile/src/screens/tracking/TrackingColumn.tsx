@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, BrandMark } from '../../components/ui';
+import { PRODUCT_NAME } from '../../helpers/words/productName';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { GUTTER, space } from '../../theme/tokens';
 
@@ -20,7 +21,7 @@ export default function TrackingColumn({ children }: TrackingColumnProps) {
       <View style={styles.credit}>
         <BrandMark size={18} />
         <AppText aria-hidden variant="detail" tone="neutral">
-          Vanward
+          {PRODUCT_NAME}
         </AppText>
       </View>
     </ScrollView>

@@ -1,5 +1,5 @@
 // The client's address and, while it is coming, the van.
-import { haversineM, type Tracking } from '@vanward/shared';
+import { haversineM, t, type Tracking } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../device/DeviceProvider';
 import type { MapInsets } from '../../device/types';
@@ -23,8 +23,8 @@ function marksOf({ lat, lng, address, state, van }: Tracking, stale: boolean) {
           ...van,
           id: 'van',
           colour,
-          title: 'Your driver',
-          initials: 'Van',
+          title: t('Your driver'),
+          initials: t('Van', { context: 'map marker, three letters at most' }),
           stale,
         },
       ]
@@ -53,7 +53,7 @@ export default function TrackingMap({
   );
   return (
     <MapView
-      accessibilityLabel="Map of your address"
+      accessibilityLabel={t('Map of your address')}
       insets={insets}
       {...marks}
     />

@@ -1,5 +1,5 @@
 // Who is coming, when, where to, and how far things have got.
-import { formatSlot, formatWindow, isOpen, MESSAGES } from '@vanward/shared';
+import { formatSlot, formatWindow, isOpen, MESSAGES, t } from '@vanward/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -16,7 +16,7 @@ import RatingCard from './RatingCard';
 import StageBar from './StageBar';
 import TrackingColumn from './TrackingColumn';
 import type { TrackingProps } from './trackingProps';
-import { describeTracking, progressOf, WORK } from './trackingWords';
+import { describeTracking, progressOf, workTitles } from './trackingWords';
 
 interface TrackingPanelProps extends TrackingProps {
   /** The last attempt to read it again failed. */
@@ -56,7 +56,7 @@ export default function TrackingPanel({
           tone="neutral"
           maxFontSizeMultiplier={TIGHT_GROWTH}
         >
-          {WORK[type]}
+          {workTitles()[type]}
         </AppText>
         <AppText variant="display" level={1}>
           {headline}
@@ -66,7 +66,7 @@ export default function TrackingPanel({
         </AppText>
         {estimated && !!arrivalAt && (
           <AppText variant="detail" tone="neutral">
-            A rough estimate, from straight-line distances.
+            {t('A rough estimate, from straight-line distances.')}
           </AppText>
         )}
       </View>
@@ -74,11 +74,15 @@ export default function TrackingPanel({
         <Banner
           tone="progress"
           icon={Clock}
-          message="Sorry, we are running late"
+          message={t('Sorry, we are running late')}
         />
       )}
       {tracking.secondTry && isOpen(state) && progress && (
-        <Banner message="The last visit could not be completed, so a new one is booked" />
+        <Banner
+          message={t(
+            'The last visit could not be completed, so a new one is booked'
+          )}
+        />
       )}
       {progress && <StageBar {...progress} />}
       {takesAnswers && state === 'completed' && <RatingCard {...link} />}
@@ -86,15 +90,15 @@ export default function TrackingPanel({
       <Card rows>
         <ListRow icon={MapPin} title={tracking.address} />
         {window && progress && isOpen(state) && (
-          <ListRow icon={Clock} title={window} value="Your time slot" />
+          <ListRow icon={Clock} title={window} value={t('Your time slot')} />
         )}
         {takesAnswers && progress && isOpen(state) && (
           <ListRow
             icon={MessageSquareText}
             title={
               clientNote
-                ? 'Your note for the driver'
-                : 'Leave a note for the driver'
+                ? t('Your note for the driver')
+                : t('Leave a note for the driver')
             }
             detail={clientNote}
             onPress={() => setNoting(true)}

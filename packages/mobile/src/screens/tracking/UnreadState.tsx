@@ -1,4 +1,5 @@
 // What a client's page says while its link is being read, or when it cannot be.
+import { t } from '@vanward/shared';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { EmptyState, ErrorState, LoadingState } from '../../components/ui';
 import type { ApiError } from '../../services/ApiError';
@@ -18,11 +19,11 @@ export default function UnreadState({ error, onRetry }: UnreadStateProps) {
       icon={Unlink}
       tone="neutral"
       title={error.message}
-      message="Ask the firm that sent it for a new one."
+      message={t('Ask the firm that sent it for a new one.')}
     />
   ) : (
     <ErrorState
-      title="This page could not be loaded"
+      title={t('This page could not be loaded')}
       error={error}
       onRetry={onRetry}
     />

@@ -1,35 +1,36 @@
 // A task's progress in a client's words.
 import {
-  clockTimeIn,
   dateIn,
   formatDate,
   formatDateTime,
   formatSlot,
+  formatTime,
   MINUTE_MS,
   plural,
+  t,
   toMillis,
   type TaskState,
   type Tracking,
 } from '@vanward/shared';
 import type { Tone } from '../../theme/themes';
 
-export const WORK = {
-  delivery: 'Your delivery',
-  pickup: 'Your pickup',
-  service: 'Your visit',
-};
+export const workTitles = () => ({
+  delivery: t('Your delivery'),
+  pickup: t('Your pickup'),
+  service: t('Your visit'),
+});
 
-const DONE = {
-  delivery: 'Delivered',
-  pickup: 'Collected',
-  service: 'Work done',
-};
+const doneWords = () => ({
+  delivery: t('Delivered'),
+  pickup: t('Collected', { context: 'goods' }),
+  service: t('Work done'),
+});
 
-const NOT_DONE = {
-  delivery: 'Not delivered',
-  pickup: 'Not collected',
-  service: 'Work not done',
-};
+const notDoneWords = () => ({
+  delivery: t('Not delivered'),
+  pickup: t('Not collected', { context: 'goods' }),
+  service: t('Work not done'),
+});
 
 const unbrokenDate = (date: string) =>
   formatDate(date).replaceAll(' ', '\u00a0');
@@ -38,13 +39,13 @@ function expectation(tracking: Tracking, nowMs: number) {
   const { expected, slot, date, timezone } = tracking;
   const span = expected ?? slot;
   if (!span || toMillis(span.end) < nowMs - MINUTE_MS)
-    return `Booked for ${unbrokenDate(date)}`;
+    return t('Booked for {date}', { date: unbrokenDate(date) });
   const day = dateIn(span.start, timezone);
   // A word joiner keeps the two times on one line.
   const times = formatSlot(span, timezone).replace('–', '–\u2060');
   return day > dateIn(nowMs, timezone)
     ? `${unbrokenDate(day)}, ${times}`
-    : `Today, ${times}`;
+    : t('Today, {times}', { times });
 }
 
 function placeInQueue(
@@ -52,26 +53,30 @@ function placeInQueue(
   nowMs: number
 ) {
   if (stopsBefore === null && !slot)
-    return 'A time will show here once a driver is chosen.';
+    return t('A time will show here once a driver is chosen.');
   if (stopsBefore === null || date > dateIn(nowMs, timezone))
     return slot
-      ? 'This narrows on the day, as your driver gets closer.'
-      : 'This is our present plan, and may still change.';
+      ? t('This narrows on the day, as your driver gets closer.')
+      : t('This is our present plan, and may still change.');
   return stopsBefore === 0
-    ? 'Yours is the next stop.'
-    : plural(stopsBefore, {
-        one: '1 stop before yours.',
-        other: count => `${count} stops before yours.`,
-      });
+    ? t('Yours is the next stop.')
+    : t(
+        '{count, plural, one {# stop before yours.} other {# stops before yours.}}',
+        { count: stopsBefore }
+      );
 }
 
 export function describeTracking(tracking: Tracking, nowMs: number) {
   const since = formatDateTime(tracking.stateAt, tracking.timezone);
-  const contact = `Please contact ${tracking.organisationName}.`;
+  const firm = tracking.organisationName;
+  const contact = t('Please contact {firm}.', { firm });
   if (tracking.missed) {
     return {
-      headline: 'This visit was missed',
-      detail: `It was booked for ${unbrokenDate(tracking.date)}. If ${tracking.organisationName} books another day, it will show here.`,
+      headline: t('This visit was missed'),
+      detail: t(
+        'It was booked for {date}. If {firm} books another day, it will show here.',
+        { date: unbrokenDate(tracking.date), firm }
+      ),
     };
   }
   switch (tracking.state) {
@@ -84,25 +89,27 @@ export function describeTracking(tracking: Tracking, nowMs: number) {
     case 'en_route':
       return {
         headline: tracking.arrivalAt
-          ? `Arriving about ${clockTimeIn(tracking.arrivalAt, tracking.timezone)}`
-          : 'Coming to you next',
-        detail: 'Your driver is on the way.',
+          ? t('Arriving about {time}', {
+              time: formatTime(tracking.arrivalAt, tracking.timezone),
+            })
+          : t('Coming to you next'),
+        detail: t('Your driver is on the way.'),
       };
     case 'arrived':
     case 'loading':
       return {
-        headline: 'Your driver has arrived',
-        detail: 'They are at the address now.',
+        headline: t('Your driver has arrived'),
+        detail: t('They are at the address now.'),
       };
     case 'completed':
-      return { headline: DONE[tracking.type], detail: since };
+      return { headline: doneWords()[tracking.type], detail: since };
     case 'failed':
       return {
-        headline: NOT_DONE[tracking.type],
+        headline: notDoneWords()[tracking.type],
         detail: `${since}. ${contact}`,
       };
     case 'cancelled':
-      return { headline: 'Cancelled', detail: contact };
+      return { headline: t('Cancelled'), detail: contact };
   }
 }
 
@@ -121,7 +128,7 @@ export function progressOf({ state, type, missed }: Tracking) {
   if (reached === undefined || missed) return null;
   const tone: Tone = state === 'completed' ? 'success' : 'info';
   return {
-    stages: ['Booked', 'On the way', 'Arrived', DONE[type]],
+    stages: [t('Booked'), t('On the way'), t('Arrived'), doneWords()[type]],
     reached,
     tone,
   };

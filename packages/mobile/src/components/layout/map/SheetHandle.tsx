@@ -1,5 +1,6 @@
 // The grip of the map's sheet, which can be pressed as well as dragged.
 import { useBottomSheet } from '@gorhom/bottom-sheet';
+import { t } from '@vanward/shared';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, TARGET } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -20,7 +21,7 @@ export default function SheetHandle() {
     <View style={styles.handle}>
       <Pressable
         role="button"
-        aria-label="Resize the list"
+        aria-label={t('Resize the list')}
         onPress={handlePress}
         style={styles.button}
       >

@@ -1,5 +1,5 @@
 // Marks an urgent task while it is open.
-import { isOpen, type Task } from '@vanward/shared';
+import { isOpen, t, type Task } from '@vanward/shared';
 import Zap from 'lucide-react-native/icons/zap';
 import Badge from './Badge';
 
@@ -9,5 +9,5 @@ interface UrgentBadgeProps {
 
 export default function UrgentBadge({ task }: UrgentBadgeProps) {
   if (task.priority !== 'urgent' || !isOpen(task.state)) return null;
-  return <Badge tone="trouble" icon={Zap} label="Urgent" />;
+  return <Badge tone="trouble" icon={Zap} label={t('Urgent')} />;
 }

@@ -1,4 +1,5 @@
 // A count that is stepped by thumb, or typed when it is far off.
+import { t } from '@vanward/shared';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -46,12 +47,12 @@ export default function Counter({
       <IconButton
         variant="secondary"
         icon={Minus}
-        label={`One fewer: ${name}`}
+        label={t('One fewer: {name}', { name })}
         disabled={value <= min}
         onPress={() => set(value - 1)}
       />
       <TextInput
-        aria-label={`How many: ${name}`}
+        aria-label={t('How many: {name}', { name })}
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={TIGHT_GROWTH}
@@ -63,7 +64,7 @@ export default function Counter({
       <IconButton
         variant="secondary"
         icon={Plus}
-        label={`One more: ${name}`}
+        label={t('One more: {name}', { name })}
         disabled={value >= max}
         onPress={() => set(value + 1)}
       />

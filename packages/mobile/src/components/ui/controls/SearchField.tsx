@@ -1,4 +1,5 @@
 // A box that narrows a list as you type.
+import { t } from '@vanward/shared';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
@@ -26,7 +27,7 @@ export default function SearchField(props: SearchFieldProps) {
         value !== '' && (
           <IconButton
             icon={X}
-            label="Clear search"
+            label={t('Clear search')}
             onPress={() => onChangeText('')}
             style={styles.clear}
           />

@@ -1,4 +1,5 @@
 // A tinted notice that stays in the page for as long as it is true.
+import { t } from '@vanward/shared';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -79,7 +80,9 @@ export default function Banner({
         </View>
         {action && <Button variant="plain" {...action} style={styles.action} />}
       </View>
-      {onDismiss && <IconButton icon={X} label="Dismiss" onPress={onDismiss} />}
+      {onDismiss && (
+        <IconButton icon={X} label={t('Dismiss')} onPress={onDismiss} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 // What a screen says when its content could not be loaded.
+import { t } from '@vanward/shared';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { errorMessage } from '../../../helpers/words/errorMessage';
 import EmptyState from './EmptyState';
@@ -17,7 +18,7 @@ export default function ErrorState({ title, error, onRetry }: ErrorStateProps) {
       tone="trouble"
       title={title}
       message={errorMessage(error)}
-      action={onRetry && { label: 'Try again', onPress: onRetry }}
+      action={onRetry && { label: t('Try again'), onPress: onRetry }}
     />
   );
 }

@@ -1,4 +1,5 @@
 // A spinner that fills the place of what is on its way.
+import { t } from '@vanward/shared';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -12,7 +13,10 @@ export default function LoadingState({ label }: LoadingStateProps) {
   const { colours } = useTheme();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label={label ?? 'Loading'} color={colours.link} />
+      <ActivityIndicator
+        aria-label={label ?? t('Loading', { context: 'waiting for data' })}
+        color={colours.link}
+      />
       {!!label && (
         <AppText tone="neutral" centred>
           {label}

@@ -1,4 +1,5 @@
 // How far some long work has got, with what it is doing.
+import { formatPercent } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -28,7 +29,7 @@ export default function ProgressBar({ stage, share }: ProgressBarProps) {
           {stage}
         </AppText>
         <AppText tone="neutral" tabular>
-          {percent}%
+          {formatPercent(share)}
         </AppText>
       </View>
       <View style={[styles.track, { backgroundColor: colours.divider }]}>

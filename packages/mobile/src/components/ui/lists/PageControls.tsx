@@ -1,5 +1,5 @@
 // Says which rows are shown, and turns the pages.
-import { formatCount } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import ChevronFirst from 'lucide-react-native/icons/chevron-first';
 import ChevronLast from 'lucide-react-native/icons/chevron-last';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -22,14 +22,13 @@ export default function PageControls({
   onChange,
 }: PageControlsProps) {
   const last = Math.ceil(total / pageSize);
-  const rows = [(page - 1) * pageSize + 1, page * pageSize].map(row =>
-    formatCount(Math.min(row, total))
-  );
+  const firstRow = Math.min((page - 1) * pageSize + 1, total);
+  const lastRow = Math.min(page * pageSize, total);
   const turns = [
-    { label: 'First page', icon: ChevronFirst, to: 1 },
-    { label: 'Previous page', icon: ChevronLeft, to: page - 1 },
-    { label: 'Next page', icon: ChevronRight, to: page + 1 },
-    { label: 'Last page', icon: ChevronLast, to: last },
+    { label: t('First page'), icon: ChevronFirst, to: 1 },
+    { label: t('Previous page'), icon: ChevronLeft, to: page - 1 },
+    { label: t('Next page'), icon: ChevronRight, to: page + 1 },
+    { label: t('Last page'), icon: ChevronLast, to: last },
   ];
 
   return (
@@ -41,11 +40,15 @@ export default function PageControls({
         tabular
         style={styles.rows}
       >
-        {rows.join('–')} of {formatCount(total)}
+        {t('{firstRow, number}–{lastRow, number} of {total, number}', {
+          firstRow,
+          lastRow,
+          total,
+        })}
       </AppText>
-      {turns.map(({ to, ...button }) => (
+      {turns.map(({ to, ...button }, index) => (
         <IconButton
-          key={button.label}
+          key={index}
           {...button}
           disabled={to === page || to < 1 || to > last}
           onPress={() => onChange(to)}

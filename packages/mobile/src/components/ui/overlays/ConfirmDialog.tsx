@@ -1,4 +1,5 @@
 // A question that must be answered before something is done.
+import { t } from '@vanward/shared';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePanelWidth } from '../../../theme/textScale';
 import { GUTTER, radius, shadows, space } from '../../../theme/tokens';
@@ -20,7 +21,7 @@ export default function ConfirmDialog({
   message,
   warning,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t('Cancel'),
   destructive,
   details,
   alternative,

@@ -1,4 +1,5 @@
 // A sheet from the bottom of a phone, and a dialog on a desk. It is open while it is mounted.
+import { t } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useId, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -118,7 +119,11 @@ export default function FormSheet({
               </AppText>
             )}
           </View>
-          <IconButton icon={X} label="Close" onPress={handleClose} />
+          <IconButton
+            icon={X}
+            label={t('Close', { context: 'verb' })}
+            onPress={handleClose}
+          />
         </View>
         {bare ? (
           children
@@ -142,7 +147,7 @@ export default function FormSheet({
               <View style={styles.buttons}>
                 <Button
                   variant="secondary"
-                  label="Cancel"
+                  label={t('Cancel')}
                   onPress={handleClose}
                 />
                 <Button {...action} />

@@ -1,4 +1,5 @@
 // The question asked before typed text is thrown away.
+import { t } from '@vanward/shared';
 import { useCallback } from 'react';
 import { useConfirm } from './overlayContext';
 
@@ -7,10 +8,10 @@ export function useConfirmDiscard() {
   return useCallback(
     () =>
       confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
+        title: t('Discard your changes?'),
+        message: t('What you entered has not been saved.'),
+        confirmLabel: t('Discard'),
+        cancelLabel: t('Keep editing'),
         destructive: true,
       }),
     [confirm]

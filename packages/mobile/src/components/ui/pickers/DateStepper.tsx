@@ -1,5 +1,5 @@
 // Steps through days or weeks, and opens a month to jump further.
-import { addDays } from '@vanward/shared';
+import { addDays, t } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -24,10 +24,10 @@ interface DateStepperProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const STEPS = {
-  day: { days: 1, previous: 'Previous day', next: 'Next day' },
-  week: { days: 7, previous: 'Previous week', next: 'Next week' },
-};
+const steps = () => ({
+  day: { days: 1, previous: t('Previous day'), next: t('Next day') },
+  week: { days: 7, previous: t('Previous week'), next: t('Next week') },
+});
 
 export default function DateStepper({
   value,
@@ -40,7 +40,7 @@ export default function DateStepper({
 }: DateStepperProps) {
   const { colours } = useTheme();
   const { ref, anchor, open, close } = useAnchor();
-  const { days, previous, next } = STEPS[step];
+  const { days, previous, next } = steps()[step];
   const backgroundColor = floating ? colours.card : colours.inset;
 
   return (
@@ -59,7 +59,7 @@ export default function DateStepper({
         onPress={() => onChange(addDays(value, -days))}
       />
       <PressArea
-        aria-label={`${title}. Choose a date`}
+        aria-label={t('{date}. Choose a date', { date: title })}
         aria-haspopup="dialog"
         onPress={open}
         style={styles.date}

@@ -1,5 +1,5 @@
 // A month of days to pick from, by press or by arrow keys.
-import { addDays, formatDate, startOfWeek } from '@vanward/shared';
+import { addDays, formatDate, startOfWeek, t } from '@vanward/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type KeyboardEvent } from 'react';
@@ -41,7 +41,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
   // The one day that Tab stops at. The month's buttons move it, and keep the focus.
   const [cursor, setCursor] = useState({ date: value, focused: true });
   const month = startOfMonth(cursor.date);
-  const firstMonday = startOfWeek(month);
+  const firstShown = startOfWeek(month);
 
   const lookOf = (date: string) => {
     if (date === value) return looks.primary;
@@ -60,7 +60,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
       <View style={styles.row}>
         <IconButton
           icon={ChevronLeft}
-          label="Previous month"
+          label={t('Previous month')}
           onPress={() => turnTo(startOfLastMonth(month))}
         />
         <AppText
@@ -73,12 +73,12 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
         </AppText>
         <IconButton
           icon={ChevronRight}
-          label="Next month"
+          label={t('Next month')}
           onPress={() => turnTo(startOfNextMonth(month))}
         />
       </View>
       <View aria-hidden style={[styles.row, styles.weekdays]}>
-        {datesFrom(firstMonday, 7, 1).map(date => (
+        {datesFrom(firstShown, 7, 1).map(date => (
           <AppText
             key={date}
             variant="caption"
@@ -91,9 +91,9 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
           </AppText>
         ))}
       </View>
-      {datesFrom(firstMonday, 6, 7).map(monday => (
-        <View key={monday} style={styles.row}>
-          {datesFrom(monday, 7, 1).map(date => (
+      {datesFrom(firstShown, 6, 7).map(weekStart => (
+        <View key={weekStart} style={styles.row}>
+          {datesFrom(weekStart, 7, 1).map(date => (
             <PressArea
               key={date}
               ref={date === cursor.date && cursor.focused ? takeFocus : null}
@@ -121,7 +121,7 @@ export default function MonthGrid({ value, today, onChange }: MonthGridProps) {
       ))}
       <Button
         variant="plain"
-        label="Go to today"
+        label={t('Go to today')}
         onPress={() => onChange(today)}
       />
     </ScrollView>

@@ -1,4 +1,5 @@
 // A month beside the control that opened it, which closes once a day is picked.
+import { t } from '@vanward/shared';
 import type { ComponentProps } from 'react';
 import type { LayoutRectangle } from 'react-native';
 import MonthGrid from './MonthGrid';
@@ -20,7 +21,7 @@ export default function MonthPicker({
     onChange(date);
   };
   return (
-    <PickerSurface label="Choose a date" anchor={anchor} onClose={onClose}>
+    <PickerSurface label={t('Choose a date')} anchor={anchor} onClose={onClose}>
       <MonthGrid {...grid} onChange={handlePick} />
     </PickerSurface>
   );

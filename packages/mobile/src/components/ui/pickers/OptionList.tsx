@@ -1,4 +1,5 @@
 // The options of a choice, with a search once there are many.
+import { t } from '@vanward/shared';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -39,7 +40,7 @@ export default function OptionList<Value>({
       {searchable && (
         <View style={wide ? styles.search : styles.sheetSearch}>
           <SearchField
-            label="Search"
+            label={t('Search')}
             autoFocus={wide}
             value={query}
             onChangeText={setQuery}
@@ -49,7 +50,7 @@ export default function OptionList<Value>({
       )}
       {found.length === 0 ? (
         <AppText tone="neutral" centred style={styles.nothing}>
-          Nothing matches. Try another word.
+          {t('Nothing matches. Try another word.')}
         </AppText>
       ) : (
         <FlatList

@@ -1,4 +1,5 @@
 // A box that shows the chosen option and opens the others, without a visible label.
+import { t } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, radius, space, TARGET } from '../../../theme/tokens';
@@ -20,7 +21,7 @@ interface SelectBoxProps<Value> extends ChoiceProps<Value> {
 }
 
 export default function SelectBox<Value>({
-  placeholder = 'Choose',
+  placeholder = t('Choose'),
   invalid,
   disabled,
   quiet,

@@ -1,4 +1,5 @@
 // The street map in the browser.
+import { t } from '@vanward/shared';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStableHandler } from '../../../hooks/useStableHandler';
@@ -24,10 +25,6 @@ import { useCamera } from './useCamera';
 import { useMapFrame } from './useMapFrame';
 import { usePinDrag } from './usePinDrag';
 import { usePointer } from './usePointer';
-
-const NO_STREETS = 'No street map here yet.';
-const HOW_TO_ADD =
-  'To add this area, run “npm run region -- FILE.osm.pbf” on the server.';
 
 export default function BrowserMap(props: MapViewProps) {
   const { pins, lines, insets, draggablePin, onLasso } = props;
@@ -72,7 +69,11 @@ export default function BrowserMap(props: MapViewProps) {
     },
   });
 
-  const note = isAdmin ? `${NO_STREETS} ${HOW_TO_ADD}` : NO_STREETS;
+  const note = isAdmin
+    ? t(
+        'No street map here yet. To add this area, run “npm run region -- FILE.osm.pbf” on the server.'
+      )
+    : t('No street map here yet.');
 
   return (
     <View
@@ -83,7 +84,7 @@ export default function BrowserMap(props: MapViewProps) {
       <div
         ref={elementRef}
         role="group"
-        aria-label="Arrow keys move the view; plus and minus zoom"
+        aria-label={t('Arrow keys move the view; plus and minus zoom')}
         tabIndex={0}
         style={{
           position: 'absolute',

@@ -1,4 +1,5 @@
 // What floats over the map: zoom buttons, the data's credit, and a word where there are no streets.
+import { t } from '@vanward/shared';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { CSSProperties, ReactNode } from 'react';
@@ -25,6 +26,8 @@ interface MapControlsProps {
   children?: ReactNode;
 }
 
+const SOURCE = 'OpenStreetMap';
+
 export default function MapControls({
   insets,
   note,
@@ -35,6 +38,8 @@ export default function MapControls({
   const { colours } = useTheme();
   const wide = useWide();
   const surface = { backgroundColor: colours.card };
+  const credit = t('© {source} contributors', { source: SOURCE });
+  const [beforeSource, afterSource] = credit.split(SOURCE);
   return (
     <View style={[StyleSheet.absoluteFill, styles.clearArea, insets]}>
       {!!note && (
@@ -54,10 +59,14 @@ export default function MapControls({
       {children}
       {wide && (
         <View style={[styles.zoom, surface]}>
-          <IconButton icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
+          <IconButton
+            icon={Plus}
+            label={t('Zoom in')}
+            onPress={() => onZoom(1)}
+          />
           <IconButton
             icon={Minus}
-            label="Zoom out"
+            label={t('Zoom out')}
             onPress={() => onZoom(-1)}
           />
         </View>
@@ -69,16 +78,16 @@ export default function MapControls({
         tone="neutral"
         style={[styles.credit, surface]}
       >
-        ©{' '}
+        {beforeSource}
         <a
           href="https://www.openstreetmap.org/copyright"
           target="_blank"
           rel="noreferrer"
           style={LINK}
         >
-          OpenStreetMap
-        </a>{' '}
-        contributors
+          {SOURCE}
+        </a>
+        {afterSource}
       </AppText>
     </View>
   );

@@ -1,4 +1,5 @@
 // One page of a PDF. It holds its pixels only while in view, so long files fit in memory.
+import { t } from '@vanward/shared';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { PAPER } from '../../common/signature';
@@ -71,7 +72,10 @@ export default function PdfPage({ pdf, pageNumber, onError }: PdfPageProps) {
     <div
       ref={sheetRef}
       role="group"
-      aria-label={`Page ${pageNumber} of ${pdf.numPages}`}
+      aria-label={t('Page {page} of {pages}', {
+        page: pageNumber,
+        pages: pdf.numPages,
+      })}
       style={{ aspectRatio: shape, flexShrink: 0, background: PAPER }}
     />
   );

@@ -1,4 +1,5 @@
 // A stored PDF as a scrolling column of pages. pdf.js loads on first use.
+import { t } from '@vanward/shared';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
@@ -47,7 +48,7 @@ export default function PdfPages({
   if (!pdf) {
     return (
       <ActivityIndicator
-        aria-label="Opening the document"
+        aria-label={t('Opening the document')}
         color={colours.link}
         style={styles.fill}
       />

@@ -7,6 +7,7 @@ prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
 
 self.addEventListener('message', ({ data }: MessageEvent<ImageData>) => {
   // Plain text is what a phone's camera and a keyboard scanner give.
+  // eslint-disable-next-line words/untranslated -- The library's name for it.
   readBarcodes(data, { textMode: 'Plain' }).then(
     found => self.postMessage(found.map(({ text }) => text)),
     reportError

@@ -1,5 +1,5 @@
 // A day, typed or picked from a month. The browser's own input would write it in the browser's language and look.
-import { dateSchema, formatDate } from '@vanward/shared';
+import { dateSchema, formatDate, t } from '@vanward/shared';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/ui';
@@ -24,7 +24,7 @@ export default function DateInput(props: TimePickerProps) {
         trailing={
           <IconButton
             icon={CalendarDays}
-            label="Choose from a calendar"
+            label={t('Choose from a calendar')}
             aria-haspopup="dialog"
             disabled={disabled}
             onPress={open}

@@ -1,4 +1,5 @@
 // Loads the street map's code only when a screen first shows it.
+import { t } from '@vanward/shared';
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { space, typography } from '../../../theme/tokens';
@@ -40,7 +41,7 @@ function MissingMap({ insets }: MapViewProps) {
   return (
     <MapGround insets={insets}>
       <Text style={[styles.message, { color: colours.secondaryText }]}>
-        The map could not be loaded. Reload the page once you are online.
+        {t('The map could not be loaded. Reload the page once you are online.')}
       </Text>
     </MapGround>
   );

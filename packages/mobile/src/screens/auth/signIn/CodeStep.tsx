@@ -1,5 +1,5 @@
 // Takes the mailed code, and signs in as soon as it is whole.
-import { authApi, CODE_LENGTH, CODE_LIFETIME_MIN } from '@vanward/shared';
+import { authApi, CODE_LENGTH, CODE_LIFETIME_MIN, t } from '@vanward/shared';
 import { useState } from 'react';
 import {
   FailureBanner,
@@ -24,11 +24,21 @@ interface CodeStepProps extends AwaitedCode {
 
 function introOf({ email, delayed, invitedOnly }: AwaitedCode) {
   const address = breakable(email);
+  const minutes = CODE_LIFETIME_MIN;
   if (invitedOnly)
-    return `If ${address} has an account or an invite here, it will get a six-digit code that works for ${CODE_LIFETIME_MIN} minutes. If none comes, ask your admin for an invite.`;
+    return t(
+      'If {address} has an account or an invite here, it will get a six-digit code that works for {minutes} minutes. If none comes, ask your admin for an invite.',
+      { address, minutes }
+    );
   return delayed
-    ? `We are sending a six-digit code to ${address}. It works for ${CODE_LIFETIME_MIN} minutes.`
-    : `We sent a six-digit code to ${address}. It works for ${CODE_LIFETIME_MIN} minutes.`;
+    ? t(
+        'We are sending a six-digit code to {address}. It works for {minutes} minutes.',
+        { address, minutes }
+      )
+    : t(
+        'We sent a six-digit code to {address}. It works for {minutes} minutes.',
+        { address, minutes }
+      );
 }
 
 export default function CodeStep({ onBack, ...awaited }: CodeStepProps) {
@@ -51,7 +61,7 @@ export default function CodeStep({ onBack, ...awaited }: CodeStepProps) {
       }
     }
   );
-  const code = useField({ control, name: 'code', label: 'Code' });
+  const code = useField({ control, name: 'code', label: t('Code') });
 
   const handleChange = (digits: string) => {
     form.clearErrors();
@@ -63,36 +73,38 @@ export default function CodeStep({ onBack, ...awaited }: CodeStepProps) {
     setMailing(true);
     await attempt(
       () => dispatch(requestCode(email)),
-      'Asked for a new code. Earlier ones no longer work.'
+      t('Asked for a new code. Earlier ones no longer work.')
     );
     setMailing(false);
   };
   return (
-    <AuthFrame title="Check your mail" intro={introOf(awaited)}>
+    <AuthFrame title={t('Check your mail')} intro={introOf(awaited)}>
       {delayed && (
         <Banner
           tone="progress"
-          message="The mail is held up"
-          detail="We will keep trying to send it. If you have a password, you can use that instead."
+          message={t('The mail is held up')}
+          detail={t(
+            'We will keep trying to send it. If you have a password, you can use that instead.'
+          )}
         />
       )}
       <FieldFrame {...code.frame}>
         <CodeInput
           autoFocus
           length={CODE_LENGTH}
-          accessibilityLabel="Code"
+          accessibilityLabel={t('Code')}
           value={code.value ?? ''}
           invalid={code.invalid || !!failure}
           onChange={handleChange}
         />
       </FieldFrame>
       <FailureBanner failure={failure} />
-      <Button large label="Sign in" busy={busy} onPress={submit} />
+      <Button large label={t('Sign in')} busy={busy} onPress={submit} />
       <FieldRow>
-        <Button variant="plain" label="Go back" onPress={onBack} />
+        <Button variant="plain" label={t('Go back')} onPress={onBack} />
         <Button
           variant="plain"
-          label="Send again"
+          label={t('Send again')}
           busy={mailing}
           onPress={handleResend}
         />

@@ -1,5 +1,5 @@
 // Takes an e-mail address, then mails it a code or checks its password.
-import { emailSchema } from '@vanward/shared';
+import { emailSchema, t, withError } from '@vanward/shared';
 import { useState } from 'react';
 import { z } from 'zod';
 import {
@@ -19,7 +19,7 @@ interface EmailFormProps {
 
 const codeSchema = z.object({ email: emailSchema, password: z.string() });
 const passwordSchema = codeSchema.extend({
-  password: z.string().min(1, 'Enter your password'),
+  password: z.string().min(1, withError('Enter your password')),
 });
 
 export default function EmailForm({
@@ -46,7 +46,7 @@ export default function EmailForm({
       <TextField
         control={control}
         name="email"
-        label="E-mail address"
+        label={t('E-mail address')}
         placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"
@@ -58,7 +58,7 @@ export default function EmailForm({
         <PasswordField
           control={control}
           name="password"
-          label="Password"
+          label={t('Password')}
           autoComplete="current-password"
           enterKeyHint="go"
           onSubmitEditing={submit}
@@ -67,14 +67,16 @@ export default function EmailForm({
       <FailureBanner failure={failure} />
       <Button
         large
-        label={byPassword ? 'Sign in' : 'Mail me a code'}
+        label={byPassword ? t('Sign in') : t('Mail me a code')}
         busy={busy}
         onPress={submit}
       />
       <Button
         variant="plain"
         label={
-          byPassword ? 'Use a mailed code instead' : 'Use a password instead'
+          byPassword
+            ? t('Use a mailed code instead')
+            : t('Use a password instead')
         }
         onPress={handleSwitch}
       />

@@ -1,4 +1,5 @@
 // Where a mailed link leads. It waits for a tap, since mail scanners open links and would use it up.
+import { t } from '@vanward/shared';
 import { useState } from 'react';
 import { FailureBanner } from '../../../components/forms';
 import { Button } from '../../../components/ui';
@@ -32,11 +33,13 @@ export default function LinkStep({ link, onRefused }: LinkStepProps) {
   }
   return (
     <AuthFrame
-      title="Finish signing in"
-      intro="The link from your mail works once, and signs you in on this device."
+      title={t('Finish signing in')}
+      intro={t(
+        'The link from your mail works once, and signs you in on this device.'
+      )}
     >
       <FailureBanner failure={failure} />
-      <Button large label="Sign in" busy={busy} onPress={handleSignIn} />
+      <Button large label={t('Sign in')} busy={busy} onPress={handleSignIn} />
     </AuthFrame>
   );
 }

@@ -1,4 +1,5 @@
 // In a phone's browser, the way to carry the firm's server and an e-mail address into the phone app.
+import { t } from '@vanward/shared';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Linking } from 'react-native';
 import { Card, ListRow } from '../../../components/ui';
@@ -18,8 +19,8 @@ export default function OpenInAppCard({ email }: OpenInAppCardProps) {
     <Card rows>
       <ListRow
         icon={Smartphone}
-        title="Open in the Vanward app"
-        detail="If you have it on this phone"
+        title={t('Open in the Vanward app')}
+        detail={t('If you have it on this phone')}
         onPress={() => Linking.openURL(`${APP_SCHEME}join?${query}`)}
       />
     </Card>

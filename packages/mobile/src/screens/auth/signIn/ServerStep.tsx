@@ -1,4 +1,5 @@
 // Asks a phone which server its firm uses.
+import { t } from '@vanward/shared';
 import { z } from 'zod';
 import {
   FailureBanner,
@@ -35,31 +36,32 @@ export default function ServerStep({
       if (await dispatch(connectTo(address)))
         return onConnected(invitedEmailIn(form.getValues('address')));
       form.setError('address', {
-        message:
-          'No Vanward server answered there. Check the address and your connection.',
+        message: t(
+          'No Vanward server answered there. Check the address and your connection.'
+        ),
       });
     }
   );
   return (
     <AuthFrame
-      title="Connect to your firm"
+      title={t('Connect to your firm')}
       intro={
         suggestion
-          ? 'Check that this is your firm’s address.'
-          : 'Enter the address from your invite, or paste its link.'
+          ? t('Check that this is your firm’s address.')
+          : t('Enter the address from your invite, or paste its link.')
       }
     >
       <TextField
         control={control}
         name="address"
-        label="Server address"
+        label={t('Server address')}
         placeholder="dispatch.example.com"
         inputMode="url"
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <FailureBanner failure={failure} />
-      <Button large label="Connect" busy={busy} onPress={submit} />
+      <Button large label={t('Connect')} busy={busy} onPress={submit} />
     </AuthFrame>
   );
 }

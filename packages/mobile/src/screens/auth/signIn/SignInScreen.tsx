@@ -1,5 +1,5 @@
 // Signs in by mailed code, password or mailed link. A phone first asks for the server.
-import { CODE_LIFETIME_MIN, MINUTE_MS } from '@vanward/shared';
+import { CODE_LIFETIME_MIN, MINUTE_MS, t } from '@vanward/shared';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
@@ -68,15 +68,19 @@ export default function SignInScreen({
     return <CodeStep {...liveCode} onBack={() => setWentBack(true)} />;
   return (
     <AuthFrame
-      title="Sign in"
+      title={t('Sign in')}
       intro={
         email
-          ? 'Confirm your e-mail address to join your team.'
-          : 'A mailed code signs you in. Joining a team? Use the address that they invited.'
+          ? t('Confirm your e-mail address to join your team.')
+          : t(
+              'A mailed code signs you in. Joining a team? Use the address that they invited.'
+            )
       }
     >
       {expired && (
-        <Banner message="You were signed out. Sign in again to carry on." />
+        <Banner
+          message={t('You were signed out. Sign in again to carry on.')}
+        />
       )}
       <FailureBanner failure={linkFailure} />
       <EmailForm
@@ -88,7 +92,7 @@ export default function SignInScreen({
         <Card rows>
           <ListRow
             icon={MailOpen}
-            title="I already have a code"
+            title={t('I already have a code')}
             detail={breakable(liveCode.email)}
             onPress={() => setWentBack(false)}
           />
@@ -98,7 +102,7 @@ export default function SignInScreen({
         <Card rows>
           <ListRow
             icon={Server}
-            title="Change server"
+            title={t('Change server')}
             detail={serverUrl}
             onPress={() => navigation.setParams({ server: serverUrl })}
           />

@@ -1,5 +1,5 @@
 // The invites from which someone without an organisation chooses.
-import { accountApi, type OfferedInvite } from '@vanward/shared';
+import { accountApi, t, type OfferedInvite } from '@vanward/shared';
 import { Button, Card, ListRow } from '../../../components/ui';
 import { roleWords } from '../../../helpers/words/roles';
 import { useAccountMutation } from '../../../hooks/server/useAccountMutation';
@@ -20,8 +20,10 @@ export default function InviteChoices({ invites }: InviteChoicesProps) {
         detail={roleWords()[role].invitedBy(inviterName)}
       />
       <Button
-        label="Join"
-        aria-label={`Join ${organisationName}`}
+        label={t('Join')}
+        aria-label={t('Join {organisation}', {
+          organisation: organisationName,
+        })}
         disabled={busy}
         onPress={() => attempt(() => accept({ params: { id } }))}
       />

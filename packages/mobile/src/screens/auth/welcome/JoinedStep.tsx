@@ -1,5 +1,5 @@
 // Names the firm and the inviter, before someone starts work for them.
-import { accountApi } from '@vanward/shared';
+import { accountApi, t } from '@vanward/shared';
 import { Button } from '../../../components/ui';
 import { roleWords } from '../../../helpers/words/roles';
 import { useAccountExits } from '../../../hooks/useAccountExits';
@@ -20,16 +20,16 @@ export default function JoinedStep({ inviterName }: JoinedStepProps) {
   const { leave } = useAccountExits();
   return (
     <AuthFrame
-      title={`Welcome to ${name}`}
-      intro={`${roleWords()[role].invitedBy(inviterName)} ${role === 'driver' ? 'Your stops for each day will be here, in order.' : 'Plan the day and follow it from here.'}`}
+      title={t('Welcome to {organisation}', { organisation: name })}
+      intro={`${roleWords()[role].invitedBy(inviterName)} ${role === 'driver' ? t('Your stops for each day will be here, in order.') : t('Plan the day and follow it from here.')}`}
     >
       <Button
         large
-        label="Continue"
+        label={t('Continue')}
         busy={updating}
         onPress={() => attempt(() => update({ body: { welcomeFrom: null } }))}
       />
-      <Button variant="plain" label="Not my firm" onPress={leave} />
+      <Button variant="plain" label={t('Not my firm')} onPress={leave} />
     </AuthFrame>
   );
 }

@@ -1,5 +1,5 @@
 // Creates an organisation, starting from the device's time zone.
-import { organisationApi, organisationDraftSchema } from '@vanward/shared';
+import { organisationApi, organisationDraftSchema, t } from '@vanward/shared';
 import { FailureBanner, useZodForm } from '../../../components/forms';
 import OrganisationFields from '../../../components/organisation/OrganisationFields';
 import { Button } from '../../../components/ui';
@@ -23,7 +23,12 @@ export default function NewOrganisationForm() {
     <>
       <OrganisationFields autoFocus control={control} onSubmit={submit} />
       <FailureBanner failure={failure} />
-      <Button large label="Create organisation" busy={busy} onPress={submit} />
+      <Button
+        large
+        label={t('Create organisation')}
+        busy={busy}
+        onPress={submit}
+      />
     </>
   );
 }

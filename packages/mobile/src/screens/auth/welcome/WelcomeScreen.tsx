@@ -1,4 +1,5 @@
 // Where someone without an organisation creates one or joins one.
+import { t } from '@vanward/shared';
 import { useEffect, useState } from 'react';
 import { FieldRow } from '../../../components/forms';
 import { AppText, Button, Divider } from '../../../components/ui';
@@ -47,7 +48,7 @@ export default function WelcomeScreen() {
         <>
           <Divider />
           <AppText variant="title" level={2}>
-            Or create your own
+            {t('Or create your own')}
           </AppText>
         </>
       )}
@@ -57,17 +58,21 @@ export default function WelcomeScreen() {
         ) : (
           <Button
             variant="plain"
-            label="Create my own organisation"
+            label={t('Create my own organisation')}
             onPress={() => setCreating(true)}
           />
         ))}
       <Divider />
       <AppText variant="detail" tone="neutral" centred>
-        Signed in as {breakable(email)}
+        {t('Signed in as {email}', { email: breakable(email) })}
       </AppText>
       <FieldRow>
-        <Button variant="plain" label="Sign out" onPress={exits.signOut} />
-        <Button variant="plain" label="Delete account" onPress={exits.erase} />
+        <Button variant="plain" label={t('Sign out')} onPress={exits.signOut} />
+        <Button
+          variant="plain"
+          label={t('Delete account')}
+          onPress={exits.erase}
+        />
       </FieldRow>
     </AuthFrame>
   );

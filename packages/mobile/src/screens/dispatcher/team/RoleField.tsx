@@ -2,7 +2,7 @@
 import { t, type Role } from '@vanward/shared';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { SelectField, type FieldProps } from '../../../components/forms';
-import { ROLE_OPTIONS, roleWords } from '../../../helpers/words/roles';
+import { roleOptions, roleWords } from '../../../helpers/words/roles';
 
 export default function RoleField<Values extends FieldValues, Output>(
   field: Omit<FieldProps<Values, Output>, 'label'>
@@ -14,7 +14,7 @@ export default function RoleField<Values extends FieldValues, Output>(
       pills
       label={t('Role')}
       hint={roleWords()[role].duties}
-      options={ROLE_OPTIONS}
+      options={roleOptions()}
     />
   );
 }

@@ -19,6 +19,7 @@ const WORLD_WIDTH = getWidth(getProjection('EPSG:3857')!.getExtent());
 
 // Russia and Fiji cross the date line, and would be drawn across the whole map.
 countries.on('addfeature', ({ feature }) => {
+  // eslint-disable-next-line words/untranslated -- Their names in the atlas.
   if (!['Russia', 'Fiji'].includes(feature?.get('name'))) return;
   feature?.getGeometry()?.applyTransform(coordinates => {
     for (let x = 0; x < coordinates.length; x += 2) {
