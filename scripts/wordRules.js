@@ -22,7 +22,7 @@ const READS_AS_WORDS =
 const UNTRANSLATED_CALLS =
   /^((Type|Range)?Error|require|noteFault|faultNoted|sql(\.\w+)?|console\.\w+|(.*\.)?log\.\w+|(.*\.)?(navigate|popTo|describe|meta|query|setHeader|removeHeader|redirect)|(request|response)\.(get|set|vary))$/s;
 const UNTRANSLATED_NAMES =
-  /^(summary|screen|initialRouteName|key|testID|fontFamily|boxShadow|d|viewBox|transform|[aA]uthorization)$/;
+  /^(summary|screen|initialRouteName|key|testID|fontFamily|boxShadow|d|viewBox|preserveAspectRatio|transform|[aA]uthorization)$/;
 const NEVER_SHOWN =
   /^(Import\w+|Export(All|Named)Declaration|TSLiteralType|TSImportType|TaggedTemplateExpression|SwitchCase|ExpressionStatement)$/;
 const PASSES_TEXT_ON =

@@ -94,7 +94,7 @@ test('by keyboard alone, Save and add another keeps the day and the driver and n
   await button('New task').press('Enter');
   await describe('Apples', 'ArrowRight');
   await keys('Tab');
-  await keyboard.insertText('3/4');
+  await keyboard.insertText('3/14');
   await keys('Enter');
   await expect(page.getByRole('alert')).toHaveText(
     'Enter a day such as 14 Mar'

@@ -9,7 +9,7 @@ export const isMadeReload = (row: { task: Task } | ReloadOrBreak) =>
   'doneAt' in row && !!row.doneAt;
 
 export const keyOfStep = (step: ReloadOrBreak) =>
-  step.kind === 'reload' ? `reload ${step.number}` : step.kind;
+  step.kind === 'reload' ? `reload-${step.number}` : step.kind;
 
 /** One that comes before a stop which is not listed is left out too. */
 export function routeRows<Stop extends { task: Task }>(

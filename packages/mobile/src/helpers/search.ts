@@ -1,5 +1,5 @@
 // Matches typed words against text, whatever the letter case, accents or order.
-const fold = (text: string) =>
+export const fold = (text: string) =>
   text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 
 export function searchFor(query: string) {

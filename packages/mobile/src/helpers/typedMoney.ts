@@ -1,23 +1,28 @@
-// Reads an amount of money as it is typed.
+// Reads and writes an amount of money as it is typed in the current locale.
 import {
   decimalsOf,
   moneySchema,
   plainMoney,
+  t,
   toMinorUnits,
 } from '@vanward/shared';
+import { digitsOf, numberOf, writeTypedNumber } from './typedNumber';
 
-/** Null for nothing, and NaN for what is no amount or has too many decimals, as "1.240" has in euros. */
+/** Null for nothing, and NaN for what is no amount or has too many decimals, as "1.240" euros has in English. */
 export function readTypedMoney(typed: string, currency: string) {
   if (typed.trim() === '') return null;
   const decimals = decimalsOf(currency);
-  const whole = String.raw`\d*|[1-9]\d{0,2}(?:,\d{3})+?`;
-  const match = new RegExp(
-    String.raw`^(${whole})(?:[.,](\d{0,${decimals}}))?$`
-  ).exec(typed.replace(/[\s'’\p{Sc}]/gu, ''));
-  if (!match) return NaN;
-  const major = Number(`${match[1]?.replaceAll(',', '')}.${match[2] ?? ''}`);
-  return moneySchema.safeParse(toMinorUnits(major, currency)).data ?? NaN;
+  const figure = typed.replace(currency, '').replace(/\p{Sc}/gu, '');
+  const digits = digitsOf(figure.trim(), decimals === 3);
+  if (!digits || (digits.fraction ?? '').length > decimals) return NaN;
+  const minor = toMinorUnits(numberOf(digits), currency);
+  return moneySchema.safeParse(minor).data ?? NaN;
 }
 
+export const writeTypedMoney = (minor: number, currency: string) =>
+  writeTypedNumber(plainMoney(minor, currency));
+
 export const amountHint = (currency: string) =>
-  `Enter an amount such as ${plainMoney(1250, currency)}`;
+  t('Enter an amount such as {amount}', {
+    amount: writeTypedMoney(1250, currency),
+  });

@@ -6,6 +6,7 @@ import { useStableHandler } from './useStableHandler';
 
 export function useScreenKeys(onKey: (event: KeyboardEvent) => void) {
   const handleKey = useStableHandler((event: KeyboardEvent) => {
+    // eslint-disable-next-line words/untranslated -- It is CSS.
     if (!(event.target as Element).closest('input, textarea, [aria-modal]'))
       onKey(event);
   });

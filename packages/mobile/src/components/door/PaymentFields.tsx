@@ -3,7 +3,6 @@ import {
   formatMoney,
   PAYMENT_METHODS,
   paymentLabels,
-  plainMoney,
   t,
 } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import {
   type DraftProps,
   type OutcomeDraft,
 } from '../../helpers/outcomeDraft';
-import { amountHint } from '../../helpers/typedMoney';
+import { amountHint, writeTypedMoney } from '../../helpers/typedMoney';
 import { useOrganisation } from '../../hooks/useMembership';
 import { space } from '../../theme/tokens';
 import { FieldFrame } from '../forms';
@@ -62,7 +61,8 @@ export default function PaymentFields({ task, draft, onChange }: DraftProps) {
             selectTextOnFocus
             invalid={invalid}
             value={
-              draft.amount ?? (amountDue ? plainMoney(amountDue, currency) : '')
+              draft.amount ??
+              (amountDue ? writeTypedMoney(amountDue, currency) : '')
             }
             onChangeText={typed => onChange({ amount: typed })}
             trailing={

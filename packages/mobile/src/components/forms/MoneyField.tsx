@@ -1,7 +1,6 @@
 // A form's field for money. It holds minor units, null when empty, and NaN for what is no amount.
-import { plainMoney } from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
-import { readTypedMoney } from '../../helpers/typedMoney';
+import { readTypedMoney, writeTypedMoney } from '../../helpers/typedMoney';
 import NumberField from './NumberField';
 import type { FieldProps } from './useField';
 
@@ -23,7 +22,7 @@ export default function MoneyField<Values extends FieldValues, Output>({
       unit={currency}
       notation={{
         read: typed => readTypedMoney(typed, currency),
-        write: minor => plainMoney(minor, currency),
+        write: minor => writeTypedMoney(minor, currency),
       }}
     />
   );

@@ -2,7 +2,11 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { readTypedDecimal, readTypedNumber } from '../../helpers/typedNumber';
+import {
+  readTypedDecimal,
+  readTypedNumber,
+  writeTypedNumber,
+} from '../../helpers/typedNumber';
 import { space } from '../../theme/tokens';
 import { AppText, TextBox, type TextBoxProps } from '../ui';
 import FieldFrame from './FieldFrame';
@@ -36,7 +40,7 @@ export default function NumberField<Values extends FieldValues, Output>({
   const [typed, setTyped] = useState('');
   const { read, write } = notation ?? {
     read: box.inputMode === 'decimal' ? readTypedDecimal : readTypedNumber,
-    write: String,
+    write: writeTypedNumber,
   };
   const written = value == null ? '' : write(value);
 

@@ -1,4 +1,5 @@
 // What matches the text being typed, below its box.
+import { t } from '@vanward/shared';
 import type { ComponentProps } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { useWide } from '../../hooks/useWide';
@@ -52,7 +53,7 @@ export default function SuggestionList({
       rows
       id={id}
       role={LISTBOX_ROLE}
-      aria-label="Suggestions"
+      aria-label={t('Suggestions')}
       style={[styles.list, wide && !inFlow && styles.floating]}
       {...keepFocus}
     >

@@ -20,6 +20,7 @@ async function copy(text: string) {
 export const links: Links = {
   navigate: destination =>
     openApp(
+      // eslint-disable-next-line words/untranslated -- The browser's name for it.
       directionsUrl(destination, navigator.userAgent.includes('Mac OS X'))
     ),
   call: dialled => openApp(`tel:${dialled}`),

@@ -14,6 +14,7 @@ navigator.serviceWorker?.addEventListener('message', ({ data }) =>
 );
 
 // Safari on an iPhone has the API only once the app is on the home screen.
+// eslint-disable-next-line words/untranslated -- The browser's name for it.
 const supported = () => 'Notification' in window;
 
 export const notices: Notices = {

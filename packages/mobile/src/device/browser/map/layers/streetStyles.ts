@@ -97,6 +97,7 @@ export function labelStyles(colours: MapColours, zoom: number): StyleTable {
     new Style({
       zIndex: rank++,
       text: new Text({
+        // eslint-disable-next-line words/untranslated -- It is CSS.
         font: `${weight} ${size}px ${font(weight).fontFamily}`,
         fill: new Fill({ color }),
         stroke: new Stroke({ color: colours.halo, width: 3 }),
