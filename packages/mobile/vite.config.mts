@@ -31,7 +31,10 @@ const offline = VitePWA({
     ],
   },
   injectManifest: {
-    globPatterns: ['**/*.{html,js,mjs,css,wasm,pfb}', '**/inter-latin-*.woff2'],
+    globPatterns: [
+      '**/*.{html,js,mjs,json,css,wasm,pfb}',
+      '**/inter-latin-*.woff2',
+    ],
   },
 });
 

@@ -1,6 +1,7 @@
 // A device that lives in memory, for rendering screens without native code.
 import { Platform, View } from 'react-native';
 import { CANCELLED } from '../src/device/common/picking';
+import { readCatalogues } from '../src/device/native/catalogues';
 import type { Device, Files, ListableStore } from '../src/device/types';
 
 const resolves =
@@ -50,6 +51,7 @@ export function createFakeDevice(): Device {
   return {
     serverUrl: null,
     languages: () => ['en-GB'],
+    readCatalogues,
     MapView: LabelledView,
     PdfView: LabelledView,
     SignaturePad: LabelledView,

@@ -1,16 +1,22 @@
 // Keeps the app on the device for offline use, and offers each new release when it is ready.
-import { HOUR_MS, t } from '@vanward/shared';
+import { HOUR_MS, languageOf, t } from '@vanward/shared';
 import { useEffect, useRef, useState } from 'react';
 import { registerSW } from 'virtual:pwa-register';
 import { useToast, type UiAction } from '../src/components/ui';
+import { useDevice } from '../src/device/DeviceProvider';
 import { homeOf } from '../src/navigation/rootRoutes';
 import { useAppSelector } from '../src/store/hooks';
+import { memberLocale } from '../src/store/locale/localeSlice';
 import { selectAccount } from '../src/store/session/sessionSlice';
-import { DROP_DISPATCHER_CODE, KEEP_DISPATCHER_CODE } from './worker/names';
+import type { PartsMessage } from './worker/names';
 
 export default function ReleaseWatcher() {
   const toast = useToast();
   const home = useAppSelector(state => homeOf(selectAccount(state)));
+  const device = useDevice();
+  const language = useAppSelector(state =>
+    languageOf(memberLocale(selectAccount(state), device))
+  );
   // A client who follows a tracking link has no use for the whole app.
   const signedIn = home !== 'SignIn';
   const registered = useRef(false);
@@ -45,13 +51,16 @@ export default function ReleaseWatcher() {
   }, [home, toast, update]);
 
   useEffect(() => {
+    if (home !== 'Dispatcher' && home !== 'Driver') return;
+    const message: PartsMessage = {
+      neededParts: home === 'Driver' ? [language] : [language, 'dispatcher'],
+    };
     // A page on plain HTTP has no service worker.
-    if (home === 'Dispatcher' || home === 'Driver')
-      void navigator.serviceWorker?.ready.then(({ active }) =>
-        active?.postMessage(
-          home === 'Driver' ? DROP_DISPATCHER_CODE : KEEP_DISPATCHER_CODE
-        )
-      );
-  }, [home]);
+    void navigator.serviceWorker?.ready.then(({ active, waiting }) => {
+      active?.postMessage(message);
+      // The next release may take over while there is no network.
+      waiting?.postMessage(message);
+    });
+  }, [home, language, update]);
   return null;
 }

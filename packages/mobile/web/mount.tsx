@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import type { Device } from '../src/device/types';
 import BrowserFontSize from './BrowserFontSize';
+import PageLanguage from './PageLanguage';
 import PageTheme from './PageTheme';
 import './page.css';
 
@@ -13,6 +14,7 @@ export function mountApp(device: Device, additions?: ReactNode) {
   createRoot(root).render(
     <BrowserFontSize>
       <App device={device}>
+        <PageLanguage />
         <PageTheme />
         {additions}
       </App>

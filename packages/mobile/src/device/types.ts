@@ -1,4 +1,5 @@
 // Everything that the app asks of the phone or browser that it runs on.
+import type { Catalogue, TranslatedLanguage } from '@vanward/shared';
 import type { ComponentType } from 'react';
 import type { Files, Pickers } from './abilities/files';
 import type { LocationService } from './abilities/location';
@@ -32,6 +33,8 @@ export interface Device {
   serverUrl: string | null;
   /** Language tags, most wanted first. */
   languages(): string[];
+  /** Rejects if they cannot be had just now. */
+  readCatalogues(language: TranslatedLanguage): Promise<Catalogue[]>;
 
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -31,7 +31,7 @@ export function digitsOf(text: string, inThousandths = false) {
 }
 
 export const numberOf = ({ whole, fraction = '' }: Digits) =>
-  Number(`${whole}.${fraction}`);
+  Number(`${whole.replace(/\D/g, '')}.${fraction}`);
 
 function readSigned(typed: string, takesMark: (mark: string) => boolean) {
   const text = typed.trim();

@@ -10,6 +10,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { lazy } from 'react';
 import SearchProvider from '../components/search/SearchProvider';
+import { useLocale } from '../hooks/useLocale';
 import { useWide } from '../hooks/useWide';
 import type {
   DispatcherStackParams,
@@ -94,6 +95,7 @@ const SIDE_PANEL = {
 } as const;
 
 function DispatcherTabs() {
+  useLocale();
   return (
     <Tab.Navigator {...frame.tabs}>
       <Tab.Screen name="Dispatch" component={DispatchScreen} />
@@ -107,6 +109,7 @@ function DispatcherTabs() {
 }
 
 export default function DispatcherNavigator() {
+  useLocale();
   const wide = useWide();
   return (
     <Stack.Navigator {...frame.stack} layout={withSearch}>

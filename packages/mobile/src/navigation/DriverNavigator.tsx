@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from '@vanward/shared';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
+import { useLocale } from '../hooks/useLocale';
 import DriverSessionGate from '../screens/driver/DriverSessionGate';
 import LoadVanScreen from '../screens/driver/loading/LoadVanScreen';
 import DriverSettingsScreen from '../screens/driver/settings/DriverSettingsScreen';
@@ -28,6 +29,7 @@ const frame = roleFrame([
 ]);
 
 function DriverTabs({ route }: DriverScreenProps<'Tabs'>) {
+  useLocale();
   useAnnouncements(getFocusedRouteNameFromRoute(route) !== 'Settings');
   return (
     <Tab.Navigator {...frame.tabs}>
@@ -38,6 +40,7 @@ function DriverTabs({ route }: DriverScreenProps<'Tabs'>) {
 }
 
 export default function DriverNavigator() {
+  useLocale();
   return (
     <DriverSessionGate>
       <Stack.Navigator {...frame.stack}>

@@ -3,7 +3,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from '@vanward/shared';
 import { lazy, useMemo } from 'react';
-import { useAppSelector } from '../store/hooks';
+import { useLocale } from '../hooks/useLocale';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { clientPageLeft } from '../store/locale/localeSlice';
 import { selectAccount } from '../store/session/sessionSlice';
 import { useTheme } from '../theme/useTheme';
 import { plainStack } from './frame/plainStack';
@@ -49,6 +51,8 @@ const homeScreens = () => ({
 const documentTitle = { enabled: false };
 
 export default function RootNavigator() {
+  useLocale();
+  const dispatch = useAppDispatch();
   const home = useAppSelector(state => homeOf(selectAccount(state)));
   const email = useAppSelector(state => selectAccount(state)?.email);
   const visit = `${home} ${email}`;
@@ -69,7 +73,15 @@ export default function RootNavigator() {
       documentTitle={documentTitle}
       {...container}
     >
-      <Stack.Navigator {...plainStack}>
+      <Stack.Navigator
+        {...plainStack}
+        screenListeners={({ route: { name } }) => ({
+          focus() {
+            if (name !== 'Tracking' && name !== 'OptOut')
+              dispatch(clientPageLeft());
+          },
+        })}
+      >
         {homeScreens()[home]}
         <Stack.Screen
           name="SwitchAccount"

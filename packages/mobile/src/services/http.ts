@@ -1,5 +1,6 @@
 // The one way to the server, typed by the shared endpoint definitions.
 import {
+  currentLocale,
   IDEMPOTENCY_HEADER,
   isWrite,
   type Endpoint,
@@ -50,9 +51,10 @@ export function createHttp({ files, readSession, onUnauthorised }: HttpParts) {
   function locate<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
     const { params, query }: AnyInput = input;
     const { serverUrl, token } = readSession();
-    const headers: Record<string, string> = token
-      ? { Authorization: `Bearer ${token}` }
-      : {};
+    const headers: Record<string, string> = {
+      'Accept-Language': currentLocale(),
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
     const url = `${serverUrl}/api${fillPath(endpoint.path, params)}`;
     return { url: axios.getUri({ url, params: query }), headers };
   }

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import {
   connectionLost,
   foregroundChanged,
+  selectForeground,
   selectOffline,
 } from './connectionSlice';
 import { pruneFileCache } from './fileCache';
@@ -26,6 +27,8 @@ export const startLifecycle =
     // Work that cannot be read now stays on disk for the next launch.
     const sendLeftovers = () =>
       dispatch(sendLeftoverWork()).catch(() => undefined);
+    // Offline, the stored account serves.
+    const readAccount = () => dispatch(refreshAccount()).catch(() => undefined);
     const resendSignOuts = () => void dispatch(sendSignOuts());
     const resending = setInterval(resendSignOuts, RESEND_SIGN_OUTS_MS);
     resendSignOuts();
@@ -44,6 +47,12 @@ export const startLifecycle =
           selectOffline(before) && !selectOffline(state),
         effect: () => void dispatch(queryCache.internalActions.onOnline()),
       }),
+      // The poll does not bring a language that they chose on another device.
+      listen({
+        predicate: (_, state, before) =>
+          selectForeground(state) && !selectForeground(before),
+        effect: readAccount,
+      }),
       listen({
         predicate: (_, state, before) =>
           state.session.token !== before.session.token ||
@@ -59,7 +68,6 @@ export const startLifecycle =
     ];
     void dispatch(pruneFileCache());
     void sendLeftovers();
-    // Offline, the stored account serves.
-    dispatch(refreshAccount()).catch(() => undefined);
+    void readAccount();
     return () => stops.forEach(stop => stop());
   };

@@ -12,6 +12,8 @@ import { inHandSlice } from './driver/inHandSlice';
 import { keepSessionWhileInHand } from './driver/keepSessionWhileInHand';
 import { sessionEnded } from './events';
 import { liveSlice } from './live/liveSlice';
+import { followLocale } from './locale/followLocale';
+import { localeSlice } from './locale/localeSlice';
 import { LIVE_FORMAT, SESSION_FORMAT } from './persistence/migrations';
 import { createSliceRegistry } from './persistence/sliceRegistry';
 import { preferencesSlice } from './preferencesSlice';
@@ -28,7 +30,7 @@ export async function openStore(device: Device) {
     AppDispatch,
     StoreParts
   >({ extra: parts });
-  const reducer = combineSlices(queryCache, inHandSlice);
+  const reducer = combineSlices(queryCache, inHandSlice, localeSlice);
   const store = configureStore({
     reducer,
     middleware: defaults =>
@@ -83,5 +85,6 @@ export async function openStore(device: Device) {
   ) {
     store.dispatch(serverChosen(device.serverUrl));
   }
+  await store.dispatch(followLocale());
   return store;
 }

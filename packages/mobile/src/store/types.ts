@@ -11,6 +11,7 @@ import type { Http } from '../services/http';
 import type { ConnectionState } from './connectionSlice';
 import type { InHandState } from './driver/inHandSlice';
 import type { LiveState } from './live/liveSlice';
+import type { LocaleState } from './locale/localeSlice';
 import type { SliceRegistry } from './persistence/sliceRegistry';
 import type { PreferencesState } from './preferencesSlice';
 import type { SessionState } from './session/sessionSlice';
@@ -23,6 +24,7 @@ export interface RootState {
   preferences: PreferencesState;
   connection: ConnectionState;
   live: LiveState;
+  locale: LocaleState;
   inHand: InHandState;
 }
 

@@ -3,6 +3,7 @@
 /** The build puts every chunk that holds any of the dispatcher's modules here. */
 export const DISPATCHER_FOLDER = 'assets/dispatcher/';
 
-/** What the page of a dispatcher, and of a driver, tells the worker. */
-export const KEEP_DISPATCHER_CODE = 'keep dispatcher code';
-export const DROP_DISPATCHER_CODE = 'drop dispatcher code';
+/** What a page tells the worker: which parts its member needs, of 'dispatcher' and the languages' codes. */
+export interface PartsMessage {
+  neededParts: string[];
+}

@@ -2,7 +2,7 @@
 import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { isDispatcherCode, keepDispatcherCode } from './dispatcherCode';
+import { keepOptionalParts, partOf } from './optionalParts';
 import { openPressedNotices } from './pressedNotices';
 
 declare const self: ServiceWorkerGlobalScope;
@@ -11,8 +11,8 @@ const files = self.__WB_MANIFEST.map(file =>
   typeof file === 'string' ? { url: file } : file
 );
 
-precacheAndRoute(files.filter(({ url }) => !isDispatcherCode(url)));
-keepDispatcherCode(files.map(({ url }) => url).filter(isDispatcherCode));
+precacheAndRoute(files.filter(({ url }) => !partOf(url)));
+keepOptionalParts(files.map(({ url }) => url));
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('index.html'), {
     denylist: [/^\/api\//],

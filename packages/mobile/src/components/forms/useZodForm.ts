@@ -13,6 +13,7 @@ import {
 import { z } from 'zod';
 import { changedFields } from '../../helpers/differences';
 import { errorMessage } from '../../helpers/words/errorMessage';
+import { useLocaleHold } from '../../hooks/useLocaleHold';
 import { ApiError } from '../../services/ApiError';
 
 z.config({ customError: explainIssue });
@@ -32,6 +33,7 @@ export function useZodForm<Values extends FieldValues, Output extends object>(
   const { isSubmitting, isDirty, errors } = form.formState;
   const [preparing, setPreparing] = useState(false);
   const busy = preparing || isSubmitting;
+  useLocaleHold(isDirty);
 
   function showFailure(error: unknown) {
     const faults = Object.entries(

@@ -1,5 +1,6 @@
 // The device that the browser app runs on.
 import type { Device } from '../types';
+import { readCatalogues } from './catalogues';
 import { connectivity } from './connectivity';
 import { files } from './files';
 import { readInfo } from './info';
@@ -39,5 +40,6 @@ export function createBrowserDevice(): Device {
     secrets: createKeyValueStore('secrets'),
     uncaughtErrors,
     readInfo,
+    readCatalogues,
   };
 }

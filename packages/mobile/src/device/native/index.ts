@@ -1,5 +1,6 @@
 // The device that the phone app runs on.
 import type { Device } from '../types';
+import { readCatalogues } from './catalogues';
 import { connectivity } from './connectivity';
 import { files } from './files';
 import { readInfo } from './info';
@@ -45,5 +46,6 @@ export function createNativeDevice({
     secrets,
     uncaughtErrors,
     readInfo,
+    readCatalogues,
   };
 }

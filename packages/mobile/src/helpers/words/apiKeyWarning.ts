@@ -1,5 +1,5 @@
 // What an admin's API keys have to lose when that admin stands down.
-import { plural, t } from '@vanward/shared';
+import { t } from '@vanward/shared';
 
 export const apiKeyWarning = (keyCount: number, name: string) =>
   keyCount > 0

@@ -3,7 +3,6 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
-  plural,
   t,
   toMillis,
   type Instant,

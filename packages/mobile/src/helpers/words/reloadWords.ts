@@ -3,7 +3,6 @@ import {
   formatDuration,
   formatLoad,
   formatTime,
-  plural,
   t,
   totalLoad,
   type ListedReload,

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenSearch } from '../../components/search/searchContext';
 import { BrandMark } from '../../components/ui';
 import { moveFocus } from '../../helpers/keys/moveFocus';
+import { useLocaleHold } from '../../hooks/useLocaleHold';
 import { useWide } from '../../hooks/useWide';
 import { usePanelWidth } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
@@ -17,6 +18,8 @@ import DestinationLink, { type Destination } from './DestinationLink';
 interface RailFrameProps {
   destinations: readonly Destination[];
   current?: string;
+  /** A screen lies over the tabs, such as a plan or a signature. */
+  covered: boolean;
   onChoose: (screen: string) => void;
   children: ReactNode;
 }
@@ -27,6 +30,7 @@ const PADDING = 6;
 export default function RailFrame({
   destinations,
   current,
+  covered,
   onChoose,
   children,
 }: RailFrameProps) {
@@ -35,6 +39,7 @@ export default function RailFrame({
   const wide = useWide();
   const linkWidth = usePanelWidth(LINK_WIDTH);
   const openSearch = useOpenSearch();
+  useLocaleHold(covered);
   return (
     <GestureHandlerRootView
       style={[styles.frame, { paddingLeft: left, paddingRight: right }]}

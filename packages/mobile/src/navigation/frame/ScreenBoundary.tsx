@@ -1,16 +1,17 @@
-// Wraps a screen: names the page after it, and stands in while its code loads or if it fails.
+// Wraps a screen: names the page after it, mounts it anew in a new locale, and stands in while its code loads or if it fails.
 import { useFocusEffect } from '@react-navigation/native';
 import { Suspense, useCallback, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import ErrorBoundary from '../../components/layout/ErrorBoundary';
 import { LoadingState } from '../../components/ui';
 import { PRODUCT_NAME } from '../../helpers/words/productName';
+import { useLocale } from '../../hooks/useLocale';
 import { screenFailed } from '../../store/events';
 import { useAppDispatch } from '../../store/hooks';
 
 export interface ScreenBoundaryProps {
   route: { name: string };
-  /** A screen that only holds others has no title. */
+  /** A screen that only holds others has no title, and keeps its place in a new locale. */
   options: { title?: string };
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ export default function ScreenBoundary({
   children,
 }: ScreenBoundaryProps) {
   const dispatch = useAppDispatch();
+  const locale = useLocale();
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS === 'web' && title)
@@ -27,7 +29,10 @@ export default function ScreenBoundary({
     }, [title])
   );
   return (
-    <ErrorBoundary onError={({ message }) => dispatch(screenFailed(message))}>
+    <ErrorBoundary
+      key={title && locale}
+      onError={({ message }) => dispatch(screenFailed(message))}
+    >
       <Suspense fallback={<LoadingState />}>{children}</Suspense>
     </ErrorBoundary>
   );

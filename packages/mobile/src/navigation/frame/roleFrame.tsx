@@ -31,6 +31,7 @@ export const roleFrame = (destinations: readonly Destination[]) => ({
           getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ??
           destinations[0]?.screen
         }
+        covered={state.index > 0}
         onChoose={screen =>
           navigation.navigate('Tabs', { screen, merge: true }, { pop: true })
         }

@@ -1,10 +1,11 @@
-// Who is signed in, and their password.
+// Who is signed in, their password and their language.
 import { t } from '@vanward/shared';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import ScreenSection from '../../components/layout/ScreenSection';
 import { Avatar, Card, ListRow } from '../../components/ui';
 import { useAccount, useMember } from '../../hooks/useMembership';
+import LanguageRow from './LanguageRow';
 import NameSheet from './NameSheet';
 import PasswordSheet from './PasswordSheet';
 
@@ -31,6 +32,7 @@ export default function ProfileSection() {
           title={passwordTitle}
           onPress={() => setSheet('password')}
         />
+        <LanguageRow />
       </Card>
       {sheet === 'name' && <NameSheet onClose={handleClose} />}
       {sheet === 'password' && (

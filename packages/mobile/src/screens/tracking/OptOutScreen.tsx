@@ -11,17 +11,19 @@ import type { RootScreenProps } from '../../navigation/rootRoutes';
 import { useTheme } from '../../theme/useTheme';
 import TrackingColumn from './TrackingColumn';
 import UnreadState from './UnreadState';
+import { useFirmLocale } from './useFirmLocale';
 
 export default function OptOutScreen({ route }: RootScreenProps<'OptOut'>) {
   const { colours } = useTheme();
   const attempt = useAttempt();
   const input = { params: { token: route.params.token } };
   const { data, error, refetch } = useApiQuery(messageApi.subscription, input);
+  const ready = useFirmLocale(data?.locale);
   const [optOut] = useApiMutation(messageApi.optOut, messageApi.subscription);
   const [optIn] = useApiMutation(messageApi.optIn, messageApi.subscription);
 
   function renderContent() {
-    if (!data) return <UnreadState error={error} onRetry={refetch} />;
+    if (!data || !ready) return <UnreadState error={error} onRetry={refetch} />;
     const firm = data.organisationName;
     if (data.optedOut)
       return (

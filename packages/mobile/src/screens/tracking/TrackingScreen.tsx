@@ -12,6 +12,7 @@ import TrackingColumn from './TrackingColumn';
 import TrackingMap from './TrackingMap';
 import TrackingPanel from './TrackingPanel';
 import UnreadState, { isExpired } from './UnreadState';
+import { useFirmLocale } from './useFirmLocale';
 
 const REFRESH_MS = 5000;
 const UNDER_SHEET = { bottom: radius.sheet };
@@ -27,9 +28,10 @@ export default function TrackingScreen({ route }: RootScreenProps<'Tracking'>) {
     { params: { token } },
     { everyMs: REFRESH_MS }
   );
+  const ready = useFirmLocale(data?.locale);
 
   function renderContent() {
-    if (!data || isExpired(error))
+    if (!data || !ready || isExpired(error))
       return (
         <TrackingColumn>
           <UnreadState error={error} onRetry={refetch} />

@@ -6,7 +6,6 @@ import {
   formatSlot,
   formatTime,
   MINUTE_MS,
-  plural,
   t,
   toMillis,
   type TaskState,

@@ -31,6 +31,7 @@ function memory() {
 }
 const newPhone = () => ({
   serverUrl: null,
+  languages: () => ['en-GB'],
   storage: memory(),
   secrets: memory(),
 });

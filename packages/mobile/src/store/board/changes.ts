@@ -3,6 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   applyChange,
   ChangeRefusal,
+  perLocale,
   routeKey,
   routeOn,
   taskIdsOf,
@@ -64,12 +65,14 @@ export const unassignedOn = (board: Board, date: string) =>
     task => !task.driverId && task.date === date
   );
 
-const titles = new Intl.Collator('en', { numeric: true });
+const titles = perLocale(
+  locale => new Intl.Collator(locale, { numeric: true })
+);
 
 /** The order in which unassigned tasks are listed. */
 export const byEntry = (a: Task, b: Task) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-  titles.compare(a.title, b.title);
+  titles().compare(a.title, b.title);
 
 /** A saved task arrives a moment before its routes, and must be in exactly one of them even then. */
 export function boardOf(

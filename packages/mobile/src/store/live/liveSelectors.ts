@@ -1,5 +1,6 @@
 // Reads the live data. A result changes identity only when its content does.
 import { createSelector } from '@reduxjs/toolkit';
+import { currentLocale } from '@vanward/shared';
 import type { RootState } from '../types';
 
 export const selectSyncedAt = ({ live }: RootState) => live.syncedAt;
@@ -17,14 +18,18 @@ export const selectVisits = rowsOf(({ live }) => live.visits);
 export const selectProofs = rowsOf(({ live }) => live.proofs);
 
 /** The active drivers, by name. */
-export const selectDrivers = createSelector([selectMembersById], members =>
-  Object.values(members)
-    .filter(({ role, active }) => role === 'driver' && active)
-    .sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }))
+export const selectDrivers = createSelector(
+  [selectMembersById, currentLocale],
+  (members, locale) =>
+    Object.values(members)
+      .filter(({ role, active }) => role === 'driver' && active)
+      .sort((a, b) => a.name.localeCompare(b.name, locale, { numeric: true }))
 );
 
-export const selectTeamSkills = createSelector([selectDrivers], drivers =>
-  [...new Set(drivers.flatMap(driver => driver.skills))].sort((a, b) =>
-    a.localeCompare(b, 'en')
-  )
+export const selectTeamSkills = createSelector(
+  [selectDrivers, currentLocale],
+  (drivers, locale) =>
+    [...new Set(drivers.flatMap(driver => driver.skills))].sort((a, b) =>
+      a.localeCompare(b, locale)
+    )
 );

@@ -16,6 +16,7 @@ export const NO_LIMITS = {
 };
 const USUAL_UNITS = {
   phone: null,
+  locale: null,
   logoStorageKey: null,
   slotMin: 120,
   tellRunningLate: false,
@@ -74,6 +75,7 @@ function sessionWithLimits(stored: PersistedState) {
     ...stored!,
     account: account && {
       ...account,
+      locale: null,
       member: member && { ...NO_LIMITS, ...member },
       organisation: organisation && { ...USUAL_UNITS, ...organisation },
     },

@@ -9,6 +9,8 @@ import type { Device } from '../../device/types';
 import { createHttp } from '../../services/http';
 import { selectClockOffset } from '../connectionSlice';
 import { sessionEnded } from '../events';
+import { loadLocale } from '../locale/loadLocale';
+import { memberLocale } from '../locale/localeSlice';
 import type { AppThunk } from '../types';
 import { accountReceived, serverChosen, signedIn } from './sessionSlice';
 import { codeRequested, signOutQueued, signOutSent } from './signInSlice';
@@ -38,8 +40,11 @@ export const requestCode =
 
 export const signIn =
   (credentials: Credentials): AppThunk =>
-  async (dispatch, _, { http }) => {
-    dispatch(signedIn(await http.call(authApi.signIn, { body: credentials })));
+  async (dispatch, _, { device, http }) => {
+    const account = await http.call(authApi.signIn, { body: credentials });
+    // Their first screen is then already in their own language.
+    await loadLocale(memberLocale(account, device), device);
+    dispatch(signedIn(account));
   };
 
 export const refreshAccount =
@@ -92,6 +97,7 @@ export const switchByLink =
       body: { link },
     });
     if (next.email === account?.email) return false;
+    await loadLocale(memberLocale(next, device), device);
     await onBeforeSignOut();
     dispatch(signOut());
     dispatch(signedIn(next));

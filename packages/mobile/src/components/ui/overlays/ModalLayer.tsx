@@ -20,6 +20,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { findOpeners, returnFocus } from '../../../helpers/keys/returnFocus';
+import { useLocaleHold } from '../../../hooks/useLocaleHold';
 import { useTheme } from '../../../theme/useTheme';
 import { useBrowserBack } from './useBrowserBack';
 
@@ -53,6 +54,7 @@ export default function ModalLayer({
     return () => coverParent?.(false);
   }, [coverParent]);
   useBrowserBack(!covered, onClose);
+  useLocaleHold(rest.visible !== false);
 
   // Read while first drawing, before a field inside can take the focus.
   const [openers] = useState(findOpeners);

@@ -1,5 +1,10 @@
-// Creates an organisation, starting from the device's time zone.
-import { organisationApi, organisationDraftSchema, t } from '@vanward/shared';
+// Creates an organisation, starting from the device's time zone and its creator's language.
+import {
+  currentLocale,
+  organisationApi,
+  organisationDraftSchema,
+  t,
+} from '@vanward/shared';
 import { FailureBanner, useZodForm } from '../../../components/forms';
 import OrganisationFields from '../../../components/organisation/OrganisationFields';
 import { Button } from '../../../components/ui';
@@ -13,7 +18,12 @@ export default function NewOrganisationForm() {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const { control, submit, busy, failure } = useZodForm(
     organisationDraftSchema,
-    { name: '', timezone: timeZone, distanceUnit: 'km' },
+    {
+      name: '',
+      timezone: timeZone,
+      distanceUnit: 'km',
+      locale: currentLocale(),
+    },
     async body => {
       await create({ body });
       await dispatch(refreshAccount());

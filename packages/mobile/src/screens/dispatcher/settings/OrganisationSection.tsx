@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from '@vanward/shared';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
+import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
@@ -11,6 +12,7 @@ import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
 import { unitNames } from '../../../components/organisation/OrganisationFields';
 import { Card, ListRow } from '../../../components/ui';
+import { nameLocale } from '../../../helpers/words/localeOptions';
 import { zoneCity } from '../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
@@ -44,6 +46,12 @@ export default function OrganisationSection() {
           icon={Ruler}
           title={t('Distance unit')}
           value={unitNames()[organisation.distanceUnit]}
+          onPress={handleEdit}
+        />
+        <ListRow
+          icon={Languages}
+          title={t('Clients’ language')}
+          value={nameLocale(organisation.locale)}
           onPress={handleEdit}
         />
         <ListRow
