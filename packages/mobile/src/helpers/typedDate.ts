@@ -76,7 +76,7 @@ function readingsOf(typed: string): Reading[] {
     // Elsewhere in these two countries, both orders are in use.
     return /US|CA/.test(currentLocale()) ? [dayFirst, monthFirst] : [dayFirst];
   }
-  return [YEAR_FIRST, ...WITH_MONTH_NAME].flatMap(
+  return [YEAR_FIRST, ...WITH_MONTH_NAME].flatMap<Reading>(
     spelling => spelling.exec(typed)?.groups ?? []
   );
 }
