@@ -99,6 +99,7 @@ export * from './rules/limits';
 export * from './rules/messages/slots';
 export * from './rules/messages/wording';
 export * from './rules/metrics';
+export * from './rules/nobody';
 export * from './rules/presence';
 export * from './rules/reloads';
 export * from './rules/routeSteps';

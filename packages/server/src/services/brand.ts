@@ -1,5 +1,7 @@
-// The product's colours and mark, for mails and PDFs.
+// The product's name, colours and mark, for mails and PDFs.
 export const BRAND = {
+  // eslint-disable-next-line words/untranslated -- The same in every language.
+  name: 'Vanward',
   blue: '#0761E0',
   text: '#1C1C1E',
   secondary: '#6E6E74',

@@ -1,5 +1,10 @@
 // Gives a new task or pair to the best driver on shift who can do it within their limits, or says why nobody can.
-import { dateIn, type DriverOffer } from '@vanward/shared';
+import {
+  dateIn,
+  DEFAULT_LOCALE,
+  type DriverOffer,
+  type NobodyCode,
+} from '@vanward/shared';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
@@ -15,9 +20,6 @@ import { applyBoardChange } from '../tasks/moves';
 import { saveTasks } from '../tasks/saveTasks';
 
 type Job = JobData['auto-dispatch'];
-
-const NOBODY_ON_SHIFT = 'No driver was on shift';
-const NOT_WORKED_OUT = 'The best driver could not be worked out';
 
 /** Each further try follows someone else's change to the chosen driver's day. */
 const MAX_TRIES = 10;
@@ -74,7 +76,7 @@ const takeOffer = (
 const noteObstacle = (
   context: ServerContext,
   { orgId, memberId, task, seq }: Waiting,
-  dispatchObstacle: string
+  dispatchObstacle: NobodyCode
 ) =>
   changeOrg(context, orgId, async change => {
     const before = await loadTask(change.tx, orgId, task.id);
@@ -96,15 +98,15 @@ async function tryDispatch(context: ServerContext, waiting: Waiting) {
   const drivers = await listDrivers(context.db, waiting.orgId);
   const onShift = idsOf(drivers.filter(driver => driver.onShift));
   if (onShift.length === 0)
-    return noteObstacle(context, waiting, NOBODY_ON_SHIFT);
+    return noteObstacle(context, waiting, 'none_on_shift');
   const { offers, nobody } = await rankDriversForTask(
     context,
-    waiting,
+    { orgId: waiting.orgId, locale: DEFAULT_LOCALE },
     waiting.taskId,
     onShift
   );
   return nobody
-    ? noteObstacle(context, waiting, nobody.reason)
+    ? noteObstacle(context, waiting, nobody.code)
     : takeOffer(context, waiting, offers[0]!);
 }
 
@@ -118,7 +120,7 @@ async function dispatchInTurn(context: ServerContext, job: Job) {
       const wasOvertaken = error instanceof ApiError && error.status === 409;
       if (wasOvertaken && tries < MAX_TRIES) continue;
       // The job is run again, and the task waits in Attention meanwhile.
-      await noteObstacle(context, waiting, NOT_WORKED_OUT);
+      await noteObstacle(context, waiting, 'not_worked_out');
       throw error;
     }
   }

@@ -2,6 +2,7 @@
 import {
   oneWindow,
   secondsInto,
+  t,
   TIME_FIELDS,
   toMillis,
   type bookingApi,
@@ -29,9 +30,10 @@ import { loadBookingDays } from './loadDays';
 type Booking = ParsedInput<typeof bookingApi.book>['body'];
 
 const offerGone = () =>
-  conflict(
-    'offer_gone',
-    'That driver’s day has just changed, so nothing was booked. Choose a time again.'
+  conflict('offer_gone', () =>
+    t(
+      'That driver’s day has just changed, so nothing was booked. Choose a time again.'
+    )
   );
 
 /** The route's steps with the job among them. Hours, days off and windows can change without the route's version. */
@@ -73,7 +75,9 @@ export async function bookOffer(
   const { offer, task, pickup, edit } = booking;
   const { id } = (task ?? edit)!;
   if (pickup?.id === id)
-    throw invalidField('pickup.id', 'Give the pickup an id of its own');
+    throw invalidField('pickup.id', () =>
+      t('Give the pickup an id of its own')
+    );
   const [repeated] = task ? await readStored(context.db, orgId, [id]) : [];
   if (repeated) return repeated;
 

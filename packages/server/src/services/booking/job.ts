@@ -3,6 +3,7 @@ import {
   dateIn,
   onDate,
   oneWindow,
+  t,
   type JobRequest,
   type Organisation,
   type Task,
@@ -77,14 +78,12 @@ async function editsOf(
   const { after } = onlyRow(edits);
   const [half] = await loadOtherHalves(context.db, orgId, [after]);
   if (!isUnstarted(after) || (half && !isUnstarted(half)))
-    throw conflict(
-      'task_started',
-      'Only work that has not been started can be given a slot'
+    throw conflict('task_started', () =>
+      t('Only work that has not been started can be given a slot')
     );
   if (half?.pickupId)
-    throw conflict(
-      'is_pickup',
-      'Find a slot for its drop, and this pickup goes with it'
+    throw conflict('is_pickup', () =>
+      t('Find a slot for its drop, and this pickup goes with it')
     );
   return half ? [{ before: half, after: half }, ...edits] : edits;
 }

@@ -1,4 +1,5 @@
 // The ways in which the server reaches a person.
+
 export interface Mail {
   to: string;
   subject: string;
@@ -16,6 +17,7 @@ export class MailRefusal extends Error {
     readonly status: 'address_refused' | 'server_refused',
     cause: Error
   ) {
+    // eslint-disable-next-line words/untranslated -- For the log.
     super('The mail was refused', { cause });
   }
 }

@@ -1,4 +1,6 @@
 // Lays a mail out twice, as plain text and as a page in the product's colours.
+/* eslint-disable words/untranslated -- Markup reads as words. */
+import { inLocale, t, type Locale } from '@vanward/shared';
 import escapeHtml from 'escape-html';
 import sharp from 'sharp';
 import { BRAND } from '../brand';
@@ -6,6 +8,8 @@ import type { Mail } from './channels';
 
 export interface Letter {
   to: string;
+  /** In which it is worded. */
+  locale: Locale;
   subject: string;
   paragraphs: string[];
   code?: string;
@@ -32,13 +36,15 @@ const picture = (png: Buffer) =>
   `<img src="data:image/png;base64,${png.toString('base64')}" alt="" height="36" style="margin-right:10px;vertical-align:middle">`;
 
 function letterhead(firm: Letter['firm']) {
-  const { name, logo } = firm ?? { name: 'Vanward', logo: mark };
+  const { name, logo } = firm ?? { name: BRAND.name, logo: mark };
   return `${logo ? picture(logo) : ''}<span style="vertical-align:middle">${escapeHtml(name)}</span>`;
 }
 
-const OPT_OUT_LABEL = 'Stop these messages';
+const optOutLabel = (locale: Locale) =>
+  inLocale(locale, () => t('Stop these messages'));
 
 const asHtml = ({
+  locale,
   subject,
   paragraphs,
   code,
@@ -47,7 +53,7 @@ const asHtml = ({
   firm,
   optOut,
 }: Letter) => `<!doctype html>
-<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>
+<html lang="${locale}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>
 <body style="margin:0;padding:32px 16px;overflow-wrap:break-word;background:${BRAND.inset};color:${BRAND.text};font:16px/1.5 Inter,-apple-system,'Segoe UI',Roboto,sans-serif">
 <div style="max-width:440px;margin:auto;padding:24px;border-radius:14px;background:${BRAND.paper}">
 <p style="margin:0 0 24px;font-size:18px;font-weight:700">${letterhead(firm)}</p>
@@ -56,7 +62,7 @@ ${paragraphs.map(paragraph => block('white-space:pre-line', paragraph)).join('')
 ${code ? block(`padding:16px;border-radius:12px;background:${BRAND.inset};font-size:32px;font-weight:700;letter-spacing:6px;text-align:center`, code) : ''}
 <a href="${escapeHtml(action.url)}" style="display:block;margin:24px 0;padding:13px;border-radius:12px;background:${BRAND.blue};color:${BRAND.paper};font-weight:600;text-align:center;text-decoration:none">${escapeHtml(action.label)}</a>
 ${block(`margin:0;font-size:13px;color:${BRAND.secondary}`, footnote)}
-${optOut ? `<a href="${escapeHtml(optOut.pageUrl)}" style="display:inline-block;margin-top:12px;font-size:13px;color:${BRAND.secondary}">${OPT_OUT_LABEL}</a>` : ''}
+${optOut ? `<a href="${escapeHtml(optOut.pageUrl)}" style="display:inline-block;margin-top:12px;font-size:13px;color:${BRAND.secondary}">${escapeHtml(optOutLabel(locale))}</a>` : ''}
 </div></body></html>`;
 
 export function composeMail(letter: Letter): Mail {
@@ -66,7 +72,7 @@ export function composeMail(letter: Letter): Mail {
     code,
     `${action.label}:\n${action.url}`,
     footnote,
-    optOut && `${OPT_OUT_LABEL}:\n${optOut.pageUrl}`,
+    optOut && `${optOutLabel(letter.locale)}:\n${optOut.pageUrl}`,
   ];
   return {
     to,

@@ -1,9 +1,8 @@
 // Tell clients: the preview, and the press that stores each slot and queues its message.
 import {
-  formatCount,
   isInSlot,
-  plural,
   slotOf,
+  t,
   toIso,
   toMillis,
   type ParsedInput,
@@ -83,14 +82,11 @@ function withSlot(
 }
 
 const overBudget = (wanted: number, left: number) =>
-  new ApiError(
-    422,
-    'over_budget',
-    plural(wanted, {
-      one: 'Nothing was sent, because your organisation has used up its messages for the day',
-      other: count =>
-        `Nothing was sent: this needs ${count} messages, and your organisation has ${formatCount(left)} left for the day`,
-    })
+  new ApiError(422, 'over_budget', () =>
+    t(
+      '{count, plural, one {Nothing was sent, because your organisation has used up its messages for the day} other {Nothing was sent: this needs # messages, and your organisation has {left, number} left for the day}}',
+      { count: wanted, left }
+    )
   );
 
 export async function tellClients(

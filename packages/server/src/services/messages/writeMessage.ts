@@ -1,14 +1,18 @@
 // Words a message to a client at the moment of sending, with a link of its own.
 import { readFile } from 'node:fs/promises';
 import {
-  clockTimeIn,
+  DEFAULT_LOCALE,
   formatDate,
+  formatTime,
+  inLocale,
   isNotReached,
   secondsPastDue,
   slotOf,
   slotValues,
+  t,
   toMillis,
   wordMessage,
+  type Locale,
   type MessageKind,
   type MessageValues,
   type Moment,
@@ -27,27 +31,28 @@ import { hashSecret } from '../secrets';
 import { readApproach } from '../tracking/approach';
 import { createTrackingLink } from '../tracking/links';
 
-const ACTIONS: Record<MessageKind, string> = {
-  slot: 'Follow your visit',
-  on_the_way: 'See when they arrive',
-  running_late: 'See when they arrive',
-  done: 'Rate your visit',
-  missed: 'Open your page',
-};
+const actionLabels = (): Record<MessageKind, string> => ({
+  slot: t('Follow your visit'),
+  on_the_way: t('See when they arrive'),
+  running_late: t('See when they arrive'),
+  done: t('Rate your visit'),
+  missed: t('Open your page'),
+});
 
 /** The slot or time that the message gives, or null if it would no longer be true or of use. */
 async function timesFor(
   db: Queryable,
   kind: MessageKind,
   row: TaskRow,
-  moment: Moment
+  moment: Moment,
+  locale: Locale
 ): Promise<Partial<MessageValues> | null> {
   const { nowMs, timezone } = moment;
   const task = showTask(row);
   if (kind === 'slot') {
     const slot = isNotReached(task.state) && slotOf(task);
     return slot && nowMs <= toMillis(slot.end)
-      ? slotValues(slot, timezone)
+      ? inLocale(locale, () => slotValues(slot, timezone))
       : null;
   }
   const { arrivalAt } = await readApproach(db, task, moment);
@@ -57,7 +62,7 @@ async function timesFor(
       : kind === newsOf(row, nowMs);
   if (!holds) return null;
   const at = isNotReached(task.state) ? arrivalAt : task.stateAt;
-  return at ? { time: clockTimeIn(at, timezone) } : {};
+  return at ? { time: inLocale(locale, () => formatTime(at, timezone)) } : {};
 }
 
 /** One token both tracks the task and opts its recipient out, so that a text needs only one link. */
@@ -89,6 +94,13 @@ const loadLogo = (
     ? readFile(files.pathOf(logoStorageKey)).catch(() => undefined)
     : undefined;
 
+/** These marks are not in the alphabet of plain texts, and would more than double their cost. */
+const withPlainMarks = (text: string) =>
+  text
+    .replaceAll('–', '-')
+    .replaceAll('’', "'")
+    .replace(/[\u00a0\u202f]/g, ' ');
+
 export const writeMessage: MailWriter = async (context, mail) => {
   const { db } = context;
   const kind = mail.kind as MessageKind;
@@ -98,32 +110,40 @@ export const writeMessage: MailWriter = async (context, mail) => {
     mail.occasion === occasionOf(task);
   if (!isStillTheirs) return null;
   const organisation = await readOrganisation(db, mail.orgId);
-  const times = await timesFor(db, kind, task, momentOf(context, organisation));
+  const locale = organisation.locale ?? DEFAULT_LOCALE;
+  const times = await timesFor(
+    db,
+    kind,
+    task,
+    momentOf(context, organisation),
+    locale
+  );
   if (!times) return null;
 
-  const { name, phone, wording } = organisation;
-  const { subject, text } = wordMessage(kind, wording[kind], {
-    firm: name,
-    client: task.clientName,
-    address: task.address,
-    date: formatDate(task.date),
-    reference: task.reference,
-    ...times,
-  });
+  const { name: firm, phone, wording } = organisation;
   const { url, ...links } = await linksFor(context, mail);
-  return {
-    ...links,
-    firm: { name, logo: await loadLogo(context, organisation) },
-    subject,
-    paragraphs: [text],
-    action: { label: ACTIONS[kind], url },
-    footnote: phone
-      ? `Questions? Call ${name} on ${phone}.`
-      : 'The link stops working two days after the visit.',
-    // A dash is not in the alphabet of plain texts, and would more than double their cost.
-    sms: `${name}: ${text}\nDetails, or stop these texts: ${url}`.replaceAll(
-      '–',
-      '-'
-    ),
-  };
+  const logo = await loadLogo(context, organisation);
+  return inLocale(locale, () => {
+    const { subject, text } = wordMessage(kind, wording[kind], {
+      firm,
+      client: task.clientName,
+      address: task.address,
+      date: formatDate(task.date),
+      reference: task.reference,
+      ...times,
+    });
+    const details = t('Details, or stop these texts: {url}', { url });
+    return {
+      ...links,
+      locale,
+      firm: { name: firm, logo },
+      subject,
+      paragraphs: [text],
+      action: { label: actionLabels()[kind], url },
+      footnote: phone
+        ? t('Questions? Call {firm} on {phone}.', { firm, phone })
+        : t('The link stops working two days after the visit.'),
+      sms: withPlainMarks(`${firm}: ${text}\n${details}`),
+    };
+  });
 };

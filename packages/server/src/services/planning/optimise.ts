@@ -10,6 +10,7 @@ import {
   OPTIMISE_MIN_TASKS,
   routeKey,
   routeOn,
+  t,
   taskIdsOf,
   toMillis,
   type Moment,
@@ -43,13 +44,18 @@ import {
 
 function checkSize({ tasks }: DriverDay) {
   const open = tasks.filter(task => isOpen(task.state)).length;
-  if (open >= OPTIMISE_MIN_TASKS && open <= OPTIMISE_MAX_TASKS) return;
-  throw new ApiError(
-    422,
-    'task_count',
-    open > OPTIMISE_MAX_TASKS
-      ? `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}. Plan day orders longer routes.`
-      : `Optimise needs ${OPTIMISE_MIN_TASKS} to ${OPTIMISE_MAX_TASKS} open tasks, and this route has ${open}`
+  const [min, max] = [OPTIMISE_MIN_TASKS, OPTIMISE_MAX_TASKS];
+  if (open >= min && open <= max) return;
+  throw new ApiError(422, 'task_count', () =>
+    open > max
+      ? t(
+          'Optimise needs {min, number} to {max, number} open tasks, and this route has {count, number}. Plan day orders longer routes.',
+          { min, max, count: open }
+        )
+      : t(
+          'Optimise needs {min, number} to {max, number} open tasks, and this route has {count, number}',
+          { min, max, count: open }
+        )
   );
 }
 
@@ -92,7 +98,7 @@ const saveOrder = (
   changeOrg(context, seen.driver.orgId, async change => {
     const day = await loadDriverDay(change.tx, change.orgId, seen.route!);
     if (!isDeepStrictEqual(groundsOf(day), groundsOf(seen)))
-      throw conflict('stale_route', MESSAGES.notOptimised());
+      throw conflict('stale_route', MESSAGES.notOptimised);
     const route = day.route!;
     const board = {
       tasks: Object.fromEntries(day.tasks.map(task => [task.id, task])),
@@ -187,6 +193,6 @@ export async function optimiseRoute(
     signal.throwIfAborted();
     const { status, code } =
       cause instanceof ApiError ? cause : { status: 503, code: 'unavailable' };
-    throw new ApiError(status, code, MESSAGES.notOptimised(), { cause });
+    throw new ApiError(status, code, MESSAGES.notOptimised, { cause });
   }
 }

@@ -1,12 +1,13 @@
 // Gathers a day's parcels for their labels, by driver and in route order.
 import {
   describeItem,
-  formatCount,
   formatDate,
   hasLabels,
+  inLocale,
   labelCodeOf,
   OPEN_STATES,
   parcelsOf,
+  t,
   type exportApi,
   type ParsedInput,
   type Task,
@@ -17,6 +18,7 @@ import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { ApiError, invalidField } from '../errors';
 import { loadMemberNames } from '../rows/memberRows';
+import { readOrganisation } from '../rows/organisationRows';
 import { showTasks } from '../rows/taskRows';
 import { LARGE } from '../turns/turns';
 import type { Label } from './pages/drawLabels';
@@ -36,7 +38,13 @@ function labelsOf(task: Task, driverName: string): Label[] {
       task.reference,
       task.items.length > 0 && describeItem(parcel)
     ),
-    place: parcels.length > 1 ? `Item ${index + 1} of ${parcels.length}` : '',
+    place:
+      parcels.length > 1
+        ? t('Item {number} of {count}', {
+            number: index + 1,
+            count: parcels.length,
+          })
+        : '',
     code: labelCodeOf(task, parcel),
   }));
 }
@@ -49,7 +57,7 @@ function withLabels(day: Task[]) {
 
 export async function printLabels(
   { db, log, turns }: ServerContext,
-  { orgId }: Actor,
+  actor: Actor,
   {
     date,
     driverId,
@@ -58,6 +66,7 @@ export async function printLabels(
   }: ParsedInput<typeof exportApi.labels>['query'],
   signal: AbortSignal
 ) {
+  const { orgId } = actor;
   const rows = await db
     .select()
     .from(tasks)
@@ -73,17 +82,20 @@ export async function printLabels(
     .orderBy(tasks.reference, tasks.title)
     .limit(MAX_LABELS + 1);
   if (rows.flatMap(parcelsOf).length > MAX_LABELS)
-    throw invalidField(
-      'driverId',
-      `One PDF can hold ${formatCount(MAX_LABELS)} labels. Print one driver at a time.`
+    throw invalidField('driverId', () =>
+      t('One PDF can hold {max, number} labels. Print one driver at a time.', {
+        max: MAX_LABELS,
+      })
     );
 
-  const [day, names] = await Promise.all([
+  const [day, names, organisation] = await Promise.all([
     showTasks(db, rows),
     loadMemberNames(db, orgId),
+    readOrganisation(db, orgId),
   ]);
+  const locale = organisation.locale ?? actor.locale;
   const driverOf = (task: Task) => names.get(task.driverId) ?? '';
-  const byName = new Intl.Collator('en', { numeric: true }).compare;
+  const byName = new Intl.Collator(actor.locale, { numeric: true }).compare;
   const labels = (taskId ? day : withLabels(day))
     .sort(
       (a, b) =>
@@ -92,14 +104,12 @@ export async function printLabels(
           `${driverOf(b)} ${b.driverId}`
         ) || (a.routeIndex ?? 0) - (b.routeIndex ?? 0)
     )
-    .flatMap(task => labelsOf(task, driverOf(task)));
+    .flatMap(task => inLocale(locale, () => labelsOf(task, driverOf(task))));
   if (labels.length === 0)
-    throw new ApiError(
-      404,
-      'not_found',
-      'There is nothing to label for this date'
+    throw new ApiError(404, 'not_found', () =>
+      t('There is nothing to label for this date')
     );
   return turns.ifLarge(labels.length > LARGE.stops, { orgId, signal }, () =>
-    printPdf({ log, signal }, 'labels', { paper, labels })
+    printPdf({ log, signal, locale }, 'labels', { paper, labels })
   );
 }

@@ -1,4 +1,5 @@
 // Hands a PDF's content to a printing thread.
+import type { Locale } from '@vanward/shared';
 import type { Log } from '../../config/log';
 import { Threads } from '../threads';
 import { HEAVY_JOBS_AT_ONCE } from '../turns/turns';
@@ -11,7 +12,7 @@ let threads: Threads | undefined;
 
 /** Aborting asks the thread to stop. Ending it would make the next PDF wait for a new one to load its fonts. */
 export async function printPdf<Name extends keyof typeof documents>(
-  { log, signal }: { log: Log; signal: AbortSignal },
+  { log, signal, locale }: { log: Log; signal: AbortSignal; locale: Locale },
   name: Name,
   content: Parameters<(typeof documents)[Name]>[0]['content']
 ) {
@@ -23,7 +24,10 @@ export async function printPdf<Name extends keyof typeof documents>(
   });
   const stop = new Int8Array(new SharedArrayBuffer(1));
   signal.addEventListener('abort', () => Atomics.store(stop, 0, 1));
-  const pdf = await threads.run<Uint8Array>({ content, stop }, { name });
+  const pdf = await threads.run<Uint8Array>(
+    { locale, content, stop },
+    { name }
+  );
   signal.throwIfAborted();
   return Buffer.from(pdf);
 }

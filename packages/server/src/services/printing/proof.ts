@@ -6,8 +6,10 @@ import {
   formatShortDistance,
   formatWindow,
   hasProof,
+  inLocale,
   listOutcomeFacts,
   signatureAmong,
+  t,
   visitLabels,
   type Organisation,
   type Proof,
@@ -24,16 +26,16 @@ import { printPdf } from './printPdf';
 
 const PICTURE_SIDE_PX = 1200;
 
-const TITLES = {
-  delivery: 'Proof of delivery',
-  pickup: 'Proof of pickup',
-  service: 'Proof of service',
-};
-const ATTEMPT_TITLES = {
-  delivery: 'Proof of attempted delivery',
-  pickup: 'Proof of attempted pickup',
-  service: 'Proof of attempted service',
-};
+const titles = () => ({
+  delivery: t('Proof of delivery'),
+  pickup: t('Proof of pickup'),
+  service: t('Proof of service'),
+});
+const attemptTitles = () => ({
+  delivery: t('Proof of attempted delivery'),
+  pickup: t('Proof of attempted pickup'),
+  service: t('Proof of attempted service'),
+});
 
 function listFacts(
   task: TaskDetail,
@@ -44,39 +46,50 @@ function listFacts(
   const ending = task.events.findLast(
     ({ id, toState }) => id === visit.endEventId && toState === visit.state
   );
-  const facts = {
-    Mistake: visit.mistakeReason,
-    Task: visit.title,
-    Reference: visit.reference,
-    Client: visit.clientName,
-    Address: visit.address,
-    'Booked for': [
-      formatDate(visit.date, 'shortWithYear'),
-      formatWindow(visit, timezone),
-    ]
-      .filter(Boolean)
-      .join(', '),
-    Arrived: visit.arrivedAt && formatDateTime(visit.arrivedAt, timezone),
-    [visitLabels()[visit.state]]:
+  const booked = [
+    formatDate(visit.date, 'shortWithYear'),
+    formatWindow(visit, timezone),
+  ];
+  const facts: [string, string | false | null | undefined][] = [
+    [t('Mistake'), visit.mistakeReason],
+    [t('Task'), visit.title],
+    [t('Reference'), visit.reference],
+    [t('Client'), visit.clientName],
+    [t('Address'), visit.address],
+    [t('Booked for'), booked.filter(Boolean).join(', ')],
+    [
+      t('Arrived'),
+      visit.arrivedAt && formatDateTime(visit.arrivedAt, timezone),
+    ],
+    [
+      visitLabels()[visit.state],
       ending && `${formatDateTime(ending.at, timezone)} (${timezone})`,
-    [visit.byOffice ? 'Office entry by' : 'Recorded by']: ending?.memberName,
-    'Recorded at':
+    ],
+    [
+      visit.byOffice ? t('Office entry by') : t('Recorded by'),
+      ending?.memberName,
+    ],
+    [
+      t('Recorded at', { context: 'place' }),
       ending?.lat != null &&
-      `${ending.lat.toFixed(5)}, ${ending.lng?.toFixed(5)}`,
-    'From the pin':
+        `${ending.lat.toFixed(5)}, ${ending.lng?.toFixed(5)}`,
+    ],
+    [
+      t('From the pin'),
       ending?.metresFromPin != null &&
-      formatShortDistance(ending.metresFromPin, distanceUnit),
-    Reason: visit.failReason ?? visit.outcome?.officeReason,
-    'Signed by': visit.signerName,
-    Signature:
+        formatShortDistance(ending.metresFromPin, distanceUnit),
+    ],
+    [t('Reason'), visit.failReason ?? visit.outcome?.officeReason],
+    [t('Signed by'), visit.signerName],
+    [
+      t('Signature'),
       visit.signerName &&
-      !hasSignature &&
-      'The driver’s phone has not yet sent the picture of the signature.',
-  };
+        !hasSignature &&
+        t('The driver’s phone has not yet sent the picture of the signature.'),
+    ],
+  ];
   return [
-    ...Object.entries(facts).flatMap(([label, value]) =>
-      value ? { label, value } : []
-    ),
+    ...facts.flatMap(([label, value]) => (value ? { label, value } : [])),
     ...listOutcomeFacts(visit.outcome, currency),
   ];
 }
@@ -95,16 +108,12 @@ const withoutFirmsOwn = (visit: Visit): Visit => ({
 });
 
 function titleOf({ state, type, mistakeReason }: Visit) {
-  if (mistakeReason) return 'Completed by mistake';
-  return (state === 'failed' ? ATTEMPT_TITLES : TITLES)[type];
+  if (mistakeReason) return t('Completed by mistake');
+  return (state === 'failed' ? attemptTitles() : titles())[type];
 }
 
-async function loadPicture(
-  { files }: ServerContext,
-  proof: Proof,
-  timezone: string
-) {
-  const jpeg = await sharp(files.pathOf(proof.storageKey))
+const loadJpeg = ({ files }: ServerContext, proof: Proof) =>
+  sharp(files.pathOf(proof.storageKey))
     .resize(PICTURE_SIDE_PX, PICTURE_SIDE_PX, {
       fit: 'inside',
       withoutEnlargement: true,
@@ -112,11 +121,10 @@ async function loadPicture(
     .flatten({ background: 'white' })
     .jpeg()
     .toBuffer();
-  const kind = proof.kind === 'photo' ? 'Photo' : 'Signature';
-  return {
-    jpeg,
-    caption: `${kind}, ${formatDateTime(proof.takenAt, timezone)}`,
-  };
+
+function captionOf(proof: Proof, timezone: string) {
+  const kind = proof.kind === 'photo' ? t('Photo') : t('Signature');
+  return `${kind}, ${formatDateTime(proof.takenAt, timezone)}`;
 }
 
 export async function printProof(
@@ -132,13 +140,13 @@ export async function printProof(
     : (closingVisit(task.visits) ??
       task.visits.find(({ mistakeReason }) => mistakeReason));
   if (!visit || !hasProof(visit)) {
-    throw conflict(
-      'no_proof',
-      'A task has proof once it is completed or has failed'
+    throw conflict('no_proof', () =>
+      t('A task has proof once it is completed or has failed')
     );
   }
   const organisation = await readOrganisation(context.db, actor.orgId);
   const { name, timezone } = organisation;
+  const locale = organisation.locale ?? actor.locale;
   const proofs = task.proofs.filter(({ id }) => visit.proofIds.includes(id));
   const signature = signatureAmong(proofs);
   const photos = proofs.filter(({ kind }) => kind === 'photo');
@@ -147,17 +155,22 @@ export async function printProof(
   const pictures = [];
   for (const proof of shown) {
     signal.throwIfAborted();
-    pictures.push(await loadPicture(context, proof, timezone));
+    pictures.push({
+      jpeg: await loadJpeg(context, proof),
+      caption: inLocale(locale, () => captionOf(proof, timezone)),
+    });
   }
-  return printPdf({ log: context.log, signal }, 'proof', {
-    title: titleOf(visit),
+  return printPdf({ log: context.log, signal, locale }, 'proof', {
+    title: inLocale(locale, () => titleOf(visit)),
     subtitle: name,
     organisationName: name,
-    facts: listFacts(
-      task,
-      isShop(actor) ? withoutFirmsOwn(visit) : visit,
-      signature !== undefined,
-      organisation
+    facts: inLocale(locale, () =>
+      listFacts(
+        task,
+        isShop(actor) ? withoutFirmsOwn(visit) : visit,
+        signature !== undefined,
+        organisation
+      )
     ),
     pictures,
   });

@@ -1,16 +1,17 @@
 // A driver's day as the rows of a run sheet: its stops with their expected times, and what lies between them.
 import {
-  clockTimeIn,
   describeHoursOn,
   describeItem,
   forecastRoute,
   formatDue,
   formatLoad,
   formatMoney,
+  formatTime,
   isOpen,
   otherHalves,
   pairLabel,
   stateLabels,
+  t,
   type ForecastStep,
   type Load,
   type Organisation,
@@ -25,15 +26,19 @@ export const joined = (...parts: (string | null | false)[]) =>
 
 function describeLoad(load: Load, organisation: Organisation) {
   const goods = formatLoad(load, organisation);
-  return goods && `Load ${goods}`;
+  return goods && t('Load {amount}', { amount: goods });
 }
 
 const describeNeeds = (task: Task, other: Task | undefined, timezone: string) =>
   joined(
-    task.priority === 'urgent' && 'Urgent',
+    task.priority === 'urgent' && t('Urgent'),
     !!other && pairLabel(task, other.routeIndex! + 1),
-    !!task.readyAt && `Goods ready from ${clockTimeIn(task.readyAt, timezone)}`,
-    task.skills.length > 0 && `Needs ${task.skills.join(', ')}`
+    !!task.readyAt &&
+      t('Goods ready from {time}', {
+        time: formatTime(task.readyAt, timezone),
+      }),
+    task.skills.length > 0 &&
+      t('Needs {skills}', { skills: task.skills.join(', ') })
   );
 
 const describeOrder = (
@@ -42,8 +47,9 @@ const describeOrder = (
 ) =>
   joined(
     items.map(describeItem).join(', '),
-    !!amountDue && `Collect ${formatMoney(amountDue, currency)}`,
-    photoRequired && 'Photo required'
+    !!amountDue &&
+      t('Collect {amount}', { amount: formatMoney(amountDue, currency) }),
+    photoRequired && t('Photo required')
   );
 
 function describeStop(
@@ -52,7 +58,7 @@ function describeStop(
   organisation: Organisation
 ): Omit<PrintedStop, 'needs'> {
   const { timezone } = organisation;
-  const asked = task.signatureRequired ? 'Time and signature' : 'Time';
+  const asked = task.signatureRequired ? t('Time and signature') : t('Time');
   return {
     number: task.routeIndex! + 1,
     address: task.address,
@@ -66,13 +72,19 @@ function describeStop(
       describeOrder(task, organisation),
       task.standingNote,
       task.notes,
-      task.clientNote && `From the client: ${task.clientNote}`,
+      task.clientNote &&
+        t('From the client: {note}', { note: task.clientNote }),
     ]
       .filter(Boolean)
       .join('\n'),
-    expected: expectedMs ? `About ${clockTimeIn(expectedMs, timezone)}` : '',
+    expected: expectedMs
+      ? t('About {time}', { time: formatTime(expectedMs, timezone) })
+      : '',
     window: formatDue(task, timezone) ?? '',
-    work: `${task.durationMin} min ${task.type}`,
+    work: t(
+      '{type, select, pickup {{minutes} min pickup} service {{minutes} min service} other {{minutes} min delivery}}',
+      { type: task.type, minutes: task.durationMin }
+    ),
     load: describeLoad(task, organisation),
     signOff: isOpen(task.state) ? asked : stateLabels()[task.state],
     needsSignature: isOpen(task.state) && task.signatureRequired,
@@ -93,7 +105,7 @@ export function runSheetRows(
     load?: Load
   ): PrintedEvent => ({
     title: joined(title, !!load && describeLoad(load, organisation)),
-    time: [...new Set(times.map(ms => clockTimeIn(ms, timezone)))].join('–'),
+    time: [...new Set(times.map(ms => formatTime(ms, timezone)))].join('–'),
   });
   const unlisted = new Map(
     day.tasks
@@ -109,9 +121,13 @@ export function runSheetRows(
 
   function rowOf(step: ForecastStep) {
     const times = [step.startMs, step.endMs];
-    if (step.kind === 'break') return event('Break', times);
-    if (step.kind === 'reload') return event('Reload', times, step.aboard);
-    if (step.kind === 'end') return event(`End at ${endPlace?.address}`, times);
+    if (step.kind === 'break') return event(t('Break'), times);
+    if (step.kind === 'reload') return event(t('Reload'), times, step.aboard);
+    if (step.kind === 'end')
+      return event(
+        t('End at {address}', { address: endPlace!.address }),
+        times
+      );
     const task = unlisted.get(step.taskId)!;
     unlisted.delete(task.id);
     const expectedMs = forecast.arrivals.get(task.id)?.atMs;
@@ -122,7 +138,7 @@ export function runSheetRows(
   const [first] = forecast.steps;
   if (first && startPlace && day.begun.length === 0) {
     const leavesMs = first.startMs - first.waitMs - first.driveMs;
-    const title = `Leave ${startPlace.address}`;
+    const title = t('Leave {address}', { address: startPlace.address });
     ahead.unshift(event(title, [leavesMs], forecast.tripLoad));
   }
   const behind = [...unlisted.values()].map(task => stopRow(task));

@@ -1,9 +1,9 @@
 // Gathers a day's routes for printing.
 import {
-  formatCount,
   formatDate,
   formatDistance,
-  plural,
+  inLocale,
+  t,
   type exportApi,
   type Organisation,
   type ParsedInput,
@@ -29,19 +29,20 @@ function summarise(
   stopCount: number,
   { distanceUnit }: Organisation
 ) {
-  const distance =
-    formatDistance(route.distanceM, distanceUnit) +
-    (route.estimated ? ' (straight-line estimate)' : '');
+  const distance = formatDistance(route.distanceM, distanceUnit);
   return joined(
-    `Run sheet for ${formatDate(route.date, 'fullWithYear')}`,
-    plural(stopCount, { one: '1 stop', other: count => `${count} stops` }),
-    route.measured && distance
+    t('Run sheet for {date}', { date: formatDate(route.date, 'fullWithYear') }),
+    t('{count, plural, one {# stop} other {# stops}}', { count: stopCount }),
+    route.measured &&
+      (route.estimated
+        ? t('{distance} (straight-line estimate)', { distance })
+        : distance)
   );
 }
 
 export async function printRunSheets(
   { db, log, clock, turns }: ServerContext,
-  { orgId }: Actor,
+  { orgId, locale }: Actor,
   { date, driverId }: ParsedInput<typeof exportApi.runSheets>['query'],
   signal: AbortSignal
 ) {
@@ -53,7 +54,7 @@ export async function printRunSheets(
       driverId ? eq(members.id, driverId) : undefined
     )
   );
-  team.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
+  team.sort((a, b) => a.name.localeCompare(b.name, locale, { numeric: true }));
 
   const stopCount = await db.$count(
     tasks,
@@ -66,9 +67,10 @@ export async function printRunSheets(
     )
   );
   if (stopCount > MAX_PRINTED_STOPS)
-    throw invalidField(
-      'driverId',
-      `One PDF can hold ${formatCount(MAX_PRINTED_STOPS)} stops. Print one driver at a time.`
+    throw invalidField('driverId', () =>
+      t('One PDF can hold {max, number} stops. Print one driver at a time.', {
+        max: MAX_PRINTED_STOPS,
+      })
     );
 
   const days = await loadDriverDays(db, orgId, team, date);
@@ -77,20 +79,18 @@ export async function printRunSheets(
   const sheets = days.flatMap(day => {
     const stops = day.tasks.filter(task => task.state !== 'cancelled');
     if (!day.route || stops.length === 0) return [];
-    return {
+    return inLocale(locale, () => ({
       title: day.driver.name,
       subtitle: summarise(day.route, stops.length, organisation),
       organisationName: organisation.name,
       rows: runSheetRows(day, organisation, clock.now().getTime()),
-    };
+    }));
   });
   if (sheets.length === 0)
-    throw new ApiError(
-      404,
-      'not_found',
-      'There is no route to print for this date'
+    throw new ApiError(404, 'not_found', () =>
+      t('There is no route to print for this date')
     );
   return turns.ifLarge(stopCount > LARGE.stops, { orgId, signal }, () =>
-    printPdf({ log, signal }, 'runSheets', sheets)
+    printPdf({ log, signal, locale }, 'runSheets', sheets)
   );
 }

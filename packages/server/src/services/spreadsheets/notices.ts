@@ -1,39 +1,45 @@
 // What the preview says about a sheet as a whole.
-import { plural, type ImportColumn } from '@vanward/shared';
+import { t, type ImportColumn } from '@vanward/shared';
 import { quote } from './cells/text';
 
 const listed = (texts: string[]) => texts.map(quote).join(', ');
 
 export const NOTICES = {
-  loadsRounded: 'Loads are whole numbers, so fractions were rounded up.',
-  pairs:
-    'A row with both addresses is a linked pickup and drop. For goods that leave from your depot, leave the pickup’s columns out.',
+  loadsRounded: () =>
+    t('Loads are whole numbers, so fractions were rounded up.'),
+  pairs: () =>
+    t(
+      'A row with both addresses is a linked pickup and drop. For goods that leave from your depot, leave the pickup’s columns out.'
+    ),
   checkLetters: (words: string[]) =>
-    `Check the letters in ${listed(words)}. If they are wrong, choose another encoding.`,
+    t(
+      'Check the letters in {words}. If they are wrong, choose another encoding.',
+      { words: listed(words) }
+    ),
   hiddenRows: (count: number) =>
-    plural(count, {
-      one: '1 row is hidden in the spreadsheet, and was left out.',
-      other: rows =>
-        `${rows} rows are hidden in the spreadsheet, and were left out.`,
-    }),
+    t(
+      '{count, plural, one {# row is hidden in the spreadsheet, and was left out.} other {# rows are hidden in the spreadsheet, and were left out.}}',
+      { count }
+    ),
   importedBefore: (count: number) =>
-    plural(count, {
-      one: '1 row has no reference, and is the same as one already imported for its day. It adds no task.',
-      other: rows =>
-        `${rows} rows have no reference, and are the same as rows already imported for their day. They add no tasks.`,
-    }),
+    t(
+      '{count, plural, one {# row has no reference, and is the same as one already imported for its day. It adds no task.} other {# rows have no reference, and are the same as rows already imported for their day. They add no tasks.}}',
+      { count }
+    ),
   pastDays: (count: number) =>
-    plural(count, {
-      one: '1 new task is for a day that has passed.',
-      other: tasks => `${tasks} new tasks are for days that have passed.`,
-    }),
+    t(
+      '{count, plural, one {# new task is for a day that has passed.} other {# new tasks are for days that have passed.}}',
+      { count }
+    ),
 };
 
 const UNUSED = {
-  dates: (headings: string) => `The dates under ${headings} are not used.`,
-  times: (headings: string) => `The times under ${headings} are not used.`,
+  dates: (headings: string) =>
+    t('The dates under {headings} are not used.', { headings }),
+  times: (headings: string) =>
+    t('The times under {headings} are not used.', { headings }),
   addresses: (headings: string) =>
-    `The addresses under ${headings} are not used.`,
+    t('The addresses under {headings} are not used.', { headings }),
 };
 
 export const unusedColumnNotices = (columns: ImportColumn[]) =>

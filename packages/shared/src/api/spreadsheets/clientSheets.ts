@@ -1,5 +1,7 @@
 // The client list from a spreadsheet, and back out as one.
 import { z } from 'zod';
+import { perLocale } from '../../i18n/currentLocale';
+import { t } from '../../i18n/translate';
 import { clientFieldsSchema } from '../clients/client';
 import { endpoint } from '../endpoint';
 import { idSchema } from '../fields';
@@ -13,35 +15,34 @@ import {
 } from './importPreview';
 
 /** Those that a sheet of tasks has too go by the same names. */
-export const clientColumnLabels = () =>
-  ({
-    clientNumber: importFieldLabels().clientNumber,
-    clientName: 'Name',
-    title: 'Company',
-    address: importFieldLabels().address,
-    houseNumber: importFieldLabels().houseNumber,
-    addressExtra: importFieldLabels().addressExtra,
-    town: importFieldLabels().town,
-    region: importFieldLabels().region,
-    postcode: importFieldLabels().postcode,
-    country: importFieldLabels().country,
-    lat: importFieldLabels().lat,
-    lng: importFieldLabels().lng,
-    coordinates: importFieldLabels().coordinates,
-    clientPhone: 'Phone',
-    clientEmail: 'E-mail',
-    notes: 'Standing note',
-    durationMin: 'Usual duration (min)',
-    driver: 'Usual driver',
-    hours: 'Opening hours',
-    hours1: 'Monday',
-    hours2: 'Tuesday',
-    hours3: 'Wednesday',
-    hours4: 'Thursday',
-    hours5: 'Friday',
-    hours6: 'Saturday',
-    hours7: 'Sunday',
-  }) as const;
+export const clientColumnLabels = perLocale(() => ({
+  clientNumber: importFieldLabels().clientNumber,
+  clientName: t('Name'),
+  title: t('Company'),
+  address: importFieldLabels().address,
+  houseNumber: importFieldLabels().houseNumber,
+  addressExtra: importFieldLabels().addressExtra,
+  town: importFieldLabels().town,
+  region: importFieldLabels().region,
+  postcode: importFieldLabels().postcode,
+  country: importFieldLabels().country,
+  lat: importFieldLabels().lat,
+  lng: importFieldLabels().lng,
+  coordinates: importFieldLabels().coordinates,
+  clientPhone: t('Phone'),
+  clientEmail: t('E-mail'),
+  notes: t('Standing note'),
+  durationMin: t('Usual duration (min)'),
+  driver: t('Usual driver'),
+  hours: t('Opening hours'),
+  hours1: t('Monday'),
+  hours2: t('Tuesday'),
+  hours3: t('Wednesday'),
+  hours4: t('Thursday'),
+  hours5: t('Friday'),
+  hours6: t('Saturday'),
+  hours7: t('Sunday'),
+}));
 export type ClientColumn = keyof ReturnType<typeof clientColumnLabels>;
 
 const fieldSchema = z.enum(Object.keys(clientColumnLabels()) as ClientColumn[]);

@@ -6,6 +6,7 @@ import { geocodeResultSchema } from '../map/geocode';
 import { TEXT_ENCODINGS } from './encodings';
 import { IMPORT_FIELDS } from './importFields';
 import { taskDraftSchema, taskFieldsSchema } from '../work/tasks';
+import { t } from '../../i18n/translate';
 
 export const IMPORT_LIMITS = {
   bytes: 10 * MEGABYTE,
@@ -51,7 +52,7 @@ export const asJson = <Schema extends z.ZodType>(schema: Schema) =>
       try {
         return JSON.parse(json);
       } catch {
-        check.addIssue('Send this field as JSON');
+        check.addIssue(t('Send this field as JSON'));
         return z.NEVER;
       }
     })

@@ -1,5 +1,6 @@
 // Tasks from a spreadsheet, previewed, saved and undone, and tasks back out as one.
 import { z } from 'zod';
+import { withError } from '../../i18n/translate';
 import { endpoint } from '../endpoint';
 import { dateSchema, idParams, idSchema, instantSchema, text } from '../fields';
 import {
@@ -134,7 +135,7 @@ export const importApi = {
       })
       .refine(({ from, to }) => from <= to, {
         path: ['to'],
-        error: 'The range cannot end before it starts',
+        ...withError('The range cannot end before it starts'),
       }),
     produces: 'text/csv',
   }),

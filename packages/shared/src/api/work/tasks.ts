@@ -163,7 +163,7 @@ export const taskSchema = taskFieldsSchema.extend({
   /** The shop or other software whose API key created it. */
   senderId: idSchema.nullable(),
   senderName: z.string().nullable(),
-  /** Why automatic dispatch gave it no driver. A new state or date clears it. */
+  /** A code, such as `over_capacity`, for why automatic dispatch gave it no driver. A new state or date clears it. */
   dispatchObstacle: z.string().nullable(),
   version: versionSchema,
   createdAt: instantSchema,

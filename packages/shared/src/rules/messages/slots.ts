@@ -1,8 +1,9 @@
 // The slot that a client is told: choosing it, whether it still holds, and how it narrows.
 import type { Slot } from '../../api/messages/toldSlot';
 import type { Task } from '../../api/work/tasks';
-import { clockTimeIn, dateIn, MINUTE_MS, toIso, toMillis } from '../../time';
-import { formatDate } from '../../i18n/dates';
+import { dateIn, MINUTE_MS, toIso, toMillis } from '../../time';
+import { formatDate, formatTime } from '../../i18n/dates';
+import { t } from '../../i18n/translate';
 import type { Forecast } from '../forecast/forecast';
 import { millisAt, timesOf } from '../forecast/itinerary';
 import { formatWindow } from '../windows';
@@ -29,7 +30,7 @@ export const isInSlot = ({ start, end }: Slot, atMs: number) =>
   toMillis(start) <= atMs && atMs <= toMillis(end);
 
 export const formatSlot = ({ start, end }: Slot, zone: string) =>
-  [...new Set([start, end].map(time => clockTimeIn(time, zone)))].join('–');
+  [...new Set([start, end].map(time => formatTime(time, zone)))].join('–');
 
 /** For a message. A night shift's slot may lie after its task's date. */
 export const slotValues = (slot: Slot, zone: string) => ({
@@ -42,7 +43,9 @@ export function formatDue(task: Task, zone: string) {
   const slot = slotOf(task);
   if (!slot) return formatWindow(task, zone);
   const times = formatSlot(slot, zone);
-  return task.toldSlot?.undelivered ? `Not told ${times}` : `Told ${times}`;
+  return task.toldSlot?.undelivered
+    ? t('Not told {slot}', { slot: times })
+    : t('Told {slot}', { slot: times });
 }
 
 /** When the van sets off, or the present if it has. */

@@ -1,4 +1,6 @@
 // The messages that a firm sends its clients, in the standard words or its own.
+import { t } from '../../i18n/translate';
+
 export const MESSAGE_KINDS = [
   'slot',
   'on_the_way',
@@ -26,28 +28,51 @@ export interface Wording {
   text: string;
 }
 
-export const standardWording = (): Record<MessageKind, Wording> => ({
-  slot: {
-    subject: '{firm} is coming on {date}, {slot}',
-    text: 'We will be at {address} on {date}, {slot}.',
-  },
-  on_the_way: {
-    subject: '{firm} is on the way',
-    text: 'Our driver has set off for {address}.',
-  },
-  running_late: {
-    subject: '{firm} is running late',
-    text: 'We are sorry to keep you waiting. We now expect to reach {address} at about {time}.',
-  },
-  done: {
-    subject: 'Your visit from {firm} is complete',
-    text: 'Our driver finished at {address} at {time}. We would like to hear how it went.',
-  },
-  missed: {
-    subject: '{firm} could not complete your visit',
-    text: 'We could not complete our visit to {address} on {date}. If we book another, it will show on your page.',
-  },
-});
+/** Each value stands for itself, so a placeholder has one name in every language. */
+export function standardWording(): Record<MessageKind, Wording> {
+  const [firm, address, date, slot, time] = [
+    '{firm}',
+    '{address}',
+    '{date}',
+    '{slot}',
+    '{time}',
+  ];
+  return {
+    slot: {
+      subject: t('{firm} is coming on {date}, {slot}', { firm, date, slot }),
+      text: t('We will be at {address} on {date}, {slot}.', {
+        address,
+        date,
+        slot,
+      }),
+    },
+    on_the_way: {
+      subject: t('{firm} is on the way', { firm }),
+      text: t('Our driver has set off for {address}.', { address }),
+    },
+    running_late: {
+      subject: t('{firm} is running late', { firm }),
+      text: t(
+        'We are sorry to keep you waiting. We now expect to reach {address} at about {time}.',
+        { address, time }
+      ),
+    },
+    done: {
+      subject: t('Your visit from {firm} is complete', { firm }),
+      text: t(
+        'Our driver finished at {address} at {time}. We would like to hear how it went.',
+        { address, time }
+      ),
+    },
+    missed: {
+      subject: t('{firm} could not complete your visit', { firm }),
+      text: t(
+        'We could not complete our visit to {address} on {date}. If we book another, it will show on your page.',
+        { address, date }
+      ),
+    },
+  };
+}
 
 const ALWAYS = ['firm', 'client', 'address', 'date', 'reference'] as const;
 

@@ -1,6 +1,7 @@
 // How the file itself is read: which of a workbook's sheets, and in which encoding.
 import {
   encodingLabels,
+  t,
   TEXT_ENCODINGS,
   type ImportPreview,
   type TextEncoding,
@@ -14,10 +15,10 @@ interface FileChoicesProps {
   onEncoding: (encoding: TextEncoding) => unknown;
 }
 
-const ENCODING_OPTIONS = TEXT_ENCODINGS.map(value => ({
-  value,
-  label: encodingLabels()[value],
-}));
+function encodingOptions() {
+  const labels = encodingLabels();
+  return TEXT_ENCODINGS.map(value => ({ value, label: labels[value] }));
+}
 
 export default function FileChoices({
   preview,
@@ -28,9 +29,9 @@ export default function FileChoices({
   return (
     <>
       {sheets.length > 1 && (
-        <FieldFrame label="Sheet">
+        <FieldFrame label={t('Sheet')}>
           <SelectBox
-            label="Sheet"
+            label={t('Sheet')}
             options={sheets.map(value => ({ value, label: value }))}
             value={sheet ?? ''}
             onChange={onSheet}
@@ -38,10 +39,10 @@ export default function FileChoices({
         </FieldFrame>
       )}
       {encoding && (
-        <FieldFrame label="Encoding">
+        <FieldFrame label={t('Encoding')}>
           <SelectBox
-            label="Encoding"
-            options={ENCODING_OPTIONS}
+            label={t('Encoding')}
+            options={encodingOptions()}
             value={encoding}
             onChange={onEncoding}
           />

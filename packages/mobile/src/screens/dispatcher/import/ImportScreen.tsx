@@ -1,5 +1,5 @@
 // Import: choose a spreadsheet, confirm its columns, check its rows on the map, and save the good ones.
-import { dateSchema, plural } from '@vanward/shared';
+import { dateSchema, t } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { Banner, Button, useConfirm } from '../../../components/ui';
@@ -13,11 +13,16 @@ import ReviewBoard from './review/ReviewBoard';
 import { useImport, type Review } from './session/useImport';
 
 function subtitleOf({ source, preview }: Review) {
-  const name = 'text' in source ? 'pasted cells' : source.fileName;
-  return plural(new Set(preview.rows.map(({ row }) => row)).size, {
-    one: `1 row from ${name}`,
-    other: count => `${count} rows from ${name}`,
-  });
+  const count = new Set(preview.rows.map(({ row }) => row)).size;
+  return 'text' in source
+    ? t(
+        '{count, plural, one {# row from pasted cells} other {# rows from pasted cells}}',
+        { count }
+      )
+    : t('{count, plural, one {# row from {file}} other {# rows from {file}}}', {
+        count,
+        file: source.fileName,
+      });
 }
 
 /** These headings are new to the organisation, or raise a question. */
@@ -47,9 +52,9 @@ export default function ImportScreen({
 
   const handleStartOver = async () => {
     const question = {
-      title: 'Start over?',
-      message: 'The rows that you corrected have not been imported.',
-      confirmLabel: 'Start over',
+      title: t('Start over?'),
+      message: t('The rows that you corrected have not been imported.'),
+      confirmLabel: t('Start over'),
       destructive: true,
     };
     if (!dirty || (await confirm(question))) close();
@@ -70,7 +75,7 @@ export default function ImportScreen({
   );
   return (
     <ScreenFrame
-      title="Import"
+      title={t('Import')}
       subtitle={review && subtitleOf(review)}
       bare={!!review}
       // On a phone the top of the page may have scrolled away.
@@ -80,7 +85,7 @@ export default function ImportScreen({
         review && (
           <Button
             variant="plain"
-            label="Start over"
+            label={t('Start over')}
             disabled={review.saving}
             onPress={handleStartOver}
           />

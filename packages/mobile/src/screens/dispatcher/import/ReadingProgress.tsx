@@ -1,4 +1,5 @@
 // How far the server has got with a spreadsheet.
+import { t } from '@vanward/shared';
 import { ProgressBar } from '../../../components/ui';
 import { useProgress } from '../../../hooks/server/useProgress';
 
@@ -7,5 +8,5 @@ interface ReadingProgressProps {
 }
 
 export default function ReadingProgress({ id }: ReadingProgressProps) {
-  return <ProgressBar {...useProgress(id, 'Reading the rows')} />;
+  return <ProgressBar {...useProgress(id, t('Reading the rows'))} />;
 }

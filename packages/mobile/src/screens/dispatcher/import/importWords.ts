@@ -1,10 +1,10 @@
 // What an import did or will do, in words.
 import {
   formatDate,
-  plural,
+  t,
   type ImportOutcome,
-  type ImportSummary,
   type ImportRow,
+  type ImportSummary,
 } from '@vanward/shared';
 
 const MAX_DAYS_NAMED = 4;
@@ -16,12 +16,8 @@ export const dayWords = (date: string, today: string) =>
     date.slice(0, 4) === today.slice(0, 4) ? undefined : 'mediumWithYear'
   );
 
-type Forms = Parameters<typeof plural>[1];
-
-const listCounts = (...counts: [number, Forms][]) =>
-  counts
-    .flatMap(([count, forms]) => (count > 0 ? plural(count, forms) : []))
-    .join(', ');
+const listCounts = (...counts: (string | false)[]) =>
+  counts.filter(Boolean).join(', ');
 
 export const outcomeWords = ({
   created,
@@ -30,23 +26,24 @@ export const outcomeWords = ({
   refused,
 }: ImportOutcome) =>
   listCounts(
-    [created, { one: '1 task added', other: count => `${count} tasks added` }],
-    [
-      updated,
-      { one: '1 task updated', other: count => `${count} tasks updated` },
-    ],
-    [
-      skipped,
-      {
-        one: '1 task already started',
-        other: count => `${count} tasks already started`,
-      },
-    ],
-    [
-      refused.length,
-      { one: '1 row held back', other: count => `${count} rows held back` },
-    ]
-  ) || 'These tasks were already imported';
+    created > 0 &&
+      t('{count, plural, one {# task added} other {# tasks added}}', {
+        count: created,
+      }),
+    updated > 0 &&
+      t('{count, plural, one {# task updated} other {# tasks updated}}', {
+        count: updated,
+      }),
+    skipped > 0 &&
+      t(
+        '{count, plural, one {# task already started} other {# tasks already started}}',
+        { count: skipped }
+      ),
+    refused.length > 0 &&
+      t('{count, plural, one {# row held back} other {# rows held back}}', {
+        count: refused.length,
+      })
+  ) || t('These tasks were already imported');
 
 /** A line for each day, such as "Thu 3 Apr: 2 new tasks, 1 update". */
 export function daysWords(days: ImportSummary['days'], today: string) {
@@ -54,19 +51,28 @@ export function daysWords(days: ImportSummary['days'], today: string) {
     .slice(0, MAX_DAYS_NAMED)
     .map(({ date, created, updated }) => {
       const counts = listCounts(
-        [created, { one: '1 new task', other: count => `${count} new tasks` }],
-        [updated, { one: '1 update', other: count => `${count} updates` }]
+        created > 0 &&
+          t('{count, plural, one {# new task} other {# new tasks}}', {
+            count: created,
+          }),
+        updated > 0 &&
+          t('{count, plural, one {# update} other {# updates}}', {
+            count: updated,
+          })
       );
       return `${dayWords(date, today)}: ${counts}`;
     });
-  const rest = listCounts([
-    days.length - MAX_DAYS_NAMED,
-    { one: 'And 1 more day', other: count => `And ${count} more days` },
-  ]);
+  const rest =
+    days.length > MAX_DAYS_NAMED &&
+    t('{count, plural, one {And # more day} other {And # more days}}', {
+      count: days.length - MAX_DAYS_NAMED,
+    });
   return [...lines, rest].filter(Boolean).join('\n');
 }
 
 export function rowName({ row, half }: ImportRow) {
-  if (!half) return `Row ${row}`;
-  return half === 'pickup' ? `Pickup of row ${row}` : `Drop of row ${row}`;
+  if (!half) return t('Row {row}', { row });
+  return half === 'pickup'
+    ? t('Pickup of row {row}', { row })
+    : t('Drop of row {row}', { row });
 }

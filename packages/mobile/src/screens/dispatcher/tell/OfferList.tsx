@@ -1,5 +1,5 @@
 // A day's clients, grouped by whether they are yet to be told.
-import { formatCount, type SlotOffer } from '@vanward/shared';
+import { formatCount, t, type SlotOffer } from '@vanward/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
@@ -20,18 +20,18 @@ interface OfferListProps {
   header?: ReactElement;
 }
 
-const GROUPS: Record<SlotOffer['standing'], string> = {
-  to_tell: 'To tell',
-  bounced: 'Bounced',
-  no_time: 'No time to give',
-  no_contact: 'No way to reach them',
-  opted_out: 'Opted out',
-  told: 'Told',
-};
+const groupTitles = (): Record<SlotOffer['standing'], string> => ({
+  to_tell: t('To tell'),
+  bounced: t('Bounced'),
+  no_time: t('No time to give'),
+  no_contact: t('No way to reach them'),
+  opted_out: t('Opted out'),
+  told: t('Told', { context: 'clients' }),
+});
 
 export default function OfferList({ telling, header }: OfferListProps) {
   const { data, error, refetch, ticked, unticked, tick } = telling;
-  const sections = Object.entries(GROUPS)
+  const sections = Object.entries(groupTitles())
     .map(([key, title]) => ({
       key,
       title,
@@ -53,7 +53,7 @@ export default function OfferList({ telling, header }: OfferListProps) {
         {key === 'to_tell' && offers.length > 1 && (
           <Button
             variant="plain"
-            label={allTicked ? 'Untick all' : 'Tick all'}
+            label={allTicked ? t('Untick all') : t('Tick all')}
             onPress={() =>
               tick(
                 offers.map(offer => offer.taskId),
@@ -71,13 +71,13 @@ export default function OfferList({ telling, header }: OfferListProps) {
       return (
         <EmptyState
           icon={CalendarClock}
-          title="No stops are waiting on this date"
-          message="Plan a day, and its clients can be told from here."
+          title={t('No stops are waiting on this date')}
+          message={t('Plan a day, and its clients can be told from here.')}
         />
       );
     return error ? (
       <ErrorState
-        title="The slots could not be worked out"
+        title={t('The slots could not be worked out')}
         error={error}
         onRetry={refetch}
       />

@@ -1,6 +1,6 @@
 // One client, their slot, and where its message goes.
 import { useNavigation } from '@react-navigation/native';
-import { clockTimeIn, formatSlot, type SlotOffer } from '@vanward/shared';
+import { formatSlot, formatTime, t, type SlotOffer } from '@vanward/shared';
 import { StyleSheet } from 'react-native';
 import DriverMark from '../../../components/tasks/DriverMark';
 import { describeToldSlot } from '../../../components/tasks/taskWords';
@@ -27,12 +27,13 @@ function listFacts(offer: SlotOffer, timezone: string) {
   const state = mailStatus
     ? (reasonFor(mailStatus, offer.byText) ??
       mailStatusWords()[mailStatus].label)
-    : arrivalAt && `Expected ${clockTimeIn(arrivalAt, timezone)}`;
+    : arrivalAt &&
+      t('Expected {time}', { time: formatTime(arrivalAt, timezone) });
   return [
     recipient ?? offer.address,
     standing !== 'opted_out' && state,
-    !offer.driverId && 'No driver yet',
-    offer.missesWindow && 'After its window',
+    !offer.driverId && t('No driver yet'),
+    offer.missesWindow && t('After its window'),
     toldSlot &&
       toldSlot.start !== slot?.start &&
       describeToldSlot(toldSlot, timezone),

@@ -1,5 +1,5 @@
 // The day, the width of its slots, and the message as the first client will read it.
-import { slotValues, wordMessage } from '@vanward/shared';
+import { slotValues, t, wordMessage } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -34,18 +34,18 @@ export default function SlotChoices({
       <OfflineBanner />
       <DateStepper value={date} today={today} onChange={onDateChange} />
       <ScreenSection
-        title="Width of each slot"
-        note="Plans and Optimise keep a slot once it has been told."
+        title={t('Width of each slot')}
+        note={t('Plans and Optimise keep a slot once it has been told.')}
       >
         <PillGroup
-          label="Width of each slot"
+          label={t('Width of each slot')}
           options={slotWidthOptions(slotMin)}
           value={telling.slotMin}
           onChange={telling.setSlotMin}
         />
       </ScreenSection>
       {first?.slot && (
-        <ScreenSection title="What they get">
+        <ScreenSection title={t('What they get')}>
           <MessagePreview
             {...wordMessage('slot', wording.slot, {
               firm: name,

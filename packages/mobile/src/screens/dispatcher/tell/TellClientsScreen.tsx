@@ -1,5 +1,5 @@
 // Tell clients: shows the slot that each of a day's clients would get, and sends them with one press.
-import { dateSchema, plural } from '@vanward/shared';
+import { dateSchema, t } from '@vanward/shared';
 import Send from 'lucide-react-native/icons/send';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ActionBar from '../../../components/layout/ActionBar';
@@ -20,13 +20,12 @@ function mainAction(
   onLeave: () => void
 ) {
   if (data?.offers.every(({ standing }) => standing !== 'to_tell'))
-    return { label: 'Go to Dispatch', onPress: onLeave };
+    return { label: t('Go to Dispatch'), onPress: onLeave };
   const label = chosen.length
-    ? plural(chosen.length, {
-        one: 'Tell 1 client',
-        other: count => `Tell ${count} clients`,
+    ? t('{count, plural, one {Tell # client} other {Tell # clients}}', {
+        count: chosen.length,
       })
-    : 'Tell clients';
+    : t('Tell clients');
   return { label, icon: Send, busy, disabled: !chosen.length, onPress: send };
 }
 
@@ -60,7 +59,7 @@ export default function TellClientsScreen({
   return (
     <ScreenFrame
       bare
-      title="Tell clients"
+      title={t('Tell clients')}
       onBack={() => navigation.goBack()}
       footer={!wide && action}
     >

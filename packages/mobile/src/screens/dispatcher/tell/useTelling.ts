@@ -1,5 +1,5 @@
 // A day's slots as previewed, the clients that the dispatcher has chosen, and the press that tells them.
-import { plural, slotApi, toMillis } from '@vanward/shared';
+import { slotApi, t, toMillis } from '@vanward/shared';
 import { useState } from 'react';
 import { useToast } from '../../../components/ui';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
@@ -37,19 +37,18 @@ export function useTelling(date: string) {
   async function send() {
     const slots = chosen.map(({ taskId, slot }) => ({ taskId, ...slot! }));
     const { told, movedIds } = await tell({ body: { date, slots } });
-    const moved = plural(movedIds.length, {
-      one: '1 stop has just moved, so its client was not told. Check its new slot.',
-      other: count =>
-        `${count} stops have just moved, so their clients were not told. Check their new slots.`,
-    });
+    const moved = t(
+      '{count, plural, one {# stop has just moved, so its client was not told. Check its new slot.} other {# stops have just moved, so their clients were not told. Check their new slots.}}',
+      { count: movedIds.length }
+    );
     if (movedIds.length > 0) return toast({ tone: 'trouble', message: moved });
     toast({
       message: told
-        ? plural(told, {
-            one: 'Telling 1 client',
-            other: count => `Telling ${count} clients`,
-          })
-        : 'They had already been told',
+        ? t(
+            '{count, plural, one {Telling # client} other {Telling # clients}}',
+            { count: told }
+          )
+        : t('They had already been told'),
     });
   }
 

@@ -92,7 +92,7 @@ test('one that nobody can take says why, and is tried again after a shift starts
   day,
 }) => {
   const early = await firm.addTask();
-  expect(await day.outcome(early)).toBe('No driver was on shift');
+  expect(await day.outcome(early)).toBe('none_on_shift');
   const dismissed = await firm.addTask();
   await day.outcome(dismissed);
   await admin
@@ -102,12 +102,10 @@ test('one that nobody can take says why, and is tried again after a shift starts
   await day.startShift(ana, 52.3, { capacity: 5 });
   const heavy = await firm.addTask({ load: 6 });
   const late = await firm.addTask({ windowEnd: day.at('10:10') });
-  expect(await day.outcome(heavy)).toBe('No van has room for its load');
-  expect(await day.outcome(late)).toBe(
-    'No driver can fit it in without being late'
-  );
+  expect(await day.outcome(heavy)).toBe('over_capacity');
+  expect(await day.outcome(late)).toBe('late');
   expect(await day.outcome(early)).toBe(ana.id);
-  expect(await day.outcome(dismissed)).toBe('No driver was on shift');
+  expect(await day.outcome(dismissed)).toBe('none_on_shift');
 
   await editTask(admin, heavy, { load: 5 });
   await expect.poll(() => day.outcome(heavy), { timeout: 30_000 }).toBe(ana.id);
@@ -136,9 +134,7 @@ test('a drop that comes after its pickup is placed with it afresh, unless a pers
 
   expect(await day.outcome(await addDrop(pickup, 8))).toBe(ben.id);
   expect(await day.outcome(pickup)).toBe(ben.id);
-  expect(await day.outcome(await addDrop(other, 11))).toBe(
-    'No van has room for its load'
-  );
+  expect(await day.outcome(await addDrop(other, 11))).toBe('over_capacity');
   const chosen = await firm.addTask({ type: 'pickup', driverId: ana.id });
   expect((await addDrop(chosen, 8)).driverId).toBe(ana.id);
 });
@@ -204,9 +200,7 @@ test('tasks that arrive together, in several processes, fill the vans and overlo
   const outcomes = await Promise.all(tasks.map(day.outcome));
   const countOf = (outcome: string) =>
     outcomes.filter(each => each === outcome).length;
-  expect([ana.id, ben.id, 'No van has room for its load'].map(countOf)).toEqual(
-    [3, 3, 2]
-  );
+  expect([ana.id, ben.id, 'over_capacity'].map(countOf)).toEqual([3, 3, 2]);
 });
 
 test('a fault leaves it in Attention, and the next try passes over a driver whose shift ends meanwhile', async ({
@@ -238,9 +232,7 @@ test('a fault leaves it in Attention, and the next try passes over a driver whos
   await expect(
     runAfter(() => Promise.reject(new Error('No roads')))
   ).rejects.toThrow('No roads');
-  expect(await day.outcome(task)).toBe(
-    'The best driver could not be worked out'
-  );
+  expect(await day.outcome(task)).toBe('not_worked_out');
   await runAfter(() =>
     ana.put('/shift', { onShift: false, at: day.at('10:00') })
   );

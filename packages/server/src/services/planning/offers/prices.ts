@@ -8,6 +8,7 @@ import {
   MAX_PRICED_ROUTE_STOPS,
   otherHalves,
   routeKey,
+  t,
   type Board,
   type Moment,
   type Move,
@@ -117,9 +118,10 @@ export async function priceMove(
       : loadMove(db, actor.orgId, request)
   );
   if (day.waiting.length > MAX_PRICED_ROUTE_STOPS) {
-    throw invalidField(
-      'driverId',
-      `Moves are priced in routes of up to ${MAX_PRICED_ROUTE_STOPS} open stops`
+    throw invalidField('driverId', () =>
+      t('Moves are priced in routes of up to {max, number} open stops', {
+        max: MAX_PRICED_ROUTE_STOPS,
+      })
     );
   }
   const travel = await measureInsertion(

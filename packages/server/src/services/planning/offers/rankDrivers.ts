@@ -1,12 +1,15 @@
 // Best driver: where a task or pair goes best in each driver's route, and at what price.
 import { bestInsertionFirst } from '@vanward/planner';
 import {
+  inLocale,
   isOpen,
   isTask,
   MAX_PRICED_ROUTE_STOPS,
+  t,
   toIso,
   type DriverOffer,
   type DriverRanking,
+  type Locale,
   type Moment,
   type Organisation,
   type RouteStop,
@@ -14,6 +17,7 @@ import {
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import { inSnapshot } from '../../../db/snapshot';
+import type { Actor } from '../../actor';
 import { conflict } from '../../errors';
 import { readOrganisation } from '../../rows/organisationRows';
 import { loadTask, showTask } from '../../rows/taskRows';
@@ -31,7 +35,7 @@ import { jobsIn, type Job } from '../solving/goods';
 import { keepOrdinaryDays } from '../solving/ordinaryDays';
 import { poseProblem } from '../solving/problem';
 import { measureInsertion } from '../solving/Travel';
-import { GOODS_ELSEWHERE, gravityOf, obstacleOf, whyNobody } from './obstacles';
+import { goodsElsewhere, gravityOf, obstacleOf, whyNobody } from './obstacles';
 import { loadOtherHalves } from './otherHalves';
 import { priceOf } from './priceOf';
 
@@ -39,6 +43,7 @@ interface Enquiry {
   context: ServerContext;
   firm: Organisation;
   moment: Moment;
+  locale: Locale;
   job: Job;
   /** Its tasks whose goods are out in a van, and would be handed over on the road. */
   onTheRoad: Task[];
@@ -96,7 +101,7 @@ async function insertInto(
 }
 
 async function offerFor(present: DriverDay, enquiry: Enquiry) {
-  const { job, firm, holderId } = enquiry;
+  const { job, firm, holderId, locale } = enquiry;
   const { date, driver, route } = present;
   const driverId = driver.id;
   const { insertion, before, after } = await insertInto(
@@ -105,17 +110,20 @@ async function offerFor(present: DriverDay, enquiry: Enquiry) {
   );
   const price = priceOf(before, after, job);
   const brokenLimits = driver.off ? after.brokenLimits : price.brokenLimits;
-  const obstacle = obstacleOf(
-    { brokenLimits, addedLateS: after.lateS - before.lateS, insertion },
-    firm
-  );
-  const lacksGoods =
-    holderId &&
-    holderId !== driverId &&
-    gravityOf(obstacle) < gravityOf(GOODS_ELSEWHERE);
+  const obstacle = inLocale(locale, () => {
+    const found = obstacleOf(
+      { brokenLimits, addedLateS: after.lateS - before.lateS, insertion },
+      firm
+    );
+    const lacksGoods =
+      holderId &&
+      holderId !== driverId &&
+      gravityOf(found) < gravityOf(goodsElsewhere());
+    return lacksGoods ? goodsElsewhere() : found;
+  });
   const offer: DriverOffer = {
     ...price,
-    ...(lacksGoods ? GOODS_ELSEWHERE : obstacle),
+    ...obstacle,
     driverId,
     arrivals: job.map(task =>
       toIso(after.forecast.arrivals.get(task.id)!.atMs)
@@ -135,13 +143,15 @@ async function offerFor(present: DriverDay, enquiry: Enquiry) {
   return { offer, insertion, estimated: after.figures.estimated };
 }
 
+type Asker = Pick<Actor, 'orgId' | 'locale'>;
+
 /**
  * Offers a job, which need not be stored, to every active driver or those among `driverIds`. Those
  * whom it fits come first, by the time that it adds; then the rest, by how nearly it fits.
  */
 async function rankDrivers(
   context: ServerContext,
-  orgId: string,
+  { orgId, locale }: Asker,
   job: Job,
   driverIds?: string[]
 ): Promise<DriverRanking> {
@@ -166,6 +176,7 @@ async function rankDrivers(
     context,
     firm,
     moment,
+    locale,
     job,
     onTheRoad: job.filter(task => idsOf(loaded).includes(task.id)),
     holderId: holder?.driver.id,
@@ -185,7 +196,7 @@ async function rankDrivers(
     .map(({ offer }) => offer);
   return {
     offers,
-    nobody: whyNobody(offers),
+    nobody: inLocale(locale, () => whyNobody(offers)),
     estimated: found.some(({ estimated }) => estimated),
   };
 }
@@ -193,23 +204,22 @@ async function rankDrivers(
 /** The same for a stored task, together with its other half of that day. */
 export async function rankDriversForTask(
   context: ServerContext,
-  { orgId }: { orgId: string },
+  { orgId, locale }: Asker,
   taskId: string,
   driverIds?: string[]
 ) {
   const rows = await inSnapshot(context.db, async db => {
     const task = await loadTask(db, orgId, taskId);
     if (!isOpen(task.state))
-      throw conflict(
-        'task_closed',
-        'This task is closed, so it needs no driver'
+      throw conflict('task_closed', () =>
+        t('This task is closed, so it needs no driver')
       );
     const halves = await loadOtherHalves(db, orgId, [task]);
     return [task, ...halves.filter(half => half.date === task.date)];
   });
   return rankDrivers(
     context,
-    orgId,
+    { orgId, locale },
     jobsIn(rows.map(row => showTask(row)))[0]!,
     driverIds
   );

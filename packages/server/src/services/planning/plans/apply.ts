@@ -1,5 +1,5 @@
 // Applying a proposal and undoing it, each whole or not at all. Asking twice does it once.
-import type { RouteVersions } from '@vanward/shared';
+import { t, type RouteVersions } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import { changeOrg } from '../../../db/changeOrg';
 import type { Actor } from '../../actor';
@@ -57,7 +57,7 @@ export const undoPlan = (
     const { date, record, outcome } = await loadPlan(change, id);
     if (outcome === 'undone') return NOTHING_MORE;
     if (!outcome)
-      throw conflict('not_applied', 'This plan has not been applied');
+      throw conflict('not_applied', () => t('This plan has not been applied'));
 
     const rearrangement = await prepareRearrangement(
       change,

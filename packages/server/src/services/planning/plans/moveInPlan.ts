@@ -4,6 +4,7 @@ import {
   applyChange,
   isSameOrder,
   routeOn,
+  t,
   type ParsedInput,
   type planApi,
 } from '@vanward/shared';
@@ -38,9 +39,10 @@ export async function moveInPlan(
       locked && next.tasks[id]!.driverId !== driverId
   );
   if (locked)
-    throw invalidField(
-      'taskIds',
-      `“${locked.title}” is locked to its driver. Move it on Dispatch.`
+    throw invalidField('taskIds', () =>
+      t('“{task}” is locked to its driver. Move it on Dispatch.', {
+        task: locked.title,
+      })
     );
 
   const moved = days

@@ -1,5 +1,5 @@
 // Keeping a proposal for as long as it might be applied or undone.
-import { DAY_MS } from '@vanward/shared';
+import { DAY_MS, t } from '@vanward/shared';
 import { and, eq, lt } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { plans, type PlanRecord } from '../../../db/schema';
@@ -32,7 +32,9 @@ export async function storePlan(
     .values({ createdAt, ...plan })
     .onConflictDoNothing();
   if (!rowCount)
-    throw conflict('plan_exists', 'Another plan has that id. Use a new one.');
+    throw conflict('plan_exists', () =>
+      t('Another plan has that id. Use a new one.')
+    );
 }
 
 export async function loadPlan(

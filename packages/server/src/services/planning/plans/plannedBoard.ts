@@ -6,6 +6,7 @@ import {
   routeOn,
   stepOf,
   stopsIn,
+  t,
   taskIdsOf,
   type Board,
   type Moment,
@@ -56,9 +57,8 @@ export async function loadPlannedBoard(
 ) {
   const plan = await loadPlan(reader, planId);
   if (plan.outcome === 'applied')
-    throw conflict(
-      'stale_plan',
-      'This plan has been applied. Move its stops on Dispatch.'
+    throw conflict('stale_plan', () =>
+      t('This plan has been applied. Move its stops on Dispatch.')
     );
   const { after, adjustments = [] } = plan.record;
   const stored = await checkStillHolds(reader, plan, moment);
@@ -79,9 +79,12 @@ export async function loadPlannedBoard(
     )
   );
   const day = days.find(({ driver }) => driver.id === driverId);
-  if (!day) throw invalidField('driverId', 'Choose a driver of this plan');
+  if (!day)
+    throw invalidField('driverId', () => t('Choose a driver of this plan'));
   if (!taskIds.every(id => waiting.has(id)))
-    throw invalidField('taskIds', 'Choose planned stops that are not started');
+    throw invalidField('taskIds', () =>
+      t('Choose planned stops that are not started')
+    );
   const board = boardOf(days);
   const named = [...new Set(taskIds)].map(id => board.tasks[id]!);
   return { plan, days, board, day, named };

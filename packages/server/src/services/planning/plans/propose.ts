@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   addUpTotals,
+  t,
   type Adjustment,
   type PlanRequest,
   type Proposal,
@@ -78,6 +79,7 @@ export function proposePlan(
       context,
       request,
       moment: momentOf(context, actor),
+      locale: actor.locale,
       signal,
       report,
     });
@@ -111,13 +113,14 @@ const loadStanding = (
     const plan = await loadPlan({ tx, orgId }, planId);
     const { choices, leftOutIds, after, adjustments = [] } = plan.record;
     if (!choices)
-      throw conflict(
-        'stale_plan',
-        'This plan was made before an upgrade. Plan again.'
+      throw conflict('stale_plan', () =>
+        t('This plan was made before an upgrade. Plan again.')
       );
     const leftOut = new Set(leftOutIds);
     if (!taskIds.every(id => leftOut.has(id)))
-      throw invalidField('taskIds', 'Choose tasks that this plan leaves out');
+      throw invalidField('taskIds', () =>
+        t('Choose tasks that this plan leaves out')
+      );
 
     const isApplied = plan.outcome === 'applied';
     if (!isApplied)
@@ -156,7 +159,13 @@ export const proposeRemedy = (
       actor,
       asked
     );
-    const job = { context, request, moment: momentOf(context, actor), signal };
+    const job = {
+      context,
+      request,
+      moment: momentOf(context, actor),
+      locale: actor.locale,
+      signal,
+    };
     const order = new Map(asked.taskIds.map((id, index) => [id, index]));
     return makeProposal(job, workload, async ground => {
       const adjusted = adjustWorkload(ground, earlier);

@@ -1,8 +1,8 @@
 // What one plan works on: the chosen drivers' days and the tasks to share among them.
 import {
-  formatCount,
   isOpen,
   MAX_PLAN_STOPS,
+  t,
   type Organisation,
   type PlanRequest,
   type Task,
@@ -43,7 +43,9 @@ export async function loadWorkload(
 ): Promise<Workload> {
   const drivers = await listDrivers(db, orgId, driverIds);
   if (drivers.length < new Set(driverIds).size)
-    throw invalidField('driverIds', 'Choose active drivers from your team');
+    throw invalidField('driverIds', () =>
+      t('Choose active drivers from your team')
+    );
 
   const isOfDay = and(eq(tasks.orgId, orgId), eq(tasks.date, date));
   const isUnassigned = eq(tasks.state, 'unassigned');
@@ -56,11 +58,11 @@ export async function loadWorkload(
     and(isOfDay, or(isUnassigned, isTheirs))
   );
   if (count > MAX_PLAN_STOPS) {
-    throw new ApiError(
-      422,
-      'too_many_stops',
-      `A plan takes up to ${formatCount(MAX_PLAN_STOPS)} stops, and this one has ${formatCount(count)}. ` +
-        'Give some to other drivers or another date first.'
+    throw new ApiError(422, 'too_many_stops', () =>
+      t(
+        'A plan takes up to {max, number} stops, and this one has {count, number}. Give some to other drivers or another date first.',
+        { max: MAX_PLAN_STOPS, count }
+      )
     );
   }
 

@@ -1,5 +1,6 @@
 // A plan's left-out stops as the API gives them: one by one, and by cause with the remedy for each cause.
 import {
+  inLocale,
   subjectOf,
   type Adjustment,
   type LeftOutGroup,
@@ -56,7 +57,7 @@ async function explainCause(
   const stopCount = [...(found?.placed.keys() ?? [])].flat().length;
   const group: LeftOutGroup = {
     cause,
-    title: titleFor(cause, jobs, setting),
+    title: inLocale(job.locale, () => titleFor(cause, jobs, setting)),
     taskIds: idsOf(jobs.flat()),
     remedy:
       found && stopCount > 0
@@ -78,9 +79,9 @@ async function explainCause(
     member.tasks.map((task): UnplannedStop => ({
       taskId: task.id,
       cause,
-      reason: reasonFor(member, setting),
+      reason: inLocale(job.locale, () => reasonFor(member, setting)),
       remedy: {
-        message: describeRemedy(member, setting),
+        message: inLocale(job.locale, () => describeRemedy(member, setting)),
         driverId: member.remedy?.driver.id ?? null,
         ...newLimits(member.remedy?.adjustments ?? [], task),
       },

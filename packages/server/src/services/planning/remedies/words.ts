@@ -2,17 +2,18 @@
 import {
   describeAdjustment,
   formatAmount,
-  formatCount,
+  formatList,
   MAX_ROUTE_STOPS,
   missingSkills,
   openTimesOf,
-  plural,
   secondsLate,
+  t,
   toMillis,
   workingDay,
   type LeftOutCause,
   type Load,
   type Moment,
+  type Words,
 } from '@vanward/shared';
 import { isReadyTooLate } from '../plans/setAside';
 import type { Workload } from '../plans/workload';
@@ -20,8 +21,6 @@ import { loadOfJob, type Job } from '../solving/goods';
 import type { LeftOutJob } from './leftOut';
 
 type Setting = Pick<Workload, 'firm' | 'days'> & Moment;
-
-const list = new Intl.ListFormat('en-GB');
 
 const driversAtWork = ({ days }: Setting) =>
   days.map(day => day.driver).filter(driver => !driver.off);
@@ -57,21 +56,21 @@ function whyTooHeavy(job: Job, setting: Setting) {
   ];
   if (byWeight)
     return fitsNoVan
-      ? `Its weight of ${weight} is too much for any chosen van`
-      : `No van has room left for its weight of ${weight}`;
+      ? t('Its weight of {weight} is too much for any chosen van', { weight })
+      : t('No van has room left for its weight of {weight}', { weight });
   return fitsNoVan
-    ? `Its load of ${load} is too heavy for any chosen van`
-    : `No van has room left for its load of ${load}`;
+    ? t('Its load of {load} is too heavy for any chosen van', { load })
+    : t('No van has room left for its load of {load}', { load });
 }
 
 function whyNotInWindow(job: Job, setting: Setting) {
   const { nowMs, timezone } = setting;
   if (job.some(task => secondsLate(task, nowMs) > 0))
-    return 'Its window has already closed';
+    return t('Its window has already closed');
   if (job.some(isReadyTooLate))
-    return 'Its goods are not ready until its window has closed';
+    return t('Its goods are not ready until its window has closed');
   if (job.some(task => openTimesOf(task) && !task.windowEnd))
-    return 'No chosen driver can reach it while its client is open';
+    return t('No chosen driver can reach it while its client is open');
   const opensAfterHours = job.some(
     ({ windowStart, date }) =>
       windowStart &&
@@ -82,8 +81,8 @@ function whyNotInWindow(job: Job, setting: Setting) {
       )
   );
   return opensAfterHours
-    ? 'Its window opens after working hours end'
-    : 'No chosen driver can reach it within its window';
+    ? t('Its window opens after working hours end')
+    : t('No chosen driver can reach it within its window');
 }
 
 /** Names the skills that nobody has, or else those that nobody has together. */
@@ -101,11 +100,13 @@ function whoLacks(jobs: Job[], { days }: Setting) {
     { skills: days.flatMap(day => day.driver.skills) }
   );
   if (unheld.length === 0)
-    return `No chosen driver has all of the skills ${list.format(needed)}`;
-  return plural(unheld.length, {
-    one: `No chosen driver has the skill ${unheld[0]}`,
-    other: () => `No chosen driver has the skills ${list.format(unheld)}`,
-  });
+    return t('No chosen driver has all of the skills {skills}', {
+      skills: formatList(needed),
+    });
+  return t(
+    '{count, plural, one {No chosen driver has the skill {skills}} other {No chosen driver has the skills {skills}}}',
+    { count: unheld.length, skills: formatList(unheld) }
+  );
 }
 
 export function reasonFor({ tasks, cause }: LeftOutJob, setting: Setting) {
@@ -118,26 +119,28 @@ export function reasonFor({ tasks, cause }: LeftOutJob, setting: Setting) {
       return whoLacks([tasks], setting);
     case 'no_hours':
       return tasks.some(task => task.skills.length > 0)
-        ? 'No driver with its skills has hours left for it'
-        : 'No chosen driver has hours left for it';
+        ? t('No driver with its skills has hours left for it')
+        : t('No chosen driver has hours left for it');
     case 'day_too_long':
-      return 'It would take a driver past their longest day';
+      return t('It would take a driver past their longest day');
     case 'client_closed':
       return tasks.some(task => openTimesOf(task)?.length === 0)
-        ? 'Its client is closed on this day'
-        : 'Its client is closed during its window';
+        ? t('Its client is closed on this day')
+        : t('Its client is closed during its window');
     case 'not_ready':
-      return 'Its goods are not ready in time for any van';
+      return t('Its goods are not ready in time for any van');
     case 'day_off':
-      return 'Every driver who could do it has the day off';
+      return t('Every driver who could do it has the day off');
     case 'no_goods':
       return tasks[0]!.flags.includes('pickup_missed')
-        ? 'Its pickup was not made'
-        : 'Its goods are with a driver who is not in this plan';
+        ? t('Its pickup was not made')
+        : t('Its goods are with a driver who is not in this plan');
     case 'route_full':
-      return `A route takes up to ${MAX_ROUTE_STOPS} stops`;
+      return t('A route takes up to {max, number} stops', {
+        max: MAX_ROUTE_STOPS,
+      });
     case 'no_road':
-      return 'No road on the map leads there';
+      return t('No road on the map leads there');
   }
 }
 
@@ -146,16 +149,16 @@ export function describeRemedy(
   { firm }: Setting
 ) {
   if (cause === 'no_road')
-    return 'Move its pin to the nearest street, or assign it by hand';
-  if (cause === 'no_goods') return 'Assign it by hand, or cancel it';
-  if (!remedy) return 'Choose another driver too, or move it to another day';
-  const { name } = remedy.driver;
-  const changes = list.format(
+    return t('Move its pin to the nearest street, or assign it by hand');
+  if (cause === 'no_goods') return t('Assign it by hand, or cancel it');
+  if (!remedy) return t('Choose another driver too, or move it to another day');
+  const driver = remedy.driver.name;
+  const changes = formatList(
     remedy.adjustments.map(found => describeAdjustment(found, firm))
   );
   return changes
-    ? `${name} could take it with ${changes}`
-    : `${name} could take it`;
+    ? t('{driver} could take it with {changes}', { driver, changes })
+    : t('{driver} could take it', { driver });
 }
 
 function excessOf(jobs: Job[], setting: Setting) {
@@ -169,25 +172,27 @@ function excessOf(jobs: Job[], setting: Setting) {
       setting
     ).byWeight
   )
-    return `${formatAmount(weight, weightUnit)} too heavy`;
+    return t('{weight} too heavy', {
+      weight: formatAmount(weight, weightUnit),
+    });
   return loadUnit
-    ? `${formatAmount(load, loadUnit)} too many`
-    : `No room for a load of ${formatCount(load)}`;
+    ? t('{load} too many', { load: formatAmount(load, loadUnit) })
+    : t('No room for a load of {load, number}', { load });
 }
 
-const TITLES: Record<Exclude<LeftOutCause, 'too_heavy' | 'skills'>, string> = {
-  no_hours: 'Not enough working hours',
-  day_too_long: 'Past the longest day',
-  window: 'Cannot be reached in time',
-  client_closed: 'The client is closed',
-  not_ready: 'Goods not ready in time',
-  day_off: 'Needs a driver who is off',
-  no_goods: 'No goods to deliver',
-  route_full: 'The routes are full',
-  no_road: 'Off the roads',
+const TITLES: Record<Exclude<LeftOutCause, 'too_heavy' | 'skills'>, Words> = {
+  no_hours: () => t('Not enough working hours'),
+  day_too_long: () => t('Past the longest day'),
+  window: () => t('Cannot be reached in time'),
+  client_closed: () => t('The client is closed'),
+  not_ready: () => t('Goods not ready in time'),
+  day_off: () => t('Needs a driver who is off'),
+  no_goods: () => t('No goods to deliver'),
+  route_full: () => t('The routes are full'),
+  no_road: () => t('Off the roads'),
 };
 
 export function titleFor(cause: LeftOutCause, jobs: Job[], setting: Setting) {
   if (cause === 'too_heavy') return excessOf(jobs, setting);
-  return cause === 'skills' ? whoLacks(jobs, setting) : TITLES[cause];
+  return cause === 'skills' ? whoLacks(jobs, setting) : TITLES[cause]();
 }

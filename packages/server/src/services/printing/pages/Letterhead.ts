@@ -1,4 +1,5 @@
 // The pages that every PDF is printed on: a title and the product's mark above, the firm and page number below.
+import { t } from '@vanward/shared';
 import { BRAND } from '../../brand';
 import { breakLines, drawLines, heightOf, type Line } from '../type/lines';
 import { STYLES } from './styles';
@@ -75,11 +76,15 @@ export class Letterhead {
         x: LEFT,
         y: FOOTER_TOP,
       });
-      drawLines(pdf, small(`Page ${page + 1} of ${count}`), {
-        x: RIGHT,
-        y: FOOTER_TOP,
-        anchor: 1,
-      });
+      drawLines(
+        pdf,
+        small(t('Page {page} of {count}', { page: page + 1, count })),
+        {
+          x: RIGHT,
+          y: FOOTER_TOP,
+          anchor: 1,
+        }
+      );
     }
     pdf.flushPages();
   }
@@ -107,7 +112,7 @@ export class Letterhead {
       .lineJoin('round')
       .stroke(BRAND.paper)
       .restore();
-    drawLines(pdf, breakLines(pdf, 'Vanward', STYLES.wordmark), {
+    drawLines(pdf, breakLines(pdf, BRAND.name, STYLES.wordmark), {
       x: RIGHT,
       y: TOP + 5.5,
       anchor: 1,

@@ -51,7 +51,7 @@ function drawLabel(pdf: PDFKit.PDFDocument, label: Label) {
     pdf,
     [
       ...fit(label.stop, STYLES.stop, STOP_WIDTH),
-      ...fit(label.place, STYLES.detail, STOP_WIDTH),
+      ...fit(label.place, STYLES.detail, STOP_WIDTH, 2),
     ],
     { x: WIDTH - MARGIN, y: MARGIN - 8, anchor: 1 }
   );

@@ -1,6 +1,6 @@
 // The proof of one visit: its facts, then signatures and photos.
 import { BRAND } from '../../brand';
-import { breakLines, drawLines } from '../type/lines';
+import { breakLines, drawLines, heightOf } from '../type/lines';
 import { LEFT, Letterhead, RIGHT, type Heading } from './Letterhead';
 import { STYLES } from './styles';
 
@@ -14,7 +14,7 @@ export interface PrintedProof extends Heading {
   pictures: Picture[];
 }
 
-const VALUE_LEFT = LEFT + 110;
+const VALUE_LEFT = LEFT + 140;
 const GAP = 16;
 const FRAME = { width: (RIGHT - LEFT - GAP) / 2, height: 180, padding: 6 };
 const PICTURE_ROW_HEIGHT = GAP + FRAME.height + 14;
@@ -44,10 +44,16 @@ function drawPicture(
 export function drawProof(pdf: PDFKit.PDFDocument, proof: PrintedProof) {
   const pages = new Letterhead(pdf, proof);
   for (const { label, value } of proof.facts) {
+    const labelLines = breakLines(
+      pdf,
+      label,
+      STYLES.label,
+      VALUE_LEFT - LEFT - 8
+    );
     pages.addRow(
       breakLines(pdf, value, STYLES.body, RIGHT - VALUE_LEFT),
-      { x: VALUE_LEFT },
-      y => drawLines(pdf, breakLines(pdf, label, STYLES.label), { x: LEFT, y })
+      { x: VALUE_LEFT, minHeight: heightOf(labelLines) },
+      y => drawLines(pdf, labelLines, { x: LEFT, y })
     );
   }
   for (const [index, picture] of proof.pictures.entries()) {

@@ -33,7 +33,8 @@ const PIN_RADIUS = 11;
 const BOX = { width: 124, height: 40 };
 const PLACE_LEFT = LEFT + 32;
 const BOX_LEFT = RIGHT - BOX.width;
-const TIMING_WIDTH = 92;
+/** Holds "10:30 AM–12:30 PM" on one line. */
+const TIMING_WIDTH = 108;
 const TIMING_LEFT = BOX_LEFT - TIMING_WIDTH - 8;
 const PLACE_WIDTH = TIMING_LEFT - PLACE_LEFT - 12;
 
@@ -56,7 +57,8 @@ function drawStop(pages: Letterhead, stop: PrintedStop) {
   const signOff = breakLines(
     pdf,
     stop.signOff,
-    stop.needsSignature ? STYLES.demand : STYLES.caption
+    stop.needsSignature ? STYLES.demand : STYLES.caption,
+    BOX.width - 12
   );
 
   pages.addRow(place, { x: PLACE_LEFT, minHeight }, y => {

@@ -11,6 +11,7 @@ export const calendar = {
 
 export async function read(source: string, choices: ImportChoices = {}) {
   const { reading } = await readSheet({
+    locale: 'en-GB',
     source,
     choices,
     calendar,

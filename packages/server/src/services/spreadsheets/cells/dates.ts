@@ -5,6 +5,7 @@ import {
   dateSchema,
   daysBetween,
   formatDate,
+  t,
   type DateOrder,
 } from '@vanward/shared';
 import { CellProblem, quote } from './text';
@@ -136,10 +137,19 @@ export function chooseDate(
   const { dayFirst = readings.monthFirst, monthFirst = readings.dayFirst } =
     readings;
   if (!dayFirst || !monthFirst)
-    throw new CellProblem(`${quote(text)} is not a day from 2000 to 2099.`);
+    throw new CellProblem(
+      t('{cell} is not a day from 2000 to 2099.', { cell: quote(text) })
+    );
   if (dayFirst !== monthFirst && !order)
     throw new CellProblem(
-      `${quote(text)} could be ${formatDate(dayFirst, 'long')} or ${formatDate(monthFirst, 'long')}. Say whether the day or the month comes first.`,
+      t(
+        '{cell} could be {date} or {otherDate}. Say whether the day or the month comes first.',
+        {
+          cell: quote(text),
+          date: formatDate(dayFirst, 'long'),
+          otherDate: formatDate(monthFirst, 'long'),
+        }
+      ),
       'dateOrder'
     );
   return order === 'monthFirst' ? monthFirst : dayFirst;

@@ -1,4 +1,5 @@
 // Decides whether times typed without am or pm, such as 9-5, mean the morning or the afternoon.
+import { t } from '@vanward/shared';
 import { NOON, type Clock } from './moments';
 import { CellProblem, quote } from './text';
 
@@ -22,7 +23,9 @@ function settleFirst(
   if (asTyped || minutes >= SURELY_MORNING) return minutes;
   if (minutes < SURELY_AFTERNOON) return minutes + NOON;
   throw new CellProblem(
-    `${quote(text)} could be morning or afternoon. Add am or pm.`
+    t('{cell} could be morning or afternoon. Add am or pm.', {
+      cell: quote(text),
+    })
   );
 }
 

@@ -2,6 +2,7 @@
 import {
   hasOwnIds,
   MAX_ITEMS,
+  t,
   type ImportCells,
   type Item,
 } from '@vanward/shared';
@@ -17,6 +18,9 @@ const BETWEEN_ITEMS = /[;|]|,(?= ?\d+ ?[x×] )|(?<= [x×] ?\d+),/i;
 const COUNT_FIRST = /^(?<count>\d+) ?[x×] (?<name>\D.*)$/i;
 const COUNT_LAST = /^(?<name>.*\D) [x×] ?(?<count>\d+)$/i;
 const IN_PIECES = /^[\d ,.'’]+(x|pcs?|ea|each|units?|stk|st|uds?)?\.?$/i;
+
+// eslint-disable-next-line words/untranslated -- An item's id is made from its name, and must not depend on who imports it.
+const UNNAMED_ITEM = 'Parcel';
 
 /** Empty brackets keep a name that ends in brackets from being read as a barcode. */
 function lineOf(count: string | number, name: string, barcode?: string | null) {
@@ -37,7 +41,7 @@ export function itemCellOf({
 }: ImportCells) {
   if (!items)
     return (barcode.match(/[^,;|\s][^,;|\n]*/g) ?? [])
-      .map(code => lineOf(1, 'Parcel', code.trim()))
+      .map(code => lineOf(1, UNNAMED_ITEM, code.trim()))
       .join('\n');
   const isList = /[\n;]/.test(items) || COUNT_FIRST.test(items);
   const count = /^\d/.test(itemQuantity ?? '') ? itemQuantity : undefined;
@@ -83,7 +87,9 @@ export function readItems(text: string, mark?: DecimalMark) {
     const quantity = (items.get(id)?.quantity ?? 0) + (isCount ? amount : 1);
     items.set(id, { id, name, quantity, ...(barcode && { barcode }) });
     if (items.size > MAX_ITEMS)
-      throw new CellProblem(`A task can list at most ${MAX_ITEMS} items.`);
+      throw new CellProblem(
+        t('A task can list at most {max} items.', { max: MAX_ITEMS })
+      );
   }
   return [...items.values()];
 }

@@ -1,5 +1,5 @@
 // Reads a cell that holds a date, a time of day or both, or a range of them.
-import { addDays, instantSchema, toIso } from '@vanward/shared';
+import { addDays, instantSchema, t, toIso } from '@vanward/shared';
 import { certain, takeDate, type DateReadings } from './dates';
 import { CellProblem, plain, quote } from './text';
 
@@ -108,7 +108,10 @@ export function readDay(text: string, today: string) {
   const moment = matchMoment(plain(text), today);
   if (!moment?.readings && !moment?.instant)
     throw new CellProblem(
-      `${quote(text)} is not a date. Write it like ${today}.`
+      t('{cell} is not a date. Write it like {example}.', {
+        cell: quote(text),
+        example: today,
+      })
     );
   return moment;
 }
@@ -125,7 +128,9 @@ function matchTime(text: string, today: string): Moment | undefined {
 export function readTime(text: string, today: string) {
   const moment = matchTime(plain(text), today);
   if (!moment)
-    throw new CellProblem(`${quote(text)} is not a time. Write it like 14:30.`);
+    throw new CellProblem(
+      t('{cell} is not a time. Write it like 14:30.', { cell: quote(text) })
+    );
   return moment;
 }
 
@@ -139,7 +144,10 @@ export function readSpan(text: string, today: string): Span {
   const start = matchTime(range, today);
   if (start?.readings && !start.clock)
     throw new CellProblem(
-      `${quote(text)} is a date, perhaps made from a window by the spreadsheet. Write it like 09:00-12:00.`
+      t(
+        '{cell} is a date, perhaps made from a window by the spreadsheet. Write it like 09:00-12:00.',
+        { cell: quote(text) }
+      )
     );
   if (start) return { start };
   for (const gap of range.matchAll(RANGE_GAP)) {
@@ -151,7 +159,9 @@ export function readSpan(text: string, today: string): Span {
       return { start: ends[0], end: ends[1] };
   }
   throw new CellProblem(
-    `${quote(text)} is not a time window. Write it like 09:00-12:00.`
+    t('{cell} is not a time window. Write it like 09:00-12:00.', {
+      cell: quote(text),
+    })
   );
 }
 

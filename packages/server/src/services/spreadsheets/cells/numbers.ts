@@ -1,5 +1,5 @@
 // Numbers with either decimal mark: loads, money, durations and coordinates.
-import { plainMoney, toMinorUnits, type Point } from '@vanward/shared';
+import { plainMoney, t, toMinorUnits, type Point } from '@vanward/shared';
 import { CellProblem, plain, quote } from './text';
 
 export type DecimalMark = '.' | ',';
@@ -20,7 +20,14 @@ function readNumber(digits: string, mark?: DecimalMark) {
   const doubtful = TWO_READINGS.exec(digits)?.[1];
   if (doubtful && !mark)
     throw new CellProblem(
-      `${quote(digits)} could be ${digits.replace(doubtful, '')} or about ${Math.round(decimal(digits))}. Write it as a whole number.`
+      t(
+        '{cell} could be {large} or about {small}. Write it as a whole number.',
+        {
+          cell: quote(digits),
+          large: digits.replace(doubtful, ''),
+          small: Math.round(decimal(digits)),
+        }
+      )
     );
   const grouping =
     doubtful && doubtful === mark ? undefined : GROUPED.exec(digits)?.[1];
@@ -41,7 +48,9 @@ export function readLoad(text: string, mark?: DecimalMark) {
     : withUnit(text, mark).amount;
   if (!(amount >= 0))
     throw new CellProblem(
-      `${quote(text)} is not an amount. Use a number such as 3.`
+      t('{cell} is not an amount. Use a number such as 3.', {
+        cell: quote(text),
+      })
     );
   return amount;
 }
@@ -68,7 +77,10 @@ export function moneyReader(currency: string, mark?: DecimalMark) {
     const minor = toMinorUnits(readNumber(digits, mark), currency);
     if (minor === null || (name && !names.includes(name)))
       throw new CellProblem(
-        `${quote(text)} is not an amount in ${currency}. Use a number such as ${plainMoney(1250, currency)}.`
+        t(
+          '{cell} is not an amount in {currency}. Use a number such as {example}.',
+          { cell: quote(text), currency, example: plainMoney(1250, currency) }
+        )
       );
     return minor || null;
   };
@@ -102,7 +114,10 @@ export function readWeight(
       : (amount * (kilosIn(given) ?? NaN)) / (kilosIn(units.firm) ?? NaN);
   if (!(weight >= 0))
     throw new CellProblem(
-      `${quote(text)} is not a weight in ${units.firm}. Use a number such as 12.5.`
+      t('{cell} is not a weight in {unit}. Use a number such as 12.5.', {
+        cell: quote(text),
+        unit: units.firm,
+      })
     );
   return weight;
 }
@@ -140,7 +155,9 @@ export function readMinutes(
   const minutes = amount * (unit ? (minutesIn(unit) ?? NaN) : columnUnit);
   if (!(minutes >= 0))
     throw new CellProblem(
-      `${quote(text)} is not a duration. Use minutes, such as 15.`
+      t('{cell} is not a duration. Use minutes, such as 15.', {
+        cell: quote(text),
+      })
     );
   return Math.round(minutes);
 }
@@ -158,7 +175,9 @@ export function readDegrees(text: string) {
     : decimal(figure);
   if (!Number.isFinite(degrees))
     throw new CellProblem(
-      `${quote(text)} is not a coordinate. Use degrees, such as 51.5072.`
+      t('{cell} is not a coordinate. Use degrees, such as 51.5072.', {
+        cell: quote(text),
+      })
     );
   return /[sw]/.test(before ?? after ?? '') ? -Math.abs(degrees) : degrees;
 }
@@ -171,7 +190,9 @@ export function readCoordinates(text: string): Point {
       .find(parts => parts.length === 2) ?? [];
   if (!lat || !lng)
     throw new CellProblem(
-      `${quote(text)} is not a latitude and a longitude, such as 51.5072, -0.1276.`
+      t('{cell} is not a latitude and a longitude, such as 51.5072, -0.1276.', {
+        cell: quote(text),
+      })
     );
   return { lat: readDegrees(lat), lng: readDegrees(lng) };
 }

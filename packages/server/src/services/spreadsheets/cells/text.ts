@@ -1,6 +1,6 @@
 // A cell's text: cleaned on the way in, and kept from becoming a formula on the way out.
 import { stripVTControlCharacters } from 'node:util';
-import type { ImportProblem } from '@vanward/shared';
+import { t, type ImportProblem } from '@vanward/shared';
 
 const FORMULA = /^'*[=+\-@\t\r＝＋－＠]/;
 /** Shops and scripts stop Excel from dropping leading zeros with '0123 or ="0123". */
@@ -38,7 +38,8 @@ export const shorten = (text: string, length: number) =>
     ? `${text.slice(0, length - 1).replace(/\p{Cs}/u, '')}…`
     : text;
 
-export const quote = (text: string) => `“${shorten(text, QUOTED_LENGTH)}”`;
+export const quote = (text: string) =>
+  t('“{text}”', { text: shorten(text, QUOTED_LENGTH) });
 
 /** Why a cell cannot be read, in words for the dispatcher. */
 export class CellProblem extends Error {
@@ -55,7 +56,9 @@ const MAX_VALUE_LENGTH = 100;
 /** The form in which numbers, dates and times are matched. */
 export function plain(text: string) {
   if (text.length > MAX_VALUE_LENGTH)
-    throw new CellProblem(`${quote(text)} is too long for this column.`);
+    throw new CellProblem(
+      t('{cell} is too long for this column.', { cell: quote(text) })
+    );
   return text
     .normalize('NFKC')
     .toLowerCase()

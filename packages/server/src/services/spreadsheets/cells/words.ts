@@ -1,6 +1,6 @@
 // Cells that hold one of a few words, or a code that must stay as it is.
 import { fold } from '@vanward/region';
-import { TASK_TYPES, type TaskType } from '@vanward/shared';
+import { t, TASK_TYPES, type TaskType } from '@vanward/shared';
 import { CellProblem, quote } from './text';
 
 const YES = /^(y|yes|true|1|x|✓|✔|required|ja|j|wahr|oui|vrai|s[ií]|sì|sim)$/i;
@@ -19,7 +19,9 @@ export const isYesOrNo = (text: string) => YES.test(text) || NO.test(text);
 
 export function readYesOrNo(text: string) {
   if (!isYesOrNo(text))
-    throw new CellProblem(`${quote(text)} is neither yes nor no.`);
+    throw new CellProblem(
+      t('{cell} is neither yes nor no.', { cell: quote(text) })
+    );
   return YES.test(text);
 }
 
@@ -47,7 +49,9 @@ export function readTaskType(text: string) {
   const type = taskTypeOf(text);
   if (!type)
     throw new CellProblem(
-      `${quote(text)} is not a type of task. Use delivery, pickup or service.`
+      t('{cell} is not a type of task. Use delivery, pickup or service.', {
+        cell: quote(text),
+      })
     );
   return type;
 }
@@ -66,7 +70,9 @@ export function readPriority(text: string) {
   const priority = priorityOf(text);
   if (!priority)
     throw new CellProblem(
-      `${quote(text)} is not a priority. Use normal or urgent.`
+      t('{cell} is not a priority. Use normal or urgent.', {
+        cell: quote(text),
+      })
     );
   return priority;
 }
@@ -81,7 +87,10 @@ export const readSkills = (text: string) =>
 export function readCode(text: string) {
   if (/^\d([.,]\d+)?e\+\d\d$/i.test(text))
     throw new CellProblem(
-      `${quote(text)} was shortened by the spreadsheet and has lost digits. Type it in full.`
+      t(
+        '{cell} was shortened by the spreadsheet and has lost digits. Type it in full.',
+        { cell: quote(text) }
+      )
     );
   return text;
 }

@@ -1,4 +1,5 @@
 // The client list as CSV, under the headings that its import knows.
+/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import { clientColumnLabels, formatOpenSpans, WEEKDAYS } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';

@@ -3,6 +3,8 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { addressKey, fold } from '@vanward/region';
 import {
   dateIn,
+  inLocale,
+  t,
   type ClientDraft,
   type ClientSheetChoices,
   type ClientSheetPreview,
@@ -47,12 +49,15 @@ function matchClient(read: ReadClient, find: ClientFinder): MatchedClient {
     complain(
       row,
       'clientNumber',
-      `The number ${quote(numbered.number)} belongs to ${quote(numbered.name)}.`
+      t('The number {number} belongs to {client}.', {
+        number: quote(numbered.number),
+        client: quote(numbered.name),
+      })
     );
   const [stored, namesake] = find
     .named(name)
     .filter(client => !address || isAt(client, address));
-  if (!name) complain(row, 'clientName', 'This row has no name.');
+  if (!name) complain(row, 'clientName', t('This row has no name.'));
   return { ...row, stored: address || !namesake ? stored : undefined };
 }
 
@@ -66,14 +71,18 @@ function holdRepeats(rows: MatchedClient[]) {
         `${fold(nameOf(row) ?? '')} ${addressKey(fields.address ?? '')} ${fields.lat}`);
     const first = firstRows.get(key);
     if (first)
-      complain(row, 'clientName', `Row ${first} is for the same client.`);
+      complain(
+        row,
+        'clientName',
+        t('Row {row} is for the same client.', { row: first })
+      );
     else firstRows.set(key, row.number);
   }
 }
 
 export const previewClients = (
   context: ServerContext,
-  { orgId, timezone }: Actor,
+  { orgId, timezone, locale }: Actor,
   source: Uint8Array,
   choices: ClientSheetChoices,
   signal: AbortSignal
@@ -86,7 +95,7 @@ export const previewClients = (
       const today = dateIn(clock.now(), timezone);
       const calendar = { timezone, today, defaultDate: today };
       const { rows: read, ...sheet } = await readClientsOnThread(
-        { source, choices, calendar },
+        { locale, source, choices, calendar },
         log,
         signal
       );
@@ -100,24 +109,35 @@ export const previewClients = (
 
       const rows: MatchedClient[] = [];
       for (const slice of inSlices(read, CLIENTS_AT_ONCE)) {
-        for (const row of slice) {
-          setField(
-            row,
-            'driverId',
-            readCell(row, 'driver', readDriver),
-            'driver'
-          );
-          rows.push(matchClient(row, find));
-        }
+        inLocale(locale, () => {
+          for (const row of slice) {
+            setField(
+              row,
+              'driverId',
+              readCell(row, 'driver', readDriver),
+              'driver'
+            );
+            rows.push(matchClient(row, find));
+          }
+        });
         await yieldToOthers();
       }
-      holdRepeats(rows);
-      await placePins(context, orgId, rows, {
+      inLocale(locale, () => holdRepeats(rows));
+      await placePins(context, { orgId, locale }, rows, {
         signal,
         giveWay: () => turns.giveWay(orgId),
-        onProgress: share => report('Finding addresses', share),
+        onProgress: share =>
+          report(
+            inLocale(locale, () => t('Finding addresses')),
+            share
+          ),
       });
-      return { ...sheet, rows: rows.map(row => showClientRow(row, drivers)) };
+      return {
+        ...sheet,
+        rows: inLocale(locale, () =>
+          rows.map(row => showClientRow(row, drivers))
+        ),
+      };
     }
   );
 
@@ -145,9 +165,10 @@ export async function saveClientImport(
       );
       const drafts = slice.filter(({ id }) => !stored.has(id));
       if (!drafts.every(isWhole))
-        throw invalidField(
-          'clients',
-          'A new client needs a name, an address and a pin. Preview the sheet again.'
+        throw invalidField('clients', () =>
+          t(
+            'A new client needs a name, an address and a pin. Preview the sheet again.'
+          )
         );
       const updates = slice.flatMap(({ id, ...fields }) =>
         stored.has(id) ? { before: stored.get(id)!, fields } : []

@@ -4,6 +4,7 @@ import {
   type ClientColumn,
   type ClientSheetChoices,
   type ImportColumn,
+  type Locale,
   type OpeningHours,
 } from '@vanward/shared';
 import { CellProblem, isBlank } from '../cells/text';
@@ -17,6 +18,7 @@ import { settleClientColumns } from './clientColumns';
 import { readDayHours, readWeekHours } from './readHours';
 
 export interface ClientSheetJob {
+  locale: Locale;
   source: Uint8Array;
   choices: ClientSheetChoices;
   calendar: Calendar;

@@ -1,10 +1,16 @@
 // Reads opening hours as people write them: "9-5", "08:00-12:00, 14:00-18:00" or "Mon-Fri 8-18; Sat 9-13".
 import { fold } from '@vanward/region';
-import { openSpansSchema, WEEKDAYS, type OpeningHours } from '@vanward/shared';
+import {
+  openSpansSchema,
+  t,
+  WEEKDAYS,
+  type OpeningHours,
+} from '@vanward/shared';
 import { settleClocks } from '../cells/halfOfDay';
 import { readSpan, WHOLE_DAY } from '../cells/moments';
 import { CellProblem, isBlank, quote } from '../cells/text';
 
+/* eslint-disable words/untranslated -- These are matched, never shown. */
 /** English, German, French and Spanish. */
 const DAY_NAMES = [
   'monday mon mo montag lundi lunes lun',
@@ -15,6 +21,7 @@ const DAY_NAMES = [
   'saturday sat sa samstag samedi sam sabado sab',
   'sunday sun su sonntag so dimanche dim domingo dom',
 ].map(names => names.split(' '));
+/* eslint-enable words/untranslated */
 
 const MAX_LENGTH = 400;
 const CLOSED = /^(closed|off|shut|no|geschlossen|ruhetag|ferme|cerrado)$/;
@@ -32,7 +39,10 @@ export const dayIndexOf = (word: string) =>
 
 const unreadable = (text: string) =>
   new CellProblem(
-    `${quote(text)} is not opening hours. Write them like 08:00-12:00, 14:00-18:00.`
+    t(
+      '{cell} is not opening hours. Write them like 08:00-12:00, 14:00-18:00.',
+      { cell: quote(text) }
+    )
   );
 
 const onClock = (minutes: number) =>

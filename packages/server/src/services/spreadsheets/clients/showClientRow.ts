@@ -5,6 +5,7 @@ import {
   clientColumnLabels,
   clientFieldsSchema,
   describeWeekHours,
+  t,
   type ClientFields,
   type ClientSheetRow,
 } from '@vanward/shared';
@@ -12,6 +13,7 @@ import type { ClientRow } from '../../rows/clientRows';
 import { keysOf } from '../importing/digests';
 import type { Driver } from '../importing/drivers';
 import type { PlacedRow } from '../importing/pins';
+import { localeThatWorded } from '../importing/showRow';
 import type { ReadClient } from './readClientSheet';
 
 export interface MatchedClient extends ReadClient, PlacedRow {
@@ -22,23 +24,33 @@ export interface MatchedClient extends ReadClient, PlacedRow {
 
 const someFieldsSchema = clientFieldsSchema.partial();
 
-const LABELS = {
-  number: clientColumnLabels().clientNumber,
-  name: clientColumnLabels().clientName,
-  address: clientColumnLabels().address,
-  lat: clientColumnLabels().lat,
-  lng: clientColumnLabels().lng,
-  phone: clientColumnLabels().clientPhone,
-  email: clientColumnLabels().clientEmail,
-  notes: clientColumnLabels().notes,
-  openingHours: clientColumnLabels().hours,
-  durationMin: clientColumnLabels().durationMin,
-  usualDriverId: clientColumnLabels().driver,
-};
+const COLUMNS = {
+  number: 'clientNumber',
+  name: 'clientName',
+  address: 'address',
+  lat: 'lat',
+  lng: 'lng',
+  phone: 'clientPhone',
+  email: 'clientEmail',
+  notes: 'notes',
+  openingHours: 'hours',
+  durationMin: 'durationMin',
+  usualDriverId: 'driver',
+} as const;
+
+const labelOf = (name: keyof typeof COLUMNS) =>
+  clientColumnLabels()[COLUMNS[name]];
 
 /** A company is the client, and a person beside it their contact. */
 export const nameOf = ({ fields }: ReadClient) =>
   fields.title ?? fields.clientName ?? undefined;
+
+/** It stays in the language of whoever first imported it. */
+function contactLine(name: string, stored?: ClientRow) {
+  const words = () => t('Contact: {name}', { name });
+  const [firstLine] = stored?.notes.split('\n') ?? [];
+  return firstLine && localeThatWorded(firstLine, words) ? firstLine : words();
+}
 
 /** An empty cell says nothing, so it leaves a stored client's field as it is. */
 function fieldsOf(row: MatchedClient): Partial<ClientFields> {
@@ -52,7 +64,10 @@ function fieldsOf(row: MatchedClient): Partial<ClientFields> {
     pinSource = null,
   } = row.fields;
   const contact =
-    title && clientName && clientName !== title && `Contact: ${clientName}`;
+    title &&
+    clientName &&
+    clientName !== title &&
+    contactLine(clientName, row.stored);
   const said = Object.entries({
     number: row.isByNumber ? null : row.cells.clientNumber,
     name: nameOf(row),
@@ -80,7 +95,7 @@ function fieldsOf(row: MatchedClient): Partial<ClientFields> {
 
 function inWords(
   client: Partial<ClientFields>,
-  name: keyof typeof LABELS,
+  name: keyof typeof COLUMNS,
   drivers: Driver[]
 ) {
   if (name === 'usualDriverId')
@@ -98,14 +113,15 @@ export function showClientRow(
   const problems = row.problems.map(problem => problem.message);
   for (const { path, message } of someFieldsSchema.safeParse(fields).error
     ?.issues ?? []) {
-    const name = path[0] as keyof typeof LABELS;
-    problems.push(`${LABELS[name]}: ${message}.`);
+    const name = path[0] as keyof typeof COLUMNS;
+    problems.push(`${labelOf(name)}: ${message}.`);
     delete fields[name];
   }
-  const changes = keysOf(LABELS)
+  const changes = keysOf(COLUMNS)
     .filter(name => stored && name in fields)
+    .filter(name => !fields.address || (name !== 'lat' && name !== 'lng'))
     .map(name => ({
-      label: LABELS[name],
+      label: labelOf(name),
       from: inWords(stored!, name, drivers),
       to: inWords(fields, name, drivers),
     }))
@@ -117,10 +133,7 @@ export function showClientRow(
     address: fields.address ?? stored?.address ?? '',
     client: { ...fields, id: stored?.id ?? randomUUID() },
     action: stored ? ifStored : 'create',
-    changes: changes.filter(
-      ({ label }) =>
-        !fields.address || (label !== LABELS.lat && label !== LABELS.lng)
-    ),
+    changes,
     problems,
     onlyPinInDoubt:
       problems.length > 0 &&

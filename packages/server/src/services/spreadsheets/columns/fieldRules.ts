@@ -1,4 +1,5 @@
 // How each field is recognised: the headings that name it, and the cells that bear them out.
+/* eslint-disable words/untranslated -- These are matched, never shown. */
 import type { ImportField, PickupField } from '@vanward/shared';
 import {
   isOrderStatus,

@@ -1,5 +1,5 @@
 // Finds the table within a sheet: its headings below any title, and its rows without any totals.
-import { IMPORT_LIMITS, type ImportField } from '@vanward/shared';
+import { IMPORT_LIMITS, t, type ImportField } from '@vanward/shared';
 import { utils } from '@e965/xlsx';
 import { hashSecret } from '../../secrets';
 import { isBlank } from '../cells/text';
@@ -96,10 +96,17 @@ const saysNothing = (row: GridRow) =>
 
 /** A unit in the row below belongs to its heading. */
 function headingAt(index: number, top?: GridRow, units?: GridRow) {
+  // eslint-disable-next-line words/untranslated -- Headings are read alike in every locale.
   const heading = top?.cells[index] || `Column ${utils.encode_col(index)}`;
   const unit = UNIT.exec(units?.cells[index] ?? '')?.[1];
   return unit ? `${heading} (${unit})` : heading;
 }
+
+/** A column without a heading goes by its letter. */
+export const shownHeading = (heading: string) =>
+  heading.replace(/^Column ([A-Z]{1,2})\b/, (_, letter: string) =>
+    t('Column {letter}', { letter })
+  );
 
 export function findTable(grid: Grid, includeHidden: boolean): Table {
   const { row: top } = findHeadings(grid);
@@ -112,7 +119,7 @@ export function findTable(grid: Grid, includeHidden: boolean): Table {
     row => !repeatsTop(row) && !isTotal(row) && !saysNothing(row)
   );
   if (all.length === 0)
-    throw new SheetRefusal('This sheet has no rows below its headings.');
+    throw new SheetRefusal(t('This sheet has no rows below its headings.'));
   const shown = all.filter(row => !row.hidden);
   const rows = includeHidden ? all : shown;
   if (rows.length > IMPORT_LIMITS.rows) throw tooMany('rows');

@@ -3,13 +3,14 @@ import {
   importFieldLabels,
   isPickupField,
   PLACE_FIELDS,
+  t,
   type ImportColumn,
   type ImportColumns,
   type ImportLayout,
 } from '@vanward/shared';
 import { quote, shorten } from '../cells/text';
 import { columnsOf, isFilled, type Column } from './column';
-import type { Table } from './findTable';
+import { shownHeading, type Table } from './findTable';
 import { guessColumns } from './guessColumns';
 import {
   looksLikeAddress,
@@ -30,20 +31,42 @@ function questionAbout({ heading, field, doubt, values }: Column) {
   const asked = doubt?.code === 'rival' ? doubt.field : field;
   if (!doubt || doubt.code === 'guess' || !asked) return null;
   const [column, label, example] = [
-    heading,
+    shownHeading(heading),
     importFieldLabels()[asked],
     values[0] ?? '',
   ].map(quote);
   const messages = {
-    rival: `${column} and ${quote('heading' in doubt ? doubt.heading : '')} could both be ${label}. Choose one.`,
+    rival: t('{column} and {otherColumn} could both be {field}. Choose one.', {
+      column,
+      otherColumn: quote('heading' in doubt ? shownHeading(doubt.heading) : ''),
+      field: label,
+    }),
     unfit:
       /window/i.test(asked) && /^\d{5}$/.test(values[0] ?? '')
-        ? `${column} holds numbers such as ${example}. Are they seconds since midnight?`
-        : `${column} holds cells such as ${example}, which do not look like ${label}. Say what it is.`,
-    billing: `${column} is a billing address, and the sheet has no other. Is that where the driver should go?`,
-    seconds: `${column} holds numbers such as ${example}. Is that a duration in seconds?`,
-    byCells: `${column} looks like ${label}, but its heading does not say so. Is it?`,
-    newlyFilled: `${column} was empty when these columns were chosen. Is it ${label}?`,
+        ? t(
+            '{column} holds numbers such as {example}. Are they seconds since midnight?',
+            { column, example }
+          )
+        : t(
+            '{column} holds cells such as {example}, which do not look like {field}. Say what it is.',
+            { column, example, field: label }
+          ),
+    billing: t(
+      '{column} is a billing address, and the sheet has no other. Is that where the driver should go?',
+      { column }
+    ),
+    seconds: t(
+      '{column} holds numbers such as {example}. Is that a duration in seconds?',
+      { column, example }
+    ),
+    byCells: t(
+      '{column} looks like {field}, but its heading does not say so. Is it?',
+      { column, field: label }
+    ),
+    newlyFilled: t(
+      '{column} was empty when these columns were chosen. Is it {field}?',
+      { column, field: label }
+    ),
   };
   return { code: doubt.code, field: asked, message: messages[doubt.code] };
 }

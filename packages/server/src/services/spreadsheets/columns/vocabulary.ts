@@ -1,5 +1,6 @@
 // The words that headings are made of. Each meaning lists its spellings, folded and without spaces:
 // English, German, French and Spanish, then a few from other languages.
+/* eslint-disable words/untranslated -- These are matched, never shown. */
 
 const SPELLINGS = {
   // Which end of the trip, or whose

@@ -1,11 +1,14 @@
 // What a row would change on its task, as old and new.
 import { isDeepStrictEqual } from 'node:util';
 import {
-  clockTimeIn,
+  formatCount,
   formatDate,
   formatMoney,
+  formatTime,
   formatWindow,
   importFieldLabels,
+  perLocale,
+  t,
   type ImportChange,
   type TaskFields,
 } from '@vanward/shared';
@@ -20,12 +23,12 @@ interface Wording {
   drivers: Driver[];
 }
 
-const LABELS: Partial<Record<Part, string>> = {
+const partLabels = perLocale((): Partial<Record<Part, string>> => ({
   ...importFieldLabels(),
   place: importFieldLabels().address,
   pickupId: importFieldLabels().pair,
   driverId: importFieldLabels().driver,
-};
+}));
 
 export const changedFields = (before: TaskFields, after: TaskFields) =>
   keysOf(before).filter(name => !isDeepStrictEqual(before[name], after[name]));
@@ -39,17 +42,27 @@ function inWords(
   if (part === 'window') return formatWindow(task, timezone);
   if (part === 'date') return formatDate(task.date, 'mediumWithYear');
   if (part === 'readyAt')
-    return task.readyAt && clockTimeIn(task.readyAt, timezone);
+    return task.readyAt && formatTime(task.readyAt, timezone);
+  if (part === 'type')
+    return t(
+      '{type, select, pickup {pickup} service {service} other {delivery}}',
+      { type: task.type }
+    );
+  if (part === 'priority')
+    return t('{priority, select, urgent {urgent} other {normal}}', {
+      priority: task.priority,
+    });
   if (part === 'skills') return task.skills.join(', ') || null;
   if (part === 'items')
     return writeItems(task.items).replaceAll('\n', ', ') || null;
   if (part === 'amountDue')
     return task.amountDue ? formatMoney(task.amountDue, currency) : null;
-  if (part === 'pickupId') return task.pickupId && 'Linked to its pickup';
+  if (part === 'pickupId') return task.pickupId && t('Linked to its pickup');
   if (part === 'driverId')
     return drivers.find(({ id }) => id === task.driverId)?.name ?? null;
   const value = task[part as keyof TaskFields];
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'boolean') return value ? t('Yes') : t('No');
+  if (typeof value === 'number') return formatCount(value);
   return String(value ?? '') || null;
 }
 
@@ -84,7 +97,7 @@ export function describeChanges(
         const [from = null, to = null] = [before, after].map(task =>
           isPin ? pinInWords(task) : inWords(part, task, wording)
         );
-        const label = isPin ? 'Pin' : (LABELS[part] ?? part);
+        const label = isPin ? t('Pin') : (partLabels()[part] ?? part);
         return { field: part, label, from, to, replacesEdit: wasEdited(part) };
       })
       // A window that only follows its task to another day reads the same.

@@ -1,4 +1,5 @@
 // Finds the driver that a cell names, by e-mail address, full name, first name or user name.
+import { t } from '@vanward/shared';
 import { fold } from '@vanward/region';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
@@ -36,10 +37,15 @@ export function driverReader(team: Driver[]) {
         drivers.filter(each => each.email.startsWith(`${email}@`)),
       ].find(found => found.length > 0) ?? [];
     if (!driver)
-      throw new CellProblem(`${quote(text)} is not a driver in your team.`);
+      throw new CellProblem(
+        t('{cell} is not a driver in your team.', { cell: quote(text) })
+      );
     if (namesake)
       throw new CellProblem(
-        `${quote(text)} fits several drivers. Use the full name or the e-mail address.`
+        t(
+          '{cell} fits several drivers. Use the full name or the e-mail address.',
+          { cell: quote(text) }
+        )
       );
     return driver.id;
   };

@@ -3,7 +3,7 @@ import { groupBy } from '@vanward/region';
 import {
   DAY_MS,
   IMPORT_UNDO_DAYS,
-  plural,
+  t,
   type ImportSummary,
 } from '@vanward/shared';
 import { and, desc, eq, gte, lt } from 'drizzle-orm';
@@ -108,13 +108,11 @@ export async function listImports({ db, clock }: ServerContext, orgId: string) {
 }
 
 const touchedSince = (count: number, title: string) =>
-  conflict(
-    'tasks_changed',
-    plural(count, {
-      one: `This import cannot be undone, because ${quote(title)} has been planned, edited or started since.`,
-      other: tasks =>
-        `This import cannot be undone, because ${tasks} of its tasks have been planned, edited or started since.`,
-    })
+  conflict('tasks_changed', () =>
+    t(
+      '{count, plural, one {This import cannot be undone, because {task} has been planned, edited or started since.} other {This import cannot be undone, because # of its tasks have been planned, edited or started since.}}',
+      { count, task: quote(title) }
+    )
   );
 
 /**

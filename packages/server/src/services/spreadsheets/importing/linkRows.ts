@@ -3,6 +3,8 @@ import { groupBy } from '@vanward/region';
 import {
   formatDate,
   idSchema,
+  inLocale,
+  t,
   type GeocodeResult,
   type ImportChoices,
   type ImportPreview,
@@ -30,7 +32,7 @@ import {
 } from './digests';
 import { driverReader, type Driver } from './drivers';
 import type { KnownTask } from './importedRows';
-import { likeliestTasks, matchTasks, REFERENCE_TAKEN } from './matching';
+import { likeliestTasks, matchTasks, referenceTaken } from './matching';
 import { clientsNamedBy, clientTextsOf, readClient } from './rowClients';
 
 export interface LinkedRow extends SheetRow, Partial<KnownTask> {
@@ -84,7 +86,7 @@ const fixedParts = ({ fix }: SheetRow) =>
 /** Settles the rows whose reference is known only from another day. Gives the question that this raises. */
 async function linkAcrossDays(
   db: Queryable,
-  orgId: string,
+  { orgId, locale }: Actor,
   rows: LinkedRow[],
   holders: Map<LinkedRow, KnownTask | undefined>,
   answer: ImportChoices['knownReferences']
@@ -124,7 +126,12 @@ async function linkAcrossDays(
       complain(
         row,
         'reference',
-        `A task on ${formatDate(date)} has this reference. Say whether this is new work, or that task moved.`,
+        inLocale(locale, () =>
+          t(
+            'A task on {date} has this reference. Say whether this is new work, or that task moved.',
+            { date: formatDate(date) }
+          )
+        ),
         'knownReferences'
       );
   }
@@ -133,13 +140,14 @@ async function linkAcrossDays(
 
 export async function linkRows(
   db: Queryable,
-  { orgId, timezone }: Actor,
+  actor: Actor,
   read: SheetRow[],
   sheet: Pick<ImportChoices, 'knownReferences'> & {
     idSeed: string;
     drivers: Driver[];
   }
 ) {
+  const { orgId, timezone, locale } = actor;
   const readDriver = driverReader(sheet.drivers);
   const findClient = await clientFinder(
     db,
@@ -148,11 +156,13 @@ export async function linkRows(
   );
   const rows = read.map((row): LinkedRow => {
     for (const each of [row, row.unfixed ?? []].flat()) {
-      setField(
-        each,
-        'driverId',
-        readCell(each, 'driver', readDriver),
-        'driver'
+      inLocale(locale, () =>
+        setField(
+          each,
+          'driverId',
+          readCell(each, 'driver', readDriver),
+          'driver'
+        )
       );
       readClient(each, findClient);
     }
@@ -193,13 +203,18 @@ export async function linkRows(
       complain(
         row,
         first.id === row.id ? 'id' : 'reference',
-        `Row ${first.number} has the same one. Change or clear it to add another task.`
+        inLocale(locale, () =>
+          t(
+            'Row {row} has the same one. Change or clear it to add another task.',
+            { row: first.number }
+          )
+        )
       );
     else holders.set(Object.assign(row, known), holder);
   });
   const referenceQuestion = await linkAcrossDays(
     db,
-    orgId,
+    actor,
     rows,
     holders,
     sheet.knownReferences
@@ -210,6 +225,6 @@ export async function linkRows(
       holder.stored !== row.stored &&
       (row.stored ?? sheet.knownReferences)
     )
-      complain(row, 'reference', REFERENCE_TAKEN);
+      complain(row, 'reference', inLocale(locale, referenceTaken));
   return { rows, referenceQuestion };
 }

@@ -1,6 +1,6 @@
 // Rows that no reference ties to a task, but that look like one which their day has already.
 import { addressKey, fold, groupBy } from '@vanward/region';
-import { formatDate, type TaskFields, type TaskType } from '@vanward/shared';
+import { formatDate, t, type TaskFields, type TaskType } from '@vanward/shared';
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
@@ -143,7 +143,10 @@ export function doubtLookalike({
     complain(
       row,
       'address',
-      `This looks like ${quote(title)}, which is already on ${formatDate(row.day)}. Using the row adds a second task.`,
+      t(
+        'This looks like {task}, which is already on {date}. Using the row adds a second task.',
+        { task: quote(title), date: formatDate(row.day) }
+      ),
       'lookalikes'
     );
 }

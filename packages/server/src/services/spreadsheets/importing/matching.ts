@@ -1,4 +1,5 @@
 // Finds the stored task that a row stands for. An id always means its task; a reference, only on its own day.
+import { t } from '@vanward/shared';
 import { groupBy } from '@vanward/region';
 import { and, desc, eq, inArray, isNull, not, or, sql } from 'drizzle-orm';
 import { isAmong } from '../../../db/bulk';
@@ -31,8 +32,8 @@ export interface TaskMatch {
   holder?: KnownTask;
 }
 
-export const REFERENCE_TAKEN =
-  'Another task of that day already has this reference.';
+export const referenceTaken = () =>
+  t('Another task of that day already has this reference.');
 
 /** A second try shares its reference with the first, and a shop's references are its own. */
 const HOLDS_REFERENCE = and(isNull(tasks.retryOfId), not(tasks.fromShop));

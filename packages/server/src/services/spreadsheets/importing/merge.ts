@@ -3,6 +3,7 @@ import {
   daysBetween,
   fieldsOfDraft,
   shiftDays,
+  t,
   taskFieldsSchema,
   TIME_FIELDS,
   typedDuration,
@@ -10,6 +11,7 @@ import {
   type ImportRow,
   type TaskDraft,
   type TaskFields,
+  type Words,
 } from '@vanward/shared';
 import { ApiError } from '../../errors';
 import type { TaskRow } from '../../rows/taskRows';
@@ -21,16 +23,19 @@ import { keysOf, partOf, type Part } from './digests';
 import type { LinkedRow } from './linkRows';
 import { isWaiting } from './matching';
 
-export type Refusal = Omit<ImportOutcome['refused'][number], 'index'>;
+export interface Refusal {
+  field: ImportOutcome['refused'][number]['field'];
+  words: Words;
+}
 
-const BACKWARD_WINDOW = 'The window ends before it starts.';
+const backwardWindow = () => t('The window ends before it starts.');
 const WINDOW_REFUSALS: Refusal[] = [
-  { field: 'windowEnd', message: BACKWARD_WINDOW },
+  { field: 'windowEnd', words: backwardWindow },
   {
     field: 'secondWindowStart',
-    message: 'The second window must start after the first has ended.',
+    words: () => t('The second window must start after the first has ended.'),
   },
-  { field: 'secondWindowEnd', message: BACKWARD_WINDOW },
+  { field: 'secondWindowEnd', words: backwardWindow },
 ];
 
 const FIELD_NAMES = taskFieldsSchema.keyof().options;

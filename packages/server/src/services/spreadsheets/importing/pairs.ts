@@ -1,5 +1,10 @@
 // A sheet's pickups and drops, which are matched, linked and held back together.
-import { importFieldLabels, JOB_FIELDS, type ImportRow } from '@vanward/shared';
+import {
+  importFieldLabels,
+  JOB_FIELDS,
+  t,
+  type ImportRow,
+} from '@vanward/shared';
 import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
@@ -48,14 +53,14 @@ function checkTogether(pickup: LinkedRow, drop: LinkedRow) {
   const [pickupDate, dropDate] = halves.map(row => newValue(row, 'date'));
   const [one, other] = halves.map(row => newValue(row, 'driverId'));
   if (pickupDate && dropDate && dropDate < pickupDate)
-    complain(drop, 'date', 'The drop is on a day before its pickup.');
+    complain(drop, 'date', t('The drop is on a day before its pickup.'));
   else if (pickup.day === drop.day && one && other && one !== other)
-    complain(drop, 'driver', 'A pickup and its drop need the same driver.');
+    complain(drop, 'driver', t('A pickup and its drop need the same driver.'));
   else if (
     drop.stored &&
     interruptsPickup(drop.stored, drop.fields, pickup.stored)
   )
-    complain(drop, PICKUP_UNDER_WAY.field, PICKUP_UNDER_WAY.message);
+    complain(drop, PICKUP_UNDER_WAY.field, PICKUP_UNDER_WAY.words());
 }
 
 /** Links each drop to its pickup. A pickup that shares its drop's row also gets what the row says of the whole job. */
@@ -72,7 +77,9 @@ export function linkPairs(rows: LinkedRow[]) {
       complain(
         row,
         'pair',
-        'A pair needs one row for its pickup and one for its drop. Clear this to import the row alone.'
+        t(
+          'A pair needs one row for its pickup and one for its drop. Clear this to import the row alone.'
+        )
       );
 }
 
@@ -90,8 +97,8 @@ export function holdPairs(rows: ImportRow[]) {
       field: 'pair',
       column: importFieldLabels().pair,
       message: row.task.pickupId
-        ? 'It waits until its pickup has been checked.'
-        : 'It waits until its drop has been checked.',
+        ? t('It waits until its pickup has been checked.')
+        : t('It waits until its drop has been checked.'),
     });
   }
 }

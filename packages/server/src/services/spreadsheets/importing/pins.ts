@@ -2,6 +2,8 @@
 import { addressKey } from '@vanward/region';
 import {
   haversineM,
+  inLocale,
+  t,
   type GeocodeResult,
   type GeocodeVerdict,
   type ImportField,
@@ -9,6 +11,7 @@ import {
   type TaskFields,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
+import type { Actor } from '../../actor';
 import { geocodeAll } from '../../addresses/geocode';
 import { middleOf } from '../../addresses/scope';
 import { findCurrentArea } from '../../region/areas';
@@ -32,19 +35,32 @@ const FAR_M = 30_000;
 const FAR_TIMES = 6;
 const MOST = 0.75;
 
-const NOT_FOUND = 'This address was not found. Correct it, or place its pin.';
-const NO_AREA =
-  'This address cannot be found, as the server has no map area yet. Place its pin, or add coordinates.';
+const addressNotFound = () =>
+  t('This address was not found. Correct it, or place its pin.');
+const noMapArea = () =>
+  t(
+    'This address cannot be found, as the server has no map area yet. Place its pin, or add coordinates.'
+  );
 
 const DOUBTS = {
   ambiguous: (match: string) =>
-    `Several places fit this address. The likeliest is ${match}.`,
+    t('Several places fit this address. The likeliest is {address}.', {
+      address: match,
+    }),
   approximate: (match: string) =>
-    `The pin is approximate. The nearest match is ${match}.`,
+    t('The pin is approximate. The nearest match is {address}.', {
+      address: match,
+    }),
   postcode: (match: string) =>
-    `The map has this address under another postcode. The nearest match is ${match}.`,
+    t(
+      'The map has this address under another postcode. The nearest match is {address}.',
+      { address: match }
+    ),
   compass: (match: string) =>
-    `The map has this street without that compass word. The nearest match is ${match}.`,
+    t(
+      'The map has this street without that compass word. The nearest match is {address}.',
+      { address: match }
+    ),
 };
 
 const isSameAddress = (one: string, other: string) =>
@@ -121,12 +137,13 @@ const GUESSES: Attempt[] = [
 
 async function lookUp(
   context: ServerContext,
-  orgId: string,
+  { orgId, locale }: Pick<Actor, 'orgId' | 'locale'>,
   rows: PlacedRow[],
   watch: Watch
 ) {
   if (!(await findCurrentArea(context))) {
-    for (const row of rows) complain(row, 'address', NO_AREA);
+    for (const row of rows)
+      complain(row, 'address', inLocale(locale, noMapArea));
     return;
   }
   const missing = new Set(rows);
@@ -149,10 +166,13 @@ async function lookUp(
       const isGuess =
         GUESSES.includes(attempt) || (!isFirst && result.precision === 'place');
       missing.delete(row);
-      takePin(row, isGuess ? 'approximate' : quality, result, alternatives);
+      inLocale(locale, () =>
+        takePin(row, isGuess ? 'approximate' : quality, result, alternatives)
+      );
     });
   }
-  for (const row of missing) complain(row, 'address', NOT_FOUND);
+  for (const row of missing)
+    complain(row, 'address', inLocale(locale, addressNotFound));
 }
 
 function doubtStrays(rows: PlacedRow[]) {
@@ -176,7 +196,7 @@ function doubtStrays(rows: PlacedRow[]) {
       continue;
     const hint =
       away({ lat: lng, lng: lat }) <= limit
-        ? ' Latitude and longitude may be swapped.'
+        ? t(' Latitude and longitude may be swapped.')
         : '';
     complain(
       row,
@@ -189,7 +209,7 @@ function doubtStrays(rows: PlacedRow[]) {
 
 export async function placePins(
   context: ServerContext,
-  orgId: string,
+  { orgId, locale }: Pick<Actor, 'orgId' | 'locale'>,
   rows: PlacedRow[],
   watch: Watch
 ) {
@@ -213,8 +233,13 @@ export async function placePins(
       if (fields.lat !== row.stored?.lat || fields.lng !== row.stored.lng)
         fields.pinSource = null;
     } else if (fields.address) unplaced.push(row);
-    else complain(row, 'address', 'This row has no address.');
+    else
+      complain(
+        row,
+        'address',
+        inLocale(locale, () => t('This row has no address.'))
+      );
   }
-  await lookUp(context, orgId, unplaced, watch);
-  doubtStrays(rows);
+  await lookUp(context, { orgId, locale }, unplaced, watch);
+  inLocale(locale, () => doubtStrays(rows));
 }

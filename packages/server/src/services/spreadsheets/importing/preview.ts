@@ -2,6 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import {
   dateIn,
+  inLocale,
+  t,
   type ImportChoices,
   type ImportPreview,
 } from '@vanward/shared';
@@ -38,7 +40,7 @@ const makePreview = (
     { orgId: actor.orgId, id: choices.progressId },
     async (report): Promise<ImportPreview> => {
       const { db, clock, log } = context;
-      const { orgId, timezone } = actor;
+      const { orgId, timezone, locale } = actor;
       const today = dateIn(clock.now(), timezone);
       const {
         importId = randomUUID(),
@@ -60,6 +62,7 @@ const makePreview = (
         ...sheet
       } = await readOnThread(
         {
+          locale,
           source,
           choices,
           calendar,
@@ -86,7 +89,9 @@ const makePreview = (
       const holdsLookalikes = choices.lookalikes !== 'add';
       if (holdsLookalikes && repeated.length > 0) {
         for (const { row, known } of repeated) Object.assign(row, known);
-        notices.push(NOTICES.importedBefore(repeated.length));
+        notices.push(
+          inLocale(locale, () => NOTICES.importedBefore(repeated.length))
+        );
       }
 
       await matchPickups(db, orgId, linked);
@@ -95,29 +100,35 @@ const makePreview = (
         [row.number, row.otherHalf?.number].includes(onlyRow ?? row.number)
       );
       for (const row of wanted) keepUnchangedParts(row, timezone);
-      wanted.forEach(takeClientDetails);
-      linkPairs(wanted);
-      await placePins(context, orgId, wanted, {
+      inLocale(locale, () => {
+        wanted.forEach(takeClientDetails);
+        linkPairs(wanted);
+      });
+      await placePins(context, actor, wanted, {
         signal,
         giveWay: () => context.turns.giveWay(orgId),
         onProgress: share =>
           report(
-            'Finding addresses',
+            inLocale(locale, () => t('Finding addresses')),
             READING_SHARE + share * (1 - READING_SHARE)
           ),
       });
       const lookalikes = await findLookalikes(db, orgId, linked, usualType);
-      if (holdsLookalikes) lookalikes.forEach(doubtLookalike);
+      if (holdsLookalikes)
+        inLocale(locale, () => lookalikes.forEach(doubtLookalike));
 
-      const rows = wanted.map(row =>
-        showRow(row, { timezone, currency, usualType, headingOf, drivers })
+      const rows = inLocale(locale, () =>
+        wanted.map(row =>
+          showRow(row, { timezone, currency, usualType, headingOf, drivers })
+        )
       );
-      holdPairs(rows);
+      inLocale(locale, () => holdPairs(rows));
       const past = rows.filter(
         ({ action, task }) =>
           action === 'create' && (task.date ?? today) < today
       );
-      if (past.length > 0) notices.push(NOTICES.pastDays(past.length));
+      if (past.length > 0)
+        notices.push(inLocale(locale, () => NOTICES.pastDays(past.length)));
       return {
         ...sheet,
         rows,

@@ -1,5 +1,5 @@
 // An order's row may name a client from the list in place of an address.
-import { withClientDetails } from '@vanward/shared';
+import { t, withClientDetails } from '@vanward/shared';
 import type { ClientRow } from '../../rows/clientRows';
 import { quote } from '../cells/text';
 import { complain, hasProblemIn, type SheetRow } from '../rows/sheetRow';
@@ -55,15 +55,23 @@ function complainOfClient(row: LinkedRow) {
     complain(
       row,
       'address',
-      `Several clients are called ${quote(name!)}. Choose the address, or give the client number.`
+      t(
+        'Several clients are called {name}. Choose the address, or give the client number.',
+        { name: quote(name!) }
+      )
     );
   } else if (clientNumber)
     complain(
       row,
       'address',
       row.fields.clientName
-        ? `This row has no address, and no client called ${quote(name!)} has the number ${quote(clientNumber)}.`
-        : `This row has no address, and no client has the number ${quote(clientNumber)}.`
+        ? t(
+            'This row has no address, and no client called {name} has the number {number}.',
+            { name: quote(name!), number: quote(clientNumber) }
+          )
+        : t('This row has no address, and no client has the number {number}.', {
+            number: quote(clientNumber),
+          })
     );
 }
 

@@ -1,12 +1,14 @@
 // Saves previewed rows in one change. Each is matched and merged afresh, since others may have worked meanwhile.
 import { randomUUID } from 'node:crypto';
-import type {
-  importApi,
-  ImportedRow,
-  ImportOutcome,
-  ParsedInput,
-  TaskDraft,
-  TaskFields,
+import {
+  inLocale,
+  t,
+  type importApi,
+  type ImportedRow,
+  type ImportOutcome,
+  type ParsedInput,
+  type TaskDraft,
+  type TaskFields,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
 import { changeOrg } from '../../../db/changeOrg';
@@ -23,7 +25,7 @@ import { changedRoutes } from './formerRoutes';
 import { recordImport } from './history';
 import { keepDigests, type KnownTask } from './importedRows';
 import { rememberLayout } from './layouts';
-import { matchTasks, REFERENCE_TAKEN, type TaskMatch } from './matching';
+import { matchTasks, referenceTaken, type TaskMatch } from './matching';
 import { effectOn, fieldsOf, moveWindowToTask, type Refusal } from './merge';
 import { keepsPin } from './pins';
 import { settlePairs } from './savePairs';
@@ -92,13 +94,13 @@ function refusalOf(
   if (repeats !== undefined)
     return {
       field: 'reference',
-      message: 'An earlier row is for the same task.',
+      words: () => t('An earlier row is for the same task.'),
     };
-  if (holder) return { field: 'reference', message: REFERENCE_TAKEN };
+  if (holder) return { field: 'reference', words: referenceTaken };
   if (driverId && !driverIds.has(driverId))
     return {
       field: 'driver',
-      message: 'This driver is no longer in your team.',
+      words: () => t('This driver is no longer in your team.'),
     };
   return null;
 }
@@ -160,7 +162,12 @@ export const saveImport = (
       judged.forEach((row, index) => {
         const { known, fields, action, after, refusal } = row;
         if (action === 'skip') rest.skipped++;
-        else if (refusal) rest.refused.push({ index, ...refusal });
+        else if (refusal)
+          rest.refused.push({
+            index,
+            field: refusal.field,
+            message: inLocale(actor.locale, refusal.words),
+          });
         else {
           const taskId = known?.stored.id ?? row.id;
           imported.push({

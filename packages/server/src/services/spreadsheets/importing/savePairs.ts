@@ -1,5 +1,5 @@
 // Keeps a save from making half of a pair or interrupting one, whatever has happened since its preview.
-import { isActive, routeKey, type TaskFields } from '@vanward/shared';
+import { isActive, routeKey, t, type TaskFields } from '@vanward/shared';
 import type { OrgChange } from '../../../db/changeOrg';
 import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { loadOpenDrops } from '../../tasks/linkedTasks';
@@ -16,17 +16,19 @@ interface RowToSave {
 
 const NO_PICKUP: Refusal = {
   field: 'pair',
-  message: 'Its pickup was not imported, or has another drop.',
+  words: () => t('Its pickup was not imported, or has another drop.'),
 };
 const NO_DROP: Refusal = {
   field: 'pair',
-  message: 'Its drop was not imported.',
+  words: () => t('Its drop was not imported.'),
 };
 
 export const PICKUP_UNDER_WAY = {
   field: 'driver',
-  message:
-    'Its pickup is under way, so it keeps its driver. Hand it over on Dispatch.',
+  words: () =>
+    t(
+      'Its pickup is under way, so it keeps its driver. Hand it over on Dispatch.'
+    ),
 } as const satisfies Refusal;
 
 /** A pickup follows its drop to another driver, and an import stops no task that is under way. */

@@ -1,8 +1,11 @@
 // Completes a row as a task, from its stored task or the defaults, and says what saving it would do.
 import {
-  importFieldLabels,
   dropFieldOf,
+  importFieldLabels,
+  inLocale,
+  LOCALES,
   PICKUP_FIELDS,
+  t,
   type ImportCells,
   type ImportField,
   type ImportRow,
@@ -11,6 +14,7 @@ import {
 } from '@vanward/shared';
 import type { TaskRow } from '../../rows/taskRows';
 import { shorten } from '../cells/text';
+import { shownHeading } from '../columns/findTable';
 import { complain, hasProblemIn, hasUnreadDay } from '../rows/sheetRow';
 import { describeChanges } from './changes';
 import {
@@ -41,15 +45,28 @@ function titleFor({
   address,
 }: Partial<Pick<TaskFields, 'clientName' | 'reference' | 'address'>>) {
   const order =
-    reference && (/^#?\d+$/.test(reference) ? `Order ${reference}` : reference);
+    reference &&
+    (/^#?\d+$/.test(reference)
+      ? t('Order {reference}', { reference })
+      : reference);
   return clientName || order || (address && shorten(address, TITLE_LENGTH));
 }
 
+/** For text that an earlier import made up, perhaps for someone else. */
+export const localeThatWorded = (
+  text: string,
+  words: () => string | undefined
+) => LOCALES.find(locale => inLocale(locale, words) === text);
+
 /** A title that was made from the client, reference or address follows them. */
 function renewTitle({ stored, fields }: LinkedRow) {
-  if (!stored || fields.title || stored.title !== titleFor(stored)) return;
+  if (!stored || fields.title) return;
+  const locale = localeThatWorded(stored.title, () => titleFor(stored));
+  if (!locale) return;
   const { clientName, reference, address } = stored;
-  const title = titleFor({ clientName, reference, address, ...fields });
+  const title = inLocale(locale, () =>
+    titleFor({ clientName, reference, address, ...fields })
+  );
   if (title !== stored.title) fields.title = title;
 }
 
@@ -61,7 +78,7 @@ function assumptionsFor(
 ): Partial<TaskFields> & { title: string } {
   if (!task)
     return {
-      title: titleFor(row.fields) || `Row ${row.number}`,
+      title: titleFor(row.fields) || t('Row {row}', { row: row.number }),
       type: usualType,
       date: hasUnreadDay(row) ? undefined : row.day,
     };
@@ -107,8 +124,9 @@ function sheetDigestsOf(row: LinkedRow, day: string, timezone: string) {
 function warnOfOpenTask({ problems }: LinkedRow) {
   for (const problem of problems)
     if (partOf(problem.field) === 'status')
-      problem.message =
-        'This order has been called off, but its task is still open. Cancel the task on Dispatch.';
+      problem.message = t(
+        'This order has been called off, but its task is still open. Cancel the task on Dispatch.'
+      );
 }
 
 function headingFor(
@@ -117,7 +135,7 @@ function headingFor(
   { headingOf }: SheetFacts
 ) {
   const twin = half === 'pickup' && PICKUP_FIELDS.get(dropFieldOf(field));
-  return (
+  return shownHeading(
     headingOf[twin || field] ?? headingOf[field] ?? importFieldLabels()[field]
   );
 }
@@ -132,7 +150,7 @@ export function showRow(row: LinkedRow, sheet: SheetFacts): ImportRow {
     complain(
       row,
       columns.find(field => cells[field]) ?? 'windowStart',
-      refusal.message
+      refusal.words()
     );
   }
   if (stored) warnOfOpenTask(row);

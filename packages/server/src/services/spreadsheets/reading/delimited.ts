@@ -1,4 +1,5 @@
 // Reads CSV and its cousins, with whichever separator makes the most sense of the headings.
+import { t } from '@vanward/shared';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { cleanCell } from '../cells/text';
 import { findHeadings } from '../columns/findTable';
@@ -79,7 +80,10 @@ export function readDelimited(text: string) {
     if (!(error instanceof CsvError)) throw error;
     const row = Number(error.records) + Number(error.empty_lines) + 1;
     throw new SheetRefusal(
-      `Row ${row} has a quotation mark that is out of place or never closed.`
+      t(
+        'Row {row} has a quotation mark that is out of place or never closed.',
+        { row }
+      )
     );
   }
 }

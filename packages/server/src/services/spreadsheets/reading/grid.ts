@@ -1,5 +1,5 @@
 // A sheet as rows of text, and the reasons for which a whole file is refused.
-import { formatCount, IMPORT_LIMITS, type TextEncoding } from '@vanward/shared';
+import { IMPORT_LIMITS, t, type TextEncoding } from '@vanward/shared';
 
 export interface GridRow {
   /** As the spreadsheet numbers it. */
@@ -42,11 +42,19 @@ export class SheetRefusal extends Error {
 
 export const tooMany = (what: 'rows' | 'columns') =>
   new SheetRefusal(
-    `This sheet has more than ${formatCount(IMPORT_LIMITS[what])} ${what}, which is the limit. Save a smaller part of it.`,
+    what === 'rows'
+      ? t(
+          'This sheet has more than {max, number} rows, which is the limit. Save a smaller part of it.',
+          { max: IMPORT_LIMITS.rows }
+        )
+      : t(
+          'This sheet has more than {max, number} columns, which is the limit. Save a smaller part of it.',
+          { max: IMPORT_LIMITS.columns }
+        ),
     'too_large'
   );
 
 export const notASpreadsheet = () =>
   new SheetRefusal(
-    'This file is not a spreadsheet. Choose a CSV or Excel file.'
+    t('This file is not a spreadsheet. Choose a CSV or Excel file.')
   );

@@ -1,5 +1,6 @@
 // From a file's bytes, or pasted text, to the one sheet that holds the tasks.
 import {
+  t,
   TEXT_ENCODINGS,
   type ImportChoices,
   type TextEncoding,
@@ -66,12 +67,15 @@ export async function openSheet(
   const grids = (await readGrids(source, encoding)).filter(
     grid => grid.rows.length > 0
   );
-  if (grids.length === 0) throw new SheetRefusal('This file is empty.');
+  if (grids.length === 0) throw new SheetRefusal(t('This file is empty.'));
   const grid = name
     ? grids.find(sheet => sheet.name === name)
     : (grids.find(
         sheet => sheet.rows.length > 1 && findHeadings(sheet).namesPlace
       ) ?? grids[0]);
-  if (!grid) throw new SheetRefusal(`This file has no sheet named “${name}”.`);
+  if (!grid)
+    throw new SheetRefusal(
+      t('This file has no sheet named “{name}”.', { name })
+    );
   return { grid, sheets: grids.flatMap(sheet => sheet.name ?? []) };
 }

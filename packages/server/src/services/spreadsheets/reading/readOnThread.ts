@@ -1,4 +1,5 @@
 // Hands a file to a reading thread, which has only so much time and memory.
+import { t } from '@vanward/shared';
 import type { Log } from '../../../config/log';
 import { ApiError } from '../../errors';
 import { Threads } from '../../threads';
@@ -44,10 +45,8 @@ async function run<Reading>(
       (error as { code?: string }).code !== 'ERR_WORKER_OUT_OF_MEMORY'
     )
       throw error;
-    throw new ApiError(
-      413,
-      'too_large',
-      'This file is too heavy to read. Save its one sheet as CSV.'
+    throw new ApiError(413, 'too_large', () =>
+      t('This file is too heavy to read. Save its one sheet as CSV.')
     );
   }
 }
@@ -58,7 +57,11 @@ const onThread =
     type Reading = Awaited<ReturnType<Readers[Name]>>['reading'];
     const { reading, refusal } = await run<Reading>(name, job, log, hangUp);
     if (refusal)
-      throw new ApiError(STATUSES[refusal.code], refusal.code, refusal.message);
+      throw new ApiError(
+        STATUSES[refusal.code],
+        refusal.code,
+        () => refusal.message
+      );
     return reading!;
   };
 

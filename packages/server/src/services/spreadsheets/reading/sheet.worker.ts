@@ -1,5 +1,6 @@
 // Reads a spreadsheet on a thread of its own, so that a large one holds up no other request.
-import type { ImportChoices } from '@vanward/shared';
+import { setLocale, type ImportChoices, type Locale } from '@vanward/shared';
+import { addCatalogues } from '../../../catalogues';
 import {
   readClientSheet,
   type ClientSheetJob,
@@ -13,7 +14,11 @@ import type { Calendar } from '../rows/readSchedules';
 import { SheetRefusal } from './grid';
 import { openSheet } from './openSheet';
 
+addCatalogues();
+
 export interface SheetJob {
+  /** Of what is said about the sheet. It is read alike in all. */
+  locale: Locale;
   source: Uint8Array | string;
   choices: ImportChoices;
   calendar: Calendar;
@@ -76,9 +81,14 @@ async function read({
   };
 }
 
-async function orRefusal<Reading>(reading: Promise<Reading>) {
+async function orRefusal<Reading>(
+  locale: Locale,
+  work: () => Promise<Reading>
+) {
+  // A thread takes one job at a time.
+  setLocale(locale);
   try {
-    return { reading: await reading };
+    return { reading: await work() };
   } catch (error) {
     if (!(error instanceof SheetRefusal)) throw error;
     // An error would lose its class on the way to the main thread.
@@ -87,8 +97,8 @@ async function orRefusal<Reading>(reading: Promise<Reading>) {
 }
 
 export const readClients = (job: ClientSheetJob) =>
-  orRefusal(readClientSheet(job));
+  orRefusal(job.locale, () => readClientSheet(job));
 
 export default function readSheet(job: SheetJob) {
-  return orRefusal(read(job));
+  return orRefusal(job.locale, () => read(job));
 }

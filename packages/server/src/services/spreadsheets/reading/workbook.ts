@@ -1,6 +1,6 @@
 // Reads the visible sheets of an Excel or OpenDocument workbook.
 import * as xlsx from '@e965/xlsx';
-import { formatBytes, IMPORT_LIMITS, toIso } from '@vanward/shared';
+import { formatBytes, IMPORT_LIMITS, t, toIso } from '@vanward/shared';
 import { Unzip, UnzipInflate } from 'fflate';
 import { cleanCell } from '../cells/text';
 import { LAST_ROW, SheetRefusal, tooMany, type Grid } from './grid';
@@ -13,7 +13,10 @@ const FIRST_REAL_YEAR = 1905;
 function checkSize(unpacked: number) {
   if (unpacked > IMPORT_LIMITS.unpackedBytes)
     throw new SheetRefusal(
-      `This workbook unpacks to more than the limit of ${formatBytes(IMPORT_LIMITS.unpackedBytes)}. Save the one sheet as CSV.`,
+      t(
+        'This workbook unpacks to more than the limit of {size}. Save the one sheet as CSV.',
+        { size: formatBytes(IMPORT_LIMITS.unpackedBytes) }
+      ),
       'too_large'
     );
 }
@@ -111,7 +114,9 @@ export function readWorkbook(bytes: Uint8Array) {
   } catch (error) {
     if (error instanceof SheetRefusal) throw error;
     throw new SheetRefusal(
-      'This workbook is damaged or has a password. Open it and save it again, without one.'
+      t(
+        'This workbook is damaged or has a password. Open it and save it again, without one.'
+      )
     );
   }
 }

@@ -1,5 +1,5 @@
 // One row for each order: a shop's export gives an order a further line for each item.
-import type { ImportCells, ImportField } from '@vanward/shared';
+import { t, type ImportCells, type ImportField } from '@vanward/shared';
 import { itemCellOf } from '../cells/items';
 import type { Table } from '../columns/findTable';
 import { readHeading } from '../columns/readHeading';
@@ -95,7 +95,10 @@ export function gatherOrders(
       complain(
         row,
         'address',
-        `This row has more cells than there are headings. A cell that holds “${table.separator}” needs quotation marks around it.`
+        t(
+          'This row has more cells than there are headings. A cell that holds “{separator}” needs quotation marks around it.',
+          { separator: table.separator }
+        )
       );
     if (cells.reference)
       orders.set(cells.reference, { row, items: new Set([goods]) });

@@ -1,4 +1,5 @@
 // Reads what a row says beyond where and when. An empty cell clears a text or a need, and leaves any other field as it is.
+import { t } from '@vanward/shared';
 import { readItems } from '../cells/items';
 import {
   readLoad,
@@ -77,13 +78,16 @@ export function readDetails(
   for (const field of Object.keys(WHEN_EMPTY) as (keyof typeof WHEN_EMPTY)[])
     if (row.cells[field] === '') setField(row, field, WHEN_EMPTY[field], field);
   if (saysCancelled(row.cells.cancelled))
-    complain(row, 'cancelled', 'This order was cancelled.');
+    complain(row, 'cancelled', t('This order was cancelled.'));
   const status = statusCallingOff(row.cells.status);
   if (status)
     complain(
       row,
       'status',
-      `This order is marked ${quote(status)}. Clear its status to import it anyway.`
+      t(
+        'This order is marked {status}. Clear its status to import it anyway.',
+        { status: quote(status) }
+      )
     );
 }
 

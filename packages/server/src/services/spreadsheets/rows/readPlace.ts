@@ -1,5 +1,5 @@
 // Reads a row's address from one column or several, and its coordinates if it has any.
-import type { ImportCells } from '@vanward/shared';
+import { t, type ImportCells } from '@vanward/shared';
 import { readCoordinates, readDegrees } from '../cells/numbers';
 import {
   complain,
@@ -68,7 +68,7 @@ function readPoint(row: SheetRow, { longitudeFirst }: PartOrder) {
     return complain(
       row,
       lat === undefined ? 'lat' : 'lng',
-      'Give both latitude and longitude, or neither.'
+      t('Give both latitude and longitude, or neither.')
     );
   setField(row, 'lat', lat, pair ? column : 'lat');
   setField(row, 'lng', lng, pair ? column : 'lng');

@@ -104,7 +104,7 @@ export function readRows(
     longitudeFirst: lngAt >= 0 && lngAt < latAt,
   };
   const notices = new Set<string>();
-  if (rows.length > jobs.length) notices.add(NOTICES.pairs);
+  if (rows.length > jobs.length) notices.add(NOTICES.pairs());
   const fixesByRow = groupBy(fixes, fix => fix.row);
   const readings = [...jobs];
   for (const stops of jobs) {
@@ -117,7 +117,7 @@ export function readRows(
   for (const row of readings.flat()) {
     if (!row.fix?.place) readPlace(row, order);
     readDetails(row, habits);
-    if (readTotalLoad(row, habits)) notices.add(NOTICES.loadsRounded);
+    if (readTotalLoad(row, habits)) notices.add(NOTICES.loadsRounded());
   }
   const dateQuestion = readSchedules(readings, calendar);
   holdForQuestions(rows, columns);

@@ -7,6 +7,7 @@ import {
   formatDate,
   instantAt,
   MINUTE_MS,
+  t,
   toIso,
   type DateOrder,
   type ImportField,
@@ -189,7 +190,10 @@ function doubtEmptyDates(rows: SheetRow[], defaultDate: string) {
       complain(
         row,
         'date',
-        `The date is empty, and other rows are not for ${formatDate(defaultDate)}. Enter its date.`
+        t(
+          'The date is empty, and other rows are not for {date}. Enter its date.',
+          { date: formatDate(defaultDate) }
+        )
       );
   }
 }
@@ -209,7 +213,10 @@ function doubtOddDates(rows: SheetRow[]) {
         (['date', 'window', 'windowStart'] as const).find(
           field => row.cells[field]
         ) ?? 'windowEnd',
-        `This row is for ${spelt(row.day)}, and the others are for about ${spelt(usual)}. Check its year.`,
+        t(
+          'This row is for {date}, and the others are for about {usualDate}. Check its year.',
+          { date: spelt(row.day), usualDate: spelt(usual) }
+        ),
         'oddDate'
       );
 }

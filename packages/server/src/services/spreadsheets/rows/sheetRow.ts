@@ -1,5 +1,6 @@
 // A row on its way from cells to a task, and the way in which it gathers problems.
 import {
+  t,
   taskFieldsSchema,
   type ImportCells,
   type ImportField,
@@ -59,7 +60,9 @@ export function readCell<Value>(
   if (!text) return undefined;
   try {
     if (FORMULA_ERROR.test(text))
-      throw new CellProblem(`${quote(text)} is an error left by a formula.`);
+      throw new CellProblem(
+        t('{cell} is an error left by a formula.', { cell: quote(text) })
+      );
     return read(text);
   } catch (error) {
     if (!(error instanceof CellProblem)) throw error;
@@ -81,7 +84,10 @@ export function setField(
     complain(
       row,
       column,
-      `${quote(row.cells[column] ?? '')} will not do. ${error.issues[0]?.message}.`
+      t('{cell} will not do. {reason}.', {
+        cell: quote(row.cells[column] ?? ''),
+        reason: error.issues[0]!.message,
+      })
     );
   else Object.assign(row.fields, { [name]: data });
 }

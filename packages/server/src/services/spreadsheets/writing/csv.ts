@@ -1,4 +1,5 @@
 // Writes CSV that Excel opens with its accents intact, and in which no text runs as a formula.
+/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 import { guardText } from '../cells/text';

@@ -1,4 +1,5 @@
 // The tasks of a range of days as CSV, under the headings that an import knows. It holds no phone number.
+/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import {
   clockTimeIn,
   importFieldLabels,

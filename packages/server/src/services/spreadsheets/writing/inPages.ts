@@ -1,6 +1,6 @@
 // Reads a long export's rows a page at a time.
 import { Readable } from 'node:stream';
-import { formatCount } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import { inSlices } from '../../../slices';
 import { invalidField } from '../../errors';
 
@@ -15,9 +15,10 @@ export function inPages<Key, Row>(
   load: (page: Key[]) => Promise<Row[]>
 ): AsyncIterable<Row[]> {
   if (keys.length > MAX_EXPORT_ROWS)
-    throw invalidField(
-      'to',
-      `An export can hold ${formatCount(MAX_EXPORT_ROWS)} rows. Choose fewer days.`
+    throw invalidField('to', () =>
+      t('An export can hold {max, number} rows. Choose fewer days.', {
+        max: MAX_EXPORT_ROWS,
+      })
     );
   const pages = inSlices(keys, PAGE_SIZE);
   return Readable.from(pages).map(load, { concurrency: 2 });

@@ -1,4 +1,5 @@
 // The distance by which a job is billed: straight from where its goods start, whatever else the route held.
+/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import { groupBy } from '@vanward/region';
 import {
   inUnit,

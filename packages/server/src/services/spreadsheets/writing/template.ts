@@ -1,4 +1,5 @@
 // A spreadsheet to fill in, with an example row that imports as it stands.
+/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import { importFieldLabels, type ImportField } from '@vanward/shared';
 import type { Queryable } from '../../../db/database';
 import { centreOfWork } from '../../addresses/scope';

@@ -1,6 +1,6 @@
 // The place to choose or drop a file, which shows the progress of reading it.
 import { useFocusEffect } from '@react-navigation/native';
-import { formatBytes, formatCount, IMPORT_LIMITS } from '@vanward/shared';
+import { formatBytes, IMPORT_LIMITS, t } from '@vanward/shared';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -59,7 +59,7 @@ export default function DropZone({
       <IconTile icon={FileSpreadsheet} tone="info" size={56} />
       <View style={[styles.words, { maxWidth: wordsWidth }]}>
         <AppText variant="title" level={2} centred>
-          {invitesDrops ? 'Drop a spreadsheet here' : 'Add a spreadsheet'}
+          {invitesDrops ? t('Drop a spreadsheet here') : t('Add a spreadsheet')}
         </AppText>
         <AppText tone="neutral" centred>
           {invitation}
@@ -69,12 +69,14 @@ export default function DropZone({
         {progressId ? (
           <ReadingProgress key={progressId} id={progressId} />
         ) : (
-          <Button large label="Choose a file" onPress={handlePick} />
+          <Button large label={t('Choose a file')} onPress={handlePick} />
         )}
       </View>
       <AppText variant="detail" tone="neutral" centred>
-        CSV or Excel, up to {formatCount(IMPORT_LIMITS.rows)} rows and{' '}
-        {formatBytes(IMPORT_LIMITS.bytes)}
+        {t('CSV or Excel, up to {max, number} rows and {size}', {
+          max: IMPORT_LIMITS.rows,
+          size: formatBytes(IMPORT_LIMITS.bytes),
+        })}
       </AppText>
     </View>
   );

@@ -1,4 +1,5 @@
 // Takes cells copied from a spreadsheet, or a plain list of addresses.
+import { t } from '@vanward/shared';
 import { useState } from 'react';
 import { FieldFrame } from '../../../../components/forms';
 import { FormSheet, TextBox } from '../../../../components/ui';
@@ -18,22 +19,24 @@ export default function PasteSheet({
   const [text, setText] = useState(earlier);
   return (
     <FormSheet
-      title="Paste cells"
+      title={t('Paste cells')}
       width={640}
       dirty={text !== earlier}
       onClose={onClose}
       action={{
-        label: 'Preview',
+        label: t('Preview'),
         disabled: !text.trim(),
         onPress: () => onPaste(text),
       }}
     >
       <FieldFrame
-        label="Cells"
-        hint="Copy the rows with their headings. A list with one address on each line works too."
+        label={t('Cells')}
+        hint={t(
+          'Copy the rows with their headings. A list with one address on each line works too.'
+        )}
       >
         <TextBox
-          label="Cells"
+          label={t('Cells')}
           multiline
           numberOfLines={10}
           autoFocus

@@ -1,5 +1,5 @@
 // The latest imports, each with what it did and its Undo.
-import { formatDateTime, importApi } from '@vanward/shared';
+import { formatDateTime, importApi, t } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Badge, Button, Card, ListRow } from '../../../../components/ui';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
@@ -16,26 +16,31 @@ export default function RecentImports() {
   if (!data?.imports.length) return null;
   return (
     <ScreenSection
-      title="Recent imports"
-      note="An import can be undone until one of its tasks is planned, edited or started."
+      title={t('Recent imports')}
+      note={t(
+        'An import can be undone until one of its tasks is planned, edited or started.'
+      )}
     >
       <Card rows>
         {data.imports.map(summary => {
-          const name = summary.name ?? 'Sent through the API';
+          const name = summary.name ?? t('Sent through the API');
+          const imported = t('Imported {dateAndTime}', {
+            dateAndTime: formatDateTime(summary.savedAt, timezone),
+          });
           return (
             <ListRow
               key={summary.id}
               title={name}
               titleLines={1}
-              detail={`Imported ${formatDateTime(summary.savedAt, timezone)}\n${daysWords(summary.days, today)}`}
+              detail={`${imported}\n${daysWords(summary.days, today)}`}
               aside={
                 summary.undone ? (
-                  <Badge label="Undone" tone="neutral" />
+                  <Badge label={t('Undone')} tone="neutral" />
                 ) : (
                   <Button
                     variant="secondary"
-                    label="Undo"
-                    aria-label={`Undo ${name}`}
+                    label={t('Undo')}
+                    aria-label={t('Undo {name}', { name })}
                     onPress={() => undo(summary)}
                   />
                 )

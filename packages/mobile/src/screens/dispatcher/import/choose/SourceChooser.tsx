@@ -1,5 +1,5 @@
 // The ways into an import: a file, pasted cells, or the template.
-import { importApi } from '@vanward/shared';
+import { importApi, t } from '@vanward/shared';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
@@ -33,21 +33,23 @@ export default function SourceChooser({
   return (
     <>
       <DropZone
-        invitation="Your own list, or an export from your shop, office system or route planner. You see every stop before it is saved."
+        invitation={t(
+          'Your own list, or an export from your shop, office system or route planner. You see every stop before it is saved.'
+        )}
         progressId={progressId}
         onChoose={onChoose}
       />
       <Card rows>
         <ListRow
           icon={ClipboardPaste}
-          title="Paste cells"
-          detail="From Excel, Sheets or a mail"
+          title={t('Paste cells')}
+          detail={t('From Excel, Sheets or a mail')}
           onPress={() => setPasting(true)}
         />
         <ListRow
           icon={Download}
-          title="Download the template"
-          detail="The usual columns and an example"
+          title={t('Download the template')}
+          detail={t('The usual columns and an example')}
           onPress={handleTemplate}
         />
       </Card>

@@ -1,5 +1,5 @@
 // One column of the sheet: its heading and some of its cells, beside what it will become.
-import type { ImportColumn } from '@vanward/shared';
+import { t, type ImportColumn } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { FieldRow } from '../../../../components/forms';
 import {
@@ -24,13 +24,13 @@ interface ColumnRowProps<Field extends string> {
   onAnswer: (field: Field | null) => void;
 }
 
-const LEAVE_OUT = { value: null, label: 'Leave out' };
+const leaveOut = () => ({ value: null, label: t('Leave out') });
 
-const UNUSED = {
-  dates: 'These dates will not be used.',
-  times: 'These times will not be used.',
-  addresses: 'These addresses will not be used.',
-};
+const unusedRemarks = () => ({
+  dates: t('These dates will not be used.'),
+  times: t('These times will not be used.'),
+  addresses: t('These addresses will not be used.'),
+});
 
 function remarkOn<Field>(
   { field, guessed, question, unused }: Column<Field>,
@@ -39,8 +39,8 @@ function remarkOn<Field>(
   if (question) return question.message;
   if (answer !== field) return null;
   return guessed
-    ? 'This is a guess. Check it against the cells.'
-    : unused && UNUSED[unused];
+    ? t('This is a guess. Check it against the cells.')
+    : unused && unusedRemarks()[unused];
 }
 
 export default function ColumnRow<Field extends string>({
@@ -52,7 +52,7 @@ export default function ColumnRow<Field extends string>({
   const { heading, examples, question } = column;
   const remark = remarkOn(column, answer);
   const options: Option<typeof answer>[] = [
-    LEAVE_OUT,
+    leaveOut(),
     ...(Object.keys(labels) as Field[]).map(value => ({
       value,
       label: labels[value],
@@ -67,12 +67,12 @@ export default function ColumnRow<Field extends string>({
             {heading}
           </AppText>
           <AppText variant="detail" tone="neutral" numberOfLines={2}>
-            {examples.join(' · ').replaceAll('\n', ' ') || 'Empty'}
+            {examples.join(' · ').replaceAll('\n', ' ') || t('Empty')}
           </AppText>
         </View>
         <SelectBox
           label={heading}
-          placeholder="Choose"
+          placeholder={t('Choose')}
           options={options}
           quiet={answer === null}
           value={answer}
@@ -95,7 +95,7 @@ export default function ColumnRow<Field extends string>({
               value: question.field,
               label: labels[question.field],
             },
-            LEAVE_OUT,
+            leaveOut(),
           ]}
           value={answer}
           onChange={handleChange}

@@ -1,5 +1,5 @@
 // The way on from a sheet's columns, once each has an answer.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import { FailureBanner } from '../../../../components/forms';
 import { Button } from '../../../../components/ui';
 import ReadingProgress from '../ReadingProgress';
@@ -27,11 +27,11 @@ export default function ColumnsFooter({
         large
         label={
           unanswered > 0
-            ? plural(unanswered, {
-                one: '1 column needs an answer',
-                other: count => `${count} columns need an answer`,
-              })
-            : 'Use these columns'
+            ? t(
+                '{count, plural, one {# column needs an answer} other {# columns need an answer}}',
+                { count: unanswered }
+              )
+            : t('Use these columns')
         }
         disabled={unanswered > 0}
         onPress={onContinue}

@@ -1,5 +1,5 @@
 // Before the rows: each column with examples and what it will become, the questions first.
-import { importFieldLabels, type ImportColumn } from '@vanward/shared';
+import { importFieldLabels, t, type ImportColumn } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import ScreenSection from '../../../../components/layout/ScreenSection';
@@ -17,20 +17,20 @@ interface ColumnsStepProps {
   onBack: () => void;
 }
 
-const GROUP_TITLES = {
-  asked: 'To answer',
-  used: 'Used',
-  notable: 'Left out, but worth a look',
-  leftOut: 'Left out',
-  empty: 'Empty',
-};
+const groupTitles = () => ({
+  asked: t('To answer'),
+  used: t('Used', { context: 'columns' }),
+  notable: t('Left out, but worth a look'),
+  leftOut: t('Left out', { context: 'columns' }),
+  empty: t('Empty', { context: 'columns' }),
+});
 
 function groupOf({
   question,
   field,
   unused,
   example,
-}: ImportColumn): keyof typeof GROUP_TITLES {
+}: ImportColumn): keyof ReturnType<typeof groupTitles> {
   if (question) return 'asked';
   if (field) return 'used';
   if (unused) return 'notable';
@@ -61,22 +61,26 @@ export default function ColumnsStep({
   );
   return (
     <ScreenFrame
-      title="Check the columns"
+      title={t('Check the columns')}
       subtitle={subtitle}
       footer={footer}
       onBack={onBack}
     >
       <AppText tone="neutral">
         {preview.layoutKey
-          ? 'Once you import, sheets with these headings are read the same way.'
-          : 'This sheet has no headings, so its columns were judged by their cells.'}
+          ? t(
+              'Once you import, sheets with these headings are read the same way.'
+            )
+          : t(
+              'This sheet has no headings, so its columns were judged by their cells.'
+            )}
       </AppText>
       <FileChoices
         preview={review.preview}
         onSheet={review.chooseSheet}
         onEncoding={encoding => review.choose({ encoding })}
       />
-      {Object.entries(GROUP_TITLES).map(([group, title]) => {
+      {Object.entries(groupTitles()).map(([group, title]) => {
         const rows = columns.flatMap((column, index) =>
           groupOf(column) === group ? (
             <ColumnRow

@@ -1,5 +1,5 @@
 // A row's address, the other places that it may mean, and its pin on a map.
-import type { GeocodeResult } from '@vanward/shared';
+import { t, type GeocodeResult } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useController, type Control } from 'react-hook-form';
 import { addressOf } from '../../../../components/address/addressValue';
@@ -26,7 +26,7 @@ export default function PlaceEditor({ control, matches }: PlaceEditorProps) {
       <PinnedAddressField
         control={control}
         name="place"
-        label="Address"
+        label={t('Address')}
         mapHeight={wide ? 340 : undefined}
       />
       {matches.length > 1 && (

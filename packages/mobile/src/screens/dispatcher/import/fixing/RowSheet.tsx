@@ -1,6 +1,7 @@
 // Corrects one row's cells and pin. Saving it also accepts the pin as shown.
 import {
   importFieldLabels,
+  t,
   type ImportFix,
   type ImportProblem,
   type ImportRow,
@@ -96,7 +97,7 @@ export default function RowSheet({
       subtitle={row.task.title}
       width={cells ? 860 : 520}
       saving={saving}
-      saveLabel="Use this row"
+      saveLabel={t('Use this row')}
       onClose={onClose}
     >
       <View style={[styles.part, wide && styles.beside]}>

@@ -1,5 +1,5 @@
 // One thing that a row changes on its task, old and new.
-import type { ImportChange } from '@vanward/shared';
+import { t, type ImportChange } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 
@@ -7,11 +7,10 @@ interface ChangeLineProps {
   change: ImportChange;
 }
 
-const EMPTY = 'none';
-
 export default function ChangeLine({
   change: { label, from, to, replacesEdit },
 }: ChangeLineProps) {
+  const empty = t('none', { context: 'empty field' });
   return (
     <View>
       <AppText variant="detail">
@@ -19,13 +18,13 @@ export default function ChangeLine({
           {label}:{' '}
         </AppText>
         <AppText variant="detail" tone="neutral" style={!!from && styles.old}>
-          {from ?? EMPTY}
+          {from ?? empty}
         </AppText>
-        {` → ${to ?? EMPTY}`}
+        {` → ${to ?? empty}`}
       </AppText>
       {replacesEdit && (
         <AppText variant="detail" tone="progress">
-          This replaces a change made in Vanward.
+          {t('This replaces a change made in Vanward.')}
         </AppText>
       )}
     </View>

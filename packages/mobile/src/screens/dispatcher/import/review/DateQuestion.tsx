@@ -1,5 +1,5 @@
 // Asks whether the day or the month comes first, when a sheet's dates could be either.
-import { formatDate, type DateOrder } from '@vanward/shared';
+import { formatDate, t, type DateOrder } from '@vanward/shared';
 import { FieldFrame } from '../../../../components/forms';
 import { PillGroup } from '../../../../components/ui';
 import type { Review } from '../session/useImport';
@@ -12,7 +12,7 @@ export default function DateQuestion({ review }: DateQuestionProps) {
   const { preview, choices, choose } = review;
   const { dateQuestion } = preview;
   if (!dateQuestion) return null;
-  const question = `Which day is ${dateQuestion.text}?`;
+  const question = t('Which day is {cell}?', { cell: dateQuestion.text });
   return (
     <FieldFrame label={question}>
       <PillGroup<DateOrder | undefined>

@@ -1,4 +1,5 @@
 // On which days the ready rows will land, and what has been imported so far, with its Undo.
+import { t } from '@vanward/shared';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { Banner } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
@@ -21,15 +22,15 @@ export default function DayCounts({
       {summary && (
         <Banner
           tone="success"
-          message="Imported"
+          message={t('Imported')}
           detail={daysWords(summary.days, today)}
-          action={{ label: 'Undo', onPress: () => undo(summary) }}
+          action={{ label: t('Undo'), onPress: () => undo(summary) }}
         />
       )}
       {groups.ready.length > 0 && (
         <Banner
           icon={CalendarDays}
-          message="Ready to import"
+          message={t('Ready to import')}
           detail={daysWords(countByDay(groups.ready), today)}
         />
       )}

@@ -1,4 +1,5 @@
 // A pin for each previewed row, numbered as in the spreadsheet.
+import { t } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useDevice } from '../../../../device/DeviceProvider';
 import type { MapInsets, MapPin } from '../../../../device/types';
@@ -48,7 +49,7 @@ export default function PreviewMap({
   }, [view, pins]);
   return (
     <MapView
-      accessibilityLabel="Map of the rows"
+      accessibilityLabel={t('Map of the rows')}
       pins={pins}
       fit={fit}
       insets={insets}

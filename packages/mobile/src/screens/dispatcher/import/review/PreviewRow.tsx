@@ -1,8 +1,9 @@
 // One row of the spreadsheet as the task that it would become, with its changes and its problems.
 import {
-  clockTimeIn,
   formatLoad,
+  formatTime,
   formatWindow,
+  t,
   type ImportRow,
   type Organisation,
 } from '@vanward/shared';
@@ -22,7 +23,7 @@ import { useTheme } from '../../../../theme/useTheme';
 import { dayWords } from '../importWords';
 import { rowKey, type ReviewRow } from '../session/rowStanding';
 import ChangeLine from './ChangeLine';
-import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
+import { standingLabels, STANDING_TONES } from './standingLooks';
 
 interface PreviewRowProps {
   row: ReviewRow;
@@ -32,15 +33,16 @@ interface PreviewRowProps {
   onOpen: (key: string) => void;
 }
 
-const ACTION_LABELS = {
-  create: 'New',
-  update: 'Update',
-  unchanged: 'No change',
-  skip: 'Left alone',
-};
+const actionLabels = () => ({
+  create: t('New', { context: 'task' }),
+  update: t('Update'),
+  unchanged: t('No change'),
+  skip: t('Left alone'),
+});
 
 function kindOf({ task: { type }, otherHalfId }: ImportRow) {
-  if (otherHalfId) return type === 'pickup' ? 'Linked pickup' : 'Linked drop';
+  if (otherHalfId)
+    return type === 'pickup' ? t('Linked pickup') : t('Linked drop');
   return type && type !== 'delivery' && typeLabels()[type];
 }
 
@@ -57,14 +59,15 @@ function factsOf(row: ImportRow, firm: Organisation, today: string) {
   const goods = formatLoad({ load, weight }, firm);
   return [
     kindOf(row),
-    task.priority === 'urgent' && 'Urgent',
+    task.priority === 'urgent' && t('Urgent'),
     date && dayWords(date, today),
     formatWindow({ ...task, windowEnd }, firm.timezone),
-    readyAt && `Ready from ${clockTimeIn(readyAt, firm.timezone)}`,
-    goods && `Load ${goods}`,
+    readyAt &&
+      t('Ready from {time}', { time: formatTime(readyAt, firm.timezone) }),
+    goods && t('Load {amount}', { amount: goods }),
     task.skills?.join(', '),
     task.driverId && !assumed.includes('driverId') && cells.driver,
-    reference && `Ref. ${reference}`,
+    reference && t('Ref. {reference}', { reference }),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -83,7 +86,9 @@ export default memo(function PreviewRow({
   const lines = [
     row.task.address,
     row.action === 'skip' && task.date
-      ? `Its task of ${dayWords(task.date, today)} is already under way or closed.`
+      ? t('Its task of {date} is already under way or closed.', {
+          date: dayWords(task.date, today),
+        })
       : factsOf(row, organisation, today),
   ];
   return (
@@ -98,7 +103,7 @@ export default memo(function PreviewRow({
     >
       <View style={styles.number}>
         <AppText variant="caption" tone="neutral" weight={400}>
-          Row
+          {t('Row')}
         </AppText>
         <AppText variant="row" tabular>
           {row.row}
@@ -112,8 +117,8 @@ export default memo(function PreviewRow({
           <Badge
             label={
               standing === 'held' || standing === 'imported'
-                ? STANDING_LABELS[standing]
-                : ACTION_LABELS[row.action]
+                ? standingLabels()[standing]
+                : actionLabels()[row.action]
             }
             tone={STANDING_TONES[standing]}
           />

@@ -1,5 +1,5 @@
 // Asks, once for the sheet, what references mean that are known only from another day.
-import { plural, type ImportChoices } from '@vanward/shared';
+import { t, type ImportChoices } from '@vanward/shared';
 import { FieldFrame } from '../../../../components/forms';
 import { PillGroup } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
@@ -10,15 +10,16 @@ interface ReferenceQuestionProps {
   review: Review;
 }
 
-const ANSWERS = [
-  { value: 'new', label: 'New work' },
-  { value: 'moved', label: 'Moved' },
-] as const;
+const answers = () =>
+  [
+    { value: 'new', label: t('New work') },
+    { value: 'moved', label: t('Moved') },
+  ] as const;
 
-const EFFECTS = {
-  new: 'New tasks are added. The other day stays as it is.',
-  moved: 'Tasks that have not started leave their day for this sheet’s.',
-};
+const effects = () => ({
+  new: t('New tasks are added. The other day stays as it is.'),
+  moved: t('Tasks that have not started leave their day for this sheet’s.'),
+});
 
 export default function ReferenceQuestion({
   review: { preview, choices, choose },
@@ -27,19 +28,18 @@ export default function ReferenceQuestion({
   if (!preview.referenceQuestion) return null;
   const { count, reference, date } = preview.referenceQuestion;
   const day = dayWords(date, today);
-  const question = plural(count, {
-    one: `Reference ${reference} is already on ${day}. Is this new work, or has it moved?`,
-    other: references =>
-      `${references} references are already on another day, such as ${reference} on ${day}. Is this new work, or has it moved?`,
-  });
+  const question = t(
+    '{count, plural, one {Reference {reference} is already on {date}. Is this new work, or has it moved?} other {# references are already on another day, such as {reference} on {date}. Is this new work, or has it moved?}}',
+    { count, reference, date: day }
+  );
   return (
     <FieldFrame
       label={question}
-      hint={choices.knownReferences && EFFECTS[choices.knownReferences]}
+      hint={choices.knownReferences && effects()[choices.knownReferences]}
     >
       <PillGroup<ImportChoices['knownReferences']>
         label={question}
-        options={ANSWERS}
+        options={answers()}
         value={choices.knownReferences}
         onChange={knownReferences => void choose({ knownReferences })}
       />

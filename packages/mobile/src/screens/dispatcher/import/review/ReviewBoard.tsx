@@ -1,4 +1,5 @@
 // The previewed rows beside their pins, with those that need a look on top.
+import { t } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapLayout from '../../../../components/layout/map/MapLayout';
@@ -83,7 +84,7 @@ export default function ReviewBoard({
         }
       >
         <MapList<ReviewRow>
-          aria-label="Rows"
+          aria-label={t('Rows')}
           role="group"
           data={rows}
           keyExtractor={rowKey}

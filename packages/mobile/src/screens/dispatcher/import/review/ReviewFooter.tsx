@@ -1,5 +1,5 @@
 // The main actions: check the rows that are held back, import those that are ready, and then plan their day.
-import { plural } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import ButtonRow from '../../../../components/layout/ButtonRow';
 import { Banner, Button, useToast } from '../../../../components/ui';
 import { useAttempt } from '../../../../hooks/useAttempt';
@@ -44,10 +44,9 @@ export default function ReviewFooter({
             variant={ready.length + done.length > 0 ? 'secondary' : 'primary'}
             label={
               asking
-                ? 'Answer above'
-                : plural(held.length, {
-                    one: 'Check 1 row',
-                    other: count => `Check ${count} rows`,
+                ? t('Answer above')
+                : t('{count, plural, one {Check # row} other {Check # rows}}', {
+                    count: held.length,
                   })
             }
             disabled={asking}
@@ -57,18 +56,17 @@ export default function ReviewFooter({
         {ready.length > 0 ? (
           <Button
             large
-            label={plural(
-              ready.length,
+            label={
               ready.some(row => row.action === 'create')
-                ? {
-                    one: 'Import 1 task',
-                    other: count => `Import ${count} tasks`,
-                  }
-                : {
-                    one: 'Update 1 task',
-                    other: count => `Update ${count} tasks`,
-                  }
-            )}
+                ? t(
+                    '{count, plural, one {Import # task} other {Import # tasks}}',
+                    { count: ready.length }
+                  )
+                : t(
+                    '{count, plural, one {Update # task} other {Update # tasks}}',
+                    { count: ready.length }
+                  )
+            }
             busy={review.saving}
             onPress={handleImport}
           />
@@ -76,7 +74,7 @@ export default function ReviewFooter({
           done.length > 0 && (
             <Button
               large
-              label="Plan day"
+              label={t('Plan day')}
               onPress={() => onPlan(busiestDate(done))}
             />
           )

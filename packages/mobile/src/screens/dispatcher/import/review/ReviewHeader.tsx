@@ -1,5 +1,5 @@
 // Above the rows: what must be answered, how many are ready, and how the sheet is being read.
-import { formatCount, plural } from '@vanward/shared';
+import { formatCount, t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { Banner, StatRow, StatTile } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
@@ -10,7 +10,7 @@ import DateQuestion from './DateQuestion';
 import DayCounts from './DayCounts';
 import ReferenceQuestion from './ReferenceQuestion';
 import SheetChoices from './SheetChoices';
-import { STANDING_LABELS, STANDING_TONES } from './standingLooks';
+import { standingLabels, STANDING_TONES } from './standingLooks';
 
 interface ReviewHeaderProps {
   review: Review;
@@ -47,7 +47,7 @@ export default function ReviewHeader({
           return (
             <StatTile
               key={standing}
-              label={STANDING_LABELS[standing]}
+              label={standingLabels()[standing]}
               value={formatCount(count)}
               tone={count ? STANDING_TONES[standing] : 'neutral'}
               selected={filter === standing}
@@ -68,12 +68,12 @@ export default function ReviewHeader({
       {doubted.length > 1 && !review.progressId && (
         <Banner
           tone="progress"
-          message={plural(doubted.length, {
-            one: '1 pin may be out of place',
-            other: count => `${count} pins may be out of place`,
-          })}
+          message={t(
+            '{count, plural, one {# pin may be out of place} other {# pins may be out of place}}',
+            { count: doubted.length }
+          )}
           action={{
-            label: 'Accept all',
+            label: t('Accept all'),
             onPress: () => review.acceptPins(doubted),
           }}
         />

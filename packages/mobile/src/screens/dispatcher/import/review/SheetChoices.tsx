@@ -1,5 +1,5 @@
 // The choices that apply to the whole sheet: which sheet, its date, columns and encoding, and which rows count.
-import { formatCount } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import Columns from 'lucide-react-native/icons/columns-3';
 import { FieldFrame } from '../../../../components/forms';
 import {
@@ -23,11 +23,14 @@ function leftOutWords({ columns }: Review['preview']) {
   const left = columns
     .filter(({ field, example }) => example && !field)
     .map(column => column.heading);
-  if (left.length === 0) return 'All are used';
+  if (left.length === 0) return t('All are used');
   const named = left.slice(0, MAX_NAMED).join(', ');
   return left.length > MAX_NAMED
-    ? `Left out: ${named} and ${formatCount(left.length - MAX_NAMED)} more`
-    : `Left out: ${named}`;
+    ? t('Left out: {headings} and {count, number} more', {
+        headings: named,
+        count: left.length - MAX_NAMED,
+      })
+    : t('Left out: {headings}', { headings: named });
 }
 
 export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
@@ -41,7 +44,7 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
   return (
     <>
       {hasUndated && (
-        <FieldFrame label="Day for rows without a date">
+        <FieldFrame label={t('Day for rows without a date')}>
           <DateStepper
             value={choices.date ?? today}
             today={today}
@@ -52,13 +55,13 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
       <Card rows>
         <ListRow
           icon={Columns}
-          title="Columns"
+          title={t('Columns')}
           detail={leftOutWords(preview)}
           onPress={onColumns}
         />
         {hiddenRows > 0 && (
           <SwitchRow
-            label="Include hidden rows"
+            label={t('Include hidden rows')}
             value={choices.hiddenRows === 'include'}
             onChange={on =>
               void choose({ hiddenRows: on ? 'include' : 'omit' })
@@ -67,8 +70,8 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
         )}
         {lookalikes > 0 && (
           <SwitchRow
-            label="Add look-alikes too"
-            detail="Rows like tasks that their day has already"
+            label={t('Add look-alikes too')}
+            detail={t('Rows like tasks that their day has already')}
             value={choices.lookalikes === 'add'}
             onChange={on => void choose({ lookalikes: on ? 'add' : 'hold' })}
           />

@@ -1,14 +1,15 @@
 // The word, the colour and the pin for where a row stands.
+import { t } from '@vanward/shared';
 import type { MapPin } from '../../../../device/types';
 import type { Tone } from '../../../../theme/themes';
 import type { Standing } from '../session/rowStanding';
 
-export const STANDING_LABELS: Record<Standing, string> = {
-  ready: 'Ready',
-  held: 'To check',
-  imported: 'Imported',
-  untouched: 'No change',
-};
+export const standingLabels = (): Record<Standing, string> => ({
+  ready: t('Ready', { context: 'rows to import' }),
+  held: t('To check'),
+  imported: t('Imported'),
+  untouched: t('No change'),
+});
 
 export const STANDING_TONES: Record<Standing, Tone> = {
   ready: 'info',

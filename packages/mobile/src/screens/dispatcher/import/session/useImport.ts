@@ -1,6 +1,7 @@
 // One import from first reading to last save: its source, the dispatcher's choices and the rows as they stand.
 import {
   importApi,
+  t,
   type ImportChoices,
   type ImportColumns,
   type ImportedRow,
@@ -166,7 +167,7 @@ export function useImport(date: string) {
           ({ task, assumed }) => ({ task, assumed }) as ImportedRow
         ),
         importId: choices.importId,
-        name: 'fileName' in source ? source.fileName : 'Pasted cells',
+        name: 'fileName' in source ? source.fileName : t('Pasted cells'),
         layout: layoutOf(session),
       };
       const outcome = await send({ body }, LONG_CALL);

@@ -1,5 +1,5 @@
 // Undoes a whole import, after asking.
-import { importApi, type ImportSummary } from '@vanward/shared';
+import { importApi, t, type ImportSummary } from '@vanward/shared';
 import { useConfirm } from '../../../../components/ui';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
 import { useAttempt } from '../../../../hooks/useAttempt';
@@ -11,17 +11,18 @@ export function useUndoImport(onUndone?: () => unknown) {
   const [undo] = useApiMutation(importApi.undo, importApi.list);
   return async ({ id }: ImportSummary) => {
     const sure = await confirm({
-      title: 'Undo this import?',
-      message:
-        'The tasks that it added are cancelled, and those that it updated go back to how they were.',
-      confirmLabel: 'Undo the import',
-      cancelLabel: 'Keep it',
+      title: t('Undo this import?'),
+      message: t(
+        'The tasks that it added are cancelled, and those that it updated go back to how they were.'
+      ),
+      confirmLabel: t('Undo the import'),
+      cancelLabel: t('Keep it'),
       destructive: true,
     });
     if (sure)
       await attempt(
         () => undo({ params: { id } }, LONG_CALL).then(onUndone),
-        'Import undone'
+        t('Import undone')
       );
   };
 }
