@@ -34,8 +34,8 @@ const MAIL_WRITERS = {
 };
 
 export const jobHandlers = (context: ServerContext): JobHandlers => ({
-  'mail-code': ({ codeId }) => mailQueuedCode(context, codeId),
-  'send-mail': ({ mailId }) => sendQueuedMail(context, MAIL_WRITERS, mailId),
+  'mail-code': job => mailQueuedCode(context, job),
+  'send-mail': job => sendQueuedMail(context, MAIL_WRITERS, job),
   'auto-dispatch': job => dispatchTask(context, job),
   'warn-late-clients': () => warnLateClients(context),
   'purge-organisation': ({ orgId }) => purgeOrganisation(context, orgId),

@@ -1,4 +1,5 @@
 // Background work on pg-boss: each job runs in one of the server processes, and again if it fails.
+import type { Locale } from '@vanward/shared';
 import PgBoss from 'pg-boss';
 import type { Log } from '../config/log';
 import type { Database, Queryable } from '../db/database';
@@ -6,8 +7,9 @@ import { withSchemaLock } from '../db/migrate';
 
 /** Jobs carry ids only, never a secret. */
 export interface JobData {
-  'mail-code': { codeId: number };
-  'send-mail': { mailId: string };
+  /** `locale` is that of the request. Jobs from 1.1.0 have none. */
+  'mail-code': { codeId: number; locale?: Locale };
+  'send-mail': { mailId: string; senderLocale?: Locale };
   'warn-late-clients': Record<string, never>;
   'purge-organisation': { orgId: string };
   'standing-orders': { orgId: string };

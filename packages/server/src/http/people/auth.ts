@@ -6,9 +6,9 @@ import { endSession } from '../../services/accounts/sessions';
 import { signIn } from '../../services/accounts/signIn';
 
 export const authRoutes = [
-  serve(authApi.requestCode, async ({ context, request, body }) => {
+  serve(authApi.requestCode, async ({ context, request, body, locale }) => {
     await context.limits.signInsByNetwork.spend(String(request.ip));
-    return requestCode(context, body.email);
+    return requestCode(context, body.email, locale);
   }),
   serve(authApi.signIn, async ({ context, request, body }) => {
     await context.limits.signInsByNetwork.spend(String(request.ip));

@@ -1,14 +1,24 @@
 // One-time codes and links, which prove that someone reads an address's mail.
 import { randomInt } from 'node:crypto';
 import * as argon2 from '@node-rs/argon2';
-import { CODE_LENGTH, CODE_LIFETIME_MIN, MINUTE_MS, t } from '@vanward/shared';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MIN,
+  DEFAULT_LOCALE,
+  inLocale,
+  MINUTE_MS,
+  t,
+  type Locale,
+} from '@vanward/shared';
 import { and, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow, type Queryable } from '../../db/database';
 import { signInCodes } from '../../db/schema';
+import type { JobData } from '../../jobs/queue';
 import { ApiError, invalidField } from '../errors';
 import { MailRefusal } from '../mail/channels';
 import { composeMail } from '../mail/letter';
+import { readOwnLocale } from '../mail/ownLocale';
 import { hashSecret, makeSecret } from '../secrets';
 import { isSignUpOpen, maySignIn } from '../team/signUp';
 
@@ -24,8 +34,9 @@ const isNewestFor = (db: Queryable, email: string) =>
   );
 
 /** Gives the request fresh secrets and mails them, unless it has lapsed, is a stranger's or has been replaced. */
-async function mailCode(context: ServerContext, codeId: number) {
+async function mailCode(context: ServerContext, job: JobData['mail-code']) {
   const { db, clock, mail, settings } = context;
+  const { codeId } = job;
   const isLive = and(
     eq(signInCodes.id, codeId),
     gt(signInCodes.expiresAt, clock.now())
@@ -41,19 +52,24 @@ async function mailCode(context: ServerContext, codeId: number) {
     .where(and(isLive, isNewestFor(db, request.email)));
   if (!rowCount) return;
 
-  await mail.send(
-    composeMail({
-      to: request.email,
-      subject: 'Your Vanward sign-in code',
-      paragraphs: ['Enter this code in Vanward:'],
-      code,
-      action: {
-        label: 'Or sign in with this link',
-        url: `${settings.PUBLIC_URL}/sign-in?link=${link}`,
-      },
-      footnote: `It works once, for ${CODE_LIFETIME_MIN} minutes. If you did not ask for it, ignore this mail.`,
-    })
-  );
+  const locale =
+    (await readOwnLocale(db, request.email)) ?? job.locale ?? DEFAULT_LOCALE;
+  const letter = inLocale(locale, () => ({
+    to: request.email,
+    locale,
+    subject: t('Your Vanward sign-in code'),
+    paragraphs: [t('Enter this code in Vanward:')],
+    code,
+    action: {
+      label: t('Or sign in with this link'),
+      url: `${settings.PUBLIC_URL}/sign-in?link=${link}`,
+    },
+    footnote: t(
+      'It works once, for {minutes} minutes. If you did not ask for it, ignore this mail.',
+      { minutes: CODE_LIFETIME_MIN }
+    ),
+  }));
+  await mail.send(composeMail(letter));
 }
 
 function explainRefusal({ status, cause }: MailRefusal) {
@@ -76,7 +92,11 @@ function explainRefusal({ status, cause }: MailRefusal) {
  * Answers alike, and as fast, whether or not the address has an account. So a closed
  * server only checks that it could send mail, and leaves it to a job to decide who gets one.
  */
-export async function requestCode(context: ServerContext, email: string) {
+export async function requestCode(
+  context: ServerContext,
+  email: string,
+  locale: Locale
+) {
   const { db, clock, jobs, limits, log, mail } = context;
   await limits.codeMails.spend(email);
   const expiresAt = new Date(
@@ -88,7 +108,7 @@ export async function requestCode(context: ServerContext, email: string) {
   const isOpen = await isSignUpOpen(context);
   let delayed = false;
   try {
-    await (isOpen ? mailCode(context, codeId) : mail.check());
+    await (isOpen ? mailCode(context, { codeId, locale }) : mail.check());
   } catch (err) {
     if (err instanceof MailRefusal) {
       // An earlier code is then still the newest, and goes on working.
@@ -99,13 +119,16 @@ export async function requestCode(context: ServerContext, email: string) {
     log.warn({ err }, 'A sign-in mail will be retried');
     delayed = true;
   }
-  if (delayed || !isOpen) await jobs.enqueue('mail-code', { codeId });
+  if (delayed || !isOpen) await jobs.enqueue('mail-code', { codeId, locale });
   return isOpen ? { delayed } : { delayed, invitedOnly: true as const };
 }
 
 /** As a job, which is run again after a delay and not after a refusal. */
-export const mailQueuedCode = (context: ServerContext, codeId: number) =>
-  mailCode(context, codeId).catch((err: unknown) => {
+export const mailQueuedCode = (
+  context: ServerContext,
+  job: JobData['mail-code']
+) =>
+  mailCode(context, job).catch((err: unknown) => {
     if (!(err instanceof MailRefusal)) throw err;
     context.log.warn({ err }, 'The mail server refused a sign-in mail');
   });

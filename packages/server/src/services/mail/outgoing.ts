@@ -1,11 +1,17 @@
 // The one way in which an organisation mails outsiders: queued with the change, within its budget, and on record.
-import { MINUTE_MS, type MailKind, type MailStatus } from '@vanward/shared';
+import {
+  MINUTE_MS,
+  type Locale,
+  type MailKind,
+  type MailStatus,
+} from '@vanward/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { mails } from '../../db/schema';
+import type { JobData } from '../../jobs/queue';
 import { inSlices } from '../../slices';
 import { ApiError } from '../errors';
 import { loadTask } from '../rows/taskRows';
@@ -31,7 +37,8 @@ interface Draft extends Omit<Letter, 'to'> {
 /** Words a mail at each try, from how things then stand, or gives null if it no longer applies. */
 export type MailWriter = (
   context: ServerContext,
-  mail: MailRow
+  mail: MailRow,
+  senderLocale?: Locale
 ) => Promise<Draft | null>;
 
 const ROWS_PER_STATEMENT = 2000;
@@ -48,7 +55,11 @@ export const WORTH_ANOTHER_TRY: MailStatus[] = [
 ];
 
 /** Leaves out a mail that was sent, or is being sent, for that task and occasion. Name none twice in one call. */
-export async function queueMails(change: OrgChange, requests: MailRequest[]) {
+export async function queueMails(
+  change: OrgChange,
+  requests: MailRequest[],
+  senderLocale?: Locale
+) {
   const { tx, orgId, now } = change;
   for (const slice of inSlices(requests, ROWS_PER_STATEMENT)) {
     const queued = await tx
@@ -68,7 +79,10 @@ export async function queueMails(change: OrgChange, requests: MailRequest[]) {
         setWhere: inArray(mails.status, WORTH_ANOTHER_TRY),
       })
       .returning({ mailId: mails.id });
-    await change.enqueue('send-mail', queued);
+    await change.enqueue(
+      'send-mail',
+      queued.map(job => ({ ...job, senderLocale }))
+    );
   }
 }
 
@@ -132,7 +146,7 @@ async function deliver(
 export async function sendQueuedMail(
   context: ServerContext,
   writers: Record<MailKind, MailWriter>,
-  mailId: string
+  { mailId, senderLocale }: JobData['send-mail']
 ) {
   const { db, clock, log } = context;
   const isUnsettled = and(
@@ -152,7 +166,7 @@ export async function sendQueuedMail(
   const { orgId, taskId, recipient } = mail;
   if (taskId && (await findOptedOut(db, orgId, [recipient])).has(recipient))
     return record('opted_out');
-  const letter = await writers[mail.kind](context, mail);
+  const letter = await writers[mail.kind](context, mail, senderLocale);
   if (!letter) return record('outdated');
   if (mail.status === 'waiting' && !(await spendBudget(context, orgId))) {
     await letter.discard?.();

@@ -1,34 +1,55 @@
 // The mail that carries an invite.
-import type { Role } from '@vanward/shared';
+import { DEFAULT_LOCALE, inLocale, t, type Role } from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import { invites } from '../../db/schema';
 import type { MailWriter } from '../mail/outgoing';
+import { readOwnLocale } from '../mail/ownLocale';
+import { readOrganisation } from '../rows/organisationRows';
 import { INVITE_LIFETIME_DAYS, selectOffers } from './invites';
 
 const OPENINGS: Record<Role, (inviter: string, firm: string) => string> = {
   admin: (inviter, firm) =>
-    `${inviter} has invited you to ${firm} as an admin.`,
+    t('{inviter} has invited you to {firm} as an admin.', { inviter, firm }),
   dispatcher: (inviter, firm) =>
-    `${inviter} has invited you to ${firm} as a dispatcher.`,
+    t('{inviter} has invited you to {firm} as a dispatcher.', {
+      inviter,
+      firm,
+    }),
   driver: (inviter, firm) =>
-    `${inviter} has invited you to ${firm} as a driver.`,
+    t('{inviter} has invited you to {firm} as a driver.', { inviter, firm }),
 };
 
-export const writeInvite: MailWriter = async (context, { inviteId }) => {
+export const writeInvite: MailWriter = async (
+  context,
+  { inviteId },
+  senderLocale = DEFAULT_LOCALE
+) => {
   const [offer] = await selectOffers(context, eq(invites.id, inviteId!));
   if (!offer) return null;
   const { invite, inviterName, organisationName } = offer;
   const server = context.settings.PUBLIC_URL;
-  return {
-    subject: `Join ${organisationName} on Vanward`,
+  const firm = await readOrganisation(context.db, invite.orgId);
+  const locale =
+    (await readOwnLocale(context.db, invite.email)) ??
+    firm.locale ??
+    senderLocale;
+  return inLocale(locale, () => ({
+    locale,
+    subject: t('Join {firm} on Vanward', { firm: organisationName }),
     paragraphs: [
       OPENINGS[invite.role](inviterName, organisationName),
-      `Sign in with this e-mail address to join. In the phone app, your firm's server is ${server}`,
+      t(
+        'Sign in with this e-mail address to join. In the phone app, your firm’s server is {server}',
+        { server }
+      ),
     ],
     action: {
-      label: 'Accept the invite',
+      label: t('Accept the invite'),
       url: `${server}/sign-in?${new URLSearchParams({ email: invite.email }).toString()}`,
     },
-    footnote: `The invite lasts ${INVITE_LIFETIME_DAYS} days. If you do not know this firm, ignore this mail.`,
-  };
+    footnote: t(
+      'The invite lasts {days} days. If you do not know this firm, ignore this mail.',
+      { days: INVITE_LIFETIME_DAYS }
+    ),
+  }));
 };

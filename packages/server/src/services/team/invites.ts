@@ -116,7 +116,7 @@ async function checkTeamSize({ tx, orgId }: OrgChange) {
 /** A new driver is a member at once, so that their route can be planned before they sign in. */
 export async function createInvite(
   context: ServerContext,
-  { orgId, memberId }: Actor,
+  { orgId, memberId, locale }: Actor,
   draft: Draft
 ) {
   await context.limits.invites.spend(orgId);
@@ -132,9 +132,11 @@ export async function createInvite(
     if (role === 'driver' && !known?.authUserId)
       await enrol(change, { email, role, name, authUserId: null });
     await change.tx.delete(mails).where(eq(mails.inviteId, saved.id));
-    await queueMails(change, [
-      { kind: 'invite', recipient: email, inviteId: saved.id },
-    ]);
+    await queueMails(
+      change,
+      [{ kind: 'invite', recipient: email, inviteId: saved.id }],
+      locale
+    );
     await checkTeamSize(change);
     return saved;
   });

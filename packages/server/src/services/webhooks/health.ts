@@ -1,5 +1,5 @@
 // Pauses a webhook whose receiver has taken nothing for a day, and tells the admins.
-import { DAY_MS } from '@vanward/shared';
+import { DAY_MS, DEFAULT_LOCALE, inLocale, t } from '@vanward/shared';
 import { and, eq, gt, isNotNull, isNull, lte, notExists } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
@@ -9,6 +9,7 @@ import {
   webhooks,
 } from '../../db/schema';
 import { queueMails, type MailWriter } from '../mail/outgoing';
+import { readOwnLocale } from '../mail/ownLocale';
 import { readOrganisation } from '../rows/organisationRows';
 import { KEPT_DAYS } from './log';
 import type { DeliveryRow, WebhookRow } from './post';
@@ -100,14 +101,28 @@ export const writePausedNotice: MailWriter = async ({ db, settings }, mail) => {
     .where(eq(webhooks.id, mail.occasion!));
   if (!webhook?.pausedAt) return null;
   const { host } = new URL(webhook.url);
-  const { name } = await readOrganisation(db, webhook.orgId);
-  return {
-    subject: `The webhook to ${host} is paused`,
+  const firm = await readOrganisation(db, webhook.orgId);
+  const locale =
+    (await readOwnLocale(db, mail.recipient)) ?? firm.locale ?? DEFAULT_LOCALE;
+  return inLocale(locale, () => ({
+    locale,
+    subject: t('The webhook to {host} is paused', { host }),
     paragraphs: [
-      `${host} has accepted no delivery for a day, so Vanward has stopped calling it.`,
-      `What it has missed is kept for ${KEPT_DAYS.undelivered} days. Once the receiver works again, resume the webhook in Settings and all of it is sent.`,
+      t(
+        '{host} has accepted no delivery for a day, so Vanward has stopped calling it.',
+        { host }
+      ),
+      t(
+        'What it has missed is kept for {days} days. Once the receiver works again, resume the webhook in Settings and all of it is sent.',
+        { days: KEPT_DAYS.undelivered }
+      ),
     ],
-    action: { label: 'Open Settings', url: `${settings.PUBLIC_URL}/settings` },
-    footnote: `You get this mail because you are an admin of ${name}.`,
-  };
+    action: {
+      label: t('Open Settings'),
+      url: `${settings.PUBLIC_URL}/settings`,
+    },
+    footnote: t('You get this mail because you are an admin of {firm}.', {
+      firm: firm.name,
+    }),
+  }));
 };

@@ -90,7 +90,7 @@ const describe = (column: Column): ImportColumn => {
     .slice(0, EXAMPLES)
     .map(value => shorten(value, EXAMPLE_LENGTH));
   return {
-    heading: shorten(column.heading, EXAMPLE_LENGTH),
+    heading: shorten(shownHeading(column.heading), EXAMPLE_LENGTH),
     example: examples[0] ?? '',
     examples,
     field: column.field,

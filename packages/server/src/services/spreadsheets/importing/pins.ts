@@ -194,16 +194,13 @@ function doubtStrays(rows: PlacedRow[]) {
       away({ lat, lng }) <= limit
     )
       continue;
-    const hint =
+    const message =
       away({ lat: lng, lng: lat }) <= limit
-        ? t(' Latitude and longitude may be swapped.')
-        : '';
-    complain(
-      row,
-      row.cells.lat ? 'lat' : 'address',
-      `The pin is far from the other stops.${hint}`,
-      'pin'
-    );
+        ? t(
+            'The pin is far from the other stops. Latitude and longitude may be swapped.'
+          )
+        : t('The pin is far from the other stops.');
+    complain(row, row.cells.lat ? 'lat' : 'address', message, 'pin');
   }
 }
 
