@@ -10,6 +10,7 @@ const ROUTES_IN_ALL = 100;
 
 /** A process that hangs loses its claims. */
 export const BEGIN_CLAIMS =
+  // eslint-disable-next-line words/untranslated -- SQL.
   "begin; set local idle_in_transaction_session_timeout = '2min'";
 
 export type ClaimedRoute = Pick<

@@ -12,6 +12,7 @@ export interface Face {
 }
 
 const FAMILIES = [
+  // eslint-disable-next-line words/untranslated -- The name of a file.
   { name: 'inter', file: 'Inter' },
   {
     name: 'ibm-plex-sans-arabic',
