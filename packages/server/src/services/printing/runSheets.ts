@@ -81,7 +81,7 @@ export async function printRunSheets(
     if (!day.route || stops.length === 0) return [];
     return inLocale(locale, () => ({
       title: day.driver.name,
-      subtitle: summarise(day.route, stops.length, organisation),
+      subtitle: summarise(day.route!, stops.length, organisation),
       organisationName: organisation.name,
       rows: runSheetRows(day, organisation, clock.now().getTime()),
     }));

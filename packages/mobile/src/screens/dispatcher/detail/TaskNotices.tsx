@@ -1,5 +1,5 @@
 // What went wrong with a task, and the way to its earlier or later try.
-import { t, type Task, type TaskFlag } from '@vanward/shared';
+import { describeNobody, t, type Task, type TaskFlag } from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { explainFlag } from '../../../components/tasks/flagFacts';
 import { nextTryWords } from '../../../components/tasks/nextTryWords';
@@ -82,7 +82,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
         <Banner
           tone="trouble"
           message={t('Automatic dispatch found no driver')}
-          detail={task.dispatchObstacle}
+          detail={describeNobody(task.dispatchObstacle)}
           action={
             offline
               ? undefined

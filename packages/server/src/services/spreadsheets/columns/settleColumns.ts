@@ -30,11 +30,9 @@ const EXAMPLE_LENGTH = 60;
 function questionAbout({ heading, field, doubt, values }: Column) {
   const asked = doubt?.code === 'rival' ? doubt.field : field;
   if (!doubt || doubt.code === 'guess' || !asked) return null;
-  const [column, label, example] = [
-    shownHeading(heading),
-    importFieldLabels()[asked],
-    values[0] ?? '',
-  ].map(quote);
+  const column = quote(shownHeading(heading));
+  const label = quote(importFieldLabels()[asked]);
+  const example = quote(values[0] ?? '');
   const messages = {
     rival: t('{column} and {otherColumn} could both be {field}. Choose one.', {
       column,

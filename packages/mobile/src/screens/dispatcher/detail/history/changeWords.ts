@@ -2,6 +2,7 @@
 import {
   clockTimeIn,
   describeItem,
+  describeNobody,
   formatCount,
   formatDate,
   formatDateTime,
@@ -55,7 +56,7 @@ const SENTENCES: Record<string, Sentence> = {
       ? t('Its duration was set by hand')
       : t('Its duration is now the usual one'),
   metadata: () => t('Its metadata was changed'),
-  dispatchObstacle: ({ to }) => String(to),
+  dispatchObstacle: ({ to }) => describeNobody(String(to)),
   photo: () => t('Removed a photo'),
   document: ({ from, to }) =>
     to
