@@ -75,7 +75,7 @@ export async function openSheet(
       ) ?? grids[0]);
   if (!grid)
     throw new SheetRefusal(
-      t('This file has no sheet named “{name}”.', { name })
+      t('This file has no sheet named “{name}”.', { name: name! })
     );
   return { grid, sheets: grids.flatMap(sheet => sheet.name ?? []) };
 }

@@ -97,7 +97,7 @@ export function gatherOrders(
         'address',
         t(
           'This row has more cells than there are headings. A cell that holds “{separator}” needs quotation marks around it.',
-          { separator: table.separator }
+          { separator: table.separator! }
         )
       );
     if (cells.reference)

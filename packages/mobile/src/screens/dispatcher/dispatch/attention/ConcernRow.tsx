@@ -1,6 +1,7 @@
 // One thing that needs attention, beside its most likely remedy.
 import { useNavigation } from '@react-navigation/native';
 import {
+  describeNobody,
   formatDate,
   formatDuration,
   isOpen,
@@ -101,7 +102,8 @@ function describe(
     return t('Not in the van: {items}', {
       items: summariseItems(missingFromVan(concern.task)),
     });
-  if (concern.kind === 'not_dispatched') return concern.task.dispatchObstacle;
+  if (concern.kind === 'not_dispatched')
+    return describeNobody(concern.task.dispatchObstacle!);
   if (concern.kind === 'slot_untold')
     return describeToldSlot(concern.task.toldSlot!, timezone);
   if (concern.kind === 'failed')
