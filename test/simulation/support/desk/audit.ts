@@ -12,12 +12,22 @@ import type { TestServer } from '../../../support/server';
 /** A write that its maker was told had been made. */
 export interface Confirmed {
   kind: string;
-  /** From the answer, by a task's id or a route's key. */
+  by?: string;
+  /** Some that this write made, by a task's id or a route's key. */
   versions: Record<string, number>;
   /** What a dispatcher had on screen. */
   screen?: Pick<Board, 'tasks' | 'routes'>;
   undoes?: Confirmed;
 }
+
+const BLANK_SCREEN = { tasks: {}, routes: {} };
+
+/** Stands for the write behind a commit that nobody was told of. Whatever it replaced is a fault. */
+const NEVER_CONFIRMED = {
+  kind: 'never confirmed',
+  versions: {},
+  screen: BLANK_SCREEN,
+};
 
 /** A trigger, so that the log owes nothing to the code under test. */
 export const startAudit = ({ context }: TestServer) =>
@@ -59,9 +69,10 @@ function recordOf(row) {
   return { key: id, version, state, ...Object.fromEntries(fields) };
 }
 
+const waits = ({ state }) => state === 'assigned' || state === 'unassigned';
+
 /** The waiting drops that are not behind their waiting pickup, on its route or on a later day. */
 function strayDrops(records: Map<string, ReturnType<typeof recordOf>>) {
-  const waits = ({ state }) => state === 'assigned' || state === 'unassigned';
   return [...records.values()].filter(drop => {
     const pickup = records.get(drop.pickupId);
     if (!pickup || !waits(pickup) || !waits(drop) || pickup.date < drop.date)
@@ -87,9 +98,13 @@ async function takeCommits({ context }: TestServer) {
     if (after.version !== before?.version) {
       if (!commits.has(tx)) {
         const waitingIds = [...latest.values()]
-          .filter(({ state }) => state === 'assigned')
+          .filter(waits)
           .map(({ key }) => key);
-        commits.set(tx, { changes: new Map(), waitingIds });
+        commits.set(tx, {
+          write: NEVER_CONFIRMED,
+          changes: new Map(),
+          waitingIds,
+        });
       }
       const { changes } = commits.get(tx);
       changes.set(after.key, { before, ...changes.get(after.key), after });
@@ -104,7 +119,7 @@ async function takeCommits({ context }: TestServer) {
 const among = (order: string[], ids: string[]) =>
   order.filter(id => ids.includes(id));
 
-/** The parts of a record that a commit replaced, and that `known` had otherwise. Adding stops to a route replaces nothing. */
+/** The parts of a record that a commit replaced, and that `known` had otherwise. Adding stops to a route replaces nothing, and cancelling a task all of it. */
 function replacedUnknown({ before, after }, known, waitingIds: string[]) {
   if (!before) return [];
   if (before.order) {
@@ -117,92 +132,110 @@ function replacedUnknown({ before, after }, known, waitingIds: string[]) {
     );
     return kept || wasKnown ? [] : ['order'];
   }
+  const cancels = after.state === 'cancelled' && before.state !== 'cancelled';
   return Object.keys(TASK_FIELDS).filter(
-    name => after[name] !== before[name] && known?.[name] !== before[name]
+    name =>
+      (cancels || after[name] !== before[name]) &&
+      known?.[name] !== before[name]
   );
 }
 
-function onScreen({ tasks, routes }: Confirmed['screen'], key: string) {
-  return routes[key] ? { order: orderIn(routes[key].steps) } : tasks[key];
+function onScreen({ screen = BLANK_SCREEN }: Confirmed, key: string) {
+  const route = screen.routes[key];
+  return route
+    ? { version: route.version, order: orderIn(route.steps) }
+    : screen.tasks[key];
 }
 
-/** Stands for the write behind a commit that nobody was told of. Whatever it replaced is a fault. */
-const NEVER_CONFIRMED = {
-  kind: 'never confirmed',
-  versions: {},
-  screen: { tasks: {}, routes: {} },
-};
+/** A plan is asked to take in every unassigned task of its day, also one that has yet to reach that day's board. */
+const isTakenIn = ({ kind }: Confirmed, { before }, known) =>
+  kind === 'plan' &&
+  before?.state === 'unassigned' &&
+  known?.date !== before.date;
 
-function faultsOf(commit, write: Confirmed, commitsByWrite) {
+function faultsOf(commit, commits) {
+  const { write, changes } = commit;
   if (!write.screen && !write.undoes) return [];
-  const undone = commitsByWrite.get(write.undoes)?.changes;
-  const { changes, waitingIds } = commit;
+  const undone = commits.find(other => other.write === write.undoes);
+  // The change that is undone gave no place to a stop that has been created or begun since.
+  const since = commits.slice(
+    commits.indexOf(undone ?? commit),
+    commits.indexOf(commit)
+  );
+  const waitingIds = since.reduce(
+    (ids, other) => among(ids, other.waitingIds),
+    commit.waitingIds
+  );
   return [...changes].flatMap(([key, change]) => {
-    const original = undone?.get(key);
-    const known = undone ? original?.after : onScreen(write.screen, key);
-    // A plan is asked to take in every unassigned task, also one that has yet to reach the board.
-    if (
-      write.kind === 'plan' &&
-      !known &&
-      change.before?.state === 'unassigned'
-    )
-      return [];
-    const fault = (name: string) => (part: string) => ({
-      fault: name,
-      kind: write.kind,
-      part,
-      ...change,
-      known,
-      original: original?.before,
-    });
+    const original = undone?.changes.get(key);
+    const known = undone ? original?.after : onScreen(write, key);
+    if (isTakenIn(write, change, known)) return [];
     const backwards = { before: change.after, after: change.before };
-    return [
-      ...replacedUnknown(change, known, waitingIds).map(
-        fault('replaced unseen')
-      ),
-      ...(undone
+    return Object.entries({
+      'replaced unseen': replacedUnknown(change, known, waitingIds),
+      'not restored': undone
         ? replacedUnknown(backwards, original?.before, waitingIds)
-        : []
-      ).map(fault('not restored')),
-    ];
+        : [],
+    })
+      .filter(([, parts]) => parts.length > 0)
+      .map(([fault, parts]) => ({
+        fault,
+        key,
+        parts,
+        known,
+        original: original?.before,
+      }));
   });
 }
 
+const VERSIONS_TOLD = 8;
+
+/** A record's last versions up to a commit, each with the write that made it. In an order, a star marks what was not waiting. */
+const historyOf = (key: string, commits) =>
+  commits
+    .filter(({ changes }) => changes.has(key))
+    .slice(-VERSIONS_TOLD)
+    .map(({ write: { kind, by = 'the office' }, changes, waitingIds }) => {
+      const { after } = changes.get(key);
+      const order = after.order?.map(id =>
+        waitingIds.includes(id) ? id : `${id}*`
+      );
+      const record = JSON.stringify({ ...after, key: undefined, order });
+      return `${kind} by ${by}: ${record.replaceAll('"', '')}`;
+    });
+
 export async function findFaults(server: TestServer, confirmed: Confirmed[]) {
   const commits = await takeCommits(server);
-  const writesByCommit = new Map();
-  const commitsByWrite = new Map();
   const faults = [];
-  // An undo may find nothing left to change, so it takes only a commit that is nobody else's.
-  const undosLast = confirmed.toSorted(
-    (a, b) => Number(!!a.undoes) - Number(!!b.undoes)
-  );
-  for (const write of undosLast) {
+  for (const write of confirmed) {
+    const { kind, by, versions } = write;
     const commit = commits.findLast(({ changes }) =>
-      Object.entries(write.versions).some(
+      Object.entries(versions).some(
         ([key, version]) => changes.get(key)?.after.version === version
       )
     );
-    if (commit && !writesByCommit.has(commit)) {
-      writesByCommit.set(commit, write);
-      commitsByWrite.set(write, commit);
-    } else if (write.screen) {
-      const [own, other] = [write, writesByCommit.get(commit)].map(one =>
-        JSON.stringify([one?.kind, one?.versions])
-      );
-      faults.push({ fault: 'confirmed, but never made', own, other });
-    }
+    if (commit?.write === NEVER_CONFIRMED) commit.write = write;
+    else
+      faults.push({
+        fault: 'confirmed, but never made',
+        kind,
+        by,
+        versions,
+        madeBy: commit?.write.kind,
+      });
   }
-  return faults.concat(
-    commits.flatMap(({ strays }) =>
-      strays.map(drop => ({ fault: 'pair broken', drop }))
-    ),
-    commits.flatMap(commit =>
-      faultsOf(
-        commit,
-        writesByCommit.get(commit) ?? NEVER_CONFIRMED,
-        commitsByWrite
-      )
-    )
-  );
+  for (const [index, commit] of commits.entries()) {
+    const strays = commit.strays.map(drop => ({
+      fault: 'pair broken',
+      key: routeKey(drop),
+      drop,
+    }));
+    for (const fault of [...strays, ...faultsOf(commit, commits)])
+      faults.push({
+        ...fault,
+        kind: commit.write.kind,
+        history: historyOf(fault.key, commits.slice(0, index + 1)),
+      });
+  }
+  return faults;
 }

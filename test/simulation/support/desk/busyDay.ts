@@ -14,7 +14,7 @@ import { poll } from '../../../support/work';
 import { MISHAPS } from '../network';
 import type { Confirmed } from './audit';
 import { openDesk } from './dispatcher';
-import { dispatcherSteps } from './dispatching';
+import { dispatcherSteps, NoSuchTask } from './dispatching';
 import { driverStep } from './driving';
 
 export interface Day {
@@ -52,13 +52,15 @@ const EXPECTED_CODES = [
   'task_count',
   'drop_before_pickup',
   'pair_split',
+  'busy',
   'unreachable',
 ];
 
 /** A write may be refused, and a read may be lost. Anything else is a fault. */
 const isExpected = (error: unknown) =>
-  error instanceof ApiError &&
-  (error.status === 409 || EXPECTED_CODES.includes(error.code));
+  error instanceof NoSuchTask ||
+  (error instanceof ApiError &&
+    (error.status === 409 || EXPECTED_CODES.includes(error.code)));
 
 async function topUpTasks({ firm, pick, confirmed }: Day) {
   const { tasks } = await poll(firm.admin);
@@ -144,12 +146,17 @@ export async function simulateDay(
       await topUpTasks(day);
       await dispatcher.poll();
     }
-    const step = (
-      allowed > 1 ? pick([dispatcher, ...dispatchers]) : dispatcher
-    )[pick(LOTS)];
-    const taking = Promise.resolve(step())
+    const steps = allowed > 1 ? pick([dispatcher, ...dispatchers]) : dispatcher;
+    const name = pick(LOTS);
+    const taking = new Promise(resolve => resolve(steps[name]()))
       .catch(error =>
-        isExpected(error) ? refusals.push(error.code) : errors.push(error)
+        isExpected(error)
+          ? refusals.push(error.code)
+          : errors.push({
+              fault: `${name} threw`,
+              ...error,
+              stack: error.stack,
+            })
       )
       .finally(() => running.delete(taking));
     running.add(taking);

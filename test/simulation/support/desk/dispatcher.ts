@@ -29,6 +29,7 @@ export async function openDesk(
   dispatch(ownerChanged(person.id));
   dispatch(changesReceived({ ...(await poll(person, range)), range }));
   const { http, listen } = dispatch((_, __, parts) => parts);
+  let polling: Promise<void> | undefined;
   return {
     person,
     range,
@@ -38,7 +39,9 @@ export async function openDesk(
     http,
     listen,
     board: () => selectBoard(getState()),
-    poll: () => dispatch(pollNow()),
+    /** One at a time, as in the app. */
+    poll: () =>
+      (polling ??= dispatch(pollNow()).finally(() => (polling = undefined))),
     close() {
       cutPower();
       dispatch(sessionEnded({ byServer: false }));

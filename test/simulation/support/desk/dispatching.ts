@@ -4,7 +4,9 @@ import {
   instantAt,
   isOpen,
   planApi,
+  routeKey,
   taskApi,
+  tasksNamedIn,
   type Task,
 } from '@vanward/shared';
 import { mergeEdits } from '../../../../packages/mobile/src/screens/dispatcher/editor/form/mergeEdits';
@@ -35,42 +37,74 @@ import type { Confirmed } from './audit';
 import type { Day } from './busyDay';
 import type { Desk } from './dispatcher';
 
+/** A step found no task on its board to act on. */
+export class NoSuchTask extends Error {
+  code = 'no_such_task';
+}
+
+/**
+ * Gives the versions that the desk's last board write raised: those that it
+ * named and that came back otherwise. Neither the screen nor the rest of the
+ * answer can tell, as the one holds predictions and the other colleagues' work.
+ */
+function watchRaisedVersions({ http }: Desk) {
+  const { call } = http;
+  let raised: Confirmed['versions'];
+  http.call = async (endpoint, input, options) => {
+    const answer = await call(endpoint, input, options);
+    if (!input.body?.routes) return answer;
+    const named = new Map([
+      ...tasksNamedIn(input.body).map(task => [task.id, task.version]),
+      ...input.body.routes.map(route => [routeKey(route), route.version]),
+    ]);
+    const { tasks = [], routes = [answer.route] } = answer;
+    raised = Object.fromEntries(
+      Object.entries(versionsOf({ tasks, routes })).filter(
+        ([key, version]) => named.has(key) && named.get(key) !== version
+      )
+    );
+    return answer;
+  };
+  return () => raised;
+}
+
 export function dispatcherSteps(desk: Desk, { firm, pick, confirmed }: Day) {
   const { dispatch, http, board } = desk;
   const { timezone } = firm.organisation;
   const date = firm.today();
   const driverIds = firm.drivers.map(driver => driver.id);
-  const undoable = new Map<string, Confirmed>();
+  const lastRaised = watchRaisedVersions(desk);
+  const writes = new Map<string, Confirmed>();
   let held;
   let editor;
   let preview;
 
-  const anyTask = (fits = (task: Task) => isOpen(task.state)) =>
-    pick(Object.values(board().tasks).filter(fits));
+  function anyTask(fits = (task: Task) => isOpen(task.state)) {
+    const tasks = Object.values(board().tasks).filter(fits);
+    if (tasks.length === 0) throw new NoSuchTask();
+    return pick(tasks);
+  }
 
+  function confirm(write: Confirmed) {
+    if (Object.keys(write.versions).length > 0)
+      confirmed.push(Object.assign(write, { by: desk.person.id }));
+  }
   async function record(kind: string, screen, writing) {
-    const answer = await writing;
-    const write = { kind, screen, versions: versionsOf(answer) };
-    const changesSomething = Object.entries(write.versions).some(
-      ([key, version]) =>
-        version !== (screen.tasks[key] ?? screen.routes[key])?.version
-    );
-    if (!changesSomething) return;
-    undoable.set(answer.undoId, write);
-    confirmed.push(write);
+    const { undoId } = await writing;
+    confirm(Object.assign(writes.get(undoId), { kind, screen }));
   }
   const change = (kind: string, wanted, seen = board()) =>
     record(kind, seen, dispatch(changeBoard(wanted, kind, seen)));
 
   desk.listen({
+    actionCreator: boardActions.changeMade,
+    effect: ({ payload: { id } }) => writes.set(id, { versions: lastRaised() }),
+  });
+  desk.listen({
     actionCreator: boardActions.undoMade,
-    effect({ payload: { id, restored } }) {
-      const undoes = undoable.get(id)!;
-      confirmed.push({
-        kind: `undo ${undoes.kind}`,
-        versions: restored,
-        undoes,
-      });
+    effect({ payload: { id } }) {
+      const undoes = writes.get(id);
+      confirm({ kind: `undo ${undoes.kind}`, versions: lastRaised(), undoes });
     },
   });
 
@@ -113,7 +147,7 @@ export function dispatcherSteps(desk: Desk, { firm, pick, confirmed }: Day) {
         { retryForMs: Infinity }
       );
       dispatch(recordsReceived({ tasks: [saved] }));
-      confirmed.push({
+      confirm({
         kind: 'edit',
         versions: { [saved.id]: saved.version },
         screen: { tasks: { [task.id]: task }, routes: {} },
@@ -198,9 +232,10 @@ export function dispatcherSteps(desk: Desk, { firm, pick, confirmed }: Day) {
       const task = anyTask(({ state }) => isOpen(state) || state === 'failed');
       const refusals = await dispatch(cancelTasks([task]));
       if (refusals.length === 0)
-        confirmed.push({
+        confirm({
           kind: 'cancel',
           versions: { [task.id]: task.version + 1 },
+          screen: { tasks: { [task.id]: task }, routes: {} },
         });
     },
 

@@ -56,7 +56,10 @@ export function driverStep(
     if (status === 'applied')
       confirmed.push({
         kind: type,
-        versions: { [task.id]: body.tasks[0].version },
+        by: driver.id,
+        versions: {
+          [task.id]: body.tasks.find(({ id }) => id === task.id).version,
+        },
       });
     for (const visit of (await readTask(firm.admin, task)).visits)
       if (visit.driverId === driver.id)

@@ -4,6 +4,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { routeKey } from '@vanward/shared';
 import { sessionEnded } from '../events';
 import {
   selectMembersById,
@@ -13,18 +14,17 @@ import {
 import { selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import { boardOf } from './changes';
+import { notePredictions } from './predictions';
 import {
-  keysNamedIn,
   withGuardedChange,
   type GuardedChange,
+  type Records,
 } from './routeGuards';
 import { renumber, type Undo, type Versions } from './undo';
 
 interface PendingChange {
   id: string;
   change: GuardedChange;
-  /** The tasks and routes whose versions the board shows one on, as if it were made. */
-  raisedKeys: string[];
 }
 
 export interface UndoStep {
@@ -60,17 +60,6 @@ const without = <Item extends { id: string }>(items: Item[], id: string) =>
 const stepWith = ({ undoSteps }: BoardState, id: string) =>
   undoSteps.find(step => step.id === id);
 
-/** A later change that names a version which the failed one never made could match someone else's, so it is dropped too. */
-function withoutFailed(pending: PendingChange[], failedId: string) {
-  const neverMade = new Set<string>();
-  return pending.filter(({ id, change, raisedKeys }) => {
-    const fails =
-      id === failedId || keysNamedIn(change).some(key => neverMade.has(key));
-    if (fails) for (const key of raisedKeys) neverMade.add(key);
-    return !fails;
-  });
-}
-
 type About<More = unknown> = PayloadAction<{ id: string } & More>;
 
 export const boardSlice = createSlice({
@@ -93,7 +82,7 @@ export const boardSlice = createSlice({
     },
     /** Also for an undo that can never succeed. */
     changeFailed(state, { payload: { id } }: About) {
-      state.pending = withoutFailed(state.pending, id);
+      state.pending = without(state.pending, id);
       state.undoSteps = without(state.undoSteps, id);
     },
     undoRequested(state, { payload: { id } }: About) {
@@ -115,7 +104,7 @@ export const boardSlice = createSlice({
     },
     /** The server hit a passing fault, so the step stays for another try. */
     undoPostponed(state, { payload: { id } }: About) {
-      state.pending = withoutFailed(state.pending, id);
+      state.pending = without(state.pending, id);
       const step = stepWith(state, id);
       if (step) step.requested = false;
     },
@@ -135,7 +124,15 @@ export const selectUndoStep = (
 export const selectNextUndoStep = ({ board = initialState }: RootState) =>
   board.undoSteps.findLast(step => !step.requested);
 
-export const selectSavedBoard = createSelector(
+/** Exactly as the server gave them. */
+export const selectSavedRecords = createSelector(
+  [selectTasksById, selectRoutes],
+  (tasks, routes): Records => ({
+    tasks,
+    routes: Object.fromEntries(routes.map(route => [routeKey(route), route])),
+  })
+);
+const selectSavedBoard = createSelector(
   [selectTasksById, selectRoutes, selectMembersById],
   boardOf
 );
@@ -144,10 +141,13 @@ export const selectTimezone = (state: RootState) =>
 
 /** Tasks and their order as the dispatcher should see them. */
 export const selectBoard = createSelector(
-  [selectSavedBoard, selectPending, selectTimezone],
-  (saved, pending, timezone) =>
-    pending.reduce(
+  [selectSavedRecords, selectSavedBoard, selectPending, selectTimezone],
+  (records, saved, pending, timezone) => {
+    const shown = pending.reduce(
       (board, { change }) => withGuardedChange(board, change, timezone),
       saved
-    )
+    );
+    notePredictions(shown, records);
+    return shown;
+  }
 );

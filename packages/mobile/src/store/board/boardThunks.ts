@@ -1,7 +1,6 @@
 // Sends the dispatcher's changes that can be undone. Each rejects with an `ApiError` when it is refused.
 import { nanoid } from '@reduxjs/toolkit';
 import {
-  MESSAGES,
   optimiseApi,
   planApi,
   routeApi,
@@ -15,61 +14,39 @@ import { ApiError } from '../../services/ApiError';
 import type { Http } from '../../services/http';
 import { recordsReceived } from '../live/liveSlice';
 import { reloadRequested } from '../live/polling';
-import type { AppThunk, RootState } from '../types';
+import type { AppThunk } from '../types';
 import {
   boardActions,
   boardSlice,
   selectBoard,
-  selectIsPending,
   selectNextUndoStep,
-  selectSavedBoard,
-  selectTimezone,
+  selectSavedRecords,
   selectUndoStep,
   type UndoStep,
 } from './boardSlice';
-import {
-  guardsFor,
-  keysChanged,
-  withGuardedChange,
-  withGuards,
-  withinSaved,
-  type GuardedChange,
-} from './routeGuards';
+import { groundsOf } from './predictions';
+import { guardsFor, withGuards, type GuardedChange } from './routeGuards';
 import { inTurn, UNTIL_ANSWERED } from './sendQueue';
-import {
-  undoOf,
-  versionsOf,
-  withSavedOrders,
-  type SavedRecords,
-  type Undo,
-} from './undo';
+import { undoOf, versionsOf, type SavedRecords, type Undo } from './undo';
 
 /** The server's answer, with the id to give to `undoChange`. */
 export type Undoable<Answer = SavedRecords> = Answer & { undoId: string };
 
 interface UndoableWrite<Answer> {
   summary: string;
+  /** The board on which it was decided. */
+  seen: Board;
   /** What the board shows at once. Where only the server knows the outcome, it holds just the route versions. */
   change: GuardedChange;
   send: (http: Http, routes: GuardedChange['routes']) => Promise<Answer>;
   planId?: string;
 }
 
-function asPending(state: RootState, id: string, change: GuardedChange) {
-  const board = selectBoard(state);
-  const after = withGuardedChange(board, change, selectTimezone(state));
-  return { id, change, raisedKeys: keysChanged(board, after) };
-}
-
-const builtOnFailedChange = () =>
-  new ApiError(409, {
-    error: { code: 'stale_route', message: MESSAGES.routeChanged() },
-  });
-
 /** Shows a write, sends it in its turn and keeps the way back. */
 const writeUndoably =
   <Answer extends SavedRecords>({
     summary,
+    seen,
     change,
     send,
     planId,
@@ -77,20 +54,12 @@ const writeUndoably =
   (dispatch, getState, { http, slices }) => {
     slices.add(boardSlice);
     const id = nanoid();
-    const shown = selectBoard(getState());
-    dispatch(
-      boardActions.changeBegan({
-        ...asPending(getState(), id, change),
-        summary,
-      })
-    );
+    dispatch(boardActions.changeBegan({ id, change, summary }));
     return inTurn(http, async () => {
       try {
-        if (!selectIsPending(getState(), id)) throw builtOnFailedChange();
-        const saved = selectSavedBoard(getState());
-        const before = withSavedOrders(shown, saved);
-        const answer = await send(http, withinSaved(change.routes, saved));
-        const undo = undoOf(before, answer);
+        const before = groundsOf(change, seen, selectSavedRecords(getState()));
+        const answer = await send(http, guardsFor(before, change.routes));
+        const undo = undoOf(change, before, answer);
         dispatch(recordsReceived(answer));
         dispatch(
           boardActions.changeMade({ id, undo: undo && { ...undo, planId } })
@@ -104,18 +73,20 @@ const writeUndoably =
     });
   };
 
-/** `seen` is the board on which the dispatcher decided, if that was a while ago, as at the start of a drag. */
+/** `earlier` is the board on which the dispatcher decided, if that was a while ago, as at the start of a drag. */
 export const changeBoard =
   (
     wanted: BoardChange,
     summary: string,
-    seen?: Board
+    earlier?: Board
   ): AppThunk<Promise<Undoable>> =>
   (dispatch, getState) => {
-    const change = withGuards(wanted, seen ?? selectBoard(getState()));
+    const seen = earlier ?? selectBoard(getState());
+    const change = withGuards(wanted, seen);
     return dispatch(
       writeUndoably({
         summary,
+        seen,
         change,
         send: (http, routes) =>
           http.call(
@@ -133,7 +104,8 @@ export const optimiseRoute =
     summary: string
   ): AppThunk<Promise<Undoable<Optimisation>>> =>
   (dispatch, getState) => {
-    const change = { routes: guardsFor(selectBoard(getState()), [day]) };
+    const seen = selectBoard(getState());
+    const change = { routes: guardsFor(seen, [day]) };
     async function send(http: Http, routes: GuardedChange['routes']) {
       const body = { ...day, routes };
       const result = await http.call(
@@ -143,7 +115,7 @@ export const optimiseRoute =
       );
       return { ...result, tasks: [], routes: [result.route] };
     }
-    return dispatch(writeUndoably({ summary, change, send }));
+    return dispatch(writeUndoably({ summary, seen, change, send }));
   };
 
 export const applyPlan =
@@ -151,14 +123,15 @@ export const applyPlan =
   (dispatch, getState) => {
     const { id, date } = plan;
     const days = plan.routes.map(({ driverId }) => ({ driverId, date }));
-    const change = { routes: guardsFor(selectBoard(getState()), days) };
+    const seen = selectBoard(getState());
+    const change = { routes: guardsFor(seen, days) };
     const send = (http: Http, routes: GuardedChange['routes']) =>
       http.call(
         planApi.apply,
         { params: { id }, body: { routes } },
         UNTIL_ANSWERED
       );
-    return dispatch(writeUndoably({ summary, change, send, planId: id }));
+    return dispatch(writeUndoably({ summary, seen, change, send, planId: id }));
   };
 
 const sendUndo = (http: Http, { planId, reverse }: Undo) =>
@@ -175,9 +148,7 @@ const undoNow =
   async (dispatch, getState, { http }) => {
     const step = selectUndoStep(getState(), id);
     if (!step?.undo) return undefined;
-    dispatch(
-      boardActions.undoBegan(asPending(getState(), id, step.undo.reverse))
-    );
+    dispatch(boardActions.undoBegan({ id, change: step.undo.reverse }));
     try {
       const answer = await sendUndo(http, step.undo);
       dispatch(recordsReceived(answer));

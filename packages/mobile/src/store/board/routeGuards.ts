@@ -12,12 +12,13 @@ import {
 } from '@vanward/shared';
 import { versioned, withChange } from './changes';
 
+export type Records = Pick<Board, 'tasks' | 'routes'>;
 type RouteGuard = Pick<Route, 'driverId' | 'date' | 'version'>;
 export type GuardedChange = Omit<BoardChange, 'routes'> & {
   routes: RouteGuard[];
 };
 
-export function guardsFor(board: Board, days: readonly RouteDay[]) {
+export function guardsFor(board: Records, days: readonly RouteDay[]) {
   const distinct = new Map(days.map(day => [routeKey(day), day]));
   return [...distinct.values()].flatMap<RouteGuard>(({ driverId, date }) =>
     driverId
@@ -53,13 +54,6 @@ export function withGuards(wanted: BoardChange, seen: Board): GuardedChange {
   return { ...change, routes: guardsFor(seen, [...tasks, ...orders]) };
 }
 
-/** An earlier change may not have raised a version as was predicted. That number must not pass for a colleague's. */
-export const withinSaved = (guards: RouteGuard[], saved: Board) =>
-  guards.map(guard => ({
-    ...guard,
-    version: Math.min(guard.version, routeOn(saved, guard).version),
-  }));
-
 /** With a route at another version, the change has either arrived already or will be refused. */
 export const withGuardedChange = (
   board: Board,
@@ -70,13 +64,7 @@ export const withGuardedChange = (
     ? withChange(board, change, timezone)
     : board;
 
-/** The ids of the tasks and the keys of the routes whose versions a change names. */
-export const keysNamedIn = (change: GuardedChange) => [
-  ...tasksNamedIn(change).map(task => task.id),
-  ...change.routes.map(routeKey),
-];
-
-/** The same for what differs between two boards. */
+/** The ids of the tasks and the keys of the routes that differ between two boards. */
 export const keysChanged = (before: Board, after: Board) =>
   (['tasks', 'routes'] as const).flatMap(table =>
     Object.keys(after[table]).filter(

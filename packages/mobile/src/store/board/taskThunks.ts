@@ -2,6 +2,7 @@
 import {
   actionApi,
   MAX_ACTIONS,
+  MESSAGES,
   taskApi,
   toIso,
   type EndpointInput,
@@ -14,33 +15,46 @@ import { recordsReceived } from '../live/liveSlice';
 import { TapError } from '../outbox/TapError';
 import { refreshQueries } from '../queryCache';
 import type { AppThunk } from '../types';
+import { selectSavedRecords } from './boardSlice';
+import { isMispredicted } from './predictions';
 import { inTurn, UNTIL_ANSWERED } from './sendQueue';
 
-/** Gives the reason for each task that could not be cancelled. */
-export const cancelTasks =
-  (tasks: readonly Task[]): AppThunk<Promise<(string | undefined)[]>> =>
-  async (dispatch, getState, { http }) => {
+type OfficeStep = Pick<TaskAction, 'type' | 'reason' | 'outcome'>;
+
+/** Gives the reason for each task for which the step was refused. */
+const sendOfficeStep =
+  (
+    tasks: readonly Task[],
+    step: OfficeStep
+  ): AppThunk<Promise<(string | undefined)[]>> =>
+  (dispatch, getState, { http }) => {
     const at = toIso(Date.now() + selectClockOffset(getState()));
-    const unsent = tasks.map(({ id, version }) => ({
-      id: uuid(),
-      taskId: id,
-      version,
-      type: 'cancel' as const,
-      at,
-    }));
-    const refusals = [];
-    while (unsent.length > 0) {
-      const body = { actions: unsent.splice(0, MAX_ACTIONS) };
-      const answer = await inTurn(http, () =>
-        http.call(actionApi.send, { body }, UNTIL_ANSWERED)
-      );
-      dispatch(recordsReceived(answer));
-      refusals.push(
-        ...answer.results.filter(({ status }) => status === 'refused')
-      );
-    }
-    return refusals.map(({ message }) => message);
+    return inTurn(http, async () => {
+      const saved = selectSavedRecords(getState());
+      const unsent: TaskAction[] = [];
+      const refusals: (string | undefined)[] = [];
+      for (const task of tasks) {
+        const { id: taskId, version } = task;
+        if (isMispredicted(task, saved)) refusals.push(MESSAGES.taskChanged());
+        else unsent.push({ id: uuid(), taskId, version, at, ...step });
+      }
+      while (unsent.length > 0) {
+        const body = { actions: unsent.splice(0, MAX_ACTIONS) };
+        const answer = await http.call(
+          actionApi.send,
+          { body },
+          UNTIL_ANSWERED
+        );
+        dispatch(recordsReceived(answer));
+        for (const { status, message } of answer.results)
+          if (status === 'refused') refusals.push(message);
+      }
+      return refusals;
+    });
   };
+
+export const cancelTasks = (tasks: readonly Task[]) =>
+  sendOfficeStep(tasks, { type: 'cancel' });
 
 export const reviewTask =
   ({ id, version }: Task, reviewed: boolean): AppThunk<Promise<Task>> =>
@@ -70,18 +84,9 @@ export const retryTask =
 
 /** Records an outcome for a driver, or marks a mistake. */
 export const takeOfficeStep =
-  (
-    { id: taskId, version }: Task,
-    step: Pick<TaskAction, 'type' | 'reason' | 'outcome'>
-  ): AppThunk =>
-  async (dispatch, getState, { http }) => {
-    const at = toIso(Date.now() + selectClockOffset(getState()));
-    const body = { actions: [{ id: uuid(), taskId, version, at, ...step }] };
-    const answer = await inTurn(http, () =>
-      http.call(actionApi.send, { body }, UNTIL_ANSWERED)
-    );
-    dispatch(recordsReceived(answer));
+  (task: Task, step: OfficeStep): AppThunk =>
+  async dispatch => {
+    const refusals = await dispatch(sendOfficeStep([task], step));
     dispatch(refreshQueries([taskApi.get]));
-    const refusal = answer.results.find(({ status }) => status === 'refused');
-    if (refusal) throw new TapError(refusal.message);
+    if (refusals.length > 0) throw new TapError(refusals[0]);
   };

@@ -3,11 +3,10 @@ import {
   changeBack,
   routeKey,
   routeOn,
-  type Board,
   type Route,
   type Task,
 } from '@vanward/shared';
-import type { GuardedChange } from './routeGuards';
+import type { GuardedChange, Records } from './routeGuards';
 
 /** What the server answers a change with. */
 export interface SavedRecords {
@@ -32,42 +31,48 @@ export const versionsOf = ({ tasks, routes }: SavedRecords): Versions =>
     ...routes.map(route => [routeKey(route), route.version] as const),
   ]);
 
-/** An order that was shown while earlier changes were awaited gives way to the saved one: the server may have placed their tasks otherwise, or refused them. */
-export const withSavedOrders = (shown: Board, saved: Board): Board => ({
-  ...shown,
-  routes: Object.fromEntries(
-    Object.entries(shown.routes).map(([key, route]) => [
-      key,
-      saved.routes[key] && saved.routes[key].version <= route.version
-        ? saved.routes[key]
-        : route,
-    ])
-  ),
-});
+/** An answer also holds routes that were only read, such as that of a drop's finished pickup. What is new in those is someone else's. */
+function routesReached(
+  change: GuardedChange,
+  before: Records,
+  saved: SavedRecords
+) {
+  const crossed = saved.tasks.flatMap(task => {
+    const was = before.tasks[task.id] ?? task;
+    return routeKey(was) === routeKey(task) ? [] : [was, task];
+  });
+  const keys = new Set([...change.routes, ...crossed].map(routeKey));
+  return saved.routes.filter(route => keys.has(routeKey(route)));
+}
 
 /**
  * Undefined if nothing was changed. A record that is more than one version on
  * holds someone else's change too. Such a route keeps its order, and such a
  * task makes the undo stale.
  */
-export function undoOf(seen: Board, saved: SavedRecords): Undo | undefined {
-  const after: Pick<Board, 'tasks' | 'routes'> = { tasks: {}, routes: {} };
+export function undoOf(
+  change: GuardedChange,
+  before: Records,
+  saved: SavedRecords
+): Undo | undefined {
+  const reached = routesReached(change, before, saved);
+  const after: Records = { tasks: {}, routes: {} };
   const replaced: Versions = {};
   for (const task of saved.tasks) {
-    const { version } = seen.tasks[task.id] ?? task;
+    const { version } = before.tasks[task.id] ?? task;
     if (task.version === version) continue;
     after.tasks[task.id] = { ...task, version: version + 1 };
     replaced[task.id] = task.version - 1;
   }
-  for (const route of saved.routes) {
-    const { version } = routeOn(seen, route);
+  for (const route of reached) {
+    const { version } = routeOn(before, route);
     if (route.version <= version + 1) after.routes[routeKey(route)] = route;
     if (route.version > version) replaced[routeKey(route)] = route.version - 1;
   }
 
-  const { edits, orders } = changeBack(seen, after);
+  const { edits, orders } = changeBack(before, after);
   if (!edits?.length && !orders?.length) return undefined;
-  const routes = saved.routes.map(({ driverId, date, version }) => ({
+  const routes = reached.map(({ driverId, date, version }) => ({
     driverId,
     date,
     version,
