@@ -1,12 +1,12 @@
 // The translations of everything that the server words.
 import { addCatalogue, explainIssue } from '@vanward/shared';
-import sharedDe from '@vanward/shared/locales/de.json';
-import sharedEs from '@vanward/shared/locales/es.json';
-import sharedFr from '@vanward/shared/locales/fr.json';
+import sharedDe from '@vanward/shared/locales/de.json' with { type: 'json' };
+import sharedEs from '@vanward/shared/locales/es.json' with { type: 'json' };
+import sharedFr from '@vanward/shared/locales/fr.json' with { type: 'json' };
 import { z } from 'zod';
-import de from '../locales/de.json';
-import es from '../locales/es.json';
-import fr from '../locales/fr.json';
+import de from '../locales/de.json' with { type: 'json' };
+import es from '../locales/es.json' with { type: 'json' };
+import fr from '../locales/fr.json' with { type: 'json' };
 
 /** Each thread that words things calls this once. */
 export function addCatalogues() {
