@@ -9,6 +9,7 @@ const UNCOMPILED = [
   '@gorhom',
   '@notifee',
   '@formatjs',
+  'intl-messageformat',
   '@reduxjs',
   'react-redux',
   'immer',

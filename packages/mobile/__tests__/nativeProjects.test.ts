@@ -1,10 +1,12 @@
 // Holds the iOS and Android projects against what the installed native libraries say that they need.
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { TRANSLATED_LANGUAGES } from '@vanward/shared';
 import { describe, expect, test } from 'vitest';
 
 const APP = join(__dirname, '..');
 const MODULES = join(APP, '../../node_modules');
+const LANGUAGES = ['en', ...TRANSLATED_LANGUAGES];
 
 const read = (...path: string[]) => readFileSync(join(...path), 'utf8');
 const found = (text: string, pattern: RegExp) =>
@@ -64,6 +66,35 @@ describe('iOS', () => {
         expect(plist).toMatch(
           new RegExp(`<key>${key}</key>\\s*<(dict>|string>\\w)`)
         );
+    }
+  );
+
+  test('each language is declared, and its prompts are built in', () => {
+    const [declared] = found(
+      plist,
+      /CFBundleLocalizations<\/key>([^]*?)<\/array>/
+    );
+    const [regions] = found(project, /knownRegions = \(([^)]*)/);
+    expect(found(declared, /<string>(\w+)/)).toEqual(LANGUAGES);
+    expect(found(regions, /\b([a-z]{2}),/)).toEqual(LANGUAGES);
+    expect(
+      found(project, /path = Vanward\/(\w+)\.lproj\/InfoPlist\.strings/)
+    ).toEqual(LANGUAGES);
+    expect(project).toContain('/* InfoPlist.strings in Resources */,');
+  });
+
+  test.each(TRANSLATED_LANGUAGES)(
+    'each prompt is translated into %s',
+    language => {
+      const prompts = found(plist, /<key>(\w+)<\/key>\s*<string>[^<]+\.</);
+      const translated = read(
+        APP,
+        `ios/Vanward/${language}.lproj/InfoPlist.strings`
+      );
+      expect(prompts).toContain('NSCameraUsageDescription');
+      expect(found(translated, /\n"(\w+)" = "[^"]+";/).sort()).toEqual(
+        prompts.sort()
+      );
     }
   );
 
@@ -148,6 +179,12 @@ describe('Android', () => {
     expect([...merged]).toEqual(
       expect.arrayContaining([...asked, 'POST_NOTIFICATIONS'])
     );
+  });
+
+  test('each language is declared', () => {
+    const [name] = found(manifest, /android:localeConfig="@xml\/(\w+)"/);
+    const config = read(APP, `android/app/src/main/res/xml/${name}.xml`);
+    expect(found(config, /<locale android:name="(\w+)"/)).toEqual(LANGUAGES);
   });
 
   // The image picker refuses to open the camera while CAMERA is declared and not granted.

@@ -1,5 +1,5 @@
 // Everything that the app asks of the phone or browser that it runs on.
-import type { Catalogue, TranslatedLanguage } from '@vanward/shared';
+import type { Catalogue, Locale, TranslatedLanguage } from '@vanward/shared';
 import type { ComponentType } from 'react';
 import type { Files, Pickers } from './abilities/files';
 import type { LocationService } from './abilities/location';
@@ -35,6 +35,8 @@ export interface Device {
   languages(): string[];
   /** Rejects if they cannot be had just now. */
   readCatalogues(language: TranslatedLanguage): Promise<Catalogue[]>;
+  /** Readies a locale's dates and lists, where `Intl` does not have them built in. */
+  loadFormats?(locale: Locale): Promise<void>;
 
   MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;

@@ -4,12 +4,14 @@ import { readCatalogues } from './catalogues';
 import { connectivity } from './connectivity';
 import { files } from './files';
 import { readInfo } from './info';
+import { languages } from './languages';
 import { links } from './links';
 import { location } from './location';
 import GoogleMap from './map/GoogleMap';
 import SketchMap from './map/SketchMap';
 import { notices } from './notices';
 import { pickers } from './pickers';
+import { loadFormats } from './polyfills/loadFormats';
 import { secrets, storage } from './storage';
 import { uncaughtErrors } from './uncaughtErrors';
 import CameraScanner from './views/CameraScanner';
@@ -28,7 +30,8 @@ export function createNativeDevice({
 }: BuildSettings): Device {
   return {
     serverUrl: null,
-    languages: () => [new Intl.DateTimeFormat().resolvedOptions().locale],
+    languages,
+    loadFormats,
     MapView: hasGoogleMapsKey ? GoogleMap : SketchMap,
     PdfView: PdfDocument,
     SignaturePad: SignatureWebView,

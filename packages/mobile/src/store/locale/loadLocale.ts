@@ -10,6 +10,7 @@ import type { Device } from '../../device/types';
 const loaded = new Set<TranslatedLanguage>();
 
 async function load(locale: Locale, device: Device) {
+  await device.loadFormats?.(locale);
   const language = languageOf(locale);
   if (language === 'en' || loaded.has(language)) return;
   for (const catalogue of await device.readCatalogues(language))

@@ -9,6 +9,7 @@ import {
 } from '../driver/driverSelectors';
 import type { DriverSession } from '../driver/driverSession';
 import { routeChangedTitle, summariseChanges } from '../driver/routeChanges';
+import { selectLocale } from '../locale/localeSlice';
 import type { RootState } from '../types';
 import { selectSharing } from './sampling';
 import {
@@ -65,6 +66,7 @@ export function showShiftNotice({
     selectPaused,
     selectNoPosition,
     selectPermission,
+    selectLocale,
   ])
     onChange<unknown>(select, show);
 

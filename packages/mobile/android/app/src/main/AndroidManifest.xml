@@ -25,6 +25,7 @@
       android:name=".MainApplication"
       android:label="@string/app_name"
       android:icon="@mipmap/ic_launcher"
+      android:localeConfig="@xml/locale_config"
       android:allowBackup="false"
       android:theme="@style/VanwardTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"

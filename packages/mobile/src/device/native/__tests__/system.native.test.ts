@@ -8,8 +8,10 @@ import NetInfo from '@react-native-community/netinfo';
 import { Linking, Platform } from 'react-native';
 import Phone from 'react-native-device-info';
 import * as Keychain from 'react-native-keychain';
+import { getLocales } from 'react-native-localize';
 import { connectivity } from '../connectivity';
 import { readInfo } from '../info';
+import { languages } from '../languages';
 import { links } from '../links';
 import { notices, registerNoticeEvents } from '../notices';
 import { secrets, storage } from '../storage';
@@ -34,6 +36,9 @@ jest.mock('react-native-device-info', () =>
   )
 );
 jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-localize', () =>
+  jest.requireActual('react-native-localize/mock/jest')
+);
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
@@ -178,4 +183,12 @@ it('lets a fatal error be saved before it ends the app', async () => {
 
   expect(await ended).toEqual(['Error: Broken', true]);
   stop();
+});
+
+it('gives the languages of the phone, most wanted first', () => {
+  getLocales.mockReturnValueOnce([
+    { languageTag: 'pl-PL', languageCode: 'pl', countryCode: 'PL' },
+    { languageTag: 'de-AT', languageCode: 'de', countryCode: 'AT' },
+  ]);
+  expect(languages()).toEqual(['pl-PL', 'de-AT']);
 });

@@ -1,6 +1,7 @@
 // The phone's own views, against their libraries' props and events.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { inLocale } from '@vanward/shared';
 import { createRef, useState } from 'react';
 import { Dimensions, Platform } from 'react-native';
 import { request } from 'react-native-permissions';
@@ -105,6 +106,29 @@ it.each([
     expect(picker.value.toISOString()).toContain(value);
     expect(onChange.mock.calls).toEqual([[expected]]);
   }
+);
+
+it.each([
+  ['en-US', /^2:05\sPM$/, { is24Hour: false, firstDayOfWeek: 0 }],
+  ['de-DE', /^14:05$/, { is24Hour: true, firstDayOfWeek: 1 }],
+])('a picker follows the clock and week of %s', (locale, shown, onAndroid) =>
+  inLocale(locale, () => {
+    render(
+      <TimeButton
+        value="14:05"
+        onChange={jest.fn()}
+        accessibilityLabel="When"
+      />,
+      { wrapper: OverlayProvider }
+    );
+    fireEvent.press(screen.getByText(shown));
+
+    if (Platform.OS === 'ios') expect(propsOf('Picker').locale).toBe(locale);
+    else
+      expect(DateTimePickerAndroid.open.mock.calls[0][0]).toMatchObject(
+        onAndroid
+      );
+  })
 );
 
 describe('the signature pad', () => {

@@ -1,6 +1,7 @@
 // Date and time fields that open the system's pickers.
 import DateTimePicker, {
   DateTimePickerAndroid,
+  type AndroidNativeProps,
 } from '@react-native-community/datetimepicker';
 import {
   currentLocale,
@@ -9,6 +10,8 @@ import {
   hasTwelveHourClock,
   t,
   toIso,
+  weekdaysInOrder,
+  type Weekday,
 } from '@vanward/shared';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
@@ -19,6 +22,10 @@ import { useFieldBox } from '../../common/useFieldBox';
 import type { TimePickerProps } from '../../types';
 
 const noonOn = (day: string) => new Date(`${day}T12:00:00Z`);
+
+/** The library counts from Sunday as 0. */
+const pickerWeekday = (weekday: Weekday) =>
+  (Number(weekday) % 7) as AndroidNativeProps['firstDayOfWeek'];
 
 // The pickers run in UTC, so that what they show is the text itself, whatever the phone's zone.
 const MODES = {
@@ -78,6 +85,9 @@ function PickerButton({
       ...options,
       value: toDate(value),
       is24Hour: !hasTwelveHourClock(),
+      firstDayOfWeek: pickerWeekday(weekdaysInOrder()[0]!),
+      positiveButton: { label: t('OK') },
+      negativeButton: { label: t('Cancel') },
       neutralButton: clearable ? { label: t('Clear') } : undefined,
       onValueChange: (_, date) => finish(date),
       onNeutralButtonPress: () => finish(null),

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Vanward</string>
+    <string name="app_name" translatable="false">Vanward</string>
 </resources>
