@@ -14,3 +14,17 @@ export const changedFields = <Fields extends object>(
       ([name, value]) => !isEqual(Reflect.get(before, name), value)
     )
   ) as Partial<Fields>;
+
+/** For a list that is saved whole: the `typed` one, with whatever a colleague has added or removed since it was `opened`. */
+export function mergeLists<Item>(
+  opened: readonly Item[],
+  typed: readonly Item[],
+  present: readonly Item[]
+) {
+  const has = (list: readonly Item[], item: Item) =>
+    list.some(other => isEqual(other, item));
+  return [
+    ...typed.filter(item => has(present, item) || !has(opened, item)),
+    ...present.filter(item => !has(opened, item) && !has(typed, item)),
+  ];
+}

@@ -7,7 +7,6 @@ import { useField, type FieldProps } from '../forms';
 import AddressField from './AddressField';
 import type { AddressValue } from './addressValue';
 import PinMap from './PinMap';
-import PinMemory from './PinMemory';
 
 interface PinnedAddressFieldProps<
   Values extends FieldValues,
@@ -28,7 +27,8 @@ export default function PinnedAddressField<Values extends FieldValues, Output>({
         {...frame}
         ref={ref}
         hint={
-          place.pin ? t('Drag the pin if it is not at the door.') : undefined
+          field.hint ??
+          (place.pin ? t('Drag the pin if it is not at the door.') : undefined)
         }
         fallback={t('Check the spelling, or place the pin on the map.')}
         value={place}
@@ -37,7 +37,6 @@ export default function PinnedAddressField<Values extends FieldValues, Output>({
       <View style={[styles.map, { height: mapHeight }]}>
         <PinMap pin={place.pin} onChange={pin => onChange({ ...place, pin })} />
       </View>
-      <PinMemory value={place} />
     </>
   );
 }

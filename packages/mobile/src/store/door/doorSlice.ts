@@ -68,8 +68,14 @@ export const doorSlice = createSlice({
         entry.aboard = { ...entry.aboard, [id]: quantity };
       }
     },
+    /** A parcel that was loaded afresh is counted afresh at the door, where it may have stood as short. */
     loadReported(state, { payload: tasks }: PayloadAction<Stop[]>) {
-      for (const task of tasks) delete entryFor(state, task).aboard;
+      for (const task of tasks) {
+        const entry = entryFor(state, task);
+        for (const id of Object.keys(entry.aboard ?? {}))
+          delete entry.draft?.counts[id];
+        delete entry.aboard;
+      }
     },
     finishingChanged(
       state,

@@ -1,7 +1,7 @@
 // Who is signed in, and to which server.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
-import type { Account } from '@vanward/shared';
+import type { Account, Organisation } from '@vanward/shared';
 import { changesReceived, sessionEnded } from '../events';
 import { snapshot } from '../snapshot';
 
@@ -45,6 +45,14 @@ export const sessionSlice = createSlice({
           payload
         );
     },
+    /** The answer to a slow save may arrive in someone else's session. */
+    organisationReceived(
+      { account },
+      { payload }: PayloadAction<Organisation>
+    ) {
+      if (account?.organisation?.id === payload.id)
+        account.organisation = payload;
+    },
   },
   extraReducers: builder =>
     builder
@@ -73,7 +81,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { serverChosen, signedIn, accountReceived } = sessionSlice.actions;
+export const { serverChosen, signedIn, accountReceived, organisationReceived } =
+  sessionSlice.actions;
 export const {
   selectAccount,
   selectMember,

@@ -86,7 +86,7 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
           control={control}
           name="durationMin"
           label={t('Duration')}
-          unit="min"
+          unit={t('min')}
           hint={keptIfEmpty()}
         />
       </FieldRow>

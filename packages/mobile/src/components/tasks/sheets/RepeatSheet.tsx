@@ -4,9 +4,12 @@ import {
   standingOrderApi,
   t,
   weekdayNumber,
+  type Recurrence,
 } from '@vanward/shared';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { isEqual } from '../../../helpers/differences';
+import { createOnce } from '../../../services/createOnce';
 import { describeRhythm } from '../../clients/orderWords';
 import RecurrenceFields from '../../clients/RecurrenceFields';
 import {
@@ -26,14 +29,25 @@ export default function RepeatSheet({
   const write = useClientWrites();
   const toast = useToast();
   const [id] = useState(() => uuid());
+  const [createOrder] = useState(() =>
+    createOnce<Omit<Recurrence, 'pauses'>>()
+  );
   const saving = useZodForm(
     recurrenceValuesSchema,
     recurrenceValues(task.date, { weekdays: [weekdayNumber(task.date)] }),
     async recurrence => {
-      const order = await write(standingOrderApi.repeatTask, {
-        params: { id: task.id },
-        body: { ...recurrence, id },
-      });
+      const { created, edits } = await createOrder(recurrence, first =>
+        write(standingOrderApi.repeatTask, {
+          params: { id: task.id },
+          body: { ...first, id },
+        })
+      );
+      const order = isEqual(edits, {})
+        ? created
+        : await write(standingOrderApi.update, {
+            params: { id },
+            body: { ...edits, version: created.version },
+          });
       toast({
         message: t('“{task}” now repeats', { task: shortTitle(task) }),
         detail: describeRhythm(order),

@@ -139,7 +139,7 @@ export default function FormSheet({
             {children}
           </ScrollView>
         )}
-        {(action || !!failure) && (
+        {!!(action || failure || notice) && (
           <View style={[styles.footer, { borderColor: colours.divider }]}>
             {notice}
             {!!failure && <Banner pinned tone="trouble" message={failure} />}

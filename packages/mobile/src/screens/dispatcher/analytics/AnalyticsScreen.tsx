@@ -28,12 +28,13 @@ export default function AnalyticsScreen({
   const wide = useWide();
   const exportItems = useExportItems();
   const usual = usualRange(useOrganisation(), useToday());
-  const filter = analyticsFilterSchema.safeParse({ ...usual, ...route.params })
-    .data ?? { ...usual, driverId: undefined };
+  const asked = analyticsFilterSchema.safeParse({ ...usual, ...route.params });
+  const filter = asked.data ?? { ...usual, driverId: undefined };
   const senderExport = useSenderExport(filter);
   const [choosingDays, setChoosingDays] = useState(false);
+  // Days that nobody chose stay out of the address, so that they move on overnight. A faulty address is replaced.
   const handleChange = (change: Partial<AnalyticsFilter>) =>
-    navigation.setParams({ ...filter, ...change });
+    navigation.setParams(asked.success ? change : { ...filter, ...change });
   const controls = (
     <FilterControls
       filter={filter}

@@ -5,15 +5,13 @@ import {
   type Organisation,
 } from '@vanward/shared';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
-import { useAccount } from '../../../hooks/useMembership';
 import { useAppDispatch } from '../../../store/hooks';
-import { accountReceived } from '../../../store/session/sessionSlice';
+import { organisationReceived } from '../../../store/session/sessionSlice';
 
 export function useShowOrganisation() {
   const dispatch = useAppDispatch();
-  const account = useAccount();
   return (organisation: Organisation) => {
-    dispatch(accountReceived({ ...account, organisation }));
+    dispatch(organisationReceived(organisation));
   };
 }
 

@@ -28,7 +28,9 @@ export default function TodayScreen() {
   // On a phone the step stays under the thumb, however long the stop's card is.
   const atDesk = useWide() && !sideways;
   const today = useToday();
-  const [daysAhead, setDaysAhead] = useState(0);
+  // A choice lasts until midnight, so that last night's Tomorrow does not hide this morning's stops.
+  const [chosen, choose] = useState({ on: today, daysAhead: 0 });
+  const daysAhead = chosen.on === today ? chosen.daysAhead : 0;
   const [showingUnsent, setShowingUnsent] = useState(false);
   const day = useDay(addDays(today, daysAhead));
   const leftOpen = dueTasks(useAppSelector(selectMyTasks), today).filter(
@@ -85,7 +87,7 @@ export default function TodayScreen() {
             label={t('Day')}
             options={days}
             value={daysAhead}
-            onChange={setDaysAhead}
+            onChange={ahead => choose({ on: today, daysAhead: ahead })}
           />
         </View>
         <StopList day={day} nextStep={atDesk && nextStep} onOpen={handleOpen} />

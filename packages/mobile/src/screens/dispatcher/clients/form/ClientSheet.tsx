@@ -15,9 +15,15 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { driverOptions } from '../../../../components/tasks/driverOptions';
+import { isEqual } from '../../../../helpers/differences';
+import { createOnce } from '../../../../services/createOnce';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
-import { clientFormSchema, clientValues } from './clientForm';
+import {
+  clientFormSchema,
+  clientValues,
+  type CheckedClient,
+} from './clientForm';
 import OpeningHoursField from './OpeningHoursField';
 
 interface ClientSheetProps {
@@ -43,30 +49,39 @@ export default function ClientSheet({
   const write = useClientWrites();
   const drivers = useAppSelector(selectDrivers);
   const [id] = useState(() => client?.id ?? uuid());
+  const [createClient] = useState(() => createOnce<CheckedClient>());
+
+  const update = ({ place, number, ...changes }: Partial<CheckedClient>) =>
+    write(clientApi.update, {
+      params: { id },
+      body: {
+        ...changes,
+        ...(place && placeFieldsOf(place)),
+        number: number ?? undefined,
+      },
+    });
+
+  async function add(values: CheckedClient) {
+    const { created, edits } = await createClient(
+      values,
+      ({ place, number, ...fields }) =>
+        write(clientApi.create, {
+          body: {
+            ...fields,
+            ...placeFieldsOf(place),
+            number: number ?? undefined,
+            id,
+          },
+        })
+    );
+    return isEqual(edits, {}) ? created : update(edits);
+  }
+
   const saving = useZodForm(
     clientFormSchema,
     clientValues(client ?? draft),
-    async (
-      { place, number, ...fields },
-      { place: newPlace, number: newNumber, ...changes }
-    ) => {
-      const saved = await (client
-        ? write(clientApi.update, {
-            params: { id },
-            body: {
-              ...changes,
-              ...(newPlace && placeFieldsOf(newPlace)),
-              number: newNumber ?? undefined,
-            },
-          })
-        : write(clientApi.create, {
-            body: {
-              ...fields,
-              ...placeFieldsOf(place),
-              number: number ?? undefined,
-              id,
-            },
-          }));
+    async (values, changes) => {
+      const saved = await (client ? update(changes) : add(values));
       onClose();
       onSaved?.(saved);
     },

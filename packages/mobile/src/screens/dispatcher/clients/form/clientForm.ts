@@ -42,6 +42,8 @@ export const clientFormSchema = clientFieldsSchema
     openingHours: hoursValueSchema,
   });
 
+export type CheckedClient = z.output<typeof clientFormSchema>;
+
 export function clientValues(
   client: Partial<ClientFields>
 ): z.input<typeof clientFormSchema> {

@@ -3,6 +3,11 @@ import { clientColumnLabels, t } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import { Card } from '../../../../components/ui';
+import {
+  firstAnswers,
+  isAsRead,
+  withAnswer,
+} from '../../import/columns/columnAnswers';
 import ColumnRow from '../../import/columns/ColumnRow';
 import ColumnsFooter from '../../import/columns/ColumnsFooter';
 import FileChoices from '../../import/FileChoices';
@@ -16,16 +21,11 @@ export default function ClientColumnsStep({
 }: ImportStepProps) {
   const { progressId, failure, choose } = session;
   const { columns } = preview;
-  const [answers, setAnswers] = useState(() =>
-    columns.map(({ field, question }) => (question ? undefined : field))
-  );
+  const [answers, setAnswers] = useState(() => firstAnswers(columns));
 
   const handleContinue = async () => {
-    const isAsRead = columns.every(
-      ({ field, question }, index) => !question && field === answers[index]
-    );
     if (
-      isAsRead ||
+      isAsRead(columns, answers) ||
       (await choose({ columns: answers.map(answer => answer ?? null) }))
     )
       onDone();
@@ -58,9 +58,7 @@ export default function ClientColumnsStep({
             labels={clientColumnLabels()}
             answer={answers[index]}
             onAnswer={field =>
-              setAnswers(
-                answers.map((answer, at) => (at === index ? field : answer))
-              )
+              setAnswers(withAnswer(columns, answers, index, field))
             }
           />
         ))}

@@ -26,9 +26,15 @@ import {
 import { Banner, Divider, SwitchRow } from '../../../../components/ui';
 import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useToday } from '../../../../hooks/useNow';
+import { createOnce } from '../../../../services/createOnce';
 import DayTermsFields from './DayTermsFields';
-import { orderFormSchema, orderValues } from './orderForm';
-import { useChangeOrder } from './useChangeOrder';
+import {
+  mergeWeekdays,
+  orderFormSchema,
+  orderValues,
+  type CheckedOrder,
+} from './orderForm';
+import { useChangeOrder } from '../../../../components/clients/useChangeOrder';
 
 interface OrderSheetProps {
   client: Client;
@@ -47,15 +53,23 @@ export default function OrderSheet({
   const write = useClientWrites();
   const changeOrder = useChangeOrder(onClose);
   const [id] = useState(() => uuid());
-  const saving = useZodForm(
-    orderFormSchema,
-    orderValues(client, useToday(), order),
-    (terms, changes) =>
-      order
-        ? changeOrder(order, changes)
-        : write(standingOrderApi.create, {
-            body: { ...terms, id, clientId: client.id },
-          }).then(onClose)
+  const [createOrder] = useState(() => createOnce<CheckedOrder>());
+  const present = orderValues(client, useToday(), order);
+  const [opened] = useState(present);
+
+  async function add(values: CheckedOrder) {
+    const { created, edits } = await createOrder(values, terms =>
+      write(standingOrderApi.create, {
+        body: { ...terms, id, clientId: client.id },
+      })
+    );
+    await changeOrder(created, edits);
+  }
+
+  const saving = useZodForm(orderFormSchema, opened, (values, changes) =>
+    order
+      ? changeOrder(order, mergeWeekdays(changes, opened, present))
+      : add(values)
   );
   const { control, form } = saving;
   const [weekdays, kind, differs] = useWatch({

@@ -7,6 +7,7 @@ import {
 } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { describeRhythm } from '../../../../components/clients/orderWords';
@@ -17,9 +18,10 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Button, Divider, IconButton } from '../../../../components/ui';
+import { mergeLists } from '../../../../helpers/differences';
 import { useToday } from '../../../../hooks/useNow';
 import { space } from '../../../../theme/tokens';
-import { useChangeOrder } from './useChangeOrder';
+import { useChangeOrder } from '../../../../components/clients/useChangeOrder';
 
 interface PauseSheetProps {
   order: StandingOrder;
@@ -32,13 +34,16 @@ const USUAL_PAUSE_DAYS = 7;
 export default function PauseSheet({ order, onClose }: PauseSheetProps) {
   const today = useToday();
   const changeOrder = useChangeOrder(onClose);
+  const present = order.pauses.filter(({ to }) => to >= today);
+  const [opened] = useState(present);
   const saving = useZodForm(
     datesSchema,
-    {
-      pauses: order.pauses.filter(({ to }) => to >= today),
-      until: order.until,
-    },
-    (_, changes) => changeOrder(order, changes)
+    { pauses: opened, until: order.until },
+    (_, { pauses, ...changes }) =>
+      changeOrder(order, {
+        ...changes,
+        ...(pauses && { pauses: mergeLists(opened, pauses, present) }),
+      })
   );
   const { control } = saving;
   const { fields, append, remove } = useFieldArray({ control, name: 'pauses' });

@@ -17,6 +17,7 @@ import {
   recurrenceValues,
   recurrenceValuesSchema,
 } from '../../../../components/clients/recurrenceValues';
+import { isEqual, mergeLists } from '../../../../helpers/differences';
 
 const dayValuesSchema = weekdayTermsSchema.extend({
   load: taskFieldsSchema.shape.load.nullable().transform(load => load ?? 0),
@@ -43,11 +44,8 @@ export const orderFormSchema = orderTermsSchema
   }));
 
 type OrderValues = z.input<typeof orderFormSchema>;
-export type OrderControl = Control<
-  OrderValues,
-  unknown,
-  z.output<typeof orderFormSchema>
->;
+export type CheckedOrder = z.output<typeof orderFormSchema>;
+export type OrderControl = Control<OrderValues, unknown, CheckedOrder>;
 
 /** The form shows only the first window, and carries a second one along. */
 const dayValues = ({
@@ -81,3 +79,31 @@ export const orderValues = (
     ...dayValues(order && termsOnWeekday(order, day)),
   })),
 });
+
+/** The weekdays and their terms are each saved whole, so a colleague's changes to other days are joined in. */
+export function mergeWeekdays(
+  changes: Partial<CheckedOrder>,
+  opened: OrderValues,
+  present: OrderValues
+): Partial<CheckedOrder> {
+  const [was, now] = [
+    orderFormSchema.parse(opened),
+    orderFormSchema.parse(present),
+  ];
+  const { weekdays, byWeekday } = changes;
+  return {
+    ...changes,
+    ...(weekdays && {
+      weekdays: mergeLists(was.weekdays, weekdays, now.weekdays).sort(),
+    }),
+    ...(byWeekday && {
+      byWeekday: Object.fromEntries(
+        WEEKDAYS.flatMap(day => {
+          const isEdited = !isEqual(was.byWeekday[day], byWeekday[day]);
+          const terms = (isEdited ? byWeekday : now.byWeekday)[day];
+          return terms ? [[day, terms]] : [];
+        })
+      ),
+    }),
+  };
+}

@@ -5,10 +5,12 @@ import {
   routeOn,
   type Board,
   type BrokenLimit,
+  type Moment,
   type Task,
 } from '@vanward/shared';
 import { useMemo } from 'react';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import { useNow } from '../../../../hooks/useNow';
 import { stopsOf, tryChange } from '../../../../store/board/changes';
 import { destinationOf, type DropTarget } from '../list/listLayout';
 
@@ -28,7 +30,7 @@ function landingOf(
   board: Board,
   held: readonly Task[],
   target: DropTarget,
-  { date, timezone }: Record<'date' | 'timezone', string>
+  { date, timezone, nowMs }: Moment & { date: string }
 ): Landing {
   const driver = board.drivers[target.driverId ?? ''];
   if (!driver) return NOWHERE;
@@ -47,7 +49,7 @@ function landingOf(
     brokenLimits: checkRoute({
       date,
       timezone,
-      nowMs: Date.now(),
+      nowMs,
       driver,
       tasks,
       route,
@@ -62,9 +64,12 @@ export function useLanding(
   date: string
 ) {
   const { timezone } = useOrganisation();
+  const nowMs = useNow();
   return useMemo(
     () =>
-      target ? landingOf(board, held, target, { date, timezone }) : NOWHERE,
-    [board, date, held, target, timezone]
+      target
+        ? landingOf(board, held, target, { date, timezone, nowMs })
+        : NOWHERE,
+    [board, date, held, nowMs, target, timezone]
   );
 }

@@ -21,18 +21,25 @@ function detailsOf({
   };
 }
 
-/** A title that was typed stands. */
+/** A title or duration that was typed stands. One that came from the `former` client goes with them. */
 export function withClient(
   values: TaskValues,
   client: Client,
-  half: Half = 'drop'
+  half: Half = 'drop',
+  former?: Client
 ): TaskValues {
+  const { durationMin } = half === 'pickup' ? values.pickup : values;
+  const details = {
+    durationMin: durationMin === former?.durationMin ? null : durationMin,
+    ...detailsOf(client),
+  };
   if (half === 'pickup')
-    return { ...values, pickup: { ...values.pickup, ...detailsOf(client) } };
+    return { ...values, pickup: { ...values.pickup, ...details } };
+  const title = values.title === former?.name ? '' : values.title.trim();
   return {
     ...values,
-    ...detailsOf(client),
+    ...details,
     clientEmail: client.email,
-    title: values.title.trim() || client.name,
+    title: title || client.name,
   };
 }

@@ -12,7 +12,7 @@ import { useRef, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useHttp } from '../../../../hooks/server/useHttp';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { ApiError } from '../../../../services/ApiError';
+import { createOnce } from '../../../../services/createOnce';
 import {
   editedFields,
   fieldsToSend,
@@ -25,7 +25,8 @@ export function useTaskWrites(id: string) {
   const http = useHttp();
   const { timezone } = useOrganisation();
   const [pickupId] = useState(() => uuid());
-  const [sent, setSent] = useState<CheckedValues | null>(null);
+  const [mayExist, setMayExist] = useState(false);
+  const [sendOnce] = useState(() => createOnce<CheckedValues>(setMayExist));
   const savedPickup = useRef<Partial<TaskFields>>(null);
 
   async function send(values: CheckedValues) {
@@ -40,17 +41,8 @@ export function useTaskWrites(id: string) {
     return drop;
   }
 
-  // An unanswered creation is repeated exactly, which gives its first version back.
-  // Later edits then follow as a change, which cannot overwrite someone else's.
-  async function create(values: CheckedValues) {
-    setSent(sent ?? values);
-    try {
-      return await send(sent ?? values);
-    } catch (error) {
-      if (error instanceof ApiError && !error.retryable) setSent(null);
-      throw error;
-    }
-  }
+  const create = async (values: CheckedValues) =>
+    (await sendOnce(values, send)).created;
 
   async function change(
     task: Task,
@@ -102,5 +94,5 @@ export function useTaskWrites(id: string) {
     });
   }
 
-  return { create, change, jobOf, book, mayExist: sent !== null };
+  return { create, change, jobOf, book, mayExist };
 }

@@ -2,9 +2,10 @@
 import type { Client } from '@vanward/shared';
 import BookUser from 'lucide-react-native/icons/book-user';
 import { useId, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { describeClient } from '../../../../components/clients/clientWords';
+import { useClient } from '../../../../components/clients/useClient';
 import { useClientSuggestions } from '../../../../components/clients/useClientSuggestions';
 import { FieldFrame } from '../../../../components/forms';
 import SuggestionList, {
@@ -46,6 +47,10 @@ export default function ClientNameField({
     label,
   });
   const link = HALVES[name] === 'pickup' ? 'pickup.clientId' : 'clientId';
+  // Kept past the unlinking that comes with typing another name.
+  const [former, setFormer] = useState<Client>();
+  const linked = useClient(useWatch({ control: form.control, name: link }));
+  if (linked && linked !== former) setFormer(linked);
   const [listed, active] = [clients.length > 0, clients[activeIndex]];
 
   const handleChangeText = (text: string) => {
@@ -61,7 +66,8 @@ export default function ClientNameField({
     const filled = withClient(
       { ...values, ...(name === 'title' && { title: '' }) },
       client,
-      HALVES[name]
+      HALVES[name],
+      former
     );
     setTyped('');
     for (const [field, next] of Object.entries(changedFields(values, filled)))

@@ -37,7 +37,7 @@ export default function DurationField({ control, half }: DurationFieldProps) {
           ? describeGrounds(usual)
           : t('Time spent at the stop')
       }
-      unit="min"
+      unit={t('min')}
     />
   );
 }

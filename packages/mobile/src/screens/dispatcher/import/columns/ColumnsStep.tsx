@@ -48,8 +48,8 @@ export default function ColumnsStep({
   const [answers, setAnswers] = useState(() => firstAnswers(columns));
 
   const handleContinue = async () => {
-    await review.chooseColumns(answers.map(answer => answer ?? null));
-    onDone();
+    if (await review.chooseColumns(answers.map(answer => answer ?? null)))
+      onDone();
   };
   const footer = (
     <ColumnsFooter

@@ -1,23 +1,35 @@
 // What the dispatcher has said of each column so far.
-import {
-  dropFieldOf,
-  IMPORT_JOINERS,
-  type ImportColumn,
-  type ImportField,
-} from '@vanward/shared';
+import { dropFieldOf, IMPORT_JOINERS, type ImportField } from '@vanward/shared';
 
 /** Null leaves the column out. Undefined is a question that has no answer yet. */
-export type ColumnAnswer = ImportField | null | undefined;
+type ColumnAnswer<Field> = Field | null | undefined;
 
-export const firstAnswers = (columns: ImportColumn[]): ColumnAnswer[] =>
+/** Of a sheet of tasks or of clients. */
+interface Column<Field> {
+  field: Field | null;
+  question: { field: Field } | null;
+}
+
+export const firstAnswers = <Field>(
+  columns: Column<Field>[]
+): ColumnAnswer<Field>[] =>
   columns.map(({ field, question }) => (question ? undefined : field));
 
+/** The sheet need not be read again with these answers. */
+export const isAsRead = <Field>(
+  columns: Column<Field>[],
+  answers: ColumnAnswer<Field>[]
+) =>
+  columns.every(
+    ({ field, question }, index) => !question && field === answers[index]
+  );
+
 /** Giving a field to one column takes it from its rivals, and from any other unless several can feed it. */
-export const withAnswer = (
-  columns: ImportColumn[],
-  answers: ColumnAnswer[],
+export const withAnswer = <Field extends string>(
+  columns: Column<Field>[],
+  answers: ColumnAnswer<Field>[],
   answered: number,
-  field: ImportField | null
+  field: Field | null
 ) =>
   answers.map((answer, index) => {
     if (index === answered) return field;
@@ -25,6 +37,7 @@ export const withAnswer = (
     const wasAskedOf = (at: number) => columns[at]?.question?.field === field;
     if (wasAskedOf(index)) return (answer ?? field) === field ? null : answer;
     const isShared =
-      IMPORT_JOINERS.has(dropFieldOf(field)) && !wasAskedOf(answered);
+      IMPORT_JOINERS.has(dropFieldOf(field as ImportField)) &&
+      !wasAskedOf(answered);
     return answer === field && !isShared ? null : answer;
   });

@@ -3,6 +3,7 @@ import { t, type GeocodeResult } from '@vanward/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useController, type Control } from 'react-hook-form';
 import { addressOf } from '../../../../components/address/addressValue';
+import PinMemory from '../../../../components/address/PinMemory';
 import PinnedAddressField from '../../../../components/address/PinnedAddressField';
 import { Card, ListRow } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
@@ -29,6 +30,7 @@ export default function PlaceEditor({ control, matches }: PlaceEditorProps) {
         label={t('Address')}
         mapHeight={wide ? 340 : undefined}
       />
+      <PinMemory value={place} />
       {matches.length > 1 && (
         <Card rows>
           {matches.slice(0, MAX_MATCHES).map((match, index) => (

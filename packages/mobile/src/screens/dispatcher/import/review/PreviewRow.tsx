@@ -64,7 +64,7 @@ function factsOf(row: ImportRow, firm: Organisation, today: string) {
     formatWindow({ ...task, windowEnd }, firm.timezone),
     readyAt &&
       t('Ready from {time}', { time: formatTime(readyAt, firm.timezone) }),
-    goods && t('Load {amount}', { amount: goods }),
+    goods && t('Load {amount}', { amount: goods, context: 'noun' }),
     task.skills?.join(', '),
     task.driverId && !assumed.includes('driverId') && cells.driver,
     reference && t('Ref. {reference}', { reference }),

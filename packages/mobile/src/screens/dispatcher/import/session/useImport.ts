@@ -14,6 +14,7 @@ import { useMemo, useRef, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { errorMessage } from '../../../../helpers/words/errorMessage';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
+import { isAsRead } from '../columns/columnAnswers';
 import {
   afterSaving,
   ownProblems,
@@ -78,18 +79,21 @@ export function useImport(date: string) {
   const newestReading = useRef('');
   const groups = useMemo(() => groupRows(session), [session]);
 
+  /** Resolves to whether this reading is now shown. */
   async function read(next: Omit<Session, 'preview'>) {
     const { source, choices } = next;
     const progressId = (newestReading.current = newId());
     setStatus({ progressId });
     try {
       const preview = await askForPreview(source, { ...choices, progressId });
-      if (newestReading.current !== progressId) return;
+      if (newestReading.current !== progressId) return false;
       setSession({ ...next, preview });
       setStatus({});
+      return true;
     } catch (error) {
       if (newestReading.current === progressId)
         setStatus({ failure: errorMessage(error) });
+      return false;
     }
   }
 
@@ -112,10 +116,9 @@ export function useImport(date: string) {
       read({ ...session, choices: { ...session.choices, ...changes } }),
     chooseColumns(columns: ImportColumns) {
       const next = { ...session, choices: { ...session.choices, columns } };
-      const isAsRead = session.preview.columns.every(
-        ({ field, question }, index) => field === columns[index] && !question
-      );
-      return isAsRead ? setSession(next) : read(next);
+      if (!isAsRead(session.preview.columns, columns)) return read(next);
+      setSession(next);
+      return true;
     },
     /** After Undo, the same rows make a new import, with new tasks. */
     readAfresh: () =>

@@ -6,21 +6,17 @@ import {
   type Depot,
 } from '@vanward/shared';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import AddressField from '../../../../components/address/AddressField';
 import {
   asTyped,
   pinnedAddressSchema,
 } from '../../../../components/address/addressValue';
-import PinMap from '../../../../components/address/PinMap';
+import PinnedAddressField from '../../../../components/address/PinnedAddressField';
 import { useAddressesBeforeSaving } from '../../../../components/address/useExactAddress';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { Button } from '../../../../components/ui';
 import { changedFields } from '../../../../helpers/differences';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { radius } from '../../../../theme/tokens';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';
 
 interface DepotSheetProps {
@@ -66,10 +62,7 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
     },
     useAddressesBeforeSaving('place')
   );
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name: 'place' });
+
   return (
     <SaveSheet
       title={opened ? t('Depot') : t('New depot')}
@@ -83,18 +76,13 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
         label={t('Name')}
         autoFocus={!opened}
       />
-      <AddressField
-        ref={ref}
+      <PinnedAddressField
+        control={control}
+        name="place"
         label={t('Address')}
-        value={value}
         hint={opened && t('Drivers who start or end here move with it.')}
-        error={fieldState.error?.message}
-        fallback={t('Place the pin on the map, or paste coordinates.')}
-        onChange={onChange}
+        mapHeight={240}
       />
-      <View style={styles.map}>
-        <PinMap pin={value.pin} onChange={pin => onChange({ ...value, pin })} />
-      </View>
       {opened && (
         <Button
           variant="dangerTinted"
@@ -112,7 +100,3 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
     </SaveSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { height: 240, overflow: 'hidden', borderRadius: radius.card },
-});

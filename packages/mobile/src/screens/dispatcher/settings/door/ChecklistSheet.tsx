@@ -43,9 +43,9 @@ export default function ChecklistSheet({
   const attempt = useAttempt();
   const confirm = useConfirm();
   const [initial] = useState(() => toChecklistValues(checklist));
-  const others = useOrganisation().checklists.filter(
-    ({ id }) => id !== initial.id
-  );
+  const { checklists } = useOrganisation();
+  const stored = checklists.find(({ id }) => id === initial.id);
+  const others = checklists.filter(other => other !== stored);
   const saveWith = (...own: Checklist[]) =>
     update({
       checklists: [...others, ...own].sort((a, b) =>
@@ -55,7 +55,7 @@ export default function ChecklistSheet({
   const { control, ...saving } = useZodForm(
     checklistFormSchema,
     initial,
-    values => saveWith(values)
+    (values, changes) => saveWith({ ...values, ...stored, ...changes })
   );
   const { fields, append, remove, swap } = useFieldArray({
     control,

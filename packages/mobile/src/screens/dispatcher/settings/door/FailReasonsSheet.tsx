@@ -8,6 +8,7 @@ import {
 import Camera from 'lucide-react-native/icons/camera';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { Controller, useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -16,6 +17,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Button, IconButton, Pill, TextBox } from '../../../../components/ui';
+import { mergeLists } from '../../../../helpers/differences';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';
@@ -28,10 +30,15 @@ const schema = organisationSettingsSchema.pick({ failReasons: true });
 
 export default function FailReasonsSheet({ onClose }: FailReasonsSheetProps) {
   const update = useOrganisationUpdate();
+  const present = failReasonsOf(useOrganisation());
+  const [opened] = useState(present);
   const { control, ...saving } = useZodForm(
     schema,
-    { failReasons: failReasonsOf(useOrganisation()) },
-    (_values, changes) => update(changes).then(onClose)
+    { failReasons: opened },
+    (_values, { failReasons }) =>
+      update({
+        failReasons: failReasons && mergeLists(opened, failReasons, present),
+      }).then(onClose)
   );
   const { fields, append, remove } = useFieldArray({
     control,

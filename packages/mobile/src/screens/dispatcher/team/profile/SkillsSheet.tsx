@@ -1,17 +1,20 @@
 // Edits what a driver is able to do.
 import { driverDetailsSchema, t } from '@vanward/shared';
+import { useState } from 'react';
 import { SaveSheet, useZodForm } from '../../../../components/forms';
 import SkillsField from '../../../../components/tasks/SkillsField';
+import { mergeLists } from '../../../../helpers/differences';
 import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
 
 const schema = driverDetailsSchema.pick({ skills: true });
 
 export default function SkillsSheet({ driver, onClose }: DriverSheetProps) {
   const update = useMemberUpdate(driver);
-  const saving = useZodForm(
-    schema,
-    { skills: driver.skills },
-    (_values, changes) => update(changes).then(onClose)
+  const [opened] = useState(driver.skills);
+  const saving = useZodForm(schema, { skills: opened }, (_values, { skills }) =>
+    update({
+      skills: skills && mergeLists(opened, skills, driver.skills),
+    }).then(onClose)
   );
   return (
     <SaveSheet

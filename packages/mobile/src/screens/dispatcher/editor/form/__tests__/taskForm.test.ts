@@ -1,6 +1,7 @@
 import { MINUTE_MS, toIso, toMillis } from '@vanward/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { withClient } from '../clientValues';
 import { mergeEdits } from '../mergeEdits';
 import {
   blankValues,
@@ -151,4 +152,24 @@ test('a new name for the same pin is sent with that pin', () => {
     lat: 52,
     lng: -1,
   });
+});
+
+test('choosing a second client leaves nothing of the first, but keeps what was typed', () => {
+  const clientNamed = (name: string, durationMin: number | null): any => ({
+    id: name,
+    name,
+    durationMin,
+  });
+  const [inn, deli] = [clientNamed('Inn', 25), clientNamed('Deli', null)];
+  const first = withClient(blankValues('2027-03-27', null, null), inn);
+  expect(first).toMatchObject({ title: 'Inn', durationMin: 25 });
+  expect(withClient(first, deli, 'drop', inn)).toMatchObject({
+    title: 'Deli',
+    durationMin: null,
+  });
+
+  const typed = { title: 'Rolls', durationMin: 5 };
+  expect(withClient({ ...first, ...typed }, deli, 'drop', inn)).toMatchObject(
+    typed
+  );
 });

@@ -4,9 +4,10 @@ import {
   type OrderTerms,
   type StandingOrder,
 } from '@vanward/shared';
-import { useClientWrites } from '../../../../components/clients/useClientWrites';
-import { useConfirmAffected } from '../../../../components/clients/useConfirmAffected';
-import { useHttp } from '../../../../hooks/server/useHttp';
+import { isEqual } from '../../helpers/differences';
+import { useClientWrites } from './useClientWrites';
+import { useConfirmAffected } from './useConfirmAffected';
+import { useHttp } from '../../hooks/server/useHttp';
 
 export function useChangeOrder(onChanged: () => void) {
   const http = useHttp();
@@ -17,6 +18,7 @@ export function useChangeOrder(onChanged: () => void) {
     { id, version }: StandingOrder,
     changes: Partial<OrderTerms>
   ) => {
+    if (isEqual(changes, {})) return onChanged();
     const params = { id };
     const affected = await http.call(standingOrderApi.preview, {
       params,
