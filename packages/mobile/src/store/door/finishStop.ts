@@ -3,6 +3,7 @@ import {
   checklistOf,
   SKIPPABLE,
   storableText,
+  storedFailReason,
   unmetRequirements,
   type OutcomeReport,
   type Task,
@@ -48,8 +49,9 @@ export const completeStop =
 
 /** `noPhotoReason` is for a reason that needs a photo, where the driver took none. */
 export const failStop =
-  (task: Task, reason: string, noPhotoReason?: string): AppThunk =>
+  (task: Task, typed: string, noPhotoReason?: string): AppThunk =>
   async (dispatch, getState) => {
+    const reason = storedFailReason(typed, selectOrganisation(getState())!);
     const note = storableText(selectDraft(getState(), task).note);
     const photo = storableText(noPhotoReason ?? '');
     const report: OutcomeReport = {

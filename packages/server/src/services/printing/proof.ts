@@ -1,6 +1,7 @@
 // Gathers what a proof of delivery says.
 import {
   closingVisit,
+  describeFailReason,
   formatDate,
   formatDateTime,
   formatShortDistance,
@@ -79,7 +80,10 @@ function listFacts(
       ending?.metresFromPin != null &&
         formatShortDistance(ending.metresFromPin, distanceUnit),
     ],
-    [t('Reason'), visit.failReason ?? visit.outcome?.officeReason],
+    [
+      t('Reason'),
+      describeFailReason(visit.failReason) || visit.outcome?.officeReason,
+    ],
     [t('Signed by'), visit.signerName],
     [
       t('Signature'),

@@ -42,6 +42,6 @@ export const storedFailReason = (typed: string, { failReasons }: Firm) =>
     ? typed
     : swapLabel(typed, usualLabels(), storedLabels());
 
-/** A stored reason as the reader should see it. */
-export const describeFailReason = (stored: string | null) =>
-  stored && swapLabel(stored, storedLabels(), usualLabels());
+/** A stored reason as the reader should see it. Empty for none. */
+export const describeFailReason = (stored?: string | null) =>
+  swapLabel(stored ?? '', storedLabels(), usualLabels());

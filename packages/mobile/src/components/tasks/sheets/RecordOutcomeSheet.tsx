@@ -1,5 +1,5 @@
 // A dispatcher records how a stop went, for a driver whose phone cannot.
-import { failReasonsOf, isOpen, t } from '@vanward/shared';
+import { failReasonsOf, isOpen, storedFailReason, t } from '@vanward/shared';
 import { useState } from 'react';
 import {
   amountOf,
@@ -49,7 +49,8 @@ export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
 
   const { field, form, submit, busy, dirty, failure } = useReasonForm(
     completes ? t('Why you are recording it') : t('What went wrong'),
-    async reason => {
+    async typed => {
+      const reason = completes ? typed : storedFailReason(typed, organisation);
       const outcome = completes
         ? reportOf(task, draft, currency)
         : { note: draft.note };

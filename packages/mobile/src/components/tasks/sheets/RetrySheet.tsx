@@ -2,6 +2,7 @@
 import {
   addDays,
   dateSchema,
+  describeFailReason,
   describeItem,
   driverOn,
   formatDate,
@@ -115,7 +116,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
         <Banner
           tone="neutral"
           message={t('Why it failed')}
-          detail={task.failReason}
+          detail={describeFailReason(task.failReason)}
         />
       )}
       <SelectField

@@ -1,5 +1,11 @@
 // What went wrong with a task, and the way to its earlier or later try.
-import { describeNobody, t, type Task, type TaskFlag } from '@vanward/shared';
+import {
+  describeFailReason,
+  describeNobody,
+  t,
+  type Task,
+  type TaskFlag,
+} from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { explainFlag } from '../../../components/tasks/flagFacts';
 import { nextTryWords } from '../../../components/tasks/nextTryWords';
@@ -97,7 +103,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
         <Banner
           tone="trouble"
           message={t('This task failed')}
-          detail={task.failReason ?? undefined}
+          detail={describeFailReason(task.failReason) || undefined}
           action={retry}
         />
       )}

@@ -1,5 +1,12 @@
 // How a stop ended, and whatever of its work has not reached dispatch.
-import { formatTime, isMistake, isOpen, t, type Task } from '@vanward/shared';
+import {
+  describeFailReason,
+  formatTime,
+  isMistake,
+  isOpen,
+  t,
+  type Task,
+} from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import { Banner } from '../../../components/ui';
@@ -32,7 +39,7 @@ function endingOf({ state, failReason, signerName, outcome }: Task) {
       reason: outcome.officeReason,
     });
   if (state === 'cancelled') return t('Dispatch no longer needs this stop.');
-  if (state === 'failed') return failReason ?? undefined;
+  if (state === 'failed') return describeFailReason(failReason) || undefined;
   return signerName ? t('Signed by {name}', { name: signerName }) : undefined;
 }
 

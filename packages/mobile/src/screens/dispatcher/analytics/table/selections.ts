@@ -1,5 +1,10 @@
 // What the tasks behind each figure are called, how they are first sorted, and what is shown of them.
-import { t, type TaskOrder, type VisitSelection } from '@vanward/shared';
+import {
+  describeFailReason,
+  t,
+  type TaskOrder,
+  type VisitSelection,
+} from '@vanward/shared';
 import { delayLabels, formatStars } from '../figureWords';
 import type { ColumnName } from './taskColumns';
 
@@ -73,7 +78,7 @@ export function presentationOf({
       ? { title: t('Visits to this client'), columns: TIMES }
       : { title: t('Tasks'), columns: USUAL };
   const title =
-    reason ||
+    describeFailReason(reason) ||
     clientName ||
     (delay && delayLabels()[delay]) ||
     (stars && formatStars(stars));

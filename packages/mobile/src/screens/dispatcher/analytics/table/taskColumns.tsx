@@ -1,5 +1,6 @@
 // The columns of the task table. Their keys are what the server sorts by.
 import {
+  describeFailReason,
   formatDate,
   formatDistance,
   formatDuration,
@@ -214,9 +215,9 @@ const columnsFor = ({ timezone, distanceUnit }: Organisation) =>
       key: 'failReason',
       title: t('Reason'),
       flex: 2,
-      render: task => task.failReason ?? NO_DATA,
+      render: task => describeFailReason(task.failReason) || NO_DATA,
       describe: ({ failReason }) =>
-        failReason && t('“{text}”', { text: failReason }),
+        failReason && t('“{text}”', { text: describeFailReason(failReason) }),
     },
     rating: {
       key: 'rating',

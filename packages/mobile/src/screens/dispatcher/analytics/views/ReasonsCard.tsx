@@ -1,5 +1,10 @@
 // Why visits failed, the commonest reason first.
-import { breakdownApi, formatCount, t } from '@vanward/shared';
+import {
+  breakdownApi,
+  describeFailReason,
+  formatCount,
+  t,
+} from '@vanward/shared';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { useState } from 'react';
 import { Button } from '../../../../components/ui';
@@ -29,7 +34,7 @@ export default function ReasonsCard({
           <>
             <BarList
               bars={reasons.slice(0, shown).map(({ reason, visits }) => ({
-                label: reason,
+                label: describeFailReason(reason),
                 ...partOf(visits, failed),
                 onPress: () => onOpen({ only: 'failed', reason }),
               }))}

@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   clientApi,
+  describeFailReason,
   formatTime,
   t,
   VISITS_PAGE_SIZE,
@@ -59,7 +60,7 @@ export default function ClientVisits({ clientId }: ClientVisitsProps) {
               visit.title,
               visit.driverName,
               describeArrival(visit, timezone),
-              visit.failReason,
+              describeFailReason(visit.failReason),
             ]
               .filter(Boolean)
               .join(' · ')}

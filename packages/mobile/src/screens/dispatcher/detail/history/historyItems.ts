@@ -1,6 +1,7 @@
 // A task's history in words, in the order in which it happened.
 import {
   dateIn,
+  describeFailReason,
   formatDate,
   formatDuration,
   formatShortDistance,
@@ -76,7 +77,7 @@ function listFacts(
   const isAtTheDoor = !['en_route', 'assigned'].includes(toState);
   return [
     ...describeChanges(changes, timezone, currency),
-    reason && t('“{text}”', { text: reason }),
+    reason && t('“{text}”', { text: describeFailReason(reason) }),
     isAtTheDoor &&
       metresFromPin !== null &&
       t('{distance} from the pin', {

@@ -1,6 +1,7 @@
 // One driver's attempt at a task, with its own figures and proof.
 import {
   closingVisit,
+  describeFailReason,
   hasProof,
   listOutcomeFacts,
   signatureAmong,
@@ -87,7 +88,9 @@ export default function VisitCard({ task, visit }: VisitCardProps) {
             </SplitLine>
           )}
           {!!failReason && (
-            <AppText selectable>{t('“{text}”', { text: failReason })}</AppText>
+            <AppText selectable>
+              {t('“{text}”', { text: describeFailReason(failReason) })}
+            </AppText>
           )}
           {!!remarks && (
             <AppText variant="detail" tone="neutral" selectable>

@@ -1,6 +1,7 @@
 // One thing that needs attention, beside its most likely remedy.
 import { useNavigation } from '@react-navigation/native';
 import {
+  describeFailReason,
   describeNobody,
   formatDate,
   formatDuration,
@@ -107,7 +108,9 @@ function describe(
   if (concern.kind === 'slot_untold')
     return describeToldSlot(concern.task.toldSlot!, timezone);
   if (concern.kind === 'failed')
-    return t('Failed: {reason}', { reason: concern.task.failReason ?? '' });
+    return t('Failed: {reason}', {
+      reason: describeFailReason(concern.task.failReason),
+    });
   if (concern.kind !== 'late')
     return (
       explainFlag(concern.kind, concern.task, currency) ??

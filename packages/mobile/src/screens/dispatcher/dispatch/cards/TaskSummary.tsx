@@ -1,5 +1,6 @@
 // The facts of a task that its row has no room for.
 import {
+  describeFailReason,
   formatDue,
   formatLoad,
   formatTime,
@@ -78,7 +79,7 @@ export default function TaskSummary({ task }: TaskSummaryProps) {
       )}
       {!!task.failReason && (
         <AppText tone="trouble" numberOfLines={3}>
-          {task.failReason}
+          {describeFailReason(task.failReason)}
         </AppText>
       )}
       {otherHalf && (
