@@ -14,7 +14,7 @@ const byDriver = (rows: { driverId: string | null; value: number }[]) =>
 
 export async function readDrivers(
   { db }: ServerContext,
-  { orgId }: Actor,
+  { orgId, locale }: Actor,
   filter: AnalyticsFilter
 ) {
   const { driverId, date } = visits;
@@ -70,5 +70,7 @@ export async function readDrivers(
         }
       : []
   );
-  return { drivers: drivers.sort((a, b) => a.name.localeCompare(b.name)) };
+  return {
+    drivers: drivers.sort((a, b) => a.name.localeCompare(b.name, locale)),
+  };
 }

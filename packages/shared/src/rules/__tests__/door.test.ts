@@ -69,7 +69,7 @@ test('an amount survives being written and read again, in any currency', () => {
   ]);
   expect([formatMoney(124_050, 'EUR'), formatMoney(2400, 'JPY')]).toEqual([
     '€1,240.50',
-    '¥2,400',
+    'JP¥2,400',
   ]);
 });
 
