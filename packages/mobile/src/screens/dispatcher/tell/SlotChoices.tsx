@@ -1,5 +1,5 @@
 // The day, the width of its slots, and the message as the first client will read it.
-import { slotValues, t, wordMessage } from '@vanward/shared';
+import { inLocale, slotValues, t, wordMessage } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../components/layout/OfflineBanner';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -7,6 +7,7 @@ import AllowanceBanner from '../../../components/organisation/AllowanceBanner';
 import MessagePreview from '../../../components/organisation/MessagePreview';
 import { DateStepper, PillGroup } from '../../../components/ui';
 import { slotWidthOptions } from '../../../helpers/words/messageKinds';
+import { useClientLocale } from '../../../hooks/useClientLocale';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
 import { GUTTER, space } from '../../../theme/tokens';
@@ -23,6 +24,7 @@ export default function SlotChoices({
 }: SlotChoicesProps) {
   const { name, timezone, wording, slotMin } = useOrganisation();
   const today = useToday();
+  const locale = useClientLocale();
   const { date, data, ticked } = telling;
   const [first] = ticked;
   const reachable = data?.offers.filter(
@@ -44,16 +46,18 @@ export default function SlotChoices({
           onChange={telling.setSlotMin}
         />
       </ScreenSection>
-      {first?.slot && (
+      {first?.slot && locale && (
         <ScreenSection title={t('What they get')}>
           <MessagePreview
-            {...wordMessage('slot', wording.slot, {
-              firm: name,
-              client: first.clientName,
-              address: first.address,
-              reference: first.reference,
-              ...slotValues(first.slot, timezone),
-            })}
+            {...inLocale(locale, () =>
+              wordMessage('slot', wording.slot, {
+                firm: name,
+                client: first.clientName,
+                address: first.address,
+                reference: first.reference,
+                ...slotValues(first.slot!, timezone),
+              })
+            )}
           />
         </ScreenSection>
       )}

@@ -3,6 +3,7 @@ import {
   formatClockTime,
   formatDate,
   formatOpenSpans,
+  inLocale,
   MESSAGE_SWITCHES,
   PLACEHOLDERS,
   slotWidthSchema,
@@ -10,6 +11,7 @@ import {
   t,
   wordingSchema,
   wordMessage,
+  type Locale,
   type MessageKind,
 } from '@vanward/shared';
 import { useMemo } from 'react';
@@ -30,6 +32,7 @@ import {
   messageWords,
   slotWidthOptions,
 } from '../../../../helpers/words/messageKinds';
+import { useClientLocale } from '../../../../hooks/useClientLocale';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';
@@ -47,11 +50,20 @@ const exampleValues = () => ({
   time: formatClockTime('10:40'),
 });
 
-export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
+export default function MessageSheet(props: MessageSheetProps) {
+  const locale = useClientLocale();
+  return locale && <MessageForm {...props} locale={locale} />;
+}
+
+function MessageForm({
+  kind,
+  locale,
+  onClose,
+}: MessageSheetProps & { locale: Locale }) {
   const organisation = useOrganisation();
   const update = useOrganisationUpdate();
   const today = useToday();
-  const standard = standardWording()[kind];
+  const standard = inLocale(locale, standardWording)[kind];
   const setting = kind === 'slot' ? null : MESSAGE_SWITCHES[kind];
   const schema = useMemo(
     () =>
@@ -78,11 +90,13 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
   );
   const [subject, text] = useWatch({ control, name: ['subject', 'text'] });
   const placeholders = PLACEHOLDERS[kind].map(name => `{${name}}`).join(' ');
-  const values = {
-    ...exampleValues(),
-    firm: organisation.name,
-    date: formatDate(today),
-  };
+  const example = inLocale(locale, () =>
+    wordMessage(
+      kind,
+      { subject, text },
+      { ...exampleValues(), firm: organisation.name, date: formatDate(today) }
+    )
+  );
 
   function handleRestore() {
     for (const field of ['subject', 'text'] as const)
@@ -125,7 +139,7 @@ export default function MessageSheet({ kind, onClose }: MessageSheetProps) {
         multiline
       />
       <ScreenSection title={t('Example')}>
-        <MessagePreview {...wordMessage(kind, { subject, text }, values)} />
+        <MessagePreview {...example} />
       </ScreenSection>
       {!isEqual({ subject, text }, standard) && (
         <Button
