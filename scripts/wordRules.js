@@ -20,7 +20,7 @@ const READS_AS_WORDS =
 
 // What these are given is for programs, or for whoever runs the server.
 const UNTRANSLATED_CALLS =
-  /^((Type|Range)?Error|require|noteFault|faultNoted|sql(\.\w+)?|console\.\w+|(.*\.)?log\.\w+|(.*\.)?(navigate|popTo|describe|meta|query|setHeader|removeHeader|redirect)|(request|response)\.(get|set|vary))$/s;
+  /^((Type|Range|Setup|Extract)?Error|require|noteFault|faultNoted|sql(\.\w+)?|console\.\w+|(.*\.)?log(\.\w+|\[level\])|(.*\.)?(navigate|popTo|describe|meta|query|for|setHeader|removeHeader|redirect)|(request|response)\.(get|set|vary))$/s;
 const UNTRANSLATED_NAMES =
   /^(summary|screen|initialRouteName|key|testID|fontFamily|boxShadow|d|viewBox|preserveAspectRatio|transform|[aA]uthorization)$/;
 const NEVER_SHOWN =

@@ -5,7 +5,7 @@ import express, { type RequestHandler } from 'express';
 // Vite names each asset after its content.
 const cachingOf = (file: string) =>
   file.includes(`${sep}assets${sep}`)
-    ? 'public, max-age=31536000, immutable'
+    ? 'public, max-age=31536000, immutable' // eslint-disable-line words/untranslated -- A header.
     : 'no-cache';
 
 // A link at the end of a sentence may keep its full stop, which is no extension.

@@ -1,4 +1,5 @@
 // The locales that Vanward speaks. The language gives the words, and the region the dates, clock and numbers.
+/* eslint-disable words/untranslated -- People look for their language by its own name. */
 
 /** Each is named in its own language. The first of a language stands in for its other regions. */
 export const LOCALE_NAMES = {

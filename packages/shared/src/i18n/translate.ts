@@ -46,5 +46,6 @@ export function t(message: string, values?: Values) {
 
 /** A zod rule's message, worded when the rule is broken. */
 export const withError = (message: string, values?: Values) => ({
+  // eslint-disable-next-line words/well-formed -- It is collected from the caller.
   error: () => t(message, values),
 });

@@ -19,6 +19,7 @@ export const regionRoutes = [
     response
       .type(regionApi.tile.produces)
       .vary('Accept-Encoding')
+      // eslint-disable-next-line words/untranslated -- A header.
       .set('Cache-Control', 'public, max-age=31536000, immutable');
     if (request.acceptsEncodings('gzip'))
       response.set('Content-Encoding', 'gzip').send(tile);

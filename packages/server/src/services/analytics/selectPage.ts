@@ -23,6 +23,7 @@ const DEEP_FROM = 10_000;
 const BLANK_RANK = 1e12;
 
 const STATE_RANKS = LISTED_STATES.map(
+  // eslint-disable-next-line words/untranslated -- SQL.
   (state, rank) => `when '${state}' then ${rank}`
 ).join(' ');
 
