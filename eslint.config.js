@@ -61,6 +61,32 @@ const restrictImports = (files, ...patterns) => ({
   },
 });
 
+/** From the lowest. Each of the app's folders takes at most types from those after it. */
+const APP_LAYERS = [
+  'helpers',
+  'services',
+  'store',
+  'context',
+  'hooks',
+  'components',
+  'screens',
+];
+
+const appLayer = (folder, index) =>
+  restrictImports(
+    `packages/mobile/src/${folder}/**/*.{ts,tsx}`,
+    allButShared,
+    adapters,
+    ...(folder === 'services' ? [] : [axios]),
+    {
+      ...forbid(
+        `^(\\.\\./)+(${APP_LAYERS.slice(index + 1).join('|')})/`,
+        'Imports run down APP_LAYERS, never back up.'
+      ),
+      allowTypeImports: true,
+    }
+  );
+
 const SERVICES = 'packages/server/src/services';
 
 /** Lowest first: each imports only those before it. No service imports one that is not listed. */
@@ -211,9 +237,5 @@ export default defineConfig(
     adapters,
     dispatcherCode
   ),
-  restrictImports(
-    'packages/mobile/src/services/**/*.ts',
-    allButShared,
-    adapters
-  )
+  APP_LAYERS.slice(0, -1).map(appLayer)
 );

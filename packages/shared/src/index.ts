@@ -84,6 +84,7 @@ export * from './rules/clients/openingHours';
 export * from './rules/clients/recurrence';
 export * from './rules/clients/weekdayTerms';
 export * from './rules/breakFits';
+export * from './rules/clockTimes';
 export * from './rules/deviceTime';
 export * from './rules/door/failReasons';
 export * from './rules/door/mistakes';

@@ -1,5 +1,6 @@
 // Why a file could not be stored, read or transferred, in words fit to show.
 import { t } from '@vanward/shared';
+import { ReadableError } from '../helpers/ReadableError';
 
 const messages = () => ({
   'disk-full': t(
@@ -13,7 +14,7 @@ const messages = () => ({
   cancelled: t('The transfer was cancelled.'),
 });
 
-export class FileError extends Error {
+export class FileError extends ReadableError {
   override readonly name = 'FileError';
   readonly code: keyof ReturnType<typeof messages>;
   /** The HTTP status of a `refused` download. */

@@ -3,6 +3,7 @@ import {
   addDays,
   clockTimeIn,
   dateIn,
+  DAY_MINUTES,
   instantAt,
   MINUTE_MS,
   toIso,
@@ -12,8 +13,6 @@ import {
 } from '@vanward/shared';
 
 export type TaskWindow = Pick<Task, 'date' | 'windowStart' | 'windowEnd'>;
-
-export const DAY_MINUTES = 24 * 60;
 
 /** How long a window is taken to be when nothing says. */
 export const USUAL_WINDOW_MINUTES = 60;
@@ -26,9 +25,6 @@ export const minuteOn = (date: string, instant: Instant, zone: string) =>
 
 export const clockTimeAt = (minute: number) =>
   toIso(minute * MINUTE_MS).slice(11, 16);
-
-export const minuteOfClock = (clockTime: string) =>
-  toMillis(`1970-01-01T${clockTime}:00Z`) / MINUTE_MS;
 
 /** The minute by which a window is moved: its start, or its end if that is all it has. */
 export function anchorOf(
@@ -67,3 +63,10 @@ export function windowAt(
     windowEnd: toIso(toMillis(anchor) + lengthMs),
   };
 }
+
+/** For a window typed as two clock times, which then passes midnight or is a slip. */
+export const endsAtEarlierTime = ({
+  windowStart,
+  windowEnd,
+}: Partial<Record<'windowStart' | 'windowEnd', string | null>>) =>
+  !!windowStart && !!windowEnd && windowEnd < windowStart;

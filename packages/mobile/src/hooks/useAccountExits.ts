@@ -1,6 +1,6 @@
 // The three ways out: signing out, leaving the organisation and deleting the account.
 import { accountApi, t, teamApi } from '@vanward/shared';
-import { useConfirm, useToast } from '../components/ui';
+import { useConfirm, useToast } from '../context/overlayContext';
 import { apiKeyWarning } from '../helpers/words/apiKeyWarning';
 import { sessionEnded } from '../store/events';
 import { useAppDispatch, useAppSelector } from '../store/hooks';

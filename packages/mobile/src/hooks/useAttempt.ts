@@ -1,6 +1,6 @@
 // Runs what a press asks for, and says in a toast how it went.
 import { useCallback } from 'react';
-import { useToast } from '../components/ui';
+import { useToast } from '../context/overlayContext';
 import { errorMessage } from '../helpers/words/errorMessage';
 
 export function useAttempt() {

@@ -2,7 +2,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { useConfirmDiscard } from '../components/ui';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 const holdPage = (event: Event) => event.preventDefault();
 

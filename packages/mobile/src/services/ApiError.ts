@@ -1,7 +1,8 @@
 // The one error that any call to the server can end in.
 import { errorSchema, t } from '@vanward/shared';
+import { ReadableError } from '../helpers/ReadableError';
 
-export class ApiError extends Error {
+export class ApiError extends ReadableError {
   override name = 'ApiError';
   /** 0 when no answer came. */
   readonly status: number;

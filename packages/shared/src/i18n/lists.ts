@@ -1,4 +1,4 @@
-// Joining names as the current locale does.
+// Joining and sorting names as the current locale does.
 import { perLocale } from './currentLocale';
 
 const conjunction = perLocale(locale => new Intl.ListFormat(locale));
@@ -13,3 +13,11 @@ export const formatList = (names: readonly string[]) =>
 /** "gas, heating or drains". */
 export const formatChoices = (names: readonly string[]) =>
   disjunction().format(names);
+
+const collator = perLocale(
+  locale => new Intl.Collator(locale, { numeric: true })
+);
+
+/** "Van 2" comes before "Van 10". */
+export const compareNames = (one: string, other: string) =>
+  collator().compare(one, other);

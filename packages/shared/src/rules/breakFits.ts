@@ -1,26 +1,22 @@
 // Whether a driver's break can be taken within their usual working hours.
 import type { DriverProfile } from '../api/people/team';
-
-const DAY_MIN = 24 * 60;
-
-const minutesOf = (clockTime: string) =>
-  Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+import { DAY_MINUTES, isOvernight, minuteOfClock } from './clockTimes';
 
 export function breakFitsHours({
   workHours,
   workBreak,
 }: Pick<DriverProfile, 'workHours' | 'workBreak'>) {
   if (!workHours || !workBreak) return true;
-  const overnight = workHours.end <= workHours.start;
-  const end = minutesOf(workHours.end) + (overnight ? DAY_MIN : 0);
+  const overnight = isOvernight(workHours);
+  const end = minuteOfClock(workHours.end) + (overnight ? DAY_MINUTES : 0);
   const breakDay =
-    overnight && workBreak.latest < workHours.start ? DAY_MIN : 0;
+    overnight && workBreak.latest < workHours.start ? DAY_MINUTES : 0;
   const soonest = Math.max(
-    minutesOf(workHours.start),
-    breakDay + minutesOf(workBreak.earliest)
+    minuteOfClock(workHours.start),
+    breakDay + minuteOfClock(workBreak.earliest)
   );
   return (
-    soonest <= breakDay + minutesOf(workBreak.latest) &&
+    soonest <= breakDay + minuteOfClock(workBreak.latest) &&
     soonest + workBreak.minutes <= end
   );
 }

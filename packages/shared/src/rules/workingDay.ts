@@ -1,6 +1,7 @@
 // A driver's hours, break and limits on one date.
 import type { Member } from '../api/people/team';
 import { addDays, instantAt, MINUTE_MS, toMillis, weekdayOf } from '../time';
+import { isOvernight } from './clockTimes';
 
 /** When a driver without working hours is taken to set out. */
 const USUAL_START = '08:00';
@@ -28,7 +29,7 @@ function momentsOf(driver: Member, date: string, timezone: string): WorkingDay {
   const { workHours, workBreak } = driverOn(driver, date);
   const at = (clockTime: string, nextDay = false) =>
     toMillis(instantAt(nextDay ? addDays(date, 1) : date, clockTime, timezone));
-  const overnight = !!workHours && workHours.end <= workHours.start;
+  const overnight = !!workHours && isOvernight(workHours);
   const breaksNextDay =
     overnight && !!workBreak && workBreak.latest < workHours.start;
   return {

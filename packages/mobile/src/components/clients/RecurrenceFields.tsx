@@ -8,11 +8,11 @@ import {
 } from '@vanward/shared';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useWatch, type Control } from 'react-hook-form';
+import { formatDay } from '../../helpers/words/formatDay';
 import { useApiQuery } from '../../hooks/server/useApiQuery';
 import { useToday } from '../../hooks/useNow';
 import { DateField, FieldRow, NumberField, SelectField } from '../forms';
 import { Banner } from '../ui';
-import { formatDay } from './orderWords';
 import {
   recurrenceValuesSchema,
   type RecurrenceValues,

@@ -1,7 +1,6 @@
 // A standing order's rhythm and standing, in words.
 import {
   addDays,
-  formatDate,
   formatWeekday,
   hasEndedBy,
   pauseOn,
@@ -10,6 +9,7 @@ import {
   type Period,
   type Recurrence,
 } from '@vanward/shared';
+import { formatDay } from '../../helpers/words/formatDay';
 import type { Tone } from '../../theme/themes';
 
 const WEEKS_OF_MONTH = [
@@ -54,12 +54,6 @@ export function describeRhythm({ rhythm, weekdays }: Recurrence) {
     ? t('Every day')
     : t('Every {weekdays}', { weekdays: days });
 }
-
-export const formatDay = (date: string, today: string) =>
-  formatDate(
-    date,
-    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'mediumWithYear'
-  );
 
 export const formatPeriod = ({ from, to }: Period, today: string) =>
   [...new Set([from, to])].map(date => formatDay(date, today)).join(' – ');

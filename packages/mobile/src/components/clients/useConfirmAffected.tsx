@@ -1,8 +1,8 @@
 // Lists the tasks that a pause, an end or a closed day would cancel or move, and asks.
 import { formatDate, t, type AffectedTasks } from '@vanward/shared';
+import { driverName } from '../../helpers/words/driverName';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
-import { driverName } from '../tasks/driverOptions';
 import { Badge, Card, ListRow, useConfirm } from '../ui';
 
 const describeCancelled = (count: number) =>

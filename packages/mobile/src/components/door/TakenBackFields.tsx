@@ -1,5 +1,11 @@
 // Goods that leave with the driver, such as empties or an old sofa.
-import { MAX_ITEMS, MAX_QUANTITY, t, type Item } from '@vanward/shared';
+import {
+  MAX_ITEM_NAME_LENGTH,
+  MAX_ITEMS,
+  MAX_QUANTITY,
+  t,
+  type Item,
+} from '@vanward/shared';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { StyleSheet, View } from 'react-native';
 import { v4 as uuid } from 'uuid';
@@ -8,8 +14,6 @@ import type { DraftProps } from '../../helpers/outcomeDraft';
 import { space } from '../../theme/tokens';
 import { FieldFrame } from '../forms';
 import { Button, Counter, IconButton, TextBox } from '../ui';
-
-const LONGEST_NAME = 200;
 
 export default function TakenBackFields({
   draft: { takenBack },
@@ -33,7 +37,7 @@ export default function TakenBackFields({
               label={t('What was taken back')}
               placeholder={t('Empty crates')}
               autoFocus={line.name === ''}
-              maxLength={LONGEST_NAME}
+              maxLength={MAX_ITEM_NAME_LENGTH}
               value={line.name}
               onChangeText={name => replace(line, { ...line, name })}
               trailing={

@@ -2,7 +2,7 @@
 import { useEffect } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import { selectMember } from '../../store/session/sessionSlice';
-import { useOverlayActions } from '../ui/overlays/overlayContext';
+import { useOverlayActions } from '../../context/overlayContext';
 
 export default function SessionOverlays() {
   const dispatch = useAppDispatch();

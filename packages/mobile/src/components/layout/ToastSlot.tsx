@@ -6,7 +6,7 @@ import { useWide } from '../../hooks/useWide';
 import {
   OverlayStateContext,
   useOverlayActions,
-} from '../ui/overlays/overlayContext';
+} from '../../context/overlayContext';
 import ToastList from '../ui/overlays/ToastList';
 
 interface ToastSlotProps {

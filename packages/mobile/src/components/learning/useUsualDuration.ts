@@ -10,7 +10,7 @@ export function useUsualDuration(stop: Pick<Task, 'type' | 'clientId'> | null) {
   return stop && data?.[stop.type];
 }
 
-export const describeGrounds = ({ source, visits }: UsualDuration) =>
+export const describeDurationSource = ({ source, visits }: UsualDuration) =>
   ({
     typed: t('This client’s usual duration'),
     client: t(

@@ -1,10 +1,8 @@
 // Unassigned and the drivers, as the options of a choice.
-import { stateLabels, type Member } from '@vanward/shared';
+import type { Member } from '@vanward/shared';
+import { driverName } from '../../helpers/words/driverName';
 import type { Option } from '../ui';
 import DriverMark from './DriverMark';
-
-export const driverName = (driver?: Member | null) =>
-  driver?.name ?? stateLabels().unassigned;
 
 export const driverOptions = (
   drivers: readonly Member[],

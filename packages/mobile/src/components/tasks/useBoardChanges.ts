@@ -20,7 +20,7 @@ import { guardsFor, keysChanged } from '../../store/board/routeGuards';
 import { selectOffline } from '../../store/connectionSlice';
 import { selectMember } from '../../store/session/sessionSlice';
 import type { AppStore, AppThunk } from '../../store/types';
-import { useOverlayActions, type Toast } from '../ui/overlays/overlayContext';
+import { useOverlayActions, type Toast } from '../../context/overlayContext';
 import { firstTitle, underWayQuestion } from './taskWords';
 
 type Destination = Omit<Move, 'tasks'>;

@@ -8,11 +8,11 @@ import {
   type Task,
 } from '@vanward/shared';
 import { windowAt } from '../../helpers/taskWindow';
+import { driverName } from '../../helpers/words/driverName';
 import { useOrganisation } from '../../hooks/useMembership';
 import { versioned } from '../../store/board/changes';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
-import { driverName } from './driverOptions';
 import { shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
 

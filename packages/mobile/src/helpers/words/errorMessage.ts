@@ -1,12 +1,8 @@
 // Words for a failure that are fit to show.
 import { t } from '@vanward/shared';
-import { FileError } from '../../device/FileError';
-import { ApiError } from '../../services/ApiError';
-import { TapError } from '../../store/outbox/TapError';
+import { ReadableError } from '../ReadableError';
 
 export const errorMessage = (error: unknown) =>
-  error instanceof ApiError ||
-  error instanceof FileError ||
-  error instanceof TapError
+  error instanceof ReadableError
     ? error.message
     : t('Something went wrong. Try again.');

@@ -19,7 +19,7 @@ import AuthFrame from './AuthFrame';
 import { breakable } from './breakable';
 import OpenInAppCard from './signIn/OpenInAppCard';
 import SignedInCard from './SignedInCard';
-import { useHandOver } from './useHandOver';
+import { useDriverSignOut } from './useDriverSignOut';
 
 interface SwitchAccountScreenProps extends RootScreenProps<'SwitchAccount'> {
   /** Keeps the invite's details for Sign-in. */
@@ -37,7 +37,7 @@ export default function SwitchAccountScreen({
   const serverUrl = useAppSelector(selectServerUrl);
   const elsewhere =
     useDevice().serverUrl === null && !!server && server !== serverUrl;
-  const { warning, windDown } = useHandOver();
+  const { warning, windDown } = useDriverSignOut();
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
   const [spent, setSpent] = useState(false);

@@ -1,10 +1,7 @@
 // Brings changes of route to a driver wherever they are in the app, and opens the task of a pressed notice.
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import {
-  useOverlayActions,
-  type Toast,
-} from '../../components/ui/overlays/overlayContext';
+import { useOverlayActions, type Toast } from '../../context/overlayContext';
 import { useDevice } from '../../device/DeviceProvider';
 import type { DriverNavigation } from '../../navigation/driverRoutes';
 import { selectAnyInHand } from '../../store/driver/inHandSlice';

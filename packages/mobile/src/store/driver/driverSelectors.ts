@@ -9,7 +9,6 @@ import {
   type Route,
   type Task,
 } from '@vanward/shared';
-import { selectClockOffset } from '../connectionSlice';
 import {
   selectMembersById,
   selectRoutes,
@@ -17,13 +16,11 @@ import {
 } from '../live/liveSelectors';
 import { isForTask, type WorkEntry } from '../outbox/entries';
 import { selectWork } from '../outbox/outboxSelectors';
+import { serverNow } from '../serverNow';
 import { selectMember, selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import { selectTasksInHand } from './inHandSlice';
 import { replacementFor, withStep } from './withStep';
-
-export const serverNow = (state: RootState) =>
-  Date.now() + selectClockOffset(state);
 
 export const selectZone = (state: RootState) =>
   selectOrganisation(state)?.timezone ?? 'UTC';

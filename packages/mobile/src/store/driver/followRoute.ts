@@ -5,6 +5,7 @@ import { selectForeground } from '../connectionSlice';
 import { changesReceived } from '../events';
 import { selectDocuments, selectSyncedAt } from '../live/liveSelectors';
 import { pollNow } from '../live/polling';
+import { serverNow } from '../serverNow';
 import { routeChanged } from '../shift/shiftSlice';
 import type { RootState } from '../types';
 import { shiftTicked } from './driverEvents';
@@ -12,7 +13,6 @@ import {
   selectLatestTasks,
   selectMyRoutes,
   selectZone,
-  serverNow,
 } from './driverSelectors';
 import type { DriverSession } from './driverSession';
 import { describeReloads, describeRouteChanges } from './routeChanges';

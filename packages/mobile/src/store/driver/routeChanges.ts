@@ -6,12 +6,10 @@ import {
   isOpen,
   reloadsIn,
   t,
-  type ActionResult,
   type Route,
   type Task,
   type TaskDocument,
 } from '@vanward/shared';
-import type { StepEntry } from '../outbox/entries';
 import { describeEdit, type TaskEdit } from './visibleFields';
 
 export const routeChangedTitle = () => t('Your route changed');
@@ -35,7 +33,11 @@ type NameOf = (task: Task) => string;
 /** More than this are a new route, which the list itself shows better. */
 const MOST_NAMED = 3;
 
-const about = (taskId: string, topic: string, text: string): RouteChange => ({
+export const taskChange = (
+  taskId: string,
+  topic: string,
+  text: string
+): RouteChange => ({
   key: `${taskId} ${topic}`,
   taskId,
   text,
@@ -70,7 +72,7 @@ function describePickup({ was, task, stop }: TaskEdit) {
         task: stop,
       })
     : t('To be delivered after all: {task}', { task: stop });
-  return [about(task.id, 'pickupId', text)];
+  return [taskChange(task.id, 'pickupId', text)];
 }
 
 function describeDocuments(
@@ -85,14 +87,14 @@ function describeDocuments(
     );
   return [
     ...onlyIn(before, after).map(({ id, fileName }) =>
-      about(
+      taskChange(
         task.id,
         id,
         t('Document removed from {task}: {fileName}', { task: stop, fileName })
       )
     ),
     ...onlyIn(after, before).map(({ id, fileName }) =>
-      about(
+      taskChange(
         task.id,
         id,
         t('New document for {task}: {fileName}', { task: stop, fileName })
@@ -104,11 +106,11 @@ function describeDocuments(
 function describeTask(edit: TaskEdit, before: RouteView, after: RouteView) {
   const { id, state } = edit.task;
   const stateText = describeState(edit);
-  const stateChange = stateText ? [about(id, 'state', stateText)] : [];
+  const stateChange = stateText ? [taskChange(id, 'state', stateText)] : [];
   if (!isOpen(state)) return stateChange;
   return [
     ...stateChange,
-    ...describeEdit(edit).map(({ topic, text }) => about(id, topic, text)),
+    ...describeEdit(edit).map(({ topic, text }) => taskChange(id, topic, text)),
     ...describePickup(edit),
     ...describeDocuments(edit, before, after),
   ];
@@ -132,7 +134,7 @@ function describeAdded(added: Task[], today: string, nameOf: NameOf) {
               ),
       };
     return tasks.map(task =>
-      about(
+      taskChange(
         task.id,
         'state',
         date === today
@@ -192,7 +194,7 @@ export function describeRouteChanges(
       ({ state, date }) => isActive(state) || date >= addDays(after.today, -1)
     )
     .map(task =>
-      about(
+      taskChange(
         task.id,
         'state',
         t('Taken off your route: {task}', { task: nameOf(task) })
@@ -220,62 +222,6 @@ export const describeReloads = (
       more > 0 ? t('A reload was added') : t('A reload was taken out');
     return [{ key: `${date} reloads`, text }];
   });
-
-function overruledSentence(stop: string, { flags }: Task) {
-  if (flags.includes('completed_after_cancel'))
-    return t(
-      '{task} had been cancelled. Your completion stands, and dispatch has been told.',
-      { task: stop }
-    );
-  if (flags.includes('completed_after_fail'))
-    return t(
-      '{task} had been marked as failed. Your completion stands, and dispatch has been told.',
-      { task: stop }
-    );
-  if (flags.includes('completed_after_reassign'))
-    return t(
-      '{task} had been taken off your route. Your completion stands, and dispatch has been told.',
-      { task: stop }
-    );
-  return null;
-}
-
-function recordedSentence(stop: string, task?: Task) {
-  if (task?.state === 'cancelled')
-    return t(
-      '{task} had been cancelled. What you recorded is in its history.',
-      { task: stop }
-    );
-  if (task?.state === 'failed')
-    return t(
-      '{task} had been marked as failed. What you recorded is in its history.',
-      { task: stop }
-    );
-  if (task?.state === 'completed')
-    return t(
-      '{task} had already been completed. What you recorded is in its history.',
-      { task: stop }
-    );
-  return t(
-    '{task} had been taken off your route. What you recorded is in its history.',
-    { task: stop }
-  );
-}
-
-/** What had become of a stop before its Complete or Fail arrived. `task` is absent once it is no longer theirs. */
-export function describeOvertakenStep(
-  { action, taskId, taskTitle }: StepEntry,
-  { status }: ActionResult,
-  task?: Task
-): RouteChange[] {
-  const endsStop = action.type === 'complete' || action.type === 'fail';
-  if (!endsStop || status === 'refused') return [];
-  const text =
-    status === 'recorded'
-      ? recordedSentence(taskTitle, task)
-      : task && overruledSentence(taskTitle, task);
-  return text ? [about(taskId, 'state', text)] : [];
-}
 
 /** The latest change, and how many others there are. */
 export function summariseChanges(changes: RouteChange[]) {

@@ -1,6 +1,6 @@
 // Reads the live data. A result changes identity only when its content does.
 import { createSelector } from '@reduxjs/toolkit';
-import { currentLocale } from '@vanward/shared';
+import { compareNames, currentLocale } from '@vanward/shared';
 import type { RootState } from '../types';
 
 export const selectSyncedAt = ({ live }: RootState) => live.syncedAt;
@@ -17,13 +17,13 @@ export const selectDocuments = rowsOf(({ live }) => live.documents);
 export const selectVisits = rowsOf(({ live }) => live.visits);
 export const selectProofs = rowsOf(({ live }) => live.proofs);
 
-/** The active drivers, by name. */
+/** The active drivers, by name, sorted again in a new locale. */
 export const selectDrivers = createSelector(
   [selectMembersById, currentLocale],
-  (members, locale) =>
+  members =>
     Object.values(members)
       .filter(({ role, active }) => role === 'driver' && active)
-      .sort((a, b) => a.name.localeCompare(b.name, locale, { numeric: true }))
+      .sort((a, b) => compareNames(a.name, b.name))
 );
 
 export const selectTeamSkills = createSelector(

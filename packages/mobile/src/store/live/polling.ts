@@ -8,11 +8,11 @@ import {
   clockRead,
   connectionLost,
   pollRefused,
-  selectClockOffset,
   selectForeground,
   selectOffline,
 } from '../connectionSlice';
 import { changesReceived, type DateRange } from '../events';
+import { serverNow } from '../serverNow';
 import { selectMember, selectOrganisation } from '../session/sessionSlice';
 import { refreshAccount } from '../session/sessionThunks';
 import type { AppDispatch, AppThunk, RootState, StoreParts } from '../types';
@@ -35,10 +35,7 @@ function selectOwner(state: RootState) {
 function rangeToPoll(state: RootState): DateRange | null {
   const organisation = selectOrganisation(state);
   if (!organisation || selectMember(state)?.role === 'driver') return null;
-  const today = dateIn(
-    Date.now() + selectClockOffset(state),
-    organisation.timezone
-  );
+  const today = dateIn(serverNow(state), organisation.timezone);
   return state.live.wantedRange ?? { from: today, to: today };
 }
 

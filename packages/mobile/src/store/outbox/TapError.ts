@@ -1,4 +1,6 @@
 // A tap that was left undone, with the reason in words fit to show.
-export class TapError extends Error {
+import { ReadableError } from '../../helpers/ReadableError';
+
+export class TapError extends ReadableError {
   override readonly name = 'TapError';
 }

@@ -75,7 +75,7 @@ export type WorkEntry =
   | VanLoadEntry;
 export type OutboxEntry = WorkEntry | PointEntry;
 
-export const isWaiting = ({ sent, refusal }: OutboxEntry) =>
+export const isUnsent = ({ sent, refusal }: OutboxEntry) =>
   !sent && refusal === undefined;
 
 export const marksMistake = (entry: OutboxEntry): entry is StepEntry =>

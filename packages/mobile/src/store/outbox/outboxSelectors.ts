@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { t } from '@vanward/shared';
 import { selectOffline } from '../connectionSlice';
 import type { RootState } from '../types';
-import { isWaiting } from './entries';
+import { isUnsent } from './entries';
 
 export const selectOutboxRestored = ({ outbox }: RootState) => outbox.restored;
 export const selectWork = ({ outbox }: RootState) => outbox.work;
@@ -17,7 +17,7 @@ export const selectStrandedPointCount = (state: RootState) =>
     : 0;
 
 export const selectUnsentWork = createSelector([selectWork], work =>
-  work.filter(isWaiting)
+  work.filter(isUnsent)
 );
 
 export const selectRefusedWork = createSelector([selectWork], work =>

@@ -2,7 +2,7 @@
 import { pointsDue } from '../driver/driverEvents';
 import type { DriverSession } from '../driver/driverSession';
 import { clearSentWork } from './clearSentWork';
-import { isWaiting, marksMistake } from './entries';
+import { isUnsent, marksMistake } from './entries';
 import { restoreEntries } from './outboxThunks';
 import { entriesKept, outboxRestored } from './outboxSlice';
 import { createSenders } from './sending';
@@ -26,7 +26,7 @@ export async function runOutbox(session: DriverSession) {
   };
 
   onEvent(entriesKept, ({ payload }) => {
-    for (const { kind } of payload.entries.filter(isWaiting))
+    for (const { kind } of payload.entries.filter(isUnsent))
       if (kind !== 'point') loops[kind].runNow();
     if (payload.entries.some(marksMistake))
       for (const loop of [photos, loops.signature, loops['van-load']])

@@ -12,13 +12,11 @@ import {
 } from '@vanward/shared';
 import { FileError } from '../../device/FileError';
 import { ApiError } from '../../services/ApiError';
-import { serverNow } from '../driver/driverSelectors';
 import type { DriverSession } from '../driver/driverSession';
+import { describeOvertakenStep } from '../driver/overtakenSteps';
 import { tryEach } from '../driver/retryLoop';
-import {
-  describeOvertakenStep,
-  type RouteChange,
-} from '../driver/routeChanges';
+import type { RouteChange } from '../driver/routeChanges';
+import { serverNow } from '../serverNow';
 import { faultNoted, routeChanged, shiftSlice } from '../shift/shiftSlice';
 import {
   marksMistake,

@@ -13,13 +13,10 @@ import {
 } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
 import type { PickedFile } from '../../device/types';
-import {
-  selectMyTasks,
-  serverNow,
-  stepsAhead,
-} from '../driver/driverSelectors';
+import { selectMyTasks, stepsAhead } from '../driver/driverSelectors';
 import { taskHeld, taskReleased } from '../driver/inHandSlice';
 import { extensionOf } from '../fileCache';
+import { serverNow } from '../serverNow';
 import type { AppThunk, RootState } from '../types';
 import type { ProofEntry, StepEntry, WorkEntry } from './entries';
 import {

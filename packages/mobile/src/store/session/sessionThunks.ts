@@ -7,10 +7,10 @@ import {
 } from '@vanward/shared';
 import type { Device } from '../../device/types';
 import { createHttp } from '../../services/http';
-import { selectClockOffset } from '../connectionSlice';
 import { sessionEnded } from '../events';
 import { loadLocale } from '../locale/loadLocale';
 import { memberLocale } from '../locale/localeSlice';
+import { serverNow } from '../serverNow';
 import type { AppThunk } from '../types';
 import { accountReceived, serverChosen, signedIn } from './sessionSlice';
 import { codeRequested, signOutQueued, signOutSent } from './signInSlice';
@@ -34,7 +34,7 @@ export const requestCode =
   (email: string): AppThunk =>
   async (dispatch, getState, { http }) => {
     const answer = await http.call(authApi.requestCode, { body: { email } });
-    const askedAtMs = Date.now() + selectClockOffset(getState());
+    const askedAtMs = serverNow(getState());
     dispatch(codeRequested({ ...answer, email, askedAtMs }));
   };
 

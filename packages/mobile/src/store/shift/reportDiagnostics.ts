@@ -2,6 +2,7 @@
 import {
   diagnosticsApi,
   MINUTE_MS,
+  storableText,
   toIso,
   type DiagnosticsReport,
 } from '@vanward/shared';
@@ -26,7 +27,7 @@ const PERMISSIONS = {
 
 /** An error's text can hold anything, and the server takes only what it can store. */
 const storable = (text: string, length: number) =>
-  text.slice(0, length).replace(/[\0\ud800-\udfff]/gu, '');
+  storableText(text.slice(0, length));
 
 const selectStatus = ({ shift }: RootState) => shift.permission?.status;
 const selectUnsentCount = (state: RootState) =>

@@ -6,9 +6,9 @@ import {
   dueTasks,
   selectMyTasks,
   selectOnShift,
-  serverNow,
   serverToday,
 } from '../driver/driverSelectors';
+import { serverNow } from '../serverNow';
 import type { RootState } from '../types';
 
 export const SAMPLE_MS = 30_000;

@@ -3,12 +3,13 @@ import { toIso } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
 import { selectOffline } from '../connectionSlice';
 import { sendingRequested } from '../driver/driverEvents';
-import { selectOnShift, serverNow } from '../driver/driverSelectors';
+import { selectOnShift } from '../driver/driverSelectors';
 import { keepEntries, nextOrder } from '../outbox/outboxThunks';
 import {
   selectUnsentPointCount,
   selectUnsentWork,
 } from '../outbox/outboxSelectors';
+import { serverNow } from '../serverNow';
 import type { AppThunk, RootState } from '../types';
 import { permissionChecked, sharingAgreed } from './shiftSlice';
 

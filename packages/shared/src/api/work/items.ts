@@ -12,6 +12,7 @@ import {
 } from '../fields';
 
 export const MAX_ITEMS = 200;
+export const MAX_ITEM_NAME_LENGTH = 200;
 export const MAX_QUANTITY = 1_000_000;
 const MAX_MONEY = 1_000_000_000_000;
 
@@ -25,7 +26,7 @@ export const barcodeSchema = text(200);
 
 export const itemSchema = z.object({
   id: idSchema,
-  name: requiredText(200, withError('Name the item')),
+  name: requiredText(MAX_ITEM_NAME_LENGTH, withError('Name the item')),
   quantity: wholeNumber(1, MAX_QUANTITY),
   barcode: barcodeSchema.nullish(),
 });

@@ -1,5 +1,6 @@
 // What each stop puts into the van or takes out of it.
 import type { Task } from '../../api/work/tasks';
+import { tracksParcels } from '../door/parcels';
 import { isTask, type RouteStop } from '../routeSteps';
 import { loadsAlong, peakOf, type Amounts, type Cargo } from '../schedule';
 import { isMissed } from '../taskStates';
@@ -25,10 +26,12 @@ export const totalLoad = (tasks: readonly Load[]) =>
 export function loadedAtDepot(trip: readonly Task[], route: readonly Task[]) {
   const ids = new Set(route.map(task => task.id));
   return trip.filter(
-    ({ type, state, pickupId, load, weight }) =>
-      (type === 'delivery' || (type === 'service' && load + weight > 0)) &&
-      state !== 'cancelled' &&
-      !ids.has(pickupId ?? '')
+    task =>
+      (task.type === 'delivery' ||
+        (task.type === 'service' &&
+          (task.load + task.weight > 0 || tracksParcels(task)))) &&
+      task.state !== 'cancelled' &&
+      !ids.has(task.pickupId ?? '')
   );
 }
 

@@ -1,6 +1,7 @@
 // Gives several tasks one date, window, duration or priority.
 import { dateSchema, driverOn, isOpen, t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
+import { endsAtEarlierTime } from '../../../helpers/taskWindow';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDrivers } from '../../../store/live/liveSelectors';
@@ -18,12 +19,7 @@ import { Banner } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
 import { firstTitle, forTasks } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';
-import {
-  changeTogether,
-  endsEarlier,
-  togetherSchema,
-  UNCHANGED,
-} from './changeTogether';
+import { changeTogether, togetherSchema, UNCHANGED } from './changeTogether';
 
 const keepOption = () => ({
   value: null,
@@ -122,7 +118,7 @@ export default function EditTogetherSheet({ tasks, onClose }: TaskSheetProps) {
           />
         </FieldRow>
       )}
-      {values.window === 'set' && endsEarlier(values) && (
+      {values.window === 'set' && endsAtEarlierTime(values) && (
         <SwitchField
           control={control}
           name="overnight"

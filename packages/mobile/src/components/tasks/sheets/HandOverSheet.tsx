@@ -2,13 +2,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpen, t } from '@vanward/shared';
 import RouteIcon from 'lucide-react-native/icons/route';
+import { driverName } from '../../../helpers/words/driverName';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../store/board/boardSlice';
 import { stopsOf } from '../../../store/board/changes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
 import { Banner, FormSheet, IconTile, OptionList } from '../../ui';
-import { driverName } from '../driverOptions';
 import type { TaskSheetProps } from '../taskActions';
 import { firstTitle } from '../taskWords';
 import { useBoardChanges } from '../useBoardChanges';

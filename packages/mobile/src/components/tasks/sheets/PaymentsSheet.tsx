@@ -1,6 +1,6 @@
 // What each driver has collected on a day, and has still to collect.
 import {
-  currentLocale,
+  compareNames,
   formatDate,
   isOpen,
   paymentApi,
@@ -10,6 +10,7 @@ import {
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeTotals, formatTotal } from '../../../helpers/payments';
+import { driverName } from '../../../helpers/words/driverName';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
@@ -28,7 +29,6 @@ import {
   LoadingState,
 } from '../../ui';
 import DriverMark from '../DriverMark';
-import { driverName } from '../driverOptions';
 import { useTaskActions, type TaskSheetProps } from '../taskActions';
 
 export default function PaymentsSheet({
@@ -54,9 +54,7 @@ export default function PaymentsSheet({
   const nameOf = (id: string | null) => driverName(members[id ?? '']);
   const driverIds = [
     ...new Set([...payments, ...owed].map(({ driverId }) => driverId)),
-  ].sort((a, b) =>
-    nameOf(a).localeCompare(nameOf(b), currentLocale(), { numeric: true })
-  );
+  ].sort((a, b) => compareNames(nameOf(a), nameOf(b)));
 
   function handleOpen(taskId: string) {
     onClose();

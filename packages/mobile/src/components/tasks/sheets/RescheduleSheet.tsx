@@ -1,12 +1,8 @@
 // Chooses another day or time for a task.
-import { clockTimeSchema, dateSchema, t } from '@vanward/shared';
+import { clockTimeSchema, dateSchema, minuteOfClock, t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import {
-  anchorOf,
-  clockTimeAt,
-  minuteOfClock,
-} from '../../../helpers/taskWindow';
+import { anchorOf, clockTimeAt } from '../../../helpers/taskWindow';
 import { useOrganisation } from '../../../hooks/useMembership';
 import {
   DateField,

@@ -11,6 +11,7 @@ import {
   type Task,
 } from '@vanward/shared';
 import { z } from 'zod';
+import { endsAtEarlierTime } from '../../../helpers/taskWindow';
 import { versioned } from '../../../store/board/changes';
 
 /** Null leaves each task as it is. */
@@ -35,9 +36,6 @@ export const UNCHANGED: Values = {
   priority: null,
 };
 
-export const endsEarlier = ({ windowStart, windowEnd }: Partial<Values>) =>
-  !!windowStart && !!windowEnd && windowEnd < windowStart;
-
 export const togetherSchema = valuesSchema.superRefine((values, context) => {
   if (values.window !== 'set') return;
   const refuse = (name: keyof Values, message: string) =>
@@ -48,7 +46,7 @@ export const togetherSchema = valuesSchema.superRefine((values, context) => {
       refuse(name, message);
   if (!values.windowStart && !values.windowEnd)
     refuse('windowEnd', t('Enter one time or both'));
-  if (endsEarlier(values) && !values.overnight)
+  if (endsAtEarlierTime(values) && !values.overnight)
     refuse('overnight', t('The window cannot end before it starts'));
 });
 
@@ -59,7 +57,7 @@ function windowOn(date: string, values: Values, timezone: string) {
       : null;
   return oneWindow(
     at(values.windowStart, 0),
-    at(values.windowEnd, Number(endsEarlier(values)))
+    at(values.windowEnd, Number(endsAtEarlierTime(values)))
   );
 }
 

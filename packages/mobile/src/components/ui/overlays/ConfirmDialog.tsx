@@ -8,7 +8,7 @@ import AppText from '../content/AppText';
 import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
 import ModalLayer from './ModalLayer';
-import type { Question } from './overlayContext';
+import type { Question } from '../../../context/overlayContext';
 import RisingView from './RisingView';
 import { useAfterDismissal } from './useAfterDismissal';
 

@@ -21,10 +21,10 @@ import type { UiAction } from '../controls/choices';
 import IconButton from '../controls/IconButton';
 import Banner from '../feedback/Banner';
 import ModalLayer from './ModalLayer';
-import { OverlayStateContext } from './overlayContext';
+import { OverlayStateContext } from '../../../context/overlayContext';
 import OverlayOutlet from './OverlayOutlet';
 import RisingView from './RisingView';
-import { useConfirmDiscard } from './useConfirmDiscard';
+import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 
 interface FormSheetProps {
   title: string;

@@ -6,7 +6,10 @@ import { useWide } from '../../../hooks/useWide';
 import { useRoomFor } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import ConfirmDialog from './ConfirmDialog';
-import { OverlayStateContext, useOverlayActions } from './overlayContext';
+import {
+  OverlayStateContext,
+  useOverlayActions,
+} from '../../../context/overlayContext';
 import { useToastFloor } from './toastFloor';
 import ToastList from './ToastList';
 

@@ -13,7 +13,7 @@ import {
   type OverlayState,
   type Question,
   type Toast,
-} from './overlayContext';
+} from '../../../context/overlayContext';
 import OverlayOutlet from './OverlayOutlet';
 import TapShield from './TapShield';
 

@@ -6,7 +6,7 @@ import { darkTheme } from '../../../theme/themes';
 import { shadows, space } from '../../../theme/tokens';
 import { CurrentTheme, useTheme } from '../../../theme/useTheme';
 import Banner from '../feedback/Banner';
-import { useOverlayActions, type Toast } from './overlayContext';
+import { useOverlayActions, type Toast } from '../../../context/overlayContext';
 import RisingView from './RisingView';
 
 interface ToastCardProps {

@@ -2,7 +2,7 @@
 import { useContext } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '../../../theme/tokens';
-import { OverlayStateContext } from './overlayContext';
+import { OverlayStateContext } from '../../../context/overlayContext';
 import ToastCard from './ToastCard';
 
 interface ToastListProps {

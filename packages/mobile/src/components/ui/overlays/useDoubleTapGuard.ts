@@ -1,6 +1,6 @@
 // Raises the tap shield when a button goes away because it was pressed.
 import { useContext, useLayoutEffect, useRef } from 'react';
-import { OverlayActionsContext } from './overlayContext';
+import { OverlayActionsContext } from '../../../context/overlayContext';
 
 export const DOUBLE_TAP_MS = 400;
 /** Long enough for a tap to be saved on a slow phone. */

@@ -19,7 +19,7 @@ import Dashboard from './Dashboard';
 import FilterControls from './filter/FilterControls';
 import { formatRange, usualRange } from './filter/ranges';
 import RangeSheet from './filter/RangeSheet';
-import Answer from './parts/Answer';
+import FiguresLoader from './parts/FiguresLoader';
 
 export default function AnalyticsScreen({
   navigation,
@@ -67,7 +67,7 @@ export default function AnalyticsScreen({
       maxWidth={1440}
     >
       {!wide && controls}
-      <Answer to={analyticsApi.totals} input={{ query: filter }}>
+      <FiguresLoader endpoint={analyticsApi.totals} input={{ query: filter }}>
         {(figures, busy) => (
           <Dashboard
             figures={figures}
@@ -80,7 +80,7 @@ export default function AnalyticsScreen({
             }
           />
         )}
-      </Answer>
+      </FiguresLoader>
       {senderExport.sheet}
       {choosingDays && (
         <RangeSheet

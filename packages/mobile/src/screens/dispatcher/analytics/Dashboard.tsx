@@ -15,7 +15,7 @@ import { space } from '../../../theme/tokens';
 import MeasureCard from './charts/MeasureCard';
 import { measuresIn } from './charts/measures';
 import type { ViewProps } from './openTasks';
-import Answer from './parts/Answer';
+import FiguresLoader from './parts/FiguresLoader';
 import CardRow from './parts/CardRow';
 import TaskTable from './table/TaskTable';
 import ClientsView from './views/ClientsView';
@@ -88,11 +88,14 @@ export default function Dashboard({
       value: 'drivers',
       label: t('Drivers'),
       content: driverIds.length > 1 && totals.visits > 0 && (
-        <Answer to={breakdownApi.drivers} input={{ query: filter }}>
+        <FiguresLoader
+          endpoint={breakdownApi.drivers}
+          input={{ query: filter }}
+        >
           {({ drivers }) => (
             <DriverComparison drivers={drivers} onOpen={onOpen} />
           )}
-        </Answer>
+        </FiguresLoader>
       ),
     },
     {

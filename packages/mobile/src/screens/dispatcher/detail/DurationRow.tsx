@@ -1,7 +1,7 @@
 // A task's duration, and what it rests on if nobody typed it.
 import { formatDuration, isWaiting, t, type Task } from '@vanward/shared';
 import {
-  describeGrounds,
+  describeDurationSource,
   useUsualDuration,
 } from '../../../components/learning/useUsualDuration';
 import { ListRow } from '../../../components/ui';
@@ -17,7 +17,7 @@ export default function DurationRow({ task }: DurationRowProps) {
   return (
     <ListRow
       title={t('Duration estimate')}
-      detail={usual && describeGrounds(usual)}
+      detail={usual && describeDurationSource(usual)}
       value={formatDuration(task.durationMin * 60)}
     />
   );

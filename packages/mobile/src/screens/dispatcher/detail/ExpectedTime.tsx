@@ -12,6 +12,7 @@ import {
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText } from '../../../components/ui';
+import { minutesLate } from '../../../helpers/minutesLate';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
 import { selectBoard } from '../../../store/board/boardSlice';
@@ -74,7 +75,7 @@ export default function ExpectedTime({ id }: Pick<Task, 'id'>) {
         {lateS > 0 && (
           <AppText tone="trouble" weight={600}>
             {t('That is {duration} late', {
-              duration: formatDuration(Math.ceil(lateS / 60) * 60),
+              duration: formatDuration(minutesLate(lateS) * 60),
             })}
           </AppText>
         )}

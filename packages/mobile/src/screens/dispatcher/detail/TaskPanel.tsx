@@ -7,7 +7,9 @@ import { Button } from '../../../components/ui';
 import { typeLabels } from '../../../helpers/words/taskTypes';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import AbsentTask from './AbsentTask';
-import SidePanel, { type SidePanelProps } from './SidePanel';
+import SidePanel, {
+  type SidePanelProps,
+} from '../../../components/layout/SidePanel';
 import TaskRecord from './TaskRecord';
 import type { useTaskDetail } from './useTaskDetail';
 
@@ -36,6 +38,7 @@ export default function TaskPanel({
     <SidePanel
       {...panel}
       title={task ? typeLabels()[task.type] : t('Task')}
+      label={t('Task detail')}
       actions={actions}
     >
       {task ? (

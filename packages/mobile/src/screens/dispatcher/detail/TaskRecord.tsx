@@ -13,7 +13,7 @@ import FromClientSection from './FromClientSection';
 import HistorySection from './history/HistorySection';
 import MailsSection from './MailsSection';
 import OtherHalfCard from './OtherHalfCard';
-import RegularCard from './RegularCard';
+import LinkedClientCard from './LinkedClientCard';
 import SenderSection from './SenderSection';
 import TaskHeadline from './TaskHeadline';
 import TaskNotices from './TaskNotices';
@@ -34,7 +34,7 @@ export default function TaskRecord({ task }: TaskRecordProps) {
         <TaskNotices task={task} />
         <TripCard task={task} />
         <OtherHalfCard task={task} />
-        <RegularCard task={task} />
+        <LinkedClientCard task={task} />
         <TripFigures metrics={task.metrics} />
       </View>
       <FromClientSection task={task} />

@@ -6,7 +6,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../components/tasks/DriverMark';
-import { driverName } from '../../../components/tasks/driverOptions';
 import {
   Button,
   Card,
@@ -18,6 +17,7 @@ import { useDevice } from '../../../device/DeviceProvider';
 import type { MapLine } from '../../../device/types';
 import { pathPoints } from '../../../helpers/pathPoints';
 import { taskPin } from '../../../helpers/taskPin';
+import { driverName } from '../../../helpers/words/driverName';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../store/hooks';

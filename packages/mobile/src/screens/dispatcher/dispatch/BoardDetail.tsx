@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../components/tasks/taskActions';
-import { OverlayStateContext } from '../../../components/ui/overlays/overlayContext';
+import { OverlayStateContext } from '../../../context/overlayContext';
 import { useBrowserBack } from '../../../components/ui/overlays/useBrowserBack';
 import { ARROW_STEPS } from '../../../helpers/keys/arrowSteps';
 import { findOpeners, returnFocus } from '../../../helpers/keys/returnFocus';

@@ -1,11 +1,12 @@
 // The board's routes on the timeline, which shares the list's selection, filters and drag.
 import type { Task } from '@vanward/shared';
 import { useMemo, useState } from 'react';
+import type { PickMode } from '../../../components/tasks/dragging/pickMode';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { useStableHandler } from '../../../hooks/useStableHandler';
 import type { Lane } from '../timeline/lanes';
 import TimelinePanel from '../timeline/TimelinePanel';
-import { useBoardHandlers, type PickMode } from './boardContext';
+import { useBoardHandlers } from './boardContext';
 import type { Day } from './day/buildDay';
 import { NO_FILTERS } from './day/filters';
 import { gapAt } from './list/listLayout';

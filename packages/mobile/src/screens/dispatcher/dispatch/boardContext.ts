@@ -1,21 +1,9 @@
 // What the board's rows and headers ask of it. Nothing here changes identity, so it redraws none of them.
 import type { Task } from '@vanward/shared';
 import { createContext, useContext, type KeyboardEvent } from 'react';
-import type { DragController } from '../../../components/drag';
-import type { Watched } from '../../../helpers/watched';
-import type { DropTarget } from './list/listLayout';
+import type { TaskHandlers } from '../../../components/tasks/dragging/taskDrag';
 
-export type TaskDrag = DragController<readonly Task[], DropTarget>;
-
-/** `only` replaces the selection, `toggle` adds or removes one, and `range` reaches from the last one picked. */
-export type PickMode = 'only' | 'toggle' | 'range';
-
-export interface BoardHandlers {
-  drag: TaskDrag;
-  /** The task under the pointer, in the list or on the map. */
-  hovered: Watched<string | null>;
-  onPickUp: (task: Task) => readonly Task[];
-  onPick: (task: Task, mode: PickMode) => void;
+export interface BoardHandlers extends TaskHandlers {
   onRowKey: (task: Task, event: KeyboardEvent) => void;
   /** Takes the keyboard to the group's first open task. */
   onEnterGroup: (driverId: string | null) => void;

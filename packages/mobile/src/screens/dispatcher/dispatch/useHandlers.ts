@@ -8,15 +8,19 @@ import {
 } from '@vanward/shared';
 import { useRef, useState } from 'react';
 import { useDrag } from '../../../components/drag';
+import type { PickMode } from '../../../components/tasks/dragging/pickMode';
+import {
+  destinationOf,
+  type TaskDrag,
+} from '../../../components/tasks/dragging/taskDrag';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { useBoardChanges } from '../../../components/tasks/useBoardChanges';
 import { createWatched } from '../../../helpers/watched';
 import { useStableHandler } from '../../../hooks/useStableHandler';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
-import type { BoardHandlers, PickMode, TaskDrag } from './boardContext';
+import type { BoardHandlers } from './boardContext';
 import type { Day } from './day/buildDay';
 import { NO_FILTERS } from './day/filters';
-import { destinationOf } from './list/listLayout';
 import { useBoardKeys } from './useBoardKeys';
 import type { BoardView } from './view/useBoardView';
 

@@ -1,20 +1,13 @@
 // What an import did or will do, in words.
 import {
-  formatDate,
   t,
   type ImportOutcome,
   type ImportRow,
   type ImportSummary,
 } from '@vanward/shared';
+import { formatDay } from '../../../helpers/words/formatDay';
 
 const MAX_DAYS_NAMED = 4;
-
-/** With its year, unless that is this year. */
-export const dayWords = (date: string, today: string) =>
-  formatDate(
-    date,
-    date.slice(0, 4) === today.slice(0, 4) ? undefined : 'mediumWithYear'
-  );
 
 const listCounts = (...counts: (string | false)[]) =>
   counts.filter(Boolean).join(', ');
@@ -60,7 +53,7 @@ export function daysWords(days: ImportSummary['days'], today: string) {
             count: updated,
           })
       );
-      return `${dayWords(date, today)}: ${counts}`;
+      return `${formatDay(date, today)}: ${counts}`;
     });
   const rest =
     days.length > MAX_DAYS_NAMED &&

@@ -1,6 +1,6 @@
 // What a member is doing, and why a driver's van may have gone quiet.
 import {
-  currentLocale,
+  compareNames,
   hasJoined,
   isFresh,
   t,
@@ -108,6 +108,5 @@ export function diagnose(member: TeamMember, now: number) {
 export const inTeamOrder = (members: TeamMember[]) =>
   [...members].sort(
     (a, b) =>
-      Number(b.active) - Number(a.active) ||
-      a.name.localeCompare(b.name, currentLocale(), { numeric: true })
+      Number(b.active) - Number(a.active) || compareNames(a.name, b.name)
   );

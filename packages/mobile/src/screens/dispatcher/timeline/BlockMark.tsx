@@ -8,7 +8,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppIcon, AppText } from '../../../components/ui';
 import { space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { pickMode } from '../dispatch/rows/pickMode';
+import { pickMode } from '../../../components/tasks/dragging/pickMode';
 import { describeBlock } from './blockWords';
 import type { Block } from './lanes';
 import { BAR_HEIGHT } from './laneShape';

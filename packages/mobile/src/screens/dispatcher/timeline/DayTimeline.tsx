@@ -9,12 +9,15 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDropZone, useScroller } from '../../../components/drag';
+import {
+  onDriver,
+  type RoutePlace,
+} from '../../../components/tasks/dragging/taskDrag';
 import { clamp } from '../../../helpers/clamp';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useStableHandler } from '../../../hooks/useStableHandler';
 import { usePanelWidth } from '../../../theme/textScale';
 import { useTheme } from '../../../theme/useTheme';
-import { onDriver, type Place } from '../dispatch/list/listLayout';
 import { HourLines } from './HourMarks';
 import LaneName from './LaneName';
 import LaneRow, { type LaneRowProps } from './LaneRow';
@@ -36,7 +39,7 @@ export interface DayTimelineProps extends Pick<
   /** The driver whom the screen shows alone. */
   onlyDriverId?: string;
   /** Which gap of the screen's list a place is, where that list draws a drop line too. */
-  gapAt?: (driverId: string, place: Place) => number;
+  gapAt?: (driverId: string, place: RoutePlace) => number;
   /** The first buttons of its header. */
   tools: ReactNode;
   /** Shows the drivers by their initials. */

@@ -6,7 +6,7 @@ import { AppText, Avatar, PressArea } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { useDropHighlight } from '../dispatch/moving/useDropHighlight';
+import { useDropHighlight } from '../../../components/tasks/dragging/useDropHighlight';
 import { describeLane } from './blockWords';
 import type { LaneRowProps } from './LaneRow';
 import { useLaneShape } from './laneShape';

@@ -8,6 +8,7 @@ import {
   type Organisation,
 } from '@vanward/shared';
 import { describeLoad } from '../../../components/tasks/loadWords';
+import { minutesLate } from '../../../helpers/minutesLate';
 import type { Block, Lane } from './lanes';
 
 const stepNames = () => ({
@@ -29,7 +30,7 @@ export function describeBlock(block: Block, timezone: string) {
     task.state !== 'assigned' && stateLabels()[task.state],
     lateS > 0 &&
       t('{duration} late', {
-        duration: formatDuration(Math.ceil(lateS / 60) * 60),
+        duration: formatDuration(minutesLate(lateS) * 60),
       }),
   ]
     .filter(Boolean)

@@ -6,8 +6,8 @@ import {
   toMillis,
   type Task,
 } from '@vanward/shared';
+import type { RoutePlace } from '../../../components/tasks/dragging/taskDrag';
 import { clamp } from '../../../helpers/clamp';
-import type { Place } from '../dispatch/list/listLayout';
 import type { Block, Lane, Span } from './lanes';
 
 export interface TimeScale extends Span {
@@ -136,7 +136,7 @@ export function placeAt(
   placed: readonly PlacedBlock[],
   x: number,
   held: readonly Task[]
-): Place {
+): RoutePlace {
   const heldIds = new Set<unknown>(held.map(task => task.id));
   const behind = placed
     .filter(bar => isWaiting(bar) && centreOf(bar) > x)
@@ -151,7 +151,7 @@ export function placeAt(
 /** The middle of the gap that a place stands for. */
 export function xOfPlace(
   placed: readonly PlacedBlock[],
-  { beforeTaskId, beforeReload }: Place
+  { beforeTaskId, beforeReload }: RoutePlace
 ) {
   const stops = placed.filter(
     ({ block }) => block.task || block.kind === 'reload'

@@ -1,7 +1,6 @@
 // What the timeline asks of the screen around it. None of it may change identity.
-import type { BoardHandlers } from '../dispatch/boardContext';
+import type { TaskHandlers } from '../../../components/tasks/dragging/taskDrag';
 
-export type TimelineHandlers = Pick<
-  BoardHandlers,
-  'drag' | 'hovered' | 'onPickUp' | 'onPick'
-> & { onDriverPress: (driverId: string) => void };
+export interface TimelineHandlers extends TaskHandlers {
+  onDriverPress: (driverId: string) => void;
+}

@@ -6,7 +6,7 @@ import { Card, IconTile, ListRow } from '../../../components/ui';
 import type { DriverNavigation } from '../../../navigation/driverRoutes';
 import { selectEntered } from '../../../store/door/doorSlice';
 import { useAppSelector } from '../../../store/hooks';
-import type { Day } from '../parts/useDay';
+import type { Day } from '../parts/useMyDay';
 import { listTrips, tally } from './trips';
 
 interface LoadVanCardProps {

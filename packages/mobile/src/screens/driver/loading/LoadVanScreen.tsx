@@ -18,7 +18,7 @@ import { parcelsTicked, selectEntered } from '../../../store/door/doorSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { GUTTER, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { useDay } from '../parts/useDay';
+import { useMyDay } from '../parts/useMyDay';
 import ScanPanel from '../scanning/ScanPanel';
 import { finishLoading, scanAboard } from './loadingThunks';
 import StopParcels from './StopParcels';
@@ -49,7 +49,7 @@ export default function LoadVanScreen({
   const sideways = useSideways();
   const beside = useWide() || sideways;
   const entered = useAppSelector(selectEntered);
-  const trips = listTrips(useDay(date));
+  const trips = listTrips(useMyDay(date));
   const [number, setNumber] = useState<number>();
   const trip = trips.find(other => other.number === number) ?? trips[0];
   const handleBack = () => navigation.popTo('Tabs', { screen: 'Today' });

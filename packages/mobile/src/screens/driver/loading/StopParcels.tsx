@@ -14,7 +14,7 @@ import { isEqual } from '../../../helpers/differences';
 import { parcelsTicked, selectEntered } from '../../../store/door/doorSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { space, TARGET } from '../../../theme/tokens';
-import type { Stop } from '../parts/useDay';
+import type { Stop } from '../parts/useMyDay';
 import StopNumber from '../today/stops/StopNumber';
 import { linesOf, type Line } from './trips';
 

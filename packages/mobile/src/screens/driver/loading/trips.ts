@@ -1,6 +1,7 @@
 // What each trip of a day takes aboard, last stop first, and how much of it is ticked off.
 import {
   isTask,
+  loadedAtDepot,
   loadedCounts,
   parcelsOf,
   stopsIn,
@@ -9,7 +10,7 @@ import {
   type Task,
 } from '@vanward/shared';
 import { stopKey, type DoorState } from '../../../store/door/doorSlice';
-import type { Day, Stop } from '../parts/useDay';
+import type { Day, Stop } from '../parts/useMyDay';
 
 export interface Trip {
   /** From 1. A reload begins the next. */
@@ -28,17 +29,15 @@ export interface Line extends Item {
 /** Only trips that still have parcels to deliver. A drop's parcels come from its pickup, if that is on the route. */
 export function listTrips({ stops, route, next }: Day): Trip[] {
   const byId = new Map(stops.map(stop => [stop.task.id, stop]));
+  const tasks = stops.map(({ task }) => task);
+  const fromDepot = loadedAtDepot(tasks, tasks);
   const isLoaded = ({ task }: Stop) =>
     (task.state === 'assigned' || task.state === 'en_route') &&
-    task.type !== 'pickup' &&
     tracksParcels(task) &&
-    !byId.has(task.pickupId ?? '');
+    fromDepot.includes(task);
 
   const trips: Stop[][] = [[]];
-  for (const step of stopsIn(
-    route?.steps ?? [],
-    stops.map(({ task }) => task)
-  ))
+  for (const step of stopsIn(route?.steps ?? [], tasks))
     if (isTask(step)) trips.at(-1)!.push(byId.get(step.id)!);
     else trips.push([]);
   return trips

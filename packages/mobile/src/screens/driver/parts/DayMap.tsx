@@ -16,7 +16,7 @@ import { useMember, useOrganisation } from '../../../hooks/useMembership';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastFix } from '../../../store/shift/shiftSlice';
 import { driverColour } from '../../../theme/driverColours';
-import type { Day } from './useDay';
+import type { Day } from './useMyDay';
 
 interface DayMapProps {
   day: Day;

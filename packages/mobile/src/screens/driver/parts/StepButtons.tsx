@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import ButtonRow from '../../../components/layout/ButtonRow';
 import { AppText, Button, type IconShape } from '../../../components/ui';
 import { space, TIGHT_GROWTH } from '../../../theme/tokens';
-import type { Stop } from './useDay';
+import type { Stop } from './useMyDay';
 import type { Stepper } from './useTakeStep';
 
 interface StepButtonsProps {

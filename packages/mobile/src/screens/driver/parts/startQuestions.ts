@@ -8,7 +8,7 @@ import {
   type Route,
   type Task,
 } from '@vanward/shared';
-import { reloadBefore } from './useDay';
+import { reloadBefore } from './useMyDay';
 
 /** Also true offline, before the server has heard that the pickup failed. */
 export const hasNoGoods = (drop: Task, pickup?: Task) =>

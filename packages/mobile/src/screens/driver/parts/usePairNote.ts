@@ -13,6 +13,7 @@ import { selectMyTasks } from '../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../store/hooks';
 import type { Tone } from '../../../theme/themes';
 import { hasNoGoods } from './startQuestions';
+import { stopNumberOf } from './stopNumberOf';
 
 const selectOtherHalves = createSelector([selectMyTasks], otherHalves<Task>);
 
@@ -46,7 +47,6 @@ export function usePairNote(task: Task): { label: string; tone?: Tone } | null {
         : t('Drop on {date}: {address}', { date: day, address: other.address }),
     };
   }
-  const number =
-    tasks.filter(({ date }) => date === task.date).indexOf(other) + 1;
+  const number = stopNumberOf(other, tasks);
   return { label: `${pairLabel(task, number)} · ${other.address}` };
 }

@@ -6,6 +6,7 @@ import {
   t,
   type Task,
 } from '@vanward/shared';
+import { stopNumberOf } from '../parts/stopNumberOf';
 
 export interface ScanResult {
   kind: 'ticked' | 'repeated' | 'elsewhere' | 'unknown';
@@ -30,8 +31,7 @@ export function describeStrayParcel(
       detail: code.slice(0, 60),
     };
 
-  const number =
-    tasks.filter(task => task.date === owner.date).indexOf(owner) + 1;
+  const number = stopNumberOf(owner, tasks);
   const { title } = owner;
   const result = { kind: 'elsewhere', detail: owner.address } as const;
   if (owner.date !== date)

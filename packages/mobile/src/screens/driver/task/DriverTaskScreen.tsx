@@ -8,7 +8,7 @@ import { useTheme } from '../../../theme/useTheme';
 import FinishSheetOutlet from '../finish/FinishSheetOutlet';
 import DayMap from '../parts/DayMap';
 import MissingTaskScreen from '../parts/MissingTaskScreen';
-import { useDay } from '../parts/useDay';
+import { useMyDay } from '../parts/useMyDay';
 import { useMyTask } from '../parts/useMyTask';
 import StopPanel from './StopPanel';
 
@@ -21,7 +21,7 @@ export default function DriverTaskScreen({
   const width = useListWidth();
   const today = useToday();
   const task = useMyTask(route.params.taskId);
-  const day = useDay(task?.date ?? today);
+  const day = useMyDay(task?.date ?? today);
   const handleBack = () => navigation.popTo('Tabs', { screen: 'Today' });
   if (!task) return <MissingTaskScreen onBack={handleBack} />;
 

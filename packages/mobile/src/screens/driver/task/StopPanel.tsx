@@ -5,7 +5,7 @@ import TaskBadge from '../../../components/door/TaskBadge';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import { Button } from '../../../components/ui';
 import StepButtons from '../parts/StepButtons';
-import { useArrivals, type Day } from '../parts/useDay';
+import { useArrivals, type Day } from '../parts/useMyDay';
 import { useTakeStep } from '../parts/useTakeStep';
 import DocumentsSection from './DocumentsSection';
 import MistakeRow from './MistakeRow';

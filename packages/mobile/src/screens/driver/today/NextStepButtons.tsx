@@ -2,7 +2,7 @@
 import { useSettled } from '../../../hooks/useSettled';
 import NavigateButton from '../parts/NavigateButton';
 import StepButtons from '../parts/StepButtons';
-import type { Stop } from '../parts/useDay';
+import type { Stop } from '../parts/useMyDay';
 import { useTakeStep } from '../parts/useTakeStep';
 import ReloadButtons from './reloads/ReloadButtons';
 

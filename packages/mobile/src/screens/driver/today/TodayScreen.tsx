@@ -14,7 +14,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { space } from '../../../theme/tokens';
 import FinishSheetOutlet from '../finish/FinishSheetOutlet';
 import DayMap from '../parts/DayMap';
-import { useDay } from '../parts/useDay';
+import { useMyDay } from '../parts/useMyDay';
 import UnsentButton from '../unsent/UnsentButton';
 import UnsentSheet from '../unsent/UnsentSheet';
 import DayBanners from './banners/DayBanners';
@@ -32,7 +32,7 @@ export default function TodayScreen() {
   const [chosen, choose] = useState({ on: today, daysAhead: 0 });
   const daysAhead = chosen.on === today ? chosen.daysAhead : 0;
   const [showingUnsent, setShowingUnsent] = useState(false);
-  const day = useDay(addDays(today, daysAhead));
+  const day = useMyDay(addDays(today, daysAhead));
   const leftOpen = dueTasks(useAppSelector(selectMyTasks), today).filter(
     ({ date }) => date === addDays(today, -1)
   ).length;

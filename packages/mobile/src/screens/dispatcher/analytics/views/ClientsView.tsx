@@ -10,7 +10,7 @@ import { AppText, Card } from '../../../../components/ui';
 import { useWide } from '../../../../hooks/useWide';
 import { formatVisits } from '../figureWords';
 import type { ViewProps } from '../openTasks';
-import Answer from '../parts/Answer';
+import FiguresLoader from '../parts/FiguresLoader';
 import BarList from '../parts/BarList';
 
 export default function ClientsView({ filter, onOpen }: ViewProps) {
@@ -59,7 +59,7 @@ export default function ClientsView({ filter, onOpen }: ViewProps) {
         'A client’s time is the drives to them, failed visits included, and the work at their door.'
       )}
     >
-      <Answer to={breakdownApi.clients} input={{ query: filter }}>
+      <FiguresLoader endpoint={breakdownApi.clients} input={{ query: filter }}>
         {({ clients }) => (
           <Card>
             {clients.length > 0 ? (
@@ -71,7 +71,7 @@ export default function ClientsView({ filter, onOpen }: ViewProps) {
             )}
           </Card>
         )}
-      </Answer>
+      </FiguresLoader>
     </ScreenSection>
   );
 }

@@ -12,7 +12,7 @@ import ScreenSection from '../../../../components/layout/ScreenSection';
 import type { IconShape } from '../../../../components/ui';
 import { delayLabels, formatShare, shareOf } from '../figureWords';
 import type { ViewProps } from '../openTasks';
-import Answer from '../parts/Answer';
+import FiguresLoader from '../parts/FiguresLoader';
 import BarList, { partOf } from '../parts/BarList';
 import CardRow from '../parts/CardRow';
 import FigureCard from '../parts/FigureCard';
@@ -68,7 +68,7 @@ export default function PlanView({ filter, onOpen }: ViewProps) {
         'The plan is each route as it stood when its van set out. Stops that were added later are left out.'
       )}
     >
-      <Answer to={breakdownApi.plan} input={{ query: filter }}>
+      <FiguresLoader endpoint={breakdownApi.plan} input={{ query: filter }}>
         {({ arrivals, drive, door }) => {
           const all = arrivals.reduce((sum, { visits }) => sum + visits, 0);
           const close = arrivals.find(({ delay }) => delay === 'as_planned');
@@ -94,7 +94,7 @@ export default function PlanView({ filter, onOpen }: ViewProps) {
             </CardRow>
           );
         }}
-      </Answer>
+      </FiguresLoader>
     </ScreenSection>
   );
 }

@@ -3,13 +3,13 @@ import { breakdownApi, MOST_STARS, t } from '@vanward/shared';
 import Star from 'lucide-react-native/icons/star';
 import { formatStars, formatAverage } from '../figureWords';
 import type { ViewProps } from '../openTasks';
-import Answer from '../parts/Answer';
+import FiguresLoader from '../parts/FiguresLoader';
 import BarList, { partOf } from '../parts/BarList';
 import FigureCard from '../parts/FigureCard';
 
 export default function RatingsCard({ filter, onOpen }: ViewProps) {
   return (
-    <Answer to={breakdownApi.ratings} input={{ query: filter }}>
+    <FiguresLoader endpoint={breakdownApi.ratings} input={{ query: filter }}>
       {({ ratings }) => {
         const all = ratings.reduce((sum, { visits }) => sum + visits, 0);
         const given = ratings.reduce(
@@ -37,6 +37,6 @@ export default function RatingsCard({ filter, onOpen }: ViewProps) {
           </FigureCard>
         );
       }}
-    </Answer>
+    </FiguresLoader>
   );
 }

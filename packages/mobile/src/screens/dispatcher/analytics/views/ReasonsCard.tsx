@@ -9,7 +9,7 @@ import MessageSquareWarning from 'lucide-react-native/icons/message-square-warni
 import { useState } from 'react';
 import { Button } from '../../../../components/ui';
 import type { ViewProps } from '../openTasks';
-import Answer from '../parts/Answer';
+import FiguresLoader from '../parts/FiguresLoader';
 import BarList, { partOf } from '../parts/BarList';
 import FigureCard from '../parts/FigureCard';
 
@@ -29,7 +29,7 @@ export default function ReasonsCard({
       detail={t('Failed tasks, by the reason given')}
       onPress={() => onOpen({ only: 'failed' })}
     >
-      <Answer to={breakdownApi.failures} input={{ query: filter }}>
+      <FiguresLoader endpoint={breakdownApi.failures} input={{ query: filter }}>
         {({ reasons }) => (
           <>
             <BarList
@@ -48,7 +48,7 @@ export default function ReasonsCard({
             )}
           </>
         )}
-      </Answer>
+      </FiguresLoader>
     </FigureCard>
   );
 }

@@ -1,8 +1,8 @@
 // The calendar's rows: one band for each day, down which the hours run.
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { DAY_MINUTES } from '@vanward/shared';
 import { clamp } from '../../../../helpers/clamp';
 import {
-  DAY_MINUTES,
   minuteOn,
   USUAL_WINDOW_MINUTES,
   type TaskWindow,

@@ -1,7 +1,10 @@
 // What the calendar shows of each driver on each day: their hours, and their stops with windows and times.
 import { lruMemoize } from '@reduxjs/toolkit';
 import {
+  DAY_MINUTES,
   driverOn,
+  isOvernight,
+  minuteOfClock,
   routeKey,
   type Member,
   type Moment,
@@ -10,7 +13,6 @@ import {
   type Task,
 } from '@vanward/shared';
 import { shallowEqual } from 'react-redux';
-import { DAY_MINUTES, minuteOfClock } from '../../../../helpers/taskWindow';
 import {
   byEntry,
   stopsOf,
@@ -42,7 +44,7 @@ export interface DriverDay {
 
 function hoursOf({ start, end }: NonNullable<Member['workHours']>): Span {
   const [from, to] = [minuteOfClock(start), minuteOfClock(end)];
-  return { from, to: to > from ? to : to + DAY_MINUTES };
+  return { from, to: isOvernight({ start, end }) ? to + DAY_MINUTES : to };
 }
 
 function driverDayOf(

@@ -1,11 +1,10 @@
 // Where a held task would go, given the pointer or a key.
-import { addDays, isActive, type Task } from '@vanward/shared';
+import { addDays, DAY_MINUTES, isActive, type Task } from '@vanward/shared';
 import type { Spot } from '../../../../components/drag/geometry';
 import type { Placement } from '../../../../components/tasks/useReschedule';
 import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
 import { clamp } from '../../../../helpers/clamp';
 import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
-import { DAY_MINUTES } from '../../../../helpers/taskWindow';
 import { heightAt, minuteAt, type Band, type Span } from '../layout/bands';
 import type { Cell, Grid } from '../layout/grid';
 

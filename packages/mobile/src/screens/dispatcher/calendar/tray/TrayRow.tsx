@@ -2,9 +2,9 @@
 import { formatDate } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import TaskMenu from '../../../../components/tasks/TaskMenu';
 import { AppText } from '../../../../components/ui';
+import { driverName } from '../../../../helpers/words/driverName';
 import { driverColour } from '../../../../theme/driverColours';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';

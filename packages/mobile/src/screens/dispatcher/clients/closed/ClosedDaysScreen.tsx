@@ -25,7 +25,7 @@ import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useToday } from '../../../../hooks/useNow';
 import type { DispatcherScreenProps } from '../../../../navigation/dispatcherRoutes';
-import SidePanel from '../../detail/SidePanel';
+import SidePanel from '../../../../components/layout/SidePanel';
 import ClosedWeekdaysSheet from './ClosedWeekdaysSheet';
 import ClosureSheet from './ClosureSheet';
 import { useSetClosedDays } from './useSetClosedDays';

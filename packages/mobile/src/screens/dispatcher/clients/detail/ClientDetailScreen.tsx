@@ -19,7 +19,7 @@ import {
 import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import { useMember } from '../../../../hooks/useMembership';
 import type { DispatcherScreenProps } from '../../../../navigation/dispatcherRoutes';
-import SidePanel from '../../detail/SidePanel';
+import SidePanel from '../../../../components/layout/SidePanel';
 import ClientSheet from '../form/ClientSheet';
 import OrdersSection from '../orders/OrdersSection';
 import ClientFacts from './ClientFacts';

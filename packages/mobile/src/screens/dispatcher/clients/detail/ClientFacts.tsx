@@ -16,7 +16,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OfflineBanner from '../../../../components/layout/OfflineBanner';
 import CallButton from '../../../../components/door/CallButton';
-import { describeGrounds } from '../../../../components/learning/useUsualDuration';
+import { describeDurationSource } from '../../../../components/learning/useUsualDuration';
 import DriverMark from '../../../../components/tasks/DriverMark';
 import {
   AppText,
@@ -151,7 +151,7 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
                 key={type}
                 leading={tile(Timer)}
                 title={`${typeLabels()[type]}: ${formatDuration(durations[type].durationMin * 60)}`}
-                detail={describeGrounds(durations[type])}
+                detail={describeDurationSource(durations[type])}
               />
             )
         )}

@@ -9,7 +9,6 @@ import {
   type ClientVisit,
 } from '@vanward/shared';
 import { useState } from 'react';
-import { formatDay } from '../../../../components/clients/orderWords';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import {
   Card,
@@ -17,6 +16,7 @@ import {
   PageControls,
   StateBadge,
 } from '../../../../components/ui';
+import { formatDay } from '../../../../helpers/words/formatDay';
 import { useFocusedQuery } from '../../../../hooks/server/useFocusedQuery';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';

@@ -7,9 +7,9 @@ import {
   type ClientDetail,
 } from '@vanward/shared';
 import { useState } from 'react';
-import { formatDay } from '../../../../components/clients/orderWords';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Card, ListRow, StateBadge } from '../../../../components/ui';
+import { formatDay } from '../../../../helpers/words/formatDay';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';

@@ -2,6 +2,7 @@
 import { formatClockSpan, formatWeekday, t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { FieldRow, NumberField, TimeField } from '../../../../components/forms';
+import { endsAtEarlierTime } from '../../../../helpers/taskWindow';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useWide } from '../../../../hooks/useWide';
 import type { OrderControl } from './orderForm';
@@ -23,7 +24,7 @@ export default function DayTermsFields({
     useWatch({ control, name });
   const day = weekday && formatWeekday(weekday);
   const second = formatClockSpan(secondWindowStart, secondWindowEnd);
-  const isOvernight = !!windowStart && !!windowEnd && windowEnd < windowStart;
+  const isOvernight = endsAtEarlierTime({ windowStart, windowEnd });
   return (
     <FieldRow leastWidth={wide ? 140 : 104}>
       <TimeField

@@ -26,7 +26,6 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import { explainFlag } from '../../../../components/tasks/flagFacts';
 import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
@@ -40,6 +39,8 @@ import {
   ListRow,
   type UiAction,
 } from '../../../../components/ui';
+import { minutesLate } from '../../../../helpers/minutesLate';
+import { driverName } from '../../../../helpers/words/driverName';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
@@ -116,7 +117,7 @@ function describe(
       explainFlag(concern.kind, concern.task, currency) ??
       describeFlag(concern.kind)
     );
-  const delay = formatDuration(Math.ceil(concern.lateS / 60) * 60);
+  const delay = formatDuration(minutesLate(concern.lateS) * 60);
   return concern.lateS > secondsPastDue(concern.task, nowMs)
     ? t('Will be {duration} late', { duration: delay })
     : t('Already {duration} late', { duration: delay });

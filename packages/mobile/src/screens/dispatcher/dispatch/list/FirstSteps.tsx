@@ -35,11 +35,11 @@ interface Step {
 
 const NEW_FOR_MS = 3 * DAY_MS;
 
-const isWaiting = ({ state }: Task) => state === 'unassigned';
+const isUnassigned = ({ state }: Task) => state === 'unassigned';
 
 /** Too many tasks wait to be dragged onto one route and optimised. */
 export const needsPlan = (tasks: readonly Task[]) =>
-  tasks.filter(isWaiting).length > OPTIMISE_MAX_TASKS;
+  tasks.filter(isUnassigned).length > OPTIMISE_MAX_TASKS;
 
 export default function FirstSteps({
   day: { groups, tasks },
@@ -54,7 +54,7 @@ export default function FirstSteps({
   const isPlanned =
     routes.filter(route => route.tasks.length >= OPTIMISE_MIN_TASKS).length >
       1 ||
-    (tasks.length > OPTIMISE_MAX_TASKS && !tasks.some(isWaiting));
+    (tasks.length > OPTIMISE_MAX_TASKS && !tasks.some(isUnassigned));
   const underWay =
     isPlanned ||
     routes.some(({ route }) => route?.optimisedAt) ||

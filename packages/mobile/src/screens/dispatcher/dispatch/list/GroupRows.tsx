@@ -8,8 +8,9 @@ import {
 } from '@vanward/shared';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { driverName } from '../../../../components/tasks/driverOptions';
+import { minutesLate } from '../../../../helpers/minutesLate';
 import { isStop, keyOfStep } from '../../../../helpers/routeRows';
+import { driverName } from '../../../../helpers/words/driverName';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { driverColour } from '../../../../theme/driverColours';
 import type { Stop } from '../day/filters';
@@ -56,7 +57,7 @@ export default function GroupRows({
         number={number}
         colour={driverColour(group.driver?.colourIndex)}
         arrivalMinute={arrival && Math.floor(arrival.atMs / MINUTE_MS)}
-        lateMinutes={Math.ceil((arrival?.lateS ?? 0) / 60)}
+        lateMinutes={minutesLate(arrival?.lateS)}
         pair={other || task.pickupId ? pairLabel(task, otherNumber) : undefined}
         warning={limit && describeLimit(limit, units)}
         selected={selection.tasks.includes(task)}

@@ -1,5 +1,10 @@
 // Where each group and row lies in the list, and where a task dropped at some height would go.
 import type { Task } from '@vanward/shared';
+import {
+  onDriver,
+  type DropTarget,
+  type RoutePlace,
+} from '../../../../components/tasks/dragging/taskDrag';
 import { isMadeReload, isStop } from '../../../../helpers/routeRows';
 import type { ListedGroup } from '../day/folding';
 import { limitLines } from '../day/limitLines';
@@ -15,19 +20,6 @@ export interface Section extends ListedGroup {
 export interface ListLayout {
   sections: Section[];
   rowHeight: number;
-}
-
-/** A place in a route. */
-export interface Place {
-  beforeTaskId: string | null;
-  /** The drop line is above the reload that comes before that task. */
-  beforeReload?: true;
-}
-
-export interface DropTarget extends Place {
-  driverId: string | null;
-  /** How many of the group's shown rows lie above the drop line. Null on the driver as a whole. */
-  gap: number | null;
 }
 
 /** The height of each part's lines of text, which grows with them, and of the room around them, which does not. */
@@ -48,20 +40,10 @@ interface ListShape {
   start?: number;
 }
 
-export const onDriver = (driverId: string | null): DropTarget => ({
-  driverId,
-  beforeTaskId: null,
-  gap: null,
-});
-
-/** A drop on the driver as a whole names no place. */
-export const destinationOf = ({ gap, ...place }: DropTarget) =>
-  gap === null ? { driverId: place.driverId } : place;
-
 /** How many of a group's rows lie above a place. */
 export function gapAt(
   rows: ListedGroup['rows'],
-  { beforeTaskId, beforeReload }: Place
+  { beforeTaskId, beforeReload }: RoutePlace
 ) {
   const found = rows.findIndex(
     row => isStop(row) && row.task.id === beforeTaskId

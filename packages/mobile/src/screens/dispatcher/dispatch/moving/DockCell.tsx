@@ -3,17 +3,17 @@ import { isOpen, t } from '@vanward/shared';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import {
   describePresence,
   isAbsent,
 } from '../../../../components/tasks/presenceWords';
 import { AppText } from '../../../../components/ui';
+import { driverName } from '../../../../helpers/words/driverName';
 import { useNow } from '../../../../hooks/useNow';
 import { radius, space } from '../../../../theme/tokens';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
-import { useDropHighlight } from './useDropHighlight';
+import { useDropHighlight } from '../../../../components/tasks/dragging/useDropHighlight';
 
 interface DockCellProps {
   group: Group;

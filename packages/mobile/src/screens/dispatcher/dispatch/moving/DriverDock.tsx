@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDropZone, useScroller } from '../../../../components/drag';
 import { useListWidth } from '../../../../components/layout/map/useListWidth';
+import { onDriver } from '../../../../components/tasks/dragging/taskDrag';
 import { clamp } from '../../../../helpers/clamp';
 import { useSideways } from '../../../../hooks/useWide';
 import { useTextScale } from '../../../../theme/textScale';
@@ -16,7 +17,6 @@ import { radius, shadows, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
-import { onDriver } from '../list/listLayout';
 import DockCell from './DockCell';
 
 interface DriverDockProps {

@@ -8,6 +8,7 @@ import {
   type EndpointOutput,
   type Task,
 } from '@vanward/shared';
+import type { DropTarget } from '../../../../components/tasks/dragging/taskDrag';
 import {
   describeBrokenLimits,
   describePrice,
@@ -19,7 +20,6 @@ import { useSettled } from '../../../../hooks/useSettled';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { orderOf } from '../../../../store/board/changes';
 import { useAppSelector } from '../../../../store/hooks';
-import type { DropTarget } from '../list/listLayout';
 import { useLanding } from './useLanding';
 
 interface MoveGhostProps {

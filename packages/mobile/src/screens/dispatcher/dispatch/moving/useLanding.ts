@@ -9,10 +9,13 @@ import {
   type Task,
 } from '@vanward/shared';
 import { useMemo } from 'react';
+import {
+  destinationOf,
+  type DropTarget,
+} from '../../../../components/tasks/dragging/taskDrag';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useNow } from '../../../../hooks/useNow';
 import { stopsOf, tryChange } from '../../../../store/board/changes';
-import { destinationOf, type DropTarget } from '../list/listLayout';
 
 interface Landing {
   /** That of the first held task, or 0 if it would be in no route. */

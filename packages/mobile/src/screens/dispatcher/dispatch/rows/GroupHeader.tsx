@@ -5,17 +5,17 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type KeyboardEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DriverMark from '../../../../components/tasks/DriverMark';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import {
   describePresence,
   PRESENCE_TONES,
 } from '../../../../components/tasks/presenceWords';
 import { AppIcon, AppText, Badge, PressArea } from '../../../../components/ui';
+import { driverName } from '../../../../helpers/words/driverName';
 import { radius, space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import type { Group } from '../day/buildDay';
-import { useDropHighlight } from '../moving/useDropHighlight';
+import { useDropHighlight } from '../../../../components/tasks/dragging/useDropHighlight';
 import GroupActions from './GroupActions';
 import RouteLimits from './RouteLimits';
 import RouteProgress from './RouteProgress';

@@ -14,7 +14,7 @@ import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
 import { useCramped } from '../list/useCramped';
 import type { Cursor } from '../view/useSelection';
-import { pickMode } from './pickMode';
+import { pickMode } from '../../../../components/tasks/dragging/pickMode';
 import StopHandle from './StopHandle';
 import TaskTiming, { type TaskTimingProps } from './TaskTiming';
 

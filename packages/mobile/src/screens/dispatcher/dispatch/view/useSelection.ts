@@ -1,7 +1,7 @@
 // Which of the shown tasks are selected.
 import type { Task } from '@vanward/shared';
 import { useMemo, useState } from 'react';
-import type { PickMode } from '../boardContext';
+import type { PickMode } from '../../../../components/tasks/dragging/pickMode';
 
 /** The task picked last, and how, which decides whether the map and the focus follow. */
 export interface Cursor {

@@ -4,12 +4,13 @@ import {
   clockTimeIn,
   clockTimeSchema,
   dateIn,
+  DAY_MINUTES,
   daysBetween,
   instantAt,
+  minuteOfClock,
   type TaskFields,
 } from '@vanward/shared';
 import { z } from 'zod';
-import { DAY_MINUTES, minuteOfClock } from '../../../../helpers/taskWindow';
 import { midnightsIn, type WindowValues } from './windowValues';
 
 const NAMES = ['secondWindowStart', 'secondWindowEnd', 'readyAt'] as const;

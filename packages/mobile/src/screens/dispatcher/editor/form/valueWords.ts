@@ -12,7 +12,7 @@ import {
   type Member,
   type Organisation,
 } from '@vanward/shared';
-import { driverName } from '../../../../components/tasks/driverOptions';
+import { driverName } from '../../../../helpers/words/driverName';
 import { typeLabels } from '../../../../helpers/words/taskTypes';
 import type { LabelledField, TaskValues } from './taskForm';
 

@@ -9,7 +9,10 @@ import {
   withError,
 } from '@vanward/shared';
 import { z } from 'zod';
-import type { TaskWindow } from '../../../../helpers/taskWindow';
+import {
+  endsAtEarlierTime,
+  type TaskWindow,
+} from '../../../../helpers/taskWindow';
 
 export const windowValuesSchema = z.object({
   windowStart: clockTimeSchema.nullable(),
@@ -26,9 +29,6 @@ export const windowValuesSchema = z.object({
 export type WindowValues = z.infer<typeof windowValuesSchema>;
 
 export const SAME_DAY = { toStart: 0, toEnd: 0, longEnd: null };
-
-export const endsAtEarlierTime = ({ windowStart, windowEnd }: WindowValues) =>
-  !!windowStart && !!windowEnd && windowEnd < windowStart;
 
 /** Two typed times that are in order fall on one day, whatever was ticked before they were corrected. */
 export function midnightsIn(values: WindowValues) {

@@ -3,7 +3,7 @@ import { t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { NumberField } from '../../../../components/forms';
 import {
-  describeGrounds,
+  describeDurationSource,
   useUsualDuration,
 } from '../../../../components/learning/useUsualDuration';
 import { fieldLabels, type Half, type TaskControl } from '../form/taskForm';
@@ -34,7 +34,7 @@ export default function DurationField({ control, half }: DurationFieldProps) {
       placeholder={usual?.durationMin.toString()}
       hint={
         usual && typed === null
-          ? describeGrounds(usual)
+          ? describeDurationSource(usual)
           : t('Time spent at the stop')
       }
       unit={t('min')}

@@ -3,9 +3,10 @@ import { t } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, TimeField } from '../../../../components/forms';
 import { CheckRow } from '../../../../components/ui';
+import { endsAtEarlierTime } from '../../../../helpers/taskWindow';
 import { fieldLabels, type Half, type TaskControl } from '../form/taskForm';
 import { otherDayHint } from '../form/valueWords';
-import { endsAtEarlierTime, midnightsIn } from '../form/windowValues';
+import { midnightsIn } from '../form/windowValues';
 
 interface WindowFieldsProps {
   control: TaskControl;

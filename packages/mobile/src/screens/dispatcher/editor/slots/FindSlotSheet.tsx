@@ -14,7 +14,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import {
   AppText,
   EmptyState,
@@ -25,6 +24,7 @@ import {
   Pill,
   PillGroup,
 } from '../../../../components/ui';
+import { driverName } from '../../../../helpers/words/driverName';
 import { errorMessage } from '../../../../helpers/words/errorMessage';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../../hooks/useMembership';

@@ -6,9 +6,9 @@ import {
   type BookingOffer,
 } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { driverName } from '../../../../components/tasks/driverOptions';
 import { formatAddedTime } from '../../../../components/tasks/priceWords';
 import { AppText, PressArea } from '../../../../components/ui';
+import { driverName } from '../../../../helpers/words/driverName';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';

@@ -15,12 +15,12 @@ import {
   PressArea,
   SplitLine,
 } from '../../../../components/ui';
+import { formatDay } from '../../../../helpers/words/formatDay';
 import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
 import { GUTTER, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import { dayWords } from '../importWords';
 import { rowKey, type ReviewRow } from '../session/rowStanding';
 import ChangeLine from './ChangeLine';
 import { standingLabels, STANDING_TONES } from './standingLooks';
@@ -60,7 +60,7 @@ function factsOf(row: ImportRow, firm: Organisation, today: string) {
   return [
     kindOf(row),
     task.priority === 'urgent' && t('Urgent'),
-    date && dayWords(date, today),
+    date && formatDay(date, today),
     formatWindow({ ...task, windowEnd }, firm.timezone),
     readyAt &&
       t('Ready from {time}', { time: formatTime(readyAt, firm.timezone) }),
@@ -87,7 +87,7 @@ export default memo(function PreviewRow({
     row.task.address,
     row.action === 'skip' && task.date
       ? t('Its task of {date} is already under way or closed.', {
-          date: dayWords(task.date, today),
+          date: formatDay(task.date, today),
         })
       : factsOf(row, organisation, today),
   ];

@@ -2,8 +2,8 @@
 import { t, type ImportChoices } from '@vanward/shared';
 import { FieldFrame } from '../../../../components/forms';
 import { PillGroup } from '../../../../components/ui';
+import { formatDay } from '../../../../helpers/words/formatDay';
 import { useToday } from '../../../../hooks/useNow';
-import { dayWords } from '../importWords';
 import type { Review } from '../session/useImport';
 
 interface ReferenceQuestionProps {
@@ -27,7 +27,7 @@ export default function ReferenceQuestion({
   const today = useToday();
   if (!preview.referenceQuestion) return null;
   const { count, reference, date } = preview.referenceQuestion;
-  const day = dayWords(date, today);
+  const day = formatDay(date, today);
   const question = t(
     '{count, plural, one {Reference {reference} is already on {date}. Is this new work, or has it moved?} other {# references are already on another day, such as {reference} on {date}. Is this new work, or has it moved?}}',
     { count, reference, date: day }

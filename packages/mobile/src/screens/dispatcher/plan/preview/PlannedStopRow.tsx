@@ -9,6 +9,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { describeBrokenLimits } from '../../../../components/tasks/priceWords';
 import { AppText, ListRow } from '../../../../components/ui';
+import { minutesLate } from '../../../../helpers/minutesLate';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectTasksById } from '../../../../store/live/liveSelectors';
@@ -73,7 +74,7 @@ export default function PlannedStopRow({
           arrivalMinute={
             arrival && Math.round(toMillis(arrival.at) / MINUTE_MS)
           }
-          lateMinutes={Math.ceil((arrival?.lateS ?? 0) / 60)}
+          lateMinutes={minutesLate(arrival?.lateS)}
         />
       }
     />

@@ -2,14 +2,16 @@
 import type { Task } from '@vanward/shared';
 import { useMemo, useState } from 'react';
 import { useDrag } from '../../../../components/drag';
+import {
+  destinationOf,
+  type TaskDrag,
+} from '../../../../components/tasks/dragging/taskDrag';
 import { describeMove } from '../../../../components/tasks/useBoardChanges';
 import { createWatched } from '../../../../helpers/watched';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useStableHandler } from '../../../../hooks/useStableHandler';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { useAppSelector } from '../../../../store/hooks';
-import type { TaskDrag } from '../../dispatch/boardContext';
-import { destinationOf } from '../../dispatch/list/listLayout';
 import type { TimelineHandlers } from '../../timeline/timelineHandlers';
 import type { Planning } from '../usePlanning';
 import { plannedDay } from './plannedDay';

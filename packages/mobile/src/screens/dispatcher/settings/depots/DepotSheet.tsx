@@ -1,6 +1,6 @@
 // Adds, changes or removes one depot.
 import {
-  currentLocale,
+  compareNames,
   organisationSettingsSchema,
   t,
   type Depot,
@@ -55,9 +55,7 @@ export default function DepotSheet({ id, onClose }: DepotSheetProps) {
         ...changedFields(opened ?? {}, typed),
       };
       return save(
-        [...others, depot].sort((a, b) =>
-          a.name.localeCompare(b.name, currentLocale())
-        )
+        [...others, depot].sort((a, b) => compareNames(a.name, b.name))
       );
     },
     useAddressesBeforeSaving('place')

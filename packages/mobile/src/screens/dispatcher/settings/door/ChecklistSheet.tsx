@@ -1,6 +1,6 @@
 // Makes, edits or deletes one of the firm's checklists.
 import {
-  currentLocale,
+  compareNames,
   MAX_QUESTIONS,
   t,
   type Checklist,
@@ -49,7 +49,7 @@ export default function ChecklistSheet({
   const saveWith = (...own: Checklist[]) =>
     update({
       checklists: [...others, ...own].sort((a, b) =>
-        a.name.localeCompare(b.name, currentLocale())
+        compareNames(a.name, b.name)
       ),
     }).then(onClose);
   const { control, ...saving } = useZodForm(

@@ -8,7 +8,7 @@ import {
   type UsualDuration,
 } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
-import { describeGrounds } from '../../../../components/learning/useUsualDuration';
+import { describeDurationSource } from '../../../../components/learning/useUsualDuration';
 import { Card, ListRow } from '../../../../components/ui';
 import { typeLabels } from '../../../../helpers/words/taskTypes';
 
@@ -22,7 +22,7 @@ const describe = (usual: UsualDuration) =>
         'The standard time, with {count, number} of {needed, number} visits so far',
         { count: usual.visits, needed: VISITS_TO_LEARN }
       )
-    : describeGrounds(usual);
+    : describeDurationSource(usual);
 
 export default function DurationsSection({ durations }: DurationsSectionProps) {
   return (

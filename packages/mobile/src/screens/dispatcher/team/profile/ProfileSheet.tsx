@@ -1,5 +1,5 @@
 // Edits what route planning knows of a driver: vehicle, hours, break, limits and places.
-import { t, VEHICLES } from '@vanward/shared';
+import { isOvernight, t, VEHICLES } from '@vanward/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { asTyped } from '../../../../components/address/addressValue';
@@ -160,7 +160,7 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
             control={control}
             name="workHours.end"
             label={t('Until')}
-            hint={hours.end <= hours.start ? t('On the next day') : undefined}
+            hint={isOvernight(hours) ? t('On the next day') : undefined}
           />
         </FieldRow>
       )}

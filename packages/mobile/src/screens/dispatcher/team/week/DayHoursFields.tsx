@@ -1,5 +1,5 @@
 // A form's fields for one day: as usual, other hours, or off.
-import { t } from '@vanward/shared';
+import { isOvernight, t } from '@vanward/shared';
 import { useWatch, type FieldValues, type Path } from 'react-hook-form';
 import {
   FieldRow,
@@ -40,11 +40,7 @@ export default function DayHoursFields<Values extends FieldValues, Output>({
             control={control}
             name={part('workHours.end')}
             label={t('Until')}
-            hint={
-              workHours.end <= workHours.start
-                ? t('On the next day')
-                : undefined
-            }
+            hint={isOvernight(workHours) ? t('On the next day') : undefined}
           />
         </FieldRow>
       )}

@@ -3,7 +3,7 @@ import { formatLoad, type ListedReload } from '@vanward/shared';
 import { View } from 'react-native';
 import { ListRow } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import type { Stop } from '../../parts/useDay';
+import type { Stop } from '../../parts/useMyDay';
 import StopNumber from '../stops/StopNumber';
 
 interface GoodsListProps {

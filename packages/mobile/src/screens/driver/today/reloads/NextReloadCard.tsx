@@ -6,7 +6,7 @@ import { reloadOrBreakWords } from '../../../../helpers/words/reloadWords';
 import { AppText, IconTile } from '../../../../components/ui';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import { space } from '../../../../theme/tokens';
-import type { Stop } from '../../parts/useDay';
+import type { Stop } from '../../parts/useMyDay';
 import NextCard from '../stops/NextCard';
 import GoodsList from './GoodsList';
 

@@ -9,7 +9,7 @@ import {
   ListRow,
 } from '../../../../components/ui';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
-import type { Stop } from '../../parts/useDay';
+import type { Stop } from '../../parts/useMyDay';
 import GoodsList from './GoodsList';
 
 interface ReloadOrBreakRowProps {

@@ -5,7 +5,7 @@ import { Button, Card, IconTile, ListRow } from '../../../../components/ui';
 import { useToday } from '../../../../hooks/useNow';
 import { selectOnShift } from '../../../../store/driver/driverSelectors';
 import { useAppSelector } from '../../../../store/hooks';
-import type { Day } from '../../parts/useDay';
+import type { Day } from '../../parts/useMyDay';
 import { useChangeShift } from '../useChangeShift';
 
 interface DayDoneCardProps {

@@ -5,7 +5,7 @@ import { AppText, SplitLine } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import type { Day } from '../../parts/useDay';
+import type { Day } from '../../parts/useMyDay';
 
 interface DayProgressProps {
   day: Day;

@@ -12,7 +12,7 @@ import { notesOf } from '../../parts/notesOf';
 import TaskFacts from '../../parts/TaskFacts';
 import NextCard from './NextCard';
 import StopNumber from './StopNumber';
-import type { Stop } from '../../parts/useDay';
+import type { Stop } from '../../parts/useMyDay';
 
 interface NextStopCardProps {
   stop: Stop;

@@ -29,7 +29,7 @@ import DayProgress from './DayProgress';
 import { listRows, type Row } from './listRows';
 import NextStopCard from './NextStopCard';
 import StopRow from './StopRow';
-import { useForecast, type Day } from '../../parts/useDay';
+import { useForecast, type Day } from '../../parts/useMyDay';
 
 interface StopListProps {
   day: Day;

@@ -6,7 +6,7 @@ import { useMember } from '../../../../hooks/useMembership';
 import { driverColour } from '../../../../theme/driverColours';
 import { radius, space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
-import type { Stop } from '../../parts/useDay';
+import type { Stop } from '../../parts/useMyDay';
 
 interface StopNumberProps {
   stop: Stop;

@@ -18,7 +18,7 @@ import { isForTask } from '../../../../store/outbox/entries';
 import { selectUnsentWork } from '../../../../store/outbox/outboxSelectors';
 import { useTextScale } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
-import type { Stop } from '../../parts/useDay';
+import type { Stop } from '../../parts/useMyDay';
 import { usePairNote } from '../../parts/usePairNote';
 import StopNumber from './StopNumber';
 

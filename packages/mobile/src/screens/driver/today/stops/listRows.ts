@@ -6,7 +6,7 @@ import {
   type ReloadOrBreak,
 } from '@vanward/shared';
 import { isMadeReload, isStop, routeRows } from '../../../../helpers/routeRows';
-import type { Day, Stop } from '../../parts/useDay';
+import type { Day, Stop } from '../../parts/useMyDay';
 
 export type Row = Stop | ReloadOrBreak;
 

@@ -3,19 +3,19 @@ import { t } from '@vanward/shared';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import ScreenFrame from '../../../components/layout/ScreenFrame';
-import { IconButton } from '../../../components/ui';
-import { takeFocus } from '../../../helpers/keys/takeFocus';
-import { useScreenKeys } from '../../../hooks/useScreenKeys';
-import { useWide } from '../../../hooks/useWide';
-import { usePanelWidth } from '../../../theme/textScale';
-import { shadows } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
+import ScreenFrame from './ScreenFrame';
+import { IconButton } from '../ui';
+import { takeFocus } from '../../helpers/keys/takeFocus';
+import { useScreenKeys } from '../../hooks/useScreenKeys';
+import { useWide } from '../../hooks/useWide';
+import { usePanelWidth } from '../../theme/textScale';
+import { shadows } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 
 export interface SidePanelProps {
   title: string;
   /** What a screen reader calls the panel. */
-  label?: string;
+  label: string;
   actions?: ReactNode;
   /** The screen gives it a place, and stays in use. Otherwise a press outside closes it. */
   docked?: boolean;
@@ -27,7 +27,7 @@ export interface SidePanelProps {
 
 export default function SidePanel({
   title,
-  label = t('Task detail'),
+  label,
   actions,
   docked,
   keepsFocusAway,

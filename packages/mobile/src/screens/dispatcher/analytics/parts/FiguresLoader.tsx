@@ -9,18 +9,18 @@ import type { ReactNode } from 'react';
 import { ErrorState, LoadingState } from '../../../../components/ui';
 import { useFreshQuery } from '../useFreshQuery';
 
-interface AnswerProps<E extends Endpoint> {
-  to: E;
+interface FiguresLoaderProps<E extends Endpoint> {
+  endpoint: E;
   input: EndpointInput<E>;
   children: (answer: EndpointOutput<E>, fetching: boolean) => ReactNode;
 }
 
-export default function Answer<E extends Endpoint>({
-  to,
+export default function FiguresLoader<E extends Endpoint>({
+  endpoint,
   input,
   children,
-}: AnswerProps<E>) {
-  const { data, error, fetching, refetch } = useFreshQuery(to, input);
+}: FiguresLoaderProps<E>) {
+  const { data, error, fetching, refetch } = useFreshQuery(endpoint, input);
   if (error)
     return (
       <ErrorState

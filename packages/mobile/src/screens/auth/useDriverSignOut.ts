@@ -1,4 +1,4 @@
-// What a driver is owed before someone else takes over their device. Anyone else is owed nothing.
+// Before a driver's device changes account: warns of unsent work, ends the shift and sends what it can.
 import { useEffect, useState } from 'react';
 import { startDriverSession } from '../../store/driver/startDriverSession';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -6,7 +6,7 @@ import { selectUnsentWarning } from '../../store/outbox/outboxSelectors';
 import { selectMember } from '../../store/session/sessionSlice';
 import { windDown } from '../../store/shift/shiftThunks';
 
-export function useHandOver() {
+export function useDriverSignOut() {
   const dispatch = useAppDispatch();
   const driving = useAppSelector(selectMember)?.role === 'driver';
   const [restored, setRestored] = useState(false);

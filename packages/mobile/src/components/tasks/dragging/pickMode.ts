@@ -1,6 +1,8 @@
 // What the keys that are held during a press do to the selection.
 import type { GestureResponderEvent } from 'react-native';
-import type { PickMode } from '../boardContext';
+
+/** `only` replaces the selection, `toggle` adds or removes one, and `range` reaches from the last one picked. */
+export type PickMode = 'only' | 'toggle' | 'range';
 
 export function pickMode(event: GestureResponderEvent, usual: PickMode) {
   const { shiftKey, ctrlKey, metaKey } =

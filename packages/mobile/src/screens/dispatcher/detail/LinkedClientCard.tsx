@@ -24,7 +24,7 @@ import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAttempt } from '../../../hooks/useAttempt';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 
-interface RegularCardProps {
+interface LinkedClientCardProps {
   task: Task;
 }
 
@@ -32,7 +32,7 @@ const tile = (icon: IconShape) => (
   <IconTile icon={icon} tone="neutral" size={32} />
 );
 
-export default function RegularCard({ task }: RegularCardProps) {
+export default function LinkedClientCard({ task }: LinkedClientCardProps) {
   const { id, clientId, standingOrderId } = task;
   const navigation = useNavigation<DispatcherNavigation>();
   const attempt = useAttempt();

@@ -1,7 +1,7 @@
 // How any screen raises a toast or asks a question.
 import { createContext, useContext, type ReactNode } from 'react';
-import type { Tone } from '../../../theme/themes';
-import type { UiAction } from '../controls/choices';
+import type { Tone } from '../theme/themes';
+import type { UiAction } from '../components/ui/controls/choices';
 
 export interface Toast {
   message: string;

@@ -1,7 +1,7 @@
 // The question asked before typed text is thrown away.
 import { t } from '@vanward/shared';
 import { useCallback } from 'react';
-import { useConfirm } from './overlayContext';
+import { useConfirm } from '../context/overlayContext';
 
 export function useConfirmDiscard() {
   const confirm = useConfirm();

@@ -1,7 +1,7 @@
 // The style that lights a driver up while a drop would go to them as a whole.
-import { useWatched } from '../../../../helpers/watched';
-import { useTheme } from '../../../../theme/useTheme';
-import type { TaskDrag } from '../boardContext';
+import { useWatched } from '../../../helpers/watched';
+import { useTheme } from '../../../theme/useTheme';
+import type { TaskDrag } from './taskDrag';
 
 export function useDropHighlight(drag: TaskDrag, driverId: string | null) {
   const { colours } = useTheme();

@@ -40,7 +40,7 @@ export function reloadBefore(task: Task, tasks: Task[], route?: Route) {
     : undefined;
 }
 
-export function useDay(date: string) {
+export function useMyDay(date: string) {
   const tasks = useAppSelector(selectMyTasks);
   const route = useAppSelector(selectMyRoutes).find(
     candidate => candidate.date === date
@@ -69,7 +69,7 @@ export function useDay(date: string) {
   }, [tasks, route, date]);
 }
 
-export type Day = ReturnType<typeof useDay>;
+export type Day = ReturnType<typeof useMyDay>;
 
 /** The times that dispatch and the client see, worked out here so that they stay true offline. */
 export function useForecast({ date, stops, route }: Day) {

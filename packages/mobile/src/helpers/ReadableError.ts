@@ -1,0 +1,2 @@
+// A failure whose message is fit to show.
+export class ReadableError extends Error {}
