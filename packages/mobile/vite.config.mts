@@ -31,10 +31,7 @@ const offline = VitePWA({
     ],
   },
   injectManifest: {
-    globPatterns: [
-      '**/*.{html,js,mjs,json,css,wasm,pfb}',
-      '**/inter-latin-*.woff2',
-    ],
+    globPatterns: ['**/*.{html,js,mjs,css,wasm,pfb}', '**/inter-latin-*.woff2'],
   },
 });
 

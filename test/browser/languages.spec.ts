@@ -6,6 +6,8 @@ import { inProject } from '../support/release';
 import { readyForOffline } from './support/driving';
 import { expect, openTab, PHONE, press, test } from './support/fixtures';
 
+const CATALOGUE = /\/(de|es|fr)-[\w-]+\.json$/;
+
 const cataloguesOf = (language: string): Record<string, string>[] =>
   ['shared', 'mobile'].map(workspace =>
     JSON.parse(
@@ -29,13 +31,13 @@ async function expectHeading(page: Page, locale: string, name: string) {
 }
 
 const keptCatalogues = (page: Page) =>
-  page.evaluate(async () => {
+  page.evaluate(async catalogue => {
     const kept = [];
     for (const name of await caches.keys())
       for (const answer of await (await caches.open(name)).matchAll())
-        if (answer.url.endsWith('.json')) kept.push(await answer.json());
+        if (catalogue.test(answer.url)) kept.push(await answer.json());
     return kept;
-  });
+  }, CATALOGUE);
 
 const texts = (catalogues: unknown[]) =>
   new Set(catalogues.map(catalogue => JSON.stringify(catalogue)));
@@ -55,7 +57,7 @@ test.describe(() => {
     await firm.addTask({ driverId: driver.id });
     const fetched: Promise<unknown>[] = [];
     page.on('response', answer => {
-      if (answer.url().endsWith('.json')) fetched.push(answer.json());
+      if (CATALOGUE.test(answer.url())) fetched.push(answer.json());
     });
     const { link } = await askForCode(server, driver.email);
     await page.goto(`/sign-in?link=${link}`);
@@ -95,13 +97,13 @@ test('a client gets the firm’s language once it can be fetched, and loses no h
   await firm.admin.patch('/organisation', { locale: 'fr-FR' }).expect(200);
   const task = await firm.addTask({ driverId: firm.drivers[0]!.id });
   const { body } = await firm.admin.post(`/tasks/${task.id}/tracking-link`);
-  await page.route('**/*.json', route => route.abort());
+  await page.route(CATALOGUE, route => route.abort());
   await page.goto(body.url);
   await press(page, 'Leave a note for the driver');
   await page.getByLabel('Your note').fill('Ring');
 
-  const arrived = page.waitForResponse('**/*.json');
-  await page.unroute('**/*.json');
+  const arrived = page.waitForResponse(CATALOGUE);
+  await page.unroute(CATALOGUE);
   await (await arrived).finished();
   await page.getByLabel('Your note').pressSequentially(' twice');
   const asking = page.waitForRequest(
