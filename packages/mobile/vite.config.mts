@@ -31,7 +31,12 @@ const offline = VitePWA({
     ],
   },
   injectManifest: {
-    globPatterns: ['**/*.{html,js,mjs,css,wasm,pfb}', '**/inter-latin-*.woff2'],
+    globPatterns: [
+      '**/*.{html,js,mjs,css,wasm,pfb}',
+      '**/inter-latin-*.woff2',
+      // The catalogues, of which the worker keeps one language's.
+      '**/??-*.json',
+    ],
   },
 });
 

@@ -39,6 +39,8 @@ const DATE_STYLES = {
   short: formatter({ day, month: 'short' }),
   /** 7 Jan 2027 */
   shortWithYear: formatter({ day, month: 'short', year }),
+  /** 7 Jan 2027, or all figures where words would not fit a narrow field. */
+  compact: formatter({ dateStyle: 'medium' }),
   /** Thu 7 Jan */
   medium: formatter({ weekday: 'short', day, month: 'short' }),
   /** Thu, 7 Jan 2027 */

@@ -76,7 +76,8 @@ const styles = StyleSheet.create({
   icon: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 52,
+    width: '100%',
+    maxWidth: 52,
     height: 30,
     borderRadius: radius.round,
   },

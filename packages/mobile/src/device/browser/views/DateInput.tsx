@@ -19,7 +19,7 @@ export default function DateInput(props: TimePickerProps) {
     <View ref={ref}>
       <TypedInput
         {...props}
-        value={date ? formatDate(date, 'shortWithYear') : value}
+        value={date ? formatDate(date, 'compact') : value}
         read={text => readTypedDate(text, today)}
         trailing={
           <IconButton
