@@ -19,9 +19,11 @@ import SignatureCanvas from './views/SignatureCanvas';
 import TimeInput from './views/TimeInput';
 
 export function createBrowserDevice(): Device {
+  // Read once, as a page that is closing may be told other ones.
+  const languages = [...navigator.languages];
   return {
     serverUrl: window.location.origin,
-    languages: () => [...navigator.languages],
+    languages: () => languages,
     MapView: LazyMap,
     PdfView: PdfPages,
     loadPdfView: () => import('./pdf/openPdf'),
