@@ -16,10 +16,14 @@ export default defineConfig({
   test: {
     include: ['{packages,dev,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.native.test.*'],
+    globalSetup: 'test/support/testRun.ts',
     // Each file has its own database, so they can share the loaded modules.
     isolate: false,
     // More would use up PostgreSQL's default of 100 connections.
     maxWorkers: Math.min(4, availableParallelism()),
+    // Fewer collections of garbage, and none that keep other threads spinning.
+    execArgv: ['--max-semi-space-size=64', '--single-threaded-gc'],
+    silent: 'passed-only',
     sequence: { sequencer: LongestFirst },
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -37,7 +37,7 @@ async function connectAsCreator(url: string) {
   return null;
 }
 
-async function onServer<Result>(
+export async function onServer<Result>(
   work: (client: pg.Client, url: URL) => Promise<Result>
 ) {
   for (const url of candidateUrls()) {

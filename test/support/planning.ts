@@ -12,11 +12,15 @@ import type { Firm, Person } from './firm';
 import type { TestServer } from './server';
 import { poll } from './work';
 
-export async function sampleExtract({ environment }: TestServer) {
+async function sampleExtract({ environment }: TestServer) {
   const file = join(environment.DATA_DIR, 'town.osm.pbf');
   await writeSampleTown(file);
   return file;
 }
+
+const pointOf = ({ lat, lng }: Point) => ({ lat, lng });
+
+export const townHouses = () => sampleTown().addresses.map(pointOf);
 
 /** Imports the extract, or else the sample town, and gives the houses in it. */
 export async function importHouses(
@@ -24,8 +28,9 @@ export async function importHouses(
   extract?: string
 ): Promise<Point[]> {
   await importArea(server.context, extract ?? (await sampleExtract(server)));
-  const { addresses } = extract ? await addressesIn(extract) : sampleTown();
-  return addresses.map(({ lat, lng }) => ({ lat, lng }));
+  return extract
+    ? (await addressesIn(extract)).addresses.map(pointOf)
+    : townHouses();
 }
 
 /** The same houses for the same seed. As in real work, one may come up twice. */

@@ -16,6 +16,9 @@ import { launchServer } from '../../packages/server/src/launch';
 import { openParts } from '../../packages/server/src/parts';
 import { openTurns } from '../../packages/server/src/services/turns/turns';
 import { apiClient } from './apiClient';
+import { steadySolver } from './steadySolver';
+import { copyTemplate, type Template } from './templates';
+import { inRunFolder, isTestRun, runDatabase } from './testRun';
 
 /** Runs with real time, from wherever a test puts it. */
 function movableClock() {
@@ -31,15 +34,21 @@ function movableClock() {
   };
 }
 
-/** Everything that a server needs around it, as the settings that name it. */
-export async function prepareSurroundings() {
-  const databaseName = `vanward_test_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = await ensureDatabase(databaseName);
+/** Everything that a server needs around it, as the settings that name it. With no template, the database is blank. */
+export async function prepareSurroundings(template?: Template) {
+  const id = randomUUID().slice(0, 8);
+  const [databaseName, parent] = isTestRun()
+    ? [runDatabase(id), inRunFolder()]
+    : [`vanward_test_${id}`, tmpdir()];
+  const dataFolder = await mkdtemp(join(parent, 'vanward-'));
+  const databaseUrl = template
+    ? await copyTemplate(template, databaseName, dataFolder)
+    : await ensureDatabase(databaseName);
   const mailbox = await openMailbox();
   const environment = {
     DATABASE_URL: databaseUrl,
     DATABASE_POOL_SIZE: '4',
-    DATA_DIR: await mkdtemp(join(tmpdir(), 'vanward-')),
+    DATA_DIR: dataFolder,
     HOST: '127.0.0.1',
     PORT: '0',
     PUBLIC_URL: 'http://vanward.test',
@@ -69,10 +78,15 @@ interface TestServerOptions {
   site?: RequestHandler[];
   /** Hands in a channel for texts, which go to the mailbox too. */
   texts?: boolean;
+  /** Begins with the sample town as its map area. */
+  town?: boolean;
 }
 
 export async function startTestServer(options: TestServerOptions = {}) {
-  const surroundings = await prepareSurroundings();
+  const template = options.town ? 'town' : 'tables';
+  const surroundings = await prepareSurroundings(
+    isTestRun() ? template : undefined
+  );
   const environment = { ...surroundings.environment, ...options.settings };
   const clock = movableClock();
   const real = await openParts(readSettings(serverSettings, environment));
@@ -80,11 +94,14 @@ export async function startTestServer(options: TestServerOptions = {}) {
     {
       ...real,
       clock,
+      solver: isTestRun() ? steadySolver() : real.solver,
       sms: options.texts ? surroundings.mailbox.sms : undefined,
       ...options.parts?.(real),
     },
     options.site
   );
+  // Jobs that go by the wall clock would strike a test at random, so tests call them instead.
+  if (isTestRun()) await real.db.$client.query('delete from pgboss.schedule');
   const url = `http://127.0.0.1:${server.port}`;
   // Mailed links must lead here, and the port is known only now.
   real.settings.PUBLIC_URL = options.settings?.PUBLIC_URL ?? url;

@@ -3,7 +3,6 @@ import { inspect } from 'node:util';
 import { errorSchema } from '@vanward/shared';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { importHouses } from '../support/planning';
 import { startTestServer, type TestServer } from '../support/server';
 import {
   CHANGES_THE_CALLER,
@@ -15,9 +14,9 @@ import { oddChanges, withChanges } from './support/oddInput';
 import { setScene, type Scene } from './support/scene';
 import { validCall } from './support/validCalls';
 
-/** Raise it for a longer search, which also imports a map area. */
+/** Raise it for a longer search, which also has a map area. */
 const DEPTH = Number(process.env.BAD_INPUT_DEPTH ?? 1);
-vi.setConfig({ testTimeout: 60_000 * DEPTH });
+vi.setConfig({ testTimeout: 120_000 * DEPTH });
 
 const routes = Object.keys(ENDPOINTS);
 const takesInput = (route: string) =>
@@ -26,8 +25,7 @@ const takesInput = (route: string) =>
 let server: TestServer;
 let usualScene: Scene;
 beforeAll(async () => {
-  server = await startTestServer();
-  if (DEPTH > 1) await importHouses(server);
+  server = await startTestServer({ town: DEPTH > 1 });
   usualScene = await setScene(server);
 });
 afterAll(() => server.stop());

@@ -13,8 +13,9 @@ import {
 } from '../support/addresses/accuracy';
 import { WAYS_OF_TYPING, type KnownAddress } from '../support/addresses/typing';
 import { makeFirm } from '../support/firm';
-import { sampleExtract, someOf } from '../support/planning';
+import { someOf } from '../support/planning';
 import { startTestServer, type TestServer } from '../support/server';
+import { townExtract } from '../support/templates';
 
 const SAMPLE = 50;
 const IMPORT_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -24,10 +25,10 @@ describe.each([TOWN, ...publicExtracts()])('%s', name => {
   let server: TestServer;
   let addresses: KnownAddress[];
   beforeAll(async () => {
-    server = await startTestServer();
-    const extract = name === TOWN ? await sampleExtract(server) : name;
-    await importArea(server.context, extract);
-    ({ addresses } = await addressesIn(extract));
+    const town = name === TOWN;
+    server = await startTestServer({ town });
+    if (!town) await importArea(server.context, name);
+    ({ addresses } = await addressesIn(town ? townExtract() : name));
   }, IMPORT_TIMEOUT_MS);
   afterAll(() => server.stop());
 

@@ -2,12 +2,13 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { addDays } from '@vanward/shared';
+import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { codeIn, openMailbox } from '../../dev/mailbox/mailbox';
 import { sampleTown } from '../../dev/town';
-import { importArea } from '../../packages/server/src/services/region/importArea';
+import { AreaFormat } from '../../packages/server/src/services/region/areas';
 import { makeFirm, uniqueEmail, type Firm } from '../support/firm';
-import { sampleExtract, someOf } from '../support/planning';
+import { someOf } from '../support/planning';
 import { poll, readTask, tap } from '../support/work';
 import { send, type Call } from './support/calls';
 import { filesOf, somePdf } from './support/files';
@@ -17,9 +18,16 @@ import {
   type ProductionServer,
 } from './support/production';
 
-const production = inProduction();
+const production = inProduction('town');
 let server: ProductionServer;
 beforeAll(async () => {
+  const client = new pg.Client(
+    production.surroundings.environment.DATABASE_URL
+  );
+  await client.connect();
+  // The town waits for the test that needs it.
+  await client.query('update areas set current = false');
+  await client.end();
   server = await production.start();
 });
 
@@ -125,9 +133,9 @@ test.runIf(process.platform === 'linux')(
   'the road engine killed',
   async ({ skip }) => {
     // Only an area with no index is left to an engine in a process of its own.
-    await importArea(server.context, await sampleExtract(server), undefined, {
-      maxIndexedRoads: 0,
-    });
+    await server.query('update areas set current = true, format = $1', [
+      AreaFormat.graphOnly,
+    ]);
     const { admin, drivers, addTask, today } = await makeFirm(server);
     async function optimiseWithMore(seed: number) {
       for (const { lat, lng } of someOf(sampleTown().addresses, 3, seed))

@@ -7,7 +7,6 @@ import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, onTestFinished } from 'vitest';
 import { testWithFirm } from '../support/eachFirm';
 import { readPdf } from '../support/pdf';
-import { importHouses } from '../support/planning';
 import { inProject, runCommand } from '../support/release';
 import { addShop } from '../support/shop';
 import { poll, readTask } from '../support/work';
@@ -16,7 +15,7 @@ import { somePdf } from './support/files';
 import { commandsIn } from './support/manual';
 import { completeWithProof } from './support/scene';
 
-const test = testWithFirm();
+const test = testWithFirm({ town: true });
 const testWithCurl = test.skipIf(spawnSync('curl', ['--version']).error);
 
 const manualFollower =
@@ -87,7 +86,6 @@ testWithCurl(
 testWithCurl(
   "the manual's shop sends an order, hears of it, and calls it off too late",
   async ({ server, firm, admin, ana }) => {
-    await importHouses(server);
     server.clock.set(`${firm.today()}T10:00:00Z`);
     await admin.patch('/organisation', { autoDispatch: true });
     await ana.put('/shift', { onShift: true, at: server.clock.now() });
@@ -112,7 +110,7 @@ testWithCurl(
     let printed = '';
     receiver.stdout.on('data', part => (printed += part));
     const expectPrinted = (text: string) =>
-      expect.poll(() => printed, { timeout: 30_000 }).toContain(text);
+      expect.poll(() => printed).toContain(text);
     await expectPrinted('Listening on');
     await admin
       .patch(`/webhooks/${webhook.id}`, {

@@ -1,4 +1,4 @@
-// The production server with TLS on every side: to its mail server, to its database, to a webhook, and from a proxy in front.
+// The server with TLS on every side: to its mail server, to its database, to a webhook, and from a proxy in front.
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { request as httpRequest } from 'node:http';
@@ -10,10 +10,10 @@ import { TLSSocket } from 'node:tls';
 import { generate } from 'selfsigned';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { linkIn, openMailbox } from '../../dev/mailbox/mailbox';
-import { openLimits } from '../../packages/server/src/services/limits';
 import { openSmtpChannel } from '../../packages/server/src/services/mail/smtp';
 import { makeFirm, uniqueEmail } from '../support/firm';
-import { inProduction, through } from './support/production';
+import { startTestServer } from '../support/server';
+import { inProduction } from './support/production';
 
 const PASSWORD = 'p@ss/word';
 const A_MAIL = { to: 'a@example.com', subject: 'Hi', text: 'Hi', html: 'Hi' };
@@ -114,21 +114,15 @@ test('a webhook goes over HTTPS, to a trusted certificate only', async () => {
   const port = await listen(
     httpsServer(identity, (_, response) => response.end())
   );
-  const servers = await Promise.all([
-    production.start(),
-    production.start(trusting),
-  ]);
-  const { admin } = await makeFirm(servers[0], { drivers: 0 });
-  const { body } = await admin.post('/webhooks', {
-    url: `https://127.0.0.1:${port}`,
-  });
   const faults = [];
-  for (const server of servers) {
+  for (const start of [startTestServer, () => production.start(trusting)]) {
+    const server = await start();
     onTestFinished(() => server.stop());
-    faults.push(
-      (await through(server, admin).post(`/webhooks/${body.id}/test`)).body
-        .fault
-    );
+    const { admin } = await makeFirm(server, { drivers: 0 });
+    const { body } = await admin.post('/webhooks', {
+      url: `https://127.0.0.1:${port}`,
+    });
+    faults.push((await admin.post(`/webhooks/${body.id}/test`)).body.fault);
   }
   expect(faults).toEqual(['bad_certificate', null]);
 });
@@ -174,7 +168,9 @@ test('behind an HTTPS proxy, people sign in by secure links and cannot choose th
     })
   );
   const PUBLIC_URL = `https://127.0.0.1:${port}`;
-  const server = await production.start({ PUBLIC_URL, PROXY_COUNT: '1' });
+  const server = await startTestServer({
+    settings: { PUBLIC_URL, PROXY_COUNT: '1' },
+  });
   onTestFinished(() => server.stop());
   behind = server.url;
   async function post(path: string, body: object, headers = {}) {
@@ -203,8 +199,7 @@ test('behind an HTTPS proxy, people sign in by secure links and cannot choose th
     await post('/auth/sessions', { link: link.searchParams.get('link') })
   ).toMatchObject({ status: 200, body: { email } });
 
-  const { db, settings } = server.context;
-  await openLimits(db, settings).signInsByNetwork.spend(visitor, 998);
+  await server.context.limits.signInsByNetwork.spend(visitor, 998);
   const forged = { 'x-forwarded-for': '192.0.2.2' };
   expect((await post('/auth/codes', { email }, forged)).status).toBe(429);
   visitor = '192.0.2.2';

@@ -11,7 +11,7 @@ import {
   type ProductionServer,
 } from './support/production';
 
-const production = inProduction();
+const production = inProduction('blank');
 let first: ProductionServer;
 let second: ProductionServer;
 beforeAll(async () => {

@@ -26,6 +26,7 @@ export interface ServerParts {
   sms?: SmsChannel;
   files: FileStore;
   roads: Roads;
+  solver: Solver;
 }
 
 export interface ServerContext extends ServerParts {
@@ -33,7 +34,6 @@ export interface ServerContext extends ServerParts {
   jobs: JobQueue;
   limits: Limits;
   turns: Turns;
-  solver: Solver;
   /** Set on a copy of the context, it marks the changes that are made with that copy. */
   via?: HistoryEntry['via'];
   /** Set on a copy of the context, it is given each change's result inside that transaction. */

@@ -13,7 +13,6 @@ import { openLimits } from './services/limits';
 import { ChangeFeed } from './db/changeFeed';
 import { Learner } from './services/learning/Learner';
 import { RouteMeasurer } from './services/planning/measuring/RouteMeasurer';
-import { Solver } from './services/planning/solving/Solver';
 import { queueEarlierTasks } from './services/search/earlierTasks';
 import { queueStandingOrders } from './services/standingOrders/dailyRun';
 import { openTurns } from './services/turns/turns';
@@ -46,7 +45,6 @@ export async function launchServer(
     jobs,
     limits: openLimits(db, settings),
     turns: openTurns(),
-    solver: new Solver(log),
   };
   await changes.listen();
   await jobs.work(jobHandlers(context));

@@ -6,6 +6,7 @@ import { openDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { openFileStore } from './services/files/fileStore';
 import { openSmtpChannel } from './services/mail/smtp';
+import { Solver } from './services/planning/solving/Solver';
 import { openRoads } from './services/roads/openRoads';
 
 export async function openParts(settings: Settings): Promise<ServerParts> {
@@ -21,6 +22,7 @@ export async function openParts(settings: Settings): Promise<ServerParts> {
     db,
     files,
     roads: openRoads({ db, log, settings }),
+    solver: new Solver(log),
     clock: { now: () => new Date() },
     mail: openSmtpChannel(settings.SMTP_URL, settings.MAIL_FROM),
   };

@@ -11,7 +11,6 @@ import { sampleTown } from '../../../dev/town';
 import { areas } from '../../../packages/server/src/db/schema';
 import { serveWebApp } from '../../../packages/server/src/middleware/webApp';
 import { makeFirm, type Firm } from '../../support/firm';
-import { importHouses } from '../../support/planning';
 import { startTestServer, type TestServer } from '../../support/server';
 import { buildFolder, ensureBuilt, type AppEntry } from './appBuilds';
 import { signInByLink } from './signIn';
@@ -43,7 +42,6 @@ interface Fixtures {
 
 interface SharedFixtures {
   server: TestServer;
-  importedTown: Fixtures['town'];
 }
 
 /** One server serves both entries, and a cookie says which a window gets. */
@@ -58,26 +56,23 @@ const bothEntries = () => [
   ...serveWebApp(buildFolder('shipped')),
 ];
 
+const showTown = ({ context }: TestServer, current: boolean) =>
+  context.db.update(areas).set({ current });
+
 export const test = base.extend<Fixtures, SharedFixtures>({
   server: [
     async ({ browserName: _ }, provide) => {
-      const server = await startTestServer({ site: bothEntries() });
+      const server = await startTestServer({ town: true, site: bothEntries() });
+      await showTown(server, false);
       await provide(server);
       await server.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker', timeout: 300_000 },
   ],
-  importedTown: [
-    async ({ server }, provide) => {
-      await importHouses(server);
-      await provide(sampleTown());
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
-  town: async ({ server, importedTown }, provide) => {
-    await server.context.db.update(areas).set({ current: true });
-    await provide(importedTown);
-    await server.context.db.update(areas).set({ current: false });
+  town: async ({ server }, provide) => {
+    await showTown(server, true);
+    await provide(sampleTown());
+    await showTown(server, false);
   },
   baseURL: async ({ server }, provide) => {
     await provide(server.url);

@@ -4,6 +4,7 @@ import { apiClient } from '../../support/apiClient';
 import type { Person } from '../../support/firm';
 import { buildRelease, type Release } from '../../support/release';
 import { lookInto, prepareSurroundings } from '../../support/server';
+import type { Template } from '../../support/templates';
 
 type Surroundings = Awaited<ReturnType<typeof prepareSurroundings>>;
 
@@ -13,14 +14,15 @@ export const through = ({ url }: { url: string }, person: Person) => ({
   ...apiClient(url, person.token),
 });
 
-export function inProduction() {
+/** On a `blank` database, the first process has to make the tables. */
+export function inProduction(start: Template | 'blank' = 'tables') {
   const cleanUps: (() => unknown)[] = [];
   const production = {
     release: undefined as unknown as Release,
     surroundings: undefined as unknown as Surroundings,
 
-    async newSurroundings() {
-      const surroundings = await prepareSurroundings();
+    async newSurroundings(template?: Template) {
+      const surroundings = await prepareSurroundings(template);
       cleanUps.push(surroundings.remove);
       return surroundings;
     },
@@ -55,7 +57,9 @@ export function inProduction() {
   beforeAll(async () => {
     production.release = await buildRelease();
     cleanUps.push(production.release.remove);
-    production.surroundings = await production.newSurroundings();
+    production.surroundings = await production.newSurroundings(
+      start === 'blank' ? undefined : start
+    );
   });
   afterAll(async () => {
     for (const cleanUp of cleanUps.reverse()) await cleanUp();

@@ -6,7 +6,7 @@ import { openParts } from '../../parts';
 import { openJobQueue, type JobHandlers } from '../queue';
 
 test('a job that fails in a slow batch is tried again only when the batch is over', async () => {
-  const { environment, remove } = await prepareSurroundings();
+  const { environment, remove } = await prepareSurroundings('tables');
   const { db, log } = await openParts(
     readSettings(serverSettings, environment)
   );

@@ -15,9 +15,9 @@ import { afterAll, beforeAll, test as baseTest, vi } from 'vitest';
 import { makeFirm, type Person } from '../../../../../../test/support/firm';
 import {
   addTasks,
-  importHouses,
   measuredRoutes,
   someOf,
+  townHouses,
 } from '../../../../../../test/support/planning';
 import {
   startTestServer,
@@ -157,10 +157,12 @@ export type Day = Awaited<ReturnType<typeof openDay>>;
 
 export function testInTown() {
   let server: TestServer;
-  let houses: Point[];
+  const houses = townHouses();
   beforeAll(async () => {
-    server = await startTestServer({ settings: { LOG_LEVEL: 'silent' } });
-    houses = await importHouses(server);
+    server = await startTestServer({
+      town: true,
+      settings: { LOG_LEVEL: 'silent' },
+    });
   });
   afterAll(() => server.stop());
   return baseTest.extend<{ day: Day }>({

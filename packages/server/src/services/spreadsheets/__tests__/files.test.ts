@@ -6,7 +6,6 @@ import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { makeFirm, type Firm } from '../../../../../../test/support/firm';
-import { importHouses } from '../../../../../../test/support/planning';
 import {
   startTestServer,
   type TestServer,
@@ -22,8 +21,7 @@ import {
 let server: TestServer;
 let firm: Firm;
 beforeAll(async () => {
-  server = await startTestServer();
-  await importHouses(server);
+  server = await startTestServer({ town: true });
   firm = await makeFirm(server);
 });
 afterAll(() => server.stop());
