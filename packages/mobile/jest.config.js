@@ -20,7 +20,12 @@ const UNCOMPILED = [
 ];
 
 // Parts of those that Node can read as they are.
-const COMPILED = ['/lib/commonjs/', '/locale-data/', '/add-all-tz'];
+const COMPILED = [
+  '/lib/commonjs/',
+  '/locale-data/',
+  '/add-all-tz',
+  '/Renderer/implementations/',
+];
 
 const project = platform => ({
   ...preset,

@@ -52,7 +52,7 @@ test('no screen calls another host, or is stopped from trying', async ({
   ]);
   await visitor.close();
 
-  const desk = await watch(await openAs(firm.admin));
+  const desk = await watch(await openAs(firm.admin, { firstVisit: true }));
   await Promise.all([
     desk.waitForResponse(/\/api\/tiles\//),
     open(desk, '/dispatch', 'Tiles'),
@@ -67,7 +67,9 @@ test('no screen calls another host, or is stopped from trying', async ({
   await open(desk, '/settings', 'API keys');
   await desk.close();
 
-  const phone = await watch(await openAs(driver, PHONE));
+  const phone = await watch(
+    await openAs(driver, { ...PHONE, firstVisit: true })
+  );
   await open(phone, '/today', 'Tiles');
   await open(phone, `/stops/${task.id}`, 'Private note.pdf');
   await phone.getByText('Private note.pdf').click();

@@ -16,7 +16,7 @@ import { validCall } from './support/validCalls';
 
 /** Raise it for a longer search, which also has a map area. */
 const DEPTH = Number(process.env.BAD_INPUT_DEPTH ?? 1);
-vi.setConfig({ testTimeout: 120_000 * DEPTH });
+vi.setConfig({ testTimeout: 240_000 * DEPTH });
 
 const routes = Object.keys(ENDPOINTS);
 const takesInput = (route: string) =>

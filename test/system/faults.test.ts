@@ -119,7 +119,8 @@ test('killed amid writes and uploads', async () => {
 
 test('database connections cut amid writes and uploads', async () => {
   const writing = keepWriting(await makeFirm(server));
-  for (let round = 0; round < 6; round++) {
+  // A cut may fall between statements, and fail none.
+  for (let round = 0; round < 6 || writing.refusals.size === 0; round++) {
     await server.cutConnections();
     await writing.someMore();
   }

@@ -2,6 +2,8 @@
 const { createTransformer } = require('babel-jest');
 
 const babel = createTransformer({
+  // Merging the libraries' own source maps is slow.
+  inputSourceMap: false,
   plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
 });
 const compiled = new Map();

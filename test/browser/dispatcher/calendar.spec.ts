@@ -56,6 +56,8 @@ test('check 5: a block dragged to another day changes its date and leaves the fi
     chip(cell(page, 'Van 1', SATURDAY), 'Sofa'),
     cell(page, 'Van 1', SUNDAY)
   );
+  // A toast stays while the pointer rests on it.
+  await page.getByRole('button', { name: 'Dismiss', exact: true }).hover();
 
   await expect(chip(cell(page, 'Van 1', SUNDAY), 'Sofa')).toContainText(
     '09:00–11:00'

@@ -15,7 +15,7 @@ test('check 8: ten minutes’ driving and five minutes’ loading show in Task d
   server,
   firm,
   dispatcherPage: desk,
-  driverPage: phone,
+  newDriverPage: phone,
 }) => {
   const task = await firm.addTask({ driverId: firm.drivers[0]!.id });
   await desk.goto(`/tasks/${task.id}`);

@@ -202,7 +202,7 @@ test('with no connection, a van is loaded by camera and a stop is led through al
 test('a firm sets what stops require, and mistakes and a dead phone are put right', async ({
   firm,
   dispatcherPage: desk,
-  driverPage: page,
+  newDriverPage: page,
 }) => {
   const { admin } = firm;
   const driverId = firm.drivers[0]!.id;

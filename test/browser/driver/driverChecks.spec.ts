@@ -228,7 +228,7 @@ test('check 10: a 12 MB PDF is refused, and a 2 MB one opens on the phone, offli
   firm,
   openAs,
   dispatcherPage: desk,
-  driverPage: withoutWorker,
+  newDriverPage: withoutWorker,
 }) => {
   const task = await firm.addTask({ driverId: firm.drivers[0]!.id });
   const page = await openAs(firm.drivers[0]!, {
@@ -277,7 +277,7 @@ test('check 10: a 12 MB PDF is refused, and a 2 MB one opens on the phone, offli
 
 test('check 11: a second task cannot be started, even offline', async ({
   firm,
-  driverPage: page,
+  newDriverPage: page,
 }) => {
   const driverId = firm.drivers[0]!.id;
   await expect(page.getByText(MESSAGES.noTasks())).toBeVisible();

@@ -59,7 +59,7 @@ test('nothing in hand is lost, and no notice is hidden or erased unseen', async 
     await add('Flour', true),
     await add('Oil'),
   ];
-  const page = await openAs(driver, SMALL);
+  const page = await openAs(driver, { ...SMALL, firstVisit: true });
 
   await test.step('notices stay in view above a raised list', async () => {
     await expect(page.getByText('Stop 1: Salt')).toBeVisible();

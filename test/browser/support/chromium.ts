@@ -46,6 +46,8 @@ export const TEST_SWITCHES = [
   '--use-fake-device-for-media-stream',
   `--use-file-for-fake-video-capture=${CAMERA_FILE}`,
   `--disable-features=${UNWANTED_FEATURES.join()}`,
+  // A profile's tabs then share the code that the first one compiled.
+  '--process-per-site',
   // A test's page closes before optimising its code or saving memory could pay off.
   '--js-flags=--no-maglev --no-turbofan --min-semi-space-size=64',
 ];

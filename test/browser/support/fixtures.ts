@@ -2,7 +2,6 @@
 import {
   test as base,
   expect,
-  type BrowserContext,
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
@@ -13,6 +12,7 @@ import { serveWebApp } from '../../../packages/server/src/middleware/webApp';
 import { makeFirm, type Firm } from '../../support/firm';
 import { startTestServer, type TestServer } from '../../support/server';
 import { buildFolder, ensureBuilt, type AppEntry } from './appBuilds';
+import { openProfiles, type Loan, type Profiles } from './profiles';
 import { signInByLink } from './signIn';
 
 export { expect };
@@ -24,6 +24,13 @@ export const PHONE = {
   isMobile: true,
 };
 
+/** With `firstVisit`, the window has none of the app cached, and no later test gets it. */
+type WindowOptions = BrowserContextOptions & { firstVisit?: true };
+
+/** Any other option, such as a permission or a service worker, needs a new profile. */
+const setsOnlyTheScreen = (options: WindowOptions) =>
+  Object.keys(options).every(option => option in PHONE);
+
 interface Fixtures {
   /** Choose `dev` with `test.use` for the stand-ins, such as the push channel. */
   entry: AppEntry;
@@ -32,16 +39,16 @@ interface Fixtures {
   /** The sample town. A test that does not ask for it has no map area. */
   town: ReturnType<typeof sampleTown>;
   /** Opens a window of its own, signed in by the mailed link. */
-  openAs: (
-    person: { email: string },
-    options?: BrowserContextOptions
-  ) => Promise<Page>;
+  openAs: (person: { email: string }, options?: WindowOptions) => Promise<Page>;
   dispatcherPage: Page;
   driverPage: Page;
+  /** The same on a first visit, for a test that goes offline or sets the phone's clock. */
+  newDriverPage: Page;
 }
 
 interface SharedFixtures {
   server: TestServer;
+  profiles: Profiles;
 }
 
 /** One server serves both entries, and a cookie says which a window gets. */
@@ -69,6 +76,11 @@ export const test = base.extend<Fixtures, SharedFixtures>({
     },
     { scope: 'worker', timeout: 300_000 },
   ],
+  profiles: [
+    ({ browser, server }, provide) =>
+      provide(openProfiles(browser, server.url)),
+    { scope: 'worker' },
+  ],
   town: async ({ server }, provide) => {
     await showTown(server, true);
     await provide(sampleTown());
@@ -82,14 +94,19 @@ export const test = base.extend<Fixtures, SharedFixtures>({
   firm: async ({ server }, provide) => provide(await makeFirm(server)),
 
   openAs: [
-    async ({ browser, server, entry }, provide) => {
+    async ({ profiles, server, entry }, provide) => {
       await ensureBuilt(entry);
-      const contexts: BrowserContext[] = [];
+      const loans: Loan[] = [];
       const uncaught: Error[] = [];
-      await provide(async ({ email }, options) => {
-        const context = await browser.newContext(options);
-        contexts.push(context);
-        context.on('weberror', failure => uncaught.push(failure.error()));
+      await provide(async ({ email }, options = {}) => {
+        const loan = await (setsOnlyTheScreen(options)
+          ? profiles.borrow(options)
+          : profiles.borrowNew(options));
+        loans.push(loan);
+        const { context } = loan;
+        context
+          .removeAllListeners('weberror')
+          .on('weberror', failure => uncaught.push(failure.error()));
         await context.addCookies([
           { name: 'entry', value: entry, url: server.url },
         ]);
@@ -97,7 +114,7 @@ export const test = base.extend<Fixtures, SharedFixtures>({
         await signInByLink(page, server, email);
         return page;
       });
-      await Promise.all(contexts.map(context => context.close()));
+      await Promise.all(loans.map(loan => loan.end()));
       expect(uncaught, 'uncaught errors in the page').toEqual([]);
     },
     // Time of its own, so that a build takes none of the test's.
@@ -107,4 +124,6 @@ export const test = base.extend<Fixtures, SharedFixtures>({
     provide(await openAs(firm.admin)),
   driverPage: async ({ openAs, firm }, provide) =>
     provide(await openAs(firm.drivers[0]!, PHONE)),
+  newDriverPage: async ({ openAs, firm }, provide) =>
+    provide(await openAs(firm.drivers[0]!, { ...PHONE, firstVisit: true })),
 });
