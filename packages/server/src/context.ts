@@ -2,7 +2,9 @@
 import type { HistoryEntry } from '@vanward/shared';
 import type { Log } from './config/log';
 import type { Settings } from './config/settings';
-import type { Database, Queryable } from './db/database';
+import type { Write } from './db/bulk';
+import type { OrgChange } from './db/changeOrg';
+import type { Database } from './db/database';
 import type { JobQueue } from './jobs/queue';
 import type { FileStore } from './services/files/fileStore';
 import type { Limits } from './services/limits';
@@ -36,8 +38,8 @@ export interface ServerContext extends ServerParts {
   turns: Turns;
   /** Set on a copy of the context, it marks the changes that are made with that copy. */
   via?: HistoryEntry['via'];
-  /** Set on a copy of the context, it is given each change's result inside that transaction. */
-  beforeCommit?(tx: Queryable, result: unknown): Promise<void>;
+  /** Set on a copy of the context, it makes a row of each change's result, to be written in that change. */
+  keepResult?(change: OrgChange, result: unknown): Write | null;
   /** Settles once a new process plans at full speed. */
   warmedUp?: Promise<void>;
 }

@@ -1,4 +1,5 @@
 // Prepared statements that take any number of rows or keys in one parameter.
+import { hash } from 'node:crypto';
 import {
   and,
   eq,
@@ -6,6 +7,7 @@ import {
   getTableName,
   sql,
   type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
@@ -31,12 +33,26 @@ type Columns = [key: string, column: PgColumn][];
 const columnsOf = (table: PgTable): Columns =>
   Object.entries(getTableColumns(table));
 
-/** The rows given as JSON for the placeholder `rows`, as a table named `given` with those columns. */
-function givenRows(columns: Columns) {
+type OptionalKey<Row> = {
+  [Key in keyof Row]-?: undefined extends Row[Key] ? Key : never;
+}[keyof Row];
+
+/** What a new row has in the columns that need no value. Spread it first: it has every key, which keeps rows of one shape. */
+export const defaultsOf = <Table extends PgTable>(table: Table) =>
+  ({
+    ...Object.fromEntries(
+      columnsOf(table).map(([key, column]) => [key, column.default ?? null])
+    ),
+  }) as Required<
+    Pick<Table['$inferInsert'], OptionalKey<Table['$inferInsert']>>
+  >;
+
+/** The rows given as JSON for the placeholder `name`, as a table named `given` with those columns. */
+function givenRows(columns: Columns, name: string) {
   const definitions = columns.map(
     ([key, column]) => `"${key}" ${column.getSQLType()}`
   );
-  return sql`json_to_recordset(${sql.placeholder('rows')}) as given(${sql.raw(definitions.join())})`;
+  return sql`json_to_recordset(${sql.placeholder(name)}) as given(${sql.raw(definitions.join())})`;
 }
 
 /** Turns a table's instants, which JSON holds as text, back into dates. */
@@ -80,7 +96,7 @@ export function rowFinder<
     const matches = db.select(fields).from<PgTable>(table).where(isGiven);
     return db
       .select({ row: sql`to_json(found)`.mapWith(dateReviver(table)) })
-      .from(givenRows(columns))
+      .from(givenRows(columns, 'keys'))
       .crossJoinLateral(
         (order ? matches.orderBy(...order) : matches.limit(1)).as('found')
       )
@@ -88,7 +104,7 @@ export function rowFinder<
   });
   return async (db: Queryable, keys: Pick<Row, Key>[]): Promise<Row[]> => {
     if (keys.length === 0) return [];
-    const found = await statement(db).execute({ rows: JSON.stringify(keys) });
+    const found = await statement(db).execute({ keys: JSON.stringify(keys) });
     return found.map(({ row }) => row);
   };
 }
@@ -101,22 +117,68 @@ const newValues = (table: PgTable): Record<string, SQL> =>
     ])
   );
 
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<unknown>;
+}
+
+/** One table's part of a statement. Parts of the same name have the same SQL. */
+export interface Write {
+  name: string;
+  build(
+    db: Pick<Queryable, 'insert' | 'update'>
+  ): SQLWrapper & { prepare(name: string): Statement };
+  values: Record<string, unknown>;
+}
+
 /** Inserts whole rows in their order. With a `key`, a row replaces the one that shares it. */
+export function rowsInto<Table extends PgTable>(
+  table: Table,
+  key?: PgColumn[]
+) {
+  const name = `${key ? 'upsert' : 'insert'}_${getTableName(table)}`;
+  const build: Write['build'] = db => {
+    const insert = db
+      .insert<PgTable>(table)
+      .select(sql`select * from ${givenRows(columnsOf(table), name)}`);
+    return key
+      ? insert.onConflictDoUpdate({ target: key, set: newValues(table) })
+      : insert;
+  };
+  return (rows: Table['$inferSelect'][]): Write | null =>
+    rows.length > 0
+      ? { name, build, values: { [name]: JSON.stringify(rows) } }
+      : null;
+}
+
+const statementsOf = prepared(() => new Map<string, Statement>());
+
+/** Makes the writes in one statement, at whose end their foreign keys are checked. */
+export function writeAll(db: Queryable, writes: (Write | null)[]) {
+  const [main, ...others] = writes.filter(write => write !== null);
+  if (!main) return Promise.resolve();
+  const names = [main, ...others].map(write => write.name).join();
+  let statement = statementsOf(db).get(names);
+  if (!statement) {
+    const parts = others.map(write =>
+      db.$with(write.name, {}).as(write.build(db).getSQL())
+    );
+    statement = main
+      .build(db.with(...parts))
+      .prepare(`${main.name}_${hash('sha256', names).slice(0, 12)}`);
+    statementsOf(db).set(names, statement);
+  }
+  const values = {};
+  for (const write of [main, ...others]) Object.assign(values, write.values);
+  return statement.execute(values);
+}
+
+/** `rowsInto`, as a statement of its own. */
 export function rowWriter<Table extends PgTable>(
   table: Table,
   key?: PgColumn[]
 ) {
-  const statement = prepared(db => {
-    const insert = db
-      .insert<PgTable>(table)
-      .select(sql`select * from ${givenRows(columnsOf(table))}`);
-    const write = key
-      ? insert.onConflictDoUpdate({ target: key, set: newValues(table) })
-      : insert;
-    return write.prepare(`${key ? 'write' : 'insert'}_${getTableName(table)}`);
-  });
+  const into = rowsInto(table, key);
   return async (db: Queryable, rows: Table['$inferSelect'][]) => {
-    if (rows.length > 0)
-      await statement(db).execute({ rows: JSON.stringify(rows) });
+    await writeAll(db, [into(rows)]);
   };
 }

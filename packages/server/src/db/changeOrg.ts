@@ -1,11 +1,11 @@
 // The one way to write anything that a poll reports.
 import type { HistoryEntry } from '@vanward/shared';
-import { eq, exists, sql } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, exists, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import type { JobData, JobName } from '../jobs/queue';
-import { isAnyOfFew } from './bulk';
-import { inTransaction, onlyRow, prepared, type Queryable } from './database';
+import { isAnyOfFew, writeAll, type Write } from './bulk';
+import type { ChangeFeed } from './changeFeed';
+import { commitAfter, onlyRow, prepared, type Queryable } from './database';
 import { changeCounters, members, organisations, webhooks } from './schema';
 
 export interface OrgChange {
@@ -17,51 +17,53 @@ export interface OrgChange {
   seq: number;
   now: Date;
   via: HistoryEntry['via'];
-  /** The drivers whose lists it changes. The writers in `services/rows` add to it. */
+  /** Add the drivers whose lists it changes. */
   driverIds: Set<string>;
-  /** The webhooks for which it queues deliveries. */
-  webhookIds: Set<string>;
-  /** When each visit ended whose time at the door it sets or takes back. */
-  timedVisits: Date[];
-  /** Read with the counter, so that a firm pays no statement for what it does not use. */
-  uses: { webhooks: boolean; autoDispatch: boolean; learning: boolean };
+  /** The firm's settings that most changes need, read with the counter. */
+  uses: Omit<Awaited<ReturnType<typeof lock>>, 'seq'>;
+  /** Sends one statement, and does not wait for it. Later statements see its rows, and if it fails the change does. */
+  write(...writes: (Write | null)[]): void;
   /** Queues one job for each item. They exist if, and only if, the change commits. A higher priority runs sooner. */
   enqueue<Name extends JobName>(
     name: Name,
     items: JobData[Name][],
     priorities?: number[]
   ): Promise<void>;
+  afterCommit: ((changes: ChangeFeed) => unknown)[];
 }
 
-const firmsSetting = (db: Queryable, on: PgColumn) =>
-  sql<boolean>`${db.select({ on }).from(organisations).where(eq(organisations.id, changeCounters.orgId))}`;
-
-const raiseCounter = prepared(db =>
-  db
+const raiseCounter = prepared(db => {
+  const { orgId, seq } = changeCounters;
+  const { id, autoDispatch, learnTimes, requirements } = organisations;
+  return db
     .update(changeCounters)
-    .set({ seq: sql`${changeCounters.seq} + 1` })
-    .where(eq(changeCounters.orgId, sql.placeholder('orgId')))
+    .set({ seq: sql`${seq} + 1` })
+    .from(organisations)
+    .where(and(eq(orgId, sql.placeholder('orgId')), eq(id, orgId)))
     .returning({
-      seq: changeCounters.seq,
+      seq,
+      autoDispatch,
+      learnTimes,
+      requirements,
       webhooks: exists(
-        db
-          .select({ id: webhooks.id })
-          .from(webhooks)
-          .where(eq(webhooks.orgId, changeCounters.orgId))
+        db.select().from(webhooks).where(eq(webhooks.orgId, orgId))
       ).mapWith(Boolean),
-      autoDispatch: firmsSetting(db, organisations.autoDispatch),
-      learning: firmsSetting(db, organisations.learnTimes),
     })
-    .prepare('raise_change_counter')
-);
+    .prepare('raise_change_counter');
+});
 
-const raiseListSeqs = prepared(db =>
-  db
-    .update(members)
-    .set({ listSeq: sql`${sql.placeholder('seq')}` })
-    .where(isAnyOfFew(members.id, 'ids'))
-    .prepare('raise_list_seqs')
-);
+const lock = async (tx: Queryable, orgId: string) =>
+  onlyRow(await raiseCounter(tx).execute({ orgId }));
+
+const listSeqsRaised = (ids: string[], seq: number): Write => ({
+  name: 'raise_list_seqs',
+  values: { ids, seq },
+  build: db =>
+    db
+      .update(members)
+      .set({ listSeq: sql`${sql.placeholder('seq')}` })
+      .where(isAnyOfFew(members.id, 'ids')),
+});
 
 /**
  * Runs `work` in a transaction that first locks and raises the organisation's
@@ -76,43 +78,48 @@ export async function changeOrg<Result>(
   create?: (tx: Queryable) => Promise<void>
 ) {
   const { db, clock, changes, jobs, sms, turns, via = null } = context;
-  const driverIds = new Set<string>();
-  const webhookIds = new Set<string>();
-  const timedVisits: Date[] = [];
-  const queued = new Set<JobName>();
-  async function write(tx: Queryable) {
-    await create?.(tx);
-    const { seq, ...uses } = onlyRow(await raiseCounter(tx).execute({ orgId }));
-    const result = await work({
+  let written: Promise<unknown> | undefined;
+
+  async function transact(tx: Queryable) {
+    // With a name, it shares a packet with the next statement.
+    const begun = tx.$client.query({ name: 'begin', text: 'begin' });
+    if (create) await begun.then(() => create(tx));
+    const [, { seq, ...uses }] = await Promise.all([begun, lock(tx, orgId)]);
+    let raisedCount = 0;
+    const change: OrgChange = {
       tx,
       orgId,
       canText: !!sms,
       seq,
       now: clock.now(),
       via,
-      driverIds,
-      webhookIds,
-      timedVisits,
+      driverIds: new Set(),
       uses,
+      afterCommit: [],
+      write(...writes) {
+        const ids = [...change.driverIds].slice(raisedCount);
+        raisedCount += ids.length;
+        if (ids.length > 0) writes.push(listSeqsRaised(ids, seq));
+        written = Promise.all([written, writeAll(tx, writes)]);
+        // Its failure is thrown once the transaction has ended.
+        written.catch(() => undefined);
+      },
       async enqueue(name, items, priorities) {
         if (items.length === 0) return;
-        queued.add(name);
+        change.afterCommit.push(() => jobs.wakeWorker(name));
         await jobs.enqueueIn(tx, name, items, priorities);
       },
-    });
-    await Promise.all([
-      driverIds.size > 0 &&
-        raiseListSeqs(tx).execute({ seq, ids: [...driverIds] }),
-      context.beforeCommit?.(tx, result),
-    ]);
-    return { seq, result };
+    };
+    const result = await work(change);
+    change.write(context.keepResult?.(change, result) ?? null);
+    return { change, result };
   }
-  const { seq, result } = await turns.writes.run({ orgId }, () =>
-    inTransaction(db, write)
+
+  const { change, result } = await turns.writes.run({ orgId }, () =>
+    commitAfter(db, transact).finally(() => written)
   );
-  for (const topic of [orgId, ...driverIds]) changes.publish(topic, seq);
-  for (const name of queued) jobs.wakeWorker(name);
-  for (const id of webhookIds) changes.emit('deliveries', { id, orgId });
-  for (const endedAt of timedVisits) changes.emit('timed', { orgId, endedAt });
+  for (const topic of [orgId, ...change.driverIds])
+    changes.publish(topic, change.seq);
+  for (const follow of change.afterCommit) follow(changes);
   return result;
 }

@@ -25,17 +25,18 @@ const overConnection = memoize((client: pg.PoolClient): Queryable =>
   drizzle({ client, casing })
 );
 
-/** Unlike `db.transaction`, hands out the same object for a connection each time, so `prepared` can reuse its work. */
-export async function inTransaction<Result>(
+/**
+ * Lends a connection to `work`, which begins a transaction on it, and ends that transaction.
+ * Unlike `db.transaction`, it hands out the same object for a connection each time, so `prepared` can reuse its work.
+ */
+export async function commitAfter<Result>(
   db: Database,
-  work: (tx: Queryable) => Promise<Result>,
-  begin = 'begin'
+  work: (tx: Queryable) => Promise<Result>
 ) {
   const client = await db.$client.connect();
   try {
-    await client.query(begin);
     const result = await work(overConnection(client));
-    // After a failed statement that `work` swallowed, PostgreSQL rolls back without a word.
+    // After a failed statement that `work` did not hear of, PostgreSQL rolls back without a word.
     const { command } = await client.query('commit');
     if (command !== 'COMMIT')
       throw new Error('The transaction was rolled back');
@@ -47,6 +48,12 @@ export async function inTransaction<Result>(
     client.release();
   }
 }
+
+export const inTransaction = <Result>(
+  db: Database,
+  work: (tx: Queryable) => Promise<Result>,
+  begin = 'begin'
+) => commitAfter(db, tx => tx.$client.query(begin).then(() => work(tx)));
 
 /** The row of a statement that always yields one. */
 export function onlyRow<Row>([row]: Row[]): Row {

@@ -30,13 +30,16 @@ import { teamRoutes } from './people/team';
 import { trackingRoutes } from './work/tracking';
 import { webhookRoutes } from './integrations/webhooks';
 
+/** Express tries them in order, so the busiest come first. */
 export const apiRoutes = [
-  ...accountRoutes,
+  ...changeRoutes,
+  ...locationRoutes,
   ...actionRoutes,
+  ...taskRoutes,
+  ...accountRoutes,
   ...analyticsRoutes,
   ...apiKeyRoutes,
   ...authRoutes,
-  ...changeRoutes,
   ...clientRoutes,
   ...clientSheetRoutes,
   ...exportRoutes,
@@ -45,7 +48,6 @@ export const apiRoutes = [
   ...healthRoutes,
   ...importRoutes,
   ...learningRoutes,
-  ...locationRoutes,
   ...mailRoutes,
   ...messageRoutes,
   ...optimiseRoutes,
@@ -57,7 +59,6 @@ export const apiRoutes = [
   ...routeCopyRoutes,
   ...searchRoutes,
   ...standingOrderRoutes,
-  ...taskRoutes,
   ...teamRoutes,
   ...trackingRoutes,
   ...webhookRoutes,

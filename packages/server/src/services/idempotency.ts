@@ -8,6 +8,8 @@ import {
 import { DAY_MS, DEFAULT_LOCALE, MINUTE_MS, t } from '@vanward/shared';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
+import { rowsInto } from '../db/bulk';
+import type { OrgChange } from '../db/changeOrg';
 import { prepared, type Queryable } from '../db/database';
 import { idempotentWrites as writes } from '../db/schema';
 import { ApiError } from './errors';
@@ -71,7 +73,7 @@ const keepOutcome = prepared(db =>
     .insert(writes)
     .values({
       id: sql.placeholder('id'),
-      startedAt: sql.placeholder('now'),
+      startedAt: sql.placeholder('startedAt'),
       outcome: sql.placeholder('outcome'),
       subjectIds: sql.placeholder('subjectIds'),
     })
@@ -85,6 +87,8 @@ const keepOutcome = prepared(db =>
     })
     .prepare('keep_outcome')
 );
+
+const insertOutcomes = rowsInto(writes);
 
 const inProgress = () =>
   new ApiError(
@@ -105,16 +109,21 @@ async function claim({ db, clock }: ServerContext, id: string) {
   return rowCount === 1;
 }
 
-async function replay({ db }: ServerContext, id: string, key: Buffer) {
+async function findOutcome({ db }: ServerContext, id: string) {
   const [first] = await db.select().from(writes).where(eq(writes.id, id));
-  if (!first?.outcome) throw inProgress();
-  if (first.outcome === ERASED)
+  return first?.outcome;
+}
+
+async function replay(context: ServerContext, id: string, key: Buffer) {
+  const stored = await findOutcome(context, id);
+  if (!stored) throw inProgress();
+  if (stored === ERASED)
     throw new ApiError(410, 'answer_erased', () =>
       t(
         'That request was made, but its answer named a client who has since been erased'
       )
     );
-  const outcome = decrypt(first.outcome, key);
+  const outcome = decrypt(stored, key);
   if ('refusal' in outcome) throw new ApiError(...outcome.refusal);
   return outcome.answer;
 }
@@ -135,40 +144,47 @@ export async function writeOnce(
   if (!isOneChange && !(await claim(context, id)))
     return replay(context, id, requestDigest);
 
-  async function keep(tx: Queryable, outcome: Outcome) {
-    const json = JSON.stringify(outcome);
-    const { rowCount } = await keepOutcome(tx).execute({
-      id,
-      now: clock.now(),
-      outcome: encrypt(json, requestDigest),
-      subjectIds: subjectsOf(outcome, json),
-    });
-    return { isRepeat: rowCount === 0 };
-  }
-  async function beforeCommit(tx: Queryable, answer: unknown) {
-    if ((await keep(tx, { answer })).isRepeat) throw inProgress();
-  }
   const warn = (err: unknown) =>
     log.warn({ err }, 'The outcome of a write was not kept');
+  function rowOf(outcome: Outcome) {
+    const json = JSON.stringify(outcome);
+    return {
+      id,
+      startedAt: clock.now(),
+      outcome: encrypt(json, requestDigest),
+      subjectIds: subjectsOf(outcome, json),
+    };
+  }
+  /** False if an earlier request's outcome stands. */
+  async function keep(outcome: Outcome) {
+    const kept = await keepOutcome(db).execute(rowOf(outcome)).catch(warn);
+    return kept?.rowCount !== 0;
+  }
+  let isKept = false;
+  function keepResult(change: OrgChange, answer: unknown) {
+    change.afterCommit.push(() => (isKept = true));
+    return insertOutcomes([rowOf({ answer })]);
+  }
 
   try {
-    if (isOneChange) return await write({ ...context, beforeCommit });
-    const answer = await write(context);
-    await keep(db, { answer }).catch(warn);
-    return answer;
+    const answer = await write(
+      isOneChange ? { keepResult, ...context } : context
+    );
+    if (isKept || (await keep({ answer }))) return answer;
   } catch (error) {
-    if (!isFinal(error)) {
+    if (isFinal(error)) {
+      const { message, fields } = error.wordedIn(locale);
+      if (
+        await keep({ refusal: [error.status, error.code, message, { fields }] })
+      )
+        throw error;
+    } else if (!isOneChange) {
       const isClaim = and(eq(writes.id, id), isNull(writes.outcome));
       await db.delete(writes).where(isClaim).catch(warn);
       throw error;
-    }
-    const { message, fields } = error.wordedIn(locale);
-    const kept = await keep(db, {
-      refusal: [error.status, error.code, message, { fields }],
-    }).catch(warn);
-    if (kept?.isRepeat) return replay(context, id, requestDigest);
-    throw error;
+    } else if (!(await findOutcome(context, id).catch(warn))) throw error;
   }
+  return replay(context, id, requestDigest);
 }
 
 export const eraseAnswersAbout = (db: Queryable, ids: string[]) =>

@@ -5,7 +5,9 @@ import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../test/support/eachFirm';
 import { makeFirm } from '../../../../../test/support/firm';
 import { poll } from '../../../../../test/support/work';
+import { rowsInto } from '../bulk';
 import { changeOrg } from '../changeOrg';
+import { actionResults } from '../schema';
 
 const test = testWithFirm();
 
@@ -32,6 +34,42 @@ test('a job exists only if the change that queued it commits', async ({
   expect(await jobsLeftBy(() => Promise.reject())).toEqual(['refused', 0]);
   const swallowFailure = tx => tx.execute(sql`select 1 / 0`).catch(String);
   expect(await jobsLeftBy(swallowFailure)).toEqual(['refused', 0]);
+});
+
+test('a write that nobody waits for is seen by later reads, and its failure undoes the change', async ({
+  server: { context },
+  firm,
+}) => {
+  const { orgId } = await firm.addTask();
+  const { id: memberId } = await firm.addMember('driver');
+  const answer = id =>
+    rowsInto(actionResults)([
+      { memberId, id, status: 'applied', message: null },
+    ]);
+  const count = async db =>
+    (
+      await db.execute(
+        sql`select from action_results where member_id = ${memberId}`
+      )
+    ).rowCount;
+  const taken = randomUUID();
+  const seen = await changeOrg(context, orgId, change => {
+    change.write(answer(taken));
+    return count(change.tx);
+  });
+  expect(seen).toBe(1);
+
+  for (const ending of [count, async () => {}]) {
+    const told = [];
+    const clash = changeOrg(context, orgId, change => {
+      change.afterCommit.push(() => told.push('committed'));
+      change.write(answer(randomUUID()));
+      change.write(answer(taken));
+      return ending(change.tx);
+    });
+    await expect(clash).rejects.toMatchObject({ cause: { code: '23505' } });
+    expect([await count(context.db), told]).toEqual([1, []]);
+  }
 });
 
 test("a long change holds up only its own organisation's", async ({

@@ -6,7 +6,7 @@ import type {
   TaskAction,
 } from '@vanward/shared';
 import { and, eq, max, sql } from 'drizzle-orm';
-import { rowFinder, rowWriter } from '../../db/bulk';
+import { rowFinder, rowsInto } from '../../db/bulk';
 import { onlyRow, prepared } from '../../db/database';
 import {
   actionResults,
@@ -119,7 +119,7 @@ export async function loadBatch(
   };
 }
 
-const writeAnswers = rowWriter(actionResults);
+const insertAnswers = rowsInto(actionResults);
 
 /** Gives every task of the batch as it now is, and the routes that were read on the way. */
 export async function saveBatch(
@@ -138,9 +138,9 @@ export async function saveBatch(
   // Money counts for whoever collected it, also on a task that is no longer theirs.
   if (batch.steps.some(step => step.byDriver && step.outcome?.amountCollected))
     change.driverIds.add(memberId);
-  const [, { rows, routes }] = await Promise.all([
-    writeAnswers(change.tx, answers),
-    saveTasks(change, memberId, edits, { steps: batch.steps }),
-  ]);
+  const { rows, routes } = await saveTasks(change, memberId, edits, {
+    steps: batch.steps,
+    answers: insertAnswers(answers),
+  });
   return { rows: [...new Map([...batch.stored, ...rows]).values()], routes };
 }

@@ -9,7 +9,7 @@ import {
 import type { ServerContext } from '../../context';
 import { changeOrg } from '../../db/changeOrg';
 import type { Actor } from '../actor';
-import { loadRoutes, writeRoutes } from '../rows/routeRows';
+import { loadRoutes, writeRoute } from '../rows/routeRows';
 import { loadTasks, showTask } from '../rows/taskRows';
 
 /** A route that has lost all of its tasks has nothing to note it on. */
@@ -31,7 +31,5 @@ export const confirmReload = (
     if (steps === route.steps) return;
     const isAdded = steps.length > route.steps.length;
     const version = route.version + Number(isAdded);
-    await writeRoutes(change, [
-      { ...route, steps, version, measured: false, seq },
-    ]);
+    writeRoute(change, { ...route, steps, version, measured: false, seq });
   });

@@ -14,9 +14,8 @@ import type { Actor } from '../actor';
 import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { loadOtherHalves } from '../planning/offers/otherHalves';
-import { showTask } from '../rows/taskRows';
+import { showTask, type TaskEdit } from '../rows/taskRows';
 import { newTask } from '../tasks/buildTask';
-import type { TaskEdit } from '../tasks/changeRecord';
 import {
   fillFromClients,
   requirePlace,
@@ -95,7 +94,7 @@ export async function loadJob(
   { id: orgId, timezone, learnTimes }: Organisation,
   request: JobRequest
 ): Promise<Task[]> {
-  const firm = { tx: context.db, orgId, uses: { learning: learnTimes } };
+  const firm = { tx: context.db, orgId, uses: { learnTimes } };
   const timed = await withUsualDurations(
     firm,
     await editsOf(context, actor, request)

@@ -50,7 +50,7 @@ async function setDuration(
     if (context.changes.closed) return;
     await changeOrg(context, orgId, async change => {
       // It was switched meanwhile, which has queued another run.
-      if (change.uses.learning !== learnTimes) return;
+      if (change.uses.learnTimes !== learnTimes) return;
       await rewriteTasks(change, and(isAmong(tasks.id, slice), isOutdated)!, {
         durationMin,
       });

@@ -25,7 +25,7 @@ import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { ApiError, conflict } from '../errors';
 import { changeOrg } from '../../db/changeOrg';
-import { showRoute, writeRoutes } from '../rows/routeRows';
+import { showRoute, writeRoute } from '../rows/routeRows';
 import { checkRouteVersions } from '../tasks/moves';
 import { compareOrders } from './compareOrders';
 import { taskFingerprint, driverFingerprint } from './fingerprints';
@@ -117,7 +117,7 @@ const saveOrder = (
       optimisedAt: change.now,
       seq: change.seq,
     };
-    await writeRoutes(change, [saved]);
+    writeRoute(change, saved);
     return showRoute(saved);
   });
 

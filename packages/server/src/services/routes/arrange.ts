@@ -20,15 +20,18 @@ import {
 } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { invalidField } from '../errors';
-import { loadRoutes, writeRoutes, type RouteRow } from '../rows/routeRows';
+import type { RecordedChange } from '../rows/eventRows';
+import type { RouteRow } from '../rows/routeRows';
 import {
   isDrivenTo,
   loadTasks,
   showTask,
+  type TaskEdit,
   type TaskRow,
 } from '../rows/taskRows';
 
-const NO_FIGURES = {
+const EMPTY_ROUTE = {
+  steps: [],
   distanceM: 0,
   durationS: 0,
   polyline: '',
@@ -37,15 +40,20 @@ const NO_FIGURES = {
   estimated: false,
   pace: 1,
   measured: true,
+  optimisedAt: null,
+  departedAt: null,
+  plan: null,
 };
+
+export type RouteOrder = RouteDay & { steps: RouteStep[] };
 
 interface Draft extends Pick<RouteRow, 'steps' | 'departedAt'> {
   route: RouteRow;
   taskIds: Set<string>;
   /** Its figures no longer hold, although its order may. */
-  outdated: boolean;
+  outdated?: boolean;
   /** One of its waiting tasks has been cancelled or has failed. */
-  shortened: boolean;
+  shortened?: boolean;
 }
 
 const TIMING_FIELDS = [...TIME_FIELDS, 'durationMin'] as const;
@@ -79,10 +87,35 @@ function returnBehindPickup({ steps }: Draft, { id, pickupId }: TaskRow) {
     steps.splice(pickup, 0, ...steps.splice(drop, 1));
 }
 
-/** A trip whose every task is called off needs no reload. The tasks must have been written. */
-async function dropIdleReloads({ tx, orgId }: OrgChange, draft: Draft) {
+/** A task that has not been given a place in its new route joins the end. */
+function follow({ before, after }: TaskEdit, from?: Draft, to?: Draft) {
+  const takesBackFirstStart =
+    before?.state === 'en_route' &&
+    (after.state === 'assigned' || after.state === 'unassigned') &&
+    Number(from?.departedAt) === Number(before.stateAt);
+  if (from && takesBackFirstStart) from.departedAt = null;
+  if (from !== to) from?.taskIds.delete(after.id);
+  if (!to) return;
+
+  if (before?.state === 'assigned' && isMissed(after)) to.shortened = true;
+  if (before && isActive(before.state) && after.state === 'assigned')
+    returnBehindPickup(to, after);
+  if (!to.taskIds.has(after.id)) {
+    to.taskIds.add(after.id);
+    to.steps.push(taskStep(after.id));
+  } else if (before) to.outdated ||= outdates(to, before, after);
+}
+
+/** A trip whose every task is called off needs no reload. */
+async function dropIdleReloads(
+  { tx, orgId }: OrgChange,
+  draft: Draft,
+  edits: TaskEdit[]
+) {
   if (!reloadsIn(draft.steps).some(isWaiting)) return;
   const rows = await loadTasks(tx, orgId, [...draft.taskIds]);
+  for (const { after } of edits)
+    if (draft.taskIds.has(after.id)) rows.set(after.id, after);
   const tasks = Array.from(rows.values(), row => showTask(row));
   draft.steps = withoutIdleReloads(stopsIn(draft.steps, tasks), {
     hasLeft: draft.departedAt !== null,
@@ -105,94 +138,59 @@ function changedRow(draft: Draft, seq: number): RouteRow | null {
     plan: departedAt === route.departedAt ? route.plan : null,
     measured: route.measured && !reordered && !outdated,
     ...(reordered && { steps, version: route.version + 1, optimisedAt: null }),
-    ...(taskIds.size === 0 && { ...NO_FIGURES, departedAt: null, plan: null }),
+    ...(taskIds.size === 0 && EMPTY_ROUTE),
   };
 }
 
-/** Opens the routes of those days, to be rearranged in memory and saved together. */
-export async function openArrangement(change: OrgChange, days: RouteDay[]) {
-  const { tx, orgId, seq } = change;
-  const routes = await loadRoutes(tx, days);
+/** The routes that the orders and edits change, as they are to be stored. `routes` are the stored ones of their days. */
+export async function routesAfter(
+  change: OrgChange,
+  routes: RouteRow[],
+  orders: RouteOrder[],
+  edits: TaskEdit[],
+  record: RecordedChange[]
+) {
+  const { orgId, seq } = change;
   const stored = new Map(routes.map(row => [routeKey(row), row]));
   const drafts = new Map<string, Draft>();
 
-  function draftOf({ driverId, date }: RouteDay) {
+  function draftOf({ driverId, date }: RouteDay, order?: RouteStep[]) {
     if (!driverId) return undefined;
     const key = routeKey({ driverId, date });
     if (!drafts.has(key)) {
       const route = stored.get(key) ?? {
-        ...NO_FIGURES,
+        ...EMPTY_ROUTE,
         id: randomUUID(),
         orgId,
         driverId,
         date,
-        steps: [],
         version: 0,
-        optimisedAt: null,
-        departedAt: null,
-        plan: null,
         seq,
       };
+      const steps = [...(order ?? route.steps)];
       drafts.set(key, {
         route,
-        steps: [...route.steps],
-        taskIds: new Set(taskIdsOf(route.steps)),
+        steps,
+        taskIds: new Set(taskIdsOf(steps)),
         departedAt: route.departedAt,
-        outdated: false,
-        shortened: false,
       });
     }
     return drafts.get(key);
   }
 
-  return {
-    /** As they were stored. */
-    routes,
+  for (const order of orders) draftOf(order, order.steps);
+  for (const edit of edits)
+    follow(edit, draftOf(edit.before ?? edit.after), draftOf(edit.after));
+  // A van leaves at its first Start.
+  for (const { event, task } of record) {
+    const isStart = event.toState === 'en_route' && !event.recorded;
+    const draft = isStart && task.state !== 'assigned' && draftOf(task);
+    if (draft) draft.departedAt ??= event.at;
+  }
 
-    setSteps(day: RouteDay, steps: RouteStep[]) {
-      const taskIds = new Set(taskIdsOf(steps));
-      Object.assign(draftOf(day)!, { steps: [...steps], taskIds });
-    },
-
-    /** A task that has not been given a place in its new route joins the end. */
-    follow(before: TaskRow | null, after: TaskRow) {
-      const [from, to] = [before && draftOf(before), draftOf(after)];
-      const takesBackFirstStart =
-        before?.state === 'en_route' &&
-        (after.state === 'assigned' || after.state === 'unassigned') &&
-        Number(from?.departedAt) === Number(before.stateAt);
-      if (from && takesBackFirstStart) from.departedAt = null;
-      if (to && before?.state === 'assigned' && isMissed(after))
-        to.shortened = true;
-      const isPutBack =
-        before && isActive(before.state) && after.state === 'assigned';
-      if (to && isPutBack) returnBehindPickup(to, after);
-
-      if (from !== to) from?.taskIds.delete(after.id);
-      if (to && !to.taskIds.has(after.id)) {
-        to.taskIds.add(after.id);
-        to.steps.push(taskStep(after.id));
-      } else if (to && before) to.outdated ||= outdates(to, before, after);
-    },
-
-    /** A van leaves at its first Start. */
-    noteStart(day: RouteDay, at: Date) {
-      const draft = draftOf(day);
-      if (draft) draft.departedAt ??= at;
-    },
-
-    /** Gives every opened route as it now is, changed or not. */
-    async save() {
-      drafts.forEach(checkLength);
-      for (const draft of drafts.values())
-        if (draft.shortened) await dropIdleReloads(change, draft);
-      const changed = [...drafts.values()].flatMap(
-        draft => changedRow(draft, seq) ?? []
-      );
-      for (const row of changed) stored.set(routeKey(row), row);
-      await writeRoutes(change, changed);
-      return [...stored.values()];
-    },
-  };
+  for (const draft of drafts.values()) {
+    checkLength(draft);
+    if (draft.shortened) await dropIdleReloads(change, draft, edits);
+  }
+  return [...drafts.values()].flatMap(draft => changedRow(draft, seq) ?? []);
 }
-export type Arrangement = Awaited<ReturnType<typeof openArrangement>>;

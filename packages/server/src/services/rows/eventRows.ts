@@ -1,5 +1,5 @@
 // The record of changes to each task, in order of receipt.
-import { rowFinder, rowWriter } from '../../db/bulk';
+import { rowFinder, rowsInto } from '../../db/bulk';
 import { taskEvents } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
 import { groupedByTask } from './byTask';
@@ -21,17 +21,16 @@ export interface RecordedChange {
 export const isTransition = ({ byDriver, fromState, toState }: NewEvent) =>
   byDriver || fromState !== toState;
 
-const writeEvents = rowWriter(taskEvents);
+const intoEvents = rowsInto(taskEvents);
 
 /** One change may write events several times. */
 const writtenCounts = new WeakMap<OrgChange, number>();
 
-export async function addEvents(change: OrgChange, events: NewEvent[]) {
-  const { tx, orgId, seq, now, via } = change;
+export function insertEvents(change: OrgChange, events: NewEvent[]) {
+  const { orgId, seq, now, via } = change;
   const written = writtenCounts.get(change) ?? 0;
   writtenCounts.set(change, written + events.length);
-  await writeEvents(
-    tx,
+  return intoEvents(
     events.map((event, index) => ({
       orgId,
       seq,

@@ -8,7 +8,7 @@ import {
   type RouteDay,
 } from '@vanward/shared';
 import { and, eq, gte, sql } from 'drizzle-orm';
-import { isAmong, rowFinder, rowWriter } from '../../db/bulk';
+import { isAmong, rowFinder, rowsInto } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { routes } from '../../db/schema';
@@ -31,11 +31,11 @@ export function loadRoutes(
   );
 }
 
-const upsertRoutes = rowWriter(routes, [routes.id]);
+export const upsertRoutes = rowsInto(routes, [routes.id]);
 
-export function writeRoutes({ tx, driverIds }: OrgChange, rows: RouteRow[]) {
-  for (const { driverId } of rows) driverIds.add(driverId);
-  return upsertRoutes(tx, rows);
+export function writeRoute(change: OrgChange, row: RouteRow) {
+  change.driverIds.add(row.driverId);
+  change.write(upsertRoutes([row]));
 }
 
 /** No poll shows a plan, so this wakes no driver. */

@@ -9,7 +9,7 @@ import {
 } from '@vanward/shared';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import { rowFinder, rowWriter } from '../../db/bulk';
+import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
@@ -18,6 +18,12 @@ import { notFound } from '../errors';
 import { loadRoutes, type RouteRow } from './routeRows';
 
 export type TaskRow = typeof tasks.$inferSelect;
+
+export interface TaskEdit {
+  /** Null for a new task. */
+  before: TaskRow | null;
+  after: TaskRow;
+}
 
 const findTasks = rowFinder(tasks, ['orgId', 'id']);
 
@@ -38,17 +44,6 @@ export function requireTask(loaded: Map<string, TaskRow>, id: string) {
 
 export const loadTask = async (db: Queryable, orgId: string, id: string) =>
   requireTask(await loadTasks(db, orgId, [id]), id);
-
-const taskWriter =
-  (write: ReturnType<typeof rowWriter<typeof tasks>>) =>
-  ({ tx, driverIds }: OrgChange, rows: TaskRow[]) => {
-    for (const { driverId } of rows) if (driverId) driverIds.add(driverId);
-    return write(tx, rows);
-  };
-
-/** These two write only the rows. To change a task, call `saveTasks`. */
-export const insertTasks = taskWriter(rowWriter(tasks));
-export const writeTasks = taskWriter(rowWriter(tasks, [tasks.orgId, tasks.id]));
 
 /** Makes polls report the task. Its version stays, so that an open editor is not made stale by a file. */
 export async function touchTask(

@@ -1,5 +1,5 @@
 // Reading and writing visit rows.
-import { rowFinder, rowWriter } from '../../db/bulk';
+import { rowFinder, rowsInto } from '../../db/bulk';
 import { visits } from '../../db/schema';
 import { groupedByTask } from './byTask';
 
@@ -11,7 +11,7 @@ export const loadVisits = groupedByTask(
   rowFinder(visits, ['orgId', 'taskId'], [visits.number])
 );
 
-export const writeVisits = rowWriter(visits, [
+export const upsertVisits = rowsInto(visits, [
   visits.orgId,
   visits.taskId,
   visits.number,

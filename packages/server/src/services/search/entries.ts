@@ -1,9 +1,9 @@
 // Keeps each task's search entry true, in the transaction that changes the task.
 import { isSameValue, parcelCodesOf } from '@vanward/shared';
-import { rowWriter } from '../../db/bulk';
+import { rowsInto } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import { searchEntries } from '../../db/schema';
-import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { loadTasks, type TaskEdit, type TaskRow } from '../rows/taskRows';
 import {
   dayNumber,
   hashKeys,
@@ -99,17 +99,13 @@ export function entriesOf(tasks: Searched[]) {
   });
 }
 
-const writeEntries = rowWriter(searchEntries, [
+const upsertEntries = rowsInto(searchEntries, [
   searchEntries.taskId,
   searchEntries.orgId,
 ]);
 
-export const indexEdits = (
-  { tx }: OrgChange,
-  edits: { before: TaskRow | null; after: TaskRow }[]
-) =>
-  writeEntries(
-    tx,
+export const indexEdits = (edits: TaskEdit[]) =>
+  upsertEntries(
     entriesOf(
       edits
         .filter(({ before, after }) =>
@@ -122,10 +118,7 @@ export const indexEdits = (
   );
 
 /** For tasks that were written some other way than by `saveTasks`. */
-export async function indexStoredTasks(
-  { tx, orgId }: OrgChange,
-  ids: string[]
-) {
-  const stored = await loadTasks(tx, orgId, ids);
-  await writeEntries(tx, entriesOf([...stored.values()]));
+export async function indexStoredTasks(change: OrgChange, ids: string[]) {
+  const stored = await loadTasks(change.tx, change.orgId, ids);
+  change.write(upsertEntries(entriesOf([...stored.values()])));
 }

@@ -1,8 +1,7 @@
 // What a dispatcher's edits go through: checked, saved, and shown as the API gives them.
 import type { OrgChange } from '../../db/changeOrg';
 import type { Actor } from '../actor';
-import { showTasks } from '../rows/taskRows';
-import type { TaskEdit } from './changeRecord';
+import { showTasks, type TaskEdit } from '../rows/taskRows';
 import { checkEdits } from './checks';
 import { withOpeningHours } from './clientLinks';
 import { placeEdits } from './placeEdits';
@@ -10,27 +9,35 @@ import { releaseNewPairs } from './releaseNewPairs';
 import { saveTasks } from './saveTasks';
 import { withUsualDurations } from './usualDurations';
 
+/** Checks the edits, and gives them their durations and opening hours. */
+export async function completeEdits(
+  change: OrgChange,
+  timezone: string,
+  edits: TaskEdit[]
+) {
+  const [, timed] = await Promise.all([
+    checkEdits(change, edits),
+    withUsualDurations(change, edits),
+  ]);
+  return withOpeningHours(change, timezone, timed);
+}
+
 /** Saves the edits that change something, and gives every task in order. */
 export async function applyEdits(
   change: OrgChange,
-  actor: Actor,
+  { memberId, timezone }: Actor,
   edits: TaskEdit[]
 ) {
-  const real = await releaseNewPairs(
+  const real = edits.filter(edit => edit.after !== edit.before);
+  const released = await releaseNewPairs(change, timezone, real);
+  const complete = await completeEdits(change, timezone, released);
+  const placed = await placeEdits(change, timezone, complete);
+  const { rows, routes } = await saveTasks(
     change,
-    actor.timezone,
-    edits.filter(edit => edit.after !== edit.before)
+    memberId,
+    placed.edits,
+    placed
   );
-  await checkEdits(change, real);
-  const timed = await withUsualDurations(change, real);
-  const { edits: placed, arrangement } = await placeEdits(
-    change,
-    actor.timezone,
-    await withOpeningHours(change, actor.timezone, timed)
-  );
-  const { rows, routes } = await saveTasks(change, actor.memberId, placed, {
-    arrangement,
-  });
   return showTasks(
     change.tx,
     edits.map(({ after }) => rows.get(after.id) ?? after),

@@ -13,48 +13,35 @@ import {
   type TaskChanges,
   type TaskDraft,
 } from '@vanward/shared';
+import { defaultsOf } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
+import { tasks } from '../../db/schema';
 import { ApiError, conflict } from '../errors';
 import { showTask, type TaskRow } from '../rows/taskRows';
 
 type Origin = Pick<OrgChange, 'orgId' | 'seq' | 'now'>;
 
-/** Everything that a task gathers in its life, as it is at the beginning. */
-export const freshRecord = (
+type Order = Omit<
+  typeof tasks.$inferInsert,
+  'orgId' | 'state' | 'stateAt' | 'version' | 'createdAt' | 'updatedAt' | 'seq'
+>;
+
+const TASK_DEFAULTS = defaultsOf(tasks);
+
+/** A task at the beginning of its life. */
+export const freshTask = (
   { orgId, seq, now }: Origin,
-  driverId: string | null
-) => ({
+  order: Order
+): TaskRow => ({
+  ...TASK_DEFAULTS,
+  ...order,
   orgId,
-  driverId,
-  state: stateWithDriver(driverId),
+  state: stateWithDriver(order.driverId ?? null),
   stateAt: now,
-  signatureKey: null,
-  signerName: null,
-  failReason: null,
-  outcome: null,
-  loaded: null,
-  toldSlot: null,
-  clientNote: null,
-  flags: [],
-  reviewed: false,
-  retryOfId: null,
-  retriedAsId: null,
-  goodsWithId: null,
-  dispatchObstacle: null,
-  openingHours: null,
-  standingOrderId: null,
   version: 1,
   createdAt: now,
   updatedAt: now,
   seq,
-  redatedSeq: 0,
-  heldSinceVersion: 0,
-  signatureSinceVersion: 0,
-  blockedStart: null,
-  draftDigest: null,
-  completionId: null,
-  closedAt: null,
-  failedUnderWay: false,
 });
 
 const INSTANTS = [...TIME_FIELDS, 'stateAt', 'createdAt', 'updatedAt'] as const;
@@ -94,17 +81,13 @@ export const newTask = (
   change: Origin,
   draft: TaskDraft & Partial<Pick<Task, 'standingOrderId'>>,
   sender?: Sender
-): TaskRow =>
-  Object.assign(
-    asColumns(byRule(() => fieldsOfDraft(draft))),
-    freshRecord(change, draft.driverId ?? null),
-    {
-      standingOrderId: draft.standingOrderId ?? null,
-      senderId: sender?.id ?? null,
-      senderName: sender?.name ?? null,
-      fromShop: sender?.scope === 'own_tasks',
-    }
-  );
+): TaskRow => ({
+  ...freshTask(change, asColumns(byRule(() => fieldsOfDraft(draft)))),
+  standingOrderId: draft.standingOrderId ?? null,
+  senderId: sender?.id ?? null,
+  senderName: sender?.name ?? null,
+  fromShop: sender?.scope === 'own_tasks',
+});
 
 export const nextVersion = (task: TaskRow, now: Date): TaskRow => ({
   ...task,

@@ -3,15 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { taskSchema, type Task } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
-import { addEvents, type NewEvent } from '../rows/eventRows';
-import { touchTask, type TaskRow } from '../rows/taskRows';
+import { insertEvents, type NewEvent } from '../rows/eventRows';
+import { touchTask, type TaskEdit, type TaskRow } from '../rows/taskRows';
 import { queueFollowUps } from './followUps';
-
-export interface TaskEdit {
-  /** Null for a new task. */
-  before: TaskRow | null;
-  after: TaskRow;
-}
 
 /** These follow from an event itself. Every other field that the API shows of a task is recorded. */
 const IMPLIED_FIELDS: string[] = [
@@ -32,8 +26,8 @@ const RECORDED_FIELDS = Object.keys(taskSchema.shape).filter(
 
 function changedFields({ before, after }: TaskEdit) {
   const changes: NewEvent['changes'] = {};
-  for (const field of before ? RECORDED_FIELDS : []) {
-    const [from, to] = [before?.[field], after[field]];
+  for (const field of before ? RECORDED_FIELDS : (['driverId'] as const)) {
+    const [from, to] = [before && before[field], after[field]];
     if (!isDeepStrictEqual(from, to)) changes[field] = { from, to };
   }
   return changes;
@@ -71,16 +65,12 @@ export function eventsOf(
   now: Date
 ) {
   const events = [...steps];
-  const lastSteps = new Map(
-    steps.map((step, index) => [step.taskId, { step, index }])
-  );
+  const lastSteps = new Map(steps.map(({ taskId }, index) => [taskId, index]));
   for (const edit of edits) {
     const { before, after } = edit;
     const changes = changedFields(edit);
-    if (!before && after.driverId)
-      changes.driverId = { from: null, to: after.driverId };
     const last = lastSteps.get(after.id);
-    if (last) events[last.index] = { ...last.step, changes };
+    if (last !== undefined) events[last] = { ...steps[last]!, changes };
     else if (before?.state !== after.state || Object.keys(changes).length > 0)
       events.push(editEvent(edit, memberId, now, changes));
   }
@@ -99,6 +89,6 @@ export async function recordFile(
   const event = editEvent({ before: task, after: task }, memberId, change.now, {
     [kind]: file,
   });
-  await addEvents(change, [event]);
+  change.write(insertEvents(change, [event]));
   await queueFollowUps(change, [{ event, task }]);
 }

@@ -5,9 +5,8 @@ import { isAmong, rowFinder } from '../../db/bulk';
 import { members, tasks } from '../../db/schema';
 import { invalidField } from '../errors';
 import type { OrgChange } from '../../db/changeOrg';
-import type { TaskEdit } from './changeRecord';
 import { checkChecklists } from './checklists';
-import type { TaskRow } from '../rows/taskRows';
+import type { TaskEdit, TaskRow } from '../rows/taskRows';
 
 const findMembers = rowFinder(members, ['id']);
 

@@ -10,8 +10,7 @@ import {
 import type { OrgChange } from '../../db/changeOrg';
 import { invalidField } from '../errors';
 import { loadClients, type ClientRow } from '../rows/clientRows';
-import type { TaskRow } from '../rows/taskRows';
-import type { TaskEdit } from './changeRecord';
+import type { TaskEdit, TaskRow } from '../rows/taskRows';
 
 type Firm = Pick<OrgChange, 'tx' | 'orgId'>;
 

@@ -13,34 +13,23 @@ import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import { mayReach, type Actor } from '../actor';
 import { invalidField } from '../errors';
-import { readOrganisation } from '../rows/organisationRows';
-import { loadTasks, showTasks } from '../rows/taskRows';
+import {
+  loadTasks,
+  showTasks,
+  type TaskEdit,
+  type TaskRow,
+} from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { idTaken, newTask } from './buildTask';
-import type { TaskEdit } from './changeRecord';
 import { fillFromClients, requirePlace } from './clientLinks';
 import { withPin } from './findPin';
 
-/** Gives a draft what its firm usually requires at that type of stop, where it does not say itself. */
-async function usualRequirements({ tx, orgId }: OrgChange) {
-  const { requirements } = await readOrganisation(tx, orgId);
-  return (draft: TaskDraft): TaskDraft => {
-    const usual = requirements[draft.type];
-    if (!usual) return draft;
-    const {
-      signatureRequired = usual.signatureRequired,
-      photoRequired = usual.photoRequired,
-      scanRequired = usual.scanRequired,
-      checklistId = usual.checklistId,
-    } = draft;
-    return {
-      ...draft,
-      signatureRequired,
-      photoRequired,
-      scanRequired,
-      checklistId,
-    };
-  };
+/** It requires what its firm usually does at that type of stop, where the draft does not say. */
+function usualTask(change: OrgChange, { sender }: Actor, draft: TaskDraft) {
+  const usual = Object.entries(
+    change.uses.requirements[draft.type] ?? {}
+  ).filter(([name]) => draft[name as keyof TaskDraft] === undefined);
+  return newTask(change, { ...draft, ...Object.fromEntries(usual) }, sender);
 }
 
 /** Ids must be distinct. A task that already exists is given as it is. Edits `alongside` may link stored tasks to the new ones. */
@@ -56,16 +45,25 @@ export async function createTasks(
     change.orgId,
     drafts.map(draft => draft.id)
   );
-  const withUsual = await usualRequirements(change);
   const edits = drafts.map(draft => {
     const before = stored.get(draft.id) ?? null;
     if (before && !mayReach(actor, before)) throw idTaken();
-    return {
-      before,
-      after: before ?? newTask(change, withUsual(draft), actor.sender),
-    };
+    return { before, after: before ?? usualTask(change, actor, draft) };
   });
   return applyEdits(change, actor, [...edits, ...alongside]);
+}
+
+/** The task as this same request made it, whatever has happened to it since. */
+function asCreated(stored: TaskRow, request: TaskRequest, { sender }: Actor) {
+  const { lat, lng, pinSource, createdAt: now, durationMin } = stored;
+  const found = request.lat === undefined && { lat, lng, pinSource };
+  const draft = requirePlace({
+    ...requirementsSchema.parse(stored),
+    ...request,
+    ...found,
+  });
+  const task = newTask({ ...stored, now }, draft, sender);
+  return task.durationTyped ? task : { ...task, durationMin };
 }
 
 /** A repeat is rare, so it is looked for only once the write has been refused. */
@@ -74,44 +72,23 @@ export async function createTask(
   actor: Actor,
   request: TaskRequest
 ) {
+  const [{ db }, { orgId }] = [context, actor];
   const draftDigest = hash('sha256', JSON.stringify(request), 'base64url');
   try {
-    const pinned = await withPin(context.db, actor.orgId, request);
-    return await changeOrg(context, actor.orgId, async change => {
-      const withUsual = await usualRequirements(change);
-      const draft = requirePlace(
-        onlyRow(await fillFromClients(change, [pinned]))
-      );
-      const after = {
-        ...newTask(change, withUsual(draft), actor.sender),
-        draftDigest,
-      };
-      return onlyRow(
-        await applyEdits(change, actor, [{ before: null, after }])
-      );
+    const pinned = await withPin(db, orgId, request);
+    return await changeOrg(context, orgId, async change => {
+      const filled = onlyRow(await fillFromClients(change, [pinned]));
+      const task = usualTask(change, actor, requirePlace(filled));
+      const edit = { before: null, after: { ...task, draftDigest } };
+      return onlyRow(await applyEdits(change, actor, [edit]));
     });
   } catch (refusal) {
-    const [stored] = (
-      await loadTasks(context.db, actor.orgId, [request.id])
-    ).values();
+    const stored = (await loadTasks(db, orgId, [request.id])).get(request.id);
     if (!stored) throw refusal;
     if (!mayReach(actor, stored)) throw idTaken();
-    const { lat, lng, pinSource } = stored;
-    const found = request.lat === undefined && { lat, lng, pinSource };
-    const asCreated =
-      stored.draftDigest === draftDigest && !request.clientId
-        ? newTask(
-            { ...stored, now: stored.createdAt },
-            {
-              ...requirementsSchema.parse(stored),
-              ...requirePlace({ ...request, ...found }),
-            },
-            actor.sender
-          )
-        : undefined;
-    if (asCreated && !asCreated.durationTyped)
-      asCreated.durationMin = stored.durationMin;
-    return onlyRow(await showTasks(context.db, [asCreated ?? stored]));
+    const isRepeat = stored.draftDigest === draftDigest && !request.clientId;
+    const task = isRepeat ? asCreated(stored, request, actor) : stored;
+    return onlyRow(await showTasks(db, [task]));
   }
 }
 

@@ -5,10 +5,9 @@ import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
-import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { loadTasks, type TaskEdit, type TaskRow } from '../rows/taskRows';
 import type { Step } from '../visits/advanceVisits';
 import { nextVersion } from './buildTask';
-import type { TaskEdit } from './changeRecord';
 
 export const findDrops = rowFinder(
   tasks,

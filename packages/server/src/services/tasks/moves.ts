@@ -21,13 +21,12 @@ import {
   showTasks,
   type TaskRow,
 } from '../rows/taskRows';
+import { completeEdits } from './applyEdits';
 import { byRule, staleTask } from './buildTask';
-import { checkDrivers, checkEdits } from './checks';
-import { withOpeningHours } from './clientLinks';
+import { checkDrivers } from './checks';
 import { pinsForNewAddresses } from './movePins';
 import { loadBoard } from './placeEdits';
 import { saveTasks } from './saveTasks';
-import { withUsualDurations } from './usualDurations';
 
 const findRoutes = rowFinder(routes, ['orgId', 'id']);
 
@@ -106,17 +105,9 @@ export async function applyBoardChange(
     pickupIds: fields.flatMap(({ pickupId }) => pickupId ?? []),
   });
   const moment = { timezone: actor.timezone, nowMs: now.getTime() };
-  const { edits, arrangement } = changesTo(
-    byRule(() => applyChange(board, request, moment))
-  );
-  if (fields.length > 0) await checkEdits(change, edits);
-  const timed = await withUsualDurations(change, edits);
-  const saved = await saveTasks(
-    change,
-    actor.memberId,
-    await withOpeningHours(change, actor.timezone, timed),
-    { arrangement }
-  );
+  const placed = changesTo(byRule(() => applyChange(board, request, moment)));
+  const edits = await completeEdits(change, actor.timezone, placed.edits);
+  const saved = await saveTasks(change, actor.memberId, edits, placed);
   return {
     tasks: await showTasks(
       tx,

@@ -9,17 +9,39 @@ import {
   restOf,
   routeKey,
   totalQuantity,
+  UNSET_FIELDS,
   windowsToCome,
   type ParsedInput,
   type taskApi,
 } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
-import { loadTask, showTask, type TaskRow } from '../rows/taskRows';
-import { freshRecord, nextVersion, rowWith, withFields } from './buildTask';
-import type { TaskEdit } from './changeRecord';
+import {
+  loadTask,
+  showTask,
+  type TaskEdit,
+  type TaskRow,
+} from '../rows/taskRows';
+import { bookingOf } from '../visits/booking';
+import { freshTask, nextVersion, rowWith, withFields } from './buildTask';
 import { missedClientEdits } from './formerDetails';
 
 export type Retry = ParsedInput<typeof taskApi.retry>['body'];
+
+const ORDER_FIELDS = [
+  ...(Object.keys(UNSET_FIELDS) as (keyof typeof UNSET_FIELDS)[]),
+  'senderId',
+  'senderName',
+  'fromShop',
+] as const;
+
+/** What was asked for and by whom, without anything that the task gathered in its life. */
+const orderOf = (task: TaskRow) => ({
+  ...bookingOf(task),
+  ...(Object.fromEntries(ORDER_FIELDS.map(name => [name, task[name]])) as Pick<
+    TaskRow,
+    (typeof ORDER_FIELDS)[number]
+  >),
+});
 
 /** The rest takes its share of the load. */
 function restFields(partial: TaskRow) {
@@ -55,9 +77,11 @@ export async function nextTry(
   const leavesGoods =
     last.pickupId && routeKey(last) !== routeKey({ driverId, date });
   const copy = {
-    ...rowWith(updated, shown, redated),
-    ...freshRecord(change, driverId),
-    id,
+    ...freshTask(change, {
+      ...orderOf(rowWith(updated, shown, redated)),
+      id,
+      driverId,
+    }),
     retryOfId: last.id,
     loaded: loadedAs(last, id),
     amountDue: amountStillDue(last, await loadLaterTries(change, last)),

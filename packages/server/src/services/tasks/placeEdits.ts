@@ -12,12 +12,16 @@ import {
 import { and, eq, inArray } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { members } from '../../db/schema';
-import { openArrangement, type Arrangement } from '../routes/arrange';
+import type { RouteOrder } from '../routes/arrange';
 import { selectMembers } from '../rows/memberRows';
-import { showRoute } from '../rows/routeRows';
-import { loadTasks, showTask, type TaskRow } from '../rows/taskRows';
+import { loadRoutes, showRoute, type RouteRow } from '../rows/routeRows';
+import {
+  loadTasks,
+  showTask,
+  type TaskEdit,
+  type TaskRow,
+} from '../rows/taskRows';
 import { byRule, rowWith } from './buildTask';
-import type { TaskEdit } from './changeRecord';
 import { loadOpenDrops } from './linkedTasks';
 
 interface Reach {
@@ -30,7 +34,8 @@ interface Reach {
 
 interface Placed {
   edits: TaskEdit[];
-  arrangement?: Arrangement;
+  routes?: RouteRow[];
+  orders?: RouteOrder[];
 }
 
 const tableOf = <Item>(items: Item[], keyOf: (item: Item) => string) =>
@@ -53,11 +58,11 @@ export async function loadBoard(change: OrgChange, reach: Reach) {
   const named = [...reach.tasks, ...pickups.values(), ...drops];
   const rows = new Map(named.map(row => [row.id, row]));
   const days = [...named, ...reach.days];
-  const [arrangement, drivers] = await Promise.all([
-    openArrangement(change, days),
+  const [routes, drivers] = await Promise.all([
+    loadRoutes(tx, days),
     loadDrivers(change, days),
   ]);
-  const otherIds = arrangement.routes
+  const otherIds = routes
     .flatMap(route => taskIdsOf(route.steps))
     .filter(id => !rows.has(id));
   for (const [id, row] of await loadTasks(tx, orgId, otherIds))
@@ -68,19 +73,20 @@ export async function loadBoard(change: OrgChange, reach: Reach) {
       [...rows.values()].map(row => showTask(row)),
       task => task.id
     ),
-    routes: tableOf(arrangement.routes.map(showRoute), routeKey),
+    routes: tableOf(routes.map(showRoute), routeKey),
     drivers: tableOf(drivers, driver => driver.id),
   };
 
   /** What to save for the stored tasks and the routes to become `next`. */
   function changesTo(next: Board) {
-    for (const [key, route] of Object.entries(next.routes))
-      if (route !== board.routes[key]) arrangement.setSteps(route, route.steps);
+    const orders = Object.values(next.routes).filter(
+      route => route !== board.routes[routeKey(route)]
+    );
     const edits = [...rows].flatMap(([id, before]): TaskEdit[] => {
       const after = rowWith(before, board.tasks[id]!, next.tasks[id]!);
       return after === before ? [] : [{ before, after }];
     });
-    return { edits, arrangement };
+    return { edits, routes, orders };
   }
   return { board, changesTo };
 }

@@ -2,9 +2,8 @@
 import { dateIn } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { loadHistories } from '../rows/eventRows';
-import { loadTasks, type TaskRow } from '../rows/taskRows';
+import { loadTasks, type TaskEdit, type TaskRow } from '../rows/taskRows';
 import { nextVersion, withFields } from './buildTask';
-import type { TaskEdit } from './changeRecord';
 
 /** A pair stays where it is if a person chose a driver for either half, or either is locked or started. */
 export async function releaseNewPairs(

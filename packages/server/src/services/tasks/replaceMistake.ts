@@ -4,7 +4,7 @@ import type { OrgChange } from '../../db/changeOrg';
 import { pastHoldings } from '../../db/schema';
 import type { Actor } from '../actor';
 import { readMember } from '../rows/memberRows';
-import { loadTask, loadTasks, writeTasks } from '../rows/taskRows';
+import { loadTask, loadTasks } from '../rows/taskRows';
 import { cancelled, nextVersion } from './buildTask';
 import { isUnstarted } from './followedChanges';
 import { saveNextTry } from './retryTask';
@@ -32,15 +32,16 @@ async function noteAsTakenFrom(
   taskId: string
 ) {
   const { tx, orgId, seq, now } = change;
-  const task = nextVersion(await loadTask(tx, orgId, taskId), now);
-  await writeTasks(change, [task]);
+  const before = await loadTask(tx, orgId, taskId);
+  const after = nextVersion(before, now);
+  await saveTasks(change, driverId, [{ before, after }]);
   await tx.insert(pastHoldings).values({
     orgId,
     taskId,
     driverId,
     seq,
     fromVersion: 0,
-    untilVersion: task.version,
+    untilVersion: after.version,
   });
 }
 

@@ -1,43 +1,51 @@
 // The one way in which changed tasks are written, with all that follows from the change.
 import { isActive, isOpen } from '@vanward/shared';
-import { rowWriter } from '../../db/bulk';
-import { pastHoldings } from '../../db/schema';
+import { rowsInto, type Write } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
-import { openArrangement, type Arrangement } from '../routes/arrange';
-import { addEvents } from '../rows/eventRows';
-import {
-  insertTasks,
-  requireTask,
-  writeTasks,
-  type TaskRow,
-} from '../rows/taskRows';
+import { pastHoldings, tasks } from '../../db/schema';
+import { routesAfter, type RouteOrder } from '../routes/arrange';
+import { insertEvents } from '../rows/eventRows';
+import { loadRoutes, upsertRoutes, type RouteRow } from '../rows/routeRows';
+import { requireTask, type TaskEdit, type TaskRow } from '../rows/taskRows';
+import { upsertVisits } from '../rows/visitRows';
 import { indexEdits } from '../search/entries';
 import type { Step } from '../visits/advanceVisits';
-import { loadVisitsFor, saveVisits } from '../visits/saveVisits';
-import { eventsOf, type TaskEdit } from './changeRecord';
+import { loadVisitsFor, visitsAfter } from '../visits/saveVisits';
+import { eventsOf } from './changeRecord';
 import { queueFollowUps } from './followUps';
 import { withLinkedEdits } from './linkedTasks';
 
 interface SaveOptions {
-  /** The actions that made the edits, in order. */
+  /** The actions that made the edits, in order, and the answers to keep for them. */
   steps?: Step[];
-  /** Routes in which the caller has placed the tasks. By default a task joins its route's end. */
-  arrangement?: Arrangement;
+  answers?: Write | null;
+  /** The stored routes of the tasks' days, if the caller has read them. */
+  routes?: RouteRow[];
+  /** Where the caller has placed the tasks. By default a task joins its route's end. */
+  orders?: RouteOrder[];
 }
 
-const writeHoldings = rowWriter(pastHoldings);
+const insertTasks = rowsInto(tasks);
+const upsertTasks = rowsInto(tasks, [tasks.orgId, tasks.id]);
+const insertHoldings = rowsInto(pastHoldings);
 
 /** The holding that ends when someone else reassigns or closes a driver's open task, or stops one that is under way. */
-function endedHolding({ before, after }: TaskEdit, byMemberId: string) {
+function endedHolding(
+  { before, after }: TaskEdit,
+  byMemberId: string,
+  seq: number
+) {
   if (!before?.driverId || !isOpen(before.state)) return null;
   const stoppedByOther =
     after.state !== before.state && byMemberId !== before.driverId;
   if (after.driverId === before.driverId && !stoppedByOther) return null;
   return {
+    orgId: after.orgId,
     taskId: after.id,
     driverId: before.driverId,
     fromVersion: before.heldSinceVersion,
     untilVersion: after.version,
+    seq,
     toldAt: null,
   };
 }
@@ -53,61 +61,67 @@ function stamp(edit: TaskEdit, byMemberId: string, seq: number): TaskRow {
     row.dispatchObstacle = null;
   if (after.signatureRequired && !before.signatureRequired)
     row.signatureSinceVersion = after.version;
-  if (after.driverId !== before.driverId || endedHolding(edit, byMemberId)) {
+  if (
+    after.driverId !== before.driverId ||
+    endedHolding(edit, byMemberId, seq)
+  ) {
     row.heldSinceVersion = after.version;
     row.blockedStart = null;
   }
   return row;
 }
 
-/** Writes tasks with their events, visits, holdings and routes. Gives the tasks by id, and their routes old and new. */
+/** One task under way is checked row by row, so a driver's last must end before their next begins. */
+const activeLast = (a: TaskRow, b: TaskRow) =>
+  Number(isActive(a.state)) - Number(isActive(b.state));
+
+/** Writes tasks with all that follows from them, in one statement. Gives the tasks by id, and their routes old and new. */
 export async function saveTasks(
   change: OrgChange,
   byMemberId: string,
   given: TaskEdit[],
-  options: SaveOptions = {}
+  { steps = [], answers = null, routes: known, orders = [] }: SaveOptions = {}
 ) {
-  const { tx, orgId, seq, now } = change;
-  const edits = await withLinkedEdits(change, given, options.steps);
-  const rows = new Map<string, TaskRow>();
-  const [created, changed]: [TaskRow[], TaskRow[]] = [[], []];
-  for (const edit of edits) {
-    const row = stamp(edit, byMemberId, seq);
-    rows.set(row.id, row);
-    (edit.before ? changed : created).push(row);
-  }
-  // One task under way is checked row by row, so a driver's last must end before their next begins.
-  changed.sort((a, b) => Number(isActive(a.state)) - Number(isActive(b.state)));
+  const { tx, seq, now } = change;
+  const linked = await withLinkedEdits(change, given, steps);
+  const events = eventsOf(linked, steps, byMemberId, now);
+  const edits = linked.map(edit => ({
+    before: edit.before,
+    after: stamp(edit, byMemberId, seq),
+  }));
+  const rows = new Map(edits.map(({ after }) => [after.id, after]));
+  const record = events.map(event => ({
+    event,
+    task: requireTask(rows, event.taskId),
+  }));
 
-  const days = edits.flatMap(({ before, after }) =>
-    before ? [before, after] : after
-  );
-  const events = eventsOf(edits, options.steps ?? [], byMemberId, now);
-  const holdings = edits
-    .flatMap(edit => endedHolding(edit, byMemberId) ?? [])
-    .map(holding => ({ ...holding, orgId, seq }));
-  // One statement each, run in this order in one round trip.
-  const [arrangement, visits] = await Promise.all([
-    options.arrangement ?? openArrangement(change, days),
+  const days = edits.flatMap(({ before, after }) => [before ?? after, after]);
+  const [routes, visits] = await Promise.all([
+    known ?? loadRoutes(tx, days),
     loadVisitsFor(change, events),
-    insertTasks(change, created),
-    writeTasks(change, changed),
-    addEvents(change, events),
-    writeHoldings(tx, holdings),
-    indexEdits(change, edits),
   ]);
-  await saveVisits(change, visits, events, rows, arrangement.routes);
-  await queueFollowUps(
-    change,
-    events.map(event => ({ event, task: requireTask(rows, event.taskId) }))
-  );
+  const newRoutes = await routesAfter(change, routes, orders, edits, record);
+  const newVisits = await visitsAfter(change, visits, events, rows, routes);
 
-  for (const { before, after } of edits)
-    arrangement.follow(before, requireTask(rows, after.id));
-  for (const { taskId, toState, recorded, at } of events) {
-    const task = requireTask(rows, taskId);
-    if (toState === 'en_route' && !recorded && task.state !== 'assigned')
-      arrangement.noteStart(task, at);
-  }
-  return { rows, routes: await arrangement.save() };
+  for (const { driverId } of [...rows.values(), ...newRoutes])
+    if (driverId) change.driverIds.add(driverId);
+  change.write(
+    insertTasks(edits.flatMap(({ before, after }) => (before ? [] : after))),
+    upsertTasks(
+      edits
+        .flatMap(({ before, after }) => (before ? after : []))
+        .sort(activeLast)
+    ),
+    insertEvents(change, events),
+    insertHoldings(
+      edits.flatMap(edit => endedHolding(edit, byMemberId, seq) ?? [])
+    ),
+    upsertVisits(newVisits),
+    upsertRoutes(newRoutes),
+    indexEdits(edits),
+    answers
+  );
+  await queueFollowUps(change, record);
+  const byId = new Map([...routes, ...newRoutes].map(row => [row.id, row]));
+  return { rows, routes: [...byId.values()] };
 }

@@ -2,7 +2,7 @@
 import { isOpen } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { loadUsualDurations } from '../learning/durations';
-import type { TaskEdit } from './changeRecord';
+import type { TaskEdit } from '../rows/taskRows';
 
 const needsDuration = ({ before, after }: TaskEdit) =>
   !after.durationTyped &&
@@ -17,12 +17,12 @@ export async function withUsualDurations(
     tx,
     orgId,
     uses,
-  }: Pick<OrgChange, 'tx' | 'orgId'> & { uses: { learning: boolean } },
+  }: Pick<OrgChange, 'tx' | 'orgId'> & { uses: { learnTimes: boolean } },
   edits: TaskEdit[]
 ) {
   const stops = edits.filter(needsDuration).map(edit => edit.after);
   if (stops.length === 0) return edits;
-  const firm = { orgId, learnTimes: uses.learning };
+  const firm = { orgId, learnTimes: uses.learnTimes };
   const usualFor = await loadUsualDurations(tx, firm, stops);
   return edits.map(edit => {
     if (!needsDuration(edit)) return edit;

@@ -7,6 +7,8 @@ import {
   type ActionType,
   type Outcome,
 } from '@vanward/shared';
+import { defaultsOf } from '../../db/bulk';
+import { visits as visitsTable } from '../../db/schema';
 import type { NewEvent } from '../rows/eventRows';
 import type { VisitRow } from '../rows/visitRows';
 import type { Booking } from './booking';
@@ -52,35 +54,12 @@ function withFigures(visit: VisitRow): VisitRow {
   };
 }
 
-const newVisit = (
-  key: Pick<VisitRow, 'orgId' | 'taskId' | 'number' | 'driverId'>,
-  booking: Booking
-): VisitRow => ({
+const NEW_VISIT = {
+  ...defaultsOf(visitsTable),
   state: 'en_route',
   recorded: false,
   byOffice: false,
-  startedAt: null,
-  driveEndedAt: null,
-  arrivedAt: null,
-  loadingAt: null,
-  endedAt: null,
-  endEventId: null,
-  signerName: null,
-  failReason: null,
-  outcome: null,
-  mistakeReason: null,
-  driveSeconds: null,
-  loadSeconds: null,
-  doorSeconds: null,
-  distanceM: null,
-  onTime: null,
-  plannedArrivalAt: null,
-  plannedDriveSeconds: null,
-  plannedDoorSeconds: null,
-  delaySeconds: null,
-  ...key,
-  ...booking,
-});
+} as const;
 
 /** A visit that someone else ended goes on if the driver's next step shows that they had not heard. */
 function visitContinuedBy(step: Step, visits: VisitRow[]) {
@@ -163,17 +142,14 @@ export function advanceVisits(
     event.recorded ? visit : overtaken(visit, event)
   );
   if (!('booking' in event) || event.toState === 'cancelled') return next;
-  const visit =
-    visitContinuedBy(event, visits) ??
-    newVisit(
-      {
-        orgId: task.orgId,
-        taskId: event.taskId,
-        number: visits.length + 1,
-        driverId: event.byDriver ? event.memberId : task.driverId,
-      },
-      event.booking
-    );
+  const visit = visitContinuedBy(event, visits) ?? {
+    ...NEW_VISIT,
+    ...event.booking,
+    orgId: task.orgId,
+    taskId: event.taskId,
+    number: visits.length + 1,
+    driverId: event.byDriver ? event.memberId : task.driverId,
+  };
   next[visit.number - 1] = withFigures({
     ...visit,
     ...bookingAfter(visit, event),

@@ -1,6 +1,7 @@
 // Keeps visits in step with their tasks' events and their drivers' points.
 import { distanceDrivenM, isActive } from '@vanward/shared';
 import { and, eq, gte, lte } from 'drizzle-orm';
+import { writeAll } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { visits } from '../../db/schema';
@@ -8,7 +9,7 @@ import { isTransition, type NewEvent } from '../rows/eventRows';
 import type { RouteRow } from '../rows/routeRows';
 import { requireTask, type TaskRow } from '../rows/taskRows';
 import { loadFixes, settleTrail } from '../rows/trailRows';
-import { loadVisits, writeVisits, type VisitRow } from '../rows/visitRows';
+import { loadVisits, upsertVisits, type VisitRow } from '../rows/visitRows';
 import { advanceVisits } from './advanceVisits';
 import { secondsAtDoor } from './doorTime';
 import { withPlan } from './plannedStops';
@@ -17,15 +18,13 @@ import { withPlan } from './plannedStops';
 async function measureVisit(tx: Queryable, visit: VisitRow) {
   const { driverId, startedAt, driveEndedAt } = visit;
   if (!driverId || !startedAt || !driveEndedAt) return visit;
-  const { erasedUntil } = await settleTrail(tx, driverId, driveEndedAt);
+  // Run in this order, so that no point is stored between the two.
+  const [{ erasedUntil }, fixes] = await Promise.all([
+    settleTrail(tx, driverId, driveEndedAt),
+    loadFixes(tx, driverId, startedAt.getTime(), driveEndedAt.getTime()),
+  ]);
   if (erasedUntil && startedAt < erasedUntil && visit.distanceM !== null)
     return visit;
-  const fixes = await loadFixes(
-    tx,
-    driverId,
-    startedAt.getTime(),
-    driveEndedAt.getTime()
-  );
   return { ...visit, distanceM: distanceDrivenM(fixes) };
 }
 
@@ -40,8 +39,9 @@ export const loadVisitsFor = ({ tx, orgId }: OrgChange, events: NewEvent[]) =>
     events.filter(bearsOnVisits).map(event => event.taskId)
   );
 
-export async function saveVisits(
-  { tx, timedVisits }: OrgChange,
+/** The visits that the events change, as they are to be stored. */
+export async function visitsAfter(
+  { tx, orgId, afterCommit }: OrgChange,
   stored: Map<string, VisitRow[]>,
   events: NewEvent[],
   tasks: Map<string, TaskRow>,
@@ -63,17 +63,13 @@ export async function saveVisits(
     const sameDrive =
       visit.driveEndedAt?.getTime() === before?.driveEndedAt?.getTime();
     const doorSeconds = secondsAtDoor(visit, requireTask(tasks, visit.taskId));
-    if (visit.endedAt && doorSeconds !== visit.doorSeconds)
-      timedVisits.push(visit.endedAt);
-    changed.push({
-      ...(sameDrive ? visit : await measureVisit(tx, visit)),
-      doorSeconds,
-    });
+    const { endedAt } = visit;
+    if (endedAt && doorSeconds !== visit.doorSeconds)
+      afterCommit.push(changes => changes.emit('timed', { orgId, endedAt }));
+    const measured = sameDrive ? visit : await measureVisit(tx, visit);
+    changed.push(withPlan({ ...measured, doorSeconds }, routes));
   }
-  await writeVisits(
-    tx,
-    changed.map(visit => withPlan(visit, routes))
-  );
+  return changed;
 }
 
 /** For points of that period that came late, or were found to be off shift. */
@@ -95,5 +91,5 @@ export async function remeasureVisits(
     );
   const measured = [];
   for (const visit of driven) measured.push(await measureVisit(tx, visit));
-  await writeVisits(tx, measured);
+  await writeAll(tx, [upsertVisits(measured)]);
 }

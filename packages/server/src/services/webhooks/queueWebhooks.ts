@@ -127,7 +127,10 @@ export async function queueWebhooks(
     ({ id, shopId }) =>
       messagesFor(shopId, record).map(message => newDelivery(id, message, now))
   );
-  for (const { webhookId } of deliveries) change.webhookIds.add(webhookId);
+  for (const id of new Set(deliveries.map(({ webhookId }) => webhookId)))
+    change.afterCommit.push(changes =>
+      changes.emit('deliveries', { id, orgId })
+    );
   for (const rows of inSlices(deliveries, ROWS_AT_ONCE))
     await insertDeliveries(tx, rows);
 }

@@ -120,21 +120,25 @@ export async function updateWebhook(
   { url, paused }: ParsedInput<Api['update']>['body']
 ) {
   if (url) await checkUrl(context, url);
-  return changeOrg(context, actor.orgId, async ({ tx, now, webhookIds }) => {
-    const { pausedAt } = await requireWebhook(tx, actor, id);
-    const save = (fields: Partial<typeof webhooks.$inferInsert>) =>
-      tx.update(webhooks).set(fields).where(isOwn(actor, id));
-    if (paused ?? pausedAt) await save({ url, pausedAt: pausedAt ?? now });
-    else {
-      await save({ url, pausedAt: null, failingSince: null });
-      await tx
-        .update(deliveries)
-        .set({ dueAt: now, failures: 0 })
-        .where(and(eq(deliveries.webhookId, id), isUndelivered));
-      webhookIds.add(id);
+  return changeOrg(
+    context,
+    actor.orgId,
+    async ({ tx, orgId, now, afterCommit }) => {
+      const { pausedAt } = await requireWebhook(tx, actor, id);
+      const save = (fields: Partial<typeof webhooks.$inferInsert>) =>
+        tx.update(webhooks).set(fields).where(isOwn(actor, id));
+      if (paused ?? pausedAt) await save({ url, pausedAt: pausedAt ?? now });
+      else {
+        await save({ url, pausedAt: null, failingSince: null });
+        await tx
+          .update(deliveries)
+          .set({ dueAt: now, failures: 0 })
+          .where(and(eq(deliveries.webhookId, id), isUndelivered));
+        afterCommit.push(changes => changes.emit('deliveries', { id, orgId }));
+      }
+      return onlyRow(await selectWebhooks(tx, isOwn(actor, id)));
     }
-    return onlyRow(await selectWebhooks(tx, isOwn(actor, id)));
-  });
+  );
 }
 
 /** Under the firm's lock, so that no change is queueing a delivery for it. */

@@ -1,7 +1,6 @@
 // Gives changed routes their figures, shortly after the change and outside the organisation's lock.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { toIso } from '@vanward/shared';
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { changeOrg } from '../../../db/changeOrg';
 import {
@@ -11,9 +10,8 @@ import {
   type Database,
   type Queryable,
 } from '../../../db/database';
-import { members } from '../../../db/schema';
-import { loadRoutes, writeRoutes } from '../../rows/routeRows';
-import { selectMembers } from '../../rows/memberRows';
+import { loadRoutes, writeRoute } from '../../rows/routeRows';
+import { readMember } from '../../rows/memberRows';
 import { loadDriverDays } from '../driverDays';
 import { BEGIN_CLAIMS, claimRoutes, type ClaimedRoute } from './claims';
 import { keepPlan } from './keepPlan';
@@ -143,8 +141,8 @@ export class RouteMeasurer {
     const { db, roads, turns } = this.context;
     const { orgId, driverId, date } = claimed;
     await turns.giveWay(orgId);
-    const driver = await selectMembers(db, eq(members.id, driverId));
-    const day = onlyRow(await loadDriverDays(db, orgId, driver, date));
+    const driver = await readMember(db, driverId);
+    const day = onlyRow(await loadDriverDays(db, orgId, [driver], date));
     if (day.route?.seq !== claimed.seq) return;
     if (day.route.measured) return keepPlan(this.context, day);
     const figures = await measureDay(roads, day);
@@ -154,9 +152,14 @@ export class RouteMeasurer {
       const route = onlyRow(await loadRoutes(tx, [claimed]));
       // A new order, pin, vehicle or place stamps the route anew, and wakes the measurer again.
       if (route.seq === claimed.seq)
-        await writeRoutes(change, [
-          { ...route, ...figures, steps, pace: day.pace, measured: true, seq },
-        ]);
+        writeRoute(change, {
+          ...route,
+          ...figures,
+          steps,
+          pace: day.pace,
+          measured: true,
+          seq,
+        });
     });
   }
 }

@@ -13,7 +13,7 @@ import { onlyRow } from '../../../db/database';
 import type { RoutePlan } from '../../../db/schema';
 import { readOrganisation } from '../../rows/organisationRows';
 import { loadRoutes, writePlan, type RouteRow } from '../../rows/routeRows';
-import { loadVisits, writeVisits, type VisitRow } from '../../rows/visitRows';
+import { loadVisits, upsertVisits, type VisitRow } from '../../rows/visitRows';
 import { withPlan } from '../../visits/plannedStops';
 import { lastFixOf, type DriverDay } from '../driverDays';
 
@@ -72,16 +72,16 @@ export async function keepPlan(context: ServerContext, day: DriverDay) {
   const read = day.route!;
   const { orgId } = read;
   const { timezone } = await readOrganisation(context.db, orgId);
-  await changeOrg(context, orgId, async ({ tx }) => {
+  await changeOrg(context, orgId, async change => {
+    const { tx } = change;
     const route = onlyRow(await loadRoutes(tx, [read]));
     if (route.seq !== read.seq || !route.departedAt || route.plan) return;
     const byTask = await loadVisits(tx, orgId, taskIdsOf(route.steps));
     const visits = [...byTask.values()].flat();
     const plan = planOf(day, route, visits, timezone);
     await writePlan(tx, { ...route, plan });
-    await writeVisits(
-      tx,
-      visits.map(visit => withPlan(visit, [{ ...route, plan }]))
+    change.write(
+      upsertVisits(visits.map(visit => withPlan(visit, [{ ...route, plan }])))
     );
   });
 }
