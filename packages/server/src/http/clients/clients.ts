@@ -21,7 +21,7 @@ export const clientRoutes = [
   serve(clientApi.suggest, async ({ context, actor, query }) => ({
     clients: await suggestClients(context.db, actor.orgId, query.q),
   })),
-  serve(clientApi.create, ({ context, actor, body }) =>
+  serveChange(clientApi.create, ({ context, actor, body }) =>
     createClient(context, actor, body)
   ),
   serveChange(clientApi.saveFromTask, ({ context, actor, params }) =>

@@ -1,12 +1,12 @@
 // Shifts, points and a driver's own trail.
 import { locationApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import { receivePoints } from '../../services/locations/points';
 import { setShift } from '../../services/locations/shifts';
 import { readTrail } from '../../services/locations/trail';
 
 export const locationRoutes = [
-  serve(locationApi.setShift, ({ context, actor, body }) =>
+  serveChange(locationApi.setShift, ({ context, actor, body }) =>
     setShift(context, actor, body)
   ),
   serve(locationApi.send, ({ context, actor, body }) =>

@@ -1,6 +1,6 @@
 // Webhooks and their log.
 import { webhookApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import { sendAgain, sendTest } from '../../services/webhooks/sendByHand';
 import {
   createWebhook,
@@ -14,13 +14,13 @@ export const webhookRoutes = [
   serve(webhookApi.list, async ({ context, actor }) => ({
     webhooks: await listWebhooks(context, actor),
   })),
-  serve(webhookApi.create, ({ context, actor, body }) =>
+  serveChange(webhookApi.create, ({ context, actor, body }) =>
     createWebhook(context, actor, body)
   ),
-  serve(webhookApi.update, ({ context, actor, params, body }) =>
+  serveChange(webhookApi.update, ({ context, actor, params, body }) =>
     updateWebhook(context, actor, params.id, body)
   ),
-  serve(webhookApi.remove, ({ context, actor, params }) =>
+  serveChange(webhookApi.remove, ({ context, actor, params }) =>
     removeWebhook(context, actor, params.id)
   ),
   serve(webhookApi.test, ({ context, actor, params }) =>

@@ -1,6 +1,6 @@
 // API keys, and the senders that hold them.
 import { apiKeyApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import { listSenders } from '../../services/shops/senders';
 import {
   createApiKey,
@@ -12,10 +12,10 @@ export const apiKeyRoutes = [
   serve(apiKeyApi.list, async ({ context, actor }) => ({
     keys: await listApiKeys(context, actor),
   })),
-  serve(apiKeyApi.create, ({ context, actor, body }) =>
+  serveChange(apiKeyApi.create, ({ context, actor, body }) =>
     createApiKey(context, actor, body)
   ),
-  serve(apiKeyApi.revoke, ({ context, actor, params }) =>
+  serveChange(apiKeyApi.revoke, ({ context, actor, params }) =>
     revokeApiKey(context, actor, params.id)
   ),
   serve(apiKeyApi.listSenders, async ({ context, actor }) => ({

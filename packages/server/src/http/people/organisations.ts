@@ -1,6 +1,6 @@
 // Organisations.
 import { organisationApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import { removeLogo, setLogo } from '../../services/files/logo';
 import { downloadOrganisation } from '../../services/organisationData/download';
 import { eraseOrganisation } from '../../services/organisationData/erase';
@@ -13,7 +13,7 @@ export const organisationRoutes = [
   serve(organisationApi.create, ({ context, user, body }) =>
     createOrganisation(context, user.id, body)
   ),
-  serve(organisationApi.update, ({ context, actor, body }) =>
+  serveChange(organisationApi.update, ({ context, actor, body }) =>
     updateOrganisation(context, actor, body)
   ),
   serve(organisationApi.setLogo, ({ context, actor, file }) =>

@@ -1,6 +1,6 @@
 // Members, their phones' diagnostics, and invites.
 import { diagnosticsApi, teamApi } from '@vanward/shared';
-import { serve } from '../../middleware/serve';
+import { serve, serveChange } from '../../middleware/serve';
 import { setDriverDate } from '../../services/team/driverDates';
 import {
   createInvite,
@@ -17,13 +17,13 @@ export const teamRoutes = [
   serve(teamApi.list, async ({ context, actor }) => ({
     members: await listTeam(context, actor),
   })),
-  serve(teamApi.update, ({ context, actor, params, body }) =>
+  serveChange(teamApi.update, ({ context, actor, params, body }) =>
     updateMember(context, actor, params.id, body)
   ),
-  serve(teamApi.setDay, ({ context, actor, params, body }) =>
+  serveChange(teamApi.setDay, ({ context, actor, params, body }) =>
     setDriverDate(context, actor, params, body)
   ),
-  serve(teamApi.clearDay, ({ context, actor, params }) =>
+  serveChange(teamApi.clearDay, ({ context, actor, params }) =>
     setDriverDate(context, actor, params, null)
   ),
   serve(teamApi.listInvites, async ({ context, actor }) => ({

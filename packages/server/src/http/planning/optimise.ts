@@ -1,6 +1,6 @@
 // Optimising one route, pricing moves, and finding a slot.
 import { bookingApi, optimiseApi } from '@vanward/shared';
-import { hangUpSignal, serve } from '../../middleware/serve';
+import { hangUpSignal, serve, serveChange } from '../../middleware/serve';
 import { bookOffer } from '../../services/booking/book';
 import { findOffers } from '../../services/booking/findOffers';
 import { rankDriversForTask } from '../../services/planning/offers/rankDrivers';
@@ -20,7 +20,7 @@ export const optimiseRoutes = [
   serve(bookingApi.offers, ({ context, actor, body }) =>
     findOffers(context, actor, body)
   ),
-  serve(bookingApi.book, ({ context, actor, body }) =>
+  serveChange(bookingApi.book, ({ context, actor, body }) =>
     bookOffer(context, actor, body)
   ),
 ];

@@ -1,6 +1,6 @@
 // Planning a whole day.
 import { planApi } from '@vanward/shared';
-import { hangUpSignal, serve } from '../../middleware/serve';
+import { hangUpSignal, serve, serveChange } from '../../middleware/serve';
 import { applyPlan, undoPlan } from '../../services/planning/plans/apply';
 import { moveInPlan } from '../../services/planning/plans/moveInPlan';
 import {
@@ -23,10 +23,10 @@ export const planRoutes = [
   serve(planApi.move, ({ context, actor, params, body }) =>
     moveInPlan(context, actor, params.id, body)
   ),
-  serve(planApi.apply, ({ context, actor, params, body }) =>
+  serveChange(planApi.apply, ({ context, actor, params, body }) =>
     applyPlan(context, actor, params.id, body.routes)
   ),
-  serve(planApi.undo, ({ context, actor, params, body }) =>
+  serveChange(planApi.undo, ({ context, actor, params, body }) =>
     undoPlan(context, actor, params.id, body.routes)
   ),
 ];

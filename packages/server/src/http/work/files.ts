@@ -1,7 +1,7 @@
 // Documents and proof.
 import { fileApi } from '@vanward/shared';
 import { sendFile } from '../../middleware/sendFile';
-import { hangUpSignal, serve } from '../../middleware/serve';
+import { hangUpSignal, serve, serveChange } from '../../middleware/serve';
 import { attachDocument, detachDocument } from '../../services/files/documents';
 import { locateFile } from '../../services/files/download';
 import { addProof, removePhoto } from '../../services/files/proofs';
@@ -10,7 +10,7 @@ export const fileRoutes = [
   serve(fileApi.attach, ({ context, actor, params, body, file }) =>
     attachDocument(context, actor, params.id, file, body.id)
   ),
-  serve(fileApi.detach, ({ context, actor, params }) =>
+  serveChange(fileApi.detach, ({ context, actor, params }) =>
     detachDocument(context, actor, params.id)
   ),
   serve(fileApi.addProof, ({ context, actor, params, body, file, response }) =>
@@ -23,7 +23,7 @@ export const fileRoutes = [
       hangUpSignal(response)
     )
   ),
-  serve(fileApi.removePhoto, ({ context, actor, params }) =>
+  serveChange(fileApi.removePhoto, ({ context, actor, params }) =>
     removePhoto(context, actor, params.id, params.photoId)
   ),
   serve(fileApi.download, async ({ context, actor, params, response }) =>

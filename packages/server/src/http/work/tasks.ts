@@ -14,7 +14,7 @@ import { updateTask } from '../../services/tasks/updateTasks';
 import { readExpectedTime } from '../../services/tracking/approach';
 
 export const taskRoutes = [
-  serve(taskApi.create, async ({ context, actor, body }) => {
+  serveChange(taskApi.create, async ({ context, actor, body }) => {
     await checkShopDrafts(context, actor, body);
     return createTask(context, actor, body);
   }),

@@ -10,6 +10,14 @@ const test = testWithFirm();
 const edit = (person, { id, version }, key: string, title = 'Crate') =>
   person.patch(`/tasks/${id}`, { version, title }).set('Idempotency-Key', key);
 
+async function isStoredWithAnswer({ context }, taskId: string) {
+  const { rowCount } = await context.db.$client.query(
+    'select from tasks join idempotent_writes kept on kept.xmin = tasks.xmin where tasks.id = $1',
+    [taskId]
+  );
+  return rowCount === 1;
+}
+
 test('an edit sent five times at once is made once, and a later repeat gets its answer', async ({
   firm,
   admin,
@@ -38,11 +46,24 @@ test('an edit and its answer are stored by one transaction', async ({
 }) => {
   const task = await firm.addTask();
   await edit(admin, task, 'key').expect(200);
-  const { rowCount } = await server.context.db.$client.query(
-    'select from tasks join idempotent_writes kept on kept.xmin = tasks.xmin where tasks.id = $1',
-    [task.id]
-  );
-  expect(rowCount).toBe(1);
+  expect(await isStoredWithAnswer(server, task.id)).toBe(true);
+});
+
+test('a new task is stored with its answer, which a repeat gets after the task has moved', async ({
+  server,
+  firm,
+  admin,
+}) => {
+  const { title, type, address, lat, lng, date } = await firm.addTask();
+  const [id, driverId] = [randomUUID(), firm.drivers[0].id];
+  const create = () =>
+    admin
+      .post('/tasks', { id, title, type, address, lat, lng, date, driverId })
+      .set('Idempotency-Key', 'key');
+  const { body } = await create().expect(201);
+  expect(await isStoredWithAnswer(server, id)).toBe(true);
+  await admin.patch(`/tasks/${id}`, { version: 1, driverId: null }).expect(200);
+  await create().expect(201, { ...body, driverId, routeIndex: 0 });
 });
 
 test('a late repeat that nothing would refuse changes nothing', async ({

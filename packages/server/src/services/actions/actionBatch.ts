@@ -1,10 +1,5 @@
 // What a batch of actions needs to know, read once, and what it changes, gathered for one write.
-import type {
-  ActionResult,
-  Checklist,
-  Proof,
-  TaskAction,
-} from '@vanward/shared';
+import type { TaskAction } from '@vanward/shared';
 import { and, eq, max, sql } from 'drizzle-orm';
 import { rowFinder, rowsInto } from '../../db/bulk';
 import { onlyRow, prepared } from '../../db/database';
@@ -23,22 +18,8 @@ import { readOrganisation } from '../rows/organisationRows';
 import { saveTasks } from '../tasks/saveTasks';
 import { loadTasks, requireTask, type TaskRow } from '../rows/taskRows';
 import type { Step } from '../visits/advanceVisits';
-import type { Holding } from './settle';
 
-export interface ActionBatch {
-  stored: Map<string, TaskRow>;
-  /** As the actions so far have left them. */
-  tasks: Map<string, TaskRow>;
-  histories: Map<string, NewEvent[]>;
-  holdings: Holding[];
-  proofs: Proof[];
-  checklists: Checklist[];
-  answers: Map<string, ActionResult>;
-  activeTaskId: string | null;
-  lastStepAt: Date | null;
-  steps: Step[];
-  newAnswers: ActionResult[];
-}
+type Answer = typeof actionResults.$inferSelect;
 
 const findAnswers = rowFinder(actionResults, ['memberId', 'id']);
 const findHoldings = rowFinder(
@@ -67,7 +48,7 @@ export async function loadBatch(
   { tx, orgId }: OrgChange,
   { memberId }: Actor,
   actions: TaskAction[]
-): Promise<ActionBatch> {
+) {
   const taskIds = [...new Set(actions.map(action => action.taskId))];
   const [stored, answered, progress, proofs] = await Promise.all([
     loadTasks(tx, orgId, taskIds),
@@ -101,23 +82,20 @@ export async function loadBatch(
     needsChecklists ? readOrganisation(tx, orgId) : null,
   ]);
   return {
-    ...onlyRow(progress),
     stored,
+    /** As the actions so far have left them. */
     tasks: new Map(stored),
-    histories,
+    histories: new Map<string, NewEvent[]>(histories),
     holdings,
     proofs,
     checklists: organisation?.checklists ?? [],
-    answers: new Map(
-      answered.map(({ id, status, message }) => [
-        id,
-        { id, status, message: message ?? undefined },
-      ])
-    ),
-    steps: [],
-    newAnswers: [],
+    answers: new Map(answered.map(answer => [answer.id, answer])),
+    newAnswers: [] as Answer[],
+    steps: [] as Step[],
+    ...onlyRow(progress),
   };
 }
+export type ActionBatch = Awaited<ReturnType<typeof loadBatch>>;
 
 const insertAnswers = rowsInto(actionResults);
 
@@ -130,17 +108,12 @@ export async function saveBatch(
   const edits = [...batch.stored.values()]
     .map(before => ({ before, after: requireTask(batch.tasks, before.id) }))
     .filter(edit => edit.after !== edit.before);
-  const answers = batch.newAnswers.map(({ message = null, ...answer }) => ({
-    ...answer,
-    memberId,
-    message,
-  }));
   // Money counts for whoever collected it, also on a task that is no longer theirs.
   if (batch.steps.some(step => step.byDriver && step.outcome?.amountCollected))
     change.driverIds.add(memberId);
   const { rows, routes } = await saveTasks(change, memberId, edits, {
     steps: batch.steps,
-    answers: insertAnswers(answers),
+    answers: insertAnswers(batch.newAnswers),
   });
   return { rows: [...new Map([...batch.stored, ...rows]).values()], routes };
 }

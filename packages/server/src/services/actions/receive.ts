@@ -3,7 +3,6 @@ import {
   inLocale,
   isOpen,
   withClockSet,
-  type ActionResult,
   type TaskAction,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
@@ -67,19 +66,14 @@ function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
 }
 
 /** An action that was sent before gets its first answer again. */
-function answerAction(receipt: Receipt, action: TaskAction): ActionResult {
+function answerAction(receipt: Receipt, action: TaskAction) {
   const { answers, newAnswers } = receipt.batch;
+  const { memberId, locale } = receipt.actor;
   const earlier = answers.get(action.id);
   if (earlier) return earlier;
   const verdict = takeAction(receipt, action);
-  const answer = {
-    id: action.id,
-    status: verdict.status,
-    message:
-      verdict.status === 'applied'
-        ? undefined
-        : inLocale(receipt.actor.locale, verdict.words),
-  };
+  const message = 'words' in verdict ? inLocale(locale, verdict.words) : null;
+  const answer = { memberId, id: action.id, status: verdict.status, message };
   answers.set(action.id, answer);
   newAnswers.push(answer);
   return answer;
@@ -104,9 +98,11 @@ async function takeRun(
   actions: TaskAction[]
 ) {
   const batch = await loadBatch(change, actor, actions);
-  const results = actions.map(action =>
-    answerAction({ batch, actor, era, now: change.now }, action)
-  );
+  const receipt = { batch, actor, era, now: change.now };
+  const results = actions.map(action => {
+    const { id, status, message } = answerAction(receipt, action);
+    return { id, status, message: message ?? undefined };
+  });
   const saved = await saveBatch(change, actor, batch);
   const [step] = batch.steps;
   if (step?.type !== 'mistake') return { results, ...saved };

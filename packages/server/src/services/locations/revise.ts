@@ -3,7 +3,7 @@ import { and, between, desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { locationPoints, positions } from '../../db/schema';
 import type { OrgChange } from '../../db/changeOrg';
-import { remeasureVisits } from '../visits/saveVisits';
+import { remeasureVisits } from '../visits/visitChanges';
 
 /** A shift includes the moments at which it starts and ends. */
 export const wasOnShift = (

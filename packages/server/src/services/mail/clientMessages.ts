@@ -50,7 +50,7 @@ export function messageTo(
 }
 
 /** The message that tells of each state, and for how many hours after the tap that is worth telling. */
-const NEWS: Partial<
+const MESSAGE_OF_STATE: Partial<
   Record<TaskState, { kind: keyof typeof MESSAGE_SWITCHES; hours: number }>
 > = {
   en_route: { kind: 'on_the_way', hours: 1 },
@@ -59,11 +59,11 @@ const NEWS: Partial<
 };
 
 /** The kind of message that the task's last step still calls for, if any. */
-export function newsOf(task: TaskRow, nowMs: number) {
-  const news = NEWS[task.state];
-  if (!news || isMistake(task)) return null;
-  return nowMs - task.stateAt.getTime() < news.hours * HOUR_MS
-    ? news.kind
+export function messageDueFor(task: TaskRow, nowMs: number) {
+  const message = MESSAGE_OF_STATE[task.state];
+  if (!message || isMistake(task)) return null;
+  return nowMs - task.stateAt.getTime() < message.hours * HOUR_MS
+    ? message.kind
     : null;
 }
 
@@ -86,7 +86,7 @@ export async function queueStepMessages(
       !event.recorded &&
       event.fromState !== event.toState &&
       event.toState === task.state &&
-      NEWS[task.state] &&
+      MESSAGE_OF_STATE[task.state] &&
       contactOf(task, canText)
   );
   if (steps.length === 0) return;
@@ -98,7 +98,7 @@ export async function queueStepMessages(
   await queueMails(
     change,
     [...tasks].flatMap(task => {
-      const kind = newsOf(task, moment.nowMs);
+      const kind = messageDueFor(task, moment.nowMs);
       return kind && organisation[MESSAGE_SWITCHES[kind]]
         ? messageTo(task, kind, canText)
         : [];

@@ -22,7 +22,7 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { mails, trackingLinks } from '../../db/schema';
-import { contactOf, newsOf, occasionOf } from '../mail/clientMessages';
+import { contactOf, messageDueFor, occasionOf } from '../mail/clientMessages';
 import type { MailRow, MailWriter } from '../mail/outgoing';
 import { momentOf } from '../planning/driverDays';
 import { readOrganisation } from '../rows/organisationRows';
@@ -59,7 +59,7 @@ async function timesFor(
   const holds =
     kind === 'running_late'
       ? arrivalAt && secondsPastDue(task, toMillis(arrivalAt)) > 0
-      : kind === newsOf(row, nowMs);
+      : kind === messageDueFor(row, nowMs);
   if (!holds) return null;
   const at = isNotReached(task.state) ? arrivalAt : task.stateAt;
   return at ? { time: inLocale(locale, () => formatTime(at, timezone)) } : {};

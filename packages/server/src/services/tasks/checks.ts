@@ -35,20 +35,14 @@ const arePair = (a: Linked, b: Linked) =>
 async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
   const named = givenNew(edits, 'reference');
   if (named.length === 0) return;
+  const { id, pickupId, reference, date, senderId, fromShop } = tasks;
   const isAmongNamed = (field: 'reference' | 'date') =>
     isAmong(
       tasks[field],
       named.map(task => task[field])
     );
   const rows = await tx
-    .select({
-      id: tasks.id,
-      pickupId: tasks.pickupId,
-      reference: tasks.reference,
-      date: tasks.date,
-      senderId: tasks.senderId,
-      fromShop: tasks.fromShop,
-    })
+    .select({ id, pickupId, reference, date, senderId, fromShop })
     .from(tasks)
     .where(
       and(
@@ -59,13 +53,8 @@ async function checkReferences({ tx, orgId }: OrgChange, edits: TaskEdit[]) {
       )
     );
   const holders = new Map<string, Linked[]>();
-  function holdersOf({
-    date,
-    reference,
-    fromShop,
-    senderId,
-  }: (typeof rows)[number]) {
-    const key = `${date} ${fromShop ? senderId : 'firm'} ${reference}`;
+  function holdersOf(task: (typeof rows)[number]) {
+    const key = `${task.date} ${task.fromShop ? task.senderId : 'firm'} ${task.reference}`;
     if (!holders.has(key)) holders.set(key, []);
     return holders.get(key)!;
   }

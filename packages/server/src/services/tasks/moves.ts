@@ -22,10 +22,10 @@ import {
   type TaskRow,
 } from '../rows/taskRows';
 import { completeEdits } from './applyEdits';
-import { byRule, staleTask } from './buildTask';
+import { staleTask } from './buildTask';
 import { checkDrivers } from './checks';
 import { pinsForNewAddresses } from './movePins';
-import { loadBoard } from './placeEdits';
+import { runOnBoard } from './placeEdits';
 import { saveTasks } from './saveTasks';
 
 const findRoutes = rowFinder(routes, ['orgId', 'id']);
@@ -77,10 +77,10 @@ function daysReached(request: BoardChange, stored: Map<string, TaskRow>) {
 /** Gives the named tasks, any that followed them, and the routes that they left or joined. */
 export async function applyBoardChange(
   change: OrgChange,
-  actor: Pick<Actor, 'memberId' | 'timezone'>,
+  { memberId, timezone }: Pick<Actor, 'memberId' | 'timezone'>,
   request: BoardChange
 ) {
-  const { tx, orgId, now } = change;
+  const { tx, orgId } = change;
   const { moves = [], orders = [] } = request;
   const fields = request.edits?.map(edit => edit.fields) ?? [];
   const named = tasksNamedIn(request);
@@ -99,21 +99,19 @@ export async function applyBoardChange(
     ),
   ]);
 
-  const { board, changesTo } = await loadBoard(change, {
+  const reach = {
     tasks: [...stored.values()],
     days: daysReached(request, stored),
     pickupIds: fields.flatMap(({ pickupId }) => pickupId ?? []),
-  });
-  const moment = { timezone: actor.timezone, nowMs: now.getTime() };
-  const placed = changesTo(byRule(() => applyChange(board, request, moment)));
-  const edits = await completeEdits(change, actor.timezone, placed.edits);
-  const saved = await saveTasks(change, actor.memberId, edits, placed);
+  };
+  const placed = await runOnBoard(change, timezone, reach, (board, moment) =>
+    applyChange(board, request, moment)
+  );
+  const edits = await completeEdits(change, timezone, placed.edits);
+  const saved = await saveTasks(change, memberId, edits, placed);
+  const rows = [...new Map([...stored, ...saved.rows]).values()];
   return {
-    tasks: await showTasks(
-      tx,
-      [...new Map([...stored, ...saved.rows]).values()],
-      saved.routes
-    ),
+    tasks: await showTasks(tx, rows, saved.routes),
     routes: saved.routes.map(showRoute),
   };
 }

@@ -7,14 +7,14 @@ import {
   taskIdsOf,
   WINDOW_FIELDS,
   type Board,
+  type Moment,
   type RouteDay,
 } from '@vanward/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { members } from '../../db/schema';
-import type { RouteOrder } from '../routes/arrange';
 import { selectMembers } from '../rows/memberRows';
-import { loadRoutes, showRoute, type RouteRow } from '../rows/routeRows';
+import { loadRoutes, showRoute } from '../rows/routeRows';
 import {
   loadTasks,
   showTask,
@@ -30,12 +30,8 @@ interface Reach {
   /** The routes that they may join, and the pickups that they may be linked to. */
   days: RouteDay[];
   pickupIds: string[];
-}
-
-interface Placed {
-  edits: TaskEdit[];
-  routes?: RouteRow[];
-  orders?: RouteOrder[];
+  /** Those that were made before the rule runs. */
+  edits?: TaskEdit[];
 }
 
 const tableOf = <Item>(items: Item[], keyOf: (item: Item) => string) =>
@@ -47,9 +43,14 @@ async function loadDrivers({ tx, orgId }: OrgChange, days: RouteDay[]) {
   return ids.length > 0 ? selectMembers(tx, isNamed) : [];
 }
 
-/** The caller vouches that the days' drivers are of its organisation. */
-export async function loadBoard(change: OrgChange, reach: Reach) {
-  const { tx, orgId } = change;
+/** Gives what to save for the board to become what `rule` makes of it. The caller vouches that the days' drivers are its firm's. */
+export async function runOnBoard(
+  change: OrgChange,
+  timezone: string,
+  reach: Reach,
+  rule: (board: Board, moment: Moment) => Board
+) {
+  const { tx, orgId, now } = change;
   const linkedIds = reach.tasks.flatMap(task => task.pickupId ?? []);
   const [pickups, drops] = await Promise.all([
     loadTasks(tx, orgId, [...reach.pickupIds, ...linkedIds]),
@@ -76,19 +77,22 @@ export async function loadBoard(change: OrgChange, reach: Reach) {
     routes: tableOf(routes.map(showRoute), routeKey),
     drivers: tableOf(drivers, driver => driver.id),
   };
+  const next = byRule(() => rule(board, { timezone, nowMs: now.getTime() }));
 
-  /** What to save for the stored tasks and the routes to become `next`. */
-  function changesTo(next: Board) {
-    const orders = Object.values(next.routes).filter(
+  const edits = new Map(reach.edits?.map(edit => [edit.after.id, edit]));
+  for (const [id, before] of rows)
+    if (!edits.has(id) && next.tasks[id] !== board.tasks[id])
+      edits.set(id, { before, after: before });
+  return {
+    edits: Array.from(edits.values(), ({ before, after }) => ({
+      before,
+      after: rowWith(after, showTask(after), next.tasks[after.id]!),
+    })),
+    routes,
+    orders: Object.values(next.routes).filter(
       route => route !== board.routes[routeKey(route)]
-    );
-    const edits = [...rows].flatMap(([id, before]): TaskEdit[] => {
-      const after = rowWith(before, board.tasks[id]!, next.tasks[id]!);
-      return after === before ? [] : [{ before, after }];
-    });
-    return { edits, routes, orders };
-  }
-  return { board, changesTo };
+    ),
+  };
 }
 
 /** Any other edit leaves every route and every other task as it is, or adds a plain task to the end of one. */
@@ -110,28 +114,20 @@ function needsPlacing({ before, after }: TaskEdit) {
 }
 
 /** Gives the edits, with those of pairs that follow them, and the routes with each task in its place. */
-export async function placeEdits(
+export function placeEdits(
   change: OrgChange,
   timezone: string,
   edits: TaskEdit[]
-): Promise<Placed> {
-  if (!edits.some(needsPlacing)) return { edits };
-  const { board, changesTo } = await loadBoard(change, {
+) {
+  if (!edits.some(needsPlacing)) return { edits, orders: [] };
+  const edited = edits.map(edit => showTask(edit.after));
+  const reach = {
     tasks: edits.flatMap(edit => edit.before ?? []),
-    days: edits.map(edit => edit.after),
-    pickupIds: edits.flatMap(edit => edit.after.pickupId ?? []),
-  });
-  const shown = edits.map(edit => showTask(edit.after));
-  const moment = { timezone, nowMs: change.now.getTime() };
-  const next = byRule(() => placeTasks(board, shown, moment));
-
-  const own = new Map(
-    edits.map(({ before, after }, index) => [
-      after.id,
-      { before, after: rowWith(after, shown[index]!, next.tasks[after.id]!) },
-    ])
+    days: edited,
+    pickupIds: edited.flatMap(task => task.pickupId ?? []),
+    edits,
+  };
+  return runOnBoard(change, timezone, reach, (board, moment) =>
+    placeTasks(board, edited, moment)
   );
-  const placed = changesTo(next);
-  const followers = placed.edits.filter(edit => !own.has(edit.after.id));
-  return { ...placed, edits: [...own.values(), ...followers] };
 }

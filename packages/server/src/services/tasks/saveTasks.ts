@@ -10,7 +10,8 @@ import { requireTask, type TaskEdit, type TaskRow } from '../rows/taskRows';
 import { upsertVisits } from '../rows/visitRows';
 import { indexEdits } from '../search/entries';
 import type { Step } from '../visits/advanceVisits';
-import { loadVisitsFor, visitsAfter } from '../visits/saveVisits';
+import { withPlan } from '../visits/plannedStops';
+import { visitsAfter } from '../visits/visitChanges';
 import { eventsOf } from './changeRecord';
 import { queueFollowUps } from './followUps';
 import { withLinkedEdits } from './linkedTasks';
@@ -98,10 +99,9 @@ export async function saveTasks(
   const days = edits.flatMap(({ before, after }) => [before ?? after, after]);
   const [routes, visits] = await Promise.all([
     known ?? loadRoutes(tx, days),
-    loadVisitsFor(change, events),
+    visitsAfter(change, record),
   ]);
   const newRoutes = await routesAfter(change, routes, orders, edits, record);
-  const newVisits = await visitsAfter(change, visits, events, rows, routes);
 
   for (const { driverId } of [...rows.values(), ...newRoutes])
     if (driverId) change.driverIds.add(driverId);
@@ -116,7 +116,7 @@ export async function saveTasks(
     insertHoldings(
       edits.flatMap(edit => endedHolding(edit, byMemberId, seq) ?? [])
     ),
-    upsertVisits(newVisits),
+    upsertVisits(visits.map(visit => withPlan(visit, routes))),
     upsertRoutes(newRoutes),
     indexEdits(edits),
     answers

@@ -5,14 +5,11 @@ import { writeAll } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { visits } from '../../db/schema';
-import { isTransition, type NewEvent } from '../rows/eventRows';
-import type { RouteRow } from '../rows/routeRows';
-import { requireTask, type TaskRow } from '../rows/taskRows';
+import { isTransition, type RecordedChange } from '../rows/eventRows';
 import { loadFixes, settleTrail } from '../rows/trailRows';
 import { loadVisits, upsertVisits, type VisitRow } from '../rows/visitRows';
 import { advanceVisits } from './advanceVisits';
 import { secondsAtDoor } from './doorTime';
-import { withPlan } from './plannedStops';
 
 /** A drive whose points have begun to expire keeps the distance that it has. */
 async function measureVisit(tx: Queryable, visit: VisitRow) {
@@ -29,45 +26,33 @@ async function measureVisit(tx: Queryable, visit: VisitRow) {
 }
 
 /** Assigning a waiting task, or taking it away, touches no visit. */
-const bearsOnVisits = (event: NewEvent) =>
+const bearsOnVisits = ({ event }: RecordedChange) =>
   'booking' in event || (isTransition(event) && isActive(event.fromState));
 
-export const loadVisitsFor = ({ tx, orgId }: OrgChange, events: NewEvent[]) =>
-  loadVisits(
-    tx,
-    orgId,
-    events.filter(bearsOnVisits).map(event => event.taskId)
-  );
-
-/** The visits that the events change, as they are to be stored. */
+/** The visits that the record changes, as they are to be stored. */
 export async function visitsAfter(
   { tx, orgId, afterCommit }: OrgChange,
-  stored: Map<string, VisitRow[]>,
-  events: NewEvent[],
-  tasks: Map<string, TaskRow>,
-  routes: RouteRow[]
+  record: RecordedChange[]
 ) {
+  const bearing = record.filter(bearsOnVisits);
+  const tasks = new Map(bearing.map(({ task }) => [task.id, task]));
+  const stored = await loadVisits(tx, orgId, [...tasks.keys()]);
   const advanced = new Map(stored);
-  for (const event of events.filter(bearsOnVisits)) {
-    const task = requireTask(tasks, event.taskId);
-    advanced.set(
-      task.id,
-      advanceVisits(advanced.get(task.id) ?? [], event, task)
-    );
-  }
+  for (const { event, task } of bearing)
+    advanced.set(task.id, advanceVisits(advanced.get(task.id)!, event, task));
 
   const changed: VisitRow[] = [];
   for (const visit of [...advanced.values()].flat()) {
-    const before = stored.get(visit.taskId)?.[visit.number - 1];
+    const { taskId, number, driveEndedAt, endedAt } = visit;
+    const before = stored.get(taskId)?.[number - 1];
     if (visit === before) continue;
     const sameDrive =
-      visit.driveEndedAt?.getTime() === before?.driveEndedAt?.getTime();
-    const doorSeconds = secondsAtDoor(visit, requireTask(tasks, visit.taskId));
-    const { endedAt } = visit;
+      driveEndedAt?.getTime() === before?.driveEndedAt?.getTime();
+    const measured = sameDrive ? visit : await measureVisit(tx, visit);
+    const doorSeconds = secondsAtDoor(visit, tasks.get(taskId)!);
     if (endedAt && doorSeconds !== visit.doorSeconds)
       afterCommit.push(changes => changes.emit('timed', { orgId, endedAt }));
-    const measured = sameDrive ? visit : await measureVisit(tx, visit);
-    changed.push(withPlan({ ...measured, doorSeconds }, routes));
+    changed.push({ ...measured, doorSeconds });
   }
   return changed;
 }
