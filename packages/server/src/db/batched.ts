@@ -4,7 +4,8 @@ import DataLoader from 'dataloader';
 import { memoize } from '../memoize';
 import type { Queryable } from './database';
 
-const MAX_BATCH_SIZE = 50;
+/** A larger batch would keep one of PostgreSQL's processes busy while all of its callers wait. */
+const MAX_BATCH_SIZE = 16;
 
 /**
  * A batch holds the items that arrive while the batch before it runs, so a lone

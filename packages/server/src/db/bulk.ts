@@ -56,13 +56,13 @@ function givenRows(columns: Columns, name: string) {
 }
 
 /** Turns a table's instants, which JSON holds as text, back into dates. */
-function dateReviver(table: PgTable) {
+function dateReviver<Table extends PgTable>(table: Table) {
   const instants = columnsOf(table).flatMap(([key, column]) =>
     column.dataType === 'date' ? key : []
   );
   return (row: Record<string, unknown>) => {
     for (const key of instants) row[key] &&= new Date(row[key] as string);
-    return row;
+    return row as Table['$inferSelect'];
   };
 }
 
@@ -76,37 +76,48 @@ export function rowFinder<
   Table extends PgTable,
   Key extends keyof Table['$inferSelect'],
 >(table: Table, key: Key[], order?: PgColumn[]) {
-  type Row = Table['$inferSelect'];
-  const name = getTableName(table);
-  const columns = columnsOf(table).filter(([field]) =>
-    key.includes(field as Key)
+  const columns = columnsOf(table);
+  const keyColumns = columns.filter(([field]) => key.includes(field as Key));
+  const isGiven = keyColumns.map(([field, column]) =>
+    eq(column, sql`given.${sql.identifier(field)}`)
   );
-  const isGiven = and(
-    ...columns.map(([field, column]) =>
-      eq(column, sql`given.${sql.identifier(field)}`)
-    )
+  const fields = Object.fromEntries(
+    columns.map(([field, column]) => [field, sql`${column}`.as(field)])
   );
-  const statement = prepared(db => {
-    const fields = Object.fromEntries(
-      columnsOf(table).map(([field, column]) => [
-        field,
-        sql`${column}`.as(field),
-      ])
+  const revive = dateReviver(table);
+
+  /** The rows as a table named `found`, for the keys in a placeholder or those that a query selects. */
+  function lookUp(db: Queryable, keys: string | SQL) {
+    // An unknown limit is taken for few keys. For the usual guess of 100, a growing table is planned anew at each call.
+    const given =
+      typeof keys === 'string'
+        ? sql`select * from ${givenRows(keyColumns, keys)} limit (select null::int)`
+        : keys;
+    const matches = db
+      .select(fields)
+      .from<PgTable>(table)
+      .where(and(...isGiven));
+    return sql`(${given}) given cross join lateral ${order ? matches.orderBy(...order) : matches.limit(1)} found`;
+  }
+
+  /** The same as one value, so that a statement can read several tables. */
+  const asList = (db: Queryable, keys: string | SQL) =>
+    sql`(select coalesce(json_agg(found), '[]') from ${lookUp(db, keys)})`.mapWith(
+      (rows: Record<string, unknown>[]) => rows.map(revive)
     );
-    const matches = db.select(fields).from<PgTable>(table).where(isGiven);
-    return db
-      .select({ row: sql`to_json(found)`.mapWith(dateReviver(table)) })
-      .from(givenRows(columns, 'keys'))
-      .crossJoinLateral(
-        (order ? matches.orderBy(...order) : matches.limit(1)).as('found')
-      )
-      .prepare(`find_${name}_by_${key.join('_')}`);
-  });
-  return async (db: Queryable, keys: Pick<Row, Key>[]): Promise<Row[]> => {
+
+  const statement = prepared(db =>
+    db
+      .select({ row: sql`to_json(found)`.mapWith(revive) })
+      .from(lookUp(db, 'keys'))
+      .prepare(`find_${getTableName(table)}_by_${key.join('_')}`)
+  );
+  async function find(db: Queryable, keys: Pick<Table['$inferSelect'], Key>[]) {
     if (keys.length === 0) return [];
     const found = await statement(db).execute({ keys: JSON.stringify(keys) });
-    return found.map(({ row }) => row);
-  };
+    return found.map(({ row }): Table['$inferSelect'] => row);
+  }
+  return Object.assign(find, { lookUp, asList });
 }
 
 const newValues = (table: PgTable): Record<string, SQL> =>

@@ -69,7 +69,11 @@ const turnTaker =
   <Result>(queue: Queue, work: () => Promise<Result>) =>
     queue && actor
       ? turns[queue].run(
-          { orgId: actor.orgId, signal: hangUpSignal(response) },
+          {
+            orgId: actor.orgId,
+            // Points are worth storing even if their sender has gone.
+            signal: queue === 'locations' ? undefined : hangUpSignal(response),
+          },
           work
         )
       : work();

@@ -2,7 +2,7 @@
 import { toIso, toMillis, type Instant } from '../time';
 
 /** A phone that has lost the time counts on from 1970, 2000 or the like. */
-const EARLIEST = '2020-01-01T00:00:00Z';
+const EARLIEST_MS = toMillis('2020-01-01T00:00:00Z');
 
 /** The nearest moment to `at` that is neither in the future nor before `notBefore`. */
 export const believableTime = (
@@ -13,11 +13,11 @@ export const believableTime = (
   new Date(
     Math.min(
       now.getTime(),
-      Math.max(toMillis(at), toMillis(notBefore ?? EARLIEST))
+      Math.max(toMillis(at), toMillis(notBefore ?? EARLIEST_MS))
     )
   );
 
-export const isUnset = (at: Instant) => toMillis(at) < toMillis(EARLIEST);
+export const isUnset = (at: Instant) => toMillis(at) < EARLIEST_MS;
 
 /** For a time with no others beside it: an unset clock gives the time of receipt. */
 export const believableLoneTime = (at: Instant, now: Date) =>

@@ -53,9 +53,10 @@ test('a new task is stored with its answer, which a repeat gets after the task h
   server,
   firm,
   admin,
+  ana,
 }) => {
   const { title, type, address, lat, lng, date } = await firm.addTask();
-  const [id, driverId] = [randomUUID(), firm.drivers[0].id];
+  const [id, driverId] = [randomUUID(), ana.id];
   const create = () =>
     admin
       .post('/tasks', { id, title, type, address, lat, lng, date, driverId })

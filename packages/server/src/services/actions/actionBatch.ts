@@ -16,7 +16,9 @@ import type { OrgChange } from '../../db/changeOrg';
 import { loadHistories, type NewEvent } from '../rows/eventRows';
 import { readOrganisation } from '../rows/organisationRows';
 import { saveTasks } from '../tasks/saveTasks';
-import { loadTasks, requireTask, type TaskRow } from '../rows/taskRows';
+import { groupByTask } from '../rows/byTask';
+import { byId, requireTask, tasksAndRoutes } from '../rows/taskRows';
+import { findVisitsOfTasks } from '../rows/visitRows';
 import type { Step } from '../visits/advanceVisits';
 
 type Answer = typeof actionResults.$inferSelect;
@@ -28,7 +30,7 @@ const findHoldings = rowFinder(
   [pastHoldings.untilVersion]
 );
 
-const driverProgress = prepared(db => {
+const batchRows = prepared(db => {
   const memberId = sql.placeholder('memberId');
   const activeTask = db
     .select({ id: tasks.id })
@@ -36,12 +38,15 @@ const driverProgress = prepared(db => {
     .where(and(eq(tasks.driverId, memberId), isUnderWay(tasks.state)));
   return db
     .select({
+      ...tasksAndRoutes(db),
+      visits: findVisitsOfTasks.asList(db, 'tasks'),
+      answers: findAnswers.asList(db, 'actions'),
       lastStepAt: max(taskEvents.at),
       activeTaskId: sql<string | null>`${activeTask}`,
     })
     .from(taskEvents)
     .where(and(eq(taskEvents.memberId, memberId), sql`${taskEvents.byDriver}`))
-    .prepare('driver_progress');
+    .prepare('action_batch');
 });
 
 export async function loadBatch(
@@ -50,17 +55,19 @@ export async function loadBatch(
   actions: TaskAction[]
 ) {
   const taskIds = [...new Set(actions.map(action => action.taskId))];
-  const [stored, answered, progress, proofs] = await Promise.all([
-    loadTasks(tx, orgId, taskIds),
-    findAnswers(
-      tx,
-      actions.map(({ id }) => ({ memberId, id }))
-    ),
-    driverProgress(tx).execute({ memberId }),
+  const [found, proofs] = await Promise.all([
+    batchRows(tx)
+      .execute({
+        memberId,
+        tasks: JSON.stringify(taskIds.map(id => ({ orgId, id, taskId: id }))),
+        actions: JSON.stringify(actions.map(({ id }) => ({ memberId, id }))),
+      })
+      .then(onlyRow),
     actions.some(action => action.type === 'complete')
       ? listProofs(tx, orgId, taskIds)
       : [],
   ]);
+  const stored = byId(found.tasks);
   // A task's past matters only to an action whose sender may have missed some of it.
   const staleIds = actions.flatMap(({ taskId, version }) => {
     const task = stored.get(taskId);
@@ -85,14 +92,17 @@ export async function loadBatch(
     stored,
     /** As the actions so far have left them. */
     tasks: new Map(stored),
+    routes: found.routes,
+    visits: groupByTask(taskIds, found.visits),
     histories: new Map<string, NewEvent[]>(histories),
     holdings,
     proofs,
     checklists: organisation?.checklists ?? [],
-    answers: new Map(answered.map(answer => [answer.id, answer])),
+    answers: new Map(found.answers.map(answer => [answer.id, answer])),
     newAnswers: [] as Answer[],
     steps: [] as Step[],
-    ...onlyRow(progress),
+    activeTaskId: found.activeTaskId,
+    lastStepAt: found.lastStepAt,
   };
 }
 export type ActionBatch = Awaited<ReturnType<typeof loadBatch>>;
@@ -113,6 +123,8 @@ export async function saveBatch(
     change.driverIds.add(memberId);
   const { rows, routes } = await saveTasks(change, memberId, edits, {
     steps: batch.steps,
+    routes: batch.routes,
+    visits: batch.visits,
     answers: insertAnswers(batch.newAnswers),
   });
   return { rows: [...new Map([...batch.stored, ...rows]).values()], routes };

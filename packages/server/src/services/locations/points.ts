@@ -115,16 +115,21 @@ interface Upload {
 /** Gives nothing for an upload that was left out because its driver's trail is locked or missing. */
 async function storeUploads(db: Queryable, uploads: readonly Upload[]) {
   const points = uploads.flatMap(({ points, now }, index) =>
-    points.map(({ id, at, lat, lng, accuracyM, speedMps }) => ({
-      sender: index + 1,
-      ms: believableTime(at, now).getTime(),
-      retimed: toMillis(at) > now.getTime(),
-      id,
-      lat,
-      lng,
-      accuracyM,
-      speedMps,
-    }))
+    points.map(({ id, at, lat, lng, accuracyM, speedMps }) => {
+      const claimedMs = toMillis(at);
+      const ms = believableTime(claimedMs, now).getTime();
+      const retimed = claimedMs > now.getTime();
+      return {
+        sender: index + 1,
+        id,
+        ms,
+        retimed,
+        lat,
+        lng,
+        accuracyM,
+        speedMps,
+      };
+    })
   );
   const list = (field: keyof (typeof points)[number]) =>
     points.map(point => point[field]).join();

@@ -3,14 +3,21 @@ import type { Queryable } from '../../db/database';
 
 type TaskKey = { orgId: string; taskId: string };
 
-/** Makes a reader that gives every task its list of rows, empty if it has none. */
+/** Gives every task its list of rows, empty if it has none. */
+export function groupByTask<Row extends TaskKey>(
+  taskIds: string[],
+  rows: Row[]
+) {
+  const groups = new Map(taskIds.map(id => [id, [] as Row[]]));
+  for (const row of rows) groups.get(row.taskId)?.push(row);
+  return groups;
+}
+
 export const groupedByTask =
   <Row extends TaskKey>(
     find: (db: Queryable, keys: TaskKey[]) => Promise<Row[]>
   ) =>
   async (db: Queryable, orgId: string, taskIds: string[]) => {
-    const groups = new Map(taskIds.map(id => [id, [] as Row[]]));
-    const keys = [...groups.keys()].map(taskId => ({ orgId, taskId }));
-    for (const row of await find(db, keys)) groups.get(row.taskId)?.push(row);
-    return groups;
+    const keys = Array.from(new Set(taskIds), taskId => ({ orgId, taskId }));
+    return groupByTask(taskIds, await find(db, keys));
   };

@@ -15,20 +15,20 @@ import { routes } from '../../db/schema';
 
 export type RouteRow = typeof routes.$inferSelect;
 
-const findRoutes = rowFinder(routes, ['driverId', 'date']);
+export const findRoutes = rowFinder(routes, ['driverId', 'date']);
 
-/** The caller vouches that the drivers are of its organisation. */
-export function loadRoutes(
+/** The `known` routes, and those of any other days. The caller vouches that the drivers are of its organisation. */
+export async function loadRoutes(
   db: Queryable,
-  days: RouteDay[]
-): Promise<RouteRow[]> {
-  const distinct = new Map(days.map(day => [routeKey(day), day]));
-  return findRoutes(
-    db,
-    [...distinct.values()].flatMap(({ driverId, date }) =>
-      driverId ? { driverId, date } : []
-    )
+  days: RouteDay[],
+  known: RouteRow[] = []
+) {
+  const wanted = new Map(days.map(day => [routeKey(day), day]));
+  for (const route of known) wanted.delete(routeKey(route));
+  const keys = [...wanted.values()].flatMap(({ driverId, date }) =>
+    driverId ? { driverId, date } : []
   );
+  return [...known, ...(await findRoutes(db, keys))];
 }
 
 export const upsertRoutes = rowsInto(routes, [routes.id]);

@@ -3,19 +3,18 @@ import {
   addDays,
   dateIn,
   isActive,
-  routeKey,
   taskIdsOf,
   type Task,
 } from '@vanward/shared';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
-import type { Queryable } from '../../db/database';
+import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
 import { mayReach, type Actor } from '../actor';
 import { notFound } from '../errors';
-import { loadRoutes, type RouteRow } from './routeRows';
+import { findRoutes, loadRoutes, type RouteRow } from './routeRows';
 
 export type TaskRow = typeof tasks.$inferSelect;
 
@@ -25,7 +24,14 @@ export interface TaskEdit {
   after: TaskRow;
 }
 
+/** The days that the tasks leave or join. */
+export const daysOf = (edits: TaskEdit[]) =>
+  edits.flatMap(({ before, after }) => (before ? [before, after] : after));
+
 const findTasks = rowFinder(tasks, ['orgId', 'id']);
+
+export const byId = (rows: TaskRow[]) =>
+  new Map(rows.map(row => [row.id, row]));
 
 /** Those that exist, by id. */
 export async function loadTasks(db: Queryable, orgId: string, ids: string[]) {
@@ -33,8 +39,33 @@ export async function loadTasks(db: Queryable, orgId: string, ids: string[]) {
     db,
     [...new Set(ids)].map(id => ({ orgId, id }))
   );
-  return new Map(rows.map(row => [row.id, row]));
+  return byId(rows);
 }
+
+/** To select: the tasks whose keys are in the placeholder `tasks`, and their routes. */
+export const tasksAndRoutes = (db: Queryable) => ({
+  tasks: findTasks.asList(db, 'tasks'),
+  routes: findRoutes.asList(
+    db,
+    sql`select distinct "driverId", date from ${findTasks.lookUp(db, 'tasks')}`
+  ),
+});
+
+const taskAndRoute = prepared(db =>
+  db
+    .select(tasksAndRoutes(db))
+    .from(sql`(select) once`)
+    .prepare('task_and_route')
+);
+
+export const loadTaskAndRoute = async (
+  db: Queryable,
+  orgId: string,
+  id: string
+) =>
+  onlyRow(
+    await taskAndRoute(db).execute({ tasks: JSON.stringify([{ orgId, id }]) })
+  );
 
 export function requireTask(loaded: Map<string, TaskRow>, id: string) {
   const task = loaded.get(id);
@@ -169,13 +200,8 @@ export async function showTasks(
   rows: TaskRow[],
   known: RouteRow[] = []
 ) {
-  const knownKeys = new Set(known.map(routeKey));
-  const others = await loadRoutes(
-    db,
-    rows.filter(row => !knownKeys.has(routeKey(row)))
-  );
   const places = new Map(
-    [...known, ...others].flatMap(route =>
+    (await loadRoutes(db, rows, known)).flatMap(route =>
       taskIdsOf(route.steps).map((id, index) => [id, index] as const)
     )
   );

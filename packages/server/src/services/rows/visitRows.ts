@@ -7,9 +7,13 @@ export type VisitRow = typeof visits.$inferSelect;
 
 export const findVisits = rowFinder(visits, ['orgId', 'taskId', 'number']);
 
-export const loadVisits = groupedByTask(
-  rowFinder(visits, ['orgId', 'taskId'], [visits.number])
+export const findVisitsOfTasks = rowFinder(
+  visits,
+  ['orgId', 'taskId'],
+  [visits.number]
 );
+
+export const loadVisits = groupedByTask(findVisitsOfTasks);
 
 export const upsertVisits = rowsInto(visits, [
   visits.orgId,

@@ -45,7 +45,7 @@ const textOf = ({ title, clientName, address, reference, items }: Searched) =>
 /** The slow part of an entry, which all of a standing order's tasks share. */
 function readDetails(task: Searched) {
   const spellings = spellingsOf(textOf(task));
-  const phones = phonesIn(task.clientPhone ?? '').map(
+  const phones = (task.clientPhone ? phonesIn(task.clientPhone) : []).map(
     phone => PHONE_MARK + phone.replace('+', '')
   );
   const keys = hashKeys(

@@ -1,7 +1,8 @@
 // What a dispatcher's edits go through: checked, saved, and shown as the API gives them.
 import type { OrgChange } from '../../db/changeOrg';
 import type { Actor } from '../actor';
-import { showTasks, type TaskEdit } from '../rows/taskRows';
+import { loadRoutes, type RouteRow } from '../rows/routeRows';
+import { daysOf, showTasks, type TaskEdit } from '../rows/taskRows';
 import { checkEdits } from './checks';
 import { withOpeningHours } from './clientLinks';
 import { placeEdits } from './placeEdits';
@@ -22,25 +23,21 @@ export async function completeEdits(
   return withOpeningHours(change, timezone, timed);
 }
 
-/** Saves the edits that change something, and gives every task in order. */
+/** Saves the edits that change something, and gives every task in order. `known` routes are not read again. */
 export async function applyEdits(
   change: OrgChange,
   { memberId, timezone }: Actor,
-  edits: TaskEdit[]
+  edits: TaskEdit[],
+  known?: RouteRow[]
 ) {
   const real = edits.filter(edit => edit.after !== edit.before);
   const released = await releaseNewPairs(change, timezone, real);
-  const complete = await completeEdits(change, timezone, released);
-  const placed = await placeEdits(change, timezone, complete);
-  const { rows, routes } = await saveTasks(
-    change,
-    memberId,
-    placed.edits,
-    placed
-  );
-  return showTasks(
-    change.tx,
-    edits.map(({ after }) => rows.get(after.id) ?? after),
-    routes
-  );
+  const [complete, routes] = await Promise.all([
+    completeEdits(change, timezone, released),
+    loadRoutes(change.tx, daysOf(released), known),
+  ]);
+  const placed = await placeEdits(change, timezone, complete, routes);
+  const saved = await saveTasks(change, memberId, placed.edits, placed);
+  const rows = edits.map(({ after }) => saved.rows.get(after.id) ?? after);
+  return showTasks(change.tx, rows, saved.routes);
 }

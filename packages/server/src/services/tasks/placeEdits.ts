@@ -14,7 +14,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { members } from '../../db/schema';
 import { selectMembers } from '../rows/memberRows';
-import { loadRoutes, showRoute } from '../rows/routeRows';
+import { loadRoutes, showRoute, type RouteRow } from '../rows/routeRows';
 import {
   loadTasks,
   showTask,
@@ -30,8 +30,9 @@ interface Reach {
   /** The routes that they may join, and the pickups that they may be linked to. */
   days: RouteDay[];
   pickupIds: string[];
-  /** Those that were made before the rule runs. */
+  /** What was edited, and read, before the rule runs. */
   edits?: TaskEdit[];
+  routes?: RouteRow[];
 }
 
 const tableOf = <Item>(items: Item[], keyOf: (item: Item) => string) =>
@@ -60,7 +61,7 @@ export async function runOnBoard(
   const rows = new Map(named.map(row => [row.id, row]));
   const days = [...named, ...reach.days];
   const [routes, drivers] = await Promise.all([
-    loadRoutes(tx, days),
+    loadRoutes(tx, days, reach.routes),
     loadDrivers(change, days),
   ]);
   const otherIds = routes
@@ -117,15 +118,17 @@ function needsPlacing({ before, after }: TaskEdit) {
 export function placeEdits(
   change: OrgChange,
   timezone: string,
-  edits: TaskEdit[]
+  edits: TaskEdit[],
+  routes: RouteRow[]
 ) {
-  if (!edits.some(needsPlacing)) return { edits, orders: [] };
+  if (!edits.some(needsPlacing)) return { edits, routes };
   const edited = edits.map(edit => showTask(edit.after));
   const reach = {
     tasks: edits.flatMap(edit => edit.before ?? []),
     days: edited,
     pickupIds: edited.flatMap(task => task.pickupId ?? []),
     edits,
+    routes,
   };
   return runOnBoard(change, timezone, reach, (board, moment) =>
     placeTasks(board, edited, moment)

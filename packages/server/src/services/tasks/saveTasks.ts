@@ -6,8 +6,14 @@ import { pastHoldings, tasks } from '../../db/schema';
 import { routesAfter, type RouteOrder } from '../routes/arrange';
 import { insertEvents } from '../rows/eventRows';
 import { loadRoutes, upsertRoutes, type RouteRow } from '../rows/routeRows';
-import { requireTask, type TaskEdit, type TaskRow } from '../rows/taskRows';
-import { upsertVisits } from '../rows/visitRows';
+import {
+  byId,
+  daysOf,
+  requireTask,
+  type TaskEdit,
+  type TaskRow,
+} from '../rows/taskRows';
+import { upsertVisits, type VisitRow } from '../rows/visitRows';
 import { indexEdits } from '../search/entries';
 import type { Step } from '../visits/advanceVisits';
 import { withPlan } from '../visits/plannedStops';
@@ -20,8 +26,9 @@ interface SaveOptions {
   /** The actions that made the edits, in order, and the answers to keep for them. */
   steps?: Step[];
   answers?: Write | null;
-  /** The stored routes of the tasks' days, if the caller has read them. */
+  /** What the caller has read already. */
   routes?: RouteRow[];
+  visits?: Map<string, VisitRow[]>;
   /** Where the caller has placed the tasks. By default a task joins its route's end. */
   orders?: RouteOrder[];
 }
@@ -81,25 +88,25 @@ export async function saveTasks(
   change: OrgChange,
   byMemberId: string,
   given: TaskEdit[],
-  { steps = [], answers = null, routes: known, orders = [] }: SaveOptions = {}
+  options: SaveOptions = {}
 ) {
   const { tx, seq, now } = change;
+  const { steps = [], answers = null, orders = [] } = options;
   const linked = await withLinkedEdits(change, given, steps);
   const events = eventsOf(linked, steps, byMemberId, now);
   const edits = linked.map(edit => ({
     before: edit.before,
     after: stamp(edit, byMemberId, seq),
   }));
-  const rows = new Map(edits.map(({ after }) => [after.id, after]));
+  const rows = byId(edits.map(edit => edit.after));
   const record = events.map(event => ({
     event,
     task: requireTask(rows, event.taskId),
   }));
 
-  const days = edits.flatMap(({ before, after }) => [before ?? after, after]);
   const [routes, visits] = await Promise.all([
-    known ?? loadRoutes(tx, days),
-    visitsAfter(change, record),
+    loadRoutes(tx, daysOf(edits), options.routes),
+    visitsAfter(change, record, options.visits),
   ]);
   const newRoutes = await routesAfter(change, routes, orders, edits, record);
 
@@ -122,6 +129,6 @@ export async function saveTasks(
     answers
   );
   await queueFollowUps(change, record);
-  const byId = new Map([...routes, ...newRoutes].map(row => [row.id, row]));
-  return { rows, routes: [...byId.values()] };
+  const latest = new Map([...routes, ...newRoutes].map(row => [row.id, row]));
+  return { rows, routes: [...latest.values()] };
 }

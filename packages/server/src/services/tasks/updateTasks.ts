@@ -4,7 +4,13 @@ import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { onlyRow } from '../../db/database';
 import type { Actor } from '../actor';
-import { loadTasks, requireTask } from '../rows/taskRows';
+import {
+  byId,
+  loadTaskAndRoute,
+  loadTasks,
+  requireTask,
+  type TaskRow,
+} from '../rows/taskRows';
 import { applyEdits } from './applyEdits';
 import { nextVersion, staleTask, withFields } from './buildTask';
 import { fillFromClients } from './clientLinks';
@@ -17,23 +23,23 @@ export type TaskUpdate = TaskChanges & { id: string; version?: number };
 export async function editsFor(
   change: Pick<OrgChange, 'tx' | 'orgId' | 'now'>,
   actor: Actor,
-  updates: TaskUpdate[]
+  updates: TaskUpdate[],
+  loaded?: TaskRow[]
 ) {
-  const stored = await loadTasks(
-    change.tx,
-    change.orgId,
-    updates.map(update => update.id)
-  );
+  const ids = updates.map(update => update.id);
+  const stored = loaded
+    ? byId(loaded)
+    : await loadTasks(change.tx, change.orgId, ids);
   const relinked = await fillFromClients(
     change,
     updates.filter(
       ({ id, clientId }) => clientId && clientId !== stored.get(id)?.clientId
     )
   );
-  const byId = new Map(
+  const latest = new Map(
     [...updates, ...relinked].map(update => [update.id, update])
   );
-  return [...byId.values()].map(({ id, version, ...fields }) => {
+  return [...latest.values()].map(({ id, version, ...fields }) => {
     const before = requireTask(stored, id);
     if (version !== undefined && version !== before.version) throw staleTask();
     const edited = withFields(before, fields, actor.timezone, change.now);
@@ -60,7 +66,14 @@ export async function updateTask(
   const pins = await pinsForNewAddresses(context.db, actor.orgId, [
     { id, version, fields: update },
   ]);
-  return changeOrg(context, actor.orgId, async change =>
-    onlyRow(await updateTasks(change, actor, [{ ...update, ...pins.get(id) }]))
-  );
+  const pinned = { ...update, ...pins.get(id) };
+  return changeOrg(context, actor.orgId, async change => {
+    const { tasks, routes } = await loadTaskAndRoute(
+      change.tx,
+      actor.orgId,
+      id
+    );
+    const edits = await editsFor(change, actor, [pinned], tasks);
+    return onlyRow(await applyEdits(change, actor, edits, routes));
+  });
 }

@@ -29,14 +29,19 @@ async function measureVisit(tx: Queryable, visit: VisitRow) {
 const bearsOnVisits = ({ event }: RecordedChange) =>
   'booking' in event || (isTransition(event) && isActive(event.fromState));
 
-/** The visits that the record changes, as they are to be stored. */
+/** The visits that the record changes, as they are to be stored. `known` are stored ones, by task. */
 export async function visitsAfter(
   { tx, orgId, afterCommit }: OrgChange,
-  record: RecordedChange[]
+  record: RecordedChange[],
+  known = new Map<string, VisitRow[]>()
 ) {
   const bearing = record.filter(bearsOnVisits);
   const tasks = new Map(bearing.map(({ task }) => [task.id, task]));
-  const stored = await loadVisits(tx, orgId, [...tasks.keys()]);
+  const unknownIds = [...tasks.keys()].filter(id => !known.has(id));
+  const stored = new Map([
+    ...known,
+    ...(await loadVisits(tx, orgId, unknownIds)),
+  ]);
   const advanced = new Map(stored);
   for (const { event, task } of bearing)
     advanced.set(task.id, advanceVisits(advanced.get(task.id)!, event, task));
