@@ -71,6 +71,13 @@ test('a regular is entered once, and their work follows by itself', async ({
   await field('Title').fill('mull');
   await page.getByRole('option', { name: /Café Müller/ }).click();
   await expect(field('Client phone')).toHaveValue('07700900123');
+  await expect(page.getByText('Café Müller, no. 17').last()).toBeVisible();
+  for (const name of ['Hotel Alpina', 'Café Müller']) {
+    await field('Client name').fill(name);
+    await page.getByRole('option', { name }).click();
+    await expect(field('Title')).toHaveValue(name);
+    await expect(page.getByText(`${name}, no.`).last()).toBeVisible();
+  }
   await press(page, 'Save');
   await expect.poll(loads).toHaveLength(8);
 
