@@ -94,13 +94,28 @@ export const test = base.extend<Fixtures, SharedFixtures>({
   firm: async ({ server }, provide) => provide(await makeFirm(server)),
 
   openAs: [
-    async ({ profiles, server, entry }, provide) => {
+    async (
+      {
+        profiles,
+        server,
+        entry,
+        locale,
+        viewport,
+        hasTouch,
+        isMobile,
+        serviceWorkers,
+      },
+      provide
+    ) => {
       await ensureBuilt(entry);
       const loans: Loan[] = [];
       const uncaught: Error[] = [];
       await provide(async ({ email }, options = {}) => {
-        const loan = await (setsOnlyTheScreen(options)
-          ? profiles.borrow(options)
+        // A file's `test.use` must not reach another file through a profile.
+        const asUsed = { locale, viewport, hasTouch, isMobile };
+        const loan = await (setsOnlyTheScreen(options) &&
+        serviceWorkers === 'block'
+          ? profiles.borrow({ ...asUsed, ...options })
           : profiles.borrowNew(options));
         loans.push(loan);
         const { context } = loan;

@@ -10,11 +10,19 @@ export interface Loan {
   end(): Promise<void>;
 }
 
+/** Runs in the page. With no graphics card, a turning spinner takes the time that its screen needs to load. */
+function stillSpinners() {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync('[role=progressbar] * { animation: none !important }');
+  document.adoptedStyleSheets.push(sheet);
+}
+
 export function openProfiles(browser: Browser, origin: string) {
   const spares = new Map<string, BrowserContext[]>();
 
   async function create(options: BrowserContextOptions) {
     const context = await browser.newContext(options);
+    await context.addInitScript(stillSpinners);
     // This tab stays open, so that the site's renderer process outlives each test.
     await (await context.newPage()).goto(`${origin}/favicon.svg`);
     return context;
