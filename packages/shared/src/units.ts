@@ -72,13 +72,3 @@ export function formatLoad(
   ];
   return amounts.filter(Boolean).join(', ');
 }
-
-/** "1 task", "1,200 tasks". */
-export const countOf = (count: number, noun: string, nouns = `${noun}s`) =>
-  `${formatCount(count)} ${count === 1 ? noun : nouns}`;
-
-/** Picks the whole sentence that suits a count. `other` is given the count as it is printed. */
-export const plural = (
-  count: number,
-  { one, other }: { one: string; other: (count: string) => string }
-) => (count === 1 ? one : other(formatCount(count)));

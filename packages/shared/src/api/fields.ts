@@ -26,7 +26,7 @@ export const text = (max: number) =>
     .max(max, withError('Use at most {max} characters', { max }))
     .refine(isStorable, withError('Remove the unreadable characters'));
 
-export const requiredText = (max: number, message: string | { error: Words }) =>
+export const requiredText = (max: number, message: { error: Words }) =>
   text(max).min(1, message);
 
 export const localeSchema = z.enum(

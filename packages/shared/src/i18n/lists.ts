@@ -2,17 +2,10 @@
 import { perLocale } from './currentLocale';
 
 const conjunction = perLocale(locale => new Intl.ListFormat(locale));
-const disjunction = perLocale(
-  locale => new Intl.ListFormat(locale, { type: 'disjunction' })
-);
 
 /** "gas, heating and drains". */
 export const formatList = (names: readonly string[]) =>
   conjunction().format(names);
-
-/** "gas, heating or drains". */
-export const formatChoices = (names: readonly string[]) =>
-  disjunction().format(names);
 
 const collator = perLocale(
   locale => new Intl.Collator(locale, { numeric: true })
