@@ -10,6 +10,7 @@ import {
 import { completeStop } from '../../packages/mobile/src/store/door/finishStop';
 import { sessionEnded } from '../../packages/mobile/src/store/events';
 import { openStore } from '../../packages/mobile/src/store/openStore';
+import { selectMyRoutes } from '../../packages/mobile/src/store/driver/driverSelectors';
 import { sendLeftoverWork } from '../../packages/mobile/src/store/outbox/sendLeftoverWork';
 import { selectRefusedWork } from '../../packages/mobile/src/store/outbox/outboxSelectors';
 import {
@@ -255,4 +256,5 @@ test("a board that the phone holds from another role puts no colleague's task on
     .poll(() => app.poll().then(() => app.getState().live.tasks))
     .toHaveProperty(task.id);
   expect(app.tasks()).toEqual([]);
+  expect(selectMyRoutes(app.getState())).toEqual([]);
 });

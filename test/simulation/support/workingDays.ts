@@ -19,7 +19,11 @@ import {
 } from '@vanward/shared';
 import { selectMyPayments } from '../../../packages/mobile/src/store/door/doorSelectors';
 import { sendingRequested } from '../../../packages/mobile/src/store/driver/driverEvents';
-import { selectMyRoutes } from '../../../packages/mobile/src/store/driver/driverSelectors';
+import {
+  selectMyRoutes,
+  serverNow,
+} from '../../../packages/mobile/src/store/driver/driverSelectors';
+import type { WorkEntry } from '../../../packages/mobile/src/store/outbox/entries';
 import { selectRefusedWork } from '../../../packages/mobile/src/store/outbox/outboxSelectors';
 import { TapError } from '../../../packages/mobile/src/store/outbox/TapError';
 import {
@@ -86,7 +90,7 @@ export async function simulateWork(
     pointTimes: [] as number[],
     /** Taken in a shift that a change of role may have ended, unknown to the phone. */
     doubtfulPointTimes: [] as number[],
-    refusals: new Map<string, string>(),
+    refusals: new Map<string, WorkEntry>(),
     events: {} as Record<string, number>,
   };
 
@@ -108,7 +112,7 @@ export async function simulateWork(
 
   async function readRefusals() {
     for (const entry of selectRefusedWork(app.getState())) {
-      record.refusals.set(entry.id, entry.refusal!);
+      record.refusals.set(entry.id, entry);
       await app.dispatch(discardRefused(entry));
     }
   }
@@ -331,7 +335,8 @@ export async function simulateWork(
       pick([0, 90_000, -7_200_000, 3 * DAY_MS, -400 * DAY_MS])
     );
     network.mend();
-    await app.poll();
+    do await app.poll();
+    while (serverNow(app.getState()) !== time.now());
   }
 
   const happenings = {
@@ -376,6 +381,7 @@ export async function simulateWork(
   network.mend();
   await restart();
   await app.sendAll();
+  await network.quiet();
   await readRefusals();
   await app.poll();
   const shown = app.tasks();

@@ -73,11 +73,16 @@ function withLatestLoad(task: Task, work: WorkEntry[]): Task {
   return task;
 }
 
-/** The role and the tasks are stored apart, so after a change of role a restart can find a dispatcher's board. */
-const selectOwnTasks = createSelector(
-  [selectTasks, (state: RootState) => selectMember(state)?.id],
-  (tasks, memberId) => tasks.filter(task => task.driverId === memberId)
-);
+/** The role and the live data are stored apart, so after a change of role a restart can find a dispatcher's board. */
+const ownOf = <Row extends Task | Route>(
+  selectRows: (state: RootState) => Row[]
+) =>
+  createSelector(
+    [selectRows, (state: RootState) => selectMember(state)?.id],
+    (rows, memberId) => rows.filter(row => row.driverId === memberId)
+  );
+const selectOwnTasks = ownOf(selectTasks);
+const selectOwnRoutes = ownOf(selectRoutes);
 
 /** All that the phone has heard, by day and then in route order. */
 export const selectLatestTasks = createSelector(
@@ -112,7 +117,7 @@ export const selectMyTasks = createSelector(
 
 /** The routes, with the reloads that the driver has confirmed. */
 export const selectMyRoutes = createSelector(
-  [selectRoutes, selectLatestTasks, selectWork],
+  [selectOwnRoutes, selectLatestTasks, selectWork],
   (routes, tasks, work) => {
     const reloads = work
       .filter(stands)

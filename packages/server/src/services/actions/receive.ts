@@ -9,7 +9,7 @@ import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { currentEra, readCursor } from '../../db/cursor';
 import { isShop, mayReach, type Actor } from '../actor';
-import { mayRead, showTasks } from '../rows/taskRows';
+import { mayRead, showTasks, type TaskRow } from '../rows/taskRows';
 import { replaceMistake } from '../tasks/replaceMistake';
 import { loadBatch, saveBatch, type ActionBatch } from './actionBatch';
 import { applyVerdict, type StepContext } from './applyVerdict';
@@ -50,15 +50,20 @@ function settle(
 const tookAsDriver = ({ holdings }: ActionBatch, action: TaskAction) =>
   action.type !== 'cancel' && holdingAt(holdings, action) !== undefined;
 
+/** Only a driver holds open tasks, so that outranks a role which was read before the lock. */
+const isOwnStep = ({ memberId }: Actor, task: TaskRow, { type }: TaskAction) =>
+  task.driverId === memberId &&
+  (type === 'mistake' || (type !== 'cancel' && isOpen(task.state)));
+
 function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
   const task = batch.tasks.get(action.taskId);
   if (!task || !mayReach(actor, task)) return NO_SUCH_TASK;
   if (isShop(actor) && !(action.type === 'cancel' && isOpen(task.state)))
     return NOT_FOR_SHOPS;
-  const isOwnMistake =
-    action.type === 'mistake' && task.driverId === actor.memberId;
   const byDriver =
-    actor.role === 'driver' || isOwnMistake || tookAsDriver(batch, action);
+    actor.role === 'driver' ||
+    isOwnStep(actor, task, action) ||
+    tookAsDriver(batch, action);
   const context = { batch, memberId: actor.memberId, byDriver, task, now };
   const verdict = settle(context, action, era);
   batch.tasks.set(task.id, applyVerdict(context, action, verdict));

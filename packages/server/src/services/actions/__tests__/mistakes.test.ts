@@ -9,6 +9,7 @@ import {
   tap,
   wholeStop,
 } from '../../../../../../test/support/work';
+import { receiveActions } from '../receive';
 import { item, paymentsOn, totalsOn, visit } from './door';
 
 const test = testWithFirm();
@@ -17,6 +18,31 @@ const mistake = task => tap(task, 'mistake', { reason: 'Wrong stop' });
 const replacementOf = task => ({ id: replacementIdOf(task.id), version: 1 });
 
 describe('a mistake', () => {
+  test('gives a task that can be worked, if its sender became a driver again while the batch waited', async ({
+    server,
+    firm,
+    ana,
+  }) => {
+    const task = await firm.addTask({ driverId: ana.id });
+    await act(ana, ...visit(task, {}));
+    const { id: orgId, timezone } = firm.organisation;
+    const { results } = await receiveActions(
+      server.context,
+      {
+        memberId: ana.id,
+        orgId,
+        timezone,
+        locale: 'en-GB',
+        role: 'dispatcher',
+      },
+      [mistake(task), tap(replacementOf(task), 'start')]
+    );
+    expect(results).toMatchObject([
+      { status: 'applied' },
+      { status: 'applied', message: undefined },
+    ]);
+  });
+
   test('stays completed, stops counting, keeps its money and is replaced once', async ({
     firm,
     admin,
