@@ -19,10 +19,11 @@ import { openNetwork } from '../network';
 export async function openDesk(
   server: TestServer,
   person: Person,
-  range: DateRange
+  range: DateRange,
+  hardware = createHardware()
 ) {
   const network = await openNetwork(server.url);
-  const { device, cutPower } = bootDevice(createHardware(), network.url);
+  const { device, cutPower } = bootDevice(hardware, network.url);
   const { dispatch, getState } = await openStore(device);
   const { body: account } = await person.get('/me');
   dispatch(signedIn({ ...account, token: person.token }));

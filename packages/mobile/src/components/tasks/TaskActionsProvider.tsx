@@ -1,14 +1,21 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { isOpen, otherHalves, t, type Task } from '@vanward/shared';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useToday } from '../../hooks/useNow';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
 import { cancelTasks } from '../../store/board/taskThunks';
 import { carryTo, versioned } from '../../store/board/changes';
+import { openBoard } from '../../store/board/openBoard';
 import { selectOffline } from '../../store/connectionSlice';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useConfirm, useToast } from '../ui';
 import { carryTarget } from './carryWords';
 import CopyRoutesSheet from './copying/CopyRoutesSheet';
@@ -57,12 +64,14 @@ export default function TaskActionsProvider({
   children,
 }: TaskActionsProviderProps) {
   const navigation = useNavigation<DispatcherNavigation>();
+  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const toast = useToast();
   const { attempt, boardNow, change, withdrawUndo } = useBoardChanges();
   const today = useToday();
   const offline = useAppSelector(selectOffline);
   const [sheet, setSheet] = useState<ReactNode>(null);
+  useEffect(() => void dispatch(openBoard()), [dispatch]);
   // On another screen, Undo would seem to be about that screen's work.
   useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]));
 

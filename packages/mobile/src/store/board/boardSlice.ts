@@ -4,7 +4,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { routeKey } from '@vanward/shared';
+import { routeKey, type Route } from '@vanward/shared';
 import { sessionEnded } from '../events';
 import {
   selectMembersById,
@@ -32,6 +32,8 @@ export interface UndoStep {
   id: string;
   /** What the change did, in words. */
   summary: string;
+  /** A stored step must not pass to whoever signs in next. */
+  sessionId?: string | null;
   /** Missing until the server has answered the change. */
   undo?: Undo;
   /** Undo has been pressed for it. */
@@ -47,7 +49,7 @@ interface BoardState {
 
 declare module '../types' {
   interface RootState {
-    /** Added with the first change. */
+    /** Added by `openBoard`. */
     board?: BoardState;
   }
 }
@@ -68,10 +70,10 @@ export const boardSlice = createSlice({
   reducers: {
     changeBegan(
       state,
-      { payload: { summary, ...pending } }: About<PendingChange & UndoStep>
+      { payload: { change, ...step } }: About<PendingChange & UndoStep>
     ) {
-      state.pending.push(pending);
-      state.undoSteps.push({ id: pending.id, summary });
+      state.pending.push({ id: step.id, change });
+      state.undoSteps.push(step);
     },
     changeMade(state, { payload: { id, undo } }: About<{ undo?: Undo }>) {
       state.pending = without(state.pending, id);
@@ -100,7 +102,16 @@ export const boardSlice = createSlice({
       state.pending = without(state.pending, id);
       state.undoSteps = without(state.undoSteps, id);
       for (const { undo } of state.undoSteps)
-        if (undo && undone) renumber(undo, undone, restored);
+        if (undo && undone) renumber(undo, undone.replaced, restored);
+    },
+    newTasksJoined(state, { payload: routes }: PayloadAction<Route[]>) {
+      const versionsAgo = (count: number) =>
+        Object.fromEntries(
+          routes.map(route => [routeKey(route), route.version - count])
+        );
+      const [from, to] = [versionsAgo(1), versionsAgo(0)];
+      for (const { undo } of state.undoSteps)
+        if (undo) renumber(undo, from, to);
     },
     /** The server hit a passing fault, so the step stays for another try. */
     undoPostponed(state, { payload: { id } }: About) {

@@ -14,16 +14,17 @@ import { ApiError } from '../../services/ApiError';
 import type { Http } from '../../services/http';
 import { recordsReceived } from '../live/liveSlice';
 import { reloadRequested } from '../live/polling';
+import { selectAccount } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 import {
   boardActions,
-  boardSlice,
   selectBoard,
   selectNextUndoStep,
   selectSavedRecords,
   selectUndoStep,
   type UndoStep,
 } from './boardSlice';
+import { openBoard } from './openBoard';
 import { groundsOf } from './predictions';
 import { guardsFor, withGuards, type GuardedChange } from './routeGuards';
 import { inTurn, UNTIL_ANSWERED } from './sendQueue';
@@ -51,10 +52,11 @@ const writeUndoably =
     send,
     planId,
   }: UndoableWrite<Answer>): AppThunk<Promise<Undoable<Answer>>> =>
-  (dispatch, getState, { http, slices }) => {
-    slices.add(boardSlice);
+  (dispatch, getState, { http }) => {
+    void dispatch(openBoard());
     const id = nanoid();
-    dispatch(boardActions.changeBegan({ id, change, summary }));
+    const sessionId = selectAccount(getState())?.sessionId;
+    dispatch(boardActions.changeBegan({ id, change, summary, sessionId }));
     return inTurn(http, async () => {
       try {
         const before = groundsOf(change, seen, selectSavedRecords(getState()));

@@ -1,11 +1,14 @@
 // The way back from a change, worked out from the board as it was seen and from the server's answer.
 import {
   changeBack,
+  isSameOrder,
+  reloadsIn,
   routeKey,
   routeOn,
   type Route,
   type Task,
 } from '@vanward/shared';
+import type { Table } from '../live/tables';
 import type { GuardedChange, Records } from './routeGuards';
 
 /** What the server answers a change with. */
@@ -89,12 +92,34 @@ const versionsNamedBy = ({ reverse: { edits = [], routes } }: Undo) =>
 
 /**
  * Undoing a change brings back the records that it replaced, under new
- * versions. This gives those versions to the earlier undos that named the old
- * ones, in place. One that names any other version stays stale.
+ * versions. This gives such versions to an undo that named the old ones, in
+ * place. One that names any other version stays stale.
  */
-export function renumber(earlier: Undo, undone: Undo, restored: Versions) {
-  for (const [key, named] of versionsNamedBy(earlier)) {
-    if (named.version === undone.replaced[key])
-      named.version = restored[key] ?? named.version;
+export function renumber(undo: Undo, from: Versions, to: Versions) {
+  for (const [key, named] of versionsNamedBy(undo)) {
+    if (named.version === from[key]) named.version = to[key] ?? named.version;
   }
+}
+
+/**
+ * The routes whose one new version did nothing but take in tasks as they were
+ * created. An undo may pass over that, and places those tasks afresh. On a van
+ * that has left, this could put their goods ahead of the reload that fetches them.
+ */
+export function raisedByNewTasks(held: Table<Route>, heard: SavedRecords) {
+  const newIds = new Set(
+    heard.tasks.filter(task => task.version === 1).map(task => task.id)
+  );
+  return heard.routes.filter(({ id, version, steps, departedAt }) => {
+    const was = held[id];
+    if (was?.version !== version - 1) return false;
+    if (departedAt && reloadsIn(steps).length > 0) return false;
+    const older = steps.filter(
+      step =>
+        step.kind !== 'task' ||
+        !newIds.has(step.taskId) ||
+        was.taskIds.includes(step.taskId)
+    );
+    return isSameOrder(older, was.steps);
+  });
 }

@@ -16,7 +16,12 @@ interface NamedReducer<State> {
 
 interface Persistence<State> extends Pick<
   PersistConfig<State>,
-  'migrate' | 'whitelist' | 'blacklist' | 'throttle'
+  | 'migrate'
+  | 'whitelist'
+  | 'blacklist'
+  | 'throttle'
+  | 'transforms'
+  | 'stateReconciler'
 > {
   version: number;
   /** In the device's secret store rather than its plain storage. */
