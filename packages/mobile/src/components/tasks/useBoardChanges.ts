@@ -13,7 +13,7 @@ import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { isEqual } from '../../helpers/differences';
 import { errorMessage } from '../../helpers/words/errorMessage';
-import { selectBoard, selectTimezone } from '../../store/board/boardSlice';
+import { momentNow, selectBoard } from '../../store/board/boardSlice';
 import { changeBoard, undoChange } from '../../store/board/boardThunks';
 import { versioned, withChange } from '../../store/board/changes';
 import { guardsFor, keysChanged } from '../../store/board/routeGuards';
@@ -116,7 +116,7 @@ export function useBoardChanges() {
 
     async function change(wanted: BoardChange, message: string, seen?: Board) {
       const board = boardNow();
-      const after = withChange(board, wanted, selectTimezone(store.getState()));
+      const after = withChange(board, wanted, momentNow(store.getState()));
       // A change that the rules refuse is still sent, so that the server says why.
       const isRefused = after === board;
       if (!isRefused && keysChanged(board, after).length === 0) return true;

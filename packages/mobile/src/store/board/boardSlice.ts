@@ -4,13 +4,14 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { routeKey, type Route } from '@vanward/shared';
+import { routeKey, type Moment, type Route } from '@vanward/shared';
 import { sessionEnded } from '../events';
 import {
   selectMembersById,
   selectRoutes,
   selectTasksById,
 } from '../live/liveSelectors';
+import { serverNow } from '../serverNow';
 import { selectOrganisation } from '../session/sessionSlice';
 import type { RootState } from '../types';
 import { boardOf } from './changes';
@@ -25,6 +26,7 @@ import { renumber, type Undo, type Versions } from './undo';
 interface PendingChange {
   id: string;
   change: GuardedChange;
+  moment: Moment;
 }
 
 export interface UndoStep {
@@ -70,9 +72,9 @@ export const boardSlice = createSlice({
   reducers: {
     changeBegan(
       state,
-      { payload: { change, ...step } }: About<PendingChange & UndoStep>
+      { payload: { change, moment, ...step } }: About<PendingChange & UndoStep>
     ) {
-      state.pending.push({ id: step.id, change });
+      state.pending.push({ id: step.id, change, moment });
       state.undoSteps.push(step);
     },
     changeMade(state, { payload: { id, undo } }: About<{ undo?: Undo }>) {
@@ -147,15 +149,19 @@ const selectSavedBoard = createSelector(
   [selectTasksById, selectRoutes, selectMembersById],
   boardOf
 );
-export const selectTimezone = (state: RootState) =>
-  selectOrganisation(state)?.timezone ?? 'UTC';
+
+/** By the server's clock, so that the board places a task where the server will. */
+export const momentNow = (state: RootState): Moment => ({
+  timezone: selectOrganisation(state)?.timezone ?? 'UTC',
+  nowMs: serverNow(state),
+});
 
 /** Tasks and their order as the dispatcher should see them. */
 export const selectBoard = createSelector(
-  [selectSavedRecords, selectSavedBoard, selectPending, selectTimezone],
-  (records, saved, pending, timezone) => {
+  [selectSavedRecords, selectSavedBoard, selectPending],
+  (records, saved, pending) => {
     const shown = pending.reduce(
-      (board, { change }) => withGuardedChange(board, change, timezone),
+      (board, { change, moment }) => withGuardedChange(board, change, moment),
       saved
     );
     notePredictions(shown, records);

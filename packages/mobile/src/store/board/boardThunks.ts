@@ -18,6 +18,7 @@ import { selectAccount } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 import {
   boardActions,
+  momentNow,
   selectBoard,
   selectNextUndoStep,
   selectSavedRecords,
@@ -56,7 +57,10 @@ const writeUndoably =
     void dispatch(openBoard());
     const id = nanoid();
     const sessionId = selectAccount(getState())?.sessionId;
-    dispatch(boardActions.changeBegan({ id, change, summary, sessionId }));
+    const moment = momentNow(getState());
+    dispatch(
+      boardActions.changeBegan({ id, change, moment, summary, sessionId })
+    );
     return inTurn(http, async () => {
       try {
         const before = groundsOf(change, seen, selectSavedRecords(getState()));
@@ -150,7 +154,13 @@ const undoNow =
   async (dispatch, getState, { http }) => {
     const step = selectUndoStep(getState(), id);
     if (!step?.undo) return undefined;
-    dispatch(boardActions.undoBegan({ id, change: step.undo.reverse }));
+    dispatch(
+      boardActions.undoBegan({
+        id,
+        change: step.undo.reverse,
+        moment: momentNow(getState()),
+      })
+    );
     try {
       const answer = await sendUndo(http, step.undo);
       dispatch(recordsReceived(answer));

@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   applyChange,
   ChangeRefusal,
-  perLocale,
+  compareNames,
   routeKey,
   routeOn,
   taskIdsOf,
@@ -11,6 +11,7 @@ import {
   type Board,
   type BoardChange,
   type Member,
+  type Moment,
   type Route,
   type RouteDay,
   type RouteStep,
@@ -65,14 +66,10 @@ export const unassignedOn = (board: Board, date: string) =>
     task => !task.driverId && task.date === date
   );
 
-const titles = perLocale(
-  locale => new Intl.Collator(locale, { numeric: true })
-);
-
 /** The order in which unassigned tasks are listed. */
 export const byEntry = (a: Task, b: Task) =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) ||
-  titles().compare(a.title, b.title);
+  compareNames(a.title, b.title);
 
 /** A saved task arrives a moment before its routes, and must be in exactly one of them even then. */
 export function boardOf(
@@ -102,9 +99,9 @@ export function boardOf(
 }
 
 /** The board after a change, or why the rules refuse it. */
-export function tryChange(board: Board, change: BoardChange, timezone: string) {
+export function tryChange(board: Board, change: BoardChange, moment: Moment) {
   try {
-    return applyChange(board, change, { timezone, nowMs: Date.now() });
+    return applyChange(board, change, moment);
   } catch (error) {
     if (error instanceof ChangeRefusal) return error;
     throw error;
@@ -112,11 +109,7 @@ export function tryChange(board: Board, change: BoardChange, timezone: string) {
 }
 
 /** A change that the rules refuse shows nothing: it has either arrived already, or the server will say why not. */
-export function withChange(
-  board: Board,
-  change: BoardChange,
-  timezone: string
-) {
-  const after = tryChange(board, change, timezone);
+export function withChange(board: Board, change: BoardChange, moment: Moment) {
+  const after = tryChange(board, change, moment);
   return after instanceof ChangeRefusal ? board : after;
 }

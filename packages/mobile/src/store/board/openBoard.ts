@@ -1,15 +1,14 @@
 // Adds the board to the store, with what keeps Undo possible after a new task or a reload.
 import { dateIn } from '@vanward/shared';
 import { createTransform } from 'redux-persist';
-import { selectClockOffset } from '../connectionSlice';
 import { changesReceived } from '../events';
 import { selectAccount } from '../session/sessionSlice';
 import type { AppThunk, RootState, StoreParts } from '../types';
 import {
   boardActions,
   boardSlice,
+  momentNow,
   selectNextUndoStep,
-  selectTimezone,
   type UndoStep,
 } from './boardSlice';
 import { raisedByNewTasks } from './undo';
@@ -31,10 +30,8 @@ const latestPlan = (steps: UndoStep[]) =>
   });
 
 function stillOffered(steps: UndoStep[], state: RootState) {
-  const today = dateIn(
-    Date.now() + selectClockOffset(state),
-    selectTimezone(state)
-  );
+  const { nowMs, timezone } = momentNow(state);
+  const today = dateIn(nowMs, timezone);
   return steps.filter(
     ({ sessionId, undo }) =>
       sessionId === selectAccount(state)?.sessionId &&

@@ -7,6 +7,7 @@ import {
   tasksNamedIn,
   type Board,
   type BoardChange,
+  type Moment,
   type Route,
   type RouteDay,
 } from '@vanward/shared';
@@ -58,10 +59,10 @@ export function withGuards(wanted: BoardChange, seen: Board): GuardedChange {
 export const withGuardedChange = (
   board: Board,
   change: GuardedChange,
-  timezone: string
+  moment: Moment
 ) =>
   change.routes.every(guard => routeOn(board, guard).version === guard.version)
-    ? withChange(board, change, timezone)
+    ? withChange(board, change, moment)
     : board;
 
 /** The ids of the tasks and the keys of the routes that differ between two boards. */

@@ -10,10 +10,10 @@ import {
   type TaskAction,
 } from '@vanward/shared';
 import { v4 as uuid } from 'uuid';
-import { selectClockOffset } from '../connectionSlice';
 import { recordsReceived } from '../live/liveSlice';
 import { TapError } from '../outbox/TapError';
 import { refreshQueries } from '../queryCache';
+import { serverNow } from '../serverNow';
 import type { AppThunk } from '../types';
 import { selectSavedRecords } from './boardSlice';
 import { isMispredicted } from './predictions';
@@ -28,7 +28,7 @@ const sendOfficeStep =
     step: OfficeStep
   ): AppThunk<Promise<(string | undefined)[]>> =>
   (dispatch, getState, { http }) => {
-    const at = toIso(Date.now() + selectClockOffset(getState()));
+    const at = toIso(serverNow(getState()));
     return inTurn(http, async () => {
       const saved = selectSavedRecords(getState());
       const unsent: TaskAction[] = [];

@@ -4,6 +4,7 @@ import { route, task } from '../../../../jest/sampleDay';
 import { boardOf, orderOf, withChange } from '../changes';
 
 const { date } = task;
+const moment = { timezone: 'UTC', nowMs: Date.parse(date) };
 const taskOf = (id: string, driverId: string): Task => ({
   ...task,
   id,
@@ -17,9 +18,9 @@ test('a move that the poll reports before its own answer is not made twice', () 
   const board = boardWith([taskOf('x', 'a'), taskOf('y', 'a')]);
   for (const to of [{ driverId: 'b' }, { driverId: 'a', beforeTaskId: 'x' }]) {
     const change = { moves: [{ tasks: [board.tasks.y], ...to }] };
-    const reported = withChange(board, change, 'UTC');
+    const reported = withChange(board, change, moment);
     expect(orderOf(reported, { ...to, date })[0]).toBe('y');
-    expect(withChange(reported, change, 'UTC')).toEqual(reported);
+    expect(withChange(reported, change, moment)).toEqual(reported);
   }
 });
 

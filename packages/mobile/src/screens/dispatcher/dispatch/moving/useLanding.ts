@@ -38,7 +38,7 @@ function landingOf(
   const driver = board.drivers[target.driverId ?? ''];
   if (!driver) return NOWHERE;
   const moves = [{ tasks: [...held], ...destinationOf(target) }];
-  const after = tryChange(board, { moves }, timezone);
+  const after = tryChange(board, { moves }, { timezone, nowMs });
   if (after instanceof ChangeRefusal)
     return { ...NOWHERE, refusal: after.message };
 
