@@ -59,6 +59,7 @@ export async function loadBatch(
     batchRows(tx)
       .execute({
         memberId,
+        // Each is the key of a task, and of its visits.
         tasks: JSON.stringify(taskIds.map(id => ({ orgId, id, taskId: id }))),
         actions: JSON.stringify(actions.map(({ id }) => ({ memberId, id }))),
       })

@@ -16,6 +16,7 @@ import { members } from '../../db/schema';
 import { selectMembers } from '../rows/memberRows';
 import { loadRoutes, showRoute, type RouteRow } from '../rows/routeRows';
 import {
+  byId,
   loadTasks,
   showTask,
   type TaskEdit,
@@ -58,7 +59,7 @@ export async function runOnBoard(
     loadOpenDrops(change, reach.tasks),
   ]);
   const named = [...reach.tasks, ...pickups.values(), ...drops];
-  const rows = new Map(named.map(row => [row.id, row]));
+  const rows = byId(named);
   const days = [...named, ...reach.days];
   const [routes, drivers] = await Promise.all([
     loadRoutes(tx, days, reach.routes),
