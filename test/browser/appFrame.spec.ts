@@ -143,7 +143,7 @@ test('the app opens with no network, and catches up when it returns', async ({
   await expect(page.getByText('Known parcel')).toBeVisible();
   // This screen was never opened while there was a network.
   await openTab(page, 'Settings');
-  await expect(page.getByText('API keys', { exact: true })).toBeVisible();
+  await expect(page.getByText('More settings')).toBeVisible();
   await openTab(page, 'Dispatch');
 
   await page.context().setOffline(false);
@@ -158,6 +158,6 @@ test('a screen that is opened by its address closes to its own tab', async ({
   const page = await openAs(firm.admin);
   await page.goto('/settings/messages');
   await press(page, 'Back');
-  await expect(page.getByText('API keys', { exact: true })).toBeVisible();
+  await expect(page.getByText('More settings')).toBeVisible();
   await expect(page).toHaveURL(({ pathname }) => pathname === '/settings');
 });

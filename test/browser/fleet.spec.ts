@@ -73,6 +73,7 @@ test('a firm sets up its depot and a driver, and enters a job with two ends', as
   dispatcherPage: page,
 }) => {
   await openTab(page, 'Settings');
+  await press(page, /^More settings/);
   await press(page, /^Load units/);
   await field(page, 'Loads are counted in').fill('crates');
   await save(page);

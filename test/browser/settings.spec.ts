@@ -83,6 +83,9 @@ test("an admin changes the organisation's settings, and makes an API key that wo
   });
   await expectAccessible(page);
 
+  const section = (name: string) => page.getByRole('heading', { name });
+  await expect(section('API keys')).toBeHidden();
+  await press(page, /^More settings/);
   await press(page, 'New API key');
   await page.getByLabel('What it is for').fill('Web shop');
   await expectAccessible(page);
@@ -95,10 +98,14 @@ test("an admin changes the organisation's settings, and makes an API key that wo
   await expectAccessible(page);
 
   await press(page, 'Close');
+  await page.reload();
+  await expect(section('API keys')).toBeVisible();
+  await expect(section('Webhooks')).toBeHidden();
   await press(page, 'Revoke Web shop');
   await expectAccessible(page);
   await press(page, 'Revoke');
   await expect(page.getByText('Key revoked')).toBeVisible();
+  await expect(section('API keys')).toBeVisible();
   await shop.get('/members').expect(401);
 
   await test.step('the last admin cannot leave', async () => {

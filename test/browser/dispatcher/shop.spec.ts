@@ -25,6 +25,7 @@ test('a shop gets a key and a webhook, and an order that nobody can take comes t
     page.getByRole('textbox', { name }).inputValue();
 
   await openTab(page, 'Settings');
+  await press(page, /^More settings/);
   await page.getByRole('switch', { name: 'Automatic dispatch' }).click();
   await press(page, 'New API key');
   await page.getByLabel('What it is for').fill('Florist');

@@ -213,6 +213,7 @@ test('a firm sets what stops require, and mistakes and a dead phone are put righ
     await expect(dialog).toBeHidden();
   }
   await openTab(desk, 'Settings');
+  await press(desk, /^More settings/);
   await press(desk, 'Add a checklist');
   await dialog.getByLabel('Name').fill('Medicines');
   await dialog.getByRole('textbox', { name: 'Question 1' }).fill('Given to');

@@ -47,7 +47,8 @@ export function useAccountExits({
   async function leavingWarning() {
     if (member?.role !== 'admin')
       return (
-        unsentWarning && `${unsentWarning} ${t('Dispatch will not get them.')}`
+        unsentWarning &&
+        `${unsentWarning} ${t('Unsent work will never reach dispatch.')}`
       );
     const { members } = await http.call(teamApi.list, {});
     const me = members.find(({ id }) => id === member.id);

@@ -1,6 +1,7 @@
 // The fields that say when a standing order repeats, and the first days that this gives.
 import {
   closedDaysApi,
+  MAX_WEEKS_APART,
   NEVER_CLOSED,
   nextTaskDays,
   t,
@@ -29,6 +30,13 @@ const kindOptions = () => [
   { value: 'month_week', label: t('Monthly, on a weekday') },
   { value: 'month_day', label: t('Monthly, on a date') },
 ];
+const intervalOptions = () =>
+  Array.from({ length: MAX_WEEKS_APART }, (_, index) => ({
+    value: index + 1,
+    label: t('{count, plural, one {Every week} other {Every # weeks}}', {
+      count: index + 1,
+    }),
+  }));
 const weekOptions = () =>
   [
     t('The first', { context: 'weekday of a month' }),
@@ -63,13 +71,11 @@ export default function RecurrenceFields<
           options={kindOptions()}
         />
         {kind === 'weeks' && (
-          <NumberField
+          <SelectField
             control={control}
             name="rhythm.every"
-            label={t('Every', { context: 'so many weeks' })}
-            unit={t('{count, plural, one {week} other {weeks}}', {
-              count: values.rhythm?.every ?? 0,
-            })}
+            label={t('How often')}
+            options={intervalOptions()}
           />
         )}
         {kind === 'month_week' && (

@@ -45,14 +45,11 @@ export function describeRhythm({ rhythm, weekdays }: Recurrence) {
     return t('Day {day} of each month', { day: rhythm.day });
   if (rhythm.kind === 'month_week')
     return WEEKS_OF_MONTH[rhythm.week - 1]!(days);
-  if (rhythm.every > 1)
-    return t(
-      '{count, plural, one {{weekdays}, every week} other {{weekdays}, every # weeks}}',
-      { count: rhythm.every, weekdays: days }
-    );
-  return weekdays.length === 7
-    ? t('Every day')
-    : t('Every {weekdays}', { weekdays: days });
+  if (rhythm.every === 1 && weekdays.length === 7) return t('Every day');
+  return t(
+    '{count, plural, one {{weekdays}, every week} other {{weekdays}, every # weeks}}',
+    { count: rhythm.every, weekdays: days }
+  );
 }
 
 export const formatPeriod = ({ from, to }: Period, today: string) =>

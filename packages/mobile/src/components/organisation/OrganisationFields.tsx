@@ -1,5 +1,5 @@
 // The fields for an organisation's name, time zone and unit.
-import { t, type organisationDraftSchema } from '@vanward/shared';
+import { perLocale, t, type organisationDraftSchema } from '@vanward/shared';
 import { rawTimeZones } from '@vvo/tzdb';
 import { useWatch, type Control, type Path } from 'react-hook-form';
 import type { z } from 'zod';
@@ -22,21 +22,26 @@ const unitOptions = () =>
 
 const zoneName = (zone: string) => zone.replaceAll('_', ' ');
 
-const ZONES = rawTimeZones
-  .map(({ name, countryName, mainCities }) => ({
-    value: name,
-    label: zoneName(name),
-    detail: [countryName, mainCities.join(', ')].filter(Boolean).join(' · '),
-  }))
-  .sort((a, b) => (a.value < b.value ? -1 : 1));
+const allZones = perLocale(locale => {
+  const countries = new Intl.DisplayNames(locale, { type: 'region' });
+  return rawTimeZones
+    .map(({ name, countryCode, mainCities }) => ({
+      value: name,
+      label: zoneName(name),
+      detail: [countries.of(countryCode), mainCities.join(', ')]
+        .filter(Boolean)
+        .join(' · '),
+    }))
+    .sort((a, b) => (a.value < b.value ? -1 : 1));
+});
 
 /** The chosen zone comes first, even one that goes by an older name. */
 const zonesFrom = (chosen: string) => [
-  ZONES.find(({ value }) => value === chosen) ?? {
+  allZones().find(({ value }) => value === chosen) ?? {
     value: chosen,
     label: zoneName(chosen),
   },
-  ...ZONES.filter(({ value }) => value !== chosen),
+  ...allZones().filter(({ value }) => value !== chosen),
 ];
 
 export default function OrganisationFields<Values extends Draft, Output>({

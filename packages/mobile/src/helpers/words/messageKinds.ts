@@ -15,7 +15,7 @@ export const messageWords = (): Record<
     when: t('When a van falls behind'),
   },
   done: {
-    title: t('Done'),
+    title: t('Done', { context: 'state' }),
     when: t('When the task is completed'),
   },
   missed: { title: t('Missed'), when: t('When the task fails') },

@@ -31,7 +31,7 @@ export default function SignedInCard({ warning }: SignedInCardProps) {
           tone="progress"
           message={warning}
           detail={t(
-            'It stays on this device, and is sent when this account next signs in here.'
+            'Unsent work stays on this device, and is sent when this account next signs in here.'
           )}
         />
       )}

@@ -21,10 +21,14 @@ import {
 export const DAYS_AHEAD = 14;
 export const MAX_STANDING_ORDERS = 20_000;
 export const MAX_ORDERS_OF_CLIENT = 200;
+export const MAX_WEEKS_APART = 52;
 
 export const rhythmSchema = z.discriminatedUnion('kind', [
   /** On the weekdays of every nth week, counted from the week of `from`. */
-  z.object({ kind: z.literal('weeks'), every: wholeNumber(1, 52) }),
+  z.object({
+    kind: z.literal('weeks'),
+    every: wholeNumber(1, MAX_WEEKS_APART),
+  }),
   /** On that day of each month, or on the last day of a shorter one. */
   z.object({ kind: z.literal('month_day'), day: wholeNumber(1, 31) }),
   /** On the nth of each of the weekdays in a month. 5 is the last. */

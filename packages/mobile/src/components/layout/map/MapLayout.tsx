@@ -16,6 +16,7 @@ import { useWide } from '../../../hooks/useWide';
 import { shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import ActionBar from '../ActionBar';
+import ToastSlot from '../ToastSlot';
 import SheetBackground from './SheetBackground';
 import { InSheet } from './sheetContext';
 import SheetHandle from './SheetHandle';
@@ -43,6 +44,8 @@ interface MapLayoutProps {
   overlay?: ReactNode;
   /** The sheet stops below the whole overlay, not only its first row. */
   overlayInView?: boolean;
+  /** The overlay has a slot for a phone's toasts, which otherwise go above the card. */
+  toastsInOverlay?: boolean;
   /** Stays in view below the list, however low the sheet is. */
   footer?: ReactNode;
   /** Comes and goes at the foot of the list, without moving the sheet or the map. */
@@ -66,6 +69,7 @@ export default function MapLayout({
   renderMap,
   overlay,
   overlayInView,
+  toastsInOverlay,
   footer,
   card,
   belowMap,
@@ -80,7 +84,7 @@ export default function MapLayout({
   const { stop, position, onChange } = useSheetStop(sheet, HALF);
   const [height, setHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
-  const [cardHeight, setCardHeight] = useState(0);
+  const [footHeight, setFootHeight] = useState(0);
   const listWidth = useListWidth(sideways);
 
   useImperativeHandle(ref, () => ({
@@ -107,12 +111,19 @@ export default function MapLayout({
   );
   const overlayRoom = overlayInView ? (1 - LOW_SHARE) * height : inView;
   const actionBar = footer && <ActionBar>{footer}</ActionBar>;
-  const cardBar = card && (
+  const listFoot = (
     <ScrollView
-      onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
-      style={[styles.card, !beside && styles.overSheet]}
+      onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+      style={[
+        styles.foot,
+        !!card && shadows.sheet,
+        !beside && styles.overSheet,
+      ]}
     >
-      <ActionBar>{card}</ActionBar>
+      {!toastsInOverlay && (
+        <ToastSlot style={[styles.toasts, { backgroundColor: colours.page }]} />
+      )}
+      {card && <ActionBar>{card}</ActionBar>}
     </ScrollView>
   );
 
@@ -140,7 +151,7 @@ export default function MapLayout({
           ]}
         >
           <View style={styles.fill}>{children}</View>
-          {cardBar}
+          {listFoot}
           {actionBar}
         </View>
       )}
@@ -191,7 +202,7 @@ export default function MapLayout({
                 onChange={onChange}
               >
                 {locked ? (
-                  <SheetWindow bottom={height - (card ? cardHeight : 0)}>
+                  <SheetWindow bottom={height - footHeight}>
                     {children}
                   </SheetWindow>
                 ) : (
@@ -206,7 +217,7 @@ export default function MapLayout({
               </BottomSheet>
             </View>
           )}
-          {!beside && cardBar}
+          {!beside && listFoot}
         </View>
         {belowMap}
       </View>
@@ -224,7 +235,8 @@ const styles = StyleSheet.create({
   },
   map: { flex: 1, overflow: 'hidden' },
   sheetFrame: { overflow: 'hidden', pointerEvents: 'box-none' },
-  card: { ...shadows.sheet, flexGrow: 0, maxHeight: '50%' },
+  foot: { flexGrow: 0, maxHeight: '50%' },
+  toasts: { padding: space.s },
   overSheet: { position: 'absolute', bottom: 0, left: 0, right: 0 },
   overlay: {
     position: 'absolute',

@@ -25,6 +25,8 @@ interface BannerProps {
   /** It does not scroll away, so large text must leave room for the rest. */
   pinned?: boolean;
   onDismiss?: () => void;
+  /** In place of the tone's tint. */
+  fill?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -47,16 +49,18 @@ export default function Banner({
   action,
   pinned,
   onDismiss,
+  fill,
   style,
 }: BannerProps) {
   const { tones } = useTheme();
+  const backgroundColor = fill ?? tones[tone].tint;
   const most = pinned ? TIGHT_GROWTH : undefined;
   const scale = Math.min(useTextScale(), most ?? Infinity);
   return (
     <View
       role={tone === 'trouble' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
+      style={[styles.banner, { backgroundColor }, style]}
     >
       <View
         style={[styles.icon, { height: typography.row.lineHeight * scale }]}
@@ -78,7 +82,15 @@ export default function Banner({
             </AppText>
           )}
         </View>
-        {action && <Button variant="plain" {...action} style={styles.action} />}
+        {/* With a fill it darkens under the mouse. Lightened, a dark tint would lose its contrast. */}
+        {action && (
+          <Button
+            variant="plain"
+            fill={backgroundColor}
+            {...action}
+            style={styles.action}
+          />
+        )}
       </View>
       {onDismiss && (
         <IconButton icon={X} label={t('Dismiss')} onPress={onDismiss} />

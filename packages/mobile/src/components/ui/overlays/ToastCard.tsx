@@ -20,7 +20,7 @@ export default function ToastCard({ toast }: ToastCardProps) {
   const { message, detail, tone = 'success', action } = toast;
   const { dismissToast } = useOverlayActions();
   const [held, setHeld] = useState(false);
-  const backgroundColor = darkTheme.colours[useTheme().dark ? 'inset' : 'page'];
+  const fill = darkTheme.colours[useTheme().dark ? 'inset' : 'page'];
   const maxWidth = usePanelWidth(460);
   const stay = action || tone !== 'success' ? LONG_MS : BRIEF_MS;
 
@@ -54,7 +54,8 @@ export default function ToastCard({ toast }: ToastCardProps) {
           tone={tone}
           action={action && { ...action, onPress: handleAction }}
           onDismiss={() => dismissToast(toast)}
-          style={[styles.toast, { backgroundColor }]}
+          fill={fill}
+          style={styles.toast}
         />
       </CurrentTheme>
     </RisingView>

@@ -21,6 +21,7 @@ beforeAll(async () => {
   delete Intl.Locale;
   delete Intl.PluralRules;
   delete Intl.ListFormat;
+  delete Intl.DisplayNames;
   await import('../polyfills');
 });
 
@@ -34,6 +35,18 @@ it('knows daylight saving, odd offsets and the zone of the phone', () => {
   );
   expect(clockTimeIn('2027-01-07T18:15:00Z', 'Asia/Kathmandu')).toBe('00:00');
   expect(isTimeZone('Europe/Nowhere')).toBe(false);
+});
+
+it.each([
+  ['en-GB', 'Switzerland', 'Swiss Franc'],
+  ['de-AT', 'Schweiz', 'Schweizer Franken'],
+  ['es-MX', 'Suiza', 'franco suizo'],
+  ['fr-CA', 'Suisse', 'franc suisse'],
+])('names countries and currencies in %s', async (locale, country, money) => {
+  await loadFormats(locale);
+  const names = type => new Intl.DisplayNames(locale, { type });
+  expect(names('region').of('CH')).toBe(country);
+  expect(names('currency').of('CHF')).toBe(money);
 });
 
 const [MONDAY, SUNDAY] = ['1', '7'];

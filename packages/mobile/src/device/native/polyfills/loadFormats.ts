@@ -1,5 +1,5 @@
-// Gives the polyfills a locale's dates and lists. Loading every locale at the start would take seconds.
-import type { Locale } from '@vanward/shared';
+// Gives the polyfills a locale's dates, lists and names. Loading every locale at the start would take seconds.
+import { languageOf, type Language, type Locale } from '@vanward/shared';
 
 // Metro needs each path written out. A language's own file is that of its main region.
 const LOADERS: Record<Locale, () => Promise<unknown>[]> = {
@@ -69,6 +69,14 @@ const LOADERS: Record<Locale, () => Promise<unknown>[]> = {
   ],
 };
 
+/** Of countries and currencies. */
+const NAME_LOADERS: Record<Language, () => Promise<unknown>> = {
+  en: () => import('@formatjs/intl-displaynames/locale-data/en.js'),
+  de: () => import('@formatjs/intl-displaynames/locale-data/de.js'),
+  es: () => import('@formatjs/intl-displaynames/locale-data/es.js'),
+  fr: () => import('@formatjs/intl-displaynames/locale-data/fr.js'),
+};
+
 export async function loadFormats(locale: Locale) {
-  await Promise.all(LOADERS[locale]());
+  await Promise.all([...LOADERS[locale](), NAME_LOADERS[languageOf(locale)]()]);
 }

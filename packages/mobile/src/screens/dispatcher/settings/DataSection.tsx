@@ -1,6 +1,7 @@
-// Taking all of the organisation's data away, and deleting it.
+// How long locations are kept, taking all of the organisation's data away, and deleting it.
 import { dateIn, organisationApi, t } from '@vanward/shared';
 import Download from 'lucide-react-native/icons/download';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -8,12 +9,14 @@ import { Card, ListRow } from '../../../components/ui';
 import { useDownload } from '../../../hooks/server/useDownload';
 import { useOrganisation } from '../../../hooks/useMembership';
 import DeleteOrganisationSheet from './DeleteOrganisationSheet';
+import RetentionSheet from './RetentionSheet';
 
 export default function DataSection() {
-  const { timezone } = useOrganisation();
+  const { timezone, locationRetentionDays } = useOrganisation();
   const download = useDownload();
   const [downloading, setDownloading] = useState(false);
-  const [deleting, setDeleting] = useState(false);
+  const [sheet, setSheet] = useState<'retention' | 'deletion'>();
+  const handleClose = () => setSheet(undefined);
 
   async function handleDownload() {
     if (downloading) return;
@@ -41,19 +44,28 @@ export default function DataSection() {
   return (
     <ScreenSection title={t('Your data')}>
       <Card rows>
+        <ListRow
+          icon={MapPin}
+          title={t('Location history')}
+          value={t('{count, plural, one {# day} other {# days}}', {
+            count: locationRetentionDays,
+          })}
+          onPress={() => setSheet('retention')}
+        />
         {downloadRow}
         <ListRow
           icon={Trash}
           tone="trouble"
           title={t('Delete organisation')}
           trailing={null}
-          onPress={() => setDeleting(true)}
+          onPress={() => setSheet('deletion')}
         />
       </Card>
-      {deleting && (
+      {sheet === 'retention' && <RetentionSheet onClose={handleClose} />}
+      {sheet === 'deletion' && (
         <DeleteOrganisationSheet
           downloading={downloading}
-          onClose={() => setDeleting(false)}
+          onClose={handleClose}
         >
           <Card rows>{downloadRow}</Card>
         </DeleteOrganisationSheet>

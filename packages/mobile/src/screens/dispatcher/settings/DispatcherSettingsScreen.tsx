@@ -3,11 +3,8 @@ import BetterPinsSection from '../../../components/learning/BetterPinsSection';
 import { useMember } from '../../../hooks/useMembership';
 import SettingsScreen from '../../account/SettingsScreen';
 import DataSection from './DataSection';
-import DepotsSection from './depots/DepotsSection';
-import ApiKeysSection from './integrations/ApiKeysSection';
-import WebhooksSection from './integrations/WebhooksSection';
-import DoorSection from './door/DoorSection';
 import LearningSection from './learning/LearningSection';
+import OptionalSections from './OptionalSections';
 import OrganisationSection from './OrganisationSection';
 import PinsSection from './PinsSection';
 
@@ -16,13 +13,9 @@ export default function DispatcherSettingsScreen() {
   return (
     <SettingsScreen>
       {admin && <OrganisationSection />}
-      {admin && <DepotsSection />}
-      {admin && <DoorSection />}
-      <LearningSection />
       <BetterPinsSection />
       <PinsSection />
-      {admin && <ApiKeysSection />}
-      {admin && <WebhooksSection />}
+      {admin ? <OptionalSections /> : <LearningSection />}
       {admin && <DataSection />}
     </SettingsScreen>
   );

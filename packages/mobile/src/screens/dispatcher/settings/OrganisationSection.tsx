@@ -5,8 +5,6 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Languages from 'lucide-react-native/icons/languages';
 import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Package from 'lucide-react-native/icons/package';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import ScreenSection from '../../../components/layout/ScreenSection';
@@ -16,17 +14,13 @@ import { nameLocale } from '../../../helpers/words/localeOptions';
 import { zoneCity } from '../../../helpers/words/zoneCity';
 import { useOrganisation } from '../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
-import LoadUnitsSheet from './LoadUnitsSheet';
-import AutoDispatchRow from './AutoDispatchRow';
 import OrganisationSheet from './OrganisationSheet';
-import RetentionSheet from './RetentionSheet';
 
 export default function OrganisationSection() {
   const organisation = useOrganisation();
   const navigation = useNavigation<DispatcherNavigation>();
-  const [sheet, setSheet] = useState<'basics' | 'units' | 'retention'>();
-  const handleEdit = () => setSheet('basics');
-  const handleClose = () => setSheet(undefined);
+  const [editing, setEditing] = useState(false);
+  const handleEdit = () => setEditing(true);
   return (
     <ScreenSection title={t('Organisation')}>
       <Card rows>
@@ -55,22 +49,6 @@ export default function OrganisationSection() {
           onPress={handleEdit}
         />
         <ListRow
-          icon={Package}
-          title={t('Load units')}
-          value={[organisation.loadUnit, organisation.weightUnit]
-            .filter(Boolean)
-            .join(', ')}
-          onPress={() => setSheet('units')}
-        />
-        <ListRow
-          icon={MapPin}
-          title={t('Location history')}
-          value={t('{count, plural, one {# day} other {# days}}', {
-            count: organisation.locationRetentionDays,
-          })}
-          onPress={() => setSheet('retention')}
-        />
-        <ListRow
           icon={Mail}
           title={t('Messages and tracking')}
           detail={t(
@@ -78,11 +56,8 @@ export default function OrganisationSection() {
           )}
           onPress={() => navigation.navigate('MessageSettings')}
         />
-        <AutoDispatchRow />
       </Card>
-      {sheet === 'basics' && <OrganisationSheet onClose={handleClose} />}
-      {sheet === 'units' && <LoadUnitsSheet onClose={handleClose} />}
-      {sheet === 'retention' && <RetentionSheet onClose={handleClose} />}
+      {editing && <OrganisationSheet onClose={() => setEditing(false)} />}
     </ScreenSection>
   );
 }

@@ -71,6 +71,7 @@ export default function TodayScreen() {
         sideways={sideways}
         footer={!atDesk && nextStep}
         overlayInView
+        toastsInOverlay
         overlay={
           <View style={styles.overlay}>
             <View style={styles.controls}>

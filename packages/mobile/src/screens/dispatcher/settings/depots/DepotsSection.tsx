@@ -1,5 +1,6 @@
-// The organisation's depots.
+// The organisation's depots, and the units of what its vans carry.
 import { t } from '@vanward/shared';
+import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
@@ -7,19 +8,27 @@ import { v4 as uuid } from 'uuid';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { Card, ListRow } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
+import LoadUnitsSheet from '../LoadUnitsSheet';
 import DepotSheet from './DepotSheet';
 
 export default function DepotsSection() {
-  const { depots } = useOrganisation();
+  const { depots, loadUnit, weightUnit } = useOrganisation();
   const [openId, setOpenId] = useState<string>();
+  const [namingUnits, setNamingUnits] = useState(false);
   return (
     <ScreenSection
-      title={t('Depots')}
+      title={t('Depots and loads')}
       note={t(
         'A depot shows on the maps, and is offered as a driver’s start or end place.'
       )}
     >
       <Card rows>
+        <ListRow
+          icon={Package}
+          title={t('Load units')}
+          value={[loadUnit, weightUnit].filter(Boolean).join(', ')}
+          onPress={() => setNamingUnits(true)}
+        />
         {depots.map(({ id, name, address }) => (
           <ListRow
             key={id}
@@ -40,6 +49,7 @@ export default function DepotsSection() {
       {!!openId && (
         <DepotSheet id={openId} onClose={() => setOpenId(undefined)} />
       )}
+      {namingUnits && <LoadUnitsSheet onClose={() => setNamingUnits(false)} />}
     </ScreenSection>
   );
 }

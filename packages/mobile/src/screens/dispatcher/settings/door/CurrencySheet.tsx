@@ -5,7 +5,6 @@ import {
   organisationSettingsSchema,
   perLocale,
   t,
-  type Locale,
 } from '@vanward/shared';
 import { SaveSheet, SelectField } from '../../../../components/forms';
 import { useSettingsForm } from '../useSettingsForm';
@@ -15,24 +14,15 @@ interface CurrencySheetProps {
 }
 
 const schema = organisationSettingsSchema.pick({ currency: true });
-/** Phones have no Intl.DisplayNames, so the name is taken from an amount in words. */
-const currencyName = (currency: string, locale: Locale) =>
-  (1)
-    .toLocaleString(locale, {
-      style: 'currency',
-      currency,
-      currencyDisplay: 'name',
-      maximumSignificantDigits: 1,
-    })
-    .replace(/^1\s/, '');
 
 /** The standard's own names are English. */
-const currencyOptions = perLocale(locale =>
-  CURRENCIES.map(({ code, name }) => ({
+const currencyOptions = perLocale(locale => {
+  const names = new Intl.DisplayNames(locale, { type: 'currency' });
+  return CURRENCIES.map(({ code, name }) => ({
     value: code,
-    label: `${code} · ${languageOf(locale) === 'en' ? name : currencyName(code, locale)}`,
-  }))
-);
+    label: `${code} · ${languageOf(locale) === 'en' ? name : names.of(code)}`,
+  }));
+});
 
 export default function CurrencySheet({ onClose }: CurrencySheetProps) {
   const { control, ...saving } = useSettingsForm(schema, onClose);

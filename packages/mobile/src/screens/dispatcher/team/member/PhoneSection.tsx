@@ -35,7 +35,7 @@ export default function PhoneSection({
   const { timezone } = useOrganisation();
   if (!diagnostics) {
     return (
-      <ScreenSection title={t('Phone')}>
+      <ScreenSection title={t('Phone', { context: 'device' })}>
         <AppText tone="neutral">
           {t(
             'Nothing reported yet. The phone reports once the driver opens Vanward.'
@@ -56,7 +56,7 @@ export default function PhoneSection({
   return (
     <>
       <ScreenSection
-        title={t('Phone')}
+        title={t('Phone', { context: 'device' })}
         note={`${device} · ${t('Vanward {version}', { version: appVersion })}`}
       >
         <Card rows>
