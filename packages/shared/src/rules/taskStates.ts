@@ -54,7 +54,7 @@ export const stateLabels = perLocale((): Record<TaskState, string> => ({
 
 export const stepLabels = perLocale((): Record<ActionType, string> => ({
   start: t('Start', { context: 'verb' }),
-  arrive: t('Arrived'),
+  arrive: t('Arrived', { context: 'button' }),
   load: t('Load/unload'),
   complete: t('Complete', { context: 'verb' }),
   fail: t('Fail', { context: 'verb' }),

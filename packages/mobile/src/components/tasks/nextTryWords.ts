@@ -6,7 +6,7 @@ import { shortTitle } from './taskWords';
 export function nextTryWords(task: Task) {
   const title = shortTitle(task);
   const again = {
-    action: t('Try again'),
+    action: t('Try again', { context: 'task' }),
     subtitle: t('As a copy of “{task}”', { task: title }),
     done: t('“{task}” will be tried again', { task: title }),
     made: t('A new task was made to try again'),

@@ -127,7 +127,12 @@ export function progressOf({ state, type, missed }: Tracking) {
   if (reached === undefined || missed) return null;
   const tone: Tone = state === 'completed' ? 'success' : 'info';
   return {
-    stages: [t('Booked'), t('On the way'), t('Arrived'), doneWords()[type]],
+    stages: [
+      t('Booked'),
+      t('On the way'),
+      t('Arrived', { context: 'driver' }),
+      doneWords()[type],
+    ],
     reached,
     tone,
   };

@@ -155,8 +155,3 @@ export const dueTasks = (tasks: Task[], today: string) =>
   tasks.filter(
     ({ state, date }) => isActive(state) || (isOpen(state) && date <= today)
   );
-
-/** The task under way, whatever its day, or else the day's first open one. */
-export const nextTask = (tasks: Task[], date: string) =>
-  tasks.find(({ state }) => isActive(state)) ??
-  tasks.find(task => task.date === date && isOpen(task.state));

@@ -2,11 +2,8 @@
 import { t } from '@vanward/shared';
 import type { Notice, ShiftNotice } from '../../device/types';
 import { selectForeground } from '../connectionSlice';
-import {
-  nextTask,
-  selectMyTasks,
-  serverToday,
-} from '../driver/driverSelectors';
+import { selectMyTasks, serverToday } from '../driver/driverSelectors';
+import { nextTask } from '../driver/nextTask';
 import type { DriverSession } from '../driver/driverSession';
 import { routeChangedTitle, summariseChanges } from '../driver/routeChanges';
 import { selectLocale } from '../locale/localeSlice';

@@ -59,7 +59,7 @@ function listFacts(
     [t('Address'), visit.address],
     [t('Booked for'), booked.filter(Boolean).join(', ')],
     [
-      t('Arrived'),
+      t('Arrived', { context: 'time' }),
       visit.arrivedAt && formatDateTime(visit.arrivedAt, timezone),
     ],
     [

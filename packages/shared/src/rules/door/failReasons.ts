@@ -14,6 +14,7 @@ const usualLabels = perLocale(() => [
   t('Wrong address'),
   t('No access'),
   t('Goods damaged'),
+  t('Goods not ready'),
   t('Out of time'),
 ]);
 

@@ -1,5 +1,6 @@
 // A labelled button.
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useRoomFor } from '../../../theme/textScale';
 import {
   CONTROL_HEIGHT,
   MOST_GROWTH,
@@ -26,6 +27,9 @@ interface ButtonProps extends Omit<PressAreaProps, 'onPress'> {
   busy?: boolean;
 }
 
+/** On a narrower screen, large buttons need their icons' room for their words. */
+const ICONS_FROM = 340;
+
 export default function Button({
   label,
   onPress,
@@ -37,6 +41,7 @@ export default function Button({
   ...rest
 }: ButtonProps) {
   const { fill, ink } = buttonColours(useTheme())[variant];
+  const showsIcon = useRoomFor(ICONS_FROM) || !large;
   const guardDoubleTap = useDoubleTapGuard();
   function handlePress() {
     if (large) guardDoubleTap();
@@ -60,7 +65,7 @@ export default function Button({
       {busy ? (
         <ActivityIndicator aria-hidden size={18} color={ink} />
       ) : (
-        icon && <AppIcon icon={icon} size={18} colour={ink} />
+        icon && showsIcon && <AppIcon icon={icon} size={18} colour={ink} />
       )}
       <AppText
         variant={large ? 'heading' : 'row'}

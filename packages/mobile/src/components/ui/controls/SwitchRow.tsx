@@ -18,6 +18,7 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => unknown;
   detail?: string;
+  titleGrowth?: number;
   icon?: IconShape;
   disabled?: boolean;
   /** Drops the side padding, to line up with a form's fields. */

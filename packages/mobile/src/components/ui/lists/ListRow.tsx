@@ -14,6 +14,8 @@ interface ListRowProps extends Omit<PressAreaProps, 'onPress' | 'children'> {
   title: string;
   /** Cuts a title that may run on without end, such as a file's name. */
   titleLines?: number;
+  /** How many times larger the title may grow, in a row that cannot scroll away. */
+  titleGrowth?: number;
   detail?: string | null;
   detailTone?: Tone;
   /** Quiet text at the end, such as a setting's value. */
@@ -36,6 +38,7 @@ const LEAST_TITLE_WIDTH = 120;
 export default function ListRow({
   title,
   titleLines,
+  titleGrowth,
   detail,
   detailTone = 'neutral',
   value,
@@ -63,7 +66,12 @@ export default function ListRow({
       {leading ?? (icon && <AppIcon icon={icon} tone={tone} />)}
       <View style={styles.words}>
         <View style={[styles.titles, !!aside && { flexBasis }]}>
-          <AppText variant="row" tone={tone} numberOfLines={titleLines}>
+          <AppText
+            variant="row"
+            tone={tone}
+            numberOfLines={titleLines}
+            maxFontSizeMultiplier={titleGrowth}
+          >
             {title}
           </AppText>
           {!!detail && (

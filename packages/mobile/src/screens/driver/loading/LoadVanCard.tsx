@@ -1,18 +1,13 @@
 // The way to Load the van, with how far loading has got.
-import { useNavigation } from '@react-navigation/native';
 import { t, totalQuantity } from '@vanward/shared';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { Card, IconTile, ListRow } from '../../../components/ui';
-import type { DriverNavigation } from '../../../navigation/driverRoutes';
-import { selectEntered } from '../../../store/door/doorSlice';
-import { useAppSelector } from '../../../store/hooks';
 import type { Day } from '../parts/useMyDay';
-import { listTrips, tally } from './trips';
+import type { tally } from './trips';
+import { useLoading } from './useLoading';
 
 interface LoadVanCardProps {
   day: Day;
-  /** It shows `first` while loading is the next thing to do, and `later` otherwise. */
-  place: 'first' | 'later';
 }
 
 function describe({ missing, isReported }: ReturnType<typeof tally>) {
@@ -41,23 +36,18 @@ function describe({ missing, isReported }: ReturnType<typeof tally>) {
       };
 }
 
-export default function LoadVanCard({ day, place }: LoadVanCardProps) {
-  const navigation = useNavigation<DriverNavigation>();
-  const entered = useAppSelector(selectEntered);
-  const [trip] = listTrips(day);
-  if (!trip) return null;
-  const progress = tally(trip, entered);
-  if (place !== (trip.isDue && !progress.isReported ? 'first' : 'later'))
-    return null;
+export default function LoadVanCard({ day }: LoadVanCardProps) {
+  const loading = useLoading(day);
+  if (!loading) return null;
 
-  const { tone, detail } = describe(progress);
+  const { tone, detail } = describe(loading.progress);
   return (
     <Card rows>
       <ListRow
         leading={<IconTile icon={PackageCheck} tone={tone} />}
         title={t('Load the van')}
         detail={detail}
-        onPress={() => navigation.navigate('LoadVan', { date: day.date })}
+        onPress={loading.open}
       />
     </Card>
   );

@@ -16,6 +16,7 @@ import { useSideways, useWide } from '../../../hooks/useWide';
 import type { DriverScreenProps } from '../../../navigation/driverRoutes';
 import { parcelsTicked, selectEntered } from '../../../store/door/doorSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useTextScale } from '../../../theme/textScale';
 import { GUTTER, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { useMyDay } from '../parts/useMyDay';
@@ -36,6 +37,9 @@ const missingQuestion = (missing: Line[]) => ({
   cancelLabel: t('Keep loading'),
 });
 
+/** With less room for the bar, its button goes below it. */
+const LEAST_BAR_WIDTH = 150;
+
 export default function LoadVanScreen({
   route: {
     params: { date },
@@ -48,6 +52,7 @@ export default function LoadVanScreen({
   const { colours } = useTheme();
   const sideways = useSideways();
   const beside = useWide() || sideways;
+  const flexBasis = LEAST_BAR_WIDTH * useTextScale();
   const entered = useAppSelector(selectEntered);
   const trips = listTrips(useMyDay(date));
   const [number, setNumber] = useState<number>();
@@ -79,15 +84,6 @@ export default function LoadVanScreen({
       title={t('Load the van')}
       subtitle={`${formatDate(date)} · ${t('Last stop first')}`}
       onBack={handleBack}
-      actions={
-        missing.length > 0 && (
-          <Button
-            variant="plain"
-            label={t('Tick all')}
-            onPress={() => dispatch(parcelsTicked(lines))}
-          />
-        )
-      }
       footer={
         <Button
           large
@@ -129,13 +125,24 @@ export default function LoadVanScreen({
           style={styles.fill}
           contentContainerStyle={styles.content}
         >
-          <ProgressBar
-            stage={t('{aboard, number} of {total, number} aboard', {
-              aboard,
-              total,
-            })}
-            share={aboard / total}
-          />
+          <View style={styles.tally}>
+            <View style={[styles.progress, { flexBasis }]}>
+              <ProgressBar
+                stage={t('{aboard, number} of {total, number} aboard', {
+                  aboard,
+                  total,
+                })}
+                share={aboard / total}
+              />
+            </View>
+            <Button
+              variant="plain"
+              label={t('Tick all')}
+              disabled={missing.length === 0}
+              onPress={() => dispatch(parcelsTicked(lines))}
+              style={styles.tickAll}
+            />
+          </View>
           {trip.stops.map(stop => (
             <StopParcels key={stop.task.id} {...stop} />
           ))}
@@ -150,6 +157,15 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row' },
   top: { maxHeight: '60%', borderBottomWidth: StyleSheet.hairlineWidth },
   side: { width: '42%', borderRightWidth: StyleSheet.hairlineWidth },
+  tally: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.m,
+  },
+  progress: { flexGrow: 1, flexShrink: 1 },
+  tickAll: { paddingHorizontal: space.xs },
   content: {
     gap: space.m,
     paddingVertical: space.m,

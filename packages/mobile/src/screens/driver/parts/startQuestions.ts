@@ -1,18 +1,14 @@
 // What a driver is asked before starting a stop out of its turn.
 import {
   formatDate,
-  isMissed,
   isOpen,
   loadedAtDepot,
   t,
   type Route,
   type Task,
 } from '@vanward/shared';
+import { hasNoGoods } from '../../../store/driver/nextTask';
 import { reloadBefore } from './useMyDay';
-
-/** Also true offline, before the server has heard that the pickup failed. */
-export const hasNoGoods = (drop: Task, pickup?: Task) =>
-  pickup ? isMissed(pickup) : drop.flags.includes('pickup_missed');
 
 function goodsMissing(task: Task, tasks: Task[], routes: Route[]) {
   const pickup = tasks.find(({ id }) => id === task.pickupId);

@@ -13,11 +13,11 @@ import { useMember, useOrganisation } from '../../../hooks/useMembership';
 import { useNow } from '../../../hooks/useNow';
 import { selectClockOffset } from '../../../store/connectionSlice';
 import {
-  nextTask,
   selectMyRoutes,
   selectMyTasks,
   selectOnShift,
 } from '../../../store/driver/driverSelectors';
+import { nextTask } from '../../../store/driver/nextTask';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLastFix } from '../../../store/shift/shiftSlice';
 

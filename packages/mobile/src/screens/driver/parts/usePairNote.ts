@@ -10,9 +10,9 @@ import {
   type Task,
 } from '@vanward/shared';
 import { selectMyTasks } from '../../../store/driver/driverSelectors';
+import { hasNoGoods } from '../../../store/driver/nextTask';
 import { useAppSelector } from '../../../store/hooks';
 import type { Tone } from '../../../theme/themes';
-import { hasNoGoods } from './startQuestions';
 import { stopNumberOf } from './stopNumberOf';
 
 const selectOtherHalves = createSelector([selectMyTasks], otherHalves<Task>);

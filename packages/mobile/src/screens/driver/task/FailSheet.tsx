@@ -13,7 +13,7 @@ import ReasonFields, {
   usualReasonIn,
 } from '../../../components/door/ReasonFields';
 import { useReasonForm } from '../../../components/door/useReasonForm';
-import { AppText, Banner, FormSheet } from '../../../components/ui';
+import { Banner, FormSheet } from '../../../components/ui';
 import { useDevice } from '../../../device/DeviceProvider';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { failStop } from '../../../store/door/finishStop';
@@ -79,15 +79,13 @@ export default function FailSheet({ task, onClose }: FailSheetProps) {
   return (
     <FormSheet
       title={t('What went wrong?')}
+      subtitle={task.title}
       dirty={dirty && !usual.includes(field.value)}
       action={action}
       failure={failure}
       notice={<InHandBanner taskId={task.id} />}
       onClose={onClose}
     >
-      <AppText tone="neutral" numberOfLines={2}>
-        {task.title}
-      </AppText>
       <ReasonFields
         {...field}
         usual={usual}

@@ -1,15 +1,18 @@
-// The next stop's step or the reload before it, with the way there beside it.
+// The next stop's step or the reload before it, beside the way there, or to Load the van while that comes first.
+import { t } from '@vanward/shared';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import { Button } from '../../../components/ui';
 import { useSettled } from '../../../hooks/useSettled';
+import { useLoading } from '../loading/useLoading';
 import NavigateButton from '../parts/NavigateButton';
 import StepButtons from '../parts/StepButtons';
-import type { Stop } from '../parts/useMyDay';
+import type { Day, Stop } from '../parts/useMyDay';
 import { useTakeStep } from '../parts/useTakeStep';
 import ReloadButtons from './reloads/ReloadButtons';
 
 interface NextStepButtonsProps {
+  day: Day;
   stop: Stop;
-  /** That of a reload to be made first. */
-  reloadNumber?: number;
   /** They lie inside the stop's card, which names it. */
   inCard: boolean;
 }
@@ -18,11 +21,13 @@ interface NextStepButtonsProps {
 const NEW_STOP_MS = 800;
 
 export default function NextStepButtons({
+  day,
   stop,
-  reloadNumber,
   inCard,
 }: NextStepButtonsProps) {
   const { task } = stop;
+  const reloadNumber = day.reload?.number;
+  const loading = useLoading(day);
   const { take, settling } = useTakeStep();
   const subject = reloadNumber ?? task.id;
   const justChanged = useSettled(subject, NEW_STOP_MS) !== subject;
@@ -39,7 +44,19 @@ export default function NextStepButtons({
       stop={stop}
       captioned={!inCard}
       stepper={{ take, settling: settling || justChanged }}
-      onTheWay={<NavigateButton to={task} />}
+      onTheWay={
+        loading?.isNext ? (
+          <Button
+            large
+            variant="tinted"
+            icon={PackageCheck}
+            label={t('Load up')}
+            onPress={loading.open}
+          />
+        ) : (
+          <NavigateButton to={task} />
+        )
+      }
     />
   );
 }

@@ -38,6 +38,7 @@ export default function ShiftToggle() {
       <SwitchRow
         label={onShift ? t('On shift') : t('Off shift')}
         detail={roomy ? sharing : undefined}
+        titleGrowth={TIGHT_GROWTH}
         value={onShift}
         onChange={changeShift}
         style={styles.row}

@@ -55,11 +55,7 @@ export default function TodayScreen() {
     navigation.navigate('DriverTask', { taskId });
   const handleShowUnsent = () => setShowingUnsent(true);
   const nextStep = day.next && (
-    <NextStepButtons
-      stop={day.next}
-      reloadNumber={day.reload?.number}
-      inCard={atDesk}
-    />
+    <NextStepButtons day={day} stop={day.next} inCard={atDesk} />
   );
 
   return (

@@ -64,7 +64,11 @@ export default function RefusedWorkCard({ entry }: RefusedWorkCardProps) {
           </ButtonRow>
         </>
       ) : (
-        <Button variant="secondary" label={t('Dismiss')} onPress={discard} />
+        <Button
+          variant="secondary"
+          label={t('Dismiss', { context: 'refused work' })}
+          onPress={discard}
+        />
       )}
     </Card>
   );

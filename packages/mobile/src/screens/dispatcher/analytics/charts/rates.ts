@@ -36,7 +36,7 @@ export const rates = (): Rate[] => [
     describe: describeOnTime,
   },
   {
-    label: t('Failed'),
+    label: t('Failed', { context: 'count' }),
     chartLabel: t('Failed by day'),
     icon: CircleX,
     tone: 'trouble',

@@ -17,7 +17,7 @@ export default function OutcomeCards({ totals, onOpen }: OutcomeCardsProps) {
   const roomy = useRoomFor(700);
   const outcomes: FigureCardProps[] = [
     {
-      label: t('Completed'),
+      label: t('Completed', { context: 'count' }),
       icon: CircleCheckBig,
       tone: 'success',
       value: formatCount(totals.completed),

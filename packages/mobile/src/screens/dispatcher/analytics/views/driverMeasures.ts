@@ -26,7 +26,7 @@ export interface DriverMeasure {
 
 export const completedMeasure = (): DriverMeasure => ({
   key: 'completed',
-  title: t('Completed'),
+  title: t('Completed', { context: 'count' }),
   only: 'completed',
   of: driver => driver.completed,
   format: count => formatCount(count ?? 0),
@@ -50,7 +50,7 @@ export const driverMeasures = (unit: DistanceUnit): DriverMeasure[] => [
   },
   {
     key: 'failed',
-    title: t('Failed'),
+    title: t('Failed', { context: 'count' }),
     only: 'failed',
     of: ({ completed, failed }) => shareOf(failed, completed + failed),
     format: formatShare,

@@ -146,7 +146,7 @@ export default function ConcernRow({
       return { label: t('Move to today'), onPress: () => moveToToday(task) };
     if (kind === 'failed')
       return {
-        label: t('Try again'),
+        label: t('Try again', { context: 'task' }),
         onPress: () => openSheet('retry', [task]),
       };
     if (kind === 'slot_untold')

@@ -15,7 +15,7 @@ export const tileLabels = () =>
   new Map<StateFilter, string>([
     ['unassigned', t('Unassigned')],
     ['to_do', t('To do')],
-    ['completed', t('Completed')],
+    ['completed', t('Completed', { context: 'count' })],
     ['attention', t('Attention')],
   ]);
 

@@ -28,6 +28,7 @@ export default function NextStopCard({
   children,
 }: NextStopCardProps) {
   const { task } = stop;
+  const { clientName } = task;
   const { colours } = useTheme();
   const active = isActive(task.state);
 
@@ -44,11 +45,7 @@ export default function NextStopCard({
             <AppText variant="title" numberOfLines={2}>
               {task.title}
             </AppText>
-            <AppText
-              variant="label"
-              numberOfLines={1}
-              maxFontSizeMultiplier={TIGHT_GROWTH}
-            >
+            <AppText variant="label" maxFontSizeMultiplier={TIGHT_GROWTH}>
               <AppText
                 variant="label"
                 weight={600}
@@ -60,15 +57,14 @@ export default function NextStopCard({
                   : t('Next', { context: 'stop' })}
               </AppText>
               {` · ${typeLabels()[task.type]}`}
-              {!!task.clientName &&
-                task.clientName !== task.title &&
-                ` · ${task.clientName}`}
             </AppText>
           </View>
           <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
         </View>
-        <AppText variant="lead" weight={400} numberOfLines={2}>
-          {task.address}
+        <AppText variant="lead" weight={400} numberOfLines={3}>
+          {clientName && !task.title.includes(clientName)
+            ? `${clientName} · ${task.address}`
+            : task.address}
         </AppText>
         <TaskFacts task={task} arrival={arrival} />
         {!!notesOf(task) && (

@@ -125,12 +125,11 @@ export default function StopList({ day, nextStep, onOpen }: StopListProps) {
 
   return (
     <MapScrollView contentContainerStyle={styles.list}>
-      <LoadVanCard day={day} place="first" />
       {renderLead()}
+      <LoadVanCard day={day} />
       {later.length + finished.length > 0 && next && (
         <DayProgress day={day} arrivals={arrivals} />
       )}
-      <LoadVanCard day={day} place="later" />
       <CollectedCard date={day.date} />
       {section(t('Later'), later)}
       {section(t('Finished'), finished)}
