@@ -25,7 +25,8 @@ export default function PaymentRow({
           : paymentLabels()[method]
       }
       detailTone={mistake ? 'progress' : 'neutral'}
-      trailing={
+      trailing={null}
+      aside={
         <AppText variant="row" tabular>
           {formatMoney(amount, currency)}
         </AppText>

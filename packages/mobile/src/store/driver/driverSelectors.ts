@@ -4,6 +4,8 @@ import {
   dateIn,
   isActive,
   isOpen,
+  missingAtDoor,
+  otherHalves,
   replacementIdOf,
   withReloadMade,
   type Route,
@@ -149,6 +151,17 @@ export function selectOnShift(state: RootState) {
     ).onShift
   );
 }
+
+export const selectOtherHalves = createSelector(
+  [selectMyTasks],
+  otherHalves<Task>
+);
+
+export const selectMissingAtDoor = (state: RootState, task: Task) =>
+  missingAtDoor(
+    task,
+    selectMyTasks(state).find(({ id }) => id === task.pickupId)
+  );
 
 /** Open work that is not for a later day. */
 export const dueTasks = (tasks: Task[], today: string) =>

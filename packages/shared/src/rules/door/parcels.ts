@@ -56,6 +56,20 @@ export function scannedParcels(task: Consignment, scans: readonly string[]) {
   );
 }
 
+/** A pair carries one set of parcels, so a code that either half knows counts at both. */
+export function scannedInPair(
+  task: Consignment,
+  otherHalf: Consignment | undefined,
+  code: string
+) {
+  const ids = [task, otherHalf ?? task].flatMap(half =>
+    scannedParcels(half, [code]).map(({ id }) =>
+      id === half.id ? task.id : id
+    )
+  );
+  return parcelsOf(task).filter(({ id }) => ids.includes(id));
+}
+
 /** Where scans are required: the items with barcodes, or every label if none has one. */
 export function parcelsToScan(
   task: Pick<Task, 'id' | 'items' | 'scanRequired'>
@@ -86,6 +100,19 @@ export const loadedCounts = ({ loaded, ...task }: Loadable) =>
 export function missingFromVan(task: Loadable) {
   const counts = task.loaded && loadedCounts(task);
   return counts ? remainderOf(parcelsOf(task), counts) : [];
+}
+
+/** What a driver cannot hand over, as it was never picked up or loaded. */
+export function missingAtDoor(
+  task: Loadable,
+  pickup?: Pick<Task, 'state' | 'outcome'>
+) {
+  const collected = pickup?.state === 'completed' && pickup.outcome?.items;
+  if (!collected || loadedCounts(task)) return missingFromVan(task);
+  const counted = task.items.filter(item =>
+    collected.some(({ id }) => id === item.id)
+  );
+  return remainderOf(counted, collected);
 }
 
 /** What was loaded for a task, as it stands for its next try `id`. */

@@ -79,7 +79,8 @@ export default function PaymentsSheet({
         leading={<DriverMark driver={members[id ?? ''] ?? null} />}
         title={nameOf(id)}
         detail={details.filter(Boolean).join('\n')}
-        trailing={
+        trailing={null}
+        aside={
           <AppText variant="heading" tabular>
             {formatTotal(own, currency)}
           </AppText>

@@ -1,11 +1,13 @@
 // Tries a task again, or sends its rest, as a new one on a chosen day and with a chosen driver.
 import {
   addDays,
+  amountStillDue,
   dateSchema,
   describeFailReason,
   describeItem,
   driverOn,
   formatDate,
+  formatMoney,
   formatWindow,
   onDate,
   presenceOf,
@@ -67,8 +69,15 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const today = useToday();
-  const moment = { nowMs: useNow(), timezone: useOrganisation().timezone };
+  const { timezone, currency } = useOrganisation();
+  const moment = { nowMs: useNow(), timezone };
   const words = nextTryWords(task)!;
+  const unpaid = amountStillDue(task);
+  const owed = words.items.map(describeItem);
+  if (unpaid)
+    owed.push(
+      t('{amount} still to collect', { amount: formatMoney(unpaid, currency) })
+    );
   const days = [
     { value: today, label: t('Today') },
     { value: addDays(today, 1), label: t('Tomorrow') },
@@ -109,7 +118,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
         <Banner
           tone="neutral"
           message={t('Still owed')}
-          detail={words.items.map(describeItem).join('\n')}
+          detail={owed.join('\n')}
         />
       )}
       {!!task.failReason && (

@@ -21,7 +21,6 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
   const checklist = checklistOf(task, checklists);
   const { weight, skills, readyAt } = task;
   const fields: (false | null | undefined | [string, string | null])[] = [
-    [t('Reference'), task.reference],
     [t('Load'), task.load > 0 ? formatAmount(task.load, loadUnit) : null],
     weight > 0 && [t('Weight'), formatAmount(weight, weightUnit)],
     skills.length > 0 && [t('Skills needed'), skills.join(', ')],

@@ -45,6 +45,11 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
         <AppText weight={500} tabular>
           {window}
         </AppText>
+        {!!task.reference && (
+          <AppText tone="neutral" selectable>
+            {t('Reference {reference}', { reference: task.reference })}
+          </AppText>
+        )}
         {slot && (
           <Badge
             tone={task.toldSlot?.undelivered ? 'trouble' : 'info'}

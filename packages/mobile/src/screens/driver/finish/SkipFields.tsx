@@ -1,7 +1,9 @@
 // The way past a requirement that cannot be met: a reason, which dispatch is shown.
 import { t, type Skippable } from '@vanward/shared';
+import { StyleSheet, View } from 'react-native';
 import ReasonFields from '../../../components/door/ReasonFields';
 import { Button } from '../../../components/ui';
+import { space } from '../../../theme/tokens';
 
 interface SkipFieldsProps {
   kind: Skippable;
@@ -47,7 +49,7 @@ export default function SkipFields({
       <Button variant="plain" label={offer} onPress={() => onChange('')} />
     );
   return (
-    <>
+    <View style={styles.fields}>
       <ReasonFields
         {...words}
         hint={t('Dispatch is told.')}
@@ -59,6 +61,10 @@ export default function SkipFields({
         label={back}
         onPress={() => onChange(undefined)}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: space.m, paddingTop: space.s },
+});

@@ -1,7 +1,6 @@
 // The fields of the stage that the completion sheet is at.
 import {
   formatMoney,
-  missingFromVan,
   summariseItems,
   t,
   unansweredQuestions,
@@ -10,7 +9,10 @@ import ItemCounts from '../../../components/door/ItemCounts';
 import PaymentFields from '../../../components/door/PaymentFields';
 import TakenBackFields from '../../../components/door/TakenBackFields';
 import { AppText, Banner, StatRow, StatTile } from '../../../components/ui';
+import { isEqual } from '../../../helpers/differences';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { selectMissingAtDoor } from '../../../store/driver/driverSelectors';
+import { useAppSelector } from '../../../store/hooks';
 import PhotoFields from '../task/PhotoFields';
 import QuestionField from './QuestionField';
 import ScanStage from './ScanStage';
@@ -26,11 +28,14 @@ export default function StageContent({
 }: Finishing) {
   const { currency } = useOrganisation();
   const { task } = form;
+  const missing = useAppSelector(
+    state => selectMissingAtDoor(state, task),
+    isEqual
+  );
   switch (stage) {
     case 'scan':
       return <ScanStage {...form} />;
-    case 'items': {
-      const missing = missingFromVan(task);
+    case 'items':
       return (
         <>
           {missing.length > 0 && (
@@ -45,7 +50,6 @@ export default function StageContent({
           <TakenBackFields {...form} />
         </>
       );
-    }
     case 'checklist': {
       const questions = checklist?.questions ?? [];
       const missed = refused

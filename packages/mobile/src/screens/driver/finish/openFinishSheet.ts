@@ -1,19 +1,18 @@
 // Opens the completion sheet, if the stop has any use for it.
-import { missingFromVan, type Task } from '@vanward/shared';
+import type { Item, Task } from '@vanward/shared';
 import {
   draftChanged,
   finishingChanged,
   selectDraft,
 } from '../../../store/door/doorSlice';
+import { selectMissingAtDoor } from '../../../store/driver/driverSelectors';
 import { selectOrganisation } from '../../../store/session/sessionSlice';
 import type { AppThunk } from '../../../store/types';
 import { stagesOf } from './stages';
 
-/** What was never loaded starts as short, so that one tap cannot deliver it. */
-function countsAboard(task: Task) {
-  const missing = new Map(
-    missingFromVan(task).map(({ id, quantity }) => [id, quantity])
-  );
+/** What was never loaded or picked up starts as short, so that one tap cannot deliver it. */
+function countsAboard(task: Task, lacking: Item[]) {
+  const missing = new Map(lacking.map(({ id, quantity }) => [id, quantity]));
   return Object.fromEntries(
     task.items
       .filter(({ id }) => missing.has(id))
@@ -31,10 +30,11 @@ export const openFinishSheet =
     const draft = selectDraft(getState(), task);
     const { checklists = [] } = selectOrganisation(getState()) ?? {};
     if (stagesOf(task, checklists, draft, inFull).length === 0) return false;
+    const aboard = countsAboard(task, selectMissingAtDoor(getState(), task));
     dispatch(
       draftChanged({
         task,
-        changes: { counts: { ...countsAboard(task), ...draft.counts } },
+        changes: { counts: { ...aboard, ...draft.counts } },
       })
     );
     dispatch(finishingChanged({ taskId: task.id, inFull }));

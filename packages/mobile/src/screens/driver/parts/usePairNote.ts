@@ -1,21 +1,20 @@
 // What the driver is told about a stop's linked pickup or drop.
-import { createSelector } from '@reduxjs/toolkit';
 import {
   formatDate,
   isMissed,
   isOpen,
-  otherHalves,
   pairLabel,
   t,
   type Task,
 } from '@vanward/shared';
-import { selectMyTasks } from '../../../store/driver/driverSelectors';
+import {
+  selectMyTasks,
+  selectOtherHalves,
+} from '../../../store/driver/driverSelectors';
 import { hasNoGoods } from '../../../store/driver/nextTask';
 import { useAppSelector } from '../../../store/hooks';
 import type { Tone } from '../../../theme/themes';
 import { stopNumberOf } from './stopNumberOf';
-
-const selectOtherHalves = createSelector([selectMyTasks], otherHalves<Task>);
 
 function warningFor(task: Task, other?: Task) {
   if (!task.pickupId)

@@ -1,20 +1,24 @@
 // What a scan at the door does. It reads the store afresh, as one picture can hold several barcodes.
 import {
   labelCodeOf,
-  scannedParcels,
+  scannedInPair,
   summariseItems,
   t,
   type Task,
 } from '@vanward/shared';
 import { draftChanged, selectDraft } from '../../../store/door/doorSlice';
-import { selectMyTasks } from '../../../store/driver/driverSelectors';
+import {
+  selectMyTasks,
+  selectOtherHalves,
+} from '../../../store/driver/driverSelectors';
 import type { AppThunk } from '../../../store/types';
 import { describeStrayParcel, type ScanResult } from './scanWords';
 
 export const scanAtDoor =
   (task: Task, code: string): AppThunk<ScanResult> =>
   (dispatch, getState) => {
-    const parcels = scannedParcels(task, [code]);
+    const otherHalf = selectOtherHalves(getState()).get(task.id);
+    const parcels = scannedInPair(task, otherHalf, code);
     if (parcels.length === 0)
       return describeStrayParcel(code, selectMyTasks(getState()), task.date);
 

@@ -53,7 +53,7 @@ function drawLabel(pdf: PDFKit.PDFDocument, label: Label) {
       ...fit(label.stop, STYLES.stop, STOP_WIDTH),
       ...fit(label.place, STYLES.detail, STOP_WIDTH, 2),
     ],
-    { x: WIDTH - MARGIN, y: MARGIN - 8, anchor: 1 }
+    { x: WIDTH - MARGIN, y: label.stop ? MARGIN - 8 : MARGIN, anchor: 1 }
   );
   drawLines(pdf, contents, {
     x: MARGIN,

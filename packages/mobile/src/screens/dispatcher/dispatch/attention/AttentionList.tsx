@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyState } from '../../../../components/ui';
-import { subjectOf } from '../day/filters';
+import { bySubject, subjectOf } from '../day/filters';
 import ConcernRow from './ConcernRow';
 
 interface AttentionListProps {
@@ -16,8 +16,6 @@ interface AttentionListProps {
 
 const PAGE = 50;
 
-const keyOf = (concern: Concern) => `${concern.kind} ${subjectOf(concern)}`;
-
 export default function AttentionList({
   concerns,
   selected,
@@ -25,6 +23,7 @@ export default function AttentionList({
   nowMs,
 }: AttentionListProps) {
   const [shown, setShown] = useState(PAGE);
+  const rows = bySubject(concerns);
   return (
     <View role="region" aria-label={t('Needs attention')}>
       {concerns.length === 0 && (
@@ -37,20 +36,20 @@ export default function AttentionList({
           )}
         />
       )}
-      {concerns.slice(0, shown).map(concern => (
+      {rows.slice(0, shown).map(row => (
         <ConcernRow
-          key={keyOf(concern)}
-          concern={concern}
-          selected={'task' in concern && selected.includes(concern.task)}
+          key={subjectOf(row[0])}
+          concerns={row}
+          selected={'task' in row[0] && selected.includes(row[0].task)}
           date={date}
           nowMs={nowMs}
         />
       ))}
-      {concerns.length > shown && (
+      {rows.length > shown && (
         <Button
           variant="plain"
           label={t('Show more of the other {count, number}', {
-            count: concerns.length - shown,
+            count: rows.length - shown,
           })}
           onPress={() => setShown(shown + PAGE)}
         />

@@ -1,4 +1,4 @@
-// One thing that needs attention, beside its most likely remedy.
+// One task or driver that needs attention: all that is wrong, above the likely remedies.
 import { useNavigation } from '@react-navigation/native';
 import {
   describeFailReason,
@@ -34,6 +34,7 @@ import {
   describeToldSlot,
 } from '../../../../components/tasks/taskWords';
 import {
+  AppText,
   Button,
   IconTile,
   ListRow,
@@ -48,15 +49,14 @@ import { stopsOf } from '../../../../store/board/changes';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
 import type { Table } from '../../../../store/live/tables';
-import { space } from '../../../../theme/tokens';
+import { space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
-import { useCramped } from '../list/useCramped';
 import DismissButton from './DismissButton';
 import { useMoveToToday } from './useLeftActive';
 
 interface ConcernRowProps {
-  concern: Concern;
+  concerns: [Concern, ...Concern[]];
   selected: boolean;
   date: string;
   nowMs: number;
@@ -124,7 +124,7 @@ function describe(
 }
 
 export default function ConcernRow({
-  concern,
+  concerns,
   selected,
   date,
   nowMs,
@@ -132,7 +132,6 @@ export default function ConcernRow({
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
   const { timezone, currency } = useOrganisation();
-  const cramped = useCramped();
   const { offline, open: openTask, openSheet } = useTaskActions();
   const moveToToday = useMoveToToday();
   const { onPick, onShowOnly } = useBoardHandlers();
@@ -141,7 +140,7 @@ export default function ConcernRow({
 
   const open = ({ id }: Task) => openTask(id);
 
-  function remedyFor({ kind, task }: TaskConcern): UiAction {
+  function remedyFor({ kind, task }: TaskConcern): UiAction | null {
     if (kind === 'left_active')
       return { label: t('Move to today'), onPress: () => moveToToday(task) };
     if (kind === 'failed')
@@ -159,26 +158,36 @@ export default function ConcernRow({
         label: t('Send the rest'),
         onPress: () => openSheet('retry', [task]),
       };
-    if (kind === 'late' || kind === 'not_dispatched')
+    const isLate = concerns.some(other => other.kind === 'late');
+    if (kind === 'late' || (kind === 'not_dispatched' && !isLate))
       return {
         label: t('Best driver'),
         onPress: () => openSheet('bestDriver', [task]),
       };
-    return {
-      label: t('Review', { context: 'verb' }),
-      onPress: () => open(task),
-    };
+    return null;
   }
 
   function present() {
+    const [concern] = concerns;
     if ('task' in concern) {
       const { task } = concern;
-      const detail = `${describe(concern, members, { nowMs, timezone }, currency)} · ${driverName(members[task.driverId ?? ''])}`;
+      const all = concerns.filter(other => 'task' in other);
+      const remedies = all.flatMap(other => remedyFor(other) ?? []);
+      const review = {
+        label: t('Review', { context: 'verb' }),
+        onPress: () => open(task),
+      };
       return {
         title: task.title,
-        detail,
+        detail: all
+          .map(other => describe(other, members, { nowMs, timezone }, currency))
+          .join('\n'),
+        footnote: driverName(members[task.driverId ?? '']),
         onPress: () => (task.date === date ? onPick(task, 'only') : open(task)),
-        remedy: remedyFor(concern),
+        remedies: remedies.length > 0 ? remedies : [review],
+        dismiss: all.some(({ kind }) => !PASSES_BY_ITSELF.includes(kind)) && (
+          <DismissButton task={task} />
+        ),
       };
     }
     const { driverId } = concern;
@@ -191,55 +200,79 @@ export default function ConcernRow({
         : describePresence(concern, nowMs);
     return {
       title: driverName(members[driverId]),
-      detail: `${silence} · ${t('{count, plural, one {# open task} other {# open tasks}}', { count: held.length })}`,
+      detail: silence,
+      footnote: t('{count, plural, one {# open task} other {# open tasks}}', {
+        count: held.length,
+      }),
       onPress: () => onShowOnly(driverId),
-      remedy: {
-        label: t('Hand over'),
-        onPress: () => openSheet('handOver', held),
-      },
+      remedies: [
+        { label: t('Hand over'), onPress: () => openSheet('handOver', held) },
+      ],
     };
   }
 
-  const { remedy, ...row } = present();
+  const { remedies, footnote, dismiss, ...row } = present();
   return (
     <View
       style={[
         styles.row,
-        !cramped && styles.line,
         { borderColor: colours.divider },
         selected && { backgroundColor: colours.selected },
       ]}
     >
-      <ListRow
-        flush
-        leading={markOf(concern)}
-        trailing={null}
-        {...row}
-        style={[styles.words, !cramped && styles.fill]}
-      />
-      <View style={styles.line}>
-        <Button
-          variant="plain"
-          disabled={offline}
-          {...remedy}
-          style={styles.remedy}
+      <View style={styles.top}>
+        <ListRow
+          flush
+          leading={markOf(concerns[0])}
+          trailing={null}
+          {...row}
+          style={styles.words}
         />
-        {'task' in concern && !PASSES_BY_ITSELF.includes(concern.kind) && (
-          <DismissButton task={concern.task} />
-        )}
+        {dismiss}
+      </View>
+      <View style={styles.foot}>
+        <AppText variant="detail" tone="neutral" style={styles.footnote}>
+          {footnote}
+        </AppText>
+        {remedies.map(remedy => (
+          <Button
+            key={remedy.label}
+            variant="plain"
+            disabled={offline}
+            {...remedy}
+            style={styles.remedy}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
+/** Where the title begins, past the mark. */
+const INDENT = 64;
+
 const styles = StyleSheet.create({
-  row: { paddingRight: space.xs, borderTopWidth: StyleSheet.hairlineWidth },
-  line: {
+  row: {
+    paddingTop: space.xs,
+    paddingRight: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: {
+    flex: 1,
+    alignItems: 'flex-start',
+    minHeight: TARGET,
+    paddingTop: space.s,
+    paddingBottom: 0,
+    paddingLeft: space.l,
+  },
+  foot: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingLeft: INDENT,
   },
-  fill: { flex: 1 },
-  words: { paddingVertical: space.m, paddingLeft: space.l },
+  footnote: { flexGrow: 1, flexShrink: 1 },
   remedy: { paddingHorizontal: space.m },
 });

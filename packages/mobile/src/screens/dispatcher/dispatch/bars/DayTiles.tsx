@@ -2,7 +2,7 @@
 import { formatCount, t } from '@vanward/shared';
 import { StatRow, StatTile } from '../../../../components/ui';
 import type { Day } from '../day/buildDay';
-import { inState, type StateFilter } from '../day/filters';
+import { bySubject, inState, type StateFilter } from '../day/filters';
 import { useCramped } from '../list/useCramped';
 
 interface DayTilesProps {
@@ -24,7 +24,7 @@ export default function DayTiles({ day, value, onChange }: DayTilesProps) {
   const tiles = [...tileLabels()].map(([state, label]) => {
     const attention = state === 'attention';
     const { length } = attention
-      ? day.concerns
+      ? bySubject(day.concerns)
       : day.tasks.filter(inState(state, day));
     return (
       <StatTile

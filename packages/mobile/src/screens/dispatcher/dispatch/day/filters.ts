@@ -42,6 +42,17 @@ export const tasksIn = (groups: readonly ShownGroup[]) =>
 export const subjectOf = (concern: Concern) =>
   'task' in concern ? concern.task.id : concern.driverId;
 
+/** Attention has one row for each task or driver, in the place of its most pressing concern. */
+export function bySubject(concerns: readonly Concern[]) {
+  const groups = new Map<string, [Concern, ...Concern[]]>();
+  for (const concern of concerns) {
+    const group = groups.get(subjectOf(concern));
+    if (group) group.push(concern);
+    else groups.set(subjectOf(concern), [concern]);
+  }
+  return [...groups.values()];
+}
+
 export function inState(
   state: StateFilter | null,
   { concerns }: Day
