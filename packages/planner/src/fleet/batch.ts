@@ -1,9 +1,10 @@
 // A few iterations at one temperature, which note the best valid plan and pool the routes.
 import { collectRoutes, type Pool } from '../recombine/pool';
-import { drivingCost, scaleOf, step, temperatureAt } from '../search/anneal';
+import { scaleOf, step, temperatureAt } from '../search/anneal';
 import type { Meter } from '../search/budget';
 import { surveyLegs } from '../search/steps/legs';
 import { acceptedPrice, isValid, reprice, type Search } from '../search/search';
+import { drivingCost } from '../search/state/solution';
 import type { Watcher } from '../types';
 import { steerPenalties } from './steering';
 
@@ -77,7 +78,9 @@ function faultyShareWanted({ search, pool, best }: Run, cooled: number) {
 export function runBatch(run: Run, cooled: number) {
   const { search, pool } = run;
   const scale = scaleOf(search.solution);
-  const temperature = temperatureAt(scale, cooled);
+  // Dearer driving takes more heat, though less so towards the end, when the work must settle too.
+  const heat = search.penalties.driving ** (1 - cooled / 2);
+  const temperature = heat * temperatureAt(scale, cooled);
   reprice(search);
   surveyLegs(search);
 

@@ -1,7 +1,7 @@
 // The penalties that say what a fleet's plan is for, scaled to a first plan.
-import { drivingCost, scaleOf } from '../search/anneal';
+import { scaleOf } from '../search/anneal';
 import { Penalties } from '../search/penalties';
-import { sum, type Solution } from '../search/state/solution';
+import { drivingCost, sum, type Solution } from '../search/state/solution';
 import type { Problem } from '../types';
 
 /** Leaving a stop out costs as much as this many of the dearest leg. */
@@ -27,6 +27,7 @@ function penaliseUnevenWork(penalties: Penalties, solution: Solution) {
   penalties.unevenness = (EVENNESS * costOfSecond * vans.length) / work;
   penalties.stray *= STRAY_FACTOR_FOR_EVEN_WORK;
   penalties.span = SPAN_IN_DRIVING * costOfSecond;
+  penalties.driving += 2 * EVENNESS;
   // More than any one job can add, even with all the work on one van.
   penalties.absence += 4 * penalties.unevenness * (work + sum(service)) ** 2;
   penalties.absence +=

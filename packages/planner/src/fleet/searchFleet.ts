@@ -15,6 +15,9 @@ import { improve } from './improve';
 /** The last tries to fit a job in, and its explanation, take this many times as long as the first try. */
 const EXPLAINING_IN_TRIES = 12;
 
+/** Beyond this many jobs, the search is too short to untangle a first plan whose routes each cross the whole map. */
+const MOST_JOBS_UNSORTED = 1000;
+
 interface Effort {
   meter: Meter;
   seed?: number;
@@ -31,6 +34,14 @@ function hopelessOf(model: Model, absent: number[]) {
   return new Set(absent.filter(job => !bestOffer(bare, job)));
 }
 
+/** Near places have near numbers, so in their order each van fills up in one district. */
+function inFirstOrder({ place, jobs: { priority } }: Model, jobs: number[]) {
+  if (jobs.length <= MOST_JOBS_UNSORTED) return jobs;
+  return jobs.toSorted(
+    (a, b) => priority[b]! - priority[a]! || place[a]! - place[b]!
+  );
+}
+
 /** `start` and the result have a route for each van. */
 export function searchFleet(
   problem: Problem,
@@ -40,7 +51,12 @@ export function searchFleet(
   { meter, seed = 0, watcher = {} }: Effort
 ) {
   const before = meter.elapsed();
-  let routes = fillRoutes(model, start, jobs, firstPenalties());
+  let routes = fillRoutes(
+    model,
+    start,
+    inFirstOrder(model, jobs),
+    firstPenalties()
+  );
   const timeToTry = (meter.elapsed() - before) / jobs.length;
   const hopeless = hopelessOf(model, absentFrom(routes, jobs));
   const hopeful = jobs.filter(job => !hopeless.has(job));

@@ -27,6 +27,8 @@ export class Model {
   // By node.
   readonly place: Int32Array;
   readonly service: Float64Array;
+  /** What the costs charge for reaching its door from elsewhere. */
+  readonly toll: Float64Array;
   /** When its first window opens, and its last closes. */
   readonly opens: Float64Array;
   readonly closes: Float64Array;
@@ -79,6 +81,7 @@ export class Model {
     const dawn = Math.min(...vehicles.map(vehicle => vehicle.hours.from));
     this.place = new Int32Array(this.nodeCount);
     this.service = new Float64Array(this.nodeCount);
+    this.toll = new Float64Array(this.nodeCount);
     this.opens = new Float64Array(this.nodeCount).fill(dawn);
     this.closes = new Float64Array(this.nodeCount).fill(END_OF_TIME);
     this.gaps = Array.from({ length: this.nodeCount });
@@ -127,7 +130,10 @@ export class Model {
     });
     for (const nodes of stopsAtDoor.values()) {
       const share = doorCost / nodes.length;
-      for (const stop of nodes) this.doorShares.push({ stop, share });
+      for (const stop of nodes) {
+        this.toll[stop] = doorCost;
+        this.doorShares.push({ stop, share });
+      }
     }
   }
 

@@ -6,6 +6,8 @@ export interface Roads {
   costs: Matrix;
   /** The costs transposed, so that the legs into one place lie together too. */
   costsInto: Matrix;
+  /** Whether a leg costs its duration, and any toll at its end. */
+  isCostTime: boolean;
   /** The cost of the dearest leg that has a road. */
   dearest: number;
 }
@@ -63,6 +65,7 @@ function bringNearestNext(matrix: Matrix, places: Int32Array, last: number) {
 }
 
 function fitsSinglePrecision(matrix: Matrix) {
+  if (matrix instanceof Float32Array) return true;
   for (let cell = 0; cell < matrix.length; cell++) {
     if (Math.fround(matrix[cell]!) !== matrix[cell]) return false;
   }
@@ -140,16 +143,20 @@ export function copyNetwork(problem: Problem): Network {
 
   function copyRoads(profile: Profile): Roads {
     const durations = copyMatrix(profile.durations, order);
+    const plain = profile.costs ?? profile.durations;
+    const isCostTime = plain === profile.durations;
     const costs =
-      profile.costs || doors.length > 0
-        ? chargeAtDoors(
-            copyMatrix(profile.costs ?? profile.durations, order),
-            doors,
-            problem.doorCost
-          )
-        : durations;
+      isCostTime && doors.length === 0
+        ? durations
+        : chargeAtDoors(copyMatrix(plain, order), doors, problem.doorCost);
     const costsInto = transpose(costs, places.size);
-    return { durations, costs, costsInto, dearest: dearestIn(costs) };
+    return {
+      durations,
+      costs,
+      costsInto,
+      isCostTime,
+      dearest: dearestIn(costs),
+    };
   }
   return { places, roads: problem.profiles.map(copyRoads), doors };
 }

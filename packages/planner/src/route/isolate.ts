@@ -1,6 +1,6 @@
 // One vehicle and some of the stops, as a problem of their own.
 import { profileOf, RELOAD } from '../model/problem';
-import type { Problem, Route } from '../types';
+import type { Problem, Route, Stop } from '../types';
 
 /** Stop i of the result is `stops[i]`. The vehicle may serve them all, and its cost is `cost`. */
 export function isolate(
@@ -19,13 +19,20 @@ export function isolate(
     stops: stops.map(index => {
       const stop = problem.stops[index]!;
       return {
-        ...stop,
+        place: stop.place,
+        service: stop.service,
+        windows: stop.windows,
+        delivery: stop.delivery,
+        pickup: stop.pickup,
+        release: stop.release,
+        priority: stop.priority,
+        thisTrip: stop.thisTrip,
         drop: renumbered.get(stop.drop),
         aboard: stop.aboard === undefined ? undefined : 0,
         skills: undefined,
         preferredVehicle: undefined,
         required: true,
-      };
+      } satisfies Record<keyof Stop, unknown>;
     }),
     vehicles: [{ ...van, profile: 0, locked: [], full: false }],
     doorCost: problem.doorCost,

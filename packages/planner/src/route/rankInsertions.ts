@@ -59,12 +59,10 @@ function withJob(
   const tolerant = tolerate(alone, routes);
   const van = { ...tolerant.vehicles[0]!, locked: [], full: false };
   const model = new Model({ ...tolerant, vehicles: [van] }, copyNetwork(alone));
-  const [found] = fillRoutes(
-    model,
-    fillRoutes(model, routes, [0]),
-    [0],
-    lenientPenalties()
-  );
+  const valid = fillRoutes(model, routes, [0]);
+  const [found] = valid[0]!.includes(0)
+    ? valid
+    : fillRoutes(model, valid, [0], lenientPenalties());
   return found!.includes(0) ? outward(found!) : null;
 }
 

@@ -5,7 +5,7 @@ import { below, fraction } from './random';
 import { recreate } from './steps/recreate';
 import { ruin } from './steps/ruin';
 import { accept, priceChange, type Search } from './search';
-import { sum, undoChanges, UNROUTED, type Solution } from './state/solution';
+import { drivingCost, sum, undoChanges, type Solution } from './state/solution';
 
 // Temperatures are in the mean cost of a stop.
 /** The first temperature for short routes, what each further stop of a route adds, and its limit. */
@@ -69,15 +69,6 @@ export interface Scale {
   stopsPerRoute: number;
   routes: number;
   barredShare: number;
-}
-
-/** Less what each door adds to even the best plan. */
-export function drivingCost({ model, cost, routeOf }: Solution) {
-  let total = sum(cost);
-  for (const { stop, share } of model.doorShares) {
-    if (routeOf[stop] !== UNROUTED) total -= share;
-  }
-  return total;
 }
 
 export function scaleOf(solution: Solution): Scale {

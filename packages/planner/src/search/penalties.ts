@@ -19,6 +19,8 @@ export class Penalties {
   unevenness = 0;
   /** For a second that a van is out. It is all that waiting costs. */
   span = 0;
+  /** What a usual drive adds to the price, for each unit of its cost. */
+  driving = 1;
 }
 
 /** A job takes the place with the least overload, then the least warp, and any that has a road. */

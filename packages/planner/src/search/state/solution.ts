@@ -135,6 +135,15 @@ export function sum(values: Float64Array) {
   return total;
 }
 
+/** Less what each door adds to even the best plan. */
+export function drivingCost({ model, cost, routeOf }: Solution) {
+  let total = sum(cost);
+  for (const { stop, share } of model.doorShares) {
+    if (routeOf[stop] !== UNROUTED) total -= share;
+  }
+  return total;
+}
+
 /** Reads a route from a solution's `next`, or from a copy of it. */
 export function readRoute(model: Model, next: Int32Array, route: number) {
   const { head, tail } = model.vans[route]!;

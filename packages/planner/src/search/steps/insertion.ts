@@ -59,6 +59,20 @@ function startHeldBy(
     : NONE;
 }
 
+function addedWork(
+  { model, next, legTime }: Solution,
+  van: Van,
+  stop: number,
+  from: number
+) {
+  return (
+    travelTime(model, van, from, stop) +
+    model.service[stop]! +
+    travelTime(model, van, stop, next[from]!) -
+    legTime[from]!
+  );
+}
+
 function timePenalty(
   search: Search,
   van: Van,
@@ -81,7 +95,7 @@ function timePenalty(
       : van.freeFrom;
   return dayPenalty(
     search,
-    there + onward - solution.legTime[from]!,
+    addedWork(solution, van, stop, from),
     warp,
     to,
     start + onward,
@@ -148,7 +162,8 @@ function consider(
   let least = detour;
   if (model.isLoadOneSum)
     least += penalties.overload * addedToSum(solution.loads, route, stop);
-  if (isPriced) least += workPenalty(search, route, model.service[stop]!);
+  if (isPriced)
+    least += workPenalty(search, route, addedWork(solution, van, stop, from));
   if (least >= offer.price) return;
   const warp = warpOfInsertion(
     solution.timetable,
@@ -181,29 +196,41 @@ export function tryLegs(
   { nodes, count }: NodeList
 ) {
   const { model, solution } = search;
-  const { next, legCost } = solution;
-  const { place } = model;
+  const { next, legCost, legTime, routeOf, work } = solution;
+  const { place, toll } = model;
   const earliest = solution.timetable.earliest.time;
   const latest = solution.timetable.latest.time;
-  const warpPenalty = search.penalties.warp;
+  const { warp: warpPenalty, unevenness } = search.penalties;
   const stop = offer.job;
   let { price } = offer;
   const row = place[stop]! * model.placeCount;
   const closes = model.closes[stop]! + TOLERANCE;
-  const served = model.opens[stop]! + model.service[stop]! - TOLERANCE;
+  const service = model.service[stop]!;
+  const served = model.opens[stop]! + service - TOLERANCE;
 
   for (let profile = 0; profile < model.roads.length; profile++) {
     const roads = model.roads[profile]!;
     const { costs, costsInto } = roads;
     // Where cost is time, the detour also tells how long the drives take.
-    const pace = costs === roads.durations ? 1 : 0;
+    const pace = roads.isCostTime ? 1 : 0;
+    const hasTolls = costs !== roads.durations;
+    const workPrice = 2 * unevenness * pace;
     for (let i = 0; i < count; i++) {
       const from = nodes[i]!;
       const to = next[from]!;
-      const there = costsInto[row + place[from]!]!;
-      const onward = costs[row + place[to]!]!;
+      let there = costsInto[row + place[from]!]!;
+      let onward = costs[row + place[to]!]!;
       const detour = there + onward - legCost[from]!;
-      const margin = price - detour;
+      let margin = price - detour;
+      if (!(margin > 0)) continue;
+      if (hasTolls) {
+        there -= toll[stop]!;
+        onward -= toll[to]!;
+      }
+      if (workPrice > 0) {
+        const added = there + service + onward - legTime[from]!;
+        margin -= workPrice * work[routeOf[from]!]! * added;
+      }
       if (
         margin > 0 &&
         margin > warpPenalty * (earliest[from]! + pace * there - closes) &&

@@ -4,7 +4,7 @@ import { tryLegs } from './insertion';
 import type { Offer } from './offer';
 import { append, type NodeList } from '../state/nodeList';
 import type { Search } from '../search';
-import { sum } from '../state/solution';
+import { drivingCost } from '../state/solution';
 
 /** How many of a stop's neighbours it is tried after, and how many before. */
 const TRIED_AFTER = 18;
@@ -51,10 +51,11 @@ export function tryNearby(search: Search, offer: Offer) {
 /** Lists the long and the spare legs. They change slowly, so a list serves many iterations. */
 export function surveyLegs(search: Search) {
   const { model, solution, longLegs, spareLegs } = search;
-  const long = (LONG_LEG * sum(solution.cost)) / model.stopCount;
+  const long = (LONG_LEG * drivingCost(solution)) / model.stopCount;
   longLegs.count = spareLegs.count = search.usedRoutes = 0;
   for (let node = 0; node < model.firstEnd; node++) {
-    if (solution.legCost[node]! > long) append(longLegs, node);
+    if (solution.legCost[node]! > long + model.toll[solution.next[node]!]!)
+      append(longLegs, node);
   }
   const hasSpare: boolean[] = [];
   model.vans.forEach(({ head, kind }, route) => {

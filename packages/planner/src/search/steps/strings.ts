@@ -31,6 +31,14 @@ function nodeBeforeRun(
   return node;
 }
 
+/** Whether the stop after this node is part of the same visit. */
+function staysAtDoor(
+  { model: { toll, place }, solution }: Search,
+  node: number
+) {
+  return toll[node]! > 0 && place[node] === place[solution.next[node]!];
+}
+
 function isLeaving({ leaving: { nodes, count } }: Search, node: number) {
   for (let i = 0; i < count; i++) if (nodes[i] === node) return true;
   return false;
@@ -67,11 +75,18 @@ export function removeString(search: Search, stop: number, longest: number) {
   const spared = sparedOf(search, length, size);
   const firstPart = spared > 0 ? 1 + below(search.random, length - 1) : length;
 
-  const before = nodeBeforeRun(search, stop, length + spared);
+  let before = nodeBeforeRun(search, stop, length + spared);
+  let i = 0;
+  for (; staysAtDoor(search, before); i--) before = solution.previous[before]!;
   let node = solution.next[before]!;
   leaving.count = 0;
-  for (let i = 0; i < length + spared; i++, node = solution.next[node]!) {
-    if (i < firstPart || i >= firstPart + spared) markToLeave(search, node);
+  // A visit leaves whole, since any stop left at its door would draw the others straight back.
+  while (i < length + spared) {
+    const leaves = i < firstPart || i >= firstPart + spared;
+    for (let stays = true; stays; i++, node = solution.next[node]!) {
+      if (leaves) markToLeave(search, node);
+      stays = staysAtDoor(search, node);
+    }
   }
   if (model.hasPairs) remove(solution, leaving, head, tail, freshLegs);
   else remove(solution, leaving, before, node, freshLegs);
