@@ -7,7 +7,7 @@ export type Direction = typeof LEAVING | typeof REACHING;
 
 /** The arc between a vertex and its ancestor at that depth, or -1. Its own depth names its loop. */
 export function findArc(
-  { firstArcs, arcDepths }: Hierarchy,
+  { firstArcs, arcDepths }: Pick<Hierarchy, 'firstArcs' | 'arcDepths'>,
   vertex: number,
   direction: Direction,
   depth: number

@@ -1,7 +1,9 @@
 // The travel-time index as it lies on disk: one file of road shapes, and one file for each vehicle.
-import { readFile, writeFile } from 'node:fs/promises';
+import { open, writeFile, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
+import { ArcFigures } from './ArcFigures';
+import { PackedInts } from './PackedInts';
 import { DAMAGED_INDEX } from './types';
 import type { RoadVehicle } from './vehicles';
 
@@ -55,10 +57,24 @@ export type VehicleArrays = Hierarchy &
 
 type Parts = { shapes: ShapeArrays } & Record<RoadVehicle, VehicleArrays>;
 
+/** These are seldom read, so they are held packed. */
+const PACKED = ['arcMiddles', 'laneCosts', 'laneTimes'] as const;
+type Packed = (typeof PACKED)[number];
+
+/** A vehicle's part as it is held in memory. */
+export type VehicleIndex = Omit<
+  VehicleArrays,
+  Packed | 'arcTimes' | 'arcMetres'
+> &
+  Record<Packed, PackedInts> & { arcFigures: ArcFigures };
+type HeldParts = { shapes: ShapeArrays } & Record<RoadVehicle, VehicleIndex>;
+
 const FORMAT = 1;
 const ARRAY_TYPES = { Int32Array, Uint16Array, Uint8Array };
 /** A file begins with its contents in JSON, padded to this length, and ends with a checksum. */
 const CONTENTS_BYTES = 1024;
+const CHECKSUM_BYTES = 4;
+const NUMBERS_AT_ONCE = 2 ** 18;
 type Contents = {
   format: number;
   arrays: [name: string, type: keyof typeof ARRAY_TYPES, length: number][];
@@ -88,7 +104,7 @@ export async function writeIndexPart<Part extends keyof Parts>(
       Buffer.alloc(paddingAfter(byteLength)),
     ]),
   ].filter(piece => piece.length > 0);
-  const checksum = Buffer.alloc(4);
+  const checksum = Buffer.alloc(CHECKSUM_BYTES);
   checksum.writeUInt32LE(pieces.reduce((sum, piece) => crc32(piece, sum), 0));
   await writeFile(fileOf(folder, part), [...pieces, checksum], { flush: true });
 }
@@ -98,28 +114,72 @@ const damaged = (file: string) =>
     cause: DAMAGED_INDEX,
   });
 
+/** Reads a file from its start, and never holds more of it than is asked for. */
+class Reader {
+  private readonly scratch = new Int32Array(NUMBERS_AT_ONCE);
+  private at = 0;
+
+  constructor(private readonly handle: FileHandle) {}
+
+  async isWhole() {
+    const end = (await this.handle.stat()).size - CHECKSUM_BYTES;
+    if (end < CONTENTS_BYTES) return false;
+    const bytes = Buffer.from(this.scratch.buffer);
+    let checksum = 0;
+    while (this.at < end)
+      checksum = crc32(
+        await this.fill(bytes.subarray(0, end - this.at)),
+        checksum
+      );
+    await this.handle.read(bytes, 0, CHECKSUM_BYTES, end);
+    this.at = 0;
+    return checksum === bytes.readUInt32LE();
+  }
+
+  async fill<Piece extends NodeJS.TypedArray>(piece: Piece) {
+    await this.handle.read(piece, 0, piece.byteLength, this.at);
+    this.at += piece.byteLength + paddingAfter(piece.byteLength);
+    return piece;
+  }
+
+  async pour(length: number, into: PackedInts | ArcFigures) {
+    for (let left = length; left > 0; left -= NUMBERS_AT_ONCE)
+      into.add(await this.fill(this.scratch.subarray(0, left)));
+    return into;
+  }
+}
+
+async function readArrays(reader: Reader) {
+  if (!(await reader.isWhole())) return undefined;
+  const contents = await reader.fill(Buffer.alloc(CONTENTS_BYTES));
+  const { format, arrays } = JSON.parse(contents.toString()) as Contents;
+  if (format !== FORMAT) return undefined;
+
+  const held: Record<string, unknown> = {};
+  for (const [name, type, length] of arrays) {
+    if (name === 'arcMetres')
+      held.arcFigures = await reader.pour(
+        length,
+        new ArcFigures(held.arcTimes as Int32Array)
+      );
+    else if (PACKED.includes(name as Packed))
+      held[name] = await reader.pour(length, new PackedInts(length));
+    else held[name] = await reader.fill(new ARRAY_TYPES[type](length));
+  }
+  return held;
+}
+
 export async function readIndexPart<Part extends keyof Parts>(
   folder: string,
   part: Part
-): Promise<Parts[Part]> {
+): Promise<HeldParts[Part]> {
   const file = fileOf(folder, part);
-  const bytes = await readFile(file).catch((error: NodeJS.ErrnoException) => {
+  const handle = await open(file).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ENOENT' ? damaged(file) : error;
   });
-  const isWhole =
-    bytes.length > CONTENTS_BYTES &&
-    crc32(bytes.subarray(0, -4)) === bytes.readUInt32LE(bytes.length - 4);
-  if (!isWhole) throw damaged(file);
-  const { format, arrays } = JSON.parse(
-    bytes.toString('utf8', 0, CONTENTS_BYTES)
-  ) as Contents;
-  if (format !== FORMAT) throw damaged(file);
-
-  let at = bytes.byteOffset + CONTENTS_BYTES;
-  const views = arrays.map(([name, type, length]) => {
-    const view = new ARRAY_TYPES[type](bytes.buffer, at, length);
-    at += view.byteLength + paddingAfter(view.byteLength);
-    return [name, view];
-  });
-  return Object.fromEntries(views) as Parts[Part];
+  const held = await readArrays(new Reader(handle)).finally(() =>
+    handle.close()
+  );
+  if (!held) throw damaged(file);
+  return held as HeldParts[Part];
 }

@@ -1,8 +1,13 @@
 // Travel tables: a blank one, and the stops that a full one does not join to the rest.
 import { NO_ROAD, type TravelTable } from './types';
 
+/** A larger table would be slow to copy between threads. Shared memory is freed later, so a small one has none. */
+const MOST_POINTS_COPIED = 500;
+
 export function emptyTable(size: number): TravelTable {
-  const cells = () => new Float32Array(size * size).fill(NO_ROAD);
+  const Memory = size > MOST_POINTS_COPIED ? SharedArrayBuffer : ArrayBuffer;
+  const bytes = size * size * Float32Array.BYTES_PER_ELEMENT;
+  const cells = () => new Float32Array(new Memory(bytes)).fill(NO_ROAD);
   return { size, seconds: cells(), metres: cells() };
 }
 

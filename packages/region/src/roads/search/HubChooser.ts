@@ -20,6 +20,9 @@ interface Block {
 const FEW_HUBS = 1.5;
 /** Sifting passes over a block's sides, and pays while its cells hold this many times as much work. */
 const WORTH_SIFTING = 4;
+/** How far along a block's sides the trips lie that it is sifted by. Only a large block repays more than the first. */
+const SAMPLES = [0.5, 0.1, 0.9];
+const LARGE_BLOCK = 500;
 const LEAST_SHARE = 0.25;
 const CELLS_BETWEEN_PAUSES = 20_000;
 
@@ -54,13 +57,11 @@ function leastLoss(
 ) {
   const apart = (other - hub) | 0;
   let least = NO_WAY | 0;
-  for (
-    let at = (hub + from) | 0, end = (hub + to) | 0;
-    at < end && least > enough;
-    at++
-  ) {
+  for (let at = (hub + from) | 0, end = (hub + to) | 0; at < end; at++) {
     const loss = (costs[at]! - costs[(at + apart) | 0]!) | 0;
-    if (loss < least) least = loss;
+    if (loss >= least) continue;
+    least = loss;
+    if (least <= enough) break;
   }
   return least;
 }
@@ -128,7 +129,10 @@ export class HubChooser {
         settled += tall * wide;
         continue;
       }
-      const hubs = this.sift(block);
+      const hubs = this.sift(
+        block,
+        tall * wide < LARGE_BLOCK ? 1 : SAMPLES.length
+      );
       const rows =
         tall * 2 > wide
           ? part(joints, block.sources, LEAST_SHARE)
@@ -206,21 +210,47 @@ export class HubChooser {
     chosen[bottomRow + right] = hubBottomRight + 1;
   }
 
-  /** Takes the best hub of one trip, and rules out those that it beats on every trip. */
-  private sift({ sources, targets, hubs }: Block) {
+  /** Takes the best hubs of a few trips, and rules out those that one of them beats on every trip. */
+  private sift({ sources, targets, hubs }: Block, samples = 1) {
+    const favourites = [-1];
+    for (
+      let sample = 0;
+      sample < samples && hubs.length > sample + 1;
+      sample++
+    ) {
+      const source =
+        sources.from + Math.floor(sizeOf(sources) * SAMPLES[sample]!);
+      const target =
+        targets.from + Math.floor(sizeOf(targets) * SAMPLES[sample]!);
+      this.settleSquare(source, source, target, target, hubs);
+      const favourite = this.chosen[source * this.count + target]! - 1;
+      if (favourites.includes(favourite)) continue;
+      favourites.push(favourite);
+      hubs = this.unbeatenBy(favourite, { sources, targets, hubs });
+    }
+    return hubs;
+  }
+
+  private unbeatenBy(favourite: number, { sources, targets, hubs }: Block) {
     const { up, down, count } = this;
-    const source = (sources.from + sources.to) >> 1;
-    const target = (targets.from + targets.to) >> 1;
-    this.settleSquare(source, source, target, target, hubs);
-    const favourite = this.chosen[source * count + target]! - 1;
-    if (favourite < 0) return hubs;
     const left = [];
-    for (const hub of hubs) {
-      const ours = hub * count;
-      const theirs = favourite * count;
-      const lossUp = leastLoss(up, sources, ours, theirs, -NO_WAY | 0);
-      if (lossUp + leastLoss(down, targets, ours, theirs, -lossUp | 0) <= 0)
-        left.push(hub);
+    const middle = (targets.from + targets.to) >> 1;
+    const theirs = favourite * count;
+    const [first, last] = [targets.from, targets.to - 1];
+    for (let at = 0; at < hubs.length; at++) {
+      const ours = hubs[at]! * count;
+      // Most hubs that stay are shown to by one of three targets, and the first few sources.
+      const gain = Math.max(
+        down[theirs + first]! - down[ours + first]!,
+        down[theirs + middle]! - down[ours + middle]!,
+        down[theirs + last]! - down[ours + last]!
+      );
+      const lossUp = leastLoss(up, sources, ours, theirs, gain);
+      if (
+        lossUp <= gain ||
+        lossUp + leastLoss(down, targets, ours, theirs, -lossUp | 0) <= 0
+      )
+        left.push(hubs[at]!);
     }
     return left;
   }

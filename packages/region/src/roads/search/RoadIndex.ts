@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import {
   readIndexPart,
   type ShapeArrays,
-  type VehicleArrays,
+  type VehicleIndex,
 } from '../indexFiles';
 import type { RoadLeg, RoadPoint, TableOptions, TravelTable } from '../types';
 import type { RoadVehicle } from '../vehicles';
@@ -21,7 +21,7 @@ const STEPS_PER_POINT = 2;
 interface Part {
   vehicle: RoadVehicle;
   shapes: ShapeArrays;
-  roads: VehicleArrays;
+  roads: VehicleIndex;
   spots: SpotFinder;
 }
 

@@ -1,17 +1,20 @@
 // A spot's label gives the way up to each of its ancestors, or down from each. The best trip between
 // two spots leads over an ancestor of both, which is called its hub.
 import { LEAVING, REACHING, type Direction } from '../arcs';
-import { NO_WAY, type ShapeArrays, type VehicleArrays } from '../indexFiles';
+import { NO_WAY, type ShapeArrays, type VehicleIndex } from '../indexFiles';
 import type { Spot } from './spots';
 
-/** Four numbers for each ancestor, by its depth. A hub is known by where its numbers begin. */
-export type Label = Int32Array;
-export const enum Hub {
-  cost,
+/** A hub is known by its depth. */
+export interface Label {
+  costs: Int32Array;
+  /** For each hub, the last arc of its way. */
+  steps: Int32Array;
+  /** The numbers of `Way` for each hub that a best trip can lead over. Choosing among hubs reads none of them. */
+  ways: Int32Array;
+}
+export const enum Way {
   time,
   metres,
-  /** The next hub on the way down to the spot, or -1 on the spot's own lane. */
-  below,
   size,
 }
 
@@ -23,69 +26,134 @@ export interface Place {
   reaching: Label;
 }
 
+/** A step is one number: the depth of its arc's lower end, and below these bits the arc's place in that end's list. */
+const enum Step {
+  bits = 15,
+  none = -1,
+}
+
+/** The next hub on the way down to the spot, or -1 on the spot's own lane. */
+export const hubBelow = (step: number) => step >> Step.bits;
+
+/** Nearly every hub that can be ruled out is ruled out by one of its cheapest few arcs, which end its list. */
+const ARCS_CONSULTED = 3;
+
+/** Whether the hub is better reached from a higher one, so that no best trip leads over it. */
+function isOutdone(
+  { firstArcs, arcDepths, arcCosts }: VehicleIndex,
+  costs: Int32Array,
+  cost: number,
+  oppositeList: number
+) {
+  const end = firstArcs[oppositeList + 1]!;
+  const first = Math.max(firstArcs[oppositeList]!, end - ARCS_CONSULTED);
+  for (let arc = end - 1; arc >= first; arc--)
+    if (costs[arcDepths[arc]!]! + arcCosts[arc]! < cost) return true;
+  return false;
+}
+
+function relax(
+  { firstArcs, arcDepths, arcCosts }: VehicleIndex,
+  { costs, steps }: Label,
+  hub: number,
+  list: number
+) {
+  const cost = costs[hub]!;
+  const first = firstArcs[list]!;
+  const toStep = ((hub << Step.bits) - first) | 0;
+  for (let arc = first, end = firstArcs[list + 1]!; arc < end; arc++) {
+    const higher = arcDepths[arc]!;
+    const onward = (cost + arcCosts[arc]!) | 0;
+    if (onward >= costs[higher]!) continue;
+    costs[higher] = onward;
+    steps[higher] = (toStep + arc) | 0;
+  }
+}
+
 function climb(
-  { firstArcs, arcDepths, arcCosts, arcTimes, arcMetres }: VehicleArrays,
+  roads: VehicleIndex,
   ancestors: Int32Array,
   label: Label,
   direction: Direction
 ) {
-  for (let depth = ancestors.length - 1; depth >= 0; depth--) {
-    const hub = depth * Hub.size;
-    const cost = label[hub + Hub.cost]!;
-    if (cost === NO_WAY) continue;
-    const below = label[hub + Hub.below]!;
-    if (below >= 0) {
-      const arc = label[hub + Hub.time]!;
-      label[hub + Hub.time] = label[below + Hub.time]! + arcTimes[arc]!;
-      label[hub + Hub.metres] = label[below + Hub.metres]! + arcMetres[arc]!;
-    }
-    const list = 2 * ancestors[depth]! + direction;
-    for (
-      let arc = firstArcs[list]!, end = firstArcs[list + 1]!;
-      arc < end;
-      arc++
-    ) {
-      const higher = arcDepths[arc]! * Hub.size;
-      const onward = (cost + arcCosts[arc]!) | 0;
-      if (onward >= label[higher + Hub.cost]!) continue;
-      label[higher + Hub.cost] = onward;
-      label[higher + Hub.below] = hub;
-      // A better arc may yet be found, so for now the time's place holds only which arc this was.
-      label[higher + Hub.time] = arc;
-    }
+  const { costs, steps } = label;
+  for (let hub = ancestors.length - 1; hub >= 0; hub--) {
+    const cost = costs[hub]!;
+    const list = (ancestors[hub]! << 1) | direction;
+    if (cost === NO_WAY || isOutdone(roads, costs, cost, list ^ 1))
+      steps[hub] = Step.none;
+    else relax(roads, label, hub, list);
   }
+  measureWays(roads, ancestors, label, direction);
+}
+
+/** In a pass of its own, the processor can wait for many arcs' figures at once. */
+function measureWays(
+  { firstArcs, arcFigures }: VehicleIndex,
+  ancestors: Int32Array,
+  { steps, ways }: Label,
+  direction: Direction
+) {
+  for (let hub = ancestors.length - 1; hub >= 0; hub--) {
+    const step = steps[hub]!;
+    if (step === Step.none) continue;
+    const below = hubBelow(step);
+    const first = firstArcs[(ancestors[below]! << 1) | direction]!;
+    const arc = (first + step - (below << Step.bits)) | 0;
+    const way = hub * Way.size;
+    const before = below * Way.size;
+    ways[way + Way.time] = ways[before + Way.time]! + arcFigures.timeOf(arc);
+    ways[way + Way.metres] =
+      ways[before + Way.metres]! + arcFigures.metresOf(arc);
+  }
+}
+
+function startAt(
+  { costs, steps, ways }: Label,
+  hub: number,
+  cost: number,
+  time: number,
+  metres: number
+) {
+  costs[hub] = cost;
+  steps[hub] = Step.none;
+  ways[hub * Way.size + Way.time] = time;
+  ways[hub * Way.size + Way.metres] = metres;
 }
 
 export function placeAt(
   shapes: ShapeArrays,
-  roads: VehicleArrays,
+  roads: VehicleIndex,
   spot: Spot
 ): Place {
   const { lanes, laneCosts, laneTimes, depths, parents } = roads;
   const count = depths[spot.vertices[0]!]! + 1;
-  const memory = new Int32Array(count * (2 * Hub.size + 1));
-  const leaving = memory.subarray(0, count * Hub.size);
-  const reaching = memory.subarray(count * Hub.size, -count);
-  const ancestors = memory.subarray(-count);
+  const memory = new Int32Array(count * (1 + 2 * (2 + Way.size)));
+  let taken = 0;
+  const take = (perHub: number) =>
+    memory.subarray(taken, (taken += perHub * count));
+  const ancestors = take(1);
+  const takeLabel = (): Label => ({
+    costs: take(1).fill(NO_WAY),
+    steps: take(1),
+    ways: take(Way.size),
+  });
+  const [leaving, reaching] = [takeLabel(), takeLabel()];
   for (let depth = count - 1, vertex = spot.vertices[0]!; depth >= 0; depth--) {
     ancestors[depth] = vertex;
     vertex = parents[vertex]!;
-    leaving[depth * Hub.size + Hub.cost] = reaching[
-      depth * Hub.size + Hub.cost
-    ] = NO_WAY;
   }
 
   const length = shapes.roadMetres[spot.road]!;
   for (const vertex of spot.vertices) {
     const metres = lanes[vertex]! & 1 ? length - spot.alongM : spot.alongM;
-    const cost = Math.round((laneCosts[vertex]! * metres) / length);
-    const time = Math.round((laneTimes[vertex]! * metres) / length);
-    const hub = depths[vertex]! * Hub.size;
-    reaching.set([cost, time, metres, -1], hub);
+    const cost = Math.round((laneCosts.at(vertex) * metres) / length);
+    const time = Math.round((laneTimes.at(vertex) * metres) / length);
+    startAt(reaching, depths[vertex]!, cost, time, metres);
     // A vertex stands for the start of its lane, so leaving from further on is a head start.
     // A trip has no trail behind it yet, and so leaves from the lane's plain vertex only.
     if (vertex === 0 || lanes[vertex - 1] !== lanes[vertex])
-      leaving.set([-cost, -time, -metres, -1], hub);
+      startAt(leaving, depths[vertex]!, -cost, -time, -metres);
   }
   climb(roads, ancestors, leaving, LEAVING);
   climb(roads, ancestors, reaching, REACHING);

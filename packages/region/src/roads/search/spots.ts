@@ -1,6 +1,6 @@
 // Finds a stop's place on the road.
 import Flatbush from 'flatbush';
-import { Kerb, type ShapeArrays, type VehicleArrays } from '../indexFiles';
+import { Kerb, type ShapeArrays, type VehicleIndex } from '../indexFiles';
 import { MAX_WALK_M, type RoadPoint } from '../types';
 
 export interface Spot {
@@ -31,7 +31,7 @@ export class SpotFinder {
 
   constructor(
     private readonly shapes: ShapeArrays,
-    private readonly roads: VehicleArrays
+    private readonly roads: VehicleIndex
   ) {
     this.boxes = Flatbush.from(shapes.boxes.buffer, shapes.boxes.byteOffset);
   }

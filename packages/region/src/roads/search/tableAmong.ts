@@ -1,9 +1,9 @@
 // The trips between every two places.
-import type { Hierarchy } from '../indexFiles';
+import type { VehicleIndex } from '../indexFiles';
 import { emptyTable } from '../tables';
-import type { TravelTable } from '../types';
+import { NO_ROAD, type TravelTable } from '../types';
 import { HubChooser } from './HubChooser';
-import { Hub, sharedAncestors, type Place } from './labels';
+import { sharedAncestors, Way, type Place } from './labels';
 import type { Pacer } from './Pacer';
 import { inTreeOrder } from './spots';
 import { bestTrip, toSeconds } from './trips';
@@ -15,8 +15,8 @@ export const STEPS_PER_PLACE = 3;
 class LabelsByHub {
   readonly up: Int32Array;
   readonly down: Int32Array;
-  readonly timesDown: Int32Array;
-  readonly metresDown: Int32Array;
+  /** The time and the metres of each way down. */
+  readonly waysDown: Int32Array;
   private readonly count: number;
 
   constructor(places: Place[]) {
@@ -27,21 +27,22 @@ class LabelsByHub {
     this.count = places.length;
     this.up = new Int32Array(height * this.count);
     this.down = new Int32Array(height * this.count);
-    this.timesDown = new Int32Array(height * this.count);
-    this.metresDown = new Int32Array(height * this.count);
+    this.waysDown = new Int32Array(2 * height * this.count);
   }
 
-  add({ leaving, reaching }: Place, index: number) {
-    const { up, down, timesDown, metresDown, count } = this;
-    for (
-      let hub = 0, at = index;
-      hub < leaving.length;
-      hub += Hub.size, at += count
-    ) {
-      up[at] = leaving[hub + Hub.cost]!;
-      down[at] = reaching[hub + Hub.cost]!;
-      timesDown[at] = reaching[hub + Hub.time]!;
-      metresDown[at] = reaching[hub + Hub.metres]!;
+  add(
+    {
+      leaving: { costs: costsUp },
+      reaching: { costs: costsDown, ways },
+    }: Place,
+    index: number
+  ) {
+    const { up, down, waysDown, count } = this;
+    for (let hub = 0, at = index; hub < costsUp.length; hub++, at += count) {
+      up[at] = costsUp[hub]!;
+      down[at] = costsDown[hub]!;
+      waysDown[at << 1] = ways[hub * Way.size + Way.time]!;
+      waysDown[(at << 1) | 1] = ways[hub * Way.size + Way.metres]!;
     }
   }
 }
@@ -55,35 +56,59 @@ interface Sheet {
   rows: Int32Array;
 }
 
-function fillRow(hierarchy: Hierarchy, sheet: Sheet, source: number) {
-  const { chosen, places, rows } = sheet;
-  const { size, seconds, metres } = sheet.table;
-  const { timesDown, metresDown } = sheet.labels;
-  const { leaving } = places[source]!;
-  const count = rows.length;
-  const [firstChosen, firstCell] = [source * count, rows[source]! * size];
+function fillRow(
+  {
+    table: { size, seconds, metres },
+    labels: { waysDown },
+    chosen,
+    places,
+    rows,
+  }: Sheet,
+  source: number
+) {
+  const waysUp = places[source]!.leaving.ways;
+  const count = rows.length | 0;
+  const firstChosen = Math.imul(source, count);
+  const firstCell = Math.imul(rows[source]!, size);
   for (let target = 0; target < count; target++) {
-    const depth = chosen[firstChosen + target]! - 1;
-    if (depth < 0) continue;
-    const cell = firstCell + rows[target]!;
-    const hub = depth * Hub.size;
-    if (leaving[hub + Hub.cost]! >= 0) {
-      const down = depth * count + target;
-      seconds[cell] = toSeconds(leaving[hub + Hub.time]! + timesDown[down]!);
-      metres[cell] = leaving[hub + Hub.metres]! + metresDown[down]!;
-      continue;
-    }
-    // The hub is the source's own lane, in which the target may lie behind it.
-    const trip = bestTrip(hierarchy, places[source]!, places[target]!);
-    if (!trip) continue;
-    seconds[cell] = toSeconds(trip.time);
-    metres[cell] = trip.metres;
+    const hub = chosen[(firstChosen + target) | 0]! - 1;
+    if (hub < 0) continue;
+    const way = hub * Way.size;
+    const down = (Math.imul(hub, count) + target) << 1;
+    const cell = (firstCell + rows[target]!) | 0;
+    seconds[cell] = toSeconds((waysUp[way + Way.time]! + waysDown[down]!) | 0);
+    metres[cell] = (waysUp[way + Way.metres]! + waysDown[down | 1]!) | 0;
   }
-  seconds[firstCell + rows[source]!] = metres[firstCell + rows[source]!] = 0;
+}
+
+/** A target on the source's own road may lie behind it, which no hub allows for. In the tree's order such places stand together. */
+function mendOwnRoad(
+  roads: VehicleIndex,
+  { table, places, rows }: Sheet,
+  source: number
+) {
+  const from = places[source]!;
+  const firstCell = rows[source]! * table.size;
+  for (const step of [-1, 1]) {
+    for (
+      let target = source + step;
+      target >= 0 && target < places.length;
+      target += step
+    ) {
+      const to = places[target]!;
+      if (to.spot.road !== from.spot.road) break;
+      const trip = bestTrip(roads, from, to);
+      const cell = firstCell + rows[target]!;
+      table.seconds[cell] = trip ? toSeconds(trip.time) : NO_ROAD;
+      table.metres[cell] = trip?.metres ?? NO_ROAD;
+    }
+  }
+  const own = firstCell + rows[source]!;
+  table.seconds[own] = table.metres[own] = 0;
 }
 
 export async function tableAmong(
-  hierarchy: Hierarchy,
+  roads: VehicleIndex,
   found: (Place | undefined)[],
   pacer: Pacer
 ): Promise<TravelTable> {
@@ -100,6 +125,9 @@ export async function tableAmong(
 
   const table = emptyTable(found.length);
   const sheet = { table, chosen, labels, places, rows: Int32Array.from(rows) };
-  await pacer.map(places, (_, source) => fillRow(hierarchy, sheet, source));
+  await pacer.map(places, (_, source) => {
+    fillRow(sheet, source);
+    mendOwnRoad(roads, sheet, source);
+  });
   return table;
 }

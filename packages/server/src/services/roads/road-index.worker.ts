@@ -13,7 +13,7 @@ interface Question {
 
 const index = new RoadIndex(workerData as string);
 
-/** The answer is copied out, not moved: once a thread has given a buffer away, V8 runs all its array loops a third more slowly. */
+/** The answer is copied or shared, never moved: once a thread has given a buffer away, V8 runs all its array loops a third more slowly. */
 export function table({ points, vehicle, watcher }: Question) {
   const work = new AbortController();
   watcher?.on('close', () => work.abort());

@@ -26,6 +26,7 @@ function searchesFor({ stops }: Problem) {
 }
 
 function inSharedMemory(matrix: Matrix) {
+  if (matrix.buffer instanceof SharedArrayBuffer) return matrix;
   const copy = new Float32Array(
     new SharedArrayBuffer(matrix.length * Float32Array.BYTES_PER_ELEMENT)
   );
