@@ -62,13 +62,21 @@ export function clockTimeIn(instant: Instant, zone: string) {
   return `${twoDigits(at.getUTCHours())}:${twoDigits(at.getUTCMinutes())}`;
 }
 
+/** Luxon reads a time slowly, and a firm's drivers and windows keep naming the same few. */
+const knownInstants = new Map<string, string>();
+const MOST_KNOWN_INSTANTS = 2000;
+
 /** The moment at which the zone's clocks show that day and time. */
-export const instantAt = (date: string, clockTime: string, zone: string) =>
-  toIso(
-    DateTime.fromISO(`${date}T${clockTime}`, {
-      zone: zoneNamed(zone),
-    }).toMillis()
-  );
+export function instantAt(date: string, clockTime: string, zone: string) {
+  const shown = `${date}T${clockTime}`;
+  const key = `${shown} ${zone}`;
+  if (knownInstants.size > MOST_KNOWN_INSTANTS) knownInstants.clear();
+  const instant =
+    knownInstants.get(key) ??
+    toIso(DateTime.fromISO(shown, { zone: zoneNamed(zone) }).toMillis());
+  knownInstants.set(key, instant);
+  return instant;
+}
 
 export const addDays = (date: string, days: number) =>
   toIso(toMillis(date) + days * DAY_MS).slice(0, 10);

@@ -27,15 +27,21 @@ export const taskIdsOf = (steps: readonly RouteStep[]) =>
 
 /** Tasks that the steps do not name go last. */
 export function stopsIn(steps: readonly RouteStep[], tasks: readonly Task[]) {
-  const unplaced = new Map(tasks.map(task => [task.id, task]));
   const stops: RouteStop[] = [];
+  // Most callers have the tasks in order already, and then none is looked up.
+  let inOrder = 0;
+  let unplaced: Map<string, Task> | undefined;
+  const theRest = () =>
+    (unplaced ??= new Map(tasks.slice(inOrder).map(task => [task.id, task])));
   for (const step of steps) {
     if (step.kind === 'reload') stops.push(step);
-    if (step.kind !== 'task' || !unplaced.has(step.taskId)) continue;
-    stops.push(unplaced.get(step.taskId)!);
-    unplaced.delete(step.taskId);
+    if (step.kind !== 'task') continue;
+    const isNext = !unplaced && tasks[inOrder]?.id === step.taskId;
+    const task = isNext ? tasks[inOrder++] : theRest().get(step.taskId);
+    if (task) stops.push(task);
+    unplaced?.delete(step.taskId);
   }
-  return [...stops, ...unplaced.values()];
+  return stops.concat([...theRest().values()]);
 }
 
 /** The tasks of the first trip. */
@@ -49,12 +55,13 @@ export const withoutBreak = (steps: readonly RouteStep[]) =>
 
 /** The break has no place of its own, so it makes no difference. */
 export function isSameOrder(a: readonly RouteStep[], b: readonly RouteStep[]) {
-  const [one, other] = [a, b].map(steps =>
-    withoutBreak(steps)
-      .map(step => (step.kind === 'task' ? step.taskId : step.kind))
-      .join()
+  const nameOf = (step: RouteStep) =>
+    step.kind === 'task' ? step.taskId : step.kind;
+  const [one, other] = [withoutBreak(a), withoutBreak(b)];
+  return (
+    one.length === other.length &&
+    one.every((step, index) => nameOf(step) === nameOf(other[index]!))
   );
-  return one === other;
 }
 
 export const isWaiting = (stop: RouteStop) =>

@@ -130,12 +130,11 @@ export async function loadDriverDay(
 
 /** The whole route, without its break. Begun stops come first, and cancelled ones keep their places. */
 export function stopsOf({ route, tasks, waiting }: DriverDay) {
-  const queue = [...waiting];
-  const stored = withBegunFirst(stopsIn(route?.steps ?? [], tasks));
-  return [
-    ...stored.flatMap(stop => (isWaiting(stop) ? (queue.shift() ?? []) : stop)),
-    ...queue,
-  ];
+  let used = 0;
+  return withBegunFirst(stopsIn(route?.steps ?? [], tasks))
+    .map(stop => (isWaiting(stop) ? waiting[used++] : stop))
+    .filter(stop => stop !== undefined)
+    .concat(waiting.slice(used));
 }
 
 /** The day as the shared forecast and checks take it, by its stored legs unless others are given. */
@@ -172,6 +171,6 @@ export function startOf(
     ...vehicleStart(situation, day.begun),
     day,
     loadedMs: trip?.leftMs ?? null,
-    loaded: fromDepot(day, ready ?? []),
+    loaded: ready ? fromDepot(day, ready) : [],
   };
 }

@@ -3,7 +3,7 @@ import { taskIdsOf, type Task } from '@vanward/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { isAnyOfFew } from '../../db/bulk';
-import { prepared, type Queryable } from '../../db/database';
+import { onlyRow, prepared, type Queryable } from '../../db/database';
 import { tasks } from '../../db/schema';
 import type { RouteRow } from '../rows/routeRows';
 import { isDrivenTo, loadTasks, showTask } from '../rows/taskRows';
@@ -11,7 +11,6 @@ import { isDrivenTo, loadTasks, showTask } from '../rows/taskRows';
 interface RouteTask {
   task: Task;
   isDrivenTo: boolean;
-  seq: number;
   rowVersion?: string;
 }
 
@@ -23,13 +22,13 @@ const known = new LRUCache<string, RouteTask>({
   sizeCalculation: ({ task }) => JSON.stringify(task).length,
 });
 
-/** PostgreSQL's own name for one version of a row. `seq` alone would be given again after a rollback. */
+/** By id, PostgreSQL's own name for one version of a row. `seq` alone would be given again after a rollback. */
 const versionsOfDay = prepared(db =>
   db
     .select({
-      id: tasks.id,
-      seq: tasks.seq,
-      rowVersion: sql<string>`xmin::text || ctid`,
+      versions: sql<
+        Partial<Record<string, string>>
+      >`coalesce(json_object_agg(${tasks.id}, concat(${tasks.seq}, ' ', xmin, ctid)), '{}')`,
     })
     .from(tasks)
     .where(
@@ -48,22 +47,19 @@ export async function loadRouteTasks(
   routes: RouteRow[]
 ) {
   const driverIds = routes.map(route => route.driverId);
-  const versions = new Map(
-    (await versionsOfDay(db).execute({ driverIds, date })).map(row => [
-      row.id,
-      row,
-    ])
+  const { versions } = onlyRow(
+    await versionsOfDay(db).execute({ driverIds, date })
   );
   const found = new Map<string, RouteTask>();
   const missing = new Map<string, number>();
   for (const route of routes) {
     taskIdsOf(route.steps).forEach((id, routeIndex) => {
-      const [last, present] = [known.get(id), versions.get(id)];
+      const last = known.get(id);
       const stillHolds =
         last?.task.routeIndex === routeIndex &&
         last.task.orgId === orgId &&
-        last.seq === present?.seq &&
-        last.rowVersion === present.rowVersion;
+        last.rowVersion !== undefined &&
+        last.rowVersion === versions[id];
       if (stillHolds) found.set(id, last);
       else missing.set(id, routeIndex);
     });
@@ -73,8 +69,7 @@ export async function loadRouteTasks(
     const fresh = {
       task: showTask(row, missing.get(id)),
       isDrivenTo: isDrivenTo(row),
-      seq: row.seq,
-      rowVersion: versions.get(id)?.rowVersion,
+      rowVersion: versions[id],
     };
     known.set(id, fresh);
     found.set(id, fresh);

@@ -37,11 +37,12 @@ export function loadedAtDepot(trip: readonly Task[], route: readonly Task[]) {
 
 /** A pair carries the larger of its two loads. A drop whose pickup is on another route is a delivery. */
 function cargoOf(stops: readonly RouteStop[], tasks: readonly Task[]) {
-  const byId = new Map(tasks.map(task => [task.id, task]));
+  const linked = tasks.filter(task => task.pickupId);
+  const byId = new Map(
+    linked.length > 0 ? tasks.map(task => [task.id, task]) : []
+  );
   const drops = new Map(
-    tasks
-      .filter(task => task.pickupId && !isMissed(task))
-      .map(task => [task.pickupId, task])
+    linked.filter(task => !isMissed(task)).map(task => [task.pickupId, task])
   );
   const carried = (...pair: Task[]) => peakOf(pair.map(amountsOf));
 

@@ -1,6 +1,6 @@
 // The rest of a driver's day, step by step, given how it has gone so far.
 import type { RouteStep } from '../../api/work/routes';
-import { stepOf, withoutBreak } from '../routeSteps';
+import { isTask, stepOf, withoutBreak } from '../routeSteps';
 import { loadsOf, type Load } from './cargo';
 import { millisAt, secondsPastDue } from './itinerary';
 import { isRouteOver, progressOf, type RouteSituation } from './situation';
@@ -88,16 +88,35 @@ export function forecastRoute(situation: RouteSituation): Forecast {
     const stop = waiting[index];
     if (!stop && !driver.endPlace) break;
     const isStop = kind === 'stop' || kind === 'reload';
-    steps.push({
-      driveMs: Math.round(step.drive * 1000),
-      waitMs: Math.round(step.wait * 1000),
-      startMs: midnightMs + Math.round(step.start * 1000),
-      endMs: midnightMs + Math.round(step.end * 1000),
-      lateS: Math.ceil(Math.round(step.lateness * 1000) / 1000),
-      aboard: ahead[index + Number(isStop)]!,
-      // Last, because V8 is slow to add fields after a spread, and Best driver makes thousands of these.
-      ...(isStop ? stepOf(stop!) : { kind }),
-    });
+    const driveMs = Math.round(step.drive * 1000);
+    const waitMs = Math.round(step.wait * 1000);
+    const startMs = midnightMs + Math.round(step.start * 1000);
+    const endMs = midnightMs + Math.round(step.end * 1000);
+    const lateS = Math.ceil(Math.round(step.lateness * 1000) / 1000);
+    const aboard = ahead[index + Number(isStop)]!;
+    // A task's step is written out, because a spread is slow and Best driver makes thousands of these.
+    steps.push(
+      isStop && isTask(stop!)
+        ? {
+            kind: 'task',
+            taskId: stop.id,
+            driveMs,
+            waitMs,
+            startMs,
+            endMs,
+            lateS,
+            aboard,
+          }
+        : {
+            driveMs,
+            waitMs,
+            startMs,
+            endMs,
+            lateS,
+            aboard,
+            ...(isStop ? stepOf(stop!) : { kind }),
+          }
+    );
   }
 
   for (const step of steps) {

@@ -52,8 +52,8 @@ interface Enquiry {
 }
 
 export function withoutJob(day: DriverDay, job: Job): DriverDay {
-  const isOther = (stop: RouteStop) =>
-    !isTask(stop) || !idsOf(job).includes(stop.id);
+  const ids = idsOf(job);
+  const isOther = (stop: RouteStop) => !isTask(stop) || !ids.includes(stop.id);
   const waiting = day.waiting.filter(isOther);
   const servesNothing = (stop: RouteStop, index: number) =>
     !isTask(stop) && !waiting.slice(index + 1, index + 2).some(isTask);

@@ -17,6 +17,14 @@ const placeKey = memoize(
 
 const profileKey = ({ driver, pace }: DriverDay) => `${driver.vehicle} ${pace}`;
 
+/** By the map's own time. The matrices leave out stops that are behind the driver, whose legs are stored. */
+function tripBehind({ driver, route }: DriverDay, from: Spot, to: Spot): Trip {
+  const stored = route?.legs.find(leg => leg.taskId === to.id);
+  return route && stored
+    ? { ...stored, durationS: stored.durationS / route.pace }
+    : straightTrip(from, to, driver.vehicle);
+}
+
 export class Travel {
   /** One for each kind of vehicle and pace, with the places that are off its roads. */
   readonly profiles: (Profile & Pick<TravelMatrix, 'offRoad'>)[] = [];
@@ -65,9 +73,16 @@ export class Travel {
 
   measure(day: DriverDay) {
     const path = pathOf(day);
-    const legs = path.points
-      .slice(1)
-      .map((to, index) => this.trip(day, path.points[index]!, to));
+    const { points } = path;
+    const { size, seconds, metres } = this.matrices.get(day.driver.vehicle)!;
+    const places = points.map(point => this.places.get(placeKey(point)));
+    const legs = places.slice(1).map((column, index): Trip => {
+      const row = places[index];
+      if (row === undefined || column === undefined)
+        return tripBehind(day, points[index]!, points[index + 1]!);
+      const cell = row * size + column;
+      return { distanceM: metres[cell]!, durationS: seconds[cell]! };
+    });
     return figuresOf(path, {
       legs,
       distanceM: legs.reduce((sum, leg) => sum + leg.distanceM, 0),
@@ -75,21 +90,6 @@ export class Travel {
       offRoad: [],
       estimated: this.estimated,
     });
-  }
-
-  /** By the map's own time. The matrices leave out stops that are behind the driver, whose legs are stored. */
-  private trip({ driver, route }: DriverDay, from: Spot, to: Spot): Trip {
-    const row = this.places.get(placeKey(from));
-    const column = this.places.get(placeKey(to));
-    if (row === undefined || column === undefined) {
-      const stored = route?.legs.find(leg => leg.taskId === to.id);
-      return route && stored
-        ? { ...stored, durationS: stored.durationS / route.pace }
-        : straightTrip(from, to, driver.vehicle);
-    }
-    const { size, seconds, metres } = this.matrices.get(driver.vehicle)!;
-    const cell = row * size + column;
-    return { distanceM: metres[cell]!, durationS: seconds[cell]! };
   }
 }
 
@@ -104,23 +104,22 @@ export async function measureTravel(
   { starts, tasks }: { starts: DayStart[]; tasks: Task[] },
   { onProgress, ...options }: TableOptions = {}
 ) {
-  const points = new Map(
-    [...tasks, ...starts.flatMap(placesOf)].map(point => [
-      placeKey(point),
-      point,
-    ])
-  );
+  const places = new Map<string, number>();
+  const points: RoadPoint[] = [];
+  for (const point of [...tasks, ...starts.flatMap(placesOf)]) {
+    const key = placeKey(point);
+    if (!places.has(key)) places.set(key, points.push(point) - 1);
+  }
   const days = starts.map(start => start.day);
   const kinds = [...new Set(days.map(day => day.driver.vehicle))];
   const matrices = new Map<string, TravelMatrix>();
   for (const [done, kind] of kinds.entries()) {
-    const matrix = await roads.matrix([...points.values()], kind, {
+    const matrix = await roads.matrix(points, kind, {
       ...options,
       onProgress: share => onProgress?.((done + share) / kinds.length),
     });
     matrices.set(kind, matrix);
   }
-  const places = new Map([...points.keys()].map((key, place) => [key, place]));
   return new Travel(places, matrices, days);
 }
 

@@ -40,32 +40,28 @@ interface PosedStop extends Stop {
 /** The driving that is worth spending to serve one door in one visit. */
 const DOOR_COST_S = 900;
 
-/** By task id. */
-function poseGoods(
+function addGoods(
+  stops: PosedStop[],
   tasks: Task[],
   aboard: ReturnType<typeof goodsAboard>[],
   indexes: Map<string, number>
 ) {
-  const goods = new Map<string, Partial<PosedStop>>();
+  const stopOf = (task: Task) => stops[indexes.get(task.id)!]!;
   for (const job of jobsIn(tasks)) {
-    const [{ id, type }, drop] = job as [Task, Task?];
+    const stop = stopOf(job[0]!);
     const amounts = amountsOf(loadOfJob(job));
-    goods.set(
-      id,
-      type === 'pickup'
-        ? { pickup: amounts, drop: drop && indexes.get(drop.id) }
-        : { delivery: amounts }
-    );
+    if (job[0]!.type === 'pickup') stop.pickup = amounts;
+    else stop.delivery = amounts;
+    if (stop.pickup && job[1]) stop.drop = indexes.get(job[1].id);
   }
   aboard.forEach((held, vehicle) => {
     for (const { task, load, thisTrip } of held)
-      goods.set(task.id, {
+      Object.assign(stopOf(task), {
         delivery: amountsOf(load),
         aboard: vehicle,
         thisTrip,
       });
   });
-  return goods;
 }
 
 /** A window without a start opens when a van would usually reach it, so that it draws no one out early. */
@@ -115,22 +111,24 @@ export function poseProblem(travel: Travel, question: Question) {
   );
   const fleet = { profiles: travel.profiles, vehicles };
 
-  const goods = poseGoods(tasks, aboard, indexes);
-  const stops = tasks.map((task): PosedStop => {
+  // Copying stops to a thread is slow, so each has only the fields that it needs.
+  const stops = tasks.map(task => {
     const { service, windows, release, promised } = termsOf(task);
     const place = travel.placeOf(task);
-    return {
+    const usual = drivers.get(question.usualDrivers?.get(task.clientId));
+    const stop: PosedStop = {
       place,
       service,
       windows: poseWindows(windows, place, fleet),
-      release,
-      skills: skillKeys(task.skills),
-      priority: task.priority === 'urgent' ? 1 : 0,
-      required: promised,
-      preferredVehicle: drivers.get(question.usualDrivers?.get(task.clientId)),
-      ...goods.get(task.id),
     };
+    if (release !== undefined) stop.release = release;
+    if (task.skills.length > 0) stop.skills = skillKeys(task.skills);
+    if (task.priority === 'urgent') stop.priority = 1;
+    if (promised) stop.required = true;
+    if (usual !== undefined) stop.preferredVehicle = usual;
+    return stop;
   });
+  addGoods(stops, tasks, aboard, indexes);
 
   const timed = stops.filter((_, index) => isTimed(tasks[index]!));
   vehicles.forEach((van, index) => {
@@ -146,9 +144,8 @@ export function poseProblem(travel: Travel, question: Question) {
     routeOf: (vehicle: number, waiting: RouteStop[]): Route =>
       waiting
         .filter(stop => isTask(stop) || vehicles[vehicle]!.reload)
-        .flatMap(stop =>
-          isTask(stop) ? (indexes.get(stop.id) ?? []) : RELOAD_STEP
-        ),
+        .map(stop => (isTask(stop) ? indexes.get(stop.id) : RELOAD_STEP))
+        .filter(step => step !== undefined),
     stopsOf: (route: Route) =>
       route.map((step): RouteStop =>
         step === RELOAD_STEP ? RELOAD : asAssigned(tasks[step]!)
