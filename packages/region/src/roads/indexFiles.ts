@@ -137,8 +137,11 @@ class Reader {
   }
 
   async fill<Piece extends NodeJS.TypedArray>(piece: Piece) {
-    await this.handle.read(piece, 0, piece.byteLength, this.at);
-    this.at += piece.byteLength + paddingAfter(piece.byteLength);
+    const { byteLength } = piece;
+    const { bytesRead } = await this.handle.read(piece, 0, byteLength, this.at);
+    if (bytesRead < byteLength)
+      throw new Error('An index was only partly read');
+    this.at += byteLength + paddingAfter(byteLength);
     return piece;
   }
 
@@ -166,6 +169,8 @@ async function readArrays(reader: Reader) {
       held[name] = await reader.pour(length, new PackedInts(length));
     else held[name] = await reader.fill(new ARRAY_TYPES[type](length));
   }
+  // The figures have taken over this array.
+  delete held.arcTimes;
   return held;
 }
 
