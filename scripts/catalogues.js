@@ -1,5 +1,6 @@
 // Brings the catalogues into step with the source and lists what is left to translate. With --check it writes nothing.
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { isSelectElement, parse } from '@formatjs/icu-messageformat-parser';
 import { catalogueKey, TRANSLATED_LANGUAGES } from '@vanward/shared';
 import ts from 'typescript';
 import { TRANSLATORS, valueNames } from './wordRules.js';
@@ -41,11 +42,24 @@ const sourceFiles = folder =>
     .filter(file => /\.tsx?$/.test(file) && !file.includes('__tests__'))
     .map(file => `${folder}/${file}`);
 
+const casesIn = elements =>
+  elements.flatMap(element =>
+    Object.entries(element.options ?? {}).flatMap(([name, { value }]) => [
+      ...(isSelectElement(element) ? [name] : []),
+      ...casesIn(value),
+    ])
+  );
+
+/** The codes that a message selects by. A misspelt one would silently give the words for `other`. */
+const casesOf = message => casesIn(parse(message, { ignoreTag: true }));
+
 function faultOf(key, translation) {
   if (!translation) return 'Not translated';
   try {
     if (String(valueNames(translation)) !== String(valueNames(key)))
       return 'Other values than in English';
+    if (casesOf(translation).some(name => !casesOf(key).includes(name)))
+      return 'Selects by a code that English does not have';
   } catch (error) {
     return error.message;
   }

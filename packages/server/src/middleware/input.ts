@@ -11,7 +11,7 @@ import {
 import express, { type Request, type Response } from 'express';
 import multer from 'multer';
 import { z } from 'zod';
-import { ApiError } from '../services/errors';
+import { alreadyWorded, ApiError } from '../services/errors';
 import { localeOf } from './locale';
 
 const MAX_JSON_BYTES = 2 * MEGABYTE;
@@ -79,7 +79,8 @@ function check(schema: z.ZodType, value: unknown) {
   const summary = faults.map(([field, message]) =>
     field ? `${field}: ${message}` : message
   );
-  throw new ApiError(400, 'invalid', summary.join('; '), {
+  throw alreadyWorded(400, 'invalid', {
+    message: summary.join('; '),
     fields: Object.fromEntries(faults.toReversed()),
   });
 }

@@ -1,36 +1,55 @@
 // Refusals that reach the caller with their status and cause.
-import { inLocale, t, type Locale, type Words } from '@vanward/shared';
+import {
+  inLocale,
+  t,
+  type ErrorBody,
+  type Locale,
+  type Words,
+} from '@vanward/shared';
+
+type Worded = Omit<ErrorBody['error'], 'code'>;
+
+const mapFields = <From, To>(
+  fields: Record<string, From> | undefined,
+  convert: (value: From) => To
+) =>
+  fields &&
+  Object.fromEntries(
+    Object.entries(fields).map(([field, value]) => [field, convert(value)])
+  );
 
 /** Its words wait until the answer is written, when the caller's locale is in force. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    readonly words: string | Words,
+    readonly words: Words,
     readonly details: {
-      fields?: Record<string, string | Words>;
+      fields?: Record<string, Words>;
       retryAfterS?: number;
       cause?: unknown;
     } = {}
   ) {
-    super(worded(words), { cause: details.cause });
+    super(words(), { cause: details.cause });
   }
 
-  wordedIn(locale: Locale) {
-    const { fields } = this.details;
+  wordedIn(locale: Locale): Worded {
     return inLocale(locale, () => ({
-      message: worded(this.words),
-      fields:
-        fields &&
-        Object.fromEntries(
-          Object.entries(fields).map(([field, words]) => [field, worded(words)])
-        ),
+      message: this.words(),
+      fields: mapFields(this.details.fields, words => words()),
     }));
   }
 }
 
-const worded = (words: string | Words) =>
-  typeof words === 'string' ? words : words();
+/** For a refusal that is in its caller's locale already. */
+export const alreadyWorded = (
+  status: number,
+  code: string,
+  { message, fields }: Worded
+) =>
+  new ApiError(status, code, () => message, {
+    fields: mapFields(fields, text => () => text),
+  });
 
 const NOT_FOUND = {
   account: () => t('That account does not exist'),
@@ -56,9 +75,9 @@ const NOT_FOUND = {
 export const notFound = (thing: keyof typeof NOT_FOUND) =>
   new ApiError(404, 'not_found', NOT_FOUND[thing]);
 
-export const conflict = (code: string, message: string | Words) =>
-  new ApiError(409, code, message);
+export const conflict = (code: string, words: Words) =>
+  new ApiError(409, code, words);
 
 /** Well-formed input that breaks a rule; forms show the message beside `field`. */
-export const invalidField = (field: string, message: string | Words) =>
-  new ApiError(422, 'invalid', message, { fields: { [field]: message } });
+export const invalidField = (field: string, words: Words) =>
+  new ApiError(422, 'invalid', words, { fields: { [field]: words } });

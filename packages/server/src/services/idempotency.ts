@@ -12,10 +12,10 @@ import { rowsInto } from '../db/bulk';
 import type { OrgChange } from '../db/changeOrg';
 import { prepared, type Queryable } from '../db/database';
 import { idempotentWrites as writes } from '../db/schema';
-import { ApiError } from './errors';
+import { alreadyWorded, ApiError } from './errors';
 
 type Outcome =
-  { answer?: unknown } | { refusal: ConstructorParameters<typeof ApiError> };
+  { answer?: unknown } | { refusal: Parameters<typeof alreadyWorded> };
 
 const KEPT_MS = DAY_MS;
 /** A write with no outcome after this long is taken to have died with its process. */
@@ -124,7 +124,7 @@ async function replay(context: ServerContext, id: string, key: Buffer) {
       )
     );
   const outcome = decrypt(stored, key);
-  if ('refusal' in outcome) throw new ApiError(...outcome.refusal);
+  if ('refusal' in outcome) throw alreadyWorded(...outcome.refusal);
   return outcome.answer;
 }
 
@@ -173,10 +173,8 @@ export async function writeOnce(
     if (isKept || (await keep({ answer }))) return answer;
   } catch (error) {
     if (isFinal(error)) {
-      const { message, fields } = error.wordedIn(locale);
-      if (
-        await keep({ refusal: [error.status, error.code, message, { fields }] })
-      )
+      const worded = error.wordedIn(locale);
+      if (await keep({ refusal: [error.status, error.code, worded] }))
         throw error;
     } else if (!isOneChange) {
       const isClaim = and(eq(writes.id, id), isNull(writes.outcome));

@@ -1,5 +1,5 @@
 // Each driver's figures, to set side by side.
-import type { AnalyticsFilter } from '@vanward/shared';
+import { compareNames, inLocale, type AnalyticsFilter } from '@vanward/shared';
 import { and, avg, count, isNotNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { ratings, visits } from '../../db/schema';
@@ -70,7 +70,6 @@ export async function readDrivers(
         }
       : []
   );
-  return {
-    drivers: drivers.sort((a, b) => a.name.localeCompare(b.name, locale)),
-  };
+  inLocale(locale, () => drivers.sort((a, b) => compareNames(a.name, b.name)));
+  return { drivers };
 }

@@ -1,5 +1,11 @@
 // Why visits failed.
-import { failReasonsOf, type AnalyticsFilter } from '@vanward/shared';
+import {
+  failReasonsOf,
+  inLocale,
+  LOCALES,
+  storedFailReason,
+  type AnalyticsFilter,
+} from '@vanward/shared';
 import { and, count, desc, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
@@ -10,15 +16,24 @@ import { matchesFilter } from './filter';
 
 const MOST_REASONS = 100;
 
-/** A visit's reason is the longest of the firm's that its words begin with, or else the words themselves. */
+/** A visit's reason is the longest of the firm's that its words begin with, in any language, or else the words themselves. */
 export async function reasonOfVisit(db: Queryable, orgId: string) {
   const typed = sql`btrim(${visits.failReason}, ' .!')`;
-  const usual = failReasonsOf(await readOrganisation(db, orgId))
-    .map(({ label }) => label)
-    .sort((a, b) => b.length - a.length)
+  const firm = await readOrganisation(db, orgId);
+  const storedAs = new Map(
+    LOCALES.flatMap(locale =>
+      inLocale(locale, () =>
+        failReasonsOf(firm).map(
+          ({ label }) => [label, storedFailReason(label, firm)] as const
+        )
+      )
+    )
+  );
+  const usual = [...storedAs]
+    .sort(([a], [b]) => b.length - a.length)
     .map(
-      label =>
-        sql`when starts_with(lower(${visits.failReason}), lower(${label})) then ${label}`
+      ([label, stored]) =>
+        sql`when starts_with(lower(${visits.failReason}), lower(${label})) then ${stored}`
     );
   return sql<string>`case ${sql.join(usual, sql` `)} else ${typed} end`;
 }

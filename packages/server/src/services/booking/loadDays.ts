@@ -1,12 +1,10 @@
 // Reads the days in which a job may be booked.
 import { closureRuleOn, driverOn, type Task } from '@vanward/shared';
-import { and, eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { idsOf, listDrivers, loadDriverDays } from '../planning/driverDays';
 import { withoutJob } from '../planning/offers/rankDrivers';
-import { showTask } from '../rows/taskRows';
+import { loadUnassigned, showTask } from '../rows/taskRows';
 import { readClosedDays } from '../standingOrders/calendar';
 import type { BookingDay } from './dayOffers';
 import { jobOn } from './job';
@@ -20,16 +18,7 @@ export async function* loadBookingDays(
 ): AsyncGenerator<BookingDay> {
   const closed = await readClosedDays(db, orgId);
   const team = await listDrivers(db, orgId);
-  const unassigned = await db
-    .select()
-    .from(tasks)
-    .where(
-      and(
-        eq(tasks.orgId, orgId),
-        inArray(tasks.date, dates),
-        eq(tasks.state, 'unassigned')
-      )
-    );
+  const unassigned = await loadUnassigned(db, orgId, dates);
   const ownIds = idsOf(job);
   for (const date of dates) {
     const drivers = team.filter(driver => !driverOn(driver, date).off);

@@ -53,13 +53,7 @@ function safeName(given: string, extension: string) {
 }
 
 export async function readDocument(
-  {
-    name,
-    bytes,
-  }: {
-    name: string;
-    bytes: Buffer;
-  },
+  { name, bytes }: { name: string; bytes: Buffer },
   locale: Locale
 ) {
   const { mime, ext } = await typeAmong(

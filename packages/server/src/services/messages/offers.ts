@@ -12,9 +12,7 @@ import {
   type SlotOffer,
   type Task,
 } from '@vanward/shared';
-import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { tasks } from '../../db/schema';
 import { messageTo } from '../mail/clientMessages';
 import { findOptedOut } from '../mail/optOuts';
 import { findStatuses, WORTH_ANOTHER_TRY } from '../mail/outgoing';
@@ -23,7 +21,7 @@ import {
   loadDriverDays,
   situationOf,
 } from '../planning/driverDays';
-import { showTask } from '../rows/taskRows';
+import { loadUnassigned, showTask } from '../rows/taskRows';
 
 interface Question extends Moment {
   orgId: string;
@@ -48,17 +46,7 @@ async function loadStops(
     await listDrivers(db, orgId),
     date
   );
-  const unassigned = await db
-    .select()
-    .from(tasks)
-    .where(
-      and(
-        eq(tasks.orgId, orgId),
-        eq(tasks.date, date),
-        eq(tasks.state, 'unassigned')
-      )
-    )
-    .orderBy(tasks.createdAt, tasks.id);
+  const unassigned = await loadUnassigned(db, orgId, [date]);
   const assigned = days.flatMap(day => {
     const forecast = forecastRoute(situationOf(day, { nowMs, timezone }));
     const fromMs = setsOffMs(forecast, nowMs);

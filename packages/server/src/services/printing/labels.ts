@@ -1,5 +1,6 @@
 // Gathers a day's parcels for their labels, by driver and in route order.
 import {
+  compareNames,
   describeItem,
   formatDate,
   hasLabels,
@@ -95,16 +96,16 @@ export async function printLabels(
   ]);
   const locale = organisation.locale ?? actor.locale;
   const driverOf = (task: Task) => names.get(task.driverId) ?? '';
-  const byName = new Intl.Collator(actor.locale, { numeric: true }).compare;
-  const labels = (taskId ? day : withLabels(day))
-    .sort(
-      (a, b) =>
-        byName(
-          `${driverOf(a)} ${a.driverId}`,
-          `${driverOf(b)} ${b.driverId}`
-        ) || (a.routeIndex ?? 0) - (b.routeIndex ?? 0)
-    )
-    .flatMap(task => inLocale(locale, () => labelsOf(task, driverOf(task))));
+  const routeOf = (task: Task) => `${driverOf(task)} ${task.driverId}`;
+  const labels = inLocale(locale, () =>
+    (taskId ? day : withLabels(day))
+      .sort(
+        (a, b) =>
+          compareNames(routeOf(a), routeOf(b)) ||
+          (a.routeIndex ?? 0) - (b.routeIndex ?? 0)
+      )
+      .flatMap(task => labelsOf(task, driverOf(task)))
+  );
   if (labels.length === 0)
     throw new ApiError(404, 'not_found', () =>
       t('There is nothing to label for this date')

@@ -1,5 +1,6 @@
 // Gathers a day's routes for printing.
 import {
+  compareNames,
   formatDate,
   formatDistance,
   inLocale,
@@ -54,7 +55,7 @@ export async function printRunSheets(
       driverId ? eq(members.id, driverId) : undefined
     )
   );
-  team.sort((a, b) => a.name.localeCompare(b.name, locale, { numeric: true }));
+  inLocale(locale, () => team.sort((a, b) => compareNames(a.name, b.name)));
 
   const stopCount = await db.$count(
     tasks,

@@ -6,7 +6,7 @@ import {
   taskIdsOf,
   type Task,
 } from '@vanward/shared';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
@@ -41,6 +41,20 @@ export async function loadTasks(db: Queryable, orgId: string, ids: string[]) {
   );
   return byId(rows);
 }
+
+/** Oldest first. */
+export const loadUnassigned = (db: Queryable, orgId: string, dates: string[]) =>
+  db
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        inArray(tasks.date, dates),
+        eq(tasks.state, 'unassigned')
+      )
+    )
+    .orderBy(tasks.createdAt, tasks.id);
 
 /** To select: the tasks whose keys are in the placeholder `tasks`, and their routes. */
 export const tasksAndRoutes = (db: Queryable) => ({

@@ -27,7 +27,9 @@ export const signerNameSchema = requiredText(
   withError("Enter the client's name")
 );
 const reasonText = text(500);
-export const reasonSchema = reasonText.min(MIN_REASON_LENGTH, reasonTooShort());
+export const reasonSchema = reasonText.min(MIN_REASON_LENGTH, {
+  error: reasonTooShort,
+});
 
 const actionSchema = pointSchema.partial().extend({
   id: idSchema,

@@ -64,7 +64,7 @@ export const NO_REQUIREMENTS: Requirements = {
 export const MAX_FAIL_REASONS = 30;
 
 export const failReasonChoiceSchema = z.object({
-  label: text(80).min(MIN_REASON_LENGTH, reasonTooShort()),
+  label: text(80).min(MIN_REASON_LENGTH, { error: reasonTooShort }),
   photoRequired: z.boolean(),
 });
 export type FailReasonChoice = z.infer<typeof failReasonChoiceSchema>;

@@ -37,6 +37,13 @@ test('a firm’s own reasons, and other words, stay as they were typed', () => {
     const own = { failReasons: failReasonsOf(firm) };
     const [{ label }] = own.failReasons;
     expect(storedFailReason(label, own)).toBe(label);
-    expect(describeFailReason('No accessories')).toBe('No accessories');
+    for (const typed of [
+      'No accessories',
+      'No access code',
+      `${label} im Hof`,
+    ]) {
+      expect(storedFailReason(typed, firm)).toBe(typed);
+      expect(describeFailReason(typed)).toBe(typed);
+    }
   });
 });

@@ -25,9 +25,10 @@ export const failReasonsOf = ({ failReasons }: Firm) =>
     ? failReasons
     : usualLabels().map(label => ({ label, photoRequired: false }));
 
+/** A sentence that merely opens with a label's words is its writer's own, and half of it cannot be translated. */
 const beginsWith = (reason: string, label: string) =>
   reason.toLowerCase().startsWith(label.toLowerCase()) &&
-  /^($|[\s.,:;!])/.test(reason.slice(label.length));
+  /^\s*($|[.,:;!(–-])/.test(reason.slice(label.length));
 
 /** Whatever was typed after the label stays as it is. */
 function swapLabel(reason: string, from: string[], to: string[]) {

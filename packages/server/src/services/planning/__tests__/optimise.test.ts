@@ -170,7 +170,7 @@ test('a road fault keeps the order', async ({ day }) => {
   const [van] = day.drivers;
   const tasks = await day.scatter(8, { driverId: van.id });
   vi.spyOn(day.server.context.roads, 'matrix').mockRejectedValue(
-    new ApiError(502, 'road_engine', 'Down')
+    new ApiError(502, 'road_engine', () => 'Down')
   );
   const { body } = await ask(day).expect(502);
   expect(body.error.message).toBe(MESSAGES.notOptimised());

@@ -1,6 +1,12 @@
 // The client list as CSV, under the headings that its import knows.
 /* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
-import { clientColumnLabels, formatOpenSpans, WEEKDAYS } from '@vanward/shared';
+import {
+  clientColumnLabels,
+  DEFAULT_LOCALE,
+  formatOpenSpans,
+  inLocale,
+  WEEKDAYS,
+} from '@vanward/shared';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { clients } from '../../../db/schema';
@@ -10,9 +16,11 @@ import { loadDrivers } from '../importing/drivers';
 import { writeCsv, type CsvColumns } from '../writing/csv';
 import { inPages } from '../writing/inPages';
 
+const HEADINGS = inLocale(DEFAULT_LOCALE, clientColumnLabels);
+
 const HOURS_COLUMNS: CsvColumns<ClientRow> = Object.fromEntries(
   WEEKDAYS.map(day => [
-    clientColumnLabels()[`hours${day}`],
+    HEADINGS[`hours${day}`],
     ({ openingHours }: ClientRow) =>
       openingHours && (formatOpenSpans(openingHours[day]) || 'Closed'),
   ])
@@ -36,19 +44,18 @@ export async function exportClients(db: Queryable, { orgId, role }: Actor) {
     .orderBy(clients.nameKey, clients.id);
   return writeCsv<ClientRow>(
     {
-      [clientColumnLabels().clientNumber]: client => client.number,
-      [clientColumnLabels().clientName]: client => client.name,
-      [clientColumnLabels().address]: client => client.address,
-      [clientColumnLabels().lat]: client => client.lat,
-      [clientColumnLabels().lng]: client => client.lng,
+      [HEADINGS.clientNumber]: client => client.number,
+      [HEADINGS.clientName]: client => client.name,
+      [HEADINGS.address]: client => client.address,
+      [HEADINGS.lat]: client => client.lat,
+      [HEADINGS.lng]: client => client.lng,
       ...(role === 'admin' && {
-        [clientColumnLabels().clientPhone]: client => client.phone,
+        [HEADINGS.clientPhone]: client => client.phone,
       }),
-      [clientColumnLabels().clientEmail]: client => client.email,
-      [clientColumnLabels().notes]: client => client.notes,
-      [clientColumnLabels().durationMin]: client => client.durationMin,
-      [clientColumnLabels().driver]: client =>
-        driverNames.get(client.usualDriverId),
+      [HEADINGS.clientEmail]: client => client.email,
+      [HEADINGS.notes]: client => client.notes,
+      [HEADINGS.durationMin]: client => client.durationMin,
+      [HEADINGS.driver]: client => driverNames.get(client.usualDriverId),
       ...HOURS_COLUMNS,
     },
     inPages(

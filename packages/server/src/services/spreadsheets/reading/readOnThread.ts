@@ -1,7 +1,7 @@
 // Hands a file to a reading thread, which has only so much time and memory.
 import { t } from '@vanward/shared';
 import type { Log } from '../../../config/log';
-import { ApiError } from '../../errors';
+import { alreadyWorded, ApiError } from '../../errors';
 import { Threads } from '../../threads';
 import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
 import type { SheetRefusal } from './grid';
@@ -57,11 +57,7 @@ const onThread =
     type Reading = Awaited<ReturnType<Readers[Name]>>['reading'];
     const { reading, refusal } = await run<Reading>(name, job, log, hangUp);
     if (refusal)
-      throw new ApiError(
-        STATUSES[refusal.code],
-        refusal.code,
-        () => refusal.message
-      );
+      throw alreadyWorded(STATUSES[refusal.code], refusal.code, refusal);
     return reading!;
   };
 

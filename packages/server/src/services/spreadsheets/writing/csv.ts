@@ -1,6 +1,7 @@
 // Writes CSV that Excel opens with its accents intact, and in which no text runs as a formula.
 /* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import { Readable } from 'node:stream';
+import { DEFAULT_LOCALE, importFieldLabels, inLocale } from '@vanward/shared';
 import { stringify } from 'csv-stringify/sync';
 import { guardText } from '../cells/text';
 
@@ -8,6 +9,9 @@ type Cell = string | number | boolean | null | undefined;
 
 /** Each heading with the way to its cell. */
 export type CsvColumns<Row> = Record<string, (row: Row) => Cell>;
+
+/** Those that an import knows, in English whoever asks. */
+export const HEADINGS = inLocale(DEFAULT_LOCALE, importFieldLabels);
 
 const lines = (records: Cell[][], bom = false) =>
   stringify(records, {

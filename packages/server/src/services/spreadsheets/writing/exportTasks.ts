@@ -2,7 +2,6 @@
 /* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import {
   clockTimeIn,
-  importFieldLabels,
   instantAt,
   dateIn,
   isMistake,
@@ -23,7 +22,7 @@ import { readOrganisation } from '../../rows/organisationRows';
 import { loadTasks, type TaskRow } from '../../rows/taskRows';
 import { loadVisits, type VisitRow } from '../../rows/visitRows';
 import { writeItems } from '../cells/items';
-import { writeCsv, type CsvColumns } from './csv';
+import { HEADINGS, writeCsv, type CsvColumns } from './csv';
 import { figureColumns } from './exportAnalytics';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
 import { billingColumns, withJobDistances, type Billed } from './jobDistances';
@@ -99,36 +98,35 @@ function columnsFor(
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
   return {
-    [importFieldLabels().reference]: task => task.reference,
-    [importFieldLabels().title]: task => task.title,
-    [importFieldLabels().type]: task => task.type,
-    [importFieldLabels().address]: task => task.address,
-    [importFieldLabels().lat]: task => task.lat,
-    [importFieldLabels().lng]: task => task.lng,
-    [importFieldLabels().date]: task => task.date,
-    [importFieldLabels().windowStart]: task =>
+    [HEADINGS.reference]: task => task.reference,
+    [HEADINGS.title]: task => task.title,
+    [HEADINGS.type]: task => task.type,
+    [HEADINGS.address]: task => task.address,
+    [HEADINGS.lat]: task => task.lat,
+    [HEADINGS.lng]: task => task.lng,
+    [HEADINGS.date]: task => task.date,
+    [HEADINGS.windowStart]: task =>
       windowCell(task.windowStart, task.date, timezone),
-    [importFieldLabels().windowEnd]: task =>
+    [HEADINGS.windowEnd]: task =>
       windowCell(task.windowEnd, task.date, timezone),
-    [importFieldLabels().secondWindowStart]: task =>
+    [HEADINGS.secondWindowStart]: task =>
       windowCell(task.secondWindowStart, task.date, timezone),
-    [importFieldLabels().secondWindowEnd]: task =>
+    [HEADINGS.secondWindowEnd]: task =>
       windowCell(task.secondWindowEnd, task.date, timezone),
-    [importFieldLabels().readyAt]: task =>
-      windowCell(task.readyAt, task.date, timezone),
-    [importFieldLabels().durationMin]: typedDuration,
-    [importFieldLabels().load]: task => task.load,
-    [importFieldLabels().weight]: task => task.weight,
-    [importFieldLabels().skills]: task => task.skills.join(', '),
-    [importFieldLabels().priority]: task => task.priority,
-    [importFieldLabels().driver]: task => team.get(task.driverId)?.name,
+    [HEADINGS.readyAt]: task => windowCell(task.readyAt, task.date, timezone),
+    [HEADINGS.durationMin]: typedDuration,
+    [HEADINGS.load]: task => task.load,
+    [HEADINGS.weight]: task => task.weight,
+    [HEADINGS.skills]: task => task.skills.join(', '),
+    [HEADINGS.priority]: task => task.priority,
+    [HEADINGS.driver]: task => team.get(task.driverId)?.name,
     'Driver e-mail': task => team.get(task.driverId)?.email,
     'Stop number': task => listed.get(task.id)?.stopNumber,
-    [importFieldLabels().locked]: task => task.locked,
-    [importFieldLabels().signatureRequired]: task => task.signatureRequired,
-    [importFieldLabels().clientName]: task => task.clientName,
-    [importFieldLabels().clientEmail]: task => task.clientEmail,
-    [importFieldLabels().notes]: task => task.notes,
+    [HEADINGS.locked]: task => task.locked,
+    [HEADINGS.signatureRequired]: task => task.signatureRequired,
+    [HEADINGS.clientName]: task => task.clientName,
+    [HEADINGS.clientEmail]: task => task.clientEmail,
+    [HEADINGS.notes]: task => task.notes,
     Status: task =>
       isMistake(task) ? 'Completed by mistake' : stateLabels()[task.state],
     'Arrived at': task => localTime(task.arrivedAt),
@@ -139,15 +137,13 @@ function columnsFor(
     'Reason for failing': task => task.failReason,
     ...figureColumns(distanceUnit),
     ...billingColumns(distanceUnit),
-    [importFieldLabels().items]: task => writeItems(task.items),
-    [importFieldLabels().amountDue]: task =>
-      moneyCell(task.amountDue, currency),
-    [importFieldLabels().photoRequired]: task => task.photoRequired,
-    [importFieldLabels().scanRequired]: task => task.scanRequired,
+    [HEADINGS.items]: task => writeItems(task.items),
+    [HEADINGS.amountDue]: task => moneyCell(task.amountDue, currency),
+    [HEADINGS.photoRequired]: task => task.photoRequired,
+    [HEADINGS.scanRequired]: task => task.scanRequired,
     ...outcomeColumns(currency),
-    [importFieldLabels().pair]: task =>
-      pickupIds.has(task.id) ? task.id : task.pickupId,
-    [importFieldLabels().id]: task => task.id,
+    [HEADINGS.pair]: task => (pickupIds.has(task.id) ? task.id : task.pickupId),
+    [HEADINGS.id]: task => task.id,
   };
 }
 

@@ -4,7 +4,6 @@ import {
   clockTimeIn,
   dateIn,
   formatWindow,
-  importFieldLabels,
   visitLabels,
   type AnalyticsFilter,
 } from '@vanward/shared';
@@ -15,7 +14,7 @@ import { matchesFilter } from '../../analytics/filter';
 import { loadMemberNames } from '../../rows/memberRows';
 import { readOrganisation } from '../../rows/organisationRows';
 import { findVisits, type VisitRow } from '../../rows/visitRows';
-import { writeCsv } from './csv';
+import { HEADINGS, writeCsv } from './csv';
 import { figureColumns, inMinutes } from './exportAnalytics';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
 import { outcomeColumns } from './outcomeColumns';
@@ -41,13 +40,13 @@ export async function exportVisits(
 
   return writeCsv<VisitRow>(
     {
-      [importFieldLabels().date]: visit => visit.date,
-      [importFieldLabels().driver]: visit => names.get(visit.driverId),
-      [importFieldLabels().reference]: visit => visit.reference,
-      [importFieldLabels().title]: visit => visit.title,
-      [importFieldLabels().clientName]: visit => visit.clientName,
-      [importFieldLabels().address]: visit => visit.address,
-      [importFieldLabels().window]: visit => formatWindow(visit, timezone),
+      [HEADINGS.date]: visit => visit.date,
+      [HEADINGS.driver]: visit => names.get(visit.driverId),
+      [HEADINGS.reference]: visit => visit.reference,
+      [HEADINGS.title]: visit => visit.title,
+      [HEADINGS.clientName]: visit => visit.clientName,
+      [HEADINGS.address]: visit => visit.address,
+      [HEADINGS.window]: visit => formatWindow(visit, timezone),
       Status: visit => visitLabels()[visit.state],
       'Started at': visit => localTime(visit.startedAt),
       'Arrived at': visit => localTime(visit.arrivedAt),

@@ -1,9 +1,9 @@
 // A spreadsheet to fill in, with an example row that imports as it stands.
 /* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
-import { importFieldLabels, type ImportField } from '@vanward/shared';
+import { type ImportField } from '@vanward/shared';
 import type { Queryable } from '../../../db/database';
 import { centreOfWork } from '../../addresses/scope';
-import { writeCsv } from './csv';
+import { HEADINGS, writeCsv } from './csv';
 
 const GREENWICH = { lat: 51.4779, lng: -0.0015 };
 
@@ -29,8 +29,7 @@ export async function writeTemplate(db: Queryable, orgId: string) {
       'Only the address is needed: a street, number and town, or coordinates.',
   };
   const columns = Object.entries(example).map(
-    ([field, cell]) =>
-      [importFieldLabels()[field as ImportField], () => cell] as const
+    ([field, cell]) => [HEADINGS[field as ImportField], () => cell] as const
   );
   return writeCsv(Object.fromEntries(columns), [[example]]);
 }

@@ -1,7 +1,7 @@
 // Calls that work for the routes of clients, standing orders and closed days.
 import { randomUUID } from 'node:crypto';
-import type { Call } from './calls';
-import { CLIENT_PHONE, type Scene } from './scene';
+import { CLIENT_PHONE, type Scene } from '../scene';
+import type { ValidCalls } from './common';
 
 /** So far ahead that it makes no tasks. */
 const RECURRENCE = {
@@ -76,10 +76,7 @@ const closedDays = async ({ admin }: Scene) => ({
   },
 });
 
-export const CLIENT_CALLS: Record<
-  string,
-  (scene: Scene) => Call | Promise<Call>
-> = {
+export const CLIENT_CALLS: ValidCalls = {
   'GET /clients': () => ({ query: { q: 'client', show: 'all', page: 1 } }),
   'GET /client-suggestions': () => ({ query: { q: 'client' } }),
   'POST /clients': scene => ({ body: clientDraft(scene) }),
