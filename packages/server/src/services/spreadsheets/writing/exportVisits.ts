@@ -1,5 +1,4 @@
 // Every visit of a range of days as CSV, under its own driver and day.
-/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import {
   clockTimeIn,
   dateIn,
