@@ -20,6 +20,10 @@ async function isKept(part: string) {
   return false;
 }
 
+/** A page of release 1 names no language, and its successor may take over while there is no network. */
+const isLikelyLanguage = (part: string) =>
+  !!self.registration.active && self.navigator.language.startsWith(part);
+
 function keepPart(part: string, files: string[]) {
   async function storeMissing() {
     const cache = await caches.open(part);
@@ -48,7 +52,11 @@ function keepPart(part: string, files: string[]) {
         neededParts.includes(part) ? storeMissing() : caches.delete(part)
       );
   });
-  self.addEventListener('install', ifKept(storeMissing));
+  self.addEventListener('install', event =>
+    isLikelyLanguage(part)
+      ? event.waitUntil(storeMissing())
+      : ifKept(storeMissing)(event)
+  );
   self.addEventListener('activate', ifKept(dropOutdated));
 }
 

@@ -1,5 +1,7 @@
 // Moving stops by hand in a plan that is not applied yet.
+import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
+import { plans } from '../../../db/schema';
 import { idsOf } from '../driverDays';
 import { pair, placeAt, testInTown, TODAY, type Day } from './inTown';
 
@@ -83,4 +85,24 @@ test('a locked stop stays with its driver, and a stale plan takes no move', asyn
   await day.edit(task, { durationMin: 90 });
   const stale = await move(day, plan, { taskIds: [task.id], driverId: own });
   expect(stale.body.error.code).toBe('stale_plan');
+});
+
+test('a plan that release 1 stored is neither changed nor applied, and says why', async ({
+  server,
+  day,
+}) => {
+  const taskIds = idsOf(await day.scatter(2));
+  const plan = await day.plan();
+  await server.context.db
+    .update(plans)
+    .set({ record: sql`${plans.record}::jsonb - 'choices'` })
+    .where(eq(plans.id, plan.id));
+  for (const { body } of [
+    await move(day, plan, { taskIds, driverId: day.drivers[0].id }),
+    await day.admin.post(`/plans/${plan.id}/apply`),
+  ])
+    expect(body.error).toEqual({
+      code: 'stale_plan',
+      message: 'This plan was made before an upgrade. Plan again.',
+    });
 });

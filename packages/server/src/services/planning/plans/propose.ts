@@ -10,7 +10,7 @@ import {
 import type { ServerContext } from '../../../context';
 import { inSnapshot } from '../../../db/snapshot';
 import type { Actor } from '../../actor';
-import { conflict, invalidField } from '../../errors';
+import { invalidField } from '../../errors';
 import { withProgress } from '../../progress';
 import { LARGE } from '../../turns/turns';
 import { momentOf } from '../driverDays';
@@ -24,6 +24,7 @@ import { loadPlan, storePlan } from './planRows';
 import { measureWorkload, type Ground } from './poseWorkload';
 import { layoutOf } from './rearrange';
 import { changesAnything, recordOf } from './record';
+import { madeBeforeUpgrade } from './refusals';
 import { solveFleet, type Solved } from './solveFleet';
 import { checkStillHolds } from './stillHolds';
 import { loadWorkload, tasksOf, type Workload } from './workload';
@@ -112,10 +113,7 @@ const loadStanding = (
     const { orgId } = actor;
     const plan = await loadPlan({ tx, orgId }, planId);
     const { choices, leftOutIds, after, adjustments = [] } = plan.record;
-    if (!choices)
-      throw conflict('stale_plan', () =>
-        t('This plan was made before an upgrade. Plan again.')
-      );
+    if (!choices) throw madeBeforeUpgrade();
     const leftOut = new Set(leftOutIds);
     if (!taskIds.every(id => leftOut.has(id)))
       throw invalidField('taskIds', () =>

@@ -80,3 +80,8 @@ export const cannotApply = ({ code, name }: Obstacle) =>
 
 export const cannotUndo = ({ code, name }: Clash) =>
   conflict('stale_plan', () => CANNOT_UNDO[code](name));
+
+export const madeBeforeUpgrade = () =>
+  conflict('stale_plan', () =>
+    t('This plan was made before an upgrade. Plan again.')
+  );

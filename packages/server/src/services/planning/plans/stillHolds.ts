@@ -18,7 +18,7 @@ import {
   stopsNamedBy,
   type Rearrangement,
 } from './rearrange';
-import { cannotApply, type Obstacle } from './refusals';
+import { cannotApply, madeBeforeUpgrade, type Obstacle } from './refusals';
 
 /** The plan would have loaded this van with other deliveries than it has left with. */
 function leftWithOtherGoods(
@@ -72,6 +72,7 @@ export async function checkStillHolds(
   { date, record, createdAt }: PlanRow,
   { nowMs, timezone }: Moment
 ) {
+  if (!record.choices) throw madeBeforeUpgrade();
   if (date === dateIn(nowMs, timezone) && nowMs - createdAt.getTime() > HOUR_MS)
     throw cannotApply({ code: 'hour_passed', name: '' });
   const rearrangement = await prepareRearrangement(
