@@ -88,12 +88,11 @@ test('a locked stop stays with its driver, and a stale plan takes no move', asyn
 });
 
 test('a plan that release 1 stored is neither changed nor applied, and says why', async ({
-  server,
   day,
 }) => {
   const taskIds = idsOf(await day.scatter(2));
   const plan = await day.plan();
-  await server.context.db
+  await day.server.context.db
     .update(plans)
     .set({ record: sql`${plans.record}::jsonb - 'choices'` })
     .where(eq(plans.id, plan.id));
