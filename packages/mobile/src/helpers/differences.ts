@@ -28,3 +28,23 @@ export function mergeLists<Item>(
     ...present.filter(item => !has(opened, item) && !has(typed, item)),
   ];
 }
+
+/** As `mergeLists`, for records that either person may also have edited or put in another order. */
+export function mergeRecords<Item extends { id: string }>(
+  opened: readonly Item[],
+  typed: readonly Item[],
+  present: readonly Item[]
+) {
+  const idsOf = (list: readonly Item[]) => list.map(({ id }) => id);
+  const [was, mine, theirs] = [idsOf(opened), idsOf(typed), idsOf(present)];
+  const keptOrder = isEqual(mine, mergeLists(was, was, mine));
+  const ids = keptOrder
+    ? mergeLists(was, theirs, mine)
+    : mergeLists(was, mine, theirs);
+  return ids.map(id => {
+    const [before, own, other] = [opened, typed, present].map(list =>
+      list.find(item => item.id === id)
+    );
+    return { ...other, ...changedFields(before ?? {}, own ?? {}) } as Item;
+  });
+}

@@ -56,11 +56,11 @@ export function useReschedule() {
     const { driverId, date, minute, beforeTaskId } = to;
     const [title, place] = [shortTitle(task), describe(task, to)];
     const message = task.standingOrderId
-      ? t('Moved “{task}” to {driverDayAndWindow}, for this day only', {
+      ? t('Moved “{task}” for this day only: {driverDayAndWindow}', {
           task: title,
           driverDayAndWindow: place,
         })
-      : t('Moved “{task}” to {driverDayAndWindow}', {
+      : t('Moved “{task}”: {driverDayAndWindow}', {
           task: title,
           driverDayAndWindow: place,
         });

@@ -21,7 +21,8 @@ export interface MapPin extends MapMarker {
 
 export interface MapDriver extends MapMarker {
   id: string;
-  initials: string;
+  /** Without them, the mark shows a van. */
+  initials?: string;
   stale: boolean;
 }
 

@@ -8,6 +8,8 @@ import type { MapDriver, MapLine, MapPin } from '../types';
 export const MARK_SIZE = 48;
 
 const PIN_OUTLINE = 'M24 47 L17.5 38.4 A14 14 0 1 1 30.5 38.4 Z';
+const VAN_BODY =
+  'M14.5 19 q0 -1.5 1.5 -1.5 h13 l4.5 5.5 v5.5 h-19 Z M26 19.3 v3.7 h5.2 l-3 -3.7 Z';
 const ENLARGED = 'translate(24 47) scale(1.25) translate(-24 -47)';
 const SIGNS = {
   done: 'M18 26.5 l4 4 l8 -9',
@@ -148,8 +150,25 @@ export function DriverMark({
         strokeWidth={2}
         strokeDasharray={stale ? [3, 3] : undefined}
       />
-      {!small && <MarkLabel text={initials} baseline={28.5} />}
+      {!small &&
+        (initials ? (
+          <MarkLabel text={initials} baseline={28.5} />
+        ) : (
+          <VanSign ground={colour} />
+        ))}
     </Svg>
+  );
+}
+
+function VanSign({ ground }: { ground: string }) {
+  const { colours } = useTheme();
+  return (
+    <G fill={colours.onPrimary}>
+      <Path d={VAN_BODY} fillRule="evenodd" />
+      {[19, 29].map(x => (
+        <Circle key={x} cx={x} cy={28.5} r={2.6} stroke={ground} />
+      ))}
+    </G>
   );
 }
 

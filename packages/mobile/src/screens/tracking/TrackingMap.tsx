@@ -24,7 +24,6 @@ function marksOf({ lat, lng, address, state, van }: Tracking, stale: boolean) {
           id: 'van',
           colour,
           title: t('Your driver'),
-          initials: t('Van', { context: 'map marker, three letters at most' }),
           stale,
         },
       ]

@@ -3,6 +3,7 @@ import {
   addDays,
   daysBetween,
   sumFigures,
+  sumOfKnown,
   type AnalyticsFilter,
   type Totals,
 } from '@vanward/shared';
@@ -24,6 +25,7 @@ export const VISIT_TOTALS = {
   late: countWhere(eq(visits.onTime, false)),
   driveSeconds: sum(visits.driveSeconds).mapWith(Number),
   loadSeconds: sum(visits.loadSeconds).mapWith(Number),
+  doorSeconds: sum(visits.doorSeconds).mapWith(Number),
   distanceM: sum(visits.distanceM).mapWith(Number),
 };
 
@@ -38,6 +40,7 @@ function addUp(parts: Totals[]): Totals {
     onTime: total('onTime'),
     late: total('late'),
     ...sumFigures(parts),
+    doorSeconds: sumOfKnown(parts.map(part => part.doorSeconds)),
   };
 }
 

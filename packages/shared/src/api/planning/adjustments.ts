@@ -31,7 +31,7 @@ export type Adjustment = z.infer<typeof adjustmentSchema>;
 export const subjectOf = (adjustment: Adjustment) =>
   'taskId' in adjustment ? adjustment.taskId : adjustment.driverId;
 
-/** What the driver or task then has, such as "working hours until 14:05". */
+/** What the driver or task then has, such as "working hours until 14:05". It is worded to follow "with". */
 export function describeAdjustment(
   adjustment: Adjustment,
   {

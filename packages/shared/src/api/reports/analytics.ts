@@ -29,6 +29,7 @@ const figures = figuresSchema.shape;
 
 export const totalsSchema = z.object({
   ...figures,
+  doorSeconds: z.int().nullable(),
   tasks: z.int(),
   visits: z.int(),
   completed: z.int(),

@@ -41,10 +41,10 @@ function describeWindow(task: Task, date: string, { nowMs, timezone }: Moment) {
     windowsToCome(onDate(task, date, timezone), nowMs),
     timezone
   );
-  if (kept) return t('It keeps its window, {window}.', { window: kept });
+  if (kept) return t('It keeps its window: {window}', { window: kept });
   return (
     booked &&
-    t('Its window, {window}, has passed, so the copy has none.', {
+    t('The copy has no window, because this one has passed: {window}', {
       window: booked,
     })
   );

@@ -13,7 +13,7 @@ import { useOrganisation } from '../../../hooks/useMembership';
 import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import MeasureCard from './charts/MeasureCard';
-import { measuresIn } from './charts/measures';
+import { measuresOf } from './charts/measures';
 import type { ViewProps } from './openTasks';
 import FiguresLoader from './parts/FiguresLoader';
 import CardRow from './parts/CardRow';
@@ -54,6 +54,7 @@ export default function Dashboard({
       />
     );
 
+  const measures = measuresOf(totals, distanceUnit);
   const overview = {
     value: undefined,
     label: t('Overview'),
@@ -61,7 +62,7 @@ export default function Dashboard({
       <>
         <OutcomeCards totals={totals} onOpen={onOpen} />
         <CardRow>
-          {measuresIn(distanceUnit).map(measure => (
+          {measures.map(measure => (
             <MeasureCard
               key={measure.key}
               measure={measure}
@@ -77,7 +78,10 @@ export default function Dashboard({
             'A task that was visited more than once has a row for each visit.'
           )}
         >
-          <TaskTable selection={filter} />
+          <TaskTable
+            selection={filter}
+            columnNames={['state', 'onTime', ...measures.map(({ key }) => key)]}
+          />
         </ScreenSection>
       </>
     ),

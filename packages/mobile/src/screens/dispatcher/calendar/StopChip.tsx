@@ -1,6 +1,13 @@
 // One task in a block or in the tray: press it to open it, or drag it to move it.
-import { formatWindow, isOpen, stateLabels, type Task } from '@vanward/shared';
+import {
+  formatWindow,
+  isOpen,
+  stateLabels,
+  t,
+  type Task,
+} from '@vanward/shared';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Draggable } from '../../../components/drag';
@@ -24,7 +31,6 @@ interface StopChipProps {
   task: Task;
   number: number | null;
   colour: string;
-  /** Given where it is drawn at this time, for want of a window. */
   time?: StopTime;
   /** From the top of its day. Null in the tray. */
   top: number | null;
@@ -51,14 +57,17 @@ export default memo(function StopChip({
 
   const open = isOpen(state);
   const inTray = top === null;
+  const window = formatWindow(task, timezone);
+  const ownTime = window ? undefined : time;
+  const rows = Math.floor(height / rowHeight);
+  const urgent = open && task.priority === 'urgent' && t('Urgent');
   const hold = () => ({
     task,
     top,
-    anchor: time ? snapped(time.from) : anchorOf(task, timezone),
-    span: time ?? spanOf(task, timezone),
+    anchor: ownTime ? snapped(ownTime.from) : anchorOf(task, timezone),
+    span: ownTime ?? spanOf(task, timezone),
   });
   const dragging = { drag, disabled: offline || !open, onPickUp: hold };
-  const window = formatWindow(task, timezone);
   const progress =
     state !== 'assigned' && state !== 'unassigned' && stateLabels()[state];
 
@@ -96,7 +105,8 @@ export default memo(function StopChip({
             aria-label={[
               number ? `${number}. ${title}` : title,
               window,
-              time?.words ?? progress,
+              ownTime?.words ?? progress,
+              urgent,
             ]
               .filter(Boolean)
               .join(', ')}
@@ -107,13 +117,17 @@ export default memo(function StopChip({
               { paddingLeft: (space.xs * rowHeight) / TARGET },
             ]}
           >
-            <AppText
-              variant="label"
-              tone={open ? undefined : 'neutral'}
-              numberOfLines={Math.min(3, Math.floor(height / rowHeight))}
-            >
-              {title}
-            </AppText>
+            <View style={styles.titleLine}>
+              <AppText
+                variant="label"
+                tone={open ? undefined : 'neutral'}
+                numberOfLines={Math.min(3, rows)}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              {urgent && <AppIcon icon={Zap} size={14} tone="trouble" />}
+            </View>
             <AppText
               variant="detail"
               tone={progress ? STATE_TONES[state] : 'neutral'}
@@ -121,8 +135,13 @@ export default memo(function StopChip({
             >
               {inTray
                 ? [progress, window, task.address].filter(Boolean).join(' · ')
-                : (time?.words ?? (progress || window))}
+                : (ownTime?.words ?? (progress || window))}
             </AppText>
+            {!!window && state === 'assigned' && rows > 1 && (
+              <AppText variant="detail" tone="neutral" numberOfLines={1}>
+                {time?.words}
+              </AppText>
+            )}
           </PressArea>
         </View>
       </Draggable>
@@ -140,6 +159,8 @@ const styles = StyleSheet.create({
     width: TARGET,
     paddingLeft: space.xs,
   },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  title: { flexShrink: 1 },
   centred: { alignItems: 'center' },
   // A finger needs more than the disc to take hold of, and a column has no width to spare.
   overTitle: { zIndex: 1, marginRight: -space.l },

@@ -110,6 +110,12 @@ export default function ConflictNotice(props: ConflictNoticeProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { flex: 1, paddingVertical: space.s, paddingHorizontal: space.m },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    paddingVertical: space.s,
+    paddingHorizontal: space.m,
+  },
 });

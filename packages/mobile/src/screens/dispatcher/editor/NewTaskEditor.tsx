@@ -2,8 +2,11 @@
 import type { Task } from '@vanward/shared';
 import { useState } from 'react';
 import { useOrganisation } from '../../../hooks/useMembership';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTasks } from '../../../store/live/liveSelectors';
 import TaskEditor from './TaskEditor';
 import { blankValues, type TaskValues } from './form/taskForm';
+import { usualType } from './form/usualType';
 
 interface NewTaskEditorProps {
   initial: TaskValues;
@@ -13,11 +16,12 @@ export default function NewTaskEditor({ initial }: NewTaskEditorProps) {
   const [last, setLast] = useState<Task>();
   const { requirements } = useOrganisation();
   const values = last ? blankValues(last.date, last.driverId, null) : initial;
+  const type = usualType(useAppSelector(selectTasks)) ?? values.type;
   return (
     <TaskEditor
       key={last?.id}
       task={null}
-      initial={{ ...values, ...requirements[values.type] }}
+      initial={{ ...values, type, ...requirements[type] }}
       onAnother={setLast}
     />
   );

@@ -22,6 +22,8 @@ import { takeFocus } from '../../../helpers/keys/takeFocus';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTeamSkills } from '../../../store/live/liveSelectors';
 import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import ConflictNotice from './ConflictNotice';
@@ -35,6 +37,7 @@ import PickupSection from './sections/PickupSection';
 import PlaceField from './sections/PlaceField';
 import PlaceMap from './sections/PlaceMap';
 import ScheduleSection from './sections/ScheduleSection';
+import SkillsNeededField from './sections/SkillsNeededField';
 import TypeField from './sections/TypeField';
 import { fieldLabels, type Half, type TaskValues } from './form/taskForm';
 import { useGuardedExit } from '../../../hooks/useGuardedExit';
@@ -80,6 +83,8 @@ export default function TaskEditor({
     slotSearch,
   } = useTaskForm(task, initial, handleSaved);
   const paired = useWatch({ control, name: 'pickup.wanted' });
+  // Where drivers have skills, the slots and the driver depend on them.
+  const skillsFirst = useAppSelector(selectTeamSkills).length > 0;
   const liftGuard = useGuardedExit(dirty);
   const afterSaving = useRef<typeof onAnother>(undefined);
 
@@ -192,6 +197,7 @@ export default function TaskEditor({
                 )}
                 {paired && renderPlace('pickup')}
                 {renderPlace(paired ? 'drop' : undefined)}
+                {skillsFirst && <SkillsNeededField control={control} />}
                 <ScheduleSection
                   control={control}
                   saved={saved}
@@ -200,7 +206,7 @@ export default function TaskEditor({
                 {paired && <PickupSection control={control} />}
                 <DetailSections control={control} />
                 <DoorSection control={control} />
-                <NeedsSection control={control} />
+                <NeedsSection control={control} withSkills={!skillsFirst} />
                 <AttachSection documents={documents} saving={busy} />
               </View>
             </FormProvider>

@@ -76,13 +76,13 @@ export default function MemberTable({ members, now, onOpen }: MembersProps) {
     {
       key: 'role',
       title: t('Role'),
-      width: 110,
+      width: 124,
       render: ({ role }) => roleWords()[role].label,
     },
     {
       key: 'status',
       title: t('Status'),
-      width: 130,
+      width: 170,
       render: member => <Badge {...memberStatus(member, now)} />,
     },
     {

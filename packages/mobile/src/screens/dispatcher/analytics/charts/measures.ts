@@ -1,4 +1,4 @@
-// The three things that are measured on a task, and how each is written and scaled.
+// What is measured on a task, and how each is written and scaled.
 import {
   formatDistance,
   formatDuration,
@@ -6,15 +6,17 @@ import {
   t,
   type DistanceUnit,
   type Figures,
+  type Totals,
   type VisitSelection,
 } from '@vanward/shared';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Route from 'lucide-react-native/icons/route';
 import Truck from 'lucide-react-native/icons/truck';
 import type { IconShape } from '../../../../components/ui';
 
 export interface Measure {
-  key: keyof Figures;
+  key: keyof Figures | 'doorSeconds';
   label: string;
   chartLabel: string;
   /** The visits behind it. */
@@ -33,7 +35,11 @@ const TIME = {
       : { unit: t('min'), factor: 1 / 60 },
 };
 
-export const measuresIn = (unit: DistanceUnit): Measure[] => [
+/** A firm that never loads sees its time at the door instead. */
+export const measuresOf = (
+  { loadSeconds, doorSeconds }: Totals,
+  unit: DistanceUnit
+): Measure[] => [
   {
     key: 'driveSeconds',
     label: t('Driving time'),
@@ -42,14 +48,23 @@ export const measuresIn = (unit: DistanceUnit): Measure[] => [
     icon: Truck,
     ...TIME,
   },
-  {
-    key: 'loadSeconds',
-    label: t('Loading and unloading time'),
-    chartLabel: t('Loading and unloading time by day'),
-    only: 'loaded',
-    icon: PackageOpen,
-    ...TIME,
-  },
+  loadSeconds === null && doorSeconds !== null
+    ? {
+        key: 'doorSeconds',
+        label: t('Time at the door'),
+        chartLabel: t('Time at the door by day'),
+        only: 'at_door',
+        icon: DoorOpen,
+        ...TIME,
+      }
+    : {
+        key: 'loadSeconds',
+        label: t('Loading and unloading time'),
+        chartLabel: t('Loading and unloading time by day'),
+        only: 'loaded',
+        icon: PackageOpen,
+        ...TIME,
+      },
   {
     key: 'distanceM',
     label: t('Distance on task'),

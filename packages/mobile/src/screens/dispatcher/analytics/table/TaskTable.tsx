@@ -23,21 +23,23 @@ import { useRoomFor } from '../../../../theme/textScale';
 import { space } from '../../../../theme/tokens';
 import { useFreshQuery } from '../useFreshQuery';
 import { presentationOf } from './selections';
-import { rowKey, taskColumns } from './taskColumns';
+import { rowKey, taskColumns, type ColumnName } from './taskColumns';
 import TaskList, { type TaskListProps } from './TaskList';
 
 interface TaskTableProps {
   selection: VisitSelection;
+  /** In place of those that go with the selection. */
+  columnNames?: ColumnName[];
 }
 
 const PAGE_SIZE = 25;
 const TABLE_FROM = 1100;
 
-export default function TaskTable({ selection }: TaskTableProps) {
+export default function TaskTable({ selection, columnNames }: TaskTableProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const roomy = useRoomFor(TABLE_FROM);
   const shown = presentationOf(selection);
-  const columns = taskColumns(useOrganisation(), shown.columns);
+  const columns = taskColumns(useOrganisation(), columnNames ?? shown.columns);
   const [order, setOrder] = useState(() =>
     taskOrderSchema.parse({ ...shown.order })
   );

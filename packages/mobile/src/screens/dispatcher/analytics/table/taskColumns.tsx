@@ -107,7 +107,7 @@ const columnsFor = ({ timezone, distanceUnit }: Organisation) =>
       key: 'date',
       title: t('Date'),
       sortLabel: t('By date'),
-      width: 108,
+      width: 128,
       render: task => formatDate(task.date, 'shortWithYear'),
     },
     driverName: {
@@ -120,14 +120,14 @@ const columnsFor = ({ timezone, distanceUnit }: Organisation) =>
       key: 'state',
       title: t('State'),
       sortLabel: t('By state'),
-      width: 112,
+      width: 128,
       render: renderState,
     },
     onTime: {
       key: 'onTime',
       title: t('Arrival'),
       sortLabel: t('By arrival'),
-      width: 128,
+      width: 156,
       render: task => (
         <AppText tabular tone={task.onTime === false ? 'trouble' : undefined}>
           {describeArrival(task, timezone)}

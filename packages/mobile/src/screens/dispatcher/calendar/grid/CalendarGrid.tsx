@@ -1,15 +1,13 @@
 // The grid, which scrolls both ways under its drivers' names and beside its hours.
 import { t } from '@vanward/shared';
-import { useMemo, useRef, useState, type KeyboardEvent } from 'react';
+import { useMemo, useState, type KeyboardEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDropZone } from '../../../../components/drag';
-import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { useWatched } from '../../../../helpers/watched';
 import { useTextScale } from '../../../../theme/textScale';
 import { useCalendar } from '../calendarContext';
-import { heightAt } from '../layout/bands';
 import type { DriverDay } from '../layout/driverDays';
-import { layOutGrid, openingHeight } from '../layout/grid';
+import { layOutGrid } from '../layout/grid';
 import { neighbourOf, partsOf } from '../layout/neighbours';
 import DropOutline from '../moving/DropOutline';
 import { columnAt, placementAt } from '../moving/placements';
@@ -22,6 +20,7 @@ import HourGutter from './HourGutter';
 import HourLines from './HourLines';
 import NowLine from './NowLine';
 import { useGridScroll } from './useGridScroll';
+import { useOpeningScroll } from './useOpeningScroll';
 
 interface CalendarGridProps {
   driverDays: readonly DriverDay[];
@@ -32,7 +31,6 @@ const PAGE = 0.8;
 
 export default function CalendarGrid({ driverDays }: CalendarGridProps) {
   const { drag, followedId } = useCalendar();
-  const { today } = useTaskActions();
   const rowHeight = useRowHeight();
   const [viewWidth, setViewWidth] = useState(0);
   const grid = useMemo(
@@ -40,7 +38,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
     [driverDays, rowHeight, viewWidth]
   );
   const scroll = useGridScroll(viewWidth);
-  const shownHour = useRef<number>(null);
+  const handleContentSize = useOpeningScroll(grid, scroll);
 
   // What is being moved or has the focus stays drawn however far the grid scrolls from it.
   const heldId = useWatched(drag.state, ({ item }) => item?.task.id);
@@ -66,16 +64,6 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
     scrollBy: scroll.scrollBy,
   });
 
-  /** Opens at the work, and again if a day's hours change their height. */
-  function handleContentSize() {
-    const [day, otherDay] = grid.bands;
-    const hour =
-      day && !otherDay ? Math.round(heightAt(day, day.from + 60)) : 0;
-    if (hour !== shownHour.current)
-      scroll.scrollDownTo(openingHeight(grid, today));
-    shownHour.current = hour;
-  }
-
   function scrollToDriver(id: string | null) {
     const column = grid.columns.find(({ driver }) => driver.id === id);
     if (column)
@@ -95,7 +83,11 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
   );
 
   return (
-    <View role="region" aria-label={t('Schedule')} style={styles.grid}>
+    <View
+      role="region"
+      aria-label={t('Schedule', { context: 'the calendar’s grid' })}
+      style={styles.grid}
+    >
       <HourGutter bands={grid.bands} top={top} lift={scroll.lift} />
       <View
         onLayout={({ nativeEvent: { layout } }) =>

@@ -85,7 +85,7 @@ export default function StopBlock({
             task={task}
             number={number}
             colour={colour}
-            time={row.span ? undefined : row.time}
+            time={row.time}
             top={row.top}
             height={row.height}
           />

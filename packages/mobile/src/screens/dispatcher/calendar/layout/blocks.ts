@@ -1,10 +1,11 @@
 // Lays out one driver's day. Stops that share a window share a block, others have their own, and blocks that overlap stand side by side.
-import { boxOf, type Band } from './bands';
+import { clamp } from '../../../../helpers/clamp';
+import { boxOf, heightAt, type Band } from './bands';
 import { timedStops, type Stop } from './driverDays';
 
 interface Block {
   key: string;
-  /** By window, and within one in route order. */
+  /** In the order in which they are worked. */
   stops: Stop[];
   top: number;
   bottom: number;
@@ -24,8 +25,18 @@ export interface FilledBlock extends Block {
   rows: Row[];
 }
 
-/** A stop without a window may be pushed this many rows below its time by those before it. */
-const MOST_DRIFT_ROWS = 2;
+/** A stop without a window may be pushed this far below its time by those before it, or by one row if that is more. */
+export const MOST_DRIFT_MINUTES = 20;
+
+const mostDrift = (band: Band, rowHeight: number) =>
+  Math.max(
+    rowHeight,
+    Math.ceil(heightAt(band, band.from + MOST_DRIFT_MINUTES))
+  );
+
+/** When a stop is expected, as nearly as its window allows. */
+const minuteOf = ({ span, time }: Stop) =>
+  span ? clamp(time?.from ?? span.from, span.from, span.to) : (time?.from ?? 0);
 
 function blocksByWindow(stops: readonly Stop[], band: Band, rowHeight: number) {
   const blocks = new Map<string, Block>();
@@ -53,7 +64,7 @@ function blocksByTime(stops: readonly Stop[], band: Band, rowHeight: number) {
     const top = Math.max(box.top, last?.bottom ?? 0);
     const bottom = Math.max(box.bottom, top + rowHeight);
     const fits =
-      top <= box.top + MOST_DRIFT_ROWS * rowHeight && bottom <= band.height;
+      top <= box.top + mostDrift(band, rowHeight) && bottom <= band.height;
     if (last && !fits) last.stops.push(stop);
     else
       blocks.push({
@@ -109,12 +120,25 @@ function rowsAbove(bottom: number, block: Block, band: Band, height: number) {
     const top = Math.max(free, box.top);
     const isNear = stop.span
       ? top < box.bottom
-      : top <= box.top + MOST_DRIFT_ROWS * height;
+      : top <= box.top + mostDrift(band, height);
     if (!isNear || top + height > bottom) continue;
     rows.push({ ...stop, top, height });
     free = top + height;
   }
   return rows;
+}
+
+/** Lowers each stop within its window to its time, as far as the rows below it leave room. */
+function lowered(rows: Row[], bottom: number, band: Band) {
+  return rows.reduceRight((below: Row[], row) => {
+    const lowest = Math.min(
+      below[0]?.top ?? bottom,
+      boxOf(band, row.span ?? band, row.height).bottom
+    );
+    const wanted = Math.round(heightAt(band, minuteOf(row)));
+    const top = Math.max(row.top, Math.min(wanted, lowest - row.height));
+    return [{ ...row, top }, ...below];
+  }, []);
 }
 
 function fill(block: Block, band: Band, rowHeight: number): FilledBlock {
@@ -124,13 +148,13 @@ function fill(block: Block, band: Band, rowHeight: number): FilledBlock {
       ...block,
       rows: stops.map(stop => ({ ...stop, top, height: bottom - top })),
     };
-  const rows = rowsAbove(bottom, block, band, rowHeight);
+  stops.sort((a, b) => minuteOf(a) - minuteOf(b));
+  const allFit =
+    rowsAbove(bottom, block, band, rowHeight).length === stops.length;
+  const end = allFit ? bottom : bottom - rowHeight;
   return {
     ...block,
-    rows:
-      rows.length === stops.length
-        ? rows
-        : rowsAbove(bottom - rowHeight, block, band, rowHeight),
+    rows: lowered(rowsAbove(end, block, band, rowHeight), end, band),
   };
 }
 

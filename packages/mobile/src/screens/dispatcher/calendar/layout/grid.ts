@@ -8,7 +8,7 @@ import {
   WHOLE_DAY,
   type Band,
 } from './bands';
-import { layOutBlocks, type FilledBlock } from './blocks';
+import { layOutBlocks, MOST_DRIFT_MINUTES, type FilledBlock } from './blocks';
 import { timedStops, type DriverDay } from './driverDays';
 
 export interface Cell extends Pick<DriverDay, 'stops' | 'off' | 'hours'> {
@@ -37,7 +37,7 @@ const ROWS = {
   busiestHour: 10,
   quietDay: 2.4,
   busyDay: 6,
-  timedStop: 1.4,
+  namedStop: 1.4,
 };
 /** A week makes room to name up to this many of a day's stops. More are mostly counted. */
 const MOST_NAMED_STOPS = 12;
@@ -54,13 +54,16 @@ const MOST_LANES = 3;
 const spansOf = ({ driver, stops }: DriverDay) =>
   driver ? stops.flatMap(stop => stop.span ?? stop.time ?? []) : [];
 
-/** How many stops without a window come in an hour, over the driver's busiest two. */
-function stopsAnHour({ stops }: DriverDay) {
+/** The rows that an hour needs for no run of stops without a window to push its last too far below its time. */
+function rowsAnHour({ stops }: DriverDay) {
   const starts = timedStops(stops).map(({ time }) => time.from);
-  const counts = starts.map(
-    (start, index) => index - starts.findIndex(other => other > start - 120)
-  );
-  return Math.ceil(Math.max(0, ...counts) / 2);
+  let most = 0;
+  for (const [last, end] of starts.entries())
+    for (let first = 0; first < last; first++) {
+      const minutes = end - starts[first]! + MOST_DRIFT_MINUTES;
+      most = Math.max(most, (60 * (last - first)) / minutes);
+    }
+  return Math.ceil(most);
 }
 
 function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
@@ -77,15 +80,14 @@ function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
     const most = (count: (driverDay: DriverDay) => number) =>
       Math.max(...driverDays.filter(day => day.date === date).map(count));
     if (oneDay) {
-      const perHour = clamp(most(stopsAnHour), ROWS.hour, ROWS.busiestHour);
+      const perHour = clamp(most(rowsAnHour), ROWS.hour, ROWS.busiestHour);
       return (perHour * (hours.to - hours.from)) / 60;
     }
-    if (most(day => spansOf(day).length) <= QUIET_DAY_STOPS)
-      return ROWS.quietDay;
-    const timed = most(day => timedStops(day.stops).length);
-    return timed > MOST_NAMED_STOPS
+    const stops = most(day => spansOf(day).length);
+    if (stops <= QUIET_DAY_STOPS) return ROWS.quietDay;
+    return stops > MOST_NAMED_STOPS
       ? ROWS.busyDay
-      : Math.max(ROWS.busyDay, timed * ROWS.timedStop);
+      : Math.max(ROWS.busyDay, stops * ROWS.namedStop);
   }
 
   let height = 0;

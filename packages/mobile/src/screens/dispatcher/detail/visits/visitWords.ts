@@ -63,7 +63,10 @@ export function listRemarks(visit: Visit, task: TaskDetail, timezone: string) {
       t('The client was {client} then.', { client: visit.clientName }),
     rebooked &&
       (window
-        ? t('It was booked for {date}, {window}.', { date: day, window })
+        ? t('It was booked for {date}, with this window: {window}', {
+            date: day,
+            window,
+          })
         : t('It was booked for any time on {date}.', { date: day })),
     visit.byOffice && t('The office entered this, not the driver.'),
     visit.state === 'completed' &&

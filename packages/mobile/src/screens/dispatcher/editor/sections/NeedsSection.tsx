@@ -1,8 +1,7 @@
 // What a task asks of a plan: urgency, skills, room for its weight, and time for its goods to be ready.
-import { missingSkills, t } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import { useController, useWatch } from 'react-hook-form';
 import { FieldRow, NumberField } from '../../../../components/forms';
-import SkillsField from '../../../../components/tasks/SkillsField';
 import { SwitchRow } from '../../../../components/ui';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
@@ -10,12 +9,17 @@ import { selectDrivers } from '../../../../store/live/liveSelectors';
 import { fieldLabels, type TaskControl } from '../form/taskForm';
 import FoldedSection from './FoldedSection';
 import OtherTimeField from './OtherTimeField';
+import SkillsNeededField from './SkillsNeededField';
 
 interface NeedsSectionProps {
   control: TaskControl;
+  withSkills: boolean;
 }
 
-export default function NeedsSection({ control }: NeedsSectionProps) {
+export default function NeedsSection({
+  control,
+  withSkills,
+}: NeedsSectionProps) {
   const { weightUnit } = useOrganisation();
   const drivers = useAppSelector(selectDrivers);
   const priority = useController({ control, name: 'priority' }).field;
@@ -24,13 +28,11 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
     name: ['skills', 'weight', 'readyAt', 'type', 'pickup.wanted'],
   });
   const isUrgent = priority.value === 'urgent';
-  const hasNeeds = isUrgent || skills.length > 0 || !!weight || !!readyAt;
+  const hasNeeds =
+    isUrgent || (withSkills && skills.length > 0) || !!weight || !!readyAt;
   const teamHasLimits = drivers.some(
     driver => driver.skills.length > 0 || driver.maxWeight
   );
-  const nobodyCan =
-    skills.length > 0 &&
-    drivers.every(driver => missingSkills({ skills }, driver).length > 0);
   return (
     <FoldedSection
       title={t('Planning')}
@@ -44,18 +46,7 @@ export default function NeedsSection({ control }: NeedsSectionProps) {
         value={isUrgent}
         onChange={on => priority.onChange(on ? 'urgent' : 'normal')}
       />
-      <SkillsField
-        control={control}
-        name="skills"
-        label={fieldLabels().skills}
-        hint={
-          nobodyCan
-            ? t(
-                'No driver has all of these yet. An admin can add them in Team.'
-              )
-            : t('Plans give it only to a driver who has them all.')
-        }
-      />
+      {withSkills && <SkillsNeededField control={control} />}
       <FieldRow>
         <NumberField
           control={control}

@@ -1,6 +1,7 @@
 // What remedies change: a line for each change, with the drivers or tasks that get it.
 import {
   describeAdjustment,
+  formatList,
   subjectOf,
   t,
   type Adjustment,
@@ -43,7 +44,7 @@ export default function AdjustmentList({ adjustments }: AdjustmentListProps) {
     <View style={styles.list}>
       {shown.map(([change, names]) => (
         <AppText key={change} variant="detail">
-          {`${names.join(', ')}: ${change}`}
+          {t('{names}, with {change}', { names: formatList(names), change })}
         </AppText>
       ))}
       {shown.length < lines.length && (

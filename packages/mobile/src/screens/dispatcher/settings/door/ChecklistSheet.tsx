@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { SaveSheet, TextField, useZodForm } from '../../../../components/forms';
 import { Button, useConfirm } from '../../../../components/ui';
+import { mergeRecords } from '../../../../helpers/differences';
 import { useAttempt } from '../../../../hooks/useAttempt';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';
@@ -43,6 +44,7 @@ export default function ChecklistSheet({
   const attempt = useAttempt();
   const confirm = useConfirm();
   const [initial] = useState(() => toChecklistValues(checklist));
+  const [opened] = useState(checklist?.questions ?? []);
   const { checklists } = useOrganisation();
   const stored = checklists.find(({ id }) => id === initial.id);
   const others = checklists.filter(other => other !== stored);
@@ -55,7 +57,17 @@ export default function ChecklistSheet({
   const { control, ...saving } = useZodForm(
     checklistFormSchema,
     initial,
-    (values, changes) => saveWith({ ...values, ...stored, ...changes })
+    (values, changes) =>
+      saveWith({
+        ...values,
+        ...stored,
+        ...changes,
+        questions: mergeRecords(
+          opened,
+          values.questions,
+          stored?.questions ?? opened
+        ),
+      })
   );
   const { fields, append, remove, swap } = useFieldArray({
     control,

@@ -18,7 +18,7 @@ import {
   SwitchField,
   useZodForm,
 } from '../../../../components/forms';
-import { Banner } from '../../../../components/ui';
+import { Banner, useToast } from '../../../../components/ui';
 import { isEqual } from '../../../../helpers/differences';
 import { useHttp } from '../../../../hooks/server/useHttp';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -67,6 +67,7 @@ export default function DateSheet({
 }: DateSheetProps) {
   const http = useHttp();
   const navigation = useNavigation<DispatcherNavigation>();
+  const toast = useToast();
   const units = useOrganisation();
   const usualOn = (day: string) => driverOn({ ...driver, days: {} }, day);
   const [usual, actual] = [usualOn(date), driverOn(driver, date)];
@@ -87,6 +88,15 @@ export default function DateSheet({
       else await http.call(teamApi.setDay, { params, body });
     }
     onClose();
+    if (hours?.off && openTaskCount > 0)
+      toast({
+        tone: 'progress',
+        message: t(
+          '{count, plural, one {{driver} is off, but still has # task} other {{driver} is off, but still has # tasks}}',
+          { count: openTaskCount, driver: driver.name }
+        ),
+        action: { label: t('Show'), onPress: handleShowRoute },
+      });
   }
   const { control, ...saving } = useZodForm(
     schema,
@@ -127,7 +137,7 @@ export default function DateSheet({
         control={control}
         name="last"
         label={t('Last day')}
-        hint={t('Choose a later one for a holiday.')}
+        hint={t('Choose a later one for a holiday or sick leave.')}
       />
       {!isEqual(limitsIn(driver.days[date]), {}) && (
         <SwitchField

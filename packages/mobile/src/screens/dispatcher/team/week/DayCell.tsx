@@ -12,12 +12,13 @@ import type { Tone } from '../../../../theme/themes';
 import { radius, space, TARGET, TIGHT_GROWTH } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { describeHours } from '../profile/profileWords';
+import type { WeekLayout } from './WeekRow';
 
 interface DayCellProps {
   driver: Member;
   date: string;
   openTaskCount: number;
-  roomy: boolean;
+  layout: WeekLayout;
   onPress: () => void;
 }
 
@@ -45,10 +46,11 @@ export default function DayCell({
   driver,
   date,
   openTaskCount,
-  roomy,
+  layout,
   onPress,
 }: DayCellProps) {
   const { colours, tones } = useTheme();
+  const roomy = layout === 'beside';
   const day = driverOn(driver, date);
   const tone = toneOf(day, date, openTaskCount > 0);
   const isException = date in driver.days;
@@ -67,12 +69,23 @@ export default function DayCell({
       onPress={onPress}
       style={[
         styles.cell,
+        layout === 'wrapped' ? styles.wrapped : styles.inLine,
         roomy && styles.roomy,
         {
           borderColor: tone && isException ? tones[tone].text : colours.divider,
         },
       ]}
     >
+      {layout === 'wrapped' && (
+        <AppText
+          variant="detail"
+          tone={tone ?? 'neutral'}
+          centred
+          maxFontSizeMultiplier={TIGHT_GROWTH}
+        >
+          {formatDate(date, 'weekdayAndDay')}
+        </AppText>
+      )}
       <AppText
         variant={roomy ? 'label' : 'caption'}
         tone={tone ?? (day.workHours ? undefined : 'neutral')}
@@ -98,12 +111,13 @@ export default function DayCell({
 
 const styles = StyleSheet.create({
   cell: {
-    flex: 1,
     justifyContent: 'center',
     minHeight: TARGET,
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.small,
   },
+  inLine: { flex: 1 },
+  wrapped: { width: '32.5%' },
   roomy: { minHeight: 52 },
 });

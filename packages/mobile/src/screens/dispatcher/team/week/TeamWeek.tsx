@@ -35,12 +35,15 @@ interface TeamWeekProps {
 }
 
 const NAMES_BESIDE_FROM = 1100;
+const SEVEN_ACROSS_FROM = 320;
 /** The dates are repeated after this many drivers, so that they are never far out of view. */
 const DATES_EVERY = 10;
 
 export default function TeamWeek({ isShown }: TeamWeekProps) {
   const today = useToday();
   const roomy = useRoomFor(NAMES_BESIDE_FROM);
+  const narrowLayout = useRoomFor(SEVEN_ACROSS_FROM) ? 'above' : 'wrapped';
+  const layout = roomy ? 'beside' : narrowLayout;
   const drivers = useAppSelector(selectDrivers);
   const board = useAppSelector(selectBoard);
   const [chosen, setChosen] = useState<string>();
@@ -76,10 +79,10 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
       )}
     </View>
   );
-  const dateRow = <WeekRow roomy={roomy}>{dates.map(renderDate)}</WeekRow>;
+  const dateRow = <WeekRow layout={layout}>{dates.map(renderDate)}</WeekRow>;
   const renderDriver = (driver: Member) => (
     <WeekRow
-      roomy={roomy}
+      layout={layout}
       heading={
         <>
           <Avatar member={driver} size={roomy ? 32 : 24} />
@@ -95,7 +98,7 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
           driver={driver}
           date={date}
           openTaskCount={openTaskCount(driver.id, date)}
-          roomy={roomy}
+          layout={layout}
           onPress={() => setOpened({ driverId: driver.id, date })}
         />
       ))}
@@ -122,7 +125,7 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
       </View>
       {drivers.filter(isShown).map((driver, index) => (
         <Fragment key={driver.id}>
-          {index % DATES_EVERY === 0 && dateRow}
+          {layout !== 'wrapped' && index % DATES_EVERY === 0 && dateRow}
           {renderDriver(driver)}
         </Fragment>
       ))}

@@ -3,17 +3,29 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../../theme/tokens';
 
+/** Names stand `beside` or `above` their days. Days that do not fit across are `wrapped`, each with its date. */
+export type WeekLayout = 'beside' | 'above' | 'wrapped';
+
 interface WeekRowProps {
   heading?: ReactNode;
-  roomy: boolean;
+  layout: WeekLayout;
   children: ReactNode;
 }
 
-export default function WeekRow({ heading, roomy, children }: WeekRowProps) {
+export default function WeekRow({ heading, layout, children }: WeekRowProps) {
+  const roomy = layout === 'beside';
   return (
     <View style={[styles.row, roomy && styles.beside]}>
       <View style={[styles.heading, roomy && styles.column]}>{heading}</View>
-      <View style={[styles.days, roomy && styles.roomyDays]}>{children}</View>
+      <View
+        style={[
+          styles.days,
+          roomy && styles.roomyDays,
+          layout === 'wrapped' && styles.wrapped,
+        ]}
+      >
+        {children}
+      </View>
     </View>
   );
 }
@@ -24,5 +36,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   column: { width: 200 },
   days: { flexDirection: 'row', gap: 2 },
+  wrapped: { flexWrap: 'wrap' },
   roomyDays: { flex: 1, gap: 6 },
 });

@@ -51,3 +51,20 @@ test('each is in one block, in route order and within two rows of its time', () 
     { seed: 1 }
   );
 });
+
+test('stops whose windows overlap share a block in the order of work, each at its time', () => {
+  const band = { date: '2030-01-01', from: 0, to: 1440, top: 0, height: 2880 };
+  const stops = [
+    { span: { from: 480, to: 600 }, from: 490 },
+    { span: null, from: 560 },
+    { span: { from: 480, to: 720 }, from: 650 },
+  ].map(({ span, from }, index) => ({
+    task: { id: `task ${index}` } as Task,
+    number: index + 1,
+    span,
+    time: { from, to: from + 30, words: '' },
+  }));
+  expect(layOutBlocks(stops, band, ROW, 1)).toMatchObject([
+    { rows: stops.map(({ number, time }) => ({ number, top: 2 * time.from })) },
+  ]);
+});

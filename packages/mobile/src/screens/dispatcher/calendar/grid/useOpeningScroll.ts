@@ -1,0 +1,34 @@
+// Opens the grid at its work, and keeps the reader's place when a day's hours change their height.
+import { useLayoutEffect, useRef } from 'react';
+import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { heightAt } from '../layout/bands';
+import { openingHeight, type Grid } from '../layout/grid';
+import type { useGridScroll } from './useGridScroll';
+
+/** Gives what to call once the grid's content has a new size. */
+export function useOpeningScroll(
+  grid: Grid,
+  scroll: ReturnType<typeof useGridScroll>
+) {
+  const { today } = useTaskActions();
+  const [day, otherDay] = grid.bands;
+  const hour = day && !otherDay ? Math.round(heightAt(day, day.from + 60)) : 0;
+  const shown = useRef<{ hour: number; date?: string }>(null);
+  const wantedY = useRef<number>(null);
+
+  // The place is read before a shorter grid can pull it up.
+  useLayoutEffect(() => {
+    const was = shown.current;
+    shown.current = { hour, date: day?.date };
+    if (was?.hour === hour) return;
+    wantedY.current =
+      was && was.date === day?.date
+        ? (scroll.inContent({ x: 0, y: 0 }).y * hour) / was.hour
+        : openingHeight(grid, today);
+  });
+
+  return () => {
+    if (wantedY.current !== null) scroll.scrollDownTo(wantedY.current);
+    wantedY.current = null;
+  };
+}
