@@ -1,5 +1,6 @@
 // Gives a task another driver, day or time in one change.
 import {
+  describeLimit,
   formatDate,
   formatWindow,
   onDate,
@@ -13,6 +14,7 @@ import { useOrganisation } from '../../hooks/useMembership';
 import { versioned } from '../../store/board/changes';
 import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
+import { driverLimit } from './driverLimit';
 import { shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
 
@@ -35,7 +37,8 @@ function windowsAt(task: Task, date: string, minute: number, timezone: string) {
 }
 
 export function useReschedule() {
-  const { timezone } = useOrganisation();
+  const firm = useOrganisation();
+  const { timezone } = firm;
   const members = useAppSelector(selectMembersById);
   const { change, move } = useBoardChanges();
 
@@ -52,10 +55,16 @@ export function useReschedule() {
       .join(', ');
   }
 
+  function warningFor({ skills }: Task, { driverId, date }: Placement) {
+    const driver = members[driverId ?? ''];
+    const limit = driver && driverLimit(driver, date, skills);
+    return limit && describeLimit(limit, firm);
+  }
+
   async function reschedule(task: Task, to: Placement) {
     const { driverId, date, minute, beforeTaskId } = to;
     const [title, place] = [shortTitle(task), describe(task, to)];
-    const message = task.standingOrderId
+    const moved = task.standingOrderId
       ? t('Moved “{task}” for this day only: {driverDayAndWindow}', {
           task: title,
           driverDayAndWindow: place,
@@ -64,6 +73,7 @@ export function useReschedule() {
           task: title,
           driverDayAndWindow: place,
         });
+    const message = [moved, warningFor(task, to)].filter(Boolean).join(' · ');
     if (minute !== null) {
       const fields = {
         driverId,
@@ -76,5 +86,5 @@ export function useReschedule() {
     return stays || move([task], { driverId, date, beforeTaskId }, { message });
   }
 
-  return { describe, reschedule };
+  return { describe, warningFor, reschedule };
 }

@@ -111,6 +111,15 @@ export default function TaskEditor({
         message: t('Booked “{task}”', { task: shortTitle(result) }),
         detail: describeSlot(result, timezone),
       }),
+      // Booking leaves the form before its client's fields are reached.
+      ...(booked &&
+        !result.clientPhone &&
+        !result.clientEmail && {
+          action: {
+            label: t('Add contact'),
+            onPress: () => navigation.navigate('EditTask', { taskId }),
+          },
+        }),
     });
     liftGuard();
     if (afterSaving.current && !booked) afterSaving.current(result);

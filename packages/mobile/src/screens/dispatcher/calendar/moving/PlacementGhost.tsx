@@ -12,7 +12,8 @@ interface PlacementGhostProps {
 }
 
 export default function PlacementGhost({ task, target }: PlacementGhostProps) {
-  const { describe } = useReschedule();
+  const { describe, warningFor } = useReschedule();
+  const warning = target && warningFor(task, target);
 
   return (
     <>
@@ -24,6 +25,11 @@ export default function PlacementGhost({ task, target }: PlacementGhostProps) {
           ? describe(task, target)
           : t('Drop on a driver, a time or a day')}
       </AppText>
+      {!!warning && (
+        <AppText variant="label" tone="trouble">
+          {warning}
+        </AppText>
+      )}
     </>
   );
 }

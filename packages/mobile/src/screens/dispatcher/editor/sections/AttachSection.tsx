@@ -57,7 +57,7 @@ export default function AttachSection({
         </Card>
       )}
       <FailureBanner failure={refusals.join('\n')} />
-      <FieldRow>
+      <FieldRow leastWidth={180}>
         <Button
           variant="secondary"
           icon={Paperclip}

@@ -2,14 +2,10 @@
 import {
   dateSchema,
   describeLimit,
-  driverOn,
   formatDate,
   isActive,
   isOpen,
-  missingSkills,
   t,
-  type BrokenLimit,
-  type Member,
   type Task,
 } from '@vanward/shared';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
@@ -20,6 +16,7 @@ import {
   SelectField,
   SwitchField,
 } from '../../../../components/forms';
+import { driverLimit } from '../../../../components/tasks/driverLimit';
 import { driverOptions } from '../../../../components/tasks/driverOptions';
 import { Banner, Button } from '../../../../components/ui';
 import { zoneCity } from '../../../../helpers/words/zoneCity';
@@ -48,19 +45,6 @@ function driverHint({ state }: Task) {
     : t('A task that is closed keeps its driver and date.');
 }
 
-function limitBroken(
-  member: Member,
-  date: string,
-  needed: string[]
-): BrokenLimit | null {
-  const driver = driverOn(member, date);
-  if (driver.off) return { code: 'day_off' };
-  const skills = missingSkills({ skills: needed }, driver);
-  return skills.length > 0
-    ? { code: 'skills_missing', taskId: '', skills }
-    : null;
-}
-
 export default function ScheduleSection({
   control,
   saved,
@@ -78,7 +62,7 @@ export default function ScheduleSection({
   const closed = !!saved && !isOpen(saved.state);
   const driver = drivers.find(({ id }) => id === driverId);
   const limit =
-    driver && !!dayName && !closed && limitBroken(driver, date, skills);
+    driver && !!dayName && !closed && driverLimit(driver, date, skills);
   return (
     <FormSection
       title={t('Schedule')}

@@ -131,7 +131,7 @@ export default function FindSlotSheet({
             )
           : t('Each shows the driving that it adds. One press books it.')
       }
-      width={630}
+      width={684}
       failure={failure}
       onClose={onClose}
     >

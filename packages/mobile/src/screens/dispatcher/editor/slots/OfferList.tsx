@@ -8,7 +8,6 @@ import { driverName } from '../../../../helpers/words/driverName';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
-import { space } from '../../../../theme/tokens';
 import OfferTile from './OfferTile';
 import { describeArrival, describeOffer } from './offerWords';
 
@@ -51,7 +50,8 @@ export default function OfferList({
                 driverName(members[offer.driverId]),
                 timezone
               )}
-              trailing={
+              trailing={null}
+              aside={
                 <AppText variant="row" tone="info">
                   {t('Book', { context: 'verb' })}
                 </AppText>
@@ -83,5 +83,5 @@ export default function OfferList({
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

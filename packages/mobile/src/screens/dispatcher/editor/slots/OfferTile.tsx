@@ -2,6 +2,7 @@
 import {
   formatDuration,
   formatWindow,
+  hasTwelveHourClock,
   t,
   type BookingOffer,
 } from '@vanward/shared';
@@ -23,11 +24,14 @@ interface OfferTileProps {
   onPress: () => void;
 }
 
+/** Three fit across a small phone, or two that say AM and PM. */
+const leastWidth = () => (hasTwelveHourClock() ? 156 : 102);
+
 export default function OfferTile({ offer, ...press }: OfferTileProps) {
   const { colours } = useTheme();
   const { timezone } = useOrganisation();
   const driver = driverName(useAppSelector(selectMembersById)[offer.driverId]);
-  const width = usePanelWidth(108);
+  const width = usePanelWidth(leastWidth());
   return (
     <PressArea
       role="button"
