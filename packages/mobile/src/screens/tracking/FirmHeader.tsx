@@ -18,7 +18,13 @@ export default function FirmHeader({ token, tracking }: TrackingProps) {
           {organisationName}
         </AppText>
         {!!organisationPhone && (
-          <AppText variant="label" weight={400} tone="neutral" selectable>
+          <AppText
+            variant="label"
+            weight={400}
+            tone="neutral"
+            selectable
+            maxFontSizeMultiplier={TIGHT_GROWTH}
+          >
             {organisationPhone}
           </AppText>
         )}

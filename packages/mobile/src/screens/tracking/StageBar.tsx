@@ -55,6 +55,7 @@ export default function StageBar({ stages, reached, tone }: StageBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: space.xs },
-  stage: { flex: 1, gap: space.s },
+  // A long name takes room from the short ones.
+  stage: { flexGrow: 1, flexShrink: 1, gap: space.s },
   track: { height: 6, borderRadius: radius.round },
 });
