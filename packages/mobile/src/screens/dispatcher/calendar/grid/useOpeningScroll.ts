@@ -22,13 +22,15 @@ export function useOpeningScroll(
     shown.current = { hour, date: day?.date };
     if (was?.hour === hour) return;
     wantedY.current =
-      was && was.date === day?.date
+      was && was.date === day?.date && wantedY.current === null
         ? (scroll.inContent({ x: 0, y: 0 }).y * hour) / was.hour
         : openingHeight(grid, today);
   });
 
-  return () => {
-    if (wantedY.current !== null) scroll.scrollDownTo(wantedY.current);
+  // A grid behind another screen has no width, and cannot be scrolled yet.
+  return (width: number) => {
+    if (width === 0 || wantedY.current === null) return;
+    scroll.scrollDownTo(wantedY.current);
     wantedY.current = null;
   };
 }

@@ -164,6 +164,7 @@ export function useTaskForm(
       job: jobOf(saved, seekingFor),
       driverId: seekingFor.driverId,
       locked: seekingFor.locked,
+      urgent: seekingFor.priority === 'urgent',
       onBook: (offer: BookingOffer) => saveInSlot(seekingFor, offer),
       onStale: backToReview,
       onClose: () => setSeekingFor(null),

@@ -40,6 +40,7 @@ interface FindSlotSheetProps {
   /** The driver that the form names. The offers keep to them at first if the task is locked. */
   driverId: string | null;
   locked: boolean;
+  urgent: boolean;
   onBook: (offer: BookingOffer) => Promise<void>;
   /** Someone else has changed the task. */
   onStale: () => unknown;
@@ -52,6 +53,7 @@ export default function FindSlotSheet({
   job,
   driverId,
   locked,
+  urgent,
   onBook,
   onStale,
   onClose,
@@ -111,6 +113,7 @@ export default function FindSlotSheet({
     return (
       <OfferList
         offers={data.offers}
+        urgent={urgent}
         disabled={booking || fetching}
         onBook={offer => void handleBook(offer)}
       />

@@ -1,4 +1,4 @@
-// The cheapest few slots, and then all of them by day.
+// The cheapest few slots, or for urgent work the soonest, and then all of them by day.
 import { formatDate, t, type BookingOffer } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
@@ -14,14 +14,16 @@ import { describeArrival, describeOffer } from './offerWords';
 interface OfferListProps {
   /** The cheapest first. */
   offers: BookingOffer[];
+  urgent: boolean;
   disabled: boolean;
   onBook: (offer: BookingOffer) => void;
 }
 
-const CHEAPEST_SHOWN = 3;
+const BEST_SHOWN = 3;
 
 export default function OfferList({
   offers,
+  urgent,
   disabled,
   onBook,
 }: OfferListProps) {
@@ -31,18 +33,23 @@ export default function OfferList({
   const offersOn = (date: string) =>
     offers.filter(offer => offer.date === date);
   // Each is on a day of its own, to give the client a real choice.
-  const cheapest = dates
-    .slice(0, CHEAPEST_SHOWN)
-    .map(date => offersOn(date)[0]!);
+  const cheapest = dates.slice(0, BEST_SHOWN).map(date => offersOn(date)[0]!);
+  const soonest = [...offers]
+    .sort((a, b) => a.arrivalAt.localeCompare(b.arrivalAt))
+    .slice(0, BEST_SHOWN);
   return (
     <>
       <ScreenSection
-        title={t('Cheapest', { context: 'slots that add the least driving' })}
+        title={
+          urgent
+            ? t('Soonest', { context: 'slots' })
+            : t('Cheapest', { context: 'slots that add the least driving' })
+        }
       >
         <Card rows>
-          {cheapest.map(offer => (
+          {(urgent ? soonest : cheapest).map(offer => (
             <ListRow
-              key={offer.date}
+              key={offer.windowStart}
               leading={<DriverMark driver={members[offer.driverId] ?? null} />}
               title={describeOffer(offer, timezone)}
               detail={describeArrival(

@@ -95,7 +95,7 @@ export default function DateSheet({
           '{count, plural, one {{driver} is off, but still has # task} other {{driver} is off, but still has # tasks}}',
           { count: openTaskCount, driver: driver.name }
         ),
-        action: { label: t('Show'), onPress: handleShowRoute },
+        action: { label: t('Go to Dispatch'), onPress: handleShowRoute },
       });
   }
   const { control, ...saving } = useZodForm(
