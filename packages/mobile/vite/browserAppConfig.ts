@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type { Plugin, UserConfig } from 'vite';
-import { DISPATCHER_FOLDER } from '../web/worker/names.ts';
+import { chunking } from './chunks.ts';
 
 const OWN_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
 // In a browser the plugin only tells Reanimated's hooks what to watch, so only their callers need it.
@@ -63,17 +63,6 @@ const extensions = [
 // Some also ship JSX in plain .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-// They load side by side with the app's own code, and stay cached when a release changes only that.
-const LIBRARY_CHUNKS = [
-  { name: 'react', test: /node_modules[\\/]react(-dom|-native-web)?[\\/]/ },
-  { name: 'navigation', test: /node_modules[\\/]@react-navigation/ },
-  { name: 'libraries', test: /node_modules/ },
-].map(chunk => ({ ...chunk, tags: ['$initial' as const] }));
-
-/** A chunk that holds any of it goes in a folder of its own, so that it is plain who loads what. */
-const DISPATCHER_CODE =
-  /\/src\/(screens\/dispatcher\/|store\/board\/|components\/(address|drag|exports|tasks)\/|navigation\/DispatcherNavigator)/;
-
 export const browserAppConfig = ({
   root,
   outDir,
@@ -108,15 +97,6 @@ export const browserAppConfig = ({
     reportCompressedSize: false,
     // Inlined fonts would load for every alphabet, used or not.
     assetsInlineLimit: 0,
-    rolldownOptions: {
-      moduleTypes,
-      output: {
-        codeSplitting: { groups: LIBRARY_CHUNKS },
-        chunkFileNames: ({ moduleIds }) =>
-          moduleIds.some(id => DISPATCHER_CODE.test(id))
-            ? `${DISPATCHER_FOLDER}[name]-[hash].js`
-            : 'assets/[name]-[hash].js',
-      },
-    },
+    rolldownOptions: { moduleTypes, output: chunking },
   },
 });

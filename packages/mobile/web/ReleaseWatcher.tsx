@@ -10,6 +10,9 @@ import { memberLocale } from '../src/store/locale/localeSlice';
 import { selectAccount } from '../src/store/session/sessionSlice';
 import type { PartsMessage } from './worker/names';
 
+/** Storing the whole app would compete with Dispatch's own files. A driver may soon lose the network, and cannot wait. */
+const BOARD_FIRST_MS = 2000;
+
 export default function ReleaseWatcher() {
   const toast = useToast();
   const home = useAppSelector(state => homeOf(selectAccount(state)));
@@ -23,21 +26,29 @@ export default function ReleaseWatcher() {
   const [update, setUpdate] = useState<UiAction>();
   useEffect(() => {
     if (!signedIn || registered.current) return;
-    registered.current = true;
-    const switchRelease = registerSW({
-      // Reloading unasked could cost a half-typed task.
-      onNeedRefresh: () =>
-        setUpdate({
-          label: t('Update', { context: 'verb' }),
-          onPress: () => switchRelease(),
-        }),
-      onRegisteredSW: (_, registration) =>
-        setInterval(
-          () => registration?.update().catch(() => undefined),
-          HOUR_MS
-        ),
-    });
-  }, [signedIn]);
+    const timer = setTimeout(
+      register,
+      home === 'Dispatcher' ? BOARD_FIRST_MS : 0
+    );
+    return () => clearTimeout(timer);
+
+    function register() {
+      registered.current = true;
+      const switchRelease = registerSW({
+        // Reloading unasked could cost a half-typed task.
+        onNeedRefresh: () =>
+          setUpdate({
+            label: t('Update', { context: 'verb' }),
+            onPress: () => switchRelease(),
+          }),
+        onRegisteredSW: (_, registration) =>
+          setInterval(
+            () => registration?.update().catch(() => undefined),
+            HOUR_MS
+          ),
+      });
+    }
+  }, [home, signedIn]);
 
   // Offered again to whoever comes next, as toasts end with their session.
   useEffect(() => {

@@ -8,9 +8,18 @@ import PageLanguage from './PageLanguage';
 import PageTheme from './PageTheme';
 import './page.css';
 
+const FONT_WEIGHTS = [400, 500, 600, 700];
+
+/** Unasked, a browser lays the first screen out in another font, and only then fetches ours. */
+const fetchFonts = () =>
+  Promise.allSettled(
+    FONT_WEIGHTS.map(weight => document.fonts.load(`${weight} 1em Inter`))
+  );
+
 export function mountApp(device: Device, additions?: ReactNode) {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page needs an element with the id "root".');
+  void fetchFonts();
   createRoot(root).render(
     <BrowserFontSize>
       <App device={device}>

@@ -1,4 +1,4 @@
-// The dispatcher's screens, each loaded when first opened.
+// The dispatcher's screens. Dispatch comes with them, and each other is loaded when first opened.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from '@vanward/shared';
@@ -8,63 +8,63 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { lazy } from 'react';
 import SearchProvider from '../components/search/SearchProvider';
 import { useLocale } from '../hooks/useLocale';
 import { useWide } from '../hooks/useWide';
+import DispatchScreen from '../screens/dispatcher/dispatch/DispatchScreen';
 import type {
   DispatcherStackParams,
   DispatcherTabParams,
 } from './dispatcherRoutes';
+import { lazyScreen } from './frame/lazyScreen';
 import { roleFrame } from './frame/roleFrame';
 
-const DispatchScreen = lazy(
-  () => import('../screens/dispatcher/dispatch/DispatchScreen')
-);
-const CalendarScreen = lazy(
+const CalendarScreen = lazyScreen(
   () => import('../screens/dispatcher/calendar/CalendarScreen')
 );
-const ClientsScreen = lazy(
+const ClientsScreen = lazyScreen(
   () => import('../screens/dispatcher/clients/ClientsScreen')
 );
-const ClientDetailScreen = lazy(
+const ClientDetailScreen = lazyScreen(
   () => import('../screens/dispatcher/clients/detail/ClientDetailScreen')
 );
-const ClosedDaysScreen = lazy(
+const ClosedDaysScreen = lazyScreen(
   () => import('../screens/dispatcher/clients/closed/ClosedDaysScreen')
 );
-const ImportClientsScreen = lazy(
+const ImportClientsScreen = lazyScreen(
   () => import('../screens/dispatcher/clients/import/ImportClientsScreen')
 );
-const AnalyticsScreen = lazy(
+const AnalyticsScreen = lazyScreen(
   () => import('../screens/dispatcher/analytics/AnalyticsScreen')
 );
-const FigureTasksScreen = lazy(
+const FigureTasksScreen = lazyScreen(
   () => import('../screens/dispatcher/analytics/FigureTasksScreen')
 );
-const TeamScreen = lazy(() => import('../screens/dispatcher/team/TeamScreen'));
-const SettingsScreen = lazy(
+const TeamScreen = lazyScreen(
+  () => import('../screens/dispatcher/team/TeamScreen')
+);
+const SettingsScreen = lazyScreen(
   () => import('../screens/dispatcher/settings/DispatcherSettingsScreen')
 );
-const TaskEditorScreen = lazy(
+const TaskEditorScreen = lazyScreen(
   () => import('../screens/dispatcher/editor/TaskEditorScreen')
 );
-const TaskDetailScreen = lazy(
+const TaskDetailScreen = lazyScreen(
   () => import('../screens/dispatcher/detail/TaskDetailScreen')
 );
-const PlanDayScreen = lazy(
+const PlanDayScreen = lazyScreen(
   () => import('../screens/dispatcher/plan/PlanDayScreen')
 );
-const TellClientsScreen = lazy(
+const TellClientsScreen = lazyScreen(
   () => import('../screens/dispatcher/tell/TellClientsScreen')
 );
-const MessageSettingsScreen = lazy(
+const MessageSettingsScreen = lazyScreen(
   () => import('../screens/dispatcher/settings/messages/MessageSettingsScreen')
 );
-const LearningScreen = lazy(
+const LearningScreen = lazyScreen(
   () => import('../screens/dispatcher/settings/learning/LearningScreen')
 );
-const ImportScreen = lazy(
+const ImportScreen = lazyScreen(
   () => import('../screens/dispatcher/import/ImportScreen')
 );
 

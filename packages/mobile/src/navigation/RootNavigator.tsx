@@ -2,27 +2,34 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from '@vanward/shared';
-import { lazy, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useLocale } from '../hooks/useLocale';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { clientPageLeft } from '../store/locale/localeSlice';
 import { selectAccount } from '../store/session/sessionSlice';
 import { useTheme } from '../theme/useTheme';
+import { lazyScreen } from './frame/lazyScreen';
 import { plainStack } from './frame/plainStack';
 import { homeOf, type RootParams } from './rootRoutes';
 import { useLinking } from './useLinking';
 
-const SignInScreen = lazy(() => import('../screens/auth/signIn/SignInScreen'));
-const WelcomeScreen = lazy(
+const SignInScreen = lazyScreen(
+  () => import('../screens/auth/signIn/SignInScreen')
+);
+const WelcomeScreen = lazyScreen(
   () => import('../screens/auth/welcome/WelcomeScreen')
 );
-const SwitchAccountScreen = lazy(
+const SwitchAccountScreen = lazyScreen(
   () => import('../screens/auth/SwitchAccountScreen')
 );
-const TrackingScreen = lazy(() => import('../screens/tracking/TrackingScreen'));
-const OptOutScreen = lazy(() => import('../screens/tracking/OptOutScreen'));
-const DispatcherNavigator = lazy(() => import('./DispatcherNavigator'));
-const DriverNavigator = lazy(() => import('./DriverNavigator'));
+const TrackingScreen = lazyScreen(
+  () => import('../screens/tracking/TrackingScreen')
+);
+const OptOutScreen = lazyScreen(
+  () => import('../screens/tracking/OptOutScreen')
+);
+const DispatcherNavigator = lazyScreen(() => import('./DispatcherNavigator'));
+const DriverNavigator = lazyScreen(() => import('./DriverNavigator'));
 
 const Stack = createNativeStackNavigator<RootParams>();
 

@@ -1,9 +1,8 @@
-// Wraps a screen: names the page after it, mounts it anew in a new locale, and stands in while its code loads or if it fails.
+// Wraps a screen: names the page after it, mounts it anew in a new locale, and stands in if it fails.
 import { useFocusEffect } from '@react-navigation/native';
-import { Suspense, useCallback, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import ErrorBoundary from '../../components/layout/ErrorBoundary';
-import { LoadingState } from '../../components/ui';
 import { PRODUCT_NAME } from '../../helpers/words/productName';
 import { useLocale } from '../../hooks/useLocale';
 import { screenFailed } from '../../store/events';
@@ -33,7 +32,7 @@ export default function ScreenBoundary({
       key={title && locale}
       onError={({ message }) => dispatch(screenFailed(message))}
     >
-      <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      {children}
     </ErrorBoundary>
   );
 }

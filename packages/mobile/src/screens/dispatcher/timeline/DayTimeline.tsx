@@ -2,6 +2,7 @@
 import { t } from '@vanward/shared';
 import {
   startTransition,
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -71,6 +72,8 @@ export default function DayTimeline({
   const [viewHeight, setViewHeight] = useState(0);
   const [firstRow, setFirstRow] = useState(0);
   const [grabbedId, setGrabbedId] = useState<string>();
+  // The first rows are drawn between frames, so that the list can already be used.
+  const showsRows = useDeferredValue(viewWidth > 0);
 
   const focusRow = lanes.findIndex(
     ({ tasks }) => focusId && tasks.some(task => task.id === focusId)
@@ -190,16 +193,17 @@ export default function DayTimeline({
             {viewWidth > 0 && (
               <View style={[styles.rows, { width: scale.width, height }]}>
                 <HourLines scale={scale} nowMs={nowMs} />
-                {drawn.map(row => (
-                  <LaneRow
-                    key={row.lane.driver.id}
-                    {...row}
-                    {...rows}
-                    scale={scale}
-                    middle={time.middle}
-                    onGrab={setGrabbedId}
-                  />
-                ))}
+                {showsRows &&
+                  drawn.map(row => (
+                    <LaneRow
+                      key={row.lane.driver.id}
+                      {...row}
+                      {...rows}
+                      scale={scale}
+                      middle={time.middle}
+                      onGrab={setGrabbedId}
+                    />
+                  ))}
               </View>
             )}
           </ScrollView>

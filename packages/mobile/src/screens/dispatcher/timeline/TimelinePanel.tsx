@@ -5,7 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FoldVertical from 'lucide-react-native/icons/fold-vertical';
 import List from 'lucide-react-native/icons/list';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/ui';
 import { useToastsAbove } from '../../../components/ui/overlays/toastFloor';
@@ -42,6 +42,8 @@ export default function TimelinePanel({
   const namesFrom = usePanelWidth(NAMES_FROM);
   const [width, setWidth] = useState(Infinity);
   const narrow = width < namesFrom && size !== 'hidden';
+  // On a desk, the list beside it comes first.
+  const drawn = useDeferredValue(true, false);
   const resize = (to: PreferencesState['timeline']) => () =>
     dispatch(timelineSized(to));
 
@@ -97,7 +99,7 @@ export default function TimelinePanel({
           style={styles.show}
         />
       ) : (
-        <DayTimeline {...timeline} narrow={narrow} tools={tools} />
+        drawn && <DayTimeline {...timeline} narrow={narrow} tools={tools} />
       )}
     </View>
   );

@@ -95,6 +95,7 @@ function columnsFor(
   listed: Map<string, Listed>
 ): CsvColumns<ExportedTask> {
   const pickupIds = new Set(Array.from(listed.values(), task => task.pickupId));
+  const states = stateLabels();
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
   return {
@@ -128,7 +129,7 @@ function columnsFor(
     [HEADINGS.clientEmail]: task => task.clientEmail,
     [HEADINGS.notes]: task => task.notes,
     Status: task =>
-      isMistake(task) ? 'Completed by mistake' : stateLabels()[task.state],
+      isMistake(task) ? 'Completed by mistake' : states[task.state],
     'Arrived at': task => localTime(task.arrivedAt),
     'Completed at': task =>
       task.state === 'completed' ? localTime(task.stateAt) : null,

@@ -19,13 +19,23 @@ function toggled(ids: ReadonlySet<GroupId>, id: GroupId) {
   return next;
 }
 
+const routeIds = (day: Day) =>
+  new Set(day.groups.flatMap(group => group.driverId ?? []));
+
+/** A crowded day opens as a list of its drivers. */
+const collapsedAtOpening = (day: Day): ReadonlySet<GroupId> =>
+  isCrowded(day) ? routeIds(day) : NONE;
+
 /** A filtered list begins with every match showing, and leaves the whole day's folds as they were. */
 export function useFolds(day: Day, filters: Filters) {
   const navigation = useNavigation();
   const narrowed = !!filters.state || filters.query.trim() !== '';
   const filtered = narrowed || !!filters.driverId;
-  const [wholeIds, setWholeIds] = useState<ReadonlySet<GroupId>>(NONE);
-  const [underFilters, setUnderFilters] = useState({ filters, ids: wholeIds });
+  const [wholeIds, setWholeIds] = useState(() => collapsedAtOpening(day));
+  const [underFilters, setUnderFilters] = useState<{
+    filters: Filters;
+    ids: ReadonlySet<GroupId>;
+  }>({ filters, ids: NONE });
   const [unfoldedIds, setUnfoldedIds] = useState<ReadonlySet<GroupId>>(NONE);
   const [heldIds, setHeldIds] = useState<ReadonlySet<string> | null>(null);
 
@@ -34,16 +44,17 @@ export function useFolds(day: Day, filters: Filters) {
   const collapsedIds = filtered ? filteredIds : wholeIds;
   const setCollapsedIds = (ids: ReadonlySet<GroupId>) =>
     filtered ? setUnderFilters({ filters, ids }) : setWholeIds(ids);
-  const routeIds = () =>
-    new Set(day.groups.flatMap(group => group.driverId ?? []));
 
-  // A crowded day opens as a list of its drivers, but never collapses while it is being worked on.
-  const crowded = isCrowded(day);
   const date = day.tasks[0]?.date;
-  const openDay = useEffectEvent(() =>
-    setWholeIds(crowded ? routeIds() : NONE)
-  );
-  useLayoutEffect(() => openDay(), [date]);
+  const [openedDate, setOpenedDate] = useState(date);
+  // Not in an effect, which would first draw the rows that it folds away.
+  if (date !== openedDate) {
+    setOpenedDate(date);
+    setWholeIds(collapsedAtOpening(day));
+  }
+  // A day never collapses while it is being worked on.
+  const crowded = isCrowded(day);
+  const openDay = useEffectEvent(() => setWholeIds(collapsedAtOpening(day)));
   useLayoutEffect(() => {
     if (!navigation.isFocused()) openDay();
   }, [crowded, navigation]);
@@ -63,7 +74,8 @@ export function useFolds(day: Day, filters: Filters) {
   return {
     folds,
     anyCollapsed: collapsedIds.size > 0,
-    toggleAll: () => setCollapsedIds(collapsedIds.size > 0 ? NONE : routeIds()),
+    toggleAll: () =>
+      setCollapsedIds(collapsedIds.size > 0 ? NONE : routeIds(day)),
     toggleGroup: (id: GroupId) => setCollapsedIds(toggled(collapsedIds, id)),
     toggleFold: (id: GroupId) => setUnfoldedIds(toggled(unfoldedIds, id)),
     /** While held, nothing more folds away, so no row slips from under the pointer. */
