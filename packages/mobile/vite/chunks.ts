@@ -14,15 +14,16 @@ const START_CHUNKS = [
 const SMALL_MODULE_CHUNKS = [
   { name: 'icons', test: /node_modules[\\/]lucide-react-native/ },
   { name: 'rules', test: /\/shared\/src\/rules\// },
+  // A client's page needs only the two that are left out.
+  {
+    name: 'calls',
+    test: /\/shared\/src\/api\/(?!work\/tracking|messages\/messages)/,
+  },
 ];
 
-/** Whatever loads later than the start, and is not only for dispatchers. */
-const OTHER_PARTS = Object.entries({
-  auth: /\/src\/screens\/auth\//,
-  client: /\/src\/screens\/tracking\//,
-  driver: /\/src\/navigation\/DriverNavigator/,
-  views: /\/src\/device\/browser\/(map\/BrowserMap|pdf\/openPdf)/,
-});
+/** What loads later than the start, and is neither a dispatcher's nor a driver's. */
+const OPEN_TO_ALL =
+  /\/src\/(screens\/(auth|tracking)\/|device\/browser\/(map\/BrowserMap|pdf\/openPdf))/;
 
 /** The module, and all that import it, however indirectly. */
 function dependantsOf(id: string, graph: Rolldown.ChunkingContext) {
@@ -35,16 +36,14 @@ function dependantsOf(id: string, graph: Rolldown.ChunkingContext) {
 
 /**
  * A dispatcher's later screens find Dispatch's modules already loaded, so only
- * the other parts are a reason to split them. Rolldown would make a hundred files.
+ * other people's screens are a reason to split them. Rolldown would make a hundred files.
  */
 function dispatchChunkOf(id: string, graph: Rolldown.ChunkingContext) {
   const dependants = dependantsOf(id, graph);
   const isUsedBy = (part: RegExp) => dependants.some(user => part.test(user));
   if (isUsedBy(/\.html$/) || !isUsedBy(/\/DispatcherNavigator/)) return null;
-  const sharers = OTHER_PARTS.filter(([, part]) => isUsedBy(part));
-  return sharers.length > 0
-    ? ['with', ...sharers.map(([name]) => name)].join('-')
-    : 'Dispatch';
+  if (isUsedBy(OPEN_TO_ALL)) return 'common';
+  return isUsedBy(/\/DriverNavigator/) ? 'members' : 'Dispatch';
 }
 
 /** A chunk that holds any of it goes in a folder of its own, so that it is plain who loads what. */
@@ -54,7 +53,6 @@ const DISPATCHER_CODE =
 /** Most of their functions run before the first screen shows. */
 const BUSY_AT_START = [
   ...START_CHUNKS.map(({ name }) => name),
-  'index',
   'rules',
   'Dispatch',
 ];

@@ -9,11 +9,15 @@ import PageTheme from './PageTheme';
 import './page.css';
 
 const FONT_WEIGHTS = [400, 500, 600, 700];
+/** Without one, every alphabet's file would be fetched. */
+const LATIN_LETTER = 'a';
 
 /** Unasked, a browser lays the first screen out in another font, and only then fetches ours. */
 const fetchFonts = () =>
   Promise.allSettled(
-    FONT_WEIGHTS.map(weight => document.fonts.load(`${weight} 1em Inter`))
+    FONT_WEIGHTS.map(weight =>
+      document.fonts.load(`${weight} 1em Inter`, LATIN_LETTER)
+    )
   );
 
 export function mountApp(device: Device, additions?: ReactNode) {
