@@ -16,6 +16,7 @@ const LATIN_LETTER = 'a';
 const fetchFonts = () =>
   Promise.allSettled(
     FONT_WEIGHTS.map(weight =>
+      // eslint-disable-next-line words/untranslated -- A CSS font.
       document.fonts.load(`${weight} 1em Inter`, LATIN_LETTER)
     )
   );
