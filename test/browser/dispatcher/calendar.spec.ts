@@ -118,7 +118,9 @@ test('dragging changes the driver, the start or the day, and schedules from the 
   dispatcherPage: page,
   firm,
 }) => {
-  const task = await addStop(firm, 'Sofa', '09:10', '10:40');
+  const task = await addStop(firm, 'Sofa', '09:10', '10:40', {
+    skills: ['Gas'],
+  });
   await firm.addTask({ title: 'Lamp' });
   await openTab(page, 'Calendar');
   const sofa = chip(page, 'Sofa');
@@ -139,6 +141,7 @@ test('dragging changes the driver, the start or the day, and schedules from the 
   await pickUp(sofa);
   await page.mouse.move(x + 100, y + height / 2 + 2 * HOUR_HEIGHT);
   await expect(ghost(page)).toContainText('Van 1, Sat 30 Mar, 11:15–12:45');
+  await expect(ghost(page)).toContainText('The driver lacks the skill Gas');
   await page.mouse.up();
   await expect(chip(first, 'Sofa')).toContainText('11:15–12:45');
 

@@ -1,11 +1,14 @@
 // What the user has chosen for this device.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TaskType } from '@vanward/shared';
 import type { ThemePreference } from '../theme/themes';
 
 export interface PreferencesState {
   theme: ThemePreference;
   /** Its height on a desk. */
   timeline: 'hidden' | 'usual' | 'tall';
+  /** The firm's usual one, kept for days that are still too empty to show it. */
+  taskType?: TaskType;
 }
 
 const initialState: PreferencesState = { theme: 'system', timeline: 'usual' };
@@ -23,13 +26,18 @@ export const preferencesSlice = createSlice({
     ) {
       state.timeline = payload;
     },
+    usualTypeSeen(state, { payload }: PayloadAction<TaskType>) {
+      state.taskType = payload;
+    },
   },
   selectors: {
+    selectUsualType: state => state.taskType,
     selectThemePreference: state => state.theme,
     selectTimelineSize: state => state.timeline,
   },
 });
 
-export const { themeChosen, timelineSized } = preferencesSlice.actions;
-export const { selectThemePreference, selectTimelineSize } =
+export const { themeChosen, timelineSized, usualTypeSeen } =
+  preferencesSlice.actions;
+export const { selectThemePreference, selectTimelineSize, selectUsualType } =
   preferencesSlice.selectors;

@@ -5,6 +5,7 @@ import {
   formatDateTime,
   formatSlot,
   formatTime,
+  hasTwelveHourClock,
   MINUTE_MS,
   t,
   toMillis,
@@ -31,8 +32,8 @@ const notDoneWords = () => ({
   service: t('Work not done'),
 });
 
-const unbrokenDate = (date: string) =>
-  formatDate(date).replaceAll(' ', '\u00a0');
+const unbroken = (text: string) => text.replaceAll(' ', '\u00a0');
+const unbrokenDate = (date: string) => unbroken(formatDate(date));
 
 function expectation(tracking: Tracking, nowMs: number) {
   const { expected, slot, date, timezone } = tracking;
@@ -40,8 +41,9 @@ function expectation(tracking: Tracking, nowMs: number) {
   if (!span || toMillis(span.end) < nowMs - MINUTE_MS)
     return t('Booked for {date}', { date: unbrokenDate(date) });
   const day = dateIn(span.start, timezone);
-  // A word joiner keeps the two times on one line.
-  const times = formatSlot(span, timezone).replace('–', '–\u2060');
+  // A word joiner keeps the two times on one line, which has no room for both AM and PM.
+  const dash = hasTwelveHourClock() ? '–' : '–\u2060';
+  const times = unbroken(formatSlot(span, timezone)).replace('–', dash);
   return day > dateIn(nowMs, timezone)
     ? `${unbrokenDate(day)}, ${times}`
     : t('Today, {times}', { times });

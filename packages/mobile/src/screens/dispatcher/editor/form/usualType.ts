@@ -1,11 +1,14 @@
 // The type with which a new task starts: the one that most of the firm's work has.
 import { TASK_TYPES, type Task } from '@vanward/shared';
 
-/** Fewer tasks than this say nothing about the firm. */
-const LEAST_TASKS = 3;
+const LEAST_TASKS = 5;
 
-export const usualType = (tasks: readonly Pick<Task, 'type'>[]) =>
-  TASK_TYPES.find(type => {
-    const count = tasks.filter(task => task.type === type).length;
-    return count >= LEAST_TASKS && count > tasks.length / 2;
-  });
+/** Undefined where the tasks are too few to tell. */
+export function usualType(tasks: readonly Pick<Task, 'type'>[]) {
+  if (tasks.length < LEAST_TASKS) return undefined;
+  return (
+    TASK_TYPES.find(
+      type => tasks.filter(task => task.type === type).length > tasks.length / 2
+    ) ?? 'delivery'
+  );
+}
