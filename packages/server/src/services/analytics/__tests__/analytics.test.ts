@@ -54,7 +54,7 @@ test('sums each day and the range, with null where nothing was measured', async 
     late: 1,
     driveSeconds: 1200,
     loadSeconds: 600,
-    doorSeconds: DOOR,
+    doorSeconds: 720,
     distanceM: null,
   };
   expect(await read(admin, '/analytics', range)).toMatchObject({
