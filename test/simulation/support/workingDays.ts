@@ -19,10 +19,8 @@ import {
 } from '@vanward/shared';
 import { selectMyPayments } from '../../../packages/mobile/src/store/door/doorSelectors';
 import { sendingRequested } from '../../../packages/mobile/src/store/driver/driverEvents';
-import {
-  selectMyRoutes,
-  serverNow,
-} from '../../../packages/mobile/src/store/driver/driverSelectors';
+import { selectMyRoutes } from '../../../packages/mobile/src/store/driver/driverSelectors';
+import { serverNow } from '../../../packages/mobile/src/store/serverNow';
 import type { WorkEntry } from '../../../packages/mobile/src/store/outbox/entries';
 import { selectRefusedWork } from '../../../packages/mobile/src/store/outbox/outboxSelectors';
 import { TapError } from '../../../packages/mobile/src/store/outbox/TapError';
