@@ -117,7 +117,7 @@ export default function RecurrenceFields<
           tone="neutral"
           icon={CalendarCheck}
           message={t('Next: {dates}', {
-            dates: days.map(day => formatDay(day, today)).join(', '),
+            dates: days.map(day => formatDay(day, today)).join(' · '),
           })}
         />
       )}

@@ -2,7 +2,6 @@
 import { formatWeekday, WEEKDAYS, weekdaysInOrder } from '@vanward/shared';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme/tokens';
 import { FieldFrame, useField, type FieldProps } from '../forms';
 import { Pill } from '../ui';
 
@@ -37,5 +36,5 @@ export default function WeekdaysField<Values extends FieldValues, Output>(
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs + 2 },
+  days: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -29,7 +29,12 @@ export function useConfirmAffected() {
           <ListRow
             key={id}
             title={[...new Set([clientName ?? title, title])].join(' · ')}
-            detail={`${formatDate(date)} · ${driverName(members[driverId ?? ''])}`}
+            detail={[
+              formatDate(date),
+              driverId && driverName(members[driverId]),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             aside={
               movesTo ? (
                 <Badge

@@ -44,7 +44,7 @@ export default function ScreenHeader({
           style={styles.back}
         />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, !!actions && styles.wholeWords]}>
         <AppText
           variant="title"
           level={1}
@@ -81,10 +81,12 @@ const styles = StyleSheet.create({
   back: { marginLeft: -space.m, marginRight: -space.xs },
   titles: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexBasis: 88,
     justifyContent: 'center',
     minHeight: TARGET,
   },
+  // A long word sends the actions to the next line, but leaves room for the way back.
+  wholeWords: { minWidth: 'auto', maxWidth: '85%' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,5 +24,6 @@ export default function ToastSlot({ style }: ToastSlotProps) {
     [claimToastSlot, id, offered]
   );
   const underSheet = outlets.length > 1;
-  return toastSlots.at(-1) === id && !underSheet && <ToastList style={style} />;
+  // Where one layout holds another, the inner slot is claimed first.
+  return toastSlots[0] === id && !underSheet && <ToastList style={style} />;
 }

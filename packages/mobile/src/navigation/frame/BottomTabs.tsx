@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { t } from '@vanward/shared';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
-import { TARGET } from '../../theme/tokens';
+import { space, TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import DestinationLink, { type Destination } from './DestinationLink';
 
@@ -54,7 +54,11 @@ export default function BottomTabs({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
   // A long label takes the room that short ones leave.
   tab: { flexGrow: 1, flexShrink: 1, minWidth: TARGET },
 });

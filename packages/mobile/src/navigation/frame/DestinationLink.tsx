@@ -54,7 +54,7 @@ export default function DestinationLink({
       </View>
       <AppText
         variant="caption"
-        weight={current ? 600 : 500}
+        weight={500}
         tone={tone}
         numberOfLines={1}
         maxFontSizeMultiplier={Math.max(1, width / LABEL_WIDTH)}

@@ -206,8 +206,13 @@ export function showAffected(changes: DayChange[]): AffectedTasks {
   return {
     moved,
     cancelled: moves.length - moved,
+    // The list is cut short, and a cancellation matters more than a move.
     tasks: moves
-      .sort((a, b) => a.task.date.localeCompare(b.task.date))
+      .sort(
+        (a, b) =>
+          Number(!!a.to) - Number(!!b.to) ||
+          a.task.date.localeCompare(b.task.date)
+      )
       .slice(0, MAX_AFFECTED_LISTED)
       .map(({ task: { id, title, clientName, driverId, date }, to }) => ({
         id,

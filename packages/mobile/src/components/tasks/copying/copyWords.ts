@@ -18,7 +18,7 @@ const COUNTS = {
     ),
   skipped: (count: number) =>
     t(
-      '{count, plural, one {# task is left to its standing order.} other {# tasks are left to their standing orders.}}',
+      '{count, plural, one {# task is left out: its standing order has made none for that day.} other {# tasks are left out: their standing orders have made none for that day.}}',
       { count }
     ),
   atOtherAddress: (count: number) =>

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   evenTarget: { flexGrow: 1 },
-  evenPill: { paddingHorizontal: space.s },
+  evenPill: { marginHorizontal: 2, paddingHorizontal: space.xs },
   label: { flexShrink: 1, minWidth: 0 },
 });

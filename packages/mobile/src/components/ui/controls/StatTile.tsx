@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 'auto',
     paddingVertical: space.s,
     paddingHorizontal: space.xs,
     borderWidth: 1.5,

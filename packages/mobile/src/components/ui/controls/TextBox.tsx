@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     marginVertical: -1,
     paddingHorizontal: 14,
   },
-  afterIcon: { paddingLeft: space.s },
+  afterIcon: { paddingHorizontal: space.s },
   beforeTrailing: { paddingRight: 0 },
   quiet: { minHeight: TARGET },
   multiline: {

@@ -39,7 +39,7 @@ const ICONS: Record<Tone, IconShape> = {
 };
 
 /** With less room beside the action, the words go above it. */
-const LEAST_WIDTH = 170;
+const LEAST_WIDTH = { message: 150, withDetail: 170 };
 
 export default function Banner({
   message,
@@ -56,6 +56,7 @@ export default function Banner({
   const backgroundColor = fill ?? tones[tone].tint;
   const most = pinned ? TIGHT_GROWTH : undefined;
   const scale = Math.min(useTextScale(), most ?? Infinity);
+  const leastWidth = LEAST_WIDTH[detail ? 'withDetail' : 'message'];
   return (
     <View
       role={tone === 'trouble' ? 'alert' : 'status'}
@@ -68,7 +69,7 @@ export default function Banner({
         <AppIcon icon={icon ?? ICONS[tone]} tone={tone} size={18} />
       </View>
       <View style={styles.body}>
-        <View style={[styles.words, { flexBasis: LEAST_WIDTH * scale }]}>
+        <View style={[styles.words, { flexBasis: leastWidth * scale }]}>
           <AppText variant="row" maxFontSizeMultiplier={most}>
             {message}
           </AppText>

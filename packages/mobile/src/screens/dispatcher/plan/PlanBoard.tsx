@@ -73,9 +73,11 @@ export default function PlanBoard({
       {planned && !asTimeline && (
         <TimelineButton onPress={() => showTimeline(true)} />
       )}
-      {step.kind === 'preview' && !step.undoId && (
-        <SideSwitch side={viewpoint.side} onChange={viewpoint.showSide} />
-      )}
+      {step.kind === 'preview' &&
+        !step.undoId &&
+        step.proposal.before.stopCount > 0 && (
+          <SideSwitch side={viewpoint.side} onChange={viewpoint.showSide} />
+        )}
     </View>
   );
   const timeline = planned && step.kind === 'preview' && (
@@ -166,6 +168,7 @@ export default function PlanBoard({
 const styles = StyleSheet.create({
   overlay: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: space.s,
     pointerEvents: 'box-none',
   },

@@ -115,7 +115,7 @@ export default function OptionalSections() {
             icon={SlidersHorizontal}
             tone="info"
             title={t('More settings')}
-            detail={folded.map(({ name }) => name).join(' · ')}
+            detail={folded.map(({ name }) => name).join(', ')}
             trailing={<AppIcon icon={ChevronDown} size={18} tone="info" />}
             onPress={handleUnfold}
           />

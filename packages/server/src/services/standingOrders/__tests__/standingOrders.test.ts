@@ -209,7 +209,11 @@ test("a closed day skips its orders or moves them beside an open day's own, and 
   expect(await days(firm)).toEqual([22, 26, 26, 2, 5]);
   expect(await valuesOf(firm, 'load')).toEqual([7, 1, 7, 1, 7]);
 
-  await close(firm, [on(march(29), 'after'), on('2027-04-02', 'skip')]);
+  const mixed = await close(firm, [
+    on(march(29), 'after'),
+    on('2027-04-02', 'skip'),
+  ]);
+  expect(mixed.tasks.map(task => task.movesTo)).toEqual([null, march(30)]);
   expect(await days(firm)).toEqual([22, 26, 30, 5]);
   await close(firm, []);
   expect(await days(firm)).toEqual([22, 26, 29, 2, 5]);

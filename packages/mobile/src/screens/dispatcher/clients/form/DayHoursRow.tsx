@@ -16,7 +16,7 @@ interface DayHoursRowProps {
   onChange: (spans: OpenSpan[]) => void;
 }
 
-const DAY_WIDTH = 64;
+const DAY_WIDTH = 48;
 
 export default function DayHoursRow({
   day,
@@ -78,6 +78,7 @@ export default function DayHoursRow({
     <View style={styles.row}>
       <View style={[styles.day, { width: DAY_WIDTH * scale }]}>
         <Pill
+          even
           label={formatWeekday(day)}
           selected={spans.length > 0}
           onPress={() => onChange(spans.length > 0 ? [] : model)}

@@ -20,12 +20,13 @@ import type { Tone } from '../../../../theme/themes';
 import ClientSheet from '../form/ClientSheet';
 import type { ImportStepProps } from './useClientImport';
 
-type Standing = ClientSheetRow['action'] | 'held';
+type Standing = ClientSheetRow['action'] | 'held' | 'imported';
 
 const standingLooks = (): [Standing, string, Tone][] => [
   ['create', t('New'), 'success'],
   ['update', t('Changed'), 'info'],
   ['unchanged', t('Same'), 'neutral'],
+  ['imported', t('Imported', { context: 'clients' }), 'success'],
   ['held', t('To fix'), 'progress'],
 ];
 const PAGE_SIZE = 50;
@@ -50,7 +51,7 @@ export default function ClientRowsStep({
   });
 
   function standingOf(row: ClientSheetRow): Standing {
-    if (saved.has(row)) return 'unchanged';
+    if (saved.has(row)) return 'imported';
     return row.problems.length > 0 && !(trustsPins && row.onlyPinInDoubt)
       ? 'held'
       : row.action;
@@ -62,7 +63,7 @@ export default function ClientRowsStep({
   const [ready, held] = [rowsThatAre('update', 'create'), rowsThatAre('held')];
   const listed = view.standing
     ? rowsThatAre(view.standing)
-    : [...held, ...ready, ...rowsThatAre('unchanged')];
+    : [...held, ...ready, ...rowsThatAre('imported', 'unchanged')];
   const page = Math.min(view.page, Math.ceil(listed.length / PAGE_SIZE));
   const doubtful = preview.rows.filter(
     row => row.onlyPinInDoubt && !saved.has(row)
@@ -133,20 +134,25 @@ export default function ClientRowsStep({
       onBack={onBack}
     >
       <StatRow>
-        {standingLooks().map(([standing, label]) => (
-          <StatTile
-            key={standing}
-            label={label}
-            value={formatCount(rowsThatAre(standing).length)}
-            selected={view.standing === standing}
-            onPress={() =>
-              setView({
-                standing: view.standing === standing ? undefined : standing,
-                page: 1,
-              })
-            }
-          />
-        ))}
+        {standingLooks()
+          .filter(
+            ([standing]) =>
+              standing === view.standing || rowsThatAre(standing).length > 0
+          )
+          .map(([standing, label]) => (
+            <StatTile
+              key={standing}
+              label={label}
+              value={formatCount(rowsThatAre(standing).length)}
+              selected={view.standing === standing}
+              onPress={() =>
+                setView({
+                  standing: view.standing === standing ? undefined : standing,
+                  page: 1,
+                })
+              }
+            />
+          ))}
       </StatRow>
       {preview.notices.map(notice => (
         <Banner key={notice} tone="neutral" message={notice} />

@@ -1,5 +1,10 @@
 // The window and load of a standing order, or of one of its weekdays.
-import { formatClockSpan, formatWeekday, t } from '@vanward/shared';
+import {
+  formatClockSpan,
+  formatWeekday,
+  hasTwelveHourClock,
+  t,
+} from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { FieldRow, NumberField, TimeField } from '../../../../components/forms';
 import { endsAtEarlierTime } from '../../../../helpers/taskWindow';
@@ -26,7 +31,7 @@ export default function DayTermsFields({
   const second = formatClockSpan(secondWindowStart, secondWindowEnd);
   const isOvernight = endsAtEarlierTime({ windowStart, windowEnd });
   return (
-    <FieldRow leastWidth={wide ? 140 : 104}>
+    <FieldRow leastWidth={wide || hasTwelveHourClock() ? 140 : 96}>
       <TimeField
         clearable
         control={control}

@@ -72,6 +72,8 @@ export default function DayList({
         {day.concerns.length > 0 && (
           <AttentionList concerns={day.concerns} selected={[]} {...moment} />
         )}
+        {/* A phone's sheet shows only its top. */}
+        {!wide && firstSteps}
         <EmptyState
           icon={CalendarOff}
           title={MESSAGES.noTasks()}
@@ -83,7 +85,7 @@ export default function DayList({
         >
           {!wide && searchButton}
         </EmptyState>
-        {firstSteps}
+        {wide && firstSteps}
       </ScrollView>
     );
   }

@@ -34,7 +34,7 @@ const choiceNotes = () => ({
 
 export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
   const today = useToday();
-  const { live, drivers, request, counts, hasWork } = choices;
+  const { live, drivers, request, counts, hasWork, hasAssigned } = choices;
   const scopes = [
     {
       value: 'unassigned',
@@ -56,25 +56,32 @@ export default function ChoiceForm({ choices, onDateChange }: ChoiceFormProps) {
         />
         {live.loaded && drivers.length > 0 && hasWork ? (
           <>
-            <ScreenSection
-              title={t('Tasks')}
-              note={choiceNotes()[request.scope]}
-            >
-              <PillGroup
-                label={t('Tasks to plan')}
-                options={scopes}
-                value={request.scope}
-                onChange={choices.setScope}
-              />
-            </ScreenSection>
-            <ScreenSection title={t('Goal')} note={choiceNotes()[request.goal]}>
-              <PillGroup
-                label={t('Goal')}
-                options={goalOptions()}
-                value={request.goal}
-                onChange={choices.setGoal}
-              />
-            </ScreenSection>
+            {hasAssigned && (
+              <ScreenSection
+                title={t('Tasks')}
+                note={choiceNotes()[request.scope]}
+              >
+                <PillGroup
+                  label={t('Tasks to plan')}
+                  options={scopes}
+                  value={request.scope}
+                  onChange={choices.setScope}
+                />
+              </ScreenSection>
+            )}
+            {drivers.length > 1 && (
+              <ScreenSection
+                title={t('Goal')}
+                note={choiceNotes()[request.goal]}
+              >
+                <PillGroup
+                  label={t('Goal')}
+                  options={goalOptions()}
+                  value={request.goal}
+                  onChange={choices.setGoal}
+                />
+              </ScreenSection>
+            )}
             <ScreenSection
               title={t('Drivers')}
               note={t(

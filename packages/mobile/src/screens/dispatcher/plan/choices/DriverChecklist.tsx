@@ -55,7 +55,7 @@ export default function DriverChecklist({
   const some = chosenIds.length > 0 && 'mixed';
   return (
     <Card rows>
-      {drivers.length > 0 && (
+      {drivers.length > 1 && (
         <CheckRow
           label={t('All drivers')}
           detail={t('{chosen, number} of {total, number} chosen', {

@@ -75,6 +75,7 @@ export function useChoices(date: string, { without, only }: InitialDrivers) {
     counts,
     taskCount: counts[scope],
     hasWork: unassigned + assigned.length > 0,
+    hasAssigned: assigned.length > 0,
     setScope,
     setGoal,
     setChosen: (ids: string[], chosen: boolean) =>

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   },
   rows: { gap: 6 },
   row: { flexDirection: 'row', gap: space.s },
-  name: { flex: 1 },
+  name: { flex: 1.3 },
   figure: { flex: 1, textAlign: 'right' },
 });

@@ -72,7 +72,7 @@ export default function PlannedStopRow({
             task.state === 'unassigned' ? { ...task, state: 'assigned' } : task
           }
           arrivalMinute={
-            arrival && Math.round(toMillis(arrival.at) / MINUTE_MS)
+            arrival && Math.floor(toMillis(arrival.at) / MINUTE_MS)
           }
           lateMinutes={minutesLate(arrival?.lateS)}
         />

@@ -4,9 +4,7 @@ import {
   formatDistance,
   formatDuration,
   formatTime,
-  MINUTE_MS,
   t,
-  toMillis,
   type DistanceUnit,
   type Organisation,
   type PlannedRoute,
@@ -47,9 +45,8 @@ export const measuresIn = (unit: DistanceUnit) =>
     { key: 'lateS', label: t('Lateness'), format: formatDuration },
   ] as const;
 
-/** To the nearest minute, as the board gives its times. */
 export const startTimeOf = ({ startAt }: PlannedStep, timezone: string) =>
-  formatTime(toMillis(startAt) + MINUTE_MS / 2, timezone);
+  formatTime(startAt, timezone);
 
 /** From the first step ahead to the last. */
 export function describeSpan({ schedule }: PlannedRoute, timezone: string) {
