@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import ScreenSection from '../../components/layout/ScreenSection';
 import { Avatar, Card, ListRow } from '../../components/ui';
+import { breakable } from '../../helpers/words/breakable';
 import { useAccount, useMember } from '../../hooks/useMembership';
 import LanguageRow from './LanguageRow';
 import NameSheet from './NameSheet';
@@ -23,7 +24,7 @@ export default function ProfileSection() {
         <ListRow
           leading={<Avatar member={member} size={44} />}
           title={member.name}
-          detail={email}
+          detail={breakable(email)}
           accessibilityHint={t('Changes your name')}
           onPress={() => setSheet('name')}
         />

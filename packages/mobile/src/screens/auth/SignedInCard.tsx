@@ -3,7 +3,7 @@ import { t } from '@vanward/shared';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Banner, Card, ListRow } from '../../components/ui';
 import { useAccount } from '../../hooks/useMembership';
-import { breakable } from './breakable';
+import { breakable } from '../../helpers/words/breakable';
 
 interface SignedInCardProps {
   warning?: string | null;

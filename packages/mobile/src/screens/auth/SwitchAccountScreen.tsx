@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServerUrl } from '../../store/session/sessionSlice';
 import { signOut, switchByLink } from '../../store/session/sessionThunks';
 import AuthFrame from './AuthFrame';
-import { breakable } from './breakable';
+import { breakable } from '../../helpers/words/breakable';
 import OpenInAppCard from './signIn/OpenInAppCard';
 import SignedInCard from './SignedInCard';
 import { useDriverSignOut } from './useDriverSignOut';

@@ -55,6 +55,8 @@ export default function ListRow({
 }: ListRowProps) {
   const { colours } = useTheme();
   const flexBasis = LEAST_TITLE_WIDTH * useTextScale();
+  // A long detail wraps rather than pushing the value below it.
+  const makesRoom = !!aside || (!!value && !!detail);
   const rowStyle = [
     styles.row,
     flush && styles.flush,
@@ -65,7 +67,7 @@ export default function ListRow({
     <>
       {leading ?? (icon && <AppIcon icon={icon} tone={tone} />)}
       <View style={styles.words}>
-        <View style={[styles.titles, !!aside && { flexBasis }]}>
+        <View style={[styles.titles, makesRoom && { flexBasis }]}>
           <AppText
             variant="row"
             tone={tone}

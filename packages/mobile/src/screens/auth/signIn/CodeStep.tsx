@@ -16,7 +16,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { requestCode, signIn } from '../../../store/session/sessionThunks';
 import type { AwaitedCode } from '../../../store/session/signInSlice';
 import AuthFrame from '../AuthFrame';
-import { breakable } from '../breakable';
+import { breakable } from '../../../helpers/words/breakable';
 
 interface CodeStepProps extends AwaitedCode {
   onBack: () => void;

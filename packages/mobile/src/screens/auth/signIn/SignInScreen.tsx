@@ -15,7 +15,7 @@ import {
 } from '../../../store/session/sessionSlice';
 import { selectAwaitedCode } from '../../../store/session/signInSlice';
 import AuthFrame from '../AuthFrame';
-import { breakable } from '../breakable';
+import { breakable } from '../../../helpers/words/breakable';
 import CodeStep from './CodeStep';
 import EmailForm from './EmailForm';
 import LinkStep from './LinkStep';

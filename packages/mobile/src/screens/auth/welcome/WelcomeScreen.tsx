@@ -8,7 +8,7 @@ import { useAccount } from '../../../hooks/useMembership';
 import { useAppDispatch } from '../../../store/hooks';
 import { refreshAccount } from '../../../store/session/sessionThunks';
 import AuthFrame from '../AuthFrame';
-import { breakable } from '../breakable';
+import { breakable } from '../../../helpers/words/breakable';
 import InviteChoices from './InviteChoices';
 import JoinedStep from './JoinedStep';
 import NewOrganisationForm from './NewOrganisationForm';
