@@ -190,8 +190,10 @@ export function openingHeight(
   const blocks = columns
     .flatMap(({ cells }) => cells[0]?.blocks ?? [])
     .sort((a, b) => a.top - b.top);
-  const first =
-    blocks.find(({ stops }) => stops.some(({ task }) => isOpen(task.state))) ??
-    blocks[0];
+  const toDo = blocks.find(({ stops }) =>
+    stops.some(({ task }) => isOpen(task.state))
+  );
+  // What a past day left undone lies after all of its work.
+  const first = day.date >= today && toDo ? toDo : blocks[0];
   return (first?.top ?? heightAt(day, OFFICE_HOURS.from)) - 1.5 * rowHeight;
 }
