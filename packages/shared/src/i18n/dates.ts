@@ -74,11 +74,11 @@ export const hasTwelveHourClock = perLocale(
 /** A day has few minutes, and a board shows thousands of times. */
 const writtenTimes = perLocale((): Record<string, string> => ({}));
 
-/** An 'HH:mm' as people read it: "14:05" or "2:05 PM". */
+/** An 'HH:mm' as people read it: "14:05" or "2:05 PM", which no line break parts. */
 export const formatClockTime = (clockTime: string) =>
-  (writtenTimes()[clockTime] ??= clock().format(
-    new Date(`2024-01-01T${clockTime}Z`)
-  ));
+  (writtenTimes()[clockTime] ??= clock()
+    .format(new Date(`2024-01-01T${clockTime}Z`))
+    .replace(/\s/g, '\u00a0'));
 
 export const formatTime = (instant: Instant, zone: string) =>
   formatClockTime(clockTimeIn(instant, zone));

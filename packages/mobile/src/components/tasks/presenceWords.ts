@@ -1,5 +1,5 @@
 // A driver's presence, in words and in its tone.
-import { formatDuration, t, type Presence } from '@vanward/shared';
+import { DAY_MS, formatDuration, t, type Presence } from '@vanward/shared';
 import { formatAge } from '../../helpers/words/formatAge';
 import type { Tone } from '../../theme/themes';
 
@@ -25,6 +25,9 @@ export function describePresence(
   if (kind === 'off_shift')
     return t('Off shift · seen {timeAgo}', { timeAgo: age });
   if (kind === 'moving') return t('Moving · {timeAgo}', { timeAgo: age });
+  const days = Math.floor((nowMs - sinceMs) / DAY_MS);
+  if (kind === 'no_contact' && days > 1)
+    return t('No contact for {days, number} days', { days });
   const span = formatDuration((nowMs - sinceMs) / 1000);
   return kind === 'parked'
     ? t('Parked for {duration}', { duration: span })

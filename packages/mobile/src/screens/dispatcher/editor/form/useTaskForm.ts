@@ -162,6 +162,7 @@ export function useTaskForm(
     /** For the sheet of Find a slot, while it is open. */
     slotSearch: seekingFor && {
       job: jobOf(saved, seekingFor),
+      date: seekingFor.date,
       driverId: seekingFor.driverId,
       locked: seekingFor.locked,
       urgent: seekingFor.priority === 'urgent',

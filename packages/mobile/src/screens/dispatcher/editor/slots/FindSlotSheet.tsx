@@ -3,6 +3,7 @@ import {
   addDays,
   bookingApi,
   DAYS_OFFERED,
+  daysBetween,
   formatDate,
   formatDuration,
   t,
@@ -37,6 +38,8 @@ import { obstacleWords } from './offerWords';
 
 interface FindSlotSheetProps {
   job: JobRequest;
+  /** The date that the form names. The first offers are for the weeks that hold it. */
+  date: string;
   /** The driver that the form names. The offers keep to them at first if the task is locked. */
   driverId: string | null;
   locked: boolean;
@@ -51,6 +54,7 @@ const USUAL_WIDTHS_MIN = [60, 120, 240];
 
 export default function FindSlotSheet({
   job,
+  date,
   driverId,
   locked,
   urgent,
@@ -61,7 +65,10 @@ export default function FindSlotSheet({
   const organisation = useOrganisation();
   const members = useAppSelector(selectMembersById);
   const today = useToday();
-  const [from, setFrom] = useState(today);
+  const [from, setFrom] = useState(() => {
+    const daysAhead = Math.max(0, daysBetween(today, date));
+    return addDays(today, daysAhead - (daysAhead % DAYS_OFFERED));
+  });
   const [slotMin, setSlotMin] = useState(organisation.slotMin);
   const [oneDriver, setOneDriver] = useState(locked);
   const [booking, setBooking] = useState(false);
