@@ -50,3 +50,8 @@ body {
   cursor: crosshair;
   user-select: none;
 }
+
+/* A hint that large text makes too long trails off, instead of ending in half a letter. */
+input:placeholder-shown {
+  text-overflow: ellipsis;
+}

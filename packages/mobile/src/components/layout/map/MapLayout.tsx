@@ -81,7 +81,7 @@ export default function MapLayout({
   const { top } = useSafeAreaInsets();
   const beside = useWide() || sideways;
   const sheet = useRef<BottomSheet>(null);
-  const { stop, position, onChange } = useSheetStop(sheet, HALF);
+  const { stop, position, isSquashed, onChange } = useSheetStop(sheet, HALF);
   const [height, setHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
   const [footHeight, setFootHeight] = useState(0);
@@ -181,7 +181,11 @@ export default function MapLayout({
           {!beside && (
             <View
               onScroll={handleScroll}
-              style={[StyleSheet.absoluteFill, styles.sheetFrame]}
+              style={[
+                StyleSheet.absoluteFill,
+                styles.sheetFrame,
+                isSquashed && styles.unseen,
+              ]}
             >
               <BottomSheet
                 ref={sheet}
@@ -234,6 +238,8 @@ const styles = StyleSheet.create({
     borderRightWidth: StyleSheet.hairlineWidth,
   },
   map: { flex: 1, overflow: 'hidden' },
+  // Until it is measured again, the sheet would flash over the top of the map.
+  unseen: { opacity: 0 },
   sheetFrame: { overflow: 'hidden', pointerEvents: 'box-none' },
   foot: { flexGrow: 0, maxHeight: '50%' },
   toasts: { padding: space.s },

@@ -13,20 +13,24 @@ export function useSheetStop(
 ) {
   const [stop, setStop] = useState(first);
   const position = useSharedValue(-1);
-  const restore = useCallback(
-    () => sheet.current?.snapToIndex(stop, { duration: 0 }),
+  const [isSquashed, setSquashed] = useState(false);
+  const follow = useCallback(
+    (squashed: boolean) => {
+      if (!squashed) sheet.current?.snapToIndex(stop, { duration: 0 });
+      setSquashed(squashed);
+    },
     [sheet, stop]
   );
 
   useAnimatedReaction(
     () => position.get() === SQUASHED,
     (squashed, before) => {
-      if (before && !squashed) scheduleOnRN(restore);
+      if (squashed !== !!before) scheduleOnRN(follow, squashed);
     }
   );
 
   const onChange = (index: number, top: number) => {
     if (top !== SQUASHED) setStop(index);
   };
-  return { stop, position, onChange };
+  return { stop, position, isSquashed, onChange };
 }

@@ -2,6 +2,7 @@
 import { clockTimeIn, formatAxisTime } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui';
+import { clamp } from '../../../helpers/clamp';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { usePanelWidth } from '../../../theme/textScale';
 import { radius, TIGHT_GROWTH } from '../../../theme/tokens';
@@ -42,7 +43,7 @@ export function HourNames(props: HourMarksProps) {
         maxFontSizeMultiplier={TIGHT_GROWTH}
         style={[
           styles.name,
-          { left: x - width / 2, width },
+          { left: clamp(x - width / 2, 0, props.scale.width - width), width },
           isNow && { backgroundColor: colours.primary },
         ]}
       >

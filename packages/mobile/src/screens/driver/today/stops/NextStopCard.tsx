@@ -61,11 +61,16 @@ export default function NextStopCard({
           </View>
           <AppIcon icon={ChevronRight} size={18} colour={colours.icon} />
         </View>
-        <AppText variant="lead" weight={400} numberOfLines={3}>
-          {clientName && !task.title.includes(clientName)
-            ? `${clientName} · ${task.address}`
-            : task.address}
-        </AppText>
+        <View>
+          <AppText variant="lead" weight={400} numberOfLines={2}>
+            {task.address}
+          </AppText>
+          {!!clientName && !task.title.includes(clientName) && (
+            <AppText tone="neutral" numberOfLines={2}>
+              {clientName}
+            </AppText>
+          )}
+        </View>
         <TaskFacts task={task} arrival={arrival} />
         {!!notesOf(task) && (
           <AppText tone="neutral" numberOfLines={2}>
