@@ -1,4 +1,4 @@
-// A task's items, with any that are not in the van, and the amount due.
+// A task's items, with any that are not in the van, and the amount due until it is paid.
 import {
   formatCount,
   formatMoney,
@@ -20,7 +20,8 @@ interface OrderSectionProps {
 
 export default function OrderSection({ task }: OrderSectionProps) {
   const { currency } = useOrganisation();
-  const { amountDue } = task;
+  const isPaid = task.outcome?.amountCollected === task.amountDue;
+  const amountDue = isPaid ? null : task.amountDue;
   const isLoaded = isOpen(task.state) && loadedCounts(task) !== null;
   const items = isLoaded ? parcelsOf(task) : task.items;
   const missing = missingFromVan(task);
@@ -64,7 +65,7 @@ export default function OrderSection({ task }: OrderSectionProps) {
         {!!amountDue && (
           <ListRow
             title={t('Amount due')}
-            trailing={figure(formatMoney(amountDue, currency))}
+            aside={figure(formatMoney(amountDue, currency))}
           />
         )}
       </Card>

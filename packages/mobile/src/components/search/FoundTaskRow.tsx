@@ -7,6 +7,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectMembersById } from '../../store/live/liveSelectors';
 import { radius, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { clientBesideTitle } from '../../helpers/words/clientBesideTitle';
 import { typeLabels } from '../../helpers/words/taskTypes';
 import TaskBadge from '../door/TaskBadge';
 import { AppText, PressArea } from '../ui';
@@ -43,7 +44,7 @@ export default function FoundTaskRow({
   const driverName = useAppSelector(
     state => selectMembersById(state)[task.driverId ?? '']?.name
   );
-  const { title, type, address, clientName, clientPhone, reference } = task;
+  const { title, type, address, clientPhone, reference } = task;
   const { day, time, due, late } = describeTiming(
     task,
     expected,
@@ -52,7 +53,7 @@ export default function FoundTaskRow({
   );
   const details = [
     inLine(type === 'pickup' && typeLabels().pickup, address),
-    inLine(clientName !== title && clientName, reference, clientPhone),
+    inLine(clientBesideTitle(task), reference, clientPhone),
   ];
   return (
     <PressArea

@@ -1,5 +1,6 @@
 // The search of every day: a box with its results, over the whole of a phone and near the top of a desk.
 import { MAX_SEARCH_LENGTH, t, type Task } from '@vanward/shared';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,7 @@ import { usePanelWidth } from '../../theme/textScale';
 import { radius, shadows, space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { comboboxProps } from '../forms/SuggestionList';
-import { Button, Divider, SearchField } from '../ui';
+import { Button, Divider, IconButton, SearchField } from '../ui';
 import ModalLayer from '../ui/overlays/ModalLayer';
 import { useAfterDismissal } from '../ui/overlays/useAfterDismissal';
 import { searchLabel } from './searchContext';
@@ -45,6 +46,7 @@ export default function SearchSheet({
   );
 
   const close = () => onClose(text);
+  const closing = { label: t('Close', { context: 'verb' }), onPress: close };
   const openTask = (task: Task) =>
     dismissThen(() => {
       close();
@@ -95,7 +97,10 @@ export default function SearchSheet({
               ],
         ]}
       >
-        <View style={styles.bar}>
+        <View
+          style={[styles.bar, wide ? styles.closeAtEnd : styles.closeAtStart]}
+        >
+          {!wide && <IconButton icon={ArrowLeft} {...closing} />}
           <View style={styles.field}>
             <SearchField
               {...comboboxProps(id, tasks.length > 0, activeIndex)}
@@ -113,11 +118,7 @@ export default function SearchSheet({
               onKeyPress={handleKeyPress}
             />
           </View>
-          <Button
-            variant="plain"
-            label={t('Close', { context: 'verb' })}
-            onPress={close}
-          />
+          {wide && <Button variant="plain" {...closing} />}
         </View>
         <Divider />
         <SearchResults
@@ -147,7 +148,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     padding: space.m,
-    paddingRight: space.xs,
   },
+  closeAtStart: { paddingLeft: space.xs },
+  closeAtEnd: { paddingRight: space.xs },
   field: { flex: 1 },
 });

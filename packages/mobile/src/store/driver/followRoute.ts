@@ -6,7 +6,12 @@ import { changesReceived } from '../events';
 import { selectDocuments, selectSyncedAt } from '../live/liveSelectors';
 import { pollNow } from '../live/polling';
 import { serverNow } from '../serverNow';
-import { routeChanged } from '../shift/shiftSlice';
+import {
+  changesRead,
+  hasExpired,
+  routeChanged,
+  selectUnreadChanges,
+} from '../shift/shiftSlice';
 import type { RootState } from '../types';
 import { shiftTicked } from './driverEvents';
 import {
@@ -72,6 +77,15 @@ export function followRoute(session: DriverSession) {
     ];
     if (changes.length > 0)
       dispatch(routeChanged({ changes, heardAt: serverNow(getState()) }));
+  });
+
+  // A driver who is back from days away must not be told of last week.
+  onEvent(changesReceived, () => {
+    const nowMs = serverNow(getState());
+    const expired = selectUnreadChanges(getState()).filter(change =>
+      hasExpired(change, nowMs)
+    );
+    if (expired.length > 0) dispatch(changesRead(expired));
   });
 
   // In the foreground, the held poll is already listening.

@@ -44,6 +44,9 @@ declare module '../types' {
 /** By then its stop has left the driver's three days. */
 const CHANGE_EXPIRES_MS = 4 * DAY_MS;
 
+export const hasExpired = ({ heardAt }: UnreadChange, nowMs: number) =>
+  nowMs - heardAt >= CHANGE_EXPIRES_MS;
+
 const initialState: ShiftState = {
   permission: null,
   batteryExplained: false,
@@ -91,8 +94,7 @@ export const shiftSlice = createSlice({
         changes.map(change => [change.key, { ...change, heardAt }])
       );
       const earlier = snapshot(state).unreadChanges.filter(
-        change =>
-          !fresh.has(change.key) && heardAt - change.heardAt < CHANGE_EXPIRES_MS
+        change => !fresh.has(change.key) && !hasExpired(change, heardAt)
       );
       state.unreadChanges = [...earlier, ...fresh.values()];
     },

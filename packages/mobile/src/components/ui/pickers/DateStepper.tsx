@@ -24,6 +24,9 @@ interface DateStepperProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Any larger, and a day's name would wrap until the raised sheet covered it. */
+const GROWTH_OVER_MAP = 1.2;
+
 const steps = () => ({
   day: { days: 1, previous: t('Previous day'), next: t('Next day') },
   week: { days: 7, previous: t('Previous week'), next: t('Next week') },
@@ -68,7 +71,7 @@ export default function DateStepper({
           variant="row"
           weight={600}
           centred
-          maxFontSizeMultiplier={TIGHT_GROWTH}
+          maxFontSizeMultiplier={floating ? GROWTH_OVER_MAP : TIGHT_GROWTH}
         >
           {title}
         </AppText>

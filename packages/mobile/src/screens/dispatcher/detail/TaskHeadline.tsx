@@ -62,7 +62,7 @@ export default function TaskHeadline({ task }: TaskHeadlineProps) {
             label={describeToldSlot(task.toldSlot, timezone)}
           />
         )}
-        {visit && <PunctualityBadge visit={visit} />}
+        {visit && !visit.mistakeReason && <PunctualityBadge visit={visit} />}
       </View>
     </View>
   );

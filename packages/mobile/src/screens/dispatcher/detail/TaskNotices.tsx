@@ -3,7 +3,7 @@ import {
   describeFailReason,
   describeNobody,
   t,
-  type Task,
+  type TaskDetail,
   type TaskFlag,
 } from '@vanward/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -15,7 +15,7 @@ import { Banner } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 
 interface TaskNoticesProps {
-  task: Task;
+  task: TaskDetail;
 }
 
 const skipAdvice = () =>
@@ -71,6 +71,14 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
       ? { label: words.action, onPress: () => openSheet('retry', [task]) }
       : undefined;
 
+  function explain(flag: TaskFlag) {
+    const facts = explainFlag(flag, task, currency) ?? flagAdvice()[flag];
+    const reason =
+      flag === 'mistake' &&
+      task.visits.find(visit => visit.mistakeReason)?.mistakeReason;
+    return reason ? `${t('“{text}”', { text: reason })}\n${facts}` : facts;
+  }
+
   return (
     <>
       {task.flags.map(flag => (
@@ -78,7 +86,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
           key={flag}
           tone="progress"
           message={describeFlag(flag)}
-          detail={explainFlag(flag, task, currency) ?? flagAdvice()[flag]}
+          detail={explain(flag)}
           action={
             flag === 'items_short' || flag === 'mistake' ? retry : undefined
           }

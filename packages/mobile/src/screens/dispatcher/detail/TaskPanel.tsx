@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from '@vanward/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TaskMenu from '../../../components/tasks/TaskMenu';
-import { Button } from '../../../components/ui';
+import { Button, IconButton } from '../../../components/ui';
 import { typeLabels } from '../../../helpers/words/taskTypes';
+import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import AbsentTask from './AbsentTask';
 import SidePanel, {
@@ -23,9 +24,10 @@ export default function TaskPanel({
   ...panel
 }: TaskPanelProps) {
   const navigation = useNavigation<DispatcherNavigation>();
+  const EditButton = useWide() ? Button : IconButton;
   const actions = task && (
     <>
-      <Button
+      <EditButton
         variant="tinted"
         icon={Pencil}
         label={t('Edit')}

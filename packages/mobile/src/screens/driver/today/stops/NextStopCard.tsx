@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, AppText, PressArea } from '../../../../components/ui';
+import { clientBesideTitle } from '../../../../helpers/words/clientBesideTitle';
 import { typeLabels } from '../../../../helpers/words/taskTypes';
 import { STATE_TONES } from '../../../../theme/stateTones';
 import { radius, space, TIGHT_GROWTH } from '../../../../theme/tokens';
@@ -28,7 +29,7 @@ export default function NextStopCard({
   children,
 }: NextStopCardProps) {
   const { task } = stop;
-  const { clientName } = task;
+  const clientName = clientBesideTitle(task);
   const { colours } = useTheme();
   const active = isActive(task.state);
 
@@ -65,7 +66,7 @@ export default function NextStopCard({
           <AppText variant="lead" weight={400} numberOfLines={2}>
             {task.address}
           </AppText>
-          {!!clientName && !task.title.includes(clientName) && (
+          {!!clientName && (
             <AppText tone="neutral" numberOfLines={2}>
               {clientName}
             </AppText>
