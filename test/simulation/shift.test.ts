@@ -1,11 +1,12 @@
 // Location, alerts, downloads and diagnostics during a shift, against the real server.
-import { HOUR_MS, MINUTE_MS } from '@vanward/shared';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vanward/shared';
 import { expect, test } from 'vitest';
 import { foregroundChanged } from '../../packages/mobile/src/store/connectionSlice';
 import {
   screenFailed,
   sessionEnded,
 } from '../../packages/mobile/src/store/events';
+import { pollNow } from '../../packages/mobile/src/store/live/polling';
 import { selectStrandedPointCount } from '../../packages/mobile/src/store/outbox/outboxSelectors';
 import { takeStep } from '../../packages/mobile/src/store/outbox/taps';
 import {
@@ -114,6 +115,17 @@ test('sampling pauses after two hours without work, and resumes in the backgroun
     { title: 'Your route changed', body: 'Added: Yeast' },
   ]);
   expect(await keeps()).toBe(true);
+});
+
+test('an unread change expires after four days, though no newer one arrives', async () => {
+  const { launch, firm, driver, time } = await newPhone();
+  const app = await launch();
+  const unreadCount = () => app.getState().shift.unreadChanges.length;
+  await firm.addTask({ driverId: driver.id });
+  await expect.poll(unreadCount).toBe(1);
+  time.pass(4 * DAY_MS + HOUR_MS);
+  await app.dispatch(pollNow());
+  await expect.poll(unreadCount).toBe(0);
 });
 
 test('a phone that sleeps once sampling pauses tells the driver and dispatch first', async () => {
