@@ -1,12 +1,14 @@
 // Location, alerts, downloads and diagnostics during a shift, against the real server.
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@vanward/shared';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { foregroundChanged } from '../../packages/mobile/src/store/connectionSlice';
+import { startDriverSession } from '../../packages/mobile/src/store/driver/startDriverSession';
 import {
   screenFailed,
   sessionEnded,
 } from '../../packages/mobile/src/store/events';
-import { pollNow } from '../../packages/mobile/src/store/live/polling';
+import { startPolling } from '../../packages/mobile/src/store/live/polling';
+import { openStore } from '../../packages/mobile/src/store/openStore';
 import { selectStrandedPointCount } from '../../packages/mobile/src/store/outbox/outboxSelectors';
 import { takeStep } from '../../packages/mobile/src/store/outbox/taps';
 import {
@@ -14,7 +16,7 @@ import {
   windDown,
 } from '../../packages/mobile/src/store/shift/shiftThunks';
 import { eachPhone } from './support/eachPhone';
-import { createHardware } from './support/memoryDevice';
+import { bootDevice, createHardware } from './support/memoryDevice';
 import { drawPicture } from '../support/pictures';
 import { poll } from '../support/work';
 
@@ -122,10 +124,30 @@ test('an unread change expires after four days, though no newer one arrives', as
   const app = await launch();
   const unreadCount = () => app.getState().shift.unreadChanges.length;
   await firm.addTask({ driverId: driver.id });
-  await expect.poll(unreadCount).toBe(1);
+  await app.poll();
+  expect(unreadCount()).toBe(1);
   time.pass(4 * DAY_MS + HOUR_MS);
-  await app.dispatch(pollNow());
-  await expect.poll(unreadCount).toBe(0);
+  await app.poll();
+  expect(unreadCount()).toBe(0);
+});
+
+test('what changed while the app was closed is told, though the poll is ready before the driver’s screens', async () => {
+  const { launch, firm, driver, hardware, network } = await newPhone();
+  (await launch()).crash();
+  await firm.addTask({ driverId: driver.id, title: 'Yeast' });
+  const { dispatch, getState } = await openStore(
+    bootDevice(hardware, network.url).device
+  );
+  onTestFinished(() => void dispatch(sessionEnded({ byServer: false })));
+  const call = dispatch((_dispatch, _getState, { http }) =>
+    vi.spyOn(http, 'call')
+  );
+  onTestFinished(dispatch(startPolling()));
+  await Promise.all(call.mock.results.map(({ value }) => value));
+  await dispatch(startDriverSession());
+  await expect
+    .poll(() => getState().shift.unreadChanges)
+    .toMatchObject([{ text: 'Added: Yeast' }]);
 });
 
 test('a phone that sleeps once sampling pauses tells the driver and dispatch first', async () => {

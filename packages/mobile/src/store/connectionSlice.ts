@@ -8,6 +8,8 @@ export interface ConnectionState {
   /** Why the server will not give the days that are wanted. */
   refusal: string | null;
   foreground: boolean;
+  /** A driver's session has begun to note changes to their route. */
+  followsRoute: boolean;
   /** The server's clock less the device's. */
   clockOffsetMs: number;
 }
@@ -22,6 +24,7 @@ const initialState: ConnectionState = {
   offline: false,
   refusal: null,
   foreground: true,
+  followsRoute: false,
   clockOffsetMs: 0,
 };
 
@@ -38,6 +41,9 @@ export const connectionSlice = createSlice({
     },
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.foreground = payload;
+    },
+    routeFollowed(state) {
+      state.followsRoute = true;
     },
     // The server read its clock at some moment during the call, so a slow answer cannot spoil a good offset.
     clockRead(state, { payload }: PayloadAction<ClockReading>) {
@@ -64,8 +70,13 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { connectionLost, pollRefused, foregroundChanged, clockRead } =
-  connectionSlice.actions;
+export const {
+  connectionLost,
+  pollRefused,
+  foregroundChanged,
+  routeFollowed,
+  clockRead,
+} = connectionSlice.actions;
 export const {
   selectOffline,
   selectPollRefusal,

@@ -1,7 +1,7 @@
 // Hears of changes to the route, in the background too, and notes what they were.
 import { accountApi, dateIn } from '@vanward/shared';
 import type { PushChannel } from '../../device/types';
-import { selectForeground } from '../connectionSlice';
+import { routeFollowed, selectForeground } from '../connectionSlice';
 import { changesReceived } from '../events';
 import { selectDocuments, selectSyncedAt } from '../live/liveSelectors';
 import { pollNow } from '../live/polling';
@@ -87,6 +87,8 @@ export function followRoute(session: DriverSession) {
     );
     if (expired.length > 0) dispatch(changesRead(expired));
   });
+
+  dispatch(routeFollowed());
 
   // In the foreground, the held poll is already listening.
   const catchUp = () =>

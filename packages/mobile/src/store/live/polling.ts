@@ -8,6 +8,7 @@ import {
   clockRead,
   connectionLost,
   pollRefused,
+  routeFollowed,
   selectForeground,
   selectOffline,
 } from '../connectionSlice';
@@ -16,6 +17,7 @@ import { serverNow } from '../serverNow';
 import { selectMember, selectOrganisation } from '../session/sessionSlice';
 import { refreshAccount } from '../session/sessionThunks';
 import type { AppDispatch, AppThunk, RootState, StoreParts } from '../types';
+import { selectSyncedAt } from './liveSelectors';
 import { ownerChanged } from './liveSlice';
 
 type Listener = ListenerEffectAPI<RootState, AppDispatch, StoreParts>;
@@ -101,12 +103,19 @@ async function pollUntilCancelled(listener: Listener, range: DateRange | null) {
   }
 }
 
+/** An earlier answer would replace a driver's stored route with no word of what changed while the app was closed. */
+const selectTooEarly = (state: RootState) =>
+  selectMember(state)?.role === 'driver' &&
+  selectSyncedAt(state) !== null &&
+  !state.connection.followsRoute;
+
 const RESTART_ON = [selectOwner, selectForeground];
 
 export const startPolling =
   (): AppThunk<() => void> =>
   (dispatch, getState, { listen }) => {
     let range: DateRange | null = null;
+    let tooEarly = false;
     // Today is already being read when the first screen asks for it.
     const wantsOtherDays = ({ live }: RootState, before: RootState) =>
       live.wantedRange !== before.live.wantedRange &&
@@ -114,6 +123,7 @@ export const startPolling =
     const stop = listen({
       predicate: (action, state, before) =>
         reloadRequested.match(action) ||
+        (tooEarly && routeFollowed.match(action)) ||
         wantsOtherDays(state, before) ||
         RESTART_ON.some(select => select(state) !== select(before)),
       async effect(_, listener) {
@@ -121,7 +131,8 @@ export const startPolling =
         const owner = selectOwner(getState());
         if (owner !== getState().live.owner) dispatch(ownerChanged(owner));
         range = rangeToPoll(getState());
-        if (owner && selectForeground(getState()))
+        tooEarly = selectTooEarly(getState());
+        if (owner && !tooEarly && selectForeground(getState()))
           await pollUntilCancelled(listener, range);
       },
     });

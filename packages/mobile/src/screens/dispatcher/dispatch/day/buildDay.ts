@@ -86,10 +86,13 @@ function withPairsTogether(tasks: Task[]) {
   return [...new Set(jobs)];
 }
 
+const openFirst = (a: Task, b: Task) =>
+  Number(isOpen(b.state)) - Number(isOpen(a.state));
+
 const unassignedGroup = (tasks: readonly Task[]): Group => ({
   driverId: null,
   driver: null,
-  tasks: withPairsTogether([...tasks].sort(byEntry)),
+  tasks: withPairsTogether([...tasks].sort(byEntry)).sort(openFirst),
   arrivals: new Map(),
   reloadsAndBreak: [],
   brokenLimits: [],

@@ -1,5 +1,5 @@
 // The head of a group: whose it is, how they are getting on, and what can be done with their route.
-import { formatCount, t } from '@vanward/shared';
+import { formatCount, isOpen, t } from '@vanward/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type KeyboardEvent } from 'react';
@@ -71,7 +71,13 @@ export default memo(function GroupHeader({
               >
                 {driverName(driver)}
               </AppText>
-              {!driver && <Badge label={formatCount(tasks.length)} />}
+              {!driver && (
+                <Badge
+                  label={formatCount(
+                    tasks.filter(({ state }) => isOpen(state)).length
+                  )}
+                />
+              )}
               {group.off && (
                 <Badge
                   label={t('Day off')}

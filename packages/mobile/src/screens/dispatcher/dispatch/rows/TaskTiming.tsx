@@ -1,5 +1,7 @@
 // A row's state or arrival time, above its window or how late it will be.
 import {
+  dateIn,
+  formatDate,
   formatDue,
   formatDuration,
   formatTime,
@@ -23,6 +25,9 @@ export interface TaskTimingProps {
 function noteFor(task: Task, arrival: string | null, timezone: string) {
   if (task.state === 'unassigned' || task.state === 'assigned')
     return formatDue(task, timezone);
+  const day = dateIn(task.stateAt, timezone);
+  if (task.state === 'cancelled' && day !== task.date)
+    return formatDate(day, 'short');
   return arrival
     ? t('Due {time}', { time: arrival, context: 'expected arrival' })
     : formatTime(task.stateAt, timezone);
