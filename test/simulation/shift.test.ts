@@ -133,7 +133,12 @@ test('an unread change expires after four days, though no newer one arrives', as
 
 test('what changed while the app was closed is told, though the poll is ready before the driver’s screens', async () => {
   const { launch, firm, driver, hardware, network } = await newPhone();
-  (await launch()).crash();
+  const earlier = await launch();
+  // Only the polling loop marks the stored route as this driver's.
+  const stopPolling = earlier.dispatch(startPolling());
+  stopPolling();
+  await earlier.poll();
+  earlier.crash();
   await firm.addTask({ driverId: driver.id, title: 'Yeast' });
   const { dispatch, getState } = await openStore(
     bootDevice(hardware, network.url).device
