@@ -128,8 +128,6 @@ export const boardSlice = createSlice({
 export const boardActions = boardSlice.actions;
 
 const selectPending = ({ board = initialState }: RootState) => board.pending;
-export const selectIsPending = (state: RootState, id: string) =>
-  selectPending(state).some(pending => pending.id === id);
 export const selectUndoStep = (
   { board = initialState }: RootState,
   id: string
