@@ -66,7 +66,9 @@ test('the figures follow the days and the driver, and the table sorts and pages'
 
   const chart = page.getByRole('slider', { name: 'Driving time by day' });
   await chart.hover({ position: { x: 53, y: 60 } });
-  await expect(chart).toContainText(`—${formatDate(addDays(today, -6))}`);
+  await expect(chart).toContainText(
+    `—${formatDate(addDays(today, -6), 'mediumWithYear')}`
+  );
   await card('Failed').hover();
   await expect(chart).toHaveAttribute(
     'aria-valuetext',

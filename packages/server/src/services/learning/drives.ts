@@ -22,6 +22,7 @@ import {
 import { alias } from 'drizzle-orm/pg-core';
 import type { ServerContext } from '../../context';
 import { rowWriter } from '../../db/bulk';
+import { changeOrg } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { drives, members, routes, visits } from '../../db/schema';
 import { IN_ONE_GO_S } from '../visits/doorTime';
@@ -131,7 +132,7 @@ function secondsDriven(
 
 /** A Complete that was tapped only at the next door counts that drive as time at its own. */
 async function discountLateComplete(
-  db: Queryable,
+  context: ServerContext,
   { visit, previous }: NewVisit,
   mapSeconds: number
 ) {
@@ -141,28 +142,32 @@ async function discountLateComplete(
     betweenMs < IN_ONE_GO_S * 1000 &&
     mapSeconds * FASTEST_PACE > IN_ONE_GO_S
   )
-    await db
-      .update(visits)
-      .set({ doorSeconds: null })
-      .where(
-        and(
-          eq(visits.orgId, visit.orgId),
-          eq(visits.taskId, previous.taskId),
-          eq(visits.number, previous.number)
+    // Other changes rewrite whole visits, so this one too must hold the firm's lock.
+    await changeOrg(context, visit.orgId, ({ tx }) =>
+      tx
+        .update(visits)
+        .set({ doorSeconds: null })
+        .where(
+          and(
+            eq(visits.orgId, visit.orgId),
+            eq(visits.taskId, previous.taskId),
+            eq(visits.number, previous.number)
+          )
         )
-      );
+    );
 }
 
 async function measureDrive(
-  { db, roads }: ServerContext,
+  context: ServerContext,
   timezone: string,
   found: NewVisit
 ): Promise<typeof drives.$inferSelect> {
   const { visit, vehicle } = found;
   const origin = originOf(found);
-  const trip = origin && (await roads.route([origin.place, visit], vehicle));
+  const trip =
+    origin && (await context.roads.route([origin.place, visit], vehicle));
   const mapSeconds = trip?.offRoad.length === 0 ? trip.durationS : 0;
-  await discountLateComplete(db, found, mapSeconds);
+  await discountLateComplete(context, found, mapSeconds);
   const seconds = origin && secondsDriven(visit, origin.leftMs, mapSeconds);
   const halfwayMs = Number(visit.arrivedAt) - (seconds ?? 0) * 500;
   return {
@@ -197,6 +202,8 @@ export async function recordDrives(
     const rows = [];
     for (const visit of found)
       rows.push(await measureDrive(context, timezone, visit));
+    // Two rounds may overlap, and would deadlock if they wrote in different orders.
+    rows.sort((a, b) => +a.at - +b.at || a.taskId.localeCompare(b.taskId));
     await writeDrives(db, rows);
     isMore = found.length === AT_A_TIME;
     await turns.giveWay(orgId);
