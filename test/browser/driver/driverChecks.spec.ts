@@ -299,7 +299,8 @@ test('check 11: a second task cannot be started, even offline', async ({
 
   await page.setViewportSize({ width: 360, height: 740 });
   await doubleText(page);
-  await expect(page.getByText('Off shift')).toHaveCSS('font-size', '28px');
+  // What floats over the map grows less, so that the next stop stays in view.
+  await expect(page.getByText('Off shift')).toHaveCSS('font-size', '19.6px');
   for (const words of ['Off shift', MESSAGES.offline(), 'Apples', 'Arrived'])
     await expect(page.getByText(words, { exact: true })).toBeInViewport({
       ratio: 1,
