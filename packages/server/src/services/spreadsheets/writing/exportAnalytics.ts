@@ -1,5 +1,4 @@
 // Each day's figures as CSV, in the organisation's unit. Where nothing was measured, the cell is empty.
-/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import {
   inUnit,
   type AnalyticsFilter,

@@ -1,5 +1,4 @@
 // What happened at the door, as columns of an export.
-/* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import {
   describeOutcome,
   paymentLabels,
