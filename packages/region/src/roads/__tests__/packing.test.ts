@@ -3,14 +3,12 @@ import { expect, test } from 'vitest';
 import { ArcFigures } from '../ArcFigures';
 import { PackedInts } from '../PackedInts';
 
-const runOfOneSize = fc
-  .nat(31)
-  .chain(bits =>
-    fc.array(fc.integer({ min: -3, max: 2 ** bits - 2 }), {
-      minLength: 20,
-      maxLength: 70,
-    })
-  );
+const runOfOneSize = fc.nat(31).chain(bits =>
+  fc.array(fc.integer({ min: -3, max: 2 ** bits - 2 }), {
+    minLength: 20,
+    maxLength: 70,
+  })
+);
 
 test('packed numbers of every size read back as they were added', () => {
   const property = fc.property(fc.array(runOfOneSize), runs => {
