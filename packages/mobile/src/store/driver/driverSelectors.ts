@@ -157,11 +157,14 @@ export const selectOtherHalves = createSelector(
   otherHalves<Task>
 );
 
-export const selectMissingAtDoor = (state: RootState, task: Task) =>
-  missingAtDoor(
+export function selectMissingAtDoor(state: RootState, task: Task) {
+  const others = selectMyTasks(state).filter(({ id }) => id !== task.id);
+  return missingAtDoor(
     task,
-    selectMyTasks(state).find(({ id }) => id === task.pickupId)
+    others.find(({ id }) => id === task.pickupId),
+    others.filter(({ pickupId }) => pickupId === task.pickupId)
   );
+}
 
 /** Open work that is not for a later day. */
 export const dueTasks = (tasks: Task[], today: string) =>

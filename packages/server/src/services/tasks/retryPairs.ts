@@ -5,10 +5,10 @@ import {
   isMistake,
   isOpen,
   isSameValue,
+  leftAboard,
   remainderOf,
   restOf,
   routeKey,
-  type Item,
 } from '@vanward/shared';
 import { and, eq, gte } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
@@ -67,12 +67,7 @@ async function loadDrops({ tx, orgId }: OrgChange, pickup: TaskRow) {
 
 /** The part of a drop's items that its pickup collected and no drop has yet delivered. */
 function itemsAboard(pickup: TaskRow, drop: TaskRow, drops: TaskRow[]) {
-  const aboard = drops
-    .filter(isDelivered)
-    .reduce<Item[]>(
-      (left, { outcome, items }) => remainderOf(left, outcome?.items ?? items),
-      pickup.outcome?.items ?? []
-    );
+  const aboard = leftAboard(pickup.outcome?.items ?? [], drops);
   const listed = drop.items.filter(({ id }) =>
     pickup.items.some(item => item.id === id)
   );

@@ -62,4 +62,8 @@ test('a drop lacks what its pickup did not collect, until it is loaded or no lon
     missingAtDoor({ ...drop, items: pickup.outcome.items }, pickup)
   ).toEqual([]);
   expect(missingAtDoor(drop, { ...pickup, outcome: null })).toEqual([]);
+
+  const rest = task('rest', { items: [{ ...roses, quantity: 1 }] });
+  const delivered = { ...drop, ...pickup, flags: [] };
+  expect(missingAtDoor(rest, pickup, [delivered])).toEqual(rest.items);
 });

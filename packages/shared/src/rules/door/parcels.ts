@@ -3,6 +3,7 @@ import type { Item, ItemCount } from '../../api/work/items';
 import type { Task } from '../../api/work/tasks';
 import { t } from '../../i18n/translate';
 import { routeKey } from '../routeSteps';
+import { isDelivered } from './mistakes';
 import { shortHash } from './shortHash';
 
 export type Consignment = Pick<
@@ -102,17 +103,29 @@ export function missingFromVan(task: Loadable) {
   return counts ? remainderOf(parcelsOf(task), counts) : [];
 }
 
+type Drop = Pick<Task, 'state' | 'flags' | 'items' | 'outcome'>;
+
+/** What a pickup collected that none of its drops has delivered. */
+export const leftAboard = (collected: Item[], drops: Drop[]) =>
+  drops
+    .filter(isDelivered)
+    .reduce(
+      (left, { outcome, items }) => remainderOf(left, outcome?.items ?? items),
+      collected
+    );
+
 /** What a driver cannot hand over, as it was never picked up or loaded. */
 export function missingAtDoor(
   task: Loadable,
-  pickup?: Pick<Task, 'state' | 'outcome'>
+  pickup?: Pick<Task, 'state' | 'outcome'>,
+  otherDrops: Drop[] = []
 ) {
   const collected = pickup?.state === 'completed' && pickup.outcome?.items;
   if (!collected || loadedCounts(task)) return missingFromVan(task);
   const counted = task.items.filter(item =>
     collected.some(({ id }) => id === item.id)
   );
-  return remainderOf(counted, collected);
+  return remainderOf(counted, leftAboard(collected, otherDrops));
 }
 
 /** What was loaded for a task, as it stands for its next try `id`. */
