@@ -25,6 +25,7 @@ export const organisation: Organisation = {
   mailTrackingLinks: false,
   phone: null,
   logoStorageKey: null,
+  hasClients: false,
   slotMin: 120,
   tellRunningLate: false,
   tellDone: false,

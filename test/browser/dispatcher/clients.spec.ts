@@ -26,7 +26,8 @@ test('a regular is entered once, and their work follows by itself', async ({
   const choose = (name: string | RegExp) =>
     page.getByRole('menuitem', { name }).click();
 
-  await openTab(page, 'Clients');
+  await press(page, 'Actions for the day');
+  await choose('Clients and standing orders');
   await press(page, 'Import clients');
   await chooseFile(page, 'Choose a file', {
     name: 'clients.csv',

@@ -21,6 +21,7 @@ test('the slot pressed last is booked, though an answer was lost, and one that h
 
   await page.goto(`/tasks/new?clientId=${client.id}`);
   await expect(page.getByLabel('Duration')).toHaveAttribute('placeholder', '5');
+  await press(page, /^Planning/);
   await press(page, 'Find a slot');
   const cheapest = page
     .getByRole('button', { name: /08:00–10:00, \+0 min/ })
@@ -57,4 +58,9 @@ test('the slot pressed last is booked, though an answer was lost, and one that h
       windowStart: instantAt(date, '10:00', firm.organisation.timezone),
     },
   ]);
+
+  await press(page, 'New task');
+  await expect(
+    page.getByRole('button', { name: 'Find a slot', exact: true })
+  ).toBeVisible();
 });

@@ -1,4 +1,5 @@
 // A new firm's way to its first optimised route.
+import { addClient } from '../../support/clients';
 import { makeFirm, signedIn, uniqueEmail } from '../../support/firm';
 import { dragOnto, expectStops, groupHeader, taskRow } from '../support/board';
 import { expect, press, test } from '../support/fixtures';
@@ -37,4 +38,26 @@ test('one person is led to an optimised route, which waits for the invited drive
   const driver = await signedIn(server, email);
   expect((await driver.get('/changes')).body.tasks).toHaveLength(3);
   await expect(van).toContainText('Off shift');
+
+  await test.step('an extra is met only once the firm uses it', async () => {
+    await press(van, 'Actions for New van’s route');
+    const items = page.getByRole('menuitem');
+    await expect(items.first()).toHaveText('Select the open tasks');
+    await expect(items.getByText('Hand over')).toBeHidden();
+    await items.getByText('Add a task').click();
+    const extras = [
+      page.getByRole('tab', { name: 'Clients' }),
+      page.getByRole('button', { name: 'Find a slot', exact: true }),
+      page.getByRole('switch', { name: 'Lock to this driver' }),
+      page.getByLabel('Load', { exact: true }),
+    ];
+    await expect(page.getByLabel('Title')).toBeVisible();
+    for (const extra of extras) await expect(extra).toBeHidden();
+
+    await addClient(firm);
+    await page.getByRole('radio', { name: 'Service' }).click();
+    const { id } = await firm.addMember('driver');
+    await firm.admin.patch(`/members/${id}`, { capacity: 40 }).expect(200);
+    for (const extra of extras) await expect(extra).toBeVisible();
+  });
 });

@@ -74,7 +74,12 @@ const Tab = createBottomTabNavigator<DispatcherTabParams>();
 const frame = roleFrame([
   { screen: 'Dispatch', label: () => t('Dispatch'), icon: MapIcon },
   { screen: 'Calendar', label: () => t('Calendar'), icon: CalendarDays },
-  { screen: 'Clients', label: () => t('Clients'), icon: BookUser },
+  {
+    screen: 'Clients',
+    label: () => t('Clients'),
+    icon: BookUser,
+    extra: 'clients',
+  },
   { screen: 'Analytics', label: () => t('Analytics'), icon: ChartColumn },
   { screen: 'Team', label: () => t('Team'), icon: Users },
   { screen: 'Settings', label: () => t('Settings'), icon: Settings },

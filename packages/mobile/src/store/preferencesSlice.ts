@@ -9,6 +9,7 @@ export interface PreferencesState {
   timeline: 'hidden' | 'usual' | 'tall';
   /** The firm's usual one, kept for days that are still too empty to show it. */
   taskType?: TaskType;
+  hasBookedSlot?: boolean;
 }
 
 const initialState: PreferencesState = { theme: 'system', timeline: 'usual' };
@@ -29,6 +30,9 @@ export const preferencesSlice = createSlice({
     usualTypeSeen(state, { payload }: PayloadAction<TaskType>) {
       state.taskType = payload;
     },
+    slotBooked(state) {
+      state.hasBookedSlot = true;
+    },
   },
   selectors: {
     selectUsualType: state => state.taskType,
@@ -37,7 +41,7 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { themeChosen, timelineSized, usualTypeSeen } =
+export const { slotBooked, themeChosen, timelineSized, usualTypeSeen } =
   preferencesSlice.actions;
 export const { selectThemePreference, selectTimelineSize, selectUsualType } =
   preferencesSlice.selectors;

@@ -2,6 +2,8 @@
 export { default as FailureBanner } from './FailureBanner';
 export { default as FieldFrame } from './FieldFrame';
 export { default as FieldRow } from './FieldRow';
+export { default as FoldedSection } from './FoldedSection';
+export { default as FormSection } from './FormSection';
 export { default as MoneyField } from './MoneyField';
 export { default as NumberField } from './NumberField';
 export { default as PasswordField } from './PasswordField';

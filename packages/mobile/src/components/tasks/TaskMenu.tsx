@@ -4,6 +4,7 @@ import { t, type Task } from '@vanward/shared';
 import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { useInUse } from '../../hooks/useInUse';
 import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
 import { MenuButton, type MenuItem } from '../ui';
 import { useTaskActions } from './taskActions';
@@ -18,8 +19,9 @@ interface TaskMenuProps {
 export default function TaskMenu({ tasks, changesOnly }: TaskMenuProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const actions = useTaskActions();
+  const hasFleet = useInUse('fleet');
   const only = tasks.length === 1 ? tasks[0] : undefined;
-  const items: MenuItem[] = changeItems(tasks, only, actions)
+  const items: MenuItem[] = changeItems(tasks, only, actions, hasFleet)
     .filter(item => item !== false)
     .map(item => ({ ...item, disabled: actions.offline }));
   if (only)

@@ -71,7 +71,8 @@ export const labelsItem = (
 export function changeItems(
   tasks: readonly Task[],
   only: Task | undefined,
-  actions: TaskActions
+  actions: TaskActions,
+  hasFleet: boolean
 ): (MenuItem | false)[] {
   const { openSheet } = actions;
   const open = tasks.filter(task => isOpen(task.state));
@@ -88,11 +89,12 @@ export function changeItems(
       icon: UserRound,
       onPress: () => openSheet('assign', open),
     },
-    onlyOpen && {
-      label: t('Best driver'),
-      icon: UserRoundSearch,
-      onPress: () => openSheet('bestDriver', open),
-    },
+    onlyOpen &&
+      hasFleet && {
+        label: t('Best driver'),
+        icon: UserRoundSearch,
+        onPress: () => openSheet('bestDriver', open),
+      },
     !!first?.driverId &&
       waiting.every(task => task.driverId === first.driverId) && {
         label: t('Move within the route…'),
@@ -119,7 +121,8 @@ export function changeItems(
         onPress: () => openSheet('repeat', tasks),
       },
     onlyOpen &&
-      !!only.driverId && {
+      !!only.driverId &&
+      (hasFleet || only.locked) && {
         label: only.locked ? t('Unlock') : t('Lock to this driver'),
         icon: only.locked ? LockOpen : Lock,
         onPress: () => actions.toggleLock(only),

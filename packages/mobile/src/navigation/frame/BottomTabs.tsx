@@ -6,6 +6,7 @@ import { useWide } from '../../hooks/useWide';
 import { space, TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import DestinationLink, { type Destination } from './DestinationLink';
+import { useOffered } from './useOffered';
 
 interface BottomTabsProps extends BottomTabBarProps {
   destinations: readonly Destination[];
@@ -22,6 +23,8 @@ export default function BottomTabs({
 }: BottomTabsProps) {
   const { colours } = useTheme();
   const { width } = useWindowDimensions();
+  const current = state.routes[state.index]?.name;
+  const offered = useOffered(destinations, current);
   if (useWide()) return null;
   return (
     <View
@@ -36,13 +39,13 @@ export default function BottomTabs({
         },
       ]}
     >
-      {destinations.map(({ screen, label, icon }) => (
+      {offered.map(({ screen, label, icon }) => (
         <DestinationLink
           key={screen}
           label={label()}
           icon={icon}
-          current={screen === state.routes[state.index]?.name}
-          width={Math.min(width / destinations.length, WIDEST_TAB)}
+          current={screen === current}
+          width={Math.min(width / offered.length, WIDEST_TAB)}
           onPress={() =>
             navigation.navigate(screen, undefined, { merge: true })
           }

@@ -7,6 +7,7 @@ import {
   PressArea,
   type IconShape,
 } from '../../components/ui';
+import type { Extra } from '../../hooks/useInUse';
 import { radius } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -14,6 +15,7 @@ export interface Destination {
   screen: string;
   label: Words;
   icon: IconShape;
+  extra?: Extra;
 }
 
 interface DestinationLinkProps {

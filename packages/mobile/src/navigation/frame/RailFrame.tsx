@@ -14,6 +14,7 @@ import { usePanelWidth } from '../../theme/textScale';
 import { space } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import DestinationLink, { type Destination } from './DestinationLink';
+import { useOffered } from './useOffered';
 
 interface RailFrameProps {
   destinations: readonly Destination[];
@@ -39,6 +40,7 @@ export default function RailFrame({
   const wide = useWide();
   const linkWidth = usePanelWidth(LINK_WIDTH);
   const openSearch = useOpenSearch();
+  const offered = useOffered(destinations, current);
   useLocaleHold(covered);
   return (
     <GestureHandlerRootView
@@ -75,7 +77,7 @@ export default function RailFrame({
             aria-label={t('Screens')}
             contentContainerStyle={styles.links}
           >
-            {destinations.map(({ screen, label, icon }, index) => (
+            {offered.map(({ screen, label, icon }, index) => (
               <DestinationLink
                 key={screen}
                 label={label()}
@@ -83,7 +85,7 @@ export default function RailFrame({
                 current={screen === current}
                 width={linkWidth}
                 onPress={() => onChoose(screen)}
-                style={index === destinations.length - 1 && styles.last}
+                style={index === offered.length - 1 && styles.last}
               />
             ))}
           </ScrollView>

@@ -18,6 +18,7 @@ const USUAL_UNITS = {
   phone: null,
   locale: null,
   logoStorageKey: null,
+  hasClients: false,
   slotMin: 120,
   tellRunningLate: false,
   tellDone: false,

@@ -21,6 +21,7 @@ import {
   writeClients,
   type ClientRow,
 } from '../rows/clientRows';
+import { saveOrganisation } from '../rows/organisationRows';
 import { checkDrivers } from '../tasks/checks';
 import { withPin } from '../tasks/findPin';
 import { formerDetailsAfter } from '../tasks/formerDetails';
@@ -67,10 +68,8 @@ export async function createClients(change: OrgChange, drafts: ClientDraft[]) {
     drafts.map(draft => draft.id)
   );
   const added = drafts.filter(draft => !byId.has(draft.id));
-  if (
-    (await tx.$count(clients, eq(clients.orgId, orgId))) + added.length >
-    MAX_CLIENTS
-  )
+  const listed = await tx.$count(clients, eq(clients.orgId, orgId));
+  if (listed + added.length > MAX_CLIENTS)
     throw conflict('too_many_clients', () =>
       t('A firm can have at most {max, number} clients', { max: MAX_CLIENTS })
     );
@@ -80,6 +79,7 @@ export async function createClients(change: OrgChange, drafts: ClientDraft[]) {
   );
   await checkNumbers(change, rows);
   await writeClients(tx, rows);
+  if (listed === 0) await saveOrganisation(change);
   for (const row of rows) byId.set(row.id, row);
   return drafts.map(draft => byId.get(draft.id)!);
 }

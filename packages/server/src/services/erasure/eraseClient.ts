@@ -10,9 +10,9 @@ import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { removeUnnamed } from '../files/sweep';
 import { eraseAnswersAbout } from '../idempotency';
-import { loadClient, type ClientRow } from '../rows/clientRows';
+import { hasClients, loadClient, type ClientRow } from '../rows/clientRows';
 import { loadDays, ordersNaming } from '../rows/standingOrderRows';
-import { readOrganisation } from '../rows/organisationRows';
+import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { indexStoredTasks } from '../search/entries';
 import { taskIdsOfDay } from '../standingOrders/dayChanges';
@@ -148,6 +148,7 @@ export async function eraseClient(
     await tx
       .delete(clients)
       .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
+    if (!(await hasClients(tx, orgId))) await saveOrganisation(change);
     const keys = await scrubTasks(change, taskIds, erased);
     await indexStoredTasks(change, touchedIds);
     await eraseFromDeliveries(change, touchedIds);

@@ -1,18 +1,29 @@
 // Reading and writing an organisation's own row.
 import type { Organisation } from '@vanward/shared';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { OrgChange } from '../../db/changeOrg';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
-import { members, organisations } from '../../db/schema';
+import { clients, members, organisations } from '../../db/schema';
 import { currencyOfZone } from './zoneCurrency';
 
-const organisationById = prepared(db =>
-  db
-    .select()
+const organisationById = prepared(db => {
+  const orgId = sql.placeholder('orgId');
+  // In key order, so that a firm with none never scans other firms' clients.
+  const firstClient = db
+    .select({ id: clients.id })
+    .from(clients)
+    .where(eq(clients.orgId, orgId))
+    .orderBy(clients.id)
+    .limit(1);
+  return db
+    .select({
+      ...getTableColumns(organisations),
+      hasClients: sql<boolean>`${firstClient} is not null`,
+    })
     .from(organisations)
-    .where(eq(organisations.id, sql.placeholder('orgId')))
-    .prepare('organisation_by_id')
-);
+    .where(eq(organisations.id, orgId))
+    .prepare('organisation_by_id');
+});
 
 export async function readOrganisation(
   db: Queryable,
@@ -30,9 +41,10 @@ export async function readOrganisation(
   };
 }
 
+/** With no changes, it only has the organisation sent to every screen again. */
 export async function saveOrganisation(
   { tx, orgId, seq, driverIds }: OrgChange,
-  changes: Partial<typeof organisations.$inferInsert>
+  changes: Partial<typeof organisations.$inferInsert> = {}
 ) {
   await tx
     .update(organisations)

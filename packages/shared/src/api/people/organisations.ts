@@ -85,6 +85,8 @@ export const organisationSchema = organisationSettingsSchema.extend({
   /** What its clients read. Null leaves that to each client's browser. */
   locale: localeSchema.nullable(),
   logoStorageKey: idSchema.nullable(),
+  /** Its client list is not empty. */
+  hasClients: z.boolean(),
   createdAt: instantSchema,
 });
 export type Organisation = z.infer<typeof organisationSchema>;

@@ -1,6 +1,14 @@
 // The task's form, beside its pin on a desk and around it on a phone.
 import { useNavigation } from '@react-navigation/native';
-import { formatDate, t, type Task, type TaskDetail } from '@vanward/shared';
+import {
+  formatDate,
+  isActive,
+  isOpen,
+  t,
+  type Task,
+  type TaskDetail,
+} from '@vanward/shared';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Link from 'lucide-react-native/icons/link';
 import { useRef, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
@@ -19,11 +27,12 @@ import {
   useToast,
 } from '../../../components/ui';
 import { takeFocus } from '../../../helpers/keys/takeFocus';
+import { useInUse } from '../../../hooks/useInUse';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useWide } from '../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
-import { useAppSelector } from '../../../store/hooks';
-import { selectTeamSkills } from '../../../store/live/liveSelectors';
+import { useAppDispatch } from '../../../store/hooks';
+import { slotBooked } from '../../../store/preferencesSlice';
 import { usePanelWidth } from '../../../theme/textScale';
 import { space } from '../../../theme/tokens';
 import ConflictNotice from './ConflictNotice';
@@ -62,6 +71,7 @@ export default function TaskEditor({
   onAnother,
 }: TaskEditorProps) {
   const navigation = useNavigation<DispatcherNavigation>();
+  const dispatch = useAppDispatch();
   const toast = useToast();
   const wide = useWide();
   const { timezone } = useOrganisation();
@@ -82,9 +92,10 @@ export default function TaskEditor({
     findSlot,
     slotSearch,
   } = useTaskForm(task, initial, handleSaved);
-  const paired = useWatch({ control, name: 'pickup.wanted' });
+  const [type, paired] = useWatch({ control, name: ['type', 'pickup.wanted'] });
   // Where drivers have skills, the slots and the driver depend on them.
-  const skillsFirst = useAppSelector(selectTeamSkills).length > 0;
+  const skillsFirst = useInUse('skills');
+  const slotsFirst = useInUse('slots') || skillsFirst || type === 'service';
   const liftGuard = useGuardedExit(dirty);
   const afterSaving = useRef<typeof onAnother>(undefined);
 
@@ -121,6 +132,7 @@ export default function TaskEditor({
           },
         }),
     });
+    if (booked) dispatch(slotBooked());
     liftGuard();
     if (afterSaving.current && !booked) afterSaving.current(result);
     else navigation.goBack();
@@ -132,6 +144,15 @@ export default function TaskEditor({
     </PlaceField>
   );
   const DeskMap = paired ? PairMap : PlaceMap;
+  const isWaiting = !saved || (isOpen(saved.state) && !isActive(saved.state));
+  const slotButton = isWaiting && (
+    <Button
+      variant="tinted"
+      icon={CalendarSearch}
+      label={t('Find a slot')}
+      onPress={findSlot}
+    />
+  );
 
   const footer = (
     <>
@@ -207,15 +228,16 @@ export default function TaskEditor({
                 {paired && renderPlace('pickup')}
                 {renderPlace(paired ? 'drop' : undefined)}
                 {skillsFirst && <SkillsNeededField control={control} />}
-                <ScheduleSection
-                  control={control}
-                  saved={saved}
-                  onFindSlot={findSlot}
-                />
+                <ScheduleSection control={control} saved={saved}>
+                  {slotsFirst && slotButton}
+                </ScheduleSection>
                 {paired && <PickupSection control={control} />}
                 <DetailSections control={control} />
                 <DoorSection control={control} />
-                <NeedsSection control={control} withSkills={!skillsFirst} />
+                <NeedsSection
+                  control={control}
+                  slotButton={!slotsFirst && slotButton}
+                />
                 <AttachSection documents={documents} saving={busy} />
               </View>
             </FormProvider>

@@ -6,11 +6,12 @@ import { useState, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { AppIcon, Card, ListRow } from '../../../components/ui';
 import { takeFocus } from '../../../helpers/keys/takeFocus';
-import { listRequirements } from '../../../helpers/words/requirements';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useFocusedQuery } from '../../../hooks/server/useFocusedQuery';
+import { useInUse } from '../../../hooks/useInUse';
 import { useOrganisation } from '../../../hooks/useMembership';
 import AutoDispatchSection from './AutoDispatchSection';
+import ClientsSection from './ClientsSection';
 import DepotsSection from './depots/DepotsSection';
 import DoorSection from './door/DoorSection';
 import ApiKeysSection from './integrations/ApiKeysSection';
@@ -32,24 +33,26 @@ function useSubjects(): Subject[] {
   const hasLearnt =
     !!durations &&
     Object.values(durations).some(({ source }) => source !== 'default');
-  const requiresProof = Object.values(firm.requirements).some(
-    stop => listRequirements(stop, firm.checklists).length > 0
-  );
+  // In use, they have a tab instead.
+  const clients = {
+    id: 'clients',
+    name: t('Clients and standing orders'),
+    Section: ClientsSection,
+    inUse: false,
+  };
   return [
+    ...(useInUse('clients') ? [] : [clients]),
     {
       id: 'depots',
       name: t('Depots and loads'),
       Section: DepotsSection,
-      inUse: firm.depots.length > 0 || !!firm.loadUnit,
+      inUse: useInUse('depots'),
     },
     {
       id: 'door',
       name: t('At the door'),
       Section: DoorSection,
-      inUse:
-        requiresProof ||
-        firm.checklists.length > 0 ||
-        firm.failReasons.length > 0,
+      inUse: useInUse('door'),
     },
     {
       id: 'learning',

@@ -32,6 +32,20 @@ const namesIn = async (admin, path) =>
     client => client.name
   );
 
+test('open screens hear of the first client, and of the last one erased', async ({
+  firm,
+  admin,
+}) => {
+  const empty = await poll(admin);
+  expect(empty.organisation.hasClients).toBe(false);
+  const client = await addClient(firm);
+  const listed = await poll(admin, { cursor: empty.cursor });
+  expect(listed.organisation.hasClients).toBe(true);
+  await admin.delete(`/clients/${client.id}`).expect(204);
+  const erased = await poll(admin, { cursor: listed.cursor });
+  expect(erased.organisation.hasClients).toBe(false);
+});
+
 test('a task that names a client takes their details, but another address never takes their pin', async ({
   firm,
   admin,

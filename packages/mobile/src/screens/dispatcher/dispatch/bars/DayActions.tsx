@@ -9,6 +9,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
+import { useOpenClients } from '../../../../components/clients/useOpenClients';
 import { useExportItems } from '../../../../components/exports/useExportItems';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import {
@@ -22,6 +23,7 @@ import {
   MenuButton,
   type UiAction,
 } from '../../../../components/ui';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectNextUndoStep } from '../../../../store/board/boardSlice';
@@ -51,6 +53,8 @@ export default function DayActions({
   const { undo } = useBoardChanges();
   const lastStep = useAppSelector(selectNextUndoStep);
   const exportItems = useExportItems();
+  const openClients = useOpenClients();
+  const hasClients = useInUse('clients');
   const wide = useWide();
   const asButtons = useRoomFor(BUTTONS_FROM) && wide;
   const fitMap = day.tasks.length > 0 && {
@@ -100,6 +104,7 @@ export default function DayActions({
       onPress: () => actions.openSheet('payments', day.tasks),
     },
     day.tasks.length > 0 && exportItems.tasks({ from: date, to: date }),
+    !hasClients && openClients,
     wide && showKeys,
   ];
   return (

@@ -18,6 +18,7 @@ import {
   SearchField,
 } from '../../../../components/ui';
 import { isBareKey } from '../../../../helpers/keys/isBareKey';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useScreenKeys } from '../../../../hooks/useScreenKeys';
 import { useWide } from '../../../../hooks/useWide';
 import { space } from '../../../../theme/tokens';
@@ -39,6 +40,7 @@ export default function FilterBar({
   onSearchSubmit,
 }: FilterBarProps) {
   const wide = useWide();
+  const hasFleet = useInUse('fleet');
   const openSearch = useOpenSearch();
   const search = useRef<TextInput>(null);
   useScreenKeys(event => {
@@ -82,12 +84,14 @@ export default function FilterBar({
             onPress={() => openSearch?.(filters.query)}
           />
         )}
-        <IconButton
-          variant="secondary"
-          icon={anyCollapsed ? ChevronsUpDown : ChevronsDownUp}
-          label={anyCollapsed ? t('Expand all') : t('Collapse the routes')}
-          onPress={toggleAll}
-        />
+        {hasFleet && (
+          <IconButton
+            variant="secondary"
+            icon={anyCollapsed ? ChevronsUpDown : ChevronsDownUp}
+            label={anyCollapsed ? t('Expand all') : t('Collapse the routes')}
+            onPress={toggleAll}
+          />
+        )}
         <MenuButton
           label={t('Filter by state')}
           icon={ListFilter}

@@ -23,6 +23,7 @@ import {
   labelsItem,
 } from '../../../../components/tasks/taskMenuItems';
 import { Button, MenuButton } from '../../../../components/ui';
+import { useInUse } from '../../../../hooks/useInUse';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';
 import { useBoardHandlers } from '../boardContext';
@@ -43,6 +44,7 @@ export default function GroupActions({
   const actions = useTaskActions();
   const { onOptimise, onSelect, onShowOnly } = useBoardHandlers();
   const exportItems = useExportItems();
+  const hasFleet = useInUse('fleet');
   const cramped = useCramped();
   const [optimising, setOptimising] = useState(false);
   const open = tasks.filter(task => isOpen(task.state));
@@ -86,11 +88,12 @@ export default function GroupActions({
         }
         items={[
           cramped && optimise && { ...optimise, icon: RouteIcon },
-          !!driver && {
-            label: t('Show only this route'),
-            icon: Focus,
-            onPress: () => onShowOnly(driver.id),
-          },
+          !!driver &&
+            hasFleet && {
+              label: t('Show only this route'),
+              icon: Focus,
+              onPress: () => onShowOnly(driver.id),
+            },
           open.length > 0 && {
             label: t('Select the open tasks'),
             icon: ListChecks,
@@ -113,6 +116,7 @@ export default function GroupActions({
               onPress: () => actions.openSheet('reload', open),
             },
           !!driver &&
+            hasFleet &&
             open.length > 0 && {
               label: t('Hand over the rest…'),
               icon: ArrowRightLeft,

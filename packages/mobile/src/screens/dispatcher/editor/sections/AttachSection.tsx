@@ -4,11 +4,14 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import { DocumentRow } from '../../../../components/files';
-import { FailureBanner, FieldRow } from '../../../../components/forms';
+import {
+  FailureBanner,
+  FieldRow,
+  FormSection,
+} from '../../../../components/forms';
 import { Button, Card, IconButton } from '../../../../components/ui';
 import { useDevice } from '../../../../device/DeviceProvider';
 import AttachmentRow from './AttachmentRow';
-import FormSection from './FormSection';
 import type { Documents } from '../form/useDocuments';
 
 interface AttachSectionProps {

@@ -3,14 +3,15 @@ import { t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import {
   FieldRow,
-  NumberField,
+  FormSection,
   SwitchField,
   TextField,
 } from '../../../../components/forms';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import ClientNameField from './ClientNameField';
-import FormSection from './FormSection';
 import LinkedClient from './LinkedClient';
+import LoadField from './LoadField';
 import {
   fieldLabels,
   type LabelledField,
@@ -22,7 +23,8 @@ interface DetailSectionsProps {
 }
 
 export default function DetailSections({ control }: DetailSectionsProps) {
-  const { mailTrackingLinks, loadUnit } = useOrganisation();
+  const { mailTrackingLinks } = useOrganisation();
+  const countsLoads = useInUse('loads');
   const paired = useWatch({ control, name: 'pickup.wanted' });
   const field = (name: LabelledField) => ({
     control,
@@ -66,11 +68,7 @@ export default function DetailSections({ control }: DetailSectionsProps) {
             hint={t('Your own order number.')}
             {...field('reference')}
           />
-          <NumberField
-            unit={loadUnit}
-            hint={t('Counts towards a van’s capacity.')}
-            {...field('load')}
-          />
+          {countsLoads && <LoadField control={control} />}
         </FieldRow>
         <TextField
           multiline

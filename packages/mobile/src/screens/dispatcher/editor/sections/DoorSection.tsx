@@ -3,6 +3,7 @@ import { t } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { checklistOptions } from '../../../../components/door/checklistOptions';
 import {
+  FoldedSection,
   MoneyField,
   SelectField,
   SwitchField,
@@ -13,7 +14,6 @@ import {
   type LabelledField,
   type TaskControl,
 } from '../form/taskForm';
-import FoldedSection from './FoldedSection';
 import ItemFields from './ItemFields';
 
 interface DoorSectionProps {

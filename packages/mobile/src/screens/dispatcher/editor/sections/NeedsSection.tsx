@@ -1,44 +1,58 @@
-// What a task asks of a plan: urgency, skills, room for its weight, and time for its goods to be ready.
+// What a task asks of a plan: urgency, skills, room for its goods, and time for them to be ready.
 import { t } from '@vanward/shared';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { FieldRow, NumberField } from '../../../../components/forms';
+import {
+  FieldRow,
+  FoldedSection,
+  NumberField,
+} from '../../../../components/forms';
 import { SwitchRow } from '../../../../components/ui';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useOrganisation } from '../../../../hooks/useMembership';
-import { useAppSelector } from '../../../../store/hooks';
-import { selectDrivers } from '../../../../store/live/liveSelectors';
 import { fieldLabels, type TaskControl } from '../form/taskForm';
-import FoldedSection from './FoldedSection';
+import LoadField from './LoadField';
 import OtherTimeField from './OtherTimeField';
 import SkillsNeededField from './SkillsNeededField';
 
 interface NeedsSectionProps {
   control: TaskControl;
-  withSkills: boolean;
+  /** Find a slot, where the schedule does not have it. */
+  slotButton: ReactNode;
 }
 
 export default function NeedsSection({
   control,
-  withSkills,
+  slotButton,
 }: NeedsSectionProps) {
   const { weightUnit } = useOrganisation();
-  const drivers = useAppSelector(selectDrivers);
+  // Once they are in use, these stand higher up the form.
+  const withSkills = !useInUse('skills');
+  const withLoad = !useInUse('loads');
+  const teamHasLimits = useInUse('weights') || !withSkills;
   const priority = useController({ control, name: 'priority' }).field;
-  const [skills, weight, readyAt, type, paired] = useWatch({
+  const [skills, load, weight, readyAt, type, paired] = useWatch({
     control,
-    name: ['skills', 'weight', 'readyAt', 'type', 'pickup.wanted'],
+    name: ['skills', 'load', 'weight', 'readyAt', 'type', 'pickup.wanted'],
   });
   const isUrgent = priority.value === 'urgent';
   const hasNeeds =
-    isUrgent || (withSkills && skills.length > 0) || !!weight || !!readyAt;
-  const teamHasLimits = drivers.some(
-    driver => driver.skills.length > 0 || driver.maxWeight
-  );
+    isUrgent ||
+    skills.length > 0 ||
+    (withLoad && !!load) ||
+    !!weight ||
+    !!readyAt;
   return (
     <FoldedSection
       title={t('Planning')}
-      summary={t('Urgency, skills, weight and when the goods are ready')}
+      summary={
+        slotButton
+          ? t('Find a slot, urgency, load, weight and skills')
+          : t('Urgency, load, weight and skills')
+      }
       inUse={hasNeeds || teamHasLimits || paired}
     >
+      {slotButton}
       <SwitchRow
         flush
         label={fieldLabels().priority}
@@ -47,6 +61,7 @@ export default function NeedsSection({
         onChange={on => priority.onChange(on ? 'urgent' : 'normal')}
       />
       {withSkills && <SkillsNeededField control={control} />}
+      {withLoad && <LoadField control={control} />}
       <FieldRow>
         <NumberField
           control={control}

@@ -1,10 +1,9 @@
 // Who hands a job's goods over, and what the driver should know there.
 import { t } from '@vanward/shared';
-import { FieldRow, TextField } from '../../../../components/forms';
+import { FieldRow, FormSection, TextField } from '../../../../components/forms';
 import type { TaskControl } from '../form/taskForm';
 import ClientNameField from './ClientNameField';
 import DurationField from './DurationField';
-import FormSection from './FormSection';
 import LinkedClient from './LinkedClient';
 
 interface PickupSectionProps {

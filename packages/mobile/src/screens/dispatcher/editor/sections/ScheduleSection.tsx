@@ -8,23 +8,24 @@ import {
   t,
   type Task,
 } from '@vanward/shared';
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   DateField,
   FieldRow,
+  FormSection,
   SelectField,
   SwitchField,
 } from '../../../../components/forms';
 import { driverLimit } from '../../../../components/tasks/driverLimit';
 import { driverOptions } from '../../../../components/tasks/driverOptions';
-import { Banner, Button } from '../../../../components/ui';
+import { Banner } from '../../../../components/ui';
 import { zoneCity } from '../../../../helpers/words/zoneCity';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectDrivers } from '../../../../store/live/liveSelectors';
 import DurationField from './DurationField';
-import FormSection from './FormSection';
 import { fieldLabels, type TaskControl } from '../form/taskForm';
 import SecondWindowFields from './SecondWindowFields';
 import WindowFields from './WindowFields';
@@ -32,7 +33,8 @@ import WindowFields from './WindowFields';
 interface ScheduleSectionProps {
   control: TaskControl;
   saved: Task | null;
-  onFindSlot: () => unknown;
+  /** Below the windows. */
+  children?: ReactNode;
 }
 
 function driverHint({ state }: Task) {
@@ -48,10 +50,11 @@ function driverHint({ state }: Task) {
 export default function ScheduleSection({
   control,
   saved,
-  onFindSlot,
+  children,
 }: ScheduleSectionProps) {
   const organisation = useOrganisation();
   const drivers = useAppSelector(selectDrivers);
+  const lockable = useInUse('fleet') || saved?.locked;
   const [date, driverId, skills, paired] = useWatch({
     control,
     name: ['date', 'driverId', 'skills', 'pickup.wanted'],
@@ -81,14 +84,7 @@ export default function ScheduleSection({
       {paired && <WindowFields control={control} half="pickup" />}
       <WindowFields control={control} half={paired ? 'drop' : undefined} />
       <SecondWindowFields control={control} />
-      {!closed && !(saved && isActive(saved.state)) && (
-        <Button
-          variant="tinted"
-          icon={CalendarSearch}
-          label={t('Find a slot')}
-          onPress={onFindSlot}
-        />
-      )}
+      {children}
       <SelectField
         control={control}
         name="driverId"
@@ -101,7 +97,7 @@ export default function ScheduleSection({
       {limit && (
         <Banner tone="progress" message={describeLimit(limit, organisation)} />
       )}
-      {!!driverId && !closed && (
+      {lockable && !!driverId && !closed && (
         <SwitchField
           control={control}
           name="locked"

@@ -7,12 +7,14 @@ import { useAddressesBeforeSaving } from '../../../../components/address/useExac
 import {
   SaveSheet,
   FieldRow,
+  FoldedSection,
   NumberField,
   SelectField,
   TimeField,
   useZodForm,
 } from '../../../../components/forms';
 import { Divider, SwitchRow } from '../../../../components/ui';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useMemberUpdate, type DriverSheetProps } from '../useMemberUpdate';
 import { USUAL_HOURS } from '../week/dayHours';
@@ -38,6 +40,8 @@ const USUAL = {
 
 export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
   const { loadUnit, weightUnit } = useOrganisation();
+  const countsLoads = useInUse('loads');
+  const hasFleet = useInUse('fleet');
   const update = useMemberUpdate(driver);
   const [opened] = useState(driver);
   const { form, control, ...saving } = useZodForm(
@@ -79,33 +83,6 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
         pills
         options={vehicleOptions()}
       />
-      <FieldRow>
-        <NumberField
-          control={control}
-          name="capacity"
-          label={t('Capacity')}
-          placeholder={t('No limit')}
-          unit={loadUnit}
-          hint={loadUnit ? undefined : t('Counted like your tasks’ loads.')}
-        />
-        <NumberField
-          control={control}
-          name="maxWeight"
-          label={t('Weight limit')}
-          placeholder={t('No limit')}
-          inputMode="decimal"
-          unit={weightUnit}
-        />
-        <NumberField
-          control={control}
-          name="maxDayHours"
-          label={t('Longest day')}
-          placeholder={t('No limit')}
-          inputMode="decimal"
-          unit={t('hours')}
-          hint={t('Between leaving and returning.')}
-        />
-      </FieldRow>
       <Divider />
       <PlaceField
         control={control}
@@ -113,21 +90,6 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
         label={t('Starts the day at')}
         hint={t('Left empty, a route starts at its first task.')}
       />
-      <SwitchRow
-        flush
-        label={t('Goes back there to reload')}
-        detail={t('Plans can then give them several trips.')}
-        value={!!reload}
-        onChange={toggle('reload')}
-      />
-      {reload && (
-        <NumberField
-          control={control}
-          name="reload.minutes"
-          label={t('Each reload takes')}
-          unit={t('min')}
-        />
-      )}
       <SwitchRow
         flush
         label={t('Returns there at the end')}
@@ -190,6 +152,54 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
           />
         </FieldRow>
       )}
+      <FoldedSection
+        title={t('Limits')}
+        summary={t('Capacity, weight, longest day and reloads')}
+        inUse={countsLoads || hasFleet}
+      >
+        <FieldRow>
+          <NumberField
+            control={control}
+            name="capacity"
+            label={t('Capacity')}
+            placeholder={t('No limit')}
+            unit={loadUnit}
+            hint={loadUnit ? undefined : t('Counted like your tasks’ loads.')}
+          />
+          <NumberField
+            control={control}
+            name="maxWeight"
+            label={t('Weight limit')}
+            placeholder={t('No limit')}
+            inputMode="decimal"
+            unit={weightUnit}
+          />
+          <NumberField
+            control={control}
+            name="maxDayHours"
+            label={t('Longest day')}
+            placeholder={t('No limit')}
+            inputMode="decimal"
+            unit={t('hours')}
+            hint={t('Between leaving and returning.')}
+          />
+        </FieldRow>
+        <SwitchRow
+          flush
+          label={t('Goes back to the start to reload')}
+          detail={t('Plans can then give them several trips.')}
+          value={!!reload}
+          onChange={toggle('reload')}
+        />
+        {reload && (
+          <NumberField
+            control={control}
+            name="reload.minutes"
+            label={t('Each reload takes')}
+            unit={t('min')}
+          />
+        )}
+      </FoldedSection>
     </SaveSheet>
   );
 }

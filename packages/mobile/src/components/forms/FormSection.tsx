@@ -1,8 +1,8 @@
-// A titled run of the editor's fields.
+// A titled run of a form's fields.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Divider, SplitLine } from '../../../../components/ui';
-import { space } from '../../../../theme/tokens';
+import { AppText, Divider, SplitLine } from '../ui';
+import { space } from '../../theme/tokens';
 
 interface FormSectionProps {
   title: string;

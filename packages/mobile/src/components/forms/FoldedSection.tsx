@@ -1,11 +1,11 @@
-// A run of the editor's fields that stays folded away until it is opened or has a value.
+// A run of a form's fields that stays folded away until it is opened or has a value.
 import { t } from '@vanward/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, Divider, ListRow } from '../../../../components/ui';
-import { takeFocus } from '../../../../helpers/keys/takeFocus';
-import { space } from '../../../../theme/tokens';
+import { AppIcon, Divider, ListRow } from '../ui';
+import { takeFocus } from '../../helpers/keys/takeFocus';
+import { space } from '../../theme/tokens';
 import FormSection from './FormSection';
 
 interface FoldedSectionProps {
