@@ -62,6 +62,7 @@ export * from './i18n/lists';
 export * from './i18n/locales';
 export * from './i18n/numbers';
 export * from './i18n/translate';
+export * from './i18n/unitNames';
 export * from './messages';
 export * from './money';
 export * from './phoneNumbers';

@@ -1,8 +1,8 @@
 // Distances, durations and sizes as people read them.
-import { currentLocale } from './i18n/currentLocale';
-import { languageOf } from './i18n/locales';
+import { perLocale } from './i18n/currentLocale';
 import { t } from './i18n/translate';
 import { formatCount, formatTenths } from './i18n/numbers';
+import { unitNames } from './i18n/unitNames';
 
 export const DISTANCE_UNITS = ['km', 'mi'] as const;
 export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
@@ -49,15 +49,14 @@ export const formatBytes = (bytes: number) =>
     ? t('{size} KB', { size: Math.ceil(bytes / 1024) })
     : t('{size, number} MB', { size: Number((bytes / MEGABYTE).toFixed(1)) });
 
-/** Only a regular English plural is changed: "boxes" and "crates", but not "pastries". */
-const singularOf = (unit: string) =>
-  languageOf(currentLocale()) === 'en'
-    ? unit.replace(/(x|ch|sh|ss)es$|([^i]e|[^eisu])s$/, '$1$2')
-    : unit;
+const pluralRules = perLocale(locale => new Intl.PluralRules(locale));
 
-/** "12.5 kg", "40 crates", or "40" for a firm that has named no unit. */
-export const formatAmount = (amount: number, unit: string) =>
-  `${formatCount(amount)} ${amount === 1 ? singularOf(unit) : unit}`.trimEnd();
+/** "12.5 kg", "40 crates", "1 crate", or "40" for a firm that has named no unit. */
+export function formatAmount(amount: number, unit: string) {
+  const { one, many } = unitNames(unit);
+  const name = pluralRules().select(amount) === 'one' ? one : many;
+  return `${formatCount(amount)} ${name}`.trimEnd();
+}
 
 export type LoadUnits = Record<'loadUnit' | 'weightUnit', string>;
 

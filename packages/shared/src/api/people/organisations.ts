@@ -44,6 +44,9 @@ const depotSchema = placeSchema.extend({
 });
 export type Depot = z.infer<typeof depotSchema>;
 
+const MAX_UNIT_NAME = 20;
+export const unitNameSchema = text(MAX_UNIT_NAME);
+
 export const organisationSettingsSchema = organisationDraftSchema.extend({
   locationRetentionDays: wholeNumber(1, 3650),
   ...clientSettingsSchema.shape,
@@ -53,9 +56,9 @@ export const organisationSettingsSchema = organisationDraftSchema.extend({
   learnTimes: z.boolean(),
   /** Each holds until that vehicle's pace is learnt, or while learning is off. */
   paces: z.partialRecord(z.enum(VEHICLES), paceSchema),
-  /** What a load counts, in the plural, such as "crates". Empty for a bare number. */
-  loadUnit: text(20),
-  weightUnit: requiredText(20, withError('Enter a unit such as kg')),
+  /** What a load counts, in the plural, such as "crates", or with its singular as "geese|goose". Empty for a bare number. */
+  loadUnit: text(2 * MAX_UNIT_NAME + 1),
+  weightUnit: requiredText(MAX_UNIT_NAME, withError('Enter a unit such as kg')),
   /** Drivers who start or end at a depot follow it when it moves. */
   depots: z
     .array(depotSchema)

@@ -4,6 +4,7 @@ import {
   formatWeekday,
   hasTwelveHourClock,
   t,
+  unitNames,
 } from '@vanward/shared';
 import { useWatch } from 'react-hook-form';
 import { FieldRow, NumberField, TimeField } from '../../../../components/forms';
@@ -50,7 +51,7 @@ export default function DayTermsFields({
         control={control}
         name={`${name}.load`}
         label={day ? t('{weekday} load', { weekday: day }) : t('Load')}
-        unit={wide ? loadUnit : undefined}
+        unit={wide ? unitNames(loadUnit).many : undefined}
       />
     </FieldRow>
   );

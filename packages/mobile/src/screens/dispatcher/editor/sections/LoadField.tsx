@@ -1,5 +1,5 @@
 // How much of a van's room the task takes.
-import { t } from '@vanward/shared';
+import { t, unitNames } from '@vanward/shared';
 import { NumberField } from '../../../../components/forms';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { fieldLabels, type TaskControl } from '../form/taskForm';
@@ -15,7 +15,7 @@ export default function LoadField({ control }: LoadFieldProps) {
       control={control}
       name="load"
       label={fieldLabels().load}
-      unit={loadUnit}
+      unit={unitNames(loadUnit).many}
       hint={t('Counts towards a van’s capacity.')}
     />
   );

@@ -1,5 +1,5 @@
 // The organisation's depots, and the units of what its vans carry.
-import { t } from '@vanward/shared';
+import { t, unitNames } from '@vanward/shared';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import Warehouse from 'lucide-react-native/icons/warehouse';
@@ -26,7 +26,9 @@ export default function DepotsSection() {
         <ListRow
           icon={Package}
           title={t('Load units')}
-          value={[loadUnit, weightUnit].filter(Boolean).join(', ')}
+          value={[unitNames(loadUnit).many, weightUnit]
+            .filter(Boolean)
+            .join(', ')}
           onPress={() => setNamingUnits(true)}
         />
         {depots.map(({ id, name, address }) => (

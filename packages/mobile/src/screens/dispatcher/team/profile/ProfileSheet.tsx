@@ -1,5 +1,5 @@
 // Edits what route planning knows of a driver: vehicle, hours, break, limits and places.
-import { isOvernight, t, VEHICLES } from '@vanward/shared';
+import { isOvernight, t, unitNames, VEHICLES } from '@vanward/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { asTyped } from '../../../../components/address/addressValue';
@@ -163,7 +163,7 @@ export default function ProfileSheet({ driver, onClose }: DriverSheetProps) {
             name="capacity"
             label={t('Capacity')}
             placeholder={t('No limit')}
-            unit={loadUnit}
+            unit={unitNames(loadUnit).many}
             hint={loadUnit ? undefined : t('Counted like your tasks’ loads.')}
           />
           <NumberField
