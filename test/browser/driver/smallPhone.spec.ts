@@ -40,6 +40,22 @@ function behaveAsSafari() {
   };
 }
 
+/** Runs in the page: whether it can be seen and pressed at the moment that its screen comes back. */
+const seenOnReturn = (element: Element) => ({
+  answer: new Promise(resolve =>
+    new MutationObserver(() => {
+      if (!element.checkVisibility()) return;
+      const { x, y, width, height } = element.getBoundingClientRect();
+      const onTop = document.elementFromPoint(x + width / 2, y + height / 2);
+      resolve(
+        element.checkVisibility({ opacityProperty: true }) &&
+          element.contains(onTop) &&
+          y > 2 * height
+      );
+    }).observe(document.body, { attributes: true, subtree: true })
+  ),
+});
+
 test('nothing in hand is lost, and no notice is hidden or erased unseen', async ({
   firm,
   openAs,
@@ -147,7 +163,11 @@ test('nothing in hand is lost, and no notice is hidden or erased unseen', async 
     });
     const toast = page.getByText('That file could not be opened');
     await expect(toast).toBeVisible();
+    const list = await page
+      .getByRole('tablist', { name: 'Day', includeHidden: true })
+      .evaluateHandle(seenOnReturn);
     await tapButtons(page, 'Back');
+    expect(await list.evaluate(({ answer }) => answer), 'the sheet').toBe(true);
     await openTab(page, 'Settings');
     await tapButtons(page, 'Sign out');
     await expect(page).toHaveURL(/sign-in/);

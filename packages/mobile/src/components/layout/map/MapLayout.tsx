@@ -81,7 +81,7 @@ export default function MapLayout({
   const { top } = useSafeAreaInsets();
   const beside = useWide() || sideways;
   const sheet = useRef<BottomSheet>(null);
-  const { stop, position, isSquashed, onChange } = useSheetStop(sheet, HALF);
+  const resting = useSheetStop(sheet, HALF);
   const [height, setHeight] = useState(0);
   const [overlayHeight, setOverlayHeight] = useState(0);
   const [footHeight, setFootHeight] = useState(0);
@@ -97,7 +97,7 @@ export default function MapLayout({
       : shareBelowFirstRow(height, top);
   const shares = useMemo(() => sheetShares(high), [high]);
   // A raised sheet leaves too little map to fit anything into.
-  const share = stop < HALF ? shares.low : shares.half;
+  const share = resting.index < HALF ? shares.low : shares.half;
   const covered = beside ? 0 : share;
   const inView = (1 - covered) * height;
   const clearFrom = clamp(inView - LEAST_MAP_HEIGHT, 0, overlayHeight);
@@ -181,15 +181,11 @@ export default function MapLayout({
           {!beside && (
             <View
               onScroll={handleScroll}
-              style={[
-                StyleSheet.absoluteFill,
-                styles.sheetFrame,
-                isSquashed && styles.unseen,
-              ]}
+              style={[StyleSheet.absoluteFill, styles.sheetFrame]}
             >
               <BottomSheet
                 ref={sheet}
-                index={stop}
+                {...resting}
                 snapPoints={snapPoints}
                 // Leaves the clipping to the view around it.
                 detached
@@ -202,8 +198,6 @@ export default function MapLayout({
                 accessibilityLabel={null}
                 backgroundComponent={SheetBackground}
                 handleComponent={SheetHandle}
-                animatedPosition={position}
-                onChange={onChange}
               >
                 {locked ? (
                   <SheetWindow bottom={height - footHeight}>
@@ -238,8 +232,6 @@ const styles = StyleSheet.create({
     borderRightWidth: StyleSheet.hairlineWidth,
   },
   map: { flex: 1, overflow: 'hidden' },
-  // Until it is measured again, the sheet would flash over the top of the map.
-  unseen: { opacity: 0 },
   sheetFrame: { overflow: 'hidden', pointerEvents: 'box-none' },
   foot: { flexGrow: 0, maxHeight: '50%' },
   toasts: { padding: space.s },
