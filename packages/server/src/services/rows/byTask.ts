@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/database';
 type TaskKey = { orgId: string; taskId: string };
 
 /** Gives every task its list of rows, empty if it has none. */
-export function groupByTask<Row extends TaskKey>(
+export function groupByTask<Row extends { taskId: string }>(
   taskIds: string[],
   rows: Row[]
 ) {

@@ -5,8 +5,6 @@ import { groupedByTask } from './byTask';
 
 export type VisitRow = typeof visits.$inferSelect;
 
-export const findVisits = rowFinder(visits, ['orgId', 'taskId', 'number']);
-
 export const findVisitsOfTasks = rowFinder(
   visits,
   ['orgId', 'taskId'],

@@ -1,7 +1,12 @@
 // Writes CSV that Excel opens with its accents intact, and in which no text runs as a formula.
 /* eslint-disable words/untranslated -- CSV is one format, whoever asks. */
 import { Readable } from 'node:stream';
-import { DEFAULT_LOCALE, importFieldLabels, inLocale } from '@vanward/shared';
+import {
+  DEFAULT_LOCALE,
+  importFieldLabels,
+  inLocale,
+  MEGABYTE,
+} from '@vanward/shared';
 import { stringify } from 'csv-stringify/sync';
 import { guardText } from '../cells/text';
 
@@ -9,6 +14,18 @@ type Cell = string | number | boolean | null | undefined;
 
 /** Each heading with the way to its cell. */
 export type CsvColumns<Row> = Record<string, (row: Row) => Cell>;
+
+/** The same columns, for rows that hold what they show as a part. */
+export const columnsOfPart = <Row, Part>(
+  columns: CsvColumns<Part>,
+  partOf: (row: Row) => Part
+): CsvColumns<Row> =>
+  Object.fromEntries(
+    Object.entries(columns).map(([heading, cell]) => [
+      heading,
+      (row: Row) => cell(partOf(row)),
+    ])
+  );
 
 /** Those that an import knows, in English whoever asks. */
 export const HEADINGS = inLocale(DEFAULT_LOCALE, importFieldLabels);
@@ -33,5 +50,8 @@ export function writeCsv<Row>(
     yield lines([Object.keys(columns)], true);
     for await (const rows of pages) yield lines(rows.map(cellsOf));
   }
-  return Readable.from(chunks(), { objectMode: false });
+  return Readable.from(chunks(), {
+    objectMode: false,
+    highWaterMark: MEGABYTE,
+  });
 }

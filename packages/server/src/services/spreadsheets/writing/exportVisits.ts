@@ -6,17 +6,55 @@ import {
   visitLabels,
   type AnalyticsFilter,
 } from '@vanward/shared';
+import { sql } from 'drizzle-orm';
 import type { ServerContext } from '../../../context';
 import { visits } from '../../../db/schema';
 import type { Actor } from '../../actor';
 import { matchesFilter } from '../../analytics/filter';
 import { loadMemberNames } from '../../rows/memberRows';
 import { readOrganisation } from '../../rows/organisationRows';
-import { findVisits, type VisitRow } from '../../rows/visitRows';
 import { HEADINGS, writeCsv } from './csv';
 import { figureColumns, inMinutes } from './exportAnalytics';
+import { fieldReader, type RowOf } from './fieldReader';
 import { inPages, MAX_EXPORT_ROWS } from './inPages';
 import { outcomeColumns } from './outcomeColumns';
+
+const readVisits = fieldReader(
+  'exported_visits',
+  visits,
+  ['taskId', 'number'],
+  [
+    'taskId',
+    'date',
+    'driverId',
+    'reference',
+    'title',
+    'clientName',
+    'address',
+    'windowStart',
+    'windowEnd',
+    'secondWindowStart',
+    'secondWindowEnd',
+    'state',
+    'startedAt',
+    'arrivedAt',
+    'endedAt',
+    'onTime',
+    'signerName',
+    'failReason',
+    'driveSeconds',
+    'loadSeconds',
+    'distanceM',
+    'doorSeconds',
+    'plannedArrivalAt',
+    'plannedDriveSeconds',
+    'plannedDoorSeconds',
+    'outcome',
+    'mistakeReason',
+    'byOffice',
+    'recorded',
+  ]
+);
 
 export async function exportVisits(
   { db }: ServerContext,
@@ -28,16 +66,22 @@ export async function exportVisits(
     orgId
   );
   const names = await loadMemberNames(db, orgId);
-  const keys = await db
-    .select({ taskId: visits.taskId, number: visits.number })
+  const list = db
+    .select({
+      taskId: sql`${visits.taskId}`.as('taskId'),
+      number: visits.number,
+    })
     .from(visits)
     .where(matchesFilter(visits, orgId, filter))
     .orderBy(visits.date, visits.driverId, visits.endedAt)
     .limit(MAX_EXPORT_ROWS + 1);
+  const { rows: keys } = await db.execute<{ taskId: string; number: number }>(
+    list
+  );
   const localTime = (at: Date | null) =>
     at && `${dateIn(at, timezone)} ${clockTimeIn(at, timezone)}`;
 
-  return writeCsv<VisitRow>(
+  return writeCsv<RowOf<typeof readVisits>>(
     {
       [HEADINGS.date]: visit => visit.date,
       [HEADINGS.driver]: visit => names.get(visit.driverId),
@@ -64,11 +108,6 @@ export async function exportVisits(
       'On record only': visit => visit.recorded,
       'Visit to task': visit => visit.taskId,
     },
-    inPages(keys, page =>
-      findVisits(
-        db,
-        page.map(key => ({ orgId, ...key }))
-      )
-    )
+    inPages(keys, page => readVisits(db, orgId, page))
   );
 }

@@ -18,6 +18,19 @@ import { toHundredths } from './exportAnalytics';
 /** One table serves this many jobs. Its cost grows with the square. */
 const JOBS_AT_ONCE = 20;
 
+type BilledTask = Pick<
+  TaskRow,
+  | 'id'
+  | 'type'
+  | 'lat'
+  | 'lng'
+  | 'driverId'
+  | 'pickupId'
+  | 'senderId'
+  | 'senderName'
+  | 'metadata'
+>;
+
 interface JobDistance {
   metres: number;
   from: 'pickup' | 'depot';
@@ -25,19 +38,23 @@ interface JobDistance {
   estimated: boolean;
 }
 
-interface Fleet {
+export interface Fleet {
   drivers: Map<string | null, Pick<Member, 'vehicle' | 'startPlace'>>;
   /** For a task whose driver has no start place. */
   depot?: Point;
 }
 
 interface Job extends Pick<JobDistance, 'from'> {
-  task: TaskRow;
+  task: BilledTask;
   origin: Point;
   vehicle: Vehicle;
 }
 
-function jobOf(task: TaskRow, pickup: Point | undefined, fleet: Fleet): Job[] {
+function jobOf(
+  task: BilledTask,
+  pickup: Point | undefined,
+  fleet: Fleet
+): Job[] {
   const { vehicle = 'car', startPlace } =
     fleet.drivers.get(task.driverId) ?? {};
   if (pickup) return [{ task, vehicle, origin: pickup, from: 'pickup' }];
@@ -48,10 +65,10 @@ function jobOf(task: TaskRow, pickup: Point | undefined, fleet: Fleet): Job[] {
 }
 
 /** By task. A pair's is on its drop, and a single task has one if it has a sender. */
-async function measureJobs(
+export async function measureJobs(
   { db, roads }: ServerContext,
   orgId: string,
-  tasks: TaskRow[],
+  tasks: BilledTask[],
   fleet: Fleet
 ) {
   const [pickups, drops] = await Promise.all([
@@ -97,20 +114,6 @@ async function measureJobs(
   return distances;
 }
 
-export type Billed<Row> = Row & { job?: JobDistance };
-
-export async function withJobDistances<Row extends TaskRow>(
-  context: ServerContext,
-  orgId: string,
-  tasks: Row[],
-  fleet: Fleet
-): Promise<Billed<Row>[]> {
-  const distances = await measureJobs(context, orgId, tasks, fleet);
-  return tasks.map(task =>
-    Object.assign(task, { job: distances.get(task.id) })
-  );
-}
-
 const BASES = {
   pickup: {
     road: 'By road from the pickup',
@@ -124,12 +127,12 @@ const BASES = {
 
 export const billingColumns = (
   unit: DistanceUnit
-): CsvColumns<Billed<TaskRow>> => ({
-  'Sender (API key)': task => task.senderName,
+): CsvColumns<{ task: BilledTask; job?: JobDistance }> => ({
+  'Sender (API key)': ({ task }) => task.senderName,
   [`Road distance (${unit})`]: ({ job }) =>
     job && toHundredths(inUnit(job.metres, unit)),
   'Distance method': ({ job }) =>
     job && BASES[job.from][job.estimated ? 'estimate' : 'road'],
-  Metadata: ({ metadata }) =>
+  Metadata: ({ task: { metadata } }) =>
     Object.keys(metadata).length > 0 ? JSON.stringify(metadata) : null,
 });

@@ -1,0 +1,46 @@
+// Reads only the fields that an export shows. Whole rows take several times as long, in PostgreSQL and here.
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { rowFinder } from '../../../db/bulk';
+import { onlyRow, prepared, type Queryable } from '../../../db/database';
+
+/** Like `rowFinder`, within one organisation. The rows come in the order of their keys. */
+export function fieldReader<
+  Table extends PgTable,
+  Key extends keyof Table['$inferSelect'] & string,
+  Field extends keyof Table['$inferSelect'] & string,
+>(
+  statementName: string,
+  table: Table,
+  key: Key[],
+  fields: Field[],
+  order?: PgColumn[]
+) {
+  type Row = Table['$inferSelect'];
+  const columns: Record<string, PgColumn> = getTableColumns(table);
+  const { lookUp } = rowFinder(table, ['orgId', ...key], order);
+  const instants = fields.filter(field => columns[field]!.dataType === 'date');
+  const selected = sql.raw(fields.map(field => `found."${field}"`).join());
+  const statement = prepared(db =>
+    db
+      .select({
+        rows: sql<Record<string, unknown>[]>`coalesce(json_agg(shown), '[]')`,
+      })
+      .from(sql`(select ${selected} from ${lookUp(db, 'keys')}) shown`)
+      .prepare(statementName)
+  );
+
+  return async (db: Queryable, orgId: string, keys: Pick<Row, Key>[]) => {
+    const { rows } = onlyRow(
+      await statement(db).execute({
+        keys: JSON.stringify(keys.map(key => ({ orgId, ...key }))),
+      })
+    );
+    for (const field of instants)
+      for (const row of rows) row[field] &&= new Date(row[field] as string);
+    return rows as Pick<Row, Field>[];
+  };
+}
+
+export type RowOf<Reader extends (...args: never[]) => Promise<unknown[]>> =
+  Awaited<ReturnType<Reader>>[number];
