@@ -2,11 +2,11 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
+import { quickAtPlainWords } from './plainWords';
 
 export type Weight = '400Regular' | '600SemiBold';
 
 export interface Face {
-  path: string;
   font: Font;
   rightToLeft: boolean;
 }
@@ -41,7 +41,11 @@ function openFace(index: number, weight: Weight): Face {
   const path = resolve(
     `@expo-google-fonts/${name}/${weight}/${file}_${weight}.ttf`
   );
-  return { path, font: create(readFileSync(path)) as Font, rightToLeft };
+  const font = create(readFileSync(path)) as Font;
+  return {
+    font: name === 'inter' ? quickAtPlainWords(font) : font,
+    rightToLeft,
+  };
 }
 
 const faceAt = (index: number, weight: Weight) =>

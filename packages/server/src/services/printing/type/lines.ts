@@ -20,8 +20,9 @@ const LEADING = 1.4;
 /** How far down a line its baseline lies. */
 const BASELINE = 0.76;
 
+/** PDFKit takes an open font, though its types do not say so. */
 const withFace = (pdf: PDFKit.PDFDocument, { face }: Run, size: number) =>
-  pdf.font(face.path, size);
+  pdf.font(face.font as never, size);
 
 function breakParagraph(
   pdf: PDFKit.PDFDocument,

@@ -11,18 +11,26 @@ export interface Run {
 
 const bidi = bidiFactory();
 
+/** Inter has all of these, and none turns the direction. */
+const LATIN = /^[ -~\u00a0·À-ÿ–’\u202f€]+$/;
+
 /** Each with the accents and joiners that belong to it. */
 export const lettersOf = (text: string) =>
   text.match(/.[\p{Mark}\p{Join_Control}]*/gsu) ?? [];
 
 export const directionOf = (paragraph: string): Direction =>
-  bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level ? 'rtl' : 'ltr';
+  !LATIN.test(paragraph) &&
+  bidi.getEmbeddingLevels(paragraph).paragraphs[0]?.level
+    ? 'rtl'
+    : 'ltr';
 
 export function runsOf(
   line: string,
   weight: Weight,
   direction: Direction
 ): Run[] {
+  if (direction === 'ltr' && LATIN.test(line))
+    return [{ text: line, face: faceFor(line, weight) }];
   const embedding = bidi.getEmbeddingLevels(line, direction);
   const runs: (Run & { start: number; level: number })[] = [];
   let start = 0;
