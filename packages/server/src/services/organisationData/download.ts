@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { t, inLocale } from '@vanward/shared';
+import { t, inLocale, MEGABYTE } from '@vanward/shared';
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import ZipStream, { type FileDataInput } from 'zip-stream';
@@ -14,6 +14,12 @@ import { filesOf, tablesOf, type StoredFile } from './tables';
 
 /** Such columns would let a reader of the download act as the organisation. */
 const SECRET_COLUMN = /(hash|secret|token)$/i;
+
+/** PostgreSQL writes the next pages while this one is compressed. */
+const READ_AHEAD = { objectMode: false, highWaterMark: 4 * MEGABYTE };
+
+/** Records are so alike that a higher level makes them no smaller. */
+const QUICK_COMPRESSION = { level: 3, chunkSize: MEGABYTE / 4 };
 
 const BEGIN_SNAPSHOT =
   // eslint-disable-next-line words/untranslated -- SQL.
@@ -95,7 +101,7 @@ export async function downloadOrganisation(
   { orgId, locale }: Actor,
   destination: Writable
 ) {
-  const zip = new ZipStream();
+  const zip = new ZipStream({ zlib: QUICK_COMPRESSION });
   const filling = inLongTransaction(
     context,
     async tx => {
@@ -104,7 +110,7 @@ export async function downloadOrganisation(
         await addEntry(
           zip,
           { name: `tables/${getTableName(table)}.json` },
-          Readable.from(asJsonArray(tx, table, where), { objectMode: false })
+          Readable.from(asJsonArray(tx, table, where), READ_AHEAD)
         );
       await addFiles(context, tx, zip, orgId);
     },
