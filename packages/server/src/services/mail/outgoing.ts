@@ -5,14 +5,13 @@ import {
   type MailKind,
   type MailStatus,
 } from '@vanward/shared';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { mails } from '../../db/schema';
 import type { JobData } from '../../jobs/queue';
-import { inSlices } from '../../slices';
 import { ApiError } from '../errors';
 import { loadTask } from '../rows/taskRows';
 import { MailRefusal } from './channels';
@@ -41,8 +40,6 @@ export type MailWriter = (
   senderLocale?: Locale
 ) => Promise<Draft | null>;
 
-const ROWS_PER_STATEMENT = 2000;
-
 /** Shorter than the job's retries last, so that no mail is left as delayed for ever. */
 const GIVE_UP_AFTER_MS = 8 * 60 * MINUTE_MS;
 
@@ -61,29 +58,21 @@ export async function queueMails(
   senderLocale?: Locale
 ) {
   const { tx, orgId, now } = change;
-  for (const slice of inSlices(requests, ROWS_PER_STATEMENT)) {
-    const queued = await tx
-      .insert(mails)
-      .values(
-        slice.map(mail => ({ ...mail, orgId, createdAt: now, statusAt: now }))
-      )
-      .onConflictDoUpdate({
-        target: [
-          mails.orgId,
-          mails.taskId,
-          mails.kind,
-          mails.occasion,
-          mails.recipient,
-        ],
-        set: { status: 'waiting', createdAt: now, statusAt: now },
-        setWhere: inArray(mails.status, WORTH_ANOTHER_TRY),
-      })
-      .returning({ mailId: mails.id });
-    await change.enqueue(
-      'send-mail',
-      queued.map(job => ({ ...job, senderLocale }))
-    );
-  }
+  if (requests.length === 0) return;
+  // As one value, since Drizzle holds up the event loop over thousands of rows.
+  const { rows: queued } = await tx.execute<{ mailId: string }>(sql`
+    insert into ${mails} (org_id, created_at, status_at, kind, recipient, by_text, task_id, invite_id, occasion)
+    select ${orgId}, ${now}, ${now}, kind, recipient, "byText" is true, "taskId", "inviteId", occasion
+    from json_to_recordset(${JSON.stringify(requests)})
+      as given(kind text, recipient text, "byText" boolean, "taskId" uuid, "inviteId" uuid, occasion text)
+    on conflict (org_id, task_id, kind, occasion, recipient)
+      do update set status = 'waiting', created_at = ${now}, status_at = ${now}
+      where ${inArray(mails.status, WORTH_ANOTHER_TRY)}
+    returning id as "mailId"`);
+  await change.enqueue(
+    'send-mail',
+    queued.map(job => ({ ...job, senderLocale }))
+  );
 }
 
 const findMails = rowFinder(mails, [
