@@ -9,6 +9,7 @@ import { isShop, mayReach, type Actor } from '../actor';
 import { loadTasks, showTasks } from '../rows/taskRows';
 import { dayNumber, hashKeys, periodKey, senderKey, WEEK_DAYS } from './keys';
 import { readingsOf } from './readings';
+import { withReplacementsFirst } from './replacements';
 
 /** Days either side of today. A span is read only if the narrower ones had too few, so a common word stops at the first. */
 const SPANS = [
@@ -88,8 +89,13 @@ export async function findTasks(
   }
   const ids = [...found].slice(0, limit);
   const rows = await loadTasks(db, orgId, ids);
+  const listed = await withReplacementsFirst(
+    db,
+    orgId,
+    ids.flatMap(id => rows.get(id) ?? [])
+  );
   return showTasks(
     db,
-    ids.flatMap(id => rows.get(id) ?? []).filter(row => mayReach(actor, row))
+    listed.filter(row => mayReach(actor, row)).slice(0, limit)
   );
 }

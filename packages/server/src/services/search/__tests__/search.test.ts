@@ -1,13 +1,24 @@
 // Finding a task on any day, however its details are spelt.
 import { randomUUID } from 'node:crypto';
-import { addDays, labelCodeOf, parcelsOf } from '@vanward/shared';
+import {
+  addDays,
+  labelCodeOf,
+  parcelsOf,
+  replacementIdOf,
+} from '@vanward/shared';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { addClient } from '../../../../../../test/support/clients';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
 import { makeFirm } from '../../../../../../test/support/firm';
 import { addShop } from '../../../../../../test/support/shop';
-import { act, editTask, wholeStop } from '../../../../../../test/support/work';
+import {
+  act,
+  editTask,
+  readTask,
+  tap,
+  wholeStop,
+} from '../../../../../../test/support/work';
 import { searchEntries } from '../../../db/schema';
 
 const test = testWithFirm();
@@ -16,6 +27,8 @@ const find = async (caller, q: string, limit?: number) =>
   (await caller.get('/tasks').query({ q, limit }).expect(200)).body.tasks;
 const titles = async (caller, q: string) =>
   (await find(caller, q)).map(task => task.title);
+const ids = async (caller, q: string, limit?: number) =>
+  (await find(caller, q, limit)).map(task => task.id);
 
 test('each detail finds it, in any spelling and from its first letters', async ({
   server,
@@ -108,6 +121,45 @@ test('equal matches come nearest to today first, whatever the limit', async ({
     expect((await find(admin, 'par', limit)).map(task => task.date)).toEqual(
       dates.slice(0, limit)
     );
+});
+
+test('a mistake comes after what replaced it, whatever the day and the limit', async ({
+  firm,
+  admin,
+  ana,
+  ago,
+}) => {
+  const replace = async task => {
+    await act(
+      ana,
+      ...wholeStop(task, ago),
+      tap(task, 'mistake', { reason: 'Wrong stop' })
+    );
+    return readTask(admin, { id: replacementIdOf(task.id) });
+  };
+  const first = await firm.addTask({ driverId: ana.id });
+  const second = await replace(first);
+  const third = await replace(second);
+  const latestFirst = [third.id, second.id, first.id];
+  expect(await ids(admin, 'parcel')).toEqual(latestFirst);
+
+  await editTask(admin, third, { date: addDays(firm.today(), 9) });
+  for (const limit of [1, 2, 3])
+    expect(await ids(admin, 'parcel', limit)).toEqual(
+      latestFirst.slice(0, limit)
+    );
+});
+
+test('of two tries on one day, the later comes first', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const [id, nextId] = [randomUUID(), randomUUID()].sort();
+  const task = await firm.addTask({ id, driverId: ana.id });
+  await act(admin, tap(task, 'fail', { reason: 'Shut' }));
+  await admin.post(`/tasks/${id}/retry`, { id: nextId, date: task.date });
+  expect(await ids(admin, 'parcel')).toEqual([nextId, id]);
 });
 
 test('an edit is found at once, and steps and assignments write no entry', async ({
