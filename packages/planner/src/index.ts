@@ -12,4 +12,4 @@ export {
 } from './route/rankInsertions';
 export { scheduleRoute, type Schedule, type Visit } from './route/schedule';
 export type * from './types';
-export { warmUp } from './warmUp';
+export { warmUp, warmUpOneRoute } from './warmUp';

@@ -2,8 +2,7 @@
 import { open, writeFile, type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
-import { ArcFigures } from './ArcFigures';
-import { PackedInts } from './PackedInts';
+import { packFigures, packInts } from './packing';
 import { DAMAGED_INDEX } from './types';
 import type { RoadVehicle } from './vehicles';
 
@@ -55,26 +54,32 @@ export type VehicleArrays = Hierarchy &
     roadVertices: Int32Array;
   };
 
-type Parts = { shapes: ShapeArrays } & Record<RoadVehicle, VehicleArrays>;
+/** A vehicle's part as it is stored and searched. What is seldom read is packed tightest. */
+export const packVehicle = ({
+  arcTimes,
+  arcMetres,
+  arcMiddles,
+  laneCosts,
+  laneTimes,
+  ...plain
+}: VehicleArrays) => ({
+  ...plain,
+  arcFigures: packFigures(arcTimes, arcMetres),
+  packedMiddles: packInts(arcMiddles),
+  packedLaneCosts: packInts(laneCosts),
+  packedLaneTimes: packInts(laneTimes),
+});
+export type VehicleIndex = ReturnType<typeof packVehicle>;
 
-/** These are seldom read, so they are held packed. */
-const PACKED = ['arcMiddles', 'laneCosts', 'laneTimes'] as const;
-type Packed = (typeof PACKED)[number];
+type Parts = { shapes: ShapeArrays } & Record<RoadVehicle, VehicleIndex>;
 
-/** A vehicle's part as it is held in memory. */
-export type VehicleIndex = Omit<
-  VehicleArrays,
-  Packed | 'arcTimes' | 'arcMetres'
-> &
-  Record<Packed, PackedInts> & { arcFigures: ArcFigures };
-type HeldParts = { shapes: ShapeArrays } & Record<RoadVehicle, VehicleIndex>;
-
-const FORMAT = 1;
+const FORMAT = 2;
+/** Format 1 holds `VehicleArrays`, which are packed each time that they are read. */
+const READABLE_FORMATS = [1, FORMAT];
 const ARRAY_TYPES = { Int32Array, Uint16Array, Uint8Array };
 /** A file begins with its contents in JSON, padded to this length, and ends with a checksum. */
 const CONTENTS_BYTES = 1024;
 const CHECKSUM_BYTES = 4;
-const NUMBERS_AT_ONCE = 2 ** 18;
 type Contents = {
   format: number;
   arrays: [name: string, type: keyof typeof ARRAY_TYPES, length: number][];
@@ -114,77 +119,59 @@ const damaged = (file: string) =>
     cause: DAMAGED_INDEX,
   });
 
-/** Reads a file from its start, and never holds more of it than is asked for. */
-class Reader {
-  private readonly scratch = new Int32Array(NUMBERS_AT_ONCE);
-  private at = 0;
-
-  constructor(private readonly handle: FileHandle) {}
-
-  async isWhole() {
-    const end = (await this.handle.stat()).size - CHECKSUM_BYTES;
-    if (end < CONTENTS_BYTES) return false;
-    const bytes = Buffer.from(this.scratch.buffer);
-    let checksum = 0;
-    while (this.at < end)
-      checksum = crc32(
-        await this.fill(bytes.subarray(0, end - this.at)),
-        checksum
-      );
-    await this.handle.read(bytes, 0, CHECKSUM_BYTES, end);
-    this.at = 0;
-    return checksum === bytes.readUInt32LE();
-  }
-
-  async fill<Piece extends NodeJS.TypedArray>(piece: Piece) {
-    const { byteLength } = piece;
-    const { bytesRead } = await this.handle.read(piece, 0, byteLength, this.at);
-    if (bytesRead < byteLength)
-      throw new Error('An index was only partly read');
-    this.at += byteLength + paddingAfter(byteLength);
-    return piece;
-  }
-
-  async pour(length: number, into: PackedInts | ArcFigures) {
-    for (let left = length; left > 0; left -= NUMBERS_AT_ONCE)
-      into.add(await this.fill(this.scratch.subarray(0, left)));
-    return into;
+/** The checksum comes last, so the contents are believed only if they account for the whole file. */
+function readContents(text: string, fileBytes: number) {
+  try {
+    const contents = JSON.parse(text) as Contents;
+    const listedBytes = contents.arrays
+      .map(([, type, length]) => length * ARRAY_TYPES[type].BYTES_PER_ELEMENT)
+      .reduce((sum, bytes) => sum + bytes + paddingAfter(bytes), 0);
+    const isSound =
+      READABLE_FORMATS.includes(contents.format) &&
+      CONTENTS_BYTES + listedBytes + CHECKSUM_BYTES === fileBytes;
+    return isSound ? contents : undefined;
+  } catch {
+    return undefined;
   }
 }
 
-async function readArrays(reader: Reader) {
-  if (!(await reader.isWhole())) return undefined;
-  const contents = await reader.fill(Buffer.alloc(CONTENTS_BYTES));
-  const { format, arrays } = JSON.parse(contents.toString()) as Contents;
-  if (format !== FORMAT) return undefined;
-
-  const held: Record<string, unknown> = {};
-  for (const [name, type, length] of arrays) {
-    if (name === 'arcMetres')
-      held.arcFigures = await reader.pour(
-        length,
-        new ArcFigures(held.arcTimes as Int32Array)
-      );
-    else if (PACKED.includes(name as Packed))
-      held[name] = await reader.pour(length, new PackedInts(length));
-    else held[name] = await reader.fill(new ARRAY_TYPES[type](length));
+async function readArrays(handle: FileHandle) {
+  let checksum = 0;
+  async function take(length: number) {
+    const piece = Buffer.alloc(length);
+    if (length === 0) return piece;
+    await handle.read(piece, 0, length);
+    checksum = crc32(piece, checksum);
+    return piece;
   }
-  // The figures have taken over this array.
-  delete held.arcTimes;
-  return held;
+
+  const { size } = await handle.stat();
+  const contents = readContents((await take(CONTENTS_BYTES)).toString(), size);
+  if (!contents) return undefined;
+  const arrays: Record<string, NodeJS.TypedArray> = {};
+  for (const [name, type, length] of contents.arrays) {
+    const bytes = length * ARRAY_TYPES[type].BYTES_PER_ELEMENT;
+    const { buffer } = await take(bytes + paddingAfter(bytes));
+    arrays[name] = new ARRAY_TYPES[type](buffer, 0, length);
+  }
+  const found = checksum;
+  const isWhole = found === (await take(CHECKSUM_BYTES)).readUInt32LE();
+  return isWhole ? { format: contents.format, arrays } : undefined;
 }
 
 export async function readIndexPart<Part extends keyof Parts>(
   folder: string,
   part: Part
-): Promise<HeldParts[Part]> {
+) {
   const file = fileOf(folder, part);
   const handle = await open(file).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ENOENT' ? damaged(file) : error;
   });
-  const held = await readArrays(new Reader(handle)).finally(() =>
-    handle.close()
-  );
-  if (!held) throw damaged(file);
-  return held as HeldParts[Part];
+  const stored = await readArrays(handle).finally(() => handle.close());
+  if (!stored) throw damaged(file);
+  const { format, arrays } = stored;
+  const isReady = format === FORMAT || part === 'shapes';
+  return (
+    isReady ? arrays : packVehicle(arrays as VehicleArrays)
+  ) as Parts[Part];
 }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ArcFigures } from '../ArcFigures';
-import { PackedInts } from '../PackedInts';
+import { intAt, metresOf, packFigures, packInts, timeOf } from '../packing';
 
 const runOfOneSize = fc.nat(31).chain(bits =>
   fc.array(fc.integer({ min: -3, max: 2 ** bits - 2 }), {
@@ -10,13 +9,11 @@ const runOfOneSize = fc.nat(31).chain(bits =>
   })
 );
 
-test('packed numbers of every size read back as they were added', () => {
+test('packed numbers of every size read back as they were', () => {
   const property = fc.property(fc.array(runOfOneSize), runs => {
     const numbers = runs.flat();
-    const packed = new PackedInts(numbers.length);
-    for (let at = 0; at < numbers.length; at += 64)
-      packed.add(Int32Array.from(numbers.slice(at, at + 64)));
-    expect(numbers.map((_, at) => packed.at(at))).toEqual(
+    const packed = packInts(Int32Array.from(numbers));
+    expect(numbers.map((_, at) => intAt(packed, at))).toEqual(
       numbers.map(number => Math.max(number, -1))
     );
   });
@@ -29,9 +26,11 @@ test('an arc keeps its time and metres, whether or not they fit one word', () =>
     2 ** bits,
   ]).flat();
   const arcs = sizes.flatMap(time => sizes.map(metres => [time, metres]));
-  const figures = new ArcFigures(Int32Array.from(arcs, ([time]) => time));
-  for (const [, metres] of arcs) figures.add(Int32Array.of(metres));
+  const figures = packFigures(
+    Int32Array.from(arcs, ([time]) => time),
+    Int32Array.from(arcs, ([, metres]) => metres)
+  );
   expect(
-    arcs.map((_, arc) => [figures.timeOf(arc), figures.metresOf(arc)])
+    arcs.map((_, arc) => [timeOf(figures, arc), metresOf(figures, arc)])
   ).toEqual(arcs);
 });

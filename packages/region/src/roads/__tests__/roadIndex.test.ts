@@ -15,12 +15,14 @@ import { readIndexPart } from '../indexFiles';
 import { buildRoadIndex } from '../indexing/buildRoadIndex';
 import { buildTurnGraph } from '../indexing/turnGraph';
 import { joinLines } from '../lines';
+import { intAt, metresOf, timeOf } from '../packing';
 import { placeAt, type Place } from '../search/labels';
 import { RoadIndex } from '../search/RoadIndex';
 import { SpotFinder } from '../search/spots';
 import { bestTrip, toSeconds, verticesOf } from '../search/trips';
 import { NO_ROAD, type RoadLeg } from '../types';
 import { drive, searchFrom } from './dijkstra';
+import { inFormat1 } from './format1';
 import { drawTangledTown } from './tangledTown';
 
 const VEHICLES = ['car', 'truck', 'bicycle'] as const;
@@ -182,6 +184,39 @@ describe.each([town, ...publicExtracts()].map(file => [basename(file), file]))(
     );
   }
 );
+
+test('an index of format 1 gives the same legs', async () => {
+  const folder = join(scratch, 'format 1');
+  await cp(folderOf(town), folder, { recursive: true });
+  const {
+    arcFigures,
+    packedMiddles,
+    packedLaneCosts,
+    packedLaneTimes,
+    ...car
+  } = await readIndexPart(folder, 'car');
+  const parts = {
+    shapes: await readIndexPart(folder, 'shapes'),
+    car: {
+      ...car,
+      laneCosts: car.lanes.map((_, at) => intAt(packedLaneCosts, at)),
+      laneTimes: car.lanes.map((_, at) => intAt(packedLaneTimes, at)),
+      arcTimes: car.arcCosts.map((_, at) => timeOf(arcFigures, at)),
+      arcMetres: car.arcCosts.map((_, at) => metresOf(arcFigures, at)),
+      arcMiddles: car.arcCosts.map((_, at) => intAt(packedMiddles, at)),
+    },
+  };
+  for (const [part, arrays] of Object.entries(parts))
+    await writeFile(join(folder, `${part}.index`), inFormat1(arrays));
+
+  const [doors] = fc.sample(doorsOn(await readGraph(folder), 20), {
+    seed: 4,
+    numRuns: 1,
+  });
+  const legs = await new RoadIndex(folder).legs(doors, 'car');
+  expect(legs.filter(Boolean).length).toBeGreaterThan(20);
+  expect(legs).toEqual(await new RoadIndex(folderOf(town)).legs(doors, 'car'));
+});
 
 const baltimore = publicExtracts().find(file => file.includes('baltimore'));
 

@@ -4,6 +4,7 @@ import Flatbush from 'flatbush';
 import { readGraph, type RoadGraph } from '../graph/readGraph';
 import { ACCESS_BITS } from '../graph/records';
 import {
+  packVehicle,
   writeIndexPart,
   type ShapeArrays,
   type VehicleArrays,
@@ -87,7 +88,7 @@ export async function buildRoadIndex(
       await writeIndexPart(
         folder,
         vehicle,
-        indexVehicle(graph, vehicle, order)
+        packVehicle(indexVehicle(graph, vehicle, order))
       );
       onProgress?.(++done / FLEETS.flat().length);
     }

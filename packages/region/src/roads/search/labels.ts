@@ -2,6 +2,7 @@
 // two spots leads over an ancestor of both, which is called its hub.
 import { LEAVING, REACHING, type Direction } from '../arcs';
 import { NO_WAY, type ShapeArrays, type VehicleIndex } from '../indexFiles';
+import { intAt, metresOf, timeOf } from '../packing';
 import type { Spot } from './spots';
 
 /** A hub is known by its depth. */
@@ -47,11 +48,13 @@ function isOutdone(
 ) {
   const end = firstArcs[oppositeList + 1]!;
   const first = Math.max(firstArcs[oppositeList]!, end - ARCS_CONSULTED);
-  for (let arc = end - 1; arc >= first; arc--)
-    if (costs[arcDepths[arc]!]! + arcCosts[arc]! < cost) return true;
-  return false;
+  let signs = 0;
+  for (let arc = first; arc < end; arc++)
+    signs |= costs[arcDepths[arc]!]! + arcCosts[arc]! - cost;
+  return signs < 0;
 }
 
+/** No processor can guess which arcs will be better, so a mask chooses in place of a branch. */
 function relax(
   { firstArcs, arcDepths, arcCosts }: VehicleIndex,
   { costs, steps }: Label,
@@ -63,10 +66,12 @@ function relax(
   const toStep = ((hub << Step.bits) - first) | 0;
   for (let arc = first, end = firstArcs[list + 1]!; arc < end; arc++) {
     const higher = arcDepths[arc]!;
-    const onward = (cost + arcCosts[arc]!) | 0;
-    if (onward >= costs[higher]!) continue;
-    costs[higher] = onward;
-    steps[higher] = (toStep + arc) | 0;
+    const known = costs[higher]!;
+    const step = steps[higher]!;
+    const change = (cost + arcCosts[arc]! - known) | 0;
+    const ifBetter = change >> 31;
+    costs[higher] = (known + (change & ifBetter)) | 0;
+    steps[higher] = step ^ ((step ^ (toStep + arc)) & ifBetter);
   }
 }
 
@@ -102,9 +107,9 @@ function measureWays(
     const arc = (first + step - (below << Step.bits)) | 0;
     const way = hub * Way.size;
     const before = below * Way.size;
-    ways[way + Way.time] = ways[before + Way.time]! + arcFigures.timeOf(arc);
+    ways[way + Way.time] = ways[before + Way.time]! + timeOf(arcFigures, arc);
     ways[way + Way.metres] =
-      ways[before + Way.metres]! + arcFigures.metresOf(arc);
+      ways[before + Way.metres]! + metresOf(arcFigures, arc);
   }
 }
 
@@ -126,7 +131,7 @@ export function placeAt(
   roads: VehicleIndex,
   spot: Spot
 ): Place {
-  const { lanes, laneCosts, laneTimes, depths, parents } = roads;
+  const { lanes, packedLaneCosts, packedLaneTimes, depths, parents } = roads;
   const count = depths[spot.vertices[0]!]! + 1;
   const memory = new Int32Array(count * (1 + 2 * (2 + Way.size)));
   let taken = 0;
@@ -147,8 +152,8 @@ export function placeAt(
   const length = shapes.roadMetres[spot.road]!;
   for (const vertex of spot.vertices) {
     const metres = lanes[vertex]! & 1 ? length - spot.alongM : spot.alongM;
-    const cost = Math.round((laneCosts.at(vertex) * metres) / length);
-    const time = Math.round((laneTimes.at(vertex) * metres) / length);
+    const cost = Math.round((intAt(packedLaneCosts, vertex) * metres) / length);
+    const time = Math.round((intAt(packedLaneTimes, vertex) * metres) / length);
     startAt(reaching, depths[vertex]!, cost, time, metres);
     // A vertex stands for the start of its lane, so leaving from further on is a head start.
     // A trip has no trail behind it yet, and so leaves from the lane's plain vertex only.

@@ -1,6 +1,7 @@
 // One trip: its hub, and the lanes that lead there and on.
 import { findArc, LEAVING, REACHING } from '../arcs';
 import { NO_WAY, TICKS_PER_SECOND, type VehicleIndex } from '../indexFiles';
+import { intAt, metresOf, timeOf } from '../packing';
 import {
   hubBelow,
   sharedAncestors,
@@ -38,8 +39,8 @@ export function bestTrip(roads: VehicleIndex, from: Place, to: Place) {
     cost,
     hub,
     loop,
-    time: total(Way.time) + (loop < 0 ? 0 : arcFigures.timeOf(loop)),
-    metres: total(Way.metres) + (loop < 0 ? 0 : arcFigures.metresOf(loop)),
+    time: total(Way.time) + (loop < 0 ? 0 : timeOf(arcFigures, loop)),
+    metres: total(Way.metres) + (loop < 0 ? 0 : metresOf(arcFigures, loop)),
   };
 }
 
@@ -58,7 +59,7 @@ export function verticesOf(
   to: Place,
   { hub, loop }: { hub: number; loop: number }
 ) {
-  const { depths, arcMiddles } = roads;
+  const { depths, packedMiddles } = roads;
   // A stack, with the next vertex to reach on top.
   const ahead = [
     ...descent(to.reaching, to.ancestors, hub).reverse(),
@@ -72,7 +73,7 @@ export function verticesOf(
       here <= next
         ? findArc(roads, here, LEAVING, depths[next]!)
         : findArc(roads, next, REACHING, depths[here]!);
-    const middle = arcMiddles.at(arc);
+    const middle = intAt(packedMiddles, arc);
     if (middle >= 0) ahead.push(middle);
     else driven.push(ahead.pop()!);
   }

@@ -26,12 +26,8 @@ const STEPS_PER_STOP = 80;
 /** Two short searches side by side answer sooner than one long one. */
 const SEEDS = [0, 1];
 
-/** The problem has one vehicle. Its route is `current`, or else all the stops in order. */
-export const searchOrders = (
-  solver: Solver,
-  problem: Problem,
-  current: Route = [...problem.stops.keys()]
-) =>
+/** The problem has one vehicle, whose route is `current`. */
+const searchOrders = (solver: Solver, problem: Problem, current: Route) =>
   Promise.all(
     SEEDS.map(seed =>
       solver.ask('order', {

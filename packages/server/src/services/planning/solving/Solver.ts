@@ -7,7 +7,10 @@ import { Threads } from '../../threads';
 import { HEAVY_JOBS_AT_ONCE } from '../../turns/turns';
 import type * as worker from './planner.worker';
 
-type Questions = Omit<typeof worker, 'plan' | 'remedy' | 'warmUp'>;
+type Questions = Omit<
+  typeof worker,
+  'plan' | 'remedy' | 'warmUp' | 'warmUpOneRoute'
+>;
 
 const WORKER = new URL('./planner.worker.ts', import.meta.url);
 
@@ -15,6 +18,7 @@ const WORKER = new URL('./planner.worker.ts', import.meta.url);
 const CORES = Math.min(availableParallelism(), 4);
 /** While one plan has every core, each other that may run still finds a thread. */
 const PLAN_THREADS = CORES + HEAVY_JOBS_AT_ONCE - 1;
+const QUICK_THREADS = 2;
 
 const SMALL_PLAN = 30;
 const LARGE_PLAN = 1000;
@@ -51,7 +55,10 @@ export class Solver {
   constructor(log: Log) {
     // A new thread searches several times more slowly while Node compiles the engine, so none expires.
     const kept = { minThreads: 0, idleTimeout: Infinity };
-    this.quick = new Threads(WORKER, log, { ...kept, maxThreads: 2 });
+    this.quick = new Threads(WORKER, log, {
+      ...kept,
+      maxThreads: QUICK_THREADS,
+    });
     this.long = new Threads(WORKER, log, {
       ...kept,
       maxThreads: PLAN_THREADS,
@@ -128,13 +135,13 @@ export class Solver {
     });
   }
 
-  /** Starts every kept thread for plans, and has each compile the engine. */
+  /** Starts every kept thread, and has each compile the engine. */
   async warmUp() {
-    await Promise.all(
-      Array.from({ length: PLAN_THREADS }, () =>
-        this.long.run(null, { name: 'warmUp' })
-      )
-    );
+    const each = (threads: Threads, length: number, name: string) =>
+      Promise.all(Array.from({ length }, () => threads.run(null, { name })));
+    // These come first, for an Optimise that is asked for at once.
+    await each(this.quick, QUICK_THREADS, 'warmUpOneRoute');
+    await each(this.long, PLAN_THREADS, 'warmUp');
   }
 
   async close() {

@@ -64,4 +64,4 @@ export const plan = ({
     shouldStop: () => Atomics.load(stop, 0) !== 0,
   });
 
-export { warmUp } from '@vanward/planner';
+export { warmUp, warmUpOneRoute } from '@vanward/planner';

@@ -157,6 +157,7 @@ test.each([
     'has a changed byte',
     (file, bytes) => writeFile(file, bytes.with(2000, bytes[2000] ^ 1)),
   ],
+  ['has lost its contents', (file, bytes) => writeFile(file, bytes.with(0, 0))],
   ['is cut short', (file, bytes) => writeFile(file, bytes.subarray(0, -9))],
   ['is missing', file => rm(file)],
 ])(
