@@ -10,7 +10,7 @@ import { warmUp } from './services/planning/warmUp';
 /** A database that has gone silent would never answer a goodbye. */
 const STOP_WITHIN_MS = 15_000;
 /** Calls are answered during the warm-up, but only after it, or after this long, does the process say that it is ready. */
-const READY_WITHIN_MS = 3000;
+const READY_WITHIN_MS = 5000;
 
 async function main() {
   const parts = await openParts(readSettings(serverSettings));
