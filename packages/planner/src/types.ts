@@ -112,7 +112,7 @@ export interface Problem {
   vehicles: Vehicle[];
   /** Least driving, unless given. Work is driving plus service. */
   goal?: 'least-driving' | 'even-work';
-  /** The cost of each further visit to a place that has several stops. */
+  /** The driving that each further visit counts as, where stops at one place could share a visit. */
   doorCost?: number;
   /** No remedy moves hours or a window past this time. */
   horizon?: number;

@@ -75,7 +75,21 @@ it('keeps the stops at one door together, even where parting them would even the
       .map(route => route.length)
       .sort();
   expect(sizes(0)).toEqual([1, 1]);
-  expect(sizes(3000)).toEqual([0, 2]);
+  expect(sizes(900)).toEqual([0, 2]);
+});
+
+it('does not wait at a door from one window to another', () => {
+  const routes = routesFor({
+    stops: [
+      at(1, { windows: between(0, 150) }),
+      at(1, { windows: between(2000, 3000) }),
+      at(2),
+    ],
+    vehicles: [van],
+    goal: 'even-work',
+    doorCost: 900,
+  });
+  expect(routes).toEqual([[0, 2, 1]]);
 });
 
 it('gives a stop to its usual van for a little more driving, and not for a lot', () => {

@@ -14,6 +14,8 @@ const STRAY_FACTOR_FOR_EVEN_WORK = 4;
 
 /** At 1, a second of work moved to an idle van from an average one is worth two of driving. */
 const EVENNESS = 2;
+/** Driving is work too, so evening the work makes a usual drive this much dearer. */
+const DRIVING_FOR_EVEN_WORK = 1 + 2 * EVENNESS;
 
 /** A second that a van is out is worth this much driving, so that stops for any time go before a long wait. */
 const SPAN_IN_DRIVING = 0.25;
@@ -27,12 +29,18 @@ function penaliseUnevenWork(penalties: Penalties, solution: Solution) {
   penalties.unevenness = (EVENNESS * costOfSecond * vans.length) / work;
   penalties.stray *= STRAY_FACTOR_FOR_EVEN_WORK;
   penalties.span = SPAN_IN_DRIVING * costOfSecond;
-  penalties.driving += 2 * EVENNESS;
+  penalties.driving = DRIVING_FOR_EVEN_WORK;
   // More than any one job can add, even with all the work on one van.
   penalties.absence += 4 * penalties.unevenness * (work + sum(service)) ** 2;
   penalties.absence +=
     penalties.span * (Math.max(...opens) - Math.min(...opens));
 }
+
+/** One visit to a door is worth the same driving, whatever the goal. */
+export const withDoorsWeighed = (problem: Problem): Problem =>
+  problem.goal === 'even-work' && problem.doorCost
+    ? { ...problem, doorCost: problem.doorCost * DRIVING_FOR_EVEN_WORK }
+    : problem;
 
 export function penaltiesFor(goal: Problem['goal'], solution: Solution) {
   const penalties = new Penalties();

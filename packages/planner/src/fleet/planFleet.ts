@@ -6,6 +6,7 @@ import { explain, type Unplanned } from '../remedies/explain';
 import { Meter } from '../search/budget';
 import type { Budget, Problem, Route, Watcher } from '../types';
 import { absentFrom } from './fill';
+import { withDoorsWeighed } from './goals';
 import { placeRequired } from './required';
 import { searchFleet } from './searchFleet';
 import { tolerate } from './tolerate';
@@ -25,7 +26,7 @@ export function planFleet(
 ): Plan {
   const meter = new Meter(budget);
   checkProblem(asked);
-  const network = copyNetwork(asked);
+  const network = copyNetwork(withDoorsWeighed(asked));
   const required = placeRequired(asked, network, meter);
   const problem = tolerate(asked, required);
   const model = new Model(problem, network);

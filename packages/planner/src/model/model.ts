@@ -72,7 +72,7 @@ export class Model {
     // A stop follows each reload. One more node serves for trials, and one for a reload being added.
     this.firstEnd = this.hasReloads ? 2 * stops.length + 2 : stops.length;
     this.nodeCount = this.firstEnd + 2 * fleet.size;
-    this.placeCount = network.places.size;
+    this.placeCount = network.size;
     this.jobs = readJobs(problem, locked, this.nodeCount);
     this.vans = buildVans(problem, network, this.jobs, fleet, this.firstEnd);
     this.roads = [...new Set(this.vans.map(van => van.roads))];
@@ -106,19 +106,17 @@ export class Model {
   }
 
   private readStops(
-    { stops, doorCost = 0 }: Problem,
-    { places, doors }: Network
+    { stops }: Problem,
+    { stopPlaces, doors, doorCost }: Network
   ) {
     const routeOfVehicle = new Map<number | undefined, number>(
       this.vans.map((van, route) => [van.vehicle, route])
     );
-    const stopsAtDoor = new Map(doors.map(door => [door, [] as number[]]));
+    this.place.set(stopPlaces);
     stops.forEach((stop, node) => {
-      this.place[node] = places.get(stop.place)!;
       this.service[node] = stop.service;
       this.preferredRoute[node] =
         routeOfVehicle.get(stop.preferredVehicle) ?? NONE;
-      stopsAtDoor.get(this.place[node]!)?.push(node);
 
       const windows = windowsOf(stop);
       if (windows.length === 0) return;
@@ -128,7 +126,7 @@ export class Model {
       const times = windows.flatMap(({ from, to }) => [from, to]);
       this.gaps[node] = Float64Array.from(times.slice(1, -1));
     });
-    for (const nodes of stopsAtDoor.values()) {
+    for (const nodes of doors) {
       const share = doorCost / nodes.length;
       for (const stop of nodes) {
         this.toll[stop] = doorCost;
@@ -137,11 +135,11 @@ export class Model {
     }
   }
 
-  private readEnds({ vehicles }: Problem, { places }: Network) {
+  private readEnds({ vehicles }: Problem, { depots }: Network) {
     for (const { vehicle, head, tail } of this.vans) {
       const { start, end, hours, underWay } = vehicles[vehicle]!;
-      this.place[head] = places.get(start)!;
-      this.place[tail] = places.get(end)!;
+      this.place[head] = depots.get(start)!;
+      this.place[tail] = depots.get(end)!;
       this.opens[head] = this.opens[tail] = hours.from;
       this.closes[tail] = Math.min(hours.to, END_OF_TIME);
       // A van that has left cannot wait for a release.

@@ -1,5 +1,6 @@
 // The search's own copy of the matrices: finite, and laid out for the processor's cache.
 import type { Matrix, Problem, Profile, Vehicle } from '../types';
+import { groupIntoVisits } from './doors';
 
 export interface Roads {
   durations: Matrix;
@@ -14,12 +15,17 @@ export interface Roads {
 
 /** The roads of a problem, which every model of it shares. */
 export interface Network {
-  /** The search's number for each place in use. Open route ends share one more. */
-  places: Map<number | undefined, number>;
+  /** How many places the search has. Stops that cannot share a visit have one each, and open route ends share the last. */
+  size: number;
+  /** The search's number for each depot and for an open end, and then by stop. */
+  depots: Map<number | undefined, number>;
+  stopPlaces: Int32Array;
   /** By profile. */
   roads: Roads[];
-  /** The places that have several stops and are no depot, in the search's numbers. */
-  doors: number[];
+  /** The stops of each place that has several, and is no depot. */
+  doors: number[][];
+  /** What the costs charge for reaching a door from elsewhere. */
+  doorCost: number;
 }
 
 /** Later than any real time, yet small enough for sums with it to stay exact. */
@@ -112,19 +118,27 @@ function dearestIn(costs: Matrix) {
   return dearest;
 }
 
-function findDoors({ stops, vehicles, doorCost }: Problem) {
+/** The search's places in order, each with its place in the problem. */
+function listSites(problem: Problem) {
+  const { stops, vehicles, doorCost } = problem;
   const depots = new Set(depotsOf(vehicles));
-  const seen = new Set<number>();
-  const doors = new Set<number>();
-  for (const { place } of doorCost ? stops : []) {
-    if (seen.has(place) && !depots.has(place)) doors.add(place);
-    seen.add(place);
-  }
-  return [...doors];
+  const stopsAt = new Map(
+    Array.from(arrangePlaces(problem), place => [place, [] as number[]])
+  );
+  stops.forEach(({ place }, stop) => stopsAt.get(place)!.push(stop));
+  return [...stopsAt].flatMap(([place, here]) =>
+    doorCost && !depots.has(place)
+      ? groupIntoVisits(problem, here).map(stops => ({
+          place,
+          stops,
+          isDoor: stops.length > 1,
+        }))
+      : { place, stops: here, isDoor: false }
+  );
 }
 
 /** Each arrival at a door from elsewhere pays, so that one visit is cheaper than two. */
-function chargeAtDoors(costs: Matrix, doors: number[], doorCost = 0) {
+function chargeAtDoors(costs: Matrix, doors: number[], doorCost: number) {
   const size = Math.sqrt(costs.length);
   for (let from = 0; from < size; from++) {
     for (const door of doors) {
@@ -135,11 +149,18 @@ function chargeAtDoors(costs: Matrix, doors: number[], doorCost = 0) {
 }
 
 export function copyNetwork(problem: Problem): Network {
-  const order = arrangePlaces(problem);
-  const places = new Map(
-    [...order, undefined].map((place, index) => [place, index])
-  );
-  const doors = findDoors(problem).map(place => places.get(place)!);
+  const { doorCost = 0 } = problem;
+  const sites = listSites(problem);
+  const order = Int32Array.from(sites, site => site.place);
+  const size = sites.length + 1;
+  const depots: Network['depots'] = new Map([[undefined, sites.length]]);
+  for (const place of depotsOf(problem.vehicles))
+    depots.set(place, order.indexOf(place));
+  const stopPlaces = new Int32Array(problem.stops.length);
+  sites.forEach((site, index) => {
+    for (const stop of site.stops) stopPlaces[stop] = index;
+  });
+  const doors = [...sites.keys()].filter(index => sites[index]!.isDoor);
 
   function copyRoads(profile: Profile): Roads {
     const durations = copyMatrix(profile.durations, order);
@@ -148,8 +169,8 @@ export function copyNetwork(problem: Problem): Network {
     const costs =
       isCostTime && doors.length === 0
         ? durations
-        : chargeAtDoors(copyMatrix(plain, order), doors, problem.doorCost);
-    const costsInto = transpose(costs, places.size);
+        : chargeAtDoors(copyMatrix(plain, order), doors, doorCost);
+    const costsInto = transpose(costs, size);
     return {
       durations,
       costs,
@@ -158,5 +179,12 @@ export function copyNetwork(problem: Problem): Network {
       dearest: dearestIn(costs),
     };
   }
-  return { places, roads: problem.profiles.map(copyRoads), doors };
+  return {
+    size,
+    depots,
+    stopPlaces,
+    roads: problem.profiles.map(copyRoads),
+    doors: doors.map(index => sites[index]!.stops),
+    doorCost,
+  };
 }

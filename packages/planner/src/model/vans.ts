@@ -46,7 +46,7 @@ function barredJobs({ stops, vehicles }: Problem, jobs: Jobs, index: number) {
 /** `fleet` gives the vehicles to search with, and their locked stops. */
 export function buildVans(
   problem: Problem,
-  { places, roads }: Network,
+  { depots, roads }: Network,
   jobs: Jobs,
   fleet: Map<number, Route>,
   firstEnd: number
@@ -73,7 +73,7 @@ export function buildVans(
       break: breakOf(vehicle),
       maxDuration: maxDuration < longestDay ? maxDuration : Infinity,
       reload: reload && {
-        place: places.get(reload.place)!,
+        place: depots.get(reload.place)!,
         duration: reload.duration,
       },
       locked,
