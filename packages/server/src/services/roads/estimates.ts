@@ -40,8 +40,11 @@ export function estimateMissingTrips(
   points: readonly Point[],
   vehicle: Vehicle
 ): void {
-  for (let cell = 0; cell < seconds.length; cell++) {
-    if (seconds[cell] !== NO_ROAD) continue;
+  for (
+    let cell = seconds.indexOf(NO_ROAD);
+    cell >= 0;
+    cell = seconds.indexOf(NO_ROAD, cell + 1)
+  ) {
     const trip = straightTrip(
       points[Math.floor(cell / size)]!,
       points[cell % size]!,

@@ -10,9 +10,10 @@ import {
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Queryable } from '../../../db/database';
 import { tasks } from '../../../db/schema';
+import { inSlices } from '../../../slices';
 import { ApiError, invalidField } from '../../errors';
 import { readOrganisation } from '../../rows/organisationRows';
-import { loadTasks, showTasks } from '../../rows/taskRows';
+import { loadTasks, showTask } from '../../rows/taskRows';
 import {
   listDrivers,
   loadDriverDays,
@@ -36,6 +37,19 @@ export const tasksOf = ({
   ...unassigned,
 ];
 
+const TASKS_AT_ONCE = 250;
+
+/** Read at once, thousands would hold up every other request. */
+async function loadInSlices(db: Queryable, orgId: string, ids: string[]) {
+  const loaded: Task[] = [];
+  for (const slice of inSlices(ids, TASKS_AT_ONCE)) {
+    const rows = await loadTasks(db, orgId, slice);
+    loaded.push(...slice.map(id => showTask(rows.get(id)!)));
+  }
+  return loaded;
+}
+
+/** `db` must be one snapshot. */
 export async function loadWorkload(
   db: Queryable,
   orgId: string,
@@ -66,13 +80,17 @@ export async function loadWorkload(
     );
   }
 
-  const rows = await db
-    .select()
+  const days = await loadDriverDays(db, orgId, drivers, date);
+  const listed = await db
+    .select({ id: tasks.id })
     .from(tasks)
     .where(and(isOfDay, isUnassigned))
     .orderBy(tasks.createdAt, tasks.id);
-  const days = await loadDriverDays(db, orgId, drivers, date);
-  const unassigned = await showTasks(db, rows);
+  const unassigned = await loadInSlices(
+    db,
+    orgId,
+    listed.map(({ id }) => id)
+  );
   const pickups = await loadTasks(
     db,
     orgId,
