@@ -1,8 +1,11 @@
 // Builds the shipped browser app, which opens without a network once visited.
 import { fileURLToPath } from 'node:url';
+import { constants } from 'node:zlib';
 import { mergeConfig } from 'vite';
+import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 import { browserAppConfig } from './vite/browserAppConfig.ts';
+import { headStart } from './vite/headStart.ts';
 
 const folder = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -40,7 +43,18 @@ const offline = VitePWA({
   },
 });
 
+// Brotli's best would make the build take several times as long.
+const compressed = compression({
+  include: /assets\/.*\.(css|m?js|json|wasm)$/,
+  algorithms: [
+    'gzip',
+    defineAlgorithm('brotliCompress', {
+      params: { [constants.BROTLI_PARAM_QUALITY]: 7 },
+    }),
+  ],
+});
+
 export default mergeConfig(
   browserAppConfig({ root: folder('web'), outDir: folder('dist/web') }),
-  { plugins: [offline] }
+  { plugins: [headStart(), offline, compressed] }
 );

@@ -39,6 +39,15 @@ const keptCatalogues = (page: Page) =>
     return kept;
   }, CATALOGUE);
 
+/** A worker at another address installs as a new release does. What is kept becomes the last release's catalogue. */
+const publishRelease = (page: Page, language: string) =>
+  page.evaluate(async language => {
+    const cache = await caches.open(language);
+    for (const request of await cache.keys()) await cache.delete(request);
+    await cache.put(`/assets/${language}-outdated.json`, new Response('{}'));
+    await navigator.serviceWorker.register('/sw.js?next');
+  }, language);
+
 const texts = (catalogues: unknown[]) =>
   new Set(catalogues.map(catalogue => JSON.stringify(catalogue)));
 
@@ -47,7 +56,7 @@ test.use({ ...PHONE, locale: 'de-DE' });
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('a German browser gets German alone, offline too, until its member chooses otherwise', async ({
+  test('a German browser gets German alone, offline too, until its member chooses another, which outlasts an update', async ({
     page,
     context,
     server,
@@ -87,6 +96,18 @@ test.describe(() => {
       /\d:\d\d\s[AP]M/
     );
     await expect.poll(() => keptCatalogues(page)).toEqual([]);
+
+    await page.getByRole('button', { name: 'Language' }).click();
+    await page.getByRole('option', { name: 'Français (France)' }).click();
+    await expectHeading(page, 'fr-FR', french('Settings'));
+    await expect.poll(() => keptCatalogues(page)).toHaveLength(2);
+    await publishRelease(page, 'fr');
+    const update = page.getByRole('button', { name: french('Update | verb') });
+    await expect(update).toBeVisible();
+    await browser.send('Network.clearBrowserCache');
+    await context.setOffline(true);
+    await Promise.all([page.waitForEvent('load'), update.click()]);
+    await expectHeading(page, 'fr-FR', french('Settings'));
   });
 });
 

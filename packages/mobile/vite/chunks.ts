@@ -2,8 +2,11 @@
 import type { Rolldown } from 'vite';
 import { DISPATCHER_FOLDER } from '../web/worker/names.ts';
 
+export const HEAD_START_CHUNK = 'headStart';
+
 // The libraries load side by side with the app's own code, and stay cached when a release changes only that.
 const START_CHUNKS = [
+  { name: HEAD_START_CHUNK, test: /\/web\/headStart/ },
   { name: 'react', test: /node_modules[\\/]react(-dom|-native-web)?[\\/]/ },
   { name: 'navigation', test: /node_modules[\\/]@react-navigation/ },
   { name: 'libraries', test: /node_modules/ },
@@ -41,7 +44,7 @@ function dependantsOf(id: string, graph: Rolldown.ChunkingContext) {
 function dispatchChunkOf(id: string, graph: Rolldown.ChunkingContext) {
   const dependants = dependantsOf(id, graph);
   const isUsedBy = (part: RegExp) => dependants.some(user => part.test(user));
-  if (isUsedBy(/\.html$/) || !isUsedBy(/\/DispatcherNavigator/)) return null;
+  if (!isUsedBy(/\/DispatcherNavigator/)) return null;
   if (isUsedBy(OPEN_TO_ALL)) return 'common';
   return isUsedBy(/\/DriverNavigator/) ? 'members' : 'Dispatch';
 }

@@ -49,10 +49,16 @@ const HOME_PATHS = {
   Driver: driverPaths,
 } satisfies PathConfigMap<RootParams>;
 
+const CLIENT_PATHS = { Tracking: 'track/:token', OptOut: 'opt-out/:token' };
+
+export const isClientPage = (path: string) =>
+  Object.values(CLIENT_PATHS).some(pattern =>
+    path.startsWith(`/${pattern.replace(':token', '')}`)
+  );
+
 /** Only one home's addresses exist at a time; any other address leads to that home. */
 export const pathsFor = (home: Home): PathConfigMap<RootParams> => ({
   [home]: HOME_PATHS[home],
   ...(home !== 'SignIn' && { SwitchAccount: HOME_PATHS.SignIn }),
-  Tracking: 'track/:token',
-  OptOut: 'opt-out/:token',
+  ...CLIENT_PATHS,
 });

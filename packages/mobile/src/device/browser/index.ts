@@ -10,7 +10,7 @@ import { notices } from './notices';
 import PdfPages from './pdf/PdfPages';
 import { pickers } from './pickers';
 import VideoScanner from './scanner/VideoScanner';
-import { createKeyValueStore } from './storage';
+import { secrets, storage } from './storage';
 import { uncaughtErrors } from './uncaughtErrors';
 import CodeCells from './views/CodeCells';
 import DateInput from './views/DateInput';
@@ -38,8 +38,8 @@ export function createBrowserDevice(): Device {
     connectivity,
     notices,
     links,
-    storage: createKeyValueStore('state'),
-    secrets: createKeyValueStore('secrets'),
+    storage,
+    secrets,
     uncaughtErrors,
     readInfo,
     readCatalogues,

@@ -44,7 +44,7 @@ export function failStorage(cause: unknown): never {
   throw new FileError(full ? 'disk-full' : 'storage', { cause });
 }
 
-export function createKeyValueStore(name: string): ListableStore {
+function createKeyValueStore(name: string): ListableStore {
   const database = openDatabase(name);
   return {
     keys: async prefix =>
@@ -54,3 +54,6 @@ export function createKeyValueStore(name: string): ListableStore {
     removeItem: key => del(key, database).catch(failStorage),
   };
 }
+
+export const storage = createKeyValueStore('state');
+export const secrets = createKeyValueStore('secrets');

@@ -8,7 +8,7 @@ import { selectMember } from '../../../store/session/sessionSlice';
 import { MAP_COLOURS } from '../../../theme/mapColours';
 import { useTheme } from '../../../theme/useTheme';
 import Lasso from '../../common/Lasso';
-import { DepotMark, DriverMark } from '../../common/mapMarks';
+import { DepotMark } from '../../common/mapMarks';
 import StackCard from '../../common/StackCard';
 import { useCrowd } from '../../common/useCrowd';
 import type { MapPoint, MapViewProps } from '../../types';
@@ -21,6 +21,7 @@ import MapControls from './MapControls';
 import DraggablePin from './marks/DraggablePin';
 import MarkButton from './marks/MarkButton';
 import StopPin from './marks/StopPin';
+import VanMark from './marks/VanMark';
 import { useCamera } from './useCamera';
 import { useMapFrame } from './useMapFrame';
 import { usePinDrag } from './usePinDrag';
@@ -58,6 +59,9 @@ export default function BrowserMap(props: MapViewProps) {
 
   const handlePinHover = useStableHandler((id: string | null) =>
     props.onPinHover?.(id)
+  );
+  const handleVanPress = useStableHandler((id: string) =>
+    props.onDriverPress?.(id)
   );
   usePinDrag(map, props);
   usePointer(map, dots.layer, {
@@ -114,17 +118,8 @@ export default function BrowserMap(props: MapViewProps) {
           onHover={handlePinHover}
         />
       ))}
-      {crowd.vans.map(driver => (
-        <MarkButton
-          key={driver.id}
-          map={map}
-          point={driver}
-          level={driver.small ? 'closed' : 'driver'}
-          title={driver.title}
-          onClick={() => props.onDriverPress?.(driver.id)}
-        >
-          <DriverMark {...driver} />
-        </MarkButton>
+      {crowd.vans.map(van => (
+        <VanMark key={van.id} {...van} map={map} onPress={handleVanPress} />
       ))}
       {draggablePin && (
         <DraggablePin

@@ -1,22 +1,16 @@
 // Loads the street map's code only when a screen first shows it.
 import { t } from '@vanward/shared';
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { lazyComponent } from '../../../components/layout/lazyComponent';
 import { space, typography } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import type { MapViewProps } from '../../types';
 
-const BrowserMap = lazy<ComponentType<MapViewProps>>(() =>
-  import('../map/BrowserMap').catch(() => ({ default: MissingMap }))
+export default lazyComponent<MapViewProps>(
+  () => import('../map/BrowserMap').catch(() => ({ default: MissingMap })),
+  <MapGround />
 );
-
-export default function LazyMap(props: MapViewProps) {
-  return (
-    <Suspense fallback={<MapGround />}>
-      <BrowserMap {...props} />
-    </Suspense>
-  );
-}
 
 interface MapGroundProps extends Pick<MapViewProps, 'insets'> {
   children?: ReactNode;

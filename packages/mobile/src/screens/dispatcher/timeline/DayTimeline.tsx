@@ -2,7 +2,6 @@
 import { t } from '@vanward/shared';
 import {
   startTransition,
-  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -70,10 +69,8 @@ export default function DayTimeline({
   const namesWidth = narrow ? NAMES_WIDTH.brief : fullWidth;
   const [viewWidth, setViewWidth] = useState(0);
   const [viewHeight, setViewHeight] = useState(0);
-  const [firstRow, setFirstRow] = useState(0);
+  const [scrolledTo, setScrolledTo] = useState<number>();
   const [grabbedId, setGrabbedId] = useState<string>();
-  // The first rows are drawn between frames, so that the list can already be used.
-  const showsRows = useDeferredValue(viewWidth > 0);
 
   const focusRow = lanes.findIndex(
     ({ tasks }) => focusId && tasks.some(task => task.id === focusId)
@@ -127,10 +124,12 @@ export default function DayTimeline({
     },
   });
 
+  const firstRow = scrolledTo ?? 0;
+  // A row is dear to draw, so there are none to spare until it is first scrolled.
+  const spare = scrolledTo === undefined ? 0 : ROWS_BEYOND_VIEW;
   const lastRow = firstRow + Math.ceil(viewHeight / rowHeight);
   const drawn = lanes.flatMap((lane, index) =>
-    (index >= firstRow - ROWS_BEYOND_VIEW &&
-      index <= lastRow + ROWS_BEYOND_VIEW) ||
+    (index >= firstRow - spare && index <= lastRow + spare) ||
     lane.driver.id === grabbedId
       ? { lane, top: index * rowHeight }
       : []
@@ -158,7 +157,7 @@ export default function DayTimeline({
             down.props.onScroll(event);
             // New rows are drawn between frames, so that scrolling never waits for them.
             startTransition(() =>
-              setFirstRow(Math.floor(down.offset().y / rowHeight))
+              setScrolledTo(Math.floor(down.offset().y / rowHeight))
             );
           }}
         >
@@ -193,17 +192,16 @@ export default function DayTimeline({
             {viewWidth > 0 && (
               <View style={[styles.rows, { width: scale.width, height }]}>
                 <HourLines scale={scale} nowMs={nowMs} />
-                {showsRows &&
-                  drawn.map(row => (
-                    <LaneRow
-                      key={row.lane.driver.id}
-                      {...row}
-                      {...rows}
-                      scale={scale}
-                      middle={time.middle}
-                      onGrab={setGrabbedId}
-                    />
-                  ))}
+                {drawn.map(row => (
+                  <LaneRow
+                    key={row.lane.driver.id}
+                    {...row}
+                    {...rows}
+                    scale={scale}
+                    middle={time.middle}
+                    onGrab={setGrabbedId}
+                  />
+                ))}
               </View>
             )}
           </ScrollView>

@@ -5,7 +5,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FoldVertical from 'lucide-react-native/icons/fold-vertical';
 import List from 'lucide-react-native/icons/list';
 import UnfoldVertical from 'lucide-react-native/icons/unfold-vertical';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/ui';
 import { useToastsAbove } from '../../../components/ui/overlays/toastFloor';
@@ -42,8 +42,8 @@ export default function TimelinePanel({
   const namesFrom = usePanelWidth(NAMES_FROM);
   const [width, setWidth] = useState(Infinity);
   const narrow = width < namesFrom && size !== 'hidden';
-  // On a desk, the list beside it comes first.
-  const drawn = useDeferredValue(true, false);
+  // It is measured only once the list beside it has been shown, which comes first.
+  const drawn = width < Infinity;
   const resize = (to: PreferencesState['timeline']) => () =>
     dispatch(timelineSized(to));
 

@@ -1,6 +1,12 @@
 // The day's groups and stops. It draws only what is near the view, and the row being dragged, which FlatList would drop.
 import type { Task } from '@vanward/shared';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -57,9 +63,11 @@ export default function BoardList({
     [groups, textScale, cramped, start]
   );
   const { sections, rowHeight } = layout;
+  // What is in view comes first.
+  const overscan = useDeferredValue(OVERSCAN, 0);
   const drawn = {
-    from: step * STEP - OVERSCAN,
-    to: step * STEP + height + OVERSCAN,
+    from: step * STEP - overscan,
+    to: step * STEP + height + overscan,
   };
 
   const zone = useDropZone(drag, {
