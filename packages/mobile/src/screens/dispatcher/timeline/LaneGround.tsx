@@ -16,6 +16,13 @@ interface LaneGroundProps {
 const DRIVE_HEIGHT = 3;
 const WAIT_HEIGHT = 10;
 
+/** Takes a colour as #RRGGBB. Hundreds of views with an opacity of their own would slow every frame of a drag. */
+const faded = (colour: string, opacity: number) =>
+  colour +
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+
 function outsideHours({ driver, hours }: Lane): Span[] {
   if (driver.off) return [{ fromMs: -Infinity, toMs: Infinity }];
   if (!hours) return [];
@@ -57,13 +64,14 @@ export default memo(function LaneGround({
       {draw(lane.loads, ({ share }) => ({
         bottom: 0,
         height: Math.ceil(Math.min(1, share) * LOAD_HEIGHT),
-        backgroundColor: share > 1 ? tones.trouble.text : colour,
-        opacity: share > 1 || dark ? 0.5 : 0.22,
+        backgroundColor: faded(
+          share > 1 ? tones.trouble.text : colour,
+          share > 1 || dark ? 0.5 : 0.22
+        ),
       }))}
       {draw(lane.drives, ({ past }) => ({
         ...centred(DRIVE_HEIGHT),
-        backgroundColor: colour,
-        opacity: past ? 0.4 : 0.85,
+        backgroundColor: faded(colour, past ? 0.4 : 0.85),
       }))}
       {draw(lane.waits, () => ({
         ...centred(WAIT_HEIGHT),
