@@ -5,11 +5,6 @@ export type { Change } from './remedies/changes';
 export type { Cause, Unplanned } from './remedies/explain';
 export { insertJobs } from './remedies/insertJobs';
 export { orderRoute, type Ordering, type Orderings } from './route/orderRoute';
-export {
-  bestInsertionFirst,
-  rankInsertions,
-  type Insertion,
-} from './route/rankInsertions';
 export { scheduleRoute, type Schedule, type Visit } from './route/schedule';
 export type * from './types';
 export { warmUp, warmUpOneRoute } from './warmUp';

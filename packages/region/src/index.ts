@@ -10,7 +10,7 @@ export {
   MAX_INDEXED_ROADS,
 } from './roads/graph/buildRoadGraph';
 export { joinLines, lineThrough } from './roads/lines';
-export { emptyTable, findStranded } from './roads/tables';
+export { emptyTable, emptyTrips, findStranded } from './roads/tables';
 export { DAMAGED_INDEX, NO_ROAD } from './roads/types';
 export type {
   RoadLeg,
@@ -19,6 +19,8 @@ export type {
   TableOptions,
   TravelTable,
   Trip,
+  TripList,
+  WantedTrips,
 } from './roads/types';
 export { openBundledEngine } from './roads/valhalla/bundled';
 export { openRemoteEngine } from './roads/valhalla/remote';

@@ -2,12 +2,11 @@
 import { profileOf, RELOAD } from '../model/problem';
 import type { Problem, Route, Stop } from '../types';
 
-/** Stop i of the result is `stops[i]`. The vehicle may serve them all, and its cost is `cost`. */
+/** Stop i of the result is `stops[i]`. The vehicle may serve them all, and its cost is distance. */
 export function isolate(
   problem: Problem,
   vehicle: number,
-  stops: readonly number[],
-  cost: 'distances' | 'durations'
+  stops: readonly number[]
 ) {
   const van = problem.vehicles[vehicle]!;
   const profile = profileOf(problem, van);
@@ -15,7 +14,7 @@ export function isolate(
     stops.map((stop, index) => [stop, index])
   );
   const alone: Problem = {
-    profiles: [{ ...profile, costs: profile[cost] }],
+    profiles: [{ ...profile, costs: profile.distances }],
     stops: stops.map(index => {
       const stop = problem.stops[index]!;
       return {

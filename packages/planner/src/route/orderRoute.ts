@@ -93,12 +93,7 @@ export function orderRoute(
   budget: Budget
 ): Orderings {
   checkProblem(problem);
-  const { alone, inward, outward } = isolate(
-    problem,
-    vehicle,
-    stopsIn(order),
-    'distances'
-  );
+  const { alone, inward, outward } = isolate(problem, vehicle, stopsIn(order));
   const shortlist = new Shortlist(alone, inward(order));
   if (alone.stops.length > 1) explore(alone, shortlist, budget);
 

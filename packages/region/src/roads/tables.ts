@@ -1,5 +1,10 @@
 // Travel tables: a blank one, and the stops that a full one does not join to the rest.
-import { NO_ROAD, type TravelTable } from './types';
+import {
+  NO_ROAD,
+  type TravelTable,
+  type TripList,
+  type WantedTrips,
+} from './types';
 
 /** A larger table would be slow to copy between threads. Shared memory is freed later, so a small one has none. */
 const MOST_POINTS_COPIED = 500;
@@ -9,6 +14,11 @@ export function emptyTable(size: number): TravelTable {
   const bytes = size * size * Float32Array.BYTES_PER_ELEMENT;
   const cells = () => new Float32Array(new Memory(bytes)).fill(NO_ROAD);
   return { size, seconds: cells(), metres: cells() };
+}
+
+export function emptyTrips({ ends }: WantedTrips): TripList {
+  const cells = () => new Float32Array(ends.length / 2).fill(NO_ROAD);
+  return { seconds: cells(), metres: cells() };
 }
 
 /** The points outside the largest group that can all be driven to and back from. */

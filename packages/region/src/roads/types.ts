@@ -29,12 +29,18 @@ export interface TableOptions {
   signal?: AbortSignal;
   /** The share of the work done, from 0 to 1. */
   onProgress?: (share: number) => void;
-  /**
-   * Says that the table is only for putting these stops into this path, all of them among its points.
-   * Valhalla then spares itself the other trips, and gives them as if they led by way of a stop.
-   */
-  insertion?: { stops: readonly RoadPoint[]; path: readonly RoadPoint[] };
 }
+
+/** Some of the trips among a list of points, each of which is named by its index. */
+export interface WantedTrips {
+  /** Trip `i` leads from `ends[2 * i]` to `ends[2 * i + 1]`. */
+  ends: Int32Array;
+  /** The points that many of them share. Valhalla searches once from each of these, and once towards it. */
+  hubs: number[];
+}
+
+/** In the order in which they were wanted. */
+export type TripList = Pick<TravelTable, 'seconds' | 'metres'>;
 
 export interface Trip {
   distanceM: number;
@@ -53,6 +59,11 @@ export interface RoadNetwork {
     vehicle: RoadVehicle,
     options?: TableOptions
   ): Promise<TravelTable>;
+  trips(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
+    wanted: WantedTrips
+  ): Promise<TripList>;
   /** From each point to the next; undefined where no road joins them. */
   legs(
     points: readonly RoadPoint[],

@@ -59,12 +59,12 @@ function leftBehind(situation: RouteSituation, progress: RouteProgress) {
 /** Those of the whole route come first. A route with no open task breaks none. */
 export function checkRoute(
   situation: RouteSituation,
-  forecast = forecastRoute(situation)
+  forecast = forecastRoute(situation),
+  progress = progressOf(situation)
 ): BrokenLimit[] {
   const open = situation.tasks.filter(task => isOpen(task.state));
   if (open.length === 0) return [];
   const driver = driverOn(situation.driver, situation.date);
-  const progress = progressOf(situation);
   const { peakLoad, overtimeS, excessDayS, arrivals } = forecast;
   const broken: BrokenLimit[] = [];
 

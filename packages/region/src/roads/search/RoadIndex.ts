@@ -5,7 +5,14 @@ import {
   type ShapeArrays,
   type VehicleIndex,
 } from '../indexFiles';
-import type { RoadLeg, RoadPoint, TableOptions, TravelTable } from '../types';
+import { emptyTrips } from '../tables';
+import type {
+  RoadLeg,
+  RoadPoint,
+  TableOptions,
+  TravelTable,
+  WantedTrips,
+} from '../types';
 import type { RoadVehicle } from '../vehicles';
 import { drawLeg } from './drawLeg';
 import { placeAt, type Place } from './labels';
@@ -17,6 +24,7 @@ import { bestTrip, toSeconds, verticesOf } from './trips';
 /** Enough for a few thousand stops, so that pricing a day's routes climbs from each stop only once. */
 const KNOWN_PLACES_BYTES = 48 * 1024 * 1024;
 const STEPS_PER_POINT = 2;
+const TRIPS_PER_STEP = 256;
 
 interface Part {
   vehicle: RoadVehicle;
@@ -91,6 +99,32 @@ export class RoadIndex {
       await this.placesOf(points, part, pacer),
       pacer
     );
+  }
+
+  async trips(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
+    wanted: WantedTrips
+  ) {
+    const part = await this.parts[vehicle]();
+    const { ends } = wanted;
+    const { seconds, metres } = emptyTrips(wanted);
+    const pacer = new Pacer(
+      points.length * STEPS_PER_POINT + seconds.length / TRIPS_PER_STEP
+    );
+    const places = await this.placesOf(points, part, pacer);
+    for (let index = 0; index < seconds.length; index++) {
+      const from = places[ends[2 * index]!];
+      const to = places[ends[2 * index + 1]!];
+      const trip = from && to && bestTrip(part.roads, from, to);
+      if (trip) {
+        seconds[index] = toSeconds(trip.time);
+        metres[index] = trip.metres;
+      }
+      if (index % TRIPS_PER_STEP === 0 && pacer.advance(1))
+        await pacer.standAside();
+    }
+    return { seconds, metres };
   }
 
   async legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { groupBy } from '../../addresses/lists';
 import { metresBetween } from '../../addresses/plane';
-import { emptyTable } from '../tables';
+import { emptyTable, emptyTrips } from '../tables';
 import type {
   RoadLeg,
   RoadNetwork,
@@ -12,6 +12,7 @@ import type {
   TableOptions,
   TravelTable,
   Trip,
+  WantedTrips,
 } from '../types';
 import type { RoadVehicle } from '../vehicles';
 import { fillTable, middleOf } from './fillTable';
@@ -35,12 +36,6 @@ interface SpokeQuestion {
   other: Place;
   vehicle: RoadVehicle;
 }
-type Note = (from: Place, to: Place, trip?: Trip) => void;
-
-const bothOf = (first: Trip, second: Trip): Trip => ({
-  distanceM: first.distanceM + second.distanceM,
-  durationS: first.durationS + second.durationS,
-});
 
 export class ValhallaNetwork implements RoadNetwork {
   private readonly knownPlaces = new LRUCache<string, Place | false>({
@@ -74,7 +69,7 @@ export class ValhallaNetwork implements RoadNetwork {
   async table(
     points: readonly RoadPoint[],
     vehicle: RoadVehicle,
-    { insertion, ...options }: TableOptions = {}
+    options: TableOptions = {}
   ): Promise<TravelTable> {
     const found = await this.placesOf(points, vehicle);
     const rows = groupBy(found.keys(), row => found[row]!);
@@ -82,7 +77,7 @@ export class ValhallaNetwork implements RoadNetwork {
       [...rows.keys()].filter(place => place !== false)
     );
     const table = emptyTable(points.length);
-    const note: Note = (from, to, trip) => {
+    const note = (from: Place, to: Place, trip?: Trip) => {
       if (!trip) return;
       for (const row of rows.get(from)!) {
         for (const column of rows.get(to)!) {
@@ -92,21 +87,37 @@ export class ValhallaNetwork implements RoadNetwork {
       }
     };
 
-    if (insertion && insertion.stops.length * 2 < places.length) {
-      const byKey = new Map(
-        points.map((point, row) => [pointKey(point), found[row]!])
-      );
-      const among = (some: readonly RoadPoint[]) =>
-        some.flatMap(point => byKey.get(pointKey(point)) || []);
-      const stops = among(insertion.stops);
-      const path = among(insertion.path).filter(
-        place => !stops.includes(place)
-      );
-      await this.fillAround({ stops, path, places }, vehicle, note);
-    } else {
-      await fillTable(this.engine, { places, vehicle }, note, options);
-    }
+    await fillTable(this.engine, { places, vehicle }, note, options);
     return table;
+  }
+
+  async trips(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
+    wanted: WantedTrips
+  ) {
+    const places = await this.placesOf(points, vehicle);
+    const hubs = new Set(wanted.hubs.map(point => places[point]));
+    const inTurn = pLimit(LEGS_AT_ONCE);
+    const tripAt = async (index: number): Promise<Trip | undefined> => {
+      const from = places[wanted.ends[2 * index]!];
+      const to = places[wanted.ends[2 * index + 1]!];
+      if (!from || !to) return undefined;
+      if (from === to) return { distanceM: 0, durationS: 0 };
+      if (hubs.has(from))
+        return (await this.spokes.load({ hub: from, other: to, vehicle })).out;
+      if (hubs.has(to))
+        return (await this.spokes.load({ hub: to, other: from, vehicle })).back;
+      return inTurn(() => this.leg([from, to], vehicle));
+    };
+    const { seconds, metres } = emptyTrips(wanted);
+    const found = await Promise.all([...seconds.keys()].map(tripAt));
+    found.forEach((trip, index) => {
+      if (!trip) return;
+      seconds[index] = trip.durationS;
+      metres[index] = trip.distanceM;
+    });
+    return { seconds, metres };
   }
 
   async legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {
@@ -115,35 +126,6 @@ export class ValhallaNetwork implements RoadNetwork {
 
   close(): void {
     this.engine.close();
-  }
-
-  private async fillAround(
-    { stops, path, places }: Record<'stops' | 'path' | 'places', Place[]>,
-    vehicle: RoadVehicle,
-    note: Note
-  ) {
-    const spokesOf = (hub: Place) =>
-      Promise.all(
-        places.map(other => this.spokes.load({ hub, other, vehicle }))
-      );
-    const [legs, ...wheels] = await Promise.all([
-      this.legsAlong(path, vehicle),
-      ...stops.map(spokesOf),
-    ]);
-    wheels[0]?.forEach(({ back }, from, spokes) =>
-      spokes.forEach(({ out }, to) =>
-        note(places[from]!, places[to]!, back && out && bothOf(back, out))
-      )
-    );
-    stops.forEach((stop, index) =>
-      wheels[index]!.forEach(({ out, back }, other) => {
-        note(stop, places[other]!, out);
-        note(places[other]!, stop, back);
-      })
-    );
-    legs.forEach((leg, index) => note(path[index]!, path[index + 1]!, leg));
-    for (const place of places)
-      note(place, place, { distanceM: 0, durationS: 0 });
   }
 
   private async measureSpokes(asked: readonly SpokeQuestion[]) {

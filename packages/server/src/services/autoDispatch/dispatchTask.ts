@@ -12,12 +12,12 @@ import type { Queryable } from '../../db/database';
 import { changeCounters, members, organisations, tasks } from '../../db/schema';
 import type { JobData } from '../../jobs/queue';
 import { ApiError } from '../errors';
-import { idsOf, listDrivers } from '../planning/driverDays';
 import { rankDriversForTask } from '../planning/offers/rankDrivers';
 import { loadTask, loadTasks, type TaskRow } from '../rows/taskRows';
 import { nextVersion, staleTask } from '../tasks/buildTask';
 import { applyBoardChange } from '../tasks/moves';
 import { saveTasks } from '../tasks/saveTasks';
+import { PROMPT_SERVICE } from './promptness';
 
 type Job = JobData['auto-dispatch'];
 
@@ -95,16 +95,14 @@ const noteObstacle = (
   });
 
 async function tryDispatch(context: ServerContext, waiting: Waiting) {
-  const drivers = await listDrivers(context.db, waiting.orgId);
-  const onShift = idsOf(drivers.filter(driver => driver.onShift));
-  if (onShift.length === 0)
-    return noteObstacle(context, waiting, 'none_on_shift');
   const { offers, nobody } = await rankDriversForTask(
     context,
     { orgId: waiting.orgId, locale: DEFAULT_LOCALE },
     waiting.taskId,
-    onShift
+    { goal: PROMPT_SERVICE, wanted: driver => driver.onShift }
   );
+  if (offers.length === 0)
+    return noteObstacle(context, waiting, 'none_on_shift');
   return nobody
     ? noteObstacle(context, waiting, nobody.code)
     : takeOffer(context, waiting, offers[0]!);

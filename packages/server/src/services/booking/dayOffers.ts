@@ -12,15 +12,19 @@ import {
   type Task,
 } from '@vanward/shared';
 import type { Interval } from '@vanward/shared/schedule';
+import { mapInSlices } from '../../slices';
+import type { DriverDay } from '../planning/driverDays';
+import { measureDetours, type Detours } from '../planning/offers/Detours';
+import { gapsOf } from '../planning/offers/gaps';
 import {
-  startOf,
-  waitingTasksOf,
-  type DriverDay,
-} from '../planning/driverDays';
-import { priceOf } from '../planning/offers/priceOf';
-import { measureInsertion } from '../planning/solving/Travel';
+  findOpenings,
+  stopsWith,
+  type Opening,
+} from '../planning/offers/openings';
+import { canCarry } from '../planning/offers/room';
+import { RoutePricer } from '../planning/offers/RoutePricer';
 import type { Roads } from '../roads/types';
-import { canCarry, findOpenings, hoursOf, type Opening } from './openings';
+import { hoursOf } from './hours';
 import { roomForUnplanned } from './unplanned';
 
 /** A wait costs less than a drive, because later bookings may fill it. */
@@ -68,39 +72,28 @@ export function windowsOf(
   return windows;
 }
 
-async function openRoute(
-  roads: Roads,
-  day: DriverDay,
-  job: Task[],
-  moment: Moment
-) {
-  const start = startOf(day, moment);
-  const travel = await measureInsertion(
-    roads,
-    start,
-    [...job, ...waitingTasksOf(day)],
-    job
-  );
-  const before = travel.assess(day, moment);
+function openRoute(detours: Detours, job: Task[], moment: Moment) {
+  const route = new RoutePricer(detours, moment);
+  const endsBy = hoursOf(route.day, moment.timezone).to;
   return {
-    day,
-    travel,
-    before,
-    openings: findOpenings(start, before, travel, job),
+    route,
+    openings: findOpenings(gapsOf(route, job, { endsBy })).promising,
   };
 }
-type OpenRoute = Awaited<ReturnType<typeof openRoute>>;
 
 interface Candidate extends Pick<BookingOffer, 'addedS' | 'waitS'> {
-  route: OpenRoute;
+  route: RoutePricer;
   opening: Opening;
 }
 
-function candidatesIn(route: OpenRoute, window: Interval) {
+function candidatesIn(
+  { route, openings }: ReturnType<typeof openRoute>,
+  window: Interval
+) {
   // With no other stop, the van simply leaves later.
   const waits = route.day.tasks.length > 0;
   const cheapest: Candidate[] = [];
-  for (const opening of route.openings) {
+  for (const opening of openings) {
     const { earliest, latest, addedS } = opening;
     if (Math.max(earliest, window.from) > Math.min(latest, window.to)) continue;
     const waitS = waits ? Math.max(0, window.from - earliest) : 0;
@@ -131,8 +124,11 @@ export async function findDayOffers(
       hasSkills(driver, job) &&
       canCarry(driver, job)
   );
-  const routes = await Promise.all(
-    able.map(day => openRoute(roads, day, job, moment))
+  // The new window takes the place of a slot that the client was told.
+  const untold = job.with(-1, { ...task, toldSlot: null });
+  const routes = await mapInSlices(
+    await measureDetours(roads, able, job, moment),
+    detours => openRoute(detours, untold, moment)
   );
   const canSpare = roomForUnplanned(days, unplanned, moment);
 
@@ -144,7 +140,7 @@ export async function findDayOffers(
       .flatMap(route => candidatesIn(route, window))
       .sort((a, b) => costOf(a) - costOf(b));
     for (const { route, opening, waitS } of candidates) {
-      const { day, travel, before } = route;
+      const { day, detours } = route;
       const hasTime = [
         Math.max(opening.earliest, window.from),
         Math.min(opening.latest, window.to),
@@ -155,11 +151,10 @@ export async function findDayOffers(
         })
       );
       if (!hasTime) continue;
-      const waiting = opening
-        .stops()
-        .map(stop => (stop === task ? booked : stop));
-      const after = travel.assess({ ...day, waiting }, moment);
-      const { addedS, addedM, brokenLimits } = priceOf(before, after, job);
+      const trial = route.try(
+        stopsWith(day.waiting, job.with(-1, booked), opening)
+      );
+      const { addedS, addedM, brokenLimits } = trial.price;
       if (brokenLimits.length > 0) continue;
       const offer: BookingOffer = {
         date,
@@ -170,9 +165,13 @@ export async function findDayOffers(
         addedS,
         addedM,
         waitS: Math.round(waitS),
-        arrivalAt: toIso(after.forecast.arrivals.get(task.id)!.atMs),
+        arrivalAt: toIso(trial.forecast.arrivals.get(task.id)!.atMs),
       };
-      return { offer, steps: after.steps, estimated: travel.estimated };
+      return {
+        offer,
+        steps: route.stepsOf(trial),
+        estimated: detours.estimated,
+      };
     }
     return [];
   });

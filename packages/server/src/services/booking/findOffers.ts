@@ -12,11 +12,11 @@ import type { ServerContext } from '../../context';
 import { inSnapshot } from '../../db/snapshot';
 import type { Actor } from '../actor';
 import { momentOf, type DriverDay } from '../planning/driverDays';
+import { canCarry } from '../planning/offers/room';
 import { readOrganisation } from '../rows/organisationRows';
 import { costOf, findDayOffers, hasSkills, windowsOf } from './dayOffers';
 import { loadJob } from './job';
 import { loadBookingDays } from './loadDays';
-import { canCarry } from './openings';
 
 function obstacleTo(job: Task[], drivers: DriverDay['driver'][]) {
   if (drivers.length === 0) return 'no_drivers';

@@ -10,7 +10,7 @@ import {
 import type { Interval } from '@vanward/shared/schedule';
 import { sumOf } from '../learning/estimate';
 import { situationOf, type DriverDay } from '../planning/driverDays';
-import { hoursOf } from './openings';
+import { hoursOf } from './hours';
 
 /** Until a task is planned, its drive is not known. */
 const ASSUMED_DRIVE_S = 5 * 60;

@@ -7,10 +7,8 @@ import {
   isWaiting,
   loadedAtDepot,
   presentTrip,
-  splitStops,
   stepOf,
   stopsIn,
-  taskIdsOf,
   vehicleStart,
   withBegunFirst,
   type Member,
@@ -29,8 +27,8 @@ import { members } from '../../db/schema';
 import { notFound } from '../errors';
 import { loadPaces, routePace } from '../learning/paces';
 import { selectMembers } from '../rows/memberRows';
-import { loadRoutes, type RouteRow } from '../rows/routeRows';
-import { loadRouteTasks } from './routeTasks';
+import type { RouteRow } from '../rows/routeRows';
+import { loadStoredRoutes } from './storedRoutes';
 
 /** A copy with other `waiting` stops is a proposal for that day. */
 export interface DriverDay extends RouteProgress {
@@ -92,27 +90,24 @@ export async function loadDriverDays(
   drivers: Member[],
   date: string
 ): Promise<DriverDay[]> {
-  const [routes, paces] = await Promise.all([
-    loadRoutes(
-      db,
-      drivers.map(driver => ({ driverId: driver.id, date }))
-    ),
-    loadPaces(db, orgId),
-  ]);
-  const stored = await loadRouteTasks(db, { orgId, date }, routes);
-
+  const paces = await loadPaces(db, orgId);
+  const routes = await loadStoredRoutes(db, { orgId, date }, idsOf(drivers));
   return drivers.map(driver => {
-    const route = routes.find(({ driverId }) => driverId === driver.id);
-    const steps = route?.steps ?? [];
-    const tasks = taskIdsOf(steps).map(id => stored.get(id)!.task);
-    const drivenTo = tasks.filter(task => stored.get(task.id)!.isDrivenTo);
+    const {
+      route,
+      tasks = [],
+      begun = [],
+      waiting = [],
+    } = routes.get(driver.id) ?? {};
+    const pace = routePace(paces, driver, date);
     return {
       driver: driverOn(driver, date),
       date,
       route,
       tasks,
-      pace: routePace(paces, driver, date),
-      ...splitStops(stopsIn(steps, drivenTo)),
+      pace,
+      begun,
+      waiting,
     };
   });
 }
@@ -137,25 +132,48 @@ export function stopsOf({ route, tasks, waiting }: DriverDay) {
     .concat(waiting.slice(used));
 }
 
+type Legs = Pick<Route, 'legs' | 'returnLegs'>;
+
+export const situationWith = (
+  { date, driver, route }: DriverDay,
+  { nowMs, timezone }: Moment,
+  { tasks, steps }: { tasks: Task[]; steps: Route['steps'] },
+  measured?: Legs
+): RouteSituation => ({
+  nowMs,
+  timezone,
+  date,
+  driver,
+  position: lastFixOf(driver),
+  tasks,
+  route: {
+    steps,
+    legs: measured?.legs ?? [],
+    returnLegs: measured?.returnLegs ?? [],
+    departedAt: route?.departedAt?.toISOString() ?? null,
+  },
+});
+
 /** The day as the shared forecast and checks take it, by its stored legs unless others are given. */
 export function situationOf(
   day: DriverDay,
   moment: Moment,
-  measured: Pick<Route, 'legs' | 'returnLegs'> | undefined = day.route
-): RouteSituation {
+  measured: Legs | undefined = day.route
+) {
   const stops = stopsOf(day);
+  const order = { tasks: stops.filter(isTask), steps: stops.map(stepOf) };
+  return situationWith(day, moment, order, measured);
+}
+
+export function lastLoading(
+  day: DriverDay,
+  situation: RouteSituation
+): Pick<DayStart, 'loadedMs' | 'loaded'> {
+  const trip = presentTrip(situation, day);
+  const ready = trip?.tasks.filter(task => isReadyBy(task, trip.leftMs));
   return {
-    ...moment,
-    date: day.date,
-    driver: day.driver,
-    position: lastFixOf(day.driver),
-    tasks: stops.filter(isTask),
-    route: {
-      steps: stops.map(stepOf),
-      legs: measured?.legs ?? [],
-      returnLegs: measured?.returnLegs ?? [],
-      departedAt: day.route?.departedAt?.toISOString() ?? null,
-    },
+    loadedMs: trip?.leftMs ?? null,
+    loaded: ready ? fromDepot(day, ready) : [],
   };
 }
 
@@ -165,12 +183,9 @@ export function startOf(
   origin?: Point
 ): DayStart {
   const situation = forPlanning({ ...situationOf(day, moment), origin });
-  const trip = presentTrip(situation, day);
-  const ready = trip?.tasks.filter(task => isReadyBy(task, trip.leftMs));
   return {
     ...vehicleStart(situation, day.begun),
     day,
-    loadedMs: trip?.leftMs ?? null,
-    loaded: ready ? fromDepot(day, ready) : [],
+    ...lastLoading(day, situation),
   };
 }

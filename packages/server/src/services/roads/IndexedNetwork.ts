@@ -7,6 +7,8 @@ import type {
   RoadVehicle,
   TableOptions,
   TravelTable,
+  TripList,
+  WantedTrips,
 } from '@vanward/region';
 import type { Log } from '../../config/log';
 import { Threads } from '../threads';
@@ -45,11 +47,19 @@ export class IndexedNetwork implements RoadNetwork {
     reports.on('message', (share: number) => onProgress?.(share));
     signal?.addEventListener('abort', hangUp);
     try {
-      return await this.ask<TravelTable>('table', points, vehicle, watcher);
+      return await this.ask<TravelTable>('table', points, vehicle, { watcher });
     } finally {
       signal?.removeEventListener('abort', hangUp);
       hangUp();
     }
+  }
+
+  trips(
+    points: readonly RoadPoint[],
+    vehicle: RoadVehicle,
+    wanted: WantedTrips
+  ) {
+    return this.ask<TripList>('trips', points, vehicle, { wanted });
   }
 
   legs(points: readonly RoadPoint[], vehicle: RoadVehicle) {
@@ -62,10 +72,10 @@ export class IndexedNetwork implements RoadNetwork {
   }
 
   private async ask<Answer>(
-    name: 'table' | 'legs',
+    name: 'table' | 'trips' | 'legs',
     places: readonly RoadPoint[],
     vehicle: RoadVehicle,
-    watcher?: MessagePort
+    { watcher, wanted }: { watcher?: MessagePort; wanted?: WantedTrips } = {}
   ) {
     // A point is often a whole task, which would be slow to copy.
     const points = places.map(({ lat, lng, underWay }) => ({
@@ -76,7 +86,7 @@ export class IndexedNetwork implements RoadNetwork {
     this.unanswered++;
     try {
       return await this.thread.run<Answer>(
-        { points, vehicle, watcher },
+        { points, vehicle, watcher, wanted },
         { name, transferList: watcher && [watcher] }
       );
     } finally {

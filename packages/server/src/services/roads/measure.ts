@@ -2,15 +2,18 @@
 // straight lines, plainly marked, wherever it knows nothing.
 import {
   emptyTable,
+  emptyTrips,
   findStranded,
   joinLines,
+  NO_ROAD,
   type RoadLeg,
   type RoadNetwork,
   type TableOptions,
+  type WantedTrips,
 } from '@vanward/region';
 import type { MapArea, Point, Vehicle } from '@vanward/shared';
-import { estimateMissingTrips, straightLeg } from './estimates';
-import type { MeasuredRoute, TravelMatrix } from './types';
+import { estimateMissingTrips, straightLeg, straightTrip } from './estimates';
+import type { MeasuredRoute, MeasuredTrips, TravelMatrix } from './types';
 
 export interface Coverage {
   network?: RoadNetwork;
@@ -48,6 +51,30 @@ export async function measureMatrix(
   const doubts = doubtsAbout(coverage, points, findStranded(table));
   estimateMissingTrips(table, points, vehicle);
   return { ...table, ...doubts };
+}
+
+export async function measureTrips(
+  coverage: Coverage,
+  points: readonly Point[],
+  vehicle: Vehicle,
+  wanted: WantedTrips
+): Promise<MeasuredTrips> {
+  const { seconds, metres } =
+    (await coverage.network?.trips(points, vehicle, wanted)) ??
+    emptyTrips(wanted);
+  const hasRoad = new Uint8Array(points.length);
+  for (let index = 0; index < seconds.length; index++) {
+    const from = wanted.ends[2 * index]!;
+    const to = wanted.ends[2 * index + 1]!;
+    if (seconds[index] === NO_ROAD) {
+      const trip = straightTrip(points[from]!, points[to]!, vehicle);
+      seconds[index] = trip.durationS;
+      metres[index] = trip.distanceM;
+    } else hasRoad[from] = hasRoad[to] = 1;
+  }
+  const stranded = [...points.keys()].filter(point => !hasRoad[point]);
+  const { estimated } = doubtsAbout(coverage, points, stranded);
+  return { seconds, metres, estimated };
 }
 
 /** A leg that fails does not say which end is at fault; a table does. */

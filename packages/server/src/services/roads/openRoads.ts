@@ -14,7 +14,12 @@ import {
   type AreaStorage,
 } from '../region/areas';
 import { IndexedNetwork } from './IndexedNetwork';
-import { measureMatrix, measureRoute, type Coverage } from './measure';
+import {
+  measureMatrix,
+  measureRoute,
+  measureTrips,
+  type Coverage,
+} from './measure';
 import type { Roads } from './types';
 
 type RoadParts = AreaStorage & { settings: { VALHALLA_URL?: string } };
@@ -71,6 +76,10 @@ export function openRoads(parts: RoadParts): Roads {
     matrix: async (points, vehicle, options) =>
       measureMatrix(await currentCoverage(), points, vehicle, options).catch(
         failUnlessAborted(options?.signal)
+      ),
+    trips: async (points, vehicle, wanted) =>
+      measureTrips(await currentCoverage(), points, vehicle, wanted).catch(
+        failUnlessAborted()
       ),
     route: async (points, vehicle) =>
       measureRoute(await currentCoverage(), points, vehicle).catch(

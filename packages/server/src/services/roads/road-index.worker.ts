@@ -1,6 +1,6 @@
 // The thread that holds an area's index. It takes questions side by side, so a large table holds up no small one.
 import type { MessagePort } from 'node:worker_threads';
-import type { RoadPoint, RoadVehicle } from '@vanward/region';
+import type { RoadPoint, RoadVehicle, WantedTrips } from '@vanward/region';
 import { RoadIndex } from '@vanward/region/RoadIndex';
 import { workerData } from 'piscina';
 
@@ -22,6 +22,12 @@ export function table({ points, vehicle, watcher }: Question) {
     onProgress: share => watcher?.postMessage(share),
   });
 }
+
+export const trips = ({
+  points,
+  vehicle,
+  wanted,
+}: Question & { wanted: WantedTrips }) => index.trips(points, vehicle, wanted);
 
 export const legs = ({ points, vehicle }: Question) =>
   index.legs(points, vehicle);

@@ -4,6 +4,8 @@ import type {
   TableOptions,
   TravelTable,
   Trip,
+  TripList,
+  WantedTrips,
 } from '@vanward/region';
 import type { Vehicle } from '@vanward/shared';
 
@@ -16,6 +18,8 @@ interface Doubts {
 
 /** Every cell holds a whole number. */
 export interface TravelMatrix extends TravelTable, Doubts {}
+
+export interface MeasuredTrips extends TripList, Pick<Doubts, 'estimated'> {}
 
 export interface MeasuredRoute extends Trip, Doubts {
   /** Leg `i` leads from point `i` to point `i + 1`. */
@@ -31,6 +35,11 @@ export interface Roads {
     vehicle: Vehicle,
     options?: TableOptions
   ): Promise<TravelMatrix>;
+  trips(
+    points: readonly RoadPoint[],
+    vehicle: Vehicle,
+    wanted: WantedTrips
+  ): Promise<MeasuredTrips>;
   route(points: readonly RoadPoint[], vehicle: Vehicle): Promise<MeasuredRoute>;
   close(): void;
 }

@@ -1,5 +1,6 @@
 // Driving times along a route, also where the driver strays from the legs that were measured.
 import type { Point } from '../../api/fields';
+import type { Task } from '../../api/work/tasks';
 import { haversineM } from '../../geo';
 import { isTask, type RouteStop } from '../routeSteps';
 import type { RouteSituation } from './situation';
@@ -14,11 +15,18 @@ type From = (Point & { id?: string }) | null;
 const returnKey = (kind: string, fromTaskId?: string | null) =>
   `${kind} ${fromTaskId ?? ''}`;
 
+interface MeasuredLeg {
+  seconds: number;
+  from: Point;
+  to: Point;
+}
+
 function measuredLegs({ route, tasks, driver, origin }: RouteSituation) {
-  const byId = new Map(tasks.map(task => [task.id, task]));
-  const measured = new Map<string, { seconds: number; crowM: number }>();
+  const byId = new Map<string, Task>();
+  for (const task of tasks) byId.set(task.id, task);
+  const measured = new Map<string, MeasuredLeg>();
   const note = (key: string, seconds: number, from?: From, to?: From) =>
-    from && to && measured.set(key, { seconds, crowM: haversineM(from, to) });
+    from && to && measured.set(key, { seconds, from, to });
 
   const beforeReloads = new Set<string | null>();
   for (const { kind, fromTaskId, durationS } of route?.returnLegs ?? []) {
@@ -39,6 +47,16 @@ function measuredLegs({ route, tasks, driver, origin }: RouteSituation) {
   return measured;
 }
 
+/** As the crow flies. */
+function secondsPerMetre(legs: Iterable<MeasuredLeg>) {
+  let [totalS, totalM] = [0, 0];
+  for (const { seconds, from, to } of legs) {
+    totalS += seconds;
+    totalM += haversineM(from, to);
+  }
+  return totalM >= MIN_SAMPLE_M ? totalS / totalM : USUAL_S_PER_M;
+}
+
 /**
  * Gives the seconds from any point to a stop, or without one to the end place.
  * From nowhere known, it gives the stop's own leg.
@@ -46,22 +64,19 @@ function measuredLegs({ route, tasks, driver, origin }: RouteSituation) {
 export function driveTimes(situation: RouteSituation) {
   const { driver } = situation;
   const measured = measuredLegs(situation);
-  let [totalS, totalM] = [0, 0];
-  for (const { seconds, crowM } of measured.values()) {
-    totalS += seconds;
-    totalM += crowM;
-  }
-  const sPerM = totalM >= MIN_SAMPLE_M ? totalS / totalM : USUAL_S_PER_M;
+  let sPerM: number | undefined;
 
   function drive(key: string, from: From, to: Point | null) {
     if (!to) return 0;
-    const { seconds, crowM } = measured.get(key) ?? { seconds: 0, crowM: 0 };
-    const awayM = from ? haversineM(from, to) : crowM;
-    return Math.round(
-      awayM < crowM
-        ? (seconds * awayM) / crowM
-        : seconds + (awayM - crowM) * sPerM
-    );
+    const leg = measured.get(key);
+    const seconds = leg?.seconds ?? 0;
+    if (!from || (leg?.from === from && leg.to === to))
+      return Math.round(seconds);
+    const crowM = leg ? haversineM(leg.from, leg.to) : 0;
+    const awayM = haversineM(from, to);
+    if (awayM < crowM) return Math.round((seconds * awayM) / crowM);
+    sPerM ??= secondsPerMetre(measured.values());
+    return Math.round(seconds + (awayM - crowM) * sPerM);
   }
 
   return (from: From, to?: RouteStop) => {

@@ -61,9 +61,11 @@ function stepsUnderWay(
 }
 
 /** A route whose day is over has loads, but no steps. */
-export function forecastRoute(situation: RouteSituation): Forecast {
+export function forecastRoute(
+  situation: RouteSituation,
+  progress = progressOf(situation)
+): Forecast {
   const { date, nowMs, driver, tasks } = situation;
-  const progress = progressOf(situation);
   const { begun, waiting } = progress;
   const { ahead, ...loads } = loadsOf(progress, tasks);
   const arrivals = new Map<string, Arrival>();

@@ -4,7 +4,7 @@ import type { Task } from '../../api/work/tasks';
 import { dateIn, HOUR_MS, MINUTE_MS, toMillis } from '../../time';
 import { isFresh } from '../presence';
 import { isTask, type RouteStop } from '../routeSteps';
-import { serviceStart, timeRoute } from '../schedule';
+import { serviceStart, timeRoute, type Itinerary } from '../schedule';
 import { isActive } from '../taskStates';
 import { driverOn, workingDay } from '../workingDay';
 import { driveTimes, type DriveTimes } from './driveTimes';
@@ -110,6 +110,7 @@ export function openTimetable(
     ms === null ? undefined : secondsInto(date, ms)
   );
   const reload = { reload: true, service: (reloadMin ?? 0) * 60 };
+  const dueBreak = breakIn(day, date);
 
   function departureFor(first: RouteStop | undefined, firstDrive: number) {
     if (!first || !isTask(first)) return free;
@@ -118,18 +119,23 @@ export function openTimetable(
     return Math.max(earliest, Math.min(free, due - firstDrive));
   }
 
-  function time(stops: readonly RouteStop[]) {
-    const drives = [...stops, undefined].map((stop, index) =>
-      drive(index ? placeOf(situation, stops[index - 1]) : start.place, stop)
-    );
-    return timeRoute({
+  function itineraryOf(stops: readonly RouteStop[]): Itinerary {
+    const drives: number[] = [];
+    let from = start.place;
+    for (const stop of stops) {
+      drives.push(drive(from, stop));
+      from = placeOf(situation, stop);
+    }
+    drives.push(drive(from));
+    return {
       stops: stops.map(stop => (isTask(stop) ? timesOf(stop) : reload)),
       drives,
       hours: { from: departureFor(stops[0], drives[0]!), to: end ?? Infinity },
-      break: breakIn(day, date),
+      break: dueBreak,
       maxDuration: maxDayMin ? maxDayMin * 60 : undefined,
       departedAt,
-    });
+    };
   }
-  return { start, drive, time };
+  const time = (stops: readonly RouteStop[]) => timeRoute(itineraryOf(stops));
+  return { start, drive, departureFor, itineraryOf, time };
 }

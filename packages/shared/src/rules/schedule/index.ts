@@ -2,4 +2,5 @@
 export type * from './types';
 export { loadsAlong, peakOf } from './loads';
 export { scheduleRoute } from './scheduleRoute';
-export { latenessAt, serviceStart, timeRoute } from './timeRoute';
+export { lateFor, notBefore, serve, Slack, type Clock } from './Slack';
+export { excess, latenessAt, serviceStart, timeRoute } from './timeRoute';

@@ -3,23 +3,25 @@ import type { Amounts, Cargo } from './types';
 
 const NOTHING: Amounts = [];
 
-function combine(
-  a: Amounts,
-  b: Amounts,
-  join: (a: number, b: number) => number
-): Amounts {
-  const longer = a.length < b.length ? b : a;
-  return longer.map((_, unit) => join(a[unit] ?? 0, b[unit] ?? 0));
+function plus(a: Amounts, b: Amounts = NOTHING, sign = 1): Amounts {
+  if (b.length === 0) return a;
+  const sum = a.slice();
+  for (let unit = 0; unit < b.length; unit++)
+    sum[unit] = (a[unit] ?? 0) + sign * b[unit]!;
+  return sum;
 }
 
-const plus = (a: Amounts, b?: Amounts) =>
-  b ? combine(a, b, (x, y) => x + y) : a;
-const minus = (a: Amounts, b?: Amounts) =>
-  b ? combine(a, b, (x, y) => x - y) : a;
+const minus = (a: Amounts, b?: Amounts) => plus(a, b, -1);
 
 /** The most of each unit. */
-export const peakOf = (loads: readonly Amounts[]) =>
-  loads.reduce((peak, load) => combine(peak, load, Math.max), NOTHING);
+export function peakOf(loads: readonly Amounts[]): Amounts {
+  const peak: number[] = [];
+  for (const load of loads) {
+    for (let unit = 0; unit < load.length; unit++)
+      peak[unit] = Math.max(peak[unit] ?? 0, load[unit]!);
+  }
+  return peak;
+}
 
 function deliveriesOfTrip(stops: readonly Cargo[], first: number) {
   let total = NOTHING;

@@ -5,7 +5,7 @@ import type { Interval, Itinerary, ItineraryStop, Timing } from './types';
 const TOLERANCE = 1e-6;
 const NO_BREAK = -1;
 
-const excess = (value: number, limit = Infinity) =>
+export const excess = (value: number, limit = Infinity) =>
   value > limit + TOLERANCE ? value - limit : 0;
 
 /** In the first window that has not closed, or at once if all have. */
@@ -18,7 +18,7 @@ export function serviceStart(arrival: number, windows?: readonly Interval[]) {
 export const latenessAt = (start: number, windows?: readonly Interval[]) =>
   excess(start, windows?.at(-1)?.to);
 
-function releaseOfTrip(stops: readonly ItineraryStop[], first: number) {
+export function releaseOfTrip(stops: readonly ItineraryStop[], first: number) {
   let release = -Infinity;
   for (let index = first; stops[index] && !stops[index]!.reload; index++)
     release = Math.max(release, stops[index]!.release ?? -Infinity);
@@ -107,7 +107,7 @@ function driveRoute(
   return timing;
 }
 
-function breakOf({ break: wanted, hours }: Itinerary) {
+export function breakOf({ break: wanted, hours }: Itinerary) {
   if (!wanted || wanted.window.to < hours.from) return undefined;
   const earliestEnd =
     Math.max(wanted.window.from, hours.from) + wanted.duration;

@@ -85,6 +85,63 @@ test('a new task or pair for today goes to the nearest driver on shift who can d
     expect((await readTask(admin, task)).version).toBe(1);
 });
 
+test("a shop's orders are shared among idle drivers, who serve urgent ones first and the rest in turn", async ({
+  server,
+  firm,
+  ana,
+  ben,
+  day,
+}) => {
+  const far = await firm.addMember('driver', 'In the next town');
+  await day.startShift(ana, 52.001);
+  await day.startShift(ben, 52.01);
+  await day.startShift(far, 53);
+  const shop = await addShop(server, firm);
+  async function order(lat: number, priority = 'normal') {
+    const { body } = await shop
+      .post('/tasks/pairs', {
+        pickup: shop.order({ lat: 52, lng: -1, priority }),
+        drop: shop.order({ lat, lng: -1, priority }),
+      })
+      .expect(201);
+    return { id: body.drop.id, driverId: await day.outcome(body.drop) };
+  }
+
+  // The second would add less driving behind the first, but wait for it.
+  const [north, south] = [await order(52.004), await order(51.97)];
+  expect([north.driverId, south.driverId]).toEqual([ana.id, ben.id]);
+  const later = [];
+  for (const lat of [52.011, 51.969, 52.012, 51.968])
+    later.push(await order(lat));
+  expect(later.map(({ driverId }) => driverId)).toEqual([
+    ana.id,
+    ben.id,
+    ana.id,
+    ben.id,
+  ]);
+
+  const urgent = await order(52.02, 'urgent');
+  // The first order lies on the way to it.
+  const drops = [north, urgent, later[0], later[2]].map(({ id }) => id);
+  const { taskIds } = (await poll(ana)).routes[0];
+  expect(taskIds.filter(id => drops.includes(id))).toEqual(drops);
+});
+
+test('work that is not wanted yet goes to a driver who will be passing, while another is idle', async ({
+  firm,
+  ana,
+  ben,
+  day,
+}) => {
+  await day.startShift(ana, 52.01);
+  await day.startShift(ben, 52);
+  const afternoon = { lat: 52.05, windowStart: day.at('14:00') };
+  await firm.addTask({ ...afternoon, driverId: ben.id });
+  expect(
+    await day.outcome(await firm.addTask({ ...afternoon, lat: 52.051 }))
+  ).toBe(ben.id);
+});
+
 test('one that nobody can take says why, and is tried again after a shift starts or it is edited', async ({
   firm,
   admin,
@@ -222,8 +279,8 @@ test('a fault leaves it in Attention, and the next try passes over a driver whos
         ...server.context,
         roads: {
           ...roads,
-          matrix: (...question) =>
-            meanwhile().then(() => roads.matrix(...question)),
+          trips: (...question) =>
+            meanwhile().then(() => roads.trips(...question)),
         },
       },
       { orgId: task.orgId, taskId: task.id, memberId: firm.admin.id }

@@ -64,20 +64,23 @@ export function figuresOf(
   [...stops, ...(endPlace ? [null] : [])].forEach((stop, index) => {
     const point = index + (start ? 1 : 0);
     const trip = driven.legs[point - 1] ?? NO_DRIVE;
-    const drive = {
-      distanceM: trip.distanceM,
-      durationS: atPace(trip.durationS, pace),
-    };
-    durationS += drive.durationS;
+    const driveS = atPace(trip.durationS, pace);
+    durationS += driveS;
     if (stop && isTask(stop)) {
       legs.push({
         taskId: stop.id,
-        ...drive,
+        distanceM: trip.distanceM,
+        durationS: driveS,
         offRoad: offRoad.includes(point),
       });
       fromTaskId = stop.id;
     } else {
-      returnLegs.push({ kind: stop ? 'reload' : 'end', fromTaskId, ...drive });
+      returnLegs.push({
+        kind: stop ? 'reload' : 'end',
+        fromTaskId,
+        distanceM: trip.distanceM,
+        durationS: driveS,
+      });
       fromTaskId = null;
       estimated ||= offRoad.includes(point);
     }
@@ -131,12 +134,19 @@ const keyOf = (limit: BrokenLimit) =>
   'taskId' in limit ? `${limit.code} ${limit.taskId}` : limit.code;
 const amountOf = (limit: BrokenLimit) => ('amount' in limit ? limit.amount : 1);
 
-/** The limits that `after` breaks and `before` does not, or breaks by less. */
-export function worsenedLimits(before: Assessment, after: Assessment) {
+type Checked = Pick<Assessment, 'brokenLimits'>;
+
+/** Gives how much further a limit is broken than in `before`. */
+export function worseningSince(before: Checked) {
   const known = new Map(
     before.brokenLimits.map(limit => [keyOf(limit), amountOf(limit)])
   );
-  return after.brokenLimits.filter(
-    limit => amountOf(limit) > (known.get(keyOf(limit)) ?? 0)
-  );
+  return (limit: BrokenLimit) =>
+    amountOf(limit) - (known.get(keyOf(limit)) ?? 0);
+}
+
+/** The limits that `after` breaks and `before` does not, or breaks by less. */
+export function worsenedLimits(before: Checked, after: Checked) {
+  const worseningOf = worseningSince(before);
+  return after.brokenLimits.filter(limit => worseningOf(limit) > 0);
 }

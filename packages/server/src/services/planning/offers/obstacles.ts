@@ -1,15 +1,15 @@
 // Why a job does not fit a driver, or any driver, in a dispatcher's words.
-import type { Insertion } from '@vanward/planner';
 import {
   describeLimit,
   describeNobody,
   formatDuration,
   t,
-  type BrokenLimit,
   type DriverOffer,
   type DriverRanking,
   type Organisation,
 } from '@vanward/shared';
+import type { Placing } from './bestPlace';
+import type { RoutePricer } from './RoutePricer';
 
 export type Obstacle = Pick<DriverOffer, 'obstacle' | 'obstacleCode'>;
 
@@ -28,31 +28,28 @@ export const goodsElsewhere = (): Obstacle => ({
   obstacle: t('Another driver has the goods'),
 });
 
-/** The planner also knows what is no limit on the board: an ordinary day's length, and a task's terms. */
+/** A placing also knows what is no limit on the board: an ordinary day's length, and the roads from a live position. */
 export function obstacleOf(
-  {
-    brokenLimits,
-    addedLateS,
-    insertion,
-  }: { brokenLimits: BrokenLimit[]; addedLateS: number; insertion: Insertion },
+  route: RoutePricer,
+  { trial, overtimeS, delayS }: Placing,
   firm: Organisation
 ): Obstacle {
+  const { brokenLimits } = route.day.driver.off ? trial : trial.price;
   const limit =
     brokenLimits.find(({ code }) => GRAVE.includes(code)) ?? brokenLimits[0];
   if (limit && limit.code !== 'late')
     return { obstacleCode: limit.code, obstacle: describeLimit(limit, firm) };
-  if (!limit && insertion.addedOvertime > 0) {
+  if (!limit && overtimeS > 0) {
     const obstacle = t('Adds {duration} past the end of the working day', {
-      duration: formatDuration(insertion.addedOvertime),
+      duration: formatDuration(overtimeS),
     });
     return { obstacleCode: 'overtime', obstacle };
   }
-  const lateS = limit ? Math.max(addedLateS, 1) : insertion.addedLateness;
-  return lateS > 0
+  return delayS > 0
     ? {
         obstacleCode: 'late',
         obstacle: t('Adds {duration} of lateness', {
-          duration: formatDuration(lateS),
+          duration: formatDuration(delayS - overtimeS),
         }),
       }
     : { obstacleCode: null, obstacle: null };

@@ -1,5 +1,4 @@
 // What a move would cost at each place in one route. Each is made as the board would make it, and then measured.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   applyChange,
   ChangeRefusal,
@@ -11,40 +10,34 @@ import {
   t,
   type Board,
   type Moment,
-  type Move,
-  type MovePrice,
   type optimiseApi,
   type ParsedInput,
   type Task,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
-import type { Queryable } from '../../../db/database';
+import { onlyRow, type Queryable } from '../../../db/database';
 import { inSnapshot } from '../../../db/snapshot';
+import { mapInSlices } from '../../../slices';
 import type { Actor } from '../../actor';
 import { invalidField } from '../../errors';
 import { loadRoutes, showRoute } from '../../rows/routeRows';
 import { loadTasks, requireTask, showTask } from '../../rows/taskRows';
-import {
-  loadDriverDay,
-  momentOf,
-  startOf,
-  waitingTasksOf,
-  type DriverDay,
-} from '../driverDays';
-import { dayOn, loadPlannedBoard } from '../plans/plannedBoard';
-import { measureInsertion } from '../solving/Travel';
+import { idsOf, loadDriverDay, momentOf, type DriverDay } from '../driverDays';
+import { dayOn, loadPlannedBoard, routeDayOf } from '../plans/plannedBoard';
+import { measureDetours } from './Detours';
 import { loadOtherHalves } from './otherHalves';
-import { priceOf } from './priceOf';
+import { placeIn, RoutePricer, type Place } from './RoutePricer';
 
 type PriceRequest = ParsedInput<typeof optimiseApi.price>['body'];
-type Place = Pick<MovePrice, 'beforeTaskId' | 'beforeReload'>;
+
+const AT_END: Place = { beforeTaskId: null, beforeReload: false };
 
 async function loadMove(db: Queryable, orgId: string, request: PriceRequest) {
   const stored = await loadTasks(db, orgId, request.taskIds);
   const rows = [...new Set(request.taskIds)].map(id => requireTask(stored, id));
   const halves = await loadOtherHalves(db, orgId, rows);
   const day = await loadDriverDay(db, orgId, request);
-  const routes = await loadRoutes(db, [request, ...rows]);
+  const routes = await loadRoutes(db, rows, day.route && [day.route]);
   const moving = [...rows, ...halves].map(row => showTask(row));
   const board: Board = {
     tasks: Object.fromEntries(
@@ -57,6 +50,8 @@ async function loadMove(db: Queryable, orgId: string, request: PriceRequest) {
   };
   return { day, board, moving, named: moving.slice(0, rows.length) };
 }
+
+type LoadedMove = Awaited<ReturnType<typeof loadMove>>;
 
 function withOtherHalves<Loaded extends { board: Board; named: Task[] }>(
   loaded: Loaded
@@ -85,19 +80,30 @@ function placesIn({ waiting }: DriverDay): Place[] {
   ];
 }
 
-/** Null if the move is refused. */
-function dayAfter(
-  day: DriverDay,
-  board: Board,
-  move: Move,
-  moment: Moment
-): DriverDay | null {
-  try {
-    return dayOn(applyChange(board, { moves: [move] }, moment), day);
-  } catch (error) {
-    if (error instanceof ChangeRefusal) return null;
-    throw error;
+/** Gives the waiting stops after the move to a place, or null if it is refused. */
+function moverOf({ day, board, named, moving }: LoadedMove, moment: Moment) {
+  function moveTo(place?: Place) {
+    const move = { ...place, ...routeDayOf(day), tasks: named };
+    try {
+      return dayOn(applyChange(board, { moves: [move] }, moment), day).waiting;
+    } catch (error) {
+      if (error instanceof ChangeRefusal) return null;
+      throw error;
+    }
   }
+  const ids = idsOf(named);
+  const isNamed = (task: Task) => ids.includes(task.id);
+  if (!day.waiting.every(isTask) || !moving.every(isNamed)) return moveTo;
+
+  // With no other half to follow them and no reload to fall idle, the tasks land alike at every place.
+  const others = day.waiting.filter(task => !isNamed(task));
+  const landed = moveTo(AT_END)?.slice(others.length);
+  return (place?: Place) => {
+    const index = others.findIndex(task => task.id === place?.beforeTaskId);
+    return landed && index >= 0
+      ? [...others.slice(0, index), ...landed, ...others.slice(index)]
+      : moveTo(place);
+  };
 }
 
 export async function priceMove(
@@ -107,7 +113,7 @@ export async function priceMove(
 ) {
   const moment = momentOf(context, actor);
   const { planId } = request;
-  const { day, board, moving, named } = await inSnapshot(context.db, db =>
+  const loaded = await inSnapshot(context.db, db =>
     planId
       ? loadPlannedBoard(
           { tx: db, orgId: actor.orgId },
@@ -117,6 +123,7 @@ export async function priceMove(
         ).then(withOtherHalves)
       : loadMove(db, actor.orgId, request)
   );
+  const { day, moving } = loaded;
   if (day.waiting.length > MAX_PRICED_ROUTE_STOPS) {
     throw invalidField('driverId', () =>
       t('Moves are priced in routes of up to {max, number} open stops', {
@@ -124,34 +131,25 @@ export async function priceMove(
       })
     );
   }
-  const travel = await measureInsertion(
-    context.roads,
-    startOf(day, moment),
-    [...waitingTasksOf(day), ...moving],
-    moving
+  const detours = onlyRow(
+    await measureDetours(context.roads, [day], moving, moment)
   );
-  const before = travel.assess(day, moment);
+  const route = new RoutePricer(detours, moment);
+  const moveTo = moverOf(loaded, moment);
   function priceAt(place?: Place) {
-    const move = {
-      ...place,
-      tasks: named,
-      driverId: request.driverId,
-      date: day.date,
-    };
-    const after = dayAfter(day, board, move, moment);
+    const waiting = moveTo(place);
     return (
-      after && {
-        ...priceOf(before, travel.assess(after, moment), moving),
-        ...place,
+      waiting && {
+        ...(place ?? placeIn(waiting, moving)),
+        ...route.try(waiting).price,
       }
     );
   }
 
-  const prices: MovePrice[] = [];
-  for (const place of placesIn(day)) {
-    const price = priceAt(place);
-    if (price) prices.push(price);
-    await nextTurn();
-  }
-  return { prices, unplaced: priceAt(), estimated: travel.estimated };
+  const prices = await mapInSlices(placesIn(day), priceAt);
+  return {
+    prices: prices.filter(price => price !== null),
+    unplaced: priceAt(),
+    estimated: detours.estimated,
+  };
 }

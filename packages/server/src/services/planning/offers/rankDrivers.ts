@@ -1,5 +1,4 @@
 // Best driver: where a task or pair goes best in each driver's route, and at what price.
-import { bestInsertionFirst } from '@vanward/planner';
 import {
   inLocale,
   isOpen,
@@ -7,16 +6,19 @@ import {
   MAX_PRICED_ROUTE_STOPS,
   t,
   toIso,
+  withoutIdleReloads,
   type DriverOffer,
   type DriverRanking,
   type Locale,
+  type Member,
   type Moment,
   type Organisation,
   type RouteStop,
-  type Task,
 } from '@vanward/shared';
 import type { ServerContext } from '../../../context';
+import type { Queryable } from '../../../db/database';
 import { inSnapshot } from '../../../db/snapshot';
+import { mapInSlices } from '../../../slices';
 import type { Actor } from '../../actor';
 import { conflict } from '../../errors';
 import { readOrganisation } from '../../rows/organisationRows';
@@ -27,26 +29,25 @@ import {
   loadDriverDays,
   momentOf,
   startOf,
-  waitingTasksOf,
   type DriverDay,
 } from '../driverDays';
-import { solveUntilAgreed } from '../solving/agreement';
 import { jobsIn, type Job } from '../solving/goods';
-import { keepOrdinaryDays } from '../solving/ordinaryDays';
-import { poseProblem } from '../solving/problem';
-import { measureInsertion } from '../solving/Travel';
+import { bestPlace, LEAST_TIME, type Goal } from './bestPlace';
+import { measureDetours, type Detours } from './Detours';
+import { gapsOf } from './gaps';
 import { goodsElsewhere, gravityOf, obstacleOf, whyNobody } from './obstacles';
+import { leastHarmFirst } from './openings';
 import { loadOtherHalves } from './otherHalves';
-import { priceOf } from './priceOf';
+import { placeIn, RoutePricer } from './RoutePricer';
 
 interface Enquiry {
-  context: ServerContext;
   firm: Organisation;
   moment: Moment;
   locale: Locale;
+  goal: Goal;
   job: Job;
-  /** Its tasks whose goods are out in a van, and would be handed over on the road. */
-  onTheRoad: Task[];
+  /** Its goods are out in a van, and would be handed over on the road. */
+  onTheRoad: boolean;
   /** The driver who has made its pickup that day. */
   holderId?: string;
 }
@@ -54,67 +55,28 @@ interface Enquiry {
 export function withoutJob(day: DriverDay, job: Job): DriverDay {
   const ids = idsOf(job);
   const isOther = (stop: RouteStop) => !isTask(stop) || !ids.includes(stop.id);
-  const waiting = day.waiting.filter(isOther);
-  const servesNothing = (stop: RouteStop, index: number) =>
-    !isTask(stop) && !waiting.slice(index + 1, index + 2).some(isTask);
+  const begun = day.begun.filter(isOther);
   return {
     ...day,
     tasks: day.tasks.filter(isOther),
-    begun: day.begun.filter(isOther),
-    waiting: waiting.filter((stop, index) => !servesNothing(stop, index)),
+    begun,
+    waiting: withoutIdleReloads(day.waiting.filter(isOther), {
+      hasLeft: begun.length > 0,
+      awaitsTasks: false,
+    }),
   };
 }
 
-async function insertInto(
-  day: DriverDay,
-  { context, moment, job, onTheRoad }: Enquiry
-) {
-  const usual = startOf(day, moment);
-  const start = { ...usual, loaded: [...usual.loaded, ...onTheRoad] };
-  const tasks = [...job, ...waitingTasksOf(day)];
-  const travel = await measureInsertion(context.roads, start, tasks, job);
-  const posed = poseProblem(travel, {
-    ...moment,
-    date: day.date,
-    starts: [start],
-    tasks,
-  });
-  keepOrdinaryDays(posed);
-  const { insertion, days } = await solveUntilAgreed(posed, async () => {
-    const insertion = await context.solver.ask('insert', {
-      problem: posed.problem,
-      current: posed.routeOf(0, day.waiting),
-      stop: 0,
-    });
-    return {
-      insertion,
-      days: [{ ...day, waiting: posed.stopsOf(insertion.route) }],
-    };
-  });
-  const after = travel.assess(days[0]!, moment);
-  // A day that breaks no limit has worsened none, so only the driving is compared.
-  const before =
-    after.brokenLimits.length > 0
-      ? travel.assess(day, moment)
-      : { ...after, figures: travel.measure(day) };
-  return { insertion, before, after };
-}
-
-async function offerFor(present: DriverDay, enquiry: Enquiry) {
-  const { job, firm, holderId, locale } = enquiry;
-  const { date, driver, route } = present;
+function offerFor(detours: Detours, enquiry: Enquiry) {
+  const { job, firm, holderId, locale, goal, moment } = enquiry;
+  const { date, driver, route: stored } = detours.day;
   const driverId = driver.id;
-  const { insertion, before, after } = await insertInto(
-    withoutJob(present, job),
-    enquiry
-  );
-  const price = priceOf(before, after, job);
-  const brokenLimits = driver.off ? after.brokenLimits : price.brokenLimits;
+  const route = new RoutePricer(detours, moment);
+  const gaps = gapsOf(route, job, enquiry);
+  const placing = bestPlace(gaps, goal);
+  const { trial } = placing;
   const obstacle = inLocale(locale, () => {
-    const found = obstacleOf(
-      { brokenLimits, addedLateS: after.lateS - before.lateS, insertion },
-      firm
-    );
+    const found = obstacleOf(route, placing, firm);
     const lacksGoods =
       holderId &&
       holderId !== driverId &&
@@ -122,14 +84,15 @@ async function offerFor(present: DriverDay, enquiry: Enquiry) {
     return lacksGoods ? goodsElsewhere() : found;
   });
   const offer: DriverOffer = {
-    ...price,
+    ...placeIn(trial.waiting, job),
+    ...trial.price,
     ...obstacle,
     driverId,
     arrivals: job.map(task =>
-      toIso(after.forecast.arrivals.get(task.id)!.atMs)
+      toIso(trial.forecast.arrivals.get(task.id)!.atMs)
     ),
     change: {
-      routes: [{ driverId, date, version: route?.version ?? 0 }],
+      routes: [{ driverId, date, version: stored?.version ?? 0 }],
       moves: [
         {
           tasks: job.map(({ id, version }) => ({ id, version })),
@@ -137,90 +100,87 @@ async function offerFor(present: DriverDay, enquiry: Enquiry) {
           beforeTaskId: null,
         },
       ],
-      orders: [{ driverId, date, steps: after.steps }],
+      orders: [{ driverId, date, steps: route.stepsOf(trial) }],
     },
   };
-  return { offer, insertion, estimated: after.figures.estimated };
+  const { overload, delayS } = placing;
+  return { offer, overload, delayS, cost: goal.cost(gaps, placing) };
 }
 
-type Asker = Pick<Actor, 'orgId' | 'locale'>;
+/** The task, together with its other half of that day. */
+async function loadJob(db: Queryable, orgId: string, taskId: string) {
+  const task = await loadTask(db, orgId, taskId);
+  if (!isOpen(task.state))
+    throw conflict('task_closed', () =>
+      t('This task is closed, so it needs no driver')
+    );
+  const halves = await loadOtherHalves(db, orgId, [task]);
+  const rows = [task, ...halves.filter(half => half.date === task.date)];
+  return jobsIn(rows.map(row => showTask({ ...row, state: 'assigned' })))[0]!;
+}
 
 /**
- * Offers a job, which need not be stored, to every active driver or those among `driverIds`. Those
- * whom it fits come first, by the time that it adds; then the rest, by how nearly it fits.
+ * Offers a task to every active driver, or to those who are `wanted`. Those whom it fits come
+ * first, by the goal's cost; then the rest, by how nearly it fits.
  */
-async function rankDrivers(
+export async function rankDriversForTask(
   context: ServerContext,
-  { orgId, locale }: Asker,
-  job: Job,
-  driverIds?: string[]
+  { orgId, locale }: Pick<Actor, 'orgId' | 'locale'>,
+  taskId: string,
+  { goal = LEAST_TIME, wanted = (_driver: Member): boolean => true } = {}
 ): Promise<DriverRanking> {
-  const { date, pickupId } = job[0]!;
-  const { firm, days } = await inSnapshot(context.db, async db => ({
-    firm: await readOrganisation(db, orgId),
-    days: await loadDriverDays(
+  const { job, firm, days } = await inSnapshot(context.db, async db => {
+    const [firm, drivers] = await Promise.all([
+      readOrganisation(db, orgId),
+      listDrivers(db, orgId),
+    ]);
+    const job = await loadJob(db, orgId, taskId);
+    const days = await loadDriverDays(
       db,
       orgId,
-      await listDrivers(db, orgId, driverIds),
-      date
-    ),
-  }));
+      drivers.filter(wanted),
+      job[0]!.date
+    );
+    return { job, firm, days };
+  });
+  const { id, driverId, pickupId } = job[0]!;
   const moment = momentOf(context, firm);
-  const loaded = days
-    .filter(day => day.driver.id === job[0]!.driverId)
-    .flatMap(day => startOf(day, moment).loaded);
-  const holder = days.find(day =>
-    day.tasks.some(task => task.id === pickupId && task.state === 'completed')
+  const present = days.find(day => day.driver.id === driverId);
+  const holder = days.find(
+    day =>
+      pickupId &&
+      day.tasks.some(task => task.id === pickupId && task.state === 'completed')
   );
   const enquiry = {
-    context,
     firm,
     moment,
     locale,
+    goal,
     job,
-    onTheRoad: job.filter(task => idsOf(loaded).includes(task.id)),
+    onTheRoad: !!present && idsOf(startOf(present, moment).loaded).includes(id),
     holderId: holder?.driver.id,
   };
 
-  const found = await Promise.all(
+  const routes = await measureDetours(
+    context.roads,
     days
       .filter(day => day.waiting.length <= MAX_PRICED_ROUTE_STOPS)
-      .map(day => offerFor(day, enquiry))
+      .map(day => (day === present ? withoutJob(day, job) : day)),
+    job,
+    moment
   );
+  const found = await mapInSlices(routes, route => offerFor(route, enquiry));
   const offers = found
     .sort(
       (a, b) =>
         gravityOf(a.offer) - gravityOf(b.offer) ||
-        bestInsertionFirst(a.insertion, b.insertion)
+        leastHarmFirst(a, b) ||
+        a.cost - b.cost
     )
     .map(({ offer }) => offer);
   return {
     offers,
     nobody: inLocale(locale, () => whyNobody(offers)),
-    estimated: found.some(({ estimated }) => estimated),
+    estimated: routes.some(({ estimated }) => estimated),
   };
-}
-
-/** The same for a stored task, together with its other half of that day. */
-export async function rankDriversForTask(
-  context: ServerContext,
-  { orgId, locale }: Asker,
-  taskId: string,
-  driverIds?: string[]
-) {
-  const rows = await inSnapshot(context.db, async db => {
-    const task = await loadTask(db, orgId, taskId);
-    if (!isOpen(task.state))
-      throw conflict('task_closed', () =>
-        t('This task is closed, so it needs no driver')
-      );
-    const halves = await loadOtherHalves(db, orgId, [task]);
-    return [task, ...halves.filter(half => half.date === task.date)];
-  });
-  return rankDrivers(
-    context,
-    { orgId, locale },
-    jobsIn(rows.map(row => showTask(row)))[0]!,
-    driverIds
-  );
 }

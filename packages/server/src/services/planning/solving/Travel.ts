@@ -58,14 +58,6 @@ export class Travel {
     return this.profileIndexes.get(profileKey(day))!;
   }
 
-  /** Gives the seconds between two places at that day's pace. From or to nowhere takes none. */
-  drivesOf(day: DriverDay) {
-    const { durations } = this.profiles[this.profileOf(day)]!;
-    const { size } = this.places;
-    return (from?: number | null, to?: number | null) =>
-      from == null || to == null ? 0 : durations[from * size + to]!;
-  }
-
   /** How the day would go, as the board will tell it once the route is measured. It asks nothing more of the roads. */
   assess(day: DriverDay, moment: Moment) {
     return assess(day, this.measure(day), moment);
@@ -121,23 +113,4 @@ export async function measureTravel(
     matrices.set(kind, matrix);
   }
   return new Travel(places, matrices, days);
-}
-
-/** For putting `added` into one driver's route, which needs fewer trips than any order would. */
-export function measureInsertion(
-  roads: Roads,
-  start: DayStart,
-  tasks: Task[],
-  added: Task[]
-) {
-  const { day, place } = start;
-  const { startPlace, reloadMin } = day.driver;
-  const path = pathOf({ ...day, begun: [] }, place ?? undefined).points;
-  const stops =
-    startPlace && reloadMin !== null ? [...added, startPlace] : added;
-  return measureTravel(
-    roads,
-    { starts: [start], tasks },
-    { insertion: { stops, path } }
-  );
 }

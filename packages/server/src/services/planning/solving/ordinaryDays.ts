@@ -1,4 +1,5 @@
 // The day that planning assumes for a driver without set hours.
+import type { Interval } from '@vanward/planner';
 import { driveSeconds, wholeSecondsInto } from './clock';
 import type { Posed } from './problem';
 
@@ -6,6 +7,13 @@ const HOUR_S = 3600;
 export const ORDINARY_DAY_S = 10 * HOUR_S;
 /** How much of a window that lies outside the ordinary day may be used. */
 const STRETCH_S = 2 * HOUR_S;
+
+const lastUsed = ({ from, to }: Interval, dusk: number) =>
+  Math.min(to, Math.max(dusk, from + STRETCH_S));
+
+/** The latest start in a window for whose sake a day may go on past `dusk`. Other windows have none. */
+export const eveningStart = (window: Interval, dusk: number) =>
+  window.from + STRETCH_S > dusk ? lastUsed(window, dusk) : -Infinity;
 
 /** A driver without set hours works an ordinary day, which stretches only for a window outside it. */
 export function keepOrdinaryDays({ problem, date, starts }: Posed) {
@@ -25,10 +33,10 @@ export function keepOrdinaryDays({ problem, date, starts }: Posed) {
   );
   for (const { window } of chances) {
     window.from = Math.max(window.from, Math.min(dawn, window.to - STRETCH_S));
-    window.to = Math.min(window.to, Math.max(dusk, window.from + STRETCH_S));
+    window.to = lastUsed(window, dusk);
   }
   const evening = chances.filter(
-    ({ window }) => window.from + STRETCH_S > dusk
+    ({ window }) => eveningStart(window, dusk) > -Infinity
   );
   for (const van of unbounded) {
     const homecomings = evening.map(

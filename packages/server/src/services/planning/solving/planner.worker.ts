@@ -4,7 +4,6 @@ import {
   insertJobs,
   orderRoute,
   planFleet,
-  rankInsertions,
   type Budget,
   type Problem,
   type Route,
@@ -22,13 +21,6 @@ export const order = ({
   current,
   budget,
 }: OneRoute & { budget: Budget }) => orderRoute(problem, 0, current, budget);
-
-/** The best place for the job of `stop`. */
-export const insert = ({
-  problem,
-  current,
-  stop,
-}: OneRoute & { stop: number }) => rankInsertions(problem, [current], stop)[0]!;
 
 export interface RemedyQuestion {
   problem: Problem;

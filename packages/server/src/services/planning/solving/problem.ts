@@ -38,7 +38,7 @@ interface PosedStop extends Stop {
 }
 
 /** The driving that is worth spending to serve one door in one visit. */
-const DOOR_COST_S = 900;
+export const DOOR_COST_S = 900;
 
 function addGoods(
   stops: PosedStop[],

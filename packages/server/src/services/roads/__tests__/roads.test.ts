@@ -302,19 +302,24 @@ describe("the operator's own Valhalla server", () => {
 
   test('one stop is priced in many routes with two searches', async () => {
     const { roads, searches } = await serveValhalla();
-    const stop = at(2.5, 0);
-    const paths = [eastSide(4), eastSide(5), eastSide(6)];
-    const matrices = await Promise.all(
-      paths.map(path =>
-        roads.matrix([stop, ...path], 'car', {
-          insertion: { stops: [stop], path },
-        })
-      )
-    );
+    const points = [at(2.5, 0), ...eastSide(6)];
+    const ends = [1, 2, 3, 4, 5].flatMap(stop => [
+      0,
+      stop,
+      stop + 1,
+      0,
+      stop,
+      stop + 1,
+    ]);
+    const wanted = { ends: Int32Array.from(ends), hubs: [0] };
+    const { metres, estimated } = await roads.trips(points, 'car', wanted);
+    const indexed = await server.context.roads.trips(points, 'car', wanted);
     expect(searches()).toBe(2);
-    const { size, metres, estimated } = matrices[0];
-    expect(estimated).toBe(false);
-    expect([metres[1], metres[2 * size], metres[size + 2]]).toEqual(
+    expect([estimated, indexed.estimated]).toEqual([false, false]);
+    expect([...metres]).toEqual(
+      [...indexed.metres].map(cell => expect.closeTo(cell, -1.5))
+    );
+    expect([...metres.slice(0, 3)]).toEqual(
       [700, 900, 200].map(length => expect.closeTo(length, -1.5))
     );
   });

@@ -45,6 +45,13 @@ test('a day is read as each transaction sees it, and only changed tasks are fetc
   expect(edited.title).toBe('Box');
   expect(untouched).toBe(other);
 
+  await db.$client.query(
+    'update routes set departed_at = now() where driver_id = $1',
+    [driverId]
+  );
+  const { route } = await loadDriverDay(db, task.orgId, task);
+  expect(route.departedAt).not.toBeNull();
+
   await admin
     .patch(`/tasks/${task.id}`, { version: edited.version, driverId: null })
     .expect(200);
