@@ -67,6 +67,8 @@ export const importChoicesSchema = z
     columns: asJson(importColumnsSchema),
     /** For rows without one. Today by default. */
     date: dateSchema,
+    /** For rows without one, unless the sheet has only pickup addresses. Delivery by default. */
+    type: taskFieldsSchema.shape.type,
     dateOrder: z.enum(DATE_ORDERS),
     /** Of a text file. It is detected by default. */
     encoding: z.string().toLowerCase().pipe(z.enum(TEXT_ENCODINGS)),

@@ -1,16 +1,10 @@
 // The editor for one new task after another, each starting with the last one's day and driver.
 import type { Task } from '@vanward/shared';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useOrganisation } from '../../../hooks/useMembership';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectTasks } from '../../../store/live/liveSelectors';
-import {
-  selectUsualType,
-  usualTypeSeen,
-} from '../../../store/preferencesSlice';
+import { useUsualType } from '../../../hooks/useUsualType';
 import TaskEditor from './TaskEditor';
 import { blankValues, type TaskValues } from './form/taskForm';
-import { usualType } from './form/usualType';
 
 interface NewTaskEditorProps {
   initial: TaskValues;
@@ -20,13 +14,7 @@ export default function NewTaskEditor({ initial }: NewTaskEditorProps) {
   const [last, setLast] = useState<Task>();
   const { requirements } = useOrganisation();
   const values = last ? blankValues(last.date, last.driverId, null) : initial;
-  const dispatch = useAppDispatch();
-  const seenType = usualType(useAppSelector(selectTasks));
-  const keptType = useAppSelector(selectUsualType);
-  useEffect(() => {
-    if (seenType) dispatch(usualTypeSeen(seenType));
-  }, [dispatch, seenType]);
-  const type = seenType ?? keptType ?? values.type;
+  const type = useUsualType() ?? values.type;
   return (
     <TaskEditor
       key={last?.id}

@@ -1,5 +1,6 @@
 // Saving previews, importing again, and the round trip through our own export. There is no map area here.
 import { randomUUID } from 'node:crypto';
+import { NO_REQUIREMENTS } from '@vanward/shared';
 import { parse } from 'csv-parse/sync';
 import { expect } from 'vitest';
 import { testWithFirm } from '../../../../../../test/support/eachFirm';
@@ -33,6 +34,23 @@ test('a preview saves nothing, and saving it twice adds each task once', async (
   ]);
   expect(outcomes.map(outcome => outcome.created).sort()).toEqual([0, 2]);
   expect(await tasks()).toHaveLength(2);
+});
+
+test('new rows without a type get the chosen one, with what it requires', async ({
+  admin,
+  firm,
+}) => {
+  const service = { ...NO_REQUIREMENTS, signatureRequired: true };
+  await admin.patch('/organisation', { requirements: { service } }).expect(200);
+  await firm.addTask({ reference: 'A1' });
+  const sheet = 'Reference,Type,Lat,Lng\nA1,,52,-1\nA2,,52,-1\nA3,pickup,52,-1';
+  await importSheet(admin, sheet, { type: 'service' });
+  const { tasks } = await poll(admin, { from: firm.today() });
+  expect(
+    tasks
+      .map(task => `${task.reference} ${task.type} ${task.signatureRequired}`)
+      .sort()
+  ).toEqual(['A1 delivery false', 'A2 service true', 'A3 pickup false']);
 });
 
 test('without a map area, a row keeps its values and says why it has no pin', async ({

@@ -57,7 +57,7 @@ const makePreview = (
       const {
         rows: read,
         headingOf,
-        usualType,
+        usualType: sheetType,
         notices,
         ...sheet
       } = await readOnThread(
@@ -75,6 +75,8 @@ const makePreview = (
         signal
       );
 
+      const usualType =
+        sheetType === 'pickup' ? sheetType : (choices.type ?? sheetType);
       const { rows: linked, referenceQuestion } = await linkRows(
         db,
         actor,

@@ -1,14 +1,18 @@
-// The choices that apply to the whole sheet: which sheet, its date, columns and encoding, and which rows count.
-import { t } from '@vanward/shared';
+// The choices that apply to the whole sheet: which sheet, its date, type, columns and encoding, and which rows count.
+import { t, TASK_TYPES } from '@vanward/shared';
 import Columns from 'lucide-react-native/icons/columns-3';
 import { FieldFrame } from '../../../../components/forms';
 import {
   Card,
   DateStepper,
   ListRow,
+  PillGroup,
   SwitchRow,
 } from '../../../../components/ui';
+import { typeLabels } from '../../../../helpers/words/taskTypes';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useToday } from '../../../../hooks/useNow';
+import { useUsualType } from '../../../../hooks/useUsualType';
 import FileChoices from '../FileChoices';
 import type { Review } from '../session/useImport';
 
@@ -18,6 +22,9 @@ interface SheetChoicesProps {
 }
 
 const MAX_NAMED = 3;
+
+const typeOptions = () =>
+  TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 
 function leftOutWords({ columns }: Review['preview']) {
   const left = columns
@@ -41,6 +48,15 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
     row =>
       row.action === 'create' && row.task.date && row.assumed.includes('date')
   );
+  const { type = 'delivery' } = choices;
+  const hasUntyped = rows.some(
+    ({ action, task, assumed }) =>
+      action === 'create' && task.type === type && assumed.includes('type')
+  );
+  const usualType = useUsualType() ?? 'delivery';
+  const usesSkills = useInUse('skills');
+  const typeMatters =
+    useInUse('door') || usesSkills || usualType !== 'delivery';
   return (
     <>
       {hasUndated && (
@@ -49,6 +65,16 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
             value={choices.date ?? today}
             today={today}
             onChange={date => void choose({ date })}
+          />
+        </FieldFrame>
+      )}
+      {hasUntyped && typeMatters && (
+        <FieldFrame label={t('Type for rows without one')}>
+          <PillGroup
+            label={t('Type for rows without one')}
+            options={typeOptions()}
+            value={type}
+            onChange={chosen => void choose({ type: chosen })}
           />
         </FieldFrame>
       )}

@@ -14,6 +14,7 @@ import { useMemo, useRef, useState } from 'react';
 import { v4 as newId } from 'uuid';
 import { errorMessage } from '../../../../helpers/words/errorMessage';
 import { useApiMutation } from '../../../../hooks/server/useApiMutation';
+import { useUsualType } from '../../../../hooks/useUsualType';
 import { isAsRead } from '../columns/columnAnswers';
 import {
   afterSaving,
@@ -70,6 +71,7 @@ function layoutOf({ preview: { layoutKey: key, columns }, choices }: Session) {
 
 export function useImport(date: string) {
   const askForPreview = usePreviewCall();
+  const usualType = useUsualType();
   const [send, saving] = useApiMutation(importApi.save, importApi.list);
   const [session, setSession] = useState<Session>();
   const [status, setStatus] = useState<{
@@ -129,8 +131,11 @@ export function useImport(date: string) {
         summary: undefined,
       }),
     chooseSheet(sheet: string) {
-      const { importId, date: sameDate } = session.choices;
-      return read({ ...session, choices: { importId, date: sameDate, sheet } });
+      const { importId, date: sameDate, type } = session.choices;
+      return read({
+        ...session,
+        choices: { importId, date: sameDate, type, sheet },
+      });
     },
     acceptPins: (rows: ImportRow[]) =>
       setSession({
@@ -195,7 +200,7 @@ export function useImport(date: string) {
     open: (source: SheetSource) =>
       read({
         source,
-        choices: { importId: newId(), date },
+        choices: { importId: newId(), date, type: usualType },
         acceptedPins: new Set(),
         savedIds: new Set(),
       }),
