@@ -38,6 +38,15 @@ test('a regular is entered once, and their work follows by itself', async ({
   await press(page, 'Import 2 clients');
   await page.getByRole('row', { name: /Café Müller/ }).click();
 
+  await press(page, 'Edit');
+  await field('Standing note').fill('Gate 4711, then left');
+  const [{ id }] = (await firm.admin.get('/clients?q=17')).body.clients;
+  await firm.admin.patch(`/clients/${id}`, { notes: 'Gate 9' }).expect(200);
+  await press(sheet, 'Save');
+  await expect(sheet).toContainText('Standing note: “Gate 9”');
+  await press(sheet, 'Replace');
+  await expect(sheet).toBeHidden();
+
   await press(page, 'Add a standing order');
   for (const name of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'])
     await sheet.getByRole('checkbox', { name, exact: true }).click();

@@ -39,3 +39,7 @@ export function describeLoad(
     ? t('Overloaded: {load}', { load: amounts })
     : t('Load {load}', { load: amounts, context: 'noun' });
 }
+
+/** "Load 4", where a bare number would say nothing. */
+export const describeGoods = (goods: Load, units: LoadUnits) =>
+  describeLoad(goods, { capacity: null, maxWeight: null }, units);

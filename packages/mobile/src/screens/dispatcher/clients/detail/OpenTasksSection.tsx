@@ -1,13 +1,9 @@
 // A client's open tasks, the earliest first.
 import { useNavigation } from '@react-navigation/native';
-import {
-  formatLoad,
-  formatWindow,
-  t,
-  type ClientDetail,
-} from '@vanward/shared';
+import { formatWindow, t, type ClientDetail } from '@vanward/shared';
 import { useState } from 'react';
 import ScreenSection from '../../../../components/layout/ScreenSection';
+import { describeGoods } from '../../../../components/tasks/loadWords';
 import { Card, ListRow, StateBadge } from '../../../../components/ui';
 import { formatDay } from '../../../../helpers/words/formatDay';
 import { useOrganisation } from '../../../../hooks/useMembership';
@@ -53,7 +49,7 @@ export default function OpenTasksSection({
             detail={[
               task.title,
               formatWindow(task, firm.timezone),
-              formatLoad(task, firm),
+              describeGoods(task, firm),
               members[task.driverId ?? '']?.name,
             ]
               .filter(Boolean)

@@ -25,6 +25,7 @@ import {
   type CheckedClient,
 } from './clientForm';
 import OpeningHoursField from './OpeningHoursField';
+import { useConfirmReplacing } from './useConfirmReplacing';
 
 interface ClientSheetProps {
   /** The client to change. */
@@ -47,6 +48,7 @@ export default function ClientSheet({
   onClose,
 }: ClientSheetProps) {
   const write = useClientWrites();
+  const confirmReplacing = useConfirmReplacing(client);
   const drivers = useAppSelector(selectDrivers);
   const [id] = useState(() => client?.id ?? uuid());
   const [createClient] = useState(() => createOnce<CheckedClient>());
@@ -81,6 +83,7 @@ export default function ClientSheet({
     clientFormSchema,
     clientValues(client ?? draft),
     async (values, changes) => {
+      if (!(await confirmReplacing(changes))) return;
       const saved = await (client ? update(changes) : add(values));
       onClose();
       onSaved?.(saved);

@@ -1,7 +1,6 @@
 // A client's standing orders.
 import {
   formatClockSpan,
-  formatLoad,
   hasEndedBy,
   t,
   type ClientDetail,
@@ -19,6 +18,7 @@ import {
   describeStanding,
 } from '../../../../components/clients/orderWords';
 import ScreenSection from '../../../../components/layout/ScreenSection';
+import { describeGoods } from '../../../../components/tasks/loadWords';
 import {
   Badge,
   Card,
@@ -52,7 +52,7 @@ function describeWork(order: StandingOrder, firm: Organisation) {
       ? [t('Window and load by weekday')]
       : [
           formatClockSpan(windowStart, windowEnd),
-          formatLoad({ load, weight }, firm),
+          describeGoods({ load, weight }, firm),
         ]),
     pickup && t('With a pickup'),
   ]
