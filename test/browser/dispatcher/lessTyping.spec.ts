@@ -1,10 +1,10 @@
 // Finding last month's order, ordering it again, and changing and copying a day's work in one go.
-import { addDays, formatWindow } from '@vanward/shared';
+import { addDays, formatDate, formatWindow, weekdayOf } from '@vanward/shared';
 import { act, minutesBefore, poll, wholeStop } from '../../support/work';
 import { choose, expectStops } from '../support/board';
 import { expect, expectAccessible, press, test } from '../support/fixtures';
 
-test('an old order is found, duplicated, edited with others and copied to tomorrow', async ({
+test('an old order is found, duplicated, edited with others, copied to tomorrow and repeated', async ({
   firm,
   openAs,
 }) => {
@@ -91,4 +91,28 @@ test('an old order is found, duplicated, edited with others and copied to tomorr
   await press(page, 'Show');
   await expect(page).toHaveURL(new RegExp(tomorrow));
   expect(await tasksOn(tomorrow)).toEqual(asDuplicated);
+
+  for (const stop of [1, 2])
+    await page.getByRole('checkbox', { name: `Select stop ${stop}` }).click();
+  await firm.addTask({
+    address: 'The Mill',
+    driverId: driver.id,
+    date: tomorrow,
+  });
+  await page.getByRole('checkbox', { name: 'Select stop 3' }).click();
+  await choose(page, 'Actions for 3 tasks', 'Repeat');
+  await press(page.getByRole('dialog'), 'Repeat');
+  await expect
+    .poll(() => tasksOn(addDays(tomorrow, 7)))
+    .toEqual([...asDuplicated, 'The Mill,normal,']);
+
+  const weekdays = { [weekdayOf(addDays(tomorrow, 1))]: { off: true } };
+  await firm.admin.patch(`/members/${driver.id}`, { weekdays }).expect(200);
+  const nextWorkDay = addDays(tomorrow, 2);
+  await choose(
+    page,
+    'Actions for the day',
+    `Carry unfinished to ${formatDate(nextWorkDay)}`
+  );
+  await expect.poll(() => tasksOn(nextWorkDay)).toHaveLength(3);
 });

@@ -39,7 +39,10 @@ export function formatWeekdays(weekdays: number[]) {
   return isRun ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }
 
-export function describeRhythm({ rhythm, weekdays }: Recurrence) {
+export function describeRhythm({
+  rhythm,
+  weekdays,
+}: Pick<Recurrence, 'rhythm' | 'weekdays'>) {
   const days = formatWeekdays(weekdays);
   if (rhythm.kind === 'month_day')
     return t('Day {day} of each month', { day: rhythm.day });

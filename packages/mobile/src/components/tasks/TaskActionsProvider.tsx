@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useToday } from '../../hooks/useNow';
+import { useWorkDayFrom } from '../../hooks/server/useWorkDayFrom';
 import { useStableHandler } from '../../hooks/useStableHandler';
 import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
 import { cancelTasks } from '../../store/board/taskThunks';
@@ -69,6 +70,7 @@ export default function TaskActionsProvider({
   const toast = useToast();
   const { attempt, boardNow, change, withdrawUndo } = useBoardChanges();
   const today = useToday();
+  const workDayFrom = useWorkDayFrom();
   const offline = useAppSelector(selectOffline);
   const [sheet, setSheet] = useState<ReactNode>(null);
   useEffect(() => void dispatch(openBoard()), [dispatch]);
@@ -91,7 +93,10 @@ export default function TaskActionsProvider({
   );
 
   const carry = useStableHandler((tasks: readonly Task[]) => {
-    const { date, summarise } = carryTarget(tasks[0]?.date ?? today, today);
+    const { date, summarise } = carryTarget(tasks[0]?.date ?? today, {
+      today,
+      workDayFrom,
+    });
     return change(carryTo(date, tasks), summarise(tasks));
   });
 
@@ -114,6 +119,13 @@ export default function TaskActionsProvider({
     const leavesHalf = tasks.some(
       task => !ids.has((halves.get(task.id) ?? task).id)
     );
+    const told = tasks.filter(
+      ({ state, toldSlot }) =>
+        isOpen(state) &&
+        toldSlot &&
+        !toldSlot.undelivered &&
+        toldSlot.date >= today
+    );
     const agreed = await confirm({
       title: t(
         '{count, plural, =1 {Cancel “{task}”?} other {Cancel # tasks?}}',
@@ -124,6 +136,13 @@ export default function TaskActionsProvider({
             'A cancelled task cannot be reopened. Its linked pickup or drop stays open until you cancel that too.'
           )
         : t('A cancelled task stays in the history, but cannot be reopened.'),
+      warning:
+        told.length > 0
+          ? t(
+              '{count, plural, one {# client was told a slot, and gets no message about this.} other {# clients were told a slot, and get no message about this.}}',
+              { count: told.length }
+            )
+          : null,
       confirmLabel: t(
         '{count, plural, one {Cancel task} other {Cancel tasks}}',
         { count: tasks.length }
@@ -154,8 +173,17 @@ export default function TaskActionsProvider({
   });
 
   const actions = useMemo(
-    () => ({ today, offline, open, openSheet, carry, toggleLock, cancel }),
-    [today, offline, open, openSheet, carry, toggleLock, cancel]
+    () => ({
+      today,
+      workDayFrom,
+      offline,
+      open,
+      openSheet,
+      carry,
+      toggleLock,
+      cancel,
+    }),
+    [today, workDayFrom, offline, open, openSheet, carry, toggleLock, cancel]
   );
   return (
     <TaskActionsContext value={actions}>

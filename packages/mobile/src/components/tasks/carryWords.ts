@@ -1,9 +1,13 @@
 // Where unfinished work is carried to, and how that is put.
 import { addDays, formatDate, t, type Task } from '@vanward/shared';
+import type { TaskActions } from './taskActions';
 import { firstTitle } from './taskWords';
 
-/** The next day, but never one that is over. */
-export function carryTarget(from: string, today: string) {
+/** The next working day, but never one that is over. */
+export function carryTarget(
+  from: string,
+  { today, workDayFrom }: Pick<TaskActions, 'today' | 'workDayFrom'>
+) {
   if (from < today) {
     return {
       date: today,
@@ -18,8 +22,8 @@ export function carryTarget(from: string, today: string) {
         ),
     };
   }
-  const date = addDays(from, 1);
-  if (from === today) {
+  const date = workDayFrom(addDays(from, 1));
+  if (date === addDays(today, 1)) {
     return {
       date,
       labels: {

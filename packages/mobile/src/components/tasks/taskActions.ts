@@ -25,11 +25,13 @@ export interface TaskSheetProps {
 
 export interface TaskActions {
   today: string;
+  /** The first working day on or after a date. */
+  workDayFrom: (date: string) => string;
   offline: boolean;
   /** Shows a task's detail. */
   open: (taskId: string) => void;
   openSheet: (name: TaskSheetName, tasks: readonly Task[]) => void;
-  /** To the next day, each with its driver. */
+  /** To the next working day, each with its driver. */
   carry: (tasks: readonly Task[]) => unknown;
   toggleLock: (task: Task) => unknown;
   /** Asks first. */

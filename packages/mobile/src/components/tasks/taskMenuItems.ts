@@ -32,7 +32,7 @@ import type { TaskActions } from './taskActions';
 /** Leaves a task that is under way with its day. */
 export function carryItem(
   tasks: readonly Task[],
-  { today, offline, carry }: TaskActions,
+  { offline, carry, ...calendar }: TaskActions,
   which: 'chosen' | 'unfinished'
 ): MenuItem | false {
   const waiting = tasks.filter(
@@ -41,7 +41,7 @@ export function carryItem(
   const [first] = waiting;
   return (
     !!first && {
-      label: carryTarget(first.date, today).labels[which],
+      label: carryTarget(first.date, calendar).labels[which],
       detail:
         tasks.length > 1
           ? t(
@@ -81,6 +81,7 @@ export function changeItems(
   const cancellable = tasks.filter(task =>
     STEPS.cancel.from.includes(task.state)
   );
+  const repeatable = tasks.filter(task => !task.standingOrderId);
   const onlyOpen = !!only && isOpen(only.state);
   const nextTry = only && !only.retriedAsId && nextTryWords(only);
   return [
@@ -114,12 +115,11 @@ export function changeItems(
         onPress: () => openSheet('editTogether', open),
       },
     carryItem(tasks, actions, 'chosen'),
-    !!only &&
-      !only.standingOrderId && {
-        label: t('Repeat…'),
-        icon: Repeat,
-        onPress: () => openSheet('repeat', tasks),
-      },
+    repeatable.length > 0 && {
+      label: t('Repeat…'),
+      icon: Repeat,
+      onPress: () => openSheet('repeat', repeatable),
+    },
     onlyOpen &&
       !!only.driverId &&
       (hasFleet || only.locked) && {

@@ -57,6 +57,12 @@ export const closureRuleOn = (closed: ClosedDays, date: string) =>
     ? closed.weekdayOrders
     : undefined);
 
+/** Closes those weekdays too, unless that would leave none open. */
+export function withClosedWeekdays(closed: ClosedDays, more: number[]) {
+  const weekdays = [...new Set([...closed.weekdays, ...more])];
+  return weekdays.length < 7 ? { ...closed, weekdays } : closed;
+}
+
 /** The date itself if the firm is open then, or else the nearest open day in that direction. */
 export function openDayFrom(closed: ClosedDays, date: string, step: 1 | -1) {
   let day = date;

@@ -16,7 +16,6 @@ import { errorMessage } from '../../../helpers/words/errorMessage';
 import { nameDay } from '../../../helpers/words/nameDay';
 import { useApiMutation } from '../../../hooks/server/useApiMutation';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
-import { useToday } from '../../../hooks/useNow';
 import type { DispatcherNavigation } from '../../../navigation/dispatcherRoutes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMembersById } from '../../../store/live/liveSelectors';
@@ -32,17 +31,20 @@ import {
   useToast,
 } from '../../ui';
 import DriverMark from '../DriverMark';
-import type { TaskSheetProps } from '../taskActions';
+import {
+  useTaskActions,
+  type TaskActions,
+  type TaskSheetProps,
+} from '../taskActions';
 import { absenceLabels, describeCopy } from './copyWords';
 
 const schema = z.object({ to: dateSchema });
 
-/** The next day and the next of the same weekday, of those that are not over. */
-function likelyDays(from: string, today: string) {
+/** The next working day and the next of the same weekday, of those that are not over. */
+function likelyDays(from: string, { today, workDayFrom }: TaskActions) {
   const days = Math.max(1, daysBetween(from, today));
-  return [...new Set([days, 7 * Math.ceil(days / 7)])].map(ahead =>
-    addDays(from, ahead)
-  );
+  const sameWeekday = addDays(from, 7 * Math.ceil(days / 7));
+  return [...new Set([workDayFrom(addDays(from, days)), sameWeekday])];
 }
 
 const changesAnything = ({ copied, placed }: RouteCopy) => copied + placed > 0;
@@ -53,11 +55,12 @@ export default function CopyRoutesSheet({
 }: TaskSheetProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const toast = useToast();
-  const today = useToday();
   const members = useAppSelector(selectMembersById);
   const [copy] = useApiMutation(routeCopyApi.copy, routeCopyApi.preview);
   const [unticked, setUnticked] = useState<Record<string, boolean>>({});
-  const days = likelyDays(from, today);
+  const actions = useTaskActions();
+  const { today } = actions;
+  const days = likelyDays(from, actions);
 
   async function handleCopy({ to: date }: { to: string }) {
     const driverIds = chosen.map(route => route.driverId);

@@ -1,10 +1,11 @@
-// Makes a task, or its pair, the first of a standing order.
+// Makes each task, or its pair, the first of a standing order.
 import {
   DAYS_AHEAD,
   standingOrderApi,
   t,
   weekdayNumber,
   type Recurrence,
+  type Task,
 } from '@vanward/shared';
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
@@ -20,37 +21,53 @@ import { useClientWrites } from '../../clients/useClientWrites';
 import { SaveSheet, useZodForm } from '../../forms';
 import { AppText, useToast } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
-import { shortTitle } from '../taskWords';
+import { firstTitle, forTasks } from '../taskWords';
 
-export default function RepeatSheet({
-  tasks: [task],
-  onClose,
-}: TaskSheetProps) {
+type Repetition = Omit<Recurrence, 'pauses'>;
+
+/** One for each task or pair. They keep their ids, so a second try makes only those that are missing. */
+function ordersFor(tasks: readonly Task[]) {
+  const pickupIds = new Set(tasks.map(task => task.pickupId));
+  return tasks
+    .filter(task => !pickupIds.has(task.id))
+    .map(task => ({ task, id: uuid(), create: createOnce<Repetition>() }));
+}
+
+export default function RepeatSheet({ tasks, onClose }: TaskSheetProps) {
   const write = useClientWrites();
   const toast = useToast();
-  const [id] = useState(() => uuid());
-  const [createOrder] = useState(() =>
-    createOnce<Omit<Recurrence, 'pauses'>>()
-  );
+  const [orders] = useState(() => ordersFor(tasks));
+  const jobs = orders.map(order => order.task);
+  const { date } = jobs[0]!;
+
+  async function repeat(
+    { task, id, create }: (typeof orders)[number],
+    recurrence: Repetition
+  ) {
+    const { created, edits } = await create(recurrence, first =>
+      write(standingOrderApi.repeatTask, {
+        params: { id: task.id },
+        body: { ...first, id },
+      })
+    );
+    if (!isEqual(edits, {}))
+      await write(standingOrderApi.update, {
+        params: { id },
+        body: { ...edits, version: created.version },
+      });
+  }
+
   const saving = useZodForm(
     recurrenceValuesSchema,
-    recurrenceValues(task.date, { weekdays: [weekdayNumber(task.date)] }),
+    recurrenceValues(date, { weekdays: [weekdayNumber(date)] }),
     async recurrence => {
-      const { created, edits } = await createOrder(recurrence, first =>
-        write(standingOrderApi.repeatTask, {
-          params: { id: task.id },
-          body: { ...first, id },
-        })
-      );
-      const order = isEqual(edits, {})
-        ? created
-        : await write(standingOrderApi.update, {
-            params: { id },
-            body: { ...edits, version: created.version },
-          });
+      for (const order of orders) await repeat(order, recurrence);
       toast({
-        message: t('“{task}” now repeats', { task: shortTitle(task) }),
-        detail: describeRhythm(order),
+        message: t(
+          '{count, plural, =1 {“{task}” now repeats} other {# tasks now repeat}}',
+          { count: jobs.length, task: firstTitle(jobs) }
+        ),
+        detail: describeRhythm(recurrence),
       });
       onClose();
     }
@@ -58,7 +75,7 @@ export default function RepeatSheet({
   return (
     <SaveSheet
       title={t('Repeat', { context: 'verb' })}
-      subtitle={task.title}
+      subtitle={forTasks(jobs)}
       width={520}
       saving={saving}
       saveLabel={t('Repeat', { context: 'verb' })}

@@ -30,7 +30,7 @@ import {
 import { DateField, FailureBanner, SelectField, useZodForm } from '../../forms';
 import { AppText, Banner, FormSheet, useToast } from '../../ui';
 import { nextTryWords } from '../nextTryWords';
-import type { TaskSheetProps } from '../taskActions';
+import { useTaskActions, type TaskSheetProps } from '../taskActions';
 import { useDriverChoices } from '../useDriverChoices';
 
 const retrySchema = taskFieldsSchema.pick({ date: true, driverId: true });
@@ -78,9 +78,14 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
     owed.push(
       t('{amount} still to collect', { amount: formatMoney(unpaid, currency) })
     );
+  const tomorrow = addDays(today, 1);
+  const nextDay = useTaskActions().workDayFrom(tomorrow);
   const days = [
     { value: today, label: t('Today') },
-    { value: addDays(today, 1), label: t('Tomorrow') },
+    {
+      value: nextDay,
+      label: nextDay === tomorrow ? t('Tomorrow') : formatDate(nextDay),
+    },
   ];
   const sameDriverOn = useSameDriver(task);
   const { control, submit, busy, failure, form } = useZodForm(

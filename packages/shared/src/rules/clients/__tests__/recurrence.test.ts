@@ -3,11 +3,15 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { addDays } from '../../../time';
+import { sampleDriver } from '../../__tests__/samples';
+import { weekdaysOff } from '../../workingDay';
 import {
   closureRuleOn,
   isDueOn,
   NEVER_CLOSED,
   nextTaskDays,
+  openDayFrom,
+  withClosedWeekdays,
   workDayFor,
 } from '../recurrence';
 
@@ -85,4 +89,20 @@ test('work moves only off a closed day, to an open one that is not past', () => 
     }),
     { seed: 1 }
   );
+});
+
+test('the next working day passes over a weekday only if every driver has it off', () => {
+  const [saturday, sunday, monday] = ['2027-01-02', '2027-01-03', '2027-01-04'];
+  const off = { off: true };
+  const nextFor = (...weeks) => {
+    const drivers = weeks.map(weekdays => sampleDriver('van', { weekdays }));
+    return openDayFrom(
+      withClosedWeekdays(NEVER_CLOSED, weekdaysOff(drivers)),
+      saturday,
+      1
+    );
+  };
+  expect(nextFor({ 6: off, 7: off })).toBe(monday);
+  expect(nextFor({ 6: off, 7: off }, { 6: off })).toBe(sunday);
+  expect(nextFor()).toBe(saturday);
 });

@@ -121,7 +121,7 @@ export default function ClosedDaysScreen({
       <ScreenSection
         title={t('Holidays')}
         note={t(
-          'Only standing orders follow these. A task that was entered or moved by hand stays on its day.'
+          'Standing orders, Find a slot and carried tasks pass over these days. A task that was entered or moved by hand stays on its day.'
         )}
       >
         <Card rows>

@@ -1,4 +1,5 @@
 // Who works when in one week. Pressing a day changes it.
+import { useNavigation } from '@react-navigation/native';
 import {
   addDays,
   driverOn,
@@ -9,6 +10,7 @@ import {
   WEEKDAYS,
   type Member,
 } from '@vanward/shared';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -20,6 +22,7 @@ import {
 import { nameWeek } from '../../../../helpers/words/nameWeek';
 import { useLiveRange } from '../../../../hooks/server/useLiveRange';
 import { useToday } from '../../../../hooks/useNow';
+import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { stopsOf } from '../../../../store/board/changes';
 import { useAppSelector } from '../../../../store/hooks';
@@ -40,6 +43,7 @@ const SEVEN_ACROSS_FROM = 320;
 const DATES_EVERY = 10;
 
 export default function TeamWeek({ isShown }: TeamWeekProps) {
+  const navigation = useNavigation<DispatcherNavigation>();
   const today = useToday();
   const roomy = useRoomFor(NAMES_BESIDE_FROM);
   const narrowLayout = useRoomFor(SEVEN_ACROSS_FROM) ? 'above' : 'wrapped';
@@ -122,6 +126,12 @@ export default function TeamWeek({ isShown }: TeamWeekProps) {
             onPress={() => setChosen(undefined)}
           />
         )}
+        <Button
+          variant="secondary"
+          icon={CalendarOff}
+          label={t('Closed days')}
+          onPress={() => navigation.navigate('ClosedDays')}
+        />
       </View>
       {drivers.filter(isShown).map((driver, index) => (
         <Fragment key={driver.id}>
