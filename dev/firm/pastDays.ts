@@ -1,6 +1,8 @@
 // A day of the sample firm's history.
 import { randomInt } from 'node:crypto';
 import { instantAt, MINUTE_MS, toMillis } from '@vanward/shared';
+import { and, eq } from 'drizzle-orm';
+import { tasks as taskTable } from '../../packages/server/src/db/schema';
 import { asRound, enter, roundsOn, type Firm } from './firm';
 import { anyOf, makeOrders } from './orders';
 import { recordRound } from './pastWork';
@@ -46,4 +48,15 @@ export async function addPastDay(firm: Firm, date: string) {
       });
     })
   );
+  // The office has dealt with the day's failures.
+  await context.db
+    .update(taskTable)
+    .set({ reviewed: true })
+    .where(
+      and(
+        eq(taskTable.orgId, dispatcher.orgId),
+        eq(taskTable.date, date),
+        eq(taskTable.state, 'failed')
+      )
+    );
 }

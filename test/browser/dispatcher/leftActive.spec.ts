@@ -1,4 +1,4 @@
-// A task that was left under way blocks its driver, so Attention shows it on any day.
+// A task that was left under way blocks its driver, so Attention shows it on any day, and points to other leftovers.
 import { addDays } from '@vanward/shared';
 import { act, readTask, tap } from '../../support/work';
 import { expectStops } from '../support/board';
@@ -15,6 +15,7 @@ test("yesterday's unfinished drive shows on an empty day, and moves to today", a
     driverId: driver.id,
     date,
   });
+  await firm.addTask({ title: 'Tap', driverId: driver.id, date });
   await act(driver, tap(task, 'start'));
 
   const page = await openAs(firm.admin);
@@ -27,4 +28,14 @@ test("yesterday's unfinished drive shows on an empty day, and moves to today", a
   await expect
     .poll(async () => (await readTask(firm.admin, task)).state)
     .toBe('assigned');
+
+  await press(page, /Attention/);
+  await press(concerns, /Yesterday.*Work was left unfinished/);
+  await press(concerns, 'Carry to today');
+  await firm.admin
+    .put(`/members/${driver.id}/days/${firm.today()}`, { off: true })
+    .expect(200);
+  await expect(page.getByText('Carried “Tap” to today')).toBeVisible();
+  await press(page, 'Next day');
+  await expect(concerns).toHaveText(/^Van 1Day off2 open tasksHand over$/);
 });

@@ -113,6 +113,7 @@ export const ACCESS: Record<string, number[]> = {
   'GET /tasks': office(200),
   'POST /expected-times': office(200),
   'GET /attention/left-active': office(200),
+  'GET /attention/days': office(200),
   'POST /route-copies/preview': office(200),
   'POST /route-copies': office(200),
   'POST /moves': office(200, 404),

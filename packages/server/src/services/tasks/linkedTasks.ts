@@ -1,6 +1,6 @@
 // The tasks that hang on another: a pair's other half, and the failed task that a second try stands for.
 import { isDeepStrictEqual } from 'node:util';
-import { afterPickup, isOpen, otherHalves } from '@vanward/shared';
+import { afterPickup, isDelivered, isOpen, otherHalves } from '@vanward/shared';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
@@ -95,6 +95,11 @@ export async function withLinkedEdits(
 
     const first = earlier.get(after.retryOfId ?? '');
     const calledOff = after.state === 'cancelled' && before?.state !== 'failed';
+    // A next try that is called off brings the failure before it back to Attention.
+    if (calledOff && !first && pickup && isDelivered(pickup))
+      amend(before ?? after, ({ flags }) => ({
+        flags: [...flags, 'cancelled_after_pickup'],
+      }));
     // The drop of a pickup's rest names that pickup, yet does not stand for it.
     if (first?.type === 'pickup' && after.pickupId) continue;
     if (first && (first.retriedAsId ?? after.id) === after.id)

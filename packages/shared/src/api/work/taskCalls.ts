@@ -83,6 +83,19 @@ export function ofKnownFields<Shape extends z.ZodRawShape>({
   );
 }
 
+/** The concerns that follow a dispatcher to today's board, because a client is kept waiting. */
+export const OWED_KINDS = [
+  'unfinished',
+  'failed',
+  'day_off',
+  'slot_untold',
+] as const;
+const owingDaySchema = z.object({
+  date: dateSchema,
+  kinds: z.array(z.enum(OWED_KINDS)),
+});
+export type OwingDay = z.infer<typeof owingDaySchema>;
+
 export const taskApi = {
   create: endpoint({
     method: 'post',
@@ -112,6 +125,14 @@ export const taskApi = {
     summary: 'List the tasks that are under way on a day other than today',
     access: 'dispatcher',
     response: z.object({ tasks: z.array(taskSchema) }),
+  }),
+  listOwingDays: endpoint({
+    method: 'get',
+    path: '/attention/days',
+    summary:
+      'List the days of the last week with unfinished or failed tasks, and later days with a driver off or a client to tell again',
+    access: 'dispatcher',
+    response: z.object({ days: z.array(owingDaySchema) }),
   }),
   listPoorlyRated: endpoint({
     method: 'get',

@@ -39,6 +39,7 @@ export const TASK_FLAGS = [
   'failed_after_reassign',
   'pickup_missed',
   'completed_before_pickup',
+  'cancelled_after_pickup',
   'items_short',
   'amount_differs',
   'scan_missing',

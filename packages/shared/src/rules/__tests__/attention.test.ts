@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Task } from '../../api/work/tasks';
 import { MINUTE_MS, toIso, toMillis } from '../../time';
-import { listConcerns } from '../attention';
+import { listConcerns, unworkedRoutes } from '../attention';
 import { presenceOf, type Presence } from '../presence';
 import { isOpen, TASK_STATES } from '../taskStates';
-import { sampleTask } from './samples';
+import { sampleDriver, sampleTask } from './samples';
 
 const nowMs = toMillis('2027-06-10T12:00:00Z');
 const ago = (minutes: number) => nowMs - minutes * MINUTE_MS;
@@ -139,4 +139,53 @@ test('closed work is never late, and a driver with none open is never missed', (
     ),
     { seed: 4 }
   );
+});
+
+function concernsOn(date: string, van: object, tasks: Task[]) {
+  const drivers = [sampleDriver('van', van)];
+  return listConcerns({
+    nowMs,
+    tasks,
+    unworked: unworkedRoutes(drivers, date, { nowMs, timezone: 'UTC' }),
+    arrivals: new Map(),
+    presences: new Map(),
+  }).map(item => ('task' in item ? `${item.kind} ${item.task.id}` : item.kind));
+}
+
+test('a driver who is off needs attention while they hold open work', () => {
+  const sick = { days: { '2027-06-10': { off: true } } };
+  expect(concernsOn('2027-06-10', sick, [task('a'), task('b')])).toEqual([
+    'day_off',
+  ]);
+  expect(concernsOn('2027-06-11', sick, [task('a')])).toEqual([]);
+  expect(
+    concernsOn('2027-06-10', sick, [task('a', { state: 'completed' })])
+  ).toEqual([]);
+});
+
+test('yesterday’s waiting tasks are unfinished, not late, once the night shift is over', () => {
+  const tasks = [
+    task('promised', { windowEnd: toIso(ago(1200)) }),
+    task('unplanned', { state: 'unassigned', driverId: null }),
+    task('given up', { reviewed: true }),
+  ];
+  const until = (end: string) => ({ workHours: { start: '22:00', end } });
+  expect(concernsOn('2027-06-09', until('06:00'), tasks)).toEqual([
+    'unfinished promised',
+    'unfinished unplanned',
+  ]);
+  expect(concernsOn('2027-06-09', until('13:00'), tasks)).toEqual([
+    'late promised',
+  ]);
+});
+
+test('an open pickup needs attention while it has only a cancelled drop', () => {
+  const pair = [
+    task('fetch', { type: 'pickup' }),
+    task('drop', { pickupId: 'fetch', state: 'cancelled' }),
+  ];
+  expect(concernsOn('2027-06-10', {}, pair)).toEqual(['drop_cancelled fetch']);
+  expect(
+    concernsOn('2027-06-10', {}, [...pair, task('new', { pickupId: 'fetch' })])
+  ).toEqual([]);
 });

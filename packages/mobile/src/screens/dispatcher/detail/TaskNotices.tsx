@@ -42,6 +42,7 @@ const flagAdvice = (): Record<TaskFlag, string> => ({
   completed_before_pickup: t(
     'The driver had not recorded the pickup. Check that the goods were delivered.'
   ),
+  cancelled_after_pickup: t('See that the goods go back to their sender.'),
   failed_after_reassign: t(
     'They gave it up before their phone heard of the change, so it is still open. The history has their reason.'
   ),

@@ -367,3 +367,17 @@ test('erasing a client leaves nothing of their number, note, comment or opt-out'
   expect((await readTask(admin, task)).rating.stars).toBe(4);
   await server.nobody.get(page).expect(404);
 });
+
+test('a told task that moves to another day is pointed to from today', async ({
+  admin,
+  day,
+}) => {
+  const date = addDays(day.date, 2);
+  await day.addStop({ date });
+  const told = await day.addStop();
+  await day.tell();
+  const listed = async () => (await admin.get('/attention/days')).body.days;
+  expect(await listed()).toEqual([]);
+  await editTask(admin, told, { date });
+  expect(await listed()).toEqual([{ date, kinds: ['slot_untold'] }]);
+});

@@ -397,3 +397,67 @@ test('a task left under way on another day is listed until it is moved', async (
   );
   expect(await listed()).toEqual([]);
 });
+
+test('other days are listed while work is owed on them', async ({
+  firm,
+  admin,
+  ana,
+  ben,
+}) => {
+  const day = (ahead: number) => addDays(firm.today(), ahead);
+  const add = (ahead: number, driverId: string | null = ana.id) =>
+    firm.addTask({ date: day(ahead), driverId });
+  const dismiss = async task => {
+    const { version } = await readTask(admin, task);
+    await admin
+      .put(`/tasks/${task.id}/review`, { version, reviewed: true })
+      .expect(200);
+  };
+  const listed = async () =>
+    (await admin.get('/attention/days').expect(200)).body.days;
+  for (const ahead of [-8, 0, 1]) await add(ahead);
+  await dismiss(await add(-3, null));
+  const forgotten = await add(-3, null);
+  const shut = await add(-1);
+  await act(ana, tap(shut, 'fail', { reason: 'No one there' }));
+  const booked = await add(20, ben.id);
+  await admin
+    .put(`/members/${ben.id}/days/${day(20)}`, { off: true })
+    .expect(200);
+  expect(await listed()).toEqual([
+    { date: day(-3), kinds: ['unfinished'] },
+    { date: day(-1), kinds: ['failed'] },
+    { date: day(20), kinds: ['day_off'] },
+  ]);
+
+  await editTask(admin, forgotten, { date: day(0) });
+  await dismiss(shut);
+  await editTask(admin, booked, { driverId: ana.id });
+  expect(await listed()).toEqual([]);
+});
+
+test('a drop that is cancelled with its goods aboard is flagged, until it is made after all', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  const flagsOf = async task => (await readTask(admin, task)).flags;
+  const early = await addPair(firm, pairFor(firm, { driverId: ana.id }));
+  await act(admin, tap(early.drop, 'cancel'), tap(early.pickup, 'cancel'));
+  expect(await flagsOf(early.drop)).toEqual([]);
+
+  const { pickup, drop } = await addPair(
+    firm,
+    pairFor(firm, { driverId: ana.id })
+  );
+  await act(
+    ana,
+    tap(pickup, 'start'),
+    tap(pickup, 'arrive'),
+    tap(pickup, 'complete')
+  );
+  await act(admin, tap(drop, 'cancel'));
+  expect(await flagsOf(drop)).toEqual(['cancelled_after_pickup']);
+  await act(ana, tap(drop, 'complete'));
+  expect(await flagsOf(drop)).toEqual(['completed_after_cancel']);
+});

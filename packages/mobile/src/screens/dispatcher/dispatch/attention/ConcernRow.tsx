@@ -1,22 +1,8 @@
-// One task or driver that needs attention: all that is wrong, above the likely remedies.
+// One task, driver or other day that needs attention: all that is wrong, above the likely remedies.
 import { useNavigation } from '@react-navigation/native';
-import {
-  describeFailReason,
-  describeNobody,
-  formatDate,
-  formatDuration,
-  isOpen,
-  missingFromVan,
-  restOf,
-  secondsPastDue,
-  summariseItems,
-  t,
-  type Concern,
-  type Member,
-  type Moment,
-  type Task,
-} from '@vanward/shared';
+import { isOpen, restOf, t, type Concern, type Task } from '@vanward/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Flag from 'lucide-react-native/icons/flag';
@@ -26,13 +12,7 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
-import { explainFlag } from '../../../../components/tasks/flagFacts';
-import { describePresence } from '../../../../components/tasks/presenceWords';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
-import {
-  describeFlag,
-  describeToldSlot,
-} from '../../../../components/tasks/taskWords';
 import {
   AppText,
   Button,
@@ -40,18 +20,23 @@ import {
   ListRow,
   type UiAction,
 } from '../../../../components/ui';
-import { minutesLate } from '../../../../helpers/minutesLate';
 import { driverName } from '../../../../helpers/words/driverName';
+import { nameDay } from '../../../../helpers/words/nameDay';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
 import { stopsOf } from '../../../../store/board/changes';
 import { useAppSelector } from '../../../../store/hooks';
 import { selectMembersById } from '../../../../store/live/liveSelectors';
-import type { Table } from '../../../../store/live/tables';
 import { space, TARGET } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
 import { useBoardHandlers } from '../boardContext';
+import {
+  describeAbsence,
+  describeConcern,
+  describeOwingDay,
+  type TaskConcern,
+} from './concernWords';
 import DismissButton from './DismissButton';
 import { useMoveToToday } from './useLeftActive';
 
@@ -62,8 +47,6 @@ interface ConcernRowProps {
   nowMs: number;
 }
 
-type TaskConcern = Exclude<Concern, { driverId: string }>;
-
 /** These cannot be dismissed: they go when their cause does. */
 const PASSES_BY_ITSELF: Concern['kind'][] = ['late', 'left_active'];
 
@@ -71,56 +54,20 @@ function markOf({ kind }: Concern) {
   if (kind === 'no_contact') return <IconTile icon={WifiOff} tone="trouble" />;
   if (kind === 'invited')
     return <IconTile icon={MailQuestionMark} tone="progress" />;
-  if (kind === 'left_active')
+  if (kind === 'day_off') return <IconTile icon={CalendarOff} tone="trouble" />;
+  if (kind === 'left_active' || kind === 'unfinished')
     return <IconTile icon={CalendarClock} tone="trouble" />;
   if (['goods_elsewhere', 'not_loaded', 'items_short'].includes(kind))
     return <IconTile icon={PackageSearch} tone="progress" />;
   if (kind === 'not_dispatched')
     return <IconTile icon={UserRoundSearch} tone="trouble" />;
-  if (kind === 'slot_untold')
+  if (kind === 'slot_untold' || kind === 'other_day')
     return <IconTile icon={CalendarClock} tone="progress" />;
   if (kind === 'poor_rating') return <IconTile icon={Star} tone="trouble" />;
   if (kind === 'failed') return <IconTile icon={CircleX} tone="trouble" />;
   return (
     <IconTile icon={kind === 'late' ? ClockAlert : Flag} tone="progress" />
   );
-}
-
-function describe(
-  concern: TaskConcern,
-  members: Table<Member>,
-  { nowMs, timezone }: Moment,
-  currency: string
-) {
-  if (concern.kind === 'left_active')
-    return t('Left under way on {date}', {
-      date: formatDate(concern.task.date),
-    });
-  if (concern.kind === 'goods_elsewhere')
-    return t('{driver} holds the goods', {
-      driver: driverName(members[concern.task.goodsWithId ?? '']),
-    });
-  if (concern.kind === 'not_loaded')
-    return t('Not in the van: {items}', {
-      items: summariseItems(missingFromVan(concern.task)),
-    });
-  if (concern.kind === 'not_dispatched')
-    return describeNobody(concern.task.dispatchObstacle!);
-  if (concern.kind === 'slot_untold')
-    return describeToldSlot(concern.task.toldSlot!, timezone);
-  if (concern.kind === 'failed')
-    return t('Failed: {reason}', {
-      reason: describeFailReason(concern.task.failReason),
-    });
-  if (concern.kind !== 'late')
-    return (
-      explainFlag(concern.kind, concern.task, currency) ??
-      describeFlag(concern.kind)
-    );
-  const delay = formatDuration(minutesLate(concern.lateS) * 60);
-  return concern.lateS > secondsPastDue(concern.task, nowMs)
-    ? t('Will be {duration} late', { duration: delay })
-    : t('Already {duration} late', { duration: delay });
 }
 
 export default function ConcernRow({
@@ -132,7 +79,14 @@ export default function ConcernRow({
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
   const { timezone, currency } = useOrganisation();
-  const { offline, open: openTask, openSheet } = useTaskActions();
+  const {
+    today,
+    offline,
+    open: openTask,
+    openSheet,
+    carry,
+    cancel,
+  } = useTaskActions();
   const moveToToday = useMoveToToday();
   const { onPick, onShowOnly } = useBoardHandlers();
   const members = useAppSelector(selectMembersById);
@@ -143,6 +97,10 @@ export default function ConcernRow({
   function remedyFor({ kind, task }: TaskConcern): UiAction | null {
     if (kind === 'left_active')
       return { label: t('Move to today'), onPress: () => moveToToday(task) };
+    if (kind === 'unfinished')
+      return { label: t('Carry to today'), onPress: () => carry([task]) };
+    if (kind === 'drop_cancelled')
+      return { label: t('Cancel task'), onPress: () => cancel([task]) };
     if (kind === 'failed')
       return {
         label: t('Try again', { context: 'task' }),
@@ -180,7 +138,9 @@ export default function ConcernRow({
       return {
         title: task.title,
         detail: all
-          .map(other => describe(other, members, { nowMs, timezone }, currency))
+          .map(other =>
+            describeConcern(other, members, { nowMs, timezone }, currency)
+          )
           .join('\n'),
         footnote: driverName(members[task.driverId ?? '']),
         onPress: () => (task.date === date ? onPick(task, 'only') : open(task)),
@@ -190,17 +150,26 @@ export default function ConcernRow({
         ),
       };
     }
+    if (concern.kind === 'other_day') {
+      const onPress = () =>
+        navigation.navigate('Tabs', {
+          screen: 'Dispatch',
+          params: { date: concern.date },
+        });
+      return {
+        title: nameDay(concern.date, today),
+        detail: describeOwingDay(concern),
+        onPress,
+        remedies: [{ label: t('Show'), onPress }],
+      };
+    }
     const { driverId } = concern;
     const held = stopsOf(board, { driverId, date }).filter(task =>
       isOpen(task.state)
     );
-    const silence =
-      concern.kind === 'invited'
-        ? t('Has not signed in yet')
-        : describePresence(concern, nowMs);
     return {
       title: driverName(members[driverId]),
-      detail: silence,
+      detail: describeAbsence(concern, nowMs),
       footnote: t('{count, plural, one {# open task} other {# open tasks}}', {
         count: held.length,
       }),

@@ -11,12 +11,14 @@ import {
   presenceOf,
   reloadsAndBreak,
   routeKey,
+  unworkedRoutes,
   type Arrival,
   type BoardRoute,
   type BrokenLimit,
   type Concern,
   type Load,
   type Member,
+  type OwingDay,
   type Position,
   type Presence,
   type ReloadOrBreak,
@@ -75,6 +77,7 @@ interface DaySources {
   positions: Record<string, Position>;
   leftActive: readonly Task[];
   poorlyRated?: readonly Task[];
+  otherDays?: readonly OwingDay[];
 }
 
 function withPairsTogether(tasks: Task[]) {
@@ -146,6 +149,7 @@ export function createDayBuilder() {
       positions,
       leftActive,
       poorlyRated,
+      otherDays,
     }: DaySources
   ): Day => {
     const { date, nowMs } = moment;
@@ -182,6 +186,8 @@ export function createDayBuilder() {
         tasks,
         leftActive,
         poorlyRated,
+        otherDays,
+        unworked: unworkedRoutes(drivers, date, moment),
         arrivals,
         presences,
       }),

@@ -38,11 +38,13 @@ export interface ShownGroup {
 export const tasksIn = (groups: readonly ShownGroup[]) =>
   groups.flatMap(({ stops }) => stops.map(stop => stop.task));
 
-/** The id of the task or driver that a concern is about. */
-export const subjectOf = (concern: Concern) =>
-  'task' in concern ? concern.task.id : concern.driverId;
+/** The id of the task or driver that a concern is about, or its date. */
+export function subjectOf(concern: Concern) {
+  if (concern.kind === 'other_day') return concern.date;
+  return 'task' in concern ? concern.task.id : concern.driverId;
+}
 
-/** Attention has one row for each task or driver, in the place of its most pressing concern. */
+/** Attention has one row for each task, driver or other day, in the place of its most pressing concern. */
 export function bySubject(concerns: readonly Concern[]) {
   const groups = new Map<string, [Concern, ...Concern[]]>();
   for (const concern of concerns) {
@@ -99,7 +101,11 @@ export function applyFilters(
 }
 
 /** Their tasks need not be on the board, so no filter hides them. */
-const OF_ANY_DAY: Concern['kind'][] = ['left_active', 'poor_rating'];
+const OF_ANY_DAY: Concern['kind'][] = [
+  'left_active',
+  'poor_rating',
+  'other_day',
+];
 
 export function concernsAmong({ concerns }: Day, shown: readonly Task[]) {
   const ids = new Set(shown.flatMap(task => [task.id, task.driverId]));

@@ -10,6 +10,7 @@ import {
   selectRoutes,
 } from '../../../../store/live/liveSelectors';
 import { useLeftActive } from '../attention/useLeftActive';
+import { useOwingDays } from '../attention/useOwingDays';
 import { usePoorlyRated } from '../attention/usePoorlyRated';
 import { createDayBuilder } from './buildDay';
 
@@ -22,12 +23,22 @@ export function useDay(date: string, nowMs: number) {
   const positions = useAppSelector(selectPositionsByMember);
   const leftActive = useLeftActive();
   const poorlyRated = usePoorlyRated(date);
+  const otherDays = useOwingDays(date);
   const [buildDay] = useState(createDayBuilder);
   return useMemo(
     () =>
       buildDay(
         { date, timezone, nowMs },
-        { board, drivers, members, routes, positions, leftActive, poorlyRated }
+        {
+          board,
+          drivers,
+          members,
+          routes,
+          positions,
+          leftActive,
+          poorlyRated,
+          otherDays,
+        }
       ),
     [
       buildDay,
@@ -41,6 +52,7 @@ export function useDay(date: string, nowMs: number) {
       positions,
       leftActive,
       poorlyRated,
+      otherDays,
     ]
   );
 }

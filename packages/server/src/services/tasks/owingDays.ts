@@ -1,0 +1,85 @@
+// The days other than today on which a client is kept waiting, and which no one may be looking at.
+import { groupBy } from '@vanward/region';
+import {
+  addDays,
+  dateIn,
+  listConcerns,
+  OWED_KINDS,
+  unworkedRoutes,
+  type OwingDay,
+} from '@vanward/shared';
+import {
+  and,
+  eq,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  ne,
+  or,
+  sql,
+} from 'drizzle-orm';
+import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/database';
+import { members, tasks } from '../../db/schema';
+import type { Actor } from '../actor';
+import { selectMembers } from '../rows/memberRows';
+import { showTask } from '../rows/taskRows';
+
+const DAYS_BACK = 7;
+
+/** A day may have thousands of open tasks, so one stands for all that are alike. */
+const sampleTasks = (db: Queryable, orgId: string, today: string) =>
+  db
+    .selectDistinctOn([
+      tasks.date,
+      tasks.driverId,
+      tasks.state,
+      tasks.reviewed,
+      sql`${tasks.toldSlot} ->> 'date'`,
+      sql`${tasks.toldSlot} ->> 'undelivered'`,
+    ])
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.orgId, orgId),
+        gte(tasks.date, addDays(today, -DAYS_BACK)),
+        ne(tasks.date, today),
+        inArray(tasks.state, ['unassigned', 'assigned', 'failed']),
+        isNull(tasks.retriedAsId),
+        or(
+          lt(tasks.date, today),
+          isNotNull(tasks.driverId),
+          isNotNull(tasks.toldSlot)
+        )
+      )
+    )
+    .orderBy(tasks.date);
+
+export async function listOwingDays(
+  { db, clock }: ServerContext,
+  { orgId, timezone }: Actor
+): Promise<OwingDay[]> {
+  const nowMs = clock.now().getTime();
+  const [drivers, samples] = await Promise.all([
+    selectMembers(
+      db,
+      and(eq(members.orgId, orgId), eq(members.role, 'driver'))
+    ),
+    sampleTasks(db, orgId, dateIn(nowMs, timezone)),
+  ]);
+  return [...groupBy(samples, task => task.date)].flatMap(([date, rows]) => {
+    const concerns = listConcerns({
+      nowMs,
+      tasks: rows.map(row => showTask(row)),
+      unworked: unworkedRoutes(drivers, date, { nowMs, timezone }),
+      arrivals: new Map(),
+      presences: new Map(),
+    });
+    const kinds = OWED_KINDS.filter(kind =>
+      concerns.some(concern => concern.kind === kind)
+    );
+    return kinds.length > 0 ? { date, kinds } : [];
+  });
+}
