@@ -21,21 +21,25 @@ export function fieldReader<
   const { lookUp } = rowFinder(table, ['orgId', ...key], order);
   const instants = fields.filter(field => columns[field]!.dataType === 'date');
   const selected = sql.raw(fields.map(field => `found."${field}"`).join());
+  const lists = key.map(
+    name =>
+      sql`unnest(${sql.placeholder(name)}::${sql.raw(columns[name]!.getSQLType())}[]) as ${sql.identifier(name)}`
+  );
+  const given = sql`select ${sql.placeholder('orgId')}::uuid as "orgId", ${sql.join(lists, sql`, `)}`;
   const statement = prepared(db =>
     db
       .select({
         rows: sql<Record<string, unknown>[]>`coalesce(json_agg(shown), '[]')`,
       })
-      .from(sql`(select ${selected} from ${lookUp(db, 'keys')}) shown`)
+      .from(sql`(select ${selected} from ${lookUp(db, given)}) shown`)
       .prepare(statementName)
   );
 
   return async (db: Queryable, orgId: string, keys: Pick<Row, Key>[]) => {
-    const { rows } = onlyRow(
-      await statement(db).execute({
-        keys: JSON.stringify(keys.map(key => ({ orgId, ...key }))),
-      })
+    const values = Object.fromEntries(
+      key.map(name => [name, keys.map(row => row[name])])
     );
+    const { rows } = onlyRow(await statement(db).execute({ ...values, orgId }));
     for (const field of instants)
       for (const row of rows) row[field] &&= new Date(row[field] as string);
     return rows as Pick<Row, Field>[];
