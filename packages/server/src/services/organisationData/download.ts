@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { Readable, type Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { t, inLocale, MEGABYTE } from '@vanward/shared';
 import { getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -16,7 +17,7 @@ import { filesOf, tablesOf, type StoredFile } from './tables';
 const SECRET_COLUMN = /(hash|secret|token)$/i;
 
 /** PostgreSQL writes the next pages while this one is compressed. */
-const READ_AHEAD = { objectMode: false, highWaterMark: 4 * MEGABYTE };
+const PAGES_AHEAD = 2;
 
 /** Records are so alike that a higher level makes them no smaller. */
 const QUICK_COMPRESSION = { level: 3, chunkSize: MEGABYTE / 4 };
@@ -46,9 +47,15 @@ async function* asJsonArray(tx: Queryable, table: PgTable, where: SQL) {
     .map(([name, column]) => sql`${column} as ${sql.identifier(name)}`);
   const query = sql`select row_to_json(shown)::text as json
     from (select ${sql.join(columns, sql`, `)} from ${table} where ${where}) shown`;
+  const pages: AsyncIterable<{ json: string }[]> = Readable.from(
+    readPages(tx, query),
+    { highWaterMark: PAGES_AHEAD }
+  );
   let separator = '\n';
   yield '[';
-  for await (const rows of readPages<{ json: string }>(tx, query)) {
+  for await (const rows of pages) {
+    // Lets the request for the next page leave first.
+    await letOthersRun();
     yield separator + rows.map(row => row.json).join(',\n');
     separator = ',\n';
   }
@@ -110,7 +117,7 @@ export async function downloadOrganisation(
         await addEntry(
           zip,
           { name: `tables/${getTableName(table)}.json` },
-          Readable.from(asJsonArray(tx, table, where), READ_AHEAD)
+          Readable.from(asJsonArray(tx, table, where), { objectMode: false })
         );
       await addFiles(context, tx, zip, orgId);
     },
