@@ -51,6 +51,12 @@ body {
   user-select: none;
 }
 
+/* A field that is brought into view brings its label and its error along. */
+input,
+textarea {
+  scroll-margin-block: 2rem 3rem;
+}
+
 /* A hint that large text makes too long trails off, instead of ending in half a letter. */
 input:placeholder-shown {
   text-overflow: ellipsis;

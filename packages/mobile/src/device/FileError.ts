@@ -9,7 +9,7 @@ const messages = () => ({
   storage: t('The file could not be saved on this device. Try again.'),
   missing: t('The file is no longer on this device.'),
   network: t('The server could not be reached. Check your connection.'),
-  refused: t('The server did not send the file.'),
+  refused: t('The server did not send the file. Try again in a moment.'),
   incomplete: t('The download was cut short. Try again.'),
   cancelled: t('The transfer was cancelled.'),
 });

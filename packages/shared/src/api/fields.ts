@@ -45,10 +45,13 @@ export const languageTagSchema = text(100)
 export const tokenParams = z.object({ token: text(200) });
 
 export const wholeNumber = (min: number, max: number) => {
-  const message = withError('Enter a whole number from {min} to {max}', {
-    min,
-    max,
-  });
+  const message = withError(
+    'Enter a whole number from {min, number} to {max, number}',
+    {
+      min,
+      max,
+    }
+  );
   return z.int(message).min(min, message).max(max, message);
 };
 

@@ -53,6 +53,7 @@ export default function AddressField({
   const trouble = failed
     ? t('Address search is not available.')
     : t('No address matches.');
+  const advice = `${trouble} ${fallback}`;
 
   const handleChangeText = (text: string) => {
     setOpen(true);
@@ -101,8 +102,8 @@ export default function AddressField({
         label={label}
         style={listed && styles.onTop}
         noteId={`${id}note`}
-        hint={current && !listed ? `${trouble} ${fallback}` : hint}
-        error={listed ? undefined : error}
+        hint={current && !listed ? advice : hint}
+        error={listed ? undefined : error && (failed ? advice : error)}
       >
         <View>
           <TextBox

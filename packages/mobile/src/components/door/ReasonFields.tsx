@@ -1,9 +1,12 @@
 // A reason to type, with the usual ones one tap away.
 import { MAX_ANSWER_LENGTH, MIN_REASON_LENGTH, t } from '@vanward/shared';
+import type { Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { FieldFrame } from '../forms';
 import { PillGroup, TextBox } from '../ui';
 
 interface ReasonFieldsProps {
+  ref?: Ref<TextInput>;
   label: string;
   usual: readonly string[];
   value: string;
@@ -20,6 +23,7 @@ export const usualReasonIn = (usual: readonly string[], text: string) =>
     .sort((a, b) => b.length - a.length)[0] ?? '';
 
 export default function ReasonFields({
+  ref,
   label,
   usual,
   value,
@@ -48,6 +52,7 @@ export default function ReasonFields({
       />
       <FieldFrame label={label} {...notes}>
         <TextBox
+          ref={ref}
           label={label}
           multiline={multiline}
           maxLength={MAX_ANSWER_LENGTH}

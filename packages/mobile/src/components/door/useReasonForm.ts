@@ -13,10 +13,13 @@ export function useReasonForm(
   const saving = useZodForm(schema, { reason: '' }, ({ reason }) =>
     onSubmit(reason)
   );
-  const { value, onChange, frame } = useField({
+  const { ref, value, onChange, frame } = useField({
     control: saving.control,
     name: 'reason',
     label,
   });
-  return { ...saving, field: { label, error: frame.error, value, onChange } };
+  return {
+    ...saving,
+    field: { ref, label, error: frame.error, value, onChange },
+  };
 }

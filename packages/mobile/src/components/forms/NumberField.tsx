@@ -68,4 +68,6 @@ export default function NumberField<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ unit: { paddingRight: space.l } });
+const styles = StyleSheet.create({
+  unit: { paddingLeft: space.xs, paddingRight: space.m },
+});

@@ -15,6 +15,7 @@ import { changedFields } from '../../helpers/differences';
 import { errorMessage } from '../../helpers/words/errorMessage';
 import { useLocaleHold } from '../../hooks/useLocaleHold';
 import { ApiError } from '../../services/ApiError';
+import { unfocusedFault } from './unfocusedFault';
 
 z.config({ customError: explainIssue });
 
@@ -72,7 +73,7 @@ export function useZodForm<Values extends FieldValues, Output extends object>(
     },
     busy,
     dirty: isDirty,
-    /** A failure that belongs to no field. */
-    failure: errors.root?.message,
+    /** A failure that belongs to no field, or to one that the form cannot bring into view. */
+    failure: errors.root?.message ?? unfocusedFault(errors),
   };
 }

@@ -61,13 +61,30 @@ export function describeMove(
 /** The one toast that offers Undo, whichever part of the board raised it. */
 let undoOffer: Toast | undefined;
 
-/** Each function keeps its identity and never rejects. `change` and `move` resolve to whether the change was made. */
+/** Each function keeps its identity, and only `send` rejects. `change` and `move` resolve to whether the change was made. */
 export function useBoardChanges() {
   const store = useStore() as AppStore;
   const { toast, dismissToast, confirm } = useOverlayActions();
 
   return useMemo(() => {
     const boardNow = () => selectBoard(store.getState());
+
+    /** The board's writes are sent until they are answered, so a long wait is explained. */
+    async function send<Result>(work: AppThunk<Promise<Result>>) {
+      const waiting: Toast = {
+        message: t('Waiting for the server'),
+        detail: t('Your change is not confirmed yet. Keep Vanward open.'),
+        tone: 'progress',
+        lasting: true,
+      };
+      const timer = setTimeout(() => toast(waiting), SAY_WAITING_AFTER_MS);
+      try {
+        return await store.dispatch(work);
+      } finally {
+        clearTimeout(timer);
+        dismissToast(waiting);
+      }
+    }
 
     /** Resolves to null, having said why, if the work could not be done. */
     async function attempt<Result>(
@@ -82,22 +99,12 @@ export function useBoardChanges() {
         });
         return null;
       }
-      const waiting: Toast = {
-        message: t('Waiting for the server'),
-        detail: t('Your change is not confirmed yet. Keep Vanward open.'),
-        tone: 'progress',
-        lasting: true,
-      };
-      const timer = setTimeout(() => toast(waiting), SAY_WAITING_AFTER_MS);
       try {
-        return await store.dispatch(work);
+        return await send(work);
       } catch (error) {
         const isSignedIn = !!selectMember(store.getState());
         if (isSignedIn) toast({ ...explain(error), tone: 'trouble' });
         return null;
-      } finally {
-        clearTimeout(timer);
-        dismissToast(waiting);
       }
     }
 
@@ -156,6 +163,7 @@ export function useBoardChanges() {
 
     return {
       boardNow,
+      send,
       attempt,
       change,
       move,

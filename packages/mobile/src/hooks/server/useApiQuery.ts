@@ -7,7 +7,7 @@ import { nameOf, queryCache, type CachedCall } from '../../store/queryCache';
 interface QueryOptions {
   /** Reads again at this interval. */
   everyMs?: number;
-  /** Shows the last input's answer until the new one is in. */
+  /** Shows the last input's answer until the new one is in, or has failed. */
   keepPrevious?: boolean;
 }
 
@@ -26,7 +26,7 @@ export function useApiQuery<E extends Endpoint>(
     { skip: !input, pollingInterval: everyMs }
   );
   return {
-    data: (keepPrevious ? query.data : query.currentData) as
+    data: (keepPrevious && !query.error ? query.data : query.currentData) as
       EndpointOutput<E> | undefined,
     error: query.error as ApiError | undefined,
     fetching: query.isFetching,

@@ -1,6 +1,7 @@
 // The column in which the tracking page says anything, with the product's mark at its foot.
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import ToastSlot from '../../components/layout/ToastSlot';
 import { AppText, BrandMark } from '../../components/ui';
 import { PRODUCT_NAME } from '../../helpers/words/productName';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -13,18 +14,21 @@ interface TrackingColumnProps {
 export default function TrackingColumn({ children }: TrackingColumnProps) {
   const paddingBottom = useBottomInset() + space.l;
   return (
-    <ScrollView
-      tabIndex={0}
-      contentContainerStyle={[styles.column, { paddingBottom }]}
-    >
-      {children}
-      <View style={styles.credit}>
-        <BrandMark size={18} />
-        <AppText aria-hidden variant="detail" tone="neutral">
-          {PRODUCT_NAME}
-        </AppText>
-      </View>
-    </ScrollView>
+    <>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.column, { paddingBottom }]}
+      >
+        {children}
+        <View style={styles.credit}>
+          <BrandMark size={18} />
+          <AppText aria-hidden variant="detail" tone="neutral">
+            {PRODUCT_NAME}
+          </AppText>
+        </View>
+      </ScrollView>
+      <ToastSlot style={[styles.toasts, { paddingBottom }]} />
+    </>
   );
 }
 
@@ -38,6 +42,7 @@ const styles = StyleSheet.create({
     paddingTop: GUTTER,
     paddingHorizontal: GUTTER,
   },
+  toasts: { marginHorizontal: space.m, marginTop: space.s },
   credit: {
     flexDirection: 'row',
     alignItems: 'center',

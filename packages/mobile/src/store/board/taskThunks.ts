@@ -72,14 +72,12 @@ export const reviewTask =
 export const retryTask =
   (
     { id }: Task,
-    place: Omit<EndpointInput<typeof taskApi.retry>['body'], 'id'>
-  ): AppThunk =>
+    body: EndpointInput<typeof taskApi.retry>['body']
+  ): AppThunk<Promise<Task>> =>
   async (dispatch, _, { http }) => {
-    const task = await http.call(taskApi.retry, {
-      params: { id },
-      body: { id: uuid(), ...place },
-    });
+    const task = await http.call(taskApi.retry, { params: { id }, body });
     dispatch(recordsReceived({ tasks: [task] }));
+    return task;
   };
 
 /** Records an outcome for a driver, or marks a mistake. */

@@ -86,7 +86,7 @@ export function describeOutcome(outcome: Outcome, currency: string) {
     collected.push(
       amountCollected
         ? t('{amount} was due', { amount: formatMoney(amountDue, currency) })
-        : t('Nothing, though {amount} was due', {
+        : t('Nothing paid, though {amount} was due', {
             amount: formatMoney(amountDue, currency),
           })
     );

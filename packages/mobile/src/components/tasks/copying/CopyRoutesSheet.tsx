@@ -114,9 +114,12 @@ export default function CopyRoutesSheet({
     );
   }
 
-  const label = t('{count, plural, one {Copy # route} other {Copy # routes}}', {
-    count: chosen.length,
-  });
+  const label =
+    chosen.length === 0
+      ? t('Copy routes')
+      : t('{count, plural, one {Copy # route} other {Copy # routes}}', {
+          count: chosen.length,
+        });
   return (
     <FormSheet
       title={t('Copy routes')}

@@ -9,7 +9,6 @@ import {
 } from '../../../helpers/outcomeDraft';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { takeOfficeStep } from '../../../store/board/taskThunks';
-import { useAppDispatch } from '../../../store/hooks';
 import ItemCounts from '../../door/ItemCounts';
 import NoteField from '../../door/NoteField';
 import PaymentFields from '../../door/PaymentFields';
@@ -19,6 +18,7 @@ import { useReasonForm } from '../../door/useReasonForm';
 import { AppText, FormSheet, TabStrip, useToast } from '../../ui';
 import type { TaskSheetProps } from '../taskActions';
 import { forTasks, shortTitle } from '../taskWords';
+import { useBoardChanges } from '../useBoardChanges';
 import { useLatestTask } from '../useLatestTask';
 
 const endings = () =>
@@ -33,7 +33,7 @@ const usualReasons = () => [
 ];
 
 export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
-  const dispatch = useAppDispatch();
+  const { send } = useBoardChanges();
   const toast = useToast();
   const organisation = useOrganisation();
   const { currency } = organisation;
@@ -54,7 +54,7 @@ export default function RecordOutcomeSheet({ tasks, onClose }: TaskSheetProps) {
       const outcome = completes
         ? reportOf(task, draft, currency)
         : { note: draft.note };
-      await dispatch(takeOfficeStep(task, { type, reason, outcome }));
+      await send(takeOfficeStep(task, { type, reason, outcome }));
       onClose();
       toast({
         message: t('Recorded the outcome of “{task}”', {

@@ -17,8 +17,9 @@ import {
   type Moment,
   type Task,
 } from '@vanward/shared';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
 import { useOrganisation } from '../../../hooks/useMembership';
 import { useNow, useToday } from '../../../hooks/useNow';
 import { retryTask } from '../../../store/board/taskThunks';
@@ -27,7 +28,7 @@ import {
   selectDrivers,
   selectPositionsByMember,
 } from '../../../store/live/liveSelectors';
-import { DateField, FailureBanner, SelectField, useZodForm } from '../../forms';
+import { DateField, SelectField, useZodForm } from '../../forms';
 import { AppText, Banner, FormSheet, useToast } from '../../ui';
 import { nextTryWords } from '../nextTryWords';
 import { useTaskActions, type TaskSheetProps } from '../taskActions';
@@ -88,15 +89,17 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
     },
   ];
   const sameDriverOn = useSameDriver(task);
+  // After a lost answer, a second press finds the task that the first one made.
+  const [id] = useState(() => uuid());
   const { control, submit, busy, failure, form } = useZodForm(
     retrySchema,
     { date: today, driverId: sameDriverOn(today) },
     async place => {
-      await dispatch(retryTask(task, place));
+      const made = await dispatch(retryTask(task, { id, ...place }));
       onClose();
       toast({
         message: words.done,
-        detail: t('On {date}', { date: formatDate(place.date) }),
+        detail: t('On {date}', { date: formatDate(made.date) }),
       });
     }
   );
@@ -117,6 +120,7 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
       title={words.action}
       subtitle={words.subtitle}
       action={{ label: t('Create the task'), onPress: submit, busy }}
+      failure={failure}
       onClose={onClose}
     >
       {words.items.length > 0 && (
@@ -152,7 +156,6 @@ export default function RetrySheet({ tasks: [task], onClose }: TaskSheetProps) {
         label={t('Driver')}
         options={drivers}
       />
-      <FailureBanner failure={failure} />
     </FormSheet>
   );
 }

@@ -98,7 +98,7 @@ export default function CodeStep({ onBack, ...awaited }: CodeStepProps) {
           onChange={handleChange}
         />
       </FieldFrame>
-      <FailureBanner failure={failure} />
+      {!code.invalid && <FailureBanner failure={failure} />}
       <Button large label={t('Sign in')} busy={busy} onPress={submit} />
       <FieldRow>
         <Button variant="plain" label={t('Go back')} onPress={onBack} />

@@ -12,6 +12,7 @@ import { useState } from 'react';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import {
   Card,
+  ErrorState,
   ListRow,
   PageControls,
   StateBadge,
@@ -39,12 +40,21 @@ export default function ClientVisits({ clientId }: ClientVisitsProps) {
   const { timezone } = useOrganisation();
   const today = useToday();
   const [page, setPage] = useState(1);
-  const { data } = useFocusedQuery(
+  const { data, error, refetch } = useFocusedQuery(
     clientApi.visits,
     { params: { id: clientId }, query: { page } },
     { keepPrevious: true }
   );
-  if (!data) return null;
+  if (!data)
+    return (
+      error && (
+        <ErrorState
+          title={t('The visits could not be loaded')}
+          error={error}
+          onRetry={refetch}
+        />
+      )
+    );
 
   return (
     <ScreenSection title={t('Visits')}>

@@ -6,6 +6,7 @@ import { useClientSuggestions } from '../../../../components/clients/useClientSu
 import { useClientWrites } from '../../../../components/clients/useClientWrites';
 import {
   AppText,
+  Banner,
   Card,
   CheckRow,
   FormSheet,
@@ -28,8 +29,8 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
   );
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const found = useClientSuggestions(typed);
-  const offered = (typed.trim() ? found : client.lookalikes).filter(
+  const { clients, current, error } = useClientSuggestions(typed);
+  const offered = (typed.trim() ? clients : client.lookalikes).filter(
     ({ id }) => id !== client.id
   );
   const choices =
@@ -51,8 +52,8 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
         }),
       });
       onClose();
-    } catch (error) {
-      setFailure(errorMessage(error));
+    } catch (refusal) {
+      setFailure(errorMessage(refusal));
       setBusy(false);
     }
   }
@@ -75,6 +76,12 @@ export default function MergeSheet({ client, onClose }: MergeSheetProps) {
         value={typed}
         onChangeText={setTyped}
       />
+      {current && offered.length === 0 && (
+        <Banner
+          tone={error ? 'trouble' : 'neutral'}
+          message={error ? errorMessage(error) : t('No client matches')}
+        />
+      )}
       {choices.length > 0 && (
         <Card rows>
           {choices.map(other => (

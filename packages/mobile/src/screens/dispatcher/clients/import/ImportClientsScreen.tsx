@@ -6,6 +6,7 @@ import { FailureBanner } from '../../../../components/forms';
 import ScreenFrame from '../../../../components/layout/ScreenFrame';
 import { Card, ListRow } from '../../../../components/ui';
 import { useDownload } from '../../../../hooks/server/useDownload';
+import { useWide } from '../../../../hooks/useWide';
 import type { DispatcherScreenProps } from '../../../../navigation/dispatcherRoutes';
 import DropZone from '../../import/choose/DropZone';
 import ClientColumnsStep from './ClientColumnsStep';
@@ -17,6 +18,7 @@ export default function ImportClientsScreen({
 }: DispatcherScreenProps<'ImportClients'>) {
   const session = useClientImport();
   const download = useDownload();
+  const wide = useWide();
   const [columnsChecked, setColumnsChecked] = useState(false);
   const { preview } = session;
 
@@ -39,9 +41,16 @@ export default function ImportClientsScreen({
         onBack={session.forget}
       />
     );
+  const refusal = !!session.failure && (
+    <FailureBanner pinned={!wide} failure={session.failure} />
+  );
   return (
-    <ScreenFrame title={t('Import clients')} onBack={navigation.goBack}>
-      <FailureBanner failure={session.failure} />
+    <ScreenFrame
+      title={t('Import clients')}
+      footer={!wide && refusal}
+      onBack={navigation.goBack}
+    >
+      {wide && refusal}
       <DropZone
         invitation={t(
           'Your own list, or an export from your office system. A name and an address are enough, and you see every client before they are saved.'

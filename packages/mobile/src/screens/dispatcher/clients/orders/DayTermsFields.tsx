@@ -32,7 +32,7 @@ export default function DayTermsFields({
   const second = formatClockSpan(secondWindowStart, secondWindowEnd);
   const isOvernight = endsAtEarlierTime({ windowStart, windowEnd });
   return (
-    <FieldRow leastWidth={wide || hasTwelveHourClock() ? 140 : 96}>
+    <FieldRow leastWidth={wide || !weekday || hasTwelveHourClock() ? 140 : 96}>
       <TimeField
         clearable
         control={control}

@@ -40,7 +40,7 @@ export default function ClientNameField({
   const id = useId();
   const [typed, setTyped] = useState('');
   const [activeIndex, setActiveIndex] = useState(-1);
-  const clients = useClientSuggestions(typed.length > 1 ? typed : '');
+  const { clients } = useClientSuggestions(typed.length > 1 ? typed : '');
   const { value, onChange, frame, input } = useTypedField({
     control: form.control,
     name,
