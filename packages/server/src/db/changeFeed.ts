@@ -116,10 +116,11 @@ export class ChangeFeed extends EventEmitter<{
       const notices = [...this.unannounced].map(notice => notice.join(' '));
       this.unannounced.clear();
       await this.connection
-        .query('select pg_notify($1, notice) from unnest($2::text[]) notice', [
-          CHANNEL,
-          notices,
-        ])
+        .query({
+          name: 'announce',
+          text: 'select pg_notify($1, notice) from unnest($2::text[]) notice',
+          values: [CHANNEL, notices],
+        })
         .catch((err: unknown) =>
           this.log.warn({ err }, 'A change was not announced')
         );

@@ -5,7 +5,7 @@ import type { ServerContext } from '../context';
 import type { JobData, JobName } from '../jobs/queue';
 import { isAnyOfFew, writeAll, type Write } from './bulk';
 import type { ChangeFeed } from './changeFeed';
-import { commitAfter, onlyRow, prepared, type Queryable } from './database';
+import { inTransaction, onlyRow, prepared, type Queryable } from './database';
 import { changeCounters, members, organisations, webhooks } from './schema';
 
 export interface OrgChange {
@@ -19,6 +19,8 @@ export interface OrgChange {
   via: HistoryEntry['via'];
   /** Add the drivers whose lists it changes. */
   driverIds: Set<string>;
+  /** How many events it has recorded, since it may save tasks several times. */
+  eventCount: number;
   /** The firm's settings that most changes need, read with the counter. */
   uses: Omit<Awaited<ReturnType<typeof lock>>, 'seq'>;
   /** Sends one statement, and does not wait for it. Later statements see its rows, and if it fails the change does. */
@@ -81,10 +83,8 @@ export async function changeOrg<Result>(
   let written: Promise<unknown> | undefined;
 
   async function transact(tx: Queryable) {
-    // With a name, it shares a packet with the next statement.
-    const begun = tx.$client.query({ name: 'begin', text: 'begin' });
-    if (create) await begun.then(() => create(tx));
-    const [, { seq, ...uses }] = await Promise.all([begun, lock(tx, orgId)]);
+    if (create) await create(tx);
+    const { seq, ...uses } = await lock(tx, orgId);
     let raisedCount = 0;
     const change: OrgChange = {
       tx,
@@ -94,6 +94,7 @@ export async function changeOrg<Result>(
       now: clock.now(),
       via,
       driverIds: new Set(),
+      eventCount: 0,
       uses,
       afterCommit: [],
       write(...writes) {
@@ -116,7 +117,7 @@ export async function changeOrg<Result>(
   }
 
   const { change, result } = await turns.writes.run({ orgId }, () =>
-    commitAfter(db, transact).finally(() => written)
+    inTransaction(db, transact).finally(() => written)
   );
   for (const topic of [orgId, ...change.driverIds])
     changes.publish(topic, change.seq);

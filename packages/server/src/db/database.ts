@@ -25,16 +25,19 @@ const overConnection = memoize((client: pg.PoolClient): Queryable =>
   drizzle({ client, casing })
 );
 
-/**
- * Lends a connection to `work`, which begins a transaction on it, and ends that transaction.
- * Unlike `db.transaction`, it hands out the same object for a connection each time, so `prepared` can reuse its work.
- */
-export async function commitAfter<Result>(
+/** With a name, a statement shares a packet with the next. */
+const BEGIN = { name: 'begin', text: 'begin' };
+
+/** Unlike `db.transaction`, it hands out the same object for a connection each time, so `prepared` can reuse its work. */
+export async function inTransaction<Result>(
   db: Database,
-  work: (tx: Queryable) => Promise<Result>
+  work: (tx: Queryable) => Promise<Result>,
+  begin: string | pg.QueryConfig = BEGIN
 ) {
   const client = await db.$client.connect();
   try {
+    // Not waiting saves a round trip. Should it fail, `work` must not go on outside a transaction.
+    client.query(begin).catch(() => client.end());
     const result = await work(overConnection(client));
     // After a failed statement that `work` did not hear of, PostgreSQL rolls back without a word.
     const { command } = await client.query('commit');
@@ -42,18 +45,13 @@ export async function commitAfter<Result>(
       throw new Error('The transaction was rolled back');
     return result;
   } catch (error) {
-    await client.query('rollback');
+    // It fails only on a lost connection, which the pool discards.
+    await client.query('rollback').catch(() => undefined);
     throw error;
   } finally {
     client.release();
   }
 }
-
-export const inTransaction = <Result>(
-  db: Database,
-  work: (tx: Queryable) => Promise<Result>,
-  begin = 'begin'
-) => commitAfter(db, tx => tx.$client.query(begin).then(() => work(tx)));
 
 /** The row of a statement that always yields one. */
 export function onlyRow<Row>([row]: Row[]): Row {

@@ -1,8 +1,12 @@
 // Several reads that see the database at one moment.
 import { inTransaction, type Database, type Queryable } from './database';
 
+const BEGIN = {
+  name: 'begin_snapshot',
+  text: 'begin isolation level repeatable read, read only',
+};
+
 export const inSnapshot = <Result>(
   db: Database,
   read: (snapshot: Queryable) => Promise<Result>
-) =>
-  inTransaction(db, read, 'begin isolation level repeatable read, read only');
+) => inTransaction(db, read, BEGIN);

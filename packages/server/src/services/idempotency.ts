@@ -10,7 +10,7 @@ import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { rowsInto } from '../db/bulk';
 import type { OrgChange } from '../db/changeOrg';
-import { prepared, type Queryable } from '../db/database';
+import type { Queryable } from '../db/database';
 import { idempotentWrites as writes } from '../db/schema';
 import { alreadyWorded, ApiError } from './errors';
 
@@ -53,59 +53,22 @@ function subjectsOf(outcome: Outcome, json: string) {
 const isFinal = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status < 500 && error.status !== 429;
 
-const claimWrite = prepared(db =>
-  db
-    .insert(writes)
-    .values({ id: sql.placeholder('id'), startedAt: sql.placeholder('now') })
-    .onConflictDoUpdate({
-      target: writes.id,
-      set: { startedAt: sql`excluded.started_at` },
-      setWhere: and(
-        isNull(writes.outcome),
-        lt(writes.startedAt, sql.placeholder('abandonedBefore'))
-      ),
-    })
-    .prepare('claim_write')
-);
-
-const keepOutcome = prepared(db =>
-  db
-    .insert(writes)
-    .values({
-      id: sql.placeholder('id'),
-      startedAt: sql.placeholder('startedAt'),
-      outcome: sql.placeholder('outcome'),
-      subjectIds: sql.placeholder('subjectIds'),
-    })
-    .onConflictDoUpdate({
-      target: writes.id,
-      set: {
-        outcome: sql`excluded.outcome`,
-        subjectIds: sql`excluded.subject_ids`,
-      },
-      setWhere: isNull(writes.outcome),
-    })
-    .prepare('keep_outcome')
-);
+const isClaim = isNull(writes.outcome);
 
 const insertOutcomes = rowsInto(writes);
 
-const inProgress = () =>
-  new ApiError(
-    409,
-    'in_progress',
-    () => t('The first request with this Idempotency-Key is still running'),
-    { retryAfterS: 1 }
-  );
-
+/** False if an earlier request has the claim, or has ended. */
 async function claim({ db, clock }: ServerContext, id: string) {
-  const now = clock.now();
-  const abandonedBefore = new Date(now.getTime() - ABANDONED_AFTER_MS);
-  const { rowCount } = await claimWrite(db).execute({
-    id,
-    now,
-    abandonedBefore,
-  });
+  const startedAt = clock.now();
+  const abandonedBefore = new Date(startedAt.getTime() - ABANDONED_AFTER_MS);
+  const { rowCount } = await db
+    .insert(writes)
+    .values({ id, startedAt })
+    .onConflictDoUpdate({
+      target: writes.id,
+      set: { startedAt },
+      setWhere: and(isClaim, lt(writes.startedAt, abandonedBefore)),
+    });
   return rowCount === 1;
 }
 
@@ -116,7 +79,13 @@ async function findOutcome({ db }: ServerContext, id: string) {
 
 async function replay(context: ServerContext, id: string, key: Buffer) {
   const stored = await findOutcome(context, id);
-  if (!stored) throw inProgress();
+  if (!stored)
+    throw new ApiError(
+      409,
+      'in_progress',
+      () => t('The first request with this Idempotency-Key is still running'),
+      { retryAfterS: 1 }
+    );
   if (stored === ERASED)
     throw new ApiError(410, 'answer_erased', () =>
       t(
@@ -157,7 +126,12 @@ export async function writeOnce(
   }
   /** False if an earlier request's outcome stands. */
   async function keep(outcome: Outcome) {
-    const kept = await keepOutcome(db).execute(rowOf(outcome)).catch(warn);
+    const row = rowOf(outcome);
+    const kept = await db
+      .insert(writes)
+      .values(row)
+      .onConflictDoUpdate({ target: writes.id, set: row, setWhere: isClaim })
+      .catch(warn);
     return kept?.rowCount !== 0;
   }
   let isKept = false;
@@ -177,8 +151,8 @@ export async function writeOnce(
       if (await keep({ refusal: [error.status, error.code, worded] }))
         throw error;
     } else if (!isOneChange) {
-      const isClaim = and(eq(writes.id, id), isNull(writes.outcome));
-      await db.delete(writes).where(isClaim).catch(warn);
+      const isOurs = and(eq(writes.id, id), isClaim);
+      await db.delete(writes).where(isOurs).catch(warn);
       throw error;
     } else if (!(await findOutcome(context, id).catch(warn))) throw error;
   }

@@ -1,9 +1,9 @@
 // Sessions, and finding the caller behind a bearer token in one query.
 import { DAY_MS, DEFAULT_LOCALE, type Locale } from '@vanward/shared';
-import { eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { isAnyOfFew } from '../../db/bulk';
-import { prepared } from '../../db/database';
+import { prepared, type Queryable } from '../../db/database';
 import {
   apiKeys,
   changeCounters,
@@ -19,11 +19,11 @@ import { API_KEY_PREFIX, hashSecret, makeSecret } from '../secrets';
 
 const IDLE_SESSION_MS = 90 * DAY_MS;
 
-const activeActors = prepared(db =>
+/** The limit keeps this to index look-ups, however many sessions are asked for. */
+const activeActor = (db: Queryable, isTheirs: SQL) =>
   db
     .select({
       memberId: members.id,
-      userId: members.authUserId,
       orgId: members.orgId,
       role: members.role,
       timezone: organisations.timezone,
@@ -34,72 +34,41 @@ const activeActors = prepared(db =>
     .from(members)
     .innerJoin(organisations, eq(organisations.id, members.orgId))
     .innerJoin(changeCounters, eq(changeCounters.orgId, members.orgId))
-    .where(sql`${members.active}`)
-    .as('actors')
-);
-
-const actorFields = ({
-  memberId,
-  orgId,
-  role,
-  timezone,
-  locale,
-  seq,
-  listSeq,
-}: ReturnType<typeof activeActors>) => ({
-  memberId,
-  orgId,
-  role,
-  timezone,
-  locale,
-  seq,
-  listSeq,
-});
+    .where(and(members.active, isTheirs))
+    .limit(1)
+    .as('actor');
 
 const sessionsByHash = prepared(db => {
-  // The limit keeps this to index look-ups, however many sessions are asked for.
-  const actor = db
-    .select()
-    .from(activeActors(db))
-    .where(eq(activeActors(db).userId, sessions.userId))
-    .limit(1)
-    .as('actors');
-  const chosenLocale = db
+  const chosen = db
     .select({ locale: users.locale })
     .from(users)
-    .where(eq(users.id, sessions.userId));
+    .where(eq(users.id, sessions.userId))
+    .limit(1)
+    .as('chosen');
+  const actor = activeActor(db, eq(members.authUserId, sessions.userId));
+  // An unknown limit is taken for few rows. Without it, PostgreSQL may plan each call anew.
   return db
-    .select({
-      hash: sessions.tokenHash,
-      userId: sessions.userId,
-      usedAt: sessions.usedAt,
-      chosenLocale: sql<Locale | null>`${chosenLocale}`,
-      actor: actorFields(actor),
-    })
+    .select()
     .from(sessions)
+    .crossJoinLateral(chosen)
     .leftJoinLateral(actor, sql`true`)
     .where(isAnyOfFew(sessions.tokenHash, 'hashes'))
+    .limit(sql.placeholder('count'))
     .prepare('session_by_hash');
 });
 
 const readSessions = sharedRead(async (db, hashes: string[]) => {
-  const rows = await sessionsByHash(db).execute({ hashes });
-  return new Map(rows.map(row => [row.hash, row]));
+  const count = hashes.length;
+  const rows = await sessionsByHash(db).execute({ hashes, count });
+  return new Map(rows.map(row => [row.sessions.tokenHash, row]));
 });
 
 const keyByHash = prepared(db =>
   db
-    .select({
-      id: apiKeys.id,
-      actor: actorFields(activeActors(db)),
-      sender: { id: senders.id, name: senders.name, scope: senders.scope },
-    })
+    .select()
     .from(apiKeys)
     .innerJoin(senders, eq(senders.id, apiKeys.senderId))
-    .innerJoin(
-      activeActors(db),
-      eq(activeActors(db).memberId, apiKeys.memberId)
-    )
+    .crossJoinLateral(activeActor(db, eq(members.id, apiKeys.memberId)))
     .where(eq(apiKeys.secretHash, sql.placeholder('hash')))
     .prepare('api_key_by_hash')
 );
@@ -112,11 +81,13 @@ async function identifyKey(
   const [key] = await keyByHash(db).execute({ hash });
   if (!key) return null;
   const locale = asked ?? DEFAULT_LOCALE;
+  const { id, name, scope } = key.senders;
+  const sender = { id, name, scope };
   return {
     user: null,
-    actor: { ...key.actor, role: 'dispatcher', sender: key.sender, locale },
+    actor: { ...key.actor, role: 'dispatcher', sender, locale },
     locale,
-    limitKey: key.id,
+    limitKey: key.api_keys.id,
   };
 }
 
@@ -125,8 +96,9 @@ async function identifySession(
   hash: string,
   asked: Locale | null
 ): Promise<Caller | null> {
-  const session = (await readSessions(db, hash)).get(hash);
-  if (!session) return null;
+  const found = (await readSessions(db, hash)).get(hash);
+  if (!found) return null;
+  const { sessions: session, chosen, actor } = found;
   const now = clock.now();
   const idleMs = now.getTime() - session.usedAt.getTime();
   if (idleMs > IDLE_SESSION_MS) return null;
@@ -136,8 +108,7 @@ async function identifySession(
       .set({ usedAt: now })
       .where(eq(sessions.tokenHash, hash));
   }
-  const { actor, chosenLocale } = session;
-  const locale = chosenLocale ?? asked ?? actor?.locale ?? DEFAULT_LOCALE;
+  const locale = chosen.locale ?? asked ?? actor?.locale ?? DEFAULT_LOCALE;
   return {
     user: { id: session.userId, tokenHash: hash },
     actor: actor && { ...actor, locale },

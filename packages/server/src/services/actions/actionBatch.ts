@@ -1,7 +1,14 @@
-// What a batch of actions needs to know, read once, and what it changes, gathered for one write.
-import type { TaskAction } from '@vanward/shared';
+// What a batch of actions needs to know, read once, and each action's part of it.
+import {
+  believableTime,
+  isActive,
+  isOpen,
+  type TaskAction,
+} from '@vanward/shared';
 import { and, eq, max, sql } from 'drizzle-orm';
-import { rowFinder, rowsInto } from '../../db/bulk';
+import { rowFinder } from '../../db/bulk';
+import type { OrgChange } from '../../db/changeOrg';
+import { readCursor } from '../../db/cursor';
 import { onlyRow, prepared } from '../../db/database';
 import {
   actionResults,
@@ -10,18 +17,13 @@ import {
   taskEvents,
   tasks,
 } from '../../db/schema';
-import type { Actor } from '../actor';
+import { mayReach, type Actor } from '../actor';
+import { loadHistories } from '../rows/eventRows';
 import { listProofs } from '../rows/fileRows';
-import type { OrgChange } from '../../db/changeOrg';
-import { loadHistories, type NewEvent } from '../rows/eventRows';
-import { readOrganisation } from '../rows/organisationRows';
-import { saveTasks } from '../tasks/saveTasks';
-import { groupByTask } from '../rows/byTask';
-import { byId, requireTask, tasksAndRoutes } from '../rows/taskRows';
+import { byId, tasksAndRoutes } from '../rows/taskRows';
 import { findVisitsOfTasks } from '../rows/visitRows';
+import { loadChecklistsFor } from '../tasks/checklists';
 import type { Step } from '../visits/advanceVisits';
-
-type Answer = typeof actionResults.$inferSelect;
 
 const findAnswers = rowFinder(actionResults, ['memberId', 'id']);
 const findHoldings = rowFinder(
@@ -50,83 +52,101 @@ const batchRows = prepared(db => {
 });
 
 export async function loadBatch(
-  { tx, orgId }: OrgChange,
-  { memberId }: Actor,
+  change: OrgChange,
+  actor: Actor,
+  era: string,
   actions: TaskAction[]
 ) {
+  const { tx, orgId, now } = change;
+  const { memberId } = actor;
   const taskIds = [...new Set(actions.map(action => action.taskId))];
-  const [found, proofs] = await Promise.all([
-    batchRows(tx)
-      .execute({
-        memberId,
-        // Each is the key of a task, and of its visits.
-        tasks: JSON.stringify(taskIds.map(id => ({ orgId, id, taskId: id }))),
-        actions: JSON.stringify(actions.map(({ id }) => ({ memberId, id }))),
-      })
-      .then(onlyRow),
-    actions.some(action => action.type === 'complete')
-      ? listProofs(tx, orgId, taskIds)
-      : [],
+  const completes = actions.some(action => action.type === 'complete');
+  const [rows, proofs] = await Promise.all([
+    batchRows(tx).execute({
+      memberId,
+      // Each is the key of a task, and of its visits.
+      tasks: JSON.stringify(taskIds.map(id => ({ orgId, id, taskId: id }))),
+      actions: JSON.stringify(actions.map(({ id }) => ({ memberId, id }))),
+    }),
+    completes ? listProofs(tx, orgId, taskIds) : [],
   ]);
-  const stored = byId(found.tasks);
+  const stored = onlyRow(rows);
   // A task's past matters only to an action whose sender may have missed some of it.
-  const staleIds = actions.flatMap(({ taskId, version }) => {
-    const task = stored.get(taskId);
-    return version === task?.version && !task.blockedStart ? [] : taskId;
-  });
-  const needsChecklists = actions.some(
-    ({ type, taskId }) => type === 'complete' && stored.get(taskId)?.checklistId
-  );
-  const [histories, holdings, organisation] = await Promise.all([
+  const staleIds = stored.tasks
+    .filter(
+      ({ id, version, blockedStart }) =>
+        blockedStart ||
+        actions.some(sent => sent.taskId === id && sent.version !== version)
+    )
+    .map(task => task.id);
+  const [histories, holdings, checklists] = await Promise.all([
     loadHistories(tx, orgId, staleIds),
     findHoldings(
       tx,
-      [...new Set(staleIds)].map(taskId => ({
-        orgId,
-        taskId,
-        driverId: memberId,
-      }))
+      staleIds.map(taskId => ({ orgId, taskId, driverId: memberId }))
     ),
-    needsChecklists ? readOrganisation(tx, orgId) : null,
+    completes ? loadChecklistsFor(change, stored.tasks) : [],
   ]);
   return {
-    stored,
-    /** As the actions so far have left them. */
-    tasks: new Map(stored),
-    routes: found.routes,
-    visits: groupByTask(taskIds, found.visits),
-    histories: new Map<string, NewEvent[]>(histories),
-    holdings,
-    proofs,
-    checklists: organisation?.checklists ?? [],
-    answers: new Map(found.answers.map(answer => [answer.id, answer])),
-    newAnswers: [] as Answer[],
+    actor,
+    era,
+    now,
+    stored: { ...stored, histories, holdings, proofs, checklists },
+    // These two are all that an action changes.
+    tasks: byId(stored.tasks),
     steps: [] as Step[],
-    activeTaskId: found.activeTaskId,
-    lastStepAt: found.lastStepAt,
   };
 }
 export type ActionBatch = Awaited<ReturnType<typeof loadBatch>>;
 
-const insertAnswers = rowsInto(actionResults);
-
-/** Gives every task of the batch as it now is, and the routes that were read on the way. */
-export async function saveBatch(
-  change: OrgChange,
-  { memberId }: Actor,
-  batch: ActionBatch
-) {
-  const edits = [...batch.stored.values()]
-    .map(before => ({ before, after: requireTask(batch.tasks, before.id) }))
-    .filter(edit => edit.after !== edit.before);
-  // Money counts for whoever collected it, also on a task that is no longer theirs.
-  if (batch.steps.some(step => step.byDriver && step.outcome?.amountCollected))
-    change.driverIds.add(memberId);
-  const { rows, routes } = await saveTasks(change, memberId, edits, {
-    steps: batch.steps,
-    routes: batch.routes,
-    visits: batch.visits,
-    answers: insertAnswers(batch.newAnswers),
-  });
-  return { rows: [...new Map([...batch.stored, ...rows]).values()], routes };
+function hasOtherActive({ actor, stored, tasks }: ActionBatch, taskId: string) {
+  if (stored.activeTaskId && !tasks.has(stored.activeTaskId)) return true;
+  return [...tasks.values()].some(
+    ({ id, driverId, state }) =>
+      id !== taskId && driverId === actor.memberId && isActive(state)
+  );
 }
+
+/** An action with all that decides its fate, as the batch's earlier ones have left it. Null if its sender has no such task. */
+export function tapOf(batch: ActionBatch, action: TaskAction) {
+  const { actor, era, now, stored, tasks, steps } = batch;
+  const { taskId, type, version } = action;
+  const task = tasks.get(taskId);
+  if (!task || !mayReach(actor, task)) return null;
+
+  const isOfTask = (row: { taskId: string }) => row.taskId === taskId;
+  const isTheirs = task.driverId === actor.memberId;
+  const holdings = stored.holdings.filter(isOfTask);
+  const holding = holdings.find(
+    held => held.fromVersion <= version && version < held.untilVersion
+  );
+  // Having held the task outranks a role, which may have changed since the tap.
+  const held =
+    holding || (isTheirs && (type === 'mistake' || isOpen(task.state)));
+  const byDriver = actor.role === 'driver' || (type !== 'cancel' && !!held);
+  const lastStepAt = steps.at(-1)?.at ?? stored.lastStepAt;
+  const underWaySince = isActive(task.state) ? task.stateAt : null;
+  const cursor = readCursor(action.cursor);
+  return {
+    actor,
+    action,
+    task,
+    now,
+    isTheirs,
+    byDriver,
+    at: believableTime(action.at, now, byDriver ? lastStepAt : underWaySince),
+    history: [
+      ...(stored.histories.get(taskId) ?? []),
+      ...steps.filter(isOfTask),
+    ],
+    /** The times that the task was taken from the sender, and the one that the action's version falls in. */
+    holdings,
+    holding,
+    otherTaskActive: hasOtherActive(batch, taskId),
+    /** How far the phone had read at the tap, if it said. */
+    seen: cursor && { seq: cursor.seq, inThisEra: cursor.era === era },
+    proofs: stored.proofs.filter(isOfTask),
+    checklists: stored.checklists,
+  };
+}
+export type Tap = NonNullable<ReturnType<typeof tapOf>>;

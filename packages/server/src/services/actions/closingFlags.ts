@@ -7,13 +7,10 @@ import {
   type TaskFlag,
 } from '@vanward/shared';
 import type { TaskRow } from '../rows/taskRows';
-import type { ActionBatch } from './actionBatch';
+import type { Tap } from './actionBatch';
 
 /** Judged by the task as it now is, so that what the phone had not heard of is flagged, and never demanded. */
-export function closingFlags(
-  { checklists, proofs }: ActionBatch,
-  closed: TaskRow
-) {
+export function closingFlags({ checklists, proofs }: Tap, closed: TaskRow) {
   const { outcome } = closed;
   const flags: TaskFlag[] = [];
   if (closed.state === 'failed' && outcome?.skipped.photo)
@@ -26,8 +23,7 @@ export function closingFlags(
   if (outcome?.officeReason) return flags;
 
   const uploaded = proofs.filter(
-    ({ kind, taskId, uploadedBy }) =>
-      kind === 'photo' && taskId === closed.id && uploadedBy === closed.driverId
+    ({ kind, uploadedBy }) => kind === 'photo' && uploadedBy === closed.driverId
   );
   const unmet = unmetRequirements(closed, checklistOf(closed, checklists), {
     ...outcome,

@@ -1,118 +1,87 @@
-// Takes a batch of actions in order, in one transaction.
-import {
-  inLocale,
-  isOpen,
-  withClockSet,
-  type TaskAction,
-} from '@vanward/shared';
+// Takes actions in order, in one transaction: one read, a verdict for each, and one write.
+import { inLocale, withClockSet, type TaskAction } from '@vanward/shared';
 import type { ServerContext } from '../../context';
+import { rowsInto } from '../../db/bulk';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
-import { currentEra, readCursor } from '../../db/cursor';
-import { isShop, mayReach, type Actor } from '../actor';
-import { mayRead, showTasks, type TaskRow } from '../rows/taskRows';
+import { currentEra } from '../../db/cursor';
+import { actionResults } from '../../db/schema';
+import type { Actor } from '../actor';
+import { byId, mayRead, showTasks } from '../rows/taskRows';
 import { replaceMistake } from '../tasks/replaceMistake';
-import { loadBatch, saveBatch, type ActionBatch } from './actionBatch';
-import { applyVerdict, type StepContext } from './applyVerdict';
-import {
-  holdingAt,
-  NO_SUCH_TASK,
-  NOT_FOR_SHOPS,
-  settleDispatcherStep,
-  settleDriverStep,
-} from './settle';
+import { saveTasks } from '../tasks/saveTasks';
+import { loadBatch, tapOf, type ActionBatch } from './actionBatch';
+import { stepsOf, taskAfter } from './applyVerdict';
+import { NO_SUCH_TASK, settle } from './settle';
 
-interface Receipt {
-  batch: ActionBatch;
-  actor: Actor;
-  era: string;
-  now: Date;
-}
+const insertAnswers = rowsInto(actionResults);
 
-function settle(
-  { batch, memberId, byDriver, task }: StepContext,
-  action: TaskAction,
-  era: string
-) {
-  if (!byDriver) return settleDispatcherStep(action, task);
-  const cursor = readCursor(action.cursor);
-  return settleDriverStep({
-    action,
-    task,
-    driverId: memberId,
-    holdings: batch.holdings.filter(holding => holding.taskId === task.id),
-    otherTaskActive:
-      batch.activeTaskId !== null && batch.activeTaskId !== task.id,
-    seen: cursor && { seq: cursor.seq, inThisEra: cursor.era === era },
-  });
-}
-
-/** A step that someone took before they were given another role names a version at which they held the task. */
-const tookAsDriver = ({ holdings }: ActionBatch, action: TaskAction) =>
-  action.type !== 'cancel' && holdingAt(holdings, action) !== undefined;
-
-/** Only a driver holds open tasks, so that outranks a role which was read before the lock. */
-const isOwnStep = ({ memberId }: Actor, task: TaskRow, { type }: TaskAction) =>
-  task.driverId === memberId &&
-  (type === 'mistake' || (type !== 'cancel' && isOpen(task.state)));
-
-function takeAction({ batch, actor, era, now }: Receipt, action: TaskAction) {
-  const task = batch.tasks.get(action.taskId);
-  if (!task || !mayReach(actor, task)) return NO_SUCH_TASK;
-  if (isShop(actor) && !(action.type === 'cancel' && isOpen(task.state)))
-    return NOT_FOR_SHOPS;
-  const byDriver =
-    actor.role === 'driver' ||
-    isOwnStep(actor, task, action) ||
-    tookAsDriver(batch, action);
-  const context = { batch, memberId: actor.memberId, byDriver, task, now };
-  const verdict = settle(context, action, era);
-  batch.tasks.set(task.id, applyVerdict(context, action, verdict));
+function takeAction(batch: ActionBatch, action: TaskAction) {
+  const tap = tapOf(batch, action);
+  if (!tap) return NO_SUCH_TASK;
+  const verdict = settle(tap);
+  const steps = stepsOf(tap, verdict);
+  batch.steps.push(...steps);
+  batch.tasks.set(action.taskId, taskAfter(tap, verdict, steps.at(-1)));
   return verdict;
 }
 
-/** An action that was sent before gets its first answer again. */
-function answerAction(receipt: Receipt, action: TaskAction) {
-  const { answers, newAnswers } = receipt.batch;
-  const { memberId, locale } = receipt.actor;
-  const earlier = answers.get(action.id);
-  if (earlier) return earlier;
-  const verdict = takeAction(receipt, action);
-  const message = 'words' in verdict ? inLocale(locale, verdict.words) : null;
-  const answer = { memberId, id: action.id, status: verdict.status, message };
-  answers.set(action.id, answer);
-  newAnswers.push(answer);
-  return answer;
-}
-
-/** A mistake makes a task that the actions after it may name, so it is saved on its own. */
-function splitAtMistakes(actions: TaskAction[]) {
-  const runs: TaskAction[][] = [];
-  for (const action of actions) {
-    const run = runs.at(-1);
-    if (run && action.type !== 'mistake' && run[0]?.type !== 'mistake')
-      run.push(action);
-    else runs.push([action]);
-  }
-  return runs;
-}
-
-async function takeRun(
+async function takeBatch(
   change: OrgChange,
   actor: Actor,
   era: string,
   actions: TaskAction[]
 ) {
-  const batch = await loadBatch(change, actor, actions);
-  const receipt = { batch, actor, era, now: change.now };
+  const { memberId, locale } = actor;
+  const batch = await loadBatch(change, actor, era, actions);
+  const { stored, tasks, steps } = batch;
+
+  // An action that was sent before gets its first answer again.
+  const answers = byId(stored.answers);
   const results = actions.map(action => {
-    const { id, status, message } = answerAction(receipt, action);
+    const { id } = action;
+    if (!answers.has(id)) {
+      const { status, words } = takeAction(batch, action);
+      const message = words ? inLocale(locale, words) : null;
+      answers.set(id, { memberId, id, status, message });
+    }
+    const { status, message } = answers.get(id)!;
     return { id, status, message: message ?? undefined };
   });
-  const saved = await saveBatch(change, actor, batch);
-  const [step] = batch.steps;
-  if (step?.type !== 'mistake') return { results, ...saved };
-  const rows = await replaceMistake(change, actor, step.taskId, step.at);
-  return { results, rows, routes: [] };
+
+  // Money counts for whoever collected it, also on a task that is no longer theirs.
+  if (steps.some(step => step.byDriver && step.outcome?.amountCollected))
+    change.driverIds.add(memberId);
+  const saved = await saveTasks(
+    change,
+    memberId,
+    stored.tasks
+      .map(before => ({ before, after: tasks.get(before.id)! }))
+      .filter(edit => edit.after !== edit.before),
+    {
+      steps,
+      routes: stored.routes,
+      visits: stored.visits,
+      answers: insertAnswers(
+        [...answers.values()].filter(answer => !stored.answers.includes(answer))
+      ),
+    }
+  );
+  if (steps[0]?.type === 'mistake')
+    return { results, rows: await replaceMistake(change, actor, steps[0]) };
+  const rows = stored.tasks.map(task => saved.rows.get(task.id) ?? task);
+  return { results, rows, routes: saved.routes };
+}
+
+/** A mistake makes a task that the actions after it may name, so it is a batch of its own. */
+function splitAtMistakes(actions: TaskAction[]) {
+  const batches: TaskAction[][] = [];
+  for (const action of actions) {
+    const last = batches.at(-1);
+    if (last && action.type !== 'mistake' && last[0]?.type !== 'mistake')
+      last.push(action);
+    else batches.push([action]);
+  }
+  return batches;
 }
 
 export async function receiveActions(
@@ -123,16 +92,14 @@ export async function receiveActions(
   const era = await currentEra(context.db);
   return changeOrg(context, actor.orgId, async change => {
     const { tx, now } = change;
-    const runs = [];
-    for (const run of splitAtMistakes(withClockSet(actions, now)))
-      runs.push(await takeRun(change, actor, era, run));
-    const rows = new Map(
-      runs.flatMap(run => run.rows).map(row => [row.id, row])
-    );
+    const taken = [];
+    for (const batch of splitAtMistakes(withClockSet(actions, now)))
+      taken.push(await takeBatch(change, actor, era, batch));
+    const rows = byId(taken.flatMap(batch => batch.rows));
     const readable = [...rows.values()].filter(row => mayRead(actor, row, now));
     return {
-      results: runs.flatMap(run => run.results),
-      tasks: await showTasks(tx, readable, runs.at(-1)?.routes),
+      results: taken.flatMap(batch => batch.results),
+      tasks: await showTasks(tx, readable, taken.at(-1)?.routes),
     };
   });
 }

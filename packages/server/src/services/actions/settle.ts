@@ -7,32 +7,18 @@ import {
   t,
   toMillis,
   type StepRefusal,
-  type TaskAction,
   type TaskFlag,
   type Words,
 } from '@vanward/shared';
-import type { pastHoldings } from '../../db/schema';
-import type { TaskRow } from '../rows/taskRows';
+import { isShop } from '../actor';
+import type { Tap } from './actionBatch';
 
-export type Holding = typeof pastHoldings.$inferSelect;
-
-export type Verdict =
-  | { status: 'applied'; flags: TaskFlag[] }
-  | { status: 'recorded'; words: Words }
-  | { status: 'refused'; words: Words; cause?: StepRefusal['cause'] };
-
-export interface DriverStep {
-  action: TaskAction;
-  task: TaskRow;
-  driverId: string;
-  /** The times that this task was taken from this driver. */
-  holdings: Holding[];
-  otherTaskActive: boolean;
-  /** How far the phone had read at the tap, if it said. */
-  seen: { seq: number; inThisEra: boolean } | null;
+export interface Verdict extends Partial<StepRefusal> {
+  status: 'applied' | 'recorded' | 'refused';
+  flags?: TaskFlag[];
 }
 
-export const NOT_FOR_SHOPS: Verdict = {
+const NOT_FOR_SHOPS: Verdict = {
   status: 'refused',
   words: () =>
     t('A key that is limited to its own tasks can only cancel an open one'),
@@ -60,27 +46,16 @@ const ALREADY_MARKED: Verdict = {
  */
 type Standing = 'current' | 'adrift' | 'lost' | 'told' | 'stranger';
 
-export const holdingAt = (
-  holdings: Holding[],
-  { taskId, version }: TaskAction
-) =>
-  holdings.find(
-    held =>
-      held.taskId === taskId &&
-      held.fromVersion <= version &&
-      version < held.untilVersion
-  );
-
-function knewOfLoss({ action, seen }: DriverStep, holding: Holding) {
-  if (seen) return seen.inThisEra && seen.seq >= holding.seq;
-  return (
-    holding.toldAt !== null && toMillis(action.at) > toMillis(holding.toldAt)
-  );
+function knewOfLoss(
+  { action, seen }: Tap,
+  { seq, toldAt }: Tap['holdings'][0]
+) {
+  if (seen) return seen.inThisEra && seen.seq >= seq;
+  return toldAt !== null && toMillis(action.at) > toMillis(toldAt);
 }
 
-function standingOf(step: DriverStep): Standing {
-  const { action, task, driverId, holdings, seen } = step;
-  const isTheirs = task.driverId === driverId;
+function standingOf(tap: Tap): Standing {
+  const { action, task, isTheirs, holding, seen } = tap;
   // Only a restore from backup leaves a phone ahead of the server, and such a phone has a cursor.
   const isAhead = action.version > task.version;
   const sawEarlierEra = seen?.inThisEra === false;
@@ -91,16 +66,15 @@ function standingOf(step: DriverStep): Standing {
     const mayDiffer = isAhead || sawEarlierEra || isBlocked;
     return mayDiffer && isOpen(task.state) ? 'adrift' : 'current';
   }
-  const holding = holdingAt(holdings, action);
   if (!holding) return isAhead && sawEarlierEra ? 'lost' : 'stranger';
-  const knew = knewOfLoss(step, holding);
+  const knew = knewOfLoss(tap, holding);
   if (isTheirs && isOpen(task.state)) return knew ? 'current' : 'adrift';
   return knew ? 'told' : 'lost';
 }
 
 /** Asks the state table, as if the task were in `state`. */
 function tableRefusal(
-  { action, task, otherTaskActive }: DriverStep,
+  { action, task, otherTaskActive }: Tap,
   state = task.state
 ) {
   const phoneKnewOfSignature = action.version >= task.signatureSinceVersion;
@@ -117,12 +91,12 @@ function tableRefusal(
   });
 }
 
-function applied({ action, task, driverId }: DriverStep): Verdict {
+function applied({ action, task, isTheirs }: Tap): Verdict {
   const flags: TaskFlag[] = [];
   if (action.type === 'complete') {
     if (task.state === 'cancelled') flags.push('completed_after_cancel');
     if (task.state === 'failed') flags.push('completed_after_fail');
-    if (task.driverId !== driverId) flags.push('completed_after_reassign');
+    if (!isTheirs) flags.push('completed_after_reassign');
     if (task.signatureRequired && !action.signature)
       flags.push('signature_missing');
   }
@@ -132,39 +106,37 @@ function applied({ action, task, driverId }: DriverStep): Verdict {
   return { status: 'applied', flags };
 }
 
-const byTheTable = (step: DriverStep, refusal: StepRefusal | null): Verdict =>
-  refusal ? { status: 'refused', ...refusal } : applied(step);
+const byTheTable = (tap: Tap, refusal: StepRefusal | null): Verdict =>
+  refusal ? { status: 'refused', ...refusal } : applied(tap);
 
 const MARKED: Verdict = { status: 'applied', flags: ['mistake'] };
 
 /** The version does not matter: nothing that happens to a completed task makes it less of a mistake. */
-function settleMistake(step: DriverStep): Verdict {
-  if (step.task.driverId !== step.driverId) return NO_SUCH_TASK;
-  if (isMistake(step.task)) return ALREADY_MARKED;
-  const refusal = tableRefusal(step);
-  return refusal ? byTheTable(step, refusal) : MARKED;
+function settleMistake(tap: Tap): Verdict {
+  if (!tap.isTheirs) return NO_SUCH_TASK;
+  if (isMistake(tap.task)) return ALREADY_MARKED;
+  const refusal = tableRefusal(tap);
+  return refusal ? byTheTable(tap, refusal) : MARKED;
 }
 
 /** An outcome that the office recorded gives way to a completion, or to its own driver's Fail. */
-const displacesOffice = ({ action, task, driverId }: DriverStep) =>
+const displacesOffice = ({ action, task, isTheirs }: Tap) =>
   !!task.outcome?.officeReason &&
   task.state !== 'cancelled' &&
-  (action.type === 'complete' ||
-    (action.type === 'fail' && task.driverId === driverId));
+  (action.type === 'complete' || (action.type === 'fail' && isTheirs));
 
-export function settleDriverStep(step: DriverStep): Verdict {
-  const { action, task, holdings } = step;
-  if (action.type === 'mistake') return settleMistake(step);
-  const standing = standingOf(step);
-  if (standing === 'stranger')
-    return task.driverId === step.driverId ? STALE : NO_SUCH_TASK;
+function settleDriverStep(tap: Tap): Verdict {
+  const { action, task, holdings } = tap;
+  if (action.type === 'mistake') return settleMistake(tap);
+  const standing = standingOf(tap);
+  if (standing === 'stranger') return tap.isTheirs ? STALE : NO_SUCH_TASK;
   if (standing === 'told') return STALE;
 
-  const refusal = tableRefusal(step);
+  const refusal = tableRefusal(tap);
   if (refusal?.cause === 'role' || refusal?.cause === 'reason')
-    return byTheTable(step, refusal);
-  if (standing === 'lost' && holdings.length > 0 && displacesOffice(step))
-    return byTheTable(step, tableRefusal(step, 'arrived'));
+    return byTheTable(tap, refusal);
+  if (standing === 'lost' && holdings.length > 0 && displacesOffice(tap))
+    return byTheTable(tap, tableRefusal(tap, 'arrived'));
   const completes = action.type === 'complete';
   if (
     completes &&
@@ -172,22 +144,19 @@ export function settleDriverStep(step: DriverStep): Verdict {
     action.version !== task.version
   )
     return RECORDED;
-  if (standing === 'current') return byTheTable(step, refusal);
+  if (standing === 'current') return byTheTable(tap, refusal);
   if (standing === 'adrift' && refusal?.cause !== 'state')
-    return byTheTable(step, refusal);
+    return byTheTable(tap, refusal);
 
   // With no record that they ever held it, their word does not take a task from another driver.
   const unproven =
     standing === 'lost' && holdings.length === 0 && task.state !== 'unassigned';
   return completes && !unproven
-    ? byTheTable(step, tableRefusal(step, 'arrived'))
+    ? byTheTable(tap, tableRefusal(tap, 'arrived'))
     : RECORDED;
 }
 
-export function settleDispatcherStep(
-  action: TaskAction,
-  task: TaskRow
-): Verdict {
+function settleDispatcherStep({ action, task }: Tap): Verdict {
   const refusal = refuseStep({
     ...action,
     task,
@@ -202,4 +171,11 @@ export function settleDispatcherStep(
     return isMistake(task) ? ALREADY_MARKED : MARKED;
   const unsigned = action.type === 'complete' && task.signatureRequired;
   return { status: 'applied', flags: unsigned ? ['signature_missing'] : [] };
+}
+
+export function settle(tap: Tap) {
+  const { actor, action, task } = tap;
+  if (isShop(actor) && !(action.type === 'cancel' && isOpen(task.state)))
+    return NOT_FOR_SHOPS;
+  return tap.byDriver ? settleDriverStep(tap) : settleDispatcherStep(tap);
 }

@@ -108,8 +108,12 @@ async function splitTasks(
     );
     const inView = rows.filter(isShown);
     const taskIds = inView.map(row => row.id);
-    shown.push(...(await showTasks(db, inView, theirRoutes)));
-    visits.push(...(await listVisitTimes(db, { orgId, taskIds })));
+    const [theirTasks, theirVisits] = await Promise.all([
+      showTasks(db, inView, theirRoutes),
+      listVisitTimes(db, { orgId, taskIds }),
+    ]);
+    shown.push(...theirTasks);
+    visits.push(...theirVisits);
     removedTaskIds.push(
       ...rows.filter(row => !isShown(row)).map(row => row.id)
     );

@@ -1,5 +1,5 @@
 // A driver's three days: whole whenever anything of theirs changes, else nothing.
-import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, lte, or, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { onlyRow, prepared, type Queryable } from '../../db/database';
 import {
@@ -26,10 +26,17 @@ const isTheirTask = and(
   or(isInDays(tasks.date), isUnderWay(tasks.state))
 );
 const isTheirRoute = and(eq(routes.driverId, driver), isInDays(routes.date));
+const isUntold = and(
+  eq(pastHoldings.driverId, driver),
+  isNull(pastHoldings.toldAt)
+);
 
 const theirSeq = prepared(db =>
   db
-    .select({ seq: members.listSeq })
+    .select({
+      seq: members.listSeq,
+      hasLostTasks: exists(db.select().from(pastHoldings).where(isUntold)),
+    })
     .from(members)
     .where(eq(members.id, driver))
     .prepare('driver_seq')
@@ -45,13 +52,7 @@ const markTold = prepared(db =>
   db
     .update(pastHoldings)
     .set({ toldAt: sql`${sql.placeholder('now')}` })
-    .where(
-      and(
-        eq(pastHoldings.driverId, driver),
-        isNull(pastHoldings.toldAt),
-        lte(pastHoldings.seq, sql.placeholder('seq'))
-      )
-    )
+    .where(and(isUntold, lte(pastHoldings.seq, sql.placeholder('seq'))))
     .prepare('mark_holdings_told')
 );
 
@@ -59,8 +60,8 @@ async function readWholeList(
   db: Queryable,
   { orgId, memberId }: Actor,
   days: Days
-): Promise<ChangesUntil> {
-  const [{ seq }, taskRows, routeRows, member, organisation] =
+) {
+  const [{ seq, hasLostTasks }, taskRows, routeRows, member, organisation] =
     await Promise.all([
       theirSeq(db).execute({ memberId }).then(onlyRow),
       theirTasks(db).execute({ memberId, ...days }),
@@ -87,18 +88,19 @@ async function readWholeList(
     payments,
     visits: [],
   };
-  return { changeSet, seq };
+  return { changeSet, seq, hasLostTasks };
 }
 
 export async function readDriverList(
   { db, clock }: ServerContext,
   actor: Actor,
   days: Days
-) {
+): Promise<ChangesUntil> {
   const list = await inSnapshot(db, snapshot =>
     readWholeList(snapshot, actor, days)
   );
   const { memberId } = actor;
-  await markTold(db).execute({ memberId, seq: list.seq, now: clock.now() });
+  if (list.hasLostTasks)
+    await markTold(db).execute({ memberId, seq: list.seq, now: clock.now() });
   return list;
 }

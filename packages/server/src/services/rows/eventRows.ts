@@ -23,18 +23,13 @@ export const isTransition = ({ byDriver, fromState, toState }: NewEvent) =>
 
 const intoEvents = rowsInto(taskEvents);
 
-/** One change may write events several times. */
-const writtenCounts = new WeakMap<OrgChange, number>();
-
 export function insertEvents(change: OrgChange, events: NewEvent[]) {
   const { orgId, seq, now, via } = change;
-  const written = writtenCounts.get(change) ?? 0;
-  writtenCounts.set(change, written + events.length);
   return intoEvents(
-    events.map((event, index) => ({
+    events.map(event => ({
       orgId,
       seq,
-      ordinal: written + index,
+      ordinal: change.eventCount++,
       receivedAt: now,
       via,
       ...event,

@@ -30,7 +30,7 @@ export const daysOf = (edits: TaskEdit[]) =>
 
 const findTasks = rowFinder(tasks, ['orgId', 'id']);
 
-export const byId = (rows: TaskRow[]) =>
+export const byId = <Row extends { id: string }>(rows: Row[]) =>
   new Map(rows.map(row => [row.id, row]));
 
 /** Those that exist, by id. */

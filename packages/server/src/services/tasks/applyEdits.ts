@@ -1,13 +1,21 @@
-// What a dispatcher's edits go through: checked, saved, and shown as the API gives them.
+// What a dispatcher's edits go through: checked, placed, saved, and shown as the API gives them.
+import {
+  isSameValue,
+  JOB_FIELDS,
+  placeTasks,
+  routeKey,
+  WINDOW_FIELDS,
+} from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Actor } from '../actor';
 import { loadRoutes, type RouteRow } from '../rows/routeRows';
-import { daysOf, showTasks, type TaskEdit } from '../rows/taskRows';
+import { daysOf, showTask, showTasks, type TaskEdit } from '../rows/taskRows';
+import { byRule } from './buildTask';
 import { checkEdits } from './checks';
 import { withOpeningHours } from './clientLinks';
-import { placeEdits } from './placeEdits';
 import { releaseNewPairs } from './releaseNewPairs';
 import { saveTasks } from './saveTasks';
+import { changesBetween, loadBoard } from './storedBoard';
 import { withUsualDurations } from './usualDurations';
 
 /** Checks the edits, and gives them their durations and opening hours. */
@@ -21,6 +29,40 @@ export async function completeEdits(
     withUsualDurations(change, edits),
   ]);
   return withOpeningHours(change, timezone, timed);
+}
+
+/** Any other edit leaves every route and every other task as it is, or adds a plain task to the end of one. */
+function needsPlacing({ before, after }: TaskEdit) {
+  const { driverId, pickupId, windowStart, windowEnd, load, weight } = after;
+  if (!before)
+    return (
+      pickupId || (driverId && (windowStart || windowEnd || load || weight))
+    );
+  const mayBeLinked = pickupId || after.type === 'pickup';
+  return (
+    (mayBeLinked &&
+      JOB_FIELDS.some(name => !isSameValue(before[name], after[name]))) ||
+    routeKey(before) !== routeKey(after) ||
+    before.pickupId !== pickupId ||
+    before.type !== after.type ||
+    WINDOW_FIELDS.some(name => Number(before[name]) !== Number(after[name]))
+  );
+}
+
+/** Gives the edits, with those of pairs that follow them, and the routes with each task in its place. */
+async function placeEdits(
+  change: OrgChange,
+  timezone: string,
+  edits: TaskEdit[],
+  routes: RouteRow[]
+) {
+  if (!edits.some(needsPlacing)) return { edits, routes };
+  const before = edits.flatMap(edit => edit.before ?? []);
+  const edited = edits.map(edit => showTask(edit.after));
+  const stored = await loadBoard(change, before, edited, routes);
+  const moment = { timezone, nowMs: change.now.getTime() };
+  const next = byRule(() => placeTasks(stored.board, edited, moment));
+  return changesBetween(stored, next, edits);
 }
 
 /** Saves the edits that change something, and gives every task in order. `known` routes are not read again. */

@@ -19,6 +19,15 @@ const readChecklists = async ({ tx, orgId }: Firm) =>
       .where(eq(organisations.id, orgId))
   );
 
+/** The firm's checklists, if any of the tasks has one. */
+export const loadChecklistsFor = async (
+  firm: Firm,
+  tasks: { checklistId: string | null }[]
+) =>
+  tasks.some(task => task.checklistId)
+    ? (await readChecklists(firm)).checklists
+    : [];
+
 export async function checkChecklists(
   { tx, orgId }: Firm,
   naming: ({ checklistId?: string | null } | null)[]

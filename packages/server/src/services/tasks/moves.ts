@@ -7,6 +7,7 @@ import {
   type BoardChange,
   type RouteDay,
   type RouteVersions,
+  type TaskChanges,
 } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { rowFinder } from '../../db/bulk';
@@ -22,11 +23,11 @@ import {
   type TaskRow,
 } from '../rows/taskRows';
 import { completeEdits } from './applyEdits';
-import { staleTask } from './buildTask';
+import { byRule, staleTask } from './buildTask';
 import { checkDrivers } from './checks';
 import { pinsForNewAddresses } from './movePins';
-import { runOnBoard } from './placeEdits';
 import { saveTasks } from './saveTasks';
+import { changesBetween, loadBoard } from './storedBoard';
 
 const findRoutes = rowFinder(routes, ['orgId', 'id']);
 
@@ -57,15 +58,15 @@ export async function checkRouteVersions(
   if (isStale) throw conflict('stale_route', MESSAGES.routeChanged);
 }
 
-/** Every route that a task is sent to on its way, and those that are given an order. */
-function daysReached(request: BoardChange, stored: Map<string, TaskRow>) {
+/** Every route and pickup that a task is sent to on its way, and the routes that are given an order. */
+function targetsOf(request: BoardChange, stored: Map<string, TaskRow>) {
   const { edits = [], moves = [], orders = [] } = request;
   const latest = new Map<string, RouteDay>(stored);
-  function reach(id: string, to: Partial<RouteDay>) {
+  function reach(id: string, to: TaskChanges) {
     const from = latest.get(id)!;
     const { driverId = from.driverId, date = from.date } = to;
     latest.set(id, { driverId, date });
-    return { driverId, date };
+    return { driverId, date, pickupId: to.pickupId };
   }
   return [
     ...edits.map(edit => reach(edit.id, edit.fields)),
@@ -99,14 +100,11 @@ export async function applyBoardChange(
     ),
   ]);
 
-  const reach = {
-    tasks: [...stored.values()],
-    days: daysReached(request, stored),
-    pickupIds: fields.flatMap(({ pickupId }) => pickupId ?? []),
-  };
-  const placed = await runOnBoard(change, timezone, reach, (board, moment) =>
-    applyChange(board, request, moment)
-  );
+  const targets = targetsOf(request, stored);
+  const loaded = await loadBoard(change, [...stored.values()], targets);
+  const moment = { timezone, nowMs: change.now.getTime() };
+  const next = byRule(() => applyChange(loaded.board, request, moment));
+  const placed = changesBetween(loaded, next);
   const edits = await completeEdits(change, timezone, placed.edits);
   const saved = await saveTasks(change, memberId, edits, placed);
   const rows = [...new Map([...stored, ...saved.rows]).values()];

@@ -3,6 +3,7 @@ import { dateIn, replacementDateOf, replacementIdOf } from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { pastHoldings } from '../../db/schema';
 import type { Actor } from '../actor';
+import type { NewEvent } from '../rows/eventRows';
 import { readMember } from '../rows/memberRows';
 import { loadTask, loadTasks } from '../rows/taskRows';
 import { cancelled, nextVersion } from './buildTask';
@@ -49,8 +50,7 @@ async function noteAsTakenFrom(
 export async function replaceMistake(
   change: OrgChange,
   actor: Actor,
-  taskId: string,
-  markedAt: Date
+  { taskId, at: markedAt }: NewEvent
 ) {
   const { tx, orgId } = change;
   const id = replacementIdOf(taskId);

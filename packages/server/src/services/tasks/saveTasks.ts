@@ -28,7 +28,7 @@ interface SaveOptions {
   answers?: Write | null;
   /** What the caller has read already. */
   routes?: RouteRow[];
-  visits?: Map<string, VisitRow[]>;
+  visits?: VisitRow[];
   /** Where the caller has placed the tasks. By default a task joins its route's end. */
   orders?: RouteOrder[];
 }

@@ -5,7 +5,9 @@ import { writeAll } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
 import { visits } from '../../db/schema';
+import { groupByTask } from '../rows/byTask';
 import { isTransition, type RecordedChange } from '../rows/eventRows';
+import { byId } from '../rows/taskRows';
 import { loadFixes, settleTrail } from '../rows/trailRows';
 import { loadVisits, upsertVisits, type VisitRow } from '../rows/visitRows';
 import { advanceVisits } from './advanceVisits';
@@ -29,19 +31,17 @@ async function measureVisit(tx: Queryable, visit: VisitRow) {
 const bearsOnVisits = ({ event }: RecordedChange) =>
   'booking' in event || (isTransition(event) && isActive(event.fromState));
 
-/** The visits that the record changes, as they are to be stored. `known` are stored ones, by task. */
+/** The visits that the record changes, as they are to be stored. `known` are the stored ones, if the caller has read them. */
 export async function visitsAfter(
   { tx, orgId, afterCommit }: OrgChange,
   record: RecordedChange[],
-  known = new Map<string, VisitRow[]>()
+  known?: VisitRow[]
 ) {
   const bearing = record.filter(bearsOnVisits);
-  const tasks = new Map(bearing.map(({ task }) => [task.id, task]));
-  const unknownIds = [...tasks.keys()].filter(id => !known.has(id));
-  const stored = new Map([
-    ...known,
-    ...(await loadVisits(tx, orgId, unknownIds)),
-  ]);
+  const tasks = byId(bearing.map(({ task }) => task));
+  const stored = known
+    ? groupByTask([...tasks.keys()], known)
+    : await loadVisits(tx, orgId, [...tasks.keys()]);
   const advanced = new Map(stored);
   for (const { event, task } of bearing)
     advanced.set(task.id, advanceVisits(advanced.get(task.id)!, event, task));
