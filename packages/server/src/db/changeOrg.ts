@@ -34,6 +34,9 @@ export interface OrgChange {
   afterCommit: ((changes: ChangeFeed) => unknown)[];
 }
 
+/** A change finds a few rows by their keys. At the usual cost, a plan made while a table was small would go on scanning it as it grew. */
+const BEGIN = 'begin; set local random_page_cost = 0.1';
+
 const raiseCounter = prepared(db => {
   const { orgId, seq } = changeCounters;
   const { id, autoDispatch, learnTimes, requirements } = organisations;
@@ -117,7 +120,7 @@ export async function changeOrg<Result>(
   }
 
   const { change, result } = await turns.writes.run({ orgId }, () =>
-    inTransaction(db, transact).finally(() => written)
+    inTransaction(db, transact, BEGIN).finally(() => written)
   );
   for (const topic of [orgId, ...change.driverIds])
     changes.publish(topic, change.seq);

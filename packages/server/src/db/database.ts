@@ -25,14 +25,11 @@ const overConnection = memoize((client: pg.PoolClient): Queryable =>
   drizzle({ client, casing })
 );
 
-/** With a name, a statement shares a packet with the next. */
-const BEGIN = { name: 'begin', text: 'begin' };
-
 /** Unlike `db.transaction`, it hands out the same object for a connection each time, so `prepared` can reuse its work. */
 export async function inTransaction<Result>(
   db: Database,
   work: (tx: Queryable) => Promise<Result>,
-  begin: string | pg.QueryConfig = BEGIN
+  begin = 'begin'
 ) {
   const client = await db.$client.connect();
   try {

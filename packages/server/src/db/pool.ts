@@ -18,8 +18,16 @@ const SILENCE_MS = 2000;
 /** node-postgres gives this no code. */
 const SILENT_SOCKET = 'Query read timeout';
 
-/** node-postgres corks its socket for each statement. Uncorking later sends those of one tick in one packet. */
+/** Sends the statements of one tick in one packet. node-postgres corks its socket only for one prepared statement at a time. */
 class GatheringSocket extends Socket {
+  override write(...args: [Uint8Array]) {
+    if (!this.writableCorked) {
+      this.cork();
+      this.uncork();
+    }
+    return super.write(...args);
+  }
+
   override uncork() {
     process.nextTick(() => super.uncork());
   }

@@ -72,6 +72,26 @@ test('a write that nobody waits for is seen by later reads, and its failure undo
   }
 });
 
+test('a change uses an index even while its table is tiny', async ({
+  server: { context },
+  firm,
+}) => {
+  const { orgId } = await firm.addTask();
+  await context.db.execute(sql`analyze change_counters`);
+  const planIn = async db =>
+    JSON.stringify(
+      (
+        await db.execute(
+          sql`explain select seq from change_counters where org_id = ${orgId}`
+        )
+      ).rows
+    );
+  expect(await changeOrg(context, orgId, ({ tx }) => planIn(tx))).toContain(
+    'Index Scan'
+  );
+  expect(await planIn(context.db)).toContain('Seq Scan');
+});
+
 test("a long change holds up only its own organisation's", async ({
   server,
   firm,

@@ -8,7 +8,6 @@ import {
   toMillis,
   type StepRefusal,
   type TaskFlag,
-  type Words,
 } from '@vanward/shared';
 import { isShop } from '../actor';
 import type { Tap } from './actionBatch';
