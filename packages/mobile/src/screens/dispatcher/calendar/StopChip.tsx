@@ -60,6 +60,8 @@ export default memo(function StopChip({
   const window = formatWindow(task, timezone);
   const ownTime = window ? undefined : time;
   const rows = Math.floor(height / rowHeight);
+  // A single row has no third line on which to say so.
+  const late = !inTray && rows < 2 && time?.late && time.words;
   const urgent = open && task.priority === 'urgent' && t('Urgent');
   const hold = () => ({
     task,
@@ -70,6 +72,7 @@ export default memo(function StopChip({
   const dragging = { drag, disabled: offline || !open, onPickUp: hold };
   const progress =
     state !== 'assigned' && state !== 'unassigned' && stateLabels()[state];
+  const stateTone = progress ? STATE_TONES[state] : 'neutral';
 
   return (
     <View style={[styles.chip, { height }, held && styles.held]}>
@@ -105,7 +108,7 @@ export default memo(function StopChip({
             aria-label={[
               number ? `${number}. ${title}` : title,
               window,
-              ownTime?.words ?? progress,
+              ownTime?.words ?? (late || progress),
               urgent,
             ]
               .filter(Boolean)
@@ -130,15 +133,19 @@ export default memo(function StopChip({
             </View>
             <AppText
               variant="detail"
-              tone={progress ? STATE_TONES[state] : 'neutral'}
+              tone={late ? 'trouble' : stateTone}
               numberOfLines={1}
             >
               {inTray
                 ? [progress, window, task.address].filter(Boolean).join(' · ')
-                : (ownTime?.words ?? (progress || window))}
+                : (ownTime?.words ?? (late || progress || window))}
             </AppText>
             {!!window && state === 'assigned' && rows > 1 && (
-              <AppText variant="detail" tone="neutral" numberOfLines={1}>
+              <AppText
+                variant="detail"
+                tone={time?.late ? 'trouble' : 'neutral'}
+                numberOfLines={1}
+              >
                 {time?.words}
               </AppText>
             )}

@@ -7,7 +7,7 @@ import { useWatched } from '../../../../helpers/watched';
 import { useTextScale } from '../../../../theme/textScale';
 import { useCalendar } from '../calendarContext';
 import type { DriverDay } from '../layout/driverDays';
-import { layOutGrid } from '../layout/grid';
+import { layOutGrid, type Cell } from '../layout/grid';
 import { neighbourOf, partsOf } from '../layout/neighbours';
 import DropOutline from '../moving/DropOutline';
 import { columnAt, placementAt } from '../moving/placements';
@@ -21,6 +21,7 @@ import HourLines from './HourLines';
 import NowLine from './NowLine';
 import { useGridScroll } from './useGridScroll';
 import { useOpeningScroll } from './useOpeningScroll';
+import WeekStrip from './WeekStrip';
 
 interface CalendarGridProps {
   driverDays: readonly DriverDay[];
@@ -32,13 +33,14 @@ const PAGE = 0.8;
 export default function CalendarGrid({ driverDays }: CalendarGridProps) {
   const { drag, followedId } = useCalendar();
   const rowHeight = useRowHeight();
-  const [viewWidth, setViewWidth] = useState(0);
+  const [view, setView] = useState({ width: 0, height: 0 });
+  const viewWidth = view.width;
   const grid = useMemo(
     () => layOutGrid(driverDays, rowHeight, viewWidth),
     [driverDays, rowHeight, viewWidth]
   );
-  const scroll = useGridScroll(viewWidth);
-  const handleContentSize = useOpeningScroll(grid, scroll);
+  const scroll = useGridScroll(view);
+  const handleContentSize = useOpeningScroll(grid, scroll, viewWidth > 0);
 
   // What is being moved or has the focus stays drawn however far the grid scrolls from it.
   const heldId = useWatched(drag.state, ({ item }) => item?.task.id);
@@ -48,6 +50,11 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
       scroll.isNear(column) ||
       (movingId && partsOf(column).some(({ id }) => id === movingId))
   );
+  const drawnBlocks = ({ band, blocks }: Cell) =>
+    blocks.filter(
+      ({ key, top }) =>
+        !band.listed || key === movingId || scroll.isNearHeight(band.top + top)
+    );
 
   const headings = useDropZone(drag, {
     targetAt(spot, { task }) {
@@ -82,7 +89,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
     cells.every(cell => cell.blocks.length === 0)
   );
 
-  return (
+  const schedule = (
     <View
       role="region"
       aria-label={t('Schedule', { context: 'the calendar’s grid' })}
@@ -91,7 +98,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
       <HourGutter bands={grid.bands} top={top} lift={scroll.lift} />
       <View
         onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setViewWidth(layout.width)
+          layout.width > 0 && setView(layout)
         }
         style={styles.fill}
       >
@@ -126,6 +133,7 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
                       key={`${column.driver.id} ${cell.band.date}`}
                       column={column}
                       cell={cell}
+                      blocks={drawnBlocks(cell)}
                       onArrow={handleArrow}
                     />
                   ))
@@ -147,6 +155,20 @@ export default function CalendarGrid({ driverDays }: CalendarGridProps) {
         onPage={way => scroll.scrollBy({ x: way * viewWidth * PAGE, y: 0 })}
       />
     </View>
+  );
+  return (
+    <>
+      {grid.bands.some(band => band.listed) && (
+        <WeekStrip
+          bands={grid.bands}
+          driverDays={driverDays}
+          scrolledY={scroll.scrolledY}
+          viewHeight={view.height - top}
+          onScrollTo={scroll.scrollDownTo}
+        />
+      )}
+      {schedule}
+    </>
   );
 }
 

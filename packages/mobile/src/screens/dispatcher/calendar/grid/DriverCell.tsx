@@ -11,25 +11,30 @@ import { clockTimeAt } from '../../../../helpers/taskWindow';
 import { driverColour } from '../../../../theme/driverColours';
 import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
+import type { FilledBlock } from '../layout/blocks';
 import type { Cell, Column } from '../layout/grid';
 import { snappedMinuteAt } from '../moving/placements';
+import DaySummary from './DaySummary';
 import OffHours from './OffHours';
 import StopBlock, { type StopBlockProps } from './StopBlock';
 
 interface DriverCellProps extends Pick<StopBlockProps, 'onArrow'> {
   column: Column;
   cell: Cell;
+  /** Those of its blocks to draw. */
+  blocks: readonly FilledBlock[];
 }
 
 export default function DriverCell({
   column: { driver, left, width },
   cell,
+  blocks,
   onArrow,
 }: DriverCellProps) {
   const { colours } = useTheme();
   const { onNewTask } = useCalendar();
   const ground = useRef<View>(null);
-  const { band, blocks } = cell;
+  const { band } = cell;
   const { date, top, height } = band;
 
   const handlePress = ({ nativeEvent: { pageY } }: GestureResponderEvent) =>
@@ -37,7 +42,9 @@ export default function DriverCell({
       onNewTask({
         date,
         driverId: driver.id,
-        start: clockTimeAt(snappedMinuteAt(band, pageY - groundY)),
+        ...(!band.listed && {
+          start: clockTimeAt(snappedMinuteAt(band, pageY - groundY)),
+        }),
       })
     );
 
@@ -58,7 +65,7 @@ export default function DriverCell({
         onPress={handlePress}
         style={styles.ground}
       />
-      <OffHours cell={cell} />
+      {band.listed ? <DaySummary cell={cell} /> : <OffHours cell={cell} />}
       {blocks.map(block => (
         <StopBlock
           key={block.key}

@@ -1,5 +1,4 @@
 // A driver's name above their column. Pressing it lists their whole route.
-import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, PressArea } from '../../../../components/ui';
 import { useWatched } from '../../../../helpers/watched';
@@ -8,6 +7,7 @@ import { useTheme } from '../../../../theme/useTheme';
 import { useCalendar } from '../calendarContext';
 import type { Column } from '../layout/grid';
 import { useFollowed } from '../useFollowed';
+import { describeStops } from './describeStops';
 import type { StopBlockProps } from './StopBlock';
 
 interface DriverHeadingProps extends Pick<StopBlockProps, 'onArrow'> {
@@ -18,15 +18,6 @@ const TEXT_HEIGHT = 37;
 
 export const headingHeight = (textScale: number) =>
   Math.round(TEXT_HEIGHT * Math.min(textScale, TIGHT_GROWTH)) + GUTTER;
-
-function describeStops(stops: number, off: boolean) {
-  if (!off)
-    return t('{count, plural, one {# stop} other {# stops}}', { count: stops });
-  if (stops === 0) return t('Day off');
-  return t('{count, plural, one {# stop, but off} other {# stops, but off}}', {
-    count: stops,
-  });
-}
 
 export default function DriverHeading({
   column: { driver, cells, left, width },

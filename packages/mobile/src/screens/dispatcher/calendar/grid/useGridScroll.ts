@@ -1,4 +1,4 @@
-// The grid's two scroll views, the hour labels that follow them, and the columns near enough to draw.
+// The grid's two scroll views, the hour labels that follow them, and what is near enough to draw.
 import { useState } from 'react';
 import {
   Animated,
@@ -12,25 +12,30 @@ import type { Column } from '../layout/grid';
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
-/** Columns are drawn this far past each edge, and chosen again after a scroll of this length. */
+/** Columns and listed stops are drawn this far past each edge, and chosen again after a scroll of this length. */
 const MARGIN = 300;
 
-export function useGridScroll(viewWidth: number) {
+const roughly = (offset: number) => Math.round(offset / MARGIN) * MARGIN;
+
+export function useGridScroll(view: Record<'width' | 'height', number>) {
   const across = useScroller();
   const down = useScroller();
   const [lift] = useState(() => new Animated.Value(0));
   const [scrolledX] = useState(() => createWatched(0));
+  const [scrolledY] = useState(() => createWatched(0));
   const [roughX, setRoughX] = useState(0);
+  const [roughY, setRoughY] = useState(0);
 
   return {
     lift,
     scrolledX,
+    scrolledY,
     acrossProps: {
       ...across.props,
       onScroll(event: ScrollEvent) {
         across.props.onScroll(event);
         scrolledX.set(across.offset().x);
-        setRoughX(Math.round(across.offset().x / MARGIN) * MARGIN);
+        setRoughX(roughly(across.offset().x));
       },
     },
     downProps: {
@@ -38,6 +43,8 @@ export function useGridScroll(viewWidth: number) {
       onScroll(event: ScrollEvent) {
         down.props.onScroll(event);
         lift.setValue(-down.offset().y);
+        scrolledY.set(down.offset().y);
+        setRoughY(roughly(down.offset().y));
       },
     },
     inContent: (spot: Spot) => across.inContent(down.inContent(spot)),
@@ -48,6 +55,8 @@ export function useGridScroll(viewWidth: number) {
     scrollDownTo: (y: number) =>
       down.scrollBy({ x: 0, y: y - down.offset().y }),
     isNear: ({ left, width }: Column) =>
-      left + width > roughX - MARGIN && left < roughX + viewWidth + MARGIN,
+      left + width > roughX - MARGIN && left < roughX + view.width + MARGIN,
+    isNearHeight: (y: number) =>
+      y > roughY - MARGIN && y < roughY + view.height + MARGIN,
   };
 }

@@ -10,7 +10,7 @@ export function useNowPlace(bands: readonly Band[]) {
   return bands
     .flatMap(band => {
       const minute = minuteOn(band.date, now, timezone);
-      return minute >= band.from && minute < band.to
+      return !band.listed && minute >= band.from && minute < band.to
         ? { minute, top: band.top + heightAt(band, minute) }
         : [];
     })

@@ -8,21 +8,29 @@ import type { useGridScroll } from './useGridScroll';
 /** Gives what to call once the grid's content has a new size. */
 export function useOpeningScroll(
   grid: Grid,
-  scroll: ReturnType<typeof useGridScroll>
+  scroll: ReturnType<typeof useGridScroll>,
+  measured: boolean
 ) {
   const { today } = useTaskActions();
   const [day, otherDay] = grid.bands;
   const hour = day && !otherDay ? Math.round(heightAt(day, day.from + 60)) : 0;
-  const shown = useRef<{ hour: number; date?: string }>(null);
+  const shown = useRef<{
+    hour: number;
+    date?: string;
+    height: number;
+    measured: boolean;
+  }>(null);
   const wantedY = useRef<number>(null);
 
   // The place is read before a shorter grid can pull it up.
   useLayoutEffect(() => {
     const was = shown.current;
-    shown.current = { hour, date: day?.date };
-    if (was?.hour === hour) return;
+    shown.current = { hour, date: day?.date, height: grid.height, measured };
+    // A week's lists get their lanes, and so their heights, once its width is known.
+    const relisted = !hour && !was?.measured && was?.height !== grid.height;
+    if (was?.hour === hour && !relisted) return;
     wantedY.current =
-      was && was.date === day?.date && wantedY.current === null
+      was?.hour && was.date === day?.date && wantedY.current === null
         ? (scroll.inContent({ x: 0, y: 0 }).y * hour) / was.hour
         : openingHeight(grid, today);
   });

@@ -18,6 +18,8 @@ export interface Band extends Span {
   date: string;
   top: number;
   height: number;
+  /** A week's day that is too busy for its hours. It has none, and lists its stops. */
+  listed?: boolean;
 }
 
 export const WHOLE_DAY = { from: 0, to: DAY_MINUTES };
@@ -78,6 +80,7 @@ export function boxOf(band: Band, span: Span, leastHeight: number) {
 
 /** The minutes inside the band at which a line is drawn. */
 export function hourLines(band: Band) {
+  if (band.listed) return [];
   const step = Math.ceil(LEAST_LINE_GAP / heightAt(band, band.from + 60)) * 60;
   const count = Math.ceil((band.to - band.from) / step) - 1;
   return Array.from(

@@ -170,3 +170,27 @@ export const layOutBlocks = (
   ])
     .flatMap(cluster => shareLanes(cluster, mostLanes))
     .map(block => fill(block, band, rowHeight));
+
+export const hidesStops = ({ rows, stops }: FilledBlock) =>
+  rows.length < stops.length;
+
+/** A block for every stop, in route order across the lanes and then down. The first row is left for the day's summary. */
+export const listBlocks = (
+  stops: readonly Stop[],
+  rowHeight: number,
+  lanes: number
+) =>
+  stops
+    .filter(stop => stop.span ?? stop.time)
+    .map((stop, index): FilledBlock => {
+      const top = (1 + Math.floor(index / lanes)) * rowHeight;
+      return {
+        key: stop.task.id,
+        stops: [stop],
+        rows: [{ ...stop, top, height: rowHeight }],
+        top,
+        bottom: top + rowHeight,
+        lane: index % lanes,
+        lanes,
+      };
+    });

@@ -8,7 +8,13 @@ import {
   WHOLE_DAY,
   type Band,
 } from './bands';
-import { layOutBlocks, MOST_DRIFT_MINUTES, type FilledBlock } from './blocks';
+import {
+  hidesStops,
+  layOutBlocks,
+  listBlocks,
+  MOST_DRIFT_MINUTES,
+  type FilledBlock,
+} from './blocks';
 import { timedStops, type DriverDay } from './driverDays';
 
 export interface Cell extends Pick<DriverDay, 'stops' | 'off' | 'hours'> {
@@ -38,9 +44,10 @@ const ROWS = {
   quietDay: 2.4,
   busyDay: 6,
   namedStop: 1.4,
+  belowList: 0.25,
 };
-/** A week makes room to name up to this many of a day's stops. More are mostly counted. */
-const MOST_NAMED_STOPS = 12;
+/** A week makes room to draw up to this many of a driver's stops at their times. */
+const MOST_TIMED_STOPS = 12;
 const QUIET_DAY_STOPS = 2;
 /** Columns narrow to this share of their width, if that brings every driver into view. */
 const TIGHTEST_FIT = 0.85;
@@ -69,13 +76,14 @@ function rowsAnHour({ stops }: DriverDay) {
 function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
   const dates = new Set(driverDays.map(driverDay => driverDay.date));
   const oneDay = dates.size === 1;
+  const atWork = driverDays.filter(({ driver, off }) => driver && !off);
   const hours = hoursAround([
-    oneDay ? WHOLE_DAY : OFFICE_HOURS,
+    oneDay ? WHOLE_DAY : (atWork[0]?.hours ?? OFFICE_HOURS),
     ...driverDays.flatMap(spansOf),
-    ...driverDays.flatMap(driverDay => driverDay.hours ?? []),
+    ...atWork.map(driverDay => driverDay.hours ?? OFFICE_HOURS),
   ]);
 
-  /** A day grows taller where its stops follow closely. */
+  /** A day grows taller where its stops follow closely. Null if it must list them. */
   function rowsOn(date: string) {
     const most = (count: (driverDay: DriverDay) => number) =>
       Math.max(...driverDays.filter(day => day.date === date).map(count));
@@ -85,18 +93,48 @@ function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
     }
     const stops = most(day => spansOf(day).length);
     if (stops <= QUIET_DAY_STOPS) return ROWS.quietDay;
-    return stops > MOST_NAMED_STOPS
-      ? ROWS.busyDay
+    return stops > MOST_TIMED_STOPS
+      ? null
       : Math.max(ROWS.busyDay, stops * ROWS.namedStop);
   }
 
-  let height = 0;
-  const bands = [...dates].map((date): Band => {
-    const top = height;
-    height += Math.round(rowsOn(date) * rowHeight);
-    return { date, ...hours, top, height: height - top };
+  return [...dates].map((date): Band => {
+    const rows = rowsOn(date);
+    const height = Math.round((rows ?? 0) * rowHeight);
+    return { date, ...hours, top: 0, height, listed: rows === null };
   });
-  return { bands, height };
+}
+
+/** Puts the days one below another. In a week, one whose hours would hide any stop lists them all instead. */
+function stackDays(days: Band[], columns: Column[], rowHeight: number) {
+  let height = 0;
+  const rows = days.map((day, index) => {
+    const timed = columns.map(({ cells }) => cells[index]!);
+    const listed =
+      day.listed ||
+      (days.length > 1 && timed.some(cell => cell.blocks.some(hidesStops)));
+    const cells = columns.map(({ width }, across) => {
+      const cell = timed[across]!;
+      const lanes = Math.max(1, Math.floor(width / (WIDTH.lane * rowHeight)));
+      return listed
+        ? { ...cell, blocks: listBlocks(cell.stops, rowHeight, lanes) }
+        : cell;
+    });
+    const top = height;
+    height += listed
+      ? Math.max(...cells.map(({ blocks }) => blocks.at(-1)?.bottom ?? 0)) +
+        Math.round(ROWS.belowList * rowHeight)
+      : day.height;
+    return { cells, band: { ...day, listed, top, height: height - top } };
+  });
+  return {
+    height,
+    bands: rows.map(row => row.band),
+    columns: columns.map((column, across) => ({
+      ...column,
+      cells: rows.map(({ cells, band }) => ({ ...cells[across]!, band })),
+    })),
+  };
 }
 
 const sumOf = (values: number[]) => values.reduce((a, b) => a + b, 0);
@@ -110,7 +148,7 @@ export function layOutGrid(
   rowHeight: number,
   viewWidth: number
 ): Grid {
-  const { bands, height } = bandsOf(driverDays, rowHeight);
+  const bands = bandsOf(driverDays, rowHeight);
   const drivers = new Set(
     driverDays.flatMap(driverDay => driverDay.driver ?? [])
   );
@@ -130,7 +168,9 @@ export function layOutGrid(
         ...day,
         band,
         stops,
-        blocks: layOutBlocks(stops, band, rowHeight, mostLanes),
+        blocks: band.listed
+          ? []
+          : layOutBlocks(stops, band, rowHeight, mostLanes),
       };
     });
     const widths = cells.flatMap(cell =>
@@ -143,7 +183,7 @@ export function layOutGrid(
     };
   }
 
-  /** A day gives up only the lanes that show no more stops. A week cannot show them all anyway. */
+  /** A day gives up only the lanes that show no more stops. A week lists those that it would hide. */
   function narrowed(column: ReturnType<typeof columnFor>) {
     for (let lanes = 1; lanes < lanesInView; lanes++) {
       const narrow = columnFor(column.driver, lanes);
@@ -175,7 +215,7 @@ export function layOutGrid(
     width += Math.floor(Math.min(need.width * stretch, viewWidth || Infinity));
     return { ...need, left, width: width - left };
   });
-  return { bands, columns, rowHeight, width, height };
+  return { ...stackDays(bands, columns, rowHeight), rowHeight, width };
 }
 
 /** How far down the grid opens: at today in a week, and in a day a little above the first work still to do. */

@@ -1,7 +1,7 @@
 // Where an arrow key takes the focus: to a driver's name, a stop, or the count of a block's other stops.
 import { ARROW_STEPS } from '../../../../helpers/keys/arrowSteps';
 import { SIDEWAYS_STEPS } from '../../../../helpers/keys/sidewaysSteps';
-import type { FilledBlock } from './blocks';
+import { hidesStops, type FilledBlock } from './blocks';
 import type { Column, Grid } from './grid';
 
 export const countIdOf = ({ stops }: FilledBlock) =>
@@ -17,7 +17,7 @@ export const partsOf = ({ driver, cells }: Column) =>
           id: row.task.id,
           top: band.top + row.top,
         })),
-        ...(block.rows.length < block.stops.length
+        ...(hidesStops(block)
           ? [{ id: countIdOf(block), top: band.top + block.bottom - 1 }]
           : []),
       ])

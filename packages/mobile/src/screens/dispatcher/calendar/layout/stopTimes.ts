@@ -17,6 +17,8 @@ import { OFFICE_HOURS, type Span } from './bands';
 
 export interface StopTime extends Span {
   words: string;
+  /** It is expected after its window. */
+  late?: boolean;
 }
 
 const closedInOrder = (tasks: readonly Task[]) =>
@@ -65,9 +67,10 @@ export function timeStops(situation: RouteSituation) {
     ...planned,
     nowMs: Math.max(planned.nowMs, workedMs),
   });
-  function describe(task: Task, ms: number) {
+  function describe(task: Task, ms: number, late: boolean) {
     const time = formatTime(ms, timezone);
     if (planned !== situation) return t('Not done');
+    if (late) return t('{time}, late', { time });
     if (task.state === 'assigned')
       return t('About {time}', { time, context: 'approximately' });
     return arrivals.has(task.id)
@@ -77,12 +80,15 @@ export function timeStops(situation: RouteSituation) {
   const byId = new Map(tasks.map(task => [task.id, task]));
   for (const step of steps) {
     const task = step.kind === 'task' && byId.get(step.taskId);
-    if (task)
-      times.set(task.id, {
-        from: minuteOf(step.startMs),
-        to: minuteOf(step.endMs),
-        words: describe(task, step.startMs),
-      });
+    if (!task) continue;
+    const late =
+      planned === situation && task.state === 'assigned' && step.lateS > 0;
+    times.set(task.id, {
+      from: minuteOf(step.startMs),
+      to: minuteOf(step.endMs),
+      words: describe(task, step.startMs, late),
+      late,
+    });
   }
   return times;
 }

@@ -27,12 +27,14 @@ export default function DropOutline({ grid }: DropOutlineProps) {
     target.minute === null
       ? item.task
       : windowAt(item.task, target.date, target.minute, timezone);
+  const span =
+    spanOf(window, timezone) ??
+    (target.beforeTaskId !== undefined && grid.bands.length === 1 && item.span
+      ? item.span
+      : band);
   const { top, bottom } = boxOf(
     band,
-    spanOf(window, timezone) ??
-      (target.beforeTaskId !== undefined && grid.bands.length === 1 && item.span
-        ? item.span
-        : band),
+    band.listed ? band : span,
     grid.rowHeight
   );
 

@@ -45,6 +45,16 @@ const stopBelow = ({ band, stops }: Cell, y: number) =>
       (time.from + time.to) / 2 > minuteAt(band, y)
   );
 
+/** In a listed day, the first waiting stop at or after that spot. `across` is a share of the column's width. */
+const stopListedFrom = ({ blocks }: Cell, across: number, y: number) =>
+  blocks
+    .filter(
+      ({ top, bottom, lane, lanes }) =>
+        y < top || (y < bottom && across < (lane + 1) / lanes)
+    )
+    .flatMap(block => block.stops)
+    .find(({ task }) => task.state === 'assigned');
+
 /** A window promised to a client changes only when its block is clearly moved up or down, or is dropped from the tray outside it. */
 function minuteFor(held: Held, band: Band, y: number, grip: Spot) {
   const { anchor, span, top } = held;
@@ -77,11 +87,14 @@ export function placementAt(
   const { band } = cell;
   const takenAway =
     isActive(held.task.state) && driver.id !== held.task.driverId;
-  const keepsTime = (grid.bands.length > 1 && held.span !== null) || takenAway;
+  const keepsTime =
+    band.listed || (grid.bands.length > 1 && held.span !== null) || takenAway;
   const minute = keepsTime ? null : minuteFor(held, band, y - band.top, grip);
   const placement = { driverId: driver.id, date: band.date, minute };
   if (minute !== null || hasWindow(held.task)) return placement;
-  const next = stopBelow(cell, y - band.top - grip.y);
+  const next = band.listed
+    ? stopListedFrom(cell, (x - column.left) / column.width, y - band.top)
+    : stopBelow(cell, y - band.top - grip.y);
   return { ...placement, beforeTaskId: next?.task.id ?? null };
 }
 
