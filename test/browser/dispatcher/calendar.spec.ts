@@ -90,11 +90,20 @@ test('a day shows overlaps side by side, a shared window in route order, and now
 
   await expect
     .poll(() => numberedStops(cell(page, 'Van 1', SATURDAY)))
-    .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '6. Sofa', '7. Whenever']);
+    .toEqual([
+      '1. Zinc',
+      '2. Yarn',
+      '3. Wool',
+      '4. Vase',
+      '5. Urn',
+      '6. Sofa',
+      '7. Whenever',
+    ]);
   const zinc = (await chip(page, 'Zinc').boundingBox())!;
   const sofa = (await chip(page, 'Sofa').boundingBox())!;
   expect(sofa.x).toBeGreaterThan(zinc.x + zinc.width);
-  expect(sofa.y - zinc.y).toBe(HOUR_HEIGHT);
+  const { y, height } = (await cell(page, 'Van 1', SATURDAY).boundingBox())!;
+  expect(sofa.y - y).toBe((10 * height) / 24);
   await expect(page.getByRole('img', { name: /^Now, 10:3/ })).toBeInViewport();
   expect(await numberedStops(tray(page))).toEqual([]);
   await expectAccessible(page);
@@ -104,14 +113,33 @@ test('a day shows overlaps side by side, a shared window in route order, and now
   await page.keyboard.press('ArrowDown');
   await expect(chip(page, 'Yarn')).toBeFocused();
 
-  await press(page, '+2 more');
+  for (const title of ['Rolls', 'Buns', 'Tarts'])
+    await addStop(firm, title, '11:00', '11:05', {
+      driverId: firm.drivers[1]!.id,
+    });
+  await press(page, '3 stops');
   await expect
-    .poll(() => numberedStops(tray(page, 'Van 1')))
-    .toEqual(['1. Zinc', '2. Yarn', '3. Wool', '4. Vase', '5. Urn']);
+    .poll(() => numberedStops(tray(page, 'Van 2')))
+    .toEqual(['1. Rolls', '2. Buns', '3. Tarts']);
   await page.keyboard.press('Tab');
-  await expect(chip(tray(page, 'Van 1'), 'Zinc')).toBeFocused();
+  await expect(chip(tray(page, 'Van 2'), 'Rolls')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(tray(page)).toBeVisible();
+
+  await test.step('the week lists a day that its hours cannot hold', async () => {
+    await page.getByRole('radio', { name: 'Week' }).click();
+    const saturday = cell(page, 'Van 2', SATURDAY);
+    await expect(saturday).toContainText('3 stops · 1 late');
+    await expect(chip(saturday, 'Tarts')).toContainText('11:10, late');
+    await expect(chip(saturday, 'Tarts')).toBeInViewport();
+    await expectAccessible(page);
+    const sunday = page.getByRole('button', { name: /^Sun 31 Mar, / });
+    await dragOnto(chip(saturday, 'Tarts'), sunday);
+    await expect(sunday).toContainText('1 stop');
+    await expect(chip(cell(page, 'Van 2', SUNDAY), 'Tarts')).toContainText(
+      '11:00–11:05'
+    );
+  });
 });
 
 test('dragging changes the driver, the start or the day, and schedules from the tray', async ({

@@ -26,7 +26,7 @@ export interface FilledBlock extends Block {
 }
 
 /** A stop without a window may be pushed this far below its time by those before it, or by one row if that is more. */
-export const MOST_DRIFT_MINUTES = 20;
+const MOST_DRIFT_MINUTES = 20;
 
 const mostDrift = (band: Band, rowHeight: number) =>
   Math.max(
@@ -37,6 +37,26 @@ const mostDrift = (band: Band, rowHeight: number) =>
 /** When a stop is expected, as nearly as its window allows. */
 const minuteOf = ({ span, time }: Stop) =>
   span ? clamp(time?.from ?? span.from, span.from, span.to) : (time?.from ?? 0);
+
+/** The rows that an hour needs for a route's stops to fit one below another, each within its window or near its time. */
+export function rowsAnHour(stops: readonly Stop[]) {
+  const rooms = stops
+    .filter(stop => stop.span ?? stop.time)
+    .sort((a, b) => minuteOf(a) - minuteOf(b))
+    .map(stop => ({
+      from: stop.span?.from ?? minuteOf(stop),
+      to: Math.max(stop.span?.to ?? 0, minuteOf(stop) + MOST_DRIFT_MINUTES),
+      // A window holds the whole of its last row, and not only its top.
+      ownRows: stop.span ? 1 : 0,
+    }));
+  let most = 0;
+  for (const [last, { to, ownRows }] of rooms.entries())
+    for (let first = 0; first < last; first++) {
+      const rows = last - first + ownRows;
+      most = Math.max(most, (60 * rows) / (to - rooms[first]!.from));
+    }
+  return Math.ceil(most);
+}
 
 function blocksByWindow(stops: readonly Stop[], band: Band, rowHeight: number) {
   const blocks = new Map<string, Block>();

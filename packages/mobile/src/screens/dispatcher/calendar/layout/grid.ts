@@ -12,10 +12,10 @@ import {
   hidesStops,
   layOutBlocks,
   listBlocks,
-  MOST_DRIFT_MINUTES,
+  rowsAnHour,
   type FilledBlock,
 } from './blocks';
-import { timedStops, type DriverDay } from './driverDays';
+import type { DriverDay } from './driverDays';
 
 export interface Cell extends Pick<DriverDay, 'stops' | 'off' | 'hours'> {
   band: Band;
@@ -40,7 +40,7 @@ export interface Grid {
 /** Heights, in rows of one stop. */
 const ROWS = {
   hour: 2,
-  busiestHour: 10,
+  busiestHour: 15,
   quietDay: 2.4,
   busyDay: 6,
   namedStop: 1.4,
@@ -61,18 +61,6 @@ const MOST_LANES = 3;
 const spansOf = ({ driver, stops }: DriverDay) =>
   driver ? stops.flatMap(stop => stop.span ?? stop.time ?? []) : [];
 
-/** The rows that an hour needs for no run of stops without a window to push its last too far below its time. */
-function rowsAnHour({ stops }: DriverDay) {
-  const starts = timedStops(stops).map(({ time }) => time.from);
-  let most = 0;
-  for (const [last, end] of starts.entries())
-    for (let first = 0; first < last; first++) {
-      const minutes = end - starts[first]! + MOST_DRIFT_MINUTES;
-      most = Math.max(most, (60 * (last - first)) / minutes);
-    }
-  return Math.ceil(most);
-}
-
 function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
   const dates = new Set(driverDays.map(driverDay => driverDay.date));
   const oneDay = dates.size === 1;
@@ -88,7 +76,11 @@ function bandsOf(driverDays: readonly DriverDay[], rowHeight: number) {
     const most = (count: (driverDay: DriverDay) => number) =>
       Math.max(...driverDays.filter(day => day.date === date).map(count));
     if (oneDay) {
-      const perHour = clamp(most(rowsAnHour), ROWS.hour, ROWS.busiestHour);
+      const perHour = clamp(
+        most(({ driver, stops }) => (driver ? rowsAnHour(stops) : 0)),
+        ROWS.hour,
+        ROWS.busiestHour
+      );
       return (perHour * (hours.to - hours.from)) / 60;
     }
     const stops = most(day => spansOf(day).length);
