@@ -1,7 +1,15 @@
 // Which field each column gets, in the layouts that shops, route planners and offices export.
+import {
+  dropFieldOf,
+  IMPORT_FIELDS,
+  importFieldLabels,
+  inLocale,
+} from '@vanward/shared';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { addCatalogues } from '../../../catalogues';
 import { RULED_FIELDS, ruleOf } from '../columns/fieldRules';
+import { readHeading } from '../columns/readHeading';
 import { WORDS } from '../columns/vocabulary';
 import { read } from './readText';
 
@@ -28,6 +36,21 @@ describe('a layout is read without a question', () => {
       'a due date with a time',
       `Address=1 Mill Lane|Due date=${DAY} 11:00`,
       { date: DAY, windowEnd: at('11:00') },
+    ],
+    [
+      'a Swiss pharmacy',
+      'N° ordonnance=ORD-27-11|Patient=Zoé Hasler|Adresse=Floraweg 3|NPA=9490|Localité=Vaduz|Articles=Insuline|Montant à encaisser=24.50',
+      {
+        reference: 'ORD-27-11',
+        address: 'Floraweg 3, 9490 Vaduz',
+        items: [{ name: 'Insuline' }],
+        amountDue: 2450,
+      },
+    ],
+    [
+      'a German repair firm',
+      'Kunde=Ada Stein|Adresse=Lindenweg 12|Tätigkeit=Therme warten',
+      { title: 'Therme warten', clientName: 'Ada Stein' },
     ],
     [
       'WooCommerce, with brackets',
@@ -362,3 +385,18 @@ test('the rules use only words that the vocabulary has', () => {
   );
   expect(used.filter(word => !known.has(word))).toEqual([]);
 });
+
+test.each(['en-GB', 'de-DE', 'es-ES', 'fr-FR'] as const)(
+  'the name that the app gives a field in %s is read as that field',
+  locale => {
+    addCatalogues();
+    const labels = inLocale(locale, importFieldLabels);
+    // Seconds are told from minutes afterwards.
+    const unread = IMPORT_FIELDS.filter(
+      field =>
+        field !== 'durationSec' &&
+        !readHeading(labels[field]).matches.has(dropFieldOf(field))
+    );
+    expect(unread.map(field => labels[field])).toEqual([]);
+  }
+);

@@ -10,7 +10,8 @@ const SPELLINGS = {
   recipient:
     'recipient consignee receiver empfanger warenempfanger destinataire destinatario',
   pickup: `pickup pickupfrom pu collection collect collectfrom origin src shipfrom abhol abholung belade
-    enlevement retrait collecte ramassage origine recogida recoleccion origen`,
+    enlevement retrait collecte ramassage origine recogida recoleccion origen
+    istabholung estunecollecte esrecogida`,
   sender: 'sender shipper consignor absender versender expediteur remitente',
   billing:
     'billing bill billto invoiceto soldto payer payor mailing auftraggeber facturation facturacion fiscal',
@@ -18,7 +19,8 @@ const SPELLINGS = {
   client:
     'client clients customer customers cust account acct patient kunde kunden cliente paciente klant',
   buyer: 'buyer kaufer besteller acheteur comprador',
-  contact: 'contact contactperson attn ansprechpartner kontakt contacto',
+  contact:
+    'contact contactperson attn ansprechpartner kontakt kontaktperson contacto',
   driver: `driver courier rider technician engineer worker assigned assign assignee fahrer techniker kurier
     chauffeur livreur technicien conductor repartidor chofer tecnico autista`,
   /** What only the office cares about. No field takes a heading that has one of these. */
@@ -29,15 +31,16 @@ const SPELLINGS = {
     almacen proveedor vendedor pago creacion nacimiento precio`,
 
   // What it is about
-  task: 'task job visit besuch einsatz visite intervention visita tarea',
+  task: 'task job visit besuch einsatz tatigkeit leistung visite intervention prestation visita tarea',
   stop: 'stop stopp arret parada',
   site: 'site onsite',
   service: 'service servicio',
-  order: `order ordered ord salesorder workorder purchase purchased po booking ticket
-    auftrag bestell bestellung commande cde pedido orden`,
+  order: `order ordered ord salesorder workorder purchase purchased po booking ticket prescription rx
+    auftrag bestell bestellung rezept commande cde ordonnance pedido orden receta`,
   consignment:
     'consignment shipment tracking waybill external internal our sendung lieferschein bon bl albaran',
-  item: 'item lineitem product products article goods artikel produkt produit designation articulo producto',
+  item: `item lineitem product products article goods artikel produkt produkte ware
+    produit produits marchandise designation articulo producto productos mercancia`,
   sku: 'sku',
   barcode:
     'barcode barcodes ean gtin upc strichcode codebarre codebarres codigodebarras',
@@ -60,7 +63,7 @@ const SPELLINGS = {
   county: 'county region departement',
   st: 'st',
   postcode:
-    'postcode postal zip zipcode eircode plz postleitzahl cp cap cep postnummer',
+    'postcode postal zip zipcode eircode plz postleitzahl npa cp cap cep postnummer',
   country: 'country land pays pais paese',
   lat: 'latitude lat breitengrad latitud latitudine',
   lng: 'longitude lng lon long langengrad longitud longitudine',
@@ -78,10 +81,11 @@ const SPELLINGS = {
     de debut depart desde inicio dalle`,
   to: `to end until till close closes latest before completebefore by notafter deadline bis ende nach spatestens
     a fin limite hasta alle tot`,
-  ready: 'ready release bereit abholbereit fertig pret prete listo',
+  ready: 'ready release bereit abholbereit fertig pret prete listo lista',
   wanted: `requested required require requires needs needed req reqd scheduled planned preferred desired promised promise expected due
-    wunsch gewunschte gewunschtes geplante geplantes souhaite souhaitee prevu prevue demandee requise
-    solicitada prevista programada deseada requerida`,
+    wunsch gewunschte gewunschtes geplante geplantes erforderlich falliger
+    souhaite souhaitee prevu prevue demandee requis requise obligatoire
+    solicitada prevista programada deseada requerida obligatoria obligatorio`,
   duration:
     'duration dwell dauer standzeit duree temps duracion tiempo durata duur',
   minutes: 'minutes mins min mn minuten minutos',
@@ -93,11 +97,11 @@ const SPELLINGS = {
     'quantity qty count numberof noof menge anzahl quantite qte nb nbre cantidad cant aantal',
   parcels: `parcels parcel packages package boxes pallets pieces units cartons crates cases pcs pakete packstucke kisten kartons paletten stuck
     colis nombredecolis palettes bultos numerodebultos nobultos nodebultos paquetes cajas unidades colli`,
-  items: 'items',
+  items: 'items articles articulos',
   weight: 'weight gewicht poids peso',
   amount: 'amount balance cash betrag montant importe',
-  cashOnDelivery:
-    'cashondelivery nachnahme contreremboursement contrareembolso contrarreembolso',
+  cashOnDelivery: `cashondelivery nachnahme zukassieren contreremboursement aencaisser montantdu
+    contrareembolso contrarreembolso acobrar porcobrar`,
   /** Cash on delivery in English, and a code in Spanish. */
   cod: 'cod',
   total: 'total gross gesamt brutto',
@@ -133,11 +137,12 @@ const SPELLINGS = {
   urgent: 'urgent rush dringend eilig urgente',
   pair: 'pair paar paire pareja',
   status: 'status statut estatus',
-  cancelled: 'cancelled canceled storniert annule annulee cancelado anulado',
+  cancelled:
+    'cancelled canceled storniert annule annulee cancelado cancelada anulado anulada',
   signature: 'signature sig unterschrift',
   photo: 'photo foto',
-  scan: 'scan',
-  locked: 'locked',
+  scan: 'scan escaneo',
+  locked: 'locked fixiert verrouillee fijada',
   vanward: 'vanward',
   first: '1',
   second: '2 2nd second zweites deuxieme segunda segundo',
@@ -157,7 +162,7 @@ export const WORDS = new Map(
 
 /** These mean nothing between two other words, as in "Fecha de entrega". */
 export const PARTICLES = new Set(
-  'of the and or on in s und der des fur vor de du d l la le et en sur del el y'.split(
+  'of the and or on in s und der des fur vor zum zur de du d l la le et en sur del el y'.split(
     ' '
   )
 );
