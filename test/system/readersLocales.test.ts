@@ -44,6 +44,8 @@ test("clients' mail and texts are in the firm's locale, whoever sends them", asy
   expect(mail.html).toContain('lang="de-DE"');
   const { text } = await tell('en-US', { clientPhone: '+12025550142' });
   expect(text).toContain('2:00 PM-4:00 PM');
+  const french = await tell('fr-FR', { clientEmail: uniqueEmail() });
+  expect(french.text).toContain('Suivre votre visite\u00a0:\nhttp');
 });
 
 test('an invite and a sign-in mail fall back until their reader has chosen', async ({

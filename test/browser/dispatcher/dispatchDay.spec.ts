@@ -185,6 +185,15 @@ test('the board sees trouble coming and offers the remedy', async ({
     /No contact for 2\d min.*1 of 3 done/
   );
   await expect(taskRow(page, 'Cheese')).toContainText('11:3020 min late');
+  await test.step('a caller is not told old news as certain', async () => {
+    await press(page, 'Search');
+    await page.getByRole('dialog').getByRole('combobox').fill('Bread');
+    await page.getByRole('option', { name: /No contact for 2\d min/ }).click();
+    const detail = page.getByRole('region', { name: 'Task detail' });
+    await expect(detail).toContainText('The driver may be further on');
+    await page.keyboard.press('Escape');
+    await expect(detail).toBeHidden();
+  });
   await choose(page, 'Filter by state', 'Failed');
   await expectStops(page, 'Van 1', ['Apples']);
 

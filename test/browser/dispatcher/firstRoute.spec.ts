@@ -1,6 +1,7 @@
 // A new firm's way to its first optimised route.
 import { addClient } from '../../support/clients';
 import { makeFirm, signedIn, uniqueEmail } from '../../support/firm';
+import { act, poll, tap } from '../../support/work';
 import { dragOnto, expectStops, groupHeader, taskRow } from '../support/board';
 import { expect, press, test } from '../support/fixtures';
 
@@ -36,7 +37,8 @@ test('one person is led to an optimised route, which waits for the invited drive
   await expect(page.getByText('Your first route')).toBeHidden();
 
   const driver = await signedIn(server, email);
-  expect((await driver.get('/changes')).body.tasks).toHaveLength(3);
+  const { tasks } = await poll(driver);
+  expect(tasks).toHaveLength(3);
   await expect(van).toContainText('Off shift');
 
   await test.step('an extra is met only once the firm uses it', async () => {
@@ -59,5 +61,16 @@ test('one person is led to an optimised route, which waits for the invited drive
     const { id } = await firm.addMember('driver');
     await firm.admin.patch(`/members/${id}`, { capacity: 40 }).expect(200);
     for (const extra of extras) await expect(extra).toBeVisible();
+  });
+
+  await test.step('the first steps do not return on another day', async () => {
+    await act(driver, tap(tasks[0], 'fail', { reason: 'Shop shut' }));
+    const asked = page.waitForResponse('**/api/analytics?*');
+    await page.getByRole('radio', { name: 'Delivery' }).click();
+    await press(page, 'Back');
+    await press(page, 'Next day');
+    await (await asked).finished();
+    await expect(page.getByText('No tasks for this date')).toBeVisible();
+    await expect(page.getByText('Your first route')).toBeHidden();
   });
 });

@@ -37,7 +37,6 @@ test('with doubled text on a small phone, no word is cut or broken', async ({
   await openTab(page, 'Team');
   await press(page, /^Maximiliana/);
   await press(page, /^Vehicle and hours/);
-  await press(page, /^Limits/);
   await expectWholeWith('Capacity');
   await press(page.getByRole('dialog', { name: 'Vehicle and hours' }), 'Close');
   await press(page, 'Close');

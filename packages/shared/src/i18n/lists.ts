@@ -1,5 +1,10 @@
 // Joining and sorting names as the current locale does.
 import { perLocale } from './currentLocale';
+import { t } from './translate';
+
+/** "Driver: Ada". French puts a space before the colon too. */
+export const labelled = (label: string, value = '') =>
+  t('{label}: {value}', { label, value });
 
 const conjunction = perLocale(locale => new Intl.ListFormat(locale));
 

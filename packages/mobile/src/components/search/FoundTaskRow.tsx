@@ -10,6 +10,7 @@ import { useTheme } from '../../theme/useTheme';
 import { clientBesideTitle } from '../../helpers/words/clientBesideTitle';
 import { typeLabels } from '../../helpers/words/taskTypes';
 import TaskBadge from '../door/TaskBadge';
+import { useSilence } from '../tasks/useSilence';
 import { AppText, PressArea } from '../ui';
 import { describeTiming } from './foundWords';
 
@@ -44,6 +45,7 @@ export default function FoundTaskRow({
   const driverName = useAppSelector(
     state => selectMembersById(state)[task.driverId ?? '']?.name
   );
+  const silence = useSilence(task);
   const { title, type, address, clientPhone, reference } = task;
   const { day, time, due, late } = describeTiming(
     task,
@@ -92,6 +94,11 @@ export default function FoundTaskRow({
         <AppText variant="detail" tabular>
           {inLine(day, due, driverName)}
         </AppText>
+        {!!silence && (
+          <AppText variant="detail" tone="trouble">
+            {silence}
+          </AppText>
+        )}
       </View>
     </PressArea>
   );

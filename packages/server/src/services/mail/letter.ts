@@ -1,6 +1,6 @@
 // Lays a mail out twice, as plain text and as a page in the product's colours.
 /* eslint-disable words/untranslated -- Markup reads as words. */
-import { inLocale, t, type Locale } from '@vanward/shared';
+import { inLocale, labelled, t, type Locale } from '@vanward/shared';
 import escapeHtml from 'escape-html';
 import sharp from 'sharp';
 import { BRAND } from '../brand';
@@ -67,12 +67,14 @@ ${optOut ? `<a href="${escapeHtml(optOut.pageUrl)}" style="display:inline-block;
 
 export function composeMail(letter: Letter): Mail {
   const { to, subject, paragraphs, code, action, footnote, optOut } = letter;
+  const link = (label: string, url: string) =>
+    `${inLocale(letter.locale, () => labelled(label)).trimEnd()}\n${url}`;
   const parts = [
     ...paragraphs,
     code,
-    `${action.label}:\n${action.url}`,
+    link(action.label, action.url),
     footnote,
-    optOut && `${optOutLabel(letter.locale)}:\n${optOut.pageUrl}`,
+    optOut && link(optOutLabel(letter.locale), optOut.pageUrl),
   ];
   return {
     to,

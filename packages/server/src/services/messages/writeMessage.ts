@@ -6,6 +6,7 @@ import {
   formatTime,
   inLocale,
   isNotReached,
+  labelled,
   secondsPastDue,
   slotOf,
   slotValues,
@@ -143,7 +144,7 @@ export const writeMessage: MailWriter = async (context, mail) => {
       footnote: phone
         ? t('Questions? Call {firm} on {phone}.', { firm, phone })
         : t('The link stops working two days after the visit.'),
-      sms: withPlainMarks(`${firm}: ${text}\n${details}`),
+      sms: withPlainMarks(`${labelled(firm, text)}\n${details}`),
     };
   });
 };

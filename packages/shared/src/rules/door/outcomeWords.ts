@@ -8,6 +8,7 @@ import {
   type ShortReason,
   type Skippable,
 } from '../../api/work/outcomes';
+import { labelled } from '../../i18n/lists';
 import { t } from '../../i18n/translate';
 import { formatMoney } from '../../money';
 import { formatCount, formatExact } from '../../i18n/numbers';
@@ -71,7 +72,7 @@ function describeValue(value: Answer['value']) {
 }
 
 const describeAnswer = ({ label, value }: Answer) =>
-  `${label.replace(/\s?[:?]$/, '')}: ${describeValue(value)}`;
+  labelled(label.replace(/\s?[:?]$/, ''), describeValue(value));
 
 /** Each kind of fact with its lines, of which there may be none. */
 export function describeOutcome(outcome: Outcome, currency: string) {

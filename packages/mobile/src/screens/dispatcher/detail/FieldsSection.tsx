@@ -3,7 +3,6 @@ import {
   checklistOf,
   formatAmount,
   formatDateTime,
-  NO_DATA,
   t,
   type Task,
 } from '@vanward/shared';
@@ -20,8 +19,8 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
   const { timezone, loadUnit, weightUnit, checklists } = useOrganisation();
   const checklist = checklistOf(task, checklists);
   const { weight, skills, readyAt } = task;
-  const fields: (false | null | undefined | [string, string | null])[] = [
-    [t('Load'), task.load > 0 ? formatAmount(task.load, loadUnit) : null],
+  const fields: (false | null | undefined | [string, string])[] = [
+    task.load > 0 && [t('Load'), formatAmount(task.load, loadUnit)],
     weight > 0 && [t('Weight'), formatAmount(weight, weightUnit)],
     skills.length > 0 && [t('Skills needed'), skills.join(', ')],
     task.priority === 'urgent' && [t('Priority'), t('Urgent')],
@@ -43,7 +42,7 @@ export default function FieldsSection({ task }: FieldsSectionProps) {
         {fields
           .filter(field => !!field)
           .map(([title, value], index) => (
-            <ListRow key={index} title={title} value={value ?? NO_DATA} />
+            <ListRow key={index} title={title} value={value} />
           ))}
       </Card>
     </ScreenSection>

@@ -11,6 +11,7 @@ import { explainFlag } from '../../../components/tasks/flagFacts';
 import { nextTryWords } from '../../../components/tasks/nextTryWords';
 import { useTaskActions } from '../../../components/tasks/taskActions';
 import { describeFlag } from '../../../components/tasks/taskWords';
+import { useSilence } from '../../../components/tasks/useSilence';
 import { Banner } from '../../../components/ui';
 import { useOrganisation } from '../../../hooks/useMembership';
 
@@ -66,6 +67,7 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
     onPress: () => openTask(taskId),
   });
   const { currency } = useOrganisation();
+  const silence = useSilence(task);
   const words = nextTryWords(task);
   const retry =
     words && !retriedAsId && !offline
@@ -82,6 +84,15 @@ export default function TaskNotices({ task }: TaskNoticesProps) {
 
   return (
     <>
+      {!!silence && (
+        <Banner
+          tone="progress"
+          message={silence}
+          detail={t(
+            'The driver may be further on. Whatever they have done shows here once their phone is back.'
+          )}
+        />
+      )}
       {task.flags.map(flag => (
         <Banner
           key={flag}

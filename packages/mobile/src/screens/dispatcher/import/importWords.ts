@@ -1,5 +1,6 @@
 // What an import did or will do, in words.
 import {
+  labelled,
   t,
   type ImportOutcome,
   type ImportRow,
@@ -53,7 +54,7 @@ export function daysWords(days: ImportSummary['days'], today: string) {
             count: updated,
           })
       );
-      return `${formatDay(date, today)}: ${counts}`;
+      return labelled(formatDay(date, today), counts);
     });
   const rest =
     days.length > MAX_DAYS_NAMED &&

@@ -71,7 +71,7 @@ export default function LoadUnitsSheet({ onClose }: LoadUnitsSheetProps) {
             asksSingular
               ? undefined
               : {
-                  label: t('Correct', { context: 'verb' }),
+                  label: t('Edit'),
                   onPress: () => setCorrecting(true),
                 }
           }

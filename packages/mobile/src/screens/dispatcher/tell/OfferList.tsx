@@ -24,7 +24,7 @@ const groupTitles = (): Record<SlotOffer['standing'], string> => ({
   to_tell: t('To tell'),
   bounced: t('Bounced'),
   no_time: t('No time to give'),
-  no_contact: t('No way to reach them'),
+  no_contact: t('Cannot be sent a message'),
   opted_out: t('Opted out'),
   told: t('Told', { context: 'clients' }),
 });

@@ -3,6 +3,7 @@ import {
   dateIn,
   formatDateTime,
   formatTime,
+  labelled,
   stepLabels,
   t,
   type Instant,
@@ -32,7 +33,7 @@ function titleOf(entry: WorkEntry) {
   if (entry.kind === 'reload') return t('Reload');
   if (entry.kind === 'van-load') return t('What is in the van');
   if (entry.kind === 'step')
-    return `${stepLabels()[entry.action.type]}: ${entry.taskTitle}`;
+    return labelled(stepLabels()[entry.action.type], entry.taskTitle);
   if (entry.kind === 'photo-removal')
     return t('Photo removed: {task}', { task: entry.taskTitle });
   return entry.kind === 'photo'

@@ -5,6 +5,7 @@ import {
   clientColumnLabels,
   clientFieldsSchema,
   describeWeekHours,
+  labelled,
   t,
   type ClientFields,
   type ClientSheetRow,
@@ -114,7 +115,7 @@ export function showClientRow(
   for (const { path, message } of someFieldsSchema.safeParse(fields).error
     ?.issues ?? []) {
     const name = path[0] as keyof typeof COLUMNS;
-    problems.push(`${labelOf(name)}: ${message}.`);
+    problems.push(labelled(labelOf(name), `${message}.`));
     delete fields[name];
   }
   const changes = keysOf(COLUMNS)

@@ -2,6 +2,7 @@
 import {
   describeWeekHours,
   formatDuration,
+  labelled,
   learningApi,
   t,
   TASK_TYPES,
@@ -150,7 +151,10 @@ export default function ClientFacts({ client, children }: ClientFactsProps) {
               <ListRow
                 key={type}
                 leading={tile(Timer)}
-                title={`${typeLabels()[type]}: ${formatDuration(durations[type].durationMin * 60)}`}
+                title={labelled(
+                  typeLabels()[type],
+                  formatDuration(durations[type].durationMin * 60)
+                )}
                 detail={describeDurationSource(durations[type])}
               />
             )

@@ -1,5 +1,5 @@
 // What importing a sheet of clients would do, row by row.
-import { formatCount, t, type ClientSheetRow } from '@vanward/shared';
+import { formatCount, labelled, t, type ClientSheetRow } from '@vanward/shared';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { FailureBanner } from '../../../../components/forms';
@@ -33,7 +33,7 @@ const PAGE_SIZE = 50;
 
 const describeChanges = ({ changes }: ClientSheetRow) =>
   changes.map(({ label, from, to }) =>
-    from ? `${label}: ${from} → ${to}` : `${label}: ${to}`
+    labelled(label, from ? `${from} → ${to}` : to)
   );
 
 export default function ClientRowsStep({

@@ -13,6 +13,7 @@ import {
   idSchema,
   importFieldLabels,
   instantSchema,
+  labelled,
   NO_DATA,
   t,
   totalQuantity,
@@ -139,10 +140,10 @@ function describeChange(field: string, change: Change, timezone: string) {
     FORMATS[field]?.(value as never) ??
     formatValue(value, at => formatInstant(at, timezone));
   const [from, to] = [format(change.from), format(change.to)];
-  if (from === NO_DATA) return `${label}: ${to}`;
+  if (from === NO_DATA) return labelled(label, to);
   if (to === NO_DATA)
     return t('{field} removed: {value}', { field: label, value: from });
-  return `${label}: ${from} → ${to}`;
+  return labelled(label, `${from} → ${to}`);
 }
 
 const keepsClockTime = ({ from, to }: Change, timezone: string) =>

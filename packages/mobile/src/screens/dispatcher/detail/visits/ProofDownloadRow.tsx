@@ -1,5 +1,5 @@
 // Downloads one visit's proof as a PDF.
-import { exportApi, type Visit } from '@vanward/shared';
+import { exportApi, t, type Visit } from '@vanward/shared';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import { ListRow } from '../../../../components/ui';
 import { useDownload } from '../../../../hooks/server/useDownload';
@@ -12,7 +12,7 @@ interface ProofDownloadRowProps {
 }
 
 const proofFileName = ({ reference, title, date }: Visit) =>
-  `proof-${(reference ?? title).replaceAll(/[^\p{L}\p{N}]+/gu, '-')}-${date}.pdf`;
+  `${t('proof', { context: 'in a file name' })}-${(reference ?? title).replaceAll(/[^\p{L}\p{N}]+/gu, '-')}-${date}.pdf`;
 
 export default function ProofDownloadRow({
   taskId,

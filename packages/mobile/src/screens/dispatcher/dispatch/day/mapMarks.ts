@@ -1,6 +1,6 @@
 // The pins, lines and vans that the map draws for the shown groups.
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Route } from '@vanward/shared';
+import { labelled, type Route } from '@vanward/shared';
 import {
   describePresence,
   isAbsent,
@@ -49,7 +49,7 @@ export const vansOf = (groups: readonly Group[], nowMs: number) =>
       lng: position.lng,
       colour: colourOf(group),
       initials: initials(driver.name),
-      title: `${driver.name}: ${describePresence(presence, nowMs)}`,
+      title: labelled(driver.name, describePresence(presence, nowMs)),
       stale: isAbsent(presence),
     };
   });

@@ -1,6 +1,8 @@
 // Leads a new organisation to its first optimised route.
 import { useNavigation } from '@react-navigation/native';
 import {
+  analyticsApi,
+  dateIn,
   DAY_MS,
   OPTIMISE_MAX_TASKS,
   OPTIMISE_MIN_TASKS,
@@ -14,6 +16,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ScreenSection from '../../../../components/layout/ScreenSection';
 import { AppIcon, Card, ListRow } from '../../../../components/ui';
+import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useMember, useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { space } from '../../../../theme/tokens';
@@ -47,7 +50,7 @@ export default function FirstSteps({
   nowMs,
 }: FirstStepsProps) {
   const navigation = useNavigation<DispatcherNavigation>();
-  const { createdAt } = useOrganisation();
+  const { createdAt, timezone } = useOrganisation();
   const routes = groups.filter(group => group.driver);
   const settledIn =
     routes.length > 0 && nowMs - toMillis(createdAt) > NEW_FOR_MS;
@@ -61,7 +64,18 @@ export default function FirstSteps({
     tasks.some(task => task.state === 'completed');
   const isAdmin = useMember().role === 'admin';
   const [inviting, setInviting] = useState(false);
-  if (settledIn || underWay) return null;
+  const soFar = {
+    from: dateIn(createdAt, timezone),
+    to: dateIn(nowMs, timezone),
+  };
+  const mayHaveWorked =
+    !settledIn && !underWay && routes.length > 0 && date !== soFar.from;
+  const worked = useApiQuery(
+    analyticsApi.totals,
+    mayHaveWorked ? { query: soFar } : null
+  ).data?.totals;
+  if (settledIn || underWay || (mayHaveWorked && worked?.visits !== 0))
+    return null;
 
   const setUp: Step[] = [
     {

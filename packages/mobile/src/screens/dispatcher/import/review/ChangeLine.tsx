@@ -1,5 +1,5 @@
 // One thing that a row changes on its task, old and new.
-import { t, type ImportChange } from '@vanward/shared';
+import { labelled, t, type ImportChange } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/ui';
 
@@ -15,7 +15,7 @@ export default function ChangeLine({
     <View>
       <AppText variant="detail">
         <AppText variant="detail" weight={600}>
-          {label}:{' '}
+          {labelled(label)}
         </AppText>
         <AppText variant="detail" tone="neutral" style={!!from && styles.old}>
           {from ?? empty}

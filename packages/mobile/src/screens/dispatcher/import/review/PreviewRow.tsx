@@ -3,6 +3,7 @@ import {
   formatLoad,
   formatTime,
   formatWindow,
+  labelled,
   t,
   type ImportRow,
   type Organisation,
@@ -134,7 +135,7 @@ export default memo(function PreviewRow({
         {row.problems.map(({ column, message }, index) => (
           <AppText key={index} variant="detail" tone="progress">
             <AppText variant="detail" tone="progress" weight={600}>
-              {column}:{' '}
+              {labelled(column)}
             </AppText>
             {message}
           </AppText>

@@ -1,5 +1,5 @@
 // What the firm asks of its drivers at the door.
-import { t, TASK_TYPES, type Checklist } from '@vanward/shared';
+import { labelled, t, TASK_TYPES, type Checklist } from '@vanward/shared';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -26,7 +26,7 @@ export default function DoorSection() {
     const words =
       requirements[type] &&
       describeRequirements(requirements[type], checklists);
-    return words ? `${typeLabels()[type]}: ${words}` : [];
+    return words ? labelled(typeLabels()[type], words) : [];
   });
 
   return (
