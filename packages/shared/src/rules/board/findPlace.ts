@@ -18,6 +18,8 @@ const PLACES_TRIED = 8;
 const STOPS_TIMED = 15_000;
 /** Timing a shorter route takes as long. */
 const SHORTEST_TIMED = 15;
+/** A stop keeps its place unless its window would hold up the rest for longer than this. */
+const LONGEST_HOLD_UP_S = 30 * 60;
 
 /** Positions among the waiting stops. */
 export interface PlaceRange {
@@ -44,16 +46,36 @@ function withDeadline(pickup: Task, drop: Task, { drive }: Timetable): Task {
   return { ...pickup, windowEnd: toIso(toMillis(dropBy) - leadS * 1000) };
 }
 
+const timeStops = ({ time }: Timetable, stops: readonly RouteStop[]) =>
+  time(stops).steps.filter(step => step.kind !== 'break');
+
+/** Its usual place or, if it opens much later, behind the stops that can be done meanwhile. */
+function placeAfterWait(
+  timetable: Timetable,
+  waiting: readonly RouteStop[],
+  task: Task,
+  { usual, last }: PlaceRange
+) {
+  if (usual === last) return usual;
+  const opens = timesOf(task).windows[0]?.from ?? -Infinity;
+  const steps = timeStops(timetable, waiting);
+  if (opens <= steps[usual]!.start + LONGEST_HOLD_UP_S) return usual;
+  let index = usual;
+  while (index < last && steps[index]!.end <= opens) index++;
+  return index;
+}
+
 /** Those where the task is on time come first, by how little it holds up the next stop. */
 function rankPlaces(
   { date, driver }: RouteSituation,
-  { start, drive, time }: Timetable,
+  timetable: Timetable,
   waiting: readonly RouteStop[],
   task: Task,
   { first, last }: PlaceRange
 ) {
+  const { start, drive } = timetable;
   const { windows, service } = timesOf(task);
-  const steps = time(waiting).steps.filter(step => step.kind !== 'break');
+  const steps = timeStops(timetable, waiting);
   const earliest = secondsInto(date, start.earliestMs);
   const places = [];
   for (let index = first; index <= last; index++) {
@@ -103,10 +125,12 @@ function mostPunctualPlace(
     ]),
   });
 
-  let best = tryAt(range.usual);
+  let best = tryAt(placeAfterWait(timetable, waiting, task, range));
   if (best.timing.lateStops === 0) return best.index;
   const places = rankPlaces(situation, timetable, waiting, task, range);
-  for (const { index } of places.slice(0, PLACES_TRIED)) {
+  const others = places.slice(0, PLACES_TRIED).map(place => place.index);
+  if (best.index !== range.usual) others.push(range.usual);
+  for (const index of others) {
     const tried = tryAt(index);
     if (mostPunctualFirst(tried.timing, best.timing) < 0) best = tried;
     if (best.timing.lateStops === 0) break;

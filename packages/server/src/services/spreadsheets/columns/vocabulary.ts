@@ -145,7 +145,7 @@ const SPELLINGS = {
   locked: 'locked fixiert verrouillee fijada',
   vanward: 'vanward',
   first: '1',
-  second: '2 2nd second zweites deuxieme segunda segundo',
+  second: '2 2nd 2e second zweites deuxieme segunda segundo',
   third: '3 4 5',
   /** Words that change nothing. */
   filler:

@@ -119,6 +119,14 @@ test('a named place is kept however late it is, and a new window moves a stop on
   expect(orderOf(edit(board, 'b', between('08:00', '18:00')))).toBe('abc');
 });
 
+test('a stop that is put off until later does not keep the rest waiting', () => {
+  const long = { durationMin: 120 };
+  const board = boardWith({ ana: 'abc' }, { b: long, c: long });
+  const from = (time: string) =>
+    orderOf(edit(board, 'a', { windowStart: at(time) }));
+  expect(['08:20', '11:00', '14:00'].map(from)).toEqual(['abc', 'bac', 'bca']);
+});
+
 test('no waiting stop is put above one that is under way or finished', () => {
   const board = boardWith(
     { ana: 'abcx' },
