@@ -6,7 +6,10 @@ import { packFigures, packInts } from './packing';
 import { DAMAGED_INDEX } from './types';
 import type { RoadVehicle } from './vehicles';
 
-export const TICKS_PER_SECOND = 100;
+/** The bundler writes an enum's value in place, which makes dividing by it quick. */
+export const enum Ticks {
+  perSecond = 100,
+}
 /** The cost of a way that does not exist. Two of them still add up within 31 bits. */
 export const NO_WAY = 2 ** 30 - 1;
 

@@ -11,12 +11,14 @@ import { metresBetween } from '../../addresses/plane';
 import { buildRoadGraph } from '../graph/buildRoadGraph';
 import { readGraph, type RoadGraph } from '../graph/readGraph';
 import { listTiles } from '../graph/tiles';
-import { readIndexPart } from '../indexFiles';
+import { NO_WAY, readIndexPart } from '../indexFiles';
 import { buildRoadIndex } from '../indexing/buildRoadIndex';
 import { buildTurnGraph } from '../indexing/turnGraph';
 import { joinLines } from '../lines';
 import { intAt, metresOf, timeOf } from '../packing';
+import { HubChooser } from '../search/HubChooser';
 import { placeAt, type Place } from '../search/labels';
+import { Pacer } from '../search/Pacer';
 import { RoadIndex } from '../search/RoadIndex';
 import { SpotFinder } from '../search/spots';
 import { bestTrip, toSeconds, verticesOf } from '../search/trips';
@@ -184,6 +186,12 @@ describe.each([town, ...publicExtracts()].map(file => [basename(file), file]))(
     );
   }
 );
+
+test('a head start on its own lane gives a stop no way to one that is cut off', async () => {
+  const [up, down] = [Int32Array.of(-5, 40), Int32Array.of(5, NO_WAY)];
+  const chosen = await new HubChooser([1, 1], up, down).choose(new Pacer(2));
+  expect([chosen[1], chosen[2]]).toEqual([0, 1]);
+});
 
 test('an index of format 1 gives the same legs', async () => {
   const folder = join(scratch, 'format 1');

@@ -1,7 +1,7 @@
 // One vehicle's roads as the index sees them: each lane that it may drive is a vertex, and each allowed turn an arc.
 import type { RoadGraph } from '../graph/readGraph';
 import { ACCESS_BITS } from '../graph/records';
-import { TICKS_PER_SECOND } from '../indexFiles';
+import { Ticks } from '../indexFiles';
 import { IntStack } from '../IntStack';
 import type { RoadVehicle } from '../vehicles';
 import { Access, accessFor } from './access';
@@ -24,7 +24,7 @@ export interface TurnGraph {
   turns: Record<'tails' | 'heads' | 'costs' | 'times', Int32Array>;
 }
 
-const toTicks = (seconds: number) => Math.round(seconds * TICKS_PER_SECOND);
+const toTicks = (seconds: number) => Math.round(seconds * Ticks.perSecond);
 
 /** A road's vertices follow one another, and a lane's plain vertex comes before those with a trail. */
 function listVertices(

@@ -26,6 +26,9 @@ const LARGE_BLOCK = 500;
 const LEAST_SHARE = 0.25;
 const CELLS_BETWEEN_PAUSES = 20_000;
 
+/** No trip costs this much, and no head start brings a missing way below it. */
+const TOO_DEAR = NO_WAY >> 1;
+
 const sizeOf = ({ from, to }: Group) => to - from;
 
 /** Parts a group where two places share the fewest ancestors, leaving at least `share` of it on each side. */
@@ -172,7 +175,7 @@ export class HubChooser {
     const { up, down, count, chosen } = this;
     const topRow = Math.imul(top, count);
     const bottomRow = Math.imul(bottom, count);
-    let topLeft = NO_WAY | 0;
+    let topLeft = TOO_DEAR | 0;
     let topRight = topLeft;
     let bottomLeft = topLeft;
     let bottomRight = topLeft;

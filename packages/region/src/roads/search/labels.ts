@@ -5,15 +5,16 @@ import { NO_WAY, type ShapeArrays, type VehicleIndex } from '../indexFiles';
 import { intAt, metresOf, timeOf } from '../packing';
 import type { Spot } from './spots';
 
-/** A hub is known by its depth. */
-export interface Label {
-  costs: Int32Array;
-  /** For each hub, the last arc of its way. */
-  steps: Int32Array;
-  /** The numbers of `Way` for each hub that a best trip can lead over. Choosing among hubs reads none of them. */
-  ways: Int32Array;
-}
+/**
+ * The numbers of `Way` for each hub, which is known by its depth.
+ * They share one array because V8 checks every array that a loop uses anew on each turn.
+ */
+export type Label = Int32Array;
 export const enum Way {
+  cost,
+  /** Its last arc. */
+  step,
+  /** These two are known only where a best trip can lead over the hub. */
   time,
   metres,
   size,
@@ -42,36 +43,36 @@ const ARCS_CONSULTED = 3;
 /** Whether the hub is better reached from a higher one, so that no best trip leads over it. */
 function isOutdone(
   { firstArcs, arcDepths, arcCosts }: VehicleIndex,
-  costs: Int32Array,
+  label: Label,
   cost: number,
   oppositeList: number
 ) {
   const end = firstArcs[oppositeList + 1]!;
   const first = Math.max(firstArcs[oppositeList]!, end - ARCS_CONSULTED);
-  let signs = 0;
-  for (let arc = first; arc < end; arc++)
-    signs |= costs[arcDepths[arc]!]! + arcCosts[arc]! - cost;
-  return signs < 0;
+  for (let arc = end - 1; arc >= first; arc--)
+    if (label[arcDepths[arc]! * Way.size + Way.cost]! + arcCosts[arc]! < cost)
+      return true;
+  return false;
 }
 
 /** No processor can guess which arcs will be better, so a mask chooses in place of a branch. */
 function relax(
   { firstArcs, arcDepths, arcCosts }: VehicleIndex,
-  { costs, steps }: Label,
+  label: Label,
   hub: number,
   list: number
 ) {
-  const cost = costs[hub]!;
+  const cost = label[hub * Way.size + Way.cost]!;
   const first = firstArcs[list]!;
   const toStep = ((hub << Step.bits) - first) | 0;
   for (let arc = first, end = firstArcs[list + 1]!; arc < end; arc++) {
-    const higher = arcDepths[arc]!;
-    const known = costs[higher]!;
-    const step = steps[higher]!;
+    const higher = arcDepths[arc]! * Way.size;
+    const known = label[higher + Way.cost]!;
+    const step = label[higher + Way.step]!;
     const change = (cost + arcCosts[arc]! - known) | 0;
     const ifBetter = change >> 31;
-    costs[higher] = (known + (change & ifBetter)) | 0;
-    steps[higher] = step ^ ((step ^ (toStep + arc)) & ifBetter);
+    label[higher + Way.cost] = (known + (change & ifBetter)) | 0;
+    label[higher + Way.step] = step ^ ((step ^ (toStep + arc)) & ifBetter);
   }
 }
 
@@ -81,12 +82,11 @@ function climb(
   label: Label,
   direction: Direction
 ) {
-  const { costs, steps } = label;
-  for (let hub = ancestors.length - 1; hub >= 0; hub--) {
-    const cost = costs[hub]!;
+  for (let hub = (ancestors.length - 1) | 0; hub >= 0; hub--) {
+    const cost = label[hub * Way.size + Way.cost]!;
     const list = (ancestors[hub]! << 1) | direction;
-    if (cost === NO_WAY || isOutdone(roads, costs, cost, list ^ 1))
-      steps[hub] = Step.none;
+    if (cost === NO_WAY || isOutdone(roads, label, cost, list ^ 1))
+      label[hub * Way.size + Way.step] = Step.none;
     else relax(roads, label, hub, list);
   }
   measureWays(roads, ancestors, label, direction);
@@ -96,34 +96,34 @@ function climb(
 function measureWays(
   { firstArcs, arcFigures }: VehicleIndex,
   ancestors: Int32Array,
-  { steps, ways }: Label,
+  label: Label,
   direction: Direction
 ) {
-  for (let hub = ancestors.length - 1; hub >= 0; hub--) {
-    const step = steps[hub]!;
+  for (let way = (label.length - Way.size) | 0; way >= 0; way -= Way.size) {
+    const step = label[way + Way.step]!;
     if (step === Step.none) continue;
     const below = hubBelow(step);
     const first = firstArcs[(ancestors[below]! << 1) | direction]!;
     const arc = (first + step - (below << Step.bits)) | 0;
-    const way = hub * Way.size;
     const before = below * Way.size;
-    ways[way + Way.time] = ways[before + Way.time]! + timeOf(arcFigures, arc);
-    ways[way + Way.metres] =
-      ways[before + Way.metres]! + metresOf(arcFigures, arc);
+    label[way + Way.time] = label[before + Way.time]! + timeOf(arcFigures, arc);
+    label[way + Way.metres] =
+      label[before + Way.metres]! + metresOf(arcFigures, arc);
   }
 }
 
 function startAt(
-  { costs, steps, ways }: Label,
+  label: Label,
   hub: number,
   cost: number,
   time: number,
   metres: number
 ) {
-  costs[hub] = cost;
-  steps[hub] = Step.none;
-  ways[hub * Way.size + Way.time] = time;
-  ways[hub * Way.size + Way.metres] = metres;
+  const way = hub * Way.size;
+  label[way + Way.cost] = cost;
+  label[way + Way.step] = Step.none;
+  label[way + Way.time] = time;
+  label[way + Way.metres] = metres;
 }
 
 export function placeAt(
@@ -133,17 +133,11 @@ export function placeAt(
 ): Place {
   const { lanes, packedLaneCosts, packedLaneTimes, depths, parents } = roads;
   const count = depths[spot.vertices[0]!]! + 1;
-  const memory = new Int32Array(count * (1 + 2 * (2 + Way.size)));
-  let taken = 0;
-  const take = (perHub: number) =>
-    memory.subarray(taken, (taken += perHub * count));
-  const ancestors = take(1);
-  const takeLabel = (): Label => ({
-    costs: take(1).fill(NO_WAY),
-    steps: take(1),
-    ways: take(Way.size),
-  });
-  const [leaving, reaching] = [takeLabel(), takeLabel()];
+  const size = count * Way.size;
+  const memory = new Int32Array(2 * size + count).fill(NO_WAY);
+  const leaving = memory.subarray(0, size);
+  const reaching = memory.subarray(size, 2 * size);
+  const ancestors = memory.subarray(2 * size);
   for (let depth = count - 1, vertex = spot.vertices[0]!; depth >= 0; depth--) {
     ancestors[depth] = vertex;
     vertex = parents[vertex]!;

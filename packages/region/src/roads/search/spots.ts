@@ -147,7 +147,14 @@ export class SpotFinder {
 }
 
 /** The indexes of the spots that exist, in the order of the hierarchy's tree, which keeps neighbours together. */
-export const inTreeOrder = (spots: (Spot | undefined)[]) =>
-  [...spots.keys()]
-    .filter(index => spots[index])
-    .sort((a, b) => spots[a]!.vertices[0]! - spots[b]!.vertices[0]!);
+export function inTreeOrder(spots: (Spot | undefined)[]) {
+  // Sorting numbers is far quicker than comparing spots, so each index rides below its vertex.
+  const keys: number[] = [];
+  spots.forEach((spot, index) => {
+    if (spot) keys.push(spot.vertices[0]! * spots.length + index);
+  });
+  return Array.from(
+    Float64Array.from(keys).sort(),
+    key => (key % spots.length) | 0
+  );
+}

@@ -30,19 +30,14 @@ class LabelsByHub {
     this.waysDown = new Int32Array(2 * height * this.count);
   }
 
-  add(
-    {
-      leaving: { costs: costsUp },
-      reaching: { costs: costsDown, ways },
-    }: Place,
-    index: number
-  ) {
+  add({ leaving, reaching }: Place, index: number) {
     const { up, down, waysDown, count } = this;
-    for (let hub = 0, at = index; hub < costsUp.length; hub++, at += count) {
-      up[at] = costsUp[hub]!;
-      down[at] = costsDown[hub]!;
-      waysDown[at << 1] = ways[hub * Way.size + Way.time]!;
-      waysDown[(at << 1) | 1] = ways[hub * Way.size + Way.metres]!;
+    const end = leaving.length | 0;
+    for (let way = 0, at = index; way < end; way += Way.size, at += count) {
+      up[at] = leaving[way + Way.cost]!;
+      down[at] = reaching[way + Way.cost]!;
+      waysDown[at << 1] = reaching[way + Way.time]!;
+      waysDown[(at << 1) | 1] = reaching[way + Way.metres]!;
     }
   }
 }
@@ -66,7 +61,7 @@ function fillRow(
   }: Sheet,
   source: number
 ) {
-  const waysUp = places[source]!.leaving.ways;
+  const waysUp = places[source]!.leaving;
   const count = rows.length | 0;
   const firstChosen = Math.imul(source, count);
   const firstCell = Math.imul(rows[source]!, size);

@@ -1,6 +1,6 @@
 // One trip: its hub, and the lanes that lead there and on.
 import { findArc, LEAVING, REACHING } from '../arcs';
-import { NO_WAY, TICKS_PER_SECOND, type VehicleIndex } from '../indexFiles';
+import { NO_WAY, Ticks, type VehicleIndex } from '../indexFiles';
 import { intAt, metresOf, timeOf } from '../packing';
 import {
   hubBelow,
@@ -11,7 +11,7 @@ import {
 } from './labels';
 
 export const toSeconds = (ticks: number) =>
-  ((ticks + TICKS_PER_SECOND / 2) / TICKS_PER_SECOND) | 0;
+  (((ticks + Ticks.perSecond / 2) | 0) / Ticks.perSecond) | 0;
 
 /** Of equal hubs the highest wins, as in a table, so that a leg is the very trip that the table gave. */
 export function bestTrip(roads: VehicleIndex, from: Place, to: Place) {
@@ -19,9 +19,9 @@ export function bestTrip(roads: VehicleIndex, from: Place, to: Place) {
   const [{ leaving, ancestors }, { reaching }] = [from, to];
   let best = { cost: NO_WAY, hub: 0, loop: -1 };
   for (let hub = 0, end = sharedAncestors(from, to); hub < end; hub++) {
-    const down = reaching.costs[hub]!;
+    const down = reaching[hub * Way.size + Way.cost]!;
     if (down === NO_WAY) continue;
-    let cost = leaving.costs[hub]! + down;
+    let cost = leaving[hub * Way.size + Way.cost]! + down;
     let loop = -1;
     // Only a spot further back in the same lane seems to cost less than nothing. The way there is round the block.
     if (cost < 0) {
@@ -33,8 +33,7 @@ export function bestTrip(roads: VehicleIndex, from: Place, to: Place) {
   const { cost, hub, loop } = best;
   if (cost === NO_WAY) return undefined;
   const total = (figure: Way) =>
-    leaving.ways[hub * Way.size + figure]! +
-    reaching.ways[hub * Way.size + figure]!;
+    leaving[hub * Way.size + figure]! + reaching[hub * Way.size + figure]!;
   return {
     cost,
     hub,
@@ -45,9 +44,13 @@ export function bestTrip(roads: VehicleIndex, from: Place, to: Place) {
 }
 
 /** From a hub down to the spot's own lane. */
-function descent({ steps }: Label, ancestors: Int32Array, from: number) {
+function descent(label: Label, ancestors: Int32Array, from: number) {
   const vertices = [];
-  for (let hub = from; hub >= 0; hub = hubBelow(steps[hub]!))
+  for (
+    let hub = from;
+    hub >= 0;
+    hub = hubBelow(label[hub * Way.size + Way.step]!)
+  )
     vertices.push(ancestors[hub]!);
   return vertices;
 }

@@ -1,5 +1,5 @@
 // Nested dissection by inertial flow (Schild and Sommer): halves a network again and again, each time
-// across the fewest links that part its two ends in one of four directions.
+// across few links that part its two ends in one of four directions.
 import { Cutter } from './Cutter';
 
 export interface Skeleton {
@@ -15,8 +15,9 @@ const DIRECTIONS = [
   [1, 1],
   [1, -1],
 ] as const;
-/** The share of a cell's nodes that is held at each end, and so the least that either part gets. */
-const END_SHARE = 0.25;
+/** The share of a cell's nodes that is held at each end, and so the least that either part gets. A small cell tries only the last. */
+const END_SHARES = [0.42, 0.25];
+const SMALL_CELL = 200;
 /** Sorting numbers is far quicker than comparing nodes, so a node's number rides below its position. */
 const NODE_RANGE = 2 ** 24;
 const POSITION_STEP = 10;
@@ -54,17 +55,35 @@ export function dissect(skeleton: Skeleton, onCut: (links: number[]) => void) {
     return near;
   }
 
+  /** Marks the near side of the cut that has the fewest links for each pair of nodes that it parts. */
+  function chooseCut(from: number, to: number) {
+    const count = to - from;
+    let least = Infinity;
+    for (const share of END_SHARES.slice(count > SMALL_CELL ? 0 : -1)) {
+      for (const row of rows) {
+        const enough = Math.min(Math.ceil(least * (count / 2) ** 2), 2 ** 30);
+        const size = cutter.cut(
+          row,
+          from,
+          to,
+          Math.ceil(count * share),
+          enough
+        );
+        if (size >= enough) continue;
+        let near = 0;
+        for (let at = from; at < to; at++) if (cutter.isNear(row[at]!)) near++;
+        const linksPerPair = size / (near * (count - near));
+        if (linksPerPair >= least) continue;
+        least = linksPerPair;
+        for (let at = from; at < to; at++)
+          isNear[row[at]!] = cutter.isNear(row[at]!) ? 1 : 0;
+      }
+    }
+  }
+
   function halve(from: number, to: number) {
     if (to - from < 2) return;
-    const held = Math.ceil((to - from) * END_SHARE);
-    let fewest = 2 ** 30;
-    for (const row of rows) {
-      const size = cutter.cut(row, from, to, held, fewest);
-      if (size >= fewest) continue;
-      fewest = size;
-      for (let at = from; at < to; at++)
-        isNear[row[at]!] = cutter.isNear(row[at]!) ? 1 : 0;
-    }
+    chooseCut(from, to);
     let middle = from;
     for (const row of rows) middle = part(row, from, to);
     const links: number[] = [];
