@@ -6,18 +6,22 @@ import { intAt, metresOf, timeOf } from '../packing';
 import type { Spot } from './spots';
 
 /**
- * The numbers of `Way` for each hub, which is known by its depth.
+ * The cost of the way to each hub, which is known by its depth, and then such a list for each number of `Way`.
  * They share one array because V8 checks every array that a loop uses anew on each turn.
  */
 export type Label = Int32Array;
 export const enum Way {
-  cost,
   /** Its last arc. */
-  step,
+  step = 1,
   /** These two are known only where a best trip can lead over the hub. */
   time,
   metres,
   size,
+}
+
+/** Where that list begins. */
+export function listOf(label: Label, number: Way) {
+  return Math.imul(label.length / Way.size, number);
 }
 
 export interface Place {
@@ -50,8 +54,7 @@ function isOutdone(
   const end = firstArcs[oppositeList + 1]!;
   const first = Math.max(firstArcs[oppositeList]!, end - ARCS_CONSULTED);
   for (let arc = end - 1; arc >= first; arc--)
-    if (label[arcDepths[arc]! * Way.size + Way.cost]! + arcCosts[arc]! < cost)
-      return true;
+    if (label[arcDepths[arc]!]! + arcCosts[arc]! < cost) return true;
   return false;
 }
 
@@ -62,17 +65,18 @@ function relax(
   hub: number,
   list: number
 ) {
-  const cost = label[hub * Way.size + Way.cost]!;
+  const cost = label[hub]!;
   const first = firstArcs[list]!;
+  const steps = listOf(label, Way.step);
   const toStep = ((hub << Step.bits) - first) | 0;
   for (let arc = first, end = firstArcs[list + 1]!; arc < end; arc++) {
-    const higher = arcDepths[arc]! * Way.size;
-    const known = label[higher + Way.cost]!;
-    const step = label[higher + Way.step]!;
+    const higher = arcDepths[arc]!;
+    const known = label[higher]!;
+    const step = label[(steps + higher) | 0]!;
     const change = (cost + arcCosts[arc]! - known) | 0;
     const ifBetter = change >> 31;
-    label[higher + Way.cost] = (known + (change & ifBetter)) | 0;
-    label[higher + Way.step] = step ^ ((step ^ (toStep + arc)) & ifBetter);
+    label[higher] = (known + (change & ifBetter)) | 0;
+    label[(steps + higher) | 0] = step ^ ((step ^ (toStep + arc)) & ifBetter);
   }
 }
 
@@ -82,11 +86,12 @@ function climb(
   label: Label,
   direction: Direction
 ) {
+  const steps = listOf(label, Way.step);
   for (let hub = (ancestors.length - 1) | 0; hub >= 0; hub--) {
-    const cost = label[hub * Way.size + Way.cost]!;
+    const cost = label[hub]!;
     const list = (ancestors[hub]! << 1) | direction;
     if (cost === NO_WAY || isOutdone(roads, label, cost, list ^ 1))
-      label[hub * Way.size + Way.step] = Step.none;
+      label[steps + hub] = Step.none;
     else relax(roads, label, hub, list);
   }
   measureWays(roads, ancestors, label, direction);
@@ -99,16 +104,17 @@ function measureWays(
   label: Label,
   direction: Direction
 ) {
-  for (let way = (label.length - Way.size) | 0; way >= 0; way -= Way.size) {
-    const step = label[way + Way.step]!;
+  const steps = listOf(label, Way.step);
+  const times = listOf(label, Way.time);
+  const metres = listOf(label, Way.metres);
+  for (let hub = (ancestors.length - 1) | 0; hub >= 0; hub--) {
+    const step = label[steps + hub]!;
     if (step === Step.none) continue;
     const below = hubBelow(step);
     const first = firstArcs[(ancestors[below]! << 1) | direction]!;
     const arc = (first + step - (below << Step.bits)) | 0;
-    const before = below * Way.size;
-    label[way + Way.time] = label[before + Way.time]! + timeOf(arcFigures, arc);
-    label[way + Way.metres] =
-      label[before + Way.metres]! + metresOf(arcFigures, arc);
+    label[times + hub] = label[times + below]! + timeOf(arcFigures, arc);
+    label[metres + hub] = label[metres + below]! + metresOf(arcFigures, arc);
   }
 }
 
@@ -119,11 +125,10 @@ function startAt(
   time: number,
   metres: number
 ) {
-  const way = hub * Way.size;
-  label[way + Way.cost] = cost;
-  label[way + Way.step] = Step.none;
-  label[way + Way.time] = time;
-  label[way + Way.metres] = metres;
+  label[hub] = cost;
+  label[listOf(label, Way.step) + hub] = Step.none;
+  label[listOf(label, Way.time) + hub] = time;
+  label[listOf(label, Way.metres) + hub] = metres;
 }
 
 export function placeAt(
@@ -164,7 +169,8 @@ export function sharedAncestors(
   { ancestors: ours }: Place,
   { ancestors: theirs }: Place
 ) {
-  let [least, most] = [0, Math.min(ours.length, theirs.length)];
+  let least = 0;
+  let most = Math.min(ours.length, theirs.length) | 0;
   while (least < most) {
     const depth = (least + most) >> 1;
     if (ours[depth] === theirs[depth]) least = depth + 1;

@@ -4,6 +4,7 @@ import { NO_WAY, Ticks, type VehicleIndex } from '../indexFiles';
 import { intAt, metresOf, timeOf } from '../packing';
 import {
   hubBelow,
+  listOf,
   sharedAncestors,
   Way,
   type Label,
@@ -13,44 +14,48 @@ import {
 export const toSeconds = (ticks: number) =>
   (((ticks + Ticks.perSecond / 2) | 0) / Ticks.perSecond) | 0;
 
+const totalOver = (hub: number, up: Label, down: Label, figure: Way) =>
+  up[listOf(up, figure) + hub]! + down[listOf(down, figure) + hub]!;
+
 /** Of equal hubs the highest wins, as in a table, so that a leg is the very trip that the table gave. */
 export function bestTrip(roads: VehicleIndex, from: Place, to: Place) {
   const { arcCosts, arcFigures } = roads;
-  const [{ leaving, ancestors }, { reaching }] = [from, to];
-  let best = { cost: NO_WAY, hub: 0, loop: -1 };
-  for (let hub = 0, end = sharedAncestors(from, to); hub < end; hub++) {
-    const down = reaching[hub * Way.size + Way.cost]!;
-    if (down === NO_WAY) continue;
-    let cost = leaving[hub * Way.size + Way.cost]! + down;
-    let loop = -1;
+  const { leaving, ancestors } = from;
+  const { reaching } = to;
+  let cost = NO_WAY | 0;
+  let hub = -1;
+  let loop = -1;
+  for (let depth = 0, end = sharedAncestors(from, to); depth < end; depth++) {
+    const sum = (leaving[depth]! + reaching[depth]!) | 0;
+    if (sum >= cost || reaching[depth] === NO_WAY) continue;
     // Only a spot further back in the same lane seems to cost less than nothing. The way there is round the block.
-    if (cost < 0) {
-      loop = findArc(roads, ancestors[hub]!, LEAVING, hub);
-      cost = loop < 0 ? NO_WAY : cost + arcCosts[loop]!;
-    }
-    if (cost < best.cost) best = { cost, hub, loop };
+    const round =
+      sum < 0 ? findArc(roads, ancestors[depth]!, LEAVING, depth) : -1;
+    const whole = round < 0 ? sum : sum + arcCosts[round]!;
+    if (whole < 0 || whole >= cost) continue;
+    cost = whole;
+    hub = depth;
+    loop = round;
   }
-  const { cost, hub, loop } = best;
-  if (cost === NO_WAY) return undefined;
-  const total = (figure: Way) =>
-    leaving[hub * Way.size + figure]! + reaching[hub * Way.size + figure]!;
+  if (hub < 0) return undefined;
   return {
     cost,
     hub,
     loop,
-    time: total(Way.time) + (loop < 0 ? 0 : timeOf(arcFigures, loop)),
-    metres: total(Way.metres) + (loop < 0 ? 0 : metresOf(arcFigures, loop)),
+    time:
+      totalOver(hub, leaving, reaching, Way.time) +
+      (loop < 0 ? 0 : timeOf(arcFigures, loop)),
+    metres:
+      totalOver(hub, leaving, reaching, Way.metres) +
+      (loop < 0 ? 0 : metresOf(arcFigures, loop)),
   };
 }
 
 /** From a hub down to the spot's own lane. */
 function descent(label: Label, ancestors: Int32Array, from: number) {
+  const steps = listOf(label, Way.step);
   const vertices = [];
-  for (
-    let hub = from;
-    hub >= 0;
-    hub = hubBelow(label[hub * Way.size + Way.step]!)
-  )
+  for (let hub = from; hub >= 0; hub = hubBelow(label[steps + hub]!))
     vertices.push(ancestors[hub]!);
   return vertices;
 }
