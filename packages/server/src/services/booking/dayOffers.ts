@@ -12,9 +12,8 @@ import {
   type Task,
 } from '@vanward/shared';
 import type { Interval } from '@vanward/shared/schedule';
-import { mapInSlices } from '../../slices';
 import type { DriverDay } from '../planning/driverDays';
-import { measureDetours, type Detours } from '../planning/offers/Detours';
+import { withDetours, type Detours } from '../planning/offers/Detours';
 import { gapsOf } from '../planning/offers/gaps';
 import {
   findOpenings,
@@ -126,8 +125,9 @@ export async function findDayOffers(
   );
   // The new window takes the place of a slot that the client was told.
   const untold = job.with(-1, { ...task, toldSlot: null });
-  const routes = await mapInSlices(
-    await measureDetours(roads, able, job, moment),
+  const routes = await withDetours(
+    roads,
+    { days: able, added: job, moment },
     detours => openRoute(detours, untold, moment)
   );
   const canSpare = roomForUnplanned(days, unplanned, moment);

@@ -1,5 +1,5 @@
 // The drives that it takes to put a few tasks anywhere in a route: the route's own legs, and the ways to and from those tasks.
-import type { RoadPoint, Trip, TripList } from '@vanward/region';
+import type { RoadPoint, Trip } from '@vanward/region';
 import {
   canReload,
   dateIn,
@@ -8,13 +8,17 @@ import {
   type Point,
   type Task,
 } from '@vanward/shared';
+import { mapInSlices } from '../../../slices';
 import { sumOf } from '../../learning/estimate';
-import type { Roads } from '../../roads/types';
+import type { MeasuredTrips, Roads } from '../../roads/types';
 import { lastFixOf, type DriverDay } from '../driverDays';
 import { atPace, figuresOf, pathOf } from '../measuring/measureDay';
 
 /** The place of a start or end that the driver does not have. */
 const NOWHERE = -1;
+
+/** While the first routes are worked on, the roads' thread measures the next. */
+const TRIPS_AT_ONCE = 1500;
 
 function hubAt(hubs: Point[], { lat, lng }: Point) {
   for (let hub = 0; hub < hubs.length; hub++)
@@ -99,18 +103,19 @@ export class Detours {
   readonly ahead: number[];
   /** The place of the last fix, for a driver who is on shift. */
   readonly fix: number;
+  readonly estimated: boolean;
   private readonly hubs: Point[];
   private readonly stride: number;
 
   constructor(
     layout: Layout,
-    private readonly trips: TripList,
-    private readonly firstTrip: number,
-    readonly estimated: boolean
+    private readonly trips: MeasuredTrips,
+    private readonly firstTrip: number
   ) {
     this.day = layout.day;
     this.ahead = layout.ahead;
     this.fix = layout.points.length - 1;
+    this.estimated = trips.estimated;
     this.hubs = layout.hubs;
     this.stride = tripsPerPlace(layout);
   }
@@ -159,32 +164,42 @@ export class Detours {
   }
 }
 
-/** One for each day, in their order. The roads are asked once for each kind of vehicle. */
-export async function measureDetours(
+/** Each batch has one kind of vehicle. */
+function inBatches(layouts: Layout[]) {
+  const batches: Layout[][] = [];
+  for (const layout of layouts) {
+    const { vehicle } = layout.day.driver;
+    const batch = batches.findLast(
+      ([first]) => first!.day.driver.vehicle === vehicle
+    );
+    if (batch && sumOf(batch, tripCount) < TRIPS_AT_ONCE) batch.push(layout);
+    else batches.push([layout]);
+  }
+  return batches;
+}
+
+/** Does the work for each day as its detours are measured, and gives the results in the days' order. */
+export async function withDetours<Result>(
   roads: Roads,
-  days: DriverDay[],
-  added: Task[],
-  { nowMs, timezone }: Moment
+  { days, added, moment }: { days: DriverDay[]; added: Task[]; moment: Moment },
+  work: (detours: Detours) => Result
 ) {
-  const today = dateIn(nowMs, timezone);
-  const found = new Map<DriverDay, Detours>();
-  const vehicles = new Set(days.map(day => day.driver.vehicle));
-  await Promise.all(
-    [...vehicles].map(async vehicle => {
-      const layouts = days
-        .filter(day => day.driver.vehicle === vehicle)
-        .map(day => layOut(day, added, today));
-      const { points, wanted } = listTrips(layouts, added);
-      const trips = await roads.trips(points, vehicle, wanted);
-      let first = 0;
-      for (const layout of layouts) {
-        found.set(
-          layout.day,
-          new Detours(layout, trips, first, trips.estimated)
-        );
-        first += tripCount(layout);
-      }
-    })
-  );
-  return days.map(day => found.get(day)!);
+  const today = dateIn(moment.nowMs, moment.timezone);
+  const results = new Map<DriverDay, Result>();
+  async function measure(batch: Layout[]) {
+    const { points, wanted } = listTrips(batch, added);
+    const trips = await roads.trips(
+      points,
+      batch[0]!.day.driver.vehicle,
+      wanted
+    );
+    let first = 0;
+    await mapInSlices(batch, layout => {
+      results.set(layout.day, work(new Detours(layout, trips, first)));
+      first += tripCount(layout);
+    });
+  }
+  const layouts = days.map(day => layOut(day, added, today));
+  await Promise.all(inBatches(layouts).map(measure));
+  return days.map(day => results.get(day)!);
 }

@@ -24,7 +24,7 @@ import { loadRoutes, showRoute } from '../../rows/routeRows';
 import { loadTasks, requireTask, showTask } from '../../rows/taskRows';
 import { idsOf, loadDriverDay, momentOf, type DriverDay } from '../driverDays';
 import { dayOn, loadPlannedBoard, routeDayOf } from '../plans/plannedBoard';
-import { measureDetours } from './Detours';
+import { withDetours } from './Detours';
 import { loadOtherHalves } from './otherHalves';
 import { placeIn, RoutePricer, type Place } from './RoutePricer';
 
@@ -131,10 +131,13 @@ export async function priceMove(
       })
     );
   }
-  const detours = onlyRow(
-    await measureDetours(context.roads, [day], moving, moment)
+  const route = onlyRow(
+    await withDetours(
+      context.roads,
+      { days: [day], added: moving, moment },
+      detours => new RoutePricer(detours, moment)
+    )
   );
-  const route = new RoutePricer(detours, moment);
   const moveTo = moverOf(loaded, moment);
   function priceAt(place?: Place) {
     const waiting = moveTo(place);
@@ -150,6 +153,6 @@ export async function priceMove(
   return {
     prices: prices.filter(price => price !== null),
     unplaced: priceAt(),
-    estimated: detours.estimated,
+    estimated: route.detours.estimated,
   };
 }

@@ -18,7 +18,6 @@ import {
 import type { ServerContext } from '../../../context';
 import type { Queryable } from '../../../db/database';
 import { inSnapshot } from '../../../db/snapshot';
-import { mapInSlices } from '../../../slices';
 import type { Actor } from '../../actor';
 import { conflict } from '../../errors';
 import { readOrganisation } from '../../rows/organisationRows';
@@ -33,7 +32,7 @@ import {
 } from '../driverDays';
 import { jobsIn, type Job } from '../solving/goods';
 import { bestPlace, LEAST_TIME, type Goal } from './bestPlace';
-import { measureDetours, type Detours } from './Detours';
+import { withDetours, type Detours } from './Detours';
 import { gapsOf } from './gaps';
 import { goodsElsewhere, gravityOf, obstacleOf, whyNobody } from './obstacles';
 import { leastHarmFirst } from './openings';
@@ -104,7 +103,8 @@ function offerFor(detours: Detours, enquiry: Enquiry) {
     },
   };
   const { overload, delayS } = placing;
-  return { offer, overload, delayS, cost: goal.cost(gaps, placing) };
+  const cost = goal.cost(gaps, placing);
+  return { offer, overload, delayS, cost, estimated: detours.estimated };
 }
 
 /** The task, together with its other half of that day. */
@@ -161,15 +161,14 @@ export async function rankDriversForTask(
     holderId: holder?.driver.id,
   };
 
-  const routes = await measureDetours(
+  const open = days
+    .filter(day => day.waiting.length <= MAX_PRICED_ROUTE_STOPS)
+    .map(day => (day === present ? withoutJob(day, job) : day));
+  const found = await withDetours(
     context.roads,
-    days
-      .filter(day => day.waiting.length <= MAX_PRICED_ROUTE_STOPS)
-      .map(day => (day === present ? withoutJob(day, job) : day)),
-    job,
-    moment
+    { days: open, added: job, moment },
+    detours => offerFor(detours, enquiry)
   );
-  const found = await mapInSlices(routes, route => offerFor(route, enquiry));
   const offers = found
     .sort(
       (a, b) =>
@@ -181,6 +180,6 @@ export async function rankDriversForTask(
   return {
     offers,
     nobody: inLocale(locale, () => whyNobody(offers)),
-    estimated: routes.some(({ estimated }) => estimated),
+    estimated: found.some(({ estimated }) => estimated),
   };
 }

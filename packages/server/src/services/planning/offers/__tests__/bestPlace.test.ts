@@ -21,7 +21,7 @@ import { measureRoute, measureTrips } from '../../../roads/measure';
 import { fromDepot, startOf } from '../../driverDays';
 import { assessDay, worsenedLimits } from '../../measuring/measureDay';
 import { bestPlace, LEAST_TIME } from '../bestPlace';
-import { measureDetours } from '../Detours';
+import { withDetours } from '../Detours';
 import { gapsOf } from '../gaps';
 import { findOpenings, isHarmless, stopsWith } from '../openings';
 import { RoutePricer } from '../RoutePricer';
@@ -159,8 +159,11 @@ test('a job gets a place that fits whenever there is one, at the price that the 
   let fitted = 0;
   for (let seed = 1; seed <= ROUTES; seed++) {
     const { day, job, moment } = randomRoute(seed);
-    const [detours] = await measureDetours(roads, [day], job, moment);
-    const route = new RoutePricer(detours, moment);
+    const [route] = await withDetours(
+      roads,
+      { days: [day], added: job, moment },
+      detours => new RoutePricer(detours, moment)
+    );
     const gaps = gapsOf(route, job);
     const promising = new Map(
       findOpenings(gaps).promising.map(opening => [
