@@ -52,9 +52,10 @@ function layOut(day: DriverDay, added: Task[], today: string) {
   ];
   const places = placesAlong(hubs, path);
   const points = hubs.concat(
-    path.filter((_, index): _ is Task => places[index]! >= hubs.length)
+    path.filter((_, index) => places[index]! >= hubs.length) as Point[]
   );
   const last = points.length - 1;
+  // Where each place's own leg leads. A hub needs none, and the last place has none.
   const onward = points.map((_, place) =>
     place < hubs.length ? place : Math.min(place + 1, last)
   );

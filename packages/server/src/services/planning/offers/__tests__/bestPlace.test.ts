@@ -17,6 +17,7 @@ import {
   sampleDriver,
   sampleTask,
 } from '../../../../../../shared/src/rules/__tests__/samples';
+import { straightTrip } from '../../../roads/estimates';
 import { measureRoute, measureTrips } from '../../../roads/measure';
 import { fromDepot, startOf } from '../../driverDays';
 import { assessDay, worsenedLimits } from '../../measuring/measureDay';
@@ -153,17 +154,22 @@ function everyPlace({ day, job, moment }) {
   });
 }
 
+async function pricerOf({ day, job, moment }) {
+  const [route] = await withDetours(
+    roads,
+    { days: [day], added: job, moment },
+    detours => new RoutePricer(detours, moment)
+  );
+  return route;
+}
+
 const nameOf = stops => stops.map(stop => stop.id ?? stop.kind).join();
 
 test('a job gets a place that fits whenever there is one, at the price that the measured route gives', async () => {
   let fitted = 0;
   for (let seed = 1; seed <= ROUTES; seed++) {
     const { day, job, moment } = randomRoute(seed);
-    const [route] = await withDetours(
-      roads,
-      { days: [day], added: job, moment },
-      detours => new RoutePricer(detours, moment)
-    );
+    const route = await pricerOf({ day, job, moment });
     const gaps = gapsOf(route, job);
     const promising = new Map(
       findOpenings(gaps).promising.map(opening => [
@@ -202,4 +208,41 @@ test('a job gets a place that fits whenever there is one, at the price that the 
   }
   expect(fitted / ROUTES).toBeGreaterThan(0.4);
   expect(fitted / ROUTES).toBeLessThan(0.9);
+});
+
+test('a detour is measured from where the driver is, and timed as the board will time it', async () => {
+  const fix = { lat: 52.07, lng: -0.95 };
+  const driveS = (from, to) =>
+    to ? straightTrip(from, to, 'car').durationS : 0;
+  let fromFix = 0;
+  for (let seed = 1; seed <= ROUTES / 3; seed++) {
+    const { day: usual, job, moment } = randomRoute(seed);
+    const driver = {
+      ...usual.driver,
+      onShift: true,
+      lastLat: fix.lat,
+      lastLng: fix.lng,
+      lastFixAt: toIso(moment.nowMs),
+    };
+    const day = { ...usual, driver, pace: 1 };
+    const gaps = gapsOf(await pricerOf({ day, job, moment }), job);
+    const { trial, opening } = bestPlace(gaps, LEAST_TIME);
+    const { waiting } = trial;
+    const after = await assessDay(roads, { ...day, waiting }, moment);
+    expect(trial.forecast, `Seed ${seed}`).toEqual(after.forecast);
+    expect(gaps.route.stepsOf(trial), `Seed ${seed}`).toEqual(after.steps);
+
+    const [next = driver.endPlace] = day.waiting;
+    const isUnderWay = day.tasks.some(task => task.state === 'en_route');
+    if (isUnderWay || job[1] || waiting[0] !== job[0] || waiting[1] === RELOAD)
+      continue;
+    const isDriven = day.tasks.length > 0;
+    expect(opening.addedS, `Seed ${seed}`).toBe(
+      driveS(fix, job[0]) +
+        driveS(job[0], next) -
+        (isDriven ? driveS(fix, next) : 0)
+    );
+    fromFix++;
+  }
+  expect(fromFix).toBeGreaterThan(5);
 });
