@@ -191,7 +191,11 @@ test('the board sees trouble coming and offers the remedy', async ({
     await page.getByRole('option', { name: /No contact for 2\d min/ }).click();
     const detail = page.getByRole('region', { name: 'Task detail' });
     await expect(detail).toContainText('The driver may be further on');
-    await page.keyboard.press('Escape');
+    await press(detail, 'Actions for Bread');
+    await page.getByRole('menuitem', { name: 'Cancel task' }).click();
+    await expect(page.getByText('may still go. Call them.')).toBeVisible();
+    await press(page, 'Keep');
+    await press(detail, 'Close');
     await expect(detail).toBeHidden();
   });
   await choose(page, 'Filter by state', 'Failed');

@@ -8,6 +8,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { useStore } from 'react-redux';
 import { useToday } from '../../hooks/useNow';
 import { useWorkDayFrom } from '../../hooks/server/useWorkDayFrom';
 import { useStableHandler } from '../../hooks/useStableHandler';
@@ -17,6 +18,8 @@ import { carryTo, versioned } from '../../store/board/changes';
 import { openBoard } from '../../store/board/openBoard';
 import { selectOffline } from '../../store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { serverNow } from '../../store/serverNow';
+import type { RootState } from '../../store/types';
 import { useConfirm, useToast } from '../ui';
 import { carryTarget } from './carryWords';
 import CopyRoutesSheet from './copying/CopyRoutesSheet';
@@ -36,6 +39,7 @@ import RetrySheet from './sheets/RetrySheet';
 import { TaskActionsContext, type TaskSheetName } from './taskActions';
 import { firstTitle, shortTitle } from './taskWords';
 import { useBoardChanges } from './useBoardChanges';
+import { describeSilence } from './useSilence';
 
 interface TaskActionsProviderProps {
   /** For a screen that shows a task's detail in a place of its own. */
@@ -66,6 +70,7 @@ export default function TaskActionsProvider({
 }: TaskActionsProviderProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const confirm = useConfirm();
   const toast = useToast();
   const { attempt, boardNow, change, withdrawUndo } = useBoardChanges();
@@ -126,6 +131,17 @@ export default function TaskActionsProvider({
         !toldSlot.undelivered &&
         toldSlot.date >= today
     );
+    const state = store.getState();
+    const warnings = [
+      tasks.some(task =>
+        describeSilence(state, task, today, serverNow(state))
+      ) && t('The driver is out of contact, and may still go. Call them.'),
+      told.length > 0 &&
+        t(
+          '{count, plural, one {# client was told a slot, and gets no message about this.} other {# clients were told a slot, and get no message about this.}}',
+          { count: told.length }
+        ),
+    ];
     const agreed = await confirm({
       title: t(
         '{count, plural, =1 {Cancel “{task}”?} other {Cancel # tasks?}}',
@@ -136,13 +152,7 @@ export default function TaskActionsProvider({
             'A cancelled task cannot be reopened. Its linked pickup or drop stays open until you cancel that too.'
           )
         : t('A cancelled task stays in the history, but cannot be reopened.'),
-      warning:
-        told.length > 0
-          ? t(
-              '{count, plural, one {# client was told a slot, and gets no message about this.} other {# clients were told a slot, and get no message about this.}}',
-              { count: told.length }
-            )
-          : null,
+      warning: warnings.filter(Boolean).join(' '),
       confirmLabel: t(
         '{count, plural, one {Cancel task} other {Cancel tasks}}',
         { count: tasks.length }

@@ -12,6 +12,9 @@ export interface Reading {
 }
 
 const MAX_WORDS = 16;
+/** Callers say these before a name, which is seldom stored with them or is spelt otherwise. */
+const TITLE =
+  /^(mrs?|ms|miss|dr|herr|frau|m|mme|mlle|monsieur|madame|sra?|senora?|ste?|sainte?)$/;
 
 const asWholeWords = (words: string[]): Reading => ({
   keys: words.map(wordKey),
@@ -50,6 +53,9 @@ export function readingsOf(query: string): Reading[] {
   if (words.length === 0) return [];
   const [phone = ''] = /\p{L}/u.test(query) ? [] : phonesIn(query);
   const joined = fold(query);
+  const untitled = words.filter(
+    (word, at) => at === words.length - 1 || !TITLE.test(word)
+  );
   return [
     asWholeWords([codeWordOf(query)]),
     ...asPhone(phone, 'end'),
@@ -57,5 +63,6 @@ export function readingsOf(query: string): Reading[] {
     asWordStarts(words),
     ...asPhone(phone, 'any'),
     ...(joined === words[0] ? [] : [asWordStarts([joined])]),
+    ...(untitled.length < words.length ? [asWordStarts(untitled)] : []),
   ];
 }

@@ -48,7 +48,7 @@ test('each detail finds it, in any spelling and from its first letters', async (
   });
   await firm.addTask();
   const label = labelCodeOf(task, parcelsOf(task)[1]);
-  const typed = `z|ZOE|zoe\u0308|obrien|o'brien|brien|müller|muller|mueller|mül ca|小明|12 grosse strasse|lodz|sw1a1aa|SW1A 1|ord-004321|ord004321|ORD 0043|#4321|012345678905|00123 45678|${label}`;
+  const typed = `z|ZOE|zoe\u0308|obrien|o'brien|brien|müller|muller|mueller|Mme Müller|Frau Dr. Müller|mül ca|小明|12 grosse strasse|lodz|sw1a1aa|SW1A 1|ord-004321|ord004321|ORD 0043|#4321|012345678905|00123 45678|${label}`;
   for (const q of typed.split('|'))
     expect.soft(await titles(admin, q), q).toEqual(['Cake']);
   for (const q of ['', '%', '_', '\\', "';--", 'cakes', 'cake parcel'])
