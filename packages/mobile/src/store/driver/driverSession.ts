@@ -72,10 +72,10 @@ export function createDriverSession(parts: SessionParts) {
   /** A loop that starts at once, and tries again whenever there is new hope of an answer. */
   function startRetryLoop(workNext: () => Promise<boolean>) {
     const loop = createRetryLoop(signal, workNext);
-    onChange(selectOffline, offline => offline || loop.runNow());
+    onChange(selectOffline, offline => offline || loop.startOver());
     onChange(selectForeground, foreground => foreground && loop.runNow());
     onEvent(sendingRequested, loop.runNow);
-    untilEnd(device.connectivity.subscribe(online => online && loop.runNow()));
+    untilEnd(device.connectivity.subscribe(online => online && loop.startOver()));
     loop.runNow();
     return loop;
   }

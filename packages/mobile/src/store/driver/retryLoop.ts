@@ -41,7 +41,13 @@ export function createRetryLoop(
     if (failures === 0) runNow();
   }
 
-  return { runNow, runUnlessFailing };
+  /** Tries now, and forgets the failures so far: a signal that has just come back often drops a first try. */
+  function startOver() {
+    failures = 0;
+    runNow();
+  }
+
+  return { runNow, runUnlessFailing, startOver };
 }
 
 /** Works on each item in turn. One that fails holds up no other, and the first failure is thrown at the end. */

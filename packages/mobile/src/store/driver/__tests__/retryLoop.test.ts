@@ -23,3 +23,17 @@ test('a failing loop slows to a try a minute, runs sooner only when told to run 
   await vi.advanceTimersByTimeAsync(10 * MINUTE_MS);
   expect(work).toHaveBeenCalledTimes(1);
 });
+
+test('a try that is lost just after a long time offline is repeated within a second', async () => {
+  vi.useFakeTimers();
+  const lifetime = new AbortController();
+  const work = vi.fn().mockRejectedValue(new Error('No answer'));
+  const loop = createRetryLoop(lifetime.signal, work);
+  loop.runNow();
+  await vi.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  work.mockClear();
+  loop.startOver();
+  await vi.advanceTimersByTimeAsync(1000);
+  lifetime.abort();
+  expect(work).toHaveBeenCalledTimes(2);
+});
