@@ -6,6 +6,7 @@ import { uniqueEmail } from '../support/firm';
 import { lastMailTo } from '../support/mail';
 import { drawPicture } from '../support/pictures';
 import { act, editTask, minutesBefore, wholeStop } from '../support/work';
+import { choose } from './support/board';
 import { chooseFile } from './support/driving';
 import {
   expect,
@@ -60,6 +61,11 @@ test('a client is told a slot, leaves a note, rates the visit and opts out', asy
   await expectAccessible(desk);
   await press(desk, /^Tell \d client/);
   const mail = await lastMailTo(server, task.clientEmail);
+
+  await press(desk, 'Go to Dispatch');
+  await choose(desk, 'Actions for Bread order', 'Cancel task');
+  await expect(desk.getByText('1 client was told a slot')).toBeVisible();
+  await press(desk, 'Keep');
 
   const client = await (await browser.newContext(PHONE)).newPage();
   await client.goto(linkIn(mail));

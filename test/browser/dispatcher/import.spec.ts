@@ -185,10 +185,15 @@ test('on a phone, pasted cells get their columns chosen once', async ({
   await press(page, 'Import 1 task');
   await expect(page.getByText('1 task added')).toBeVisible();
 
+  await firm.admin
+    .patch(`/members/${firm.drivers[0].id}`, { skills: ['Gas'] })
+    .expect(200);
   await press(page, 'Start over');
   await paste('Bo Lind');
   await press(page, 'Preview');
   await expect(rowOf(page, 'Bo Lind')).toContainText('New');
+  await page.getByRole('radio', { name: 'Service' }).click();
+  await expect(rowOf(page, 'Bo Lind')).toContainText('Service');
   await doubleText(page);
   await expectWholeWords(page);
 });

@@ -171,7 +171,7 @@ export function listConcerns({
     ...flagged,
     ...displeased,
     ...misinformed,
-    ...otherDays.map(day => ({ kind: 'other_day' as const, ...day })),
     ...late,
+    ...otherDays.map(day => ({ kind: 'other_day' as const, ...day })),
   ];
 }

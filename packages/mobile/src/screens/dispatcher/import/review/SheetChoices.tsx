@@ -53,10 +53,9 @@ export default function SheetChoices({ review, onColumns }: SheetChoicesProps) {
     ({ action, task, assumed }) =>
       action === 'create' && task.type === type && assumed.includes('type')
   );
-  const usualType = useUsualType() ?? 'delivery';
+  const doesServices = useUsualType() === 'service';
   const usesSkills = useInUse('skills');
-  const typeMatters =
-    useInUse('door') || usesSkills || usualType !== 'delivery';
+  const typeMatters = useInUse('door') || usesSkills || doesServices;
   return (
     <>
       {hasUndated && (

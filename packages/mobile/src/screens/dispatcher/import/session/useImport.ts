@@ -71,7 +71,8 @@ function layoutOf({ preview: { layoutKey: key, columns }, choices }: Session) {
 
 export function useImport(date: string) {
   const askForPreview = usePreviewCall();
-  const usualType = useUsualType();
+  // A courier's pickups may just outnumber its drops, so only services make a rule.
+  const usualType = useUsualType() === 'service' ? 'service' : undefined;
   const [send, saving] = useApiMutation(importApi.save, importApi.list);
   const [session, setSession] = useState<Session>();
   const [status, setStatus] = useState<{
