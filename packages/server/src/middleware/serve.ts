@@ -100,8 +100,6 @@ export function handleRoute(
     path,
     status = endpoint.response ? 200 : 204,
   } = endpoint;
-  // Reads and drivers' routine uploads would drown the log.
-  const level = method === 'get' || access === 'driver' ? 'debug' : 'info';
 
   return async (request, response) => {
     const startedAt = performance.now();
@@ -136,6 +134,9 @@ export function handleRoute(
       response.status(status).setTimeout(STALL_MS);
       await sendJson(request, response, answer as object);
     } else if (!endpoint.produces) response.status(status).end();
+    // Reads and drivers' routine writes would drown the log.
+    const isRoutine = method === 'get' || caller?.actor?.role === 'driver';
+    const level = isRoutine ? 'debug' : 'info';
     // The path's pattern, never the address itself, which may hold a secret.
     context.log[level](
       {
