@@ -57,7 +57,7 @@ export function lastTapOn(task: Task, ms: number): TaskAction {
   if (randomInt(25) === 0) {
     return {
       ...tapOn(task, 'fail', ms),
-      reason: anyOf(['Nobody there', 'Refused by the client', 'No access']),
+      reason: anyOf(['Nobody there', 'Refused by client', 'No access']),
     };
   }
   const signature = { proofId: randomUUID(), signerName: 'Sample Signer' };

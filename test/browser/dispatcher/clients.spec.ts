@@ -36,7 +36,16 @@ test('a regular is entered once, and their work follows by itself', async ({
   });
   await press(page, 'Use these columns');
   await press(page, 'Import 2 clients');
-  await page.getByRole('row', { name: /Café Müller/ }).click();
+  const row = page.getByRole('row', { name: /Café Müller/ });
+  await expect(row).toBeVisible();
+
+  // A search that fails does not pass off the last one's rows as its own.
+  await page.route(/\/api\/clients\?q=caf/, route => route.abort());
+  await field('Search the clients').fill('caf');
+  await expect(page.getByText('The clients could not be loaded')).toBeVisible();
+  await page.unrouteAll();
+  await field('Search the clients').clear();
+  await row.click();
 
   await press(page, 'Edit');
   await field('Standing note').fill('Gate 4711, then left');
@@ -48,6 +57,9 @@ test('a regular is entered once, and their work follows by itself', async ({
   await expect(sheet).toBeHidden();
 
   await press(page, 'Add a standing order');
+  // The weekdays take no focus, so their fault is repeated beside the button.
+  await press(sheet, 'Save');
+  await expect(sheet.getByText('Choose at least one weekday')).toHaveCount(2);
   for (const name of ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'])
     await sheet.getByRole('checkbox', { name, exact: true }).click();
   await field('Load').fill('4');

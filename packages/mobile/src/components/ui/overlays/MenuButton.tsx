@@ -61,6 +61,8 @@ export default function MenuButton({
           label={button.label}
           anchor={anchor}
           width={260}
+          // Nothing would hint at the items beyond its edge.
+          maxHeight={Infinity}
           {...modalProps}
           onClose={close}
         >

@@ -17,15 +17,18 @@ interface PopoverProps extends Pick<ModalProps, 'visible' | 'onDismiss'> {
   anchor: LayoutRectangle;
   /** At the usual text size. */
   width: number;
+  /** At the usual text size. The window may allow less. */
+  maxHeight?: number;
   onClose: () => void;
   children: ReactNode;
 }
 
-const MAX_HEIGHT = 440;
+const USUAL_MAX_HEIGHT = 440;
 
 export default function Popover({
   anchor,
   width: usualWidth,
+  maxHeight = USUAL_MAX_HEIGHT,
   children,
   ...rest
 }: PopoverProps) {
@@ -36,7 +39,7 @@ export default function Popover({
     Math.max(usualWidth * scale, anchor.width),
     window.width - 2 * space.s
   );
-  const height = MAX_HEIGHT * scale;
+  const height = maxHeight * scale;
   const below = window.height - anchor.y - anchor.height;
   const downwards = below >= Math.min(height, anchor.y);
   const fitsRight = anchor.x + width <= window.width - space.s;

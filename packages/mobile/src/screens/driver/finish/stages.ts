@@ -16,7 +16,7 @@ export type Stage = (typeof STAGES)[number];
 export const stageLabels = (): Record<Stage, string> => ({
   scan: t('Scan'),
   items: t('Items'),
-  checklist: t('Checklist'),
+  checklist: t('Checklist', { context: 'one of five tabs' }),
   photo: t('Photo'),
   payment: t('Payment'),
 });

@@ -50,7 +50,11 @@ function useDriverOptions(
   );
 
   return [
-    { value: undefined, label: t('All drivers'), icon: Users },
+    {
+      value: undefined,
+      label: t('All drivers', { context: 'in a narrow filter' }),
+      icon: Users,
+    },
     ...[...drivers, ...former].map(driver => ({
       value: driver.id,
       label: driver.name,

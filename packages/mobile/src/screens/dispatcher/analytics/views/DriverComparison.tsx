@@ -95,7 +95,7 @@ export default function DriverComparison({
           onPress={() => onOpen({ driverId: driver.driverId, only })}
           style={styles.figure}
         >
-          <AppText tabular tone="info">
+          <AppText tabular tone="info" style={styles.value}>
             {format(of(driver))}
           </AppText>
         </PressArea>
@@ -167,6 +167,7 @@ export default function DriverComparison({
 const styles = StyleSheet.create({
   driver: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   name: { flex: 1 },
+  value: { textAlign: 'right' },
   figure: {
     alignItems: 'flex-end',
     justifyContent: 'center',
