@@ -37,8 +37,10 @@ export default function OverlayOutlet(props: OverlayOutletProps) {
   const { question, outlets, toastSlots } = useContext(OverlayStateContext);
   const { top } = useSafeAreaInsets();
   const wide = useWide();
+  const floor = useToastFloor();
   const bottom = Math.max(
-    useToastFloor() + space.xxl,
+    // Lifted above a panel that lies behind a dialog, they would cover the dialog's fields.
+    (outlets.length > 1 ? 0 : floor) + space.xxl,
     useRoomFor(BESIDE_PANEL_FROM) ? 0 : ABOVE_BUTTONS
   );
   useEffect(() => claimOutlet(id), [claimOutlet, id]);
