@@ -14,7 +14,7 @@ const flagLabels = (): Record<TaskFlag, string> => ({
   signature_missing: t('Completed without the required signature'),
   pickup_missed: t('Its pickup failed or was cancelled'),
   completed_before_pickup: t('Completed before its pickup'),
-  cancelled_after_pickup: t('Cancelled after its goods were picked up'),
+  cancelled_after_pickup: t('Cancelled although its goods were picked up'),
   failed_after_reassign: t('An earlier driver could not do it'),
   items_short: t('Some items did not change hands'),
   amount_differs: t('The amount collected is not the amount due'),

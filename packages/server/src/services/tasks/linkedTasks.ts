@@ -1,6 +1,12 @@
 // The tasks that hang on another: a pair's other half, and the failed task that a second try stands for.
 import { isDeepStrictEqual } from 'node:util';
-import { afterPickup, isDelivered, isOpen, otherHalves } from '@vanward/shared';
+import {
+  afterPickup,
+  isDelivered,
+  isOpen,
+  otherHalves,
+  type TaskFlag,
+} from '@vanward/shared';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import type { Queryable } from '../../db/database';
@@ -15,18 +21,19 @@ export const findDrops = rowFinder(
   [tasks.createdAt]
 );
 
-export async function loadOpenDrops(
-  { tx, orgId }: Pick<OrgChange, 'tx' | 'orgId'>,
-  rows: TaskRow[]
-) {
+type Firm = Pick<OrgChange, 'tx' | 'orgId'>;
+
+function loadDrops({ tx, orgId }: Firm, rows: TaskRow[]) {
   const pickups = rows.filter(row => row.type === 'pickup');
   const ids = new Set(pickups.map(row => row.id));
-  const drops = await findDrops(
+  return findDrops(
     tx,
     [...ids].map(pickupId => ({ orgId, pickupId }))
   );
-  return drops.filter(drop => isOpen(drop.state));
 }
+
+export const loadOpenDrops = async (firm: Firm, rows: TaskRow[]) =>
+  (await loadDrops(firm, rows)).filter(drop => isOpen(drop.state));
 
 export async function loadOtherHalf(db: Queryable, row: TaskRow) {
   const { id, orgId, type, pickupId } = row;
@@ -47,8 +54,9 @@ function isMadeBefore(pickup: TaskRow, drop: TaskRow, steps: Step[]) {
 
 /**
  * The edits, and what follows from those that close a task. A drop learns what
- * became of its pickup, and is flagged if it is completed first. A failed task
- * whose second try is cancelled can be tried again.
+ * became of its pickup, and is flagged if it is completed first, or cancelled
+ * with its goods picked up. A failed task whose second try is cancelled can be
+ * tried again.
  */
 export async function withLinkedEdits(
   change: OrgChange,
@@ -61,7 +69,7 @@ export async function withLinkedEdits(
   if (closing.length === 0) return edits;
   const closed = new Map(closing.map(({ after }) => [after.id, after]));
   const [drops, earlier] = await Promise.all([
-    loadOpenDrops(change, [...closed.values()]),
+    loadDrops(change, [...closed.values()]),
     loadTasks(
       change.tx,
       change.orgId,
@@ -80,8 +88,21 @@ export async function withLinkedEdits(
     byId.set(row.id, { before: row, after: { ...after, reviewed: false } });
   }
 
-  for (const drop of drops.filter(({ id }) => !closed.has(id)))
-    amend(drop, task => afterPickup(task, closed.get(drop.pickupId!)!));
+  const flag = (row: TaskRow, added: TaskFlag) =>
+    amend(row, ({ flags }) => ({ flags: [...new Set([...flags, added])] }));
+
+  const halves = otherHalves([
+    ...drops.filter(({ id }) => !closed.has(id)),
+    ...closed.values(),
+  ]);
+  for (const drop of drops) {
+    const pickup = closed.get(drop.pickupId!)!;
+    const now = closed.get(drop.id) ?? drop;
+    if (isOpen(now.state)) amend(drop, task => afterPickup(task, pickup));
+    const isOnlyDrop = halves.get(pickup.id) === now;
+    if (now.state === 'cancelled' && isOnlyDrop && isDelivered(pickup))
+      flag(drop, 'cancelled_after_pickup');
+  }
   for (const { before, after } of closing) {
     const pickup = earlier.get(after.pickupId ?? '');
     if (
@@ -89,17 +110,13 @@ export async function withLinkedEdits(
       pickup &&
       !isMadeBefore(pickup, after, steps)
     )
-      amend(before!, ({ flags }) => ({
-        flags: [...flags, 'completed_before_pickup'],
-      }));
+      flag(before!, 'completed_before_pickup');
 
     const first = earlier.get(after.retryOfId ?? '');
     const calledOff = after.state === 'cancelled' && before?.state !== 'failed';
-    // A next try that is called off brings the failure before it back to Attention.
+    // A second try needs no flag: calling it off brings the failed one back to Attention.
     if (calledOff && !first && pickup && isDelivered(pickup))
-      amend(before ?? after, ({ flags }) => ({
-        flags: [...flags, 'cancelled_after_pickup'],
-      }));
+      flag(before ?? after, 'cancelled_after_pickup');
     // The drop of a pickup's rest names that pickup, yet does not stand for it.
     if (first?.type === 'pickup' && after.pickupId) continue;
     if (first && (first.retriedAsId ?? after.id) === after.id)

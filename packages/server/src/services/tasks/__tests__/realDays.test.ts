@@ -461,3 +461,29 @@ test('a drop that is cancelled with its goods aboard is flagged, until it is mad
   await act(ana, tap(drop, 'complete'));
   expect(await flagsOf(drop)).toEqual(['completed_after_cancel']);
 });
+
+test('so is one whose pickup is made afterwards, unless another drop has taken its place', async ({
+  firm,
+  admin,
+  ana,
+}) => {
+  async function flagsAfterPickup(meanwhile?) {
+    const { pickup, drop } = await addPair(
+      firm,
+      pairFor(firm, { driverId: ana.id })
+    );
+    await act(admin, tap(drop, 'cancel'));
+    await meanwhile?.(pickup);
+    await act(
+      ana,
+      tap(pickup, 'start'),
+      tap(pickup, 'arrive'),
+      tap(pickup, 'complete')
+    );
+    return (await readTask(admin, drop)).flags;
+  }
+  expect(await flagsAfterPickup()).toEqual(['cancelled_after_pickup']);
+  expect(
+    await flagsAfterPickup(({ id }) => firm.addTask({ pickupId: id }))
+  ).toEqual([]);
+});
