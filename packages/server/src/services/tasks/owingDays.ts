@@ -5,6 +5,7 @@ import {
   dateIn,
   listConcerns,
   OWED_KINDS,
+  TIME_FIELDS,
   unworkedRoutes,
   type OwingDay,
 } from '@vanward/shared';
@@ -19,6 +20,8 @@ import {
   ne,
   or,
   sql,
+  type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
@@ -29,33 +32,40 @@ import { showTask } from '../rows/taskRows';
 
 const DAYS_BACK = 7;
 
-/** A day may have thousands of open tasks, so one stands for all that are alike. */
-const sampleTasks = (db: Queryable, orgId: string, today: string) =>
-  db
-    .selectDistinctOn([
-      tasks.date,
-      tasks.driverId,
-      tasks.state,
-      tasks.reviewed,
-      sql`${tasks.toldSlot} ->> 'date'`,
-      sql`${tasks.toldSlot} ->> 'undelivered'`,
-    ])
-    .from(tasks)
-    .where(
-      and(
-        eq(tasks.orgId, orgId),
-        gte(tasks.date, addDays(today, -DAYS_BACK)),
-        ne(tasks.date, today),
-        inArray(tasks.state, ['unassigned', 'assigned', 'failed']),
-        isNull(tasks.retriedAsId),
-        or(
-          lt(tasks.date, today),
-          isNotNull(tasks.driverId),
-          isNotNull(tasks.toldSlot)
+/** All that decides whether a told slot still holds. */
+const SLOT_TERMS = [
+  sql`${tasks.toldSlot} - 'toldAt'`,
+  ...TIME_FIELDS.map(name => tasks[name]),
+  tasks.type,
+  tasks.openingHours,
+  tasks.outsideHours,
+];
+
+/** A day may have thousands of open tasks, so one stands for all that are alike in their route, or in their slot. */
+async function sampleTasks(db: Queryable, orgId: string, today: string) {
+  const oneOfEach = (likeness: SQLWrapper[], isWanted?: SQL) =>
+    db
+      .selectDistinctOn([tasks.date, tasks.state, tasks.reviewed, ...likeness])
+      .from(tasks)
+      .where(
+        and(
+          eq(tasks.orgId, orgId),
+          gte(tasks.date, addDays(today, -DAYS_BACK)),
+          ne(tasks.date, today),
+          inArray(tasks.state, ['unassigned', 'assigned', 'failed']),
+          isNull(tasks.retriedAsId),
+          isWanted
         )
-      )
-    )
-    .orderBy(tasks.date);
+      );
+  const samples = await Promise.all([
+    oneOfEach(
+      [tasks.driverId],
+      or(lt(tasks.date, today), isNotNull(tasks.driverId))
+    ),
+    oneOfEach(SLOT_TERMS, isNotNull(tasks.toldSlot)),
+  ]);
+  return samples.flat().sort((a, b) => a.date.localeCompare(b.date));
+}
 
 export async function listOwingDays(
   { db, clock }: ServerContext,

@@ -381,3 +381,19 @@ test('a told task that moves to another day is pointed to from today', async ({
   await editTask(admin, told, { date });
   expect(await listed()).toEqual([{ date, kinds: ['slot_untold'] }]);
 });
+
+test('so is one whose new window leaves its slot, among others that keep theirs', async ({
+  admin,
+  day,
+}) => {
+  const told = [await day.addStop(), await day.addStop(), await day.addStop()];
+  await day.tell();
+  for (const task of told) {
+    await editTask(admin, task, { windowStart: day.at('15:00') });
+    expect((await admin.get('/attention/days')).body.days).toEqual([
+      { date: day.date, kinds: ['slot_untold'] },
+    ]);
+    await editTask(admin, task, { windowStart: null });
+  }
+  expect((await admin.get('/attention/days')).body.days).toEqual([]);
+});
