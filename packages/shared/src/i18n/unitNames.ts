@@ -2,9 +2,9 @@
 
 /** In English, German, Spanish and French. The first ending that fits is changed. */
 const ENDINGS: [plural: RegExp, singular: string][] = [
-  [/(ss|is|repas|matelas|gros)$/i, '$1'],
-  [/(box|sh|[tn]ch|pouch|glass|mattress)es$/i, '$1'],
-  [/(pastr|deliver|cadd)ies$/i, '$1y'],
+  [/(ss|is|^gas|christmas|repas|matelas|gros)$/i, '$1'],
+  [/(box|sh|[tn]ch|pouch|sandwich|glass|mattress)es$/i, '$1'],
+  [/(pastr|deliver|cadd|doll)ies$/i, '$1y'],
   [/(loa|shel)ves$/i, '$1f'],
   [/(dad|dor|barril|pastel|panel)es$/i, '$1'],
   [/(bid|caj|cart|colch|gal|garraf|jam)ones$/i, '$1ón'],

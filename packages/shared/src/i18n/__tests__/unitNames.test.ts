@@ -3,6 +3,7 @@ import { formatAmount, inLocale, LOCALES, unitNamed, unitNames } from '../..';
 
 const WORDS =
   `crates:crate, boxes:box, pastries:pastry, cookies:cookie, loaves:loaf, bunches:bunch, pcs:pc, kg:kg,
+  sandwiches:sandwich, dollies:dolly, gas bottles:gas bottle, Christmas trees:Christmas tree, cargas:carga,
   bread trays:bread tray, boxes of eggs:box of eggs, Kisten:Kiste, Europaletten:Europalette, Pakete:Paket,
   Körbe:Korb, Brotkörbe:Brotkorb, Fässer:Fass, Säcke:Sack, Sträuße:Strauß, Kartons:Karton, Sendungen:Sendung,
   Kühlboxen:Kühlbox, Kuchen:Kuchen, Rollwagen:Rollwagen, Behälter:Behälter, cajas:caja, unidades:unidad,
