@@ -6,7 +6,7 @@ import type { ServerContext } from '../../packages/server/src/context';
 import { clients } from '../../packages/server/src/db/schema';
 import type { Actor } from '../../packages/server/src/services/actor';
 import { createClient } from '../../packages/server/src/services/clients/saveClients';
-import { hasClients } from '../../packages/server/src/services/rows/clientRows';
+import { readOrganisation } from '../../packages/server/src/services/rows/organisationRows';
 import { createOrder } from '../../packages/server/src/services/standingOrders/saveOrders';
 import { anyOf } from './orders';
 
@@ -54,7 +54,7 @@ export async function addRegulars(
   dispatcher: Actor,
   places: Place[]
 ) {
-  if (await hasClients(context.db, dispatcher.orgId)) return;
+  if ((await readOrganisation(context.db, dispatcher.orgId)).hasClients) return;
   const from = addDays(dateIn(Date.now(), dispatcher.timezone), 1);
   for (const [index, { title, weekdays, ...client }] of REGULARS.entries()) {
     const { id: clientId } = await createClient(context, dispatcher, {

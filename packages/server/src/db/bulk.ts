@@ -56,7 +56,7 @@ function givenRows(columns: Columns, name: string) {
 }
 
 /** Turns a table's instants, which JSON holds as text, back into dates. */
-function dateReviver<Table extends PgTable>(table: Table) {
+export function dateReviver<Table extends PgTable>(table: Table) {
   const instants = columnsOf(table).flatMap(([key, column]) =>
     column.dataType === 'date' ? key : []
   );

@@ -47,10 +47,7 @@ export const tokenParams = z.object({ token: text(200) });
 export const wholeNumber = (min: number, max: number) => {
   const message = withError(
     'Enter a whole number from {min, number} to {max, number}',
-    {
-      min,
-      max,
-    }
+    { min, max }
   );
   return z.int(message).min(min, message).max(max, message);
 };

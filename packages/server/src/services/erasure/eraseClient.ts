@@ -10,7 +10,7 @@ import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { removeUnnamed } from '../files/sweep';
 import { eraseAnswersAbout } from '../idempotency';
-import { hasClients, loadClient, type ClientRow } from '../rows/clientRows';
+import { loadClient, type ClientRow } from '../rows/clientRows';
 import { loadDays, ordersNaming } from '../rows/standingOrderRows';
 import { readOrganisation, saveOrganisation } from '../rows/organisationRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
@@ -148,7 +148,8 @@ export async function eraseClient(
     await tx
       .delete(clients)
       .where(and(eq(clients.orgId, orgId), eq(clients.id, id)));
-    if (!(await hasClients(tx, orgId))) await saveOrganisation(change);
+    const { hasClients } = await readOrganisation(tx, orgId);
+    if (!hasClients) await saveOrganisation(change);
     const keys = await scrubTasks(change, taskIds, erased);
     await indexStoredTasks(change, touchedIds);
     await eraseFromDeliveries(change, touchedIds);

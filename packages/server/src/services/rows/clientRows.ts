@@ -1,6 +1,5 @@
 // Reading and writing client rows, and the form in which the API shows them.
 import type { Client } from '@vanward/shared';
-import { eq } from 'drizzle-orm';
 import { rowFinder, rowWriter } from '../../db/bulk';
 import type { Queryable } from '../../db/database';
 import { clients } from '../../db/schema';
@@ -27,15 +26,6 @@ export async function loadClient(db: Queryable, orgId: string, id: string) {
   const client = (await loadClients(db, orgId, [id])).get(id);
   if (!client) throw notFound('client');
   return client;
-}
-
-export async function hasClients(db: Queryable, orgId: string) {
-  const some = await db
-    .select({ id: clients.id })
-    .from(clients)
-    .where(eq(clients.orgId, orgId))
-    .limit(1);
-  return some.length > 0;
 }
 
 /** This writes only the rows. To change a client, call `saveClients`. */

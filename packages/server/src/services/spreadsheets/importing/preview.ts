@@ -10,7 +10,6 @@ import {
 import type { ServerContext } from '../../../context';
 import type { Actor } from '../../actor';
 import { withProgress } from '../../progress';
-import { hasClients } from '../../rows/clientRows';
 import { readOrganisation } from '../../rows/organisationRows';
 import { LARGE } from '../../turns/turns';
 import { NOTICES } from '../notices';
@@ -49,11 +48,12 @@ const makePreview = (
         onlyRow,
       } = choices;
       const calendar = { timezone, today, defaultDate, dateOrder };
-      const [layouts, drivers, { weightUnit, currency }] = await Promise.all([
+      const [layouts, drivers, firm] = await Promise.all([
         loadLayouts(db, orgId),
         loadDrivers(db, orgId),
         readOrganisation(db, orgId),
       ]);
+      const { weightUnit, currency, hasClients } = firm;
       const {
         rows: read,
         headingOf,
@@ -69,7 +69,7 @@ const makePreview = (
           layouts,
           weightUnit,
           currency,
-          hasClients: await hasClients(db, orgId),
+          hasClients,
         },
         log,
         signal

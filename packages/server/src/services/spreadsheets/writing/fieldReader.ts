@@ -1,7 +1,7 @@
 // Reads only the fields that an export shows. Whole rows take several times as long, in PostgreSQL and here.
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { rowFinder } from '../../../db/bulk';
+import { dateReviver, rowFinder } from '../../../db/bulk';
 import { onlyRow, prepared, type Queryable } from '../../../db/database';
 
 /** Like `rowFinder`, within one organisation. The rows come in the order of their keys. */
@@ -19,7 +19,7 @@ export function fieldReader<
   type Row = Table['$inferSelect'];
   const columns: Record<string, PgColumn> = getTableColumns(table);
   const { lookUp } = rowFinder(table, ['orgId', ...key], order);
-  const instants = fields.filter(field => columns[field]!.dataType === 'date');
+  const revive = dateReviver(table);
   const selected = sql.raw(fields.map(field => `found."${field}"`).join());
   const lists = key.map(
     name =>
@@ -40,9 +40,7 @@ export function fieldReader<
       key.map(name => [name, keys.map(row => row[name])])
     );
     const { rows } = onlyRow(await statement(db).execute({ ...values, orgId }));
-    for (const field of instants)
-      for (const row of rows) row[field] &&= new Date(row[field] as string);
-    return rows as Pick<Row, Field>[];
+    return rows.map(revive) as Pick<Row, Field>[];
   };
 }
 
