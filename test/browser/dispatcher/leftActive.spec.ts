@@ -37,5 +37,9 @@ test("yesterday's unfinished drive shows on an empty day, and moves to today", a
     .expect(200);
   await expect(page.getByText('Carried “Tap” to today')).toBeVisible();
   await press(page, 'Next day');
-  await expect(concerns).toHaveText(/^Van 1Day off2 open tasksHand over$/);
+  await expect(concerns).toHaveText(
+    /^Van 1Day off2 open tasksCarry to tomorrow$/
+  );
+  await firm.addMember('driver');
+  await expect(concerns).toContainText('Hand over');
 });

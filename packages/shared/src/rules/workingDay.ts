@@ -1,13 +1,6 @@
 // A driver's hours, break and limits on one date.
 import type { Member } from '../api/people/team';
-import {
-  addDays,
-  instantAt,
-  MINUTE_MS,
-  toMillis,
-  weekdayOf,
-  WEEKDAYS,
-} from '../time';
+import { addDays, instantAt, MINUTE_MS, toMillis, weekdayOf } from '../time';
 import { isOvernight } from './clockTimes';
 
 /** When a driver without working hours is taken to set out. */
@@ -20,12 +13,6 @@ export function driverOn(driver: Member, date: string) {
   const off = (exception ?? weekday)?.off ?? false;
   return { ...driver, ...weekday, ...exception, off };
 }
-
-/** The weekdays that every one of the drivers ordinarily has off, with 1 for Monday. */
-export const weekdaysOff = (drivers: readonly Member[]) =>
-  WEEKDAYS.filter(day =>
-    drivers.every(driver => driver.weekdays[day]?.off)
-  ).map(Number);
 
 /** Takes the driver as `driverOn` gives them, since a date may allow reloads. */
 export const canReload = ({ startPlace, reloadMin }: Member) =>

@@ -8,9 +8,10 @@ export function carryTarget(
   from: string,
   { today, workDayFrom }: Pick<TaskActions, 'today' | 'workDayFrom'>
 ) {
-  if (from < today) {
+  const date = workDayFrom(from < today ? today : addDays(from, 1));
+  if (date === today) {
     return {
-      date: today,
+      date,
       labels: {
         chosen: t('Carry to today'),
         unfinished: t('Carry unfinished to today'),
@@ -22,7 +23,6 @@ export function carryTarget(
         ),
     };
   }
-  const date = workDayFrom(addDays(from, 1));
   if (date === addDays(today, 1)) {
     return {
       date,

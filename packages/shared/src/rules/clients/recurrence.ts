@@ -1,11 +1,14 @@
 // The dates of a standing order: when it is due, and the day on which each of its tasks then stands.
 import type { ClosedDays, Period } from '../../api/clients/closedDays';
 import type { Recurrence } from '../../api/clients/standingOrders';
+import type { Member } from '../../api/people/team';
 import { addDays, daysBetween, weekdayOf } from '../../time';
+import { driverOn } from '../workingDay';
 
 export const LAST_WEEK = 5;
 /** Far enough to find the next date of any rhythm. */
 const SEARCH_DAYS = 800;
+const LONGEST_LEAVE_DAYS = 31;
 
 export const NEVER_CLOSED: ClosedDays = {
   version: 0,
@@ -57,12 +60,6 @@ export const closureRuleOn = (closed: ClosedDays, date: string) =>
     ? closed.weekdayOrders
     : undefined);
 
-/** Closes those weekdays too, unless that would leave none open. */
-export function withClosedWeekdays(closed: ClosedDays, more: number[]) {
-  const weekdays = [...new Set([...closed.weekdays, ...more])];
-  return weekdays.length < 7 ? { ...closed, weekdays } : closed;
-}
-
 /** The date itself if the firm is open then, or else the nearest open day in that direction. */
 export function openDayFrom(closed: ClosedDays, date: string, step: 1 | -1) {
   let day = date;
@@ -71,6 +68,21 @@ export function openDayFrom(closed: ClosedDays, date: string, step: 1 | -1) {
     day = addDays(closure?.[step > 0 ? 'to' : 'from'] ?? day, step);
   }
   return day;
+}
+
+/** The first open day from that date on which some driver works. If none does for a month, the first open day. */
+export function staffedDayFrom(
+  closed: ClosedDays,
+  drivers: readonly Member[],
+  date: string
+) {
+  const first = openDayFrom(closed, date, 1);
+  for (let ahead = 0; ahead <= LONGEST_LEAVE_DAYS; ahead++) {
+    const day = addDays(first, ahead);
+    const isStaffed = drivers.some(driver => !driverOn(driver, day).off);
+    if (isStaffed && !closureRuleOn(closed, day)) return day;
+  }
+  return first;
 }
 
 /** The day on which work that is due on that date is done, or null if it is skipped. None moves into the past. */

@@ -144,8 +144,8 @@ export default function TaskEditor({
     </PlaceField>
   );
   const DeskMap = paired ? PairMap : PlaceMap;
-  const isWaiting = !saved || (isOpen(saved.state) && !isActive(saved.state));
-  const slotButton = isWaiting && (
+  const isBookable = !saved || (isOpen(saved.state) && !isActive(saved.state));
+  const slotButton = isBookable && (
     <Button
       variant="tinted"
       icon={CalendarSearch}

@@ -4,14 +4,12 @@ import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { addDays } from '../../../time';
 import { sampleDriver } from '../../__tests__/samples';
-import { weekdaysOff } from '../../workingDay';
 import {
   closureRuleOn,
   isDueOn,
   NEVER_CLOSED,
   nextTaskDays,
-  openDayFrom,
-  withClosedWeekdays,
+  staffedDayFrom,
   workDayFor,
 } from '../recurrence';
 
@@ -91,18 +89,26 @@ test('work moves only off a closed day, to an open one that is not past', () => 
   );
 });
 
-test('the next working day passes over a weekday only if every driver has it off', () => {
-  const [saturday, sunday, monday] = ['2027-01-02', '2027-01-03', '2027-01-04'];
+test('the next working day passes over closed days, and those that every driver has off', () => {
+  const [saturday, sunday, monday, tuesday] = [1, 2, 3, 4].map(days =>
+    addDays(FIRST, days)
+  );
   const off = { off: true };
-  const nextFor = (...weeks) => {
-    const drivers = weeks.map(weekdays => sampleDriver('van', { weekdays }));
-    return openDayFrom(
-      withClosedWeekdays(NEVER_CLOSED, weekdaysOff(drivers)),
-      saturday,
-      1
+  const weekdays = { 6: off, 7: off };
+  const nextFor = (rotas, closed = NEVER_CLOSED) =>
+    staffedDayFrom(
+      closed,
+      rotas.map(rota => sampleDriver('van', rota)),
+      saturday
     );
-  };
-  expect(nextFor({ 6: off, 7: off })).toBe(monday);
-  expect(nextFor({ 6: off, 7: off }, { 6: off })).toBe(sunday);
-  expect(nextFor()).toBe(saturday);
+  expect(nextFor([{ weekdays }])).toBe(monday);
+  expect(nextFor([{ weekdays }, { weekdays: { 6: off } }])).toBe(sunday);
+  expect(nextFor([{ weekdays, days: { [monday]: off } }])).toBe(tuesday);
+  expect(nextFor([{ weekdays, days: { [sunday]: { off: false } } }])).toBe(
+    sunday
+  );
+  expect(nextFor([{ weekdays }], { ...NEVER_CLOSED, weekdays: [1] })).toBe(
+    tuesday
+  );
+  expect(nextFor([])).toBe(saturday);
 });

@@ -1,5 +1,5 @@
 // Asks before a save replaces a detail that a colleague changed while the form was open.
-import { clientApi, t, type Client } from '@vanward/shared';
+import { clientApi, labelled, t, type Client } from '@vanward/shared';
 import { useState } from 'react';
 import { useConfirm } from '../../../../components/ui';
 import { changedFields } from '../../../../helpers/differences';
@@ -42,7 +42,7 @@ export function useConfirmReplacing(client?: Client) {
     const lines = Object.entries(fieldWords(latest))
       .filter(([name]) => name in theirs && name in mine)
       .map(([, [field, text]]) =>
-        text ? t('{field}: “{text}”', { field, text }) : field
+        text ? labelled(field, t('“{text}”', { text })) : field
       );
     return (
       lines.length === 0 ||

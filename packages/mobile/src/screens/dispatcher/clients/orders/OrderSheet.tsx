@@ -2,7 +2,6 @@
 import {
   standingOrderApi,
   t,
-  TASK_TYPES,
   WEEKDAYS,
   type Client,
   type StandingOrder,
@@ -24,7 +23,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { Banner, Divider, SwitchRow } from '../../../../components/ui';
-import { typeLabels } from '../../../../helpers/words/taskTypes';
+import { typeOptions } from '../../../../helpers/words/taskTypes';
 import { useToday } from '../../../../hooks/useNow';
 import { createOnce } from '../../../../services/createOnce';
 import DayTermsFields from './DayTermsFields';
@@ -41,9 +40,6 @@ interface OrderSheetProps {
   order?: StandingOrder;
   onClose: () => void;
 }
-
-const typeOptions = () =>
-  TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 
 export default function OrderSheet({
   client,

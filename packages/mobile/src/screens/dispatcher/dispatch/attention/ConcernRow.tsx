@@ -13,6 +13,7 @@ import Star from 'lucide-react-native/icons/star';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
+import { carryItem } from '../../../../components/tasks/taskMenuItems';
 import {
   AppText,
   Button,
@@ -22,6 +23,7 @@ import {
 } from '../../../../components/ui';
 import { driverName } from '../../../../helpers/words/driverName';
 import { nameDay } from '../../../../helpers/words/nameDay';
+import { useInUse } from '../../../../hooks/useInUse';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import type { DispatcherNavigation } from '../../../../navigation/dispatcherRoutes';
 import { selectBoard } from '../../../../store/board/boardSlice';
@@ -79,14 +81,9 @@ export default function ConcernRow({
   const navigation = useNavigation<DispatcherNavigation>();
   const { colours } = useTheme();
   const { timezone, currency } = useOrganisation();
-  const {
-    today,
-    offline,
-    open: openTask,
-    openSheet,
-    carry,
-    cancel,
-  } = useTaskActions();
+  const actions = useTaskActions();
+  const { today, offline, open: openTask, openSheet, cancel } = actions;
+  const hasFleet = useInUse('fleet');
   const moveToToday = useMoveToToday();
   const { onPick, onShowOnly } = useBoardHandlers();
   const members = useAppSelector(selectMembersById);
@@ -94,11 +91,15 @@ export default function ConcernRow({
 
   const open = ({ id }: Task) => openTask(id);
 
+  function carrying(tasks: readonly Task[]): UiAction | null {
+    const item = carryItem(tasks, actions, 'chosen');
+    return item ? { label: item.label, onPress: item.onPress } : null;
+  }
+
   function remedyFor({ kind, task }: TaskConcern): UiAction | null {
     if (kind === 'left_active')
       return { label: t('Move to today'), onPress: () => moveToToday(task) };
-    if (kind === 'unfinished')
-      return { label: t('Carry to today'), onPress: () => carry([task]) };
+    if (kind === 'unfinished') return carrying([task]);
     if (kind === 'drop_cancelled')
       return { label: t('Cancel task'), onPress: () => cancel([task]) };
     if (kind === 'failed')
@@ -116,6 +117,8 @@ export default function ConcernRow({
         label: t('Send the rest'),
         onPress: () => openSheet('retry', [task]),
       };
+    // With one van, there is no better driver than the one who has it.
+    if (!hasFleet && task.driverId) return null;
     const isLate = concerns.some(other => other.kind === 'late');
     if (kind === 'late' || (kind === 'not_dispatched' && !isLate))
       return {
@@ -167,16 +170,20 @@ export default function ConcernRow({
     const held = stopsOf(board, { driverId, date }).filter(task =>
       isOpen(task.state)
     );
+    const show = { label: t('Show'), onPress: () => onShowOnly(driverId) };
+    const handOver = {
+      label: t('Hand over'),
+      onPress: () => openSheet('handOver', held),
+    };
+    const carry = concern.kind === 'day_off' ? carrying(held) : null;
     return {
       title: driverName(members[driverId]),
       detail: describeAbsence(concern, nowMs),
       footnote: t('{count, plural, one {# open task} other {# open tasks}}', {
         count: held.length,
       }),
-      onPress: () => onShowOnly(driverId),
-      remedies: [
-        { label: t('Hand over'), onPress: () => openSheet('handOver', held) },
-      ],
+      onPress: show.onPress,
+      remedies: [hasFleet ? handOver : (carry ?? show)],
     };
   }
 

@@ -68,6 +68,7 @@ export default function FirstSteps({
     from: dateIn(createdAt, timezone),
     to: dateIn(nowMs, timezone),
   };
+  // An empty day does not show whether the firm has driven on another.
   const mayHaveWorked =
     !settledIn && !underWay && routes.length > 0 && date !== soFar.from;
   const worked = useApiQuery(

@@ -1,9 +1,9 @@
 // The kind of work: one stop, or for a new job a pickup with its drop.
-import { t, TASK_TYPES, type TaskType } from '@vanward/shared';
+import { t, type TaskType } from '@vanward/shared';
 import { useController } from 'react-hook-form';
 import { FieldFrame, useField } from '../../../../components/forms';
 import { PillGroup, type Option } from '../../../../components/ui';
-import { typeLabels } from '../../../../helpers/words/taskTypes';
+import { typeOptions } from '../../../../helpers/words/taskTypes';
 import { fieldLabels, type TaskControl } from '../form/taskForm';
 import { useUsualRequirements } from '../form/useUsualRequirements';
 
@@ -14,11 +14,6 @@ interface TypeFieldProps {
 
 type Kind = TaskType | 'pair';
 
-const oneStopOptions = (): Option<Kind>[] =>
-  TASK_TYPES.map(value => ({
-    value,
-    label: typeLabels()[value],
-  }));
 const pairOptions = (): Option<Kind>[] => [
   { value: 'pair', label: t('Pickup and drop') },
 ];
@@ -28,7 +23,7 @@ export default function TypeField({ control, isNew }: TypeFieldProps) {
   const type = useField({ control, name: 'type', label });
   const paired = useController({ control, name: 'pickup.wanted' }).field;
   const followType = useUsualRequirements(control);
-  const ownKind = paired.value ? pairOptions() : oneStopOptions();
+  const ownKind = paired.value ? pairOptions() : typeOptions();
   const handleChange = (kind: Kind) => {
     paired.onChange(kind === 'pair');
     const chosen = kind === 'pair' ? 'delivery' : kind;
@@ -39,7 +34,7 @@ export default function TypeField({ control, isNew }: TypeFieldProps) {
     <FieldFrame {...type.frame}>
       <PillGroup
         label={label}
-        options={isNew ? [...oneStopOptions(), ...pairOptions()] : ownKind}
+        options={isNew ? [...typeOptions(), ...pairOptions()] : ownKind}
         value={paired.value ? 'pair' : (type.value as TaskType)}
         onChange={handleChange}
       />

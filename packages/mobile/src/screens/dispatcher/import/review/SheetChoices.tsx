@@ -1,5 +1,5 @@
 // The choices that apply to the whole sheet: which sheet, its date, type, columns and encoding, and which rows count.
-import { t, TASK_TYPES } from '@vanward/shared';
+import { t } from '@vanward/shared';
 import Columns from 'lucide-react-native/icons/columns-3';
 import { FieldFrame } from '../../../../components/forms';
 import {
@@ -9,7 +9,7 @@ import {
   PillGroup,
   SwitchRow,
 } from '../../../../components/ui';
-import { typeLabels } from '../../../../helpers/words/taskTypes';
+import { typeOptions } from '../../../../helpers/words/taskTypes';
 import { useInUse } from '../../../../hooks/useInUse';
 import { useToday } from '../../../../hooks/useNow';
 import { useUsualType } from '../../../../hooks/useUsualType';
@@ -22,9 +22,6 @@ interface SheetChoicesProps {
 }
 
 const MAX_NAMED = 3;
-
-const typeOptions = () =>
-  TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 
 function leftOutWords({ columns }: Review['preview']) {
   const left = columns

@@ -16,7 +16,7 @@ import {
   useZodForm,
 } from '../../../../components/forms';
 import { AppText, TabStrip } from '../../../../components/ui';
-import { typeLabels } from '../../../../helpers/words/taskTypes';
+import { typeOptions } from '../../../../helpers/words/taskTypes';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useOrganisationUpdate } from '../useOrganisationUpdate';
 
@@ -25,8 +25,6 @@ interface RequirementsSheetProps {
 }
 
 const schema = z.record(z.enum(TASK_TYPES), requirementsSchema);
-const typeTabs = () =>
-  TASK_TYPES.map(value => ({ value, label: typeLabels()[value] }));
 const switches = () =>
   [
     ['signatureRequired', t('Signature'), t('It cannot be skipped.')],
@@ -58,7 +56,7 @@ export default function RequirementsSheet({ onClose }: RequirementsSheetProps) {
     >
       <TabStrip
         label={t('Type of task')}
-        options={typeTabs()}
+        options={typeOptions()}
         value={type}
         onChange={setType}
       />
