@@ -8,10 +8,13 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { useEffect } from 'react';
 import SearchProvider from '../components/search/SearchProvider';
 import { useLocale } from '../hooks/useLocale';
 import { useWide } from '../hooks/useWide';
 import DispatchScreen from '../screens/dispatcher/dispatch/DispatchScreen';
+import { openBoard } from '../store/board/openBoard';
+import { useAppDispatch } from '../store/hooks';
 import type {
   DispatcherStackParams,
   DispatcherTabParams,
@@ -116,6 +119,8 @@ function DispatcherTabs() {
 export default function DispatcherNavigator() {
   useLocale();
   const wide = useWide();
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(openBoard()), [dispatch]);
   return (
     <Stack.Navigator {...frame.stack} layout={withSearch}>
       <Stack.Screen name="Tabs" component={DispatcherTabs} />

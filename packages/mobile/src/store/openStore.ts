@@ -3,8 +3,10 @@ import {
   combineSlices,
   configureStore,
   createListenerMiddleware,
+  freeze,
   type Middleware,
 } from '@reduxjs/toolkit';
+import { createTransform } from 'redux-persist';
 import type { Device } from '../device/types';
 import { createHttp } from '../services/http';
 import { connectionSlice } from './connectionSlice';
@@ -21,6 +23,9 @@ import { queryCache } from './queryCache';
 import { serverChosen, sessionSlice } from './session/sessionSlice';
 import { signInSlice } from './session/signInSlice';
 import type { AppDispatch, AppStore, RootState, StoreParts } from './types';
+
+/** Immer would otherwise go through every stored task at the first action. */
+const frozenOnRestore = createTransform(null, stored => freeze(stored));
 
 export async function openStore(device: Device) {
   // The parts and the store need each other, so the parts are filled in second.
@@ -75,6 +80,7 @@ export async function openStore(device: Device) {
     slices.addPersisted(liveSlice, {
       ...LIVE_FORMAT,
       blacklist: ['wantedRange'],
+      transforms: [frozenOnRestore],
       throttle: 100,
       cache: true,
     }),

@@ -1,13 +1,7 @@
 // Carries out task actions, and holds their sheets, which must outlive the row that opened them.
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { isOpen, otherHalves, t, type Task } from '@vanward/shared';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'react-redux';
 import { useToday } from '../../hooks/useNow';
 import { useWorkDayFrom } from '../../hooks/server/useWorkDayFrom';
@@ -15,9 +9,8 @@ import { useStableHandler } from '../../hooks/useStableHandler';
 import type { DispatcherNavigation } from '../../navigation/dispatcherRoutes';
 import { cancelTasks } from '../../store/board/taskThunks';
 import { carryTo, versioned } from '../../store/board/changes';
-import { openBoard } from '../../store/board/openBoard';
 import { selectOffline } from '../../store/connectionSlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { serverNow } from '../../store/serverNow';
 import type { RootState } from '../../store/types';
 import { useConfirm, useToast } from '../ui';
@@ -69,7 +62,6 @@ export default function TaskActionsProvider({
   children,
 }: TaskActionsProviderProps) {
   const navigation = useNavigation<DispatcherNavigation>();
-  const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const confirm = useConfirm();
   const toast = useToast();
@@ -78,7 +70,6 @@ export default function TaskActionsProvider({
   const workDayFrom = useWorkDayFrom();
   const offline = useAppSelector(selectOffline);
   const [sheet, setSheet] = useState<ReactNode>(null);
-  useEffect(() => void dispatch(openBoard()), [dispatch]);
   // On another screen, Undo would seem to be about that screen's work.
   useFocusEffect(useCallback(() => withdrawUndo, [withdrawUndo]));
 

@@ -1,6 +1,6 @@
 // One tab's screen. A browser would let the keyboard wander into those behind it, and forget its place.
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type FocusEvent } from 'react-native';
 import { returnFocus } from '../../helpers/keys/returnFocus';
 import ScreenBoundary, { type ScreenBoundaryProps } from './ScreenBoundary';
@@ -11,6 +11,9 @@ export default function TabScene(props: ScreenBoundaryProps) {
     ({ routes, index }) => routes[index]?.name === props.route.name
   );
   const hidden = !chosen && Platform.OS === 'web';
+  // A screen that was opened by its address may cover the tab, which then waits until it is seen.
+  const [seen, setSeen] = useState(focused);
+  if (focused && !seen) setSeen(true);
   const lastControl = useRef<HTMLElement>(null);
   useEffect(() => {
     if (focused) returnFocus(lastControl.current);
@@ -25,9 +28,12 @@ export default function TabScene(props: ScreenBoundaryProps) {
     <View
       inert={!focused}
       onFocus={handleFocus}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setSeen(true)
+      }
       style={hidden ? styles.hidden : styles.shown}
     >
-      <ScreenBoundary {...props} />
+      {seen && <ScreenBoundary {...props} />}
     </View>
   );
 }

@@ -1,10 +1,13 @@
 // Between the app's points and OpenLayers' Web Mercator coordinates.
 import type { Coordinate } from 'ol/coordinate';
 import { getTopLeft, getWidth, type Extent } from 'ol/extent';
-import { fromLonLat, toLonLat } from 'ol/proj';
+import { getTransform, toLonLat } from 'ol/proj';
 import type { MapPoint } from '../../types';
 
-export const toCoordinate = ({ lat, lng }: MapPoint) => fromLonLat([lng, lat]);
+// `fromLonLat` would look this up again for each of a day's thousands of points.
+const project = getTransform('EPSG:4326', 'EPSG:3857');
+
+export const toCoordinate = ({ lat, lng }: MapPoint) => project([lng, lat]);
 
 /** From the top left of a view that is `width` pixels across. */
 export function pixelIn(view: Extent, width: number, point: MapPoint) {

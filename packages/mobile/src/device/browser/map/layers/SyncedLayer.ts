@@ -2,11 +2,12 @@
 import Feature from 'ol/Feature';
 import type { Geometry } from 'ol/geom';
 import type Layer from 'ol/layer/Layer';
+import VectorImageLayer from 'ol/layer/VectorImage';
 import VectorSource from 'ol/source/Vector';
 import type { Style } from 'ol/style';
 
 interface Painter<Item> {
-  layerOf(source: VectorSource): Layer;
+  zIndex: number;
   isSame(before: Item, now: Item): boolean;
   geometryOf(item: Item): Geometry;
   styleOf(item: Item): Style[];
@@ -17,7 +18,12 @@ export class SyncedLayer<Item extends { id: string }> {
   readonly layer: Layer;
 
   constructor(private readonly painter: Painter<Item>) {
-    this.layer = painter.layerOf(this.source);
+    // Kept as a picture, or each tile that arrives would have every item drawn again.
+    this.layer = new VectorImageLayer({
+      source: this.source,
+      zIndex: painter.zIndex,
+      imageRatio: 1.25,
+    });
   }
 
   show(items: readonly Item[]): void {

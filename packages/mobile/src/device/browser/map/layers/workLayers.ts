@@ -1,8 +1,6 @@
 // Routes and trails, and the dots that stand in for pins too many to read.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { LineString, Point } from 'ol/geom';
-import VectorLayer from 'ol/layer/Vector';
-import VectorImageLayer from 'ol/layer/VectorImage';
 import { Circle, Fill, Stroke, Style } from 'ol/style';
 import type { MapColours } from '../../../../theme/mapColours';
 import { dotLook, lineLook } from '../../../common/mapMarks';
@@ -19,13 +17,7 @@ const isSameSpot = (a: MapPoint, b?: MapPoint) =>
 
 export const lineLayer = ({ halo }: MapColours, fine: boolean) =>
   new SyncedLayer<MapLine>({
-    // Kept as a picture, or each tile that arrives would have every line drawn again.
-    layerOf: source =>
-      new VectorImageLayer({
-        source,
-        zIndex: LAYER_ORDER.lines,
-        imageRatio: 1.25,
-      }),
+    zIndex: LAYER_ORDER.lines,
     isSame: (before, now) =>
       before.colour === now.colour &&
       before.kind === now.kind &&
@@ -61,7 +53,7 @@ export function dotLayer({ halo }: MapColours) {
     ]
   );
   return new SyncedLayer<MapPin>({
-    layerOf: source => new VectorLayer({ source, zIndex: LAYER_ORDER.dots }),
+    zIndex: LAYER_ORDER.dots,
     isSame: (before, now) =>
       before.colour === now.colour &&
       before.look === now.look &&
