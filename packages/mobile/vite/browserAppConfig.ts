@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type { Plugin, UserConfig } from 'vite';
-import { chunking } from './chunks.ts';
+import { chunking, compileHints } from './chunks.ts';
 
 const OWN_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
 // In a browser the plugin only tells Reanimated's hooks what to watch, so only their callers need it.
@@ -73,6 +73,7 @@ export const browserAppConfig = ({
   plugins: [
     workletsPlugin(),
     react(),
+    compileHints(),
     {
       name: 'react-native-globals',
       config: (_, { command }) => ({

@@ -1,6 +1,5 @@
 // Has the page run web/headStart.ts before the app arrives, and lists for it the files of each home screen.
 import type { HtmlTagDescriptor, Plugin, Rolldown } from 'vite';
-import { HEAD_START_CHUNK } from './chunks.ts';
 
 /** The chunk that holds the module, and all that it imports, however indirectly. */
 function filesOf(module: string, chunks: Rolldown.OutputChunk[]) {
@@ -43,7 +42,9 @@ function tagsFor(chunks: Rolldown.OutputChunk[]): HtmlTagDescriptor[] {
         })),
     })
   );
-  const script = chunks.find(({ name }) => name === HEAD_START_CHUNK)!;
+  const script = chunks.find(({ facadeModuleId }) =>
+    facadeModuleId?.endsWith('/headStart.ts')
+  )!;
   const attrs = {
     type: 'module',
     async: true,
@@ -56,6 +57,16 @@ function tagsFor(chunks: Rolldown.OutputChunk[]): HtmlTagDescriptor[] {
 export const headStart = (): Plugin => ({
   name: 'head-start',
   apply: 'build',
+  config: ({ root }) => ({
+    build: {
+      rolldownOptions: {
+        input: {
+          index: `${root}/index.html`,
+          headStart: `${root}/headStart.ts`,
+        },
+      },
+    },
+  }),
   transformIndexHtml: (_, { bundle = {} }) =>
     tagsFor(Object.values(bundle).filter(file => file.type === 'chunk')),
 });

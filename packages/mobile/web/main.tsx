@@ -1,5 +1,4 @@
 // The entry point of the shipped browser app.
-import './headStart';
 import { createBrowserDevice } from '../src/device/browser';
 import { mountApp } from './mount';
 import ReleaseWatcher from './ReleaseWatcher';

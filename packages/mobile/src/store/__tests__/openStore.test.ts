@@ -11,8 +11,13 @@ import { liveSlice, rangeWanted } from '../live/liveSlice';
 import { startPolling } from '../live/polling';
 import { openStore } from '../openStore';
 import { preferencesSlice, themeChosen } from '../preferencesSlice';
-import { sessionSlice, signedIn } from '../session/sessionSlice';
-import { connectTo } from '../session/sessionThunks';
+import {
+  organisationReceived,
+  selectAccount,
+  sessionSlice,
+  signedIn,
+} from '../session/sessionSlice';
+import { connectTo, refreshAccount } from '../session/sessionThunks';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -129,4 +134,16 @@ test('a failed write is reported, and made good once the disk allows', async () 
   phone.storage.setItem.mockReset();
   await saved(store, preferencesSlice);
   expect(phone.storage.text()).toContain('dark');
+});
+
+test('a language chosen on another device arrives even if the firm changes while the account is read', async () => {
+  const firm = await makeFirm(server);
+  const store = await openAs(firm.admin);
+  await firm.admin.patch('/me', { locale: 'en-US' }).expect(200);
+  const reading = store.dispatch(refreshAccount());
+  store.dispatch(
+    organisationReceived({ ...firm.organisation, name: 'Renamed' })
+  );
+  await reading;
+  expect(selectAccount(store.getState()).locale).toBe('en-US');
 });

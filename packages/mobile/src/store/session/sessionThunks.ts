@@ -53,8 +53,10 @@ export const refreshAccount =
     const { session } = getState();
     if (!session.token) return;
     const account = await http.call(accountApi.get, {});
-    // Whatever changed the session meanwhile is newer than this answer.
-    if (session === getState().session) dispatch(accountReceived(account));
+    const latest = getState().session;
+    if (latest === session) dispatch(accountReceived(account));
+    // What changed the session meanwhile may be newer than this answer, yet not the whole account.
+    else if (latest.token === session.token) await dispatch(refreshAccount());
   };
 
 /** Offline, the token is forgotten at once, and the session is ended by its id when the server can be reached. */
