@@ -5,7 +5,7 @@ import { getTransform, toLonLat } from 'ol/proj';
 import type { MapPoint } from '../../types';
 
 // `fromLonLat` would look this up again for each of a day's thousands of points.
-const project = getTransform('EPSG:4326', 'EPSG:3857');
+const project = getTransform('EPSG:4326', 'EPSG:3857')!;
 
 export const toCoordinate = ({ lat, lng }: MapPoint) => project([lng, lat]);
 
