@@ -7,6 +7,7 @@ import {
   type LayoutRectangle,
   type ModalProps,
 } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTextScale } from '../../../theme/textScale';
 import { radius, shadows, space } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
@@ -34,14 +35,16 @@ export default function Popover({
 }: PopoverProps) {
   const { colours } = useTheme();
   const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const scale = useTextScale();
   const width = Math.min(
     Math.max(usualWidth * scale, anchor.width),
     window.width - 2 * space.s
   );
   const height = maxHeight * scale;
-  const below = window.height - anchor.y - anchor.height;
-  const downwards = below >= Math.min(height, anchor.y);
+  const above = anchor.y - insets.top;
+  const below = window.height - insets.bottom - anchor.y - anchor.height;
+  const downwards = below >= Math.min(height, above);
   const fitsRight = anchor.x + width <= window.width - space.s;
   const place = {
     width,
@@ -49,7 +52,7 @@ export default function Popover({
       space.s,
       fitsRight ? anchor.x : anchor.x + anchor.width - width
     ),
-    maxHeight: Math.min(height, (downwards ? below : anchor.y) - space.xl),
+    maxHeight: Math.min(height, (downwards ? below : above) - space.xl),
     ...(downwards
       ? { top: anchor.y + anchor.height + space.xs }
       : { bottom: window.height - anchor.y + space.xs }),
