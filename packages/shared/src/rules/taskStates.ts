@@ -32,14 +32,19 @@ export const ACTIVE_STATES: readonly TaskState[] = [
   'arrived',
   'loading',
 ];
-export const OPEN_STATES: readonly TaskState[] = [
+export const UNSTARTED_STATES: readonly TaskState[] = [
   'unassigned',
   'assigned',
+];
+export const OPEN_STATES: readonly TaskState[] = [
+  ...UNSTARTED_STATES,
   ...ACTIVE_STATES,
 ];
 
 export const isActive = (state: TaskState) => ACTIVE_STATES.includes(state);
 export const isOpen = (state: TaskState) => OPEN_STATES.includes(state);
+export const isUnstarted = ({ state }: { state: TaskState }) =>
+  UNSTARTED_STATES.includes(state);
 
 export const stateLabels = perLocale((): Record<TaskState, string> => ({
   unassigned: t('Unassigned'),

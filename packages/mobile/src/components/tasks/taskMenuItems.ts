@@ -2,9 +2,9 @@
 import {
   hasLabels,
   HELD_STATES,
-  isActive,
   isDelivered,
   isOpen,
+  isUnstarted,
   STEPS,
   t,
   tracksParcels,
@@ -35,9 +35,7 @@ export function carryItem(
   { offline, carry, ...calendar }: TaskActions,
   which: 'chosen' | 'unfinished'
 ): MenuItem | false {
-  const waiting = tasks.filter(
-    ({ state }) => isOpen(state) && !isActive(state)
-  );
+  const waiting = tasks.filter(isUnstarted);
   const [first] = waiting;
   return (
     !!first && {

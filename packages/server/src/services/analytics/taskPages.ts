@@ -1,6 +1,7 @@
 // The visits and tasks behind the totals, sorted and a page at a time.
 import {
   hasProof,
+  UNSTARTED_STATES,
   type TaskFigures,
   type TaskPageQuery,
 } from '@vanward/shared';
@@ -22,10 +23,7 @@ import { withRoomToSort } from './withRoomToSort';
 const isListedTask = (orgId: string, query: TaskPageQuery) =>
   and(
     matchesFilter(tasks, orgId, query),
-    or(
-      inArray(tasks.state, ['unassigned', 'assigned']),
-      eq(tasks.state, 'cancelled')
-    )
+    or(inArray(tasks.state, UNSTARTED_STATES), eq(tasks.state, 'cancelled'))
   );
 
 function showRow(

@@ -1,5 +1,10 @@
 // Moves a suggested pin wherever its address still has the old one, or keeps it.
-import type { betterPinApi, ParsedInput, Place } from '@vanward/shared';
+import {
+  UNSTARTED_STATES,
+  type betterPinApi,
+  type ParsedInput,
+  type Place,
+} from '@vanward/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
@@ -7,7 +12,6 @@ import { clients, pinAnswers, tasks } from '../../db/schema';
 import type { Actor } from '../actor';
 import { keyOf } from '../addresses/pins';
 import { isInWords, rememberPin } from '../addresses/rememberedPins';
-import { UNSTARTED_STATES } from '../tasks/followedChanges';
 import { updateClients } from '../clients/saveClients';
 import { updateTasks } from '../tasks/updateTasks';
 import { answerKey } from './findBetterPins';

@@ -1,6 +1,7 @@
 // The task or pair that is to be booked, as it would be saved, but with no window yet.
 import {
   dateIn,
+  isUnstarted,
   onDate,
   oneWindow,
   t,
@@ -11,7 +12,6 @@ import {
 import type { ServerContext } from '../../context';
 import { onlyRow } from '../../db/database';
 import type { Actor } from '../actor';
-import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { loadOtherHalves } from '../planning/offers/otherHalves';
 import { showTask, type TaskEdit } from '../rows/taskRows';

@@ -1,5 +1,6 @@
 // Brings unstarted tasks up to date with their clients.
 import {
+  isUnstarted,
   OPEN_STATES,
   typedDuration,
   withClientDetails,
@@ -20,7 +21,7 @@ import { showTask, type TaskRow } from '../rows/taskRows';
 import { applyEdits } from '../tasks/applyEdits';
 import { nextVersion, withFields } from '../tasks/buildTask';
 import { withHoursOf } from '../tasks/clientLinks';
-import { followedChanges, isUnstarted } from '../tasks/followedChanges';
+import { followedChanges } from '../tasks/followedChanges';
 import { fromClientList } from './fromClientList';
 
 /** In a merge, the tasks of one client become another's. */

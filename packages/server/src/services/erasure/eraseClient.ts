@@ -1,12 +1,11 @@
 // Erasing a client: their standing orders end, their unstarted tasks are cancelled, and their details go.
-import { inLocale, isActive, t } from '@vanward/shared';
+import { inLocale, isActive, isUnstarted, t } from '@vanward/shared';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { clients, standingOrders, tasks } from '../../db/schema';
 import { inSlices } from '../../slices';
 import type { Actor } from '../actor';
-import { isUnstarted } from '../tasks/followedChanges';
 import { conflict } from '../errors';
 import { removeUnnamed } from '../files/sweep';
 import { eraseAnswersAbout } from '../idempotency';

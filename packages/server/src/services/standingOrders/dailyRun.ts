@@ -1,6 +1,12 @@
 // Keeps every standing order a fortnight ahead, a few orders at a time so that no driver's step waits long.
 import { groupBy } from '@vanward/region';
-import { addDays, dateIn, DAYS_AHEAD, DEFAULT_LOCALE } from '@vanward/shared';
+import {
+  addDays,
+  dateIn,
+  DAYS_AHEAD,
+  DEFAULT_LOCALE,
+  UNSTARTED_STATES,
+} from '@vanward/shared';
 import {
   and,
   eq,
@@ -24,7 +30,6 @@ import {
   tasks,
 } from '../../db/schema';
 import type { Actor } from '../actor';
-import { UNSTARTED_STATES } from '../tasks/followedChanges';
 import { readOrganisation } from '../rows/organisationRows';
 import { runOrders } from './runOrders';
 

@@ -6,6 +6,7 @@ import {
   daysBetween,
   isDueOn,
   isStoppedOn,
+  isUnstarted,
   MAX_AFFECTED_LISTED,
   MAX_CLOSURE_DAYS,
   openDayFrom,
@@ -15,7 +16,6 @@ import {
   type OrderTerms,
 } from '@vanward/shared';
 import type { Queryable } from '../../db/database';
-import { isUnstarted } from '../tasks/followedChanges';
 import type { DayRow, OrderRow } from '../rows/standingOrderRows';
 import { loadTasks, type TaskRow } from '../rows/taskRows';
 import { HALVES } from './stopFields';

@@ -1,5 +1,6 @@
 // Brings a standing order's unstarted tasks up to date with its terms.
 import {
+  isUnstarted,
   typedDuration,
   UNSET_FIELDS,
   withClientDetails,
@@ -10,7 +11,6 @@ import type { Actor } from '../actor';
 import {
   changedNames,
   followedChanges,
-  isUnstarted,
   pickFields,
 } from '../tasks/followedChanges';
 import { loadClients } from '../rows/clientRows';

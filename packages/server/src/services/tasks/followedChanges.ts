@@ -1,18 +1,9 @@
 // How a change to a client or a standing order reaches a task: in every field that was not changed by hand.
 import { isDeepStrictEqual } from 'node:util';
-import {
-  WINDOW_FIELDS,
-  type TaskFields,
-  type TaskState,
-} from '@vanward/shared';
+import { WINDOW_FIELDS, type TaskFields } from '@vanward/shared';
 
 type Fields = Partial<TaskFields>;
 type Name = keyof TaskFields;
-
-export const UNSTARTED_STATES: TaskState[] = ['unassigned', 'assigned'];
-
-export const isUnstarted = ({ state }: { state: TaskState }) =>
-  UNSTARTED_STATES.includes(state);
 
 const PIN: Name[] = ['lat', 'lng'];
 const PLACE: Name[] = ['address', ...PIN, 'pinSource'];

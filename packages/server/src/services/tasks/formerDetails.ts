@@ -1,10 +1,15 @@
 // A closed task keeps its client's details as they were. Its next try, or a copy, catches up with any edits since.
 import { isDeepStrictEqual } from 'node:util';
-import { toIso, withClientDetails, type ClientEdits } from '@vanward/shared';
+import {
+  isUnstarted,
+  toIso,
+  withClientDetails,
+  type ClientEdits,
+} from '@vanward/shared';
 import type { Queryable } from '../../db/database';
 import { loadClients, type ClientRow } from '../rows/clientRows';
 import { showTask, type TaskRow } from '../rows/taskRows';
-import { followedChanges, isUnstarted, pickFields } from './followedChanges';
+import { followedChanges, pickFields } from './followedChanges';
 
 const EDITS_KEPT = 5;
 

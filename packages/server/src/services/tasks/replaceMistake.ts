@@ -1,5 +1,10 @@
 // Makes the task that takes the place of a completion that was a mistake.
-import { dateIn, replacementDateOf, replacementIdOf } from '@vanward/shared';
+import {
+  dateIn,
+  isUnstarted,
+  replacementDateOf,
+  replacementIdOf,
+} from '@vanward/shared';
 import type { OrgChange } from '../../db/changeOrg';
 import { pastHoldings } from '../../db/schema';
 import type { Actor } from '../actor';
@@ -7,7 +12,6 @@ import type { NewEvent } from '../rows/eventRows';
 import { readMember } from '../rows/memberRows';
 import { loadTask, loadTasks } from '../rows/taskRows';
 import { cancelled, nextVersion } from './buildTask';
-import { isUnstarted } from './followedChanges';
 import { saveNextTry } from './retryTask';
 import { saveTasks } from './saveTasks';
 

@@ -2,8 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   formatDate,
-  isActive,
-  isOpen,
+  isUnstarted,
   t,
   type Task,
   type TaskDetail,
@@ -144,8 +143,7 @@ export default function TaskEditor({
     </PlaceField>
   );
   const DeskMap = paired ? PairMap : PlaceMap;
-  const isBookable = !saved || (isOpen(saved.state) && !isActive(saved.state));
-  const slotButton = isBookable && (
+  const slotButton = (!saved || isUnstarted(saved)) && (
     <Button
       variant="tinted"
       icon={CalendarSearch}

@@ -1,11 +1,10 @@
 // Finds the stored task that a row stands for. An id always means its task; a reference, only on its own day.
-import { t } from '@vanward/shared';
+import { isUnstarted, t, UNSTARTED_STATES } from '@vanward/shared';
 import { groupBy } from '@vanward/region';
 import { and, desc, eq, inArray, isNull, not, or, sql } from 'drizzle-orm';
 import { isAmong } from '../../../db/bulk';
 import type { Queryable } from '../../../db/database';
 import { importedRows, tasks, type RowDigests } from '../../../db/schema';
-import type { TaskRow } from '../../rows/taskRows';
 import { digestOf } from './digests';
 import {
   findKnownTasks,
@@ -38,9 +37,6 @@ export const referenceTaken = () =>
 /** A second try shares its reference with the first, and a shop's references are its own. */
 const HOLDS_REFERENCE = and(isNull(tasks.retryOfId), not(tasks.fromShop));
 
-const WAITING: TaskRow['state'][] = ['unassigned', 'assigned'];
-export const isWaiting = (task: TaskRow) => WAITING.includes(task.state);
-
 /** A task that was moved between days by hand is still its row's, if the place agrees. */
 function isRowsTask(
   { stored, lastImport }: KnownTask,
@@ -51,7 +47,7 @@ function isRowsTask(
   const wasForDay = lastImport.date === digests.date;
   if (isOnDay && wasForDay) return true;
   // A date that had to be fixed, such as "Friday", comes again next week.
-  const namesOneDay = digests.date === digestOf(day) || isWaiting(stored);
+  const namesOneDay = digests.date === digestOf(day) || isUnstarted(stored);
   return (
     (isOnDay || (wasForDay && namesOneDay)) &&
     lastImport.place === digests.place
@@ -151,7 +147,7 @@ export async function likeliestTasks(
     )
     .orderBy(
       tasks.reference,
-      desc(inArray(tasks.state, WAITING)),
+      desc(inArray(tasks.state, UNSTARTED_STATES)),
       desc(tasks.date),
       isNull(tasks.pickupId)
     );

@@ -2,6 +2,7 @@
 import {
   daysBetween,
   fieldsOfDraft,
+  isUnstarted,
   shiftDays,
   t,
   taskFieldsSchema,
@@ -21,7 +22,6 @@ import { tidyText } from '../cells/text';
 import { readSkills } from '../cells/words';
 import { keysOf, partOf, type Part } from './digests';
 import type { LinkedRow } from './linkRows';
-import { isWaiting } from './matching';
 
 export interface Refusal {
   field: ImportOutcome['refused'][number]['field'];
@@ -117,7 +117,7 @@ export function effectOn(
   fields: Partial<TaskFields>,
   timezone: string
 ): Effect {
-  if (stored && !isWaiting(stored)) return { action: 'skip', after: stored };
+  if (stored && !isUnstarted(stored)) return { action: 'skip', after: stored };
   try {
     if (!stored) {
       byRule(() => fieldsOfDraft(fields as TaskDraft));

@@ -3,6 +3,7 @@ import {
   dropFieldOf,
   importFieldLabels,
   inLocale,
+  isUnstarted,
   LOCALES,
   PICKUP_FIELDS,
   t,
@@ -26,7 +27,6 @@ import {
 } from './digests';
 import type { Driver } from './drivers';
 import { taskIdOf, type LinkedRow } from './linkRows';
-import { isWaiting } from './matching';
 import { effectOn, fieldsOf } from './merge';
 
 interface SheetFacts {
@@ -91,7 +91,7 @@ function assumptionsFor(
     date,
     address,
     // A new address that was not found must not borrow the old one's pin.
-    ...(!(isWaiting(task) && hasProblemIn(row, 'address')) && {
+    ...(!(isUnstarted(task) && hasProblemIn(row, 'address')) && {
       lat,
       lng,
       pinSource,
