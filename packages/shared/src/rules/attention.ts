@@ -1,6 +1,6 @@
 // What a dispatcher should look into on one day, the most pressing first.
 import type { Member } from '../api/people/team';
-import type { OwingDay } from '../api/work/taskCalls';
+import type { AttentionDay } from '../api/work/taskCalls';
 import type { Task, TaskFlag } from '../api/work/tasks';
 import { dateIn } from '../time';
 import { otherHalves } from './board/pairs';
@@ -16,7 +16,7 @@ import { driverOn } from './workingDay';
 export type Concern =
   | { kind: 'no_contact' | 'invited'; driverId: string; sinceMs: number | null }
   | { kind: 'day_off'; driverId: string }
-  | ({ kind: 'other_day' } & OwingDay)
+  | ({ kind: 'other_day' } & AttentionDay)
   | { kind: 'late'; task: Task; lateS: number }
   | {
       kind:
@@ -42,7 +42,7 @@ interface AttentionInput {
   leftActive?: readonly Task[];
   /** Of other days, since a rating often comes after its own is over. */
   poorlyRated?: readonly Task[];
-  otherDays?: readonly OwingDay[];
+  otherDays?: readonly AttentionDay[];
   unworked?: UnworkedRoutes;
   arrivals: ReadonlyMap<string, Arrival>;
   /** By driver. Empty for any day but today. */

@@ -6,7 +6,7 @@ import {
   checkShopUpdate,
 } from '../../services/shops/shopRules';
 import { listLeftActive } from '../../services/tasks/leftActive';
-import { listOwingDays } from '../../services/tasks/owingDays';
+import { listAttentionDays } from '../../services/tasks/attentionDays';
 import { moveTasks } from '../../services/tasks/moves';
 import { readTaskDetail } from '../../services/tasks/detail';
 import { createPair, createTask } from '../../services/tasks/createTasks';
@@ -26,8 +26,8 @@ export const taskRoutes = [
   serve(taskApi.listLeftActive, async ({ context, actor }) => ({
     tasks: await listLeftActive(context, actor),
   })),
-  serve(taskApi.listOwingDays, async ({ context, actor }) => ({
-    days: await listOwingDays(context, actor),
+  serve(taskApi.listAttentionDays, async ({ context, actor }) => ({
+    days: await listAttentionDays(context, actor),
   })),
   serve(taskApi.get, async ({ context, actor, params }) => {
     const task = await readTaskDetail(context, actor, params.id);

@@ -84,17 +84,17 @@ export function ofKnownFields<Shape extends z.ZodRawShape>({
 }
 
 /** The concerns that follow a dispatcher to today's board, because a client is kept waiting. */
-export const OWED_KINDS = [
+export const OTHER_DAY_CONCERNS = [
   'unfinished',
   'failed',
   'day_off',
   'slot_untold',
 ] as const;
-const owingDaySchema = z.object({
+const attentionDaySchema = z.object({
   date: dateSchema,
-  kinds: z.array(z.enum(OWED_KINDS)),
+  kinds: z.array(z.enum(OTHER_DAY_CONCERNS)),
 });
-export type OwingDay = z.infer<typeof owingDaySchema>;
+export type AttentionDay = z.infer<typeof attentionDaySchema>;
 
 export const taskApi = {
   create: endpoint({
@@ -126,13 +126,13 @@ export const taskApi = {
     access: 'dispatcher',
     response: z.object({ tasks: z.array(taskSchema) }),
   }),
-  listOwingDays: endpoint({
+  listAttentionDays: endpoint({
     method: 'get',
     path: '/attention/days',
     summary:
       'List the days of the last week with unfinished or failed tasks, and later days with a driver off or a client to tell again',
     access: 'dispatcher',
-    response: z.object({ days: z.array(owingDaySchema) }),
+    response: z.object({ days: z.array(attentionDaySchema) }),
   }),
   listPoorlyRated: endpoint({
     method: 'get',

@@ -398,7 +398,7 @@ test('a task left under way on another day is listed until it is moved', async (
   expect(await listed()).toEqual([]);
 });
 
-test('other days are listed while work is owed on them', async ({
+test('other days are listed while work waits on them', async ({
   firm,
   admin,
   ana,

@@ -36,7 +36,7 @@ import { useBoardHandlers } from '../boardContext';
 import {
   describeAbsence,
   describeConcern,
-  describeOwingDay,
+  describeAttentionDay,
   type TaskConcern,
 } from './concernWords';
 import DismissButton from './DismissButton';
@@ -161,7 +161,7 @@ export default function ConcernRow({
         });
       return {
         title: nameDay(concern.date, today),
-        detail: describeOwingDay(concern),
+        detail: describeAttentionDay(concern),
         onPress,
         remedies: [{ label: t('Show'), onPress }],
       };

@@ -11,7 +11,7 @@ import {
   type Concern,
   type Member,
   type Moment,
-  type OwingDay,
+  type AttentionDay,
   type Task,
 } from '@vanward/shared';
 import { explainFlag } from '../../../../components/tasks/flagFacts';
@@ -75,7 +75,7 @@ export function describeAbsence(
     : describePresence(concern, nowMs);
 }
 
-export function describeOwingDay({ kinds }: OwingDay) {
+export function describeAttentionDay({ kinds }: AttentionDay) {
   const words = {
     unfinished: t('Work was left unfinished'),
     failed: t('Failed work has not been tried again'),

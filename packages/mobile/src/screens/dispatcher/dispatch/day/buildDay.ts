@@ -18,7 +18,7 @@ import {
   type Concern,
   type Load,
   type Member,
-  type OwingDay,
+  type AttentionDay,
   type Position,
   type Presence,
   type ReloadOrBreak,
@@ -77,7 +77,7 @@ interface DaySources {
   positions: Record<string, Position>;
   leftActive: readonly Task[];
   poorlyRated?: readonly Task[];
-  otherDays?: readonly OwingDay[];
+  otherDays?: readonly AttentionDay[];
 }
 
 function withPairsTogether(tasks: Task[]) {

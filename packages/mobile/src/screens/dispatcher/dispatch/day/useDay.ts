@@ -10,7 +10,7 @@ import {
   selectRoutes,
 } from '../../../../store/live/liveSelectors';
 import { useLeftActive } from '../attention/useLeftActive';
-import { useOwingDays } from '../attention/useOwingDays';
+import { useAttentionDays } from '../attention/useAttentionDays';
 import { usePoorlyRated } from '../attention/usePoorlyRated';
 import { createDayBuilder } from './buildDay';
 
@@ -23,7 +23,7 @@ export function useDay(date: string, nowMs: number) {
   const positions = useAppSelector(selectPositionsByMember);
   const leftActive = useLeftActive();
   const poorlyRated = usePoorlyRated(date);
-  const otherDays = useOwingDays(date);
+  const otherDays = useAttentionDays(date);
   const [buildDay] = useState(createDayBuilder);
   return useMemo(
     () =>

@@ -5,9 +5,9 @@ import { useToday } from '../../../../hooks/useNow';
 
 const REFRESH_MS = 30_000;
 
-export function useOwingDays(shownDate: string) {
+export function useAttentionDays(shownDate: string) {
   const isToday = shownDate === useToday();
-  const { data } = useApiQuery(taskApi.listOwingDays, isToday ? {} : null, {
+  const { data } = useApiQuery(taskApi.listAttentionDays, isToday ? {} : null, {
     everyMs: REFRESH_MS,
   });
   return data?.days;

@@ -4,10 +4,10 @@ import {
   addDays,
   dateIn,
   listConcerns,
-  OWED_KINDS,
+  OTHER_DAY_CONCERNS,
   TIME_FIELDS,
   unworkedRoutes,
-  type OwingDay,
+  type AttentionDay,
 } from '@vanward/shared';
 import {
   and,
@@ -67,10 +67,10 @@ async function sampleTasks(db: Queryable, orgId: string, today: string) {
   return samples.flat().sort((a, b) => a.date.localeCompare(b.date));
 }
 
-export async function listOwingDays(
+export async function listAttentionDays(
   { db, clock }: ServerContext,
   { orgId, timezone }: Actor
-): Promise<OwingDay[]> {
+): Promise<AttentionDay[]> {
   const nowMs = clock.now().getTime();
   const [drivers, samples] = await Promise.all([
     selectMembers(
@@ -87,7 +87,7 @@ export async function listOwingDays(
       arrivals: new Map(),
       presences: new Map(),
     });
-    const kinds = OWED_KINDS.filter(kind =>
+    const kinds = OTHER_DAY_CONCERNS.filter(kind =>
       concerns.some(concern => concern.kind === kind)
     );
     return kinds.length > 0 ? { date, kinds } : [];
