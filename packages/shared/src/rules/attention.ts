@@ -10,7 +10,7 @@ import { secondsPastDue } from './forecast/itinerary';
 import { isDayOver, type Moment } from './forecast/situation';
 import { slotOf } from './messages/slots';
 import type { Presence } from './presence';
-import { isActive, isNotReached, isOpen, type TaskState } from './taskStates';
+import { isActive, isNotReached, isOpen, isUnstarted } from './taskStates';
 import { driverOn } from './workingDay';
 
 export type Concern =
@@ -48,8 +48,6 @@ interface AttentionInput {
   /** By driver. Empty for any day but today. */
   presences: ReadonlyMap<string, Presence>;
 }
-
-const NOT_STARTED: readonly TaskState[] = ['unassigned', 'assigned'];
 
 /** Under way on a day that is over or yet to come. */
 export const isLeftActive = (
@@ -108,7 +106,7 @@ export function listConcerns({
     .filter(task => task.state === 'failed' && !task.retriedAsId)
     .map(task => ({ kind: 'failed' as const, task }));
   const isUnfinished = ({ state, driverId }: Task) =>
-    NOT_STARTED.includes(state) && unworked.get(driverId) === 'over';
+    isUnstarted({ state }) && unworked.get(driverId) === 'over';
   const unfinished = unreviewed
     .filter(isUnfinished)
     .map(task => ({ kind: 'unfinished' as const, task }));
@@ -124,7 +122,7 @@ export function listConcerns({
     task,
   }));
   const parted = unreviewed
-    .filter(task => task.goodsWithId && NOT_STARTED.includes(task.state))
+    .filter(task => task.goodsWithId && isUnstarted(task))
     .map(task => ({ kind: 'goods_elsewhere' as const, task }));
   const unloaded = unreviewed
     .filter(task => isNotReached(task.state) && missingFromVan(task).length > 0)
@@ -136,7 +134,7 @@ export function listConcerns({
     .filter(
       task =>
         task.toldSlot &&
-        NOT_STARTED.includes(task.state) &&
+        isUnstarted(task) &&
         (task.toldSlot.undelivered || !slotOf(task))
     )
     .map(task => ({ kind: 'slot_untold' as const, task }));
