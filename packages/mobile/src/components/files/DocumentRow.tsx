@@ -4,6 +4,7 @@ import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { breakable } from '../../helpers/words/breakable';
 import { space } from '../../theme/tokens';
 import { IconTile, ListRow } from '../ui';
 import FileViewer from './FileViewer';
@@ -37,7 +38,7 @@ export default function DocumentRow({
   return (
     <View style={styles.row}>
       <ListRow
-        title={document.fileName}
+        title={breakable(document.fileName)}
         titleLines={2}
         detail={facts.join(' · ')}
         leading={<IconTile icon={image ? FileImage : FileText} />}

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { fileApi, t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { breakable } from '../../helpers/words/breakable';
 import { useDownload } from '../../hooks/server/useDownload';
 import { selectOffline } from '../../store/connectionSlice';
 import { extensionOf, type ServerFile } from '../../store/fileCache';
@@ -45,7 +46,8 @@ export default function FileViewer({ file, title, onClose }: FileViewerProps) {
         ]}
       >
         <ScreenHeader
-          title={title}
+          oneRow
+          title={breakable(title)}
           actions={
             <>
               {'storageKey' in file && !offline && (

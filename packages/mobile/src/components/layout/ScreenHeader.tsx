@@ -14,6 +14,8 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   onBack?: () => void;
   actions?: ReactNode;
+  /** However long the title is, the actions stay beside it. */
+  oneRow?: boolean;
 }
 
 export default function ScreenHeader({
@@ -21,10 +23,13 @@ export default function ScreenHeader({
   subtitle,
   onBack,
   actions,
+  oneRow,
 }: ScreenHeaderProps) {
   const { colours } = useTheme();
   const { top } = useSafeAreaInsets();
-  const padding = useWide() ? space.m : space.s;
+  const wraps = !!actions && !oneRow;
+  const wide = useWide();
+  const padding = wide ? space.m : space.s;
   return (
     <View
       style={[
@@ -44,7 +49,13 @@ export default function ScreenHeader({
           style={styles.back}
         />
       )}
-      <View style={[styles.titles, !!actions && styles.wholeWords]}>
+      <View
+        style={[
+          styles.titles,
+          wraps && styles.wholeWords,
+          wraps && onBack && !wide && styles.besideBack,
+        ]}
+      >
         <AppText
           variant="title"
           level={1}
@@ -86,7 +97,8 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
   },
   // A long word sends the actions to the next line, but leaves room for the way back.
-  wholeWords: { minWidth: 'auto', maxWidth: '85%' },
+  wholeWords: { minWidth: 'auto', maxWidth: '100%' },
+  besideBack: { maxWidth: '85%' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -73,7 +73,7 @@ export default function FoundTaskRow({
       ]}
     >
       <View style={wide && styles.names}>
-        <AppText variant="row" weight={600} numberOfLines={wide ? 1 : 2}>
+        <AppText variant="row" weight={600} numberOfLines={2}>
           {title}
         </AppText>
         {details.filter(Boolean).map((detail, line) => (
@@ -91,9 +91,7 @@ export default function FoundTaskRow({
             </AppText>
           )}
         </View>
-        <AppText variant="detail" tabular>
-          {inLine(day, due, driverName)}
-        </AppText>
+        <AppText variant="detail">{inLine(day, due, driverName)}</AppText>
         {!!silence && (
           <AppText variant="detail" tone="trouble">
             {silence}

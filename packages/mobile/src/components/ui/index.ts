@@ -30,6 +30,7 @@ export { default as EmptyState } from './feedback/EmptyState';
 export { default as ErrorState } from './feedback/ErrorState';
 export { default as LoadingState } from './feedback/LoadingState';
 export { default as ProgressBar } from './feedback/ProgressBar';
+export { default as UnloadedRow } from './feedback/UnloadedRow';
 export { default as DataTable } from './lists/DataTable';
 export { default as ListRow } from './lists/ListRow';
 export { default as PageControls } from './lists/PageControls';

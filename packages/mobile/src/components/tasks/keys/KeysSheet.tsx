@@ -1,7 +1,7 @@
 // A screen's keyboard shortcuts.
 import { t } from '@vanward/shared';
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../../../theme/tokens';
+import { radius, space, TIGHT_GROWTH } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { AppText, FormSheet } from '../../ui';
 
@@ -32,6 +32,7 @@ export default function KeysSheet({ groups, onClose }: KeysSheetProps) {
                 <AppText style={styles.effect}>{effect}</AppText>
                 <AppText
                   variant="label"
+                  maxFontSizeMultiplier={TIGHT_GROWTH}
                   style={[styles.keys, { backgroundColor }]}
                 >
                   {keys}

@@ -5,6 +5,7 @@ import ChevronLast from 'lucide-react-native/icons/chevron-last';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { TIGHT_GROWTH } from '../../../theme/tokens';
 import AppText from '../content/AppText';
 import IconButton from '../controls/IconButton';
 
@@ -38,6 +39,7 @@ export default function PageControls({
         variant="label"
         tone="neutral"
         tabular
+        maxFontSizeMultiplier={TIGHT_GROWTH}
         style={styles.rows}
       >
         {t('{firstRow, number}–{lastRow, number} of {total, number}', {

@@ -11,7 +11,13 @@ import { useApiQuery } from '../../../hooks/server/useApiQuery';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { space } from '../../../theme/tokens';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { AppText, Card, ListRow, useToast } from '../../../components/ui';
+import {
+  AppText,
+  Card,
+  ListRow,
+  UnloadedRow,
+  useToast,
+} from '../../../components/ui';
 import ProofDownloadRow from './visits/ProofDownloadRow';
 
 interface ClientSectionProps {
@@ -24,7 +30,8 @@ export default function ClientSection({ task }: ClientSectionProps) {
   const closing = closingVisit(task.visits);
   const toast = useToast();
   const input = { params: { id: task.id } };
-  const linkCount = useApiQuery(trackingApi.countLinks, input).data?.count;
+  const { data, error, refetch } = useApiQuery(trackingApi.countLinks, input);
+  const linkCount = data?.count;
   const [createLink] = useApiMutation(
     trackingApi.createLink,
     trackingApi.countLinks
@@ -81,6 +88,12 @@ export default function ClientSection({ task }: ClientSectionProps) {
           >
             {shownUrl}
           </AppText>
+        )}
+        {!data && error && (
+          <UnloadedRow
+            title={t('The links could not be loaded')}
+            onRetry={refetch}
+          />
         )}
         {!!linkCount && (
           <ListRow

@@ -12,12 +12,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { describeRhythm } from '../../../components/clients/orderWords';
-import { useClient } from '../../../components/clients/useClient';
 import { useClientWrites } from '../../../components/clients/useClientWrites';
 import {
   Card,
   IconTile,
   ListRow,
+  UnloadedRow,
   type IconShape,
 } from '../../../components/ui';
 import { useApiQuery } from '../../../hooks/server/useApiQuery';
@@ -37,7 +37,14 @@ export default function LinkedClientCard({ task }: LinkedClientCardProps) {
   const navigation = useNavigation<DispatcherNavigation>();
   const attempt = useAttempt();
   const write = useClientWrites();
-  const client = useClient(clientId);
+  const {
+    data: client,
+    error,
+    refetch,
+  } = useApiQuery(
+    clientApi.get,
+    clientId ? { params: { id: clientId } } : null
+  );
   const order = useApiQuery(
     standingOrderApi.get,
     standingOrderId ? { params: { id: standingOrderId } } : null
@@ -73,6 +80,12 @@ export default function LinkedClientCard({ task }: LinkedClientCardProps) {
           title={t('Save as a client')}
           trailing={null}
           onPress={save}
+        />
+      )}
+      {!client && error?.retryable && (
+        <UnloadedRow
+          title={t('The client could not be loaded')}
+          onRetry={refetch}
         />
       )}
       {!!client?.notes && (

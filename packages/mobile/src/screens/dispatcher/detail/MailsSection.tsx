@@ -9,7 +9,7 @@ import {
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import ScreenSection from '../../../components/layout/ScreenSection';
-import { Badge, Card, ListRow } from '../../../components/ui';
+import { Badge, Card, ListRow, UnloadedRow } from '../../../components/ui';
 import {
   mailStatusWords,
   reasonFor,
@@ -27,34 +27,44 @@ const REFRESH_MS = 5000;
 
 export default function MailsSection({ task }: MailsSectionProps) {
   const { timezone } = useOrganisation();
-  const { data } = useApiQuery(
+  const reachable = !!(task.clientEmail || task.clientPhone);
+  const { data, error, refetch } = useApiQuery(
     mailApi.listForTask,
     { params: { id: task.id } },
-    { everyMs: task.clientEmail || task.clientPhone ? REFRESH_MS : 0 }
+    { everyMs: reachable ? REFRESH_MS : 0 }
   );
-  if (!data?.mails.length) return null;
+  const unloaded = reachable && !data && !!error;
+  if (!unloaded && !data?.mails.length) return null;
   return (
     <ScreenSection title={t('Messages to the client')}>
       <Card rows>
-        {data.mails.map(({ id, kind, recipient, byText, status, statusAt }) => {
-          const { label, tone } = mailStatusWords()[status];
-          const reason = reasonFor(status, byText);
-          const facts = `${recipient} · ${formatDateTime(statusAt, timezone)}`;
-          return (
-            <ListRow
-              key={id}
-              icon={byText ? MessageSquare : Mail}
-              title={messageWords()[kind as MessageKind].title}
-              detail={reason ? `${facts}\n${reason}` : facts}
-              aside={
-                <Badge
-                  label={status === 'address_refused' ? t('Bounced') : label}
-                  tone={tone}
-                />
-              }
-            />
-          );
-        })}
+        {unloaded && (
+          <UnloadedRow
+            title={t('The messages could not be loaded')}
+            onRetry={refetch}
+          />
+        )}
+        {data?.mails.map(
+          ({ id, kind, recipient, byText, status, statusAt }) => {
+            const { label, tone } = mailStatusWords()[status];
+            const reason = reasonFor(status, byText);
+            const facts = `${recipient} · ${formatDateTime(statusAt, timezone)}`;
+            return (
+              <ListRow
+                key={id}
+                icon={byText ? MessageSquare : Mail}
+                title={messageWords()[kind as MessageKind].title}
+                detail={reason ? `${facts}\n${reason}` : facts}
+                aside={
+                  <Badge
+                    label={status === 'address_refused' ? t('Bounced') : label}
+                    tone={tone}
+                  />
+                }
+              />
+            );
+          }
+        )}
       </Card>
     </ScreenSection>
   );

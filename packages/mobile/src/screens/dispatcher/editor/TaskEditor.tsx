@@ -171,7 +171,7 @@ export default function TaskEditor({
           pinned
           tone="progress"
           message={t('The task is saved, but not all of its documents')}
-          detail={t('Remove those marked below, or save again to retry.')}
+          detail={t('Save again, or remove those marked under Documents.')}
         />
       )}
       <FailureBanner pinned failure={failure} />

@@ -59,6 +59,7 @@ export default function LoadUnitsSheet({ onClose }: LoadUnitsSheetProps) {
           control={control}
           name="loadUnit.one"
           label={t('The word for one')}
+          placeholder={unitNames(unit).one}
           autoCapitalize="none"
           autoFocus={correcting}
         />

@@ -10,20 +10,21 @@ import { useIsFocused } from '@react-navigation/native';
 
 export default function PinsSection() {
   // Settings stays mounted while pins are remembered elsewhere, so it counts them at each visit.
-  const { data } = useApiQuery(
+  const { data, error } = useApiQuery(
     pinApi.list,
     useIsFocused() ? { query: { q: '' } } : null,
     { keepPrevious: true }
   );
   const [open, setOpen] = useState(false);
-  if (!data || (data.total === 0 && !open)) return null;
+  // If they could not be counted, the sheet says so.
+  if (!data?.total && !error && !open) return null;
   return (
     <ScreenSection title={t('Addresses')}>
       <Card rows>
         <ListRow
           icon={Bookmark}
           title={t('Remembered pins')}
-          value={formatCount(data.total)}
+          value={data && formatCount(data.total)}
           onPress={() => setOpen(true)}
         />
       </Card>

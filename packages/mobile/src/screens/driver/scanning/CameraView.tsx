@@ -51,6 +51,7 @@ export default function CameraView({ onScan }: CameraViewProps) {
   if (state && state.status !== 'ready')
     return (
       <Banner
+        pinned
         tone="neutral"
         message={faults()[state.status]}
         detail={advice()[state.status]}

@@ -19,7 +19,7 @@ interface EdgeButtonsProps extends DriverFinderProps {
 }
 
 const FIND_FROM_DRIVERS = 12;
-/** Any narrower, and the buttons would cover the first driver's name. */
+/** Any narrower, and the finder would cover the first driver's name, so it takes the left arrow's corner. */
 const FIND_FROM_WIDTH = 360;
 
 export default function EdgeButtons({
@@ -31,13 +31,13 @@ export default function EdgeButtons({
 }: EdgeButtonsProps) {
   const { colours } = useTheme();
   const look = [styles.button, { height, borderColor: colours.divider }];
-  const findable =
-    useRoomFor(FIND_FROM_WIDTH) && finding.drivers.length >= FIND_FROM_DRIVERS;
+  const findable = finding.drivers.length >= FIND_FROM_DRIVERS;
+  const inCorner = !useRoomFor(FIND_FROM_WIDTH) && findable;
   const moreLeft = useWatched(scrolledX, x => x > 1);
   const moreRight = useWatched(scrolledX, x => x < overflow - 1);
   return (
     <>
-      {moreLeft && (
+      {moreLeft && !inCorner && (
         <IconButton
           variant="secondary"
           icon={ChevronLeft}
@@ -49,7 +49,10 @@ export default function EdgeButtons({
       {findable && (
         <DriverFinder
           {...finding}
-          style={[look, { right: moreRight ? TARGET : 0 }]}
+          style={[
+            look,
+            inCorner ? styles.left : { right: moreRight ? TARGET : 0 },
+          ]}
         />
       )}
       {moreRight && (

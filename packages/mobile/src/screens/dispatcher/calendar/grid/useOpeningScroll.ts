@@ -1,8 +1,9 @@
 // Opens the grid at its work, and keeps the reader's place when a day's hours change their height.
 import { useLayoutEffect, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTaskActions } from '../../../../components/tasks/taskActions';
 import { heightAt } from '../layout/bands';
-import { openingHeight, type Grid } from '../layout/grid';
+import { openingHeight, type Column, type Grid } from '../layout/grid';
 import type { useGridScroll } from './useGridScroll';
 
 /** Gives what to call once the grid's content has a new size. */
@@ -12,6 +13,12 @@ export function useOpeningScroll(
   measured: boolean
 ) {
   const { today } = useTaskActions();
+  // The grid's own width is not known when it first opens.
+  const screen = useWindowDimensions();
+  function inView({ left, width }: Column) {
+    const x = left - scroll.scrolledX.get();
+    return x + width > 0 && x + width <= screen.width;
+  }
   const [day, otherDay] = grid.bands;
   const hour = day && !otherDay ? Math.round(heightAt(day, day.from + 60)) : 0;
   const shown = useRef<{
@@ -32,7 +39,7 @@ export function useOpeningScroll(
     wantedY.current =
       was?.hour && was.date === day?.date && wantedY.current === null
         ? (scroll.inContent({ x: 0, y: 0 }).y * hour) / was.hour
-        : openingHeight(grid, today);
+        : openingHeight(grid, today, inView);
   });
 
   // A grid behind another screen has no width, and cannot be scrolled yet.

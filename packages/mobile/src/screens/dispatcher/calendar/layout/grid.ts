@@ -15,7 +15,7 @@ import {
   rowsAnHour,
   type FilledBlock,
 } from './blocks';
-import type { DriverDay } from './driverDays';
+import type { DriverDay, Stop } from './driverDays';
 
 export interface Cell extends Pick<DriverDay, 'stops' | 'off' | 'hours'> {
   band: Band;
@@ -44,6 +44,7 @@ const ROWS = {
   quietDay: 2.4,
   busyDay: 6,
   namedStop: 1.4,
+  aboveStop: 2,
   belowList: 0.25,
 };
 /** A week makes room to draw up to this many of a driver's stops at their times. */
@@ -210,22 +211,34 @@ export function layOutGrid(
   return { ...stackDays(bands, columns, rowHeight), rowHeight, width };
 }
 
-/** How far down the grid opens: at today in a week, and in a day a little above the first work still to do. */
+/** How far down the grid opens: at today in a week, and in a day a little above the first work still to do, of the drivers in view if they have any. */
 export function openingHeight(
   { bands, columns, rowHeight }: Grid,
-  today: string
+  today: string,
+  inView: (column: Column) => boolean
 ) {
   const [day] = bands;
   if (!day || bands.length > 1)
     return bands.find(band => band.date === today)?.top ?? 0;
 
-  const blocks = columns
-    .flatMap(({ cells }) => cells[0]?.blocks ?? [])
-    .sort((a, b) => a.top - b.top);
-  const toDo = blocks.find(({ stops }) =>
-    stops.some(({ task }) => isOpen(task.state))
-  );
+  const blocksIn = (some: Column[]) =>
+    some.flatMap(({ cells }) => cells[0]?.blocks ?? []);
+  const seen = blocksIn(columns.filter(inView));
+  const blocks = seen.length > 0 ? seen : blocksIn(columns);
+  // A tall window may open a whole screen above its first stop.
+  const topsOf = (counts: (stop: Stop) => boolean) =>
+    blocks
+      .filter(({ stops }) => stops.some(counts))
+      .map(({ top, rows }) =>
+        Math.max(
+          top,
+          (rows.find(counts)?.top ?? 0) - ROWS.aboveStop * rowHeight
+        )
+      );
   // What a past day left undone lies after all of its work.
-  const first = day.date >= today && toDo ? toDo : blocks[0];
-  return (first?.top ?? heightAt(day, OFFICE_HOURS.from)) - 1.5 * rowHeight;
+  const toDo = topsOf(({ task }) => day.date >= today && isOpen(task.state));
+  const tops = toDo.length > 0 ? toDo : topsOf(() => true);
+  const first =
+    tops.length > 0 ? Math.min(...tops) : heightAt(day, OFFICE_HOURS.from);
+  return first - 1.5 * rowHeight;
 }

@@ -3,6 +3,7 @@ import { formatBytes, formatPercent, t } from '@vanward/shared';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { breakable } from '../../../../helpers/words/breakable';
 import { IconTile, ListRow } from '../../../../components/ui';
 import { space } from '../../../../theme/tokens';
 import { useTheme } from '../../../../theme/useTheme';
@@ -29,7 +30,7 @@ export default function AttachmentRow({
         leading={
           <IconTile icon={FileUp} tone={failure ? 'trouble' : 'neutral'} />
         }
-        title={file.fileName}
+        title={breakable(file.fileName)}
         titleLines={2}
         tone={failure ? 'trouble' : undefined}
         detail={failure ?? `${formatBytes(file.sizeBytes)} · ${status}`}

@@ -1,7 +1,13 @@
 // The latest imports, each with what it did and its Undo.
 import { formatDateTime, importApi, t } from '@vanward/shared';
 import ScreenSection from '../../../../components/layout/ScreenSection';
-import { Badge, Button, Card, ListRow } from '../../../../components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  UnloadedRow,
+} from '../../../../components/ui';
 import { useApiQuery } from '../../../../hooks/server/useApiQuery';
 import { useOrganisation } from '../../../../hooks/useMembership';
 import { useToday } from '../../../../hooks/useNow';
@@ -12,8 +18,9 @@ export default function RecentImports() {
   const today = useToday();
   const { timezone } = useOrganisation();
   const undo = useUndoImport();
-  const { data } = useApiQuery(importApi.list, {});
-  if (!data?.imports.length) return null;
+  const { data, error, refetch } = useApiQuery(importApi.list, {});
+  const unloaded = !data && !!error;
+  if (!unloaded && !data?.imports.length) return null;
   return (
     <ScreenSection
       title={t('Recent imports')}
@@ -22,7 +29,13 @@ export default function RecentImports() {
       )}
     >
       <Card rows>
-        {data.imports.map(summary => {
+        {unloaded && (
+          <UnloadedRow
+            title={t('The imports could not be loaded')}
+            onRetry={refetch}
+          />
+        )}
+        {data?.imports.map(summary => {
           const name = summary.name ?? t('Sent through the API');
           const imported = t('Imported {dateAndTime}', {
             dateAndTime: formatDateTime(summary.savedAt, timezone),
