@@ -10,7 +10,7 @@ import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useDownload } from '../../hooks/server/useDownload';
 import { useSenders } from '../../hooks/server/useSenders';
-import { AppIcon, Card, FormSheet, ListRow } from '../ui';
+import { AppIcon, AppText, Card, FormSheet, ListRow } from '../ui';
 import { daysOf } from './useExportItems';
 
 const asFileName = (name: string) =>
@@ -38,9 +38,6 @@ export function useSenderExport(filter: AnalyticsFilter) {
     sheet: choosing && (
       <FormSheet
         title={t('Export one sender’s tasks')}
-        subtitle={t(
-          'The file covers the days on screen, and gives each job’s road distance for billing.'
-        )}
         onClose={() => setChoosing(false)}
       >
         <Card rows>
@@ -54,6 +51,11 @@ export function useSenderExport(filter: AnalyticsFilter) {
             />
           ))}
         </Card>
+        <AppText variant="detail" tone="neutral">
+          {t(
+            'The file covers the days on screen, and gives each job’s road distance for billing.'
+          )}
+        </AppText>
       </FormSheet>
     ),
   };

@@ -143,7 +143,7 @@ export default function TaskActionsProvider({
             'A cancelled task cannot be reopened. Its linked pickup or drop stays open until you cancel that too.'
           )
         : t('A cancelled task stays in the history, but cannot be reopened.'),
-      warning: warnings.filter(Boolean).join(' '),
+      warning: warnings.filter(Boolean).join('\n'),
       confirmLabel: t(
         '{count, plural, one {Cancel task} other {Cancel tasks}}',
         { count: tasks.length }

@@ -100,7 +100,12 @@ export default function SignatureForm({ task }: SignatureFormProps) {
     </ButtonRow>
   );
   // Never above the pad, which would move under the client's finger.
-  const changes = <InHandBanner taskId={task.id} />;
+  const notices = (
+    <>
+      <InHandBanner taskId={task.id} />
+      <FailureBanner pinned failure={failure} />
+    </>
+  );
   return (
     <ScreenFrame
       bare
@@ -112,7 +117,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
         : {
             footer: (
               <>
-                {changes}
+                {notices}
                 {buttons}
               </>
             ),
@@ -140,8 +145,7 @@ export default function SignatureForm({ task }: SignatureFormProps) {
               onChange={name => form.setValue('signerName', name)}
             />
           )}
-          <FailureBanner failure={failure} />
-          {beside && changes}
+          {beside && notices}
         </View>
         <View
           onLayout={({ nativeEvent: { layout } }) =>
