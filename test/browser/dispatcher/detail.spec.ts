@@ -17,10 +17,17 @@ test('check 8: ten minutes’ driving and five minutes’ loading show in Task d
   dispatcherPage: desk,
   newDriverPage: phone,
 }) => {
-  const task = await firm.addTask({ driverId: firm.drivers[0]!.id });
+  const task = await firm.addTask({
+    driverId: firm.drivers[0]!.id,
+    clientEmail: 'client@example.com',
+  });
+  await desk.route('**/mails', route => route.fulfill({ status: 500 }));
   await desk.goto(`/tasks/${task.id}`);
   const figures = desk.getByRole('group', { name: 'Figures' });
   await expect(figures).toHaveText('—Driving—Loading—Distance');
+  const unloaded = desk.getByText('The messages could not be loaded');
+  await expect(unloaded).toBeVisible();
+  await desk.unroute('**/mails');
 
   await phone.clock.install();
   await phone.goto(`/stops/${task.id}`);
@@ -44,6 +51,7 @@ test('check 8: ten minutes’ driving and five minutes’ loading show in Task d
   }
 
   await expect(figures).toHaveText('10 minDriving5 minLoading—Distance');
+  await expect(unloaded).toBeHidden();
 });
 
 test('work done offline shows with its own times, its flag and, once sent, its signature', async ({
