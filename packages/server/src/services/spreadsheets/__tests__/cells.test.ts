@@ -120,7 +120,7 @@ describe('a cell', () => {
     ['From', '25:00', 'not a time'],
     ['Qty', '1,200', '1200 or about 1'],
     ['Qty', 'about 3', 'not an amount'],
-    ['Duration', '2000', 'from 0 to 1440'],
+    ['Duration', '2000', 'from 0 to 1,440'],
     ['Phone', '4.47701E+11', 'lost digits'],
     ['Notes', '#REF!', 'formula'],
     ['Email', 'ada at example', 'name@example.com'],
