@@ -181,6 +181,29 @@ test('each driver works that date’s hours, and one who is off can be called in
   });
 });
 
+test.for(['unassigned', 'open'] as const)(
+  'a stop that stays with a driver who is off goes to no other, in a plan of %s tasks',
+  async (scope, { day }) => {
+    const [off] = day.drivers;
+    await day.admin
+      .put(`/members/${off.id}/days/${TOMORROW}`, { off: true })
+      .expect(200);
+    const [kept] = await day.scatter(1, {
+      date: TOMORROW,
+      driverId: off.id,
+      locked: scope === 'open',
+    });
+    await day.scatter(1, { date: TOMORROW }, 2);
+
+    const plan = await day.plan({ date: TOMORROW, scope });
+    expect(
+      plan.routes.filter(route => route.taskIds.includes(kept.id))
+    ).toMatchObject([{ driverId: off.id }]);
+    expect(plan).toMatchObject({ after: { stopCount: 2 }, unplanned: [] });
+    await day.apply(plan);
+  }
+);
+
 test('a van that holds 50 drops 40 by 09:00 and collects 40 at 11:00', async ({
   day,
 }) => {

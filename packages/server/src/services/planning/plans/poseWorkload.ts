@@ -122,7 +122,11 @@ export function poseWorkload(job: PlanJob, ground: Ground, standing?: Layout) {
     tasks => !tasks.some(task => bound.has(task))
   );
   const setAside = setAsideFrom(free, ground, isRoadless);
-  const aside = new Set(setAside.flatMap(({ tasks }) => tasks));
+  const aside = new Set([
+    ...setAside.flatMap(({ tasks }) => tasks),
+    // A driver who is off has no vehicle to lock their stops to.
+    ...days.filter(day => day.driver.off).flatMap(lockedOf),
+  ]);
   const tasks = [...everything.values()].filter(task => !aside.has(task));
 
   const posed = poseProblem(travel, {
