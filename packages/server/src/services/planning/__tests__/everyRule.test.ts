@@ -153,16 +153,25 @@ function idsAboard(situation: BoardDay) {
 }
 
 test.for(SEEDS)(
-  'a plan at midday keeps goods with their van, and spoils no sound route (seed %i)',
+  'a plan at midday places each stop once, keeps goods with their van, and spoils no sound route (seed %i)',
   async (seed, { day }) => {
     const { open, pick, addJobs, workUntilTen } = randomDay(day, 1000 + seed);
     await open(14);
     await day.apply(await day.plan());
     await workUntilTen();
     await addJobs(8, '10:00');
+    if (seed % 2 === 0)
+      await day.admin
+        .put(`/members/${day.drivers[0].id}/days/${TODAY}`, { off: true })
+        .expect(200);
     const [board, before] = [await day.board(), await snapshot(day)];
 
     const plan = await day.plan({ scope: pick('open', 'unassigned') });
+    const placed = [
+      ...plannedIds(plan),
+      ...plan.unplanned.map(stop => stop.taskId),
+    ];
+    expect(placed).toEqual([...new Set(placed)]);
     for (const present of board) {
       const planned = plan.routes.find(
         route => route.driverId === present.driver.id
