@@ -70,24 +70,33 @@ const listSeqsRaised = (ids: string[], seq: number): Write => ({
       .where(isAnyOfFew(members.id, 'ids')),
 });
 
+interface Opening<Rows> {
+  /** A new organisation inserts itself and its counter. */
+  create?(tx: Queryable): Promise<void>;
+  /** Travels with the lock, and runs once that is held. */
+  read?(tx: Queryable): Promise<Rows>;
+}
+
 /**
  * Runs `work` in a transaction that first locks and raises the organisation's
  * counter. Its writes therefore happen one at a time and commit in counter
  * order, so a poll cannot skip one. Never upload, mail or solve inside it.
- * A new organisation inserts itself and its counter in `create`.
  */
-export async function changeOrg<Result>(
+export async function changeOrg<Result, Rows = undefined>(
   context: ServerContext,
   orgId: string,
-  work: (change: OrgChange) => Promise<Result>,
-  create?: (tx: Queryable) => Promise<void>
+  work: (change: OrgChange, rows: Rows) => Promise<Result>,
+  { create, read }: Opening<Rows> = {}
 ) {
   const { db, clock, changes, jobs, sms, turns, via = null } = context;
   let written: Promise<unknown> | undefined;
 
   async function transact(tx: Queryable) {
     if (create) await create(tx);
-    const { seq, ...uses } = await lock(tx, orgId);
+    const [{ seq, ...uses }, rows] = await Promise.all([
+      lock(tx, orgId),
+      read?.(tx),
+    ]);
     let raisedCount = 0;
     const change: OrgChange = {
       tx,
@@ -114,7 +123,7 @@ export async function changeOrg<Result>(
         await jobs.enqueueIn(tx, name, items, priorities);
       },
     };
-    const result = await work(change);
+    const result = await work(change, rows as Rows);
     change.write(context.keepResult?.(change, result) ?? null);
     return { change, result };
   }

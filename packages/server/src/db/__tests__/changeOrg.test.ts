@@ -108,3 +108,22 @@ test("a long change holds up only its own organisation's", async ({
   await waiting;
   expect((await poll(admin)).tasks).toHaveLength(2);
 });
+
+test('a read that travels with the lock sees all that its last holder wrote', async ({
+  server: { context },
+  firm,
+}) => {
+  const { orgId, id } = await firm.addTask();
+  const addOne = () =>
+    changeOrg(
+      context,
+      orgId,
+      ({ tx }, { rows }) =>
+        tx.execute(
+          sql`update tasks set load = ${rows[0].load + 1} where id = ${id} returning load`
+        ),
+      { read: tx => tx.execute(sql`select load from tasks where id = ${id}`) }
+    );
+  const results = await Promise.all(Array.from({ length: 20 }, addOne));
+  expect(new Set(results.map(({ rows }) => rows[0].load)).size).toBe(20);
+});

@@ -9,7 +9,7 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import { rowFinder } from '../../db/bulk';
 import type { OrgChange } from '../../db/changeOrg';
 import { readCursor } from '../../db/cursor';
-import { onlyRow, prepared } from '../../db/database';
+import { onlyRow, prepared, type Queryable } from '../../db/database';
 import {
   actionResults,
   isUnderWay,
@@ -51,14 +51,12 @@ const batchRows = prepared(db => {
     .prepare('action_batch');
 });
 
-export async function loadBatch(
-  change: OrgChange,
-  actor: Actor,
-  era: string,
+/** What any batch needs, and all that most do. */
+export async function readBatch(
+  tx: Queryable,
+  { orgId, memberId }: Actor,
   actions: TaskAction[]
 ) {
-  const { tx, orgId, now } = change;
-  const { memberId } = actor;
   const taskIds = [...new Set(actions.map(action => action.taskId))];
   const completes = actions.some(action => action.type === 'complete');
   const [rows, proofs] = await Promise.all([
@@ -70,7 +68,18 @@ export async function loadBatch(
     }),
     completes ? listProofs(tx, orgId, taskIds) : [],
   ]);
-  const stored = onlyRow(rows);
+  return { actions, completes, stored: onlyRow(rows), proofs };
+}
+export type BatchRows = Awaited<ReturnType<typeof readBatch>>;
+
+export async function loadBatch(
+  change: OrgChange,
+  actor: Actor,
+  era: string,
+  { actions, completes, stored, proofs }: BatchRows
+) {
+  const { tx, orgId, now } = change;
+  const { memberId } = actor;
   // A task's past matters only to an action whose sender may have missed some of it.
   const staleIds = stored.tasks
     .filter(

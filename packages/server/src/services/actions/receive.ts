@@ -4,12 +4,19 @@ import type { ServerContext } from '../../context';
 import { rowsInto } from '../../db/bulk';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
 import { currentEra } from '../../db/cursor';
+import type { Queryable } from '../../db/database';
 import { actionResults } from '../../db/schema';
 import type { Actor } from '../actor';
 import { byId, mayRead, showTasks } from '../rows/taskRows';
 import { replaceMistake } from '../tasks/replaceMistake';
 import { saveTasks } from '../tasks/saveTasks';
-import { loadBatch, tapOf, type ActionBatch } from './actionBatch';
+import {
+  loadBatch,
+  readBatch,
+  tapOf,
+  type ActionBatch,
+  type BatchRows,
+} from './actionBatch';
 import { stepsOf, taskAfter } from './applyVerdict';
 import { NO_SUCH_TASK, settle } from './settle';
 
@@ -29,15 +36,15 @@ async function takeBatch(
   change: OrgChange,
   actor: Actor,
   era: string,
-  actions: TaskAction[]
+  read: BatchRows
 ) {
   const { memberId, locale } = actor;
-  const batch = await loadBatch(change, actor, era, actions);
+  const batch = await loadBatch(change, actor, era, read);
   const { stored, tasks, steps } = batch;
 
   // An action that was sent before gets its first answer again.
   const answers = byId(stored.answers);
-  const results = actions.map(action => {
+  const results = read.actions.map(action => {
     const { id } = action;
     if (!answers.has(id)) {
       const { status, words } = takeAction(batch, action);
@@ -90,16 +97,28 @@ export async function receiveActions(
   actions: TaskAction[]
 ) {
   const era = await currentEra(context.db);
-  return changeOrg(context, actor.orgId, async change => {
-    const { tx, now } = change;
-    const taken = [];
-    for (const batch of splitAtMistakes(withClockSet(actions, now)))
-      taken.push(await takeBatch(change, actor, era, batch));
-    const rows = byId(taken.flatMap(batch => batch.rows));
-    const readable = [...rows.values()].filter(row => mayRead(actor, row, now));
-    return {
-      results: taken.flatMap(batch => batch.results),
-      tasks: await showTasks(tx, readable, taken.at(-1)?.routes),
-    };
-  });
+  const [first = [], ...later] = splitAtMistakes(
+    withClockSet(actions, context.clock.now())
+  );
+  return changeOrg(
+    context,
+    actor.orgId,
+    async (change, read) => {
+      const { tx, now } = change;
+      const taken = [await takeBatch(change, actor, era, read)];
+      for (const batch of later)
+        taken.push(
+          await takeBatch(change, actor, era, await readBatch(tx, actor, batch))
+        );
+      const rows = byId(taken.flatMap(batch => batch.rows));
+      const readable = [...rows.values()].filter(row =>
+        mayRead(actor, row, now)
+      );
+      return {
+        results: taken.flatMap(batch => batch.results),
+        tasks: await showTasks(tx, readable, taken.at(-1)?.routes),
+      };
+    },
+    { read: (tx: Queryable) => readBatch(tx, actor, first) }
+  );
 }

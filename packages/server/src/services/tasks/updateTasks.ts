@@ -2,7 +2,7 @@
 import type { TaskChanges } from '@vanward/shared';
 import type { ServerContext } from '../../context';
 import { changeOrg, type OrgChange } from '../../db/changeOrg';
-import { onlyRow } from '../../db/database';
+import { onlyRow, type Queryable } from '../../db/database';
 import type { Actor } from '../actor';
 import {
   byId,
@@ -67,13 +67,13 @@ export async function updateTask(
     { id, version, fields: update },
   ]);
   const pinned = { ...update, ...pins.get(id) };
-  return changeOrg(context, actor.orgId, async change => {
-    const { tasks, routes } = await loadTaskAndRoute(
-      change.tx,
-      actor.orgId,
-      id
-    );
-    const edits = await editsFor(change, actor, [pinned], tasks);
-    return onlyRow(await applyEdits(change, actor, edits, routes));
-  });
+  return changeOrg(
+    context,
+    actor.orgId,
+    async (change, { tasks, routes }) => {
+      const edits = await editsFor(change, actor, [pinned], tasks);
+      return onlyRow(await applyEdits(change, actor, edits, routes));
+    },
+    { read: (tx: Queryable) => loadTaskAndRoute(tx, actor.orgId, id) }
+  );
 }

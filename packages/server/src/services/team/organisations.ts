@@ -29,12 +29,14 @@ export async function createOrganisation(
       await joinOrganisation(change, userId, { role: 'admin' });
       return readOrganisation(change.tx, id);
     },
-    async tx => {
-      await claimNewOrganisation(context, tx, userId);
-      await tx
-        .insert(organisations)
-        .values({ ...draft, id, createdAt, seq: 0 });
-      await tx.insert(changeCounters).values({ orgId: id, seq: 0 });
+    {
+      async create(tx) {
+        await claimNewOrganisation(context, tx, userId);
+        await tx
+          .insert(organisations)
+          .values({ ...draft, id, createdAt, seq: 0 });
+        await tx.insert(changeCounters).values({ orgId: id, seq: 0 });
+      },
     }
   );
 }
