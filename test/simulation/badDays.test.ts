@@ -6,7 +6,7 @@ import { locationPoints } from '../../packages/server/src/db/schema';
 import { poll, readTask } from '../support/work';
 import { eachPhone } from './support/eachPhone';
 import { sizeOfPicture } from '../support/pictures';
-import { simulateWork } from './support/workingDays';
+import { simulateWork } from './support/road/workingDays';
 
 const newPhone = eachPhone();
 const stepCount = Number(process.env.SIMULATION_STEPS ?? 150);
