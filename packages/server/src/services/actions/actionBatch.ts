@@ -68,15 +68,16 @@ export async function readBatch(
     }),
     completes ? listProofs(tx, orgId, taskIds) : [],
   ]);
-  return { actions, completes, stored: onlyRow(rows), proofs };
+  return { completes, stored: onlyRow(rows), proofs };
 }
-export type BatchRows = Awaited<ReturnType<typeof readBatch>>;
+type BatchRows = Awaited<ReturnType<typeof readBatch>>;
 
 export async function loadBatch(
   change: OrgChange,
   actor: Actor,
   era: string,
-  { actions, completes, stored, proofs }: BatchRows
+  actions: TaskAction[],
+  { completes, stored, proofs }: BatchRows
 ) {
   const { tx, orgId, now } = change;
   const { memberId } = actor;
@@ -98,6 +99,7 @@ export async function loadBatch(
   ]);
   return {
     actor,
+    actions,
     era,
     now,
     stored: { ...stored, histories, holdings, proofs, checklists },

@@ -10,13 +10,7 @@ import type { Actor } from '../actor';
 import { byId, mayRead, showTasks } from '../rows/taskRows';
 import { replaceMistake } from '../tasks/replaceMistake';
 import { saveTasks } from '../tasks/saveTasks';
-import {
-  loadBatch,
-  readBatch,
-  tapOf,
-  type ActionBatch,
-  type BatchRows,
-} from './actionBatch';
+import { loadBatch, readBatch, tapOf, type ActionBatch } from './actionBatch';
 import { stepsOf, taskAfter } from './applyVerdict';
 import { NO_SUCH_TASK, settle } from './settle';
 
@@ -32,19 +26,13 @@ function takeAction(batch: ActionBatch, action: TaskAction) {
   return verdict;
 }
 
-async function takeBatch(
-  change: OrgChange,
-  actor: Actor,
-  era: string,
-  read: BatchRows
-) {
+async function takeBatch(change: OrgChange, batch: ActionBatch) {
+  const { actor, actions, stored, tasks, steps } = batch;
   const { memberId, locale } = actor;
-  const batch = await loadBatch(change, actor, era, read);
-  const { stored, tasks, steps } = batch;
 
   // An action that was sent before gets its first answer again.
   const answers = byId(stored.answers);
-  const results = read.actions.map(action => {
+  const results = actions.map(action => {
     const { id } = action;
     if (!answers.has(id)) {
       const { status, words } = takeAction(batch, action);
@@ -97,19 +85,21 @@ export async function receiveActions(
   actions: TaskAction[]
 ) {
   const era = await currentEra(context.db);
-  const [first = [], ...later] = splitAtMistakes(
-    withClockSet(actions, context.clock.now())
-  );
+  const [firstBatch = []] = splitAtMistakes(actions);
+  const read = (tx: Queryable, batch = firstBatch) =>
+    readBatch(tx, actor, batch);
   return changeOrg(
     context,
     actor.orgId,
-    async (change, read) => {
+    async (change, firstRows) => {
       const { tx, now } = change;
-      const taken = [await takeBatch(change, actor, era, read)];
-      for (const batch of later)
-        taken.push(
-          await takeBatch(change, actor, era, await readBatch(tx, actor, batch))
-        );
+      const batches = splitAtMistakes(withClockSet(actions, now));
+      const taken = [];
+      for (const [index, sent] of batches.entries()) {
+        const rows = index === 0 ? firstRows : await read(tx, sent);
+        const batch = await loadBatch(change, actor, era, sent, rows);
+        taken.push(await takeBatch(change, batch));
+      }
       const rows = byId(taken.flatMap(batch => batch.rows));
       const readable = [...rows.values()].filter(row =>
         mayRead(actor, row, now)
@@ -119,6 +109,6 @@ export async function receiveActions(
         tasks: await showTasks(tx, readable, taken.at(-1)?.routes),
       };
     },
-    { read: (tx: Queryable) => readBatch(tx, actor, first) }
+    { read }
   );
 }
