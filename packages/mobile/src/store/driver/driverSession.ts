@@ -75,7 +75,9 @@ export function createDriverSession(parts: SessionParts) {
     onChange(selectOffline, offline => offline || loop.startOver());
     onChange(selectForeground, foreground => foreground && loop.runNow());
     onEvent(sendingRequested, loop.runNow);
-    untilEnd(device.connectivity.subscribe(online => online && loop.startOver()));
+    untilEnd(
+      device.connectivity.subscribe(online => online && loop.startOver())
+    );
     loop.runNow();
     return loop;
   }
