@@ -17,10 +17,11 @@ export default defineConfig({
     include: ['{packages,dev,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.native.test.*'],
     globalSetup: 'test/support/testRun.ts',
+    setupFiles: 'test/support/eachFile.ts',
     // Each file has its own database, so they can share the loaded modules.
     isolate: false,
-    // More would use up PostgreSQL's default of 100 connections.
-    maxWorkers: Math.min(4, availableParallelism()),
+    // Tests often wait for the server. More than four would use up PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(4, availableParallelism() + 1),
     // Fewer collections of garbage, and none that keep other threads spinning.
     execArgv: ['--max-semi-space-size=64', '--single-threaded-gc'],
     silent: 'passed-only',
