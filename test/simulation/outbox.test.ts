@@ -64,9 +64,11 @@ test('work that cannot be read is not overwritten, and goes first once it can', 
   before.crash();
 
   time.pass(1000);
-  network.mend();
   hardware.unreadable = 'outbox/';
   const app = await launch();
+  // Any sooner, and a request that left before the crash might still get through.
+  network.mend();
+  await app.poll();
   await take(app, second, 'start');
   expect(app.getState().outbox.restored).toBe(false);
   expect(outboxKeys(hardware)).toHaveLength(4);
