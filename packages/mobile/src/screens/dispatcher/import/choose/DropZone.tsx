@@ -1,8 +1,8 @@
 // The place to choose or drop a file, which shows the progress of reading it.
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { formatBytes, IMPORT_LIMITS, t } from '@vanward/shared';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useCallback, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Button, IconTile, useToast } from '../../../../components/ui';
 import { useDevice } from '../../../../device/DeviceProvider';
@@ -34,11 +34,11 @@ export default function DropZone({
   const [hovering, setHovering] = useState(false);
 
   const handleDrop = useStableHandler(onChoose);
-  useFocusEffect(
-    useCallback(
-      () => pickers.watchDrops?.(setHovering, handleDrop),
-      [pickers, handleDrop]
-    )
+  const focused = useIsFocused();
+  // Before the zone shows, since a drop that nobody heeds makes the browser leave the app.
+  useLayoutEffect(
+    () => (focused ? pickers.watchDrops?.(setHovering, handleDrop) : undefined),
+    [focused, pickers, handleDrop]
   );
 
   const handlePick = async () => {
